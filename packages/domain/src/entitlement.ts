@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { timestampSchema } from './primitives.ts';
+
+export const tierSchema = z.enum(['free', 'pro']);
+export type Tier = z.infer<typeof tierSchema>;
+
+export const storeSchema = z.enum(['appStore', 'googlePlay']);
+export type Store = z.infer<typeof storeSchema>;
+
+export const entitlementSourceSchema = z.enum([...storeSchema.options, 'operator']);
+export type EntitlementSource = z.infer<typeof entitlementSourceSchema>;
+
+export const entitlementSchema = z.object({
+  tier: tierSchema,
+  /** In the past for a lapsed user. Null, like `source`, for a user who has never had Pro. */
+  expiresAt: timestampSchema.nullable(),
+  source: entitlementSourceSchema.nullable(),
+  productId: z.string().nullable(),
+  willRenew: z.boolean(),
+  /** Passed to the store as `appAccountToken` (Apple) or `obfuscatedAccountId` (Google). */
+  accountToken: z.uuid(),
+});
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
+export const purchaseSchema = z.object({
+  store: storeSchema,
+  /** Apple's signed transaction (a JWS with its certificate chain) or Google's purchase token. */
+  purchaseToken: z.string().regex(/^[\x21-\x7e]{1,16000}$/, 'Expected 1 to 16000 printable ASCII characters'),
+});
+export type Purchase = z.infer<typeof purchaseSchema>;
+
+export function getTier(entitlementExpiresAt: Date | string | null, now: Date): Tier {
+  return entitlementExpiresAt !== null && new Date(entitlementExpiresAt) > now ? 'pro' : 'free';
+}
