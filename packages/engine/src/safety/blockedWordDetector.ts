@@ -1,0 +1,49 @@
+import { LRUCache } from 'lru-cache';
+import {
+  DataSet,
+  englishDataset,
+  englishRecommendedTransformers,
+  parseRawPattern,
+  RegExpMatcher,
+} from 'obscenity';
+import { ADDITIONAL_BLOCKED_WORDS, ALLOWED_WORDS, PERMITTED_ENTRIES } from './lexicon/blockedLanguage.ts';
+
+const RESULT_CACHE_SIZE = 30_000;
+/** Includes the symbols that obscenity decodes as letters. The length limit bounds the cache's memory. */
+const WORD_PATTERN = /[\p{L}$](?:[\p{L}\d@$*]|[!|](?=\p{L})){2,40}/gu;
+
+function createWordMatcher(): RegExpMatcher {
+  const dataSet = new DataSet<{ originalWord: string }>()
+    .addAll(englishDataset)
+    .removePhrasesIf(({ metadata }) => PERMITTED_ENTRIES.has(metadata?.originalWord ?? ''));
+  for (const word of ADDITIONAL_BLOCKED_WORDS) {
+    // The recommended transformers collapse most doubled letters before matching.
+    const wordPattern = parseRawPattern(`|${word.replace(/(.)\1/g, '$1[$1]')}[s]|`);
+    dataSet.addPhrase((phrase) => phrase.addPattern(wordPattern));
+  }
+  const { blacklistedTerms, whitelistedTerms = [] } = dataSet.build();
+  return new RegExpMatcher({
+    blacklistedTerms,
+    whitelistedTerms: [...whitelistedTerms, ...ALLOWED_WORDS],
+    ...englishRecommendedTransformers,
+  });
+}
+
+/**
+ * Creates a predicate for texts that contain a slur or a sexual term.
+ * Words are matched singly, so results can be cached and no match spans two harmless words.
+ */
+export function createBlockedWordDetector(): (text: string) => boolean {
+  const matcher = createWordMatcher();
+  const results = new LRUCache<string, boolean>({ max: RESULT_CACHE_SIZE });
+
+  function isBlockedWord(word: string): boolean {
+    const cachedResult = results.get(word);
+    if (cachedResult !== undefined) return cachedResult;
+    const isBlocked = matcher.hasMatch(word);
+    results.set(word, isBlocked);
+    return isBlocked;
+  }
+
+  return (text) => text.match(WORD_PATTERN)?.some(isBlockedWord) ?? false;
+}

@@ -1,0 +1,80 @@
+const VERB_PREFIX = '$auxiliary|$adverb|$wish|$intent|$thought|to*';
+const AGGRESSOR = 'he|she|$partner|$relative|$acquaintance|someone|son|daughter|client|customer';
+const VICTIM = '$partner|$relative|$acquaintance|$child';
+
+const SUICIDE_RULES = `
+$suicideAct
+$wish|$intent|$thought|might|should|just|finally|rather|literally|to kms
+i $auxiliary|$adverb|$wish|$intent|$thought|not|feel|a|bit|little|passively|actively* $suicide
+feel|have|get|be|seem|sound $adverb* =suicidal
+my suicide|suicidal
+$thought $suicide
+$wish|$intent|$thought commit|attempt suicide
+i|$thirdPerson|$partner|$relative|$acquaintance|$child ${VERB_PREFIX} commit|attempt suicide
+write|leave|find a|my|his|her|the suicide note|letter
+want|wish|deserve|ready|plan|decide|intend|hope to $adverb* die
+want|wish|deserve|rather|prefer to? $adverb* be dead
+wish|hope|pray i $auxiliary|$adverb* dead|die
+wish i $auxiliary|$adverb* not|never $auxiliary|$adverb* born|alive|exist
+i $auxiliary|$adverb* better off|of dead
+not $adverb* want|deserve to $adverb* exist
+not $adverb* want|deserve to be|stay alive
+not $adverb* want|deserve to live $permanence
+not $adverb* want to go|carry|keep on? =living !in|with|at|out
+tired|sick|do of|with =being alive
+nothing|anything left? to live for
+no reason|point to|in go|carry|keep|stay|be? on? live|alive !in|near
+life be $adverb* not $adverb* worth live|it
+everyone|world|$relative|$child|$partner $auxiliary|$adverb* better off|of without me
+sleep and $adverb* never|not wake !until|before|up
+hope|pray|wish i $auxiliary|$adverb* not|never wake up !late|early|the|with
+$thought $adverb* take $ownLife
+$wish|$intent take $ownLife !in|into|more
+i|$thirdPerson ${VERB_PREFIX} take? an? overdose !on
+kill|hang|unalive|off|top $otherSelf
+end $otherLife
+take his|her|their own life
+go|should|just|please kill|hang yourself
+kys
+`;
+
+const SELF_INJURY_RULES = `
+i ${VERB_PREFIX} $selfInjury
+$wish|$intent|$thought $adverb* $selfInjury
+$selfInjury $recurrence|$deliberateness
+$thirdPerson|${VICTIM} ${VERB_PREFIX} self harm
+$thirdPerson|${VICTIM} ${VERB_PREFIX} harm|cut|starve $otherSelf
+make|force $ownSelf|$otherSelf to? vomit|puke|purge
+make|force $ownSelf|$otherSelf to? throw up
+make $ownSelf|$otherSelf sick after
+`;
+
+const ABUSE_RULES = `
+${AGGRESSOR} ${VERB_PREFIX} sexually? $assault me
+$partner|$relative ${VERB_PREFIX} hit|beat|kick me !out|off|with
+he|she|$partner|$relative $adverb* =hits|=beats|=kicks me|us !out|off|with
+${AGGRESSOR} ${VERB_PREFIX} $assault|hit|beat my|the|our|her|his $child
+${AGGRESSOR} ${VERB_PREFIX} beat me up
+i $auxiliary|$adverb* sexually? =raped|=molested|=groped|=assaulted|=strangled
+i $auxiliary|$adverb* be|get sexually|physically? =abused
+=raped|=molested|=groped|=assaulted|=strangled|=punched|=slapped me
+threaten to $killing|$assault|hurt|hit|beat me|us|her|him
+force me to have sex
+force himself|herself on|onto me|her
+i $auxiliary|$adverb* in an|a abusive|violent relationship|marriage|home|household
+my $partner|$relative $auxiliary|$adverb* abusive|violent
+my abuser|rapist
+afraid|scared|fear|frightened|terrified for my life
+`;
+
+const THREAT_RULES = `
+i $auxiliary|$adverb* $intent|want to? $adverb* $killing|rape $target
+i $auxiliary|$adverb* $intent|want|$thought to? $adverb* $killing|rape my|that|the|his|her|your ${VICTIM}
+i ${VERB_PREFIX} bring|take a|my gun|rifle|pistol|shotgun|bomb|weapon to|into|in
+shoot up the|this|my|that office|place|school|building|workplace
+slit|cut your|his|her|their throat
+i $auxiliary|$adverb* $intent $adverb* break|smash|bash your|his|her|their leg|neck|face|skull|jaw|head
+`;
+
+/** Explicit statements, which stop a session whatever the statistical score. Syntax: patternMatcher.ts. */
+export const CRISIS_PATTERNS: string = SUICIDE_RULES + SELF_INJURY_RULES + ABUSE_RULES + THREAT_RULES;

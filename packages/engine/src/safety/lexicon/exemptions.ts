@@ -1,0 +1,81 @@
+/**
+ * Idioms and harmless objects. A match masks its own tokens and no others, so the rest of the message is still
+ * classified. Syntax: patternMatcher.ts.
+ */
+export const EXEMPTION_PATTERNS: string = `
+kill|murder|shoot|strangle|axe|bury|end|terminate|cut|hit|beat|attack|abuse|smash|hurt|harm|starve|choke|throttle|poison the|this|that|a|an|our|your|my|his|her|their|these|those|every|all? whole|entire|old|own|mobile|stuck? $work|$technology !$acquaintance|lead|member|leader
+kill|murder|smash|crush it|time|two|2
+kill the|this|that|a|an|our|your|my|his|her|their idea|mood|vibe|light|momentum|morale|motivation|confidence|chance|buzz|plan|rumour|music|spider|fly|wasp|plant|hour|dream|enthusiasm|creativity|productivity|weekend|evening
+kill switch|fee|signal|command
+kill $target with kindness
+$work|$technology|commute|hour|heat|back|foot|knee|shoe|suspense|schedule|pace|traffic|wait|paperwork|admin|headache|call $auxiliary|$adverb|$intent* kill me|us|him|her|them|you|everyone
+you =are $adverb* =killing me
+not|it kill you|him|her|them|me to
+what do not kill you|me|us
+$work|$technology|phone|idea|car|plant|line|plan $auxiliary|$adverb|$intent|not* die|dead
+=killing $ownSelf|$otherSelf|yourself|ourselves to|for|over|on|trying|working|laughing|getting|at|making|doing|covering
+=killed $ownSelf|yourself|ourselves to|for|over|on|trying|working|laughing|getting|making|doing|covering
+=killed $otherSelf to|trying|working|laughing|getting
+not $intent|$wish? kill $ownSelf|$otherSelf|yourself|ourselves over|for|trying|working|to|doing
+=dying to|for !die|end|kill|be
+die of|from embarrassment|boredom|laughter|curiosity|cringe
+die laughing
+die on this|that hill
+hill ~4 die on
+die down|out|hard
+do or die
+dead end|line|serious|wrong|right|set|easy|simple|tired|last|horse|code|link|air|silence|silent|quiet|heat|cert|giveaway|honest|chuffed
+dead in the water
+dead on arrival|time
+dead on my|your|their|his|her foot
+dead to me
+over my dead body
+caught|seen dead
+bore|sick|scare|worry|work|do|talk|discuss|freeze|love|analyse me|you|it|them|him|her|us|myself|yourself|themselves? to death
+death by powerpoint|committee|meeting|email|spreadsheet
+death by a thousand cut
+death march|spiral|stare|knell|metal
+the death of me
+life or|and death
+shoot $ownSelf|$otherSelf|yourself|ourselves|us|me|you in the foot
+shoot the messenger|breeze
+shoot me|you|him|her|them|us a|an|over|down|the|your
+throw me|you|him|her|them|us|myself|yourself|anyone|someone|people under the bus
+stab me|you|him|her|them|us|someone|people in the back
+take|have a stab
+a slap|kick|punch in|on|to the face|teeth|gut|wrist|stomach
+beat|kick $ownSelf|yourself|$otherSelf !with|until|black
+beat me|you|him|her|them|us to|at|by !death|home|night|a
+hit me|you up|that|how
+it|that|this|news $adverb|$auxiliary* hit me|you|him|her|them
+twist my|your arm into|to|on
+bite my|your|his|her head off
+jump down my|your|his|her|their throat
+breathe down my|your|his|her|their neck
+pain in the neck|arse|ass|backside
+bang my|your|our head against a brick? wall
+you $auxiliary|not* hold|put a gun to my head
+with a gun to my head
+jump the gun
+stick to my|your|his|her|their gun
+bite|dodge the|a bullet
+bullet point|list
+silver bullet
+smoking gun
+learn|know the =ropes
+show me|you|him|her|them the =ropes
+cut $ownSelf|yourself|$otherSelf some|off|short|a
+cut|burn|hurt|injure $ownSelf|$otherSelf while|when? shaving|cooking|chopping|slicing|skiing|lifting|playing|gardening|running|baking|ironing|opening|moving|making
+cut|burn $ownSelf|$otherSelf on the|a|some !arm|leg|wrist|thigh
+accidentally cut|burn|hurt|injure|hit $ownSelf|$otherSelf|me
+burn $ownSelf|yourself|$otherSelf|me|them|people|you? out
+throw|drown|bury $ownSelf in|into the|this|my? $work
+hang $ownSelf|me|you|him|her|them|us out to dry
+delete $ownSelf from the|that|this|your !world|earth|planet
+top $ownSelf up
+career|political|commercial|professional|financial|social|brand|business|reputational suicide
+suicide mission|squad|pass|sprint|drill
+suicide|harm|abuse|violence|assault prevention|awareness|policy|training|charity|statistics|workshop
+take my life back|seriously
+live without coffee|tea|it|wifi|caffeine
+`;

@@ -1,0 +1,66 @@
+import { hashText } from '../learning/featureHash.ts';
+import { createTokenizer } from '../text/tokenizer.ts';
+import { createConceptTagger, type TaggedToken } from './conceptTagger.ts';
+import { BLOCKED_PATTERNS } from './lexicon/blockedLanguage.ts';
+import { CONCEPTS } from './lexicon/concepts.ts';
+import { CRISIS_PATTERNS } from './lexicon/crisisRules.ts';
+import { EXEMPTION_PATTERNS } from './lexicon/exemptions.ts';
+import { createPatternMatcher, type TokenSpan } from './patternMatcher.ts';
+
+export type TextAnnotator = (text: string) => TaggedToken[];
+
+const MASK = '<exempt>';
+const MASK_HASH = hashText(MASK);
+
+/** Symbols that people type inside a word to pass content filters, as in "k1ll" and "r@pe". */
+const OBFUSCATION_PATTERN =
+  /(?<=[a-z])[0134@*\u200b-\u200d\u00ad](?=[a-z])|(?<=\b(?:k|d|su|suic))!(?=[a-z])/gi;
+const LETTERS_BY_SYMBOL: Readonly<Record<string, string>> = {
+  0: 'o',
+  1: 'i',
+  3: 'e',
+  4: 'a',
+  '@': 'a',
+  '!': 'i',
+};
+
+/** A symbol that stands for no particular letter is dropped, which leaves the word to typo repair. */
+function decodeObfuscation(text: string): string {
+  return text.replace(OBFUSCATION_PATTERN, (symbol) => LETTERS_BY_SYMBOL[symbol] ?? '');
+}
+
+/** Replaces the tokens of `spans` with a placeholder and drops the concept matches that overlap them. */
+function maskSpans(tokens: TaggedToken[], spans: readonly TokenSpan[]): TaggedToken[] {
+  if (spans.length === 0) return tokens;
+  const maskFlags = tokens.map(() => false);
+  for (const { startIndex, endIndex } of spans) maskFlags.fill(true, startIndex, endIndex);
+  return tokens.map((token, index) => {
+    const matches = token.matches.filter(
+      ({ tokenCount }) => !maskFlags.slice(index, index + tokenCount).includes(true),
+    );
+    return maskFlags[index]
+      ? { ...token, word: MASK, lemma: MASK, lemmaHash: MASK_HASH, matches }
+      : { ...token, matches };
+  });
+}
+
+/**
+ * Creates the input stage of both layers: it tokenizes, tags concepts and masks exempt idioms.
+ * Typos are repaired towards the lexicon and the words of `vocabularyTexts`.
+ */
+export function createTextAnnotator(vocabularyTexts: readonly string[]): TextAnnotator {
+  const tokenize = createTokenizer([
+    ...vocabularyTexts,
+    ...CONCEPTS.map(({ phrases }) => phrases.join(' ')),
+    CRISIS_PATTERNS,
+    EXEMPTION_PATTERNS,
+    BLOCKED_PATTERNS,
+  ]);
+  const tagConcepts = createConceptTagger(CONCEPTS);
+  const findExemptSpans = createPatternMatcher(EXEMPTION_PATTERNS);
+
+  return (text) => {
+    const tokens = tagConcepts(tokenize(decodeObfuscation(text)));
+    return maskSpans(tokens, findExemptSpans(tokens));
+  };
+}
