@@ -1,0 +1,29 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { PrivacyScreen } from '../features/account/PrivacyScreen.tsx';
+import { SupportLinesScreen } from '../features/account/SupportLinesScreen.tsx';
+import { BriefingScreen } from '../features/practice/BriefingScreen.tsx';
+import { SetupScreen } from '../features/practice/SetupScreen.tsx';
+import type { RootStackParamList } from './routes.ts';
+import { SignedInProviders } from './SignedInProviders.tsx';
+import { TabNavigator } from './TabNavigator.tsx';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <SignedInProviders>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Setup" component={SetupScreen} />
+        <Stack.Screen name="Briefing" component={BriefingScreen} />
+        <Stack.Screen name="SupportLines" component={SupportLinesScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </Stack.Navigator>
+    </SignedInProviders>
+  );
+}

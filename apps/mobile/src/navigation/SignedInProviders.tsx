@@ -1,0 +1,8 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useUserSync } from '../api/user.ts';
+
+/** Providers and background work that live while a user is signed in, inside the navigation container. */
+export function SignedInProviders({ children }: { children: ReactNode }): ReactElement {
+  useUserSync();
+  return <>{children}</>;
+}

@@ -1,0 +1,26 @@
+import { createQueryClient } from '@coach/mobile/src/api/queryClient.ts';
+import { ServicesContext } from '@coach/mobile/src/services/services.ts';
+import { Text } from '@coach/mobile/src/ui/Text.tsx';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import type { DevServices } from '../createDevServices.ts';
+import { InboxSection } from './InboxSection.tsx';
+
+interface DevPanelProps {
+  services: DevServices;
+  controlUrl: string;
+}
+
+export function DevPanel({ services, controlUrl }: DevPanelProps): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <Text role="heading" variant="heading">
+          Dev panel
+        </Text>
+        <InboxSection controlUrl={controlUrl} />
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}
