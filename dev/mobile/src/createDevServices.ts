@@ -3,12 +3,23 @@ import { createAuthStore } from '@coach/mobile/src/api/authStore.ts';
 import { createHttpTransport } from '@coach/mobile/src/api/httpTransport.ts';
 import { createNativeNetworkMonitor } from '@coach/mobile/src/services/nativeNetworkMonitor.ts';
 import type { Services } from '@coach/mobile/src/services/services.ts';
+import { createLocalStore } from '@coach/mobile/src/storage/createLocalStore.ts';
+import { openAsync } from '@op-engineering/op-sqlite';
 import { browserTokenStore } from './fakes/browserTokenStore.ts';
+import {
+  createFakeNotificationScheduler,
+  type FakeNotificationScheduler,
+} from './fakes/fakeNotificationScheduler.ts';
+import { createFakeSpeechRecognizer, type FakeSpeechRecognizer } from './fakes/fakeSpeechRecognizer.ts';
+import { createFakeSpeechSynthesizer, type FakeSpeechSynthesizer } from './fakes/fakeSpeechSynthesizer.ts';
+import { loadChartRuntime } from './loadChartRuntime.ts';
 import type { ServerUrls } from './serverUrls.ts';
 
 /** The app's services, narrowed to the fakes that the panel controls. */
 export interface DevServices extends Services {
-  authStore: Services['authStore'];
+  speechRecognizer: FakeSpeechRecognizer;
+  speechSynthesizer: FakeSpeechSynthesizer;
+  notificationScheduler: FakeNotificationScheduler;
 }
 
 export function createDevServices({ apiUrl, controlUrl }: ServerUrls): DevServices {
@@ -18,5 +29,10 @@ export function createDevServices({ apiUrl, controlUrl }: ServerUrls): DevServic
     apiClient,
     authStore,
     networkMonitor: createNativeNetworkMonitor(),
+    localStore: createLocalStore(() => openAsync({ name: 'coach.sqlite' })),
+    speechRecognizer: createFakeSpeechRecognizer(),
+    speechSynthesizer: createFakeSpeechSynthesizer(),
+    notificationScheduler: createFakeNotificationScheduler(localStorage),
+    loadChartRuntime,
   };
 }

@@ -5,6 +5,8 @@ import { PrivacyScreen } from '../features/account/PrivacyScreen.tsx';
 import { SupportLinesScreen } from '../features/account/SupportLinesScreen.tsx';
 import { BriefingScreen } from '../features/practice/BriefingScreen.tsx';
 import { SetupScreen } from '../features/practice/SetupScreen.tsx';
+import { HistoryEntryScreen } from '../features/progress/HistoryEntryScreen.tsx';
+import { MonthlyReportScreen } from '../features/progress/MonthlyReportScreen.tsx';
 import type { RootStackParamList } from './routes.ts';
 import { SignedInProviders } from './SignedInProviders.tsx';
 import { TabNavigator } from './TabNavigator.tsx';
@@ -21,6 +23,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Setup" component={SetupScreen} />
         <Stack.Screen name="Briefing" component={BriefingScreen} />
+        <Stack.Screen name="HistoryEntry" component={HistoryEntryScreen} />
+        <Stack.Screen name="MonthlyReport" component={MonthlyReportScreen} />
         <Stack.Screen name="SupportLines" component={SupportLinesScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>

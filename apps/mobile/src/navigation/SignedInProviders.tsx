@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useHistorySync } from '../api/history.ts';
 import { useUserSync } from '../api/user.ts';
 
 /** Providers and background work that live while a user is signed in, inside the navigation container. */
 export function SignedInProviders({ children }: { children: ReactNode }): ReactElement {
   useUserSync();
+  useHistorySync();
   return <>{children}</>;
 }

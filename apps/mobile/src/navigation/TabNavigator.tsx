@@ -2,10 +2,14 @@ import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@reac
 import type { LucideIcon } from 'lucide-react-native';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccountScreen } from '../features/account/AccountScreen.tsx';
+import { useNotificationSchedule } from '../features/notifications/useNotificationSchedule.ts';
+import { useNotificationTaps } from '../features/notifications/useNotificationTaps.ts';
 import { PracticeScreen } from '../features/practice/PracticeScreen.tsx';
+import { ProgressScreen } from '../features/progress/ProgressScreen.tsx';
 import { Icon } from '../ui/Icon.tsx';
 import { fontFamilies, spacing, useTheme } from '../ui/theme.ts';
 import type { TabParamList } from './routes.ts';
@@ -23,6 +27,8 @@ function createTabOptions(icon: LucideIcon): BottomTabNavigationOptions {
 export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useNotificationSchedule();
+  useNotificationTaps();
   return (
     <Tab.Navigator
       screenOptions={{
@@ -40,6 +46,7 @@ export function TabNavigator(): ReactElement {
       }}
     >
       <Tab.Screen name="Practice" component={PracticeScreen} options={createTabOptions(MessagesSquare)} />
+      <Tab.Screen name="Progress" component={ProgressScreen} options={createTabOptions(TrendingUp)} />
       <Tab.Screen name="Account" component={AccountScreen} options={createTabOptions(CircleUser)} />
     </Tab.Navigator>
   );

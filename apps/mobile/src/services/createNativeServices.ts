@@ -1,9 +1,14 @@
 import { createApiClient } from '../api/apiClient.ts';
 import { createAuthStore } from '../api/authStore.ts';
 import { createHttpTransport } from '../api/httpTransport.ts';
+import { createLocalStore } from '../storage/createLocalStore.ts';
+import { openNativeDatabase } from './nativeDatabase.ts';
 import { createNativeNetworkMonitor } from './nativeNetworkMonitor.ts';
 import { nativeTokenStore } from './nativeTokenStore.ts';
+import { createNativeNotificationScheduler } from './notifications/nativeNotificationScheduler.ts';
 import type { Services } from './services.ts';
+import { createNativeSpeechRecognizer } from './speech/nativeSpeechRecognizer.ts';
+import { createNativeSpeechSynthesizer } from './speech/nativeSpeechSynthesizer.ts';
 
 export function createNativeServices(apiUrl: string): Services {
   const authStore = createAuthStore(nativeTokenStore);
@@ -12,5 +17,11 @@ export function createNativeServices(apiUrl: string): Services {
     apiClient,
     authStore,
     networkMonitor: createNativeNetworkMonitor(),
+    localStore: createLocalStore(openNativeDatabase),
+    speechRecognizer: createNativeSpeechRecognizer(),
+    speechSynthesizer: createNativeSpeechSynthesizer(),
+    notificationScheduler: createNativeNotificationScheduler(),
+    // Skia is linked into the native app.
+    loadChartRuntime: () => Promise.resolve(),
   };
 }

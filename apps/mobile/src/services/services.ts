@@ -1,14 +1,24 @@
 import { createContext } from 'react';
 import type { ApiClient } from '../api/apiClient.ts';
 import type { AuthStore } from '../api/authStore.ts';
+import type { LocalStore } from '../storage/localStore.ts';
 import { useRequiredContext } from '../ui/useRequiredContext.ts';
 import type { NetworkMonitor } from './networkMonitor.ts';
+import type { NotificationScheduler } from './notifications/notificationScheduler.ts';
+import type { SpeechRecognizer } from './speech/speechRecognizer.ts';
+import type { SpeechSynthesizer } from './speech/speechSynthesizer.ts';
 
 /** Everything that the app needs from the device and the network. The entry point supplies it. */
 export interface Services {
   apiClient: ApiClient;
   authStore: AuthStore;
   networkMonitor: NetworkMonitor;
+  localStore: LocalStore;
+  speechRecognizer: SpeechRecognizer;
+  speechSynthesizer: SpeechSynthesizer;
+  notificationScheduler: NotificationScheduler;
+  /** Resolves once Skia can be imported. */
+  loadChartRuntime: () => Promise<void>;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

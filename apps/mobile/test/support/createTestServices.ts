@@ -1,8 +1,13 @@
+import { createFakeNotificationScheduler } from '@coach/dev-mobile/src/fakes/fakeNotificationScheduler.ts';
+import { createFakeSpeechRecognizer } from '@coach/dev-mobile/src/fakes/fakeSpeechRecognizer.ts';
+import { createFakeSpeechSynthesizer } from '@coach/dev-mobile/src/fakes/fakeSpeechSynthesizer.ts';
 import { createApiClient } from '../../src/api/apiClient.ts';
 import { createAuthStore } from '../../src/api/authStore.ts';
+import { createLocalStore } from '../../src/storage/createLocalStore.ts';
 import { createEntitlement, createPracticeAccess, createTokens, createUser } from './accountFixtures.ts';
 import { createFakeApi } from './fakeApi.ts';
 import { createFakeNetworkMonitor, createMemoryTokenStore } from './fakeDevice.ts';
+import { openMemoryDatabase } from './openMemoryDatabase.ts';
 
 /** `handlers` answers API routes by name, and the returned `api` holds their mocks. Other keys replace services. */
 export function createTestServices({ tier = 'free', isSignedIn = true, handlers = {}, ...overrides } = {}) {
@@ -23,6 +28,11 @@ export function createTestServices({ tier = 'free', isSignedIn = true, handlers 
     apiClient: createApiClient(transport, authStore),
     authStore,
     networkMonitor: createFakeNetworkMonitor(),
+    localStore: { ...createLocalStore(openMemoryDatabase), isNewInstallation: async () => false },
+    speechRecognizer: createFakeSpeechRecognizer(),
+    speechSynthesizer: createFakeSpeechSynthesizer(),
+    notificationScheduler: createFakeNotificationScheduler(),
+    loadChartRuntime: () => Promise.reject(new Error('Skia is unavailable in Jest')),
     ...overrides,
   };
 }

@@ -5,6 +5,8 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import type { DevServices } from '../createDevServices.ts';
 import { InboxSection } from './InboxSection.tsx';
+import { NotificationSection } from './NotificationSection.tsx';
+import { VoiceSection } from './VoiceSection.tsx';
 
 interface DevPanelProps {
   services: DevServices;
@@ -20,6 +22,8 @@ export function DevPanel({ services, controlUrl }: DevPanelProps): ReactElement 
           Dev panel
         </Text>
         <InboxSection controlUrl={controlUrl} />
+        <VoiceSection recognizer={services.speechRecognizer} synthesizer={services.speechSynthesizer} />
+        <NotificationSection scheduler={services.notificationScheduler} />
       </QueryClientProvider>
     </ServicesContext>
   );
