@@ -1,4 +1,4 @@
-import { MAX_LEADERSHIP_SCORE, type Progress } from '@coach/domain/progress';
+import type { Progress } from '@coach/domain/progress';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../ui/theme.ts';
@@ -12,7 +12,7 @@ export function ProgressFigures({ progress }: { progress: Progress }): ReactElem
     <View style={styles.figures}>
       <LeadershipScore
         score={leadershipScore}
-        caption={`Out of ${MAX_LEADERSHIP_SCORE}, from the last ${recentSessions.length} sessions`}
+        caption={`From your last ${recentSessions.length} sessions`}
         sessionCount={sessionCount}
       />
       {axisSummary && (

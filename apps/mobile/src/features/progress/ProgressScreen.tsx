@@ -91,7 +91,7 @@ export function ProgressScreen({ navigation }: TabScreenProps<'Progress'>): Reac
         keyExtractor={(record) => record.sessionId}
         renderItem={renderRow}
         ListHeaderComponent={header}
-        ListEmptyComponent={isPro ? emptyState : null}
+        ListEmptyComponent={isPro && !hasSyncFailed ? emptyState : null}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={RENDER_WINDOW_SCREENS}
         refreshing={isRefreshing}

@@ -1,0 +1,65 @@
+import { AXES } from '@coach/domain/axis';
+import { routes } from '@coach/domain/routes';
+import { expect, test } from './support/fixtures.ts';
+
+const SCENARIO_ID = 'extra-work-request';
+
+/** The fraction of the chart's pixel columns that contain the colour of its card's axis label. */
+async function measureLineCoverage(page, trendCard) {
+  const screenshot = await trendCard.locator('canvas').screenshot();
+  const lineColor = await trendCard.getByText(/^[A-Z]/).evaluate((label) => getComputedStyle(label).color);
+  return page.evaluate(
+    async ([bytes, color]) => {
+      const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+      const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
+      context.drawImage(image, 0, 0);
+      const { data } = context.getImageData(0, 0, image.width, image.height);
+      const columns = new Set();
+      for (let offset = 0; offset < data.length; offset += 4) {
+        if (`rgb(${data.slice(offset, offset + 3).join(', ')})` === color)
+          columns.add((offset / 4) % image.width);
+      }
+      return columns.size / image.width;
+    },
+    [[...screenshot], lineColor],
+  );
+}
+
+test('acceptance 10: the leadership score appears after the third scored session', async ({ app, page }) => {
+  await app.signIn({ tier: 'pro' });
+  await app.completeSession(SCENARIO_ID);
+  await app.completeSession(SCENARIO_ID);
+  await app.openTab('Progress');
+  await expect(page.getByRole('group', { name: '2 sessions' })).toBeVisible();
+  await expect(page.getByText('Not enough sessions yet')).toBeVisible();
+
+  await app.openTab('Practice');
+  await app.startSession(SCENARIO_ID);
+  await page
+    .getByRole('textbox', { name: 'Your reply' })
+    .fill('No, I can’t take it on. My launch is next week.');
+  await app.getButton('Send').click();
+  await expect(page.getByText('1/12')).toBeVisible();
+  await app.getButton('Wrap up').click();
+  await app.getButton('Done').click();
+  await app.openTab('Progress');
+
+  const { savedSessions } = await app.request(routes.getHistoryChanges, { query: { cursor: 0 } });
+  const marks = savedSessions.flatMap(({ scorecard }) => AXES.map((axis) => scorecard[axis]));
+  const expectedScore = Math.round((marks.reduce((total, mark) => total + mark) * 20) / 12);
+  await expect(
+    page.getByRole('img', { name: `Leadership score: ${expectedScore} out of 100` }),
+  ).toBeVisible();
+  await expect(page.getByText('Not enough sessions yet')).toBeHidden();
+});
+
+test('a free user sees an example whose four trend lines are drawn', async ({ app, page }) => {
+  await app.signIn();
+  await app.openTab('Progress');
+  await expect(page.getByText('Example, not your results')).toBeVisible();
+
+  for (const axis of AXES) {
+    const trendCard = page.getByRole('img', { name: `${axis} trend` });
+    await expect.poll(() => measureLineCoverage(page, trendCard)).toBeGreaterThan(0.8);
+  }
+});
