@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { App } from '@coach/mobile/src/App.tsx';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
+import './src/browser.css';
 import { createDevServices } from './src/createDevServices.ts';
 import { DevFrame } from './src/DevFrame.tsx';
 import { DevPanel } from './src/panel/DevPanel.tsx';

@@ -1,7 +1,10 @@
 import { createApiClient } from '@coach/mobile/src/api/apiClient.ts';
 import { createAuthStore } from '@coach/mobile/src/api/authStore.ts';
 import { createHttpTransport } from '@coach/mobile/src/api/httpTransport.ts';
+import { createNativeHaptics } from '@coach/mobile/src/services/nativeHaptics.ts';
 import { createNativeNetworkMonitor } from '@coach/mobile/src/services/nativeNetworkMonitor.ts';
+import { createNativeRegionProvider } from '@coach/mobile/src/services/nativeRegionProvider.ts';
+import { createNativeTextSharer } from '@coach/mobile/src/services/nativeTextSharer.ts';
 import type { Services } from '@coach/mobile/src/services/services.ts';
 import { createLocalStore } from '@coach/mobile/src/storage/createLocalStore.ts';
 import { openAsync } from '@op-engineering/op-sqlite';
@@ -29,6 +32,9 @@ export function createDevServices({ apiUrl, controlUrl }: ServerUrls): DevServic
     apiClient,
     authStore,
     networkMonitor: createNativeNetworkMonitor(),
+    regionProvider: createNativeRegionProvider(),
+    textSharer: createNativeTextSharer(),
+    haptics: createNativeHaptics(),
     localStore: createLocalStore(() => openAsync({ name: 'coach.sqlite' })),
     speechRecognizer: createFakeSpeechRecognizer(),
     speechSynthesizer: createFakeSpeechSynthesizer(),

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useHistorySync } from '../api/history.ts';
 import { useUserSync } from '../api/user.ts';
+import { ConversationProvider } from '../features/conversation/ConversationProvider.tsx';
 
 /** Providers and background work that live while a user is signed in, inside the navigation container. */
 export function SignedInProviders({ children }: { children: ReactNode }): ReactElement {
   useUserSync();
   useHistorySync();
-  return <>{children}</>;
+  return <ConversationProvider>{children}</ConversationProvider>;
 }

@@ -3,7 +3,10 @@ import { createAuthStore } from '../api/authStore.ts';
 import { createHttpTransport } from '../api/httpTransport.ts';
 import { createLocalStore } from '../storage/createLocalStore.ts';
 import { openNativeDatabase } from './nativeDatabase.ts';
+import { createNativeHaptics } from './nativeHaptics.ts';
 import { createNativeNetworkMonitor } from './nativeNetworkMonitor.ts';
+import { createNativeRegionProvider } from './nativeRegionProvider.ts';
+import { createNativeTextSharer } from './nativeTextSharer.ts';
 import { nativeTokenStore } from './nativeTokenStore.ts';
 import { createNativeNotificationScheduler } from './notifications/nativeNotificationScheduler.ts';
 import type { Services } from './services.ts';
@@ -17,6 +20,9 @@ export function createNativeServices(apiUrl: string): Services {
     apiClient,
     authStore,
     networkMonitor: createNativeNetworkMonitor(),
+    regionProvider: createNativeRegionProvider(),
+    textSharer: createNativeTextSharer(),
+    haptics: createNativeHaptics(),
     localStore: createLocalStore(openNativeDatabase),
     speechRecognizer: createNativeSpeechRecognizer(),
     speechSynthesizer: createNativeSpeechSynthesizer(),

@@ -3,16 +3,22 @@ import type { ApiClient } from '../api/apiClient.ts';
 import type { AuthStore } from '../api/authStore.ts';
 import type { LocalStore } from '../storage/localStore.ts';
 import { useRequiredContext } from '../ui/useRequiredContext.ts';
+import type { Haptics } from './haptics.ts';
 import type { NetworkMonitor } from './networkMonitor.ts';
 import type { NotificationScheduler } from './notifications/notificationScheduler.ts';
+import type { RegionProvider } from './regionProvider.ts';
 import type { SpeechRecognizer } from './speech/speechRecognizer.ts';
 import type { SpeechSynthesizer } from './speech/speechSynthesizer.ts';
+import type { TextSharer } from './textSharer.ts';
 
 /** Everything that the app needs from the device and the network. The entry point supplies it. */
 export interface Services {
   apiClient: ApiClient;
   authStore: AuthStore;
   networkMonitor: NetworkMonitor;
+  regionProvider: RegionProvider;
+  textSharer: TextSharer;
+  haptics: Haptics;
   localStore: LocalStore;
   speechRecognizer: SpeechRecognizer;
   speechSynthesizer: SpeechSynthesizer;

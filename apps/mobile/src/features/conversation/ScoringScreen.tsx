@@ -1,0 +1,110 @@
+import type { Scenario } from '@coach/domain/scenario';
+import type { Session } from '@coach/domain/session';
+import { hasEnded } from '@coach/domain/sessionRules';
+import { useNavigation } from '@react-navigation/native';
+import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactElement, useEffect, useState } from 'react';
+import { hasErrorCode } from '../../api/apiError.ts';
+import { getErrorMessage } from '../../api/errorMessages.ts';
+import { useScoringQuery } from '../../api/sessions.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { useTier } from '../../services/billing/useEntitlement.ts';
+import { useServices } from '../../services/services.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { EmptyState, ErrorState, LoadingState } from '../../ui/StateViews.tsx';
+import { ConversationLoader, type ConversationProps } from './ConversationLoader.tsx';
+import { ReturnHomeButton } from './ReturnHomeButton.tsx';
+import { useConversationField } from './state/useConversationField.ts';
+import { useRedirect } from './useRedirect.ts';
+
+function ScoringProgress({ scenario }: { scenario: Scenario }): ReactElement {
+  return (
+    <Screen>
+      <LoadingState label={`Scoring your conversation with ${scenario.character.name}`} />
+    </Screen>
+  );
+}
+
+/** Shows a free session's interstitial once. Returns true until it has closed. */
+function useInterstitial(session: Session): boolean {
+  const { adProvider } = useServices();
+  const tier = useTier();
+  const [isAdPending, setIsAdPending] = useState(session.tier === 'free' && tier === 'free');
+  useEffect(() => {
+    if (isAdPending) void adProvider.showInterstitial().then(() => setIsAdPending(false));
+  }, [adProvider, isAdPending]);
+  return isAdPending;
+}
+
+function ScoringRequest({ session, scenario }: { session: Session; scenario: Scenario }): ReactElement {
+  const { isSuccess, error, refetch } = useScoringQuery(session.id);
+  const isAdPending = useInterstitial(session);
+  useRedirect(isSuccess && !isAdPending, 'Scorecard', session.id);
+
+  if (!error) return <ScoringProgress scenario={scenario} />;
+  return (
+    <Screen footer={<ReturnHomeButton variant="secondary" />}>
+      {hasErrorCode(error, 'not_found') ? (
+        <EmptyState
+          icon={MessageSquareOff}
+          title="Nothing to score"
+          message="This conversation is no longer stored."
+        />
+      ) : (
+        <ErrorState
+          title="Scoring failed, retry"
+          message={getErrorMessage(error, {
+            scoring_failed: 'Your conversation is safe. Retry now, or come back to it from Practice.',
+          })}
+          onRetry={() => void refetch()}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Scoring and the ad wait for the wrap-up, whose safety check can still end in a crisis stop. */
+function Scoring({ controller, state: { session }, scenario }: ConversationProps): ReactElement {
+  const navigation = useNavigation();
+  const isWrapUpPending = useConversationField(controller, 'isWrapUpPending');
+  const deliveryStatus = useConversationField(controller, 'deliveryStatus');
+  useRedirect(!isWrapUpPending && !hasEnded(session), 'Conversation', session.id);
+
+  if (deliveryStatus === 'held' || deliveryStatus === 'stalled') {
+    return (
+      <Screen footer={<ReturnHomeButton variant="secondary" />}>
+        <EmptyState
+          icon={WifiOff}
+          title="Waiting for a connection"
+          message="Your conversation is safe. We’ll wrap it up as soon as we can reach the server, even if you leave this screen."
+        >
+          <Button label="Retry" onPress={controller.retryDelivery} />
+          <Button
+            label="Support lines"
+            variant="text"
+            size="small"
+            onPress={() => navigation.navigate('SupportLines')}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  if (deliveryStatus || !hasEnded(session)) return <ScoringProgress scenario={scenario} />;
+  if (session.status === 'scoring' || session.status === 'scored')
+    return <ScoringRequest session={session} scenario={scenario} />;
+  return (
+    <Screen footer={<ReturnHomeButton />}>
+      <EmptyState
+        icon={MessageSquareOff}
+        title="Nothing to score"
+        message="This session ended without a scorecard. Come back whenever you’re ready."
+      />
+    </Screen>
+  );
+}
+
+export function ScoringScreen({ route }: ScreenProps<'Scoring'>): ReactElement {
+  return <ConversationLoader sessionId={route.params.sessionId} component={Scoring} />;
+}

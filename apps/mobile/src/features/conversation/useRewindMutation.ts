@@ -1,0 +1,22 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { getErrorMessage } from '../../api/errorMessages.ts';
+import { useToast } from '../../ui/Toast.tsx';
+import type { ConversationController } from './state/conversationController.ts';
+
+const CONFLICT_MESSAGE = 'This conversation moved on somewhere else, so nothing was rewound.';
+
+export function useRewindMutation(controller: ConversationController): UseMutationResult<void, Error, void> {
+  const showToast = useToast();
+  return useMutation({
+    mutationFn: controller.rewindSession,
+    onSuccess: () => showToast('Rewound. Try that line again.'),
+    onError: (error) =>
+      showToast(
+        getErrorMessage(error, {
+          version_conflict: CONFLICT_MESSAGE,
+          rewind_unavailable: CONFLICT_MESSAGE,
+          session_not_active: CONFLICT_MESSAGE,
+        }),
+      ),
+  });
+}

@@ -1,0 +1,4 @@
+export interface Haptics {
+  /** Confirms a press-and-hold gesture. */
+  playImpact: () => void;
+}
