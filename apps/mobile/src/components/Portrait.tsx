@@ -32,7 +32,7 @@ export const Portrait = memo(function Portrait({
 }: PortraitProps): ReactElement {
   const { backgroundColor, skinColor, hairColor, clothingColor, hairStyle, facialHair, accessory } =
     parameters;
-  const { backPath, frontPath, highlightPath } = HAIR_SHAPES[hairStyle];
+  const { backPath, frontPath, highlightPath, coversEars } = HAIR_SHAPES[hairStyle];
   const expression = getExpression(emotion);
   const headTransform = `rotate(${expression.headTiltDegrees} 50 68)`;
 
@@ -49,15 +49,14 @@ export const Portrait = memo(function Portrait({
           <Path d={SHOULDERS_PATH} fill={clothingColor} />
           <Path d={COLLAR_PATH} stroke="#FFFFFF" strokeOpacity={0.2} strokeWidth={2} />
           <G transform={headTransform}>
-            {[30.6, 69.4].map((x) => (
-              <Ellipse key={x} cx={x} cy={50} rx={3} ry={4.6} fill={skinColor} />
-            ))}
+            {!coversEars &&
+              [30.6, 69.4].map((x) => <Ellipse key={x} cx={x} cy={50} rx={3} ry={4.6} fill={skinColor} />)}
             <Path d={FACE_PATH} fill={skinColor} />
             {facialHair === 'stubble' && <Path d={STUBBLE_PATH} fill={hairColor} opacity={0.25} />}
             {facialHair === 'beard' && (
               <>
                 <Path d={BEARD_PATH} fill={hairColor} />
-                <Ellipse cx={50} cy={63.4} rx={7.8} ry={3.8} fill={skinColor} />
+                <Ellipse cx={50} cy={63.4} rx={7} ry={3.2} fill={skinColor} />
               </>
             )}
             <FacialFeatures parameters={parameters} expression={expression} />

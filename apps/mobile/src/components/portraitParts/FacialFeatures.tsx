@@ -4,7 +4,7 @@ import { Circle, Ellipse, G, Path } from 'react-native-svg';
 import type { Expression } from './expressions.ts';
 
 const LINE_COLOR = '#241713';
-const LIP_COLOR = '#5C211C';
+const LIP_COLOR = '#451512';
 const BLUSH_COLOR = '#D9483B';
 
 interface FacialFeaturesProps {

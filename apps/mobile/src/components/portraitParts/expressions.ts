@@ -27,7 +27,7 @@ const NEUTRAL_EXPRESSION: Expression = {
   gazeX: 0,
   gazeY: 0,
   mouthHalfWidth: 5.2,
-  mouthCurve: 1.4,
+  mouthCurve: 2.2,
   mouthOpening: 0,
   mouthSkew: 0,
   blushOpacity: 0.12,

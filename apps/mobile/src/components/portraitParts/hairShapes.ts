@@ -8,16 +8,19 @@ interface HairShape {
   frontPath?: string;
   /** Stroked in translucent white. */
   highlightPath: string;
+  coversEars?: boolean;
 }
 
 export const HAIR_SHAPES: Record<PortraitParameters['hairStyle'], HairShape> = {
   long: {
+    coversEars: true,
     backPath:
       'M50 15C33 15 25 28 25 45C25 60 24 72 21 84Q35 90 50 86Q65 90 79 84C76 72 75 60 75 45C75 28 67 15 50 15Z',
     frontPath: 'M50 18C35 18 27 30 27 52L31 51C32 40 45 37 52 28C56 36 68 40 69 51L73 52C73 30 65 18 50 18Z',
     highlightPath: 'M46 22Q35 26 31 37M58 23Q66 27 69 36',
   },
   wavy: {
+    coversEars: true,
     backPath:
       'M50 15C35 14 26 24 26 36C26 43 20 46 22 54C24 61 17 65 20 73C22 82 34 85 50 82C66 85 78 82 80 73C83 65 76 61 78 54C80 46 74 43 74 36C74 24 65 14 50 15Z',
     frontPath:
@@ -25,6 +28,7 @@ export const HAIR_SHAPES: Record<PortraitParameters['hairStyle'], HairShape> = {
     highlightPath: 'M45 23C52 29 61 25 68 35M26 58Q27 63 24 68M74 58Q73 63 76 68',
   },
   bob: {
+    coversEars: true,
     backPath:
       'M50 15C33 15 24 28 24 46C24 56 24 64 28 70Q33 73 42 71H58Q67 73 72 70C76 64 76 56 76 46C76 28 67 15 50 15Z',
     frontPath:
@@ -75,6 +79,7 @@ export const HAIR_SHAPES: Record<PortraitParameters['hairStyle'], HairShape> = {
   },
   bald: { highlightPath: 'M40 29Q45 25 52 25.5' },
   headscarf: {
+    coversEars: true,
     frontPath:
       'M50 15C33 15 25 28 25 46C25 58 28 67 32 74L27 82Q50 102 73 82L68 74C72 67 75 58 75 46C75 28 67 15 50 15ZM50 29C58 31 67 37 67.5 48C67 62 59 72 50 72C41 72 33 62 32.5 48C33 37 42 31 50 29Z',
     highlightPath: 'M30 42Q34 27 54 22M36 76Q52 84 67 68M38 84Q54 90 66 79',

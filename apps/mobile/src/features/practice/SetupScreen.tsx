@@ -37,7 +37,7 @@ export function SetupScreen({ navigation, route: { params } }: ScreenProps<'Setu
       footer={
         <>
           {voiceAccess.failureMessage !== null && (
-            <Banner tone="warning" title="Switched to text" message={voiceAccess.failureMessage} />
+            <Banner tone="warning" message={voiceAccess.failureMessage} />
           )}
           <StartPanel setup={{ scenarioId, difficulty, mode }} disabled={voiceAccess.isRequesting} />
         </>
