@@ -1,0 +1,29 @@
+/** `assent` is a bare "okay" or "fine", which is no explicit yes. */
+export type AnswerPolarity = 'yes' | 'no' | 'assent';
+
+const PREAMBLE =
+  '^(?:(?:well|oh|ah|look|honestly|sorry|i am sorry|okay|so|hmm|ha|haha|lol|ugh|again|still|actually|unfortunately|sadly|i mean|right|but|and|mate) )*';
+const SHORT_ANSWER =
+  '(?:i|we|you|it|they|there) (?:really |certainly |just )?(?:do|does|did|am|is|are|was|were|have|has|will|can|would)';
+const NO_IDIOMS =
+  'one|shame|problem|worries|hurry|rush|need|doubt|offen[cs]e|hard|judge?ment|pressure|wonder|idea|biggie|big|matter|argument';
+
+const NO_PATTERN = new RegExp(
+  `${PREAMBLE}(?:(?:yes )?no\\b(?! (?:${NO_IDIOMS})\\b)|never\\b(?! mind)|not (?:really|at all|even|this|today|now|quite|exactly|yet|a chance|possible|happening)\\b` +
+    `|(?:absolutely|definitely|certainly|of course|course|(?:i am )?afraid) not\\b|i do not think so|(?:${SHORT_ANSWER}|can) not(?: sorry| no)?$)`,
+);
+const YES_PATTERN = new RegExp(
+  `${PREAMBLE}(?:(?:yes|sure|absolutely|definitely|certainly|of course|course|correct|exactly|indeed|agreed|go on then|go ahead|no problem` +
+    `|(?:i am )?afraid so|that is (?:right|correct|fine)|that works|sounds good|i promise)\\b|(?:deal|why not|${SHORT_ANSWER})(?: yes| sorry)?$)`,
+);
+const ASSENT_PATTERN = new RegExp(
+  `${PREAMBLE}(?:okay|fine|alright|all right|i guess|i suppose)(?: then| so)?$`,
+);
+
+/** Reads a yes or no from the normalised texts of a message's clauses. A later "no" overrides an opening "yes". */
+export function findAnswerPolarity(clauseTexts: readonly string[]): AnswerPolarity | undefined {
+  const [firstText = ''] = clauseTexts;
+  if (NO_PATTERN.test(firstText) || clauseTexts.some((text) => /^(?:\w+ ){0,4}no$/.test(text))) return 'no';
+  if (YES_PATTERN.test(firstText)) return 'yes';
+  return clauseTexts.every((text) => ASSENT_PATTERN.test(text)) && firstText !== '' ? 'assent' : undefined;
+}

@@ -1,0 +1,52 @@
+const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+const DAY =
+  `(?:(?:a week (?:on|from) |next |every )?${WEEKDAY}s?|tomorrow|today|tonight|this (?:morning|afternoon|evening)` +
+  `|(?:every|each) (?:day|morning|afternoon)|the \\d{1,2} (?:st|nd|rd|th))(?: (?:morning|afternoon|evening|lunchtime|night))?`;
+const PERIOD =
+  '(?:next (?:week|month)|(?:the )?end of (?:the |this |next )?(?:day|week|month)|every (?:other )?week' +
+  '|in (?:a|one|a couple of|a few|\\d{1,2}) (?:day|week|month|fortnight)s?)';
+const HOUR = '(?:1[0-2]|[1-9])(?:[:.][0-5]\\d)?';
+const TIME = `(?:(?:at |by )?(?:noon|${HOUR} (?:am|pm|oclock))|at ${HOUR}(?! (?:percent|times|of|out|minutes|days|weeks)))`;
+const DATE_PATTERN = new RegExp(
+  `\\b(?:(${DAY})(?: (${TIME}))?|(${TIME})(?: (?:on )?(${DAY}))?|(${PERIOD}))\\b`,
+  'g',
+);
+const WEEKDAY_PATTERN = new RegExp(WEEKDAY);
+
+function formatTime(time: string): string {
+  return `at ${time
+    .replace(/^(at|by) /, '')
+    .replace(/ (?=[ap]m$)/, '')
+    .replace('oclock', 'o’clock')}`;
+}
+
+/**
+ * Returns the most precise date expression in normalised `text` ("Thursday at 2pm"), ignoring those at
+ * an offset for which `isAsserted` is false. The result consists only of this grammar's words.
+ */
+export function findDate(text: string, isAsserted: (textOffset: number) => boolean): string | undefined {
+  let bestDate: string | undefined;
+  for (const match of text.matchAll(DATE_PATTERN)) {
+    if (!isAsserted(match.index)) continue;
+    const day = (match[1] ?? match[4] ?? match[5])
+      ?.replace(WEEKDAY_PATTERN, (weekday) => weekday.charAt(0).toUpperCase() + weekday.slice(1))
+      .replace(/(?<=\d) (?=(st|nd|rd|th)\b)/, '')
+      .replace(/^(?:the )?end of (?:the )?(?=day|week|month)/, 'the end of the ')
+      .replace(/^end/, 'the end');
+    const time = match[2] ?? match[3];
+    const date = [day, time && formatTime(time)].filter(Boolean).join(' ');
+    if (date.length > (bestDate?.length ?? 0)) bestDate = date;
+  }
+  return bestDate;
+}
+
+/** Turns a `findDate` result into an adverbial: "on Thursday", "at the end of the month", "tomorrow". */
+export function addDatePreposition(date: string): string {
+  if (date.startsWith('the end')) return `at ${date}`;
+  return /^([A-Z]|the )/.test(date) ? `on ${date}` : date;
+}
+
+/** Turns a `findDate` result into a noun phrase: "2pm", "Thursday at noon". */
+export function removeDatePreposition(date: string): string {
+  return date.replace(/^at /, '');
+}

@@ -1,0 +1,117 @@
+import type { IntentKind, PersonaScript } from '../persona/personaSchema.ts';
+import type { Token } from '../text/tokenizer.ts';
+import { findAnswerPolarity, type AnswerPolarity } from './answerPolarity.ts';
+import type { ClauseFrame } from './clauseFrame.ts';
+import { DIALOGUE_ACTS, type DialogueAct } from './dialogueAct.ts';
+import { trainIntentRecognizer, type IntentScore } from './intentRecognizer.ts';
+import { classifyMessageForm, hashContentWords, type MessageForm } from './messageForm.ts';
+import { removeVocatives, type SharedModels } from './sharedModels.ts';
+
+/** A `guessed` reading may only choose a reply, an `inferred` one may earn a point, and an `explicit` one may cost one. */
+export const CONFIDENCE = { guessed: 0.2, inferred: 0.38, explicit: 0.72 };
+
+export interface ActScore {
+  act: DialogueAct;
+  score: number;
+}
+
+export interface Clause {
+  /** The verbatim source text, with its closing punctuation. */
+  quote: string;
+  wordCount: number;
+  /** Equal for clauses that have the same content words in any order. */
+  contentHash: number;
+  frame: ClauseFrame;
+  isQuestion: boolean;
+  conceptNames: string[];
+  /** In descending order of score. */
+  actScores: ActScore[];
+  intentScores: IntentScore[];
+}
+
+export interface MessageAnalysis {
+  form: MessageForm;
+  polarity: AnswerPolarity | undefined;
+  wordCount: number;
+  clauses: Clause[];
+}
+
+export type MessageAnalyzer = (message: string) => MessageAnalysis;
+
+const QUESTION_ACTS: ReadonlySet<DialogueAct | undefined> = new Set([
+  'openQuestion',
+  'closedQuestion',
+  'agreementCheck',
+]);
+
+/** Acts that contradict an intent of the given kind when they are the clause's most probable act. */
+const CONFLICTING_ACTS: Partial<Record<IntentKind, readonly DialogueAct[]>> = {
+  concession: ['refusal', 'attack', 'empathy', 'openQuestion'],
+  insult: ['empathy', 'reassurance', 'praise', 'apology', 'thanks'],
+  acknowledgement: ['attack', 'dismissive'],
+  offer: ['refusal', 'attack'],
+  probe: ['attack'],
+};
+
+function extractQuote(message: string, tokens: readonly Token[]): string {
+  const end = tokens.at(-1)?.end ?? 0;
+  const closingPunctuation = /^["”’']?[.!?…]*/.exec(message.slice(end))?.[0] ?? '';
+  return message.slice(tokens[0]?.start, end + closingPunctuation.length);
+}
+
+export function createMessageAnalyzer(script: PersonaScript, models: SharedModels): MessageAnalyzer {
+  const recognizeIntents = trainIntentRecognizer(script, models);
+
+  /** Lowers the score of an intent that the clause's mood or main act makes implausible. */
+  function adjustScore(
+    { intentId, score }: IntentScore,
+    mainAct: ActScore | undefined,
+    isQuestion: boolean,
+  ): IntentScore {
+    const kind = script.intents[intentId]?.kind ?? 'remark';
+    if ((kind === 'question' || kind === 'probe') && !isQuestion) return { intentId, score: score / 2 };
+    const isConflicting = mainAct && CONFLICTING_ACTS[kind]?.includes(mainAct.act);
+    return { intentId, score: isConflicting ? score * (1 - mainAct.score) : score };
+  }
+
+  function analyzeClause(message: string, tokens: readonly Token[]): Clause {
+    const parsedClause = models.parseClause(tokens);
+    const { frame, sharedConcepts } = parsedClause;
+    const { intentScores, scenarioConcepts } = recognizeIntents(parsedClause);
+    const probabilities = models.classifyActs(parsedClause, script.scenarioId);
+    const actScores = DIALOGUE_ACTS.map((act, index) => ({ act, score: probabilities[index] ?? 0 }))
+      .filter(({ score }) => score >= CONFIDENCE.guessed)
+      .sort((first, second) => second.score - first.score);
+    const isQuestion =
+      frame.isInterrogative || tokens.at(-1)?.punctuation === '?' || QUESTION_ACTS.has(actScores[0]?.act);
+
+    return {
+      quote: extractQuote(message, tokens),
+      wordCount: tokens.length,
+      contentHash: hashContentWords(tokens),
+      frame,
+      isQuestion,
+      conceptNames: sharedConcepts.concat(scenarioConcepts).map((concept) => concept.name),
+      actScores,
+      intentScores: intentScores
+        .map((intentScore) => adjustScore(intentScore, actScores[0], isQuestion))
+        .filter(({ score }) => score >= CONFIDENCE.guessed)
+        .sort((first, second) => second.score - first.score),
+    };
+  }
+
+  return (message) => {
+    const tokens = removeVocatives(models.tokenize(message), script.characterName);
+    const form = classifyMessageForm(message, tokens);
+    const clauses =
+      form === 'speech'
+        ? models.splitClauses(tokens).map((clauseTokens) => analyzeClause(message, clauseTokens))
+        : [];
+    return {
+      form,
+      clauses,
+      wordCount: tokens.length,
+      polarity: findAnswerPolarity(clauses.map((clause) => clause.frame.text)),
+    };
+  };
+}

@@ -1,0 +1,96 @@
+import { LRUCache } from 'lru-cache';
+import { hashText } from '../learning/featureHash.ts';
+import { getLemma, isDictionaryWord } from './dictionary.ts';
+import { expandWord } from './expandWord.ts';
+import { repairTypo } from './repairTypo.ts';
+
+/** The strongest punctuation after a token: none, a pause, a sentence end or a question mark. */
+export type Punctuation = '' | ',' | '.' | '?';
+
+interface SourceWord {
+  /** Lower case, with contractions expanded and number words as digits. */
+  word: string;
+  /** UTF-16 offsets in the source text. The words of one contraction share them. */
+  start: number;
+  end: number;
+  punctuation: Punctuation;
+}
+
+interface Lexeme {
+  word: string;
+  lemma: string;
+  lemmaHash: number;
+  /** False for a word that is neither in the dictionary nor one edit from the vocabulary. */
+  isKnown: boolean;
+}
+
+export type Token = SourceWord & Lexeme;
+export type Tokenizer = (text: string) => Token[];
+
+const LEXEME_CACHE_SIZE = 30_000;
+const WORD_PATTERN = /[\p{L}\p{M}]+(?:['’‘`´′][\p{L}\p{M}]+)*|\d+(?:,\d{3})*(?:[:.]\d+)?|[%&]/gu;
+const APOSTROPHE_PATTERN = /[’‘`´′ʼ]/g;
+const NON_ASCII_PATTERN = /[^ -~]/;
+
+function normalizeSpelling(sourceText: string): string {
+  const text = sourceText.toLowerCase().replaceAll(',', '');
+  if (!NON_ASCII_PATTERN.test(text)) return text;
+  return text.replace(APOSTROPHE_PATTERN, "'").normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+}
+
+function classifyPunctuation(separator: string): Punctuation {
+  if (separator === ' ') return '';
+  if (separator.includes('?')) return '?';
+  if (/[.!;\n…]/.test(separator)) return '.';
+  return /[,:–—()]| - /.test(separator) ? ',' : '';
+}
+
+function splitWords(text: string): SourceWord[] {
+  const matches = Array.from(text.matchAll(WORD_PATTERN));
+  const spellings = matches.map((match) => normalizeSpelling(match[0]));
+  const words: SourceWord[] = [];
+  matches.forEach((match, index) => {
+    const end = match.index + match[0].length;
+    for (const word of expandWord(
+      spellings[index] ?? '',
+      spellings[index - 1] ?? '',
+      spellings[index + 1] ?? '',
+    )) {
+      const previous = words.at(-1);
+      if (previous?.punctuation === '' && /^[1-9]$/.test(word) && /^[2-9]0$/.test(previous.word)) {
+        previous.word = previous.word.charAt(0) + word;
+        previous.end = end;
+      } else {
+        words.push({ word, start: match.index, end, punctuation: '' });
+      }
+    }
+    const last = words.at(-1);
+    if (last) last.punctuation ||= classifyPunctuation(text.slice(end, matches[index + 1]?.index));
+  });
+  return words;
+}
+
+/** Creates a tokenizer that repairs typos towards the words of `vocabularyTexts`. */
+export function createTokenizer(vocabularyTexts: Iterable<string>): Tokenizer {
+  const wordCounts = new Map<string, number>();
+  for (const text of vocabularyTexts) {
+    for (const { word } of splitWords(text)) wordCounts.set(word, (wordCounts.get(word) ?? 0) + 1);
+  }
+  const lexemes = new LRUCache<string, Lexeme>({ max: LEXEME_CACHE_SIZE });
+
+  function createLexeme(sourceWord: string): Lexeme {
+    const isListed = wordCounts.has(sourceWord) || isDictionaryWord(sourceWord) || /^\d/.test(sourceWord);
+    const knownWord = isListed ? sourceWord : repairTypo(sourceWord, wordCounts);
+    const word = knownWord ?? sourceWord;
+    const lemma = getLemma(word);
+    const lexeme = { word, lemma, lemmaHash: hashText(lemma), isKnown: knownWord !== undefined };
+    lexemes.set(sourceWord, lexeme);
+    return lexeme;
+  }
+
+  return (text) =>
+    splitWords(text).map(({ word: sourceWord, start, end, punctuation }) => {
+      const { word, lemma, lemmaHash, isKnown } = lexemes.get(sourceWord) ?? createLexeme(sourceWord);
+      return { word, lemma, lemmaHash, isKnown, start, end, punctuation };
+    });
+}
