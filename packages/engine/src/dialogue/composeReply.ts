@@ -1,0 +1,155 @@
+import type { Line } from '../persona/compilePersona.ts';
+import { addReadBack, continueReply } from './continueReply.ts';
+import { DIFFICULTY_SETTINGS } from './dialogue.ts';
+import { hasFlag, setFlags } from './dialogueState.ts';
+import {
+  listAnswerReactions,
+  listCoreReactions,
+  listDisruptionReactions,
+  listStatementReactions,
+  listUrgentReactions,
+  type Exchange,
+  type Reaction,
+} from './reactions.ts';
+import type { RenderedLine, ReplyBuilder } from './replyBuilder.ts';
+
+interface SelectedReaction extends RenderedLine {
+  reaction: Reaction;
+}
+
+const MAX_REPLY_WORD_COUNT = 45;
+/** The length at which a message counts as long, for a persona with an interruption factor of 1. */
+const LONG_MESSAGE_WORD_COUNT = 48;
+/** Statements that deserve a reaction even when the message also asks a question. */
+const NOTABLE_SOURCES: ReadonlySet<Reaction['source']> = new Set([
+  'proposition',
+  'request',
+  'offer',
+  'mistake',
+]);
+
+function selectReaction(
+  builder: ReplyBuilder,
+  reactions: readonly Reaction[],
+  accepts?: (line: Line) => boolean,
+): SelectedReaction | undefined {
+  for (const reaction of reactions) {
+    const query = {
+      ...reaction,
+      accepts: (line: Line) => reaction.accepts?.(line) !== false && accepts?.(line) !== false,
+    };
+    const renderedLine = builder.findLine(reaction.lines, query);
+    if (renderedLine) return { ...renderedLine, reaction };
+  }
+  return undefined;
+}
+
+/** Selects a reaction that can precede `main`: one that asks nothing and fits within the reply's length. */
+function selectLeadIn(
+  builder: ReplyBuilder,
+  reactions: readonly Reaction[],
+  main: SelectedReaction,
+): SelectedReaction | undefined {
+  return selectReaction(
+    builder,
+    reactions,
+    (line) =>
+      !line.asks && !line.text.endsWith('?') && line.wordCount + main.line.wordCount <= MAX_REPLY_WORD_COUNT,
+  );
+}
+
+/** Returns at most two reactions, by the priorities of the dialogue policy. */
+function selectReactions(builder: ReplyBuilder, exchange: Exchange): SelectedReaction[] {
+  const disruption = selectReaction(builder, listDisruptionReactions(exchange));
+  if (disruption) return [disruption];
+
+  const { reading, events } = exchange;
+  const coreReactions = listCoreReactions(exchange);
+  const isQuestionHeard = !reading.isRepetition && !reading.hostility && !reading.concession;
+  const answer = isQuestionHeard ? selectReaction(builder, listAnswerReactions(exchange)) : undefined;
+  const urgentReactions = listUrgentReactions(exchange);
+  const statementReactions = listStatementReactions(exchange);
+  const notableReactions = statementReactions.filter(
+    ({ source, intent, isRepeated }) => intent && !isRepeated && NOTABLE_SOURCES.has(source),
+  );
+
+  if (answer) {
+    const leadIns = [
+      ...urgentReactions,
+      ...coreReactions,
+      ...(events.has('disclosure') ? [] : notableReactions),
+    ];
+    const leadIn = selectLeadIn(builder, leadIns, answer);
+    return leadIn ? [leadIn, answer] : [answer];
+  }
+
+  const isInterjection = !reading.hostility && !reading.concession;
+  const news = reading.concession
+    ? undefined
+    : selectReaction(builder, [...coreReactions, ...(isInterjection ? notableReactions : [])]);
+  const leadIn = news && selectLeadIn(builder, urgentReactions, news);
+  if (leadIn) return [leadIn, news];
+
+  const main = selectReaction(
+    builder,
+    [...urgentReactions, ...coreReactions, ...statementReactions],
+    (line) => !(events.has('yielding') && line.asks),
+  );
+  return main ? [main] : [];
+}
+
+function addInterruption(builder: ReplyBuilder, { persona, reading, events }: Exchange): void {
+  const { state, dialogue } = builder;
+  const { interruptionFactor } = persona.script;
+  const interval = DIFFICULTY_SETTINGS[dialogue.difficulty].interruptionInterval / interruptionFactor;
+  const isDue = state.exchangeCount - (state.lastInterruptionIndex ?? -1) >= interval;
+  const isProvoked =
+    reading.flags.has('act:hedge') ||
+    reading.analysis.wordCount >= LONG_MESSAGE_WORD_COUNT / Math.max(1, interruptionFactor);
+  const isReceptive =
+    hasFlag(state, 'yielded') || events.has('disclosure') || reading.flags.has('afterDisclosure');
+  if (
+    isDue &&
+    isProvoked &&
+    !isReceptive &&
+    !reading.hostility &&
+    builder.addFrom(persona.reactions.interruption)
+  ) {
+    state.lastInterruptionIndex = state.exchangeCount;
+    state.replyFlags.push('afterInterruption');
+  }
+}
+
+function recordReaction(builder: ReplyBuilder, { source }: Reaction): void {
+  const { state } = builder;
+  if (source === 'concessionCheck') state.replyFlags.push('afterCheck');
+  if (source === 'disclosure') {
+    state.replyFlags.push('afterDisclosure');
+    setFlags(state, 'disclosed');
+  }
+  // A guarded answer to a probing question hints at the hidden fact, as a cue does.
+  if (source === 'probe' && !hasFlag(state, 'disclosed')) builder.recordCue();
+}
+
+/** Adds the whole reply to `builder`, and returns whether it is a fallback: one that recognised nothing in the message. */
+export function composeReply(builder: ReplyBuilder, exchange: Exchange): boolean {
+  const { state } = builder;
+  addInterruption(builder, exchange);
+  const reactions = selectReactions(builder, exchange);
+  const main = reactions.at(-1);
+  if (
+    main?.reaction.source === 'closing' &&
+    hasFlag(state, 'yielded') &&
+    !hasFlag(state, 'concluded') &&
+    addReadBack(builder)
+  )
+    return false;
+
+  for (const selected of reactions) {
+    builder.addLine(selected);
+    recordReaction(builder, selected.reaction);
+  }
+  if (!main) builder.addFrom(exchange.persona.reactions.fallback);
+  continueReply(builder, exchange, main?.reaction.source ?? 'fallback', main?.line);
+  return !main || ['gibberish', 'topicWord', 'openQuestion', 'closedQuestion'].includes(main.reaction.source);
+}

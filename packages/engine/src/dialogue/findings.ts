@@ -1,0 +1,88 @@
+import type { DialogueAct } from '../analysis/dialogueAct.ts';
+import { CONFIDENCE, type Clause } from '../analysis/messageAnalyzer.ts';
+import type { Intent, Persona } from '../persona/compilePersona.ts';
+import type { IntentKind } from '../persona/personaSchema.ts';
+import { hasFlag, type DialogueState } from './dialogueState.ts';
+
+/** A clause, and the strength of the evidence that it performs some act or intent. */
+export interface Finding {
+  clause: Clause;
+  score: number;
+  intent?: Intent;
+}
+
+export interface IntentFinding extends Finding {
+  intent: Intent;
+  wasSaidBefore: boolean;
+}
+
+export interface Findings {
+  acts: Map<DialogueAct, Finding>;
+  intents: IntentFinding[];
+}
+
+/** Kinds of which one clause can hold several, as in "two went out unchecked and one cost 4,000". */
+const COMBINABLE_KINDS: readonly IntentKind[] = ['proposition', 'request', 'offer'];
+
+export function createIntentFinding(
+  state: DialogueState,
+  intent: Intent,
+  clause: Clause,
+  score: number,
+): IntentFinding {
+  return { intent, clause, score, wasSaidBefore: hasFlag(state, `said:${intent.id}`) };
+}
+
+function findClauseIntents(persona: Persona, state: DialogueState, clause: Clause): IntentFinding[] {
+  const findings = clause.intentScores.flatMap(({ intentId, score }) => {
+    const intent = persona.intents.get(intentId);
+    return intent ? [createIntentFinding(state, intent, clause, score)] : [];
+  });
+  // A question states no fact, and a concession is not also an offer.
+  const isExclusive = ['question', 'concession'].includes(findings[0]?.intent.kind ?? '');
+  return findings.filter(
+    ({ intent, score }, index) =>
+      index === 0 || (!isExclusive && score >= CONFIDENCE.inferred && COMBINABLE_KINDS.includes(intent.kind)),
+  );
+}
+
+/** Returns the strongest finding for each act, and the intents in message order. */
+export function collectFindings(
+  persona: Persona,
+  state: DialogueState,
+  clauses: readonly Clause[],
+): Findings {
+  const acts = new Map<DialogueAct, Finding>();
+  for (const clause of clauses) {
+    for (const { act, score } of clause.actScores) {
+      if (score > (acts.get(act)?.score ?? 0)) acts.set(act, { clause, score });
+    }
+  }
+  return { acts, intents: clauses.flatMap((clause) => findClauseIntents(persona, state, clause)) };
+}
+
+export interface FindingQuery {
+  acts?: readonly DialogueAct[];
+  kinds?: readonly IntentKind[];
+  minScore?: number;
+}
+
+/** Returns the matching findings, strongest first. */
+export function selectFindings(
+  findings: Findings,
+  { acts = [], kinds = [], minScore = CONFIDENCE.inferred }: FindingQuery,
+): Finding[] {
+  return [
+    ...findings.intents.filter(({ intent }) => kinds.includes(intent.kind)),
+    ...acts.flatMap((act) => findings.acts.get(act) ?? []),
+  ]
+    .filter(({ score }) => score >= minScore)
+    .sort((first, second) => second.score - first.score);
+}
+
+export const ACKNOWLEDGEMENT_QUERY: FindingQuery = {
+  acts: ['empathy', 'reflection', 'reassurance', 'silence'],
+  kinds: ['acknowledgement'],
+};
+export const PROBE_QUERY: FindingQuery = { acts: ['openQuestion'], kinds: ['probe'] };
+export const STATEMENT_KINDS = COMBINABLE_KINDS;

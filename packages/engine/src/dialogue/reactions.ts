@@ -1,0 +1,209 @@
+import type { DialogueAct } from '../analysis/dialogueAct.ts';
+import { CONFIDENCE } from '../analysis/messageAnalyzer.ts';
+import type { Intent, Line, Persona } from '../persona/compilePersona.ts';
+import { listRequiredFlags } from '../persona/condition.ts';
+import type { IntentKind, ReactionKind } from '../persona/personaSchema.ts';
+import type { DialogueEvent } from './applyReading.ts';
+import { STATEMENT_KINDS, type Finding, type IntentFinding } from './findings.ts';
+import type { Reading } from './readMessage.ts';
+import type { LineQuery } from './replyBuilder.ts';
+
+/** A set of lines with which the character could react. Lists of these are in order of preference. */
+export interface Reaction extends LineQuery {
+  source: ReactionKind | IntentKind | 'answer';
+  lines: readonly Line[];
+  intent?: Intent;
+}
+
+export interface Exchange {
+  persona: Persona;
+  reading: Reading;
+  events: ReadonlySet<DialogueEvent>;
+}
+
+type ReactiveAct = DialogueAct & ReactionKind;
+
+/** How much each kind of content calls for a response, when one message holds several. */
+const SALIENCE: Partial<Record<IntentKind | `act:${ReactiveAct}`, number>> = {
+  mistake: 1.2,
+  request: 1.1,
+  offer: 1.1,
+  proposition: 0.9,
+  acknowledgement: 0.7,
+  remark: 0.7,
+  'act:dismissive': 0.7,
+  'act:blameShift': 0.6,
+  'act:retreat': 0.6,
+  'act:closing': 0.7,
+  'act:clarificationRequest': 0.6,
+  'act:offTopic': 0.4,
+  'act:consequence': 0.4,
+  'act:redirect': 0.4,
+  'act:silence': 0.4,
+  'act:ownership': 0.3,
+  'act:nextStep': 0.3,
+  'act:jargon': 0.3,
+  'act:empathy': 0.2,
+  'act:reflection': 0.2,
+  'act:reassurance': 0.2,
+  'act:praise': 0.2,
+  'act:offer': 0.2,
+  'act:advice': 0.2,
+  'act:hedge': 0.2,
+  'act:refusal': 0.2,
+  'act:agenda': 0.2,
+  'act:agreementCheck': 0.1,
+  'act:request': 0.1,
+  'act:apology': 0,
+  'act:greeting': -0.3,
+  'act:thanks': -0.3,
+  'act:agreement': -0.5,
+  'act:backchannel': -0.7,
+};
+const ANSWER_SALIENCE = 1.35;
+const REPEATED_INTENT_PENALTY = 0.45;
+const GUESS_PENALTY = 0.35;
+const MIN_META_SCORE = 0.5;
+
+export function createReaction(persona: Persona, source: ReactionKind, finding?: Finding): Reaction {
+  return { source, lines: persona.reactions[source], date: finding?.clause.frame.date };
+}
+
+function createIntentReaction({ intent, clause, wasSaidBefore }: IntentFinding): Reaction {
+  const reaction: Reaction = {
+    source: intent.kind,
+    intent,
+    lines: intent.lines,
+    date: clause.frame.date,
+    isRepeated: wasSaidBefore,
+  };
+  // A fact is news once: only lines written for a later stage may answer its repetition.
+  if (wasSaidBefore && intent.kind === 'proposition') {
+    reaction.accepts = (line) =>
+      listRequiredFlags(line.condition).some((flag) => ['again', 'yielded', 'concluded'].includes(flag));
+  }
+  return reaction;
+}
+
+function listFindingReactions({ reading }: Exchange, finding: Finding): Reaction[] {
+  return reading.intents.filter(({ intent }) => intent === finding.intent).map(createIntentReaction);
+}
+
+/** Reactions to a message that is not part of the conversation. */
+export function listDisruptionReactions({ persona, reading }: Exchange): Reaction[] {
+  const { form } = reading.analysis;
+  if (form === 'gibberish') return [createReaction(persona, 'gibberish')];
+  if (form === 'keywordList') return [createReaction(persona, 'jargon')];
+  const hasMetaWord =
+    reading.flags.has('word:artificial') ||
+    reading.flags.has('word:exercise') ||
+    reading.flags.has('word:legal');
+  const isMeta =
+    (reading.acts.get('meta')?.score ?? 0) >= (hasMetaWord ? CONFIDENCE.guessed : MIN_META_SCORE);
+  return isMeta ? [createReaction(persona, 'meta')] : [];
+}
+
+/** Reactions to hostility, a concession, or the withdrawal of either. They precede all others. */
+export function listUrgentReactions(exchange: Exchange): Reaction[] {
+  const { persona, reading, events } = exchange;
+  const { hostility, concession, answer } = reading;
+  if (hostility) return [...listFindingReactions(exchange, hostility), createReaction(persona, 'attack')];
+  if (concession && events.has('concession')) {
+    const answerReactions: Reaction[] =
+      answer?.means === 'conceded' ? [{ source: 'concession', lines: answer.lines }] : [];
+    return [
+      ...listFindingReactions(exchange, concession),
+      ...answerReactions,
+      createReaction(persona, 'concession', concession),
+    ];
+  }
+  if (concession) {
+    const check = createReaction(persona, 'concessionCheck', concession);
+    return [{ ...check, lines: concession.intent?.checkLines ?? [] }, check];
+  }
+  if (events.has('retraction')) return [createReaction(persona, 'retraction')];
+  if (reading.flags.has('afterCheck') && (reading.flags.has('no') || reading.flags.has('act:refusal')))
+    return [createReaction(persona, 'concessionDenied')];
+  return events.has('repair') ? [createReaction(persona, 'repair')] : [];
+}
+
+/** Reactions to the core message, in the exchange that first delivers it. */
+export function listCoreReactions({ persona, reading, events }: Exchange): Reaction[] {
+  return events.has('coreMessage') ? findCoreIntents(persona, reading).map(createIntentReaction) : [];
+}
+
+export function findCoreIntents(persona: Persona, reading: Reading): IntentFinding[] {
+  const coreFlags = listRequiredFlags(persona.coreMessage);
+  return reading.intents
+    .filter(
+      ({ intent, score }) =>
+        score >= CONFIDENCE.inferred &&
+        [intent.id, ...(intent.implies ?? [])].some((id) => coreFlags.includes(`said:${id}`)),
+    )
+    .sort((first, second) => second.score - first.score);
+}
+
+/** Answers to the user's question, by topic. The last confidently recognised question comes first. */
+export function listAnswerReactions({ persona, reading, events }: Exchange): Reaction[] {
+  if (events.has('disclosure')) return [createReaction(persona, 'disclosure')];
+  const hasProposal = reading.intents.some(
+    ({ intent, score }) =>
+      score >= CONFIDENCE.inferred && (intent.kind === 'offer' || intent.kind === 'request'),
+  );
+  const isTagQuestion = ({ clause }: Finding): boolean =>
+    hasProposal && clause.actScores[0]?.act === 'agreementCheck';
+  return reading.intents
+    .filter((finding) => ['question', 'probe'].includes(finding.intent.kind) && !isTagQuestion(finding))
+    .filter(({ clause, score }) => score >= CONFIDENCE.inferred || (clause.isQuestion && !hasProposal))
+    .reverse()
+    .sort(
+      (first, second) =>
+        Math.min(second.score, CONFIDENCE.explicit) - Math.min(first.score, CONFIDENCE.explicit),
+    )
+    .map(createIntentReaction);
+}
+
+/** Deflections, by question type, of a question that has no recognised topic. */
+function listDeflections({ persona, reading }: Exchange): [number, Reaction][] {
+  const clause = reading.analysis.clauses.findLast(
+    (candidate) =>
+      candidate.isQuestion &&
+      !reading.intents.some(
+        (finding) => finding.clause === candidate && STATEMENT_KINDS.includes(finding.intent.kind),
+      ),
+  );
+  const act = clause?.actScores[0]?.act;
+  if (act === 'openQuestion') return [[1.3, createReaction(persona, act)]];
+  return clause ? [[act === 'closedQuestion' ? 0.9 : 0.1, createReaction(persona, 'closedQuestion')]] : [];
+}
+
+/** Reactions to everything else in the message, the most salient first. */
+export function listStatementReactions(exchange: Exchange): Reaction[] {
+  const { persona, reading } = exchange;
+  const ranked = listDeflections(exchange);
+  for (const finding of reading.intents) {
+    const salience = SALIENCE[finding.intent.kind];
+    const isGuess = finding.score < CONFIDENCE.inferred;
+    // Reacting to a guessed statement would contradict the state, in which it has not been said.
+    if (
+      salience === undefined ||
+      (isGuess && !finding.wasSaidBefore && STATEMENT_KINDS.includes(finding.intent.kind))
+    )
+      continue;
+    const penalty = (finding.wasSaidBefore ? REPEATED_INTENT_PENALTY : 0) + (isGuess ? GUESS_PENALTY : 0);
+    ranked.push([salience + Math.min(1, finding.score) - penalty, createIntentReaction(finding)]);
+  }
+  for (const [act, finding] of reading.acts) {
+    const salience = SALIENCE[`act:${act as ReactiveAct}`];
+    if (salience !== undefined)
+      ranked.push([salience + finding.score, createReaction(persona, act as ReactiveAct, finding)]);
+  }
+  if (reading.answer && reading.answer.means !== 'conceded') {
+    const date = reading.analysis.clauses.find(({ frame }) => frame.date)?.frame.date;
+    ranked.push([ANSWER_SALIENCE, { source: 'answer', lines: reading.answer.lines, date }]);
+  }
+  if (reading.analysis.form === 'pause') ranked.push([1, createReaction(persona, 'silence')]);
+  if (reading.isRepetition) ranked.push([Infinity, createReaction(persona, 'repetition')]);
+  ranked.push([0.62, createReaction(persona, 'topicWord')]);
+  return ranked.sort(([first], [second]) => second - first).map(([, reaction]) => reaction);
+}
