@@ -1,0 +1,25 @@
+import { build } from 'esbuild';
+import { fileURLToPath } from 'node:url';
+
+const { metafile } = await build({
+  absWorkingDir: fileURLToPath(new URL('../../..', import.meta.url)),
+  entryPoints: ['apps/server/src/main.ts'],
+  outdir: 'apps/server/dist',
+  entryNames: '[name]',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  metafile: true,
+  // Bundled CommonJS dependencies load Node's built-in modules with `require`.
+  banner: {
+    js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);",
+  },
+  logLevel: 'info',
+});
+
+const devModulePaths = Object.keys(metafile.inputs).filter((path) => path.startsWith('dev/'));
+if (devModulePaths.length > 0) {
+  throw new Error(`The server bundle contains modules from dev/: ${devModulePaths.join(', ')}`);
+}
