@@ -32,3 +32,17 @@ export type Purchase = z.infer<typeof purchaseSchema>;
 export function getTier(entitlementExpiresAt: Date | string | null, now: Date): Tier {
   return entitlementExpiresAt !== null && new Date(entitlementExpiresAt) > now ? 'pro' : 'free';
 }
+
+export const BILLING_PERIODS = ['annual', 'monthly'] as const;
+export type BillingPeriod = (typeof BILLING_PERIODS)[number];
+
+/** The subscription products that grant Pro. Both stores use the same ids. */
+export const PRO_PRODUCT_IDS: Record<BillingPeriod, string> = {
+  annual: 'pro_annual',
+  monthly: 'pro_monthly',
+};
+
+/** Undefined if `productId` is not a Pro product. */
+export function findBillingPeriod(productId: string | null): BillingPeriod | undefined {
+  return BILLING_PERIODS.find((period) => PRO_PRODUCT_IDS[period] === productId);
+}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { practiceAccessSchema } from './access.ts';
+import { adReportSchema } from './adReport.ts';
 import {
   challengeSchema,
   codeRedemptionSchema,
@@ -103,6 +104,12 @@ export const routes = {
     summary: 'Confirm a new or restored purchase with its store; idempotent',
     body: purchaseSchema,
     response: entitlementSchema,
+  },
+  reportAd: {
+    method: 'POST',
+    path: '/v1/ad-reports',
+    summary: "Report a house ad; a repeat updates the creative's report",
+    body: adReportSchema,
   },
 
   getPracticeAccess: {

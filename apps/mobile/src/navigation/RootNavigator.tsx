@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { PrivacyScreen } from '../features/account/PrivacyScreen.tsx';
 import { SupportLinesScreen } from '../features/account/SupportLinesScreen.tsx';
+import { PaywallScreen } from '../features/billing/PaywallScreen.tsx';
+import { TermsScreen } from '../features/billing/TermsScreen.tsx';
 import { ConversationScreen } from '../features/conversation/ConversationScreen.tsx';
 import { CrisisScreen } from '../features/conversation/CrisisScreen.tsx';
 import { ScoringScreen } from '../features/conversation/ScoringScreen.tsx';
@@ -37,6 +39,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="MonthlyReport" component={MonthlyReportScreen} />
         <Stack.Screen name="SupportLines" component={SupportLinesScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Navigator>
     </SignedInProviders>
   );

@@ -25,6 +25,7 @@ export type RootStackParamList = {
   MonthlyReport: { month: string };
   SupportLines: undefined;
   Privacy: undefined;
+  Terms: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

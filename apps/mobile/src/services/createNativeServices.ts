@@ -2,6 +2,8 @@ import { createApiClient } from '../api/apiClient.ts';
 import { createAuthStore } from '../api/authStore.ts';
 import { createHttpTransport } from '../api/httpTransport.ts';
 import { createLocalStore } from '../storage/createLocalStore.ts';
+import { createHouseAdProvider } from './ads/houseAdProvider.ts';
+import { createNativeStoreClient } from './billing/nativeStoreClient.ts';
 import { openNativeDatabase } from './nativeDatabase.ts';
 import { createNativeHaptics } from './nativeHaptics.ts';
 import { createNativeNetworkMonitor } from './nativeNetworkMonitor.ts';
@@ -16,6 +18,7 @@ import { createNativeSpeechSynthesizer } from './speech/nativeSpeechSynthesizer.
 export function createNativeServices(apiUrl: string): Services {
   const authStore = createAuthStore(nativeTokenStore);
   const apiClient = createApiClient(createHttpTransport(apiUrl), authStore);
+  const houseAds = createHouseAdProvider();
   return {
     apiClient,
     authStore,
@@ -24,6 +27,9 @@ export function createNativeServices(apiUrl: string): Services {
     textSharer: createNativeTextSharer(),
     haptics: createNativeHaptics(),
     localStore: createLocalStore(openNativeDatabase),
+    storeClient: createNativeStoreClient(),
+    adProvider: houseAds,
+    houseAds,
     speechRecognizer: createNativeSpeechRecognizer(),
     speechSynthesizer: createNativeSpeechSynthesizer(),
     notificationScheduler: createNativeNotificationScheduler(),

@@ -4,6 +4,9 @@ import type { AuthStore } from '../api/authStore.ts';
 import type { LocalStore } from '../storage/localStore.ts';
 import { useRequiredContext } from '../ui/useRequiredContext.ts';
 import type { Haptics } from './haptics.ts';
+import type { AdProvider } from './ads/adProvider.ts';
+import type { HouseAdProvider } from './ads/houseAdProvider.ts';
+import type { StoreClient } from './billing/storeClient.ts';
 import type { NetworkMonitor } from './networkMonitor.ts';
 import type { NotificationScheduler } from './notifications/notificationScheduler.ts';
 import type { RegionProvider } from './regionProvider.ts';
@@ -20,6 +23,10 @@ export interface Services {
   textSharer: TextSharer;
   haptics: Haptics;
   localStore: LocalStore;
+  storeClient: StoreClient;
+  adProvider: AdProvider;
+  /** The source of the ads that the app draws itself. */
+  houseAds: HouseAdProvider;
   speechRecognizer: SpeechRecognizer;
   speechSynthesizer: SpeechSynthesizer;
   notificationScheduler: NotificationScheduler;

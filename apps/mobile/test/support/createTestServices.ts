@@ -1,8 +1,11 @@
+import { createFakeAdProvider } from '@coach/dev-mobile/src/fakes/fakeAdProvider.ts';
 import { createFakeNotificationScheduler } from '@coach/dev-mobile/src/fakes/fakeNotificationScheduler.ts';
 import { createFakeSpeechRecognizer } from '@coach/dev-mobile/src/fakes/fakeSpeechRecognizer.ts';
 import { createFakeSpeechSynthesizer } from '@coach/dev-mobile/src/fakes/fakeSpeechSynthesizer.ts';
+import { createFakeStoreClient } from '@coach/dev-mobile/src/fakes/fakeStoreClient.ts';
 import { createApiClient } from '../../src/api/apiClient.ts';
 import { createAuthStore } from '../../src/api/authStore.ts';
+import { createHouseAdProvider } from '../../src/services/ads/houseAdProvider.ts';
 import { createLocalStore } from '../../src/storage/createLocalStore.ts';
 import { createEntitlement, createPracticeAccess, createTokens, createUser } from './accountFixtures.ts';
 import { createFakeApi } from './fakeApi.ts';
@@ -22,6 +25,7 @@ export function createTestServices({ tier = 'free', isSignedIn = true, handlers 
   const authStore = createAuthStore(createMemoryTokenStore());
   if (isSignedIn)
     void authStore.updateState({ isDisclaimerAccepted: true, account: { user, tokens: createTokens() } });
+  const houseAds = createHouseAdProvider(0);
 
   return {
     api,
@@ -32,6 +36,9 @@ export function createTestServices({ tier = 'free', isSignedIn = true, handlers 
     textSharer: { copyText: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     haptics: { playImpact: jest.fn() },
     localStore: { ...createLocalStore(openMemoryDatabase), isNewInstallation: async () => false },
+    storeClient: createFakeStoreClient(),
+    adProvider: createFakeAdProvider(houseAds, 'instant'),
+    houseAds,
     speechRecognizer: createFakeSpeechRecognizer(),
     speechSynthesizer: createFakeSpeechSynthesizer(),
     notificationScheduler: createFakeNotificationScheduler(),

@@ -4,8 +4,11 @@ import { Text } from '@coach/mobile/src/ui/Text.tsx';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import type { DevServices } from '../createDevServices.ts';
+import { AdSection } from './AdSection.tsx';
 import { InboxSection } from './InboxSection.tsx';
 import { NotificationSection } from './NotificationSection.tsx';
+import { ProSection } from './ProSection.tsx';
+import { StoreSection } from './StoreSection.tsx';
 import { VoiceSection } from './VoiceSection.tsx';
 
 interface DevPanelProps {
@@ -22,8 +25,11 @@ export function DevPanel({ services, controlUrl }: DevPanelProps): ReactElement 
           Dev panel
         </Text>
         <InboxSection controlUrl={controlUrl} />
+        <ProSection controlUrl={controlUrl} />
+        <AdSection adProvider={services.adProvider} />
         <VoiceSection recognizer={services.speechRecognizer} synthesizer={services.speechSynthesizer} />
         <NotificationSection scheduler={services.notificationScheduler} />
+        <StoreSection storeClient={services.storeClient} />
       </QueryClientProvider>
     </ServicesContext>
   );

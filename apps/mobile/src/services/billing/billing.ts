@@ -1,6 +1,12 @@
-import type { Entitlement } from '@coach/domain/entitlement';
+import type { BillingPeriod, Entitlement, Store } from '@coach/domain/entitlement';
 
-export type BillingPeriod = 'monthly' | 'annual';
+/** As they read in the middle of a sentence. */
+export const STORE_NAMES: Record<Store, string> = { appStore: 'the App Store', googlePlay: 'Google Play' };
+
+export const PERIOD_LABELS: Record<BillingPeriod, { name: string; unit: string }> = {
+  annual: { name: 'Annual', unit: 'year' },
+  monthly: { name: 'Monthly', unit: 'month' },
+};
 
 export interface Offer {
   productId: string;
@@ -31,7 +37,9 @@ export type PurchaseOutcome =
 
 /** The signed-in user's subscription. The server is authoritative; these values affect display only. */
 export interface Billing {
-  /** The latest entitlement, as free once it has expired or is over 24 hours old. Null while unknown. */
+  /** The store of this device. */
+  store: Store;
+  /** The latest entitlement, as free once it is over 24 hours old. Null while unknown. */
   getEntitlement: () => Entitlement | null;
   /** Calls `listener` on each change. Returns the function that removes it. */
   addEntitlementListener: (listener: () => void) => () => void;
