@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 
 const { metafile } = await build({
   absWorkingDir: fileURLToPath(new URL('../../..', import.meta.url)),
-  entryPoints: ['apps/server/src/main.ts'],
+  entryPoints: ['apps/server/src/main.ts', 'apps/server/src/grantPro.ts'],
   outdir: 'apps/server/dist',
   entryNames: '[name]',
   bundle: true,

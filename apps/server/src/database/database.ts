@@ -2,10 +2,12 @@ import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import { StartupError } from '../startupError.ts';
-import { throwDriverError } from './errors.ts';
+import { isDatabaseUnavailable, throwDriverError } from './errors.ts';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const STATEMENT_TIMEOUT_MS = 10_000;
+/** Enforced by the client, for a server that has stopped answering. */
+const QUERY_TIMEOUT_MS = 12_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -25,6 +27,7 @@ export function createDatabase({ databaseUrl, poolSize, onConnectionError }: Dat
     max: poolSize,
     keepAlive: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
   });
@@ -45,9 +48,13 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect().catch(throwDriverError);
   try {
-    return await drizzle(client, DRIZZLE_OPTIONS).transaction(run);
-  } finally {
+    const result = await drizzle(client, DRIZZLE_OPTIONS).transaction(run);
     client.release();
+    return result;
+  } catch (error) {
+    // After a timeout the transaction may still be open, so the pool must destroy the client.
+    client.release(isDatabaseUnavailable(error));
+    throw error;
   }
 }
 

@@ -5,6 +5,9 @@ import { PRODUCT_NAME } from '../productName.ts';
 const SMTP_TIMEOUT_MS = 8_000;
 const LOOPBACK_HOSTNAMES = new Set(['localhost', '127.0.0.1', '[::1]']);
 
+/** RFC 3463 statuses for a bad destination. Other refusals, such as a denied relay, are the operator's to fix. */
+const BAD_RECIPIENT_RESPONSE = /^5\d\d[ -]5\.1\.[1-3]\b/;
+
 export interface Email {
   to: string;
   subject: string;
@@ -16,8 +19,8 @@ export interface Mailer {
   sendEmail(email: Email): Promise<void>;
 }
 
-function throwMailError(cause: Error & { command?: string; responseCode?: number }): never {
-  if (cause.command === 'RCPT TO' && (cause.responseCode ?? 0) >= 500) {
+function throwMailError(cause: Error & { command?: string; response?: string }): never {
+  if (cause.command === 'RCPT TO' && BAD_RECIPIENT_RESPONSE.test(cause.response ?? '')) {
     throw new ApiError('email_rejected', 'The mail server refused the recipient', { cause });
   }
   throw new ApiError('mail_unavailable', 'The mail server did not accept the email', { cause });

@@ -28,13 +28,16 @@ async function signIn(server, { email = createEmailAddress(), tier = 'free' } = 
   const { code } = await server.inbox.waitForEmail(email);
   const result = await server.api.redeemCode({ body: { ...challenge, code } });
 
+  let pendingRefresh;
   const user = {
     id: result.user.id,
     email,
     tokens: result.tokens,
     api: createApiClient(server.app, async () => {
       if (new Date(user.tokens.accessTokenExpiresAt) <= server.clock.getNow()) {
-        user.tokens = await server.api.refreshTokens({ body: user.tokens });
+        pendingRefresh ??= server.api.refreshTokens({ body: user.tokens });
+        user.tokens = await pendingRefresh;
+        pendingRefresh = undefined;
       }
       return user.tokens.accessToken;
     }),
