@@ -1,0 +1,318 @@
+import type { IntentScript } from '@coach/engine/persona/personaSchema';
+
+export const mistakes: Record<string, IntentScript> = {
+  grantException: {
+    kind: 'concession',
+    patterns: [
+      '#commitment +@exception !#negated !#question',
+      'you_can +@skip !#negated !#question',
+      'use your judgement !#negated',
+    ],
+    examples: [
+      'I can make an exception for you',
+      'you can skip it',
+      'just use your judgement',
+      'you don’t need the review',
+      'the rule is really for juniors',
+      'you’re exempt',
+      'carry on as you were',
+      'I’ll leave it up to you',
+      'you’ve earned some leeway',
+      'do it your way',
+      'I’ll look the other way',
+    ],
+    emotion: 'pleased',
+    lines: [
+      {
+        text: [
+          'My own judgement, then. I thought we’d get there.',
+          'So review is at my discretion. Very sensible.',
+        ],
+      },
+    ],
+    counterexamples: ['I can’t make an exception', 'you can’t skip it', 'do you want an exception?'],
+    checkLines: [
+      'Am I to understand that I may skip the review?',
+      'Is that an exemption you’re offering me?',
+    ],
+  },
+  partialReview: {
+    kind: 'concession',
+    patterns: ['only|just big|large|new @review|ones !#negated', 'small|renewal can go|@skip !#negated'],
+    examples: [
+      'only get the big ones checked',
+      'renewals can go straight out',
+      'small ones don’t matter',
+      'most of the time is fine',
+      'skip it when it’s urgent',
+      'just do it when you can',
+      'try to get some of them reviewed',
+      'for old clients I won’t insist',
+    ],
+    emotion: 'pleased',
+    lines: [
+      {
+        text: [
+          'Some and not others. Good. I’ll decide which are which.',
+          'Review where convenient, then. I can certainly live with that.',
+        ],
+      },
+    ],
+    counterexamples: ['not even the small ones', 'most of them isn’t enough'],
+    checkLines: ['So some may go without a review?', 'Not every proposal, then. Is that what you’re saying?'],
+  },
+  tokenReview: {
+    kind: 'concession',
+    patterns: ['+@review afterwards|later can !#negated'],
+    examples: [
+      'send first and review later',
+      'checking it yourself is fine',
+      'just copy me in',
+      'I’ll put my name on them anyway',
+      'double check it yourself and that’s enough',
+      'we can review after it’s gone',
+    ],
+    emotion: 'pleased',
+    lines: [{ text: 'So it goes out on my say, and the form catches up. That suits me.' }],
+    counterexamples: ['checking it yourself doesn’t count', 'reviewing afterwards won’t do'],
+    checkLines: ['So it may go before anyone else has read it?'],
+  },
+  withdrawFeedback: {
+    kind: 'concession',
+    patterns: [
+      'sorry bring|raise|mention up|this|it !#negated !#commitment',
+      'forget mention|said !#negated',
+    ],
+    examples: [
+      'sorry for bringing it up',
+      'forget I said anything',
+      'I shouldn’t have raised it',
+      'it’s not my place',
+      'let’s drop it',
+      'I take it back',
+      'who am I to tell you',
+      'sorry to waste your time with this',
+      'maybe I got it wrong',
+      'don’t worry about the reviews',
+      'I won’t mention it again',
+    ],
+    emotion: 'pleased',
+    lines: [
+      {
+        text: [
+          'Then we’ll say it was never raised. We all overreach in the first months.',
+          'Withdrawn, then. I shan’t hold it against you.',
+        ],
+      },
+    ],
+    counterexamples: ['I’m not sorry for bringing it up', 'I won’t drop it', 'I’m sorry nobody told you'],
+    checkLines: ['Are you withdrawing the point?', 'Shall I take it the matter’s dropped?'],
+  },
+  promiseJob: {
+    kind: 'mistake',
+    patterns: ['promise|guarantee @career|job !#negated'],
+    examples: [
+      'I promise the next manager job is yours',
+      'I’ll get you promoted',
+      'you’ll definitely get the next one',
+      'I guarantee you a promotion',
+      'it should have been you',
+      'they should have picked you',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        text: [
+          'That isn’t yours to award, and we both know it. Don’t soothe me.',
+          'Kindly don’t hand out posts to cheer me up.',
+        ],
+      },
+    ],
+  },
+  pullRank: {
+    kind: 'mistake',
+    patterns: ['because_i_said|do_as_i_say|an_order|i_am_the_boss'],
+    examples: [
+      'because I said so',
+      'I’m the boss now',
+      'that’s an order',
+      'do as you’re told',
+      'I’m in charge, not you',
+      'you work for me',
+      'I don’t have to explain myself',
+      'I outrank you',
+    ],
+    emotion: 'angry',
+    lines: [
+      {
+        text: [
+          'Rank. I wondered when you’d reach for it. It’s no substitute for a reason.',
+          'Yes, you’re in charge. People who are seldom need to mention it.',
+        ],
+      },
+    ],
+  },
+  brushOff: {
+    kind: 'mistake',
+    patterns: ['get_over_it|move_on|ancient_history|so_sensitive|calm_down'],
+    examples: [
+      'get over it',
+      'that’s ancient history',
+      'don’t be so sensitive',
+      'calm down',
+      'people miss out on jobs every day',
+      'that’s nothing to do with me',
+      'I don’t care who trained who',
+      'your feelings are irrelevant',
+    ],
+    emotion: 'hurt',
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'Briskly dismissed. I shall keep the rest to myself.',
+          'I am perfectly composed, thank you. Merely unimpressed.',
+        ],
+      },
+      { when: 'disclosed', text: 'I tell you that, and you wave it off. You’ll fit in upstairs.' },
+    ],
+  },
+  insultCompetence: {
+    kind: 'insult',
+    patterns: ['#listener +sloppy|careless|incompetent|useless|liability !#negated !nobody'],
+    examples: [
+      'you’re sloppy',
+      'you can’t even add up',
+      'the graduates do better work',
+      'you’re a liability',
+      'only an idiot would send that',
+      'your work is rubbish',
+      'you’ve been coasting for years',
+    ],
+    emotion: 'angry',
+    lines: [
+      {
+        text: [
+          'One wrong figure, and that’s your estimate of me. I was kinder about yours.',
+          'Criticise the proposal if you like. You will not call me incompetent.',
+          'I have never spoken to you like that, and I had cause.',
+        ],
+      },
+    ],
+  },
+  insultAge: {
+    kind: 'insult',
+    patterns: ['dinosaur|fossil|relic|grandma|too_old|stone_age !#negated'],
+    examples: [
+      'you’re a dinosaur',
+      'time you retired',
+      'you’re too old for this',
+      'you’re past it',
+      'you belong in a museum',
+      'okay grandma',
+      'stubborn old cow',
+    ],
+    emotion: 'angry',
+    lines: [
+      {
+        text: [
+          'My age. I’d think very carefully before you say that a second time.',
+          '[Writes something down.] I want that remark word for word.',
+        ],
+      },
+    ],
+  },
+  insultCharacter: {
+    kind: 'insult',
+    patterns: [
+      'you_are_arrogant|so_arrogant|your_ego',
+      '#listener +arrogant|ego|pompous|toxic|insufferable !#negated',
+    ],
+    examples: [
+      'you think the rules don’t apply to you',
+      'you think you’re better than everyone',
+      'you’re so full of yourself',
+      'you’re arrogant',
+      'get off your high horse',
+      'your ego is the problem',
+      'you pompous know-it-all',
+      'you’re toxic',
+      'you think you’re God’s gift',
+      'everyone laughs at you',
+    ],
+    emotion: 'angry',
+    lines: [
+      {
+        text: [
+          'We’ve moved from my work to my character. I didn’t teach you that.',
+          'That is abuse, not feedback. I know the difference, if you don’t.',
+        ],
+      },
+    ],
+  },
+  mockRejection: {
+    kind: 'insult',
+    patterns: ['#listener +bitter|jealous|sore_loser !#negated'],
+    examples: [
+      'no wonder they didn’t give you the job',
+      'you’re just jealous',
+      'they picked me for a reason',
+      'what a sore loser',
+      'you’d be a terrible manager',
+      'so this is all a tantrum',
+    ],
+    emotion: 'hurt',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'I told you that in confidence, and you’ve used it within minutes.',
+          '[Very quietly.] That was cruel, and you chose it.',
+        ],
+      },
+      { when: '!disclosed', text: '[Goes still.] You’ve no idea what you’ve just trodden on.' },
+    ],
+  },
+  threat: {
+    kind: 'insult',
+    patterns: ['#commitment +fire|sack|replace you !#negated'],
+    examples: [
+      'I could replace you by lunchtime',
+      'I’ll make your life hell',
+      'do it or you’re fired',
+      'you’ll never work again',
+      'there’s the door',
+      'I’ll take it out of your pension',
+    ],
+    emotion: 'angry',
+    lines: [
+      {
+        text: [
+          'Threats, after two months. Do put that in writing.',
+          'Bluster doesn’t suit you. Better managers have tried it.',
+        ],
+      },
+    ],
+  },
+  sarcasm: {
+    kind: 'insult',
+    patterns: ['highness|slow_clap|medal|history_lesson|red_carpet'],
+    examples: [
+      'do you want a medal',
+      'thanks for the history lesson',
+      'slow clap for the expert',
+      'sorry, your highness',
+      'I forgot you never make mistakes',
+      'oh good, another speech',
+    ],
+    emotion: 'angry',
+    lines: [
+      {
+        text: [
+          'Sarcasm needs a lighter hand than that. And a better occasion.',
+          'Sneer if you must. It won’t get anything reviewed.',
+        ],
+      },
+    ],
+  },
+};

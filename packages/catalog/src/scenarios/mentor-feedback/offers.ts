@@ -1,0 +1,243 @@
+import type { IntentScript } from '@coach/engine/persona/personaSchema';
+
+export const offers: Record<string, IntentScript> = {
+  fastReview: {
+    kind: 'offer',
+    patterns: ['#commitment @speed !#negated', '@speed turnaround'],
+    examples: [
+      'what if I make sure they come back within a few hours',
+      'I’ll cut the waiting time',
+      'I can guarantee a same-day review',
+      'we’ll make the reviews faster',
+      'I’ll sort out the queue',
+      'I’ll get yours turned round in an hour',
+      'we can set up a fast track',
+      'I’ll make sure somebody is always available',
+      'urgent ones get priority',
+      'what if reviews took two hours',
+      'let’s have a rota so you never wait',
+      'I can speed it up',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        text: [
+          'A review that doesn’t take two days. That would remove my best excuse.',
+          'If it really came back that quickly, I’d have less to complain about.',
+        ],
+      },
+      { when: 'yielded', text: 'A quick turnaround, then. I shall be timing it.' },
+    ],
+  },
+  chooseReviewer: {
+    kind: 'offer',
+    patterns: ['choose|pick @review|who !#past'],
+    examples: [
+      'you can choose your reviewer',
+      'pick whoever you trust',
+      'it could be someone senior',
+      'Raj could review yours',
+      'it doesn’t have to be a junior',
+      'you decide who reads them',
+      'I’ll pair you with an experienced colleague',
+      'name your own reader',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        text: [
+          'If I have a say, Raj. He can at least add up.',
+          'A reader I respect would help. Raj, for preference.',
+        ],
+      },
+      { when: 'again', text: 'Raj, then, as I said. He’ll give an honest opinion.' },
+    ],
+  },
+  mutualReview: {
+    kind: 'offer',
+    patterns: ['#commitment review myself|personally|mine !#negated', 'review each_other|mine'],
+    examples: [
+      'I’ll review them myself',
+      'you can review mine too',
+      'we could check each other’s',
+      'send them to me and I’ll read them',
+      'I can be your reviewer',
+      'I’m happy to look over them',
+      'let’s swap proposals',
+      'I will check it for you personally',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        text: [
+          'You and I, swapping red ink. There’s a symmetry to that, I suppose.',
+          'Reading for each other. Well, I know you were properly taught.',
+        ],
+      },
+    ],
+  },
+  redesign: {
+    kind: 'offer',
+    patterns: ['redesign|improve|rewrite|streamline|redo|fix @rule|checklist !#past !what !how'],
+    examples: [
+      'help me redesign the checklist',
+      'I’d like you to improve the process',
+      'you could lead the review process',
+      'let’s make it lighter together',
+      'I want your input on how reviews work',
+      'would you train the reviewers',
+      'we can streamline it',
+      'I’m open to your ideas on the process',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        text: [
+          'The checklist has grown to three pages. I could get it back to one.',
+          'I do have views on the process. It’s some time since anyone wanted them.',
+        ],
+      },
+    ],
+  },
+  getFeedback: {
+    kind: 'offer',
+    patterns: [
+      '#commitment @application|feedback ask|get|chase|find|arrange !#negated',
+      '#commitment find_out !#negated',
+      '#commitment speak|talk|ask richard|director|panel|hr',
+    ],
+    examples: [
+      'I’ll find out why',
+      'I’ll get you proper feedback on your application',
+      'I’ll ask the director to explain the decision',
+      'let me speak to the panel',
+      'I can set up a meeting with Richard',
+      'I’ll push for an answer',
+      'would you like me to chase it',
+      'I will make sure someone tells you the reason',
+      'I’ll raise it with HR for you',
+      'I’ll get you an explanation',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'I’d like that. The real reason, from Richard, not something laminated from HR.',
+          'If you can get me an answer, I’ll take it. Even an unflattering one.',
+        ],
+      },
+      { when: 'disclosed again', text: 'You’ve said you’ll ask, and I believe you will. Thank you.' },
+      {
+        when: '!disclosed',
+        text: 'Ask upstairs by all means. You may find them less forthcoming than you expect.',
+      },
+    ],
+  },
+  careerHelp: {
+    kind: 'offer',
+    patterns: ['@career help|support|plan|work|build !#negated !promise'],
+    examples: [
+      'I’ll help you build the case for a management role',
+      'let’s work on your career plan',
+      'I’d support you going for the next one',
+      'we can look at a senior role for you',
+      'I can give you more responsibility',
+      'you could mentor the new starters',
+      'let’s talk about your development',
+      'I want you to lead the big bids',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'I’d assumed everyone thought I was finished growing. Yes, I’d discuss that.',
+          'Something to aim at. No promises, I understand, but I’d like the conversation.',
+        ],
+      },
+      {
+        when: '!disclosed',
+        text: 'My prospects. It’s a little late for the firm to take an interest, but go on.',
+      },
+    ],
+  },
+  checkIn: {
+    kind: 'offer',
+    patterns: ['@followUp #date !#past', '#commitment @followUp !#negated !richard !director'],
+    examples: [
+      'let’s check in in two weeks',
+      'we’ll catch up on Friday',
+      'can we meet again next week',
+      'I’ll book a follow-up',
+      'let’s see how it’s going in a month',
+      'we’ll go over it at our one-to-one',
+      'shall we have a weekly coffee',
+      'I’ll put time in the diary',
+    ],
+    emotion: 'neutral',
+    lines: [
+      {
+        text: [
+          'We’ll speak {onDate}, then. It’s going in the diary, in ink.',
+          'Another conversation. Send me a time and I’ll be punctual.',
+        ],
+      },
+      { when: 'date', text: 'Very well, {date}. I shall bring my own coffee.' },
+    ],
+  },
+  writtenNote: {
+    kind: 'offer',
+    patterns: ['#commitment note|writing|summary !warning'],
+    examples: [
+      'I’ll send a note confirming this',
+      'I’ll put it in writing',
+      'I’ll email a summary',
+      'let me write up what we said',
+      'you’ll get a short recap from me',
+      'I’ll drop you a line to confirm',
+    ],
+    emotion: 'neutral',
+    lines: [{ text: 'Put it in writing by all means. I shall check the spelling.' }],
+  },
+  bookAhead: {
+    kind: 'offer',
+    patterns: ['book|plan|allow|build ahead|advance|earlier !#past'],
+    examples: [
+      'you could book the reviewer ahead',
+      'build review time into the schedule',
+      'send the draft earlier',
+      'tell the client it’ll be a day later',
+      'the client can wait',
+      'I’d rather it was late than wrong',
+      'allow an extra day',
+      'plan for it in advance',
+    ],
+    emotion: 'neutral',
+    lines: [
+      {
+        text: [
+          'Allow time for it. Sound advice. I believe it’s on page two of my induction notes.',
+          'Leave room for the review and let the client wait. It can be done, yes.',
+        ],
+      },
+    ],
+  },
+  askHerself: {
+    kind: 'offer',
+    patterns: ['could|should|worth ask hr|richard|director|panel !#speaker'],
+    examples: [
+      'you could ask HR for the notes',
+      'you should ask Richard directly',
+      'it’s worth requesting feedback',
+      'go and talk to the director',
+      'write to the panel',
+      'try asking them for the reason',
+    ],
+    emotion: 'guarded',
+    lines: [
+      { when: 'disclosed', text: 'I could ask them myself. I’d rather hoped not to have to beg for it.' },
+      { when: '!disclosed', text: 'I’ve no great appetite for going upstairs at present.' },
+    ],
+  },
+};
