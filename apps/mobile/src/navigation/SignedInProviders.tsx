@@ -9,5 +9,10 @@ import { BillingProvider } from '../services/billing/BillingProvider.tsx';
 export function SignedInProviders({ children }: { children: ReactNode }): ReactElement {
   useUserSync();
   useHistorySync();
-  return <ConversationProvider>{children}</ConversationProvider>;
+  return (
+    <BillingProvider>
+      <ConversationProvider>{children}</ConversationProvider>
+      <HouseAdHost />
+    </BillingProvider>
+  );
 }
