@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { registerAccountRoutes } from './account/accountRoutes.ts';
+import { registerAdReportRoutes } from './ads/adReportRoutes.ts';
 import { registerAuthRoutes } from './auth/authRoutes.ts';
 import { registerBillingRoutes } from './billing/billingRoutes.ts';
 import { createServices, type ServiceDependencies, type Services } from './createServices.ts';
@@ -55,6 +56,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerAuthRoutes(router, services);
   registerAccountRoutes(router, services.accountService);
   registerBillingRoutes(router, services.billingService);
+  registerAdReportRoutes(router, { database, clock: dependencies.clock });
   registerSessionRoutes(router, services);
   registerReportRoutes(router, services.reportService);
   registerHistoryRoutes(router, services.historyService);
