@@ -1,7 +1,7 @@
 import { routes } from '@coach/domain/routes';
 import type { Clock } from '../clock.ts';
 import type { Database } from '../database/database.ts';
-import { adReports } from '../database/schema/adReports.ts';
+import { adReports } from '../database/schema/reports.ts';
 import type { Router } from '../http/router.ts';
 
 export function registerAdReportRoutes(
