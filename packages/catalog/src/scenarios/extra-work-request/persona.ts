@@ -1,0 +1,37 @@
+import type { PersonaScript } from '@coach/engine/persona/personaSchema';
+import { coaching } from './coaching.ts';
+import { concepts } from './concepts.ts';
+import { mistakes } from './mistakes.ts';
+import { moves } from './moves.ts';
+import { questions } from './questions.ts';
+import { reactions } from './reactions.ts';
+import { samples } from './samples.ts';
+import { statements } from './statements.ts';
+
+export const persona: PersonaScript = {
+  scenarioId: 'extra-work-request',
+  characterName: 'Priya',
+  coreMessage: 'said:decline|act:refusal',
+  interruptionFactor: 0.8,
+  concepts,
+  specificConcepts: ['report', 'launch', 'history', 'part', 'tool'],
+  hiddenFactPhrases: ['reporting tool', 'the tool', 'never learned', 'the software'],
+  intents: { ...statements, ...questions, ...mistakes },
+  moves,
+  reactions,
+  agreedTerms: [
+    [{ text: 'the report stays with me' }],
+    [
+      { when: 'said:askExtension', text: 'I ask Joanna for more time' },
+      { when: 'said:askManager', text: 'I talk to Joanna' },
+      { when: 'said:askExpert', text: 'I find someone who does this for a living' },
+    ],
+    [
+      { when: 'said:teachLater', text: 'you show me the ropes when you’re free' },
+      { when: 'said:shareGuide', text: 'you send me something to learn from' },
+      { when: 'said:catchUp', text: 'we catch up {onDate:catchUp}' },
+    ],
+  ],
+  coaching,
+  samples,
+};
