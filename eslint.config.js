@@ -46,7 +46,7 @@ export default defineConfig(
         'error',
         { considerDefaultExhaustiveForUnions: true },
       ],
-      'no-console': 'error',
+      'no-console': ['error', { allow: ['warn'] }],
     },
   },
   { files: ['tools/**', '**/scripts/**'], rules: { 'no-console': 'off' } },
