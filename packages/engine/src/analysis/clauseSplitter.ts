@@ -29,21 +29,19 @@ function extractGapFeatures(tokens: readonly Token[], index: number, hasComma: b
   return values.map((value, templateIndex) => combineHashes(templateIndex, value));
 }
 
-/** Learns where clauses begin from `messages`, each given as its clauses, so that dictated text is split too. */
-export function trainClauseSplitter(messages: readonly (readonly Token[])[][]): ClauseSplitter {
-  const initialLemmas = new Set(messages.flatMap((clauses) => clauses.map((clause) => clause[0]?.lemmaHash)));
+/** Learns where clauses begin from the sequence `sampleClauses`, so that dictated text is split too. */
+export function trainClauseSplitter(sampleClauses: readonly (readonly Token[])[]): ClauseSplitter {
+  const initialTokens = new Set(sampleClauses.map((clause) => clause[0]));
+  const initialLemmas = new Set(sampleClauses.map((clause) => clause[0]?.lemmaHash));
   const examples: TrainingExample[] = [];
-  for (const clauses of messages) {
-    const tokens = clauses.flat();
-    const initialTokens = new Set(clauses.map((clause) => clause[0]));
-    tokens.forEach((token, index) => {
-      if (index === 0 || !initialLemmas.has(token.lemmaHash)) return;
-      const labelIndexes = initialTokens.has(token) ? [0] : [];
-      examples.push({ features: extractGapFeatures(tokens, index, false), labelIndexes });
-      if (tokens[index - 1]?.punctuation === ',')
-        examples.push({ features: extractGapFeatures(tokens, index, true), labelIndexes });
-    });
-  }
+  sampleClauses.flat().forEach((token, index, tokens) => {
+    if (!initialLemmas.has(token.lemmaHash)) return;
+    const labelIndexes = initialTokens.has(token) ? [0] : [];
+    examples.push({ features: extractGapFeatures(tokens, index, false), labelIndexes });
+    if (tokens[index - 1]?.punctuation === ',') {
+      examples.push({ features: extractGapFeatures(tokens, index, true), labelIndexes });
+    }
+  });
   const classifyGap = trainLinearClassifier(examples, {
     labelCount: 1,
     activation: 'sigmoid',
@@ -57,7 +55,9 @@ export function trainClauseSplitter(messages: readonly (readonly Token[])[][]): 
     const isBoundary = (token: Token, index: number): boolean => {
       const punctuation = tokens[index - 1]?.punctuation ?? '.';
       if (punctuation === '.' || punctuation === '?') return true;
-      if (!initialLemmas.has(token.lemmaHash) || tokens[index - 1]?.start === token.start) return false;
+      const isInsideContraction = tokens[index - 1]?.start === token.start;
+      if (!initialLemmas.has(token.lemmaHash) || isInsideContraction || index === tokens.length - 1)
+        return false;
       const [probability = 0] = classifyGap(extractGapFeatures(tokens, index, punctuation === ','));
       const isUnmarked = isPunctuated && punctuation === '' && token.word !== 'but';
       return probability >= (isUnmarked ? UNMARKED_BOUNDARY_THRESHOLD : BOUNDARY_THRESHOLD);

@@ -93,10 +93,7 @@ export function createMessageAnalyzer(script: PersonaScript, models: SharedModel
       isQuestion,
       conceptNames: sharedConcepts.concat(scenarioConcepts).map((concept) => concept.name),
       actScores,
-      intentScores: intentScores
-        .map((intentScore) => adjustScore(intentScore, actScores[0], isQuestion))
-        .filter(({ score }) => score >= CONFIDENCE.guessed)
-        .sort((first, second) => second.score - first.score),
+      intentScores: intentScores.map((intentScore) => adjustScore(intentScore, actScores[0], isQuestion)),
     };
   }
 

@@ -6,16 +6,11 @@ export interface SampleClause {
 
 const TAGGED_CLAUSE_PATTERN = /\[([\w+]+)(?::([\w+]+))?\]([^[]+)/g;
 
-/** Parses one message per line, in which `[act+act:intent+intent]` labels the clause that follows it. */
-export function parseSamples(source: string): SampleClause[][] {
-  return source
-    .split('\n')
-    .map((line) =>
-      Array.from(line.matchAll(TAGGED_CLAUSE_PATTERN), ([, acts = '', intentIds, text = '']) => ({
-        text: text.trim(),
-        acts: acts.split('+'),
-        intentIds: intentIds?.split('+') ?? [],
-      })),
-    )
-    .filter((clauses) => clauses.length > 0);
+/** Parses text in which `[act+act:intent+intent]` labels the clause that follows it. */
+export function parseSamples(source: string): SampleClause[] {
+  return Array.from(source.matchAll(TAGGED_CLAUSE_PATTERN), ([, acts = '', intentIds, text = '']) => ({
+    text: text.trim(),
+    acts: acts.split('+'),
+    intentIds: intentIds?.split('+') ?? [],
+  }));
 }

@@ -25,7 +25,7 @@ export const SHARED_CONCEPTS: Readonly<Record<string, string>> = {
   compliment:
     'great, brilliant, excellent, amazing, fantastic, talented, best, strongest, sharp, smart, capable, value, valuable, respect, admire, impressive, good at, asset, star, proud, look up to, rate you',
   uncertainty: `maybe, perhaps, possibly, probably, potentially, might, sort of, kind of, a bit, a little, a touch, a tad, slightly, somewhat,
-    i guess, i suppose, not sure, i do not know, i wonder, ish, or something, at some point, somehow, depends, we will see, ideally, if possible`,
+    i guess, i suppose, not sure, i wonder, ish, or something, at some point, somehow, depends, we will see, ideally, if possible`,
   minimizer:
     'no big deal, not a big deal, no biggie, nothing major, nothing serious, never mind, forget it, forget i, no pressure, only if, tiny',
   finality:

@@ -46,13 +46,13 @@ function extractActFeatures({ features, tokens }: ParsedClause, scenarioId: stri
 }
 
 export function trainSharedModels(scripts: readonly PersonaScript[]): SharedModels {
-  const sampleSets = scripts.map((script) => ({ script, messages: parseSamples(script.samples) }));
+  const sampleSets = scripts.map((script) => ({ script, clauses: parseSamples(script.samples) }));
   const tokenize = createTokenizer([
     ...Object.values(SHARED_CONCEPTS),
-    ...sampleSets.flatMap(({ script, messages }) => [
+    ...sampleSets.flatMap(({ script, clauses }) => [
       script.characterName,
       ...Object.values(script.concepts),
-      ...messages.flat().map((clause) => clause.text),
+      ...clauses.map((clause) => clause.text),
     ]),
   ]);
   const matchSharedConcepts = createConceptMatcher(SHARED_CONCEPTS, tokenize);
@@ -66,17 +66,15 @@ export function trainSharedModels(scripts: readonly PersonaScript[]): SharedMode
     return { tokens, frame, sharedConcepts, features };
   }
 
-  const tokenizedMessages = sampleSets.flatMap(({ script, messages }) =>
-    messages.map((clauses) =>
-      clauses.map(({ text, acts }) => ({
-        script,
-        acts,
-        tokens: removeVocatives(tokenize(text), script.characterName),
-      })),
-    ),
+  const sampleClauses = sampleSets.flatMap(({ script, clauses }) =>
+    clauses.map(({ text, acts }) => ({
+      script,
+      acts,
+      tokens: removeVocatives(tokenize(text), script.characterName),
+    })),
   );
   const actClassifier = trainLinearClassifier(
-    tokenizedMessages.flat().map(({ script, acts, tokens }) => ({
+    sampleClauses.map(({ script, acts, tokens }) => ({
       features: extractActFeatures(parseClause(tokens), script.scenarioId),
       labelIndexes: DIALOGUE_ACTS.flatMap((act, index) => (acts.includes(act) ? [index] : [])),
     })),
@@ -92,9 +90,7 @@ export function trainSharedModels(scripts: readonly PersonaScript[]): SharedMode
   return {
     tokenize,
     parseClause,
-    splitClauses: trainClauseSplitter(
-      tokenizedMessages.map((clauses) => clauses.map((clause) => clause.tokens)),
-    ),
+    splitClauses: trainClauseSplitter(sampleClauses.map((clause) => clause.tokens)),
     classifyActs: (clause, scenarioId) => actClassifier(extractActFeatures(clause, scenarioId)),
   };
 }

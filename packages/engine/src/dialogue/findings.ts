@@ -2,6 +2,8 @@ import type { DialogueAct } from '../analysis/dialogueAct.ts';
 import { CONFIDENCE, type Clause } from '../analysis/messageAnalyzer.ts';
 import type { Intent, Persona } from '../persona/compilePersona.ts';
 import type { IntentKind } from '../persona/personaSchema.ts';
+import { isSatisfied } from '../persona/condition.ts';
+import { createFlagSet } from './dialogue.ts';
 import { hasFlag, type DialogueState } from './dialogueState.ts';
 
 /** A clause, and the strength of the evidence that it performs some act or intent. */
@@ -24,6 +26,8 @@ export interface Findings {
 /** Kinds of which one clause can hold several, as in "two went out unchecked and one cost 4,000". */
 const COMBINABLE_KINDS: readonly IntentKind[] = ['proposition', 'request', 'offer'];
 
+const CONTEXT_FACTORS = { expected: 1.6, unexpected: 0.5 };
+
 export function createIntentFinding(
   state: DialogueState,
   intent: Intent,
@@ -33,11 +37,23 @@ export function createIntentFinding(
   return { intent, clause, score, wasSaidBefore: hasFlag(state, `said:${intent.id}`) };
 }
 
+/** Weighs an intent by how likely it is at this point of the conversation. */
+function getContextFactor(persona: Persona, state: DialogueState, intent: Intent): number {
+  if (persona.moves.get(state.pendingMoveId ?? '')?.expects?.includes(intent.id))
+    return CONTEXT_FACTORS.expected;
+  return isSatisfied(intent.expectedWhen, createFlagSet(state)) ? 1 : CONTEXT_FACTORS.unexpected;
+}
+
 function findClauseIntents(persona: Persona, state: DialogueState, clause: Clause): IntentFinding[] {
-  const findings = clause.intentScores.flatMap(({ intentId, score }) => {
-    const intent = persona.intents.get(intentId);
-    return intent ? [createIntentFinding(state, intent, clause, score)] : [];
-  });
+  const findings = clause.intentScores
+    .flatMap(({ intentId, score }) => {
+      const intent = persona.intents.get(intentId);
+      return intent
+        ? [createIntentFinding(state, intent, clause, score * getContextFactor(persona, state, intent))]
+        : [];
+    })
+    .filter(({ score }) => score >= CONFIDENCE.guessed)
+    .sort((first, second) => second.score - first.score);
   // A question states no fact, and a concession is not also an offer.
   const isExclusive = ['question', 'concession'].includes(findings[0]?.intent.kind ?? '');
   return findings.filter(

@@ -196,7 +196,10 @@ export function listStatementReactions(exchange: Exchange): Reaction[] {
   for (const [act, finding] of reading.acts) {
     const salience = SALIENCE[`act:${act as ReactiveAct}`];
     if (salience !== undefined)
-      ranked.push([salience + finding.score, createReaction(persona, act as ReactiveAct, finding)]);
+      ranked.push([
+        salience + finding.score - (finding.score < CONFIDENCE.inferred ? GUESS_PENALTY : 0),
+        createReaction(persona, act as ReactiveAct, finding),
+      ]);
   }
   if (reading.answer && reading.answer.means !== 'conceded') {
     const date = reading.analysis.clauses.find(({ frame }) => frame.date)?.frame.date;

@@ -84,9 +84,11 @@ function listReferences(persona: Persona): Reference[] {
       '',
       alternatives.filter((name) => /^\W/.test(name)),
     );
+    addConditions(`intents.${id}.expectedWhen`, [{ condition: persona.intents.get(id)?.expectedWhen }]);
     addNames(`intents.${id}.implies`, 'intent ', implies);
   }
   for (const move of persona.moves.values()) {
+    addNames(`moves.${move.id}.expects`, 'intent ', move.expects ?? []);
     addConditions(`moves.${move.id}`, [move, move.hint, ...move.answers]);
     addNames(
       `moves.${move.id}.answers`,
@@ -94,7 +96,7 @@ function listReferences(persona: Persona): Reference[] {
       move.answers.map((answer) => answer.states),
     );
   }
-  for (const { acts, intentIds } of parseSamples(script.samples).flat()) {
+  for (const { acts, intentIds } of parseSamples(script.samples)) {
     addNames('samples', 'act:', acts);
     addNames('samples', 'intent ', intentIds);
   }

@@ -28,6 +28,7 @@ export interface Intent extends Pick<IntentScript, 'kind' | 'isSpecific' | 'isFa
   id: string;
   lines: Line[];
   checkLines: Line[];
+  expectedWhen: Condition;
 }
 
 export interface Answer extends Pick<AnswerScript, 'means' | 'states'> {
@@ -37,7 +38,7 @@ export interface Answer extends Pick<AnswerScript, 'means' | 'states'> {
 
 export type Conditional<Script> = Script & { condition: Condition };
 
-export interface Move extends Pick<MoveScript, 'kind' | 'emotion'> {
+export interface Move extends Pick<MoveScript, 'kind' | 'emotion' | 'expects'> {
   id: string;
   idHash: number;
   tier: number;
@@ -91,6 +92,7 @@ function compileIntent(id: string, script: IntentScript): Intent {
     ...script,
     id,
     lines: compileLines(script.lines, script.emotion),
+    expectedWhen: parseCondition(script.expectedWhen),
     checkLines: compileLines(script.checkLines, 'hopeful'),
   };
 }

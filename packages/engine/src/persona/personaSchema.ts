@@ -42,6 +42,8 @@ const intentSchema = z.strictObject({
   isFailure: z.boolean().optional(),
   /** Intents that count as said together with this one. */
   implies: z.array(idSchema).optional(),
+  /** While this does not hold, the intent needs twice the evidence. */
+  expectedWhen: conditionSchema.optional(),
   patterns: z.array(textSchema),
   examples: z.array(textSchema).min(6),
   counterexamples: z.array(textSchema).optional(),
@@ -79,6 +81,8 @@ const moveSchema = z.strictObject({
   lines: linesSchema,
   /** The first answer whose condition holds applies. */
   answers: z.array(answerSchema),
+  /** Intents that users often reply with, and that need less evidence after this move. */
+  expects: z.array(idSchema).optional(),
   hint: hintScriptSchema.optional(),
 });
 export type MoveScript = z.infer<typeof moveSchema>;

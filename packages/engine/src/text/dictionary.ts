@@ -31,11 +31,18 @@ export function isDictionaryWord(word: string): boolean {
   return dictionaryWords.has(word);
 }
 
+/** The lemmatiser drops a silent e ("scared" to "scar"), though such a stem would have doubled its consonant. */
+function getVerbLemma(word: string): string {
+  const stem = /^([^aeiou]*[aeiou][^aeiouwxy])(?:ed|ing|es)$/.exec(word)?.[1];
+  const lemma = lemmatizer.verb(word);
+  return lemma === stem && isDictionaryWord(`${stem}e`) ? `${stem}e` : lemma;
+}
+
 /** Returns the British lemma of `word`. It ignores context, so a pattern and a message always agree. */
 export function getLemma(word: string): string {
   const nounLemma = lemmatizer.noun(word);
   if (UNINFLECTED_WORDS.has(nounLemma)) return nounLemma;
-  const verbLemma = lemmatizer.verb(word);
+  const verbLemma = getVerbLemma(word);
   return BRITISH_SUFFIXES.reduce(
     (lemma, [pattern, replacement]) => lemma.replace(pattern, replacement),
     verbLemma === word ? nounLemma : verbLemma,
