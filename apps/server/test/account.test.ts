@@ -1,3 +1,4 @@
+import { CREATIVE_IDS } from '@coach/domain/adReport';
 import { describe, expect, test } from 'vitest';
 import { getOutcome } from './support/apiClient.ts';
 import { setUpTestServer, START_TIME } from './support/testServer.ts';
@@ -27,7 +28,7 @@ describe('deletion', () => {
   async function createUserWithRowsInEveryTable() {
     const user = await server.signIn();
     await (await user.completeSession()).report();
-    await user.api.reportAd({ body: { creativeId: 'hard-mode', reason: 'other' } });
+    await user.api.reportAd({ body: { creativeId: CREATIVE_IDS[0], reason: 'other' } });
     await user.setPro(true);
     await user.api.deleteSavedSession({ params: (await user.completeSession()).params });
     await user.completeSession();

@@ -1,18 +1,26 @@
 import type { Session } from '@coach/domain/session';
-import { and, desc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, type Column, type SQL } from 'drizzle-orm';
 import type { Executor } from '../database/database.ts';
 import { sessions } from '../database/schema/sessions.ts';
 import type { SessionKey } from './conversation.ts';
 
-const {
-  seed: _seed,
-  updatedAt: _updatedAt,
-  historyRevision: _historyRevision,
-  ...apiColumns
-} = getTableColumns(sessions);
-
-/** Selects a `Session`. */
-export const sessionColumns = apiColumns;
+export const sessionColumns = {
+  id: sessions.id,
+  userId: sessions.userId,
+  scenarioId: sessions.scenarioId,
+  difficulty: sessions.difficulty,
+  mode: sessions.mode,
+  status: sessions.status,
+  tier: sessions.tier,
+  startedAt: sessions.startedAt,
+  endedAt: sessions.endedAt,
+  endReason: sessions.endReason,
+  exchangeLimit: sessions.exchangeLimit,
+  exchangesUsed: sessions.exchangesUsed,
+  rewindUsed: sessions.rewindUsed,
+  isSaved: sessions.isSaved,
+  version: sessions.version,
+} satisfies Record<keyof Session, Column>;
 
 export function matchSession({ userId, sessionId }: SessionKey): SQL | undefined {
   return and(eq(sessions.id, sessionId), eq(sessions.userId, userId));
