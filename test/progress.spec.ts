@@ -1,5 +1,6 @@
 import { AXES } from '@coach/domain/axis';
 import { routes } from '@coach/domain/routes';
+import { expectAccessibleScreen } from './support/accessibility.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const SCENARIO_ID = 'extra-work-request';
@@ -62,4 +63,31 @@ test('a free user sees an example whose four trend lines are drawn', async ({ ap
     const trendCard = page.getByRole('img', { name: `${axis} trend` });
     await expect.poll(() => measureLineCoverage(page, trendCard)).toBeGreaterThan(0.8);
   }
+});
+
+test('accessibility of Progress, a monthly report and a history entry', async ({ app, page }) => {
+  await app.signIn();
+  await app.openTab('Progress');
+  await expect(page.locator('canvas')).toHaveCount(AXES.length);
+  await expectAccessibleScreen(page, 'progress-locked');
+
+  await app.useDevPanel((panel) => panel.getByRole('button', { name: 'Grant Pro' }).click());
+  await expect(page.getByText('Your history starts here')).toBeVisible();
+  await expectAccessibleScreen(page, 'progress-empty');
+
+  for (let sessionIndex = 0; sessionIndex < 3; sessionIndex += 1) await app.completeSession(SCENARIO_ID);
+  await app.queryDatabase("UPDATE sessions SET ended_at = '2026-03-10T12:00:00Z'");
+  await app.openTab('Practice');
+  await app.openTab('Progress');
+  await expect(page.getByRole('img', { name: 'Leadership score' })).toBeVisible();
+  await expectAccessibleScreen(page, 'progress');
+
+  await page.getByRole('button', { name: 'March 2026' }).click();
+  await expect(page.getByRole('heading', { name: 'Your March 2026 report' })).toBeVisible();
+  await expectAccessibleScreen(page, 'monthly-report');
+
+  await app.getButton('Back').click();
+  await page.getByRole('button', { name: 'Average mark' }).first().click();
+  await expect(app.getButton('Delete session')).toBeVisible();
+  await expectAccessibleScreen(page, 'history-entry');
 });

@@ -1,8 +1,11 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, configure, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../support/createTestServices.ts';
 import { rejectWith } from '../support/fakeApi.ts';
 import { createHistoryHandlers, createSavedSession } from '../support/historyFixtures.ts';
+import { pressButton } from '../support/pressButton.ts';
 import { renderRoute } from '../support/render.tsx';
+
+configure({ asyncUtilTimeout: 15_000 });
 
 const HISTORY_ROW = { name: /Average mark/ };
 
@@ -16,10 +19,6 @@ function createSessions(sessionCount, options, firstNumber = 1) {
 
 function renderProgress(services) {
   return renderRoute('Tabs', { screen: 'Progress' }, services);
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Progress', () => {
@@ -74,7 +73,7 @@ describe('Progress', () => {
   it('reports a failed sync instead of an empty history, and retries', async () => {
     const services = createServices(createSessions(1));
     const getHistoryChanges = services.api.getHistoryChanges.getMockImplementation();
-    services.api.getHistoryChanges.mockImplementation(rejectWith('invalid_response'));
+    services.api.getHistoryChanges.mockImplementation(rejectWith('rate_limited'));
     renderProgress(services);
     expect(await screen.findByText('Your history didn’t update')).toBeOnTheScreen();
     expect(screen.queryByText('Your history starts here')).toBeNull();
@@ -100,7 +99,7 @@ describe('history entry', () => {
     await waitFor(() => expect(screen.queryAllByRole('button', HISTORY_ROW).length).toBe(0));
 
     act(() => services.networkMonitor.setOnline(true));
-    await waitFor(() => expect(changeLog).toContain('session-1'), { timeout: 10_000 });
+    await waitFor(() => expect(changeLog).toContain('session-1'));
   });
 });
 

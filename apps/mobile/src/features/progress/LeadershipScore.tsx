@@ -20,7 +20,7 @@ export function LeadershipScore({ score, caption, sessionCount }: LeadershipScor
       <Card>
         <Text variant="heading">Not enough sessions yet</Text>
         <Text variant="caption" color="textMuted">
-          {`Your leadership score appears after ${MIN_SESSIONS_FOR_SCORE} scored sessions. That’s ${sessionCount} so far.`}
+          {`Your leadership score appears after ${MIN_SESSIONS_FOR_SCORE} scored sessions: ${MIN_SESSIONS_FOR_SCORE - sessionCount} to go.`}
         </Text>
         <SegmentBar filledCount={sessionCount} segmentCount={MIN_SESSIONS_FOR_SCORE} />
       </Card>

@@ -1,8 +1,9 @@
+import { playableScenarios } from '@coach/catalog/public';
 import { getMonth, getNextMonthStart } from '@coach/domain/month';
 import {
   computeMonthlySnapshots,
+  computeProgress,
   findBestAxis,
-  findWeakestAxis,
   type ProgressRecord,
   type ProgressSnapshot,
   RECENT_SESSION_COUNT,
@@ -11,10 +12,12 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { formatMonth } from '../../components/formatMonth.ts';
 import { AXIS_LABELS } from '../../components/labels.ts';
+import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/StateViews.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { LeadershipScore } from './LeadershipScore.tsx';
 import { MetricsGrid } from './MetricsGrid.tsx';
+import { SuggestedScenario } from './SuggestedScenario.tsx';
 import { TrendGrid } from './TrendGrid.tsx';
 
 function describeScoreChange(snapshot: ProgressSnapshot, previous: ProgressSnapshot | undefined): string {
@@ -28,9 +31,10 @@ interface MonthlyReportProps {
   month: string;
   /** The whole history, newest first. */
   records: readonly ProgressRecord[];
+  onChooseScenario: () => void;
 }
 
-export function MonthlyReport({ month, records }: MonthlyReportProps): ReactElement {
+export function MonthlyReport({ month, records, onChooseScenario }: MonthlyReportProps): ReactElement {
   const [snapshot, previousSnapshot] = computeMonthlySnapshots(records, getNextMonthStart(new Date(month)));
   if (snapshot?.month !== month) {
     return (
@@ -38,7 +42,9 @@ export function MonthlyReport({ month, records }: MonthlyReportProps): ReactElem
         icon={CalendarDays}
         title="No sessions that month"
         message="One five-minute conversation is enough to start your next report."
-      />
+      >
+        <Button label="Choose a situation" onPress={onChooseScenario} />
+      </EmptyState>
     );
   }
 
@@ -54,11 +60,15 @@ export function MonthlyReport({ month, records }: MonthlyReportProps): ReactElem
       />
       <TrendGrid records={trendRecords} axisAverages={axisAverages} />
       <MetricsGrid sessionCount={sessionCount} minutes={minutes} bestAxis={findBestAxis(axisAverages)} />
-      <Text variant="caption" color="textMuted">
-        {`${AXIS_LABELS[findWeakestAxis(axisAverages)]} had the most room to grow.`}
-        {sessionCount > RECENT_SESSION_COUNT &&
-          ` The averages cover the whole month, and the lines its last ${RECENT_SESSION_COUNT} sessions.`}
-      </Text>
+      {sessionCount > RECENT_SESSION_COUNT && (
+        <Text variant="caption" color="textMuted">
+          The averages cover the whole month, and the lines its last {RECENT_SESSION_COUNT} sessions.
+        </Text>
+      )}
+      <SuggestedScenario
+        progress={computeProgress(records, playableScenarios, new Date())}
+        records={records}
+      />
     </>
   );
 }

@@ -3,7 +3,6 @@ import { useHistoryRecordsQuery } from '../../api/history.ts';
 import { formatMonth } from '../../components/formatMonth.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useTier } from '../../services/billing/useEntitlement.ts';
-import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { HistoryReadState } from './HistoryReadState.tsx';
 import { LockedProgress } from './LockedProgress.tsx';
@@ -16,22 +15,15 @@ export function MonthlyReportScreen({ navigation, route }: ScreenProps<'MonthlyR
   const records = recordsQuery.data;
 
   return (
-    <Screen
-      title={`Your ${formatMonth(month)} report`}
-      onBack={() => navigation.goBack()}
-      footer={
-        isPro && (
-          <Button
-            label="Choose a situation"
-            onPress={() => navigation.popTo('Tabs', { screen: 'Practice' })}
-          />
-        )
-      }
-    >
+    <Screen title={`Your ${formatMonth(month)} report`} onBack={() => navigation.goBack()}>
       {!records && <HistoryReadState query={recordsQuery} />}
       {records &&
         (isPro ? (
-          <MonthlyReport month={month} records={records} />
+          <MonthlyReport
+            month={month}
+            records={records}
+            onChooseScenario={() => navigation.popTo('Tabs', { screen: 'Practice' })}
+          />
         ) : (
           <LockedProgress hasHistory={records.length > 0} />
         ))}

@@ -1,44 +1,39 @@
-import { findScenario, playableScenarios } from '@coach/catalog/public';
+import { playableScenarios } from '@coach/catalog/public';
 import { computeMonthlySnapshots, computeProgress, type ProgressRecord } from '@coach/domain/progress';
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
-import { AXIS_LABELS } from '../../components/labels.ts';
-import { ScenarioCard } from '../../components/ScenarioCard.tsx';
-import { Section } from '../../ui/Section.tsx';
-import { formatSessionDate } from './formatSession.ts';
+import { useFocusEffect } from '@react-navigation/native';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { MonthlyReportList } from './MonthlyReportList.tsx';
 import { ProgressFigures } from './ProgressFigures.tsx';
+import { SuggestedScenario } from './SuggestedScenario.tsx';
+
+function getCurrentMinuteMs(): number {
+  return startOfMinute(Date.now()).getTime();
+}
+
+/** A tab stays mounted for days, so the time is read on each focus. Rounding spares the first focus a render. */
+function useFocusTime(): Date {
+  const [focusTimeMs, setFocusTimeMs] = useState(getCurrentMinuteMs);
+  useFocusEffect(useCallback(() => setFocusTimeMs(getCurrentMinuteMs()), []));
+  return new Date(focusTimeMs);
+}
 
 interface ProgressOverviewProps {
   /** Newest first. */
   records: readonly ProgressRecord[];
-  now: Date;
 }
 
-export function ProgressOverview({ records, now }: ProgressOverviewProps): ReactElement {
-  const navigation = useNavigation();
-  const progress = useMemo(() => computeProgress(records, playableScenarios, now), [records, now]);
-  const snapshots = useMemo(() => computeMonthlySnapshots(records, now), [records, now]);
-  const scenario = findScenario(progress.axisSummary?.suggestedScenarioId ?? '');
-  const lastRecord = records.find((record) => record.scenarioId === scenario?.id);
-
+export const ProgressOverview = memo(function ProgressOverview({
+  records,
+}: ProgressOverviewProps): ReactElement {
+  const now = useFocusTime();
+  const progress = computeProgress(records, playableScenarios, now);
+  const snapshots = computeMonthlySnapshots(records, now);
   return (
     <>
       <ProgressFigures progress={progress} />
-      {scenario && (
-        <Section title={`Work on ${AXIS_LABELS[scenario.taughtAxis]} next`}>
-          <ScenarioCard
-            scenario={scenario}
-            description={
-              lastRecord
-                ? `Last practised on ${formatSessionDate(lastRecord.endedAt)}`
-                : 'You haven’t tried this one yet'
-            }
-            onPress={() => navigation.navigate('Setup', { scenarioId: scenario.id })}
-          />
-        </Section>
-      )}
+      <SuggestedScenario progress={progress} records={records} />
       {snapshots.length > 0 && <MonthlyReportList snapshots={snapshots} />}
     </>
   );
-}
+});

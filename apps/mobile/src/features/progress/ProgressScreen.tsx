@@ -6,6 +6,7 @@ import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-nativ
 import { useHistoryRecordsQuery, useHistorySync } from '../../api/history.ts';
 import type { TabScreenProps } from '../../navigation/routes.ts';
 import { useTier } from '../../services/billing/useEntitlement.ts';
+import { useIsOnline } from '../../services/useIsOnline.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { EmptyState } from '../../ui/StateViews.tsx';
@@ -27,15 +28,21 @@ function renderRow({ item }: ListRenderItemInfo<ProgressRecord>): ReactElement {
 
 export function ProgressScreen({ navigation }: TabScreenProps<'Progress'>): ReactElement {
   const isPro = useTier() === 'pro';
+  const isOnline = useIsOnline();
   const recordsQuery = useHistoryRecordsQuery();
-  const { refetch: syncHistory, isFetched: hasSyncFinished, isError: hasSyncFailed } = useHistorySync();
-  const [now, setNow] = useState(() => new Date());
+  const {
+    refetch: syncHistory,
+    isFetched: hasSyncFinished,
+    errorUpdatedAt,
+    dataUpdatedAt,
+  } = useHistorySync();
+  // Unlike `isError`, this holds while a retry is running.
+  const hasSyncFailed = errorUpdatedAt > dataUpdatedAt;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const records = recordsQuery.data;
 
   useFocusEffect(
     useCallback(() => {
-      setNow(new Date());
       void syncHistory({ cancelRefetch: false });
     }, [syncHistory]),
   );
@@ -46,7 +53,7 @@ export function ProgressScreen({ navigation }: TabScreenProps<'Progress'>): Reac
   }
 
   // On a new device, an empty local history says nothing until the first sync has finished.
-  if (!records || (isPro && records.length === 0 && !hasSyncFinished)) {
+  if (!records || (isPro && isOnline && records.length === 0 && !hasSyncFinished)) {
     return (
       <Screen title="Progress" hasTabBar>
         <HistoryReadState query={recordsQuery} />
@@ -62,11 +69,7 @@ export function ProgressScreen({ navigation }: TabScreenProps<'Progress'>): Reac
       {(isPro || records.length > 0) && (
         <SyncBanner hasSyncFailed={hasSyncFailed} isRetrying={isRefreshing} onRetry={refreshHistory} />
       )}
-      {isPro ? (
-        <ProgressOverview records={records} now={now} />
-      ) : (
-        <LockedProgress hasHistory={records.length > 0} />
-      )}
+      {isPro ? <ProgressOverview records={records} /> : <LockedProgress hasHistory={records.length > 0} />}
       {records.length > 0 && (
         <Text role="heading" variant="label" color="textMuted">
           History
