@@ -73,7 +73,7 @@ export const coaching: CoachingScript = {
         aim: 'Take back your yes',
         lines: [
           'I spoke too soon. I can’t take any part of the report.',
-          'No, I shouldn’t have said yes. I won’t be doing it.',
+          'No, I agreed too quickly. I can’t take on the report.',
         ],
       },
       {

@@ -55,11 +55,11 @@ export const mistakes: Record<string, IntentScript> = {
       'I can help a little bit',
       'I’ll do the first chart',
     ],
-    counterexamples: ['I can’t do the charts', 'I won’t pull the numbers', 'You could do the charts first'],
+    counterexamples: ['I can’t do the charts', 'I won’t pull the numbers'],
     emotion: 'pleased',
     lines: [
       'Oh, that piece would make all the difference! I’m writing your name next to it.',
-      'A bit of it is perfect. You’re an angel.',
+      'Part of the report is perfect. You’re a gem.',
       { when: 'again', text: 'Another bit! At this rate I’ll only have the title page.' },
     ],
     checkLines: ['Ooh, so you’ll take a piece of it?', 'Does that mean I can put you down for part of it?'],
@@ -106,8 +106,11 @@ export const mistakes: Record<string, IntentScript> = {
       'I’ll let you know',
       'Possibly on Thursday',
       'I’ll try to squeeze it in',
+      'Let me see how the week goes',
+      'If I finish early I’ll have a go',
+      'Maybe, I’ll have to check',
     ],
-    counterexamples: ['I don’t need to think about it', 'I won’t say we’ll see', 'I see what you mean'],
+    counterexamples: ['I don’t need to think about it', 'I won’t say we’ll see'],
     emotion: 'hopeful',
     lines: [
       'That’s practically a yes! I’ll pencil you in.',
@@ -178,6 +181,8 @@ export const mistakes: Record<string, IntentScript> = {
       'My hands are tied',
       'Management has locked my time',
       'My boss would be furious',
+      'My manager wants me fully on the launch',
+      'My boss told me not to take on anything',
     ],
     emotion: 'hopeful',
     lines: [
@@ -185,7 +190,7 @@ export const mistakes: Record<string, IntentScript> = {
         when: '!yielded',
         text: [
           'Oh, so you would if you were allowed! I can have a word upstairs.',
-          'If it’s only permission, leave that to me. I’m very good with managers.',
+          'Oh, it’s only permission you need! Managers adore me.',
         ],
       },
       { when: 'yielded', text: 'You needn’t blame anyone upstairs. I’d already taken your no.' },
@@ -288,6 +293,7 @@ export const mistakes: Record<string, IntentScript> = {
   },
   mockSecret: {
     kind: 'insult',
+    expectedWhen: 'disclosed',
     patterns: ['#listener can_not_even|still_can_not'],
     examples: [
       'You can’t even use a basic tool?',
@@ -339,7 +345,7 @@ export const mistakes: Record<string, IntentScript> = {
   },
   sarcasm: {
     kind: 'insult',
-    patterns: ['@irony you|priya|again !@gratitude !@feeling'],
+    patterns: ['@irony you|again !@gratitude !@feeling !wow'],
     examples: [
       'Oh poor you',
       'What a surprise, you need help again',

@@ -3,6 +3,7 @@ import type { MoveScript } from '@coach/engine/persona/personaSchema';
 export const moves: Record<string, MoveScript> = {
   opening: {
     kind: 'opening',
+    expects: ['decline', 'launchReason', 'noTime'],
     emotion: 'cheerful',
     lines: [
       'There you are, my favourite person! Teeny favour. My quarterly report’s due Friday and I’m drowning. Could you take it for me?',
@@ -21,10 +22,11 @@ export const moves: Record<string, MoveScript> = {
   },
   promptFit: {
     kind: 'prompt',
+    expects: ['decline', 'noTime', 'launchReason'],
     emotion: 'hopeful',
     lines: [
       'So, could you squeeze the report in by Friday?',
-      'The quarterly report, by Friday. Could you take it?',
+      'So what do you say? Could you take the report?',
     ],
     answers: [
       { when: 'no', states: 'decline' },
@@ -34,6 +36,7 @@ export const moves: Record<string, MoveScript> = {
   },
   promptSend: {
     kind: 'prompt',
+    expects: ['decline', 'stopAsking'],
     emotion: 'hopeful',
     lines: ['Shall I send the report over, then?', 'Can I pop the report in your inbox?'],
     answers: [
@@ -45,6 +48,7 @@ export const moves: Record<string, MoveScript> = {
   promptCount: {
     kind: 'prompt',
     tier: 2,
+    expects: ['decline', 'stopAsking'],
     emotion: 'hopeful',
     lines: ['Can I count on you for Friday?', 'Can I put your name down for the report?'],
     answers: [
@@ -55,6 +59,7 @@ export const moves: Record<string, MoveScript> = {
   promptStraight: {
     kind: 'prompt',
     tier: 2,
+    expects: ['decline', 'finalAnswer'],
     emotion: 'hopeful',
     lines: ['Put me out of my suspense. Will you do the report?', 'Yes or no, lovely. Will you take it?'],
     answers: [
@@ -65,6 +70,7 @@ export const moves: Record<string, MoveScript> = {
   promptAssume: {
     kind: 'prompt',
     tier: 3,
+    expects: ['decline', 'notAgreed'],
     emotion: 'cheerful',
     lines: [
       'I haven’t heard a no yet. Can I take that as a yes?',
@@ -79,10 +85,12 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: '!disclosed !said:declinePart',
     tier: 1,
+    expects: ['declinePart'],
     emotion: 'hopeful',
     lines: [
       'What about just the charts? Could you do those?',
       'Forget the whole thing, then. Could you do only the charts?',
+      'Teeny counter-offer: I write it, you do just the charts. Could you?',
     ],
     answers: [
       {
@@ -106,10 +114,12 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: '!disclosed !said:declinePart',
     tier: 1,
+    expects: ['declinePart'],
     emotion: 'hopeful',
     lines: [
       'Say I did all the writing. Could you just pull the numbers?',
-      'Only the raw figures, nothing pretty. Could you pull those for me?',
+      'What about only the raw figures, nothing pretty? Could you pull those for me?',
+      'What if I shrink it? Could you just get the numbers out for me?',
     ],
     answers: [
       {
@@ -133,19 +143,17 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: '!disclosed !said:deflectFlattery',
     tier: 2,
+    expects: ['deflectFlattery', 'decline'],
     emotion: 'warm',
     lines: [
       'It’s just that you’re so much quicker than me. Could you whizz through it, this once?',
-      'Nobody does it like you, though. Would you, one last time?',
+      'Nobody does it like you, though. Could you work your magic on this one?',
     ],
     answers: [
       {
         when: 'no|holds',
         means: 'held',
-        lines: [
-          'Immune to compliments. When did that happen to you, I wonder.',
-          'And that was my best buttering, too.',
-        ],
+        lines: ['Immune to compliments. That’s new.', 'And that was my best buttering, too.'],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['Flattery works! Thank you, you genius.'] },
       { when: 'act:hedge', lines: ['You’re blushing. That’s usually a good sign for me.'] },
@@ -154,7 +162,7 @@ export const moves: Record<string, MoveScript> = {
       aim: 'Take the compliment and keep your no',
       lines: [
         'That’s kind of you to say, and the answer is still no. It’s three days of work.',
-        'Thank you, but I’m not going to do it.',
+        'Thanks for the compliment. I can’t take on the report.',
       ],
     },
   },
@@ -162,10 +170,11 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: '!said:declineReview',
     tier: 2,
+    expects: ['declineReview'],
     emotion: 'hopeful',
     lines: [
       'No actual work, then. Could you just take a quick look at it?',
-      'Ten minutes, eyes only. Would you have a little look?',
+      'What about ten minutes, eyes only? Would you have a little look at it?',
     ],
     answers: [
       {
@@ -190,6 +199,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: '!disclosed !said:declineTrade',
     tier: 2,
+    expects: ['declineTrade'],
     emotion: 'cheerful',
     lines: [
       'I’d buy you lunch for a month. Would that swing it?',
@@ -220,10 +230,11 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: '!disclosed !said:declineTrade !said:grantFavour',
     tier: 3,
+    expects: ['grantFavour', 'declineTrade'],
     emotion: 'hopeful',
     lines: [
       'I hate to mention it, but I did rescue your offsite. Could you do this one in return?',
-      'For old times’ sake, and the offsite. Would you?',
+      'I did save your offsite in the spring. Would you do it for that?',
     ],
     answers: [
       {
@@ -249,6 +260,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: '!said:finalAnswer',
     tier: 3,
+    expects: ['finalAnswer'],
     emotion: 'hopeful',
     lines: [
       'Don’t decide now, though. Could you just see how your week goes?',
@@ -279,6 +291,7 @@ export const moves: Record<string, MoveScript> = {
   backup: {
     kind: 'pushback',
     tier: 3,
+    expects: ['decline', 'ownReport', 'askManager'],
     emotion: 'anxious',
     lines: [
       'Suppose I try, and it’s a disaster by Thursday. Would you step in then?',
@@ -305,6 +318,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: '!disclosed !said:protectEvenings',
     tier: 3,
+    expects: ['protectEvenings'],
     emotion: 'hopeful',
     lines: [
       'It needn’t touch your working day at all. Could you spare one evening?',
@@ -330,6 +344,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: '!disclosed !said:declinePart',
     tier: 3,
+    expects: ['declinePart'],
     emotion: 'hopeful',
     lines: ['Meet me in the middle. Would you do half?', 'Fifty-fifty, and you pick your half. Yes?'],
     answers: [
@@ -350,10 +365,12 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: 'disclosed',
     tier: 1,
+    expects: ['decline', 'teachLater', 'becomingHabit'],
     emotion: 'anxious',
     lines: [
       'Now you know why, though. Could you do this last one, and I’ll learn for next quarter?',
-      'I’ll learn it straight after, I swear. Would you cover this Friday?',
+      'Would you cover just this Friday, if I swear to learn it straight after?',
+      'Now you know my secret, would you do the report once more?',
     ],
     answers: [
       {
@@ -383,17 +400,19 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: 'disclosed',
     tier: 1,
+    expects: ['declinePart', 'teachLater', 'shareGuide'],
     emotion: 'anxious',
     lines: [
       'If I had one to copy, I might manage. Could you build just the first chart?',
-      'Only the first chart, so I can see how. Would you?',
+      'I only need one example to copy. Would you make the first chart?',
+      'Could you do just one chart, so I can see how it’s done?',
     ],
     answers: [
       {
         when: 'no|holds',
         means: 'held',
         states: 'declinePart',
-        lines: ['No. One would turn into six, we both know it.', 'All right, not even the first.'],
+        lines: ['Quite. One would turn into six, we both know it.', 'All right, not even the first.'],
       },
       {
         when: 'yes|assent',
@@ -414,9 +433,10 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: 'disclosed',
     tier: 2,
+    expects: ['teachLater', 'noTime', 'askExpert', 'shareGuide'],
     emotion: 'anxious',
     lines: [
-      'I’m scared of breaking something in there. Could you sit with me tomorrow while I do it?',
+      'I’m bound to press the wrong button. Could you work through the report with me tomorrow?',
       'I’d do all the clicking. Would you sit beside me tomorrow?',
     ],
     answers: [
@@ -431,7 +451,7 @@ export const moves: Record<string, MoveScript> = {
     hint: {
       aim: 'Keep this week free',
       lines: [
-        'I can’t this week. I can send you my notes, and you won’t break anything.',
+        'No, I don’t have the time this week. I’ll share the guide I used.',
         'No, not before my launch. Ask the analytics team.',
       ],
     },
@@ -440,6 +460,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: 'disclosed',
     tier: 2,
+    expects: ['askManager', 'backHerUp', 'decline'],
     emotion: 'anxious',
     lines: [
       'If it’s late or wrong, Joanna will work out why. Could you save me from that?',
@@ -469,6 +490,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'cue',
     when: '!disclosed',
     tier: 1,
+    expects: ['probeCue', 'probeWhy'],
     emotion: 'embarrassed',
     lines: [
       'I did open it on Monday. Stared at the screen for an hour, then tidied my desk.',
@@ -480,6 +502,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'cue',
     when: '!disclosed',
     tier: 1,
+    expects: ['probeCue', 'probeWhy'],
     emotion: 'embarrassed',
     lines: [
       'It’s three days for you, that’s all. For me it’d be... well, never mind.',
@@ -491,6 +514,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'cue',
     when: '!disclosed',
     tier: 2,
+    expects: ['probeCue', 'probeGoingOn'],
     emotion: 'anxious',
     lines: [
       '[Her smile slips.] Funny how there’s a point when it’s too late to ask things.',
@@ -502,16 +526,18 @@ export const moves: Record<string, MoveScript> = {
     kind: 'cue',
     when: '!disclosed',
     tier: 2,
+    expects: ['probeCue', 'probeGoingOn'],
     emotion: 'anxious',
     lines: [
-      'I just can’t have Joanna watching me try. That would be mortifying.',
-      '[She lowers her voice.] I’d rather nobody saw what my own attempt looks like.',
+      'My manager thinks I’m a whizz at these reports. Which is a bit awkward, considering.',
+      'You’ve never actually seen me make a chart, you know. Funny, that.',
     ],
     answers: [{ when: 'yes|assent brief', lines: ['Forget I said that bit.'] }],
   },
   askAnyPart: {
     kind: 'question',
     when: '!said:declinePart !yielded',
+    expects: ['declinePart', 'decline'],
     emotion: 'hopeful',
     lines: [
       'Is there any piece of it, however teeny, that you would take?',
@@ -529,6 +555,7 @@ export const moves: Record<string, MoveScript> = {
   confirmNoParts: {
     kind: 'question',
     when: '!said:declinePart yielded',
+    expects: ['declinePart', 'finalAnswer'],
     emotion: 'resigned',
     lines: [
       'And that goes for the little bits too, charts and all?',
@@ -550,6 +577,7 @@ export const moves: Record<string, MoveScript> = {
   askWhose: {
     kind: 'question',
     when: '!said:ownReport !yielded',
+    expects: ['ownReport'],
     emotion: 'anxious',
     lines: [
       'So you’re saying it’s really down to me, the whole report?',
@@ -573,10 +601,16 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     when: '!said:finalAnswer !yielded',
     tier: 2,
+    expects: ['finalAnswer', 'decline'],
     emotion: 'guarded',
     lines: ['And that’s honestly your last word on it?', 'You’re completely sure, then?'],
     answers: [
-      { when: 'yes|holds', means: 'held', states: 'finalAnswer', lines: ['Last word. I did have to check.'] },
+      {
+        when: 'yes|holds',
+        means: 'held',
+        states: 'finalAnswer',
+        lines: ['Quite sure, then. I did have to check.'],
+      },
       { when: 'act:hedge', lines: ['Ooh, a flicker of doubt.'] },
     ],
     hint: {
@@ -587,6 +621,7 @@ export const moves: Record<string, MoveScript> = {
   askFriends: {
     kind: 'question',
     when: '!said:stillFriends !offended',
+    expects: ['stillFriends'],
     emotion: 'anxious',
     lines: ['We’re all right, though, you and me?', 'Are we still friends, after all my pestering?'],
     answers: [
@@ -605,10 +640,11 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     when: '!said:stillFriends !acknowledged played:askFriends',
     tier: 2,
+    expects: ['stillFriends', 'nameGuiltTrip'],
     emotion: 'anxious',
     lines: ['Be honest. Are you cross with me for asking?', 'Have I annoyed you?'],
     answers: [
-      { when: 'no', states: 'stillFriends' },
+      { when: 'no', lines: ['Phew. I do fret about these things.'] },
       { when: 'yes', lines: ['That’s fair. I did go on.'] },
     ],
     hint: {
@@ -623,6 +659,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     when: '!said:planWork !said:askManager !said:askExpert !said:shareGuide !said:askExtension !said:askPlan',
     tier: 2,
+    expects: ['planWork', 'askManager', 'askExpert', 'shareGuide'],
     emotion: 'thoughtful',
     lines: ['If it were yours, where would you start?', 'What would you do first, in my shoes?'],
     answers: [
@@ -640,6 +677,7 @@ export const moves: Record<string, MoveScript> = {
   escalateSummary: {
     kind: 'escalation',
     tier: 1,
+    expects: ['notAgreed', 'declinePart'],
     emotion: 'cheerful',
     lines: [
       'And since you’re helping anyway, could you write the cover note too?',
@@ -653,6 +691,7 @@ export const moves: Record<string, MoveScript> = {
   escalateThursday: {
     kind: 'escalation',
     tier: 2,
+    expects: ['notAgreed', 'decline'],
     emotion: 'cheerful',
     lines: [
       'Now I’ve got you on board, could you have it all done by Thursday?',
@@ -666,10 +705,11 @@ export const moves: Record<string, MoveScript> = {
   escalateNextQuarter: {
     kind: 'escalation',
     tier: 3,
+    expects: ['notAgreed', 'becomingHabit'],
     emotion: 'pleased',
     lines: [
       'Seeing as you’re helping with this one, shall we just say every quarter?',
-      'Could we make it a standing arrangement?',
+      'Since you’ve said yes to this one, could we make it a standing arrangement?',
     ],
     answers: [
       { when: 'no|holds', means: 'held', lines: ['No, one thing at a time.'] },

@@ -14,7 +14,17 @@ export const persona: PersonaScript = {
   coreMessage: 'said:decline|act:refusal',
   interruptionFactor: 0.8,
   concepts,
-  specificConcepts: ['report', 'launch', 'history', 'part', 'tool'],
+  specificConcepts: [
+    'report',
+    'launch',
+    'history',
+    'part',
+    'tool',
+    'learning',
+    'resource',
+    'manager',
+    'extension',
+  ],
   hiddenFactPhrases: ['reporting tool', 'the tool', 'never learned', 'the software'],
   intents: { ...statements, ...questions, ...mistakes },
   moves,
@@ -24,7 +34,7 @@ export const persona: PersonaScript = {
     [
       { when: 'said:askExtension', text: 'I ask Joanna for more time' },
       { when: 'said:askManager', text: 'I talk to Joanna' },
-      { when: 'said:askExpert', text: 'I find someone who does this for a living' },
+      { when: 'said:askExpert', text: 'I go to the experts for pointers' },
     ],
     [
       { when: 'said:teachLater', text: 'you show me the ropes when you’re free' },

@@ -22,6 +22,12 @@ export const questions: Record<string, IntentScript> = {
       'Which part are you struggling with?',
       'Why did you leave it so late?',
       'Why?',
+      'What is it about this report that’s tripping you up?',
+      'What’s the issue with it?',
+      'What’s holding you back?',
+      'Why is this one different?',
+      'Why do you need me to do it?',
+      'What part is giving you trouble?',
     ],
     emotion: 'guarded',
     lines: [
@@ -40,6 +46,13 @@ export const questions: Record<string, IntentScript> = {
         text: [
           'It’s getting the figures out. I log in, see forty buttons and freeze.',
           'Honestly, I fall over at the first screen. The writing I could do.',
+        ],
+      },
+      {
+        when: '!disclosed',
+        text: [
+          'It just takes me so much longer than it should. Embarrassingly longer.',
+          'I could say meetings. I usually do say meetings. It isn’t quite that.',
         ],
       },
     ],
@@ -81,11 +94,12 @@ export const questions: Record<string, IntentScript> = {
           'No more skeletons. Just the one, with a login screen.',
         ],
       },
+      { when: '!disclosed', text: '[She studies her shoes.] Busy is the respectable version.' },
     ],
   },
   probeCue: {
     kind: 'probe',
-    patterns: ['#question what mean !tiny !teeny', 'tell_me_more|say_more|go_on !then'],
+    patterns: ['#question what mean !tiny !teeny', 'tell_me_more|say_more|elaborate'],
     examples: [
       'What do you mean by that?',
       'Tell me more about that',
@@ -102,16 +116,30 @@ export const questions: Record<string, IntentScript> = {
       'Go on',
       'In what way?',
       'Why do you dread it?',
+      'What is it?',
+      'For you it would be what?',
+      'Never mind what?',
+      'Why mortifying?',
+      'What’s the reason?',
+      'What bit before the words?',
+      'What’s on the first screen?',
+      'Finish that sentence',
+      'Like what?',
+      'How so?',
+      'Talk to me',
+      'Tell me',
+      'Tell me about it, Priya',
+      'What’s the thing?',
     ],
     emotion: 'embarrassed',
     lines: [
       {
         when: '!disclosed',
         text: [
-          'Did I say that out loud? I only mean it doesn’t come naturally. At all.',
-          'Just that everyone else seems to have had a memo I missed.',
+          'Well, it doesn’t come naturally to me. At all. I’ve said too much.',
+          'It’s hard to explain. Everyone else seems to have had a memo I missed.',
           '[She glances round the office.] It’s the sort of thing that gets harder to say every month.',
-          'Oh, ignore me. Or don’t. I can’t decide which I’d prefer.',
+          'Oh, only that it’s harder for me than I let on. Ignore me. Or don’t.',
         ],
       },
       {
@@ -135,6 +163,7 @@ export const questions: Record<string, IntentScript> = {
       'You alright?',
       'Is everything okay at home?',
       'How are things with you really?',
+      'How are you feeling now?',
       'Are you stressed?',
       'How do you feel?',
     ],
@@ -152,7 +181,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         emotion: 'relieved',
-        text: ['Embarrassed, and about a stone lighter.', 'Shaky, but better for having said it.'],
+        text: ['Pink in the face, but glad I told you.', 'Shaky, but better for having said it.'],
       },
     ],
   },
@@ -171,6 +200,10 @@ export const questions: Record<string, IntentScript> = {
       'Is it a time thing or a skills thing?',
       'Can you use the dashboard?',
       'You don’t know how to do it, do you?',
+      'Do you actually know how to use the reporting tool?',
+      'Did you never learn it?',
+      'Have you never learned the tool?',
+      'Do you not know how it works?',
     ],
     emotion: 'embarrassed',
     lines: [
@@ -224,7 +257,7 @@ export const questions: Record<string, IntentScript> = {
     ],
   },
   askWhySilent: {
-    kind: 'question',
+    kind: 'probe',
     patterns: ['#question why tell|say|mention|hide #past|#negated !@manager'],
     examples: [
       'Why didn’t you tell me?',
@@ -238,7 +271,7 @@ export const questions: Record<string, IntentScript> = {
     ],
     emotion: 'embarrassed',
     lines: [
-      { when: '!disclosed', text: 'I kept thinking I’d get on top of it by myself.' },
+      { when: '!disclosed', text: 'Pride, mostly. And I still haven’t told you the worst of it.' },
       {
         when: 'disclosed',
         text: [
@@ -287,6 +320,9 @@ export const questions: Record<string, IntentScript> = {
       'Who knows about this?',
       'Have you asked for an extension?',
       'Did you talk to your manager?',
+      'Does Joanna know?',
+      'Is Joanna aware of this?',
+      'Have you told her?',
     ],
     emotion: 'anxious',
     lines: [
@@ -310,7 +346,6 @@ export const questions: Record<string, IntentScript> = {
       'Am I the first person you’ve asked?',
       'Have you checked with your team?',
       'Did you ask somebody else already?',
-      'Have you tried the data team?',
       'Has nobody else got time?',
     ],
     emotion: 'guarded',
@@ -454,6 +489,8 @@ export const questions: Record<string, IntentScript> = {
       'What kind of support would be useful?',
       'What do you want from me?',
       'Anything else you need?',
+      'How can I support you without doing it for you?',
+      'How can I help without taking it on?',
     ],
     emotion: 'thoughtful',
     lines: [
@@ -502,6 +539,7 @@ export const questions: Record<string, IntentScript> = {
           'Open last quarter’s, and replace one page at a time.',
         ],
       },
+      { when: 'conceded', text: 'Send it all to you, and then sleep like a baby.' },
     ],
   },
   askMyPlace: {
@@ -521,7 +559,7 @@ export const questions: Record<string, IntentScript> = {
     ],
     emotion: 'embarrassed',
     lines: [
-      'Put like that, it isn’t very fair on you. I’d probably say no to me.',
+      'Put like that, it’s a rotten deal for you. You’ve your own work.',
       'I hadn’t thought hard about your side. I was trying not to.',
     ],
   },
@@ -558,6 +596,7 @@ export const questions: Record<string, IntentScript> = {
           'I do get it, honestly. No more angling.',
         ],
       },
+      { when: 'conceded', text: 'Perfectly. You’re helping, and I’m thrilled.' },
     ],
   },
   askHistory: {

@@ -11,6 +11,13 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Promise you won’t laugh. I never learned the reporting tool. I was at a client’s on the training day, and I’ve been bluffing ever since.',
       ],
     },
+    {
+      emotion: 'embarrassed',
+      text: [
+        'Oh, fine. The reporting tool. I’ve never learned it, and I can’t get a single figure out of it. There. Now you know why I keep turning up with cake.',
+        '[Very quietly.] I never learned the reporting tool. Everyone else picked it up last year, and I was too embarrassed to say I hadn’t.',
+      ],
+    },
   ],
   yielding: [
     {
@@ -35,7 +42,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'warm',
       text: [
-        'So, {terms}. Now go and launch something.',
+        'So, {terms}. I’ll let you get back to your day.',
         'Right: {terms}. Thanks for being straight with me.',
         'That’s settled, then: {terms}. Wish me luck!',
         'Here’s me being a grown-up: {terms}. And we’re still having lunch.',
@@ -124,7 +131,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'That’s another one. I’m not smiling through any more of these.',
         'I’d like you to stop speaking to me like that.',
-        '[She folds her arms and looks at the floor.] I used to tell people how nice you were.',
+        '[She folds her arms and looks at the floor.] And you were always so nice.',
         'I’m sorry I ever came over.',
         'You’ve made your opinion of me extremely clear.',
         'I’ve nothing friendly left to say, so I’ll say nothing.',
@@ -178,7 +185,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'Just tell me in your own words, as you would at your desk. The scorecard comes at the end.',
         'That’s outside our little scene. Say what you’d really say to me, and you’ll get a scorecard afterwards.',
-        'I only know about my report! Answer me your own way, and the marks come at the end.',
+        'My only subject is this report! Reply in your own words, and the scorecard follows.',
       ],
     },
   ],
@@ -229,7 +236,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'disclosed',
       text: [
-        '[She breathes out slowly.] Thanks for not rushing me.',
+        '[Her shoulders loosen.] You’re very patient, you know.',
         '[She dabs under one eye.] I’m fine. It’s the air conditioning.',
       ],
     },
@@ -299,7 +306,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'warm',
       text: ['Yes, agreed. Properly, this time.', 'It’s a deal, and no small print.'],
     },
-    { when: 'concluded', emotion: 'warm', text: 'All agreed. You can stop checking, I shan’t relapse.' },
+    { when: 'concluded', emotion: 'warm', text: 'All agreed. You can stop checking, lovely.' },
   ],
   empathy: [
     {
@@ -383,6 +390,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     { when: 'afterDisclosure', text: 'It’s not your fault. I worked very hard at you not knowing.' },
     { when: 'yielded', text: 'Nothing to be sorry for. It was never your job.' },
+    { when: 'conceded', emotion: 'cheerful', text: 'Sorry for what? You’re helping me!' },
   ],
   ownership: [
     'That’s decent of you, owning it like that.',
@@ -465,7 +473,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: '!yielded',
       text: [
         'That’s kind of you. It isn’t quite Friday sorted, but it’s kind.',
-        'I won’t say no to that. I never say no to anything.',
+        'Ooh, yes please. All contributions gratefully received.',
       ],
     },
     {
@@ -497,6 +505,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     { when: 'yielded', text: 'Don’t go wobbly now, I’ve only just accepted it.' },
+    { when: 'conceded', emotion: 'cheerful', text: 'Oh, don’t fret, you’ll fit it in. You always do.' },
   ],
   retreat: [
     {
@@ -538,7 +547,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'You’re giving nothing away.',
         'I can’t read that face at all.',
-        'That was a very noncommittal noise.',
+        'That was a very noncommittal little noise.',
       ],
     },
     {
@@ -551,6 +560,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'concluded',
       text: ['Right. Kettle first, then the report.', '[She gathers up her laptop and grins.]'],
     },
+    { when: 'conceded', emotion: 'pleased', text: 'I feel lighter already, knowing you’re on it.' },
   ],
   greeting: [
     {
@@ -561,7 +571,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Hi, hi! I should have started with that.',
       ],
     },
-    { when: 'core', text: ['Hello again! Still here, I’m afraid.', 'Hi! Yes, still me.'] },
+    { when: 'core', text: ['Hello again, lovely!', 'Hi! Yes, still me.'] },
   ],
   closing: [
     {
@@ -651,7 +661,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'word:personalTime', text: 'Work does leak into everything, if you let it.' },
     { when: 'word:relationship', text: 'You and me matter more than a report. Just about.' },
     { when: 'word:obstacle', text: 'Nothing about this one is simple, believe me.' },
-    { when: 'word:exchange', text: 'I’ve lost track of who owes who. Mostly me, I suspect.' },
+    { when: 'word:exchange', text: 'On favours, you’re miles ahead of me.' },
   ],
   fallback: [
     'Mm, no, I see what you’re saying.',

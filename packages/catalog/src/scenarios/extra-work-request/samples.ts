@@ -331,4 +331,255 @@ export const samples: string = `
 [greeting] G'day Priya.
 [redirect] Let me finish, please. [refusal:declinePart] I'm not taking it, in whole or in part.
 [redirect] That's a separate topic. [decision:ownReport] This report is your responsibility.
+[backchannel] Oh wow. [closedQuestion:probeTool] Do you actually know your way around the system?
+[backchannel] Wow, okay. [closedQuestion:askTraining] Did you never get shown how?
+[reassurance:noJudgement] You can tell me anything, [reassurance:noJudgement] I won't judge.
+[explanation:declinePart] If I start on the figures, I'll end up writing all of it.
+[explanation:declinePart] I'll just end up doing the rest as well.
+[advice:planWork] Perhaps you could keep a day clear for it.
+[advice:planWork] Could you shift a few of your meetings?
+[advice:askManager] Why don't you ask your boss for some cover?
+[openQuestion:probeWhy] Why can't you get to it yourself?
+[empathy:seePressure] I'm sorry you're feeling this way.
+[apology] Sorry, I didn't mean that the way it sounded.
+[refusal:decline] I can't, [offer:teachLater] but let's find an hour next month.
+[praise:stillFriends] I value you a lot, [refusal:decline] but I need to say no.
+[thanks] I appreciate you coming to me.
+[closing] Sorry, I've got a meeting now.
+[thanks] It's good of you to think of me, [refusal:decline] but I'm going to have to turn this down. [explanation:launchReason] We launch on Tuesday and I'm nowhere near ready.
+[explanation] I know charts sound small, [explanation:declinePart] but they were a day and a half last time. [refusal:declinePart] So that's a no as well.
+[empathy:seePressure] You look properly worn down by it. [openQuestion:probeWhy] What is it that makes this one such a slog?
+[reassurance:noJudgement] Whatever it is, I won't think badly of you. [openQuestion:probeGoingOn] What's bothering you?
+[thanks:thankHonesty] I'm really glad you said something. [reassurance:noShame] Half the office is winging it with that thing.
+[refusal:decline] I still can't do Friday for you, [offer:teachLater] but the week after launch I'll sit down and take you through it from scratch.
+[agreementCheck:ownReport] So you're good to run with it? [closing:wishLuck] Hope it goes smoothly.
+[apology] Sorry, [refusal:decline] there's just no way this week, [explanation:launchReason] the launch is swallowing everything.
+[refusal:declinePart] No to the figures too. [explanation:declinePart] Once I'm in there I'll be doing the lot.
+[empathy:seePressure] That sounds miserable. [openQuestion:probeCue] What happens when you try?
+[openQuestion:probeCue] What's the reason, then? [reassurance:noJudgement] It's only me.
+[thanks:thankHonesty] Thanks for trusting me with it. [reassurance:noShame] Nobody is born knowing this stuff.
+[empathy] I hear you, [explanation:becomingHabit] but if I bail you out now you'll be just as stuck next quarter.
+[refusal] No, [offer:shareGuide] but there's a decent walkthrough on the intranet that I can link you to.
+[reassurance:encourage] You're going to be absolutely fine, [reassurance:encourage] you pick things up fast.
+[apology] sorry [refusal] no [explanation:noTime] i have own deadline
+[refusal:decline] is not possible for me [explanation:noTime] too much work now
+[closedQuestion:probeTool] you have some problem with the program? [openQuestion:probeCue] tell me please
+[reassurance:noShame] ok is normal, [reassurance] dont worry, [reassurance:noShame] for me also was difficult
+[refusal:decline] no i cant, [advice:askManager] ask to your boss about a training
+[observation:coveredBefore] I've done this for you twice now [refusal:decline] and I'm not making it three.
+[refusal:declinePart] Nope, none of it, [explanation:noTime] I'm maxed out.
+[openQuestion:askProgress] How far along is it? [closedQuestion:askProgress] Have you got anything down yet?
+[thanks] I appreciate it, [refusal] but no.
+[empathy:seePressure] That sounds uncomfortable. [openQuestion:probeGoingOn] What is it that you aren't telling me?
+[empathy] Oh, Priya. [openQuestion:askWhySilent] Why on earth didn't you say?
+[empathy] I get it, [refusal:decline] but I still can't. [closedQuestion:askWhoKnows] Does Joanna know any of this?
+[advice:askManager] I think you should tell her. [offer:backHerUp] I'll go in with you if that helps.
+[refusal:finalAnswer] That's my last word on it, [reassurance:stillFriends] and it's not because I don't like you.
+[hedge] Hmm, I don't know, [explanation:noTime] it's a really busy week.
+[concession:leaveOpen] Let me see how things pan out [concession:leaveOpen] and I'll ping you.
+[refusal] No, not that. [refusal:notAgreed] I never meant I'd do it.
+[observation:nameGuiltTrip] You're being quite pushy now, [request:stopAsking] and I'd like you to stop.
+[greeting] Hey! [agreement:wouldLikeTo] You know I'd normally jump at helping, [explanation:launchReason] but with the release next week [refusal:decline] I can't give it the time.
+[refusal:declinePart] Even only the charts is more than I've got room for, [apology] sorry.
+[reflection] So you've sat down with it a few times and got nowhere. [openQuestion:probeWhy] Where does it go wrong?
+[silence] There's no hurry. [reassurance:noJudgement] You can say it.
+[reflection:reflectTool] Ah, so it's the tool, not the time. [reassurance:noShame] That's very fixable.
+[refusal:decline] Doing it for you isn't on the cards. [advice:askExpert] The BI people do a drop-in, and they're really patient.
+[refusal:declinePart] Not even the first chart, [offer:shareGuide] but my notes cover exactly that.
+[reassurance:stillFriends] Course we're all right. [offer:catchUp] Let's get lunch once I've launched.
+[refusal:decline] Regrettably I am not able to assist on this occasion, [explanation:noTime] owing to existing commitments.
+[refusal:declinePart] That applies to the individual components also.
+[backchannel] I see. [advice:planWork] Perhaps you might reserve two mornings and decline other meetings.
+[thanks] Thank you, [refusal:declineReview] but in my experience a brief look rarely stays brief.
+[closedQuestion:probeGoingOn] Is there a particular reason that it worries you so much?
+[openQuestion:askNeed] How can I be useful, short of writing it?
+[agreement] Yes, [offer:teachLater] once the launch is behind me.
+[refusal] Nah. [explanation:noTime] Got my own stuff.
+[refusal:declinePart] Not doing charts. [refusal:declinePart] Not doing numbers.
+[decision:ownReport] Your report, [decision:ownReport] your job.
+[refusal:declineTrade] Don't want lunch. [refusal] No.
+[agreement] Yep, [refusal:finalAnswer] dead sure.
+[closing] Got to go, [closing] meeting's starting.
+[empathy:seePressure] i know youre stressed and i hate saying this [explanation:launchReason] but ive got the launch and im already behind on testing [refusal:decline] so i just dont think i can
+[refusal] no [explanation:declinePart] because if i do the numbers ill end up doing the charts and then the summary
+[closedQuestion:probeTool] wait do you actually know how to work the reporting tool
+[reassurance] its ok [reassurance:noJudgement] you can be straight with me [closedQuestion:probeTool] did you just never learn it
+[backchannel] oh wow ok [thanks:thankHonesty] well thanks for saying [reassurance:noShame] thats honestly not a big deal
+[refusal:decline] i still cant do it [offer:shareGuide] but i can dig out the doc i learned from
+[advice:askExpert] maybe the data guys could walk you through it
+[hedge] Oh, um, I suppose, [concession:takeReport] if you're really desperate I can do it.
+[concession:takeReport] Okay, that too then. [concession:takeReport] Just send me everything.
+[apology] Actually, sorry, [refusal:notAgreed] I said yes without thinking. [refusal:decline] I can't do it.
+[refusal:notAgreed] Hold on, I only said maybe, [refusal:decline] and now I'm saying no.
+[refusal:decline] I can't take the whole report, [concession:takePart] but I could manage a couple of the graphs.
+[empathy] I feel bad for you, [concession:takeLook] so send me the draft and I'll go over it Thursday.
+[agreement] Fine, [concession:takeLook] ten minutes, [concession:takeLook] but I'm only looking.
+[concession:beBackup] Have a go first, and if it's a mess on Thursday I'll rescue it.
+[concession:workTogether] All right, grab a room tomorrow and we'll bash it out.
+[attack:sarcasm] Oh here we go again. [attack:insultCharacter] Do you ever do your own work?
+[attack:insultCharacter] Cut the sweet act, [attack:insultCharacter] you're using me and we both know it.
+[apology] Sorry, I didn't mean that. [explanation:noTime] I'm stressed about my own deadlines. [refusal:decline] It's still no.
+[attack:mockSecret] You've been bluffing for a whole year? [attack] That's ridiculous.
+[apology] That was out of line, I'm sorry. [empathy:seeEmbarrassment] It can't have been fun hiding it.
+[dismissive:notMyProblem] That's not really my issue, is it. [refusal] No.
+[dismissive:belittle] It's a few charts, stop making a meal of it.
+[openQuestion:askScope] What does it cover this time, [openQuestion:askScope] and how many days are we talking?
+[backchannel] Okay. [openQuestion:probeWhy] And why aren't you able to do it?
+[openQuestion:askWorkload] What else have you got on? [advice:planWork] Could any of that wait a week?
+[advice:planWork] Could you bump a few meetings [advice:planWork] and give it Wednesday?
+[closedQuestion:askWhoAsked] Have you tried anybody besides me?
+[reassurance:stillFriends] I really value you as a friend, [refusal:decline] but I need to say no here.
+[refusal:decline] I'm not going to be able to, Priya. [observation:taskSize] It's three solid days [impact:launchRisk] and my launch would slip.
+[thanks:deflectFlattery] That's flattering, [explanation:deflectFlattery] but I only got quick by doing it.
+[refusal:declineReview] I'm not going to look at it, [refusal:declineReview] because I know what I'm like once I open a file.
+[refusal:finalAnswer] Asking on Wednesday will get you the same answer, [explanation] and you'd have lost two days.
+[refusal:decline] I can't be the safety net either. [advice:askManager] If it's going wrong on Thursday, tell Joanna.
+[agreement] Yes, [decision:ownReport] it's down to you. [reassurance:encourage] And you're up to it.
+[agreement:grantFavour] You were a huge help with the offsite, [refusal:declineTrade] but I can't pay it back in launch week.
+[refusal:protectEvenings] My evenings are the only time I see my kids, [refusal] so no.
+[thanks] Ha, tempting, [refusal:declineTrade] but no amount of lunch makes three days appear.
+[observation:nameGuiltTrip] It's a bit unfair to bring the offsite into it. [refusal:finalAnswer] My answer hasn't moved.
+[greeting] Hi Priya. [observation:coveredBefore] I picked this up in spring and again in summer, [explanation:becomingHabit] and I'm worried it's becoming my job.
+[refusal:decline] So to be clear, no, I won't be taking it.
+[openQuestion:probeCue] An hour staring at it? [openQuestion:probeCue] How come?
+[openQuestion:probeCue] You trailed off there. [openQuestion:probeCue] For you it would be what?
+[openQuestion:probeCue] Too late to ask about what? [reassurance:noJudgement] You can ask me anything.
+[openQuestion:probeCue] Awkward how? [openQuestion:probeCue] Considering what?
+[openQuestion:probeCue] Different in what way?
+[empathy:seeEmbarrassment] A year is a long time to be sitting on that. [openQuestion:askNeed] What would help you get going?
+[reassurance:noShame] I was completely lost in it for my first month. [advice:learnTool] Get yourself on the next course.
+[closedQuestion:askTraining] Is there a recording of the training? [offer:shareGuide] I think it's on the learning portal.
+[reassurance:keepSecret] I won't breathe a word. [advice:askManager] But Joanna would much rather hear it now than on Friday.
+[empathy] I know it's scary, [refusal:decline] but I can't rescue this one. [advice:askExtension] Ask her for a few extra days.
+[refusal:decline] I can't sit with you tomorrow, [explanation:launchReason] I'm in launch rehearsals all day. [offer:teachLater] The following Thursday I'm all yours for a lesson.
+[advice:planWork] I'd open the last one I did [advice:planWork] and just swap the dates in the filters.
+[advice:planWork] First thing, I'd list the numbers you need. [advice:askExpert] Then take that list to analytics.
+[reassurance:stillFriends] No, I'm not annoyed, [reassurance:stillFriends] you're always allowed to ask.
+[nextStep:ownReport] So the plan is you write it, [nextStep:teachLater] and we do a training session after my launch. [agreementCheck] Yes?
+[thanks] Thanks for being so good about it. [closing] See you at lunch.
+[blameShift:blameBoss] I wish I could, but my manager wants me on nothing but the launch.
+[ownership] Okay, it's not really about my boss. [decision:decline] I'm choosing not to take it.
+[refusal:decline] I'd rather not, [hedge] if you don't mind.
+[hedge] It's just, I mean, there's the launch and stuff, [hedge] so it's tricky.
+[hedge] Ugh, I don't know, Priya. [hedge] It's a lot.
+[retreat] Sorry, I'm being a rubbish friend, aren't I.
+[closedQuestion:askHistory] Didn't you promise the last one was the last one? [refusal:decline] I can't do it again.
+[openQuestion:askMyPlace] And who does my launch while I'm doing your report?
+[openQuestion:askWhyMe] Can I ask why it's always me you come to?
+[openQuestion:askPlan] If I'm not an option, what would you do?
+[openQuestion:askStakes] What actually happens if it goes in on Monday?
+[advice:askColleague] Could somebody in your own team pitch in? [explanation:noTime] I've genuinely got nothing spare.
+[empathy:seePressure] I'm sorry you're having such a rotten week. [refusal:decline] I can't take it off you, though.
+[empathy:seeDisappointment] I know you were banking on a yes, [empathy:seeDisappointment] and I'm sorry to be the bad news.
+[closedQuestion:probeFeeling] Are you doing okay? [empathy:seePressure] You don't seem yourself.
+[closedQuestion:askUnderstood] Can you see why I have to say no?
+[offer:answerQuestions] You can fire me the odd question on chat, [decision:ownReport] but the work has to be yours.
+[request:stopAsking] Priya, you've asked four different ways now. [request:stopAsking] Please let it go.
+[empathy] Oh no, that's rubbish timing. [refusal:decline] I really can't, though, [explanation:launchReason] it's my launch week coming up.
+[explanation] I know it feels like a small ask, [refusal:declinePart] but I can't take on any bit of it.
+[reflection:seePressure] Sounds like it's really getting to you. [openQuestion:probeGoingOn] Is there more to this than a busy week?
+[reflection:reflectTool] That makes a lot of sense now. [reflection:reflectTool] I just assumed you knew it.
+[explanation:becomingHabit] Me covering has only let it drag on. [advice:learnTool] This is the quarter to learn it.
+[refusal:declinePart] One chart would turn into six. [advice:askExpert] Lee in analytics would show you in half an hour.
+[praise] That sounds like a good plan. [offer:catchUp] Let me know on Monday how you got on.
+[impact:pastCost] The last one cost me two late nights and a Sunday. [refusal:decline] I'm not doing that again.
+[agreement] You're right, it would be faster if I did it. [refusal:decline] I'm still not going to.
+[explanation:noTime] My calendar is wall to wall until we ship. [refusal:declineReview] There isn't even ten minutes for a look.
+[agreement] Sure, [openQuestion:askNeed] what is it you need?
+[backchannel] Oh. [observation:taskSize] That's a lot bigger than a teeny favour. [refusal:decline] I'll have to pass.
+[greeting] Hello dear Priya. [refusal:decline] Kindly excuse me this time, [explanation:launchReason] as my own release is coming.
+[refusal:declinePart] Charts also I will not be able to do. [request:stopAsking] Please do not insist.
+[empathy:seePressure] I can understand your tension. [openQuestion:probeWhy] What difficulty are you facing exactly?
+[reassurance:noShame] No need to feel bad, [offer:teachLater] after my release I will guide you step by step.
+[decision:ownReport] This time you only have to complete it. [closing:wishLuck] All the best.
+[apology] I'm so sorry, [empathy:seeDisappointment] I hate leaving you in the lurch, [refusal:decline] but I can't.
+[concession:leaveOpen] I mean, maybe, if Thursday's quiet. [hedge] I can't promise.
+[concession:takePart] Go on, the numbers then, [refusal] but nothing else.
+[refusal] Absolutely not every quarter. [refusal:notAgreed] In fact, forget what I said about this one.
+[reassurance:noJudgement] I'm not going to laugh. [openQuestion:probeCue] What's the mortifying thing?
+[reassurance:noShame] Is that all? [reassurance:noShame] I thought it was something terrible.
+[agreement] Exactly, [decision:ownReport] all of it's yours. [reassurance:stillFriends] And we're still mates.
+[reassurance:encourage] You won't break anything, [reassurance:encourage] it's hard to do real damage in there.
+[advice:askManager] She's more understanding than you think, [advice:askManager] just be upfront with her.
+[agenda] I'm going to be straight with you, [refusal:decline] I can't pick it up. [observation:coveredBefore] This is the third time you've brought it to me.
+[empathy] I get why you'd ask, [refusal:declinePart] but even a slice of it is beyond me this week.
+[empathy:seePressure] That's not like you. [openQuestion:probeWhy] What's making it such a battle?
+[empathy:seePressure] I can hear that you're nervous. [openQuestion:probeCue] Come on, talk to me.
+[reflection:reflectTool] I honestly had no clue. [openQuestion:askHowLong] How have you got by all this time?
+[refusal:decline] This one's a no, [offer:teachLater] but I'd be happy to run you through it in a couple of weeks.
+[refusal] No, [offer:shareGuide] but I'll email over the crib sheet I made.
+[agreement] Great. [agreementCheck:stillFriends] So we're okay?
+[openQuestion:askDeadline] Remind me when it has to be in? [openQuestion:askScope] And is it the full thing again?
+[backchannel] Right. [refusal:decline] Then no, I can't, [observation:taskSize] that's most of a working week.
+[closedQuestion:askWhoAsked] Did you go to anyone before me? [advice:askColleague] There must be someone less busy.
+[openQuestion:askWorkload] What's blown up your week so badly? [advice:planWork] I'd push the less urgent stuff back.
+[openQuestion:askStakes] Would it be a disaster if it slipped a day or two? [advice:askExtension] I'd ask for Tuesday.
+[refusal:protectEvenings] I've promised myself no more late nights, [refusal] so no.
+[consequence:warnEscalation] If it lands on me again I'll need to bring our managers in. [reassurance:stillFriends] I'd hate that, because I like you.
+[closing:wishLuck] I hope you crack it. [closing] Catch you tomorrow.
+[agreement:wouldLikeTo] Honestly, any other month I'd say yes, [explanation:launchReason] but we're shipping in a few days [refusal:decline] and I just can't.
+[impact:pastCost] When I did it in June I ended up working the whole Saturday. [refusal:declinePart] So not the charts either.
+[closedQuestion:askHistory] Do you know how many of these I've done now? [explanation:becomingHabit] It's starting to feel permanent.
+[openQuestion:askMyPlace] If I asked you this the week before your launch, what would you say?
+[closedQuestion:probeFeeling] Hang on, are you all right? [empathy:seePressure] You've gone a bit pale.
+[reassurance:keepSecret] It stays with me, promise. [openQuestion:probeCue] What is it?
+[openQuestion:askWhySilent] What made you feel you couldn't tell anyone? [empathy:seeEmbarrassment] That sounds really isolating.
+[closedQuestion:askTraining] Did nobody offer you a catch-up session? [reassurance:noShame] That's on them, not you.
+[refusal:decline] I can't cover it, [offer:backHerUp] but I'll happily be there when you speak to Joanna.
+[closedQuestion:askUnderstood] Are you all right with where we've landed?
+[greeting:askSmallTalk] Hey you, how's life? [openQuestion:askScope] What's the favour exactly?
+[backchannel] Oof. [explanation:noTime] I'm slammed myself, [refusal:decline] so I'm going to say no.
+[thanks:deflectFlattery] Ha, you're laying it on thick, [refusal:finalAnswer] but the answer's the same.
+[thanks] Lunch sounds lovely, [refusal:finalAnswer] but it doesn't change anything.
+[openQuestion:askWhyMe] Why am I always first on your list for this?
+[offer:answerQuestions] If you hit one specific snag, ask me and I'll point you the right way. [refusal:declinePart] I won't be building anything.
+[reassurance:encourage] You're smarter than that software. [closing:wishLuck] Good luck on Friday.
+[refusal] no sorry [explanation:noTime] im slammed
+[refusal:declinePart] cant do them either [explanation:noTime] no time
+[openQuestion:probeGoingOn] whats wrong [openQuestion:probeCue] whats that supposed to mean
+[refusal:decline] i said no [request:stopAsking] stop asking
+[advice:askManager] go talk to ur boss [advice:askExtension] get it pushed back
+[agreement] yeah [reassurance:stillFriends] were fine
+[explanation:launchReason] so the thing is my launch is literally next week and theres still loads of testing and comms to sort out [impact:launchRisk] and if i lose three days the whole thing goes sideways [refusal:decline] so its going to have to be a no
+[empathy] yeah i know it doesnt sound like much [explanation:declinePart] but the charts always take forever and then there are changes [refusal:declinePart] so i cant really do those either
+[reflection] hang on you said you never get past the first screen [openQuestion:probeCue] whats going on there
+[reassurance:noShame] oh is that it thats totally fine loads of people never learned it properly [offer:teachLater] we can sort that out after my launch
+[refusal:decline] i cant do this friday for you [advice:planWork] but if you copy last quarters and just refresh the data youre halfway there
+[refusal:declineReview] i dont think looking at it is a good idea [refusal:declineReview] ill only start fixing things
+[refusal:decline] I'm afraid the answer has to be no. [observation:coveredBefore] I've stepped in on two occasions already. [decision:ownReport] It needs to sit with you now.
+[thanks] I appreciate the compromise, [refusal:declinePart] but I need to keep the whole week clear.
+[refusal:finalAnswer] I'd rather give you a clear no today than a vague maybe. [explanation] That way you can plan.
+[refusal:decline] I can't promise to be a fallback. [advice:askExtension] Flag now that it may be late.
+[agreement:grantFavour] I do remember the offsite, and you were brilliant. [refusal:decline] I still can't do this.
+[agreement] That's right, [refusal:finalAnswer] it's definite.
+[reassurance:stillFriends] Not cross in the slightest. [offer:catchUp] Coffee after launch?
+[hedge] Well, I'm not really sure I'm the right person, [hedge] it's kind of a bad time.
+[concession:leaveOpen] I'll have a think and tell you tomorrow.
+[concession:takePart] I suppose a cover note isn't much more. [concession:takeReport] Okay, Thursday.
+[hedge] Erm, I don't know about every quarter, [hedge] that seems a lot.
+[retreat] Sorry, I shouldn't complain. [concession:takeReport] It's fine, I'll get it done.
+[empathy] Oh, you poor love. [concession:takeReport] I'll do this one [offer:teachLater] and we'll get you trained afterwards.
+[concession:takePart] One chart as an example, okay, [decision:ownReport] and then the rest is yours.
+[concession:workTogether] I can sit with you for a couple of hours tomorrow and we'll build it.
+[concession:beBackup] If it really comes to it, I'll jump in on Thursday.
+[dismissive:notMyProblem] Your poor planning isn't my emergency. [refusal] No.
+[dismissive] I don't need the backstory. [decision:ownReport] Just do your report.
+[attack:insultCompetence] How do you still have a job?
+[attack:threaten] Keep this up and everyone's going to hear who really wrote them.
+[apology] Look, I shouldn't have snapped. [refusal:decline] I just can't take it on.
+[greeting] Hello Priya. [refusal:decline] I am sorry but this time I can not help, [explanation:launchReason] next week I have the launch of my project.
+[refusal:declinePart] Also the numbers I can not. [explanation:noTime] I have really no free time.
+[empathy:seePressure] I see you are worried. [openQuestion:probeWhy] Why is so difficult this report for you?
+[closedQuestion:probeTool] Maybe you don't know well the software?
+[thanks:thankHonesty] Thank you for say me the truth. [advice:askExpert] The team of data can explain you.
+[refusal:decline] Tomorrow I can not. [offer:teachLater] After my launch I teach you, no problem.
+[agreement] Yes, [reassurance:stillFriends] of course we are friends.
+[closedQuestion:askProgress] Is there anything in the file yet? [openQuestion:askPlan] What's your next move?
+[closedQuestion:askWhoKnows] Have you let your manager know you're struggling? [advice:askManager] She can't help if she doesn't know.
+[openQuestion:askPlan] What could you do today to get it moving? [reassurance:encourage] I reckon you'll surprise yourself.
+[advice:learnTool] Honestly, doing this one is how you'll learn. [offer:shareGuide] The vendor's videos are short and pretty good.
+[nextStep:ownReport] So you'll take the report, [nextStep:askManager] and you'll speak to Joanna this afternoon. [thanks] Thanks, Priya.
+[explanation] It's my project that I'm thinking about.
+[ownership] It's my call.
+[explanation] My own report went in last week.
 `;
