@@ -23,6 +23,7 @@ function createProject(platform) {
     transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions], '\\.mjs$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/configureAsyncUtilities.ts'],
   };
 }
 

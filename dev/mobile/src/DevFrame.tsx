@@ -5,7 +5,23 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-const MIN_DESKTOP_WIDTH = 820;
+const FRAME = { width: 390, maxHeight: 844, borderRadius: 32 };
+const FRAME_GAP = spacing.lg;
+const MIN_DESKTOP_WIDTH = 2 * FRAME.width + 3 * FRAME_GAP;
+
+/** react-native-web appends modals to the body. The transform confines their fixed layout to the phone frame. */
+const MODAL_CSS = `
+  body > div:has([aria-modal]) {
+    position: fixed;
+    top: 50%;
+    right: calc(50% + ${FRAME_GAP / 2}px);
+    width: ${FRAME.width}px;
+    height: min(${FRAME.maxHeight}px, 100% - ${2 * FRAME_GAP}px);
+    border-radius: ${FRAME.borderRadius}px;
+    overflow: hidden;
+    transform: translateY(-50%);
+  }
+`;
 
 /** Shows the app at phone size beside `panel`. In a narrow window the panel opens from a button. */
 export function DevFrame({ children, panel }: { children: ReactNode; panel: ReactNode }): ReactElement {
@@ -15,6 +31,7 @@ export function DevFrame({ children, panel }: { children: ReactNode; panel: Reac
 
   return (
     <View style={[styles.fill, isDesktop && styles.desktop, { backgroundColor: colors.border }]}>
+      {isDesktop && <style>{MODAL_CSS}</style>}
       <View
         role="main"
         style={[isDesktop ? styles.frame : styles.fill, { backgroundColor: colors.background }]}
@@ -56,10 +73,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.lg,
-    padding: spacing.md,
+    gap: FRAME_GAP,
+    padding: FRAME_GAP,
   },
-  frame: { width: 390, height: '100%', maxHeight: 844, borderRadius: 32, overflow: 'hidden' },
+  frame: { ...FRAME, height: '100%', overflow: 'hidden' },
   panelContent: { padding: spacing.xl, gap: spacing.xl },
   closeButton: { margin: spacing.md },
   // Narrower than the screen margin, so that it covers none of the app's controls.

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import type { TokenStore } from '../services/tokenStore.ts';
 
 const pendingSignInSchema = challengeSchema.extend({ email: z.string() });
-export type PendingSignIn = z.infer<typeof pendingSignInSchema>;
 
 const authStateSchema = z.object({
   isDisclaimerAccepted: z.boolean(),

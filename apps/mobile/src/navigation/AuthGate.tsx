@@ -1,12 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState, useTransition } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useAuthState } from '../api/auth.ts';
 import { INITIAL_AUTH_STATE } from '../api/authStore.ts';
 import { QueryProvider } from '../api/QueryProvider.tsx';
 import { UserContext } from '../api/user.ts';
 import { AuthFlow } from '../features/auth/AuthFlow.tsx';
 import { useSignInLink } from '../features/auth/useSignInLink.ts';
-import { useServices } from '../services/services.ts';
+import { type Services, useServices } from '../services/services.ts';
 import { RootNavigator } from './RootNavigator.tsx';
 import { useNavigationTheme } from './useNavigationTheme.ts';
 
@@ -30,21 +30,21 @@ function AuthSwitch(): ReactElement {
   );
 }
 
-/** Reads the stored sign-in, then shows the app or the sign-in flow. */
+async function restoreAuthState({ authStore, localStore }: Services): Promise<void> {
+  // The iOS keychain outlives an uninstall, so a new installation discards what it holds.
+  if (await localStore.isNewInstallation()) await authStore.updateState(INITIAL_AUTH_STATE);
+  else await authStore.loadState();
+}
+
+/** Reads the stored sign-in, then shows the app or the sign-in flow. A failure goes to the error boundary. */
 export function AuthGate(): ReactElement | null {
-  const { authStore, localStore } = useServices();
-  const [isLoaded, setIsLoaded] = useState(false);
-  const [, startTransition] = useTransition();
+  const services = useServices();
+  const [result, setResult] = useState<PromiseSettledResult<void>>();
 
   useEffect(() => {
-    // A rejection inside a transition reaches the error boundary.
-    startTransition(async () => {
-      // The iOS keychain outlives an uninstall, so a new installation discards what it holds.
-      if (await localStore.isNewInstallation()) await authStore.updateState(INITIAL_AUTH_STATE);
-      else await authStore.loadState();
-      setIsLoaded(true);
-    });
-  }, [authStore, localStore]);
+    void Promise.allSettled([restoreAuthState(services)]).then(([settledResult]) => setResult(settledResult));
+  }, [services]);
 
-  return isLoaded ? <AuthSwitch /> : null;
+  if (result?.status === 'rejected') throw result.reason;
+  return result ? <AuthSwitch /> : null;
 }

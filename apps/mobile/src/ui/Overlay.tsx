@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useTheme } from './theme.ts';
 
 interface OverlayProps {
@@ -14,10 +13,9 @@ interface OverlayProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** A modal layer over the app's frame. A tap on the scrim or Android's back gesture closes it. */
+/** A modal layer over the app. A tap on the scrim or Android's back gesture closes it. */
 export function Overlay({ visible, label, onClose, children, style }: OverlayProps): ReactElement {
   const { colors } = useTheme();
-  const { x, y, width, height } = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
   return (
     <Modal
@@ -35,7 +33,7 @@ export function Overlay({ visible, label, onClose, children, style }: OverlayPro
         onPress={onClose}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
-      <KeyboardAvoidingView behavior="padding" style={[styles.frame, { left: x, top: y, width, height }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <View onAccessibilityEscape={onClose} style={[styles.content, style]}>
           {children}
         </View>
@@ -45,6 +43,6 @@ export function Overlay({ visible, label, onClose, children, style }: OverlayPro
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', pointerEvents: 'box-none' },
+  frame: { flex: 1, pointerEvents: 'box-none' },
   content: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
 });

@@ -19,7 +19,7 @@ const SETTINGS = [
   {
     name: 'notifyNudge',
     title: 'Fortnightly nudge',
-    description: 'What to work on, and where to practise it',
+    description: 'What to practise next',
   },
 ] as const;
 
@@ -60,7 +60,12 @@ export function NotificationSection(): ReactElement {
       </ListGroup>
       {isPro && permission === 'denied' && (
         <Banner icon={BellOff} message="Notifications for this app are turned off in your phone’s settings.">
-          <Button label="Open settings" variant="secondary" size="small" onPress={openSettings} />
+          <Button
+            label="Open settings"
+            variant="secondary"
+            size="small"
+            onPress={() => void openSettings()}
+          />
         </Banner>
       )}
       {update.error && (

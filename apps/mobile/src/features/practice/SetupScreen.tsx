@@ -4,7 +4,6 @@ import type { SessionSetup } from '@coach/domain/session';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useTier } from '../../services/billing/useEntitlement.ts';
-import { Banner } from '../../ui/Banner.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { OptionGroup } from './OptionGroup.tsx';
 import { ScenarioHeader } from './ScenarioHeader.tsx';
@@ -34,14 +33,7 @@ export function SetupScreen({ navigation, route: { params } }: ScreenProps<'Setu
   return (
     <Screen
       onBack={() => navigation.goBack()}
-      footer={
-        <>
-          {voiceAccess.failureMessage !== null && (
-            <Banner tone="warning" message={voiceAccess.failureMessage} />
-          )}
-          <StartPanel setup={{ scenarioId, difficulty, mode }} disabled={voiceAccess.isRequesting} />
-        </>
-      }
+      footer={<StartPanel setup={{ scenarioId, difficulty, mode }} voiceAccess={voiceAccess} />}
     >
       <ScenarioHeader
         portrait={character.portrait}

@@ -3,6 +3,7 @@ import type { SessionSetup } from '@coach/domain/session';
 import { useNavigation } from '@react-navigation/native';
 import { nanoid } from 'nanoid';
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useCreateSessionMutation } from '../../api/sessions.ts';
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
 import { useIsOnline } from '../../services/useIsOnline.ts';
@@ -12,9 +13,15 @@ import { Text } from '../../ui/Text.tsx';
 import { formatResetTime } from './formatResetTime.ts';
 import { getStartErrorMessage } from './startErrors.ts';
 import { usePracticeAccess } from './usePracticeAccess.ts';
+import type { VoiceAccess } from './useVoiceAccess.ts';
+
+interface StartPanelProps {
+  setup: SessionSetup;
+  voiceAccess: VoiceAccess;
+}
 
 /** The Start button, with the one notice that matters most above it. */
-export function StartPanel({ setup, disabled }: { setup: SessionSetup; disabled: boolean }): ReactElement {
+export function StartPanel({ setup, voiceAccess }: StartPanelProps): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { access, refreshAccess } = usePracticeAccess();
@@ -55,6 +62,7 @@ export function StartPanel({ setup, disabled }: { setup: SessionSetup; disabled:
     if (denial) return <Banner message="This situation isn’t free this week.">{upgradeButton}</Banner>;
     if (createSession.error)
       return <Banner tone="error" message={getStartErrorMessage(createSession.error)} />;
+    if (voiceAccess.failureMessage) return <Banner tone="warning" message={voiceAccess.failureMessage} />;
     if (access?.resumableSession?.status === 'active')
       return <Banner message="Starting this wraps up your unfinished conversation." />;
     return null;
@@ -62,16 +70,21 @@ export function StartPanel({ setup, disabled }: { setup: SessionSetup; disabled:
 
   return (
     <>
-      {renderNotice()}
+      <ScrollView style={styles.notice}>{renderNotice()}</ScrollView>
       <Text variant="footnote" color="textMuted" align="center">
         Don’t use real names or identifying details.
       </Text>
       <Button
         label="Start"
-        disabled={disabled || !isOnline || denial !== null}
+        disabled={voiceAccess.isRequesting || !isOnline || denial !== null}
         isLoading={createSession.isPending}
         onPress={startSession}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text, a notice scrolls instead of pushing Start off the screen.
+  notice: { flexGrow: 0, maxHeight: 200 },
+});
