@@ -46,7 +46,7 @@ function createReply(exchangeCount: number): CharacterReply {
 }
 
 /** The marks are fixed. The quotes come from `userMessages`, because the server rejects any others. */
-export function createCannedScorecard(userMessages: readonly string[]): Scorecard {
+function createCannedScorecard(userMessages: readonly string[]): Scorecard {
   const [firstMessage = '', secondMessage = firstMessage] = userMessages;
   return {
     clarity: 4,

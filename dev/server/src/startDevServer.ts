@@ -1,11 +1,11 @@
 import { playableScenarios } from '@coach/catalog/public';
+import type { CharacterModel } from '@coach/domain/characterModel';
 import { systemClock } from '@coach/server/clock';
 import { DEFAULT_APP_URL, type ServerSettings } from '@coach/server/configuration';
 import { createServer, type Server, type ServerDependencies } from '@coach/server/createServer';
 import { startListening } from '@coach/server/http/startListening';
 import { createSmtpMailer } from '@coach/server/mail/mailer';
 import { createFakeStore } from './billing/fakeStore.ts';
-import { createCannedModel } from './cannedModel.ts';
 import { createControlApi } from './controlApi.ts';
 import { createTemporaryDatabase } from './databases.ts';
 import { startInbox, type Inbox, type ReceivedEmail } from './inbox.ts';
@@ -47,6 +47,13 @@ export interface DevServer extends Server {
 
 type Teardown = () => Promise<void>;
 
+/** Imports on demand, so that a server with another model does not load the engine's data. */
+async function loadRuleBasedModel(): Promise<CharacterModel> {
+  const { personas } = await import('@coach/catalog/personas');
+  const { createRuleBasedModel } = await import('@coach/engine/ruleBasedModel');
+  return createRuleBasedModel(personas);
+}
+
 async function startComponents(
   options: DevServerOptions,
   teardowns: Teardown[],
@@ -75,7 +82,7 @@ async function startComponents(
     },
     clock,
     mailer: options.mailer ?? createSmtpMailer(inbox.smtpUrl, 'coach@example.com'),
-    model: options.model ?? createCannedModel(),
+    model: options.model ?? (await loadRuleBasedModel()),
     playableScenarios: options.playableScenarios ?? playableScenarios,
     billing: options.billing ?? createFakeStore(clock),
     logDestination: options.logDestination,

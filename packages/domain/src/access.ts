@@ -32,7 +32,7 @@ export function isModeLocked(tier: Tier, mode: Mode): boolean {
   return tier === 'free' && mode === 'voice';
 }
 
-export function isQuotaExhausted(tier: Tier, quota: Quota): boolean {
+function isQuotaExhausted(tier: Tier, quota: Quota): boolean {
   return tier === 'free' && quota.sessionsRemaining === 0;
 }
 

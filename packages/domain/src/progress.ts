@@ -87,7 +87,7 @@ export function computePracticeSeconds(turns: readonly Pick<Turn, 'createdAt'>[]
 }
 
 /** Rounds up, so that a short first session does not read as 0 minutes. */
-export function convertToMinutes(practiceSeconds: number): number {
+function convertToMinutes(practiceSeconds: number): number {
   return Math.ceil(practiceSeconds / secondsInMinute);
 }
 
@@ -120,7 +120,7 @@ function computeLeadershipScore(recentRecords: readonly ProgressRecord[]): numbe
   return Math.round((sumValues(marks) * MAX_LEADERSHIP_SCORE) / (marks.length * MAX_MARK));
 }
 
-export function findWeakestAxis(averages: AxisValues): Axis {
+function findWeakestAxis(averages: AxisValues): Axis {
   return WEAKEST_AXIS_TIE_ORDER.reduce((weakest, axis) =>
     averages[axis] < averages[weakest] ? axis : weakest,
   );

@@ -34,7 +34,7 @@ export function hasUserTurn(turns: readonly Turn[]): boolean {
   return turns.some((turn) => turn.speaker === 'user');
 }
 
-export function shouldSaveSession(session: Session, tierAtScoring: Tier): boolean {
+function shouldSaveSession(session: Session, tierAtScoring: Tier): boolean {
   return session.tier === 'pro' || tierAtScoring === 'pro';
 }
 

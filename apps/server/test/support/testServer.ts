@@ -62,7 +62,7 @@ async function signIn(server, { email = createEmailAddress(), tier = 'free' } = 
 }
 
 /** The real server on a temporary database, with a manual clock, the canned model and 13 generated scenarios. */
-export async function startTestServer(options = {}) {
+async function startTestServer(options = {}) {
   const { clock = createTestClock(), model = createCannedModel() } = options;
   const logLines = [];
   const devServer = await startDevServer({
