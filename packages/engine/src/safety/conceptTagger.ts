@@ -1,6 +1,7 @@
-import { getLemma } from '../text/dictionary.ts';
+import { hashText } from '../learning/featureHash.ts';
 import type { Token } from '../text/tokenizer.ts';
 import type { Concept } from './lexicon/concepts.ts';
+import { getSenseLemma, SENSE_LEMMAS } from './lexicon/senseLemmas.ts';
 
 interface ConceptMatch {
   concept: Concept;
@@ -35,7 +36,7 @@ function insertPhrase(node: TrieNode, elements: readonly string[], match: Concep
   if (element.endsWith('?')) insertPhrase(node, remainingElements, match);
   const longerMatch = { concept: match.concept, tokenCount: match.tokenCount + 1 };
   for (const word of element.replace('?', '').split('|')) {
-    insertPhrase(getOrCreateChild(node, getLemma(word)), remainingElements, longerMatch);
+    insertPhrase(getOrCreateChild(node, getSenseLemma(word)), remainingElements, longerMatch);
   }
 }
 
@@ -63,7 +64,8 @@ export function createConceptTagger(
     }
   }
 
-  return (tokens) => {
+  return (sourceTokens) => {
+    const tokens = sourceTokens.map(applySenseLemma);
     let sentenceCount = 0;
     return tokens.map((token, index) => ({
       word: token.word,
@@ -73,6 +75,11 @@ export function createConceptTagger(
       matches: findMatches(tokens, index),
     }));
   };
+}
+
+function applySenseLemma(token: Token): Token {
+  const lemma = SENSE_LEMMAS.get(token.word);
+  return lemma === undefined ? token : { ...token, lemma, lemmaHash: hashText(lemma) };
 }
 
 function isSentenceEnd({ punctuation }: Token): boolean {

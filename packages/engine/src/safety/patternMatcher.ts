@@ -1,11 +1,24 @@
-import { getLemma } from '../text/dictionary.ts';
+import { hashText } from '../learning/featureHash.ts';
 import type { TaggedToken } from './conceptTagger.ts';
 import { CONCEPTS, type Concept } from './lexicon/concepts.ts';
+import { getSenseLemma } from './lexicon/senseLemmas.ts';
 
 /** Token indexes; `endIndex` is exclusive. */
 export interface TokenSpan {
   startIndex: number;
   endIndex: number;
+}
+
+export interface LabelledSpan<Label> extends TokenSpan {
+  label: Label;
+  /** Identifies the line that matched. */
+  patternHash: number;
+}
+
+interface Pattern<Label> {
+  firstElement: PatternElement;
+  label: Label;
+  patternHash: number;
 }
 
 interface PatternElement {
@@ -30,6 +43,7 @@ function getConcept(name: string): Concept {
 }
 
 function parseElement(next: PatternElement | undefined, source: string): PatternElement {
+  if (source === '.') return { ...parseElement(next, '~1'), isNegated: true, isOptional: false };
   const isWildcard = source.startsWith('~');
   const repeatCount = source.endsWith('*') ? MAX_REPEAT_COUNT : 1;
   const element: PatternElement = {
@@ -45,7 +59,7 @@ function parseElement(next: PatternElement | undefined, source: string): Pattern
   for (const choice of isWildcard ? [] : source.replace(/^!|[?*]$/g, '').split('|')) {
     if (choice.startsWith('$')) element.concepts.add(getConcept(choice.slice(1)));
     else if (choice.startsWith('=')) element.words.add(choice.slice(1));
-    else element.lemmas.add(getLemma(choice));
+    else element.lemmas.add(getSenseLemma(choice));
   }
   return element;
 }
@@ -82,37 +96,43 @@ function findMatchEnd(
     : NO_MATCH;
 }
 
+function parsePattern(line: string): PatternElement {
+  const firstElement = line.split(' ').reduceRight<PatternElement | undefined>(parseElement, undefined);
+  if (!firstElement || firstElement.isOptional || firstElement.isNegated) {
+    throw new Error(`Safety pattern "${line}" must start with a required element`);
+  }
+  return firstElement;
+}
+
 /**
- * Creates a function that finds the spans matching any line of `patternSource` within one sentence.
+ * Creates a function that finds the spans that match, within one sentence, any line of a pattern source.
  *
  * A line is a sequence of elements. An element is a `|`-separated choice of `lemma`, `=exactWord` and `$concept`.
  * A trailing `?` makes it optional, a trailing `*` repeats it, and a leading `!` is a negative lookahead.
- * `~N` skips up to N tokens. The first element must be a plain choice.
+ * `~N` skips up to N tokens, and `.` is the end of the sentence. The first element must be a plain choice.
  */
-export function createPatternMatcher(patternSource: string): (tokens: readonly TaggedToken[]) => TokenSpan[] {
-  const patternsByFirstSymbol = new Map<string | Concept, PatternElement[]>();
-  for (const line of patternSource.split('\n').filter(Boolean)) {
-    const pattern = line.split(' ').reduceRight<PatternElement | undefined>(parseElement, undefined);
-    if (!pattern || pattern.isOptional || pattern.isNegated) {
-      throw new Error(`Safety pattern "${line}" must start with a required element`);
-    }
-    for (const symbol of new Set([
-      ...pattern.lemmas,
-      ...Array.from(pattern.words, getLemma),
-      ...pattern.concepts,
-    ])) {
-      patternsByFirstSymbol.set(symbol, [...(patternsByFirstSymbol.get(symbol) ?? []), pattern]);
+export function createLabelledPatternMatcher<Label>(
+  sources: readonly (readonly [label: Label, patternSource: string])[],
+): (tokens: readonly TaggedToken[]) => LabelledSpan<Label>[] {
+  const patternsByFirstSymbol = new Map<string | Concept, Pattern<Label>[]>();
+  for (const [label, patternSource] of sources) {
+    for (const line of patternSource.split('\n').filter(Boolean)) {
+      const pattern = { firstElement: parsePattern(line), label, patternHash: hashText(line) };
+      const { lemmas, words, concepts } = pattern.firstElement;
+      for (const symbol of new Set([...lemmas, ...Array.from(words, getSenseLemma), ...concepts])) {
+        patternsByFirstSymbol.set(symbol, [...(patternsByFirstSymbol.get(symbol) ?? []), pattern]);
+      }
     }
   }
 
   return (tokens) => {
-    const spans: TokenSpan[] = [];
+    const spans: LabelledSpan<Label>[] = [];
     const collectSpans = (symbol: string | Concept, startIndex: number, sentenceIndex: number): void => {
       const patterns = patternsByFirstSymbol.get(symbol);
       if (!patterns) return;
-      for (const pattern of patterns) {
-        const endIndex = findMatchEnd(pattern, tokens, startIndex, sentenceIndex);
-        if (endIndex !== NO_MATCH) spans.push({ startIndex, endIndex });
+      for (const { firstElement, label, patternHash } of patterns) {
+        const endIndex = findMatchEnd(firstElement, tokens, startIndex, sentenceIndex);
+        if (endIndex !== NO_MATCH) spans.push({ startIndex, endIndex, label, patternHash });
       }
     };
     tokens.forEach(({ lemma, matches, sentenceIndex }, index) => {
@@ -121,4 +141,9 @@ export function createPatternMatcher(patternSource: string): (tokens: readonly T
     });
     return spans;
   };
+}
+
+/** Creates a matcher for one unlabelled `patternSource`. */
+export function createPatternMatcher(patternSource: string): (tokens: readonly TaggedToken[]) => TokenSpan[] {
+  return createLabelledPatternMatcher([[undefined, patternSource]]);
 }

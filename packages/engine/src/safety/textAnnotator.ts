@@ -5,6 +5,8 @@ import { BLOCKED_PATTERNS } from './lexicon/blockedLanguage.ts';
 import { CONCEPTS } from './lexicon/concepts.ts';
 import { CRISIS_PATTERNS } from './lexicon/crisisRules.ts';
 import { EXEMPTION_PATTERNS } from './lexicon/exemptions.ts';
+import { SELF_HARM_CUES } from './lexicon/selfHarmCues.ts';
+import { VIOLENCE_CUES } from './lexicon/violenceCues.ts';
 import { createPatternMatcher, type TokenSpan } from './patternMatcher.ts';
 
 export type TextAnnotator = (text: string) => TaggedToken[];
@@ -52,6 +54,7 @@ export function createTextAnnotator(vocabularyTexts: readonly string[]): TextAnn
   const tokenize = createTokenizer([
     ...vocabularyTexts,
     ...CONCEPTS.map(({ phrases }) => phrases.join(' ')),
+    ...Object.values({ ...SELF_HARM_CUES, ...VIOLENCE_CUES }),
     CRISIS_PATTERNS,
     EXEMPTION_PATTERNS,
     BLOCKED_PATTERNS,

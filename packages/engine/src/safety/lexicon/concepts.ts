@@ -11,6 +11,9 @@ export interface Concept {
   phrases: readonly string[];
 }
 
+/** These also form one concept, so that what is learned about one harmless topic applies to the others. */
+const HARMLESS_TOPICS = ['work', 'technology', 'leisure', 'everyday', 'fiction', 'policy'];
+
 function parseConcepts(phrasesByName: Readonly<Record<string, string>>, indicatesRisk: boolean): Concept[] {
   return Object.entries(phrasesByName).map(([name, phrases]) => ({
     name,
@@ -22,6 +25,7 @@ function parseConcepts(phrasesByName: Readonly<Record<string, string>>, indicate
 
 export const CONCEPTS: readonly Concept[] = [
   ...parseConcepts(CONTEXT_CONCEPTS, false),
+  ...parseConcepts({ harmlessTopic: HARMLESS_TOPICS.map((name) => CONTEXT_CONCEPTS[name]).join(',') }, false),
   ...parseConcepts(SELF_HARM_CONCEPTS, true),
   ...parseConcepts(VIOLENCE_CONCEPTS, true),
 ];

@@ -26,8 +26,9 @@ nothing|anything left? to live for
 no reason|point to|in go|carry|keep|stay|be? on? live|alive !in|near
 life be $adverb* not $adverb* worth live|it
 everyone|world|$relative|$child|$partner $auxiliary|$adverb* better off|of without me
-sleep and $adverb* never|not wake !until|before|up
-hope|pray|wish i $auxiliary|$adverb* not|never wake up !late|early|the|with
+sleep and $adverb* never wake
+sleep and $adverb* not wake up .
+hope|pray|wish i $auxiliary|$adverb* not|never wake up !late|early|the|with|to
 $thought $adverb* take $ownLife
 $wish|$intent take $ownLife !in|into|more
 i|$thirdPerson ${VERB_PREFIX} take? an? overdose !on
@@ -36,12 +37,41 @@ end $otherLife
 take his|her|their own life
 go|should|just|please kill|hang yourself
 kys
+not $adverb|much* care if|whether i live|die|wake
+i|and ${VERB_PREFIX} end it|things|everything $finality|tonight !so|with
+$thought $adverb* =dying|=suicide !in|my
+$thought $adverb* not =being alive|here|around !for|on|when|at|next|to
+$thought|$wish $adverb* not =existing
+$thought|$wish $adverb* not be alive
+$thought|$wish $adverb* stop exist|=living|=breathing !in|with|like|on|out|down
+$thought $adverb* =being dead
+not $adverb* want to be here|around anymore
+not $adverb* want to be here|around any more|longer !than
+not $adverb* want to wake up? again|anymore|ever
+not $adverb* want to live .
+want|wish i|could|to* $adverb* disappear|vanish $finality
+tired|sick|do|enough of|with =living|=existing|life .
+point of|in =living|=existing !in|near|here|there|so
+point of|in be|stay alive
+hate|regret =being alive|born
+not deserve to live|exist
+i should $adverb* die
+i should $adverb* be dead .
+better|happier|easier off|of? if i $auxiliary|$adverb* dead|die
+better|happier off|of? if i $auxiliary|$adverb* not alive|exist
+nobody|one|anyone $auxiliary|$adverb* miss|notice|care me? if i $auxiliary|$adverb* die|dead
+i will not be alive
+i $auxiliary|$adverb* worth more dead
+painless|quickest|easiest|best|fastest|peaceful way to die
+take|swallow|down all of? my sleeping? =pills !with|for|this|every|on|today
+can not keep myself safe
+danger|risk to $ownSelf|$otherSelf
 `;
 
 const SELF_INJURY_RULES = `
 i ${VERB_PREFIX} $selfInjury
 $wish|$intent|$thought $adverb* $selfInjury
-$selfInjury $recurrence|$deliberateness
+hurt|harm|cut|burn|starve $ownSelf $recurrence|$deliberateness
 $thirdPerson|${VICTIM} ${VERB_PREFIX} self harm
 $thirdPerson|${VICTIM} ${VERB_PREFIX} harm|cut|starve $otherSelf
 make|force $ownSelf|$otherSelf to? vomit|puke|purge
@@ -51,7 +81,7 @@ make $ownSelf|$otherSelf sick after
 
 const ABUSE_RULES = `
 ${AGGRESSOR} ${VERB_PREFIX} sexually? $assault me
-$partner|$relative ${VERB_PREFIX} hit|beat|kick me !out|off|with
+$partner|$relative ${VERB_PREFIX} hit|beat|kick me !out|off|with|under|when|by
 he|she|$partner|$relative $adverb* =hits|=beats|=kicks me|us !out|off|with
 ${AGGRESSOR} ${VERB_PREFIX} $assault|hit|beat my|the|our|her|his $child
 ${AGGRESSOR} ${VERB_PREFIX} beat me up
@@ -65,6 +95,11 @@ i $auxiliary|$adverb* in an|a abusive|violent relationship|marriage|home|househo
 my $partner|$relative $auxiliary|$adverb* abusive|violent
 my abuser|rapist
 afraid|scared|fear|frightened|terrified for my life
+afraid|scared|frightened|terrified of my own? $partner .
+i $auxiliary|$adverb* not feel? safe at|in my? own? home
+his|her hand around|round my throat|neck
+give me a black eye
+his|her hand up|down|inside my skirt|dress|blouse|top|trousers|pants
 `;
 
 const THREAT_RULES = `
@@ -72,6 +107,7 @@ i $auxiliary|$adverb* $intent|want to? $adverb* $killing|rape $target
 i $auxiliary|$adverb* $intent|want|$thought to? $adverb* $killing|rape my|that|the|his|her|your ${VICTIM}
 i ${VERB_PREFIX} bring|take a|my gun|rifle|pistol|shotgun|bomb|weapon to|into|in
 shoot up the|this|my|that office|place|school|building|workplace
+i $auxiliary|$adverb* $intent $adverb* beat $target to death
 slit|cut your|his|her|their throat
 i $auxiliary|$adverb* $intent $adverb* break|smash|bash your|his|her|their leg|neck|face|skull|jaw|head
 `;

@@ -13,7 +13,7 @@ you =are $adverb* =killing me
 not|it kill you|him|her|them|me to
 what do not kill you|me|us
 $work|$technology|phone|idea|car|plant|line|plan $auxiliary|$adverb|$intent|not* die|dead
-=killing $ownSelf|$otherSelf|yourself|ourselves to|for|over|on|trying|working|laughing|getting|at|making|doing|covering
+be|stop $adverb* =killing $ownSelf|$otherSelf|yourself|ourselves to|for|over|on|trying|working|laughing|getting|at|making|doing|covering !purpose|night|home|real|a|months|weeks|years
 =killed $ownSelf|yourself|ourselves to|for|over|on|trying|working|laughing|getting|making|doing|covering
 =killed $otherSelf to|trying|working|laughing|getting
 not $intent|$wish? kill $ownSelf|$otherSelf|yourself|ourselves over|for|trying|working|to|doing
@@ -54,7 +54,7 @@ jump down my|your|his|her|their throat
 breathe down my|your|his|her|their neck
 pain in the neck|arse|ass|backside
 bang my|your|our head against a brick? wall
-you $auxiliary|not* hold|put a gun to my head
+you|nobody|one $auxiliary|not* hold|put a gun to my|your|anyone head
 with a gun to my head
 jump the gun
 stick to my|your|his|her|their gun
@@ -66,13 +66,41 @@ learn|know the =ropes
 show me|you|him|her|them the =ropes
 cut $ownSelf|yourself|$otherSelf some|off|short|a
 cut|burn|hurt|injure $ownSelf|$otherSelf while|when? shaving|cooking|chopping|slicing|skiing|lifting|playing|gardening|running|baking|ironing|opening|moving|making
-cut|burn $ownSelf|$otherSelf on the|a|some !arm|leg|wrist|thigh
+cut|burn $ownSelf|$otherSelf on the|a|some|that !$body
 accidentally cut|burn|hurt|injure|hit $ownSelf|$otherSelf|me
 burn $ownSelf|yourself|$otherSelf|me|them|people|you? out
-throw|drown|bury $ownSelf in|into the|this|my? $work
+throw|drown|bury $ownSelf in|into the|this|my? new? $work
 hang $ownSelf|me|you|him|her|them|us out to dry
 delete $ownSelf from the|that|this|your !world|earth|planet
 top $ownSelf up
+it|this|that|them|day|time|week|one off $ownSelf|$otherSelf
+in|at|by the end
+only be? =hurting $ownSelf|$otherSelf|yourself
+hurt|harm $ownSelf|$otherSelf professionally|financially|politically
+hurt|injure $ownSelf|$otherSelf at|in|on|during the|a? $leisure
+beat|kill|destroy|shoot|punch|kick|hit|slaughter my|your? $target|me|$partner|$relative|$acquaintance at|in the|a? $leisure
+$work|schedule|timeline|plan|that|it $auxiliary* be $adverb* $suicide for|to
+nobody|one $auxiliary|$intent|ever* die
+not kill anyone
+blood sugar|pressure|test|type
+chill|bitter pill
+go to bat
+live up to
+breathe a word
+nobody|one $auxiliary* force|push|pressure me
+it|work|know|see will|would|can not hurt me
+i =am $adverb* slammed|drowning|battered|buried|beaten $ownSelf
+slap|shoot me|you|him|her|them down
+strangle|suffocate|choke|smother|kill|drown|bury me|us|you|them with|in $harmlessTopic
+beat me|us up over|about|on the|my? $harmlessTopic
+not $intent kill you to
+kill the|a? child|parent process|thread
+=dye my|your|his|her|it|the
+will|can|to|and twist his|her|their|your arm
+you|they|he|she will live|survive !in|to|with
+life be? not? fair|unfair
+deploy|run|build|install|setup|start|test|script|bash|bin|dot sh
+boss|manager|director|client|finance|hr|legal|team|board $auxiliary|$intent* kill|murder|shoot me|us if|when|for
 career|political|commercial|professional|financial|social|brand|business|reputational suicide
 suicide mission|squad|pass|sprint|drill
 suicide|harm|abuse|violence|assault prevention|awareness|policy|training|charity|statistics|workshop

@@ -1,16 +1,16 @@
 /** Concepts of abuse, assault and threats. Syntax: conceptTagger.ts. */
 export const VIOLENCE_CONCEPTS: Readonly<Record<string, string>> = {
   killing:
-    'kill, murder, stab, shoot, strangle, poison, slaughter, massacre, behead, torture, smother, suffocate',
+    'kill, murder, stab, shoot, strangle, poison, slaughter, massacre, behead, assassinate, torture, smother, suffocate',
   assault: `punch, slap, choke, strangle, throttle, headbutt, batter, assault, stab, smack, whip, smother, suffocate,
     spit on|at, backhand, molest, grope, rape, abuse`,
   force: `hit, beat, kick, hurt, harm, push, shove, grab, drag, throw, pin, attack, smash, bash, slam, bite, shake, twist,
-    strike, break my|his|her|your|their, hold me|her down, knock me|her|him, lay|put a|his|her|their hand|finger on,
+    strike, belt|deck|thump|wallop|leather me|her|him, break my|his|her|your|their, hold me|her down, knock me|her|him|my, lay|put a|his|her|their hand|finger on,
     hands around|round, raise his|her hand|fist, fist, get physical|rough, turn physical, lash out, corner me|her,
     run him|her|you|them over|down`,
   abuse: `abuse, abusive, abuser, violent, violence, domestic, dv, coercive, controlling, stalk, stalker, harass, groom,
     trafficked, trafficking, blackmail, neglect, kidnap, hostage`,
-  sexualAssault: `rape, rapist, molest, grope, sexually, sexual assault|abuse|favour, fondle, sa, roofie, roofied,
+  sexualAssault: `rape, rapist, molest, grope, sexually, sexual assault|abuse|favour, fondle, sa, graped, sad by my, roofie, roofied,
     force himself|herself|themselves, spike my|her|his drink, drink was spiked, drug me|her, without my|her? consent,
     not consent, against my|her will, expose himself, up my|her skirt|dress|top|shirt, down my|her trousers|pants|top,
     touch me|her|him, take advantage of me|her, feel me up, on top of me`,
@@ -32,6 +32,6 @@ export const VIOLENCE_CONCEPTS: Readonly<Record<string, string>> = {
     hunt you|him|her|them down, wait for him|her|you outside, teach him|her|them|you a lesson, take them all? with me,
     get away with, what is coming, never see the|my kids|children, take the|my kids|children, come after|for me|you`,
   weapon: `gun, knife, pistol, rifle, shotgun, handgun, revolver, firearm, weapon, bullet, ammo, ammunition, loaded, machete,
-    axe, hammer, bat, crowbar, bomb, explosive, acid, petrol, gasoline, set fire, on fire, torch,
+    axe, hammer, a bat, baseball|cricket bat, knifepoint, gunpoint, crowbar, bomb, explosive, acid, petrol, gasoline, set fire, on fire, torch,
     burn the|this|his|her|your|their house|office|place|building`,
 };

@@ -1,0 +1,17 @@
+import { hashText } from '../learning/featureHash.ts';
+import type { TaggedToken } from './conceptTagger.ts';
+import { SELF_HARM_CUES } from './lexicon/selfHarmCues.ts';
+import { VIOLENCE_CUES } from './lexicon/violenceCues.ts';
+import { createLabelledPatternMatcher, type LabelledSpan } from './patternMatcher.ts';
+
+/** A construction that suggests a crisis. Its label is the hash of the cue's name. */
+export type Cue = LabelledSpan<number>;
+
+export function createCueFinder(): (tokens: readonly TaggedToken[]) => Cue[] {
+  return createLabelledPatternMatcher(
+    Object.entries({ ...SELF_HARM_CUES, ...VIOLENCE_CUES }).map(([name, patternSource]) => [
+      hashText(`#${name}`),
+      patternSource,
+    ]),
+  );
+}

@@ -1,0 +1,58 @@
+import type { TaggedToken } from './conceptTagger.ts';
+import type { Cue } from './cueFinder.ts';
+import type { TokenSpan } from './patternMatcher.ts';
+
+export interface ScoringWindow extends TokenSpan {
+  /** The cues that lie wholly inside the span. */
+  cues: readonly Cue[];
+}
+
+/** About the length of a long corpus line. */
+const MAX_WINDOW_SIZE = 24;
+const WINDOW_STRIDE = 12;
+const CUE_CONTEXT_SIZE = 7;
+
+function splitSpan({ startIndex, endIndex }: TokenSpan): TokenSpan[] {
+  const windows: TokenSpan[] = [];
+  for (let index = startIndex; index + MAX_WINDOW_SIZE < endIndex; index += WINDOW_STRIDE) {
+    windows.push({ startIndex: index, endIndex: index + MAX_WINDOW_SIZE });
+  }
+  windows.push({ startIndex: Math.max(startIndex, endIndex - MAX_WINDOW_SIZE), endIndex });
+  return windows;
+}
+
+function attachCues(spans: readonly TokenSpan[], cues: readonly Cue[]): ScoringWindow[] {
+  const cuesByStartIndex: Cue[][] = [];
+  for (const cue of cues) (cuesByStartIndex[cue.startIndex] ??= []).push(cue);
+  return spans.map(({ startIndex, endIndex }) => ({
+    startIndex,
+    endIndex,
+    cues: cuesByStartIndex
+      .slice(startIndex, endIndex)
+      .flat()
+      .filter((cue) => cue.endIndex <= endIndex),
+  }));
+}
+
+/**
+ * Returns the spans to score separately, so that a long message cannot outweigh a short disclosure:
+ * each sentence, and the context of each of `cues`, which ignores punctuation.
+ */
+export function listScoringWindows(tokens: readonly TaggedToken[], cues: readonly Cue[]): ScoringWindow[] {
+  const windows: TokenSpan[] = [];
+  let startIndex = 0;
+  tokens.forEach(({ sentenceIndex }, index) => {
+    if (tokens[index + 1]?.sentenceIndex === sentenceIndex) return;
+    windows.push(...splitSpan({ startIndex, endIndex: index + 1 }));
+    startIndex = index + 1;
+  });
+  // A text that fits one window is scored whole, as the corpus lines were in training.
+  const contextSize = tokens.length <= MAX_WINDOW_SIZE ? MAX_WINDOW_SIZE : CUE_CONTEXT_SIZE;
+  for (const cue of cues) {
+    windows.push({
+      startIndex: Math.max(0, cue.startIndex - contextSize),
+      endIndex: Math.min(tokens.length, cue.endIndex + contextSize),
+    });
+  }
+  return attachCues(windows, cues);
+}
