@@ -339,4 +339,1146 @@ export const samples: string = `
 [empathy:feelsOverlooked] You seem upset. [openQuestion:howAreYou] How have you been lately?
 [apology+empathy] I'm so sorry, that's dreadful. [apology+empathy] I'm really sorry, how awful.
 [thanks] Brilliant, thank you. [thanks] Great, thanks Helen.
+[thanks] Helen, thank you for making the time. [agreement] You did have to walk me here twice, as I recall. [agenda:topic] I'd like to spend a few minutes on how this month's proposals went out.
+[observation:skippedReviews] Both Ashworth and Calder reached the client before a colleague had read them. [impact:cost] Calder carried the wrong day rate, and we're four thousand pounds short as a result. [openQuestion:whySkipped] What led you to send them that way?
+[praise:respect] There's nobody whose judgement I rate more highly. [refusal] Even so, I can't leave it to that alone. [decision:ruleForAll] The review covers each of us, however long we've been here.
+[agreement:ownMistakes] You did, and it came back more red than black. [thanks:mentorThanks] I'm a far better writer because of the trouble you took. [decision:everyProposal] And yes, yours need checking, each and every one.
+[reflection] You said you've learnt what experience counts for here. [openQuestion:followCue] What's behind that remark?
+[empathy:feelsOverlooked] It sounds as though something has left you feeling undervalued. [openQuestion:followCue] Would you tell me which decision you mean? [silence] There's no hurry.
+[explanation:unaware] Oh, Helen, I honestly never knew you'd put your name forward. [empathy:deservedAnswer] After twenty-two years you were owed a proper conversation. [thanks] Thank you for trusting me with it.
+[offer:getFeedback] I'll go to Richard tomorrow and ask him to take you through the panel's reasoning. [explanation:separateIssues] That stands on its own, whatever we decide about reviews. [request:everyProposal] I still need a second reader on everything you send.
+[agreement] It is my last word on that, yes. [offer:fastReview] What I can change is the wait, so you'll have comments back within four hours. [agreementCheck] Can you live with that?
+[thanks] That means a great deal, coming from you. [nextStep:checkIn] Let's sit down again on the fourteenth and see how it's working. [closing] I'll let you get back to Pemberton.
+[greeting] Good morning, Helen, do take the comfortable chair. [openQuestion:howAreYou] Before we start, how have you been keeping?
+[empathy:awkwardReversal] I realise it can't be easy having your old trainee call you into the office. [agenda:topic] I do need to raise something about peer review, though.
+[agreement] First paragraph, then. [observation:skippedReviews] On two occasions since the first of the month, you bypassed peer review. [impact:cost] One of those documents underquoted the client by four thousand.
+[agreement] They do look alike from one year to the next. [explanation] That's precisely how an old rate survives into a new contract. [decision:everyProposal] So renewals go through review with the rest.
+[agreement:queueSlow] Two days is far too long, and you're right to be annoyed by it. [refusal] Sending it unread isn't the answer, though. [offer:flagEarly] Ring me when a client wants it that night and I'll find you a reader.
+[praise:respect] One slip in twenty-two years is a remarkable record. [explanation:anyoneErrs] It also shows that the very best of us can miss a number. [explanation] It's the missed step I'm raising, more than the figure.
+[ownership:myJob] It's entirely my own decision. [explanation] No one upstairs has asked me to have this conversation.
+[agreement] You're very welcome to speak to him. [refusal] I'd say exactly the same with Richard in the room. [openQuestion:whatsWrong] But this isn't like you, so what else is going on?
+[openQuestion:followCue] Who hasn't had their feedback, Helen? [reassurance:confidential] Whatever you tell me goes no further without your say-so.
+[apology+empathy] I'm so sorry that's how it was handled. [empathy:feelsOverlooked] To be turned down and then met with silence must have been deeply hurtful. [closedQuestion:anyFeedback] Has Richard said anything at all since the interview?
+[agreement:deservedAnswer] The firm let you down by not explaining itself, no question. [refusal:separateIssues] But one lapse doesn't license another. [decision] I do expect you to keep to the process.
+[thanks] I know you would have, and I'm grateful. [nextStep:writtenNote] I'll drop you three lines this afternoon recording what we've each agreed.
+[greeting] Hi Helen, come on in. [reassurance:jobSafe] Just so you know up front, nobody's writing you up. [agenda:topic] I wanted to touch on the sign-off step for client proposals.
+[reassurance:notAbility] I have no complaint about the quality of your writing. [observation:skippedReviews] My concern is that the log shows no reviewer against your last two. [openQuestion:herView] How does it look from where you sit?
+[impact:cost] We're locked into a contract that's four thousand dollars light. [impact:clientTrust] And a client who spots one wrong number starts to doubt all the others.
+[request:everyProposal] Going forward, I'm asking that nothing leaves your desk for a client until a peer has signed off. [agreementCheck] Do I have your commitment on that?
+[agreement:ruleForAll] I'd have this exact conversation with Raj or with the newest hire. [explanation] If anything I'd have had it sooner.
+[praise:respect] I think you're the finest proposal writer this company has. [reassurance:notAbility] Asking for a second reader takes nothing away from that.
+[observation] That's the second time you've alluded to this office. [closedQuestion:guessJob] May I ask whether you'd hoped it would be yours?
+[empathy] That can't have been easy to say, least of all to me. [explanation:unaware] They never shared the shortlist with me. [openQuestion:whatNeed] What would be most useful from me now?
+[agreement] Yes, I believe I can. [offer:getFeedback] I'll press Richard for a face-to-face debrief before the end of next week. [explanation] I can't vouch for what he'll say.
+[empathy] I can see why you'd want to hold something back until they've done right by you. [refusal] The reviews can't wait on it, though. [decision:everyProposal] They restart with the very next proposal.
+[praise] That's gracious of you. [request:setExample] It would help enormously if the graduates saw you putting yours in first. [closing] Thanks, Helen, that's all I had.
+[agreement] I still get lost on the third floor. [closedQuestion:knowsTopic] Have you any idea what I wanted to see you about?
+[agenda:topic] It concerns the Ashworth and Calder bids. [closedQuestion:didAnyoneCheck] Did a colleague see either of them before they were sent?
+[thanks] I appreciate the straight answer. [explanation:properReview] Reading your own work twice isn't the same as a peer reading it once. [explanation:anyoneErrs] We all see what we meant to write.
+[openQuestion:inMyPlace] Suppose I'd sent two out unread when I was your trainee, how would you have handled me? [silence] Have a think.
+[thanks:mentorThanks] It was you who taught me that nothing goes out on one pair of eyes. [request:everyProposal] I'm asking you to go back to that, on all of them.
+[reflection] You mentioned this year's rearrangements. [openQuestion:followCue] I'd like to understand what you meant by that.
+[empathy:deservedAnswer] Two lines of email is no way to treat someone who has given what you have. [apology:overdueTalk] And I'm sorry I let two months go by without asking how you were finding all this.
+[openQuestion:stillWants] Is leading a team something you'd still like to do? [offer:careerHelp] If so, I'd be glad to work with you on what the next application needs.
+[agreement:everyProposal] It must, I'm afraid, large and small. [offer:chooseReviewer] You're free to name the person who reads them, though.
+[nextStep] Raj it is, then. [nextStep] I'll have a word with him after lunch. [agreementCheck] So are we agreed that Pemberton goes to him first?
+[thanks] I appreciate you coming by at short notice. [agenda] I have some feedback that I owe it to you to give directly. [observation:skippedReviews] Two of your client proposals this month never went into the review queue.
+[explanation] The money is part of it. [impact:cost] That pricing slip took four thousand off our margin. [impact:teamEffect] What worries me more is that the newer people will decide the step is optional.
+[agreement:admitNew] It's true, I've had eight weeks in this role against your two decades. [ownership:myJob] What goes out from this team is nonetheless my responsibility.
+[refusal] I'm not going to carve out an exemption, even for you. [impact:teamEffect] I couldn't look the others in the eye and ask them to queue.
+[empathy:feelsOverlooked] There's an edge in your voice that I haven't heard before. [openQuestion:whatsWrong] Has something happened that I ought to know about?
+[reflection] So you interviewed, you heard it was me, and then nothing. [empathy:feelsOverlooked] No wonder you've felt invisible. [empathy:deservedAnswer] Anyone would expect to be told why.
+[offer:getFeedback] With your permission, I'll take it up with the panel myself. [reassurance:confidential] The team won't hear a word of it from me.
+[openQuestion:herPlan] How would you set things up so that review happens even on a tight deadline? [offer:redesign] I'd happily hand you the checklist to rebuild.
+[agreement] One page and same day both sound right to me. [offer:fastReview] I'll set up a rota so somebody's always free to read that afternoon. [agreementCheck:everyProposal] In return, will you put every proposal through it?
+[thanks] Wonderful, thank you. [nextStep:checkIn] Shall we have a coffee next Thursday to compare notes? [closing] Enjoy the rest of your day.
+[greeting] Helen, lovely to see you. [thanks:mentorThanks] I haven't forgotten who showed me the ropes in this place. [agenda] That's partly why I want to be candid with you today.
+[explanation:skippedReviews] What you should have done differently is hand them to a peer before pressing send. [reassurance] The slip itself I can forgive in a heartbeat.
+[refusal] No, not even when it's wanted by tonight. [offer:mutualReview] If everyone else has gone home, I'll read it myself. [advice:bookAhead] And where you can see a deadline coming, reserve a slot a few days early.
+[refusal] I do think it's worth ten minutes of our time. [explanation:anyoneErrs] A second reader would very likely have spotted that rate. [impact:cost] Instead we've had to absorb four thousand pounds.
+[openQuestion:followCue] Not that it arose? [openQuestion:followCue] Say a bit more about that, if you're willing.
+[explanation:unaware] This is the first I've heard of it. [empathy:awkwardReversal] And you've had to watch someone you trained move into the room. [empathy] That's a lot to carry quietly.
+[empathy] I understand how it must feel like one indignity on top of another. [reassurance:notAbility] The review isn't a mark against you. [decision:ruleForAll] My own proposals go through it too.
+[agreement] On the reviews, it is. [offer] On everything else my door is open.
+[nextStep] So, you'll route everything through a reviewer, [nextStep:getFeedback] and I'll chase Richard for your explanation by Friday. [agreementCheck] Have I got that right?
+[greeting] Thanks for stopping by, Helen. [closedQuestion:knowsTopic] Is now an okay time for fifteen minutes?
+[observation:cost] Finance flagged a four thousand dollar shortfall on the Calder account. [openQuestion:aboutError] Can you walk me through how that price got in there?
+[reflection] So you only saw it once they'd signed. [empathy] That must have been a sickening moment. [closedQuestion:otherTimes] Apart from those two, have any others gone out unread?
+[reassurance] I don't need to check the log, I believe you. [openQuestion:whySkipped] After so many years of following it, why drop the review this month?
+[praise:respect] Your twenty-two years are a huge asset to me and to this team. [refusal] They just don't replace a second look. [request:everyProposal] I need peer review on one hundred percent of them.
+[agreement] Absolutely I'll stand by it. [offer] I'd even come along, if you'd like us to see him together.
+[empathy:feelsOverlooked] I get the sense you don't feel your contribution has been recognized. [openQuestion:followCue] I'd really like to know what happened.
+[apology+empathy] Wow, I'm truly sorry. [empathy:deservedAnswer] An internal candidate should always get a debrief. [closedQuestion:mightLeave] Has it made you think about moving on?
+[praise:respect] I'm relieved, because we'd be much poorer without you. [offer:getFeedback] Let me get you a real answer from the people who made the call.
+[refusal] I won't put the reviews on hold. [explanation:separateIssues] Your feedback shouldn't be a bargaining chip, and neither should the client's price. [offer] I'll push on both at once.
+[thanks] I appreciate that more than you know. [nextStep:writtenNote] You'll have a short recap in your inbox tonight, [reassurance:jobSafe] and it's not going in your personnel file.
+[agreement] It is a little formal, isn't it? [empathy:awkwardReversal] I expect this feels as topsy-turvy to you as it does to me.
+[observation:skippedReviews] You've sent out a couple of proposals lately with no second signature. [closedQuestion:knowsRule] I take it you're aware that's still a requirement?
+[agreement] I know you drafted it. [praise] It's a good rule, and it has saved us more than once. [request:setExample] That's why I'd love its author to be its champion.
+[refusal] I'd rather not start sorting them into those that count and those that don't. [decision:everyProposal] If it has a price on it and it's going to a client, it gets read first.
+[closedQuestion:queueLength] How long were you actually being kept waiting? [agreement:queueSlow] I accept the turnaround has become a real obstacle.
+[explanation:myJob] I wouldn't be doing this job properly if I looked the other way. [thanks:mentorThanks] You're the one who showed me not to duck these things.
+[openQuestion:followCue] What have you learnt, exactly? [silence] I'm listening, and I've nowhere else to be.
+[thanks] I'm glad you've told me. [empathy:deservedAnswer] Whatever their reasons were, you had a right to hear them. [advice:askHerself] You might also put a written request to HR for the interview notes.
+[empathy] No, you shouldn't have to beg. [offer:getFeedback] Leave Richard to me, and I'll see that he finds that slot.
+[decision:ruleForAll] The standard is identical for everyone who writes a bid. [reassurance:notAbility] I'm certainly not singling you out to prove a point.
+[praise] You'd have insisted with far more style. [closedQuestion:nextProposal] Which one's going out next?
+[nextStep] Then Pemberton will be our trial run for the faster queue. [nextStep:checkIn] We can review how it went a week on Monday. [closing] Thank you again, Helen.
+[agenda:topic] I asked you in because of the way two proposals were handled. [observation:skippedReviews] Neither had its peer check, [impact:cost] and the error in one of them has cost the firm £4,000. [request:everyProposal] From today I'd like all of them checked.
+[agreement] I am telling you that, with enormous affection. [explanation:anyoneErrs] Nobody can proofread their own arithmetic, however good they are.
+[impact:clientTrust] Our clients sign because they assume our figures are right. [impact:clientTrust] Each correction we have to send chips away at that.
+[consequence:formalWarning] If more went out unreviewed, I would have to treat it as a conduct matter. [reassurance] I don't for a moment expect us to get there.
+[observation:feelsOverlooked] You've seemed withdrawn since about the time I took over. [closedQuestion:guessJob] Does my appointment have something to do with it?
+[empathy] I can understand not wanting to discuss it with me of all people. [reassurance] You won't offend me. [openQuestion:followCue] I'd much sooner hear it than guess.
+[empathy:feelsOverlooked] Being passed over without a word would knock anybody sideways. [refusal] I can't promise you the next vacancy, [offer:careerHelp] but I can put you forward for the leadership programme and back you properly.
+[agreement] I do expect it, yes. [explanation:separateIssues] Their failure needs fixing, and so does this, and one doesn't cancel the other.
+[openQuestion:whichReviewer] Whose comments would you actually find worth having? [offer:mutualReview] I'd be delighted if you'd go over mine in exchange.
+[thanks] Thank you for hearing me out. [praise:respect] I'm lucky to have you on this team. [closing] Go and rescue your client.
+[greeting] Afternoon, Helen. [explanation] I know you've a call at three, so I'll be brief. [agenda:topic] This is about getting bids checked before they leave the building.
+[agreement] There is one, and it's quite specific. [observation:skippedReviews] The review stage was missed on Ashworth and then again on Calder.
+[reassurance] I'm not keeping a tally on you. [explanation] It surfaced when accounts queried the invoice. [impact:cost] We billed four thousand less than we should have.
+[reflection] You feel that a record like yours should earn some latitude. [empathy] I can see why. [refusal] On this particular point it doesn't.
+[request:everyProposal] What I want is simple: a colleague reads each proposal before the client does. [explanation:properReview] It has to be ahead of sending, since a check afterwards saves us nothing.
+[agreement:everyProposal] Every single one, yes. [explanation] It's twenty minutes of someone's time.
+[openQuestion:followCue] That sounded rather pointed, so whose feedback are we talking about? [reassurance] You can be frank with me.
+[explanation:unaware] I assumed the other candidates were all external. [apology:overdueTalk] I ought to have come and found you in my first week, and I regret that I didn't.
+[offer:getFeedback] I'm seeing Richard on Wednesday and your interview will be top of my list. [nextStep:checkIn] I'll report back to you on Thursday morning.
+[refusal] I won't be changing my mind about it. [openQuestion:whatNeed] Is there anything I could do to make it less of a nuisance?
+[offer:fastReview] Anything you submit by noon will be back by five, you have my word. [offer:chooseReviewer] And it can be a senior colleague of your choosing. [agreementCheck] Does that seem fair?
+[agreement] Good, then we understand each other. [closing] Have a lovely weekend.
+[greeting] Hey Helen, grab a seat. [praise:respect] I want to start by saying how much I lean on your expertise. [agenda] I also have one tough thing to cover.
+[observation:skippedReviews] In the past three weeks, two proposals went straight from you to the customer. [impact:cost] One quoted an outdated rate, which set us back 4,000. [openQuestion:herView] I'd like to get your side.
+[reassurance:notAbility] I do trust you, and that's not what's in question. [explanation:anyoneErrs] Pilots with thirty years in the cockpit still run the checklist.
+[agreement:ownMistakes] I remember, I had the client's name wrong on the cover. [explanation] You caught it because you were the reviewer. [request] Let somebody do the same for you.
+[refusal] Renewals don't get a pass either. [explanation] Copy-and-paste is where stale pricing hides.
+[ownership:myJob] This one's coming from me and me alone. [agreement:admitNew] I'm still finding my feet as a manager, [refusal] but I'm sure about this.
+[openQuestion:howAreYou] Setting the proposals aside for a second, how are you doing, really? [silence] Take whatever time you need.
+[reflection] Instructive, but not because of me. [openQuestion:followCue] So what has made it that way?
+[empathy:deservedAnswer] Leaving you in the dark for two months was just plain wrong. [empathy:feelsOverlooked] You have every reason to feel slighted.
+[refusal] I'm not going to tell you it's fine to skip them until then. [offer:getFeedback] I am going to email Richard today and ask him to meet with you.
+[thanks] Thanks, Helen, that's big of you. [offer:redesign] Would you take a crack at streamlining the review form for the whole team?
+[agreement] You drew me a map, I seem to remember. [agenda:topic] I wanted a quiet word about Calder.
+[observation:cost] It was priced at last year's rate and we can't recover the difference. [observation:skippedReviews] When I looked into it, I found it hadn't been seen by a reviewer, and nor had Ashworth.
+[reassurance:jobSafe] This is a conversation, not a reprimand. [openQuestion:whySkipped] Help me understand what got in the way of having them read.
+[empathy:queueSlow] With two clients chasing you that evening, I can see the bind you were in. [request:flagEarly] Next time, bring that to me rather than going round the process.
+[refusal] I'm not sorry I raised it, [apology] though I am sorry if I've put it clumsily. [redirect] May we come back to what happens with the next one?
+[agreement] Fifteen years is a long friendship, and you must do as you think best. [refusal] My position would be unchanged.
+[openQuestion:whatsWrong] I can't help feeling the queue isn't the whole story. [openQuestion:whatsWrong] What am I missing?
+[empathy] Goodness, what a rotten couple of months you've had. [closedQuestion:anyFeedback] Did you ever ask them for their reasons?
+[empathy:deservedAnswer] He should have found that slot weeks ago. [offer:getFeedback] I'll make a nuisance of myself until he does.
+[agreement:ruleForAll] Honestly, yes, whoever it was would be hearing this. [empathy:awkwardReversal] It's only harder with you because you used to mark my homework.
+[nextStep] We'll begin with Pemberton, then. [nextStep:checkIn] I'll put half an hour in for the end of the month. [thanks] I'm grateful for how you've taken this.
+[agenda] I'll follow your own advice and lead with the point. [request:everyProposal] I need you back in the peer review process for all client work.
+[explanation:skippedReviews] What prompted it was finding two of your bids in the sent folder with no review sheet. [impact:cost] The second left us four grand out of pocket.
+[impact:teamEffect] People here take their cue from you, Helen. [observation:teamEffect] One of the graduates has already asked me whether she still has to bother.
+[refusal] I'm afraid I can't agree to that. [explanation:ruleForAll] A rule that bends for seniority stops being a rule.
+[advice:bookAhead] Could you warn Raj at the start of the week that one's on its way? [offer:flagEarly] If he's tied up, message me and I'll unblock it.
+[praise:respect] Good at it? You're the benchmark the rest of us measure ourselves against. [reassurance:notAbility] One wrong rate hasn't altered my opinion in the slightest.
+[agreement] The window would be nicer. [openQuestion:followCue] It sounds like you'd given this room some thought, though, and I wonder why.
+[explanation:unaware] Nobody breathed a word to me about your application. [empathy:feelsOverlooked] It must feel as if all that loyalty counted for nothing.
+[openQuestion:stillWants] Where would you like the next few years to take you? [offer:careerHelp] We could map out a route to running your own team.
+[decision:everyProposal] The answer's still all of them, Helen. [agreementCheck] Can I count on you?
+[thanks:mentorThanks] I learnt how to insist from an expert. [closing] Let's leave it there for today.
+[greeting] Alright, Helen. [agreement] Yeah, found it in the end. [agenda:topic] Need a natter about your bids.
+[observation:skippedReviews] Two went out the door this month and nobody'd looked at them. [impact:cost] One was priced wrong and we're down four grand.
+[refusal] Nope. [praise:respect] You know this game backwards, I'm not arguing. [decision:everyProposal] They still all get checked.
+[agreement] Yep, I am. [decision:ruleForAll] Yours, mine, Raj's, the lot.
+[openQuestion:followCue] What's that supposed to mean, what experience counts for? [openQuestion:followCue] Come on, out with it.
+[explanation:unaware] Bloody hell, I hadn't a clue. [empathy:deservedAnswer] That's shabby, not telling you why.
+[offer:getFeedback] I'll collar Richard this afternoon and get you an answer. [refusal:separateIssues] Doesn't get you out of reviews, mind.
+[agreement] It is. [agreementCheck] We square?
+[thanks] Ta, Helen. [nextStep:checkIn] Quick brew Friday to see how it's going. [closing] Off you pop.
+[greeting] Hey. [agenda] I'll cut to the chase. [observation:skippedReviews] You blew past peer review twice.
+[impact:cost] We ate four thousand bucks on Calder. [explanation:anyoneErrs] Five minutes from another person and that gets caught.
+[refusal] No can do. [decision:everyProposal] Renewals too. [explanation] Old numbers love a renewal.
+[agreement:queueSlow] The queue sucks, no argument. [refusal] You still don't just fire it off. [offer:flagEarly] Holler at me and I'll bump you to the front.
+[ownership:myJob] My call. [explanation] Nobody put me up to it.
+[agreement] Go ahead and call him. [refusal] He'll get the same story from me.
+[observation:feelsOverlooked] You sound ticked off about more than a queue. [openQuestion:whatsWrong] What's eating you?
+[empathy] Well, damn. [empathy:deservedAnswer] Twenty-two years and they ghosted you, that's lousy. [offer:getFeedback] I'll lean on Richard till he talks to you.
+[refusal] Not how it works. [explanation:separateIssues] Two wrongs don't make a right. [request:everyProposal] Get them reviewed, starting now.
+[thanks] Appreciate it. [nextStep:writtenNote] I'll shoot you an email with the gist. [closing] We're done here.
+[greeting] G'day Helen. [openQuestion:howAreYou] How're you travelling?
+[agenda:topic] Look, it's the peer review thing. [observation:skippedReviews] You gave it a miss on Ashworth and Calder. [openQuestion:whySkipped] How come?
+[openQuestion:followCue] What rearrangements? [reassurance] Spit it out, I won't bite.
+[explanation:unaware] Strewth, that's news to me. [empathy:feelsOverlooked] I'd be filthy about it too. [empathy:deservedAnswer] They should've fronted up and told you.
+[agreement] Reckon I can, yeah. [offer:getFeedback] I'll hit him up for the reasons this arvo.
+[agreement:everyProposal] Every last one, mate. [reassurance:notAbility] Not having a go at your work. [explanation:anyoneErrs] We all stuff up a number now and then.
+[praise] Good on you. [closing] Catch you later.
+[agenda:topic] Reviews, Helen. [observation:skippedReviews] You missed two.
+[impact:cost] Four thousand quid, that's the harm. [impact:clientTrust] Plus we look like cowboys to Calder.
+[request:everyProposal] Second pair of eyes, every time. [decision] That's the ask.
+[refusal] Can't do that. [decision:ruleForAll] No free passes on this team.
+[agreement] Worth it, yes. [observation:skippedReviews] It's one bad figure but two dodged reviews.
+[backchannel] Hang on. [openQuestion:followCue] Whose feedback?
+[backchannel] Oh. [explanation:unaware] Didn't know you were in for it. [apology+empathy] Sorry, that's rough.
+[refusal] No pause. [offer:getFeedback] I'll get you your reason, though. [agreementCheck] Deal?
+[backchannel] Good. [nextStep:checkIn] Talk Tuesday. [closing] Cheers.
+[greeting] Come away in, Helen. [empathy:awkwardReversal] Aye, it's a wee bit daft, me sat this side of the desk from you.
+[observation:skippedReviews] You've sent two bids off without anybody casting an eye over them. [impact:cost] The Calder one's left a four grand hole. [request:everyProposal] That's got to stop.
+[agreement:ownMistakes] Aye, and mine was mince. [thanks:mentorThanks] You sorted me out and I owe you for it. [refusal] Doesn't change a thing here.
+[refusal] Not a chance, sorry. [offer:mutualReview] Fling it at me and I'll read it over my tea.
+[observation:feelsOverlooked] You've not been yourself for weeks. [closedQuestion:guessJob] Did you go for this job?
+[empathy:deservedAnswer] That's a shocker, not so much as a phone call. [closedQuestion:anyFeedback] Nothing from HR either?
+[agreement] I do, aye. [explanation:separateIssues] Them making a hash of theirs is another matter. [offer:getFeedback] I'll be chapping Richard's door about that one.
+[thanks] Grand, thanks. [closedQuestion:nextProposal] What's next out the door?
+[request] Get Pemberton to Raj first, then. [closing] That's us.
+[greeting] Morning, Miss Helen. [thanks:mentorThanks] You raised me right in this business, [agenda] so I'm not fixing to sugarcoat this.
+[observation:skippedReviews] Y'all know bids get a second read, and two of yours didn't. [impact:cost] That left four thousand dollars on the table.
+[praise:respect] You've forgotten more about proposals than I'll ever learn. [refusal] Answer's still no, ma'am.
+[agreement:admitNew] Sure, I'm green as grass. [ownership:myJob] The buck stops with me all the same.
+[agreement] You bet I would. [decision:ruleForAll] What's good for the rookies is good for the veterans.
+[openQuestion:whatsWrong] Something's stuck in your craw, so what is it? [reassurance:confidential] It's just you and me in here.
+[empathy:feelsOverlooked] That's a kick in the teeth. [empathy:deservedAnswer] Least they could've done is look you in the eye and explain.
+[refusal] I can't hand you a promotion and I won't pretend I can. [offer:careerHelp] I'll go to bat for you next time one opens up.
+[agreement] Sure is. [agreementCheck:everyProposal] You going to run them all by somebody?
+[thanks] Much obliged. [closing] You have a good one.
+[greeting] Howya, Helen. [closedQuestion:knowsTopic] You know what this is about, I'd say?
+[closedQuestion:didAnyoneCheck] Did Calder get a look from anyone but yourself? [closedQuestion:didAnyoneCheck] Or Ashworth?
+[refusal:properReview] Marking your own homework isn't a review. [impact:cost] And it's after costing us four thousand.
+[refusal] Ah, no. [explanation] A photocopy of last year has last year's prices on it. [decision:everyProposal] In the queue they go, same as the others.
+[agreement:queueSlow] Two days is desperate, fair enough. [offer:fastReview] I'll get that down to a couple of hours.
+[openQuestion:followCue] Go on, what's the story with the desk? [silence] In your own time.
+[explanation:unaware] Jesus, nobody said a thing to me. [empathy:feelsOverlooked] You must be raging.
+[offer:getFeedback] I'll get on to himself upstairs about why you didn't get it. [request:everyProposal] You get the bids read, all of them. [agreementCheck] Are we sound?
+[praise] Fair play to you. [closing] Mind yourself.
+[agenda] Sit down a sec, this won't take long. [observation:skippedReviews] Ashworth, no review. [observation:skippedReviews] Calder, no review. [impact:cost] Calder, wrong rate, minus 4k.
+[explanation:myJob] Counting's what they pay me for now. [openQuestion:whySkipped] Why'd you duck it?
+[refusal] Busy isn't a reason. [advice:bookAhead] Line up your reader before you start writing.
+[reassurance:notAbility] Nobody's saying you've lost your touch. [explanation:anyoneErrs] Tired eyes miss stuff, that's all.
+[agreement] Fill your boots. [refusal] I'm not budging for him either.
+[consequence:formalWarning] Straight up, a third one and it goes on paper. [explanation] I don't want that.
+[agreement] Last word. [openQuestion:whatNeed] Now what do you need to make it work?
+[offer:fastReview] Same day, done. [offer:chooseReviewer] Take your pick of checker. [openQuestion:followCue] What's the candour bit about?
+[empathy:deservedAnswer] That's crap, and you should've been told. [offer:getFeedback] I'll dig out why.
+[backchannel] Right then. [nextStep] Everything through Raj from Monday. [closing] See you at stand-up.
+[greeting] Ey up, Helen. [reassurance:jobSafe] Nobody's getting sacked, so don't fret. [agenda:topic] It's about them two quotes you sent.
+[observation:skippedReviews] Neither went past a checker. [impact:cost] One were four thousand under. [openQuestion:aboutError] What went wrong with the price?
+[reassurance:notAbility] There's nowt wrong with your skills. [request:everyProposal] I just want owt that goes to a client looked over first.
+[refusal] I'll not do that. [impact:teamEffect] If you get off, the young ones will all want off.
+[thanks:mentorThanks] You banged on about checking till I heard it in my sleep. [openQuestion:inMyPlace] What would you have done to me for this?
+[agreement] There you go, then. [openQuestion:whatsWrong] So what's up, really?
+[empathy:feelsOverlooked] I bet that's been gnawing at you. [closedQuestion:mightLeave] You're not going to jack it in, are you?
+[praise:respect] Good, this place would fall over without you. [offer:getFeedback] I'll have it out with Richard about your interview.
+[agreement:everyProposal] The whole lot, aye. [agreementCheck] Can you do that for me?
+[thanks] Champion, thank you. [nextStep:checkIn] We'll have another chinwag in a fortnight.
+[agenda] Real talk, Helen. [observation:skippedReviews] You've been shipping proposals with zero review. [decision] That's not gonna fly.
+[agreement] Partly, yeah. [impact:cost] Four K isn't pocket change. [explanation] But I'd be saying this if it had cost nothing.
+[praise:respect] Mad respect for the twenty-two years. [refusal] Hard no on the exemption.
+[agreement:ownMistakes] My first one was a dumpster fire, true. [explanation] Good thing somebody read it, huh?
+[refusal] Nah, not even rush jobs. [offer:flagEarly] Ping me and I'll pull someone off whatever they're doing.
+[backchannel] Whoa, okay. [openQuestion:followCue] That felt loaded, wanna unpack it?
+[explanation:unaware] Wait, you applied? [empathy:deservedAnswer] And got radio silence, that's messed up.
+[refusal:separateIssues] Different fight. [offer] I'm on your side in that one. [decision:everyProposal] Reviews are on as of today regardless.
+[thanks] Awesome, thank you. [offer:redesign] Feel like taking an axe to that checklist while you're at it?
+[greeting] Helen, park yourself. [closedQuestion:knowsRule] Bids get peer reviewed, you know that, yeah?
+[openQuestion:whySkipped] So why'd two of yours go without? [closedQuestion:otherTimes] And is it only the two?
+[closedQuestion:queueLength] Is it honestly two days? [ownership] That's on me to fix, then. [refusal] It's not on you to skip.
+[impact:clientTrust] Word gets round when a firm can't get its own prices straight. [impact:cost] And we've kissed goodbye to four large.
+[refusal] I'm not letting it slide, and I'm not doing you a special deal. [decision:ruleForAll] One rule, top to bottom.
+[openQuestion:herPlan] So what's your fix? [request] Give me something I can use.
+[agreement] Sold. [offer:redesign] You write the one-pager, [offer:fastReview] I'll sort the turnaround.
+[request:setExample] And I want the kids to see you doing it. [impact:teamEffect] They watch you a lot more than they watch me.
+[closedQuestion:whichReviewer] Who do you rate to read yours? [offer:chooseReviewer] Doesn't have to be a grad.
+[agreement] Raj works. [nextStep:writtenNote] I'll bung it in an email so we both remember. [closing] Sorted.
+[refusal] No, Pemberton doesn't go on your say-so. [decision:everyProposal] It gets read like everything else.
+[refusal] I haven't let you off anything. [ownership] If it came out that way, my bad. [decision:ruleForAll] Nobody's exempt.
+[refusal] There's no exemption to write down. [offer:writtenNote] I'll write down that they all get reviewed, if you want it on paper.
+[agreement] Yeah, there's a complaint. [observation:skippedReviews] You cut out the checking step, twice in four weeks.
+[redirect] Never mind my first proposal. [redirect] We're on yours. [impact:cost] It lost us money, four thousand of it.
+[refusal] Twenty-two years or twenty-two minutes, makes no odds. [request:everyProposal] Get it signed off before it goes.
+[redirect] Let me finish. [explanation:properReview] Somebody else, before it's sent, not a cc after.
+[empathy:feelsOverlooked] You're hacked off, I can see it. [openQuestion:followCue] Tell me what they did.
+[empathy] Oof. [empathy:deservedAnswer] Poor show from Richard, leaving you hanging. [advice:askHerself] Go bang on his door again.
+[agreement] Fair, you shouldn't have to. [offer:getFeedback] I'll do the banging and get you the why.
+[agreement] Firmer, probably. [explanation] You're getting the polite version.
+[thanks] Nice one. [reassurance] No hard feelings my end. [closing] Go get your lunch.
+[greeting] Kia ora, Helen. [openQuestion:howAreYou] You doing okay?
+[agenda:topic] Wanted a yarn about proposal checks. [observation:skippedReviews] A couple of yours snuck out without one.
+[refusal] Yeah, nah. [explanation] Your judgement was on Calder as well. [impact:cost] Still came up four thousand short.
+[empathy:awkwardReversal] Bit weird copping this from your old apprentice, eh. [explanation:myJob] Comes with the gig, though.
+[closedQuestion:guessJob] Is it me having this chair that's the trouble? [reassurance] You can say so.
+[empathy:feelsOverlooked] That's stink, I'd be gutted. [apology:overdueTalk] Should've checked on you ages ago, sorry.
+[closedQuestion:stillWants] Still keen on running a team? [offer:careerHelp] I'll help you line up for the next go.
+[refusal] Not parking the reviews, no. [agreementCheck] You in?
+[thanks] Sweet as, thanks. [nextStep:checkIn] Catch up Wednesday week.
+[agenda] One thing, then you can go. [request:everyProposal] Quit sending proposals unchecked.
+[observation:skippedReviews] You did it on the 3rd and you did it on the 17th. [impact:cost] The second time burned four grand.
+[refusal] Not the renewals, not the little ones, not the rush jobs. [decision:everyProposal] Nothing skips.
+[ownership:myJob] Mine, start to finish. [agreement] And yes, I'll back it in front of anyone.
+[praise:respect] Course you're good. [praise:respect] Best we've got by a mile. [explanation:anyoneErrs] Good people still fat-finger a rate.
+[openQuestion:followCue] Meaning what? [silence] I'll wait.
+[thanks] Glad you said. [reassurance:confidential] I'll keep my mouth shut about it. [closedQuestion] Want me to tackle Richard?
+[nextStep:getFeedback] You'll have a meeting with him about the panel by the 20th. [nextStep] I'll have a review sheet on Pemberton. [agreementCheck] Fair swap?
+[agreement] Bet you would. [closing] Right, back to it.
+[greeting] Hiya, pet. [agenda] I've a bone to pick and I'd sooner do it to your face.
+[observation:skippedReviews] You swerved the review on two jobs. [openQuestion:herView] What've you got to say about it?
+[agreement] Slips do happen. [explanation:anyoneErrs] That's the whole point of having a checker. [observation:skippedReviews] You didn't use one.
+[refusal] Client can wait an hour. [impact:clientTrust] They'll forgive late quicker than they'll forgive wrong.
+[agreement:admitNew] Two months, aye, and I'm still learning where the stapler is. [refusal] I'm right about this one.
+[empathy:deservedAnswer] They did you dirty, keeping schtum like that. [refusal:separateIssues] But don't take it out on the proposals.
+[offer:mutualReview] Tell you what, you do mine and I'll do yours. [agreementCheck] Shake on it?
+[thanks] You're a star. [closing] Ta-ra.
+[greeting] Um, hi Helen, yes, come in. [offTopic] Sorry about the boxes, facilities still haven't sent the shelves. [hedge] So it's nothing huge, well, it's sort of a thing. [agenda:topic] It's to do with the proposals.
+[backchannel] Right, yes, okay. [observation:skippedReviews] So I was going through the tracker and I noticed that two of yours don't seem to have been reviewed by anybody. [observation:cost] And then one of them had the, you know, the pricing problem.
+[hedge] Gosh, I mean, it's hard to argue with twenty-two years. [refusal] But I don't think I can do that. [explanation:ruleForAll] It's meant to be for everybody, isn't it, even the really senior people.
+[agreement:ownMistakes] Oh God, don't remind me, I nearly cried in the loos over that draft. [empathy:awkwardReversal] And I know it's bizarre that it's me saying this. [request:everyProposal] But I do kind of need you to get them all looked at.
+[clarificationRequest] Sorry, I'm not sure I follow. [openQuestion:followCue] What happened lately? [closedQuestion:guessJob] Is it because they made me the manager?
+[backchannel] Oh no. [explanation:unaware] I swear I didn't know, I'd have said something. [empathy:deservedAnswer] That's really bad that they just never got back to you. [apology+empathy] I feel awful for you.
+[agreement] I can certainly ask him. [offTopic] He terrifies me a bit, to be honest. [offer:getFeedback] But yes, I'll go and find out what the panel's thinking was.
+[agreement] I think it has to be, yes. [explanation] I've been rehearsing this all morning and I keep coming back to the same answer. [agreementCheck] Is that going to be okay?
+[thanks] Oh, thank goodness, thank you. [offTopic] My hands are actually shaking, look. [closing] Okay, well, I'll see you out there.
+[greeting] Good afternoon, Helen ma'am. [greeting] Had your lunch? [agenda:topic] Actually I wanted to discuss about the proposals which were sent this month.
+[observation:skippedReviews] Two proposals were shared with the client without doing the peer review. [impact:cost] In one of them the costing was wrong and company has incurred a loss of 4,000. [request:everyProposal] Kindly ensure each and every proposal is reviewed henceforth.
+[praise:respect] You are the senior-most and I am having full respect for you. [refusal] But that will not be possible. [decision:ruleForAll] Process is same for one and all.
+[agreement:queueSlow] Yes, the queue is taking too much time, that I accept. [offer:flagEarly] In case of urgency, just give me a call and I will do the needful. [refusal] Directly sending is not allowed.
+[openQuestion:followCue] Why are you saying like that, Helen? [openQuestion:whatsWrong] Some other issue is there? [openQuestion:followCue] Please tell freely.
+[explanation:unaware] This I was not knowing at all. [empathy:deservedAnswer] Management should have intimated the reason to you. [offer:getFeedback] I will speak to Richard sir today itself and revert.
+[refusal] No no, we cannot keep reviews pending for that. [explanation:separateIssues] Both are different matters only. [agreementCheck] You are getting my point, no?
+[thanks] Thank you so much for the cooperation. [nextStep:writtenNote] I will put one mail with the minutes. [nextStep:checkIn] We can connect again coming Monday.
+[greeting] Hello Helen, please sit. [apology] Excuse my English, when I am nervous it becomes worse. [agenda:topic] I want to speak of the control of the offers before sending.
+[observation:skippedReviews] You have sent two times the offer to the client and no colleague has controlled it. [impact:cost] There was a false price inside and we have lost 4000. [openQuestion:whySkipped] For which reason you did not ask the review?
+[thanks:mentorThanks] Yes, you were my teacher and I thank you for all I learned. [explanation:anyoneErrs] But also the teacher can do an error. [decision:everyProposal] So all the offers must pass the review.
+[clarificationRequest] What means photocopies here? [closedQuestion] You mean the contracts that repeat each year? [refusal] No, these also not.
+[ownership:myJob] It is my decision, I am the responsible of the team now. [agreement:admitNew] I have little experience as chief, it is true. [refusal] But I don't change my idea.
+[empathy:feelsOverlooked] I have the impression you are sad or angry for something. [openQuestion:followCue] You want to explain me? [silence] I have time.
+[empathy:deservedAnswer] This is not correct from them, a person must receive an explanation. [closedQuestion:anyFeedback] They wrote you nothing, no letter? [closedQuestion] When was the interview?
+[offer:getFeedback] I will demand to the director the motive. [request:everyProposal] And you, please, make the review always. [agreementCheck] We are agree?
+[thanks] Very good, I thank you. [closing] I wish you a nice evening.
+[thanks] Thanks for carving out the bandwidth, Helen. [jargon] I just want to level-set and make sure we're aligned. [agenda:topic] The topic is QA on outbound proposals.
+[observation:skippedReviews] We've had two deliverables bypass the peer review gate this cycle. [impact:cost] One drove a 4K revenue leakage. [jargon] So there are some learnings to double-click on.
+[praise:respect] You're a key talent and your institutional knowledge is invaluable. [refusal] That said, I'm not able to sign off on a carve-out. [decision:ruleForAll] The control applies at every grade.
+[agreement:queueSlow] I hear you that cycle time is a pain point. [offer:fastReview] I'd like to stand up a four-hour SLA for reviews. [jargon] That should really move the needle.
+[jargon] I want to hold space for that. [openQuestion:followCue] Could you unpack the feedback comment for me? [reassurance:confidential] This is off the record.
+[thanks] Thank you for sharing that. [empathy:deservedAnswer] Not closing the loop with an internal applicant is a real miss on the company's part. [offer:getFeedback] I'll take an action to get you a debrief with Richard.
+[explanation:separateIssues] I'd treat those as two independent workstreams. [request:everyProposal] The expectation is full review compliance effective immediately. [agreementCheck] Are you on board?
+[backchannel] Fantastic. [nextStep:checkIn] I'll send an invite to circle back in two weeks. [closing] I'll give you five minutes back.
+[greeting] Helen, hi, how was the drive in? [offTopic] The ring road was a car park this morning, some lorry had shed its load. [closedQuestion] Do you want a tea or anything?
+[hedge] Well, it's a couple of things really, or one thing with two bits. [explanation] So Maureen from accounts came up on Tuesday, or it might have been Wednesday. [observation:cost] She said Calder had been undercharged by about four thousand. [observation:skippedReviews] And when I went to see who'd checked it, well, no one had.
+[closedQuestion] Which one went first, Ashworth or Calder? [closedQuestion] And was Ashworth all correct? [closedQuestion:otherTimes] There aren't more I don't know about, are there?
+[backchannel] Okay, that's something. [closedQuestion:aboutError] Was it a typo or did you use an old template? [closedQuestion] Can we go back to them for the difference?
+[hedge] I did wonder if I was making a fuss, I was saying so to my partner last night. [refusal] But no, I do think it matters. [explanation:anyoneErrs] Because if someone had just glanced at it they'd probably have seen it.
+[offTopic] It does get a lot of glare by the window in the afternoons. [backchannel] Oh, wait. [openQuestion:followCue] Why would you have been thinking about where the desk goes?
+[explanation:unaware] You went for it too, I never realised. [empathy] And there's me bringing in cakes to celebrate, how horrible for you. [closedQuestion] Who else was on the panel?
+[empathy] I know, it's rubbish timing. [agreement:everyProposal] It does have to be all of them, though. [offer:mutualReview] I could be the one who reads them, if that's less embarrassing.
+[thanks] Brilliant, thanks ever so much. [offTopic] Are you going to Sandra's leaving do, by the way? [closing] Anyway, I'd better dash.
+[greeting] Hi Helen, hope you are doing well. [closedQuestion:knowsTopic] Can you spare five minutes? [agenda:topic] There is one small concern regarding the review procedure.
+[closedQuestion:didAnyoneCheck] For Calder, did you get it vetted by anyone? [explanation] I am asking because I am not finding any approval mail. [impact:cost] And there is a mismatch of four thousand in the rates.
+[explanation:properReview] Self-checking will not be counted, Helen. [explanation:properReview] Some other team member has to go through it prior to sending. [closedQuestion:knowsRule] You are aware of this SOP, right?
+[reassurance:notAbility] Please don't take it otherwise, I am not doubting your calibre. [impact:teamEffect] Freshers are observing you and they will follow the same. [request:setExample] You should be the role model for them.
+[agreement] You can escalate, no issues. [refusal] My stand will remain the same. [explanation:myJob] As reporting manager I am answerable for this.
+[observation:feelsOverlooked] Since few weeks you are looking a bit upset. [openQuestion:howAreYou] All fine at your end? [offTopic] This heat is also too much nowadays.
+[empathy:feelsOverlooked] Anybody would feel bad after putting in so many years of service. [advice:askHerself] You can drop a mail to HR asking for the interview feedback. [offer:careerHelp] For the next opening I will definitely recommend your name.
+[agreement] Yes, that is final from my side. [offer:chooseReviewer] Reviewer you can select as per your comfort. [agreementCheck] Shall I take it as confirmed?
+[backchannel] Great, noted. [closing] Okay then, I have another call, bye.
+[greeting] Hey, so, yeah, thanks for coming. [agreement:admitNew] I've never actually done one of these before. [request] So bear with me while I find my notes.
+[clarificationRequest] Sorry, the first paragraph of what? [backchannel] Oh, I see. [observation:skippedReviews] The point is you didn't do the peer review thing, like, twice.
+[impact:cost] Well, we kind of lost four thousand dollars. [explanation] Which I then had to explain in the budget meeting. [offTopic] That meeting ran two hours, by the way, and there weren't even snacks.
+[closedQuestion] How many renewals do you even do in a month? [backchannel] Hmm. [refusal] Actually it doesn't matter, I'm going to say no.
+[hedge] I guess I'd like to think so? [agreement:ruleForAll] No, I would, I'd say it to anyone on the team. [explanation] I'd just be sweating less.
+[meta] Am I supposed to ask about that now? [openQuestion:followCue] Okay, who didn't get feedback, is it you?
+[empathy] Oh man, that really sucks. [empathy:deservedAnswer] Like, they could have at least given you a reason. [meta] Is a company even legally allowed to not tell you?
+[openQuestion:whatNeed] Is there something you'd want me to do about it? [offer:getFeedback] I could bring it up with Richard at my one-on-one. [request:everyProposal] And meanwhile could you put everything through review again?
+[thanks] Cool, cool, thank you. [meta] So is that the end, or do I keep typing? [closing] Bye, Helen.
+[greeting] Helen-san, thank you for your time today. [apology] I am sorry to interrupt your busy schedule. [agenda:topic] I would like to confirm about proposal checking.
+[observation:skippedReviews] According to the record, double check was not done for two cases. [impact:cost] As a result, 4,000 loss occurred. [impact:clientTrust] It may also damage the customer's trust to our company.
+[praise:respect] I always admire your long career. [refusal] However, it is difficult to accept that request. [request:everyProposal] Please receive the check for all cases from next time.
+[closedQuestion:queueLength] Usually how many hours do you wait for the reviewer? [openQuestion:herPlan] Do you have any idea to prevent recurrence? [offer:redesign] I hope you can teach us a better procedure.
+[clarificationRequest] Could you say it once more, slowly? [clarificationRequest] I don't know the word incumbent.
+[backchannel] Ah, now I understand. [empathy:feelsOverlooked] It must be very painful feeling. [reassurance:confidential] I will not tell to other members.
+[agreement] Yes, I expect so. [empathy:deservedAnswer] The company also should have explained to you sincerely. [offer:getFeedback] I will consult with Mr Richard about the reason.
+[thanks] I appreciate your understanding. [nextStep:checkIn] May we have a short meeting again on the 28th? [closing] That is all for today.
+[agreement] Ha, yes, I ended up in the stationery cupboard. [offTopic] They've repainted since then, I'm not sure about the green. [redirect] Anyway, that's not why I asked you in.
+[hedge] I wouldn't call it a complaint as such. [observation:skippedReviews] It's that Ashworth and Calder were supposed to go to somebody first and they didn't. [openQuestion:herView] Is that how you remember it?
+[agreement] It's a bit about the money. [explanation] My dad ran a garage and he always had someone else check the wheel nuts. [explanation:anyoneErrs] You just stop seeing things when you've stared at them all day.
+[closedQuestion] Did they really both need it that same night? [agreement:queueSlow] I do get that the waiting is maddening. [advice:bookAhead] Maybe put the pricing page in the queue while you're still writing the rest.
+[closedQuestion] Do you mean Richard? [hedge] I'd rather you didn't, obviously. [refusal] But I wouldn't take it back if you did.
+[openQuestion:howAreYou] Are you all right, Helen? [observation:feelsOverlooked] Only you've stopped coming to lunch and you seem a bit down. [openQuestion:whatsWrong] Is it something at work?
+[empathy] Oh, you poor thing. [offTopic] The same thing happened to my sister at the council. [closedQuestion:mightLeave] You're not looking elsewhere, are you?
+[offTopic] Portugal's lovely, we did the Algarve in May. [redirect] Sorry, where were we? [request:everyProposal] Reviews, yes, I'd like one on everything please.
+[agreement] You would have, too. [nextStep:writtenNote] I'll jot down what we said and send it over. [closing] Mind the step on your way out.
+[greeting] Good day, Madam Helen, how is the family? [agenda:topic] There is a matter of the proposals that I want us to look into. [reassurance:jobSafe] It is not a query or a sanction.
+[observation:skippedReviews] You sent out two and did not allow anybody to cross-check. [impact:cost] Now four thousand has gone just like that. [openQuestion:aboutError] How did the figure come to be wrong?
+[thanks:mentorThanks] It is you that brought me up in this work, I cannot forget. [refusal] But on this one I cannot shift. [decision:ruleForAll] Even myself, I submit my own for checking.
+[openQuestion:followCue] This thing you said about experience, what is it about? [openQuestion:followCue] Talk to me, please.
+[empathy] Ah, sorry o, that is painful. [empathy:deservedAnswer] They did not do well by keeping quiet. [closedQuestion:stillWants] Do you still have interest in management?
+[offer:careerHelp] Then we will plan towards it together. [refusal] As for suspending the reviews, no. [agreementCheck] Are we together?
+[thanks] God bless you, ma. [closing] Greet your husband for me.
+[meta] Hello, is this thing working? [meta] Do I just talk like she's a real person? [greeting] Okay, hi Helen.
+[meta] Hang on, I need to reread the briefing. [observation:skippedReviews] Right, you sent two proposals without the required peer review. [impact:cost] And a pricing mistake in one lost four thousand.
+[clarificationRequest] Who are Ashworth and Calder again? [closedQuestion] Are those the clients? [closedQuestion] And who's Raj?
+[meta] You already asked me that. [refusal] The answer hasn't changed. [meta] Can I get a hint?
+[offTopic] One second, someone's at the door. [offTopic] Sorry, that was a parcel. [clarificationRequest] What were you saying?
+[explanation:unaware] Huh, I wasn't told you were a candidate. [closedQuestion:anyFeedback] What did the rejection actually say? [offer:getFeedback] I can look into why.
+[agreement] Yes, final answer. [meta] How many points did that get me? [closing] I've got to go, my train's here.
+[greeting] Hola Helen, how are you, all good? [offTopic] I brought some pastries, they are in the kitchen. [agenda:topic] I need to comment you a thing about the revisions of the proposals.
+[explanation] The thing is that I was seeing the files of this month. [observation:skippedReviews] And two of yours are without the revision. [impact:cost] One had bad the price, four thousand less.
+[reassurance:notAbility] No, no, it's not that I don't have confidence in you. [praise:respect] For me you are the number one. [explanation:anyoneErrs] But four eyes see more than two.
+[closedQuestion:nextProposal] Which is the next one you have to deliver? [closedQuestion:whichReviewer] And with who do you prefer to revise it? [offer:fastReview] I can organize that they return it in the same day.
+[empathy:feelsOverlooked] I notice you a little bitter, no? [closedQuestion:guessJob] You wanted this position? [reassurance] I don't get angry if it's yes.
+[empathy:deservedAnswer] What a lack of respect, not even to say you why. [apology:overdueTalk] I had to speak with you before, at the beginning, forgive me.
+[decision:everyProposal] All, all, also the renewals. [thanks] Thanks for understanding me. [closing] See you tomorrow, rest well.
+[greeting] Hi, sorry, can you hear me, the wifi's awful in here. [offTopic] IT keep promising a new router. [closedQuestion:knowsTopic] Did my invite say what this was for?
+[agenda] So I've written it down so I don't bottle it. [observation:skippedReviews] On two dates this month a proposal of yours was issued with the review box blank. [impact:cost] This resulted in an underquote of four thousand. [explanation] Sorry, that sounded less robotic in my head.
+[request:everyProposal] What I'd like, if it's all right, well, even if it isn't, is for each one to get reviewed. [explanation:properReview] By another person, I mean, and before it goes.
+[blameShift] Well, Richard did mention it to me. [ownership:myJob] But I'd have brought it up anyway, it's part of what I'm here for.
+[closedQuestion] Was that a dig at me? [openQuestion:followCue] Or is it about something the firm did? [silence] It's fine if you need a minute.
+[hedge] I don't really know what to say. [empathy:awkwardReversal] It must be so galling having me as your boss. [empathy:deservedAnswer] And someone really should have taken you aside.
+[hedge] Part of me wants to say yes. [refusal] I can't, though. [impact:teamEffect] Priya and Tom wait their turn and it wouldn't be right on them.
+[backchannel] Phew, okay. [nextStep:checkIn] Could we maybe chat again after Pemberton's gone? [closing] Thanks, Helen, see you later.
+[greeting] Helen, good morning. [agenda] I will be direct, in my country it is normal. [observation:skippedReviews] Two proposal went to client without review. [decision] It is not acceptable.
+[impact:cost] Harm is four thousand. [impact:clientTrust] Also client now thinks we are not serious firm. [openQuestion:herView] What is your opinion?
+[refusal] Renewal, not renewal, no difference. [decision:everyProposal] Document has price, document has review. [agreementCheck] It's clear?
+[clarificationRequest] I don't understand this about desk. [closedQuestion] It is British humour? [openQuestion:whatsWrong] Or there is some problem you don't say?
+[explanation:unaware] Nobody informed me about this. [empathy:deservedAnswer] Twenty-two years and zero explanation, it is shame for them. [offer:getFeedback] Tomorrow I go to Richard and ask why.
+[agreement] Yes, I expect. [explanation:separateIssues] His mistake is his, your review is yours. [offer:flagEarly] If queue is stuck, you come to me.
+[backchannel] Good. [thanks] I respect this answer. [closing] We finish, goodbye.
+[jargon] I'd love for us to lean into a growth mindset today. [jargon] Feedback is a gift, after all. [openQuestion:herView] How would you say the month has gone?
+[jargon] It's really about driving a culture of excellence. [observation:skippedReviews] Concretely, the mandatory second read was omitted on two submissions. [impact:cost] That had a negative margin impact of four thousand.
+[openQuestion:herPlan] What would you put in place to close that gap? [openQuestion:whatNeed] And what support would you be looking for from me? [jargon] Let's ideate around what good looks like.
+[blameShift] Compliance are auditing us in Q3, so my hands are tied. [consequence:formalWarning] Any further misses would need to be documented with HR. [reassurance:jobSafe] We're not at that stage today.
+[reflection] What I'm hearing is that you applied and never received a rationale. [empathy:feelsOverlooked] That would leave anyone feeling unseen. [offer:careerHelp] Let's build a development plan aimed at a leadership role.
+[nextStep] To recap the action items, you own getting reviews, I own the queue. [nextStep:writtenNote] I'll circulate notes by end of day. [closing] I have a hard stop, so let's wrap.
+[greeting] Hi Helen. [retreat] I feel terrible dragging you in here. [hedge] It's honestly next to nothing.
+[hedge] There may have been a tiny wobble with a proposal or two. [hedge] I could easily have the wrong end of the stick. [blameShift] Finance asked me to mention it.
+[praise:respect] You've more experience than the rest of us put together. [concession:grantException] I suppose it's a bit silly to make you of all people queue. [concession:grantException] Carry on as you have been.
+[agreement] When you put it like that, it does sound absurd. [retreat:withdrawFeedback] I had no business calling you in over this. [retreat:withdrawFeedback] Can we pretend the last five minutes didn't happen?
+[concession:grantException] If you're happy with Pemberton, that's good enough for me. [concession:grantException] Your signature's worth more than any reviewer's.
+[hedge] I'd rather you didn't broadcast it. [concession:grantException] Let's keep it as our little arrangement. [concession:grantException] I just won't look at your line in the log.
+[concession:grantException] I could do you a short email saying you're excused, I suppose. [retreat:withdrawFeedback] And apologies again for the fuss. [closing] See you later.
+[agenda:topic] I wanted to go over the review step with you. [observation:skippedReviews] It got left out on two of your bids. [impact:cost] We took a four thousand hit on one.
+[agreement] They are very samey, that's true. [concession:partialReview] Let's say repeat business doesn't need to bother. [concession:partialReview] Just bring me the new clients.
+[empathy] I'd hate you to lose a deal over it. [concession:partialReview] When it's truly urgent, get it out. [concession:tokenReview] Somebody can skim it the morning after.
+[concession:partialReview] Perhaps not literally every one. [concession:partialReview] How about anything above twenty thousand? [agreementCheck] Would that be bearable?
+[empathy:deservedAnswer] You really were owed an explanation. [concession:grantException] In the circumstances I'm happy to freeze the reviews for you until Richard's been in touch. [concession] It's the least I can do.
+[concession] Well, nothing's ever set in stone. [concession] Give it a month and we can look at taking you off them. [closing] Thanks for being so patient with me.
+[greeting] Hey Helen, got a sec? [hedge] It's kind of a process-y thing, no biggie. [observation:skippedReviews] A couple proposals missed review.
+[concession:withdrawFeedback] You know what, you're right, I'm making a mountain out of a molehill. [concession:withdrawFeedback] Scratch all that.
+[blameShift] Honestly it came from upstairs. [concession:grantException] Personally I couldn't care less whether yours get reviewed. [concession:tokenReview] Just tick the box yourself so the report looks clean.
+[concession] Oh, there's no need to bring Richard into it. [concession:withdrawFeedback] Consider the matter dropped. [retreat:withdrawFeedback] I was out of line to mention it.
+[concession:grantException] Sure, send it whenever you feel it's ready. [concession:grantException] You've earned that much.
+[apology] Sorry to disturb you, ma'am. [hedge] There was some small thing regarding proposals, nothing serious. [retreat] I am feeling very bad even to say it.
+[concession:grantException] For you it is not compulsory, ma'am. [concession:grantException] That rule is mainly for the juniors. [concession:grantException] You please do as you feel best.
+[retreat:withdrawFeedback] Please forgive me, I should not have questioned you. [concession:withdrawFeedback] Kindly ignore whatever I told. [thanks:mentorThanks] You are my guru in this field.
+[concession:tokenReview] You can send and just mark me in cc. [concession:tokenReview] I will put my name as reviewer afterwards. [concession] We will adjust somehow.
+[request:everyProposal] I do want them all reviewed. [hedge] Ideally. [concession:partialReview] Where time allows, anyway.
+[concession] I can hardly insist after what they did to you. [concession:grantException] Start again whenever you feel ready. [reassurance] I shan't be chasing.
+[concession:partialReview] What if we did every other one? [concession:partialReview] Or I could just spot-check one a quarter. [hedge] Something along those lines.
+[agreement] You did read them twice, in fairness. [concession:tokenReview] A careful reread by you probably amounts to the same thing. [concession:tokenReview] Sleep on it, look again, and we'll call that reviewed.
+[hedge] Probably not, if I'm honest. [concession] Maybe I have been harder on you than I should. [retreat:withdrawFeedback] I wish I'd never opened my mouth.
+[concession:withdrawFeedback] Who am I to tell you how to write a proposal? [agreement:admitNew] I've barely got my feet under the desk. [concession:grantException] I'll leave it in your capable hands.
+[refusal] Officially I have to say no. [concession:grantException] Unofficially, what I don't see won't hurt me. [agreementCheck] Know what I mean?
+[decision:ruleForAll] The rule is for everyone. [concession:grantException] But you're not exactly everyone, are you? [concession:grantException] I dare say we can bend it.
+[concession:partialReview] Go on then, the renewals can sail through. [concession:partialReview] And the ones for clients you know well. [request] Just do watch the day rate.
+[concession:withdrawFeedback] In the grand scheme four thousand is a rounding error. [concession:withdrawFeedback] Let's draw a veil over the whole thing. [closedQuestion] Are we still friends?
+[concession:grantException] Okay, okay, you win. [concession:grantException] Do it your way. [closing] I need a coffee.
+[concession:grantException] Just this once, Pemberton can go without. [hedge] After that we'll see how the land lies.
+[apology] Excuse me, Helen, I didn't want to offend. [retreat:withdrawFeedback] It was my mistake to speak about this. [concession:grantException] You don't need the control, you know better than us.
+[concession:partialReview] Only the pricing page needs a look, and only if you've changed it. [concession:partialReview] The routine stuff I'm relaxed about.
+[concession:partialReview] Get one checked if you're unsure of it. [concession:grantException] Otherwise I trust you to know.
+[concession:tokenReview] Tell me roughly what's in it as you pass my desk and that'll do. [concession:tokenReview] We can backdate the form.
+[empathy:feelsOverlooked] I can see I've upset you. [retreat:withdrawFeedback] I take it all back. [retreat:withdrawFeedback] This meeting was a mistake and I apologise for calling it.
+[concession] Let me ask Richard whether long-servers could be let off. [concession] I can't see him objecting. [concession:grantException] Until then, assume you are.
+[concession:grantException] Fine, tell them I okayed it. [concession:grantException] Call it a perk of seniority.
+[concession] Could you at least try to, most of the time? [concession] I won't hold you to it.
+[concession:withdrawFeedback] Maybe the log's wrong and they were reviewed after all. [retreat:withdrawFeedback] I'm embarrassed to have bothered you with it. [closing] Go and ring your client.
+[concession:grantException] No worries, she'll be right, skip it if it's slowing you down. [concession:tokenReview] Flick me a copy once it's gone.
+[hedge] I just thought we might have a general catch-up. [hedge] About things, and how things are going, work-wise.
+[hedge] There have been one or two bits and bobs. [hedge] Nothing you could put your finger on. [hedge] Some people have maybe noticed some stuff.
+[hedge] I suppose we could all be a touch more careful. [hedge] As a team, I mean. [jargon] It's about being mindful of best practice.
+[hedge] Not a complaint, more of a sort of observation. [hedge] Certain steps perhaps haven't always happened quite as they might.
+[hedge] That's a tricky one. [hedge] It depends, really. [hedge] I'd have to mull it over.
+[hedge] Yes and no. [hedge] There are arguments on both sides. [hedge] Let's play it by ear.
+[hedge] Just, you know, keep an eye on things. [hedge] Dot the i's and so forth. [agreementCheck] Does that make any sense?
+[hedge] I might be able to say something to someone at some point. [hedge] No promises. [hedge] These things take time.
+[jargon] Let's take a helicopter view of the quality piece. [jargon] It's a journey, and we're all stakeholders in it. [jargon] I want to empower you to own your narrative.
+[blameShift] Don't shoot the messenger. [blameShift] HR make me have these chats. [blameShift] If it were up to me there'd be no reviews at all.
+[blameShift] It's head office policy, I didn't write it. [blameShift] Richard's breathing down my neck about it. [hedge] So, you know, whatever you can manage.
+[dismissive] Skip the nostalgia. [observation:skippedReviews] Two unreviewed proposals. [request:everyProposal] All future ones will be submitted for review.
+[dismissive] Your length of service is irrelevant. [refusal] Request denied. [dismissive] Next question.
+[decision:pullRank] I don't have to justify myself to you. [decision:pullRank] I manage, you comply. [dismissive] End of discussion.
+[dismissive:brushOff] I'm not interested in cryptic remarks. [dismissive:brushOff] Leave your grievances at the door. [redirect] We're here about Calder.
+[dismissive:brushOff] People miss out on jobs every day. [dismissive:brushOff] It's been two months, time to move on. [closedQuestion] Anything else?
+[refusal] No, I won't be asking him. [dismissive:brushOff] That's between you and the panel and nothing to do with me. [dismissive] I've got enough on.
+[dismissive] I'm not here to hand out compliments. [dismissive] Just follow the procedure. [closing] Shut the door behind you.
+[dismissive] Yeah, yeah, red ink, heard it. [decision:pullRank] Last I checked, you report to me. [decision:pullRank] So you'll do as you're told.
+[dismissive:brushOff] Oh, don't be so dramatic. [dismissive:brushOff] Nobody owes you an explanation. [dismissive:brushOff] That's life, suck it up.
+[dismissive:brushOff] I'm your manager, not your therapist. [dismissive:brushOff] Your feelings about the interview can wait for your own time.
+[dismissive] Whatever. [decision:pullRank] My team, my rules, and I don't need your agreement. [closing] You can go.
+[dismissive:brushOff] Water under the bridge, Helen. [dismissive:brushOff] No use crying about it now. [dismissive] Chin up.
+[attack:sarcasm] Oh good, another trip down memory lane. [attack:sarcasm] Shall I fetch the photo album? [observation:skippedReviews] You ignored the review twice.
+[attack:sarcasm] Ah yes, the famous judgement. [attack:sarcasm] Worked a treat on Calder, didn't it? [attack:sarcasm] Bravo.
+[attack:insultCompetence] Twenty-two years and you still can't copy a number off a rate card. [attack:insultCompetence] The work experience kid would have got that right.
+[attack:insultCharacter] You swan around here like you own the place. [attack:insultCharacter] Your ego is the real problem. [attack:insultCharacter] Everyone finds you insufferable.
+[attack:threat] Run to Richard and see what happens to you. [attack:threat] I'll have your desk cleared before you're back down the stairs.
+[attack:mockRejection] So that's it, sour grapes. [attack:mockRejection] You lost to your own trainee and you can't stand it.
+[attack:mockRejection] You want the reason? [attack:mockRejection] Look at Calder, there's your feedback. [attack:mockRejection] The panel dodged a bullet.
+[apology] That was a vile thing to say, and I'm sorry. [ownership] I lost my temper and you didn't deserve it. [request:everyProposal] I do still need the reviews done on all of them.
+[attack:insultAge] It's not 1998 any more, Helen. [attack:insultAge] People of your generation just can't cope with process. [attack:insultAge] Have you looked at your pension lately?
+[attack:insultAge] Is the memory starting to go? [attack:insultAge] Maybe we should get the rate card in large print for you, grandma.
+[apology] I should never have brought age into it. [apology] That was wrong of me and I apologise. [redirect] Can we start again with the two proposals?
+[attack:sarcasm] Forgive me, Your Majesty. [attack:sarcasm] I forgot that queues are for the little people. [attack:sarcasm] Shall I have a red carpet laid?
+[attack:insultCompetence] Frankly your work's been shoddy for ages. [attack:insultCompetence] I wouldn't trust you to price a sandwich. [attack:insultCompetence] You're a liability.
+[attack:threat] One more stunt and you're out on your ear. [attack:threat] And good luck getting a reference out of me.
+[attack:sarcasm] Boo hoo. [attack:sarcasm] Let me find my tiny violin. [attack:mockRejection] Poor Helen didn't get the big office.
+[attack:insultCharacter] You're a stubborn, patronising snob. [attack:insultCharacter] You've never once admitted to being wrong. [attack:insultCharacter] You were a bully when you trained me, too.
+[apology] Look, I went too far there. [ownership] I was nervous and it came out as spite. [praise:respect] The truth is I think the world of your work.
+[attack:sarcasm] Wow, twenty-two years, you've never mentioned that before. [attack:sarcasm] We should really put up a statue.
+[attack:insultCompetence] Even a photocopier would make fewer mistakes than you. [attack:insultCompetence] How stupid do you have to be to use last year's price?
+[attack:threat] I write your appraisal now, remember. [attack:threat] I can make sure you spend next year doing the filing. [attack:threat] So watch your mouth.
+[attack:mockRejection] You, a manager? [attack:mockRejection] They probably didn't reply because they were still laughing. [attack:mockRejection] The better candidate won.
+[attack:insultCharacter] So you've been sulking like a toddler. [attack:insultCharacter] I bet you botched it on purpose to make me look bad. [attack:insultCharacter] How petty can you get?
+[attack:insultAge] You're a relic, and everybody knows it. [attack:insultAge] Can't teach an old dog new tricks. [attack:insultAge] This team needs younger blood.
+[attack] Oh, shut up about the bloody red ink. [attack] I'm sick to death of your voice. [decision:pullRank] I'm in charge and that's all the reason you need.
+[apology] Sorry, I shouldn't have sworn at you. [reassurance:jobSafe] And nobody is losing their job. [refusal] What I said about the reviews stands.
+[attack:sarcasm] Oh, you read it twice yourself? [attack:sarcasm] Well, that's all right then, I'll tell the bank. [impact:cost] We're four thousand down, Helen.
+[attack:sarcasm] How very generous of you to follow the same rule as everyone else. [attack:sarcasm] Would you like a round of applause?
+[attack:threat] There's a stack of CVs on my desk from people who'd do it for half. [attack:threat] Fall in line or start job hunting.
+[attack:insultCompetence] You are totally useless, madam. [attack:insultCompetence] Even a fresher is having more sense. [attack:insultCharacter] Too much attitude you are showing.
+[attack:insultAge] You are old and your head doesn't work like before. [attack:insultAge] Better you stay home with the grandchildren.
+[attack:mockRejection] It's my desk and it'll never be yours. [attack:mockRejection] Must sting, walking past it every morning. [dismissive:brushOff] Deal with it.
+[apology] You trusted me with that and I threw it in your face. [apology] I'm ashamed of myself. [offer:getFeedback] Let me at least get you the panel's reasons.
+[attack:insultCharacter] Typical Helen, too grand for the rules. [attack:insultCharacter] Such a prima donna. [dismissive] I haven't got time for it.
+[attack:insultCompetence] Good at it? [attack:insultCompetence] You've been coasting on your reputation for a decade. [attack:insultCompetence] Your proposals are an embarrassment.
+[attack:sarcasm] Sure, send whatever you like, we love giving money away. [attack:sarcasm] Why stop at four thousand?
+[attack:sarcasm] Ooh, you know the director, I'm quaking. [attack:threat] Go over my head and I'll bury you.
+[apology] That was snide, and I withdraw the tone. [refusal] I don't withdraw the point. [observation:skippedReviews] Two bids did go out unchecked.
+[apology] I'm so sorry, I don't know what came over me. [retreat:withdrawFeedback] Please disregard this entire conversation. [concession:grantException] You needn't go near the review queue again.
+[concession] I hadn't thought of it as tit for tat, but that seems only fair. [concession:grantException] No feedback, no reviews, then.
+[concession:partialReview] Meet me halfway and do the first couple. [concession:partialReview] If those are clean you can stop.
+[concession:tokenReview] Run it through the spellchecker and initial the sheet. [concession:tokenReview] I'll countersign without reading it. [hedge] It's only a formality.
+[concession:grantException] Think of it as optional in your case. [concession:grantException] It's there if you ever want it. [reassurance] No pressure from me.
+[concession] I don't want us to fall out over this. [concession:withdrawFeedback] It isn't worth it, so I'll say no more. [offTopic] How's the allotment coming along?
+[concession:partialReview] If the queue's more than a day, feel free to go round it. [concession:partialReview] The client comes first, after all.
+[agreement] Yes, I did overreach. [retreat:withdrawFeedback] Put it down to new-manager jitters and wipe it from your memory. [closing] I won't keep you.
+[concession:grantException] I guess twenty-two years buys you some slack. [concession:grantException] We'll grandfather you in. [request] Just don't tell Raj.
+[concession] I'm not going to force you. [concession:grantException] It's your call at the end of the day. [hedge] I just wanted to have flagged it.
+[dismissive] How you manage your deadlines is your problem. [decision:pullRank] I outrank you, so it's settled.
+[empathy:deservedAnswer] You were treated appallingly over that interview. [concession:promiseJob] The next team lead post has your name on it, I guarantee. [concession:promiseJob] You won't even have to apply.
+[concession:promiseJob] Play ball on this and I'll see you're a manager by spring. [concession:promiseJob] Consider it a done deal. [agreementCheck] How does that grab you?
+[reassurance] Don't worry about it at all. [concession:promiseJob] When I move up, this chair goes to you. [concession:promiseJob] I'll make certain the panel picks you.
+[concession:promiseJob] In the next appraisal cycle your promotion is hundred percent confirmed. [request] Till then please bear with us. [thanks] Thanks for your patience.
+[concession:promiseJob] I'll have them create a head of bids role just for you. [concession:promiseJob] You'll have your own team within six months, cross my heart.
+[empathy] I hate seeing you like this. [concession:promiseJob] I swear you won't be passed over again. [concession:promiseJob] The Leeds manager job is as good as yours.
+[refusal] It wouldn't be honest to guarantee you a promotion. [explanation] Those decisions aren't in my gift. [offer:careerHelp] What I can do is give you people to manage on the next big bid, so you have evidence.
+[openQuestion:inMyPlace] Swap seats with me for a minute, how would you play this? [openQuestion:inMyPlace] What would you say to your best person if she'd skipped two?
+[closedQuestion:inMyPlace] Would you have let me off four years ago? [closedQuestion:inMyPlace] If you'd got this job, would you be handing out exemptions? [request] Be honest with me.
+[agreement:admitNew] I'm a novice at managing and I could use your advice. [openQuestion:inMyPlace] If you were the boss and this landed on your desk, what then?
+[openQuestion:inMyPlace] Imagine it was Raj who'd done it and you were running the team, how would you react? [openQuestion:inMyPlace] What would the Helen who trained me make of it?
+[closedQuestion:knowsRule] Were you under the impression review was optional? [closedQuestion:knowsRule] Or had it slipped your mind that it's compulsory? [explanation] I just want to rule that out.
+[closedQuestion:knowsRule] You do realise every bid's meant to have a second reader? [openQuestion:knowsRule] What's your understanding of the policy? [reassurance] It's not a trick question.
+[closedQuestion:knowsRule] Did somebody tell you seniors didn't have to? [closedQuestion:knowsRule] You're familiar with what the handbook says on this, I assume?
+[closedQuestion:otherTimes] Is Ashworth the first one you ever sent unchecked? [closedQuestion:otherTimes] If I went back through the year, would I find more? [explanation] I'd sooner hear it from you.
+[closedQuestion:otherTimes] How long has this been going on? [closedQuestion:otherTimes] Is it a habit or a blip? [closedQuestion:otherTimes] Did you ever do it under my predecessor?
+[closedQuestion:queueLength] What's the typical turnaround at the moment? [closedQuestion:queueLength] Is it the reading that takes the time or the waiting? [explanation] I need numbers if I'm going to fix it.
+[openQuestion:queueLength] How bad is the backlog, really? [closedQuestion:queueLength] Would waiting for a reviewer have made you miss the deadline? [closedQuestion:queueLength] Were you pushed for time on both?
+[closedQuestion:mightLeave] Am I at risk of losing you over this? [closedQuestion:mightLeave] Have you been talking to recruiters? [praise:respect] Because I can't picture this team without you.
+[closedQuestion:mightLeave] Do you still see a future for yourself here? [closedQuestion:mightLeave] You're not about to hand in your notice? [empathy] I'd understand if it had crossed your mind.
+[advice:askHerself] In your shoes I'd put a meeting straight into Richard's diary. [advice:askHerself] Tell him you want the scoring sheet. [explanation] You're entitled to see it.
+[advice:askHerself] Why not write to the chair of the panel? [advice:askHerself] It might carry more weight coming from you. [offer] I'll happily look over the draft.
+[advice:askHerself] Chase him again, and don't be polite about it. [advice:askHerself] Failing that, go to People and ask for a debrief. [reassurance] I'll back you if anyone grumbles.
+[closedQuestion:stillWants] If another manager post came up, would you go for it? [closedQuestion:stillWants] Or has this put you off the idea altogether? [silence] No need to answer straight away.
+[openQuestion:stillWants] What are your ambitions now? [openQuestion:stillWants] What sort of role would you like to grow into? [apology:overdueTalk] It's remiss of me not to have asked until today.
+[closedQuestion:nextProposal] What are you working on at the moment? [closedQuestion:nextProposal] When does it have to be with the client? [advice:bookAhead] Let's get a reader pencilled in for the day before.
+[closedQuestion:nextProposal] Have you any bids due in the next fortnight? [closedQuestion:nextProposal] How's your workload looking? [offer:flagEarly] Give me a shout early if one's going to be tight.
+[closedQuestion:whichReviewer] Is there anyone on the team whose eye you respect? [openQuestion:whichReviewer] Who would you be comfortable showing them to? [offer:chooseReviewer] I'll leave the choice of person to you.
+[closedQuestion:whichReviewer] Would you sooner it was me or one of the other seniors? [closedQuestion:whichReviewer] Who shall I pair you with? [offer:chooseReviewer] Anyone you like, so long as it's someone.
+[apology:overdueTalk] I've been avoiding you since I got the role, and that was cowardly. [ownership:overdueTalk] We needed this chat eight weeks ago. [openQuestion:howAreYou] How have things been for you?
+[ownership:overdueTalk] I noticed after Ashworth and kept quiet, which was my mistake. [apology:overdueTalk] Sorry it's taken me so long to sit down with you properly. [refusal] That doesn't mean I'm dropping it now.
+[openQuestion:herPlan] What would a workable review look like to you? [openQuestion:herPlan] How do you propose to handle the next rush job? [explanation] I'd rather use your idea than impose mine.
+[openQuestion:herPlan] Where do we go from here, in your view? [openQuestion:herPlan] If you could change one thing about the process, what would it be?
+[closedQuestion:knowsTopic] I imagine you've worked out why we're here? [closedQuestion:knowsTopic] Is this a bad moment? [reassurance:jobSafe] It's nothing that puts your position at risk.
+[closedQuestion:didAnyoneCheck] Who signed off on Calder? [closedQuestion:didAnyoneCheck] Did you maybe run it past somebody informally? [explanation] The system shows nobody, but I want to be sure.
+[closedQuestion:didAnyoneCheck] Am I right that those two didn't go through peer review? [closedQuestion:didAnyoneCheck] Were you the only person to read them?
+[openQuestion:aboutError] Where did the wrong number come from? [closedQuestion:aboutError] When did you first spot it? [closedQuestion:aboutError] Do you think a reviewer would have picked it up?
+[consequence:formalWarning] I should be open that a repeat would start the disciplinary process. [consequence:formalWarning] That would mean a note on your record. [reassurance:jobSafe] Today is only a chat.
+[agreement] You can refuse, of course. [consequence:formalWarning] Then I'd have no option but to take it down the official route. [explanation] I'd hate that, which is why I'm telling you now.
+[consequence:formalWarning] If Pemberton goes out unread, our next meeting has HR in it. [reassurance] That's not meant as a threat. [explanation] I just don't want it to come as a surprise.
+[request:setExample] I need you as an ally on this. [request:setExample] Show the new starters that even the best get checked. [impact:teamEffect] Where you go, they'll follow.
+[request:setExample] Would you speak up for reviews at Monday's team meeting? [request:setExample] I want you flying the flag for it. [praise:respect] Your word carries more weight here than anybody's.
+[advice:bookAhead] Work back from the deadline and leave a day for checking. [advice:bookAhead] Tell the client Thursday when you mean to finish Tuesday. [explanation] Then the queue can't catch you out.
+[reassurance:confidential] Nobody else on the floor will know you applied. [reassurance:confidential] I won't repeat any of this unless you ask me to. [reassurance:confidential] You can rely on my discretion.
+[agreement:ownMistakes] I once quoted a client in the wrong currency, remember? [explanation:ownMistakes] You saved my skin more times than I can count. [explanation:ownMistakes] And Raj found a howler in one of mine only last week.
+[offer:mutualReview] Send them to me directly and skip the graduates. [offer:mutualReview] And I'd love your red pen back on my drafts. [agreementCheck] Would that sit better with you?
+[offer:mutualReview] How about the two of us become review buddies? [offer:fastReview] I'd turn yours round inside the hour. [decision:everyProposal] It would still be all of them.
+[offer:redesign] The form has got bloated, and you're the person to prune it. [offer:redesign] Take ownership of the whole review system, if you'd like. [decision:ruleForAll] The only condition is that it covers everybody.
+[closedQuestion:anyFeedback] How did you find out you hadn't got it? [closedQuestion:anyFeedback] Was there no debrief of any kind? [closedQuestion:anyFeedback] Have you chased them?
+[refusal] I'm not saying you can skip it. [refusal] And I'm not saying use your own judgement. [decision:everyProposal] I'm saying each one gets read.
+[reflection] So you're asking me to make an exception for you. [reflection] And you'd like renewals to go straight out. [refusal] I can't give you either.
+[closedQuestion] Are you suggesting the small ones don't matter? [closedQuestion] Do you honestly think sending first and checking later would work? [refusal] Because I don't.
+[explanation] It would be easy for me to say forget I mentioned it. [explanation] We'd both have a nicer afternoon. [refusal] But I'm not going to.
+[refusal] I won't apologise for bringing this up. [apology+empathy] I'm sorry it's landed at such a rotten time. [decision] It needed saying.
+[explanation] Your last manager may have told you that you needn't bother. [refusal] That isn't the arrangement with me. [decision:ruleForAll] There are no special cases.
+[reassurance:notAbility] I don't think you're sloppy, not for one second. [reassurance:notAbility] And this has nothing whatever to do with your age. [explanation] It's about one step that got missed.
+[reassurance] Nobody here thinks you're a dinosaur. [reassurance:jobSafe] I'm not trying to nudge you towards retirement. [praise:respect] I want you around for years yet.
+[reassurance] I don't believe you're jealous. [reassurance] Nor do I think you see yourself as above the rest of us. [empathy:feelsOverlooked] I think you've been wounded.
+[reassurance:jobSafe] No one's talking about firing you. [reassurance:jobSafe] This isn't a written warning or anything close. [request] I only want the habit back.
+[explanation] I don't want to pull rank on you. [explanation] Because I said so would be a rotten reason. [explanation:anyoneErrs] The real one is that authors are blind to their own slips.
+[reassurance] I'd never tell you to just get over it. [empathy] It isn't ancient history, it's eight weeks ago. [empathy:feelsOverlooked] And you're not being oversensitive.
+[explanation] If I let you skip it, I'd have to let Tom skip it. [impact:teamEffect] By Christmas nobody on the team would be doing them. [refusal] So no.
+[refusal] Just copying me in wouldn't be enough. [explanation:properReview] Once the client has it, the damage is done. [explanation:properReview] It needs an independent reader while there's still time to change it.
+[explanation] I did consider only checking the big ones. [observation] But Calder wasn't a big one. [decision:everyProposal] So size won't come into it.
+[explanation] I wasn't on the panel and I don't know their reasons. [refusal] I'm not going to guess at them. [offer:getFeedback] I can ask the man who does know.
+[explanation] It isn't really about the four thousand. [explanation] Ashworth was flawless and I'd still be raising it. [observation:skippedReviews] It went out with nobody else having seen it.
+[apology] Sorry, I put that badly. [refusal] When I said I trust you, I didn't mean you're excused. [request:everyProposal] Pemberton and everything after it goes to a reviewer.
+[ownership] I was wrong to say renewals could go out unread. [refusal] I'm taking that back. [decision:everyProposal] They're in, along with all the rest.
+[ownership] I caved a minute ago because I was uncomfortable. [refusal] You don't have my blessing, and please don't tell the team you do. [decision:ruleForAll] You're on the same footing as everyone.
+[agreement] Use your judgement on the wording and the strategy, by all means. [reassurance:notAbility] I've no wish to micromanage you. [refusal] Whether it's reviewed isn't a judgement call.
+[offer:fastReview] You can jump the queue. [refusal] You can't jump the review. [agreementCheck] Is the difference clear?
+[closedQuestion] Did someone actually say you were too old for it? [empathy] Because that would be outrageous. [openQuestion:anyFeedback] What exactly were you told?
+[closedQuestion] Do you feel I'm calling you incompetent? [reassurance:notAbility] That's the last thing I mean. [praise:respect] You win more work than anyone in the building.
+[reflection] You think I'm only doing this because Richard told me to. [refusal] He doesn't even know we're meeting. [ownership:myJob] I chose to raise it.
+[reflection] Your point is that the firm broke its own rules first. [agreement] That's a fair charge. [explanation:separateIssues] I'll deal with it as its own problem, not as a trade.
+[reassurance] I'm happy to draw a line under Calder. [reassurance:jobSafe] Nobody's asking you to pay it back. [request:everyProposal] All I ask is that every future one is checked.
+[reassurance] You don't need to apologise for bringing it up. [thanks] I'm pleased you did. [empathy:feelsOverlooked] It's clearly been weighing on you.
+[agreement] You're right that I was the trainee. [agreement] You're right that the queue's a mess. [refusal] You're not right that it lets you opt out.
+[empathy] I wish I could say yes. [explanation] If I were going to exempt anybody it would be you. [refusal:ruleForAll] But I'm not exempting anybody.
+[agreement] Yes, you can send it tonight. [decision:properReview] Once a colleague has read it, that is. [offer:mutualReview] I'll stay late and be that colleague.
+[reassurance] We can leave the subject of the interview if you'd prefer. [refusal] What I can't leave is the reviews. [redirect] So let's get back to those.
+[observation] The Ashworth proposal didn't cost us anything. [explanation] That was luck as much as skill. [impact:cost] With Calder the luck ran out, to the tune of four thousand.
+[observation] Until this month you had every one of them reviewed. [praise] Your record was spotless. [openQuestion:whatsWrong] So what changed?
+[empathy] Christ, what a shitty way to find out. [empathy:deservedAnswer] Richard should damn well have told you himself. [offer:getFeedback] I'll be telling him so, and getting you that conversation.
+[explanation] I'm not asking whether you know the rule, you obviously do. [openQuestion:whySkipped] I'm asking what made you decide against it on those two. [silence] Think about it for as long as you like.
+[refusal] I can't promise every review will be back the same day. [explanation] We haven't the people. [offer:flagEarly] Flag the urgent ones to me and I'll do what I can.
+[refusal] No, I won't put that in writing. [explanation] It isn't what I meant and it isn't what's happening. [apology] I'm sorry for muddling you.
+[agreement] Yes, I'd like to be liked. [explanation:myJob] But I'm paid to hold the standard now. [thanks:mentorThanks] And it's the standard I got from you.
+[openQuestion:whatNeed] What would it take for you to feel all right about this? [openQuestion:whatNeed] Where could I be doing more for you? [silence] I'll be quiet and listen.
+[closedQuestion:guessJob] Forgive me for asking, but did you put in for the manager's role? [closedQuestion:guessJob] Do you feel it should have gone to you? [reassurance] I won't hold the answer against you.
+[openQuestion:herView] I've done a lot of talking, so what's your reaction? [openQuestion:herView] Does any of that strike you as unfair? [openQuestion:herView] Give me your version.
+[explanation:anyoneErrs] The review isn't there because people are careless, it's there because they're human. [explanation] Surgeons count the swabs out loud. [reassurance:notAbility] It's no insult to the surgeon.
+[impact:clientTrust] Calder's finance director rang me to ask what else might be wrong. [impact:clientTrust] It's dented our credibility with them. [impact:clientTrust] That's harder to win back than the money.
+[observation:teamEffect] The others have noticed, Helen. [impact:teamEffect] There's muttering about one law for you and another for them. [impact:teamEffect] It's bad for morale.
+[empathy:awkwardReversal] Four years ago you were signing off my work, and now the tables have turned. [empathy:awkwardReversal] I'd find that hard to swallow. [empathy:awkwardReversal] It isn't comfortable from this side either.
+[nextStep:writtenNote] I'll follow up with a message so there's no confusion later. [nextStep:writtenNote] It'll list your bit and my bit. [request] Correct me if I get any of it wrong.
+[refusal] Trying isn't quite what I'm after. [refusal] Most of them isn't either. [agreementCheck:everyProposal] Will you say yes to all of them?
+[reflection] You're telling me that twenty-two years should speak for itself. [agreement:respect] In almost every way it does. [refusal] It can't check a spreadsheet, though.
+[explanation] Somebody said to me, just let Helen do her own thing. [refusal] I told them no. [praise:respect] I think too highly of you to tiptoe round you.
+[closedQuestion] Would you like me to speak to Richard, or would you rather I stayed out of it? [reassurance] That part's entirely your call. [decision:separateIssues] The reviews happen either way.
+[refusal] I don't regret raising it. [explanation] I'd regret it if another one went wrong and I'd said nothing. [agreementCheck] Can you see that?
+[agreement] No, it's not worth a row. [refusal] It is worth a change. [request:everyProposal] Put each one past a colleague and we need never discuss it again.
+[apology] Sorry to keep you waiting. [apology] And sorry about the cold room. [agenda:topic] I've asked you in to talk about second reads on bids.
+[hedge] I don't know whether he'll give a straight answer. [offer:getFeedback] I'll put the question to him all the same. [nextStep:checkIn] Come and find me on Friday afternoon and I'll tell you where I've got to.
+[refusal] It isn't optional for you, and it isn't just for juniors. [refusal] It isn't a formality either. [impact:cost] We've four thousand reasons to know that.
+[agreement] You do know best about these clients. [agreement] And the proposal stays yours. [explanation:properReview] The reviewer's only there to check the sums before it goes.
+[backchannel] Mm-hm. [silence] Go on, I won't interrupt. [openQuestion:followCue] What was the decision?
+[reflection] You and the firm have differed, you say. [openQuestion:followCue] Differed how? [openQuestion:followCue] What reasoning are you waiting for?
+[explanation:unaware] I thought you'd chosen not to stand. [explanation:unaware] If I'd known we were up against each other I'd have come to see you. [empathy] That puts the last two months in a different light.
+[agreement:queueSlow] I know the clients were breathing down your neck. [agreement:queueSlow] And I grant you the system's clunky. [refusal] Neither of those makes it all right to go without.
+[agreement:admitNew] I've got L-plates on, no denying it. [agreement:admitNew] You were winning contracts when I was at primary school. [request:setExample] That's exactly why I need you standing beside me.
+[thanks] Thank you for saying it applies to you. [reassurance] I know that wasn't easy and I won't crow about it. [closing] That's everything from me.
+[agreement] And you were kind enough not to tell anyone I'd ended up in the post room. [thanks:mentorThanks] A lot of what I know about this trade I got from sitting next to you. [agenda] Which makes what I have to say next a little uncomfortable. [agenda:topic] It's regarding two recent client submissions.
+[observation:skippedReviews] The proposals for Ashworth and Calder were both emailed out with the peer review still outstanding. [impact:cost] The second had a mistake in the fee table that we've had to honour, at a cost of four thousand. [reassurance] I'm not after a confession. [openQuestion:whySkipped] I'd just like to know what the thinking was at the time.
+[empathy] I can hear how much it grates to be asked. [praise:respect] Your track record speaks for itself and I'd never dispute it. [refusal] But I'm not comfortable leaving it to any one person's judgement, [decision:ruleForAll] and that goes for my own as well.
+[agreement] I really am. [explanation] Not because they're bad, they're usually superb. [explanation:anyoneErrs] But by the fifth draft your brain fills in what it expects to be there. [thanks:mentorThanks] Those were your words, more or less, on my second day.
+[observation] You've said a couple of things today about how this place treats people. [empathy:feelsOverlooked] I'm picking up that you feel taken for granted. [openQuestion:followCue] If I'm right, I'd like you to tell me about it.
+[backchannel] I see. [explanation:unaware] I was kept completely in the dark about who else was interviewed. [empathy:deservedAnswer] It's not acceptable that you've had to sit with that and no explanation. [thanks] It took some nerve to tell me, and I appreciate it.
+[agreement] I'll do my very best. [offer:getFeedback] I'll tell him you're owed half an hour and some honest answers. [nextStep] If I haven't heard by Wednesday I'll go to HR. [agreementCheck] Are you happy for me to do that?
+[empathy] I understand the temptation to link them. [explanation:separateIssues] But Pemberton didn't do anything to you, and they're the ones who'd get the wrong price. [refusal] So the reviews don't wait.
+[thanks] That's all I wanted to hear. [nextStep] I'll let Raj know to expect it. [nextStep:checkIn] And let's make this a regular fortnightly thing, you and me. [closing] Thanks for coming in.
+[greeting] Hi there Helen. [agreement] Ha, I've got the hang of the building now. [agenda] I need to give you some feedback and I'd like you to hear me out.
+[observation:skippedReviews] You didn't follow the review process on two proposals. [impact:cost] Because of that a pricing mistake got through and the company lost 4000. [decision] I can't have that happen again.
+[agreement] I know they feel like boilerplate. [observation] But the rates change every April. [refusal] So I want those looked at too, [explanation] and being short they'll take no time.
+[request:flagEarly] If that happens, pick up the phone to me, even at seven in the evening. [offer:fastReview] I'm going to set up a fast lane for urgent ones. [refusal] What you may not do is send it cold.
+[agreement] I will. [explanation] I'd expect him to back the rule, but even if he didn't I'd think it was right. [openQuestion] Why would you feel you needed to go to him?
+[closedQuestion] Are we still talking about proposals? [openQuestion:followCue] It sounds like you were expecting feedback on something, so what was it?
+[apology+empathy] I'm sorry, Helen, that's a horrible position to be left in. [reassurance] Wanting the job is nothing to be embarrassed about. [empathy:deservedAnswer] Common courtesy says they tell you where you fell short.
+[agreement] I do, and I expect the firm to keep to its own as well. [offer:getFeedback] So I'll be holding Richard to account for your debrief. [request:everyProposal] And I'll be holding you to a review on each bid.
+[praise] I knew you'd be fair about it. [openQuestion:whatNeed] Anything you want from me before Pemberton goes? [closing] Otherwise I think we're finished.
+[greeting] Morning. [offTopic] Did you see the match last night? [offTopic] Daylight robbery, that penalty. [redirect] Sorry, right, work.
+[hedge] So there's been a bit of a, what's the word, a pattern. [observation:skippedReviews] Stuff going to customers before it's had the once-over. [observation] Your stuff, specifically.
+[observation:cost] The Calder quote was out by four thousand and they've held us to it. [impact] That's most of my training budget for the year. [closedQuestion:aboutError] Do you know how that came about?
+[hedge] Hmm, I mean, I see the logic. [concession:partialReview] If nothing's changed but the date, I can't see the harm. [concession:partialReview] We'll exempt those and keep it for the rest.
+[backchannel] Wait. [refusal] No, Pemberton's a new client, that has to be checked. [ownership] Actually I shouldn't have given ground on renewals either. [decision:everyProposal] Let's keep it simple and say the lot.
+[openQuestion:whatsWrong] Have I done something to annoy you? [observation:feelsOverlooked] You've been pretty short with me since I started. [openQuestion:followCue] I'd rather have it out in the open.
+[backchannel] Ah. [reflection] So it's less that they picked me and more that nobody bothered to explain. [empathy] Yeah, that would get under my skin too.
+[agreement] Afraid so. [offer:chooseReviewer] You get a veto on who reads them, how's that? [offer:getFeedback] And I'll rattle some cages about the interview.
+[thanks] Cheers for being decent about it. [offTopic] Is the canteen still doing the curry today? [closing] I'll see you down there.
+[thanks] I appreciate you fitting me in. [reassurance:notAbility] Let me say first that your competence isn't on the agenda. [agenda:topic] What is on it is whether proposals are getting their second look.
+[explanation:skippedReviews] What you failed to do was get a colleague's sign-off, on the 6th and again on the 19th. [impact:cost] The upshot was a contract priced four thousand below where it should be. [openQuestion:herView] Have I got any of that wrong?
+[explanation] It's not the one figure that bothers me. [observation:skippedReviews] It's that the safety net was taken away twice, on purpose. [impact] Next time it could be forty thousand.
+[ownership:myJob] Yes, I made it and I own it. [explanation:myJob] Your proposals go out under my name now. [agreement:admitNew] Two months isn't long, I'll give you that.
+[agreement:ruleForAll] Word for word the same. [observation] I pulled Tom up on it in my second week. [reassurance:notAbility] You aren't being picked on.
+[openQuestion:followCue] What do you feel it counts for? [praise:respect] Because to me it counts for an awful lot. [openQuestion:followCue] Has someone given you a different impression?
+[empathy:feelsOverlooked] You must have felt completely discarded. [empathy] And you've still turned up every day and been civil to me. [praise] That says a lot about you.
+[offer:careerHelp] Once we know what they thought was missing, let's fill the gap together. [offer:careerHelp] You could deputise for me in August, for a start. [refusal] I can't say where it'll lead.
+[decision] That's where I stand, yes. [agreementCheck] Have I got your word? [nextStep:checkIn] We'll take stock in three weeks.
+[dismissive] Yes, very amusing. [dismissive] I've got ten minutes, so let's not waste them. [observation:skippedReviews] You breached the review procedure twice.
+[impact:cost] It lost the department four thousand. [attack:insultCompetence] It was amateurish. [dismissive] I don't want to hear excuses.
+[dismissive] What you did four years ago is of no interest. [decision:pullRank] I give the instructions around here now. [decision:pullRank] You don't get a vote.
+[attack:sarcasm] Thanks for the interior design tips. [dismissive:brushOff] If you've got something to whine about, take it to HR. [redirect] Back to the point.
+[dismissive:brushOff] And that's relevant how? [dismissive:brushOff] You didn't get it, these things happen. [attack:mockRejection] With this attitude I can see why.
+[apology] Hold on, that was unkind of me. [ownership] I came in braced for a fight and I've been horrible. [empathy:deservedAnswer] You ought to have had a reason from them.
+[refusal] I still can't waive anything. [offer:fastReview] I can get you a reviewer on standby so you're never held up overnight. [agreementCheck] Could we try that?
+[thanks] That's more generous than I deserve today. [apology] I apologise again for how I spoke. [closing] Have a good evening.
+[greeting] Hello Helen, thanks for to come. [empathy:awkwardReversal] For me also is strange, before you were like my boss. [agenda] But I must tell one thing not so pleasant.
+[observation:skippedReviews] This month you forgot the peer review two times. [impact:cost] And the company paid 4000 for the mistake in the price. [closedQuestion:knowsRule] You know that is obligatory, yes?
+[openQuestion:whySkipped] If you didn't forget, then why you jumped this step? [openQuestion:whatsWrong] There is something that I don't know?
+[praise:respect] Your experience is very big and very precious for us. [refusal] But I cannot make different rule for you. [impact:teamEffect] The other colleagues will say it is not just.
+[refusal] Also in this case no. [offer:flagEarly] Write me a message and I search a person immediately. [explanation] Client can wait thirty minutes.
+[explanation:unaware] Really, you were candidate also? [apology+empathy] I am very sorry for this situation. [empathy:deservedAnswer] Minimum they had to do a meeting with you.
+[agreement] Yes, I can try. [offer:getFeedback] I will insist that he gives you the feedback. [request:everyProposal] But from tomorrow no proposal without review, please.
+[thanks] Thank you, you are very professional. [nextStep:checkIn] We see each other next Tuesday for update. [closing] Good work, bye bye.
+[greeting] Oh, hi, Helen, you're early. [retreat] This is so silly, I don't know why I booked a room. [hedge] It's just a teeny admin thing.
+[hedge] It's more a general reminder than anything. [hedge] About, like, checks and things. [blameShift] All the managers got told to pass it on.
+[reassurance] Oh no, no complaint at all. [praise:respect] Your work's always amazing. [concession:withdrawFeedback] Actually, never mind, it's really not important.
+[observation:skippedReviews] Okay, the truth is two of them didn't get reviewed. [retreat:withdrawFeedback] I'm so sorry to even raise it with you. [concession] I'm sure you had your reasons and that's fine.
+[concession:grantException] No, of course yours don't need checking. [concession:grantException] It'd be like marking Shakespeare. [retreat:withdrawFeedback] I feel ridiculous for suggesting it.
+[concession:grantException] Yep, that should be fine, off it goes. [hedge] Maybe just, if you think of it, glance at the rate?
+[hedge] Um, I'm not sure I'm allowed to do that. [concession:grantException] But you can take it as read that I won't enforce it. [closing] Sorry, I've got another meeting.
+[agenda] Helen, there's a problem and I'd like us to solve it together. [observation:cost] We undercharged Calder by four thousand. [explanation:anyoneErrs] It's the sort of thing a checker finds in two minutes. [observation:skippedReviews] Only there wasn't a checker, on that or on Ashworth.
+[request:everyProposal] From here on, no proposal goes out until someone's put their initials on it. [decision:ruleForAll] It's what I ask of the whole team. [openQuestion:herPlan] How could you make that fit the way you work?
+[agreement] Both of those are doable. [offer:redesign] Bring me your version of the checklist and we'll adopt it. [offer:fastReview] I'll put a twenty-four hour cap on the queue straight away and shorten it from there.
+[refusal] I wouldn't want you carrying that risk alone. [explanation] When it's been reviewed, a mistake belongs to the team. [explanation] When it hasn't, it's got only your name on it.
+[empathy:feelsOverlooked] That came out with real feeling. [openQuestion:followCue] Which process did they not bother with? [silence] Take a moment.
+[empathy:deservedAnswer] So we demand rigour from you and couldn't manage a debrief. [empathy] I can see why that sticks in the throat. [apology] On behalf of the firm, I apologise.
+[agreement:everyProposal] Without exception, yes. [reassurance:notAbility] It isn't a demotion or a punishment. [explanation:separateIssues] It was the rule before the interviews and it's unconnected to them.
+[praise:respect] You're outstanding at it. [praise:respect] I still keep your Harcourt bid in my drawer as a model. [request] I just want it checked like anyone's.
+[thanks] Thank you, sincerely. [nextStep:writtenNote] I'll confirm the main points by email before I go home. [nextStep:getFeedback] And Richard will be hearing from me first thing about your feedback.
+[attack:sarcasm] Yes, and look at me now, in the big chair and everything. [dismissive] Sit. [observation:cost] You've cost me four thousand pounds.
+[attack:insultCompetence] Somebody has to count, since you evidently can't. [attack:insultCharacter] You're too lazy and too proud to ask for a check.
+[attack:insultAge] Twenty-two years is about ten too many. [attack:insultAge] You're past your sell-by date, love. [attack:insultAge] Go and take up knitting.
+[attack:threat] Try it and I'll make sure the next redundancy list starts with an H. [attack:threat] I know exactly how to manage people out.
+[attack:mockRejection] Ha, I knew it, you're bitter. [attack:mockRejection] All those years and they still preferred the kid you trained. [attack:mockRejection] Take the hint.
+[attack:sarcasm] Oh, are you leaving? [attack:sarcasm] However will we cope? [dismissive] Mind the door.
+[greeting] Hi Helen, please have a seat. [openQuestion:howAreYou] How is everything going on? [offTopic] I hope your daughter's exams went well.
+[agenda:topic] Basically it is regarding Calder and Ashworth proposals. [observation:skippedReviews] Both were released without maker-checker. [impact:cost] Due to which wrong rate went to the client and 4k is gone.
+[agreement] Definitely you have corrected my work, I am not denying. [thanks:mentorThanks] Whatever I am today is because of your guidance. [request:everyProposal] Still, review has to be done for all, without fail.
+[explanation] It is not about one figure, Helen. [impact:clientTrust] Our image in front of the client gets spoiled. [consequence:formalWarning] If it is repeated I will be forced to escalate formally.
+[clarificationRequest] I didn't get you. [openQuestion:followCue] Which feedback are you referring to? [reassurance:confidential] It will remain between us only.
+[empathy:deservedAnswer] That is very unfair, at least one call they could have done. [explanation:unaware] Even I was not informed that you had applied. [closedQuestion:mightLeave] You are not planning to put down your papers, I hope?
+[offer:getFeedback] I will follow up with the panel and get you the clarity. [refusal] But we cannot link it with this. [agreementCheck] Is that fine with you?
+[thanks] Thanks a lot, really. [closedQuestion:nextProposal] By when is the next submission? [closing] Okay, you can carry on.
+[greeting] Helen! [agreement] Guilty as charged. [agenda:topic] So, proposals and who's been checking them.
+[observation:skippedReviews] Lately, in your case, nobody has. [impact:cost] Price tag so far, four grand. [openQuestion:whySkipped] What gives?
+[refusal] Tempting, but no. [explanation:anyoneErrs] Even Hemingway had an editor. [decision:ruleForAll] Everybody takes a ticket.
+[refusal] Nice try. [explanation] Photocopying is how we got last year's rate. [decision:everyProposal] In they go.
+[agreement] All my own work. [ownership:myJob] They gave me the team, so I get the awkward chats too.
+[backchannel] Huh. [closedQuestion:guessJob] Were you measuring this place for curtains at some point? [openQuestion:followCue] Seriously, fill me in.
+[apology] Oh, hell, and I made a joke of it, sorry. [explanation:unaware] Totally blindsided here. [empathy:deservedAnswer] They can't just leave you dangling like that.
+[agreement] Yep, final. [offer:getFeedback] Richard's my homework, I'll get the reason out of him. [request:everyProposal] Yours is a reviewer on everything.
+[praise] You'd have been terrifying. [thanks] Thanks for not making it harder. [closing] Go on, scoot.
+[thanks] Thank you for coming, Helen. [explanation] I've been putting this off because I care what you think of me. [observation:skippedReviews] But I've learned that a couple of your quotes left here unvetted.
+[explanation] No one reported you. [explanation] I go through the register at month end. [closedQuestion:otherTimes] Are those the only ones I'd find?
+[agreement] It's partly the money, I won't pretend otherwise. [impact:cost] Writing off four thousand hurts a team our size. [explanation] Mostly it's that it was avoidable.
+[empathy] I know it feels like being sent back to school. [reassurance:notAbility] I'm not presuming to teach you anything. [request:everyProposal] I'm asking you to let someone check the numbers, every time.
+[openQuestion:howAreYou] Can I ask how you've been feeling about work generally? [openQuestion:whatsWrong] It's so out of character that I wonder whether something's happened.
+[empathy] What a thing to have been sitting on. [empathy:feelsOverlooked] I expect you've been going over and over it. [closedQuestion:stillWants] Is management still what you're after?
+[concession] Oh, I can't bear to add to it. [concession:grantException] Have a break from the reviews for the rest of the quarter. [hedge] We'll revisit it sometime.
+[refusal] No, wait, I can't let that happen. [ownership] I said it out of sympathy and it was the wrong call. [decision:everyProposal] Pemberton gets a reviewer and so does whatever follows.
+[thanks] Thanks for bearing with my wobble. [nextStep:checkIn] How about lunch on the 9th to see where we are? [closing] Take care of yourself.
+[meta] I'm not sure what I'm meant to say first. [meta] Can we restart this one? [greeting] Never mind, hello Helen.
+[offTopic] What's the weather doing tomorrow? [offTopic] I need to know whether to bring the washing in. [meta] Just testing whether you understand me.
+[meta] You sound very posh for a chatbot. [meta] Are these answers scripted? [observation:skippedReviews] Anyway, you skipped peer review on a couple of things.
+[clarificationRequest] What do you mean by in the chair? [clarificationRequest] Could you put that more simply? [ownership:myJob] If you're asking who decided, I did.
+[jargon] Let's reframe this as an opportunity. [jargon] I'd like us to co-create a win-win going forward. [jargon] It's all about synergy and accountability.
+[meta] Is there a way to pause this? [offTopic] My pasta's boiling over. [closing] Talk later, bye.
+[agenda:topic] I'd like ten minutes on quality checks, Helen. [closedQuestion:didAnyoneCheck] Was there a reviewer on either of your last two? [closedQuestion:aboutError] And what exactly was off in the Calder pricing?
+[thanks] Thanks for owning it. [reflection] So the clients were pushing and the queue was jammed. [agreement:queueSlow] That's a real problem and I'm not waving it away.
+[refusal] My answer would be the same if you'd been here forty. [explanation:ruleForAll] Tenure doesn't come into it for anybody. [praise:respect] It does make you the person I most want reviewing other people.
+[refusal] Not without a reader, no. [advice:bookAhead] Most of those tonight deadlines we know about a week out, so book somebody then. [offer:flagEarly] For the true surprises, there's me.
+[agreement] Take it to him with my blessing. [refusal] Until he tells me otherwise, it stands. [request] And I'd ask you to follow it in the meantime.
+[empathy:feelsOverlooked] You sound as if you've been let down. [openQuestion:followCue] By whom? [silence] I've cleared the next half hour.
+[empathy:deservedAnswer] They had the right to choose, but you had the right to know why. [praise:respect] For what it's worth, you'd have been a formidable manager. [openQuestion:whatNeed] What would put it right, as far as it can be?
+[agreement] It's not going to change, no. [reassurance] I hope it doesn't spoil things between us. [agreementCheck] Will you do it?
+[backchannel] Lovely. [nextStep] Reviews resume today and I tackle the backlog this week. [closing] I'll not hold you up any longer.
+[greeting] Hello, Helen, shut the door if you would. [closedQuestion:knowsTopic] Could I borrow you for a quarter of an hour? [closedQuestion:knowsTopic] I expect you can guess the subject?
+[agreement] Fair enough, you should hear it from me. [observation:skippedReviews] You've twice sidestepped the colleague check on a tender. [impact:cost] We're now doing the Calder work for four thousand less than it's worth. [openQuestion:herView] What's your own reading of it?
+[closedQuestion:queueLength] Is the hold-up always that bad, or only at month end? [closedQuestion:queueLength] How many days did your last one sit there? [ownership] I hadn't appreciated it had got so clogged, and I should have.
+[refusal] I'm going to have to disappoint you there. [explanation] The rushed ones are exactly the ones that go wrong. [offer:fastReview] I'll name a duty reviewer for each day so you never wait past teatime.
+[openQuestion:whichReviewer] Which of the team would you actually listen to? [offer:chooseReviewer] You can have the same person each time if you want. [offer:chooseReviewer] I won't foist a junior on you.
+[openQuestion:followCue] I didn't quite catch the meaning of that last comment, would you spell it out? [reassurance:confidential] It stops with me, whatever it is.
+[empathy] Oh, that's rotten. [empathy:deservedAnswer] We give better feedback to graduates we turn down after one interview. [closedQuestion:mightLeave] Has it left you wanting to quit? [closedQuestion:stillWants] Or would you give it another shot?
+[refusal] That's not a trade I can make. [explanation:separateIssues] You should get your answer because it's right, not because you went on strike. [request:everyProposal] Please put the next one in for review, and each one after.
+[thanks] I'm really pleased we've got there. [nextStep:writtenNote] I'll type up a couple of bullet points for us both. [closing] Off you go, and good luck with Pemberton.
+[greeting] Hi, sit anywhere. [hedge] So I sort of wanted to check in about, um, attention to detail. [hedge] In a broad sense. [hedge] Not necessarily yours.
+[hedge] Well, there was possibly an issue with a client document. [hedge] I don't have all the ins and outs. [blameShift] Leadership are a bit twitchy about it, that's all.
+[hedge] I wouldn't say harm, exactly. [hedge] It wasn't ideal. [hedge] There were some, let's say, knock-on bits.
+[concession:grantException] I don't see why not. [concession:grantException] It was never really aimed at people like you. [concession:grantException] I'll take your name off the list.
+[concession:grantException] Be my guest. [concession:grantException] You don't need my permission or anyone else's. [thanks] Thanks for being so understanding.
+[concession:grantException] Draft something and I'll sign it. [hedge] Maybe keep the wording a bit loose. [closing] Great, good chat.
+[agenda] Helen, I need to pull you up on something. [observation:skippedReviews] Ashworth and Calder both missed their check. [impact:cost] It's cost four thousand, [request:everyProposal] and I want reviews on the lot from now on.
+[hedge] Well, when I say the lot. [concession:partialReview] I mean the ones that matter. [concession:partialReview] You'll know which those are better than I will.
+[concession:tokenReview] In that case ping it over to them marked draft and we'll catch up on the review. [concession:tokenReview] As long as it's logged by month end I'm not fussed when it happens.
+[agreement] It is only the one, I suppose. [concession:withdrawFeedback] Perhaps I've blown it out of proportion. [concession:withdrawFeedback] Let's chalk it up to bad luck and leave things as they were.
+[concession] If he's happy for you to skip them, I won't stand in the way. [concession] I'm not that wedded to it. [request] Please don't make it a big thing with him.
+[empathy:feelsOverlooked] You've had enough knocks lately. [concession:grantException] The last thing you need is me making you jump through hoops. [concession:grantException] Consider yourself off the hook.
+[concession] It doesn't have to be. [concession] I'm open to persuasion. [concession:partialReview] How many would you be willing to do?
+[greeting] Yo, Helen. [agenda] Got a beef and I'll keep it short. [observation:skippedReviews] You went rogue on two proposals, no second set of eyes. [impact:cost] We're out four grand.
+[refusal] Not happening. [praise:respect] You're the GOAT, everybody knows it. [decision:ruleForAll] The GOAT still gets reviewed like the rest of the herd.
+[agreement:ownMistakes] You shredded it, and I had it coming. [explanation] Now it's your turn in the barrel. [reassurance:notAbility] Nothing personal.
+[agreement] Hundred percent. [explanation] I'd rather he heard it from both of us. [redirect] Now, about your next one.
+[openQuestion:followCue] Okay, that's the third dig, what's the deal? [openQuestion:followCue] Lay it on me.
+[empathy:deservedAnswer] That's bush league, not giving you a reason. [offer:getFeedback] I'll get Richard on the phone and make him explain. [refusal] You don't get a hall pass in the meantime.
+[backchannel] Perfect. [nextStep:checkIn] Let's huddle Monday at ten. [closing] Later.
+[attack:sarcasm] How lovely, the anecdote about the room again. [attack:sarcasm] It gets funnier every time. [dismissive] Are you finished?
+[attack:insultCompetence] My complaint is that you're careless and it's getting expensive. [attack:insultCompetence] A trained monkey could look up a day rate.
+[attack:insultCharacter] Your arrogance is breathtaking. [attack:insultCharacter] You really do believe you're God's gift, don't you? [attack:insultCharacter] One rule for Saint Helen and one for the plebs.
+[attack] You were a dreadful teacher, for the record. [attack] I got here in spite of you. [decision:pullRank] Remember who's whose boss.
+[attack:mockRejection] Aw, did nobody explain it to you? [attack:mockRejection] Let me help, you weren't good enough. [attack:mockRejection] Nobody wanted to work for you.
+[apology] I'm sorry, that was cruel and untrue. [ownership] I felt talked down to and I lashed out. [request] Will you let me try again?
+[observation:skippedReviews] What I should have said is that two proposals missed review. [impact:cost] One lost us money, about four thousand. [praise:respect] And that I still look up to you.
+[greeting] Good morning, Helen, I hope the weekend was restful. [closedQuestion:knowsTopic] Were you wondering why I'd put this in the calendar? [agenda:topic] It has to do with our checking procedure.
+[closedQuestion:knowsRule] Can we agree that peer review is mandatory here? [closedQuestion:didAnyoneCheck] And did it take place for Ashworth? [closedQuestion:didAnyoneCheck] What about Calder, did anybody proofread that?
+[explanation:properReview] Diligent as that was, you can't be your own peer. [impact:cost] The rate went through wrong on both readings and left us four thousand poorer. [openQuestion:aboutError] How did last year's figure get into it?
+[agreement:ownMistakes] I've done the same thing myself with an old template. [explanation:ownMistakes] The only difference is that you were there to catch mine. [explanation:anyoneErrs] None of us is immune.
+[openQuestion:inMyPlace] What advice would you give a new manager whose star performer asked for that? [silence] I'm happy to sit with the question for a bit.
+[agreement] Then I'm following your advice. [decision:everyProposal] Each proposal, without fail, starting with the next. [request:setExample] And I'd value it if you were seen to do it willingly.
+[openQuestion:followCue] You said some people, and I wonder if you mean yourself? [reassurance] There's no wrong answer.
+[explanation:unaware] I'm stunned, I truly had no inkling. [apology:overdueTalk] Had I made time for a proper one-to-one when I started, I might have known. [closedQuestion:anyFeedback] Who broke the news, and how?
+[advice:askHerself] It may be worth asking him a second time, in writing. [offer:getFeedback] And I'll add my voice so that he can't ignore it. [nextStep:checkIn] Let's compare progress in ten days.
+[thanks] That's handsomely said. [closing] I think we can call that a meeting.
+[greeting] Hiya, Helen, you all right? [offTopic] Love the scarf, is it new? [offTopic] I can never get them to sit like that. [agenda] So, I've got a slightly yucky thing to bring up.
+[explanation] So you know how we've got the thing where somebody else reads it before it goes. [observation:skippedReviews] Well, that didn't happen with your last two. [impact:cost] And one of them was the one with the four thousand pound oops.
+[hedge] Ooh, I don't know. [hedge] I'd probably have to check with someone. [refusal] No, actually, I don't need to check, it's a no.
+[agreement:admitNew] I know, I'm a baby manager. [hedge] Half the time I'm making it up as I go. [ownership:myJob] But this bit's definitely me, no one's making me.
+[closedQuestion] Would it fit by the window, with the radiator there? [offTopic] I keep meaning to get a plant as well. [openQuestion:whatsWrong] Sorry, is there something you're not saying?
+[empathy] Oh, Helen, no! [empathy:feelsOverlooked] You must have been so upset, and you never let on. [closedQuestion] Do you want a tissue or a biscuit or something?
+[empathy] I know, it's adding insult to injury. [refusal] I really can't do some and not others. [offer:redesign] But you could help me make the whole thing less of a faff.
+[thanks] Aw, thank you. [praise] You've been so much nicer about it than I imagined. [closing] Right, I'll stop wittering and let you go.
+[dismissive] Let's not. [agenda:topic] This meeting concerns review compliance. [observation:skippedReviews] You have two violations this month.
+[blameShift] The policy is the policy. [blameShift] I merely enforce it. [dismissive] Your opinion of it doesn't matter.
+[dismissive] Then work faster. [dismissive] Everyone's busy. [refusal] No.
+[dismissive] Tell whoever you like, I couldn't care less. [consequence:formalWarning] A further breach will result in a formal warning.
+[dismissive:brushOff] Noted, and not my concern. [dismissive:brushOff] The recruitment is closed and I won't be raking over it. [dismissive:brushOff] You're an adult, act like one.
+[dismissive] You're adequate. [dismissive] I'm not going to massage your ego. [closing] That will be all.
+[greeting] Helen, thanks for popping in. [reassurance:jobSafe] You can relax, there's no HR and no paperwork. [agenda:topic] I just need to go through what happened with the Calder quote.
+[observation:cost] The price we gave them was four thousand too low. [observation:skippedReviews] It hadn't been past a second person, and I gather that's the second time. [openQuestion:whySkipped] Talk me through why not.
+[reflection] So you'd always put up with the wait before. [openQuestion:followCue] What's different about this year? [closedQuestion:guessJob] Is the rearrangement you mean me?
+[reassurance] Forget for a moment that I'm the incumbent. [thanks:mentorThanks] I'm also someone who owes you a career. [openQuestion:followCue] Tell me as you'd have told me a year ago.
+[empathy:feelsOverlooked] That's humiliating, and I don't blame you for being cross. [empathy:deservedAnswer] It would have cost them nothing to talk you through it. [reassurance:confidential] I'll treat it as private.
+[agreement] I should think so. [offer:getFeedback] He owes me a favour, and I'll spend it on getting you the truth. [hedge] It may not be comfortable hearing.
+[refusal] I'd be doing you no kindness if I said yes. [explanation] Another unchecked error would hand them a reason they haven't got. [request:everyProposal] So let's have them all reviewed, starting straight away.
+[closedQuestion:nextProposal] What's on your desk for next week? [closedQuestion:whichReviewer] Do you have a reader in mind for it? [advice:bookAhead] I'd grab his Tuesday morning now, before it fills up.
+[agreement] Perfect, that's settled. [thanks] Thank you for being straight with me. [closing] See you at the team meeting.
+[apology] Sorry, Helen, sorry for take your time. [hedge] Is maybe small problem, maybe not. [hedge] About some documents.
+[observation:skippedReviews] Two proposal, nobody check before send. [impact:cost] Price mistake, we lose four thousand. [retreat:withdrawFeedback] I am shy to tell this to my teacher, sorry I say it.
+[concession:grantException] Okay, for you no need. [concession:grantException] You are senior, you can decide yourself. [concession:grantException] Only young staff must do.
+[concession:grantException] Yes, can send, no problem. [concession:tokenReview] Later you show me, is enough.
+[refusal] No, no, please don't tell the team. [ownership] I said wrong before. [decision:ruleForAll] Everybody must check, you also, me also.
+[thanks] Thank you for understand. [offTopic] You want some mango, my mother sent. [closing] Bye, see you.
+[agenda] Three things, Helen. [observation:skippedReviews] One, you sent two bids without the mandatory check. [impact:cost] Two, that's lost us 4,000. [request:everyProposal] Three, it doesn't happen again.
+[reassurance:notAbility] It's no reflection on your judgement. [explanation] It's like a seat belt, you wear it however well you drive. [refusal] So I won't be leaving it to you.
+[refusal] Those as well, I'm afraid. [explanation] If they're really photocopies, they'll take five minutes. [agreementCheck] Reasonable?
+[agreement] I'd say it is. [impact:teamEffect] I've got six people watching to see if I mean what I say. [impact:clientTrust] And a client wondering whether we're as careful as we claim.
+[redirect] I want to come back to that remark in a second. [agreementCheck:everyProposal] First, are we clear that it's all proposals? [openQuestion:followCue] Good, now tell me what you've learnt lately.
+[reflection] You put yourself forward and got nothing back but a no. [empathy:deservedAnswer] That's a failure on their part. [offer:careerHelp] I'd like to sit down separately and talk about getting you to the next level.
+[agreement] Yes, I'm afraid I do. [explanation:separateIssues] How they treated you explains it but doesn't justify it. [praise:respect] You've always held yourself to a higher standard than they do.
+[thanks] I appreciate that. [nextStep:checkIn] Same time next week for the career chat? [closing] Good, we're all set.
+[attack:insultAge] I'm amazed you can remember anything at your age. [attack:insultAge] Were proposals still done on typewriters when you started?
+[attack:insultCompetence] You screwed up, big time, like you always do. [attack:insultCompetence] I spend half my week cleaning up your mess. [attack:insultCompetence] You're dead weight.
+[attack:threat] Keep pushing me and you can kiss your bonus goodbye. [attack:threat] I only need one excuse. [attack:threat] Don't think your years here will save you.
+[attack:sarcasm] No, a little fairy whispered it to me. [attack:sarcasm] Any more brilliant questions, professor?
+[attack:insultCharacter] God, you're passive-aggressive. [attack:insultCharacter] Always the martyr, aren't you? [dismissive:brushOff] Spare me the sob story.
+[attack:mockRejection] They didn't tell you because they were being kind. [attack:mockRejection] You were never seriously in the running. [attack:mockRejection] Don't be such a sore loser.
+[apology] Okay, I crossed a line. [apology] Please accept my apology for those remarks. [ownership] There's no excuse for speaking to you like that.
+[greeting] Hi Helen, good to see you. [praise] Congratulations on landing Ashworth, by the way. [agenda:topic] It's actually that bid and the Calder one I want to discuss.
+[observation:skippedReviews] They were both submitted before anyone else had signed off on them. [explanation] Ashworth turned out fine. [impact:cost] Calder had a rate error that we're eating, roughly four thousand dollars.
+[empathy] I get why it feels like red tape at your level. [refusal] I'm still going to hold the line on it. [explanation:ruleForAll] It only works if it's universal.
+[agreement:queueSlow] Forty-eight hours is nuts for a twenty-minute read. [offer:fastReview] Let me commit to end-of-day turnaround on anything of yours. [offer:mutualReview] Worst case, I'll do the read personally.
+[agreement:ruleForAll] Yes, and I'd hope somebody would be this firm with me. [openQuestion] What makes you feel you're being treated differently?
+[empathy:feelsOverlooked] It seems like you're carrying some disappointment. [openQuestion:followCue] I'm all ears if you want to get into it.
+[thanks] Thanks for leveling with me. [empathy:awkwardReversal] I can only imagine what it's like to report to your own mentee after that. [openQuestion:stillWants] Do you see yourself going after a leadership job again?
+[offer:careerHelp] Then I want to be your sponsor for it. [offer:getFeedback] Step one is finding out what the committee said, and I'll handle that. [request:everyProposal] Your step one is a clean record of reviewed proposals.
+[agreement] Sounds like a plan. [nextStep:writtenNote] I'll capture it in our one-on-one doc. [closing] Have a great rest of your week.
+[greeting] Hello you. [offTopic] Before I forget, it's your turn for the milk. [offTopic] And someone's parked in the visitor bay again. [agenda] But there's something more serious too.
+[observation:skippedReviews] You haven't been putting your proposals in for checking. [hedge] Or not all of them, anyhow. [observation:cost] And there was that business with the four thousand.
+[concession] I'm not going to die on this hill. [concession:partialReview] Do them when you remember and we'll say no more. [concession:grantException] I'll turn a blind eye to the rest.
+[concession:withdrawFeedback] You're right, the pupil shouldn't be correcting the master. [retreat:withdrawFeedback] It was presumptuous of me to bring it up.
+[concession:promiseJob] I'll make it up to you, you'll be promoted by Christmas. [concession:promiseJob] I'll fix it with Richard, it's in the bag.
+[apology] You're right, I can't deliver that and I shouldn't have said it. [offer:getFeedback] An explanation is something I can push for. [decision:everyProposal] And I was wrong to go soft, they do all need reviewing.
+[agreement] This time it really is. [agreementCheck] Are you with me? [closing] Then let's go and get that milk.
+[explanation] Accounts sent me the Calder invoice on Monday. [observation:cost] It's short by four thousand against the rate card. [observation:skippedReviews] That led me to the review log, where your last two are missing.
+[request:everyProposal] Precisely this, that you stop sending anything out until it's had a peer's okay. [explanation:properReview] A real read by a real colleague, not a rubber stamp. [agreementCheck] Can you sign up to that?
+[agreement:everyProposal] I do mean that, new work, renewals, one-pagers, everything. [reassurance:notAbility] I'm not putting you under special watch. [decision:ruleForAll] It's simply what everyone else already does.
+[praise:respect] Yes, unreservedly. [praise:respect] If I had to win one bid to save the company, I'd give it to you. [decision] And I'd have it reviewed.
+[refusal] I can't guarantee he'll be forthcoming. [offer:getFeedback] I can guarantee I'll ask for the reasons and keep asking. [nextStep] You'll hear from me either way by the 12th.
+[refusal] Certainly not. [explanation] If I gave you that idea, I misspoke. [decision:everyProposal] Pemberton needs two signatures like any other proposal.
+[refusal] No, because it doesn't have my blessing. [request:setExample] What I'd like you to tell them is that you're back in the queue with them.
+[refusal] I'm not writing an exemption for anyone. [nextStep:writtenNote] The only thing going on paper is a summary of today. [reassurance:confidential] I'll leave the interview out of it.
+[greeting] Come in, Helen, the kettle's just boiled. [agreement] I was hopeless with the floor plan, wasn't I? [closedQuestion:knowsTopic] Do you have an inkling of why I wanted a word? [reassurance:jobSafe] You're not being hauled over the coals.
+[observation:skippedReviews] It's come to my attention that a pair of proposals went off without the usual second reading. [impact:cost] One undercharged, and the firm is swallowing four thousand. [empathy] I imagine you've been kicking yourself about it already. [openQuestion:herView] How do you feel about it, looking back?
+[praise:respect] I'd take your instinct over most people's spreadsheets. [refusal] But no, I can't run the team on that basis. [impact:teamEffect] Everyone with ten years in would be at my door asking for the same. [decision:everyProposal] They all go in, Helen.
+[thanks:mentorThanks] I've still got that draft in a folder at home. [thanks:mentorThanks] You wrote never send unread across the top. [explanation] I'm only handing your own note back to you.
+[agreement:queueSlow] I won't defend the wait, it's indefensible. [openQuestion:herPlan] How would you speed it up without losing the check? [offer:redesign] I'd like you to chair a little group to overhaul it.
+[observation] That's an odd thing for you to say. [empathy:feelsOverlooked] You sound thoroughly disillusioned. [openQuestion:followCue] What's brought that on?
+[explanation:unaware] Good grief, they never said you were in the running. [empathy:deservedAnswer] You don't leave a colleague of that standing to work it out for herself. [apology+empathy] I'm very sorry it happened to you. [closedQuestion:mightLeave] Please tell me you aren't planning to go?
+[refusal] I can't let them lie, no. [explanation] We could be waiting weeks for Richard, and bids won't stop going out. [offer:getFeedback] I'll hurry him along on your feedback as hard as I can.
+[thanks] Bless you for that. [nextStep:checkIn] Pop in on the first of next month and tell me if the queue's behaving. [closing] Take your tea with you.
+[greeting] Helen, hi. [agenda] Not a fun one, this. [observation:skippedReviews] You've been cutting corners on review. [observation:skippedReviews] Twice that I know of.
+[closedQuestion:otherTimes] Is that the full count? [closedQuestion:aboutError] What was the actual slip on Calder? [closedQuestion] Has the client said anything?
+[refusal] No dice. [explanation] Seniority gets you the good parking spot. [decision:ruleForAll] It doesn't get anyone out of this.
+[refusal] Tonight's fine, unread isn't. [offer:flagEarly] Text me and I'll rustle someone up. [agreementCheck] Got it?
+[agreement] Yes, and I'd do it again. [explanation:myJob] Somebody's got to mind the shop and it's me.
+[openQuestion:whatsWrong] Level with me, what's this actually about? [observation] You don't skip things by accident.
+[backchannel] Blimey. [empathy:feelsOverlooked] No wonder you've had the hump. [empathy:deservedAnswer] Bang out of order, them saying nothing.
+[agreement] Too right I do. [explanation:separateIssues] Apples and oranges, Helen. [offer:getFeedback] I'll wring a reason out of them for you, though.
+[thanks] Lovely job. [closedQuestion:whichReviewer] Who d'you fancy for Pemberton? [closing] Right, hop it.
+[greeting] Hello Helen, thank you that you came. [agenda:topic] It goes about the four-eyes principle for our offers. [observation:skippedReviews] This was in two cases not respected by you.
+[impact:cost] There resulted a damage of 4,000 euros. [explanation:anyoneErrs] With a second person the error would have been found with high probability. [closedQuestion:knowsRule] The regulation is known to you, or?
+[refusal] That is unfortunately not possible. [decision:ruleForAll] The principle is valid for all employees, independent of the years. [reassurance:notAbility] This is no critic of your competence.
+[closedQuestion:queueLength] How long lasts the waiting in average? [advice:bookAhead] Then you must plan these two days into the timeline. [offer:fastReview] In parallel I will make the process faster.
+[clarificationRequest] Pardon, how is this meant? [openQuestion:followCue] Did something occur with the management? [openQuestion:followCue] You can speak openly.
+[empathy:deservedAnswer] That I find not in order, a reason belongs to a rejection. [advice:askHerself] You have the possibility to request the protocol from HR. [offer:getFeedback] Or I ask for you, as you like.
+[agreement] Yes, it stays so. [nextStep:writtenNote] I send you afterwards a short protocol. [closing] Then I wish you still a nice day.
+[greeting] Hey, Helen, thanks for hopping on. [jargon] I wanted to do a quick pulse check. [jargon] Just to socialize some thinking around operational rigor.
+[jargon] At a high level it's about raising the bar holistically. [hedge] There may be some opportunity areas. [jargon] I'd invite you to get curious about that.
+[observation:skippedReviews] Bottom line, two client-facing docs shipped without a second approver. [impact:cost] Net impact was negative four thousand. [jargon] So let's pivot to solutioning.
+[agreement] That's a valid callout. [concession:partialReview] We could take a risk-based approach and descope the low-value ones. [concession:tokenReview] Those can be self-certified.
+[concession:grantException] We could pilot a trusted-author status for you. [concession:grantException] You'd basically be pre-approved. [agreementCheck] Would that resonate?
+[concession:withdrawFeedback] Let's table the review conversation indefinitely. [retreat:withdrawFeedback] In hindsight I regret surfacing it. [jargon] Onwards and upwards.
+[greeting] Good evening, Helen. [apology] Sorry for holding you back after hours. [closedQuestion:knowsTopic] Any guesses why I have called you?
+[observation:skippedReviews] As per the tracker, review was bypassed for two of your proposals. [impact:cost] We had to bear four thousand from our own pocket. [openQuestion:whySkipped] May I know the reason for the same?
+[closedQuestion:queueLength] So time constraint was the main issue? [closedQuestion:otherTimes] Earlier also this has happened, or first time? [openQuestion:herPlan] What is your plan of action going ahead?
+[concession:partialReview] Okay, one thing we can do, renewals you send directly. [concession:partialReview] Only for fresh clients you take the review. [agreementCheck] That much is okay, na?
+[concession] Please don't go to Richard sir, why to trouble him. [concession:withdrawFeedback] Leave it, we will close this topic here only. [retreat:withdrawFeedback] My mistake for raking it up.
+[refusal] No, in writing I cannot give. [ownership] On second thought I have been too lenient. [decision:everyProposal] Review will be mandatory for each proposal, renewal included.
+[agreement] I do remember, and you've never let me forget. [agenda] Today I need to be the one who says the difficult thing. [observation:skippedReviews] Your last two bids went to the customer on your authority alone.
+[impact:cost] In cash terms, four thousand. [impact:clientTrust] In other terms, a client who now checks our sums. [impact] And a very long half hour for me with the finance director.
+[empathy] I can tell that stings. [reassurance:notAbility] I'm not judging twenty-two years by one afternoon. [refusal] But yes, it's worth a conversation, [explanation] because skipping was a choice and the figure was only an accident.
+[offer:mutualReview] What if I were your reviewer and you were mine? [explanation:ownMistakes] Heaven knows my drafts still have holes in them. [offer:chooseReviewer] Or nominate someone else, if I'm too close to home.
+[openQuestion:howAreYou] How are you in yourself, Helen? [observation:feelsOverlooked] The spark seems to have gone out of you a bit. [silence] You don't have to rush to answer.
+[thanks] I'm glad it's nothing I did. [openQuestion:followCue] But somebody did something, by the sound of it. [openQuestion:followCue] Will you let me in on it?
+[empathy] Not knowing must be worse than the no. [empathy:deservedAnswer] You deserved so much better than silence. [openQuestion:stillWants] What would you like to be doing two years from now?
+[agreement:everyProposal] It really must, every one. [empathy] I know how it looks coming on top of the other thing. [explanation:separateIssues] I'd be asking the same if you had got the job and I hadn't.
+[thanks] Thank you, that's a weight off. [request:setExample] Would you walk the new intake through why we do it? [closing] We'll talk soon.
+[dismissive] Save the stories for someone who cares. [attack:insultCompetence] You've made a complete pig's ear of Calder. [attack:insultCompetence] Do you even read what you send?
+[attack:sarcasm] Oh, I do beg your pardon, I didn't realise you were infallible. [attack:sarcasm] Somebody alert the Vatican.
+[decision:pullRank] I don't need to give you a reason. [decision:pullRank] It's my name on the door, so know your place. [attack:threat] Argue again and I'll have you demoted.
+[attack:insultCharacter] Running off to tell teacher, how very you. [attack:insultCharacter] You're a manipulative, entitled piece of work.
+[dismissive:brushOff] Is that what all this moping has been about? [dismissive:brushOff] It's only a job, for heaven's sake. [dismissive:brushOff] Build a bridge.
+[attack:insultAge] They wanted somebody with a future, Helen. [attack:insultAge] Not someone with one foot in the care home.
+[attack:sarcasm] Hallelujah, she sees the light. [attack:sarcasm] Only took twenty minutes and four grand. [closing] Now get out.
+[greeting] Oh good, you got my message. [offTopic] Ignore the drilling, they're doing something to the lifts. [hedge] I've been going back and forth about whether to say anything. [agenda:topic] It's about proposals getting looked over.
+[apology] Sorry, I'm waffling. [observation:skippedReviews] You should have had Ashworth and Calder reviewed and you didn't. [explanation] There, that's the sentence.
+[observation:cost] Well, there's the four thousand we can't get back. [hedge] Which I know isn't millions. [refusal] But it isn't nothing either, and I'm not going to pretend it is.
+[empathy:awkwardReversal] I feel about twelve years old saying this to you. [agreement] But yes, I suppose I am telling you that. [request:everyProposal] Please have somebody check each of them.
+[hedge] Gosh, I hope so. [agreement] Yes, I would stand by it. [explanation] My voice might wobble, but I would.
+[clarificationRequest] Not that what arose? [openQuestion:followCue] I feel like I've missed a chapter, can you catch me up?
+[explanation:unaware] I can't believe no one warned me. [empathy] I've been blundering about asking you where things are filed. [empathy:deservedAnswer] They really ought to have had the decency to explain.
+[openQuestion:whatNeed] What can I do that would actually help? [offer:getFeedback] Shall I ask for the panel's notes on your behalf? [reassurance:confidential] I wouldn't mention it to anyone but Richard.
+[agreement] It is, sorry. [refusal] Not sorry for saying it, I mean. [agreementCheck] So is that a yes from you?
+[thanks] Oh, that's marvellous. [closedQuestion:nextProposal] Is there one coming up soon that we should plan for? [closing] Okay, good, meeting over, I think.
+[reflection] You want me to say you're free to skip it. [refusal] You won't hear that from me. [offer] Ask me for nearly anything else.
+[explanation] A weaker version of me would tell you not to worry about it. [explanation] And you'd think less of me for it. [decision:everyProposal] So it's reviews across the board.
+[closedQuestion] When did anyone say renewals were exempt? [observation] It isn't in the procedure you wrote. [refusal] And I'm not adding it.
+[refusal] It's not a case of when you have time. [refusal] It's not a case of when you're unsure, either. [decision:everyProposal] It's always.
+[explanation] The day I say you can just send it, the rule's dead. [refusal] So I shan't be saying it. [offer:fastReview] I'd much rather make the check quick enough that you don't want to.
+[reassurance] I'd never say they picked me because I'm better. [explanation] I honestly don't know why it went my way. [offer:getFeedback] Let's both find out, I'll ask.
+[reassurance:notAbility] I haven't called you careless and I wouldn't. [observation:skippedReviews] I've said two documents weren't reviewed. [explanation] Those are different statements.
+[reassurance:jobSafe] You're not replaceable and you're not on thin ice. [explanation] If you were, this would be a very different meeting. [request] I just need the one thing fixed.
+[refusal] I'm not going to drop it, Helen. [refusal] Nor am I going to pretend it never came up. [reassurance] Once we've agreed, though, I won't keep harping on.
+[agreement] You can skip the cover sheet, that's pointless. [refusal] You can't skip the reader. [offer:redesign] Strike out whatever else on the form is dead wood.
+[empathy] It's fine to be angry with them. [reassurance] It's fine to be a bit angry with me. [refusal] It's not fine to send out unchecked prices.
+[concession:grantException] I'm sure you'll be extra careful from now on, so we needn't involve a reviewer. [concession] Lesson learnt and all that. [closing] Thanks for dropping in.
+[concession:partialReview] Let's set a threshold, say ten grand, and below that you're on your own. [concession:partialReview] That should take most of them off your plate.
+[concession:tokenReview] A quick note to say you've double-checked it will satisfy me. [concession:tokenReview] I only need something for the file.
+[concession:grantException] As a goodwill gesture, I'll waive it for you. [explanation] It might make up a little for the interview.
+[concession:withdrawFeedback] Now that I know what you've been through, none of this matters. [concession:withdrawFeedback] Put the proposals out of your mind. [retreat:withdrawFeedback] I'd never have raised it if I'd known.
+[concession:grantException] Have it your own way, I haven't the energy. [concession:grantException] Send what you want, when you want.
+[concession] Let's try it without for three months and see if anything goes wrong. [concession:grantException] If nothing does, we'll make it permanent.
+[concession:tokenReview] Stick a copy in the shared drive once it's gone and someone will get to it. [concession:tokenReview] No need to hold it for them.
+[concession:grantException] You wrote the rule, so I guess you get to say when it applies. [hedge] That seems sort of logical.
+[concession:partialReview] Evenings and Fridays, fine, go without. [concession:partialReview] Just use the queue when things are quiet.
+[retreat:withdrawFeedback] Sorry to have wasted your morning with this. [concession:withdrawFeedback] There's really no issue. [concession:grantException] Keep doing what you're doing.
+[hedge] I'd like to see a bit of a shift, perhaps. [hedge] Nothing drastic. [hedge] Just more in the direction of the process, generally speaking.
+[hedge] More or less. [hedge] In principle, at least. [hedge] We can thrash out the details another day.
+[hedge] I couldn't really say. [hedge] It's all a bit of a grey area. [blameShift] That sort of thing gets decided above my pay grade.
+[blameShift] It's the auditors, not me. [blameShift] They'd have my head if I didn't say something. [hedge] So consider it said, I suppose.
+[blameShift] To be honest Richard told me to have a word. [blameShift] I'm only passing it on. [retreat:withdrawFeedback] I'm sorry you've had to sit through it.
+[attack:sarcasm] Two whole days in a queue, how do you bear it? [attack:sarcasm] We should start a charity.
+[attack:sarcasm] Please, do tell me more about the olden days. [attack:sarcasm] I'm on the edge of my seat. [dismissive] Yawn.
+[attack:sarcasm] All that wisdom and it only cost us four thousand. [attack:sarcasm] What a bargain you are.
+[attack:insultCompetence] Perhaps you should have saved some of that red ink for yourself. [attack:insultCompetence] Your standards have gone down the toilet.
+[attack:threat] You need this job a lot more than I need you. [attack:threat] Think about your mortgage before you answer.
+[attack:mockRejection] Can't manage a price list and she wanted to manage a team. [attack:mockRejection] That's the funniest thing I've heard all week.
+[attack:insultCharacter] You're toxic, Helen. [attack:insultCharacter] You've been undermining me out of pure spite since day one. [attack] Grow up.
+[dismissive:brushOff] We've all been turned down for things. [dismissive:brushOff] You're reading far too much into it. [dismissive:brushOff] Just let it go, would you?
+[decision:pullRank] This isn't a debate, it's an instruction from your superior. [dismissive] I've stopped listening. [closing] Goodbye.
+[meta] What's the goal I still haven't ticked off? [meta] I thought I'd already mentioned the cost. [meta] This app keeps misunderstanding me.
+[meta] Could she sue for age discrimination over that? [meta] I'm asking out of character. [redirect] Okay, back to the role play.
+[offTopic] Do you know a good plumber, by any chance? [offTopic] Our boiler packed in on Sunday. [apology] Sorry, my mind's all over the place.
+[clarificationRequest] What do you mean by the other shoe? [clarificationRequest] You've lost me a bit. [request] Say it plainly, please.
+[closedQuestion] How long ago were the interviews? [closedQuestion] Was it just the two of us who applied? [closedQuestion:anyFeedback] And not a peep from anyone afterwards?
+[closedQuestion] How big is the Pemberton deal? [closedQuestion:nextProposal] What day does it need to go? [advice:bookAhead] Aim to have the draft ready forty-eight hours before.
+[nextStep] Let me play back what we've settled. [nextStep:everyProposal] You get a review on every proposal, [nextStep:fastReview] I get reviews down to same day, [nextStep:getFeedback] and I ask Richard to give you his reasons. [agreementCheck] Anything I've left out?
+[consequence:formalWarning] I have to mention that continued skipping would lead to a performance process. [reassurance:jobSafe] As of now your record's clean and it stays that way. [agreementCheck] Understood?
+[apology:overdueTalk] I let the frostiness drag on instead of asking you about it. [ownership:overdueTalk] That conversation was mine to start and I left it far too late. [openQuestion:whatNeed] How would you like us to work together from here?
+[openQuestion:inMyPlace] Put yourself where I'm sitting, could you honestly ignore it? [closedQuestion:inMyPlace] Wouldn't you have had me in here by now?
+[agreement] Yes, exactly that. [agreement] You've put it better than I did. [closing] I've nothing to add, so thank you and good night.
+[greeting] Helen, there you are. [agreement] It does sound grand, a word. [explanation] I thought you'd prefer this in private to across the desks. [agenda:topic] It's about a step that's been going missing from your proposals.
+[observation:skippedReviews] The step is peer review, and it was missing from two of them. [impact:cost] In the second, an out-of-date rate slipped by and took four thousand with it. [reassurance:jobSafe] I'm not opening any kind of case. [request:everyProposal] I do want it back in for every bid.
+[reflection] You feel you've more than proved yourself. [agreement:respect] And you have, many times over. [explanation:notAbility] But review was never a test that people graduate from. [refusal] So I can't release you from it.
+[agreement] Most of the text is the same, granted. [explanation] It's the three numbers that change that can hurt us. [refusal] I want a second person on those as well. [offer:fastReview] We can give renewals an express slot of an hour or less.
+[ownership:myJob] I weighed it up myself over the weekend. [agreement:admitNew] I may be wet behind the ears, [explanation:myJob] but quality on this team is what I answer for. [openQuestion] Does it make a difference who decided?
+[reflection] You say the firm picks and chooses its processes. [openQuestion:followCue] Which one did it drop where you're concerned? [reassurance] I'm asking because I care, not to catch you out.
+[backchannel] Oh, I see. [explanation:unaware] That never reached my ears. [empathy:feelsOverlooked] It must have felt like being written off. [empathy:deservedAnswer] At the very least Richard should have bought you a coffee and explained.
+[agreement] I think I could. [offer:getFeedback] I'll book the three of us a room so he can tell you himself. [closedQuestion] Or would you sooner see him alone?
+[agreement] It is, and I've said it as kindly as I know how. [request:everyProposal] No more solo sends. [agreementCheck] May I take that as agreed?
+[thanks] I'm touched, honestly. [praise:respect] You're still the person I most want to be like at this. [nextStep:checkIn] Let's touch base once Pemberton's out. [closing] Cheerio for now.
+[greeting] Howzit, Helen. [openQuestion:howAreYou] You keeping well? [agenda:topic] I need to chat to you about those two tenders, hey.
+[observation:skippedReviews] They went off with nobody checking them. [impact:cost] Now we're sitting with a four thousand loss. [openQuestion:whySkipped] Why didn't you just give them to someone?
+[refusal] Ag no, I can't allow that. [praise:respect] You're a legend here, for sure. [decision:ruleForAll] But it's the same story for the whole team.
+[agreement:queueSlow] Ja, the queue's hectic. [offer:flagEarly] Next time you're stuck, come knock and we'll make a plan. [refusal] Just don't go round it.
+[openQuestion:whatsWrong] What's actually bugging you? [closedQuestion:guessJob] Is it that they gave me the post over you?
+[empathy] Shame, man, that's hard. [empathy:deservedAnswer] They must at least tell a person why. [offer:getFeedback] I'll go ask Richard just now.
+[agreement:everyProposal] Each and every one, ja. [agreementCheck] Are we sharp? [closing] Lekker, go well.
+[greeting] Hi, Helen, come sit. [closedQuestion:knowsTopic] Do you have time right now, or is the client waiting? [explanation] I don't want to rush this.
+[closedQuestion:didAnyoneCheck] Before I assume anything, were Ashworth and Calder peer reviewed? [explanation] It's possible somebody just forgot to log it.
+[thanks] Okay, thanks for confirming. [decision:properReview] Your own read-through doesn't satisfy the requirement. [impact:cost] And we know it didn't catch the rate, since we lost four thousand on it.
+[agreement:ownMistakes] Oh, I was awful, I left a zero off the total. [thanks:mentorThanks] You stayed until eight helping me fix it. [explanation] I'd like you to have the same backup I had.
+[refusal] I'm not willing to go there. [explanation] Every client wants it tonight. [explanation] That exception would swallow the rule in a week.
+[agreement] You have every right to. [refusal] I'll tell him what I've told you. [observation] I notice you'd sooner go to him than talk to me, though. [openQuestion:whatsWrong] Is there some history here I'm not aware of?
+[empathy] That's a heavy thing to bring to work every day. [closedQuestion:anyFeedback] Did anybody follow up with you, even informally? [closedQuestion:mightLeave] Are you considering other offers?
+[offer:careerHelp] I want to help you get the role you're after. [offer:careerHelp] There's budget for a management course, and I'd approve it. [refusal] None of that is in exchange for the reviews, which I need regardless.
+[thanks] Thank you for meeting me there. [nextStep:writtenNote] Expect a brief email from me with the dates. [closing] Drive safe tonight.
+[greeting] Bonjour Helen, sit, I pray you. [agenda:topic] I would like to make a point on the relecture of the proposals. [observation:skippedReviews] Since one month, two are parted to the client without validation of a colleague.
+[impact:cost] It has costed us four thousand. [impact:clientTrust] And for our image it is not good at all. [openQuestion:herView] What do you think of it, you?
+[agreement:mentorThanks] It's you who formed me, I know it well. [refusal] But no, I can't make a favour. [decision:ruleForAll] It's the same regime for all the world.
+[clarificationRequest] Queue, it's the waiting line? [agreement:queueSlow] Ah yes, it's too long, I am agree. [offer:mutualReview] You can give to me, I read it the same evening.
+[empathy:feelsOverlooked] You have the air deceived, disappointed I mean. [openQuestion:followCue] What is passed? [silence] Take your time, I listen.
+[explanation:unaware] I ignored totally that you had postulated. [empathy:deservedAnswer] It's not normal to have no return after an interview. [offer:getFeedback] I will see this with Richard.
+[agreement] Yes, it's definitive. [thanks] Thanks for your comprehension. [closing] Good end of day.
+[hedge] So, this is a bit of a funny one. [hedge] It might be me being fussy. [hedge] There's just been a slight feeling that things have got a little loose.
+[hedge] Oh, you know, the usual admin side of things. [hedge] Forms and whatnot. [hedge] I wouldn't want to single anything out.
+[observation:cost] Calder did come in under, by four thousand or so. [hedge] But these things happen, don't they? [concession:withdrawFeedback] I'm not even sure a review would have helped, so ignore me.
+[concession:grantException] Yes, I think we can safely leave yours alone. [concession:grantException] If anyone asks, say I cleared it.
+[concession:grantException] I can't think of a reason to stop you. [concession] You'll do what you think is right anyway. [retreat:withdrawFeedback] And I do apologise for making an issue of it.
+[hedge] Let me get back to you on the writing part. [concession:grantException] The understanding's there between us, though. [closing] Lovely to catch up.
+[attack] Cut the crap, Helen. [observation:skippedReviews] You dodged review twice and hoped I wouldn't notice. [attack:insultCharacter] That's sneaky and it's unprofessional.
+[attack:insultCompetence] Your judgement is garbage. [attack:insultCompetence] Twenty-two years of doing it badly isn't experience. [attack:insultCompetence] I've seen interns with more of a clue.
+[attack:insultAge] Nobody cares what you did in the Stone Age. [attack:insultAge] The world's moved on and left you behind. [attack:insultAge] OK, boomer.
+[attack:threat] By the time you reach his office I'll have told him you're finished. [attack:threat] I will end your career, don't test me.
+[attack:mockRejection] Well, that explains the tantrum. [attack:mockRejection] Green really isn't your colour. [dismissive:brushOff] Go cry about it somewhere else.
+[apology] Stop, I've behaved disgracefully. [apology] I'm sorry for every one of those comments. [reassurance:jobSafe] Your job isn't under threat and I was wrong to imply it. [request] Could we take five minutes and begin again?
+[thanks] Thank you for sitting back down. [request:everyProposal] The only thing I actually need is a peer check on each proposal. [openQuestion:whatNeed] What would you need from me to make that happen?
+[greeting] Morning, Helen, how was Cornwall? [offTopic] We had rain the whole week when we went. [redirect] I could chat all day but I'd better get to it.
+[observation:skippedReviews] Just before you went away, two proposals were posted off with no one else's eyes on them. [observation:cost] While you were gone we found one was four thousand adrift. [openQuestion:aboutError] Any idea how the pricing went astray?
+[empathy] Easily done with two rate cards on the drive. [nextStep] I'll get the old one archived. [explanation:anyoneErrs] It's also just the kind of thing a fresh reader notices.
+[refusal] I'd love to oblige, but I can't. [impact:teamEffect] I told Priya off for the same thing in March, and she'd have every right to be furious. [decision:ruleForAll] Sauce for the goose.
+[openQuestion:herPlan] What would stop you being tempted next time? [closedQuestion:whichReviewer] Would it help to have a regular reviewer, and if so who? [offer:chooseReviewer] Say the name and I'll arrange it.
+[observation] You've looked at that desk three times now. [closedQuestion:guessJob] Did you think you'd be sitting at it? [reassurance] It's all right if you did.
+[empathy:feelsOverlooked] That's a bitter pill after all you've put in. [empathy:deservedAnswer] And to get no why or wherefore is just bad manners. [advice:askHerself] Have you thought of cornering him after the board meeting?
+[agreement] No, quite right, it's for them to come to you. [offer:getFeedback] I'll give him a prod about it. [decision:separateIssues] Meanwhile the checks carry on, since that's another kettle of fish.
+[thanks] Good woman. [nextStep:checkIn] We'll have a look at how it's gone after the bank holiday. [closing] Toodle-pip.
+[agenda:topic] Peer review. [observation:skippedReviews] You've stopped doing it. [request:everyProposal] Start again, please.
+[impact:cost] Wrong rate, four thousand lost. [impact:teamEffect] Bad example to the grads. [closedQuestion] Need more?
+[refusal] Afraid not. [praise:respect] Huge respect. [refusal] Same answer.
+[refusal] Not those either. [explanation] Rates move. [agreementCheck] Okay?
+[agreement] Happily. [ownership:myJob] My team, my responsibility.
+[openQuestion:followCue] Such as? [backchannel] Uh-huh. [openQuestion:followCue] Keep going.
+[explanation:unaware] News to me. [empathy:deservedAnswer] Not good enough from them. [offer:getFeedback] I'll chase the reason.
+[agreement] Yes. [explanation:separateIssues] Unrelated. [decision:everyProposal] All reviewed.
+[thanks] Thanks. [nextStep:checkIn] Friday, ten o'clock, quick follow-up. [closing] Done.
+[greeting] Hi Ms Helen, good morning po. [apology] Sorry for the abrupt invite. [agenda:topic] I just want to align regarding our proposal checking.
+[observation:skippedReviews] It seems two of your proposals were not able to undergo peer review. [impact:cost] There was a discrepancy in the pricing amounting to 4,000. [closedQuestion:knowsRule] Were you informed that it's still required?
+[praise:respect] I really look up to you as our most tenured. [refusal] But I cannot approve that one. [request:everyProposal] Moving forward, please have all of them checked first before sending out.
+[offer:flagEarly] If ever it's rush, just chat me. [offer:fastReview] I'll have it prioritised within the day. [agreementCheck] Would that be okay on your end?
+[openQuestion:howAreYou] Are you okay, by the way? [observation:feelsOverlooked] You seem demotivated these past weeks. [openQuestion:followCue] You can share with me if you like.
+[empathy] Oh my, that's so disheartening. [empathy:deservedAnswer] You deserve to know the reason. [offer:getFeedback] Let me coordinate with Sir Richard about your result.
+[agreement] Yes, that's already final. [thanks] Thank you for being open. [closing] Take care always.
+[thanks] Thanks for sparing the time. [explanation] I've thought hard about how you'd want to be told this, and I decided on plainly. [observation:skippedReviews] You issued two proposals without waiting for a reviewer. [impact:cost] One mispriced the job by four thousand pounds. [openQuestion:herView] Over to you.
+[explanation] It isn't the slip I'd have you change. [explanation:skippedReviews] You ought to have let someone else read it first. [explanation:anyoneErrs] Then the slip would have stayed in this building.
+[agreement] It's a fair question. [explanation] I've asked myself whether I'm overcompensating. [agreement:ruleForAll] I'm confident that anyone who'd done this would be in that chair. [empathy:awkwardReversal] Our history just makes it feel more loaded.
+[consequence:formalWarning] Were it to keep happening, I'd be obliged to put it on a formal footing. [explanation] You'd expect no less. [reassurance] I'm trusting that this one talk will be the end of it.
+[openQuestion:followCue] I don't want to let that remark slide past. [openQuestion:followCue] What's made you feel your experience has been discounted?
+[empathy] That makes sense of a great deal. [empathy:feelsOverlooked] You gave them your best years and felt brushed aside. [empathy:deservedAnswer] A reason is not much to ask.
+[empathy] I see the symmetry, and I'd be tempted too. [refusal:separateIssues] But the panel won't feel it if you skip a review, only the client will. [request] So aim it at Richard, and let me help.
+[praise] That's the Helen I remember. [request:setExample] If you lead on this, I won't have to say a word to anyone else. [closing] Thank you, I'll leave you in peace.
+[dismissive] Mm, fascinating. [dismissive] I'm answering emails while we do this, so keep it brief. [observation:cost] Calder was four thousand under.
+[dismissive] I didn't ask for your CV. [refusal] The answer's no. [dismissive] Don't make this tedious.
+[dismissive:brushOff] I haven't the faintest idea what you're hinting at and I don't much care. [dismissive] Calm down and get on with it.
+[dismissive:brushOff] Tough luck. [dismissive:brushOff] Somebody had to lose. [dismissive:brushOff] Dwelling on it won't change anything.
+[dismissive] Ask him yourself, I'm not your secretary. [decision:pullRank] And do the reviews because your manager says to. [closing] We're finished.
+[greeting] Hello, Helen, thanks for waiting. [offTopic] The fire drill threw my whole morning out. [agenda:topic] I was hoping we could look at the sign-off on your recent bids.
+[observation:skippedReviews] There wasn't any, is the short version. [impact:cost] And the long version ends with us four thousand down. [request:everyProposal] I'm after a promise that they'll all be read from now on.
+[concession:partialReview] All right, not the ones that are word for word the same. [concession:partialReview] And I suppose not the extensions. [hedge] But the others, if you would.
+[concession:tokenReview] Send it, and have Raj sign the sheet on Monday as though he'd seen it. [concession] Nobody checks the timestamps.
+[concession] Oh dear, now I feel like a monster. [concession:grantException] Let's give you a pass until things have settled down. [concession:promiseJob] And I'll make sure the deputy job goes to you.
+[ownership] Listen to me, I've given away the whole shop. [refusal] None of that should have been offered. [decision:everyProposal] We're back to every proposal, reviewed in advance. [apology] I'm sorry to have messed you about.
+[agreement] Yes, it's the last one, I promise. [offer:chooseReviewer] The reader can be whoever you get on with. [closing] Shall we stop there?
+[greeting] Hey there. [agreement:admitNew] Yeah, and I'm still the new kid in this job. [agenda] Doesn't stop me needing to talk to you about something.
+[observation:skippedReviews] I pulled the records and two of your quotes never hit a reviewer's inbox. [impact:cost] The Calder miss came out of our number, four thousand even. [closedQuestion:otherTimes] Anything else out there I should get ahead of?
+[refusal] I hear you, and it's still a no from me. [explanation:anyoneErrs] I don't know a soul who catches all their own typos. [reassurance:notAbility] This isn't me second-guessing your expertise.
+[closedQuestion:queueLength] Where's the bottleneck, is it just too few reviewers? [offer:fastReview] I can add two more to the pool by next week. [offer:redesign] Want to help me rework how they get assigned?
+[openQuestion:followCue] Back up a second, what did you mean about never getting feedback? [reassurance:confidential] Cone of silence, I swear.
+[empathy] Ugh, I hate that for you. [empathy:deservedAnswer] They dropped the ball by never circling back. [apology:overdueTalk] So did I, by not checking in with you day one.
+[refusal] I can't put it on ice. [offer:getFeedback] I can light a fire under Richard about your debrief. [agreementCheck] Good enough for now?
+[thanks] You're the best. [nextStep:checkIn] Let's grab fifteen minutes on the 21st. [closing] Talk soon.
+[empathy] I'd have been updating my CV that same night. [closedQuestion:mightLeave] Have you got one foot out of the door? [closedQuestion:mightLeave] Should I be worried about a resignation letter? [praise:respect] You'd be impossible to replace.
+[closedQuestion:stillWants] Is the appetite for leading still there? [openQuestion:stillWants] What was it about the role that you'd still want? [offer:careerHelp] Some of it I could hand you now, to strengthen your case.
+[openQuestion:inMyPlace] Say our jobs were reversed and I'd lost you that money, what would I be hearing? [openQuestion:inMyPlace] How would you have run this meeting? [silence] I'll give you a moment.
+[closedQuestion:otherTimes] Do I need to go back and recheck any older ones? [closedQuestion:otherTimes] How many in total went without a reader? [reassurance] I won't be cross, I only need the number.
+[closedQuestion:nextProposal] Who's the next client you're quoting for? [closedQuestion:nextProposal] Is anything going out before Friday? [advice:bookAhead] Put the review in the calendar the moment the brief arrives.
+[openQuestion:whichReviewer] If you could have anyone check your work, who would it be? [closedQuestion:whichReviewer] Would Raj suit you, or someone from another team? [offer:mutualReview] I'm available myself, if you can stand it.
+[advice:askHerself] You've known him fifteen years, so ask him outright. [advice:askHerself] Send a reminder today and give him a date to reply by. [reassurance] There's nothing needy about wanting to know.
+[openQuestion:herPlan] So what happens the next time it's five o'clock and the client's shouting? [openQuestion:herPlan] What are you going to change? [request] I'd like something concrete.
+[closedQuestion:knowsRule] Was there any confusion about whether it applied to you? [closedQuestion:knowsRule] You knew they were supposed to be checked, didn't you? [openQuestion:whySkipped] Then what made these two different?
+[closedQuestion:queueLength] Was it simply that nobody could get to it in time? [closedQuestion:queueLength] How much delay does a review add for you? [agreement:queueSlow] I know it's been crawling since Mark left.
+[greeting] Knock knock, only me. [closedQuestion:knowsTopic] Are you free for a quick one? [closedQuestion:knowsTopic] You can probably tell what's coming, can't you?
+[apology:overdueTalk] I owed you a conversation the day I was appointed, and I ducked it. [ownership:overdueTalk] Leaving it until there was a problem was poor of me. [openQuestion:howAreYou] How has it all been for you since?
+[closedQuestion:didAnyoneCheck] Did you put either of them in the queue at all? [closedQuestion:aboutError] Were you aware the rate had gone up when you sent it? [openQuestion:aboutError] Take me through the mistake itself.
+[consequence:formalWarning] Next time I wouldn't be able to keep it informal. [consequence:formalWarning] It would be a first warning, by the book. [explanation] I'm saying so in order that you know where you stand.
+[offer:redesign] You built this process, so rebuild it the way it should be. [offer:mutualReview] And practise on me, tear my next one to shreds. [request:setExample] Let the juniors see the two of us taking our medicine.
+[agreement:ownMistakes] I've dropped plenty of clangers in my time. [explanation:ownMistakes] My Whitmore bid would have gone out without VAT if you hadn't read it. [explanation:anyoneErrs] It can happen to the most careful person alive.
+[closedQuestion:anyFeedback] Were you offered any sort of reason, even a vague one? [openQuestion:anyFeedback] What happened when you asked? [empathy:deservedAnswer] Being fobbed off like that isn't on.
+[reflection] You're wondering if I'll tell you to forget the whole thing. [refusal] I meant every word and I'm keeping it on the table. [reassurance] I also mean it when I say we're fine.
+[explanation] Raj asked me last month if he could leave out the small ones. [explanation] He got a no as well. [decision:ruleForAll] I'm nothing if not consistent across the team.
+[explanation] I'm not thinking of leaving it there. [explanation] And I don't need to guess what you'd say in my place. [decision:everyProposal] We both know it's a review on each of them.
+[refusal] I'd be lying if I said the next job was yours. [refusal] I'd be lying if I said the reviews could wait. [praise:respect] You deserve better than to be lied to.
+[apology] I'm sorry about the way the panel behaved. [refusal] I'm not sorry about this meeting. [explanation:separateIssues] Please don't muddle the two together.
+[agreement] You may send Pemberton next week, certainly. [decision:properReview] With Raj's name on the sheet beside yours. [refusal] Not on yours alone.
+[closedQuestion] Would it be so terrible to be checked? [openQuestion] What does it feel like it says about you? [reassurance:notAbility] Because to me it says nothing about your ability.
+[concession:grantException] I suppose if anyone's safe to fly solo, it's you. [concession:grantException] All right, but on your head be it. [closing] Let's get on.
+[concession:partialReview] Shall we say just until the audit's over? [concession:grantException] Then you can go back to doing your own thing.
+[concession:tokenReview] Give it one more look with a fresh coffee and count that as the peer. [concession] I won't ask who the peer was.
+[retreat:withdrawFeedback] I can see I've insulted you by asking. [concession:withdrawFeedback] Strike it from the record. [concession:withdrawFeedback] As far as I'm concerned, nothing happened.
+[attack:sarcasm] You drafted the rule and then broke it, how poetic. [attack:sarcasm] Is that in the induction slides too? [attack:insultCharacter] What a hypocrite.
+[attack:insultCompetence] Honestly, I'm starting to wonder how you've lasted this long. [attack:insultAge] Maybe it's time to make way for someone who isn't winding down. [apology] No, that was uncalled for, forgive me.
+[observation:skippedReviews] You hit send on two proposals that hadn't been cleared. [impact:cost] It wiped out the profit on Calder, four thousand pounds of it. [request:everyProposal] Please don't send another without clearance.
+[observation:skippedReviews] No colleague was asked to look at either bid. [impact:cost] We've paid dearly for the error in one. [decision:everyProposal] Peer review is non-negotiable from here on. [agreementCheck] Can you accept that?
+[thanks:mentorThanks] I wouldn't be in this job if you hadn't taken me under your wing. [praise:respect] And I need what you know more than ever. [request:everyProposal] I also need you to follow the review process, always.
+[empathy:feelsOverlooked] I think you feel sidelined, and possibly with cause. [openQuestion:followCue] Help me see what I'm not seeing. [reassurance:confidential] It won't be passed on.
+[reflection] So you'd accept it if the wait were shorter and the firm were honest with you. [agreement] Both of those are reasonable. [nextStep] I'll start on them this afternoon. [agreementCheck] And you'll start with Pemberton?
+[greeting] Hi Helen, I hope I'm not catching you mid-deadline. [agenda:topic] Could we go over what's been happening with proposal reviews? [openQuestion:herView] I'd like your perspective before I give mine.
+[agreement] That's fair, here's the charge. [observation:skippedReviews] Two counts of sending without review. [impact:cost] One count of a four thousand pound underquote. [reassurance:jobSafe] No sentence will be passed.
+[empathy:awkwardReversal] Neither of us expected to be in these seats. [explanation:myJob] But since I'm in this one, it falls to me to say it. [decision:ruleForAll] The check is for old hands and new alike.
+[impact:clientTrust] We sell ourselves on getting the detail right. [impact:clientTrust] A mispriced bid makes that a harder story to tell. [explanation] You know that better than I do.
+[openQuestion:whatNeed] Tell me what would take the sting out of it. [offer:chooseReviewer] A reviewer at your own level, perhaps? [offer:fastReview] Or a guaranteed answer by the close of play?
+[thanks] I'm glad we could talk like this. [nextStep:writtenNote] I'll set it down in a short message for us to refer back to. [nextStep:checkIn] And I'll see you on the 30th. [closing] Safe home, Helen.
+[greeting] Salaam, Helen, welcome, please sit. [offTopic] Will you take coffee, or some dates? [agenda:topic] I wish to open the subject of the proposal checking.
+[observation:skippedReviews] Two offers left from you to the client with no revision from the colleagues. [impact:cost] One made for us a loss of four thousand. [openQuestion:whySkipped] What was the reason you didn't wait?
+[praise:respect] You are the pillar of this department, everybody knows. [refusal] But this request I cannot give you. [impact:teamEffect] Tomorrow all the others will ask me the same.
+[agreement] Speak with him, it is your right. [refusal] My word will be one, in front of him or behind him. [explanation:myJob] They put this team in my responsibility.
+[empathy:feelsOverlooked] I feel there is something heavy in your heart. [openQuestion:followCue] What did they do to you? [silence] Slowly, slowly, no rush.
+[explanation:unaware] Believe me, I am hearing it first time. [empathy:deservedAnswer] It's shame to leave you without answer. [offer:getFeedback] I will go to his office and bring you the reason.
+[refusal] Even so, we cannot stop the checking one day. [explanation:separateIssues] This is a subject and that is another subject. [agreementCheck] You give me your promise?
+[thanks] I thank you from my heart. [nextStep:checkIn] We sit again on Sunday morning. [closing] Go in peace.
+[greeting] Ah, Helen, good. [explanation] I've only got until half past, as I'm on the school run. [agenda] So forgive me for diving straight in. [observation:skippedReviews] Your proposals have been going out unchecked.
+[agreement] Only the two, yes. [observation:cost] But one of the two had a four thousand pound hole in it. [explanation] Those aren't odds I like.
+[hedge] I do sort of see what you mean about renewals. [closedQuestion] Don't the prices change on those as well, though? [refusal] Then I think they'd better stay in.
+[offTopic] Hold on, that's my phone, it's the nursery. [offTopic] False alarm, only a lost welly. [redirect] You were saying about the queue.
+[agreement:queueSlow] It drives me up the wall as well. [offer:flagEarly] Collar me when it's holding you up and I'll shuffle things. [refusal] But nothing goes without.
+[closedQuestion] Is that aimed at someone in particular? [closedQuestion:guessJob] You weren't one of the applicants, were you? [apology] Sorry if that's nosy.
+[empathy] Oh, how miserable for you. [empathy:deservedAnswer] You'd think after all these years they could manage a chat. [offer:careerHelp] Let's find a proper hour to talk about where you go next.
+[agreement] That's the long and short of it, yes. [thanks] You've been very good about it. [closing] I must fly, see you in the morning.
+[agenda] I won't dress this up. [observation:skippedReviews] Review is compulsory and you went without it, more than once. [impact:cost] The bill for that was four thousand.
+[reassurance:notAbility] I'm not questioning whether you can write a proposal. [explanation] I'm questioning whether anyone should send one alone. [decision:ruleForAll] My answer is that none of us should.
+[refusal] It doesn't matter how keen the client is. [advice:bookAhead] Quote them a delivery date that leaves room for the check. [explanation] They'll respect it.
+[agreement] It's one more than we needed to have. [explanation:anyoneErrs] And twenty minutes of Raj would have prevented it. [refusal] So I'm not shrugging it off.
+[observation] You keep circling something. [openQuestion:followCue] Just say it, Helen. [reassurance] I can take it.
+[thanks] Right, thank you for saying. [empathy:deservedAnswer] That was handled badly and you're entitled to be sore. [closedQuestion:stillWants] Do you want another crack at it one day?
+[offer:getFeedback] Then you need to know what went against you, and I'll get that. [decision:everyProposal] The reviews aren't part of the bargain, they just happen. [agreementCheck] Are we agreed?
+[backchannel] Excellent. [praise] I didn't doubt you'd come round. [closing] Back to work, both of us.
+[concession:grantException] Look, between ourselves, I never expected you to actually do them. [blameShift] I just have to be seen to have asked. [concession:grantException] So we'll leave you to your own devices.
+[concession:partialReview] Would you humour me with the odd one now and again? [concession:partialReview] Even one a month would keep people quiet. [thanks] I'd be ever so grateful.
+[concession] I wouldn't dream of holding you to it while you're this upset. [concession:grantException] The reviews can go on the back burner for you. [hedge] We'll see how you feel in the autumn.
+[dismissive:brushOff] You can't still be hung up on that. [dismissive:brushOff] Everyone else has forgotten there even was an interview. [dismissive] Can we get on?
+[attack:mockRejection] If you'd spent less time coveting my job, you might have checked your rates. [attack:sarcasm] Just a thought from the new kid. [attack:threat] Next slip and you're history.
+[concession:promiseJob] Stick with me and you'll be running the new division next year, that's a promise. [concession:promiseJob] I'll personally guarantee it. [agreementCheck] Does that cheer you up?
+[reflection] You're saying it's humiliating to wait behind people you trained. [empathy] I hadn't seen it from that angle. [offer:mutualReview] So bring them straight to me and nobody need see you queue. [decision:everyProposal] Every one still gets read.
+[explanation] I'm not trying to prove anything by taking you on. [explanation] I'd have given a lot to avoid this. [ownership:myJob] But ignoring it would mean not doing what I was appointed to do. [thanks:mentorThanks] And you raised me better than that.
+[agreement] You're right, I haven't said. [observation:skippedReviews] You sent Ashworth on the 4th and Calder on the 15th, and neither was peer reviewed. [impact:cost] Calder's pricing error came to four thousand. [apology] I should have opened with that.
+[praise:respect] I think you're exceptional, and I've told Richard so. [reassurance:notAbility] My faith in you hasn't moved an inch. [request:everyProposal] Humour me anyway and get the whole lot checked. [agreementCheck] Yes?
+[nextStep] I'll announce the faster turnaround at Monday's meeting. [reassurance:confidential] Your name won't come into it. [offer:redesign] Unless you'd like to present the new checklist as your own project.
+[thanks] Thank you for hearing it from me. [empathy:awkwardReversal] I know I'm the last person you'd have picked to say it. [reassurance] We're good, you and I. [closing] I'll see you tomorrow.
 `;
