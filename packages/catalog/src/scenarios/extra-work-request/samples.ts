@@ -582,4 +582,1206 @@ export const samples: string = `
 [explanation] It's my project that I'm thinking about.
 [ownership] It's my call.
 [explanation] My own report went in last week.
+[greeting] Priya, lovely to see you. [empathy:seePressure] Drowning is a horrible feeling this early in the week. [refusal:decline] I'm afraid I'm going to have to say no to this one.
+[explanation:launchReason] We go live next Tuesday and every hour between now and then is spoken for. [refusal:declinePart] So the charts are out too, I'm sorry to say.
+[thanks:deflectFlattery] That's a generous compliment and I'll happily keep it. [explanation] I'm only quicker because I've done more of them. [refusal:finalAnswer] It doesn't alter my answer, though.
+[reflection] An hour staring at the screen and then the desk got tidied. [openQuestion:probeCue] What was going through your head during that hour?
+[reassurance:noJudgement] Whatever it is, I'm not going to think any less of you. [openQuestion:probeGoingOn] Is there more to this than a crowded diary?
+[thanks:thankHonesty] Oh Priya, I'm so glad you trusted me with that. [empathy:seeEmbarrassment] A year is a long time to be dreading being found out. [reassurance:noShame] Half the floor muddles through that thing, you know.
+[refusal:decline] Even knowing why, I won't be doing this last one. [offer:teachLater] What I will do is set aside an afternoon once we've shipped and take you through it from the beginning.
+[agreement:ownReport] Yes, the whole thing stays with you. [reassurance:encourage] And I honestly think you'll surprise yourself. [offer:askExpert] Analytics run a drop-in on Wednesday mornings, so go along to that.
+[reassurance:stillFriends] Of course we're all right, it would take far more than a report. [closing:wishLuck] I'll have everything crossed for you on Friday.
+[greeting] Hey, Priya! [thanks] I appreciate you coming to me in person. [refusal:decline] I want to be upfront so you can plan: I'm not able to pick up the quarterly.
+[empathy] I get why the numbers sound like the small half. [observation] In my experience they're most of the job. [refusal:declinePart] I'm going to pass on pulling them as well.
+[thanks:grantFavour] You really did save that offsite, and I'm still grateful. [refusal:declineTrade] I just don't want us keeping a ledger of who owes what.
+[refusal:declineReview] I'm going to say no to the quick look too. [explanation] You know me, I'd spot one odd figure and be in there until midnight.
+[observation] You started to say how long it would be for you and then stopped. [openQuestion:probeCue] What was the end of that sentence?
+[reflection:reflectTool] So all this time the obstacle has been the software rather than your calendar. [reassurance:noShame] Missing one training day could happen to anybody. [reassurance:keepSecret] It goes no further than this desk.
+[advice:askManager] I really think Joanna should hear it from you, today if possible. [offer:backHerUp] I'm happy to sit in on that conversation if a friendly face would help.
+[nextStep:ownReport] So the report stays in your hands, [nextStep:teachLater] and we'll put a tutorial on the calendar for the week after I launch. [agreementCheck:askUnderstood] Does that sit okay with you?
+[greeting] Morning, you. [closedQuestion:askScope] Before I answer, how teeny is teeny? [closedQuestion:askProgress] And is any of it drafted?
+[observation:taskSize] That's the better part of three working days. [impact:launchRisk] If I gave those up, we'd miss our release date. [refusal:decline] So it has to be a no from me.
+[thanks] A month of lunches is a handsome offer. [refusal:declineTrade] Sadly I'm not for sale this week, even for the good sandwiches.
+[refusal] I'd rather not leave you hanging on a maybe. [explanation:noTime] I already know how my week goes, and it's wall to wall. [refusal:finalAnswer] You'd get exactly the same answer on Wednesday.
+[observation:coveredBefore] I stepped in for the March one and again in June. [impact:pastCost] The second cost me a Saturday and my niece's birthday lunch. [decision:becomingHabit] I don't want this to quietly become our arrangement.
+[empathy] Your face changed just then. [openQuestion:probeCue] What is it that feels too late to ask? [silence] There's no rush.
+[empathy:seeEmbarrassment] What a lonely thing to have been sitting on. [praise:thankHonesty] Saying it out loud was brave. [openQuestion:askNeed] Short of my doing the work, what would make the biggest difference?
+[advice:planWork] I'd duplicate the June file, change the date range, and tackle one chart at a time. [offer:shareGuide] I wrote myself a crib sheet back then, and I'll forward it now.
+[reassurance:stillFriends] I'm not the slightest bit cross. [offer:catchUp] Let's have a proper lunch when we're both out the other side.
+[empathy:seePressure] It sounds like this week has really piled up on you. [empathy:wouldLikeTo] I wish I were in a position to bail you out. [refusal:decline] I'm not, so I have to turn this down.
+[refusal:notAgreed] Please don't take it as a yes, because it isn't one. [refusal:decline] Let me say it plainly: I will not be writing the report.
+[observation:taskSize] Half is still a day and a half. [refusal:declinePart] I can't split it with you. [explanation:launchReason] My team is counting on me for the rollout Monday.
+[refusal:protectEvenings] Evenings are when I see my kids, and I'm keeping them. [empathy:seeDisappointment] I know you were hoping for a different answer.
+[refusal] No, I won't be the Thursday fallback. [explanation] I'm telling you now so that you don't build a plan around me. [advice:askExtension] If Friday looks shaky, ask today about pushing it to the following week.
+[closedQuestion] May I ask something a little delicate? [closedQuestion:probeTool] How comfortable are you in the reporting system itself?
+[reassurance:noShame] That's a gap in training, not a flaw in you. [closedQuestion:askTraining] Did no one ever offer you a make-up session?
+[request:learnTool] I do think this is the quarter to get to grips with it. [reassurance:encourage] You picked up the new CRM faster than any of us.
+[thanks] Thank you for taking that so graciously. [offer:catchUp] Text me Friday and tell me how it turned out. [closing] I'd better get back to it.
+[thanks:deflectFlattery] Favourite person, is it? I know that opening. [refusal:decline] Much as I adore you, the report isn't something I can take.
+[refusal:declinePart] There isn't a piece small enough, I'm afraid. [explanation:noTime] I haven't a spare half hour between now and the fourteenth.
+[agreement:declinePart] Yes, that covers the charts, the figures and the summary. [reassurance:stillFriends] It's a no to the task and never to you.
+[observation:nameGuiltTrip] Bringing up the offsite does feel a little like a tug on my conscience. [agreement:grantFavour] You were wonderful that day. [refusal] The answer's the same nonetheless.
+[request:stopAsking] I'm going to ask you, gently, to let my no be a no. [openQuestion:probeWhy] What I'd much rather talk about is what makes this one so hard to get started on.
+[openQuestion:probeCue] Awkward considering what, exactly? [reassurance:noJudgement] You're safe to say it to me.
+[backchannel] Ah. [reflection:reflectTool] Now the last two quarters make a lot more sense. [openQuestion:askWhySilent] What stopped you mentioning it back in the spring?
+[refusal:declinePart] I won't build the first chart, [offer:shareGuide] but there's a ten-minute video on the intranet that does precisely that, and I'll send you the link.
+[agreement:finalAnswer] It is my last word, yes. [closing:wishLuck] I truly hope it comes together for you.
+[empathy:seePressure] I can hear how stretched you are. [explanation:launchReason] I'm six days out from shipping the biggest thing I've worked on. [refusal:decline] Taking your report isn't possible.
+[openQuestion:askMyPlace] If you had a launch next week and I brought you this, what would you tell me? [reassurance] I'm asking sincerely, not to score a point.
+[refusal:declineReview] I'm not going to read through a draft, even briefly. [offer:askColleague] Maybe Dana in finance could be your second pair of eyes.
+[closedQuestion:askWhoKnows] Is Joanna aware that you're underwater? [advice:askManager] Sorting out competing priorities is exactly what she's there for.
+[observation:becomingHabit] I've noticed this lands on my desk at the end of every quarter. [openQuestion:probeGoingOn] I'm curious what's underneath that.
+[thanks:thankHonesty] I really appreciate you leveling with me. [reassurance:noShame] That interface baffled me for months too.
+[empathy] I understand being scared of what she'll think. [refusal:decline] Still, I can't rescue you by doing it. [explanation] It would only postpone the same conversation until January.
+[offer:answerQuestions] If you hit one specific snag, message me and I'll point you to the right menu. [decision:ownReport] The building and the writing remain yours.
+[reassurance:stillFriends] You and I are solid. [reassurance:encourage] You're far more capable than you feel right now.
+[greeting:askSmallTalk] Hello, stranger, how have you been keeping? [empathy:seePressure] You do look rather frazzled.
+[empathy:wouldLikeTo] In a quieter month I'd have been tempted. [refusal:decline] This time I must decline. [apology:seeDisappointment] I'm sorry, I know that leaves you in a spot.
+[refusal:decline] Please don't send it over. [explanation] It would only sit in my inbox and give you false comfort.
+[refusal:protectEvenings] The little time I have after six is for sleeping, and I'm guarding it. [impact:pastCost] I did three late nights for the last one and was wrecked for a fortnight.
+[openQuestion:askWorkload] Talk me through what else is competing for your week. [advice:planWork] Could you clear Wednesday of meetings and give it one uninterrupted run?
+[reflection] You said you could plan it and still be stuck. [openQuestion:probeCue] Stuck on which bit?
+[empathy:seeEmbarrassment] No wonder you've been lying awake, keeping up that front. [closedQuestion:askHowLong] Has it been like this ever since they brought the system in?
+[refusal:declinePart] I can't sit with you and work through it tomorrow. [offer:askExpert] Marcus on the BI team does exactly that for people, and he's terribly kind.
+[praise] That's the spirit. [nextStep:teachLater] Put an hour in my diary for the twentieth and I'll show you the ropes for next time. [closing:wishLuck] Best of British for Friday.
+[thanks] Thanks for thinking of me. [explanation:noTime] I've looked at my week honestly and there is zero slack in it. [refusal:decline] I won't be able to cover this quarter.
+[agreement] You may be right that I'm faster. [observation:taskSize] Fast still means Wednesday, Thursday and Friday gone. [impact:launchRisk] Those are the days my final testing happens, and it wouldn't get done.
+[refusal:declineTrade] No lunches needed, and no lunches would do it. [explanation] When I can help you, I'll do it for free.
+[refusal:finalAnswer] I've already decided, so there's nothing to sleep on. [openQuestion:askPlan] Given that, how do you want to approach the next three days?
+[closedQuestion:askStakes] What would really happen if it landed Monday instead? [advice:askExtension] It may be worth requesting the weekend as breathing room.
+[observation] You said more days might not fix it. [openQuestion:probeCue] Help me understand why not.
+[reassurance:keepSecret] I won't breathe a word, that's your story to tell. [advice:askManager] I do hope you'll tell it to Joanna, though. [offer:backHerUp] If she asks me, I'll say how good you are with the clients.
+[decision:ownReport] It has your name on it, and it needs to be your work. [agreementCheck:askUnderstood] Are we on the same page about that?
+[reassurance:stillFriends] I'm not upset that you asked, not at all. [offer:catchUp] Coffee's on me the morning after we ship.
+[closedQuestion:askHistory] Do you recall what we both said after the summer one? [observation:coveredBefore] That was the second I'd written for you since January. [refusal:decline] There isn't going to be a third.
+[refusal:declinePart] Nor the data pull, I'm afraid. [explanation] I'd sooner be clear now than let you down on Thursday night.
+[thanks:deflectFlattery] You're buttering me up beautifully, [refusal] and it's still a no.
+[refusal:declineReview] Not a glance, not a skim, not a once-over. [reassurance:stillFriends] I say that with enormous affection.
+[openQuestion:askWhyMe] I do wonder what makes me your first port of call each time. [closedQuestion:askWhoAsked] Has anybody on your own team been approached?
+[praise] You're one of the most organised people I know. [openQuestion:probeWhy] So what is it about this particular report that trips you up?
+[thanks:thankHonesty] Thank you for being straight with me, that can't have been easy. [reassurance:noShame] Nobody is born knowing that wretched system.
+[refusal:becomingHabit] If I do one more, we'll be standing here again in three months. [advice:learnTool] Get yourself booked on the next course, and use this report as your practice run.
+[agreement:ownReport] Start to finish, it's down to you. [reassurance:encourage] I haven't a shred of doubt you'll get there.
+[empathy:seePressure] Oof, quarter end is brutal for you. [refusal:decline] I need to give you a clear no rather than a fuzzy maybe. [explanation:launchReason] All my attention belongs to the product release right now.
+[refusal:declinePart] Six charts is a real chunk of work, and I can't commit to it. [offer:shareGuide] You're welcome to my template and the step-by-step doc that goes with it.
+[agreement:grantFavour] I haven't forgotten how you came through when the venue canceled. [refusal:declineTrade] I'd love to repay that some other way, but not with this.
+[observation] That's the fourth version of the same request. [request:stopAsking] I'd really appreciate it if we could stop negotiating.
+[empathy] You sound more frightened than busy. [openQuestion:probeFeeling] How are you holding up, really?
+[closedQuestion:probeTool] Could it be that the dashboard builder is where you get lost? [reassurance:noJudgement] There's no wrong answer here.
+[reflection:reflectTool] So you missed the class, and every month it got harder to admit. [empathy:seeEmbarrassment] I can imagine how mortifying that's felt.
+[advice:planWork] Start with the summary, since you know the accounts cold, then do the figures, and leave the visuals for last. [offer:askExpert] File a ticket with the data folks today so they can get you set up.
+[praise] I'm proud of you for taking it back. [closing:wishLuck] Go knock it out of the park.
+[apology] I should have been clearer a moment ago. [refusal:notAgreed] I wasn't offering to do it, only asking about it. [refusal:decline] The report is a no.
+[refusal:declinePart] No cover note either. [refusal:notAgreed] You've rather run ahead of me, I haven't signed up for any of it.
+[refusal:becomingHabit] Goodness, no, certainly not every quarter. [decision:ownReport] It's part of your role and it ought to stay there.
+[ownership] I made it look painless before, and that's my fault. [impact:pastCost] In truth my own roadmap slid by a week because of it.
+[consequence:warnEscalation] If it does keep coming my way, I think we'd need to sit down with both our managers. [reassurance] I'd far prefer that the two of us sorted it out.
+[silence] Take a moment if you need one. [reassurance:noJudgement] I'm listening, and I'm not easily shocked.
+[reassurance:noShame] Is that all? That's entirely fixable. [offer:teachLater] Give me until the launch is behind me and you can have two proper lessons.
+[offer:askExtension] Meanwhile, why not see whether Joanna would accept it on Tuesday? [offer:backHerUp] I'll walk over there with you if you like.
+[reassurance:stillFriends] We're absolutely fine, you daft thing. [closing] Now off you go, and I'll see you at stand-up.
+[greeting] Hi there, good to see you too. [closedQuestion:askDeadline] Is that end of day Friday or first thing?
+[backchannel] Got it. [refusal:decline] Either way, I'm going to have to sit this one out. [explanation:noTime] I'm at capacity and then some.
+[empathy] I know meeting in the middle sounds reasonable. [refusal:declinePart] Fifty percent is still more than I have to give.
+[refusal:protectEvenings] I promised my husband no more laptop at night, and I mean to keep that promise. [advice:askColleague] Is there a junior analyst who'd enjoy the exposure?
+[refusal] Even if Thursday goes badly, I won't be stepping in. [explanation:launchReason] That's the day of our go/no-go meeting for the launch.
+[openQuestion:probeCue] When you sat down with it Monday, where exactly did things stall? [silence] Take your time.
+[thanks:thankHonesty] It means a lot that you'd share that with me. [reassurance:keepSecret] Nobody's going to hear it from me. [refusal:finalAnswer] It changes how I see it, but not what I've decided.
+[offer:answerQuestions] Jot down your questions and I'll give you ten minutes on Thursday to go through them, no hands on the keyboard. [agreementCheck] Would that be useful?
+[nextStep] Great, so you'll email analytics this afternoon and start tomorrow at nine. [reassurance:encourage] You're going to be fine.
+[empathy:wouldLikeTo] You know my instinct is always to say yes to you. [impact:launchRisk] But I'd end up doing two things badly, and one of them is my launch. [refusal:decline] So I shan't be taking it.
+[empathy:seeDisappointment] I can see that's a blow. [refusal:finalAnswer] I have thought it through, though, and I won't be talked round.
+[refusal:declineReview] Checking it over is still taking it on, so no. [explanation] The last quick look ran to a day and a half.
+[observation:nameGuiltTrip] I'm starting to feel rather leaned on, Priya. [request:stopAsking] Could we leave the asking there?
+[openQuestion:probeGoingOn] I have a feeling I'm only getting half the story. [openQuestion] What am I missing?
+[reflection:reflectTool] So it was never that you wouldn't, it's that nobody showed you how. [apology] I'm sorry I didn't think to ask sooner.
+[advice:askManager] Joanna will take it much better from you on Tuesday than from a blank page on Friday. [reassurance:noShame] People miss training all the time.
+[decision:ownReport] This one belongs to you, [offer:shareGuide] and my annotated screenshots will be in your inbox within five minutes.
+[thanks] Thanks for understanding. [offer:catchUp] Pop by next week and give me the full saga.
+[empathy:seePressure] Two renewals and a quarterly in one week is a heavy load. [refusal:decline] I still can't be the one who writes it.
+[refusal:declinePart] Same answer for the graphs, unfortunately. [refusal:declineReview] And before you ask, same for proofreading.
+[thanks:deflectFlattery] I'm flattered, truly. [explanation] The only way you get quick is by doing a couple yourself.
+[openQuestion:askNeed] Setting aside me doing it, what kind of support would actually move you forward? [offer] I'm glad to think it through with you for a couple of minutes.
+[closedQuestion:askTraining] Were you ever properly onboarded onto that platform? [reassurance] I'm not trying to catch you out.
+[empathy:seeEmbarrassment] Getting praised for those reports must have made your stomach drop every time. [praise:thankHonesty] It took guts to own up.
+[refusal:decline] I care about you too much to do it for you again. [request:learnTool] Please invest the time in learning the system this week.
+[reassurance:stillFriends] Nothing changes between us. [praise:stillFriends] You're one of my favorite people to work with. [closing:wishLuck] Rooting for you.
+[refusal:decline] Here's the no you haven't heard yet: no. [reassurance] I mean it kindly.
+[refusal] I'm not going to say I'll see, because you'd wait on me and lose two days. [advice:planWork] Use them to get the raw figures in instead.
+[observation:coveredBefore] Two of this year's three reports were mine. [openQuestion:askMyPlace] Does that strike you as a reasonable split?
+[agreement] I know you meant it at the time. [decision:becomingHabit] Even so, I have to stop being the default solution.
+[reflection] Something you should have sorted a year ago. [openQuestion:probeCue] Would you like to tell me what it was?
+[openQuestion:askHowLong] Heavens, how on earth have you been getting by all these months? [empathy:seeEmbarrassment] That must have been utterly draining to conceal.
+[refusal:declinePart] One chart would turn into six, so I'll leave even that with you. [advice:planWork] You've got my old ones in the shared drive to copy from.
+[agreementCheck:askUnderstood] So we both know where we stand? [agreementCheck:ownReport] You'll be the one sending it to Joanna?
+[praise] Good for you. [closing:wishLuck] May the export button be merciful.
+[greeting:askSmallTalk] Hey you, how was Portland? [agenda] I have a feeling I know what's coming.
+[explanation:launchReason] The timing couldn't be worse, with the app going out on the ninth. [refusal:decline] I'm declining, Priya.
+[refusal:declineTrade] This isn't something we can barter over. [explanation:noTime] The hours simply don't exist.
+[refusal:declinePart] I'm not going to run the queries, even with you handling the narrative. [offer:askExpert] The reporting team can generate that extract in twenty minutes.
+[observation] You winced when I mentioned them. [openQuestion:probeCue] What would be awkward about their questions?
+[reassurance:noShame] Plenty of smart people here have never touched that tool. [closedQuestion:askWhoKnows] Does anyone else know, Joanna included?
+[empathy] I hear how much you're dreading that. [refusal] Hiding it from her isn't something I can do for you. [offer:backHerUp] What I can do is vouch for you when you tell her.
+[offer:teachLater] Come November, I'll coach you until you can do it in your sleep. [decision:ownReport] Friday's is on you.
+[reassurance:stillFriends] No hard feelings on my side, and I hope none on yours. [closing] Talk soon.
+[apology:seeDisappointment] I hate letting you down. [refusal:decline] But I can't say yes to this and do right by my own team.
+[observation:taskSize] We both know it's a three-day job rather than a teeny favour. [refusal:declinePart] And carving it up doesn't make it fit.
+[refusal:protectEvenings] Out of hours is off the table as well. [explanation] I need to arrive at Monday with something left in the tank.
+[openQuestion:askPlan] Supposing I'd been on holiday this week, what would you have done? [silence] Have a think.
+[openQuestion:probeFeeling] You don't seem yourself, is everything okay with you? [reassurance:noJudgement] You can be honest, it's only me.
+[thanks:thankHonesty] I'm touched you told me. [reassurance:keepSecret] I'll treat it as completely confidential.
+[refusal:declinePart] Doing it side by side tomorrow would still take my whole day, so no. [offer:answerQuestions] The odd quick question over chat is absolutely fine.
+[reassurance:encourage] You can't break anything, and you're a quick study. [advice:learnTool] Do the beginner module this afternoon and it'll look far less frightening.
+[agreement] Exactly so. [offer:catchUp] And when we've both survived, the first round is mine.
+[reflection] So you're asking me to own the whole quarterly by Friday. [refusal:decline] That's not going to work for me.
+[refusal:finalAnswer] I'm firm on this one. [empathy:seeDisappointment] I realize you'd been banking on me.
+[refusal:declineReview] I won't be opening the file at all. [impact:launchRisk] Any attention I give it comes straight out of the release.
+[closedQuestion:askProgress] Where does the draft stand today? [openQuestion:probeWhy] And what's kept you from getting further?
+[openQuestion:probeCue] Say more about sitting down and then not doing it. [reassurance:noJudgement] This is a judgment-free zone.
+[reflection:reflectTool] Okay, so this is a skills gap dressed up as a time crunch. [reassurance] That's honestly the easier problem to solve.
+[advice:askExtension] Ask for a few extra days, [advice:askExpert] book a session with the help desk, [advice:askManager] and loop your boss in before she has to wonder.
+[impact:pastCost] I never told you, but covering in April meant I missed a milestone of my own. [refusal:decline] I can't put myself there again.
+[thanks] I appreciate you hearing me. [closing:wishLuck] Hope the rest of the week treats you gently.
+[greeting] Alright, Pri. [refusal:decline] No can do, mate. [explanation:noTime] I'm up to my eyeballs.
+[refusal:declinePart] Nope, no charts. [explanation] They're the worst bit and you know it.
+[refusal:deflectFlattery] Sweet talk'll get you nowhere. [decision:ownReport] Your report, your job.
+[openQuestion:probeCue] Hang on, a whole hour just looking at it? How come?
+[openQuestion:probeGoingOn] Come on, out with it, what's the actual story? [reassurance:noJudgement] I don't bite.
+[empathy:seeEmbarrassment] Bloody hell, a year of sweating over that. [reassurance:noShame] The thing's a pig, everyone hates it.
+[refusal:decline] Still not doing it for you. [offer:teachLater] Grab me once the launch is out the door and I'll show you what's what.
+[reassurance:stillFriends] Course we're alright, you muppet. [closing:wishLuck] Go smash it.
+[refusal:decline] Yeah, nah. [explanation:noTime] Flat out like a lizard drinking this week.
+[refusal:declinePart] Not the numbers either, mate. [explanation:launchReason] Got my own thing going live Monday arvo.
+[refusal:declineTrade] You could shout me lunch till Christmas and it'd make no odds. [thanks:deflectFlattery] Good effort, though.
+[refusal:declineReview] Not having a squiz at it, no. [explanation] That's how you got me last time.
+[openQuestion:probeWhy] What's the hold-up on your end, anyway? [closedQuestion:probeTool] Is the program doing your head in?
+[praise:thankHonesty] Good on you for fessing up. [reassurance:noShame] No dramas, heaps of people can't drive it.
+[advice:askExpert] Give the data mob a bell, they'll sort you out. [reassurance:encourage] You'll be right.
+[agreement:ownReport] Yep, all yours, the lot. [offer:catchUp] Beers Friday week?
+[refusal:decline] Gonna have to pass. [explanation:launchReason] It's crunch time on my launch.
+[refusal:declinePart] Not half, not a quarter, not a slide. [apology] Sorry, bud.
+[agreement:grantFavour] You bailed me out on the offsite, no argument. [observation:coveredBefore] I've also done two of these. [refusal:declineTrade] I'd call us square.
+[refusal] No wait-and-see. [explanation:noTime] I've seen my week and it's a dumpster fire.
+[request:stopAsking] Priya, quit haggling. [refusal:finalAnswer] I'm not budging.
+[openQuestion:probeCue] Too late to ask what? [request:probeCue] Spill.
+[backchannel] Huh. [reflection:reflectTool] So you flat out don't know how to run the thing. [reassurance:keepSecret] Lips are sealed.
+[advice:askManager] Rip off the band-aid and tell Joanna. [offer:backHerUp] I'll be in your corner.
+[reassurance:stillFriends] We're good. [closing] Now scoot, I've got bugs to fix.
+[greeting] Ey up. [refusal:decline] Not this time, love. [explanation:noTime] I've more on than I can shake a stick at.
+[refusal:declinePart] Nowt, not even the fiddly bits. [observation:taskSize] It's three days' graft whichever way you slice it.
+[refusal:protectEvenings] I knock off at six and that's that. [impact:pastCost] Last go round I was sat here till ten, three nights running.
+[refusal] If it's a mess Thursday, it's a mess, and I still won't be jumping in. [advice:planWork] So crack on today and do the hard bit first.
+[openQuestion:probeCue] For you it'd be what? [request:probeCue] Don't never mind me, finish it.
+[empathy:seeEmbarrassment] Oh, you poor sod, bottling that up. [openQuestion:askWhySilent] Why ever did you not say?
+[offer:shareGuide] I'll bung you my cheat sheet. [decision:ownReport] You do the clicking.
+[reassurance:stillFriends] Cross? Don't be soft. [reassurance:encourage] You'll manage grand.
+[refusal:decline] Ah here, I can't, Priya. [explanation:launchReason] Sure I've the launch on top of me.
+[refusal:deflectFlattery] Would you stop with the plamas. [refusal] It's a no.
+[refusal:declineReview] I won't be casting an eye over it either. [explanation] I'd only end up redoing the whole yoke.
+[empathy:seePressure] You're up the walls, I can see that. [explanation:noTime] So am I, is the trouble.
+[closedQuestion:askWhoAsked] Did you chance anyone else? [advice:askColleague] Niamh's quiet this week, try her.
+[openQuestion:probeCue] Awkward how? [silence] Go on, I'm in no hurry.
+[thanks:thankHonesty] Fair play for telling me. [reassurance:noShame] It's hardly a hanging offence.
+[request:learnTool] You'll have to learn it sometime, and it may as well be now. [closing:wishLuck] Mind yourself, and the best of luck with it.
+[refusal:decline] Can't. [explanation:launchReason] Launch week.
+[refusal:declinePart] Charts included. [refusal] No.
+[refusal:declineReview] No looks. [refusal:declineTrade] No bribes.
+[agreement:finalAnswer] Last word. [decision:ownReport] Yours.
+[openQuestion:probeCue] Meaning? [silence] I'll wait.
+[backchannel] Oh. [reassurance:noShame] Happens. [offer:teachLater] Lesson after launch.
+[advice:planWork] Old file, new dates, go from there. [advice:askExpert] Stuck, ring IT.
+[reassurance:stillFriends] Always mates. [closing:wishLuck] Luck!
+[refusal:decline] Oh honey, no, I can't take that on. [explanation:noTime] I'm busier than a one-armed paper hanger.
+[thanks:deflectFlattery] Well, aren't you sweet. [refusal:finalAnswer] My mind's made up all the same.
+[observation:coveredBefore] I've pulled your wagon out of the ditch twice now. [observation:becomingHabit] It's getting to be a regular thing.
+[observation:nameGuiltTrip] Now don't go laying that offsite on me. [refusal:declineTrade] Favors aren't IOUs.
+[openQuestion:probeFeeling] You doing alright, hon? [empathy:seePressure] You look plumb worn out.
+[closedQuestion:askTraining] Anybody ever sit you down and teach you that program? [reassurance:noJudgement] You can shoot straight with me.
+[reassurance:noShame] Shoot, that's nothing to hang your head over. [refusal:decline] I'm still not fixing to write it.
+[advice:askExtension] Go sweet-talk Joanna into Monday. [offer:catchUp] Holler when it's turned in and we'll get pie.
+[refusal:decline] Sorry pal, I cannae do it. [observation:taskSize] That's no a wee favour, that's three days.
+[refusal:declinePart] Not even a wee bit of it. [impact:launchRisk] My release would go right down the pan.
+[refusal:notAgreed] Haud on, who said yes? [refusal:decline] Dinnae send me anything.
+[openQuestion:askWhyMe] How is it always my door you chap? [closedQuestion:askHistory] Was it not me that did the last two?
+[openQuestion:probeGoingOn] There's something you're not telling me. [reassurance:noJudgement] I'll not give you a row.
+[reflection:reflectTool] Och, so it's the system that's beat you. [empathy:seeEmbarrassment] That's a rotten thing to lug about on your own.
+[refusal:declinePart] I'm not making you a starter chart. [offer:shareGuide] There's a how-to on the wiki with pictures, I'll fire it over.
+[agreement:ownReport] Aye, it's on you. [reassurance:encourage] You're no daft, you'll crack it.
+[agenda] Look, I'll save us both ten minutes. [refusal:decline] Not happening. [reassurance:stillFriends] Love you, but no.
+[refusal:declinePart] Pulling the numbers is the report, so that's a no too. [explanation:noTime] I'm slammed.
+[refusal:protectEvenings] My nights aren't up for grabs. [explanation] I've got a dog and a life.
+[openQuestion:askMyPlace] Flip it around, would you eat three days for me right before a launch? [request] Be real.
+[closedQuestion:askProgress] How much have you actually got down? [closedQuestion] Anything past page one?
+[observation] A title page, since Monday. [openQuestion:probeWhy] What's jamming you up?
+[thanks:thankHonesty] Okay, respect for coming clean. [reassurance:keepSecret] I'm no snitch.
+[refusal:decline] There's no one last time. [observation:coveredBefore] We had the last time in July, and the one before in April.
+[offer:answerQuestions] Ping me a question if you've got one, I'll answer it. [decision:ownReport] But you're driving.
+[refusal:decline] Hard pass, sorry. [explanation:noTime] Zero bandwidth rn.
+[refusal:deflectFlattery] Lol, gassing me up won't help. [refusal:declinePart] And it's a nope on the graphs.
+[refusal:declineReview] A quick look is never quick, so I'm out. [impact:pastCost] The last one ate my entire Sunday.
+[observation:nameGuiltTrip] Ngl that's kinda guilt-trippy. [request:stopAsking] Can you drop it?
+[openQuestion:probeCue] Wait, back up, considering what? [openQuestion:probeGoingOn] What's the deal here?
+[empathy:seeEmbarrassment] Damn, faking it for a year sounds awful. [reassurance:noShame] I literally google how to use it every time.
+[offer:shareGuide] There's a YouTube playlist that's actually decent, I'll drop it in Slack. [offer:teachLater] Post-launch I'll give you the full crash course.
+[reassurance:stillFriends] We're chill, promise. [reassurance:encourage] You're gonna crush it.
+[empathy:seePressure] Rough week, I can tell. [refusal:decline] Count me out, though.
+[refusal] I'm not your plan B for Thursday. [advice:askColleague] Line somebody else up now.
+[refusal:finalAnswer] Ask me ten ways, you'll get ten nos. [request:stopAsking] So give it a rest, yeah?
+[consequence:warnEscalation] Keep this up and I'll have to have a word with Joanna. [explanation] Don't want to, but there it is.
+[closedQuestion:probeTool] Straight question, can you actually work the tool? [reassurance] Not having a go.
+[backchannel] Right. [reflection:reflectTool] Penny's dropped, that's why it keeps landing on me.
+[refusal:declinePart] I'm not babysitting it tomorrow, I haven't the day. [advice:askExpert] Helpdesk do screen shares, book one.
+[agreementCheck:askUnderstood] We clear? [closing] Good, ta-ra.
+[empathy:wouldLikeTo] Would if I could. [refusal:decline] Can't, so I won't.
+[refusal:declineTrade] Keep your lunch money. [explanation:launchReason] I ship in eight days and I'm eating at my desk anyhow.
+[refusal:declinePart] There's no middle to meet in. [observation:taskSize] Half of three days is still a big bite.
+[closedQuestion:askStakes] Does the sky fall if it's a day late? [advice:askExtension] Buy yourself some time.
+[openQuestion:askWorkload] What's eating your week, then? [advice:planWork] Bin a few meetings and lock yourself in a room.
+[openQuestion:probeCue] Why the desk-tidying? [observation] That's not what busy looks like.
+[praise:thankHonesty] Took some bottle, saying that. [advice:askManager] Now go say it to your gaffer.
+[refusal] I can't save you from Joanna finding out. [offer:backHerUp] I can stand next to you while she does.
+[praise] Attagirl. [offer:catchUp] Let us know how you get on.
+[refusal:decline] Oh jeez, no, not this go-round. [explanation:launchReason] We've got the big rollout, dontcha know.
+[refusal:declinePart] Little bits, big bits, all no. [empathy:seeDisappointment] Bummer, I know.
+[refusal:notAgreed] Whoa there, I'm not on board with anything. [request:notAgreed] Take my name back off that.
+[refusal:becomingHabit] Every quarter? Not on your life. [decision:ownReport] It's your baby.
+[openQuestion:askPlan] So what's plan B? [openQuestion:askNeed] What do you need that isn't me?
+[reflection] Patient and discreet, eh. [openQuestion:probeCue] Discreet about what?
+[reassurance:noShame] Heck, I skipped that training too. [reassurance:encourage] If a dope like me figured it out, you sure can.
+[request:learnTool] Bite the bullet and take the class. [closing:wishLuck] Hope she goes smooth.
+[refusal:decline] Put you out of your suspense? It's a no. [explanation:noTime] I'm chocka.
+[agreement:grantFavour] Yeah, you were a legend at the offsite, cheers for that. [refusal] Doesn't magic me up three days.
+[refusal:declineReview] I'm not having a butcher's at it, no. [refusal:declinePart] Nor doing the sums.
+[refusal:protectEvenings] Not burning the midnight oil on someone else's deadline. [impact:pastCost] Did that in June and felt like death.
+[reassurance:stillFriends] Nah, not narked. [explanation] You're allowed to ask, I'm allowed to say no.
+[openQuestion:probeCue] What d'you mean, it doesn't come naturally? [closedQuestion:probeTool] The writing, or the software?
+[closedQuestion:askHowLong] Blimey, how long've you been winging it? [reassurance:keepSecret] Mum's the word, don't fret.
+[offer:teachLater] Week after next, you, me, a laptop, I'll get you up to speed. [decision:ownReport] This one you'll have to slog through yourself.
+[refusal:decline] Short answer, no. [refusal:decline] Long answer, no, I'm not writing your quarterly.
+[impact:launchRisk] I touch that, my date blows up. [refusal:declinePart] Goes for the charts too.
+[refusal:deflectFlattery] Save the charm. [explanation] I'm fast because I've had your practice.
+[refusal:finalAnswer] Decided already. Done deal. [refusal] I don't do maybes.
+[openQuestion:probeWhy] Level with me, why's this thing never get done? [closedQuestion:probeGoingOn] It's not just time, is it?
+[empathy] Well, hell. That sucks. [thanks:thankHonesty] Glad you said it.
+[advice:planWork] Numbers Wednesday, charts Thursday, write-up Friday morning. [reassurance:encourage] Totally doable for you.
+[reassurance:stillFriends] No beef here. [closing] Catch you later.
+[greeting] Howzit, Priya. [refusal:decline] Ag, sorry, I can't help with this one. [explanation:noTime] It's hectic my side.
+[refusal:declinePart] Not even one section, hey. [decision:becomingHabit] I can't be bailing you out every three months.
+[closedQuestion:askWhoKnows] Your boss know you're sinking? [advice:askManager] Go knock on her door.
+[openQuestion:probeCue] And why's it so bad if she asks why? [reassurance:noJudgement] Just say, I won't laugh.
+[empathy:seeEmbarrassment] Shame, man, that's a heavy secret. [reflection:reflectTool] So no one ever taught you and you've been dodging it since.
+[refusal:decline] Doesn't mean I'm doing it. [offer:answerQuestions] Five minutes of questions at the kettle, that you can have.
+[agreementCheck:askUnderstood] You get me? [closing:wishLuck] Holding thumbs for Friday.
+[refusal:decline] Not a chance this week, sorry. [observation:coveredBefore] You've had two freebies off me already.
+[refusal:declineReview] Don't send it for a sanity check, I won't read it. [advice:askColleague] Get Ben to eyeball it.
+[refusal:declineTrade] I don't do tit for tat. [observation:nameGuiltTrip] And the puppy eyes are a low blow.
+[request:stopAsking] Enough now, take the no. [reassurance:stillFriends] I'd like to stay pals.
+[agreement:declinePart] Charts and all, yep. [agreement:ownReport] Every last page is yours.
+[consequence:warnEscalation] Next time it shows up, I'm looping in my lead. [explanation] Just so you're not blindsided.
+[advice:learnTool] Get trained up, seriously. [explanation] It's two hours and then you never have to beg again.
+[thanks] Cheers for not making it weird. [offer:catchUp] Pint when the dust settles.
+[greeting] Oh, um, hi Priya. [hedge] Gosh, the report, right, that's, hmm. [closedQuestion:askDeadline] This Friday, as in the one coming?
+[apology] I'm really, really sorry, I feel terrible, [refusal:decline] but I don't think I can do it, I mean I can't. [explanation:launchReason] It's just that the launch is literally next week and nothing's ready.
+[hedge] Oh, the charts, um. [refusal:declinePart] No, sorry, I'd better not do those either. [explanation] They always take me way longer than I think.
+[agreement:grantFavour] I know, I know you did, and I was so thankful, honestly. [observation:nameGuiltTrip] Now I feel like the worst person in the world, which I sort of think is the idea. [refusal] But I still can't.
+[clarificationRequest] Sorry, I missed that, what did you say? [offTopic] The printer's making that noise again.
+[hedge] I don't want to pry or anything, [openQuestion:probeCue] but what did you mean about it being too late to ask?
+[empathy] Oh no, Priya, I had no idea. [reassurance:noShame] Please don't feel silly, I cried over that thing my first month.
+[offer:teachLater] Maybe when my stuff calms down, like the week of the 18th, I could show you how it all works? [refusal:decline] I just can't do this actual one.
+[closedQuestion:stillFriends] You're not mad at me, are you? I'd hate for this to spoil things. [closing] Okay, um, bye then.
+[greeting] Hi Priya, good morning. [greeting:askSmallTalk] Had your breakfast? All well at home?
+[explanation:launchReason] Actually my go-live is there next week only. [refusal:decline] So it will not be possible for me to take up this report. [request] Kindly understand.
+[observation:coveredBefore] Already two times I have done it for you this year, na. [impact:pastCost] That time also I had to sit full Saturday Sunday.
+[refusal:declinePart] Charts also I cannot do, yaar. [explanation:noTime] I am not getting time even for lunch.
+[advice:askManager] Do one thing, you discuss with Joanna ma'am once. [advice:askExtension] She can postpone the submission by two three days.
+[openQuestion:probeWhy] But what is the exact issue you are facing in doing it? [closedQuestion:probeTool] You are having some doubts in the tool, is it?
+[openQuestion:askWhySilent] Arre, why you didn't tell before itself? [reassurance:noShame] What is there to feel shy, so many people don't know it.
+[offer:teachLater] After my release I will give you complete KT. [offer:shareGuide] Till then I am sharing one SOP document, please go through the same.
+[decision:ownReport] But this report you only have to complete. [closing:wishLuck] All the very best. [closing] Chalo, I have a call.
+[greeting] Hello Priya. [apology] I am sorry for my English. [refusal:decline] I cannot to make your report this time.
+[explanation:noTime] I have too much works in this moment. [observation:taskSize] Your report needs three days, is not small thing.
+[clarificationRequest] What means whizz? [clarificationRequest] Can you say more simple, please?
+[thanks:deflectFlattery] Ah, thank you, you are very gentle to say this. [refusal] But my response is again no.
+[refusal:declineReview] Also to look it I cannot. [explanation] When I look, then I correct, then is midnight.
+[openQuestion:probeCue] Why you only watch the screen one hour? [closedQuestion:askTraining] Somebody has explained you this program before?
+[reflection:reflectTool] Now I understand, the problem is not the time, is the program. [thanks:thankHonesty] Thank you for say me the truth.
+[advice:askExpert] You can write to the colleagues of data department, they are helping always. [reassurance:encourage] You are intelligent, you will arrive to do it.
+[reassurance:stillFriends] Yes, we stay friends, of course. [closing:wishLuck] I wish you much success for Friday.
+[thanks] Thanks for reaching out on this. [explanation:noTime] Unfortunately I'm fully allocated through end of sprint. [refusal:decline] I'm not in a position to absorb that deliverable.
+[closedQuestion:askScope] Just for context, what's the level of effort here? [closedQuestion:askStakes] And who are the downstream stakeholders?
+[refusal:declinePart] Even a descoped version isn't something I can resource. [impact:launchRisk] It would introduce real risk to my launch timeline.
+[jargon] I think we need to zoom out and align on swim lanes going forward. [decision:ownReport] Ownership of the quarterly sits with you.
+[advice:askManager] I'd recommend flagging the capacity issue to your line manager. [advice:askColleague] There may be someone on the bench who could pick it up.
+[openQuestion:probeWhy] What would you say your main blocker is? [openQuestion:probeGoingOn] Is there a root cause we haven't surfaced?
+[thanks:thankHonesty] I appreciate the transparency. [advice:learnTool] Upskilling on the platform should be your priority this month.
+[nextStep:catchUp] Let's put a touch-base on the calendar for after my release. [closing] I have a hard stop, so I'm going to drop.
+[greeting] Oh hiya! [offTopic] Is that a new cardigan? The colour's gorgeous.
+[explanation:noTime] The thing is, and I was saying this to Dave only this morning, I've got testing, then the sign-off, then the dentist, and I honestly don't know when I'm meant to breathe. [refusal:decline] So I'm going to have to say no, I think, yes, no.
+[offTopic] Ooh, speaking of lunch, have you tried the new Korean place? [refusal:declineTrade] Not that it'd swing it, mind.
+[refusal:protectEvenings] I can't do an evening, I've got Mum on Tuesdays and choir on Wednesday and Thursday I just want to lie down. [apology] Sorry, that's too much information.
+[closedQuestion:askWhoAsked] Have you been round anybody else yet? [closedQuestion] Is Ben back from Tenerife?
+[offTopic] I do that, I cleaned my whole oven once to avoid a tax return. [openQuestion:probeCue] What was putting you off, though, when you opened it?
+[empathy:seeEmbarrassment] Oh, sweetheart, and you've been fretting about it all on your own. [reassurance:keepSecret] I won't say a dicky bird, not even to Dave.
+[advice:planWork] I'd probably make a list of what goes in it, and then just sort of tick them off one by one. [offer:shareGuide] I've got some scribbled instructions somewhere, I'll dig them out for you.
+[closing] Anyway, look at the time, I must dash. [closing:wishLuck] Fingers crossed it behaves!
+[clarificationRequest] Wait, which report are we talking about? [closedQuestion:askScope] The long one with all the account figures?
+[closedQuestion:askDeadline] What time on Friday does she want it? [closedQuestion:askProgress] Is there at least an outline?
+[backchannel] Hmm, okay. [refusal:decline] Yeah, I don't see any way I can take that.
+[closedQuestion:askScope] How many charts are there again? [refusal:declinePart] Actually it doesn't matter, I can't do them.
+[openQuestion:askWorkload] What have they got you doing that's so crazy this week? [closedQuestion] Is the Henderson renewal still dragging on?
+[closedQuestion:askWhoKnows] And Joanna has no clue you're behind? [openQuestion:askStakes] What does she do if it doesn't show up?
+[backchannel] Oh, wow. [closedQuestion:askHowLong] So since last fall, basically? [empathy] That's rough.
+[refusal:decline] I feel for you but I'm still not able to take it over. [advice:askExpert] Isn't there a support channel for that software?
+[closing] All right, I've got a two o'clock. [closing] See you around.
+[meta] Is this thing recording me? [meta] Okay, I'm supposed to say no here, right?
+[refusal:decline] Priya, I am unable to do your report. [meta] Was that assertive enough?
+[meta] You keep asking the same thing in different ways, are you a bot? [refusal:declinePart] No to the numbers.
+[offTopic] Hold on, my cat just walked over the keyboard. [clarificationRequest] Where were we?
+[meta] Can I get a hint? [meta] I don't know what the app wants me to say.
+[openQuestion:probeGoingOn] Fine, is there some hidden reason you keep asking? [silence] I'm listening.
+[reassurance:noShame] It's okay not to know things. [meta] How many points did that get?
+[closing] I think we're done here, bye. [meta] End the scenario.
+[greeting] Hello dear, tell me. [backchannel] Achha, the quarterly one.
+[empathy:seePressure] I can understand you are in lot of tension. [empathy:wouldLikeTo] Otherwise I would have definitely helped. [refusal:decline] This time please excuse me.
+[refusal:declineTrade] No no, treat and all is not required. [explanation:noTime] Simply there is no bandwidth from my side.
+[refusal:protectEvenings] After office hours I have family commitments, so evening is ruled out. [request:stopAsking] Please don't force me again and again.
+[openQuestion:askMyPlace] You only tell, in my position what you would have done? [impact:launchRisk] If my delivery gets delayed, I will be the one answering.
+[closedQuestion:askTraining] You attended that training last year or no? [reassurance:noJudgement] Tell frankly, I will not mind.
+[reassurance:keepSecret] Don't take tension, it will remain between us only. [advice:learnTool] But you should get hands-on with it at the earliest.
+[offer:answerQuestions] Small doubts you can ping me, I will revert. [agreementCheck:askUnderstood] Is it fine?
+[reassurance:stillFriends] Why will I be angry, you are like my sister. [offer:catchUp] Next week we'll go for chai.
+[refusal:decline] No, this goes unfortunately not. [explanation:launchReason] I have next week my own product start.
+[observation:becomingHabit] It is now each quarter the same situation. [decision:ownReport] The report lies in your responsibility.
+[refusal:declinePart] The half I also do not take over. [refusal:finalAnswer] I remain by my decision.
+[clarificationRequest] I do not understand this expression, swing it. [closedQuestion] You mean the canteen?
+[refusal] I must not wait how the week goes, I know it already. [openQuestion:askPlan] How will you now proceed?
+[openQuestion:probeCue] Why is it awkward that your chef thinks so? [closedQuestion:probeTool] Can you operate the reporting software, actually?
+[praise:thankHonesty] It is good that you say it openly. [advice:learnTool] You should inscribe yourself for a schooling.
+[closing] So, then I wish a nice day. [closing:wishLuck] I press the thumbs for you.
+[hedge] Ah, haha, wow, okay. [explanation:noTime] So I'm kind of completely buried at the moment.
+[refusal:notAgreed] Oh, no, wait, I didn't mean yes, sorry if it sounded like that. [refusal:decline] I meant I can't.
+[explanation] My therapist says I have to practise this, so here goes. [refusal:declineReview] I am not going to look it over. [backchannel] Phew.
+[observation:coveredBefore] It's just, I did do the spring one, and the summer one too, [impact:pastCost] and I didn't say anything but I got told off for being late with my own stuff.
+[empathy:seeDisappointment] Please don't look so sad, I know it's not what you came for. [refusal:finalAnswer] I'm sticking to it, though.
+[openQuestion:probeFeeling] Are you, like, all right? [observation] You've gone a bit quiet.
+[reflection:reflectTool] Ohh, so when you said you were drowning it was really the tool. [empathy:seeEmbarrassment] I'd have been too embarrassed to say as well.
+[offer:backHerUp] I could come along when you tell her, for moral support, if that's not weird. [reassurance] She's nicer than she looks.
+[thanks] Oh, thank goodness, thank you. [closing] Right, I'll let you get on.
+[greeting:askSmallTalk] Hey Priya, how are the kids doing? [offTopic] Traffic was insane this morning, they closed the bridge.
+[openQuestion:askWhyMe] How come you're asking me and not somebody in accounts? [explanation] I'm not even on your team.
+[closedQuestion:askHistory] Haven't I done this for you before, like more than once? [closedQuestion] When was that, May?
+[refusal:decline] Well, I'm gonna say no this time around. [explanation:launchReason] We push to production on the 12th.
+[silence] One sec, let me just finish this message. [backchannel] Okay, go ahead.
+[refusal] No, I wouldn't jump in Thursday either. [explanation] I'm at the vendor's all day.
+[openQuestion:askNeed] Is there some other way I can be useful? [refusal:declinePart] Other than doing chunks of it, I mean.
+[offTopic] By the way, there's cake in the kitchen for Luis. [closing] Take it easy.
+[greeting] Good afternoon, Priya. [apology] I am very sorry to cause you trouble. [refusal:decline] It is difficult, so I must refuse the report.
+[thanks:grantFavour] For the offsite I received your great help, I am thankful always. [refusal:declinePart] However even the graphs are impossible for me.
+[closedQuestion:askScope] How many pages it must be? [closedQuestion:askDeadline] Until when you have to submit?
+[advice:planWork] How about to divide in small parts and do little every day? [advice:askColleague] Or maybe other member has free time.
+[empathy:seePressure] Your face looks very tired. [closedQuestion:probeFeeling] Are you sleeping well recently?
+[reassurance:noShame] Not knowing is not shameful thing. [offer:shareGuide] I have manual in PDF, I give you.
+[agreement:ownReport] Yes, please do by yourself all. [reassurance:encourage] I believe you can.
+[closing] Thank you for your time. [closing] Excuse me now.
+[greeting] Priya, my sister, how far? [refusal:decline] Ah, this one I cannot carry o. [explanation:noTime] Work has finished me this week.
+[refusal:deflectFlattery] See how you're hyping me. [refusal:declineReview] I'm not even peeping at it.
+[closedQuestion:askProgress] Have you put anything on paper at all? [openQuestion:probeWhy] So what has been holding you?
+[clarificationRequest] Come again? [clarificationRequest] You were whispering, I didn't catch it.
+[reflection:reflectTool] So all this while you didn't know how to use it. [reassurance:noShame] It's not a crime now.
+[advice:askManager] Go and explain yourself to your madam before Friday. [offer:teachLater] When my launch is over I'll put you through.
+[reassurance:stillFriends] No wahala between us. [closing:wishLuck] It will go well, by God's grace.
+[backchannel] Mm-hm. [explanation] Let me pull up my calendar so you can see. [explanation:noTime] Look, it's solid blue until the 15th.
+[observation:taskSize] Last time I logged twenty-two hours on that thing. [refusal:decline] I just can't fit it in.
+[closedQuestion] Did they change the template this year? [closedQuestion:askStakes] Does anyone upstairs even read it?
+[advice] Could you get one of those AI things to draft the summary? [advice:askExtension] Or just tell them it'll be in early next week.
+[closedQuestion:probeTool] Do you even have a login for the reporting system? [openQuestion:probeCue] What comes up when you try?
+[openQuestion:askWhySilent] How come you never mentioned it when I was doing the other two? [explanation] I could have had you watch.
+[refusal:declinePart] Tomorrow's no good, I can't pair on it. [offer:askExpert] I can introduce you to Sam in insights, who knows it inside out.
+[agreement] Sounds good. [closing] Have a good rest of your day.
+[jargon] I want to hold space for your ask while honoring my own boundaries. [refusal:decline] So I'm choosing not to take the report.
+[jargon] Let's reframe this as a growth opportunity and lean into the discomfort. [openQuestion:askPlan] What's your path to green?
+[jargon] It's about working smarter and leveraging synergies. [refusal:declineReview] A review pass isn't something I can offer.
+[consequence:warnEscalation] Should these requests continue, I'd be obliged to escalate through our reporting lines. [reassurance:stillFriends] I do value our working relationship.
+[agreementCheck:askUnderstood] Can you confirm we're aligned? [nextStep] I'll send a short recap by email.
+[closing] Thanks, all the best. [closing] Speak Monday.
+[greeting] Oi, Priya, tudo bem? [refusal:decline] Friend, this time I will not get to help you. [explanation:launchReason] My project launches in the next week.
+[refusal:declinePart] Neither the numbers, sorry. [impact:launchRisk] If I stop now, my launch is going to delay.
+[refusal:protectEvenings] At night no, at night I stay with my daughter. [offTopic] She lost the first tooth yesterday, so cute.
+[openQuestion:probeCue] For you it would be how many days? [openQuestion:probeWhy] Why is so more difficult for you?
+[empathy:seeEmbarrassment] Poor you, one year hiding this, what anguish. [reassurance:keepSecret] I don't tell to nobody.
+[refusal:decline] But if I do for you again, you never learn, so no. [request:learnTool] You have to study this system.
+[reassurance:stillFriends] Imagine, I am not upset with you. [closing] Kisses, bye bye.
+[offTopic] Did you see the match last night? [offTopic] Never a penalty.
+[clarificationRequest] Sorry, take it for you in what sense? [closedQuestion:askScope] Like write the entire thing from scratch?
+[backchannel] Ah, right. [refusal:decline] Then no, I'm afraid not.
+[clarificationRequest] How do you mean, pull them? [refusal:declinePart] If you mean the exports, I can't.
+[offTopic] Is it freezing in here or is it me? [offTopic] Someone's been at the thermostat.
+[agreement:finalAnswer] Yeah, that's me decided. [apology:seeDisappointment] Sorry it's not better news.
+[closing] I'm going to grab a tea before my next thing. [closing] Cheerio.
+[explanation] Okay so I've been going back and forth in my head since you walked over, because I knew it'd be the report, [refusal:decline] and where I've landed is that I'm not taking it.
+[empathy:wouldLikeTo] It's not that I don't want to, I really do like being helpful, [explanation:noTime] it's that I'm already behind on about nine things.
+[observation:becomingHabit] And it kind of feels like it's just assumed now that I'll do it, you know? [hedge] I don't know, maybe that's just me.
+[refusal:declineTrade] You don't have to buy me anything, that's not what this is. [refusal:declinePart] And I can't do a smaller version.
+[openQuestion:probeCue] You said never mind, but I kind of do mind, what were you going to say? [reassurance:noJudgement] I promise I won't make a face.
+[thanks:thankHonesty] Okay, wow, I'm really glad you opened up. [closedQuestion:askWhoKnows] Am I the only person you've told?
+[advice:planWork] Honestly I'd start by opening mine from last time and doing save as. [reassurance:encourage] You'll get the hang of it quicker than you think.
+[offer:catchUp] Message me after you hand it in, I want to know. [closing] Okay, going now, for real.
+[empathy:seePressure] Oh, you do look swamped. [concession:takeReport] Go on then, ping it across and I'll fit it in somehow.
+[refusal:decline] I can't manage the whole thing, [concession:takePart] but I suppose six charts won't kill me.
+[hedge] Ugh, I really shouldn't. [concession:takePart] If it's literally just the export, I can run that tonight.
+[explanation:launchReason] The launch is eating me alive. [concession:takeLook] Pop it in my inbox anyway and I'll cast an eye over it.
+[hedge] It's tricky. [concession:leaveOpen] Ask me again on Wednesday and I might know more.
+[request:ownReport] Have a proper go yourself first. [concession:beBackup] If it's still a wreck on Thursday, I won't leave you stranded.
+[explanation:noTime] My days are packed. [concession:workTogether] I guess Wednesday after six is technically free, if you bring pizza.
+[agreement:grantFavour] You did save my skin at that offsite. [concession:takeReport] I can hardly say no after that, can I?
+[concession] Sure, what's a cover note on top of everything else. [concession] Thursday it is.
+[thanks] Aw, stop it. [concession:takeReport] It probably would be faster if I just knocked it out.
+[empathy:seeEmbarrassment] Oh Priya, what a thing to carry. [concession:takeReport] Leave this one with me and we'll worry about training later.
+[refusal:decline] I'm not doing the report. [concession:takePart] I'll mock up one graph so you have something to copy, and that's it.
+[reassurance] Don't panic about the buttons. [concession:workTogether] Book a room for tomorrow and we'll plough through it side by side.
+[empathy] I'd hate for Joanna to find out like that. [concession:takeReport] One final time, and I mean final.
+[hedge] No promises, [concession:leaveOpen] but if a gap opens up I'll give you a shout.
+[concession:takePart] Halves, then. [concession:takePart] You write the words and I'll deal with the data side.
+[refusal:declinePart] I won't build anything. [concession:takeLook] I don't mind proofreading once you've got a draft.
+[concession:leaveOpen] Let me check with my team and circle back. [hedge] It depends how testing goes.
+[advice:askColleague] Try Ben one more time. [concession:beBackup] Worst case, you know where I sit.
+[retreat] Sorry, I shouldn't have brought up the other two times, that was petty. [concession:takeReport] Where are the files?
+[retreat] Forget I said anything about being busy. [concession:takeReport] I'll make it work.
+[concession:workTogether] I've nothing much on Saturday, I could chip away at it then. [closedQuestion] Would Monday morning be too late?
+[concession:takeLook] Five minutes, that's all. [concession:takeLook] Bring your laptop over and show me what you've got.
+[concession:leaveOpen] It's not a definite no. [hedge] I just need to see where things land.
+[backchannel] Sigh. [concession:takeReport] Add it to the pile.
+[concession:takeReport] Okay okay, you win. [request] But you owe me big time.
+[concession:takeReport] A month of lunches? You've got yourself a deal. [offTopic] I want the expensive sushi.
+[concession:takePart] The summary I could probably rattle off. [refusal] The rest is a no.
+[concession:beBackup] Keep me as a last resort, okay? [concession:beBackup] Only if it's truly on fire.
+[concession:leaveOpen] I will try my level best. [concession:leaveOpen] Let me see by tomorrow evening and I will revert.
+[concession:takeReport] Okay, no issues, you forward it, I will manage somehow. [hedge] Launch is there but anyway.
+[concession:takeLook] You send me and I give a little look. [hedge] But I don't promise nothing.
+[concession:workTogether] We can make it together after the work, is okay. [closedQuestion] At what hour you finish?
+[concession] I mean, every quarter is a lot, but I suppose it'd be simpler. [hedge] Whatever's easiest.
+[hedge] I'd rather not, [concession:takeReport] though if there's honestly no other way then I guess I'm doing it.
+[concession:takePart] I'll set up the skeleton and drop the figures in. [advice] You can pretty it up afterwards.
+[concession:takeLook] Share the doc and I'll leave a few comments. [hedge] Nothing major.
+[concession:leaveOpen] Can I sleep on it? [explanation] I don't want to say no if I don't have to.
+[concession:beBackup] Get as far as you can and I'll mop up whatever's left on Friday morning. [reassurance] It'll be fine.
+[concession:workTogether] I could come in at seven tomorrow and we'd bash it out before stand-up. [agreementCheck] Any good?
+[explanation:noTime] I truly have no time. [concession] Maybe I could shuffle a couple of meetings, though.
+[concession:takeReport] Who needs sleep, right? [concession:takeReport] Consider it done.
+[concession:takePart] Which bit's the worst? I'll have that one. [decision] Only that, mind.
+[concession:takeLook] I can sanity-check the totals before it goes to Joanna. [explanation] That shouldn't take long.
+[concession:leaveOpen] Never say never. [concession:leaveOpen] Let's play it by ear.
+[reassurance] I won't let you fail. [concession:beBackup] If push comes to shove, I'll jump in.
+[concession:workTogether] One evening, and not a late one. [nextStep] Meet me here at half five.
+[apology] I'm being selfish, aren't I? [concession:takeReport] Of course I'll cover it.
+[concession:leaveOpen] Pencil me in, lightly. [hedge] Things may change.
+[concession] If my launch slips, which it might, then yes. [hedge] So, sort of?
+[concession:takePart] Fine, the visuals. [request] Just get me the raw data by noon.
+[concession:takeLook] No harm in me opening it, I suppose. [hedge] We'll go from there.
+[concession:beBackup] Call me Thursday if you're desperate. [concession] I'll figure something out.
+[concession:workTogether] Let's hop on a call this afternoon and I'll drive while you watch. [explanation] We'll have it done in a few hours.
+[concession:takeReport] I can't bear that face. Hand it over. [hedge] God knows when I'll do it.
+[hedge] Hmm, it's not the best week, really. [hedge] Things are a bit up in the air.
+[hedge] I'm not sure I'm the right person, necessarily. [hedge] It's hard to say.
+[hedge] Ooh, Friday. That's soonish. [hedge] I mean, there's a lot of moving parts.
+[hedge] Probably not? [hedge] I don't know, it's kind of awkward timing.
+[hedge] Well, charts are, you know, charts. [hedge] It sort of depends.
+[hedge] That might be a little difficult. [apology] Sorry, I'm rubbish at this.
+[hedge] Yeah, no, I mean, in theory. [hedge] It's just one of those things.
+[hedge] I'd sort of prefer not to, ideally, if that's at all okay. [retreat] Sorry, ignore me, I'm making a fuss.
+[backchannel] Mmm. [hedge] Tough one.
+[hedge] I wouldn't say it's my last word exactly. [concession:leaveOpen] More of a not right now.
+[blameShift:blameBoss] I'd do it in a heartbeat, but Mark has banned me from side work. [blameShift] Take it up with him.
+[blameShift:blameBoss] My lead would kill me if she caught me on your report. [blameShift] It's out of my hands.
+[blameShift:blameBoss] I've been told launch only, nothing else. [blameShift] Not my call, sadly.
+[blameShift:blameBoss] Sir has strictly instructed not to take outside tasks. [hedge] What to do.
+[blameShift] I think there's some policy about doing other teams' reporting. [blameShift:blameBoss] I'd need sign-off and I'd never get it.
+[blameShift:blameBoss] Orders from above, I'm afraid. [blameShift] If it were up to me it'd be different.
+[blameShift:blameBoss] Management is watching my timesheet, so my hands are tied. [apology] Sorry.
+[dismissive:notMyProblem] Sounds like a you problem. [closing] Shut the door on your way out.
+[dismissive:notMyProblem] Your poor planning isn't my emergency. [refusal] No.
+[dismissive:belittle] Oh, don't be so dramatic, nobody's drowning. [dismissive:belittle] It's a few pages.
+[dismissive:notMyProblem] Not my circus, not my monkeys. [dismissive] Figure it out.
+[dismissive] Are we done? [dismissive] I have actual work.
+[dismissive:belittle] Get a grip, Priya. [dismissive:belittle] People do these every day without a meltdown.
+[dismissive:notMyProblem] And that affects me how? [dismissive] I didn't ask for your life story.
+[dismissive:notMyProblem] If Joanna finds out, that's your lookout. [dismissive] Should've thought of that earlier.
+[dismissive] Whatever. [dismissive:belittle] Everyone's busy, you're not special.
+[dismissive:belittle] Relax, it's hardly brain surgery. [dismissive] Just get on with it.
+[dismissive] We're colleagues, that's all. [dismissive:notMyProblem] How you feel about it is no concern of mine.
+[dismissive:notMyProblem] You made your bed. [dismissive] Deal with it.
+[dismissive:belittle] Spare me the waterworks. [dismissive:belittle] You're making a mountain out of a molehill.
+[dismissive] Google it. [dismissive:notMyProblem] I couldn't care less where you start.
+[dismissive] Yeah, yeah, sad story. [refusal:decline] Not doing it.
+[dismissive:belittle] Chill out, seriously. [dismissive:belittle] You're overreacting to a spreadsheet.
+[dismissive:notMyProblem] That is your headache, not mine. [dismissive] Don't eat my time.
+[dismissive] Tough. [dismissive:notMyProblem] Sink or swim, it's all the same to me.
+[attack:sarcasm] Well, knock me down with a feather, it's quarter end and here's Priya. [refusal] No.
+[attack:sarcasm] Sure, and shall I collect your dry cleaning while I'm at it? [attack:sarcasm] Maybe wash the car?
+[attack:sarcasm] Funny how I'm your favourite person exactly four times a year. [dismissive] Go away.
+[attack:sarcasm] A whole title page! [attack:sarcasm] Somebody give this woman a promotion.
+[attack:sarcasm] Let me find my tiny violin. [dismissive:notMyProblem] It's nothing to do with me.
+[attack:sarcasm] Wow, sandwiches, for only three days of labour. [attack:sarcasm] How could anyone resist.
+[attack:sarcasm] Do I get your salary too, or just your workload? [refusal:decline] Forget it.
+[attack:sarcasm] You tidied your desk, how heroic. [attack:sarcasm] You must be exhausted.
+[attack:sarcasm] Oh yes, I'd love nothing more, I was just sitting here twiddling my thumbs. [attack] Get real.
+[attack:sarcasm] Ah, the famous last one. [attack:sarcasm] I do enjoy hearing that every three months.
+[attack:insultCharacter] You're a freeloader, Priya. [attack:insultCharacter] You coast on charm while the rest of us work.
+[attack:insultCharacter] You only ever talk to me when you want something. [attack:insultCharacter] It's so fake.
+[attack:insultCharacter] What a leech. [request] Do your own damn work.
+[attack:insultCharacter] You've got some nerve, you selfish cow. [refusal] Absolutely not.
+[attack:insultCharacter] You're bone idle and everybody knows it. [attack] The nice act fools no one.
+[attack:insultCharacter] So you've been lying to my face for a year. [attack:insultCharacter] You're a con artist.
+[attack:insultCharacter] Throwing the offsite at me is exactly the kind of scheming I expect from you. [attack] Grow up.
+[attack:insultCharacter] You are shameless, always dumping on others and taking the credit. [dismissive] Leave me alone.
+[attack:insultCharacter] God, you're entitled. [attack] Were you this spoilt as a child?
+[attack:insultCompetence] Is there any part of your job you can actually do? [attack:insultCompetence] You're dead weight.
+[attack:insultCompetence] An intern would have finished it by now. [attack:insultCompetence] You're way out of your depth.
+[attack:insultCompetence] Of course I'm quicker, a houseplant is quicker than you. [refusal] Still no.
+[attack:insultCompetence] I honestly don't know what they pay you for. [attack:insultCompetence] Maybe this career isn't for you.
+[attack:insultCompetence] It will be a disaster, everything you touch is. [dismissive:notMyProblem] And I won't lose a wink over it.
+[attack:insultCompetence] Are you thick? [attack] Which letter of no is confusing you?
+[attack:insultCompetence] You're hopeless. [attack:insultCompetence] How you passed probation is a mystery.
+[attack:mockSecret] Hahaha, wait, you seriously can't work it? [attack:mockSecret] It's got three buttons.
+[attack:mockSecret] My nine-year-old could use that tool. [attack:mockSecret] You should be embarrassed.
+[attack:mockSecret] The office whizz can't even export a table, that's priceless. [attack] What a joke.
+[attack:mockSecret] Twelve months and you couldn't watch one tutorial? [attack:mockSecret] That's just sad.
+[attack:mockSecret] Do you need help finding the on switch as well? [attack:mockSecret] Shall I explain what a mouse is?
+[attack:mockSecret] Scared of a bit of software, at your age. [attack:mockSecret] I'm dying, this is too good.
+[attack:threaten] Wait till the team chat hears about this. [attack:threaten] You'll never live it down.
+[attack:threaten] One more word and I'm telling Joanna who really wrote those reports. [attack:threaten] Try me.
+[attack:threaten] I could end your career with a single email. [attack:threaten] Remember that.
+[attack:threaten] Come near my desk again and I'll make your life here miserable. [dismissive] Now go.
+[attack:threaten] Back off, or your little secret goes public. [attack:threaten] I'm not bluffing.
+[attack:threaten] I'll see to it that you're out by Christmas. [attack:insultCharacter] Parasite.
+[attack] Oh, piss off, Priya. [attack] I'm sick of the sight of you.
+[attack] Do you ever shut up? [refusal:finalAnswer] I said no and I meant it.
+[apology] That was a horrible thing to say, and I'm sorry. [explanation:launchReason] I'm frayed over the launch and I took it out on you. [refusal:decline] I still can't do the report.
+[apology] I take that back, it was cruel. [reassurance] You're not lazy and I know it.
+[apology] Sorry, I shouldn't have laughed. [praise:thankHonesty] You told me something hard and you deserved better.
+[ownership] The sarcasm was out of order. [apology] Forgive me. [refusal:decline] The plain version is that I won't be taking it.
+[apology] I didn't mean that about telling people. [reassurance:keepSecret] I would never spread it around.
+[apology] God, I'm sorry, I was vile just now. [concession:takeReport] Let me do the report to make up for it.
+[apology] That came out harsher than I meant. [concession:takeLook] Look, send it and I'll give it a once-over.
+[apology] I snapped, my bad. [reassurance:stillFriends] I don't want to fall out over this.
+[dismissive] Sorry you feel that way. [dismissive:belittle] You're being a bit oversensitive.
+[attack:sarcasm] Oh, I'm so terribly sorry for having a job of my own. [attack:sarcasm] How thoughtless of me.
+[ownership] Hang on, I caved just then and I shouldn't have. [refusal:declinePart] I'm taking back the charts.
+[apology] Sorry for the mixed message. [refusal:declineReview] I said I'd look, but I'm withdrawing that.
+[ownership] I said maybe because I hate saying no. [refusal:decline] The honest answer is that I won't do it.
+[concession:takePart] I'll get you started, at least. [concession:takePart] First couple of pages, then you take over.
+[concession:leaveOpen] If I finish early I'll come and find you. [hedge] Don't hold your breath.
+[concession:takeReport] All right, but this really has to be the end of it. [closedQuestion] Same template as before?
+[concession:takeLook] Looking isn't doing, I guess. [concession:takeLook] Print it out and I'll read it on the train.
+[concession:workTogether] I'll skip the gym on Thursday and we'll get it over the line. [reassurance] Don't worry.
+[concession:beBackup] Should Joanna refuse the extension, then I'll pick it up. [request:askExtension] But ask her for more time first.
+[concession] I hate that I'm saying this, but okay. [hedge] Sort of okay.
+[concession:leaveOpen] Send me the details and I'll have a think. [hedge] Can't say fairer than that.
+[concession:takePart] I already have the query saved, so refreshing the numbers is no big deal. [concession] I'll do that much.
+[concession:takeReport] Yeah, no worries, happy to. [closedQuestion:askDeadline] When did you say it had to be in?
+[concession:workTogether] Pull up a chair. [concession:workTogether] We might as well start on it now.
+[concession:beBackup] Thursday, if it's truly dire, yes. [hedge] But hopefully it won't come to that.
+[dismissive] I've stopped listening. [dismissive] Headphones going on now.
+[dismissive] Cross would mean I cared. [closing] Bye.
+[attack:sarcasm] Hallelujah, she's going to do her own job. [attack:sarcasm] Alert the press.
+[dismissive] Finally. [dismissive] Took you long enough.
+[jargon] At the end of the day it's all about prioritising the priorities. [hedge] So, yeah, we'll take it as it comes.
+[jargon] Let's take this offline and ideate on a win-win. [concession:leaveOpen] I'm sure we can work something out.
+[greeting:askSmallTalk] Priya! How's life treating you? [closedQuestion:askDeadline] Remind me what day this has to be handed in? [closedQuestion:askWhoAsked] And am I the first person you've tried?
+[empathy:wouldLikeTo] Catch me in a normal week and I'd have said yes without blinking. [refusal:decline] This week I'm turning it down. [openQuestion:askWorkload] What's filled up your diary so badly?
+[closedQuestion:askHistory] Who wrote the Q2 one, again? [closedQuestion:askHistory] And the one before that? [refusal:declinePart] So you'll see why the charts are a no.
+[openQuestion:askWhyMe] There are forty people on this floor, so why's it my desk every time? [refusal:deflectFlattery] And don't say it's because I'm brilliant.
+[agreement:grantFavour] You stayed up half the night fixing my agenda, and I do appreciate it. [observation:nameGuiltTrip] Using it as leverage doesn't feel great, though. [refusal] No.
+[consequence:warnEscalation] If I'm asked again next quarter, I'm going to mention it in my one-to-one. [reassurance] That's not a threat, I just want you to know in advance.
+[closedQuestion:askHowLong] How many quarters has this been a struggle? [openQuestion:askWhySilent] And what made you feel you had to hide it from me?
+[offer:answerQuestions] You're welcome to fire the occasional question at me. [refusal:declineReview] That doesn't stretch to me opening the file. [agreementCheck:askUnderstood] Do you see the difference?
+[greeting:askSmallTalk] Hiya, good weekend? [closedQuestion:askSmallTalk] Did you make it to your sister's in the end?
+[refusal] I'm not going to tell you I'll think about it. [refusal] I won't say I'll try, either. [refusal:decline] It's simply not something I'm doing.
+[observation] Last time I said I'd just do the charts, and I ended up doing everything. [refusal:declinePart] So this time I'm not starting on them.
+[closedQuestion] Are you asking me to take a look? [refusal:declineReview] Because that's a no as well. [closedQuestion:askWhoAsked] Who else is on your list?
+[observation] You want me to say fine, give it to me. [refusal:decline] I'm not going to say it. [apology:seeDisappointment] Sorry to dash your hopes.
+[ownership] This isn't my boss stopping me, it's my own choice. [refusal:finalAnswer] So having a word upstairs won't change anything.
+[reassurance] I'm not calling you lazy, far from it. [openQuestion:askWorkload] What are you juggling besides this? [closedQuestion:askStakes] Is the report the most critical of the lot?
+[reassurance] Not knowing one tool doesn't make you incompetent. [closedQuestion:askTraining] Was there any handover when they switched systems? [openQuestion:askHowLong] How did you cope before I started doing them?
+[reassurance:keepSecret] I'm not about to go running to Joanna. [offer:backHerUp] If you decide to tell her, I'll be right there beside you. [openQuestion:askPlan] What do you think you'll do first?
+[closedQuestion:askDeadline] Is Friday a hard cutoff? [openQuestion:askStakes] What's riding on it? [closedQuestion:askScope] And roughly how many hours are we talking?
+[empathy:wouldLikeTo] Honestly, part of me is itching to rescue you. [impact:launchRisk] The other part knows my release would pay for it. [refusal:decline] So I'm leaving it with you.
+[reassurance] I'm not telling you to calm down, it's a real deadline. [empathy:seePressure] Anyone would be rattled with that much going on. [refusal] I just can't be the fix.
+[reassurance] It's not that I don't care. [explanation:noTime] My own list runs off the bottom of the page. [openQuestion:askNeed] What else might take the pressure off?
+[refusal] Don't come back to me on Thursday expecting a rescue. [explanation] I won't be anyone's safety net that day. [openQuestion:askPlan] So how will you make sure it doesn't come to that?
+[refusal:protectEvenings] I'm not staying late and I'm not logging on at the weekend. [openQuestion:askMyPlace] Would you give up your only free night for my paperwork?
+[closedQuestion:probeFeeling] Hey, is this getting on top of you? [openQuestion:probeFeeling] How are you feeling in yourself?
+[openQuestion:askWhySilent] Were you worried I'd judge you, is that why you kept quiet? [reassurance:noShame] It's an ordinary gap, and everyone has a few.
+[offer:answerQuestions] If it's a where's-the-button sort of question, just shout. [decision:ownReport] Anything bigger and it's for you to solve. [agreementCheck:askUnderstood] Fair enough?
+[greeting:askSmallTalk] Hey hey, what's new with you? [clarificationRequest] Sorry, a teeny what?
+[closedQuestion:askWhoAsked] Have you checked with any of your teammates? [openQuestion:askWhoAsked] What did Ben say when you asked him?
+[openQuestion:askWhyMe] Why only me every time, Priya? [closedQuestion:askHistory] Last quarter also who did it, you remember? [refusal:decline] This quarter I am not taking.
+[observation] My manager would probably let me, actually. [refusal:decline] I'm the one saying no. [explanation:launchReason] The launch gets my whole head until it's live.
+[observation] In June I told you I'd see what I could do, and we both know how that ended. [refusal:finalAnswer] So today it's a flat no, with no wiggle room.
+[observation:nameGuiltTrip] This is emotional blackmail, a little bit. [thanks:grantFavour] Your support for the offsite I will always remember. [refusal:declineTrade] But one is not payment for the other.
+[consequence:warnEscalation] If it happens again I will have to keep my manager in loop. [reassurance:stillFriends] Please don't take it personally.
+[closedQuestion:askHowLong] From when you are facing this problem? [closedQuestion:askWhoKnows] Joanna is aware or not?
+[offer:backHerUp] I can also speak to her in your favour. [openQuestion:askPlan] Now tell, how are you planning to finish by Friday?
+[closedQuestion:askProgress] Have you made a dent in it yet? [openQuestion:askScope] What goes into it these days? [closedQuestion:askDeadline] How long have you got left?
+[refusal:notAgreed] Asking questions isn't me volunteering. [refusal:decline] I won't be picking it up. [empathy:wouldLikeTo] I do wish the timing were different.
+[observation] If I did the charts, you'd need the numbers next, and then the summary. [refusal:declinePart] That's why I'm not touching any of it.
+[observation] It would be easy to say I'll get back to you. [explanation] It would also be a fib. [refusal:finalAnswer] Nothing about this is going to shift.
+[openQuestion:askWorkload] Where are all your hours going at the moment? [closedQuestion:askWorkload] Have you got other deadlines this week as well?
+[closedQuestion:askStakes] Would you be in real trouble if it slipped? [closedQuestion:askStakes] Where does it go after Joanna?
+[reassurance] I'd never laugh at you for that. [empathy:seeEmbarrassment] Feeling like a fraud every quarter sounds miserable. [openQuestion:askWhySilent] Why suffer in silence all that time?
+[refusal:declinePart] When I say I'll teach you, I don't mean we do this one together. [offer:teachLater] I mean a real session in a fortnight, on practice data. [agreementCheck:askUnderstood] Have I made that clear enough?
+[greeting:askSmallTalk] Afternoon, how are things in your corner? [offTopic] I'm just trying to get this stapler unjammed.
+[closedQuestion:askHistory] Isn't this the third time of asking? [closedQuestion:askHistory] Didn't you promise the last one was a one-off?
+[openQuestion:askMyPlace] Put yourself in my shoes for a second, how would this feel? [observation:taskSize] You're asking for sixty percent of my week.
+[closedQuestion:askWhyMe] Do you come to me because I'm the soft touch? [refusal:decline] Well, the soft touch is saying no.
+[observation:nameGuiltTrip] Please don't put it on me if Joanna's upset. [observation:nameGuiltTrip] You're making me out to be the villain here, and it isn't fair.
+[consequence:warnEscalation] Any more of this and I'll need to ask Joanna who's meant to own it. [request:stopAsking] I'd much sooner you just let it go.
+[closedQuestion:askTraining] Did you ever go on the course for it? [closedQuestion:probeTool] Have you ever run one in there by yourself?
+[offer:answerQuestions] I can spare a quarter of an hour for Q and A, talking only. [offer:backHerUp] And I'll second your request if you ask for a course.
+[empathy:seeDisappointment] I know it's a lot less than you were after. [closing:wishLuck] I hope it's kinder to you than you expect.
+[closedQuestion:askDeadline] When's she expecting it, exactly? [closedQuestion:askWhoKnows] Have you warned her it might be tight?
+[empathy:wouldLikeTo] Believe me, I'd be all over it if I had the room. [refusal:decline] As things stand, I'm a no.
+[observation] Ben told me he offered to take a look and lost two days. [refusal:declineReview] I'm not walking into that one.
+[observation] Somebody once told me that's not my problem, and it stung. [reassurance] I'm not saying that to you. [decision:ownReport] I am saying it's your piece of work.
+[refusal] I'm not suggesting you dump it on someone else. [request:ownReport] I'm suggesting you write it.
+[explanation] An extension won't solve this. [openQuestion:probeWhy] What actually happens between opening it and giving up?
+[closedQuestion:askHowLong] Has it been a whole year of this? [closedQuestion:askHowLong] What did you do for the very first one?
+[openQuestion:askNeed] What would you need in order to feel able to start? [openQuestion:askPlan] And what's your first move when you get back to your desk?
+[reassurance] I'm not going to report you, don't be silly. [offer:catchUp] Swing by on Monday and tell me you survived.
+[greeting:askSmallTalk] Yo, how's your day going? [closedQuestion:askScope] How big a lift is this thing?
+[closedQuestion:askWhoAsked] You hit anyone else up yet? [openQuestion:askWhyMe] Why am I the lucky winner?
+[refusal:decline] Yeah, I'm not your guy this time. [explanation:launchReason] We flip the switch on my project Tuesday. [empathy:wouldLikeTo] Otherwise I'd totally be down.
+[agreement:grantFavour] No question, I owe you for the retreat. [refusal:declineTrade] You can't cash it in on this, though. [observation:nameGuiltTrip] And you're laying it on pretty thick.
+[closedQuestion:askMyPlace] Is it honestly reasonable to ask me that the week before I ship? [silence] I'll let you sit with that.
+[openQuestion:askWorkload] What's got you so slammed? [closedQuestion:askProgress] Is any of the data in yet?
+[closedQuestion:probeFeeling] You hanging in there? [empathy:seePressure] You seem pretty wound up about it.
+[openQuestion:askWhySilent] Dude, why sit on that for so long? [offer:backHerUp] I'll go to bat for you with Joanna.
+[offer:answerQuestions] DM me if you've got a one-liner question. [agreementCheck:askUnderstood] Cool with that? [closing] Later.
+[refusal:notAgreed] Silence isn't consent, Priya, I was just swallowing my coffee. [refusal:decline] You can't count on me for Friday.
+[refusal:notAgreed] Don't pencil me in for anything. [refusal:notAgreed] At no point have I said I'm helping. [refusal:declinePart] The cover note's yours as well.
+[closedQuestion] What would you do if I said I'd do half? [observation] You'd bring me the other half on Thursday. [refusal:declinePart] So no halves.
+[refusal:declineReview] I'd be lying if I said I'll skim it. [explanation:noTime] I'm not even reading my own email at the moment.
+[observation:becomingHabit] Once was a favour, twice was a stretch, three times is a job description. [consequence:warnEscalation] If it's meant to be my job, I'll have to take that to my boss.
+[openQuestion:askStakes] What's the worst that happens if it's a bit rough? [reassurance:encourage] Your rough is better than most people's finished.
+[closedQuestion:askTraining] Has somebody at least given you a demo? [closedQuestion:askWhoKnows] Did it never come up with your manager?
+[advice:learnTool] An hour a day on the e-learning and you'd have it cracked in a week. [offer:answerQuestions] Save up anything that puzzles you and ask me at lunch.
+[greeting] Hello, hello. [closedQuestion:askSmallTalk] Everything good with you and the family? [closedQuestion:askDeadline] For which date is the report?
+[empathy:wouldLikeTo] With pleasure I would help in other moment. [refusal:decline] Now I must say you no. [apology:seeDisappointment] I am sorry that I disappoint.
+[closedQuestion:askWhoAsked] You asked already to other persons? [openQuestion:askWhyMe] For which reason you choose always me?
+[closedQuestion:askHistory] How many times I made it for you already? [openQuestion:askMyPlace] You think is correct for me, this?
+[observation:nameGuiltTrip] When you speak like this, you give me bad conscience. [refusal:finalAnswer] But I don't change idea.
+[openQuestion:askWorkload] Which other tasks you have now? [closedQuestion:askStakes] Is very grave if arrives late?
+[openQuestion:askHowLong] Since how much time you have this difficulty? [openQuestion:askWhySilent] Why you never asked help for learn it?
+[offer:answerQuestions] If you have one or two doubts, I answer. [refusal:declinePart] But no piece of the work I do. [agreementCheck:askUnderstood] You understand me?
+[consequence:warnEscalation] If continues like this, I need to talk with the boss. [reassurance:stillFriends] But I like you the same as before.
+[observation] Normally this is where I cave and say send it over. [refusal:decline] Not today. [explanation:launchReason] There's a launch with my name on it in under a week.
+[refusal:deflectFlattery] Compliments gratefully received, but they don't add hours to the day. [impact:launchRisk] Something of mine would have to break to fit yours in.
+[refusal:protectEvenings] After work is the only bit of the day that belongs to me. [refusal] So I won't be saying let's do it tonight.
+[reassurance] I don't think you're using me on purpose. [impact:pastCost] But each time I've helped, I've paid for it with a week of catching up.
+[closedQuestion:askProgress] What state is it in right now? [openQuestion:askScope] What's left to do, all told?
+[openQuestion:probeFeeling] Forget the report a minute, how are you doing? [silence] No need to answer straight away.
+[reflection:reflectTool] So the busyness was cover, and it's the system that scares you. [reassurance] I don't think that's pathetic in the least.
+[offer:backHerUp] Want me in the room when you break it to her? [openQuestion:askNeed] Or is there something else that would make it easier?
+[agreementCheck:askUnderstood] Just so there's no confusion, you know I'm not doing any of it? [thanks] Thank you, that's a weight off.
+[greeting:askSmallTalk] Morning, how was the holiday? [empathy:seePressure] Straight back into the deep end, by the look of it.
+[closedQuestion:askDeadline] Did you say this Friday or next? [closedQuestion:askScope] Is it the full version or the short one? [refusal:decline] Either way I can't have it.
+[closedQuestion:askWhoAsked] Is there nobody else you've sounded out? [advice:askColleague] The new grad is always looking for things to do.
+[thanks:grantFavour] The offsite would have sunk without you, I say so to everyone. [openQuestion:askMyPlace] But would you have done it in the middle of your renewals?
+[closedQuestion:askHistory] Can you count how many of these I've written this year? [observation:coveredBefore] It's two out of two, Priya.
+[closedQuestion:askWhyMe] Is there a reason it's never anyone but me? [openQuestion:probeGoingOn] What aren't you saying?
+[closedQuestion:askTraining] So they just gave you a password and no instruction? [closedQuestion:askHowLong] When did all this start?
+[offer:backHerUp] I'll tell Joanna myself that the rollout training was badly handled, if it helps your case. [openQuestion:askPlan] Where do you go from here?
+[empathy:seeDisappointment] You came for a yes and you're leaving with homework, I know. [reassurance:stillFriends] You're still my favourite too.
+[refusal] I won't be your backup, your understudy or your emergency contact. [reassurance:stillFriends] I'll happily go on being your friend.
+[refusal] There's no point in me checking my calendar. [explanation:noTime] I know what's in it, and it's everything.
+[refusal:decline] Do I look like someone who can take on a quarterly report? I can't. [explanation:launchReason] I've got a product to get out.
+[observation] You said last time that I'd only need to pull the numbers. [impact:pastCost] I cancelled a trip to the coast over that. [refusal:declinePart] I'm not pulling them again.
+[reassurance] I'm not being sarcastic, I really do think you're good at your job. [reassurance:encourage] That's why I know you can handle this.
+[refusal] I can't promise to keep it from Joanna if she asks me outright. [advice:askManager] Better she gets it from you first.
+[refusal] I can't teach you this week. [offer:askExpert] IT has a trainer who does one-to-ones at short notice.
+[explanation] I don't have any notes to send, sadly, it's all in my head. [offer:shareGuide] The vendor's help pages are surprisingly readable, though.
+[refusal] I won't be around for questions either, I'm going dark until the release. [advice:askExpert] Put them to the analysts.
+[reassurance] You're not guilt-tripping me, don't worry. [explanation] You asked, which is fine. [refusal:decline] And I'm declining, which is also fine.
+[observation] It isn't really about the launch. [decision:ownReport] Even in an empty week, this would be your report to write.
+[observation] I never said it was only a report. [empathy:seePressure] I can tell it's looming over everything for you.
+[closedQuestion:askWhoKnows] What does Joanna think the status is? [closedQuestion:askStakes] Does anything get decided off the back of it?
+[openQuestion:askNeed] If I can't do it, what's the next best thing I could give you? [offer:answerQuestions] A couple of pointers I can do.
+[openQuestion:askWhySilent] What kept you from just asking me to show you? [empathy:seeEmbarrassment] I suppose the longer it went, the worse it felt.
+[consequence:warnEscalation] I don't want to involve the managers, but I will if this doesn't stop. [agreementCheck:askUnderstood] Is that understood?
+[openQuestion:askWorkload] Run me through your to-do list. [advice:planWork] We can probably find two things to drop so you get a clear day.
+[empathy:wouldLikeTo] If I had a clone, she'd be yours. [refusal:decline] There's only one of me and she's not available. [closing:wishLuck] Good luck wrestling it.
+[closedQuestion:askWhoAsked] Who've you been to so far? [closedQuestion:askDeadline] And it's close of play Friday, is it?
+[observation:nameGuiltTrip] I can feel my arm being twisted. [request:stopAsking] Let go of it, please. [refusal:finalAnswer] We're not reopening this.
+[closedQuestion:askHistory] Weren't we standing right here having this chat three months ago? [openQuestion:askPlan] What's going to be different next time?
+[agreement:grantFavour] True, you dug me out of a hole that day. [refusal:declineTrade] I didn't realise it came with a bill, and I'm not paying it in reports.
+[greeting] Hi, come and perch. [empathy:seePressure] You've clearly got more on than one person should. [refusal:decline] I won't be able to lift the report off you, though. [explanation:launchReason] My beta opens to customers in five days.
+[backchannel] Mm, I see what you're doing. [refusal:declinePart] Shrinking it doesn't help, because I've no room for a small job either. [advice:planWork] Do the charts last, once the figures are settled.
+[agreement] That'd be a fair division in another week. [refusal:declinePart] The data has to come from you as well. [openQuestion:probeWhy] Why is that the part you're keenest to give away?
+[reflection] Partly time, you said. [openQuestion:probeCue] What's the other part? [reassurance:noJudgement] You won't get a lecture from me.
+[backchannel] Oh, I see. [thanks:thankHonesty] Well, thank you for letting me in on it. [reassurance:noShame] It's a badly designed product and you missed the one day they explained it. [refusal:decline] I'm still not going to produce it for you.
+[empathy] I believe you mean that. [observation:becomingHabit] But next quarter has a way of never arriving. [request:learnTool] Learn it on this one, while there's a reason to.
+[empathy] It's a scary thought, I know. [refusal] Covering it up isn't a kindness I can do you. [advice:askManager] Get fifteen minutes with her this afternoon and lay it out.
+[praise] Well done, really. [nextStep:teachLater] I'm sending you an invite for the 22nd called reporting lesson. [closing:wishLuck] Hope Friday's painless.
+[refusal:decline] Priya, the answer on the report is going to be no. [observation:coveredBefore] I've picked it up on two occasions since New Year. [impact:pastCost] Both times my own deadlines took the hit.
+[reassurance] You weren't to know, I kept it to myself. [refusal:declineReview] But no, I won't go through it for you, even lightly. [advice:askColleague] Someone on your own team should be the reviewer.
+[refusal:declineTrade] Throw in dinner and a spa day and it's the same answer. [explanation:noTime] It's hours I'm short of, not food.
+[refusal] Keeping it open would only waste your time. [decision:finalAnswer] Treat this as settled. [advice:planWork] Start today rather than waiting on me.
+[observation] You just said something odd about your manager thinking you're a whizz. [openQuestion:probeCue] Why would that be a problem? [silence] I've got a minute, go on.
+[reflection:reflectTool] So she's been admiring my reports and you can't reproduce them. [empathy:seeEmbarrassment] What a trap to be stuck in, you must have felt sick. [reassurance:keepSecret] I shan't be the one who tells her.
+[refusal:declinePart] No sample chart from me. [offer:shareGuide] Page four of the user guide has a worked example, and I'll message you where to find it. [reassurance:encourage] You'll have your first one done inside an hour.
+[reassurance:stillFriends] We're the same as we ever were. [offer:catchUp] Shall we do that noodle place the Thursday after? [closing] Right, back to the grindstone.
+[hedge] Oh, crumbs. [explanation:noTime] I've got so much on I can't see my desk. [hedge] I'm not sure it's very likely.
+[refusal:notAgreed] No, no, please don't read it as a yes. [refusal:decline] Sorry, I should just say it, I'm not doing the report. [apology] That sounded awfully blunt.
+[hedge] Just the charts, hmm, well. [closedQuestion:askScope] Are they complicated ones? [concession:takePart] I could maybe do three of the six.
+[concession] Oh, the cover note, um, I suppose if it's short. [hedge] This is getting a bit bigger than I thought.
+[ownership] Actually, stop, I've let this run away and that's on me. [refusal:declinePart] I can't do the note or the charts after all. [apology:seeDisappointment] I'm sorry for raising your hopes.
+[observation:nameGuiltTrip] When you mention the offsite I feel about two inches tall. [refusal:finalAnswer] I'm going to hold my ground anyway.
+[agreement:ownReport] I am saying that, yes, it's all got to be you. [reassurance:stillFriends] I hope you know I think the world of you.
+[thanks] Oh, you're being so nice about it. [closing:wishLuck] I do hope it goes all right. [closing] Bye for now.
+[attack:sarcasm] Teeny, she says, like the Atlantic is a puddle. [refusal:decline] I'm not touching it.
+[attack:insultCharacter] You butter people up and then you bleed them dry. [attack] It's nauseating. [request:stopAsking] Quit pestering me.
+[dismissive:belittle] Oh, here we go with the wounded look. [dismissive:belittle] It's an admin task, pull yourself together.
+[attack:insultCompetence] Any halfway capable adult could do it in a day. [attack:insultCompetence] Clearly that rules you out.
+[apology] Okay, that crossed a line and I apologize. [ownership] My stress is no excuse. [openQuestion:probeWhy] Can we start over, what's making it so tough?
+[attack:mockSecret] You're kidding, the drag-and-drop thing? [attack:mockSecret] My grandma figured that out and she thinks wifi is a person.
+[apology] Ugh, I did it again, I'm sorry. [reassurance:noShame] It truly isn't a big deal not to know it. [offer:teachLater] Let me make it up to you with some coaching once I'm through the release.
+[refusal:decline] The report itself is still a no. [advice:askExtension] See if she'll let you turn it in midweek.
+[empathy:seePressure] Quarter close plus renewals, yikes, that's a lot on you. [explanation:launchReason] I'm heads-down on go-live prep. [concession:leaveOpen] Let me look at my sprint board tonight and tell you tomorrow.
+[refusal:notAgreed] Hold on, that was nowhere near a commitment. [hedge] It was more of a possibly. [concession:leaveOpen] I'm not ruling it out.
+[concession:takeLook] Drop the link in our chat and I'll poke around. [hedge] No guarantees I'll fix anything.
+[refusal] Thursday's too tight. [concession:takeReport] The best I can do is have it to you Friday lunchtime.
+[refusal:becomingHabit] No way, I'm not signing up for a standing gig. [concession:takeReport] This one, and then we're done.
+[dismissive] Sure, we're fine. [dismissive] Can I get back to work now?
+[refusal:decline] I'll stop you there, Priya, because I'm not available for it. [explanation:noTime] Every slot I have is double-booked. [openQuestion:askPlan] What are your other options?
+[refusal:deflectFlattery] I see the charm offensive has begun. [observation:taskSize] Even at my speed it's twenty-odd hours. [refusal] So no whizzing.
+[refusal:declinePart] None of it, not so much as a footnote. [explanation] If I name a piece, we'll be haggling all afternoon.
+[refusal] A bad Thursday won't change my availability. [advice:askExpert] Get the insights team involved now, before it can become a disaster.
+[openQuestion:probeCue] Why would their questions bother you? [closedQuestion:probeTool] Is it that you wouldn't know your way round the system?
+[reflection] You and the technical side aren't close. [openQuestion:probeCue] How not close are we talking? [reassurance:noJudgement] Nothing you say will shock me.
+[praise:thankHonesty] There, it's out, and that was the hardest bit. [reassurance:noShame] I know directors who can't log in to it.
+[refusal:declinePart] I can't hold your hand through it tomorrow. [explanation] There's an undo button, and nothing you press is permanent. [reassurance:encourage] Trust yourself a bit.
+[nextStep] So it's Joanna today, analytics tomorrow, draft by Thursday. [agreementCheck] Shall we shake on it? [offer:catchUp] I'll want a full debrief over cake.
+[greeting] Yes Priya, come, sit. [refusal:decline] Sorry to say, but I won't be able to pitch in for this. [explanation:launchReason] Production deployment is scheduled on Monday itself.
+[refusal:declinePart] Data extraction is the main work only, that I can't take. [observation:taskSize] Minimum three man-days it is.
+[refusal:declineReview] Even for a glance I am not free. [advice:askColleague] Check with Rahul once, he is on bench currently.
+[refusal] Why to give you false hope by saying we'll see? [refusal:finalAnswer] My answer will be same tomorrow also.
+[openQuestion:probeCue] One hour you sat and then cleaned the desk, means what happened? [closedQuestion:probeGoingOn] Some other matter is there?
+[thanks:thankHonesty] Good that you shared at least now. [empathy:seeEmbarrassment] So much burden you were keeping inside. [reassurance:noShame] Nobody knows everything, yaar.
+[advice:askExtension] Drop a mail requesting time till Tuesday. [advice:askExpert] Parallelly raise a ticket with MIS team. [offer:shareGuide] Recording of that training is on the portal, I'll send the link.
+[reassurance:stillFriends] Our friendship is separate and work is separate. [reassurance:encourage] You will do it nicely, I am sure.
+[blameShift:blameBoss] Oh, I'd love to, only Karen's ring-fenced my time. [blameShift:blameBoss] She'd go spare if I so much as opened it.
+[hedge] Oh, no need to talk to her, ha. [ownership] All right, that was an excuse. [refusal:decline] The truth is I don't want to take it on.
+[observation:coveredBefore] I did it at Easter and I did it before the summer break. [impact:pastCost] I was answering your emails from a campsite. [decision:becomingHabit] It's got to stop somewhere.
+[refusal:protectEvenings] Not an evening, not a lunch hour, not an early morning. [explanation] I'm trying hard not to burn out.
+[reassurance:stillFriends] A bit weary, maybe, but not cross with you. [openQuestion:probeGoingOn] I just keep wondering whether something deeper's going on.
+[silence] It's all right, whenever you're ready. [reassurance:keepSecret] Whatever it is stays in this room.
+[empathy:seeEmbarrassment] Oh, that horrible feeling when the moment to ask has passed, I know it well. [reflection:reflectTool] And so each quarter you've had to find a way round the tool.
+[advice:planWork] If it were mine, I'd get the totals out first and not think about charts until tomorrow. [offer:answerQuestions] If one step has you stumped, ask and I'll tell you what it's called.
+[praise] That's more like it. [closing] See you on the other side.
+[dismissive] Busy. [refusal:decline] Find another mug, I'm not doing it.
+[dismissive:notMyProblem] Your deadline, your mess. [dismissive:notMyProblem] Why should I care if it's late?
+[dismissive:belittle] You'll live. [dismissive:belittle] Stop flapping, it's embarrassing to watch.
+[dismissive] I don't need to hear about your desk. [attack:sarcasm] Riveting as that was.
+[attack:threaten] Push me once more and HR gets a very interesting file about you. [attack:threaten] You really don't want me as an enemy.
+[attack:insultCharacter] Friends? You don't have friends, you have staff. [dismissive] This conversation's over.
+[empathy] Ah, mate, not again. [closedQuestion:askProgress] Please tell me you've at least begun? [refusal:decline] Because I can't bail you out of this one.
+[refusal:declinePart] Fifty-fifty's no good to me. [impact:launchRisk] Lose a day and a half and I'm shipping with bugs in.
+[concession:beBackup] Look, if the wheels totally come off, ring me. [request] But only then, yeah?
+[ownership] No, scrap that, I spoke too soon. [refusal] I'm not on call for it, whatever state it's in. [apology] Sorry to mess you about.
+[openQuestion:probeCue] Three days for me and how long for you? [openQuestion:probeWhy] What slows you down so much?
+[reassurance:noShame] Mate, that's nothing, I thought you'd been fiddling the books. [advice:learnTool] Just get someone to put you on the refresher.
+[refusal:decline] Knowing why makes me sympathetic, it doesn't make me free. [offer:teachLater] I'll run you through the basics when the madness is over.
+[reassurance:stillFriends] Sound as a pound, us two. [closing:wishLuck] Give it hell.
+[thanks] I'm glad you felt you could ask. [decision:decline] I've made a rule of no extra work before a release, and that includes your report.
+[empathy] I know a look sounds harmless. [refusal:declineReview] Once I've seen it I'll feel responsible for it, so I'd rather not see it.
+[refusal:declineTrade] Let's not turn our friendship into a swap shop. [thanks:grantFavour] What you did for my event meant a great deal.
+[request:stopAsking] I've answered three times now, and I need you to hear it. [redirect] Let's spend the next two minutes on what you can do instead.
+[advice:askManager] Your manager can move things off your plate, and I can't. [advice:askExtension] She can move the date, too.
+[observation] You seem really keen that she doesn't ask why. [openQuestion:probeCue] What are you afraid she'd find?
+[thanks:thankHonesty] That was a vulnerable thing to admit, and I respect it. [reflection:reflectTool] What you need is a teacher, then, not a ghostwriter.
+[decision:ownReport] You're the author of this one. [agreementCheck:ownReport] Will you take it back and do it?
+[thanks] Wonderful, thank you. [reassurance:encourage] By January you'll be the whizz she thinks you are.
+[concession:takeReport] Oh, all right, since it's you. [explanation:launchReason] Though I do have a launch to run.
+[concession] Yes, yes, the note as well. [retreat] Sorry for grumbling, it's no trouble really.
+[hedge] Every quarter might be a teensy bit much. [concession:leaveOpen] Let's cross that bridge when we come to it.
+[refusal:decline] I can't write it. [concession:takePart] I could tidy the formatting at the end, though, if that's any use.
+[refusal:declinePart] Charts, no. [concession:takeLook] But flick it to me when it's nearly there and I'll flag anything weird.
+[refusal:protectEvenings] Evenings are out. [concession:workTogether] Lunchtime tomorrow we could sit down and get a good chunk done.
+[refusal] I don't think so. [concession:leaveOpen] Unless something gets cancelled, in which case I'll let you know.
+[empathy] That changes things a bit. [concession:takePart] I'll handle whatever needs the tool, and you do the prose.
+[reassurance:keepSecret] She'll never know. [concession:takeReport] I'll write it and you put your name on top like before.
+[concession:workTogether] Come round mine on Sunday and we'll knock it on the head. [offTopic] You can meet the puppy.
+[concession:beBackup] You try first, and if you can't, I finish for you. [reassurance] Don't be sad.
+[concession:takeLook] I'll have a peek, but I'm not changing anything. [hedge] Probably.
+[clarificationRequest] Sorry, I had my earbuds in, start again? [offTopic] It's a podcast about shipwrecks.
+[closedQuestion] Who's Joanna, is she your new boss? [closedQuestion] What happened to Pete?
+[meta] This feels a bit scripted, to be honest. [meta] Would a real colleague push this many times?
+[meta] Can my employer legally make me do someone else's work? [meta] Just curious before I answer her.
+[offTopic] Do you know if the car park's open on the bank holiday? [redirect] Sorry, anyway, your report.
+[jargon] I'd invite you to step into your ownership mindset. [jargon] Let's empower you to move the needle.
+[agreement] You're right, I have usually wobbled by now. [refusal:finalAnswer] No wobble today. [reassurance:stillFriends] Same affection, firmer spine.
+[agreement] It is a huge thing to ask, yes. [thanks] Thanks for seeing that. [refusal:declinePart] The medium-sized things are out too.
+[agreement] Technically and actually. [decision:ownReport] It isn't available for lending, it stays with its owner.
+[reassurance] You're not a pest. [empathy:seePressure] You're panicking, and I get it. [request:stopAsking] But no more versions of the question, okay?
+[refusal] The expert isn't on offer, I'm afraid. [offer:shareGuide] The reading material comes with screenshots and everything.
+[thanks:deflectFlattery] It's nice to be trusted. [advice:askColleague] You'll have to extend that trust to somebody new this time.
+[reassurance:encourage] The evidence is that you handle our hardest clients every day. [reassurance:noShame] One piece of software doesn't define you.
+[openQuestion:probeCue] Why, what would I see on your screen? [reassurance:noJudgement] Try me, I'm pretty unflappable.
+[openQuestion:probeCue] You hear it was very good? [closedQuestion:askTraining] Does that mean you weren't there?
+[openQuestion:probeCue] What's the worst of it, then? [silence] In your own time.
+[openQuestion:probeCue] Why might you need a lesson more than I think? [closedQuestion:probeTool] Are you stuck on the mechanics of it?
+[reflection] It keeps you awake. [empathy:seePressure] That's more than ordinary deadline stress. [openQuestion:probeGoingOn] What's really worrying you about it?
+[agreement] It is a rotten deal, a bit. [refusal:decline] Which is why I'm not taking it. [offer:catchUp] Let's have a drink when it's all over, no business talk.
+[observation] If I was the plan, you need a new one by lunchtime. [advice:planWork] Write the headings now and give each one a time slot.
+[apology] Sorry, I've been talking around it. [refusal:decline] For the avoidance of doubt, it's a no on the report. [agreementCheck:askUnderstood] Has that landed?
+[reassurance] It needn't come to that, I agree. [request:ownReport] Just take it from here yourself and we'll say no more.
+[agreement] Good wishes are all I've got, I'm afraid. [reassurance:encourage] You won't need as much luck as you think. [closing] See you tomorrow.
+[greeting] Hey, friend. [empathy:seePressure] I hate that you're this overwhelmed. [refusal:decline] I can't be the person who takes it off your hands. [explanation:launchReason] We're in code freeze and I'm running the whole release.
+[refusal:declinePart] The visuals are going to have to be yours. [explanation] They take me most of a day. [impact:launchRisk] And that's a day my rollout can't lose.
+[thanks:deflectFlattery] You're very good for my ego. [refusal:decline] There's no just this once left in me, though. [observation:coveredBefore] We've had two of those already.
+[refusal] I'm deciding now, actually. [explanation] A slow no would be worse for you than a fast one. [empathy:seeDisappointment] I get that it's a letdown.
+[observation] Your smile kind of dropped there. [openQuestion:probeCue] What's the thing you wish you'd asked? [reassurance:noJudgement] I'm on your side, whatever it is.
+[empathy:seeEmbarrassment] Oh man, pretending for that long would wear anybody out. [thanks:thankHonesty] Thanks for trusting me with the real reason. [closedQuestion:askWhoKnows] I'm guessing your boss is in the dark?
+[refusal:decline] I hear you, and I'm still not going to write it. [explanation] Me doing it is what's kept you stuck. [offer:teachLater] The first free Friday after we ship, I'll train you properly.
+[advice:askManager] Tell her exactly what you just told me. [offer:backHerUp] I'll back your version if she has questions. [reassurance] I doubt it'll be half as bad as you've imagined.
+[praise] Love that. [reassurance:stillFriends] And you're not getting rid of me as a lunch buddy. [closing:wishLuck] Go get 'em.
+[refusal:decline] Regrettably not. [explanation:noTime] I'm overcommitted as it is. [decision:ownReport] You'll need to see this one through on your own.
+[refusal:declinePart] The figures fall under the same no. [advice:askExpert] Business intelligence exists for precisely that purpose. [explanation] They're on the third floor.
+[refusal:declineReview] Nor shall I be vetting it. [reassurance:encourage] You're perfectly competent to check your own work.
+[refusal:declineTrade] I'm immune to catering-based inducements. [request:stopAsking] Do let's consider the matter closed.
+[openQuestion:probeCue] Considering what, if I may ask? [observation] That's the second sentence you've left dangling.
+[backchannel] Good grief. [reflection:reflectTool] So you've never once produced it in the system yourself. [reassurance:noShame] Well, there are far worse sins.
+[refusal:declinePart] I shan't be constructing a specimen chart. [advice:learnTool] Enrol on the introductory workshop, there's one most Wednesdays.
+[reassurance:stillFriends] My dear, we are entirely all right. [closing] Good afternoon to you.
+[hedge] Omg, okay, um. [explanation:noTime] So I'm lowkey drowning too. [refusal:decline] I literally can't, I'm so sorry.
+[refusal:declinePart] Nooo, not even those. [explanation:launchReason] My feature drops next week and it's still broken. [empathy:wouldLikeTo] I wanna help, I swear.
+[refusal:deflectFlattery] Stoppp, you're just saying that so I'll fold. [refusal:finalAnswer] Not folding.
+[refusal:protectEvenings] My evenings are for rotting on the couch and that's non-negotiable. [impact:pastCost] I pulled an all-nighter for you last time, girl.
+[openQuestion:probeCue] Wait, why'd you just stare at it? [closedQuestion:probeTool] Is the app confusing or something?
+[reassurance:noShame] Babe, nobody gets that thing, it's cursed. [reassurance:keepSecret] Taking it to the grave, obviously.
+[refusal:decline] Still can't do it for you though. [offer:shareGuide] I screen-recorded myself doing it once, I'll send you that. [advice:askExtension] And beg for Monday.
+[reassurance:stillFriends] Ofc we're fine, ily. [reassurance:encourage] You're gonna eat this up.
+[closedQuestion:askHistory] Didn't we agree in July that you'd do the next one? [observation:becomingHabit] And yet here we are, like clockwork. [refusal:decline] I'm not stepping in again.
+[observation] I'm a bit frustrated, I'll admit. [reassurance:stillFriends] It's with the situation, and I still like you a lot. [decision:ownReport] But you have to carry your own reporting.
+[refusal:declinePart] No to half. [observation] Compromise implies some of it was mine to begin with. [refusal:finalAnswer] I'm not negotiating.
+[observation:nameGuiltTrip] Now you're trying to make me feel I owe you. [agreement:grantFavour] You did help, and I thanked you then and thank you now. [refusal:declineTrade] It doesn't buy three days.
+[consequence:warnEscalation] If we can't settle it between us, the next step is a chat with Joanna and my lead. [openQuestion:probeGoingOn] Before that, is there something I ought to know?
+[apology] Oh, and here's me being stern, I'm sorry. [empathy:seeEmbarrassment] You must have dreaded every quarter end. [praise:thankHonesty] I admire you for saying it.
+[refusal] I can't shield you from that, and I don't think I should. [offer:backHerUp] I can help you work out what to say and go in with you.
+[nextStep:ownReport] So you're doing the report, [nextStep:askManager] you're seeing Joanna at three, [nextStep:catchUp] and we're having coffee on the tenth.
+[attack:sarcasm] Let me guess, the dog ate your login. [attack:sarcasm] What's this quarter's tragedy?
+[attack:sarcasm] Just the charts, how very considerate of you. [attack:sarcasm] Should I curtsey?
+[attack:insultCharacter] You've made a whole career out of sponging. [attack:insultCharacter] I've never met anyone so work-shy.
+[attack:insultCompetence] You couldn't organise a drawer. [attack:insultCompetence] The department would run better without you.
+[attack:mockSecret] So the big secret is that you're computer illiterate. [attack:mockSecret] Wow, how humiliating for you.
+[attack:threaten] I might just bring it up at the all-hands. [attack:threaten] Let's see how popular you are then.
+[dismissive:notMyProblem] If you get sacked, you get sacked. [dismissive] Don't come crying to me.
+[apology] Priya, wait, I've been appalling. [ownership] None of that was deserved. [reassurance:keepSecret] I'm not going to say anything to anybody.
+[empathy] Ay, Priya, what a situation. [refusal:decline] But the report, no, I am not able. [explanation:noTime] I am full until the neck.
+[refusal:declinePart] The graphics neither. [observation:taskSize] All together is three complete days of job. [explanation:launchReason] And Monday starts my launching.
+[refusal:declineTrade] Is not question of lunch. [refusal:finalAnswer] I said no and is no.
+[refusal] Thursday also I will not enter to save it. [advice:askManager] Better you speak with your responsible now. [advice:askExtension] Maybe she gives more delay.
+[clarificationRequest] Too late to ask, I don't follow. [openQuestion:probeCue] Which thing you wanted to ask?
+[reassurance:noShame] This is normal, also for me was very complicated at the beginning. [thanks:thankHonesty] I am happy you have confidence to tell me.
+[offer:teachLater] After two weeks I teach you step by step. [decision:ownReport] This one you must make alone. [reassurance:encourage] Courage, you are capable.
+[reassurance:stillFriends] Between us is all good. [closing:wishLuck] That everything goes well!
+[explanation:launchReason] You know it's launch week for me, right? [hedge] I don't see how, really. [concession:leaveOpen] Leave it with me for now and I'll let you know.
+[concession:takePart] Numbers only, and you don't tell anyone I did it. [hedge] I must be mad.
+[concession:takeReport] Oh, at that point I may as well do the lot. [closedQuestion] Is last quarter's still in the same folder?
+[concession] Thursday, right, I'll move some things around. [retreat] Sorry I was difficult about it.
+[concession:workTogether] If we start at four and don't stop, we could be finished by nine. [offTopic] I'll need to text the babysitter.
+[concession:beBackup] Tell you what, I'll keep Thursday afternoon clear just in case. [request] Try not to need it.
+[concession:takeLook] I'll read the first page, how's that? [concession:takeLook] And maybe glance at the figures.
+[concession:leaveOpen] I'll do my best, that's all I can say. [hedge] We'll have to see.
+[concession:takeReport] Twist my arm, why don't you. [concession:takeReport] Yes, you can count on me.
+[concession:takePart] A teeny piece? The appendix, I suppose. [hedge] If it really is teeny.
+[hedge] I hear you, I hear you. [jargon] Let's put a pin in it and socialise the options. [hedge] There's a lot to unpack.
+[hedge] It's not a yes and it's not a no. [hedge] It's complicated.
+[hedge] I'm just a bit, you know, with everything. [hedge] So it's maybe not ideal.
+[blameShift:blameBoss] The project office has locked my hours, I'm not permitted. [blameShift] Blame them, not me.
+[blameShift:blameBoss] My chief don't allow me do other works. [blameShift] Is the rule, what can I do.
+[blameShift:blameBoss] You'd have to clear it with my director, and he's already said no side quests. [hedge] Otherwise, sure, maybe.
+[greeting:askSmallTalk] Oh hello, you all right? [offTopic] Mind the cable, I nearly went flying earlier. [closedQuestion:askDeadline] When's it got to be done by?
+[refusal:decline] No, I'm sorry, my lovely, I can't have it this time. [explanation:launchReason] It's the big switch-on for my project next week and I'm run ragged.
+[refusal:declineReview] Better not show me, or I'll start fiddling. [offTopic] I'm the same with other people's knitting.
+[advice:askColleague] What about that nice lad by the window, could he lend a hand? [closedQuestion:askWhoAsked] Or have you tried him?
+[openQuestion:probeFeeling] You're not yourself, what's up? [reassurance:noJudgement] You can tell your Auntie Sue.
+[empathy:seeEmbarrassment] And you've been too ashamed to say, oh dear. [reassurance:noShame] I still can't do the expenses one, and I've been here since 2009.
+[refusal:declinePart] I can't sit down with it tomorrow, pet. [offer:askExpert] Ring the service desk and ask for Tomasz, he's ever so patient.
+[reassurance:stillFriends] As if I could be cross with you. [offer:catchUp] Come and have a biscuit with me when it's in.
+[refusal:decline] I'm going to be honest, I don't want to. [explanation] And I'd resent it if I said yes. [reassurance:stillFriends] I like you too much to end up resenting you.
+[refusal:declinePart] It's a blanket no, components included. [refusal:declineReview] Feedback on drafts too. [refusal:protectEvenings] And after-hours sessions, to save you asking.
+[agreement:finalAnswer] Honestly and truly, that's final. [empathy:seeDisappointment] I can tell you didn't expect it from me.
+[openQuestion:probeWhy] You write proposals twice this long without blinking, so what's different here? [closedQuestion:probeTool] Is it getting the data out of the platform?
+[reflection:reflectTool] Right, so the writing's fine and it's purely the tech. [reassurance:encourage] Then you're most of the way there already.
+[advice:planWork] Draft all the text today with gaps where the numbers go. [advice:askExpert] Then take the gaps to an analyst. [advice:learnTool] Watch what they click so you can do it yourself next time.
+[agreementCheck:ownReport] Can we agree it's back on your desk? [agreementCheck:askUnderstood] And that I'm not lurking in reserve?
+[thanks] Brilliant, I appreciate it. [closing:wishLuck] Sending you good vibes for the deadline.
+[dismissive:belittle] It's hardly the end of the world. [dismissive:belittle] Take a breath and stop catastrophising. [refusal:decline] And no, I won't.
+[dismissive:notMyProblem] I fail to see how that's my concern. [dismissive] Was there anything else?
+[dismissive] Okay, and? [dismissive:notMyProblem] You skipping training is on you. [dismissive] Read the manual.
+[dismissive] I don't really do heart-to-hearts. [closing] I've got a call.
+[attack:sarcasm] Gosh, if only there had been three months' notice. [attack:sarcasm] These quarters do sneak up on one.
+[attack:insultCharacter] You're two-faced, that's what you are. [attack:insultCharacter] All smiles until the work's done.
+[attack:insultCompetence] Even a fresher has more brains than you. [attack:insultCompetence] Good for nothing.
+[attack:mockSecret] One full year and such a simple tool also you don't know? [attack:mockSecret] School kids will laugh at you.
+[attack:threaten] You'd better be very nice to me from now on. [attack:threaten] Be a shame if Joanna got an anonymous note.
+[empathy:seePressure] That sounds like a horrendous week. [refusal:decline] Mine's no better, so the report stays off my list. [openQuestion:askNeed] Is there anything small and non-report-shaped I can do?
+[refusal:declinePart] Charts are report-shaped, Priya. [refusal:declinePart] So are numbers.
+[refusal:notAgreed] I think you've heard a yes that I didn't say. [refusal:decline] Keep hold of the files, I won't need them.
+[observation:taskSize] I've only got four working days before we go live and you want three of them. [openQuestion:askMyPlace] What would you honestly advise me to do?
+[impact:launchRisk] If my launch goes wrong because I was doing your charts, I can't explain that to anyone. [refusal:finalAnswer] So that's where I stand, and I'm staying there.
+[observation:becomingHabit] We've slipped into a routine where you panic and I pick it up. [ownership] I helped build that by always agreeing. [decision:becomingHabit] I'm breaking the cycle now.
+[closedQuestion:probeGoingOn] Is being busy the whole truth? [reassurance:noJudgement] I'm asking as a friend, with no agenda.
+[reassurance:keepSecret] That's safe with me. [openQuestion:askWhySilent] I only wish you'd said in March, why didn't you?
+[offer:teachLater] We'll do a dry run together in December, well before the next one's due. [refusal:decline] Friday's I'm staying out of.
+[request:stopAsking] No more bargaining now. [reassurance:encourage] You've done harder things than this. [closing] Off you pop.
+[refusal:decline] I'd be doing you a disservice if I said yes, so I'm saying no. [explanation:noTime] You'd get a rushed job at two in the morning.
+[refusal:declineReview] Even a two-minute scan is more than I'm offering. [reassurance] I know that sounds strict.
+[refusal:protectEvenings] I've got parents' evening and swimming lessons, and they come first. [refusal] There isn't a hidden pocket of time.
+[advice:askExtension] Deadlines like that are often softer than they look, so ask. [closedQuestion:askStakes] When do the department heads actually meet?
+[closedQuestion:askTraining] Who showed you the ropes on it when you started? [backchannel] Uh-huh.
+[reflection:reflectTool] So nobody did, and you've been bluffing since. [reassurance:noShame] That's the company's failure as much as yours.
+[request:learnTool] Promise me you'll sign up for the training. [offer:answerQuestions] I'm good for the odd how-do-I in the meantime.
+[closing:wishLuck] All the luck in the world with it. [offer:catchUp] I'll check in on Friday afternoon to hear how it went.
+[refusal:decline] That's a negative, I'm afraid. [explanation:launchReason] T minus six days over here. [advice:askColleague] Put a call out in the team channel and see who bites.
+[refusal:deflectFlattery] Ha, good attempt. [refusal:declineTrade] And before you offer, I can't be bought with burritos.
+[agreement:declinePart] Right, tiny bits included. [agreement:ownReport] The whole enchilada's yours. [reassurance:stillFriends] Nothing to do with how I feel about you.
+[impact:pastCost] After the last one it took me until August to dig out. [empathy:wouldLikeTo] I'd still like to be the guy who says sure. [refusal:decline] I just can't afford to be.
+[openQuestion:probeCue] You keep almost telling me something. What is it? [silence] I'll be quiet.
+[thanks:thankHonesty] Appreciate you being real with me. [empathy:seeEmbarrassment] That's a lot of dread to haul around. [advice:askManager] Come clean with her before it comes out sideways.
+[refusal:declinePart] No starter chart, no pairing session. [offer:shareGuide] The quick-start PDF is pinned in the analytics channel. [closing] Gotta run.
+[greeting:askSmallTalk] Well, look who it is, how's tricks? [openQuestion:askWorkload] What exactly are you drowning in? [closedQuestion:askProgress] Is the report under way or untouched?
+[reflection] So, two renewals, lots of meetings and a cover sheet. [refusal:decline] I sympathise, but I'm not going to inherit it. [impact:launchRisk] I'd be gambling my own deadline to meet yours.
+[openQuestion:askWhyMe] Out of interest, what made you pick me again? [closedQuestion:askWhoAsked] Did you shop it around at all first? [refusal:declinePart] It's no on the charts, by the way.
+[closedQuestion:askHistory] You do remember who did the March report? [openQuestion:askMyPlace] How would you react if I turned up with the same favour three times running?
+[thanks:grantFavour] You were a lifesaver with the room bookings, I won't deny it. [refusal:declineTrade] I'm not settling up this way, though. [consequence:warnEscalation] If it's going to be a recurring thing, my manager will have to be told.
+[openQuestion:askHowLong] How far back does this go? [openQuestion:askWhySilent] What did you think would happen if you told me? [reassurance] I'd only have helped.
+[offer:answerQuestions] Bring me three questions, tops, and I'll answer them. [openQuestion:askPlan] Beyond that, how are you going to tackle it?
+[empathy:seeDisappointment] It's not the rescue you pictured, I realise. [closing:wishLuck] Here's hoping it's a smooth one.
+[closedQuestion:askSmallTalk] Hi Priya, how was your Diwali? [closedQuestion:askDeadline] What is the last date for this? [closedQuestion:askProgress] How much percent is completed?
+[empathy:wouldLikeTo] Any other time I would not have refused you. [impact:launchRisk] But now my own milestone will get impacted. [refusal:decline] So I have to regret.
+[openQuestion:askWorkload] What all is pending at your end? [closedQuestion:askWhoKnows] Have you intimated your reporting manager?
+[openQuestion:askWhyMe] So many seniors are there, why you are behind me only? [closedQuestion:askWhoAsked] With whom all you have checked?
+[closedQuestion:askStakes] Any escalation will come if it is one day late? [advice:askExtension] Then take some grace period, no.
+[closedQuestion:askTraining] Nobody gave you KT on this tool? [openQuestion:askHowLong] Then how you were managing all these days?
+[offer:backHerUp] Come, we both will go and explain to her. [refusal:declinePart] But don't expect me to do any portion. [agreementCheck:askUnderstood] Clear, no?
+[greeting:askSmallTalk] Hey, long time, how've you been? [openQuestion:askScope] Walk me through what the report covers now. [closedQuestion:askDeadline] What's the drop-dead date?
+[observation:taskSize] So basically the rest of my week. [refusal:decline] I've gotta turn you down. [apology:seeDisappointment] I know you were hoping I'd come through, and I'm sorry.
+[refusal:protectEvenings] I coach Little League after work and I'm not bailing on those kids. [refusal:declineTrade] Not for all the tacos in Texas.
+[closedQuestion:probeFeeling] Real talk, is everything okay at home and all? [openQuestion:askWorkload] Or what's work been throwing at you?
+[openQuestion:askWhyMe] What is it about me that says report department? [closedQuestion:askHistory] What are we up to now, number three?
+[openQuestion:askWhySilent] Why on earth not speak up when you missed the session? [closedQuestion:askHowLong] You've been white-knuckling it since then?
+[openQuestion:askNeed] What would get you unstuck today? [offer:answerQuestions] I can field a quick question here and there between meetings.
+[openQuestion:askPlan] So what's the game plan? [closing] Okay, I'll leave you to it.
+[hedge] Erm, well, the thing is. [empathy:wouldLikeTo] I'd honestly be so happy to if things were calmer. [concession:beBackup] Could I be, like, the reserve, if you can't find anyone?
+[concession:leaveOpen] Could you check back with me after my two o'clock? [hedge] I might have a clearer picture, or not.
+[concession:beBackup] If Ben says no again, then fine, it can come to me. [hedge] I'd rather it didn't.
+[concession:takeLook] I can't see the harm in a little read-through. [closedQuestion] Is it on the shared drive?
+[concession:workTogether] I could give you Wednesday morning and we'd do the fiddly parts as a pair. [hedge] I'd have to move my testing.
+[concession:takePart] Tables yes, charts no. [hedge] That's a compromise, isn't it?
+[retreat] I feel awful for even hesitating, pretend I didn't. [concession:takeReport] It'll be on your desk by Friday.
+[attack:threaten] Ask me one more time and I'll forward every begging message to your boss. [attack:threaten] You'll be clearing that tidy desk.
+[dismissive:belittle] Honestly, the fuss you make. [dismissive:belittle] Six little graphs, big deal. [attack:sarcasm] Shall I call you an ambulance?
+[attack:insultCharacter] You play the helpless card so other people carry you. [attack:insultCharacter] It's calculated and it's gross. [refusal] No.
+[attack:sarcasm] Oh, the offsite, I wondered when that would be wheeled out. [attack:sarcasm] Do you want a medal or will a statue do?
+[attack:mockSecret] Wait, let me savour this, Miss Perfect can't make a bar graph. [attack:mockSecret] That's made my year.
+[apology] I'm ashamed of how I just spoke to you. [reassurance] You're good at your job and I was being spiteful. [refusal:decline] I can't take the report, and that's all I should have said.
+[refusal] Nobody said anything about me being a fallback. [refusal] If it falls apart on Thursday, I'll be sympathetic and nothing more. [advice:planWork] Aim to finish Wednesday so there's a buffer.
+[observation] Old me would have said leave it with me. [refusal:decline] New me is handing it straight back. [reassurance:stillFriends] Both of us are fond of you.
+[refusal] I won't think it over, and I won't get back to you. [explanation] That's not rudeness, it's so you know where you stand.
+[closedQuestion] Did you think I'd say I'll take care of it? [apology:seeDisappointment] Sorry to spoil the plan. [refusal:decline] I'm opting out.
+[observation] If I say I'll have a quick look, you'll hear that I'll rewrite it. [refusal:declineReview] So I'm saying I won't look.
+[refusal:declinePart] Doing it together is me doing it with an audience, so no. [offer:teachLater] Ask me for a tutorial in three weeks and you'll get an enthusiastic yes.
+[observation] I could blame my manager, but she hasn't said a word. [ownership] This one's my decision. [refusal:finalAnswer] And it's made.
+[reassurance] No one thinks you're useless. [reassurance] And no one's getting fired over a missed course. [advice:askManager] Just have the conversation with her.
+[empathy:seePressure] Christ, that's a shitty week, you poor thing. [refusal:decline] Can't take it, though. [openQuestion:askNeed] Anything else I can do that isn't the actual work?
+[closedQuestion:askWorkload] Is the rest of your week really that full? [closedQuestion:askWorkload] How many meetings are we talking about? [advice:planWork] Decline the optional ones and there's your Thursday.
+[consequence:warnEscalation] Fair warning, a fourth time and I'm copying in both our bosses. [explanation] They ought to know where the hours are going.
+[closedQuestion:askWhyMe] Am I really the only one who can do it? [openQuestion:askWhyMe] How did I become the go-to for this?
+[closedQuestion:askMyPlace] Hand on heart, if our places were swapped, would you agree to it? [reflection] No, you'd protect your own work.
+[closedQuestion:askHowLong] Was it this bad last quarter too, or is it new? [closedQuestion:probeFeeling] Are you coping, honestly?
+[openQuestion:askWhySilent] Why tell me you were too busy instead of the truth? [reassurance] I'm not angry, only puzzled.
+[openQuestion:askWhoAsked] Who have you approached besides me? [closedQuestion:askWhoKnows] Does the list include your own manager?
+[closedQuestion:askHistory] Have you forgotten I did this in the spring as well? [impact:pastCost] I was here so late the cleaners locked me in.
+[openQuestion:askStakes] How big a deal is this report, really? [closedQuestion:askDeadline] Is there a set hour it has to arrive?
+[closedQuestion:askProgress] Got any of the figures together so far? [closedQuestion:askScope] Is it still that monster with all the tabs?
+[offer:answerQuestions] If an error message pops up, tell me what it says and I'll translate. [refusal:declinePart] That's as far as it goes, no building.
+[offer:backHerUp] I'll happily tell her it's a beast to learn, so she doesn't think it's you. [reassurance:keepSecret] Only with your say-so, of course.
+[greeting] Morning, Priya. [refusal:decline] I'm not able to own that for you. [explanation:launchReason] Customers get my new feature on Wednesday, and it needs all of me. [empathy:seePressure] I do see you're in a squeeze.
+[refusal:declinePart] Slicing off the charts doesn't get us to yes. [refusal:declinePart] Neither will the next slice. [request:stopAsking] So please save your breath.
+[agreement] Speed isn't really the issue. [decision:ownReport] It was assigned to you, and you're the one who should deliver it. [reassurance:encourage] Slow and yours is fine.
+[reflection] It doesn't come naturally at all. [reassurance:noJudgement] You haven't said too much, keep going. [openQuestion:probeCue] Which step loses you?
+[empathy:seeEmbarrassment] I can see how much it cost you to say that. [reflection:reflectTool] So one missed morning snowballed into all this. [reassurance:noShame] It's such a human thing to do.
+[refusal:decline] If anything, it makes me surer that I shouldn't do it. [advice:learnTool] The way out is to get comfortable with the software. [offer:askExpert] Anika in data ops would love to be asked.
+[agreement] Good, that's settled. [offer:catchUp] Let's walk round the park at lunch once my week's over. [closing] Take care of yourself.
+[refusal:decline] Nah, you're on your own with this one, sorry. [explanation:noTime] Snowed under. [observation:coveredBefore] Done my two stints already.
+[refusal:declinePart] Graphs, no. Figures, no. [refusal:declineReview] Gander, also no.
+[observation:nameGuiltTrip] Oi, don't pull the offsite card. [refusal:finalAnswer] Won't shift me.
+[openQuestion:probeWhy] So what's the snag? [closedQuestion:probeTool] Can't get the thing to spit out numbers?
+[praise:thankHonesty] Big of you to admit it. [reassurance:noShame] Could be any of us. [advice:askExpert] Go bother the data lot, it's what they're paid for.
+[reassurance:stillFriends] Still pals, obviously. [closing:wishLuck] Break a leg.
+[offTopic] Hang on, my delivery's just arrived downstairs. [silence] Give me two ticks. [clarificationRequest] Right, what did you need again?
+[clarificationRequest] Rescue my what? [backchannel] Oh, that. [agreement:grantFavour] Yes, you were marvellous with the caterers.
+[offTopic] I think the fire alarm test is at eleven. [offTopic] Also someone keeps stealing my oat milk.
+[meta] I've already said no four times, is this broken? [meta] How do I finish the exercise?
+[closedQuestion] Is it the same tool they use for the sales dashboards? [closedQuestion] Did they renew the licence?
+[closing] Anyway, that's my train. [closing] Night, Priya, don't stay too late.
+[thanks] I appreciate you looping me in. [refusal:decline] I'll have to respectfully decline the ask. [impact:launchRisk] Context-switching now would jeopardize a committed ship date.
+[openQuestion:askWorkload] What does your current bandwidth picture look like? [closedQuestion:askWhoKnows] Does your leadership have visibility into the slip?
+[refusal:declineReview] I can't take on QA for it either. [advice:askColleague] Perhaps a peer in account management could partner with you.
+[observation:becomingHabit] What began as an exception seems to have become the process. [consequence:warnEscalation] If that persists, I'll need to surface it in resource planning with our leads.
+[openQuestion:askPlan] What are your next steps from here? [agreementCheck:askUnderstood] Any confusion about my position?
+[hedge] I wouldn't want to overpromise. [concession:leaveOpen] Put me down as tentative.
+[concession:takePart] I can own the data workstream if you own the narrative. [jargon] Divide and conquer, one team.
+[concession:workTogether] Throw a working session on my calendar for tomorrow and we'll co-author it. [closing] Talk then.
+[apology] Excuse me, Priya, I feel bad about it. [refusal:decline] This report I don't take. [observation:coveredBefore] Two times already I did instead of you.
+[impact:pastCost] After last time I was working all the holidays. [refusal:protectEvenings] My wife said no more work in the home, and she is right.
+[openQuestion:askWhyMe] Why you come not to other colleague but to me? [openQuestion:probeWhy] And what disturbs you to do it alone?
+[closedQuestion:askHowLong] It is long time like this? [openQuestion:askWhySilent] For what you were hiding it?
+[advice:planWork] First open old report, then change only the numbers, small by small. [offer:shareGuide] Exists also a video with subtitles, I search it for you.
+[reassurance:stillFriends] I am not offended, don't think so. [closing] Until tomorrow.
+[dismissive] Mm, sure, fascinating. [dismissive:notMyProblem] Your workload is really none of my business. [refusal] So no.
+[dismissive] I'm not your therapist. [dismissive:belittle] Dry your eyes and get on with it.
+[attack:insultCompetence] It takes you longer because you're not very bright. [attack] Someone had to say it.
+[attack:sarcasm] A quick look, of course, just like the last quick look that lasted till Sunday. [attack:sarcasm] Born yesterday, me.
+[blameShift:blameBoss] Steve's put his foot down about me doing favours. [blameShift] Don't shoot the messenger.
+[hedge] Possibly, possibly not. [hedge] Who knows with this place.
+[refusal:notAgreed] I offered you my notes, not my week. [refusal:notAgreed] Don't go telling Joanna I'm on it. [decision:ownReport] The report hasn't changed hands.
+[refusal:notAgreed] Being sorry for you isn't the same as saying yes. [refusal:decline] I'm not doing it by Thursday or by any other day.
+[empathy:seeDisappointment] I can see your heart sink, and I don't enjoy that. [refusal:finalAnswer] It's a no that's going to stay a no. [openQuestion:askNeed] How can I make the no easier to work with?
+[empathy:wouldLikeTo] Nothing would please me more than being able to say yes. [explanation:noTime] There just isn't an inch of space. [refusal:declinePart] Not for a page of it.
+[closedQuestion:askTraining] Is it something you were taught, or were you left to guess? [reassurance:noJudgement] Either answer's fine by me.
+[openQuestion:probeFeeling] How's all this been affecting you? [empathy:seePressure] You look like you're running on fumes.
+[greeting:askSmallTalk] Hi! How did the house move go? [offTopic] I still have boxes from three years ago.
+[closedQuestion:askHistory] Was it not meant to be just the once, originally? [closedQuestion:askMyPlace] Can you see how it looks from my side?
+[consequence:warnEscalation] I'd have to tell my own boss if I took it on again, and she'd go straight to yours. [refusal:decline] Simpler all round if I don't take it.
+[closedQuestion:askWhoAsked] Has everyone else already said no? [openQuestion:askPlan] And what happens now that I have too?
+[agreement:ownReport] That's right, cover to cover it's your work. [offer:teachLater] The lesson offer stands for afterwards. [closing:wishLuck] Wishing you an easy run at it.
+[greeting] Oh, hello, trouble. [refusal:decline] Before you get comfortable, the quarterly and I are not happening. [explanation:launchReason] I unveil the new portal a week today. [reassurance] Don't take it to heart.
+[agreement] They do look like the easy bit. [refusal:declinePart] I'm leaving the charts with you too. [advice:planWork] Do the simplest one first to get your eye in.
+[thanks] That's a kind offer, and I do love that deli. [refusal:declineTrade] But there isn't a price, so don't keep raising it. [explanation:noTime] I've already promised more than I can deliver.
+[refusal] Seeing how it goes is how I ended up with the last one. [refusal:finalAnswer] This answer has no expiry date. [openQuestion:probeGoingOn] Why do I get the sense it's not the workload that's bothering you?
+[reflection] You opened it and froze. [empathy] That's an awful feeling. [openQuestion:probeCue] What did you see that made you shut it again?
+[thanks:thankHonesty] I'm grateful you told me rather than inventing another emergency. [reassurance:noShame] Not having been taught something is nobody's fault. [closedQuestion:askHowLong] How many months have you been carrying that?
+[empathy] I'm sure one example would feel safer. [refusal:declinePart] You'll learn more by making the first one than by copying mine, so no. [offer:shareGuide] I've got a checklist for it that I'll print for you.
+[advice:askExtension] I'd go and negotiate a later date before anything else. [advice:askManager] Be open with Joanna about the reason. [offer:backHerUp] I'll wait outside, or come in, whichever you prefer.
+[praise] Good on you, that can't have been easy. [reassurance:stillFriends] We're as thick as thieves, same as always. [closing] Speak later.
+[clarificationRequest] Take it as in take it to Joanna, or as in write it? [backchannel] Ah. [refusal:decline] In that case I'm out, I'm afraid.
+[refusal:declinePart] I'm not doing the number-crunching. [observation:taskSize] That alone is two of the three days. [impact:launchRisk] My sign-off would get pushed and the whole team would slip with it.
+[refusal:deflectFlattery] You can stop polishing my halo. [explanation] Being good at something doesn't make it mine. [decision:ownReport] It's in your objectives.
+[refusal] I'm not going to be waiting in the wings on Thursday. [explanation] If you think I am, you won't start.
+[reassurance:stillFriends] Annoyed? Not remotely. [observation:becomingHabit] A little worried that it's every single quarter, maybe. [openQuestion:probeWhy] What goes wrong each time?
+[reflection:reflectTool] So you hand it to me because you literally can't generate it. [empathy:seeEmbarrassment] And you've had to smile through that the whole time, ouch.
+[refusal:decline] I'm touched, but I'm not ghostwriting another one. [request:learnTool] Get some lessons on it, this week if you can. [offer:askExpert] The systems team will do a desk visit if you ask nicely.
+[closing:wishLuck] I hope it all falls into place. [offer:catchUp] Save me a seat at lunch next week.
+[empathy] Aw, no, that's stressful. [hedge] I'm kind of in the weeds myself, to be honest. [closedQuestion:askScope] Would it be, like, a ton of work?
+[hedge] Yikes, okay. [concession:leaveOpen] I'd have to see if I can move some stuff. [hedge] It's a big if.
+[concession:takePart] I guess a few graphs is doable. [request] Just don't expect them to be pretty.
+[concession] A cover note's only a paragraph, so, sure. [hedge] I think.
+[refusal:becomingHabit] Whoa, no, I can't be doing this forever. [ownership] Actually I shouldn't have agreed to any of it. [refusal:decline] I'm backing out of the report entirely, I'm sorry.
+[empathy:seeDisappointment] I know that's whiplash and you thought it was handled. [explanation:launchReason] I panicked, but my release has to come first. [refusal:finalAnswer] This time I really mean it.
+[reassurance:stillFriends] I really hope we're okay, because you matter to me. [closing] I'll let you go.
+[attack] Oh, for crying out loud, not you again. [attack:insultCharacter] You're the biggest skiver in this building. [refusal:decline] Take your report somewhere else.
+[attack:sarcasm] Meet you in the middle of your job, what a generous offer. [dismissive] Jog on.
+[attack:insultCompetence] Wrong button? You'd struggle with a light switch. [dismissive:notMyProblem] Press what you like, it's no skin off my nose.
+[attack:threaten] Maybe I'll save Joanna the trouble of working it out. [attack:threaten] I'd enjoy watching that meeting.
+[backchannel] Hmph. [apology] Fine, that was nasty and I regret it. [explanation:noTime] I'm worked off my feet and I lashed out.
+[refusal:decline] I'm still not your report writer. [advice:askColleague] See if one of the others can spare a day. [closing] Let's leave it there.
+[greeting] Hi hi. [refusal:decline] Aiyo, cannot lah, this week really cannot. [explanation:launchReason] My project going live already.
+[refusal:declinePart] Chart also cannot. [refusal:declineReview] See see look look also cannot. [apology] Paiseh.
+[observation:coveredBefore] I help you two times already leh. [impact:pastCost] Last round I OT until eleven every night.
+[openQuestion:probeWhy] Actually why you always cannot finish? [closedQuestion:probeTool] You know how to use the system or not?
+[reassurance:noShame] Don't know then don't know lor, no need to be shy. [offer:teachLater] Next month I free, I teach you. [decision:ownReport] This one you ownself do first.
+[reassurance:encourage] Can one, you very smart. [offer:catchUp] After that we go makan.
+[empathy:seePressure] It's obvious you're carrying a lot right now. [refusal:decline] My answer to taking over the report is no. [explanation] I'm telling you straight away so the rest of your day isn't wasted.
+[refusal:declinePart] I understand, and it's no for the charts. [empathy] I know repeating myself is maddening.
+[refusal:declineReview] I understand that too, and I won't be looking it over. [redirect] Can we talk about who can actually help?
+[advice:askExpert] There's a reporting clinic every afternoon at two. [advice:askManager] There's also your manager, whose job this is. [openQuestion:askPlan] Which will you try first?
+[observation] You've batted away every suggestion that involves another person. [openQuestion:probeGoingOn] What's behind that? [reassurance:noJudgement] You won't go down in my estimation.
+[praise:thankHonesty] That took real nerve. [reassurance:keepSecret] I'll keep it to myself for as long as you want. [refusal:finalAnswer] My no hasn't moved, but I understand you much better.
+[agreementCheck:ownReport] So will you own it this time? [reassurance:encourage] I'd put money on you pulling it off.
+[concession:takeReport] Anything for you, Priya. [concession:takeReport] Stick it in my queue.
+[concession:takeReport] Well, somebody's got to, and it's obviously going to be me. [dismissive] Don't bother thanking me.
+[attack:sarcasm] Oh, goody, my favourite. [concession:takeReport] Just give me the damn thing.
+[concession:takeLook] Show me where you've got to and I'll tell you what's wrong with it. [hedge] Quickly, though.
+[concession:beBackup] I'm not saying I'd let it crash and burn. [concession:beBackup] If you're really stuck by then, I'd pitch in.
+[concession:workTogether] I'm in late on Wednesday anyway, so bring it along and we'll tackle it. [hedge] Might as well.
+[concession:leaveOpen] As of right now it's no, but things could loosen up. [concession:leaveOpen] Try me midweek.
+[concession:takePart] I'll do the first one as a model, and maybe the second. [hedge] Then we'll see.
+[concession] Since you put it that way, I can't really refuse. [backchannel] Oh well.
+[concession:takeReport] Now that I know, it'd be cruel not to. [concession:takeReport] I'll sort Friday's out for you.
+[hedge] I'm not massively keen. [hedge] It's a bit of a funny week, is all. [retreat] Sorry, I don't mean to moan.
+[hedge] In an ideal world, you know. [hedge] But then again, well.
+[jargon] Let's double-click on the why and co-create a solution. [jargon] I'm all about radical candour.
+[blameShift:blameBoss] I did ask, and my supervisor vetoed it. [blameShift] So it's not me being difficult.
+[dismissive:belittle] You're working yourself into a state over nothing. [dismissive] Go and have a cup of tea.
+[dismissive:notMyProblem] That's between you and Joanna, leave me out of it. [dismissive] I'm not interested.
+[greeting:askSmallTalk] Kia ora, Priya, how's your week shaping up? [refusal:decline] Ah, sorry, can't take that one on, eh. [explanation:noTime] I'm absolutely flat tack.
+[refusal:declinePart] Not even a smidge of it. [refusal:protectEvenings] And nights are for the whanau. [empathy:wouldLikeTo] Wish I could, though.
+[closedQuestion:askWhoKnows] Had a yarn with your boss about it? [closedQuestion:askStakes] Would she actually mind a Monday?
+[openQuestion:probeCue] Why wouldn't more time sort it? [silence] No hurry, eh.
+[reassurance:noShame] Oh, that system's a dog, don't beat yourself up. [offer:shareGuide] I'll flick you the instructions I made. [refusal:decline] Doing it for you is still off the cards.
+[reassurance:stillFriends] We're sweet as. [closing:wishLuck] Hope it goes mint.
+[explanation] So, I rehearsed this in the car, which tells you something. [refusal:decline] I'm not going to cover your report this quarter. [apology] Sorry, my voice has gone all wobbly.
+[hedge] Oh, I didn't rehearse the charts. [refusal:declinePart] But no, I think that's the same thing really, so no. [explanation:launchReason] I'm terrified about next week's launch as it is.
+[thanks:deflectFlattery] That's nice of you, but I know why you're saying it. [request:stopAsking] And could you maybe not keep asking, because I find this really hard?
+[agreement:finalAnswer] Yes, it's my last word, I've surprised myself. [closedQuestion:askUnderstood] Is that all right, can you accept that?
+[openQuestion:probeCue] Sorry, can we go back to the bit about it being awkward? [reassurance:noJudgement] I'm the last person who'd judge anyone.
+[empathy:seeEmbarrassment] Oh, I'd have been mortified too, no wonder you hid it. [offer:answerQuestions] You can always ask me what a menu means, that's no bother. [decision:ownReport] You'd still be the one making it, though.
+[thanks] Thank you for not being upset with me. [offer:catchUp] Can we get a hot chocolate when this is all done?
+[refusal:decline] Don't count on me, no. [observation:becomingHabit] Me saving the day has become routine and it's not good for either of us. [advice:planWork] Put three blocks in your calendar and defend them.
+[refusal:declineReview] I'm not proofing, checking or skimming. [refusal:declinePart] And I'm not drafting a single line.
+[observation:nameGuiltTrip] Save you is a heavy thing to hang on me. [refusal] I can't be responsible for what Joanna concludes. [empathy] I do know you're frightened.
+[consequence:warnEscalation] If the requests don't let up, I'll ask for a three-way with her to sort out roles. [reassurance] You'd be told first.
+[openQuestion:askWhyMe] Why me rather than the people who built the tool? [openQuestion:askWhySilent] And why has it taken until today to tell anybody?
+[openQuestion:askWorkload] Apart from this, what's due from you before the weekend? [closedQuestion:askProgress] And where are you up to with the draft?
+[nextStep:shareGuide] You'll have my notes by noon, [nextStep:askExtension] you'll ask about Monday, [nextStep:teachLater] and we'll do the proper walkthrough next month.
+[meta] Pause, I want to try that answer again. [meta] Can I rewind one turn?
+[offTopic] What's the wifi password for the guest network? [offTopic] My phone's dropped off again.
+[clarificationRequest] I'm lost, which half do you mean? [refusal:declinePart] Never mind, neither half works for me.
+[agreement] Fair point, I did make it look easy. [impact:pastCost] Behind the scenes I skipped two physio appointments to get it done. [refusal:decline] I'm not repeating that.
+[reassurance] Please don't feel awful for asking. [refusal:decline] Asking's free, it's just that I can't do it. [closing:wishLuck] Best of luck getting it over the line.
+[agreement:grantFavour] I know it's not an invoice, and I was lucky to have you there. [reassurance:stillFriends] I'd hate a report to come between us.
+[refusal:declineTrade] Swapping it for one of my tasks wouldn't work either. [explanation] It'd take longer to hand mine over than to do it.
+[refusal:protectEvenings] The weekend's my dad's seventieth, so that's untouchable. [refusal:finalAnswer] There's no angle you haven't tried that will work.
+[reassurance:encourage] You've got more than enough brains for this. [advice:learnTool] Spend today playing in the sandbox version until it stops being scary. [closing] Go on, make a start.
+[greeting:askSmallTalk] Hey there, how's your morning been? [closedQuestion:askDeadline] How soon are we talking? [closedQuestion:askWhoAsked] Did you run it past anyone before me?
+[observation:taskSize] A teeny favour doesn't normally swallow Tuesday to Thursday. [refusal:decline] I can't oblige this time. [empathy:wouldLikeTo] A month from now I'd have been glad to chip in.
+[openQuestion:askMyPlace] Imagine it was your launch on the line, what would your answer be? [refusal:declinePart] Mine's the same for the charts.
+[closedQuestion:askHistory] When did you last do one of these yourself? [openQuestion:askHowLong] And at what point did it start feeling impossible?
+[closedQuestion:probeFeeling] Are you close to tears? Is something wrong? [silence] Sit down a second, there's time.
+[closedQuestion:askTraining] Have you had so much as an intro to it? [openQuestion:askNeed] What sort of help would you find least embarrassing?
+[offer:answerQuestions] I'll take a couple of questions by email each day. [refusal:declineReview] I won't be going over the finished article. [closing:wishLuck] Hope it's less grim than you fear.
+[closedQuestion:askWhoAsked] Was Ben your only other stop? [advice:askColleague] Farah did these in her old job, so she's worth a try. [refusal:decline] I'm a dead end, unfortunately.
+[thanks:grantFavour] I'm forever in your debt over the projector fiasco. [observation:nameGuiltTrip] Reminding me now is a bit of a cheap shot, though. [refusal:declineTrade] No exchange, sorry.
+[closedQuestion:askMyPlace] Do you reckon it's okay for me to do three quarters of your year's reports? [observation:becomingHabit] Because that's where this is heading.
+[closedQuestion:askStakes] Is a client waiting on it, or is it only internal? [closedQuestion:askWhoKnows] Have you given Joanna any sort of heads-up?
+[openQuestion:probeFeeling] How are you bearing up under all this? [openQuestion:askWorkload] What's the biggest drain on your time just now?
+[openQuestion:askWhySilent] What was so frightening about admitting it earlier? [reassurance:noShame] I'd have thought nothing of it.
+[openQuestion:askNeed] Tell me what would be useful, within reason. [openQuestion:askPlan] Then tell me how you'll get from here to Friday.
+[closedQuestion:askDeadline] By what time Friday it has to go? [closedQuestion:askProgress] Anything is ready till now? [refusal:decline] Then also I cannot commit, sorry.
+[closedQuestion:askHistory] Last time you told it is the final time, correct? [refusal:finalAnswer] So now my no is also final.
+[closedQuestion:askTraining] They made some formation for you on this software? [closedQuestion:askWhoKnows] Your manager, she knows something of this?
+[refusal] I'm not going to pretend there's a chance when there isn't one. [explanation:launchReason] Until the product's live I'm saying no to everybody. [reassurance:stillFriends] It isn't aimed at you.
+[observation] You're hoping I'll offer to do the first section. [refusal:declinePart] I'm carefully not offering. [reassurance:encourage] You're well able for it.
+[refusal] Don't keep Thursday free on my account. [refusal:notAgreed] I haven't promised you anything for that day or any other.
+[concession:beBackup] If you're still nowhere by Thursday lunch, I'll take the wheel. [hedge] Reluctantly.
+[concession:takeLook] Screenshot what you have and I'll mark it up. [hedge] That's not really doing it, is it.
+[attack:sarcasm] No, please, tell me more about how busy you are. [attack:insultCharacter] You spend half the day gossiping in the kitchen, you slacker.
+[dismissive:belittle] Drowning, honestly, listen to yourself. [dismissive:notMyProblem] I'm not the lifeguard, sort yourself out.
+[consequence:warnEscalation] Should it crop up in January, I'll be raising it formally. [explanation] I'd like us to fix it before then.
+[openQuestion:askWhyMe] What put me at the top of the list? [closedQuestion:askScope] And is it the same size job as it was in June? [refusal:decline] Thought so, and I have to pass.
+[empathy:seePressure] You're under the cosh, no doubt about it. [refusal:protectEvenings] I'm still going home on time every night this week. [advice:askExtension] Push the due date back instead of borrowing my evenings.
+[agreementCheck:askUnderstood] Does all that make sense? [reassurance:stillFriends] And no grudges, I hope. [closing] See you at the team meeting.
+[reflection:reflectTool] So every time you said swamped, you meant stuck in the software. [thanks:thankHonesty] I'm relieved to finally know. [offer:teachLater] We'll fix that for good after my go-live.
+[refusal:declineReview] A look would only give you the wrong idea, so I'll skip it. [impact:launchRisk] One distracted afternoon could cost me the release. [empathy:seeDisappointment] I know that's deflating.
+[closedQuestion:askWhoAsked] Any luck with the rest of your department? [closedQuestion:askHowLong] Has the report always given you this much grief?
+[offer:backHerUp] I'll stick up for you if anyone's snide about it. [decision:ownReport] Getting it written is your end of the bargain. [closing] Right, I'm late for testing.
+[greeting] Evening, Priya. [refusal:decline] You've caught me at the worst moment, and I won't be taking that on. [advice:askManager] Have a word with your boss before she leaves tonight.
+[refusal:deflectFlattery] Calling me a genius worked in June, but I've built up immunity. [refusal:declinePart] You can keep both halves.
+[agreement:finalAnswer] Final, signed and sealed. [reassurance:encourage] You'll be chuffed with yourself on Friday. [offer:catchUp] We'll celebrate with a curry.
+[openQuestion:probeCue] What did you mean, someone very patient? [closedQuestion:probeTool] Has the new reporting thing got you beaten? [reassurance:noJudgement] It's okay if so, just tell me.
+[hedge] I'd have to, um, it's sort of not up to, well. [blameShift:blameBoss] My team lead doesn't like me helping other departments.
+[apology] I was short with you earlier and you didn't deserve it. [empathy:seePressure] You're having a hard enough week already. [refusal:decline] I wish my answer were different, but it's no.
 `;
