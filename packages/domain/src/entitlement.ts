@@ -19,6 +19,8 @@ export const entitlementSchema = z.object({
   willRenew: z.boolean(),
   /** Passed to the store as `appAccountToken` (Apple) or `obfuscatedAccountId` (Google). */
   accountToken: z.uuid(),
+  /** The stores whose purchases the server can verify. */
+  configuredStores: z.array(storeSchema),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 

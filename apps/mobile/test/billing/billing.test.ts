@@ -76,11 +76,24 @@ test.each(['network_error', 'store_not_configured', 'purchase_owned_by_another_u
 test.each([
   ['the server is unreachable', rejectWith('network_error'), 'failed'],
   ['the user already has Pro', () => createEntitlement('pro'), 'entitled'],
+  [
+    'the server has no store configured',
+    () => ({ ...createEntitlement('free'), configuredStores: [] }),
+    'storeNotConfigured',
+  ],
 ])('the store is not asked to charge when %s', async (_condition, getEntitlement, expectedOutcome) => {
   const billing = await launchBilling();
   services.api.getEntitlement.mockImplementation(getEntitlement);
   expect(await billing.purchaseSubscription(OFFER)).toBe(expectedOutcome);
   expect(services.storeClient.getState().purchases).toEqual([]);
+});
+
+test('an unverified purchase prevents a second charge', async () => {
+  const billing = await launchBilling();
+  services.api.verifyPurchase.mockImplementation(rejectWith('store_unavailable'));
+  await billing.purchaseSubscription(OFFER);
+  expect(await billing.purchaseSubscription({ productId: 'pro_monthly' })).toBe('unverified');
+  expect(services.storeClient.getState().purchases).toHaveLength(1);
 });
 
 test('a slow entitlement response does not overwrite a later purchase', async () => {

@@ -34,6 +34,7 @@ export function createEntitlement(tier) {
     source: isPro ? 'operator' : null,
     productId: null,
     willRenew: false,
+    configuredStores: ['appStore', 'googlePlay'],
     accountToken: '3f0c1c1e-7a52-4c7b-9d55-0b6f4f1d2a10',
   };
 }

@@ -4,6 +4,7 @@ import {
   getTier,
   type Purchase,
   type Store,
+  storeSchema,
 } from '@coach/domain/entitlement';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Principal, TierResolver } from '../auth/principal.ts';
@@ -48,6 +49,7 @@ export function createBillingService({
   purchaseVerifiers,
   sandboxAccountEmails,
 }: BillingServiceDependencies): BillingService {
+  const configuredStores = storeSchema.options.filter((store) => purchaseVerifiers[store]);
   /** By user id. The requests of one app launch share one store call. */
   const pendingRechecks = new Map<string, Promise<void>>();
 
@@ -67,6 +69,7 @@ export function createBillingService({
       productId,
       willRenew,
       accountToken,
+      configuredStores,
     };
   }
 

@@ -14,6 +14,7 @@ describe.each(['appStore', 'googlePlay'])('%s', (store) => {
       willRenew: true,
       expiresAt: new Date(subscription.expiresAtMs).toISOString(),
       accountToken: subscription.accountToken,
+      configuredStores: ['appStore', 'googlePlay'],
     });
     const session = await user.startSession({ difficulty: 'hard', mode: 'voice' });
     expect(session.state.session.status).toBe('active');

@@ -23,12 +23,12 @@ const CREATIVES: Record<
   },
   voice: {
     Artwork: VoiceArtwork,
-    headline: 'It sounds different out loud',
+    headline: 'It sounds different out\u00A0loud',
     body: 'With Pro you speak your lines and hear the answer, before it counts.',
   },
   progress: {
     Artwork: ProgressArtwork,
-    headline: 'See what’s getting easier',
+    headline: 'See what’s getting\u00A0easier',
     body: 'Pro keeps every scorecard and shows you what to work on next.',
   },
 };

@@ -52,7 +52,7 @@ export function OfferCard({
       </View>
       <Text variant="heading">
         {offer.displayPrice}
-        <Text variant="footnote"> a {unit}</Text>
+        <Text variant="footnote"> a&nbsp;{unit}</Text>
       </Text>
       <Text variant="footnote" color="textMuted">
         {detail}

@@ -7,7 +7,7 @@ import { OfferCard } from './OfferCard.tsx';
 import { calculateSavingPercent } from './offerPricing.ts';
 
 /** At the default text size. The cards stack when two do not fit. */
-const MIN_CARD_WIDTH = 130;
+const MIN_CARD_WIDTH = 150;
 
 interface OfferPickerProps {
   offers: Offer[];

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { type PurchaseOutcome, STORE_NAMES } from '../../services/billing/billing.ts';
 import { useBilling } from '../../services/billing/useEntitlement.ts';
 import { Banner } from '../../ui/Banner.tsx';
@@ -46,7 +47,7 @@ function getBanners(storeName: string): Record<UnsuccessfulOutcome, ComponentPro
     storeNotConfigured: {
       tone: 'error',
       title: 'We can’t accept purchases yet',
-      message: `Pro starts by itself once we can. If you’d rather not wait, ask ${storeName} for a refund.`,
+      message: 'Please try again later. If you’ve already paid, your purchase is safe.',
     },
     failed: {
       tone: 'error',
@@ -58,5 +59,14 @@ function getBanners(storeName: string): Record<UnsuccessfulOutcome, ComponentPro
 
 export function OutcomeBanner({ outcome }: { outcome: UnsuccessfulOutcome }): ReactElement {
   const { store } = useBilling();
-  return <Banner {...getBanners(STORE_NAMES[store])[outcome]} />;
+  return (
+    <ScrollView style={styles.container}>
+      <Banner {...getBanners(STORE_NAMES[store])[outcome]} />
+    </ScrollView>
+  );
 }
+
+const styles = StyleSheet.create({
+  // The banner is in the fixed footer, where large text would otherwise push the button off the screen.
+  container: { flexGrow: 0, maxHeight: 180 },
+});

@@ -37,6 +37,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const selectedOffer = offers.find((offer) => offer.period === period) ?? offers[0];
   const outcome = transaction.data;
   const isRestoring = transaction.isPending && transaction.variables === 'restore';
+  const hasOpenPurchase = outcome === 'pending' || outcome === 'unverified';
   const isPurchasing = transaction.isPending && !isRestoring;
 
   const restoreButton = (
@@ -58,7 +59,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       <Button
         label={selectedOffer ? `Subscribe for ${formatRecurringPrice(selectedOffer)}` : 'Subscribe'}
         isLoading={isPurchasing}
-        disabled={!selectedOffer || !isOnline || isRestoring || outcome === 'unverified'}
+        disabled={!selectedOffer || !isOnline || isRestoring || hasOpenPurchase}
         onPress={() => selectedOffer && transaction.mutate(selectedOffer)}
       />
       <Text variant="footnote" color="textMuted" align="center">

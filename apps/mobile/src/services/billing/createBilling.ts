@@ -9,11 +9,8 @@ export function createBilling({
   localStore,
 }: Pick<Services, 'apiClient' | 'storeClient' | 'localStore'>): Billing & { startSync: () => () => void } {
   const cache = createEntitlementCache(localStore.values);
-  const { fetchEntitlement, verifyPurchase, refreshEntitlement, startSync } = createEntitlementSync(
-    apiClient,
-    storeClient,
-    cache,
-  );
+  const { fetchEntitlement, verifyPurchase, refreshEntitlement, hasUnverifiedPurchase, startSync } =
+    createEntitlementSync(apiClient, storeClient, cache);
 
   async function restorePurchases(): Promise<PurchaseOutcome> {
     const purchases = await storeClient.restorePurchases();
@@ -23,9 +20,11 @@ export function createBilling({
   }
 
   async function purchaseSubscription({ productId }: Offer): Promise<PurchaseOutcome> {
-    // The read prevents a charge while the server is unreachable, or for a user who has Pro from another device.
-    const { tier, accountToken } = await fetchEntitlement();
+    // These checks prevent a second charge, and a charge that the server could not honour.
+    const { tier, accountToken, configuredStores } = await fetchEntitlement();
     if (tier === 'pro') return 'entitled';
+    if (hasUnverifiedPurchase()) return 'unverified';
+    if (!configuredStores.includes(storeClient.store)) return 'storeNotConfigured';
     const result = await storeClient.requestPurchase(productId, accountToken);
     if (result === 'alreadyOwned') return restorePurchases();
     return typeof result === 'string' ? result : verifyPurchase(result);

@@ -28,6 +28,7 @@ interface EntitlementSync {
   verifyPurchase: (purchase: StorePurchase) => Promise<PurchaseOutcome>;
   /** Never rejects. */
   refreshEntitlement: () => Promise<void>;
+  hasUnverifiedPurchase: () => boolean;
   /** Starts periodic refreshes and retries. Returns the function that stops them. */
   startSync: () => () => void;
 }
@@ -119,5 +120,11 @@ export function createEntitlementSync(
     };
   }
 
-  return { fetchEntitlement, verifyPurchase, refreshEntitlement, startSync };
+  return {
+    fetchEntitlement,
+    verifyPurchase,
+    refreshEntitlement,
+    hasUnverifiedPurchase: () => unverifiedPurchases.size > 0,
+    startSync,
+  };
 }
