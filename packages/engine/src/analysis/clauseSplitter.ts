@@ -1,12 +1,17 @@
 import { combineHashes } from '../learning/featureHash.ts';
-import { trainLinearClassifier, type TrainingExample } from '../learning/linearClassifier.ts';
+import { trainLinearClassifier } from '../learning/linearClassifier.ts';
+import type { TrainingExample } from '../learning/trainingSet.ts';
 import type { Token } from '../text/tokenizer.ts';
 
 export type ClauseSplitter = (tokens: readonly Token[]) => Token[][];
 
-const BOUNDARY_THRESHOLD = 0.4;
+const BOUNDARY_LABELS = [0];
+const NO_LABELS: number[] = [];
+const NON_BOUNDARY_SAMPLING_INTERVAL = 4;
+/** The thresholds allow for the odds that sampling inflates. */
+const BOUNDARY_THRESHOLD = 0.64;
 /** A writer who ends sentences with punctuation has probably marked every boundary. */
-const UNMARKED_BOUNDARY_THRESHOLD = 0.8;
+const UNMARKED_BOUNDARY_THRESHOLD = 0.96;
 
 /** Features of the gap before `tokens[index]`. */
 function extractGapFeatures(tokens: readonly Token[], index: number, hasComma: boolean): number[] {
@@ -29,25 +34,31 @@ function extractGapFeatures(tokens: readonly Token[], index: number, hasComma: b
   return values.map((value, templateIndex) => combineHashes(templateIndex, value));
 }
 
-/** Learns where clauses begin from the sequence `sampleClauses`, so that dictated text is split too. */
-export function trainClauseSplitter(sampleClauses: readonly (readonly Token[])[]): ClauseSplitter {
-  const initialTokens = new Set(sampleClauses.map((clause) => clause[0]));
-  const initialLemmas = new Set(sampleClauses.map((clause) => clause[0]?.lemmaHash));
-  const examples: TrainingExample[] = [];
-  sampleClauses.flat().forEach((token, index, tokens) => {
-    if (!initialLemmas.has(token.lemmaHash)) return;
-    const labelIndexes = initialTokens.has(token) ? [0] : [];
-    examples.push({ features: extractGapFeatures(tokens, index, false), labelIndexes });
-    if (tokens[index - 1]?.punctuation === ',') {
-      examples.push({ features: extractGapFeatures(tokens, index, true), labelIndexes });
+function* generateGapExamples(passages: Iterable<readonly Token[][]>): Generator<TrainingExample> {
+  for (const clauses of passages) {
+    const tokens = clauses.flat();
+    const initialTokens = new Set(clauses.map((clause) => clause[0]));
+    for (const [index, token] of tokens.entries()) {
+      if (index === 0) continue;
+      // Most gaps are no boundary, and a sample of them is enough.
+      if (!initialTokens.has(token) && index % NON_BOUNDARY_SAMPLING_INTERVAL !== 0) continue;
+      const labelIndexes = initialTokens.has(token) ? BOUNDARY_LABELS : NO_LABELS;
+      yield { features: extractGapFeatures(tokens, index, false), labelIndexes };
+      if (tokens[index - 1]?.punctuation === ',')
+        yield { features: extractGapFeatures(tokens, index, true), labelIndexes };
     }
-  });
-  const classifyGap = trainLinearClassifier(examples, {
+  }
+}
+
+/** Learns where clauses begin from `passages` of consecutive clauses, so that dictated text is split too. */
+export function trainClauseSplitter(passages: Iterable<readonly Token[][]>): ClauseSplitter {
+  const classifyGap = trainLinearClassifier(generateGapExamples(passages), {
     labelCount: 1,
     activation: 'sigmoid',
-    epochCount: 3,
+    epochCount: 2,
     learningRate: 2,
     dropoutRate: 0,
+    minFeatureCount: 3,
   });
 
   return (tokens) => {
@@ -56,8 +67,7 @@ export function trainClauseSplitter(sampleClauses: readonly (readonly Token[])[]
       const punctuation = tokens[index - 1]?.punctuation ?? '.';
       if (punctuation === '.' || punctuation === '?') return true;
       const isInsideContraction = tokens[index - 1]?.start === token.start;
-      if (!initialLemmas.has(token.lemmaHash) || isInsideContraction || index === tokens.length - 1)
-        return false;
+      if (isInsideContraction || index === tokens.length - 1) return false;
       const [probability = 0] = classifyGap(extractGapFeatures(tokens, index, punctuation === ','));
       const isUnmarked = isPunctuated && punctuation === '' && token.word !== 'but';
       return probability >= (isUnmarked ? UNMARKED_BOUNDARY_THRESHOLD : BOUNDARY_THRESHOLD);

@@ -1,5 +1,7 @@
 import { trainLinearClassifier } from '../learning/linearClassifier.ts';
+import { generateExamples } from '../learning/trainingSet.ts';
 import type { PersonaScript } from '../persona/personaSchema.ts';
+import { computeActAffinities } from './actAffinity.ts';
 import { extractConceptFeatures } from './clauseFeatures.ts';
 import { createConceptMatcher, type ConceptMatch } from './conceptMatcher.ts';
 import {
@@ -22,26 +24,32 @@ interface RecognitionResult {
   scenarioConcepts: ConceptMatch[];
 }
 
-export type IntentRecognizer = (clause: ParsedClause) => RecognitionResult;
+type IntentRecognizer = (clause: ParsedClause, actProbabilities: readonly number[]) => RecognitionResult;
 
+const MIN_PROBABILITY = 0.02;
 const MIN_SCORE = 0.12;
-const PATTERN_BONUS = 0.4;
+const PATTERN_BONUS = 0.3;
 /** A pattern match earns its full bonus once the classifier gives the intent this probability. */
-const PATTERN_SUPPORT_PROBABILITY = 0.04;
-
+const PATTERN_SUPPORT_PROBABILITY = 0.1;
+/** Clauses without an intent are the largest class, and would otherwise absorb every unusual wording. */
+const NO_INTENT_WEIGHT = 0.35;
 /** Negation and question order reverse or suspend a statement, so they count against an intent that is rarely worded so. */
 const MARKED_FORMS = ['#negated', '#question'];
 const MIN_MARKED_FORM_RATIO = 0.07;
 const UNUSUAL_FORM_FACTOR = 0.45;
 
-/** Scores a scenario's intents by two kinds of evidence: their patterns, and a classifier trained on their examples. */
+/**
+ * Scores a scenario's intents by three kinds of evidence: a classifier trained on its examples and samples,
+ * the clause's dialogue acts, which all scenarios' samples inform, and its patterns.
+ */
 export function trainIntentRecognizer(script: PersonaScript, models: SharedModels): IntentRecognizer {
-  const intents = Object.entries(script.intents).map(([intentId, intent]) => ({
+  const intents = Object.entries(script.intents).map(([intentId, { patterns }]) => ({
     intentId,
-    examples: intent.examples,
-    patterns: intent.patterns.map(parsePattern),
+    patterns: patterns.map(parsePattern),
+    sampleCount: 0,
+    forms: MARKED_FORMS.map((name) => ({ name, sampleCount: 0 })),
   }));
-  const intentIds = intents.map((intent) => intent.intentId);
+  const intentIds = Object.keys(script.intents);
   const noIntentIndex = intents.length;
   const matchConcepts = createConceptMatcher(script.concepts, models.tokenize);
   const matchLiterals = createConceptMatcher(
@@ -51,55 +59,64 @@ export function trainIntentRecognizer(script: PersonaScript, models: SharedModel
   const extractFeatures = (clause: ParsedClause, concepts: readonly ConceptMatch[]): number[] =>
     clause.features.concat(extractConceptFeatures(concepts, clause.frame));
 
-  const labelledTexts = [
-    ...intents.flatMap(({ intentId, examples }) => examples.map((text) => ({ text, intentIds: [intentId] }))),
-    ...parseSamples(script.samples),
-  ];
-  const labelledClauses = labelledTexts.map((sample) => ({
-    intentIds: sample.intentIds,
-    clause: models.parseClause(removeVocatives(models.tokenize(sample.text), script.characterName)),
-  }));
+  const samples = parseSamples(script.samples);
+  const examples = Object.entries(script.intents).flatMap(([intentId, intent]) =>
+    intent.examples.map((text) => ({ text, intentIds: [intentId] })),
+  );
   const classifier = trainLinearClassifier(
-    labelledClauses.map(({ clause, intentIds: labels }) => ({
-      features: extractFeatures(clause, matchConcepts(clause.tokens)),
-      labelIndexes:
-        labels.length > 0 ? labels.map((intentId) => intentIds.indexOf(intentId)) : [noIntentIndex],
-    })),
+    generateExamples([...examples, ...samples], (sample) => {
+      const clause = models.parseClause(removeVocatives(models.tokenize(sample.text), script.characterName));
+      const labelIndexes = sample.intentIds.map((intentId) => intentIds.indexOf(intentId));
+      for (const intent of labelIndexes.flatMap((index) => intents[index] ?? [])) {
+        intent.sampleCount++;
+        for (const form of intent.forms) if (FRAME_FEATURES[form.name]?.(clause.frame)) form.sampleCount++;
+      }
+      return {
+        features: extractFeatures(clause, matchConcepts(clause.tokens)),
+        labelIndexes: labelIndexes.length > 0 ? labelIndexes : [noIntentIndex],
+      };
+    }),
     {
       labelCount: intents.length + 1,
       activation: 'softmax',
-      epochCount: 12,
-      learningRate: 3,
+      epochCount: 6,
+      learningRate: 4,
       dropoutRate: 0.3,
+      minFeatureCount: 2,
     },
   );
-  const unusualForms = intentIds.map((intentId) => {
-    const frames = labelledClauses
-      .filter((sample) => sample.intentIds.includes(intentId))
-      .map(({ clause }) => clause.frame);
-    return MARKED_FORMS.filter(
-      (form) =>
-        frames.filter((frame) => FRAME_FEATURES[form]?.(frame)).length <
-        frames.length * MIN_MARKED_FORM_RATIO,
-    );
-  });
+  const actAffinities = computeActAffinities(samples, intentIds);
 
-  return (clause) => {
+  return (clause, actProbabilities) => {
     const scenarioConcepts = matchConcepts(clause.tokens);
-    const probabilities = classifier(extractFeatures(clause, scenarioConcepts));
+    const affinities = new Float64Array(intents.length + 1).fill(MIN_PROBABILITY);
+    actProbabilities.forEach((probability, actIndex) => {
+      if (probability < MIN_PROBABILITY) return;
+      actAffinities.forEach(
+        (row, index) => (affinities[index] = (affinities[index] ?? 0) + probability * (row[actIndex] ?? 0)),
+      );
+    });
+    const weights = classifier(extractFeatures(clause, scenarioConcepts)).map(
+      (probability, index) =>
+        probability * Math.sqrt(affinities[index] ?? 1) * (index === noIntentIndex ? NO_INTENT_WEIGHT : 1),
+    );
+    const totalWeight = weights.reduce((sum, weight) => sum + weight);
     const clauseKeys = collectClauseKeys(
       clause.frame,
       clause.sharedConcepts.concat(scenarioConcepts),
       matchLiterals(clause.tokens),
     );
+
     const intentScores: IntentScore[] = [];
-    intents.forEach(({ intentId, patterns }, index) => {
-      const probability = probabilities[index] ?? 0;
-      const bonus = PATTERN_BONUS * Math.min(1, probability / PATTERN_SUPPORT_PROBABILITY);
-      if (probability + bonus < MIN_SCORE) return;
+    intents.forEach(({ intentId, patterns, forms, sampleCount }, index) => {
+      const probability = (weights[index] ?? 0) / totalWeight;
+      if (probability < MIN_PROBABILITY) return;
       const isMatched = patterns.some((pattern) => matchesPattern(pattern, clauseKeys));
-      const isUnusual = unusualForms[index]?.some((form) => clauseKeys.has(form));
-      const score = (probability + (isMatched ? bonus : 0)) * (isUnusual ? UNUSUAL_FORM_FACTOR : 1);
+      const bonus = isMatched ? PATTERN_BONUS * Math.min(1, probability / PATTERN_SUPPORT_PROBABILITY) : 0;
+      const isUnusual = forms.some(
+        (form) => clauseKeys.has(form.name) && form.sampleCount < sampleCount * MIN_MARKED_FORM_RATIO,
+      );
+      const score = (probability + bonus) * (isUnusual ? UNUSUAL_FORM_FACTOR : 1);
       if (score >= MIN_SCORE) intentScores.push({ intentId, score });
     });
     return { intentScores, scenarioConcepts };

@@ -1,4 +1,4 @@
-import type { IntentKind, PersonaScript } from '../persona/personaSchema.ts';
+import type { PersonaScript } from '../persona/personaSchema.ts';
 import type { Token } from '../text/tokenizer.ts';
 import { findAnswerPolarity, type AnswerPolarity } from './answerPolarity.ts';
 import type { ClauseFrame } from './clauseFrame.ts';
@@ -44,15 +44,6 @@ const QUESTION_ACTS: ReadonlySet<DialogueAct | undefined> = new Set([
   'agreementCheck',
 ]);
 
-/** Acts that contradict an intent of the given kind when they are the clause's most probable act. */
-const CONFLICTING_ACTS: Partial<Record<IntentKind, readonly DialogueAct[]>> = {
-  concession: ['refusal', 'attack', 'empathy', 'openQuestion'],
-  insult: ['empathy', 'reassurance', 'praise', 'apology', 'thanks'],
-  acknowledgement: ['attack', 'dismissive'],
-  offer: ['refusal', 'attack'],
-  probe: ['attack'],
-};
-
 function extractQuote(message: string, tokens: readonly Token[]): string {
   const end = tokens.at(-1)?.end ?? 0;
   const closingPunctuation = /^["”’']?[.!?…]*/.exec(message.slice(end))?.[0] ?? '';
@@ -62,23 +53,11 @@ function extractQuote(message: string, tokens: readonly Token[]): string {
 export function createMessageAnalyzer(script: PersonaScript, models: SharedModels): MessageAnalyzer {
   const recognizeIntents = trainIntentRecognizer(script, models);
 
-  /** Lowers the score of an intent that the clause's mood or main act makes implausible. */
-  function adjustScore(
-    { intentId, score }: IntentScore,
-    mainAct: ActScore | undefined,
-    isQuestion: boolean,
-  ): IntentScore {
-    const kind = script.intents[intentId]?.kind ?? 'remark';
-    if ((kind === 'question' || kind === 'probe') && !isQuestion) return { intentId, score: score / 2 };
-    const isConflicting = mainAct && CONFLICTING_ACTS[kind]?.includes(mainAct.act);
-    return { intentId, score: isConflicting ? score * (1 - mainAct.score) : score };
-  }
-
   function analyzeClause(message: string, tokens: readonly Token[]): Clause {
     const parsedClause = models.parseClause(tokens);
     const { frame, sharedConcepts } = parsedClause;
-    const { intentScores, scenarioConcepts } = recognizeIntents(parsedClause);
     const probabilities = models.classifyActs(parsedClause, script.scenarioId);
+    const { intentScores, scenarioConcepts } = recognizeIntents(parsedClause, probabilities);
     const actScores = DIALOGUE_ACTS.map((act, index) => ({ act, score: probabilities[index] ?? 0 }))
       .filter(({ score }) => score >= CONFIDENCE.guessed)
       .sort((first, second) => second.score - first.score);
@@ -93,7 +72,7 @@ export function createMessageAnalyzer(script: PersonaScript, models: SharedModel
       isQuestion,
       conceptNames: sharedConcepts.concat(scenarioConcepts).map((concept) => concept.name),
       actScores,
-      intentScores: intentScores.map((intentScore) => adjustScore(intentScore, actScores[0], isQuestion)),
+      intentScores,
     };
   }
 

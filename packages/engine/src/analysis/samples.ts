@@ -1,6 +1,10 @@
+import { DIALOGUE_ACTS } from './dialogueAct.ts';
+
 export interface SampleClause {
   text: string;
   acts: string[];
+  /** Indexes of `acts` in `DIALOGUE_ACTS`. */
+  actIndexes: number[];
   intentIds: string[];
 }
 
@@ -11,6 +15,7 @@ export function parseSamples(source: string): SampleClause[] {
   return Array.from(source.matchAll(TAGGED_CLAUSE_PATTERN), ([, acts = '', intentIds, text = '']) => ({
     text: text.trim(),
     acts: acts.split('+'),
+    actIndexes: acts.split('+').map((name) => DIALOGUE_ACTS.findIndex((act) => act === name)),
     intentIds: intentIds?.split('+') ?? [],
   }));
 }

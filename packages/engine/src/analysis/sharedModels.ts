@@ -1,5 +1,6 @@
 import { combineHashes, hashText } from '../learning/featureHash.ts';
 import { trainLinearClassifier } from '../learning/linearClassifier.ts';
+import { generateExamples } from '../learning/trainingSet.ts';
 import type { PersonaScript } from '../persona/personaSchema.ts';
 import { createTokenizer, type Token, type Tokenizer } from '../text/tokenizer.ts';
 import { extractConceptFeatures, extractLexicalFeatures } from './clauseFeatures.ts';
@@ -26,6 +27,16 @@ export interface SharedModels {
   classifyActs: (clause: ParsedClause, scenarioId: string) => number[];
 }
 
+interface ScenarioSample {
+  script: PersonaScript;
+  text: string;
+  actIndexes: number[];
+}
+
+const PASSAGE_LENGTH = 20;
+/** Bounds the start-up time of the clause splitter. */
+const MAX_SPLITTER_SAMPLE_COUNT = 30_000;
+
 /** Removes the character's name, which users insert anywhere and which carries no meaning. */
 export function removeVocatives(tokens: readonly Token[], characterName: string): Token[] {
   const name = characterName.toLowerCase();
@@ -45,52 +56,58 @@ function extractActFeatures({ features, tokens }: ParsedClause, scenarioId: stri
   return features.concat(tokens.map((token) => combineHashes(scenarioHash, token.lemmaHash)));
 }
 
-export function trainSharedModels(scripts: readonly PersonaScript[]): SharedModels {
-  const sampleSets = scripts.map((script) => ({ script, clauses: parseSamples(script.samples) }));
-  const tokenize = createTokenizer([
-    ...Object.values(SHARED_CONCEPTS),
-    ...sampleSets.flatMap(({ script, clauses }) => [
-      script.characterName,
-      ...Object.values(script.concepts),
-      ...clauses.map((clause) => clause.text),
-    ]),
-  ]);
+function createClauseParser(tokenize: Tokenizer): SharedModels['parseClause'] {
   const matchSharedConcepts = createConceptMatcher(SHARED_CONCEPTS, tokenize);
-
-  function parseClause(tokens: readonly Token[]): ParsedClause {
+  return (tokens) => {
     const frame = buildClauseFrame(tokens);
     const sharedConcepts = matchSharedConcepts(tokens);
     const features = extractLexicalFeatures(tokens, frame).concat(
       extractConceptFeatures(sharedConcepts, frame),
     );
     return { tokens, frame, sharedConcepts, features };
-  }
+  };
+}
 
-  const sampleClauses = sampleSets.flatMap(({ script, clauses }) =>
-    clauses.map(({ text, acts }) => ({
-      script,
-      acts,
-      tokens: removeVocatives(tokenize(text), script.characterName),
-    })),
+function* generatePassages(
+  samples: readonly ScenarioSample[],
+  tokenizeSample: (sample: ScenarioSample) => Token[],
+): Generator<Token[][]> {
+  const stride = PASSAGE_LENGTH * Math.ceil(samples.length / MAX_SPLITTER_SAMPLE_COUNT);
+  for (let index = 0; index < samples.length; index += stride)
+    yield samples.slice(index, index + PASSAGE_LENGTH).map(tokenizeSample);
+}
+
+export function trainSharedModels(scripts: readonly PersonaScript[]): SharedModels {
+  const samples = scripts.flatMap((script) =>
+    parseSamples(script.samples).map(({ text, actIndexes }) => ({ script, text, actIndexes })),
   );
+  const tokenize = createTokenizer([
+    ...Object.values(SHARED_CONCEPTS),
+    ...scripts.flatMap((script) => [script.characterName, ...Object.values(script.concepts)]),
+    ...samples.map((sample) => sample.text),
+  ]);
+  const parseClause = createClauseParser(tokenize);
+  const tokenizeSample = ({ script, text }: ScenarioSample): Token[] =>
+    removeVocatives(tokenize(text), script.characterName);
   const actClassifier = trainLinearClassifier(
-    sampleClauses.map(({ script, acts, tokens }) => ({
-      features: extractActFeatures(parseClause(tokens), script.scenarioId),
-      labelIndexes: DIALOGUE_ACTS.flatMap((act, index) => (acts.includes(act) ? [index] : [])),
+    generateExamples(samples, (sample) => ({
+      features: extractActFeatures(parseClause(tokenizeSample(sample)), sample.script.scenarioId),
+      labelIndexes: sample.actIndexes,
     })),
     {
       labelCount: DIALOGUE_ACTS.length,
       activation: 'softmax',
-      epochCount: 6,
-      learningRate: 2,
+      epochCount: 4,
+      learningRate: 2.5,
       dropoutRate: 0.3,
+      minFeatureCount: 2,
     },
   );
 
   return {
     tokenize,
     parseClause,
-    splitClauses: trainClauseSplitter(sampleClauses.map((clause) => clause.tokens)),
+    splitClauses: trainClauseSplitter(generatePassages(samples, tokenizeSample)),
     classifyActs: (clause, scenarioId) => actClassifier(extractActFeatures(clause, scenarioId)),
   };
 }

@@ -1,10 +1,5 @@
 import { combineHashes } from './featureHash.ts';
-
-export interface TrainingExample {
-  /** Hashes of the binary features that are present. */
-  features: readonly number[];
-  labelIndexes: readonly number[];
-}
+import { encodeExamples, type TrainingExample } from './trainingSet.ts';
 
 export interface TrainingOptions {
   labelCount: number;
@@ -14,82 +9,97 @@ export interface TrainingOptions {
   learningRate: number;
   /** The share of features hidden in each update, which spreads weight beyond the most obvious word. */
   dropoutRate: number;
+  /** Features that occur less often get no weights. Most occur once, so 2 saves over half of the memory. */
+  minFeatureCount?: number;
 }
 
 /** Returns one probability per label. */
 export type LinearClassifier = (features: readonly number[]) => number[];
 
 /** Updates below this size are skipped; most labels of most examples need none. */
-const MIN_GRADIENT = 0.005;
-const BIAS_OFFSET = 0;
+const MIN_GRADIENT = 0.01;
+/** Weights are 16-bit fixed-point numbers with this many steps per unit. */
+const WEIGHT_SCALE = 512;
+const BIAS_INDEX = 0;
 
-/** Trains logistic regression by stochastic gradient descent. The same input gives the same model. */
-export function trainLinearClassifier(
-  examples: readonly TrainingExample[],
+/** Writes each label's probability for `featureIndexes` to `scores`. */
+function computeProbabilities(
+  weights: Int16Array,
+  featureIndexes: readonly number[],
+  scale: number,
+  isSoftmax: boolean,
+  scores: Float64Array,
+): void {
+  const labelCount = scores.length;
+  scores.fill(0);
+  for (const featureIndex of featureIndexes) {
+    const offset = featureIndex * labelCount;
+    for (let label = 0; label < labelCount; label++)
+      scores[label] = (scores[label] ?? 0) + (weights[offset + label] ?? 0);
+  }
+  let total = 0;
+  for (let label = 0; label < labelCount; label++)
+    total += scores[label] = Math.exp(((scores[label] ?? 0) * scale) / WEIGHT_SCALE);
+  for (let label = 0; label < labelCount; label++) {
+    const odds = scores[label] ?? 0;
+    scores[label] = odds / (isSoftmax ? total : odds + 1);
+  }
+}
+
+/** A separate function, so that the classifier's closure does not retain the training set. */
+function createClassifier(
+  weights: Int16Array,
+  indexesByFeature: ReadonlyMap<number, number>,
   options: TrainingOptions,
 ): LinearClassifier {
-  const { labelCount, activation, epochCount, learningRate, dropoutRate } = options;
-  const offsetsByFeature = new Map<number, number>();
-  const rows = examples.map(({ features, labelIndexes }, exampleIndex) => ({
-    labelIndexes,
-    sortKey: exampleIndex,
-    offsets: features.map((feature) => {
-      const offset = offsetsByFeature.get(feature) ?? (offsetsByFeature.size + 1) * labelCount;
-      offsetsByFeature.set(feature, offset);
-      return offset;
-    }),
-  }));
-  const weights = new Float32Array((offsetsByFeature.size + 1) * labelCount);
-  const scores = new Float64Array(labelCount);
-
-  /** Writes the probabilities to `scores`. `scale` normalises the feature vector to unit length. */
-  function computeProbabilities(offsets: readonly number[], scale: number): void {
-    scores.fill(0);
-    for (const offset of offsets) {
-      for (let label = 0; label < labelCount; label++)
-        scores[label] = (scores[label] ?? 0) + (weights[offset + label] ?? 0);
-    }
-    let total = 0;
-    for (let label = 0; label < labelCount; label++)
-      total += scores[label] = Math.exp((scores[label] ?? 0) * scale);
-    for (let label = 0; label < labelCount; label++) {
-      const odds = scores[label] ?? 0;
-      scores[label] = odds / (activation === 'softmax' ? total : odds + 1);
-    }
-  }
-
-  for (let epoch = 0; epoch < epochCount; epoch++) {
-    for (const row of rows) row.sortKey = combineHashes(row.sortKey, epoch);
-    rows.sort((first, second) => first.sortKey - second.sortKey);
-    const stepSize = learningRate * (1 - epoch / epochCount);
-
-    for (const { labelIndexes, offsets, sortKey } of rows) {
-      const activeOffsets = offsets.filter(
-        (offset) => combineHashes(sortKey, offset) % 100 >= dropoutRate * 100,
-      );
-      activeOffsets.push(BIAS_OFFSET);
-      const scale = 1 / Math.sqrt(activeOffsets.length);
-      computeProbabilities(activeOffsets, scale);
-      const target = activation === 'softmax' ? 1 / labelIndexes.length : 1;
-      for (const label of labelIndexes) scores[label] = (scores[label] ?? 0) - target;
-      for (let label = 0; label < labelCount; label++) {
-        const gradient = scores[label] ?? 0;
-        if (Math.abs(gradient) < MIN_GRADIENT) continue;
-        const step = gradient * stepSize * scale;
-        for (const offset of activeOffsets) weights[offset + label] = (weights[offset + label] ?? 0) - step;
-      }
-    }
-  }
-
+  const scores = new Float64Array(options.labelCount);
   return (features) => {
-    const offsets = [BIAS_OFFSET];
+    const featureIndexes = [BIAS_INDEX];
     for (const feature of features) {
-      const offset = offsetsByFeature.get(feature);
-      if (offset !== undefined) offsets.push(offset);
+      const featureIndex = indexesByFeature.get(feature);
+      if (featureIndex !== undefined) featureIndexes.push(featureIndex);
     }
-    computeProbabilities(offsets, Math.sqrt((1 - dropoutRate) / (features.length + 1)));
+    const scale = Math.sqrt((1 - options.dropoutRate) / (features.length + 1));
+    computeProbabilities(weights, featureIndexes, scale, options.activation === 'softmax', scores);
     const probabilities: number[] = [];
     for (const score of scores) probabilities.push(score);
     return probabilities;
   };
+}
+
+/** Trains logistic regression on unit-length feature vectors by gradient descent. The same input gives the same model. */
+export function trainLinearClassifier(
+  examples: Iterable<TrainingExample>,
+  options: TrainingOptions,
+): LinearClassifier {
+  const { labelCount, epochCount, learningRate, dropoutRate, minFeatureCount = 1 } = options;
+  const isSoftmax = options.activation === 'softmax';
+  const { rows, indexesByFeature } = encodeExamples(examples, minFeatureCount);
+  const weights = new Int16Array((indexesByFeature.size + 1) * labelCount);
+  const scores = new Float64Array(labelCount);
+  const dropoutThreshold = Math.round(dropoutRate * 256);
+
+  for (let epoch = 0; epoch < epochCount; epoch++) {
+    for (const row of rows) row.sortKey = combineHashes(row.sortKey, epoch);
+    rows.sort((first, second) => first.sortKey - second.sortKey);
+    const stepSize = learningRate * (1 - epoch / epochCount) * WEIGHT_SCALE;
+
+    for (const { labelIndexes, featureIndexes, sortKey } of rows) {
+      const activeIndexes = [BIAS_INDEX];
+      for (const index of featureIndexes)
+        if ((combineHashes(sortKey, index) & 255) >= dropoutThreshold) activeIndexes.push(index);
+      const scale = 1 / Math.sqrt(activeIndexes.length);
+      computeProbabilities(weights, activeIndexes, scale, isSoftmax, scores);
+      for (const label of labelIndexes)
+        scores[label] = (scores[label] ?? 0) - (isSoftmax ? 1 / labelIndexes.length : 1);
+      for (let label = 0; label < labelCount; label++) {
+        const gradient = scores[label] ?? 0;
+        if (Math.abs(gradient) < MIN_GRADIENT) continue;
+        const step = Math.round(gradient * stepSize * scale);
+        for (const index of activeIndexes)
+          weights[index * labelCount + label] = (weights[index * labelCount + label] ?? 0) - step;
+      }
+    }
+  }
+  return createClassifier(weights, indexesByFeature, options);
 }
