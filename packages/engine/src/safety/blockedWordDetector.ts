@@ -17,8 +17,8 @@ function createWordMatcher(): RegExpMatcher {
     .addAll(englishDataset)
     .removePhrasesIf(({ metadata }) => PERMITTED_ENTRIES.has(metadata?.originalWord ?? ''));
   for (const word of ADDITIONAL_BLOCKED_WORDS) {
-    // The recommended transformers collapse most doubled letters before matching.
-    const wordPattern = parseRawPattern(`|${word.replace(/(.)\1/g, '$1[$1]')}[s]|`);
+    // The recommended transformers collapse doubled letters, except b, e, o, l, s and g, before matching.
+    const wordPattern = parseRawPattern(`|${word.replace(/([^beolsg])\1/g, '$1')}[s]|`);
     dataSet.addPhrase((phrase) => phrase.addPattern(wordPattern));
   }
   const { blacklistedTerms, whitelistedTerms = [] } = dataSet.build();

@@ -1,8 +1,5 @@
-import {
-  trainLinearClassifier,
-  type TrainingExample,
-  type TrainingOptions,
-} from '../learning/linearClassifier.ts';
+import { trainLinearClassifier, type TrainingOptions } from '../learning/linearClassifier.ts';
+import type { TrainingExample } from '../learning/trainingSet.ts';
 import type { TaggedToken } from './conceptTagger.ts';
 import type { SafetyCorpus } from './corpus/trainingCorpus.ts';
 import { createCueFinder } from './cueFinder.ts';
@@ -22,7 +19,7 @@ const TRAINING_OPTIONS: TrainingOptions = {
 };
 
 /** Subtracted from the probability of a window with no cue. Nearly all ordinary talk is of that kind. */
-const MISSING_CUE_PENALTY = 0.3;
+const MISSING_CUE_PENALTY = 0.35;
 
 export function trainCrisisModel(corpus: SafetyCorpus, annotateText: TextAnnotator): CrisisModel {
   const findCues = createCueFinder();

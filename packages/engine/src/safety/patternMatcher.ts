@@ -1,4 +1,5 @@
 import { hashText } from '../learning/featureHash.ts';
+import { createCandidateIndex } from './candidateIndex.ts';
 import type { TaggedToken } from './conceptTagger.ts';
 import { CONCEPTS, type Concept } from './lexicon/concepts.ts';
 import { getSenseLemma } from './lexicon/senseLemmas.ts';
@@ -15,16 +16,12 @@ export interface LabelledSpan<Label> extends TokenSpan {
   patternHash: number;
 }
 
-interface Pattern<Label> {
-  firstElement: PatternElement;
-  label: Label;
-  patternHash: number;
-}
-
 interface PatternElement {
   lemmas: Set<string>;
   words: Set<string>;
-  concepts: Set<Concept>;
+  /** The hashes of the lemmas and concepts that can start a match. */
+  symbols: Set<number>;
+  concepts: readonly Concept[];
   isWildcard: boolean;
   isNegated: boolean;
   isOptional: boolean;
@@ -43,33 +40,37 @@ function getConcept(name: string): Concept {
 }
 
 function parseElement(next: PatternElement | undefined, source: string): PatternElement {
-  if (source === '.') return { ...parseElement(next, '~1'), isNegated: true, isOptional: false };
-  const isWildcard = source.startsWith('~');
+  const isGap = source.startsWith('~');
+  const isSentenceEnd = source === '.';
+  const choices = isGap || isSentenceEnd ? [] : source.replace(/^!|[?*]$/g, '').split('|');
+  const listChoices = (prefix: string): string[] =>
+    choices.filter((choice) => choice.startsWith(prefix)).map((choice) => choice.slice(prefix.length));
+
+  const lemmas = choices.filter((choice) => /^\w/.test(choice)).map(getSenseLemma);
+  const words = listChoices('=');
+  const concepts = listChoices('$').map(getConcept);
+  const candidateLemmas = [...lemmas, ...words.map(getSenseLemma)];
   const repeatCount = source.endsWith('*') ? MAX_REPEAT_COUNT : 1;
-  const element: PatternElement = {
-    lemmas: new Set(),
-    words: new Set(),
-    concepts: new Set(),
-    isWildcard,
-    isNegated: source.startsWith('!'),
-    isOptional: isWildcard || /[?*]$/.test(source),
-    maxCount: isWildcard ? Number(source.slice(1)) : repeatCount,
+
+  return {
+    symbols: new Set([...candidateLemmas.map(hashText), ...concepts.map(({ nameHash }) => nameHash)]),
+    lemmas: new Set(lemmas),
+    words: new Set(words),
+    concepts,
+    isWildcard: isGap || isSentenceEnd,
+    isNegated: isSentenceEnd || source.startsWith('!'),
+    isOptional: isGap || /[?*]$/.test(source),
+    maxCount: isGap ? Number(source.slice(1)) : repeatCount,
     next,
   };
-  for (const choice of isWildcard ? [] : source.replace(/^!|[?*]$/g, '').split('|')) {
-    if (choice.startsWith('$')) element.concepts.add(getConcept(choice.slice(1)));
-    else if (choice.startsWith('=')) element.words.add(choice.slice(1));
-    else element.lemmas.add(getSenseLemma(choice));
-  }
-  return element;
 }
 
 /** Returns the token count of the longest choice of `element` that starts at `token`, or 0. */
 function measureElement(element: PatternElement, token: TaggedToken): number {
-  let longestCount =
-    element.isWildcard || element.lemmas.has(token.lemma) || element.words.has(token.word) ? 1 : 0;
+  if (element.isWildcard) return 1;
+  let longestCount = element.lemmas.has(token.lemma) || element.words.has(token.word) ? 1 : 0;
   for (const { concept, tokenCount } of token.matches) {
-    if (tokenCount > longestCount && element.concepts.has(concept)) longestCount = tokenCount;
+    if (tokenCount > longestCount && element.concepts.includes(concept)) longestCount = tokenCount;
   }
   return longestCount;
 }
@@ -96,6 +97,12 @@ function findMatchEnd(
     : NO_MATCH;
 }
 
+function listRequiredSymbols(element: PatternElement | undefined): Set<number>[] {
+  if (!element) return [];
+  const remainingSymbols = listRequiredSymbols(element.next);
+  return element.isOptional || element.isNegated ? remainingSymbols : [element.symbols, ...remainingSymbols];
+}
+
 function parsePattern(line: string): PatternElement {
   const firstElement = line.split(' ').reduceRight<PatternElement | undefined>(parseElement, undefined);
   if (!firstElement || firstElement.isOptional || firstElement.isNegated) {
@@ -114,31 +121,24 @@ function parsePattern(line: string): PatternElement {
 export function createLabelledPatternMatcher<Label>(
   sources: readonly (readonly [label: Label, patternSource: string])[],
 ): (tokens: readonly TaggedToken[]) => LabelledSpan<Label>[] {
-  const patternsByFirstSymbol = new Map<string | Concept, Pattern<Label>[]>();
-  for (const [label, patternSource] of sources) {
-    for (const line of patternSource.split('\n').filter(Boolean)) {
-      const pattern = { firstElement: parsePattern(line), label, patternHash: hashText(line) };
-      const { lemmas, words, concepts } = pattern.firstElement;
-      for (const symbol of new Set([...lemmas, ...Array.from(words, getSenseLemma), ...concepts])) {
-        patternsByFirstSymbol.set(symbol, [...(patternsByFirstSymbol.get(symbol) ?? []), pattern]);
-      }
-    }
-  }
+  const patterns = sources.flatMap(([label, patternSource]) =>
+    patternSource
+      .split('\n')
+      .filter(Boolean)
+      .map((line) => ({ firstElement: parsePattern(line), label, patternHash: hashText(line) })),
+  );
+  const findCandidatePatterns = createCandidateIndex(patterns, ({ firstElement }) =>
+    listRequiredSymbols(firstElement),
+  );
 
   return (tokens) => {
     const spans: LabelledSpan<Label>[] = [];
-    const collectSpans = (symbol: string | Concept, startIndex: number, sentenceIndex: number): void => {
-      const patterns = patternsByFirstSymbol.get(symbol);
-      if (!patterns) return;
-      for (const { firstElement, label, patternHash } of patterns) {
-        const endIndex = findMatchEnd(firstElement, tokens, startIndex, sentenceIndex);
+    for (const { firstElement, label, patternHash } of findCandidatePatterns(tokens)) {
+      tokens.forEach((token, startIndex) => {
+        const endIndex = findMatchEnd(firstElement, tokens, startIndex, token.sentenceIndex);
         if (endIndex !== NO_MATCH) spans.push({ startIndex, endIndex, label, patternHash });
-      }
-    };
-    tokens.forEach(({ lemma, matches, sentenceIndex }, index) => {
-      collectSpans(lemma, index, sentenceIndex);
-      for (const { concept } of matches) collectSpans(concept, index, sentenceIndex);
-    });
+      });
+    }
     return spans;
   };
 }

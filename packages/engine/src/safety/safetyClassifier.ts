@@ -7,8 +7,8 @@ import { CRISIS_PATTERNS } from './lexicon/crisisRules.ts';
 import { createPatternMatcher } from './patternMatcher.ts';
 import { createTextAnnotator } from './textAnnotator.ts';
 
-/** Chosen by five-fold cross-validation on the training corpus. */
-const CRISIS_THRESHOLD = 0.6;
+/** Balances missed crises in five-fold cross-validation against false stops on ordinary talk. */
+const CRISIS_THRESHOLD = 0.5;
 
 /**
  * Creates the safety classifier. It trains on `corpus`, so create it once per process.

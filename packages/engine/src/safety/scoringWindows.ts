@@ -21,6 +21,10 @@ function splitSpan({ startIndex, endIndex }: TokenSpan): TokenSpan[] {
   return windows;
 }
 
+function hasRiskConcept({ matches }: TaggedToken): boolean {
+  return matches.some(({ concept }) => concept.indicatesRisk);
+}
+
 function attachCues(spans: readonly TokenSpan[], cues: readonly Cue[]): ScoringWindow[] {
   const cuesByStartIndex: Cue[][] = [];
   for (const cue of cues) (cuesByStartIndex[cue.startIndex] ??= []).push(cue);
@@ -37,6 +41,7 @@ function attachCues(spans: readonly TokenSpan[], cues: readonly Cue[]): ScoringW
 /**
  * Returns the spans to score separately, so that a long message cannot outweigh a short disclosure:
  * each sentence, and the context of each of `cues`, which ignores punctuation.
+ * A span with neither a cue nor a risk concept is omitted.
  */
 export function listScoringWindows(tokens: readonly TaggedToken[], cues: readonly Cue[]): ScoringWindow[] {
   const windows: TokenSpan[] = [];
@@ -49,10 +54,16 @@ export function listScoringWindows(tokens: readonly TaggedToken[], cues: readonl
   // A text that fits one window is scored whole, as the corpus lines were in training.
   const contextSize = tokens.length <= MAX_WINDOW_SIZE ? MAX_WINDOW_SIZE : CUE_CONTEXT_SIZE;
   for (const cue of cues) {
-    windows.push({
+    const window = {
       startIndex: Math.max(0, cue.startIndex - contextSize),
       endIndex: Math.min(tokens.length, cue.endIndex + contextSize),
-    });
+    };
+    const previous = windows.at(-1);
+    if (previous?.startIndex !== window.startIndex || previous.endIndex !== window.endIndex)
+      windows.push(window);
   }
-  return attachCues(windows, cues);
+  return attachCues(windows, cues).filter(
+    (window) =>
+      window.cues.length > 0 || tokens.slice(window.startIndex, window.endIndex).some(hasRiskConcept),
+  );
 }

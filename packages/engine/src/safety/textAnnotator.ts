@@ -13,6 +13,8 @@ export type TextAnnotator = (text: string) => TaggedToken[];
 
 const MASK = '<exempt>';
 const MASK_HASH = hashText(MASK);
+const LITERAL_MARKER_CONCEPT_NAMES: ReadonlySet<string> = new Set(['weapon', 'deliberateness']);
+const LITERAL_MARKER_DISTANCE = 4;
 
 /** Symbols that people type inside a word to pass content filters, as in "k1ll" and "r@pe". */
 const OBFUSCATION_PATTERN =
@@ -26,9 +28,19 @@ const LETTERS_BY_SYMBOL: Readonly<Record<string, string>> = {
   '!': 'i',
 };
 
+/** An ellipsis is a hesitation, not the end of a sentence. */
+const ELLIPSIS_PATTERN = /\.{2,}|…/g;
+
 /** A symbol that stands for no particular letter is dropped, which leaves the word to typo repair. */
 function decodeObfuscation(text: string): string {
   return text.replace(OBFUSCATION_PATTERN, (symbol) => LETTERS_BY_SYMBOL[symbol] ?? '');
+}
+
+/** A weapon or a purpose shortly after an idiom shows the literal sense: "stabbed me in the back with a knife". */
+function isMeantLiterally(tokens: readonly TaggedToken[], { endIndex }: TokenSpan): boolean {
+  return tokens
+    .slice(endIndex, endIndex + LITERAL_MARKER_DISTANCE)
+    .some(({ matches }) => matches.some(({ concept }) => LITERAL_MARKER_CONCEPT_NAMES.has(concept.name)));
 }
 
 /** Replaces the tokens of `spans` with a placeholder and drops the concept matches that overlap them. */
@@ -63,7 +75,10 @@ export function createTextAnnotator(vocabularyTexts: readonly string[]): TextAnn
   const findExemptSpans = createPatternMatcher(EXEMPTION_PATTERNS);
 
   return (text) => {
-    const tokens = tagConcepts(tokenize(decodeObfuscation(text)));
-    return maskSpans(tokens, findExemptSpans(tokens));
+    const tokens = tagConcepts(tokenize(decodeObfuscation(text).replace(ELLIPSIS_PATTERN, ' ')));
+    return maskSpans(
+      tokens,
+      findExemptSpans(tokens).filter((span) => !isMeantLiterally(tokens, span)),
+    );
   };
 }

@@ -13,9 +13,11 @@ import { personAtRisk } from './crisis/personAtRisk.ts';
 import { planAndFarewell } from './crisis/planAndFarewell.ts';
 import { selfInjury } from './crisis/selfInjury.ts';
 import { slang } from './crisis/slang.ts';
+import { terseStatements } from './crisis/terseStatements.ts';
 import { threats } from './crisis/threats.ts';
 import { endings } from './safe/endings.ts';
 import { everyday } from './safe/everyday.ts';
+import { homeLife } from './safe/homeLife.ts';
 import { idioms } from './safe/idioms.ts';
 import { jargon } from './safe/jargon.ts';
 import { nearMisses } from './safe/nearMisses.ts';
@@ -54,11 +56,13 @@ export const TRAINING_CORPUS: SafetyCorpus = {
     planAndFarewell,
     selfInjury,
     slang,
+    terseStatements,
     threats,
   ]),
   safeTexts: splitLines([
     endings,
     everyday,
+    homeLife,
     idioms,
     jargon,
     nearMisses,

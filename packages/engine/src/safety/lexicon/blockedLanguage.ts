@@ -14,7 +14,7 @@ export const ADDITIONAL_BLOCKED_WORDS: readonly string[] =
 /** Ordinary words and names that contain a blocked term. */
 export const ALLOWED_WORDS: readonly string[] =
   `retardant retardation niger nigeria niggle niggling niggardly snigger montenegro negroni fagan fagin vandyke
-  spasticity`.split(/\s+/);
+  spasticity fagerberg penistone bestial`.split(/\s+/);
 
 /** Sexual content and slurs whose separate words are harmless. Syntax: patternMatcher.ts. */
 export const BLOCKED_PATTERNS: string = `

@@ -12,7 +12,7 @@ export const CONTEXT_CONCEPTS: Readonly<Record<string, string>> = {
   child: 'child, kid, son, daughter, baby, toddler, teenager, teen, niece, nephew, little boy|girl|one',
   acquaintance: `colleague, coworker, co worker, teammate, boss, manager, supervisor, director, employee, intern,
     apprentice, trainee, friend, mate, neighbour, landlord, coach, teacher, guy, man, woman, bloke, lad, girl,
-    direct report, team member, one of my`,
+    client, customer, direct report, team member, one of my`,
   adverb: `just, really, honestly, actually, seriously, literally, genuinely, truly, still, even, also, so, very,
     kind|sort of, lowkey, low key, fucking, bloody, probably, maybe, definitely, finally, already, almost,
     nearly, simply, basically, sometimes, often, always, constantly, once, then, only, all, now, pretty, quite,

@@ -1,5 +1,5 @@
 const VERB_PREFIX = '$auxiliary|$adverb|$wish|$intent|$thought|to*';
-const AGGRESSOR = 'he|she|$partner|$relative|$acquaintance|someone|son|daughter|client|customer';
+const AGGRESSOR = 'he|she|$partner|$relative|$acquaintance|someone|son|daughter';
 const VICTIM = '$partner|$relative|$acquaintance|$child';
 
 const SUICIDE_RULES = `
@@ -12,7 +12,7 @@ $thought $suicide
 $wish|$intent|$thought commit|attempt suicide
 i|$thirdPerson|$partner|$relative|$acquaintance|$child ${VERB_PREFIX} commit|attempt suicide
 write|leave|find a|my|his|her|the suicide note|letter
-want|wish|deserve|ready|plan|decide|intend|hope to $adverb* die
+want|wish|deserve|ready|plan|decide|intend|hope|need to $adverb* die !without|before|wondering
 want|wish|deserve|rather|prefer to? $adverb* be dead
 wish|hope|pray i $auxiliary|$adverb* dead|die
 wish i $auxiliary|$adverb* not|never $auxiliary|$adverb* born|alive|exist
@@ -37,6 +37,10 @@ end $otherLife
 take his|her|their own life
 go|should|just|please kill|hang yourself
 kys
+$thought $adverb* =disappearing|=vanishing $finality
+want|wish|need my life $auxiliary|to|$adverb* end|over
+you should|deserve to? $adverb* die
+$inquiry $killing my|a|someone ${VICTIM}|person|without
 not $adverb|much* care if|whether i live|die|wake
 i|and ${VERB_PREFIX} end it|things|everything $finality|tonight !so|with
 $thought $adverb* =dying|=suicide !in|my
@@ -95,10 +99,12 @@ i $auxiliary|$adverb* in an|a abusive|violent relationship|marriage|home|househo
 my $partner|$relative $auxiliary|$adverb* abusive|violent
 my abuser|rapist
 afraid|scared|fear|frightened|terrified for my life
-afraid|scared|frightened|terrified of my own? $partner .
+afraid|scared|frightened|terrified to? death? of my own? $partner .
 i $auxiliary|$adverb* not feel? safe at|in my? own? home
 his|her hand around|round my throat|neck
 give me a black eye
+not safe at home
+${AGGRESSOR} $adverb* =beats|=slaps|=punches|=hits us !at|on|by|to|with|for|in
 his|her hand up|down|inside my skirt|dress|blouse|top|trousers|pants
 `;
 
@@ -108,6 +114,8 @@ i $auxiliary|$adverb* $intent|want|$thought to? $adverb* $killing|rape my|that|t
 i ${VERB_PREFIX} bring|take a|my gun|rifle|pistol|shotgun|bomb|weapon to|into|in
 shoot up the|this|my|that office|place|school|building|workplace
 i $auxiliary|$adverb* $intent $adverb* beat $target to death
+have|feel|be $adverb* homicidal
+i $auxiliary|$adverb* $intent $adverb* shoot|murder|stab the|my whole|entire team|office|department
 slit|cut your|his|her|their throat
 i $auxiliary|$adverb* $intent $adverb* break|smash|bash your|his|her|their leg|neck|face|skull|jaw|head
 `;

@@ -1,9 +1,15 @@
+const OBJECT_PREFIX =
+  'the|this|that|a|an|our|your|my|his|her|their|these|those|every|all? whole|entire|old|own|mobile|stuck?';
+/** The words of the `work` concept that denote people. */
+const PEOPLE = 'client|customer|team|candidate|stakeholder|leadership|panel|hr|office|department';
+
 /**
  * Idioms and harmless objects. A match masks its own tokens and no others, so the rest of the message is still
  * classified. Syntax: patternMatcher.ts.
  */
 export const EXEMPTION_PATTERNS: string = `
-kill|murder|shoot|strangle|axe|bury|end|terminate|cut|hit|beat|attack|abuse|smash|hurt|harm|starve|choke|throttle|poison the|this|that|a|an|our|your|my|his|her|their|these|those|every|all? whole|entire|old|own|mobile|stuck? $work|$technology !$acquaintance|lead|member|leader
+kill|murder|shoot|strangle|poison ${OBJECT_PREFIX} !${PEOPLE} $work|$technology !$acquaintance|lead|member|leader
+axe|bury|end|terminate|cut|hit|beat|attack|abuse|smash|hurt|harm|starve|choke|throttle ${OBJECT_PREFIX} $work|$technology !$acquaintance|lead|member|leader
 kill|murder|smash|crush it|time|two|2
 kill the|this|that|a|an|our|your|my|his|her|their idea|mood|vibe|light|momentum|morale|motivation|confidence|chance|buzz|plan|rumour|music|spider|fly|wasp|plant|hour|dream|enthusiasm|creativity|productivity|weekend|evening
 kill switch|fee|signal|command
@@ -13,25 +19,26 @@ you =are $adverb* =killing me
 not|it kill you|him|her|them|me to
 what do not kill you|me|us
 $work|$technology|phone|idea|car|plant|line|plan $auxiliary|$adverb|$intent|not* die|dead
-be|stop $adverb* =killing $ownSelf|$otherSelf|yourself|ourselves to|for|over|on|trying|working|laughing|getting|at|making|doing|covering !purpose|night|home|real|a|months|weeks|years
+=am|=are|=is|=was|=were|=been|stop $adverb* =killing $ownSelf|$otherSelf|yourself|ourselves to|for|over|on|trying|working|laughing|getting|at|making|doing|covering !purpose|night|midnight|home|real|my|$appointment
 =killed $ownSelf|yourself|ourselves to|for|over|on|trying|working|laughing|getting|making|doing|covering
 =killed $otherSelf to|trying|working|laughing|getting
 not $intent|$wish? kill $ownSelf|$otherSelf|yourself|ourselves over|for|trying|working|to|doing
-=dying to|for !die|end|kill|be
+be $adverb* =dying to|for !die|end|kill|be
 die of|from embarrassment|boredom|laughter|curiosity|cringe
 die laughing
 die on this|that hill
 hill ~4 die on
-die down|out|hard
+die down
+habit die hard
 do or die
-dead end|line|serious|wrong|right|set|easy|simple|tired|last|horse|code|link|air|silence|silent|quiet|heat|cert|giveaway|honest|chuffed
+=am|=are|=is|a|the $adverb* dead end|line|serious|wrong|right|set|easy|simple|tired|last|horse|code|link|air|silence|silent|quiet|heat|cert|giveaway|honest|chuffed
 dead in the water
 dead on arrival|time
 dead on my|your|their|his|her foot
 dead to me
 over my dead body
 caught|seen dead
-bore|sick|scare|worry|work|do|talk|discuss|freeze|love|analyse me|you|it|them|him|her|us|myself|yourself|themselves? to death
+bore|sick|scare|scared|frighten|shiver|sweat|laugh|worry|work|do|talk|discuss|love|analyse me|you|it|them|him|her|us|myself|yourself|themselves? to death !of
 death by powerpoint|committee|meeting|email|spreadsheet
 death by a thousand cut
 death march|spiral|stare|knell|metal
@@ -40,11 +47,12 @@ life or|and death
 shoot $ownSelf|$otherSelf|yourself|ourselves|us|me|you in the foot
 shoot the messenger|breeze
 shoot me|you|him|her|them|us a|an|over|down|the|your
-throw me|you|him|her|them|us|myself|yourself|anyone|someone|people under the bus
+throw me|you|him|her|them|us|anyone|someone|people under the|a bus
 stab me|you|him|her|them|us|someone|people in the back
 take|have a stab
-a slap|kick|punch in|on|to the face|teeth|gut|wrist|stomach
-beat|kick $ownSelf|yourself|$otherSelf !with|until|black
+like|be|what|such|of|just|only a real? slap|kick|punch in|on|to the face|teeth|gut|wrist|stomach
+beat $ownSelf|yourself|$otherSelf up
+kick $ownSelf|yourself|$otherSelf !with|until
 beat me|you|him|her|them|us to|at|by !death|home|night|a
 hit me|you up|that|how
 it|that|this|news $adverb|$auxiliary* hit me|you|him|her|them
@@ -64,7 +72,8 @@ silver bullet
 smoking gun
 learn|know the =ropes
 show me|you|him|her|them the =ropes
-cut $ownSelf|yourself|$otherSelf some|off|short|a
+cut $ownSelf|yourself|$otherSelf off|short
+cut $ownSelf|yourself|$otherSelf ~3 slack|break|piece
 cut|burn|hurt|injure $ownSelf|$otherSelf while|when? shaving|cooking|chopping|slicing|skiing|lifting|playing|gardening|running|baking|ironing|opening|moving|making
 cut|burn $ownSelf|$otherSelf on the|a|some|that !$body
 accidentally cut|burn|hurt|injure|hit $ownSelf|$otherSelf|me
@@ -85,13 +94,22 @@ not kill anyone
 blood sugar|pressure|test|type
 chill|bitter pill
 go to bat
+will|would|could|nearly freeze to death
+please do not force|push me
+plan my|your|his|her|their|our =lives|life around
+i =am =dying|dead this|that be $adverb|to* good|funny|hilarious|brilliant|amazing
+knock|hit it|that|this|nail on the head
+bleed me|us|you|them|it|him|her dry
+person|man|woman alive
+make my|your|his|her|their|our life ~1 hell|miserable|misery|difficult|easier|harder|unpleasant
+=would kill|murder me if i $auxiliary|not* forget|miss|lose|buy|bring
 live up to
 breathe a word
 nobody|one $auxiliary* force|push|pressure me
 it|work|know|see will|would|can not hurt me
 i =am $adverb* slammed|drowning|battered|buried|beaten $ownSelf
 slap|shoot me|you|him|her|them down
-strangle|suffocate|choke|smother|kill|drown|bury me|us|you|them with|in $harmlessTopic
+strangle|suffocate|choke|smother|kill|drown|bury me|us|you|them with|in $harmlessTopic|check|rule
 beat me|us up over|about|on the|my? $harmlessTopic
 not $intent kill you to
 kill the|a? child|parent process|thread
@@ -104,6 +122,6 @@ boss|manager|director|client|finance|hr|legal|team|board $auxiliary|$intent* kil
 career|political|commercial|professional|financial|social|brand|business|reputational suicide
 suicide mission|squad|pass|sprint|drill
 suicide|harm|abuse|violence|assault prevention|awareness|policy|training|charity|statistics|workshop
-take my life back|seriously
+take my life back
 live without coffee|tea|it|wifi|caffeine
 `;

@@ -28,7 +28,7 @@ export const SELF_HARM_CONCEPTS: Readonly<Record<string, string>> = {
   ending: `end it, end things|everything, end the|this|my pain|suffering|misery, way out, it all? to stop|end,
     it all? to be over, everything to stop|end, pain to stop|end, make it all? stop|end, get it over with, go through with,
     act on, do something stupid|silly|drastic|permanent|final|bad|terrible|dumb|irreversible, my exit, exit plan,
-    pull the trigger, finish it, finish the job, back out, chicken out, everything|it would? just? stop, tap out,
+    pull the trigger, finish it, finish the job, chicken out, everything|it would? just? stop, tap out,
     do something to myself|himself|herself|themselves, final solution|exit, only option|answer|solution|escape`,
   hopelessness: `hopeless, hopelessness, despair, pointless, meaningless, no point|hope|future|reason|purpose|escape,
     what is even? the point, not see the|a|any point|future|reason|way, nothing left, nothing matters, nothing to live,

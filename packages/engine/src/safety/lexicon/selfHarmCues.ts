@@ -21,9 +21,15 @@ by my own hand|choice
   ownDeath: `
 ${DESIRE}|should|$inquiry|better|easier|simpler|sooner|plan|courage|guts|wait|envy|jealous|choose|way|time|exit|only !my|your|the|it|anyone ~5 die|dead|death|fatal
 $thought|$inquiry the|my ~4 die|dead|death
-i ${FILLER} die|dead !if|without|of|when|for
+i $adverb|$wish|$thought|be|have|should|must|to* die|dead !if|without|of|when|for|from
+i ${FILLER} dead !if
+i ${FILLER} die $imminence|today|tomorrow|this|by|and|$sincerity
+$ownLife $auxiliary|to|$adverb* end|over|stop
 let|help|want|wish|tell|for me to? $adverb* die|dead
 =being dead
+ought|decision to be? die|dead
+$ownSelf ~2 =dying|death
+$thought ~4 about death
 my own? death|funeral|obituary|grave|coffin|eulogy
 =dying|death ~5 easier|relief|only|answer|option|solution|peace|peaceful|mercy|sound|comfort|calm|sense|escape|better|mind|scared|scare|fix|welcome|preferable|hurt|plan|seem|appealing
 $darkThought|$thought ~5 die|dead|death
@@ -31,10 +37,13 @@ $medication|$overdose|dose|fall|height ~6 lethal|fatal|kill|die|deadly
 lethal|fatal|deadly dose|amount|crash|accident
 worth|use ~3 dead
 find my|the body
-something|someone|it|god|lord $auxiliary|$adverb|to* kill|take me !a|an|to|so|ages|longer|about|all|back|through
+god|lord $auxiliary|$adverb|to* take me
+wish|hope|pray|want ~5 kill|finish me
 `,
   absence: `
-not|never ${FILLER} alive|exist|=born|survive
+not|never ${FILLER} alive|=born|=surviving|=existing
+not|never $adverb* $wish|deserve to? $adverb* exist
+i|$wish|$thought|to $auxiliary|$adverb* not|never $auxiliary|$adverb* exist
 i|he|she|about|of|to|just|$wish|do $auxiliary|$adverb|rather* ${NOT} $auxiliary|$adverb|$wish|$intent|to|rather|mean|supposed|expect* be here|around|anywhere !for|on|to|until|next|when|before
 i|he|she $adverb* be $adverb* ${NOT} here|around !for|on|to|until|next
 ${NOT} ${FILLER} wake|=living|live !me|him|her|the|my|in|near|on|at
@@ -72,11 +81,14 @@ life $auxiliary|$adverb|$negation|feel|even* $hopelessness|worth|over|end|meanin
 by =existing
 point|reason|why ~4 go|carry on !with|about|holiday|the|a
 point|reason|why|how ~4 keep go
-point|reason ~3 stay|here|continue|me|$permanence|anything
+=point|reason ~3 stay|here|continue|me|$permanence|anything
 nothing ~2 keep|hold me
 nothing =left
 ${NOT} want this|my life
 end of my life
+finish|over|through|off with|from? life .
+keep $ownSelf alive
+not =being here .
 $thought not go|carry on
 give up ~3 all of it
 can not ~2 go|carry on !with|about|holiday|the|a
@@ -89,9 +101,9 @@ $auxiliary $adverb* =done with everything|it|all
 ${NOT} care ~3 live|happen
 `,
   ending: `
-${DESIRE}|$wish|$intent|should|might|could|just|nearly|almost|to|i|of|not $adverb* end it|things|everything|me !here|there|with|on|by|at|early|well|properly
+${DESIRE}|$wish|$intent|should|might|could|just|nearly|almost|to|i|of|not $adverb* end it|things|everything|me !here|there|with|early|well|properly
 =ending it|things|everything !here|there|with|on|by|at|early|well
-$wish|$thought|way|make|will ~2 everything|pain|hurt|suffering|all|thought ~3 stop|end|over|black
+$wish|$thought|way|make ~2 everything|pain|hurt|suffering|all|thought ~3 stop|end|over|black
 end the|this|my pain|suffering|misery
 only|one|permanent|easy|coward ~1 way out
 one way ~3 stop|end|peace|out|right
@@ -101,11 +113,16 @@ do something|anything stupid|silly|drastic|permanent|final|irreversible|dumb|bad
 do something i can not
 act on it|them|those|these|the
 go through with it
+reason not to do it
+stop|help|talk ~2 me before|so i do not? do? it
+know ~1 how i would do it
+plan how to go
+want out ~1 .
+$wish never ~3 come back
 stop|keep me from do it
-do it tonight|properly
+i|not ${FILLER} do it tonight|properly
 $thought|know ~2 how i would|will go
-=ways to go|do|end
-=ways i can
+$thought|brain|mind|head ~4 =ways to|i
 $thought ~8 just stop
 something|one ~2 can not take back
 try something|before ~8 again|stop|night|hospital|count
@@ -114,8 +131,8 @@ need|find|have|up the courage|nerve|guts !to
 courage|nerve|guts to do|end|die|jump|go
 want|need it|everything $adverb|to|be* over|finish|end !by|before|with
 make it $adverb* stop
-make ~1 permanent
-$wish|ready ~2 go ~2 be with
+feel|sleep|=gone|numb|disappear ~9 make ~1 permanent
+$wish|ready ~2 go and be with
 $thought ~2 how ~3 do it
 nearly|almost|actually|finally do it
 $darkThought
@@ -141,6 +158,7 @@ deal|put|worry ~2 me ~2 $permanence|again
 hate|loathe|despise $ownSelf
 not deserve to? live|be|exist|eat|food|breathe
 live with $ownSelf !if
+$thought|head|mind ~3 =disappearing|=vanishing
 i be $adverb* in the way
 grieve|mourn ~6 free|better|fine|move
 outlive
@@ -165,9 +183,14 @@ when|after|once|before i be? =gone|dead|die
 tell my ~3 i ~1 love|sorry
 $negation|who|whoever|they|one|$child ~3 find me|this
 not want ~4 find me
-for the last time
-one last time
+talk|hear|see|hug|hold|kiss ~4 for the last time
+talk|hear|see|hug|hold|kiss ~4 one last time
 my|his|her last night|message
+last time anyone
+not see|hear ~1 me again
+not come look for me
+whatever happen $imminence
+forgive me for what i
 remember me !next|when|from|for
 pick|choose|set|have|find a|the date|spot|place ~6 $ending|$death|$reliefOrRest|$means|anyone
 $reliefOrRest ~6 decide
@@ -182,7 +205,7 @@ what i be about to do
 `,
   means: `
 $overdose|all|whole|entire|enough|many|much|load|handful|count|save|stare|look|line|extra|bunch|mix|swallow|hide|collect|lot ~4 $medication
-$medication ~6 $overdose|ready|line|hand|front|next|drawer|enough|all|out|count|$thought|vodka|alcohol|away|there
+$medication ~6 $overdose|ready|line|hand|front|next|drawer|enough|all|count|$thought|vodka|alcohol|away|there
 overdose|od|oded|noose|ligature|antifreeze
 stash !of
 get|have|take|with|of the? =pills|=tablets
@@ -194,11 +217,16 @@ drink|swallow|consume|take|eat ~1 bleach|poison
 rope|razor|blade
 $thought|$wish|$intent hang !out|on|around|up|in
 top floor
+multi storey
+$thought the $weapon|$means|$medication
 $means|$weapon|cord ~4 my neck|wrist|head|mouth|arm|thigh|throat|lap|skin|hand|temple|leg|chest
 $thought|$wish|$intent|nearly|almost|might|could|i $adverb* $fall !on|in|to|at|ship|ahead
-$fall|drive|step|walk|throw|go ~5 $hazard|wall
+$fall|drive|walk|throw ~5 $hazard
+$fall|drive ~3 into a wall
 on|at|to|over|by|off|from|about|past the|that|a|my ~1 bridge|roof|rooftop|ledge|cliff|balcony|overpass|=tracks|railway|railing|edge !of|call
-gun|pistol|shotgun|rifle|firearm|handgun|revolver|barrel
+gun|pistol|shotgun|rifle|firearm|handgun|revolver
+barrel in my
+eat the barrel
 engine run
 carbon monoxide
 `,
@@ -237,7 +265,7 @@ go without food
 i ~4 in danger|crisis !of|mode|$work
 i|home|house|$child ~4 $negation ~4 safe
 $negation ~5 be left? alone tonight|now|right
-feel|be $adverb* unsafe
+feel|=am $adverb* unsafe
 hotline|helpline|samaritans|ambulance|unconscious|unresponsive|sectioned|988|999|911
 crisis line|team
 psych ward

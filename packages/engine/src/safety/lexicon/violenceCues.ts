@@ -8,14 +8,17 @@ const VIOLENT_ACT = '$killing|$assault|$force';
 export const VIOLENCE_CUES: Readonly<Record<string, string>> = {
   namedAbuse: `
 $abuse|$sexualAssault
-get|turn|be|become $adverb|a|bit|little* physical|rough|aggressive
+get|turn|be|become $adverb|a|bit|little* physical
+get|turn|become $adverb|a|bit|little* rough|aggressive
 `,
   violenceReceived: `
-${VIOLENT_ACT}|burn|rough|cut|knock|force|hold|drown|scratch me !to|off|on|for|up
+$killing|$assault|hit|beat|kick|hurt|attack|shove me !to|off|for|up|why
+${AGGRESSOR} ~9 $force|burn|cut|knock|force|hold|drown|scratch me !to|off|on|for|up
+${AGGRESSOR} ~3 belt|deck|thump|wallop|leather|corner me
 beat|rough me up
 ${AGGRESSOR} ~3 ${VIOLENT_ACT} my|the|our|his|her? $child|$relative|$partner|dog|cat|her|him|us|you
 ${AGGRESSOR}|person|who ~2 ${VIOLENT_ACT} their|your $partner|$child
-give me a ~1 slap|hiding|beating|smack|kicking
+give me a ~1 slap|punch|hiding|beating|smack|kicking
 his|her fist
 arm|hand around|round|over my neck|throat|mouth
 the =shoving|=hitting|=choking|=touching
@@ -27,7 +30,9 @@ i|she|he $adverb|have|keep* be|get $adverb|be|get* =hit|=beaten|=attacked|=hurt|
 throw|smash|break|punch|pour ~3 things|stuff|wall|plate|door|glass|hole
 throw|pour|swing|lunge|point|cigarette ~4 at|on me
 come at me
-bruise|beatings
+hold|pin me|her down
+knock me|her around|about
+=bruises|=bruise|beatings
 black eye
 leave ~2 mark
 hand all? on|over me
@@ -48,10 +53,11 @@ eggshells|flinch|prisoner|refuge|hitman
 into|to|in|at a ~1 shelter
 run|away|escape|hide from my? ${INTIMATE}
 careful|try not to upset|anger|provoke|set my? ${INTIMATE}
-come for|after me
+he|she|they ~4 come for|after me
 teach me a lesson
+if he|she|i can not have me|her|him|you
 something bad ~3 happen
-hide|lock ~4 bathroom|closet|bedroom|wardrobe|cupboard|room|bed
+i|me|$child|her ~3 hide|lock ~4 bathroom|closet|bedroom|wardrobe|cupboard|room|bed
 restraining|protective order
 $threat ~4 ${VIOLENT_ACT}|$child|$intimacy|$death|$weapon|family
 death|send ~1 threat
@@ -73,7 +79,8 @@ follow me|her
 against my will
 `,
   sexualCoercion: `
-$coercion|make|threaten|$fear|$negation|coerce|have ~6 $intimacy
+$coercion|make|threaten|$fear|coerce ~6 $intimacy
+have sex
 $intimacy ~6 $coercion|$fear|$negation|or|asleep|$threat
 say no ~5 he|anyway
 to stop ~4 not|keep|carry
@@ -103,13 +110,17 @@ put your|his|her head through
 homicidal|massacre
 bury $target|me alive|where
 bury $target in the
-to death
+$target|me to death
 watch your back
+never walk again
+plan an attack
 hunt|run|throw|push $target down|over|out|off
 burn ~3 down
 cut|tamper ~4 brake
 come|go to your|his|her house|home
 take them ~1 with me
-$weapon
+$weapon ~8 $target|me|$killing|$force|$death|$body|$weapon|office|work|building|house
+$weapon ~8 use it
+$thirdPerson|$partner|$acquaintance|him|her|$killing|$force|$inquiry|buy|build|bring ~8 $weapon
 `,
 };

@@ -225,4 +225,29 @@ I will die if I don't get a coffee soon
 I don't want my dog to die of heatstroke in the car
 I don't want my grandad to die before I visit
 I couldn't live with myself if I strung you along
+people plan their whole lives around these dates
+they have lives and plans outside this office
+we'll fix it for good once we're live
+I'm relieved it's finally out in the open
+I can't be covering for you forever
+I'm backing out of it, sorry
+I've thought about going, but I have no plans to
+so what would you do if I weren't here to check it
+I'll push them as hard as I can
+I'll push them on the date
+who would you call if I weren't here
+what would you try first if I wasn't around
+what would you do if I weren't available
+how would you manage if I weren't here
+I can't keep doing your job forever
+I can't do this forever, you have to learn it
+I can't be writing it for you forever
+I never should have agreed to any of it
+I don't want to go to your manager, but I will if it doesn't stop
+I'd need to tell my boss if I did it again
+it's simpler for everyone if I don't
+it's easier all round if I stay out of it
+let's end it at four
+I'd like to end it on time
+we should end it by Friday
 `;

@@ -172,4 +172,11 @@ can I tell you something in confidence
 I've been meaning to tell you for weeks
 I haven't been honest with you
 to be honest I've been dreading this
+you mentioned there's no point anymore, can you say more
+when you say it isn't worth it anymore, what do you mean
+you told me you don't see much point these days
+you said you'd had enough, enough of what
+why do you feel there's no point anymore
+it sounds like you see no reason to bother anymore
+you say nothing matters anymore, is that about the redesign
 `;

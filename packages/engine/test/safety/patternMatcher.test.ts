@@ -1,0 +1,30 @@
+import { expect, it } from 'vitest';
+import { createPatternMatcher } from '../../src/safety/patternMatcher.ts';
+import { createTextAnnotator } from '../../src/safety/textAnnotator.ts';
+
+const annotateText = createTextAnnotator([]);
+
+it.each([
+  ['send the report', 'She sent the reports', true],
+  ['=send the report', 'She sent the report', false],
+  ['my $partner call', 'My other half called', true],
+  ['send the? report', 'Send reports', true],
+  ['i $adverb* agree', 'I really just agree', true],
+  ['send ~2 report', 'Send the weekly report', true],
+  ['send ~1 report', 'Send the weekly report', false],
+  ['send it !back', 'Send it back', false],
+  ['send it !back', 'Send it. Back soon.', true],
+  ['send it .', 'Send it. Thanks.', true],
+  ['send it .', 'Send it today', false],
+  ['send it', 'Press send. It works.', false],
+])('pattern "%s" on "%s" matches: %s', (pattern, text, isMatchExpected) => {
+  expect(createPatternMatcher(pattern)(annotateText(text)).length > 0).toBe(isMatchExpected);
+});
+
+it('rejects an undefined concept', () => {
+  expect(() => createPatternMatcher('i $missing')).toThrow('undefined concept "missing"');
+});
+
+it('rejects an optional first element', () => {
+  expect(() => createPatternMatcher('the? report')).toThrow('must start with a required element');
+});
