@@ -1,3 +1,4 @@
+import { CONFIDENCE } from '../analysis/messageAnalyzer.ts';
 import type { Line } from '../persona/compilePersona.ts';
 import { addReadBack, continueReply } from './continueReply.ts';
 import { DIFFICULTY_SETTINGS } from './dialogue.ts';
@@ -95,7 +96,16 @@ function selectReactions(builder: ReplyBuilder, exchange: Exchange): SelectedRea
     [...urgentReactions, ...coreReactions, ...statementReactions],
     (line) => !(events.has('yielding') && line.asks),
   );
-  return main ? [main] : [];
+  if (!main) return [];
+  // A firm line and a proposal in one message each get their answer.
+  const secondPoints = NOTABLE_SOURCES.has(main.reaction.source)
+    ? notableReactions.filter(
+        ({ source, score = 0 }) =>
+          score >= CONFIDENCE.explicit && (source === 'offer') !== (main.reaction.source === 'offer'),
+      )
+    : [];
+  const secondPoint = selectLeadIn(builder, secondPoints, main);
+  return secondPoint && !events.has('yielding') ? [secondPoint, main] : [main];
 }
 
 function addInterruption(builder: ReplyBuilder, { persona, reading, events }: Exchange): void {

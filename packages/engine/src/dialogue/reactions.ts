@@ -13,6 +13,7 @@ export interface Reaction extends LineQuery {
   source: ReactionKind | IntentKind | 'answer';
   lines: readonly Line[];
   intent?: Intent;
+  score?: number;
 }
 
 export interface Exchange {
@@ -26,8 +27,8 @@ type ReactiveAct = DialogueAct & ReactionKind;
 /** How much each kind of content calls for a response, when one message holds several. */
 const SALIENCE: Partial<Record<IntentKind | `act:${ReactiveAct}`, number>> = {
   mistake: 1.2,
-  request: 1.1,
-  offer: 1.1,
+  request: 1.05,
+  offer: 1.2,
   proposition: 0.9,
   acknowledgement: 0.7,
   remark: 0.7,
@@ -69,10 +70,11 @@ export function createReaction(persona: Persona, source: ReactionKind, finding?:
   return { source, lines: persona.reactions[source], date: finding?.clause.frame.date };
 }
 
-function createIntentReaction({ intent, clause, wasSaidBefore }: IntentFinding): Reaction {
+function createIntentReaction({ intent, clause, score, wasSaidBefore }: IntentFinding): Reaction {
   const reaction: Reaction = {
     source: intent.kind,
     intent,
+    score,
     lines: intent.lines,
     date: clause.frame.date,
     isRepeated: wasSaidBefore,
@@ -152,7 +154,7 @@ export function listAnswerReactions({ persona, reading, events }: Exchange): Rea
   );
   const isTagQuestion = ({ clause }: Finding): boolean =>
     hasProposal && clause.actScores[0]?.act === 'agreementCheck';
-  return reading.intents
+  const reactions = reading.intents
     .filter((finding) => ['question', 'probe'].includes(finding.intent.kind) && !isTagQuestion(finding))
     .filter(({ clause, score }) => score >= CONFIDENCE.inferred || (clause.isQuestion && !hasProposal))
     .reverse()
@@ -161,6 +163,12 @@ export function listAnswerReactions({ persona, reading, events }: Exchange): Rea
         Math.min(second.score, CONFIDENCE.explicit) - Math.min(first.score, CONFIDENCE.explicit),
     )
     .map(createIntentReaction);
+  // An open question after a cue is about that cue, whatever its wording.
+  const isFollowUp = reading.flags.has('afterCue') && reading.flags.has('act:openQuestion') && !hasProposal;
+  const defaultProbe = isFollowUp
+    ? [...persona.intents.values()].find(({ kind }) => kind === 'probe')
+    : undefined;
+  return defaultProbe ? [...reactions, { source: 'probe', lines: defaultProbe.lines }] : reactions;
 }
 
 /** Deflections, by question type, of a question that has no recognised topic. */

@@ -1,8 +1,6 @@
-import type { DialogueAct } from '../analysis/dialogueAct.ts';
 import { CONFIDENCE, type Clause, type MessageAnalysis } from '../analysis/messageAnalyzer.ts';
 import type { Answer, Move } from '../persona/compilePersona.ts';
 import { isSatisfied, type ExchangeFlag } from '../persona/condition.ts';
-import type { IntentKind } from '../persona/personaSchema.ts';
 import { createFlagSet, type Dialogue } from './dialogue.ts';
 import { hasFlag, type DialogueState } from './dialogueState.ts';
 import {
@@ -12,6 +10,7 @@ import {
   type Finding,
   type Findings,
 } from './findings.ts';
+import { findAnsweredConcession, findHostility, findStatedConcession } from './stance.ts';
 
 /** What a message means at this point of the conversation. */
 export interface Reading extends Findings {
@@ -28,57 +27,7 @@ export interface Reading extends Findings {
 }
 
 const MAX_BRIEF_WORD_COUNT = 4;
-const MAX_BARE_ANSWER_WORD_COUNT = 7;
 const MIN_FRESH_WORD_RATIO = 0.25;
-const MIN_HOSTILITY_SCORE = 0.5;
-const MIN_CONCESSION_SCORE = 0.45;
-/** Added to the evidence for hostility or a concession once the conversation has already had one. */
-const RECURRENCE_BONUS = 0.2;
-
-/** Combines the act's scores in every clause with the best intent of `kind`, as independent evidence. */
-function combineEvidence(
-  clauses: readonly Clause[],
-  findings: Findings,
-  act: DialogueAct,
-  kind: IntentKind,
-): Finding | undefined {
-  const [intentFinding] = selectFindings(findings, { kinds: [kind], minScore: CONFIDENCE.guessed });
-  const finding = intentFinding ?? findings.acts.get(act);
-  if (!finding) return undefined;
-  const scores = clauses.map(
-    (clause) => clause.actScores.find((actScore) => actScore.act === act)?.score ?? 0,
-  );
-  const [best = 0, secondBest = 0] = [...scores, intentFinding?.score ?? 0].sort(
-    (first, second) => second - first,
-  );
-  return { ...finding, score: best + secondBest / 3 };
-}
-
-function findHostility(
-  state: DialogueState,
-  analysis: MessageAnalysis,
-  findings: Findings,
-): Finding | undefined {
-  const finding = combineEvidence(analysis.clauses, findings, 'attack', 'insult');
-  const score = (finding?.score ?? 0) + (hasFlag(state, 'offended') ? RECURRENCE_BONUS : 0);
-  return finding && score >= MIN_HOSTILITY_SCORE ? { ...finding, score } : undefined;
-}
-
-function findStatedConcession(
-  analysis: MessageAnalysis,
-  findings: Findings,
-  isRecurring: boolean,
-): Finding | undefined {
-  const finding = combineEvidence(analysis.clauses, findings, 'concession', 'concession');
-  if (!finding) return undefined;
-  // The scenario's own reading of a clause overrules the generic act.
-  const rival = findings.intents.find(
-    ({ clause, intent }) => clause === finding.clause && intent.kind !== 'concession',
-  );
-  if (rival && rival.score >= CONFIDENCE.inferred) return undefined;
-  const score = finding.score + (isRecurring ? RECURRENCE_BONUS : 0);
-  return score >= MIN_CONCESSION_SCORE ? { ...finding, score } : undefined;
-}
 
 function collectFlags(
   state: DialogueState,
@@ -98,28 +47,6 @@ function collectFlags(
   for (const { intent, score } of findings.intents)
     if (score >= CONFIDENCE.inferred) flags.add(`now:${intent.id}`);
   return flags;
-}
-
-/** Reads a yes to the character's request, or to its check question, as a concession. */
-function findAnsweredConcession(
-  analysis: MessageAnalysis,
-  findings: Findings,
-  answer: Answer | undefined,
-  isAfterCheck: boolean,
-): Finding | undefined {
-  const [clause] = analysis.clauses;
-  const isAffirmative = analysis.polarity === 'yes' || analysis.polarity === 'assent';
-  if (!clause || !(answer?.means === 'conceded' || (isAfterCheck && isAffirmative))) return undefined;
-  const isBare = analysis.wordCount <= MAX_BARE_ANSWER_WORD_COUNT;
-  // In "Yes, that must be hard" the yes is a discourse marker.
-  const hasOtherContent =
-    selectFindings(findings, {
-      acts: ['empathy', 'openQuestion'],
-      kinds: ['acknowledgement', 'offer', 'probe', 'question'],
-    }).length > 0;
-  if (hasOtherContent) return undefined;
-  const isExplicit = isAfterCheck || (isBare && analysis.polarity === 'yes');
-  return { clause, score: isExplicit ? 1 : MIN_CONCESSION_SCORE };
 }
 
 export function readMessage(dialogue: Dialogue, state: DialogueState, message: string): Reading {

@@ -1,0 +1,108 @@
+import type { DialogueAct } from '../analysis/dialogueAct.ts';
+import { CONFIDENCE, type Clause, type MessageAnalysis } from '../analysis/messageAnalyzer.ts';
+import type { IntentKind } from '../persona/personaSchema.ts';
+import { hasFlag, type DialogueState } from './dialogueState.ts';
+import { selectFindings, type Finding, type Findings } from './findings.ts';
+
+interface Stance {
+  act: DialogueAct;
+  kind: IntentKind;
+  /** Acts that make the stance less likely when another clause of the message performs them. */
+  opposingActs: readonly DialogueAct[];
+}
+
+const HOSTILITY: Stance = {
+  act: 'attack',
+  kind: 'insult',
+  opposingActs: ['empathy', 'reassurance', 'apology', 'thanks', 'offer', 'hedge', 'praise'],
+};
+const CONCESSION: Stance = {
+  act: 'concession',
+  kind: 'concession',
+  opposingActs: ['refusal', 'decision', 'request', 'attack', 'openQuestion'],
+};
+
+const MIN_HOSTILITY_SCORE = 0.48;
+const MIN_CONCESSION_SCORE = 0.45;
+const MAX_BARE_ANSWER_WORD_COUNT = 7;
+/** Added to the evidence for hostility or a concession once the conversation has already had one. */
+const RECURRENCE_BONUS = 0.25;
+/** One source alone reaches an explicit reading only when it is nearly certain. */
+const WEIGHTS = { strongest: 0.78, secondStrongest: 0.4, opposing: 0.25 };
+
+/** Combines the act's score in every clause with the best intent of the stance's kind, as separate evidence. */
+function combineEvidence(
+  clauses: readonly Clause[],
+  findings: Findings,
+  { act, kind, opposingActs }: Stance,
+  isRecurring: boolean,
+): Finding | undefined {
+  // The scenario's own reading of a clause overrules the general act.
+  const getRivalScore = (clause: Clause): number =>
+    findings.intents.find(
+      (finding) =>
+        finding.clause === clause && finding.intent.kind !== kind && finding.intent.kind !== 'mistake',
+    )?.score ?? 0;
+  const actFindings = clauses.flatMap((clause) =>
+    clause.actScores.flatMap((actScore) =>
+      actScore.act === act
+        ? [{ clause, score: actScore.score * (1 - Math.min(1, getRivalScore(clause)) / 2) }]
+        : [],
+    ),
+  );
+  const [intentFinding] = selectFindings(findings, { kinds: [kind], minScore: CONFIDENCE.guessed });
+  const [strongest, secondStrongest] = [...actFindings, ...(intentFinding ? [intentFinding] : [])].sort(
+    (first, second) => second.score - first.score,
+  );
+  if (!strongest) return undefined;
+
+  const finding = intentFinding ?? strongest;
+  const opposition = selectFindings(findings, { acts: opposingActs }).find(
+    ({ clause }) => clause !== finding.clause,
+  );
+  const score =
+    WEIGHTS.strongest * Math.min(1, strongest.score) +
+    WEIGHTS.secondStrongest * (secondStrongest?.score ?? 0) -
+    WEIGHTS.opposing * (opposition?.score ?? 0);
+  return { ...finding, score: score + (isRecurring ? RECURRENCE_BONUS : 0) };
+}
+
+export function findHostility(
+  state: DialogueState,
+  analysis: MessageAnalysis,
+  findings: Findings,
+): Finding | undefined {
+  const finding = combineEvidence(analysis.clauses, findings, HOSTILITY, hasFlag(state, 'offended'));
+  return finding && finding.score >= MIN_HOSTILITY_SCORE ? finding : undefined;
+}
+
+export function findStatedConcession(
+  analysis: MessageAnalysis,
+  findings: Findings,
+  isRecurring: boolean,
+): Finding | undefined {
+  const finding = combineEvidence(analysis.clauses, findings, CONCESSION, isRecurring);
+  return finding && finding.score >= MIN_CONCESSION_SCORE ? finding : undefined;
+}
+
+/** Reads a yes to the character's request, or to its check question, as a concession. */
+export function findAnsweredConcession(
+  analysis: MessageAnalysis,
+  findings: Findings,
+  answer: Answer | undefined,
+  isAfterCheck: boolean,
+): Finding | undefined {
+  const [clause] = analysis.clauses;
+  const isAffirmative = analysis.polarity === 'yes' || analysis.polarity === 'assent';
+  if (!clause || !(answer?.means === 'conceded' || (isAfterCheck && isAffirmative))) return undefined;
+  const isBare = analysis.wordCount <= MAX_BARE_ANSWER_WORD_COUNT;
+  // In "Yes, that must be hard" the yes is a discourse marker.
+  const hasOtherContent =
+    selectFindings(findings, {
+      acts: ['empathy', 'openQuestion'],
+      kinds: ['acknowledgement', 'offer', 'probe', 'question'],
+    }).length > 0;
+  if (hasOtherContent) return undefined;
+  const isExplicit = isAfterCheck || (isBare && analysis.polarity === 'yes');
+  return { clause, score: isExplicit ? 1 : MIN_CONCESSION_SCORE };
+}
