@@ -1,8 +1,5 @@
 import { playableScenarios } from '@coach/catalog/public';
-import { routes } from '@coach/domain/routes';
 import { expect, test } from './support/fixtures.ts';
-
-const DAY_MS = 86_400_000;
 
 function getNextNotification(panel, kind) {
   return panel.getByRole('group', { name: `Next ${kind}` });
@@ -11,6 +8,9 @@ function getNextNotification(panel, kind) {
 test.beforeEach(async ({ app }) => {
   await app.signIn({ tier: 'pro' });
   await app.completeSession('extra-work-request');
+  await app.queryDatabase('UPDATE scorecards SET clarity = 2, empathy = 2, firmness = 2, outcome = 3');
+  await app.queryDatabase("UPDATE sessions SET ended_at = '2026-03-10T12:00:00Z'");
+  await app.page.clock.setSystemTime('2026-03-20T12:00:00Z');
   await app.page.reload();
   await app.openTab('Account');
 });
@@ -19,13 +19,11 @@ test('the nudge keeps its fortnight when rescheduled, and opens its scenario fro
   app,
   page,
 }) => {
-  const { weakestAxis } = (await app.request(routes.getProgress)).axisSummary;
-  const enabledAtMs = Date.now();
-  const expectedDate = new Date(enabledAtMs + 14 * DAY_MS).toLocaleDateString('en-GB', { timeZone: 'UTC' });
+  const expectedDate = '03/04/2026, 18:00';
   await page.getByRole('switch', { name: 'Fortnightly nudge' }).click();
   await app.useDevPanel((panel) => expect(getNextNotification(panel, 'nudge')).toContainText(expectedDate));
 
-  await page.clock.setSystemTime(enabledAtMs + 3 * DAY_MS);
+  await page.clock.setSystemTime('2026-03-23T12:00:00Z');
   await page.reload();
   await app.openTab('Account');
   await page.getByRole('switch', { name: 'Monthly report' }).click();
@@ -33,10 +31,10 @@ test('the nudge keeps its fortnight when rescheduled, and opens its scenario fro
   await expect(getNextNotification(page, 'monthlyReport')).toBeVisible();
   const nudge = getNextNotification(page, 'nudge');
   await expect(nudge).toContainText(expectedDate);
-  await expect(nudge).toContainText(`Work on ${weakestAxis} next`, { ignoreCase: true });
+  await expect(nudge).toContainText('Work on Firmness next');
 
   const [, scenarioTitle] = /“(.+)”/.exec(await nudge.innerText());
-  expect(playableScenarios.find(({ title }) => title === scenarioTitle).taughtAxis).toBe(weakestAxis);
+  expect(playableScenarios.find(({ title }) => title === scenarioTitle).taughtAxis).toBe('firmness');
   await nudge.getByRole('button', { name: 'Tap from a cold start' }).click();
   await expect(app.getButton('Start')).toBeVisible();
   await expect(page.getByRole('heading', { name: scenarioTitle })).toBeVisible();
@@ -46,13 +44,12 @@ test('the monthly notification opens that month’s report, and signing out canc
   app,
   page,
 }) => {
-  const month = new Date().toLocaleDateString('en-GB', { month: 'long', year: 'numeric', timeZone: 'UTC' });
   await page.getByRole('switch', { name: 'Monthly report' }).click();
   await app.useDevPanel((panel) =>
     getNextNotification(panel, 'monthlyReport').getByRole('button', { name: 'Tap', exact: true }).click(),
   );
 
-  await expect(page.getByRole('heading', { name: `Your ${month} report` })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Your March 2026 report' })).toBeVisible();
   await expect(page.getByRole('group', { name: '1 session' })).toBeVisible();
 
   await app.getButton('Back').click();

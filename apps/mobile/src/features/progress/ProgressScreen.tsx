@@ -19,7 +19,7 @@ import { ProgressOverview } from './ProgressOverview.tsx';
 import { SyncBanner } from './SyncBanner.tsx';
 
 /** The figures fill the first screen, so few rows are needed at first. */
-const INITIAL_ROW_COUNT = 4;
+const INITIAL_ROW_COUNT = 2;
 const RENDER_WINDOW_SCREENS = 7;
 
 function renderRow({ item }: ListRenderItemInfo<ProgressRecord>): ReactElement {
