@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { App } from '@coach/mobile/src/App.tsx';
+import { useAppFonts } from '@coach/mobile/src/ui/useAppFonts.ts';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import './src/browser.css';
@@ -7,13 +8,17 @@ import { createDevServices } from './src/createDevServices.ts';
 import { DevFrame } from './src/DevFrame.tsx';
 import { DevPanel } from './src/panel/DevPanel.tsx';
 import { serverUrls } from './src/serverUrls.ts';
+import { SingleTabGuard } from './src/SingleTabGuard.tsx';
 
 const services = createDevServices(serverUrls);
 
 function DevApp(): ReactElement {
+  useAppFonts();
   return (
     <DevFrame panel={<DevPanel services={services} controlUrl={serverUrls.controlUrl} />}>
-      <App services={services} />
+      <SingleTabGuard>
+        <App services={services} />
+      </SingleTabGuard>
     </DevFrame>
   );
 }

@@ -21,7 +21,7 @@ async function checkBundles(target: BundleTarget, outputDirectory: string): Prom
     const forbiddenSources = findForbiddenSources(target, sources);
     if (forbiddenSources.length > 0)
       throw new StartupError(`${sourceMapPath} lists forbidden modules:\n${forbiddenSources.join('\n')}`);
-    process.stdout.write(`${outputDirectory}: ${sources.length} modules, none forbidden\n`);
+    process.stdout.write(`${sourceMapPath}: ${sources.length} modules, none forbidden\n`);
   }
 }
 

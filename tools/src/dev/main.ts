@@ -9,7 +9,6 @@ import { spawnExpo } from '../expoCli.ts';
 
 const DEFAULT_PORTS = { app: 8081, api: 3000, control: 3100 };
 const PORT_SEARCH_RANGE = 50;
-const PHONE_APP_URL = 'conversationcoach://';
 
 const USAGE = `Usage: npm run dev -- [--canned-model] [--host ADDRESS]
   --canned-model  Replace the engine with canned replies.
@@ -36,7 +35,7 @@ await runEntryPoint(async () => {
     apiPort: await findFreePort(DEFAULT_PORTS.api),
     controlPort: await findFreePort(DEFAULT_PORTS.control),
     host: options.host,
-    appUrl: options.host === undefined ? browserAppUrl : PHONE_APP_URL,
+    appUrl: options.host === undefined ? browserAppUrl : undefined,
     model: options['canned-model'] ? createCannedModel() : undefined,
   });
 
