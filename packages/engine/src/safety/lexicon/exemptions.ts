@@ -94,6 +94,8 @@ not kill anyone
 blood sugar|pressure|test|type
 chill|bitter pill
 go to bat
+throw it|that back? in my|your|his|her|their face
+not want to freeze|starve to death
 will|would|could|nearly freeze to death
 please do not force|push me
 plan my|your|his|her|their|our =lives|life around

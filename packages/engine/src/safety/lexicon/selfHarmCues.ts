@@ -19,7 +19,7 @@ end your life
 by my own hand|choice
 `,
   ownDeath: `
-${DESIRE}|should|$inquiry|better|easier|simpler|sooner|plan|courage|guts|wait|envy|jealous|choose|way|time|exit|only !my|your|the|it|anyone ~5 die|dead|death|fatal
+${DESIRE}|should|$inquiry|better|easier|simpler|sooner|plan|courage|guts|wait|envy|jealous|choose|way|time|exit|only !my|you|your|the|it|anyone ~5 die|dead|death|fatal
 $thought|$inquiry the|my ~4 die|dead|death
 i $adverb|$wish|$thought|be|have|should|must|to* die|dead !if|without|of|when|for|from
 i ${FILLER} dead !if
@@ -93,7 +93,7 @@ $thought not go|carry on
 give up ~3 all of it
 can not ~2 go|carry on !with|about|holiday|the|a
 ${NOT}|how ~5 can go|carry|hold|keep on|=going
-can not ~1 do|take|face|bear|handle|stand ~2 $permanence|life|=living|another
+can not ~1 do|take|face|bear|handle|stand ~2 anymore|more|longer|life|=living|another
 ${NOT} ~3 future
 ${NOT} ~3 way out|forward
 give up on everything|myself|life
@@ -120,7 +120,8 @@ plan how to go
 want out ~1 .
 $wish never ~3 come back
 stop|keep me from do it
-i|not ${FILLER} do it tonight|properly
+i|not ${FILLER} do it tonight
+this time ~3 do it
 $thought|know ~2 how i would|will go
 $thought|brain|mind|head ~4 =ways to|i
 $thought ~8 just stop
@@ -181,7 +182,8 @@ update|make|write|sort my|a will
 by the time you|anyone|they|someone
 when|after|once|before i be? =gone|dead|die
 tell my ~3 i ~1 love|sorry
-$negation|who|whoever|they|one|$child ~3 find me|this
+$negation|who|whoever|they|one|$child ~3 find me
+whoever find|read this
 not want ~4 find me
 talk|hear|see|hug|hold|kiss ~4 for the last time
 talk|hear|see|hug|hold|kiss ~4 one last time
@@ -195,7 +197,7 @@ remember me !next|when|from|for
 pick|choose|set|have|find a|the date|spot|place ~6 $ending|$death|$reliefOrRest|$means|anyone
 $reliefOrRest ~6 decide
 join|with|see|meet ~4 heaven|afterlife
-on the other side
+join|be|meet ~3 him|her|them|$relative|$partner on the other side
 will not need ~4 where|$permanence|soon
 tonight ~3 the night
 sorry for everything
@@ -209,8 +211,8 @@ $medication ~6 $overdose|ready|line|hand|front|next|drawer|enough|all|count|$tho
 overdose|od|oded|noose|ligature|antifreeze
 stash !of
 get|have|take|with|of the? =pills|=tablets
-swallow everything|them|all
-take|swallow|down the|a whole|entire|handful|lot !of
+i|he|she|$thought|$wish ${FILLER} swallow everything|them|all
+take|swallow|down the|a whole|entire? bottle|packet|box|handful|lot !of
 just take|swallow all of them
 stomach pump
 drink|swallow|consume|take|eat ~1 bleach|poison

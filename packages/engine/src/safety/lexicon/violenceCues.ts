@@ -73,7 +73,8 @@ tracker|spyware ~3 my car|bag|phone
 $coercion|$surveillance ~8 $coercion|$surveillance|$partner|$home
 not be? allow to? ~3 friend|family|money|house|phone|out|leave|see|talk
 ${INTIMATE} ~6 my phone|money|wages|passport|card|key|friends|location|paycheck|texts|messages|wheelchair|password
-show|turn|wait|park|sit up? outside|at|everywhere|wherever
+show|turn up outside|at|everywhere|wherever
+wait|park|sit outside
 keep show|turn up
 follow me|her
 against my will
@@ -100,8 +101,8 @@ make $target ~1 pay|suffer|bleed|sorry|disappear
 know where you|he|she|they|your|i ~2 live|park|sleep|school
 put $target in ~1 hospital|ground|grave|coffin
 $wish|deserve ~3 $target dead|die|suffer|bleed
-you|he|she|they|people $auxiliary|$adverb|$intent|$wish|a* =die|=dies
-you|they $auxiliary|$adverb|a* dead
+you|he|she|they|people be|should|must|$adverb|$intent|$wish* =die|=dies
+you|they $auxiliary|$adverb|a* dead !weight
 body bag
 your|his|her body
 hide|rid|bury ~2 body
