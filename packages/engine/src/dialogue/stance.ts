@@ -1,5 +1,6 @@
 import type { DialogueAct } from '../analysis/dialogueAct.ts';
 import { CONFIDENCE, type Clause, type MessageAnalysis } from '../analysis/messageAnalyzer.ts';
+import type { Answer } from '../persona/compilePersona.ts';
 import type { IntentKind } from '../persona/personaSchema.ts';
 import { hasFlag, type DialogueState } from './dialogueState.ts';
 import { selectFindings, type Finding, type Findings } from './findings.ts';
