@@ -11,7 +11,6 @@ import {
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { formatMonth } from '../../components/formatMonth.ts';
-import { AXIS_LABELS } from '../../components/labels.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/StateViews.tsx';
 import { Text } from '../../ui/Text.tsx';
