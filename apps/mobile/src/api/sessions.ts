@@ -45,10 +45,11 @@ export function useScoringQuery(sessionId: string): UseQueryResult<ScoringResult
   const saveToHistory = useSaveToHistory();
   return useQuery({
     queryKey: ['scoring', sessionId],
-    queryFn: async () => {
+    queryFn: async ({ client }) => {
       const result = await apiClient.request(routes.scoreSession, { params: { sessionId } });
       // The write must not delay the scorecard. If it fails, the next history sync repeats it.
       void Promise.allSettled([saveToHistory(result)]);
+      void client.invalidateQueries({ queryKey: PRACTICE_ACCESS_QUERY_KEY });
       return result;
     },
     staleTime: Infinity,

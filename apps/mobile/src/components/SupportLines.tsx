@@ -44,7 +44,7 @@ function SupportLineLink({ line }: { line: SupportLine }): ReactElement {
     >
       <View style={styles.body}>
         <Text variant="label">{line.name}</Text>
-        <Text variant={line.channel === 'web' ? 'bodyStrong' : 'heading'} color="primary">
+        <Text variant="bodyStrong" color="primary" style={line.channel !== 'web' && styles.phoneNumber}>
           {line.contact}
         </Text>
         {line.note ? (
@@ -116,5 +116,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   body: { flex: 1 },
+  phoneNumber: { fontSize: 20, lineHeight: 28 },
   icon: { borderRadius: radii.pill, padding: spacing.md },
 });

@@ -30,7 +30,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Setup" component={SetupScreen} />
         <Stack.Screen name="Briefing" component={BriefingScreen} />
         <Stack.Screen name="Conversation" component={ConversationScreen} />
-        <Stack.Screen name="Scoring" component={ScoringScreen} options={{ animation: 'none' }} />
+        <Stack.Screen
+          name="Scoring"
+          component={ScoringScreen}
+          options={{ animation: 'none', gestureEnabled: false }}
+        />
         <Stack.Group screenOptions={{ animation: isMotionReduced ? 'none' : 'fade', gestureEnabled: false }}>
           <Stack.Screen name="Scorecard" component={ScorecardScreen} />
           <Stack.Screen name="Crisis" component={CrisisScreen} />

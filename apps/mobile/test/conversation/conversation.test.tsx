@@ -1,5 +1,7 @@
 import { applyRewind } from '@coach/domain/sessionRules';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { rejectWith } from '../support/fakeApi.ts';
 import { createScorecard, createSessionState, HINT } from '../support/sessionFixtures.ts';
 import {
@@ -105,6 +107,16 @@ it('reveals a hint in three steps, and adds it to the user’s own words', async
   expect(getComposer()).toHaveDisplayValue(`Sorry. ${HINT.fullLine}`);
 });
 
+it('hides the secondary controls when the keyboard leaves little room', async () => {
+  const defaultImplementation = useKeyboardState.getMockImplementation();
+  const keyboard = { isVisible: true, height: Dimensions.get('window').height - 400 };
+  useKeyboardState.mockImplementation((selectValue) => selectValue(keyboard));
+  await startConversation();
+  useKeyboardState.mockImplementation(defaultImplementation);
+  expect(screen.queryByRole('button', { name: 'Rewind' })).toBeNull();
+  expect(getComposer()).toBeOnTheScreen();
+});
+
 describe('the exchange limit', () => {
   it.each(['dismissed', 'failed'])('grants nothing for a %s ad and offers Finish', async (outcome) => {
     const { api, adProvider } = await startConversation({ exchangeCount: 12 });
@@ -154,6 +166,16 @@ describe('wrapping up', () => {
     await pressButton('Wrap up');
     await pressButton('Keep talking');
     expect(getComposer()).toHaveDisplayValue('One more thing');
+  });
+
+  it('leaves the session resumable until the interstitial has closed', async () => {
+    const { api, adProvider } = await startConversation({ exchangeCount: 2 });
+    adProvider.showInterstitial.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 5000)));
+    await pressButton('Wrap up');
+    await advanceTime(4000);
+    expect(api.scoreSession).not.toHaveBeenCalled();
+    await advanceTime(2000);
+    expect(await screen.findByText(headline)).toBeOnTheScreen();
   });
 
   it('offers a retry when scoring fails, without a second ad', async () => {

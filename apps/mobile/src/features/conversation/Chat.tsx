@@ -1,6 +1,6 @@
 import type { Turn } from '@coach/domain/session';
 import Clock from 'lucide-react-native/icons/clock';
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BubbleNote } from '../../components/transcript/BubbleNote.tsx';
 import { TurnBubble } from '../../components/transcript/TurnBubble.tsx';
@@ -29,6 +29,9 @@ export function Chat({
   const scrollViewRef = useRef<ScrollView>(null);
   const heldMessage = useConversationField(controller, 'heldMessage');
   const deliveryStatus = useConversationField(controller, 'deliveryStatus');
+  const isAwaitingReply = heldMessage !== null && deliveryStatus === 'sending';
+  // Deferred, so that mounting the animation does not delay the user's bubble.
+  const isTypingIndicatorVisible = useDeferredValue(isAwaitingReply) && isAwaitingReply;
   const characterName = scenario.character.name;
   const lastReply = turns.at(-1);
   useAnnouncement(lastReply && `${characterName}: ${lastReply.text}`);
@@ -63,7 +66,7 @@ export function Chat({
           )}
         </View>
       )}
-      {heldMessage && deliveryStatus === 'sending' && <TypingIndicator characterName={characterName} />}
+      {isTypingIndicatorVisible && <TypingIndicator characterName={characterName} />}
       {children}
     </ScrollView>
   );

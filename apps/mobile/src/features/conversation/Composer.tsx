@@ -1,6 +1,6 @@
 import { countCodePoints, MAX_MESSAGE_LENGTH, messageTextSchema } from '@coach/domain/text';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputKeyPressEvent, View } from 'react-native';
 import type { RecognitionFailure } from '../../services/speech/speechRecognizer.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
@@ -21,13 +21,20 @@ type KeyPress = TextInputKeyPressEvent['nativeEvent'] & { shiftKey?: boolean; is
 
 interface ComposerProps {
   controller: ConversationController;
+  inputRef: Ref<TextInput>;
   /** Prevents sending. Typing stays possible. */
   isBusy: boolean;
-  isVoiceEnabled: boolean;
+  hasTalkButton: boolean;
   onVoiceResult: (failure: RecognitionFailure | null) => void;
 }
 
-export function Composer({ controller, isBusy, isVoiceEnabled, onVoiceResult }: ComposerProps): ReactElement {
+export function Composer({
+  controller,
+  inputRef,
+  isBusy,
+  hasTalkButton,
+  onVoiceResult,
+}: ComposerProps): ReactElement {
   const { colors } = useTheme();
   const draft = useConversationField(controller, 'draft');
   const dictation = useDictation(controller, onVoiceResult);
@@ -54,6 +61,7 @@ export function Composer({ controller, isBusy, isVoiceEnabled, onVoiceResult }: 
     <>
       <View style={styles.row}>
         <TextInput
+          ref={inputRef}
           multiline
           aria-label="Your reply"
           placeholder={dictation.isListening ? 'Listening…' : 'Your reply'}
@@ -97,7 +105,7 @@ export function Composer({ controller, isBusy, isVoiceEnabled, onVoiceResult }: 
           {[`${characterCount}/${MAX_MESSAGE_LENGTH}`, validationError].filter(Boolean).join(' · ')}
         </Text>
       )}
-      {isVoiceEnabled && <TalkButton dictation={dictation} disabled={isBusy} />}
+      {hasTalkButton && <TalkButton dictation={dictation} disabled={isBusy} />}
     </>
   );
 }

@@ -12,6 +12,8 @@ import { spacing } from '../../ui/theme.ts';
 import { GoalPanel } from './GoalPanel.tsx';
 
 const WARNING_EXCHANGE_COUNT = 2;
+/** The header does not scroll, so its text scales less than the chat's. */
+const MAX_FONT_SCALE = 1.4;
 
 function ExchangeCounter({ session }: { session: Session }): ReactElement {
   const { exchangesUsed, exchangeLimit } = session;
@@ -66,10 +68,10 @@ export const ConversationHeader = memo(function ConversationHeader({
       <View style={styles.row}>
         <Portrait parameters={portrait} emotion={emotion} size={52} />
         <View style={styles.fill}>
-          <Text role="heading" variant="bodyStrong">
+          <Text role="heading" variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {name}
           </Text>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {relationship} · {emotion}
           </Text>
         </View>
@@ -82,7 +84,8 @@ export const ConversationHeader = memo(function ConversationHeader({
         />
       </View>
       <ExchangeCounter session={session} />
-      <GoalPanel scenario={scenario} />
+      {/* The key collapses the panel with each exchange. */}
+      <GoalPanel key={session.exchangesUsed} scenario={scenario} />
     </>
   );
 });

@@ -1,6 +1,8 @@
 import type { Turn } from '@coach/domain/session';
 import { canExtend, canSendMessage, hasEnded } from '@coach/domain/sessionRules';
-import { type ReactElement, useCallback, useState } from 'react';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { ReportSheet } from '../../components/ReportSheet.tsx';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useServices } from '../../services/services.ts';
@@ -16,6 +18,7 @@ import { ConversationNotice } from './ConversationNotice.tsx';
 import { HintCard } from './HintCard.tsx';
 import { LimitPanel } from './LimitPanel.tsx';
 import { useConversationField } from './state/useConversationField.ts';
+import { useIsCompactLayout } from './useIsCompactLayout.ts';
 import { useRedirect } from './useRedirect.ts';
 import { useRewindMutation } from './useRewindMutation.ts';
 import { useWrapUp } from './useWrapUp.tsx';
@@ -27,6 +30,7 @@ function Conversation(props: ConversationProps): ReactElement {
   const { session, turns, hint } = state;
   const lastReply = turns.at(-1);
   const { haptics } = useServices();
+  const inputRef = useRef<TextInput>(null);
   const isMessageHeld = useConversationField(controller, 'heldMessage') !== null;
   const isWrapUpPending = useConversationField(controller, 'isWrapUpPending');
   const [reportedTurn, setReportedTurn] = useState<Turn | null>(null);
@@ -34,6 +38,7 @@ function Conversation(props: ConversationProps): ReactElement {
   const [hintVersion, setHintVersion] = useState<number | null>(null);
   const [isLastReplyRead, setIsLastReplyRead] = useState(hasEnded(session));
   const { isVoiceEnabled, voiceNotice, handleVoiceResult } = useVoiceMode(session);
+  const isCompactLayout = useIsCompactLayout();
   const rewind = useRewindMutation(controller);
   const { startWrapUp, wrapUpDialog } = useWrapUp(controller, state);
 
@@ -70,17 +75,20 @@ function Conversation(props: ConversationProps): ReactElement {
     const isBusy = isMessageHeld || rewind.isPending;
     return (
       <>
-        <ConversationActions
-          session={session}
-          isBusy={isBusy}
-          isRewinding={rewind.isPending}
-          onRewind={rewind.mutate}
-          onToggleHint={() => setHintVersion(isHintOpen ? null : session.version)}
-        />
+        {!isCompactLayout && (
+          <ConversationActions
+            session={session}
+            isBusy={isBusy}
+            isRewinding={rewind.isPending}
+            onRewind={rewind.mutate}
+            onToggleHint={() => setHintVersion(isHintOpen ? null : session.version)}
+          />
+        )}
         <Composer
+          inputRef={inputRef}
           controller={controller}
           isBusy={isBusy}
-          isVoiceEnabled={isVoiceEnabled}
+          hasTalkButton={isVoiceEnabled && !isCompactLayout}
           onVoiceResult={handleVoiceResult}
         />
       </>
@@ -102,9 +110,17 @@ function Conversation(props: ConversationProps): ReactElement {
     >
       <Chat {...props} onReport={openReport}>
         {voiceNotice ? <Banner tone="warning" message={voiceNotice} /> : null}
+        {rewind.data === session.version && !isMessageHeld && (
+          <Banner icon={Undo2} message="Rewound. Try that line again." />
+        )}
         <ConversationNotice {...props} onWrapUp={startWrapUp} />
         {isHintOpen && hint && (
-          <HintCard controller={controller} hint={hint} onClose={() => setHintVersion(null)} />
+          <HintCard
+            controller={controller}
+            hint={hint}
+            onPhraseInserted={() => inputRef.current?.focus()}
+            onClose={() => setHintVersion(null)}
+          />
         )}
       </Chat>
       {wrapUpDialog}

@@ -17,7 +17,7 @@ export function CrisisScreen(): ReactElement {
       </Text>
       <SupportLines />
       <Text variant="caption" color="textMuted">
-        If we misunderstood, we’re sorry. This session won’t be scored, and what you wrote has been deleted.
+        If we misunderstood, we’re sorry. This session won’t be scored, and your message hasn’t been saved.
       </Text>
     </Screen>
   );

@@ -14,11 +14,13 @@ import type { ConversationController } from './state/conversationController.ts';
 interface HintCardProps {
   controller: ConversationController;
   hint: Hint;
+  /** Called after an opening phrase, which the user has to complete, has gone into the draft. */
+  onPhraseInserted: () => void;
   onClose: () => void;
 }
 
 /** Reveals the aim, then an opening phrase, then a full line. */
-export function HintCard({ controller, hint, onClose }: HintCardProps): ReactElement {
+export function HintCard({ controller, hint, onPhraseInserted, onClose }: HintCardProps): ReactElement {
   const [stepIndex, setStepIndex] = useState(0);
   const openingWords = hint.openingPhrase.replace(/\s*(…|\.{3})$/, '');
   const steps = [
@@ -33,7 +35,8 @@ export function HintCard({ controller, hint, onClose }: HintCardProps): ReactEle
   function insertIntoDraft(text: string): void {
     const { draft } = controller.getSnapshot();
     controller.setDraft(text.startsWith(draft.trim()) ? text : appendText(draft, text));
-    if (!nextLabel) onClose();
+    if (nextLabel) onPhraseInserted();
+    else onClose();
   }
 
   return (

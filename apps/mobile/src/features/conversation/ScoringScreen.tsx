@@ -27,21 +27,14 @@ function ScoringProgress({ scenario }: { scenario: Scenario }): ReactElement {
   );
 }
 
-/** Shows a free session's interstitial once. Returns true until it has closed. */
-function useInterstitial(session: Session): boolean {
-  const { adProvider } = useServices();
-  const tier = useTier();
-  const [isAdPending, setIsAdPending] = useState(session.tier === 'free' && tier === 'free');
-  useEffect(() => {
-    if (isAdPending) void adProvider.showInterstitial().then(() => setIsAdPending(false));
-  }, [adProvider, isAdPending]);
-  return isAdPending;
+interface ScoringStepProps {
+  session: Session;
+  scenario: Scenario;
 }
 
-function ScoringRequest({ session, scenario }: { session: Session; scenario: Scenario }): ReactElement {
+function ScoringStep({ session, scenario }: ScoringStepProps): ReactElement {
   const { isSuccess, error, refetch } = useScoringQuery(session.id);
-  const isAdPending = useInterstitial(session);
-  useRedirect(isSuccess && !isAdPending, 'Scorecard', session.id);
+  useRedirect(isSuccess, 'Scorecard', session.id);
 
   if (!error) return <ScoringProgress scenario={scenario} />;
   return (
@@ -65,6 +58,21 @@ function ScoringRequest({ session, scenario }: { session: Session; scenario: Sce
   );
 }
 
+/**
+ * Shows a free session's interstitial, then scores. In that order a session whose ad is cut short by closing
+ * the app stays in `scoring`, so Practice still offers its scorecard.
+ */
+function InterstitialStep({ session, scenario }: ScoringStepProps): ReactElement {
+  const { adProvider } = useServices();
+  const tier = useTier();
+  const [isAdPending, setIsAdPending] = useState(session.tier === 'free' && tier === 'free');
+  useEffect(() => {
+    if (isAdPending) void adProvider.showInterstitial().then(() => setIsAdPending(false));
+  }, [adProvider, isAdPending]);
+  if (isAdPending) return <ScoringProgress scenario={scenario} />;
+  return <ScoringStep session={session} scenario={scenario} />;
+}
+
 /** Scoring and the ad wait for the wrap-up, whose safety check can still end in a crisis stop. */
 function Scoring({ controller, state: { session }, scenario }: ConversationProps): ReactElement {
   const navigation = useNavigation();
@@ -80,7 +88,7 @@ function Scoring({ controller, state: { session }, scenario }: ConversationProps
           title="Waiting for a connection"
           message="Your conversation is safe. We’ll wrap it up as soon as we can reach the server, even if you leave this screen."
         >
-          <Button label="Retry" onPress={controller.retryDelivery} />
+          <Button label="Retry" size="small" onPress={controller.retryDelivery} />
           <Button
             label="Support lines"
             variant="text"
@@ -93,7 +101,7 @@ function Scoring({ controller, state: { session }, scenario }: ConversationProps
   }
   if (deliveryStatus || !hasEnded(session)) return <ScoringProgress scenario={scenario} />;
   if (session.status === 'scoring' || session.status === 'scored')
-    return <ScoringRequest session={session} scenario={scenario} />;
+    return <InterstitialStep session={session} scenario={scenario} />;
   return (
     <Screen footer={<ReturnHomeButton />}>
       <EmptyState

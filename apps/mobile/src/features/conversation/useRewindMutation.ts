@@ -5,11 +5,16 @@ import type { ConversationController } from './state/conversationController.ts';
 
 const CONFLICT_MESSAGE = 'This conversation moved on somewhere else, so nothing was rewound.';
 
-export function useRewindMutation(controller: ConversationController): UseMutationResult<void, Error, void> {
+/** Its `data` is the session's version after the rewind. */
+export function useRewindMutation(
+  controller: ConversationController,
+): UseMutationResult<number | undefined, Error, void> {
   const showToast = useToast();
   return useMutation({
-    mutationFn: controller.rewindSession,
-    onSuccess: () => showToast('Rewound. Try that line again.'),
+    mutationFn: async () => {
+      await controller.rewindSession();
+      return controller.getSnapshot().state?.session.version;
+    },
     onError: (error) =>
       showToast(
         getErrorMessage(error, {

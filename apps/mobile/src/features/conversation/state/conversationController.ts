@@ -208,7 +208,8 @@ export function createConversationController(
       // A delivery in progress returns the current state itself.
       if (snapshot.deliveryStatus || isDisposed) return;
       try {
-        adoptState(await apiClient.request(routes.getSession, { params }));
+        const state = await apiClient.request(routes.getSession, { params });
+        if (!snapshot.heldMessage) adoptState(state);
       } catch (error) {
         if (!hasErrorCode(error, 'not_found')) throw error;
         if (!snapshot.heldMessage) discardConversation();
