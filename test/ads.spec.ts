@@ -63,6 +63,8 @@ test('a free session ends with a labelled interstitial that can be reported and 
   page,
 }) => {
   await playSession(app, { exchangeCount: 1 });
+  // The ad's countdown stops in the background, so that it cannot close before the clicks below.
+  await page.evaluate(() => void Object.defineProperty(document, 'visibilityState', { value: 'hidden' }));
   await app.getButton('Wrap up').click();
   await expect(getAd(page).getByText('Ad', { exact: true })).toBeVisible();
 

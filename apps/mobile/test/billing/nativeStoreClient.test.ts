@@ -1,14 +1,12 @@
-import { requireNativeModule } from 'expo-modules-core';
 import { Platform } from 'react-native';
 import { createNativeStoreClient } from '../../src/services/billing/nativeStoreClient.ts';
 
 // Only the native module is replaced, so that expo-iap's own validation and error mapping run.
 jest.mock('expo-modules-core', () => {
   const actual = jest.requireActual('expo-modules-core');
-  const iapModule = {};
   return {
     ...actual,
-    requireNativeModule: (name) => (name === 'ExpoIap' ? iapModule : actual.requireNativeModule(name)),
+    requireNativeModule: (name) => (name === 'ExpoIap' ? mockNativeModule : actual.requireNativeModule(name)),
   };
 });
 
@@ -35,7 +33,7 @@ const PRODUCT = {
       }),
 };
 
-const nativeModule = requireNativeModule('ExpoIap');
+const mockNativeModule = {};
 const subscriptions = new Set();
 let transactionCount = 0;
 
@@ -62,7 +60,7 @@ function createPurchase(overrides = {}) {
 }
 
 function respondWithEvent(eventName, payload) {
-  nativeModule.requestPurchase.mockImplementation(async () => {
+  mockNativeModule.requestPurchase.mockImplementation(async () => {
     setTimeout(() => emitEvent(eventName, payload));
     return [];
   });
@@ -73,7 +71,7 @@ function requestPurchase() {
 }
 
 beforeEach(() => {
-  Object.assign(nativeModule, {
+  Object.assign(mockNativeModule, {
     initConnection: jest.fn(async () => true),
     fetchProducts: jest.fn(async () => [PRODUCT]),
     requestPurchase: jest.fn(),
@@ -92,7 +90,7 @@ beforeEach(() => {
 
 test('offers carry the recurring price, and a failed connection is retried', async () => {
   const client = createNativeStoreClient();
-  nativeModule.initConnection.mockResolvedValueOnce(false);
+  mockNativeModule.initConnection.mockResolvedValueOnce(false);
   await expect(client.getOffers()).rejects.toThrow('initConnection');
   expect(await client.getOffers()).toMatchObject([
     { productId: 'pro_monthly', period: 'monthly', displayPrice: '£6.99', price: 6.99, currency: 'GBP' },
@@ -105,7 +103,7 @@ test('a purchase carries the account token and is finished only on request', asy
   const result = await requestPurchase();
 
   expect(result.purchaseToken).toBe(purchase.purchaseToken);
-  expect(nativeModule.requestPurchase.mock.lastCall[0]).toMatchObject(
+  expect(mockNativeModule.requestPurchase.mock.lastCall[0]).toMatchObject(
     IS_IOS
       ? { type: 'subs', request: { apple: { sku: 'pro_monthly', appAccountToken: ACCOUNT_TOKEN } } }
       : {
@@ -114,7 +112,9 @@ test('a purchase carries the account token and is finished only on request', asy
           subscriptionOffers: [{ sku: 'pro_monthly', offerToken: 'base' }],
         },
   );
-  const finishMock = IS_IOS ? nativeModule.finishTransaction : nativeModule.acknowledgePurchaseAndroid;
+  const finishMock = IS_IOS
+    ? mockNativeModule.finishTransaction
+    : mockNativeModule.acknowledgePurchaseAndroid;
   expect(finishMock).not.toHaveBeenCalled();
   await result.finishTransaction();
   expect(finishMock).toHaveBeenCalledTimes(1);
@@ -123,7 +123,7 @@ test('a purchase carries the account token and is finished only on request', asy
 
 test('a purchase that is returned without an event settles the request', async () => {
   const purchase = createPurchase();
-  nativeModule.requestPurchase.mockResolvedValue(IS_IOS ? purchase : [purchase]);
+  mockNativeModule.requestPurchase.mockResolvedValue(IS_IOS ? purchase : [purchase]);
   expect((await requestPurchase()).purchaseToken).toBe(purchase.purchaseToken);
 });
 
@@ -134,7 +134,7 @@ test.each([
 ])('error %s gives %s, as an event and as a rejection', async (code, expectedResult) => {
   respondWithEvent('purchase-error', { code, message: code });
   expect(await requestPurchase()).toBe(expectedResult);
-  nativeModule.requestPurchase.mockRejectedValue(Object.assign(new Error(code), { code }));
+  mockNativeModule.requestPurchase.mockRejectedValue(Object.assign(new Error(code), { code }));
   expect(await requestPurchase()).toBe(expectedResult);
 });
 
@@ -156,8 +156,8 @@ test('a pending purchase reaches the listener only once it is paid', async () =>
 
 test('restore lists every Pro purchase, and the unfinished list omits finished ones', async () => {
   const unfinishedPurchase = createPurchase({ purchaseToken: 'unfinished' });
-  nativeModule.getPendingTransactionsIOS.mockResolvedValue([unfinishedPurchase]);
-  nativeModule.getAvailableItems.mockResolvedValue([
+  mockNativeModule.getPendingTransactionsIOS.mockResolvedValue([unfinishedPurchase]);
+  mockNativeModule.getAvailableItems.mockResolvedValue([
     unfinishedPurchase,
     createPurchase({ purchaseToken: 'finished', isAcknowledgedAndroid: true }),
     createPurchase({ productId: 'another_product' }),

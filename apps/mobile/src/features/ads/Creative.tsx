@@ -1,8 +1,7 @@
 import { playableScenarios } from '@coach/catalog/public';
 import type { CreativeId } from '@coach/domain/adReport';
 import type { ComponentType, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { ARTWORK_GRID_SIZE, type ArtworkProps } from './artwork/artworkProps.ts';
@@ -34,7 +33,7 @@ const CREATIVES: Record<
 };
 
 export function Creative({ creativeId }: { creativeId: CreativeId }): ReactElement {
-  const { height } = useSafeAreaFrame();
+  const { height } = useWindowDimensions();
   const { Artwork, headline, body } = CREATIVES[creativeId];
   return (
     <View style={styles.creative}>

@@ -10,6 +10,8 @@ import { radii, spacing, useTheme } from '../../ui/theme.ts';
 
 type SetupChoice = RootStackParamList['Setup'];
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** From left to right. `castIndex` 0 is the tapped scenario's character. */
 const PORTRAIT_SLOTS = [
   { castIndex: 3, size: 44 },
@@ -22,7 +24,7 @@ const PORTRAIT_SLOTS = [
 function getHeadline(choice: SetupChoice | undefined, scenario: Scenario | undefined): string {
   if (choice?.mode === 'voice') return 'Say it out loud with Pro';
   if (choice?.difficulty === 'hard') return 'Face Hard Mode with Pro';
-  return scenario ? `Talk to ${scenario.character.name} today with Pro` : 'Walk in ready with Pro';
+  return scenario ? `Talk to ${scenario.character.name} with Pro` : 'Walk in ready with Pro';
 }
 
 function getSubheading(scenario: Scenario | undefined, nextFreeWeek: string | undefined): string {
@@ -32,7 +34,7 @@ function getSubheading(scenario: Scenario | undefined, nextFreeWeek: string | un
     day: 'numeric',
     month: 'long',
   });
-  return `“${scenario.title}” is next free from ${day}.`;
+  return `“${scenario.title}” is next free from ${day.replaceAll(' ', NO_BREAK_SPACE)}.`;
 }
 
 export function PaywallHero({ continueTo }: { continueTo?: SetupChoice }): ReactElement {
