@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import path from 'node:path';
+import { personas } from '@coach/catalog/personas';
 import { startDevServer } from '@coach/dev-server/startDevServer';
+import { createRuleBasedModel } from '@coach/engine/ruleBasedModel';
 import { test as baseTest } from '@playwright/test';
 import sirv from 'sirv';
 import { AppDriver } from './appDriver.ts';
@@ -25,9 +27,11 @@ export const test = baseTest.extend({
 
   baseURL: ({ appUrl }, provide) => provide(appUrl),
 
+  model: [({}, provide) => provide(createRuleBasedModel(personas)), { scope: 'worker' }],
+
   /** The real server and engine. Each test has its own database, inbox and ports. */
-  server: async ({ appUrl }, provide) => {
-    const server = await startDevServer({ appUrl });
+  server: async ({ appUrl, model }, provide) => {
+    const server = await startDevServer({ appUrl, model });
     await provide(server);
     await server.stop();
   },
@@ -40,6 +44,8 @@ export const test = baseTest.extend({
       .context()
       .addInitScript((serverUrls) => Object.assign(window, { serverUrls }), { apiUrl, controlUrl });
     await provide(page);
+    // Otherwise the page would still be sending requests while the server stops.
+    await page.close();
     baseTest.expect(pageErrors).toEqual([]);
   },
 
