@@ -48,12 +48,15 @@ export function ScenarioCard({
         <Text variant="caption" color="textMuted">
           {description}
         </Text>
-        <Text variant="footnote" color="textMuted">
-          <Text variant="footnoteStrong" color={scenario.taughtAxis}>
-            {axisLabel}
+        <View style={styles.metadata}>
+          <Text variant="footnote" color="textMuted">
+            <Text variant="footnoteStrong" color={scenario.taughtAxis}>
+              {axisLabel}
+            </Text>
+            {groupLabel && ` · ${groupLabel}`}
           </Text>
-          {groupLabel && ` · ${groupLabel}`}
-        </Text>
+          {isLocked && <ProBadge />}
+        </View>
         {achievement ? (
           <View style={styles.achievement}>
             <Icon icon={CircleCheck} color="primary" size={14} />
@@ -63,7 +66,7 @@ export function ScenarioCard({
           </View>
         ) : null}
       </View>
-      {isLocked ? <ProBadge /> : <Icon icon={ChevronRight} color="textMuted" />}
+      {!isLocked && <Icon icon={ChevronRight} color="textMuted" />}
     </Card>
   );
 }
@@ -71,5 +74,12 @@ export function ScenarioCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
   body: { flex: 1, gap: 2 },
+  metadata: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   achievement: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -15,6 +15,12 @@ async function openAccount(handlers, permission = 'undetermined') {
   return services;
 }
 
+/** The native switch names its state `value` on iOS and `on` on Android. */
+function isSwitchOn(label) {
+  const { props } = screen.getByLabelText(label);
+  return props.value ?? props.on;
+}
+
 test('enabling a notification requests the permission and saves the setting', async () => {
   const { authStore } = await openAccount({
     updateNotificationSettings: ({ body }) => createUser({ tier: 'pro', ...body }),
@@ -24,7 +30,7 @@ test('enabling a notification requests the permission and saves the setting', as
   await waitFor(() =>
     expect(authStore.getState().account.user).toMatchObject({ notifyMonthly: true, notifyNudge: false }),
   );
-  expect(await screen.findByRole('switch', { name: 'Monthly report', checked: true })).toBeOnTheScreen();
+  await waitFor(() => expect(isSwitchOn('Monthly report')).toBe(true));
 });
 
 test('a denied permission leaves the toggle off and offers the settings', async () => {
@@ -32,7 +38,7 @@ test('a denied permission leaves the toggle off and offers the settings', async 
   fireEvent(await screen.findByLabelText('Fortnightly nudge'), 'valueChange', true);
 
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
-  expect(screen.getByLabelText('Fortnightly nudge')).not.toBeChecked();
+  expect(isSwitchOn('Fortnightly nudge')).toBe(false);
   expect(api.updateNotificationSettings).not.toHaveBeenCalled();
 });
 

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../src/App.tsx';
 import { createTokens, createUser, FUTURE_TIMESTAMP } from '../support/accountFixtures.ts';
@@ -26,7 +26,7 @@ async function renderSignedOut(authState, handlers = {}) {
     },
   });
   await services.authStore.updateState(authState);
-  render(<App services={services} />);
+  await renderAsync(<App services={services} />);
   return services;
 }
 
@@ -89,7 +89,7 @@ describe('a link that launches the app', () => {
 test('a new installation discards the tokens that the keychain kept', async () => {
   const services = createTestServices();
   services.localStore.isNewInstallation = async () => true;
-  render(<App services={services} />);
+  await renderAsync(<App services={services} />);
   expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
   expect(services.authStore.getState().account).toBeNull();
 });
@@ -98,7 +98,7 @@ test('a failure at launch shows the error screen, and Retry recovers', async () 
   const errorLog = jest.spyOn(console, 'error').mockImplementation();
   const services = createTestServices();
   jest.spyOn(services.authStore, 'loadState').mockRejectedValueOnce(new Error('The keychain is locked'));
-  render(<App services={services} />);
+  await renderAsync(<App services={services} />);
   await pressButton('Retry');
   expect(await screen.findByText('Free this week')).toBeOnTheScreen();
   errorLog.mockRestore();

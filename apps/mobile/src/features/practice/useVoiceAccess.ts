@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from '../../services/services.ts';
 import { RECOGNITION_FAILURE_MESSAGES } from '../../services/speech/speechRecognizer.ts';
 
-interface VoiceAccess {
+export interface VoiceAccess {
   isRequesting: boolean;
   /** Why the last request fell back to text. */
   failureMessage: string | null;
