@@ -11,7 +11,7 @@ import {
 } from '../support/sessionFixtures.ts';
 
 /** Services whose API holds one session and changes it by the domain's rules. */
-export function createSessionServices(options = {}) {
+function createSessionServices(options = {}) {
   let state = createSessionState(options);
   const { tier } = state.session;
   const updateState = (changes) => (state = { ...state, ...changes });
