@@ -2,7 +2,7 @@ import { createContext, type ReactElement, type ReactNode, useCallback, useEffec
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text.tsx';
-import { radii, spacing, useTheme } from './theme.ts';
+import { MAX_CONTENT_WIDTH, radii, spacing, useTheme } from './theme.ts';
 import { useAnnouncement } from './useAnnouncement.ts';
 import { useRequiredContext } from './useRequiredContext.ts';
 
@@ -54,5 +54,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  toast: { borderRadius: radii.control, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  toast: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderRadius: radii.control,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
 });
