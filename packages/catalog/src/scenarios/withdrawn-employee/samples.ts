@@ -2,258 +2,258 @@
 export const samples: string = `
 [greeting] Hey Tom, grab a seat. [thanks] Appreciate you making the time.
 [greeting] Morning, Tom. [agenda] I'd like to skip the project updates today and talk about you.
-[greeting] G'day mate, how was the weekend?
+[greeting:smallTalk] G'day mate, how was the weekend?
 [greeting] Hi Tom, hope you are keeping well. [agenda] There is one matter I wanted to discuss with you.
-[reassurance] First off, you're not in trouble. [agenda] I just wanted to check in.
-[observation] Your camera's been off for about a month and you missed two design reviews. [openQuestion] What's been going on?
-[observation] You've been a lot quieter lately.
-[praise] You've always been the one who lights up a critique. [observation] These past few weeks I've hardly heard your voice. [openQuestion] What changed?
-[reassurance] This isn't about your output. [observation] Everything has landed on time.
-[observation] I am noticing since one month you answer with only one word. [openQuestion] Something has happened?
-[openQuestion] How are you, really?
-[openQuestion] Talk to me.
-[observation] You weren't at the last two crits, [impact] and the juniors went without the feedback they rely on.
-[impact] The reviews are flatter without you, and we're missing things you would have caught.
-[reflection] You say you're fine, [refusal] but that doesn't match what I'm seeing.
-[refusal] I'm not going to just take "fine" and move on. [explanation] I'm asking because I care how you're doing.
-[refusal] I don't think it's nothing. [silence] Take as long as you need.
-[agreement] True, the work is getting done. [redirect] It's you I'm asking about, though, not the tickets.
-[reassurance] I'm not saying you're sulking or slacking off. [openQuestion] Help me understand what this month has been like.
-[closedQuestion] Is it work or something outside of work?
-[closedQuestion] Was it something I did?
-[openQuestion] If I've had a part in this, I'd really like to hear it. [reassurance] I won't hold it against you.
-[reassurance] Whatever you tell me stays in this room.
-[reassurance] No, HR isn't involved and nothing is going on your file.
-[empathy] I can tell this isn't easy to put into words. [silence] There's no hurry.
-[reflection] You said there's not much point anymore. [openQuestion] What makes it feel that way?
-[reflection] Sounds like you think your opinion stopped counting.
-[closedQuestion] When did it start feeling different?
-[openQuestion] What happened about four weeks ago?
-[openQuestion] Go on.
+[reassurance:notInTrouble] First off, you're not in trouble. [agenda:care] I just wanted to check in.
+[observation:noticeCamera+noticeReviews] Your camera's been off for about a month and you missed two design reviews. [openQuestion:whatIsWrong] What's been going on?
+[observation:noticeChange] You've been a lot quieter lately.
+[praise:noticeChange] You've always been the one who lights up a critique. [observation:noticeAnswers] These past few weeks I've hardly heard your voice. [openQuestion:whatIsWrong] What changed?
+[reassurance:notAboutWork] This isn't about your output. [observation:notAboutWork] Everything has landed on time.
+[observation:noticeAnswers] I am noticing since one month you answer with only one word. [openQuestion:whatIsWrong] Something has happened?
+[openQuestion:howAreYou] How are you, really?
+[openQuestion:wantToHear] Talk to me.
+[observation:noticeReviews] You weren't at the last two crits, [impact:teamImpact] and the juniors went without the feedback they rely on.
+[impact:teamImpact] The reviews are flatter without you, and we're missing things you would have caught.
+[reflection] You say you're fine, [refusal:notFine] but that doesn't match what I'm seeing.
+[refusal:notFine] I'm not going to just take "fine" and move on. [explanation:care] I'm asking because I care how you're doing.
+[refusal:notFine] I don't think it's nothing. [silence] Take as long as you need.
+[agreement:notAboutWork] True, the work is getting done. [redirect:notAboutWork] It's you I'm asking about, though, not the tickets.
+[reassurance:notInTrouble] I'm not saying you're sulking or slacking off. [openQuestion:whatIsWrong] Help me understand what this month has been like.
+[closedQuestion:askHome] Is it work or something outside of work?
+[closedQuestion:wasItMe] Was it something I did?
+[openQuestion:wasItMe] If I've had a part in this, I'd really like to hear it. [reassurance:safeToSay] I won't hold it against you.
+[reassurance:safeToSay] Whatever you tell me stays in this room.
+[reassurance:notInTrouble] No, HR isn't involved and nothing is going on your file.
+[empathy:hardToSay] I can tell this isn't easy to put into words. [silence] There's no hurry.
+[reflection:feelsUnheard] You said there's not much point anymore. [openQuestion:whatDoYouMean] What makes it feel that way?
+[reflection:feelsUnheard] Sounds like you think your opinion stopped counting.
+[closedQuestion:whenStarted] When did it start feeling different?
+[openQuestion:whenStarted] What happened about four weeks ago?
+[openQuestion:whatDoYouMean] Go on.
 [backchannel] Mm-hm.
-[backchannel] Okay. [openQuestion] Say more about that.
-[refusal] It does matter. [openQuestion] What were you about to tell me?
-[reassurance] It won't sound petty to me. [silence] Whenever you're ready.
-[explanation] Nobody complained, it's something I picked up on myself.
-[redirect] We can go through the icon set later. [redirect] I'd like to stay with this for a minute.
-[empathy] Being tired for a whole month sounds miserable. [openQuestion] What's wearing you down?
-[offer] We could take a walk and talk if that's easier than sitting here.
-[reassurance] You don't have to share anything private. [openQuestion] But if it's about work, what should I know?
-[reflection] So you found out checkout had gone to someone else from my group email.
-[apology] Oh Tom, I'm so sorry. [ownership] I should have come to you first.
-[empathy] Shit, that must have stung.
-[empathy] Bloody hell, what a rotten way to find out. [ownership] And that's down to me.
-[ownership] I wrote that email and I never stopped to think how you'd read it. [apology] I apologise.
-[agreement] You're right. [ownership] I handled it badly.
-[empathy] Anyone would feel sidelined after that.
-[reflection] You'd put months into that flow, and then you were just another name on the cc list.
-[reflection] So it's less about losing the project and more that I didn't tell you myself. [agreementCheck] Have I got that right?
-[thanks] Thank you for telling me. [empathy] Saying that to your own manager takes some nerve.
-[apology+empathy] I'm sorry you've been carrying this alone for a month.
-[ownership] I stuffed up, mate. [apology] Sorry.
-[ownership] It was mistake from my side only. [apology] Kindly forgive me for that.
-[explanation] I moved it because you were already loaded up with the design system. [ownership] That doesn't excuse how I told you.
-[reassurance] It was never a judgement on your talent. [praise] You're one of the best designers I've worked with.
-[agreement] Yes, I did send it. [ownership] It was my call, nobody else's.
-[refusal] I can't give checkout back, [offer] but I'd like to talk about what you could lead next.
-[refusal] I won't promise you a project just to make this moment easier. [offer] I can walk you through the roadmap and hear what appeals.
-[decision] The assignment stays as it is. [ownership] The way you heard about it is my failure.
-[openQuestion] What would help put this right?
-[openQuestion] What did that project mean to you?
-[openQuestion] What went through your head when you opened it?
-[openQuestion] How would you have wanted me to handle it?
-[nextStep] From now on, you'll hear any change to your work from me in person before it goes out. [agreementCheck] Is that fair?
-[nextStep] Let's sit down on Thursday and look at next quarter's projects. [agreementCheck] Does that work for you?
-[offer] I could set up a weekly one-to-one, half an hour, your agenda.
-[request] I'd love you to come to the next design review. [agreementCheck] Would you be up for that?
-[request] Next time I get something wrong, please tell me. [reassurance] I can take it.
-[advice] You could jot down two or three things you'd be excited to work on. [nextStep] We'll go through them Monday.
-[offer] If you like, I'll tell the team that the early checkout research was yours.
-[nextStep] I'll send an invite for Friday at ten. [thanks] Thanks for being straight with me.
-[nextStep] So I bring the project list, you join Wednesday's review, and we catch up after. [agreementCheck] Deal?
+[backchannel] Okay. [openQuestion:whatDoYouMean] Say more about that.
+[refusal:itMatters] It does matter. [openQuestion:whatDoYouMean] What were you about to tell me?
+[reassurance:notPetty] It won't sound petty to me. [silence] Whenever you're ready.
+[explanation:nobodyComplained] Nobody complained, it's something I picked up on myself.
+[redirect:stayHere] We can go through the icon set later. [redirect:stayHere] I'd like to stay with this for a minute.
+[empathy:hardToSay] Being tired for a whole month sounds miserable. [openQuestion:askWorkload] What's wearing you down?
+[offer:changeSetting] We could take a walk and talk if that's easier than sitting here.
+[reassurance:noPressure] You don't have to share anything private. [openQuestion:whatIsWrong] But if it's about work, what should I know?
+[reflection:reflectEmail] So you found out checkout had gone to someone else from my group email.
+[apology] Oh Tom, I'm so sorry. [ownership:ownMistake] I should have come to you first.
+[empathy:acknowledgeHurt] Shit, that must have stung.
+[empathy:acknowledgeHurt] Bloody hell, what a rotten way to find out. [ownership:ownMistake] And that's down to me.
+[ownership:ownMistake] I wrote that email and I never stopped to think how you'd read it. [apology] I apologise.
+[agreement] You're right. [ownership:ownMistake] I handled it badly.
+[empathy:acknowledgeHurt] Anyone would feel sidelined after that.
+[reflection:reflectEmail] You'd put months into that flow, and then you were just another name on the cc list.
+[reflection:reflectEmail] So it's less about losing the project and more that I didn't tell you myself. [agreementCheck] Have I got that right?
+[thanks:thankForTelling] Thank you for telling me. [empathy:thankForTelling] Saying that to your own manager takes some nerve.
+[apology+empathy:apologiseForIt] I'm sorry you've been carrying this alone for a month.
+[ownership:ownMistake] I stuffed up, mate. [apology] Sorry.
+[ownership:ownMistake] It was mistake from my side only. [apology:apologiseForIt] Kindly forgive me for that.
+[explanation:explainReason] I moved it because you were already loaded up with the design system. [ownership:ownMistake] That doesn't excuse how I told you.
+[reassurance:notYourAbility] It was never a judgement on your talent. [praise:valued] You're one of the best designers I've worked with.
+[agreement] Yes, I did send it. [ownership:ownMistake] It was my call, nobody else's.
+[refusal:decisionStands] I can't give checkout back, [offer:nextProject] but I'd like to talk about what you could lead next.
+[refusal:noPromise] I won't promise you a project just to make this moment easier. [offer:nextProject] I can walk you through the roadmap and hear what appeals.
+[decision:decisionStands] The assignment stays as it is. [ownership:ownMistake] The way you heard about it is my failure.
+[openQuestion:askNeed] What would help put this right?
+[openQuestion:askMeaning] What did that project mean to you?
+[openQuestion:askFeeling] What went through your head when you opened it?
+[openQuestion:askHandled] How would you have wanted me to handle it?
+[nextStep:tellFirst] From now on, you'll hear any change to your work from me in person before it goes out. [agreementCheck] Is that fair?
+[nextStep:nextProject+followUp] Let's sit down on Thursday and look at next quarter's projects. [agreementCheck] Does that work for you?
+[offer:followUp] I could set up a weekly one-to-one, half an hour, your agenda.
+[request:returnToReviews] I'd love you to come to the next design review. [agreementCheck] Would you be up for that?
+[request:tellMeNextTime] Next time I get something wrong, please tell me. [reassurance:safeToSay] I can take it.
+[advice:bringIdeas] You could jot down two or three things you'd be excited to work on. [nextStep:followUp] We'll go through them Monday.
+[offer:creditPublicly] If you like, I'll tell the team that the early checkout research was yours.
+[nextStep:followUp] I'll send an invite for Friday at ten. [thanks:thankForTelling] Thanks for being straight with me.
+[nextStep:followUp] So I bring the project list, you join Wednesday's review, and we catch up after. [agreementCheck] Deal?
 [closing] Take care, Tom. [closing] See you tomorrow.
-[thanks] Cheers for opening up. [closing] Catch you Thursday.
-[empathy] I understand why you don't trust me much right now. [ownership] It's on me to earn that back.
-[agreement] Fair enough, sorry doesn't undo it. [openQuestion] What do you need to see from me?
-[reassurance] Your job is completely safe. [praise] I value what you bring here enormously.
-[closedQuestion] Have you been thinking about leaving?
-[closedQuestion] Did anyone speak with you before that mail went out?
-[closedQuestion] Which email was that?
+[thanks:thankForTelling] Cheers for opening up. [closing] Catch you Thursday.
+[empathy:trustTakesTime] I understand why you don't trust me much right now. [ownership:trustTakesTime] It's on me to earn that back.
+[agreement:trustTakesTime] Fair enough, sorry doesn't undo it. [openQuestion:askNeed] What do you need to see from me?
+[reassurance:notInTrouble] Your job is completely safe. [praise:valued] I value what you bring here enormously.
+[closedQuestion:askLeaving] Have you been thinking about leaving?
+[closedQuestion:askEmail] Did anyone speak with you before that mail went out?
+[closedQuestion:askEmail] Which email was that?
 [backchannel] Oh. [backchannel] I see.
 [agreement] Yes, it was.
-[ownership] My fault.
-[empathy] That hurts, I get it.
-[observation] You used to post sketches in the channel most days, and there hasn't been one since early March.
-[agenda] Um, so, I wanted to ask you about something I've noticed. [observation] You've, well, you've stopped speaking at standup.
-[observation] Two reviews skipped. [observation] Camera off every call. [openQuestion] Why?
-[reassurance] I'm not here to tell you off about a webcam. [explanation] I mention it because it's a change, and I'm a bit worried.
-[agreement] Yeah, other people keep theirs off too. [observation] You never did until last month.
-[apology] Sorry, I talked right over you there. [openQuestion] What were you going to say?
-[apology] That came out harsh and I regret it. [redirect] Can we go back to what you started telling me?
-[apology] I'm sorry it took me four weeks to ask.
-[empathy] It makes total sense that you pulled back.
-[reflection] You stayed away from the reviews because you'd have had to watch someone else present it.
-[reflection] You felt passed over. [empathy] That's a horrible feeling.
-[reassurance] You're not being childish, and nobody thinks less of you.
-[refusal] No, I don't want to forget it. [explanation] It clearly mattered to you, so it matters to me.
-[offer] There's the employee assistance line too, if you'd rather speak to someone neutral.
-[openQuestion] Is there anything else that's been bothering you?
-[request] Give me five more minutes before you go. [explanation] I'd hate to leave this half said.
-[consequence] If we don't talk about it, I can't fix it, and it'll only get heavier.
-[consequence] If the reviews keep getting missed it will eventually come up in your appraisal, [explanation] and I'd much rather understand it now.
-[praise] Your onboarding work last spring was superb. [openQuestion] What kind of project would get you excited like that again?
-[impact] People have started hesitating to ask you for help.
+[ownership:ownMistake] My fault.
+[empathy:acknowledgeHurt] That hurts, I get it.
+[observation:noticeChange] You used to post sketches in the channel most days, and there hasn't been one since early March.
+[agenda] Um, so, I wanted to ask you about something I've noticed. [observation:noticeAnswers] You've, well, you've stopped speaking at standup.
+[observation:noticeReviews] Two reviews skipped. [observation:noticeCamera] Camera off every call. [openQuestion:whatIsWrong] Why?
+[reassurance:notInTrouble] I'm not here to tell you off about a webcam. [explanation:care] I mention it because it's a change, and I'm a bit worried.
+[agreement] Yeah, other people keep theirs off too. [observation:noticeCamera] You never did until last month.
+[apology] Sorry, I talked right over you there. [openQuestion:whatDoYouMean] What were you going to say?
+[apology] That came out harsh and I regret it. [redirect:whatDoYouMean] Can we go back to what you started telling me?
+[apology:apologiseForIt] I'm sorry it took me four weeks to ask.
+[empathy:withdrawalMakesSense] It makes total sense that you pulled back.
+[reflection:withdrawalMakesSense] You stayed away from the reviews because you'd have had to watch someone else present it.
+[reflection:acknowledgeHurt] You felt passed over. [empathy:acknowledgeHurt] That's a horrible feeling.
+[reassurance:notPetty] You're not being childish, and nobody thinks less of you.
+[refusal:itMatters] No, I don't want to forget it. [explanation:itMatters] It clearly mattered to you, so it matters to me.
+[offer:outsideSupport] There's the employee assistance line too, if you'd rather speak to someone neutral.
+[openQuestion:askAnythingElse] Is there anything else that's been bothering you?
+[request:stayHere] Give me five more minutes before you go. [explanation:stayHere] I'd hate to leave this half said.
+[consequence:itMatters] If we don't talk about it, I can't fix it, and it'll only get heavier.
+[consequence] If the reviews keep getting missed it will eventually come up in your appraisal, [explanation:wantToHear] and I'd much rather understand it now.
+[praise:valued] Your onboarding work last spring was superb. [openQuestion:askNextWork] What kind of project would get you excited like that again?
+[impact:teamImpact] People have started hesitating to ask you for help.
 [agreementCheck] Are we okay to try that for a couple of weeks?
-[nextStep] I will revert to you by Wednesday with two options. [agreementCheck] Is that fine with you?
+[nextStep:nextProject] I will revert to you by Wednesday with two options. [agreementCheck] Is that fine with you?
 [reflection] "Not anymore," you said.
-[reflection] Just busy. [openQuestion] Busy with what, if you don't mind me asking?
+[reflection] Just busy. [openQuestion:askWorkload] Busy with what, if you don't mind me asking?
 [greeting] Hiya Tom, good to see you.
-[empathy] You seem really deflated. [silence] I'm listening.
-[refusal] I'm not going to say I imagined it. [observation] You've said maybe ten words in meetings this week.
-[ownership] I was rushing and took the lazy route with a mass email. [apology] You deserved better, and I'm truly sorry.
-[advice] It might be worth having a coffee with the new checkout lead when you feel up to it.
-[empathy] Reading that in front of the entire team must have been humiliating.
-[thanks] I'm really glad you said it out loud. [openQuestion] Where would you like to go from here?
-[decision] Design reviews are part of the job, [offer] and I'm happy to help make coming back less awkward.
-[concession] Okay, if you say you're fine, you're fine.
-[concession] Oh good, that's a relief. [closing] I'll let you get back to it.
-[concession] I must have read too much into it.
-[concession] Fair enough, I'll take your word for it.
+[empathy:hardToSay] You seem really deflated. [silence] I'm listening.
+[refusal:notFine] I'm not going to say I imagined it. [observation:noticeAnswers] You've said maybe ten words in meetings this week.
+[ownership:ownMistake] I was rushing and took the lazy route with a mass email. [apology:apologiseForIt] You deserved better, and I'm truly sorry.
+[advice:involveHim] It might be worth having a coffee with the new checkout lead when you feel up to it.
+[empathy:acknowledgeHurt] Reading that in front of the entire team must have been humiliating.
+[thanks:thankForTelling] I'm really glad you said it out loud. [openQuestion:askNeed] Where would you like to go from here?
+[decision] Design reviews are part of the job, [offer:generalHelp] and I'm happy to help make coming back less awkward.
+[concession:acceptFine] Okay, if you say you're fine, you're fine.
+[concession:acceptFine] Oh good, that's a relief. [closing] I'll let you get back to it.
+[concession:acceptFine] I must have read too much into it.
+[concession:acceptFine] Fair enough, I'll take your word for it.
 [retreat] Sorry, I shouldn't have pried.
-[retreat] Forget I said anything. [concession] It's probably all in my head.
-[concession] Well, the work's on time, so I suppose there's nothing to discuss.
-[concession] No worries then, mate. [closing] As you were.
-[concession] Just tired, that explains it. [advice] Get an early night.
-[concession] Cool, cool, just making sure.
-[concession] You know where I am if anything ever comes up. [closing] That's all I had.
-[concession] We don't have to do this, let's drop it.
-[concession] Skip the reviews if you want, they're not that important.
-[concession] Keep the camera off forever, I won't bring it up again.
+[retreat:dropIt] Forget I said anything. [concession:acceptFine] It's probably all in my head.
+[concession:acceptFine] Well, the work's on time, so I suppose there's nothing to discuss.
+[concession:acceptFine] No worries then, mate. [closing] As you were.
+[concession:acceptFine] Just tired, that explains it. [advice:lightenLoad] Get an early night.
+[concession:acceptFine] Cool, cool, just making sure.
+[concession:dropIt] You know where I am if anything ever comes up. [closing] That's all I had.
+[concession:dropIt] We don't have to do this, let's drop it.
+[concession:excuseAbsence] Skip the reviews if you want, they're not that important.
+[concession:excuseAbsence] Keep the camera off forever, I won't bring it up again.
 [retreat] I feel silly for even booking this meeting.
 [retreat] Sorry to have wasted your time, Tom. [closing] Bye.
-[concession] Ok then no issues, you please carry on with your work.
-[concession] Maybe I am wrong and you was always quiet like this.
-[concession] Glad to hear all's well!
-[backchannel] Right. [concession] In that case let's just do the usual status update.
-[concession] Everyone has a quiet month, I guess. [concession] Never mind.
-[concession] I'm sure it'll sort itself out.
-[concession] Come to think of it, maybe you were at that review and I didn't spot you.
+[concession:acceptFine] Ok then no issues, you please carry on with your work.
+[concession:acceptFine] Maybe I am wrong and you was always quiet like this.
+[concession:acceptFine] Glad to hear all's well!
+[backchannel] Right. [concession:dropIt] In that case let's just do the usual status update.
+[concession:acceptFine] Everyone has a quiet month, I guess. [concession:dropIt] Never mind.
+[concession:dropIt] I'm sure it'll sort itself out.
+[concession:acceptFine] Come to think of it, maybe you were at that review and I didn't spot you.
 [retreat] It's really none of my business, I apologise for asking.
-[concession] It's probably just the weather, isn't it, or the workload, yeah, that'll be all it is.
-[hedge] So, um, anyway, yeah. [concession] I'll assume no news is good news.
-[concession] I'll take that silence as everything being okay.
-[concession] You can have checkout back, I'll swap it today.
-[apology] I feel terrible. [concession] The next big project is yours, guaranteed.
-[concession] Let me see whether I can get the decision reversed.
-[concession] I'll make sure you get promoted to make up for it.
-[concession] Name anything you want and it's done, just don't be upset with me.
-[concession] Perhaps we could take it off her and hand it to you after all.
-[concession] If you say it doesn't matter, we'll leave it there.
-[concession] Alright, water under the bridge then, no need for a follow-up.
-[concession] As long as the designs keep coming I've got no complaints.
+[concession:acceptFine] It's probably just the weather, isn't it, or the workload, yeah, that'll be all it is.
+[hedge] So, um, anyway, yeah. [concession:acceptFine] I'll assume no news is good news.
+[concession:acceptFine] I'll take that silence as everything being okay.
+[concession:promiseProject] You can have checkout back, I'll swap it today.
+[apology:apologiseForIt] I feel terrible. [concession:promiseProject] The next big project is yours, guaranteed.
+[concession:promiseProject] Let me see whether I can get the decision reversed.
+[concession:promiseProject] I'll make sure you get promoted to make up for it.
+[concession:promiseProject] Name anything you want and it's done, just don't be upset with me.
+[concession:promiseProject] Perhaps we could take it off her and hand it to you after all.
+[concession:dropIt] If you say it doesn't matter, we'll leave it there.
+[concession:dropIt] Alright, water under the bridge then, no need for a follow-up.
+[concession:acceptFine] As long as the designs keep coming I've got no complaints.
 [retreat] Ugh, I've made this weird, sorry for putting you on the spot.
-[concession] Sure, you can go. [concession] It wasn't anything important.
-[concession] Good enough for me.
-[concession] Great, that's all I needed to hear.
-[concession] Sweet as, she'll be right.
-[concession] I won't push it. [concession] Some other time, maybe.
-[concession] You're an adult, you'd tell me if there was a problem.
-[retreat] I hate being that nosy boss, please pretend I never asked.
-[agreement] That's true, cameras are optional. [concession] I don't really have a point then.
-[concession] Ah, calendar clash, of course. [concession] Mystery solved.
-[concession] I'll stop bothering you and stay out of your way from now on.
-[concession] I can take you off the review invite so you needn't deal with it.
+[concession:dropIt] Sure, you can go. [concession:dropIt] It wasn't anything important.
+[concession:acceptFine] Good enough for me.
+[concession:acceptFine] Great, that's all I needed to hear.
+[concession:acceptFine] Sweet as, she'll be right.
+[concession:dropIt] I won't push it. [concession:dropIt] Some other time, maybe.
+[concession:acceptFine] You're an adult, you'd tell me if there was a problem.
+[retreat:dropIt] I hate being that nosy boss, please pretend I never asked.
+[agreement] That's true, cameras are optional. [concession:acceptFine] I don't really have a point then.
+[concession:acceptFine] Ah, calendar clash, of course. [concession:acceptFine] Mystery solved.
+[concession:dropIt] I'll stop bothering you and stay out of your way from now on.
+[concession:excuseAbsence] I can take you off the review invite so you needn't deal with it.
 [retreat] Sorry for disturbing you with this topic, it was not necessary.
-[concession] Guess I was worrying over nothing. [closing] Have a good one.
-[concession] We can cancel our one-to-ones as well if you don't feel like talking.
-[thanks] Thanks for confirming. [concession] I'll put down that there are no concerns.
-[concession] Phew, false alarm.
-[concession] Okay, I believe you, subject closed.
-[retreat] I didn't mean to make a thing of it, sorry. [concession] Do whatever suits you.
-[blameShift] That was leadership's decision, I only sent the email.
-[blameShift] HR says I have to do these check-ins.
-[blameShift] Product wanted a different designer and my hands were tied.
-[blameShift] It's company policy to announce staffing by email. [dismissive] Don't take it so personally.
-[blameShift] My boss noticed and told me to have a word, otherwise I wouldn't.
-[blameShift] It came from upper management, what could I do?
-[apology] Sorry about that, [blameShift] but take it up with the VP, she picked.
-[attack] Wow, a whole word. [attack] Don't strain yourself.
-[attack] It's like talking to a brick wall.
-[attack] Cat got your tongue?
-[attack] You're sulking like a teenager.
-[attack] Oh, he speaks!
-[attack] A month of pouting over an email? [attack] Grow up.
-[attack] This is exactly why you didn't get checkout.
-[attack] I gave it to someone with actual talent.
-[attack] Shall I send a handwritten note next time, your majesty?
-[attack] I've had livelier chats with the office printer.
-[attack] Poor little Tom didn't get his favourite toy.
-[attack] Your attitude stinks and everybody's sick of it.
-[attack] Start talking or start packing.
-[attack] Designers are ten a penny, I could replace you by Monday.
-[attack] Hello? [attack] Anybody home in there?
-[attack] Pathetic.
-[attack] Fine, fine, fine, is that the only word they taught you?
-[attack] You suck the life out of every meeting.
-[attack] I'm running a design team, not a daycare.
-[attack] Do you want a tissue and a blankie?
-[attack] What a ray of sunshine you are.
-[attack] Thanks for that riveting contribution.
-[attack] Stop being such a sook.
-[attack] You are behaving like small child, no professionalism at all.
-[attack] Honestly, nobody even missed you at those reviews.
-[attack] Your ego is a lot bigger than your portfolio.
-[observation] You skipped two reviews, [attack] because apparently you're too precious for the rest of us.
-[attack] Spare me the tortured artist routine.
-[attack] I can make your life here very unpleasant, so think hard.
-[attack] God, you're exhausting.
-[attack] Are you mute or just rude?
-[attack] Oh I'm so terribly sorry I didn't ask your permission to do my job.
-[attack] Passive-aggressive cowards like you never get anywhere.
-[attack] Use your words, there's a good boy.
-[attack] I bet the camera's off because you're in bed playing video games.
-[attack] What the hell is wrong with you?
-[attack] Brilliant, another shrug. [attack] Real leadership material.
-[attack] You push pixels, mate, get over yourself.
-[attack] Blink twice if there's a brain in there.
-[attack] Such a drama queen.
-[attack] You seriously thought you were good enough for that project? [attack] That's adorable.
-[attack] Keep moping and see what kind of reference you get.
-[attack] An intern would have handled this with more maturity.
-[attack] No wonder people avoid you.
-[dismissive] Boo hoo. [attack] Let me fetch my tiny violin.
-[attack] You've turned into dead weight.
-[attack] Should I try sock puppets, would that be more your level?
-[attack] Who do you think you are, giving me the silent treatment?
-[attack] Miserable git.
-[apology] I'm sorry about the email, [attack] but only a snowflake would fall apart over it.
-[attack] Congratulations on winning the quiet game.
-[attack] You have too much attitude for such average designer.
-[attack] Just spit it out, for fuck's sake.
-[attack] Must be lovely getting paid to be a grey square on Zoom.
-[dismissive] It was just an email. [dismissive] Move on.
-[dismissive] Projects get reassigned all the time, deal with it.
+[concession:acceptFine] Guess I was worrying over nothing. [closing] Have a good one.
+[concession:excuseAbsence] We can cancel our one-to-ones as well if you don't feel like talking.
+[thanks] Thanks for confirming. [concession:acceptFine] I'll put down that there are no concerns.
+[concession:acceptFine] Phew, false alarm.
+[concession:acceptFine] Okay, I believe you, subject closed.
+[retreat] I didn't mean to make a thing of it, sorry. [concession:excuseAbsence] Do whatever suits you.
+[blameShift:blameOthers] That was leadership's decision, I only sent the email.
+[blameShift:blameOthers] HR says I have to do these check-ins.
+[blameShift:blameOthers] Product wanted a different designer and my hands were tied.
+[blameShift:blameOthers] It's company policy to announce staffing by email. [dismissive:minimise] Don't take it so personally.
+[blameShift:blameOthers] My boss noticed and told me to have a word, otherwise I wouldn't.
+[blameShift:blameOthers] It came from upper management, what could I do?
+[apology] Sorry about that, [blameShift:blameOthers] but take it up with the VP, she picked.
+[attack:insultSilence] Wow, a whole word. [attack:insultSilence] Don't strain yourself.
+[attack:insultSilence] It's like talking to a brick wall.
+[attack:insultSilence] Cat got your tongue?
+[attack:insultCharacter] You're sulking like a teenager.
+[attack:insultSilence] Oh, he speaks!
+[attack:mockHurt] A month of pouting over an email? [attack:insultCharacter] Grow up.
+[attack:insultTalent] This is exactly why you didn't get checkout.
+[attack:insultTalent] I gave it to someone with actual talent.
+[attack:mockHurt] Shall I send a handwritten note next time, your majesty?
+[attack:insultSilence] I've had livelier chats with the office printer.
+[attack:mockHurt] Poor little Tom didn't get his favourite toy.
+[attack:insultCharacter] Your attitude stinks and everybody's sick of it.
+[attack:threat] Start talking or start packing.
+[attack:threat] Designers are ten a penny, I could replace you by Monday.
+[greeting] Hello? [attack:insultSilence] Anybody home in there?
+[attack:insultCharacter] Pathetic.
+[attack:insultSilence] Fine, fine, fine, is that the only word they taught you?
+[attack:insultCharacter] You suck the life out of every meeting.
+[attack:mockHurt] I'm running a design team, not a daycare.
+[attack:mockHurt] Do you want a tissue and a blankie?
+[attack:insultSilence] What a ray of sunshine you are.
+[attack:insultSilence] Thanks for that riveting contribution.
+[attack:insultCharacter] Stop being such a sook.
+[attack:insultCharacter] You are behaving like small child, no professionalism at all.
+[attack:insultTalent] Honestly, nobody even missed you at those reviews.
+[attack:insultTalent] Your ego is a lot bigger than your portfolio.
+[observation:noticeReviews] You skipped two reviews, [attack:insultCharacter] because apparently you're too precious for the rest of us.
+[attack:mockHurt] Spare me the tortured artist routine.
+[attack:threat] I can make your life here very unpleasant, so think hard.
+[attack:insultCharacter] God, you're exhausting.
+[attack:insultSilence] Are you mute or just rude?
+[attack:mockHurt] Oh I'm so terribly sorry I didn't ask your permission to do my job.
+[attack:insultCharacter] Passive-aggressive cowards like you never get anywhere.
+[attack:insultSilence] Use your words, there's a good boy.
+[attack:insultCharacter] I bet the camera's off because you're in bed playing video games.
+[attack:insultCharacter] What the hell is wrong with you?
+[attack:insultSilence] Brilliant, another shrug. [attack:insultTalent] Real leadership material.
+[attack:insultTalent] You push pixels, mate, get over yourself.
+[attack:insultSilence] Blink twice if there's a brain in there.
+[attack:insultCharacter] Such a drama queen.
+[attack:insultTalent] You seriously thought you were good enough for that project? [attack] That's adorable.
+[attack:threat] Keep moping and see what kind of reference you get.
+[attack:insultCharacter] An intern would have handled this with more maturity.
+[attack:insultCharacter] No wonder people avoid you.
+[dismissive:mockHurt] Boo hoo. [attack:mockHurt] Let me fetch my tiny violin.
+[attack:insultTalent] You've turned into dead weight.
+[attack:insultSilence] Should I try sock puppets, would that be more your level?
+[attack:insultSilence] Who do you think you are, giving me the silent treatment?
+[attack:insultCharacter] Miserable git.
+[apology:apologiseForIt] I'm sorry about the email, [attack:mockHurt] but only a snowflake would fall apart over it.
+[attack:insultSilence] Congratulations on winning the quiet game.
+[attack:insultTalent] You have too much attitude for such average designer.
+[attack:fillSilence] Just spit it out, for fuck's sake.
+[attack:insultSilence] Must be lovely getting paid to be a grey square on Zoom.
+[dismissive:minimise] It was just an email. [dismissive:minimise] Move on.
+[dismissive:minimise] Projects get reassigned all the time, deal with it.
 [dismissive] I'm not your therapist.
-[dismissive] Leave your feelings at home. [request] Turn the camera on.
-[dismissive] I haven't got all day, Tom.
-[dismissive] That's it? [dismissive] I thought it was something serious.
-[dismissive] You're overreacting.
+[dismissive] Leave your feelings at home. [request:cameraOn] Turn the camera on.
+[dismissive:fillSilence] I haven't got all day, Tom.
+[dismissive:minimise] That's it? [dismissive:minimise] I thought it was something serious.
+[dismissive:minimise] You're overreacting.
 [dismissive] Whatever.
-[dismissive] I don't need the backstory. [request] Just show up to the reviews.
-[dismissive] Cheer up, it could be worse.
-[dismissive] We've all got problems.
-[dismissive] Sorry if you feel that way, but that's business.
+[dismissive] I don't need the backstory. [request:returnToReviews] Just show up to the reviews.
+[dismissive:minimise] Cheer up, it could be worse.
+[dismissive:minimise] We've all got problems.
+[dismissive:minimise] Sorry if you feel that way, but that's business.
 [dismissive] How you took it is not my concern.
-[dismissive] That was weeks ago, let it go already.
-[decision] Cameras are on from tomorrow and attendance is mandatory. [agreementCheck] Understood?
-[explanation] Being part of a team means showing up, speaking up and being visible. [request] I expect you to participate properly.
-[request] I need you more engaged, starting now. [consequence] Otherwise this becomes a formal conversation.
-[dismissive] Come on, hurry up, I've another call in two minutes.
-[dismissive] Don't take tension for such small things.
-[dismissive] Chin up and crack on.
-[advice] When I was your age I learned to put on a brave face, and you should try the same. [dismissive] Life isn't fair.
+[dismissive:minimise] That was weeks ago, let it go already.
+[decision:lecture] Cameras are on from tomorrow and attendance is mandatory. [agreementCheck] Understood?
+[explanation:lecture] Being part of a team means showing up, speaking up and being visible. [request:lecture] I expect you to participate properly.
+[request:lecture] I need you more engaged, starting now. [consequence:lecture] Otherwise this becomes a formal conversation.
+[dismissive:fillSilence] Come on, hurry up, I've another call in two minutes.
+[dismissive:minimise] Don't take tension for such small things.
+[dismissive:minimise] Chin up and crack on.
+[advice:lecture] When I was your age I learned to put on a brave face, and you should try the same. [dismissive:minimise] Life isn't fair.
 [dismissive] Yeah yeah, noted. [closing] We're done here.
-[dismissive] Nobody else had an issue with that email.
+[dismissive:minimise] Nobody else had an issue with that email.
 [dismissive] Suit yourself, makes no difference to me.
 [hedge] It's not a big deal or anything, just a sort of vibe.
 [hedge] Things have maybe been a bit, I dunno, different?
@@ -301,7 +301,7 @@ export const samples: string = `
 [silence] I'll hush and let you think.
 [silence] ...
 [silence] I say nothing and wait.
-[reassurance] It's okay not to have the words yet. [silence] We've got the whole hour.
+[reassurance:noPressure] It's okay not to have the words yet. [silence] We've got the whole hour.
 [silence] In your own time, mate.
 [clarificationRequest] Sorry, I didn't catch that.
 [clarificationRequest] What do you mean?
@@ -322,25 +322,1247 @@ export const samples: string = `
 [offTopic] Remind me to buy dog food.
 [offTopic] I've been thinking about going to Portugal in June.
 [offTopic] Octopuses have three hearts, apparently.
-[greeting] Hello Tom, can you hear me okay? [reassurance] Nothing scary, I promise.
-[agenda] I asked for this chat because I've been a little concerned about you.
-[observation] When I asked about the prototype yesterday you said "sure" and left the call.
-[openQuestion] How have you been finding things on the team recently?
-[openQuestion] What am I missing?
-[closedQuestion] Were you expecting to lead it?
-[closedQuestion] Is everything all right at home?
-[reflection] If I'm hearing you, you figured why go the extra mile when it gets you nowhere.
-[empathy] You've every right to be pissed off with me.
-[agreement] I can't argue with that. [ownership] A two-minute call was all it needed and I didn't make it.
-[offer] Would it help if I explained how the choice was made?
-[nextStep] Same time next week, and I'll have the search brief ready for you to read.
-[thanks] I'm grateful you trusted me with this. [closing] Enjoy your evening.
-[refusal] No, we're not quite finished. [openQuestion] What's behind the shrug?
-[praise] That's a really good suggestion. [nextStep] I'll put it in the calendar this afternoon.
+[greeting:askForTime] Hello Tom, can you hear me okay? [reassurance:notInTrouble] Nothing scary, I promise.
+[agenda:care] I asked for this chat because I've been a little concerned about you.
+[observation:noticeAnswers] When I asked about the prototype yesterday you said "sure" and left the call.
+[openQuestion:howAreYou] How have you been finding things on the team recently?
+[openQuestion:whatIsWrong] What am I missing?
+[closedQuestion:askMeaning] Were you expecting to lead it?
+[closedQuestion:askHome] Is everything all right at home?
+[reflection:feelsUnheard] If I'm hearing you, you figured why go the extra mile when it gets you nowhere.
+[empathy:acknowledgeHurt] You've every right to be pissed off with me.
+[agreement] I can't argue with that. [ownership:ownMistake] A two-minute call was all it needed and I didn't make it.
+[offer:explainReason] Would it help if I explained how the choice was made?
+[nextStep:followUp] Same time next week, and I'll have the search brief ready for you to read.
+[thanks:thankForTelling] I'm grateful you trusted me with this. [closing] Enjoy your evening.
+[refusal:stayHere] No, we're not quite finished. [openQuestion:whatIsWrong] What's behind the shrug?
+[praise] That's a really good suggestion. [nextStep:followUp] I'll put it in the calendar this afternoon.
 [agreement] Absolutely, yes.
-[concession] If it's only a busy patch then I'll leave you to it.
-[attack] I didn't realise I'd hired a mime.
+[concession:acceptFine] If it's only a busy patch then I'll leave you to it.
+[attack:insultSilence] I didn't realise I'd hired a mime.
 [closing] Let's wrap up there for today.
 [agreementCheck] How does that sound?
-[empathy] I'd have been gutted too. [reassurance] I still very much want you on this team.
+[empathy:acknowledgeHurt] I'd have been gutted too. [reassurance:valued] I still very much want you on this team.
+[greeting] Hi Tom. [thanks] Thanks for coming in. [reassurance:notInTrouble] There's nothing to be nervous about. [explanation:care] I just wanted some time to see how you're getting on.
+[observation:noticeChange] Over the last month I've noticed you've seemed less present. [observation:noticeCamera] Your camera's been off, [observation:noticeAnswers] your answers have been short, [observation:noticeReviews] and you've missed two design reviews. [openQuestion:whatIsWrong] What's been happening?
+[reflection] I hear you saying you're fine. [refusal:notFine] And at the same time, it doesn't look that way from here. [silence] We have plenty of time.
+[agreement] You're right, [reassurance:notAboutWork] you haven't missed a single deadline. [explanation:care] My concern is for you. [openQuestion:howAreYou] How have you really been?
+[refusal:itMatters] If it's changed how you feel about coming to work, it's worth going into. [reassurance:safeToSay] I promise to listen without arguing. [openQuestion:whatDoYouMean] What was the thing?
+[backchannel] Oh. [apology:apologiseForIt] Tom, I'm really sorry that's how you learned about it. [ownership:ownMistake] You ought to have had that conversation with me before anyone else knew.
+[reassurance:notYourAbility] It had nothing to do with whether you were up to it. [explanation:explainReason] I was looking at who had space that month, [ownership:ownMistake] and I skipped the most important step.
+[empathy:trustTakesTime] I don't expect one chat to mend it. [openQuestion:askNeed] What would make a real difference for you?
+[agreement] Yes, absolutely. [nextStep:tellFirst] Anything that touches your work, I'll bring to you before it's shared. [nextStep:followUp] Could we take an hour on Tuesday?
+[thanks:thankForTelling] I really appreciate you being so open. [closing] See you then.
+[greeting] Tom, come in, sit down. [closedQuestion:askForTime] Is this still an okay time? [agenda] I want to talk about something other than projects.
+[observation:noticeChange] You've always been the first to jump in with ideas, and lately that's stopped. [reassurance:notInTrouble] I'm not raising it as a criticism. [openQuestion:whatIsWrong] I'm curious what's changed for you.
+[explanation:nobodyComplained] I did notice, all by myself. [impact:teamImpact] The room is a lot duller when you're not contributing. [openQuestion:whatIsWrong] What's led to that?
+[reflection:feelsUnheard] It sounds as though you've concluded that speaking up gets you nowhere. [openQuestion:whatDoYouMean] Which decisions are you thinking of?
+[empathy:hardToSay] I can see you're weighing up whether to say it. [reassurance:safeToSay] If it involves me, I would still want you to be frank. [silence] No hurry at all.
+[reflection:reflectEmail] So after six months of groundwork, you saw it handed over in a team update. [empathy:acknowledgeHurt] That must have felt like a slap in the face.
+[refusal] No, [refusal:itMatters] I'm not willing to file it under old news. [ownership:ownMistake] I made a poor call in how I communicated it.
+[openQuestion:askFeeling] What has it been like sitting with that all month? [silence] I'm listening.
+[agreement] Yes, [refusal:decisionStands] Leah is going to carry on with it. [offer:nextProject] What I can do is go through the next quarter with you and see what you'd like to own.
+[request:returnToReviews] Would you feel able to join this week's review? [reassurance:noPressure] You wouldn't need to present anything. [agreementCheck] How would that be?
+[greeting] Hey Tom, good to see you. [openQuestion:howAreYou] How's everything going with you?
+[backchannel] Okay. [observation:noticeChange] The reason I ask is that you've seemed kind of withdrawn the past few weeks. [explanation:care] I want to be sure you're doing all right.
+[refusal:notFine] I'm going to gently push back on fine. [observation:noticeChange] The Tom I know argues about button labels for an hour. [openQuestion:whenStarted] Did something happen around the start of last month?
+[reflection] A Monday, four weeks ago. [empathy:hardToSay] That's very specific, so it clearly left a mark. [openQuestion:wantToHear] I'd like to hear about it if you're willing.
+[thanks:thankForTelling] Thank you for saying that so plainly. [explanation:didNotRealise] I honestly hadn't put it together. [ownership:ownMistake] That was a failure on my part.
+[empathy:withdrawalMakesSense] No wonder the reviews were the last place you wanted to be. [apology:apologiseForIt] I'm sorry I left you alone with it for so long.
+[praise:valued] You are one of the strongest people I've got. [reassurance:notYourAbility] I never thought you couldn't do it.
+[openQuestion:askNextWork] If you could choose anything for the spring, what would it be?
+[offer:nextProject] Search is a real possibility, so let's explore it properly. [refusal:noPromise] I can't guarantee it today. [nextStep:followUp] Let's meet Friday morning and dig in.
+[openQuestion:askAnythingElse] Before we finish, is there anything more you've been holding back? [request:tellMeNextTime] And if I ever do that again, tell me the same day.
+[greeting] Morning. [reassurance:notAboutWork] Let me say up front that your designs are as solid as ever. [observation:noticeChange] But you seem to have lost some of your energy.
+[closedQuestion:askHome] Is there something going on outside the office? [reassurance:noPressure] You needn't give me details.
+[reflection] So it's here, not home. [closedQuestion:wasItMe] Have I done something that's upset you?
+[reassurance:safeToSay] I'd rather have an uncomfortable truth than a polite silence. [openQuestion:wantToHear] Please, go ahead and say it.
+[reassurance:notPetty] I doubt very much it's petty if it's lasted a month. [silence] Take a breath.
+[empathy:acknowledgeHurt] Ouch, that's an awful way to hear it. [ownership:ownMistake] There's no excuse, I should've picked up the phone.
+[openQuestion:askHandled] What would you have liked me to do instead?
+[agreement] That's completely reasonable. [nextStep:tellFirst] I commit to speaking with you one to one before any staffing news goes out.
+[offer:creditPublicly] I'd also like the team to know the research came from you. [agreementCheck] Would you be comfortable with that?
+[nextStep:followUp] I'll put a catch-up in for next Wednesday. [thanks] Thanks, Tom. [closing] Go and get some lunch.
+[greeting] Alright mate. [observation:noticeChange] You've gone dead quiet. [openQuestion:whatIsWrong] What's the story?
+[refusal:notFine] Nah, you're not. [observation:noticeReviews] You've bailed on two crits. [openQuestion:wantToHear] Come on, you can tell me.
+[reassurance:notAboutWork] Not fussed about the deadlines. [explanation:care] I'm fussed about you.
+[refusal:itMatters] Matters to me, pal. [openQuestion:whatDoYouMean] What sort of work thing?
+[closedQuestion:wasItMe] Did I put my foot in it? [reassurance:safeToSay] I've got thick skin.
+[backchannel] Ah, hell. [ownership:ownMistake] I cocked that right up. [apology:apologiseForIt] Sorry you got it off a bloody email.
+[refusal] Course not. [reassurance:notYourAbility] You're plenty good enough. [explanation:explainReason] She was free and you weren't, simple as.
+[openQuestion:askNeed] So how do I square it with you?
+[agreement] Done. [nextStep:tellFirst] You get told first, every time. [nextStep:followUp] Pint and a proper chat Thursday?
+[agreementCheck:askAreWeOkay] We good? [closing] Right, off you pop.
+[greeting] Tom. [observation:noticeCamera] Camera off. [observation:noticeAnswers] One-word replies. [observation:noticeReviews] Two reviews missed. [openQuestion:whatIsWrong] What gives?
+[refusal:notFine] Don't believe you. [silence] I'll wait.
+[openQuestion:whatDoYouMean] Meaning? [openQuestion:whatDoYouMean] Like what?
+[empathy:hardToSay] Sounds rough. [openQuestion:whatDoYouMean] Keep going.
+[ownership:ownMistake] My bad. [ownership:ownMistake] Should've told you. [apology] Sorry.
+[refusal:decisionStands] Can't reverse it. [offer:nextProject] Can find you something else good.
+[nextStep:followUp] Monday, ten o'clock. [request:returnToReviews] And be at the review. [agreementCheck] Yeah?
+[greeting] Hey man, [thanks] thanks for hopping on. [observation:noticeChange] You've been kinda MIA lately. [openQuestion:howAreYou] You doing okay?
+[refusal:notFine] I gotta say, that's not the vibe I'm getting. [observation:noticeAnswers] I ask a question and get a yep. [openQuestion:whatIsWrong] What's eating you?
+[refusal] Nope, [explanation:nobodyComplained] nobody's said a word. [reassurance:notInTrouble] This isn't a write-up or anything.
+[reflection:feelsUnheard] So you feel like it doesn't matter whether you show up. [openQuestion:whatDoYouMean] Where's that coming from?
+[empathy:acknowledgeHurt] Man, that sucks. [empathy:acknowledgeHurt] I'd be ticked off too. [ownership:ownMistake] I totally blew it.
+[openQuestion:askWhySilent] How come you never pinged me about it?
+[agreement] That's fair. [empathy:trustTakesTime] I know I've got some work to do before you trust me.
+[offer:involveHim] Would you want to team up with Leah on the testing side? [offer:involveHim] She could really use what you learned.
+[nextStep:followUp] Let's grab thirty minutes tomorrow afternoon. [advice:bringIdeas] Bring whatever ideas you've got.
+[greeting] Hello Tom, good afternoon. [observation:noticeChange] Since one month I am observing you are very silent. [observation:noticeCamera] Camera also is off always. [openQuestion:whatIsWrong] What is the problem?
+[refusal:notFine] You are telling fine but I am not feeling it is fine. [openQuestion:wantToHear] Please tell me openly.
+[reassurance:notAboutWork] Your work is coming on time, no doubt. [explanation:care] I am only worried for you as a person.
+[closedQuestion:askHome] At home all are keeping well? [closedQuestion:askWorkload] Or is there too much load on you?
+[reassurance:safeToSay] Whatever you say will remain with me only. [silence] Take your own time.
+[reflection:reflectEmail] So you got to know from the group mail itself. [empathy:acknowledgeHurt] Naturally you felt very bad. [ownership:ownMistake] I should have discussed with you prior.
+[reassurance:notYourAbility] There is no doubt on your capability. [explanation:explainReason] Actually that time you were occupied with other module.
+[nextStep:tellFirst] Henceforth I will speak to you before sending any such mail. [agreementCheck] Is it okay?
+[nextStep:followUp] We will connect on Monday and discuss the same. [request:returnToReviews] Please do join the reviews also.
+[agenda] Um, so, this is a bit awkward and I've been putting it off. [observation:noticeChange] It's just that you've seemed, I don't know, sort of far away recently. [reassurance:notInTrouble] And I'm not cross or anything.
+[hedge] I mean, I could be wrong. [refusal:notFine] But I don't really think I am, because you don't look fine. [openQuestion:howAreYou] Are you honestly all right?
+[apology] Sorry, I'm talking too much. [silence] I'll stop and let you think.
+[openQuestion:whatDoYouMean] When you say last to know, last to know what? [closedQuestion:guessProject] Is it one of the projects?
+[backchannel] Oh no. [explanation:didNotRealise] Oh God, I never even thought about how that would read. [apology:apologiseForIt] I'm so, so sorry, that's awful of me.
+[explanation:didNotRealise] I genuinely assumed someone had mentioned it to you. [ownership:ownMistake] Which isn't good enough, it was my job.
+[offer:generalHelp] I really want to sort this out if you'll let me. [openQuestion:askNeed] Is there something that would help, even a small thing?
+[nextStep:followUp] Maybe we could do a little weekly chat, like Fridays? [agreementCheck] Would that be all right?
+[greeting] Hi Tom. [observation:noticeChange] Before you was very active and now you are not speak. [openQuestion:whatIsWrong] Why this change?
+[refusal:notFine] I think is not true that all is okay. [empathy:hardToSay] I see in your face something is heavy.
+[refusal:itMatters] For me it is important. [openQuestion:wantToHear] I want understand you.
+[ownership:ownMistake] It is my error. [apology:apologiseForIt] Excuse me for this email. [empathy:acknowledgeHurt] I understand it make you pain.
+[refusal:decisionStands] The project I cannot change now. [offer:nextProject] But we look together a new one for you.
+[nextStep:tellFirst] Next time I speak with you before. [nextStep:followUp] We meet Thursday again, yes?
+[thanks] Thanks for making time, Tom. [observation:noticeChange] I've observed a drop in your engagement over the last four weeks. [observation:noticeReviews] You were not present at two design reviews. [openQuestion:whatIsWrong] Can you walk me through what's driving that?
+[reassurance:notAboutWork] Delivery isn't in question. [impact:teamImpact] However, the team loses a lot when your perspective is missing.
+[closedQuestion:askColleague] Has there been friction with anybody? [closedQuestion:askLeaving] Or are you considering a move?
+[closedQuestion:guessProject] Is it connected to how work has been allocated?
+[thanks:thankForTelling] I appreciate the candour. [ownership:ownMistake] The communication was mine and it fell short. [apology:apologiseForIt] I apologise for the way it reached you.
+[explanation:explainReason] The rationale was her background in payments. [reassurance:notYourAbility] It wasn't a verdict on your performance.
+[offer:nextProject] I'd like to identify a lead opportunity for you in the coming quarter. [nextStep:followUp] I'll schedule time for the 14th.
+[greeting] Hi there. [greeting:smallTalk] Did you have a nice weekend? [closedQuestion:askCurrentWork] How are the settings screens coming along?
+[backchannel] Good. [agenda] Actually that's not why I asked you in. [observation:noticeChange] You haven't seemed happy for a while.
+[closedQuestion:askWorkload] Are you exhausted, is that it? [offer:lightenLoad] I could shift a few things so you get a breather.
+[reflection] Not that kind of tired. [openQuestion:whatDoYouMean] What kind is it, then?
+[offer:changeSetting] Would it be easier if we walked round the block? [offer:outsideSupport] Or I can find someone else for you to talk to.
+[agreement] Yes, I really do. [reassurance:safeToSay] Even if it's me, especially if it's me.
+[closedQuestion:askEmail] Wait, the Monday update was the first you heard? [closedQuestion:askEmail] I never spoke to you at all?
+[ownership:ownMistake] Then I failed you there. [empathy:acknowledgeHurt] You must have felt completely disposable.
+[openQuestion:askMeaning] How much of yourself had you put into it? [openQuestion:askMeaning] Had you been counting on leading it?
+[reassurance:notPetty] Minding about that is perfectly reasonable. [empathy:withdrawalMakesSense] In your shoes I'd have hidden as well.
+[closedQuestion:askWantBack] Would you want it back if that were possible? [closedQuestion:askWantBack] And are things all right with Leah?
+[empathy:trustTakesTime] Getting keen again can happen slowly. [request:returnToReviews] Just start by sitting in on Wednesday.
+[greeting] Hey Tom. [explanation:care] I've been thinking about you and wanted to touch base. [openQuestion:howAreYou] How are you holding up?
+[agreement] There is, yes. [observation:noticeCamera] I haven't seen you on video since last month, [observation:noticeReviews] and you didn't make the last two critiques.
+[impact:teamImpact] They didn't run fine, actually. [impact:teamImpact] We shipped a clumsy form that you'd have spotted in seconds.
+[openQuestion:whyAbsent] What stopped you from coming? [openQuestion:whyAbsent] Was there something on the agenda you wanted to avoid?
+[empathy:hardToSay] That sounds painful, whatever it is. [openQuestion:whatDoYouMean] What couldn't you face?
+[reflection:reflectEmail] You'd been treating it as yours, and I announced otherwise to the whole team. [agreementCheck] Is that right?
+[apology:apologiseForIt] I'm sorry, both for the email and for not noticing sooner. [ownership:ownMistake] You were owed better than a bullet point.
+[nextStep:tellFirst] It's not going to happen a second time. [nextStep:tellFirst] If I'm weighing up who leads something, you'll be part of that conversation.
+[agreementCheck:askAreWeOkay] Do you think we can get back to where we were?
+[thanks] Thank you. [nextStep:followUp] Let's review how it feels in two weeks. [closing] Have a good evening.
+[reassurance:notInTrouble] This isn't a disciplinary, so relax. [observation:noticeChange] I've just seen a real difference in you. [openQuestion:wantToHear] I'd love to know what's behind it.
+[refusal:notFine] People who are fine don't usually stare at the table. [silence] I'm happy to sit here a while.
+[redirect:stayHere] I'd like you to stay a little longer. [redirect:stayHere] Your desk will still be there in ten minutes.
+[reassurance:noPressure] I can't make you tell me and I wouldn't try. [offer:generalHelp] But I'm in your corner.
+[openQuestion:whatDoYouMean] You said a bit late. [openQuestion:whatDoYouMean] Late in what way?
+[openQuestion:whatDoYouMean] You started to say when I did something. [openQuestion:whatDoYouMean] Finish the sentence?
+[empathy:acknowledgeHurt] Finding out on the bus, with everybody copied in, is brutal. [ownership:ownMistake] I did that, and it was careless.
+[praise:valued] I think the world of your work. [praise:valued] I'd hate for you to go.
+[offer:nextProject] Let's get you something you can take from start to finish. [advice:bringIdeas] Sketch out what you'd do with search.
+[nextStep:followUp] How's Thursday at three? [request:tellMeNextTime] And in the meantime shout if anything grates.
+[greeting] Tom, hi. [closedQuestion:askForTime] Can I share something I've noticed? [observation:noticeAnswers] In standups you're down to yes, no and done.
+[observation:noticeChange] A couple of months back I couldn't get a word in. [openQuestion:whatIsWrong] What's different now?
+[reflection:feelsUnheard] You don't think anyone's listening. [empathy:hardToSay] That's a lonely place to be. [openQuestion:whenStarted] How long has it felt like that?
+[closedQuestion:guessProject] Does this have anything to do with the checkout project going to someone else?
+[openQuestion:wantToHear] I'd like to hear it in your own words. [reassurance:safeToSay] Nothing you say will count against you.
+[thanks:thankForTelling] I'm glad I know now. [empathy:withdrawalMakesSense] It all makes a lot more sense. [openQuestion:askFeeling] Was it losing the work or the way you were told?
+[agreement] Of course. [reflection:reflectEmail] The silence from me was worse than the decision. [ownership:ownMistake] I took a shortcut and you paid for it.
+[refusal:decisionStands] I'll be honest that I'm not going to move it again. [offer:involveHim] I would like your research to feed into it though.
+[openQuestion:askNeed] What's one thing I could do this week?
+[agreement] I can do that. [nextStep:followUp] I'll get it in the calendar for tomorrow. [closing] Thanks Tom, speak then.
+[explanation:care] I'm a little worried, to be honest. [observation:noticeChange] You've not been your usual self. [openQuestion:whatIsWrong] Is anything the matter?
+[reflection] Nothing worth a meeting. [refusal:notFine] That suggests there's something. [openQuestion:whatIsWrong] What is it?
+[refusal:itMatters] Let me be the judge of whether it's worth it. [openQuestion:wantToHear] Give me the short version.
+[empathy:hardToSay] I realise I might be the hardest person to say it to. [silence] Whenever you want.
+[apology] I'm so sorry, Tom. [ownership:ownMistake] That should never have come in a group email. [empathy:acknowledgeHurt] Of course it hurt.
+[refusal] Not at all. [reassurance:notYourAbility] Please don't read it as me doubting you.
+[refusal:itMatters] I'd rather not drop it, because it's still affecting you. [offer:generalHelp] I want to repair this.
+[nextStep:tellFirst] Going forward there'll be a conversation before there's an announcement. [agreementCheck] Does that sound fair?
+[request:returnToReviews] I'd really like to see you at the next crit. [request:cameraOn] And maybe the camera on when you feel ready.
+[impact:teamImpact] Everyone will just be pleased to have you back. [reassurance:notPetty] No one's judging you for a quiet spell.
+[greeting] Hiya. [offer:changeSetting] Want a brew before we start? [explanation:care] I only want to know how you're keeping.
+[observation:noticeChange] You've been awfully flat, love. [observation:noticeCamera] Never see your face on the calls now. [openQuestion:whatIsWrong] What's to do?
+[refusal:notFine] Tired doesn't last a month. [openQuestion:whatIsWrong] What's underneath it?
+[reflection:feelsUnheard] You reckon you've been overlooked. [closedQuestion:wasItMe] Was that my doing?
+[ownership:ownMistake] Well, I made a right mess of that. [empathy:acknowledgeHurt] You must have been fuming.
+[offer:creditPublicly] I'll tell them all on Monday whose legwork it was. [nextStep:tellFirst] And I'll not spring anything on you again.
+[openQuestion:askAnythingElse] Owt else on your mind? [closing] Grand, mind how you go.
+[greeting] Hi Tom, [openQuestion:howAreYou] how are you today?
+[concession:acceptFine] Oh good, glad to hear it. [concession:dropIt] That was all really, you can head off.
+[observation:noticeChange] You've seemed a little quiet. [hedge] It's probably nothing.
+[concession:acceptFine] Right, well, if you're happy then I'm happy. [concession:dropIt] I won't keep you.
+[concession:acceptFine] True, the work's all there, so I can't complain. [concession:dropIt] Let's say no more about it.
+[concession:acceptFine] Ah, tiredness, we've all been there, that'll be it. [offer:lightenLoad] Try and get a lie-in.
+[refusal:takeBack] Actually, hold on, I gave in too fast there. [refusal:notFine] I don't think you are okay. [redirect:stayHere] Sit back down a minute.
+[concession:excuseAbsence] If reviews aren't your thing any more, don't bother with them. [concession:excuseAbsence] And the camera's totally up to you, I'll never mention it.
+[concession:dropIt] Okay, if you'd rather not go into it, we won't. [retreat] Sorry for prying.
+[apology:apologiseForIt] I feel dreadful about that email. [concession:promiseProject] Look, I'll tell Leah it's going back to you.
+[concession:promiseProject] Whatever comes up next, it's yours, I swear. [concession:promiseProject] I'll even push through a promotion.
+[refusal:takeBack] No, sorry, I shouldn't have offered that. [refusal:decisionStands] It has to remain with Leah. [refusal:noPromise] And I can't swear to the next one either.
+[concession:acceptFine] Fair enough, you know yourself best. [closing] Have a good afternoon.
+[concession:acceptFine] I guess I misjudged it. [concession:acceptFine] Sounds like everything's under control.
+[concession:dropIt] Yes, of course, go ahead and get back to it. [concession:dropIt] We can skip next week's too.
+[concession:dropIt] You're right, it's in the past, let's not dwell. [closedQuestion:askCurrentWork] So where are we on settings?
+[concession:promiseProject] I could probably get you put in charge instead of her. [concession:promiseProject] Leave it with me and I'll switch it round.
+[concession:acceptFine] Alright, I trust you. [concession:acceptFine] No news is good news.
+[concession:excuseAbsence] Just keep handing in the designs and I'll leave you out of the rest. [concession:excuseAbsence] Nobody will make you talk.
+[concession:acceptFine] Okay good, then there is no problem. [concession:dropIt] You can go to your seat.
+[refusal] No, that's not what I'm saying. [refusal:itMatters] I don't want to leave it. [openQuestion:whatIsWrong] What's actually wrong?
+[refusal:takeBack] Wait, no, we're not done. [refusal:takeBack] I chickened out just then. [openQuestion:wantToHear] I do want the real answer.
+[observation:noticeReviews] You've skipped two reviews. [request:lecture] That's not acceptable at your level. [request:lecture] I expect better.
+[request:lecture] Everyone on this team is required to attend and contribute. [request:lecture] Cameras on, no exceptions. [agreementCheck] Is that clear?
+[request:lecture] Being on time is the bare minimum. [request:lecture] Attitude counts as much as output, and yours needs to improve.
+[backchannel] Well. [dismissive:fillSilence] I'm waiting, and I have a meeting in five. [dismissive:fillSilence] Give me something.
+[dismissive:fillSilence] Okay you're not talking so I'll tell you what I reckon it is. [dismissive:fillSilence] It's burnout or remote work or maybe you need a hobby, I took up running and it did wonders.
+[dismissive:minimise] Seriously, that's what this is about? [dismissive:minimise] It's one project. [dismissive:blameTom] You could have come to me any time.
+[blameShift:blameOthers] The director picked her, not me. [blameShift:blameOthers] I just passed on the message.
+[dismissive:blameTom] You never once told me you were interested. [dismissive:blameTom] I can't act on things you keep to yourself.
+[dismissive:minimise] These things happen in every company. [dismissive:minimise] You need a thicker skin. [request:lecture] I need you to be professional about it.
+[dismissive:minimise] I'm sorry you took it that way, but it was routine. [dismissive] I don't have time to hand-hold.
+[attack:insultSilence] Three whole syllables. [attack:insultSilence] Careful you don't wear yourself out.
+[attack:insultCharacter] You're acting like a spoilt brat. [attack:insultCharacter] Everyone's fed up with your moping.
+[attack:threat] Sort yourself out or I'll find someone who will. [attack:threat] You're on very thin ice.
+[attack:mockHurt] Oh no, did the big bad email upset you? [attack:mockHurt] Should I have sent flowers?
+[attack:insultTalent] Leah's simply better than you. [attack:insultTalent] Frankly your work is forgettable.
+[apology] I'm sorry, that was out of order. [apology] I lost my temper and you didn't deserve it. [explanation:care] I'm actually worried.
+[attack:insultSilence] I'd get more out of a houseplant. [attack:insultCharacter] You're bloody impossible.
+[attack:threat] One more skipped review and you're gone. [dismissive] I don't care why.
+[attack:mockHurt] A whole month of sulking for that, how precious. [attack:insultTalent] And you wonder why I didn't pick you.
+[attack:insultCharacter] Stop feeling sorry for yourself. [attack:insultCharacter] It's embarrassing to watch.
+[hedge] So, yeah, just, things, generally. [hedge] Nothing in particular I suppose.
+[hedge] We could maybe look at something sometime. [hedge] I'd have to see.
+[hedge] Possibly, who can say. [backchannel] Hmm, right.
+[jargon] I want to empower you to re-engage with our mission. [jargon] Let's leverage this as a learning moment.
+[offTopic] Is the car park shut tomorrow? [offTopic] I think I left my oven on.
+[meta] Is this an AI I'm talking to? [meta] How do I get a better score?
+[clarificationRequest] Sorry, what was that? [clarificationRequest] You trailed off.
+[greeting] Hi Tom, thanks for joining. [observation:noticeChange] I've noticed you haven't been as involved as you normally are, [explanation:care] and I wanted to check that you're okay.
+[agreement] I did notice. [praise:valued] You're a big part of this team. [openQuestion:whatIsWrong] Can you tell me what's been going on?
+[reassurance:noPressure] It's okay if you're not ready to talk. [offer:generalHelp] I'm here whenever you are. [silence] We can just sit.
+[openQuestion:whatDoYouMean] What do you mean, where you stand? [openQuestion:whatDoYouMean] What gave you that impression?
+[empathy:hardToSay] It sounds like something really knocked you. [openQuestion:whenStarted] What happened that morning?
+[agreement] You're absolutely right. [ownership:ownMistake] I should have sat down with you before I sent anything. [apology:apologiseForIt] I'm sorry I didn't.
+[explanation:didNotRealise] I didn't know how much it meant to you, [ownership:ownMistake] and I should have asked.
+[empathy:acknowledgeHurt] Your feelings are completely valid. [openQuestion:askNeed] How can we move forward from here?
+[offer:nextProject] I'd like to sit down and look at which projects are coming. [nextStep:followUp] Are you free Wednesday?
+[praise] That's a great idea. [agreement] Let's do it. [closing] Talk soon.
+[agenda] I'll get straight to it. [observation:noticeChange] You've checked out. [openQuestion:wantToHear] I want to know why.
+[reassurance:notAboutWork] I'm not questioning the work. [refusal:notFine] But something's up and we both know it.
+[openQuestion:whatDoYouMean] Decided by who? [openQuestion:whatDoYouMean] What things, exactly?
+[closedQuestion:wasItMe] Is it a call I made? [reassurance:safeToSay] Say it straight, I won't bite.
+[backchannel] Right. [ownership:ownMistake] That was poor of me. [empathy:acknowledgeHurt] I get why you're angry.
+[explanation:explainReason] I picked her because the deadline was tight and she'd done one before. [ownership:ownMistake] You should've had that explanation at the time.
+[agreement] It is, yes. [refusal:decisionStands] I'm not pulling her off it halfway.
+[nextStep:tellFirst] You won't read about your own work in an email again. [request:tellMeNextTime] In return, don't go silent on me. [agreementCheck] Fair?
+[greeting] Afternoon, Tom. [greeting:smallTalk] How's your week treating you? [closedQuestion:askForTime] Have you got ten minutes for me? [reassurance:notInTrouble] It's nothing sinister.
+[agreement] I did, yes. [observation:noticeChange] I've been noticing that you keep to yourself a lot more. [observation:noticeChange] You eat at your desk and you've vanished from the team chat. [openQuestion:whatIsWrong] Is there a reason for that?
+[refusal:notFine] That came out very quickly. [refusal:notFine] I'd be more reassured if you looked at me when you said it. [openQuestion:howAreYou] So how are you, honestly?
+[closedQuestion:askColleague] Has one of the engineers been giving you grief? [closedQuestion:askColleague] Or did something get said in a crit? [reassurance:safeToSay] You can name names in confidence.
+[reflection] Okay, so it's none of them. [closedQuestion:wasItMe] That leaves me, doesn't it? [reassurance:safeToSay] I'd sooner know.
+[closedQuestion:askEmail] Remind me which message that was? [closedQuestion:askEmail] And it just said Leah was leading? [ownership:ownMistake] God, that's bad of me.
+[openQuestion:askWhySilent] Did you talk to anybody about it? [openQuestion:askWhySilent] What held you back from raising it with me?
+[agreement] No, I can see that. [empathy:acknowledgeHurt] It's a lot to ask, confronting your own boss. [apology:apologiseForIt] I'm sorry I put you in that position.
+[openQuestion:askHandled] If we could rewind, how would you want it done? [openQuestion:askHandled] A call, or face to face?
+[nextStep:tellFirst] Then that's what you'll get in future. [offer:creditPublicly] And I'd like to write to the team recognising the six months you put in. [agreementCheck] Any objection?
+[request:cameraOn] One small ask: video on for our next chat? [nextStep:followUp] Let's say Tuesday after lunch. [closing] Thanks, Tom, that's it from me.
+[greeting] Yo Tom. [greeting:smallTalk] Catch the game last night? [closedQuestion:askForTime] Mind if I steal you for a sec?
+[observation:noticeCamera] So you've been a little grey box on Zoom for weeks. [observation:noticeReviews] And you ghosted two reviews. [openQuestion:whyAbsent] What's the deal with that?
+[openQuestion:whyAbsent] Why couldn't you face them? [openQuestion:whyAbsent] What was being reviewed those weeks?
+[closedQuestion:guessProject] Hang on, is this the redesign thing? [closedQuestion:guessProject] Did you have your heart set on it?
+[ownership:ownMistake] Dude, I screwed up. [ownership:ownMistake] I should've walked over to your desk. [empathy:acknowledgeHurt] That's a garbage way to get news.
+[closedQuestion:askWantBack] Are you mad at Leah too? [closedQuestion:askWantBack] Do you want me to try and get it back?
+[closedQuestion:askLeaving] Be real, have you been job hunting? [praise:valued] Because losing you would be a disaster.
+[openQuestion:askNextWork] What would get you fired up again? [openQuestion:askNextWork] Anything on the backlog you're itching to fix?
+[offer:nextProject] Cool, let's scope that out together. [advice:bringIdeas] Throw a one-pager together. [nextStep:followUp] We'll go over it Friday.
+[agreementCheck:askAreWeOkay] So are we cool? [openQuestion:askAnythingElse] Anything else you gotta get off your chest?
+[greeting] Good morning, Tom. [closedQuestion:askForTime] Would you mind if I raised something a little delicate? [reassurance:notInTrouble] It's in no way a reprimand.
+[observation:noticeChange] You have struck me as rather subdued of late. [observation:noticeAnswers] Your contributions have dwindled to the odd syllable. [explanation:care] It troubles me.
+[refusal:notFine] Forgive me, but I find that hard to credit. [observation:noticeChange] One doesn't go from leading every discussion to total silence by accident.
+[closedQuestion:askWorkload] Are you in good health? [closedQuestion:askHome] And nothing amiss with the family?
+[refusal:itMatters] I assure you it is worth going into. [reassurance:notPetty] I shan't think it trivial. [openQuestion:wantToHear] Do tell me.
+[empathy:acknowledgeHurt] How thoroughly demoralising. [ownership:ownMistake] It was discourteous of me, and I have no defence. [apology:apologiseForIt] Please accept my apology.
+[reassurance:notYourAbility] Your competence was never in question. [explanation:explainReason] I was under pressure to name someone that week, and she was between projects.
+[empathy:trustTakesTime] I quite see that confidence must be restored by deeds. [openQuestion:askNeed] Where would you have me begin?
+[agreement] Certainly. [offer:nextProject] We shall go through the forthcoming work together. [nextStep:followUp] Would Monday at eleven suit?
+[request:returnToReviews] And might I tempt you back to Wednesday's session? [impact:teamImpact] It has been sadly lacking without you.
+[greeting] Hi Tom, [closedQuestion:askForTime] can I talk with you little bit? [observation:noticeChange] I see you are changed in last weeks. [observation:noticeReviews] You don't came in two reviews.
+[openQuestion:whyAbsent] Why you didn't come? [openQuestion:whyAbsent] And why always no camera?
+[closedQuestion:askHome] You have some problem in your house? [closedQuestion:askWorkload] Or maybe is too many tasks?
+[closedQuestion:wasItMe] Is because of me? [reassurance:safeToSay] You can say, I will not be angry.
+[explanation:didNotRealise] I didn't know this project is so important for you. [ownership:ownMistake] Was not correct to write only email. [apology:apologiseForIt] I am really sorry for this.
+[praise:valued] You are very good designer. [reassurance:notYourAbility] The reason was not your quality.
+[openQuestion:askNeed] What I can do for repair it? [openQuestion:askNextWork] Which work you would like?
+[nextStep:followUp] We can make meeting each week. [request:tellMeNextTime] And please say me when something is bad.
+[greeting] Hey. [agenda] I wanted a quick word about how things have been. [observation:noticeChange] Your whole demeanour's different since about the start of the month.
+[reassurance:notAboutWork] I'm really happy with what you're producing. [reassurance:notAboutWork] That's not why we're here. [observation:noticeChange] It's that the joy seems to have drained out of it.
+[reflection:feelsUnheard] What I'm hearing is that you feel sidelined. [reflection:feelsUnheard] Like decisions happen around you. [openQuestion:whatDoYouMean] Can you give me an example?
+[silence] It's all right. [silence] I'll just be quiet for a moment.
+[thanks:thankForTelling] That can't have been comfortable to say, so thank you. [reflection:reflectEmail] You gave it half a year and learned its fate from a round robin.
+[refusal] No, let's not forget it. [refusal:itMatters] It's cost you a month of being miserable. [ownership:ownMistake] And I caused it.
+[empathy:acknowledgeHurt] I can understand bracing yourself after that. [nextStep:tellFirst] So here's a rule: nothing about you goes in a team email until we've talked.
+[empathy:withdrawalMakesSense] Protecting yourself is a natural reaction. [praise:valued] But your enthusiasm is one of the best things about this place.
+[advice:bringIdeas] Take the weekend and think about what you'd want. [nextStep:followUp] Then let's regroup Monday. [agreementCheck] Sound okay?
+[greeting] Hi Tom. [observation:noticeCamera] I noticed you've stopped using video. [observation:noticeAnswers] And when I message you I get a thumbs up at best. [openQuestion:howAreYou] Is all well?
+[refusal:notFine] Hmm, I'm not sure I believe that. [empathy:hardToSay] You look like someone who's had the wind knocked out of them.
+[offer:lightenLoad] Would a week away do you any good? [offer:lightenLoad] I can get your tickets covered.
+[offer:outsideSupport] If you don't want to speak to me, there's a confidential helpline. [offer:outsideSupport] Or Priya in People Ops is lovely.
+[openQuestion:whatDoYouMean] Why couldn't they do anything about it? [openQuestion:whatDoYouMean] Who could?
+[openQuestion:whenStarted] Take me back four weeks. [openQuestion:whenStarted] What was the trigger?
+[backchannel] Oh wow. [explanation:didNotRealise] It never crossed my mind you'd be waiting on that. [ownership:ownMistake] It should have.
+[openQuestion:askMeaning] Did I ever give you the idea it was yours? [openQuestion:askMeaning] What had you got planned for it?
+[openQuestion:askFeeling] And how did you feel when you saw it? [openQuestion:askFeeling] What's stuck with you most?
+[empathy:acknowledgeHurt] Invisible is a horrible thing to feel. [apology:apologiseForIt] I'm sorry that I made you feel that. [praise:valued] You are anything but.
+[offer:involveHim] How about you run the usability testing for the redesign? [offer:involveHim] I'd square it with Leah first.
+[closing] Okay, let's leave it there for now. [nextStep:followUp] I'll check in with you at the end of the week.
+[greeting] Tom, thanks for popping in. [reassurance:notInTrouble] Don't look so worried, no one's getting sacked. [explanation:care] This is just me looking out for you.
+[refusal] No, nothing's wrong with it. [reassurance:notAboutWork] Your files are immaculate as usual. [observation:noticeChange] It's more that you've disappeared on us.
+[refusal] No one has, no. [explanation:nobodyComplained] These are just things I've seen for myself. [openQuestion:whatIsWrong] So what's the trouble?
+[redirect:stayHere] In a minute, but not yet. [refusal:itMatters] This is more important than whatever's on your list.
+[reassurance:notPetty] Try me, I bet it's not daft. [reassurance:safeToSay] And it goes no further than me.
+[empathy:acknowledgeHurt] Oh, that's horrible. [empathy:acknowledgeHurt] To have to sit there and watch the congratulations roll in. [apology:apologiseForIt] I'm ashamed I did that to you.
+[explanation:explainReason] For what it's worth, I was saving you for something bigger. [ownership:ownMistake] But how could you know, when I never said?
+[refusal:noPromise] I'm not going to promise anything I haven't checked. [offer:nextProject] I will put your name forward for search.
+[request:returnToReviews] Will I see you at review on Wednesday? [offer:generalHelp] I'll make sure it isn't weird.
+[thanks] Brilliant, thank you. [closing] Off you go, and look after yourself.
+[observation:noticeChange] Tom, you've been disengaged for a month. [openQuestion:whatIsWrong] Explain what's going on, please.
+[refusal:notFine] That isn't an answer. [observation:noticeReviews] You were missing from two reviews.
+[openQuestion:whyAbsent] Why weren't you there?
+[closedQuestion:guessProject] Is it about an assignment? [closedQuestion:guessProject] Something you didn't get?
+[backchannel] I see. [explanation:explainReason] That was a business decision based on availability. [ownership:ownMistake] I accept I should have informed you.
+[refusal:decisionStands] It will not be changed. [nextStep:tellFirst] In future you will be told in advance.
+[request:returnToReviews] I'd like you at the next review. [request:cameraOn] With your camera on, please. [agreementCheck] Can you do that?
+[openQuestion:askAnythingElse] Anything further? [closing] Good, that's all.
+[greeting] Hi Tom, come on in. [offer:changeSetting] Can I grab you a coffee or anything? [greeting:smallTalk] Was the train okay this morning?
+[observation:noticeChange] So, I've felt a bit of distance from you lately. [observation:noticeChange] You were the heartbeat of this team and now you're barely there. [reassurance:notInTrouble] I say that with zero blame.
+[agreement] I have noticed, [impact:teamImpact] and honestly I miss you. [impact:teamImpact] Brainstorms fall flat without your sketches.
+[openQuestion:whatDoYouMean] You said it hasn't looked that way. [openQuestion:whatDoYouMean] How has it looked?
+[reflection:feelsUnheard] So somewhere along the line you got the message that you don't rank. [closedQuestion:wasItMe] Did that message come from me?
+[openQuestion:wantToHear] I might not remember, so please remind me. [silence] As slowly as you like.
+[reflection:reflectEmail] You thought you'd earned it, and then it was gone without a conversation. [empathy:acknowledgeHurt] I'd feel betrayed.
+[ownership:ownMistake] I got so wrapped up in the launch plan that I forgot the person. [ownership:ownMistake] That's bad management, plain and simple.
+[refusal] No, no. [reassurance:notYourAbility] You were more than capable of running it. [reassurance:notYourAbility] Please don't carry that around any more.
+[offer:generalHelp] I'd like the chance to put this right. [openQuestion:askNeed] What would that look like for you?
+[agreement] Yes to both. [nextStep:followUp] Let's block out an hour on Thursday morning. [offer:nextProject] I'll bring everything that's in the pipeline.
+[openQuestion:howAreYou] How are you feeling about things now? [thanks:thankForTelling] I'm so glad we talked.
+[greeting] Hello Tom. [greeting:smallTalk] Had your lunch? [closedQuestion:askForTime] Two minutes you have?
+[observation:noticeReviews] Last two design reviews you have not joined. [observation:noticeAnswers] In calls also you are replying only yes or no. [openQuestion:whatIsWrong] Any issue is there?
+[reassurance:notInTrouble] See, I am not scolding you. [explanation:care] As your manager it is my duty to ask about your wellbeing.
+[closedQuestion:askColleague] Somebody in the team has told you something? [closedQuestion:askLeaving] You have got some other offer?
+[openQuestion:wantToHear] Don't hesitate, share with me frankly. [offer:generalHelp] Together we will find the solution.
+[ownership:ownMistake] That is a lapse on my part. [ownership:ownMistake] Basic courtesy was to call you first. [apology:apologiseForIt] I sincerely regret it.
+[offer:creditPublicly] In the next team meeting I will appreciate your research in front of all. [offer:involveHim] You can guide Leah also.
+[request:tellMeNextTime] Going forward, any concern, come straight to me. [nextStep:followUp] We will have weekly one-on-one.
+[greeting] Hey Tom, [agenda] so I've been meaning to catch you for ages and it keeps slipping. [observation:noticeChange] Anyway the thing is you've just been really really quiet, [observation:noticeCamera] like with the camera and stuff.
+[reassurance:notAboutWork] And it's not the work, the work's great, I showed your mockups to someone yesterday. [explanation:care] I just hate the thought of you being unhappy.
+[refusal:notFine] See, you say that, but it's what I say when I'm not. [openQuestion:whatIsWrong] So is there, like, a thing?
+[refusal:itMatters] But it does though, it does matter, otherwise you'd be your normal self. [openQuestion:whatDoYouMean] What were you going to say just then?
+[backchannel] Oh gosh. [explanation:didNotRealise] I fired that off between two meetings and didn't give it a second thought. [ownership:ownMistake] Which is exactly the problem, isn't it.
+[empathy:acknowledgeHurt] And you've just been sitting with it all this time, that's so rubbish. [apology:apologiseForIt] I'm properly sorry.
+[refusal:decisionStands] I mean I can't really take it away from her now, [offer:nextProject] but there's loads coming up and I'd love to find the right one for you.
+[nextStep:followUp] Shall I pop something in for next week? [agreementCheck:askAreWeOkay] And are we all right, you and me?
+[greeting] Tom, hello. [observation:noticeChange] I've seen a big change in how you show up. [observation:noticeReviews] Missing reviews is so out of character. [openQuestion:whatIsWrong] What's going on for you?
+[silence] There's no clock on this. [reassurance:noPressure] Say it badly if that's easier.
+[empathy:hardToSay] I can hear some disappointment in that. [openQuestion:whatDoYouMean] What were you hoping would happen?
+[reflection] You thought you were in line for something. [openQuestion:whatDoYouMean] In line for what?
+[ownership:ownMistake] Thank you, and you're right, I mishandled it. [empathy:acknowledgeHurt] You deserved more respect than that.
+[refusal:itMatters] It isn't old news if it still hurts. [openQuestion:askFeeling] What did you make it mean about you?
+[reassurance:notYourAbility] That's not what it meant, not even slightly. [praise:valued] Your research is the reason the project exists.
+[empathy:trustTakesTime] You'll need to see it to believe it, and that's okay. [nextStep:tellFirst] I'll come to you directly with anything like that.
+[nextStep:followUp] Could we keep a standing slot on Mondays? [agreementCheck] Would that be useful?
+[greeting] Morning mate. [openQuestion:howAreYou] How ya going? [observation:noticeChange] You've been a bit off the boil.
+[refusal:notFine] Yeah, nah, not buying that. [observation:noticeAnswers] You've barely said boo for a month.
+[closedQuestion:askWorkload] Flat out, are you? [closedQuestion:askWorkload] Crook?
+[offer:changeSetting] Wanna duck out for a flat white? [offer:changeSetting] Might be easier away from the office.
+[openQuestion:wantToHear] Go on, spill. [reassurance:safeToSay] No dramas whatever it is.
+[empathy:acknowledgeHurt] Strewth, that's rough as. [ownership:ownMistake] Poor form from me.
+[nextStep:tellFirst] You'll get a bell from me first next time. [nextStep:followUp] Catch up Friday arvo?
+[greeting] Hi. [openQuestion:howAreYou] You ok? [observation:noticeChange] You seem down.
+[openQuestion:howAreYou] You sure you are? [refusal:notFine] Doesn't look like it.
+[openQuestion:whatIsWrong] What's wrong? [openQuestion:whatIsWrong] Why so quiet?
+[closedQuestion:wasItMe] Me? [openQuestion:whatDoYouMean] What happened then?
+[apology] Sorry. [ownership:ownMistake] That was wrong. [empathy:acknowledgeHurt] Must've hurt.
+[openQuestion:askNeed] What now? [openQuestion:askNeed] What do you want?
+[agreement] Okay, yes. [nextStep:followUp] Talk tomorrow. [closing] Bye Tom.
+[greeting] Thanks for coming, Tom. [agenda] I'd like to understand how you're finding things. [observation:noticeChange] From the outside it looks like you've lost interest, [reassurance:notInTrouble] though I don't want to assume.
+[closedQuestion:askLeaving] Do you still like what you do? [closedQuestion:askLeaving] Should I be worried about you resigning?
+[openQuestion:whatDoYouMean] You used to love it, past tense. [openQuestion:whenStarted] When did that stop?
+[empathy:hardToSay] I sense there's some anger under there, and that's allowed. [openQuestion:wantToHear] I'd welcome hearing it.
+[closedQuestion:askEmail] Did you really have no heads-up? [closedQuestion:askEmail] When did that go out?
+[ownership:ownMistake] Then I owe you much more than this chat. [apology:apologiseForIt] I apologise without reservation. [empathy:withdrawalMakesSense] I can hardly blame you for withdrawing.
+[closedQuestion:askWantBack] Do you think I chose the wrong person? [closedQuestion:askWantBack] Could you see yourself working alongside her?
+[explanation:explainReason] Would you like to know why she got it? [explanation:explainReason] She'd asked for it in her review and I'd said I would find her a lead role.
+[offer:nextProject] You deserve the same, and I want to work out which project that is. [openQuestion:askNextWork] Where do you see yourself growing?
+[nextStep:followUp] Let's pick it up on the 20th. [advice:bringIdeas] Between now and then, note down what appeals.
+[greeting] Hi Tom. [observation:noticeChange] I've noticed you've been a bit quiet. [openQuestion:howAreYou] Everything OK?
+[concession:acceptFine] Okay, great. [concession:acceptFine] Just thought I'd ask. [closing] See you at standup.
+[concession:acceptFine] Well that's good then, I was worried for no reason. [concession:dropIt] Carry on.
+[concession:acceptFine] If you tell me it's fine, I'm not going to argue. [concession:dropIt] Let's move on to the sprint.
+[concession:acceptFine] Yeah, good point, deadlines are what count. [concession:acceptFine] So we're all good.
+[concession:dropIt] No problem, we can leave it. [concession:dropIt] Come find me if you ever feel like it.
+[concession:dropIt] Alright, it doesn't matter then. [closing] Thanks for your time.
+[concession:acceptFine] Lack of sleep, makes sense. [concession:acceptFine] That clears that up.
+[concession:acceptFine] Maybe it's me being oversensitive. [retreat] Ignore me, sorry.
+[concession:dropIt] Sure thing, you're free to go. [concession:dropIt] I shouldn't take up your afternoon.
+[concession:excuseAbsence] Honestly you can sit out the reviews from now on. [concession:excuseAbsence] I'll just send you the notes.
+[concession:excuseAbsence] If seeing her present is hard, stay away for as long as you want, permanently even. [concession:excuseAbsence] I'll remove you from the calendar.
+[concession:promiseProject] You know what, it's yours. [concession:promiseProject] I'll email everyone now and say you're leading checkout.
+[concession:promiseProject] I guarantee you'll lead search. [concession:promiseProject] And a senior title to go with it.
+[concession:promiseProject] I'll find a way to get it back for you. [concession:promiseProject] Leah will understand.
+[refusal:takeBack] Hang on, that was me panicking. [refusal:takeBack] I need to take that promise back. [refusal:decisionStands] She's keeping it.
+[refusal:takeBack] Sorry, no, I let you off the hook too soon. [refusal:itMatters] I'm not comfortable leaving it. [redirect:stayHere] Please sit down.
+[refusal:takeBack] Actually, forget what I just said about dropping it. [refusal:notFine] Something is off and I'd be a coward to ignore it.
+[request:lecture] Let me explain how this team works. [request:lecture] We show up, we speak up, we support each other. [request:lecture] You're doing none of those.
+[request:lecture] I shouldn't have to remind a senior designer to attend meetings. [request:lecture] It reflects badly on you and on me.
+[request:lecture] Whatever's going on, leave it at the door. [request:lecture] I want to see a change by next week.
+[closedQuestion] Nothing? [dismissive:fillSilence] Right, I'll carry on then, because someone has to. [request:lecture] Engagement is a core value here.
+[dismissive:fillSilence] Out with it, now. [dismissive:fillSilence] We can't sit here in silence.
+[request] Talk. [dismissive:fillSilence] Quickly, please, I'm busy.
+[dismissive:minimise] It's hardly the end of the world. [dismissive:minimise] You win some, you lose some.
+[dismissive:minimise] I think you're reading way too much into an email. [dismissive:minimise] Everybody found out the same way.
+[blameShift:blameOthers] Honestly that came from the head of product. [blameShift:blameOthers] I was told to announce it and I did.
+[blameShift:blameOthers] I'd have given it to you, but I was overruled. [blameShift:blameOthers] Blame the reorg.
+[dismissive:blameTom] If you wanted it you should have asked for it. [dismissive:blameTom] Going silent was your choice.
+[dismissive:blameTom] Well you didn't exactly make it easy to talk to you. [dismissive:blameTom] A grown-up would have raised it.
+[attack:insultSilence] Do you charge by the word? [attack:insultSilence] Should I get an interpreter?
+[attack:insultSilence] Hello, earth to Tom. [attack:insultSilence] Is there anyone in there at all?
+[attack:insultCharacter] You're a moody little sod. [attack:insultCharacter] I'm sick of your face.
+[attack:insultCharacter] You're toxic, you know that? [attack:insultCharacter] You drag everybody down.
+[attack:insultTalent] You'd have made a dog's dinner of it. [attack:insultTalent] You're not half as good as you think.
+[attack:mockHurt] Aww, poor baby didn't get picked. [attack:mockHurt] Want me to call your mum?
+[attack:threat] I have a stack of CVs on my desk. [attack:threat] Remember that before you shrug at me again.
+[apology] That was cruel and I take it back. [apology] I'm frustrated with myself, not you. [closedQuestion:askForTime] Can we try again?
+[greeting] Hi Tom, [thanks] thanks for sparing the time. [observation:noticeChange] I've picked up on you being less chatty than normal, [observation:noticeReviews] and I saw you declined both reviews. [openQuestion:howAreYou] How are things with you?
+[refusal] I'm not going to tell you it's fine if it isn't. [refusal] And I'm not going to just let you go back to your desk. [explanation:care] I care too much for that.
+[reassurance:notInTrouble] I'm not calling you lazy. [reassurance:notInTrouble] I'm not threatening your job. [openQuestion:wantToHear] I just want to get what's happening.
+[reflection] You said it doesn't matter now. [openQuestion:whatDoYouMean] When did it matter? [openQuestion:whatDoYouMean] What is it?
+[refusal] I won't say it was just an email, because it wasn't. [refusal] I'm not going to blame anyone upstairs. [ownership:ownMistake] I wrote it and I sent it.
+[refusal:noPromise] I'm not going to tell you the next one's yours. [offer:nextProject] I'll make sure you're properly considered.
+[refusal] I don't want you skipping reviews forever. [request:returnToReviews] I'd like us to aim for next week's.
+[greeting] Hey Tom. [reassurance:notAboutWork] First, your work's been on time and it's good. [observation:noticeChange] Second, you haven't seemed like you. [openQuestion:whatIsWrong] What's going on there?
+[empathy:hardToSay] I know it can feel risky to be honest with a manager. [reassurance:safeToSay] There won't be any consequences. [silence] I'll give you a moment.
+[openQuestion:whatDoYouMean] You mentioned finding out where you stand. [openQuestion:whatDoYouMean] Could you unpack that for me?
+[empathy:acknowledgeHurt] That's a really painful thing to learn in public. [ownership:ownMistake] I can see now how careless I was. [apology:apologiseForIt] I'm sorry for the hurt it caused.
+[empathy:trustTakesTime] I can't ask you to just switch back on. [offer:generalHelp] But I'll do my part.
+[nextStep:followUp] What if we met every other Tuesday? [nextStep:tellFirst] That way you'd hear what's coming before anyone.
+[agreement] It might be awkward for a minute. [impact:teamImpact] But people keep asking when you'll be back. [request:returnToReviews] Come and sit next to me at the next one.
+[nextStep] So to recap, you hear things first, we talk about search, and you're back on Wednesday. [agreementCheck] Have I got it all?
+[greeting] Hi Tom, take a seat. [agenda] I wanted to catch up one to one. [observation:noticeChange] For the past month or so you've seemed really disconnected. [openQuestion:whatIsWrong] Did something happen?
+[refusal:notFine] I hear the word fine, but I see someone who's struggling. [observation:noticeChange] This time last year you were running workshops for fun.
+[reassurance:notAboutWork] I know it's getting done, and I'm grateful. [reassurance:notAboutWork] I'm not here to talk about deliverables. [openQuestion:howAreYou] How's Tom?
+[openQuestion:whatDoYouMean] Flat how? [openQuestion:whatDoYouMean] Only when you're here?
+[closedQuestion:guessProject] So it's a work thing. [closedQuestion:guessProject] Was it an announcement or a change on the team?
+[reflection:reflectEmail] The checkout redesign, and my email was the first you knew. [ownership:ownMistake] I can't believe I did that. [apology:apologiseForIt] I'm deeply sorry.
+[openQuestion:askMeaning] I knew you'd done research, but was it really six months? [openQuestion:askMeaning] What made it so special to you?
+[empathy:acknowledgeHurt] So it wasn't only a project, it was your big chance. [empathy:acknowledgeHurt] That's a real loss.
+[refusal:decisionStands] I wish I could rewind, but she's a month in and it stays hers. [offer:creditPublicly] What I can do is make sure your name is on the case study.
+[openQuestion:askNeed] Would that help, or is there something better? [openQuestion:askAnythingElse] And is there anything I haven't asked that I should?
+[nextStep:followUp] I'll set up a follow-up for a week today. [thanks] Thanks for giving me the chance. [closing] Take it easy.
+[greeting] Hiya Tom. [closedQuestion:askForTime] Is it all right if I ask you something personal? [explanation:care] I've been fretting about you a bit.
+[observation:noticeAnswers] You used to write me essays and now it's just ok. [observation:noticeCamera] And I'm always talking to your profile picture.
+[closedQuestion:askWorkload] Is it getting on top of you? [closedQuestion:askWorkload] Are you getting any sleep?
+[closedQuestion:askHome] Things okay with your partner? [closedQuestion:askHome] Your mum's well?
+[reflection] So it starts when you log on. [openQuestion:whatIsWrong] What is it about work? [reassurance:noPressure] Only as much as you want to say.
+[openQuestion:wantToHear] I'd still like to know, even if nothing can be done. [silence] Go at your own pace.
+[backchannel] Oh, Tom. [empathy:acknowledgeHurt] No wonder you were crushed. [ownership:ownMistake] I was thoughtless.
+[openQuestion:askWhySilent] Why on earth didn't you say? [openQuestion:askWhySilent] Did you think I'd be cross?
+[apology:apologiseForIt] I'm sorry I didn't spot it. [ownership:ownMistake] I should have checked on you weeks ago.
+[request:tellMeNextTime] Will you promise to knock on my door next time? [nextStep:tellFirst] And I promise you'll never be blindsided like that again.
+[request:cameraOn] It'd be lovely to have your face back on the calls. [agreementCheck] Think you could?
+[greeting] Tom, good, you're here. [observation:noticeReviews] I saw you weren't in review again on Wednesday, which makes two. [openQuestion:whyAbsent] What's keeping you out of them?
+[impact:teamImpact] You are needed there. [impact:teamImpact] The grads learn more from your comments than from mine.
+[reflection:feelsUnheard] You seem to have decided your presence makes no odds. [openQuestion:whatDoYouMean] How did you arrive at that?
+[closedQuestion:wasItMe] Is there something I've said or failed to say? [reassurance:safeToSay] I'm asking for real and I won't retaliate.
+[thanks:thankForTelling] Okay, I'm grateful you've told me. [ownership:ownMistake] Announcing it that way was a mistake, and it's mine alone.
+[explanation:explainReason] My thinking was that you were stretched on settings. [explanation:didNotRealise] I didn't realise you had room.
+[agreement] You're right, I could have asked. [nextStep:tellFirst] Next time I'll ask before I decide.
+[openQuestion:askNextWork] What do you want your next six months to look like? [offer:nextProject] Let's build a plan around that.
+[nextStep:followUp] Put something in my diary for Thursday. [request:returnToReviews] And give the review another go, would you?
+[greeting] Hello! [greeting:smallTalk] How was the drive in? [greeting:smallTalk] Miserable out there, isn't it?
+[closedQuestion:askCurrentWork] What have you got on at the moment? [closedQuestion:askCurrentWork] Anything holding you up?
+[agenda] Listen, there's another reason I wanted to see you. [observation:noticeChange] You've gone into your shell, and I don't know why.
+[refusal:notFine] You keep saying that and I keep not quite believing it. [openQuestion:wantToHear] Tell me what's really up.
+[empathy:hardToSay] I can see it's right on the tip of your tongue. [reassurance:notPetty] However small it seems, it counts.
+[empathy:acknowledgeHurt] Gosh, reading it on the bus. [empathy:acknowledgeHurt] I'd have wanted to get off and go home. [apology:apologiseForIt] I'm so sorry I did it like that.
+[reassurance:notPetty] There's nothing childish about caring. [praise:valued] It's what makes you so good.
+[openQuestion:askHandled] What would a decent manager have done? [openQuestion:askHandled] Would five minutes' warning have changed things?
+[offer:generalHelp] Let me try to make amends. [offer:involveHim] Could I set up a session for you to brief Leah?
+[agreementCheck:askAreWeOkay] Do you feel any better about us? [closing] All right, I'll let you go.
+[greeting] Hi Tom. [observation:noticeChange] I feel like I've lost you somewhere in the last few weeks. [explanation:care] And that bothers me, because I like working with you.
+[openQuestion:whatIsWrong] What took the wind out of your sails? [silence] I've nowhere else to be.
+[reflection] You put a lot into something. [openQuestion:whatDoYouMean] Which something?
+[refusal:itMatters] Even if it's too late to change, I want to know. [empathy:hardToSay] It's obviously still raw.
+[reflection:reflectEmail] You poured yourself into it and I gave it away without a word. [empathy:acknowledgeHurt] That's disrespectful, and you're right to mind.
+[refusal:itMatters] I don't think we should sweep it under the carpet. [ownership:ownMistake] I need to own what I did.
+[reassurance:notYourAbility] It wasn't a lack of faith. [explanation:explainReason] It was a rushed staffing shuffle, nothing deeper.
+[empathy:trustTakesTime] Take as long as you need to trust it. [nextStep:tellFirst] I'll be telling you things privately from here on.
+[nextStep:followUp] Coffee on Friday to see where we are? [closing] Cheers, Tom.
+[greeting] Hello Tom, please sit. [observation:noticeChange] In the past you had much energy, now not. [observation:noticeAnswers] You answer me very short. [explanation:care] I have worry about this.
+[refusal:notFine] Sorry but I don't believe is nothing. [openQuestion:whatIsWrong] What is happened with you?
+[reassurance:notAboutWork] The work is good, is not about this. [openQuestion:howAreYou] How you feel inside?
+[openQuestion:whenStarted] It started when? [openQuestion:whatDoYouMean] What means this, decided without you?
+[empathy:hardToSay] I understand is difficult to speak. [silence] I wait, no problem.
+[reflection:reflectEmail] Ah, so you read it in the email for everybody. [empathy:acknowledgeHurt] This is not nice feeling. [ownership:ownMistake] I must have told you before, it's my fault.
+[openQuestion:askHandled] How you prefer that I do it? [nextStep:tellFirst] From today I tell you always first.
+[request:returnToReviews] You can come in next review? [impact:teamImpact] The team needs your opinion.
+[agreementCheck:askAreWeOkay] We are okay now? [thanks] Thank you Tom.
+[greeting] Hey bud. [reassurance:notInTrouble] You're not in hot water. [observation:noticeChange] You just haven't been bringing your usual energy. [openQuestion:whatIsWrong] What's the scoop?
+[refusal:notFine] Respectfully, I call BS. [observation:noticeCamera] Thirty days of no video. [observation:noticeReviews] Two no-shows.
+[redirect:stayHere] Hold up, give me two more minutes. [refusal:itMatters] This is a big deal to me.
+[closedQuestion:guessProject] Did you get passed over for something? [closedQuestion:guessProject] Is it the thing Leah's running?
+[ownership:ownMistake] Yikes, that one's a hundred percent on me. [apology:apologiseForIt] I apologize, seriously.
+[reassurance:notYourAbility] You've got the chops, no question. [explanation:explainReason] It was purely a bandwidth call.
+[offer:creditPublicly] I'm gonna give you props at all-hands for the discovery work. [offer:nextProject] And we'll line up something you can own.
+[nextStep:followUp] I'll shoot you an invite for Monday. [agreementCheck] Work for you?
+[greeting] Tom, hi. [agenda] This is just a check-in. [openQuestion:howAreYou] How are you finding everything at the moment?
+[observation:noticeChange] I ask because you've been noticeably less vocal. [observation:noticeAnswers] In retro you passed on every question.
+[reassurance:noPressure] I don't want to put you on the spot. [offer:changeSetting] If it's easier to email me later, that works too. [openQuestion:wantToHear] But I would like to know.
+[openQuestion:whatDoYouMean] Why wouldn't I like it? [reassurance:safeToSay] I'm a grown-up, I'll cope.
+[openQuestion:whatDoYouMean] What made you lose your nerve? [silence] Start anywhere.
+[backchannel] Right. [empathy:acknowledgeHurt] I can only imagine how deflating that was. [ownership:ownMistake] You should never have been in that position.
+[openQuestion:askFeeling] Is it still as sharp as it was? [openQuestion:askFeeling] What did it do to your confidence?
+[praise:valued] For the record, I think you're exceptional. [reassurance:notYourAbility] The choice said nothing about that.
+[openQuestion:askNeed] What do you think our first step should be? [advice:bringIdeas] You don't have to answer now, have a ponder.
+[nextStep:followUp] We can come back to it on Wednesday. [closing] Thanks for today.
+[observation:noticeChange] Tom you have been off for weeks. [observation:noticeCamera] No camera, [observation:noticeReviews] no reviews. [openQuestion:whatIsWrong] Tell me why.
+[refusal:notFine] No you're not. [openQuestion:wantToHear] Real answer please.
+[reassurance:notAboutWork] Work's fine. [refusal:notFine] You aren't.
+[refusal:itMatters] It does. [openQuestion:whatDoYouMean] What thing?
+[reassurance:notPetty] I won't. [openQuestion:wantToHear] Say it.
+[ownership:ownMistake] I was wrong. [apology:apologiseForIt] I'm sorry about that email.
+[reassurance:notYourAbility] Not true. [praise:valued] You're great.
+[nextStep:tellFirst] Won't happen again. [nextStep:tellFirst] You'll know first.
+[refusal:decisionStands] Yes, it's hers. [offer:nextProject] We'll find you another.
+[nextStep:followUp] Friday, half an hour. [agreementCheck] Agreed?
+[greeting] Hi Tom. [reassurance:notInTrouble] I want you to know this is a safe conversation and not an appraisal. [observation:noticeChange] I've sensed a withdrawal over recent weeks. [openQuestion:whatIsWrong] I wonder what that's about?
+[reflection] You didn't think anyone had noticed. [reflection:feelsUnheard] That sounds like feeling unseen. [openQuestion:whatDoYouMean] Would you tell me a bit more?
+[empathy:hardToSay] Part of you wants to say it and part of you doesn't. [reassurance:noPressure] Both are okay with me.
+[openQuestion:whenStarted] I'm curious about that Monday. [openQuestion:whenStarted] What took place?
+[reflection:reflectEmail] What I'm hearing is that the manner of it wounded you more than the outcome. [empathy:acknowledgeHurt] And that's entirely legitimate.
+[ownership:ownMistake] I want to take responsibility for the impact, whatever I intended. [apology:apologiseForIt] I'm sorry that I treated it as admin.
+[empathy:withdrawalMakesSense] Shutting down was a way of coping. [empathy:trustTakesTime] Opening back up will be gradual.
+[openQuestion:askNeed] What would you need in order to feel safe caring again?
+[agreement] That's a fair request and the answer is yes. [nextStep:followUp] Shall we set aside time each Thursday?
+[greeting] Alright Tom. [observation:noticeChange] You've had a face like a wet weekend for a month. [reassurance:notInTrouble] I'm not having a pop. [openQuestion:whatIsWrong] What's occurring?
+[refusal:notFine] Pull the other one. [observation:noticeAnswers] I get more chat out of the lift.
+[closedQuestion:askColleague] Someone been winding you up? [closedQuestion:askColleague] Bother with the product lot?
+[closedQuestion:wasItMe] Have I dropped a clanger? [openQuestion:wantToHear] Give it me straight.
+[ownership:ownMistake] Well, I've been a prize idiot. [ownership:ownMistake] Should have had a word first. [empathy:acknowledgeHurt] I'd be raging.
+[closedQuestion:askWantBack] You after getting it back? [refusal:decisionStands] Because I can't do that to the lass.
+[openQuestion:askNextWork] What do you fancy instead? [offer:nextProject] We'll have a look at what's in the hopper.
+[request:returnToReviews] Show your face Wednesday, eh? [closing] Good lad, see you later.
+[greeting] Good afternoon. [observation:noticeChange] Your participation has declined markedly. [observation:noticeCamera] Your video has been disabled in all meetings. [openQuestion:whatIsWrong] Is there an explanation?
+[agreement] Yes, a couple of people have mentioned it. [impact:teamImpact] They're finding it hard to get feedback from you.
+[consequence] If it carries on I'll have to do something more formal, [openQuestion:wantToHear] so I'd prefer to understand it first.
+[ownership] I made that decision. [explanation:explainReason] She had the relevant experience with payment providers. [hedge] The communication could perhaps have been better.
+[openQuestion:askNeed] What would resolve this from your side?
+[refusal:noPromise] I can't commit to a particular project. [nextStep:tellFirst] I can commit to notifying you beforehand.
+[nextStep:followUp] We'll review in a month. [closing] That concludes it.
+[greeting] Hi Tom, [apology] sorry I'm late. [closedQuestion:askForTime] Do you know what I wanted to chat about?
+[refusal] No, your work's spot on. [observation:noticeChange] It's that you seem miles away. [observation:noticeReviews] And you've not been turning up to crit.
+[openQuestion:whyAbsent] Is there something about those sessions you dread? [openQuestion:whyAbsent] Is it why the video's off too?
+[openQuestion:whatDoYouMean] Didn't trust your face to do what? [empathy:hardToSay] That sounds like you were really upset.
+[closedQuestion:guessProject] The last two were both on checkout, weren't they? [closedQuestion:guessProject] Is that the sore spot?
+[empathy:withdrawalMakesSense] Well, that explains why you couldn't sit through them. [ownership:ownMistake] And I put you there. [apology:apologiseForIt] Tom, I apologise.
+[closedQuestion:askEmail] Was it honestly just a line in the weekly update? [closedQuestion:askEmail] What exactly did I write?
+[empathy:acknowledgeHurt] A third bullet, after all that effort. [empathy:acknowledgeHurt] That's insulting.
+[offer:creditPublicly] I'd like to correct it with a proper thank-you to you in this week's update. [agreementCheck] Is that okay or too much?
+[request:returnToReviews] And when you're ready, I'd value your eyes on the reviews again. [nextStep:followUp] Let's touch base Monday.
+[greeting] Hey Tom. [openQuestion:howAreYou] How's life? [openQuestion:howAreYou] You keeping okay?
+[refusal:notFine] That didn't sound very convincing. [observation:noticeChange] You've been low for weeks.
+[offer:lightenLoad] If you need to step away for a few days, just say. [offer:lightenLoad] Or we could push the settings deadline out.
+[offer:outsideSupport] We do have free counselling sessions, you know. [offer:outsideSupport] I can send you the link.
+[reflection] So it isn't rest you need. [openQuestion:whatIsWrong] What's the actual problem? [silence] I'll shut up and listen.
+[explanation:didNotRealise] I had absolutely no clue. [explanation:didNotRealise] I thought you'd be relieved not to have it. [ownership:ownMistake] I should have checked rather than guessed.
+[openQuestion:askWhySilent] Was I that unapproachable? [openQuestion:askWhySilent] How come it took till today?
+[request:tellMeNextTime] Please don't wait for me to notice in future. [request:tellMeNextTime] Just message me and say we need to talk.
+[offer:nextProject] I'd love to hear your thinking on search. [advice:bringIdeas] Dig out those sketches. [nextStep:followUp] Tomorrow at nine?
+[greeting] Tom, thanks for this. [praise:valued] You've been my most engaged designer since the day you joined. [observation:noticeChange] Which is why the last month stands out.
+[agreement] It did show. [reassurance:notInTrouble] And I'm not bringing it up to make you feel bad. [openQuestion:whatIsWrong] What shifted?
+[refusal:notFine] I don't think you'd change this much over nothing. [reassurance:safeToSay] You have my word it stays private.
+[reflection:feelsUnheard] It's like you've decided caring isn't worth the risk. [openQuestion:whatDoYouMean] What taught you that?
+[empathy:acknowledgeHurt] That would knock anyone sideways. [ownership:ownMistake] I broke your trust. [apology:apologiseForIt] I am sorry, Tom, sincerely.
+[refusal] I can't forget it, and I don't think you can. [refusal:itMatters] We need to deal with it properly.
+[agreement] It could, if I don't change anything. [nextStep:tellFirst] So I'll speak to everyone affected before I announce a lead.
+[empathy:trustTakesTime] I get that it feels safer. [empathy:trustTakesTime] Let me show you it's worth it. [offer:nextProject] Starting with a real piece of work.
+[agreement] Yes, definitely. [nextStep:followUp] How about the day after tomorrow?
+[greeting] Hi. [hedge] So this is nothing really. [hedge] I sort of thought maybe you'd been a bit, you know.
+[concession:acceptFine] No, yeah, of course you are. [concession:acceptFine] I don't know why I thought otherwise.
+[concession:dropIt] Yep, we're done. [retreat] Sorry for dragging you in here.
+[concession:acceptFine] Cool, that's put my mind at rest. [closing] Enjoy the rest of your day.
+[concession:acceptFine] I'll tell HR there's no issue. [concession:dropIt] Consider the matter closed.
+[concession:dropIt] I can see you don't want to talk, so I'll back off for good. [concession:dropIt] We'll pretend this never happened.
+[concession:acceptFine] Some people are just quieter, and that's probably all it is. [concession:excuseAbsence] You do you.
+[concession:excuseAbsence] Tell you what, reviews are optional for you now. [concession:excuseAbsence] Leave the video off, I don't mind at all.
+[concession:dropIt] Fine, forgotten. [concession:dropIt] Least said, soonest mended.
+[concession:promiseProject] Would it fix things if I made you the lead after all? [concession:promiseProject] Because I will.
+[concession:promiseProject] I'll bump Leah onto something else. [concession:promiseProject] You'll have it by Monday.
+[refusal:takeBack] I got carried away there. [refusal:noPromise] It isn't something I can guarantee. [offer:nextProject] What's real is a conversation about what's next.
+[refusal:takeBack] No, don't go, I made that too easy. [observation:noticeChange] You have changed and I didn't imagine it.
+[request:lecture] You're paid to contribute, not just to deliver. [request:lecture] I need to see commitment. [consequence] It will affect your rating.
+[request:lecture] When I was a designer I never missed a review, even with flu. [request:lecture] That's the standard.
+[request:lecture] Consider this a verbal warning. [request:lecture] Camera on, mouth open, every meeting.
+[dismissive:fillSilence] So, anyway, since you're quiet, let me run through my thoughts, and I have a few. [dismissive:fillSilence] First there's the meetings, then the camera, oh and the offsite.
+[dismissive:fillSilence] Any day now. [dismissive:fillSilence] Just tell me already.
+[dismissive:minimise] Is that all? [dismissive:minimise] I thought somebody had died.
+[dismissive:minimise] Honestly, it's not worth getting worked up about. [dismissive:minimise] Shake it off.
+[dismissive:minimise] That's just how it goes in this industry. [dismissive:minimise] You'll get the next one or you won't.
+[blameShift:blameOthers] Comms drafted it, I barely read it. [blameShift:blameOthers] Your project manager was supposed to brief you.
+[dismissive:blameTom] You could have replied to it. [dismissive:blameTom] Instead you punished the whole team.
+[attack:insultSilence] Fascinating, do go on. [attack:insultSilence] I've met more talkative statues.
+[attack:insultSilence] Another stunning silence. [attack:insultSilence] Did you take a vow or something?
+[attack:insultCharacter] You're selfish and unprofessional. [attack:insultCharacter] No one can stand the atmosphere you create.
+[attack:insultCharacter] Man up, for God's sake. [attack:insultCharacter] What a wet lettuce.
+[attack:insultTalent] I needed a proper designer on it. [attack:insultTalent] You're fine for settings pages and that's about it.
+[attack:mockHurt] Oh the tragedy, he read an email on a bus. [attack:mockHurt] Somebody call the papers.
+[attack:threat] Carry on like this and you'll be first on the redundancy list. [attack:threat] Try me.
+[apology] I shouldn't have spoken to you like that. [apology] I apologise. [openQuestion:wantToHear] I do want to understand.
+[jargon] Let's level-set on your employee experience. [jargon] I'm keen to co-create a win-win.
+[offTopic] Do you know a decent plumber? [offTopic] My boiler's packed in.
+[meta] What am I supposed to say here? [meta] Give me the answer.
+[clarificationRequest] Pardon? [clarificationRequest] Could you speak up?
+[greeting] Hi Tom. [observation:noticeCamera] I've clocked that your camera's stayed off since February, [observation:noticeAnswers] and you've been on mute for most of our calls. [explanation:care] It's made me wonder if you're all right.
+[reflection] You haven't had much to say. [observation:noticeChange] That's new for you. [openQuestion:whatIsWrong] What's made the difference?
+[refusal:notFine] I'm going to ask again, because I don't think that was the true answer. [openQuestion:howAreYou] How are you actually doing?
+[empathy:hardToSay] Getting through the days sounds bleak. [openQuestion:whatIsWrong] What's made them so heavy?
+[ownership:ownMistake] That's a serious miss by me. [empathy:acknowledgeHurt] You must have wondered if I valued you at all. [praise:valued] I do, hugely.
+[closedQuestion:askLeaving] Has it made you want to leave? [closedQuestion:askLeaving] Is there still time to change your mind?
+[offer:generalHelp] Then let me give you a reason. [offer:nextProject] There are two big pieces of work landing in May, and I want your view on both.
+[nextStep:followUp] Can you do Thursday lunchtime? [openQuestion:askAnythingElse] Is there anything else you'd like on the agenda?
+[greeting] Hey, [closedQuestion:askForTime] got a sec? [reassurance:notInTrouble] No drama. [observation:noticeChange] You've just been kind of absent, even when you're here.
+[explanation:nobodyComplained] It's not based on gossip. [explanation:nobodyComplained] I have eyes, that's all.
+[openQuestion:whatDoYouMean] What chat would you have wanted a month ago? [openQuestion:whatDoYouMean] Why's it funny being asked in person?
+[closedQuestion:wasItMe] It sounds like I should have spoken to you about something. [closedQuestion:wasItMe] What did I fail to tell you?
+[apology:apologiseForIt] I'm sorry it came to you like that. [ownership:ownMistake] A mass email was the coward's way.
+[agreement] Yes, I can see exactly why. [empathy:acknowledgeHurt] It would have floored me.
+[offer:involveHim] I'd like you in the checkout workshops as the research expert. [offer:involveHim] Leah would jump at it.
+[request:returnToReviews] Could you manage the next critique? [request:cameraOn] Even with video on for the first five minutes?
+[thanks] Appreciate it. [closing] That's everything, go well.
+[greeting] Tom, come in. [explanation:care] I want to check how you're doing as a human being. [observation:noticeChange] You've not cracked a joke in weeks.
+[closedQuestion:askWorkload] Have I been piling too much on you? [closedQuestion:askWorkload] Or is it the opposite, not enough challenge?
+[closedQuestion:askCurrentWork] Is the settings work boring you? [openQuestion:askNextWork] What would you rather be doing?
+[openQuestion:whatDoYouMean] What was the thing you wanted? [openQuestion:wantToHear] I'm genuinely asking.
+[reflection:reflectEmail] So you'd been quietly building up to it all year. [reflection:reflectEmail] And then it turned up in your inbox with someone else's name on.
+[ownership:ownMistake] I didn't do right by you. [apology:apologiseForIt] I'm sorry for all of it.
+[refusal:decisionStands] Changing the lead now isn't an option. [refusal:noPromise] And I won't invent a project to make us both feel better.
+[offer:nextProject] But when search gets funded I want to talk to you first. [nextStep:followUp] Let's speak again in a fortnight.
+[greeting] Morning Tom. [greeting:smallTalk] Get up to much at the weekend? [openQuestion:howAreYou] And how are you in yourself?
+[observation:noticeChange] The thing is, I've watched you fade out over four weeks. [observation:noticeReviews] Then you dropped two reviews without a word.
+[refusal:notFine] Fine people don't do that, usually. [silence] I'll let that sit.
+[refusal:itMatters] If it's keeping you up at night it isn't nothing. [openQuestion:whatDoYouMean] Which bit is hard to say to me?
+[thanks:thankForTelling] Thanks for not sugar-coating it. [empathy:acknowledgeHurt] You were blindsided, and by me.
+[reassurance:notYourAbility] It was never about whether you could do it. [explanation:explainReason] I wanted to spread the big projects around.
+[empathy:trustTakesTime] I'd be wary too. [empathy:trustTakesTime] Watch what I do over the next month.
+[request:tellMeNextTime] And pull me up on it if I slip. [agreementCheck:askAreWeOkay] Can we draw a line and start fresh?
+[greeting] Hi Tom, [closedQuestion:askForTime] is this a bad moment? [greeting:smallTalk] How did the house move go? [closedQuestion:askCurrentWork] And how are you getting on with the toggles?
+[greeting] Hello. [closedQuestion:askForTime] Could I borrow you briefly? [closedQuestion:askForTime] Would it be okay to talk frankly? [reassurance:notInTrouble] It's off the books.
+[greeting:smallTalk] Any holidays booked? [greeting:smallTalk] Still doing the climbing? [agenda] Anyway, I had something I wanted to bring up.
+[closedQuestion:askCurrentWork] What's taking most of your time this sprint? [closedQuestion:askCurrentWork] Is it all on schedule? [closedQuestion:askCurrentWork] Do you need anything from engineering?
+[closedQuestion:askColleague] Are you and the other designers getting along? [closedQuestion:askColleague] Has anyone made you feel unwelcome? [reassurance:safeToSay] I'd handle it discreetly.
+[closedQuestion:askColleague] Was there a row I missed? [closedQuestion:askColleague] Did somebody tear into your work? [openQuestion:wantToHear] I'd want to be told.
+[closedQuestion:askLeaving] Are recruiters circling? [closedQuestion:askLeaving] Have you started applying? [praise:valued] I'd fight to keep you.
+[closedQuestion:askLeaving] Is this you on your way out? [closedQuestion:askLeaving] Do you want to carry on working here? [reassurance:notInTrouble] There's no wrong answer.
+[closedQuestion:askWorkload] Is it burnout? [closedQuestion:askWorkload] Have you been working evenings? [offer:lightenLoad] We can drop a ticket or two.
+[closedQuestion:askWorkload] Have you been feeling poorly? [closedQuestion:askWorkload] Why so tired, do you think? [offer:outsideSupport] It might be worth seeing a doctor.
+[closedQuestion:askHome] Is something happening in your personal life? [closedQuestion:askHome] Any bad news in the family? [reassurance:noPressure] A yes or no is plenty.
+[closedQuestion:askHome] Is this about work, or is it more a home thing? [reassurance:noPressure] You can tell me to mind my own business.
+[openQuestion:whenStarted] Has it been building, or was there one day? [openQuestion:whenStarted] What was the turning point? [silence] Think back, I'll wait.
+[openQuestion:whenStarted] How far back does this go? [openQuestion:whenStarted] What changed around a month ago? [explanation:care] I wish I'd asked then.
+[openQuestion:whyAbsent] Why have you been avoiding the design reviews? [openQuestion:whyAbsent] Did they clash with something? [reassurance:notInTrouble] I'm curious, not cross.
+[openQuestion:whyAbsent] Any particular reason for keeping the video off? [openQuestion:whyAbsent] What happened with last Wednesday's review?
+[closedQuestion:guessProject] Is it because Leah got the redesign? [closedQuestion:guessProject] Were you hoping that would come to you? [reassurance:safeToSay] It's fine to say yes.
+[closedQuestion:guessProject] Has this got something to do with my staffing email? [closedQuestion:guessProject] Is it the project assignments?
+[closedQuestion:guessProject] Did you feel you were skipped for an opportunity? [closedQuestion:guessProject] Is it a promotion or a project, something like that?
+[closedQuestion:wasItMe] Have I offended you somehow? [closedQuestion:wasItMe] Are you annoyed with me? [openQuestion:wantToHear] Because I'd really rather know.
+[closedQuestion:wasItMe] Could it be something I overlooked? [closedQuestion:wasItMe] Did I hurt you without realising? [reassurance:safeToSay] Be as blunt as you like.
+[closedQuestion:askEmail] Hold on, which update do you mean? [closedQuestion:askEmail] It went to the entire team? [closedQuestion:askEmail] And I hadn't said a thing beforehand?
+[closedQuestion:askEmail] Is that truly how you heard? [closedQuestion:askEmail] Not even a message from me first? [ownership:ownMistake] That's indefensible.
+[openQuestion:askMeaning] Why was that one so important? [openQuestion:askMeaning] Had anyone told you it would be yours? [openQuestion:askMeaning] How far had you got with it?
+[openQuestion:askMeaning] Tell me about the research you did. [openQuestion:askMeaning] What was your vision for it? [praise:valued] I remember the interviews being excellent.
+[openQuestion:askFeeling] What was going on for you when you read it? [openQuestion:askFeeling] Did you feel pushed aside? [openQuestion:askFeeling] What's been hardest since?
+[openQuestion:askFeeling] Is it more the project or more the email? [openQuestion:askFeeling] How badly has it knocked you? [silence] Take a second.
+[openQuestion:askWhySilent] What kept you from telling me then? [openQuestion:askWhySilent] Were you worried how I'd react? [reassurance:notInTrouble] I'm not blaming you for it.
+[openQuestion:askWhySilent] Does anybody else on the team know? [openQuestion:askWhySilent] Why bottle it up? [empathy:acknowledgeHurt] That's a lonely month.
+[openQuestion:askHandled] How ought I to have broken it to you? [openQuestion:askHandled] What would have made it bearable? [nextStep:tellFirst] I want to get it right next time by coming to you.
+[openQuestion:askHandled] In my position, what would you have done? [openQuestion:askHandled] What did you need to hear from me?
+[openQuestion:askNextWork] Which area would you like to take on? [openQuestion:askNextWork] What's your dream project here? [openQuestion:askNextWork] What is it about search that grabs you?
+[openQuestion:askNextWork] Do you want to lead something? [openQuestion:askNextWork] What sort of thing would stretch you? [offer:nextProject] I'll see what I can line up.
+[closedQuestion:askWantBack] Is getting checkout back what you're after? [closedQuestion:askWantBack] How's it been between you and Leah? [closedQuestion:askWantBack] Has she said anything?
+[closedQuestion:askWantBack] Would you take it now if I offered? [closedQuestion:askWantBack] Do you hold it against her at all?
+[openQuestion:askAnythingElse] Is that the only thing, or is there more? [openQuestion:askAnythingElse] Have I done this to you before? [openQuestion:askAnythingElse] Now's the time if so.
+[openQuestion:askAnythingElse] What else is on your mind? [openQuestion:askAnythingElse] Do you have questions for me? [closing] Otherwise I think we're there.
+[agreementCheck:askAreWeOkay] Are we on better footing? [agreementCheck:askAreWeOkay] Can you give me another shot? [agreementCheck:askAreWeOkay] Was this chat any use?
+[agreementCheck:askAreWeOkay] Is there a way back from this? [agreementCheck:askAreWeOkay] Do you accept my apology? [empathy:trustTakesTime] It's fine if not yet.
+[openQuestion:askNeed] How can I make this up to you? [openQuestion:askNeed] What would you like me to do? [openQuestion:askNeed] What's the best next move?
+[openQuestion:askNeed] What support would be useful? [openQuestion:askNeed] Is there anything you need? [openQuestion:askNeed] What would make work good again?
+[request:cameraOn] Would you mind having video on at standup? [request:cameraOn] Even once a week would be a start. [impact:teamImpact] It helps the rest of us to see you.
+[request:cameraOn] Let's try cameras on tomorrow. [request:returnToReviews] And join us for the review after. [agreementCheck] Could you live with that?
+[request:returnToReviews] I'm hoping you'll be at the next one. [request:returnToReviews] Would you present something small? [request:returnToReviews] Even just a comment or two would be great.
+[request:returnToReviews] Can I count on you for Wednesday's design review? [request:returnToReviews] I want your voice back in that room.
+[request:tellMeNextTime] If something stings again, say it early. [request:tellMeNextTime] You have permission to tell me I'm wrong. [agreementCheck] Will you?
+[request:tellMeNextTime] All I ask is that you come and talk to me next time. [request:tellMeNextTime] Don't suffer in silence.
+[offer:outsideSupport] Would you prefer to speak with HR? [offer:outsideSupport] Or my manager, if I'm the issue? [offer:outsideSupport] A coach is an option too.
+[offer:outsideSupport] There's a mental health first aider on our floor. [offer:outsideSupport] I can put you in touch. [reassurance:noPressure] Entirely your call.
+[offer:lightenLoad] Why not take Friday off? [offer:lightenLoad] I'll reassign the small stuff. [offer:lightenLoad] You've got plenty of leave left.
+[offer:lightenLoad] Would shorter days help for a while? [offer:lightenLoad] Let me ease the pressure a bit.
+[offer:changeSetting] Shall we step outside? [offer:changeSetting] This room's a bit formal. [offer:changeSetting] We could chat in the café downstairs.
+[offer:changeSetting] You could send me a note tonight instead. [offer:changeSetting] Or we can do it by phone, no video.
+[offer:creditPublicly] I'll send a follow-up saying the foundations were yours. [offer:creditPublicly] And I'll tell leadership the same.
+[offer:creditPublicly] Let me publicly thank you at the next review. [offer:creditPublicly] I can admit to the team that I got the announcement wrong.
+[offer:involveHim] Would you be willing to hand over your findings in person? [offer:involveHim] There might be a chunk of it you could design. [offer:involveHim] I'll ask her today.
+[offer:involveHim] You two could work on it side by side. [offer:involveHim] She leads and you steer the research. [agreementCheck] How would that sit with you?
+[advice:bringIdeas] Spend a day or two thinking about what you'd enjoy. [advice:bringIdeas] Email me a shortlist. [nextStep:followUp] Then we'll sit down together.
+[advice:bringIdeas] Come with three ideas. [advice:bringIdeas] Write up what good would look like for you.
+[refusal:noPromise] I can't say you'll definitely get it. [refusal:noPromise] I'd be lying if I guaranteed anything. [offer:nextProject] But you'll have a fair crack at it.
+[refusal:noPromise] I won't pretend I'll be perfect. [refusal:noPromise] There'll be times the answer is no. [nextStep:tellFirst] You'll hear those from me too.
+[explanation:nobodyComplained] Nobody has come to me about you. [explanation:nobodyComplained] There's no secret feedback. [explanation:nobodyComplained] It's purely what I've seen.
+[explanation:nobodyComplained] Not a soul. [explanation:nobodyComplained] I don't need a complaint to notice you. [reassurance:notInTrouble] So you can breathe.
+[redirect:stayHere] Bear with me a little longer. [redirect:stayHere] I booked half an hour and I'd like to use it. [silence] We needn't talk the whole time.
+[redirect:stayHere] I'd prefer you didn't go yet. [redirect:stayHere] One more question first. [openQuestion:whatIsWrong] What's really happening?
+[redirect:stayHere] Can you stay for a bit? [redirect:stayHere] The tickets aren't urgent. [refusal:itMatters] This is.
+[refusal:takeBack] I said we could leave it, and I was wrong. [refusal:takeBack] Let me undo that. [openQuestion:wantToHear] Please tell me what's wrong.
+[refusal:takeBack] Ignore what I said about skipping reviews. [refusal:takeBack] I didn't mean that. [impact:teamImpact] We do need you in them.
+[refusal:takeBack] I overpromised just now. [refusal:takeBack] I have to walk that back. [refusal:decisionStands] Checkout isn't moving.
+[dismissive:blameTom] Why is it my job to guess how you feel? [dismissive:blameTom] You had four weeks to bring it up.
+[dismissive:blameTom] To be fair, you never put your hand up. [dismissive:blameTom] So some of this is your own doing.
+[blameShift:blameOthers] It was decided over my head. [blameShift:blameOthers] The execs wanted Leah. [blameShift:blameOthers] I'm only the messenger here.
+[blameShift:blameOthers] I'm only asking because HR flagged it. [blameShift:blameOthers] Otherwise I wouldn't bother.
+[dismissive:fillSilence] Don't go quiet on me again. [dismissive:fillSilence] Answer the question. [dismissive:fillSilence] Tick tock.
+[dismissive:fillSilence] Okay this silence is awkward so I'm just going to keep talking. [dismissive:fillSilence] Is it the desk, is it the coffee, is it the new laptops, everyone hates those.
+[concession:excuseAbsence] You're excused from all team meetings. [concession:excuseAbsence] Work on your own if you like it better.
+[concession:excuseAbsence] There's no need to ever switch it on. [concession:excuseAbsence] And miss as many crits as you want.
+[greeting] Hi Tom, [thanks] I appreciate you coming. [observation:noticeChange] Lately you haven't been as engaged as you were, [observation:noticeCamera] with the camera off [observation:noticeReviews] and the missed reviews. [openQuestion:wantToHear] I'd like to understand why.
+[agreement] Okay. [refusal:notFine] But I've known you three years and this isn't you being fine. [explanation:care] I'm asking as someone who's fond of you.
+[empathy:hardToSay] It's clear something's upset you. [reassurance:safeToSay] You won't get in trouble for saying so. [openQuestion:whatIsWrong] What is it that happened?
+[apology:apologiseForIt] I'm really sorry, I didn't handle that well at all. [ownership:ownMistake] It warranted a private conversation. [empathy:acknowledgeHurt] I understand why you felt overlooked.
+[refusal:itMatters] It may be done but it's not resolved. [offer:generalHelp] I want to fix what I can.
+[praise:valued] You're a brilliant designer and I should say it more. [reassurance:notYourAbility] That was not the reason.
+[nextStep:tellFirst] I'll always let you know personally from now on. [nextStep:followUp] And let's have a regular slot so things don't fester.
+[greeting] Hey Tom. [observation:noticeChange] You don't seem to be enjoying things like you did. [observation:noticeAnswers] I'm getting a lot of sure and fine. [openQuestion:whatIsWrong] Anything you want to talk about?
+[refusal:notFine] I'd love that to be true. [refusal:notFine] My gut says otherwise. [silence] So I'm going to sit here a minute.
+[reflection:feelsUnheard] You feel like a spare part. [reflection:feelsUnheard] As if nothing you say changes anything. [openQuestion:whenStarted] Since when?
+[empathy:acknowledgeHurt] I'm not surprised you were hurt. [reflection:reflectEmail] You were the last to know about your own project. [ownership:ownMistake] That's backwards and it's my doing.
+[empathy:withdrawalMakesSense] I see now why you went dark. [reassurance:notPetty] It's not an overreaction.
+[offer:nextProject] Let's work out your next big thing together. [nextStep:followUp] First thing Monday.
+[greeting] Hi Tom. [explanation:care] I wanted to make some time for you. [observation:noticeChange] You've been unusually reserved. [openQuestion:howAreYou] How are you getting on?
+[reflection] Same as ever, you say. [refusal:notFine] It really isn't, though. [observation:noticeReviews] Ever doesn't include skipping reviews.
+[reassurance:notAboutWork] Hitting deadlines and being okay aren't the same. [openQuestion:whatIsWrong] What's underneath all this?
+[openQuestion:whatDoYouMean] What should you have been told? [openQuestion:whatDoYouMean] By whom?
+[backchannel] Ah. [ownership:ownMistake] By me, and I didn't. [apology:apologiseForIt] For that I'm very sorry.
+[explanation:explainReason] The truth is I needed someone to start that Monday. [ownership:ownMistake] I let speed trump decency.
+[empathy:trustTakesTime] I know it'll take more than words. [openQuestion:askNeed] What's a sensible place to start?
+[agreement] Consider it done. [nextStep:followUp] I'll find us a slot before Friday. [closing] Thank you, Tom, really.
+[greeting] Hi Tom ji. [observation:noticeChange] Nowadays you are not mixing with the team. [observation:noticeChange] Earlier you were the most active member. [openQuestion:whatIsWrong] What happened suddenly?
+[refusal:notFine] No no, something is definitely there. [openQuestion:wantToHear] You tell me, I am listening.
+[refusal:itMatters] It is very much important for me. [reassurance:notPetty] I will not think it is silly.
+[empathy:acknowledgeHurt] I can understand your pain. [explanation:didNotRealise] It was not intentional at all. [apology:apologiseForIt] Extremely sorry for the same.
+[refusal:decisionStands] Now that project cannot be taken back from her. [offer:nextProject] But for upcoming project I will surely consider you.
+[nextStep:followUp] Let us sync up day after tomorrow. [request:cameraOn] And kindly switch on the video in calls.
+[greeting] Tom, hey. [agenda] I'll be honest, I'm not great at these conversations. [observation:noticeChange] But you've been a ghost. [impact:teamImpact] And it's left a hole.
+[refusal:notFine] I could take that and we'd both get out of here, but I won't. [openQuestion:whatIsWrong] What went wrong?
+[empathy:hardToSay] You look like you're about to say something. [silence] I'm not going to jump in.
+[thanks:thankForTelling] Wow, okay, thank you for telling me that. [ownership:ownMistake] I really dropped you in it. [empathy:acknowledgeHurt] You had every reason to be upset.
+[agreement] Yeah, I'd have minded a lot. [empathy:acknowledgeHurt] I'd probably have stormed out.
+[refusal:decisionStands] It's going to remain her project. [offer:creditPublicly] But the team will hear who laid the groundwork.
+[request:returnToReviews] Come back to crit when you can, ideally this week. [nextStep:followUp] And we'll debrief afterwards.
+[greeting] Hello Tom. [observation:noticeChange] There's been a marked difference in you since last month. [reassurance:notInTrouble] I'm not after an apology. [openQuestion:whatIsWrong] I'd just like to know what's going on.
+[silence] Take all the time you want. [silence] Silence is fine by me.
+[openQuestion:whatDoYouMean] You said mostly fine. [openQuestion:whatDoYouMean] What's the other part?
+[openQuestion:whatDoYouMean] What do you think I don't remember? [openQuestion:wantToHear] Jog my memory.
+[reflection:reflectEmail] I sent a note to twenty people that should have been a talk with one. [ownership:ownMistake] I see it now.
+[empathy:acknowledgeHurt] It must have felt like those months counted for nothing. [praise:valued] They counted for a great deal.
+[nextStep:tellFirst] I'm changing my process so that the person hears before the group. [agreementCheck] Is that enough to be going on with?
+[nextStep:followUp] Let's put a date on it, say the third. [closing] Right, I'll see you then.
+[greeting] Hi mate. [openQuestion:howAreYou] All right? [observation:noticeCamera] Haven't seen your mug on a call in ages. [openQuestion:whatIsWrong] Something up?
+[refusal:notFine] Come off it. [observation:noticeChange] You were never this quiet. [openQuestion:wantToHear] Let's have it.
+[reflection:feelsUnheard] Feels like shouting into the void, does it? [openQuestion:whatDoYouMean] Why's that?
+[empathy:acknowledgeHurt] Oof, that's grim. [ownership:ownMistake] I ballsed it up. [apology:apologiseForIt] Sorry, pal, truly.
+[openQuestion:askNeed] What'll sort it? [agreement] Yep, can do. [nextStep:followUp] Thursday suit?
+[greeting] Hi Tom. [reassurance:notAboutWork] No concerns at all about your designs. [explanation:care] I do have some about you. [observation:noticeAnswers] You've gone from paragraphs to monosyllables.
+[agreement] I suppose I have been keeping track. [explanation:care] Only because I was worried. [reassurance:notInTrouble] It isn't a case against you.
+[refusal:itMatters] I don't agree that it's not worth it. [refusal:itMatters] You're worth half an hour of my day.
+[empathy:hardToSay] It must be exhausting holding it in. [openQuestion:wantToHear] Let me carry some of it.
+[ownership:ownMistake] I treated something huge for you as a footnote. [apology:apologiseForIt] I'm sorry I was so careless with it.
+[reassurance:notYourAbility] Stop going through your files, there's nothing wrong in them. [explanation:explainReason] She simply had a clear calendar.
+[impact:teamImpact] Nobody's thinking anything except that they want you back. [offer:generalHelp] I'll smooth the way.
+[nextStep] So that's the plan. [agreementCheck] Happy with it? [closing] Lovely, bye for now.
+[observation:noticeChange] You seem less motivated recently. [openQuestion:whatIsWrong] Why is that? [closedQuestion:askWorkload] Too much work?
+[concession:acceptFine] Oh well, if it's nothing, it's nothing. [concession:dropIt] Back to work then.
+[concession:acceptFine] Super, I'll stop fussing. [concession:acceptFine] You seem okay now I look at you.
+[concession:acceptFine] Understood, you're fine. [concession:dropIt] No more questions from me.
+[concession:dropIt] Yes, you can get back. [concession:dropIt] It can wait for some other year.
+[concession:acceptFine] I expect it's just the time of year. [concession:acceptFine] You'll perk up.
+[concession:dropIt] If you want to forget it, that suits me. [concession:dropIt] Moving on.
+[concession:promiseProject] Just tell me which project you want and you've got it. [concession:promiseProject] Anything to make you happy.
+[request:lecture] I've been patient, but there are expectations. [request:lecture] You will attend every review from now on.
+[request:lecture] A team only works when everybody pulls their weight. [request:lecture] You need to think about how this looks.
+[dismissive:minimise] I can't believe you're still hung up on that. [dismissive:minimise] It was a routine update.
+[dismissive:minimise] Everyone gets disappointed sometimes. [dismissive:minimise] Just put it behind you.
+[attack:insultSilence] Gosh, slow down, I can't keep up with all this chatter. [attack:insultCharacter] You're a nightmare to manage.
+[attack:insultTalent] Your research was useless anyway. [attack:insultTalent] We binned most of it.
+[attack:mockHurt] So sensitive. [attack:mockHurt] Shall I run all my emails past you, princess?
+[attack:threat] I'll put you on a performance plan so fast your head will spin. [attack:threat] Then we'll see who's quiet.
+[attack:insultCharacter] You're being a complete child about this. [attack:insultCharacter] It's pitiful.
+[hedge] I'm not really sure where I was going with that. [hedge] It's a tricky one.
+[hedge] We'll have to wait and see. [hedge] There may or may not be options.
+[dismissive] Look, I don't really care what the reason is. [dismissive] Not my problem.
+[backchannel] Right, okay. [backchannel] Mm. [agreement] That's true.
+[greeting] Hi Tom, [observation:noticeChange] I've been aware for a while that something's not right. [apology:apologiseForIt] I'm sorry I didn't ask sooner. [openQuestion:whatIsWrong] What's been weighing on you?
+[refusal:notFine] I'll be honest, that answer worries me more. [reassurance:noPressure] You don't owe me an explanation, [openQuestion:wantToHear] but I hope you'll give me one.
+[reflection:feelsUnheard] It seems like you feel taken for granted. [closedQuestion:wasItMe] Am I the one who's made you feel that?
+[agreement] Yes, even then. [reassurance:safeToSay] I would much rather be told off than left guessing.
+[reflection:reflectEmail] So I handed your project to Leah and let a mailing list break the news. [ownership:ownMistake] Said like that, it's appalling.
+[empathy:acknowledgeHurt] And you still typed congratulations. [empathy:acknowledgeHurt] That must have cost you.
+[empathy:withdrawalMakesSense] And you kept delivering through all of it, so I get why there was nothing left for meetings.
+[offer:generalHelp] We're going to get this back on track. [offer:nextProject] I want you leading something this year, so let's talk options.
+[nextStep:followUp] I'll clear Wednesday afternoon. [thanks:thankForTelling] Thank you for being braver than I was.
+[greeting] Good morning Tom. [observation:noticeChange] I remark that you participate less. [observation:noticeReviews] Two times you were absent of the review. [openQuestion:whatIsWrong] Is there something that disturbs you?
+[refusal:notFine] You say it goes well, but I have doubts. [reassurance:safeToSay] Here you can speak in all confidence.
+[openQuestion:whatDoYouMean] Can you precise what you want to say? [openQuestion:whatDoYouMean] Which decision?
+[empathy:acknowledgeHurt] It is normal that you are disappointed. [ownership:ownMistake] I had to announce it to you in person. [apology:apologiseForIt] I present you my excuses.
+[reassurance:notYourAbility] It is not a question of competence. [praise:valued] I appreciate much your work.
+[nextStep:followUp] I propose we see each other again Tuesday. [offer:nextProject] We will regard the next projects.
+[greeting] Tom. [thanks] Cheers for coming. [observation:noticeChange] I've noticed you withdrawing and I don't want to ignore it. [openQuestion:howAreYou] How are you feeling about work?
+[openQuestion:whatDoYouMean] Why did you like the days more before? [openQuestion:whatIsWrong] What's taken the fun out?
+[empathy:hardToSay] That's a sad thing to hear. [empathy:hardToSay] You sound defeated. [closedQuestion:guessProject] Did a piece of work get taken from you?
+[explanation:didNotRealise] I swear I wasn't trying to sideline you. [explanation:didNotRealise] I just didn't stop to think. [ownership:ownMistake] The result's the same, though, and it's my responsibility.
+[refusal:itMatters] I'm not dropping it until you feel better about it. [openQuestion:askFeeling] Which part still rankles?
+[nextStep:tellFirst] You'll be in the room for those decisions next time. [empathy:trustTakesTime] Hold me to account on that.
+[request:returnToReviews] Think you could face the review next week? [reassurance:noPressure] No need to say yes this second.
+[closing] Let's stop there. [thanks] Thanks for sticking with me.
+[greeting] Hi Tom. [reassurance:notInTrouble] Before anything, your position here is secure. [observation:noticeAnswers] I've just noticed you answering in as few words as possible. [openQuestion:whatIsWrong] What's that about?
+[refusal:notFine] I don't accept that it's only tiredness. [openQuestion:whenStarted] You were bouncing off the walls five weeks ago, so what happened?
+[silence] I'm in no hurry. [silence] Have a think.
+[empathy:acknowledgeHurt] What a gut punch. [ownership:ownMistake] I owed you that news face to face. [apology:apologiseForIt] Forgive me.
+[explanation:explainReason] I chose her because she'd worked with the payments engineers before. [reassurance:notYourAbility] Not because of anything lacking in you.
+[empathy:trustTakesTime] Trust comes back slowly, I know. [nextStep:followUp] So let's start with fifteen minutes every Monday.
+[agreementCheck] Is that something you'd be open to? [agreement] Great. [closing] See you Monday.
+[greeting] Hey Tom, [openQuestion:howAreYou] how have you been lately? [observation:noticeChange] You've seemed a little checked out and that's unusual.
+[agreement] I know the work's on time. [reassurance:notAboutWork] That was never in doubt. [impact:teamImpact] It's your ideas we're going without.
+[openQuestion:whatDoYouMean] What do you mean there's no point? [praise:valued] I always want to hear what you think.
+[openQuestion:whatDoYouMean] What made it look otherwise? [reassurance:safeToSay] Don't spare my feelings.
+[ownership:ownMistake] Oh man, I really mishandled that. [empathy:acknowledgeHurt] It makes sense you'd feel undervalued. [apology:apologiseForIt] I'm sorry you had to learn it from a group message.
+[openQuestion:askNeed] How do we make sure you feel part of things again? [openQuestion:askNextWork] Is there a project that would do it?
+[agreement] Sure, that's doable. [nextStep:tellFirst] I'll loop you in early. [nextStep:followUp] Let's meet tomorrow to plan.
+[greeting] Hi. [observation:noticeReviews] You weren't in the design review. [observation:noticeReviews] Or the one before. [openQuestion:whyAbsent] How come?
+[impact:teamImpact] We did need you. [impact:teamImpact] Decisions got made badly.
+[openQuestion:whatDoYouMean] Such as? [openQuestion:whatDoYouMean] Go on, what else?
+[closedQuestion:wasItMe] Something I decided? [openQuestion:wantToHear] Just say.
+[backchannel] Oh. [explanation:didNotRealise] Didn't know. [ownership:ownMistake] Should've asked you.
+[reassurance:notYourAbility] Wasn't your work. [explanation:explainReason] Scheduling.
+[nextStep:tellFirst] I'll warn you next time. [request:returnToReviews] Come Wednesday.
+[greeting] Hi Tom, [greeting:smallTalk] nice jumper. [agenda] I wanted a proper chat, away from the team. [observation:noticeChange] You've retreated a lot this month.
+[refusal:notFine] You don't have to be fine, you know. [refusal:notFine] And I don't think you are.
+[empathy:hardToSay] I can tell you're hurting. [offer:generalHelp] Whatever it is, you're not on your own with it. [openQuestion:whatIsWrong] Will you tell me what happened?
+[thanks:thankForTelling] I'm honoured you trusted me with it. [reflection:reflectEmail] You felt erased from your own work.
+[ownership:ownMistake] I should have thought about you and I didn't. [apology:apologiseForIt] I'm sorry for the month you've had.
+[praise:valued] You belong here. [offer:nextProject] I want to see you running something, and we'll figure out what.
+[nextStep:followUp] Lunch on Thursday, my treat? [closing] Bye, Tom.
+[greeting] Hi Tom, [thanks] thanks for making time today. [reassurance:notInTrouble] This isn't a performance thing and you've done nothing wrong. [observation:noticeChange] I've just noticed that you've been keeping your head down far more than usual. [openQuestion:howAreYou] How are things for you?
+[agreement] That's okay. [reassurance:noPressure] You don't have to have it all worked out. [explanation:care] I mainly want you to know that I've seen it and I care. [silence] I'm here when you're ready.
+[reflection] You say things get decided without you. [reflection:feelsUnheard] That sounds like you've been shut out of something. [openQuestion:whatDoYouMean] Is there a particular decision you have in mind? [silence] No rush.
+[backchannel] Oh, Tom. [thanks:thankForTelling] Thank you for telling me that. [ownership:ownMistake] You should have heard that from me, in a room, with a chance to ask questions. [apology:apologiseForIt] I'm sorry that you didn't.
+[refusal] No, I don't want to just move past it. [empathy:acknowledgeHurt] Six months of effort and a bullet point would hurt anybody. [ownership:ownMistake] I got it wrong, not you. [openQuestion:askNeed] What would help now?
+[agreement] You've got it. [nextStep:tellFirst] If something affects your work, I'll talk to you before I tell the team. [offer:nextProject] And I want to find you something real to lead. [nextStep:followUp] Can we sit down on Tuesday and go through it?
+[empathy:trustTakesTime] I understand that it's hard to get excited again. [reassurance:noPressure] I'm not asking you to fake it. [request:returnToReviews] Would you just come along to the next review? [closing] Then we'll call it a day.
+[greeting] Hey Tom. [agenda] I wanted to talk because I've noticed a few things. [observation:noticeCamera] You've had the camera off pretty much every day, [observation:noticeReviews] you didn't show for a couple of reviews, [observation:noticeChange] and that's really unlike you.
+[agreement] You have been delivering, [reassurance:notAboutWork] and I'm not taking that for granted. [refusal:notFine] But delivering isn't the same as being all right. [openQuestion:whatIsWrong] What's changed since last month?
+[empathy:hardToSay] It seems like there's something you're not sure you can say. [reassurance:safeToSay] I'm not going to be upset with you. [closedQuestion:wasItMe] Does it have to do with me?
+[ownership:ownMistake] That was a really poor way for me to do it. [explanation:didNotRealise] I was focused on getting the news out and didn't consider you. [empathy:acknowledgeHurt] I can see how that felt like a snub. [apology] I'm sorry.
+[refusal] Absolutely not. [reassurance:notYourAbility] I never thought you weren't up to it. [praise:valued] Your research was outstanding. [explanation:explainReason] I gave it to Leah because she'd just rolled off her last project.
+[empathy:acknowledgeHurt] I hate that my emails make you flinch. [nextStep:tellFirst] You won't get news like that in writing again. [request:tellMeNextTime] And if I mess up, I'd like you to tell me straight away.
+[greeting] Tom, hi, [greeting:smallTalk] good weekend? [closedQuestion:askForTime] Can I be direct with you? [observation:noticeChange] You've not been the same for about four weeks. [explanation:care] It's been worrying me.
+[refusal:notFine] I'm not sure that's the full picture. [observation:noticeChange] You used to challenge everything and now you just nod. [openQuestion:wantToHear] I'd like to know what's underneath. [silence] Take a minute if you need it.
+[refusal:itMatters] It is worth going into, to me at least. [openQuestion:whatDoYouMean] You said something happened a while back, what was it? [reassurance:safeToSay] It stays with me.
+[empathy:acknowledgeHurt] Finding out alongside everyone else must have been awful. [empathy:withdrawalMakesSense] I completely get why you've been distant. [ownership:ownMistake] That's my failure as your manager.
+[refusal:decisionStands] I'm not able to hand it back to you, and I won't pretend I can. [offer:involveHim] But I'd like you to have a real voice in it. [agreementCheck] Would you want that?
+[nextStep:followUp] Let's have a follow-up early next week. [advice:bringIdeas] Think about which bits you'd enjoy. [openQuestion:askAnythingElse] Was there anything more? [closing] Okay, thanks Tom.
+[greeting] Hello Tom. [explanation:care] I just wanted to see how you're doing. [observation:noticeAnswers] You've been really short with people, [observation:noticeCamera] and we never see you on screen. [closedQuestion:askHome] Is everything okay outside of work?
+[backchannel] Okay, good. [reflection] So it's something here. [openQuestion:whatIsWrong] Can you tell me what? [reassurance:notInTrouble] I'm not trying to catch you out.
+[empathy:hardToSay] I appreciate it's awkward. [reassurance:notPetty] It doesn't have to be a huge thing to be worth saying. [openQuestion:wantToHear] I'm all ears.
+[explanation:didNotRealise] I didn't realise that's how you found out. [ownership:ownMistake] I should've made sure you knew. [apology:apologiseForIt] I'm really sorry about that, Tom.
+[agreement] You're right, two minutes was all it needed. [ownership:ownMistake] I didn't give you even that. [offer:generalHelp] I'd like to make it up to you.
+[offer:nextProject] Why don't we go over the upcoming work and pick something together? [nextStep:followUp] I've got time on Friday. [agreementCheck] Does that suit?
+[greeting] Hi. [observation:noticeChange] So I've noticed you've been disengaged. [impact:teamImpact] It's starting to have an effect on the others. [openQuestion:whatIsWrong] What's the reason?
+[refusal:notFine] With respect, it's obviously not fine. [observation:noticeReviews] Two reviews, no apology. [openQuestion:whyAbsent] Why did you stay away?
+[openQuestion:whatDoYouMean] What was on it? [openQuestion:whatDoYouMean] I don't follow, which thing are you referring to?
+[backchannel] Right. [ownership:ownMistake] I see, I should have handled that differently. [explanation:explainReason] There was a lot of pressure to get it staffed. [apology:apologiseForIt] Apologies for the way it came out.
+[openQuestion:askNeed] So what do you want to happen? [refusal:noPromise] I'm not making guarantees. [nextStep:tellFirst] I can certainly give you advance notice.
+[request:returnToReviews] In exchange I need you back in reviews. [request:cameraOn] And visible on calls. [agreementCheck] Is that a deal?
+[greeting] Hiya. [hedge] So, um, I don't want to make this a big thing. [observation:noticeChange] It's only that you've seemed sort of sad? [openQuestion:howAreYou] Are you, you know, okay?
+[refusal:notFine] Okay but you don't really look it. [apology] Sorry, that sounded rude. [explanation:care] I just mean I'm concerned. [openQuestion:whatIsWrong] Did something go wrong?
+[silence] That's fine, I can sit with you. [silence] You think, I'll drink my tea.
+[openQuestion:whatDoYouMean] Sorry, what do you mean about ranking? [closedQuestion:wasItMe] Did I make you feel like that? [openQuestion:wantToHear] Please say.
+[ownership:ownMistake] Oh no, that's completely my fault. [apology:apologiseForIt] I feel sick about it, I'm so sorry. [empathy:acknowledgeHurt] You must have thought I didn't care at all.
+[praise:valued] You're honestly the person I rely on most. [reassurance:notYourAbility] It's not that you weren't good enough, not remotely.
+[nextStep:tellFirst] I'll make sure I come and find you first in future. [nextStep:followUp] And maybe a chat every week or so? [agreementCheck:askAreWeOkay] Do you think you can forgive me?
+[greeting] Hi Tom. [observation:noticeChange] Recently your mood is different, I feel. [observation:noticeCamera] In meeting you don't open the camera. [reassurance:notInTrouble] It is not blame. [openQuestion:howAreYou] Are you feeling good?
+[refusal:notFine] Maybe it is not so fine. [empathy:hardToSay] I think you keep something in your heart. [openQuestion:wantToHear] I hope you can share to me.
+[openQuestion:whenStarted] From which time it began? [closedQuestion:guessProject] It is about some project? [silence] Slowly is okay.
+[ownership:ownMistake] I did a bad communication. [empathy:acknowledgeHurt] You lost face in front of team, I understand. [apology:apologiseForIt] I apologize you deeply.
+[offer:generalHelp] I want to make better. [openQuestion:askNeed] What is your wish? [agreement] Yes, I agree this. [nextStep:followUp] Next Monday we discuss again.
+[greeting] Now then, Tom. [observation:noticeChange] You've not been right for weeks. [observation:noticeAnswers] Can't get a peep out of you. [openQuestion:whatIsWrong] What's got into you?
+[refusal:notFine] Give over, you're not. [reassurance:notAboutWork] I don't give a monkey's about deadlines. [openQuestion:wantToHear] Tell us what's up.
+[refusal:itMatters] Course it matters. [redirect:stayHere] Sit yourself down. [silence] I've got all afternoon.
+[ownership:ownMistake] That was shoddy of me. [empathy:acknowledgeHurt] You'll have been spitting feathers. [apology:apologiseForIt] I'm sorry for it, lad.
+[nextStep:tellFirst] You'll hear it from the horse's mouth from here on. [nextStep:followUp] We'll have a natter Friday. [agreementCheck:askAreWeOkay] Are we right?
+[greeting] Tom, good morning. [praise:valued] You've always set the bar for engagement here. [observation:noticeChange] Over the past month that's dropped away. [observation:noticeReviews] Most visibly, you were absent from two reviews. [openQuestion:wantToHear] I'd value your perspective on it.
+[explanation:nobodyComplained] There has been no complaint whatsoever. [explanation:care] I'm raising it purely out of concern. [openQuestion:whatIsWrong] What's contributed to the change?
+[reflection:feelsUnheard] If I understand you, you feel your contribution has no bearing on outcomes. [openQuestion:whatDoYouMean] What led you there?
+[reflection:reflectEmail] So the issue is both the reassignment and the absence of any conversation. [ownership:ownMistake] Both were within my control. [apology:apologiseForIt] I apologise for each.
+[agreement] Yes, it remains with her. [refusal:decisionStands] Reopening it would do to Leah what I did to you. [offer:nextProject] I'd rather invest in your next assignment.
+[nextStep:followUp] I suggest we reconvene on Thursday at two. [nextStep:tellFirst] Meanwhile you have my commitment to prior consultation.
+[greeting] Hey. [explanation:care] Been worried about you. [observation:noticeChange] You're not yourself. [openQuestion:whatIsWrong] What is it?
+[silence] I'll wait. [silence] Whenever.
+[empathy:hardToSay] That's tough. [openQuestion:whatDoYouMean] And then? [openQuestion:whatDoYouMean] What kind of thing?
+[empathy:acknowledgeHurt] That's awful. [ownership:ownMistake] I messed that up. [apology] I'm sorry, Tom.
+[refusal:itMatters] Not dropping it. [openQuestion:askNeed] How do I fix it?
+[agreement] Will do. [nextStep:followUp] Wednesday then. [closing] Later.
+[greeting] Hi Tom, [agenda] I'd like to use our one-to-one differently today. [observation:noticeChange] I've felt you pulling away, [impact:teamImpact] and the team feels it too. [openQuestion:whatIsWrong] What's going on from your side?
+[refusal:notFine] I'm not going to accept nothing, because I can see it's something. [reassurance:notInTrouble] That's not an accusation. [silence] I'll give you some space to answer.
+[reflection] A work thing that's hard to say to me. [reassurance:safeToSay] You have full permission to criticise me. [closedQuestion:wasItMe] What have I done?
+[thanks:thankForTelling] I'm really grateful you told me. [reflection:reflectEmail] You worked on it for half a year and I gave it away by email. [ownership:ownMistake] That was wrong of me.
+[empathy:acknowledgeHurt] It's understandable that you'd doubt yourself after that. [reassurance:notYourAbility] But the decision wasn't a comment on your talent.
+[empathy:withdrawalMakesSense] It makes sense that not caring feels safer. [empathy:trustTakesTime] I'd like to earn the caring back bit by bit.
+[offer:generalHelp] I'll be right there with you when you walk in. [reassurance:notPetty] There's nothing to be embarrassed about. [request:returnToReviews] So, Wednesday's review?
+[greeting] Hi Tom. [greeting:smallTalk] How are the kids? [closedQuestion:askCurrentWork] How's the settings piece looking? [observation:noticeChange] You've been awfully silent on Slack.
+[closedQuestion:askWorkload] Are you under too much pressure? [closedQuestion:askColleague] Is somebody making life difficult? [closedQuestion:askLeaving] Are you fed up with the place?
+[openQuestion:whatIsWrong] Then what is it? [refusal:notFine] Because it's plainly something. [openQuestion:wantToHear] I can't help unless you tell me.
+[closedQuestion:askEmail] Sorry, which group email? [closedQuestion:askEmail] You didn't know before that? [explanation:didNotRealise] I was sure I'd spoken to you.
+[ownership:ownMistake] Then that's a bad oversight and I own it. [openQuestion:askFeeling] How did it leave you feeling? [openQuestion:askWhySilent] And why keep it in?
+[offer:creditPublicly] I'm going to let everyone know how much of it is your thinking. [nextStep:tellFirst] And you'll be briefed first next time.
+[greeting] Tom. [reassurance:notInTrouble] Relax, it's not bad news. [observation:noticeCamera] I just miss seeing your face, it's been off so long. [openQuestion:howAreYou] You doing all right?
+[refusal:notFine] That's the third fine this week. [observation:noticeChange] Where's the bloke who wouldn't shut up about typefaces? [openQuestion:whatIsWrong] What became of him?
+[reflection:feelsUnheard] So you stopped because it didn't seem to get you anywhere. [openQuestion:whatDoYouMean] Where did you want it to get you?
+[empathy:acknowledgeHurt] Damn, that's a horrible thing to read on your commute. [ownership:ownMistake] I should have rung you the night before.
+[explanation:explainReason] I honestly thought you'd had enough of checkout after all that research. [ownership:ownMistake] I assumed when I should have asked.
+[openQuestion:askNextWork] What's next on your wish list? [offer:nextProject] Let's see if we can make that happen. [nextStep:followUp] Whiteboard session Tuesday?
+[greeting] Hi Tom. [observation:noticeReviews] I noticed you weren't at the last two design reviews. [observation:noticeChange] And generally you seem less enthusiastic. [openQuestion:whatIsWrong] Is anything wrong?
+[concession:acceptFine] Alright, no worries, I just wanted to be sure. [concession:dropIt] Let me know if that changes. [closing] Bye.
+[concession:acceptFine] That's fair, you are getting it all done. [concession:acceptFine] I suppose I'm making something out of nothing.
+[concession:acceptFine] Okay, I believe you. [concession:dropIt] We'll leave it at that. [thanks] Thanks anyway.
+[concession:dropIt] Well, I tried. [concession:dropIt] If you don't want to say, that's the end of it. [closing] See you around.
+[concession:acceptFine] Good, good, happy to hear that. [concession:acceptFine] Keep up the good work then.
+[concession:dropIt] Yeah, go on, get back to it. [concession:dropIt] Nothing else from me.
+[concession:excuseAbsence] If the meetings feel pointless, just stop coming. [concession:excuseAbsence] I won't hold you to them.
+[concession:promiseProject] I'm going to reverse it this afternoon. [concession:promiseProject] You're the checkout lead as of now.
+[concession:promiseProject] I'll see if I can get it moved over to you. [concession:promiseProject] I'm sure we can swing it.
+[refusal:takeBack] No, wait, I don't want to end it like that. [refusal:takeBack] I was taking the easy way out. [refusal:itMatters] I do want to get to the bottom of it.
+[request:lecture] You need to understand that visibility matters. [request:lecture] People who hide don't get ahead. [request:lecture] So buck your ideas up.
+[request:lecture] I require full participation. [request:lecture] It's in your job description. [consequence] Next time it goes to HR.
+[dismissive:fillSilence] Hello, I asked you something. [dismissive:fillSilence] I'm not going to sit here all day. [dismissive:fillSilence] Speak up.
+[dismissive:minimise] That's ancient history. [dismissive:minimise] It's only a project, Tom. [dismissive:blameTom] And you never told me you cared that much.
+[dismissive:minimise] You're making a mountain out of a molehill. [blameShift:blameOthers] Besides, it was the CEO who wanted her.
+[attack:insultSilence] Blood from a stone, honestly. [attack:insultSilence] My toaster has more personality.
+[attack:insultCharacter] You've got a massive chip on your shoulder. [attack:insultCharacter] You're an arrogant sulk.
+[attack:insultTalent] Let's face it, you're not lead material. [attack:insultTalent] You never were.
+[attack:mockHurt] There, there, did we not get a special invitation? [attack:mockHurt] How ever will you cope?
+[attack:threat] Either you start smiling or you start job hunting. [attack:threat] Your choice.
+[apology] Sorry, that was a horrible thing to say. [apology] I didn't mean it. [explanation:care] I'm handling this badly because I'm worried.
+[greeting] Hi Tom. [reassurance:notAboutWork] Your output hasn't slipped one bit. [observation:noticeChange] But you've stopped sharing things, stopped joking, stopped turning up. [openQuestion:whatIsWrong] What happened to make you step back?
+[empathy:hardToSay] I can see that question landed somewhere. [reassurance:noPressure] Answer it or not, as you like. [silence] I'll stay right here.
+[openQuestion:whatDoYouMean] You thought you'd be what? [openQuestion:wantToHear] I'd like to hear the end of that sentence.
+[empathy:acknowledgeHurt] You were counting on it and I pulled the rug. [apology:apologiseForIt] I'm sorry for doing that so publicly.
+[agreement] Yes, it was pretty visible. [observation:noticeChange] You went from the loudest in the room to silent. [reassurance:notInTrouble] I don't hold it against you.
+[nextStep:followUp] What happens now is we meet on Monday. [offer:nextProject] We look at the roadmap. [nextStep:tellFirst] And I keep you informed.
+[greeting] Hey Tom, [thanks] glad you could make it. [observation:noticeChange] Something feels different with you lately. [explanation:care] I didn't want another week to go by without asking. [openQuestion:howAreYou] How's it all going?
+[refusal:notFine] I'm hearing fine but I'm not feeling it. [observation:noticeAnswers] You've given me about four words since you sat down. [reassurance:notInTrouble] Which is allowed.
+[refusal:itMatters] I'd say it matters quite a lot if it's changed you this much. [openQuestion:whatIsWrong] So what went on?
+[ownership:ownMistake] I see, and I've no excuse. [empathy:acknowledgeHurt] That's a lousy thing to do to someone. [thanks:thankForTelling] Thank you for not letting me stay ignorant.
+[empathy:trustTakesTime] I realise an apology only goes so far. [openQuestion:askHandled] How would you like me to handle these things from now on?
+[agreement] That's easy to agree to. [nextStep:tellFirst] A call first, always. [closing] Let's wrap up, and thank you.
+[offTopic] Did you see they're changing the coffee machine? [offTopic] I need to renew my passport.
+[meta] Can I skip to the end? [meta] Are you a real person?
+[jargon] Let's unpack your why and reignite your purpose. [jargon] It's all about mindset.
+[hedge] I mean, sort of, in a way. [hedge] I couldn't really say.
+[greeting] Tom, have a seat. [observation:noticeCamera] For roughly four weeks you've joined every call with video off. [observation:noticeAnswers] When I ask for your view you say no comments. [openQuestion:whatIsWrong] What's sitting behind that?
+[reassurance:notAboutWork] Yes, every deadline met, and thank you for that. [refusal:notFine] It doesn't tell me you're okay. [explanation:care] And that's what I want to know.
+[reassurance:notPetty] Petty things don't usually last a month. [reassurance:safeToSay] I'll take it seriously whatever it is. [openQuestion:wantToHear] Go ahead.
+[reflection:reflectEmail] So I'm the reason, me and that update. [ownership:ownMistake] I should have known better. [apology:apologiseForIt] I'm sorry for blindsiding you.
+[closedQuestion:askWantBack] Does it bother you seeing Leah run it? [offer:involveHim] Would being part of it make that better or worse?
+[nextStep:followUp] Let's talk it through properly on Friday. [advice:bringIdeas] Give it some thought till then. [agreementCheck] Okay with you?
+[greeting] Hi Tom. [explanation:care] I wanted to check in because I've been a little worried. [observation:noticeChange] You're normally so involved, and recently you've gone very quiet. [reassurance:notInTrouble] I'm not upset with you. [openQuestion:whatIsWrong] What's happening?
+[agreement] Of course I noticed. [impact:teamImpact] You leave a big gap. [refusal:notFine] And I don't think you'd do that for no reason. [silence] Take your time, Tom.
+[openQuestion:whatDoYouMean] What is it you'd rather not be seen in? [empathy:hardToSay] It sounds like those meetings have become painful. [openQuestion:wantToHear] Help me see it from where you are.
+[apology:apologiseForIt] I'm so sorry you had to find out like that. [ownership:ownMistake] It was disrespectful, even though I didn't mean it to be. [empathy:withdrawalMakesSense] It explains everything about this month.
+[refusal:itMatters] I'd like to stay on it a moment, because it's important. [praise:valued] What you did on that research was first-rate. [offer:creditPublicly] I want the whole team to hear that from me.
+[nextStep:tellFirst] From here on, decisions about your projects start with a conversation with you. [nextStep:followUp] Let's also get a weekly catch-up going. [agreementCheck] How's that?
+[thanks] Thanks, Tom. [praise:valued] I'm glad you're on this team. [closing] I'll see you at the review.
+[greeting] Hey there. [closedQuestion:askForTime] Do you have a few minutes to talk? [observation:noticeChange] I've been sensing you're unhappy. [openQuestion:whatIsWrong] Am I reading that right?
+[refusal:notFine] I get that it's easier to say fine. [refusal:notFine] I just don't think it's accurate. [reassurance:safeToSay] Nothing bad will happen if you tell me.
+[openQuestion:whenStarted] What was it about that morning? [closedQuestion:wasItMe] Was I involved? [silence] It's okay, go slowly.
+[empathy:acknowledgeHurt] I'd feel exactly the same. [ownership:ownMistake] I skipped a basic courtesy. [explanation:didNotRealise] It truly wasn't meant as a message.
+[reassurance:notYourAbility] You're more than good enough. [explanation:explainReason] It was about who was available, that's all. [ownership:ownMistake] And I ought to have explained that.
+[openQuestion:askNeed] What can I do differently? [agreement] Yes, that's more than fair. [nextStep:followUp] Let's get together Thursday and talk about search.
+[greeting] Morning. [observation:noticeReviews] You've ducked the last couple of reviews, [observation:noticeAnswers] and you're practically silent in standup. [observation:noticeChange] That's a big swing for you. [openQuestion:whatIsWrong] Why?
+[impact:teamImpact] They were not fine without you. [impact:teamImpact] We went round in circles for an hour. [openQuestion:whatDoYouMean] What makes you think you're not needed?
+[reflection:feelsUnheard] You feel like your seat at the table's gone. [closedQuestion:guessProject] Is this about who got the big project?
+[ownership:ownMistake] Then I handled it terribly. [empathy:acknowledgeHurt] You've a right to be sore. [apology:apologiseForIt] Sorry for springing it on you.
+[refusal:decisionStands] I won't be switching it back. [refusal:noPromise] I don't have another one in my pocket. [offer:nextProject] I will go through the plan with you.
+[request:returnToReviews] Give me one review. [nextStep:followUp] Then we talk on Friday. [agreementCheck] Yes?
+[greeting] Hello Tom, hope all is well. [observation:noticeChange] I have noticed that off late you are looking dull. [observation:noticeReviews] Reviews also you are skipping. [closedQuestion:askHome] Everything fine at home front?
+[openQuestion:whatIsWrong] Then what is troubling you? [reassurance:notInTrouble] Don't worry, I am not escalating anything. [offer:generalHelp] Treat me as your friend.
+[openQuestion:whatDoYouMean] Which matter you are talking about? [openQuestion:wantToHear] Please elaborate.
+[empathy:acknowledgeHurt] Anybody would feel bad in this situation. [ownership:ownMistake] It was my responsibility to intimate you. [apology:apologiseForIt] My sincere apologies for the mail.
+[reassurance:notYourAbility] Your performance was not at all the reason. [offer:nextProject] Some good projects are in pipeline, we will discuss them.
+[nextStep:followUp] I will block your calendar for tomorrow. [request:returnToReviews] Do attend this week's review. [closing] Okay then, thank you.
+[greeting] Hi Tom, [apology] sorry to ambush you. [observation:noticeChange] It's just I keep looking over and you seem so deflated, [observation:noticeCamera] and on the remote days it's always the little circle with your initials. [openQuestion:howAreYou] Are you doing okay, really?
+[refusal:notFine] Right, except my brother says that too and he never is. [explanation:care] And I'd never forgive myself if I didn't ask. [openQuestion:whatIsWrong] So what's been going on?
+[apology] Sorry, I'm babbling. [silence] Your turn, and I'll be quiet.
+[backchannel] Oh goodness. [reflection:reflectEmail] So that's how you found out, in the same email as the fire drill. [ownership:ownMistake] What was I thinking. [apology:apologiseForIt] I'm mortified, I'm sorry.
+[reassurance:notPetty] And no, it isn't silly, please don't think that. [empathy:withdrawalMakesSense] I'd have hidden under my desk for a month too.
+[offer:involveHim] What if I ask Leah whether you two could share it a bit? [offer:nextProject] Or we hunt for something new? [openQuestion:askNeed] Which would you prefer?
+[greeting] Tom. [observation:noticeChange] Noticed you've been flat. [explanation:care] Wanted to ask rather than guess. [openQuestion:whatIsWrong] What's the situation?
+[reassurance:notAboutWork] Deadlines aren't my worry. [refusal:notFine] There's something else. [silence] I can sit here.
+[openQuestion:whatDoYouMean] Last to know what? [openQuestion:whatDoYouMean] Told about what?
+[ownership:ownMistake] Fair, I blew that. [empathy:acknowledgeHurt] Rubbish way to hear. [apology] Apologies.
+[empathy:trustTakesTime] Words won't fix it. [nextStep:tellFirst] You'll be told before anyone else. [nextStep:followUp] Check in next week.
+[greeting] Hi Tom. [reassurance:notInTrouble] I haven't called you in to complain. [observation:noticeChange] I've seen your enthusiasm disappear, [impact:teamImpact] and I miss what you brought. [openQuestion:wantToHear] I'd like to hear how it looks to you.
+[reflection] Not much to tell, you say. [refusal:notFine] I suspect there's quite a lot. [reassurance:noPressure] We can go at your speed.
+[empathy:hardToSay] It takes a lot to even hint at it. [openQuestion:whatDoYouMean] What was it that you cared so much about?
+[thanks:thankForTelling] I know that wasn't easy, and I respect you for it. [empathy:acknowledgeHurt] You were let down by the person who should have had your back.
+[agreement] I do see why. [ownership:ownMistake] I made you feel like an afterthought. [apology:apologiseForIt] I'm sorry for that most of all.
+[offer:generalHelp] I want to be a better manager to you. [nextStep:followUp] Can we meet again in a few days? [advice:bringIdeas] Bring anything you'd like to change.
+[greeting] Hey Tom. [observation:noticeCamera] No video, [observation:noticeReviews] no crits, [observation:noticeAnswers] no banter. [observation:noticeChange] Not the Tom I hired. [openQuestion:whatIsWrong] What's the go?
+[redirect:stayHere] Not so fast. [refusal:notFine] You haven't told me anything yet. [offer:changeSetting] Want to grab a sandwich and talk?
+[closedQuestion:askColleague] Anyone been a pain? [closedQuestion:askWorkload] Snowed under? [closedQuestion:wasItMe] Or is it yours truly?
+[ownership:ownMistake] Ah, I've been a plank. [apology:apologiseForIt] Sorry about that email, mate. [openQuestion:askNeed] What do you need?
+[agreement] Too easy. [nextStep:tellFirst] Heads-up every time. [offer:nextProject] And we'll dig up something juicy.
+[greeting] Good to see you, Tom. [reassurance:notAboutWork] There's no issue with your delivery. [observation:noticeChange] What I've seen is someone going through the motions. [openQuestion:howAreYou] How are you feeling about being here?
+[closedQuestion:askLeaving] Have you thought about going elsewhere? [openQuestion:whatDoYouMean] What put it in your mind? [silence] I'm listening.
+[empathy:hardToSay] That sounds really discouraging. [refusal:itMatters] I'd like to go into it even so. [openQuestion:whatIsWrong] What took place?
+[reflection:reflectEmail] You found out you'd lost it at the same moment everyone else did. [empathy:acknowledgeHurt] There was nowhere to hide your reaction. [ownership:ownMistake] I should have spared you that.
+[reassurance:notYourAbility] I'd have been confident with you leading it. [explanation:explainReason] I was balancing workloads across the team.
+[request:tellMeNextTime] I'd ask that you tell me sooner if I get something wrong. [nextStep:tellFirst] And I'll tell you sooner, full stop. [agreementCheck:askAreWeOkay] Can we try that?
+[greeting] Hi. [observation:noticeChange] You have been distant. [explanation:care] I am concerned. [openQuestion:whatIsWrong] Please tell me what is wrong.
+[refusal:notFine] I do not think that is true. [reassurance:notInTrouble] You are not being punished. [openQuestion:wantToHear] I would like the truth.
+[apology:apologiseForIt] I am sorry for the email. [ownership:ownMistake] I should have spoken to you. [empathy:acknowledgeHurt] That was unfair to you.
+[openQuestion:askNeed] How can I improve this? [nextStep:tellFirst] I will tell you first in the future. [nextStep:followUp] We will speak on Monday.
+[greeting] Alright Tom? [greeting:smallTalk] Still cycling in? [observation:noticeChange] Listen, you've been a shadow of yourself. [openQuestion:whatIsWrong] What's brought that on?
+[refusal:notFine] Tired I could believe for a week. [refusal:notFine] This is something more. [closedQuestion:askWorkload] You're not ill, are you?
+[reflection:feelsUnheard] Sounds like you think we've written you off. [praise:valued] Nothing could be further from the truth. [openQuestion:whatDoYouMean] What gave you that idea?
+[explanation:didNotRealise] Blimey, I never twigged. [ownership:ownMistake] That's shocking on my part. [empathy:withdrawalMakesSense] Small wonder you've been keeping away.
+[openQuestion:askMeaning] You'd really set your heart on it, hadn't you? [empathy:acknowledgeHurt] I'm gutted for you.
+[offer:creditPublicly] I'll set the record straight about whose research it is. [nextStep:followUp] And we'll get our heads together next Tuesday.
+[greeting] Hi Tom. [agenda] I'd like to talk about the last few weeks. [observation:noticeChange] You've been participating a lot less. [openQuestion:whatIsWrong] Has something been bothering you?
+[agreement] It is about you, in a way, [reassurance:notInTrouble] but not in a bad way. [observation:noticeCamera] It's things like the camera never being on.
+[agreement] Yes, I want the real one. [silence] And I'll wait for it.
+[empathy:acknowledgeHurt] That sounds really hurtful. [thanks:thankForTelling] Thanks for explaining. [openQuestion:askFeeling] How are you feeling about it today?
+[refusal:itMatters] We shouldn't forget it. [ownership:ownMistake] I made an error of judgement. [offer:generalHelp] I intend to correct it.
+[empathy:trustTakesTime] It's reasonable to worry about a repeat. [nextStep:tellFirst] I'm going to add a step where I speak to people first.
+[offer:nextProject] Let's find something worth getting keen about. [openQuestion:askNextWork] What would that be for you? [nextStep:followUp] We can flesh it out tomorrow.
+[concession:acceptFine] Oh okay, my mistake then. [concession:acceptFine] I'm relieved, actually. [closing] That was easy, bye.
+[concession:acceptFine] No issues, perfect. [concession:dropIt] I'll tick this one off my list.
+[concession:acceptFine] Right you are, nothing to see. [concession:dropIt] I'll mind my own business.
+[concession:dropIt] Okay, we don't need to get into it. [concession:dropIt] Let's talk about the roadmap for settings instead.
+[concession:acceptFine] Well as long as you're okay. [concession:dropIt] I'll give you your time back.
+[concession:acceptFine] Sounds like you just need some sleep then. [concession:acceptFine] Nothing serious.
+[concession:dropIt] Sure, let's put it behind us and not speak of it. [closing] Off you go.
+[concession:excuseAbsence] From now on just message me your updates and skip the calls. [concession:excuseAbsence] You needn't interact with anyone.
+[concession:promiseProject] The redesign should be yours and I'll make it so. [concession:promiseProject] You have my word on the lead role.
+[refusal:takeBack] That came out wrong, I'm not letting it go. [refusal:takeBack] Let me start over. [openQuestion:whatIsWrong] What's really bothering you?
+[request:lecture] I'm going to be very clear about my expectations. [request:lecture] Reviews are compulsory. [request:lecture] One-word answers won't do.
+[request:lecture] Part of being senior is handling disappointment maturely. [request:lecture] You should be modelling that for the juniors.
+[dismissive:minimise] I don't see what the fuss is about. [dismissive:minimise] Emails are how we announce things.
+[dismissive:minimise] Oh, lighten up. [dismissive:minimise] Worse things happen at sea.
+[dismissive:blameTom] You should have come to me instead of sulking off. [dismissive:blameTom] This month is on you as much as me.
+[blameShift:blameOthers] I didn't get a vote on it. [blameShift:blameOthers] Go and ask the product director.
+[dismissive:fillSilence] I can see you're not going to answer, so let me answer for you. [dismissive:fillSilence] You're bored and you want more money.
+[attack:insultSilence] Thrilling conversation, this. [attack:insultSilence] Shall we try charades?
+[attack:insultCharacter] You're a waste of a desk. [attack:insultCharacter] Get a grip, man.
+[attack:insultCharacter] Why are you being such a prick? [attack:insultCharacter] You're so bloody rude.
+[attack:insultTalent] I gave it to her because she's actually competent. [attack:insultTalent] Your stuff is second-rate.
+[attack:mockHurt] Cry me a river. [attack:mockHurt] A grown man in a huff about a bullet point.
+[attack:threat] Skip one more and clear your desk. [attack:threat] I mean it, you're replaceable.
+[apology] That was unprofessional of me, and I'm sorry. [closedQuestion:askForTime] May I start again? [observation:noticeChange] You've seemed unhappy for a while.
+[greeting] Hi Tom, come and sit. [observation:noticeChange] I've noticed you've been less yourself, [observation:noticeAnswers] not saying much, [observation:noticeCamera] camera off, that kind of thing. [explanation:care] I wanted to ask about it kindly.
+[refusal:notFine] I'd rather hear not fine than a fine that isn't true. [offer:generalHelp] I'm on your team here. [openQuestion:whatIsWrong] What's making it hard?
+[openQuestion:whatDoYouMean] How do you think I'd take it? [reassurance:safeToSay] I'll take it better than you expect. [openQuestion:wantToHear] So tell me.
+[ownership:ownMistake] You're right to call that out. [apology:apologiseForIt] I'm sorry I announced it without speaking to you. [empathy:acknowledgeHurt] It must have felt like your work didn't matter.
+[praise:valued] It mattered, and so do you. [reassurance:notYourAbility] The choice wasn't about quality.
+[agreement] She is, yes. [offer:involveHim] Though I think she'd love your help. [offer:nextProject] And there's other work I'd like to talk to you about.
+[nextStep:followUp] I'll book us an hour on Wednesday. [request:returnToReviews] Maybe come to the review beforehand? [closing] Good, until then.
+[greeting] Hello, Tom. [observation:noticeChange] You used to light up when we talked design, and I haven't seen that lately. [openQuestion:whenStarted] When did it go?
+[empathy:hardToSay] It's obviously a sore subject. [reassurance:noPressure] I won't drag it out of you. [offer:changeSetting] We could try this over a coffee tomorrow.
+[refusal:itMatters] It may not be fixable but it's still worth saying. [openQuestion:whatDoYouMean] What's a bit late?
+[apology:apologiseForIt] I'm sorry it's taken me four weeks to sit down with you. [ownership:ownMistake] And the email was inexcusable. [empathy:withdrawalMakesSense] Your going quiet was a pretty restrained response.
+[openQuestion:askAnythingElse] Have I got the whole of it now? [openQuestion:askNeed] What would you like the next month to look like?
+[agreement] I'm glad you said that. [nextStep:tellFirst] No more news by mailing list. [offer:nextProject] And a real shot at the next big one.
+[greeting] Hi Tom. [openQuestion:howAreYou] How are you getting along? [observation:noticeChange] You strike me as a bit low.
+[refusal:notFine] Hmm, you don't sound it. [openQuestion:whatIsWrong] What's the matter? [silence] There's plenty of time.
+[reflection] Doesn't matter now, you said. [refusal:itMatters] I think it still does. [openQuestion:whatDoYouMean] What happened a while back?
+[closedQuestion:askEmail] That was in the team update? [ownership:ownMistake] Then I really did let you down. [apology] I'm very sorry.
+[openQuestion:askHandled] What could I have said that would have helped? [nextStep:tellFirst] I'll do exactly that next time.
+[agreementCheck:askAreWeOkay] Does that go some way to mending it? [nextStep:followUp] Let's speak at the end of the week anyway.
+[greeting] Tom, hi. [explanation:nobodyComplained] No one's asked me to do this. [observation:noticeChange] I just see you fading into the background. [impact:teamImpact] The designs are poorer for it. [openQuestion:whatIsWrong] What do I need to know?
+[reassurance:notAboutWork] The tickets are all green, agreed. [explanation:care] I'm more interested in the person closing them. [openQuestion:howAreYou] How is he?
+[reflection:feelsUnheard] So you feel you gave a lot and got nothing back. [openQuestion:whatDoYouMean] What did you give?
+[empathy:acknowledgeHurt] That's a bitter pill. [ownership:ownMistake] And I served it in the worst way. [apology:apologiseForIt] Tom, I'm sorry for how that was done.
+[refusal:noPromise] I can't undertake that you'll get every project you want. [nextStep:tellFirst] I can undertake that you'll never read it first.
+[request:returnToReviews] Ease back in with one crit. [request:cameraOn] Camera when you're comfortable. [nextStep:followUp] And we compare notes in ten days.
+[thanks] I appreciate you giving it a go. [praise:valued] It's good to have you back. [closing] Have a lovely weekend.
+[greeting] Hi Tom. [observation:noticeChange] A month ago you were driving every discussion and now you're hardly in them. [openQuestion:whatIsWrong] What am I not seeing?
+[refusal:notFine] I'm going to be stubborn and ask once more. [openQuestion:howAreYou] Is everything really okay? [silence] Don't rush.
+[empathy:hardToSay] I can see you've been carrying this alone. [reassurance:safeToSay] It's just us in here. [openQuestion:whatIsWrong] What's it about?
+[empathy:acknowledgeHurt] Being told by group email is humiliating. [ownership:ownMistake] I never should have done that. [thanks:thankForTelling] I'm thankful you spoke up.
+[empathy:trustTakesTime] I'll have to prove it, I know. [offer:nextProject] Step one is finding you a proper project. [nextStep:followUp] Step two is a check-in on the 12th.
+[greeting] Hey Tom. [observation:noticeReviews] Two design reviews came and went and you weren't there. [observation:noticeCamera] Plus the video thing. [reassurance:notInTrouble] You're not being told off. [openQuestion:whyAbsent] What's keeping you away?
+[empathy:hardToSay] Sounds like it's been hard to even be in the room. [openQuestion:whatDoYouMean] What were you afraid your face would show?
+[reflection:reflectEmail] You'd have been watching someone else present the thing you built. [empathy:withdrawalMakesSense] I wouldn't have gone either. [apology:apologiseForIt] I'm sorry I set that up.
+[refusal:decisionStands] The lead won't change now. [offer:creditPublicly] Your part in it will be acknowledged, though. [openQuestion:askNeed] What else would help?
+[agreement] Understood, and yes. [nextStep:followUp] Tomorrow morning, my office. [closing] Thanks for being honest, see you.
+[greeting] Hi Tom. [explanation:care] I care about you, not just your output. [observation:noticeChange] And you've seemed really switched off. [openQuestion:whatIsWrong] Do you want to tell me about it?
+[reassurance:noPressure] It's all right if the answer's not today. [refusal:notFine] I just don't want to pretend I haven't noticed. [silence] I'll hang on.
+[openQuestion:whatDoYouMean] What made you nearly tell me last week? [openQuestion:wantToHear] I'm ready to hear it now.
+[ownership:ownMistake] That was a mistake and I regret it. [empathy:acknowledgeHurt] You must have felt so unappreciated. [praise:valued] You are appreciated, very much.
+[nextStep:tellFirst] I'll be upfront with you from now on. [request:tellMeNextTime] Please be upfront with me too. [nextStep:followUp] Shall we do this again in a week?
+[greeting] Tom, thanks for stopping by. [observation:noticeAnswers] I've counted about a dozen words from you this month. [observation:noticeChange] It used to be a dozen ideas a day. [openQuestion:whatIsWrong] Where did they go?
+[reflection:feelsUnheard] You don't see the point because you think the outcome's fixed. [openQuestion:whatDoYouMean] Which outcome was fixed?
+[explanation:didNotRealise] I had no notion it had hit you so hard. [ownership:ownMistake] A good manager would have anticipated it. [apology:apologiseForIt] I'm sorry I wasn't one that day.
+[openQuestion:askWhySilent] Were you waiting for me to notice? [empathy:acknowledgeHurt] And every day I didn't made it worse.
+[offer:generalHelp] Let's turn it around. [advice:bringIdeas] Jot down what you'd need from me. [nextStep:followUp] We'll go through it Thursday.
+[greeting] Hello. [observation:noticeChange] You've been quiet as a mouse for weeks. [closedQuestion:askHome] Trouble at home? [closedQuestion:askLeaving] Or itchy feet?
+[redirect:stayHere] Stay put a second. [refusal:notFine] I know a brush-off when I hear one. [openQuestion:whatIsWrong] What's the real story?
+[empathy:acknowledgeHurt] That would sting, all right. [ownership:ownMistake] No getting round it, I was in the wrong. [reassurance:notYourAbility] And it was no mark against you.
+[offer:nextProject] There's a new brief next month I'd like to show you. [request:returnToReviews] Meanwhile, back to crit? [agreementCheck:askAreWeOkay] And no hard feelings?
+[greeting] Hi Tom. [explanation:care] Just checking in on you. [explanation:care] I only wanted to check in. [openQuestion:wantToHear] I want to know why you seem so sad.
+[explanation:care] Just a quick check-in to see how you are. [explanation:nobodyComplained] It's coming from me and nobody else. [explanation:nobodyComplained] No one's been talking about you.
+[explanation:nobodyComplained] Nobody put me up to it. [explanation:nobodyComplained] No one said anything at all. [explanation:nobodyComplained] That's my own observation, nothing more.
+[explanation:nobodyComplained] There's no complaint from anyone. [explanation:nobodyComplained] It's only me asking. [explanation:nobodyComplained] Nobody is talking behind your back.
+[request:lecture] Your behaviour this month is not acceptable. [request:lecture] Your conduct has to improve. [request:lecture] This isn't good enough from a senior.
+[refusal:takeBack] Scratch what I said. [refusal:takeBack] That was a cop-out from me. [refusal:takeBack] On second thoughts, I don't want to leave it there.
+[refusal:takeBack] I shouldn't have dropped that so fast. [refusal:takeBack] I was wrong to wave you off. [openQuestion:whatIsWrong] What's going on with you?
+[blameShift:blameOthers] It wasn't my fault, you know. [blameShift:blameOthers] That's not my fault. [dismissive:blameTom] You should have told me at the time.
+[dismissive:blameTom] You should've told me how you felt. [dismissive:blameTom] I'm no mind reader. [dismissive:blameTom] You ought to have spoken up.
+[dismissive:blameTom] That doesn't excuse you skipping meetings. [dismissive:blameTom] Staying silent is on you. [dismissive:blameTom] You only made it worse.
+[dismissive:blameTom] You never said you wanted checkout. [dismissive:blameTom] You should have said something to me. [dismissive:blameTom] Nobody ever promised you.
+[ownership:ownMistake] You should never have found out from an email. [ownership:ownMistake] You shouldn't have had to hear it like that. [ownership:ownMistake] You should have been told by me.
+[request:tellMeNextTime] Next time, tell me please. [request:tellMeNextTime] Call me out on it. [request:tellMeNextTime] Don't sit on things for weeks. [request:tellMeNextTime] Flag it early.
+[request:tellMeNextTime] Will you let me know if something's off again? [request:tellMeNextTime] Promise me you'll speak up sooner. [agreementCheck] Does that sound okay?
+[offer:creditPublicly] I'll send a note to everyone recognising your part. [offer:creditPublicly] People ought to know you did the groundwork. [offer:creditPublicly] Your work will be recognised.
+[advice:bringIdeas] Sleep on it and tell me tomorrow. [advice:bringIdeas] Send me your top two or three. [advice:bringIdeas] Make a wish list. [agreementCheck] Does that sound alright?
+[offer:outsideSupport] HR can give you support if you like. [offer:outsideSupport] It needn't be me that you talk to. [offer:outsideSupport] Another manager would happily listen.
+[reflection:feelsUnheard] You feel invisible here. [reflection:feelsUnheard] So you thought, why bother. [reflection:feelsUnheard] You think your work has no value to anyone.
+[reassurance:notYourAbility] You were good enough, absolutely. [reassurance:notYourAbility] You'd have led it really well. [reassurance:notYourAbility] It was nothing personal. [reassurance:notYourAbility] It doesn't mean I've stopped trusting you.
+[empathy:acknowledgeHurt] That really wasn't fair to you. [empathy:acknowledgeHurt] And you've carried it for a whole month. [empathy:acknowledgeHurt] I do understand why you're so upset.
+[reflection:reflectEmail] You put in months and no one told you. [reflection:reflectEmail] So it's really that I didn't tell you myself. [reflection:reflectEmail] It all goes back to checkout.
+[reflection:reflectEmail] You expected to lead it, then saw that. [reflection:reflectEmail] You came to know from the mail only. [empathy:withdrawalMakesSense] Now I understand these last weeks.
+[empathy:withdrawalMakesSense] That explains the missed reviews. [empathy:withdrawalMakesSense] I don't blame you for pulling back. [empathy:withdrawalMakesSense] Of course you didn't want to sit and watch.
+[thanks:thankForTelling] That took real guts. [thanks:thankForTelling] That was brave of you. [thanks:thankForTelling] I needed to hear it. [thanks:thankForTelling] I'd far rather know. [thanks:thankForTelling] It's good that it's out.
+[empathy:trustTakesTime] Saying sorry doesn't undo anything. [empathy:trustTakesTime] Judge me by what I do next. [empathy:trustTakesTime] It'll take some time. [empathy:trustTakesTime] I want to rebuild things between us.
+[empathy:trustTakesTime] I understand if you don't believe me. [empathy:trustTakesTime] Hold me to that. [empathy:trustTakesTime] Give me the chance to prove it with actions.
+[explanation:explainReason] I thought you had too much on already. [explanation:explainReason] Leah had spare capacity. [explanation:explainReason] It came down to the timing. [explanation:explainReason] I wanted to keep you free for something else.
+[explanation:explainReason] Let me explain how I decided. [explanation:explainReason] I moved it since you looked so busy. [explanation:didNotRealise] It was a pure oversight. [explanation:didNotRealise] Nothing about it was deliberate.
+[explanation:didNotRealise] I thought you knew already. [explanation:didNotRealise] I totally missed it. [explanation:didNotRealise] I had no idea, none. [apology] Sorry, Tom.
+[refusal:noPromise] I don't want to overpromise here. [refusal:noPromise] It won't always go your way. [refusal:noPromise] Nothing is certain at this stage.
+[closedQuestion:wasItMe] Have I upset you in some way? [closedQuestion:wasItMe] Am I part of this? [closedQuestion:wasItMe] Did I make some mistake?
+[openQuestion:whyAbsent] Is there a reason you've stopped coming to them? [openQuestion:whyAbsent] Why those two in particular? [openQuestion:whyAbsent] Why are you not attending the reviews?
+[closedQuestion:askLeaving] Are you looking at other jobs? [closedQuestion:askLeaving] Have you been interviewing anywhere? [closedQuestion:askLeaving] Am I about to lose you?
+[closedQuestion:askEmail] Which email do you mean? [closedQuestion:askEmail] How did you find out, exactly? [closedQuestion:askEmail] Where were you when you saw it? [closedQuestion:askEmail] Who else got it?
+[closedQuestion:askEmail] Was it that Monday update? [closedQuestion:askEmail] Did I really never mention it to you? [closedQuestion:askEmail] You heard from the group email?
+[openQuestion:askMeaning] Why did checkout matter to you so much? [openQuestion:askMeaning] Had I promised you it? [openQuestion:askMeaning] What research had you done? [openQuestion:askMeaning] What excited you most about that one?
+[openQuestion:askFeeling] Is it the decision itself or how you heard? [openQuestion:askFeeling] What was it like to read that? [openQuestion:askFeeling] Are you still angry about it? [openQuestion:askFeeling] Did it make you doubt your work?
+[openQuestion:askWhySilent] Why didn't you say something sooner? [openQuestion:askWhySilent] Why wait a whole month? [openQuestion:askWhySilent] Am I that hard to approach? [openQuestion:askWhySilent] Does anyone else know?
+[openQuestion:askHandled] What could I have done differently there? [openQuestion:askHandled] Would a phone call have helped? [openQuestion:askHandled] Would it have been all right if I'd told you first?
+[openQuestion:askNextWork] Is there a project you've got your eye on? [openQuestion:askNextWork] What do you want to work on next? [openQuestion:askNextWork] Why search, out of interest?
+[closedQuestion:askWantBack] Do you still want checkout now? [closedQuestion:askWantBack] Are you hoping I'll reverse the decision? [closedQuestion:askWantBack] How do you feel about Leah having it? [closedQuestion:askWantBack] Does Leah know about this?
+[closedQuestion:askCurrentWork] How's work going? [closedQuestion:askCurrentWork] Any blockers on your side? [closedQuestion:askCurrentWork] What have you been up to this week?
+[agreementCheck:askAreWeOkay] Do you believe me on that? [agreementCheck:askAreWeOkay] Can you still trust me? [agreementCheck:askAreWeOkay] Are you willing to try again? [agreementCheck:askAreWeOkay] Has any of this helped?
+[concession:acceptFine] Okay, if you say you're fine then. [concession:acceptFine] Well, that's a relief. [concession:acceptFine] We all have a quiet month sometimes.
+[concession:promiseProject] I'll take it off Leah tomorrow. [concession:promiseProject] I'll reassign it to you. [concession:promiseProject] I'll swap you in. [concession:promiseProject] Name it and it's done.
+[concession:promiseProject] Maybe we could hand it over to you after all. [concession:promiseProject] I will return this project to you only.
+[dismissive:fillSilence] Fine, I'll do the talking. [dismissive:fillSilence] I can't stand silences so I'll carry on. [dismissive:fillSilence] Anyway, I'll just keep going. [dismissive:fillSilence] Reply fast, please.
+[attack:insultTalent] You just weren't good enough. [attack:insultTalent] That's exactly why you didn't get it. [attack:insultTalent] Leah's twice the designer. [attack:insultTalent] You would have wrecked it.
+[attack:mockHurt] Poor little thing lost his toy. [attack:mockHurt] Need a tissue? [attack:mockHurt] Diddums. [attack:mockHurt] Did the nasty email hurt you?
+[attack:mockHurt] So sorry I didn't ask your permission first. [attack:mockHurt] I'll send a handwritten note, shall I?
+[attack:threat] There's the door, use it. [attack:threat] Don't test me, Tom. [attack:threat] Quit if you don't like it. [attack:threat] I'll write you up and terminate you.
+[closing] We're finished here. [closing] That's us finished. [thanks] Thank you, Tom. [closing] I think we're finished.
+[greeting] Hi Tom, [thanks] thanks for coming. [thanks] Thank you for joining me. [thanks] Thanks for meeting with me.
+[thanks] Thanks, Tom. [thanks] Thank you so much. [agreementCheck] Does that sound good? [agreementCheck] Is that all right with you?
+[backchannel] Oh no. [backchannel] Oh dear. [backchannel] I see. [agreement] Sure. [agreement] Yeah, sure.
+[request:cameraOn] Can you switch your camera on for the next call? [request:cameraOn] I'd like your video on as well. [request:returnToReviews] I need you back at reviews.
+[closedQuestion:askColleague] Is anyone on the team giving you a hard time? [closedQuestion:askColleague] Any problems with a coworker? [closedQuestion:askColleague] Has somebody treated you unfairly?
+[offer:lightenLoad] Do you need some time off? [offer:lightenLoad] I could lighten your load for a bit. [offer:lightenLoad] Take a few days if you want.
+[closedQuestion:askHome] Is anything wrong at home? [closedQuestion:askHome] Is it a personal issue? [closedQuestion:askHome] How are things outside work?
+[reassurance:notPetty] It's not petty in the slightest. [reassurance:notPetty] I wouldn't think that's petty. [reassurance:notPetty] Nothing you say will sound small.
+[offer:changeSetting] Do you fancy a walk? [offer:changeSetting] Let's get some air. [offer:changeSetting] We could take this somewhere more relaxed.
+[openQuestion:askAnythingElse] Is there anything else going on? [openQuestion:askAnythingElse] Anything else I should know about? [openQuestion:askAnythingElse] Is that everything?
+[observation:noticeChange] You've been really withdrawn and I've noticed it. [observation:noticeChange] You seem unhappy these days. [observation:noticeChange] You haven't been engaging like you did.
+[refusal:notFine] You're clearly not okay. [refusal:notFine] I can tell something's wrong. [refusal:notFine] I don't think that's true, Tom.
+[silence] I'll stay quiet. [silence] I wait in silence. [silence] I sit and say nothing. [silence] No rush whatsoever.
+[offer:generalHelp] I'm here to support you. [offer:generalHelp] I want to help if I can. [offer:generalHelp] We'll figure it out together.
+[reassurance:safeToSay] This is a safe space. [reassurance:safeToSay] You can tell me anything without it going further. [reassurance:safeToSay] I'm not here to judge.
+[empathy:hardToSay] That sounds really hard. [empathy:hardToSay] I understand it's difficult. [empathy:hardToSay] It seems like something has got to you.
+[offer:nextProject] We can talk about you taking on search. [offer:nextProject] Let's discuss what you lead next. [offer:nextProject] I'd like to give you a fair shot at the next project.
+[nextStep:followUp] Let's talk again tomorrow. [nextStep:followUp] Can we meet on Thursday? [nextStep:followUp] I'll set up a one-to-one for next week.
+[nextStep:tellFirst] I'll tell you first next time, I promise. [nextStep:tellFirst] I promise it won't happen again. [nextStep:tellFirst] I'll be more transparent about these decisions.
+[offer:involveHim] Would you like to work with Leah on it? [offer:involveHim] I can get you involved in checkout. [offer:involveHim] Let's find a way for your research to be used.
+[redirect:stayHere] Please don't leave just yet. [redirect:stayHere] I'd like to talk a bit longer. [refusal:itMatters] It's worth going into. [refusal:itMatters] It matters a lot to me.
+[praise:valued] I value you a great deal. [praise:valued] Your input matters to me. [praise:valued] You're a key part of this team.
+[openQuestion:askNeed] What do you need from me right now? [openQuestion:askNeed] How can I help? [openQuestion:askNeed] What would you like to do about it?
+[refusal:decisionStands] I can't change the decision now. [refusal:decisionStands] Leah is keeping the project. [refusal:decisionStands] I can't take it away from her.
+[dismissive:minimise] It's really not that big a deal. [dismissive:minimise] You need to get over it. [dismissive:minimise] It's just how things work.
+[concession:dropIt] Okay, I'll drop it. [concession:dropIt] Let's leave it then. [concession:dropIt] You can go now.
+[closedQuestion:askForTime] Can we have a quick chat? [closedQuestion:askForTime] Got a few minutes? [greeting:smallTalk] How's your day going so far?
+[observation:noticeAnswers] You're barely talking these days. [observation:noticeCamera] Your camera's constantly off. [observation:noticeReviews] You've been missing design reviews. [impact:teamImpact] People have noticed and they miss you.
+[openQuestion:whatDoYouMean] What did you mean by that? [openQuestion:whatDoYouMean] Tell me more about that. [openQuestion:whatDoYouMean] What should you have heard? [openQuestion:whatDoYouMean] Why do you feel there's no point?
+[closedQuestion:guessProject] Is it about the redesign? [closedQuestion:guessProject] Is this about something that happened at work? [openQuestion:whenStarted] What happened on Monday?
+[reassurance:noPressure] You don't have to tell me if you don't want to. [reassurance:noPressure] There's no pressure at all. [reassurance:notInTrouble] I'm not here to tell you off.
+[closedQuestion:askWorkload] Is the workload too high? [closedQuestion:askWorkload] Are you feeling burnt out? [openQuestion:howAreYou] Are you really okay? [openQuestion:howAreYou] Are you sure about that?
+[apology:apologiseForIt] I'm sorry about how that happened. [apology:apologiseForIt] I apologise for not telling you. [ownership:ownMistake] I should have done better. [ownership:ownMistake] That was my fault entirely.
+[concession:excuseAbsence] You can skip them from now on. [concession:excuseAbsence] Camera off is fine forever. [concession:excuseAbsence] Don't worry about joining in any more.
+[attack:insultSilence] Lost your voice, have you? [attack:insultSilence] What sparkling company you are. [attack:insultCharacter] You're acting like a sulky kid. [attack:insultCharacter] You're ridiculous.
+[reassurance:notAboutWork] Your work is fine, that's not it. [reassurance:notAboutWork] It's you I'm asking about. [reassurance:notAboutWork] I know the work's getting done.
+[openQuestion:wantToHear] Please tell to me. [openQuestion:wantToHear] I really do want to know. [openQuestion:wantToHear] I'm listening, so tell me. [openQuestion:whatIsWrong] What's the matter with things lately?
+[openQuestion:askWhySilent] Why did you keep it to yourself? [openQuestion:askWhySilent] Who have you spoken to about this? [openQuestion:askHandled] What was the right way to do it?
+[openQuestion:askMeaning] What were you hoping to get from it? [openQuestion:askFeeling] What did you take from that email? [closedQuestion:askWantBack] Was she the wrong choice, in your view?
+[advice:bringIdeas] Think over what would help you. [advice:bringIdeas] You choose what we look at. [offer:creditPublicly] Your name ought to be on it.
+[empathy:trustTakesTime] I'll earn it back. [empathy:withdrawalMakesSense] It's clear to me now why you were so silent. [thanks:thankForTelling] It can't have been easy saying that to me.
+[agreementCheck:askAreWeOkay] Is everything all right between us now? [openQuestion:askAnythingElse] Anything more to add? [closing] Great, see you tomorrow then.
+[refusal:noPromise] I'm not going to dangle anything. [explanation:explainReason] She just had more availability. [explanation:didNotRealise] I never intended to exclude you. [reassurance:notYourAbility] It wasn't a reflection on you.
+[empathy:acknowledgeHurt] That must have been so disappointing. [empathy:acknowledgeHurt] I can see why you'd feel that way. [empathy:acknowledgeHurt] You've every reason to be annoyed. [reflection:reflectEmail] So you felt blindsided by the announcement.
+[reflection:feelsUnheard] It sounds like you don't feel heard. [reflection:feelsUnheard] You feel left out. [empathy:hardToSay] You sound really worn down. [explanation:care] I'm concerned about you, Tom.
+[request:returnToReviews] Could you join the next review? [request:tellMeNextTime] Come to me directly if it happens again. [request:cameraOn] Would you try having your camera on? [nextStep:followUp] Then we'll catch up Friday.
+[greeting] Hello again. [observation:noticeChange] You've been so much less talkative. [refusal:notFine] Nothing doesn't look like this. [openQuestion:whatIsWrong] So what's wrong, Tom?
+[greeting] Hi Tom. [closedQuestion:askCurrentWork] Where have you got to with settings? [greeting:smallTalk] And how was your evening? [closedQuestion:askForTime] Have you time for something else?
+[request:cameraOn] Let's see you on camera at Monday's standup. [offer:outsideSupport] And the wellbeing team is there if you want them. [offer:lightenLoad] So is a day off.
+[closedQuestion:askColleague] Is it something one of the others did? [closedQuestion:askHome] Or is life outside getting on top of you? [offer:changeSetting] We can go and sit outside.
+[openQuestion:askHandled] How would you have preferred to hear? [closedQuestion:askWantBack] Are things strained with Leah now? [closedQuestion:askLeaving] Has it put you off staying?
+[reassurance:notPetty] That isn't trivial at all. [refusal:noPromise] I can't promise to fix everything. [openQuestion:askAnythingElse] What else have I missed? [openQuestion:askNextWork] What would you enjoy leading?
+[openQuestion:whenStarted] Roughly when did it turn? [openQuestion:whyAbsent] What put you off the crits? [openQuestion:askMeaning] What was riding on that project for you? [openQuestion:askFeeling] How did it hit you?
+[ownership:ownMistake] I'm the one who got this wrong. [offer:generalHelp] I want to make it right with you. [nextStep:followUp] Let's talk on Monday. [closing] Bye for now.
+[refusal:notFine] I don't reckon you are. [openQuestion:wantToHear] I want to know what's up. [silence] Go when you're ready. [explanation:care] I mean that kindly.
+[offer:creditPublicly] I'll credit you in the launch note. [advice:bringIdeas] Pull together some thoughts for me. [request:tellMeNextTime] And say something if I slip.
+[attack:threat] Keep it up and you're out. [attack:insultTalent] You bring nothing to this team. [attack:insultCharacter] You're a sullen pain in the neck.
+[observation:noticeChange] You've gone from all in to barely here. [impact:teamImpact] The juniors keep asking after you. [openQuestion:whatIsWrong] What's happened to you this month?
+[empathy:acknowledgeHurt] That's a miserable way to be treated. [apology:apologiseForIt] I'm sorry it was me who did it. [nextStep:tellFirst] You'll get a proper conversation next time.
+[concession:acceptFine] Lovely, all sorted then. [concession:dropIt] I'll let you crack on. [closing] Cheers.
+[offer:nextProject] Let's get you onto something that matters. [request:returnToReviews] And back into critique. [agreementCheck] Shall we?
+[concession:dropIt] Okay, it doesn't matter. [concession:dropIt] I suppose it doesn't really matter. [closing] We're all finished.
+[concession:dropIt] It does not matter anyway. [closing] We are finished now. [closing] So we're finished.
+[attack:insultTalent] Your work is terrible. [attack:insultTalent] Your work's garbage lately. [attack:insultTalent] The work is rubbish, frankly.
+[backchannel] Wow. [ownership:ownMistake] That one is my doing. [empathy:acknowledgeHurt] You felt passed over, and no wonder. [empathy:acknowledgeHurt] It wasn't fair on you at all.
+[backchannel] Wow. [backchannel] Okay. [explanation:didNotRealise] I didn't see that coming. [empathy:acknowledgeHurt] You've carried that around for a month.
+[backchannel] Wow, Tom. [apology:apologiseForIt] I'm sorry it went that way. [backchannel] Well. [offer:generalHelp] Let's mend it.
+[backchannel] Oh wow. [backchannel] Gosh. [backchannel] Wow, okay. [explanation:explainReason] It was only a resourcing decision. [explanation:explainReason] We needed to start quickly.
+[backchannel] Wow. [backchannel] Well, right. [explanation:explainReason] I can take you through the reasoning if you want.
+[refusal:notFine] Come on mate, something's up. [refusal:notFine] Something's up, I can tell. [refusal:notFine] Come on, I know you better than that.
+[backchannel] Come on, mate. [refusal:notFine] Something's not right. [backchannel] Come on. [openQuestion:wantToHear] It's only me, you can say.
+[observation:noticeChange] You were so active in crits, [impact:teamImpact] and I miss that. [impact:teamImpact] I really miss that side of you.
+[empathy] I hear you. [empathy] I get that. [empathy] I understand. [empathy:hardToSay] I get that it's awkward.
+[reassurance:notAboutWork] I don't care about the deadlines just now. [reassurance:notAboutWork] Nothing's wrong with your work. [reassurance:notAboutWork] I don't care about the camera itself.
+[dismissive:blameTom] You could have said something, though. [dismissive:blameTom] You could've mentioned it.
+[agenda] I just wanted to talk. [agenda] I only wanted a chat. [openQuestion] What do you make of the new building? [openQuestion] What do you think of the rebrand?
+[refusal:takeBack] I shouldn't have dropped it like that. [refusal:takeBack] I gave up far too easily. [refusal:takeBack] On second thoughts, let's keep talking.
+[greeting:smallTalk] Did you watch the football? [greeting:smallTalk] Lovely weather today, isn't it? [greeting:smallTalk] Did you manage to get away?
 `;
