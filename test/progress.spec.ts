@@ -65,6 +65,27 @@ test('a free user sees an example whose four trend lines are drawn', async ({ ap
   }
 });
 
+test('trends are text while the chart runtime cannot load, and charts after reconnection', async ({
+  app,
+  context,
+  page,
+}) => {
+  await page.route('**/canvaskit.wasm', (route) => route.abort('internetdisconnected'));
+  await app.signIn();
+  await app.openTab('Progress');
+  await expect(page.getByRole('img', { name: 'Clarity trend' })).toContainText(
+    '3, 3, 4, 3, 4, 4, 5, 4, 5, 5',
+  );
+
+  await context.setOffline(true);
+  await app.openTab('Practice');
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await page.unrouteAll();
+  await context.setOffline(false);
+  await app.openTab('Progress');
+  await expect(page.locator('canvas')).toHaveCount(AXES.length);
+});
+
 test('accessibility of Progress, a monthly report and a history entry', async ({ app, page }) => {
   await app.signIn();
   await app.openTab('Progress');

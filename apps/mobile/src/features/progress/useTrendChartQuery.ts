@@ -12,6 +12,6 @@ export function useTrendChartQuery(): UseQueryResult<{ TrendChart: ComponentType
       await loadChartRuntime();
       return import('./TrendChart.tsx');
     },
-    staleTime: 'static',
+    staleTime: Infinity,
   });
 }
