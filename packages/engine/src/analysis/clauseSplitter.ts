@@ -12,6 +12,12 @@ const NON_BOUNDARY_SAMPLING_INTERVAL = 4;
 const BOUNDARY_THRESHOLD = 0.64;
 /** A writer who ends sentences with punctuation has probably marked every boundary. */
 const UNMARKED_BOUNDARY_THRESHOLD = 0.96;
+const NEIGHBOR_OFFSETS = [-2, -1, 1, 2];
+const MIN_FRAGMENT_MARGIN = 2;
+
+function computeLogOdds(probability: number): number {
+  return Math.log(probability / (1 - probability));
+}
 
 /** Features of the gap before `tokens[index]`. */
 function extractGapFeatures(tokens: readonly Token[], index: number, hasComma: boolean): number[] {
@@ -61,21 +67,31 @@ export function trainClauseSplitter(passages: Iterable<readonly Token[][]>): Cla
     minFeatureCount: 3,
   });
 
-  return (tokens) => {
-    const isPunctuated = tokens.some(({ punctuation }) => punctuation === '.' || punctuation === '?');
-    const isBoundary = (token: Token, index: number): boolean => {
-      const punctuation = tokens[index - 1]?.punctuation ?? '.';
-      if (punctuation === '.' || punctuation === '?') return true;
-      const isInsideContraction = tokens[index - 1]?.start === token.start;
-      if (isInsideContraction || index === tokens.length - 1) return false;
-      const [probability = 0] = classifyGap(extractGapFeatures(tokens, index, punctuation === ','));
-      const isUnmarked = isPunctuated && punctuation === '' && token.word !== 'but';
-      return probability >= (isUnmarked ? UNMARKED_BOUNDARY_THRESHOLD : BOUNDARY_THRESHOLD);
-    };
+  /** Returns by how much the gap before `tokens[index]` exceeds its threshold, in log-odds. */
+  function computeMargin(tokens: readonly Token[], index: number, isPunctuated: boolean): number {
+    const punctuation = tokens[index - 1]?.punctuation ?? '.';
+    if (punctuation === '.' || punctuation === '?') return Infinity;
+    const isInsideContraction = tokens[index - 1]?.start === tokens[index]?.start;
+    if (isInsideContraction || index === tokens.length - 1) return -Infinity;
+    const [probability = 0] = classifyGap(extractGapFeatures(tokens, index, punctuation === ','));
+    const isUnmarked = isPunctuated && punctuation === '' && tokens[index]?.word !== 'but';
+    return (
+      computeLogOdds(probability) -
+      computeLogOdds(isUnmarked ? UNMARKED_BOUNDARY_THRESHOLD : BOUNDARY_THRESHOLD)
+    );
+  }
 
+  return (tokens) => {
+    const isPunctuated = tokens
+      .slice(0, -1)
+      .some(({ punctuation }) => punctuation === '.' || punctuation === '?');
+    const margins = tokens.map((_token, index) => computeMargin(tokens, index, isPunctuated));
     const clauses: Token[][] = [];
     tokens.forEach((token, index) => {
-      if (isBoundary(token, index)) clauses.push([]);
+      const margin = margins[index] ?? 0;
+      // Of two candidates that would leave a fragment between them, only the stronger is a boundary.
+      const isOutranked = NEIGHBOR_OFFSETS.some((offset) => (margins[index + offset] ?? 0) > margin);
+      if (margin >= (isOutranked ? MIN_FRAGMENT_MARGIN : 0)) clauses.push([]);
       clauses.at(-1)?.push(token);
     });
     return clauses;

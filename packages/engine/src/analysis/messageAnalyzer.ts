@@ -44,10 +44,14 @@ const QUESTION_ACTS: ReadonlySet<DialogueAct | undefined> = new Set([
   'agreementCheck',
 ]);
 
+/** A quote does not begin with one of these. */
+const CONJUNCTIONS: ReadonlySet<string> = new Set(['and', 'but', 'so', 'because']);
+
 function extractQuote(message: string, tokens: readonly Token[]): string {
   const end = tokens.at(-1)?.end ?? 0;
   const closingPunctuation = /^["”’']?[.!?…]*/.exec(message.slice(end))?.[0] ?? '';
-  return message.slice(tokens[0]?.start, end + closingPunctuation.length);
+  const firstToken = tokens.find(({ word }) => !CONJUNCTIONS.has(word)) ?? tokens[0];
+  return message.slice(firstToken?.start, end + closingPunctuation.length);
 }
 
 export function createMessageAnalyzer(script: PersonaScript, models: SharedModels): MessageAnalyzer {

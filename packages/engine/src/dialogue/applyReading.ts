@@ -83,7 +83,10 @@ function applyConcession(state: DialogueState, reading: Reading, events: Set<Dia
 
 /** The hidden fact follows two cues, and needs an acknowledgement and a question. */
 function applyListening(state: DialogueState, reading: Reading, events: Set<DialogueEvent>): void {
-  if (hasFlag(state, 'offended') || reading.concession || reading.flags.has('act:dismissive')) return;
+  if (hasFlag(state, 'offended') || reading.concession || reading.flags.has('act:dismissive')) {
+    state.isProbePending = false;
+    return;
+  }
   const isPause = reading.analysis.form === 'pause';
   const isAcknowledging =
     selectFindings(reading.fresh, ACKNOWLEDGEMENT_QUERY).length > 0 || (isPause && state.isProbePending);

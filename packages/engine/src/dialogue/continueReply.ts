@@ -64,7 +64,7 @@ export function continueReply(
   if (line?.next === 'none' || state.replyFlags.includes('afterCue')) return;
 
   const { pendingMove } = reading;
-  const isRepeatable = pendingMove && pendingMove.kind !== 'opening' && pendingMove.kind !== 'cue';
+  const isRepeatable = pendingMove && !['opening', 'cue', 'followUp'].includes(pendingMove.kind);
   if (
     UNRESPONSIVE_SOURCES.has(source) &&
     isRepeatable &&

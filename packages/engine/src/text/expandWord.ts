@@ -20,6 +20,7 @@ const EXPANSIONS = parseExpansions(`
   therell = there will, thered = there would, heres = here is, whats = what is, whatd = what did,
   whatll = what will, whatre = what are, whos = who is, wholl = who will, whod = who would, hows = how is,
   howd = how did, wheres = where is, whens = when is, whys = why is, whyd = why did, lets = let us,
+  somethings = something is, nothings = nothing is, everythings = everything is, nobodys = nobody is,
   wed = we would, couldve coulda = could have, shouldve shoulda = should have, wouldve woulda = would have,
   mustve = must have, mightve = might have, gonna = going to, wanna = want to, gotta = got to,
   kinda = kind of, sorta = sort of, lemme = let me, gimme = give me, outta = out of, imma = i will,
