@@ -1,6 +1,6 @@
 export const concepts: Record<string, string> = {
   interrupt: `interrupt, interruption, cut off, cut in, cut across, cut him off, cut her off, cut them off, cut people off, cut others off,
-    cut someone off, cut anyone off, cut everyone off, cut me off, cut the junior off, talk over, speak over, talk across, jump in, butt in, barge in,
+    cut someone off, cut anyone off, cut everyone off, cut me off, cut the junior off, talk over, speak over, talk across, come in over, jump in, butt in, barge in,
     break in, chime in, dive in, interject, steamroll, bulldoze, shut down, drown out, shout down, hijack, dominate`,
   finish: `finish, complete, get to the end, reach the end, wrap up, hear them out, hear people out, hear him out, hear her out, hear me out,
     have their say, get a word in, your turn, take turns, one at a time, uninterrupted`,
