@@ -202,6 +202,7 @@ export const mistakes: Record<string, IntentScript> = {
     kind: 'mistake',
     emotion: 'defensive',
     patterns: [
+      '+grumbling !#listener',
       'everyone_says|word_is_you',
       '@team|someone|somebody +complain|complaint !#question !nobody !#negated',
     ],
@@ -214,7 +215,7 @@ export const mistakes: Record<string, IntentScript> = {
       'It’s the others who mind, not me.',
       'I’ve been hearing things.',
       'Several people asked me to speak to you.',
-      'Word is you’re difficult.',
+      'The rumours say you’re difficult.',
       'Many are telling this about you.',
       'They all think the same.',
       'There’s been some grumbling.',

@@ -1353,4 +1353,7 @@ export const samples: string = `
 [impact:sameSilence] History is repeating with the juniors now. [impact:sameSilence] Please don't let it happen to them. [impact:sameSilence] You're doing to them what happened to you back then.
 [dismissive:dismissPast] That's not my concern. [dismissive:dismissPast] Everyone gets blamed sometimes, Dana.
 [impact:seniorWeight] There's a power gap between you. [impact:seniorWeight] The others copy what you do.
+[observation:justDidIt] That's exactly what I'm talking about, Dana. [observation:justDidIt] Notice what just happened there.
+[observation:justDidIt] And that's what I'm talking about. [observation:justDidIt] That's twice now since we started.
+[blameShift:hearsay] There's been grumbling about you. [blameShift:hearsay] They all think the same about it. [blameShift:hearsay] The rumours say you're hard to work with.
 `;

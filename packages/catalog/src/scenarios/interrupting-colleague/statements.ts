@@ -394,6 +394,7 @@ export const statements: Record<string, IntentScript> = {
     implies: ['interrupted'],
     emotion: 'embarrassed',
     patterns: [
+      'since_we_sat|not_letting_me_talk',
       'did_it_to_me|case_in_point|this_is_what_i_mean|what_just_happened|exactly_what_i_am_talking|doing_it_right_now !#negated',
       'cut_me_off #listener !#negated !#question',
       '#listener @interrupt me just|again|now|keep !#question !let !#negated',
@@ -414,6 +415,9 @@ export const statements: Record<string, IntentScript> = {
       'It’s happening in this conversation.',
       'That was an example of it.',
       'Notice what just happened.',
+      'You’ve cut across me again.',
+      'You keep interrupting me.',
+      'You just spoke over me.',
     ],
     counterexamples: ['Sorry, I just interrupted you', 'Has anyone done it to you?'],
     lines: [
