@@ -72,6 +72,8 @@ export const mistakes: Record<string, IntentScript> = {
     kind: 'concession',
     emotion: 'pleased',
     patterns: [
+      'for_urgent|for_serious fine|okay !#negated !#question !even',
+      'you_may_stop_them|you_can_cut_in !#negated !after !once !finish !done',
       'trying_is_good_enough',
       'once_or_twice okay|fine !#negated',
       'you_can|feel_free|fine_to|okay_to +@interrupt !#negated !#question !after !once !finish !done',

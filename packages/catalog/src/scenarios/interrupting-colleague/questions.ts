@@ -277,6 +277,7 @@ export const questions: Record<string, IntentScript> = {
     kind: 'question',
     emotion: 'embarrassed',
     patterns: [
+      'why they|@team @quiet #question',
       'their_side|their_shoes|the_impact|what_message #question',
       'how feel|felt|land he|she|they|him|her|them|@junior|@team #question',
       'how_would_you feel|like #question',
