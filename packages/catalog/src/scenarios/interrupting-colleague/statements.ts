@@ -180,7 +180,7 @@ export const statements: Record<string, IntentScript> = {
       'It makes people clam up',
       'They used to speak and now they don’t',
     ],
-    counterexamples: ['Why do you think they’ve gone quiet?', 'I’m not asking you to be quiet'],
+    counterexamples: ['Why have they gone quiet?', 'I’m not asking you to be quiet'],
     lines: [
       {
         when: '!again !yielded',
