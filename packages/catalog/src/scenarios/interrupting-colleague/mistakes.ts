@@ -179,7 +179,7 @@ export const mistakes: Record<string, IntentScript> = {
   gagOrder: {
     kind: 'mistake',
     emotion: 'hurt',
-    patterns: ['keep_your opinion|comment|thought to_yourself'],
+    patterns: ['stay_out @meeting', 'we_do_not_need_your', 'keep_your opinion|comment|thought to_yourself'],
     examples: [
       'Just don’t speak in meetings.',
       'Keep your opinions to yourself.',

@@ -520,6 +520,7 @@ export const questions: Record<string, IntentScript> = {
     expectedWhen: 'disclosed',
     emotion: 'hurt',
     patterns: [
+      'how_long_ago|anyone_else_see',
       'what_went_wrong project #question',
       'why say_anything|speak|speaking then|that_day #question #listener #past',
       'what_was the_risk|that_risk #question',
