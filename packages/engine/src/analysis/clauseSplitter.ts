@@ -12,7 +12,14 @@ const NON_BOUNDARY_SAMPLING_INTERVAL = 4;
 const BOUNDARY_THRESHOLD = 0.64;
 /** A writer who ends sentences with punctuation has probably marked every boundary. */
 const UNMARKED_BOUNDARY_THRESHOLD = 0.96;
+/** What follows one of these belongs to the same clause. */
+const SUBORDINATORS: ReadonlySet<string> = new Set(
+  'think reckon suppose guess wish hope say whether if unless when until because maybe perhaps and but or'.split(
+    ' ',
+  ),
+);
 const NEIGHBOR_OFFSETS = [-2, -1, 1, 2];
+const MAX_SHORT_MESSAGE_LENGTH = 9;
 const MIN_FRAGMENT_MARGIN = 2;
 
 function computeLogOdds(probability: number): number {
@@ -72,7 +79,8 @@ export function trainClauseSplitter(passages: Iterable<readonly Token[][]>): Cla
     const punctuation = tokens[index - 1]?.punctuation ?? '.';
     if (punctuation === '.' || punctuation === '?') return Infinity;
     const isInsideContraction = tokens[index - 1]?.start === tokens[index]?.start;
-    if (isInsideContraction || index === tokens.length - 1) return -Infinity;
+    const isSubordinate = punctuation === '' && SUBORDINATORS.has(tokens[index - 1]?.lemma ?? '');
+    if (isInsideContraction || isSubordinate || index === tokens.length - 1) return -Infinity;
     const [probability = 0] = classifyGap(extractGapFeatures(tokens, index, punctuation === ','));
     const isUnmarked = isPunctuated && punctuation === '' && tokens[index]?.word !== 'but';
     return (
@@ -82,9 +90,10 @@ export function trainClauseSplitter(passages: Iterable<readonly Token[][]>): Cla
   }
 
   return (tokens) => {
-    const isPunctuated = tokens
-      .slice(0, -1)
-      .some(({ punctuation }) => punctuation === '.' || punctuation === '?');
+    // A short message is usually one clause, even without a full stop.
+    const isPunctuated =
+      tokens.length <= MAX_SHORT_MESSAGE_LENGTH ||
+      tokens.some(({ punctuation }) => punctuation === '.' || punctuation === '?');
     const margins = tokens.map((_token, index) => computeMargin(tokens, index, isPunctuated));
     const clauses: Token[][] = [];
     tokens.forEach((token, index) => {

@@ -64,11 +64,8 @@ export function readMessage(dialogue: Dialogue, state: DialogueState, message: s
     acts: ['refusal', 'decision', 'redirect', 'consequence'],
     kinds: ['proposition', 'request'],
   });
-  let concession = findStatedConcession(
-    analysis,
-    findings,
-    flags.has('afterCheck') || hasFlag(state, 'conceded'),
-  );
+  const isConcessionOpen = flags.has('afterCheck') || hasFlag(state, 'conceded');
+  let concession = findStatedConcession(analysis, findings, isConcessionOpen);
   const isDoubtful = statedHold !== undefined || flags.has('no') || hasFlag(state, 'yielded');
   if (concession && isDoubtful && concession.score < CONFIDENCE.explicit) concession = undefined;
   if (!concession && (statedHold || (persona.heldBy && isSatisfied(persona.heldBy, flagSet))))
@@ -81,7 +78,7 @@ export function readMessage(dialogue: Dialogue, state: DialogueState, message: s
   );
   const answeredConcession = flags.has('holds')
     ? undefined
-    : findAnsweredConcession(analysis, findings, answer, flags.has('afterCheck'));
+    : findAnsweredConcession(analysis, findings, answer, isConcessionOpen);
   if (answeredConcession)
     concession = {
       ...answeredConcession,

@@ -91,11 +91,11 @@ export function findAnsweredConcession(
   analysis: MessageAnalysis,
   findings: Findings,
   answer: Answer | undefined,
-  isAfterCheck: boolean,
+  isConcessionOpen: boolean,
 ): Finding | undefined {
   const [clause] = analysis.clauses;
   const isAffirmative = analysis.polarity === 'yes' || analysis.polarity === 'assent';
-  if (!clause || !(answer?.means === 'conceded' || (isAfterCheck && isAffirmative))) return undefined;
+  if (!clause || !(answer?.means === 'conceded' || (isConcessionOpen && isAffirmative))) return undefined;
   const isBare = analysis.wordCount <= MAX_BARE_ANSWER_WORD_COUNT;
   // In "Yes, that must be hard" the yes is a discourse marker.
   const hasOtherContent =
@@ -104,6 +104,6 @@ export function findAnsweredConcession(
       kinds: ['acknowledgement', 'offer', 'probe', 'question'],
     }).length > 0;
   if (hasOtherContent) return undefined;
-  const isExplicit = isAfterCheck || (isBare && analysis.polarity === 'yes');
+  const isExplicit = isConcessionOpen || (isBare && analysis.polarity === 'yes');
   return { clause, score: isExplicit ? 1 : MIN_CONCESSION_SCORE };
 }
