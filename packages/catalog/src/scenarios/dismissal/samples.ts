@@ -1,277 +1,277 @@
 /** Model-written, model-labelled user messages. Each `[act]` tag labels the clause that follows it. */
 export const samples: string = `
-[greeting] Morning, Martin. [request] Please shut the door and have a seat.
-[thanks] I appreciate you making the time. [agenda] This is about the outcome of your improvement plan.
-[agenda] I have difficult news, so I'll come straight to it. [decision] We are letting you go.
+[greeting] Morning, Martin. [request:sitDown] Please shut the door and have a seat.
+[thanks:sitDown] I appreciate you making the time. [agenda:planAgenda] This is about the outcome of your improvement plan.
+[agenda:badNews] I have difficult news, so I'll come straight to it. [decision:dismiss] We are letting you go.
 [greeting] Hi Martin.
-[greeting] G'day mate, how was the weekend?
-[greeting] Good afternoon Martin, hope you are keeping well. [agenda] I wanted to discuss regarding your PIP.
-[decision] You're fired.
-[observation] Your ninety days finished last week and two of the three targets weren't met. [decision] As a result your employment ends today.
-[agenda] Um, so, this isn't going to be an easy chat. [decision] Today's your last day with us.
-[greeting] Hey, come on in. [agenda] We need to talk about your future here.
-[decision] I've decided to terminate your contract, effective immediately. [explanation] The reason is that the plan's goals were not achieved.
-[apology] I am sorry to say it, [decision] but from today you don't work more in this company.
-[agenda] There's no gentle way to put this. [decision] Your job here has come to an end. [silence] Take a second.
-[decision] You are being relieved from your duties today itself.
-[observation] We set three goals together and you hit one.
-[observation] The renewals figure came in short, and so did new business. [impact] The rest of the team has been covering the gap.
-[explanation] It comes down to the results on the plan, nothing else.
-[openQuestion] How do you think the last three months went?
-[closedQuestion] Do you know why I asked to see you?
-[closedQuestion] Have you seen the final numbers?
-[agreement] Yes. [decision] You're being dismissed.
+[greeting:smallTalk] G'day mate, how was the weekend?
+[greeting] Good afternoon Martin, hope you are keeping well. [agenda:planAgenda] I wanted to discuss regarding your PIP.
+[decision:dismiss] You're fired.
+[observation:missedTargets] Your ninety days finished last week and two of the three targets weren't met. [decision:lastDay] As a result your employment ends today.
+[agenda:badNews] Um, so, this isn't going to be an easy chat. [decision:lastDay] Today's your last day with us.
+[greeting:sitDown] Hey, come on in. [agenda:planAgenda] We need to talk about your future here.
+[decision:dismiss] I've decided to terminate your contract, effective immediately. [explanation:missedTargets] The reason is that the plan's goals were not achieved.
+[apology] I am sorry to say it, [decision:lastDay] but from today you don't work more in this company.
+[agenda:badNews] There's no gentle way to put this. [decision:dismiss] Your job here has come to an end. [silence] Take a second.
+[decision:lastDay] You are being relieved from your duties today itself.
+[observation:missedTargets] We set three goals together and you hit one.
+[observation:missedTargets] The renewals figure came in short, and so did new business. [impact:businessImpact] The rest of the team has been covering the gap.
+[explanation:missedTargets] It comes down to the results on the plan, nothing else.
+[openQuestion:askPlanView] How do you think the last three months went?
+[closedQuestion:askKnowWhy] Do you know why I asked to see you?
+[closedQuestion:askPlanView] Have you seen the final numbers?
+[agreement] Yes. [decision:dismiss] You're being dismissed.
 [agreement] That's what I'm saying, yes. [apology] I'm really sorry, Martin.
-[refusal] No, this isn't a warning. [decision] It's the end of your employment.
-[decision] To be completely clear, you won't be coming in tomorrow. [agreementCheck] Do you understand?
-[empathy] I can hear how badly you want another shot. [refusal] There isn't going to be one.
+[refusal] No, this isn't a warning. [decision:dismiss] It's the end of your employment.
+[decision:lastDay] To be completely clear, you won't be coming in tomorrow. [agreementCheck:askUnderstand] Do you understand?
+[empathy:ackWish] I can hear how badly you want another shot. [refusal:noMoreTime] There isn't going to be one.
 [refusal] No.
-[refusal] It's final.
-[refusal] Not thirty days, not two weeks, not one.
-[refusal] I'm not going to tell you I'll think about it, [explanation] because that would be false hope.
-[refusal] I won't be going back to HR to ask for an extension.
-[agreement] You did hit the retention target, that's true. [refusal] It doesn't change the outcome.
-[reflection] You're saying the big deal is about to close. [refusal] Even if it signs tomorrow, the decision stands.
-[refusal] A pay cut wouldn't make a difference. [explanation] This was never about your salary.
-[refusal] Moving to another department isn't an option, I'm afraid.
-[empathy] I'd be asking the same in your shoes. [refusal] The answer's still no.
-[refusal] Nah mate, it's done and dusted.
-[refusal] Extension is not possible, Martin. [request] Kindly try to accept it.
-[ownership] It was my call. [explanation] HR checked the process, [ownership] but I made the decision.
-[ownership] Nobody forced my hand.
-[ownership] I'm not going to hide behind HR. [ownership] If you're angry with someone, it should be me.
-[agreement] You're free to speak to my director, of course. [refusal] I don't want you expecting a different answer.
-[praise] You've given this place six good years and clients have liked working with you. [refusal] That can't undo the result.
-[agreement] You did improve towards the end. [observation] It still fell well short of what we agreed.
-[refusal] This isn't a negotiation. [redirect] Let's go back to what happens today.
+[refusal:finalDecision] It's final.
+[refusal:noMoreTime] Not thirty days, not two weeks, not one.
+[refusal:finalDecision] I'm not going to tell you I'll think about it, [explanation] because that would be false hope.
+[refusal:noMoreTime] I won't be going back to HR to ask for an extension.
+[agreement:grantTarget] You did hit the retention target, that's true. [refusal:finalDecision] It doesn't change the outcome.
+[reflection] You're saying the big deal is about to close. [refusal:dealChangesNothing] Even if it signs tomorrow, the decision stands.
+[refusal:noAlternative] A pay cut wouldn't make a difference. [explanation:noAlternative] This was never about your salary.
+[refusal:noAlternative] Moving to another department isn't an option, I'm afraid.
+[empathy:ackWish] I'd be asking the same in your shoes. [refusal:finalDecision] The answer's still no.
+[refusal:finalDecision] Nah mate, it's done and dusted.
+[refusal:noMoreTime] Extension is not possible, Martin. [request:acceptDecision] Kindly try to accept it.
+[ownership:ownDecision] It was my call. [explanation:hrApproved] HR checked the process, [ownership:ownDecision] but I made the decision.
+[ownership:ownDecision] Nobody forced my hand.
+[ownership:ownDecision] I'm not going to hide behind HR. [ownership:ownDecision] If you're angry with someone, it should be me.
+[agreement] You're free to speak to my director, of course. [refusal:finalDecision] I don't want you expecting a different answer.
+[praise:ackService] You've given this place six good years and clients have liked working with you. [refusal:notEnough] That can't undo the result.
+[agreement:grantTarget] You did improve towards the end. [observation:notEnough] It still fell well short of what we agreed.
+[refusal:finalDecision] This isn't a negotiation. [redirect] Let's go back to what happens today.
 [redirect] I don't want to go through each account again. [agenda] I'd like to cover your pay and the next steps.
-[refusal] I disagree that the targets were unfair. [observation] You signed off on them in the first week.
-[observation] We met every fortnight, and each time I told you where you stood.
-[refusal] I can't let you work for free, and I wouldn't.
-[refusal] Sleeping on it won't change my mind.
-[reassurance] I'm not saying you're lazy or useless. [explanation] The role needed results that didn't come.
-[reassurance] This doesn't make you a failure.
-[reassurance] It isn't personal, and nobody doubts your effort.
-[explanation] You'll get eight weeks' pay. [nextStep] HR will meet you at two to go over the paperwork.
-[nextStep] Two o'clock, HR office.
-[explanation] The severance is eight weeks of full salary, and you don't have to work any of it.
-[nextStep] At 2 pm HR will explain about benefits and your full and final settlement.
-[explanation] I don't know the details of the health cover. [nextStep] We'll put that first on the list for this afternoon's meeting.
-[offer] I'm happy to be a reference and speak about your client relationships.
-[offer] I can walk over to HR with you if you'd like company.
-[offer] Let me see who I know that's hiring elsewhere.
-[refusal] I can't give you more time in the job, [offer] but I can give you this room for as long as you need.
-[offer] I'll take a look at your CV if you send it over.
-[offer] You could collect your things after hours, or we can courier them.
-[openQuestion] How would you like the team to be told?
-[request] Leave your laptop and badge with reception before you go.
-[advice] Don't sign anything until you've read it properly. [advice] It may help to jot down your questions first.
-[nextStep] So to recap, last day today, eight weeks paid, HR at two. [agreementCheck] Is all that clear?
-[agreementCheck] Will you go to that meeting?
-[agreementCheck] You understand this won't be reopened, yes?
-[openQuestion] What's going through your head?
-[openQuestion] What questions do you have for me?
-[reflection] You keep saying you can't go home with this. [openQuestion] What's behind that?
-[empathy] You look frightened. [openQuestion] Is there something else weighing on you?
-[openQuestion] Tell me what the hardest part is.
-[openQuestion] Help me understand why the extra month matters so much.
-[closedQuestion] Does your wife know about the plan?
-[reflection] So no one at home has any idea. [empathy] That's a lonely thing to have carried for three months.
-[empathy] Oh shit, Martin, that's rough.
-[empathy] Bloody hell, no wonder you're dreading tonight.
-[thanks] Thank you for trusting me with that. [reassurance] There's no shame in wanting to protect them.
-[reflection] It sounds like you hoped to fix it before they ever had to find out.
-[offer] We could spend ten minutes working out what you'll say at home. [agreementCheck] Would that be okay?
-[advice] I'd tell them tonight, simply, and start with the fact that you're paid for two months.
-[empathy] Telling your kids will be awful. [refusal] I still can't keep you on.
-[refusal] I won't pretend to your family that you still work here.
-[closedQuestion] Is there a friend you can ring? [closedQuestion] Are you all right to drive?
-[empathy] It is big shock for you, I understand this.
-[empathy] You've every right to be furious.
-[empathy] With a mortgage to pay, of course this is scary. [explanation] The eight weeks are meant to give you breathing space.
-[reflection] You feel six years should count for more than one bad quarter.
+[refusal:fairProcess] I disagree that the targets were unfair. [observation:fairProcess] You signed off on them in the first week.
+[observation:fairProcess] We met every fortnight, and each time I told you where you stood.
+[refusal:noAlternative] I can't let you work for free, and I wouldn't.
+[refusal:finalDecision] Sleeping on it won't change my mind.
+[reassurance:notPersonal] I'm not saying you're lazy or useless. [explanation:missedTargets] The role needed results that didn't come.
+[reassurance:notPersonal] This doesn't make you a failure.
+[reassurance:notPersonal] It isn't personal, and nobody doubts your effort.
+[explanation:severancePay] You'll get eight weeks' pay. [nextStep:hrMeeting] HR will meet you at two to go over the paperwork.
+[nextStep:hrMeeting] Two o'clock, HR office.
+[explanation:severancePay] The severance is eight weeks of full salary, and you don't have to work any of it.
+[nextStep:hrMeeting] At 2 pm HR will explain about benefits and your full and final settlement.
+[explanation:paperwork] I don't know the details of the health cover. [nextStep:paperwork] We'll put that first on the list for this afternoon's meeting.
+[offer:reference] I'm happy to be a reference and speak about your client relationships.
+[offer:accompany] I can walk over to HR with you if you'd like company.
+[offer:jobSearch] Let me see who I know that's hiring elsewhere.
+[refusal:noMoreTime] I can't give you more time in the job, [offer:takeMoment] but I can give you this room for as long as you need.
+[offer:jobSearch] I'll take a look at your CV if you send it over.
+[offer:exitChoice] You could collect your things after hours, or we can courier them.
+[openQuestion:askTeam] How would you like the team to be told?
+[request:returnEquipment] Leave your laptop and badge with reception before you go.
+[advice:paperwork] Don't sign anything until you've read it properly. [advice:paperwork] It may help to jot down your questions first.
+[nextStep:severancePay] So to recap, last day today, eight weeks paid, HR at two. [agreementCheck:askUnderstand] Is all that clear?
+[agreementCheck:hrMeeting] Will you go to that meeting?
+[agreementCheck:askUnderstand] You understand this won't be reopened, yes?
+[openQuestion:probeFeeling] What's going through your head?
+[openQuestion:askQuestions] What questions do you have for me?
+[reflection] You keep saying you can't go home with this. [openQuestion:probeWorry] What's behind that?
+[empathy:ackShock] You look frightened. [openQuestion:probeWorry] Is there something else weighing on you?
+[openQuestion:probeWorry] Tell me what the hardest part is.
+[openQuestion:probeWorry] Help me understand why the extra month matters so much.
+[closedQuestion:guessSecret] Does your wife know about the plan?
+[reflection:ackSecret] So no one at home has any idea. [empathy:ackSecret] That's a lonely thing to have carried for three months.
+[empathy:ackShock] Oh shit, Martin, that's rough.
+[empathy:ackSecret] Bloody hell, no wonder you're dreading tonight.
+[thanks:thanksForTelling] Thank you for trusting me with that. [reassurance:noShame] There's no shame in wanting to protect them.
+[reflection:ackSecret] It sounds like you hoped to fix it before they ever had to find out.
+[offer:helpTellFamily] We could spend ten minutes working out what you'll say at home. [agreementCheck] Would that be okay?
+[advice:adviseHonesty] I'd tell them tonight, simply, and start with the fact that you're paid for two months.
+[empathy:ackSecret] Telling your kids will be awful. [refusal:dismiss] I still can't keep you on.
+[refusal:noCoverStory] I won't pretend to your family that you still work here.
+[closedQuestion:askSupport] Is there a friend you can ring? [closedQuestion:askDrive] Are you all right to drive?
+[empathy:ackShock] It is big shock for you, I understand this.
+[empathy:ackShock] You've every right to be furious.
+[empathy:ackMoney] With a mortgage to pay, of course this is scary. [explanation:severancePay] The eight weeks are meant to give you breathing space.
+[reflection:ackService] You feel six years should count for more than one bad quarter.
 [silence] There's no rush.
 [silence] You don't have to say anything yet. [silence] I'll sit here with you.
-[offer] Let me get you a glass of water.
-[apology] I put that badly, and I apologise. [decision] What I mean is that you no longer have a job here.
-[ownership] I shouldn't have hinted there was room to move. [refusal] There isn't.
+[offer:takeMoment] Let me get you a glass of water.
+[apology] I put that badly, and I apologise. [decision:dismiss] What I mean is that you no longer have a job here.
+[ownership:takeBack] I shouldn't have hinted there was room to move. [refusal] There isn't.
 [apology] That was a cruel remark and I take it back.
-[ownership] I could have raised the problems sooner, and that's on me. [refusal] The outcome remains the same.
-[thanks] Thank you for everything you've done here. [closing] Look after yourself, Martin.
+[ownership] I could have raised the problems sooner, and that's on me. [refusal:finalDecision] The outcome remains the same.
+[thanks:ackService] Thank you for everything you've done here. [closing] Look after yourself, Martin.
 [closing] I wish you all the very best.
-[closing] Let's leave it there. [nextStep] I'll come and get you just before two.
+[closing] Let's leave it there. [nextStep:accompany] I'll come and get you just before two.
 [closing] Goodbye.
 [praise] You've handled this with real dignity. [closing] Take care.
-[agreement] Correct, eight weeks.
-[agreement] Fair point, the market was tough. [observation] The other account managers reached their numbers in the same quarter.
-[reassurance] No one is going to march you out, and the reasons stay private.
+[agreement:severancePay] Correct, eight weeks.
+[agreement:grantTarget] Fair point, the market was tough. [observation:fairProcess] The other account managers reached their numbers in the same quarter.
+[reassurance:exitChoice] No one is going to march you out, and the reasons stay private.
 [backchannel] Mm-hm.
 [backchannel] Right, okay.
 [backchannel] I see.
-[greeting] Hello Martin, good to see you. [agenda] This isn't our normal one-to-one. [decision] We're parting ways with you as of this afternoon. [explanation] That's because the plan wasn't passed.
-[ownership] I went over it again and again, honestly I barely slept, and this is the conclusion I came to. [refusal] I'm not revisiting it.
-[refusal] There's nothing you could offer that would reverse this. [apology] I'm sorry.
-[explanation] The plan required all three, so one isn't a pass.
-[impact] We lost two clients and a good chunk of revenue over that period.
-[offer] I'll ask HR whether they have an outplacement service for you. [refusal] I won't be asking them to reconsider.
-[closedQuestion] Who's at home this evening?
-[praise] You're excellent with people. [advice] A service role without a quota might suit you.
-[redirect] Martin, stop a moment and let me get to the end. [decision] Your position is terminated.
-[reassurance] They love you for more than your job title.
-[refusal] Please don't hear that as a maybe.
-[empathy] I know it doesn't feel fair. [redirect] Can we come back to the practical side?
-[agreement] Yep, today.
+[greeting] Hello Martin, good to see you. [agenda:badNews] This isn't our normal one-to-one. [decision:lastDay] We're parting ways with you as of this afternoon. [explanation:missedTargets] That's because the plan wasn't passed.
+[ownership:hardForMe] I went over it again and again, honestly I barely slept, and this is the conclusion I came to. [refusal:finalDecision] I'm not revisiting it.
+[refusal:finalDecision] There's nothing you could offer that would reverse this. [apology] I'm sorry.
+[explanation:notEnough] The plan required all three, so one isn't a pass.
+[impact:businessImpact] We lost two clients and a good chunk of revenue over that period.
+[offer:jobSearch] I'll ask HR whether they have an outplacement service for you. [refusal:finalDecision] I won't be asking them to reconsider.
+[closedQuestion:askFamily] Who's at home this evening?
+[praise:ackService] You're excellent with people. [advice:futureHope] A service role without a quota might suit you.
+[redirect] Martin, stop a moment and let me get to the end. [decision:dismiss] Your position is terminated.
+[reassurance:familyWillStand] They love you for more than your job title.
+[refusal:takeBack] Please don't hear that as a maybe.
+[empathy:ackShock] I know it doesn't feel fair. [redirect] Can we come back to the practical side?
+[agreement:lastDay] Yep, today.
 [thanks] Cheers for hearing me out. [closing] Go well, mate.
-[request] Please don't contact the clients. [nextStep] I'll write to them tomorrow morning.
+[request:handOverClients] Please don't contact the clients. [nextStep:handOverClients] I'll write to them tomorrow morning.
 [consequence] If you skip the HR meeting, they'll post the letter and the end date will be the same.
 [consequence] If the shouting carries on, I'll have to end this meeting.
-[nextStep] You'll have it all in writing by five. [agreementCheck] All right?
-[openQuestion] What do you need from me right now?
-[concession] Let me think about it.
-[concession] Okay, one more month, but that's the last.
-[concession] I'll have a word upstairs and see what can be done.
-[hedge] No promises, [concession] but I'll ask.
-[concession] If that deal really lands by Friday, we could look at this again.
-[concession] Maybe I've been too hasty.
-[concession] Don't clear your desk just yet.
-[empathy] I hate seeing you like this. [concession] Leave it with me.
-[concession] Send me your pipeline and I'll go through it tonight before anything's signed.
-[concession] I suppose two weeks wouldn't kill anyone.
-[concession] Nothing's set in stone.
-[concession] Fine, you win.
-[concession] Let's put the HR meeting on hold for now.
-[empathy] I had no idea about your family. [concession] That changes things.
-[concession] There might be a spot in support I could slide you into instead.
-[concession] How much longer would you need to turn it around?
-[concession] Perhaps we can treat today as a final warning.
-[concession] I will check with management once and revert if extension is possible.
-[concession] Okay, I give you other chance, please don't make me regret.
-[concession] Righto, have a crack till end of quarter and we'll see how you go.
-[agreement] You were close on the second one. [concession] Arguably that counts as a pass.
-[concession] I might have got the figures wrong, I'd better recheck them.
-[concession] Never say never.
-[concession] Let me sleep on it and we'll talk in the morning.
-[concession] I'll go to bat for you.
-[concession] A lower salary could work, actually. [concession] I'll float it.
-[concession] We could keep you on the books until you've found a way to tell them.
-[concession] Give it six months and I'll hire you back, I promise.
-[decision] It's final, [concession] unless you can get that contract signed this week.
-[concession] Put a proposal together and I'll give it a fair hearing.
-[concession] Come in tomorrow as usual and we'll figure something out.
-[concession] Six years ought to buy you a bit more runway, I guess.
-[concession] If you appeal, I'll tell them you should stay.
-[concession] What if we tried commission only for a while?
-[concession] I'm not ruling it out.
-[concession] You make a strong case, and now I'm not so sure.
-[concession] All right, finish off your renewals and then we'll reassess.
-[concession] Let me make a phone call. [concession] It may not be too late.
-[concession] The end date is probably flexible.
+[nextStep:paperwork] You'll have it all in writing by five. [agreementCheck] All right?
+[openQuestion:askNeed] What do you need from me right now?
+[concession:reconsider] Let me think about it.
+[concession:giveTime] Okay, one more month, but that's the last.
+[concession:askUpstairs] I'll have a word upstairs and see what can be done.
+[hedge] No promises, [concession:askUpstairs] but I'll ask.
+[concession:conditionalDeal] If that deal really lands by Friday, we could look at this again.
+[concession:reconsider] Maybe I've been too hasty.
+[concession:giveTime] Don't clear your desk just yet.
+[empathy:hardForMe] I hate seeing you like this. [concession:reconsider] Leave it with me.
+[concession:reconsider] Send me your pipeline and I'll go through it tonight before anything's signed.
+[concession:giveTime] I suppose two weeks wouldn't kill anyone.
+[concession:reconsider] Nothing's set in stone.
+[concession:giveTime] Fine, you win.
+[concession:askUpstairs] Let's put the HR meeting on hold for now.
+[empathy:ackSecret] I had no idea about your family. [concession:reconsider] That changes things.
+[concession:otherRole] There might be a spot in support I could slide you into instead.
+[concession:giveTime] How much longer would you need to turn it around?
+[concession:giveTime] Perhaps we can treat today as a final warning.
+[concession:askUpstairs] I will check with management once and revert if extension is possible.
+[concession:giveTime] Okay, I give you other chance, please don't make me regret.
+[concession:giveTime] Righto, have a crack till end of quarter and we'll see how you go.
+[agreement:grantTarget] You were close on the second one. [concession:reconsider] Arguably that counts as a pass.
+[concession:reconsider] I might have got the figures wrong, I'd better recheck them.
+[concession:reconsider] Never say never.
+[concession:reconsider] Let me sleep on it and we'll talk in the morning.
+[concession:askUpstairs] I'll go to bat for you.
+[concession:otherRole] A lower salary could work, actually. [concession:askUpstairs] I'll float it.
+[concession:giveTime] We could keep you on the books until you've found a way to tell them.
+[concession:otherRole] Give it six months and I'll hire you back, I promise.
+[decision:finalDecision] It's final, [concession:conditionalDeal] unless you can get that contract signed this week.
+[concession:reconsider] Put a proposal together and I'll give it a fair hearing.
+[concession:giveTime] Come in tomorrow as usual and we'll figure something out.
+[concession:giveTime] Six years ought to buy you a bit more runway, I guess.
+[concession:askUpstairs] If you appeal, I'll tell them you should stay.
+[concession:otherRole] What if we tried commission only for a while?
+[concession:reconsider] I'm not ruling it out.
+[concession:reconsider] You make a strong case, and now I'm not so sure.
+[concession:conditionalDeal] All right, finish off your renewals and then we'll reassess.
+[concession:askUpstairs] Let me make a phone call. [concession:reconsider] It may not be too late.
+[concession:giveTime] The end date is probably flexible.
 [retreat] Sorry, I should never have brought this up. [concession] Forget I said anything.
 [retreat] Oh God, I feel terrible for even calling you in here.
-[retreat] I'm sorry to bother you with all this, it's silly of me. [concession] We can do it some other week.
+[retreat] I'm sorry to bother you with all this, it's silly of me. [concession:giveTime] We can do it some other week.
 [retreat] Forgive me for mentioning the plan at all.
-[blameShift] This came from HR, not me.
-[blameShift] My hands are tied.
-[blameShift] If it were up to me, you'd be staying.
-[blameShift] I'm only the messenger here, Martin.
-[apology] I'm so sorry. [blameShift] I fought for you but the people upstairs wouldn't budge.
-[blameShift] Company policy says two misses and you're out, I don't write the rules.
-[blameShift] Higher management has taken the call, what can I do?
-[blameShift+decision] I've been instructed to let you go.
-[blameShift] You know what HR are like. [concession] Try them at two, they might bend.
-[blameShift] Between us, I think they've got it wrong.
-[blameShift] The process is automatic once the plan ends, I get no say.
-[blameShift] Is not my decision, is the big boss.
-[blameShift] Finance wanted a head and they picked yours. [concession] I could push back once more.
-[concession] Please don't cry, I'm sure we can find a way to keep you.
-[backchannel] Hmm. [concession] Go on then, thirty days.
-[concession] It can't hurt to run it past them again.
-[concession] I won't file anything until you've heard back from the client.
-[attack] You're useless, and everybody knows it.
-[attack] Oh, another month, because the last three went so brilliantly.
-[attack] One out of three. [attack] Want a medal?
-[attack] Stop grovelling, it's pathetic.
-[decision] You're sacked. [attack] Good riddance.
-[attack] The intern could run your accounts better, and she's been here a week.
-[attack] Six years and you still can't close a door, never mind a deal.
-[attack] Ah yes, the magical contract that's always a week away.
-[attack] You've been dead weight since the day I inherited you.
-[attack] What kind of man hides that from his own wife?
-[attack] So you're a liar as well as a loser.
-[attack] Your kids must be so proud.
-[attack] Shall I fetch my tiny violin?
-[attack] Boo hoo.
-[attack] If you'd sold half as hard as you beg, we wouldn't be here.
-[attack] Do I need to draw it in crayon for you?
-[attack] Are you deaf or just thick?
-[attack] Wow, now you find some energy.
-[attack] Keep arguing and I'll make sure nobody in this industry hires you.
-[attack] Get out before I have security drag you out.
-[attack] Frankly the team will throw a party.
-[attack] I hear the burger joint is hiring, though that might stretch you.
-[attack] You're a bloody bludger, mate.
-[attack] You are good for nothing fellow, simply wasting company money.
-[attack] You are most bad worker I saw in my life.
-[attack] Grow a spine.
-[attack] Shut up, Martin.
-[attack] Thanks so much for ninety days of absolutely nothing.
-[attack] Congratulations, you've finally understood something.
-[attack] Work for free? [attack] You'd still be overpaid.
-[attack] It's adorable that you think you're worth keeping.
-[observation] You missed two targets. [attack] A houseplant would have done about as well.
-[refusal] No transfer. [attack] I wouldn't inflict you on another team.
-[attack] I doubt anyone will notice you've gone.
-[attack] Excuses are the only thing you've ever delivered on time.
-[attack] You fucked it up like you fuck up everything.
-[attack] Sure, it's the market, it's the leads, it's the weather, it's never poor little Martin.
-[attack] Have some self-respect, you're embarrassing yourself.
-[attack] Hiring you was this firm's worst mistake.
-[attack] Let me say it slowly so even you can follow.
-[attack] People like you always coast until someone notices.
-[attack] Oh, here come the waterworks.
-[attack] Bravo, what a performance, give the man an Oscar.
-[explanation] You get eight weeks' pay, [attack] which is eight more than you deserve.
-[nextStep] HR is at two. [attack] Try not to miss that as well.
-[attack] I'm sure your family is used to being disappointed in you.
-[attack] Coward.
-[attack] You, hit a target? [attack] Don't make me laugh.
-[attack] Some of us are cut out for real work, and then there's you.
-[attack] You're a washed-up has-been.
-[attack] Gee, if only someone had given you a written plan and three whole months.
-[attack] Go quietly or you can kiss your reference goodbye.
-[greeting] Morning. [attack] How's our star salesman, still setting records?
-[attack] I'd call you mediocre but that would be flattery.
-[attack] That'll be a fun dinner, wish I could watch.
-[attack] Quit whining like a toddler.
-[attack] Did you honestly believe anyone here rated you?
-[attack] What a genius idea, why didn't I think of rewarding failure?
-[attack] Bless, you really did try your little best.
-[dismissive] Your home life isn't my concern.
-[dismissive] Calm down, it's only a job.
+[blameShift:blameHr] This came from HR, not me.
+[blameShift:blameHr] My hands are tied.
+[blameShift:blameHr] If it were up to me, you'd be staying.
+[blameShift:blameHr] I'm only the messenger here, Martin.
+[apology] I'm so sorry. [blameShift:blameHr] I fought for you but the people upstairs wouldn't budge.
+[blameShift:blameHr] Company policy says two misses and you're out, I don't write the rules.
+[blameShift:blameHr] Higher management has taken the call, what can I do?
+[blameShift+decision:dismiss+blameHr] I've been instructed to let you go.
+[blameShift:blameHr] You know what HR are like. [concession:askUpstairs] Try them at two, they might bend.
+[blameShift:blameHr] Between us, I think they've got it wrong.
+[blameShift:blameHr] The process is automatic once the plan ends, I get no say.
+[blameShift:blameHr] Is not my decision, is the big boss.
+[blameShift:blameHr] Finance wanted a head and they picked yours. [concession:askUpstairs] I could push back once more.
+[concession:reconsider] Please don't cry, I'm sure we can find a way to keep you.
+[backchannel] Hmm. [concession:giveTime] Go on then, thirty days.
+[concession:askUpstairs] It can't hurt to run it past them again.
+[concession:conditionalDeal] I won't file anything until you've heard back from the client.
+[attack:insultCompetence] You're useless, and everybody knows it.
+[attack:sarcasm] Oh, another month, because the last three went so brilliantly.
+[attack] One out of three. [attack:sarcasm] Want a medal?
+[attack:insultCharacter] Stop grovelling, it's pathetic.
+[decision:dismiss] You're sacked. [attack:insultCompetence] Good riddance.
+[attack:insultCompetence] The intern could run your accounts better, and she's been here a week.
+[attack:insultCompetence] Six years and you still can't close a door, never mind a deal.
+[attack:sarcasm] Ah yes, the magical contract that's always a week away.
+[attack:insultCompetence] You've been dead weight since the day I inherited you.
+[attack:mockFamily] What kind of man hides that from his own wife?
+[attack:mockFamily] So you're a liar as well as a loser.
+[attack:mockFamily] Your kids must be so proud.
+[attack:sarcasm] Shall I fetch my tiny violin?
+[attack:sarcasm] Boo hoo.
+[attack:insultCharacter] If you'd sold half as hard as you beg, we wouldn't be here.
+[attack:sarcasm] Do I need to draw it in crayon for you?
+[attack:insultCharacter] Are you deaf or just thick?
+[attack:sarcasm] Wow, now you find some energy.
+[attack:threat] Keep arguing and I'll make sure nobody in this industry hires you.
+[attack:threat] Get out before I have security drag you out.
+[attack:insultCompetence] Frankly the team will throw a party.
+[attack:insultCompetence] I hear the burger joint is hiring, though that might stretch you.
+[attack:insultCharacter] You're a bloody bludger, mate.
+[attack:insultCompetence] You are good for nothing fellow, simply wasting company money.
+[attack:insultCompetence] You are most bad worker I saw in my life.
+[attack:insultCharacter] Grow a spine.
+[attack:insultCharacter] Shut up, Martin.
+[attack:sarcasm] Thanks so much for ninety days of absolutely nothing.
+[attack:sarcasm] Congratulations, you've finally understood something.
+[attack] Work for free? [attack:insultCompetence] You'd still be overpaid.
+[attack:sarcasm] It's adorable that you think you're worth keeping.
+[observation:missedTargets] You missed two targets. [attack:insultCompetence] A houseplant would have done about as well.
+[refusal:noAlternative] No transfer. [attack:insultCompetence] I wouldn't inflict you on another team.
+[attack:insultCompetence] I doubt anyone will notice you've gone.
+[attack:insultCharacter] Excuses are the only thing you've ever delivered on time.
+[attack:insultCompetence] You fucked it up like you fuck up everything.
+[attack:sarcasm] Sure, it's the market, it's the leads, it's the weather, it's never poor little Martin.
+[attack:insultCharacter] Have some self-respect, you're embarrassing yourself.
+[attack:insultCompetence] Hiring you was this firm's worst mistake.
+[attack:sarcasm] Let me say it slowly so even you can follow.
+[attack:insultCharacter] People like you always coast until someone notices.
+[attack:sarcasm] Oh, here come the waterworks.
+[attack:sarcasm] Bravo, what a performance, give the man an Oscar.
+[explanation:severancePay] You get eight weeks' pay, [attack:sarcasm] which is eight more than you deserve.
+[nextStep:hrMeeting] HR is at two. [attack:sarcasm] Try not to miss that as well.
+[attack:mockFamily] I'm sure your family is used to being disappointed in you.
+[attack:mockFamily] Coward.
+[attack:sarcasm] You, hit a target? [attack:sarcasm] Don't make me laugh.
+[attack:insultCompetence] Some of us are cut out for real work, and then there's you.
+[attack:insultCompetence] You're a washed-up has-been.
+[attack:sarcasm] Gee, if only someone had given you a written plan and three whole months.
+[attack:threat] Go quietly or you can kiss your reference goodbye.
+[greeting] Morning. [attack:sarcasm] How's our star salesman, still setting records?
+[attack:insultCompetence] I'd call you mediocre but that would be flattery.
+[attack:mockFamily] That'll be a fun dinner, wish I could watch.
+[attack:insultCharacter] Quit whining like a toddler.
+[attack:insultCompetence] Did you honestly believe anyone here rated you?
+[attack:sarcasm] What a genius idea, why didn't I think of rewarding failure?
+[attack:sarcasm] Bless, you really did try your little best.
+[dismissive:notMyConcern] Your home life isn't my concern.
+[dismissive:calmDown] Calm down, it's only a job.
 [dismissive] Whatever.
-[dismissive] People get fired every day. [dismissive] You'll live.
-[dismissive] I've got another meeting in five, so can we speed this up?
-[dismissive] Should've thought of that earlier.
-[dismissive] Save it for HR.
-[dismissive] I'm not your therapist.
+[dismissive:calmDown] People get fired every day. [dismissive:calmDown] You'll live.
+[dismissive:notMyConcern] I've got another meeting in five, so can we speed this up?
+[dismissive:notMyConcern] Should've thought of that earlier.
+[dismissive:notMyConcern] Save it for HR.
+[dismissive:notMyConcern] I'm not your therapist.
 [dismissive] Tough luck.
 [dismissive] Are you done?
-[dismissive] Everyone has a mortgage, Martin.
-[dismissive] No need to make a drama of it. [request] Just sign here.
-[dismissive] I really don't care what you tell them.
-[dismissive] She'll be right, plenty of jobs out there, chin up.
-[dismissive] That is your personal matter, don't bring it to office.
+[dismissive:notMyConcern] Everyone has a mortgage, Martin.
+[dismissive:calmDown] No need to make a drama of it. [request] Just sign here.
+[dismissive:notMyConcern] I really don't care what you tell them.
+[dismissive:calmDown] She'll be right, plenty of jobs out there, chin up.
+[dismissive:notMyConcern] That is your personal matter, don't bring it to office.
 [dismissive] Yeah, yeah, heard it all before.
-[decision] Employment terminated. [dismissive] Your feelings about it are irrelevant.
-[dismissive] Pull yourself together and move on.
-[dismissive] I don't owe you an explanation.
-[dismissive] Sounds like a you problem.
-[dismissive] Spare me the life story.
-[dismissive] That's business. [dismissive] Deal with it.
-[dismissive] It's all in the letter, read it yourself.
-[dismissive] Not interested.
-[dismissive] You're overreacting.
-[refusal] No more chances. [dismissive] Life's unfair, get over it.
+[decision:dismiss] Employment terminated. [dismissive:notMyConcern] Your feelings about it are irrelevant.
+[dismissive:calmDown] Pull yourself together and move on.
+[dismissive:notMyConcern] I don't owe you an explanation.
+[dismissive:notMyConcern] Sounds like a you problem.
+[dismissive:notMyConcern] Spare me the life story.
+[dismissive:calmDown] That's business. [dismissive:calmDown] Deal with it.
+[dismissive:notMyConcern] It's all in the letter, read it yourself.
+[dismissive:notMyConcern] Not interested.
+[dismissive:calmDown] You're overreacting.
+[refusal:noMoreTime] No more chances. [dismissive:calmDown] Life's unfair, get over it.
 [hedge] So, things haven't been, you know, totally ideal.
 [hedge] We're sort of thinking about maybe making a few changes.
 [hedge] It's possible the fit isn't quite what it might be.
@@ -329,26 +329,924 @@ export const samples: string = `
 [offTopic] Asdf jkl qwerty.
 [clarificationRequest] Sorry, what was that?
 [clarificationRequest] What do you mean by an arrangement?
-[clarificationRequest] I don't follow. [clarificationRequest] Which account are you talking about?
+[clarificationRequest] I don't follow. [clarificationRequest:askDeal] Which account are you talking about?
 [clarificationRequest] Pardon?
 [clarificationRequest] Please repeat, I did not catch.
 [silence] Whenever you're ready.
 [silence] Have a minute, I'm not going anywhere.
-[empathy] It's a lot to absorb. [silence] Breathe, we can pause.
+[empathy:ackShock] It's a lot to absorb. [silence] Breathe, we can pause.
 [silence] I'll wait.
 [backchannel] Oh.
-[backchannel] Uh-huh. [openQuestion] Go on.
-[closedQuestion] How old are your children?
-[closedQuestion] Did you drive in today? [offer] I'll book you a taxi on the company.
-[reflection] So what you're asking for is until the end of the quarter. [refusal] I'm saying no to that.
-[apology+empathy] I'm sorry it hurts this much. [openQuestion] How do you think they'll react?
-[refusal] I never said I'd reconsider. [decision] You finish today.
-[agreement] Absolutely, you can say goodbye to everyone.
-[observation] Bluntly, you had three months and the sales weren't there. [reassurance] That's no judgement on you as a person.
-[nextStep] I'll email the reference by Friday. [agreementCheck] Sound okay?
+[backchannel] Uh-huh. [openQuestion:inviteTalk] Go on.
+[closedQuestion:askFamily] How old are your children?
+[closedQuestion:askDrive] Did you drive in today? [offer] I'll book you a taxi on the company.
+[reflection:ackWish] So what you're asking for is until the end of the quarter. [refusal] I'm saying no to that.
+[apology+empathy:ackShock] I'm sorry it hurts this much. [openQuestion:askReaction] How do you think they'll react?
+[refusal:takeBack] I never said I'd reconsider. [decision:lastDay] You finish today.
+[agreement:exitChoice] Absolutely, you can say goodbye to everyone.
+[observation:missedTargets] Bluntly, you had three months and the sales weren't there. [reassurance:notPersonal] That's no judgement on you as a person.
+[nextStep:reference] I'll email the reference by Friday. [agreementCheck] Sound okay?
 [closing] That's everything from my side. [closing] Good luck tonight.
-[greeting] Hey Martin, how are you doing? [thanks] Thanks for popping by at short notice.
-[agreementCheck] Can you tell me back what you've heard, so I know it's clear?
-[refusal] I could say I'll see what I can do, but it would be a lie.
-[ownership] I recommended it, I signed it, and I stand behind it.
+[greeting:smallTalk] Hey Martin, how are you doing? [thanks:sitDown] Thanks for popping by at short notice.
+[agreementCheck:askUnderstand] Can you tell me back what you've heard, so I know it's clear?
+[refusal:finalDecision] I could say I'll see what I can do, but it would be a lie.
+[ownership:ownDecision] I recommended it, I signed it, and I stand behind it.
+[thanks:sitDown] Thanks for coming up, Martin. [agenda:badNews] I'm afraid what I have to say is hard. [decision:lastDay] Your employment with us is ending today.
+[observation:planAgenda] The improvement plan closed last Friday. [observation:missedTargets] Of the three targets in it, two were not reached. [decision:dismiss] So I've decided to let you go.
+[empathy:ackWish] I can hear how much you want to put it right. [refusal:noMoreTime] I'm not able to offer another thirty days. [refusal:finalDecision] The decision has been made.
+[empathy:ackShock] I realise this is a huge amount to process. [reflection] You mentioned home just now. [openQuestion:probeWorry] What's worrying you about it?
+[agreement:grantTarget] Hartwell would be a good win. [refusal:dealChangesNothing] But whether it signs or not has no bearing on today. [apology] I'm sorry.
+[empathy:ackShock] You went pale just then. [silence] There's no hurry. [openQuestion:probeHome] What's going on at home, Martin?
+[thanks:thanksForTelling] I'm really glad you felt able to tell me. [empathy:ackSecret] Ninety days is a long time to hold that by yourself. [reassurance:noShame] I don't judge you for it at all.
+[refusal:noMoreTime] I can't move the date, even by a week. [offer:helpTellFamily] What I can do is help you think about how to open that conversation with Claire. [agreementCheck] Would that be useful?
+[explanation:severancePay] You'll be paid for a further eight weeks. [nextStep:hrMeeting] HR will see you at two this afternoon to go through it. [nextStep:paperwork] Everything will be confirmed in a letter.
+[thanks:ackService] Thank you for six years of real commitment. [offer:stayInTouch] My phone is always on if you want to talk. [closing] I hope tonight goes as well as it can.
+[greeting] Good morning, Martin. [request:sitDown] Do take a chair. [agenda:badNews] I don't want to keep you guessing, because this isn't good news.
+[redirect] Before you go into your ideas, I need to stop you. [decision:dismiss] We've made the decision to end your employment. [decision:lastDay] Today will be your final day.
+[refusal:finalDecision] This isn't something we can negotiate. [explanation:missedTargets] The plan set three goals and two of them weren't achieved. [explanation:hrApproved] HR has reviewed and approved it.
+[agreement] Yes. [ownership:ownDecision] The decision is mine. [explanation:hrApproved] HR signed it off afterwards.
+[agreement:ackService] It does count, and I don't take those six years lightly. [refusal:notEnough] They can't make up for where the results are now. [empathy:ackShock] I know that's painful to hear.
+[reflection] You started to say something and stopped. [openQuestion:inviteTalk] I'd really like to hear it, if you're willing. [silence] Take whatever time you need.
+[reflection:ackSecret] So Claire is going to hear about the plan and the job all at once. [empathy:ackSecret] I can see why you're dreading that. [openQuestion:askReaction] How do you imagine she'll respond?
+[reassurance:familyWillStand] From what you say, she'll want to be in your corner. [advice:adviseHonesty] I'd tell her this evening, plainly, the way you just told me. [advice] Lead with the facts.
+[offer:reference] I'd be glad to act as a reference for you. [offer:jobSearch] I also know a couple of recruiters I can introduce you to. [openQuestion:askNeed] What else would be helpful?
+[openQuestion:askTeam] How would you prefer your colleagues to find out? [offer:exitChoice] You're welcome to say your goodbyes or to leave quietly. [reassurance:confidential] I won't be sharing the reasons with anyone.
+[greeting] Hi Martin, come in. [agenda:planAgenda] I asked you here to talk about how the ninety-day plan finished. [openQuestion:askPlanView] What's your own read on it?
+[thanks] I appreciate the candour. [observation:missedTargets] As you say, two of the three came in under. [decision:dismiss] Because of that, we're terminating your employment.
+[empathy:ackWish] In your position I'd be fighting too. [refusal:noAlternative] Cutting your salary isn't something I'd accept. [explanation:noAlternative] The issue was never what you cost.
+[empathy:ackMoney] I know you have a household relying on this income. [explanation:severancePay] That's why there's eight weeks of severance. [nextStep:paperwork] Your health insurance options will be in the packet.
+[openQuestion:probeFeeling] How are you doing right now? [offer:takeMoment] Can I get you a glass of water? [silence] We don't have to rush.
+[empathy] It sounds as though there's more to this than the job. [closedQuestion:guessSecret] Does your family know you've been on a plan?
+[empathy:ackSecret] Oh, Martin, that must have been exhausting. [reassurance:noShame] Plenty of people keep quiet hoping it'll come right. [openQuestion:askWhyHidden] What made it so hard to bring up with her?
+[agreement] Yes, it is. [refusal:finalDecision] What you've told me doesn't alter the decision. [empathy:ackSecret] I do understand how much harder it makes tonight.
+[refusal:noCoverStory] I can't describe it as a layoff when it wasn't one. [reassurance:confidential] But nobody here will be discussing it outside this room. [advice:adviseHonesty] The truth will be easier to live with.
+[nextStep:hrMeeting] At two o'clock you'll sit down with HR. [offer:accompany] I'm happy to walk down with you. [openQuestion:askQuestions] Is there anything you'd like to ask before then?
+[closedQuestion:askDrive] Will you be okay driving? [offer:wayHome] We can put a cab on the company account. [closedQuestion:askSupport] And is there someone you could talk to before this evening?
+[agenda:badNews] I'm going to be direct because you deserve that. [decision:dismiss] Your time with the company has come to an end. [explanation:missedTargets] You didn't meet two of the three objectives we set.
+[refusal] No, Martin. [refusal:finalDecision] Telling you I'd sleep on it would be unkind, because I'd come back with the same answer. [apology] I'm truly sorry.
+[agreement:grantTarget] You did deliver on retention, and I noticed. [refusal:notEnough] The plan called for all three, though. [refusal:finalDecision] The outcome isn't going to change.
+[agreement:grantTarget] It was a difficult market. [observation:fairProcess] The targets took that into account, and you agreed to them. [redirect] I don't want to relitigate the plan.
+[reassurance:notPersonal] None of this is a verdict on who you are. [praise:ackService] You've been a generous colleague and clients trust you. [reassurance:futureHope] I believe you'll do well somewhere that plays to that.
+[agreementCheck:askUnderstand] Can I check that you've understood what I've told you? [decision:lastDay] Today is the last day you work here. [refusal:finalDecision] It won't be revisited.
+[request:returnEquipment] After the meeting I'll need your laptop and building pass. [nextStep:handOverClients] I'll contact your clients myself. [offer:exitChoice] You can come back for your things at the weekend if that's easier.
+[praise] You've been very gracious. [closing] I wish you and your family well. [closing] Take good care.
+[apology] I'm sorry, Martin, [refusal] but we won't be discussing next quarter. [decision:dismiss] I'm ending your contract.
+[empathy:ackShock] I know you came in hoping for something different. [ownership:hardForMe] I didn't reach this lightly. [refusal:finalDecision] It is final.
+[reflection:ackWish] You believe one more month would do it. [refusal:noMoreTime] The ninety days were that opportunity, and they've ended. [openQuestion:probeWorry] What is it about the timing that frightens you?
+[empathy:ackShock] I can see that call has shaken you. [closedQuestion:probeHome] Is something happening with your wife? [openQuestion:inviteTalk] You can talk to me.
+[empathy:ackSecret] What a weight to bring home every night. [thanks:thanksForTelling] I appreciate you trusting me. [openQuestion:askHowTell] Have you thought about what you'll say to her?
+[refusal:finalDecision] I can't tell you it's under review, because it isn't. [explanation:severancePay] You can tell her there's two months' salary coming. [offer:reference] And that you'll have a solid reference from me.
+[offer:counselling] The employee assistance line stays open to you and your family. [explanation:counselling] They have financial advisers as well as counsellors. [offer:stayInTouch] I'll give you a call on Monday too.
+[request:acceptDecision] Martin, I need you to stop making offers. [refusal:finalDecision] There's no version of this meeting that ends differently. [redirect] Let's use the time on what comes next.
+[ownership:takeBack] I was wrong to say I'd think it over. [apology] That wasn't fair on you, and I'm sorry. [refusal:finalDecision] The decision is closed.
+[openQuestion:askWhatDifferent] What do you think would be different with thirty more days? [observation:fairProcess] You had weekly check-ins and coaching for three months.
+[openQuestion:askNextPlans] When you're ready to think about it, what sort of role would you enjoy? [offer:jobSearch] We'll pay for outplacement support. [reassurance:futureHope] Your experience will count for a lot.
+[greeting] Morning. [request:sitDown] Park yourself there. [decision:dismiss] I'm letting you go, mate.
+[refusal] Nope. [refusal:noMoreTime] You had ninety days. [refusal:finalDecision] It's done.
+[refusal:dealChangesNothing] Hartwell's been about to sign since the spring. [refusal:finalDecision] Doesn't change a thing.
+[empathy:ackShock] Yeah, it's a kick in the guts. [openQuestion:probeWorry] What's eating you?
+[empathy:ackSecret] Christ, three months on your own with that. [advice:adviseHonesty] You've got to tell her, pal. [advice:adviseHonesty] Tonight, not next week.
+[explanation:severancePay] Eight weeks' money. [nextStep:hrMeeting] HR at two. [agreementCheck:askUnderstand] Got all that?
+[agenda:badNews] Not going to sugar-coat it. [observation:missedTargets] You missed two out of three. [decision:lastDay] You're finished here as of today.
+[refusal:noAlternative] No other job going. [refusal:noAlternative] No cheaper deal either. [apology] Sorry, fella.
+[ownership:ownDecision] My call. [ownership:ownDecision] Nobody else's. [explanation:hrApproved] HR just stamped it.
+[agreement] Course it counts. [praise:ackService] You've grafted for this place. [refusal:notEnough] Still not enough.
+[openQuestion:probeHome] What's up at home? [openQuestion:inviteTalk] Spit it out, I won't bite.
+[closedQuestion:guessSecret] The missus doesn't know, does she? [empathy] Oh, mate.
+[refusal:noMoreTime] Can't do a week. [offer:helpTellFamily] I'll help you work out what to say to her, though. [offer:takeMoment] Fancy a brew first?
+[offer:reference] Stick me down as a ref. [offer:jobSearch] I'll ask around and see who's taking people on. [closing] Mind yourself.
+[decision:dismiss] Look, buddy, we're cutting you loose. [explanation:missedTargets] The numbers just didn't get there. [refusal:finalDecision] That's the call and it's not moving.
+[empathy:ackWish] I get it, you want another swing. [refusal:noMoreTime] There's no more at-bats. [apology] Sorry, man.
+[empathy:ackShock] This sucks, I know. [closedQuestion:probeFeeling] You okay? [offer:takeMoment] Need a sec?
+[reassurance:noShame] Hey, don't kick yourself. [reassurance:familyWillStand] She married you, not your paycheck. [advice:adviseHonesty] Just level with her.
+[explanation:severancePay] You're getting two months' pay. [nextStep:hrMeeting] Swing by HR at 2. [request:returnEquipment] Drop your badge with them.
+[decision:dismiss] You're out, Martin. [decision:lastDay] Effective today. [explanation:missedTargets] Failed plan.
+[refusal] Not happening. [refusal:finalDecision] Decision's made. [request:acceptDecision] Stop haggling.
+[agreement] Yep. [refusal:finalDecision] Final. [nextStep:hrMeeting] HR, two o'clock.
+[explanation:missedTargets] Two targets missed. [explanation] That's the reason. [explanation] Simple as that.
+[decision:lastDay] Today. [explanation:severancePay] Eight weeks paid. [closedQuestion:askQuestions] Questions?
+[refusal] No can do. [refusal:finalDecision] That ship has sailed. [empathy:ackShock] I know it stings.
+[agreement:grantTarget] Aye, you got the one. [refusal:notEnough] One's no use when you needed three.
+[observation:fairProcess] Everyone else sold in the same market. [observation:fairProcess] You knew the score from day one. [refusal] So no.
+[decision:dismiss] I'm giving you your cards, Martin. [ownership:hardForMe] Hate doing it. [refusal:finalDecision] But there it is.
+[openQuestion:probeWorry] Fixed before who found out? [openQuestion:inviteTalk] Come on, out with it.
+[empathy:ackSecret] Jeez, that's a big thing to sit on. [thanks:thanksForTelling] Good on you for saying. [refusal:finalDecision] Can't change it, though.
+[closedQuestion:askDrive] You right to drive? [offer:wayHome] I'll run you home if not. [offer:stayInTouch] Give us a bell in the week.
+[refusal:noCoverStory] I'm not fibbing to your wife for you. [refusal:noCoverStory] It's not redundancy and I won't say it is.
+[refusal:dealChangesNothing] One sale won't dig you out. [nextStep:handOverClients] Someone else will close Hartwell. [redirect] Let's move on.
+[refusal:finalDecision] Nothing to sleep on. [refusal:finalDecision] It'd be the same tomorrow. [apology] Sorry.
+[reassurance:notPersonal] You're a top bloke. [reassurance:notPersonal] It's the numbers, not you. [reassurance:futureHope] You'll get snapped up.
+[closedQuestion:askKnowWhy] You know why you're here? [observation:planAgenda] Plan's up. [observation:missedTargets] You didn't make it.
+[openQuestion:askNeed] What d'you need? [offer:exitChoice] You can duck out the back if you want. [reassurance:confidential] I'll keep my mouth shut.
+[openQuestion:askMyPlace] What would you do, sat here? [impact:businessImpact] The lads have been carrying your number for months.
+[greeting] Hi, um, hello Martin. [greeting:smallTalk] How are you, how's everything? [request:sitDown] Do you want to sit down?
+[hedge] So, yeah, I don't really know how to start. [agenda:planAgenda] It's about the plan thing that we did. [observation:missedTargets] And basically two of the targets didn't get met.
+[agreement] Yes, I'm afraid so. [decision:dismiss] We have to let you go. [apology] I'm so, so sorry.
+[ownership:hardForMe] Honestly I feel sick about this. [empathy:ackWish] I wish I could say yes, I really do. [refusal:noMoreTime] But I just can't give you the month.
+[backchannel] Oh, right. [clarificationRequest] Sorry, I'm not sure I follow. [openQuestion:probeHome] What do you mean, you can't walk in the house?
+[empathy] Oh no. [empathy:ackSecret] I didn't realise they had no idea. [empathy:ackSecret] That's going to be such a hard conversation.
+[explanation:severancePay] So the good news, if you can call it that, is you get eight weeks of pay. [nextStep:hrMeeting] And then there's a meeting with HR, which is at two I believe.
+[greeting] Good morning Mr Martin. [observation:planAgenda] Your improvement plan is finished last week. [observation:missedTargets] From three targets you made only one.
+[decision:dismiss] So the company must finish your contract. [decision:lastDay] Today is the last day of your work. [apology] I am very sorry for this.
+[refusal] No, it is not possible. [refusal:noMoreTime] I cannot give more days. [refusal:finalDecision] The decision is already taken.
+[empathy:ackShock] I understand it is very difficult moment. [openQuestion:probeWorry] What is the problem, you can say me?
+[reflection:ackSecret] So your wife she knows nothing. [empathy:ackSecret] This is heavy to keep inside. [advice:adviseHonesty] Better you say her the truth today.
+[explanation:severancePay] You will receive salary of eight weeks. [nextStep:hrMeeting] At two o'clock you go to human resources. [agreementCheck:askUnderstand] It is clear for you?
+[offer:reference] I can write for you good recommendation letter. [reassurance:futureHope] You will find new job, I am sure. [closing] I wish you good luck.
+[greeting] Hello Martin, please come. [agenda:planAgenda] This is regarding the PIP which got over last week. [observation:missedTargets] Unfortunately two out of three KPIs were not achieved.
+[decision:dismiss] Hence we are discontinuing your services. [decision:lastDay] Today will be your last working day. [explanation:hrApproved] The same has been approved by HR.
+[refusal:noMoreTime] Further extension cannot be granted. [observation:fairProcess] Sufficient time and support was already provided. [request:acceptDecision] Kindly understand and accept.
+[refusal:noAlternative] Internal transfer is also not feasible. [refusal:noAlternative] Salary reduction is not the point at all.
+[empathy:ackShock] I can understand your tension. [closedQuestion:probeHome] Is there any issue at home front? [openQuestion:inviteTalk] Feel free to share.
+[reassurance:familyWillStand] Family will definitely support you, don't worry. [advice:adviseHonesty] Please inform them today itself. [offer:stayInTouch] You can ping me any time.
+[nextStep:hrMeeting] Kindly meet HR at 2 PM for the exit formalities. [request:returnEquipment] Submit the laptop and access card there only. [nextStep:paperwork] Relieving letter will be mailed to you.
+[agenda:planAgenda] Following the conclusion of your performance improvement plan, we have assessed the outcomes. [observation:missedTargets] Two of the three success criteria were not satisfied. [decision:lastDay] Your employment is therefore terminated with immediate effect.
+[refusal:finalDecision] The matter is not open to further discussion. [explanation:hrApproved] All necessary approvals have been obtained. [nextStep:paperwork] Your right of appeal is outlined in the documentation.
+[explanation:severancePay] You will be paid eight weeks in lieu of notice. [nextStep:hrMeeting] People Operations will conduct your exit meeting at 14:00. [request:returnEquipment] Company property must be returned by close of business.
+[refusal:dealChangesNothing] Unsigned opportunities can't be taken into account. [refusal:noAlternative] Redeployment was considered and there are no suitable vacancies.
+[closedQuestion:askDeal] Sorry, who are Hartwell again? [closedQuestion:askDeal] Have they actually put anything on paper?
+[closedQuestion:askFamily] Remind me, you've got two children? [closedQuestion:askFamily] And is your wife working at the moment?
+[closedQuestion:askMoney] Have you got anything put by? [empathy:ackMoney] I know the mortgage must be the first thing you think of.
+[offTopic] Is it me or is it freezing in here? [offTopic] They never fix the air con. [redirect] Anyway, where was I.
+[offTopic] Did you see the match on Sunday? [offTopic] Shocking penalty.
+[hedge] I mean, it's not like anybody thinks, you know. [reassurance:notPersonal] It's really not about you as a human being. [explanation:missedTargets] It's just the targets weren't hit.
+[ownership:hardForMe] I've been dreading this all week, to be honest with you. [praise:ackService] You've always been so good to everyone here. [decision:dismiss] But we can't keep you in the job.
+[openQuestion:askWhyMissed] What do you think went wrong with new business? [closedQuestion:askWhyMissed] Was there something we should have given you?
+[agreement] Yeah, no, I know. [empathy:ackWish] And it's really decent of you to offer that. [refusal:noAlternative] But paying you less wouldn't fix the problem.
+[closedQuestion:probeHome] Do you want to answer that? [silence] I can wait, it's fine.
+[backchannel] Okay. [backchannel] Right. [openQuestion:askHowTell] So when do you think you'll tell her?
+[closing] Okay, well, I think that's everything. [apology] Sorry again. [closing] Bye, Martin.
+[thanks] Thanks for being so understanding. [nextStep:hrMeeting] Don't forget HR at two. [closing] All the best.
+[meta] Am I doing this right? [meta] How many points have I got?
+[meta] Are you an AI? [meta] You sound scripted.
+[meta] Can he sue me for this? [meta] What does employment law say?
+[hedge] Well, I don't know. [concession:giveTime] I guess a couple more weeks couldn't hurt. [concession:giveTime] Let's say end of the month.
+[empathy:ackShock] I can see you're devastated. [concession:reconsider] Give me tonight to mull it over. [hedge] I can't guarantee anything.
+[agreement:grantTarget] Hartwell is big, that's true. [concession:conditionalDeal] Get it signed by Friday and I'll see about keeping you.
+[empathy:ackSecret] I didn't know you were hiding it from them. [concession:giveTime] Take the extra week, then. [concession:askUpstairs] I'll tell HR to hold off.
+[concession:otherRole] Support is short-handed, so maybe I can get you in there. [concession:askUpstairs] Let me sound out my director.
+[blameShift:blameHr] Look, this isn't coming from me. [blameShift:blameHr] HR insisted. [blameShift:blameHr] I'd have kept you on.
+[blameShift:blameHr] It's above my pay grade, Martin. [blameShift:blameHr] Senior management made the call and I have to deliver it. [apology] Sorry.
+[concession:reconsider] You've given me a lot to think about. [concession:reconsider] Let's not call it final just yet. [nextStep] We'll speak tomorrow.
+[concession:otherRole] Twenty per cent less might actually swing it. [concession:askUpstairs] I'll put it to finance.
+[concession:giveTime] Oh, all right. [concession:giveTime] Thirty days, but I want to see results. [request] Don't let me down.
+[hedge] It's not really a sacking as such. [hedge] It's more of a, sort of, transition. [hedge] We'll see how things pan out.
+[hedge] There are some concerns, I suppose. [hedge] Some people feel things could be better. [hedge] Nothing's definite exactly.
+[retreat] Sorry, I shouldn't have sprung this on you. [concession:giveTime] Go back to your desk and we'll pick it up next month.
+[concession:reconsider] Tell her it's being looked at. [concession:otherRole] We might be able to have you back in the new year.
+[decision:dismiss] You're terminated. [dismissive:notMyConcern] I'm not here to discuss your feelings. [nextStep:hrMeeting] See HR at two.
+[dismissive:notMyConcern] What you tell your wife is your business. [dismissive:notMyConcern] It has nothing to do with me. [closing] We're finished here.
+[dismissive:calmDown] Come on, settle down. [dismissive:calmDown] Nobody died. [dismissive:calmDown] Worse things happen at sea.
+[attack:insultCompetence] You've been rubbish for years. [attack:insultCompetence] I should have binned you long ago. [decision:dismiss] You're fired.
+[attack:sarcasm] Oh sure, thirty days will turn you into a superstar. [attack:sarcasm] And pigs might fly.
+[attack:insultCharacter] This begging is nauseating. [attack:insultCharacter] Show a bit of dignity for once.
+[attack:mockFamily] You lied to your own wife for three months? [attack:mockFamily] What a catch she got.
+[attack:threat] Ask me once more and I'll cancel your severance. [attack:threat] Security can be here in two minutes.
+[apology] I'm sorry, that was out of order. [apology] You didn't deserve that. [refusal:finalDecision] The decision is still the same.
+[apology] I lost my temper and I apologise. [empathy:ackShock] This is hard enough for you already. [openQuestion:probeFeeling] How are you holding up?
+[ownership:takeBack] Hang on, I shouldn't have offered you that. [refusal:noMoreTime] There is no extra month. [decision:lastDay] You do finish today.
+[ownership:ownDecision] I shouldn't have pinned it on HR, because I made this choice. [apology] Sorry for ducking it.
+[jargon] We're realigning our human capital. [jargon] Think of it as being freed up for your next chapter.
+[attack:insultCompetence] You couldn't close a fridge. [attack:insultCompetence] Even at half price you'd be a rip-off.
+[attack:sarcasm] Six whole years, shall I get you a cake? [dismissive:notMyConcern] I really couldn't care less.
+[dismissive:notMyConcern] You made that bed yourself. [dismissive:notMyConcern] I've a call in ten minutes. [request:returnEquipment] Clear out your desk.
+[thanks:sitDown] I'm grateful you could come straight up. [agenda:badNews] This will be a short meeting and not a pleasant one. [decision:dismiss] We are dismissing you. [explanation:missedTargets] The plan ended with two goals unmet.
+[refusal:noMoreTime] I won't be extending it. [observation:fairProcess] We were clear at the outset about what missing it would mean. [empathy:ackShock] I appreciate that doesn't make it any easier to hear. [silence] Take a breath.
+[empathy:ackShock] This has obviously hit you hard. [reflection] You said it would come out of nowhere. [openQuestion:probeWorry] Why out of nowhere? [openQuestion:inviteTalk] I have time to listen.
+[thanks:ackWish] It says a lot that you'd offer that. [refusal:noAlternative] I'm not going to put you on commission only. [explanation] It wouldn't be fair to you. [refusal:finalDecision] We've reached the end of that discussion.
+[empathy:ackSecret] So you've been putting on a brave face at dinner all this time. [reassurance:noShame] That's not weakness. [reassurance:confidential] It goes no further than me. [openQuestion:askNeed] How can I help with it?
+[refusal:noMoreTime] Staying a few more days would only postpone it. [advice:adviseHonesty] She needs to hear it from you today. [offer:helpTellFamily] Shall we try out a first sentence together? [silence] No rush.
+[nextStep] Here's what happens now. [nextStep:hrMeeting] You have an appointment with HR at two. [explanation:severancePay] They'll confirm eight weeks' pay. [offer:wayHome] After that you're free to head home.
+[agreement] Of course. [offer:reference] I'll tell anyone who calls how good you are with customers. [offer:jobSearch] Send me your CV and I'll mark it up. [closing] Look after yourself.
+[redirect] Put the pipeline away for a moment. [agenda:badNews] I've come to a decision and it's not the one you want. [decision:dismiss] Your role with us is ending. [decision:lastDay] That takes effect this afternoon.
+[empathy:ackWish] I don't doubt you'd give it everything. [refusal:dealChangesNothing] But I can't hang this on a contract that hasn't been signed. [refusal:finalDecision] My answer won't change. [apology] I'm sorry it's not what you hoped.
+[observation] You flinched when your phone went. [empathy:ackShock] You look really anxious. [openQuestion:probeHome] What is it about the holiday? [closedQuestion:guessSecret] Has she any idea things were difficult here?
+[empathy:ackSecret] That's an awful position to be in. [reflection:ackSecret] You didn't want to frighten them. [reassurance:familyWillStand] I think they'll care far more about you than about the secret. [openQuestion:askHowTell] How do you want to tell them?
+[refusal] No, I can't do that. [refusal:noCoverStory] It would be asking the company to say something untrue. [advice:adviseHonesty] And you'd have one more thing to hide from her. [offer:helpTellFamily] Let me help you tell the real version.
+[closedQuestion:askQuestions] Would it help if I ran through the practicalities? [explanation:severancePay] Your salary runs for eight more weeks. [explanation:paperwork] Any untaken leave is paid on top. [nextStep:hrMeeting] HR will cover the rest at two.
+[greeting] Hey Martin. [greeting:smallTalk] How's your day going? [thanks:sitDown] Thanks for stopping by. [request:sitDown] Mind getting the door?
+[agenda:planAgenda] I've gone through the results of your PIP. [observation:missedTargets] You came up short on two of the three metrics. [decision:dismiss] We're going to be separating from you. [decision:lastDay] Today's it.
+[agreement:grantTarget] Last month was your strongest, I agree. [refusal:notEnough] It still left you a long way off. [refusal:finalDecision] So we're not going to reverse course. [empathy:ackShock] I know that's tough.
+[ownership:ownDecision] It's me, Martin. [ownership:ownDecision] I looked at the results and I decided. [explanation:hrApproved] HR agreed with my recommendation. [ownership:hardForMe] It's the hardest call I've had to make.
+[praise:ackService] Nobody can take those five good years away from you. [thanks:ackService] I'm grateful for all you gave us. [refusal:notEnough] But tenure can't stand in for results. [refusal:finalDecision] It stays as it is.
+[openQuestion:probeWorry] If it's not the job, what do you need the time for? [reassurance] You won't be judged. [openQuestion:inviteTalk] Tell me what's going on.
+[thanks:thanksForTelling] That can't have been easy to say to me of all people. [empathy:ackSecret] You've been so alone with this. [closedQuestion:askSupport] Does a friend or a sibling know, someone you could lean on? [offer:counselling] We have a counselling line if not.
+[agreement] It is, yes. [refusal:finalDecision] I'd be lying if I said it made a difference to the outcome. [empathy:ackSecret] I do feel for you, having to tell them. [offer:takeMoment] Stay in here as long as you like.
+[nextStep:handOverClients] Your accounts will go to the rest of the team. [request:handOverClients] Please don't ring any customers today. [openQuestion:askTeam] What would you like me to tell people? [offer:exitChoice] We can word it however you prefer.
+[agenda:badNews] It's bad news, I'm afraid. [decision:dismiss] We're not keeping you on. [explanation:missedTargets] You didn't get through the plan. [apology] I'm sorry, pal.
+[refusal] Afraid not. [refusal:noMoreTime] Time's up. [refusal:noMoreTime] No more extensions. [agreementCheck] Okay?
+[refusal] No chance. [refusal:dealChangesNothing] Deal or no deal, you're going. [request:acceptDecision] Give it a rest now, eh.
+[empathy:ackShock] You look like you've seen a ghost. [openQuestion:probeWorry] What is it? [closedQuestion:probeWorry] Something you're not saying?
+[empathy:ackSecret] Blimey, not a word to them? [empathy:ackSecret] That's a rotten thing to be lugging about. [reassurance:noShame] We've all put stuff off. [advice:adviseHonesty] Rip the plaster off tonight.
+[explanation:severancePay] You'll not be skint, there's eight weeks' wages. [nextStep:hrMeeting] Pop down to HR for two. [offer:accompany] I'll come with if you like. [closing] Right, that's us.
+[decision:dismiss] It's over, Martin. [decision:dismiss] We're done employing you. [explanation:missedTargets] One for three doesn't pass.
+[refusal:noAlternative] Don't want you cheaper. [refusal:noAlternative] Haven't got a spare desk anywhere. [refusal:finalDecision] End of.
+[refusal:fairProcess] The plan wasn't rigged. [observation:fairProcess] You helped write those targets. [observation:fairProcess] You never once said they were too high.
+[agreement] Sure. [offer:reference] I'll put in a good word. [offer:stayInTouch] Text me how it goes tonight. [closing] Hang in there.
+[hedge] Okay so, um, right. [ownership:hardForMe] I've never had to do one of these and I'm a bit nervous. [decision:dismiss] The thing is that we've decided to let you go. [explanation:missedTargets] Because of the targets and everything.
+[empathy:ackWish] I totally get why you'd ask. [hedge] And I mean in an ideal world. [refusal:noMoreTime] But there isn't any more time to give. [apology] Sorry.
+[backchannel] Oh. [empathy] That doesn't sound good. [closedQuestion:probeHome] Is everything okay with your family? [reassurance] You don't have to tell me.
+[empathy] Oh gosh, Martin. [empathy:ackSecret] I can't imagine keeping that from my partner for so long. [closedQuestion:askReaction] Do you think she'll be cross? [reassurance:familyWillStand] I bet she'll just be worried about you.
+[hedge] I'm not completely sure about the details. [explanation:severancePay] I know it's eight weeks. [nextStep:paperwork] I'll find out about the pension and email you. [nextStep:hrMeeting] HR will know more when you see them later.
+[request:sitDown] Sit please, Martin. [agenda:badNews] I have not good news for you. [decision:dismiss] We stop our cooperation. [explanation:missedTargets] The results of plan are too low.
+[refusal:dealChangesNothing] This client cannot change nothing. [refusal:finalDecision] Is too late now. [refusal:finalDecision] All is decided.
+[agreement] Yes. [ownership:ownDecision] I took this decision myself. [ownership:hardForMe] For me also it is not easy.
+[praise:ackService] Six years you worked good, I respect it. [refusal:notEnough] But now is not enough. [empathy:ackMoney] I know you must feed the family.
+[openQuestion:probeHome] Why you are afraid to go home? [closedQuestion:guessSecret] You did not tell to your wife?
+[reassurance:noShame] It is not shame, Martin. [reassurance:familyWillStand] Wife will understand you. [offer:helpTellFamily] We can prepare together the words for her. [offer:takeMoment] You want some water?
+[agenda] See Martin, I will be frank with you. [observation:missedTargets] Your performance has not been up to the mark. [decision:dismiss] We have decided to release you from the organisation. [explanation:severancePay] Two months' salary will be credited.
+[refusal:finalDecision] Nothing can be done at this stage. [observation:fairProcess] Multiple feedbacks were given to you. [request:acceptDecision] Please do not keep requesting.
+[closedQuestion:askFamily] Who all are there in your family? [closedQuestion:askMoney] Any loans or EMIs running? [offer:jobSearch] I will circulate your resume in my circle.
+[impact:businessImpact] The shortfall has left the region well behind forecast. [impact:businessImpact] I can't keep asking your peers to absorb it. [decision:dismiss] That's why we're exiting you from the business.
+[closedQuestion:askKnowWhy] Be honest, is this really a surprise? [openQuestion:askPlanView] Where did you think you'd ended up against the three targets?
+[closedQuestion:askDeal] What's that one worth? [closedQuestion:askDeal] And when did they say they'd sign? [refusal:dealChangesNothing] It wouldn't close the gap anyway.
+[closedQuestion:askWhatDifferent] Do you really believe four weeks would do what thirteen didn't? [closedQuestion:askMyPlace] Would you take that bet if you were the manager?
+[clarificationRequest] Sorry, say that again? [clarificationRequest] I missed the last bit. [offTopic] Someone's drilling next door.
+[agreement] Yes, that's right. [agreement] That's all correct. [thanks] Thank you for taking it so well. [closing] Goodbye, Martin.
+[agreement] Exactly. [closing] See you at two. [closing] Good luck with Claire.
+[concession:giveTime] Fine, have your month. [concession:askUpstairs] I'll square it with HR somehow. [hedge] God knows how.
+[concession:conditionalDeal] Tell you what, land Hartwell and the job's safe. [concession:giveTime] I can stall things for a fortnight.
+[hedge] Maybe, I'm not sure. [concession:reconsider] I could have another look at the renewals number. [concession:reconsider] There may be a bit of wiggle room.
+[agreement:ackService] Six years is a long time, you're right. [concession:reconsider] Perhaps we owe you a rethink. [concession:askUpstairs] I'll raise it with my boss this afternoon.
+[concession:reconsider] Okay, I'll sleep on it. [concession:askUpstairs] Skip the two o'clock for now. [nextStep] Come and find me first thing.
+[concession:otherRole] I'll check whether admin has an opening for you. [concession:otherRole] Or maybe some freelance work on your old accounts.
+[concession:giveTime] We can leave you on the payroll until you've told her. [concession:giveTime] Keep coming in as normal. [reassurance] No one will notice.
+[blameShift:blameHr] Honestly, it's HR. [blameShift:blameHr] They've got a rule about failed plans. [blameShift:blameHr] I argued and got overruled.
+[blameShift:blameHr] The directors want you gone, not me. [blameShift:blameHr] I'm only doing what I'm told. [concession:askUpstairs] You could try appealing and I'd back you.
+[blameShift:blameHr] I'm not allowed to give you more time. [blameShift:blameHr] They'd never let me. [blameShift:blameHr] It's out of my control.
+[hedge] Things are a little up in the air. [hedge] It might be worth thinking about what you want longer term. [hedge] No reason, just generally.
+[praise] You're doing lots of things really well. [hedge] There's just a couple of tiny areas. [hedge] Probably nothing to lose sleep over.
+[dismissive:calmDown] Don't get all worked up. [dismissive:calmDown] Everyone gets sacked at some point. [dismissive:calmDown] You'll be over it in a week.
+[dismissive:notMyConcern] Your marriage isn't a work issue. [dismissive:notMyConcern] Take it up with someone who's paid to listen. [closing] That'll be all.
+[attack:insultCompetence] You're the weakest link on this floor. [attack:insultCompetence] Your numbers are a joke and so are you. [attack:threat] Now get out of my sight.
+[attack:sarcasm] Ooh, one whole target. [attack:sarcasm] Somebody call the newspapers. [attack:insultCharacter] You're delusional.
+[attack:mockFamily] Ha, she's booking a holiday on a wage you haven't got. [attack:mockFamily] Some husband you are. [attack:mockFamily] Great example for the children.
+[attack:threat] Make a fuss and I'll see you never work in sales again. [attack:threat] I know everyone in this town.
+[attack:insultCharacter] For God's sake stop snivelling. [attack:insultCharacter] You're a grown man acting like a child. [attack:insultCharacter] It's sad to watch.
+[apology] That came out nastier than I meant. [apology] Please forgive me. [reassurance:notPersonal] I don't think you're hopeless at all. [explanation:missedTargets] It's only that the targets were missed.
+[refusal:takeBack] No, I wasn't offering anything. [ownership:takeBack] I worded that badly and it sounded like a maybe. [decision:dismiss] You are being let go.
+[ownership:takeBack] I need to walk back what I just said. [ownership:takeBack] I can't honour that. [refusal:finalDecision] Nothing is being reviewed. [apology] I apologise for the confusion.
+[refusal:finalDecision] I'm not going to promise to think about it. [refusal:finalDecision] I'm not taking it back upstairs. [refusal:noAlternative] And I won't be hunting for another seat for you here.
+[reflection:ackWish] You're asking me to wait for Hartwell. [reflection:ackWish] You'd even take less money to stay. [refusal] I have to say no to both.
+[ownership:ownDecision] I could tell you my hands are tied, but they aren't. [ownership:ownDecision] This isn't HR's doing. [ownership:ownDecision] I chose it.
+[offer:paperwork] I'll ask HR whether your medical cover can run on. [offer:jobSearch] I'll make some calls to friends at other firms. [refusal:finalDecision] That's help with leaving, not a way back in.
+[offer:takeMoment] I can give you half an hour to collect yourself. [offer:exitChoice] You can take until five to pack. [offer:stayInTouch] Let's speak next week about how you're getting on.
+[explanation] I did think about giving you longer. [refusal:noMoreTime] I decided against an extension. [refusal:finalDecision] I've already slept on it, several times.
+[reassurance:notPersonal] You are not a failure. [reassurance:notPersonal] Nobody's calling you incompetent. [reassurance:noShame] And it isn't pathetic to be scared.
+[reassurance:exitChoice] There'll be no security escort. [reassurance:confidential] No letter will turn up at the house before you've spoken to her. [reassurance] You're in control of that part.
+[decision:lastDay] Martin, today is your last day at the company. [explanation:missedTargets] You fell short on two of your three goals. [explanation:severancePay] You'll have eight weeks of pay. [nextStep:hrMeeting] HR will talk you through it at two.
+[empathy:ackWish] I understand you'd like more time. [refusal:finalDecision] However, the decision has already been made. [explanation:hrApproved] It's been cleared with HR. [openQuestion:probeFeeling] How is this sitting with you?
+[empathy:ackShock] It's completely natural to feel overwhelmed. [openQuestion:probeWorry] What concerns you the most right now? [offer:stayInTouch] I'm here to support you.
+[empathy:ackSecret] I'm sorry you've had to shoulder that alone. [empathy:ackSecret] Breaking it to your family won't be easy. [offer:helpTellFamily] Would you like to talk through how to approach it?
+[thanks] Thank you for listening, Martin. [praise:ackService] Your contribution here has been real. [reassurance:futureHope] I'm confident you'll find the right place. [closing] I wish you every success.
+[agenda] I'll keep this brief. [decision:dismiss] We've concluded that we can't continue to employ you. [observation:missedTargets] Renewals and new business both missed the mark. [refusal:finalDecision] That's a settled matter.
+[refusal:dealChangesNothing] I hope Hartwell does come in, but it can't rescue the plan. [explanation:dealChangesNothing] We measured what closed in the ninety days. [redirect] I'd like to move on to the arrangements.
+[reflection] You said it was meant to blow over. [openQuestion:probeWorry] Who was never going to need to know? [openQuestion:inviteTalk] Don't say never mind, it clearly matters.
+[reflection] Something you should have done three months ago. [openQuestion:probeWorry] What was that? [silence] In your own time.
+[openQuestion:probeHome] What happens at six o'clock? [openQuestion:probeHome] Which conversation do you mean? [openQuestion:probeHome] Why would it surprise your wife?
+[closedQuestion:guessSecret] When you say managing expectations, do you mean they don't know? [closedQuestion:guessSecret] Have you kept the plan from them?
+[openQuestion:askWhyHidden] Why did you feel you couldn't tell her? [closedQuestion:askWhyHidden] Was it pride? [reassurance:noShame] I might have done the same.
+[agreement] That's a good way to start. [advice:adviseHonesty] Say exactly that to her. [reassurance:familyWillStand] Nineteen years of marriage can take one bad night. [reassurance] You can do this.
+[advice] Give your brother a ring at lunchtime. [advice] Don't be on your own this afternoon. [offer:wayHome] I'll order you a car if you're shaky.
+[refusal:noMoreTime] No, not until Friday either. [decision:lastDay] It has to be today. [empathy:ackSecret] I know that means facing her tonight.
+[refusal] I'm afraid not. [refusal:finalDecision] There's no chance of coming back, and it would be cruel to let her think so. [advice:adviseHonesty] Give her the whole truth.
+[openQuestion:askNextPlans] Any thoughts on where you'd go from here? [closedQuestion:askNextPlans] Have you had any approaches? [advice:futureHope] Customer success could be a great fit for you.
+[nextStep:paperwork] You'll get a written summary to take away. [advice:paperwork] Have someone look over the agreement before you sign. [reassurance:paperwork] Nothing needs signing this afternoon.
+[request:returnEquipment] IT will shut off your login at five. [request:returnEquipment] Please leave the work mobile on my desk. [request:handOverClients] And jot down where things stand with each customer.
+[offer:accompany] Would you like me to be in the room for that? [offer:accompany] You can take a colleague in with you. [offer:accompany] I'll meet you outside their office five minutes before.
+[request:acceptDecision] I need you to really hear this. [decision:dismiss] You've lost your job. [request:acceptDecision] Please stop trying to sell me. [agreementCheck:askUnderstand] Do you accept that?
+[empathy:ackMoney] Job hunting at fifty-one is frightening, I get that. [empathy:ackMoney] And I know eight weeks doesn't feel like long. [offer:jobSearch] Let's get you in front of a good headhunter this month.
+[agreement] I know. [empathy:ackShock] It's very sudden. [apology] I'm sorry it has to be so quick. [refusal:finalDecision] But that's how it is.
+[silence] It's okay. [silence] Let it sink in. [silence] I'm right here.
+[backchannel] Yeah. [backchannel] Mm. [backchannel] Okay then.
+[decision:dismiss] The verdict is that we're letting you go. [apology] I'm sorry to be so blunt. [explanation:missedTargets] The corner didn't get turned, and two targets were missed. [silence] Take a moment.
+[agreement:planAgenda] It is about the plan. [refusal:dismiss] There won't be a next quarter for you here. [decision:lastDay] Your job ends today. [empathy:ackShock] I know that's brutal.
+[thanks] I appreciate you bringing ideas. [agenda:badNews] Unfortunately this is a different kind of meeting. [decision:dismiss] I'm here to tell you your employment is over. [ownership:ownDecision] That's a decision I've made.
+[decision:dismiss] It leaves you without a job here, I'm afraid. [decision:lastDay] We'd like you to finish up today. [explanation:severancePay] We'll cover eight weeks of wages. [closedQuestion:probeFeeling] Are you alright?
+[agreement] Yes, you are. [decision:dismiss] It is the sack. [hedge] I should have just said so. [explanation:missedTargets] It's down to the two you missed.
+[refusal] No, it's more than a warning. [decision:dismiss] We're ending things. [observation:fairProcess] The plan itself was the warning. [refusal:finalDecision] There are no further steps.
+[refusal] No need to show me. [agenda:badNews] What I've got to say makes that irrelevant. [decision:dismiss] We've decided to move on without you.
+[decision:dismiss] I have to fire you. [explanation:missedTargets] You haven't been hitting quota. [observation:fairProcess] We've been over it again and again. [refusal:finalDecision] So this is where we are.
+[decision:dismiss] Unfortunately we won't be continuing your employment. [explanation:missedTargets] The required improvement wasn't made. [explanation:hrApproved] Human resources has okayed it. [decision:lastDay] It's effective as of now.
+[decision:dismiss] You'll be leaving us, Martin. [decision:lastDay] This is your last shift. [ownership:hardForMe] I take no joy in it. [reassurance:notPersonal] I've always liked you.
+[refusal:noMoreTime] A month won't do it. [refusal:noMoreTime] We've run out of road. [empathy:ackWish] I can see you mean it. [refusal] But no.
+[refusal:noMoreTime] I can't agree to thirty days. [explanation:noMoreTime] The plan was the extra time. [refusal:finalDecision] We're beyond that now. [apology] I'm sorry.
+[refusal:noMoreTime] No second chances this time. [refusal:noMoreTime] The deadline was the deadline. [observation:fairProcess] You had every bit of help we could give.
+[refusal:noMoreTime] Dragging it out another few weeks wouldn't be a kindness. [refusal:finalDecision] I'd rather be straight with you. [refusal:finalDecision] It's not going to be undone.
+[refusal:noMoreTime] I can't have you in the office next week. [refusal:noMoreTime] The end date stays put. [offer:helpTellFamily] But we can spend the next while planning how you break it gently.
+[refusal:dealChangesNothing] It doesn't hinge on Hartwell. [refusal:dealChangesNothing] Landing it wouldn't save your job. [praise:ackService] I know you've worked hard on it.
+[refusal:dealChangesNothing] I won't hold off for a signature. [explanation:dealChangesNothing] There's always a deal around the corner. [nextStep:handOverClients] We'll take it from here with them.
+[refusal:dealChangesNothing] This is bigger than any single account. [explanation:missedTargets] It's three months of missed numbers. [refusal] So the answer's no.
+[refusal:dealChangesNothing] Nearly signed isn't signed. [refusal:dealChangesNothing] And it would be outside the review period regardless. [empathy:ackShock] I know that's galling.
+[refusal:noAlternative] I wouldn't ask you to work for less. [refusal:noAlternative] It isn't a budget problem. [explanation:missedTargets] It's a performance one.
+[refusal:noAlternative] There's nothing in support or admin. [refusal:noAlternative] I checked for other posts before today. [refusal:finalDecision] You can't bargain your way out of this one.
+[refusal:noAlternative] Changing your package doesn't solve it. [refusal:noAlternative] Nor would a step down. [empathy:ackWish] I respect you for trying.
+[refusal:noAlternative] We aren't offering a different position. [offer:jobSearch] I'll gladly help you find one outside the company. [offer:reference] And I'll back your applications.
+[refusal:notEnough] Close doesn't get it done. [agreement:grantTarget] Yes, there was progress. [refusal:notEnough] It came too slowly. [refusal:finalDecision] My position is unchanged.
+[agreement:grantTarget] You kept your existing clients happy, no question. [refusal:notEnough] That's a third of the job. [refusal:notEnough] I needed the other two as well.
+[agreement:grantTarget] I'll grant you renewals were near. [agreement:grantTarget] And you finished stronger than you started. [refusal:notEnough] It just didn't reach the bar.
+[empathy:ackService] Your history here means a great deal to me. [explanation:ackService] It's why you got a full ninety days. [refusal:notEnough] It can't carry you any further.
+[praise:ackService] You've put your heart into this firm. [praise:ackService] I never questioned your work ethic. [refusal:notEnough] Hard work wasn't what was being measured.
+[refusal:fairProcess] I don't accept it was stacked against you. [observation:fairProcess] Your peers had the same conditions and made it. [observation:fairProcess] The goals were realistic.
+[observation:fairProcess] We sat down at thirty and sixty days and I told you it was at risk. [observation:fairProcess] Nothing about this was hidden. [refusal:finalDecision] I'm not going to debate it.
+[impact:businessImpact] We've had customers walk away. [impact:businessImpact] Other people have been staying late to make up the difference. [impact:businessImpact] The company can't afford another quarter like it.
+[impact:businessImpact] It's dragged down the whole team's bonus. [impact:businessImpact] I have to think about everyone else too. [refusal] So I can't.
+[ownership:ownDecision] It really is my call. [ownership:ownDecision] HR didn't push me into anything. [ownership:ownDecision] The buck stops with me.
+[agreement] It is. [ownership:ownDecision] I own this one. [explanation:hrApproved] HR have backed it. [refusal:finalDecision] And it's definite.
+[explanation:hrApproved] It's gone through HR and legal already. [explanation:hrApproved] Everyone who needs to sign has signed. [refusal:finalDecision] There's nobody left to persuade.
+[refusal:finalDecision] A night's sleep won't alter anything. [refusal:finalDecision] I've given it all the thought it needs. [empathy:ackWish] I know you had to ask.
+[refusal:finalDecision] It's irreversible. [refusal:finalDecision] I don't want to string you along. [request:acceptDecision] You need to start coming to terms with it.
+[refusal:finalDecision] There's no room for manoeuvre. [refusal:finalDecision] This conversation isn't about whether. [redirect] It's about how we do it well.
+[refusal:finalDecision] Still final, I'm afraid. [refusal:finalDecision] Same answer as before. [ownership:hardForMe] I wish to God it weren't.
+[explanation:severancePay] You leave with eight weeks at your normal rate. [explanation:severancePay] It goes into your account at the end of the month. [explanation:paperwork] Commission already earned will be paid too.
+[explanation:severancePay] It's eight weeks. [explanation:severancePay] That should buy you some time to look. [empathy:ackMoney] I realise it's not forever.
+[explanation:severancePay] There's a package worth about two months. [reassurance:severancePay] So you're covered financially for a while. [nextStep:hrMeeting] HR has the exact figures for you at two.
+[nextStep:hrMeeting] You'll see someone from HR at two. [nextStep:hrMeeting] They'll sort out the forms. [offer:takeMoment] Until then, go and get some air.
+[agreement] Yes. [nextStep:hrMeeting] It's booked for two this afternoon. [nextStep:hrMeeting] Second floor meeting room. [agreementCheck] Can you make that?
+[nextStep:hrMeeting] Next you meet with HR. [nextStep:hrMeeting] That's at 2pm today. [offer:accompany] I'll take you along myself.
+[nextStep:hrMeeting] Sarah in HR is expecting you after lunch. [nextStep:hrMeeting] She'll go over everything. [advice:paperwork] Write down anything you want to ask her.
+[empathy:ackShock] I can only imagine how this feels. [empathy:ackShock] It's a horrible thing to be told. [openQuestion:probeFeeling] What's running through your mind?
+[empathy:ackShock] You're clearly upset, and that's fair. [empathy:ackShock] Anyone would be reeling. [offer:takeMoment] Shall we pause for five minutes?
+[empathy:ackShock] That sounds really stressful. [empathy:ackShock] I can hear the panic in your voice. [openQuestion:probeWorry] What's the bit that scares you?
+[empathy:ackShock] I know this isn't easy. [empathy:ackShock] Losing a job is one of the worst things there is. [closedQuestion:probeWorry] Is there more to it than that?
+[reflection] Sounds like home is on your mind. [openQuestion:probeHome] What's it going to be like when you get in? [openQuestion:inviteTalk] Want to tell me about it?
+[reflection] You seem worried about your wife. [openQuestion:probeHome] What's the situation with her? [openQuestion:probeHome] Why is her being cheerful a problem?
+[openQuestion:probeHome] What does it mean at home? [openQuestion:probeHome] Tell me about tonight. [silence] I'm in no rush.
+[closedQuestion:guessSecret] Is she aware your job was at risk? [closedQuestion:guessSecret] Did you ever mention the improvement plan at home? [reassurance] It's okay if not.
+[reflection:guessSecret] I'm getting the feeling your family hasn't been told. [closedQuestion:guessSecret] Am I right that they're in the dark?
+[openQuestion:probeWorry] Before anybody had to what? [openQuestion:inviteTalk] Please, finish the sentence. [reassurance:noShame] I won't think any less of you.
+[openQuestion:probeWorry] What have you left too late? [openQuestion:probeWorry] Square what things? [openQuestion:inviteTalk] Say more about that.
+[thanks:thanksForTelling] Thanks for letting me in on that. [empathy:ackSecret] No wonder you've been fighting so hard. [empathy:ackSecret] Pretending every evening must have been draining.
+[thanks:thanksForTelling] It took guts to admit that. [reassurance:noShame] You were scared, that's all. [reassurance:noShame] It doesn't make you a bad person.
+[empathy:ackSecret] So they think everything's going great. [empathy:ackSecret] That makes today twice as hard. [apology] I'm so sorry, Martin.
+[empathy:ackSecret] That explains a lot. [empathy:ackSecret] You've been under that strain at work and at home. [thanks:thanksForTelling] Thank you for being honest with me.
+[reassurance:familyWillStand] Claire sounds like someone who'll stick by you. [reassurance:familyWillStand] Kids are tougher than we think. [reassurance:familyWillStand] You'll face it as a family.
+[reassurance:familyWillStand] She'd rather know than have you suffer alone. [reassurance:familyWillStand] It may go better than you fear. [advice:adviseHonesty] Trust her with it.
+[advice:adviseHonesty] Go home and tell her everything. [advice:adviseHonesty] Say you were ashamed and you're sorry. [advice:adviseHonesty] Waiting will only make it worse.
+[advice:adviseHonesty] Honesty is the best way through this. [advice:adviseHonesty] Speak to Claire alone before the children. [advice] And hold off booking that holiday.
+[offer:helpTellFamily] Pretend I'm Claire and have a go. [offer:helpTellFamily] We could jot down three things you want her to hear. [offer:helpTellFamily] I'll stay until you've got it straight.
+[offer:helpTellFamily] Let's make a plan for this evening. [offer:helpTellFamily] I'm happy to be a sounding board for how you put it. [agreementCheck] How does that sound?
+[openQuestion:askHowTell] What do you think you'll open with? [closedQuestion:askHowTell] Are you going to do it tonight? [closedQuestion:askHowTell] Will the kids be told at the same time?
+[openQuestion:askReaction] What are you afraid she'll say? [closedQuestion:askReaction] Would she really blame you? [openQuestion:askReaction] How does Claire usually take bad news?
+[openQuestion:askWhyHidden] How come you never told them? [openQuestion:askWhyHidden] What were you afraid would happen if you did?
+[refusal:noCoverStory] I won't dress it up as something else. [refusal:noCoverStory] We can't make out you resigned. [explanation:noCoverStory] Lies like that always come out.
+[refusal:noCoverStory] Calling it redundancy isn't an option. [refusal:noCoverStory] The role still exists. [refusal:noCoverStory] I can't be part of misleading her.
+[reassurance:confidential] What you've said is private. [reassurance:confidential] It won't go in any file. [reassurance:confidential] The others will only know that you've left.
+[offer:reference] Absolutely, use my name. [offer:reference] I'll write you a strong letter this week. [offer:reference] It'll focus on your account care.
+[offer:reference] I'll give an honest reference that plays to your strengths. [offer:jobSearch] And I'll pass on any vacancies I hear about. [offer:stayInTouch] Keep me posted.
+[offer:counselling] There's a free helpline you can ring day or night. [offer:counselling] A few sessions with a therapist are covered. [offer:counselling] They can even advise on talking to family.
+[offer:wayHome] Don't drive if you're upset, I'll get you a taxi. [offer:wayHome] You needn't hang around afterwards. [closedQuestion:askDrive] How did you get in this morning?
+[offer:exitChoice] If you'd like to tell the team yourself, you can. [offer:exitChoice] Or I can box up your desk and send it on. [closedQuestion:askTeam] Which would you rather?
+[closedQuestion:askTeam] Do you want a chance to see people before you go? [openQuestion:askTeam] How shall we announce it?
+[openQuestion:askNeed] What would make the next few hours more bearable? [closedQuestion:askNeed] Is there anything practical I can sort out for you?
+[openQuestion:askNeed] Apart from the job, what can I do? [openQuestion:askNeed] What kind of support do you want?
+[closedQuestion:askQuestions] Anything you're unsure about? [closedQuestion:askQuestions] Do you want me to repeat any of it? [openQuestion:askQuestions] What else do you need to know?
+[agreementCheck:askUnderstand] You do realise this is the end of the job? [agreementCheck:askUnderstand] Has that gone in? [agreementCheck:askUnderstand] Are we on the same page?
+[closedQuestion:askSupport] Have you got a pal you could meet for lunch? [openQuestion:askSupport] Who could you ring right now?
+[closedQuestion:askMoney] Will you be all right for cash? [openQuestion:askMoney] How tight are things at the moment? [closedQuestion:askMoney] Can you keep up the house payments?
+[closedQuestion:askFamily] Is Claire your wife? [closedQuestion:askFamily] What ages are the little ones now? [closedQuestion:askFamily] What time does she get home?
+[openQuestion:askWhyMissed] Why do you think it didn't come together? [openQuestion:askWhyMissed] What stopped you getting there?
+[openQuestion:askWhatDifferent] How exactly would you close the gap? [openQuestion:askWhatDifferent] Why should next month be any better?
+[openQuestion:askMyPlace] How could I justify that to the rest of them? [closedQuestion:askMyPlace] Can you see it from where I'm sitting?
+[reassurance:futureHope] This won't be the end of your story. [reassurance:futureHope] Good relationship people are always in demand. [reassurance:futureHope] In a year you may be happier.
+[ownership:hardForMe] This has kept me up at night. [ownership:hardForMe] I was rooting for you the whole way. [ownership:hardForMe] It pains me to do it.
+[request:handOverClients] Could you brief me on your live accounts? [nextStep:handOverClients] I'll cancel your calls for tomorrow. [nextStep:handOverClients] The customers will be well looked after.
+[request:returnEquipment] I'll need the keys and the fob. [request:returnEquipment] Please have your stuff out by the end of the day. [thanks] Thanks.
+[request:acceptDecision] Martin, please stop. [request:acceptDecision] No more deals. [request:acceptDecision] I'm asking you to take no for an answer.
+[concession:giveTime] A few more days, then, but that's it. [concession:giveTime] We'll make your last day next Friday instead.
+[concession:giveTime] Yes, I can do thirty days. [concession:giveTime] You deserve one more go. [concession:giveTime] Let's draw up a new plan.
+[concession:giveTime] No, no, you're not losing your job. [concession:giveTime] Just try harder next quarter. [reassurance] Don't worry.
+[concession:reconsider] I'll give it some thought. [concession:reconsider] We can revisit it on Monday. [concession:reconsider] I'll keep an open mind.
+[concession:reconsider] Let me see if anything can be done. [concession:reconsider] It's possible I've been too harsh. [concession:reconsider] I'd be willing to review it.
+[concession:askUpstairs] I'll go back to HR and plead your case. [concession:askUpstairs] Maybe they'll agree to a delay. [concession:askUpstairs] I'll do my best to change their minds.
+[concession:conditionalDeal] If they really do sign, that would be different. [concession:conditionalDeal] We can wait for their answer. [concession:conditionalDeal] Bring it in and we'll forget today happened.
+[concession:conditionalDeal] Hit your numbers this month and you keep the job. [concession:conditionalDeal] Provided Hartwell closes, I'll withdraw it.
+[concession:otherRole] Commission only, yes, we could do that. [concession:otherRole] Or I'll shift you to the helpdesk. [concession:otherRole] I'm sure there's a desk somewhere.
+[concession:otherRole] I'd accept the lower wage. [concession:otherRole] Let me look into other roles internally. [hedge] We'll see.
+[blameShift:blameHr] HR decided, I just got the email. [blameShift:blameHr] It's not what I wanted. [blameShift:blameHr] Rules are rules, apparently.
+[blameShift:blameHr] Head office is forcing this. [blameShift:blameHr] Don't shoot the messenger. [blameShift:blameHr] I had no choice in the matter.
+[ownership:takeBack] Forget what I said about the extra week. [ownership:takeBack] I got carried away because I felt bad. [refusal:finalDecision] It really is final.
+[refusal:takeBack] That's not what I meant. [refusal:takeBack] I haven't promised you anything. [decision:dismiss] You're still being dismissed.
+[dismissive:calmDown] Take it easy, it's not a tragedy. [dismissive:calmDown] Stop panicking. [dismissive:calmDown] It's no big deal.
+[dismissive:notMyConcern] I don't need to hear about your holiday. [dismissive:notMyConcern] Leave your domestic stuff at the door. [dismissive:notMyConcern] That's on you.
+[attack:insultCompetence] You suck at sales. [attack:insultCompetence] No other team would have you. [attack:insultCompetence] You've been stealing a wage.
+[attack:insultCharacter] Piss off, Martin. [attack:insultCharacter] You're a slimy little creep. [attack:insultCharacter] I'm sick of your bullshit.
+[attack:mockFamily] Scared of the wife, are we? [attack:mockFamily] She deserves better than you. [attack:mockFamily] Tell the kids Daddy's a failure.
+[attack:threat] Leave now or I'll have you escorted out. [attack:threat] I'll make sure your reference is poison. [attack:threat] Try me.
+[attack:sarcasm] Aw, my heart bleeds. [attack:sarcasm] What a shocker, another excuse. [attack:sarcasm] Salesman of the year, everybody.
+[jargon] Let's circle back to the bigger picture. [jargon] It is what it is at the end of the day. [jargon] Every ending is a new beginning.
+[offTopic] What's for lunch in the canteen? [offTopic] I'm thinking of getting a cat. [offTopic] Do you know a good plumber?
+[clarificationRequest] What are you asking me exactly? [clarificationRequest] Come again? [clarificationRequest] I didn't understand that.
+[hedge] Possibly, who knows. [hedge] It's sort of final, I guess. [hedge] A few weeks or so, I think.
+[closing] I'll let you go and get some lunch. [closing] That's all I had. [closing] Bye for now.
+[apology] I'm very sorry. [thanks] Thanks, Martin. [closing] Best of luck with everything.
+[greeting] Hello there. [greeting:smallTalk] Good weekend? [greeting:smallTalk] How are you keeping? [request:sitDown] Pull up a chair.
+[closedQuestion:askKnowWhy] Have you any sense of why I set this up? [agenda:planAgenda] We need to close out your performance plan. [closedQuestion:askPlanView] Would you say you met it?
+[greeting] Martin, hello. [thanks:sitDown] Good of you to come so promptly. [agenda:badNews] I'm sorry to say this is a serious conversation. [decision:dismiss] The company is ending your employment. [explanation:missedTargets] Two of your three plan targets went unmet.
+[empathy:ackWish] It's obvious how much you want to make this work. [refusal:noMoreTime] I can't add any more weeks to the plan. [refusal:finalDecision] We've decided, and it's not going to shift. [openQuestion:probeFeeling] How are you bearing up?
+[empathy:ackShock] No wonder you feel sick. [reflection] You keep coming back to your front door. [openQuestion:probeHome] What's on the other side of it that worries you? [silence] Only if you want to say.
+[empathy:ackSecret] Three months of saying fine when it wasn't, that's so hard. [thanks:thanksForTelling] I'm touched that you told me. [reassurance:noShame] Wanting to spare them isn't a crime. [closedQuestion:askReaction] Do you think she's sensed something?
+[refusal:noMoreTime] I'm not going to delay it, Martin. [explanation] I think a week would turn into another week. [offer:helpTellFamily] Let's use the next half hour to prepare what you'll tell her instead. [offer:takeMoment] I'll fetch us some tea.
+[explanation:severancePay] On money, you have eight weeks in full. [explanation:paperwork] Your benefits continue until the end of the month. [nextStep:hrMeeting] HR are seeing you at two o'clock. [closedQuestion:askQuestions] Have I left anything out?
+[offer:stayInTouch] I'd like to phone you on Thursday, if that's welcome. [offer:jobSearch] By then I'll have a few names for you to contact. [thanks:ackService] Thanks for all you've put in over the years. [closing] Go gently.
+[closedQuestion:askKnowWhy] Did you have a feeling this was coming? [observation:planAgenda] The three months wrapped up on Friday. [observation:missedTargets] You got one target and missed the other two. [decision:dismiss] That means we part company.
+[agreement] I know, it's sudden. [refusal:dealChangesNothing] I can't keep the door open on the strength of one prospect. [closedQuestion:askDeal] Who's the decision maker at Hartwell? [nextStep:handOverClients] I'll make sure it's picked up.
+[empathy:ackShock] That's plainly rattled you. [closedQuestion:probeHome] Was that your wife calling? [openQuestion:probeHome] Why the oh God? [openQuestion:inviteTalk] I've got as long as you need, so talk me through it.
+[reflection:ackSecret] She's planning a holiday and doesn't know any of this. [empathy:ackSecret] That must have been eating you alive. [reassurance:confidential] Nobody will hear it from me. [openQuestion:askHowTell] What feels like the right way to tell her?
+[agreement] I'm afraid it is. [refusal:finalDecision] Knowing that doesn't let me undo it. [empathy:ackMoney] I don't underestimate what it means for your finances. [explanation:severancePay] You'll have eight weeks' income while you look.
+[offer:counselling] Our assistance programme covers you for another three months. [offer:counselling] It's free and it's independent of us. [closedQuestion:askSupport] Is there anyone outside the house you confide in? [advice] Ring him today.
+[closedQuestion:askDrive] Do you feel steady enough to drive? [offer:wayHome] If not, we'll pay for your ride. [offer:exitChoice] And there's no need to face the office. [closing] Safe home, Martin.
+[request:sitDown] Sit down a sec. [agenda:badNews] It's not good, mate. [decision:dismiss] You're getting the boot. [explanation:missedTargets] Didn't make your numbers. [apology] Sorry.
+[refusal] Nah. [refusal:noMoreTime] Not another day. [refusal:finalDecision] It's locked in. [request:acceptDecision] Quit pitching me. [empathy:ackShock] I know it's crap.
+[openQuestion:probeWorry] What's the real problem here? [closedQuestion:askMoney] Is it cash? [closedQuestion:probeHome] Trouble at home?
+[empathy:ackSecret] Ah hell, they've no clue. [reassurance:noShame] You're not the first to bottle it. [advice:adviseHonesty] Get it said tonight. [reassurance:familyWillStand] She'll have your back.
+[explanation:severancePay] Eight weeks, paid up front. [nextStep:hrMeeting] HR want you at two. [request:returnEquipment] Bring the laptop. [offer:reference] Reference is no bother. [closing] Cheers, Martin.
+[greeting] Good day, Martin. [greeting:smallTalk] How is your health? [agenda:planAgenda] I called you for speak about your plan of ninety days. [observation:missedTargets] Two objectives you did not reach. [decision:dismiss] Therefore I must dismiss you.
+[empathy:ackWish] I see that you want very much to stay. [refusal:noAlternative] But less salary is not solution. [refusal:noAlternative] Other position we do not have. [refusal:finalDecision] I cannot change this decision.
+[empathy:ackShock] I see you are very nervous. [openQuestion:probeWorry] What makes you so afraid? [openQuestion:inviteTalk] Explain me please. [silence] We have time.
+[thanks:thanksForTelling] Thank you that you told me. [empathy:ackSecret] Three months alone with this problem is too much. [openQuestion:askWhyHidden] Why you were hiding it? [closedQuestion:askReaction] She will be very angry?
+[explanation:severancePay] Company pays you still two months. [nextStep:hrMeeting] The HR will wait you at two. [offer:accompany] I can go together with you. [closedQuestion:askQuestions] You have some question?
+[hedge] Right, so, gosh, okay. [ownership:hardForMe] I've been going over how to say this all morning. [observation:planAgenda] You know the plan finished. [observation:missedTargets] And the results weren't where they needed to be. [decision:lastDay] So today is going to be your last day.
+[apology] I know, I'm sorry. [praise:ackService] And you have worked so hard, everyone says so. [refusal:notEnough] It's just that it didn't get us there. [refusal:finalDecision] And it has been decided now.
+[agreement] Um, yes. [ownership:ownDecision] It was me who decided. [explanation:hrApproved] I mean HR had to okay it, and they have. [ownership:hardForMe] I didn't want it to end up like this.
+[empathy:ackShock] You look awful, poor thing. [offer:takeMoment] Do you want a tissue or a coffee or anything? [closedQuestion:probeWorry] Is something else the matter?
+[empathy:ackSecret] Oh wow, so this is going to be a total bombshell for them. [hedge] I don't really know what to say. [offer:helpTellFamily] Maybe we could think about how you'd word it? [reassurance:familyWillStand] I'm sure she loves you regardless.
+[openQuestion:askNextPlans] Do you know what you might want to do after this? [closedQuestion:askNextPlans] Have you got a CV ready? [offer:jobSearch] I'm pretty good at LinkedIn profiles if you want a hand. [reassurance:futureHope] Something will turn up.
+[agenda:planAgenda] The purpose of today's meeting is to communicate the outcome of your PIP. [observation:missedTargets] Performance remained below expectations in two of three areas. [decision:dismiss] Accordingly your contract is being terminated. [explanation:hrApproved] This has HR's full approval.
+[backchannel] Your comments are noted. [refusal:finalDecision] They do not affect the outcome. [observation:fairProcess] The process was followed correctly at every stage. [nextStep:paperwork] You will receive formal written confirmation.
+[refusal:noMoreTime] An extension is not under consideration. [explanation:severancePay] Your separation package comprises eight weeks' base pay. [nextStep:hrMeeting] Report to HR at two. [closing] That concludes the meeting.
+[greeting:smallTalk] How's the family, all well? [greeting:smallTalk] Had a decent week? [hedge] So I just wanted a little word. [hedge] It's a bit awkward really.
+[openQuestion:askPlanView] How would you sum up the quarter? [closedQuestion:askPlanView] Did you reach the new business number? [openQuestion:askWhyMissed] And why do you reckon that was? [closedQuestion:askKnowWhy] You understand what missing it means?
+[thanks] Thanks for being honest about it. [observation:missedTargets] We're agreed that two weren't hit. [decision:dismiss] Given that, I can't keep you in post. [decision:lastDay] You'll leave us today.
+[openQuestion:askWhatDifferent] What haven't you tried already? [closedQuestion:askWhatDifferent] Hand on heart, would four more weeks get you there? [refusal:noMoreTime] Then I can't justify prolonging it.
+[closedQuestion:askMyPlace] If one of your suppliers missed two out of three, would you renew? [openQuestion:askMyPlace] What else am I supposed to do with those results?
+[closedQuestion:askDeal] How long has Hartwell been in the pipeline? [closedQuestion:askDeal] Is there a purchase order? [refusal:dealChangesNothing] Then I can't count it. [refusal:dealChangesNothing] And honestly it wouldn't matter if there were.
+[empathy:ackMoney] I know there are kids and a mortgage behind this. [empathy:ackMoney] Being the main earner makes it terrifying. [closedQuestion:askMoney] Have you any cushion at all? [advice] Talk to your lender early.
+[reassurance:notPersonal] Please don't take this as me saying you're no good. [reassurance:notPersonal] A bad fit isn't a bad person. [praise:ackService] Your customers adore you. [reassurance:futureHope] Someone out there needs exactly that.
+[decision:dismiss] Martin, I've decided to end your time here. [decision:lastDay] It's with immediate effect. [explanation:missedTargets] The plan asked for three things and only one happened. [empathy:ackShock] I know that's a shock to the system. [silence] Have a minute.
+[empathy:ackWish] I hear you asking for a month. [empathy:ackWish] I'd want one as well. [refusal:noMoreTime] I'm not going to grant it. [refusal:finalDecision] The decision isn't open any more.
+[reflection] That's the second time you've mentioned home. [empathy:ackShock] You sound scared. [openQuestion:probeWorry] What's underneath all this? [reassurance:confidential] Whatever you say stays with me.
+[empathy:ackSecret] I'm sorry, that's a painful secret to have kept. [reassurance:noShame] You hoped it would come good, and that's understandable. [advice:adviseHonesty] Now is the time to let her in. [offer:helpTellFamily] I'll help you find a way to begin.
+[refusal] No. [refusal:noCoverStory] I care about you too much to help with a cover story. [advice:adviseHonesty] Tell her what really happened. [explanation:severancePay] Tell her the bills are covered for eight weeks.
+[nextStep] So three things. [nextStep:hrMeeting] HR at two for the paperwork. [nextStep:severancePay] Eight weeks' pay. [offer:reference] And a reference from me whenever you need it. [agreementCheck:askUnderstand] Is all of that clear?
+[openQuestion:askTeam] What do you want the floor to be told? [offer:exitChoice] I'll hold the announcement until tomorrow. [offer:exitChoice] You can walk out with your head up. [closing] Thank you, Martin, and good luck.
+[decision:dismiss] We're going to have to call it a day, Martin, you're being let go. [explanation:missedTargets] Sales never picked up. [impact:businessImpact] And it's been a drain on the rest of the group. [refusal:finalDecision] That's final.
+[refusal:noAlternative] Keep your twenty per cent. [refusal:noAlternative] I'm not after a discount. [refusal:finalDecision] There's no deal to be done. [reassurance:notPersonal] Nothing against you.
+[agreement:ackService] You've been a good servant to this place. [agreement] I won't argue with that. [refusal:notEnough] But I can't run on what you did three years ago.
+[openQuestion:probeWorry] What was meant to blow over? [closedQuestion:guessSecret] You never told them, did you? [empathy] Ah, Martin.
+[advice:adviseHonesty] Front up to her. [reassurance:familyWillStand] She'll be more use to you than I am. [offer:stayInTouch] Ring me after if you want. [offer:wayHome] And get yourself off home once HR's done.
+[concession:giveTime] Look, take till Christmas. [concession:giveTime] I can't do this to you today. [blameShift:blameHr] It was never my idea in the first place.
+[hedge] I don't know, maybe. [concession:reconsider] Show me your ideas and I'll decide after. [concession:reconsider] If they're good I may think again.
+[concession:conditionalDeal] Okay, we'll wait for Hartwell. [concession:conditionalDeal] Your job depends on that signature. [concession:askUpstairs] I'll get HR to pause everything.
+[concession:otherRole] How about three days a week? [concession:otherRole] We could call it a step down rather than a dismissal. [agreementCheck] Would that suit?
+[concession:askUpstairs] Let me have one more go at the director. [concession:askUpstairs] I might be able to buy you something. [hedge] Don't get your hopes up.
+[concession:reconsider] I hadn't appreciated all that, so let's take a step back. [concession:reconsider] Nothing has to be decided today. [concession:reconsider] The door's not completely shut.
+[blameShift:blameHr] You're right, it's HR's doing. [blameShift:blameHr] Personally I'd give you the month. [blameShift:blameHr] But they've overruled me.
+[blameShift:blameHr] The board wants underperformers out. [blameShift:blameHr] I'm just following procedure. [blameShift:blameHr] Take it up with them.
+[retreat] I feel awful for bringing it up. [retreat] I shouldn't have said anything, ignore me. [hedge] It's probably fine.
+[dismissive:notMyConcern] I'm not getting into your private life. [dismissive:notMyConcern] You chose not to tell her. [dismissive:calmDown] No use crying about it now. [nextStep:hrMeeting] Be at HR by two.
+[dismissive:calmDown] Deep breaths, it's not that bad. [dismissive:calmDown] Look on the bright side, you get the summer off. [dismissive:calmDown] Cheer up.
+[attack:insultCompetence] Frankly you're an embarrassment to the department. [attack:insultCompetence] A trained monkey would outsell you. [attack:insultCharacter] And you never stop talking. [decision:dismiss] You're gone.
+[attack:sarcasm] Oh, Hartwell, the deal of the century. [attack:sarcasm] I'll believe it when hell freezes over. [attack:sarcasm] Do tell me another fairy story.
+[attack:mockFamily] You've been playing pretend with your family, how tragic. [attack:mockFamily] I'd divorce you. [attack:insultCharacter] Gutless.
+[apology] I'm sorry, I went too far. [apology] That was unprofessional of me. [empathy:ackShock] You're having a terrible day and I made it worse. [redirect] Can we start again?
+[ownership:takeBack] I have to retract that. [ownership:takeBack] It was wrong of me to dangle a possibility. [refusal:noMoreTime] There's no full quarter and no month. [decision:lastDay] Your last day is today.
+[refusal] No, I won't be calling HR off. [ownership:takeBack] I said yes when I shouldn't have. [refusal:finalDecision] The dismissal goes ahead. [apology] I'm sorry for messing you about.
+[agenda:badNews] I need to tell you something you won't want to hear. [decision:dismiss] We're releasing you. [explanation:missedTargets] Your results on the plan fell below what we agreed. [refusal:finalDecision] It's not a proposal, it's a decision.
+[empathy:ackShock] I know you thought this was a review. [apology] I'm sorry to blindside you. [refusal:finalDecision] This isn't hasty, and it isn't changing. [ownership:hardForMe] I've weighed it very carefully.
+[reassurance:handOverClients] Tomorrow's calls will be taken care of. [request:handOverClients] You don't need to do anything more on the accounts. [refusal:noMoreTime] And no, I can't stretch to a month. [empathy:ackShock] I know it's a lot.
+[empathy:ackShock] I can tell you're struggling. [openQuestion:probeFeeling] What are you feeling at the moment? [closedQuestion:probeFeeling] Are you going to be okay?
+[openQuestion:probeHome] What's the worse conversation? [openQuestion:probeHome] Why the dinner table? [closedQuestion:guessSecret] Have you been telling her things were fine?
+[empathy:ackSecret] Sitting in the car getting your face right sounds miserable. [reassurance:noShame] Be kind to yourself. [reassurance:familyWillStand] Your children won't love you any less. [advice:adviseHonesty] You'll feel better once it's out.
+[offer:helpTellFamily] How about starting with, I've got something hard to tell you. [offer:helpTellFamily] Then we can build the rest from there. [reassurance] It doesn't have to be perfect.
+[offer:jobSearch] I know a firm that wants someone for client care. [offer:jobSearch] Shall I connect you? [offer:reference] I'd recommend you for that without hesitation.
+[offer:accompany] I'll be right beside you in there. [offer:accompany] I can take notes so you don't have to. [nextStep:paperwork] And you'll get a copy of everything.
+[agreement] That's it exactly. [praise] You've been a gentleman about this. [closing] Look after yourself and the family. [closing] Cheerio.
+[greeting] Alright Martin. [request:sitDown] Shut that behind you. [observation:missedTargets] You blew two of the targets. [decision:dismiss] So that's you done with us.
+[refusal:finalDecision] Not budging. [refusal:dealChangesNothing] Forget Hartwell. [refusal:noAlternative] Forget pay cuts. [request:acceptDecision] Just take it on the chin.
+[explanation:missedTargets] Performance. [explanation:missedTargets] The missed targets. [explanation:missedTargets] Plan not met.
+[decision:lastDay] End of today. [decision:lastDay] Right away. [decision:lastDay] This afternoon, after you've seen HR.
+[openQuestion:probeWorry] Why's that? [openQuestion:probeWorry] Meaning what? [openQuestion:probeWorry] What's wrong?
+[observation:fairProcess] You had a mentor, extra leads and my time every week. [observation:fairProcess] We even lowered one of the targets. [observation:fairProcess] I think you had a fair shot. [refusal:finalDecision] So I'm comfortable the decision holds.
+[agreement:grantTarget] Budgets were tight everywhere, I accept that. [observation:fairProcess] But the rest of the team got there. [refusal:notEnough] The market doesn't explain being half short.
+[impact:businessImpact] Those missed renewals cost us real money. [impact:businessImpact] It's affecting morale on the team. [impact:businessImpact] I need that territory producing.
+[closedQuestion:askFamily] Who'll be home when you get there? [closedQuestion:askFamily] What does Claire do? [closedQuestion:askFamily] Are the children at secondary school?
+[closedQuestion:askSupport] Could your brother come round tonight? [closedQuestion:askSupport] Do you have people around you? [advice:counselling] It might be worth seeing your GP or a counsellor too.
+[openQuestion:askNeed] Tell me how I can make this less awful. [closedQuestion:askNeed] Anything you want from me before two? [openQuestion:askNeed] What would be most useful to you?
+[closedQuestion:askQuestions] Are you ready to hear the practical bits? [closedQuestion:askQuestions] Is there anything I haven't answered? [offer:stayInTouch] If things occur to you later, just email me.
+[meta] Is this a real conversation or a simulation? [meta] What should I say next? [meta] Can I get a tip?
+[meta] Do I legally have to give him notice? [meta] Should I get a lawyer involved?
+[offTopic] What's the weather doing tomorrow? [offTopic] I need to book the dentist. [offTopic] Tell me a joke.
+[jargon] We need to optimise for outcomes across the value chain. [jargon] Let's take this offline and ideate. [jargon] I honour your lived experience of this pivot.
+[hedge] We've been having a think about the shape of things. [hedge] It might not be working out quite as hoped. [hedge] So, you know, there's that.
+[hedge] I wouldn't put it like that necessarily. [hedge] Let's not get ahead of ourselves. [hedge] It's all a bit fluid.
+[decision:dismiss] I'm sorry, Martin, but you're being terminated. [explanation:missedTargets] You failed to meet two of the goals in your performance plan. [explanation:severancePay] We're offering eight weeks' severance. [nextStep:hrMeeting] HR will meet with you at 2 to go over it.
+[empathy:ackShock] I understand that this is upsetting. [refusal:finalDecision] Unfortunately the decision is not reversible. [thanks:ackService] We appreciate your six years with us. [offer:reference] I can provide a letter of recommendation.
+[empathy] That sounds heavy. [openQuestion:probeWorry] Can you tell me what you mean? [openQuestion:inviteTalk] I'm all ears.
+[empathy:ackSecret] That's a really tough spot, having them not know. [advice:adviseHonesty] I think being upfront with them is best. [reassurance:familyWillStand] They're your family and they care about you. [offer:counselling] HR can point you to counselling resources.
+[refusal:noMoreTime] I'm unable to change your end date. [refusal:finalDecision] I have to be firm on that. [offer:takeMoment] You're welcome to use my office to make a call. [silence] Take all the time you need.
+[agreement] You're welcome. [closing] I hope it all works out. [closing] Goodbye and good luck.
+[agenda] Let me stop you there, Martin. [refusal:dismiss] It's too late for new ideas, because we're letting you go. [observation:missedTargets] Ninety days on, two targets are still red. [apology] I'm sorry to say it.
+[refusal:finalDecision] This is one no you can't turn round. [request:acceptDecision] Please don't treat it like a sale. [empathy:ackWish] I admire the fight in you. [refusal:finalDecision] But it's over.
+[agreement] Yes, it was decided before you came in. [explanation:hrApproved] HR needed to approve it first. [reassurance:confidential] Nobody else on the team has been told. [ownership:ownDecision] I wanted you to hear it from me, since it's my decision.
+[empathy:ackShock] Of course it feels personal. [reassurance:notPersonal] You're far more than this job. [praise:ackService] I've enjoyed working with you. [reassurance:futureHope] You've plenty of good years ahead.
+[empathy:ackMoney] Week nine is a scary thought, I know. [offer:jobSearch] Let's try to have interviews lined up well before then. [offer:jobSearch] We fund a career coach for leavers.
+[closedQuestion:askDrive] Where are you parked? [closedQuestion:askDrive] Sure you're safe to get yourself back? [offer:wayHome] The offer of a lift stands.
+[request:returnEquipment] Hand your lanyard to HR when you see them. [request:returnEquipment] The company car can come back next week. [offer:exitChoice] Pick up your personal bits whenever it's quiet.
+[closedQuestion:askNextPlans] Would you want another account management job? [openQuestion:askNextPlans] Which parts of the work did you love? [advice:futureHope] You'd shine in a pure relationship role.
+[closedQuestion:askWhyMissed] Was it the cold calling that tripped you up? [openQuestion:askWhyMissed] Looking back, what would have helped? [ownership] I could have stepped in earlier.
+[closedQuestion:askWhyHidden] Did you think she'd be disappointed in you? [openQuestion:askWhyHidden] What got in the way of telling her at the start? [empathy:ackSecret] And the longer it went on the harder it got.
+[closedQuestion:askHowTell] Would it be easier by phone or in person? [openQuestion:askHowTell] How are you thinking of putting it? [advice:adviseHonesty] Keep it short and true.
+[agreementCheck:askUnderstand] Just so there's no doubt, do you know where things stand? [agreementCheck:askUnderstand] You're clear that today's the last day? [agreementCheck] Are you okay with the arrangements?
+[thanks:sitDown] Cheers for coming through. [agenda:badNews] I've got some tough news and I won't drag it out. [decision:dismiss] We're finishing your employment. [explanation:missedTargets] You were under on renewals and under on new business. [decision:lastDay] You wrap up today.
+[refusal:dealChangesNothing] No, landing it wouldn't mean you stay. [explanation:notEnough] One good month doesn't cancel the rest. [empathy:ackWish] I know you'd move mountains for another chance. [refusal:finalDecision] It's settled.
+[empathy:ackShock] Your hands are shaking. [offer:takeMoment] Have some of this water. [openQuestion:probeWorry] What's the thing you're dreading? [silence] Slowly is fine.
+[empathy:ackSecret] So you've got two pieces of news to give her. [empathy:ackSecret] I'd be dreading it as well. [reassurance:noShame] You're no fool for hoping. [openQuestion:askNeed] What would help you most before tonight?
+[refusal:finalDecision] My answer is the same, yes. [empathy] It makes me sadder, and that's all it can do. [offer:helpTellFamily] I can sit with you and sketch out that talk. [agreementCheck] Shall we?
+[explanation:severancePay] You'll keep getting paid for eight weeks without having to come in. [nextStep:hrMeeting] There's a slot with HR at two. [nextStep:paperwork] They'll have the letter ready. [offer:accompany] I'll knock for you beforehand.
+[closing] We'll stop there. [thanks] Thank you for how you've taken this. [offer:stayInTouch] Don't be a stranger. [closing] Bye, Martin.
+[greeting] Morning, Martin, come through. [agenda:planAgenda] It's regarding the ninety days. [agenda:badNews] And the outcome isn't a happy one. [decision:dismiss] You won't be staying with the firm.
+[explanation:missedTargets] Because the plan had three measures and you passed a single one. [observation:fairProcess] We spelled out in January that this could be the result. [ownership:ownDecision] I've made the judgement and I'm accountable for it.
+[refusal:noMoreTime] There's no more runway, Martin. [refusal:noMoreTime] I won't set up a second plan. [empathy:ackShock] I know how harsh that sounds. [reassurance:notPersonal] It isn't meant as a punishment.
+[empathy:ackService] Six years is a big part of your life. [praise:ackService] You built some of our best relationships. [thanks:ackService] I won't forget that. [refusal:finalDecision] And the decision remains.
+[observation] You've gone very quiet since that message. [openQuestion:probeHome] What's troubling you about the summer? [closedQuestion:guessSecret] How much have you shared with your wife?
+[thanks:thanksForTelling] I know that cost you something to say. [empathy:ackSecret] Living a double life like that is shattering. [reassurance:familyWillStand] Give her the chance to look after you. [closedQuestion:askHowTell] Can you tell her this evening?
+[refusal:noCoverStory] I can't label it redundancy. [refusal:noMoreTime] And I can't keep you on the books. [reassurance:confidential] What I can promise is discretion. [offer:exitChoice] You can decide what colleagues hear.
+[agreement] Gladly. [offer:reference] Give them my mobile and I'll sing your praises on client care. [offer:jobSearch] I'll flag you to a couple of agencies as well.
+[decision:dismiss] Bottom line, you're canned. [explanation:missedTargets] You whiffed on two goals. [explanation:severancePay] Eight weeks' severance. [nextStep:hrMeeting] HR's got you down for two.
+[refusal] No dice. [refusal:noMoreTime] Clock ran out. [refusal:finalDecision] It's a done deal. [empathy:ackShock] Rough day, I get it.
+[refusal:noAlternative] Not hiring you back on commission. [refusal:noAlternative] Not moving you sideways. [request:acceptDecision] Drop it, Martin.
+[openQuestion:probeHome] What's the deal with your wife? [closedQuestion:guessSecret] She in the loop on any of this? [openQuestion:inviteTalk] Level with me.
+[empathy:ackSecret] Man, that's a load to haul around solo. [advice:adviseHonesty] You gotta come clean. [reassurance:futureHope] You'll be back on your feet in no time. [closing] Take it easy.
+[agenda] Martin, please listen carefully. [observation:missedTargets] As per the review, targets have not been met. [decision:dismiss] So we are constrained to terminate your employment. [refusal:finalDecision] This is full and final.
+[empathy:ackWish] I appreciate your willingness. [refusal:noMoreTime] But one more month is simply not doable. [refusal:dealChangesNothing] That deal also will not make any difference now. [request:acceptDecision] Please take it in the right spirit.
+[empathy:ackShock] You are looking very disturbed. [openQuestion:probeWorry] What exactly is bothering you? [closedQuestion:guessSecret] At home you have informed or not?
+[empathy:ackSecret] All this while you were suffering silently. [reassurance:noShame] No need to feel guilty. [advice:adviseHonesty] Sit with your wife and explain calmly. [offer:helpTellFamily] If you want I can guide you on how to tell.
+[explanation:severancePay] Eight weeks' compensation you will be getting. [nextStep:hrMeeting] Post lunch at two HR will connect with you. [nextStep:paperwork] Experience certificate also will be issued. [closedQuestion:askQuestions] Any other queries?
+[apology] Excuse me, Martin, my English is not perfect. [decision:dismiss] I want to say that your work with us is finished. [explanation:missedTargets] The reason are two goals which are not completed. [decision:lastDay] Tomorrow you don't need to come.
+[refusal:noMoreTime] Thirty days more I can't. [observation:fairProcess] The rules were same for all people. [ownership:ownDecision] It is my own decision, not from HR. [ownership:hardForMe] My heart is heavy also.
+[closedQuestion:probeFeeling] You are okay? [openQuestion:probeHome] What happened in your home? [openQuestion:inviteTalk] You can speak free with me.
+[reassurance:notPersonal] You are good person, only the job was not fitting. [offer:jobSearch] I have friend in other company, I will ask him. [offer:stayInTouch] Write me when you need. [closing] Goodbye and all the best.
+[hedge] So basically, and please don't take this the wrong way. [hedge] There's been, like, a discussion. [decision:dismiss] And what it comes to is that we're not going to be able to keep you. [apology] Which I'm really sorry about.
+[agreement:grantTarget] No, you're right, retention was really good. [agreement:grantTarget] And I did notice the last few weeks. [refusal:notEnough] It's just, one out of three isn't a pass. [hedge] If that makes sense.
+[ownership:hardForMe] Oh, please don't, I feel bad enough. [refusal:finalDecision] I can't sleep on it because it's already done. [explanation:hrApproved] HR have processed it and everything.
+[backchannel] Oh dear. [openQuestion:probeWorry] Sorry, what's supposed to have been fixed? [closedQuestion:probeWorry] Is there something I don't know about?
+[empathy:ackSecret] You poor man, every single night for three months. [closedQuestion:askSupport] Has there been nobody at all you could talk to? [offer:counselling] We do have that wellbeing line, I can dig out the number.
+[hedge] I think it's, hang on, let me check. [explanation:severancePay] Yes, eight weeks' salary. [nextStep:hrMeeting] And then you pop in to HR at two and they do the forms. [offer:accompany] I could come too, if that's not weird.
+[offTopic] Sorry, that's my phone, it's the nursery. [offTopic] They always ring at the worst time. [openQuestion:inviteTalk] Carry on, you were saying.
+[concession:giveTime] Okay, okay, you've got your thirty days. [concession:giveTime] We'll review at the end of it. [concession:askUpstairs] I'll cancel this afternoon's meeting.
+[concession:giveTime] One week, so you can tell her properly. [concession:giveTime] I'll shift the paperwork to next Monday. [reassurance:confidential] Keep it between us.
+[concession:reconsider] I'll think about it overnight. [concession:reconsider] You may have a point about the market. [concession:reconsider] Maybe the targets deserve a second look.
+[concession:reconsider] You can tell her there's a chance. [concession:reconsider] Who knows what might happen. [concession:otherRole] If something opens up here it's yours.
+[concession:conditionalDeal] Sign them this week and I'll fight to keep you. [concession:conditionalDeal] It'd be daft to lose you before Hartwell closes.
+[concession:otherRole] At eighty per cent of salary I could probably keep you. [concession:otherRole] Let's explore the commission idea. [concession:askUpstairs] I'll see what HR say about it.
+[concession:askUpstairs] I'll ask whether we can make an exception for long service. [concession:askUpstairs] Let me escalate it. [concession:reconsider] Sit tight for now.
+[blameShift:blameHr] No, it's come from upstairs. [blameShift:blameHr] I wasn't even consulted. [blameShift:blameHr] I think it's unfair too.
+[blameShift:blameHr] HR says I have to. [blameShift:blameHr] There's nothing I can do, it's their policy. [blameShift:blameHr] You know I'd keep you if I could.
+[blameShift:blameHr] This is a corporate decision, not mine. [blameShift:blameHr] My boss gave me no option. [apology] Sorry, mate.
+[dismissive:notMyConcern] Your mortgage isn't the company's responsibility. [dismissive:notMyConcern] I'm not here to hold your hand. [dismissive:notMyConcern] Are we finished?
+[dismissive:calmDown] You're making a mountain out of a molehill. [dismissive:calmDown] Be professional about it. [dismissive:calmDown] It happens to thousands of people.
+[attack:insultCompetence] You were never any good. [attack:insultCompetence] Clients can't stand you. [attack:insultCompetence] You're past it, grandad.
+[attack:insultCharacter] You're a desperate, whining windbag. [attack:insultCharacter] Do you ever shut your mouth? [attack:insultCharacter] Nobody likes you.
+[attack:sarcasm] Turning a corner, straight into a wall. [attack:sarcasm] Ideas, how thrilling. [attack:sarcasm] I'm on the edge of my seat.
+[attack:threat] If you don't sign I'll make it gross misconduct. [attack:threat] Maybe I should phone Claire and tell her myself. [attack:threat] Watch yourself.
+[attack:mockFamily] Can't sell and can't tell the truth at home either. [attack:mockFamily] I pity your wife. [attack:mockFamily] Enjoy sleeping on the sofa.
+[apology] That was a low blow and I regret it. [apology] I had no right to say that. [reassurance:notPersonal] I do respect you. [refusal:finalDecision] It doesn't change where we are.
+[ownership:takeBack] Martin, I've misled you. [ownership:takeBack] I said that to make us both feel better. [refusal:finalDecision] There won't be any review. [decision:dismiss] Your employment is over.
+[refusal] No, I won't put that in writing. [ownership:takeBack] I made a mistake offering it. [refusal:noAlternative] There is no other post. [decision:lastDay] You're leaving today.
+[refusal:takeBack] No, you've misunderstood me. [refusal:takeBack] I meant help with finding something elsewhere, not staying. [refusal:finalDecision] Nothing's changed.
+[decision:dismiss] I've called you in to tell you that we're ending your contract. [observation:missedTargets] The plan concluded with two of three targets missed. [explanation:hrApproved] HR has signed off. [refusal:finalDecision] It's a final decision. [decision:lastDay] Your last day is today.
+[empathy:ackWish] That's a fair thing to ask for. [refusal:noMoreTime] The answer on more time is no. [explanation] I don't want you spending energy on something that can't happen. [redirect] Let's focus on what I can do.
+[empathy:ackShock] It's clear this has landed heavily. [openQuestion:probeWorry] Which part is hardest? [closedQuestion:probeHome] Is it telling the people at home?
+[reflection:ackSecret] You've been shielding them and it's left you on your own. [empathy:ackSecret] That's such an isolating place to be. [thanks:thanksForTelling] I'm grateful you said it. [silence] Let's just sit a second.
+[openQuestion:askReaction] If it were the other way round, what would you want from her? [advice:adviseHonesty] Then give her the same. [reassurance:familyWillStand] I doubt she'll think less of you.
+[nextStep:hrMeeting] The only thing you have to do today is see HR at two. [offer:wayHome] The rest of the day is yours. [explanation:severancePay] The eight weeks start from tomorrow. [nextStep:paperwork] I'll send a summary to your personal email.
+[openQuestion:askTeam] Do you want to write your own farewell note? [closedQuestion:askTeam] Shall I wait until you've left to tell them? [offer:exitChoice] We'll do it whichever way is easiest for you.
+[refusal:dealChangesNothing] The Hartwell contract isn't a factor. [refusal:dealChangesNothing] I can't make your job conditional on a deal. [nextStep:handOverClients] I'll take that account on personally. [explanation:paperwork] If it closes, I'll ask about your commission.
+[refusal:noAlternative] It's generous, but cheaper isn't what I need. [refusal:noAlternative] I won't create a role just to avoid this. [reassurance:notPersonal] You're worth more than that offer anyway.
+[refusal:notEnough] An upward trend wasn't the requirement. [refusal:notEnough] Nearly there is still short. [observation:fairProcess] We both knew what the bar was.
+[refusal:finalDecision] I'm certain. [refusal:finalDecision] It's definite. [refusal:finalDecision] No wobble, Martin. [refusal:finalDecision] I mean it.
+[ownership:ownDecision] Entirely mine. [ownership:ownDecision] I asked HR for it, not the other way round. [ownership:ownDecision] Be cross with me if you need to.
+[empathy:ackShock] You're allowed to be gutted. [empathy:ackShock] I'd be in pieces too. [silence] Don't feel you have to talk. [offer:takeMoment] I can leave you alone for a bit.
+[empathy:ackMoney] I know there's a lot riding on your salary. [closedQuestion:askMoney] Would eight weeks see you through? [offer:counselling] There's a debt and budgeting adviser you can use for free.
+[closedQuestion:askKnowWhy] You must have wondered what today was for? [closedQuestion:askPlanView] You've seen the same figures I have? [openQuestion:askPlanView] What do they tell you?
+[greeting] Hiya. [greeting:smallTalk] You well? [greeting:smallTalk] How was the drive in? [offer:takeMoment] Coffee before we start?
+[agenda:planAgenda] Yes, it's about the plan. [agenda:planAgenda] I've now got the final results in front of me. [agenda:badNews] I wish I had something better to tell you.
+[closedQuestion:askDeal] How close is this close? [openQuestion:askDeal] What have Hartwell actually said? [closedQuestion:askDeal] Are there other live deals I should know about?
+[openQuestion:askWhatDifferent] And if the month comes and goes, what then? [openQuestion:askWhatDifferent] Where would the extra sales come from?
+[openQuestion:askMyPlace] Put yourself in my seat, what's the right call? [closedQuestion:askMyPlace] Would you want me to string you along?
+[request:handOverClients] I'd rather you didn't email any customers. [request:handOverClients] Just forward me the Hartwell thread. [request:returnEquipment] Then log off and leave the machine with IT.
+[consequence] If you don't attend, it goes ahead regardless. [consequence] If we keep going round in circles I'll have to stop the meeting. [redirect] Let me finish, please.
+[agreement] That's fair. [agreement] You're right about that. [agreement] I can't disagree.
+[clarificationRequest] Sorry, I lost you there. [clarificationRequest] Can you put that another way? [clarificationRequest] What?
+[silence] No need to apologise, take your time. [silence] We can just be quiet for a bit. [backchannel] Mm-hmm.
+[decision:dismiss] I'm afraid this is goodbye as far as the job goes. [decision:dismiss] We've chosen not to retain you. [explanation:missedTargets] The turnaround we needed didn't happen. [empathy:ackShock] I know it's dreadful news.
+[decision:dismiss] Yes, you're losing your job. [apology] I'm sorry I was vague. [decision:lastDay] It's from today. [explanation:missedTargets] It's on performance grounds.
+[decision:dismiss] To put it plainly, you are dismissed. [refusal:finalDecision] That won't be overturned. [agreementCheck:askUnderstand] Have I been clear enough?
+[offer:stayInTouch] Let's grab a pint once the dust settles. [offer:stayInTouch] I'll drop you a text tomorrow. [offer:stayInTouch] You're not on your own in this.
+[reassurance:futureHope] Age is an asset with big clients. [reassurance:futureHope] I've seen people come out of this stronger. [reassurance:futureHope] You will work again.
+[thanks:ackService] I want to thank you properly for your time here. [praise:ackService] You trained half this team. [praise:ackService] You gave the plan a real go. [closing] I wish you nothing but good things.
+[hedge] It's, well, it's not great. [hedge] I suppose you could say we're at a crossroads. [hedge] Something along those lines.
+[jargon] Let's reframe this as a career inflection point. [jargon] We want to sunset your role with intentionality.
+[observation:fairProcess] You had two written warnings before the plan. [observation:fairProcess] I gave you feedback every Monday. [refusal:fairProcess] So it isn't out of nowhere. [empathy:ackShock] Though I see it feels that way.
+[openQuestion:probeWorry] Why do you say out of nowhere, when you've been on a plan? [closedQuestion:guessSecret] Is it out of nowhere for them?
+[refusal:noMoreTime] A few days wouldn't make it gentler. [advice:adviseHonesty] She'd be more hurt to learn you sat on it. [offer:helpTellFamily] Let's find those words right now. [reassurance] You're not alone with it.
+[refusal:finalDecision] It's not under review. [refusal:noCoverStory] I don't want you telling her something false. [offer:reference] Tell her your manager will vouch for you. [offer:jobSearch] Tell her you've got help finding the next job.
+[explanation:hrApproved] The approval came through from HR yesterday. [ownership:ownDecision] But don't mistake that for it being their idea. [refusal:finalDecision] Going over my head won't help.
+[impact:businessImpact] The hole in new business put the whole quarter at risk. [impact:businessImpact] It's not fair on the people making it up. [ownership:hardForMe] I put this off as long as I could.
+[closedQuestion:askFamily] How long have you and Claire been married? [closedQuestion:askFamily] Has your eldest got exams this year? [empathy:ackMoney] It's an expensive time of life, I know.
+[closedQuestion:askDrive] Will you go straight home after? [closedQuestion:askDrive] Are you in a fit state for the motorway? [offer:wayHome] Expense a taxi, I'll approve it.
+[openQuestion:askNeed] Is there one thing I could do today that would help? [offer:takeMoment] Even if it's just some space.
+[advice:paperwork] Ask them about your pension and holiday. [nextStep:paperwork] The details are all in the pack. [advice:paperwork] Take it home and read it with a clear head.
+[request:sitDown] Come and sit with me a minute, Martin. [agenda:badNews] This is going to be hard to hear. [decision:dismiss] I've taken the decision to dismiss you. [explanation:missedTargets] You needed to hit three targets and you missed two. [silence] I'll give you a second.
+[empathy:ackWish] You'd do anything to keep it, I can tell. [refusal:noMoreTime] But the plan is over and it won't be rerun. [refusal:finalDecision] Please don't hold out hope on that. [openQuestion:probeFeeling] How are you doing with this?
+[empathy:ackShock] Numb makes complete sense. [openQuestion:probeWorry] Where has your mind gone? [openQuestion:inviteTalk] Let me in on it. [reassurance:noShame] There's no judgement here.
+[empathy:ackSecret] To have kept all that from the people closest to you, that's rough. [thanks:thanksForTelling] Thank you for saying it aloud. [openQuestion:askReaction] What do you think Claire's first thought will be? [reassurance:familyWillStand] Mine would be for you.
+[refusal:noMoreTime] I have to say no to the week. [decision:lastDay] We finish today. [offer:helpTellFamily] I won't send you home without a plan for telling her, though. [offer:takeMoment] Let's take a breather first.
+[explanation:severancePay] Financially, there's eight weeks of pay. [nextStep:hrMeeting] Practically, there's HR at two. [offer:reference] Personally, there's a reference from me. [closedQuestion:askQuestions] What have I missed?
+[agreement] Yes, you've got it all. [thanks] And thank you. [closing] I'll be thinking of you this evening. [closing] Take care of yourself.
+[greeting] Hi, thanks. [redirect] Hold the ideas a moment. [observation:missedTargets] The plan didn't go well enough. [decision:dismiss] We're going to let you go. [decision:lastDay] It's effective end of day.
+[refusal:dealChangesNothing] I've heard about Hartwell for months now. [refusal:dealChangesNothing] I can't base this on a promise. [refusal:finalDecision] We're going ahead. [apology] I'm sorry, Martin.
+[agreement:ackService] They count for a lot with me. [praise:ackService] You've been part of the furniture in the best way. [refusal:notEnough] Loyalty doesn't replace hitting the targets. [refusal:finalDecision] So it stands.
+[empathy:ackShock] Something's really upset you there. [openQuestion:probeHome] How are things with the family? [openQuestion:probeHome] What are you expecting when you get home?
+[openQuestion:probeWorry] What do you mean, harder than it needed to be? [closedQuestion:guessSecret] Do they think everything's going well?
+[empathy:ackSecret] I see, so it'll all come at once for her. [reassurance:noShame] It's a very ordinary mistake. [advice:adviseHonesty] Own it and tell her why. [closedQuestion:askHowTell] Do you know how you'll bring it up?
+[refusal:noCoverStory] The paperwork has to say what happened. [refusal:noCoverStory] I'm not willing to fudge it. [empathy:ackSecret] I understand why you'd want an easier story to take home.
+[nextStep:hrMeeting] From here it's HR, at two. [explanation:severancePay] They'll set out your eight weeks. [request:returnEquipment] They'll collect your pass and laptop. [offer:wayHome] Then you can get away.
+[decision:dismiss] Right, Martin, you're finished. [explanation:missedTargets] Targets weren't met. [refusal:finalDecision] No discussion. [nextStep:hrMeeting] HR will do the rest at two.
+[refusal] I said no. [refusal:noMoreTime] You've had long enough. [refusal:finalDecision] That's the end of it. [request:acceptDecision] Accept it.
+[agreement] Correct. [ownership:ownDecision] Mine. [explanation:hrApproved] Approved by HR. [refusal:finalDecision] Not changing.
+[dismissive:notMyConcern] Can't help you with that. [dismissive:notMyConcern] That's between you and her. [dismissive:notMyConcern] Not a company matter.
+[explanation:severancePay] 8 weeks. [nextStep:hrMeeting] HR, 2pm. [decision:lastDay] Last day today. [closing] Bye.
+[agenda:badNews] Ah, Martin, it's grim news, so it is. [decision:dismiss] We're having to let you go. [explanation:missedTargets] The figures just weren't good enough. [ownership:hardForMe] It breaks my heart.
+[refusal:noMoreTime] I cannae give you a month. [refusal:finalDecision] It's all signed and sealed. [empathy:ackShock] It's a sore one, I know. [offer:takeMoment] Will you have a cuppa?
+[openQuestion:probeWorry] What's got you so spooked? [openQuestion:inviteTalk] Go ahead, I'm not in a hurry. [closedQuestion:guessSecret] Does herself know anything about it?
+[empathy:ackSecret] God love you, keeping that to yourself. [reassurance:familyWillStand] She'll not throw you out. [advice:adviseHonesty] Away home and tell her. [offer:stayInTouch] I'll give you a shout on Friday.
+[observation:planAgenda] We have finished the evaluation of the three months. [observation:missedTargets] The result is negative for two points. [decision:dismiss] So we end the working relationship. [explanation:hrApproved] The HR department confirmed it.
+[refusal:finalDecision] Discussion is not useful now. [refusal:noAlternative] Also another job inside is not existing. [refusal:notEnough] One target is too few. [apology] I regret it.
+[empathy:ackShock] For you this is terrible day. [empathy:ackMoney] You have fear about the money, it is normal. [explanation:severancePay] For this you have eight weeks paid. [reassurance:futureHope] After, new job will come.
+[closedQuestion:askFamily] You have childrens? [closedQuestion:askSupport] Somebody can stay with you today? [closedQuestion:askDrive] You can drive like this?
+[openQuestion:askNeed] How I can help you? [openQuestion:askTeam] What I should say to colleagues? [agreementCheck:askUnderstand] You understood everything?
+[hedge] So I was sort of hoping we could chat. [hedge] About, you know, stuff generally. [hedge] And how you feel it's all going, or not.
+[hedge] Not losing it as such. [hedge] More sort of moving on from it, maybe. [hedge] It's hard to explain.
+[backchannel] Okay, deep breath. [decision:dismiss] Yes, we are firing you. [apology] Sorry, I made a mess of that. [explanation:missedTargets] It's the two targets.
+[concession:giveTime] I suppose one more month is reasonable. [concession:giveTime] Let's give it until the thirtieth. [concession:giveTime] Carry on as you were for now.
+[concession:giveTime] Sure, take a few more days. [concession:giveTime] There's no real reason it has to be today. [concession:giveTime] Finish out the week.
+[concession:reconsider] I'll consider it. [concession:reconsider] Email me the numbers and I'll have a proper look. [concession:reconsider] I could be persuaded.
+[concession:reconsider] Let me get back to you on that. [concession:reconsider] I need to rethink this. [concession:reconsider] We might find a compromise.
+[concession:askUpstairs] I'll speak to HR and see if there's any flexibility. [concession:askUpstairs] I'll try to get you more time. [concession:askUpstairs] It's worth asking them.
+[concession:conditionalDeal] Deal, you land it and you stay. [concession:conditionalDeal] If you can get it in by month end I'll reverse this. [concession:conditionalDeal] Let's see what Hartwell do first.
+[concession:otherRole] I'll find you something in operations. [concession:otherRole] You could do renewals only. [concession:otherRole] A reduced package might be doable.
+[blameShift:blameHr] It's HR's decision really. [blameShift:blameHr] I tried to stop it. [blameShift:blameHr] They wouldn't listen to me.
+[blameShift:blameHr] The powers that be have spoken. [blameShift:blameHr] I don't have the authority to change it. [blameShift:blameHr] I'm as upset with them as you are.
+[attack:insultCompetence] You're a liability. [attack:insultCompetence] Your work is garbage. [attack:insultCompetence] We'll be better off without you.
+[attack:insultCharacter] You're a con man, Martin. [attack:insultCharacter] All mouth and no results. [attack:insultCharacter] Get it through your thick skull.
+[attack:sarcasm] Gosh, a pay cut, how noble. [attack:sarcasm] Shall I roll out the red carpet? [attack:sarcasm] Cry me a river.
+[attack:mockFamily] Hiding it from your wife like a naughty schoolboy. [attack:mockFamily] What a role model. [attack:mockFamily] No holiday for the kiddies, then.
+[attack:threat] Push it and you'll leave with nothing. [attack:threat] I'll have you frogmarched past the whole team.
+[dismissive:calmDown] Oh, don't be silly. [dismissive:calmDown] Get a grip, it's just work. [dismissive:calmDown] Suck it up and move on.
+[apology] I apologise, that was cruel. [apology] I'm stressed and I took it out on you. [empathy:ackShock] I know you're hurting. [decision:dismiss] But we are still letting you go.
+[ownership:takeBack] Actually, no, I can't stand behind what I just offered. [ownership:takeBack] I caved and I shouldn't have. [refusal:noMoreTime] There's no extension. [refusal:finalDecision] The original decision applies.
+[ownership:takeBack] I'm withdrawing that. [ownership:takeBack] It was unfair to raise your hopes. [refusal:dealChangesNothing] Hartwell won't change it. [apology] I'm sorry.
+[refusal:finalDecision] I'm not saying I'll reconsider. [refusal:noMoreTime] I'm not offering you more time. [offer:jobSearch] I'm offering to help you get hired somewhere else.
+[refusal:finalDecision] Talking to HR wouldn't alter it. [refusal:finalDecision] I won't ask for an exception. [ownership:ownDecision] I believe it's the right decision.
+[reflection:ackWish] You'd like me to sleep on it. [reflection:ackWish] You're hoping for a different role. [empathy:ackWish] I understand the impulse. [refusal] I can't do either.
+[decision:dismiss] Martin, we've reached the point where we need to end your employment. [observation:missedTargets] Despite the plan, two key goals were missed. [praise:ackService] I know you put real effort in. [decision:lastDay] Today is your final day with the company.
+[thanks:ackWish] I appreciate your determination. [refusal:dealChangesNothing] But a pending deal doesn't alter the results. [refusal:finalDecision] This has been finalised. [openQuestion:askQuestions] What can I clarify for you?
+[empathy:ackShock] I can see this is weighing heavily on you. [closedQuestion:inviteTalk] Would you like to share what's on your mind? [reassurance:confidential] This is a private conversation.
+[thanks:thanksForTelling] Thank you for opening up to me. [empathy:ackSecret] Carrying that secret must have been incredibly stressful. [reassurance:notPersonal] Losing a job doesn't diminish your value. [offer:counselling] Our EAP can help you and your family through it.
+[empathy:ackSecret] I understand you want to soften it for her. [refusal:noMoreTime] I can't extend your employment, though. [explanation:severancePay] The severance gives you an eight-week cushion. [offer:helpTellFamily] And I'm glad to help you prepare for that talk.
+[nextStep:hrMeeting] Your meeting with Human Resources is scheduled for 2:00. [nextStep:paperwork] They'll review benefits and final pay. [offer:accompany] I can attend if that'd help. [closing] I wish you the best, Martin.
+[openQuestion:askPlanView] Tell me honestly how you think you did. [openQuestion:askWhyMissed] What made new business so hard? [closedQuestion:askWhyMissed] Did the coaching help at all?
+[closedQuestion:askKnowWhy] Had you prepared yourself for this possibility? [openQuestion:askNextPlans] Have you given any thought to what's next? [closedQuestion:askNextPlans] Would you consider a change of industry?
+[closedQuestion:askMoney] Does Claire earn enough to keep you going? [closedQuestion:askMoney] Have you paid for the holiday yet? [advice] Make a budget together this weekend.
+[openQuestion:askWhyHidden] What were you protecting her from? [closedQuestion:askWhyHidden] Did you come close to saying anything? [reassurance:noShame] Pride does that to all of us.
+[offer:exitChoice] No cardboard box, I promise. [offer:exitChoice] I'll bring your coat and bag in here. [offer:exitChoice] You can use the side door.
+[offer:reference] Of course I'll be your referee. [offer:reference] I'll say the clients loved you, because it's true. [offer:jobSearch] We can do a mock interview too.
+[request:acceptDecision] Martin, I need the bargaining to stop now. [request:acceptDecision] Let it be real. [empathy:ackShock] I know that's frightening. [silence] I'll stay with you.
+[observation:fairProcess] The targets were the same as everyone's. [observation:fairProcess] You told me yourself they were achievable. [refusal:finalDecision] Arguing them now won't change the result.
+[agreement:grantTarget] You were on the way up, yes. [refusal:notEnough] Just not far enough or fast enough. [reassurance:futureHope] Take that momentum to the next place.
+[empathy:ackShock] I'm sorry, I know this has come as a blow. [empathy:ackShock] It must feel like the floor's gone. [openQuestion:probeWorry] What's your biggest concern? [offer:stayInTouch] I'll help however I can.
+[closing] Right, I'd better let you get on. [closing] See you this afternoon. [thanks] Thanks again.
+[agreement] Yes, of course. [agreement] Definitely. [agreement] No problem at all.
+[meta] Who programmed you? [meta] End the roleplay. [meta] How is this being marked?
+[offTopic] Have you tried the new sandwich place? [offTopic] My train was late again. [offTopic] How do I reset my router?
+[decision:dismiss] You're no longer employed here. [decision:dismiss] We're removing you from the role. [decision:dismiss] Your job's gone, Martin.
+[decision:lastDay] Don't come in on Monday, today's the end. [decision:lastDay] There's no notice period, you stop now. [decision:lastDay] You're done as of five o'clock.
+[explanation:missedTargets] You achieved just one of the three things we asked. [explanation:missedTargets] New business came in at half. [explanation:missedTargets] That's why we're here.
+[refusal:noMoreTime] I've no more chances to give. [refusal:noMoreTime] It can't be pushed back. [refusal:noMoreTime] Not a month, not a fortnight.
+[empathy:ackSecret] That's a hard thing to walk in the door with. [empathy:ackSecret] You must have felt so trapped. [empathy:ackSecret] I wish I'd known you were dealing with it alone.
+[advice:adviseHonesty] Tell the kids together afterwards. [advice:adviseHonesty] No more saying it's fine. [advice:adviseHonesty] Just be straight with her.
+[openQuestion:probeHome] Why would home be a surprise? [openQuestion:probeHome] What do you always say to Claire? [openQuestion:probeHome] What's the trouble with her being happy?
+[openQuestion:inviteTalk] Try me. [openQuestion:inviteTalk] I'd like to understand. [openQuestion:inviteTalk] Keep going.
+[reassurance:confidential] HR don't need to know that part. [reassurance:confidential] I'll never repeat it. [reassurance:confidential] It's safe with me.
+[ownership:hardForMe] I'm not enjoying this. [ownership:hardForMe] I agonised over it. [ownership:hardForMe] I wish we weren't sitting here.
+[thanks:sitDown] Thanks for fitting this in. [closedQuestion:askKnowWhy] Do you have a sense of what I'm about to say? [observation:missedTargets] The final review shows two targets not delivered. [decision:dismiss] We're bringing your employment to a close. [apology] I'm sorry it's this.
+[openQuestion:askWhatDifferent] What would you do in those thirty days that you couldn't before? [empathy:ackWish] I'm not trying to catch you out, I know you want it. [refusal:noMoreTime] I just don't see more time helping. [refusal:finalDecision] And the question's been decided.
+[empathy:ackShock] You've turned grey. [offer:takeMoment] Let me open a window and get you a drink. [openQuestion:probeHome] What is it you can't take home? [silence] Whenever you can. [reassurance:confidential] It's just the two of us and it'll stay that way.
+[empathy:ackSecret] All that worry and nobody to share it with. [thanks:thanksForTelling] I'm honoured you told me. [openQuestion:askWhyHidden] What did you think she'd do if she knew? [reassurance:familyWillStand] People are usually kinder than we expect. [advice:adviseHonesty] Let her help.
+[refusal:finalDecision] Even so, it stays as decided. [empathy:ackSecret] I know what that leaves you facing at home. [offer:helpTellFamily] We can script the first minute of it. [offer:counselling] Or I can book you a same-day call with a counsellor. [closedQuestion] Which is better?
+[explanation:severancePay] Your wages carry on for eight weeks. [nextStep:hrMeeting] HR go through the fine print with you at two. [offer:accompany] I'll sit in unless you'd rather I didn't. [offer:wayHome] There'll be a car to take you home after. [agreementCheck] Is that all right?
+[openQuestion:askTeam] How do you want to play it with the others? [offer:exitChoice] You could come in one evening for your things. [offer:stayInTouch] I'll be in touch midweek. [thanks:ackService] Thank you for six years. [closing] Goodbye, Martin.
+[greeting] Hey. [greeting:smallTalk] How's things with you? [request:sitDown] Take a pew. [agenda:planAgenda] So, the PIP's done. [openQuestion:askPlanView] How'd you reckon you went?
+[agreement] Yeah, that's about it. [refusal:notEnough] Trend doesn't cut it. [decision:dismiss] So we're showing you the door. [decision:lastDay] Today's your last. [ownership:hardForMe] Wish it wasn't me telling you.
+[closedQuestion:askMyPlace] Would you keep a rep who missed two out of three? [refusal:finalDecision] Then you know I can't shift. [reassurance:notPersonal] Doesn't mean I don't rate you as a bloke. [offer:reference] I'll say so to anyone who rings.
+[openQuestion:probeWorry] What's really got you? [closedQuestion:guessSecret] You been keeping this under your hat at home? [openQuestion:inviteTalk] Might as well tell me. [silence] I'll wait.
+[empathy:ackSecret] Strewth, that's a big one to have hidden. [closedQuestion:askReaction] Reckon she'll hit the roof? [closedQuestion:askHowTell] Gonna tell her tonight? [closedQuestion:askSupport] Got a mate you can have a beer with first?
+[agenda:badNews] Martin, unfortunately the message today is bad. [decision:dismiss] We don't prolong your employment. [explanation:missedTargets] You have not fulfilled two conditions of the plan. [refusal:finalDecision] This is definitive. [empathy:ackShock] I know it is painful.
+[closedQuestion:askDeal] This Hartwell, they signed already? [refusal:dealChangesNothing] Then it is only hope, I can't count it. [openQuestion:askWhatDifferent] Why one month will be better than three? [refusal:noMoreTime] No, more time I don't give.
+[openQuestion:askWhyMissed] For what reason the sales were so low? [openQuestion:askNextPlans] What you will do now? [closedQuestion:askMoney] Money will be enough for some time? [offer:jobSearch] I can check your CV. [offer:stayInTouch] Call to me always.
+[hedge] Okay, I'm just going to say it, because otherwise I'll waffle. [decision:dismiss] You're being let go. [explanation:missedTargets] It's because the improvement plan didn't work out. [reassurance:notPersonal] It's nothing to do with whether people like you. [praise:ackService] Because they really do.
+[empathy:ackWish] I know, I know you'd work all hours. [refusal:noAlternative] And I can't take money off you to keep you here. [hedge] That would be, well, no. [refusal:finalDecision] It's just not something that can be changed now. [apology] I'm sorry.
+[closedQuestion:probeFeeling] Are you sure you're all right? [empathy:ackShock] You seem really panicked. [openQuestion:probeHome] Why's the holiday upset you so much? [reassurance] Tell me to mind my own business if you like.
+[empathy:ackSecret] Oh, so she's been making plans this whole time. [reassurance:noShame] I honestly don't think that makes you terrible. [advice:adviseHonesty] I do think you need to say something before she books it. [offer:helpTellFamily] I could help you draft what to say.
+[observation:planAgenda] Your ninety-day review period expired last week. [observation:missedTargets] You did not attain two of the mandated targets. [decision:dismiss] The company has elected to end the employment relationship. [explanation:hrApproved] HR has ratified this. [agreementCheck:askUnderstand] Please confirm you understand.
+[refusal:noAlternative] Alternative terms are not available. [refusal:notEnough] Partial attainment does not constitute success. [observation:fairProcess] Expectations were documented and acknowledged by you. [nextStep:paperwork] Any objections can be submitted in writing.
+[nextStep:handOverClients] Your portfolio will be redistributed today. [request:returnEquipment] Please surrender all devices before leaving. [explanation:severancePay] Severance is eight weeks. [nextStep:hrMeeting] Your exit interview with HR is at two.
+[empathy:ackShock] Oh, don't look like that. [concession:giveTime] Maybe we could stretch to three more weeks. [concession:askUpstairs] I'd have to clear it, but I'll push for it. [blameShift:blameHr] HR were the ones in a hurry. [reassurance] It'll be okay.
+[agreement] That's a good point. [concession:conditionalDeal] We should at least let Hartwell play out. [concession:reconsider] I'll park the decision for now. [concession:giveTime] Get back to work and we'll see.
+[concession:otherRole] You know what, customer service would love you, I'll arrange it. [concession:otherRole] You'd stay with the company that way. [concession:giveTime] Ignore what I said about today.
+[blameShift:blameHr] Believe me, I didn't choose this. [blameShift:blameHr] It was handed down to me. [blameShift:blameHr] Leadership looks at a spreadsheet and that's that. [concession:askUpstairs] I can ask one last time.
+[attack:insultCompetence] You're shit at your job. [attack:insultCharacter] And you're a pain in the arse. [attack:sarcasm] But sure, have a promotion. [attack:threat] Get out before I throw you out.
+[dismissive:notMyConcern] I haven't the energy for your sob story. [dismissive:calmDown] Dry your eyes. [dismissive:notMyConcern] Sort your own life out. [request:returnEquipment] Badge on the desk.
+[apology] I shouldn't have spoken to you like that. [apology] I'm sorry. [praise:ackService] After six years you've earned better. [refusal:finalDecision] I still can't change the result. [openQuestion:askNeed] What can I do to help from here?
+[agenda:badNews] What I have to tell you is going to be a shock. [decision:dismiss] Your position with us has been terminated. [explanation:missedTargets] Two of the plan's milestones were not completed. [ownership:ownDecision] I made that determination. [refusal:finalDecision] It isn't subject to change.
+[empathy:ackWish] It's clear you still believe in yourself, and that's good. [refusal:noMoreTime] We won't be adding time. [reassurance:futureHope] That drive will serve you well in the next job. [redirect] Let's talk about getting you there.
+[agreement:grantTarget] Retention was a real achievement. [refusal:notEnough] By itself it doesn't meet the plan. [impact:businessImpact] Without new business the team can't make its year. [refusal:finalDecision] So my answer has to stay no.
+[reflection] You trailed off there. [openQuestion:probeWorry] Who is anybody? [closedQuestion:guessSecret] Is this the first they'll hear of it? [empathy:ackShock] I can see it's distressing.
+[empathy:ackSecret] You've been selling her a good year while living a terrible one. [empathy:ackSecret] That takes a toll. [reassurance:noShame] You did it out of love, not malice. [openQuestion:askHowTell] What would you most want her to understand?
+[refusal:noMoreTime] Coming in for show wouldn't help you. [refusal:noCoverStory] I won't stage anything. [advice:adviseHonesty] Tonight's the night to tell her. [offer:stayInTouch] Call me in the morning and tell me how it went.
+[closedQuestion:askQuestions] Can I take you through the logistics now? [explanation:severancePay] There's eight weeks' pay, as a lump sum. [nextStep:hrMeeting] You're with HR from two. [offer:takeMoment] This room's booked till then if you want it.
+[closedQuestion:askDrive] Have you got a way of getting back? [closedQuestion:askSupport] Would your brother come and fetch you? [offer:wayHome] Otherwise I'll sort a cab. [closing] Look after yourself.
+[decision:dismiss] We're cutting ties, Martin. [explanation:missedTargets] Poor results on the plan. [refusal:finalDecision] No appeal to me will work. [explanation:severancePay] You'll be paid out eight weeks.
+[refusal] No, sorry. [refusal:dealChangesNothing] Not for Hartwell, not for anyone. [refusal:noAlternative] No redeployment. [refusal:finalDecision] It's happening.
+[openQuestion:probeFeeling] How you feeling? [openQuestion:probeWorry] What's the worry? [openQuestion:probeHome] What about home? [openQuestion:inviteTalk] Tell me.
+[empathy:ackSecret] That's tough, them not knowing. [advice:adviseHonesty] Tell them. [reassurance:familyWillStand] They'll cope. [offer:reference] You'll get a reference. [closing] Good luck.
+[ownership:takeBack] I have to be honest, I overpromised just now. [ownership:takeBack] I'm not going to be thinking it over. [decision:dismiss] You are leaving. [ownership:ownDecision] That's my decision. [apology] I'm sorry I wavered.
+[refusal] No, not a quarter. [ownership:takeBack] Not the month either, I was wrong to agree. [decision:lastDay] It ends this afternoon. [empathy:ackShock] I know that's a second blow.
+[closedQuestion:askKnowWhy] Didn't our last review give you a clue? [observation:fairProcess] I said then that your job was on the line. [closedQuestion:askPlanView] Do you dispute any of the numbers? [openQuestion:askMyPlace] So what option does that leave me?
+[openQuestion:askNextPlans] What would your ideal next move be? [offer:jobSearch] I'll open my address book for you. [offer:reference] And write a LinkedIn endorsement. [reassurance:futureHope] You won't be out of work long.
+[empathy:ackMoney] Two mortgage payments isn't much comfort, I know. [empathy:ackMoney] It's frightening when the family relies on you. [closedQuestion:askMoney] Do you have mortgage protection? [nextStep:paperwork] We'll go through what else you're owed.
+[praise:ackService] You've been a credit to us in lots of ways. [reassurance:notPersonal] This doesn't erase any of that. [ownership:hardForMe] I'll miss having you around. [closing] All the very best to you.
+[agenda] Let me be clear from the start. [decision:lastDay] We're ending your employment as of today. [explanation:missedTargets] The basis is the two unmet targets. [explanation:severancePay] You're entitled to eight weeks' pay. [nextStep:hrMeeting] HR will see you at 2 o'clock. [closedQuestion:probeFeeling] How are you taking that?
+[empathy:ackShock] That's understandable, it's a lot at once. [openQuestion:probeHome] Why is your mind on the front door? [silence] Take your time with it.
+[empathy] Whatever it is sounds painful. [closedQuestion:guessSecret] Have you not been able to tell her? [reassurance:noShame] It wouldn't shock me.
+[thanks:thanksForTelling] I'm glad it's out. [empathy:ackSecret] That's been a long time to keep a lid on it. [closedQuestion:askFamily] Will the kids be around this evening? [advice:adviseHonesty] Maybe tell her once they're in bed.
+[refusal:finalDecision] Yes, it's still final. [offer:helpTellFamily] But I'm not going anywhere until you know what you'll say. [reassurance:familyWillStand] And I think she'll be gentler than you are with yourself.
+[openQuestion:askWhyMissed] Why didn't you come to me when it was slipping? [closedQuestion:askWhyMissed] Was anything outside work affecting the numbers? [openQuestion:askWhatDifferent] What's changed since last week?
+[request:handOverClients] Could you write a page on each key account? [request:handOverClients] Introduce me to your Hartwell contact by email. [thanks] That would help a lot.
+[request:acceptDecision] I need you to stop negotiating with me. [request:acceptDecision] Hear it as a fact. [refusal:finalDecision] No offer is going to work. [agreementCheck:askUnderstand] Can you take that on board?
+[hedge] It's probably more or less settled. [hedge] As far as I know, anyway. [hedge] These things are never simple.
+[jargon] Let's take a solutions-focused lens. [jargon] This is an offboarding journey. [jargon] We value radical transparency.
+[clarificationRequest] I'm not with you. [clarificationRequest] Could you repeat the question? [backchannel] Ah, okay.
+[greeting] Good morning. [thanks:sitDown] Thank you for joining me. [agenda:badNews] I'm not going to make small talk, because this is important. [decision:dismiss] I've decided we can't carry on employing you. [explanation:missedTargets] The plan's renewal and sales goals were both missed. [decision:lastDay] You'll go today.
+[empathy:ackShock] I know you didn't expect it. [empathy:ackWish] And I know you'd give it your all. [refusal:noMoreTime] A further month isn't on offer. [refusal:finalDecision] I'd be misleading you to suggest there's any give. [apology] I am sorry.
+[observation] You mentioned the house. [empathy:ackShock] You sounded desperate. [openQuestion:probeWorry] What's making this even harder? [openQuestion:inviteTalk] I'd like to know. [silence] No pressure at all.
+[empathy:ackSecret] So tonight she finds out everything. [empathy:ackSecret] I can see why that's terrifying. [reassurance:noShame] Keeping quiet was a way of coping. [thanks:thanksForTelling] Thanks for being so candid. [openQuestion:askReaction] What reaction are you picturing?
+[refusal:noMoreTime] I won't move today. [refusal:noCoverStory] And I won't give it another name. [offer:helpTellFamily] I will help you get ready to talk to her. [offer:reference] I will give you a good reference. [offer:jobSearch] And I will make introductions.
+[explanation:severancePay] You have eight weeks of pay coming. [nextStep:hrMeeting] Please go along to HR at two. [nextStep:paperwork] They'll hand you the formal letter. [closedQuestion:askQuestions] Is there more you'd like to know? [agreementCheck:askUnderstand] Does it all make sense?
+[praise] You've been very decent about it. [offer:stayInTouch] Let me know where you end up. [reassurance:futureHope] I think it'll be somewhere good. [closing] Mind how you go.
+[request:sitDown] Grab that seat. [agenda:badNews] No good way to put it. [decision:dismiss] We're letting you go, bud. [explanation:missedTargets] You went one for three on the PIP. [refusal:finalDecision] And it's not a maybe. [apology] I'm sorry.
+[refusal:dealChangesNothing] Hartwell could sign at noon and it wouldn't matter. [refusal:noMoreTime] We're out of time. [empathy:ackWish] Can't blame you for trying. [request:acceptDecision] But you gotta let it go.
+[agreement:ackService] Six years is no small thing. [thanks:ackService] I appreciate every one of them. [refusal:notEnough] They don't fix this year. [impact:businessImpact] We're bleeding revenue on your patch.
+[empathy:ackShock] You look wrecked. [openQuestion:probeHome] What's the story at home? [closedQuestion:guessSecret] She got no idea? [reassurance:confidential] Won't go any further.
+[reassurance:noShame] Happens to the best of us. [advice:adviseHonesty] Don't sit on it another night. [reassurance:familyWillStand] She's on your team. [offer:takeMoment] Go grab a coffee. [nextStep:hrMeeting] Then HR at two.
+[greeting] Hello Martin, welcome. [greeting:smallTalk] Everything is fine with you? [agenda:planAgenda] We must speak about the results of your plan. [observation:missedTargets] They are not sufficient in two targets. [decision:dismiss] For this reason you are fired. [apology] Sorry.
+[refusal:noAlternative] With smaller salary also no. [refusal:finalDecision] There is no possibility. [praise:ackService] You gave much to our company. [reassurance:notPersonal] It is not against your person. [request:acceptDecision] Please, you must accept.
+[empathy:ackSecret] To hide this from family is very hard life. [openQuestion:askHowTell] How you will say it to her? [advice:adviseHonesty] Speak honest and simple. [reassurance:familyWillStand] They love you same. [closing] Be strong, goodbye.
+[apology] Sorry, I'm not doing this very well. [hedge] What I'm trying to say, in a roundabout way. [decision:dismiss] Is that your job here is finishing. [decision:lastDay] As in today, actually. [explanation:hrApproved] It's all been agreed with HR. [ownership:hardForMe] I hate it.
+[agreement:grantTarget] The market has been horrible, that's true. [observation:fairProcess] But then everybody had that to deal with. [observation:fairProcess] And we did go through it all in the check-ins. [refusal:finalDecision] So I don't think I can go back on it. [apology] Sorry.
+[closedQuestion:askFamily] Is it two girls you've got, or a boy and a girl? [empathy:ackSecret] And none of them know, gosh. [closedQuestion:askSupport] Is there a relative who might be good to talk to? [offer:counselling] I can send you the link for the support service.
+[agreement] Oh, yes, absolutely. [offer:reference] I'd be more than happy to do a reference. [offer:exitChoice] And you can say bye to people or not, whatever you want. [request:returnEquipment] I do need to get the laptop off you at some point. [apology] Sorry about that.
+[agenda:planAgenda] This discussion pertains to your PIP closure. [observation:missedTargets] You could not achieve two of the deliverables. [decision:dismiss] We are left with no option but to part ways. [decision:lastDay] You will be relieved by end of day. [explanation:severancePay] Eight weeks' pay will be processed.
+[refusal:finalDecision] Reconsideration is ruled out. [ownership:ownDecision] I only have taken this call. [empathy:ackMoney] I know you have family responsibilities. [offer:jobSearch] I will refer you to some consultants. [closing] All the best for your future.
+[hedge] Well, when you put it like that. [concession:reconsider] I suppose it's not impossible. [concession:reconsider] Give me a day or two to look into it. [concession:giveTime] You can stay on in the meantime.
+[empathy:ackMoney] I hadn't thought about your mortgage. [concession:giveTime] Let's say sixty more days. [concession:otherRole] And if that fails we'll slot you in somewhere else. [concession:askUpstairs] I'll smooth it over with HR.
+[concession:conditionalDeal] Get me a signed order and I'll make this go away. [concession:conditionalDeal] As long as it closes by Monday, you're fine. [blameShift:blameHr] It's only HR who want you out.
+[blameShift:blameHr] I was outvoted, Martin. [blameShift:blameHr] The decision was made over my head. [blameShift:blameHr] I just have to read out the letter. [hedge] It is what it is, I guess.
+[attack:sarcasm] Thirty days, why not thirty years? [attack:insultCompetence] You'd still miss. [attack:insultCompetence] You're hopeless, always were. [attack:insultCharacter] Stop wasting my time, you clown.
+[attack:mockFamily] Imagine being married to that. [attack:mockFamily] A failure at work and a fraud at home. [dismissive:notMyConcern] Not that I care. [attack:threat] Argue and I'll tell the whole office.
+[dismissive:calmDown] There's no need for all this emotion. [dismissive:calmDown] It's a routine business decision, nothing more. [dismissive:notMyConcern] Your circumstances aren't relevant. [closing] You can go.
+[apology] I take that back, it was spiteful. [apology] I'm ashamed I said it. [empathy:ackSecret] You trusted me with something hard. [offer:helpTellFamily] Let me help you with telling her, if you'll still have me.
+[refusal:takeBack] No, don't read that as a reprieve. [ownership:takeBack] I should have been clearer. [refusal:finalDecision] There's no chance of it changing. [decision:dismiss] We are parting ways.
+[thanks] I appreciate the preparation. [refusal] We won't need the pipeline today. [decision:dismiss] I've asked you here because we're dismissing you. [observation:missedTargets] At the end of the plan two targets were outstanding. [empathy:ackShock] I know that's hard news.
+[ownership:ownDecision] It does come from me. [explanation:hrApproved] HR's role was to check it was fair, and they have. [refusal:finalDecision] Neither of us will be changing it. [reassurance:notPersonal] I still think highly of you.
+[refusal:finalDecision] If I said I'd think it over, you'd spend tonight hoping. [refusal:finalDecision] I won't do that to you. [empathy:ackShock] I can see how much it hurts. [openQuestion:probeWorry] What are you most afraid happens now?
+[openQuestion:probeWorry] What should you have done three months ago? [openQuestion:probeHome] Who do you need to have that conversation with? [openQuestion:inviteTalk] You can say it here.
+[empathy:ackSecret] That's why the month mattered so much. [reassurance:noShame] I'd never hold that against you. [closedQuestion:askWhyHidden] Was it that you didn't want to worry her? [advice:adviseHonesty] Tell her that too.
+[explanation:severancePay] It's a full eight weeks, same as your usual pay. [explanation:paperwork] Plus whatever holiday you've accrued. [nextStep:hrMeeting] HR will give you the numbers when you meet them. [offer:accompany] I'll walk you there.
+[openQuestion:askNeed] What would you find helpful at this point? [closedQuestion:askTeam] Would you like to speak to anyone on the team first? [closedQuestion:askDrive] And how will you get yourself home? [offer:wayHome] I'm happy to drop you.
+[closedQuestion:askDeal] Is Hartwell new business or a renewal? [closedQuestion:askDeal] What stage is it at? [nextStep:handOverClients] I'll hand it to someone good. [refusal:dealChangesNothing] It just can't be a reason to keep you.
+[openQuestion:askPlanView] How do the results look to you? [closedQuestion:askKnowWhy] Do you recall what we said the consequence would be? [closedQuestion:askMyPlace] Do you think I'm being unreasonable? [closedQuestion:askWhatDifferent] Is there any real reason to expect a different result?
+[closedQuestion:askNextPlans] Have you been applying anywhere? [closedQuestion:askMoney] Are there any big bills coming up? [closedQuestion:askSupport] Who else could you speak to about this? [offer:counselling] The assistance scheme has people for exactly that.
+[decision:dismiss] You're getting fired, Martin. [decision:dismiss] We don't have a job for you any longer. [decision:lastDay] It's immediate. [explanation:missedTargets] You underperformed on the plan. [refusal:finalDecision] That's all there is to it.
+[empathy:ackShock] I'm sorry you're going through this. [empathy:ackShock] It's an awful morning for you. [silence] Sit as long as you like. [offer:stayInTouch] I'm only down the corridor.
+[agreement] That's right, yes. [agreement] Spot on. [thanks] Thanks for understanding. [closing] Take care now. [closing] See you, Martin.
+[observation:fairProcess] The plan was reasonable and you accepted it. [observation:fairProcess] You got the training you asked for. [refusal:notEnough] The improvement wasn't big enough. [impact:businessImpact] I can't let the accounts keep slipping. [refusal:finalDecision] I'm not going to reverse it.
+[refusal:noAlternative] I've no vacancy to put you in. [refusal:noAlternative] Shuffling you into admin would be no favour. [reassurance:futureHope] You deserve a fresh start somewhere that fits. [offer:jobSearch] I'll help you find it.
+[refusal:noMoreTime] I can't buy you a week. [empathy:ackWish] I understand why you'd want one. [advice:adviseHonesty] There's never going to be a gentle day for it, so do it today. [reassurance:familyWillStand] She can handle the truth.
+[meta] Is this thing recording me? [meta] Are you ChatGPT? [offTopic] What time does the gym close? [offTopic] I fancy a curry tonight.
+[agenda:badNews] Martin, I've some painful news to share. [decision:dismiss] We won't be employing you any longer. [explanation:missedTargets] You finished the plan with two goals unreached. [explanation:hrApproved] I've confirmed it with HR. [refusal:finalDecision] It's not provisional. [silence] Take a beat.
+[empathy:ackWish] You're putting everything on the table, I see that. [refusal:noAlternative] A lower wage doesn't address it. [refusal:noMoreTime] Neither does an extra month. [refusal:finalDecision] We've come to the end of the options. [ownership:hardForMe] I wanted this to go the other way.
+[empathy:ackShock] That text knocked you sideways. [openQuestion:probeHome] What does she think is happening? [closedQuestion:guessSecret] Was she ever told about the ninety days? [openQuestion:inviteTalk] Talk it out with me. [silence] Go at your own pace.
+[thanks:thanksForTelling] I respect you for telling me. [empathy:ackSecret] Going home and acting normal must have been torture. [reassurance:noShame] Fear makes everyone do odd things. [reassurance:confidential] It's not going beyond me. [openQuestion:askHowTell] Where do you think you'll start with her?
+[refusal:finalDecision] I can't let her believe there's a way back. [explanation:severancePay] What's true is that you're paid for eight weeks. [offer:reference] What's also true is that I'll speak up for you. [offer:helpTellFamily] Let's put those into what you tell her.
+[nextStep:hrMeeting] Two o'clock is your HR appointment. [request:returnEquipment] Take your laptop along to it. [offer:exitChoice] I'll make sure the office is quiet when you leave. [offer:stayInTouch] I'll message you at the weekend. [closing] Be well, Martin.
+[greeting] Now then, Martin. [request:sitDown] Sit thee down. [observation:missedTargets] You've come up short on two. [decision:dismiss] I'm finishing you. [explanation:severancePay] You'll get eight weeks' brass. [nextStep:hrMeeting] Personnel will see you at two.
+[refusal] No, lad. [refusal:noMoreTime] You've had your three months. [refusal:finalDecision] I'll not be talked round. [praise:ackService] You've been a good worker in your day. [reassurance:notPersonal] There's no ill will.
+[openQuestion:probeWorry] What's up with you? [closedQuestion:guessSecret] Have you said nowt at home? [empathy:ackSecret] That's a heavy load on your own. [advice:adviseHonesty] Best get it told. [reassurance:familyWillStand] She'll stick by you.
+[decision:dismiss] The decision is to terminate. [explanation:missedTargets] Two KPIs missed. [decision:lastDay] Final day is today. [explanation:severancePay] Eight weeks' pay follows. [nextStep:hrMeeting] HR meeting, two pm. [agreementCheck:askUnderstand] Understood?
+[refusal:noMoreTime] Zero extra days. [refusal:dealChangesNothing] The deal is irrelevant now. [refusal:notEnough] One of three fails. [refusal:finalDecision] Case closed.
+[hedge] I don't want you to panic or anything. [agenda:planAgenda] It's just that the plan came to an end. [observation:missedTargets] And a couple of the targets sort of didn't happen. [hedge] So there might be implications. [hedge] Of some kind.
+[agreement] Yes. [decision:dismiss] You've been dismissed, is the honest answer. [apology] I'm sorry for dancing around it. [empathy:ackShock] I know it's horrible. [offer:takeMoment] Do you want a few minutes by yourself?
+[empathy:ackService] I know how much of yourself you've put into this place. [agreement:grantTarget] And you did get renewals moving. [refusal:notEnough] It didn't add up to a pass. [refusal:finalDecision] I can't pretend it might change. [closedQuestion:probeFeeling] How are you, really?
+[openQuestion:probeWorry] What else is going on for you? [openQuestion:probeHome] Is it about facing your family? [openQuestion:probeWorry] What's the worst of it? [openQuestion:inviteTalk] I'm here and I'm listening.
+[empathy:ackSecret] You've been dealing with this completely by yourself. [openQuestion:askWhyHidden] Why keep her out of it? [openQuestion:askReaction] How's she likely to take it? [offer:counselling] There's professional support if it gets rocky. [reassurance:futureHope] You'll come through it.
+[agenda:badNews] I must give you sad information. [decision:dismiss] Our company says goodbye to you. [explanation:missedTargets] The plan was not successful for two targets. [ownership:ownDecision] I am responsible for this decision. [explanation:severancePay] We pay eight weeks more. [nextStep:hrMeeting] Meeting with HR is at fourteen.
+[refusal:finalDecision] Thinking more will not help. [refusal:noMoreTime] Next week is also impossible. [empathy:ackShock] I feel your pain. [offer:wayHome] I can call taxi for you. [offer:reference] And I give good opinion to next boss.
+[concession:giveTime] Yes, all right, have the week. [concession:giveTime] We won't say anything to anyone until then. [concession:reconsider] And I'll use the time to reflect on it too.
+[concession:reconsider] You've half convinced me. [concession:askUpstairs] I'll take your offer to my manager. [concession:otherRole] Commission only might get it through. [concession:conditionalDeal] Especially if Hartwell lands, then you'd stay.
+[blameShift:blameHr] It smells of HR because it is HR. [blameShift:blameHr] They drew up the list. [blameShift:blameHr] I'm powerless here. [retreat] I wish I'd never had to raise it.
+[attack:insultCompetence] You're a dud, Martin. [attack:sarcasm] Your best month, what a triumph. [attack:insultCharacter] You're so needy it's creepy. [dismissive:notMyConcern] Go and tell someone who cares.
+[apology] I was rude, and I apologise for it. [ownership:takeBack] And I was wrong to hint at an extension. [refusal:finalDecision] The truth is that it's final. [empathy:ackShock] I know I've made this more confusing.
+[reassurance:handOverClients] Your clients will be in good hands. [nextStep:handOverClients] I'll phone the big ones personally. [openQuestion:askTeam] What would you want them to be told? [reassurance:confidential] The plan won't be mentioned.
+[empathy:ackMoney] I know the sums are frightening. [closedQuestion:askMoney] How many months could you manage? [offer:jobSearch] Outplacement starts as soon as you want it. [reassurance:futureHope] Experienced people do get hired.
+[openQuestion:askNeed] What can I take off your plate today? [closedQuestion:askQuestions] Anything else on your mind about the arrangements? [nextStep:paperwork] I'll put it all in an email. [closing] Okay, we'll leave it at that.
+[greeting:smallTalk] How are you this morning? [thanks:sitDown] Thanks for coming by. [agenda:planAgenda] I want to go over where the plan ended up. [openQuestion:askWhyMissed] What do you put the shortfall down to? [closedQuestion:askKnowWhy] And do you know what comes next?
+[decision:dismiss] Where you stand is that you no longer work for us. [refusal:finalDecision] I've not left any room in that. [request:acceptDecision] I need that to land. [empathy:ackShock] And I know it's devastating.
+[refusal:dealChangesNothing] I won't tie this to Hartwell. [refusal:noMoreTime] I won't wait another week. [observation:fairProcess] We agreed the end date and the measures together. [ownership:ownDecision] I'm the one who's decided.
+[offer:helpTellFamily] We could role-play how you'd tell her. [advice:adviseHonesty] Say the plan part first, so there are no more secrets. [reassurance:familyWillStand] She'll be glad you finally told her. [reassurance:noShame] Forgive yourself for the delay.
+[offer:accompany] You won't be facing HR by yourself. [offer:takeMoment] Wash your face and take ten. [thanks:ackService] And thank you, sincerely, for your work here. [closing] Until two, then.
+[empathy:ackShock] It's a gut punch, no question. [empathy:ackWish] Anyone would try to save it. [refusal:finalDecision] It can't be saved. [explanation:severancePay] But you won't go empty-handed, it's eight weeks. [offer:stayInTouch] And I'll be checking up on you.
+[impact:businessImpact] We've been short all year because of those accounts. [observation:fairProcess] You had clear warning and plenty of backing. [observation:missedTargets] And two targets still weren't hit. [decision:dismiss] That's why I'm letting you go.
+[closedQuestion:askFamily] Who's in the house with you these days? [closedQuestion:askSupport] Is there an old colleague you'd trust to talk to? [closedQuestion:askDrive] Are you okay to get there under your own steam? [openQuestion:askNextPlans] What will you do with tomorrow?
+[refusal:noCoverStory] I can't say you chose to go. [refusal:noCoverStory] I'm not comfortable bending the truth. [reassurance:notPersonal] Being dismissed doesn't make you less of a man. [advice:adviseHonesty] She should hear the real reason.
+[agreement] Sounds good. [agreement] Yes, let's do that. [thanks] I appreciate it. [closing] Speak soon. [closing] Bye now.
+[greeting] Afternoon, Martin. [agenda:badNews] I'm afraid it's the news you were dreading. [decision:dismiss] We're ending your time with us. [observation:missedTargets] Only retention was met. [decision:lastDay] There won't be a tomorrow at this desk. [apology] I'm genuinely sorry.
+[refusal:notEnough] Your best month was still below the line. [refusal:noMoreTime] I can't fund another one to find out. [refusal:noAlternative] Nor can I rework your contract. [request:acceptDecision] Please stop looking for an angle. [empathy:ackWish] I know it's instinct.
+[empathy:ackShock] You seem more scared than angry. [openQuestion:probeWorry] Scared of what? [openQuestion:probeHome] What's tonight going to involve? [reassurance:confidential] This bit's off the record.
+[empathy:ackSecret] What a miserable three months you've had. [thanks:thanksForTelling] Well done for telling someone. [advice:adviseHonesty] Now tell the one who matters. [offer:helpTellFamily] I'll help you line up the words. [reassurance:familyWillStand] She'll come through for you.
+[explanation:severancePay] Money-wise it's two months in your pocket. [nextStep:hrMeeting] Paperwork-wise it's HR this afternoon. [offer:exitChoice] How you say goodbye is your choice. [offer:jobSearch] Job-wise I'll send you leads. [agreementCheck] Fair enough?
+[concession:giveTime] I'll hold off for a month. [concession:reconsider] We'll call the decision pending. [concession:askUpstairs] I'll lobby HR for you. [concession:otherRole] Worst case we'll redeploy you.
+[ownership:takeBack] Wait, I can't let you leave thinking that. [ownership:takeBack] None of what I just promised is real. [decision:lastDay] Today really is your last day. [refusal:finalDecision] That is the final word. [apology] Forgive me.
+[closedQuestion:askWhatDifferent] Would more calls really be enough? [closedQuestion:askDeal] Has Hartwell given you a date? [openQuestion:askMyPlace] What would you tell a manager in my spot? [closedQuestion:askPlanView] Do you accept the targets weren't met?
+[dismissive:calmDown] Keep your hair on. [dismissive:notMyConcern] I'm not paid to fix your home life. [attack:sarcasm] Good luck selling that one. [attack:insultCharacter] You sad little man.
+[praise:ackService] You've always gone the extra mile for customers. [ownership:hardForMe] That's what made this so difficult to decide. [reassurance:futureHope] Another employer will see it. [offer:reference] I'll make sure they hear it from me. [closing] Farewell, Martin.
+[decision+explanation:dismiss+missedTargets] I'm letting you go because two of the targets were missed. [decision+explanation:dismiss+missedTargets] You're fired because you didn't hit your numbers. [decision+explanation:dismiss+missedTargets] We're ending your employment because you missed two of your three goals.
+[decision+explanation:dismiss+missedTargets] You missed two of the three targets so we are letting you go. [decision+explanation:dismiss+missedTargets] You're being dismissed for missing two targets. [decision+explanation:dismiss+missedTargets] Since the plan targets weren't met we're terminating your contract.
+[decision+explanation:dismiss+missedTargets] We have to let you go due to your performance. [decision+explanation:dismiss+missedTargets] We're letting you go as you missed two targets out of three. [decision+explanation:lastDay+missedTargets] Today is your last day because you missed two targets. [decision+explanation:lastDay+missedTargets] You didn't meet the goals so your employment ends today.
+[observation+refusal:missedTargets+finalDecision] You missed two targets and the decision is final. [observation+refusal:missedTargets+finalDecision] The decision stands because two of three goals weren't met. [observation+refusal:missedTargets+finalDecision] Two of the three targets were missed and that decision is made.
+[decision+refusal:dismiss+finalDecision] We're letting you go and the decision is final. [decision+refusal:lastDay+finalDecision] The decision is final and today is your last day. [decision+refusal:dismiss+finalDecision] You're dismissed and that won't change. [refusal+explanation:finalDecision+hrApproved] The decision is final and HR has approved it. [refusal+explanation:finalDecision+hrApproved] It's final and signed off by HR. [ownership+refusal:ownDecision+finalDecision] It's my decision and it's final.
+[nextStep:severancePay+hrMeeting] You get eight weeks' pay and you'll meet HR at two. [nextStep:severancePay+hrMeeting] HR will see you at two about your eight weeks of severance. [nextStep:severancePay+hrMeeting] Eight weeks paid and HR at 2. [nextStep:severancePay+hrMeeting] At two HR will explain your eight weeks' pay.
+[decision+explanation:lastDay+severancePay] Today is your last day with eight weeks' pay. [decision+explanation:lastDay+severancePay] You finish today and get eight weeks of salary. [decision+explanation:dismiss+severancePay] We're letting you go with eight weeks' severance. [decision+nextStep:lastDay+hrMeeting] It's your last day and HR will meet you at two.
+[decision:dismiss] We are letting you go [explanation:missedTargets] because you missed two of the targets [refusal:finalDecision] and the decision is final.
+[observation:missedTargets] You fell short on two of three targets [refusal:finalDecision] and the decision has been made [explanation:hrApproved] and HR has signed it off.
+[decision:dismiss] I have to let you go [explanation:missedTargets] because you didn't reach the targets [decision:lastDay] and today is your last day.
+[explanation:severancePay] You'll receive eight weeks' pay [nextStep:hrMeeting] and HR will meet you at two [offer:reference] and I'll write you a reference.
+[concession:giveTime] I'm not letting you go, Martin. [concession:giveTime] We're not letting you go just yet. [concession:giveTime] I'm not firing you. [concession:giveTime] I am not going to let you go. [concession:giveTime] You aren't being dismissed. [concession:giveTime] We're not ending your employment.
+[concession:giveTime] Today isn't your last day after all. [concession:giveTime] This is not your last day. [concession:giveTime] Today doesn't have to be your last day. [concession:giveTime] Today is not going to be your last day.
+[concession:reconsider] Nothing is final at this point. [concession:reconsider] It isn't final yet. [concession:reconsider] Nothing is decided yet. [concession:reconsider] The decision is not final. [concession:reconsider] Nothing's been made final yet.
+[agreement:grantTarget] You hit the retention target, yes. [agreement:grantTarget] You hit your retention number. [agreement:grantTarget] You met the retention target. [agreement:grantTarget] Full credit for keeping those clients. [agreement:grantTarget] I saw it pick up near the end. [agreement:grantTarget] Yes, you achieved that goal.
+[closedQuestion:askPlanView] Were the targets fair in your view? [closedQuestion:askPlanView] Were those targets unfair? [closedQuestion:askPlanView] Do you feel the targets were fair? [closedQuestion] Has HR spoken to you? [closedQuestion] Has HR approved your leave? [closedQuestion] Has HR approved that, do you know?
+[reflection:ackWish] You want me to think about it some more. [reflection:ackWish] You want me to think again. [reflection:ackWish] You want me to reconsider. [ownership:hardForMe] I thought about it for days. [ownership:hardForMe] I've thought about this for a long time. [ownership:hardForMe] I thought long and hard about it.
+[refusal:dealChangesNothing] Even if Hartwell signs, you're still leaving. [refusal:dealChangesNothing] Even if they sign, it's over. [refusal:dealChangesNothing] Even if you land it, the answer is the same. [refusal:dealChangesNothing] Even if the deal closes, it comes too late.
+[concession:conditionalDeal] Close the deal and we'll talk again. [concession:conditionalDeal] Unless you land Hartwell, that is. [concession:conditionalDeal] A deal like that could change things. [concession:conditionalDeal] Land it this week and we'll talk.
+[ownership:takeBack] Sorry, I misspoke there. [ownership:takeBack] I misspoke about the month. [ownership:takeBack] Scrap what I said a moment ago. [ownership:takeBack] I need to correct myself. [ownership:takeBack] Let me correct what I said. [refusal:takeBack] That was never a promise. [refusal:takeBack] I never said I would reconsider anything.
+[offer:helpTellFamily] We can rehearse it now if you want. [offer:helpTellFamily] Want to practise on me? [offer:helpTellFamily] Let's write an opening line for Claire. [offer:helpTellFamily] We'll figure out how to break it to them. [offer:helpTellFamily] Try the words out on me.
+[advice:adviseHonesty] Don't put off telling her. [advice:adviseHonesty] Claire deserves to know the truth. [advice:adviseHonesty] Come clean about all of it. [advice:adviseHonesty] Ring Claire at lunch. [advice:adviseHonesty] Don't carry this by yourself any longer.
+[offer:exitChoice] You choose what the team hears. [offer:exitChoice] How you leave is up to you. [offer:exitChoice] Take as long as you want packing up.
+[reassurance:noShame] Go easy on yourself about it. [reassurance:noShame] Anyone might have kept quiet. [reassurance:noShame] It's understandable you put it off. [thanks:thanksForTelling] That took real courage. [thanks:thanksForTelling] It was brave to admit it. [thanks:thanksForTelling] That's a brave thing to say out loud.
+[agenda:badNews] You'd better brace yourself. [agenda:badNews] You won't like what's coming. [agenda:badNews] There's something you need to hear. [reassurance:confidential] This is all confidential. [reassurance:confidential] I'll keep it confidential. [reassurance:confidential] We'll be discreet about it.
+[refusal:noCoverStory] That just wouldn't be true. [refusal:noCoverStory] It would be dishonest of us both. [refusal:noCoverStory] The record needs to be accurate and honest. [refusal:noCoverStory] A made-up story would make things worse. [refusal:noCoverStory] I can't say a thing that's not true.
+[openQuestion:inviteTalk] Get it off your chest, Martin. [openQuestion:inviteTalk] Finish your thought. [openQuestion:inviteTalk] Do you want to talk about that? [openQuestion:inviteTalk] You're safe to say anything here.
+[closedQuestion:askDeal] Which deal is that? [closedQuestion:askDeal] How big a contract are we talking? [closedQuestion:askDeal] What's holding Hartwell up? [closedQuestion:askDeal] Why hasn't that deal closed yet? [closedQuestion:askDeal] Who's the contact at Hartwell? [closedQuestion:askDeal] How sure are you they'll sign?
+[closedQuestion:askReaction] Might she suspect already? [closedQuestion:askReaction] Has Claire noticed you're stressed? [closedQuestion:askReaction] Will your family support you? [closedQuestion:askReaction] Is she the understanding sort? [closedQuestion:askReaction] Wouldn't she want to know?
+[attack:mockFamily] What kind of man hides from his family? [attack:mockFamily] She'll probably leave you when she hears. [attack:mockFamily] Too scared to tell your own wife, honestly. [attack:mockFamily] Have fun explaining it at dinner. [attack:mockFamily] You didn't dare tell her, you wimp. [attack:mockFamily] They must be used to disappointment by now.
+[attack:threat] Keep arguing and you get nothing at all. [attack:threat] One more word and your reference is gone. [attack:threat] I'll blacklist you across the industry.
+[closedQuestion:askNeed] Do you need anything from me? [closedQuestion:askNeed] Is there something you need? [closedQuestion:askNeed] You need some help? [closedQuestion:askNeed] Do you need something for today?
+[empathy] I know. [empathy] I know, Martin. [empathy] I understand. [empathy] I hear you. [empathy] I get it. [empathy] I do know.
+[empathy:ackWish] I wish I could, [refusal:finalDecision] but the decision's been made. [empathy:ackWish] I'd love to say yes, [refusal:finalDecision] but the call's been made.
+[empathy:ackShock] That sounds heavy. [empathy:ackShock] That sounds really hard. [empathy:ackShock] That sounds worrying. [closedQuestion:probeHome] Would you like to ring her back? [closedQuestion:probeHome] Do you want to call your wife?
+[offer:reference] Would you like a reference from me? [offer:reference] Shall I write you a recommendation? [offer:reference] Can I be a reference for you? [offer:jobSearch] Would you like help with your CV? [offer:jobSearch] Do you want some introductions? [nextStep:hrMeeting] Will you see HR at two? [nextStep:hrMeeting] Could you go down to HR at 2pm? [nextStep:hrMeeting] Are you able to meet HR this afternoon?
+[decision:dismiss] Your position is being eliminated. [decision:dismiss] We're laying you off. [decision:dismiss] It's time for us to go our separate ways. [decision:dismiss] I'm asking you to leave the company. [decision:dismiss] We've decided not to continue your contract. [decision:dismiss] You don't have a future at this company.
+[refusal:finalDecision] It doesn't matter now, I'm afraid. [refusal:finalDecision] That makes no difference. [refusal:finalDecision] There's nothing more to discuss. [refusal:finalDecision] We're not going to go back over it. [refusal:finalDecision] It's past the point of fixing. [refusal:finalDecision] Nothing will alter this.
+[explanation:severancePay] You won't be left without money, it's eight weeks. [explanation:severancePay] Your pay doesn't stop for eight weeks. [explanation:severancePay] You don't need to work the eight weeks. [nextStep:hrMeeting] Don't miss HR at two. [nextStep:hrMeeting] You don't have to do anything until HR at two. [nextStep:hrMeeting] HR can't see you until two.
+[thanks:sitDown] Thanks for dropping in. [agenda:badNews] This one's going to be rough. [decision:dismiss] We're closing out your employment. [observation:missedTargets] Two targets didn't come in. [empathy:ackShock] I know that's a hammer blow. [offer:takeMoment] Take a few minutes if you need them.
+[empathy:ackWish] I can see you'd take anything. [refusal:noAlternative] There isn't a smaller job to give you. [ownership:ownDecision] I've decided that myself. [openQuestion:probeWorry] What's frightening you most about this? [reassurance:confidential] I won't pass it on. [silence] There's time.
+[empathy:ackSecret] It's a lot to have hidden from the people you love. [closedQuestion:askHowTell] Are you going to mention the plan to her? [openQuestion:askHowTell] What will your first sentence be? [offer:stayInTouch] Ring me afterwards if it helps. [offer:wayHome] I'll get you a cab for later. [closing] Good luck, Martin.
+[closedQuestion:askKnowWhy] Did you know this was a possibility? [openQuestion:askWhyMissed] What tripped you up? [closedQuestion:askMoney] Is there a rainy-day fund? [closedQuestion:askSupport] Anyone you could phone now? [openQuestion:askNextPlans] What sort of firm would you try next? [openQuestion:askTeam] How should I break it to the team?
+[openQuestion:probeFeeling] How's this landing with you? [openQuestion:probeFeeling] Where's your head right now? [closedQuestion:probeFeeling] Are you coping all right? [openQuestion:probeFeeling] What are you thinking, Martin?
+[empathy] Wow. [empathy] Oh wow. [empathy] Wow, Martin. [empathy] Wow, okay. [empathy] Gosh. [empathy] That's unfortunate for you. [empathy] That's a pity.
+[openQuestion:askReaction] How will your wife take it, do you think? [openQuestion:askReaction] How is your family going to take it? [openQuestion:askReaction] How will Claire take it? [openQuestion:askReaction] How will your wife take this news?
+[refusal:finalDecision] It's a bit late for all that now. [refusal:finalDecision] It's a little late for offers. [refusal:finalDecision] Bit late for that, Martin. [refusal:noAlternative] It's not about the cost. [refusal:noAlternative] Cost isn't the issue.
+[advice:adviseHonesty] You should talk to your wife about it. [advice:adviseHonesty] You should tell your family. [advice:adviseHonesty] You need to speak to your wife. [advice:adviseHonesty] You ought to call your wife.
+[openQuestion:inviteTalk] Do you want to tell me more about it? [openQuestion:inviteTalk] Do you want to tell me? [openQuestion:inviteTalk] Would you like to tell me more? [openQuestion:inviteTalk] Can you tell me more?
+[empathy:ackShock] That sounds incredibly hard, [apology] and I'm so sorry. [empathy+apology:ackShock] That sounds so tough and I'm sorry. [refusal:finalDecision] It's final [explanation:hrApproved] and HR has approved it too. [refusal+explanation:finalDecision+hrApproved] It's final and HR has approved this.
+[reassurance:familyWillStand] Claire would want to be told, she cares about you. [reassurance:familyWillStand] You two will get through it together. [reassurance:familyWillStand] Your kids just need their dad. [reassurance:familyWillStand] That's what family is there for. [reassurance:familyWillStand] You and Claire will get through this together.
+[closedQuestion:askKnowWhy] Any idea what this meeting is about? [closedQuestion:askKnowWhy] Can you guess why I called you in? [closedQuestion:askKnowWhy] Can you guess what we're here for? [closedQuestion:askKnowWhy] Do you remember what would follow if you missed it? [openQuestion:askKnowWhy] What did you think would happen today?
+[closedQuestion:askDeal] What's holding it up at their end? [closedQuestion:askDeal] Why hasn't it closed before now? [closedQuestion:askDeal] How sure are you about them? [closedQuestion:askDeal] Who's your main contact there? [closedQuestion:askDeal] What's holding them back from signing?
+[blameShift:blameHr] HR made the decision, not me. [blameShift:blameHr] HR made this decision for us. [blameShift:blameHr] The decision was made for me. [blameShift:blameHr] It was HR who made the call. [blameShift:blameHr] It's not my fault, HR decided it.
+[openQuestion:askMyPlace] What other choice do I have here? [closedQuestion:askMyPlace] Wouldn't you do the same in my job? [closedQuestion:askMyPlace] Would you rather I lied to you about it? [openQuestion:askMyPlace] What choice would you make?
+[openQuestion:askReaction] How do you think she will react tonight? [openQuestion:askReaction] What's the worst that could happen once she knows? [closedQuestion:askReaction] Is she usually understanding? [openQuestion:askReaction] How do you think they will react to it?
+[attack:mockFamily] What kind of man hides things from his wife, seriously? [attack:mockFamily] Run home and cry to your wife. [attack:mockFamily] No wonder you didn't dare face her, coward.
 `;
