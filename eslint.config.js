@@ -51,6 +51,8 @@ export default defineConfig(
   },
   { files: ['tools/**', '**/scripts/**'], rules: { 'no-console': 'off' } },
   { rules: { eqeqeq: 'error', 'max-lines': ['error', 300] } },
+  // A scenario's script is data, and long by nature.
+  { files: ['packages/catalog/src/scenarios/**'], rules: { 'max-lines': 'off' } },
   { files: ['apps/mobile/test/**'], languageOptions: { globals: globals.jest } },
   // Playwright reads a fixture's dependencies from its destructuring pattern, which may be empty.
   { files: ['test/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },

@@ -1,6 +1,6 @@
 import { trainLinearClassifier } from '../learning/linearClassifier.ts';
 import { generateExamples } from '../learning/trainingSet.ts';
-import type { PersonaScript } from '../persona/personaSchema.ts';
+import { STATEMENT_KINDS, type PersonaScript } from '../persona/personaSchema.ts';
 import { computeActAffinities } from './actAffinity.ts';
 import { extractConceptFeatures } from './clauseFeatures.ts';
 import { createConceptMatcher, type ConceptMatch } from './conceptMatcher.ts';
@@ -27,6 +27,7 @@ interface RecognitionResult {
 type IntentRecognizer = (clause: ParsedClause, actProbabilities: readonly number[]) => RecognitionResult;
 
 const MIN_PROBABILITY = 0.02;
+const ADDITIONAL_STATEMENT_FACTOR = 0.4;
 const MIN_SCORE = 0.12;
 const PATTERN_BONUS = 0.3;
 /** A pattern match earns its full bonus once the classifier gives the intent this probability. */
@@ -43,8 +44,9 @@ const UNUSUAL_FORM_FACTOR = 0.45;
  * the clause's dialogue acts, which all scenarios' samples inform, and its patterns.
  */
 export function trainIntentRecognizer(script: PersonaScript, models: SharedModels): IntentRecognizer {
-  const intents = Object.entries(script.intents).map(([intentId, { patterns }]) => ({
+  const intents = Object.entries(script.intents).map(([intentId, { kind, patterns }]) => ({
     intentId,
+    isStatement: STATEMENT_KINDS.includes(kind),
     patterns: patterns.map(parsePattern),
     sampleCount: 0,
     forms: MARKED_FORMS.map((name) => ({ name, sampleCount: 0 })),
@@ -101,6 +103,8 @@ export function trainIntentRecognizer(script: PersonaScript, models: SharedModel
         probability * Math.sqrt(affinities[index] ?? 1) * (index === noIntentIndex ? NO_INTENT_WEIGHT : 1),
     );
     const totalWeight = weights.reduce((sum, weight) => sum + weight);
+    const topWeight = Math.max(...weights);
+    const isStatementClause = intents[weights.indexOf(topWeight)]?.isStatement;
     const clauseKeys = collectClauseKeys(
       clause.frame,
       clause.sharedConcepts.concat(scenarioConcepts),
@@ -108,10 +112,16 @@ export function trainIntentRecognizer(script: PersonaScript, models: SharedModel
     );
 
     const intentScores: IntentScore[] = [];
-    intents.forEach(({ intentId, patterns, forms, sampleCount }, index) => {
-      const probability = (weights[index] ?? 0) / totalWeight;
-      if (probability < MIN_PROBABILITY) return;
+    intents.forEach(({ intentId, patterns, forms, sampleCount, isStatement }, index) => {
+      const weight = weights[index] ?? 0;
+      // A second statement that a pattern finds in the clause does not compete with the first.
+      const isAdditional = isStatement && isStatementClause && weight < topWeight;
+      const matchedProbability = isAdditional
+        ? (weight / (totalWeight - topWeight)) * ADDITIONAL_STATEMENT_FACTOR
+        : 0;
+      if (Math.max(weight / totalWeight, matchedProbability) < MIN_PROBABILITY) return;
       const isMatched = patterns.some((pattern) => matchesPattern(pattern, clauseKeys));
+      const probability = Math.max(weight / totalWeight, isMatched ? matchedProbability : 0);
       const bonus = isMatched ? PATTERN_BONUS * Math.min(1, probability / PATTERN_SUPPORT_PROBABILITY) : 0;
       const isUnusual = forms.some(
         (form) => clauseKeys.has(form.name) && form.sampleCount < sampleCount * MIN_MARKED_FORM_RATIO,

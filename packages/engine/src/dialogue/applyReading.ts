@@ -1,14 +1,9 @@
 import { CONFIDENCE } from '../analysis/messageAnalyzer.ts';
 import { isSatisfied } from '../persona/condition.ts';
+import { STATEMENT_KINDS } from '../persona/personaSchema.ts';
 import { createFlagSet, DIFFICULTY_SETTINGS, type Dialogue } from './dialogue.ts';
 import { clearFlags, hasFlag, setFlags, type DialogueState } from './dialogueState.ts';
-import {
-  ACKNOWLEDGEMENT_QUERY,
-  PROBE_QUERY,
-  selectFindings,
-  STATEMENT_KINDS,
-  type Finding,
-} from './findings.ts';
+import { ACKNOWLEDGEMENT_QUERY, PROBE_QUERY, selectFindings, type Finding } from './findings.ts';
 import type { Reading } from './readMessage.ts';
 
 /** A change that a message causes. Replies and marks both derive from these. */

@@ -1,7 +1,7 @@
 import type { DialogueAct } from '../analysis/dialogueAct.ts';
 import { CONFIDENCE, type Clause } from '../analysis/messageAnalyzer.ts';
 import type { Intent, Persona } from '../persona/compilePersona.ts';
-import type { IntentKind } from '../persona/personaSchema.ts';
+import { STATEMENT_KINDS, type IntentKind } from '../persona/personaSchema.ts';
 import { isSatisfied } from '../persona/condition.ts';
 import { createFlagSet } from './dialogue.ts';
 import { hasFlag, type DialogueState } from './dialogueState.ts';
@@ -22,9 +22,6 @@ export interface Findings {
   acts: Map<DialogueAct, Finding>;
   intents: IntentFinding[];
 }
-
-/** Kinds of which one clause can hold several, as in "two went out unchecked and one cost 4,000". */
-const COMBINABLE_KINDS: readonly IntentKind[] = ['proposition', 'request', 'offer'];
 
 const CONTEXT_FACTORS = { expected: 1.6, unexpected: 0.5 };
 
@@ -58,7 +55,7 @@ function findClauseIntents(persona: Persona, state: DialogueState, clause: Claus
   const isExclusive = ['question', 'concession'].includes(findings[0]?.intent.kind ?? '');
   return findings.filter(
     ({ intent, score }, index) =>
-      index === 0 || (!isExclusive && score >= CONFIDENCE.inferred && COMBINABLE_KINDS.includes(intent.kind)),
+      index === 0 || (!isExclusive && score >= CONFIDENCE.inferred && STATEMENT_KINDS.includes(intent.kind)),
   );
 }
 
@@ -101,4 +98,3 @@ export const ACKNOWLEDGEMENT_QUERY: FindingQuery = {
   kinds: ['acknowledgement'],
 };
 export const PROBE_QUERY: FindingQuery = { acts: ['openQuestion'], kinds: ['probe'] };
-export const STATEMENT_KINDS = COMBINABLE_KINDS;

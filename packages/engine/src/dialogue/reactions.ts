@@ -2,9 +2,9 @@ import type { DialogueAct } from '../analysis/dialogueAct.ts';
 import { CONFIDENCE } from '../analysis/messageAnalyzer.ts';
 import type { Intent, Line, Persona } from '../persona/compilePersona.ts';
 import { listRequiredFlags } from '../persona/condition.ts';
-import type { IntentKind, ReactionKind } from '../persona/personaSchema.ts';
+import { STATEMENT_KINDS, type IntentKind, type ReactionKind } from '../persona/personaSchema.ts';
 import type { DialogueEvent } from './applyReading.ts';
-import { STATEMENT_KINDS, type Finding, type IntentFinding } from './findings.ts';
+import { type Finding, type IntentFinding } from './findings.ts';
 import type { Reading } from './readMessage.ts';
 import type { LineQuery } from './replyBuilder.ts';
 

@@ -33,6 +33,9 @@ const intentKindSchema = z.enum([
 ]);
 export type IntentKind = z.infer<typeof intentKindSchema>;
 
+/** Kinds that advance the goal. One clause can hold several: "two went out unchecked and one cost 4,000". */
+export const STATEMENT_KINDS: readonly IntentKind[] = ['proposition', 'request', 'offer'];
+
 /** Something that the user may say, and the character's reactions to it. */
 const intentSchema = z.strictObject({
   kind: intentKindSchema,

@@ -1,8 +1,8 @@
 import type { Axis } from '@coach/domain/axis';
 import { CONFIDENCE } from '../analysis/messageAnalyzer.ts';
 import { hasFlag } from '../dialogue/dialogueState.ts';
-import { PROBE_QUERY, selectFindings, STATEMENT_KINDS } from '../dialogue/findings.ts';
-import type { TipScript } from '../persona/personaSchema.ts';
+import { PROBE_QUERY, selectFindings } from '../dialogue/findings.ts';
+import { STATEMENT_KINDS, type TipScript } from '../persona/personaSchema.ts';
 import { findConditionEvidence, listEventEvidence, listFindingEvidence } from './evidence.ts';
 import type { Evidence, Replay, ReplayedExchange } from './replayConversation.ts';
 
