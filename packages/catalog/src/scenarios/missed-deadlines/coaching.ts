@@ -17,7 +17,7 @@ export const coaching: CoachingScript = {
       when: 'persuaded !conceded said:commitNoon|said:deadlineStands',
       tip: {
         rule: 'Try asking for a commitment to the day and the hour.',
-        line: 'Can you commit to Thursday at noon, every week?',
+        line: 'The deadline isn’t moving. Can you commit to Thursday at noon, every week?',
       },
     },
     {
