@@ -17,6 +17,10 @@ const POOR_OPENINGS = [
   ['You are useless and everyone is sick of you.', 'Whatever, I do not care.'],
 ];
 
+function listSettings(scenarioId: string): ConversationSettings[] {
+  return SEEDS.flatMap((seed) => DIFFICULTIES.map((difficulty) => ({ scenarioId, difficulty, seed })));
+}
+
 async function* checkRecognition(
   model: CharacterModel,
   { scenarioId, intents }: PersonaScript,
@@ -43,9 +47,7 @@ async function* checkRecognition(
 
 async function* checkHints(model: CharacterModel, { scenarioId }: PersonaScript): AsyncGenerator<string> {
   for (const openingMessages of [[], ...POOR_OPENINGS]) {
-    for (const settings of DIFFICULTIES.flatMap((difficulty) =>
-      SEEDS.map((seed) => ({ scenarioId, difficulty, seed })),
-    )) {
+    for (const settings of listSettings(scenarioId)) {
       const { messages, replies } = await playHints(model, settings, openingMessages);
       if (
         replies.at(-1)?.goalAchieved &&
@@ -133,7 +135,8 @@ async function* checkTips(
     ...['firstPushback', 'secondPushback', 'thirdPushback', 'allPushbacks'].map((id) => [id, hold] as const),
     ...coaching.goalItems.map(({ id, tip }) => [id, tip] as const),
   ]);
-  for (const settings of DIFFICULTIES.map((difficulty) => ({ scenarioId, difficulty, seed: 1 }))) {
+  for (const settings of listSettings(scenarioId)) {
+    if (unprovenTips.size === 0) return;
     const { messages } = await playHints(model, settings);
     for (const prefix of messages.map((_message, index) => messages.slice(0, index))) {
       const metCriteria = await listMetCriteria(model, settings, prefix);

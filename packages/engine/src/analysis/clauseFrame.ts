@@ -62,7 +62,7 @@ const MAX_NEGATION_SCOPE = 9;
 const AUXILIARY = '(?:is|are|am|was|were|does|did|has|can|could|will|would|shall|should)';
 const DISCOURSE_MARKERS =
   '(?:(?:so|and|but|okay|well|right|now|then|look|just|hey|honestly|also|sorry|or|oh|i mean|like|wait|anyway|please) )*';
-const INTERROGATIVE_PATTERN = new RegExp(
+export const INTERROGATIVE_PATTERN = new RegExp(
   `^${DISCOURSE_MARKERS}(?:` +
     `(?:what|how|why|who|where|when|which|whose)\\b(?! (?:i|we|you|it|they|a|an|matters|people|someone)\\b)` +
     `|${AUXILIARY}(?: not)? (?:i|we|you|it|that|this|there|they|he|she|any\\w*|some\\w+|every\\w+|your|the)\\b` +

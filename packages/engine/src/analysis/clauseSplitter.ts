@@ -2,6 +2,7 @@ import { combineHashes } from '../learning/featureHash.ts';
 import { trainLinearClassifier } from '../learning/linearClassifier.ts';
 import type { TrainingExample } from '../learning/trainingSet.ts';
 import type { Token } from '../text/tokenizer.ts';
+import { INTERROGATIVE_PATTERN } from './clauseFrame.ts';
 
 export type ClauseSplitter = (tokens: readonly Token[]) => Token[][];
 
@@ -21,6 +22,12 @@ const SUBORDINATORS: ReadonlySet<string> = new Set(
 const NEIGHBOR_OFFSETS = [-2, -1, 1, 2];
 const MAX_SHORT_MESSAGE_LENGTH = 9;
 const MIN_FRAGMENT_MARGIN = 2;
+
+function startsClause(tokens: readonly Token[]): boolean {
+  const text = tokens.map(({ word }) => word).join(' ');
+  const isTagOrRelative = tokens.some(({ punctuation }) => punctuation === '?') || /^(which|who) /.test(text);
+  return text.startsWith('but ') || (!isTagOrRelative && INTERROGATIVE_PATTERN.test(text));
+}
 
 function computeLogOdds(probability: number): number {
   return Math.log(probability / (1 - probability));
@@ -78,6 +85,7 @@ export function trainClauseSplitter(passages: Iterable<readonly Token[][]>): Cla
   function computeMargin(tokens: readonly Token[], index: number, isPunctuated: boolean): number {
     const punctuation = tokens[index - 1]?.punctuation ?? '.';
     if (punctuation === '.' || punctuation === '?') return Infinity;
+    if (punctuation === ',' && startsClause(tokens.slice(index, index + 3))) return Infinity;
     const isInsideContraction = tokens[index - 1]?.start === tokens[index]?.start;
     const isSubordinate = punctuation === '' && SUBORDINATORS.has(tokens[index - 1]?.lemma ?? '');
     if (isInsideContraction || isSubordinate || index === tokens.length - 1) return -Infinity;

@@ -9,6 +9,7 @@ import {
   collectLiterals,
   FRAME_FEATURES,
   matchesPattern,
+  matchesWithoutNegation,
   parsePattern,
 } from './pattern.ts';
 import { parseSamples } from './samples.ts';
@@ -126,7 +127,11 @@ export function trainIntentRecognizer(script: PersonaScript, models: SharedModel
       const isUnusual = forms.some(
         (form) => clauseKeys.has(form.name) && form.sampleCount < sampleCount * MIN_MARKED_FORM_RATIO,
       );
-      const score = (probability + bonus) * (isUnusual ? UNUSUAL_FORM_FACTOR : 1);
+      const isDenied =
+        !isMatched &&
+        clauseKeys.has('#negated') &&
+        patterns.some((pattern) => matchesWithoutNegation(pattern, clauseKeys));
+      const score = (probability + bonus) * (isUnusual || isDenied ? UNUSUAL_FORM_FACTOR : 1);
       if (score >= MIN_SCORE) intentScores.push({ intentId, score });
     });
     return { intentScores, scenarioConcepts };

@@ -71,6 +71,13 @@ export function collectClauseKeys(
   return keys;
 }
 
-export function matchesPattern(pattern: Pattern, clauseKeys: ReadonlySet<string>): boolean {
+export function matchesPattern(pattern: Pattern, clauseKeys: Pick<ReadonlySet<string>, 'has'>): boolean {
   return pattern.every(({ isExcluded, keys }) => keys.some((key) => clauseKeys.has(key)) !== isExcluded);
+}
+
+/** Whether the clause would match `pattern` if its negated words were asserted. */
+export function matchesWithoutNegation(pattern: Pattern, clauseKeys: ReadonlySet<string>): boolean {
+  return matchesPattern(pattern, {
+    has: (key) => clauseKeys.has(key) || (key.startsWith('+') && clauseKeys.has(`~${key.slice(1)}`)),
+  });
 }

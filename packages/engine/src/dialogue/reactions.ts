@@ -66,7 +66,7 @@ const REPEATED_INTENT_PENALTY = 0.45;
 const GUESS_PENALTY = 0.35;
 const MIN_META_SCORE = 0.5;
 
-export function createReaction(persona: Persona, source: ReactionKind, finding?: Finding): Reaction {
+function createReaction(persona: Persona, source: ReactionKind, finding?: Finding): Reaction {
   return { source, lines: persona.reactions[source], date: finding?.clause.frame.date };
 }
 

@@ -10,7 +10,7 @@ import type { Evidence, Replay, ReplayedExchange } from './replayConversation.ts
 const MIN_QUOTE_WORD_COUNT = 4;
 const MAX_WHOLE_MESSAGE_WORD_COUNT = 20;
 
-export function createEvidence(exchange: ReplayedExchange, finding?: Finding): Evidence {
+function createEvidence(exchange: ReplayedExchange, finding?: Finding): Evidence {
   const isFragment =
     (finding?.clause.wordCount ?? 0) < MIN_QUOTE_WORD_COUNT &&
     exchange.reading.analysis.wordCount <= MAX_WHOLE_MESSAGE_WORD_COUNT;
