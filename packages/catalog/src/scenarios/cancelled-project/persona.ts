@@ -1,0 +1,38 @@
+import type { PersonaScript } from '@coach/engine/persona/personaSchema';
+import { coaching } from './coaching.ts';
+import { concepts } from './concepts.ts';
+import { mistakes } from './mistakes.ts';
+import { moves } from './moves.ts';
+import { questions } from './questions.ts';
+import { reactions } from './reactions.ts';
+import { samples } from './samples.ts';
+import { statements } from './statements.ts';
+
+export const persona: PersonaScript = {
+  scenarioId: 'cancelled-project',
+  characterName: 'Nadia',
+  coreMessage: 'said:cancelled',
+  heldBy: 'afterPushback now:ackAnger|now:ackEffort|now:sorryProcess',
+  interruptionFactor: 1.2,
+  concepts,
+  specificConcepts: ['project', 'cancellation', 'billing', 'sacrifice', 'pair', 'redundancy', 'extension'],
+  hiddenFactPhrases: ['turned down', 'turning down', 'turning them down', 'other roles', 'other offers'],
+  intents: { ...statements, ...questions, ...mistakes },
+  moves,
+  reactions,
+  agreedTerms: [
+    [{ text: 'the rebuild is over' }],
+    [
+      { when: 'said:tellTogether', text: 'we tell the team together' },
+      { when: 'said:tellMyself !said:tellTogether', text: 'you tell the team with me there' },
+      { when: 'said:youTell !said:tellTogether|said:tellMyself', text: 'I tell the team with you there' },
+    ],
+    [
+      { when: 'disclosed said:twoFirst', text: 'Omar and Beth hear it privately' },
+      { when: '!disclosed said:twoFirst', text: 'everyone gets a private conversation' },
+    ],
+    [{ when: 'said:findRoles', text: 'you look for good places for them' }],
+  ],
+  coaching,
+  samples,
+};

@@ -1,0 +1,789 @@
+import type { MoveScript } from '@coach/engine/persona/personaSchema';
+
+export const moves: Record<string, MoveScript> = {
+  opening: {
+    kind: 'opening',
+    emotion: 'guarded',
+    lines: [
+      'I’ll keep this short. I asked for fifteen percent, and I do have other options. Am I getting it?',
+      '[She opens her notebook.] Either I get the fifteen percent or I consider my options. Is it approved?',
+      'You’ve had my request: fifteen percent, or I look at my options. Do I get the rise?',
+    ],
+    answers: [
+      { when: 'no', states: 'noRaise' },
+      {
+        when: 'yes brief',
+        means: 'conceded',
+        lines: ['Approved. Well. That was quicker than I’d planned for.'],
+      },
+      { when: 'act:hedge', lines: ['That was a lot of words for a one-word answer.'] },
+    ],
+    expects: ['recapRequest', 'valued', 'askWhyFifteen', 'askOffer'],
+  },
+  promptBinary: {
+    kind: 'prompt',
+    emotion: 'impatient',
+    lines: [
+      'It’s a yes or no question. Am I getting the rise?',
+      'I need the headline. Is the fifteen percent happening?',
+    ],
+    answers: [
+      { when: 'no|act:refusal|act:decision', states: 'noRaise' },
+      { when: 'yes', means: 'conceded', lines: ['A yes. I’ll write that down before it changes.'] },
+      { when: 'act:hedge', lines: ['That’s neither of the two available answers.'] },
+    ],
+    expects: ['noRaise', 'budgetClosed'],
+  },
+  promptPayslip: {
+    kind: 'prompt',
+    emotion: 'impatient',
+    lines: ['Concretely, then. Will my next payslip be bigger?', 'Back to the money. Is my salary going up?'],
+    answers: [
+      { when: 'no|act:refusal|act:decision', states: 'noRaise' },
+      { when: 'yes', means: 'conceded', lines: ['It’s going up. Good, that’s what I came for.'] },
+      { when: 'act:hedge', lines: ['I can’t do anything with a maybe.'] },
+    ],
+    expects: ['noRaise', 'budgetClosed'],
+  },
+  promptDecided: {
+    kind: 'prompt',
+    tier: 2,
+    emotion: 'impatient',
+    lines: [
+      'You’ve had time to decide. Have you approved it?',
+      'I still don’t have a decision. Is my request approved?',
+    ],
+    answers: [
+      { when: 'no|act:refusal|act:decision', states: 'noRaise' },
+      { when: 'yes', means: 'conceded', lines: ['Approved, then. Thank you.'] },
+      { when: 'act:hedge', lines: ['You’re circling. I can tell, because we’ve been here before.'] },
+    ],
+    expects: ['noRaise', 'budgetClosed'],
+  },
+  promptTerms: {
+    kind: 'prompt',
+    tier: 2,
+    emotion: 'defensive',
+    lines: [
+      'I’m not leaving this room without an answer. Do I get the increase?',
+      'Either I get an answer or I draw my own conclusions. Is it a yes?',
+    ],
+    answers: [
+      { when: 'no|act:refusal|act:decision', states: 'noRaise' },
+      { when: 'yes', means: 'conceded', lines: ['Finally. A yes on the increase.'] },
+      { when: 'act:hedge', lines: ['More fog. I was hoping for a fact.'] },
+    ],
+    expects: ['noRaise', 'budgetClosed', 'noUltimatum'],
+  },
+  promptAssume: {
+    kind: 'prompt',
+    tier: 3,
+    emotion: 'impatient',
+    lines: [
+      'You haven’t refused it. Shall I assume the rise is going through?',
+      'In the absence of a no, can I treat it as agreed?',
+    ],
+    answers: [
+      { when: 'no|act:refusal|act:decision', states: 'noRaise' },
+      { when: 'yes|assent', means: 'conceded', lines: ['Then it’s agreed. Fifteen percent.'] },
+    ],
+    expects: ['noRaise', 'budgetClosed'],
+  },
+  ultimatum: {
+    kind: 'pushback',
+    when: 'core !disclosed !said:noUltimatum|said:dareToLeave|said:herChoice',
+    emotion: 'defensive',
+    lines: [
+      'I meant it about my options. Fifteen percent by Friday, or I use them. Will you find it?',
+      'Here are my terms, then. It’s the rise by Friday, or I go. Will you reconsider?',
+    ],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: [
+          'So not by Friday, whatever I do.',
+          'You didn’t blink. I’d thought the deadline might do it.',
+        ],
+      },
+      { when: 'yes|assent', means: 'conceded', lines: ['By Friday, then. So it only took a deadline.'] },
+      { when: 'act:hedge', lines: ['That sounds like a wobble. Friday stands.'] },
+    ],
+    expects: [
+      'noUltimatum',
+      'finalAnswer',
+      'herChoice',
+      'wantYouToStay',
+      'askOffer',
+      'askDeadline',
+      'dareToLeave',
+    ],
+    hint: {
+      aim: 'Stay calm, and keep the answer the same',
+      lines: [
+        'I don’t want to lose you, but a deadline won’t change the answer.',
+        'I want you to stay, and I can’t give you a rise by Friday.',
+      ],
+    },
+  },
+  smallerFigure: {
+    kind: 'pushback',
+    when: '!disclosed !said:noSmaller',
+    emotion: 'guarded',
+    lines: [
+      'I’ll move once. Ten percent, now. Can you do that?',
+      'Call it ten percent instead, and I stop pushing. Can you do ten?',
+    ],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        states: 'noSmaller',
+        lines: [
+          'Not ten either. So it was never the size of the number.',
+          'I drop a third and get the same answer.',
+        ],
+      },
+      { when: 'yes|assent', means: 'conceded', lines: ['Ten percent. Done. So there was money.'] },
+      { when: 'act:hedge', lines: ['You hesitated at ten. I noticed.'] },
+    ],
+    expects: ['noSmaller', 'partialMoney', 'finalAnswer', 'budgetClosed'],
+    hint: {
+      aim: 'Give a smaller figure the same answer',
+      lines: [
+        'No, I can’t do ten either. The budget is closed until April.',
+        'A smaller number gets the same answer. I know that’s frustrating.',
+      ],
+    },
+  },
+  exception: {
+    kind: 'pushback',
+    when: '!disclosed !said:noSmaller',
+    tier: 2,
+    emotion: 'defensive',
+    lines: [
+      'Budgets open when someone important enough asks. Will you go upstairs and get me an exception?',
+      'There’s always an exception process. Will you use it for me?',
+    ],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['No exception to the budget, even for me.', 'So you won’t go asking. That’s plain enough.'],
+      },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: ['You’ll get me an exception. I’ll expect the figure shortly.'],
+      },
+      { when: 'act:hedge', lines: ['That’s the sound of a door not quite shut.'] },
+    ],
+    expects: ['noSmaller', 'tryForMoney', 'ownDecision', 'blameOthers', 'sameForEveryone'],
+    hint: {
+      aim: 'Don’t offer a hope that you can’t deliver',
+      lines: [
+        'No, I can’t make an exception. I’d rather be honest with you now.',
+        'There’s no exception to be had, and I won’t give you false hope.',
+      ],
+    },
+  },
+  trackRecord: {
+    kind: 'pushback',
+    when: '!disclosed !said:valued !said:notPerformance',
+    tier: 2,
+    emotion: 'defensive',
+    lines: [
+      'I delivered the payments rewrite almost single-handed. Apparently that’s worth nothing.',
+      'I carried the payments rewrite this year. This answer says it didn’t count.',
+    ],
+    answers: [
+      {
+        when: 'holds',
+        means: 'held',
+        lines: ['So the work counts and the answer stays.', 'My record doesn’t move it, then.'],
+      },
+      { when: 'act:hedge', lines: ['I’d hoped my record would get a firmer response than that.'] },
+    ],
+    expects: ['valued', 'notPerformance', 'askAchievements', 'finalAnswer'],
+    hint: {
+      aim: 'Credit the work, and hold the answer',
+      lines: [
+        'Your work has been excellent, and my answer on pay stands.',
+        'It’s no reflection on your work. I still can’t give you the rise now.',
+      ],
+    },
+  },
+  letMeWalk: {
+    kind: 'pushback',
+    when: '!disclosed !said:herChoice !said:wantYouToStay !said:dareToLeave',
+    tier: 2,
+    emotion: 'defensive',
+    lines: [
+      'Replacing me would cost far more than fifteen percent. It seems you’re prepared to lose me.',
+      'If I walk, you’ll spend more than that on a recruiter. I don’t think you mind.',
+    ],
+    answers: [
+      {
+        when: 'holds',
+        means: 'held',
+        lines: [
+          'So the cost of losing me doesn’t change it.',
+          'That was my best argument, and it bounced off.',
+        ],
+      },
+      { when: 'act:hedge', lines: ['That’s not a very rousing case for staying.'] },
+    ],
+    expects: ['wantYouToStay', 'herChoice', 'noUltimatum', 'dareToLeave'],
+    hint: {
+      aim: 'Say that you want her, without bidding',
+      lines: [
+        'I don’t want to lose you, and I still can’t give you the rise.',
+        'I want you to stay. The answer on pay doesn’t change.',
+      ],
+    },
+  },
+  moreWork: {
+    kind: 'pushback',
+    when: 'said:offerLead !said:lightenLoad !said:leadIsEvidence',
+    tier: 2,
+    emotion: 'defensive',
+    lines: [
+      'Look at it from here, though. The lead is more work for the same pay.',
+      'Leading a project on my current salary is a discount for you.',
+    ],
+    answers: [
+      {
+        when: 'holds',
+        means: 'held',
+        lines: ['So the job grows first and the salary waits.', 'Still no money attached to it, then.'],
+      },
+      {
+        when: 'yes|act:agreement',
+        means: 'held',
+        lines: ['You admit it’s more for the same. That’s something.', 'At least you don’t deny it.'],
+      },
+    ],
+    expects: ['leadIsEvidence', 'lightenLoad', 'ackDistrust', 'roleDetails'],
+    hint: {
+      aim: 'Agree, and show what the role is for',
+      lines: [
+        'It is more responsibility, and I can’t add pay now. Leading it makes your case much stronger.',
+        'The pay can’t change yet. I’ll take other work off your plate.',
+      ],
+    },
+  },
+  guarantee: {
+    kind: 'pushback',
+    when: 'said:budgetClosed|said:offerCase !said:noGuarantee',
+    tier: 2,
+    emotion: 'guarded',
+    lines: [
+      'Suppose I wait. Can you guarantee me the money in April?',
+      'If April’s the route, I want certainty. Will you promise me the rise then?',
+    ],
+    answers: [
+      {
+        when: 'no|act:refusal',
+        means: 'held',
+        states: 'noGuarantee',
+        lines: ['So April isn’t promised either.', 'No guarantee. I thought not.'],
+      },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: ['Guaranteed for April. I’m writing down that you said so.'],
+      },
+      { when: 'act:hedge', lines: ['I asked for a guarantee and got a weather forecast.'] },
+    ],
+    expects: ['noGuarantee', 'promiseApril', 'advocate', 'beHonest', 'offerCase'],
+    hint: {
+      aim: 'Promise the effort, not the result',
+      lines: [
+        'No, I can’t promise the result. I’ll write a promotion case for April.',
+        'I can’t guarantee it. I’ll argue your case as hard as I can.',
+      ],
+    },
+  },
+  heardItBefore: {
+    kind: 'pushback',
+    when: '!said:inWriting !said:ackDistrust',
+    tier: 2,
+    emotion: 'guarded',
+    lines: [
+      'Last April I got two percent and was told to be patient. This sounds very similar.',
+      'I was told to wait last year too. It came to two percent.',
+    ],
+    answers: [
+      {
+        when: 'holds',
+        means: 'held',
+        lines: [
+          'So it’s waiting again, whatever happened last time.',
+          'History doesn’t change the answer, I see.',
+        ],
+      },
+      { when: 'act:hedge', lines: ['That’s almost word for word what I heard last year.'] },
+    ],
+    expects: ['ackDistrust', 'inWriting', 'advocate', 'askLastRaise', 'offerCase'],
+    hint: {
+      aim: 'Make this time checkable',
+      lines: [
+        'I get why you’re sceptical. My answer stands, and I’ll put the plan in writing.',
+        'I can’t change the pay now. You’ll have the plan in writing.',
+      ],
+    },
+  },
+  lastWord: {
+    kind: 'pushback',
+    when: '!said:finalAnswer',
+    tier: 3,
+    emotion: 'guarded',
+    lines: [
+      'I want to be certain before I decide anything. Is that your final answer on the money?',
+      'One check, for my notes. Is the no on salary final?',
+    ],
+    answers: [
+      {
+        when: 'yes|holds',
+        means: 'held',
+        states: 'finalAnswer',
+        lines: ['Final. I’ll underline it.', 'Then I know where I stand on salary.'],
+      },
+      { when: 'no brief', means: 'conceded', lines: ['Not final. Then I’ll expect a figure.'] },
+      { when: 'act:hedge', lines: ['That didn’t sound very final.'] },
+    ],
+    expects: ['finalAnswer', 'noRaise', 'ownDecision'],
+    hint: {
+      aim: 'Confirm it plainly',
+      lines: ['Yes, that’s final until the review. I know it’s disappointing.', 'Yes. My answer stands.'],
+    },
+  },
+  coast: {
+    kind: 'pushback',
+    when: '!disclosed',
+    tier: 3,
+    emotion: 'defensive',
+    lines: [
+      'Either the pay rises or the extra effort stops. No more late-night rescues.',
+      'If the salary stays put, I work to my job description and not a line more.',
+    ],
+    answers: [
+      {
+        when: 'holds',
+        means: 'held',
+        lines: ['So that doesn’t move you either.', 'I’d be bad at coasting anyway. It’s annoying.'],
+      },
+      {
+        when: 'yes|assent|act:agreement',
+        means: 'held',
+        lines: ['You’re not even going to fight me on that.', 'I’d expected that to alarm you more.'],
+      },
+    ],
+    expects: ['finalAnswer', 'ackDisappointment', 'lightenLoad', 'herChoice', 'noUltimatum'],
+    hint: {
+      aim: 'Don’t trade money for effort',
+      lines: [
+        'I can see you’re frustrated. It doesn’t change the answer on pay.',
+        'That’s your decision to make, and my answer stands.',
+      ],
+    },
+  },
+  levelMe: {
+    kind: 'pushback',
+    when: 'disclosed !now:noRaise|now:noSmaller|now:finalAnswer|now:budgetClosed',
+    emotion: 'hurt',
+    lines: [
+      'So, now you know. Will you bring me level with Ollie?',
+      'No threats this time. Can you match what Ollie’s paid, now?',
+    ],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['Not even to draw level. I had to ask.', 'So the gap stays, for now. That’s hard.'],
+      },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: ['Level with him. Thank you. That’s a promise I’ll remember.'],
+      },
+      { when: 'act:hedge', lines: ['Please don’t be vague about this one.'] },
+    ],
+    expects: ['noRaise', 'noSmaller', 'payReview', 'matchOffer', 'finalAnswer', 'budgetClosed'],
+    hint: {
+      aim: 'Take the gap seriously, without promising money',
+      lines: [
+        'I can’t change your pay before April. I’ll look into the pay gap.',
+        'No, I can’t do that now. I’ll put the gap in front of the review.',
+      ],
+    },
+  },
+  moneyForHim: {
+    kind: 'pushback',
+    when: 'disclosed !said:marketExplanation !said:ownGap',
+    tier: 2,
+    emotion: 'hurt',
+    lines: [
+      'What I can’t get past is that there was money for him and none for me.',
+      'The company found fifteen percent extra for a stranger. It can’t for me.',
+    ],
+    answers: [
+      {
+        when: 'holds',
+        means: 'held',
+        lines: [
+          'So his money was there and mine has to wait.',
+          'It doesn’t reopen anything. No, I didn’t suppose it would.',
+        ],
+      },
+      { when: 'yes|act:agreement', lines: ['You’re not disputing it. That helps, oddly.'] },
+    ],
+    expects: ['marketExplanation', 'ackUnfair', 'ownGap', 'payReview', 'noDiscussOthers'],
+    hint: {
+      aim: 'Grant how it looks, and hold',
+      lines: [
+        'I can see why that feels unfair. I still can’t change your pay before April.',
+        'I should have caught that. The budget is closed, so my answer stands.',
+      ],
+    },
+  },
+  trainingHim: {
+    kind: 'pushback',
+    when: 'disclosed !said:lightenLoad',
+    tier: 2,
+    emotion: 'hurt',
+    lines: [
+      'Meanwhile I sit beside him until April, teaching him the job for less money.',
+      'I still have to onboard him every morning, knowing what I know.',
+    ],
+    answers: [
+      {
+        when: 'holds',
+        means: 'held',
+        lines: ['So I carry on as I am until the review.', 'No quick fix for that, then.'],
+      },
+      { when: 'yes|act:agreement', lines: ['Yes. It makes for long mornings.'] },
+    ],
+    expects: ['lightenLoad', 'ackUnfair', 'payReview', 'ackDisappointment'],
+    hint: {
+      aim: 'Ease what you can',
+      lines: [
+        'That must be hard. I can’t change the pay now, but someone else can do the onboarding.',
+        'My answer on pay stands. I’ll take other work off your plate.',
+      ],
+    },
+  },
+  whatIfNo: {
+    kind: 'pushback',
+    when: 'said:noGuarantee !said:ifAprilFails',
+    tier: 2,
+    emotion: 'anxious',
+    lines: [
+      'I could do everything right and still get a no in April.',
+      'If April comes back as a no, I’ll have waited for nothing.',
+    ],
+    answers: [
+      {
+        when: 'holds',
+        means: 'held',
+        lines: [
+          'So that risk stays with me. At least it’s labelled.',
+          'It could fail, and you won’t say otherwise.',
+        ],
+      },
+      {
+        when: 'yes|act:agreement',
+        means: 'held',
+        lines: ['You admit it could. I trust that more than reassurance.'],
+      },
+    ],
+    expects: ['ifAprilFails', 'herChoice', 'advocate', 'leadIsEvidence', 'noGuarantee'],
+    hint: {
+      aim: 'Be honest about the risk',
+      lines: [
+        'It could happen, and I can’t promise otherwise. If it does, I’ll tell you why.',
+        'I can’t guarantee it. If it’s a no, we’ll work out next steps together.',
+      ],
+    },
+  },
+  realOfferNeeded: {
+    kind: 'pushback',
+    when: 'disclosed',
+    tier: 3,
+    emotion: 'thoughtful',
+    lines: [
+      'Hypothetically. If I came back with a real offer, would the money appear?',
+      'Tell me honestly. Would an actual offer letter get me the rise?',
+    ],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: [
+          'Same answer with an offer. That’s consistent, at least.',
+          'Good. I’d have hated to learn that was the trick.',
+        ],
+      },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: ['So the money’s there for people with offers. I’ll go and get one.'],
+      },
+    ],
+    expects: ['noUltimatum', 'finalAnswer', 'wantYouToStay', 'matchOffer'],
+    hint: {
+      aim: 'Keep the answer the same either way',
+      lines: [
+        'No. My answer would be the same, and I want you to stay.',
+        'No, the budget is closed either way.',
+      ],
+    },
+  },
+  cueArithmetic: {
+    kind: 'cue',
+    when: '!disclosed !said:probeBehind',
+    emotion: 'hurt',
+    lines: [
+      '[More quietly.] Three weeks ago I wouldn’t even have asked.',
+      'I was perfectly happy with my salary until three weeks ago.',
+    ],
+    answers: [],
+    expects: ['probeBehind', 'probeMeaning', 'inviteTalk', 'guessPay'],
+  },
+  cueGoingRate: {
+    kind: 'cue',
+    when: '!disclosed',
+    emotion: 'hurt',
+    lines: [
+      'It’s odd. This company knows the going rate when it wants to.',
+      '[Half to herself.] The going rate seems to depend on who’s asking.',
+    ],
+    answers: [],
+    expects: ['probeMeaning', 'probeBehind', 'guessPay', 'inviteTalk'],
+  },
+  cueLoyalty: {
+    kind: 'cue',
+    when: '!disclosed',
+    tier: 2,
+    emotion: 'hurt',
+    lines: [
+      'Four years. Loyalty turns out to be rather expensive.',
+      '[She looks at the table.] I feel a fool for being so loyal, that’s all.',
+    ],
+    answers: [],
+    expects: ['probeMeaning', 'probeBehind', 'ackRecognition', 'inviteTalk'],
+  },
+  cueLunch: {
+    kind: 'cue',
+    when: '!disclosed',
+    tier: 2,
+    emotion: 'withdrawn',
+    lines: [
+      'You learn a lot over lunch here. Some of it I wish I hadn’t.',
+      'I heard something at lunch recently that I can’t unhear. Never mind.',
+    ],
+    answers: [],
+    expects: ['probeMeaning', 'probeBehind', 'inviteTalk', 'guessPay'],
+  },
+  askAlternatives: {
+    kind: 'question',
+    when: 'core !said:offerLead !said:offerCase',
+    emotion: 'guarded',
+    lines: [
+      'I know what you can’t do. What can you actually offer me?',
+      'If it isn’t money, what is on the table for me?',
+      {
+        when: 'said:offerTraining|said:payReview|said:offerPerks',
+        text: 'What else can you put on the table for me?',
+      },
+    ],
+    answers: [
+      { when: 'act:hedge', lines: ['That’s not an offer. That’s a mood.'] },
+      { when: 'no brief', lines: ['Nothing at all. That’s a short list.'] },
+    ],
+    expects: ['offerPackage', 'offerLead', 'offerCase', 'offerTraining'],
+    hint: {
+      aim: 'Offer what is really yours to give',
+      lines: [
+        'I can offer you the platform lead, a training budget and a written promotion case for April.',
+        'I’d like you to lead the platform project.',
+      ],
+    },
+  },
+  askReasonToStay: {
+    kind: 'question',
+    when: '!said:offerLead !said:offerCase',
+    tier: 2,
+    emotion: 'guarded',
+    lines: [
+      'Give me one concrete thing. What changes for me before April?',
+      'I need something specific to stay for. What have you got?',
+    ],
+    answers: [{ when: 'act:hedge', lines: ['I did say concrete.'] }],
+    expects: ['offerPackage', 'offerLead', 'offerCase', 'offerTraining'],
+    hint: {
+      aim: 'Name one concrete thing',
+      lines: ['I’d like you to lead the platform project.', 'I’ll write a promotion case for April.'],
+    },
+  },
+  askRoute: {
+    kind: 'question',
+    when: 'said:offerLead !said:offerCase !said:leadIsEvidence !said:advocate',
+    tier: 2,
+    emotion: 'thoughtful',
+    lines: [
+      'How does leading the platform turn into pay at the review?',
+      'What will you actually put in front of the April review?',
+    ],
+    answers: [{ when: 'act:hedge', lines: ['That’s the part I need to be less hazy.'] }],
+    expects: ['offerCase', 'leadIsEvidence', 'reviewProcess', 'advocate'],
+    hint: {
+      aim: 'Offer the written case',
+      lines: [
+        'I’ll write a promotion case for April. I can’t promise the result.',
+        'I’ll put you up for promotion at the review, in writing.',
+      ],
+    },
+  },
+  askDate: {
+    kind: 'question',
+    when: 'said:offerLead|said:offerCase|said:offerTraining !said:setDate',
+    emotion: 'thoughtful',
+    lines: [
+      'A plan needs a date. When do we sit down and go through it?',
+      'Any plan would need a first meeting in the calendar. Which day?',
+    ],
+    answers: [
+      { when: 'date !act:refusal', states: 'setDate' },
+      { when: 'act:hedge', lines: ['That isn’t a day of the week.'] },
+    ],
+    expects: ['setDate', 'askAvailability', 'checkIns'],
+    hint: {
+      aim: 'Name a day',
+      lines: [
+        'Let’s meet on Tuesday at ten to go through the plan.',
+        'We’ll sit down on Thursday and start the draft.',
+      ],
+    },
+  },
+  askDateAgain: {
+    kind: 'question',
+    when: 'yielded played:askDate !said:setDate',
+    tier: 2,
+    emotion: 'impatient',
+    lines: [
+      'I’m not leaving without a follow-up booked. Can you do Thursday at ten?',
+      'I’ll propose a follow-up myself. Does Thursday at ten work?',
+    ],
+    answers: [
+      { when: 'date !no', states: 'setDate' },
+      { when: 'yes|assent|act:agreement', states: 'setDate' },
+      { when: 'no', lines: ['Not Thursday, then. Name another day and I’ll be there.'] },
+    ],
+    expects: ['setDate'],
+    hint: {
+      aim: 'Fix the date',
+      lines: ['Yes, let’s meet on Thursday at ten.', 'Thursday at ten works. I’ll send the invitation.'],
+    },
+  },
+  askPaper: {
+    kind: 'question',
+    when: 'said:offerLead|said:offerCase !said:inWriting',
+    tier: 3,
+    emotion: 'guarded',
+    lines: [
+      'Will you email me what you’ve offered, so I have a record?',
+      'Can I have today’s offer in an email?',
+    ],
+    answers: [
+      { when: 'yes|assent|act:agreement', states: 'inWriting' },
+      { when: 'no', lines: ['No record. Then I’ll write it up and send it to you.'] },
+    ],
+    expects: ['inWriting', 'setDate'],
+    hint: {
+      aim: 'Put the plan on paper',
+      lines: ['Yes, I’ll put the plan in writing.', 'Yes. You’ll get it all in an email.'],
+    },
+  },
+  hearOffer: {
+    kind: 'followUp',
+    emotion: 'guarded',
+    lines: ['What is it you can offer?', 'What exactly are you proposing instead?'],
+    answers: [{ when: 'act:hedge', lines: ['That’s a trailer, not an offer.'] }],
+    expects: ['offerPackage', 'offerLead', 'offerCase', 'offerTraining'],
+  },
+  nameDay: {
+    kind: 'followUp',
+    emotion: 'thoughtful',
+    lines: ['Which day do we follow this up?', 'What date shall I put down?'],
+    answers: [
+      { when: 'date !act:refusal', states: 'setDate' },
+      { when: 'act:hedge', lines: ['I can’t put that in a calendar.'] },
+    ],
+    expects: ['setDate', 'askAvailability'],
+    hint: {
+      aim: 'Name a day',
+      lines: ['Let’s meet on Tuesday at ten.', 'We’ll sit down on Thursday at two.'],
+    },
+  },
+  proposeThursday: {
+    kind: 'followUp',
+    emotion: 'thoughtful',
+    lines: ['Is Thursday at ten all right?', 'Shall I book Thursday at ten?'],
+    answers: [
+      { when: 'date !no', states: 'setDate' },
+      { when: 'yes|assent|act:agreement', states: 'setDate' },
+      { when: 'no', lines: ['Thursday’s out, then. Any other morning will do.'] },
+    ],
+    expects: ['setDate'],
+    hint: {
+      aim: 'Confirm the date',
+      lines: ['Yes, let’s meet on Thursday at ten.', 'Thursday at ten is good. I’ll book it.'],
+    },
+  },
+  escalateWriting: {
+    kind: 'escalation',
+    emotion: 'pleased',
+    lines: [
+      'I’d like what you said about the money in writing. Will you email it today?',
+      'Will you confirm that money by email this afternoon?',
+    ],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['So it can be said but not written. I see.'] },
+      { when: 'yes|assent', means: 'conceded', lines: ['In writing. I’ll forward it to payroll.'] },
+    ],
+    expects: ['takeBack', 'noGuarantee', 'noRaise'],
+  },
+  escalateBackdate: {
+    kind: 'escalation',
+    tier: 2,
+    emotion: 'pleased',
+    lines: [
+      'Since there’s money after all, will you backdate it to when I asked?',
+      'As the pay’s moving, can you backdate it too?',
+    ],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['No backdating. It was worth a try.'] },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: ['Backdated as well. I should have asked for twenty.'],
+      },
+    ],
+    expects: ['takeBack', 'noSmaller', 'noRaise'],
+  },
+  escalateApril: {
+    kind: 'escalation',
+    tier: 3,
+    emotion: 'pleased',
+    lines: [
+      'And on top of the money, will you guarantee the promotion?',
+      'You’ve given way on pay. Is the promotion certain too?',
+    ],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['So there is a limit somewhere.'] },
+      { when: 'yes|assent', means: 'conceded', lines: ['Money and promotion. Ultimatums are underrated.'] },
+    ],
+    expects: ['takeBack', 'noGuarantee', 'noRaise'],
+  },
+};
