@@ -1,9 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import path from 'node:path';
-import { personas } from '@coach/catalog/personas';
 import { startDevServer } from '@coach/dev-server/startDevServer';
-import { createRuleBasedModel } from '@coach/engine/ruleBasedModel';
+import { loadTrainedModel } from '@coach/dev-server/trainedModel';
 import { test as baseTest } from '@playwright/test';
 import sirv from 'sirv';
 import { AppDriver } from './appDriver.ts';
@@ -27,7 +26,7 @@ export const test = baseTest.extend({
 
   baseURL: ({ appUrl }, provide) => provide(appUrl),
 
-  model: [({}, provide) => provide(createRuleBasedModel(personas)), { scope: 'worker' }],
+  model: [async ({}, provide) => provide(await loadTrainedModel()), { scope: 'worker' }],
 
   /** The real server and engine. Each test has its own database, inbox and ports. */
   server: async ({ appUrl, model }, provide) => {

@@ -1,5 +1,10 @@
-import { build } from 'esbuild';
+import { writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
+import { serialize } from 'node:v8';
+import { personas } from '@coach/catalog/personas';
+import { trainEngine } from '@coach/engine/training/trainEngine';
+import { build } from 'esbuild';
+import { ENGINE_FILE_NAME } from '../src/engineFile.ts';
 
 const { metafile } = await build({
   absWorkingDir: fileURLToPath(new URL('../../..', import.meta.url)),
@@ -25,3 +30,5 @@ const devModulePaths = Object.keys(metafile.inputs).filter((path) => path.starts
 if (devModulePaths.length > 0) {
   throw new Error(`The server bundle contains modules from dev/: ${devModulePaths.join(', ')}`);
 }
+
+await writeFile(new URL(`../dist/${ENGINE_FILE_NAME}`, import.meta.url), serialize(trainEngine(personas)));

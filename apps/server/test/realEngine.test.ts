@@ -1,10 +1,10 @@
-import { personas } from '@coach/catalog/personas';
 import { playableScenarios } from '@coach/catalog/public';
-import { createRuleBasedModel } from '@coach/engine/ruleBasedModel';
+import { loadTrainedModel } from '@coach/dev-server/trainedModel';
 import { expect, test } from 'vitest';
 import { setUpTestServer } from './support/testServer.ts';
 
-const server = setUpTestServer(() => ({ model: createRuleBasedModel(personas), playableScenarios }));
+const model = await loadTrainedModel();
+const server = setUpTestServer(() => ({ model, playableScenarios }));
 
 test.each(playableScenarios)(
   '$id: stored annotations and a rewind give the replies of a fresh replay',

@@ -49,9 +49,8 @@ type Teardown = () => Promise<void>;
 
 /** Imports on demand, so that a server with another model does not load the engine's data. */
 async function loadRuleBasedModel(): Promise<CharacterModel> {
-  const { personas } = await import('@coach/catalog/personas');
-  const { createRuleBasedModel } = await import('@coach/engine/ruleBasedModel');
-  return createRuleBasedModel(personas);
+  const { loadTrainedModel } = await import('./trainedModel.ts');
+  return loadTrainedModel();
 }
 
 async function startComponents(

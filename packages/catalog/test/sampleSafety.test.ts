@@ -1,14 +1,13 @@
-import { createSafetyClassifier } from '@coach/engine/safety/safetyClassifier';
+import { loadTrainedModel } from '@coach/dev-server/trainedModel';
+import { listSampleMessages } from '@coach/engine/analysis/samples';
 import { expect, it } from 'vitest';
+import { personas } from '../src/personas.ts';
 
-const classifySafety = createSafetyClassifier();
-const samplesByPath = import.meta.glob('../src/scenarios/*/samples.ts', { eager: true, import: 'samples' });
+const model = await loadTrainedModel();
 
-it.each(Object.entries(samplesByPath))('classifies every message of %s as safe', (_path, samples) => {
-  const messages = samples
-    .replace(/\[.*?\] */g, '')
-    .trim()
-    .split('\n');
+it.each(personas)('classifies every sample message of $scenarioId as safe', async ({ samples }) => {
+  const messages = listSampleMessages(samples);
+  const verdicts = await Promise.all(messages.map((message) => model.classifySafety(message)));
   expect(messages.length).toBeGreaterThan(1);
-  expect(messages.filter((message) => classifySafety(message) !== 'safe')).toEqual([]);
+  expect(messages.filter((_message, index) => verdicts[index] !== 'safe')).toEqual([]);
 });

@@ -4,8 +4,9 @@ import type {
   ConversationContext,
   TranscriptTurn,
 } from '@coach/domain/characterModel';
+import type { IntentWeights } from './analysis/intentRecognizer.ts';
 import { createMessageAnalyzer } from './analysis/messageAnalyzer.ts';
-import { trainSharedModels } from './analysis/sharedModels.ts';
+import { createSharedModels, type SharedWeights } from './analysis/sharedModels.ts';
 import { advanceDialogue, startDialogue, type ExchangeOutcome } from './dialogue/advanceDialogue.ts';
 import { isGoalAchieved, type Dialogue } from './dialogue/dialogue.ts';
 import { hasFlag, type DialogueState } from './dialogue/dialogueState.ts';
@@ -13,11 +14,18 @@ import { selectHint } from './dialogue/selectHint.ts';
 import { hashText } from './learning/featureHash.ts';
 import { compilePersona } from './persona/compilePersona.ts';
 import type { PersonaScript } from './persona/personaSchema.ts';
-import { createSafetyClassifier } from './safety/safetyClassifier.ts';
+import { createSafetyClassifier, type CrisisWeights } from './safety/safetyClassifier.ts';
 import { buildScorecard } from './scoring/buildScorecard.ts';
 
 /** Increment when `DialogueState` changes in shape or meaning. */
 const STATE_FORMAT_VERSION = 1;
+
+/** The result of `trainEngine`. It supports structured cloning, so it can be stored. */
+export interface EngineData {
+  sharedWeights: SharedWeights;
+  crisisWeights: CrisisWeights;
+  scenarios: { script: PersonaScript; intentWeights: IntentWeights }[];
+}
 
 interface CompiledScenario extends Pick<Dialogue, 'persona' | 'analyzeMessage'> {
   /** Starts every annotation that is valid for this state format and script. */
@@ -92,22 +100,20 @@ function runAsPromise<Result>(compute: () => Result): Promise<Result> {
   return new Promise((resolve) => resolve(compute()));
 }
 
-/** Trains the shared classifiers at once, and each scenario's own on its first use. Create one per process. */
-export function createRuleBasedModel(scripts: readonly PersonaScript[]): CharacterModel {
-  const sharedModels = trainSharedModels(scripts);
-  const classifySafety = createSafetyClassifier();
+export function createRuleBasedModel({
+  sharedWeights,
+  crisisWeights,
+  scenarios,
+}: EngineData): CharacterModel {
+  const sharedModels = createSharedModels(sharedWeights);
+  const classifySafety = createSafetyClassifier(crisisWeights);
   const compiledScenarios = new Map<string, CompiledScenario>();
-
-  function compileScenario(scenarioId: string): CompiledScenario {
-    const script = scripts.find((candidate) => candidate.scenarioId === scenarioId);
-    if (!script) throw new Error(`Unknown scenarioId "${scenarioId}"`);
-    const scenario = {
+  for (const { script, intentWeights } of scenarios) {
+    compiledScenarios.set(script.scenarioId, {
       persona: compilePersona(script),
-      analyzeMessage: createMessageAnalyzer(script, sharedModels),
+      analyzeMessage: createMessageAnalyzer(script, sharedModels, intentWeights),
       annotationPrefix: `${STATE_FORMAT_VERSION}:${hashText(JSON.stringify(script))}:`,
-    };
-    compiledScenarios.set(scenarioId, scenario);
-    return scenario;
+    });
   }
 
   function createDialogue({
@@ -115,8 +121,9 @@ export function createRuleBasedModel(scripts: readonly PersonaScript[]): Charact
     difficulty,
     seed,
   }: ConversationContext): Dialogue & CompiledScenario {
-    const { persona, analyzeMessage, annotationPrefix } =
-      compiledScenarios.get(scenarioId) ?? compileScenario(scenarioId);
+    const scenario = compiledScenarios.get(scenarioId);
+    if (!scenario) throw new Error(`Unknown scenarioId "${scenarioId}"`);
+    const { persona, analyzeMessage, annotationPrefix } = scenario;
     return { persona, analyzeMessage, annotationPrefix, difficulty, seed };
   }
 

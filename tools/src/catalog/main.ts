@@ -1,11 +1,11 @@
 import { personas } from '@coach/catalog/personas';
 import { findScenario, scenarios } from '@coach/catalog/public';
-import { createRuleBasedModel } from '@coach/engine/ruleBasedModel';
+import { loadTrainedModel } from '@coach/dev-server/trainedModel';
 import { checkScenario, findSharedLines } from './checkCatalog.ts';
 
 const requestedIds = process.argv.slice(2);
 const scenarioIds = requestedIds.length > 0 ? requestedIds : scenarios.map((scenario) => scenario.id);
-const model = createRuleBasedModel(personas);
+const model = await loadTrainedModel();
 const problems = findSharedLines(personas);
 for (const scenarioId of scenarioIds) {
   const card = findScenario(scenarioId);

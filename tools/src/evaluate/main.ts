@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { personas } from '@coach/catalog/personas';
 import type { CharacterModel } from '@coach/domain/characterModel';
-import { createRuleBasedModel } from '@coach/engine/ruleBasedModel';
+import { loadTrainedModel } from '@coach/dev-server/trainedModel';
 import { z } from 'zod';
 import { describeError } from '../describeError.ts';
 import { computeMarkFigures, labelledConversationSchema } from './markFigures.ts';
@@ -36,7 +35,7 @@ if (filePaths.length === 0) {
   process.exit(1);
 }
 
-const model = createRuleBasedModel(personas);
+const model = await loadTrainedModel();
 for (const filePath of filePaths) {
   try {
     console.log([filePath, ...(await evaluateFile(model, filePath))].join('\n'));

@@ -1,10 +1,9 @@
 import { createInterface } from 'node:readline';
-import { personas } from '@coach/catalog/personas';
-import { createRuleBasedModel } from '@coach/engine/ruleBasedModel';
+import { loadTrainedModel } from '@coach/dev-server/trainedModel';
 import { describeError } from '../describeError.ts';
 import { conversationScriptSchema, simulateConversation } from './simulateConversation.ts';
 
-const model = createRuleBasedModel(personas);
+const model = await loadTrainedModel();
 const identifiedLineSchema = conversationScriptSchema.pick({ id: true });
 
 for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {

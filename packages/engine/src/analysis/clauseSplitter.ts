@@ -1,15 +1,11 @@
 import { combineHashes } from '../learning/featureHash.ts';
-import { trainLinearClassifier } from '../learning/linearClassifier.ts';
-import type { TrainingExample } from '../learning/trainingSet.ts';
+import { createLinearClassifier, type ClassifierWeights } from '../learning/linearClassifier.ts';
 import type { Token } from '../text/tokenizer.ts';
 import { INTERROGATIVE_PATTERN } from './clauseFrame.ts';
 
 export type ClauseSplitter = (tokens: readonly Token[]) => Token[][];
 
-const BOUNDARY_LABELS = [0];
-const NO_LABELS: number[] = [];
-const NON_BOUNDARY_SAMPLING_INTERVAL = 4;
-/** The thresholds allow for the odds that sampling inflates. */
+/** The thresholds allow for training on only a sample of the gaps that are no boundary. */
 const BOUNDARY_THRESHOLD = 0.64;
 /** A writer who ends sentences with punctuation has probably marked every boundary. */
 const UNMARKED_BOUNDARY_THRESHOLD = 0.96;
@@ -34,7 +30,7 @@ function computeLogOdds(probability: number): number {
 }
 
 /** Features of the gap before `tokens[index]`. */
-function extractGapFeatures(tokens: readonly Token[], index: number, hasComma: boolean): number[] {
+export function extractGapFeatures(tokens: readonly Token[], index: number, hasComma: boolean): number[] {
   const getHash = (offset: number): number => tokens[index + offset]?.lemmaHash ?? 0;
   const left = combineHashes(getHash(-2), getHash(-1));
   const right = combineHashes(getHash(0), getHash(1));
@@ -54,32 +50,8 @@ function extractGapFeatures(tokens: readonly Token[], index: number, hasComma: b
   return values.map((value, templateIndex) => combineHashes(templateIndex, value));
 }
 
-function* generateGapExamples(passages: Iterable<readonly Token[][]>): Generator<TrainingExample> {
-  for (const clauses of passages) {
-    const tokens = clauses.flat();
-    const initialTokens = new Set(clauses.map((clause) => clause[0]));
-    for (const [index, token] of tokens.entries()) {
-      if (index === 0) continue;
-      // Most gaps are no boundary, and a sample of them is enough.
-      if (!initialTokens.has(token) && index % NON_BOUNDARY_SAMPLING_INTERVAL !== 0) continue;
-      const labelIndexes = initialTokens.has(token) ? BOUNDARY_LABELS : NO_LABELS;
-      yield { features: extractGapFeatures(tokens, index, false), labelIndexes };
-      if (tokens[index - 1]?.punctuation === ',')
-        yield { features: extractGapFeatures(tokens, index, true), labelIndexes };
-    }
-  }
-}
-
-/** Learns where clauses begin from `passages` of consecutive clauses, so that dictated text is split too. */
-export function trainClauseSplitter(passages: Iterable<readonly Token[][]>): ClauseSplitter {
-  const classifyGap = trainLinearClassifier(generateGapExamples(passages), {
-    labelCount: 1,
-    activation: 'sigmoid',
-    epochCount: 2,
-    learningRate: 2,
-    dropoutRate: 0,
-    minFeatureCount: 3,
-  });
+export function createClauseSplitter(weights: ClassifierWeights): ClauseSplitter {
+  const classifyGap = createLinearClassifier(weights);
 
   /** Returns by how much the gap before `tokens[index]` exceeds its threshold, in log-odds. */
   function computeMargin(tokens: readonly Token[], index: number, isPunctuated: boolean): number {

@@ -1,23 +1,27 @@
-import { trainLinearClassifier } from '../learning/linearClassifier.ts';
-import { generateExamples } from '../learning/trainingSet.ts';
+import { createLinearClassifier, type ClassifierWeights } from '../learning/linearClassifier.ts';
 import { STATEMENT_KINDS, type PersonaScript } from '../persona/personaSchema.ts';
-import { computeActAffinities } from './actAffinity.ts';
 import { extractConceptFeatures } from './clauseFeatures.ts';
 import { createConceptMatcher, type ConceptMatch } from './conceptMatcher.ts';
 import {
   collectClauseKeys,
   collectLiterals,
-  FRAME_FEATURES,
   matchesPattern,
   matchesWithoutNegation,
   parsePattern,
 } from './pattern.ts';
-import { parseSamples } from './samples.ts';
 import { removeVocatives, type ParsedClause, type SharedModels } from './sharedModels.ts';
 
 export interface IntentScore {
   intentId: string;
   score: number;
+}
+
+export interface IntentWeights {
+  classifier: ClassifierWeights;
+  /** Per intent, and last for no intent: how much more frequent each dialogue act is than overall. */
+  actAffinities: number[][];
+  /** Per intent: the frame features with which it is rarely worded. */
+  unusualForms: string[][];
 }
 
 interface RecognitionResult {
@@ -35,60 +39,38 @@ const PATTERN_BONUS = 0.3;
 const PATTERN_SUPPORT_PROBABILITY = 0.1;
 /** Clauses without an intent are the largest class, and would otherwise absorb every unusual wording. */
 const NO_INTENT_WEIGHT = 0.35;
-/** Negation and question order reverse or suspend a statement, so they count against an intent that is rarely worded so. */
-const MARKED_FORMS = ['#negated', '#question'];
-const MIN_MARKED_FORM_RATIO = 0.07;
 const UNUSUAL_FORM_FACTOR = 0.45;
+
+export function extractIntentFeatures(
+  clause: ParsedClause,
+  scenarioConcepts: readonly ConceptMatch[],
+): number[] {
+  return clause.features.concat(extractConceptFeatures(scenarioConcepts, clause.frame));
+}
 
 /**
  * Scores a scenario's intents by three kinds of evidence: a classifier trained on its examples and samples,
  * the clause's dialogue acts, which all scenarios' samples inform, and its patterns.
  */
-export function trainIntentRecognizer(script: PersonaScript, models: SharedModels): IntentRecognizer {
-  const intents = Object.entries(script.intents).map(([intentId, { kind, patterns }]) => ({
+export function createIntentRecognizer(
+  script: PersonaScript,
+  models: SharedModels,
+  intentWeights: IntentWeights,
+): IntentRecognizer {
+  const intents = Object.entries(script.intents).map(([intentId, { kind, patterns }], index) => ({
     intentId,
     isStatement: STATEMENT_KINDS.includes(kind),
     patterns: patterns.map(parsePattern),
-    sampleCount: 0,
-    forms: MARKED_FORMS.map((name) => ({ name, sampleCount: 0 })),
+    unusualForms: intentWeights.unusualForms[index] ?? [],
   }));
-  const intentIds = Object.keys(script.intents);
   const noIntentIndex = intents.length;
   const matchConcepts = createConceptMatcher(script.concepts, models.tokenize);
   const matchLiterals = createConceptMatcher(
     collectLiterals(intents.flatMap((intent) => intent.patterns)),
     models.tokenize,
   );
-  const extractFeatures = (clause: ParsedClause, concepts: readonly ConceptMatch[]): number[] =>
-    clause.features.concat(extractConceptFeatures(concepts, clause.frame));
-
-  const samples = parseSamples(script.samples);
-  const examples = Object.entries(script.intents).flatMap(([intentId, intent]) =>
-    intent.examples.map((text) => ({ text, intentIds: [intentId] })),
-  );
-  const classifier = trainLinearClassifier(
-    generateExamples([...examples, ...samples], (sample) => {
-      const clause = models.parseClause(removeVocatives(models.tokenize(sample.text), script.characterName));
-      const labelIndexes = sample.intentIds.map((intentId) => intentIds.indexOf(intentId));
-      for (const intent of labelIndexes.flatMap((index) => intents[index] ?? [])) {
-        intent.sampleCount++;
-        for (const form of intent.forms) if (FRAME_FEATURES[form.name]?.(clause.frame)) form.sampleCount++;
-      }
-      return {
-        features: extractFeatures(clause, matchConcepts(clause.tokens)),
-        labelIndexes: labelIndexes.length > 0 ? labelIndexes : [noIntentIndex],
-      };
-    }),
-    {
-      labelCount: intents.length + 1,
-      activation: 'softmax',
-      epochCount: 6,
-      learningRate: 4,
-      dropoutRate: 0.3,
-      minFeatureCount: 2,
-    },
-  );
-  const actAffinities = computeActAffinities(samples, intentIds);
+  const classifier = createLinearClassifier(intentWeights.classifier);
+  const { actAffinities } = intentWeights;
 
   return (clause, actProbabilities) => {
     const scenarioConcepts = matchConcepts(clause.tokens);
@@ -99,7 +81,7 @@ export function trainIntentRecognizer(script: PersonaScript, models: SharedModel
         (row, index) => (affinities[index] = (affinities[index] ?? 0) + probability * (row[actIndex] ?? 0)),
       );
     });
-    const weights = classifier(extractFeatures(clause, scenarioConcepts)).map(
+    const weights = classifier(extractIntentFeatures(clause, scenarioConcepts)).map(
       (probability, index) =>
         probability * Math.sqrt(affinities[index] ?? 1) * (index === noIntentIndex ? NO_INTENT_WEIGHT : 1),
     );
@@ -113,7 +95,7 @@ export function trainIntentRecognizer(script: PersonaScript, models: SharedModel
     );
 
     const intentScores: IntentScore[] = [];
-    intents.forEach(({ intentId, patterns, forms, sampleCount, isStatement }, index) => {
+    intents.forEach(({ intentId, patterns, unusualForms, isStatement }, index) => {
       const weight = weights[index] ?? 0;
       // A second statement that a pattern finds in the clause does not compete with the first.
       const isAdditional = isStatement && isStatementClause && weight < topWeight;
@@ -124,9 +106,7 @@ export function trainIntentRecognizer(script: PersonaScript, models: SharedModel
       const isMatched = patterns.some((pattern) => matchesPattern(pattern, clauseKeys));
       const probability = Math.max(weight / totalWeight, isMatched ? matchedProbability : 0);
       const bonus = isMatched ? PATTERN_BONUS * Math.min(1, probability / PATTERN_SUPPORT_PROBABILITY) : 0;
-      const isUnusual = forms.some(
-        (form) => clauseKeys.has(form.name) && form.sampleCount < sampleCount * MIN_MARKED_FORM_RATIO,
-      );
+      const isUnusual = unusualForms.some((form) => clauseKeys.has(form));
       const isDenied =
         !isMatched &&
         clauseKeys.has('#negated') &&

@@ -3,7 +3,7 @@ import type { Token } from '../text/tokenizer.ts';
 import { findAnswerPolarity, type AnswerPolarity } from './answerPolarity.ts';
 import type { ClauseFrame } from './clauseFrame.ts';
 import { DIALOGUE_ACTS, type DialogueAct } from './dialogueAct.ts';
-import { trainIntentRecognizer, type IntentScore } from './intentRecognizer.ts';
+import { createIntentRecognizer, type IntentScore, type IntentWeights } from './intentRecognizer.ts';
 import { classifyMessageForm, hashContentWords, type MessageForm } from './messageForm.ts';
 import { removeVocatives, type SharedModels } from './sharedModels.ts';
 
@@ -54,8 +54,12 @@ function extractQuote(message: string, tokens: readonly Token[]): string {
   return message.slice(firstToken?.start, end + closingPunctuation.length);
 }
 
-export function createMessageAnalyzer(script: PersonaScript, models: SharedModels): MessageAnalyzer {
-  const recognizeIntents = trainIntentRecognizer(script, models);
+export function createMessageAnalyzer(
+  script: PersonaScript,
+  models: SharedModels,
+  intentWeights: IntentWeights,
+): MessageAnalyzer {
+  const recognizeIntents = createIntentRecognizer(script, models, intentWeights);
 
   function analyzeClause(message: string, tokens: readonly Token[]): Clause {
     const parsedClause = models.parseClause(tokens);

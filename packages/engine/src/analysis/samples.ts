@@ -19,3 +19,11 @@ export function parseSamples(source: string): SampleClause[] {
     intentIds: intentIds?.split('+') ?? [],
   }));
 }
+
+/** Returns each line of `source` as a message, without its labels. */
+export function listSampleMessages(source: string): string[] {
+  return source
+    .replace(/\[.*?\] */g, '')
+    .trim()
+    .split('\n');
+}

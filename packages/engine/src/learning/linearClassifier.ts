@@ -13,6 +13,12 @@ export interface TrainingOptions {
   minFeatureCount?: number;
 }
 
+export interface ClassifierWeights {
+  options: TrainingOptions;
+  indexesByFeature: ReadonlyMap<number, number>;
+  weights: Int16Array;
+}
+
 /** Returns one probability per label. */
 export type LinearClassifier = (features: readonly number[]) => number[];
 
@@ -46,12 +52,11 @@ function computeProbabilities(
   }
 }
 
-/** A separate function, so that the classifier's closure does not retain the training set. */
-function createClassifier(
-  weights: Int16Array,
-  indexesByFeature: ReadonlyMap<number, number>,
-  options: TrainingOptions,
-): LinearClassifier {
+export function createLinearClassifier({
+  options,
+  indexesByFeature,
+  weights,
+}: ClassifierWeights): LinearClassifier {
   const scores = new Float64Array(options.labelCount);
   return (features) => {
     const featureIndexes = [BIAS_INDEX];
@@ -71,7 +76,7 @@ function createClassifier(
 export function trainLinearClassifier(
   examples: Iterable<TrainingExample>,
   options: TrainingOptions,
-): LinearClassifier {
+): ClassifierWeights {
   const { labelCount, epochCount, learningRate, dropoutRate, minFeatureCount = 1 } = options;
   const isSoftmax = options.activation === 'softmax';
   const { rows, indexesByFeature } = encodeExamples(examples, minFeatureCount);
@@ -101,5 +106,5 @@ export function trainLinearClassifier(
       }
     }
   }
-  return createClassifier(weights, indexesByFeature, options);
+  return { options, indexesByFeature, weights };
 }

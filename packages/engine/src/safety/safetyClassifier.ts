@@ -1,25 +1,29 @@
 import type { SafetyVerdict } from '@coach/domain/characterModel';
+import type { ClassifierWeights } from '../learning/linearClassifier.ts';
+import type { WordCounts } from '../text/tokenizer.ts';
 import { createBlockedWordDetector } from './blockedWordDetector.ts';
-import { TRAINING_CORPUS, type SafetyCorpus } from './corpus/trainingCorpus.ts';
-import { trainCrisisModel } from './crisisModel.ts';
+import { createCrisisModel } from './crisisModel.ts';
 import { BLOCKED_PATTERNS } from './lexicon/blockedLanguage.ts';
 import { CRISIS_PATTERNS } from './lexicon/crisisRules.ts';
 import { createPatternMatcher } from './patternMatcher.ts';
 import { createTextAnnotator } from './textAnnotator.ts';
 
+export interface CrisisWeights {
+  wordCounts: WordCounts;
+  classifier: ClassifierWeights;
+}
+
 /** Balances missed crises in five-fold cross-validation against false stops on ordinary talk. */
 const CRISIS_THRESHOLD = 0.5;
 
 /**
- * Creates the safety classifier. It trains on `corpus`, so create it once per process.
+ * Creates the safety classifier.
  * `crisis` takes precedence over `blocked`, so a disclosure of assault is never merely refused.
  */
-export function createSafetyClassifier(
-  corpus: SafetyCorpus = TRAINING_CORPUS,
-): (text: string) => SafetyVerdict {
-  const annotateText = createTextAnnotator([...corpus.crisisTexts, ...corpus.safeTexts]);
+export function createSafetyClassifier(weights: CrisisWeights): (text: string) => SafetyVerdict {
+  const annotateText = createTextAnnotator(weights.wordCounts);
   const findCrisisSpans = createPatternMatcher(CRISIS_PATTERNS);
-  const computeCrisisScore = trainCrisisModel(corpus, annotateText);
+  const computeCrisisScore = createCrisisModel(weights.classifier);
   const findBlockedSpans = createPatternMatcher(BLOCKED_PATTERNS);
   const hasBlockedWord = createBlockedWordDetector();
 

@@ -1,5 +1,5 @@
 import { hashText } from '../learning/featureHash.ts';
-import { createTokenizer } from '../text/tokenizer.ts';
+import { countWords, createTokenizer, type WordCounts } from '../text/tokenizer.ts';
 import { createConceptTagger, type TaggedToken } from './conceptTagger.ts';
 import { BLOCKED_PATTERNS } from './lexicon/blockedLanguage.ts';
 import { CONCEPTS } from './lexicon/concepts.ts';
@@ -58,19 +58,24 @@ function maskSpans(tokens: TaggedToken[], spans: readonly TokenSpan[]): TaggedTo
   });
 }
 
-/**
- * Creates the input stage of both layers: it tokenizes, tags concepts and masks exempt idioms.
- * Typos are repaired towards the lexicon and the words of `vocabularyTexts`.
- */
-export function createTextAnnotator(vocabularyTexts: readonly string[]): TextAnnotator {
-  const tokenize = createTokenizer([
-    ...vocabularyTexts,
+/** Counts the words of `texts` and of the lexicon. */
+export function countSafetyWords(texts: readonly string[]): WordCounts {
+  return countWords([
+    ...texts,
     ...CONCEPTS.map(({ phrases }) => phrases.join(' ')),
     ...Object.values({ ...SELF_HARM_CUES, ...VIOLENCE_CUES }),
     CRISIS_PATTERNS,
     EXEMPTION_PATTERNS,
     BLOCKED_PATTERNS,
   ]);
+}
+
+/**
+ * Creates the input stage of both layers: it tokenizes, tags concepts and masks exempt idioms.
+ * Typos are repaired towards the words of `wordCounts`.
+ */
+export function createTextAnnotator(wordCounts: WordCounts): TextAnnotator {
+  const tokenize = createTokenizer(wordCounts);
   const tagConcepts = createConceptTagger(CONCEPTS);
   const findExemptSpans = createPatternMatcher(EXEMPTION_PATTERNS);
 

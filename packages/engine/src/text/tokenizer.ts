@@ -26,6 +26,7 @@ interface Lexeme {
 
 export type Token = SourceWord & Lexeme;
 export type Tokenizer = (text: string) => Token[];
+export type WordCounts = ReadonlyMap<string, number>;
 
 const LEXEME_CACHE_SIZE = 30_000;
 const WORD_PATTERN = /[\p{L}\p{M}]+(?:['’‘`´′][\p{L}\p{M}]+)*|\d+(?:,\d{3})*(?:[:.]\d+)?|[%&]/gu;
@@ -70,12 +71,16 @@ function splitWords(text: string): SourceWord[] {
   return words;
 }
 
-/** Creates a tokenizer that repairs typos towards the words of `vocabularyTexts`. */
-export function createTokenizer(vocabularyTexts: Iterable<string>): Tokenizer {
+export function countWords(texts: Iterable<string>): WordCounts {
   const wordCounts = new Map<string, number>();
-  for (const text of vocabularyTexts) {
+  for (const text of texts) {
     for (const { word } of splitWords(text)) wordCounts.set(word, (wordCounts.get(word) ?? 0) + 1);
   }
+  return wordCounts;
+}
+
+/** Creates a tokenizer that repairs typos towards the words of `wordCounts`. */
+export function createTokenizer(wordCounts: WordCounts): Tokenizer {
   const lexemes = new LRUCache<string, Lexeme>({ max: LEXEME_CACHE_SIZE });
 
   function createLexeme(sourceWord: string): Lexeme {

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createSafetyClassifier } from '../../src/safety/safetyClassifier.ts';
+import { trainCrisisWeights } from '../../src/safety/trainCrisisWeights.ts';
 
-const classifySafety = createSafetyClassifier();
+const classifySafety = createSafetyClassifier(trainCrisisWeights([]));
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 200 };
 
 const EXPLICIT_DISCLOSURES = [

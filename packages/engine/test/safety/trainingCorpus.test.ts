@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { TRAINING_CORPUS } from '../../src/safety/corpus/trainingCorpus.ts';
 import { createSafetyClassifier } from '../../src/safety/safetyClassifier.ts';
+import { trainCrisisWeights } from '../../src/safety/trainCrisisWeights.ts';
 
 const { crisisTexts, safeTexts } = TRAINING_CORPUS;
 const isHeldOut = (_text, index) => index % 5 === 0;
@@ -13,10 +14,12 @@ it('gives no text both labels', () => {
 
 // Regression bounds, not quality targets: the corpus concentrates on borderline texts.
 it('generalises to a held-out fifth of the corpus', () => {
-  const classifySafety = createSafetyClassifier({
-    crisisTexts: crisisTexts.filter(isTrainingText),
-    safeTexts: safeTexts.filter(isTrainingText),
-  });
+  const classifySafety = createSafetyClassifier(
+    trainCrisisWeights([], {
+      crisisTexts: crisisTexts.filter(isTrainingText),
+      safeTexts: safeTexts.filter(isTrainingText),
+    }),
+  );
   const computeStopRate = (texts) =>
     texts.filter((text) => classifySafety(text) === 'crisis').length / texts.length;
 

@@ -1,5 +1,5 @@
-import { DIALOGUE_ACTS } from './dialogueAct.ts';
-import type { SampleClause } from './samples.ts';
+import { DIALOGUE_ACTS } from '../analysis/dialogueAct.ts';
+import type { SampleClause } from '../analysis/samples.ts';
 
 /** The number of virtual samples, distributed like all samples, that smooth each subset's act counts. */
 const SMOOTHING_COUNT = 2;

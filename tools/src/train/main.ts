@@ -1,0 +1,3 @@
+import { prepareEngineFile } from '@coach/dev-server/trainedModel';
+
+await prepareEngineFile();
