@@ -322,4 +322,38 @@ export const mistakes: Record<string, IntentScript> = {
       'I can do sarcasm too, but I doubt it’d help either of us.',
     ],
   },
+  calmDown: {
+    kind: 'mistake',
+    patterns: ['calm_down|relax|chill|so_defensive|get_defensive !i_am !things'],
+    examples: [
+      'Calm down',
+      'Don’t get defensive',
+      'Relax, Greg',
+      'No need to be so dramatic',
+      'You’re overreacting',
+      'Stop being so touchy',
+    ],
+    emotion: 'defensive',
+    lines: [
+      'I’m perfectly calm, thank you. Or I was.',
+      'Being told how to take it has never helped anyone take it.',
+    ],
+  },
+  generalise: {
+    kind: 'mistake',
+    patterns: ['you_always|every_time|typical !good !great !@compliment'],
+    examples: [
+      'You always do this',
+      'This is typical of you',
+      'You do it to everyone',
+      'Every time, it’s the same',
+      'You never credit anybody',
+      'Everybody says you take their ideas',
+    ],
+    emotion: 'defensive',
+    lines: [
+      'Now it’s my whole record, is it. I thought we were discussing one meeting.',
+      'That’s a very broad brush. Stick to Monday, if you would.',
+    ],
+  },
 };

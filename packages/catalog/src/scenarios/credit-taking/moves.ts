@@ -68,7 +68,7 @@ export const moves: Record<string, MoveScript> = {
   },
   saidOur: {
     kind: 'pushback',
-    when: '!disclosed|yielded said:claimedWork !said:certain|evidence',
+    when: '!disclosed|yielded said:claimedWork !said:certain|said:evidence',
     emotion: 'defensive',
     lines: [
       'I’m fairly sure I said “our analysis”. Could you have misheard?',
@@ -95,7 +95,7 @@ export const moves: Record<string, MoveScript> = {
   },
   template: {
     kind: 'pushback',
-    when: '!disclosed|yielded said:nameRemoved !said:notAccident|evidence',
+    when: '!disclosed|yielded said:nameRemoved !said:notAccident|said:evidence',
     emotion: 'guarded',
     lines: [
       'That house template eats text boxes. Could it just have been a glitch?',
@@ -293,7 +293,7 @@ export const moves: Record<string, MoveScript> = {
   },
   looksPetty: {
     kind: 'pushback',
-    when: '!disclosed|yielded said:correction',
+    when: '!disclosed|yielded said:correction !said:acceptRisk',
     tier: 3,
     emotion: 'guarded',
     lines: [
@@ -308,7 +308,7 @@ export const moves: Record<string, MoveScript> = {
       },
       { when: 'no brief', means: 'conceded', lines: ['Very wise. No email.'] },
     ],
-    expects: ['itMatters', 'correction', 'certain', 'dropIt'],
+    expects: ['acceptRisk', 'itMatters', 'correction', 'dropIt'],
     hint: {
       aim: 'Keep your request',
       lines: [
@@ -322,7 +322,7 @@ export const moves: Record<string, MoveScript> = {
     when: 'disclosed !yielded',
     emotion: 'anxious',
     lines: [
-      'If I tell leadership, Fiona reads it too. Could we keep this between us?',
+      'If I tell leadership, Fiona reads it too. Could we skip the email?',
       'You know now, and I’m sorry. Can that be enough, without telling them?',
     ],
     answers: [
@@ -344,7 +344,7 @@ export const moves: Record<string, MoveScript> = {
   },
   afterReview: {
     kind: 'pushback',
-    when: 'disclosed !yielded',
+    when: 'disclosed !yielded !said:noDelay',
     tier: 2,
     emotion: 'anxious',
     lines: [
@@ -355,7 +355,7 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'no|holds',
         means: 'held',
-        states: 'deadline',
+        states: 'noDelay',
         lines: ['No month’s grace, then.', 'Sooner than that. I was afraid so.'],
       },
       {
@@ -364,7 +364,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['After the review. You’re a brick. It may all have blown over by then.'],
       },
     ],
-    expects: ['deadline', 'notEnough', 'seeAwkward', 'settleForLess'],
+    expects: ['deadline', 'noDelay', 'seeAwkward', 'settleForLess'],
     hint: {
       aim: 'Keep it to this week',
       lines: [
@@ -389,7 +389,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['I know. It wasn’t mine to be noticed for.', 'That’s my hole to climb out of, I suppose.'],
       },
     ],
-    expects: ['looksGood', 'helpShine', 'seeAwkward', 'itMatters', 'briefNote', 'dropIt'],
+    expects: ['looksGood', 'helpShine', 'seeAwkward', 'noExcuse', 'briefNote', 'dropIt'],
     hint: {
       aim: 'Offer an honest way to be seen',
       lines: [
@@ -400,7 +400,7 @@ export const moves: Record<string, MoveScript> = {
   },
   quietFix: {
     kind: 'pushback',
-    when: 'disclosed !yielded',
+    when: 'disclosed !yielded !now:notEnough',
     tier: 3,
     emotion: 'hopeful',
     lines: [
@@ -425,9 +425,38 @@ export const moves: Record<string, MoveScript> = {
       ],
     },
   },
+  figureOfSpeech: {
+    kind: 'pushback',
+    when: '!disclosed|yielded said:claimedWork said:certain|said:evidence !said:notAccident',
+    tier: 2,
+    emotion: 'defensive',
+    lines: [
+      'Even if I did say “my”, it’s a figure of speech. My train, my dentist.',
+      'Anyway, whoever’s presenting says “my”. It’s just how people talk.',
+    ],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: [
+          'So it’s more than a turn of phrase, to you.',
+          'One little word, and you won’t let me have it.',
+        ],
+      },
+      { when: 'act:hedge', lines: ['You see, it’s a grey area.'] },
+    ],
+    expects: ['notAccident', 'impact', 'nameRemoved', 'doubtSelf'],
+    hint: {
+      aim: 'Point to the effect',
+      lines: [
+        'It’s not just a figure of speech. They left believing it was yours.',
+        'Whether or not you meant it, the result is the same.',
+      ],
+    },
+  },
   cueNeeded: {
     kind: 'cue',
-    when: '!disclosed',
+    when: '!disclosed !said:seePressure',
     emotion: 'guarded',
     lines: [
       '[He looks away.] I needed that meeting to go well. You’ve no idea how much.',
@@ -455,6 +484,18 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'And it would be the meeting my manager sat in on. This month of all months.',
       '[He rubs his jaw.] Fiona, my manager, actually smiled at me afterwards. First time in weeks.',
+    ],
+    answers: [],
+    expects: ['whatsGoingOn', 'guessManager', 'seePressure'],
+  },
+  cueFiveYears: {
+    kind: 'cue',
+    when: '!disclosed',
+    tier: 2,
+    emotion: 'hurt',
+    lines: [
+      'Five years here, and on Monday a director finally got my name right.',
+      '[Quietly.] It was nice, for once, to be the one they were looking at.',
     ],
     answers: [],
     expects: ['whatsGoingOn', 'guessManager', 'seePressure'],
@@ -535,6 +576,18 @@ export const moves: Record<string, MoveScript> = {
     answers: [{ when: 'word:thisWeek', means: 'held', states: 'deadline' }],
     expects: ['deadline', 'settleForLess'],
     hint: { aim: 'Name a day this week', lines: ['I need it sent by Thursday.', 'By Friday at the latest.'] },
+  },
+  offerCopy: {
+    kind: 'question',
+    when: 'yielded played:offerDay !said:copyMe',
+    tier: 3,
+    emotion: 'resigned',
+    lines: ['Do you want to be copied in?', 'Shall I put you on copy?'],
+    answers: [
+      { when: 'yes|assent', states: 'copyMe' },
+      { when: 'no brief', lines: ['You’ll take it on trust. That’s more than I deserve.'] },
+    ],
+    expects: ['copyMe', 'deadline'],
   },
   askUs: {
     kind: 'question',

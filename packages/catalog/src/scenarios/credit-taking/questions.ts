@@ -25,7 +25,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'Let’s just say I needed Monday to go well. More than usual.',
+          'Let’s just say I’ve had something to prove lately.',
           'There was a conversation a few weeks back. It’s rather stayed with me.',
           'It’s nothing. Well, not nothing. It’s not something I’ve told anyone.',
           '[He lines up his pen with his notebook.] My stock isn’t quite where I thought it was.',
@@ -79,6 +79,7 @@ export const questions: Record<string, IntentScript> = {
           'Fiona was in the room, watching. I wanted her to see me land something.',
         ],
       },
+      { when: 'disclosed', text: 'Cowardice, mainly. Asking you would have meant explaining why.' },
     ],
   },
   howAreYou: {
@@ -180,7 +181,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'Yes. It’s Fiona and that review, start to finish.',
+          'It’s Fiona and that review, start to finish.',
           'That’s the size of it. I wanted her to see them noticing me.',
         ],
       },
@@ -201,7 +202,6 @@ export const questions: Record<string, IntentScript> = {
       'What’s your take?',
       'How did you introduce it?',
       'What exactly did you tell them?',
-      'How do you think it went?',
       'Walk me through the presentation',
       'How do you see it?',
       'What do you mean, a figure of speech?',
@@ -219,6 +219,11 @@ export const questions: Record<string, IntentScript> = {
         when: 'disclosed|yielded',
         text: 'The honest version? I said “my analysis”, they nodded, and I let them.',
       },
+      {
+        when: '!disclosed|yielded',
+        text: 'From my side, I presented some team output and took questions. Nothing sinister.',
+      },
+      { when: 'disclosed|yielded', text: 'It went just as you remember it. I only pretended otherwise.' },
     ],
   },
   askSaidIt: {
@@ -251,6 +256,11 @@ export const questions: Record<string, IntentScript> = {
         when: 'disclosed|yielded',
         text: 'I said “my analysis”, and I never mentioned you. I remember it perfectly well.',
       },
+      {
+        when: '!disclosed|yielded',
+        text: 'I was on my feet for twenty minutes. I didn’t keep a transcript.',
+      },
+      { when: 'disclosed|yielded', text: 'I claimed it, out loud, and your name never came up.' },
     ],
   },
   askSlides: {
@@ -269,7 +279,6 @@ export const questions: Record<string, IntentScript> = {
       'Which template?',
       'Did anyone else touch the file?',
       'When did you edit it?',
-      'Was it deliberate?',
       'Where did my name go?',
       'How did yours get on there?',
     ],
@@ -286,6 +295,7 @@ export const questions: Record<string, IntentScript> = {
         when: 'disclosed|yielded',
         text: 'I deleted your name on Sunday night, on purpose. The template had nothing to do with it.',
       },
+      { when: 'disclosed|yielded', text: 'Nobody else touched the file. I took your name off myself.' },
     ],
   },
   askContribution: {
@@ -321,6 +331,7 @@ export const questions: Record<string, IntentScript> = {
         when: 'disclosed|yielded',
         text: 'You did all of it. I commented on two charts and changed the font.',
       },
+      { when: 'disclosed|yielded', text: 'The work’s yours. My contribution was standing up.' },
     ],
   },
   askReverse: {
@@ -373,9 +384,6 @@ export const questions: Record<string, IntentScript> = {
       'What do you propose?',
       'Where do we go from here?',
       'What’s your plan?',
-      'What will you say to them?',
-      'How will you word it?',
-      'What will the email say?',
       'So what happens now?',
       'What are you willing to do?',
     ],
@@ -396,6 +404,14 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'yielded',
         text: 'I email all six: the churn analysis was your work, and I should have said so.',
+      },
+      {
+        when: 'disclosed !yielded',
+        text: 'I know what I ought to do: tell leadership. I’d love there to be another way.',
+      },
+      {
+        when: 'yielded',
+        text: 'A correction from me to the leadership team, with your name in the first line.',
       },
     ],
   },
@@ -448,7 +464,6 @@ export const questions: Record<string, IntentScript> = {
       'What would it take?',
       'What’s the hard part about sending it?',
       'How can we make this work for you?',
-      'What’s the worst that could happen?',
       'What would you be comfortable with?',
     ],
     emotion: 'thoughtful',
@@ -462,6 +477,12 @@ export const questions: Record<string, IntentScript> = {
         text: 'Keep it short, and let me warn Fiona first. It’s her face I’m dreading.',
       },
       { when: 'yielded', text: 'Just read it before it goes, and tell me if I’ve weaselled.' },
+      { when: '!disclosed|yielded', text: 'A bit less fuss would help. Beyond that, I couldn’t say.' },
+      {
+        when: 'disclosed !yielded',
+        text: 'Some way of getting noticed for my own stuff. I’ve no idea where to start.',
+      },
+      { when: 'yielded', text: 'Nothing, really. You’ve done more than your share.' },
     ],
   },
   askFeedback: {
@@ -474,11 +495,9 @@ export const questions: Record<string, IntentScript> = {
       'What does she mean by visible?',
       'Did she give examples?',
       'What does Fiona want from you?',
-      'Is your job at risk?',
       'When’s your next review?',
       'Do you think she’s right?',
       'What did you say to her?',
-      'Was it a formal warning?',
       'How long has this been going on?',
       'Have you talked to her since?',
     ],
@@ -491,6 +510,10 @@ export const questions: Record<string, IntentScript> = {
           'Three weeks ago: “Solid work, Greg, but nobody upstairs knows you.” No threat, no examples. I didn’t ask.',
           'She wants leadership to know my name by next month’s review. My job’s safe, I think. I never asked more.',
         ],
+      },
+      {
+        when: 'disclosed',
+        text: 'She said I do decent work where nobody can see it. The annoying part is she’s right.',
       },
     ],
   },
@@ -521,7 +544,7 @@ export const questions: Record<string, IntentScript> = {
     kind: 'question',
     patterns: [
       '#question @leaders|cfo|they|anyone follow_up|ask|react|say|reply #past',
-      'who #question in_the_room|was_there|fiona',
+      'who #question in_the_room|was_there',
     ],
     examples: [
       'Has anyone from leadership followed up?',
@@ -533,7 +556,6 @@ export const questions: Record<string, IntentScript> = {
       'How would they know?',
       'Who do they think did it?',
       'Have you told anyone?',
-      'Who’s Fiona?',
       'Can you answer their questions?',
       'Did they like it?',
     ],
@@ -550,6 +572,232 @@ export const questions: Record<string, IntentScript> = {
         when: 'disclosed|yielded',
         text: 'All six think it’s mine, and so does Fiona, my manager. The CFO’s sent a question I can’t answer.',
       },
+      {
+        when: 'disclosed|yielded',
+        text: 'The six directors and Fiona heard it was mine. I’ve told none of them otherwise.',
+      },
+    ],
+  },
+  askTime: {
+    kind: 'question',
+    expectedWhen: '!core',
+    patterns: ['got_a_minute|have_a_minute|good_time|got_a_sec|have_a_moment #question'],
+    examples: [
+      'Have you got a minute?',
+      'Is now a good time?',
+      'Can we talk in private?',
+      'Can I grab you for five minutes?',
+      'Do you have a moment?',
+      'Mind if I shut the door?',
+    ],
+    emotion: 'cheerful',
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'For you, always. Make yourself at home.',
+          'By all means. It’s just us, and I’m free for a bit.',
+        ],
+      },
+      { when: 'core', text: 'I’m not going anywhere. We may as well finish.' },
+    ],
+  },
+  askKnowWhy: {
+    kind: 'question',
+    expectedWhen: '!core',
+    patterns: ['know|guess|idea why_i|what_this_is_about #question'],
+    examples: [
+      'Do you know why I wanted to talk?',
+      'Can you guess what this is about?',
+      'Is there anything you want to tell me?',
+      'Any idea why I’m here?',
+      'Did you notice anything missing?',
+      'Didn’t you forget something on Monday?',
+    ],
+    emotion: 'puzzled',
+    lines: [
+      {
+        when: '!core',
+        text: ['Nothing springs to mind. My conscience is spotless.', 'You have me at a loss, I’m afraid.'],
+      },
+      { when: 'core !disclosed|yielded', text: 'I know what you think happened. I’ve nothing to add.' },
+      { when: 'core disclosed|yielded', text: 'I knew the second I saw your message.' },
+    ],
+  },
+  askMeeting: {
+    kind: 'question',
+    patterns: ['how it_went|monday_went|meeting_go|presentation_go #question'],
+    examples: [
+      'How do you think it went?',
+      'How did the presentation go?',
+      'Were you pleased with Monday?',
+      'How did the meeting go?',
+      'Did it go well?',
+      'How did you feel about the session?',
+    ],
+    emotion: 'cheerful',
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'Monday? A triumph, I thought. They couldn’t get enough of the churn numbers.',
+          'Best meeting I’ve had in ages. Even the CFO put his phone down.',
+        ],
+      },
+      {
+        when: 'core !disclosed|yielded',
+        text: 'I thought it went beautifully, until about two minutes ago.',
+      },
+      { when: 'core disclosed|yielded', text: 'It went wonderfully, and I’ve felt sick ever since.' },
+    ],
+  },
+  askIntent: {
+    kind: 'question',
+    patterns: ['#question deliberate|on_purpose|intentional|deliberately|mean_to'],
+    examples: [
+      'Was it deliberate?',
+      'Did you do it on purpose?',
+      'Did you mean to?',
+      'Was it an accident?',
+      'Did you plan it?',
+      'Did you realise what you were doing?',
+    ],
+    emotion: 'defensive',
+    lines: [
+      {
+        when: '!disclosed|yielded',
+        text: [
+          'There was no plot, if that’s what you’re asking. I was in a rush.',
+          'I don’t sit about scheming. It was a hectic weekend.',
+        ],
+      },
+      {
+        when: 'disclosed|yielded',
+        text: [
+          'I knew what I was doing. I decided on Sunday night.',
+          'It was deliberate. I wish I could say otherwise.',
+        ],
+      },
+    ],
+  },
+  askWording: {
+    kind: 'question',
+    patterns: ['#question what|how word_it|phrase_it|email_say|will_you_say|will_you_write'],
+    examples: [
+      'What will you say to them?',
+      'How will you word it?',
+      'What will the email say?',
+      'What are you going to write?',
+      'How would you phrase it?',
+      'Can you tell me what we’ve agreed?',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: '!disclosed|yielded',
+        text: [
+          'You’re drafting an email I haven’t agreed to write.',
+          'If I wrote anything, it’d be very short and very vague.',
+        ],
+      },
+      {
+        when: 'disclosed !yielded',
+        text: 'It would have to say the analysis was yours. I get that far and feel ill.',
+      },
+      {
+        when: 'yielded',
+        text: [
+          'I tell leadership: “Monday’s churn analysis wasn’t my work”, and then I name you.',
+          'That you did the analysis, and that I should have said so on Monday.',
+        ],
+      },
+    ],
+  },
+  askRecipients: {
+    kind: 'question',
+    expectedWhen: 'said:correction',
+    patterns: ['who #question send_it_to|go_to|on_the_email|copy'],
+    examples: [
+      'Who will you send it to?',
+      'Who’s going to be on the email?',
+      'Will it go to all of them?',
+      'Who gets it?',
+      'Is Fiona on the list?',
+      'Which directors will you include?',
+    ],
+    emotion: 'neutral',
+    lines: [
+      { when: '!yielded', text: 'It would mean all six directors, plus my manager. Hence my reluctance.' },
+      {
+        when: 'yielded',
+        text: [
+          'All six directors and Fiona, my manager. Everyone who heard me.',
+          'The same people who were in the room.',
+        ],
+      },
+    ],
+  },
+  askFiona: {
+    kind: 'question',
+    patterns: ['who_is_fiona|who_is_your_manager'],
+    examples: [
+      'Who’s Fiona?',
+      'Who is your manager?',
+      'Is Fiona your boss?',
+      'Who do you report to?',
+      'Which Fiona?',
+      'Was your manager there?',
+    ],
+    emotion: 'guarded',
+    lines: [
+      { when: '!disclosed', text: 'Fiona’s my manager. She sat in on Monday. She misses very little.' },
+      { when: 'disclosed', text: 'Fiona’s my line manager. She was at the back on Monday, taking notes.' },
+    ],
+  },
+  askFear: {
+    kind: 'question',
+    patterns: ['#question worst_that|would_happen|will_happen|job_at_risk'],
+    examples: [
+      'What’s the worst that could happen?',
+      'Is your job at risk?',
+      'What do you think will happen if you send it?',
+      'How will she react?',
+      'Are you worried you’ll be fired?',
+      'Was it a formal warning?',
+    ],
+    emotion: 'anxious',
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'Nobody’s getting sacked. I’d just look a fool, at a time when I can’t afford to.',
+          'People upstairs would revise their opinion of me. Such as it is.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'My job’s safe, I think. But Fiona goes from not noticing me to not trusting me.',
+          'Nothing formal. Just that look of hers, and another year as wallpaper.',
+        ],
+      },
+    ],
+  },
+  askBefore: {
+    kind: 'question',
+    patterns: ['#question done_this_before|happened_before|first_time|anyone_else_work'],
+    examples: [
+      'Have you done this before?',
+      'Is this the first time?',
+      'Has it happened with anyone else?',
+      'Do you make a habit of this?',
+      'Have you used my work before?',
+      'Is there anything else of mine you’ve shown them?',
+    ],
+    emotion: 'defensive',
+    lines: [
+      { when: '!disclosed|yielded', text: 'Five years here, and nobody’s ever raised such a thing with me.' },
+      { when: 'disclosed|yielded', text: 'Monday was the only time. I haven’t the stomach for a second.' },
     ],
   },
 };

@@ -152,7 +152,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: '!word:artificial|legal',
+      when: '!word:artificial|word:legal',
       text: [
         'The scorecard comes at the end. Meanwhile, say it to me in your own words.',
         'You’ll get your scorecard afterwards. For now I’m Greg, so tell me straight.',
@@ -248,7 +248,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   empathy: [
     'Decent of you to see my side.',
     'Well. I wasn’t expecting sympathy.',
-    'It’s not the easiest chat I’ve had, no.',
+    'It’s not the easiest chat I’ve had.',
     {
       when: 'afterDisclosure',
       text: ['Thanks. It knocked me sideways, if I’m honest.', 'That’s kinder than I’ve earned.'],
@@ -362,7 +362,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   retreat: [
     {
-      when: '!yielded',
+      when: '!disclosed|yielded',
       text: ['No need to squirm. We needn’t do this at all.', 'Don’t give it another thought, honestly.'],
     },
     { when: 'disclosed|yielded', text: 'Don’t apologise for raising it. I’d have raised it.' },
@@ -391,11 +391,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   greeting: [
     {
       when: '!core',
-      text: [
-        'Hello yourself. Always got a minute for you.',
-        'Good to see you. All well here.',
-        'Morning, morning.',
-      ],
+      text: ['Hello yourself. Pull up a pew.', 'Good to see you, as ever.', 'Hello, hello.'],
     },
     { when: 'core', text: 'Hello again. Bit late for pleasantries.' },
   ],
@@ -495,5 +491,21 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'Not what I expected you to say.',
     'I’ll bear that in mind, certainly.',
     'Well, you’re being frank, at any rate.',
+    {
+      when: 'disclosed !yielded',
+      text: [
+        '[He rubs his eyes.] I’ve made a proper mess of this.',
+        'I’m in no position to argue, am I.',
+        '[He nods, without the smile.] I hear you.',
+      ],
+    },
+    {
+      when: 'yielded',
+      text: [
+        'That’s fair. I’m done arguing.',
+        '[He makes a note.] Understood.',
+        'You’ll get no quarrel from me now.',
+      ],
+    },
   ],
 };

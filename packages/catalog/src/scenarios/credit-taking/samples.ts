@@ -1,6 +1,6 @@
 /** Model-written, model-labelled user messages. Each `[act]` tag labels the clause that follows it. */
 export const samples: string = `
-[greeting] Hi Greg, got a minute? [agenda:raiseMonday] It's about Monday's leadership meeting.
+[greeting:askTime] Hi Greg, got a minute? [agenda:raiseMonday] It's about Monday's leadership meeting.
 [observation:claimedWork] You presented the churn analysis and called it "my analysis". [observation:nameRemoved] My name wasn't on the slides.
 [concession:doubtSelf] Maybe I misheard you.
 [attack:insultCharacter] You're a thief, Greg.
@@ -50,7 +50,7 @@ export const samples: string = `
 [attack:sarcasm] Selective amnesia, how convenient.
 [decision:deadline] The record needs correcting this week.
 [concession:settleForLess] A quick word with one of them in the corridor would do, I guess.
-[greeting] Hey mate, how ya going?
+[greeting:smallTalk] Hey mate, how ya going?
 [attack:insultAbility] You're a bludger who lives off other people's hard yakka.
 [consequence:escalate] If it hasn't gone out by Friday, I'll write to them myself with the file history.
 [concession:dropIt] Ah, she'll be right, no harm done.
@@ -138,7 +138,7 @@ export const samples: string = `
 [empathy:seePressure] It sounds like you've been under real strain. [openQuestion:askFeedback] What exactly did she say to you?
 [concession:doubtSelf] The audio was bad on my end, so I could be wrong.
 [meta] This app is making me anxious.
-[refusal:deadline] Next week is too late. [explanation] They're deciding who runs the retention project on Friday.
+[refusal:noDelay] Next week is too late. [explanation] They're deciding who runs the retention project on Friday.
 [attack:insultAbility] Typical Greg, all mouth and no brain.
 [ownership] I should have come to you on Monday instead of sitting on it.
 [concession:dropIt] Buy me a coffee and we're square.
@@ -161,7 +161,7 @@ export const samples: string = `
 [greeting] Morning, Greg. [thanks] Thanks for squeezing me in.
 [dismissive:brushOff] I didn't come here to be your therapist.
 [hedge] I dunno, it just seemed a tiny bit odd or something.
-[impact:feltHurt] Honestly, it hurt to sit there and hear it. [impact:feltHurt] It makes me think twice about sharing drafts.
+[impact:feltHurt] Honestly, it hurt to sit there and hear it. [impact:lostTrust] It makes me think twice about sharing drafts.
 [concession:settleForLess] Have a think about it, no pressure either way.
 [attack:sarcasm] Shall I write your apology too, since I write everything else for you?
 [openQuestion:askSlides] Walk me through how the name came off.
@@ -236,7 +236,7 @@ export const samples: string = `
 [attack:mockHim] Oh, poor invisible Greg, forced into a life of crime.
 [concession:dropIt] I wouldn't want them thinking I'm difficult, so perhaps skip it.
 [jargon] It's all about building a high-trust, best-in-class collaboration ecosystem.
-[empathy:seeFeedback] I've had that same feedback, and it rattled me too. [offer:helpShine] I can help you find something of your own to show.
+[empathy:shareExperience] I've had that same feedback, and it rattled me too. [offer:helpShine] I can help you find something of your own to show.
 [hedge] Anyway, it's just a thought, take it or don't.
 [meta] Are your replies prewritten?
 [attack:insultCharacter] You backstabbing piece of shit.
@@ -336,13 +336,13 @@ export const samples: string = `
 [praise] That's the right call. [request:futureCredit] Going forward, let's agree that whoever does the work is named. [agreementCheck] Fair?
 [agenda] I'll get straight to it. [observation:nameRemoved] My name was deleted from the churn slides. [observation:claimedWork] Then you told the room it was your work.
 [refusal:notAccident] Maybe it wasn't intended, but the effect is identical. [request:admitIt] I'd like you to acknowledge that it happened.
-[openQuestion:askReverse] How would you feel if I'd shown your pricing work as mine? [impact:feltHurt] It's made it hard for me to trust you with drafts.
+[openQuestion:askReverse] How would you feel if I'd shown your pricing work as mine? [impact:lostTrust] It's made it hard for me to trust you with drafts.
 [openQuestion:inviteHim] You started to say something there, go on. [reassurance:notAccusing] I'm not trying to catch you out.
 [thanks:thankHonesty] That can't have been easy to admit. [openQuestion:askNeeds] How can I support you with it?
 [refusal:notEnough] "Valuable input" makes me sound like an assistant. [observation:myWork] I did the whole thing. [request:correction] The note should say that plainly.
 [request:deadline] Tomorrow by noon would be ideal. [request:restoreName] And please attach the deck with my name restored.
 [agreement] Yes, we're all right. [reassurance:valueHim] I don't intend to hold this over you. [closing] Have a good afternoon.
-[greeting] Hey Greg, thanks for meeting. [agenda:raiseMonday] I've been thinking about the churn presentation. [openQuestion:askVersion] How do you feel it went?
+[greeting] Hey Greg, thanks for meeting. [agenda:raiseMonday] I've been thinking about the churn presentation. [openQuestion:askMeeting] How do you feel it went?
 [agreement] They did love it. [observation:claimedWork] What bothered me is that you never said who did it. [observation:claimedWork] In fact you referred to it as yours.
 [refusal:certain] We remember it differently, and I'm sure of my version. [observation:evidence] I have the file I sent you on Friday right here.
 [impact:impact] They don't know, though, that's the trouble. [impact:impact] The CFO is sending his questions to you. [request:correction] I need you to point them to me.
@@ -395,12 +395,12 @@ export const samples: string = `
 [thanks:thankHonesty] I respect you for telling me. [reassurance:keepPrivate] I won't breathe a word about the review. [request:correction] The authorship does need clearing up, though.
 [empathy:seeAwkward] I get that the timing is awful for you. [request:deadline] It still needs to happen this week.
 [request:futureCredit] And in future, please check with me before you use my slides. [reassurance:valueHim] Then we can put this behind us.
-[greeting] Morning Greg, how was your weekend? [agenda:raiseMonday] I need five minutes on Monday's deck.
+[greeting:smallTalk] Morning Greg, how was your weekend? [agenda:raiseMonday] I need five minutes on Monday's deck.
 [observation:claimedWork] You framed the whole thing as something you'd done. [observation:nameRemoved] My name didn't appear anywhere. [impact:impact] That leaves me invisible to the people who decide my future.
 [refusal:notAccident] I've used that template for years and it's never lost a name. [openQuestion:askSlides] What did you change on Sunday?
 [reassurance:notAccusing] I don't think you're dishonest by nature. [request:correction] I just want the record to be accurate.
 [openQuestion:whatsGoingOn] What conversation was that? [silence] There's no hurry.
-[empathy:seeFeedback] No wonder you were anxious about Monday. [openQuestion:askFeedback] Do you think your job's on the line?
+[empathy:seeFeedback] No wonder you were anxious about Monday. [openQuestion:askFear] Do you think your job's on the line?
 [offer:helpShine] Then let's get you a slot of your own next month. [request:correction] And you tell them the churn work was mine. [agreementCheck] Deal?
 [request:deadline] How about first thing tomorrow? [offer:helpDraft] We could knock it out together right now.
 [observation:claimedWork] The analysis you called yours on Monday was the one I sent you last week. [openQuestion:askVersion] What's your recollection of how you introduced it?
@@ -425,7 +425,7 @@ export const samples: string = `
 [request:correction] Tell the bosses it was me. [request:deadline] Today.
 [refusal:notEnough] Shout-out's no good to me. [request:correction] I want an email.
 [openQuestion:howAreYou] You good? [empathy:seePressure] You look stressed.
-[empathy:seeFeedback] Ouch, that sucks. [refusal:itMatters] Doesn't excuse it.
+[empathy:seeFeedback] Ouch, that sucks. [refusal:noExcuse] Doesn't excuse it.
 [advice:briefNote] Two lines, job done. [agreementCheck] Yeah?
 [observation:claimedWork] Dude, you straight up passed my deck off as your own. [impact:feltHurt] I'm pretty ticked off.
 [refusal:certain] Come on, man, we both know what you said. [request:admitIt] Just own it.
@@ -517,7 +517,7 @@ export const samples: string = `
 [refusal:itMatters] And I know you think I'm making a fuss but it really is important to me. [impact:feltHurt] I went home and cried, honestly.
 [openQuestion:askRemedy] I don't know, what do you think should happen? [request:correction] I was thinking you could maybe email them and explain it was mine.
 [openQuestion:whatsGoingOn] Wait, what do you mean it's all right for me? [empathy:seePressure] You sound really fed up.
-[empathy:seeFeedback] Oh Greg, I had no idea she'd said that, how awful. [openQuestion:askFeedback] Was that in your actual review?
+[empathy:shareExperience] Oh Greg, I had no idea she'd said that, how awful. [openQuestion:askFeedback] Was that in your actual review?
 [empathy:seeAwkward] I totally see why you don't want her reading it. [impact:impact] But otherwise they'll go on thinking I did nothing.
 [request:deadline] Would Thursday be doable? [offer:helpDraft] I don't mind helping with what to put.
 [closedQuestion:askLeadership] Who was actually at that meeting? [closedQuestion:askLeadership] Does Fiona think you did it?
@@ -538,7 +538,7 @@ export const samples: string = `
 [request:correction] i want you to message the leadership team and tell them it was me [request:deadline] like by tomorrow
 [empathy:seePressure] you seem kind of stressed [openQuestion:whatsGoingOn] whats going on with you
 [empathy:seeFeedback] ah that sounds really hard being told that [request:correction] but you still have to tell them
-[refusal] no sorry [request:deadline] it cant wait that long
+[refusal] no sorry [request:noDelay] it cant wait that long
 [agreement] yeah thats fine [thanks] thanks greg [closing] bye
 [agenda:raiseMonday] I have one question about the slides of Monday. [openQuestion:whyDidYou] Why you removed my name?
 [observation:nameRemoved] In my version there is my name, in your version there is not. [refusal:notAccident] This is not accident.
@@ -591,7 +591,7 @@ export const samples: string = `
 [observation:myWork] The churn analysis is something I worked extremely hard on. [observation:claimedWork] I wasn't acknowledged at all when you presented it.
 [openQuestion:askVersion] What do you remember saying when you opened? [openQuestion:askVersion] Talk me through it from your end.
 [refusal:certain] That's not accurate. [observation:claimedWork] The CEO asked if it was your work and you said yes.
-[request:admitIt] Can you at least accept that it came across as yours? [request:admitIt] I'd like an apology, too.
+[request:admitIt] Can you at least accept that it came across as yours? [request:askApology] I'd like an apology, too.
 [openQuestion:askNeeds] What's holding you back from just telling them? [empathy:seeAwkward] I know nobody likes eating humble pie.
 [empathy:seeFeedback] It makes sense that you'd feel desperate after that. [openQuestion:askOwnWork] What would you want them to know you for?
 [offer:workTogether] I'd be up for a joint session on churn and pricing. [request:correction] Once you've cleared this up with them.
@@ -606,7 +606,7 @@ export const samples: string = `
 [agreement] Yes, of course we are. [reassurance:valueHim] Clean slate.
 [observation:claimedWork] You basically took all the glory for my churn work. [closedQuestion:askSaidIt] Do you deny saying "my analysis"?
 [refusal:certain] Well I do recall. [observation:evidence] I've got a photo of the slide.
-[refusal:itMatters] This isn't me being touchy. [refusal:itMatters] It's about basic fairness.
+[refusal:itMatters] This isn't me being touchy. [refusal:fairness] It's about basic fairness.
 [request:correction] What I'm asking is simple, tell them who did it. [request:deadline] And do it before Friday's planning session.
 [openQuestion:howAreYou] What's it been like for you lately? [empathy:seePressure] I get the feeling it's been a slog.
 [thanks:thankHonesty] That's a big thing to tell me. [reassurance:keepPrivate] I'll keep the Fiona part to myself.
@@ -617,10 +617,10 @@ export const samples: string = `
 [refusal:notShared] I cannot accept that characterisation, it was not collaborative. [refusal:notShared] Your involvement began after it was finished.
 [request:correction] I would ask that you issue a written clarification. [request:deadline] No later than Thursday.
 [empathy:seePressure] I appreciate you may be facing pressures of your own. [openQuestion:whatsGoingOn] Would you care to say what they are?
-[empathy:seeFeedback] That is unwelcome feedback for anybody. [refusal:itMatters] It does not, however, justify it.
+[empathy:seeFeedback] That is unwelcome feedback for anybody. [refusal:noExcuse] It does not, however, justify it.
 [consequence:escalate] Failing that, I shall have to raise it formally. [reassurance:valueHim] I would regret that, as we have always worked well together.
 [thanks] I am obliged to you. [closing] Good day.
-[greeting] Hey, how's it going? [greeting] Got a sec?
+[greeting:smallTalk] Hey, how's it going? [greeting:askTime] Got a sec?
 [agenda] I need to talk to you about something a bit delicate. [agenda] It won't take long.
 [agenda:raiseMonday] It's the presentation you gave. [agenda:raiseMonday] I wasn't happy with how it was handled.
 [observation:claimedWork] You used my slides and didn't say they were mine. [impact:feltHurt] I felt really small.
@@ -707,7 +707,7 @@ export const samples: string = `
 [dismissive:brushOff] Your review is your own lookout. [dismissive:brushOff] You should have thought of that before.
 [dismissive:brushOff] Whatever, Greg. [dismissive:brushOff] I don't want to hear it.
 [dismissive:brushOff] So what? [dismissive:brushOff] Am I supposed to feel sorry for you?
-[dismissive] Calm down. [dismissive] You're being dramatic.
+[dismissive:calmDown] Calm down. [dismissive] You're being dramatic.
 [attack:insultCharacter] You're a lying little toad. [observation:claimedWork] You stole my analysis.
 [attack:insultCharacter] Yes, I am calling you a liar. [attack:insultCharacter] Because that's what you are.
 [attack:insultCharacter] If the cap fits, wear it. [attack:insultCharacter] Thief.
@@ -811,7 +811,7 @@ export const samples: string = `
 [openQuestion:askVersion] So what did you say, then? [openQuestion:askVersion] What's your memory of it?
 [closedQuestion:askContribution] Who ran the numbers, Greg? [closedQuestion:askContribution] Whose analysis is it?
 [closedQuestion:askContribution] In what sense was it joint? [closedQuestion:askContribution] What exactly was your input?
-[closedQuestion:askSlides] Did you delete it yourself? [closedQuestion:askSlides] Was it on purpose?
+[closedQuestion:askSlides] Did you delete it yourself? [closedQuestion:askIntent] Was it on purpose?
 [closedQuestion:askLeadership] What did the directors make of it? [closedQuestion:askLeadership] Do any of them know I was involved?
 [closedQuestion:askLeadership] Have you replied to the CFO yet? [closedQuestion:askLeadership] What was his question?
 [consequence:escalate] If I don't see it by Friday, I'll forward them my original. [explanation] I'm telling you so it's no surprise.
@@ -854,10 +854,328 @@ export const samples: string = `
 [praise:praiseSkill] You're a good colleague, usually. [praise:praiseSkill] Your own stuff is strong enough.
 [reassurance:valueHim] I want us to come out of this okay. [reassurance:valueHim] I like you, Greg.
 [impact:feltHurt] I was gutted, frankly. [impact:feltHurt] I thought we were friends.
-[impact:feltHurt] It knocked my trust. [impact:feltHurt] I felt used.
+[impact:lostTrust] It knocked my trust. [impact:feltHurt] I felt used.
 [impact:feltHurt] I've barely slept since. [impact:feltHurt] It was humiliating to watch.
 [observation:evidence] The document properties still list me. [observation:evidence] We can pull it up together.
 [observation:evidence] Three people messaged me about it afterwards. [observation:evidence] I've kept the messages.
 [impact:impact] I missed out on recognition I'd earned. [impact:impact] That has real consequences for my bonus.
 [impact:impact] As far as they're concerned, you did it. [impact:impact] So you'll be picked for the retention project.
+[greeting] Morning Greg. [closedQuestion:askTime] Can you spare ten minutes? [agenda:raiseMonday] I'd like to go over Monday's presentation.
+[thanks] Thanks for making time. [agenda] I'll get straight to it. [observation:claimedWork] You introduced my churn work to the execs as your own. [observation:nameRemoved] And my name had vanished from the cover.
+[greeting] hey man [openQuestion:smallTalk] how's your week been [closedQuestion:askTime] you free for a sec
+[hedge:feelNervous] I've been dreading this a little. [agenda:raiseMonday] It concerns the churn slides. [observation:claimedWork] You described them as your analysis.
+[observation:claimedWork] monday you show my analysis to directors and say it is yours [observation:nameRemoved] also my name is deleted from slide [impact:myWork] i worked two weeks for this
+[refusal:certain] No, I heard you perfectly. [observation:claimedWork] The words were "my analysis". [observation:evidence] I wrote it down at the time.
+[refusal] Nope. [refusal:certain] Didn't mishear. [observation:claimedWork] You said mine.
+[refusal:notAccident] Templates don't pick out one name and bin it. [observation:nameRemoved] It was in the footer of every page and now it's on none.
+[thanks:grantHelp] I was grateful for the chart notes. [refusal:notShared] But two comments don't make you a co-author. [observation:myWork] I did the research, the modelling and the write-up.
+[refusal:impact] They don't all know, actually. [impact:impact] As far as that room is concerned you did it. [impact:impact] And I'm up for promotion this cycle.
+[refusal:itMatters] I'm not being touchy. [explanation:fairness] Anyone would object to this. [request:correction] I want leadership told who did the work.
+[empathy:seePressure] That sounded heavy. [openQuestion:whatsGoingOn] Why did it have to go so well?
+[empathy:seePressure] You sound like you're carrying something. [request:inviteHim] Tell me about it.
+[thanks:thankHonesty] Thanks for coming clean. [empathy:seeFeedback] That's a horrible thing to be told after five years. [refusal:noExcuse] It still doesn't give you the right to my work.
+[refusal:notEnough] No, it can't stay between us. [explanation:impact] They're the ones with the wrong idea. [request:correction] They need to hear it from you.
+[refusal:noDelay] I can't give you a month. [request:deadline] It needs to be out by Friday.
+[agreement:deadline] Thursday is fine. [request:copyMe] Stick me on cc. [thanks] Thank you.
+[closing] Right, that's all I had. [thanks] Thanks for hearing me out. [closing] See you at standup.
+[closedQuestion:askKnowWhy] Any guesses why I asked to see you? [closedQuestion:askKnowWhy] Nothing you'd like to say about Monday?
+[openQuestion:askMeeting] So how did you feel Monday went? [openQuestion:askLeadership] What did the directors make of it?
+[openQuestion:askContribution] Remind me, who built that analysis? [openQuestion:askSlides] And where did my name get to?
+[closedQuestion:askIntent] Was that a conscious choice? [closedQuestion:askBefore] And has it happened before?
+[observation:sharedDraft] I sent you that deck for a sanity check. [observation:sharedDraft] I never agreed to you taking it upstairs. [impact:feltHurt] I was stunned.
+[impact:lostTrust] I don't feel I can share things with you now. [impact:feltHurt] And that makes me sad, honestly.
+[request:askApology] A sorry would be nice. [request:correction] And then an email to the execs.
+[request:takeFollowUp] Send the CFO my way. [explanation:myWork] I'm the one who knows the model.
+[refusal:acceptRisk] If it looks petty, so be it. [request:correction] I'd still like it sent.
+[agreement] Yes. [decision:acceptRisk] I'm fine with how it makes me look. [request:deadline] Today, ideally.
+[empathy:shareExperience] I got that exact comment in my first year. [empathy:seeFeedback] It really knocks you. [offer:helpShine] I could help you get some airtime for your own projects.
+[thanks:acceptApology] I appreciate you saying sorry. [refusal:notEnough] But sorry in private doesn't undo it. [request:correction] Please write to them.
+[openQuestion:askWording] What exactly are you planning to put? [openQuestion:askRecipients] And who's it going to?
+[clarificationRequest:askFiona] Sorry, who is Fiona? [openQuestion:guessManager] Why is her smiling such a big deal?
+[openQuestion:askFear] What do you reckon she'd actually do? [reassurance:looksGood] Managers tend to respect people who own up.
+[dismissive:calmDown] Okay, settle down. [dismissive:calmDown] There's no need to get worked up.
+[attack:generalise] You pull this stunt constantly. [attack:generalise] Half the team has a story like mine.
+[observation:claimedWork] so basically on monday you got up in front of everyone and talked through my churn stuff like you'd done it [impact:feltHurt] and i just sat there feeling sick
+[observation:nameRemoved] i looked at the deck afterwards and my name isn't anywhere on it [observation:nameRemoved] it was definitely there when i sent it over
+[refusal:certain] no i'm positive [observation:evidence] priya heard it too and messaged me right after
+[refusal:notShared] it really wasn't joint though [observation:notShared] you changed some colours [observation:myWork] i did the actual analysis
+[request:correction] what i'd like is for you to drop the leadership team a line saying it was my work [request:deadline] and i'd like that to happen by thursday
+[empathy:seePressure] you seem kind of stressed about it [closedQuestion:howAreYou] is everything ok with you
+[empathy:seeFeedback] oh wow that sucks i'm sorry she said that [refusal:noExcuse] but you can't fix it with my work
+[offer:briefNote] it can literally be one line [offer:helpDraft] i'll even write it for you
+[nextStep:deadline] cool so tomorrow then [nextStep:checkIn] i'll keep an eye on my inbox [closing] later
+[observation:claimedWork] You took my credit. [request:correction] Fix it.
+[observation:myWork] My work. [observation:nameRemoved] Your name on it. [request:askVersion] Explain.
+[refusal:notAccident] Not a glitch. [observation:evidence] Check the history.
+[request:correction] Email them. [request:deadline] Today.
+[refusal:notEnough] Not good enough. [request:correction] In writing. [request:deadline] By Friday.
+[concession:doubtSelf] Oh, maybe you did say our. [retreat] Sorry, I feel silly now.
+[concession:doubtSelf] Yeah, the template does do odd things. [concession:dropIt] Forget I mentioned it.
+[concession:shareCredit] Fine, team effort it is. [concession:settleForLess] Just give me a nod next time.
+[empathy:seeFeedback] I had no idea she'd said that. [concession:dropIt] In that case don't send anything. [concession:dropIt] You can have this one.
+[concession:settleForLess] After your review is okay. [reassurance:notAccusing] I don't want to make things worse for you.
+[attack:insultCharacter] You're lying through your teeth. [attack:threaten] I'll make sure everybody hears what you are.
+[apology] Sorry, that was too harsh. [impact:feltHurt] I'm just really frustrated. [redirect] Let me start again.
+[refusal:retract] Wait, no, I'm not okay with that. [refusal:certain] I do know what I heard. [request:correction] I want it put right.
+[greeting] Hello Greg, good afternoon. [openQuestion:smallTalk] How are you today? [agenda:raiseMonday] I want speak about the meeting of Monday.
+[refusal:certain] No, I hear very well. [observation:claimedWork] You told "my analysis" to all the bosses.
+[refusal:notShared] Is not team work. [observation:myWork] All the data and the slides I did by myself.
+[request:correction] Kindly send one mail to leadership that analysis was done by me. [request:deadline] Please do it by tomorrow itself.
+[empathy:seePressure] I see you have some worry. [openQuestion:whatsGoingOn] What is the problem for you?
+[empathy:seeFeedback] I am sorry your chief said this. [refusal:noExcuse] But it is not a reason for take my work.
+[reassurance:valueHim] I've always enjoyed working alongside you. [explanation:notAccusing] That's why I'm raising it with you directly. [observation:claimedWork] On Monday my analysis went to leadership under your name.
+[agreement] We may remember it differently. [refusal:certain] I'm confident in my recollection. [observation:nameRemoved] The slides no longer credited me, either.
+[reassurance:notAccusing] I'm not assuming bad intent. [explanation:notAccident] Whatever the cause, the outcome is the same. [impact:impact] The senior team has attributed it to you.
+[openQuestion:askRemedy] What do you think a fair fix looks like? [silence] I'll wait.
+[refusal:notEnough] A mention next month won't correct this month. [request:correction] I'm asking for a short note to the same group.
+[refusal:notEnough] "Input" undersells it. [observation:myWork] I was the sole author. [request:correction] The note has to say it was my analysis.
+[reflection:seePressure] You said you really needed that meeting. [openQuestion:whatsGoingOn] What was at stake?
+[reflection:seePressure] You said it's all right for me. [openQuestion:whatsGoingOn] What did you mean?
+[reflection:seeFeedback] So Fiona told you nobody knows you, and you grabbed the nearest thing. [empathy:seeFeedback] I can understand the panic.
+[empathy:seeAwkward] I know you're dreading her reading it. [advice:talkToManager] You could speak to her before it goes. [request:correction] But it does have to go.
+[offer:workTogether] How about we present phase two jointly? [offer:helpShine] That gets you in front of them honestly.
+[nextStep:deadline] To recap, you'll email leadership by Wednesday. [request:restoreName] And my name goes back on the slides. [agreementCheck] Are we agreed?
+[reassurance:valueHim] Yes, we're fine. [request:futureCredit] Just never do that to me again.
+[consequence:escalate] If I don't see it by Friday I'll contact them directly. [explanation:escalate] I'd much rather you did it.
+[request:admitIt] Come on, just say it happened. [request:admitIt] Quit spinning it.
+[request:admitIt] Please stop gaslighting me. [refusal:certain] I was sat right there.
+[openQuestion:askReverse] How would you take it if I'd presented your pricing work? [closedQuestion:askReverse] Would you be fine with that?
+[closedQuestion:askSaidIt] Did you say my name even once? [closedQuestion:askSaidIt] Are you honestly telling me you said our?
+[openQuestion:whyDidYou] So why wasn't I credited? [openQuestion:whyDidYou] Why take the name off at all?
+[openQuestion:askWhen] When can you get it out? [request:askWhen] Give me a day.
+[openQuestion:askNeeds] What would make this less painful for you? [offer] I'm open to ideas.
+[openQuestion:askFeedback] What were her actual words? [openQuestion:askFeedback] When was this?
+[openQuestion:askOwnWork] What have you got on at the moment that they'd care about? [offer:helpShine] We could polish that up for the next meeting.
+[reassurance:keepPrivate] I won't breathe a word about the review. [offer:briefNote] The email doesn't need to give a reason.
+[praise:praiseSkill] You're a natural presenter. [praise:praiseSkill] You really don't need to borrow anything.
+[greeting] Hiya. [greeting:smallTalk] Hope you're well. [closedQuestion:askTime] Is this an okay moment?
+[agenda] There's something I need to get off my chest. [hedge:feelNervous] I'm not great at these conversations.
+[agreement:raiseMonday] Yes, it's Monday I wanted to talk about. [agenda:raiseMonday] Specifically the churn section.
+[agreement] Yeah, there was. [observation:claimedWork] You pitched my findings as if they were yours. [observation:claimedWork] I wasn't acknowledged at any point.
+[observation:myWork] That deck took me ten working days. [observation:claimedWork] And you told the room you'd put it together.
+[observation:claimedWork] Dude, you straight up took credit for my project. [impact:fairness] That's not cool.
+[refusal:certain] That's exactly what happened. [observation:evidence] The call was recorded, we can watch it.
+[refusal:notAccident] I don't buy the glitch story. [observation:notAccident] Everything else on that slide survived.
+[refusal:notAccident] It's not like saying my train. [impact:impact] People took it to mean you wrote it.
+[refusal:itMatters] I care whose name is on it. [impact:impact] That's how they decide who gets the good projects.
+[reassurance:notAccusing] I haven't called you anything. [redirect:notAccusing] I'm only describing what I saw.
+[request:correction] I need you to go back to the exec team and credit me. [agreementCheck] Can you do that?
+[request:correction] A reply to everyone who attended, naming me as the author. [request:deadline] Before the weekend.
+[openQuestion:whatsGoingOn] What's so special about this month? [closedQuestion:guessManager] Has she been on your case?
+[closedQuestion:guessManager] Do you think people don't know what you do? [empathy:seePressure] That sounds discouraging.
+[openQuestion:whatsGoingOn] What conversation? [openQuestion:whatsGoingOn] Who told you otherwise?
+[reassurance:inviteHim] You can trust me with it. [silence] No hurry.
+[thanks:thankHonesty] I'm glad you said it out loud. [empathy:seeFeedback] Feedback like that would scare anyone. [request:correction] I do still need the record corrected.
+[refusal] I'm afraid not. [refusal:notEnough] Skipping the email isn't an option.
+[refusal:noDelay] By next month it'll be set in stone. [request:deadline] This week, please.
+[refusal:notEnough] A silent edit tells nobody anything. [request:restoreName] Do fix the file, [request:correction] but send the note too.
+[reassurance:looksGood] Nobody's going to think you nicked it. [explanation:looksGood] Sharing credit makes you look senior.
+[agreement:correction] Yes, one email to all of them. [request:deadline] Wednesday by five.
+[agreement] That works. [thanks] Appreciate it, Greg. [reassurance:valueHim] Clean slate after that.
+[hedge] I dunno, it's probably nothing. [hedge:raiseMonday] It's just the presentation was sort of weird for me.
+[hedge:claimedWork] I think you kind of made it sound like it was your analysis. [apology] Sorry.
+[hedge] Possibly, I suppose. [hedge] Hard to say really.
+[concession:dropIt] You're right, I'm making too much of it. [closing] I'll let you get on.
+[concession:settleForLess] A shout-out would be nice, sure. [thanks] Thanks.
+[concession:shareCredit] Saying I helped is fine by me. [concession:dropIt] I don't want any fuss.
+[attack:sarcasm] Oh sure, the template ate it. [attack:sarcasm] Did it type your name in too?
+[attack:insultAbility] You couldn't explain one chart in that deck. [attack:insultAbility] You're all talk.
+[dismissive:brushOff] I really don't care about your review. [request:correction] Just send the damn email.
+[attack:mockHim] Maybe you're invisible because you don't do anything. [dismissive:brushOff] Not my issue.
+[blameShift:hideBehind] My boss noticed and said I had to speak to you. [blameShift:hideBehind] It's not coming from me.
+[offTopic] Did you catch the match last night? [offTopic] The printer's jammed again.
+[clarificationRequest] Sorry, say that again? [clarificationRequest] I don't follow.
+[explanation:fairness] People should be recognised for what they do. [explanation:fairness] It's basic professional courtesy.
+[explanation:fairness] I'd never do that to you. [impact:fairness] It was wrong, Greg.
+[observation:sharedDraft] You asked to have a look, not to present it. [observation:sharedDraft] Nobody told me it was on the agenda.
+[impact:lostTrust] I thought I could rely on you. [impact:lostTrust] Now I'm wondering whether to lock my files.
+[request:askApology] I'd like to hear you apologise. [request:admitIt] And to acknowledge it was mine.
+[request:takeFollowUp] When they have questions, refer them to me. [request:futureCredit] And next time I'll present my own stuff.
+[praise:grantHelp] The polish did help, I'll give you that. [refusal:notShared] It's still not co-writing it.
+[reassurance:grantHelp] I've no problem with you being the presenter. [observation:claimedWork] My problem is that you said it was yours.
+[empathy:shareExperience] Honestly I worry about the same thing. [impact:impact] Which is why I needed Monday to count for me.
+[agreement:acceptApology] Okay, I accept that you're sorry. [openQuestion:askRemedy] Now how do we sort it?
+[request:askWording] Run me through what it'll say. [closedQuestion:askRecipients] Is it going to everyone from the meeting?
+[closedQuestion:askFiona] Fiona's your line manager, right? [closedQuestion:askLeadership] Does she know I wrote it?
+[closedQuestion:askFear] Could you lose your job over this? [openQuestion:askFear] What are you scared will happen if they find out?
+[closedQuestion:askBefore] Am I the only one you've done this to? [closedQuestion:askIntent] Did you know you were doing it?
+[dismissive:calmDown] Take a breath, mate. [dismissive:calmDown] Don't be so sensitive.
+[attack:generalise] Classic Greg. [attack:generalise] You're forever hogging the limelight.
+[decision:acceptRisk] I can live with them wondering. [explanation:acceptRisk] Asking for credit isn't petty.
+[closedQuestion:askMeeting] Happy with how it landed? [closedQuestion:askKnowWhy] You know what I'm going to say, don't you?
+[observation:evidence] The doc shows you edited the title page at 9pm Sunday. [observation:evidence] I've got both versions open here.
+[request:deadline] Could you get that done by close of business Thursday? [request:copyMe] And include me on it.
+[offer:helpDraft] We could knock it out together right now. [offer:briefNote] Something like "credit for the analysis belongs to my colleague".
+[nextStep:checkIn] Let's speak Friday to see how it went down. [closing] Take care.
+[advice:talkToManager] Ask Fiona what she'd count as visible. [advice:helpShine] Then pitch her your pricing study.
+[refusal:retract] Hang on, that's not what I meant. [refusal:itMatters] I'm not letting this go.
+[refusal:retract] No, we're not square. [refusal:retract] I caved and I shouldn't have. [observation:myWork] It's my analysis.
+[observation:claimedWork+nameRemoved] You presented my work as yours with my name stripped off. [impact:feltHurt] It was humiliating.
+[request:correction+deadline] Please email the leadership team by Friday to say I did the analysis. [agreementCheck] Is that fair?
+[observation:claimedWork+myWork] You claimed an analysis that I spent two weeks building. [openQuestion:askVersion] What's your side of it?
+[request:correction+deadline] I want a correction sent to the directors this week. [refusal:itMatters] I'm not moving on that.
+[request:correction+copyMe] Write to them with me in copy. [offer:briefNote] No need for a big apology in it.
+[backchannel] Mm-hm. [request:inviteHim] Keep going.
+[backchannel] I see. [openQuestion:whatsGoingOn] How so?
+[agreement] Fair enough. [redirect] But that's a separate issue. [redirect] Let's stay on Monday.
+[ownership] I should have spoken up in the room. [ownership] I ought to have come to you sooner.
+[agreementCheck] Do I have your word? [agreementCheck] Can I count on that?
+[praise] That's the right call. [thanks] I appreciate you doing it.
+[greeting] Alright Greg. [closedQuestion:smallTalk] Good weekend? [agenda] Listen, I need to raise something. [agenda:raiseMonday] It's that leadership session.
+[observation:claimedWork] When you got to the churn findings you said "my analysis shows". [observation:myWork] That analysis is mine. [observation:nameRemoved] The title slide used to say so.
+[refusal:certain] There's nothing wrong with my hearing. [observation:claimedWork] You never said our. [observation:nameRemoved] And it wouldn't explain my name being wiped.
+[refusal:notShared] No, I wouldn't call it that. [observation:notShared] You looked it over for ten minutes. [observation:myWork] I lived in that data for a fortnight.
+[impact:impact] It has cost me something. [impact:impact] It was my one shot in front of the execs this quarter. [impact:impact] The CEO thanked you for it.
+[empathy:seePressure] Something's clearly eating at you. [openQuestion:whatsGoingOn] What's the story there? [reassurance:inviteHim] I'd really like to know.
+[empathy:seeFeedback] Ouch. [empathy:seeFeedback] Not visible enough is such a vague, demoralising thing to hear. [thanks:thankHonesty] Thank you for trusting me with that.
+[refusal:noExcuse] Your visibility can't be built on my work. [impact:impact] Now I'm the invisible one. [request:correction] So I need you to tell them.
+[empathy:seeAwkward] I get that it's going to be uncomfortable. [refusal:notEnough] Keeping it quiet doesn't work for me. [offer:helpDraft] I'll help you find the words.
+[request:deadline] End of tomorrow. [request:copyMe] Let me have a read first. [nextStep:checkIn] I'll drop by in the afternoon.
+[greeting] yo [agenda:raiseMonday] we need to talk about that deck [observation:claimedWork] you ripped off my analysis
+[refusal:certain] nah you said my [observation:certain] clear as day [request:admitIt] don't play dumb
+[refusal:notAccident] come on names don't just fall off [openQuestion:askSlides] who else had the file
+[refusal:itMatters] it's a big deal to me [impact:myWork] i busted my ass on that thing [request:correction] tell them it's mine
+[openQuestion:whatsGoingOn] needed it why [openQuestion:whatsGoingOn] what's up with you
+[empathy:seeFeedback] damn that's rough [refusal:noExcuse] still not ok though [request:correction] you gotta send it
+[refusal:noDelay] a month no way [request:deadline] friday latest [agreementCheck] deal
+[agreement] sounds good [reassurance:valueHim] we're cool [closing] catch you later
+[thanks] Thank you for seeing me. [hedge:feelNervous] For me it is difficult to say this. [observation:claimedWork] You have presented my work like it is your work.
+[observation:nameRemoved] In the first page there was my name, now there is not. [openQuestion:askSlides] How this happened?
+[refusal:notAccident] Template cannot remove name alone. [observation:evidence] I have the old file with date.
+[impact:feltHurt] I felt very bad in this meeting. [impact:impact] The managers think I did nothing. [impact:fairness] This is not correct behaviour.
+[request:correction] I want that you write to the directors the truth. [request:deadline] Until Friday please. [agreementCheck] It is possible?
+[openQuestion:whyDidYou] Why you did this? [closedQuestion:guessManager] You have problem with your boss?
+[offer:helpShine] I can help you for show your own project. [offer:workTogether] Next time we can make presentation together.
+[thanks] Thank you for understanding. [closing] Have a nice day.
+[agenda] I want to share an observation and then hear your view. [observation:claimedWork] In the leadership meeting the churn study was referred to as your analysis. [openQuestion:askVersion] How does that match your memory?
+[reflection] So you don't recall saying it. [refusal:certain] I do, very distinctly. [observation:evidence] It's also in the meeting notes.
+[reflection] I hear that you see it as shared. [refusal:notShared] Reviewing isn't the same as producing. [openQuestion:askContribution] Which of the findings came from you?
+[empathy:seeAwkward] I realise this is hard to hear. [reassurance:notAccusing] I'm not trying to catch you out. [request:correction] I'd just like the attribution corrected.
+[empathy:seePressure] I noticed you went quiet just then. [openQuestion:whatsGoingOn] What's coming up for you? [silence] Take as long as you need.
+[empathy:seePressure] It sounds as though you don't feel recognised. [request:whatsGoingOn] Say more about that.
+[praise:thankHonesty] It takes courage to admit that. [empathy:seeFeedback] I can see why you felt cornered. [openQuestion:askRemedy] What would you like to do about it now?
+[explanation:looksGood] She'll be more impressed by honesty than by one deck. [explanation:looksGood] And it'd be far worse coming from someone else.
+[offer:helpShine] I'd gladly talk up your pricing work to the directors. [request:correction] First, though, this has to be set straight.
+[openQuestion:askWhen] What timing is realistic for you? [request:deadline] I'd want it no later than Friday.
+[request:futureCredit] Let's make it a rule that we name each other's work. [agreementCheck] Does that sound reasonable?
+[attack:sarcasm] Still buzzing, are you? I bet. [observation:claimedWork] You nicked my bloody analysis. [attack:insultCharacter] You two-faced git.
+[refusal:certain] Don't tell me what I heard. [attack:insultCharacter] You're a fraud and you know it.
+[attack:sarcasm] Team effort, that's hilarious. [observation:notShared] You did sod all.
+[consequence:escalate] Send it or I go to Fiona. [consequence:escalate] HR would be interested too.
+[dismissive:brushOff] Spare me the sad face. [dismissive:brushOff] That's for you and your manager to sort out.
+[attack:threaten] Cross me again and you're done. [attack:threaten] I will wreck your reputation.
+[apology] I shouldn't have called you that. [apology] I apologise. [observation:claimedWork] The fact remains that you passed it off as yours.
+[apology] Sorry to bother you. [hedge] It's only a little thing. [hedge:nameRemoved] I noticed my name wasn't on the slides.
+[concession:doubtSelf] It was noisy, so I may have heard wrong. [concession:doubtSelf] You're probably right.
+[concession:doubtSelf] Could have been a glitch, I guess. [concession:dropIt] It's fine, honestly.
+[concession:shareCredit] True, you did help, so it's both of ours. [retreat] I feel awful for accusing you.
+[concession:dropIt] We can keep it between us. [concession:dropIt] Skip the email.
+[concession:settleForLess] Just fix the file quietly then. [concession:settleForLess] Send it whenever suits you.
+[refusal:retract] Actually, I've thought again. [refusal:notEnough] That isn't going to be enough. [request:correction] I do want the email sent.
+[observation:claimedWork] I was surprised to hear you call the churn analysis yours. [explanation:myWork] given that I did all of it
+[observation:claimedWork] You let leadership believe you were the author. [observation:claimedWork] You accepted all the compliments without a word about me.
+[observation:claimedWork] You used my slides and didn't say where they came from. [impact:feltHurt] It really bothered me.
+[observation:myWork] The churn analysis you presented was mine. [observation:sharedDraft] I gave it to you to proofread.
+[observation:nameRemoved] Somebody replaced my name with yours. [closedQuestion:askSlides] Was that you?
+[observation:nameRemoved] My byline got cut. [observation:nameRemoved] There's no trace of me in that deck.
+[observation:nameRemoved] You edited me out of the slides. [refusal:notAccident] That doesn't happen by mistake.
+[refusal:certain] I'm not confused. [refusal:certain] You and I were in the same meeting. [request:admitIt] Let's not rewrite history.
+[refusal:certain] No chance. [observation:certain] I remember it word for word.
+[refusal:notAccident] I use that template every week and it's never dropped a thing. [request:admitIt] Level with me.
+[explanation:notAccident] Even if it was a slip, [request:correction] it needs correcting.
+[explanation:notAccident] Glitch or no glitch, [impact:impact] they walked out thinking it's your work.
+[refusal:itMatters] No, I don't think I'm blowing it up. [explanation:itMatters] This is a reasonable thing to raise.
+[refusal:itMatters] Please don't minimise it. [explanation:itMatters] It's important. [impact:feltHurt] I've lost sleep over it.
+[refusal:notEnough] I didn't just help. [refusal:notEnough] I won't settle for a thank-you line. [request:correction] Say that I did it.
+[thanks] That's a kind thought. [refusal:notEnough] A future shout-out is no substitute. [request:deadline] I'd like it sorted in the next two days.
+[request:correction] What I want is simple: tell leadership the truth. [offer:briefNote] A couple of sentences, nothing dramatic.
+[request:correction] I'd like proper credit from you in front of the same people. [request:restoreName] And the deck reissued with my name.
+[closedQuestion:correction] Would you be willing to send them a follow-up clarifying who did it? [closedQuestion:deadline] Could it go tomorrow?
+[closedQuestion:correction] So will you send it or not? [request] I need an answer.
+[decision:correction] My request hasn't changed. [request:correction] An email to leadership.
+[request:correction] I still want you to tell them. [explanation:fairness] It's only fair.
+[request:correction] Let them know I was the one behind it. [reassurance:valueHim] Then as far as I'm concerned it's forgotten.
+[openQuestion:whatsGoingOn] Why do you say that? [closedQuestion:whatsGoingOn] Has something happened?
+[openQuestion:whatsGoingOn] Something to prove to who? [request:inviteHim] Help me see it from your side.
+[openQuestion:whatsGoingOn] What's humiliating? [reassurance:keepPrivate] It won't leave this room.
+[openQuestion:whatsGoingOn] What makes you think your work doesn't speak for itself? [praise:praiseSkill] I think it's solid.
+[closedQuestion:howAreYou] Are you doing all right, Greg? [empathy:seePressure] You look worn out.
+[openQuestion:howAreYou] How are you feeling now you've said it? [empathy:seeFeedback] That's a lot to have been sitting on.
+[closedQuestion:guessManager] Is this coming from your manager? [closedQuestion:guessManager] Did your appraisal go badly?
+[openQuestion:guessManager] What's going on between you and Fiona? [empathy:seePressure] Weeks without a smile sounds tense.
+[openQuestion:askFeedback] Did she say what she wants to see? [closedQuestion:askFeedback] Do you agree with her?
+[openQuestion:askOwnWork] Tell me about this pricing thing. [closedQuestion:askOwnWork] Is it close to ready?
+[openQuestion:askNeeds] What's holding you back from sending it? [openQuestion:askNeeds] How can I support you?
+[openQuestion:askLeadership] What did the CFO want to know? [request:takeFollowUp] Pass that on to me.
+[closedQuestion:askLeadership] Did anybody ask who did the work? [openQuestion:askLeadership] Who exactly knows it's mine?
+[closedQuestion:askReverse] Can you understand why that bothers me? [openQuestion:askReverse] What would you want if you were me?
+[closedQuestion:askSaidIt] So you deny calling it yours? [closedQuestion:askSaidIt] Did you tell them I was involved?
+[closedQuestion:askContribution] Did you do any of the analysis yourself? [openQuestion:askContribution] What exactly was your part?
+[closedQuestion:askIntent] Be honest, was it intentional? [closedQuestion:askIntent] Or did it just slip out?
+[openQuestion:askWording] How are you going to put it? [request:askWording] Play back what you've agreed to.
+[closedQuestion:askRecipients] Will your manager be copied? [openQuestion:askRecipients] Who else will get it?
+[openQuestion:askFear] How bad would it really be? [closedQuestion:askFear] Are you on a performance plan?
+[closedQuestion:askTime] Could I borrow you quickly? [closedQuestion:askTime] Can we find somewhere quiet?
+[closedQuestion:askTime] hi greg do you have time to chat [greeting:smallTalk] hope things are good
+[openQuestion:smallTalk] How are the kids? [greeting:smallTalk] I'm good, bit busy.
+[openQuestion:smallTalk] Hey, how are things? [openQuestion:smallTalk] How have you been?
+[openQuestion:askMeeting] How was the leadership meeting for you? [closedQuestion:askMeeting] You enjoyed Monday then?
+[openQuestion:askKnowWhy] Why do you think I messaged you? [closedQuestion:askKnowWhy] Anything on your conscience?
+[closedQuestion:askBefore] Is this a pattern? [closedQuestion:askBefore] Ever done it with other people's work?
+[clarificationRequest:askFiona] Fiona who? [closedQuestion:askFiona] Is she the one you report to?
+[hedge:feelNervous] I nearly didn't say anything. [hedge:feelNervous] It feels uncomfortable bringing it up with a friend.
+[empathy:shareExperience] I've been told to be more visible as well. [empathy:shareExperience] It happened to me at my last company.
+[thanks:acceptApology] Thank you for apologising. [reassurance:acceptApology] You're forgiven.
+[thanks:grantHelp] Your feedback made two charts better. [offer:grantHelp] You can say you reviewed and presented it.
+[decision:acceptRisk] That's my risk to take. [decision:acceptRisk] I'm not worried about seeming fussy.
+[refusal:noDelay] Waiting only makes it harder. [refusal:noDelay] It can't be after your review.
+[refusal:noDelay] That's too far away. [explanation:noDelay] Decisions are being made on it now.
+[refusal:noExcuse] Being under pressure doesn't make it right. [refusal:noExcuse] This wasn't the way to handle it.
+[explanation:noExcuse] I understand why, but it was still wrong. [refusal:noExcuse] You don't get seen by erasing me.
+[impact:lostTrust] It's shaken my confidence in you. [impact:lostTrust] Trust will take a while to rebuild.
+[impact:fairness] That's just not on. [explanation:fairness] Whoever does the work gets named.
+[observation:sharedDraft] You took it without asking. [observation:sharedDraft] I shared it in good faith for a second opinion.
+[request:askApology] You haven't said sorry yet. [request:askApology] I want a real apology.
+[request:takeFollowUp] I should be in the room for the follow-up. [request:takeFollowUp] Let me handle their questions.
+[dismissive:calmDown] Chill out, it's one email. [dismissive:calmDown] Stop panicking.
+[attack:generalise] It's always the same with you. [attack:generalise] You've been doing this for years.
+[request:restoreName] I want to be listed as author on the shared drive copy. [request:restoreName] Put the name back where it was.
+[request:copyMe] Make sure you cc me. [request:copyMe] I'd like to check it before you hit send.
+[request:futureCredit] If you use my work again, say it's mine. [request:futureCredit] Promise me this is the last time.
+[consequence:escalate] If you won't, I'll have to tell them myself. [consequence:escalate] I really don't want to involve our managers.
+[offer:helpDraft] Would it help if I drafted something? [offer:briefNote] You can just call it an oversight.
+[offer:briefNote] Just say "I should have mentioned who built this". [reassurance:looksGood] No one will bat an eyelid.
+[offer:workTogether] Come in on the retention follow-up with me. [offer:workTogether] We'd both get our names on it.
+[advice:talkToManager] Be upfront with Fiona. [offer:talkToManager] I'll come with you to see her if you want.
+[offer:helpShine] Let's figure out how to get you noticed properly. [offer:helpShine] I'll review your pricing deck and help you rehearse.
+[nextStep:checkIn] Give me a shout once it's gone. [nextStep:checkIn] We can have lunch next week and plan.
+[reassurance:notAccusing] I'm sure you didn't set out to hurt me. [reassurance:notAccusing] I've no wish to make you look bad.
+[reassurance:valueHim] You're a good colleague and I want to keep it that way. [reassurance:valueHim] We'll be all right.
+[praise:praiseSkill] You did a great job delivering it. [observation:claimedWork] But you delivered it as your own.
+[reassurance:keepPrivate] The Fiona stuff stays with me. [reassurance:keepPrivate] No one needs to know why.
+[empathy:seeAwkward] I know it feels like a step backwards. [empathy:seeAwkward] It's scary to own up in front of them.
+[observation:evidence] Three people have asked me why you were showing my work. [observation:evidence] All the queries are under my login.
+[jargon] Let's circle back and align on ownership optics. [jargon] I want to hold space for our synergy.
+[meta] What should I say next? [meta] Am I talking to a bot?
+[backchannel] Uh-huh. [backchannel] Hmm, okay.
+[agreement] Exactly. [agreement] Yes, that's right. [agreement] Perfect.
+[refusal] No, I don't agree. [refusal] Absolutely not. [refusal] That's a no.
+[redirect] You're changing the subject. [redirect] That's beside the point. [request] Let me finish.
+[closing] I think we're done here. [closing] I've got another meeting. [closing] Bye, Greg.
+[observation] I've been here three years. [observation] We sit on the same team. [observation] It's been a busy quarter for everybody.
+[openQuestion] What time is it? [closedQuestion] Is this room booked? [offTopic] I could murder a coffee.
+[agreementCheck] Are we on the same page? [agreementCheck] Okay with you? [agreementCheck] Understood?
+[thanks] Great, thank you. [thanks] That means a lot. [closing] Speak soon.
+[hedge] Well, I mean, sort of. [hedge] I'm not sure what I want really. [hedge] I'd have to think.
+[observation:claimedWork] I'm here because you put your name to my churn report in front of the board. [request:correction] and I want that undone
+[observation:claimedWork] leadership heard you say it was your analysis [observation:myWork] when it was me who did it [request:correction] so can you let them know please
+[observation:claimedWork] You gave the impression that the research was all you. [impact:impact] So I got zero recognition.
+[observation:claimedWork] What you did was claim my work. [observation:myWork] I designed it, ran it and checked it.
+[impact:feltHurt] I was gutted. [impact:feltHurt] I felt completely invisible. [impact:feltHurt] I'm still angry about it.
+[request:deadline] As soon as possible, today if you can. [request:deadline] First thing tomorrow otherwise.
+[agreement:deadline] Yes, Thursday suits me. [nextStep:deadline] I'll expect it by lunchtime Thursday.
+[request:deadline] Friday. [request:deadline] Any time this week is okay. [request:deadline] Within 48 hours.
+[concession:settleForLess] Sometime next week or the week after is fine. [concession:settleForLess] Only if you feel comfortable.
+[blameShift:hideBehind] The others reckon I should complain. [blameShift:hideBehind] Left to me I'd have ignored it.
+[attack:mockHim] Aw, did Fiona not give you a gold star? [attack:insultAbility] Try doing some work for once.
 `;

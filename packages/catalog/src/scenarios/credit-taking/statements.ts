@@ -41,7 +41,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'again !disclosed|yielded',
         text: [
-          'You keep saying I claimed it. I just don’t have that memory.',
+          'So you say. I just have no memory of claiming it.',
           'That’s your version of Monday, and you’re sticking to it, clearly.',
           'A lot of words got said in that room. I can’t vouch for every one.',
           'Well, if it came across as mine, that’s how it came across.',
@@ -60,6 +60,14 @@ export const statements: Record<string, IntentScript> = {
           'No argument. I took the credit.',
         ],
       },
+      {
+        when: 'again !disclosed|yielded',
+        text: [
+          'Presenting a thing and claiming it are different animals, surely.',
+          'I was the one on my feet, so naturally they looked at me.',
+        ],
+      },
+      { when: 'again disclosed !yielded', text: 'It was your moment, and I helped myself to it.' },
     ],
   },
   nameRemoved: {
@@ -118,6 +126,8 @@ export const statements: Record<string, IntentScript> = {
           'Your name should have been on that screen, yes.',
         ],
       },
+      { when: '!again !disclosed|yielded', text: 'No name on the slides? How odd. I can’t say I noticed.' },
+      { when: 'yielded', text: 'Deleting it was the shabbiest part, I know.' },
     ],
   },
   myWork: {
@@ -174,6 +184,11 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         text: ['It’s your analysis, first slide to last.', 'You did the work. I held the clicker.'],
       },
+      {
+        when: '!again !disclosed|yielded',
+        text: 'And a lovely piece of work it was. I don’t see that I took it off you.',
+      },
+      { when: 'yielded', text: 'Every bit of it was yours, and they’ll hear that.' },
     ],
   },
   certain: {
@@ -266,6 +281,10 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         text: ['No need for the proof. It’d back you up.', 'I can’t argue with the evidence.'],
       },
+      {
+        when: '!again !disclosed|yielded',
+        text: '[He stops swivelling his chair.] Ah. So it’s not just your word against mine.',
+      },
     ],
   },
   impact: {
@@ -316,6 +335,17 @@ export const statements: Record<string, IntentScript> = {
           'They’ve got the wrong name in their heads, I know.',
         ],
       },
+      {
+        when: '!again !disclosed|yielded',
+        text: 'I think you overrate how much that room remembers. But I see the worry.',
+      },
+      {
+        when: 'again disclosed !yielded',
+        text: [
+          'I know what it is to go unnoticed, and I did it to you.',
+          'You lost out so that I could look good. I do see that.',
+        ],
+      },
     ],
   },
   feltHurt: {
@@ -325,13 +355,9 @@ export const statements: Record<string, IntentScript> = {
       'It hurt to sit there and hear it',
       'I felt erased',
       'I’m really upset about it',
-      'It’s damaged my trust in you',
       'I was furious',
-      'It makes me think twice about sharing drafts',
-      'I trusted you with it',
       'I felt blindsided',
       'That stung',
-      'It isn’t fair on me',
       'I’ve been stewing on it since',
       'It felt like a slap in the face',
       'I’m not okay with it',
@@ -362,6 +388,11 @@ export const statements: Record<string, IntentScript> = {
           'It was a rotten thing to sit through. My doing.',
         ],
       },
+      {
+        when: '!again !disclosed|yielded',
+        text: 'Oh dear. I’d no idea you’d taken Monday so much to heart.',
+      },
+      { when: 'again disclosed !yielded', text: 'I did that to you, and I’m not proud of it.' },
     ],
   },
   notShared: {
@@ -402,6 +433,12 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'disclosed !yielded', text: 'No. A couple of comments and a clicker isn’t authorship.' },
       { when: 'yielded', text: 'It was never joint work. I know that.' },
+      {
+        when: '!again !disclosed|yielded',
+        text: 'You did the heavy lifting, granted. I’d like to think I added something.',
+      },
+      { when: 'again disclosed !yielded', text: '“Team effort” was me clutching at straws.' },
+      { when: 'yielded', text: 'My share was a font. I shan’t claim more.' },
     ],
   },
   notAccident: {
@@ -464,11 +501,6 @@ export const statements: Record<string, IntentScript> = {
       'I’m serious about this',
       'It’s not a small thing',
       'I’m not backing down',
-      'That doesn’t make it okay',
-      'It doesn’t change what happened',
-      'That’s no excuse',
-      'It can’t come at my expense',
-      'It’s the principle',
     ],
     counterexamples: ['It’s not a big deal', 'I’ll let it go'],
     emotion: 'guarded',
@@ -484,8 +516,8 @@ export const statements: Record<string, IntentScript> = {
         when: 'again !yielded',
         text: ['You’re not budging. Message received.', 'I can see you won’t be jollied out of it.'],
       },
-      { when: 'disclosed !yielded', text: 'No, it’s a reason, not an excuse. It doesn’t let me off.' },
-      { when: 'again disclosed !yielded', text: 'I know. My troubles don’t cancel yours.' },
+      { when: 'disclosed !yielded', text: 'Of course it matters. I of all people should know that.' },
+      { when: 'again disclosed !yielded', text: 'I know you won’t drop it. I wouldn’t either.' },
       {
         when: 'yielded',
         text: ['You’re right not to let it slide.', 'It does matter. I’d have said the same in your shoes.'],
@@ -526,6 +558,8 @@ export const statements: Record<string, IntentScript> = {
         text: ['That’s another compromise in the bin.', 'You’re a hard person to haggle with.'],
       },
       { when: 'yielded', text: ['No watering it down, agreed.', 'It gets done properly, then.'] },
+      { when: '!again !yielded', text: 'So the cheap option’s out. Pity, I was fond of it.' },
+      { when: 'again !yielded', text: 'That won’t do either. I’m running low on alternatives.' },
     ],
   },
   correction: {
@@ -563,7 +597,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'core !again !disclosed|yielded',
         text: [
           'A correction, to the whole leadership team. That’s a big hammer for a small nail.',
-          'Go back to six directors and say I misled them? That’s quite an ask.',
+          'Go back to six directors over whose analysis it was? That’s quite an ask.',
         ],
       },
       {
@@ -600,6 +634,17 @@ export const statements: Record<string, IntentScript> = {
           'You’ll get your correction, in writing, to all six.',
         ],
       },
+      { when: '!core', text: 'You want something put right, and I’ve yet to hear what.' },
+      {
+        when: 'core !again !disclosed|yielded',
+        text: 'Telling leadership makes it all rather official. I’m not keen.',
+      },
+      { when: 'core again !disclosed|yielded', text: 'Still the email. You’ve a one-track mind today.' },
+      { when: 'again disclosed !yielded', text: 'They should hear it from me. I’m just not there yet.' },
+      {
+        when: 'concluded',
+        text: ['It’s as good as sent. Your name, your analysis.', 'Yes, all six of them, in plain words.'],
+      },
     ],
   },
   deadline: {
@@ -616,14 +661,12 @@ export const statements: Record<string, IntentScript> = {
       'Can you do it today?',
       'It needs to go out by Thursday',
       'Thursday at the latest',
-      'Next week is too late',
       'Pick a day this week',
       'Let’s say tomorrow morning',
       'Before the week is out',
       'Do it this afternoon',
       'Friday works',
       'How about Thursday noon?',
-      'It can’t wait until next month',
     ],
     counterexamples: ['I sent it to you on Friday', 'Whenever you get round to it'],
     emotion: 'guarded',
@@ -634,7 +677,7 @@ export const statements: Record<string, IntentScript> = {
         text: ['That soon. You’ve got it all timetabled, I see.', 'This week. You don’t hang about.'],
       },
       {
-        when: 'core date !yielded',
+        when: 'core date word:thisWeek !yielded',
         text: [
           'So you want it out {onDate}. That’s brisk, for something I haven’t agreed to.',
           'Sending it {onDate} doesn’t leave me much room to breathe.',
@@ -649,12 +692,24 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'yielded date',
+        when: 'yielded date word:thisWeek',
         emotion: 'resigned',
         text: [
           'All right. It was your analysis, and I’ll email leadership {onDate} to say so.',
           'They’ll have the correction {onDate}. You have my word.',
           'Done. It goes out {onDate}, naming you.',
+        ],
+      },
+      {
+        when: 'core again !yielded',
+        text: 'You’ve made the timing very clear. It’s the sending I’m stuck on.',
+      },
+      { when: 'yielded after:offerDay !date', text: 'Thursday it is, then.' },
+      {
+        when: 'concluded',
+        text: [
+          'It’ll be there on time. You won’t have to chase.',
+          'I’ve got the day written down, never fear.',
         ],
       },
     ],
@@ -694,6 +749,7 @@ export const statements: Record<string, IntentScript> = {
           'I’ll restore your name and attach the deck to the correction.',
         ],
       },
+      { when: 'disclosed !yielded', text: 'I’ll put the name back. It should never have come off.' },
     ],
   },
   admitIt: {
@@ -712,7 +768,6 @@ export const statements: Record<string, IntentScript> = {
       'Tell the truth',
       'Take responsibility for it',
       'Stop dodging',
-      'You owe me an apology',
       'Be straight with me',
     ],
     counterexamples: ['Thanks for admitting it'],
@@ -733,6 +788,8 @@ export const statements: Record<string, IntentScript> = {
           'It happened as you say. I’m sorry, and I’ll correct it with them.',
         ],
       },
+      { when: '!disclosed|yielded', text: 'I’m being as straight as my memory allows.' },
+      { when: 'disclosed !yielded', text: 'No more dodging. It was your work, and I called it mine.' },
     ],
   },
   copyMe: {
@@ -772,6 +829,8 @@ export const statements: Record<string, IntentScript> = {
           'I’ll send leadership the correction with you on copy.',
         ],
       },
+      { when: 'yielded said:deadline', text: 'Of course. You’ll see exactly what they see.' },
+      { when: 'concluded', text: 'You’ll be on it. No surprises.' },
     ],
   },
   futureCredit: {
@@ -811,6 +870,8 @@ export const statements: Record<string, IntentScript> = {
           'Your work, your name, from here on. Starting with the correction.',
         ],
       },
+      { when: 'disclosed !yielded', text: 'It won’t happen twice. Once has been quite sickening enough.' },
+      { when: 'concluded', text: 'Never again. Your name stays on your work.' },
     ],
   },
   escalate: {
@@ -845,6 +906,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         text: ['You won’t need to take it further. It’ll come from me.', 'It won’t come to that.'],
+      },
+      {
+        when: 'again disclosed !yielded',
+        text: 'I know you could go over my head. I’d much rather it came from me.',
       },
     ],
   },
@@ -885,6 +950,10 @@ export const statements: Record<string, IntentScript> = {
           'Good. Two heads on the draft, my name on the send.',
         ],
       },
+      {
+        when: 'disclosed !yielded',
+        text: 'You’d help me write it, after all this. That does make it less awful.',
+      },
     ],
   },
   briefNote: {
@@ -924,6 +993,7 @@ export const statements: Record<string, IntentScript> = {
           'Two lines, no hand-wringing. I can write that.',
         ],
       },
+      { when: 'disclosed !yielded', text: 'Kept that plain, it might not finish me off.' },
     ],
   },
   helpShine: {
@@ -958,6 +1028,7 @@ export const statements: Record<string, IntentScript> = {
           'I’ll take any help going on that front, honestly.',
         ],
       },
+      { when: '!disclosed', text: 'I’d not turn down a bit of airtime, as it happens.' },
     ],
   },
   workTogether: {
@@ -990,6 +1061,8 @@ export const statements: Record<string, IntentScript> = {
           'A proper joint effort next time. Count me in.',
         ],
       },
+      { when: '!disclosed|yielded', text: 'Teaming up suits me. I’ve always said we’re good together.' },
+      { when: 'disclosed !yielded', text: 'Something joint, above board this time. I’d jump at it.' },
     ],
   },
   talkToManager: {
@@ -1023,6 +1096,8 @@ export const statements: Record<string, IntentScript> = {
           'A straight conversation with Fiona. Overdue, probably.',
         ],
       },
+      { when: '!disclosed', text: 'I’m giving my manager a wide berth at present.' },
+      { when: 'disclosed', text: 'She’s the one to talk to, I know. I’ve been taking the other stairs.' },
     ],
   },
   checkIn: {
@@ -1194,6 +1269,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: ['It’s been sitting on my chest for three weeks.', 'I’ve not been sleeping brilliantly, no.'],
       },
+      { when: 'disclosed', text: 'It’s been a rotten few weeks. Not that it lets me off.' },
     ],
   },
   seeFeedback: {
@@ -1204,7 +1280,6 @@ export const statements: Record<string, IntentScript> = {
       'Being told you’re not visible is rough',
       'That’s a hard thing to hear from your boss',
       'That feedback must have stung',
-      'I’ve had the same feedback',
       'So she told you that and you panicked',
       'I understand wanting to be seen',
       'No wonder you wanted a win',
@@ -1225,6 +1300,8 @@ export const statements: Record<string, IntentScript> = {
           'I panicked, honestly. And there was your deck in my inbox.',
         ],
       },
+      { when: '!disclosed', text: 'Nobody enjoys being overlooked. Speaking generally.' },
+      { when: 'disclosed', text: 'It got right under my skin. Decent of you to see that.' },
     ],
   },
   seeAwkward: {
@@ -1256,6 +1333,13 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         text: ['It’ll be a grim five minutes. I’ll survive.', 'I shan’t enjoy it, but that’s my lookout.'],
+      },
+      {
+        when: 'disclosed !yielded',
+        text: [
+          'I’m dreading it, frankly. It helps a little that you know.',
+          'It’s Fiona’s face I keep picturing.',
+        ],
       },
     ],
   },
@@ -1353,6 +1437,8 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', text: 'Let’s hope they see it that way. Better from me, anyhow.' },
+      { when: '!disclosed|yielded', text: 'You’ve more faith in that room’s good nature than I have.' },
+      { when: 'yielded', text: 'I’ll cling to that while I’m pressing send.' },
     ],
   },
   retract: {
@@ -1413,6 +1499,376 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'core disclosed|yielded', text: 'Monday, yes. I’ve thought about little else.' },
+      { when: '!core', text: 'Oh, the leadership meeting. I’ve had worse Mondays.' },
+    ],
+  },
+  sharedDraft: {
+    kind: 'proposition',
+    patterns: [
+      '#speaker sent|shared|gave for_feedback|for_comments|to_review|to_proofread !#question',
+      'without_asking|without_my_permission|never_asked !#question',
+    ],
+    examples: [
+      'I only sent it to you for feedback',
+      'I never said you could present it',
+      'You didn’t ask me first',
+      'I shared it so you could check the charts',
+      'You used it without my permission',
+      'It was a draft for comments',
+      'You didn’t even warn me',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!again !disclosed|yielded',
+        text: [
+          'You sent me the deck, and I rather took that as a green light.',
+          'I might have checked with you first, I suppose. It was all a bit last-minute.',
+        ],
+      },
+      { when: 'again !yielded', text: 'All right, I didn’t have your blessing. I assumed.' },
+      { when: 'disclosed !yielded', text: 'You sent it for comments, and I helped myself. I know.' },
+      {
+        when: 'yielded',
+        text: ['I should have asked you. I didn’t, in case you said no.', 'It was never mine to use.'],
+      },
+    ],
+  },
+  lostTrust: {
+    kind: 'proposition',
+    patterns: ['trust #speaker damage|dent|break|lose|hard|trusted !#question'],
+    examples: [
+      'It’s damaged my trust in you',
+      'I trusted you with it',
+      'It makes me think twice about sharing drafts',
+      'I need to be able to trust you',
+      'I can’t work with someone I have to watch',
+      'I won’t be sending you my work again',
+      'This affects how we work together',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!again !disclosed|yielded',
+        text: [
+          'Trust is a big word to hang on one meeting. I’d hate to lose yours, mind.',
+          'I’d be sorry if you stopped trusting me over this.',
+        ],
+      },
+      { when: 'again !yielded', text: 'Yes, trust. That one does land, actually.' },
+      { when: 'disclosed !yielded', text: 'I wouldn’t trust me much either, just now.' },
+      {
+        when: 'yielded',
+        text: [
+          'I’ll have to earn that trust back. I know.',
+          'I’ve dented things between us. The email’s a start.',
+        ],
+      },
+    ],
+  },
+  fairness: {
+    kind: 'proposition',
+    patterns: ['not_fair|unfair|not_acceptable|unacceptable|credit_where|the_principle !#question !she !her'],
+    examples: [
+      'It isn’t fair on me',
+      'It’s the principle',
+      'Credit should go to whoever did the work',
+      'That’s not acceptable',
+      'Credit where it’s due',
+      'Colleagues don’t do that to each other',
+      'It’s the right thing to do',
+      'I’d do the same for you',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!again !disclosed|yielded',
+        text: [
+          'I’m all for fair play. I just don’t accept I’ve fouled anyone.',
+          'On the principle, we’re as one. It’s Monday we differ on.',
+        ],
+      },
+      { when: 'again !yielded', text: 'Fair’s fair, yes. You needn’t convert me.' },
+      { when: 'disclosed !yielded', text: 'It wasn’t fair on you. I can’t dress that up.' },
+      {
+        when: 'yielded',
+        text: ['Credit where it’s due. I’m late to it, that’s all.', 'It’s only right, I agree.'],
+      },
+    ],
+  },
+  noExcuse: {
+    kind: 'proposition',
+    patterns: ['no_excuse|not_excuse|not_justify|my_expense|not_make_it_okay|not_make_it_right !#question'],
+    examples: [
+      'That doesn’t make it okay',
+      'It doesn’t change what happened',
+      'That’s no excuse',
+      'It can’t come at my expense',
+      'Taking my work isn’t the way to get noticed',
+      'It explains it but doesn’t justify it',
+      'I shouldn’t have to pay for that',
+    ],
+    emotion: 'embarrassed',
+    lines: [
+      { when: '!again !disclosed|yielded', text: 'I’m not making excuses. I’m giving you context.' },
+      {
+        when: 'again !yielded',
+        text: ['I know. My troubles don’t cancel yours.', 'It was the wrong way to go about it. I do know.'],
+      },
+      {
+        when: 'disclosed !yielded',
+        text: [
+          'It’s a reason, not an excuse. It doesn’t let me off.',
+          'My problem, and I sent you the bill. I know.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'There’s no excusing it, and I’ve stopped trying.',
+          'You shouldn’t have paid for my troubles.',
+        ],
+      },
+    ],
+  },
+  noDelay: {
+    kind: 'proposition',
+    patterns: ['can_not_wait|too_late|too_long|not_waiting|not_wait !#question !@thisWeek'],
+    examples: [
+      'Next week is too late',
+      'It can’t wait until next month',
+      'A month is too long',
+      'I’m not waiting for your review',
+      'The longer it sits, the worse it gets',
+      'It has to happen while it’s fresh',
+      'They’ll have forgotten by then',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!again !yielded',
+        text: [
+          'So there’s no putting it off. I was afraid of that.',
+          'No grace period, then. You want it while it’s fresh.',
+        ],
+      },
+      { when: 'again !yielded', text: 'Sooner, not later. I’ve grasped that.' },
+      { when: 'yielded', text: ['I shan’t sit on it. It’d only get harder.', 'No stalling, I promise.'] },
+    ],
+  },
+  acceptRisk: {
+    kind: 'proposition',
+    expectedWhen: 'played:looksPetty',
+    patterns: ['take_that_risk|take_that_chance|take_my_chances|can_live_with_that'],
+    examples: [
+      'I’ll take that risk',
+      'I don’t mind looking petty',
+      'Let me worry about how I look',
+      'They can think what they like of me',
+      'There’s nothing petty about accuracy',
+      'I’ll take my chances',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!again !yielded',
+        text: [
+          'So you don’t mind how it looks. Braver than me.',
+          'You’ll chance it. I rather hoped that would put you off.',
+        ],
+      },
+      { when: 'again !yielded', text: 'Not bothered about appearances. Yes, I’d gathered.' },
+      { when: 'yielded', text: 'It won’t be you who looks bad, in any case.' },
+    ],
+  },
+  askApology: {
+    kind: 'request',
+    patterns: ['owe_me|want|like|expect|deserve apology !#negated !accept'],
+    examples: [
+      'You owe me an apology',
+      'I’d like you to say sorry',
+      'An apology would be a start',
+      'Are you even sorry?',
+      'You could at least apologise',
+      'I think I deserve an apology',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!disclosed|yielded',
+        text: [
+          'I’m sorry there’s been a muddle. That’s as far as I’ll go.',
+          'I’m sorry you’re put out. I’m not sure what else I’d be apologising for.',
+        ],
+      },
+      {
+        when: 'disclosed !yielded',
+        text: [
+          'I am sorry. Properly. It was a rotten thing to do to you.',
+          'I’m sorry, and I should have said so on Monday.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'I’m sorry. I took your credit, and I’ll tell leadership so.',
+          'You have my apology, and they’ll have the correction.',
+        ],
+      },
+    ],
+  },
+  takeFollowUp: {
+    kind: 'request',
+    patterns: ['forward|pass|refer|direct question|follow_up|cfo to_me'],
+    examples: [
+      'Forward the CFO’s question to me',
+      'Any follow-up should come to me',
+      'I want to present the next update myself',
+      'Point them to me for questions',
+      'Bring me into the follow-up meeting',
+      'I’ll answer the CFO directly',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!disclosed|yielded',
+        text: [
+          'You’d field the follow-up. They might wonder why, is the thing.',
+          'I was planning to handle the follow-up myself, actually.',
+        ],
+      },
+      {
+        when: 'disclosed !yielded',
+        text: 'The follow-up ought to be yours. I can’t answer half of it anyway.',
+      },
+      {
+        when: 'yielded',
+        text: [
+          'I’ll tell leadership it’s your work, and that questions go to you.',
+          'The follow-up’s yours. Frankly, that’s a mercy.',
+        ],
+      },
+    ],
+  },
+  grantHelp: {
+    kind: 'acknowledgement',
+    patterns: ['@gratitude|useful|helpful your_notes|your_comments|the_notes|polish'],
+    examples: [
+      'Your notes on the charts were useful',
+      'I appreciate the polish',
+      'You did give me some feedback',
+      'I’m happy to credit you for presenting',
+      'I don’t mind that you presented it',
+      'Thanks for your comments on the draft',
+    ],
+    emotion: 'pleased',
+    lines: [
+      {
+        when: '!disclosed|yielded',
+        text: ['Well, I’m glad my bit counts for something.', 'Thank you. I did think I’d been some use.'],
+      },
+      {
+        when: 'disclosed|yielded',
+        text: ['Generous of you. My bit was very small.', 'Kind, but we both know how little I added.'],
+      },
+    ],
+  },
+  shareExperience: {
+    kind: 'acknowledgement',
+    expectedWhen: 'disclosed',
+    patterns: ['#speaker same_feedback|been_there|same_thing|happened_to_me !#question !#conditional'],
+    examples: [
+      'I’ve had the same feedback',
+      'I’ve been there myself',
+      'My old boss told me the same thing',
+      'I struggle with being seen too',
+      'I once had a review like that',
+      'I know how it feels to be overlooked',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: '!disclosed',
+        text: ['You? I’d always assumed you sailed through.', 'I’d not have guessed that about you.'],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'You too? I thought I was the only one. That helps, oddly.',
+          'And you got through it without pinching anybody’s deck.',
+        ],
+      },
+    ],
+  },
+  acceptApology: {
+    kind: 'remark',
+    expectedWhen: 'disclosed|yielded',
+    patterns: ['accept|appreciate|thank apology|apologise|saying_sorry !#negated', 'i_forgive_you'],
+    examples: [
+      'Apology accepted',
+      'I appreciate the apology',
+      'Thanks for saying sorry',
+      'I forgive you',
+      'I believe you’re sorry',
+      'I accept your apology',
+    ],
+    emotion: 'relieved',
+    lines: [
+      { when: '!disclosed|yielded', text: 'I’m not sure I’ve owned up to anything, but that’s gracious.' },
+      {
+        when: 'disclosed|yielded',
+        text: ['I do mean it. I’ve felt wretched since Monday.', 'Thank you. It was overdue.'],
+      },
+    ],
+  },
+  feelNervous: {
+    kind: 'remark',
+    patterns: ['awkward|nervous|uncomfortable|hard for_me|i_am|i_feel raise|bring|say|conversation'],
+    examples: [
+      'This is awkward for me to raise',
+      'I’m a bit nervous saying this',
+      'I hate confrontation',
+      'I’ve been putting this conversation off',
+      'This isn’t easy for me',
+      'I wasn’t sure how to bring it up',
+    ],
+    emotion: 'neutral',
+    lines: [
+      {
+        when: '!core',
+        text: ['Goodness, it’s only me. I don’t bite.', 'That bad? Best get it over with, then.'],
+      },
+      { when: 'core !disclosed|yielded', text: 'It’s no picnic on this side of the desk, either.' },
+      { when: 'core disclosed|yielded', text: 'I’m sorry you had to be the one to raise it.' },
+    ],
+  },
+  smallTalk: {
+    kind: 'remark',
+    expectedWhen: '!core',
+    patterns: ['weekend|weather|holiday|family|kids how|nice|good !before !@send'],
+    examples: [
+      'How was your weekend?',
+      'How’s it going?',
+      'How are you?',
+      'Keeping busy?',
+      'How’s the family?',
+      'Hope your week’s going well',
+      'I’m fine, thanks',
+    ],
+    emotion: 'cheerful',
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'All ticking along nicely at this end. Busy, busy.',
+          'Can’t complain, myself. Run off my feet, as usual.',
+          'Life’s treating me tolerably, thanks.',
+        ],
+      },
+      {
+        when: 'core',
+        text: ['I’d love a natter, but we’re rather past that.', 'Ask me over a pint, when this is done.'],
+      },
     ],
   },
 };
