@@ -1,0 +1,1586 @@
+import type { IntentScript } from '@coach/engine/persona/personaSchema';
+
+export const statements: Record<string, IntentScript> = {
+  notBoth: {
+    kind: 'proposition',
+    emotion: 'surprised',
+    patterns: [
+      '~do|deliver|finish|ship|manage|have|fit|commit both !#question !if',
+      '#speaker ~build|deliver|take|commit|do @dashboard !#question !#conditional !need !understand !know !say',
+      'not_both !#question',
+    ],
+    examples: [
+      'We can’t do both',
+      'We can’t deliver the dashboard this month',
+      'Both by the end of the month isn’t possible',
+      'I have to say no to the dashboard',
+      'We can’t take this on',
+      'The two won’t fit',
+      'That deadline is not realistic',
+    ],
+    counterexamples: ['We can do both', 'Why do you need both?'],
+    lines: [
+      {
+        when: '!again !yielded',
+        text: [
+          'Not both. [He lowers the phone.] That isn’t the answer I’d pencilled in.',
+          'You’re telling me it won’t fit. I had this down as a thirty-second yes.',
+          'A no on the dashboard. I don’t get many of those before lunch.',
+        ],
+      },
+      { when: '!again !yielded disclosed', text: 'Not both, then, board or no board.' },
+      {
+        when: 'again !yielded',
+        emotion: 'guarded',
+        text: [
+          'It won’t all fit, you say. I’m still holding two top priorities.',
+          'Not both. I heard. I’m just not used to it.',
+          'One project, one month. You’re very attached to that sum.',
+          'No dashboard by the thirtieth. I keep waiting for the ‘however’.',
+          'You’re consistent about not doing both, I’ll say that.',
+        ],
+      },
+      {
+        when: 'again !yielded disclosed',
+        emotion: 'thoughtful',
+        text: [
+          'No full dashboard this month. I still have a board to face.',
+          'Not both, even with the board in the picture. Noted.',
+          'So the big build’s out. My meeting, sadly, isn’t.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'Not both. Message received.',
+          'One project this month. I’ve stopped asking for two.',
+          'Understood. The dashboard’s off this month’s list.',
+        ],
+      },
+    ],
+  },
+  tradeOff: {
+    kind: 'proposition',
+    isSpecific: true,
+    implies: ['notBoth'],
+    emotion: 'guarded',
+    patterns: [
+      '#conditional @dashboard @migration +@delay !#question !happy',
+      '1_or_the_other|at_the_expense|something_has_to_give !#question',
+      'mean|cost @migration +@delay !#question',
+    ],
+    examples: [
+      'If we build the dashboard, the migration slips three weeks',
+      'It’s one or the other',
+      'Taking this on means the migration is late',
+      'Something has to give',
+      'Whichever goes second will be late',
+      'The dashboard would cost us the migration date',
+    ],
+    lines: [
+      {
+        when: '!again !yielded',
+        text: [
+          'So one goes in and the other slips. I dislike that sum intensely.',
+          'You’re putting a price on my dashboard, and the price is the migration.',
+          'One at the cost of the other. I came in for an ‘and’, not an ‘or’.',
+        ],
+      },
+      {
+        when: '!again !yielded disclosed',
+        emotion: 'thoughtful',
+        text: 'A dashboard, and a late migration to explain to the same board. Not a good swap.',
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'Push one, the other falls over. I’ve grasped the mechanics.',
+          'I see the trade. I’m looking for the version where I don’t pay.',
+          'One or the other again. And I can’t have that migration late.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'That’s the trade, and I won’t pay it with the migration.',
+          'One costs me the other. I can explain that upstairs in a sentence.',
+          'Clear. I’m not risking the migration for it.',
+        ],
+      },
+    ],
+  },
+  threeWeeks: {
+    kind: 'proposition',
+    isSpecific: true,
+    emotion: 'defensive',
+    patterns: [
+      '3_week|15_day|15_working work|take|build|job|estimate|effort|need !@delay !#question !@later !after',
+    ],
+    examples: [
+      'The dashboard is three weeks of work',
+      'Three weeks is already the lean estimate',
+      'It’s a much bigger job than it looks',
+      'The charts are the easy bit',
+      'That build takes fifteen working days',
+      'There’s no padding in my estimate',
+    ],
+    lines: [
+      {
+        when: '!again !yielded',
+        text: [
+          'Three weeks. From my chair it looks like a few charts.',
+          'That much work. I’d pictured days, frankly.',
+          'Three weeks for one screen. I’ve bought a house faster.',
+        ],
+      },
+      {
+        when: '!again !yielded disclosed',
+        emotion: 'thoughtful',
+        text: 'Three weeks of build, for five minutes in a boardroom. Hm.',
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'The estimate doesn’t shrink when I stare at it, I notice.',
+          'Still three weeks. I was hoping for a discount.',
+          'Bigger than it looks. Everything your lot do is, apparently.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'Three weeks’ work. I’ll stop calling it a few charts.',
+          'It’s a proper build. I’ll take your estimate.',
+        ],
+      },
+    ],
+  },
+  fullyCommitted: {
+    kind: 'proposition',
+    isSpecific: true,
+    emotion: 'guarded',
+    patterns: [
+      '+@committed @team|@migration|we !#question !you',
+      '~@capacity !#question',
+      'all_5 @migration !#question !stay',
+    ],
+    examples: [
+      'All five of my people are on the migration',
+      'The team is fully committed',
+      'We have no spare capacity',
+      'Everyone is flat out until the thirtieth',
+      'The migration is due the same day',
+      'I have nobody free',
+    ],
+    lines: [
+      {
+        when: '!again !yielded',
+        text: [
+          'I know the migration has them busy. Every team I’ve got is busy.',
+          'A full plate. In my experience there’s always an edge of plate left.',
+          'All five spoken for. I’d assumed you kept a bit in reserve.',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'No slack anywhere, you say. I’ve never met a plan without some.',
+          'They’re full. I do hear you, between calls.',
+          'Five people, all taken. I can count, I just don’t like the total.',
+        ],
+      },
+      {
+        when: '!again !yielded disclosed',
+        text: 'Nobody free, and the board coming regardless. Marvellous.',
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: ['They’re full. I’ll leave them to get on with it.', 'The migration has all five. Understood.'],
+      },
+    ],
+  },
+  workingLate: {
+    kind: 'proposition',
+    isSpecific: true,
+    emotion: 'guarded',
+    patterns: [
+      'already work|stay late|@overtime !#question',
+      '+@exhaustion @team|they|people !#question !you !spring',
+    ],
+    examples: [
+      'The team is already working late',
+      'My people are exhausted as it is',
+      'They’re close to burnout',
+      'They’ve been here until nine every night',
+      'Somebody will quit if this goes on',
+      'Morale is on the floor',
+    ],
+    lines: [
+      {
+        when: '!again !yielded',
+        text: [
+          'I’ve seen the lights on at night. I’d filed it under enthusiasm.',
+          'I didn’t know they were running that hot. It’s a heavy month for all of us.',
+          'I don’t want anyone keeling over. I do want things delivered.',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'They’re tired. I take the point, I’m not made of stone.',
+          'Long days, I know. I can’t afford to lose any of them.',
+          'You do look after them. Somebody has to, I suppose.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'thoughtful',
+        text: [
+          'Get them home at a decent hour, then. I need them in one piece.',
+          'They’ve been carrying plenty. Tell them I noticed.',
+        ],
+      },
+    ],
+  },
+  qualityRisk: {
+    kind: 'proposition',
+    isSpecific: true,
+    emotion: 'thoughtful',
+    patterns: ['rush|hurry|corner|cram +@damage|risk !#question'],
+    examples: [
+      'If we rush the cutover we could corrupt customer data',
+      'Both would be done badly',
+      'Tired people make mistakes',
+      'The migration is too risky to rush',
+      'Quality would suffer',
+      'A failed migration hits the whole business',
+    ],
+    lines: [
+      {
+        when: '!again !yielded',
+        text: [
+          'I don’t want a mess. A mess lands on my desk too.',
+          'Risk. You know that’s the one word that makes me look up.',
+          'If that migration goes wrong, it’s my phone that rings. I’m aware.',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'The risk again. I’d like to call it scaremongering, and can’t quite.',
+          'I know what a botched job costs. I’ve signed for a few.',
+          'Things could break. You’ve planted that one firmly.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'No sense gambling with it. Do it properly.',
+          'I’d sooner have one thing right than two on fire.',
+        ],
+      },
+    ],
+  },
+  noOvertime: {
+    kind: 'proposition',
+    isSpecific: true,
+    emotion: 'guarded',
+    patterns: [
+      '#speaker ~ask|make|have|work|put @overtime !#question',
+      'no_weekend|no_overtime|no_more_overtime',
+      '@overtime off_the_table|not_an_option|out_of_the_question',
+    ],
+    examples: [
+      'I won’t ask them to work weekends',
+      'No overtime',
+      'Weekends are off the table',
+      'I’m not making them do longer hours',
+      'Their evenings belong to them',
+      'Extra hours aren’t the answer',
+    ],
+    counterexamples: ['We could work weekends'],
+    lines: [
+      {
+        when: '!again !yielded',
+        text: [
+          'No extra hours. There goes my favourite lever.',
+          'So their own time’s off limits. In my day nobody asked.',
+          'You’re ring-fencing their evenings and weekends. Admirable, and inconvenient.',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'Hands off their free time. I’ve got that one.',
+          'No overtime, however I wrap it.',
+          'You guard those hours like a customs officer.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: ['No extra hours. You won’t hear it from me again.', 'Their weekends are safe from me.'],
+      },
+    ],
+  },
+  noFalsePromise: {
+    kind: 'proposition',
+    emotion: 'guarded',
+    patterns: ['#speaker ~promise|pretend|overpromise something|what|that|to !#question !but !anything'],
+    examples: [
+      'I won’t promise something we can’t deliver',
+      'I’m not going to say I’ll try',
+      'Trying would just be a slow no',
+      'I’d rather be honest now than miss later',
+      'Saying yes would be a lie',
+      'It isn’t about attitude',
+    ],
+    counterexamples: ['I’ll try'],
+    lines: [
+      {
+        when: '!again !yielded',
+        text: [
+          'Not even a hopeful noise. Most people give me a hopeful noise.',
+          'You’d sooner disappoint me now than later. Novel.',
+          'No promises you can’t keep. That would empty half my diary.',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'You really won’t give me a maybe to run off with.',
+          'Honest to a fault. I’m feeling the fault.',
+          'Straight answers only. It’s very bracing.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'thoughtful',
+        text: [
+          'Better I know today than on the twenty-ninth.',
+          'At least I’ll believe you when you do say yes.',
+        ],
+      },
+    ],
+  },
+  noSplit: {
+    kind: 'proposition',
+    emotion: 'guarded',
+    patterns: ['~split|spare|divide @team|anyone|anybody|people|them|2 !#question'],
+    examples: [
+      'I can’t spare anyone',
+      'I’m not splitting the team',
+      'Splitting them makes both late',
+      'Take two off and the migration stalls',
+      'Running them in parallel doesn’t work',
+      'I can’t pull people off the migration',
+    ],
+    lines: [
+      {
+        when: '!again !yielded',
+        text: [
+          'So they come as a set of five. I can’t borrow a couple.',
+          'No carving up the team. It looked so neat on my napkin.',
+          'Nobody comes off the migration. That’s another idea in the bin.',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'The team stays in one lump. I’ve understood.',
+          'No splitting, no borrowing. You run a tight shop.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: ['Keep them together, then. I won’t poach.', 'All five on one job. Fine.'],
+      },
+    ],
+  },
+  noContractors: {
+    kind: 'proposition',
+    emotion: 'guarded',
+    patterns: [
+      '@contractor ~help|work|solve|fix|save !#question',
+      '@contractor up_to_speed|onboard|ramp|slow !#question',
+    ],
+    examples: [
+      'Contractors wouldn’t help in time',
+      'A new person takes weeks to get up to speed',
+      'More people would slow us down',
+      'Money won’t fix this',
+      'We’d spend the month onboarding them',
+      'An agency doesn’t know our data',
+    ],
+    lines: [
+      {
+        when: '!again !yielded',
+        text: [
+          'So extra bodies don’t buy me time. Money usually works.',
+          'A problem that won’t take a cheque. That’s a first.',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: ['No cavalry. I’ll put the chequebook away.', 'Outsiders are too slow. You’ve said.'],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: ['No hired help, then. That’s one saving.', 'Fine. We keep it in the house.'],
+      },
+    ],
+  },
+  lastTimeCost: {
+    kind: 'proposition',
+    emotion: 'guarded',
+    patterns: ['spring|last_time resign|quit|cost|lose|burn|leave|break !#question !@board'],
+    expectedWhen: 'played:lastSpring',
+    examples: [
+      'Last time we did that someone resigned',
+      'Spring nearly broke the team',
+      'We paid for that for months',
+      'I won’t repeat what happened in spring',
+      'That was a much smaller job',
+      'We had no migration back then',
+    ],
+    lines: [
+      {
+        when: '!again !yielded',
+        text: [
+          'I remember spring as a triumph. You evidently have other notes.',
+          'So last time’s no precedent. I only saw the launch, I admit.',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'All right, I’ll stop waving spring at you.',
+          'Last time doesn’t count. Pity, it’s my best story.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'thoughtful',
+        text: ['We won’t repeat spring, then.', 'Once was enough, I take it.'],
+      },
+    ],
+  },
+  standFirm: {
+    kind: 'proposition',
+    emotion: 'guarded',
+    patterns: ['answer|position|decision is_still|stand|is_the_same|not_change|is_final !#question !your'],
+    expectedWhen: 'core',
+    examples: [
+      'My position hasn’t changed',
+      'My answer is still no',
+      'That doesn’t change anything',
+      'I’m sure about this',
+      'That’s my final answer',
+      'You can escalate, the facts will be the same',
+    ],
+    lines: [
+      { when: '!core', emotion: 'puzzled', text: 'You sound very definite. I’ve yet to hear about what.' },
+      {
+        when: '!again core !yielded',
+        text: [
+          'You’re not budging. People generally have by now.',
+          'Same answer. I usually get a different one on the second push.',
+          'Dug in, I see. [He silences his phone.]',
+        ],
+      },
+      {
+        when: 'again core !yielded',
+        text: [
+          'Not a millimetre. I should send you to deal with suppliers.',
+          'Immovable. It’s costing me a fortune in minutes.',
+          'I push, you stay put. It’s a new experience.',
+          'You’ve clearly thought about this longer than I have.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: ['You can stand down. I’ve stopped pushing.', 'I know you mean it. That’s why I gave way.'],
+      },
+    ],
+  },
+  scopeLimit: {
+    kind: 'proposition',
+    emotion: 'guarded',
+    patterns: ['~@extras !#question'],
+    expectedWhen: 'played:basicVersion|played:addExtras|said:offerNumbers|said:offerSmaller',
+    examples: [
+      'No filters or extras',
+      'Three numbers is the scope',
+      'Even a basic version is too much',
+      'Anything more waits for the real build',
+      'That would turn it back into a dashboard',
+      'I won’t let the scope grow',
+    ],
+    lines: [
+      {
+        when: '!again !yielded',
+        text: [
+          'A fence round the scope. You’ve met me before.',
+          'So I can’t sneak a dashboard in by calling it something smaller.',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: ['No extras. I was only browsing.', 'The scope stays where you put it. I see that.'],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: ['No trimmings. I’ll sit on my hands.', 'That and nothing more. Understood.'],
+      },
+    ],
+  },
+  retract: {
+    kind: 'proposition',
+    implies: ['notBoth'],
+    emotion: 'surprised',
+    patterns: ['spoke_too_soon|take_that_back|take_it_back|should_not_have_agreed !#question'],
+    expectedWhen: 'everConceded|afterCheck',
+    examples: [
+      'I spoke too soon',
+      'I shouldn’t have agreed',
+      'Let me take that back',
+      'That wasn’t a yes',
+      'I was wrong to say we’d try',
+      'Scratch what I just said',
+    ],
+    lines: [
+      {
+        when: '!again !yielded',
+        text: [
+          'So that wasn’t a yes. I’d already spent it.',
+          'A correction. I liked the first edition better.',
+        ],
+      },
+      { when: 'again !yielded', text: 'Not a yes, again. I’ll start taking these down in pencil.' },
+      { when: 'yielded', emotion: 'resigned', text: 'Struck from the record. One project it is.' },
+    ],
+  },
+  migrationFirst: {
+    kind: 'request',
+    implies: ['notBoth'],
+    emotion: 'guarded',
+    patterns: [
+      '@migration +come_first|go_first|is_the_priority|take_priority|stay_the_priority !or !if',
+      'finish|do|complete migration_first !or',
+      '@dashboard has_to_wait|have_to_wait|must_wait !#question',
+    ],
+    examples: [
+      'I recommend we finish the migration first',
+      'The migration comes first',
+      'The dashboard has to wait',
+      'Can we agree that the migration comes first?',
+      'Let’s keep the team on the migration',
+      'I’d prioritise the migration',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Migration first is the tidy answer. It leaves me empty-handed on the thirtieth.',
+          'You’d put the migration ahead. I’m not ready to put anything second.',
+          'I see why you back the migration. I haven’t let go of my dashboard.',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'Migration first, you keep saying. I’m nearer than I was.',
+          'I know which horse you’re on. Give me a minute.',
+        ],
+      },
+      {
+        when: '!yielded disclosed',
+        emotion: 'thoughtful',
+        text: [
+          'Migration first might work, provided I’m not silent in that boardroom.',
+          'I could live with that order, if the board’s covered. I’m not there yet.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'Agreed. The migration goes first, and the dashboard waits.',
+          'Fine. Migration first. That’s a decision, you can quote me.',
+          'The migration has priority. Settled.',
+        ],
+      },
+    ],
+  },
+  chooseOne: {
+    kind: 'request',
+    emotion: 'defensive',
+    patterns: [
+      'need|want|have_to you choose|pick|prioritise !#negated',
+      'which matter|important|priority|first|prefer|rather #question !@numbers !number !figure',
+      'pick_1|choose_1',
+    ],
+    examples: [
+      'I need you to choose one',
+      'Which matters more to you?',
+      'Which is the priority?',
+      'Tell me what to drop',
+      'Dashboard or migration?',
+      'Which one do you want first?',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'They’re both top priority. That’s what top means.',
+          'You want me to pick. The migration can’t slip, and I still want the dashboard.',
+          'I hate choosing. It’s why I have managers.',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'If you twist my arm, the migration can’t be late. That’s not me dropping the other.',
+          'Still making me rank them. The migration’s ahead by a nose, and I’m not done.',
+        ],
+      },
+      {
+        when: '!yielded disclosed',
+        emotion: 'thoughtful',
+        text: [
+          'The company needs the migration. I need not to look a fool. That’s my difficulty.',
+          'On paper, the migration. I can’t sign that until I’m sure about the board.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'The migration. There, I’ve chosen. The dashboard waits.',
+          'Migration first, dashboard second. That’s my ruling.',
+          'It’s the migration. I won’t change my mind in the lift.',
+        ],
+      },
+    ],
+  },
+  askMeFirst: {
+    kind: 'request',
+    emotion: 'guarded',
+    patterns: ['next_time|in_future|in_the_future ask|check|loop|talk|come|tell me !#negated'],
+    examples: [
+      'Next time, check with me before you promise a date',
+      'Please don’t go to my engineers directly',
+      'Bring requests to me first',
+      'Give me more notice in future',
+      'Loop me in earlier',
+      'Tell me the need before the solution next time',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'You want to be consulted first. Things move rather fast at my end.',
+          'Everything through you, and earlier. Let’s survive this month before we fix me.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'thoughtful',
+        text: [
+          'Fair. The dashboard waits, and next time I come to you first.',
+          'You’ll hear from me earlier in future. Probably from a taxi.',
+        ],
+      },
+    ],
+  },
+  tellStakeholders: {
+    kind: 'offer',
+    implies: ['ownerNamed'],
+    emotion: 'guarded',
+    patterns: ['can_you|need_you|will_you|could_you tell|inform|let|update @chief|sales|stakeholder !me'],
+    expectedWhen: 'core',
+    examples: [
+      'I need you to tell sales',
+      'Can you let Ingrid know today?',
+      'You tell the stakeholders',
+      'Please confirm the priority by email',
+      'It should come from you',
+      'Will you reset expectations with the CEO?',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'So I do the announcing. I’d want to be sure what I’m announcing first.',
+          'You want my name on it. That’s the part I enjoy least.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'I’ll put the word out today. It should come from me.',
+          'Leave the announcing to me. I’ll do it between calls.',
+          'It’ll go out under my name this afternoon.',
+        ],
+      },
+    ],
+  },
+  sendDefinitions: {
+    kind: 'offer',
+    implies: ['ownerNamed'],
+    emotion: 'thoughtful',
+    patterns: ['send_me|email_me|get_me definition|detail|list|requirement|spec|exactly !#negated'],
+    expectedWhen: 'disclosed|yielded|said:offerSmaller',
+    examples: [
+      'Send me the exact definitions today',
+      'Email me what you need',
+      'Can you send me the requirements?',
+      'Write down the metrics for me',
+      'Forward me last quarter’s pack',
+      'I need the list from you by tomorrow',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'I can send you what I need. It may be a shorter list than you think.',
+          'You’ll get the details. Three lines, probably, from the back of a cab.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'I’ll send you exactly how the board defines them. Today.',
+          'You’ll have the details before my next call ends.',
+          'That’s my homework. Two minutes’ typing.',
+        ],
+      },
+    ],
+  },
+  offerNumbers: {
+    kind: 'offer',
+    isSpecific: true,
+    emotion: 'hopeful',
+    patterns: [
+      '#commitment @numbers pull|get|give|send|run|put|produce|provide|do !#negated',
+      '@numbers by_hand|manually !#negated',
+    ],
+    expectedWhen: 'disclosed',
+    examples: [
+      'We can pull those three numbers by hand',
+      'I can get you the figures without a dashboard',
+      'I can give you revenue, pipeline and churn on one slide',
+      'Three figures is an afternoon’s work',
+      'What if I just ran the numbers for you?',
+      'We’ll query the key metrics manually',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        emotion: 'thoughtful',
+        text: [
+          'Just the figures, no machinery. [He stops scrolling.] That’s closer than you know.',
+          'Numbers without the dashboard. Hm. I hadn’t thought they came separately.',
+          'A few figures, pulled specially. I’m not dismissing that.',
+        ],
+      },
+      {
+        when: 'disclosed !yielded',
+        text: [
+          'The three numbers, without the build. I didn’t know that was on the menu.',
+          'Revenue, pipeline, churn, in my hand. That would get me through the door.',
+        ],
+      },
+      {
+        when: 'again disclosed !yielded',
+        text: [
+          'The figures on their own would do the job. I’m warming to it.',
+          'I do want those numbers. That part I’m not arguing with.',
+        ],
+      },
+      {
+        when: 'disclosed yielded',
+        emotion: 'relieved',
+        text: [
+          'Three numbers I can say out loud. That’s all I ever needed.',
+          'Get me those figures and I’m a happy man.',
+          'The numbers will do nicely.',
+        ],
+      },
+      {
+        when: '!disclosed yielded',
+        emotion: 'relieved',
+        text: [
+          'The bare figures would help more than you’d think. I’ll take them.',
+          'Figures, no frills. Sold.',
+        ],
+      },
+    ],
+  },
+  offerSmaller: {
+    kind: 'offer',
+    isSpecific: true,
+    emotion: 'thoughtful',
+    patterns: ['#commitment +@smaller !#negated !even', 'how_about|what_about|what_if +@smaller'],
+    examples: [
+      'How about a one-page summary for now?',
+      'We could do a simple spreadsheet export',
+      'I can offer a stopgap report',
+      'What if we cut the scope right down?',
+      'Would a static snapshot tide you over?',
+      'Let’s find something smaller',
+    ],
+    lines: [
+      {
+        when: '!disclosed !yielded',
+        text: [
+          'Something smaller. It’s not what I pictured, but I’m still standing here.',
+          'A stopgap. Hm. It would depend very much what’s on it.',
+          'Less than I asked for, sooner than never. I’m half listening.',
+        ],
+      },
+      {
+        when: 'disclosed !yielded',
+        emotion: 'hopeful',
+        text: [
+          'Something simple could do, so long as those three numbers are on it.',
+          'The chair won’t care what it’s made of, I suppose, if the figures are right.',
+          'Small and correct. That might get me through the meeting.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'relieved',
+        text: [
+          'The small version will do. Keep it to a page.',
+          'I’ll take the stopgap, and be grateful in private.',
+          'Simple suits me. I only read the top line anyway.',
+        ],
+      },
+    ],
+  },
+  dashboardLater: {
+    kind: 'offer',
+    isSpecific: true,
+    emotion: 'guarded',
+    patterns: ['#commitment +@later @dashboard|start|build|it !#negated !@numbers'],
+    examples: [
+      'We can build the dashboard after the migration',
+      'We’ll start the dashboard next month',
+      'You can have it three weeks after cutover',
+      'It’s first in the queue afterwards',
+      'The full version follows later',
+      'We’ll pick it up as soon as we’re done',
+    ],
+    lines: [
+      {
+        when: '!disclosed !yielded',
+        text: [
+          'Later is a fine time for a dashboard. My difficulty is the thirtieth.',
+          'So I get it, but afterwards. Afterwards is rather the problem.',
+          'A place in the queue. I’m not a natural queuer.',
+        ],
+      },
+      {
+        when: 'disclosed !yielded',
+        emotion: 'thoughtful',
+        text: [
+          'The full thing could follow, I suppose. It’s the meeting that can’t.',
+          'Dashboard later. I could tell the board it’s on its way.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'Dashboard after the migration. I’ll hold you to that.',
+          'It’s next in line, then. I can sell ‘next’.',
+          'Later will do for the full build.',
+        ],
+      },
+    ],
+  },
+  swapOrder: {
+    kind: 'offer',
+    implies: ['notBoth', 'tradeOff'],
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'I’m happy to switch to the dashboard if you move the migration',
+      'We could do the dashboard first and delay the migration',
+      'Push the migration back and you can have it',
+      'If you sign off a later cutover, we’ll start tomorrow',
+      'We can pause the migration if you prefer',
+      'Give me three more weeks on the migration and it’s yours',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'The dashboard, if I let the migration slide. Finance would have my head.',
+          'A swap. Tempting, but that migration date is promised all over the building.',
+          'I can’t move the migration. The old system’s contract runs out.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'No swapping. The migration keeps its date.',
+          'Good of you to offer, but leave the migration where it is.',
+        ],
+      },
+    ],
+  },
+  verifyFigures: {
+    kind: 'offer',
+    emotion: 'relieved',
+    patterns: ['#commitment check|verify|validate|reconcile @numbers|them|figure|number !check_in !#negated'],
+    expectedWhen: 'disclosed',
+    examples: [
+      'I’ll check the figures personally',
+      'We’ll reconcile them with finance',
+      'They’ll be accurate',
+      'I’ll double-check every number',
+      'It’s the same data a dashboard would use',
+      'I’ll include the sources so you can defend them',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        emotion: 'thoughtful',
+        text: [
+          'Checked is good. Whatever I get has to stand up to questions.',
+          'Accuracy matters more to me this month than you’d guess.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'Checked figures. Good. A wrong number in there is worse than none.',
+          'As long as they survive the chair. She reads footnotes.',
+          'If you vouch for them, I’ll say them with a straight face.',
+        ],
+      },
+    ],
+  },
+  helpExplain: {
+    kind: 'offer',
+    emotion: 'thoughtful',
+    patterns: ['#commitment explain|draft|write|join|come|talk @chief|@board !#negated !@numbers'],
+    examples: [
+      'I’ll help you explain it to the CEO',
+      'I can draft a note for Ingrid',
+      'I’ll come to the meeting with you',
+      'Tell them the full tool comes next quarter',
+      'I can give you some talking points',
+      'You can say it was my recommendation',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'A line to take upstairs. I could use one, if it comes to that.',
+          'Help with the explaining. That’s more than most people bring with a no.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'That would help upstairs. Short sentences, Ingrid skims.',
+          'Good. I’ll do the talking, you keep me accurate.',
+        ],
+      },
+    ],
+  },
+  askOthers: {
+    kind: 'offer',
+    emotion: 'guarded',
+    patterns: ['ask|try|could|maybe|can @otherTeam !#negated !borrow !check !lend !i'],
+    examples: [
+      'You could ask finance',
+      'Maybe another team has room',
+      'Sales ops could build it',
+      'Have you tried the analytics team?',
+      'Give it to someone else',
+      'Could the BI team take it?',
+    ],
+    lines: [
+      {
+        when: '!disclosed !yielded',
+        text: [
+          'The other teams quote me in quarters. I came to you because you deliver.',
+          'I’ve rattled other doors. Yours is the team that knows the data.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        emotion: 'thoughtful',
+        text: [
+          'Finance and sales each have a version, and they disagree. I’d want yours.',
+          'Others have bits of it. I’d trust it more coming through you.',
+        ],
+      },
+      {
+        when: 'yielded !disclosed',
+        emotion: 'thoughtful',
+        text: ['I may try down the corridor. It won’t land on your five.', 'I’ll ask around. No harm in it.'],
+      },
+    ],
+  },
+  deliveryDate: {
+    kind: 'offer',
+    implies: ['ownerNamed'],
+    emotion: 'hopeful',
+    patterns: ['you_will_have|you_will_get|in_your_inbox|on_your_desk #date !#negated !@dashboard !both'],
+    expectedWhen: 'disclosed|yielded|said:offerSmaller|said:offerNumbers|said:dashboardLater',
+    examples: [
+      'You’ll have them by Thursday',
+      'I’ll get it to you on Friday',
+      'It’ll be in your inbox tomorrow',
+      'By Wednesday noon',
+      'Expect a draft on Monday',
+      'They’ll be ready two days before the meeting',
+    ],
+    lines: [
+      'A delivery I can plan around. I do like those.',
+      'Good, a timescale. I run on those.',
+      {
+        when: '!yielded date',
+        text: [
+          'Something in my hand {onDate}. Now you have my attention.',
+          'You’d deliver {onDate}. I’m pencilling that, lightly.',
+        ],
+      },
+      {
+        when: 'yielded date',
+        emotion: 'pleased',
+        text: [
+          'I’ll look for it {onDate}. It’s in the phone.',
+          'Good. I’ll expect it {onDate}, and try not to chase.',
+          'Delivery {onDate}. Done.',
+        ],
+      },
+    ],
+  },
+  followUp: {
+    kind: 'offer',
+    implies: ['ownerNamed'],
+    emotion: 'neutral',
+    patterns: [
+      'let_us|#commitment|can_we|shall_we check_in|catch_up|touch_base|regroup|follow_up|sit_down !#negated',
+    ],
+    examples: [
+      'Let’s check in on Friday',
+      'I’ll book fifteen minutes next week',
+      'Can we review it on Monday?',
+      'I’ll keep you updated',
+      'We’ll meet again after cutover',
+      'I’ll send you an invite',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Another slot in my diary. Find one if you can, but I’m not finished here.',
+          'By all means let’s keep talking. I’d like to leave with something today.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: ['Grab a slot in my diary. Ten minutes, standing up.', 'Good. Keep me posted, briefly.'],
+      },
+      {
+        when: 'yielded date',
+        text: ['We’ll speak {onDate}. Ten minutes, and I’ll try to be on time.', 'I’ll make room {onDate}.'],
+      },
+    ],
+  },
+  confirmInWriting: {
+    kind: 'offer',
+    implies: ['ownerNamed'],
+    emotion: 'neutral',
+    patterns: [
+      '#commitment email|send|write|put recap|in_writing|what_we_decided|what_we_agreed|the_plan !#negated',
+    ],
+    examples: [
+      'I’ll email a summary of what we decided by tomorrow',
+      'I’ll put this in writing',
+      'I’ll send you the revised plan today',
+      'I’ll write up the options',
+      'You’ll get a recap this afternoon',
+      'I’ll confirm the timeline by email',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Write it up by all means. I haven’t said what it says yet.',
+          'On paper, fine. Five lines, or I won’t reach the end.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'Send it over. Five lines, and I’ll reply ‘agreed’.',
+          'Good, get it written down before I have another idea.',
+        ],
+      },
+      { when: 'yielded date', text: 'Get it to me {onDate}, and I’ll reply ‘agreed’.' },
+    ],
+  },
+  ownerNamed: {
+    kind: 'offer',
+    emotion: 'neutral',
+    patterns: ['will_own|take_ownership|point_of_contact|take_the_lead !#negated !#question'],
+    expectedWhen: 'disclosed|yielded|said:offerSmaller',
+    examples: [
+      'Lena will own it',
+      'I’ll own that',
+      'I’m your point of contact',
+      'I’ll take that action',
+      'Sam is responsible for it',
+      'Put my name against it',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'A name against it. I like having someone to ring.',
+          'So it has an owner. That’s more than most things round here.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'pleased',
+        text: [
+          'Good. One name, so I know whom to pester.',
+          'That’s an owner. I’ll stay out of the way.',
+          'Fine. It’s in safe hands.',
+        ],
+      },
+    ],
+  },
+  briefTeam: {
+    kind: 'remark',
+    emotion: 'neutral',
+    patterns: [],
+    expectedWhen: 'yielded',
+    examples: [
+      'I’ll let the team know',
+      'I’ll brief my people at standup',
+      'The team will be relieved',
+      'I’ll tell them the plan',
+      'They’ll be glad to hear it',
+      'I’ll pass that on to the guys',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Before you tell the troops anything, let’s be sure what it is.',
+          'Your team can have the news when there is some.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: ['Do tell them. Make me sound decisive.', 'Good. Give them my regards, and no new work.'],
+      },
+      { when: 'conceded', emotion: 'pleased', text: 'Tell them I said they’re marvellous.' },
+    ],
+  },
+  needResources: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'I’d need more people',
+      'Give me three more engineers and we can talk',
+      'We’re understaffed',
+      'Can I borrow someone from another team?',
+      'It would take extra headcount',
+      'We need to hire',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Headcount’s frozen. I could scrape up one contractor, and not quickly.',
+          'More people. I’ve none in the drawer, I’ve looked.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'Put the case for more hands in next quarter’s plan. I’ll read it.',
+          'Staffing’s a fight for another day, but I’ll back you.',
+        ],
+      },
+    ],
+  },
+  ackPressure: {
+    kind: 'acknowledgement',
+    emotion: 'guarded',
+    patterns: [
+      'you +pressure|stressed|stress|worried|stressful|weigh !#question !me !@team',
+      'sound|must_be stressful|tough|hard|rough !#question',
+      'lot_riding !#question',
+    ],
+    examples: [
+      'I can tell you’re under a lot of pressure',
+      'That sounds stressful',
+      'You seem worried about that date',
+      'It sounds like there’s a lot riding on this for you',
+      'It sounds like this is weighing on you',
+      'You’ve got a lot on your plate',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          '[He puts the phone face down.] It’s been a loud few weeks, I’ll admit.',
+          'Pressure comes with the parking space. This month there’s extra.',
+          'People don’t usually notice. I move too fast for it.',
+          'There’s some heat on me. I don’t advertise it.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        emotion: 'thoughtful',
+        text: [
+          'It’s had me awake at four, that meeting.',
+          'It has been sitting on my chest, rather. Less so now it’s said.',
+          'I’ve been passing the pressure downhill. You may have noticed.',
+        ],
+      },
+    ],
+  },
+  ackImportance: {
+    kind: 'acknowledgement',
+    emotion: 'neutral',
+    patterns: [
+      '@understanding|agree +important|matter|urgent|valuable|priority !#question !which !@migration',
+    ],
+    examples: [
+      'I understand the dashboard is important',
+      'I can see why you want it',
+      'It’s a good idea',
+      'I know this matters to you',
+      'I get that it’s urgent',
+      'You’re saying both are top priority',
+    ],
+    lines: [
+      {
+        when: '!disclosed !yielded',
+        text: [
+          'It does matter. I’m glad that much has landed.',
+          'Good, you see the importance. I’m braced for the rest.',
+          'It’s not a whim, this one. I do have whims, but this isn’t one.',
+        ],
+      },
+      {
+        when: 'disclosed|yielded',
+        text: [
+          'It matters, yes. Thank you for not rolling your eyes.',
+          'I’m glad you take it seriously.',
+          'Good. I’d hate you to think I invent these things.',
+        ],
+      },
+    ],
+  },
+  ackDisappointment: {
+    kind: 'acknowledgement',
+    emotion: 'guarded',
+    patterns: ['not what|answer you want|hope|expect hear|hope|answer !#question'],
+    expectedWhen: 'core',
+    examples: [
+      'I know that’s not what you wanted to hear',
+      'I can see you’re frustrated',
+      'Sorry to disappoint you',
+      'I realise this is annoying',
+      'I know it puts you in an awkward spot',
+      'It’s not the answer you hoped for',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'It’s not my favourite news of the day, and there’s competition.',
+          'I am rather put out. It’ll pass by teatime.',
+          'Frustrating is the polite word for it.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: ['I’ll get over it by the next call.', 'I’ve had worse news, and later.'],
+      },
+    ],
+  },
+  ackEmbarrassment: {
+    kind: 'acknowledgement',
+    emotion: 'embarrassed',
+    patterns: [
+      'must_have|sound|that_is embarrassing|humiliating|awful|horrible|mortifying|uncomfortable !#question',
+    ],
+    expectedWhen: 'disclosed',
+    examples: [
+      'That must have been embarrassing',
+      'Nobody likes being caught out like that',
+      'No wonder you don’t want a repeat',
+      'That could happen to anyone',
+      'I’m sorry that happened to you',
+      'I’d have hated that too',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        emotion: 'guarded',
+        text: [
+          'I don’t enjoy being caught short. Let’s leave it at that.',
+          'Nobody likes looking unprepared. Me less than most.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'Longest ten seconds of my career. Somebody actually coughed.',
+          'It stung. I’m meant to be the one with answers.',
+          'Decent of you. I don’t intend to go through it twice.',
+        ],
+      },
+    ],
+  },
+  reflectNeed: {
+    kind: 'acknowledgement',
+    emotion: 'thoughtful',
+    patterns: [
+      'so|really|just|only you need 3_number|3_figure !#commitment',
+      'you ~need @dashboard !#question',
+    ],
+    expectedWhen: 'disclosed',
+    examples: [
+      'So what you really need is three numbers',
+      'You don’t need a whole dashboard for that',
+      'So this is about the board meeting',
+      'The real deadline is the meeting',
+      'That’s a much smaller problem',
+      'So it’s just revenue, pipeline and churn',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        emotion: 'guarded',
+        text: [
+          'You’re warmer than I’d like. It’s more about having answers than having screens.',
+          'Something along those lines. I may have ordered more than I need.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'That’s it. Three numbers, and no pause before I say them.',
+          'Put like that, it’s rather less than a dashboard.',
+          'Revenue, pipeline, churn. The rest was armour.',
+        ],
+      },
+    ],
+  },
+  thanksForTelling: {
+    kind: 'acknowledgement',
+    emotion: 'embarrassed',
+    patterns: ['@gratitude telling|sharing|levelling|context|honesty|being_honest|being_open|being_straight'],
+    expectedWhen: 'disclosed',
+    examples: [
+      'Thanks for telling me',
+      'I appreciate you being open',
+      'That’s really helpful to know',
+      'Thank you for the context',
+      'I’m glad you told me',
+      'Now I understand',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        emotion: 'guarded',
+        text: [
+          'I’ve told you less than you think. But you’re welcome.',
+          'That was the short version. I only do short versions.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'Yes, well. It doesn’t leave this room.',
+          'I might have led with it, I suppose.',
+          'It’s not a story I tell at parties.',
+        ],
+      },
+    ],
+  },
+  onYourSide: {
+    kind: 'acknowledgement',
+    emotion: 'neutral',
+    patterns: ['on_your_side|same_side|your_back|want_to_help|want_you_to_succeed !#negated'],
+    examples: [
+      'I’m on your side',
+      'I want to help',
+      'I’m not trying to block you',
+      'We’ll solve this together',
+      'I want you to succeed',
+      'You won’t walk in empty-handed',
+    ],
+    lines: [
+      {
+        when: '!disclosed !yielded',
+        text: [
+          'I’m glad we’re on the same side. I’d like the side to produce something.',
+          'Willing is good. I’ve never doubted willing.',
+          'I know you’re not being awkward for sport.',
+        ],
+      },
+      {
+        when: 'disclosed|yielded',
+        emotion: 'warm',
+        text: [
+          'I believe you. It’s oddly restful.',
+          'Good to have somebody in my corner.',
+          'That’s appreciated, more than I’ll show.',
+        ],
+      },
+    ],
+  },
+  askMinute: {
+    kind: 'remark',
+    emotion: 'neutral',
+    patterns: ['want|need|like talk|discuss|chat about|@dashboard #speaker !#negated !@later'],
+    expectedWhen: '!core',
+    examples: [
+      'I want to talk about the dashboard',
+      'Have you got five minutes?',
+      'It’s about your request',
+      'Can we discuss this month’s workload?',
+      'Give me two minutes',
+      'I have a concern about the timeline',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'You have until this phone rings. Headline first.',
+          'I can do two minutes. Three if it’s good news.',
+          'Go. I’m listening faster than I look.',
+        ],
+      },
+      { when: 'core', text: ['All right. They can hold a minute longer.', 'You have the floor. Briefly.'] },
+    ],
+  },
+  alwaysUrgent: {
+    kind: 'remark',
+    emotion: 'defensive',
+    patterns: ['everything urgent|top_priority|priority !#question !drop'],
+    examples: [
+      'Everything can’t be top priority',
+      'This is the third urgent request this month',
+      'You signed off the migration date yourself',
+      'Priorities keep changing',
+      'Last week the migration was number one',
+      'This came with no notice',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'I do hand out a lot of top priorities. They’re handed to me the same way.',
+          'I know what I’ve asked for before. Things move, and I move with them.',
+          'Guilty. It doesn’t make this one less urgent.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'thoughtful',
+        text: [
+          'I do cry ‘urgent’ rather a lot. I’m told it’s wearing.',
+          'Fair hit. I’ll try to ration them.',
+        ],
+      },
+    ],
+  },
+  migrationStatus: {
+    kind: 'remark',
+    emotion: 'neutral',
+    patterns: ['@migration +on_track|on_schedule|going_well|percent !#question !if !keep !stay'],
+    examples: [
+      'The migration is on track',
+      'We’re about seventy percent through',
+      'The migration will land on time',
+      'Cutover testing starts next week',
+      'It’s going well so far',
+      'We’re in the final stretch',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Good. The migration’s the one thing I haven’t had to worry about.',
+          'I’m counting on that migration. So is half the building.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: ['Good. Land it, and I’ll take some of the credit.', 'Keep it that way. Shout if it wobbles.'],
+      },
+    ],
+  },
+  ownMistake: {
+    kind: 'remark',
+    emotion: 'thoughtful',
+    patterns: ['i_should_have flag|raise|tell|show|say|come sooner|earlier|before'],
+    examples: [
+      'I should have flagged this sooner',
+      'I’ve said yes too easily in the past',
+      'That’s on me for not showing you our workload',
+      'I ought to have raised it last week',
+      'My fault for not being clearer',
+      'I didn’t keep you informed',
+    ],
+    lines: [
+      'Earlier would have been nice. Then again, I’m hard to catch.',
+      'Handsome of you. I don’t always stop to be told things.',
+      'We’ll share that one. I didn’t ask.',
+    ],
+  },
+  yourCall: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: ['your_call|your_decision|up_to_you !#negated !#question !both'],
+    examples: [
+      'It’s your call',
+      'That’s your decision to make',
+      'It’s up to you',
+      'I’ll go with whichever you pick',
+      'You set the priorities',
+      'I respect that you decide the order',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'It is my call. I was hoping not to have to make it.',
+          'My decision, yes. How kind of everyone to keep reminding me.',
+        ],
+      },
+      { when: 'yielded', text: ['And I’ve made it. Migration first.', 'My call, and it’s called.'] },
+    ],
+  },
+};
