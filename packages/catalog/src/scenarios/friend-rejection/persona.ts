@@ -1,0 +1,51 @@
+import type { PersonaScript } from '@coach/engine/persona/personaSchema';
+import { coaching } from './coaching.ts';
+import { concepts } from './concepts.ts';
+import { mistakes } from './mistakes.ts';
+import { moves } from './moves.ts';
+import { questions } from './questions.ts';
+import { reactions } from './reactions.ts';
+import { samples } from './samples.ts';
+import { statements } from './statements.ts';
+
+export const persona: PersonaScript = {
+  scenarioId: 'friend-rejection',
+  characterName: 'Mia',
+  coreMessage: 'said:rejection',
+  heldBy:
+    'afterPushback now:meantIt|now:sorryMisled|now:friendshipMatters|now:offerProject|now:offerGrowth|now:stayPlease',
+  interruptionFactor: 0.6,
+  concepts,
+  specificConcepts: [
+    'role',
+    'otherCandidate',
+    'experience',
+    'technical',
+    'project',
+    'friendship',
+    'family',
+    'announcement',
+  ],
+  hiddenFactPhrases: ['told your family', 'told my family', 'told your parents', 'as a promise'],
+  intents: { ...statements, ...questions, ...mistakes },
+  moves,
+  reactions,
+  agreedTerms: [
+    [
+      { when: 'said:experienceGap', text: 'I missed out on experience of leading' },
+      { text: 'I didn’t get it' },
+    ],
+    [
+      { when: 'said:offerProject', text: 'I get a shot at running something' },
+      { when: 'said:offerCoaching', text: 'I get someone to learn from' },
+      { when: 'said:offerPlan', text: 'we make a plan' },
+      { when: 'said:offerTraining', text: 'I get some training' },
+      { when: 'said:offerFeedback', text: 'I get proper feedback' },
+      { when: 'said:offerGrowth', text: 'you’ll help me work on it' },
+    ],
+    [{ when: 'said:noPromise', text: 'nothing’s promised' }],
+    [{ when: 'disclosed', text: 'I ring home tonight' }],
+  ],
+  coaching,
+  samples,
+};

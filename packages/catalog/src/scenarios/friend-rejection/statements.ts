@@ -1,0 +1,2136 @@
+import type { IntentScript } from '@coach/engine/persona/personaSchema';
+
+export const statements: Record<string, IntentScript> = {
+  rejection: {
+    kind: 'proposition',
+    emotion: 'hurt',
+    patterns: [
+      'you did_not_get|have_not_got|are_not_getting|will_not_be_getting it|@role !#question !#conditional !chance',
+      'went|go|gone|give|offer|choose|pick|select|appoint|hire +@otherCandidate !#question !#negated !#conditional !tomorrow',
+      'you not_selected|not_been_selected|not_chosen|not_successful|not_been_successful|unsuccessful !#question',
+    ],
+    examples: [
+      'You didn’t get the job',
+      'We’ve offered the role to someone else',
+      'It’s a no',
+      'You weren’t selected',
+      'We went with another candidate',
+      'You won’t be the team lead',
+      'Your application was unsuccessful',
+      'It isn’t you this time',
+    ],
+    counterexamples: ['You got the job', 'Do you think you got it?'],
+    lines: [
+      {
+        when: '!again',
+        text: [
+          '[Her smile stays on a second too long.] I didn’t get it. Oh.',
+          'It’s not me. [She puts her mug down.] I thought you were winding me up.',
+          'I haven’t got it. And it’s you telling me.',
+          'Oh. Somebody else. [She blinks hard.] I came in here grinning like an idiot.',
+        ],
+      },
+      {
+        when: '!again now:experienceGap|now:roleNeeds',
+        text: [
+          '[Her face falls.] So it’s not me. Beaten on experience.',
+          'I didn’t get it, because somebody’s led more than I have. Oh.',
+          'Not me, then. Not enough time in charge of things. [She puts her mug down.]',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'I know it’s not me. It sounds worse in your voice than it would in anyone’s.',
+          'I heard. I keep waiting for you to laugh and take it back.',
+          'Somebody else’s job. Yes. That’s gone in like a splinter.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: ['I didn’t get it. I can nearly say it without wobbling.', 'Not me, this time. I’ve got that.'],
+      },
+    ],
+  },
+  experienceGap: {
+    kind: 'proposition',
+    isSpecific: true,
+    emotion: 'hurt',
+    patterns: [
+      'more|less|lack|enough|gap|down_to|because|reason|need|missing|deciding @experience !#question !help !build !gain !let_us !get !will !can',
+      'you have_not|never lead|led|run|manage project|team !#question',
+    ],
+    examples: [
+      'It came down to experience leading projects',
+      'They have more experience of running projects',
+      'You haven’t led a project yet',
+      'The gap was project leadership',
+      'The other candidate has led more projects',
+      'The reason is leadership experience',
+      'You lack a track record of leading',
+    ],
+    counterexamples: ['What experience do you have?'],
+    lines: [
+      {
+        when: '!again core',
+        text: [
+          'Leading projects. I was always too busy rescuing them to be put in charge of one.',
+          'Experience. The one thing I couldn’t revise for.',
+          'So it’s what I haven’t led. I hate that I can’t call that a lie.',
+        ],
+      },
+      {
+        when: '!core',
+        emotion: 'anxious',
+        text: [
+          'You’re talking about leading projects, and you’ve stopped looking at me.',
+          'Experience. I knew that was my thin bit.',
+        ],
+      },
+      {
+        when: 'again core !yielded',
+        text: [
+          'Experience, I know. It’s such a tidy reason for feeling this awful.',
+          'I haven’t run enough. You’re consistent, I’ll say that for you.',
+          'Back to leading projects. I keep wanting it to be something I can be crosser about.',
+          'I do understand about the track record. Understanding isn’t helping much.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'Leading projects. At least that’s a thing I can go and get.',
+          'It’s a real gap. I’d have spotted it in anyone else.',
+          'More time in charge of things. I know.',
+        ],
+      },
+    ],
+  },
+  roleNeeds: {
+    kind: 'proposition',
+    isSpecific: true,
+    implies: ['experienceGap'],
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'The role means running several projects from day one',
+      'This job is mostly coordinating people',
+      'We needed someone who has done it before',
+      'A lead has to manage stakeholders and deadlines',
+      'The team needs someone who can hit the ground running',
+      'I’d have been setting you up to struggle',
+    ],
+    lines: [
+      {
+        when: '!again core',
+        text: [
+          'So it needed someone who’d done it already. I thought I’d be allowed to grow into it.',
+          'I know it’s more people than code. I thought you could see me doing that.',
+        ],
+      },
+      {
+        when: '!core',
+        emotion: 'anxious',
+        text: 'I know what the job involves. I’ve practically got the advert by heart.',
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'I get what the job needs. I just wanted it to need me.',
+          'Ready on day one. And I’d have been ready about day ninety.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'It’s a different job from mine. I do see that.',
+          'I’d have been learning on the team’s time. That’s fair.',
+        ],
+      },
+    ],
+  },
+  interviewEvidence: {
+    kind: 'proposition',
+    isSpecific: true,
+    implies: ['experienceGap'],
+    emotion: 'embarrassed',
+    patterns: [],
+    examples: [
+      'Your examples were all about your own code',
+      'Your leadership answers were thin',
+      'You struggled on the stakeholder question',
+      'You couldn’t give an example of running a team',
+      'You scored lower in the leadership round',
+      'We didn’t hear evidence of you managing delivery',
+    ],
+    lines: [
+      {
+        when: '!again',
+        text: [
+          'The leading questions. I could hear myself running out of examples.',
+          'I knew that half of the interview was thinner. I hoped you’d fill in the gaps.',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'I’ve replayed those answers in the shower all week, believe me.',
+          'I didn’t have the stories. I know.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: 'I need better examples. Real ones. That’s useful, annoyingly.',
+      },
+    ],
+  },
+  technicalNotEnough: {
+    kind: 'proposition',
+    emotion: 'defensive',
+    patterns: [
+      '@technical not_enough|alone|only_part|only_one|not_everything|more_than|not_just|not_only !#question',
+    ],
+    examples: [
+      'Technical skill alone wasn’t enough',
+      'It’s not just about the technical side',
+      'Being the best engineer isn’t the same as leading',
+      'The technical round was only one part',
+      'Coding is a different skill from managing',
+      'There’s more to the role than code',
+    ],
+    lines: [
+      {
+        when: '!again',
+        text: [
+          'So being good at the work only gets you so far. Nobody puts that on the advert.',
+          'Best at the half that didn’t decide it. Lovely.',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'Code isn’t leading. I know. It’s just the bit I’ve got.',
+          'Two different skills, and I brought one.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: 'No, the technical side isn’t the whole job. I see that.',
+      },
+    ],
+  },
+  finalDecision: {
+    kind: 'proposition',
+    emotion: 'hurt',
+    patterns: [
+      'decision|it|this|that|outcome +is_final|is_made|has_been_made|stand|is_decided|is_settled !#question !i',
+      '~change|reverse|reopen|revisit|reconsider decision|mind|outcome|result !#question',
+    ],
+    examples: [
+      'The decision is final',
+      'I won’t reopen it',
+      'It’s been decided',
+      'I’m not going back to the panel',
+      'That doesn’t change the outcome',
+      'The decision stands',
+      'I can’t change the result',
+    ],
+    counterexamples: ['Nothing is final yet'],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'anxious',
+        text: 'It’s all settled, then. And you still haven’t said which way.',
+      },
+      {
+        when: '!again core !yielded',
+        text: [
+          'So it’s done. It was done while I was picking what to wear today.',
+          'No wiggle in it at all. Not even for me.',
+          'That’s your made-up-mind face. I’ve never had it pointed at me before.',
+        ],
+      },
+      {
+        when: 'again core !yielded',
+        text: [
+          'You’re really not budging. I usually love that about you.',
+          'Still decided. I keep prodding it like a bruise.',
+          'I know it’s settled. I’m just not.',
+          'Seven years, and I’ve never once talked you out of anything.',
+        ],
+      },
+      {
+        when: 'again core !yielded disclosed',
+        text: 'It stands, whatever I’ve told Mum and Dad. I know it has to.',
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'It’s decided. I’ve stopped pushing, honestly.',
+          'I know. I’d think less of you if you caved now.',
+        ],
+      },
+    ],
+  },
+  ownDecision: {
+    kind: 'proposition',
+    emotion: 'hurt',
+    patterns: ['+my_decision|my_call|i_stand_by|i_stand_behind|i_own !#question !#negated !only !encourage'],
+    examples: [
+      'It was my decision',
+      'I chaired the panel and I agreed',
+      'I stand by it',
+      'I voted the same way',
+      'I’m not hiding behind the panel',
+      'We decided together and I backed it',
+      'I take responsibility for the choice',
+    ],
+    counterexamples: ['It wasn’t my decision'],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'anxious',
+        text: 'I know you were in the chair. That’s why I’ve been so relaxed.',
+      },
+      {
+        when: '!again core',
+        text: [
+          'So you were part of it. Ouch. I suppose that beats being fobbed off.',
+          'You’re owning it. I was all set to blame the others and keep you.',
+          'Your call too. [She nods for a while.] That’s honest. It’s horrible, but it’s honest.',
+        ],
+      },
+      {
+        when: 'again core !yielded',
+        text: [
+          'I know you stand by it. That’s the part that stings.',
+          'You could so easily have blamed the others. I did notice.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'You made a call and said so to my face. I can respect that.',
+          'Your decision. I’d rather know.',
+        ],
+      },
+    ],
+  },
+  noPromise: {
+    kind: 'proposition',
+    emotion: 'guarded',
+    patterns: [
+      'can_not|will_not|not_going_to promise|guarantee !#question !#past',
+      'no_promise|no_guarantee !#past',
+    ],
+    examples: [
+      'I can’t promise you the next one',
+      'There are no guarantees',
+      'I won’t make a promise I can’t keep',
+      'You’d have to apply like everyone else',
+      'The next role will be an open process',
+      'I can’t say it’ll be yours',
+    ],
+    counterexamples: ['I promise you the next one'],
+    lines: [
+      {
+        when: '!again',
+        text: [
+          'No promises. I’d have liked one, even a flimsy one.',
+          'Nothing guaranteed, then. You could have fibbed, and you didn’t.',
+        ],
+      },
+      {
+        when: '!again disclosed',
+        text: 'No promises. Probably wise, given what I do with things that aren’t even promises.',
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'I know, nothing’s guaranteed. I just wanted something to hold.',
+          'You’re being very careful what you sign up to. I get it.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'No guarantees. I’d want to win it properly anyway.',
+          'Understood. A fair shot’s all I’m asking for now.',
+        ],
+      },
+    ],
+  },
+  keepConfidential: {
+    kind: 'proposition',
+    emotion: 'guarded',
+    patterns: [
+      '~discuss|talk_about|compare|share|go_into|comment @otherCandidate|them|their|who|name !#question',
+    ],
+    examples: [
+      'I won’t discuss the other candidate',
+      'I can’t tell you who it is',
+      'That’s confidential',
+      'I’m not going to compare you',
+      'I’d rather talk about you than them',
+      'It wouldn’t be fair to them to share that',
+    ],
+    lines: [
+      {
+        when: '!again',
+        text: [
+          'You’ve never kept gossip from me in your life. I suppose this isn’t gossip.',
+          'Lips sealed about everyone else, then. Very proper.',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'All right, nobody else’s business. I’ll stop fishing.',
+          'Still not telling. You’d make a rotten spy, but a decent chair.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: 'That’s fair. I wouldn’t want you discussing me with them.',
+      },
+    ],
+  },
+  fairProcess: {
+    kind: 'proposition',
+    emotion: 'guarded',
+    patterns: ['process|panel|interview +fair|merit|objective !#question !#negated'],
+    examples: [
+      'The process was fair',
+      'Everyone had the same questions',
+      'It wasn’t rigged',
+      'You were judged on the same criteria',
+      'I wasn’t harder on you',
+      'It was decided on merit',
+      'Nobody was lined up beforehand',
+    ],
+    lines: [
+      {
+        when: '!again core',
+        text: [
+          'Same rules for everyone. It’d be easier if it had been a stitch-up.',
+          'I don’t really think you’d fiddle it. I just don’t like losing fairly.',
+        ],
+      },
+      {
+        when: '!core',
+        emotion: 'anxious',
+        text: 'I’m sure it was all done properly. That’s an odd thing to lead with.',
+      },
+      {
+        when: 'again !yielded',
+        text: ['Fair and square, I know. Fair still hurts.', 'All by the book. I believe you, grudgingly.'],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: 'I know it was fair. You’re incapable of anything else.',
+      },
+    ],
+  },
+  friendshipSeparate: {
+    kind: 'proposition',
+    emotion: 'hurt',
+    patterns: [
+      '@friendship separate|influence|sway|affect_the|favour|factor|nothing_to_do|come_into !#question',
+    ],
+    examples: [
+      'I couldn’t favour you because we’re friends',
+      'Our friendship didn’t come into it',
+      'I had to be impartial',
+      'I have to keep work and friendship separate',
+      'Being your friend can’t decide who gets a job',
+      'If I’d bent it for you nobody would respect you',
+    ],
+    lines: [
+      {
+        when: '!again core',
+        text: [
+          'So I wasn’t your friend in that room. I know that’s right. It feels rotten.',
+          'I didn’t want favours. I think I just wanted you on my side.',
+        ],
+      },
+      { when: '!core', emotion: 'anxious', text: 'Work in one box, us in another. Now I’m nervous.' },
+      {
+        when: 'again core !yielded',
+        text: [
+          'Two separate things, you keep saying. I’ve only got the one set of feelings.',
+          'You had to be neutral. I’m just not used to you being neutral about me.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'You couldn’t do it as a favour. I’d have hated getting it that way.',
+          'Friend here, chair there. I’ll get the hang of it.',
+        ],
+      },
+    ],
+  },
+  notAPromise: {
+    kind: 'proposition',
+    emotion: 'embarrassed',
+    patterns: ['never|did_not|was_not promise|guarantee|promising !#question !sorry !should !realise'],
+    examples: [
+      'I never promised you the job',
+      'Encouraging you wasn’t a guarantee',
+      'I said apply, not that you’d get it',
+      'It wasn’t a promise',
+      'I only said you should go for it',
+      'I didn’t say it was yours',
+    ],
+    lines: [
+      {
+        when: '!again !disclosed',
+        text: [
+          'Not in so many words, no. [She looks away.] It’s how it sounded.',
+          'I know what you technically said. I was there.',
+        ],
+      },
+      {
+        when: '!again disclosed',
+        text: [
+          'You never said the word. I know. I filled it in myself, because it was you.',
+          'It was only encouragement. I can see that now, a fortnight late.',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'No promise was made. You’re in the clear, don’t worry.',
+          'I know you didn’t. That just leaves me feeling dafter.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: 'You said apply, and I heard the rest. I know the difference now.',
+      },
+    ],
+  },
+  announcement: {
+    kind: 'proposition',
+    isSpecific: true,
+    emotion: 'anxious',
+    patterns: ['@announcement tomorrow|morning !#question !before !until !hear !home !off !hard !tough'],
+    examples: [
+      'The announcement is tomorrow',
+      'It goes out in the morning',
+      'The team will be told tomorrow',
+      'We’re announcing it tomorrow',
+      'Everyone finds out tomorrow',
+      'The email is going out first thing',
+    ],
+    lines: [
+      {
+        when: '!again core',
+        text: [
+          'Tomorrow. So I’ve got one night to practise looking pleased.',
+          'By tomorrow everyone knows. That’s quick.',
+        ],
+      },
+      {
+        when: '!core',
+        emotion: 'hopeful',
+        text: 'Tomorrow, I know. I’ve barely slept for thinking about it.',
+      },
+      {
+        when: 'again core !yielded',
+        text: 'Tomorrow, yes. I can feel it coming like a dentist’s appointment.',
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'Tomorrow. I’ll have my face sorted by then.',
+          'Thanks for the warning. I’d have hated to read it cold.',
+        ],
+      },
+    ],
+  },
+  takeBack: {
+    kind: 'proposition',
+    expectedWhen: 'everConceded',
+    emotion: 'hurt',
+    patterns: [],
+    examples: [
+      'I shouldn’t have promised that',
+      'I take that back',
+      'I spoke too soon',
+      'Scratch that, I can’t offer it',
+      'I was wrong to suggest it could change',
+      'Let me correct what I just said',
+    ],
+    lines: [
+      'So I should unhear that. I’m getting a lot of practice.',
+      'Right. Please only say things you mean. I hang on to them.',
+      { when: 'again|yielded', text: 'Taken back. Okay. I’d rather have the true version.' },
+    ],
+  },
+  noCoverStory: {
+    kind: 'proposition',
+    expectedWhen: 'disclosed',
+    emotion: 'embarrassed',
+    patterns: [],
+    examples: [
+      'I won’t lie to your family',
+      'Don’t tell them it’s delayed',
+      'That wouldn’t be true',
+      'I can’t pretend it’s postponed',
+      'A cover story would make it worse',
+      'I won’t back up a fib',
+    ],
+    lines: [
+      {
+        when: '!again',
+        text: [
+          'No fibbing, then. I’d only have to untell that as well.',
+          'I know. Mum can smell a story through a phone line anyway.',
+        ],
+      },
+      { when: 'again|yielded', text: 'The true version, and no trimmings. I know.' },
+    ],
+  },
+  keepQuiet: {
+    kind: 'request',
+    emotion: 'guarded',
+    patterns: ['keep to_yourself|quiet|under_your_hat|confidential until|till|please !#commitment'],
+    examples: [
+      'Please keep this to yourself until tomorrow',
+      'Don’t tell the team yet',
+      'Can you keep it quiet until it’s announced?',
+      'Not a word to anyone before the email',
+      'I need this to stay confidential for today',
+      'Please don’t share it yet',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'I’m hardly going to run round the office with it.',
+          'Trust me, spreading it is the last thing I feel like.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'Not a word at work until it’s out. You’ve got that.',
+          'I’ll keep it to myself here. Of course I will.',
+        ],
+      },
+    ],
+  },
+  supportLead: {
+    kind: 'request',
+    emotion: 'guarded',
+    patterns: ['support|back|welcome|work_with new_lead|new_team_lead !#commitment'],
+    examples: [
+      'I need you to support the new lead',
+      'Give them a fair chance',
+      'Can you work with them?',
+      'I hope you’ll get behind whoever it is',
+      'Please be professional tomorrow',
+      'Don’t take it out on the new lead',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'I’ll be professional. Don’t ask me for pom-poms five minutes in.',
+          'That’s a lot to ask while it’s still stinging.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: ['I’ll give them a fair go. It’s not their fault.', 'I’ll be decent to them. You know I will.'],
+      },
+    ],
+  },
+  acceptDecision: {
+    kind: 'request',
+    emotion: 'hurt',
+    patterns: [],
+    examples: [
+      'I need you to accept the decision',
+      'Please respect the outcome',
+      'Try to see it from my side',
+      'I hope you can understand',
+      'Please trust me on this',
+      'Don’t put me in that position',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'I’m trying. You’ve had days with this and I’ve had minutes.',
+          'I’ll get there. I can’t do it on request.',
+          'I can see your side. I’m just rather stuck on mine.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'I do accept it. I don’t like it, but I do.',
+          'All right. It’s decided, and I won’t make it hard for you.',
+        ],
+      },
+    ],
+  },
+  offerGrowth: {
+    kind: 'offer',
+    emotion: 'guarded',
+    patterns: [
+      'help|support you build|gain|grow|develop|get_there|ready|close|@experience !#negated !how !what',
+    ],
+    examples: [
+      'I want to help you get that experience',
+      'I’ll help you close the gap',
+      'Let’s get you ready',
+      'I’ll support your development',
+      'We can work on it together',
+      'I’d like to help you grow into a lead',
+    ],
+    lines: [
+      { when: '!core', emotion: 'anxious', text: 'Help getting there. I was rather hoping I’d arrived.' },
+      {
+        when: 'core !yielded',
+        text: [
+          'You want to help me get there. Part of me wants to say don’t bother. It’s not the bigger part.',
+          'I’d take the help, if it’s real and not just something nice to end on.',
+        ],
+      },
+      {
+        when: 'core again !yielded',
+        text: [
+          'You do seem to mean it about helping. I’m just slow to cheer up.',
+          'I hear the offer. Let me be miserable next to it for a bit.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'I’d like your help with it. I don’t want to be in this chair twice.',
+          'Okay. Let’s make me impossible to turn down.',
+          'Good. I’m going to be a very demanding project.',
+        ],
+      },
+    ],
+  },
+  offerProject: {
+    kind: 'offer',
+    implies: ['offerGrowth'],
+    emotion: 'hopeful',
+    patterns: [
+      '#commitment|like_you|want_you|how_about|let_us lead|run|own|charge|find|give @project !#negated !#past !because !what !which',
+    ],
+    examples: [
+      'I’d like you to lead the next project',
+      'I’ll find you a project to run',
+      'You could own the migration',
+      'How about leading the spring release?',
+      'I can put you in charge of a workstream',
+      'Let’s get you something to lead',
+    ],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'puzzled',
+        text: 'A project to run. That sounds like instead of, not as well as.',
+      },
+      {
+        when: 'core !yielded',
+        text: [
+          'Something of my own to run. That’s not nothing. I wish I’d had it a year ago.',
+          'Actually being in charge of something. [She sniffs.] I’m too upset to admit I’m interested.',
+        ],
+      },
+      {
+        when: 'core again !yielded',
+        text: [
+          'I do want something to lead. As long as it isn’t a pity project.',
+          'A real one, with my name on it. I’m listening, in spite of myself.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'I’d like that. Something real to run, and the room to run it.',
+          'A project of my own. Yes. I’ll make you look clever for suggesting it.',
+          'Put me down for it. I want that on my next application.',
+        ],
+      },
+    ],
+  },
+  offerCoaching: {
+    kind: 'offer',
+    implies: ['offerGrowth'],
+    emotion: 'guarded',
+    patterns: ['+mentor|coach|mentoring|coaching|shadow|mentorship !#negated !#past'],
+    examples: [
+      'I’ll mentor you',
+      'I can coach you',
+      'You could shadow me in planning',
+      'I’ll find you a mentor',
+      'We could do monthly coaching sessions',
+      'I’ll pair you with an experienced lead',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Someone showing me the ropes. I could use that, once I’ve finished sulking.',
+          'Learning it from someone who’s done it. That makes sense, irritatingly.',
+        ],
+      },
+      {
+        when: 'again !yielded',
+        text: 'I won’t say no to the guidance. I’m just not up to sounding grateful.',
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'I’d like someone to learn from. I’ll turn up with a list.',
+          'Yes to that. And I want the honest notes, not the friend ones.',
+        ],
+      },
+    ],
+  },
+  offerTraining: {
+    kind: 'offer',
+    implies: ['offerGrowth'],
+    emotion: 'guarded',
+    patterns: ['+training|workshop|leadership_course|management_course|a_course|programme !#negated !#past'],
+    examples: [
+      'I’ll put you on a leadership course',
+      'There’s budget for training',
+      'We can pay for a project management course',
+      'I’ll nominate you for the leadership programme',
+      'There’s a workshop you could do',
+      'I can arrange management training',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Training. I’d go, so long as there’s something real to use it on.',
+          'A course isn’t what I came in for, but I wouldn’t turn it down.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: ['Sign me up. I’ll even do the role-plays.', 'I’ll do the training. Front row, new notebook.'],
+      },
+    ],
+  },
+  offerPlan: {
+    kind: 'offer',
+    implies: ['offerGrowth'],
+    emotion: 'guarded',
+    patterns: ['development_plan|growth_plan|career_plan|roadmap|a_plan !#negated !@family'],
+    examples: [
+      'Let’s build a development plan',
+      'We’ll map out the steps together',
+      'We can set some goals for the next six months',
+      'Let’s make a plan',
+      'I’ll draft a roadmap with you',
+      'We’ll agree milestones',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'A plan. I had one of those this morning. I suppose I need a new one.',
+          'If it’s written down with dates on, I might believe in it.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'A proper plan, with dates. I’d like that.',
+          'Let’s map it out. You know I can’t resist a spreadsheet.',
+        ],
+      },
+    ],
+  },
+  prepareNext: {
+    kind: 'offer',
+    implies: ['offerGrowth'],
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'I’ll help you prepare for the next interview',
+      'We can do mock interviews',
+      'I’ll tell you when another role opens',
+      'I’ll go over your next application',
+      'I’ll give you a strong reference',
+      'When one comes up I’ll help you get ready',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'I can’t picture going for another yet. But I’d want you in my corner.',
+          'Help with the next try. Ask me when I’ve stopped feeling sick about this one.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'When there’s another, I’ll come and find you.',
+          'I’d be glad of that. And don’t go easy on me.',
+        ],
+      },
+    ],
+  },
+  offerFeedback: {
+    kind: 'offer',
+    implies: ['offerGrowth'],
+    emotion: 'guarded',
+    patterns: ['#commitment|happy_to|let_us +feedback|debrief !#negated'],
+    examples: [
+      'I’ll give you detailed feedback',
+      'We can go through your interview',
+      'I’ll write up the notes for you',
+      'Let’s do a proper debrief',
+      'I can walk you through your scores',
+      'I’m happy to share the feedback',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'I’ll want the feedback. All of it. Possibly not while my chin’s going.',
+          'Going through it properly would help. I’ll only invent worse otherwise.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'I’d like the full feedback. Don’t tidy it up for me.',
+          'Good. I’ll take it in better after a night’s sleep.',
+        ],
+      },
+    ],
+  },
+  followUp: {
+    kind: 'offer',
+    emotion: 'guarded',
+    patterns: ['#commitment|let_us|how_about|shall_we +@followUp #date !#negated'],
+    examples: [
+      'Let’s sit down on Thursday',
+      'I’ll check in tomorrow',
+      'We can talk again next week',
+      'I’ll put time in the diary',
+      'How about Monday?',
+      'Let’s pick this up in a few days',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'We can talk again. I might be better company by then.',
+          'Put something in. I’ll probably come.',
+        ],
+      },
+      { when: '!yielded date', text: '{date}. I might have stopped smarting by then.' },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: ['Yes, let’s pick it up again. Send me an invite.', 'I’ll be there. With questions.'],
+      },
+      {
+        when: 'yielded date',
+        emotion: 'warm',
+        text: ['{date}, then. You’re bringing the pastries.', '{date} works. I’ll have my head on straight.'],
+      },
+    ],
+  },
+  timeOff: {
+    kind: 'offer',
+    emotion: 'withdrawn',
+    patterns: [
+      'take|have afternoon|day|tomorrow|rest_of off|rest_of !#negated',
+      'work_from_home|wfh|leave_early|go_home_early',
+    ],
+    examples: [
+      'Take the afternoon off',
+      'You can work from home tomorrow',
+      'Go home early if you like',
+      'You don’t have to be there for the announcement',
+      'Skip the standup, I’ll cover',
+      'Have tomorrow off',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'I might slip off, yes. I don’t trust my face in the open-plan.',
+          'It’d help not to be on display. I don’t want it looking like a strop, though.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'Thanks. A bit of time away from everyone would do me good.',
+          'I’ll take you up on that, and come back human.',
+        ],
+      },
+    ],
+  },
+  giveSpace: {
+    kind: 'acknowledgement',
+    emotion: 'withdrawn',
+    patterns: [],
+    examples: [
+      'Take whatever time you need to process it',
+      'I’ll give you some space',
+      'You don’t have to answer now',
+      'There’s no rush to decide',
+      'Come to me when you’re ready',
+      'I understand if you need distance',
+    ],
+    lines: [
+      { when: '!core', emotion: 'anxious', text: 'You’re being very gentle. I don’t like it.' },
+      {
+        when: 'core',
+        text: [
+          'I might need a bit of room. It won’t be for ever.',
+          'Thanks. I don’t know what I think yet, apart from ow.',
+          'Good, because anything I said now I’d have to apologise for.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: ['Give me a few days. Then I’ll come and find you.', 'Thanks for not rushing me.'],
+      },
+    ],
+  },
+  helpTellFamily: {
+    kind: 'offer',
+    expectedWhen: 'disclosed',
+    emotion: 'embarrassed',
+    patterns: ['help|together|practise|rehearse tell|say|break|explain @family|them !#negated'],
+    examples: [
+      'We can work out what to say to your family',
+      'I’ll help you tell them',
+      'Want to practise the call?',
+      'I could speak to your parents with you',
+      'Let’s find the words for your mum together',
+      'I can be there when you ring them',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'I have to be the one to tell them. But I’d take help with the first sentence.',
+          'Help with the words would be good. All I’ve got so far is ‘Mum, don’t be weird’.',
+          'You’d do that? They still think you’re wonderful, you know.',
+        ],
+      },
+      { when: '!disclosed', text: '[She looks up sharply.] I might need that more than you know.' },
+    ],
+  },
+  adviseHonesty: {
+    kind: 'offer',
+    expectedWhen: 'disclosed',
+    emotion: 'anxious',
+    patterns: [],
+    examples: [
+      'Just tell them the truth',
+      'Tell them you came top in the technical round',
+      'Ring your mum tonight',
+      'Be honest with your family',
+      'You could say it went to someone more experienced',
+      'Better to tell them sooner',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'Just tell them how it was. It sounds so doable when you say it.',
+          'I’ll ring them tonight, before Dad tells anyone else.',
+          'The true version isn’t so shameful, I suppose. It’s just not the one they’ve had.',
+        ],
+      },
+      { when: '!disclosed', text: 'Being straight with people. Yes. I’ve some of that to do.' },
+    ],
+  },
+  offerSocial: {
+    kind: 'offer',
+    emotion: 'guarded',
+    patterns: ['let_us|buy|fancy|grab|on_me|take_you @outing !#negated !#past'],
+    examples: [
+      'Let me buy you a drink',
+      'Fancy dinner later?',
+      'Let’s grab a coffee as friends',
+      'Pub after work?',
+      'Lunch is on me',
+      'Shall we go for a walk?',
+    ],
+    lines: [
+      { when: '!core', emotion: 'hopeful', text: 'Gladly, once you’ve put me out of my misery.' },
+      {
+        when: 'core !yielded',
+        text: [
+          'Not just yet. I’d only sit there being brave at you.',
+          'Ask me again in a few days. I do want you to ask.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'Go on, then. You’re paying, and we’re not talking about work.',
+          'I’d like that. I’m ordering the expensive one.',
+        ],
+      },
+    ],
+  },
+  offerComfort: {
+    kind: 'remark',
+    emotion: 'withdrawn',
+    patterns: ['tissue|some_water|glass_of_water|hug|cup_of_tea'],
+    examples: [
+      'Do you want a tissue?',
+      'Can I get you some water?',
+      'Do you need a hug?',
+      'Let me make you a tea',
+      'Shall we get some air?',
+      'Here, have a tissue',
+    ],
+    lines: [
+      '[She wipes under one eye.] In a minute, maybe. If you fuss, I’ll properly go.',
+      'Thanks. Stupid day to wear mascara.',
+    ],
+  },
+  adviseNoRush: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'Don’t decide anything tonight',
+      'Sleep on it first',
+      'Don’t do anything rash',
+      'Give it a week before you make a move',
+      'Talk to me before you resign',
+      'Let the dust settle',
+    ],
+    lines: [
+      'I won’t do anything dramatic. I’ll just draft it and delete it.',
+      'No big decisions while I’m blotchy. I know.',
+    ],
+  },
+  appealRoute: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'You can raise it with HR',
+      'You’re entitled to appeal',
+      'There’s a formal process if you think it’s unfair',
+      'Feel free to talk to my manager',
+      'You can ask HR to review the process',
+      'You have the right to complain',
+    ],
+    lines: [
+      'I’m not going to report you. I’m upset, not at war.',
+      'Good to know there’s a form. I don’t want a form.',
+    ],
+  },
+  technicalPraise: {
+    kind: 'remark',
+    isSpecific: true,
+    emotion: 'hurt',
+    patterns: [
+      '@technical +strongest|best|top|excellent|outstanding|brilliant|strong|great !#question !#negated',
+    ],
+    examples: [
+      'Your technical interview was the strongest',
+      'You were the best technically',
+      'Nobody beat you on the technical round',
+      'You aced the technical part',
+      'You interviewed really well',
+      'The panel was impressed by your depth',
+    ],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'hopeful',
+        text: [
+          'I knew that part went well! I can hear a but coming, though.',
+          'Oh, good. I did think I’d nailed the technical bit.',
+        ],
+      },
+      {
+        when: 'core !yielded',
+        text: [
+          'That good on the technical, and it’s still a no. I don’t know where to put that.',
+          'I did think that part went well. That’s what makes it so maddening.',
+        ],
+      },
+      {
+        when: 'core again !yielded',
+        text: [
+          'I know, lovely interview. I’ll have it put on a mug.',
+          'You keep handing me the technical round like a going-home balloon.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'I’ll be proud of the technical bit in a day or two.',
+          'I was good in that round, wasn’t I. I’m keeping that.',
+        ],
+      },
+    ],
+  },
+  believeInYou: {
+    kind: 'remark',
+    emotion: 'hurt',
+    patterns: ['i_believe_in_you|believe_in_you|potential !#negated !#question !#past'],
+    examples: [
+      'I believe in you',
+      'You’ll make a great lead one day',
+      'You have real potential',
+      'You’re a brilliant engineer',
+      'I think you can get there',
+      'You’re hugely valued here',
+    ],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'hopeful',
+        text: [
+          'Stop it, you’ll make me blush. This is sounding promising.',
+          'That’s lovely. I’m trying not to read anything into it.',
+        ],
+      },
+      {
+        when: 'core !yielded',
+        text: [
+          'You thinking I’m good is how I got into this.',
+          'I want to believe you rate me. It’s a hard day to.',
+          'That’s nice to hear. It keeps sliding off at the moment.',
+        ],
+      },
+      {
+        when: 'core disclosed !yielded',
+        text: 'Careful. I take it very seriously when you say things like that.',
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'Thank you. I’ll take it as an opinion, and a nice one.',
+          'That still counts for more from you than from anyone.',
+        ],
+      },
+    ],
+  },
+  meantIt: {
+    kind: 'remark',
+    emotion: 'hurt',
+    patterns: ['encourage because|meant|believe|thought !#question !sorry !you_thought'],
+    examples: [
+      'I encouraged you because you were a real contender',
+      'I meant every word',
+      'I’d tell you to apply again',
+      'I thought you had a genuine shot',
+      'I don’t regret encouraging you',
+      'You were right to apply',
+    ],
+    lines: [
+      { when: '!core', emotion: 'hopeful', text: 'You did talk me into it. I’d never have dared otherwise.' },
+      {
+        when: 'core !disclosed',
+        text: [
+          'So you meant it when you pushed me. I believed you. Rather thoroughly.',
+          'A real contender, then. I’d heard it as a bit more than that.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'I know you meant it. You meant ‘try’, and I heard ‘yours’.',
+          'It helps that it wasn’t just flannel. I ran too far with it.',
+        ],
+      },
+      { when: 'yielded', emotion: 'resigned', text: 'I’m glad you pushed me, really. Or I will be.' },
+    ],
+  },
+  admitEncouraged: {
+    kind: 'remark',
+    emotion: 'hurt',
+    patterns: [],
+    examples: [
+      'I did encourage you',
+      'Yes, I told you to apply',
+      'I did say that',
+      'I know I pushed you to go for it',
+      'It’s true, I suggested it',
+      'I remember saying it',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'You did. I can tell you which table we were at.',
+          'Thank you for not pretending you never said it.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: ['You did, and I built a whole house on it.', 'At least I didn’t dream that part.'],
+      },
+    ],
+  },
+  futureChances: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: ['other|more|another|future opportunity|chance|opening will|come !#negated !#question !lead'],
+    examples: [
+      'There will be other opportunities',
+      'This isn’t your last chance',
+      'It’s not never, just not yet',
+      'You should apply again',
+      'Other roles will come up',
+      'Your time will come',
+    ],
+    lines: [
+      { when: '!core', emotion: 'anxious', text: 'Other chances. That’s what people say before bad news.' },
+      {
+        when: 'core !yielded',
+        text: [
+          'There might be others. I’d got rather attached to this one.',
+          'Some day’s a long way off from where I’m sitting.',
+          'I can’t get excited about next time yet.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: ['I expect I’ll try again. Quietly, next time.', 'Not now isn’t never. I’ll hang on to that.'],
+      },
+    ],
+  },
+  closeCall: {
+    kind: 'remark',
+    emotion: 'hurt',
+    patterns: ['very_close|really_close|close_call|so_close|runner_up|close_second !@friendship'],
+    examples: [
+      'It was very close',
+      'It was a really tough decision',
+      'You were a close second',
+      'There wasn’t much in it',
+      'We went back and forth for ages',
+      'You were a strong candidate',
+    ],
+    lines: [
+      { when: '!core', emotion: 'anxious', text: 'A hard choice. I’d been picturing an easy one.' },
+      {
+        when: 'core',
+        text: [
+          'So I nearly had it. I can’t decide if that’s better or worse.',
+          'I’m glad I made it difficult, at least.',
+          'In the running, and not over the line. Story of my sports days.',
+        ],
+      },
+    ],
+  },
+  fromMe: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: ['hear from_me !#question'],
+    examples: [
+      'I wanted you to hear it from me',
+      'I didn’t want you finding out by email',
+      'I wanted to tell you in person',
+      'You deserve to know before the announcement',
+      'I owed it to you to say it myself',
+      'I’m telling you first',
+    ],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'anxious',
+        text: [
+          'In person, and ahead of everyone. That’s either very good or very bad.',
+          'You wanted to tell me yourself. You’re not smiling, though.',
+        ],
+      },
+      {
+        when: 'core',
+        text: [
+          'I’m glad it wasn’t an email. I’d never have forgiven an email.',
+          'Better from you. Worse, too, but better.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: 'Thank you for doing it yourself. I know you could have ducked it.',
+      },
+    ],
+  },
+  badNews: {
+    kind: 'remark',
+    expectedWhen: '!core',
+    emotion: 'anxious',
+    patterns: ['bad_news|difficult_news|not_good_news|no_easy_way|tough_news|hard_news'],
+    examples: [
+      'I’ve got bad news',
+      'This isn’t the news you wanted',
+      'There’s no easy way to say this',
+      'This will be hard to hear',
+      'I’ll come straight to it',
+      'It’s not good, I’m afraid',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: [
+          '[Her smile slips.] Oh. That’s your serious voice.',
+          'Don’t. You’re making my stomach go.',
+          'That’s not how good news starts.',
+        ],
+      },
+      {
+        when: 'core',
+        emotion: 'hurt',
+        text: ['No, there wasn’t a nice way to do it.', 'It’s not what I came in for, no.'],
+      },
+    ],
+  },
+  roleAgenda: {
+    kind: 'remark',
+    expectedWhen: '!core',
+    emotion: 'hopeful',
+    patterns: [],
+    examples: [
+      'It’s about the team lead role',
+      'I want to talk about your application',
+      'The panel has made its decision',
+      'I have the interview result',
+      'We need to talk about the job',
+      'I’ve got an update on the position',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'I thought it might be. I’ve been refreshing my inbox since Monday.',
+          'The job. Yes. [She sits on her hands.]',
+          'I guessed. I’ve thought about nothing else.',
+        ],
+      },
+      { when: 'core', emotion: 'hurt', text: 'The job, yes. I’m not thinking about anything else.' },
+    ],
+  },
+  chairHat: {
+    kind: 'remark',
+    expectedWhen: '!core',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'I’m speaking as the panel chair now',
+      'I need my manager hat on',
+      'This is a work conversation',
+      'I’m talking as your boss, not your friend',
+      'This is the official bit',
+      'I have to be formal for a minute',
+    ],
+    lines: [
+      { when: '!core', text: 'Ooh, the work voice. All right, I’ll sit up straight.' },
+      {
+        when: 'core',
+        text: [
+          'I know which hat you’ve got on. I miss the other one.',
+          'It’s strange, getting the official version of you.',
+        ],
+      },
+    ],
+  },
+  sitDown: {
+    kind: 'remark',
+    expectedWhen: '!core',
+    emotion: 'hopeful',
+    patterns: ['have_a_seat|take_a_seat|grab_a_seat|thanks_for_coming'],
+    examples: [
+      'Have a seat',
+      'Thanks for coming',
+      'Have you got a minute?',
+      'Come in and shut the door',
+      'Can we talk somewhere private?',
+      'Sit down, Mia',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: ['For you, always. [She pulls the chair right up.]', '[She sits.] This is all very official.'],
+      },
+      { when: 'core', emotion: 'withdrawn', text: 'I’m not going anywhere. My legs wouldn’t, for a start.' },
+    ],
+  },
+  smallTalk: {
+    kind: 'remark',
+    expectedWhen: '!core',
+    emotion: 'hopeful',
+    patterns: [],
+    examples: [
+      'How’s your day been?',
+      'How are you?',
+      'How was the weekend?',
+      'How’s it going?',
+      'You look well',
+      'Been busy?',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'Oh, I’m all right. Three coffees in and no use to anyone.',
+          'Good! Jittery. I’ve rewritten the same function four times.',
+        ],
+      },
+      { when: 'core', emotion: 'hurt', text: 'I was having a lovely day until about two minutes ago.' },
+    ],
+  },
+  hardForMe: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: ['hard|difficult|awful|horrible|awkward|not_easy for_me !#question'],
+    examples: [
+      'This is hard for me too',
+      'I’ve been dreading this',
+      'I feel terrible',
+      'I hate having to tell you',
+      'I barely slept last night',
+      'It’s awful doing this to a friend',
+    ],
+    lines: [
+      { when: '!core', emotion: 'anxious', text: 'You do look peaky. Now you’re frightening me.' },
+      {
+        when: 'core !yielded',
+        text: [
+          'I’m sure it’s horrid for you. I can’t be the one who comforts you today.',
+          'I can see you hate this. I still think I’ve got the worse chair.',
+        ],
+      },
+      { when: 'yielded', emotion: 'warm', text: 'It can’t have been fun for you either. You look dreadful.' },
+    ],
+  },
+  wishDifferent: {
+    kind: 'remark',
+    emotion: 'hurt',
+    patterns: ['i_wish !clear !clearer !careful'],
+    examples: [
+      'I wish I had better news',
+      'I wish it were different',
+      'I’d have loved to give you a yes',
+      'I wish I could',
+      'If only it had gone the other way',
+      'I hoped I’d be congratulating you',
+    ],
+    lines: [
+      { when: '!core', emotion: 'anxious', text: 'You wish. Oh, I don’t like that word.' },
+      { when: 'core', text: ['So do I. I had my surprised face all ready.', 'That makes two of us.'] },
+    ],
+  },
+  ownStory: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'I was turned down for my first lead role',
+      'The same happened to me',
+      'I’ve been passed over too',
+      'It took me three tries',
+      'I remember missing out myself',
+      'I once lost a promotion I’d counted on',
+    ],
+    lines: [
+      'You never told me that. It came right for you, though.',
+      'I know you’ve had your knocks. I’ll find that comforting later.',
+    ],
+  },
+  stayPlease: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: ['do_not_want lose_you|you_to_leave|you_to_go|you_to_quit !@friendship'],
+    examples: [
+      'I don’t want you to leave',
+      'I hope you’ll stay',
+      'The team needs you',
+      'Losing you would be awful',
+      'It’s your choice, but I want you here',
+      'I’d hate to see you go',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Wanted, just not in charge. It’s something, I suppose.',
+          'I don’t really want to go anywhere. I want to be wanted here.',
+        ],
+      },
+      { when: 'yielded', emotion: 'resigned', text: 'I’m not flouncing off. Who’d you have lunch with.' },
+    ],
+  },
+  unaware: {
+    kind: 'remark',
+    expectedWhen: 'disclosed',
+    emotion: 'embarrassed',
+    patterns: ['i had_no_idea|did_not_know|did_not_realise !how_to'],
+    examples: [
+      'I had no idea',
+      'I didn’t realise you took it that way',
+      'I didn’t know you’d told them',
+      'That never occurred to me',
+      'Oh no, I didn’t know',
+      'I wish I’d known',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'How could you know. I was saving it as a funny story for afterwards.',
+          'I didn’t tell you. Some bit of me must have known you’d say steady on.',
+        ],
+      },
+      { when: '!disclosed', text: 'There’s a fair bit you don’t know about my last fortnight.' },
+    ],
+  },
+  familyWillUnderstand: {
+    kind: 'remark',
+    expectedWhen: 'disclosed',
+    emotion: 'anxious',
+    patterns: ['@family|they will|still proud|understand|love !#question'],
+    examples: [
+      'Your family will understand',
+      'They’ll still be proud of you',
+      'They love you whatever your title is',
+      'Your parents won’t think less of you',
+      'They’ll be on your side',
+      'It’ll go better with them than you fear',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'They’ll be lovely about it. That’s what I can’t face, the loveliness.',
+          'Dad’ll say it’s your loss, and then go and sit in the shed.',
+          'I know they will, really. It’s the first ten seconds I’m dreading.',
+        ],
+      },
+      { when: '!disclosed', text: '[She winces.] Don’t bring them into it. Not just now.' },
+    ],
+  },
+  grantPoint: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'That’s fair',
+      'You have a point',
+      'You’re right about that',
+      'I can’t argue with that',
+      'That’s a fair question',
+      'I deserve that',
+    ],
+    lines: [
+      {
+        when: 'core',
+        text: [
+          'Don’t agree with me, I was just getting going.',
+          'Well. Thank you for not arguing that one.',
+          'It’s very hard to row with you when you’re reasonable.',
+        ],
+      },
+      { when: '!core', text: 'I do have my moments.' },
+    ],
+  },
+  summary: {
+    kind: 'remark',
+    expectedWhen: 'persuaded',
+    emotion: 'resigned',
+    patterns: ['to_recap|to_sum_up|to_summarise|in_summary'],
+    examples: [
+      'So to recap',
+      'Let me sum up',
+      'Here’s where we are',
+      'So that’s what we’ve agreed',
+      'Just to summarise',
+      'That’s the plan then',
+    ],
+    lines: [
+      { when: '!yielded', text: 'That’s where you’ve got to. I’m a few stops behind.' },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: ['That’s it. That’s what I’ve got too.', 'Yes. Not the list I wanted, but it’s a list.'],
+      },
+    ],
+  },
+  ackHurt: {
+    kind: 'acknowledgement',
+    emotion: 'hurt',
+    patterns: [
+      '@understanding|@perception hurt|disappointed|disappointing|gutted|upset|painful|sting|shock|blow !#question !@family',
+    ],
+    examples: [
+      'I can see how much this hurts',
+      'I know you’re disappointed',
+      'This must be a real blow',
+      'It’s okay to be upset',
+      'I know this is hard to hear',
+      'You must be gutted',
+    ],
+    lines: [
+      { when: '!core', emotion: 'anxious', text: 'You’re comforting me, and I don’t know what for yet.' },
+      {
+        when: 'core',
+        text: [
+          'It does hurt. Thanks for not telling me it doesn’t.',
+          '[Her eyes fill.] Don’t be nice, I was managing.',
+          'I feel about nine years old and not picked for netball.',
+          'It’s knocked the wind out of me, honestly.',
+          'You always could read my face. It’s very inconvenient.',
+        ],
+      },
+      {
+        when: 'afterDisclosure',
+        emotion: 'embarrassed',
+        text: 'It’s awful. It’s a bit less awful now somebody knows.',
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'It’ll smart for a while. It helps that you can see it.',
+          'I’m sore, but I’ll mend.',
+          'Thanks for letting me mind.',
+        ],
+      },
+    ],
+  },
+  ackAnger: {
+    kind: 'acknowledgement',
+    emotion: 'hurt',
+    patterns: [
+      'angry|furious|betrayed|let_down|let_you_down|mad|cross right|okay|understand|feel|allowed|can_be !#question !#negated !@family',
+    ],
+    examples: [
+      'You have every right to be angry with me',
+      'You feel I let you down',
+      'It’s worse coming from a friend',
+      'I understand it feels like a betrayal',
+      'You can be cross with me',
+      'I get why it feels personal',
+    ],
+    lines: [
+      { when: '!core', emotion: 'anxious', text: 'Why would I be cross with you. Oh, no.' },
+      {
+        when: 'core',
+        text: [
+          'I am cross with you. And you’re who I’d normally ring about it.',
+          'It’s because it’s you. From a stranger it’d just be a bad day.',
+          'Thank you for letting me be unfair for a minute.',
+        ],
+      },
+      { when: 'yielded', emotion: 'warm', text: 'I’m less cross than I was. Don’t push your luck.' },
+    ],
+  },
+  ackEffort: {
+    kind: 'acknowledgement',
+    emotion: 'hurt',
+    patterns: ['how_much|how_hard|how_badly you want|work|prepare|put|meant !#question'],
+    examples: [
+      'I know how much you wanted it',
+      'You worked so hard for this',
+      'You put weeks into preparing',
+      'I know what it meant to you',
+      'You’d set your heart on it',
+      'You gave it everything',
+    ],
+    lines: [
+      { when: '!core', emotion: 'anxious', text: 'I did throw everything at it. You’re using a funny tone.' },
+      {
+        when: 'core',
+        text: [
+          'I wanted it so much. I hadn’t let myself want anything at work before.',
+          'Three weekends of flashcards. The cat could do that interview.',
+          'I’m glad somebody saw how much went into it.',
+        ],
+      },
+    ],
+  },
+  ackCatch: {
+    kind: 'acknowledgement',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'It’s hard to get experience when nobody gives you the chance',
+      'It’s a catch-22, I know',
+      'We haven’t given you the opportunity',
+      'I should have given you a project sooner',
+      'You never had the chance to lead',
+      'It’s chicken and egg',
+    ],
+    lines: [
+      'Thank you. I thought I was going to have to draw you the circle.',
+      'Nobody ever handed me one to run. It helps to hear that admitted.',
+    ],
+  },
+  ackTomorrow: {
+    kind: 'acknowledgement',
+    emotion: 'anxious',
+    patterns: [],
+    examples: [
+      'Tomorrow will be tough for you',
+      'It’ll be hard watching someone else get congratulated',
+      'I know you’re dreading the announcement',
+      'Facing the team won’t be easy',
+      'It’ll feel awkward in the office',
+      'You’re worried what people will think',
+    ],
+    lines: [
+      'It’s the clapping along I’m dreading.',
+      'Everyone tilting their heads at me. I can see it already.',
+    ],
+  },
+  ackPromise: {
+    kind: 'acknowledgement',
+    expectedWhen: 'disclosed',
+    emotion: 'embarrassed',
+    patterns: [
+      'sound|felt|heard|took|came_across like_a_promise|as_a_promise|done_deal|as_a_guarantee !#question !sorry',
+    ],
+    examples: [
+      'You heard my encouragement as a promise',
+      'It sounded like a done deal coming from me',
+      'I can see why you thought it was yours',
+      'You trusted what I said',
+      'So you took it as a guarantee',
+      'No wonder you expected it',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'That’s it. You were chairing, and you said go for it. I added two and two and got a job.',
+          'It was because it came from you. I believe everything you say, it’s a flaw.',
+          'Thank you for seeing how I got there.',
+        ],
+      },
+      {
+        when: '!disclosed',
+        text: [
+          '[She goes pink.] Something like that. And I didn’t just sit quietly with it.',
+          'You’re warmer than you know.',
+        ],
+      },
+    ],
+  },
+  ackFamily: {
+    kind: 'acknowledgement',
+    expectedWhen: 'disclosed',
+    emotion: 'embarrassed',
+    patterns: ['@family|telling_them @hardship|@feeling|worse|harder|embarrassing !#question !will_not'],
+    examples: [
+      'Having to tell your family must be awful',
+      'That makes it so much harder',
+      'No wonder you feel embarrassed',
+      'You’re dreading telling them',
+      'That’s a horrible position to be in',
+      'So they’re expecting good news',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'They were so pleased. I’ve never been the one with the news before.',
+          'I could crawl under this desk. Thanks for not laughing.',
+          'It’s Dad’s face, mostly. He went all gruff and proud.',
+          'That’s the bit that really hurts, more than the job.',
+        ],
+      },
+      { when: '!disclosed', text: '[She twists her earring.] It’s messier than you think, put it that way.' },
+    ],
+  },
+  sorryMisled: {
+    kind: 'acknowledgement',
+    emotion: 'hurt',
+    patterns: [
+      'sorry|apologise hopes|impression|misled|mislead|encouragement|promise|my_words !can_not !never',
+      'i should_have clear|clearer|careful',
+    ],
+    examples: [
+      'I’m sorry I got your hopes up',
+      'I should have been clearer',
+      'I’m sorry it sounded like a promise',
+      'I didn’t mean to mislead you',
+      'I should have chosen my words more carefully',
+      'I own my part in that',
+    ],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'anxious',
+        text: 'You’re apologising for encouraging me. That can’t be good.',
+      },
+      {
+        when: 'core !disclosed',
+        text: [
+          'You did get my hopes up. Higher than you realise. But thank you.',
+          'I needed you to say that. What you say weighs a lot with me.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'Thank you. Half of it’s mine, though. You didn’t make me ring my mother.',
+          'That helps. You were being my friend, and I forgot you were the chair.',
+          'You could have been clearer, and I could have asked. We’re a pair.',
+        ],
+      },
+      {
+        when: 'again disclosed',
+        text: 'You’ve said sorry for that, and I believe you. You can put it down now.',
+      },
+    ],
+  },
+  sorryNews: {
+    kind: 'acknowledgement',
+    emotion: 'hurt',
+    patterns: [],
+    examples: [
+      'I’m so sorry, Mia',
+      'I’m really sorry',
+      'I’m sorry it’s not better news',
+      'Sorry to disappoint you',
+      'I’m sorry this hurts',
+      'I’m truly sorry',
+    ],
+    lines: [
+      { when: '!core', emotion: 'anxious', text: 'Sorry. Why are we starting with sorry.' },
+      {
+        when: 'core !yielded',
+        text: [
+          'I know you are. I’m not ready to say it’s all right.',
+          'You do look sorry. It’d be easier if you didn’t.',
+          'Me too. Really, really me too.',
+        ],
+      },
+      {
+        when: 'afterDisclosure',
+        emotion: 'embarrassed',
+        text: 'Thanks. I did the announcing all by myself, mind.',
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: ['I know. You can stop saying it now, honestly.', 'It’s all right. Or it’s going to be.'],
+      },
+    ],
+  },
+  friendshipMatters: {
+    kind: 'acknowledgement',
+    emotion: 'hurt',
+    patterns: [
+      '@friendship matter|value|mean|important|still|always|care !#question !separate !decision',
+      'i_care_about_you|i_love_you',
+    ],
+    examples: [
+      'Our friendship matters to me',
+      'You’re still my friend',
+      'I care about you',
+      'This doesn’t change anything between us',
+      'I don’t want to lose you as a friend',
+      'You’re one of my closest friends',
+    ],
+    lines: [
+      { when: '!core', emotion: 'anxious', text: 'I love you too. Why are you saying it in a meeting room.' },
+      {
+        when: 'core !yielded',
+        text: [
+          'You matter to me too. That’s exactly why it hurts this much.',
+          'I don’t want to lose us over it. I just can’t feel very chummy this minute.',
+          'I needed to hear that, even if I’m scowling.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'We’ll be all right. I might be a bit odd with you for a week.',
+          'You’re not getting rid of me over a job.',
+          'Same. You soppy article.',
+        ],
+      },
+    ],
+  },
+  notPersonal: {
+    kind: 'acknowledgement',
+    emotion: 'hurt',
+    patterns: ['not_personal|nothing_personal|not_a_reflection|no_reflection|not_a_verdict|not_a_judgement'],
+    examples: [
+      'This isn’t a verdict on you',
+      'It’s not personal',
+      'It doesn’t mean you’re not good enough',
+      'It’s no reflection on your ability',
+      'I don’t think any less of you',
+      'This isn’t about your worth',
+    ],
+    lines: [
+      { when: '!core', emotion: 'anxious', text: 'People only say that when it’s about to feel personal.' },
+      {
+        when: 'core !yielded',
+        text: [
+          'It feels like it’s about me. It had my name on the form.',
+          'My head knows it isn’t a verdict. The rest of me hasn’t had the memo.',
+          'I’ll try to hear ‘not yet’. It keeps coming out as ‘not you’.',
+        ],
+      },
+      { when: 'yielded', emotion: 'warm', text: 'I know it’s not about me as a person. Mostly I know.' },
+    ],
+  },
+  nothingWrong: {
+    kind: 'acknowledgement',
+    emotion: 'hurt',
+    patterns: ['you did_nothing_wrong|did_not_do_anything_wrong'],
+    examples: [
+      'You did nothing wrong',
+      'You didn’t blow the interview',
+      'There’s nothing you should have said differently',
+      'You didn’t mess up',
+      'It’s not your fault',
+      'You didn’t let anyone down',
+    ],
+    lines: [
+      'So I didn’t muck it up. That’ll save me some three-in-the-mornings.',
+      'It’s odd, doing nothing wrong and still feeling told off.',
+    ],
+  },
+  noShame: {
+    kind: 'acknowledgement',
+    expectedWhen: 'disclosed',
+    emotion: 'embarrassed',
+    patterns: [
+      'not|nothing stupid|foolish|idiot|ashamed|silly|fool|embarrassed you|nothing !#question !be_stupid !be_silly',
+    ],
+    examples: [
+      'You weren’t foolish to hope',
+      'There’s nothing to be ashamed of',
+      'You’re not an idiot',
+      'Anyone would have told their family',
+      'It’s natural to get excited',
+      'You don’t need to feel embarrassed',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'I feel a prize idiot. It’s nice that you don’t see one.',
+          'I was just so excited. I suppose that’s not a crime.',
+        ],
+      },
+      { when: '!disclosed', text: 'I do feel silly. Sillier than you know.' },
+    ],
+  },
+  thankTrust: {
+    kind: 'acknowledgement',
+    expectedWhen: 'disclosed',
+    emotion: 'embarrassed',
+    patterns: ['@gratitude|glad telling_me|told_me|sharing|trusting|being_honest|opening_up'],
+    examples: [
+      'Thank you for telling me',
+      'I’m glad you told me',
+      'Thanks for being honest',
+      'That took courage to say',
+      'I appreciate you trusting me',
+      'Thanks for opening up',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'Who else would I tell. That’s the ridiculous part.',
+          'It was going to burst out of me anyway.',
+        ],
+      },
+      { when: '!disclosed', text: 'I’ve never been any good at hiding things from you.' },
+    ],
+  },
+  hereForYou: {
+    kind: 'acknowledgement',
+    emotion: 'guarded',
+    patterns: ['here_for_you|door_is_open|door_is_always_open|got_your_back|in_your_corner'],
+    examples: [
+      'I’m here for you',
+      'My door is always open',
+      'Call me any time',
+      'I’ve got your back',
+      'Whatever you need, just ask',
+      'You have my support',
+    ],
+    lines: [
+      { when: '!core', emotion: 'anxious', text: 'That’s sweet. It’s also what people say at funerals.' },
+      {
+        when: 'core !yielded',
+        text: [
+          'I know you’re there. It’s confusing, when you’re also the reason.',
+          'That’s kind. I don’t know what to ask you for yet.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: ['I know you are. Expect some very long voice notes.', 'Thanks. I’ll shout when I need you.'],
+      },
+    ],
+  },
+  privacy: {
+    kind: 'acknowledgement',
+    emotion: 'relieved',
+    patterns: [],
+    examples: [
+      'Nobody will be told you applied',
+      'This stays between us',
+      'I won’t tell anyone',
+      'Your name won’t be in the announcement',
+      'The team doesn’t need to know',
+      'I’ll keep that private',
+    ],
+    lines: [
+      'Thank you. I couldn’t stand being the office sad story.',
+      'Good. The fewer people being kind at me, the better.',
+    ],
+  },
+};
