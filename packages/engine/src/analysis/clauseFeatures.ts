@@ -16,11 +16,17 @@ const TEMPLATE = {
   skipGram: 7,
   number: 8,
   prefix: 9,
+  neighbor: 10,
+  position: 11,
 };
 /** Bounds the number of concept pairs, which keeps extraction linear in the clause length. */
 const MAX_PAIR_DISTANCE = 4;
 /** Words that share this many initial letters are usually derived from one another. */
 const PREFIX_LENGTH = 5;
+/** Shorter words are mostly function words. */
+const MIN_CONTENT_WORD_LENGTH = 4;
+/** Keeps long neighbours from outweighing a short clause. */
+const MAX_CONTEXT_WORD_COUNT = 8;
 
 function hashFrame(frame: ClauseFrame): number {
   return combineHashes(hashText(frame.subject + frame.modality), Number(frame.isInterrogative));
@@ -40,9 +46,19 @@ export function extractLexicalFeatures(tokens: readonly Token[], frame: ClauseFr
     if (isPresent) features.push(combineHashes(TEMPLATE.frame, index));
   });
 
+  let previousHash = TEMPLATE.edge;
+  let secondPreviousHash = TEMPLATE.edge;
   tokens.forEach(({ word, lemma, lemmaHash }, index) => {
     const isNegated = frame.negationMask[index] === true;
-    features.push(lemmaHash, combineHashes(tokens[index - 1]?.lemmaHash ?? TEMPLATE.edge, lemmaHash));
+    const bigramHash = combineHashes(previousHash, lemmaHash);
+    features.push(
+      lemmaHash,
+      bigramHash,
+      combineHashes(secondPreviousHash, bigramHash),
+      combineHashes(secondPreviousHash ^ TEMPLATE.skipGram, lemmaHash),
+    );
+    secondPreviousHash = previousHash;
+    previousHash = lemmaHash;
     if (isNegated) features.push(combineHashes(TEMPLATE.negated, lemmaHash));
     if (lemma.length >= PREFIX_LENGTH)
       features.push(combineHashes(TEMPLATE.prefix, hashText(lemma.slice(0, PREFIX_LENGTH))));
@@ -69,5 +85,20 @@ export function extractConceptFeatures(concepts: readonly ConceptMatch[], frame:
       features.push(combineHashes(TEMPLATE.pair, nameHash ^ neighbor.nameHash));
     }
   });
+  return features;
+}
+
+/** Features of the clause's position in its message, and of the content words of the adjacent clauses. */
+export function extractContextFeatures(
+  previousTokens: readonly Token[] = [],
+  nextTokens: readonly Token[] = [],
+): number[] {
+  const features = [
+    combineHashes(TEMPLATE.position, 2 * Math.sign(previousTokens.length) + Math.sign(nextTokens.length)),
+  ];
+  for (const { lemma, lemmaHash } of previousTokens.concat(nextTokens)) {
+    if (lemma.length >= MIN_CONTENT_WORD_LENGTH && features.length <= MAX_CONTEXT_WORD_COUNT)
+      features.push(combineHashes(TEMPLATE.neighbor, lemmaHash));
+  }
   return features;
 }

@@ -1,7 +1,8 @@
-import { createLinearClassifier, type ClassifierWeights } from '../learning/linearClassifier.ts';
+import { classifyEmbedding, type HeadWeights } from '../learning/embeddingModel.ts';
 import { STATEMENT_KINDS, type PersonaScript } from '../persona/personaSchema.ts';
-import { extractConceptFeatures } from './clauseFeatures.ts';
-import { createConceptMatcher, type ConceptMatch } from './conceptMatcher.ts';
+import type { Tokenizer } from '../text/tokenizer.ts';
+import type { ParsedClause } from './clauseParser.ts';
+import { createConceptMatcher } from './conceptMatcher.ts';
 import {
   collectClauseKeys,
   collectLiterals,
@@ -9,27 +10,25 @@ import {
   matchesWithoutNegation,
   parsePattern,
 } from './pattern.ts';
-import { removeVocatives, type ParsedClause, type SharedModels } from './sharedModels.ts';
 
 export interface IntentScore {
   intentId: string;
   score: number;
 }
 
+interface IntentStatistics {
+  sampleCount: number;
+  /** How many of the samples have each of these frame features. */
+  forms: { name: string; sampleCount: number }[];
+}
+
 export interface IntentWeights {
-  classifier: ClassifierWeights;
-  /** Per intent, and last for no intent: how much more frequent each dialogue act is than overall. */
-  actAffinities: number[][];
-  /** Per intent: the frame features with which it is rarely worded. */
-  unusualForms: string[][];
+  /** Has one label per intent, and a last one for no intent. */
+  head: HeadWeights;
+  statistics: IntentStatistics[];
 }
 
-interface RecognitionResult {
-  intentScores: IntentScore[];
-  scenarioConcepts: ConceptMatch[];
-}
-
-type IntentRecognizer = (clause: ParsedClause, actProbabilities: readonly number[]) => RecognitionResult;
+type IntentRecognizer = (clause: ParsedClause, vector: Float64Array) => IntentScore[];
 
 const MIN_PROBABILITY = 0.02;
 const ADDITIONAL_STATEMENT_FACTOR = 0.4;
@@ -37,74 +36,50 @@ const MIN_SCORE = 0.12;
 const PATTERN_BONUS = 0.3;
 /** A pattern match earns its full bonus once the classifier gives the intent this probability. */
 const PATTERN_SUPPORT_PROBABILITY = 0.1;
-/** Clauses without an intent are the largest class, and would otherwise absorb every unusual wording. */
-const NO_INTENT_WEIGHT = 0.35;
+/** A negation or question counts against an intent that has that form in a smaller share of its samples. */
+const MIN_USUAL_FORM_RATIO = 0.07;
 const UNUSUAL_FORM_FACTOR = 0.45;
 
-export function extractIntentFeatures(
-  clause: ParsedClause,
-  scenarioConcepts: readonly ConceptMatch[],
-): number[] {
-  return clause.features.concat(extractConceptFeatures(scenarioConcepts, clause.frame));
+function listUnusualForms(statistics: IntentStatistics | undefined): string[] {
+  const minSampleCount = (statistics?.sampleCount ?? 0) * MIN_USUAL_FORM_RATIO;
+  return statistics?.forms.filter((form) => form.sampleCount < minSampleCount).map((form) => form.name) ?? [];
 }
 
-/**
- * Scores a scenario's intents by three kinds of evidence: a classifier trained on its examples and samples,
- * the clause's dialogue acts, which all scenarios' samples inform, and its patterns.
- */
+/** Scores a scenario's intents from the clause's embedding and from their patterns. */
 export function createIntentRecognizer(
   script: PersonaScript,
-  models: SharedModels,
-  intentWeights: IntentWeights,
+  tokenize: Tokenizer,
+  { head, statistics }: IntentWeights,
 ): IntentRecognizer {
   const intents = Object.entries(script.intents).map(([intentId, { kind, patterns }], index) => ({
     intentId,
     isStatement: STATEMENT_KINDS.includes(kind),
     patterns: patterns.map(parsePattern),
-    unusualForms: intentWeights.unusualForms[index] ?? [],
+    unusualForms: listUnusualForms(statistics[index]),
   }));
-  const noIntentIndex = intents.length;
-  const matchConcepts = createConceptMatcher(script.concepts, models.tokenize);
   const matchLiterals = createConceptMatcher(
     collectLiterals(intents.flatMap((intent) => intent.patterns)),
-    models.tokenize,
+    tokenize,
   );
-  const classifier = createLinearClassifier(intentWeights.classifier);
-  const { actAffinities } = intentWeights;
 
-  return (clause, actProbabilities) => {
-    const scenarioConcepts = matchConcepts(clause.tokens);
-    const affinities = new Float64Array(intents.length + 1).fill(MIN_PROBABILITY);
-    actProbabilities.forEach((probability, actIndex) => {
-      if (probability < MIN_PROBABILITY) return;
-      actAffinities.forEach(
-        (row, index) => (affinities[index] = (affinities[index] ?? 0) + probability * (row[actIndex] ?? 0)),
-      );
-    });
-    const weights = classifier(extractIntentFeatures(clause, scenarioConcepts)).map(
-      (probability, index) =>
-        probability * Math.sqrt(affinities[index] ?? 1) * (index === noIntentIndex ? NO_INTENT_WEIGHT : 1),
-    );
-    const totalWeight = weights.reduce((sum, weight) => sum + weight);
-    const topWeight = Math.max(...weights);
-    const isStatementClause = intents[weights.indexOf(topWeight)]?.isStatement;
-    const clauseKeys = collectClauseKeys(
-      clause.frame,
-      clause.sharedConcepts.concat(scenarioConcepts),
-      matchLiterals(clause.tokens),
-    );
+  return (clause, vector) => {
+    const probabilities = classifyEmbedding(head, vector);
+
+    const topProbability = Math.max(...probabilities);
+    const isStatementClause = intents[probabilities.indexOf(topProbability)]?.isStatement;
+    const clauseKeys = collectClauseKeys(clause.frame, clause.concepts, matchLiterals(clause.tokens));
 
     const intentScores: IntentScore[] = [];
     intents.forEach(({ intentId, patterns, unusualForms, isStatement }, index) => {
-      const weight = weights[index] ?? 0;
+      const ownProbability = probabilities[index] ?? 0;
       // A second statement that a pattern finds in the clause does not compete with the first.
-      const isAdditional = isStatement && isStatementClause && weight < topWeight;
+      const isAdditional = isStatement && isStatementClause && ownProbability < topProbability;
       const matchedProbability = isAdditional
-        ? (weight / (totalWeight - topWeight)) * ADDITIONAL_STATEMENT_FACTOR
+        ? (ownProbability / (1 - topProbability)) * ADDITIONAL_STATEMENT_FACTOR
         : 0;
-      if (Math.max(weight / totalWeight, matchedProbability) < MIN_PROBABILITY) return;
+      if (Math.max(ownProbability, matchedProbability) < MIN_PROBABILITY) return;
       const isMatched = patterns.some((pattern) => matchesPattern(pattern, clauseKeys));
-      const probability = Math.max(weight / totalWeight, isMatched ? matchedProbability : 0);
+      const probability = Math.max(ownProbability, isMatched ? matchedProbability : 0);
       const bonus = isMatched ? PATTERN_BONUS * Math.min(1, probability / PATTERN_SUPPORT_PROBABILITY) : 0;
       const isUnusual = unusualForms.some((form) => clauseKeys.has(form));
       const isDenied =
@@ -114,6 +89,6 @@ export function createIntentRecognizer(
       const score = (probability + bonus) * (isUnusual || isDenied ? UNUSUAL_FORM_FACTOR : 1);
       if (score >= MIN_SCORE) intentScores.push({ intentId, score });
     });
-    return { intentScores, scenarioConcepts };
+    return intentScores;
   };
 }

@@ -1,11 +1,13 @@
+import { classifyEmbedding, DIMENSION_COUNT, embedFeatures } from '../learning/embeddingModel.ts';
 import type { PersonaScript } from '../persona/personaSchema.ts';
 import type { Token } from '../text/tokenizer.ts';
 import { findAnswerPolarity, type AnswerPolarity } from './answerPolarity.ts';
 import type { ClauseFrame } from './clauseFrame.ts';
+import { createClauseParser, removeVocatives, type ParsedClause } from './clauseParser.ts';
 import { DIALOGUE_ACTS, type DialogueAct } from './dialogueAct.ts';
 import { createIntentRecognizer, type IntentScore, type IntentWeights } from './intentRecognizer.ts';
 import { classifyMessageForm, hashContentWords, type MessageForm } from './messageForm.ts';
-import { removeVocatives, type SharedModels } from './sharedModels.ts';
+import type { SharedModels } from './sharedModels.ts';
 
 /** A `guessed` reading may only choose a reply, an `inferred` one may earn a point, and an `explicit` one may cost one. */
 export const CONFIDENCE = { guessed: 0.2, inferred: 0.38, explicit: 0.72 };
@@ -59,13 +61,14 @@ export function createMessageAnalyzer(
   models: SharedModels,
   intentWeights: IntentWeights,
 ): MessageAnalyzer {
-  const recognizeIntents = createIntentRecognizer(script, models, intentWeights);
+  const parseClauses = createClauseParser(script, models.tokenize);
+  const recognizeIntents = createIntentRecognizer(script, models.tokenize, intentWeights);
+  const vector = new Float64Array(DIMENSION_COUNT);
 
-  function analyzeClause(message: string, tokens: readonly Token[]): Clause {
-    const parsedClause = models.parseClause(tokens);
-    const { frame, sharedConcepts } = parsedClause;
-    const probabilities = models.classifyActs(parsedClause, script.scenarioId);
-    const { intentScores, scenarioConcepts } = recognizeIntents(parsedClause, probabilities);
+  function analyzeClause(message: string, clause: ParsedClause): Clause {
+    const { tokens, frame, concepts, features } = clause;
+    embedFeatures(models.embedding, features, vector);
+    const probabilities = classifyEmbedding(models.actHead, vector);
     const actScores = DIALOGUE_ACTS.map((act, index) => ({ act, score: probabilities[index] ?? 0 }))
       .filter(({ score }) => score >= CONFIDENCE.guessed)
       .sort((first, second) => second.score - first.score);
@@ -78,9 +81,9 @@ export function createMessageAnalyzer(
       contentHash: hashContentWords(tokens),
       frame,
       isQuestion,
-      conceptNames: sharedConcepts.concat(scenarioConcepts).map((concept) => concept.name),
+      conceptNames: concepts.map((concept) => concept.name),
       actScores,
-      intentScores,
+      intentScores: recognizeIntents(clause, vector),
     };
   }
 
@@ -89,7 +92,7 @@ export function createMessageAnalyzer(
     const form = classifyMessageForm(message, tokens);
     const clauses =
       form === 'speech'
-        ? models.splitClauses(tokens).map((clauseTokens) => analyzeClause(message, clauseTokens))
+        ? parseClauses(models.splitClauses(tokens)).map((clause) => analyzeClause(message, clause))
         : [];
     return {
       form,

@@ -1,5 +1,4 @@
-import { combineHashes } from './featureHash.ts';
-import { encodeExamples, type TrainingExample } from './trainingSet.ts';
+import { encodeExamples, selectActiveFeatures, shuffleRows, type TrainingExample } from './trainingSet.ts';
 
 export interface TrainingOptions {
   labelCount: number;
@@ -82,21 +81,16 @@ export function trainLinearClassifier(
   const { rows, indexesByFeature } = encodeExamples(examples, minFeatureCount);
   const weights = new Int16Array((indexesByFeature.size + 1) * labelCount);
   const scores = new Float64Array(labelCount);
-  const dropoutThreshold = Math.round(dropoutRate * 256);
 
   for (let epoch = 0; epoch < epochCount; epoch++) {
-    for (const row of rows) row.sortKey = combineHashes(row.sortKey, epoch);
-    rows.sort((first, second) => first.sortKey - second.sortKey);
     const stepSize = learningRate * (1 - epoch / epochCount) * WEIGHT_SCALE;
 
-    for (const { labelIndexes, featureIndexes, sortKey } of rows) {
-      const activeIndexes = [BIAS_INDEX];
-      for (const index of featureIndexes)
-        if ((combineHashes(sortKey, index) & 255) >= dropoutThreshold) activeIndexes.push(index);
+    for (const row of shuffleRows(rows, epoch)) {
+      const activeIndexes = [BIAS_INDEX, ...selectActiveFeatures(row, dropoutRate)];
       const scale = 1 / Math.sqrt(activeIndexes.length);
       computeProbabilities(weights, activeIndexes, scale, isSoftmax, scores);
-      for (const label of labelIndexes)
-        scores[label] = (scores[label] ?? 0) - (isSoftmax ? 1 / labelIndexes.length : 1);
+      for (const label of row.labels)
+        scores[label] = (scores[label] ?? 0) - (isSoftmax ? 1 / row.labels.length : 1);
       for (let label = 0; label < labelCount; label++) {
         const gradient = scores[label] ?? 0;
         if (Math.abs(gradient) < MIN_GRADIENT) continue;

@@ -1,29 +1,34 @@
-export interface TrainingExample {
+import { combineHashes } from './featureHash.ts';
+
+export interface TrainingExample<Label = number> {
   /** Hashes of the binary features that are present. */
   features: readonly number[];
-  labelIndexes: readonly number[];
+  labels: readonly Label[];
 }
 
-interface TrainingRow {
+interface TrainingRow<Label> {
   featureIndexes: Int32Array;
-  labelIndexes: readonly number[];
+  labels: readonly Label[];
   /** Orders the rows within an epoch, and seeds the row's dropout. */
   sortKey: number;
 }
 
-interface TrainingSet {
-  rows: TrainingRow[];
+interface TrainingSet<Label> {
+  rows: TrainingRow<Label>[];
   /** Indexes start at 1; 0 is left for the bias. */
   indexesByFeature: Map<number, number>;
 }
 
 /** Replaces feature hashes by dense indexes, and drops features that occur fewer than `minFeatureCount` times. */
-export function encodeExamples(examples: Iterable<TrainingExample>, minFeatureCount: number): TrainingSet {
+export function encodeExamples<Label>(
+  examples: Iterable<TrainingExample<Label>>,
+  minFeatureCount: number,
+): TrainingSet<Label> {
   const featureCounts = new Map<number, number>();
   const indexesByFeature = new Map<number, number>();
-  const rows: TrainingRow[] = [];
-  for (const { features, labelIndexes } of examples) {
-    rows.push({ featureIndexes: new Int32Array(features), labelIndexes, sortKey: rows.length });
+  const rows: TrainingRow<Label>[] = [];
+  for (const { features, labels } of examples) {
+    rows.push({ featureIndexes: new Int32Array(features), labels, sortKey: rows.length });
     for (const feature of features) {
       const count = (featureCounts.get(feature) ?? 0) + 1;
       if (count <= minFeatureCount) featureCounts.set(feature, count);
@@ -41,10 +46,19 @@ export function encodeExamples(examples: Iterable<TrainingExample>, minFeatureCo
   return { rows, indexesByFeature };
 }
 
-/** Maps lazily, so that only one example's intermediate objects are alive at a time. */
-export function* generateExamples<Sample>(
-  samples: readonly Sample[],
-  createExample: (sample: Sample) => TrainingExample,
-): Generator<TrainingExample> {
-  for (const sample of samples) yield createExample(sample);
+/** Reorders `rows` in place, and gives each a new dropout seed. */
+export function shuffleRows<Label>(rows: TrainingRow<Label>[], epoch: number): TrainingRow<Label>[] {
+  for (const row of rows) row.sortKey = combineHashes(row.sortKey, epoch);
+  return rows.sort((first, second) => first.sortKey - second.sortKey);
+}
+
+/** Hides a share of the row's features, which spreads weight beyond the most obvious word. */
+export function selectActiveFeatures(
+  { featureIndexes, sortKey }: TrainingRow<unknown>,
+  dropoutRate: number,
+): number[] {
+  const activeIndexes: number[] = [];
+  for (const index of featureIndexes)
+    if ((combineHashes(sortKey, index) & 255) >= Math.round(dropoutRate * 256)) activeIndexes.push(index);
+  return activeIndexes;
 }

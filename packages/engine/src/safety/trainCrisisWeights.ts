@@ -31,7 +31,7 @@ export function trainCrisisWeights(
       endIndex: tokens.length,
       cues: findCues(tokens),
     });
-    return { features, labelIndexes: isCrisis ? [0] : [] };
+    return { features, labels: isCrisis ? [0] : [] };
   }
 
   const examples = [

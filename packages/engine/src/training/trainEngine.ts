@@ -1,12 +1,10 @@
 import { listSampleMessages } from '../analysis/samples.ts';
-import { createSharedModels } from '../analysis/sharedModels.ts';
 import { listSpokenLines } from '../persona/checkPersona.ts';
 import { compilePersona } from '../persona/compilePersona.ts';
 import type { PersonaScript } from '../persona/personaSchema.ts';
 import type { EngineData } from '../ruleBasedModel.ts';
 import { trainCrisisWeights } from '../safety/trainCrisisWeights.ts';
-import { trainIntentWeights } from './trainIntentWeights.ts';
-import { trainSharedWeights } from './trainSharedWeights.ts';
+import { trainAnalysisWeights } from './trainAnalysisWeights.ts';
 
 function listOrdinaryMessages(script: PersonaScript): string[] {
   return [
@@ -17,15 +15,8 @@ function listOrdinaryMessages(script: PersonaScript): string[] {
 
 /** Trains every classifier. The same scripts give the same result. */
 export function trainEngine(scripts: readonly PersonaScript[]): EngineData {
-  const sharedWeights = trainSharedWeights(scripts);
-  const sharedModels = createSharedModels(sharedWeights);
   return {
-    sharedWeights,
+    ...trainAnalysisWeights(scripts),
     crisisWeights: trainCrisisWeights(scripts.flatMap(listOrdinaryMessages)),
-    scenarios: scripts.map((script) => ({
-      // The samples are most of a script's size, and only training reads them.
-      script: { ...script, samples: '' },
-      intentWeights: trainIntentWeights(script, sharedModels),
-    })),
   };
 }
