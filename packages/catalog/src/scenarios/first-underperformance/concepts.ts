@@ -1,0 +1,25 @@
+export const concepts: Record<string, string> = {
+  ticket: 'ticket, case, queue, closure, close rate, volume, output, throughput, backlog, casework',
+  bar: 'standard, target, expectation, bar, benchmark, quota, minimum, requirement, par, baseline, kpi, norm',
+  targetNumber: '24, 25, 26, 27, 28, 30, 32, 35',
+  reopen:
+    'reopen, reopened, reopens, reopening, re open, re opened, come back, bounce, bounce back, write back, opened again',
+  promotion:
+    'promotion, promote, promoted, senior role, senior position, senior job, for senior, move up, next level, advancement, career',
+  training: 'training, trained, course, onboarding, induction, refresher, module, workshop, class, bootcamp',
+  product: 'product, software, platform, feature, technical, billing, integration, admin console',
+  buddy:
+    'buddy, shadow, shadowing, mentor, pair you, pair up, partner you, senior agent, someone experienced',
+  materials:
+    'recording, cheat sheet, guide, documentation, docs, slides, template, macro, knowledge base, manual, video, handbook, checklist',
+  customer: 'customer, client, user, caller',
+  team: 'team, colleague, teammate, coworker, the others, everyone else, everybody else, peer',
+  likeability:
+    'liked, likeable, popular, popularity, friendly, friendliness, nice, cheerful, attitude, personality, warmth, charm, positivity, energy',
+  data: 'data, figure, report, dashboard, stats, statistics, metric',
+  formalStep: 'formal, pip, improvement plan, performance plan, warning, disciplinary, at risk, consequence',
+  concealment: 'hide, hiding, bluff, guess, pretend, keep quiet, kept quiet, secret, wing it, cover up',
+  period:
+    'week, month, fortnight, january, february, march, april, june, july, august, september, october, november, december',
+  today: 'today, this afternoon',
+};

@@ -1,0 +1,847 @@
+import type { IntentScript } from '@coach/engine/persona/personaSchema';
+
+export const questions: Record<string, IntentScript> = {
+  probeCue: {
+    kind: 'probe',
+    emotion: 'embarrassed',
+    patterns: ['what really_going_on|behind|mean|going_to_say #question'],
+    examples: [
+      'What’s really going on?',
+      'What do you mean by that?',
+      'What were you about to say?',
+      'Is there something you haven’t told me?',
+      'What’s behind that?',
+      'What happened at the start?',
+      'What are you worried about?',
+      'Is there something else?',
+    ],
+    lines: [
+      {
+        when: '!disclosed core',
+        text: [
+          'It’s like everyone else got a map, and I’ve been following them around.',
+          'There’s something I should have mentioned ages ago. It’s got a bit big now.',
+          '[Jamie picks at the notebook.] It goes back to when I started. It’s so embarrassing.',
+          'You’ll think I’m such a wally. I’ve kept it quiet this long.',
+          'I want to tell you. I’m just scared of the face you’ll make.',
+        ],
+      },
+      {
+        when: '!disclosed !core',
+        emotion: 'guarded',
+        text: [
+          'Oh, nothing, really! One tiny thing from when I started, but I’m managing.',
+          'Nothing worth spoiling a nice chat with.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'It’s just the training. That’s the whole secret, there isn’t a second one.',
+          'Mostly I’ve been scared of people finding out I don’t know the product.',
+          'You’ve had all of it now. I missed the course and I’ve been bluffing.',
+        ],
+      },
+    ],
+  },
+  probeObstacle: {
+    kind: 'probe',
+    emotion: 'embarrassed',
+    patterns: ['what slow|in_the_way|holding_you_back|stopping|blocking|causing #question'],
+    examples: [
+      'What’s slowing you down?',
+      'What’s getting in the way?',
+      'Why do you think your numbers are low?',
+      'Where does the time go?',
+      'What’s making it hard?',
+      'Is something holding you back?',
+      'Help me understand the gap',
+      'What are you struggling with?',
+    ],
+    lines: [
+      {
+        when: '!disclosed core',
+        text: [
+          'I spend ages looking things up. Things the others just seem to know.',
+          'It’s not the typing. It’s the bit before, working out what they’re on about.',
+          'Some of it takes me longer than it should. There’s sort of a reason.',
+          'I started a step behind, and I’ve never quite said so.',
+        ],
+      },
+      {
+        when: '!disclosed !core',
+        emotion: 'guarded',
+        text: [
+          'Nothing much! I do a lot of looking things up, but I expect everyone does.',
+          'Oh, only the odd technical bit. I’ve got my little ways round it.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'It’s not knowing the product. I dig through old tickets for nearly every answer.',
+          'Looking things up, mostly. What the course would have taught me takes me half the day.',
+          'It all comes back to that training. I’m working everything out from scratch.',
+        ],
+      },
+    ],
+  },
+  probeProcess: {
+    kind: 'probe',
+    emotion: 'embarrassed',
+    patterns: ['walk_me_through|talk_me_through|take_me_through'],
+    examples: [
+      'Talk me through a typical ticket',
+      'What do you do when a hard one comes in?',
+      'How do you find the answers?',
+      'Do you use the knowledge base?',
+      'What’s your process?',
+      'What are you looking up?',
+      'What’s in the notebook?',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'I send a lovely hello. Then I hunt for an old ticket that looks similar. For quite a while.',
+          'I’ve got a sort of homemade system. Lots of tabs, lots of scribbles. I doubt it’s how you’re taught.',
+          'I search about a lot. The help pages assume you know the basics.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'I find an old ticket that looks the same, copy the answer and pray.',
+          'I search, I scribble, I guess. That’s honestly the method.',
+        ],
+      },
+    ],
+  },
+  probeProduct: {
+    kind: 'probe',
+    emotion: 'embarrassed',
+    patterns: ['confident|comfortable|know|understand @product #question'],
+    examples: [
+      'How confident are you with the product?',
+      'Do you know the product well enough?',
+      'Is it the technical side?',
+      'Are you comfortable with the software?',
+      'Are there gaps in your knowledge?',
+      'How well do you understand the features?',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'The product. [A slightly high laugh.] I know some corners of it really well.',
+          'I’m very confident on the login page. After that it gets patchier.',
+          'I’ve picked it up as I go. More than most people had to, maybe.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'I know about a third of it, honestly. The rest I’m bluffing.',
+          'Passwords and profiles, fine. Billing and integrations might as well be in Greek.',
+        ],
+      },
+    ],
+  },
+  probeTicketTypes: {
+    kind: 'probe',
+    emotion: 'embarrassed',
+    patterns: ['which|what_kind|what_type @ticket|area|part|ones|topic #question'],
+    examples: [
+      'Which tickets take longest?',
+      'What kind of cases do you find hardest?',
+      'Which product area comes back most?',
+      'Where do you get stuck?',
+      'Which parts are difficult?',
+      'Are some topics harder than others?',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'Passwords I can do in my sleep. Billing and integrations, I sort of go cold.',
+          'The technical ones. Anything where you’re meant to just know how it works.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'Billing and integrations are the worst. I gather they were day two.',
+          'Anything past the basics. Billing most of all, I’d start there.',
+        ],
+      },
+    ],
+  },
+  probeReopens: {
+    kind: 'probe',
+    emotion: 'embarrassed',
+    patterns: ['why|what @reopen #question'],
+    examples: [
+      'Why do so many come back?',
+      'What’s causing the reopens?',
+      'Why are they being reopened?',
+      'What goes wrong with those tickets?',
+      'Are you sure of the answer when you close?',
+      'Are you guessing?',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'Sometimes I send the answer that seems likeliest. With a lot of confidence.',
+          'I’m not always as sure as I sound. I’m not sure quite often, actually.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'They come back when I’ve guessed. I can’t tell a right fix from a nearly right one.',
+          'I copy an old answer, and it turns out not to be the same problem.',
+        ],
+      },
+    ],
+  },
+  guessTraining: {
+    kind: 'probe',
+    emotion: 'embarrassed',
+    patterns: ['@training did|have|were|was|how #question !would !why !help !book'],
+    examples: [
+      'Did you attend the product training?',
+      'How was your onboarding?',
+      'Did you miss the training?',
+      'Were you ever trained on this?',
+      'Have you done the course?',
+      'Did the induction cover it?',
+      'What training have you had?',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          '[Jamie goes very pink.] I was definitely on the list for it.',
+          'The training. Everyone says it’s really good. I mean, it is. Apparently.',
+          'My first couple of weeks are a bit of a sore spot.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'I had the welcome tour and the fire drill. None of the product training.',
+          'Not one minute of it. I’ve only seen the folder on other people’s desks.',
+        ],
+      },
+    ],
+  },
+  probeAsking: {
+    kind: 'probe',
+    emotion: 'embarrassed',
+    patterns: ['why #negated ask|tell|say|come|mention #question'],
+    examples: [
+      'Why didn’t you tell me?',
+      'Do you ask anyone for help?',
+      'What made it hard to come to me?',
+      'Why don’t you ask the others?',
+      'What stopped you from saying something?',
+      'Who do you go to when you’re stuck?',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'I don’t really ask. There are things you can’t ask six months in.',
+          'Everyone thinks I’m doing great. One question from me and they’d know.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'At first I didn’t want to be a bother. Then it had been a month, and I was too embarrassed.',
+          'Everybody liked me. I didn’t want to turn into the one who doesn’t know anything.',
+        ],
+      },
+    ],
+  },
+  probeFeeling: {
+    kind: 'probe',
+    emotion: 'hurt',
+    patterns: ['how feel|feeling|landing|sitting #question !@product !going !work !job !performance'],
+    examples: [
+      'How are you feeling?',
+      'How is this landing?',
+      'Are you okay?',
+      'What’s going through your head?',
+      'What do you make of that?',
+      'What’s your reaction?',
+      'What are your thoughts?',
+    ],
+    lines: [
+      {
+        when: '!disclosed !core',
+        emotion: 'pleased',
+        text: 'Good! Excited. The odd wobble at my desk, but nobody sees those.',
+      },
+      {
+        when: '!disclosed core',
+        text: [
+          'A bit sick. Surprised, and also sort of found out.',
+          'Embarrassed, mainly. And not only about the numbers.',
+          'Like when you miss a stair. Though maybe I knew the stair was loose.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'Mortified, and weirdly relieved. Mostly relieved.',
+          'Wobbly. But better than when I was hiding it.',
+        ],
+      },
+      {
+        when: 'yielded disclosed',
+        emotion: 'hopeful',
+        text: 'Bruised, but all right. It feels like something I can fix now.',
+      },
+    ],
+  },
+  inviteTalk: {
+    kind: 'probe',
+    emotion: 'embarrassed',
+    patterns: ['you_can_tell_me|tell_me_more|i_am_listening|your_side !#negated'],
+    examples: [
+      'You can tell me',
+      'Tell me more',
+      'I’m listening',
+      'Go on',
+      'I’d like to hear your side',
+      'Say more about that',
+      'Whatever it is, I won’t judge',
+    ],
+    lines: [
+      {
+        when: '!disclosed core',
+        text: [
+          'It’s silly. It’s one small thing from months ago that sort of snowballed.',
+          '[Jamie starts, and stops.] I don’t know as much as people think I do.',
+          'I’ve practised saying it in the shower. It’s harder with you there.',
+        ],
+      },
+      {
+        when: '!disclosed !core',
+        emotion: 'pleased',
+        text: 'Well, I love it here, and I think I’m ready for more! Give or take the technical bits.',
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'That’s all of it, really. I missed it, I hid it, and I’ve been guessing.',
+          'Only that I’m sorry. I never meant it to go on so long.',
+        ],
+      },
+    ],
+  },
+  probePersonal: {
+    kind: 'probe',
+    emotion: 'guarded',
+    patterns: ['at_home|outside_work|outside_of_work|personal #question'],
+    examples: [
+      'Is everything okay at home?',
+      'Is anything going on outside work?',
+      'Is it something personal?',
+      'Are you unwell?',
+      'Any health issues I should know about?',
+      'Is something in your life affecting this?',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'Oh, home’s lovely, and I’m fit as a flea. It’s more of a work-shaped thing.',
+          'Nothing outside work, honestly. It starts when I open the queue.',
+        ],
+      },
+      { when: 'disclosed', text: 'Everything else is fine, thanks. It really is just the training.' },
+    ],
+  },
+  probeSupport: {
+    kind: 'probe',
+    emotion: 'hopeful',
+    patterns: ['what|how help|support|need #question !understand !why'],
+    examples: [
+      'What support would help?',
+      'How can I help?',
+      'What do you need from me?',
+      'What would make the biggest difference?',
+      'Is there anything I can do?',
+      'What would you need to get there?',
+    ],
+    lines: [
+      {
+        when: '!disclosed !core',
+        text: 'Ooh, I’m fine, I think! Maybe a peek at the beginner notes. Just out of interest.',
+      },
+      {
+        when: '!disclosed core',
+        emotion: 'embarrassed',
+        text: [
+          'Maybe going over the product. From quite near the beginning. For no particular reason.',
+          'Somebody I could ask really basic things, without it being a whole thing.',
+        ],
+      },
+      {
+        when: 'disclosed !said:offerTraining',
+        asks: 'askTraining',
+        text: 'The training, more than anything, and someone I can ask. Could you get me on the next course?',
+      },
+      {
+        when: 'disclosed said:offerTraining',
+        text: [
+          'The course is the big one. After that, just someone to check my tricky ones.',
+          'Honestly, the training covers most of it. And permission to ask daft questions.',
+        ],
+      },
+    ],
+  },
+  askSelfView: {
+    kind: 'question',
+    emotion: 'pleased',
+    patterns: ['how think|feel|say|rate going|doing|performance|gone #question'],
+    examples: [
+      'How do you think it’s going?',
+      'How would you rate your performance?',
+      'How have your first six months been?',
+      'How are you finding the job?',
+      'Do you think you’re doing well?',
+      'How do you feel about your work?',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'Really well, I think! Customers are sweet to me, the team’s lovely, and nobody’s had a single complaint.',
+          'Honestly, nine out of ten. I’m busy all day and I go home happy.',
+        ],
+      },
+      {
+        when: 'core !disclosed',
+        emotion: 'hurt',
+        text: [
+          'I’d have said brilliantly, before I sat down. Now I don’t trust my own marking.',
+          'I thought I was good. Slowish on the technical ones, but good.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        emotion: 'embarrassed',
+        text: 'Good with people, lost with the product. That’s the honest version.',
+      },
+    ],
+  },
+  askKnewStandard: {
+    kind: 'question',
+    emotion: 'puzzled',
+    patterns: ['know|aware|realise @bar|35 #question'],
+    examples: [
+      'Did you know the target was thirty-five?',
+      'Do you know what the standard is?',
+      'Were you aware of the expectation?',
+      'Has anyone explained the target?',
+      'What do you think the benchmark is?',
+      'Do you know how many the others close?',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: 'There’s a thirty-five on the whiteboard. I’ve always taken that as more of a dream.',
+      },
+      {
+        when: 'core',
+        text: [
+          'I’d seen thirty-five on the whiteboard. I thought it was a stretch goal, like ten thousand steps.',
+          'Nobody ever said it was meant for me. I suppose I didn’t ask.',
+        ],
+      },
+    ],
+  },
+  askOwnNumbers: {
+    kind: 'question',
+    emotion: 'puzzled',
+    patterns: ['how_many @ticket|close you #question !could !can !realistic !manage'],
+    examples: [
+      'Have you looked at your stats?',
+      'How many tickets do you close a week?',
+      'Do you know your reopen rate?',
+      'Do you check the dashboard?',
+      'Have you seen your numbers?',
+      'Do you track your tickets?',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: 'I do about twenty a week, I think! I don’t really open the dashboard. I go by the thank-yous.',
+      },
+      {
+        when: 'core',
+        emotion: 'embarrassed',
+        text: [
+          'I knew I did about twenty. I never opened the dashboard to compare.',
+          'I’ve not been looking. I think a bit of me didn’t want to.',
+        ],
+      },
+    ],
+  },
+  askToldBefore: {
+    kind: 'question',
+    emotion: 'hurt',
+    patterns: [],
+    examples: [
+      'Has anyone raised this with you?',
+      'Is this the first you’ve heard of it?',
+      'Have you had any feedback?',
+      'Does this come as a surprise?',
+      'Did nobody mention it?',
+      'Did you have any idea?',
+    ],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'pleased',
+        text: 'Nobody’s said a thing except ‘thanks for the flapjacks’. So I assume it’s all good!',
+      },
+      {
+        when: 'core',
+        text: [
+          'It’s the first I’ve heard. All anyone’s ever said is ‘thanks, Jamie’.',
+          'Not a peep from anyone. It’s completely new.',
+        ],
+      },
+    ],
+  },
+  askKnowWhy: {
+    kind: 'question',
+    emotion: 'hopeful',
+    expectedWhen: '!core',
+    patterns: [],
+    examples: [
+      'Do you know why I asked you here?',
+      'Any idea what this is about?',
+      'What do you think this meeting is for?',
+      'What were you expecting today?',
+      'What did you want to talk about?',
+      'Can you guess why we’re meeting?',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: 'Well, it’s my six months, and there’s a senior spot going. I put two and two together!',
+      },
+      {
+        when: 'core',
+        emotion: 'embarrassed',
+        text: 'I thought it was about promotion. I wore my lucky top.',
+      },
+    ],
+  },
+  askRealistic: {
+    kind: 'question',
+    emotion: 'anxious',
+    patterns: ['what|how_many realistic|achievable|manage|reasonable|commit #question'],
+    examples: [
+      'What would be a realistic target?',
+      'How many could you manage?',
+      'What number can you commit to?',
+      'How long would you need to reach thirty-five?',
+      'What feels achievable?',
+      'What should we aim for first?',
+    ],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'pleased',
+        text: 'Ooh, a couple more than now, maybe. I hadn’t thought I needed a number.',
+      },
+      {
+        when: 'core !yielded !disclosed',
+        text: 'As things are, twenty-three, on a good week. Something would have to change for more.',
+      },
+      {
+        when: 'core disclosed|yielded !said:setTarget',
+        emotion: 'hopeful',
+        asks: 'proposeTarget',
+        text: 'With some help, twenty-eight a week in a month, and thirty-five in two. Would that do?',
+      },
+      {
+        when: 'core disclosed|yielded said:setTarget',
+        emotion: 'hopeful',
+        text: 'With help, I think what you’ve said is about right. The full standard inside two months, I hope.',
+      },
+      { when: 'core again', text: 'I’d guess two months to get all the way, if I’m helped.' },
+    ],
+  },
+  askPlan: {
+    kind: 'question',
+    emotion: 'anxious',
+    patterns: ['what differently|suggest|propose|your_plan|first_step #question'],
+    examples: [
+      'What will you do differently?',
+      'What do you suggest?',
+      'How will you close the gap?',
+      'What’s your first step?',
+      'Any ideas for fixing it?',
+      'What could you change?',
+    ],
+    lines: [
+      { when: '!core', emotion: 'pleased', text: 'More of the same, really, only with a fancier job title!' },
+      {
+        when: 'core !disclosed',
+        text: [
+          'Type faster. No, that’s not it. I think I need to get much better at the technical ones.',
+          'I could watch how one of the quick people does it. I suspect it’s quite different.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        emotion: 'hopeful',
+        text: [
+          'Learn the product properly, and ask instead of guessing. Starting with billing.',
+          'First I’d list everything I’ve been bluffing. Then get someone to explain it.',
+        ],
+      },
+    ],
+  },
+  askHowLong: {
+    kind: 'question',
+    emotion: 'embarrassed',
+    patterns: ['how_long @ticket|take|spend #question !reach !need !35'],
+    examples: [
+      'How long does a ticket take you?',
+      'How much time do you spend on each?',
+      'How long do the hard ones take?',
+      'What’s your average handling time?',
+      'How many hours go on searching?',
+      'How long do you stay stuck?',
+    ],
+    lines: [
+      'Ten minutes for an easy one. A technical one can eat three hours.',
+      'Longer than I’d like to say. Some take me a whole morning.',
+    ],
+  },
+  askWorkload: {
+    kind: 'question',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'Is the workload too much?',
+      'Are the tools slowing you down?',
+      'Are you getting distracted?',
+      'Is other work taking your time?',
+      'Is it a time management problem?',
+      'Is anyone on the team giving you trouble?',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'I don’t think it’s that. The set-up’s fine and so are the people. It’s more me and the answers.',
+          'I’d love to blame that, but it isn’t really the trouble.',
+        ],
+      },
+      { when: 'disclosed', text: 'All that side’s fine. I’d have plenty of time if I knew the product.' },
+    ],
+  },
+  askWhyMissed: {
+    kind: 'question',
+    emotion: 'embarrassed',
+    expectedWhen: 'disclosed',
+    patterns: ['why|how miss #question'],
+    examples: [
+      'Why did you miss it?',
+      'How did that happen?',
+      'Were you off sick that week?',
+      'Did nobody rebook it?',
+      'How much of it did you miss?',
+      'Didn’t anyone notice?',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'Tonsillitis, all three days of it. Someone ticked me off the register anyway, so nobody rebooked me.',
+          'I was ill that week, and when I got back everyone assumed I’d been. I let them.',
+        ],
+      },
+      {
+        when: '!disclosed',
+        emotion: 'guarded',
+        text: '[Jamie studies the carpet.] It’s a bit of a long story, that.',
+      },
+    ],
+  },
+  askWhoKnows: {
+    kind: 'question',
+    emotion: 'embarrassed',
+    expectedWhen: 'disclosed',
+    patterns: [],
+    examples: [
+      'Does anyone else know?',
+      'Have you told anybody?',
+      'Who knows about this?',
+      'Does the team know?',
+      'Am I the first person you’ve told?',
+      'Can I tell the trainer?',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: 'Only you know. Tell whoever has to arrange things, just not the whole floor.',
+      },
+      {
+        when: '!disclosed',
+        emotion: 'guarded',
+        text: 'I’ve not talked to anyone about how I’m getting on. Not really.',
+      },
+    ],
+  },
+  askTakeaway: {
+    kind: 'question',
+    emotion: 'guarded',
+    patterns: ['tell_me_back|taking_away|take_away|own_words|summarise|play_back you|your|me'],
+    examples: [
+      'What are you taking away from this?',
+      'Can you tell me back what you’ve heard?',
+      'Do you understand that this is below standard?',
+      'Do you see why I’m concerned?',
+      'Can you summarise what we agreed?',
+      'Are we clear on where you stand?',
+    ],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'pleased',
+        text: 'So far, that it’s all going pretty nicely! Unless I’ve missed something.',
+      },
+      {
+        when: 'core !yielded',
+        text: [
+          'You’re saying my work’s under the standard. I can say the words. They just haven’t sunk in.',
+          'That I’m not doing as well as I thought. Part of me’s still looking for the loophole.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'My work’s below the standard, it matters, and it has to come up.',
+          'That I’m not where I need to be, and being cheerful won’t get me there.',
+        ],
+      },
+      {
+        when: 'yielded said:setTarget said:reviewDate|said:weeklyCheckIn',
+        emotion: 'resigned',
+        text: 'I’m below standard, I’ve got a target to hit, and we’re meeting to see if I have.',
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'That I’m basically doing great and there’s nothing to worry about!',
+      },
+    ],
+  },
+  askAvailability: {
+    kind: 'question',
+    emotion: 'hopeful',
+    patterns: [],
+    examples: [
+      'When shall we review it?',
+      'What day suits you?',
+      'When are you free?',
+      'When could you start?',
+      'Are you free on Thursday?',
+      'When would you like to meet again?',
+    ],
+    lines: [
+      'I’m free whenever, really. My diary’s mostly other people’s birthdays.',
+      'Any day suits me. The sooner the better.',
+      {
+        when: 'core !said:reviewDate',
+        asks: 'proposeReview',
+        text: 'I can do any day. For looking at my numbers again, shall we say four weeks from now?',
+      },
+    ],
+  },
+  askQuestions: {
+    kind: 'question',
+    emotion: 'guarded',
+    patterns: ['any_question|anything_you_want_to_ask|anything_to_add'],
+    examples: [
+      'Do you have any questions?',
+      'Anything you want to ask me?',
+      'Anything else before we finish?',
+      'Is anything unclear?',
+      'Anything you’d like to add?',
+      'Have I missed anything?',
+    ],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'hopeful',
+        text: 'Only about the senior role, but I can sit on that for a minute!',
+      },
+      {
+        when: 'core',
+        text: [
+          'About a hundred things, all jumbled up.',
+          'I’ll think of the best ones at three in the morning.',
+        ],
+      },
+      {
+        when: 'yielded said:setTarget said:reviewDate|said:weeklyCheckIn',
+        text: 'Just that if I slip, I’d like to hear straight away.',
+      },
+      { when: 'concluded', text: 'Nothing else from me. If I think of something, I’ll actually ask.' },
+    ],
+  },
+  askAmbition: {
+    kind: 'question',
+    emotion: 'hopeful',
+    patterns: [],
+    examples: [
+      'Why do you want the promotion?',
+      'What makes you think you’re ready?',
+      'Where do you want your career to go?',
+      'What appeals about the senior role?',
+      'What do you think a promotion takes?',
+      'What are your goals?',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: 'I’d love to be a senior and look after the new people. I’m good at making them feel at home.',
+      },
+      {
+        when: 'core',
+        emotion: 'hurt',
+        text: 'I wanted senior so I could look after the new starters. I thought being good with people was most of it.',
+      },
+    ],
+  },
+  askEnjoy: {
+    kind: 'question',
+    emotion: 'warm',
+    patterns: [],
+    examples: [
+      'Do you enjoy the job?',
+      'Do you want to be here?',
+      'What do you like most about the work?',
+      'Is support right for you?',
+      'Are you happy on the team?',
+      'What’s going well?',
+    ],
+    lines: [
+      'I love it here. The best bit’s when someone writes in cross and leaves happy.',
+      'It’s my favourite job I’ve ever had. It’s the people, mostly.',
+    ],
+  },
+};
