@@ -5,10 +5,9 @@ import { INTERROGATIVE_PATTERN } from './clauseFrame.ts';
 
 export type ClauseSplitter = (tokens: readonly Token[]) => Token[][];
 
-/** The thresholds allow for training on only a sample of the gaps that are no boundary. */
-const BOUNDARY_THRESHOLD = 0.64;
+const BOUNDARY_THRESHOLD = 0.25;
 /** A writer who ends sentences with punctuation has probably marked every boundary. */
-const UNMARKED_BOUNDARY_THRESHOLD = 0.96;
+const UNMARKED_BOUNDARY_THRESHOLD = 0.88;
 /** What follows one of these belongs to the same clause. */
 const SUBORDINATORS: ReadonlySet<string> = new Set(
   'think reckon suppose guess wish hope say whether if unless when until because maybe perhaps and but or'.split(
@@ -16,7 +15,7 @@ const SUBORDINATORS: ReadonlySet<string> = new Set(
   ),
 );
 const NEIGHBOR_OFFSETS = [-2, -1, 1, 2];
-const MAX_SHORT_MESSAGE_LENGTH = 9;
+const MAX_SHORT_MESSAGE_LENGTH = 6;
 const MIN_FRAGMENT_MARGIN = 2;
 
 function startsClause(tokens: readonly Token[]): boolean {
@@ -34,7 +33,21 @@ export function extractGapFeatures(tokens: readonly Token[], index: number, hasC
   const getHash = (offset: number): number => tokens[index + offset]?.lemmaHash ?? 0;
   const left = combineHashes(getHash(-2), getHash(-1));
   const right = combineHashes(getHash(0), getHash(1));
+  const getClass = (offset: number): number => tokens[index + offset]?.wordClass ?? 0;
+  const leftClasses = combineHashes(getClass(-2), getClass(-1));
+  const rightClasses = combineHashes(getClass(0), getClass(1));
   const values = [
+    getClass(-1),
+    leftClasses,
+    rightClasses,
+    combineHashes(getClass(-3), leftClasses),
+    combineHashes(rightClasses, getClass(2)),
+    combineHashes(getClass(-1), rightClasses),
+    combineHashes(leftClasses, rightClasses),
+    combineHashes(getHash(-1), getClass(0)),
+    combineHashes(getClass(-1), getHash(0)),
+    combineHashes(getClass(-2), getHash(-1)),
+    combineHashes(getHash(0), getClass(1)),
     getHash(-2),
     getHash(-1),
     getHash(0),

@@ -32,7 +32,7 @@ type IntentRecognizer = (clause: ParsedClause, vector: Float64Array) => IntentSc
 
 const MIN_PROBABILITY = 0.02;
 const ADDITIONAL_STATEMENT_FACTOR = 0.4;
-const MIN_SCORE = 0.12;
+const MIN_SCORE = 0.08;
 const PATTERN_BONUS = 0.3;
 /** A pattern match earns its full bonus once the classifier gives the intent this probability. */
 const PATTERN_SUPPORT_PROBABILITY = 0.1;

@@ -23,7 +23,10 @@ export interface Findings {
   intents: IntentFinding[];
 }
 
-const CONTEXT_FACTORS = { expected: 1.6, unexpected: 0.5 };
+/** Keeps an unexpected intent uncertain, however well the words fit it. */
+const MIN_TOTAL_WEIGHT = 0.6;
+/** These multiply an intent's odds. */
+const CONTEXT_FACTORS = { expected: 2.5, unexpected: 0.35 };
 
 export function createIntentFinding(
   state: DialogueState,
@@ -42,13 +45,17 @@ function getContextFactor(persona: Persona, state: DialogueState, intent: Intent
 }
 
 function findClauseIntents(persona: Persona, state: DialogueState, clause: Clause): IntentFinding[] {
-  const findings = clause.intentScores
-    .flatMap(({ intentId, score }) => {
-      const intent = persona.intents.get(intentId);
-      return intent
-        ? [createIntentFinding(state, intent, clause, score * getContextFactor(persona, state, intent))]
-        : [];
-    })
+  const candidates: IntentFinding[] = [];
+  let totalWeight = 1;
+  for (const { intentId, score } of clause.intentScores) {
+    const intent = persona.intents.get(intentId);
+    if (!intent) continue;
+    const factor = getContextFactor(persona, state, intent);
+    totalWeight += Math.min(1, score) * (factor - 1);
+    candidates.push(createIntentFinding(state, intent, clause, score * factor));
+  }
+  for (const candidate of candidates) candidate.score /= Math.max(totalWeight, MIN_TOTAL_WEIGHT);
+  const findings = candidates
     .filter(({ score }) => score >= CONFIDENCE.guessed)
     .sort((first, second) => second.score - first.score);
   // A question states no fact, and a concession is not also an offer.

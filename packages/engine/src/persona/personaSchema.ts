@@ -45,7 +45,7 @@ const intentSchema = z.strictObject({
   isFailure: z.boolean().optional(),
   /** Intents that count as said together with this one. */
   implies: z.array(idSchema).optional(),
-  /** While this does not hold, the intent needs twice the evidence. */
+  /** While this does not hold, the intent needs more evidence. */
   expectedWhen: conditionSchema.optional(),
   patterns: z.array(textSchema),
   examples: z.array(textSchema).min(6),

@@ -73,6 +73,7 @@ const AMBIGUOUS_CONTRACTIONS: ReadonlyMap<string, AmbiguousContraction> = new Ma
  * `previousWord` and `nextWord` are empty at the ends of the text.
  */
 export function expandWord(word: string, previousWord: string, nextWord: string): readonly string[] {
+  if (word === 'k' && /^\d/.test(previousWord)) return ['thousand'];
   const hasApostrophe = word.includes("'");
   const bareWord = hasApostrophe ? word.replaceAll("'", '') : word;
   const contraction = AMBIGUOUS_CONTRACTIONS.get(bareWord);

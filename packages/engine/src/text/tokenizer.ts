@@ -3,6 +3,7 @@ import { hashText } from '../learning/featureHash.ts';
 import { getLemma, isDictionaryWord } from './dictionary.ts';
 import { expandWord } from './expandWord.ts';
 import { repairTypo } from './repairTypo.ts';
+import { getWordClass } from './wordClass.ts';
 
 /** The strongest punctuation after a token: none, a pause, a sentence end or a question mark. */
 export type Punctuation = '' | ',' | '.' | '?';
@@ -20,6 +21,7 @@ interface Lexeme {
   word: string;
   lemma: string;
   lemmaHash: number;
+  wordClass: number;
   /** False for a word that is neither in the dictionary nor one edit from the vocabulary. */
   isKnown: boolean;
 }
@@ -88,14 +90,21 @@ export function createTokenizer(wordCounts: WordCounts): Tokenizer {
     const knownWord = isListed ? sourceWord : repairTypo(sourceWord, wordCounts);
     const word = knownWord ?? sourceWord;
     const lemma = getLemma(word);
-    const lexeme = { word, lemma, lemmaHash: hashText(lemma), isKnown: knownWord !== undefined };
+    const lexeme = {
+      word,
+      lemma,
+      lemmaHash: hashText(lemma),
+      wordClass: getWordClass(word),
+      isKnown: knownWord !== undefined,
+    };
     lexemes.set(sourceWord, lexeme);
     return lexeme;
   }
 
   return (text) =>
     splitWords(text).map(({ word: sourceWord, start, end, punctuation }) => {
-      const { word, lemma, lemmaHash, isKnown } = lexemes.get(sourceWord) ?? createLexeme(sourceWord);
-      return { word, lemma, lemmaHash, isKnown, start, end, punctuation };
+      const { word, lemma, lemmaHash, wordClass, isKnown } =
+        lexemes.get(sourceWord) ?? createLexeme(sourceWord);
+      return { word, lemma, lemmaHash, wordClass, isKnown, start, end, punctuation };
     });
 }

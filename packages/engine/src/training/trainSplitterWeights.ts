@@ -6,33 +6,26 @@ import type { TrainingExample } from '../learning/trainingSet.ts';
 import type { PersonaScript } from '../persona/personaSchema.ts';
 import type { Token, Tokenizer } from '../text/tokenizer.ts';
 
-const PASSAGE_LENGTH = 20;
 /** Bounds the training time and the number of weights. */
-const MAX_CLAUSE_COUNT_PER_SCENARIO = 4500;
+const MAX_MESSAGE_COUNT_PER_SCENARIO = 1800;
 const BOUNDARY_LABELS = [0];
 const NO_LABELS: number[] = [];
-const NON_BOUNDARY_SAMPLING_INTERVAL = 4;
 
-/** Yields runs of consecutive sample clauses, each as if it were one message. */
-function* generatePassages(scripts: readonly PersonaScript[], tokenize: Tokenizer): Generator<Token[][]> {
+function* generateMessages(scripts: readonly PersonaScript[], tokenize: Tokenizer): Generator<Token[][]> {
   for (const { samples, characterName } of scripts) {
-    const clauses = parseSamples(samples);
-    const stride = PASSAGE_LENGTH * Math.ceil(clauses.length / MAX_CLAUSE_COUNT_PER_SCENARIO);
-    for (let index = 0; index < clauses.length; index += stride)
-      yield clauses
-        .slice(index, index + PASSAGE_LENGTH)
-        .map(({ text }) => removeVocatives(tokenize(text), characterName));
+    const lines = samples.split('\n');
+    const stride = Math.ceil(lines.length / MAX_MESSAGE_COUNT_PER_SCENARIO);
+    for (const line of lines.filter((_line, index) => index % stride === 0))
+      yield parseSamples(line).map(({ text }) => removeVocatives(tokenize(text), characterName));
   }
 }
 
-function* generateGapExamples(passages: Iterable<readonly Token[][]>): Generator<TrainingExample> {
-  for (const clauses of passages) {
+function* generateGapExamples(messages: Iterable<readonly Token[][]>): Generator<TrainingExample> {
+  for (const clauses of messages) {
     const tokens = clauses.flat();
     const initialTokens = new Set(clauses.map((clause) => clause[0]));
     for (const [index, token] of tokens.entries()) {
       if (index === 0) continue;
-      // Most gaps are no boundary, and a sample of them is enough.
-      if (!initialTokens.has(token) && index % NON_BOUNDARY_SAMPLING_INTERVAL !== 0) continue;
       const labels = initialTokens.has(token) ? BOUNDARY_LABELS : NO_LABELS;
       yield { features: extractGapFeatures(tokens, index, false), labels };
       if (tokens[index - 1]?.punctuation === ',')
@@ -46,12 +39,12 @@ export function trainSplitterWeights(
   scripts: readonly PersonaScript[],
   tokenize: Tokenizer,
 ): ClassifierWeights {
-  return trainLinearClassifier(generateGapExamples(generatePassages(scripts, tokenize)), {
+  return trainLinearClassifier(generateGapExamples(generateMessages(scripts, tokenize)), {
     labelCount: 1,
     activation: 'sigmoid',
     epochCount: 2,
-    learningRate: 2,
+    learningRate: 0.8,
     dropoutRate: 0,
-    minFeatureCount: 3,
+    minFeatureCount: 8,
   });
 }
