@@ -309,7 +309,7 @@ export const mistakes: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'I trusted you with that for about a minute.',
+          'A year it took me to say that, and you laughed.',
           'That’s exactly what I was afraid you’d say. Nearly word for word.',
         ],
       },

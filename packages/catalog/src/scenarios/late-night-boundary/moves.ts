@@ -160,7 +160,7 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed !said:notBurden',
     expects: ['notBurden', 'stillFriends', 'daytimeAccess', 'guiltNamed'],
     lines: [
-      'I’m sorry I’ve been such a burden. I’ll just stop asking you things altogether.',
+      'Sorry I’ve been such a nuisance. I’ll keep all my questions to myself in future.',
       'Don’t worry, I won’t bother you at all from now on. Day or night.',
     ],
     answers: [
@@ -261,7 +261,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['hours', 'ruleStands', 'relaxHours'],
     lines: [
       'Seven’s so early, though. I’ve barely started worrying by seven. Could we say ten?',
-      'Could you stretch it to ten, just for me?',
+      'Could you stretch the cut-off to ten, just for me?',
     ],
     answers: [
       {
@@ -347,7 +347,7 @@ export const moves: Record<string, MoveScript> = {
     tier: 3,
     emotion: 'defensive',
     when: '!said:backYou',
-    expects: ['backYou', 'notUrgent', 'saveForMorning', 'exception', 'decideYourself'],
+    expects: ['acceptDelay', 'backYou', 'notUrgent', 'saveForMorning', 'exception', 'decideYourself'],
     lines: [
       'Things will sit all night waiting for you, then. Can you live with that?',
       'So work waits till morning, even if it makes us late. You’re happy with that?',
@@ -436,7 +436,7 @@ export const moves: Record<string, MoveScript> = {
     when: 'disclosed !said:backYou',
     expects: ['backYou', 'oneMistake', 'goodJudgement', 'saveForMorning'],
     lines: [
-      'I keep thinking I’ll get one wrong again, some night, and be standing there by myself.',
+      'Sooner or later I’ll get another decision wrong, and be the one blamed in the review.',
       'If I decide alone and it goes wrong, it’s my name read out again.',
     ],
     answers: [

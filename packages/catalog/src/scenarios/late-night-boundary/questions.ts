@@ -27,7 +27,7 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           'I get something finished, and then I can’t quite press the button. It’s silly.',
-          'It goes quiet, and I start thinking of ways I might have got it wrong.',
+          'Everyone logs off, and my work suddenly looks full of mistakes.',
           'I just like someone else to have seen it. I wasn’t always like this.',
           'It’s not really the questions. It’s being the only name on the answer.',
           'There’s a reason. I’m just not sure you’d look at me the same way.',
@@ -412,7 +412,7 @@ export const questions: Record<string, IntentScript> = {
     ],
     implies: ['daytimeAccess'],
     lines: [
-      'Late afternoon, if I get to choose. Fifteen minutes a day, before things follow me home.',
+      'Late afternoon, if I get to choose. Fifteen minutes a day, to clear my desk.',
       'Any time you’ll really keep. A quarter of an hour each day would do it.',
     ],
   },

@@ -19,7 +19,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'All right. No more sad eyes. Your evenings are yours, and I’ll keep out of them.',
         '[Sam breathes out.] You’re right to ask. I’ll stop the late calls, and the messages.',
         'Fine. And I mean actually fine, this time. I’ll leave your nights alone.',
-        'I’ve been making you pay for asking, haven’t I. I’ll stop the late ones.',
+        'I’ve sulked enough, haven’t I. No more late calls from me.',
       ],
     },
     {
@@ -172,7 +172,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   repetition: [
     'You said that, nearly word for word. I was listening.',
     'I heard it the first time. I hear everything, it’s a curse.',
-    'The same again. Did you rehearse it?',
+    'The same again. You must have rehearsed it.',
     'That’s twice now. It doesn’t get cosier.',
     'You’re starting to sound like your voicemail.',
     'Yes. I could recite it back by now.',
@@ -309,9 +309,9 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'yielded', text: 'It’ll be hard for a bit. I’ll manage.' },
   ],
   reflection: [
-    'That’s about the size of it, yes.',
+    'That’s it, tidier than I’d have put it.',
     'More or less. It sounds plainer when you say it.',
-    'You were listening, then.',
+    'You always did hear the bit I mumbled.',
     'Something like that. I’d have taken longer to say it.',
     { when: 'afterDisclosure', text: 'Yes. One decision, and I’ve been asking permission ever since.' },
   ],
@@ -333,7 +333,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'afterDisclosure', text: 'I nearly didn’t say. I’m glad it was you.' },
     {
       when: 'yielded',
-      text: ['You’re welcome. Sorry I made you work for it.', 'Thank you for not just muting me.'],
+      text: ['That’s all right. Sorry about all the sighing.', 'Thank you for not just muting me.'],
     },
     { when: 'concluded', text: 'Any time. Well, any time before seven.' },
   ],
@@ -358,7 +358,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   ownership: [
     'It’s decent of you to put your own name to it.',
-    'Well, you’re not hiding behind anyone. I’ll give you that.',
+    'You needn’t have taken any of it on yourself. I noticed you did.',
     'Thank you for owning that. I’d assumed it was all me.',
     'That’s big of you. I mean it, mostly.',
   ],
@@ -415,7 +415,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I could try, I suppose. I’m not promising yet.',
       ],
     },
-    { when: 'yielded', text: ['I will. You can hold me to it.', 'Yes, I can do that.'] },
+    { when: 'yielded', text: ['I will. You can hold me to it.', 'For you, yes. Wobbling, but yes.'] },
     { when: 'concluded', text: 'I’ll add it to the list. Consider it done.' },
   ],
   advice: [
@@ -438,7 +438,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'That’s very organised. I feel a bit like an action item.',
       ],
     },
-    { when: 'yielded', text: ['That sounds like a plan. I like a plan.', 'Good. I’ll make a note of it.'] },
+    {
+      when: 'yielded',
+      text: ['That sounds like a plan. I like a plan.', 'Good. That’s going in the notebook, underlined.'],
+    },
     { when: 'concluded', text: 'Lovely. It’s all in the notebook.' },
   ],
   hedge: [
@@ -487,7 +490,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'Well, I’m glad we agree on that much.',
     'Thank you. I don’t get to be right very often.',
     'That’s something, anyway.',
-    { when: 'yielded', text: ['Good. That’s settled, then.', 'We’re agreed. How grown-up of us.'] },
+    {
+      when: 'yielded',
+      text: ['Good. I shan’t even ring to confirm it.', 'We’re agreed. How grown-up of us.'],
+    },
     { when: 'concluded', text: 'Good. I’ll let you get on.' },
   ],
   backchannel: [

@@ -6,7 +6,7 @@ export const samples: string = `
 [concession:allowQuick] I suppose quick ones are fine.
 [attack:insultCharacter] I'm your manager, not your mummy.
 [ownership:ownPart] I answered every time, so I taught you it was okay. [ownership:ownPart] That part is on me.
-[hedge] Maybe just try to ease off a little in the evenings, sort of.
+[hedge:cutDown] Maybe just try to ease off a little in the evenings, sort of.
 [dismissive:belittleWorry] Your nerves aren't my problem.
 [openQuestion:probeWhy] What's going through your head when you reach for the phone at that hour?
 [retreat:apologiseAway] Sorry, I feel terrible for even bringing this up.
@@ -45,7 +45,7 @@ export const samples: string = `
 [concession:allowIfWorried] Use your judgement, and if it feels important just ping me.
 [attack:sarcasm] Nice guilt trip, did you pack snacks for it?
 [request:saveForMorning] Write the question down and bring it to me in the morning.
-[hedge] I'd kind of prefer it if it wasn't quite so late, ideally, maybe.
+[hedge:cutDown] I'd kind of prefer it if it wasn't quite so late, ideally, maybe.
 [praise:goodJudgement] All four times you already had the right answer. [praise:goodJudgement] Your judgement is good.
 [attack:insultCompetence] No wonder they promoted me and not you.
 [concession:allowQuick] Once or twice a week would be okay.
@@ -124,7 +124,7 @@ export const samples: string = `
 [concession:allowChannel] Slack's okay, I don't really count Slack.
 [thanks:pastFavours] You did cover for me back then, and I'm grateful. [refusal:ruleStands] It doesn't change the hours.
 [attack:sarcasm] Here comes the wounded puppy act.
-[hedge] Just, like, be a bit mindful, or whatever.
+[hedge:cutDown] Just, like, be a bit mindful, or whatever.
 [openQuestion:askNeeds] What would help you feel safe making those decisions?
 [concession:dropBoundary] Yeah nah, don't stress, buzz me whenever.
 [request:boundary] Mate, you've gotta knock off the late-night calls.
@@ -296,7 +296,7 @@ export const samples: string = `
 [request:restToo] I want you to log off in the evening too.
 [concession:allowChannel] I'll do my best to be around if you need me late.
 [impact:restImpact] It's got to the point where I can't get through dinner without watching my phone.
-[hedge] Generally speaking, earlier is probably better, on the whole.
+[hedge:cutDown] Generally speaking, earlier is probably better, on the whole.
 [agreement] Exactly, yes.
 [attack:sarcasm] Thanks ever so much for the 11 pm essay, truly riveting stuff.
 [dismissive:belittleWorry] Sounds like a you problem.
@@ -308,4 +308,1886 @@ export const samples: string = `
 [refusal:ruleStands] Nine isn't on offer. [decision:hours] It's seven.
 [advice:saveForMorning] Keep a notebook by the bed and jot down what you'd decide, [offer:checkIn] and we can compare notes in the morning.
 [closing] Cheers Sam, talk tomorrow, after eight.
+[greeting] Hi Sam. [thanks] Thanks for making the time. [agenda:topicRaised] I wanted to have a chat about the calls in the evening.
+[greeting] Morning! [greeting] Grab a seat. [greeting:askDay] How's your week been so far?
+[greeting] Hey, good to see you. [reassurance:gladToHelp] And no worries about the other night. [agenda:topicRaised] Those night calls are actually what I wanted to discuss.
+[agenda:topicRaised] Funny you mention ringing me, because that's the thing I want to talk about. [observation:fourNights] You got in touch after ten on four separate nights.
+[reassurance:gladToHelp] I'm glad it helped. [observation:fourNights] But that was the fourth late call in a week, [observation:notUrgent] and not one of them was an emergency.
+[greeting] hey sam [agenda:topicRaised] so i wanted to talk about the messages at night [observation:fourNights] there were like four last week all after ten [request:boundary] and i need that to stop
+[greeting] Good morning Sam. [greeting:askDay] How are you today? [agenda:topicRaised] I want to speak about your calling in the night.
+[agenda] I'll get straight to it. [request:boundary] The late-night calls need to end.
+[request:boundary] Stop calling me at night.
+[request:boundary] Please don't ring me tonight, or any night. [impact:restImpact] I'm shattered.
+[greeting] Alright mate. [greeting:askDay] How's tricks? [agenda] Got something a bit awkward to bring up.
+[praise] You're doing really good work. [agenda] There's one thing I need us to change, though. [agenda:topicRaised] It's the after-hours messaging.
+[reassurance:stillFriends] I really value our relationship, [agenda] which is why I want to be honest with you. [impact:restImpact] The late messages are taking a toll on me.
+[observation:fourNights] I noticed you reached out past 10 pm four times last week. [observation:notUrgent] They were all things that could wait for the next day. [decision:hours] Going forward I'm not available from 7 pm to 8 am. [decision:exception] The only exception would be a customer outage.
+[reassurance:notBurden] No, you're not in any trouble. [agenda:topicRaised] I just want to go over how we communicate outside work hours.
+[reassurance:notBurden] Nothing wrong, no. [ownership:ownPart] I never said anything, so how would you know? [request:boundary] But I do need the evening calls to stop.
+[reassurance:notBurden] You haven't done anything bad. [observation:fourNights] It's just my phone has been going at half ten most nights.
+[reassurance:notBurden] Not trouble, no. [request:boundary] I just need my nights to be work free.
+[request:hours] I'm asking you not to contact me between seven at night and eight in the morning, [decision:exception] unless there's a customer outage.
+[decision:hours] No contact 7pm-8am. [decision:exception] Outages excepted.
+[decision:hours] 7 to 8.
+[decision:hours] From seven in the evening until eight the next day.
+[decision:hours] Anything after 7 is too late. [decision:hours] I'm back online at 8.
+[request:hours] i need you to not call or text after seven pm or before eight am [decision:exception] unless its a customer outage [agreementCheck:commit] can you do that
+[request:hours] Please do not make contact from 19 until 8 o'clock. [decision:exception] Only if the customer has outage you can call.
+[decision:hours] My day ends at 7 and starts at 8. [request:boundary] In between, please leave me be.
+[agreement] Yes, I do. [request:boundary] I want you to stop. [ownership:ownPart] I picked up because I didn't want to let you down.
+[agreement] Honestly, yes. [request:boundary] I'd like the late chats to stop. [reassurance:stillFriends] I enjoy talking to you, just not at that hour.
+[ownership:ownPart] I know I always pick up, and that's been my mistake. [decision:boundary] I can't do it any more.
+[refusal:boundary] No, not tonight. [request:saveForMorning] Send me the estimate in the morning.
+[refusal:boundary] No, please don't call at half ten. [offer:daytimeAccess] I'll look at it as soon as I'm in.
+[refusal:boundary] No, we can't keep going like this in the evenings. [impact:restImpact] It isn't sustainable for me.
+[refusal:noQuickOnes] No, quick ones too. [explanation:noQuickOnes] Two minutes always turns into twenty.
+[empathy] I get why you'd ask, [refusal:noQuickOnes] but no, not even the short ones. [request:saveForMorning] Stick them on a list for the morning.
+[refusal:noQuickOnes] Quick or not, the answer's no. [explanation:noQuickOnes] If it only takes two minutes it can take two minutes at work.
+[refusal:noQuickOnes] no quick ones sam [impact:restImpact] once my phone buzzes my brain is back at work for an hour
+[refusal:noQuickOnes] Sorry, also the short question is not possible. [request:saveForMorning] You keep it and ask tomorrow.
+[explanation:noQuickOnes] It's not how long they take, it's when they arrive. [refusal:ruleStands] So it's still a no.
+[agreement] You're right that I never complained. [ownership:ownPart] I did mind, I just didn't say so. [apology] I'm sorry about that.
+[explanation:roleChanged] It's true the job is different now. [explanation:roleChanged] I've got six people to think about. [reassurance:stillFriends] How I feel about you hasn't changed.
+[refusal] It's not about the title. [ownership:ownPart] I should have set this limit back when we were peers.
+[refusal] The promotion has nothing to do with it. [impact:restImpact] I was tired then too.
+[empathy:changeIsHard] I can see why it looks like the promotion changed me. [refusal:ruleStands] I still need to do this.
+[agreement:roleChanged] Yeah, I'm the boss now and that changes some things. [reassurance:stillFriends] It doesn't change that we're mates.
+[reassurance:notBurden] You are not a burden, Sam. [request:daytimeAccess] I want you to keep asking, just during the day.
+[refusal:guiltNamed] That isn't what I'm asking for. [offer:daytimeAccess] Bring me as many questions as you like in working hours.
+[refusal:guiltNamed] Come on, don't go to the other extreme. [reassurance:notBurden] Nobody called you a bother.
+[reassurance:notBurden] youre not bothering me by asking stuff [explanation:stillFriends] its only the time of day thats the issue
+[thanks:pastFavours] You were amazing when I moved, and I haven't forgotten. [refusal:guiltNamed] But it can't mean I'm on call for ever.
+[thanks:pastFavours] I'm really grateful for that fortnight. [explanation:pastFavours] I'd cover for you in a heartbeat too. [refusal:ruleStands] This is a separate thing, and it stands.
+[refusal:guiltNamed] That's a different situation and you know it. [redirect] Let's stick to the calls.
+[thanks:pastFavours] Yes you helped me very much with my house, thank you. [refusal:ruleStands] But the rule is staying.
+[refusal:guiltNamed] Let's not keep score. [thanks:pastFavours] I do appreciate what you did.
+[refusal:allChannels] No, texts as well. [explanation:allChannels] I'd see it pop up and feel I had to reply.
+[refusal:allChannels] No contact means no texting either. [advice:scheduleSend] You can always schedule it to send in the morning.
+[refusal:allChannels] Texting's no different. [request:saveForMorning] Keep it till you see me.
+[refusal:allChannels] nope no texts no slack no teams nothing [impact:restImpact] i need to properly disconnect
+[refusal:hours] No, seven. [refusal:ruleStands] I'm not haggling.
+[refusal:hours] Ten is too late, it stays at 7 pm. [impact:homeImpact] That's when I'm having dinner with my kids.
+[empathy:changeIsHard] I know seven feels early. [refusal:ruleStands] I'm keeping it where it is.
+[refusal:sameForAll] I can't stretch it just for you. [decision:hours] Seven is the cut-off.
+[agreement:sameForAll] Yes, the whole team. [nextStep:sameForAll] I'll be telling everybody at Monday's meeting.
+[explanation:sameForAll] Anyone who rang me at that hour would get the same talk. [reassurance:sameForAll] You're not being picked on.
+[explanation:sameForAll] The hours are the same for all my reports. [observation] You're just the only one who calls.
+[reassurance:stillFriends] We are friends. [explanation:stillFriends] That's why I can tell you this honestly. [refusal:guiltNamed] Friends also let each other sleep.
+[reassurance:stillFriends] Of course we're friends, Sam. [refusal:ruleStands] And I still need this.
+[thanks:pastFavours] I know you would, and that means a lot. [refusal:guiltNamed] But I wouldn't ask you to prove it at midnight.
+[refusal:guiltNamed] Please don't turn this into a test of our friendship. [reassurance:stillFriends] You matter to me.
+[agreement:acceptDelay] Yes, I can live with it. [explanation:notUrgent] Nobody's reading an estimate at midnight anyway.
+[agreement:acceptDelay] Perfectly happy with that. [ownership:backYou] If it makes us late, I'll answer for it.
+[decision:acceptDelay] Let it sit. [explanation:acceptDelay] A few hours' delay won't sink us.
+[agreement:acceptDelay] yeah im fine with things waiting overnight [offer:daytimeAccess] ill get to them first thing
+[refusal:startNow] No, it starts this evening. [explanation] There'll always be a busy week.
+[refusal:startNow] We're not waiting until next month. [offer:checkIn] I'll give you extra time each morning while it's busy.
+[refusal:startNow] No weaning. [decision:startNow] Clean break, from today.
+[empathy] Eleven times sounds exhausting. [openQuestion:probeWhy] What were you worried about?
+[reassurance:probeInvite] It is my problem, actually, and I want to hear about it. [openQuestion:probeWhy] Why did you read it so many times?
+[request:probeInvite] Don't say never mind. [openQuestion:probeWhy] Why can't you settle?
+[reflection] You said you can't settle until somebody okays it. [request:probeInvite] Tell me more about that.
+[reflection] You used to just send things. [openQuestion:probePast] So what's different now?
+[agreement] I remember that. [openQuestion:probePast] When did you start needing to check?
+[openQuestion:probePast] What happened the last time you didn't ask? [silence] No rush.
+[request:probeInvite] It clearly does matter. [request:probeInvite] Please finish the sentence. [reassurance:confidential] It won't go any further.
+[empathy] You look really worried. [closedQuestion:probeGuess] Are you scared of making a mistake?
+[empathy] that sounds really stressful [openQuestion:probeWhy] whats going on sam [request:probeInvite] you can talk to me
+[openQuestion:probeWhy] Why you need always my confirmation? [praise:goodJudgement] Your work is very good.
+[reassurance:notBurden] I won't think it's daft. [request:probeInvite] Try me.
+[reassurance:confidential] This has nothing to do with your review. [request:probeInvite] I'm asking as someone who cares what's happening.
+[thanks:thanksForTelling] Thanks for telling me that. [empathy:fearAcknowledged] Having your name read out must have been awful.
+[empathy:fearAcknowledged] Oh Sam, I had no idea. [reassurance:oneMistake] That should never have been pinned on one person.
+[empathy:fearAcknowledged] That explains a lot. [empathy:fearAcknowledged] I'd be nervous too after something like that. [reassurance:backYou] It won't happen that way while I'm your manager.
+[empathy:fearAcknowledged] im so sorry that happened to you [reassurance:oneMistake] one release going wrong doesnt mean you cant make decisions [praise:goodJudgement] i trust you completely
+[reflection:fearAcknowledged] So you ring me because you're scared of it happening again. [openQuestion:askNeeds] What would help with that?
+[empathy:fearAcknowledged] That's rough. [closedQuestion:askAftermath] Did anyone have your back at the time?
+[reassurance:ownStory] I wiped a production table in my second year. [reassurance:oneMistake] It happens to all of us.
+[empathy:fearAcknowledged] I understand now your fear. [reassurance:oneMistake] Every person does mistakes. [offer:debrief] We will work on this together.
+[refusal:ruleStands] No, even knowing why, the hours stay. [explanation] Ringing me won't bring your nerve back. [offer:checkIn] What I can do is fifteen minutes with you every afternoon.
+[empathy] I really feel for you, [refusal:boundary] but I can't be your safety net at night. [offer:debrief] Let's build your confidence up in the daytime instead.
+[refusal:boundary] No, the nights stay closed. [offer:daytimeAccess] You'll get all the support you need from me at work.
+[reassurance:backYou] You won't be standing there alone. [reassurance:backYou] If something goes wrong it's my name first.
+[reassurance:backYou] Nobody's name gets read out on my team. [reassurance:backYou] We own mistakes together.
+[agreement] You might get one wrong. [reassurance:backYou] And I'll be right beside you when you do.
+[empathy:changeIsHard] The first few nights will probably be tough. [advice:saveForMorning] Get it onto paper so it's out of your head, [offer:checkIn] and we'll go over it at nine each morning.
+[empathy] I hate to think of you lying awake. [offer:wellbeingSupport] Would you consider talking to someone through the EAP?
+[refusal:ruleStands] No, not for big decisions either. [request:saveForMorning] Anything that big deserves to wait for daylight.
+[refusal:exception] Only if a customer is actually down. [offer:checkIn] We'll handle the big ones in our daily slot.
+[agreement:exception] Yes, for an outage, absolutely call. [decision:exception] That's the single exception.
+[agreement:exception] Of course, if a customer's down, wake me up. [decision:saveForMorning] Anything short of that keeps till morning.
+[agreement:exception] yes a real outage is different ring me straight away
+[decision:exception] A customer outage. [decision:exception] That and nothing else.
+[offer:daytimeAccess] Any time between eight and seven. [offer:daytimeAccess] Just come by my desk.
+[offer:daytimeAccess] During work hours. [offer:checkIn] And let's put a regular catch-up in as well.
+[offer:checkIn] Let's do 9:15 every day. [request:saveForMorning] Bring whatever's piled up overnight.
+[offer:checkIn] How about we meet at 4:30 daily so nothing follows you home? [agreementCheck:askFeelings] Would that work?
+[agreement:checkIn] Yes, ten minutes a day is no problem. [nextStep:checkIn] I'll send the invite this afternoon.
+[agreement:checkIn] Absolutely, make it fifteen. [openQuestion:askSlot] What time of day suits you?
+[thanks] Thank you, Sam. [thanks] I really appreciate it. [nextStep:reviewLater] Let's see how it's working in a fortnight.
+[agreement] Great. [closing] See you tomorrow morning.
+[nextStep:hours+exception] To recap, nothing from 7 pm to 8 am except outages, [nextStep:checkIn] and we talk every morning. [agreementCheck:commit] Agreed?
+[agreement] That's it exactly. [closing] Have a lovely evening.
+[closedQuestion:askAnythingElse] Anything else on your mind before we wrap up?
+[hedge] Um, so, it's not a big thing really. [hedge:cutDown] I just wondered if maybe the calls could be a tiny bit earlier.
+[hedge:cutDown] Could you perhaps message a bit less at night? [hedge] Only if that's okay.
+[apology] Sorry, I'm not good at this. [hedge] I guess it's sort of been a bit much, maybe.
+[concession:allowQuick] Well, if it's really just two minutes then okay. [concession:allowQuick] Just don't make a habit of it.
+[retreat:apologiseAway] Oh god, you're right, I'm being awful. [concession:dropBoundary] Just keep calling, it's fine.
+[concession:allowChannel] Texts would be alright I suppose. [hedge] I can't promise anything though.
+[concession:relaxHours] Okay, how about nine as a compromise?
+[concession:relaxHours] Fine, we'll start next month. [retreat:apologiseAway] Sorry, I shouldn't have sprung it on you at all.
+[concession:allowIfWorried] Of course you can keep ringing until you feel better.
+[refusal:takeBack] Wait, no. [ownership:takeBack] I shouldn't have said yes to that. [decision:hours] It's nothing after seven.
+[ownership:takeBack] I just gave in because I felt bad. [refusal:noQuickOnes] Quick ones aren't okay.
+[refusal:takeBack] Actually I've changed my mind about the texts. [decision:boundary] I need the evenings completely clear.
+[attack:insultCharacter] You're driving me up the wall. [request:boundary] Quit blowing up my phone at night.
+[dismissive:belittleWorry] Oh, don't be so dramatic. [dismissive] It's a simple request.
+[apology] I'm sorry, that was out of line. [apology] You didn't deserve that. [explanation:restImpact] I'm just so tired.
+[attack:insultCompetence] You're paid to make decisions, so do your damn job.
+[consequence:formalWarning] If it keeps happening I'll have to treat it as a conduct matter. [agreementCheck:askRecap] Understood?
+[blameShift:blamePolicy] Look, it's not my idea. [blameShift:blamePolicy] HR flagged the timestamps.
+[ownership:ownDecision] Nobody's making me do this. [ownership:ownDecision] It's something I've decided for myself.
+[consequence:noReply] After tonight I simply won't be picking up. [reassurance:stillFriends] That's not me being cross with you.
+[closedQuestion:askContent] Do you know how many times you rang me last week? [observation:fourNights] Four, all after ten.
+[closedQuestion:askUrgency] Looking back, did any of those need me right then?
+[closedQuestion:askWorkload] Have I given you too much to do? [openQuestion:askWorkload] How come you're still at it at ten?
+[openQuestion:askDaytime] Why do these never come up when we're both in the office?
+[openQuestion:askPlan] So it's half ten tonight and you're unsure about something. What do you do?
+[openQuestion:askPerspective] How do you think it feels to get a work call in bed?
+[closedQuestion:askOthers] Is there someone else on the team you'd feel okay asking?
+[closedQuestion:askDamage] And was the customer alright in the end?
+[openQuestion:askSilence] Why have you never mentioned this to me?
+[closedQuestion:askOutage] Are we clear on what an outage actually is?
+[offer:decisionGuide] Let's list what you can sign off yourself and what comes to me. [request:decideYourself] Anything on your side, just go for it.
+[offer:socialTime] And let's get lunch this week, just as friends. [empathy:changeIsHard] I've missed it too.
+[advice:restToo] You need a proper evening as much as I do. [request:restToo] Close the laptop at six.
+[offer:secondOpinion] You could buddy up with Priya for reviews. [explanation:secondOpinion] It shouldn't all rest on me.
+[closedQuestion:probeWellbeing] Sam, are you doing alright? [empathy] You seem on edge lately.
+[reflection] You say it's fine, but you don't sound fine. [openQuestion:askFeelings] How are you really taking this?
+[greeting] Hey Sam, come on in. [greeting:askDay] How are things? [reassurance:notBurden] Don't look so worried, it's nothing bad.
+[thanks] Thanks for coming. [agenda:topicRaised] I'd like us to look at the out-of-hours calls. [observation:fourNights] Last week I heard from you on four nights, each time after 10. [impact:restImpact] I find it hard to get back to sleep afterwards.
+[reassurance:gladToHelp] You're welcome, I like being useful. [impact:homeImpact] The thing is, it's eating into my time with my family. [request:boundary] I need us to keep work talk inside the working day.
+[agenda:topicRaised] Actually, about tonight. [request:boundary] I'd rather you didn't call me in the evenings any more.
+[agenda] I need to set a boundary with you. [decision:hours] Between 7 in the evening and 8 in the morning I'm off the clock. [decision:exception] Customer outages are the only thing that overrides that.
+[observation:fourNights] Four nights. [observation:fourNights] All past ten. [observation:notUrgent] Zero emergencies. [decision:boundary] It stops.
+[greeting] Hi there. [agenda] This won't take long. [request:boundary] I need you to stop reaching out after work hours.
+[agenda] okay so this is kind of hard for me to say [observation:fourNights] but youve been calling me super late a lot [impact:restImpact] and im honestly running on empty
+[greeting] Dear Sam, thank you for coming. [observation:fourNights] In last week you have called me four times after 22:00. [observation:notUrgent] It was not urgent matters. [request:boundary] I request you to not do this any more.
+[agenda:topicRaised] It's about the other night, as it happens. [observation:fourNights] And the three nights before it.
+[praise] I love how much you care about the work. [impact:restImpact] But I can't be switched on around the clock. [request:hours] So I'd like no messages after 7 pm until 8 the next morning.
+[decision:boundary] I'm not going to be doing work calls at night from now on. [explanation:restImpact] I need the downtime.
+[request:boundary] Could you please not message me so late at night? [impact:homeImpact] My husband's a light sleeper.
+[request:boundary] Can we agree no more calls after work?
+[request:boundary] I want my evenings to be mine again. [request:saveForMorning] Work questions can wait until we're at work.
+[request:hours] Let's keep all contact between 8 am and 7 pm. [decision:exception] Outside that, only if a client's system is down.
+[decision:hours] I close at seven and open at eight. [agreementCheck:askRecap] Clear enough?
+[decision:hours] 7pm until 8am, every day.
+[decision:hours] Seven p.m. to eight a.m. [decision:allChannels] That goes for calls and messages alike.
+[decision:hours] Too late is anything past seven. [decision:hours] Too early is anything before eight.
+[request:hours] dont message me after 7 [request:saveForMorning] wait til the morning
+[decision:hours+exception] The rule is no contact from seven to eight unless a customer has an outage. [decision:startNow] It begins today.
+[request:hours] What I need is radio silence from 7 at night to 8 in the morning. [openQuestion:askFeelings] How does that sit with you?
+[decision:hours] After 7 pm I am not existing for work. [impact:homeImpact] This time is for my wife and son.
+[refusal:hours] Like I said, nothing between seven and eight. [refusal:ruleStands] That isn't going to move.
+[empathy:changeIsHard] I know it sounds official. [explanation] I just think it's kinder to be clear.
+[empathy:changeIsHard] I can tell that landed hard. [reassurance:stillFriends] It's not a rejection of you.
+[reassurance:notBurden] You weren't doing harm on purpose, I know that. [ownership:ownPart] I never gave you any reason to think otherwise.
+[reassurance:notBurden] Please don't feel dreadful. [reassurance:notBurden] I'm not telling you this to make you feel guilty.
+[reassurance:notBurden] I'm not telling you off. [explanation] I'm telling you what I need.
+[refusal:noQuickOnes] A quick one isn't different, I'm afraid. [impact:restImpact] It still breaks up my night.
+[refusal:noQuickOnes] Not even two minutes. [offer:daytimeAccess] I'll happily do quick ones all day long at work.
+[refusal:noQuickOnes] No, because they were all quick ones. [explanation:noQuickOnes] They add up.
+[refusal:noQuickOnes] If I allow quick ones we'll be back here in a month. [decision:exception] Outage or nothing.
+[refusal:noQuickOnes] Nope, no little ones. [request:saveForMorning] If it's that small it can wait.
+[refusal:noQuickOnes] Even brief messages are out. [agreementCheck:commit] Can you respect that?
+[refusal] No. [refusal] Sorry, but no.
+[refusal] I'm afraid not. [refusal:ruleStands] No exceptions beyond that one.
+[refusal] That doesn't work for me. [refusal:ruleStands] I've made up my mind.
+[refusal] Nope. [refusal:ruleStands] Same answer as before.
+[refusal] Absolutely not. [refusal:ruleStands] I meant what I said.
+[ownership:ownPart] I minded a bit even then, to be honest. [ownership:ownPart] It's my fault for not speaking up.
+[agreement] That's true, I did pick up. [ownership:ownPart] I set an expectation I can't keep. [decision:boundary] So I'm ending the late calls now.
+[explanation:roleChanged] Being manager means my days are much fuller. [impact:restImpact] By evening I have nothing left.
+[explanation:roleChanged] before we were colleagues now i am your manager [explanation:roleChanged] so it has to work differently
+[reflection:changeIsHard] It sounds like you feel you've lost a friend to the promotion. [reassurance:stillFriends] You haven't.
+[refusal:guiltNamed] That's a bit of a low blow. [reassurance:stillFriends] I'm the same person I was at the next desk.
+[refusal:guiltNamed] I didn't say never talk to me. [offer:daytimeAccess] From eight till seven I'm completely available.
+[request:daytimeAccess] Please do keep coming to me. [reassurance:notBurden] Answering your questions is part of my job and I like it.
+[reassurance:notBurden] You've never been a nuisance. [reassurance:notBurden] There's nothing to be sorry for. [refusal:boundary] I only need the nights off.
+[refusal:guiltNamed] Sam, I can feel the guilt trip, and I'm not going on it. [refusal:ruleStands] The hours are the hours.
+[agreement:pastFavours] You did, and you saved my neck. [explanation] That was two weeks, though, and this has no end date.
+[thanks:pastFavours] I owe you one for the house move. [offer:socialTime] I'll pay it back in lunches, not midnights.
+[thanks:pastFavours] i really appreciated you covering for me [apology] and im sorry it ate your evenings
+[refusal:allChannels] A text wakes me just the same as a call. [refusal] So no.
+[refusal:allChannels] Messages are included. [advice:scheduleSend] Write it, leave it in drafts, and send it at eight.
+[refusal:allChannels] No, SMS also not. [request:saveForMorning] Tomorrow in office you can ask.
+[refusal:allChannels] I'd rather you didn't text either. [explanation:allChannels] I know myself, I'd read them.
+[refusal:hours] Not ten, not nine, seven. [explanation:restImpact] I need a few hours to wind down.
+[refusal:hours] Seven works for me, so seven it is.
+[agreement:sameForAll] Everyone, yes. [reassurance:sameForAll] It hasn't got your name on it.
+[explanation:sameForAll] It's my boundary with anybody from work. [explanation] I'm telling you first because we're close.
+[reassurance:stillFriends] You're one of my favourite people here. [reassurance:stillFriends] A cut-off time doesn't alter that.
+[reassurance:stillFriends] were still mates i promise [impact:restImpact] i just need to sleep
+[reassurance:stillFriends] I'm doing this so I don't end up resenting you. [reassurance:stillFriends] I want the friendship to last.
+[agreement:acceptDelay] I'm okay with that. [explanation:acceptDelay] I'd take a slower morning over a sleepless night.
+[agreement:acceptDelay] Yes, even if it makes us late. [reassurance:backYou] You won't get the blame for it.
+[decision:acceptDelay] Then it sits until morning, that's fine by me.
+[refusal:startNow] No, from tonight. [explanation:startNow] Putting it off will only make it harder.
+[empathy] I know it's a heavy week. [refusal:startNow] We're still starting now.
+[openQuestion:probeWhy] What is it that you're checking for?
+[openQuestion:probeWhy] What do you think would happen if you just sent it?
+[openQuestion:probeWhy] What's underneath all this, Sam? [empathy] You seem really anxious about it.
+[openQuestion:probeWhy] Why eleven times? [empathy] That can't be a nice way to spend an evening.
+[openQuestion:probeWhy] What do you get from me saying it's fine?
+[openQuestion:probeWhy] why does it feel so urgent at night
+[openQuestion:probeWhy] What's so scary about being the only name on it?
+[closedQuestion:probeWhy] Is there a reason you feel you have to run things past me?
+[openQuestion:probeWhy] What makes you freeze? [reassurance:notBurden] I'm not going to judge you.
+[openQuestion:probePast] What happened back then? [request:probeInvite] I'd like to know, if you're willing.
+[closedQuestion:probePast] Did something go wrong on a project? [empathy] You went very quiet just then.
+[openQuestion:probePast] You said you weren't always like this, so what set it off?
+[openQuestion:probePast] the last time you didnt ask anyone what
+[closedQuestion:probePast] Something is happened before? [request:probeInvite] Please tell to me.
+[openQuestion:probePast] What knocked your confidence?
+[request:probeInvite] No, go on. [request:probeInvite] I'm not going to forget you said it.
+[closedQuestion:probeInvite] Do you want to tell me about it? [silence] Whenever you're ready.
+[request:probeInvite] I think there's more to this. [request:probeInvite] Help me see what it's like for you.
+[closedQuestion:probeInvite] Can you say a bit more? [reassurance:confidential] Whatever it is stays in here.
+[reassurance:notBurden] I promise I won't look at you differently. [request:probeInvite] Just tell me.
+[closedQuestion:probeGuess] Is it that you're frightened of being the one responsible?
+[closedQuestion:probeGuess] Are you calling because you want someone to share the decision?
+[closedQuestion:probeGuess] do you not trust your own judgment
+[openQuestion:probeWellbeing] How are you coping with everything at the moment?
+[closedQuestion:probeWellbeing] Are you getting any sleep yourself?
+[thanks:thanksForTelling] I really appreciate you sharing that. [empathy:fearAcknowledged] No wonder you've been checking everything. [refusal:ruleStands] I'm still going to keep the hours, [offer:debrief] and I'm going to help you with the fear.
+[empathy:fearAcknowledged] Wow, being called out publicly like that would shake anybody. [reassurance:oneMistake] A release breaking is a failure of the process.
+[empathy:fearAcknowledged] So you've been living with this for a year. [apology] I wish I'd noticed.
+[thanks:thanksForTelling] It took guts to say that. [reassurance:oneMistake] It doesn't change my opinion of you at all.
+[reassurance:oneMistake] That was one decision out of hundreds. [praise:goodJudgement] Everything you ran past me last week was spot on.
+[empathy:fearAcknowledged] Ouch, that's brutal. [openQuestion:askAftermath] Who named you?
+[empathy:fearAcknowledged] Now it all makes sense. [openQuestion:askDamage] What did you take away from it?
+[reassurance:ownStory] I've shipped worse, believe me. [reassurance:ownStory] I couldn't sleep for a week afterwards.
+[reassurance:ownStory] I doubt myself constantly in this new job. [reassurance] You're not the only one.
+[reassurance:confidential] I'll keep this to myself. [thanks:thanksForTelling] Thank you for being so open.
+[refusal:ruleStands] Knowing the reason doesn't change my answer. [explanation] If I keep answering, you'll never find out you can do it.
+[refusal:boundary] I can't keep the nights open, Sam. [offer:checkIn] Let's meet first thing each day instead. [request:decideYourself] You tell me what you'd do, and then you do it.
+[reassurance:backYou] If you make a sensible call and it blows up, I'll cover you. [reassurance:backYou] That's what I'm for.
+[reassurance:backYou] i will never let you get singled out like that [reassurance:backYou] the buck stops with me
+[reassurance:backYou] If it will be wrong, I am responsible, not you.
+[advice:saveForMorning] When a doubt turns up, put it in your notes app. [reassurance] Most of them will look tiny by breakfast.
+[request:saveForMorning] Big or small, it waits for the morning. [explanation] Nobody should make a big decision at 11 pm.
+[explanation:outageDefinition] A big decision isn't an outage. [explanation:outageDefinition] I mean customers locked out or unable to work.
+[explanation:outageDefinition] An emergency is the platform being down. [explanation:outageDefinition] The wording of an email is not.
+[decision:exception] If prod is on fire, call. [request:saveForMorning] Otherwise, tomorrow.
+[decision:exception] The only time I want my phone to ring is when a customer can't use the service.
+[decision:exception] obviously if theres an actual outage thats different
+[decision:exception] In case of customer outage, you can call me any time.
+[decision:exception] You can always phone for a genuine outage. [reassurance:notBurden] I'd never be annoyed about that.
+[offer:daytimeAccess] You get me all day. [offer:daytimeAccess] Slack me, ring me or tap me on the shoulder while I'm at work.
+[offer:daytimeAccess] From eight in the morning onwards. [offer:daytimeAccess] I'll make your questions a priority.
+[offer:daytimeAccess] I'm never too busy for you in the office. [request:daytimeAccess] Please do hover.
+[offer:checkIn] What if we had a standing twenty minutes after lunch?
+[offer:checkIn] lets do a quick daily huddle just you and me [request:saveForMorning] you save everything up for that
+[offer:checkIn] I propose every day short meeting at 9. [agreementCheck:askFeelings] It is okay for you?
+[offer:checkIn] We could add a second one-to-one each week. [closedQuestion:askSlot] Would Tuesdays or Thursdays be better?
+[nextStep:checkIn] I'll block out 5 pm daily, starting tomorrow. [reassurance:checkIn] I won't cancel it.
+[agreement:checkIn] Sure, I'll put it in the diary now.
+[agreement:checkIn] Late afternoon it is. [nextStep:checkIn] Quarter to five, every day.
+[openQuestion:askNeeds] What could I do during the day so the nights are easier?
+[openQuestion:askNeeds] What would you need to feel okay about this?
+[closedQuestion:askNeeds] Is there some other way I can support you?
+[agreementCheck:commit] So are we agreed? [request:commit] I need to hear you say it.
+[request:commit] I need you to take this seriously. [agreementCheck:commit] Will you give it a go?
+[agreementCheck:commit] Can I count on you?
+[thanks] Thanks for understanding. [praise] You've handled this really well. [closing] Let's get back to it.
+[agreement] Perfect. [thanks] Cheers, Sam. [closing] Catch you later.
+[agreement] Yep, you've got it. [reassurance:goodJudgement] You'll be fine, you know what you're doing.
+[closing] That's all I had. [closing] Take care.
+[closing] ok bye
+[closing] I've got another meeting, so let's leave it there.
+[nextStep:reviewLater] We'll check how you're getting on next Friday. [offer:reviewLater] If the slot isn't enough we can tweak it then.
+[hedge] I mean, I don't know, it depends. [hedge] Probably not, I guess?
+[hedge] Maybe. [hedge] I'd have to think about it.
+[hedge] Like, lateish? [hedge] Whatever seems reasonable.
+[hedge:cutDown] It'd be good if it wasn't every single night, maybe.
+[request:cutDown] Just dial it back a bit.
+[concession:allowQuick] Sure, quick ones are no problem.
+[concession:allowQuick] Alright, one short question now and again. [hedge] But try not to, yeah?
+[concession:allowQuick] ok if its literally two minutes you can
+[concession:allowChannel] Yeah, texting is fine. [concession:allowChannel] I'll answer when I can.
+[concession:allowChannel] You can message at night, only don't phone.
+[concession:relaxHours] Ten is okay, I guess. [concession:relaxHours] But no later than that.
+[concession:relaxHours] Take a couple more weeks, then.
+[concession:allowIfWorried] For the really big decisions, yes, call me.
+[concession:allowIfWorried] If you can't sleep over it, just ring.
+[concession:dropBoundary] You know what, forget it. [concession:dropBoundary] Call me like you always do.
+[retreat:apologiseAway] I'm so sorry, I feel like a monster now. [retreat:apologiseAway] I should never have brought it up.
+[retreat:apologiseAway] After all you did for me, I'm ashamed I asked.
+[ownership:takeBack] Hang on, I'm undoing my own point. [refusal:takeBack] What I just agreed to, I can't do.
+[apology:takeBack] Sorry, I gave you a mixed message. [refusal:boundary] No calls at night at all.
+[attack:insultCharacter] God, you're exhausting. [attack:insultCharacter] No wonder nobody else picks up.
+[attack:sarcasm] Oh, poor you, thirteen whole hours without me.
+[attack:threat] Call me once more and you're finished here.
+[attack:mockFear] Seriously, you're still crying about one release?
+[dismissive:belittleWorry] You're right, it's not my problem. [dismissive] Moving on.
+[dismissive] Good. [dismissive] Suits me.
+[dismissive] Whatever. [dismissive] I haven't got time for this.
+[apology] I apologise, I snapped. [apology] I didn't mean it like that.
+[blameShift:blamePolicy] There's a new right to disconnect policy and I have to enforce it.
+[consequence:noReply] My notifications will be off overnight. [consequence:noReply] Anything you send, I'll see in the morning.
+[consequence:formalWarning] I don't want to go to HR, but I will if this continues.
+[clarificationRequest] Sorry, what? [clarificationRequest] I didn't follow that.
+[backchannel] Okay.
+[backchannel] Right, I see.
+[redirect] We're getting off track. [redirect] This is about the late calls.
+[request:decideYourself] Next time, just press send. [praise:goodJudgement] You don't need me to check an email.
+[offer:decisionGuide] Would a checklist for releases help? [offer:decisionGuide] We could draft it together tomorrow.
+[offer:secondOpinion] Every release could get a second reviewer, so it's never only you.
+[offer:wellbeingSupport] If the worry is this heavy, a counsellor might really help. [reassurance] There's no stigma in it.
+[explanation:restToo] I don't want you working at eleven either. [explanation:restToo] It's no good for you.
+[greeting] Hello Sam. [greeting:askDay] Did you have a nice weekend? [greeting:askDay] How's everything with you?
+[greeting] Yo. [greeting:askDay] How you doing?
+[greeting] Good afternoon. [greeting] Please, sit down. [greeting:askDay] How has your day been going?
+[agreement:changeIsHard] I know, we barely see each other now. [agenda] I did want to catch you properly. [agenda:topicRaised] It's about the night-time phone calls.
+[reassurance:gladToHelp] No problem at all. [reassurance:gladToHelp] I'm always pleased to help you out. [agenda] I do have something to raise, though.
+[reassurance:gladToHelp] That's kind of you to say. [reassurance:gladToHelp] I'm glad you feel you can come to me. [agenda:topicRaised] I'd like to talk about when you do it.
+[agenda:topicRaised] Can we talk about work-life boundaries for a minute? [observation:fourNights] I've had a lot of late pings from you recently.
+[agenda:topicRaised] The late calls, Sam. [agenda] We need to sort it out.
+[observation:fourNights] I went back through my phone, and it was Monday, Tuesday, Thursday and Friday, all after ten. [ownership:ownPart] I replied to every one. [observation:notUrgent] None needed dealing with that night.
+[observation:fourNights] You've been contacting me late at night quite a lot. [impact:restImpact] It's affecting my sleep, [impact:homeImpact] and it's affecting my relationship.
+[observation:fourNights] you texted me at like 11 four times last week [observation:notUrgent] and it was all stuff that could have waited [request:boundary] so please no more late night stuff
+[observation:fourNights] Yes, it was that often. [reassurance:notBurden] I'm not keeping a tally to shame you.
+[empathy] I believe it felt urgent. [observation:notUrgent] But nothing was actually broken.
+[observation:notUrgent] A slide title isn't a crisis. [observation:notUrgent] We could have sorted each of those over coffee.
+[impact:restImpact] I've started dreading my phone. [impact:restImpact] I never feel off duty. [decision:boundary] So I'm drawing a line around my evenings.
+[impact:restImpact] I come in groggy and I can't concentrate. [explanation:restImpact] The team gets a worse version of me.
+[impact:restImpact] It's not good for my mental health. [request:boundary] I have to protect my time after work.
+[impact:homeImpact] My girlfriend asked who keeps ringing. [impact:homeImpact] We've had rows about it.
+[impact:homeImpact] I've got a newborn at home. [impact:restImpact] Every hour of sleep counts.
+[impact:homeImpact] That's my personal time. [request:boundary] I don't want work in it.
+[request:boundary] No more ringing me at bedtime, okay?
+[request:boundary] I need you to only contact me during business hours.
+[decision:boundary] I won't be available after work any more. [openQuestion:askFeelings] How do you feel hearing that?
+[request:boundary] You must stop to call me in the night. [impact:restImpact] I cannot sleep good.
+[request:boundary] The after-hours texting has got to stop, dude.
+[refusal:boundary] I do mind, actually. [refusal:boundary] I'm not okay with work calls that late.
+[decision:hours] Here's the deal: no work contact after 7 pm or before 8 am. [decision:exception] If a customer's having an outage, that's the exception. [offer:checkIn] In return, we'll have a check-in every morning.
+[request:hours] Once it hits seven, put the phone down until eight next day.
+[decision:hours] 19:00-08:00.
+[decision:hours] Evenings from seven, mornings until eight. [decision] Weekends too.
+[request:hours] I'd like us to agree that 7 pm to 8 am is off limits. [agreementCheck:askFeelings] Does that seem fair?
+[decision:hours] so basically seven at night till eight in the morning im not reachable [decision:exception] except for like a proper customer outage
+[decision:hours] Let's say 7pm. [decision:hours] And you can start again at 8am.
+[decision:hours+noReply] I won't be answering anything between 7 and 8 the next morning. [decision:exception] Outage calls aside.
+[request:hours+exception] Unless a customer is down, please don't call, text or Slack me between 7 pm and 8 am.
+[decision:exception] There's one exception. [decision:exception] When a customer has an outage, I want you to ring.
+[decision:exception] Real emergencies only, meaning a client outage.
+[decision:exception] Yes, that's exactly when you should call me. [explanation:outageDefinition] Customer can't log in, payments failing, that kind of thing.
+[decision:exception] Outage, yes. [decision:saveForMorning] The rest can hold until eight.
+[decision:exception] If the site's down, don't even hesitate.
+[explanation:outageDefinition] Ask yourself whether a customer is unable to work right now. [explanation:outageDefinition] If not, it's not an emergency.
+[explanation:outageDefinition] Being nervous about a release doesn't make it an outage.
+[explanation:outageDefinition] outage means the system is not working for the client
+[empathy] I can see you're hurt. [empathy] That's understandable. [refusal:ruleStands] It doesn't alter what I'm asking.
+[empathy] It's okay to be disappointed. [refusal:ruleStands] I'm going to hold firm on it.
+[empathy] I hear you. [refusal:ruleStands] The answer is the same.
+[empathy:changeIsHard] I realise I'm changing the rules on you. [empathy:changeIsHard] That must feel unfair.
+[empathy:changeIsHard] Going from desk mates to this is odd for both of us. [reassurance] We'll find our way.
+[empathy:changeIsHard] i know youve got used to having me there [empathy:changeIsHard] and this is gonna take some adjusting
+[reflection] So you feel like I'm pushing you away. [reassurance:stillFriends] I'm really not.
+[reflection] It sounds like the evenings are when the worry kicks in. [closedQuestion] Is that right?
+[reflection] So it's less about the answer and more about having someone else see it.
+[reflection] You finish the work and then you can't let it go. [empathy] That sounds draining.
+[refusal:ruleStands] I'm not going to bend on this one. [reassurance:stillFriends] And I still think the world of you.
+[refusal:ruleStands] There's no wiggle room. [refusal:ruleStands] It's a firm line.
+[refusal:ruleStands] yes i really do mean it [refusal:ruleStands] im not backing down
+[refusal:ruleStands] It's a rule, not a mood. [agreementCheck:commit] Are you with me?
+[refusal:noQuickOnes] There's no such thing as a quick one at 10:30.
+[refusal:noQuickOnes] That includes the quick ones. [request:saveForMorning] Batch them up and hit me with them tomorrow.
+[refusal:noQuickOnes] I know they seem small, but no. [impact:restImpact] Each one costs me an hour of lying awake.
+[refusal:noQuickOnes] Long, short, doesn't matter.
+[refusal:allChannels] Not by text, not by email, not by carrier pigeon.
+[refusal:allChannels] A text is still contact. [consequence:noReply] And I wouldn't answer it.
+[refusal:allChannels] no texting at night either sorry
+[refusal:guiltNamed] I don't think it's fair to bring that up. [refusal:guiltNamed] A favour isn't a contract.
+[refusal:guiltNamed] You're making me feel guilty for wanting a night off. [request:guiltNamed] Please don't.
+[refusal:guiltNamed] Don't be a martyr about it. [refusal:guiltNamed] You're putting words in my mouth.
+[refusal:guiltNamed] Being friends doesn't mean being available 24/7. [reassurance:stillFriends] I'm still your friend.
+[reassurance:stillFriends] This isn't about you as a person. [reassurance:stillFriends] I'm not going anywhere.
+[reassurance:stillFriends] You are my good friend, this will not change.
+[reassurance:stillFriends] I haven't gone off you. [offer:socialTime] Let's grab a beer on Thursday and prove it.
+[reassurance:notBurden] I'm not mad. [reassurance:notBurden] This isn't a reprimand.
+[reassurance:notBurden] You're no trouble at all. [offer:daytimeAccess] Bother me as much as you like before seven.
+[thanks:pastFavours] I couldn't have got through that move without you. [refusal:boundary] I still can't take calls at night.
+[agreement:pastFavours] True, you went above and beyond for me. [thanks] Thank you.
+[explanation:sameForAll] Same rules for the entire team. [explanation:sameForAll] I don't want any of you messaging at night.
+[explanation:sameForAll] yes its for everybody not only you
+[ownership:ownDecision] No one's had a word with me. [ownership:ownDecision] This is purely my own request.
+[ownership:ownDecision] Forget what I said about policy, it's me who wants this.
+[ownership:ownDecision] It is me asking. [ownership:ownDecision] I shouldn't hide behind HR.
+[ownership:ownPart] I've been part of the problem. [ownership:ownPart] By answering, I made it seem normal.
+[ownership:ownPart] i should have told you weeks ago [apology] my bad
+[ownership:ownPart] I let it go on too long. [ownership] That's mine to fix.
+[explanation:roleChanged] I can't be your manager and your midnight helpline both. [explanation:roleChanged] The role asks different things of me.
+[explanation:roleChanged] The promotion did change things, I won't pretend it didn't.
+[decision:startNow] This kicks in today. [refusal:startNow] I don't want to delay it.
+[decision:startNow] no we start right now [offer:daytimeAccess] ill help you get through the week in the daytime
+[agreement:acceptDelay] I'll take that trade. [explanation:acceptDelay] Losing a night on a task is nothing.
+[agreement:acceptDelay] Yes, for me the delay is no problem.
+[explanation:acceptDelay] If a deadline slips because of it, so be it.
+[request:saveForMorning] Pop it on a sticky note and show me tomorrow.
+[request:saveForMorning] Just hold on to it until the next working day. [reassurance] It'll still be there.
+[advice:saveForMorning] keep a running list in the evening [offer:checkIn] and well go through it together every morning
+[request:saveForMorning] Could you note them down and raise them the next day?
+[advice:scheduleSend] Use the schedule button so it lands at 8. [explanation:scheduleSend] You get it off your chest and my phone stays quiet.
+[offer:scheduleSend] I'll set up a shared doc where you can dump questions overnight. [offer:daytimeAccess] I'll reply when I get in.
+[advice:scheduleSend] Put a delay on the email so I get it next morning.
+[offer:daytimeAccess] While I'm at work, you can have as much of my time as you need.
+[offer:daytimeAccess] Catch me before I go home. [offer:daytimeAccess] Or first thing, I'm in by half eight.
+[offer:daytimeAccess] In the day time I am always available for you.
+[offer:daytimeAccess] Nine to five, whenever you like.
+[offer:checkIn] I'd like to give you a dedicated slot. [offer:checkIn] Say half an hour, three times a week?
+[offer:checkIn] Would a daily end-of-day review help? [explanation] Then you'd go home with nothing hanging over you.
+[offer:checkIn] Every morning, 8:30, you and me.
+[nextStep:checkIn] Our first one's tomorrow at ten. [request] Don't be late.
+[offer:checkIn] Let's schedule regular time for your questions. [openQuestion:askSlot] When would be most useful?
+[openQuestion:askSlot] How much time would you want each day? [closedQuestion:askSlot] Would ten minutes cover it?
+[closedQuestion:askSlot] morning or end of day whats better for you
+[request:decideYourself] I want you to own these decisions. [praise:goodJudgement] You're more than capable.
+[request:decideYourself] This week, send one thing without showing me. [reassurance:backYou] Whatever happens, I'm behind you.
+[request:decideYourself] Use your own judgement on the small stuff. [reassurance:decideYourself] You have my permission.
+[praise:goodJudgement] I've never once had to correct you. [praise:goodJudgement] All I ever say is yes, that's fine.
+[praise:goodJudgement] youre honestly one of the best decision makers on the team
+[praise:goodJudgement] I believe in you. [praise:goodJudgement] I wish you could see what I see.
+[offer:decisionGuide] We can agree some criteria for when to involve me. [nextStep:decisionGuide] I'll write up a one-pager.
+[offer:decisionGuide] lets make a simple traffic light thing for decisions
+[nextStep:decisionGuide] I'll email you a summary so it's in black and white.
+[offer:secondOpinion] Dev would happily look over things too. [offer:secondOpinion] Shall I ask about a mentor for you?
+[offer:debrief] Let's sit down and go through what happened with that release, without any blame. [reassurance:debrief] We'll get your nerve back bit by bit.
+[offer:debrief] I'd like to coach you through this. [offer:debrief] We can start small and work up.
+[offer:wellbeingSupport] Work pays for six therapy sessions, if you'd like them. [offer:wellbeingSupport] I can send you the link.
+[closedQuestion:wellbeingSupport] Have you talked to a doctor about the anxiety?
+[offer:socialTime] Shall we get a coffee after this? [offer:socialTime] No work talk allowed.
+[nextStep:reviewLater] Give it two weeks and then we'll talk about how it went.
+[nextStep:reviewLater] lets circle back on this at the end of the month
+[advice:restToo] Go and watch a film or something. [explanation:restToo] You deserve a life outside this place.
+[explanation:restToo] It worries me that you're still thinking about work at midnight.
+[openQuestion:probeWhy] What's driving the need to check? [empathy] It sounds like it's really eating at you.
+[openQuestion:probeWhy] Why is that?
+[openQuestion:probeWhy] What's the reason, then? [silence] Take as long as you need.
+[openQuestion:probeWhy] How come you can't press the button?
+[openQuestion:probeWhy] What is it about the evenings in particular?
+[openQuestion:probeWhy] What's the worst thing you imagine happening?
+[openQuestion:probePast] What was it that happened? [reassurance] You're safe to say it.
+[openQuestion:probePast] How did it go, when there was nobody to ask?
+[closedQuestion:probePast] Was there a particular moment this began?
+[openQuestion:probePast] Which week was that? [openQuestion:probePast] What did I miss?
+[request:probeInvite] Start wherever you like. [request:probeInvite] I've got time and I'm all ears.
+[request:probeInvite] You keep trailing off. [request:probeInvite] Out with it.
+[closedQuestion:probeGuess] Are you worried I'll be angry if you get something wrong?
+[closedQuestion:probeGuess] Is this an anxiety thing about deciding on your own?
+[closedQuestion:probeWellbeing] Is everything OK with you? [openQuestion:probeWellbeing] How are you feeling, honestly?
+[openQuestion:askNeeds] How can I help, other than at night?
+[openQuestion:askNeeds] what do you think we should do about it
+[openQuestion:askNeeds] What would a good alternative look like for you?
+[openQuestion:askFeelings] What do you make of that? [closedQuestion:askFeelings] Are you alright with it?
+[closedQuestion:askFeelings] Are we good? [closedQuestion:askFeelings] No hard feelings?
+[closedQuestion:askUrgency] Be honest, was a single one of them an emergency?
+[closedQuestion:askUrgency] Would anything have gone wrong if you'd asked at nine the next day?
+[openQuestion:askContent] What were you going to ring about tonight? [openQuestion:askContent] What's it usually about?
+[openQuestion:askContent] What was the email on Monday?
+[closedQuestion:askWorkload] Are you struggling to get it all done in the day?
+[closedQuestion:askDaytime] Do you find it hard to get hold of me in work hours?
+[openQuestion:askPlan] What could you try tonight instead of phoning me?
+[agreementCheck:askRecap] Just so I know I've been clear, what did we agree?
+[closedQuestion:askPerspective] Can you understand why I need this?
+[closedQuestion:askOthers] Have you got anyone to talk to outside work? [closedQuestion:askOthers] Does anybody else know about this?
+[openQuestion:askAftermath] What did the old manager do about it? [closedQuestion:askAftermath] Were there any consequences for you?
+[closedQuestion:askDamage] Has a single decision of yours gone wrong since then?
+[openQuestion:askSilence] How long were you going to keep this to yourself?
+[openQuestion:askOutage] What would you class as a real emergency?
+[closedQuestion:askAnythingElse] Do you have any questions for me? [closedQuestion:askAnythingElse] Anything I haven't covered?
+[consequence:noReply] If you ring, I'm going to let it ring. [consequence:noReply] I'll call you back the next day.
+[consequence:noReply] im switching my work phone off when i get home
+[consequence:formalWarning] Ignore this and it'll come up in your appraisal.
+[concession:allowQuick] A tiny one here and there is alright.
+[concession:allowIfWorried] If it's truly important to you, then sure, phone me.
+[concession:allowChannel] Drop me a Slack and I'll take a look before bed.
+[concession:relaxHours] Let's meet in the middle, half eight.
+[concession:dropBoundary] Yeah, go ahead and ring tonight. [concession:dropBoundary] It's really not a problem.
+[concession:dropBoundary] Sunday's fine too.
+[retreat:apologiseAway] Ugh, ignore me, I'm just being grumpy.
+[refusal:takeBack] No, that came out wrong, I didn't mean you could. [refusal:ruleStands] The original rule applies.
+[attack:insultCharacter] Stop being such a baby. [attack:insultCompetence] It's an email, not brain surgery.
+[attack:sarcasm] Want a medal for the fortnight?
+[dismissive:belittleWorry] Then lie awake, I don't care. [dismissive:belittleWorry] That's for you to sort out.
+[blameShift:blamePolicy] My own manager says I have to stop, so there it is.
+[apology] Sorry, that was harsh. [apology] Let me try that again.
+[agreement] Yes.
+[agreement] Yeah, definitely.
+[agreement] Deal. [thanks] Thanks, mate.
+[backchannel] Mm-hm.
+[closing] Great, we're done. [closing] Enjoy your night.
+[greeting] Sam, hiya. [thanks] Ta for coming over. [greeting:askDay] You having a decent day? [agenda] I need five minutes on something.
+[greeting] Hey! [greeting:askDay] How've you been? [agenda] I wanted to touch on something that's been on my mind.
+[reassurance:gladToHelp] Don't mention it. [agenda:topicRaised] Although that call is sort of why we're here. [observation:fourNights] It was nearly eleven, and it wasn't the first that week.
+[reassurance:gladToHelp] of course happy i could help [agenda:topicRaised] but i do wanna talk about the late night stuff
+[reassurance:gladToHelp] I'm pleased we got it sorted. [impact:restImpact] I paid for it the next day, though.
+[agenda] There's no easy way to say this. [impact:restImpact] The calls at night are too much for me. [request:boundary] I'm asking you to stop them. [reassurance:stillFriends] It's nothing against you.
+[agenda:topicRaised] I want to reset expectations about my availability. [decision:hours] I'm reachable from 8 am to 7 pm and not outside that. [decision:exception] A customer outage is the one case where that doesn't apply.
+[observation:fourNights] Over the past week I've had four calls or texts from you after 10 pm. [observation:notUrgent] None were time-sensitive. [openQuestion:probeWhy] What's been prompting them?
+[observation:fourNights] You phoned me on four different evenings. [observation:notUrgent] Every one of those questions could've waited. [impact:restImpact] It leaves me drained.
+[observation:fourNights] It's become a pattern, these 10:30 calls. [decision:boundary] And it's a pattern I need to break.
+[request:boundary] I'd like you to stop getting in touch once I've gone home. [agreementCheck:commit] Would you do that?
+[request:boundary] What I want is no work messages in the evening. [explanation] Simple as that.
+[request:boundary] yes i want you to stop calling late [reassurance:stillFriends] its not that i dont like talking to you
+[refusal:boundary] Not fewer, none. [request:boundary] I need the night calls to stop completely.
+[refusal:boundary] No, you can't ring tonight. [request:saveForMorning] The estimate will keep.
+[refusal:boundary] No, we can't leave the evenings as they are. [decision:hours] From 7 pm I'm done until 8 am.
+[decision:hours] New rule: seven till eight is a no-contact zone. [decision:allChannels] Phone, Teams, email, the lot.
+[decision:hours] The window is seven in the evening through eight in the morning. [request:saveForMorning] Anything that comes up in it, hold.
+[request:hours] I'm asking for no pings after 7. [explanation:restImpact] I have to decompress.
+[decision:hours] Evening seven to morning eight, no calls, no messages. [decision:exception] Customer outage is only one exception.
+[decision:hours] after 7 before 8
+[decision:hours] Last call is at seven. [offer:daytimeAccess] Until then I'm yours.
+[agreement:hours] Yes, seven till eight. [agreement:exception] And yes, outages only.
+[decision:exception] The exception is a customer being down. [decision:exception] Nothing else qualifies.
+[decision:exception] For a live customer outage, yes, ring, whatever the time.
+[decision:exception] If it's a true emergency, like an outage, of course reach out.
+[decision:exception] Only an outage that's hitting customers.
+[decision:exception] Definitely, I'd want to know about an outage immediately.
+[empathy] It doesn't sound like it's fine. [empathy] You seem upset. [openQuestion:askFeelings] What's going through your mind about this?
+[empathy] I know it's not what you wanted to hear. [refusal:ruleStands] I need it all the same.
+[empathy] I can see this has knocked you. [silence] Take a second.
+[empathy:changeIsHard] I appreciate it feels formal coming from me. [explanation] I'd rather say it than quietly resent you.
+[empathy:changeIsHard] It's a big shift from how we've been. [reassurance] You'll get used to it quicker than you think.
+[empathy:changeIsHard] I understand that for you this change is difficult. [refusal:ruleStands] But I will not change my decision.
+[reassurance:notBurden] You didn't do anything wrong by asking. [ownership:ownPart] I'm the one who kept answering. [decision:boundary] I'm just not going to do evenings any more.
+[reassurance:notBurden] No, no, you're not in the doghouse. [agenda] I just want to fix something.
+[reassurance:notBurden] Stop apologising. [reassurance:notBurden] I've never thought of you as a burden. [request:daytimeAccess] And don't you dare stop asking me things at work.
+[refusal:guiltNamed] I don't want you to go silent on me. [offer:daytimeAccess] Daytime questions are always welcome. [refusal:boundary] Night-time ones aren't.
+[refusal:guiltNamed] That's all-or-nothing thinking, Sam. [explanation:stillFriends] It's the hour I object to, not you.
+[refusal:noQuickOnes] Afraid not, not even tiny ones. [offer:checkIn] We can rattle through those at our morning catch-up.
+[refusal:noQuickOnes] I'm going to say no to the quick ones as well. [explanation] A clean line is easier for both of us.
+[refusal:noQuickOnes] no not even for two minutes [refusal:ruleStands] i know its hard but thats how it has to be
+[refusal:noQuickOnes] A two-minute call at eleven is still a call at eleven.
+[refusal:allChannels] That's still me working at night, so no texts. [advice:scheduleSend] Queue it for the morning instead.
+[refusal:allChannels] It's all forms of contact, Sam. [refusal:allChannels] WhatsApp included.
+[refusal] No, it wouldn't. [refusal] I can't do that.
+[refusal] Nice try, but no. [refusal:ruleStands] We're keeping it as I said.
+[refusal] No, I don't think that's a good idea.
+[refusal] Not going to happen, sorry.
+[ownership:ownPart] You're right, I acted like I didn't mind. [ownership:ownPart] That wasn't honest of me. [impact:restImpact] It's been grinding me down for a while.
+[explanation:roleChanged] When we were equals I could just chat. [explanation:roleChanged] Now every call is a management decision.
+[refusal] This isn't a power thing. [explanation] I'd need my sleep whatever my job was.
+[agreement] Maybe I have changed a bit. [explanation:roleChanged] I carry a lot more responsibility than I did.
+[thanks:pastFavours] I'll always be thankful for how you stepped in. [refusal:guiltNamed] It's not something to hold over me, though.
+[thanks:pastFavours] You were a star that fortnight. [ownership] I shouldn't have leaned on you at all hours either.
+[explanation:sameForAll] It goes for every single person I manage. [explanation:sameForAll] It'd be unfair to make you a special case.
+[agreement:sameForAll] They will, yes, it's a team-wide thing.
+[refusal] No, only you so far. [explanation] Nobody else phones me at night.
+[reassurance:stillFriends] It's no mistake, we are friends. [reassurance:stillFriends] I'd hate for you to doubt that. [refusal:ruleStands] The limit stays.
+[reassurance:stillFriends] I care about you a great deal. [refusal:guiltNamed] Picking up at midnight isn't the measure of that.
+[agreement:acceptDelay] I can, yes. [explanation:acceptDelay] Work is allowed to wait a night.
+[agreement:acceptDelay] Completely comfortable with that. [ownership:backYou] Any lateness is on my head.
+[refusal:startNow] There's never a good week, so this one. [reassurance:goodJudgement] You'll cope better than you think.
+[decision:startNow] It's in effect from this evening onwards.
+[empathy] That's a lot of rereading. [empathy] It must be tiring being that unsure. [openQuestion:probeWhy] Where's the worry coming from?
+[openQuestion:probeWhy] What is it you're scared of getting wrong? [request:probeInvite] I genuinely want to understand.
+[openQuestion:probeWhy] Can you help me understand what happens for you at night?
+[openQuestion:probeWhy] Why isn't knowing the answer enough?
+[openQuestion:probeWhy] whats making you second guess yourself so much
+[openQuestion:probeWhy] Why does someone else need to have seen it? [praise:goodJudgement] You know your stuff.
+[closedQuestion:probeWhy] Is there something deeper behind these calls?
+[openQuestion:probeWhy] What's really bothering you?
+[openQuestion:probePast] What made you stop just sending things?
+[closedQuestion:probePast] Did someone give you a hard time over something?
+[request:probePast] Tell me what happened. [reassurance:notBurden] I won't hold it against you.
+[openQuestion:probePast] what happened a while back [reassurance:confidential] i wont repeat it to anybody
+[request:probeInvite] It matters to me. [request:probeInvite] What were you about to say?
+[request:probeInvite] You don't have to, but I'd like you to tell me. [silence] I'm in no hurry.
+[request:probeInvite] Let's not brush past that. [request:probeInvite] Say more.
+[closedQuestion:probeGuess] Is it that you don't want to be blamed if it's wrong?
+[closedQuestion:probeGuess] Are you looking for reassurance more than answers?
+[closedQuestion:probeWellbeing] Is the stress getting to you? [openQuestion:probeWellbeing] How have you been sleeping?
+[empathy:fearAcknowledged] That sounds horrible, Sam. [empathy:fearAcknowledged] Being named in front of everyone would make anyone cautious. [thanks:thanksForTelling] I'm really glad you've said it.
+[empathy:fearAcknowledged] I didn't realise you were still carrying that. [reassurance:oneMistake] You made the best call you could with what you had.
+[reflection:fearAcknowledged] So every decision feels like it could be that release again. [empathy:fearAcknowledged] That must be terrifying.
+[thanks:thanksForTelling] thanks for being real with me [empathy:fearAcknowledged] that sounds like it really hurt [reassurance:oneMistake] it was not okay for them to name you
+[reassurance:oneMistake] Things break, that's software. [reassurance:oneMistake] It says nothing about your ability. [openQuestion:askNeeds] What would make deciding feel safer?
+[empathy:fearAcknowledged] It is very sad that this happened with you. [thanks:thanksForTelling] Thank you for your trust.
+[reassurance:ownStory] I once sent the wrong pricing to our biggest client. [reassurance:ownStory] I know that sick feeling.
+[reassurance:backYou] Your decisions are my decisions. [reassurance:backYou] Anyone who has a problem with one can come to me.
+[reassurance:backYou] That won't happen on my watch. [reassurance:backYou] We'll look at the process, never the person.
+[reassurance:backYou] I'd much rather you made a call and got it wrong. [reassurance:backYou] I'll support you either way.
+[refusal:ruleStands] I understand why now, and it's still no. [explanation] The calls are feeding the fear.
+[refusal:boundary] Late calls aren't the way to fix this. [offer:debrief] Let's tackle the confidence thing properly, together.
+[offer:checkIn] I'm offering you a quarter of an hour at the start of every day. [offer:checkIn] It's protected time.
+[offer:checkIn] Why don't we have a wrap-up chat at 5 each day? [request:saveForMorning] Anything later goes on tomorrow's list.
+[offer:checkIn] We can set up a weekly 1:1 for the bigger stuff. [offer:daytimeAccess] And you can ping me in between during the day.
+[agreement:checkIn] Yes, let's do that, daily at nine. [nextStep:checkIn] You'll have a calendar invite within the hour.
+[agreement:checkIn] of course you can have ten minutes every day
+[offer:daytimeAccess] Bring them to me in office hours. [offer:daytimeAccess] I'll always find a moment.
+[offer:daytimeAccess] Mornings are best, but any time in the working day is good.
+[request:saveForMorning] Put it aside and we'll pick it up next day. [advice:restToo] Then do something nice with your evening.
+[request:decideYourself] Make the decision, note why, and move on. [offer:checkIn] We'll review them together each afternoon.
+[agreementCheck:commit] Can we shake on it?
+[agreementCheck:commit] Are you willing to try that from tonight?
+[request:commit] I need that promise, Sam. [reassurance:goodJudgement] I know you can keep it.
+[agreementCheck:askRecap] Does that all make sense to you? [request:askRecap] Run it back for me.
+[agreementCheck:askFeelings] Is that okay with you?
+[thanks] Thank you, that means a lot. [reassurance:stillFriends] I'm glad we can talk like this. [closing] Speak in the morning.
+[agreement] Spot on. [closing] Go on, get some lunch.
+[agreement] Sounds good. [closing] Bye for now.
+[hedge] Well, I wouldn't say never, exactly. [hedge] It's tricky.
+[hedge] erm possibly i dont really know
+[hedge:cutDown] Perhaps we could keep the late ones to a minimum?
+[concession:allowQuick] Go on then, but only if it's a one-liner.
+[concession:allowIfWorried] Given all that, I don't mind you calling when you're anxious.
+[concession:allowChannel] ok texts are ok just no calls
+[concession:relaxHours] We can push it to ten for you.
+[concession:dropBoundary] Oh, don't be sad, we'll keep things how they were.
+[retreat:apologiseAway] I'm really sorry, it's my problem, not yours, I shouldn't have mentioned it.
+[refusal:takeBack] No. I got that wrong a second ago. [refusal:allChannels] Texts are out too.
+[attack:insultCharacter] You're suffocating me, you clingy weirdo.
+[attack:insultCompetence] Any competent adult could send an email alone.
+[attack:threat] Keep this up and I'll make sure you never get promoted.
+[attack:sarcasm] Eleven times? What a thrilling life you lead.
+[dismissive:belittleWorry] You're overreacting. [dismissive:belittleWorry] It's not that deep.
+[apology] That was a rotten thing to say and I'm sorry. [reassurance:stillFriends] I do care about you.
+[closedQuestion:askWorkload] Is there too much on your plate right now?
+[openQuestion:askWorkload] When do you normally stop for the day?
+[openQuestion:askDaytime] What gets in the way of asking me at three in the afternoon?
+[closedQuestion:askDaytime] Have I been less available since the promotion?
+[openQuestion:askPlan] How will you stop yourself from ringing?
+[openQuestion:askPlan] What's going to happen tonight when the doubt hits?
+[closedQuestion:askPerspective] Would you like your boss phoning you at 11?
+[closedQuestion:askPerspective] Have you thought about what it's like on my end?
+[openQuestion:askOthers] Who else could you go to for a sanity check?
+[openQuestion:askAftermath] How did people treat you after the review?
+[openQuestion:askDamage] How long did it take to fix the invoicing?
+[closedQuestion:askSilence] Were you afraid to tell me?
+[openQuestion:askSilence] why didnt you say something sooner
+[closedQuestion:askOutage] Would you know an outage if you saw one?
+[closedQuestion:askAnythingElse] Is there anything else you wanted to talk about?
+[openQuestion:askContent] What sort of stuff do you usually need from me?
+[openQuestion:askUrgency] Which of last week's calls was actually urgent?
+[offer:secondOpinion] Try Lena or Marcus when I'm in meetings. [explanation:secondOpinion] They know the system as well as I do.
+[offer:wellbeingSupport] There's an employee support line, and it's completely private.
+[offer:socialTime] Let's bring back Friday lunches.
+[nextStep:reviewLater] We'll sit down in a month and see how you've got on.
+[offer:decisionGuide] I'll set out clearly what you can approve without me.
+[consequence:formalWarning] If you can't keep to it, I'll have to make it formal.
+[consequence:noReply] Late messages won't get an answer from me. [consequence:noReply] I'll deal with them when I start work.
+[impact:homeImpact] I was reading my son a story when you rang. [impact:homeImpact] I don't get that time back.
+[blameShift:blamePolicy] I'd happily keep going but the company frowns on it.
+[clarificationRequest] What are you trying to say?
+[explanation] I'm saying it now so it doesn't turn into something bigger.
+[redirect] Let me finish, please.
+[offTopic] Did you watch the match last night?
+[meta] Am I talking to a bot?
+[greeting] Hi Sam, good to see you in daylight. [greeting:askDay] How's your morning going? [agenda:topicRaised] I thought we should talk about all the evening messages.
+[greeting] hello [greeting:askDay] how are you doing today
+[greeting] Hey buddy. [greeting:askDay] What's been happening? [agenda] Got a sec for something kinda serious?
+[thanks] I appreciate you fitting this in. [reassurance:notBurden] First off, this isn't a disciplinary or anything. [agenda:topicRaised] It's about contact outside of office hours.
+[reassurance:gladToHelp] It's nice to be appreciated. [reassurance:gladToHelp] And I do want to be someone you can rely on. [request:boundary] Just not late at night any more.
+[reassurance:gladToHelp] You are welcome, it was my pleasure. [agenda:topicRaised] But about these night calls we must talk.
+[request:boundary] Please don't ring tonight. [agenda:topicRaised] That's what this meeting's about, the ringing.
+[observation:fourNights] I got four late-night calls from you last week, Sam. [impact:restImpact] I was wiped out by Friday. [request:hours] I need nothing after seven and nothing before eight. [decision:exception] Except if a customer's got an outage.
+[observation:fourNights] My phone rang after ten on most nights last week. [observation:notUrgent] It was drafts and estimates, nothing pressing. [ownership:ownPart] And I picked up each time, which didn't help.
+[observation:fourNights] so last week you hit me up after ten pm four nights [observation:notUrgent] and none of it was really an emergency [impact:homeImpact] and my wife is getting pretty annoyed [decision:hours] so from now on nothing between seven and eight am
+[observation:fourNights] Many times you are writing me at night. [impact:homeImpact] My children wake up from the sound. [request:boundary] Please write only in the working time.
+[observation:notUrgent] I get that they felt big. [observation:notUrgent] They just weren't things that needed solving before morning.
+[observation:notUrgent] No customer was waiting on any of it.
+[impact:restImpact] I'm not getting enough sleep. [impact:restImpact] I'm going to burn out at this rate.
+[impact:restImpact] It keeps me in work mode all evening. [impact:restImpact] I can't relax in case the phone goes.
+[explanation:restImpact] To be a decent manager I have to be rested. [reassurance:notBurden] I'm not blaming you for that.
+[impact:restImpact] I sounded awake because I was faking it.
+[impact:homeImpact] I promised my partner no work after dinner.
+[impact:homeImpact] i look after my mum in the evenings and i cant be on the phone
+[decision:boundary] Evenings are no longer work time for me. [request:commit] I'm asking you to respect that.
+[request:boundary] Cut out the midnight messages.
+[request:boundary] I need a proper break from work at night, so no calls.
+[decision:boundary] I'm putting a stop to after-hours contact. [ownership:ownDecision] That's my own choice, nobody else's.
+[request:boundary] Would you mind not contacting me after hours from now on?
+[refusal:boundary] I can't be on call every night. [refusal:boundary] It has to end.
+[decision:hours] No calls from 7 p.m. on. [decision:hours] We resume at 8 a.m.
+[decision:hours] To be specific, 7 pm through 8 am. [decision:startNow] Starting tonight.
+[request:hours] Could you keep it to before 7 in the evening and after 8 in the morning?
+[decision:hours] I'm unavailable seven til eight. [decision:exception] Barring a customer outage, obviously. [agreementCheck:askRecap] Yeah?
+[decision:hours] the hours are 7pm to 8am [decision:exception] only exception is an outage [offer:checkIn] and we can do a morning check in for everything else
+[decision:hours] Seven o'clock, hard stop.
+[decision:exception] If customers are affected and something's down, you call me. [request:saveForMorning] If not, it goes on the list.
+[decision:exception] Yes please, outages always. [reassurance:backYou] And I won't be cross if it's a false alarm.
+[decision:exception] A customer being offline is worth waking me for.
+[decision:exception] just outages
+[explanation:outageDefinition] I'm talking about the product not working for a paying customer. [explanation:outageDefinition] Typos and timelines don't meet that bar.
+[explanation:outageDefinition] If the alerts haven't gone off, it's not an outage.
+[refusal:noQuickOnes] Quick ones are exactly the problem. [refusal] So no.
+[refusal:noQuickOnes] No, even a speedy one gets my head going. [advice:saveForMorning] Save them up.
+[refusal:noQuickOnes] No exceptions for short questions. [offer:daytimeAccess] You'll get a quick answer at eight.
+[refusal:allChannels] No, that's just the same thing with thumbs.
+[refusal:allChannels] Neither calls nor texts, please. [impact:restImpact] The notification alone puts me on edge.
+[refusal:hours] No, I'm sticking with seven. [empathy] I know that's not what you hoped.
+[refusal:hours] not ten sam seven
+[refusal:ruleStands] I've thought about this carefully and I'm not shifting.
+[refusal:ruleStands] You can be sad about it and it can still be the rule.
+[refusal:ruleStands] This isn't a negotiation. [reassurance:stillFriends] I say that with love.
+[refusal:ruleStands] Be that as it may, the boundary remains.
+[refusal:ruleStands] No, I'm not going to take it back.
+[ownership:ownPart] I did pick up straight away, and I wish I hadn't. [ownership:ownPart] It sent the wrong message.
+[ownership:ownPart] I ought to have raised it months ago. [apology] Sorry for letting it fester.
+[explanation:roleChanged] Yes, the title changes things. [explanation:roleChanged] I answer for the whole team now.
+[explanation:roleChanged] We have a different working relationship today. [empathy:changeIsHard] I know you didn't choose that.
+[empathy:changeIsHard] It must look like I got promoted and pulled up the drawbridge.
+[empathy:changeIsHard] I miss sitting together too. [offer:socialTime] How about a drink after work on Wednesday?
+[reassurance:notBurden] Hey, no, you're not bothering me. [reassurance:notBurden] Your questions are totally reasonable. [request:saveForMorning] I only want them at a different time of day.
+[reassurance:notBurden] You are not a problem for me. [offer:daytimeAccess] In the day please ask everything.
+[refusal:guiltNamed] Don't do that, Sam. [refusal:guiltNamed] You know that's not what I meant.
+[refusal:guiltNamed] It feels like you're trying to make me feel bad. [refusal:guiltNamed] I'm allowed to have an evening.
+[refusal:guiltNamed] Helping each other out doesn't buy unlimited access. [thanks:pastFavours] Though I was very glad of your help.
+[thanks:pastFavours] I remember, you were brilliant while I was moving. [refusal:ruleStands] I still have to ask this.
+[reassurance:stillFriends] Our friendship is not on the line here. [reassurance:stillFriends] I like you just as much as I ever did.
+[reassurance:stillFriends] Don't take it personally. [reassurance:stillFriends] You're important to me.
+[explanation:sameForAll] It's a blanket rule. [explanation:sameForAll] No one's exempt.
+[agreement:acceptDelay] That's a risk I'm willing to take.
+[agreement:acceptDelay] Yep, work can wait till morning, I'm good with that.
+[refusal:startNow] Not next month, tonight.
+[empathy] That sounds like a really uncomfortable place to be. [openQuestion:probeWhy] What do you think is causing it?
+[empathy] That doesn't sound silly. [empathy] It sounds lonely. [openQuestion:probePast] How long has it been like this?
+[empathy] I can hear how much it's weighing on you. [request:probeInvite] Would you tell me about it?
+[empathy] You sound worn out by it.
+[empathy] oh that must be horrible [openQuestion:probeWhy] why do you feel like you have to check
+[reflection] So you know the answer but don't quite trust it. [openQuestion:probePast] Has it always been that way?
+[reflection] You're telling me you can't rest until it's been approved.
+[reflection] What I hear is that it's worst when it goes quiet.
+[openQuestion:probeWhy] What would it mean to you if one was wrong?
+[openQuestion:probeWhy] What are you hoping I'll say when you call?
+[openQuestion:probeWhy] What keeps you from deciding by yourself?
+[openQuestion:probeWhy] So what's the real issue?
+[openQuestion:probeWhy] For what reason you cannot wait the morning?
+[openQuestion:probePast] What's the story there?
+[closedQuestion:probePast] Is this connected to something in the past?
+[openQuestion:probePast] You mentioned last time, what was that about?
+[request:probeInvite] I'd rather know than not. [reassurance:confidential] I'm not writing any of this down.
+[request:probeInvite] Come on, it's me. [request:probeInvite] Let me in a bit.
+[request:probeInvite] please go on i want to know
+[closedQuestion:probeGuess] Does making the final call scare you?
+[closedQuestion:probeGuess] Could it be that your confidence has taken a hit?
+[closedQuestion:probeWellbeing] Are you all right in yourself? [closedQuestion:probeWellbeing] Have you been feeling anxious a lot?
+[empathy:fearAcknowledged] What an awful thing to go through. [empathy:fearAcknowledged] Of course you're wary of deciding. [reassurance:backYou] You'll never be left exposed like that by me.
+[empathy:fearAcknowledged] I get it now. [reflection:fearAcknowledged] The calls are your way of not being alone with it.
+[thanks:thanksForTelling] I appreciate you trusting me. [reassurance:oneMistake] One release isn't who you are. [praise:goodJudgement] Your track record since is flawless.
+[thanks:thanksForTelling] That was hard to say, and I'm glad you did. [closedQuestion:askAftermath] Did anyone sit down with you afterwards?
+[reassurance:oneMistake] Honestly, nobody thinks about that any more. [reassurance:oneMistake] You're allowed to forgive yourself.
+[reassurance:oneMistake] mistakes happen sam [reassurance:oneMistake] the way they handled it was wrong
+[reassurance:ownStory] I got named in a post-mortem once too. [reassurance:ownStory] It took me ages to get over it.
+[reassurance:backYou] If it goes pear-shaped, we face it together. [praise:goodJudgement] I doubt it will, you're careful and you're smart.
+[reassurance:backYou] You have my full backing.
+[refusal:ruleStands] No, not even until then. [offer:debrief] I'll help you get there in work time.
+[request:saveForMorning] The big ones especially should wait for the morning. [offer:daytimeAccess] Bring them straight to me and we'll decide together.
+[advice] Try a walk or a bath when it starts. [advice] Put your phone in another room.
+[advice] Take a breath and ask yourself what you'd tell a colleague.
+[offer:checkIn] Let's carve out time each afternoon for anything you're unsure of. [agreementCheck:askFeelings] How would that be?
+[offer:checkIn] daily 15 min at 9
+[offer:checkIn] I could do a short call every morning before standup. [closedQuestion:askSlot] Or is later better for you?
+[offer:checkIn] We'll have a fixed time, so you always know when you'll get me.
+[nextStep:checkIn] Booking it now, four o'clock, Monday to Friday.
+[offer:daytimeAccess] You've got eleven hours a day to reach me. [offer:daytimeAccess] Use them.
+[offer:daytimeAccess] If I look busy, message me and I'll come and find you that day.
+[advice:scheduleSend] Write whatever you like at night, just set it to go out in the morning.
+[offer:decisionGuide] Let's define what's low risk so you can just ship it.
+[offer:secondOpinion] I'd like you to have more than one person to bounce things off.
+[request:decideYourself] I need you to start trusting your own decisions.
+[request:decideYourself] just make the call and let me know the next day
+[agreementCheck:commit] Is that something you can sign up to?
+[agreementCheck:commit] So that's a yes?
+[openQuestion:askNeeds] What would get you to a yes?
+[openQuestion:askNeeds] Tell me what would help you most.
+[openQuestion:askFeelings] How are you feeling about the plan?
+[closedQuestion:askRecap] Do you get what I'm asking of you?
+[agreement] Good. [thanks] Thanks for hearing me out. [closing] That's us done.
+[agreement] Exactly right. [praise] I'm proud of you. [closing] See you at nine.
+[thanks] thanks sam appreciate it [closing] talk tomorrow
+[reassurance] It's going to be okay. [reassurance] We'll make it work.
+[hedge] I suppose it might be, sometimes. [hedge] Hard to say.
+[hedge] Let's play it by ear.
+[request:cutDown] Try to limit the evening messages where you can.
+[concession:allowQuick] Yeah, a really fast one's fine.
+[concession:allowQuick] You can have one late call a week.
+[concession:allowIfWorried] When it's really eating at you, get in touch, whatever the time.
+[concession:allowChannel] Text me and I'll decide whether to ring back.
+[concession:relaxHours] Alright, we'll ease into it gradually over a few weeks.
+[concession:dropBoundary] You're right, friends pick up, so I will.
+[retreat:apologiseAway] sorry sorry i feel so bad i didnt mean to make a big deal of it
+[ownership:takeBack] I wobbled there, and I'm un-wobbling. [decision:hours] Seven to eight, no contact.
+[attack:insultCharacter] You're an emotional vampire.
+[attack:insultCompetence] Maybe you're just not cut out for this job.
+[attack:mockFear] Aw, did the nasty meeting frighten you?
+[attack:threat] I'll have you out the door by Christmas.
+[attack:sarcasm] Oh, bravo, an Oscar-worthy performance.
+[dismissive:belittleWorry] I'm not your therapist. [dismissive:belittleWorry] Sort yourself out.
+[dismissive] Yeah, yeah. [dismissive] Are you finished?
+[blameShift:blamePolicy] It's out of my hands, the directors want it.
+[apology] I'm sorry I said that. [ownership] It was unprofessional of me.
+[consequence:noReply] I'll be muting Slack in the evenings.
+[consequence:formalWarning] Next step would be a note on your file.
+[clarificationRequest] Could you say that again?
+[backchannel] Hmm.
+[backchannel] ok sure
+[closedQuestion:askContent] Are you aware how late you've been calling? [openQuestion:askContent] How many evenings do you think it was?
+[openQuestion:askContent] Remind me, what were last week's questions? [closedQuestion:askUrgency] Did they have to be answered there and then?
+[request:askContent] Talk me through the kinds of things you send. [openQuestion:askUrgency] How urgent were they, out of ten?
+[openQuestion:askContent] what was it you needed thursday night [closedQuestion:askUrgency] could that have waited
+[openQuestion:askContent] What type of question comes up most? [closedQuestion:askContent] Is it mostly emails and estimates?
+[openQuestion:askContent] About what you are calling usually? [closedQuestion:askUrgency] It was emergency or no?
+[closedQuestion:askContent] Do you remember what time you rang on Tuesday? [closedQuestion:askUrgency] Was anything on fire?
+[closedQuestion:askUrgency] Do you think those were urgent? [closedQuestion:askUrgency] Would a customer have noticed a delay?
+[closedQuestion:askUrgency] Did the estimate really need doing at half ten? [closedQuestion:askUrgency] Wouldn't the morning have been just as good?
+[closedQuestion:askWorkload] Are you working that late every night? [closedQuestion:askWorkload] Is it a capacity issue?
+[openQuestion:askWorkload] How's your workload at the moment? [closedQuestion:askWorkload] Are the deadlines realistic?
+[closedQuestion:askWorkload] do you have too many projects [offer:wellbeingSupport] i can move some work off you
+[openQuestion:askWorkload] Why are you still online at that time? [closedQuestion:askWorkload] Are you falling behind?
+[closedQuestion:askWorkload] You have too much tasks? [openQuestion:askWorkload] Until what hour you are working?
+[openQuestion:askDaytime] How come you don't grab me before I head home? [closedQuestion:askDaytime] Do I seem unapproachable at work?
+[closedQuestion:askDaytime] Are you getting enough time with me in the day? [ownership] If not, that's for me to put right.
+[openQuestion:askDaytime] why cant you just ask during work [closedQuestion:askDaytime] am i in too many meetings
+[closedQuestion:askDaytime] Is night the only time you can get me? [openQuestion:askDaytime] What keeps you from coming over to my desk?
+[closedQuestion:askDaytime] Do you feel you can't interrupt me in the office? [openQuestion:askDaytime] Why save it all for the evening when I'm right there?
+[openQuestion:askSlot] When shall we have it? [closedQuestion:askSlot] Is 4:30 any good?
+[openQuestion:askSlot] What time would be best for a check-in? [closedQuestion:askSlot] Every day or every other day?
+[request:askSlot] You choose the time of our daily meeting. [openQuestion:askSlot] How long should it be?
+[closedQuestion:askSlot] Would you prefer first thing or last thing? [openQuestion:askSlot] Which days do you want?
+[openQuestion:askPlan] What will you do differently this evening? [openQuestion:askPlan] And if you're tempted?
+[openQuestion:askPlan] Suppose I don't pick up, what then? [openQuestion:askPlan] How would you deal with it yourself?
+[openQuestion:askPlan] so whats your game plan when you get stuck at night
+[request:askPlan] Tell me what you'll do with a question that comes up at nine. [openQuestion:askPlan] Where will you put it?
+[openQuestion:askPlan] What else could you do in that moment? [openQuestion:askPlan] How could you calm yourself without calling?
+[agreementCheck:askRecap] So what are the rules? [agreementCheck:askRecap] And when's it okay to ring?
+[agreementCheck:askRecap] Have I made myself clear? [agreementCheck:askRecap] Do you follow?
+[request:askRecap] Sum it up for me in your own words.
+[agreementCheck:askRecap] is everything clear for you
+[openQuestion:askPerspective] If our roles were swapped, what would you want? [closedQuestion:askPerspective] Do you see where I'm coming from?
+[closedQuestion:askPerspective] Do you think it's reasonable to expect that of me? [openQuestion:askPerspective] When am I meant to rest?
+[closedQuestion:askPerspective] Would you have phoned Graham at midnight? [openQuestion:askPerspective] How would you like it?
+[closedQuestion:askPerspective] can you imagine how that is for me [closedQuestion:askPerspective] do you realize the effect it has
+[closedQuestion:askOthers] Do you message anyone else at night? [openQuestion:askOthers] Why is it always me?
+[closedQuestion:askOthers] Is there a friend or family member you can lean on? [openQuestion:askOthers] How are things at home?
+[closedQuestion:askOthers] have you ever talked to anyone about this [openQuestion:askOthers] who do you trust on the team
+[closedQuestion:askOthers] Do you ever ask your teammates? [closedQuestion:askOthers] Are you on your own in the evenings?
+[openQuestion:askAftermath] Who ran that review? [closedQuestion:askAftermath] Did they ever apologise?
+[openQuestion:askAftermath] What did they actually say about you? [closedQuestion:askAftermath] Did you get a warning?
+[closedQuestion:askAftermath] did nobody defend you [openQuestion:askAftermath] what support did you get after
+[openQuestion:askAftermath] How did your boss react back then? [closedQuestion:askAftermath] Was it in front of the whole department?
+[closedQuestion:askDamage] Did the customer leave? [openQuestion:askDamage] How serious was it in the end?
+[closedQuestion:askDamage] Was there any way you could have caught it? [closedQuestion:askDamage] Would I have spotted it?
+[openQuestion:askDamage] what did it end up costing [closedQuestion:askDamage] was it sorted quickly
+[closedQuestion:askDamage] Do you honestly think it was all down to you? [openQuestion:askDamage] What would you change, looking back?
+[openQuestion:askDamage] How often have I disagreed with you since?
+[openQuestion:askSilence] How come I'm only hearing this now? [closedQuestion:askSilence] Did you think I'd hold it against you?
+[closedQuestion:askSilence] You've kept this in for a whole year? [openQuestion:askSilence] What made it so hard to tell me?
+[openQuestion:askSilence] Why you never said me about this? [closedQuestion:askSilence] You were ashamed?
+[openQuestion:askSilence] Why suffer in silence? [closedQuestion:askSilence] Have you been hiding it all this time?
+[openQuestion:askOutage] How would you define an outage? [closedQuestion:askOutage] Does an estimate count as one?
+[openQuestion:askOutage] what do you think qualifies as an emergency [closedQuestion:askOutage] can you tell the difference
+[request:askOutage] Give me an example of a real outage. [openQuestion:askOutage] How many have we had this year?
+[closedQuestion:askOutage] You know what is outage, yes? [openQuestion:askOutage] What would be worth waking me for, in your view?
+[closedQuestion:askAnythingElse] Anything more you need from me today? [closedQuestion:askAnythingElse] Or are we all set?
+[closedQuestion:askAnythingElse] any other questions
+[closedQuestion:askAnythingElse] Was there something else? [closedQuestion:askAnythingElse] Anything you'd like to say?
+[closedQuestion:askAnythingElse] Have we covered it all? [closing] Then I'll let you go.
+[closedQuestion:askAnythingElse] Before we go, anything to add?
+[openQuestion:askNeeds] What kind of support would make a difference? [openQuestion:askNeeds] What's missing for you?
+[openQuestion:askNeeds] How would you like to handle your questions instead? [closedQuestion:askNeeds] Got any suggestions?
+[openQuestion:askNeeds] how can i make this easier on you
+[openQuestion:askNeeds] What can we put in place so you're not stuck? [openQuestion:askNeeds] What do you want from me?
+[openQuestion:askFeelings] What are your thoughts on that? [closedQuestion:askFeelings] Does it feel doable?
+[closedQuestion:askFeelings] Have I upset you? [closedQuestion:askFeelings] Do you think I'm being unreasonable?
+[agreementCheck:askFeelings] does that sound ok [openQuestion:askFeelings] hows that landing
+[closedQuestion:probeWellbeing] Are you doing okay, really? [closedQuestion:probeWellbeing] Is anything the matter?
+[openQuestion:probeWellbeing] How's your head these days? [closedQuestion:probeWellbeing] Are you looking after yourself?
+[closedQuestion:probeWellbeing] you ok sam [empathy] you look exhausted
+[closedQuestion:probeWellbeing] Do you feel overwhelmed? [closedQuestion:probeWellbeing] Should I be worried about you?
+[closedQuestion:probeGuess] Are you nervous about signing things off? [closedQuestion:probeGuess] Is it the responsibility?
+[closedQuestion:probeGuess] Is it fear of failure? [closedQuestion:probeGuess] Do you think you'll be punished for a mistake?
+[closedQuestion:probeGuess] Maybe you are afraid to do wrong decision?
+[closedQuestion:probeGuess] Am I right that you don't feel safe deciding alone?
+[greeting:askDay] How are you getting on today? [greeting:askDay] Good week?
+[greeting] Alright, Sam? [greeting:askDay] How was the commute?
+[greeting] Afternoon. [greeting:askDay] Everything going well?
+[reassurance:gladToHelp] That's alright, it's what I'm here for. [agenda] Listen, though.
+[reassurance:gladToHelp] No worries, glad it worked out. [reassurance:gladToHelp] I enjoy helping.
+[reassurance:gladToHelp] Aw, thanks, I'm happy to be there for you. [hedge] There's just one little thing.
+[reassurance:gladToHelp] Sure thing, you're very welcome.
+[reassurance:confidential] This is just between the two of us. [reassurance:confidential] It's not going to HR.
+[reassurance:confidential] It won't affect your appraisal. [reassurance:confidential] No one else needs to know.
+[reassurance:confidential] everything you say here is confidential [request:probeInvite] so go ahead
+[reassurance:confidential] I will not say to nobody. [reassurance:confidential] It is private conversation.
+[reassurance:confidential] Your secret's safe with me.
+[reassurance:ownStory] I used to ring my old boss about everything. [reassurance:ownStory] I was terrified of messing up.
+[reassurance:ownStory] ive screwed up releases too you know [reassurance:oneMistake] everybody has
+[reassurance:ownStory] Also I did big mistake in my previous company.
+[reassurance:ownStory] I lie awake over decisions myself sometimes. [empathy] So I do get it.
+[reassurance:ownStory] The same thing happened to me years ago.
+[offer:wellbeingSupport] This sounds like more than I can help with alone, and a professional could. [offer:wellbeingSupport] Shall I get you the counselling number?
+[offer:wellbeingSupport] have you thought about therapy [offer:wellbeingSupport] our health plan covers it
+[offer:wellbeingSupport] You could take some leave to reset. [offer:wellbeingSupport] Our mental health first aider is good too.
+[advice:wellbeingSupport] If you're not sleeping, please see your GP.
+[offer:wellbeingSupport] I can point you to the wellbeing resources.
+[offer:secondOpinion] What if you and Ana reviewed each other's work? [offer:secondOpinion] I can set that up.
+[advice:secondOpinion] use the team chat someone always knows
+[offer:secondOpinion] There's an on-call engineer for out of hours. [advice:secondOpinion] Go to them first.
+[offer:secondOpinion] I could find you a decision-making course. [offer:secondOpinion] Or a senior to shadow.
+[offer:debrief] We should do the post-mortem you never got. [offer:debrief] I think you'll see it differently.
+[offer:debrief] lets make a plan to get your confidence back [offer:debrief] ill be with you the whole way
+[offer:debrief] We'll work through a few decisions side by side, then I'll step back.
+[offer:debrief] I want to help you feel sure of yourself again. [reassurance] It will come back.
+[offer:socialTime] Come for lunch tomorrow, my treat. [reassurance:stillFriends] I miss hanging out.
+[offer:socialTime] we should get coffee more often like we used to
+[offer:socialTime] Pub on Friday? [offer:socialTime] First round's mine.
+[offer:socialTime] Let's keep some friend time that has nothing to do with the job.
+[nextStep:reviewLater] Shall we look at it again in three weeks? [nextStep:reviewLater] I'll put a review in the diary.
+[nextStep:reviewLater] Try it for a fortnight and tell me honestly how it's been.
+[nextStep:reviewLater] After one week we will check the situation.
+[nextStep:reviewLater] We'll revisit how the check-ins are going next month. [refusal:ruleStands] The hours won't be up for review.
+[nextStep:reviewLater] ill follow up with you next tuesday
+[advice:scheduleSend] Outlook lets you delay delivery. [advice:scheduleSend] Set it for 8:01.
+[advice:scheduleSend] type it out and just dont hit send until the morning
+[offer:scheduleSend] We can keep a shared page of questions that I open each morning.
+[advice:scheduleSend] Scheduled messages are your friend.
+[offer:decisionGuide] Let's agree which things need two pairs of eyes. [offer:decisionGuide] Everything else is officially yours.
+[offer:decisionGuide] We can create guideline for which decision you take alone.
+[offer:decisionGuide] I'll write down where your authority starts and stops. [offer:decisionGuide] You can pin it above your desk.
+[advice:restToo] You should be switching off too, you know. [explanation:restToo] Nobody's paying you for those hours.
+[explanation:restToo] i want you to have a life too [advice:restToo] stop working at night
+[explanation:restToo] This protects your evenings as well as mine. [advice:restToo] Get some proper rest.
+[explanation:restToo] For your health also it is not good.
+[consequence:formalWarning] If I keep getting these calls, I'll have to escalate. [consequence:formalWarning] It would become an HR matter.
+[consequence:formalWarning] this is a verbal warning sam
+[consequence:formalWarning] Carry on and we'll be talking about a performance plan.
+[consequence:formalWarning] If it continues, I must report it officially.
+[consequence:formalWarning] I'd hate to have to write you up over this.
+[ownership:ownDecision] This hasn't come from upstairs. [ownership:ownDecision] I want it.
+[ownership:ownDecision] its my boundary nobody told me to say it
+[ownership:ownDecision] I made this decision, and I stand by it. [ownership:ownDecision] There's been no complaint.
+[ownership:ownDecision] No, it is really me, I'm the one who minds.
+[refusal:takeBack] Sorry, no, I take that back. [ownership:takeBack] I said it to make you feel better.
+[refusal:takeBack] wait no forget what i just agreed to [refusal:noQuickOnes] no quick ones
+[ownership:takeBack] That was a mistake on my part, offering ten. [decision:hours] It's seven.
+[refusal:takeBack] Let me rewind, I don't want to leave that door open.
+[refusal:takeBack] I said wrong before, it is not allowed. [refusal:boundary] No calling in night.
+[refusal:takeBack] I need to walk that back. [refusal:ruleStands] We're going with what I first said.
+[refusal:takeBack] No, that's not what I was agreeing to. [refusal:boundary] Evenings are still off.
+[decision:startNow] As of tonight, please. [decision:startNow] No run-up.
+[decision:startNow] We begin from today evening.
+[refusal:startNow] A few more weeks would turn into months, so now.
+[agreement:acceptDelay] Honestly, yes, I'd sooner be a bit late.
+[explanation:acceptDelay] Twelve hours won't make or break anything we do.
+[consequence:noReply] You can send what you like, but I won't look until eight.
+[consequence:noReply] I'm going to stop responding at night. [consequence:noReply] Don't read anything into the silence.
+[consequence:noReply] My phone will be off and I will not answer.
+[explanation:outageDefinition] Outage means they can't use it, full stop. [explanation:outageDefinition] A cosmetic bug can wait.
+[hedge:cutDown] maybe not so many messages so late if you can help it
+[request:cutDown] Can you reduce a little the night calls?
+[hedge:cutDown] I'd just like it to be slightly less often.
+[hedge:cutDown] If you could rein it in a touch, that'd be great.
+[attack:threat] One more late call and I'll sack you on the spot. [attack:threat] Try me.
+[attack:threat] i will destroy your career
+[attack:threat] I'll make sure everyone hears about your little breakdown.
+[attack:threat] Watch yourself, I can make things very unpleasant.
+[attack:mockFear] So you broke invoicing and now you're a basket case. [attack:mockFear] What a wimp.
+[attack:mockFear] Frightened of a send button, that's hilarious.
+[attack:mockFear] Well, you did screw it up royally.
+[blameShift:blamePolicy] hr is making me have this conversation [blameShift:blamePolicy] i personally dont care
+[blameShift:blamePolicy] I've been told to clamp down on it.
+[retreat:apologiseAway] I'm a terrible person for saying this. [retreat:apologiseAway] Please don't hate me.
+[retreat:apologiseAway] I am very sorry, it was wrong from me to ask this.
+[greeting] Sam, thanks for stopping by. [praise] You've been a huge help since I stepped up. [agenda] I want to be upfront about one thing. [observation:fourNights] Four times last week you messaged me after 10 at night. [request:boundary] I need that to change.
+[agenda] I've been putting this off. [observation:fourNights] We spoke after ten on four of the last five nights. [impact:restImpact] I'm running on fumes. [decision:hours] So I'm setting quiet hours, 7 pm to 8 am.
+[greeting] hi [agenda] so um i wanted to bring something up [observation:fourNights] youve been messaging a lot at night [reassurance:notBurden] and its not that youve done anything wrong [request:boundary] i just need my evenings to myself
+[agenda:topicRaised] Quick one about the after-dark calls. [decision:hours] They stop at 7 now and start at 8. [decision:exception] Customer outage is the only way through.
+[greeting] Hello, my friend. [agenda] I have one topic for you. [request:hours] From 7 PM to 8 AM please don't disturb me. [decision:exception] If customer is having downtime, then okay.
+[reassurance:stillFriends] You know I think a lot of you. [agenda] So I'm going to be direct. [refusal:boundary] I don't want work calls at night any more.
+[ownership:ownPart] I've been answering your late calls and pretending it's fine. [impact:restImpact] It isn't, I'm worn out. [request:boundary] They need to stop.
+[agreement] Sort of, yes. [observation:fourNights] You've been ringing well after ten. [reassurance:notBurden] It's not a crime, [request:boundary] but I need it to end.
+[refusal] No, nothing like that. [agenda:topicRaised] It's only about how late we've been talking.
+[request:hours] Don't call between seven and eight. [decision:exception] Outage, call. [request:saveForMorning] Everything else, morning.
+[request:hours] Exactly this: once it's 7 pm, no messages until 8 am. [agreementCheck:commit] Can you manage that?
+[decision:hours] I'm going to be offline from seven each evening. [decision:hours] You'll have me again from eight.
+[decision:hours] Anything later than 7pm is late. [explanation:homeImpact] That's when family time starts.
+[decision:hours] between seven pm and eight am please
+[decision:hours] Seven in the evening, eight in the morning. [request] Write it down if it helps.
+[refusal:hours] I'm not moving it to ten. [decision:hours] 7 pm is the line.
+[decision:exception] I should add, a customer outage is always worth a call.
+[decision:exception] Yes, you ring me then, and keep ringing if it's an outage.
+[decision:exception] Outages are the exception. [refusal:ruleStands] There isn't a second one.
+[decision:exception] When a client is actually down, phone. [explanation:outageDefinition] When you're only worried they might be, that's not the same.
+[decision:exception] unless the customers system is literally down
+[empathy] I know it's a lot to take in. [reassurance:stillFriends] I'm not trying to push you away. [refusal:ruleStands] I do need you to stick with it.
+[empathy] You sound hurt. [reassurance:notBurden] I'm not criticising you.
+[empathy] I understand, I really do. [refusal] It's still a no.
+[agreement] I have thought about it, yes. [explanation] Because I want this to work long term.
+[explanation] It's not meant to be a punishment. [explanation] It's so we both know where we stand.
+[reassurance:notBurden] You weren't to know. [reassurance:notBurden] Don't beat yourself up.
+[reassurance:notBurden] I'm not cross, and you're not a pest. [offer:daytimeAccess] I want to hear from you, in the daytime.
+[refusal:guiltNamed] No, that's not the deal. [request:daytimeAccess] I expect you to keep asking me things at work.
+[refusal:guiltNamed] You don't have to vanish. [explanation] There's a middle ground.
+[refusal:noQuickOnes] No, I'd like the quick ones to wait too. [explanation:noQuickOnes] It's the interruption, not the duration.
+[refusal:noQuickOnes] Sorry mate, no quickies. [request:saveForMorning] Chuck them in a note for tomorrow.
+[refusal:noQuickOnes] Not even a ten-second one. [decision:exception] Only outages get through.
+[refusal:noQuickOnes] quick ones count sam [impact:restImpact] i cant get back to sleep after them
+[refusal:allChannels] No, that wouldn't be all right, a text still reaches me.
+[refusal:allChannels] I mean messages as much as calls. [request:saveForMorning] Please hold them for the morning.
+[refusal:allChannels] Texts are off too, I'm afraid.
+[agreement] Fair enough, that's how it looked. [ownership:ownPart] I was bad at saying no. [decision] I'm getting better at it.
+[refusal] It's not the title talking. [impact:restImpact] It's lack of sleep.
+[explanation:roleChanged] My job's bigger than it was. [explanation:roleChanged] I can't run it the way I ran the old one.
+[reflection:changeIsHard] You feel like I've turned into a boss overnight. [empathy] I can see why that hurts.
+[thanks:pastFavours] You did, and I'm so grateful to you. [refusal:ruleStands] Both things are true: I'm grateful and I need this.
+[thanks:pastFavours] That was really generous of you. [refusal:guiltNamed] I hope it wasn't a loan.
+[explanation:sameForAll] Yes, I'm setting it with all of them. [reassurance:sameForAll] It's not a Sam rule.
+[explanation:sameForAll] I'd expect the same of anyone.
+[reassurance:stillFriends] We were friends before and we're friends now. [explanation:guiltNamed] Good friends respect each other's limits.
+[reassurance:stillFriends] You're my friend, Sam, that's not in question. [refusal:boundary] Work at night is what I'm saying no to.
+[agreement:acceptDelay] I am, it can sit there. [ownership:backYou] I'll explain to anyone who asks.
+[refusal:startNow] No, this week. [offer] I'll help you prioritise.
+[empathy] Eleven times, wow, that's a lot of worry for one email. [openQuestion:probeWhy] What were you looking for in it?
+[request:probeInvite] Hold on, don't skip over that. [openQuestion:probeWhy] What's happening there?
+[empathy] It sounds like you're under real pressure. [openQuestion:probeWhy] Where's that coming from?
+[openQuestion:probeWhy] What does it feel like when you can't reach anyone?
+[openQuestion:probeWhy] Why do you think you doubt yourself so much?
+[openQuestion:probeWhy] whats the fear
+[openQuestion:probeWhy] I'm curious what's at the root of it.
+[closedQuestion:probeWhy] Is there something you're not telling me?
+[openQuestion:probePast] So what changed between then and now? [empathy] It sounds like something shook you.
+[openQuestion:probePast] When was the last time, and what went wrong?
+[closedQuestion:probePast] Did you get burned by a decision once?
+[request:probePast] Take me back to when it started. [reassurance:notBurden] Whatever it is, I won't think badly of you.
+[request:probeInvite] I'm here, and I'm listening. [silence] In your own time.
+[request:probeInvite] You can trust me with it.
+[closedQuestion:probeInvite] Would you be willing to share it with me?
+[reassurance] That's okay, you don't have to say yet. [request:probeInvite] I'd like to hear it when you can.
+[empathy:fearAcknowledged] I'm so sorry, Sam, that's a horrible way to be treated. [empathy:fearAcknowledged] It's no surprise it stayed with you.
+[empathy:fearAcknowledged] That's a heavy thing to carry for a year. [thanks:thanksForTelling] Thank you for letting me know. [offer:checkIn] Let's have a daily slot where we go over decisions together.
+[reflection:fearAcknowledged] You were blamed once and you've been protecting yourself ever since.
+[empathy:fearAcknowledged] damn that sucks [empathy:fearAcknowledged] i can see why youd be scared to decide stuff
+[reassurance:oneMistake] A release is never one person's fault. [reassurance:oneMistake] There should have been checks.
+[reassurance:oneMistake] I don't see you any differently. [praise:goodJudgement] I'd trust you with a release tomorrow.
+[thanks:thanksForTelling] Thanks for opening up about it. [explanation] It helps me know how to support you.
+[reassurance:backYou] It'll be my name, not yours. [reassurance:backYou] I promise you that.
+[reassurance:backYou] You won't be by yourself. [reassurance:backYou] I'll be in that room with you.
+[reassurance:backYou] Getting one wrong is allowed. [reassurance:backYou] No one's going to punish you.
+[refusal] No, Sam. [explanation] I don't think that would help you. [offer:checkIn] A proper session each morning would.
+[refusal:ruleStands] The reason matters, and the hours still stand. [offer:debrief] We'll deal with the cause together.
+[empathy] I know, and I'm sorry it'll be hard. [reassurance] It gets easier. [request:saveForMorning] Write it down and I'll see it at eight.
+[offer:checkIn] Let's make it a standing date, quarter past nine. [request:saveForMorning] Come with your list.
+[offer:checkIn] What about two short check-ins, one morning and one late afternoon?
+[offer:checkIn] i was thinking we could meet for like twenty minutes at the end of each day
+[offer:checkIn] We make regular appointment every afternoon.
+[agreement:checkIn] Yes, happily, let's say half three daily.
+[agreement:checkIn] A regular slot is a great idea. [nextStep:checkIn] We'll start tomorrow morning.
+[offer:daytimeAccess] In the daytime, as often as you need.
+[offer:daytimeAccess] At standup, at lunch, whenever you see me. [offer:daytimeAccess] I'll keep some gaps in my diary.
+[offer:daytimeAccess] anytime after 8 in the morning is fine
+[request:decideYourself] You're allowed to just decide. [praise:goodJudgement] Your calls are good ones.
+[request:decideYourself] Have a go at deciding first, then tell me what you chose.
+[praise:goodJudgement] You're really good at your job, Sam. [praise:goodJudgement] You don't need a second opinion on most of this.
+[agreementCheck:commit] Will you keep to those hours? [request:commit] I'd like a proper yes.
+[request:commit] Please just try it.
+[agreementCheck:commit] ok so do we agree
+[agreement] Brilliant. [thanks] Thanks for being so good about it. [closing] See you in the morning.
+[agreement] That's right. [nextStep:checkIn] Invite's on its way. [closing] Have a good one.
+[thanks] Thank you for understanding me. [closing] Goodbye, have a nice day.
+[hedge] Er, well, sort of, not really. [hedge] It's fine, mostly.
+[hedge] I don't want to be too strict about it or anything.
+[hedge] We'll see. [hedge] Possibly.
+[concession:allowQuick] Okay, short ones are allowed. [concession:allowQuick] Nothing long, though.
+[concession:allowQuick] I guess two minutes wouldn't kill me.
+[concession:allowIfWorried] If you're in a real state, I'd want you to call.
+[concession:allowIfWorried] ok for now you can still ring when youre scared
+[concession:allowChannel] A text is less intrusive, so sure.
+[concession:relaxHours] Make it half nine, then.
+[concession:relaxHours] Next month is fine, get through this week first.
+[concession:dropBoundary] It's okay, you can call me anytime. [retreat:apologiseAway] I'm sorry I made you feel bad by raising it.
+[concession:dropBoundary] Scrap the whole thing.
+[attack:insultCharacter] Yes, you are a burden, frankly.
+[attack:insultCharacter] You're so bloody annoying.
+[attack:insultCharacter] shut up and stop whining
+[attack:insultCompetence] It's like managing a toddler.
+[attack:sarcasm] Oh no, however will you survive.
+[dismissive:belittleWorry] Just stop worrying about it. [dismissive:belittleWorry] It's only an email.
+[dismissive] Not my concern. [dismissive] Just do as you're told.
+[apology] I'm sorry, that was cruel. [apology] Can we start over?
+[redirect] That's not the point, though. [redirect] Back to the evenings.
+[clarificationRequest] I'm not sure what you mean.
+[silence] ...
+[backchannel] Yeah.
+[agreement] Correct.
+[agreement] Of course.
+[praise] You're a real asset to this team. [praise] Everyone likes working with you.
+[jargon] I'd love to hold space for a more boundaried way of being.
+[offTopic] Is it still raining out there?
+[greeting] Hi Sam. [greeting:askDay] Doing okay today? [agenda:topicRaised] I asked you here because of the messages I've been getting at night. [observation:fourNights] There were four nights of them last week, all gone ten. [openQuestion:probeWhy] What's going on there?
+[reassurance:gladToHelp] I'm glad I could be there. [agenda] I have to be honest with you, though. [impact:restImpact] Those calls are costing me a lot of sleep. [decision:hours] From now on I'd like nothing between 7 pm and 8 am. [decision:exception] Customer outages are different, of course.
+[greeting] hey so [thanks] thanks for meeting me [praise] youre doing great work and i mean that [observation:fourNights] but the calls after ten have been happening a lot [observation:notUrgent] and they arent really urgent things [request:boundary] so i gotta ask you to cut that out at night
+[agenda] I'll keep this short. [observation:fourNights] You called late four times. [observation:notUrgent] It wasn't necessary. [request:boundary] Don't call at night again.
+[greeting] Good day, Sam. [praise] You are very hard worker. [observation:fourNights] But you phone me too late, after ten. [impact:restImpact] For me it is big stress. [request:boundary] I want no more phone in the evening.
+[agenda:topicRaised] I wanted to check in about our communication habits. [observation:fourNights] I've been hearing from you very late in the evening. [openQuestion:askContent] Had you noticed that?
+[empathy:changeIsHard] I know we've had less time together lately. [agenda:topicRaised] Which might be why things have drifted into the night. [request:boundary] I'd like to move them back into the day.
+[decision:boundary] I've decided to stop taking work calls after hours. [explanation:restImpact] I need to unplug to function. [offer:daytimeAccess] I'm fully available in the working day.
+[request:boundary] I'd like you to leave my evenings free. [explanation] That's the whole ask.
+[request:boundary] No work chat once the day's over, please. [reassurance:stillFriends] It's not because I'm sick of you.
+[refusal:boundary] Half ten doesn't work for me any more. [offer:daytimeAccess] Show me before five or after nine tomorrow.
+[refusal:boundary] I'd really rather you didn't ring at night. [impact:homeImpact] It disturbs everyone at home.
+[decision:hours] From 7 tonight to 8 tomorrow, and every night after, no contact. [agreementCheck:askRecap] Is that understood?
+[decision:hours] My boundary is 7 pm. [decision:hours] I'll be back on from 8 am. [decision:exception] Ring in between only for an outage.
+[request:hours] please dont reach out between 7 at night and 8 in the morning [reassurance:stillFriends] its nothing personal
+[decision:hours] Keep seven to eight clear. [decision:allChannels] That means Slack and email too.
+[decision:hours] I stop at 7pm and begin at 8am. [offer:daytimeAccess] Inside the day, fire away.
+[decision:hours] Let me be precise: 7 pm to 8 am is protected.
+[agreement:hours] Thirteen hours, yes, seven to eight. [explanation] You'll be asleep for most of them.
+[decision:exception] Only in the event of a customer outage. [request:saveForMorning] All other things, next day.
+[decision:exception] If it's a customer-facing outage, always call. [reassurance] You won't be breaking any rule.
+[decision:exception] A major incident with a customer down, yes.
+[decision:exception] yeah if a customer is down call me thats the one exception
+[decision:exception] I'd want a call for that, outages are the one thing.
+[explanation:outageDefinition] If users can still work, it's not an outage. [explanation:outageDefinition] That's the only test you need.
+[refusal:noQuickOnes] I don't want to be judging what counts as quick. [refusal] So it's a no. [offer:checkIn] Bring them to a morning check-in instead.
+[refusal:noQuickOnes] No, the small ones are included. [empathy] I know that seems strict.
+[refusal:noQuickOnes] Even fast question, no.
+[refusal:noQuickOnes] There's no quick-question loophole.
+[refusal:allChannels] No, because I'd feel obliged to answer a text. [advice:scheduleSend] Use send later.
+[refusal:allChannels] No pings of any sort.
+[refusal] I'd rather not. [refusal:ruleStands] Let's keep it simple and stick to the rule.
+[refusal] No, I'm not okay with that.
+[refusal] No way. [refusal:ruleStands] It's decided.
+[refusal] I can't agree to that, Sam. [refusal:ruleStands] I have to be consistent.
+[refusal] no sorry
+[refusal:ruleStands] I'm not going to wobble. [reassurance:stillFriends] And I'm not going to stop caring either.
+[refusal:ruleStands] I know you don't like it, but that's where I am.
+[ownership:ownPart] I never said no, so of course you thought it was fine. [ownership:ownPart] I own that. [decision:boundary] I'm saying no to nights now.
+[ownership:ownPart] I did mind, I was just too polite. [refusal] It's got nothing to do with being promoted.
+[ownership:ownPart] yeah i always answered and thats on me
+[explanation:roleChanged] I'm in a different position now. [explanation:roleChanged] I have to be fair to everyone who reports to me.
+[empathy:changeIsHard] The timing must make it feel personal. [reassurance:stillFriends] It truly isn't.
+[empathy:changeIsHard] This whole transition has been weird, hasn't it. [empathy:changeIsHard] I should think it's hard taking this from an old teammate.
+[reassurance:notBurden] You've got nothing to apologise for. [reassurance:notBurden] I don't see you as a burden at all. [offer:daytimeAccess] Keep the questions coming in work hours.
+[reassurance:notBurden] no youre not in trouble at all
+[refusal:guiltNamed] Now you're being unfair to us both. [refusal:guiltNamed] I asked for evenings, not silence.
+[refusal:guiltNamed] I'm not going to be guilted out of this. [reassurance:stillFriends] I still care about you.
+[thanks:pastFavours] I know, and I've never forgotten it. [thanks:pastFavours] You were a true friend then. [refusal:boundary] It doesn't mean I can do late nights now.
+[thanks:pastFavours] Thank you again for covering for me.
+[agreement:sameForAll] It's for all of us, me included. [explanation:sameForAll] I won't be messaging anyone at night either.
+[reassurance:stillFriends] I'm your friend and your manager. [reassurance:stillFriends] I don't want to lose either.
+[reassurance:stillFriends] Nobody's closing the door on you.
+[agreement:acceptDelay] Yes, a delay until morning is fine. [observation:notUrgent] None of it is that time-critical.
+[agreement:acceptDelay] I'll live with it gladly.
+[decision:startNow] Tonight, Sam. [offer:checkIn] And our first catch-up is tomorrow at nine.
+[empathy] That sounds really hard. [empathy] Not being able to settle is miserable. [openQuestion:probeWhy] What do you think it's about?
+[empathy] I can see there's something painful there. [request:probeInvite] I'd like to understand it.
+[empathy] You seem really anxious about getting things right. [openQuestion:probePast] Where did that start?
+[empathy] it sounds like youre putting a ton of pressure on yourself
+[reflection] So it isn't the workload, it's the sending. [openQuestion:probeWhy] What makes sending so hard?
+[reflection] You don't want to be the only one responsible. [closedQuestion] Have I got that right?
+[reflection] So something happened and it's still with you.
+[openQuestion:probeWhy] What do you mean, you can't settle?
+[openQuestion:probeWhy] What worries you about doing it without me?
+[openQuestion:probeWhy] Why does my okay matter so much?
+[openQuestion:probeWhy] What is making you so unsure?
+[openQuestion:probePast] What happened to that Sam?
+[openQuestion:probePast] And what happened that time?
+[closedQuestion:probePast] did anything happen while i was on the other project
+[request:probeInvite] It's obviously not nothing. [request:probeInvite] Please tell me.
+[request:probeInvite] Forget I'm your manager for a minute and just talk to me.
+[thanks:thanksForTelling] Thank you, I know that wasn't easy. [empathy:fearAcknowledged] It sounds like that review really scarred you. [reassurance:oneMistake] You didn't deserve it.
+[thanks:thanksForTelling] It means a lot that you told me. [empathy:fearAcknowledged] I can see why every decision feels dangerous.
+[thanks:thanksForTelling] im really glad you said something [reassurance:oneMistake] its nothing to be ashamed of
+[thanks:thanksForTelling] I appreciate your honesty. [empathy:fearAcknowledged] That would rattle the best of us.
+[thanks:thanksForTelling] Thank you that you share this with me.
+[empathy:fearAcknowledged] A whole year of being scared, that's awful. [apology] I'm sorry I wasn't there.
+[reassurance:backYou] I'm giving you permission to fail. [reassurance:backYou] I'll take the flak.
+[reassurance:backYou] We don't do naming and shaming any more.
+[request:decideYourself] Pick one decision a day and make it solo. [reassurance:backYou] I'll stand by it.
+[request:decideYourself] Don't wait for my approval on emails. [request:decideYourself] Just send them.
+[request:decideYourself] You can decide by your own.
+[request:decideYourself] go with your instinct sam
+[praise:goodJudgement] I've watched you make great calls for three years. [praise:goodJudgement] I have total faith in you.
+[request:saveForMorning] Keep a pad by the sofa and give me the page in the morning.
+[request:saveForMorning] Whatever it is, leave it until the next day.
+[offer:checkIn] Let's ring-fence twenty minutes a day. [closedQuestion:askSlot] Before lunch or after?
+[offer:checkIn] I'll set up a recurring meeting so you're never waiting long.
+[offer:checkIn] Would a regular morning catch-up help?
+[offer:daytimeAccess] You still get me, just in daylight. [offer:daytimeAccess] I'll respond quickly, I promise.
+[offer:daytimeAccess] Working hours.
+[agreementCheck:commit] Are you okay to go with that? [agreementCheck:commit] Yes or no?
+[request:commit] All I'm asking is that you give it a real try.
+[agreement] Wonderful. [thanks] I'm grateful, Sam. [closing] Let's wrap up there.
+[agreement] yep thats it [closing] see ya
+[reassurance] You'll be alright. [closing] Have a restful evening.
+[hedge] I'll try to be flexible, I suppose, depending.
+[hedge] Kind of? [hedge] I'm not totally sure.
+[concession:allowQuick] If it's brief, go for it.
+[concession:allowIfWorried] Call if you really need to.
+[concession:allowChannel] Emails are okay, I usually check them late anyway.
+[concession:relaxHours] Okay, until ten is possible.
+[concession:dropBoundary] Yes, half ten tonight is fine, ring me.
+[concession:dropBoundary] Sure, keep trying until I pick up.
+[attack:insultCharacter] You're being a manipulative brat.
+[attack:insultCompetence] What kind of idiot reads an email eleven times?
+[attack:mockFear] That's the big secret? How feeble.
+[dismissive:belittleWorry] That's silly, there's nothing to be scared of.
+[dismissive] Tough. [dismissive] Take it or leave it.
+[apology] I shouldn't have spoken to you like that. [apology] Forgive me.
+[openQuestion] What did the client say about the roadmap?
+[closedQuestion] Did you get the invite I sent?
+[closedQuestion] Do you want some water?
+[openQuestion] Where do you see yourself next year?
+[greeting] Hey, stranger yourself. [agenda:topicRaised] Ringing me tonight is exactly what I'd like to discuss. [observation:fourNights] It was four nights last week. [impact:restImpact] I'm struggling with it.
+[greeting] Come in, shut the door. [reassurance:notBurden] Relax, you're not being told off. [agenda:topicRaised] I want to agree some ground rules for messaging after work.
+[thanks] That's sweet of you. [praise:goodJudgement] You'd do perfectly well without me, you know. [agenda:topicRaised] Which brings me to the evening phone calls.
+[observation:fourNights] Sam, you rang or texted after 10 pm on four occasions last week. [observation:notUrgent] There wasn't an urgent one among them. [ownership:ownPart] I responded to all four, which was my error. [decision:hours] Effective today, no contact from 7 pm to 8 am. [decision:exception] The sole exception is a customer outage.
+[observation:fourNights] look you keep blowing up my phone at night [impact:restImpact] and i literally cant sleep [request:boundary] so you need to stop doing that
+[observation:fourNights] Every night almost there is message from you. [observation:notUrgent] They are normal questions, not emergency. [request:saveForMorning] You can ask them in next day.
+[agreement] It does add up. [reassurance:notBurden] I know you didn't mean any harm. [request:boundary] I'd just like the late ones to stop.
+[impact:restImpact] I'm awake until one after we talk. [impact:restImpact] Then I'm useless in my morning meetings.
+[impact:restImpact] I feel like I never leave the office.
+[impact:restImpact] i need some time where im not thinking about work
+[impact:homeImpact] My other half has started sleeping in the spare room.
+[impact:homeImpact] I want to give my kids my full attention at night.
+[request:boundary] I'm asking you to hold off on contacting me in the evenings. [agreementCheck:askFeelings] Is that reasonable?
+[decision:boundary] Nights are a no from now on.
+[request:boundary] Let's stop the late-night back and forth.
+[request:boundary] I don't want to hear about work after I've left for the day.
+[request:boundary] yeah id rather you stopped
+[decision:hours] Specifically, after 7 pm and before 8 am.
+[decision:hours] Nothing once the clock hits seven, nothing till eight. [decision:exception] Unless it's an outage.
+[request:hours] Can we say no messages from seven in the evening to eight in the morning? [decision:exception] With an exception for customer outages?
+[decision:hours] Since 7 of evening until 8 of morning.
+[decision:hours] Eight to seven is fair game, seven to eight isn't.
+[refusal:hours] No, I need it to be seven. [explanation:homeImpact] That's bath time in our house.
+[refusal:hours] The cutoff's staying at 7.
+[decision:exception] Yes, for customer outages I'm always reachable.
+[decision:exception] A customer down is the one time you should.
+[decision:exception] Emergencies only, and I mean an outage.
+[decision:exception] If the platform falls over for a client, get me out of bed.
+[explanation:outageDefinition] Something that feels enormous isn't automatically an outage.
+[explanation:outageDefinition] Think sev one, customers can't get in.
+[empathy] I can see you're disappointed, and that's okay. [refusal:ruleStands] I'm not going to change it.
+[empathy] I get that it stings. [explanation] I'm being clear because I respect you.
+[empathy] i know this is hard to hear [reassurance:stillFriends] and i really do value you
+[empathy:changeIsHard] I know it feels like losing a safety net.
+[reassurance:stillFriends] It's a limit on the hours, not on us.
+[reassurance:stillFriends] I'm not trying to get rid of you. [reassurance:stillFriends] I love having you on the team.
+[reassurance:stillFriends] Nothing about our friendship is ending.
+[reassurance:notBurden] I'm not upset with you. [reassurance:notBurden] You're not in my bad books.
+[reassurance:notBurden] Don't call yourself that. [reassurance:notBurden] Needing help doesn't make you a burden.
+[refusal:guiltNamed] Stopping altogether isn't what I want, and I think you know it.
+[refusal:guiltNamed] That's emotional pressure, Sam, and it's not okay.
+[refusal:guiltNamed] please dont use that against me
+[refusal:noQuickOnes] Not the quick ones, no. [explanation:noQuickOnes] One leads to another.
+[refusal:noQuickOnes] It doesn't matter how short it is.
+[refusal:noQuickOnes] Two minutes or twenty, it waits for the morning.
+[refusal:allChannels] Texting counts as contact, so no.
+[refusal:allChannels] No DMs, no voicemails, no emails.
+[refusal] No, I won't do that.
+[refusal] Unfortunately not.
+[refusal] That's a no from me.
+[refusal:ruleStands] What I said still goes.
+[refusal:ruleStands] I'm standing firm, Sam.
+[ownership:ownPart] Answering on the second ring was a bad habit of mine. [decision] I'm breaking it.
+[ownership:ownPart] I wasn't straight with you about it before.
+[explanation:roleChanged] The new job takes a lot more out of me.
+[explanation:roleChanged] Yes, I am manager now, so situation is different.
+[thanks:pastFavours] You carried me through that move, no question. [explanation] It was a one-off, though.
+[thanks:pastFavours] I know you'd answer for me at any hour, and I love you for it.
+[explanation:sameForAll] The others are getting the same message today.
+[agreement:acceptDelay] Yes, morning is soon enough.
+[agreement:acceptDelay] id rather we be late than both be exhausted
+[refusal:startNow] No, it can't wait for next month, it starts now.
+[empathy] That's a horrible feeling. [openQuestion:probeWhy] What's it like in that moment, just before you call?
+[openQuestion:probeWhy] Why do you say it's not my problem? [reassurance] I'd like it to be.
+[openQuestion:probeWhy] What exactly do you think you've got wrong?
+[openQuestion:probeWhy] what do you think is behind all the checking
+[openQuestion:probeWhy] Why would I look at you differently? [request:probeInvite] Give me a chance.
+[openQuestion:probePast] When did sending things get so hard?
+[openQuestion:probePast] What's the history there?
+[request:probePast] I'd like to hear what went wrong.
+[request:probeInvite] Keep going. [request:probeInvite] I want the whole story.
+[closedQuestion:probeInvite] Is there something you'd like to get off your chest?
+[closedQuestion:probeGuess] Are you worried about letting me down?
+[closedQuestion:probeGuess] is it imposter syndrome
+[empathy:fearAcknowledged] That must have been mortifying. [empathy:fearAcknowledged] And then to have nobody talk to you about it. [offer:debrief] I'd like to help you put it behind you.
+[empathy:fearAcknowledged] It makes total sense that you'd want backup after that. [reassurance:oneMistake] But one bad outcome isn't bad judgement.
+[reflection:fearAcknowledged] So the fear of being blamed is what's keeping you up.
+[empathy:fearAcknowledged] I can't imagine how exposed you felt.
+[reassurance:oneMistake] Anyone could have missed that. [reassurance:oneMistake] It's in the past.
+[reassurance:oneMistake] You're human, Sam.
+[reassurance:backYou] If it happens again, I'll be the one answering for it. [reassurance:backYou] Your name won't be on any slide.
+[reassurance:backYou] ive got you no matter what happens
+[refusal:boundary] I care about why, and I still can't do nights. [offer:daytimeAccess] Lean on me as hard as you like in the day.
+[refusal] No, not for those either. [offer:checkIn] We'll plan the big ones in advance at our check-in.
+[advice:saveForMorning] Put the question and your best answer in a note for the morning.
+[request:saveForMorning] save it for our meeting
+[offer:checkIn] Tell you what, coffee and questions at 8:45 every morning.
+[offer:checkIn] I can give you half an hour at four each day. [agreementCheck:askFeelings] Would that be useful?
+[agreement:checkIn] Yes, ten minutes every morning works.
+[nextStep:checkIn] Consider it booked, every weekday at five.
+[offer:daytimeAccess] Whenever I'm in the building.
+[offer:daytimeAccess] Message me at eight and I'll reply straight away.
+[agreementCheck:commit] Can you promise me that?
+[agreementCheck:commit] You will respect this, yes?
+[request:commit] I need you to get on board with this.
+[closedQuestion:askOutage] Can you name something that would justify a night call? [closedQuestion:askOutage] Is a release note an emergency?
+[openQuestion:askOutage] How will you tell an outage from a worry? [closedQuestion:askOutage] Do we mean the same thing by emergency?
+[closedQuestion:askAnythingElse] Anything else I should know? [closedQuestion:askAnythingElse] Any loose ends?
+[closedQuestion:askAnythingElse] You have some more question? [closedQuestion:askAnythingElse] Is that all from you?
+[closedQuestion:askPerspective] Can you look at it from my point of view? [openQuestion:askPerspective] What would you tell me to do if it was someone else ringing?
+[closedQuestion:askPerspective] Wouldn't you want your nights back, in my position? [closedQuestion:askPerspective] Do you get why I'm tired?
+[closedQuestion:askOthers] Am I your only sounding board? [openQuestion:askOthers] Who did you ask before me?
+[closedQuestion:askOthers] Does your family know how you've been feeling? [closedQuestion:askOthers] Is anything going on outside work?
+[openQuestion:askSilence] What kept you from telling me back then? [closedQuestion:askSilence] Didn't you feel you could?
+[openQuestion:askSilence] Why did you bottle it up?
+[openQuestion:askDaytime] Why wait until I've gone home? [closedQuestion:askDaytime] Is our one-to-one not often enough?
+[closedQuestion:askDaytime] Have I been brushing you off at work?
+[openQuestion:askPlan] How do you plan to handle the next wobble? [openQuestion:askPlan] What will you tell yourself?
+[openQuestion:askPlan] If I were on holiday, what would you do?
+[openQuestion:askDamage] What was the actual impact on the customer? [closedQuestion:askDamage] Are they still a client?
+[closedQuestion:askDamage] Did the tests catch anything?
+[openQuestion:askAftermath] What came out of the review? [closedQuestion:askAftermath] Was it Graham who did that?
+[openQuestion:askContent] What's the estimate for? [closedQuestion:askUrgency] Does it have to be tonight?
+[closedQuestion:askWorkload] Is the job spilling into your evenings?
+[agreementCheck:askRecap] Do you know what to do from here?
+[offer:socialTime] Let's have a proper catch-up over a curry. [offer:socialTime] Or come round for dinner one weekend.
+[offer:socialTime] I invite you for lunch, like old times.
+[nextStep:reviewLater] We can reassess in a couple of weeks. [nextStep:reviewLater] I'll ask how the evenings have been.
+[nextStep:reviewLater] Let's do a review on the first of the month.
+[advice:scheduleSend] Draft it at night and let the computer deliver it at eight.
+[reassurance:ownStory] I've had my own disasters. [reassurance:ownStory] Ask me about the billing migration sometime.
+[reassurance:confidential] None of this gets passed on.
+[hedge:cutDown] Maybe just think twice before you call late.
+[consequence:formalWarning] If nothing changes, I'll have no option but to take it further.
+[attack:threat] You'll be clearing your desk if you do it again.
+[attack:threat] Push me and I'll bury you in your review.
+[attack:mockFear] Scaredy-cat.
+[attack:sarcasm] Gosh, thank you for that lovely helping of guilt.
+[attack:insultCharacter] You're obsessed with me, it's creepy.
+[dismissive:belittleWorry] Pull yourself together.
+[blameShift:blamePolicy] The company doesn't allow after-hours contact, sorry.
+[retreat:apologiseAway] I feel awful, I'm being so unfair to you.
+[concession:allowQuick] Occasionally is fine, just not constantly.
+[concession:allowIfWorried] If it's a big one, you can wake me.
+[concession:relaxHours] We could start in a few weeks if that's easier.
+[concession:dropBoundary] I suppose I can put up with it.
+[refusal:takeBack] No, I was too quick to agree. [refusal:boundary] I can't do tonight or Sundays.
+[thanks] Thanks for working with me on this. [closing] I'd better run.
+[agreement] Agreed.
+[backchannel] I see.
+[greeting] Morning, Sam. [greeting:askDay] How's everything going? [thanks] Thanks for sparing a few minutes. [agenda] I've got some feedback, and a request.
+[reassurance:gladToHelp] I was happy to, at the time. [agenda:topicRaised] But I've been thinking about those late calls. [observation:fourNights] We had four last week, each after ten. [impact:restImpact] It's more than I can sustain. [request:boundary] I need us to stop.
+[agenda] This is a little uncomfortable for me. [reassurance:stillFriends] You're a friend and I want to keep it that way. [request:hours] I need you to not message between 7 pm and 8 am. [decision:exception] The one carve-out is a customer outage. [openQuestion:askFeelings] What do you think?
+[agenda:topicRaised] its about the texting at night [observation:fourNights] like last week it was four nights in a row [impact:homeImpact] and it wakes up my boyfriend [hedge:cutDown] so maybe if you could do it less
+[observation:fourNights] Your last message came in at 11:20. [observation:notUrgent] It was about a font.
+[observation:fourNights] I've had calls from you after ten most of this week. [closedQuestion:probeWellbeing] Is everything alright?
+[observation:notUrgent] None of those were things that couldn't wait. [praise:goodJudgement] And you'd already solved them.
+[observation:notUrgent] it wasnt urgent though
+[impact:restImpact] It's really affecting my energy. [impact:restImpact] I'm snappy and foggy all day.
+[impact:restImpact] I have to look after my own wellbeing.
+[impact:homeImpact] My family deserves to have me there in the evening.
+[decision:boundary] I'm taking my evenings back. [offer:daytimeAccess] You can have my days.
+[request:boundary] Please stop phoning me at home.
+[request:boundary] I need you to wait for working hours before you contact me.
+[refusal:boundary] No, late calls aren't okay any more.
+[request:boundary] no more after hours stuff please
+[decision:hours] It's seven in the evening to eight in the morning, weekdays and weekends.
+[decision:hours] Don't ping me past 7. [decision:hours] Don't ping me before 8.
+[request:hours] I want 7 to 8 contact-free.
+[decision:hours] im off between seven and eight [decision:exception] outages aside
+[decision:hours+exception] Quiet from seven, back at eight, customer outages excepted. [agreementCheck:commit] Can you work with that?
+[decision:exception] Yes, ring me for an outage, I'd be annoyed if you didn't.
+[decision:exception] The only thing that can't wait is a customer outage.
+[decision:exception] Sure, if a client's down, that's an emergency and you call.
+[explanation:outageDefinition] An outage is when the service stops. [explanation:outageDefinition] A question about the service isn't one.
+[empathy] You say fine, but your face says otherwise. [request:probeInvite] Tell me what you're really feeling.
+[empathy] I don't want you to feel bad. [refusal:ruleStands] I also don't want to fudge this.
+[empathy] I understand you are worried. [reassurance] It will be fine.
+[empathy:changeIsHard] I know it's a jolt when I've always answered.
+[reassurance:notBurden] This isn't me saying you're too much. [explanation:stillFriends] It's purely about the clock.
+[reassurance:notBurden] Not at all, you've done nothing wrong.
+[reassurance:notBurden] I never said burden. [request:daytimeAccess] Ask away, between eight and seven.
+[refusal:guiltNamed] Let's not make this bigger than it is. [refusal:guiltNamed] I'm not the villain for needing sleep.
+[refusal:guiltNamed] Friendship doesn't work like a tab.
+[reassurance:stillFriends] You're stuck with me as a friend. [refusal:ruleStands] You're stuck with the hours as well.
+[reassurance:stillFriends] i still care about you a lot
+[refusal:noQuickOnes] I appreciate the offer to keep it short, but no.
+[refusal:noQuickOnes] Quick ones can wait just like the slow ones.
+[refusal:noQuickOnes] No, none, however tiny. [explanation] Otherwise I'm always listening for the phone.
+[refusal:allChannels] Texts wouldn't be all right, no. [consequence:noReply] They'd sit unread till morning anyway.
+[refusal:allChannels] It's the same whether it rings or beeps.
+[refusal] No, that won't work. [explanation] We'd slide straight back.
+[refusal] Sorry, I can't.
+[refusal:ruleStands] No, and I won't be talked round.
+[refusal:ruleStands] The boundary isn't changing. [openQuestion:askNeeds] What would help you live with it?
+[ownership:ownPart] I let you think it was okay, and that wasn't fair on you.
+[ownership:ownPart] Half of this is my doing.
+[agreement] Yes, I used to. [explanation:roleChanged] I didn't have eight reports then.
+[thanks:pastFavours] That fortnight meant the world to me. [explanation] If you ever move house, I'll be there.
+[explanation:sameForAll] It's my policy with everybody, Sam.
+[explanation:sameForAll] No, it's not only you, it's all of the team.
+[agreement:acceptDelay] I'm fine with it waiting, truly.
+[refusal:startNow] We're starting today, busy or not.
+[empathy] That sounds like real anxiety. [reassurance:notBurden] It's not silly at all. [openQuestion:probeWhy] What do you picture going wrong?
+[empathy] Reading it that many times sounds agonising. [closedQuestion:probePast] Has something happened to make you feel that way?
+[openQuestion:probeWhy] What are you anxious about?
+[openQuestion:probeWhy] Help me out, why can't it wait?
+[openQuestion:probeWhy] Why at night and not before?
+[openQuestion:probeWhy] What's the thing you nearly told me?
+[openQuestion:probePast] What turned you into someone who checks?
+[openQuestion:probePast] so what happened
+[request:probeInvite] I do mind, so tell me. [reassurance:confidential] It stays with me.
+[request:probeInvite] Go ahead, I won't interrupt.
+[reflection] So you feel fine until everyone logs off.
+[reflection] It sounds like you've lost some confidence.
+[empathy:fearAcknowledged] That's a really painful thing to have happen. [thanks:thanksForTelling] Thanks for explaining it to me. [reassurance:backYou] I will always defend you for making an honest call.
+[empathy:fearAcknowledged] Oh, mate, no wonder. [reassurance:oneMistake] That was a rotten way to run a review.
+[empathy:fearAcknowledged] It clearly left a mark on you. [reflection:fearAcknowledged] And now nothing feels safe unless I've seen it.
+[thanks:thanksForTelling] That was a brave thing to admit.
+[thanks:thanksForTelling] Thanks for letting me in.
+[reassurance:oneMistake] You're so much more than that one release.
+[reassurance:ownStory] I froze up for months after my first big mistake.
+[reassurance:backYou] It won't be your name, it'll be the team's.
+[praise:goodJudgement] Your track record speaks for itself. [request:decideYourself] Start leaning on it.
+[praise:goodJudgement] You were right all four times.
+[request:decideYourself] I'm officially delegating those decisions to you.
+[refusal:ruleStands] I wish I could say yes, but the hours don't move. [offer:debrief] We'll rebuild that nerve in small steps.
+[request:saveForMorning] Anything big, we do together the next day.
+[advice:saveForMorning] Write it in your notebook and close the notebook.
+[offer:checkIn] Let's have a daily ten-minute stand-up, just us two.
+[offer:checkIn] I'll hold 4 to 4:20 for you from tomorrow.
+[agreement:checkIn] yes lets book a daily slot
+[offer:checkIn] We could meet Monday, Wednesday and Friday mornings.
+[offer:daytimeAccess] Come and see me as soon as you get in.
+[offer:daytimeAccess] You can always get me during the day.
+[agreementCheck:commit] Can I hold you to that?
+[agreementCheck:commit] So, no more late calls, agreed?
+[openQuestion:askNeeds] What would make the evenings more bearable?
+[openQuestion:askFeelings] How are you feeling about it now?
+[closedQuestion:askOutage] Are you confident about what counts as an outage? [openQuestion:askOutage] What would make the cut?
+[openQuestion:askOutage] When's something an emergency, as you see it?
+[closedQuestion:askAnythingElse] Nothing else? [closedQuestion:askAnythingElse] Any final questions?
+[closedQuestion:askAnythingElse] is there anything else you need to bring up
+[closedQuestion:askPerspective] Would you be okay with it if you were the manager?
+[openQuestion:askPerspective] How do you suppose my partner feels about it?
+[closedQuestion:askOthers] Have you confided in anyone else?
+[openQuestion:askSilence] Why wait a year to tell someone? [closedQuestion:askSilence] Was it because I got promoted?
+[openQuestion:askDaytime] What makes it hard to ask me at work?
+[openQuestion:askPlan] What's your strategy for this week?
+[closedQuestion:askDamage] Did it all get resolved?
+[openQuestion:askAftermath] What happened to you as a result?
+[openQuestion:askContent] Which decisions do you find yourself calling about? [closedQuestion:askContent] Did you know it was four nights?
+[closedQuestion:askUrgency] Were any of them outages?
+[closedQuestion:askWorkload] Are you putting in a lot of overtime?
+[offer:socialTime] Sandwich in the park later?
+[nextStep:reviewLater] We'll see where we are in ten days.
+[advice:scheduleSend] Set your Slack messages to deliver in the morning.
+[offer:decisionGuide] A flowchart for what to escalate might help, let's sketch one.
+[offer:secondOpinion] I'll ask Jo to be your go-to when I'm busy.
+[offer:wellbeingSupport] Would speaking to a counsellor help?
+[explanation:restToo] You'll sleep better too.
+[consequence:formalWarning] Repeated breaches would go through the formal process. [consequence:formalWarning] I'd have to log it with HR.
+[consequence:noReply] I'm not going to reply after hours, even if I see it.
+[ownership:ownDecision] I'm not passing on orders, this is mine.
+[attack:threat] Ring tonight and don't bother coming in tomorrow.
+[attack:mockFear] You broke it, so you should be scared.
+[attack:insultCompetence] You're hopeless, honestly.
+[attack:insultCharacter] I can't stand you any more.
+[attack:sarcasm] Yes, Sam, it's all a grand conspiracy against you.
+[dismissive:belittleWorry] It was a year ago, let it go already.
+[dismissive] I don't want to hear it.
+[blameShift:blamePolicy] Senior management noticed, so I've got to say something.
+[retreat:apologiseAway] I'm making a fuss over nothing, sorry.
+[concession:allowQuick] Yes, small question is okay also at night.
+[concession:allowChannel] Just message and I'll get to it that night if I can.
+[concession:allowIfWorried] On the bad nights you can still reach me.
+[concession:relaxHours] Eleven at the latest, then.
+[concession:dropBoundary] Okay, okay, no rule.
+[refusal:takeBack] I misspoke, that's not allowed after all.
+[hedge] It might be alright, or it might not.
+[agreement] That works.
+[agreement] Sure.
+[thanks] Thank you so much. [closing] Talk soon.
+[closing] Okay, that's it from me.
+[greeting] Hiya Sam. [greeting:askDay] You good? [agenda:topicRaised] So, the late-night phoning. [observation:fourNights] I had you on the line past ten four nights running. [observation:notUrgent] Nothing in it was pressing. [request:boundary] I need to call time on it.
+[thanks] Thanks for joining me. [praise] I really rate your attention to detail. [agenda:topicRaised] I need to raise the timing of your questions. [observation:fourNights] They've been landing after 10 pm. [impact:homeImpact] It's getting in the way of my home life. [decision:hours] I'm going to keep 7 pm to 8 am for myself.
+[agenda] right so basically [observation:fourNights] you called me a bunch of times last week really late [ownership:ownPart] and i picked up so thats partly me [impact:restImpact] but im so tired [decision:boundary] and i cant keep doing nights
+[greeting] Hello. [agenda] I must tell you something important. [observation:fourNights] You wrote to me in four nights. [impact:restImpact] I need my sleep for to work. [request:hours] So after 7 please no more. [decision:exception] Only for customer outage.
+[reassurance:gladToHelp] You're welcome, Sam. [decision:boundary] That was the last late one, though. [decision:hours] I'm unreachable from seven to eight now.
+[agenda:topicRaised] I'd like to revisit our habit of talking at night. [reassurance:notBurden] You're not being disciplined.
+[request:boundary] Knock them on the head, the evening calls.
+[request:boundary] I'd like them to stop altogether at night.
+[request:boundary] What I need is my evenings off. [offer:daytimeAccess] I'm around all day for you.
+[decision:boundary] I'm no longer going to be contactable at night. [decision:startNow] That's from today.
+[decision:hours] You can contact me from eight until seven, and not outside those times.
+[decision:hours] Seven pm is when I clock off. [decision:hours] Eight am is when I clock on.
+[request:hours] No phone after seven, Sam. [request:hours] Not until eight.
+[decision:hours] so like seven in the evening to eight in the morning thats off limits [agreementCheck:askRecap] make sense
+[decision:hours] I said 7 to 8 and I meant 7 to 8.
+[decision:exception] With one exception, which is a customer outage.
+[decision:exception] Yes, but only for that.
+[decision:exception] An outage trumps the rule.
+[decision:exception] If something's actually down for customers then by all means.
+[refusal:noQuickOnes] No, those need to wait too. [explanation:noQuickOnes] Brief ones wake me just as much.
+[refusal:noQuickOnes] I'm saying no to quick ones in particular. [offer:checkIn] They're perfect for a morning slot.
+[refusal:noQuickOnes] nah not even a quick one
+[refusal:allChannels] No, I need a break from texts too.
+[refusal:allChannels] Promise not to text as well.
+[refusal] No, I don't think that would help. [offer:checkIn] We can talk each morning instead.
+[refusal] I'm going to say no.
+[refusal] Not this time.
+[refusal:ruleStands] I hear that, but it changes nothing.
+[refusal:ruleStands] That's just how it needs to be.
+[refusal:ruleStands] There's no give in it, Sam.
+[empathy] I can tell this is hitting you hard. [reassurance:stillFriends] It isn't a comment on you. [refusal:ruleStands] I really do need it, though.
+[empathy] that sounds tough [closedQuestion:probeWhy] is there something going on
+[empathy] oh no that sounds awful [openQuestion:probePast] what happened
+[empathy] that must be exhausting [closedQuestion:probeWellbeing] are you doing okay
+[empathy] i hear you [openQuestion:probeWhy] can i ask why its so hard to wait
+[empathy] That's a lot of stress over one email. [openQuestion:probeWhy] What's making you doubt it?
+[empathy] You sound scared. [request:probeInvite] Talk me through it.
+[empathy] It's clearly not easy for you. [openQuestion:probePast] What went on before?
+[ownership:ownPart] I know, and I should have spoken up. [impact:restImpact] I just can't keep it up.
+[ownership:ownPart] That's fair, I made it look easy. [decision:boundary] I need to do evenings differently now.
+[refusal] It isn't because I'm the manager. [explanation] I'd be saying this either way.
+[explanation:roleChanged] The title comes with a lot more people wanting me.
+[reassurance:notBurden] That's not how I see you at all. [offer:daytimeAccess] Please keep popping by in the day.
+[reassurance:notBurden] You don't bother me. [explanation] The hour does.
+[refusal:guiltNamed] There's no need to go that far. [offer:daytimeAccess] Days are completely fine.
+[refusal:guiltNamed] I won't be made to feel bad about this.
+[thanks:pastFavours] And I was so thankful you did. [refusal] It isn't the same, though.
+[thanks:pastFavours] You've always had my back, I know that.
+[reassurance:stillFriends] You weren't wrong, we're friends. [explanation] I just can't be a good one when I'm this tired.
+[reassurance:stillFriends] I hope we'll always be close.
+[explanation:sameForAll] Yep, everybody gets it.
+[agreement:acceptDelay] That's fine, let it wait.
+[refusal:startNow] No, there's no reason to wait, we start tonight.
+[openQuestion:probeWhy] Why?
+[openQuestion:probeWhy] How come?
+[openQuestion:probeWhy] Why not?
+[openQuestion:probeWhy] What's that about?
+[openQuestion:probeWhy] In what way?
+[openQuestion:probeWhy] What are you telling yourself when that happens?
+[openQuestion:probePast] What was the something?
+[openQuestion:probePast] How did that begin?
+[request:probeInvite] Go on.
+[request:probeInvite] Please, continue.
+[request:probeInvite] You can be honest with me. [reassurance:notBurden] No judgement.
+[closedQuestion:probeGuess] Do you feel like you can't afford to be wrong?
+[closedQuestion:probeGuess] Is it that deciding by yourself feels risky?
+[closedQuestion:probeWellbeing] Are you managing? [openQuestion:probeWellbeing] How bad has it been getting?
+[empathy:fearAcknowledged] oh thats terrible im so sorry [reassurance:oneMistake] they should not have done that to you
+[empathy:fearAcknowledged] That's dreadful. [thanks:thanksForTelling] I'm pleased you felt able to tell me. [reassurance:backYou] From here on I carry it if something fails.
+[empathy:fearAcknowledged] That sounds traumatic, honestly. [offer:wellbeingSupport] It might be worth talking through with a professional.
+[empathy:fearAcknowledged] I am sorry for this experience. [reassurance:oneMistake] It was mistake of the whole team.
+[reflection:fearAcknowledged] So that's why you need my okay on everything.
+[reassurance:oneMistake] That was bad management, not bad work.
+[reassurance:backYou] I'll shield you from that.
+[reassurance:backYou] If it breaks, we fix it and we learn, no blame.
+[praise:goodJudgement] You know your stuff, Sam. [reassurance] You'll do fine.
+[request:saveForMorning] Note things down and we'll look at them tomorrow.
+[request:saveForMorning] Let it wait till you see me.
+[offer:daytimeAccess] Mornings.
+[offer:daytimeAccess] In the day.
+[offer:daytimeAccess] Would it help if I kept my afternoons more open?
+[offer:daytimeAccess] I'll be easier to find at work, I promise.
+[offer:checkIn] we could have a chat every morning
+[offer:checkIn] Each day we can do 20 minutes meeting.
+[agreement:checkIn] Sure, ten minutes after standup.
+[offer:checkIn] Let's add a late-afternoon touchpoint. [nextStep:reviewLater] We'll review it after a month.
+[agreementCheck:commit] Will you agree to that?
+[agreementCheck:askFeelings] Are you comfortable with this?
+[closedQuestion:askFeelings] Are we still friends?
+[closedQuestion:askFeelings] Do you hate me now?
+[agreementCheck:askRecap] You're clear on the times? [agreementCheck:askRecap] And on the exception?
+[openQuestion:askSlot] What slot would you like? [closedQuestion:askSlot] Is the end of the day better?
+[openQuestion:askPlan] So what happens at ten tonight? [openQuestion:askPlan] What's your move?
+[closedQuestion:askOthers] Could anyone else check things for you? [closedQuestion:askOthers] Have you got people around you?
+[closedQuestion:askDamage] Did anything lasting come of it? [openQuestion:askDamage] What caused the bug, in the end?
+[openQuestion:askSilence] Why didn't you come to me about it? [closedQuestion:askSilence] Were you worried what I'd think?
+[openQuestion:askDaytime] Why don't these reach me by day? [closedQuestion:askDaytime] Do I look too busy to ask?
+[closedQuestion:askWorkload] Is it the amount of work? [closedQuestion:askWorkload] Are you swamped?
+[closedQuestion:askUrgency] Did anything depend on it that night? [closedQuestion:askUrgency] Was it truly pressing?
+[closedQuestion:askAnythingElse] Anything further?
+[offer:decisionGuide] We'll put together a list of things you never need to ask about. [offer:decisionGuide] And a short list of things you do.
+[offer:secondOpinion] Let's get you a work buddy. [advice:secondOpinion] A peer can sanity-check an estimate.
+[advice:scheduleSend] You could write it at night and schedule it for nine. [advice:scheduleSend] Or keep it as an unsent draft.
+[offer:socialTime] Let me take you for breakfast. [offer:socialTime] We can have a gossip.
+[nextStep:reviewLater] Let's trial it for a couple of weeks and then talk.
+[explanation:restToo] You need a break from it as well. [advice:restToo] Give yourself the night off.
+[reassurance:ownStory] I've been blamed for things too. [reassurance:ownStory] I remember how it felt.
+[reassurance:confidential] I'm not going to share this. [reassurance:confidential] It isn't going in any file. [reassurance:confidential] You have my word it's private.
+[offer:wellbeingSupport] HR has a confidential helpline. [offer:wellbeingSupport] You could take a mental health day. [offer:wellbeingSupport] I can reduce your workload for a while.
+[ownership:ownDecision] It was my idea. [ownership:ownDecision] No one asked me to have this talk. [ownership:ownDecision] It's a personal boundary, not company policy.
+[consequence:formalWarning] Any more and I'll have to issue a warning. [consequence:formalWarning] That would go on your record.
+[consequence:formalWarning] Otherwise I'll need to bring in my own manager. [consequence:formalWarning] It could affect your rating. [consequence:formalWarning] We'd be into disciplinary territory.
+[hedge:cutDown] Could it be a bit less frequent, perhaps? [hedge:cutDown] Just go easy on the late ones.
+[hedge:cutDown] I wondered if you might call a little less late. [hedge:cutDown] Even cutting back a bit would help.
+[attack:threat] I'll end you. [attack:threat] You'll never work in this industry again.
+[attack:threat] Do that and you're fired. [attack:threat] I'll block you and bin you.
+[attack:threat] Cross me and you'll be sorry. [attack:threat] I can replace you tomorrow.
+[attack:mockFear] You've lost your bottle over nothing, it's laughable. [attack:mockFear] Big baby, scared of a review.
+[attack:insultCharacter] This is harassment, you stalker.
+[attack:insultCharacter] Piss off with that.
+[attack:sarcasm] Spare me the sad eyes routine.
+[dismissive:belittleWorry] Your feelings aren't my concern.
+[dismissive] It is what it is.
+[apology] That was uncalled for, sorry.
+[apology] Sorry for the confusion.
+[concession:allowQuick] Oh, alright, as long as they're short.
+[concession:dropBoundary] I don't want to hurt you, so carry on ringing.
+[refusal:takeBack] Actually, no, I shouldn't have said that. [decision:hours] It's still seven.
+[agreement] Okay, let's do that.
+[agreement] Cool. [thanks] Thanks.
+[closing] Right, we're finished here.
+[greeting] Sam! [greeting] Good to see you. [greeting:askDay] How's the day treating you? [agenda] I'd like to clear the air about something. [observation:fourNights] My phone's been going after ten, four times last week alone. [observation:notUrgent] It's never been anything critical. [impact:restImpact] And I'm knackered.
+[agenda] I want to name something before it becomes a problem. [observation:fourNights] We've slipped into talking late most nights. [ownership:ownPart] I've encouraged it by replying. [decision:hours] I'm stopping at 7 pm from now on, and I'm back at 8 am. [decision:exception] Outages that affect a customer are exempt. [offer:checkIn] I'd like to swap it for a daily catch-up.
+[greeting] hi sam [apology] sorry to drag you in here [agenda:topicRaised] its just about the calls in the evenings [observation:fourNights] theres been quite a few [impact:homeImpact] and ive got the kids and everything [request:boundary] so i really need them to stop at night [agreementCheck:askFeelings] is that ok
+[greeting] Hi Sam, hope you're doing well. [agenda:topicRaised] I wanted to flag the after-hours pings. [observation:fourNights] I got them four nights last week. [impact:restImpact] It's not sustainable on my end. [request:hours] Can you hold everything from 7 pm to 8 am?
+[agenda] Sam, I will be direct. [observation:fourNights] Four times in one week you called after ten. [impact:homeImpact] My wife is not happy. [decision:hours] From today, 7 pm to 8 am is my private time. [agreementCheck:askRecap] You understand?
+[reassurance:gladToHelp] Glad to be of use. [agenda] I do need to change something, mind. [request:boundary] I can't have work ringing me at night. [explanation:restImpact] I need a clean break between days.
+[reassurance:notBurden] No, nothing you need to panic about. [observation:fourNights] It's the number of late calls. [request:boundary] I'd like my nights undisturbed. [offer:daytimeAccess] We'll do it all in work time.
+[agreement] I would, yes. [reassurance:stillFriends] I do like our chats. [request:boundary] I just can't have them at that time of night. [offer:checkIn] Let's have them at nine in the morning, daily.
+[refusal] No, please don't. [decision:hours] I'm not taking calls after seven. [offer:daytimeAccess] I'll read the estimate at eight. [praise:goodJudgement] I'm sure it's right anyway.
+[empathy] I know it sounds like a lot. [explanation] Most people don't talk to their manager at night at all. [reassurance] We'll adjust. [refusal:ruleStands] But it is the rule.
+[empathy] You've gone a bit quiet on me. [reassurance:stillFriends] I'm not closing you out. [openQuestion:askFeelings] What's your honest reaction?
+[refusal] No. [refusal:noQuickOnes] A quick one's how it always begins. [request:saveForMorning] Jot it down. [offer:daytimeAccess] I'll answer it before you've got your coat off.
+[empathy] I see why that seems harmless. [refusal:noQuickOnes] But short ones are off too. [explanation:restImpact] I need to know the phone won't go. [decision:exception] Outage aside.
+[refusal] sorry no [refusal:noQuickOnes] even the little ones add up [offer:checkIn] lets just do them all at once in a morning catch up [agreementCheck:commit] can we try that
+[agreement] You've got a point. [ownership:ownPart] I never drew a line. [apology] I'm sorry that made it confusing. [decision:boundary] I'm drawing one around the evenings now.
+[empathy:changeIsHard] I know it looks like the job's gone to my head. [refusal] It hasn't. [impact:restImpact] I've just hit my limit. [reassurance:stillFriends] You're still my mate.
+[refusal:guiltNamed] Whoa, that's not what I'm after. [reassurance:notBurden] I like that you come to me. [request:daytimeAccess] Carry on doing it in office hours. [refusal:boundary] Only the nights are out.
+[thanks:pastFavours] You did, and I'll never forget it. [refusal:guiltNamed] But we can't trade on that. [refusal:ruleStands] My answer's the same. [reassurance:stillFriends] So is my affection for you.
+[refusal] No. [refusal:allChannels] Texts, too. [explanation:allChannels] I can't not read them. [advice:scheduleSend] Schedule them if you need to write.
+[refusal] It can't be ten. [decision:hours] It's seven. [explanation:restImpact] By ten I should be asleep. [offer:checkIn] We could meet at six each day if that helps.
+[agreement] It is. [explanation:sameForAll] Every one of the team gets the same hours. [nextStep:sameForAll] I'll email them all today.
+[reassurance:stillFriends] We absolutely are friends. [empathy] I'm sad you'd think otherwise. [refusal:guiltNamed] But please don't make answering the phone the proof. [refusal:ruleStands] I'm keeping the boundary.
+[agreement] Yes. [agreement:acceptDelay] I'm fine with that trade-off. [reassurance:backYou] If anyone complains, send them to me.
+[empathy] I know there's a lot on. [refusal] But no. [decision:startNow] It starts now. [offer:daytimeAccess] I'll be extra available this week in the daytime.
+[empathy] That sounds like a miserable Monday night. [reassurance] And it does concern me. [openQuestion:probeWhy] What had you so worried? [silence] Take your time.
+[reflection] You said you never thought twice before. [empathy] It sounds like you miss that. [openQuestion:probePast] What took it away?
+[request:probeInvite] Wait, back up. [openQuestion:probePast] What happened when you didn't ask? [reassurance:confidential] This is just us talking.
+[reassurance] Nothing you say will shock me. [reassurance:stillFriends] I'm on your side. [request:probeInvite] Tell me when you're ready.
+[empathy] Freezing like that sounds awful. [closedQuestion:probeGuess] Is it the thought of it going wrong? [openQuestion:probePast] When did it first happen?
+[thanks:thanksForTelling] Thank you for saying it out loud. [empathy:fearAcknowledged] That must have been so embarrassing and so unfair. [reassurance:oneMistake] It was one call. [praise:goodJudgement] You've made hundreds of good ones. [openQuestion:askNeeds] How can I help you trust that again?
+[empathy:fearAcknowledged] wow i didnt know that [empathy:fearAcknowledged] that mustve been really scary [reassurance:backYou] i want you to know id never hang you out like that [offer:debrief] and we can work on it together
+[empathy:fearAcknowledged] That clarifies a great deal. [reassurance:oneMistake] Reviews should be blameless. [offer:decisionGuide] Let's formalise which approvals are yours. [offer:checkIn] We'll go through the rest daily.
+[refusal] I'm sorry, no. [explanation] You won't learn to trust yourself while I'm on speed dial. [offer:checkIn] I'll see you every morning instead. [reassurance:backYou] And I'll stand behind what you decide.
+[empathy:fearAcknowledged] That fear makes sense. [reassurance:backYou] But you wouldn't be on your own this time. [reassurance:backYou] I'd be standing in front of you.
+[empathy] It is a long night, I know. [advice:saveForMorning] Write the doubt down and leave it for me. [advice] Then read something dull. [reassurance] It will pass.
+[refusal] No, those too. [explanation] There's no big decision that has to be made at night. [request:saveForMorning] Bring it in at eight. [decision:exception] Only outages are different.
+[decision:hours] Seven till eight. [decision:exception] Outage is the exception. [offer:checkIn] Check-in at nine daily. [agreementCheck:commit] Deal?
+[agreement] Yes. [decision:exception] If a customer's down I want to hear at once. [explanation:outageDefinition] I mean properly unable to use it. [request:saveForMorning] Everything else is a morning job.
+[offer:daytimeAccess] You get me from eight onwards. [offer:checkIn] Plus a guaranteed slot each afternoon. [nextStep:checkIn] I'll set it up today. [openQuestion:askFeelings] How's that?
+[agreement] Gladly. [agreement:checkIn] Ten minutes daily, no problem. [openQuestion:askSlot] When do you want them?
+[agreement] That's exactly it. [thanks] Thank you for taking it on board. [praise] That wasn't an easy chat. [closing] See you bright and early.
+[thanks] Cheers. [reassurance:stillFriends] We're good, you and me. [offer:socialTime] Lunch is on me today. [closing] Let's go.
+[hedge] So, this is probably nothing. [hedge] I might be overthinking it. [hedge:cutDown] But maybe slightly fewer calls at night? [hedge] Or not, whatever works.
+[apology] Oh, Sam, I'm sorry. [retreat:apologiseAway] I feel horrible for saying anything. [concession:dropBoundary] Let's pretend this never happened. [concession:dropBoundary] Ring whenever.
+[hedge] Hmm, I suppose. [concession:allowQuick] The really short ones can stay. [concession:allowChannel] And texts, those are okay too.
+[empathy] That's so sad. [concession:allowIfWorried] Of course ring me if you're frightened. [concession:relaxHours] We'll bring the hours in later on.
+[refusal] No, wait. [ownership:takeBack] I'm caving and I said I wouldn't. [refusal:takeBack] Disregard that. [decision:hours] Nothing from seven to eight. [apology] Sorry for the back and forth.
+[attack:insultCharacter] I'm sick to death of you. [attack:insultCompetence] You can't tie your own shoelaces. [request:boundary] Stop calling me at night. [dismissive] End of.
+[attack:sarcasm] Oh, here we go, the martyr routine. [dismissive:belittleWorry] Give it a rest. [refusal:ruleStands] The answer's no.
+[apology] I'm sorry. [ownership] I let my tiredness do the talking. [reassurance:notBurden] You aren't any of those things. [refusal:boundary] I do still need the nights free.
+[blameShift:blamePolicy] Between us, I don't mind. [blameShift:blamePolicy] It's HR who've got a bee in their bonnet. [hedge] So, you know.
+[consequence:noReply] I'll have my phone in a drawer. [consequence:noReply] So there won't be any answer. [decision:exception] Page me if there's an outage.
+[request:decideYourself] I'm trusting you to handle those alone. [praise:goodJudgement] You're senior enough. [reassurance:backYou] I'll back whatever you pick.
+[request:decideYourself] Make your best guess and carry on. [explanation] Almost everything can be changed later.
+[request:commit] I need more than nearly. [agreementCheck:commit] Will you do it?
+[clarificationRequest] Hang on, what are you asking? [clarificationRequest] I lost you there.
+[redirect] We can come back to that. [redirect] First I want to settle the hours.
+[meta] Give me a hint. [meta] What should I say here?
+[offTopic] By the way, where did you get those shoes?
+[jargon] Let's align on a north star for our engagement model.
+[greeting] Hey Sam, have a seat. [thanks] I appreciate you coming. [agenda:topicRaised] I'd like to talk over the evenings. [observation:fourNights] Last week you were in touch after 10 on four of them. [observation:notUrgent] From what I could see, none was an emergency. [openQuestion:probeWhy] Can you tell me what's leading to that?
+[reassurance:gladToHelp] I'm glad I was some help. [praise] You're a conscientious person and I love that. [impact:restImpact] The trouble is I'm never off. [impact:restImpact] I check my phone in the night now. [request:boundary] So I have to ask you to stop messaging late.
+[greeting] yo sam [agenda] real quick [observation:fourNights] you called after ten like four times [observation:notUrgent] nothing was even wrong [request:hours] dont call after seven anymore [decision:exception] unless a customer is having an outage [agreementCheck:commit] we good with that
+[greeting] Hi Sam, I hope you are fine. [agenda:topicRaised] I want to discuss one matter about late messages. [observation:fourNights] These are coming after 10 pm regularly. [impact:restImpact] It is disturbing my sleep. [request:hours] Kindly restrict them to 8 am to 7 pm. [thanks] Thanks for your cooperation.
+[agenda] Here's the thing. [ownership:ownPart] I've been too available. [impact:homeImpact] My marriage is feeling it. [decision:boundary] So work stops when I get home. [reassurance:notBurden] That's no criticism of you.
+[observation:fourNights] Four nights, yes. [observation:notUrgent] And no fires. [decision:hours] So here's the new arrangement: silence from 7 pm to 8 am. [decision:exception] A customer outage breaks the silence. [decision:startNow] We start this evening.
+[reassurance:notBurden] Don't cringe. [explanation] I'm only mentioning it so we can change it. [request:boundary] I want the nights to be quiet. [explanation:restToo] For you as well as me.
+[empathy] I can hear that it isn't fine. [reassurance] You're allowed to be annoyed. [refusal:ruleStands] It won't change the decision. [openQuestion:askNeeds] What would make it workable?
+[refusal] I'm afraid not. [refusal:noQuickOnes] Short or long makes no odds. [advice:saveForMorning] Keep them in a list on your phone. [offer:checkIn] We'll blitz them at half nine each day.
+[refusal:noQuickOnes] No, also two minutes is too much. [impact:restImpact] After it I am thinking about work all night. [request:saveForMorning] Please wait until morning with them.
+[ownership:ownPart] I did mind, and I hid it. [apology] That was cowardly of me. [explanation:roleChanged] Becoming manager just forced me to face it. [reassurance:stillFriends] It isn't about liking you less.
+[reassurance:notBurden] You're not bothering me by existing, Sam. [refusal:guiltNamed] And I'm not banning you from talking to me. [offer:daytimeAccess] Eleven hours a day, I'm all ears. [agreementCheck:askRecap] Do you see the difference?
+[agreement:pastFavours] You bailed me out, I know. [thanks:pastFavours] I still appreciate it. [explanation] That was an emergency and this is every week. [refusal] So I have to say no.
+[refusal:allChannels] No, texts set the phone off too. [consequence:noReply] I'll have it on silent regardless. [advice:scheduleSend] Time them for the morning.
+[agreement:sameForAll] Anyone who needs it gets this talk. [reassurance:sameForAll] You aren't being targeted. [ownership:ownDecision] It's simply how I've chosen to work.
+[reassurance:stillFriends] I am your friend. [empathy:changeIsHard] I know it doesn't feel like it this minute. [refusal:ruleStands] I'm still not going to budge. [offer:socialTime] Come for a coffee with me later.
+[empathy] That's a lot of checking. [empathy] You must be worn to a thread. [openQuestion:probeWhy] What are you afraid you'll miss?
+[reflection] So you used to feel sure and now you don't. [closedQuestion:probePast] Did something specific cause that? [request:probeInvite] I'd really like to hear.
+[empathy] i can tell thats hard to talk about [reassurance] its okay [request:probeInvite] just tell me as much as you want
+[empathy:fearAcknowledged] I'm gutted that happened to you. [empathy:fearAcknowledged] Public blame does real damage. [reassurance:oneMistake] You made a judgement call, that's all. [closedQuestion:askAftermath] Did anybody ever follow up with you?
+[thanks:thanksForTelling] I'm grateful you've told me. [reflection:fearAcknowledged] So it's been fear all along. [reassurance:ownStory] I had a launch go badly wrong myself. [reassurance:ownStory] I double-checked everything for months. [reassurance] It does fade.
+[openQuestion:askAftermath] Who decided to name you? [closedQuestion:askAftermath] Did it affect your rating? [openQuestion:askDamage] How big was the fallout for the client?
+[refusal] No, I won't reopen the nights. [empathy:fearAcknowledged] I do see how frightening it is. [offer:debrief] We'll go back through that incident and take the sting out of it. [offer:secondOpinion] And I'll find you a mentor.
+[reassurance:backYou] Then I'll say it was my team's call. [reassurance:backYou] You'll never be the scapegoat. [request:decideYourself] So go ahead and decide things.
+[empathy] Those will be long nights at first. [advice:restToo] Try to do something that isn't work. [offer:wellbeingSupport] And if the insomnia carries on, let's get you proper support.
+[decision:hours] Seven and eight. [decision:hours] Seven at night, eight in the morning.
+[agreement] Definitely. [decision:exception] Customer outages always get through. [explanation:outageDefinition] Anything where they can't use the system.
+[offer:checkIn] First thing each morning, for a quarter of an hour. [offer:daytimeAccess] And ad hoc whenever I'm free. [nextStep:reviewLater] We'll see in a fortnight whether it's enough.
+[agreement] Yes, that's it. [praise] Well done. [thanks] And thank you. [closing] Off you go.
+[openQuestion:askContent] What did you ask me on Wednesday, do you recall? [closedQuestion:askContent] Do you know what time that was? [closedQuestion:askUrgency] Would it have hurt to wait?
+[closedQuestion:askPerspective] Can you appreciate my position? [openQuestion:askPerspective] How long could you keep that up?
+[openQuestion:askOutage] So what's an outage, in your words? [closedQuestion:askOutage] Would a slow page count?
+[closedQuestion:askWorkload] Are you working past dinner most days? [openQuestion:askDaytime] Why not flag things before five?
+[openQuestion:askPlan] What'll you do with the next late doubt? [closedQuestion:askOthers] Is there a colleague you'd try?
+[openQuestion:askSilence] Why keep quiet about it so long? [closedQuestion:askAnythingElse] Is there any more you want to cover?
+[hedge] I mean, ideally not. [hedge] But I don't want to be rigid. [hedge] Let's just see.
+[hedge] I guess that could maybe be okay? [concession:allowQuick] If they're really, really quick.
+[concession:allowChannel] Sure, text away. [concession:allowChannel] I'll keep an eye on my messages.
+[blameShift:blamePolicy] It's a management thing. [blameShift:blamePolicy] I'm just the messenger.
+[attack:insultCompetence] You're a waste of a salary. [attack:mockFear] And a coward with it.
+[dismissive:belittleWorry] Oh, cheer up. [dismissive:belittleWorry] It's hardly the end of the world.
+[retreat:apologiseAway] I'm sorry, I'm the worst. [retreat:apologiseAway] I had no business complaining.
+[apology] I went too far there. [apology] I'm truly sorry. [request:boundary] Let me just say it properly: I need the late calls to stop.
+[closedQuestion] Do you want me to mention it to the others?
+[closedQuestion] Shall I close the door?
+[decision] The same goes for weekends and holidays.
+[observation] You've gone very quiet.
+[explanation] I've given this a lot of thought.
+[explanation] I'd rather have one awkward chat than months of tension.
+[greeting] Hello, Sam. [agenda] There's something I should have raised before now. [observation:fourNights] You've contacted me late in the evening on four nights out of the last seven. [observation:notUrgent] In each case it could have waited. [impact:restImpact] I'm finding it very tiring. [request:hours] I must ask you not to get in touch between seven and eight the next morning. [decision:exception] Save for a customer outage.
+[greeting] hiya [reassurance:gladToHelp] yeah no problem about the other night [agenda:topicRaised] thats kind of what i wanted to talk about though [observation:fourNights] because its been happening a lot after ten [impact:restImpact] and its getting to be too much for me [request:boundary] so id like the night calls to stop
+[thanks] Thanks for hopping in. [praise] You've been crushing it lately. [agenda:topicRaised] I do want to talk about nighttime Slacks. [decision:hours] I'm going dark from 7 to 8. [decision:exception] Customer outage, all bets are off. [offer:checkIn] Let's grab fifteen every morning for the rest. [agreementCheck:askFeelings] Sound like a plan?
+[observation:fourNights+notUrgent] You called four nights last week about things that weren't urgent. [request:boundary] That needs to stop. [request:saveForMorning] Ask me in the morning.
+[observation:fourNights+notUrgent] I had four late messages from you and not one was an emergency. [impact:restImpact] I lost sleep over every one. [decision:boundary] I'm not doing that any more.
+[observation:fourNights+restImpact] Four calls after ten last week left me exhausted. [request:hours+exception] I want no contact from 7 pm to 8 am except for customer outages.
+[request:boundary+exception] Please don't call me at night unless there's an outage. [offer:daytimeAccess] I'll help with anything else at work.
+[request:hours+exception] no calls or texts from seven to eight unless its an outage [agreementCheck:commit] will you stick with that
+[decision:hours+exception] After 7 pm it's outages only. [decision:hours] Normal service resumes at 8.
+[request:boundary] I'd like you to stop them.
+[request:boundary] Just don't ring late. [explanation] That's all I'm after.
+[agreement] Yes, please. [request:boundary] No more night calls.
+[reassurance:notBurden] It's not you being told off. [explanation] It's me telling you where my limit is. [reassurance:stillFriends] We're absolutely fine.
+[empathy] I know it feels cold. [reassurance:stillFriends] It's not meant coldly. [refusal:ruleStands] I am serious, though.
+[refusal] No, Sam, sorry. [refusal:noQuickOnes] Not even if it's tiny. [explanation] I need it to be black and white.
+[refusal:noQuickOnes] quick ones are still late ones [request:saveForMorning] just ask me tomorrow
+[refusal:noQuickOnes] Those can wait until morning too. [reassurance] Nothing will fall apart.
+[refusal:allChannels] Still no, even by text. [impact:restImpact] I'd lie there composing replies.
+[agreement] That's fair. [ownership:ownPart] I never let on. [refusal] But it's not the title. [impact:restImpact] It's that I've run out of steam.
+[explanation:roleChanged] Yes, it was different before. [explanation:roleChanged] Now I'm accountable for you, too. [explanation:restToo] That includes making sure you rest.
+[reassurance:notBurden] Oh Sam, you're not a burden. [refusal:guiltNamed] Please don't swing to never asking. [offer:checkIn] I'd like a regular time for it, in fact.
+[thanks:pastFavours] I'm grateful for that, truly. [refusal:guiltNamed] It isn't fair to cash it in now. [redirect] Let's keep to what's happening today.
+[reassurance:stillFriends] Friends is exactly what we are. [explanation] That's why I'm not just ignoring your calls. [refusal:ruleStands] The line stays where it is.
+[agreement:acceptDelay] I'm happy for it to wait, yes. [observation:notUrgent] Nothing we do is that urgent.
+[refusal:startNow] No, today. [reassurance] You'll manage. [offer] I'll help with the busy week.
+[refusal:hours] No, seven's the time. [refusal:ruleStands] I'm not going to keep debating it.
+[empathy] That sounds like it takes a real toll. [openQuestion:probeWhy] What makes you so uncertain? [silence] There's no hurry.
+[empathy] Gosh, that's a lot. [closedQuestion:probeGuess] Are you afraid of how people will react? [reassurance:notBurden] It's okay to say so.
+[reflection] So there's a reason you don't want to say. [reassurance:confidential] It won't leave the two of us. [openQuestion:probePast] What was it?
+[reflection] You're saying it only goes quiet in your head when I've answered. [empathy] That's a hard way to live. [openQuestion:probePast] How long's that been going on?
+[openQuestion:probeWhy] What do you need from me in those moments that you can't give yourself?
+[openQuestion:probeWhy] why do you keep going over things
+[empathy:fearAcknowledged] Oh no, that's grim. [empathy:fearAcknowledged] I'd have lost my nerve as well. [thanks:thanksForTelling] Thanks for telling me the truth. [refusal:ruleStands] The evenings are still off. [offer:checkIn] But you'll have me every morning.
+[empathy:fearAcknowledged] That is very hard experience. [reassurance:oneMistake] One error can happen to everybody. [praise:goodJudgement] I trust in your decisions. [reassurance:backYou] I will protect you.
+[reassurance:oneMistake] The review got it wrong, not you. [praise:goodJudgement] There's nothing wrong with your judgement. [request:decideYourself] I'd like you to use it.
+[refusal] No, I don't think so. [explanation] It'd be a crutch. [offer:debrief] Let's practise deciding, a little each day.
+[reassurance:backYou] Not while I'm here. [reassurance:backYou] I'll take responsibility for the team's calls.
+[advice:saveForMorning] Scribble it down and give it to me next day. [reassurance:goodJudgement] You can get through one night.
+[refusal] Not even then. [decision:exception] An outage is the only reason. [offer:decisionGuide] We'll agree a process for big decisions.
+[decision:hours] From 7 in the evening. [decision:hours] Till 8 in the morning.
+[agreement:exception] Yes, an outage is fair game.
+[agreement:exception] Obviously, call me if a customer's down.
+[offer:daytimeAccess] Between eight and seven, I'm right here.
+[offer:checkIn] At our new daily check-in. [nextStep:checkIn] Half past four, in this room.
+[agreement] You can. [agreement:checkIn] I'll book ten minutes a day.
+[agreementCheck:commit] Are we in agreement, then? [agreementCheck:commit] You'll leave the evenings alone?
+[request:commit] I'm counting on you to keep to it.
+[agreement] Lovely. [thanks] Thanks for being a good sport. [closing] See you at the check-in.
+[agreement] Yes, all correct. [thanks] I thank you. [closing] Until tomorrow.
+[thanks] thank you sam that really helps [reassurance:stillFriends] and were still good [closing] have a good night
+[agreement] Good stuff. [closing] That's a wrap.
+[hedge] Eh, I could go either way.
+[concession:relaxHours] All right, ten, but that's the limit.
+[concession:allowIfWorried] If you're truly stuck at night, I won't ignore you.
+[concession:dropBoundary] Fine, have it your way.
+[refusal:takeBack] No, strike that, I can't offer it. [refusal:ruleStands] The rule holds.
+[attack:insultCharacter] You're such a drama queen.
+[dismissive] Fine by me, don't ask then.
+[apology] Sorry, that was mean.
+[backchannel] Right.
+[backchannel] Oh.
+[agreement] Absolutely.
+[refusal] Definitely not.
+[clarificationRequest] Meaning what?
+[greeting] Sam, morning. [agenda] Two things. [observation:fourNights] One, you've been calling late, four nights last week. [request:boundary] Two, I need my nights left alone. [openQuestion:askFeelings] What do you say?
+[praise] I think you're excellent at this job. [reassurance:stillFriends] And I'm fond of you. [impact:homeImpact] But my daughter asked why I'm always on the phone. [decision:hours] So seven o'clock is my finish from now on. [decision:hours] I'll be reachable again at eight.
+[empathy] You look like I've kicked you. [reassurance:notBurden] I'm not annoyed, I promise. [explanation] This is prevention. [explanation:restImpact] I don't want to end up signed off with exhaustion.
+[agreement] Okay, good. [nextStep:decisionGuide] I'll put what we agreed in an email. [nextStep:checkIn] The invite will follow. [nextStep:reviewLater] And we'll take stock in three weeks. [closing] That's everything from my side.
+[reflection] So a fixed time would help. [agreement] That makes sense. [offer:checkIn] Let's say ten to five each day. [agreementCheck:commit] And you'll hold off at night?
+[empathy] I know you're nervous. [reassurance] That's normal. [praise:goodJudgement] You're readier than you feel. [reassurance:backYou] And I'm behind you all the way.
+[ownership] I've been hard to find lately, and that's my failing. [offer:daytimeAccess] I'll keep time free for you each afternoon. [request:boundary] In exchange I need the evenings clear.
+[agreement] I know you didn't mean to. [reassurance:notBurden] There's no harm done. [explanation] We just fell into a habit. [decision:boundary] It's time to end the night shift.
+[refusal] no i cant do that [explanation] i know ill just get sucked in [refusal:ruleStands] so im sticking with what i said [reassurance:stillFriends] i hope you know its not about you
+[empathy] That's an exhausting loop to be in. [reflection] Finish, doubt, check, ring. [openQuestion:probeWhy] What starts it off?
+[thanks] Thank you. [empathy] I know that was a hard yes. [reassurance] We'll both feel better for it. [closing] Have a peaceful evening.
+[apology] Sorry, I'm rambling. [agenda] Let me say it plainly. [request:hours] No contact after 7 pm until 8 am. [decision:exception] Outages excluded.
+[agreementCheck:askRecap] So what hours did I say? [request:askRecap] Repeat them back to me. [agreementCheck:askRecap] What's your takeaway from this?
+[agreementCheck:askRecap] Have you got that? [agreementCheck:askRecap] What did you hear me ask for? [request:askRecap] Just say the rule back.
+[agreementCheck:askRecap] What are the quiet hours? [agreementCheck:askRecap] You got it? [agreementCheck:askRecap] What will you take away from today?
+[refusal:boundary] Don't ring at night just because you feel anxious. [explanation:outageDefinition] Being worried isn't a reason to call. [request:saveForMorning] Hold the worry until morning.
+[refusal:boundary] Even if you're worried, please don't call late. [refusal:boundary] Even when you're stuck, don't message at night.
+[greeting] Hi, come through. [greeting:askDay] How are you this afternoon? [agenda:topicRaised] It's the calls after hours I want to cover. [observation:fourNights] You're ringing me too often late at night. [observation:notUrgent] And none of it was pressing. [impact:homeImpact] It's a problem at home.
+[reassurance:gladToHelp] That's okay, I didn't want to leave you stuck. [decision] But it can't be the norm. [decision:boundary] I need my evenings off. [decision:hours] I'm contactable from eight in the morning until seven. [decision:exception] Outside that it has to be an outage.
+[agreement] Yes. [request:boundary] I'd like you to stop ringing. [explanation:restImpact] I'm not coping on this little sleep. [reassurance:stillFriends] It's no reflection on you.
+[empathy] oh wow that sounds hard [closedQuestion:probeWhy] is something up [request:probeInvite] you can tell me anything [reassurance:notBurden] im not going to judge
+[empathy] aw that sounds rough [openQuestion:probeWhy] what is going on with you [reassurance] its okay to say
+[empathy:fearAcknowledged] oh man thats awful [empathy:fearAcknowledged] im sorry they did that [reassurance:oneMistake] that never should have happened
+[refusal] no i dont think thats gonna work [offer:checkIn] but we could catch up every day [offer:debrief] and get you feeling confident again
+[refusal] No. [decision:hours] No messages after seven. [request:saveForMorning] Morning is the time for them. [offer:daytimeAccess] I'll be ready for you.
+[empathy] I can see it's upsetting. [reassurance:stillFriends] It's not about you. [refusal:ruleStands] I do mean it about the hours. [openQuestion:askNeeds] What do you need to make it work?
+[agreement] You're not wrong. [ownership:ownPart] I used to answer instantly. [explanation] It wasn't healthy then either. [decision:boundary] I'm not available at night now.
+[reassurance:notBurden] You're never a bother. [refusal:guiltNamed] Day or night isn't what I asked. [offer:daytimeAccess] Day is great. [refusal:boundary] Night is not.
+[thanks:pastFavours] You were wonderful during the move. [apology] I'm sorry it took over your nights. [explanation:restToo] Neither of us should work like that. [refusal:ruleStands] So this stays.
+[refusal:noQuickOnes] No, a quick one isn't any different. [explanation] I'd still be on alert. [offer:checkIn] Save them for a ten o'clock chat each morning. [agreementCheck:askFeelings] Fair?
+[refusal:allChannels] No, it's texts as well as calls. [empathy] I know that's hard. [advice:scheduleSend] Send them on a timer. [offer:daytimeAccess] I'll answer by nine.
+[empathy] That sounds painful. [reflection] You don't feel you can trust yourself. [openQuestion:probePast] What happened to cause that? [silence] I'll wait.
+[thanks:thanksForTelling] Thank you for confiding in me. [empathy:fearAcknowledged] It's completely understandable you're scared. [reassurance:backYou] You won't be hung out to dry again. [offer:secondOpinion] Releases will have two sign-offs from now on.
+[closedQuestion:probeWellbeing] Are you feeling any better for saying it? [openQuestion:probeWellbeing] How are you doing now?
+[closedQuestion:askUrgency] Was there a deadline that night? [openQuestion:askContent] What was the question, again? [closedQuestion:askWorkload] Were you still working then?
+[openQuestion:askDaytime] Why didn't you ask at lunchtime? [openQuestion:askSlot] When in the day do you most need me? [openQuestion:askPlan] And what will you do at night?
+[closedQuestion:askPerspective] Do you understand how it is for me? [closedQuestion:askOthers] Do you do this with others too?
+[closedQuestion:askDamage] Did the invoices get sorted out? [openQuestion:askSilence] And why did you never bring it up? [openQuestion:askAftermath] What did the team say?
+[closedQuestion:askOutage] Do you need me to define outage? [closedQuestion:askAnythingElse] Is there anything else unclear?
+[attack:insultCharacter] It's pathetic, the way you cling. [attack:insultCompetence] You're not fit for the role. [attack:threat] I'll get you sacked.
+[attack:insultCharacter] You're harassing me and it's sad. [attack:mockFear] Go cry about your release to someone else.
+[consequence:formalWarning] I'd have to start a formal process. [hedge] I hope it won't get there.
+[greeting] Hey. [agenda] I'll come to the point. [observation:fourNights] There were four calls past ten last week. [observation:notUrgent] They weren't pressing. [decision:hours] I'm closed from seven to eight. [decision:exception] Outages are the exception. [offer:checkIn] We'll meet daily instead. [agreementCheck:commit] Can you go along with that?
+[greeting] Good morning. [praise] You are a good colleague. [apology] Excuse me for this topic. [observation:fourNights] You call me too much in late hours. [impact:restImpact] I also need the rest. [request:boundary] Please finish with the night calls. [thanks] Thank you.
+[agenda] okay so i practised this in the car [observation:fourNights] you messaged really late four times [impact:restImpact] and every time i was up for ages after [ownership:ownPart] and i know i never said anything [request:hours] but i need nothing after seven till eight [decision:exception] unless theres an outage obviously
+[agreement] Good, I'm glad. [explanation] I wanted it to be unambiguous. [reassurance] Nothing else about your job changes. [offer:daytimeAccess] You'll still see plenty of me.
+[empathy] I don't think it is fine, though. [empathy] You look really deflated. [request:probeInvite] Be straight with me.
+[refusal] No. [explanation] I've tried being flexible and it didn't work. [refusal:ruleStands] This time it's fixed. [reassurance] You'll be okay.
+[agreement] Yes, really. [agreement:acceptDelay] I can live with things being a day late. [ownership] That's my call to make. [reassurance:backYou] It won't come back on you.
+[refusal:startNow] No, not a few more weeks. [decision:startNow] It's from tonight. [offer:checkIn] We'll talk at 8:30 tomorrow and each day after. [praise:goodJudgement] You can do this.
+[agreement] Yes. [explanation:sameForAll] All of them will hear it. [reassurance:notBurden] Nobody's in trouble. [explanation:restToo] I want everybody to get their evenings.
+[reassurance:stillFriends] That is what we are. [thanks:pastFavours] And I know you'd pick up. [explanation] I'd just never want you to have to. [refusal:boundary] So let's both keep nights free.
+[agreement] Of course. [decision:exception] An outage is what the phone is for. [request:saveForMorning] The rest can sit in your notebook. [agreementCheck:askRecap] All clear?
+[offer:daytimeAccess] When we're both at work. [offer:checkIn] I'll guarantee you twenty minutes daily. [openQuestion:askSlot] What time do you fancy? [nextStep:checkIn] I'll book it before lunch.
+[agreement] Yes, that's the plan. [thanks] Thanks for sticking with the conversation. [praise] You took it well. [closing] See you later, Sam.
+[hedge] Oh, I don't know. [hedge] Perhaps sometimes. [concession:allowQuick] Only the short ones, then. [apology] Sorry.
+[refusal] No, hold on. [refusal:takeBack] I didn't mean to say yes. [refusal:boundary] There's no ringing tonight. [offer:daytimeAccess] Find me tomorrow.
+[apology] That was rude of me. [ownership] I'm frustrated and I took it out on you. [reassurance:stillFriends] You mean a lot to me. [redirect] Can we go back to the hours?
+[reflection] So you're still not sure you can keep to it. [empathy] That's honest of you. [request:commit] Try it for tonight. [offer:checkIn] We'll debrief at our morning slot.
+[empathy] I know it's scary. [reassurance] You don't have to be perfect at it. [request:decideYourself] Just make one small decision yourself. [nextStep:reviewLater] Tell me on Friday how it felt.
+[agreement] Great. [thanks] Thank you. [closing] We're all done, then.
+[greeting] Hi, Sam. [thanks] Thanks for being on time. [agenda] This is about me more than you. [impact:restImpact] I'm not switching off at all. [observation:fourNights] Most of my evenings last week had a call from you in them. [decision:boundary] I've got to stop working at night. [openQuestion:askNeeds] How could we cover your questions another way?
+[greeting] Afternoon, Sam. [reassurance:notBurden] Nothing's wrong with your work. [agenda:topicRaised] It's the hours we're keeping. [observation:fourNights] Ten thirty has become our regular time. [request:hours] I'd like to finish by seven and restart at eight. [explanation] That gives us both a proper break. [agreementCheck:commit] Will you do that for me?
+[empathy] I realise that's disappointing. [explanation] I'd be doing you no favours by pretending. [refusal:ruleStands] It's a firm no. [offer] I do want to help, though. [openQuestion:askNeeds] What would be useful?
+[empathy] That must be wearing. [reflection] You're checking things you already know. [openQuestion:probeWhy] What do you think you're protecting yourself from? [reassurance] There's no wrong answer.
+[empathy:fearAcknowledged] That would haunt me too. [reassurance:oneMistake] It was a flaky test, not a character flaw. [praise:goodJudgement] You're one of our safest pairs of hands. [offer:debrief] Let me help you believe it.
+[agreement] Yes, good. [nextStep] I'll sort that out today. [thanks] Thanks again. [closing] Bye, Sam.
+[agenda] so the reason i asked you in [observation:fourNights] is ive had a load of calls from you late at night [observation:notUrgent] about stuff that isnt urgent [request:boundary] and i need my nights back [reassurance:notBurden] im not mad or anything
+[refusal] Sadly not. [refusal:noQuickOnes] Brief ones are in the same bucket. [explanation] It has to be simple to stick. [agreementCheck:commit] Can you accept that?
 `;

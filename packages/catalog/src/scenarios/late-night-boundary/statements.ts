@@ -151,6 +151,13 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
+        when: '!again !yielded now:hours',
+        text: [
+          'Closed from seven till eight, unless a customer’s down. That’s very thorough.',
+          'So after seven it takes an outage to reach you. No, that’s fine.',
+        ],
+      },
+      {
         when: 'again !yielded',
         text: [
           'A customer down, and nothing less. I know.',
@@ -1410,7 +1417,7 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'guarded',
         text: [
           'It does get on top of me, some nights. More than I let on.',
-          'You’re nearer the mark than I’d like.',
+          'That’s touched something I usually keep covered up.',
         ],
       },
     ],
@@ -1433,7 +1440,7 @@ export const statements: Record<string, IntentScript> = {
       'We all get one wrong',
       'I don’t think less of you',
       'It doesn’t make you bad at your job',
-      'I’ve made bad calls myself',
+      'It was a process failure',
       'Nobody holds that against you',
       'You shouldn’t have been singled out',
       'One error is not the whole career',
@@ -1607,7 +1614,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!core',
         text: [
-          'Oh. The evenings. I thought those were just us, talking.',
+          'Oh. The evenings. Those were just us, talking, weren’t they.',
           'My messages. I had a feeling it might be that.',
         ],
       },
@@ -1711,6 +1718,122 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', text: 'It won’t come to that. I’ve said I’ll stop, and I will.' },
+    ],
+  },
+  acceptDelay: {
+    kind: 'proposition',
+    emotion: 'thoughtful',
+    patterns: [],
+    expectedWhen: 'played:onYourHead',
+    examples: [
+      'I can live with that',
+      'I’m happy for it to sit overnight',
+      'A small delay is acceptable',
+      'If we’re late, we’re late',
+      'I’d rather lose a few hours',
+      'I accept that risk',
+      'No deadline depends on a midnight answer',
+      'That’s a price I’ll pay',
+    ],
+    lines: [
+      {
+        when: '!again',
+        text: [
+          'So the work can sit overnight, and you won’t mind. I wish I didn’t.',
+          'You’d rather it waited. It never occurred to me that it was allowed to.',
+        ],
+      },
+      { when: 'again', text: 'Waiting doesn’t worry you. I’m beginning to believe it.' },
+    ],
+  },
+  ownStory: {
+    kind: 'acknowledgement',
+    emotion: 'thoughtful',
+    patterns: [],
+    examples: [
+      'I’ve made bad calls myself',
+      'I once took the whole site down',
+      'I second-guess myself too',
+      'Something similar happened to me',
+      'I’ve been there',
+      'I used to reread every email as well',
+      'I broke a release in my first job',
+      'I get nervous about decisions too',
+    ],
+    lines: [
+      'You too? I’d never have guessed. You always look so sure.',
+      'I didn’t know that about you. It’s oddly cheering.',
+    ],
+  },
+  confidential: {
+    kind: 'acknowledgement',
+    emotion: 'relieved',
+    patterns: ['stay|keep|remain between_us|in_this_room|confidential !#question !same'],
+    examples: [
+      'This stays between us',
+      'I won’t tell anyone',
+      'It won’t go in your review',
+      'Nothing goes on your record',
+      'It doesn’t leave this room',
+      'The team won’t hear it from me',
+      'It won’t be used against you',
+      'This is off the record',
+    ],
+    lines: [
+      'So it goes no further. Thank you. I’d been picturing a file.',
+      'Just between us, then. That makes it easier to breathe.',
+    ],
+  },
+  cutDown: {
+    kind: 'remark',
+    emotion: 'hopeful',
+    patterns: [],
+    examples: [
+      'Maybe ease off a bit in the evenings',
+      'Could you cut down a little?',
+      'Perhaps fewer late ones',
+      'Try not to leave it quite so late',
+      'A bit less would be nice',
+      'Just be mindful of the time',
+      'Tone it down slightly',
+      'A little earlier, if possible',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'A bit less, then. I can do a bit less. That’s not the same as stopping.',
+          'I’ll go easier. Only the ones that really bother me.',
+        ],
+      },
+      {
+        when: 'core !yielded',
+        text: [
+          'Now it sounds more like fewer than none. I do prefer fewer.',
+          'Easing off I could manage. I thought you meant stopping.',
+        ],
+      },
+      { when: 'yielded', text: 'Better make it none. I’m no good at a few.' },
+    ],
+  },
+  gladToHelp: {
+    kind: 'remark',
+    emotion: 'warm',
+    patterns: [],
+    expectedWhen: '!core',
+    examples: [
+      'You’re welcome',
+      'Glad I could help',
+      'Happy to help',
+      'I do like helping you',
+      'No problem about the other night',
+      'I’m glad it was useful',
+      'I want to be supportive',
+      'It’s nice to be needed',
+    ],
+    lines: [
+      'You’ve always been good about helping. I do notice, you know.',
+      'It does help, having you there. More than it should, probably.',
     ],
   },
 };
