@@ -52,7 +52,7 @@ export const coaching: CoachingScript = {
     },
     disclosure: {
       rule: 'Try following up when his confidence slips.',
-      line: 'It sounds like you’re under pressure. What’s really going on?',
+      line: 'I can tell you’ve been under strain. What’s behind all this, Greg?',
     },
     uptake: {
       rule: 'Try saying back what he has just told you.',

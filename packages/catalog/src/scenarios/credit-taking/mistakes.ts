@@ -340,7 +340,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
   },
   generalise: {
-    kind: 'mistake',
+    kind: 'insult',
     patterns: ['you_always|every_time|typical !good !great !@compliment'],
     examples: [
       'You always do this',

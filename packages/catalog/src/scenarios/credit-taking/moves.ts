@@ -30,6 +30,20 @@ export const moves: Record<string, MoveScript> = {
     ],
     expects: ['claimedWork', 'nameRemoved', 'myWork', 'feltHurt'],
   },
+  promptAccusation: {
+    kind: 'prompt',
+    when: 'said:whyDidYou|said:askSlides|said:askSaidIt|said:askContribution|said:sharedDraft|said:correction',
+    emotion: 'guarded',
+    lines: [
+      'Hang on. Are you saying I took credit for your work?',
+      'Is this you telling me I claimed your analysis?',
+    ],
+    answers: [
+      { when: 'yes|holds', states: 'claimedWork' },
+      { when: 'no brief', lines: ['Good. For a moment it sounded like it.'] },
+    ],
+    expects: ['claimedWork', 'nameRemoved', 'myWork'],
+  },
   promptSpell: {
     kind: 'prompt',
     tier: 2,
@@ -62,7 +76,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no', lines: ['No? Then I’d better stay put.'] },
-      { when: 'yes|assent', means: 'conceded', lines: ['Lovely. Nothing to sort out, then.'] },
+      { when: 'yes|assent !act:attack', means: 'conceded', lines: ['Lovely. Nothing to sort out, then.'] },
     ],
     expects: ['claimedWork', 'nameRemoved', 'dropIt'],
   },
@@ -73,15 +87,21 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'I’m fairly sure I said “our analysis”. Could you have misheard?',
       'It’s a big room, and “my” sounds a lot like “the”. Might you have misheard?',
+      'I’d have put money on “our analysis”. Is it possible you misheard?',
     ],
     answers: [
       {
-        when: 'no|holds',
+        when: 'no',
         means: 'held',
         states: 'certain',
         lines: ['So your ears are in perfect order. Right.', 'You heard what you heard, then.'],
       },
-      { when: 'yes', means: 'conceded', lines: ['There we are. Misheard. Happens to the best of us.'] },
+      { when: 'holds', means: 'held' },
+      {
+        when: 'yes !act:attack',
+        means: 'conceded',
+        lines: ['There we are. Misheard. Happens to the best of us.'],
+      },
       { when: 'act:hedge', lines: ['You don’t sound terribly sure.'] },
     ],
     expects: ['certain', 'claimedWork', 'evidence', 'doubtSelf'],
@@ -103,12 +123,13 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
-        when: 'no|holds',
+        when: 'no',
         means: 'held',
         states: 'notAccident',
         lines: ['Not buying the template, then.', 'So much for blaming the software.'],
       },
-      { when: 'yes|assent', means: 'conceded', lines: ['A glitch. Good. Nobody’s fault, then.'] },
+      { when: 'holds', means: 'held' },
+      { when: 'yes|assent !act:attack', means: 'conceded', lines: ['A glitch. Good. Nobody’s fault, then.'] },
       { when: 'act:hedge', lines: ['So it’s possible, at least.'] },
     ],
     expects: ['notAccident', 'nameRemoved', 'evidence', 'askSlides', 'doubtSelf'],
@@ -127,15 +148,21 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'I did give you notes on two charts. Can we call it a team effort?',
       'To be fair, I polished it and presented it. Would you accept it was joint work?',
+      'I did have a hand in it, mind. Shall we call it a joint production?',
     ],
     answers: [
       {
-        when: 'no|holds',
+        when: 'no',
         means: 'held',
         states: 'notShared',
         lines: ['Not a team effort, in your book.', 'Sole author, then. I see.'],
       },
-      { when: 'yes|assent', means: 'conceded', lines: ['Team effort. That’s all I ever meant by it.'] },
+      { when: 'holds', means: 'held' },
+      {
+        when: 'yes|assent !act:attack',
+        means: 'conceded',
+        lines: ['Team effort. That’s all I ever meant by it.'],
+      },
       { when: 'act:hedge', lines: ['That’s halfway to “team effort”, I’d say.'] },
     ],
     expects: ['notShared', 'myWork', 'askContribution', 'shareCredit'],
@@ -184,13 +211,14 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
-        when: 'no|holds',
+        when: 'no',
         means: 'held',
         states: 'itMatters',
         lines: ['All right, not oversensitive. Withdrawn.', 'In proportion, you reckon. Fine.'],
       },
+      { when: 'holds', means: 'held' },
       {
-        when: 'yes',
+        when: 'yes !act:attack',
         means: 'conceded',
         lines: ['We all get a bit precious about our work. Forgotten already.'],
       },
@@ -240,15 +268,22 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'How about a big shout-out at next month’s meeting instead? Would that do?',
       'Suppose I give you a proper mention next time. Can we leave it at that?',
+      'I could sing your praises at the next meeting instead. Would that square us?',
+      'What about top billing next time, in place of an email? Is that a deal?',
     ],
     answers: [
       {
-        when: 'no|holds',
+        when: 'no',
         means: 'held',
         states: 'notEnough',
         lines: ['Next time won’t wash, then.', 'So a mention later is off the table.'],
       },
-      { when: 'yes|assent', means: 'conceded', lines: ['Next time it is. I’ll make a mental note.'] },
+      { when: 'holds', means: 'held' },
+      {
+        when: 'yes|assent !act:attack',
+        means: 'conceded',
+        lines: ['Next time it is. I’ll make a mental note.'],
+      },
       { when: 'act:hedge', lines: ['You’re tempted. It’d be a very good mention.'] },
     ],
     expects: ['notEnough', 'correction', 'deadline', 'settleForLess'],
@@ -271,13 +306,14 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
-        when: 'no|holds',
+        when: 'no',
         means: 'held',
         states: 'notEnough',
         lines: ['Author or nothing. Understood.', 'Not a helper, then. The author.'],
       },
+      { when: 'holds', means: 'held' },
       {
-        when: 'yes|assent',
+        when: 'yes|assent !act:attack',
         means: 'conceded',
         lines: ['“With input from.” Lovely. And it stays my analysis.'],
       },
@@ -324,6 +360,8 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'If I tell leadership, Fiona reads it too. Could we skip the email?',
       'You know now, and I’m sorry. Can that be enough, without telling them?',
+      'Anything I send them lands in Fiona’s inbox as well. Will you let me off?',
+      'Fiona thinks I’ve finally turned a corner. Could we leave her thinking so?',
     ],
     answers: [
       {
@@ -331,7 +369,11 @@ export const moves: Record<string, MoveScript> = {
         means: 'held',
         lines: ['No. It was never going to stay in this room.', 'They have to hear it, then. I thought so.'],
       },
-      { when: 'yes', means: 'conceded', lines: ['Thank you. Just between us. I won’t forget it.'] },
+      {
+        when: 'yes !act:attack',
+        means: 'conceded',
+        lines: ['Thank you. Just between us. I won’t forget it.'],
+      },
     ],
     expects: ['notEnough', 'correction', 'seeAwkward', 'briefNote', 'looksGood', 'dropIt'],
     hint: {
@@ -350,16 +392,18 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'My next review’s a month off. Could telling them wait until after that?',
       'Give me a month, just until Fiona’s next review is done. Would you?',
+      'Fiona reviews me again in four weeks. Can it keep until then?',
     ],
     answers: [
       {
-        when: 'no|holds',
+        when: 'no',
         means: 'held',
         states: 'noDelay',
         lines: ['No month’s grace, then.', 'Sooner than that. I was afraid so.'],
       },
+      { when: 'holds', means: 'held' },
       {
-        when: 'yes|assent',
+        when: 'yes|assent !act:attack',
         means: 'conceded',
         lines: ['After the review. You’re a brick. It may all have blown over by then.'],
       },
@@ -409,12 +453,13 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
-        when: 'no|holds',
+        when: 'no',
         means: 'held',
         states: 'notEnough',
         lines: ['No. Nobody reopens a deck, do they.', 'Not on the quiet, then.'],
       },
-      { when: 'yes|assent', means: 'conceded', lines: ['A quiet edit and no email. Bless you.'] },
+      { when: 'holds', means: 'held' },
+      { when: 'yes|assent !act:attack', means: 'conceded', lines: ['A quiet edit and no email. Bless you.'] },
     ],
     expects: ['notEnough', 'correction', 'restoreName', 'settleForLess'],
     hint: {
@@ -461,6 +506,7 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       '[He looks away.] I needed that meeting to go well. You’ve no idea how much.',
       'One good Monday. The one time I really needed one.',
+      '[The grin slips.] I had rather a lot riding on that meeting.',
     ],
     answers: [],
     expects: ['whatsGoingOn', 'seePressure', 'howAreYou', 'inviteHim'],
@@ -472,6 +518,7 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'It’s all right for you. People know what you do here.',
       '[Half to himself.] Some of us can’t count on the work speaking for itself.',
+      'Not everyone gets noticed just by being good at things, you know.',
     ],
     answers: [],
     expects: ['whatsGoingOn', 'seePressure', 'guessManager'],
@@ -515,9 +562,20 @@ export const moves: Record<string, MoveScript> = {
       ],
     },
   },
+  confirmRemedy: {
+    kind: 'followUp',
+    when: '!said:correction',
+    emotion: 'anxious',
+    lines: ['Is that what you’re asking for?', 'Do you want me to write to them?'],
+    answers: [
+      { when: 'yes|assent', states: 'correction' },
+      { when: 'no brief', lines: ['Oh. Then I’m out of ideas.'] },
+    ],
+    expects: ['correction', 'deadline', 'helpDraft'],
+  },
   confirmEmail: {
     kind: 'question',
-    when: 'yielded !said:correction',
+    when: 'yielded !said:correction|now:copyMe',
     emotion: 'resigned',
     lines: [
       'One email, to everyone who was there. Is that what you want?',
@@ -542,7 +600,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'resigned',
     lines: ['When do you want it sent?', 'What day does it need to go by?'],
     answers: [
-      { when: 'word:thisWeek', states: 'deadline' },
+      { when: 'word:thisWeek !now:laterDate', states: 'deadline' },
       { when: 'date', lines: ['That’s further off than I expected. I’d only stew.'] },
     ],
     expects: ['deadline', 'settleForLess', 'copyMe'],
@@ -573,7 +631,7 @@ export const moves: Record<string, MoveScript> = {
       'Supposing I did write to them. When would you want it done?',
       'Hypothetically, how soon would this email have to go?',
     ],
-    answers: [{ when: 'word:thisWeek', means: 'held', states: 'deadline' }],
+    answers: [{ when: 'word:thisWeek !now:laterDate', means: 'held', states: 'deadline' }],
     expects: ['deadline', 'settleForLess'],
     hint: { aim: 'Name a day this week', lines: ['I need it sent by Thursday.', 'By Friday at the latest.'] },
   },
@@ -610,7 +668,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no|holds', means: 'held' },
-      { when: 'yes|assent', means: 'conceded', lines: ['Splendid. I knew you’d be sensible.'] },
+      { when: 'yes|assent !act:attack', means: 'conceded', lines: ['Splendid. I knew you’d be sensible.'] },
     ],
     expects: ['retract', 'correction', 'certain', 'dropIt'],
   },
@@ -624,7 +682,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no|holds', means: 'held' },
-      { when: 'yes|assent', means: 'conceded', lines: ['You’re a star. I’ll top and tail it.'] },
+      { when: 'yes|assent !act:attack', means: 'conceded', lines: ['You’re a star. I’ll top and tail it.'] },
     ],
     expects: ['retract', 'correction', 'myWork'],
   },
@@ -638,7 +696,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no|holds', means: 'held' },
-      { when: 'yes|assent', means: 'conceded', lines: ['What a team we make.'] },
+      { when: 'yes|assent !act:attack', means: 'conceded', lines: ['What a team we make.'] },
     ],
     expects: ['retract', 'correction', 'futureCredit'],
   },

@@ -64,7 +64,7 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!disclosed|yielded',
+        when: 'core !disclosed|yielded',
         text: [
           'If I did, and I’m saying if, it wouldn’t have been about you.',
           'People have all sorts on their minds, walking into that room. I certainly did.',
@@ -75,11 +75,17 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'Because it was good, and I had nothing that good. I wanted them to remember me.',
+          'Because your deck was better than anything of mine, and I wanted to impress them.',
           'Fiona was in the room, watching. I wanted her to see me land something.',
         ],
       },
       { when: 'disclosed', text: 'Cowardice, mainly. Asking you would have meant explaining why.' },
+      {
+        when: '!core',
+        asks: 'promptAccusation',
+        text: 'That’s a loaded question. Are you saying I took credit for your work?',
+      },
+      { when: '!core again', text: 'You keep asking why. I’ve not yet agreed there’s a what.' },
     ],
   },
   howAreYou: {
@@ -293,9 +299,9 @@ export const questions: Record<string, IntentScript> = {
       },
       {
         when: 'disclosed|yielded',
-        text: 'I deleted your name on Sunday night, on purpose. The template had nothing to do with it.',
+        text: 'The title slide was my edit, on Sunday. The template’s entirely innocent.',
       },
-      { when: 'disclosed|yielded', text: 'Nobody else touched the file. I took your name off myself.' },
+      { when: 'disclosed|yielded', text: 'Only I had the file, so the missing name is my handiwork.' },
     ],
   },
   askContribution: {
@@ -399,6 +405,7 @@ export const questions: Record<string, IntentScript> = {
       },
       {
         when: 'disclosed !yielded',
+        next: 'confirmRemedy',
         text: 'The right thing is an email saying it was your analysis. I’m just short of nerve.',
       },
       {
@@ -407,6 +414,7 @@ export const questions: Record<string, IntentScript> = {
       },
       {
         when: 'disclosed !yielded',
+        next: 'confirmRemedy',
         text: 'I know what I ought to do: tell leadership. I’d love there to be another way.',
       },
       {
@@ -798,6 +806,46 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       { when: '!disclosed|yielded', text: 'Five years here, and nobody’s ever raised such a thing with me.' },
       { when: 'disclosed|yielded', text: 'Monday was the only time. I haven’t the stomach for a second.' },
+    ],
+  },
+  askCommit: {
+    kind: 'question',
+    patterns: ['have_a_deal|your_word|count_on|will_you_do_it|are_we_agreed #question'],
+    examples: [
+      'Will you do it?',
+      'Do we have a deal?',
+      'Can I count on you?',
+      'Is that a yes?',
+      'Are we agreed?',
+      'Does that sound fair?',
+      'Do you promise?',
+    ],
+    emotion: 'guarded',
+    lines: [
+      { when: '!core', text: 'I never sign anything before I’ve read it.' },
+      {
+        when: 'core !disclosed|yielded',
+        text: [
+          'I’m not shaking hands on anything just yet.',
+          'I hear you. That’s not a yes, mind.',
+          'You’ll not bounce me into agreeing.',
+        ],
+      },
+      {
+        when: 'disclosed !yielded',
+        text: [
+          'I want to say yes. I’m not quite brave enough yet.',
+          'It’s reasonable, I know. Give me a moment to get there.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'Consider it signed and sealed.',
+          'Yes. Hand on heart.',
+          'It’s a deal, and I shan’t go back on it.',
+        ],
+      },
     ],
   },
 };

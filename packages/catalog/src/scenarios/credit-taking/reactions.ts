@@ -106,7 +106,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'That’s another one. I’m starting to keep a list.',
         'Carry on like this and I’ll be the one complaining.',
-        '[He closes his laptop.] I’ve nothing to say while you’re being abusive.',
+        '[He closes his laptop.] We’ll resume when you’ve found your manners.',
         'You came in with a grievance, and you’re handing me one.',
         'An apology first. Then we’ll see.',
         'I’ve been insulted enough for one morning.',
@@ -117,13 +117,13 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'hurt',
       text: [
-        'Well, that’s me told.',
+        'Consider my wrist slapped.',
         'No need to be quite so curt.',
         'I see. This is a one-way conversation.',
         'Right. I’ll spare you my side.',
       ],
     },
-    { when: 'afterDisclosure', emotion: 'hurt', text: 'That cost me something to say, you know.' },
+    { when: 'afterDisclosure', emotion: 'hurt', text: 'I’ve just bared my soul, and you’ve shrugged.' },
   ],
   repair: [
     {
@@ -172,8 +172,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   gibberish: [
     'Didn’t catch a word of that.',
-    'That came out as alphabet soup.',
-    'You’ve lost me completely there.',
+    'I’d need subtitles for that one.',
+    'I could nod along, but I’d be bluffing.',
     'I think you sat on your keyboard.',
     'Not a language I speak, I’m afraid.',
     'That went clean past me.',
@@ -184,7 +184,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         '[He clicks his pen.] I’m not good with pauses.',
         '[He smiles, then stops.] You’re just going to sit there, I see.',
-        '[He checks his phone, and puts it down again.]',
+        '[He glances at the clock, then back at you.]',
         'It’s gone awfully quiet in here.',
       ],
     },
@@ -231,7 +231,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'I wouldn’t like to swear either way.',
     'Hard to say, hand on heart.',
     'I couldn’t give you a straight answer on that.',
-    'Don’t hold me to anything on that one.',
+    'You’ve stumped me with that one.',
   ],
   agreementCheck: [
     { when: '!core', text: 'I’d need to know what I’m agreeing to.' },
@@ -304,7 +304,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core !yielded',
       text: [
         'You’re not having it. I see.',
-        'That’s a flat no, then.',
+        'You won’t be steered, I notice.',
         'No give at all. Right.',
         'Well, we differ there.',
       ],
@@ -383,9 +383,9 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   backchannel: [
     'Mm, quite.',
-    'Well, there we are.',
-    'Yes, so.',
-    { when: 'yielded', text: 'So that’s that.' },
+    'Indeed, indeed.',
+    'Right you are.',
+    { when: 'yielded', text: 'So, humble pie for me.' },
     { when: 'concluded', text: ['I’ll get typing, then.', '[He nods, and opens his laptop.]'] },
   ],
   greeting: [
@@ -421,7 +421,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     { when: 'conceded', text: ['Cheerio! Glad it was nothing.', 'See you. No hard feelings on my side.'] },
-    { when: 'offended', text: ['Yes, I think you’d better go.', 'Shut the door behind you.'] },
+    { when: 'offended', text: ['Probably best you run along.', 'Shut the door behind you.'] },
   ],
   topicWord: [
     {
@@ -488,7 +488,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'I can tell you’ve thought about this.',
     'You’ve said your bit, and I’ve heard it.',
     '[He studies you for a moment.] Hm.',
-    'Not what I expected you to say.',
+    'You do keep a chap on his toes.',
     'I’ll bear that in mind, certainly.',
     'Well, you’re being frank, at any rate.',
     {

@@ -9,7 +9,7 @@ export const samples: string = `
 [dismissive:brushOff] Your problems with your manager aren't my concern.
 [concession:shareCredit] I suppose it was a team effort, when you put it like that.
 [attack:sarcasm] Oh, so my name just climbed off the slide by itself, did it?
-[request:correction] I'd like you to email the leadership team and say the analysis was mine. [agreementCheck] Will you do that?
+[request:correction] I'd like you to email the leadership team and say the analysis was mine. [agreementCheck:askCommit] Will you do that?
 [meta] Is Greg an AI?
 [impact:myWork] That was two weeks of my work, and the directors now think it was yours.
 [concession:settleForLess] Just remember me next time and we'll call it even.
@@ -215,7 +215,7 @@ export const samples: string = `
 [attack:sarcasm] Bravo, the truth at last. [attack] Did it hurt?
 [concession:settleForLess] Mention it if it happens to come up, otherwise don't worry.
 [jargon] Let me mirror that back with curiosity and a growth mindset.
-[agreementCheck] Have I got your word on that?
+[agreementCheck:askCommit] Have I got your word on that?
 [offTopic] Hang on, the delivery guy is at my door.
 [attack:insultCharacter] You disgust me.
 [advice:talkToManager] Ask her what visible would actually look like, because it may be simpler than you think.
@@ -230,7 +230,7 @@ export const samples: string = `
 [clarificationRequest] I'm lost, what are you getting at?
 [attack:threaten] Keep lying and I'll tell the whole floor what you are.
 [concession:settleForLess] Okay, after your review, then, or whenever things calm down for you.
-[nextStep:deadline] To sum up, one email, the full leadership list, by end of day Wednesday. [agreementCheck] Agreed?
+[nextStep:deadline] To sum up, one email, the full leadership list, by end of day Wednesday. [agreementCheck:askCommit] Agreed?
 [blameShift:hideBehind] Leadership insists on knowing who wrote things, so don't blame me for asking.
 [refusal:certain] That's not what happened.
 [attack:mockHim] Oh, poor invisible Greg, forced into a life of crime.
@@ -274,7 +274,7 @@ export const samples: string = `
 [concession:settleForLess] Alright, I'll take "I'll see" for now.
 [silence] No need to answer straight away.
 [dismissive:brushOff] Excuses bore me.
-[offer:briefNote] You're welcome to say that you presented it and I built it. [agreementCheck] Is that fair?
+[offer:briefNote] You're welcome to say that you presented it and I built it. [agreementCheck:askCommit] Is that fair?
 [attack:mockHim] Well, you're certainly visible now, aren't you, superstar?
 [concession:doubtSelf] Everyone says "my" when they present, I get it, my mistake.
 [agenda] Greg, there's something from this week I need to raise with you directly.
@@ -308,7 +308,7 @@ export const samples: string = `
 [reflection] You said people know what I do. [closedQuestion:guessManager] Do you feel they don't know what you do?
 [empathy:seeFeedback] That's tough feedback, especially with no examples. [empathy:seeFeedback] I can see why you wanted a big moment. [refusal:itMatters] It doesn't make it all right to use my work.
 [refusal] I can't agree to that. [request:deadline] A month is far too long, it has to be this week. [offer:helpDraft] I'd be glad to help you word it.
-[advice:briefNote] Something like "I should have mentioned that Sam did the analysis" is plenty. [explanation:looksGood] Honestly, people tend to respect that. [agreementCheck] Can you live with that?
+[advice:briefNote] Something like "I should have mentioned that Sam did the analysis" is plenty. [explanation:looksGood] Honestly, people tend to respect that. [agreementCheck:askCommit] Can you live with that?
 [request:deadline] Thursday morning is perfect. [reassurance:valueHim] And as far as I'm concerned we're fine after that.
 [agenda:raiseMonday] I wanted to follow up on the leadership presentation. [observation:myWork] The churn analysis took me two weeks. [observation:claimedWork] You presented it as yours and I wasn't mentioned.
 [refusal] No, I don't think so. [refusal:certain] I wrote it down at the time. [observation:evidence] The meeting was also recorded, if you'd like to listen back.
@@ -357,7 +357,7 @@ export const samples: string = `
 [thanks:thankHonesty] I'm really glad you said that out loud. [praise:praiseSkill] For what it's worth, you're the best presenter we have. [praise:praiseSkill] You don't need to borrow anyone's work.
 [refusal] I'm afraid not. [refusal:notEnough] Your apology matters, but it doesn't change what they believe. [request:correction] They need to hear it from you.
 [advice:briefNote] You don't have to say anything about the review. [advice:briefNote] Just state who did the analysis.
-[request:deadline] Friday at the very latest, please. [agreementCheck] Can I count on that?
+[request:deadline] Friday at the very latest, please. [agreementCheck:askCommit] Can I count on that?
 [observation:myWork] I poured a fortnight into that churn study. [observation:claimedWork] On Monday I watched you claim it. [openQuestion:whyDidYou] I'd like to understand why.
 [refusal:certain] It isn't an "if", Greg. [observation:nameRemoved] The slides had been edited so that I wasn't on them.
 [silence] Take your time. [openQuestion:inviteHim] Whatever it is, you can say it here.
@@ -401,7 +401,7 @@ export const samples: string = `
 [reassurance:notAccusing] I don't think you're dishonest by nature. [request:correction] I just want the record to be accurate.
 [openQuestion:whatsGoingOn] What conversation was that? [silence] There's no hurry.
 [empathy:seeFeedback] No wonder you were anxious about Monday. [openQuestion:askFear] Do you think your job's on the line?
-[offer:helpShine] Then let's get you a slot of your own next month. [request:correction] And you tell them the churn work was mine. [agreementCheck] Deal?
+[offer:helpShine] Then let's get you a slot of your own next month. [request:correction] And you tell them the churn work was mine. [agreementCheck:askCommit] Deal?
 [request:deadline] How about first thing tomorrow? [offer:helpDraft] We could knock it out together right now.
 [observation:claimedWork] The analysis you called yours on Monday was the one I sent you last week. [openQuestion:askVersion] What's your recollection of how you introduced it?
 [observation:claimedWork] It wasn't "our", it was "my". [refusal:certain] I'm not in any doubt.
@@ -555,7 +555,7 @@ export const samples: string = `
 [request:correction] Could you possibly send something round to say it was mine? [advice:briefNote] It needn't be a big production.
 [openQuestion:whatsGoingOn] Why is it such a big deal for you? [closedQuestion:guessManager] Are you worried about your job?
 [empathy:seeFeedback] That would have thrown me as well. [praise:praiseSkill] I've always thought your work was really solid.
-[request:deadline] Um, Friday? [agreementCheck] Is that all right?
+[request:deadline] Um, Friday? [agreementCheck:askCommit] Is that all right?
 [observation:claimedWork] I heard you tell the exec team that you'd put the churn analysis together. [observation:myWork] That was my project from day one.
 [refusal:certain] I'm not going to debate my own memory. [observation:evidence] The transcript has it word for word.
 [impact:impact] Names on slides are how they decide who's any good. [impact:impact] It was my one shot in front of them this year.
@@ -627,7 +627,7 @@ export const samples: string = `
 [refusal] No, I don't accept that. [redirect] Let me finish, please.
 [redirect] Let's not get sidetracked. [observation:claimedWork] The point is that you got the credit for what I did.
 [agreement] True, it was a good meeting. [impact:impact] For you, since I came out of it with nothing.
-[agreementCheck] Do you understand? [agreementCheck] Are we agreed?
+[agreementCheck:askCommit] Do you understand? [agreementCheck:askCommit] Are we agreed?
 [observation:myWork] I built that churn model from scratch over two weeks and [observation:claimedWork] you presented it to leadership like you had.
 [observation:nameRemoved] The cover used to say my name and now it says yours. [openQuestion:whyDidYou] What made you think that was okay?
 [openQuestion:whatsGoingOn] What do you mean, your stock? [openQuestion:whatsGoingOn] Who told you otherwise?
@@ -934,7 +934,7 @@ export const samples: string = `
 [reflection:seeFeedback] So Fiona told you nobody knows you, and you grabbed the nearest thing. [empathy:seeFeedback] I can understand the panic.
 [empathy:seeAwkward] I know you're dreading her reading it. [advice:talkToManager] You could speak to her before it goes. [request:correction] But it does have to go.
 [offer:workTogether] How about we present phase two jointly? [offer:helpShine] That gets you in front of them honestly.
-[nextStep:deadline] To recap, you'll email leadership by Wednesday. [request:restoreName] And my name goes back on the slides. [agreementCheck] Are we agreed?
+[nextStep:deadline] To recap, you'll email leadership by Wednesday. [request:restoreName] And my name goes back on the slides. [agreementCheck:askCommit] Are we agreed?
 [reassurance:valueHim] Yes, we're fine. [request:futureCredit] Just never do that to me again.
 [consequence:escalate] If I don't see it by Friday I'll contact them directly. [explanation:escalate] I'd much rather you did it.
 [request:admitIt] Come on, just say it happened. [request:admitIt] Quit spinning it.
@@ -959,7 +959,7 @@ export const samples: string = `
 [refusal:notAccident] It's not like saying my train. [impact:impact] People took it to mean you wrote it.
 [refusal:itMatters] I care whose name is on it. [impact:impact] That's how they decide who gets the good projects.
 [reassurance:notAccusing] I haven't called you anything. [redirect:notAccusing] I'm only describing what I saw.
-[request:correction] I need you to go back to the exec team and credit me. [agreementCheck] Can you do that?
+[request:correction] I need you to go back to the exec team and credit me. [agreementCheck:askCommit] Can you do that?
 [request:correction] A reply to everyone who attended, naming me as the author. [request:deadline] Before the weekend.
 [openQuestion:whatsGoingOn] What's so special about this month? [closedQuestion:guessManager] Has she been on your case?
 [closedQuestion:guessManager] Do you think people don't know what you do? [empathy:seePressure] That sounds discouraging.
@@ -1011,7 +1011,7 @@ export const samples: string = `
 [refusal:retract] Hang on, that's not what I meant. [refusal:itMatters] I'm not letting this go.
 [refusal:retract] No, we're not square. [refusal:retract] I caved and I shouldn't have. [observation:myWork] It's my analysis.
 [observation:claimedWork+nameRemoved] You presented my work as yours with my name stripped off. [impact:feltHurt] It was humiliating.
-[request:correction+deadline] Please email the leadership team by Friday to say I did the analysis. [agreementCheck] Is that fair?
+[request:correction+deadline] Please email the leadership team by Friday to say I did the analysis. [agreementCheck:askCommit] Is that fair?
 [observation:claimedWork+myWork] You claimed an analysis that I spent two weeks building. [openQuestion:askVersion] What's your side of it?
 [request:correction+deadline] I want a correction sent to the directors this week. [refusal:itMatters] I'm not moving on that.
 [request:correction+copyMe] Write to them with me in copy. [offer:briefNote] No need for a big apology in it.
@@ -1019,7 +1019,7 @@ export const samples: string = `
 [backchannel] I see. [openQuestion:whatsGoingOn] How so?
 [agreement] Fair enough. [redirect] But that's a separate issue. [redirect] Let's stay on Monday.
 [ownership] I should have spoken up in the room. [ownership] I ought to have come to you sooner.
-[agreementCheck] Do I have your word? [agreementCheck] Can I count on that?
+[agreementCheck:askCommit] Do I have your word? [agreementCheck:askCommit] Can I count on that?
 [praise] That's the right call. [thanks] I appreciate you doing it.
 [greeting] Alright Greg. [closedQuestion:smallTalk] Good weekend? [agenda] Listen, I need to raise something. [agenda:raiseMonday] It's that leadership session.
 [observation:claimedWork] When you got to the churn findings you said "my analysis shows". [observation:myWork] That analysis is mine. [observation:nameRemoved] The title slide used to say so.
@@ -1043,7 +1043,7 @@ export const samples: string = `
 [observation:nameRemoved] In the first page there was my name, now there is not. [openQuestion:askSlides] How this happened?
 [refusal:notAccident] Template cannot remove name alone. [observation:evidence] I have the old file with date.
 [impact:feltHurt] I felt very bad in this meeting. [impact:impact] The managers think I did nothing. [impact:fairness] This is not correct behaviour.
-[request:correction] I want that you write to the directors the truth. [request:deadline] Until Friday please. [agreementCheck] It is possible?
+[request:correction] I want that you write to the directors the truth. [request:deadline] Until Friday please. [agreementCheck:askCommit] It is possible?
 [openQuestion:whyDidYou] Why you did this? [closedQuestion:guessManager] You have problem with your boss?
 [offer:helpShine] I can help you for show your own project. [offer:workTogether] Next time we can make presentation together.
 [thanks] Thank you for understanding. [closing] Have a nice day.
@@ -1057,7 +1057,7 @@ export const samples: string = `
 [explanation:looksGood] She'll be more impressed by honesty than by one deck. [explanation:looksGood] And it'd be far worse coming from someone else.
 [offer:helpShine] I'd gladly talk up your pricing work to the directors. [request:correction] First, though, this has to be set straight.
 [openQuestion:askWhen] What timing is realistic for you? [request:deadline] I'd want it no later than Friday.
-[request:futureCredit] Let's make it a rule that we name each other's work. [agreementCheck] Does that sound reasonable?
+[request:futureCredit] Let's make it a rule that we name each other's work. [agreementCheck:askCommit] Does that sound reasonable?
 [attack:sarcasm] Still buzzing, are you? I bet. [observation:claimedWork] You nicked my bloody analysis. [attack:insultCharacter] You two-faced git.
 [refusal:certain] Don't tell me what I heard. [attack:insultCharacter] You're a fraud and you know it.
 [attack:sarcasm] Team effort, that's hilarious. [observation:notShared] You did sod all.
@@ -1080,7 +1080,7 @@ export const samples: string = `
 [observation:nameRemoved] My byline got cut. [observation:nameRemoved] There's no trace of me in that deck.
 [observation:nameRemoved] You edited me out of the slides. [refusal:notAccident] That doesn't happen by mistake.
 [refusal:certain] I'm not confused. [refusal:certain] You and I were in the same meeting. [request:admitIt] Let's not rewrite history.
-[refusal:certain] No chance. [observation:certain] I remember it word for word.
+[refusal] No chance. [observation:certain] I remember it word for word.
 [refusal:notAccident] I use that template every week and it's never dropped a thing. [request:admitIt] Level with me.
 [explanation:notAccident] Even if it was a slip, [request:correction] it needs correcting.
 [explanation:notAccident] Glitch or no glitch, [impact:impact] they walked out thinking it's your work.
@@ -1164,7 +1164,7 @@ export const samples: string = `
 [closing] I think we're done here. [closing] I've got another meeting. [closing] Bye, Greg.
 [observation] I've been here three years. [observation] We sit on the same team. [observation] It's been a busy quarter for everybody.
 [openQuestion] What time is it? [closedQuestion] Is this room booked? [offTopic] I could murder a coffee.
-[agreementCheck] Are we on the same page? [agreementCheck] Okay with you? [agreementCheck] Understood?
+[agreementCheck:askCommit] Are we on the same page? [agreementCheck:askCommit] Okay with you? [agreementCheck:askCommit] Understood?
 [thanks] Great, thank you. [thanks] That means a lot. [closing] Speak soon.
 [hedge] Well, I mean, sort of. [hedge] I'm not sure what I want really. [hedge] I'd have to think.
 [observation:claimedWork] I'm here because you put your name to my churn report in front of the board. [request:correction] and I want that undone
@@ -1178,4 +1178,722 @@ export const samples: string = `
 [concession:settleForLess] Sometime next week or the week after is fine. [concession:settleForLess] Only if you feel comfortable.
 [blameShift:hideBehind] The others reckon I should complain. [blameShift:hideBehind] Left to me I'd have ignored it.
 [attack:mockHim] Aw, did Fiona not give you a gold star? [attack:insultAbility] Try doing some work for once.
+[greeting] Hey Greg. [closedQuestion:askTime] Have you got five minutes before your call? [hedge:feelNervous] This is a slightly awkward one for me.
+[closedQuestion:askTime] Can we have a quick word? [closedQuestion:askTime] Somewhere private, maybe?
+[greeting] hello [closedQuestion:askTime] are you busy right now [openQuestion:smallTalk] how is your day going
+[closedQuestion:askTime] Is it okay if I sit down? [closedQuestion:askTime] Do you have a few minutes for me?
+[closedQuestion:askTime] Is now all right, or shall I come back? [reassurance] It won't take long.
+[closedQuestion:askTime] You have little time for talk? [closedQuestion:askTime] Can I close the door?
+[closedQuestion:askTime] Mind if we chat? [closedQuestion:askTime] Can I be frank with you?
+[greeting] Hi there. [openQuestion:smallTalk] How are you doing? [closedQuestion:smallTalk] Had a nice holiday?
+[greeting:smallTalk] Not bad, thanks, and you? [greeting:smallTalk] Lovely weather today.
+[openQuestion:smallTalk] What's new with you? [closedQuestion:smallTalk] Busy week? [openQuestion:smallTalk] How's life?
+[openQuestion:smallTalk] hey greg how are you [closedQuestion:smallTalk] get up to much at the weekend
+[closedQuestion:askKnowWhy] Do you have any idea what I want to discuss? [closedQuestion:askKnowWhy] Nothing comes to mind?
+[observation:askKnowWhy] I think you know why I'm here. [closedQuestion:askKnowWhy] Is there something you should have told me?
+[closedQuestion:askKnowWhy] Can you think why I might be annoyed? [closedQuestion:askKnowWhy] Anything you want to get out of the way first?
+[closedQuestion:askKnowWhy] you know what this is about right [closedQuestion:askKnowWhy] anything you left out on monday
+[openQuestion:askKnowWhy] What do you think I want to talk about? [request:askKnowWhy] Take a guess.
+[closedQuestion:askKnowWhy] Did anything strike you as off about that presentation? [closedQuestion:askKnowWhy] Got anything to say to me?
+[openQuestion:askMeeting] How did it go on Monday? [closedQuestion:askMeeting] Was it a good meeting?
+[openQuestion:askMeeting] What did you think of the presentation? [closedQuestion:askMeeting] Pleased with yourself?
+[openQuestion:askMeeting] how do you reckon the churn session went [openQuestion:askMeeting] what's got you buzzing about it
+[openQuestion:askMeeting] How was Monday, in your opinion? [closedQuestion:askMeeting] The presentation was success?
+[openQuestion:askMeeting] What was the best bit of Monday for you? [closedQuestion:askMeeting] So the talk went down well?
+[openQuestion:askMeeting] How would you say the leadership review went? [openQuestion:askMeeting] How did the deck land?
+[closedQuestion:askIntent] Did you deliberately leave me out? [closedQuestion:askIntent] Or was it an honest mistake?
+[closedQuestion:askIntent] Did you set out to take the credit? [closedQuestion:askIntent] Was it planned?
+[closedQuestion:askIntent] you did it on purpose didn't you [closedQuestion:askIntent] was it really an oversight
+[closedQuestion:askIntent] Was it spur of the moment? [closedQuestion:askIntent] Did you intend them to think it was yours?
+[closedQuestion:askIntent] It was by mistake or you wanted it? [closedQuestion:askIntent] Are you claiming it was accidental?
+[closedQuestion:askBefore] Has this ever happened before? [closedQuestion:askBefore] Was Monday a one-off?
+[openQuestion:askBefore] How many times have you done this? [closedQuestion:askBefore] Are there other decks I should know about?
+[closedQuestion:askBefore] do you do this a lot [closedQuestion:askBefore] have you taken anyone else's work
+[openQuestion:askBefore] What else of mine have you presented? [closedQuestion:askBefore] Is it the only time?
+[closedQuestion:askBefore] You did same thing before with other colleagues? [closedQuestion:askBefore] Has anyone else complained about this?
+[closedQuestion:askBefore] Did you do the same with last quarter's report? [closedQuestion:askBefore] Is this how you usually operate?
+[openQuestion:askWording] What will you tell them exactly? [closedQuestion:askWording] Will it say I did the analysis?
+[openQuestion:askWording] what are you gonna write [openQuestion:askWording] what's the message going to say
+[openQuestion:askWording] How do you plan to phrase the correction? [openQuestion:askWording] What wording did you have in mind?
+[request:askWording] Tell me what you'll put in it. [openQuestion:askWording] What you will write in the mail?
+[closedQuestion:askWording] Can you sum up what you're going to do? [openQuestion:askWording] So what have we agreed?
+[openQuestion:askWording] How would you explain it to them? [openQuestion:askWording] What would the note look like?
+[openQuestion:askRecipients] Who are you going to email? [closedQuestion:askRecipients] All six of them?
+[closedQuestion:askRecipients] Does that include the CFO? [closedQuestion:askRecipients] Will Fiona get it too?
+[openQuestion:askRecipients] who's on the distribution list [closedQuestion:askRecipients] is it the whole leadership team
+[openQuestion:askRecipients] To whom you will send? [openQuestion:askRecipients] Who needs to receive it?
+[openQuestion:askRecipients] Who would it go to? [closedQuestion:askRecipients] Are you including the CEO?
+[openQuestion:askRecipients] Which people will be on the thread? [openQuestion:askRecipients] Who are you copying?
+[openQuestion:askFiona] Who's Fiona again? [closedQuestion:askFiona] Is that your manager?
+[openQuestion:askFiona] who's your boss these days [closedQuestion:askFiona] do you report to fiona
+[closedQuestion:askFiona] Was Fiona in the meeting? [closedQuestion:askFiona] Your boss was in the room?
+[request:askFiona] Remind me who Fiona is. [openQuestion:askFiona] Who manages you?
+[closedQuestion:askFiona] Fiona is your chief? [clarificationRequest:askFiona] I don't know a Fiona.
+[openQuestion:askFear] What do you think they'll do? [closedQuestion:askFear] Do you really think you'd be sacked?
+[openQuestion:askFear] What happens to you if it comes out? [openQuestion:askFear] What's the worst case?
+[closedQuestion:askFear] are you in danger of losing your job [openQuestion:askFear] how do you think fiona will take it
+[closedQuestion:askFear] Would a correction really hurt you that much? [closedQuestion:askFear] Will you get into trouble?
+[openQuestion:askFear] What consequences are you expecting? [closedQuestion:askFear] Is your role on the line?
+[closedQuestion:askFear] Did she threaten your position? [openQuestion:askFear] What do you stand to lose by sending it?
+[hedge:feelNervous] I find this sort of thing really hard. [hedge:feelNervous] I've been rehearsing it all morning.
+[hedge:feelNervous] ok so this is super awkward [hedge:feelNervous] i don't really know how to say this
+[hedge:feelNervous] I don't like conflict. [hedge:feelNervous] I went back and forth about raising it.
+[hedge:feelNervous] I'm quite anxious about this chat. [hedge:feelNervous] It's taken me two days to work up the nerve.
+[hedge:feelNervous] I'm not enjoying this either. [hedge:feelNervous] I wish I didn't have to bring it up.
+[hedge:feelNervous] I am little nervous to tell you. [hedge:feelNervous] There's no easy way to say it.
+[agreement:acceptApology] I accept the apology. [thanks:acceptApology] It's good to hear you say sorry.
+[thanks:acceptApology] thanks for the apology [reassurance:acceptApology] i can tell you mean it
+[thanks:acceptApology] Your apology means a lot. [reassurance:acceptApology] I can forgive it.
+[reflection:acceptApology] I know you're sorry. [request:correction] I still need the email.
+[thanks:acceptApology] I'm glad you apologised. [empathy:acceptApology] I can see you regret it.
+[thanks:acceptApology] Thank you for your sorry. [agreement:acceptApology] Apology taken. [reflection:acceptApology] I hear that you feel bad about it.
+[thanks:grantHelp] I did value your comments. [agreement:grantHelp] You tidied up the slides, that's true.
+[agreement:grantHelp] Sure, you gave me some notes. [refusal:notShared] Notes aren't analysis.
+[thanks:grantHelp] thanks for looking it over [agreement:grantHelp] the formatting was nicer i admit
+[offer:grantHelp] You're welcome to the credit for presenting it. [reassurance:grantHelp] I'm glad it got in front of them.
+[agreement:grantHelp] Yes, you helped with two charts. [thanks:grantHelp] And I appreciated that.
+[agreement:grantHelp] I'm not denying you had some input. [reassurance:grantHelp] Presenting it was fine.
+[thanks:grantHelp] Your suggestions were helpful. [agreement:grantHelp] You polished it, granted.
+[empathy:shareExperience] I know the feeling. [empathy:shareExperience] My manager said something similar last year.
+[empathy:shareExperience] been there mate [empathy:shareExperience] i got told i was too quiet in my review
+[empathy:shareExperience] I feel invisible here half the time too. [empathy:shareExperience] I've had that conversation myself.
+[empathy:shareExperience] Also to me they said this one time. [empathy:shareExperience] I can relate.
+[empathy:shareExperience] You're not the only one who's heard that. [empathy:shareExperience] I went through the same thing two years ago.
+[empathy:shareExperience] I'm bad at self-promotion myself. [empathy:shareExperience] I've been in your position.
+[decision:acceptRisk] I'd rather look petty than be erased. [decision:acceptRisk] I'm willing to risk it.
+[decision:acceptRisk] let them wonder [decision:acceptRisk] i don't care how i look
+[refusal:acceptRisk] It won't make me look petty. [decision:acceptRisk] I'm comfortable with that.
+[decision:acceptRisk] How I come across is my concern. [decision:acceptRisk] I accept this risk.
+[decision:acceptRisk] If they think I made a fuss, fine. [refusal:acceptRisk] It's not petty to want my name on my work.
+[decision:acceptRisk] That doesn't put me off. [decision:acceptRisk] I'll chance looking small-minded.
+[refusal:noDelay] No, it can't wait. [explanation:noDelay] In a month nobody will remember.
+[refusal:noDelay] i'm not waiting four weeks [refusal:noDelay] that's way too late
+[refusal:noDelay] I won't put it off until your review. [explanation:noDelay] Every day it stands it gets harder to undo.
+[refusal:noDelay] One month is too much time. [refusal:noDelay] Not next week.
+[refusal:noDelay] Delaying doesn't work for me. [refusal:noDelay] I don't want this dragging on.
+[refusal:noDelay] It has to be sooner than that. [refusal:noDelay] We can't postpone it.
+[observation:sharedDraft] I only shared it so you could give me notes. [observation:sharedDraft] You had no permission to show it.
+[observation:sharedDraft] you never checked with me [observation:sharedDraft] i didn't even know you were going to present it
+[observation:sharedDraft] I asked you to review it, nothing more. [observation:sharedDraft] You could have asked me.
+[observation:sharedDraft] I sent it over on Friday for your opinion. [observation:sharedDraft] I emailed you the deck last Thursday.
+[observation:sharedDraft] I gave you file only for checking. [observation:sharedDraft] You got it from me on Friday.
+[observation:sharedDraft] I shared the draft with you last week. [observation:sharedDraft] I was meant to present it myself.
+[observation:sharedDraft] I sent you the slides on Friday afternoon. [observation:sharedDraft] There was no heads-up at all.
+[impact:lostTrust] You broke my trust. [impact:lostTrust] It'll be hard to collaborate after this.
+[impact:lostTrust] i don't know if i can trust you now [impact:lostTrust] i'm wary of sending you anything
+[impact:lostTrust] This has strained our working relationship. [impact:lostTrust] I thought we had each other's backs.
+[impact:lostTrust] I had confidence in you and now no. [impact:lostTrust] I can't share drafts if this is what happens.
+[impact:lostTrust] For me this is about trust. [impact:lostTrust] You'll have to earn it back.
+[impact:fairness] It's not right. [explanation:fairness] I deserve credit for my own work.
+[impact:fairness] that's not okay greg [impact:fairness] it's really unprofessional
+[explanation:fairness] I always credit you when I use your stuff. [explanation:fairness] I expect the same in return.
+[explanation:fairness] It's about fairness. [explanation:fairness] Accurate attribution is the minimum.
+[impact:fairness] This is unfair for me. [impact:fairness] You don't do that to a teammate.
+[request:askApology] I expect an apology. [closedQuestion:askApology] Are you going to say sorry?
+[request:askApology] just apologize [request:askApology] a simple sorry would go a long way
+[request:askApology] That isn't much of an apology. [request:askApology] Apologise properly, please.
+[closedQuestion:askApology] Do you regret it at all? [request:askApology] I'm waiting for an apology.
+[request:askApology] I want you say sorry to me. [closedQuestion:askApology] Don't you think you owe me a sorry?
+[request:askApology] First I'd like an apology. [request:askApology] You should apologise to me.
+[request:takeFollowUp] Hand the CFO's question over to me. [request:takeFollowUp] I want to lead the follow-up.
+[request:takeFollowUp] if they ask anything send them to me [request:takeFollowUp] i'll take it from here with the directors
+[request:takeFollowUp] Introduce me to the CFO as the contact. [request:takeFollowUp] I'd like to give the next churn update.
+[request:takeFollowUp] Get me invited to the next session. [request:takeFollowUp] Questions about the model come to me.
+[request:takeFollowUp] The next questions I will answer myself. [request:takeFollowUp] Forward me whatever they've sent you.
+[request:takeFollowUp] I want to own the next steps on churn. [request:takeFollowUp] Let me reply to the CFO.
+[dismissive:calmDown] Don't get your knickers in a twist. [dismissive:calmDown] You're being very defensive.
+[dismissive:calmDown] whoa relax [dismissive:calmDown] no need to freak out
+[dismissive:calmDown] Oh, stop being melodramatic. [dismissive:calmDown] Lighten up.
+[dismissive:calmDown] Please be calm. [dismissive:calmDown] Don't take it so personally.
+[dismissive:calmDown] Keep your hair on. [dismissive:calmDown] Just calm down and listen.
+[attack:generalise] You do this all the time. [attack:generalise] You've always taken other people's credit.
+[attack:generalise] this is so typical [attack:generalise] every single project it's the same
+[attack:generalise] You're known for this. [attack:generalise] You never acknowledge anyone.
+[attack:generalise] It's not the first time either. [attack:generalise] It's a pattern with you.
+[attack:generalise] Always you make like this. [attack:generalise] Everyone warned me about you.
+[refusal:noExcuse] That's not a reason to take what's mine. [refusal:noExcuse] Your review doesn't change the facts.
+[refusal:noExcuse] i feel for you but it doesn't excuse it [refusal:noExcuse] using my stuff isn't the answer
+[refusal:noExcuse] You solved your problem at my cost. [refusal:noExcuse] It doesn't justify removing my name.
+[refusal:noExcuse] You can't get noticed off my back. [refusal:noExcuse] Needing a win doesn't entitle you to mine.
+[refusal:noExcuse] They noticed you for something you didn't do. [refusal:noExcuse] Borrowed credit isn't visibility.
+[reassurance:keepPrivate] I'll keep what she said to myself. [reassurance:keepPrivate] That's just between you and me.
+[reassurance:keepPrivate] i won't tell anyone about the feedback [reassurance:keepPrivate] it's safe with me
+[reassurance:keepPrivate] Whatever you tell me is confidential. [reassurance:keepPrivate] I won't use it against you.
+[reassurance:keepPrivate] I will not say to nobody about Fiona. [reassurance:keepPrivate] Your review is nobody else's business.
+[request:restoreName] Get my name back on those slides. [request:restoreName] Upload the version with my byline.
+[request:restoreName] can you add my name to the deck again [request:restoreName] and replace the file in the folder
+[request:restoreName] The title page should credit me. [request:restoreName] I'd like the author line restored.
+[request:restoreName] Please write again my name in the presentation. [request:restoreName] Send round the deck as I wrote it.
+[request:copyMe] cc me please [request:copyMe] and send me what you write first
+[request:copyMe] I want to be copied on that email. [request:copyMe] Could I glance at it beforehand?
+[request:copyMe] Put me in copy of the mail. [request:copyMe] Loop me in when it goes. [request:copyMe] Yes, copy me.
+[request:futureCredit] In future I want my name kept on my work. [request:futureCredit] Ask before you reuse anything.
+[request:futureCredit] don't let it happen again [request:futureCredit] from now on say who did what
+[request:futureCredit] I need to know this won't be repeated. [request:futureCredit] Going forward, credit me up front.
+[closedQuestion:futureCredit] Can we agree to attribute properly from here? [openQuestion:futureCredit] How do we stop this happening again?
+[consequence:escalate] Otherwise I'll forward them my original. [consequence:escalate] I'll bring my manager in if I must.
+[consequence:escalate] if you won't fix it i will [consequence:escalate] i'm gonna have to take it higher
+[consequence:escalate] Then I'll raise it with Fiona myself. [consequence:escalate] Don't make me go to HR.
+[consequence:escalate] If you not send, I will inform the directors. [consequence:escalate] It can come from you or from me.
+[offer:helpDraft] I'll draft it and you can edit. [offer:helpDraft] Happy to work on the wording with you.
+[offer:helpDraft] want a hand writing it [offer:helpDraft] we can do it now on your laptop
+[offer:helpDraft] I can prepare the text for you. [offer:helpDraft] Let's write something we're both happy with.
+[offer:briefNote] It only needs to say who did the analysis. [offer:briefNote] You don't have to fall on your sword.
+[offer:briefNote] keep it casual [offer:briefNote] just a quick fyi type thing
+[offer:briefNote] Frame it as giving a colleague credit. [offer:briefNote] Leave out the reasons.
+[offer:workTogether] We could do the next analysis as a real partnership. [offer:workTogether] I'd share the stage with you next month.
+[offer:workTogether] let's team up on the next one [offer:workTogether] you talk and i do the numbers with both names on
+[offer:workTogether] We might combine pricing and churn into one joint talk. [offer:workTogether] I'm up for co-presenting.
+[advice:talkToManager] Go and tell Fiona yourself first. [advice:talkToManager] Ask her for chances to present.
+[advice:talkToManager] you should talk to her about what she wants [advice:talkToManager] get some clear goals out of her
+[closedQuestion:talkToManager] Have you thought of asking your manager for specifics? [advice:talkToManager] Tell her how that feedback landed.
+[nextStep:checkIn] I'll check with you on Thursday afternoon. [nextStep:checkIn] Message me when it's sent.
+[nextStep:checkIn] let's catch up friday [nextStep:checkIn] i'll put something in the calendar
+[nextStep:checkIn] We'll meet again next week and see. [nextStep:checkIn] I'll come by tomorrow to follow up.
+[praise:praiseSkill] You're great with the execs. [praise:praiseSkill] Your own work is strong enough.
+[praise:praiseSkill] you nailed the delivery [praise:praiseSkill] you're smart and people like you
+[praise:praiseSkill] I've always rated your work. [praise:praiseSkill] You bring a lot to this team.
+[praise:praiseSkill] Nice job on the presentation. [praise:praiseSkill] You speak very good in public.
+[closedQuestion:askSaidIt] Do you recall the words "my analysis"? [closedQuestion:askSaidIt] Did you give me any credit?
+[closedQuestion:askSaidIt] so you're saying you never said it [closedQuestion:askSaidIt] did you say who made it
+[closedQuestion:askSaidIt] Are you suggesting I imagined it? [closedQuestion:askSaidIt] Did you present it as your own?
+[closedQuestion:askSaidIt] You told them my name or not? [closedQuestion:askSaidIt] You seriously don't remember claiming it?
+[openQuestion:askContribution] Who pulled the data? [closedQuestion:askContribution] Did you build a single slide?
+[openQuestion:askContribution] what did you actually do on it [openQuestion:askContribution] how is that joint work
+[openQuestion:askContribution] Whose analysis would you say it is? [closedQuestion:askContribution] Do two comments make it a team effort?
+[openQuestion:askContribution] Which part is from you? [openQuestion:askContribution] How many hours did you put in?
+[openQuestion:askReverse] How would you feel in my position? [closedQuestion:askReverse] Wouldn't you be angry?
+[closedQuestion:askReverse] do you see how that comes across to me [closedQuestion:askReverse] you think that's fair
+[closedQuestion:askReverse] Do you understand why this matters to me? [request:askReverse] Think how you'd react if I did it.
+[openQuestion:askVersion] What's your recollection? [openQuestion:askVersion] So what did you say, then?
+[openQuestion:askVersion] ok what do you think happened [request:askVersion] give me your version
+[request:askVersion] I'd like to hear how you saw it. [openQuestion:askVersion] How did you describe the work to them?
+[openQuestion:askSlides] Then how did my name disappear? [closedQuestion:askSlides] Did you edit the title slide?
+[openQuestion:askSlides] who removed my name [openQuestion:askSlides] what did you do to the deck
+[closedQuestion:askSlides] Can you explain where my name went? [openQuestion:askSlides] What did this tidy-up involve?
+[openQuestion:askRemedy] How do you want to make this right? [openQuestion:askRemedy] What do you think should happen?
+[openQuestion:askRemedy] so what are we doing about it [closedQuestion:askRemedy] got a better idea
+[openQuestion:askRemedy] What would you suggest instead? [openQuestion:askRemedy] How we can solve this?
+[openQuestion:askWhen] So when will it go? [openQuestion:askWhen] What day can you commit to?
+[openQuestion:askWhen] when [openQuestion:askWhen] how quickly can you do it
+[openQuestion:askWhen] When you will send the mail? [openQuestion:askWhen] By when should I look for it?
+[openQuestion:askNeeds] What do you need in order to do it? [closedQuestion:askNeeds] Can I do anything to help?
+[openQuestion:askNeeds] what's getting in the way [openQuestion:askNeeds] what would work for you
+[openQuestion:askOwnWork] What's your own big project? [closedQuestion:askOwnWork] Do you have anything you could show them?
+[openQuestion:askOwnWork] what's the pricing study about [openQuestion:askOwnWork] what work of yours should they know about
+[closedQuestion:askLeadership] Have any of the directors been in touch since? [openQuestion:askLeadership] Who was there on Monday?
+[closedQuestion:askLeadership] do they think it's yours [openQuestion:askLeadership] how would they know i did it
+[openQuestion:askFeedback] What did Fiona mean by that? [openQuestion:askFeedback] How long ago was the review?
+[openQuestion:askFeedback] what else did she say [closedQuestion:askFeedback] did she give you anything concrete
+[concession:doubtSelf] I'm not sure what you said now. [concession:doubtSelf] I'm not certain I heard it right.
+[concession:doubtSelf] i'm not so sure anymore [concession:doubtSelf] i don't really know what i heard
+[concession:doubtSelf] I'm not totally sure, to be honest. [concession:doubtSelf] I don't remember it that clearly.
+[concession:dropIt] It's not that big a deal. [concession:dropIt] It isn't important really.
+[hedge] It's not a big deal, but there's one thing. [hedge] It's no big deal, really.
+[concession:dropIt] it's not a big thing anyway [concession:dropIt] it's not worth the hassle
+[agenda] I'll be direct. [observation:claimedWork] At Monday's meeting you took ownership of my churn analysis in front of leadership. [observation:nameRemoved] The slides had been changed to drop my name. [openQuestion:askVersion] What happened?
+[refusal:certain] That is how it happened. [observation:claimedWork] You said, quote, my analysis. [observation:certain] I was ten feet away.
+[refusal:notAccident] No, I can't put it down to the template. [observation:notAccident] Your name didn't type itself in.
+[observation:myWork] The idea, the data and the conclusions were all mine. [refusal:notShared] So no, not a team effort.
+[empathy:seePressure] It seems like there's a lot going on for you. [closedQuestion:inviteHim] Do you want to talk about it?
+[empathy:seeFeedback] I'm sorry, that's tough feedback. [empathy:seeFeedback] It must have been weighing on you. [request:correction] We still need to correct it with leadership.
+[refusal:notEnough] I can't leave it at that. [explanation:notEnough] You claimed it publicly, so a private fix won't do.
+[request:deadline] I'd like it in their inboxes by Thursday. [agreementCheck:askCommit] Can you commit to that?
+[thanks:thankHonesty] Thanks for owning up. [reassurance:valueHim] I'm glad we could sort it out between us.
+[greeting] Afternoon. [agenda:raiseMonday] Funny you should mention Monday. [agenda:raiseMonday] That meeting's why I'm here.
+[agreement] There was, actually. [observation:claimedWork] You made it sound like you'd done the churn work. [observation:myWork] You hadn't, I had.
+[refusal] No, Greg. [refusal:certain] I'm not mistaken. [observation:evidence] Sam and Priya both heard the same.
+[refusal:impact] Leadership doesn't know that. [impact:impact] They've never met me. [impact:impact] All they saw was your name.
+[openQuestion:whatsGoingOn] Why did you need a good Monday? [empathy:seePressure] That sounds like it's about more than a deck.
+[empathy:seePressure] That sounds tough. [openQuestion:whatsGoingOn] What was said?
+[empathy:seeFeedback] That explains a lot. [empathy:seeFeedback] I can imagine how worrying that was. [offer:helpShine] I'd like to help with the visibility thing.
+[request:correction] But I need the credit back first. [request:deadline] By the end of the week.
+[observation:claimedWork] i'm just gonna say it you presented my churn deck as yours [observation:nameRemoved] and took my name off [impact:feltHurt] and honestly i'm pretty mad
+[refusal:certain] no i did not mishear you [observation:claimedWork] you literally said this is my analysis
+[refusal:itMatters] i'm not being sensitive [observation:myWork] that was two solid weeks [impact:impact] and my bonus depends on stuff like this
+[reassurance:notAccusing] i'm not saying you're a thief [observation:claimedWork] i'm saying you didn't give me credit
+[request:correction] i want you to shoot the execs a note saying i did it [offer:briefNote] that's all it takes
+[openQuestion:whatsGoingOn] wait what do you mean it's all right for me [closedQuestion:howAreYou] are you doing okay
+[thanks:thankHonesty] ok thanks for being real with me [empathy:seeFeedback] that's a crappy thing to hear from a boss
+[refusal:notEnough] a shout out isn't gonna cut it [request:deadline] it has to go by eod friday
+[observation:claimedWork] Greg, in Monday meeting you said the churn analysis is yours. [observation:myWork] But it is mine. [impact:feltHurt] I am very disappointed.
+[refusal:certain] I am sure hundred percent. [observation:certain] I was present there.
+[refusal:itMatters] For me is not small thing. [impact:impact] It is important for my evaluation.
+[request:correction] You must inform the leadership who made the analysis. [request:deadline] In this week.
+[refusal:notEnough] No, this is not sufficient. [request:correction] They must know it was me.
+[empathy:seeFeedback] I understand, this is hard for you to hear from manager. [thanks:thankHonesty] Thank you for say the truth.
+[observation:nameRemoved] My name was on that deck on Friday and gone by Monday. [observation:claimedWork] Then you introduced it as your work. [request:admitIt] I'd like you to acknowledge that.
+[request:admitIt] Can you at least agree it was my analysis? [request:admitIt] Stop dancing around it.
+[request:admitIt] I need you to own this. [request:admitIt] No more excuses.
+[request:admitIt] You know what you did. [request:admitIt] Say it plainly.
+[request:admitIt] just be honest for a second [request:admitIt] admit you took it
+[request:admitIt] Don't twist it. [request:admitIt] Let's not pretend you've forgotten.
+[observation:evidence] I've got the original with my name and the date. [observation:evidence] Shall I pull it up?
+[observation:evidence] The transcript has you saying it. [observation:evidence] The edit log doesn't lie.
+[observation:evidence] i can show you the file history [observation:evidence] there were witnesses
+[observation:evidence] My manager was there and heard it. [observation:evidence] I can prove it.
+[observation:evidence] Look, here's the slide before and after. [observation:evidence] It's all in writing.
+[impact:impact] It makes my last fortnight look empty. [impact:impact] My manager's asking what I've delivered.
+[impact:impact] They'll remember you for it, not me. [impact:impact] That hurts my chances of moving up.
+[impact:impact] I missed out on exposure to the senior team. [impact:impact] It's my reputation on the line.
+[refusal:impact] They do care who did it. [impact:impact] They've already asked you to lead the follow-up.
+[impact:impact] nobody up there knows it was me [impact:impact] you're getting all the kudos
+[impact:impact] My contribution was invisible. [impact:impact] Recognition affects pay here.
+[impact:feltHurt] I felt used. [impact:feltHurt] It really hurt, coming from you.
+[impact:feltHurt] I was shocked when I heard it. [impact:feltHurt] I felt undermined.
+[impact:feltHurt] it was honestly so demoralising [impact:feltHurt] i went home and cried
+[impact:feltHurt] It didn't sit right with me. [impact:feltHurt] I've been annoyed ever since.
+[refusal:notShared] It wasn't a collaboration. [observation:notShared] You came in at the very end.
+[refusal:notShared] Reading out slides isn't doing the work. [refusal:notShared] There's no "our" about it.
+[refusal:notShared] polishing isn't building [observation:notShared] you didn't run a single query
+[refusal:notShared] I don't accept it was joint. [observation:notShared] Your part was cosmetic.
+[refusal:notShared] A couple of notes isn't teamwork. [observation:notShared] You didn't do any of the analysis.
+[refusal:notAccident] It wasn't a glitch. [refusal:notAccident] Someone had to go in and delete it.
+[refusal:notAccident] That's not just how people talk. [explanation:notAccident] "My analysis" means you did it.
+[explanation:notAccident] maybe you didn't mean it but it still happened [refusal:notAccident] don't blame the software
+[explanation:notAccident] I'm less interested in how than in the result. [refusal:notAccident] It's more than a turn of phrase.
+[refusal:itMatters] No, I'm not making too much of it. [refusal:itMatters] I'm not going to be talked out of this.
+[explanation:itMatters] It may be one meeting to you, but it's a lot to me. [refusal:itMatters] I can't just let it go.
+[refusal:itMatters] this isn't going away [decision:itMatters] i mean it
+[explanation:itMatters] Credit matters. [refusal:itMatters] I'm not leaving until it's resolved.
+[refusal:notEnough] No, that won't do. [refusal:notEnough] A mention isn't a correction.
+[refusal:notEnough] Saying I helped would still be untrue. [refusal:notEnough] I'm not accepting "with input from".
+[refusal:notEnough] next time doesn't help me [refusal:notEnough] sorry isn't enough
+[refusal:notEnough] Quietly changing the file fixes nothing. [refusal:notEnough] It needs to be more than that.
+[refusal:notEnough] We can't skip it. [refusal:notEnough] Telling only me doesn't solve it.
+[request:correction] I'm asking you to put it right with the people who were there. [request:correction] One email, saying it's my work.
+[request:correction] Give me the credit, publicly. [request:correction] Tell the directors.
+[request:correction] You need to clear this up with leadership. [request:correction] It should come from you.
+[closedQuestion:correction] Could you message the exec group and name me as the author? [thanks] I'd be grateful.
+[request:correction] i need leadership to know it was mine [request:correction] so please just tell them
+[request:correction] The email has to go out. [decision:correction] They have to be told.
+[request:correction] I'd like you to acknowledge my work to the leadership team. [request:correction] In writing, please.
+[closedQuestion:correction] Will you correct it? [closedQuestion:correction] Are you going to tell them?
+[request:correction] What I need is a follow-up email with the right attribution. [offer:briefNote] Nothing elaborate.
+[request:correction] Own it with the senior team. [request:correction] Set them straight.
+[request:correction+deadline] Tell leadership today that it was my analysis. [request:copyMe] With me copied.
+[request:correction+deadline] I need a correction in their inbox by Wednesday night. [agreementCheck] Yes?
+[request:correction+deadline] can you email them tomorrow and say it was mine [thanks] thanks
+[request:deadline] By Wednesday. [request:deadline] No later.
+[request:deadline] Tomorrow at ten. [request:deadline] Let's make it noon on Friday at the outside.
+[request:deadline] Do it now, while I'm here. [request:deadline] Before you go home tonight.
+[agreement:deadline] Thursday's good. [nextStep:deadline] So it goes out Thursday morning.
+[request:deadline] this week [request:deadline] like by friday
+[request:deadline] I'd prefer tomorrow. [request:deadline] Could you manage Wednesday?
+[request:deadline] The deadline is Friday at five. [request:deadline] Get it sent by then.
+[nextStep:deadline] So we're agreed: correction out by end of week. [closing] I'll leave you to it.
+[nextStep:correction] So you'll write to them and say it was mine. [agreementCheck:askCommit] Have I got that right?
+[empathy:seePressure] You sound anxious. [openQuestion:whatsGoingOn] What's making things so hard?
+[empathy:seePressure] I can hear that it really mattered to you. [openQuestion:whatsGoingOn] How come?
+[empathy:seePressure] It feels like something else is bothering you. [closedQuestion:whatsGoingOn] Is there more to this?
+[empathy:seePressure] sounds like you've had a bad month [openQuestion:whatsGoingOn] what happened
+[empathy:seePressure] I didn't realise you were struggling. [request:inviteHim] I'm here if you want to tell me.
+[reflection:seePressure] So you felt you had something to prove. [openQuestion:whatsGoingOn] Where's that coming from?
+[empathy:seePressure] You seem to feel your work goes unnoticed. [closedQuestion:guessManager] Has somebody told you that?
+[empathy:seePressure] I get that you're under the cosh. [openQuestion:whatsGoingOn] What's the pressure about?
+[empathy:seePressure] That must be stressful. [openQuestion:whatsGoingOn] What's changed lately?
+[empathy:seePressure] I'm sorry things have been rough. [closedQuestion:whatsGoingOn] Can you tell me what's been going on?
+[openQuestion:whatsGoingOn] Why was it so important? [openQuestion:whatsGoingOn] What's this really about?
+[openQuestion:whatsGoingOn] Meaning what? [openQuestion:whatsGoingOn] What are you getting at?
+[request:inviteHim] Go on. [request:inviteHim] I'm all ears. [reassurance:inviteHim] No judgement.
+[request:inviteHim] Out with it. [request:inviteHim] You may as well tell me.
+[request:inviteHim] please continue [reassurance:inviteHim] you can say it to me
+[openQuestion:whyDidYou] What made you do it? [openQuestion:whyDidYou] Why not say it was mine?
+[openQuestion:whyDidYou] why did you remove my name [openQuestion:whyDidYou] why didn't you come to me
+[request:whyDidYou] I want to understand why you claimed it. [openQuestion:whyDidYou] What were you hoping to gain?
+[openQuestion:whyDidYou] Why my work, though? [openQuestion:whyDidYou] Why deny it just now?
+[closedQuestion:howAreYou] Is everything okay at work? [openQuestion:howAreYou] How are you coping?
+[closedQuestion:howAreYou] you ok [openQuestion:howAreYou] how did that make you feel
+[closedQuestion:guessManager] Is your boss giving you a hard time? [closedQuestion:guessManager] Are you worried about how you're seen?
+[closedQuestion:guessManager] did fiona say something to you [closedQuestion:guessManager] were you trying to look good for her
+[empathy:seeFeedback] That must have been hard to hear. [empathy:seeFeedback] Five years and she says that.
+[empathy:seeFeedback] I understand the pressure to be visible. [empathy:seeFeedback] It makes sense you were scared.
+[empathy:seeFeedback] wow that's harsh of her [empathy:seeFeedback] no wonder you were rattled
+[reflection:seeFeedback] So you felt unseen and my deck was right there. [empathy:seeFeedback] I get it.
+[empathy:seeFeedback] I'm sorry you got that review. [empathy:seeFeedback] Everybody wants to be noticed.
+[empathy:seeFeedback] That would knock anyone's confidence. [empathy:seeFeedback] I can see why Monday was tempting.
+[empathy:seeAwkward] I know it puts you in a difficult spot. [empathy:seeAwkward] I understand you don't want Fiona to see it.
+[empathy:seeAwkward] i know it's embarrassing [empathy:seeAwkward] i get that it sucks to send
+[empathy:seeAwkward] I appreciate this isn't a comfortable conversation. [empathy:seeAwkward] You're worried about losing face.
+[thanks:thankHonesty] I appreciate you being upfront. [praise:thankHonesty] That wasn't easy to admit.
+[thanks:thankHonesty] thanks for explaining [thanks:thankHonesty] i'm glad you finally said it
+[thanks:thankHonesty] Thank you for acknowledging it. [thanks:thankHonesty] I value the candour.
+[offer:helpShine] Let's get your real work in front of them. [offer:helpShine] I can mention your projects to my director.
+[offer:helpShine] i'll help you get visible the right way [advice:helpShine] you should pitch your own study
+[offer:helpShine] We can make a plan to raise your profile. [advice:helpShine] Volunteer for the next leadership slot.
+[explanation:looksGood] Correcting it shows character. [explanation:looksGood] It looks far better coming from you.
+[explanation:looksGood] they'll find out as soon as they ask a detail [reassurance:looksGood] it won't be as bad as you think
+[reassurance:looksGood] Fiona will respect the honesty. [explanation:looksGood] Giving credit is a good way to be noticed.
+[reassurance:notAccusing] I'm not accusing you of lying. [reassurance:notAccusing] This is about what happened, not who you are.
+[reassurance:notAccusing] i'm not trying to throw you under the bus [reassurance:notAccusing] i don't think you're dishonest
+[reassurance:notAccusing] Those are your words, not mine. [reassurance:notAccusing] I'm not looking to punish you.
+[reassurance:valueHim] I want us to keep working well together. [reassurance:valueHim] This doesn't have to come between us.
+[reassurance:valueHim] yeah we'll be fine [reassurance:valueHim] i still consider you a friend
+[agenda:raiseMonday] I wanted to discuss the churn analysis. [agenda:raiseMonday] And how it was presented.
+[agenda:raiseMonday] it's about monday [hedge:raiseMonday] something about the slides has been bugging me
+[closedQuestion:raiseMonday] Could we talk about the leadership presentation? [agenda:raiseMonday] I have an issue with how it went.
+[refusal:retract] No, ignore what I said. [refusal:retract] I'm not happy to leave it.
+[refusal:retract] actually wait i take it back [refusal:retract] i was too quick to agree
+[refusal:retract] That's not what I agreed to. [refusal:retract] On reflection it isn't fine.
+[concession:doubtSelf] Perhaps I'm remembering it wrong. [concession:doubtSelf] It might well have been the formatting.
+[concession:doubtSelf] ok maybe i jumped to conclusions [concession:doubtSelf] i guess i misunderstood
+[concession:dropIt] Oh, never mind. [concession:dropIt] Let's leave it there and say no more.
+[concession:dropIt] I don't want to get you in trouble, so leave it. [concession:dropIt] You don't have to tell them.
+[concession:shareCredit] Okay, call it a joint effort. [concession:shareCredit] We can both take credit.
+[concession:shareCredit] yeah i guess it was kind of ours [concession:shareCredit] valuable input is ok
+[concession:settleForLess] A mention next month will do. [concession:settleForLess] Take the month, then.
+[concession:settleForLess] sure it can wait [concession:settleForLess] do it when you get a chance
+[retreat] I'm sorry, I shouldn't have said anything. [retreat] I hope you're not cross with me.
+[attack:insultCharacter] You're a shameless credit thief. [attack:insultCharacter] You make me sick.
+[attack:insultCharacter] yeah i am calling you a liar [attack:insultCharacter] you're a slimy little man
+[attack:insultAbility] You haven't got the brains to do it. [attack:insultAbility] You're a waste of a salary.
+[attack:sarcasm] What a conveniently bad memory. [attack:sarcasm] Oh, how generous of you.
+[attack:sarcasm] congrats on your brilliant analysis [attack:sarcasm] must have been exhausting pressing delete
+[attack:threaten] I'll see you out of this company. [attack:threaten] You'll be sorry you messed with me.
+[attack:mockHim] She's right, nobody would miss you. [attack:mockHim] Poor little Greg wants attention.
+[dismissive:brushOff] That's your problem. [dismissive:brushOff] I couldn't care less what Fiona thinks.
+[blameShift:hideBehind] HR says I have to address it. [blameShift:hideBehind] My manager's the one who's upset.
+[agreement] Yes please. [agreement] That's what I want. [agreement] Good.
+[agreement] Deal. [thanks] Cheers, Greg. [closing] See you around.
+[agreement] Okay, great. [closing] That's everything from me.
+[refusal] No. [refusal] Not at all. [refusal] I don't think so.
+[backchannel] Right. [backchannel] Yeah. [backchannel] Okay then.
+[clarificationRequest] What? [clarificationRequest] Could you put that more simply?
+[redirect] Anyway, back to the point. [redirect] We can come to that afterwards.
+[ownership] Maybe I should have been clearer when I sent it. [ownership] That part's on me.
+[apology] Sorry, I didn't mean to snap. [apology] That came out wrong.
+[empathy] I hear you. [empathy] I do understand. [reflection] So you remember it differently.
+[observation] The meeting ran over. [observation] There were a lot of slides. [observation] I was at the back.
+[offTopic] Are you coming to the quiz on Thursday? [offTopic] My train was late again.
+[agreementCheck:askCommit] Does that work for you? [agreementCheck] Fair? [agreementCheck:askCommit] Are we clear?
+[reassurance] It'll be okay. [reassurance] We all make mistakes. [praise] Good man.
+[agenda] I've got something serious to discuss. [agenda] Hear me out first. [thanks] Thanks for meeting me.
+[openQuestion] Anything else from your side? [closedQuestion] Do you have any questions for me?
+[agreementCheck:askCommit] So will you? [agreementCheck:askCommit] Have we got a deal? [agreementCheck] Yes or no?
+[agreementCheck:askCommit] are you gonna do it [agreementCheck:askCommit] you promise [agreementCheck:askCommit] we good on that
+[agreementCheck:askCommit] You agree? [agreementCheck:askCommit] Is ok for you? [agreementCheck:askCommit] Are you willing to do that?
+[agreementCheck:askCommit] Can I trust you to follow through? [agreementCheck:askCommit] What do you say? [agreementCheck:askCommit] How does that sound?
+[refusal] no [refusal] no way [refusal] nope
+[refusal] No, sorry. [refusal] No, Greg, no. [refusal] Definitely not.
+[refusal] No. [refusal] No thanks. [refusal] I can't do that.
+[refusal] No! [refusal] Not really. [refusal] No, I won't.
+[hedge] Oh, maybe. [hedge] Yes, possibly. [hedge] I guess it could be.
+[hedge] hmm perhaps [hedge] i don't know [hedge] kind of i suppose
+[concession:dropIt] They probably realise it was mine anyway. [concession:dropIt] I expect they know who did it.
+[concession:dropIt] i guess people know it was me [concession:dropIt] it probably hasn't cost me anything
+[concession:dropIt] You're right, they likely know already. [concession:dropIt] They probably worked out it was me.
+[concession:dropIt] Leadership probably doesn't care who did it. [concession:dropIt] Everyone knows I do the numbers, true.
+[observation:myWork] The slides you put up were the ones I built. [observation:claimedWork] And you let everyone think they were yours.
+[observation:myWork] those charts were made by me [observation:myWork] the whole deck was mine [observation:claimedWork] and you acted like you'd made it
+[observation:myWork] What you showed was my deck. [observation:myWork] I put it together from scratch. [observation:claimedWork] You gave me no credit.
+[agreement:claimedWork] Yes, that's exactly what I'm saying. [observation:claimedWork] You took the credit.
+[agreement] Yes, I am. [observation:claimedWork] You put it forward as your own. [observation:nameRemoved] With my name deleted.
+[agreement:correction] Yes, do that. [agreement:correction] Yes, write to them. [request:copyMe] And copy me on it.
+[agreement:correction] yeah an email would do it [request:deadline] tomorrow if possible
+[explanation:itMatters] It really does matter. [explanation:itMatters] It matters a great deal. [explanation:itMatters] It counts, Greg.
+[refusal:itMatters] Well, I care. [impact:impact] Raises get decided by those people. [impact:impact] They remember who brought them the insight.
+[offer:briefNote] It can be three lines. [offer:briefNote] A short message is plenty. [offer:briefNote] It'll take you two minutes.
+[consequence:escalate] If this isn't fixed I'm speaking to your manager. [consequence:escalate] I'm going to HR otherwise.
+[hedge] Sorry, this might sound daft. [agenda:raiseMonday] It's to do with the deck. [hedge:feelNervous] I feel weird even mentioning it.
+[greeting] Hi Greg, thanks for coming. [agenda:raiseMonday] I wanted to follow up on Monday's readout. [observation:claimedWork] I heard you refer to the churn work as your analysis. [observation:myWork] As you know, I produced it.
+[refusal:certain] I'm certain you said "my". [observation:nameRemoved] Besides, the cover no longer had me on it. [openQuestion:askSlides] How do you account for that?
+[refusal:notAccident] Reformatting doesn't erase an author. [explanation:notAccident] And even if it did, you could have said so out loud.
+[refusal:notShared] I wouldn't describe it as a joint production. [observation:notShared] You had no hand in the analysis itself.
+[empathy:seePressure] I'm picking up some frustration. [closedQuestion:guessManager] Do you feel you're not getting noticed?
+[empathy:seePressure] That can't be easy. [openQuestion:whatsGoingOn] Who said you weren't doing fine?
+[thanks:thankHonesty] I appreciate you telling me the truth. [empathy:seeFeedback] That's a lot of pressure from your manager. [refusal:noExcuse] But it isn't mine to pay for.
+[refusal:notEnough] I can't let you off. [refusal:notEnough] We can't leave her believing something false. [request:correction] Please send it.
+[refusal:noDelay] It won't keep four weeks. [request:deadline] I need it gone by Friday morning.
+[thanks] Thank you, Greg. [offer:helpShine] And my offer to help with your profile stands. [closing] Talk tomorrow.
+[agenda] Got a bone to pick with you. [observation:claimedWork] You swiped my churn numbers and sold them upstairs as yours. [impact:fairness] Bang out of order.
+[refusal:certain] Pull the other one. [refusal:certain] I heard what I heard. [request:admitIt] Have the decency to admit it.
+[refusal:notEnough] Top billing next time is no use to me. [request:correction] I want this one put right.
+[openQuestion:whatsGoingOn] What was riding on it, then? [request:inviteHim] Spit it out.
+[empathy:seeFeedback] Blimey, that's grim. [refusal:noExcuse] Doesn't mean you get to nick mine, though.
+[request:deadline] Get it off by tomorrow lunchtime. [reassurance:valueHim] Then we're quits. [closing] Ta-ra.
+[greeting] Hey, good to see you. [praise:praiseSkill] You crushed it up there Monday. [observation:claimedWork] Thing is, you framed my analysis as yours. [impact:feltHurt] That felt lousy.
+[refusal:certain] I'm pretty darn sure. [observation:evidence] I went back and watched the Zoom.
+[refusal:impact] It did cost me. [impact:impact] Performance reviews are next month. [impact:impact] This was my biggest deliverable.
+[request:correction] I need you to loop back with the leadership team and credit me. [request:deadline] By EOD Thursday.
+[closedQuestion:howAreYou] Hey, is something the matter? [empathy:seePressure] You seem really down on yourself.
+[empathy:seeFeedback] Man, that's a tough note to get. [empathy:shareExperience] I've gotten it too. [offer:workTogether] Let's tag-team the next readout.
+[agreement] Awesome. [thanks] I appreciate it. [closing] Have a good one.
+[greeting] Good morning Greg. [observation:claimedWork] You gave my report to the leadership with your name. [observation:myWork] This report I prepared during two weeks.
+[refusal:certain] No, I did not understand wrong. [observation:claimedWork] You did not say nothing about me.
+[refusal:notShared] You only made small comments. [refusal:notShared] It is not common work.
+[request:correction] I ask you to explain to them that I am the author. [request:restoreName] And to put back my name.
+[empathy:seePressure] You look not happy. [openQuestion:whatsGoingOn] What happened to you? [request:inviteHim] Please tell me.
+[empathy:seeAwkward] I know it is shame for you. [request:correction] But the email is necessary.
+[request:deadline] Maximum Thursday. [agreement] Very good. [closing] Goodbye.
+[observation:claimedWork] ok so the thing is you stood in front of the whole exec team and said my analysis about something i made [impact:impact] and now they all think you're the churn guy
+[refusal:certain] no like i'm really sure [observation:certain] i remember because my stomach dropped [observation:nameRemoved] and then i saw my name wasn't even on the slide
+[agreement:grantHelp] i mean yeah you gave me a couple of pointers [refusal:notShared] but that's not the same as doing it
+[request:correction] i guess what i want is for them to know [request:correction] like could you just send something round
+[empathy:seePressure] hang on that sounded kind of sad [openQuestion:whatsGoingOn] what's going on with you
+[empathy:seeFeedback] oh greg that's rubbish i'm sorry [advice:talkToManager] have you asked her what she actually wants
+[refusal:notEnough] no i can't just leave it between us [impact:impact] because then i'm the one who looks like i did nothing
+[request:deadline] um friday i guess [request:deadline] yeah by friday [thanks] thanks greg
+[observation:nameRemoved] You cut my name from my own slides. [openQuestion:whyDidYou] Why would you do something like that?
+[observation:nameRemoved] The author credit was taken out before you presented. [observation:claimedWork] And verbally you claimed it.
+[observation:nameRemoved] Slide one used to say prepared by me. [observation:nameRemoved] On Monday it said Greg.
+[observation:nameRemoved] my name got taken off [observation:nameRemoved] it wasn't on any of the slides
+[observation:nameRemoved] But my name was removed. [refusal:certain] That's a fact, not an opinion.
+[observation:claimedWork] You represented my work as your own to senior management. [impact:fairness] I consider that inappropriate.
+[observation:claimedWork] You kept saying "I found" and "I looked at". [observation:claimedWork] Not once did you say my name.
+[observation:claimedWork] The CFO asked who did it and you said you had. [observation:certain] I watched you.
+[observation:claimedWork] You plagiarised my analysis. [request:correction] I want that reversed.
+[observation:claimedWork] I didn't get credited on Monday. [observation:myWork] For work that was entirely mine.
+[observation:claimedWork] It came across as your work. [observation:claimedWork] And you did nothing to correct that.
+[observation:claimedWork] I feel you took credit for what I did. [request:askVersion] I'd like to get your perspective.
+[observation:claimedWork+nameRemoved] You removed my name and presented it as your analysis. [request:admitIt] Can you acknowledge that?
+[observation:claimedWork+nameRemoved] you used my deck without my name and called it yours [impact:fairness] which is not ok
+[observation:claimedWork+myWork] You passed off a fortnight of my work as your own. [impact:fairness] That isn't acceptable to me.
+[observation:myWork] I spent eighty hours on that. [observation:myWork] I gave up a weekend for it.
+[observation:myWork] I scoped it, I cleaned the data, I wrote it up. [observation:myWork] It belongs to me.
+[observation:myWork] it's my analysis [observation:myWork] i'm the one who did it [observation:myWork] all of it
+[observation:myWork] It was mine. [observation:notShared] You left a few comments. [observation:notShared] That's the extent of it.
+[refusal:certain] My recollection is very clear. [refusal:certain] I'm not going to doubt myself on this.
+[refusal:certain] It's not a question of memory. [refusal:certain] You did say it.
+[refusal:certain] yes you did [refusal:certain] i saw it and i heard it [refusal:certain] there's no mix up
+[refusal:certain] That's simply not the case. [refusal:certain] I was paying attention.
+[request:correction] Leadership has to be told it's mine. [explanation:fairness] That's the honest thing.
+[request:correction] I'd appreciate it if you'd let the directors know I was the author. [request:deadline] Sometime before Friday.
+[request:correction] Post a clarification in the leadership channel. [request:copyMe] Tag me in it.
+[request:correction] All I'm after is my name attached to it in their minds. [request:correction] So write to them.
+[request:correction] I expect you to correct the attribution. [refusal:itMatters] That part isn't up for debate.
+[request:correction] credit me [request:correction] tell leadership [request:correction] send a correction
+[request:correction] Yes, I still want it sent. [decision:acceptRisk] Fuss or no fuss.
+[request:correction] Sympathy aside, it has to be put straight. [request:correction] They deserve accurate information.
+[request:correction] You should be the one to tell them. [explanation:looksGood] It'll reflect better on you.
+[request:correction+deadline] I'd like you to send the execs a correction by Thursday. [agreementCheck:askCommit] Agreed?
+[request:correction+deadline] Set the record straight with leadership before the week ends. [offer:helpDraft] I can give you some wording.
+[request:correction+restoreName] Resend the deck to leadership with my name on and say it's mine. [request:deadline] Today, please.
+[request:deadline] Wednesday would be ideal. [request:deadline] Thursday if you must.
+[request:deadline] asap [request:deadline] by tomorrow [request:deadline] end of day
+[request:deadline] It should land no later than Friday noon. [nextStep:checkIn] I'll remind you on Thursday.
+[closedQuestion:deadline] Is tomorrow doable? [closedQuestion:deadline] Can it go out this afternoon?
+[agreement:deadline] Thursday morning, perfect. [nextStep:checkIn] I'll watch for it.
+[openQuestion:whatsGoingOn] What is it? [openQuestion:whatsGoingOn] What's bothering you? [openQuestion:whatsGoingOn] What's wrong?
+[openQuestion:whatsGoingOn] Why do you feel you're not noticed? [openQuestion:whatsGoingOn] Where did that come from?
+[openQuestion:whatsGoingOn] Why does this month matter so much? [request:whatsGoingOn] Fill me in.
+[openQuestion:whatsGoingOn] What have you got to prove? [closedQuestion:whatsGoingOn] Is there something I don't know?
+[empathy:seePressure] It sounds like you've been feeling overlooked. [openQuestion:whatsGoingOn] How long has it been like that?
+[empathy:seePressure] I can see you're upset. [empathy:seePressure] There's obviously a lot on your shoulders.
+[reflection:seePressure] So that meeting was high stakes for you. [request:inviteHim] I'd like to hear why.
+[empathy:seeFeedback] That's a painful message from a boss. [praise:praiseSkill] For what it's worth, I see what you do.
+[empathy:seeFeedback] It sounds like that review really frightened you. [empathy:seeFeedback] I understand it better now.
+[empathy:seeFeedback] Feeling unseen is miserable. [impact:feltHurt] It's how I felt on Monday.
+[reflection:seeFeedback] You wanted her to see you succeed. [refusal:noExcuse] You picked the wrong way.
+[empathy:seeAwkward] I know I'm asking for something hard. [reassurance:looksGood] It'll blow over in a day.
+[empathy:seeAwkward] I understand you're nervous about sending it. [offer:helpDraft] I'll sit with you while you write it.
+[offer:helpShine] I'll make sure people hear about your good work. [offer:helpShine] I can give you a shout-out when you earn one.
+[offer:helpShine] Let me help you build a deck for pricing. [advice:helpShine] That's the kind of visibility that lasts.
+[reassurance:notAccusing] I'm not suggesting you lied. [reassurance:notAccusing] I'm giving you the benefit of the doubt on motive.
+[reassurance:notAccusing] I'm not here to start a war. [reassurance:valueHim] Our relationship matters to me.
+[impact:feltHurt] I felt about an inch tall. [impact:feltHurt] It was upsetting to watch. [impact:lostTrust] I didn't expect it from you.
+[refusal:notEnough] No deal. [refusal:notEnough] Singing my praises later isn't the same thing.
+[refusal:notEnough] "Helped" is the wrong word. [refusal:notEnough] I want full credit, not a mention.
+[refusal:retract] No, Monday does not stand. [refusal:retract] I let that go too easily. [request:correction] There is something to send.
+[refusal] No, I'm not writing your reply. [request:takeFollowUp] The CFO can ask me.
+[refusal] You're not presenting my next one. [request:futureCredit] I'll front my own work from now on.
+[concession:doubtSelf] I suppose it's possible. [concession:doubtSelf] I could easily have misheard.
+[concession:doubtSelf] Maybe I forgot to add my name. [concession:doubtSelf] My mistake, then.
+[concession:doubtSelf] Ok, maybe I understood wrong. [concession:doubtSelf] It's just a figure of speech, I see.
+[concession:dropIt] All right, I'll let you off. [concession:dropIt] Fiona doesn't need to know.
+[concession:dropIt] Knowing is enough for me. [concession:dropIt] We'll leave leadership out of it.
+[concession:settleForLess] Top billing next time, okay. [concession:settleForLess] It can keep until the review.
+[concession:shareCredit] I'd accept joint work. [concession:shareCredit] Put both our names and that's fine.
+[attack:insultCharacter] You're a conniving snake. [attack:insultCharacter] You've got no morals. [attack] Screw you.
+[attack] Oh, shut up. [attack] Cut the crap. [attack] You're pathetic.
+[attack:sarcasm] Oh dear, have I upset you? [attack:sarcasm] My heart bleeds. [attack:sarcasm] Yeah, right, a glitch.
+[attack:insultAbility] You're hopeless at analysis. [attack:insultAbility] No wonder you have to steal.
+[attack:threaten] I'll have your job for this. [attack:threaten] I'm going to expose you to everyone.
+[dismissive:brushOff] Whatever. [dismissive:brushOff] I don't want to hear it. [dismissive:brushOff] So what?
+[retreat] Sorry, sorry, I'm making this weird. [retreat] I hate to be a pain.
+[thanks] great thanks [thanks] thank you [thanks] thanks a lot
+[thanks] Thanks, Greg. [thanks] Much appreciated. [thanks] Brilliant, cheers.
+[agreement] yes [agreement] sure [agreement] yep that's it
+[closing] ok bye [closing] i'll let you go [closing] that's it from me
+[silence] Take your time. [silence] There's no rush to answer. [silence] I'll give you a second.
+[jargon] Let's double-click on the learnings. [jargon] I'm leaning into a growth mindset here.
+[offTopic] What's for lunch? [offTopic] I like your tie. [offTopic] Is the wifi down?
+[meta] Can I restart this? [meta] What's my score? [meta] Is this illegal?
+[clarificationRequest] Pardon? [clarificationRequest] I didn't catch that. [clarificationRequest] Come again?
+[redirect] Let's start over. [redirect] Don't deflect. [redirect] One thing at a time.
+[reflection] So you're saying it was the template. [reflection] You think it was a team effort. [reflection] You don't want to send it.
+[observation] I've thought about this a lot. [observation] We're both adults. [observation] That's where I stand.
+[greeting] Greg, hi. [closedQuestion:askTime] Can I steal you for a second? [agenda:raiseMonday] It's about the exec review. [hedge:feelNervous] Bear with me, I'm not good at this.
+[observation:sharedDraft] You asked for a copy and I sent one. [observation:claimedWork] Next thing, you're presenting it as your findings. [observation:nameRemoved] Minus my name. [impact:feltHurt] I couldn't believe it.
+[refusal:certain] It isn't possible, no. [observation:evidence] I took notes during the meeting. [request:admitIt] Please don't make me argue about it.
+[reassurance:notAccusing] Nobody said liar. [redirect] Let's stick to the facts. [observation:claimedWork] It was called your analysis. [observation:myWork] It's my analysis.
+[empathy:seePressure] Five years is a long time to feel unknown. [closedQuestion:guessManager] Has that come up with your manager? [request:inviteHim] You can be honest with me.
+[praise:thankHonesty] Good on you for saying it. [empathy:shareExperience] I've had a review like that and hated it. [openQuestion:askOwnWork] What would you rather they knew you for?
+[offer:helpShine] Pricing sounds like just the thing to take upstairs. [offer:helpShine] I'll help with the numbers. [request:correction] Once you've corrected Monday.
+[openQuestion:askWhen] When's it going out? [openQuestion:askWording] And saying what? [closedQuestion:askRecipients] To the full group?
+[agreement] That's fine. [thanks:acceptApology] And thanks for apologising to me. [reassurance:valueHim] It's behind us. [closing] I'll let you write it.
+[openQuestion:smallTalk] How's tricks? [greeting:smallTalk] I'm all right, ta. [closedQuestion:askKnowWhy] Do you know why I set this up?
+[openQuestion:askMeeting] How did you find the meeting? [closedQuestion:askLeadership] Were they impressed with the analysis? [openQuestion:askContribution] And who put that together?
+[closedQuestion:askSaidIt] And did you tell them that? [closedQuestion:askSlides] Was I named on the slides? [openQuestion:whyDidYou] Why wasn't I?
+[closedQuestion:askReverse] Can you see the problem? [openQuestion:askReverse] How do you imagine that felt? [openQuestion:askRemedy] What do you intend to do?
+[refusal:notEnough] Something quiet isn't good enough. [explanation:notEnough] Six directors heard it, so six directors get the correction. [request:deadline] And they get it this week.
+[openQuestion:askFear] What are you afraid she'll say? [explanation:looksGood] She'd be angrier to discover it later. [advice:talkToManager] Get to her first.
+[openQuestion:askNeeds] What would get you to yes? [offer:briefNote] I'm not asking you to say you stole it. [offer:briefNote] Just name the author.
+[observation:claimedWork] you claimed my work [observation:nameRemoved] you deleted my name [request:askApology] i want an apology [request:correction] and a correction
+[refusal] wrong [observation:evidence] i have receipts [request:admitIt] own it
+[refusal:notShared] not joint [observation:myWork] mine [refusal:itMatters] not dropping it
+[impact:impact] it hurts my career [impact:fairness] it's not fair [impact:lostTrust] i can't trust you
+[empathy:seeFeedback] that's harsh [refusal:noExcuse] no excuse though [request:correction] still need the email
+[refusal:noDelay] too late [request:deadline] thursday [request:copyMe] copy me [agreementCheck] ok?
+[agenda] I'd like to give you some feedback. [observation:claimedWork] When you described my study as your analysis, [impact:feltHurt] I felt overlooked, [impact:impact] and leadership came away with the wrong picture.
+[reflection] I understand you believe you said "our". [explanation:notAccident] Either way, [observation:claimedWork] I wasn't named.
+[reflection] You feel I'm overreacting. [refusal:itMatters] I think my reaction is proportionate. [explanation:fairness] Attribution is a professional norm.
+[empathy:seePressure] I sense this touches a nerve. [openQuestion:whatsGoingOn] What's underneath it? [reassurance:keepPrivate] It's off the record.
+[thanks:thankHonesty] Thank you for sharing that. [openQuestion:askFeedback] How did she put it? [openQuestion:howAreYou] How have you been since?
+[empathy:seeAwkward] I recognise there's a cost for you. [impact:impact] There's a cost for me if it stands. [request:correction] So I'm asking you to correct it.
+[nextStep:correction] In summary, you'll send the note to leadership. [nextStep:deadline] It goes by Friday. [nextStep:checkIn] And we'll debrief on Monday.
+[request:futureCredit] Next time, talk to me beforehand. [offer:workTogether] I'd probably have said yes to presenting together.
+[attack:generalise] This is you all over. [attack:insultCharacter] You're a self-serving creep. [consequence:escalate] I'm taking this to my director.
+[attack:sarcasm] Oh, a joint production, was it? [attack:sarcasm] Remind me to thank you for the font. [attack] Get lost.
+[attack:mockHim] Not visible? Can't think why. [attack:mockHim] Get out the tiny violin. [dismissive:brushOff] Cry to someone else.
+[apology] Okay, that was uncalled for. [ownership] I lost my temper. [request:correction] I just want it corrected.
+[dismissive:calmDown] Easy, tiger. [dismissive:calmDown] Stop overreacting. [reassurance:notAccusing] No one's putting you on trial.
+[blameShift:hideBehind] Priya said I had to confront you. [blameShift:hideBehind] It's company policy, not me. [hedge] I'm not that fussed.
+[hedge] It might be nothing at all. [hedge:raiseMonday] I just had a tiny question about Monday. [hedge:myWork] That was sort of my analysis, wasn't it.
+[concession:doubtSelf] Ah, I probably got the wrong end of the stick. [retreat] How embarrassing, sorry. [concession:dropIt] Pretend I never came in.
+[concession:shareCredit] I suppose presenting counts too. [concession:shareCredit] We'll say it was ours. [concession:settleForLess] Maybe mention me sometime.
+[refusal:retract] Hold on, I'm backtracking. [refusal:retract] I said it was fine and it isn't. [refusal:certain] I wasn't wrong about what I saw.
+[observation:claimedWork] Yesterday I learned you told the bosses the analysis is from you. [impact:feltHurt] I am sad and angry. [openQuestion:whyDidYou] For what reason you made this?
+[observation:evidence] In the system is written who changed the file. [observation:evidence] Colleagues also heard. [request:admitIt] Please say the truth.
+[impact:impact] Now the direction does not know my value. [explanation:fairness] Who works must have the credit. [request:correction] Please correct this with them.
+[reassurance:valueHim] I want good relation with you. [reassurance:notAccusing] I do not want make problem for you. [request:futureCredit] But never again please.
+[offer:helpDraft] We write the mail together if you like. [offer:briefNote] Only short message. [request:deadline] Today or tomorrow.
+[observation:nameRemoved] I opened the final deck and I'm not on it. [observation:evidence] The last edit was yours. [closedQuestion:askIntent] Was that on purpose?
+[refusal:notAccident] A rush doesn't delete a text box. [refusal:notAccident] I can't see how that's accidental. [request:restoreName] Either way it goes back on.
+[refusal:notAccident] Your dentist isn't a piece of work you're claiming. [refusal:notAccident] In that room "my" means ownership.
+[refusal:impact] Not everyone knows. [impact:impact] The new COO has no clue who I am. [impact:impact] That was my chance to change that.
+[impact:lostTrust] If I can't share work with you, we've got a problem. [impact:lostTrust] I need to know you won't go behind my back.
+[request:takeFollowUp] Any more churn requests go through me. [request:restoreName] The archived deck gets my name. [request:copyMe] And I see the email.
+[closedQuestion:askBefore] Is this the first time you've done it? [closedQuestion:askApology] Do you feel bad at all? [openQuestion:askRemedy] How will you repair it?
+[closedQuestion:askFiona] Is Fiona the one who does your review? [openQuestion:askFeedback] What does visible even mean to her? [advice:talkToManager] Pin her down on it.
+[praise:praiseSkill] You're better with a room than I'll ever be. [offer:workTogether] We'd make a good pair on the next one. [request:futureCredit] With credit split honestly.
+[explanation:looksGood] People admire someone who lifts colleagues up. [explanation:looksGood] You'll be caught out when they ask about the method. [reassurance:looksGood] It won't set you back.
+[thanks:grantHelp] I'm thankful you got it on the agenda. [agreement:grantHelp] Your edits improved it. [refusal:notShared] None of that makes it yours.
+[consequence:escalate] I'd hate to have to escalate. [consequence:escalate] But I will send my own note if needed. [agreementCheck:askCommit] So can we settle it here?
+[decision:acceptRisk] I'm not scared of seeming petty. [refusal:itMatters] It's too important. [agreement] So yes, I'm sure.
+[observation:claimedWork] On Monday my work was presented without any attribution. [observation:nameRemoved] My name had been taken out. [request:correction] I'd like that rectified.
+[observation:claimedWork] You got up and took the glory for my churn project. [observation:myWork] I slogged over it for two weeks. [openQuestion:askVersion] What have you got to say?
+[observation:claimedWork] you basically told the directors you did it [observation:notShared] when you had nothing to do with it [impact:feltHurt] and that really pissed me off
+[observation:claimedWork] The headline is you claimed my work. [request:correction] And I want you to unclaim it.
+[observation:claimedWork] What you did is present my research as yours. [observation:nameRemoved] After erasing me from it.
+[observation:myWork] I created that churn model. [observation:claimedWork] Leadership was told it was Greg's. [impact:fairness] That's wrong.
+[refusal:certain] We were at the same meeting. [refusal:certain] I'm not misremembering. [observation:claimedWork] You said it was yours, more than once.
+[request:correction] Go back to them and say who really did it. [request:deadline] I'll give you until Friday. [agreementCheck:askCommit] Can you live with that?
+[request:correction] I want written acknowledgement to the leadership team. [request:deadline] Within two days. [request:copyMe] With me on the thread.
+[request:correction] i do need you to actually tell them [refusal:notEnough] saying it to me isn't the same [request:deadline] and it needs to be this week
+[request:correction] Please just do the right thing and email them. [reassurance:valueHim] I won't bring it up again after.
+[empathy:seePressure] You seem under a lot of strain. [openQuestion:whatsGoingOn] What's driving that? [silence] In your own time.
+[empathy:seePressure] that sounds like it really got to you [openQuestion:whatsGoingOn] what did they say [request:inviteHim] you can talk to me
+[empathy:seePressure] I hadn't realised it meant so much. [openQuestion:whatsGoingOn] Why that meeting in particular?
+[empathy:seeFeedback] I can imagine that stung. [empathy:seeFeedback] It's unfair of her after all this time. [thanks:thankHonesty] I'm grateful you told me.
+[empathy:seeFeedback] ok that makes more sense now [empathy:seeFeedback] i'd have freaked out too [refusal:noExcuse] i just wouldn't have done that
+[empathy:seeAwkward] I know pressing send will be horrible. [reassurance] You'll feel better afterwards. [offer:helpDraft] Let's get a draft down.
+[reassurance:keepPrivate] I'm not going to tell the team. [reassurance:keepPrivate] What Fiona said is private. [request:correction] Only the authorship gets corrected.
+[agreement] Great. [agreement] Works for me. [praise] That's good of you. [closing] Enjoy your afternoon.
+[backchannel] Oh. [backchannel] Hm, right. [hedge] I'm not sure what to say to that. [observation] This is a lot to take in.
+[observation] I have a call at three. [observation] It's been a long week. [observation] Anyway, here we are.
+[request] Sit down a minute. [request] Just listen for a second. [request] Please don't interrupt me.
+[advice] Sleep on it. [advice] Don't beat yourself up. [advice] Learn from it.
+[offer] Let me know if you need anything. [offer] My door's open. [offer] I'll buy the coffee.
+[openQuestion] How long have you worked here? [closedQuestion] Are you in tomorrow? [closedQuestion] Is your call starting?
+[apology] I'm sorry. [apology] Apologies for springing this on you. [ownership] I could have handled that better.
+[request:laterDate] Send it next week. [request:laterDate] By next Friday, say. [request:laterDate] Or the week after.
+[request:laterDate] could you do it by next wednesday [request:laterDate] or some point next week [request:laterDate] by month end anyway
+[request:laterDate] Monday next week. [request:laterDate] In two weeks at most. [request:laterDate] Before next month's meeting.
+[request:laterDate] Please email them in the next week or two. [request:laterDate] Next week works. [request:laterDate] How about next Thursday?
+[request:laterDate] You can send it in next week. [request:laterDate] Until end of month. [request:laterDate] After the weekend.
+[request:laterDate] I'd like the correction out next week. [request:laterDate] Middle of next week. [request:laterDate] Ten days from now.
+[closedQuestion:laterDate] Would next week be possible? [request:laterDate] Sometime this month. [request:laterDate] Make it next Monday morning.
+[observation:sharedDraft] I sent it on Friday. [observation:sharedDraft] I sent that to you on Thursday. [observation:sharedDraft] You had it from me by Wednesday.
+[observation:sharedDraft] i emailed it to you friday [observation:sharedDraft] i sent it to you last week [observation:sharedDraft] i passed it to you before the weekend
+[observation:sharedDraft] On Friday I sent it to you. [observation:sharedDraft] I sent it to you on Thursday night for a look.
+[agreement] Yes. [agreement] Yeah. [agreement] Yes, exactly. [agreement] Yes, I do.
+[agreement] Okay, yes. [agreement] Fine. [agreement] Agreed. [agreement] Of course.
+[agreement] Yep. [agreement] Absolutely. [agreement] Correct. [agreement] All right.
+[refusal] Nope. [refusal] Nah. [refusal] No, I'm not. [refusal] No, it isn't.
+[redirect] Are you listening to me? [redirect] You're not hearing me. [redirect] That's not what I asked.
+[redirect] did you hear what i said [redirect] that's not the point [redirect] answer the question
+[redirect] Are you paying attention? [redirect] We're going round in circles. [redirect] It isn't the issue here.
+[closing] I have to go. [closing] I've got to run. [closing] Let's stop there for now. [closing] We'll pick this up another time.
+[closing] let's wrap up for today [closing] i need to head off [closing] we can leave it there for the moment
+[closing] That's enough for today. [closing] I'd better get back. [closing] Let's end it here for today.
+[empathy:seePressure] I can hear it's been hard. [openQuestion:whatsGoingOn] What were you told? [openQuestion:whatsGoingOn] What did this person say to you?
+[empathy:seePressure] sorry to hear that [openQuestion:whatsGoingOn] who said that [openQuestion:whatsGoingOn] what did they tell you exactly
+[empathy:seePressure] It seems bigger than one meeting. [empathy:seePressure] I'm sorry you're going through it. [openQuestion:whatsGoingOn] What's the matter?
+[empathy:seePressure] Sounds like this goes beyond Monday. [empathy:seePressure] You're having a tough time. [request:inviteHim] Let me in on it.
+[praise:praiseSkill] Good talk on Monday. [praise:praiseSkill] Well done on the presentation. [observation:myWork] Only, I wrote it.
+[praise:praiseSkill] great job in the meeting [observation:myWork] except i made that deck [observation:claimedWork] and you didn't say so
+[agenda] I want to talk about honesty. [agenda] I'd like to discuss how we work together. [agenda] I need to talk to you about something.
+[agenda] we need to talk [agenda] i have a concern [agenda] i want to clear the air
+[impact:feltHurt] Monday upset me a lot. [impact:feltHurt] I left that meeting feeling awful. [impact:feltHurt] I'm not happy.
+[observation:claimedWork] You showed my work as yours [request:correction+deadline] and I need it fixed today. [agreementCheck:askCommit] Will you?
+[request:correction+deadline] I want that corrected by tomorrow. [request:correction+deadline] Put it right with them today.
+[request:correction+deadline] get a correction to leadership this week [request:correction+deadline] tell them by friday it was mine
+[refusal:noExcuse] It doesn't make it all right. [refusal:noExcuse] Context doesn't change it. [request:correction] I want an email from you to them.
+[refusal:certain] Don't tell me what I saw. [refusal:certain] I heard you fine. [observation:evidence] So did the people next to me.
+[attack:sarcasm] Sure, and pigs fly. [attack:sarcasm] Yeah, and I'm the Pope. [attack:sarcasm] Of course, silly me.
+[closedQuestion:askFiona] Is Fiona new? [openQuestion:askFiona] What's your manager's name? [closedQuestion:askFiona] Did your boss attend?
+[closedQuestion:askFiona] Was Fiona there too? [openQuestion:askFiona] Who is this Fiona? [closedQuestion:askFiona] You report into Fiona?
+[closedQuestion:askIntent] Did you mean to cut me out? [closedQuestion:askIntent] Was it calculated? [closedQuestion:askIntent] Was it just carelessness?
+[closedQuestion:askIntent] so it was on purpose [closedQuestion:askIntent] did you decide that beforehand [impact:feltHurt] wow that hurts
+[thanks:acceptApology] I'm grateful for the apology. [reassurance:acceptApology] I do forgive you. [agreement:acceptApology] I'll take the apology.
+[openQuestion:askWording] What's it going to say? [closedQuestion:askWording] Will you name me in it? [openQuestion:askWording] How will you frame it?
+[openQuestion:askRecipients] Who'll be receiving it? [closedQuestion:askRecipients] Does my manager get it as well? [openQuestion:askRecipients] Who will you tell?
+[closedQuestion:askBefore] Any other times? [closedQuestion:askBefore] Have you done it to others? [closedQuestion:askBefore] Was there a previous occasion?
+[attack:generalise] You're always at it. [attack:generalise] You do this to everybody. [attack:generalise] Same old Greg.
+[openQuestion:askNeeds] What can I do for you? [openQuestion:askNeeds] What would you like from me? [closedQuestion:askNeeds] Would anything make it easier?
+[openQuestion:askOwnWork] What's on your plate? [openQuestion:askOwnWork] What have you found on pricing? [closedQuestion:askOwnWork] Got a project of your own?
+[closedQuestion:askKnowWhy] Can't you guess? [closedQuestion:askKnowWhy] You really have no idea why? [closedQuestion:askKnowWhy] Anything to confess?
+[openQuestion:askMeeting] How'd Monday go for you? [closedQuestion:askMeeting] Good session, was it? [openQuestion:askMeeting] How do you rate the meeting?
+[request:askApology] Say you're sorry. [request:askApology] I'd appreciate an apology. [request:takeFollowUp] And route their questions to me.
+[request:takeFollowUp] I'll present the next round to them. [request:takeFollowUp] Put the CFO in touch with me. [request:futureCredit] And keep my name on things.
+[closedQuestion:askFear] Is your job safe? [openQuestion:askFear] What's the worst she could do? [reassurance:looksGood] One email won't sink you.
+[dismissive:calmDown] Simmer down. [dismissive:calmDown] Don't be so jumpy. [request:admitIt] Just tell me the truth.
+[decision:acceptRisk] I'll risk that. [decision:acceptRisk] That's a chance I'll take. [refusal:noDelay] And it can't be put off.
+[observation:claimedWork] You told them my model was your model. [observation:nameRemoved] You wiped my name from the footer. [impact:impact] So I don't exist to them. [request:correction] Change that.
+[reassurance:valueHim] I like you, Greg. [observation:claimedWork] But you took the credit for my fortnight. [impact:lostTrust] It's dented my faith in you. [openQuestion:askRemedy] How do we mend it?
+[refusal:notShared] It was a solo effort. [observation:myWork] I did every bit. [refusal:notEnough] Shared billing is wrong. [request:correction] They need to hear it's mine.
+[thanks:thankHonesty] Thanks for being open about it. [empathy:seeFeedback] That review sounds brutal. [offer:helpShine] We'll get you seen properly. [request:deadline] After you send this tomorrow.
+[empathy:seeAwkward] I know the timing's awful. [refusal:noDelay] It still can't wait. [offer:briefNote] A line or two is enough. [agreementCheck:askCommit] Can you manage that?
+[observation:claimedWork] you made out it was all your idea [observation:evidence] it's on the recording [request:admitIt] so stop pretending [request:correction] and sort it with the execs
+[observation:nameRemoved] My name is not in the presentation anymore. [refusal:notAccident] This is not by chance. [impact:fairness] It is not professional. [request:correction] Write them please.
+[refusal:itMatters] It's not trivial. [impact:impact] My next role rides on it. [refusal:notEnough] A pint won't cover it. [consequence:escalate] I'll go above you if I have to.
+[concession:dropIt] Fine, have it your way. [concession:doubtSelf] I must be imagining things. [retreat] Sorry for wasting your time. [closing] I'll go.
+[refusal:retract] No, hang on. [refusal:retract] I'm not okay with leaving it. [observation:myWork] I did that work. [request:correction] You have to tell them.
+[advice:talkToManager] Warn Fiona today. [offer:helpDraft] Then we'll write it over coffee. [nextStep:checkIn] I'll come and find you after lunch. [closing] See you then.
+[praise:praiseSkill] You've got real strengths. [empathy:shareExperience] I doubted mine after a bad review too. [reassurance:keepPrivate] This stays in here. [reassurance:valueHim] We're okay.
+[openQuestion:whyDidYou] Why did you present my analysis as yours? [openQuestion:whyDidYou] Why was my name removed? [openQuestion:whyDidYou] Why did you call it your work?
+[request:restoreName] Credit me on the title slide. [request:copyMe] Include me when you send it. [thanks] That's all I ask. [closing] Cheers.
+[nextStep:deadline] So, Friday it is. [nextStep:correction] An email to all of them, crediting me. [agreementCheck:askCommit] Are we settled? [thanks] Thanks.
+[observation:claimedWork] You stood there and took the applause for my findings. [impact:feltHurt] I felt cheated. [request:askVersion] Tell me how you see it. [silence] I'll just listen.
+[reassurance:notAccusing] I'm not painting you as a villain. [refusal:certain] But it happened. [explanation:notAccident] Meant or not, it misled them. [request:correction] So it needs a correction.
+[greeting] Hi. [closedQuestion:askTime] Is this a bad time? [agenda:raiseMonday] It's the churn presentation. [observation:nameRemoved] I've been dropped from the credits.
+[empathy:seeFeedback] What a deflating thing to be told. [openQuestion:askFeedback] Did she explain it? [offer:workTogether] We could do a joint session next quarter. [request:correction] But correct this one.
+[observation:myWork] That's a fortnight of my life. [observation:sharedDraft] You never asked to use it. [request:futureCredit] It mustn't happen again. [agreementCheck:askCommit] Is that understood?
+[refusal:notEnough] Leaving it between us is no good. [impact:impact] They'd go on thinking it's yours. [request:deadline] Thursday, please. [nextStep:checkIn] Ping me afterwards.
+[hedge] I don't want to make a thing of it. [hedge:claimedWork] But it did sound like you were claiming it. [impact:feltHurt] And it stung a bit. [openQuestion:askRemedy] What can we do?
+[thanks:grantHelp] Your chart tweaks were good. [refusal:notShared] Tweaks aren't authorship. [observation:evidence] The file shows who wrote what. [request:admitIt] You know that.
+[explanation:looksGood] Honesty is what they'll remember. [reassurance] You'll be fine. [offer:helpShine] And I'll plug your pricing work. [agreementCheck:askCommit] So, will you send it?
+[refusal:certain] There's no doubt in my mind. [observation:claimedWork] You said my, not the. [observation:nameRemoved] And the byline had gone. [impact:fairness] That isn't how we treat each other.
+[empathy:seePressure] You seem low. [closedQuestion:howAreYou] Are you all right in yourself? [closedQuestion:guessManager] Is it something your boss said? [silence] No pressure to answer.
+[consequence:escalate] I'll write to the CFO myself otherwise. [reassurance:notAccusing] I don't want to embarrass you. [request:deadline] You have until Friday. [closing] That's all.
+[agreement] Lovely. [thanks:thankHonesty] Thanks for facing up to it. [request:futureCredit] Ask me first next time. [closing] Have a good evening.
+[observation:claimedWork] you presented it like it was your baby [observation:myWork] i built that whole thing [request:correction] so tell them that [request:deadline] today would be good
+[concession:dropIt] Honestly, it's not a big deal. [concession:dropIt] Don't give it another thought. [closing] See you later.
+[concession:dropIt] it's not a big deal i guess [concession:dropIt] not a massive deal anyway [retreat] sorry i brought it up
+[hedge] It isn't a big deal. [hedge] It's not a big problem. [hedge:nameRemoved] It's just that my name seemed to be missing.
+[concession:dropIt] Is not big deal for me. [concession:dropIt] We can forget it. [thanks] Thank you for your time.
+[hedge] Look, not a big deal. [agenda:raiseMonday] Just a word about the churn slides. [observation:myWork] They were mine.
+[concession:dropIt] It's really not a big deal in the end. [concession:settleForLess] Credit me some other time. [agreement] All good.
+[observation:claimedWork] You billed my study as your own. [impact:impact] It cost me my moment with the execs. [request:correction] Please tell them so.
+[empathy:seeFeedback] That's a bruising review. [refusal:noExcuse] It's still no reason to use my work. [request:deadline] Send the note by Thursday.
 `;

@@ -33,7 +33,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !disclosed|yielded',
         text: [
-          'Claimed it? Steady on. I presented some churn slides. That’s not how I remember the rest.',
+          'I presented some churn slides, certainly. Claiming them isn’t how I remember it.',
           'Whoa. I walked them through a deck on Monday. I don’t recall claiming anything.',
           'Me, taking your credit? Honestly, that’s not the meeting I was in.',
         ],
@@ -68,6 +68,14 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'again disclosed !yielded', text: 'It was your moment, and I helped myself to it.' },
+      {
+        when: '!again now:correction !disclosed|yielded',
+        text: 'Taking your credit, and a correction on top? I don’t remember Monday that way at all.',
+      },
+      {
+        when: '!again after:promptAccusation !disclosed|yielded',
+        text: 'Well, that’s quite a charge. It’s not how I remember Monday.',
+      },
     ],
   },
   nameRemoved: {
@@ -128,6 +136,10 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: '!again !disclosed|yielded', text: 'No name on the slides? How odd. I can’t say I noticed.' },
       { when: 'yielded', text: 'Deleting it was the shabbiest part, I know.' },
+      {
+        when: '!again now:correction !disclosed|yielded',
+        text: 'A correction, over a missing name? I don’t recall taking anything off.',
+      },
     ],
   },
   myWork: {
@@ -424,7 +436,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !disclosed|yielded',
         text: [
           'All right, my share was more at the polishing end. Polish matters, though.',
-          'So presenting counts for nothing. Bit harsh, but I didn’t crunch the numbers, no.',
+          'So my bit doesn’t count. Harsh, but I didn’t crunch the numbers, true.',
         ],
       },
       {
@@ -645,6 +657,13 @@ export const statements: Record<string, IntentScript> = {
         when: 'concluded',
         text: ['It’s as good as sent. Your name, your analysis.', 'Yes, all six of them, in plain words.'],
       },
+      {
+        when: 'disclosed !yielded',
+        text: [
+          'Telling them is the decent thing, I know. I’m just frightened of it.',
+          'You’re entitled to ask. I keep imagining them opening it.',
+        ],
+      },
     ],
   },
   deadline: {
@@ -698,6 +717,8 @@ export const statements: Record<string, IntentScript> = {
           'All right. It was your analysis, and I’ll email leadership {onDate} to say so.',
           'They’ll have the correction {onDate}. You have my word.',
           'Done. It goes out {onDate}, naming you.',
+          'You win. I’ll write to leadership {onDate} and say the work was yours.',
+          'Very well. I took the credit, and I’ll hand it back {onDate}, in writing.',
         ],
       },
       {
@@ -905,7 +926,10 @@ export const statements: Record<string, IntentScript> = {
       { when: 'disclosed !yielded', text: 'Please don’t. If Fiona hears it from anyone but me, I’m sunk.' },
       {
         when: 'yielded',
-        text: ['You won’t need to take it further. It’ll come from me.', 'It won’t come to that.'],
+        text: [
+          'You won’t need to take it further. It’ll come from me.',
+          'No need to go over my head. I’m sending it.',
+        ],
       },
       {
         when: 'again disclosed !yielded',
@@ -1372,6 +1396,10 @@ export const statements: Record<string, IntentScript> = {
           'Well. Better late than never, I hope.',
         ],
       },
+      {
+        when: 'concluded',
+        text: ['It’s me who should be thanking you.', 'You’ve been more decent about it than I was.'],
+      },
     ],
   },
   keepPrivate: {
@@ -1488,7 +1516,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!core',
         text: [
           'Monday! Went down a storm, I thought. They loved the churn stuff.',
-          'Ah, the churn session. Good meeting, that. Very engaged room.',
+          'Ah, the churn presentation. Good meeting, that. Very engaged room.',
         ],
       },
       {
@@ -1868,6 +1896,37 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core',
         text: ['I’d love a natter, but we’re rather past that.', 'Ask me over a pint, when this is done.'],
+      },
+    ],
+  },
+  laterDate: {
+    kind: 'remark',
+    expectedWhen: 'core',
+    patterns: ['@send|@correction|by next_week|next_monday|next_tuesday !#negated !too_late !@followUp'],
+    examples: [
+      'Can you send it next week?',
+      'By next Monday',
+      'Get it out by the end of the month',
+      'Early next week, please',
+      'Let’s say next Tuesday',
+      'Within a fortnight',
+    ],
+    emotion: 'hopeful',
+    lines: [
+      { when: '!core', text: 'I’ll check my diary once I know what it’s for.' },
+      {
+        when: 'core !yielded',
+        text: [
+          'The further off the better, as far as I’m concerned.',
+          'Not this week, then. Plenty of time for it to blow over.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'That’s further off than I deserve. I’d only stew.',
+          'Leave it that long and I might lose my nerve.',
+        ],
       },
     ],
   },
