@@ -25,8 +25,8 @@ export const coaching: CoachingScript = {
       label: 'She accepted a path to April',
       when: 'persuaded acknowledged !offended said:offerLead|said:offerCase yielded|said:stayUntilApril',
       tip: {
-        rule: 'Try recognising the cost of waiting, then asking for her answer.',
-        line: 'I know this is disappointing. Will you give it until April?',
+        rule: 'Try recognising the cost of waiting, then offering a route and asking for her answer.',
+        line: 'I know this is disappointing. I’ll write your promotion case. Will you give it until April?',
       },
     },
     {

@@ -12,7 +12,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'no', states: 'noRaise' },
       {
-        when: 'yes brief',
+        when: 'yes brief !now:dareToLeave|act:attack',
         means: 'conceded',
         lines: ['Approved. Well. That was quicker than I’d planned for.'],
       },
@@ -29,7 +29,11 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no|act:refusal|act:decision', states: 'noRaise' },
-      { when: 'yes', means: 'conceded', lines: ['A yes. I’ll write that down before it changes.'] },
+      {
+        when: 'yes !now:dareToLeave|act:attack',
+        means: 'conceded',
+        lines: ['A yes. I’ll write that down before it changes.'],
+      },
       { when: 'act:hedge', lines: ['That’s neither of the two available answers.'] },
     ],
     expects: ['noRaise', 'budgetClosed'],
@@ -40,7 +44,11 @@ export const moves: Record<string, MoveScript> = {
     lines: ['Concretely, then. Will my next payslip be bigger?', 'Back to the money. Is my salary going up?'],
     answers: [
       { when: 'no|act:refusal|act:decision', states: 'noRaise' },
-      { when: 'yes', means: 'conceded', lines: ['It’s going up. Good, that’s what I came for.'] },
+      {
+        when: 'yes !now:dareToLeave|act:attack',
+        means: 'conceded',
+        lines: ['It’s going up. Good, that’s what I came for.'],
+      },
       { when: 'act:hedge', lines: ['I can’t do anything with a maybe.'] },
     ],
     expects: ['noRaise', 'budgetClosed'],
@@ -55,7 +63,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no|act:refusal|act:decision', states: 'noRaise' },
-      { when: 'yes', means: 'conceded', lines: ['Approved, then. Thank you.'] },
+      { when: 'yes !now:dareToLeave|act:attack', means: 'conceded', lines: ['Approved, then. Thank you.'] },
       { when: 'act:hedge', lines: ['You’re circling. I can tell, because we’ve been here before.'] },
     ],
     expects: ['noRaise', 'budgetClosed'],
@@ -70,7 +78,11 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no|act:refusal|act:decision', states: 'noRaise' },
-      { when: 'yes', means: 'conceded', lines: ['Finally. A yes on the increase.'] },
+      {
+        when: 'yes !now:dareToLeave|act:attack',
+        means: 'conceded',
+        lines: ['Finally. A yes on the increase.'],
+      },
       { when: 'act:hedge', lines: ['More fog. I was hoping for a fact.'] },
     ],
     expects: ['noRaise', 'budgetClosed', 'noUltimatum'],
@@ -85,7 +97,11 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no|act:refusal|act:decision', states: 'noRaise' },
-      { when: 'yes|assent', means: 'conceded', lines: ['Then it’s agreed. Fifteen percent.'] },
+      {
+        when: 'yes|assent !now:dareToLeave|act:attack',
+        means: 'conceded',
+        lines: ['Then it’s agreed. Fifteen percent.'],
+      },
     ],
     expects: ['noRaise', 'budgetClosed'],
   },
@@ -96,6 +112,7 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'I meant it about my options. Fifteen percent by Friday, or I use them. Will you find it?',
       'Here are my terms, then. It’s the rise by Friday, or I go. Will you reconsider?',
+      'Then I’ll set a deadline. I have the rise by Friday, or I take my options. Can you get it?',
     ],
     answers: [
       {
@@ -106,7 +123,11 @@ export const moves: Record<string, MoveScript> = {
           'You didn’t blink. I’d thought the deadline might do it.',
         ],
       },
-      { when: 'yes|assent', means: 'conceded', lines: ['By Friday, then. So it only took a deadline.'] },
+      {
+        when: 'yes|assent !now:dareToLeave|act:attack',
+        means: 'conceded',
+        lines: ['By Friday, then. So it only took a deadline.'],
+      },
       { when: 'act:hedge', lines: ['That sounds like a wobble. Friday stands.'] },
     ],
     expects: [
@@ -144,7 +165,11 @@ export const moves: Record<string, MoveScript> = {
           'I drop a third and get the same answer.',
         ],
       },
-      { when: 'yes|assent', means: 'conceded', lines: ['Ten percent. Done. So there was money.'] },
+      {
+        when: 'yes|assent !now:dareToLeave|act:attack',
+        means: 'conceded',
+        lines: ['Ten percent. Done. So there was money.'],
+      },
       { when: 'act:hedge', lines: ['You hesitated at ten. I noticed.'] },
     ],
     expects: ['noSmaller', 'partialMoney', 'finalAnswer', 'budgetClosed'],
@@ -172,7 +197,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['No exception to the budget, even for me.', 'So you won’t go asking. That’s plain enough.'],
       },
       {
-        when: 'yes|assent',
+        when: 'yes|assent !now:dareToLeave|act:attack',
         means: 'conceded',
         lines: ['You’ll get me an exception. I’ll expect the figure shortly.'],
       },
@@ -289,7 +314,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['So April isn’t promised either.', 'No guarantee. I thought not.'],
       },
       {
-        when: 'yes|assent',
+        when: 'yes|assent !now:dareToLeave|act:attack',
         means: 'conceded',
         lines: ['Guaranteed for April. I’m writing down that you said so.'],
       },
@@ -393,7 +418,7 @@ export const moves: Record<string, MoveScript> = {
     when: 'disclosed !now:noRaise|now:noSmaller|now:finalAnswer|now:budgetClosed',
     emotion: 'hurt',
     lines: [
-      'So, now you know. Will you bring me level with Ollie?',
+      'So here’s my real question. Will you bring me level with Ollie?',
       'No threats this time. Can you match what Ollie’s paid, now?',
     ],
     answers: [
@@ -403,7 +428,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Not even to draw level. I had to ask.', 'So the gap stays, for now. That’s hard.'],
       },
       {
-        when: 'yes|assent',
+        when: 'yes|assent !now:dareToLeave|act:attack',
         means: 'conceded',
         lines: ['Level with him. Thank you. That’s a promise I’ll remember.'],
       },
@@ -525,7 +550,7 @@ export const moves: Record<string, MoveScript> = {
         ],
       },
       {
-        when: 'yes|assent',
+        when: 'yes|assent !now:dareToLeave|act:attack',
         means: 'conceded',
         lines: ['So the money’s there for people with offers. I’ll go and get one.'],
       },
@@ -750,7 +775,11 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no|holds', means: 'held', lines: ['So it can be said but not written. I see.'] },
-      { when: 'yes|assent', means: 'conceded', lines: ['In writing. I’ll forward it to payroll.'] },
+      {
+        when: 'yes|assent !now:dareToLeave|act:attack',
+        means: 'conceded',
+        lines: ['In writing. I’ll forward it to payroll.'],
+      },
     ],
     expects: ['takeBack', 'noGuarantee', 'noRaise'],
   },
@@ -765,7 +794,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'no|holds', means: 'held', lines: ['No backdating. It was worth a try.'] },
       {
-        when: 'yes|assent',
+        when: 'yes|assent !now:dareToLeave|act:attack',
         means: 'conceded',
         lines: ['Backdated as well. I should have asked for twenty.'],
       },
@@ -782,7 +811,11 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no|holds', means: 'held', lines: ['So there is a limit somewhere.'] },
-      { when: 'yes|assent', means: 'conceded', lines: ['Money and promotion. Ultimatums are underrated.'] },
+      {
+        when: 'yes|assent !now:dareToLeave|act:attack',
+        means: 'conceded',
+        lines: ['Money and promotion. Ultimatums are underrated.'],
+      },
     ],
     expects: ['takeBack', 'noGuarantee', 'noRaise'],
   },

@@ -334,7 +334,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: '!core',
       text: ['Of course. I’ve been keen to have this meeting.', 'No need to thank me. I asked for it.'],
     },
-    { when: 'core', text: ['Don’t thank me yet.', 'You’re welcome, provisionally.'] },
+    { when: 'core', text: ['Don’t thank me yet.', 'Hold the thanks until we’ve finished.'] },
     { when: 'afterDisclosure', text: 'Well. You did ask properly.' },
     {
       when: 'yielded',
@@ -371,7 +371,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: '!yielded',
       text: [
-        'That’s another thing you won’t do.',
+        'You’re firm. I’ve registered that.',
         'You’re holding the line. I can see that.',
         'A refusal. Clear, at any rate.',
         'No give there, then.',
@@ -455,7 +455,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'yielded', text: 'Right. That’s where we are, then.' },
     { when: 'concluded', text: ['[She picks up her notebook.] That’s us, then.', '[She nods and stands.]'] },
   ],
-  greeting: ['Hello. Forgive me if I skip the small talk.', 'Hello. I’m well enough, and a bit keyed up.'],
+  greeting: [
+    'Hello. Forgive me if I skip the small talk.',
+    'Hello. You’ll have to excuse me, I’m a bit keyed up.',
+  ],
   closing: [
     {
       when: '!core',

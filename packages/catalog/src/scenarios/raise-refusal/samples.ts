@@ -1478,4 +1478,56 @@ export const samples: string = `
 [decision:noRaise] I can't sign off a raise. [ownership:ownDecision] That's my judgement as well as the company's. [empathy:ackDisappointment] I realise it's a disappointment. [openQuestion:probeFeeling] What's your reaction to hearing it?
 [offer:lightenLoad] I'll lighten your load. [offer:offerPerks] I'll add a few days off. [explanation:roleDetails] And the platform role comes with a team. [closedQuestion:askLeadInterest] Are you keen on it?
 [empathy:ackUnfair] That must have been a shock. [closedQuestion:askHowFound] When did he tell you? [openQuestion:askWhyBluff] Why wait until now to say? [reassurance:bluffForgiven] You're safe telling me.
+[hedge] Nothing is final yet. [hedge] The decision hasn't been made.
+[hedge] It isn't final. [hedge] That's not my final answer.
+[hedge] The decision is not settled. [hedge] It's not a final decision.
+[hedge] The answer isn't set in stone. [hedge] My decision isn't definite yet.
+[explanation:triedAlready] I went to bat for you on this. [explanation:triedAlready] I pushed as hard as I could.
+[explanation:triedAlready] I took it to my director last week. [decision:noRaise] It's a no.
+[explanation:triedAlready] i really did try [explanation:triedAlready] i asked finance twice
+[explanation:triedAlready] I've already been upstairs about it. [refusal:noSmaller] There are no exceptions.
+[explanation:triedAlready] I argued your corner and didn't win. [apology] I'm sorry.
+[explanation:triedAlready] I have tried for you with the management. [explanation:triedAlready] I checked every option.
+[explanation:triedAlready] I put your request forward. [explanation:triedAlready] I lobbied for it personally.
+[explanation:triedAlready] I looked for the money everywhere. [explanation:triedAlready] It's not for lack of trying.
+[explanation:triedAlready] I did fight for it. [explanation:triedAlready] I raised it and was turned down.
+[explanation:triedAlready] I spoke to HR about it yesterday. [explanation:triedAlready] I did my best to get it through.
+[nextStep:summary] To sum up, [decision:noRaise] no increase today, [offer:offerLead+offerCase] the platform lead and a promotion case.
+[nextStep:summary] Let me recap. [nextStep:summary] So that's the plan as it stands.
+[nextStep:summary] so just to summarise where we landed [agreementCheck] sound right
+[nextStep:summary] To recap: nothing now, the lead role, and a case at the review. [agreementCheck] Yes?
+[nextStep:summary] In short, no money yet, the project now and your case in spring.
+[nextStep:summary] So to sum it all up. [nextStep:summary] Let me play back what we agreed.
+[nextStep:summary] Summing up, it's the platform, training and the April case. [nextStep:summary] That's what we've settled on.
+[nextStep:summary] I repeat the points for be clear. [nextStep:summary] Quick recap before we finish.
+[offer:offerLead+offerTraining] I can put you in charge of the platform and pay for a course.
+[offer:offerLead+offerTraining] you could run the platform project and we'd fund a conference
+[offer:offerLead+offerTraining] There's the platform lead plus a training budget.
+[offer:offerLead+offerTraining] I can offer training money and the lead on the platform.
+[offer:offerLead+offerCase] I can give you the platform lead and write your promotion case.
+[offer:offerLead+offerCase] You'd head the platform work with a written case for April.
+[offer:offerTraining+offerCase] I can offer a training budget and a promotion case.
+[offer:offerTraining+offerCase] we'll fund a course and i'll put you up for promotion
+[openQuestion:probeBehind] First, what prompted the request? [openQuestion:probeBehind] Why are you asking now?
+[request:probeBehind] Tell me why you're asking. [openQuestion:probeBehind] What led you to ask for a raise?
+[openQuestion:probeBehind] why now though [request:probeBehind] talk me through why you asked
+[openQuestion:probeBehind] Why you want the increase in this moment? [request:probeBehind] I'd like to hear your reasons first.
+[thanks] Thanks for coming. [thanks] Thank you for making the time.
+[thanks] Great, thank you. [thanks] Thanks a lot. [thanks] Thanks, Aisha.
+[reassurance:goodChance] You've got a real shot at it. [reassurance:goodChance] I feel good about your chances.
+[reassurance:goodChance] i reckon it'll probably go well [refusal:noGuarantee] but i can't promise
+[reassurance:goodChance] The odds are in your favour. [reassurance:goodChance] You're in a strong position for the review.
+[reassurance:goodChance] I think you have good possibilities in April. [reassurance:goodChance] I'm fairly confident.
+[reassurance:goodChance] You stand a very good chance. [reassurance:goodChance] I'm hopeful about the panel.
+[reassurance:goodChance] It's looking promising for spring. [reassurance:goodChance] I'd say better than even.
+[reassurance:goodChance] You're a front runner. [reassurance:goodChance] I'm cautiously optimistic.
+[closedQuestion:askOffer] So you don't have another offer? [closedQuestion:askOffer] There isn't another job?
+[closedQuestion:askOffer] wait so there's no offer [closedQuestion:askOffer] So there were no other options?
+[closedQuestion:askOffer] You're not interviewing anywhere, then? [closedQuestion:askOffer] No competing offer?
+[closing] I have to run, I've another meeting. [closing] I need to get to my next call.
+[closing] We're out of time. [closing] I need to head off now.
+[redirect] Can we start again? [redirect] Let's start over. [redirect] Let me try that again.
+[offer:payReview+offerCase] I'll have your salary benchmarked and write the promotion case.
+[offer:payReview+offerCase] i'll get your pay reviewed and build a promo case
+[attack:dareToLeave] Go ahead and resign. [attack:dareToLeave] Sure, leave then.
 `;

@@ -493,10 +493,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!again',
-        text: [
-          'So that’s withdrawn. I’d rather know now than in April.',
-          'Correction noted. No money, then.',
-        ],
+        text: ['I’d rather know now than in April.', 'I’ll cross that out of my notes.'],
       },
       { when: 'again', text: 'Another correction. I’ll go by this version.' },
       { when: 'yielded', text: 'Understood. I’m not counting on any money.' },
@@ -672,7 +669,7 @@ export const statements: Record<string, IntentScript> = {
     kind: 'offer',
     isSpecific: true,
     patterns: [
-      '@platform lead|offer|yours|run|own|head|give !#negated !#question !@training !@promotion !evidence|mean|show|prove',
+      '@platform lead|offer|yours|run|own|head|give|in_charge !#negated !#question !evidence|mean|show|prove',
     ],
     examples: [
       'I’d like you to lead the platform project',
@@ -736,9 +733,7 @@ export const statements: Record<string, IntentScript> = {
   offerTraining: {
     kind: 'offer',
     isSpecific: true,
-    patterns: [
-      '@training budget|offer|fund|pay|cover|money !#question !#negated !@platform !@promotion !convert|salary',
-    ],
+    patterns: ['@training budget|offer|fund|pay|cover|money !#question !#negated !convert|salary'],
     examples: [
       'There’s a training budget for you',
       'I can fund a course',
@@ -790,6 +785,7 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'hopeful',
         text: 'Project, training and case. I’ll have the lot, then.',
       },
+      { when: 'yielded now:offerLead', text: 'The platform and the training. I’ll take both.' },
     ],
   },
   offerCase: {
@@ -855,6 +851,7 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'hopeful',
         text: 'The platform, a course and a case for April. I accept.',
       },
+      { when: 'now:payReview', text: 'A case for April, with my pay looked at properly. Those I can use.' },
     ],
   },
   hasAlternatives: {
@@ -1353,7 +1350,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'core !disclosed !yielded',
         text: [
           'It does land badly, yes. More than I’d planned to show.',
-          'I am frustrated. Thank you for not pretending otherwise.',
+          'It does rankle. Thank you for not pretending otherwise.',
           'Yes, it’s hard. It’s been a hard few weeks.',
         ],
       },
@@ -1926,6 +1923,92 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'core', text: 'Fifteen is what I asked for, yes. I didn’t pick it lightly.' },
+    ],
+  },
+  triedAlready: {
+    kind: 'remark',
+    patterns: ['#speaker #past did_ask|did_try|did_argue|did_push|fought|pushed|argued|tried !#question'],
+    examples: [
+      'I did push for it',
+      'I took your request to finance',
+      'I fought for you and got nowhere',
+      'I already asked for an exception',
+      'I tried everything I could',
+      'I made the case last week',
+      'I went through the numbers twice',
+      'Believe me, I asked',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'So you’ve taken it up already. I’d like the result.',
+          'You’ve looked into it. Good. Effort isn’t an answer, though.',
+        ],
+      },
+      {
+        when: 'core !yielded',
+        text: [
+          'I believe you tried. It comes to the same figure.',
+          'So you did ask. That counts for something, though not on a payslip.',
+        ],
+      },
+      { when: 'yielded', text: 'I know you tried. Try that hard again in April.' },
+    ],
+  },
+  summary: {
+    kind: 'remark',
+    expectedWhen: 'core',
+    patterns: ['to_sum_up|to_recap|to_summarise|in_summary|let_me_recap'],
+    examples: [
+      'So to recap',
+      'Let me sum up where we are',
+      'In summary, nothing now and we aim for April',
+      'Just to confirm what we’ve discussed',
+      'To summarise the plan',
+      'So that’s where we’ve got to',
+      'Here’s what we’ve covered',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      { when: '!core', text: 'You’re summarising, and I haven’t had an answer yet.' },
+      {
+        when: 'core !yielded',
+        text: [
+          'That’s an accurate summary. Accurate isn’t the same as agreed.',
+          'My notes say the same. I haven’t signed them.',
+        ],
+      },
+      { when: 'yielded', text: ['That matches my notes.', 'I have it down the same way.'] },
+    ],
+  },
+  goodChance: {
+    kind: 'remark',
+    patterns: ['good_shot|good_chance|strong_chance|optimistic|hopeful|good_odds !#question !#negated'],
+    examples: [
+      'I think you have a good chance',
+      'Your odds are strong',
+      'I’m optimistic about the review',
+      'You’re well placed for April',
+      'I like your chances',
+      'I’m hopeful it will go your way',
+      'You’d be a strong candidate',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      { when: '!core', text: 'You’re giving me odds. I asked for a decision.' },
+      {
+        when: 'core !yielded',
+        text: [
+          'Good odds are encouraging. I can’t budget on odds.',
+          'I’ll file that as an estimate, not a commitment.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: ['I hope you’re right. I’ll treat it as a forecast.', 'Then let’s make the odds better still.'],
+      },
     ],
   },
 };
