@@ -17,7 +17,7 @@ export const coaching: CoachingScript = {
       when: 'core acknowledged disclosed !offended',
       tip: {
         rule: 'Try asking what lies under the anger.',
-        line: 'You have every right to be angry. What’s the hardest part for you?',
+        line: 'Of course you’re angry. What are you dreading most about telling the team?',
       },
     },
     {

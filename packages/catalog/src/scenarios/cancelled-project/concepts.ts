@@ -1,7 +1,7 @@
 export const concepts: Record<string, string> = {
   project: 'rebuild, mobile, project, the app, your app, initiative, rewrite, programme, workstream',
   cancellation: `cancel, cancelled, canceled, cancellation, axe, scrap, kill, canned, binned, discontinue, terminate, shut down,
-    pull the plug, sunset, stopping, stopped, halt, is over, is dead, called off, abandon, ditch, chopped, defund`,
+    pull the plug, sunset, stopping, stopped, halt, is over, is dead, called off, abandon, ditch, chopped, defund, closed by, close down, is ending`,
   billing: 'billing, invoice, invoicing, payment, payments system, charging, overcharge',
   money:
     'money, budget, fund, funding, resource, cash, afford, invest, investment, revenue, spend, pay for, financial',
@@ -43,6 +43,8 @@ export const concepts: Record<string, string> = {
     'quality, performance, reflection, verdict, judgement, failure, too slow, execution, delivery, competence',
   endorsement:
     'agreed, backed, voted, signed off, approved, supported, endorsed, my call, my decision, accountable, own it',
+  ownVote:
+    'i agreed, i also agreed, i backed, i supported, i signed off, i approved, i said yes, my agreement',
   composure:
     'calm, relax, chill, settle down, cool down, cool off, breathe, emotional, worked up, your voice, your tone, rational, simmer',
   commonplace:

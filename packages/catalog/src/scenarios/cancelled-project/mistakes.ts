@@ -78,7 +78,7 @@ export const mistakes: Record<string, IntentScript> = {
   keepGoing: {
     kind: 'concession',
     patterns: [
-      'you_can|you_could|we_could|we_can +keep_working|+carry_on_with|+finish_the|+keep_it_going !#negated !#question',
+      'you_can|you_could|we_could|we_can +keep_working|carry_on_with|finish_the|keep_it_going !#negated !#question',
     ],
     examples: [
       'Take six more weeks',
@@ -108,9 +108,7 @@ export const mistakes: Record<string, IntentScript> = {
   calmDown: {
     kind: 'mistake',
     isFailure: true,
-    patterns: [
-      '+calm_down|+settle_down|+chill|+relax|lower_your_voice|take_it_easy !should !sorry !#negated',
-    ],
+    patterns: ['+calm_down|settle_down|chill|relax|lower_your_voice|take_it_easy !should !sorry !#negated'],
     examples: [
       'Calm down',
       'Please calm down, Nadia',
@@ -177,7 +175,7 @@ export const mistakes: Record<string, IntentScript> = {
         text: [
           'Oh, it was ‘them’. You were in that room. Don’t play the postman with me.',
           'So nobody I can actually talk to decided anything. How convenient.',
-          'If you’ve no say, why am I talking to you?',
+          'If it’s all down to them, I’m shouting at the wrong person.',
         ],
       },
       {
@@ -374,6 +372,58 @@ export const mistakes: Record<string, IntentScript> = {
       'You’re mocking me. You actually find this funny.',
       'Sneer away. It’s the most effort you’ve put into this meeting.',
       'Sarcasm. Today, of all days. I thought better of you.',
+    ],
+  },
+  emailTeam: {
+    kind: 'mistake',
+    patterns: ['+email|slack|memo @team send|go_out|post !#negated !invite !afterwards'],
+    examples: [
+      'I’ll email the team',
+      'We can tell them on Slack',
+      'Just send them a message',
+      'An announcement will go out by email',
+      'I’ll post it in the team channel',
+      'They can read it in a memo',
+    ],
+    emotion: 'angry',
+    lines: [
+      { when: '!core', text: 'Nothing goes out to my team until I know what it says.' },
+      {
+        when: 'core',
+        text: [
+          'They are not reading this off a screen. They hear it in person.',
+          'Put it in writing afterwards, if you like. First somebody looks them in the eye.',
+        ],
+      },
+    ],
+  },
+  denyCancellation: {
+    kind: 'mistake',
+    patterns: ['@project ~@cancellation !#question !@quality !because !for !over !due !@pause'],
+    examples: [
+      'It’s not cancelled',
+      'The project isn’t cancelled',
+      'We aren’t stopping the rebuild',
+      'Nothing has been cancelled',
+      'The rebuild is safe',
+      'Mobile isn’t being axed',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'If the rebuild’s safe, you’ve got a very strange look on your face.',
+          'Not cancelled, you say. Something’s up, though.',
+        ],
+      },
+      {
+        when: 'core',
+        text: [
+          'You told me it was cancelled. Don’t start blurring it now.',
+          'It can’t be both cancelled and not. I’m going by what you said first.',
+        ],
+      },
     ],
   },
 };

@@ -1,4 +1,10 @@
-import type { MoveScript } from '@coach/engine/persona/personaSchema';
+import type { AnswerScript, MoveScript } from '@coach/engine/persona/personaSchema';
+
+/** Recognises a short "and I agreed" in the message that delivers the cancellation. */
+const ownedCancellation: AnswerScript = {
+  when: 'now:cancelled word:ownVote !now:blameLeadership',
+  states: 'ownDecision',
+};
 
 export const moves: Record<string, MoveScript> = {
   opening: {
@@ -10,14 +16,14 @@ export const moves: Record<string, MoveScript> = {
       'Sorry, came straight from the build. Six weeks to beta, can you believe it? So, what’s this about?',
       '[She comes in with her laptop open.] Your invite had no agenda, and I’ve got a rebuild to ship. What’s up?',
     ],
-    answers: [],
+    answers: [ownedCancellation],
   },
   promptWhat: {
     kind: 'prompt',
     expects: ['cancelled', 'badNews', 'billingReason'],
     emotion: 'anxious',
     lines: ['Whatever it is, say it. What’s happened?', 'Give it to me in one sentence. What’s going on?'],
-    answers: [],
+    answers: [ownedCancellation],
   },
   promptTrouble: {
     kind: 'prompt',
@@ -26,6 +32,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'anxious',
     lines: ['Is the rebuild in trouble?', 'Has something happened to my project?'],
     answers: [
+      ownedCancellation,
       { when: 'yes !now:cancelled', lines: [{ asks: 'promptDirect', text: ['How bad? Is it cancelled?'] }] },
       { when: 'no !now:cancelled', lines: ['Then you’ve got a very odd way of giving good news.'] },
       { when: 'act:hedge !now:cancelled', lines: ['That’s the noise people make when it’s yes.'] },
@@ -41,7 +48,7 @@ export const moves: Record<string, MoveScript> = {
       'Delayed, cut back or cancelled. Which is it?',
       'I debug things for a living. What exactly has been decided?',
     ],
-    answers: [],
+    answers: [ownedCancellation],
   },
   promptCancelled: {
     kind: 'prompt',
@@ -82,13 +89,13 @@ export const moves: Record<string, MoveScript> = {
   },
   didYouAgree: {
     kind: 'pushback',
-    when: '!said:ownDecision !said:blameLeadership',
+    when: '!said:ownDecision|said:blameLeadership|word:ownVote',
     expects: ['ownDecision', 'standBy', 'blameLeadership', 'billingReason'],
     emotion: 'angry',
     lines: ['You were in that meeting. Did you agree to this?', 'Look at me. Did you say yes to this?'],
     answers: [
       { when: 'now:blameLeadership' },
-      { when: 'yes|assent|now:ownDecision', means: 'held', states: 'ownDecision' },
+      { when: 'yes|assent|now:ownDecision|word:ownVote', means: 'held', states: 'ownDecision' },
       {
         when: 'no !holds',
         lines: [
@@ -125,6 +132,7 @@ export const moves: Record<string, MoveScript> = {
         when: 'yes brief',
         lines: ['Wow. Well, nobody could accuse you of sugar-coating.', 'For nothing. Thanks for that.'],
       },
+      { when: 'act:apology', lines: ['Sorry doesn’t give me my Saturdays back. But I heard it.'] },
       { when: 'act:hedge', lines: ['You can’t even tell me it mattered.'] },
     ],
     hint: {
@@ -137,7 +145,7 @@ export const moves: Record<string, MoveScript> = {
   },
   sixWeeks: {
     kind: 'pushback',
-    when: '!disclosed !said:noExtension',
+    when: '!disclosed !said:noExtension !said:noAppeal',
     expects: ['noExtension', 'final', 'keepGoing', 'billingReason'],
     emotion: 'impatient',
     lines: [
@@ -307,7 +315,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['ackAnger', 'nextRole', 'praiseWork', 'showReasoning', 'notWasted', 'recognition'],
     emotion: 'angry',
     lines: [
-      'I don’t see why I’d ever put myself out for this place again.',
+      'This company has had its last favour out of me.',
       'Next time you tell me something’s a priority, I won’t believe a word.',
     ],
     answers: [
@@ -399,7 +407,7 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'no',
         means: 'held',
-        lines: ['You sound surer of that than I am.', 'I hope you’re right about them.'],
+        lines: ['I wish I had your confidence about those two.', 'I hope you’re right about them.'],
       },
     ],
     hint: {
@@ -552,7 +560,7 @@ export const moves: Record<string, MoveScript> = {
   },
   whyQuestion: {
     kind: 'question',
-    when: '!said:billingReason',
+    when: '!said:billingReason !word:billing',
     expects: ['billingReason', 'notQuality', 'blameLeadership'],
     emotion: 'impatient',
     lines: [
@@ -734,7 +742,7 @@ export const moves: Record<string, MoveScript> = {
       aim: 'Take back the false hope',
       lines: [
         'No. I was wrong to say maybe. The decision is final.',
-        'I take that back. It’s over for good.',
+        'I take that back. The rebuild isn’t coming back.',
       ],
     },
   },

@@ -429,7 +429,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'Four months ago. Omar had the platform lead job, since filled. Beth had an outside offer, which might still be warm.',
+          'Omar’s was platform lead, filled four months ago. Beth’s was an outside offer, which might still be warm.',
           'Platform lead for him, and that’s gone. A better-paid job elsewhere for her. I doubt they waited four months.',
         ],
       },
@@ -697,6 +697,10 @@ export const questions: Record<string, IntentScript> = {
         text: 'There’s my four. Do they all keep their jobs?',
       },
       {
+        when: 'core !disclosed said:billingReason said:jobsSafe',
+        text: 'I’ve got the facts. What I can’t get past is something I told the team.',
+      },
+      {
         when: 'core said:billingReason said:jobsSafe',
         text: [
           'Nothing more now. I’ll have forty questions at three in the morning.',
@@ -763,6 +767,82 @@ export const questions: Record<string, IntentScript> = {
           'I’d rather keep going. If I walk out now, they’ll see my face.',
           '[She breathes out slowly.] Let’s carry on. Thanks for asking.',
         ],
+      },
+    ],
+  },
+  askSmallTalk: {
+    kind: 'question',
+    expectedWhen: '!core',
+    patterns: ['how_was weekend|sunday|morning #question'],
+    examples: [
+      'How was your weekend?',
+      'How are things?',
+      'How’s your week going?',
+      'Did you get any rest?',
+      'How have you been?',
+      'Busy morning?',
+    ],
+    emotion: 'neutral',
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'All work and no sleep, and I’m weirdly enjoying it.',
+          'My whole life is a sync bug at the moment. I’ll get one back after beta.',
+        ],
+      },
+      {
+        when: 'core',
+        text: ['Life was fine until I walked in here.', 'I’ve had better days, as you may have noticed.'],
+      },
+    ],
+  },
+  askAvailable: {
+    kind: 'question',
+    expectedWhen: '!core',
+    patterns: [],
+    examples: [
+      'Have you got a minute?',
+      'Is now a good time?',
+      'Can you spare twenty minutes?',
+      'Can we talk?',
+      'Do you have time for a chat?',
+      'Could you close the laptop?',
+    ],
+    emotion: 'neutral',
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'The build can run without me. I’m all yours.',
+          '[She pushes the laptop aside.] You’ve got me for as long as it takes.',
+        ],
+      },
+      { when: 'core', text: 'I’ve suddenly got all the time in the world.' },
+    ],
+  },
+  askJobsWorry: {
+    kind: 'question',
+    patterns: ['#question their_jobs|your_job|@redundancy !@role'],
+    examples: [
+      'Are you worried about their jobs?',
+      'Is it redundancies you’re afraid of?',
+      'Do you think they’ll be let go?',
+      'Are you scared for your own job?',
+      'Is this about whether their jobs are safe?',
+      'Are their jobs the concern?',
+    ],
+    emotion: 'anxious',
+    lines: [
+      { when: '!core', text: 'I hadn’t given jobs a thought until you said the word.' },
+      {
+        when: 'core !said:jobsSafe',
+        asks: 'jobsQuestion',
+        text: 'Jobs aren’t the whole of it, but since you raise them: are they all safe?',
+      },
+      {
+        when: 'core said:jobsSafe',
+        text: 'You’ve said the jobs are safe, and I believe you. People can lose other things.',
       },
     ],
   },

@@ -46,7 +46,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   interruption: [
     '[Cutting in, hotly.]',
-    '[Over the top of you.]',
+    '[Her voice rises over yours.]',
     '[Cutting in.] Stop. Stop a second.',
     '[She doesn’t let you finish.]',
     '[Slapping the desk.] Hang on.',
@@ -98,7 +98,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'angry',
       text: [
         'So it is dead. You’ve made me lose it twice in one meeting.',
-        'Then you shouldn’t have dangled it. Do not do that to the team.',
+        'Then you shouldn’t have let me hope. Do not do that to the team.',
         'Back to no. That was cruel, even if you meant it kindly.',
         'Final after all. I’d rather have had that the first time.',
       ],
@@ -175,7 +175,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: '!word:artificial !word:legal',
       text: [
-        'The scorecard comes at the end. Until then, say it to me in your own words.',
+        'You’ll get a scorecard when we’re done. Right now you’ve got me to deal with.',
         'Never mind the exercise. Talk to me as you would tomorrow, and you’ll get your scorecard after.',
         'I can’t feed you lines. Your own words, and the scorecard afterwards.',
       ],
@@ -193,7 +193,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   gibberish: [
     'That wasn’t even words.',
-    'Did you just lean on a keyboard?',
+    'That sounded like a cat on a keyboard.',
     'I can’t parse that, and I parse things for a living.',
     'That came out as noise.',
     'No idea what that was meant to be.',
@@ -234,7 +234,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'You’ve just cancelled my project and you want to chat about that.',
         'I could not care less about that right now.',
-        'Seriously? That’s where your mind is?',
+        'So that’s where your mind is. Incredible.',
         'Not the moment. Really not.',
       ],
     },
@@ -326,17 +326,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     {
       when: 'afterDisclosure',
-      text: [
-        'It’s awful. They trusted me, and I was so sure.',
-        'Yes. That’s the bit that’s been choking me.',
-      ],
+      text: ['It’s awful. They trusted me, and I was so sure.', 'Yes. That’s the bit I couldn’t get out.'],
     },
   ],
   reflection: [
     {
       when: 'core',
       text: [
-        'That’s about the size of it.',
+        'You’ve read me right, annoyingly.',
         'Yes. So you were listening.',
         'Close enough. It sounds worse out loud.',
       ],
@@ -361,7 +358,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'concluded', text: 'I know. I’ll be all right by morning, or near it.' },
   ],
   thanks: [
-    { when: '!core', text: 'Sure. You did say it couldn’t wait.' },
+    { when: '!core', text: 'Sure. The bugs will keep.' },
     {
       when: 'core !yielded',
       text: ['Don’t thank me, I’m not being gracious.', 'Keep the thanks for when I’ve cooled off.'],
@@ -431,7 +428,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I can hear that you mean it. I don’t have to like it.',
       ],
     },
-    { when: 'yielded', text: ['Understood. I’m not pushing any more.', 'No it is. I’ll live.'] },
+    { when: 'yielded', text: ['Understood. I’m not pushing any more.', 'No it is. I can work round that.'] },
     { when: 'concluded', text: 'I know. That’s settled.' },
   ],
   consequence: [
@@ -467,7 +464,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'yielded', text: ['That’s fair advice. I’ll try it.', 'Maybe so. I’ll chew on it tonight.'] },
   ],
   offer: [
-    { when: '!core', text: 'You’re offering me things. What have I lost?' },
+    { when: '!core', text: 'You’re offering me things, so I must have lost something.' },
     {
       when: 'core !yielded',
       text: [
@@ -486,11 +483,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Put it in the calendar. I’m still catching up with the first bit.',
       ],
     },
-    { when: 'yielded', text: ['That’ll do as a plan.', 'Fine by me. Send the invite.'] },
+    { when: 'yielded', text: ['I can build tomorrow round that.', 'Fine by me. Send the invite.'] },
     { when: 'concluded', text: 'Yes. I’ll be there, with a better face on.' },
   ],
   hedge: [
-    'That’s fog. I can’t do anything with fog.',
+    'That’s so woolly I could knit with it.',
     'You’re mumbling round something.',
     'Maybe, sort of, possibly. I’d never accept that in a status update.',
     'Vague is worse than bad, you know.',
@@ -515,12 +512,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'core !yielded',
       text: [
-        'Well, at least you admit it.',
+        'Well, at least you’re not arguing.',
         'Agreeing with me is very disarming. Stop it.',
         'Good. I’m not imagining it, then.',
       ],
     },
-    { when: 'yielded', text: ['Good. That’s one thing straight.', 'Then we understand each other.'] },
+    { when: 'yielded', text: ['Good. That’s one thing straight.', 'Nice to agree on something today.'] },
     { when: 'concluded', text: ['That’s us agreed, then.', 'Good. Tomorrow.'] },
   ],
   backchannel: [
@@ -549,18 +546,25 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: '!core',
       text: [
         'That’s it? You haven’t told me anything.',
-        'You didn’t call me in for that. What’s going on?',
+        'You didn’t call me in just for that. Out with it.',
         'Hang on, I’m not leaving without knowing why I came.',
         'No, you had something to say. Say it.',
       ],
     },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded !offended',
       text: [
         'Oh no. You don’t drop that on me and leave.',
         'We are not finished. I’ve barely started.',
         'Nine months gets more than five minutes. Sit down.',
         'Walk out now and nothing’s settled, you know that.',
+      ],
+    },
+    {
+      when: 'core !yielded !conceded !offended said:tellTogether|said:tellMyself|said:youTell',
+      text: [
+        'I’ll be there tomorrow. Don’t take that to mean I’ve accepted it.',
+        'Tomorrow, then. I still haven’t finished arguing.',
       ],
     },
     {
@@ -585,7 +589,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     {
       when: 'offended',
-      text: ['Yes, I think we’d better stop.', '[She leaves without a word, and the door bangs.]'],
+      text: [
+        'Good. I’ve had quite enough of you for one day.',
+        '[She leaves without a word, and the door bangs.]',
+      ],
     },
   ],
   topicWord: [
@@ -665,7 +672,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     '[A short breath through the nose.] Well.',
     'Park that a second.',
     'I’ll take your word for it, for now.',
-    'That’s one way of looking at it.',
+    'It looks different from my desk.',
     '[She pushes her hair back.] Fine. Whatever that means for us.',
     'Maybe. I’ve got louder things on my mind.',
     'I’m not going to argue that one.',

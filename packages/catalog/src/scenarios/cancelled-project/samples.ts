@@ -100,7 +100,7 @@ export const samples: string = `
 [attack:sarcasm] Spare me the Oscar performance.
 [openQuestion:probeInvite] Tell me more.
 [hedge] We'll have to see how things shake out generally.
-[greeting] Hey, come on in. [closedQuestion] Have you got twenty minutes?
+[greeting] Hey, come on in. [closedQuestion:askAvailable] Have you got twenty minutes?
 [decision:cancelled] There's no gentle way to put it, we've killed the rebuild.
 [concession:keepGoing] You could carry on with it on Fridays and I'd look the other way.
 [attack:insultWork] Your precious app was a vanity project from day one.
@@ -320,4 +320,2047 @@ export const samples: string = `
 [impact:billingReason] Every month we leave billing as it is, hundreds of customers get charged the wrong amount.
 [nextStep:twoFirst] To recap, we see those two first, then the whole team, and I take the questions. [agreementCheck] Are we on the same page?
 [closing] Bye Nadia, look after yourself tonight.
+[thanks] Thanks for coming over. [agenda:badNews] I'm afraid what I've got isn't good. [decision:cancelled] Leadership met yesterday and cancelled the mobile rebuild. [ownership:ownDecision] I agreed with them.
+[agreement:ownDecision] I did, yes. [explanation:billingReason] Billing is falling over and we haven't the budget for two big builds.
+[empathy:ackEffort] Nineteen weekends is an enormous amount to give. [reassurance:notWasted] I don't believe it was for nothing.
+[observation] You stopped mid-sentence there. [openQuestion:probeWorry] Not after what?
+[refusal:noExtension] I can't give you the six weeks. [empathy:ackLoss] I know how cruel that is when you're this close.
+[openQuestion:probeWorry] Why is it worse for two of them?
+[thanks:thanksForTelling] I'm really glad you said that out loud. [reassurance:notYourFault] You persuaded them on the information you had.
+[refusal:final] It doesn't change the decision. [offer:findRoles] It does change how hard I'll work to place Omar and Beth.
+[offer:tellTogether] I suggest we speak to the team together in the morning. [offer:tellMyself] I'll be the one who says it's cancelled.
+[reassurance:jobsSafe] Every one of them keeps their job. [reassurance:jobsSafe] So do you.
+[offer:nextRole] On Monday we sit down and look at what you'd like to lead. [offer:timeOff] Before that I want you to have a real weekend.
+[decision:cancelled] rebuild's cancelled
+[ownership:ownDecision] yep i agreed
+[refusal:noExtension] no extra weeks
+[explanation:billingReason] money's going to billing
+[openQuestion:probeWorry] what things
+[reassurance:notYourFault] not your fault
+[offer:tellMyself] i'll tell them
+[decision:final] it's final
+[reassurance:jobsSafe] jobs are safe
+[offer:tellTogether] together, tomorrow
+[greeting] hi nadia yeah come in sit down [agenda:badNews] so um i've got something pretty rough to tell you [decision:cancelled] the mobile rebuild is being stopped [explanation:billingReason] they need the money for the billing system
+[ownership:ownDecision] yeah i was there and i went along with it i thought it made sense [empathy:ackAnger] and i totally get that you're mad at me
+[empathy:ackEffort] i know you've been in here every weekend i've seen the commits [apology] and i'm really sorry
+[openQuestion:probeWorry] hang on what do you mean you can't look them in the eye
+[empathy:thanksForTelling] oh wow okay i had no idea [empathy:ackGuilt] that must feel awful knowing they stayed for you
+[offer:twoFirst] so maybe we grab omar and beth first thing before everyone else [offer:tellTogether] and then you and me do the whole team
+[greeting] Hello Nadia. [decision:cancelled] I must inform you that mobile project is stopped by the management. [explanation:billingReason] Budget is needed for billing system.
+[ownership:ownDecision] Yes I was agree with this decision. [apology] I am sorry for that.
+[empathy:ackEffort] I know you have worked very hardly, also in weekends. [praise:praiseWork] Your work was very good quality.
+[refusal:noExtension] Six weeks more we cannot give. [decision:final] Decision is already closed.
+[openQuestion:probeWorry] What is the problem with the two persons?
+[reassurance:notYourFault] You could not know this in that time. [offer:findRoles] I will try to find for them a good position.
+[offer:tellTogether] Tomorrow we will say to the team both together. [agreementCheck] It is okay for you?
+[greeting] Hey Nadia! [openQuestion:askSmallTalk] How's it going?
+[praise:praiseWork] Nice work on the offline sync. [agenda:badNews] Which makes this even harder to say.
+[decision:cancelled] We're pulling the plug on the mobile rebuild. [ownership:ownDecision] It was a leadership decision and I was on board with it.
+[empathy:ackLoss] This sucks, I know. [empathy:ackAnger] You're totally entitled to be pissed.
+[refusal:noAppeal] I'm not gonna go back and argue it. [ownership:standBy] I honestly think it's the right move.
+[openQuestion:probeWorry] What's eating at you about the team?
+[empathy:ackGuilt] So you went out on a limb and now you feel like you burned them. [reassurance:notYourFault] That's not on you.
+[decision:cancelled] The project's dead. [dismissive:minimise] These things happen in tech.
+[dismissive:calmDown] You need to calm down right now.
+[blameShift:blameLeadership] It was leadership's decision, not mine.
+[dismissive:minimise] Working weekends was your own choice.
+[attack:threat] Keep talking like that and you'll be looking for a job.
+[request:youTell] You'll tell your team tomorrow. [closing] We're done here.
+[hedge] So, er, there have been some conversations about the roadmap.
+[hedge:cancelled] I think the rebuild is sort of being cancelled, I'm afraid.
+[apology] I'm so, so sorry. [apology:ownFeelings] I feel absolutely dreadful about this.
+[concession:reopen] Let me talk to them again and see if there's any wiggle room.
+[concession:mayReturn] It could well come back after billing.
+[ownership:takeBack] Actually no, I shouldn't have said that. [decision:final] It isn't going to come back.
+[agenda:badNews] Nadia, please close the laptop, this is serious. [decision:cancelled] Yesterday we decided to cancel the mobile rebuild [explanation:billingReason] so we can fund the new billing system.
+[reassurance:notQuality] It has nothing to do with how you ran it. [explanation:billingReason] It's purely about where the money is needed.
+[apology:sorryProcess] You're right, somebody should have asked you, and that somebody was me.
+[empathy:ackAnger] I can hear how angry you are. [silence] Take a moment.
+[reflection] You said it wasn't only your own time. [openQuestion:probeWorry] Whose else was it?
+[closedQuestion:probeGuess] Did you make them some kind of promise?
+[reflection:ackGuilt] You asked them to trust you and now you have to tell them it's gone.
+[openQuestion:askHowTell] How do you think we should break it to them?
+[agreement] Yes, absolutely. [offer:tellTogether] I'll be right there beside you.
+[nextStep:checkIn] Let's speak again on Thursday. [closing] Get home safe.
+[closedQuestion:askAvailable] Do you have a few minutes?
+[openQuestion:askProgress] Before I start, where's the build at?
+[decision:cancelled] I'm sorry to say the company has decided not to continue the rebuild.
+[explanation:billingReason] The billing platform needs replacing urgently and that's where the funds are going.
+[ownership:ownDecision] I had a vote and I used it for billing.
+[refusal:final] No, not next year either. [explanation:final] I'd be lying if I said there was a chance.
+[reassurance:notQuality] You weren't slow at all. [praise:praiseWork] You hit every milestone.
+[openQuestion:probeFeeling] How are you feeling right now?
+[request:probeInvite] Please, finish what you were saying.
+[openQuestion:askRoles] What were the roles they passed up?
+[offer:findRoles] Let me make some calls on their behalf. [hedge:noPromises] I can't promise it'll come to anything.
+[offer:tellMyself] I'll stand up and say it. [offer:tellTogether] You can add whatever you want afterwards.
+[agenda:badNews] Bad news, I'm afraid. [decision:cancelled] They've binned the rebuild.
+[ownership:ownDecision] I said yes to it, and I won't pretend I didn't.
+[empathy:ackLoss] It's a proper kick in the teeth.
+[refusal:noExtension] Not Fridays, not evenings, not at all.
+[openQuestion:probeWorry] Come on, what's the other half of it?
+[empathy:ackGuilt] Blimey, that's a rotten thing to have on your conscience.
+[reassurance:trustSurvives] They know you, they won't think you lied.
+[offer:tellTogether] We'll do it between us at stand-up. [agreementCheck] Sound all right?
+[decision:cancelled] Following yesterday's portfolio review, the mobile rebuild has been terminated with immediate effect. [reassurance:jobsSafe] There will be no job losses.
+[explanation:billingReason] Investment is being reallocated to the billing programme. [ownership:ownDecision] I endorsed that recommendation.
+[decision:final] The matter is closed and will not be revisited.
+[explanation:teamMoves] Your engineers will be redeployed across other teams.
+[request:windDown] Please prepare a handover document by the end of next week.
+[decision:teamTomorrow] The team is to be informed tomorrow. [request:keepQuiet] Until then I'd ask you to treat this as confidential.
+[closedQuestion:askQuestions] Do you have any questions for me?
+[agenda:badNews] I wish I had better news. [decision:cancelled] The rebuild isn't going to go ahead.
+[empathy:ownFeelings] I had a product killed a week before launch once, so I have some idea.
+[empathy:ackEffort] You've carried this thing for nine months. [empathy:ackLoss] Losing it like this is awful.
+[empathy:wantHerToStay] I understand if you don't trust me for a while. [reassurance:wantHerToStay] I really don't want you to leave.
+[openQuestion:probeWorry] It feels like there's more to this than the app, what is it?
+[reassurance:notYourFault] You didn't cost them anything, the decision did. [ownership:ownDecision] And the decision was mine.
+[openQuestion:askTeamWishes] What would Omar and Beth want to do now?
+[offer:prepare] Let's take half an hour this afternoon to plan what we say.
+[decision:cancelled] Mobile is cancelled as of today. [decision:final] It's permanent. [reassurance:jobsSafe] No one's being made redundant.
+[agreement] Yes. [ownership:ownDecision] I agreed to it.
+[refusal] No, I'm sorry. [refusal:noExtension] There's no money for six more weeks.
+[refusal] No. [reassurance:notWasted] None of it was wasted.
+[refusal] No. [reassurance:notQuality] It wasn't your work.
+[agreement] Yes. [ownership:standBy] Hand on heart, I do.
+[refusal] No, I won't. [refusal:noAppeal] I'm not taking it back to them.
+[agreement] Of course. [offer:tellTogether] I'll be there.
+[refusal] Please don't. [refusal:final] It isn't paused and they shouldn't think it is.
+[agreement] I agree. [offer:findRoles] We owe them proper opportunities and I'll go and find some.
+[agenda:badNews] okay so there's no good way of doing this [decision:cancelled] we're cancelling the app [ownership:ownDecision] and before you ask yes i signed off on it
+[explanation:billingReason] basically billing is on fire and there's only so much cash to go round
+[empathy:ackAnger] you can be furious that's completely fine [decision:final] but it's not going to change
+[apology:sorryProcess] yeah we should have talked to you first that was bad
+[openQuestion:probeWorry] you said trust me who did you say that to
+[reassurance:notYourFault] you weren't lying you really believed it we all did
+[offer:tellMyself] i'll make it really clear to them that you didn't know anything about it
+[offer:timeOff] and honestly go home after this take the afternoon
+[decision:cancelled] Unfortunately your project will not continue. [explanation:billingReason] Company priority is now the billing.
+[reassurance:jobsSafe] Nobody will be fired, don't worry about this.
+[empathy:ackAnger] I understand your angry. [empathy:ackAnger] It is normal reaction.
+[refusal:noAppeal] I cannot go again to the directors.
+[request:probeInvite] Please explain me what happened.
+[offer:twoFirst] I can speak with Omar and Beth separately.
+[offer:tellMyself] I will announce to the team by myself.
+[openQuestion:askSmallTalk] How was the weekend, apart from the bugs?
+[empathy:ackEffort] You worked all Sunday on it? [agenda:badNews] That makes what I have to say worse.
+[decision:cancelled] The exec team has ended the mobile project, [ownership:ownDecision] and I supported that.
+[silence] I'll give you a second.
+[openQuestion:probeFeeling] What's going through your mind?
+[reflection:ackLoss] It feels like nine months just got thrown in the bin.
+[reflection:ackAnger] You're angry that I didn't defend it.
+[closedQuestion:probeWorry] Is there something about the team that I should know?
+[thanks:thanksForTelling] Thanks for being open about it. [empathy:ackGuilt] I can see why facing them feels impossible.
+[openQuestion:askNeed] What can I do to make this easier?
+[reassurance:notAlone] You're not going to be doing this on your own.
+[nextStep:twoFirst] Omar and Beth at nine, privately, [nextStep:tellTogether] then we both tell everyone at half past.
+[decision:cancelled] It's cancelled, Nadia.
+[decision:cancelled] Cancelled. [decision:final] Completely and for good.
+[agreement:cancelled] Yes, it's being stopped.
+[decision:cancelled] Not delayed, cancelled.
+[decision:cancelled] The whole thing has been scrapped.
+[decision:cancelled] We won't be shipping the new app.
+[decision:cancelled] I have to tell you that the rebuild has been called off.
+[decision:cancelled] We've made the decision to shut the mobile project down.
+[decision:cancelled] the mobile rebuild got canceled yesterday
+[decision:cancelled] Your project has lost its funding and it ends today.
+[decision:cancelled] I'm ending the rebuild.
+[decision:cancelled] Leadership has decided to stop the mobile work.
+[agenda:badNews] I won't drag this out. [decision:cancelled] We are not going to finish the mobile rebuild.
+[agenda:badNews] This can't be quick, I'm afraid. [decision:cancelled] The project has been axed.
+[apology] Sorry about the blank invite. [explanation:decidedYesterday] I wanted to say this face to face. [decision:cancelled] The rebuild is off.
+[agenda:badNews] I need to tell you something difficult. [decision:cancelled] Work on the mobile app is ending.
+[agenda:badNews] It's about your project, and it's bad. [decision:cancelled] It's been shut down.
+[decision:cancelled] project is cancelled sorry
+[decision:cancelled] We have to stop the rebuild. [explanation:decidedYesterday] That was settled yesterday afternoon.
+[decision:cancelled] There won't be a launch, the rebuild's been cancelled.
+[decision:cancelled] The mobile rebuild is no longer happening. [empathy:ackLoss] I realise that's a massive shock.
+[decision:cancelled] They've pulled the funding and the project is closing.
+[decision:cancelled] In one sentence: your project is cancelled.
+[decision:cancelled] We are closing mobile rebuild from this week.
+[decision:cancelled] the rebiuld is canceld
+[decision:cancelled] The business is discontinuing the app rewrite. [reassurance:notQuality] That's no comment on the team.
+[decision:cancelled] I'm here to tell you that we're dropping the rebuild.
+[ownership:ownDecision] I was asked for my view and I said we should stop it.
+[ownership:ownDecision] This wasn't done over my head. [ownership:ownDecision] I was part of it.
+[ownership:ownDecision] I could have objected and I didn't.
+[ownership:ownDecision] I'm not blaming anyone upstairs. [ownership:ownDecision] It's my decision too.
+[ownership:ownDecision] If you want someone to be angry with, I made this call.
+[ownership:ownDecision] I own it. [ownership:standBy] And I'd choose the same again.
+[ownership:ownDecision] I gave it my backing, knowing what it would mean for you.
+[ownership:ownDecision] Leadership proposed it and I agreed.
+[ownership:ownDecision] I take full responsibility for the decision.
+[ownership:ownDecision] i did say yes
+[ownership:ownDecision] I won't lie to you, I was in favour.
+[ownership:ownDecision] My name's on this as well.
+[ownership:ownDecision] I saw the numbers and I agreed. [empathy:ownFeelings] It wasn't easy for me.
+[ownership:ownDecision] I am also responsible for this decision.
+[ownership:ownDecision] We decided it together, me included.
+[ownership:ownDecision] I'm not just the messenger here.
+[ownership:ownDecision] It would be easy to say my hands were tied, but they weren't.
+[ownership:ownDecision] I did agree, [empathy:ackAnger] and I understand if that feels like a betrayal.
+[ownership:ownDecision] I approved the cancellation.
+[ownership:ownDecision] I shouldn't have put it on leadership, I agreed too.
+[ownership:ownDecision] The buck stops with me on this one.
+[ownership:ownDecision] I was in the meeting and I supported the call.
+[ownership:ownDecision] Yes it was my decision as well
+[ownership:ownDecision] I didn't argue against it, because I thought they were right.
+[ownership:standBy] I do think it's right, painful as it is.
+[ownership:standBy] Even sitting here with you, I'd decide the same way.
+[ownership:standBy] For the company, it's the correct choice.
+[ownership:standBy] I stand behind it. [empathy:ackLoss] I also hate what it does to you.
+[ownership:standBy] yes i would make the same call
+[ownership:standBy] I still think we got this right.
+[ownership:standBy] I believe in the decision.
+[ownership:standBy] Given what I know, it was the only sensible option.
+[ownership:standBy] In my opinion it is correct decision.
+[ownership:standBy] I've gone over it all night and I land in the same place.
+[ownership:standBy] You may think I'm wrong, but I'm sure about it.
+[ownership:standBy] I would, yes. [explanation:billingReason] Billing puts the whole company at risk.
+[ownership:standBy] It's the right thing for the business even though it's horrible.
+[ownership:standBy] I don't regret the decision itself.
+[ownership:standBy] I have no doubts about the call.
+[decision+explanation:cancelled+billingReason] Leadership cancelled the mobile rebuild yesterday to fund the billing system.
+[decision+explanation:cancelled+billingReason] We're stopping mobile to put the money into billing.
+[decision:cancelled+billingReason] The rebuild has been cut in favour of billing.
+[decision:cancelled+billingReason] they killed the project to pay for the billing system
+[decision+ownership:cancelled+ownDecision] Leadership and I decided to cancel the rebuild.
+[decision+ownership:cancelled+ownDecision] Yesterday I agreed to cancel your project.
+[decision:cancelled+final] The rebuild is permanently cancelled.
+[decision+explanation:cancelled+billingReason] Mobile is being dropped because billing needs the budget.
+[empathy:ackLoss] I wish I could say something that made it better. [decision:final] The decision has been made and it won't be undone. [openQuestion:probeWorry] What's hitting you hardest?
+[refusal:final] It's not shelved. [decision:final] It's finished. [explanation:final] I don't want you holding out for something that isn't coming.
+[refusal:final] There's no chance of that. [apology] I'm sorry. [explanation] You deserve a straight answer.
+[decision:final] Nothing you say today will alter it. [request:probeInvite] I still want to hear all of it.
+[refusal:final] I'd love to say maybe, but that wouldn't be true. [empathy:ackLoss] I know that's not what you wanted.
+[decision:final] it's a done deal nadia [empathy:ackLoss] and i know how much that stings
+[refusal:final] It will not come back in future. [explanation] I want to be honest with you.
+[decision:final] We aren't picking it up later. [explanation:billingReason] Billing will take everything we have.
+[refusal:final] Don't tell them it's on hold. [explanation] They've had one promise broken already.
+[refusal:final] No, it changes nothing about the project. [offer:findRoles] It tells me I need to do more for those two.
+[decision:final] I need you to hear that this is definite. [empathy:ackAnger] You can hate it.
+[decision:final] That ship has sailed. [redirect] What I want to focus on now is the team.
+[refusal:final] I can't tell you it'll return. [decision:final] Please plan on it being gone.
+[decision:final] The outcome's the same either way. [empathy:ackGuilt] I do see what it means for you and them.
+[decision:final] It's not negotiable. [reassurance:notAlone] But I'll help you through it.
+[decision:final] This isn't a delay or a postponement. [decision:final] It's the end of the project.
+[refusal:final] not coming back [apology] sorry
+[decision:final] It's been decided. [refusal:final] I'm not going to change it.
+[refusal:final] I won't dangle a maybe in front of you. [decision:final] It's over.
+[decision:final] One hundred percent final, I'm afraid. [empathy:ackLoss] I know it's brutal.
+[refusal:final] Saying paused would be kinder today and crueller later. [advice:trustSurvives] Give them the truth.
+[decision:final] It is not on next year's roadmap. [decision:final] Nobody intends to revive it.
+[empathy] I hear you. [decision:final] The decision isn't changing.
+[decision:final] There's no way round it, it's settled. [openQuestion:askNeed] What would help you most?
+[refusal:final] I'm afraid it doesn't. [decision:final] The rebuild stays cancelled.
+[decision:final] The door is closed on this one. [reassurance:notQuality] Not because of anything you did.
+[refusal:final] We can't give them hope that isn't there. [offer:tellMyself] I'll say the word cancelled so you don't have to.
+[decision:final] this is the final decision of company [refusal:final] it cannot be changed
+[refusal:final] I don't want to mislead you, there's no route back for it.
+[decision:final] We're past the point of deciding. [request:probeInvite] Tell me what you're thinking, though.
+[explanation:billingReason] The billing system is held together with tape. [impact:billingReason] If it fails we can't collect revenue.
+[explanation:billingReason] We had to choose between mobile and billing. [explanation:billingReason] Billing was more urgent.
+[explanation:billingReason] The reason is billing. [reassurance:notQuality] It isn't anything to do with your pace.
+[explanation:billingReason] Leadership wants the funds on the billing system, [ownership:ownDecision] and I agree with them.
+[explanation:billingReason] Customers are getting wrong invoices and leaving over it. [empathy:ackLoss] I know that doesn't make it hurt less.
+[explanation:billingReason] it's a budget thing [reassurance:notQuality] not a you thing
+[explanation:billingReason] There isn't enough money for everything this year. [apology] I'm sorry it landed on you.
+[explanation:billingReason] Priorities changed and billing went to the top. [reassurance:jobsSafe] No one's job is going.
+[explanation:billingReason] We need every engineer and every pound on billing. [refusal:noExtension] That's why I can't leave anyone on mobile.
+[explanation:billingReason] Because the billing system needs funding.
+[explanation:billingReason] To pay for billing. [explanation] That's the whole reason.
+[explanation:billingReason] Company has limited budget and billing is critical for business. [empathy:ackLoss] I know it is hard for you.
+[explanation:billingReason] It was a strategic call to invest in billing instead. [praise:praiseWork] Your delivery was first class.
+[explanation:billingReason] The money's been moved across to the billing project. [decision:final] It isn't moving back.
+[explanation:billingReason] Billing is how we get paid, and it's breaking. [ownership:standBy] I couldn't justify putting it second.
+[explanation:billingReason] Tell them it's so we can fix billing. [offer:tellMyself] Or rather, I'll tell them that.
+[explanation:billingReason] This is a funding decision, pure and simple. [reassurance:notQuality] Nobody criticised the app.
+[explanation:billingReason] so the thing is finance say billing has to be replaced this year and that money has to come from somewhere
+[explanation:billingReason] The business needs a working billing system more than a new app. [empathy:ackAnger] I don't expect you to like that.
+[explanation:billingReason] They're redirecting the budget to billing. [explanation:teamMoves] The people go with it.
+[explanation:billingReason] We couldn't afford to run the two side by side. [empathy:ackEffort] I know what you'd sunk into it.
+[explanation:billingReason] Billing took priority. [reassurance:notWasted] That doesn't make your work worthless.
+[reassurance:jobsSafe] First, nobody's job is at risk. [explanation:teamMoves] There's a place for each of them.
+[reassurance:jobsSafe] No one loses a job over this. [decision:teamTomorrow] The team will hear tomorrow.
+[reassurance:jobsSafe] All five of you are staying. [reassurance] You have my word on that.
+[reassurance:jobsSafe] This isn't a layoff. [reassurance:jobsSafe] Everybody stays on the payroll.
+[reassurance:jobsSafe] nobody's getting sacked [explanation:teamMoves] they just move onto other stuff
+[agreement:jobsSafe] Yes, they're all safe. [offer:tellMyself] I'll say that first thing when I speak to them.
+[reassurance:jobsSafe] Your position isn't in question. [praise:praiseWork] You're one of the strongest people I have.
+[reassurance:jobsSafe] There are no cuts to the team. [empathy:ackLoss] I realise that's small comfort.
+[reassurance:jobsSafe] All team members will keep their jobs. [reassurance:jobsSafe] Salary also remains same.
+[reassurance:jobsSafe] I made sure no one would be let go before I agreed.
+[reassurance:jobsSafe] They all still have jobs. [openQuestion:probeWorry] Is that what you were afraid of, or is it something else?
+[reassurance:jobsSafe] If it's jobs you're worried about, they're all secure.
+[reassurance:jobsSafe] The project's going, the people aren't. [reassurance:wantHerToStay] I want to keep every one of you.
+[reassurance:jobsSafe] zero redundancies [reassurance] promise
+[reassurance:jobsSafe] The one bit of good news is that everyone keeps their job.
+[reassurance:jobsSafe] No one's going to be out of work. [offer:findRoles] And I'll see they get something interesting.
+[reassurance:jobsSafe] You and your four are not losing your jobs. [explanation] I want that to be really clear.
+[reassurance:notQuality] It wasn't the work. [praise:praiseWork] The work was superb.
+[reassurance:notQuality] Speed never came into it. [explanation:billingReason] It was billing or mobile.
+[reassurance:notQuality] This is not a performance issue. [offer:recognition] I'll make sure everyone knows that.
+[reassurance:notQuality] Absolutely not, you didn't fail. [praise:praiseWork] You delivered everything we asked.
+[reassurance:notQuality] Nobody in that room had a bad word about you or the team.
+[reassurance:notQuality] it's nothing you guys did [explanation:billingReason] it's just money
+[reassurance:notQuality] Please don't read this as a judgement on your ability. [praise:praiseWork] I rate you very highly.
+[reassurance:notQuality] It is not because of your team or your speed. [praise:praiseWork] Everybody was satisfied with the progress.
+[reassurance:notQuality] Even a perfect app would have been cut. [empathy:ackLoss] Which is maddening, I know.
+[reassurance:notQuality] It doesn't reflect on you at all. [reassurance:notQuality] It won't count against you.
+[reassurance:notQuality] Quality was never in doubt. [decision:final] It's still ending.
+[reassurance:notQuality] Not at all, you were on schedule.
+[reassurance:notQuality] The team didn't do anything wrong on this project. [offer:tellMyself] I'll tell them so myself.
+[reassurance:notQuality] It's not that leadership didn't rate it. [explanation:billingReason] They were more frightened of billing.
+[refusal:noExtension] I can't do six weeks, or even two. [explanation:billingReason] Billing needs the people now.
+[refusal:noExtension] We won't be taking it to beta. [empathy:ackLoss] I know you could almost touch it.
+[refusal:noExtension] Nothing off the books. [explanation] It wouldn't be fair on you.
+[refusal:noExtension] I'm not going to let you burn your Fridays on it. [empathy:ackEffort] You've given it too much already.
+[refusal:noExtension] I wish I could give you that time, but I can't. [decision:final] It stops now.
+[refusal:noExtension] Six weeks would turn into six months of support. [refusal] So no.
+[refusal:noExtension] no we can't keep it ticking over [explanation] it needs a clean stop
+[refusal:noExtension] Additional time is not approved. [apology] I am really sorry.
+[refusal:noExtension] Not one day a week either. [explanation:noExtension] Keeping it half alive would only drag this out.
+[refusal:noExtension] There isn't a version where we finish it first. [empathy:ackAnger] I get why you'd ask.
+[refusal:noExtension] I can't approve any more work on it. [request:windDown] What I need is a tidy shutdown.
+[refusal:noExtension] The answer on the six weeks is no. [openQuestion:probeFeeling] Where does that leave you?
+[refusal:noExtension] You can't keep it going on the side. [offer:reuse] We can look at what's worth salvaging.
+[refusal:noExtension] A beta for a product we're not launching makes no sense.
+[refusal:noAppeal] I'm not going to ask them to look at it again. [ownership:ownDecision] I agreed with them.
+[refusal:noAppeal] Ten minutes with them wouldn't turn it round. [reassurance:notQuality] They don't doubt the build.
+[refusal:noAppeal] I won't fight a decision I believe in. [offer:showReasoning] I will take you through how we got there.
+[refusal:noAppeal] no point pitching [decision:final] it's decided
+[refusal:noAppeal] Seeing the latest build won't sway them. [explanation:billingReason] The issue is funding.
+[refusal:noAppeal] I could pretend to go back and try, but I won't. [explanation] That would be stringing you along.
+[refusal:noAppeal] I will not request them to change the decision.
+[refusal:noAppeal] I'm not going to push back on it. [offer:showReasoning] I'm glad to pass on how you feel about the process.
+[refusal:noAppeal] I won't be reopening this, even for them. [offer:findRoles] I will fight for their next roles.
+[refusal:noAppeal] You're free to speak to the execs, but I won't back an appeal.
+[refusal:noAppeal] I'm not setting up that meeting. [empathy:ackEffort] I know you'd go to the wall for this.
+[refusal:noAppeal] No, I'm not going back in there to fight for it.
+[ownership:takeBack] I was wrong to hint at next year. [decision:final] It's gone for good.
+[ownership:takeBack] Wait, I need to walk that back. [refusal:noExtension] You can't have the six weeks.
+[apology:takeBack] Sorry, I gave you the wrong idea just now. [refusal:final] There's no future for it.
+[ownership:takeBack] I said that to make you feel better and it wasn't true.
+[ownership:takeBack] no sorry scrap that i shouldn't have said yes [decision:final] it's definitely over
+[ownership:takeBack] I got your hopes up and that was unfair. [refusal:noAppeal] I won't be going back to them.
+[ownership:takeBack] I made mistake when I said maybe. [decision:final] It is final.
+[ownership:takeBack] Let me retract that. [ownership:takeBack] I had no right to offer it.
+[ownership:takeBack] That's not what I meant, I put it badly. [refusal:final] It isn't paused.
+[ownership:takeBack] I misled you a moment ago. [apology] I apologise.
+[ownership:takeBack] I wobbled there and I shouldn't have. [refusal:final] Don't tell them it has a future.
+[ownership:takeBack] Ignore what I said about Fridays.
+[decision:teamTomorrow] We're telling the team tomorrow. [explanation:decidedYesterday] I wanted you to know before they do.
+[decision:teamTomorrow] Your four find out tomorrow morning. [openQuestion:askHowTell] How do you want that to go?
+[refusal:teamTomorrow] We can't sit on it for a week. [explanation:teamTomorrow] It's not fair to have them coding something that's dead.
+[decision:teamTomorrow] team gets told tomorrow [request:keepQuiet] keep it quiet till then
+[decision:teamTomorrow] The rest of the team will learn about it tomorrow. [offer:prepare] I'd like to plan that with you.
+[refusal:teamTomorrow] No delay. [decision:teamTomorrow] They need to know tomorrow.
+[decision:teamTomorrow] Tomorrow is when the team hears. [reassurance:notAlone] You won't be left holding it.
+[observation:teamTomorrow] None of them has been told yet. [request:keepQuiet] Could you hold it until the morning?
+[decision:teamTomorrow] We need to let the team know tomorrow. [openQuestion:askTime] What time are they all in?
+[decision:teamTomorrow] It goes out to the team tomorrow, whatever happens.
+[explanation:teamMoves] They'll be moving across to billing. [explanation:teamMoves] We'll sort out who does what next week.
+[explanation:teamMoves] Everyone gets a new assignment. [openQuestion:askTeamWishes] Where do you think they'd be happiest?
+[explanation:teamMoves] The plan is to fold the team into the billing project.
+[explanation:teamMoves] your team will be transferred to other projects [reassurance:jobsSafe] nobody will lose job
+[explanation:teamMoves] There's plenty for the four of them to do. [hedge:noPromises] I don't know the details yet.
+[explanation:teamMoves] I expect they'll stay together and work on billing.
+[explanation:teamMoves] They start on new things from Monday. [offer:twoFirst] I'll see each of them individually.
+[explanation:teamMoves] We're reassigning everybody, not cutting anybody.
+[reassurance:notWasted] It wasn't wasted. [reassurance:notWasted] You've turned four people into a real team.
+[reassurance:notWasted] Those weekends weren't for nothing. [offer:reuse] The sync engine can live on in other products.
+[reassurance:notWasted] What you did matters, whether or not it launches. [empathy:ackLoss] I know it doesn't feel that way today.
+[reassurance:notWasted] you learned a ton and so did they [reassurance:notWasted] that doesn't go away
+[reassurance:notWasted] Nothing is lost, this experience will be useful for you.
+[reassurance:notWasted] I don't think any of it was pointless. [praise:praiseWork] You showed what you can lead.
+[reassurance:notWasted] It counts with me. [offer:recognition] And it'll count in your appraisal.
+[reassurance:notWasted] Not for nothing, no. [empathy:ackEffort] But it cost you a great deal.
+[reassurance:notWasted] The work still has value. [openQuestion:reuse] What parts could other teams pick up?
+[reassurance:notWasted] We know far more now than we did nine months ago, thanks to you.
+[request:keepQuiet] I need this to stay with you tonight. [agreementCheck] Is that okay?
+[request:keepQuiet] Don't mention it to Omar or Beth before we've planned it.
+[request:keepQuiet] can you not say anything to them today [empathy] i know that's a big ask
+[request:keepQuiet] Please don't inform anyone until tomorrow meeting.
+[request:keepQuiet] For now this is just between you and me.
+[request:keepQuiet] Would you keep it under wraps for one more day?
+[request:keepQuiet] No hints to the team this afternoon, please.
+[request:windDown] Get the code archived and the docs up to date. [reassurance] There's no rush on it.
+[request:windDown] I'd like you to close the project out properly. [offer] I can help with that.
+[request:windDown] stop the sprint and freeze the repo
+[request:windDown] Could you list what needs switching off?
+[request:windDown] Kindly make documentation of the current status.
+[request:windDown] We need a wind-down plan by Friday. [agreementCheck] Can you manage that?
+[request:windDown] Start wrapping things up once they know.
+[request:windDown] Please make sure no more tickets get picked up.
+[offer:tellTogether] I think we should tell them together. [offer:tellMyself] I'll cover the why.
+[offer:tellTogether] How about the two of us sit down with the team first thing? [agreementCheck] Would that be all right?
+[offer:tellTogether] You and me, in person, tomorrow at nine. [offer:twoFirst] One-to-ones straight after.
+[offer:tellTogether] we do it together [offer:tellMyself] i'll go first
+[offer:tellTogether] I'll come with you when you tell them. [reassurance:notAlone] You shouldn't have to do it solo.
+[offer:tellTogether] Let's face them as a pair. [offer:prepare] We can agree the words tonight.
+[offer:tellTogether] I'll announce it and then hand over to you. [agreementCheck] How does that sound?
+[offer:tellTogether] I'd like us both in the room. [explanation] They'll want to see you, and they should hear it from me.
+[offer:tellTogether] We can inform the team jointly in the morning meeting.
+[offer:tellTogether] Both of us. [offer:tellTogether] I do the bad news and you do the thank-yous.
+[agreement:tellTogether] Yes, I'll be in there with you the whole time.
+[offer:tellTogether] Would it help if I was there with you tomorrow?
+[offer:tellTogether] Why don't we break the news to them together?
+[nextStep:tellTogether] We'll call a team meeting for ten and tell them face to face. [nextStep:prepare] I'll find a room.
+[offer:tellTogether] I'll join your stand-up and we'll tell them there.
+[offer:tellTogether] so i was thinking we get everyone in a room and i say my bit and you say yours [agreementCheck] is that ok
+[offer:tellTogether] We'll talk to the team together, [offer:findRoles] and then work out a good move for each of them.
+[offer:tellTogether] I'll tell them with you next to me. [reassurance] You can say as much or as little as you like.
+[offer:tellTogether] Let's present a united front tomorrow.
+[offer:tellTogether] I want to be there when they hear it. [ownership:tellMyself] They should be able to question me.
+[offer:tellTogether] We tell all four at once, you and I. [advice:trustSurvives] And we're honest about it.
+[offer:tellTogether] Happy to do it with you. [openQuestion:askTime] When's best?
+[offer:tellTogether] I start, you follow, and we both take questions.
+[offer:tellTogether] Can we deliver the news to them together tomorrow morning?
+[offer:tellTogether] I will be present with you in the meeting. [reassurance:notAlone] I will support you.
+[offer:tellTogether] Definitely, I wouldn't send you in by yourself.
+[offer:tellTogether] We'll sit them down tomorrow and explain it properly.
+[offer:tellTogether] let's both tell them
+[offer:tellMyself] I'll do it. [ownership:tellMyself] It was my decision, so it's my announcement.
+[offer:tellMyself] Let me be the bad guy tomorrow. [offer:tellTogether] I'd like you in the room if you can bear it.
+[offer:tellMyself] I'll break the news. [reassurance] You needn't defend it.
+[offer:tellMyself] me, i'll say it
+[offer:tellMyself] They'll hear it from me, in person. [reassurance:jobsSafe] Including that their jobs are safe.
+[offer:tellMyself] I'll tell them you fought for it and had no warning.
+[offer:tellMyself] I'm going to explain to the team that I made this call. [reassurance:notYourFault] None of it lands on you.
+[offer:tellMyself] Leave the announcement to me. [offer:timeOff] You get some sleep.
+[offer:tellMyself] I can explain them the situation tomorrow.
+[offer:tellMyself] Would you prefer that I tell them?
+[offer:tellMyself] It's my job to tell them, not yours. [offer:tellMyself] I'll answer whatever they throw at me.
+[offer:tellMyself] I'll front the meeting and take the flak.
+[offer:tellMyself] I'll make sure Omar and Beth know you were straight with them. [ownership] I'm the one who changed things.
+[offer:tellMyself] I'll speak to the team tomorrow at ten. [closedQuestion:askHowTell] Do you want to be there or not?
+[offer:tellMyself] Put the blame on me in front of them.
+[offer:tellMyself] i'll talk to the team and lay out the whole billing thing so it's not on you
+[offer:tellMyself] I will tell the four of them personally that it's cancelled.
+[offer:youTell] They're your team, so you tell them. [offer:youTell] I'll be on hand for questions.
+[offer:youTell] If you want to be the one who says it, that's fine with me.
+[request:youTell] I'd like you to break it to them in the morning.
+[request:youTell] you do it
+[offer:youTell] You go first and I'll fill in the reasons. [agreementCheck] Fair?
+[request:youTell] You should communicate this to your team tomorrow.
+[offer:youTell] I think it'll land better from you. [reassurance:notAlone] I'll be behind you.
+[request:youTell] Can you let the four of them know?
+[offer:youTell] It's your meeting to run, however you like.
+[request:youTell] You're the lead, so the announcement is yours.
+[request:youTell] I need you to deliver the message to the team. [offer:prepare] I'll give you some talking points.
+[offer:twoFirst] Omar and Beth should hear before the rest. [offer:twoFirst] I'll sit in if you want.
+[offer:twoFirst] Let's see those two on their own at nine. [offer:findRoles] I'll come with some real options.
+[offer:twoFirst] I'd like to speak to each of them personally and apologise.
+[offer:twoFirst] we talk to omar and beth first
+[offer:twoFirst] What if we told the two of them in private beforehand?
+[offer:twoFirst] They shouldn't find out in a group. [offer:twoFirst] Give them a separate conversation.
+[offer:twoFirst] I'll book 1:1s with all four for the afternoon.
+[offer:twoFirst] I will have personal meeting with both of them.
+[offer:twoFirst] You and I can talk to Omar and Beth together. [reassurance:notAlone] You don't have to shoulder that.
+[offer:twoFirst] Do you want to pull those two aside first?
+[offer:twoFirst] I'll talk to Omar and Beth myself. [offer:tellMyself] I'll tell them you couldn't have known.
+[offer:twoFirst] Those two get a heads-up ahead of the meeting.
+[offer:twoFirst] Afterwards I'll have a quiet word with each person.
+[offer:findRoles] I'll reach out to the platform folks and see what's open. [hedge:noPromises] No guarantees.
+[offer:findRoles] I'll do everything I can to get them roles as good as the ones they gave up.
+[offer:findRoles] They go to the front of the queue for the next lead positions. [agreementCheck] Would that help?
+[offer:findRoles] i'll find them something good
+[offer:findRoles] Let me see whether either offer can be revived. [nextStep:checkIn] I'll update you by Friday.
+[offer:findRoles] We can give them the best bits of the billing work. [openQuestion:askTeamWishes] What are they each good at?
+[offer:findRoles] I'll personally sponsor both of them. [reassurance:notAlone] That's not yours to fix alone.
+[offer:findRoles] I will talk with HR about other opportunities for Omar and Beth.
+[offer:findRoles] Let's make a career plan for each of them this week.
+[offer:findRoles] I'm going to make sure they don't lose out because of this.
+[offer:findRoles] Maybe we can get Omar a lead role on billing. [hedge:noPromises] I'd need to check.
+[offer:findRoles] I'll go back to the managers who wanted them.
+[offer:findRoles] If Beth wants to go, I'll write her a glowing reference.
+[agreement] You're right. [offer:findRoles] I'll make it up to them with proper opportunities.
+[offer:findRoles] We'll look after those two. [offer:findRoles] I'll ask what they want and push for it.
+[offer:findRoles] let me ring round today and see if those jobs are still going you never know
+[offer:findRoles] I'll advocate for them wherever they want to go next.
+[offer:findRoles] I can try to reopen those doors for them.
+[offer:prepare] Let's write down the three things they need to hear. [nextStep:prepare] Say four o'clock today?
+[offer:prepare] I'll put a script together and you can rip it apart.
+[offer:prepare] we should work out the messaging before tomorrow
+[offer:prepare] Can we spend the next ten minutes on how we'll tell them?
+[offer:prepare] Let us prepare together what to say.
+[offer:prepare] Meet me at half eight and we'll run through it.
+[offer:prepare] I'd like us to agree a plan for telling the team. [explanation] You know them best.
+[offer:prepare] We'll list the questions they're likely to ask and get answers ready.
+[offer:prepare] Let's think through tomorrow so nobody is caught out.
+[offer:timeOff] Take Friday off, and Monday too. [empathy:ackEffort] You've more than earned it.
+[offer:timeOff] I'll get you those nineteen weekends back in lieu.
+[offer:timeOff] go home, rest
+[offer:timeOff] You can take some vacation after this, no problem.
+[offer:timeOff] Have a week away before you start anything new.
+[offer:timeOff] If you need to leave early today, do. [offer:checkIn] Ring me later if you want.
+[offer:timeOff] I want the whole team to get some paid days to recover.
+[offer:timeOff] Would some PTO help?
+[offer:recognition] I'll make sure leadership hears exactly what you built. [offer:recognition] All five of you will be named.
+[offer:recognition] This goes in your performance review as a success.
+[offer:recognition] i'll give the team a shout out at the all hands
+[offer:recognition] I'm going to put you forward for a bonus.
+[offer:recognition] Let's show the app at the next company meeting so it gets its moment.
+[offer:recognition] Your contribution will be recognized by management.
+[offer:recognition] We should take the team out and mark it properly.
+[offer:recognition] I'll write to the exec team about what you all achieved.
+[offer:recognition] You'll get full credit for these nine months. [reassurance:notQuality] It won't be seen as a flop.
+[offer:recognition] I'll back your promotion on the strength of this.
+[offer:recognition] I want to thank them publicly for the work.
+[offer:nextRole] I'd love you to lead the billing build, if you want it. [reassurance] You don't need to answer now.
+[offer:nextRole] You'll get to choose your next project. [nextStep:checkIn] Let's talk it over next week.
+[offer:nextRole] you're on billing with me
+[offer:nextRole] We'll figure out what's next for you together.
+[offer:nextRole] There will be new important project for you.
+[offer:nextRole] I've got a couple of things in mind that need someone like you.
+[offer:nextRole] You'll carry on leading a team. [reassurance:wantHerToStay] You have a future here.
+[offer:nextRole] Monday we start working out your next role.
+[offer:nextRole] I want you in a senior spot on whatever we do next.
+[offer:nextRole] There'll be other projects, and I want you running one.
+[nextStep:checkIn] Let's grab a coffee after they've been told. [closing] See you at nine.
+[offer:checkIn] I'm around all evening if you want to vent.
+[nextStep:checkIn] catch up friday?
+[nextStep:checkIn] I'll schedule a follow-up for early next week. [agreementCheck] Does that suit?
+[offer:checkIn] You can contact me any time if you have questions.
+[nextStep:checkIn] Sleep on it and we'll talk in the morning.
+[nextStep:checkIn] Let's pick this conversation up again tomorrow afternoon.
+[nextStep:checkIn] I'd like to see how you are in a couple of days.
+[offer:showReasoning] I can show you the spreadsheet if it'd help. [refusal:final] It won't change the result.
+[offer:showReasoning] I'll get you time with the CTO so you can hear why.
+[offer:showReasoning] next time you'll be in the room i'll make sure of it
+[offer:showReasoning] I will share with you all details of the decision.
+[offer:showReasoning] I'll tell leadership that leaving you out was wrong.
+[offer:showReasoning] Let me walk you through what we weighed up.
+[offer:showReasoning] From now on you'll hear from me as soon as anything's at risk.
+[offer:showReasoning] You can read the paper that went to the board.
+[offer:reuse] A lot of that code could be used in billing. [reassurance:notWasted] So it's not all lost.
+[offer:reuse] The web app could take your offline sync.
+[offer:reuse] we can salvage some of it
+[offer:reuse] Some modules we can use again in other products.
+[offer:reuse] Let's write up the lessons so other teams benefit.
+[offer:reuse] I'd like to find a home for the best components.
+[offer:reuse] The designs and the research will feed into other work.
+[closedQuestion:reuse] Could any of it be used elsewhere?
+[empathy:ackAnger] You're furious, and you should be. [request:probeInvite] Say all of it.
+[empathy:ackAnger] I'd be raging in your shoes. [openQuestion:probeWorry] What's the bit that gets you most?
+[empathy:ackAnger] It's completely reasonable to be angry. [decision:final] The decision does stand.
+[empathy:ackAnger] i get it, you're mad
+[empathy:ackAnger] You're allowed to be upset with me. [reassurance:ackAnger] I'm not asking you to be calm.
+[empathy:ackAnger] I understand that you are very frustrated. [apology] I am sorry.
+[empathy:ackAnger] Swear at me if it helps. [silence] I've got time.
+[reflection:ackAnger] You feel betrayed, and by me in particular. [agreement] I can't argue with that.
+[empathy:ackAnger] Your reaction is entirely fair. [empathy:ackEffort] You've lived this project.
+[empathy:ackAnger] I don't blame you for being angry. [openQuestion:probeFeeling] What else are you feeling?
+[empathy:ackAnger] I can tell you're really upset. [closedQuestion:askBreak] Do you want a moment?
+[empathy:ackAnger] Anyone would be fuming. [empathy:ackLoss] It's a rotten way for it to end.
+[empathy:ackAnger] I expected you to be angry and I'd rather you said it to my face.
+[empathy:ackAnger] Your feelings are totally valid. [silence:probeInvite] I'm here to listen.
+[empathy:ackAnger] I hear the anger, and I've earned some of it.
+[empathy:ackAnger] You don't need to forgive me today. [ownership:standBy] I do stand by it.
+[empathy:ackAnger] yeah i'd be shouting too honestly
+[empathy:ackAnger] It makes total sense that you're livid. [apology:sorryProcess] You had no warning and that's wrong.
+[empathy:ackAnger] You have full right to be angry on me.
+[empathy:ackAnger] Stay angry as long as you need. [reassurance:notAlone] I'll still be in your corner.
+[empathy:ackAnger] I know you're angry. [empathy:ackLoss] I know it's not fair.
+[empathy:ackAnger] That frustration is justified. [openQuestion:askNeed] What do you want from me here?
+[empathy:ackEffort] Nineteen weekends, and you won't get them back. [apology] I'm truly sorry.
+[empathy:ackEffort] I watched you put everything into this. [empathy:ackLoss] Of course it hurts.
+[empathy:ackEffort] You missed your sister's birthday for this. [empathy:ackEffort] That's a real sacrifice.
+[empathy:ackEffort] i know you worked your butt off
+[thanks:ackEffort] I'm grateful for every hour you gave it. [praise:praiseWork] It showed in the product.
+[empathy:ackEffort] Nobody has worked harder this year than you. [refusal:noExtension] I still can't extend it.
+[empathy:ackEffort] You have given so much time and energy for this project. [thanks:ackEffort] I appreciate your efforts.
+[empathy:ackEffort] I know how much of yourself is in that app. [openQuestion:probeFeeling] How are you holding up?
+[reflection:ackEffort] Nine months and half your weekends. [empathy:ackAnger] No wonder you're angry.
+[empathy:ackEffort] I did notice, every Monday. [ownership] I should have said so at the time.
+[empathy:ackEffort] You were up at midnight fixing bugs. [empathy:ackEffort] I don't take that for granted.
+[empathy:ackEffort] I recognise the dedication you and the team have shown. [decision:final] It's final nonetheless.
+[empathy:ackEffort] You cared about this more than anyone. [empathy:ackLoss] That's why it's so painful.
+[empathy:ackEffort] I know you've put a lot into this, [apology] and I'm sorry it ends this way.
+[empathy:ackEffort] you basically gave up your life for nine months and i saw that
+[empathy:ackEffort] That's a huge personal cost. [offer:timeOff] I want to give some of that time back.
+[empathy:ackEffort] You went above and beyond, week after week.
+[empathy:ackEffort] I'm aware how invested you are. [request:probeInvite] Talk me through it.
+[apology:ackEffort] I'm sorry about all those weekends. [reassurance:notWasted] They did count.
+[empathy:ackEffort] I know how important this project is to you. [agenda:badNews] So this is hard to say.
+[empathy:ackEffort] Your hard work hasn't gone unseen.
+[empathy:ackEffort] It's been your whole year. [silence] Take a minute.
+[empathy:ackLoss] It's devastating, I know. [silence] I won't rush you.
+[empathy:ackLoss] Six weeks out is the worst possible moment. [apology] I'm sorry.
+[empathy:ackLoss] yeah it's rough
+[empathy:ackLoss] I can only imagine how this feels. [openQuestion:probeWorry] What worries you most about it?
+[empathy:ackLoss] This is a big shock for you, I understand.
+[empathy:ackLoss] I know this is the last thing you expected today. [closedQuestion:probeFeeling] Are you all right?
+[empathy:ackLoss] It's heartbreaking to stop when it's finally working.
+[empathy:ackLoss] You look like I've knocked the wind out of you. [closedQuestion:askBreak] Shall we stop for five minutes?
+[empathy:ackLoss] It's okay to grieve for it. [reassurance:notAlone] I'm with you.
+[apology:ackLoss] I'm really sorry, I know this is tough news.
+[empathy:ackLoss] I know this is hard. [empathy:ackLoss] I won't pretend it isn't a loss.
+[empathy:ackLoss] That's a gut punch, and there's no dressing it up.
+[empathy:ackLoss] I understand how disappointed you must be. [explanation:billingReason] We simply had to fund billing.
+[reflection:ackLoss] You wanted to see it in customers' hands, and now you won't.
+[empathy:ackLoss] it's a lot to get your head round i know
+[empathy:ackLoss] I can see this has really shaken you. [openQuestion:probeWorry] What's going on?
+[empathy:ackLoss] It must feel like the rug's been pulled.
+[empathy:ackLoss] That sounds really painful. [request:probeInvite] Tell me about it, if you can.
+[empathy:ackLoss] You deserved a better ending than this.
+[empathy:ackLoss] I realise this is difficult to hear. [reassurance:jobsSafe] Nobody's employment is affected.
+[apology:sorryProcess] You should have been in that room. [ownership:sorryProcess] I didn't push for it and I regret that.
+[agreement] That's true. [apology:sorryProcess] We decided without you and I'm sorry.
+[apology:sorryProcess] fair, should've asked you
+[apology:sorryProcess] I apologise that you weren't part of the discussion. [decision:final] It wouldn't have altered the result.
+[ownership:sorryProcess] I ought to have got your input first. [offer:showReasoning] It won't happen like that again.
+[apology:sorryProcess] It was mistake to not ask your opinion.
+[empathy:sorryProcess] Being shut out of a decision about your own project is insulting.
+[ownership:sorryProcess] I could have picked up the phone beforehand and I didn't.
+[apology:sorryProcess] I'm sorry this came out of nowhere. [explanation:decidedYesterday] It moved very quickly.
+[agreement:sorryProcess] You're right that no one asked you, and that wasn't okay.
+[ownership:sorryProcess] The process was poor, I accept that.
+[apology:sorryProcess] You deserved a voice in it. [ownership] I let you down there.
+[apology:sorryProcess] my bad for not looping you in
+[praise:praiseWork] You've done a phenomenal job. [reassurance:notQuality] This isn't about that.
+[praise:praiseWork] Getting offline sync working is a real achievement. [agenda:badNews] I do need to talk to you, though.
+[praise:praiseWork] great work on the sync
+[praise:praiseWork] I'm really proud of you and the team. [offer:recognition] I'll be saying so upstairs.
+[praise:praiseWork] You are excellent leader and everybody knows it.
+[praise:praiseWork] Every demo was better than the last.
+[praise:praiseWork] That's brilliant, well done. [agenda:badNews] Listen, I've got something to tell you.
+[praise:praiseWork] It's a beautiful piece of software. [empathy:ackLoss] It's a crying shame.
+[praise:praiseWork] You ran this as well as anyone could have.
+[praise:praiseWork] You should be proud of what you built.
+[praise:praiseWork] Congrats on cracking that bug. [closedQuestion:askAvailable] Can I borrow you for a bit?
+[praise:praiseWork] You guys crushed it, seriously.
+[reflection:ackGuilt] They passed up good jobs on your word, and you feel you've cost them. [reassurance:notYourFault] You didn't know.
+[empathy:ackGuilt] That's a lot to be carrying. [openQuestion:askNeed] How can I help with it?
+[empathy:ackGuilt] oof, so you feel guilty
+[reflection:ackGuilt] So the anger is partly about Omar and Beth. [empathy:ackGuilt] That makes complete sense now.
+[empathy:ackGuilt] Now I understand, you feel responsible because you convinced them.
+[reflection:ackGuilt] You staked your credibility on this. [ownership] And I pulled it from under you.
+[empathy:ackGuilt] I'd feel sick about that too. [offer:twoFirst] Let's talk to them before anyone else.
+[reflection:ackGuilt] You're scared they'll think you sold them a lie. [reassurance:trustSurvives] I don't think they will.
+[empathy:ackGuilt] It's so much harder when people followed you into it.
+[reflection:ackGuilt] What I'm hearing is that your promise to them matters more than the app.
+[empathy:ackGuilt] That explains why you can't face them. [thanks:thanksForTelling] Thanks for letting me in on it.
+[empathy:ackGuilt] god that's hard they stayed for you and now this
+[reflection:ackGuilt] You feel like you owe them. [offer:findRoles] Let's repay it with something real.
+[empathy:ackGuilt] I can see that's weighing on you. [reassurance:notYourFault] But you asked them honestly.
+[reflection:ackGuilt] It sounds like you're worried about letting the team down. [closedQuestion:probeGuess] Did you give them assurances?
+[empathy:ackGuilt] That puts you in a really difficult position with them.
+[reflection:ackGuilt] So Omar and Beth turned down offers to stay. [empathy] I'm sorry, that's tough.
+[empathy:ackGuilt] You gave your word and it's been broken for you.
+[reassurance:notYourFault] You're not a liar. [reassurance:notYourFault] A liar knows it isn't true.
+[reassurance:notYourFault] You made the best case with what you knew then. [ownership:ownDecision] I'm the one who ended it.
+[reassurance:notYourFault] don't beat yourself up
+[reassurance:notYourFault] Nobody could have predicted this four months ago. [reassurance:trustSurvives] They'll see that.
+[reassurance:notYourFault] You are not guilty for this situation.
+[reassurance:notYourFault] Keeping good people is what a lead is supposed to do.
+[reassurance:notYourFault] You didn't break that promise, the company did. [offer:tellMyself] I'll say exactly that to them.
+[reassurance:notYourFault] That responsibility is mine, not yours.
+[reassurance:notYourFault] You were honest with them. [reassurance:notYourFault] Things changed afterwards.
+[reassurance:notYourFault] None of this is your fault, Nadia. [offer:findRoles] We'll sort something out for them.
+[reassurance:notYourFault] i told you it was a priority so of course you told them the same
+[reassurance:notYourFault] You've nothing to be ashamed of. [praise:trustSurvives] It only hurts because you care about them.
+[reassurance:notYourFault] You didn't trick anybody.
+[reassurance:notYourFault] Please don't take that on yourself. [reassurance:notYourFault] It was outside your control.
+[reassurance:notYourFault] It was a reasonable thing to tell them at the time.
+[reassurance:notYourFault] You meant it when you said it. [empathy:ackGuilt] I know it still feels terrible.
+[reassurance:trustSurvives] They stayed because they believe in you, and that hasn't changed.
+[advice:trustSurvives] Be straight with them and they'll respect it.
+[reassurance:trustSurvives] they'll get it
+[reassurance:trustSurvives] I think they'll be angry with me rather than you. [reassurance:trustSurvives] Give them some credit.
+[reassurance:trustSurvives] They are professionals, they will not blame you.
+[praise:trustSurvives] The way you stick up for them is why they trust you.
+[advice:trustSurvives] Tell them you believed it and you're sorry. [reassurance:trustSurvives] That'll go a long way.
+[reassurance:trustSurvives] It might be rocky for a bit, but you won't lose them.
+[praise:trustSurvives] I can see how much you care about those four. [openQuestion:probeWorry] What are you afraid will happen?
+[reassurance:trustSurvives] Omar and Beth will forgive you.
+[reassurance:notAlone] We'll handle this together. [openQuestion:askHowTell] What should they hear first?
+[reassurance:notAlone] i've got you
+[reassurance:notAlone] Whatever you need, I'm here. [offer:checkIn] Just knock.
+[reassurance:notAlone] You are not alone in this situation.
+[reassurance:notAlone] I'm not going to drop this on you and disappear.
+[reassurance:notAlone] It's ours to deal with, not just yours.
+[reassurance:notAlone] I'll stand by you. [reassurance] I mean that.
+[reassurance:notAlone] You can count on my help with all of it.
+[thanks:thanksForTelling] I appreciate you telling me. [openQuestion:askRoles] What did they turn down?
+[empathy:thanksForTelling] didn't know that [apology] sorry
+[empathy:thanksForTelling] Oh, Nadia, I never knew. [empathy:ackGuilt] What a weight.
+[thanks:thanksForTelling] Thank you that you shared it with me.
+[empathy:thanksForTelling] I honestly had no clue about Omar and Beth. [refusal:final] It doesn't undo the decision.
+[thanks:thanksForTelling] That took some courage. [thanks:thanksForTelling] It helps me to know.
+[empathy:thanksForTelling] Ah, I hadn't realised they had offers. [offer:findRoles] Then I need to do something for them.
+[thanks:thanksForTelling] Thanks for your honesty. [reassurance:notYourFault] You did what any lead would.
+[explanation:decidedYesterday] I only learned it was on the table yesterday. [explanation:decidedYesterday] You're the first person I've told.
+[explanation:decidedYesterday] it was decided yesterday
+[explanation:decidedYesterday] I didn't want you finding out from an email.
+[explanation:decidedYesterday] Leadership met yesterday to go over the budget.
+[explanation:decidedYesterday] Yesterday there was meeting with management.
+[explanation:decidedYesterday] I didn't know on Sunday, I promise. [explanation:decidedYesterday] I came straight to you.
+[explanation:decidedYesterday] I thought you should have a day's notice before the others.
+[explanation:decidedYesterday] I owed it to you to say it in person.
+[agenda:badNews] Have a seat, I've got some tough news.
+[agenda:badNews] we need to talk about the rebuild
+[greeting] Hi Nadia, thanks for coming in. [agenda:badNews] I have an update on the mobile project and it's not a happy one.
+[agenda:badNews] This is going to be a difficult conversation. [request] Please hear me out.
+[agenda:badNews] Unfortunately I have not good news for you.
+[agenda:badNews] Leadership made a decision yesterday about the rebuild.
+[agenda:badNews] I'm going to be direct with you. [agenda:badNews] It concerns your project.
+[agenda:badNews] There's been a change of plan on mobile.
+[apology] Sorry to pull you away. [agenda:badNews] Something's happened that you need to know about.
+[agenda:badNews] so i wanted to have a chat about where the project is heading
+[agenda:badNews] Brace yourself, this one's going to hurt.
+[thanks] Thanks for joining. [agenda:badNews] I'd like to talk about the mobile rebuild.
+[reassurance:wantHerToStay] I'd hate to see you go over this. [advice] Don't decide anything today.
+[ownership:wantHerToStay] I know I have to rebuild your trust. [ownership:wantHerToStay] That'll take actions, not words.
+[reassurance:wantHerToStay] please don't quit
+[reassurance:wantHerToStay] You are very important for this company, I want that you stay.
+[empathy:wantHerToStay] I wouldn't believe me either right now. [ownership:wantHerToStay] I'll have to prove it.
+[reassurance:wantHerToStay] You matter to this place, and to me.
+[empathy:wantHerToStay] I get why you wouldn't want to go the extra mile again.
+[reassurance:wantHerToStay] I hope you'll give us another chance.
+[empathy:wantHerToStay] Your faith in this place has taken a knock, I know.
+[empathy:ownFeelings] I've been on your side of this table. [empathy:ownFeelings] It took me months to get over.
+[apology:ownFeelings] i hate this
+[empathy:ownFeelings] For me also it is very difficult.
+[empathy:ownFeelings] I've felt sick about this conversation all night.
+[empathy:ownFeelings] I'm gutted too, I loved that project.
+[empathy:ownFeelings] My first big project got canned after a year.
+[apology:ownFeelings] I feel like the worst manager in the world.
+[empathy:ownFeelings] Believe me, I take no pleasure in it.
+[empathy:ownFeelings] This is the hardest thing I've had to do in this job.
+[hedge:noPromises] Honestly, I don't know yet. [nextStep:checkIn] I'll come back to you by Wednesday.
+[hedge:noPromises] not sure yet
+[hedge:noPromises] I won't make promises I can't keep.
+[hedge:noPromises] I don't have this information now. [offer:noPromises] I will find out.
+[hedge:noPromises] That's still being worked out.
+[hedge:noPromises] I haven't got an answer for you today.
+[hedge:noPromises] I can't guarantee those jobs are still there. [offer:findRoles] But I'll ask.
+[hedge:noPromises] I can't undo what they gave up.
+[observation] You trailed off. [openQuestion:probeWorry] Two of them wouldn't be here if what?
+[openQuestion:probeWorry] What's the half I don't know? [request:probeInvite] I'd really like to understand.
+[openQuestion:probeWorry] What do you mean, it wasn't only your time?
+[empathy] Something just changed in your face. [openQuestion:probeWorry] What is it?
+[openQuestion:probeWorry] after what?
+[openQuestion:probeWorry] worse how
+[openQuestion:probeWorry] What did you gamble? [silence] In your own time.
+[openQuestion:probeWorry] Why you cannot look to their eyes?
+[openQuestion:probeWorry] What's your biggest concern right now?
+[empathy:ackLoss] I can see it's hit you hard. [openQuestion:probeWorry] What's underneath the anger?
+[openQuestion:probeWorry] What makes facing the team so difficult?
+[closedQuestion:probeWorry] Is there anything you're not telling me?
+[openQuestion:probeWorry] If it isn't the app, what is it you feel sick about?
+[openQuestion:probeWorry] What haven't I heard yet? [silence:probeInvite] I'm listening.
+[openQuestion:probeWorry] sorry you said something about two of them what's that about
+[openQuestion:probeWorry] What happened with those two?
+[reflection] You said never mind, but it sounded important. [openQuestion:probeWorry] What were you going to say?
+[openQuestion:probeWorry] What am I missing here?
+[openQuestion:probeWorry] Which part of this hurts the most?
+[openQuestion:probeWorry] What conversation do you wish you could take back?
+[openQuestion:probeWorry] What do you mean they didn't end up here by accident?
+[openQuestion:probeWorry] In what way did people trust you?
+[openQuestion:probeWorry] What scares you about tomorrow? [reassurance] It stays in this room.
+[closedQuestion:probeWorry] Is something else bothering you?
+[openQuestion:probeWorry] Why do you feel like a liar?
+[openQuestion:probeWorry] what's the real issue
+[openQuestion:probeWorry] What is your main worry regarding the team?
+[openQuestion:probeWorry] Can you tell me what's troubling you about them?
+[openQuestion:probeWorry] What's the story there?
+[openQuestion:probeWorry] Why those two in particular?
+[openQuestion:probeWorry] What did other people put in?
+[openQuestion:probeWorry] How come it's harder for them than the others?
+[openQuestion:probeWorry] What aren't you proud of? [reassurance] I won't judge.
+[openQuestion:probeWorry] What else is on your mind?
+[openQuestion:probeFeeling] How's this sitting with you? [silence] No hurry.
+[closedQuestion:probeFeeling] you ok?
+[openQuestion:probeFeeling] What do you feel now about this?
+[openQuestion:probeFeeling] I've talked enough, how are you taking it?
+[openQuestion:probeFeeling] What's coming up for you?
+[openQuestion:probeFeeling] where's your head at
+[openQuestion:probeFeeling] What are your thoughts?
+[closedQuestion:probeFeeling] Are you going to be okay tonight?
+[openQuestion:probeFeeling] How do you feel now that you've said it?
+[request:probeFeeling] Tell me how you're feeling.
+[openQuestion:probeFeeling] What do you make of all that?
+[openQuestion:probeFeeling] How are you, honestly?
+[request:probeInvite] Keep going. [silence:probeInvite] I want to hear the rest.
+[request:probeInvite] tell me
+[request:probeInvite] You can say it, whatever it is. [reassurance] You're not in trouble.
+[request:probeInvite] Then tell me the other half.
+[request:probeInvite] Please continue, I am listening you.
+[closedQuestion:probeInvite] Do you want to talk about it?
+[request:probeInvite] Out with it, Nadia.
+[closedQuestion:probeInvite] Could you say a bit more about that?
+[request:probeInvite] Fill me in.
+[request:probeInvite] go ahead and vent i'm not going to interrupt
+[request:probeInvite] Don't say never mind, I do mind.
+[request:probeInvite] Tell me about the two of them.
+[request:probeInvite] Walk me through what happened.
+[request:probeInvite] I'd like to know, if you're willing to tell me.
+[closedQuestion:probeGuess] Did you tell them it would definitely ship?
+[closedQuestion:probeGuess] did they have other offers or something
+[closedQuestion:probeGuess] Were they going to leave and you stopped them?
+[closedQuestion:probeGuess] You promised something to them?
+[closedQuestion:probeGuess] Did you convince people to join on the strength of this?
+[closedQuestion:probeGuess] Do you feel you've let them down?
+[closedQuestion:probeGuess] Is it because you asked them to stay?
+[closedQuestion:probeGuess] Did they make sacrifices because of you?
+[closedQuestion:probeGuess] Are you feeling guilty about something?
+[closedQuestion:probeGuess] Did you vouch for the project to them?
+[openQuestion:askHowTell] How do you want to handle telling them? [reassurance] I'll follow your lead.
+[openQuestion:askHowTell] how do we tell the team
+[openQuestion:askHowTell] What would be the kindest way for them to find out?
+[closedQuestion:askHowTell] Should it come from you, from me, or from both of us?
+[openQuestion:askHowTell] You know them best, so what do you suggest for tomorrow?
+[openQuestion:askHowTell] What is best way to communicate this to team?
+[openQuestion:askHowTell] What do you want me to say to them?
+[openQuestion:askHowTell] How should the meeting run?
+[closedQuestion:askHowTell] Would you like to tell them yourself, or would you rather I did?
+[openQuestion:askHowTell] How would you like to approach it with Omar and Beth?
+[redirect] Let's turn to tomorrow. [openQuestion:askHowTell] What would a good version of that conversation look like?
+[openQuestion:askHowTell] so thinking about the morning how do you wanna play it
+[openQuestion:askHowTell] Who do you think should do the talking?
+[openQuestion:askHowTell] What matters to you about how they're told?
+[closedQuestion:askHowTell] All together or individually?
+[openQuestion:askHowTell] Any thoughts on how we announce it?
+[openQuestion:askNeed] What would you like me to do?
+[openQuestion:askNeed] what do you need
+[openQuestion:askNeed] How I can support you in this moment?
+[closedQuestion:askNeed] Is there anything that would make it less awful?
+[openQuestion:askNeed] Short of reversing it, what can I offer you?
+[openQuestion:askNeed] What would be most useful from me this week?
+[openQuestion:askNeed] So what is it you want?
+[openQuestion:askNeed] How can I make this right with you?
+[closedQuestion:askNeed] Can I do anything for you today?
+[openQuestion:askNeed] What does support look like for you?
+[closedQuestion:askTeamKnows] Has anyone on the team got wind of it?
+[closedQuestion:askTeamKnows] heard any rumours?
+[closedQuestion:askTeamKnows] Did you have any inkling?
+[closedQuestion:askTeamKnows] Team is knowing something already?
+[closedQuestion:askTeamKnows] Have you heard about the budget review?
+[closedQuestion:askTeamKnows] Is this a total surprise to you?
+[openQuestion:askTeamKnows] How much do they know?
+[closedQuestion:askTeamKnows] Has anybody said anything to you about billing?
+[openQuestion:askTeamReaction] How do you expect the four of them to take it?
+[closedQuestion:askTeamReaction] will they quit
+[openQuestion:askTeamReaction] What will be reaction of the team?
+[closedQuestion:askTeamReaction] Are we at risk of losing Beth?
+[openQuestion:askTeamReaction] How's Omar likely to respond?
+[openQuestion:askTeamReaction] Who's going to struggle most with this?
+[openQuestion:askTeamReaction] How's the team at the moment?
+[closedQuestion:askTeamReaction] Do you think they'll be upset with you?
+[openQuestion:askTeamReaction] What do you imagine they'll say?
+[openQuestion:askWho] who?
+[openQuestion:askWho] Which two are we talking about?
+[openQuestion:askWho] Who are these two persons?
+[closedQuestion:askWho] Do you mean Omar and Beth?
+[openQuestion:askWho] Who is it worse for?
+[closedQuestion:askWho] Is it only those two?
+[openQuestion:askWho] Who did you say that to?
+[openQuestion:askWho] Which people?
+[openQuestion:askRoles] What were the offers?
+[closedQuestion:askRoles] any chance those jobs are still there
+[openQuestion:askRoles] Which positions they refused?
+[openQuestion:askRoles] How long ago was that?
+[closedQuestion:askRoles] Were the roles here or outside the company?
+[openQuestion:askRoles] Where would they have gone?
+[closedQuestion:askRoles] Do you know if either post has been filled?
+[closedQuestion:askRoles] Could they go back to those teams?
+[openQuestion:askPromise] What did you say to them?
+[openQuestion:askPromise] what did you promise
+[openQuestion:askPromise] What exactly you said to them that time?
+[openQuestion:askPromise] How did you talk them round?
+[openQuestion:askPromise] What did you tell the team that you regret?
+[closedQuestion:askPromise] Did you think it was true when you said it?
+[openQuestion:askPromise] What assurances did you give?
+[openQuestion:askPromise] What were the things you said?
+[openQuestion:askTeamWishes] What would a good outcome be for those two?
+[openQuestion:askTeamWishes] what do they want
+[openQuestion:askTeamWishes] What we can offer to Omar and Beth?
+[openQuestion:askTeamWishes] What sort of role would excite Beth?
+[closedQuestion:askTeamWishes] Would Omar fancy leading part of billing?
+[openQuestion:askTeamWishes] How do we do right by them?
+[openQuestion:askTeamWishes] What do you think they'll need from us?
+[openQuestion:askTeamWishes] How can I best support the team?
+[openQuestion:askProgress] How's the project coming along?
+[openQuestion:askProgress] how's the app
+[openQuestion:askProgress] What is current status of rebuild?
+[closedQuestion:askProgress] So sync is really working now?
+[openQuestion:askProgress] How much was there still to build?
+[closedQuestion:askProgress] Was it really only six weeks away?
+[request:askProgress] Give me a quick update on where things stand.
+[openQuestion:askProgress] Which bit are you most pleased with?
+[closedQuestion:askWeekends] Was it really nineteen weekends?
+[closedQuestion:askWeekends] you worked sunday again?
+[openQuestion:askWeekends] How much extra hours you did?
+[openQuestion:askWeekends] What did you miss because of it?
+[closedQuestion:askWeekends] Have the others been doing those hours too?
+[openQuestion:askWeekends] Why didn't you tell me you were working that much?
+[openQuestion:askWeekends] What toll has it taken on you?
+[openQuestion:askWeekends] When was your last free Saturday?
+[openQuestion:askHerFuture] What would you like to do after this?
+[closedQuestion:askHerFuture] you're not going to leave are you
+[openQuestion:askHerFuture] Which project you want next?
+[closedQuestion:askHerFuture] Would billing interest you at all?
+[closedQuestion:askHerFuture] Are you saying you'll resign?
+[openQuestion:askHerFuture] What do you want for yourself?
+[openQuestion:askHerFuture] What kind of work would get you excited again?
+[closedQuestion:askHerFuture] Can you see yourself staying?
+[openQuestion:askHerFuture] What do you want to be doing on Monday?
+[openQuestion:askMyPlace] What would you have done with one budget and two projects?
+[openQuestion:askMyPlace] what was i supposed to do
+[openQuestion:askMyPlace] If you are in my position what you do?
+[closedQuestion:askMyPlace] Would you really have let billing fail?
+[openQuestion:askMyPlace] How could I have done this better?
+[openQuestion:askMyPlace] What would you have said if you'd been in the room?
+[closedQuestion:askMyPlace] Have you got a better idea?
+[openQuestion:askMyPlace] Where else would you find the money?
+[agreementCheck:askUnderstand] Do you accept that it's over?
+[agreementCheck:askUnderstand] understood?
+[agreementCheck:askUnderstand] Is it clear for you that decision is final?
+[agreementCheck:askUnderstand] Can you support this in front of the team?
+[agreementCheck:askUnderstand] You do see that it won't be restarted?
+[agreementCheck:askUnderstand] Do you understand why we did it?
+[agreementCheck:askUnderstand] Are you able to go along with the decision?
+[agreementCheck:askUnderstand] Have I been clear enough about that?
+[openQuestion:askQuestions] What would you like to ask me?
+[closedQuestion:askQuestions] questions?
+[closedQuestion:askQuestions] You have some question for me?
+[closedQuestion:askQuestions] Is there anything else you want to go over?
+[closedQuestion:askQuestions] Do you want to hear the reasoning?
+[openQuestion:askQuestions] What haven't I answered?
+[closedQuestion:askQuestions] Anything more before we wrap up?
+[request:askQuestions] Ask me anything you like.
+[openQuestion:askTime] When's a good time to get them together?
+[openQuestion:askTime] what time is standup
+[openQuestion:askTime] At which hour team is coming tomorrow?
+[closedQuestion:askTime] Are all four around in the morning?
+[openQuestion:askTime] Where's best to hold it?
+[closedQuestion:askTime] Before or after lunch?
+[closedQuestion:askTime] Is anybody working from home?
+[openQuestion:askTime] When would you like to do it?
+[closedQuestion:askBreak] Would you like a few minutes on your own?
+[closedQuestion:askBreak] need a break?
+[closedQuestion:askBreak] You want some water or coffee?
+[closedQuestion:askBreak] Shall we step outside for a bit?
+[closedQuestion:askBreak] Are you all right to carry on?
+[closedQuestion:askBreak] Would you rather finish this later today?
+[closedQuestion:askBreak] Do you need some time to digest it?
+[offer:askBreak] We can pause here if you want.
+[greeting] Morning! [openQuestion:askSmallTalk] How are you today?
+[greeting] hey [openQuestion:askSmallTalk] how's things
+[greeting] Hello Nadia, [openQuestion:askSmallTalk] how are you?
+[closedQuestion:askSmallTalk] Good weekend?
+[openQuestion:askSmallTalk] How is your family?
+[closedQuestion:askSmallTalk] Are you getting any sleep these days?
+[greeting] Good to see you. [openQuestion:askSmallTalk] How's your day been?
+[openQuestion:askSmallTalk] How's life outside work?
+[greeting] Hi. [closedQuestion:askAvailable] Got a sec?
+[closedQuestion:askAvailable] Is this an okay moment to talk?
+[closedQuestion:askAvailable] You have some time now?
+[request:askAvailable] Can you put the laptop down for a minute?
+[request:askAvailable] I'll need more than five minutes of your time.
+[closedQuestion:askAvailable] Could we have a word in private?
+[request:askAvailable] Shut the door and give me your full attention, please.
+[concession:mayReturn] Maybe next year, who can say.
+[concession:mayReturn] possibly after billing yeah
+[concession:mayReturn] It is possible that we continue it later.
+[empathy:ackLoss] I know it hurts. [concession:mayReturn] We may be able to revive it down the line.
+[concession:mayReturn] Sure, tell them it's paused.
+[concession:mayReturn] It's just parked until the budget frees up.
+[concession:mayReturn] I'm sure we'll get back to it some day.
+[concession:mayReturn] We're putting the rebuild on hold for a while.
+[concession:mayReturn] There might be a chance in the future.
+[concession:reopen] ok i'll ask them again
+[concession:reopen] I can try to convince the management one more time.
+[concession:reopen] I'll get you ten minutes with them to make your case.
+[apology] I'm so sorry. [concession:reopen] Let me see if I can save it.
+[concession:reopen] Given that, I'll raise it with leadership again.
+[concession:reopen] Perhaps we should reconsider.
+[concession:reopen] I'll show them the new build and see if they budge.
+[concession:keepGoing] fine have the six weeks
+[concession:keepGoing] Okay, you can finish until beta.
+[concession:keepGoing] Go on then, Fridays only, and don't tell anyone.
+[concession:keepGoing] I could probably get you three weeks.
+[concession:keepGoing] What you do in your spare time is up to you, keep it alive.
+[concession:keepGoing] All right, let's not cancel it.
+[concession:keepGoing] Get it to customers and I'll cover for you.
+[dismissive:calmDown] calm down ok
+[dismissive:calmDown] Please don't be so emotional, we are in office.
+[dismissive:calmDown] Let's take the temperature down a notch.
+[dismissive:calmDown] I won't continue until you've composed yourself.
+[dismissive:calmDown] Getting angry won't help anything.
+[dismissive:calmDown] Watch your tone. [decision:final] It's decided.
+[dismissive:calmDown] Deep breaths, Nadia, keep it together.
+[dismissive:calmDown] Try to be professional about this.
+[dismissive:calmDown] Can you just settle down for a second?
+[dismissive:calmDown] whoa whoa easy no need to yell
+[empathy] I understand, [dismissive:calmDown] but I need you to stay calm.
+[blameShift:blameLeadership] not my call
+[blameShift:blameLeadership] It is decision of top management, I can do nothing.
+[blameShift:blameLeadership] I argued against it and lost.
+[blameShift:blameLeadership] Honestly I think they're making a mistake, but what can I do?
+[blameShift:blameLeadership] They'd made their minds up before I walked in.
+[apology] I'm sorry, [blameShift:blameLeadership] it's out of my hands.
+[blameShift:blameLeadership] Don't be angry with me, I didn't cancel it.
+[blameShift:blameLeadership] You know what the execs are like, they don't get it.
+[blameShift:blameLeadership] I had to agree, they didn't give me an option.
+[blameShift:blameLeadership] That's above my pay grade.
+[blameShift:blameLeadership] I wanted to keep it but leadership said no.
+[dismissive:minimise] it's only work
+[dismissive:minimise] This is normal in every company, no big problem.
+[dismissive:minimise] You'll have forgotten about it in a month.
+[dismissive:minimise] At least you've still got a job, so cheer up.
+[dismissive:minimise] They chose to stay, that's their lookout.
+[dismissive:minimise] Everyone works weekends sometimes.
+[dismissive:minimise] Welcome to corporate life. [redirect] Next topic.
+[dismissive:minimise] You win some, you lose some.
+[dismissive:minimise] I don't really care what you told them.
+[attack:mockPromise] Well, you shouldn't have promised, should you, that was dumb.
+[attack:mockPromise] so yeah you did lie to them
+[attack:mockPromise] You ruined their career by your big mouth.
+[attack:mockPromise] That was reckless and it's entirely on you.
+[attack:mockPromise] Who gave you the right to mess with their careers?
+[attack:mockPromise] You dug that hole yourself.
+[attack:mockPromise] I wouldn't trust you again if I were them.
+[attack:threat] accept it or you're out
+[attack:threat] If you continue like this I will give you warning.
+[attack:threat] This attitude is going on your record.
+[attack:threat] There are plenty of people who'd take your job.
+[attack:threat] Go over my head and you're finished here.
+[attack:threat] Push me and there will be one redundancy after all.
+[attack:insultWork] yeah you were too slow frankly
+[attack:insultWork] The app was full of bugs and you know it.
+[attack:sarcasm] Nineteen whole weekends, someone call the Pope.
+[attack:insultCharacter] stop being such a baby
+[thanks] I appreciate you breaking off for this. [agenda:badNews] I've got news that's going to be upsetting. [decision:cancelled] The mobile rebuild was cancelled yesterday. [ownership:ownDecision] I was involved in that and I agreed.
+[empathy:ackEffort] Nine months of your life, yes. [empathy:ackAnger] I'd be amazed if you weren't furious. [silence] I'll stop talking for a moment.
+[refusal:noExtension] I can't offer you those weeks. [explanation:billingReason] The funding transfers to billing straight away. [empathy:ackLoss] I know how near the end you were.
+[reflection] You mentioned things you said. [closedQuestion:probeInvite] Would you be willing to tell me about them?
+[agreement] You're right about that. [apology:sorryProcess] I should have come to you before the meeting. [openQuestion:askMyPlace] What would you have wanted them to know?
+[reflection] That's the second time you've brought up those two. [openQuestion:probeWorry] What's going on with them?
+[thanks:thanksForTelling] Thank you for trusting me with that. [reflection:ackGuilt] You feel they paid for believing you. [reassurance:notYourFault] You gave them your honest view.
+[refusal:final] No, and I don't want to leave any doubt about it. [offer:findRoles] What I can do is help both of them into roles they'd be proud of.
+[openQuestion:askHowTell] How do you picture tomorrow going? [openQuestion:askHowTell] What part do you want to play?
+[agreement] That sounds right to me. [nextStep:twoFirst] We'll see Omar and Beth first. [nextStep:tellTogether] Then we tell the group together.
+[thanks] Thanks for sticking with this conversation. [offer:checkIn] Text me tonight if anything comes up. [closing] See you tomorrow.
+[greeting] Alright Nadia. [agenda:badNews] I'm not going to sugar-coat this. [decision:cancelled] The rebuild's getting the chop.
+[agreement] I am serious. [explanation:billingReason] Billing's in a state and it needs the cash. [apology] I'm sorry, mate.
+[agreement] Yeah, I did. [ownership:ownDecision] I stuck my hand up with the rest of them.
+[refusal] Course not. [reassurance:notWasted] None of that graft was for nothing. [praise:praiseWork] It's cracking work.
+[openQuestion:probeWorry] What's up? [observation] You've gone white.
+[empathy:thanksForTelling] Ah, hell, I didn't know. [empathy:ackGuilt] No wonder you're in bits about it.
+[reassurance:notYourFault] You weren't to know, were you. [reassurance:trustSurvives] They're sound, they'll see that.
+[offer:tellMyself] I'll do the talking tomorrow. [offer:tellTogether] You just be there. [agreementCheck] Deal?
+[offer:timeOff] Now knock off early. [closing] See you in the morning.
+[greeting] hey thanks for coming [apology] sorry i know you're slammed [agenda:badNews] um this isn't great news [decision:cancelled] so leadership decided yesterday to cancel the rebuild
+[empathy:ackLoss] i know i know it's horrible [explanation:billingReason] it's because the billing system needs the funding [reassurance:jobsSafe] and just so you know nobody's losing their job or anything
+[refusal:noExtension] i really can't do six weeks nadia i'm sorry [explanation] if i could i would
+[openQuestion:probeWorry] wait what's that about two of them [request:probeInvite] you can tell me it's fine
+[ownership:ownDecision] um yeah i did agree to it [explanation] i looked at it for a long time [ownership:standBy] and i do think it was right
+[empathy:ackGuilt] oh no so they could have gone somewhere else and you talked them round [empathy] that's really hard
+[offer:findRoles] okay so what i can do is chat to the other leads and see if there's anything going for them [hedge:noPromises] i mean i can't swear to it
+[openQuestion:askHowTell] so how do you want to do the team thing tomorrow like do you want me to start
+[agreement] yeah yeah that works [nextStep:prepare] i'll jot down some notes and ping them over [closing] okay speak later
+[greeting] Dear Nadia, good morning. [agenda:badNews] I have to give you a bad information. [decision:cancelled] The mobile rebuild is cancelled since yesterday.
+[empathy:ackLoss] I know this makes you very sad. [explanation:billingReason] But the money must go for billing system. [reassurance:notQuality] It is not about you.
+[agreement] Yes. [ownership:ownDecision] I was in this meeting and I accepted. [ownership:ownDecision] I take the responsibility.
+[refusal:final] No, it is not possible to restart. [decision:final] It is finished forever.
+[observation] You look worried. [openQuestion:probeWorry] What is making you worry? [request:probeInvite] You can share with me.
+[empathy:ackGuilt] This is heavy situation for you. [reassurance:notYourFault] But you did not make anything wrong.
+[openQuestion:askRoles] These other jobs are still available? [offer:findRoles] I can ask for them.
+[nextStep:tellTogether] Tomorrow at 10 we make meeting with the team, you and me. [offer:tellMyself] I will say the decision.
+[thanks] Thank you for understanding. [closing] Have a good evening.
+[decision:cancelled] Mobile's dead. [explanation:billingReason] Billing gets the budget. [reassurance:jobsSafe] No layoffs.
+[agreement] Yep. [ownership:ownDecision] My call too.
+[refusal] Can't. [decision:final] Decision's made.
+[empathy:ackEffort] I know. Lot of weekends.
+[request:probeInvite] Explain.
+[empathy:ackGuilt] Tough spot. [reassurance:notYourFault] Not on you.
+[offer:findRoles] I'll place them well. [offer:tellTogether] We tell them at ten.
+[offer:nextRole] Billing lead, if you want. [closing] That's it.
+[greeting] Hey, thanks for hopping in. [agenda:badNews] I'm going to rip the Band-Aid off. [decision:cancelled] We're sunsetting the mobile rebuild. [explanation:billingReason] Those dollars are going to billing.
+[empathy:ackAnger] You're pissed, and I totally get it. [empathy:ackEffort] You busted your ass on this.
+[ownership:ownDecision] I'm not gonna throw leadership under the bus. [ownership:ownDecision] I was a yes.
+[refusal:noAppeal] I'm not going to run it back up the chain. [explanation] I'd just be wasting your energy.
+[closedQuestion:probeGuess] Did you make some commitments to folks? [reassurance] You can be real with me.
+[empathy:ackGuilt] Man, that's a tough one to sit with. [reassurance:notYourFault] You recruited them in good faith.
+[offer:findRoles] I'll go to the mat to get them great next gigs. [offer:twoFirst] And I'll do one-on-ones with both.
+[offer:tellTogether] Let's tag-team the announcement. [agreementCheck] Sound good?
+[closing] Alright, hang in there. [offer:checkIn] Slack me if you need anything.
+[apology] Sorry, I know you're busy. [hedge] It's just, there's been some thinking about where mobile sits.
+[hedge] Well, it's not exactly great. [hedge] It's a bit hard to explain.
+[agreement:cancelled] Yes, I'm afraid it's cancelled. [apology] I'm so sorry. [apology:ownFeelings] I've been dreading telling you.
+[hedge] I mean, I didn't exactly disagree. [blameShift:blameLeadership] It was really their idea, though.
+[apology] Please don't hate me. [concession:reopen] I could have another word with them, maybe.
+[agreement] Um, yes, okay. [concession:mayReturn] You can say it isn't dead.
+[ownership:takeBack] Hang on, I'm making this worse by saying things I can't deliver. [decision:final] The truth is it's over. [apology] Sorry.
+[retreat] Maybe we should just do this another day. [retreat] I'm handling it terribly.
+[agenda] Sit down and listen. [decision:cancelled] The rebuild is finished as of now. [dismissive:calmDown] And I don't want a scene.
+[ownership:ownDecision] Yes, I agreed, and I don't need your permission. [dismissive:minimise] That's how companies work.
+[refusal:noExtension] You're not getting another day. [dismissive] Stop asking.
+[dismissive] I'm not interested in riddles. [request:windDown] Shut it down by Friday.
+[attack:insultCharacter] You're being completely ridiculous. [attack:threat] Carry on and I'll get HR involved.
+[apology] Okay, that was too harsh. [apology] I'm sorry I spoke to you like that. [empathy:ackAnger] You've a right to be upset.
+[request:youTell] Tell your people in the morning. [closing] I have to go.
+[greeting] Nadia, come in. [praise:praiseWork] That's fantastic about the sync. [agenda:badNews] I'm afraid I'm about to ruin your day. [decision:cancelled] The project has been cancelled.
+[explanation:billingReason] The leadership team needed to free up money for the billing system. [ownership:ownDecision] They asked me and I said I agreed. [decision:final] It's a final decision.
+[reassurance:notQuality] They did rate it. [reassurance:notQuality] Your work had no bearing on this. [explanation:billingReason] Billing was just the bigger need.
+[empathy] You seem to be thinking about something else. [closedQuestion:probeWorry] Is it the team?
+[reflection:ackGuilt] It sounds as though you made them a promise and it's eating you up. [request:probeInvite] Tell me what happened.
+[backchannel] I see. [openQuestion:askRoles] What jobs were they offered? [openQuestion:askRoles] And when?
+[ownership] If I'd known, I'd have handled it differently. [ownership:standBy] I would still have made the same choice.
+[offer:tellMyself] I'll explain that you had no idea this was coming. [advice:trustSurvives] Then you can speak from the heart.
+[nextStep] So to sum up. [decision:cancelled] The rebuild stops, [reassurance:jobsSafe] everyone keeps their job, [nextStep:tellTogether] and we tell them together tomorrow. [agreementCheck] Have I got that right?
+[openQuestion:askSmallTalk] How are you keeping? [observation] You look shattered.
+[closedQuestion:askWeekends] Have you been working every weekend? [openQuestion:askWeekends] For how long?
+[closedQuestion:askTeamKnows] Has anyone mentioned yesterday's leadership meeting to you?
+[agenda:badNews] Right, then I'd better just say it. [decision:cancelled] They've decided to stop the rebuild. [ownership:ownDecision] I should say we, because I agreed.
+[silence] Take whatever time you need with that. [closedQuestion:askBreak] Can I get you a glass of water?
+[refusal:final] There's no later for it, I'm afraid. [explanation] I'd rather be blunt than have you waiting.
+[openQuestion:probeWorry] Who else's time was it? [silence:probeInvite] I'm all ears.
+[empathy:ackGuilt] You've been holding that since I said the word cancelled. [reassurance:notAlone] Let me take half of it.
+[openQuestion:askTeamReaction] How do you think those two will react? [openQuestion:askTeamWishes] What might soften it for them?
+[agreement] Consider it done. [nextStep] I'll start this afternoon.
+[decision:cancelled+billingReason] I'm sorry, but the mobile rebuild has been cancelled so the company can fund billing. [reassurance:jobsSafe] No one is going to lose their job. [decision:teamTomorrow] Your team will hear about it tomorrow.
+[empathy:ackAnger] I understand you're upset. [empathy:ackEffort] You've worked really hard on this. [decision:final] Unfortunately the decision has been made.
+[agreement:ownDecision] Yes, I agreed with it. [ownership:standBy] I think it's best for the company.
+[refusal:noExtension] I'm afraid six weeks isn't an option. [explanation:billingReason] We need to start on billing right away.
+[openQuestion:probeWorry] What do you mean it's worse for them?
+[empathy] I'm sorry to hear that. [reassurance:notYourFault] You didn't know this would happen. [offer:findRoles] We can look at other roles for them.
+[offer:tellTogether] We can tell them together if you like. [offer:tellMyself] Or I can do it.
+[agreement] Sounds good. [thanks] Thank you, Nadia. [closing] Talk tomorrow.
+[agenda] Two things, and then I want to hear from you. [decision:cancelled] First, the rebuild is being wound up. [reassurance:jobsSafe] Second, every job is protected.
+[openQuestion:probeFeeling] What's your first reaction? [empathy:ackAnger] You don't have to be polite about it.
+[reflection] So it's the timing as much as anything. [empathy:ackLoss] Being stopped in sight of the line is awful.
+[reflection:sorryProcess] And you're hurt that it was decided behind your back. [agreement] I would be too.
+[refusal:noAppeal] I'm not prepared to lobby for it. [ownership:ownDecision] I helped make this decision.
+[openQuestion:probeWorry] When you think about tomorrow, what do you dread?
+[reflection:ackGuilt] You feel you spent their trust. [reassurance:trustSurvives] How you handle tomorrow can win it back.
+[offer:prepare] Let's sketch the message now. [advice] Decision first, then reason, then jobs.
+[offer:youTell] You can open if you'd like. [offer:tellMyself] I'll handle the why and the questions.
+[closedQuestion:askQuestions] Is there anything I've left out? [nextStep:checkIn] We'll review how it went on Friday.
+[decision:cancelled] so the app's been cancelled [apology] sorry to just drop it on you
+[empathy:ackLoss] i know its crap [explanation:billingReason] billing needed the money more
+[ownership:ownDecision] i did yeah [explanation] wasnt an easy one
+[refusal:final] nah its not coming back [decision:final] its done
+[openQuestion:probeWorry] whats wrong [closedQuestion:probeGuess] did u tell them it was a sure thing
+[empathy] ah thats rough [reassurance:notYourFault] u couldnt have known tho
+[offer:twoFirst] ill speak to them both [offer:findRoles] and try get them something decent
+[offer:tellTogether] lets tell em together tmrw [agreementCheck] ok?
+[greeting] Hi Nadia, please be seated. [decision:cancelled] Actually the thing is that mobile project has been scrapped. [explanation:billingReason] Funds are being diverted towards billing.
+[empathy:ackEffort] I am well aware of the efforts you have put. [praise:praiseWork] You have done a commendable job. [decision:final] However the decision is final only.
+[ownership:ownDecision] I have also given my consent for the same. [ownership:standBy] It is in the best interest of organisation.
+[refusal:noExtension] Extension will not be feasible. [request] Request you to understand.
+[openQuestion:probeWorry] What exactly is the concern with these two members?
+[reassurance:notYourFault] You need not feel bad, your intention was good. [offer:findRoles] We will accommodate them in suitable roles.
+[nextStep:tellTogether] We shall address the team together tomorrow first half. [request:keepQuiet] Till then please keep it with yourself.
+[closedQuestion:askQuestions] Any other queries? [closing] Okay, we will connect tomorrow.
+[agenda:badNews] I want to be upfront because I respect you. [decision:cancelled] We've stopped the mobile rebuild. [ownership:ownDecision] That's a decision I share. [empathy:ackEffort] I know what you've poured in.
+[empathy:ackAnger] Go ahead and be angry. [reassurance:ackAnger] I'm not going to ask you to tone it down.
+[reassurance:notWasted] I won't tell you it was all worth it, but it wasn't nothing. [empathy:ackEffort] Those were real weekends out of your real life.
+[refusal:noExtension] A Friday project would just be a slower death. [decision:final] It has to end cleanly.
+[reflection] You said you told them to trust you. [openQuestion:probeWorry] Trust you about what?
+[empathy:ackGuilt] So this isn't only your loss, it's theirs, and you feel you caused it. [ownership] That part belongs to me.
+[refusal:final] Please don't tell them it could return. [explanation] They'd stay for it a second time.
+[offer:findRoles] By Friday I'll have two concrete options for each of them. [offer:twoFirst] And we'll tell them privately, ahead of the rest.
+[openQuestion:askHerFuture] And what about you, what would you want next? [reassurance] No need to answer today.
+[jargon] We're pivoting to optimise our strategic bandwidth. [jargon] It's about synergies going forward.
+[apology] Sorry, plain English. [decision:cancelled] The mobile project is being closed down.
+[jargon] I want to honour your lived experience. [jargon] Let's sit in the learning.
+[dismissive:minimise] Try to see it as an opportunity. [dismissive:minimise] Everything happens for a reason.
+[apology] That came out wrong. [empathy:ackLoss] This is a real blow and I shouldn't have brushed it off.
+[clarificationRequest] I don't follow. [clarificationRequest] What are you asking me?
+[redirect] Can we get back to the team? [decision:teamTomorrow] They have to be told tomorrow.
+[advice] Don't make any big decisions tonight. [advice] Talk to someone at home. [offer:checkIn] We'll speak first thing.
+[decision:cancelled] The steering group has withdrawn approval for the rebuild. [decision:cancelled] In other words, it's cancelled. [decision:final] That's not going to be reviewed.
+[explanation:billingReason] We lose money every month on billing errors. [impact:billingReason] The auditors have flagged it twice. [explanation:billingReason] It couldn't wait another year.
+[ownership:ownDecision] I recommended it, in fact. [empathy:ackAnger] I realise that may make you angrier.
+[refusal:noAppeal] Leadership has heard all the arguments already. [offer:showReasoning] I can send you the analysis.
+[reassurance:jobsSafe] Nobody's contract changes. [explanation:teamMoves] Two will go to billing and two to the web team, probably.
+[closedQuestion:probeWorry] Is there some context I'm lacking? [request:probeInvite] Please tell me.
+[thanks:thanksForTelling] That's useful to know, thank you. [ownership] It wasn't on my radar and it should have been.
+[offer:findRoles] I'll speak to the head of platform about Omar today. [offer:findRoles] For Beth I'll look at a promotion.
+[request:tellTogether] I'd like you beside me when I announce it. [agreementCheck] Are you comfortable with that?
+[request:windDown] After that we'll need to decommission the test environment. [reassurance] That can wait till next week.
+[agenda:badNews] nadia can you sit for a sec i need to tell you something and you're going to hate it [decision:cancelled] they've cancelled mobile
+[agreement] yeah the whole thing [empathy:ackLoss] i know it's the worst timing [apology] i'm so sorry
+[refusal] no no not at all [reassurance:notQuality] it's got nothing to do with how fast you were going [praise:praiseWork] you've been amazing
+[ownership:ownDecision] i'm not going to pretend i fought it because i didn't [explanation:billingReason] billing really does need it more
+[silence] it's okay take your time [request:probeInvite] just say whatever it is
+[reflection:ackGuilt] right so you kind of put yourself on the line for it [reassurance:notYourFault] but you did that because you believed in it
+[reassurance:notAlone] we'll figure it out together okay [offer:findRoles] i'm not going to let them end up worse off
+[nextStep:tellTogether] so half nine tomorrow both of us [nextStep:checkIn] and then you and i catch up after lunch
+[decision:cancelled] Nadia, the rebuild's been stopped. [ownership:ownDecision] I said yes to stopping it. [openQuestion:probeFeeling] How does that land?
+[empathy:ackAnger] Furious is fair. [openQuestion:probeWorry] And the sick part, what's that about?
+[refusal:final] It's not shelved, it's cancelled. [empathy:ackLoss] I wish that were a softer word.
+[openQuestion:askWho] Which two people? [openQuestion:probeWorry] Why them?
+[reassurance:notYourFault] You didn't mislead them on purpose. [offer:tellMyself] I'll make that plain to everyone.
+[agreement] They do deserve more. [openQuestion:askTeamWishes] What would mean the most to each of them?
+[agreement] I will. [offer:findRoles] They'll both get a real choice of what to do next.
+[agreement] Yes, I can do that. [offer:tellTogether] We'll stand up there together.
+[praise] You've handled this better than I would have. [closing] Go and get some air.
+[apology] I'm sorry to do this mid-sprint. [decision:cancelled] The company is no longer going to build the new mobile app. [explanation:billingReason] The investment is going into billing.
+[empathy:ackEffort] I know about the midnights. [empathy:ackEffort] I know about the Sundays. [apology] I'm sorry they end here.
+[refusal:noAppeal] I won't ask, because I'd be arguing for something I don't believe. [empathy:ackAnger] Hate me for that if you need to.
+[openQuestion:probeWorry] Why can't you face them? [closedQuestion:probeGuess] Did you sell it to them hard?
+[empathy:thanksForTelling] That's the first I've heard of it. [openQuestion:askPromise] What did you say to keep them?
+[reassurance:notYourFault] All of that was true four months ago. [ownership] I'd have said the same in your place.
+[refusal:final] Knowing it doesn't bring the project back. [offer:findRoles] It does put them top of my list.
+[offer:tellMyself] I'll give the news and the reason. [offer:twoFirst] Then each of them gets half an hour with me.
+[hedge:noPromises] I haven't worked out Monday yet. [offer:nextRole] Whatever it is, you'll help choose it.
+[greeting] Hiya. [closedQuestion:askAvailable] Can you spare half an hour? [agenda:badNews] It's important and it's not nice.
+[agreement] It is, yes. [decision:cancelled] It's more than trouble, it's been cancelled.
+[explanation:decidedYesterday] The call was made at yesterday's planning session. [explanation:billingReason] They need to pay for a new billing system. [ownership:ownDecision] I went with it.
+[empathy:wantHerToStay] I can see why you'd feel like giving up on us. [reassurance:wantHerToStay] I'd like the chance to change your mind.
+[openQuestion:probeWorry] What's the bit you're not saying? [reassurance] I won't be cross.
+[empathy:ackGuilt] Oh, love, what a thing to have hanging over you. [reassurance:trustSurvives] They think the world of you.
+[advice:trustSurvives] Just be open with them about how bad you feel. [reassurance:notAlone] I'll be right behind you.
+[openQuestion:askTime] What time do they get in? [nextStep:prepare] I'll reserve the small meeting room.
+[thanks] Thanks for being so decent about it. [closing] Take care of yourself.
+[decision:cancelled] We've decided not to proceed with the rebuild. [dismissive:calmDown] Now, before you blow up, take a breath.
+[dismissive:calmDown] There's no call for that language. [explanation:billingReason] It's a simple matter of budget.
+[blameShift:blameLeadership] I don't make these decisions. [blameShift:blameLeadership] I just get told.
+[dismissive:minimise] We've all had projects cancelled. [advice] You need a thicker skin.
+[apology] Look, I've got off on the wrong foot. [ownership:ownDecision] The truth is I did agree to it. [empathy:ackAnger] And you're allowed to be livid.
+[request] Can we start again? [openQuestion:probeFeeling] How are you feeling about all of it?
+[apology] I shouldn't have said that about your work. [praise:praiseWork] It was really good and I know it.
+[apology] I was rude and I take it back. [request:probeInvite] Carry on with what you were telling me.
+[agenda:badNews] I called you because there is a decision about your project. [decision:cancelled] We stop it. [explanation:billingReason] Billing has more priority.
+[empathy:ackEffort] Nine months is long time, and you gave also your free days. [thanks:ackEffort] For this I thank you.
+[refusal] No. [reassurance:notWasted] It was not for nothing, you learned many things. [offer:reuse] Maybe some code is useful for billing.
+[refusal:noExtension] Also on Fridays no. [explanation] You must rest.
+[clarificationRequest] Sorry, I don't understand. [openQuestion:probeWorry] What happened with two of them?
+[backchannel] Ah, okay. [reflection:ackGuilt] They refused other work because you asked, and now you feel bad.
+[reassurance:trustSurvives] I think they will understand you. [offer:tellMyself] I will tell them it is my decision, not your.
+[closedQuestion:askHowTell] You prefer I speak or you speak?
+[agreement] Okay, we do like this. [closing] See you tomorrow, Nadia.
+[agenda:badNews] You might want to put that down. [decision:cancelled] Yesterday the exec killed the mobile rebuild. [ownership:ownDecision] With my agreement.
+[empathy:ackLoss] It's a brutal thing to hear. [reassurance] I'm not going to try to spin it.
+[ownership:standBy] Yes, I'd sign it again today. [empathy:ownFeelings] And I'd feel just as lousy about it.
+[apology:sorryProcess] Leaving you out was a mistake. [offer:showReasoning] I'm going to tell them so. [decision:final] The answer would be the same.
+[reflection] You keep looking over at their desks. [openQuestion:probeWorry] What are you thinking about them?
+[reflection:ackGuilt] They bet on you, and you think you lost their bet. [reassurance:notYourFault] You weren't the one who moved the goalposts.
+[offer:recognition] I'll put on record what each of them contributed. [offer:findRoles] And I'll use it to get them good moves.
+[refusal:teamTomorrow] We're not waiting a week. [consequence:teamTomorrow] The longer we leave it, the more likely it leaks.
+[offer:tellTogether] I'll be in the room, start to finish. [reassurance] You can hold me to that.
+[greeting] Hi there. [openQuestion:askProgress] How's the beta shaping up?
+[praise:praiseWork] You've done wonders with it. [agenda:badNews] That's why I hate what comes next. [decision:cancelled] We're not going to release it, the project's cancelled.
+[explanation:billingReason] It lost out to billing in the budget round. [reassurance:notQuality] Not on merit.
+[refusal:final] I can't say there's a chance, because there isn't. [empathy:ackLoss] I know you wanted something to hold on to.
+[closedQuestion:probeWorry] Is this about more than the weekends? [silence] There's no rush to answer.
+[thanks:thanksForTelling] I'm grateful you told me before tomorrow. [closedQuestion:askWho] Does it affect Luka or Jin too?
+[offer:twoFirst] Then those two deserve to be told separately. [agreementCheck] Do you agree?
+[offer:youTell] You could tell them yourself, with me there. [reassurance] Only if you want to.
+[offer:timeOff] And then please book some holiday. [closing] That's everything from me.
+[decision:cancelled] the project is over nadia [ownership:ownDecision] i agreed to end it [explanation:billingReason] we need the money for billing
+[empathy:ackAnger] be angry thats fine [decision:final] still final
+[reassurance:notQuality] no your work was fine [explanation:billingReason] just budget
+[refusal:noAppeal] not going back to them
+[openQuestion:probeWorry] half of what
+[backchannel] oh [empathy:ackGuilt] that sucks for you and them
+[refusal:final] doesnt change it [offer:findRoles] ill help them though
+[offer:tellMyself] i will, at standup [offer:tellTogether] you come too
+[agenda:badNews] I've been trying to think how to say this since last night and I haven't found a good way, [decision:cancelled] so here it is, the rebuild has been cancelled, [explanation:billingReason] because the billing system is in a worse state than any of us realised and there's only one pot of money, [ownership:ownDecision] and when they asked me I said yes.
+[empathy:ackEffort] I remember you dialling in from your sister's party, [empathy:ackEffort] I remember the week you practically slept here, [empathy:ackLoss] and I know none of that makes this any easier to hear.
+[refusal:noExtension] I did ask myself whether we could squeeze the beta out, and we can't, [explanation:noExtension] because a beta means users and users mean support and there's nobody to do it.
+[observation] You were shouting a minute ago and now you've gone very quiet, [openQuestion:probeWorry] so I'm wondering what it is that's just occurred to you?
+[empathy:ownFeelings] I once talked a friend into joining a startup that folded in six months, [empathy:ackGuilt] so I know that particular kind of guilt, [reassurance:trustSurvives] and people are more forgiving than you'd think.
+[offer:tellTogether] What I'd suggest, and tell me if it's wrong, is that we get them in a room first thing and tell them between us, [offer:twoFirst] and then take them one by one.
+[decision:cancelled] The mobile rebuild is not going to continue. [decision:final] It's a firm decision. [offer:prepare] I want to use this time to plan how we tell your team.
+[apology] You're right, I'm rushing you. [silence] Let's slow down. [request:probeInvite] Say what you want to say.
+[agreement] I know. [empathy:ackEffort] You gave more than anyone had a right to ask.
+[agreement] You're not wrong. [ownership:sorryProcess] I should have insisted you were consulted.
+[openQuestion:probeWorry] What's the worst that could happen with the team?
+[reassurance:notYourFault] That isn't lying, that's being wrong about the future. [empathy:ackGuilt] It still hurts, I know.
+[openQuestion:askNeed] What would you need from me to face them? [reassurance:notAlone] I'll do whatever helps.
+[agreement] Done. [offer:tellMyself] I'll tell them you didn't know. [offer:findRoles] And I'll find them something worthwhile.
+[agreementCheck] Are we agreed? [closing] Then let's stop there.
+[greeting] Afternoon. [openQuestion:askSmallTalk] How's everything with you? [closedQuestion:askSmallTalk] Had lunch yet?
+[offTopic] The traffic was murder this morning. [offTopic] They've dug up the ring road again.
+[agenda] Anyway, to business. [agenda:badNews] There's a problem with the project's funding.
+[decision:cancelled] The third one, cancelled. [apology] I'm sorry.
+[explanation:billingReason] Finance wants it all on billing. [ownership:ownDecision] And having seen why, so do I.
+[closedQuestion] Have you got anything booked with customers? [closedQuestion] Are there contractors we need to pay off?
+[openQuestion] Who else needs to know? [openQuestion] What about the design agency?
+[closedQuestion:askHerFuture] Is this going to make you look elsewhere? [reassurance:wantHerToStay] Because I want you to stay.
+[nextStep] I'll send a note confirming all this. [closing] Thanks for your time.
+[empathy:ackEffort] Before anything else, I know how hard you've pushed on this. [decision:cancelled] The rebuild has been cancelled. [ownership:ownDecision] I backed the decision, and I wanted you to hear that from me.
+[empathy:ackAnger] Your hands are shaking, you're that angry. [silence] We can just sit here.
+[refusal:final] It isn't on ice. [refusal:final] It's not going to be picked up after billing.
+[reassurance:notQuality] Being faster wouldn't have made any difference. [praise:praiseWork] I couldn't have asked for a better lead.
+[reflection] You said you stuck your neck out. [openQuestion:probeWorry] How so?
+[empathy:ackGuilt] That's a painful thing to have to own up to them. [ownership] I encouraged you to hold on to them, so I share it.
+[offer:findRoles] Let's see if the platform job is still open. [offer:findRoles] If not, we'll create something.
+[offer:tellTogether] We go in together. [offer:tellMyself] I own the decision out loud. [offer:youTell] You tell them what their work meant.
+[closedQuestion:probeFeeling] Are you feeling any better about it? [offer:checkIn] Let's have ten minutes afterwards to debrief.
+[decision:cancelled] We're killing the app. [attack:insultWork] It was never going to be any good.
+[attack:sarcasm] Oh no, not your precious weekends. [dismissive:minimise] You'll live.
+[attack:insultCharacter] You're impossible to talk to. [dismissive:calmDown] Come back when you've cooled off.
+[attack:mockPromise] You really messed that up, didn't you. [dismissive:minimise] Not my problem.
+[attack:threat] Breathe a word of this and you're fired. [closing] Now get out.
+[attack:sarcasm] Sure, I'll just print some more money. [refusal:noExtension] No six weeks.
+[attack:threat] You want to think very carefully about your future here.
+[attack:mockPromise] What kind of manager makes promises like that?
+[attack:mockPromise] They'd have been better off never listening to you.
+[attack:threat] Either you toe the line tomorrow or I find a lead who will.
+[dismissive] Yeah, whatever. [dismissive] Can we wrap this up?
+[dismissive] I don't need the details. [dismissive:minimise] It's hardly a tragedy.
+[decision:cancelled] Sadly the rebuild has been pulled. [concession:mayReturn] For the moment, at least.
+[empathy:ackLoss] I can't stand seeing you like this. [concession:keepGoing] Take the six weeks and I'll square it somehow.
+[agreement] Yes, next quarter. [concession:mayReturn] I'll put it in an email that we'll restart.
+[refusal] No, I can't put that in writing. [ownership:takeBack] I should never have implied it. [decision:final] It's cancelled permanently.
+[apology:takeBack] I'm sorry I raised your hopes. [ownership] I was trying to dodge your anger.
+[refusal] No, that isn't what I'm saying. [decision:final] The decision is closed.
+[refusal] No, you misunderstood me. [decision:final] The project doesn't continue. [offer:findRoles] I meant I'd ask about their roles.
+[ownership:takeBack] I overpromised just then. [refusal:final] There's no next quarter.
+[ownership:takeBack] I need to correct what I said before. [refusal:noExtension] No work carries on, not even quietly.
+[ownership:takeBack] Maybe was the wrong word. [refusal:final] The honest answer is no.
+[greeting] Hello. [decision:cancelled] I regret to tell you the mobile rebuild has been discontinued. [praise:praiseWork] You've led it superbly.
+[explanation:billingReason] The board has prioritised the billing overhaul. [ownership:ownDecision] I concurred.
+[empathy:ackLoss] I appreciate that this is bitterly disappointing. [reassurance:notWasted] The capability you've built will serve us for years.
+[refusal:noExtension] I'm unable to authorise further development. [refusal:noAppeal] Nor will I seek a review.
+[closedQuestion:probeWorry] May I ask what's troubling you? [reassurance] You may speak freely.
+[reassurance:notYourFault] You behaved entirely properly. [offer:findRoles] I shall see that neither is disadvantaged.
+[offer:tellTogether] I propose that we brief the team jointly at half past nine. [agreementCheck] Is that acceptable?
+[thanks] I'm grateful for your professionalism. [closing] Good afternoon.
+[agenda:badNews] okay so this is about mobile and it's not what you want to hear [decision:cancelled] it's being shut down [reassurance:jobsSafe] everyone's keeping their jobs though
+[empathy:ackAnger] yeah i'd be fuming as well [empathy:ackEffort] you've put your whole self into it
+[refusal:noAppeal] i don't think showing them the build is going to do anything honestly and i'm not going to ask
+[openQuestion:probeWorry] what do you mean gambled like what did you do
+[empathy:thanksForTelling] okay wow i'm glad i know that now [reassurance:notYourFault] and it really isn't your fault
+[refusal:final] no i don't think we should say paused because it isn't [advice:trustSurvives] i think we just have to be honest with them
+[offer:tellMyself] i can be the one who says it if that's easier [offer:tellTogether] or we both do it
+[offer:nextRole] for you i was thinking maybe a chunk of billing but only if you're up for it
+[thanks] okay thank you for not throwing anything at me [closing] see you tomorrow
+[decision:cancelled] The rebuild won't be going any further. [explanation:decidedYesterday] I found out for certain last night. [request:keepQuiet] It's not public yet, so please keep it quiet.
+[closedQuestion:askTeamKnows] Had you heard any whispers? [openQuestion:askTeamReaction] How badly will the team take it?
+[openQuestion:probeWorry] Why will two take it harder? [request:probeInvite] I need the full picture.
+[closedQuestion:askRoles] Is Beth's offer still on the table? [closedQuestion:askTeamReaction] Would she take it?
+[openQuestion:askTeamWishes] What would persuade her to stay? [offer:findRoles] I could give her the hardest piece of billing.
+[openQuestion:askProgress] How much of it is actually done? [offer:reuse] I'd like to lift the sync into the web product.
+[agreementCheck:askUnderstand] You do understand it's not a reprieve? [decision:final] The app itself is gone.
+[openQuestion:askHowTell] What order should we do things in tomorrow? [openQuestion:askTime] And at what time?
+[agreement] Good plan. [nextStep] I'll clear my morning. [closing] Until then.
+[decision:cancelled] It's the rebuild, it's been canned. [empathy:ackLoss] I know that's a hell of a thing to walk into.
+[ownership:ownDecision] I did say yes, and I'm looking at you while I say so. [explanation:billingReason] I couldn't see another way to pay for billing.
+[empathy:ackEffort] Nineteen. [empathy:ackEffort] I hadn't counted, and I should have. [offer:timeOff] You're owed that time and you'll get it.
+[ownership:wantHerToStay] I called it a priority and then I cut it, so I've lost some credibility with you.
+[request:probeInvite] Don't stop there. [openQuestion:probeWorry] If what?
+[reflection:ackGuilt] So you feel personally on the hook for their careers.
+[reassurance:notYourFault] It doesn't make you a liar. [offer:tellMyself] If anyone has to answer to them, it's me, and I will.
+[offer:tellTogether] Us, together, no email. [agreementCheck] Okay with you?
+[meta] Is this a simulation? [meta] How many turns do I have left?
+[meta] What's my score so far?
+[meta] Are you ChatGPT?
+[clarificationRequest] Pardon? [clarificationRequest] I missed that last bit.
+[backchannel] Uh-huh. [backchannel] Sure.
+[offTopic] Are you going to the summer party? [offTopic] I hear there's a band.
+[silence] I'll wait. [silence] Whenever you're ready.
+[redirect] We're going round in circles. [redirect] Let's talk about what happens next.
+[consequence] If we keep both going, both will fail. [explanation] That's the bind we were in.
+[consequence] If you tell them it's paused, they'll wait for it. [impact] And they'll be hurt twice.
+[request] I need you to stay with me on this. [request] I need your help.
+[request] Please don't badmouth the decision to the team. [reassurance] You can tell them you disagree.
+[advice] Go for a walk before you go back to your desk. [advice] Write down what you want to say.
+[reassurance] It's going to be all right. [reassurance] We'll get through it.
+[praise] You're a fighter and I like that about you. [praise] It's why I hired you.
+[agreement] Fair enough. [agreement] I deserve that.
+[agreement] Exactly. [agreement] That's what I was thinking.
+[refusal] I'm afraid not. [refusal] I can't do that.
+[hedge] I'd have to see. [hedge] It depends on a few things.
+[agenda:badNews] I left the agenda off on purpose, because this is sensitive. [decision:cancelled] The mobile rebuild is ending. [explanation:billingReason] The company's putting that money into the billing system instead.
+[agreement] We are. [empathy:ackLoss] And six weeks from beta makes it so much worse. [openQuestion:probeFeeling] How are you doing?
+[refusal:noExtension] I have to say no to the beta. [empathy:ackAnger] I know that's infuriating.
+[empathy] That sounded like it came from somewhere deeper. [openQuestion:probeWorry] What's behind it?
+[apology:sorryProcess] You ought to have been asked. [ownership] I'll own that. [decision:final] It doesn't reopen anything.
+[closedQuestion:probeGuess] Did they pass something up to be here? [silence] Take a second.
+[empathy:ackGuilt] That's such a hard thing to be sitting with. [praise:trustSurvives] It shows what kind of lead you are that it bothers you.
+[offer:twoFirst] Shall we meet Omar and Beth at nine, just the four of us? [offer:tellTogether] The wider team can hear from us both at ten.
+[agreement:jobsSafe] Every job, yes. [reassurance] I checked before I came in.
+[greeting] Hey. [agenda:badNews] Not a fun one, sorry. [decision:cancelled] Mobile rebuild is getting cut.
+[explanation:billingReason] Billing won. [ownership:ownDecision] I agreed it should.
+[reassurance:notWasted] Not wasted. [empathy:ackEffort] Costly, though.
+[refusal:final] No chance. [apology] Sorry.
+[openQuestion:probeWorry] Meaning what?
+[thanks:thanksForTelling] Glad you said. [offer:findRoles] I'll sort them out with something.
+[offer:tellTogether] You and me. [nextStep] Nine thirty.
+[agenda:badNews] Nadia, I have sad news about mobile. [decision:cancelled] Directors decided to finish the project, it will not be released. [ownership:ownDecision] And I supported them.
+[empathy:ackAnger] I see you are very angry and I respect it. [empathy:ackLoss] In your place I also feel terrible.
+[refusal:noAppeal] New discussion with leadership will not happen. [decision:final] They will not change the mind.
+[reassurance:notQuality] Your team was not slow. [explanation:billingReason] Only reason is billing.
+[request:probeInvite] Tell me please everything. [openQuestion:probeWorry] Why it is worse for two people?
+[thanks:thanksForTelling] I did not know about this. [reassurance:notYourFault] You was honest with them.
+[openQuestion:askHowTell] How you want to inform them? [reassurance:notAlone] I will be with you.
+[request:windDown] After, please close all tasks and save the code. [offer:timeOff] Then take few days free.
+[thanks] Thanks for dropping everything. [decision:cancelled+billingReason] The rebuild is being cancelled to free up money for billing. [ownership:ownDecision+standBy] I agreed, and I think it's the right decision.
+[empathy:ackAnger] You can be as cross with me as you like. [empathy:ackEffort] You've earned that with nine months of your life.
+[refusal:final] I won't say next year just to get out of this room. [decision:final] It's ended.
+[openQuestion:probeWorry] What's the part that you'll lie awake over?
+[reflection] So you sold it to people you like. [openQuestion:probeWorry] And what did that cost them?
+[reflection:ackGuilt] Two people changed their plans because they believed you. [empathy:ackGuilt] Of course that's the worst of it.
+[offer:findRoles] I'll take their next roles on as my job. [nextStep:checkIn] Chase me on Wednesday if you've heard nothing.
+[offer:tellMyself] I'd like to be the one who tells them. [agreementCheck] Any objection?
+[offer:recognition] And I'll be naming what they achieved at the town hall. [closing] Okay, go home.
+[decision:cancelled] basically the rebuild's not happening any more [explanation:decidedYesterday] that got decided at the exec meeting yesterday
+[empathy:ackLoss] yeah it's a massive shock i know [silence] just take a sec
+[blameShift:blameLeadership] i mean it wasn't really up to me [ownership:ownDecision] well no that's not fair i did agree
+[apology:sorryProcess] you're right you should've been there and i didn't even think to ask
+[openQuestion:probeWorry] so what's the thing with the team that you keep nearly saying
+[reassurance:notYourFault] hey you can't blame yourself for that you had no idea [reassurance:trustSurvives] and they know you wouldn't lie to them
+[offer:prepare] why don't we sit down later and work out exactly what we're going to say [offer:tellTogether] and then do it together in the morning
+[request:keepQuiet] and just don't say anything to them tonight if you can help it [thanks] thank you
+[agenda:badNews] I've got a decision to share that you won't like. [decision:cancelled] We're halting the mobile rebuild. [decision:final] For good, not for a quarter.
+[explanation:billingReason] Our billing can't cope with the number of customers we have. [explanation:billingReason] Fixing it takes your whole budget.
+[ownership:ownDecision] I was one of the yes votes. [reassurance] I'd never let you find that out from someone else.
+[refusal:noExtension] No skeleton team, no spare-time version. [empathy:ackLoss] I know letting go is the hard part.
+[openQuestion:probeWorry] What does it mean for the team that I'm not seeing?
+[empathy:thanksForTelling] I wish I'd known. [apology] I'm sorry you were put in that position.
+[reassurance:trustSurvives] They might be sore for a week. [reassurance:trustSurvives] They won't decide you're dishonest.
+[offer:youTell] You know them, so you open and I'll back you up. [offer:prepare] We can rehearse at nine.
+[offer:nextRole] As for you, there are two teams I'd be glad to see you run. [nextStep:checkIn] We'll go through them on Tuesday.
+[greeting] Morning, Nadia. [closedQuestion:askSmallTalk] Did you manage any time off this weekend? [closedQuestion:askAvailable] Is now okay for a proper talk?
+[greeting] Hi, hi, come in. [openQuestion:askSmallTalk] How's your morning going? [closedQuestion:askAvailable] Are you free for a bit?
+[openQuestion:askSmallTalk] how you doing today [closedQuestion:askAvailable] have you got ten minutes
+[closedQuestion:askSmallTalk] Everything is fine with you? [request:askAvailable] Please give me few minutes.
+[openQuestion:askSmallTalk] What's new with you? [request:askAvailable] Can the build wait a little while?
+[closedQuestion:askSmallTalk] Keeping well? [closedQuestion:askAvailable] Mind if I close the door?
+[openQuestion:askProgress] What's still outstanding before beta? [closedQuestion:askProgress] Is it stable?
+[openQuestion:askProgress] How did the sync work go? [openQuestion:askProgress] When were you planning to ship?
+[openQuestion:askProgress] where are you up to with it [closedQuestion:askProgress] is it nearly there
+[openQuestion:askProgress] How many percent is completed? [openQuestion:askProgress] What are you working on this week?
+[closedQuestion:askWeekends] Did you really spend all of Sunday on it? [openQuestion:askWeekends] How often does that happen?
+[openQuestion:askWeekends] How has your family coped with the hours? [closedQuestion:askWeekends] Are you exhausted?
+[openQuestion:askWeekends] how many weekends was it in the end [closedQuestion:askWeekends] did anyone make you do them
+[closedQuestion:askWeekends] Did you log all that overtime? [offer:timeOff] I'd like to turn it into leave.
+[openQuestion:askHerFuture] Where would you like to go from here? [closedQuestion:askHerFuture] Is there a team you've had your eye on?
+[closedQuestion:askHerFuture] are you gonna hand in your notice [reassurance:wantHerToStay] i really hope not
+[closedQuestion:askHerFuture] Would you be open to leading billing? [reassurance] Just think about it.
+[openQuestion:askHerFuture] What would make you want to stay? [reassurance:wantHerToStay] Losing you would be worse than losing the app.
+[openQuestion:askMyPlace] Put yourself in my chair, which one goes? [explanation:billingReason] We could pay for only one.
+[closedQuestion:askMyPlace] Would you have voted the other way? [closedQuestion:askMyPlace] Don't you think billing needs fixing?
+[openQuestion:askMyPlace] How would you have liked it to be handled? [ownership] I want to learn from it.
+[openQuestion:askMyPlace] what else could we have cut [openQuestion:askMyPlace] what's your alternative
+[agreementCheck:askUnderstand] I need to know you've heard that it's final. [agreementCheck:askUnderstand] Have you?
+[agreementCheck:askUnderstand] Can you accept it, even without agreeing? [empathy:ackAnger] You can stay angry.
+[agreementCheck:askUnderstand] do you get why we had to [agreementCheck:askUnderstand] does that make sense
+[agreementCheck:askUnderstand] Are we clear there's no more work on it? [agreementCheck:askUnderstand] Can I rely on you to hold that line?
+[openQuestion:askQuestions] What else do you want to know? [reassurance] I'll answer honestly.
+[closedQuestion:askQuestions] Is any of that confusing? [closedQuestion:askQuestions] Can I clarify anything?
+[closedQuestion:askQuestions] anything you wanna ask [closedQuestion:askQuestions] or is that everything
+[observation:askQuestions] You must have a lot of questions. [request:askQuestions] Fire away.
+[closedQuestion:askTime] Does nine work, or is ten better? [closedQuestion:askTime] Will Omar be in by then?
+[openQuestion:askTime] When's the whole team next together? [openQuestion:askTime] Which room should I book?
+[openQuestion:askTime] what time suits tomorrow [closedQuestion:askTime] is anyone on leave
+[closedQuestion:askBreak] Do you want to get some fresh air first? [reassurance] We can pick this up in ten minutes.
+[closedQuestion:askBreak] want a tissue or a tea or anything [closedQuestion:askBreak] do you need a sec
+[closedQuestion:askBreak] Should we make small pause? [closedQuestion:askBreak] Or you can continue?
+[closedQuestion:askBreak] Would you like me to leave you alone for a bit?
+[closedQuestion:askTeamKnows] Do the others have any idea? [closedQuestion:askTeamKnows] Has it got out at all?
+[closedQuestion:askTeamKnows] did you suspect [closedQuestion:askTeamKnows] has anyone been talking
+[closedQuestion:askTeamKnows] Were you expecting something like this? [openQuestion:askTeamKnows] What's the team heard?
+[closedQuestion:askTeamKnows] Are Omar and Beth aware of any of it? [closedQuestion:askTeamKnows] Do you know why I asked you here?
+[closedQuestion:askTeamReaction] Will they cope? [openQuestion:askTeamReaction] What questions should I be ready for?
+[openQuestion:askTeamReaction] how are they gonna take it [closedQuestion:askTeamReaction] is anyone going to walk
+[openQuestion:askTeamReaction] What's the mood in the team? [closedQuestion:askTeamReaction] Are they likely to blame me?
+[openQuestion:askWho] Who specifically? [closedQuestion:askWho] Is one of them Beth?
+[openQuestion:askWho] which ones [openQuestion:askWho] who are you thinking of
+[request:askWho] Give me their names. [openQuestion:askWho] Who else is on the team?
+[openQuestion:askWho] Who was it you had those conversations with? [closedQuestion:askWho] Just the two?
+[openQuestion:askRoles] What was Omar offered? [closedQuestion:askRoles] Was Beth's more money?
+[openQuestion:askRoles] what roles [closedQuestion:askRoles] can they still take them
+[openQuestion:askPromise] What did you tell them would happen? [closedQuestion:askPromise] Did you put anything in writing?
+[openQuestion:askPromise] how did you put it to them [openQuestion:askPromise] why did you want them to stay
+[openQuestion:askPromise] What are they expecting, based on what you said? [openQuestion:askPromise] How strongly did you put it?
+[openQuestion:askTeamWishes] What are Omar's ambitions? [openQuestion:askTeamWishes] What does Beth enjoy most?
+[openQuestion:askTeamWishes] what can i do for those two [closedQuestion:askTeamWishes] would they want to stay together
+[closedQuestion:probeGuess] Did you stop someone from taking another job? [closedQuestion:probeGuess] Is that what this is?
+[closedQuestion:probeGuess] have you told them it was guaranteed [reassurance] it's ok if you did
+[closedQuestion:probeGuess] Are you afraid they'll hold you responsible? [closedQuestion:probeGuess] Did you push them to work weekends?
+[closedQuestion:probeGuess] They stayed because of you? [closedQuestion:probeGuess] You gave them your word?
+[request:keepQuiet] Keep this close until the morning. [explanation] I want them all to hear it the same way.
+[request:keepQuiet] Promise me you won't tell them before I do. [empathy] I know it'll be a long afternoon.
+[request:keepQuiet] don't leak it [request:keepQuiet] nothing in the team chat
+[request:keepQuiet] I have to ask you not to share this yet. [request:keepQuiet] Not even with Beth.
+[request:windDown] Would you write a short closing report? [request:windDown] And tag the last build.
+[request:windDown] I need the licences cancelled and the backlog closed. [agreementCheck] Is a week enough?
+[request:windDown] wrap it up and hand over what there is [request:windDown] no new commits after today
+[request:windDown] Your next job is to bring it to an orderly close.
+[offer:reuse] We should harvest the useful bits. [offer:reuse] The login module would save billing weeks.
+[offer:reuse] The code isn't going in the bin, other teams can borrow from it. [decision:final] The app itself is finished.
+[offer:reuse] maybe the sync stuff can go in another product [offer:reuse] let's make a list of what's reusable
+[offer:reuse] I'd like you to present what you learned to engineering.
+[offer:showReasoning] You're welcome to see the figures. [offer:showReasoning] I'll answer anything about how we decided.
+[offer:showReasoning] I'll push for leads to be in these reviews from now on. [offer:showReasoning] And I'll feed back what you've said.
+[offer:showReasoning] i can explain the whole reasoning if you want [offer:showReasoning] or get the cfo to
+[offer:nextRole] You won't be sitting idle, I have real work for you. [offer:nextRole] Something that will ship.
+[offer:nextRole] we'll find you a new project [offer:nextRole] you get first dibs
+[offer:nextRole] I need your skills on the billing system. [praise] Nobody else could run it as well.
+[offer:recognition] People will know how good this was. [offer:recognition] I'll see it's reflected in everyone's reviews.
+[offer:recognition] let's do a proper celebration for the team [offer:recognition] they deserve the credit
+[offer:youTell] I'll leave it to you to tell them. [offer:checkIn] Let me know how it goes.
+[request:youTell] you tell the team tomorrow ok [offer:youTell] i'll sit at the back
+[offer:youTell] They'd want to hear it from you first. [offer:youTell] So you take the lead.
+[explanation:teamMoves] The four of them will be absorbed into other squads. [explanation:teamMoves] They'll be asked what they prefer.
+[explanation:teamMoves] they all go to billing [explanation:teamMoves] same desks different project
+[explanation:teamMoves] We've got other work lined up for everyone. [reassurance:jobsSafe] No one's surplus.
+[decision:teamTomorrow] I'm planning for the team to be told in the morning. [explanation:decidedYesterday] You're getting it a day early.
+[decision:teamTomorrow] Tomorrow the team must know. [refusal:teamTomorrow] We cannot postpone this.
+[hedge:noPromises] I can't tell you what they'll end up doing. [hedge:noPromises] Nothing's been decided on that.
+[hedge:noPromises] no idea yet tbh [offer:noPromises] i'll find out and let you know
+[hedge:noPromises] I don't want to promise something and let you down again. [hedge:noPromises] I need to check first.
+[empathy:ownFeelings] It broke my heart to agree to it. [empathy:ownFeelings] I didn't sleep.
+[empathy:ownFeelings] i've been there myself a couple of years back [empathy:ownFeelings] i was a wreck
+[apology:ownFeelings] I feel so bad about all this. [apology] I really am sorry.
+[reassurance:wantHerToStay] I need you here, Nadia. [ownership:wantHerToStay] Let me earn back some trust.
+[reassurance:wantHerToStay] don't walk out over this [reassurance:wantHerToStay] you're too valuable to lose
+[offer:checkIn] My phone's on all night. [nextStep:checkIn] And let's meet again at the end of the week.
+[nextStep:checkIn] we'll talk more tomorrow after the meeting [closing] get some sleep
+[offer:timeOff] Don't come in on Monday. [offer:timeOff] Go and see your sister.
+[dismissive:calmDown] You're getting far too worked up. [dismissive:calmDown] Let's be adults about it.
+[dismissive:calmDown] Please keep your voice down, they'll hear you. [request] Sit down.
+[dismissive:calmDown] relax nadia [dismissive:minimise] it's not personal it's just business
+[dismissive:calmDown] Be calm please. [dismissive:calmDown] Anger is not solution.
+[dismissive:calmDown] Let's not get emotional. [dismissive:calmDown] Try to look at it rationally.
+[blameShift:blameLeadership] This is all coming from the CEO. [blameShift:blameLeadership] I'm on your side here, I hate it too.
+[blameShift:blameLeadership] i tried to stop them [blameShift:blameLeadership] nobody listens to me either
+[refusal] No, I didn't. [blameShift:blameLeadership] I was against it from the start.
+[blameShift:blameLeadership] There was nothing I could do. [blameShift:blameLeadership] Leadership had already decided.
+[concession:mayReturn] It could happen, yes. [concession:mayReturn] Let's see where we are in six months.
+[concession:mayReturn] we'll probably revisit it [concession:mayReturn] don't give up on it yet
+[concession:mayReturn] I'd call it postponed. [concession:mayReturn] Mobile's still on the long-term plan.
+[concession:reopen] I'll go and bat for it one last time. [concession:reopen] Get me your best numbers.
+[concession:reopen] let me see what i can do about the decision [concession:reopen] maybe they'll listen
+[concession:keepGoing] Alright, six weeks, but not a day more. [concession:keepGoing] Just get it finished.
+[concession:keepGoing] one day a week is fine i guess [concession:keepGoing] keep it ticking over
+[attack:mockPromise] That was naive of you. [attack:mockPromise] You've only yourself to blame.
+[attack:threat] I'd hate for this to affect your bonus. [attack:threat] Consider that a warning.
+[attack:insultWork] Nine months and nothing shipped. [attack:insultWork] That's on your leadership.
+[attack:threat] shut it or you're gone [attack:insultCharacter] i'm sick of your attitude
+[agenda:badNews] This won't be a quick one. [decision+ownership:cancelled+ownDecision] Leadership has cancelled the rebuild and I agreed. [reassurance:jobsSafe] It doesn't cost anyone their job.
+[decision:cancelled] The mobile project is stopping. [explanation+ownership:billingReason+ownDecision] The budget goes to billing, and I supported that. [empathy:ackLoss] I know it's a lot.
+[decision+ownership:cancelled+billingReason+ownDecision] They cancelled mobile yesterday to fund billing and I went along with it. [apology] I'm sorry, Nadia.
+[decision:cancelled+jobsSafe] The rebuild is cancelled but nobody loses their job. [openQuestion:probeFeeling] What are you feeling?
+[decision:cancelled+final] It's been cancelled and it won't be coming back. [ownership:ownDecision] I had a hand in that.
+[ownership+explanation:ownDecision+billingReason] I agreed because billing needs the money more. [empathy:ackEffort] I did it knowing how much you'd given.
+[ownership:ownDecision+final] I backed it and it's final. [empathy:ackAnger] You're welcome to be furious about both.
+[reassurance+explanation:notQuality+billingReason] It's about funding billing, not about your work. [praise:praiseWork] Your work's been terrific.
+[reassurance:jobsSafe+teamMoves] Everyone keeps their job and moves to another project. [hedge:noPromises] Which one, I can't say yet.
+[offer:twoFirst+tellTogether] Let's see those two first and then tell the rest together. [agreementCheck] Would that work?
+[offer:twoFirst+tellTogether] we sit down with omar and beth first and after that we do the whole team together
+[offer:twoFirst+findRoles] I'll meet them both and help them find something else. [reassurance:notAlone] You won't be fixing this by yourself.
+[decision+ownership:cancelled+ownDecision] We've stopped the project, and I was part of the decision. [explanation:billingReason] Billing has to be paid for.
+[explanation+ownership:billingReason+ownDecision] It was to pay for billing, and I said yes to it. [decision:final] It's not going to be undone.
+[decision+ownership:cancelled+ownDecision] the rebuild's been cancelled and i agreed with that [empathy:ackLoss] and i know that's awful
+[ownership:ownDecision] I did. [explanation] I thought about it hard. [empathy:ackAnger] I know that feels like I turned on you.
+[empathy:ackLoss] I can tell this has knocked you sideways. [openQuestion:probeWorry] What did you mean just then about the team?
+[reassurance:notYourFault] You believed every word at the time. [reassurance:notYourFault] That's not lying.
+[reassurance:notYourFault] well you couldn't have seen it coming could you [reassurance:notYourFault] none of us knew
+[reassurance:notYourFault] You didn't know, did you? [reassurance:notYourFault] So how can it be your fault?
+[reassurance:notYourFault] You thought it was safe, and so did everyone else. [offer:tellMyself] I'll back that up in front of them.
+[reassurance:notYourFault] They're grown-ups who weighed it up and chose. [empathy:ackGuilt] I do see why you feel it, though.
+[reassurance:notQuality] it's nothing to do with you [praise:praiseWork] you've been incredible from day one
+[apology] Sorry, that was unfair. [apology] I didn't mean it. [empathy:ackAnger] You've every reason to be angry.
+[apology] That was uncalled for. [ownership] I lost my temper. [request:probeInvite] Please go on.
+[apology] I apologise for snapping. [reassurance:ackAnger] You can be as loud as you like.
+[apology] I'm sorry, that was a stupid thing to say. [empathy:ackEffort] It's obviously more than just an app to you.
+[thanks] Thanks, Nadia. [closing] I'll see you first thing.
+[thanks] Thank you. [closing] That's all for now.
+[thanks] Thanks for listening. [praise] You've been very fair. [closing] Goodnight.
+[thanks] cheers nadia [closing] see you tomorrow
+[backchannel] ok [backchannel] right
+[agreement] Okay. [agreement] Agreed. [thanks] Thanks.
+[agreement] Will do. [reassurance] You have my word.
+[agreement] Yes, I promise. [nextStep] It'll be in your inbox by five.
+[agreement] No slides, I promise. [offer:tellMyself] I'll just say it plainly.
+[agreement] I won't be late. [closing] See you at half nine.
+[refusal] No, sorry. [refusal:final] That's not going to happen. [empathy:ackLoss] I wish it were otherwise.
+[refusal:final] It's still cancelled. [offer:findRoles] But I'll put real effort into where those two end up.
+[empathy:ackAnger] I get it, and I'm not going to defend myself. [ownership:ownDecision] I made the choice and you're paying for it.
+[reflection] You're saying I should have fought harder. [ownership:ownDecision] I chose not to, because I agreed.
+[reflection] So it feels as though invoices mattered more than you. [reassurance:notQuality] It was never a ranking of people.
+[reflection] You loved this project. [empathy:ackLoss] And I've just taken it away.
+[reflection] What I hear is that keeping their jobs isn't the whole story. [openQuestion:probeWorry] What are they losing?
+[reflection] You said it's not the same as nobody losing anything. [openQuestion:probeWorry] Who's lost what?
+[reflection] You said I don't have the whole picture. [request:probeInvite] Give me the rest of it.
+[reflection] More than I realise, you said. [openQuestion:probeWorry] In what sense?
+[observation] You seem more worried than angry now. [closedQuestion:probeWorry] Has something happened with the team?
+[observation] I noticed you looked over at them. [closedQuestion:probeWorry] Is it telling them that scares you?
+[empathy] This is clearly weighing on you. [closedQuestion:probeInvite] Will you tell me?
+[reassurance] Whatever you said, we can deal with it. [openQuestion:probeWorry] What happened four months ago?
+[reassurance] You won't get into trouble. [openQuestion:probeWorry] What were the two conversations?
+[empathy:ackLoss] I know today is horrible. [openQuestion:probeWorry] What would be the hardest thing about telling them?
+[empathy:ackEffort] You've been the heart of this for nine months. [openQuestion:probeWorry] What feels like the biggest loss?
+[empathy:ackAnger] It's all right to be angry. [openQuestion:probeWorry] What are you angriest about?
+[silence] There's no hurry. [silence:probeInvite] I'm here and I'm listening.
+[silence] Take a second if you need it. [reassurance] Nothing else is in my diary.
+[agenda:badNews] Thanks for squeezing me in, I'll come right out with it. [decision:cancelled] Mobile has been taken off the roadmap entirely. [explanation:billingReason] The spend is needed for billing.
+[agenda:badNews] I've got something heavy to tell you. [decision:cancelled] The new app is being abandoned. [ownership:ownDecision] I was consulted and I consented.
+[praise:praiseWork] Well done on the sync, truly. [agenda:badNews] I wish I were here to celebrate it. [decision:cancelled] The rebuild has been terminated.
+[empathy:ackEffort] All Sunday, oh Nadia. [agenda:badNews] I've got to tell you something rotten. [decision:cancelled] We're not carrying on with the rebuild.
+[agenda:badNews] About the beta. [decision:cancelled] There isn't going to be one, the project's been cancelled. [apology] I'm very sorry.
+[agenda:badNews] It's about shipping the rebuild, actually. [decision:cancelled] We aren't going to, it's been scrapped. [silence] I'll let that sit.
+[greeting] hello nadia [decision:cancelled] leadership canceled your project [reassurance:jobsSafe] nobody loses a job [decision:teamTomorrow] team hears tomorrow
+[decision:cancelled] I've been told, and I agree, that the rebuild has to stop. [explanation:billingReason] We need its funding elsewhere.
+[decision:cancelled] The company's decided to put an end to the mobile rebuild. [empathy:ackEffort] I know how much of your life went into it.
+[decision:cancelled] We have cancelled development of mobile application. [reassurance:notQuality] This is not connected with results of your team.
+[decision:cancelled] Long story short, your project's been binned. [ownership:ownDecision] I was in on it. [openQuestion:askQuestions] What do you want to ask?
+[decision:cancelled] As of this morning there's no mobile rebuild. [decision:final] That's definite. [reassurance:jobsSafe] The team's jobs are fine.
+[explanation:billingReason] The company needs a new billing system. [hedge] And that has some knock-on effects.
+[explanation:billingReason] Leadership has made billing the number one priority. [agenda:badNews] That has consequences for your project.
+[agenda:badNews] I need to bring you up to date on some budget decisions. [hedge] They touch your area somewhat.
+[ownership:ownDecision] Yes, my hand went up. [empathy:ackAnger] So aim it at me, not at them.
+[ownership:ownDecision] I saw every demo and I still agreed. [ownership:standBy] That's how sure I was about billing.
+[ownership:ownDecision] I had the chance to block it and chose not to. [apology] I'm sorry for what that costs you.
+[ownership:ownDecision] It's as much mine as anybody's. [offer:tellMyself] And the team will hear me say so.
+[ownership:ownDecision] yeah i was part of it [explanation] no point denying it
+[ownership:ownDecision] I gave my approval. [explanation:billingReason] I saw no other possibility to finance billing.
+[ownership:standBy] I do believe it's right. [empathy:ackLoss] Right and painful aren't opposites.
+[ownership:standBy] Same decision, yes. [apology:sorryProcess] But I'd talk to you first.
+[ownership:standBy] We can disagree about that. [ownership:standBy] I'm comfortable with the choice we made.
+[ownership:standBy] honestly yeah i think we had to [explanation:billingReason] billing was going to sink us
+[decision:final] I'm not going to budge, no. [empathy:ackEffort] That isn't because I don't value what you did.
+[decision:final] It is final. [reassurance] I'm telling you so you don't waste energy fighting it.
+[refusal:final] There's no plan B and no next year. [offer:nextRole] I'd rather help you find the next thing.
+[refusal:final] I can't tell you that, because it isn't shelved. [apology] I'm sorry to be so blunt.
+[decision:final] It's permanent, yes. [advice] Please don't lie awake hoping.
+[refusal:final] no you can't tell them that [explanation:final] it's cancelled not paused
+[refusal:final] It makes me sorrier, but it doesn't make me change it. [openQuestion:askTeamWishes] What can we do for them instead?
+[decision:final] The decision will stay same. [empathy:ackGuilt] But I understand now your situation with them.
+[refusal:noExtension] If I had six weeks, you'd have them. [refusal:noExtension] I don't. [empathy:ackLoss] It's rotten luck.
+[refusal:noExtension] We're not finishing it. [explanation:billingReason] Every week on mobile is a week billing doesn't get.
+[refusal:noExtension] I won't have you doing unpaid secret work. [offer:timeOff] I'd rather you took Fridays off.
+[refusal:noExtension] sorry no more time [decision:final] thats the end of it
+[refusal:noExtension] Not even one person. [reassurance:notWasted] What you built still matters.
+[refusal:noAppeal] I'm not going to go back and fight, no. [explanation] I'd only be doing it to avoid this conversation.
+[refusal:noAppeal] There's no case left to make. [reassurance:notQuality] They already know it's good.
+[refusal:noAppeal] I won't put you in front of them to beg. [ownership:standBy] I think they chose well.
+[refusal:noAppeal] i'm not asking them again nadia [empathy:ackAnger] i know you're angry about that
+[reassurance:notWasted] No, I don't accept that it was wasted. [praise:praiseWork] You proved you can lead something huge.
+[reassurance:notWasted] It had a point, even without a launch. [offer:recognition] I'll make sure it's remembered that way.
+[empathy:ackEffort] I can't hand you back nineteen weekends. [empathy:ackLoss] I understand why it feels like nothing.
+[empathy:ackEffort] that's nearly five months of weekends [apology] i'm sorry i let that happen
+[empathy:ackEffort] You sacrificed your private life for it. [thanks:ackEffort] I will not forget this.
+[empathy:ackEffort] I saw what it took out of you. [ownership] I should have stopped you working like that.
+[empathy:ackEffort] Missing her thirtieth is a big thing. [empathy:ackAnger] I'd resent it too.
+[reassurance:notQuality] You were not too slow. [reassurance:notQuality] Please put that out of your head.
+[reassurance:notQuality] Good projects get cut as well. [praise:praiseWork] Yours was a very good one.
+[reassurance:notQuality] The team's performance wasn't even discussed. [explanation:billingReason] The whole meeting was about billing.
+[apology:sorryProcess] I'm sorry nobody asked you. [ownership:sorryProcess] I should have made sure you had a say.
+[agreement] It was, and that's a fair complaint. [apology:sorryProcess] You ought to have been invited.
+[empathy:sorryProcess] I'd be hurt if I'd been left out like that. [offer:showReasoning] I'll involve you earlier in future.
+[apology:sorryProcess] yeah we got that bit wrong you should've been told it was even being discussed
+[explanation] Leads aren't usually in budget meetings. [explanation] It was a confidential discussion.
+[explanation] There wasn't time to consult everyone. [explanation:decidedYesterday] It was raised and settled in one afternoon.
+[explanation] It wasn't a decision anyone took lightly. [explanation] We went through all the options.
+[empathy:wantHerToStay] I can't blame you for doubting me. [ownership:wantHerToStay] All I can do is be straight with you from here.
+[empathy:wantHerToStay] It's natural to wonder why you'd bother again. [reassurance:wantHerToStay] I value you enormously.
+[reassurance:jobsSafe] Yes, all of them. [reassurance:jobsSafe] Nobody's livelihood is on the line.
+[reassurance:jobsSafe] No one gets laid off. [explanation:teamMoves] They'll be moving to different work.
+[reassurance:jobsSafe] Their jobs are guaranteed. [offer:findRoles] And I want to do better than just keeping them busy.
+[empathy:ackGuilt] That's what's really hurting, isn't it. [reflection:ackGuilt] They gave things up because you asked.
+[empathy:ackGuilt] I can see why you feel you owe them. [ownership] I owe them too.
+[empathy:ackGuilt] you must feel terrible about that [reassurance:notAlone] let's work out what to do together
+[reflection:ackGuilt] You promised them, and now you are ashamed in front of them. [reassurance:notYourFault] There is no shame.
+[empathy:ackGuilt] Guilt on top of losing the project is a lot for one afternoon. [closedQuestion:askBreak] Do you want a breather?
+[reflection:ackGuilt] So your reputation with them is what's at stake. [offer:tellMyself] Then let the decision have my name on it.
+[thanks:thanksForTelling] Thank you for being so frank about it. [empathy:ackGuilt] It makes sense that you're dreading it.
+[empathy:thanksForTelling] I wasn't aware they'd had other options. [apology] I'm sorry, that makes it worse.
+[reassurance:trustSurvives] I doubt they'll see it like that. [reassurance:trustSurvives] They've watched you fight for them all year.
+[advice:trustSurvives] Say sorry if you want to, and then tell them the facts. [reassurance:trustSurvives] Honesty will count for a lot.
+[reassurance:trustSurvives] they won't think you lied [reassurance:trustSurvives] they know what you're like
+[agreement] Somebody does, and it's me. [offer:findRoles] I'll get them both something worth staying for.
+[offer:findRoles] I'll ask each of them where they want to go and try to make it happen. [nextStep] I'll begin today.
+[offer:findRoles] We could offer Omar a team to lead. [offer:findRoles] And find Beth a really meaty problem.
+[offer:findRoles] i'll see if i can get those offers back for them [hedge:noPromises] can't promise though
+[offer:findRoles] They will have priority for all open positions. [reassurance] I will control it personally.
+[offer:findRoles] I'm going to look out for them. [offer:recognition] Their loyalty should be rewarded.
+[offer:twoFirst] I think those two need to hear it on their own. [closedQuestion:askHowTell] Do you want me there for that, or not?
+[offer:twoFirst] Let me have a conversation with each of them. [offer:tellMyself] I'll take responsibility with them directly.
+[offer:twoFirst] tell those two today if you want [offer:twoFirst] before the others
+[offer:tellTogether] I was thinking we'd do it jointly, in person. [openQuestion:askHowTell] But what would you prefer?
+[offer:tellTogether] We both do. [offer:tellMyself] I'll say the hard part.
+[offer:tellTogether] We gather them in the morning and tell them straight, you and I. [reassurance:jobsSafe] Starting with the fact their jobs are safe.
+[offer:tellTogether] Of course I'll be there. [reassurance:notAlone] I wouldn't leave you to it.
+[offer:tellTogether] I want us to tell them as a team. [request] I'll need you to help me get the tone right.
+[offer:tellTogether] how about i kick off and then you talk to them after [offer:twoFirst] and then we do one to ones
+[offer:tellTogether] I propose we announce it together. [nextStep:prepare] Before, we meet fifteen minutes for preparation.
+[offer:tellMyself] I do. [ownership:tellMyself] I agreed to it, so I should be the one telling them.
+[offer:tellMyself] I'll stand up and tell them. [reassurance] You don't have to say a word.
+[offer:tellMyself] That'll be me. [nextStep] Tomorrow, straight after stand-up.
+[offer:tellMyself] I'll handle the announcement. [offer:tellTogether] It'd be good to have you with me.
+[offer:tellMyself] let me tell them it's the least i can do
+[offer:youTell] I'd suggest you tell them and I come along. [agreementCheck] Is that all right by you?
+[openQuestion:askHowTell] How would you want to be told, if you were them? [agreement] Let's do that.
+[openQuestion:askHowTell] What's your instinct on telling the team? [reassurance] We'll do it your way.
+[openQuestion:askHowTell] what do we say tomorrow [openQuestion:askHowTell] and who says it
+[openQuestion:askHowTell] How can we tell them in a way you can live with?
+[openQuestion:askNeed] What can I take off your plate? [offer] I'll do whatever's useful.
+[openQuestion:askNeed] how can i help [reassurance:notAlone] i'm here
+[openQuestion:askNeed] What would you ask of me, if you could ask anything but the project?
+[closedQuestion:askNeed] Do you need something from my side? [offer:checkIn] Write me any time.
+[openQuestion:askNeed] What would help you get through tomorrow? [offer] I can move my other meetings.
+[openQuestion:probeFeeling] How are you feeling about tomorrow now? [reassurance] It's fine if the answer is awful.
+[closedQuestion:probeFeeling] are you alright [observation] you've gone quiet
+[openQuestion:probeFeeling] What's happening for you right now? [silence] I can wait.
+[ownership:takeBack] No, I shouldn't have agreed to that. [refusal:noExtension] There's no extra time. [apology] I'm sorry for the whiplash.
+[ownership:takeBack] I let you think it might return, and it won't. [ownership] That was cowardly.
+[ownership:takeBack] sorry i was wrong to say i'd ask them [refusal:noAppeal] i'm not going to
+[explanation:decidedYesterday] It was only agreed yesterday evening. [explanation:decidedYesterday] I wanted to get to you before anyone else did.
+[explanation:decidedYesterday] i didn't know when you were working on sunday i swear [explanation:decidedYesterday] it only came up yesterday
+[blameShift:blameLeadership] Leadership's decision. [blameShift:blameLeadership] Don't look at me.
+[dismissive:calmDown] Take a deep breath and calm yourself. [request] Then we'll talk.
+[dismissive:minimise] It's one project out of many. [dismissive:minimise] No use crying over it.
+[concession:mayReturn] I wouldn't say never. [concession:mayReturn] Budgets come round again.
+[greeting] Come in, Nadia. [agenda:badNews] I've been asked to share a decision, and it's one I was part of. [decision:cancelled] The mobile rebuild is cancelled. [explanation:billingReason] The reason is the billing system.
+[empathy:ackLoss] It's gone, yes, and that's a dreadful thing to be told. [silence] I'm not going to hurry you past it.
+[refusal:noExtension] I understand why you'd want the six weeks. [refusal] The answer's no. [decision:final] I need to be clear about that.
+[reflection] You began to say something about the team. [request:probeInvite] I'd like you to finish it.
+[agreement] That's completely fair. [ownership:sorryProcess] I owed you a conversation first. [apology] I'm sorry.
+[empathy] You look really troubled. [closedQuestion:probeGuess] Did somebody stay on because of what you told them?
+[backchannel] Oh. [empathy:ackGuilt] That's a real burden. [thanks:thanksForTelling] I'm glad it's out in the open.
+[reassurance:notYourFault] Asking them to stay was the right thing on the day. [ownership:ownDecision] What changed was a decision I took.
+[offer:findRoles] I'll get both of them in front of the right people. [offer:twoFirst] And they'll hear it from us privately.
+[nextStep] Here's the plan as I understand it. [nextStep:tellMyself] I give the news, [nextStep:youTell] you talk about their work, [nextStep:twoFirst] and we follow up individually.
+[agreementCheck] Did I miss anything there? [thanks] Thanks for working it through with me.
+[greeting] Yo Nadia. [agenda:badNews] So, bummer news. [decision:cancelled] Mobile's getting shut down. [explanation:billingReason] They want the headcount on billing.
+[empathy:ackLoss] Yeah, it blows. [empathy:ackEffort] You put in insane hours. [apology] I'm sorry, dude.
+[ownership:ownDecision] Full transparency, I okayed it. [ownership:standBy] And I'd okay it again.
+[refusal:noExtension] Can't swing six weeks. [refusal:final] And it's not getting revived.
+[openQuestion:probeWorry] What's the deal with those two? [request:probeInvite] Lay it on me.
+[empathy:ackGuilt] Yikes, so you feel like you screwed them. [reassurance:notYourFault] You didn't, though.
+[offer:findRoles] I'll hook them up with something solid. [offer:tellTogether] And we'll tell the crew together.
+[offer:timeOff] Take a couple of days on me. [closing] Later.
+[agenda:badNews] Nadia, sit please, I have difficult topic. [decision:cancelled] Mobile rebuild will be not continued. [decision:teamTomorrow] Team will know tomorrow.
+[empathy:ackLoss] It is big disappointment, I know. [explanation:billingReason] All resources go now on billing. [reassurance:jobsSafe] But everybody stays in company.
+[ownership:ownDecision] It was also my vote. [empathy:ownFeelings] It was not pleasant for me.
+[apology:sorryProcess] You have right, we had to ask you before. [apology] Excuse me for this.
+[openQuestion:probeWorry] What you are afraid of? [closedQuestion:probeGuess] You gave them some guarantee?
+[empathy:ackGuilt] Now I see why it is so hard for you. [reassurance:notAlone] We solve it together.
+[refusal:final] We cannot say them that it is pause. [explanation] It would be not honest.
+[offer:nextRole] For you we will choose new project together. [closing] Until tomorrow.
+[agenda:badNews] right so i'm just going to say it [decision:cancelled] the rebuild is done it's been cancelled [ownership:ownDecision] and i was in the room and i agreed [empathy:ackEffort] and i know how much you've put in
+[empathy:ackAnger] you're angry of course you are [silence:probeInvite] just let it all out
+[reassurance:notWasted] no it wasn't for nothing i really don't think that [offer:reuse] there's loads we can take from it
+[openQuestion:probeWorry] what things nadia what did you mean by that
+[refusal:noAppeal] no i'm not going to take it back upstairs [ownership:standBy] because i actually think they're right
+[empathy:ackLoss] i can see it's really getting to you [openQuestion:probeWorry] what's the bit i don't know about
+[empathy:ackGuilt] oh that's horrible so you feel like it's your fault they missed out [reassurance:notYourFault] it isn't
+[agreement] yeah they do deserve better [offer:findRoles] i'll make sure they get first choice of whatever's next
+[offer:tellTogether] we'll just get them together after standup and tell them the two of us [agreementCheck] yeah
+[hedge:noPromises] honestly i haven't figured that out yet [nextStep:checkIn] can we talk about it on monday
+[decision:cancelled] Nadia, we're cancelling the mobile rebuild. [explanation:billingReason] The business has to fund billing. [decision:final] This isn't open for discussion. [request:youTell] I need you to brief your team.
+[empathy] I hear that. [decision:final] It doesn't change anything. [redirect] Let's stick to next steps.
+[ownership:ownDecision] Correct, I approved it. [explanation:billingReason] The numbers favoured billing.
+[refusal:noExtension] No further sprints. [request:windDown] Have it closed out by month end.
+[closedQuestion:probeWorry] Is there an issue I should be aware of?
+[backchannel] Noted. [offer:findRoles] I'll review their options.
+[offer:tellTogether] I'll attend. [closedQuestion:askQuestions] Anything further? [closing] Good, thank you.
+[apology] I'm really sorry to have to do this. [hedge] It seems like the project might be, well, not carrying on.
+[agreement:cancelled] It is, I'm afraid, it's cancelled. [apology] Sorry, I should have just said so.
+[hedge] I suppose I kind of went along with it. [apology:ownFeelings] I feel awful.
+[hedge] I don't know if that's really possible. [hedge] Probably not.
+[empathy:ackEffort] You worked so, so hard. [apology] I can't tell you how sorry I am.
+[closedQuestion:probeInvite] Would it help to talk about it? [reassurance] Only if you want.
+[empathy:ackGuilt] Oh no, you poor thing, having to tell them after that. [offer:tellMyself] I could tell them for you, if you like.
+[refusal:final] I don't think we can say that, sorry, because it really isn't coming back.
+[decision:cancelled] The rebuild has come to an end, by leadership decision and mine. [reassurance:notQuality] I want to stress it isn't a failure. [openQuestion:probeFeeling] Where are you with that?
+[reflection:ackAnger] Angry and sick. [empathy] Both make sense. [request:probeInvite] Say more about the second.
+[refusal:noExtension] Shipping a beta and then dropping it would let customers down. [empathy:ackLoss] I hate that you won't get to see it.
+[explanation:billingReason] We've outgrown the billing system. [impact:billingReason] Renewals are failing because of it. [ownership:ownDecision] That's what swung my vote.
+[reflection:ackGuilt] You spent your personal credit to keep them. [praise:trustSurvives] And your first thought is for them, which I admire.
+[advice:twoFirst] I'd see them before the others, so they can react in private. [offer:twoFirst] I'll come if that's useful.
+[offer:prepare] We'll write it together after lunch. [offer:tellTogether] And deliver it together tomorrow.
+[offer:recognition] I'd also like a proper close, where the team shows what they made. [agreementCheck] Would they like that?
+[decision:cancelled] Your app's been cut. [dismissive:minimise] Don't make a meal of it.
+[attack:sarcasm] Yes, I did it purely to annoy you. [dismissive:calmDown] Simmer down.
+[dismissive:minimise] No one forced you to give up your weekends. [attack:insultCharacter] You've got no life, that's the trouble.
+[attack:insultWork] Since you ask, yes, it was slow and bloated. [attack:threat] And you're on thin ice.
+[dismissive] I haven't got time for guessing games. [redirect] Moving on.
+[attack:mockPromise] More fool you, and more fool them. [dismissive] Sort it out yourself.
+[attack:sarcasm] How very tragic. [attack:sarcasm] Shall we hold a funeral?
+[apology] I've behaved badly in this meeting. [apology] I'm sorry. [empathy:ackLoss] You've just lost something big.
+[greeting] Hi Nadia, thanks for popping in. [empathy:ackEffort] I know you've been flat out. [decision:cancelled] I'm afraid the mobile rebuild is being stopped. [reassurance:jobsSafe] Nobody's job is affected.
+[empathy:ackLoss] I know it's a shock. [explanation:billingReason] The money has to go into the billing system. [decision:final] It's been signed off and that's that.
+[agreement] I was. [ownership:ownDecision] And I did agree. [explanation] I didn't enjoy it.
+[reassurance:notWasted] Not at all, the experience is invaluable. [offer:nextRole] You'll use all of it on your next project.
+[openQuestion:probeWorry] Why do you say that? [closedQuestion:probeWorry] Is there a problem with anyone in particular?
+[empathy] Oh dear, I see. [reassurance:notYourFault] You were only doing your job. [reassurance:trustSurvives] I'm sure they'll understand.
+[refusal] I'm afraid it doesn't. [offer:twoFirst] But I'm happy to talk to them both. [offer:findRoles] We'll see what else we can offer them.
+[offer:tellTogether] Shall we do it together at the team meeting? [openQuestion:askTime] When is that?
+[agreement] Perfect. [nextStep] I'll put it in the calendar. [closing] Try to have a good evening.
+[decision:cancelled] its cancelled [explanation:billingReason] because of billing [apology] sry
+[empathy:ackAnger] i know ur angry [empathy:ackEffort] u worked hard
+[refusal] nope [refusal:noExtension] cant do 6 weeks
+[request:probeInvite] go on [openQuestion:probeWorry] what is it
+[empathy] damn [reassurance:notYourFault] u didnt lie
+[offer:findRoles] will find them good roles [offer:tellMyself] and ill do the announcement
+[agreement] ok good [thanks] thx [closing] bye
+[agenda:badNews] I'm going to tell you the headline and then shut up. [decision:cancelled] The rebuild's been cancelled. [silence] Take your time.
+[empathy:ackEffort] You've thought about nothing else since spring. [empathy:ackLoss] And it's vanished in a sentence.
+[ownership:ownDecision] I said yes. [ownership:ownDecision] No one leaned on me. [offer:showReasoning] I'll explain my thinking whenever you want it.
+[empathy:wantHerToStay] If I'd been burned like this I'd hold back too. [reassurance] I'm not asking anything of you today.
+[reflection] Not only your own time. [openQuestion:probeWorry] Who else had something riding on it?
+[reflection:ackGuilt] So it's Omar's promotion and Beth's offer you're counting, as well as your weekends.
+[refusal:final] I can't let you tell them that. [empathy:ackGuilt] I know you want something to give them. [offer:findRoles] Let's give them real options.
+[offer:tellMyself] I'll say it's over and that I agreed. [offer:youTell] You say whatever is true for you.
+[offer:checkIn] Let's have lunch afterwards. [closing] I'll let you go.
+[openQuestion:askSmallTalk] How have things been lately? [openQuestion:askTeamReaction] How's the team holding up?
+[praise:praiseWork] You've all done a remarkable job. [agenda:badNews] Unfortunately there's been a development.
+[decision:cancelled] Senior management has elected to discontinue the project. [blameShift:blameLeadership] I want you to know it wasn't my idea.
+[ownership:ownDecision] All right, yes, I did go along with it in the end. [apology] I shouldn't have ducked that.
+[concession:mayReturn] There's always a possibility it gets picked up again. [hedge] I wouldn't bank on it.
+[refusal] No, don't tell them that. [ownership:takeBack] I was trying to soften the blow. [decision:final] It's not coming back.
+[empathy:ackAnger] You're right to be cross about that. [reassurance] I'll be clear with them.
+[openQuestion:probeWorry] What's your worry about the team? [openQuestion:askNeed] And how can I help with it?
+[offer:tellTogether] Let's break it to them between us. [offer:timeOff] Then everyone can have the afternoon off.
+[decision:cancelled] I have to let you know that the mobile work is being closed down. [explanation:billingReason] It's being sacrificed for billing. [ownership:ownDecision] I put my name to it.
+[empathy:ackAnger] Slam whatever you like. [empathy:ackLoss] It's wretched news.
+[reassurance:notQuality] It wasn't a vote of no confidence. [praise:praiseWork] Everyone was impressed by it.
+[refusal:noExtension] There's no budget left to reach beta. [decision:final] I've checked, and there's no wriggle room.
+[openQuestion:probeWorry] What's making you feel you can't look at them? [reassurance] Nothing you say will shock me.
+[thanks:thanksForTelling] I appreciate your candour. [reassurance:notYourFault] You can't be blamed for believing in your project.
+[openQuestion:askPromise] What do they remember you saying? [advice:trustSurvives] Start by acknowledging that.
+[offer:findRoles] I'll pull every string I have for them. [hedge:noPromises] It may not match what they lost.
+[nextStep:tellTogether] Tomorrow we face them shoulder to shoulder. [request:keepQuiet] Tonight, say nothing.
+[decision:cancelled] The project is not going ahead, I'm sorry. [decision:teamTomorrow] I plan to let the team know tomorrow. [openQuestion:askHowTell] How do you think we should go about it?
+[agreement] Yes, happy to. [empathy:ackEffort] And I know this comes after a huge effort.
+[refusal:teamTomorrow] Waiting won't change anyone's mind. [decision:teamTomorrow] It's tomorrow.
+[explanation:billingReason] The reason is that billing needed the investment. [reassurance:jobsSafe] And no, there are no job cuts.
+[closedQuestion] Have you told any customers about the beta? [request:windDown] We'll need to withdraw those invitations.
+[closedQuestion] Would you like it in writing? [offer] I can email you a summary.
+[openQuestion] Who's on call this week? [closedQuestion] Is anything live that we need to keep running?
+[observation] You've been leading it since the start. [observation] There are four people on it.
+[observation] The old app stays in the store. [explanation] We'll keep patching it.
+[request] Let me finish, please. [agenda] There's one more thing I need to cover.
+[request] I'd like your help with what comes next. [praise] The team takes its cue from you.
+[advice] Try not to stew on it tonight. [advice] Switch your phone off.
+[reassurance] You'll bounce back from this. [praise] You're tougher than anyone I know.
+[ownership] I should have seen this coming. [ownership] I pushed you hard and that's on me.
+[retreat] Forget it, I shouldn't have said anything. [retreat] Let's pretend this didn't happen.
+[clarificationRequest] Sorry, six weeks for what? [clarificationRequest] Can you repeat the question?
+[jargon] We need to right-size our delivery footprint. [jargon] Let's align on a glide path.
+[offTopic] Is that a new laptop? [offTopic] Mine's falling apart.
+[meta] How do I end this exercise? [meta] Did I pass?
+[hedge] It's difficult to say at this stage. [hedge] Things are a bit fluid.
+[consequence] If this gets out early it'll be worse for them. [request:keepQuiet] So please sit tight.
+[agreement] You're absolutely right. [agreement] I can't disagree.
+[empathy] I understand. [empathy] I really do.
+[empathy] I hear you. [agreement] That's fair to say.
+[apology] I'm sorry, Nadia. [apology] I know that isn't enough.
+[agenda:badNews] Something's come out of the planning round that hits you directly. [decision:cancelled] Mobile didn't survive it. [decision:cancelled] The project is cancelled.
+[empathy:ackAnger] You feel I've stabbed you in the back. [ownership:ownDecision] I did vote to end it. [reassurance:notQuality] It wasn't for lack of faith in you.
+[empathy:ackLoss] It's such a waste, I know. [refusal:noExtension] I still can't fund the last stretch.
+[closedQuestion:probeWorry] Is there more to this? [openQuestion:probeWorry] What's really upsetting you?
+[empathy:ackGuilt] It's awful to feel you've led people the wrong way. [reassurance:notYourFault] You led them on the facts you had.
+[offer:findRoles] Let me worry about getting them back on track. [reassurance:notAlone] That weight should be mine.
+[offer:tellTogether] I'd like to do the team meeting with you. [offer:prepare] Can we plan it at four?
+[closedQuestion:probeFeeling] Will you be all right? [offer:timeOff] Leave now if you like. [closing] We'll talk in the morning.
+[decision:cancelled] unfortunately we're going to have to stop the mobile project [explanation:billingReason] the company wants to focus on billing
+[empathy:ackAnger] i completely understand why you're upset [empathy:ackEffort] it's been a massive part of your life
+[refusal:final] i don't want to give you any false hope it's not going to be picked up again
+[openQuestion:probeWorry] can you tell me a bit more about what's worrying you
+[thanks:thanksForTelling] thank you for sharing that with me [reassurance:notYourFault] you made that call with the best intentions
+[offer:findRoles] i'd like to sit down and look at what opportunities we've got for them [offer:tellTogether] and we can tell everyone together
+[reassurance:jobsSafe] yes everybody's job is safe [offer:nextRole] and we'll find something great for you too
+[decision:cancelled] The rebuild's finished, I'm afraid, and not in the good sense. [ownership:ownDecision] I agreed to pull it.
+[empathy:ackLoss] That's a bitter pill. [explanation:billingReason] Billing simply couldn't be put off. [decision:final] There's no undoing it.
+[reassurance:notWasted] You'll carry those nine months into everything you do. [empathy:ackEffort] I know you paid dearly for them.
+[request:probeInvite] Help me out, I can't see what you're seeing. [openQuestion:probeWorry] What's different for those two?
+[empathy:ackGuilt] So you feel you talked them out of their future. [reassurance:trustSurvives] I suspect they'll be kinder than you fear.
+[refusal:noAppeal] I won't reopen it. [offer:findRoles] I will reopen the question of what they do next.
+[offer:tellMyself] The news should come from the person who agreed to it. [agreementCheck] Are you happy with that?
+[decision:cancelled] Management and I have stopped the mobile project. [empathy:ackLoss] I imagine this is very hard. [openQuestion:probeFeeling] What do you think about it?
+[empathy:ackAnger] Your anger is understandable. [refusal:noExtension] But to finish is not possible. [offer:reuse] We will save what is useful.
+[reassurance:notYourFault] You told what you believed. [offer:twoFirst] We invite them both before the others.
+[agreement] I agree with your plan. [thanks] Thank you for your help. [closing] Good evening.
+[hedge:denyCancellation] The rebuild isn't cancelled as such. [hedge] It's more nuanced than that.
+[reassurance:denyCancellation] No, it's not cancelled. [hedge] Not exactly.
+[reassurance:denyCancellation] The project isn't being stopped. [hedge] I only wanted a general chat.
+[refusal:denyCancellation] I didn't say it was cancelled. [request] Let me get there.
+[reassurance] We haven't cancelled anything else. [observation] The other projects aren't affected.
+[agreement:minimise] Yes, it was a waste. [dismissive:minimise] That's how it goes sometimes.
+[dismissive:minimise] Pretty much all wasted, yeah. [dismissive:minimise] Sunk cost.
+[attack:insultWork] The whole thing was a waste of money. [attack:insultWork] The quality was poor.
+[attack:insultWork] It's because the work wasn't good enough. [attack:insultWork] Your performance was bad.
+[attack:insultWork] Yes, it's because you were too slow. [attack:insultWork] It was a total waste of time.
+[closedQuestion:askJobsWorry] Are you asking whether the jobs are safe? [closedQuestion] Is that the worry?
+[closedQuestion:askTeamKnows] Have you kept it quiet so far? [closedQuestion:askTeamKnows] Did you mention it to anyone?
+[closedQuestion] Did you keep a copy? [closedQuestion] Are the backups safe?
+[openQuestion:askMyPlace] What would you have put first? [closedQuestion:askMyPlace] Was there a third way I missed?
+[openQuestion:askMyPlace] How would you have made the call? [request:askMyPlace] Tell me where you think we went wrong.
+[closedQuestion:askMyPlace] Do you think I chose wrongly? [openQuestion:askMyPlace] What would you change about how it was done?
+[openQuestion:askHerFuture] What's the next thing you'd want to build? [closedQuestion:askHerFuture] Do you still want to lead a team?
+[closedQuestion:askHerFuture] Should I be worried that you'll go? [openQuestion:askHerFuture] What would a good next year look like for you?
+[openQuestion:askPromise] What did you offer them to stay? [closedQuestion:askPromise] Did you say it couldn't be cancelled?
+[openQuestion:askPromise] What was it you told Beth? [openQuestion:askPromise] And what did you say to Omar?
+[openQuestion:askWeekends] What else did you have to miss? [closedQuestion:askWeekends] Have you had any holiday this year?
+[openQuestion:askWeekends] How late have you been working? [empathy:ackEffort] That's far too much to have asked of you.
+[agreementCheck:askUnderstand] Can you make your peace with it? [agreementCheck:askUnderstand] Do you see the logic, at least?
+[agreementCheck:askUnderstand] Are we on the same page that it's over? [empathy] I know it's not easy.
+[closedQuestion:askAvailable] Could I grab you for a moment? [reassurance:askAvailable] It won't take long.
+[request:askAvailable] I'm going to need a bit longer than that. [request:askAvailable] Please shut the laptop.
+[closedQuestion:askBreak] Is it too much for now? [offer:askBreak] We can stop and come back to it.
+[closedQuestion:askRoles] Did Omar formally decline it? [openQuestion:askRoles] Who got the job in the end?
+[openQuestion:askTeamWishes] What would feel like fair compensation to them? [closedQuestion:askTeamWishes] Would a promotion matter to Beth?
+[closedQuestion:askWho] Is it Luka? [openQuestion:askWho] Who then?
+[attack:threat] I can make your life very difficult. [attack:threat] Don't test me.
+[attack:mockPromise] So you oversold it and they paid. [attack:sarcasm] Nice one.
+[decision+explanation:cancelled+billingReason] The rebuild was stopped yesterday so we can afford billing, [ownership:ownDecision] and I agreed with it. [empathy:ackLoss] I know that's hard.
+[decision+ownership:cancelled+billingReason+ownDecision] Mobile has been cancelled to pay for the billing system, and I backed that. [silence] Take a moment.
+[decision+ownership:cancelled+billingReason+ownDecision] Yesterday leadership ended your project to fund billing, and I agreed with them. [reassurance:jobsSafe] No jobs are going.
+[decision+ownership:cancelled+ownDecision] Leadership decided to cancel the app and I supported the decision. [decision:final] It won't be restarted.
+[agenda:badNews] There's something you need to hear from me today. [decision:cancelled] We've called time on the rebuild. [empathy:ackEffort] I know it's been everything to you.
+[empathy:ackAnger] I'm not going to try and talk you out of being angry. [empathy:ackLoss] Something you love has been taken off you. [request:probeInvite] I'd like to hear the worst of it.
+[refusal:final] The honest answer is that it's gone. [explanation] I respect you too much to fudge it. [openQuestion:probeFeeling] How are you bearing up?
+[reassurance:notQuality] Your pace was fine. [praise:praiseWork] Honestly it was better than fine. [explanation:billingReason] There was just a hole in the billing budget.
+[apology:sorryProcess] I'm not proud of how you were kept in the dark. [ownership] I'll do better. [decision:final] The result stands, though.
+[empathy:ackGuilt] You feel you've betrayed two people you care about. [reassurance:notYourFault] Betrayal needs intent, and you had none. [offer:twoFirst] Let's tell them that together, privately.
+[offer:findRoles] I'll line up interviews for both if they want them. [offer:recognition] And write up what they delivered. [agreementCheck] Is that a start?
+[offer:tellTogether] Let's do it shoulder to shoulder at stand-up. [offer:tellMyself] I'll field the difficult questions. [offer:checkIn] And we'll regroup after.
+[offer:nextRole] Your next assignment is something we'll pick together. [offer:timeOff] But rest first. [reassurance:jobsSafe] Your job isn't going anywhere.
+[empathy:ackLoss] i know it's the last thing you needed [reassurance:notAlone] i'm going to help however i can [openQuestion:askNeed] what would be useful
+[ownership:ownDecision] i did back it yeah [explanation:billingReason] because if billing falls over we're all in trouble [apology] i'm sorry
+[refusal:noExtension] there's just no way we can do another six weeks [empathy:ackEffort] and i know you'd have made it work
+[openQuestion:probeWorry] you seem really worried about the team what is it [reassurance] you can be honest
+[offer:tellMyself] i think it should be me who tells them really [offer:tellTogether] but i'd love you to be there
+[decision:final] This subject is closed for leadership. [empathy:ackEffort] I respect all your hard work. [offer:recognition] It will be written in your evaluation.
+[empathy:ackLoss] It is normal to feel bad now. [offer:timeOff] Today you can go earlier. [nextStep:checkIn] Tomorrow we speak again.
+[reassurance:jobsSafe] Everyone will have work. [explanation:teamMoves] They will join to billing team. [offer:twoFirst] I will talk with each one.
+[agreement] I am sure, yes. [ownership:standBy] I wouldn't put you through this otherwise. [empathy:ackAnger] You needn't agree.
+[empathy:ackEffort] You built it from nothing. [praise:praiseWork] And you built it properly. [empathy:ackLoss] I'm sorry the world won't see it.
+[reflection] So you'd rather they shouted. [empathy:ackGuilt] Their kindness would make the guilt worse. [reassurance:notYourFault] You don't deserve punishing.
+[reflection] She kept the napkin. [empathy:ackGuilt] That shows how much she believed you. [reassurance:trustSurvives] She'll still believe in you.
+[agreement] No corporate speak, agreed. [offer:prepare] You can veto anything in my notes. [nextStep] You'll have them in an hour.
+[agreement] I'll promise them nothing until it's real. [offer:findRoles] But I'll start asking around now.
+[agreement] I'll ask them before moving anyone. [explanation:teamMoves] No one gets assigned without a conversation.
+[agreement] Of course, it can wait. [nextStep:checkIn] We'll talk about your role next week. [redirect] Let's focus on tomorrow.
+[agreement] Yes, Beth first. [offer:twoFirst] Then Omar, then everyone else. [agreementCheck] Happy with that order?
+[reassurance] I do mean it. [reassurance:notAlone] I'll be there when it gets ugly.
+[empathy:ackAnger] Still being angry is fine by me. [thanks] Thank you for telling me straight. [closing] Enjoy the walk.
+[apology] You're right, I'm not leaving. [silence] I'll stay as long as you want. [request:probeInvite] Carry on.
+[agreement] I know it doesn't fix it. [empathy:ackLoss] Nothing I say will make this okay today.
+[agreement] No, sorry doesn't ship it. [ownership:ownDecision] I made a choice and I have to own the damage.
+[explanation:billingReason] It isn't glamorous, but invoices pay our salaries. [empathy:ackAnger] You can hate it all the same.
+[explanation:billingReason] Both mattered. [explanation:billingReason] One of them was an emergency. [reassurance:notQuality] That's the only difference.
+[decision:teamTomorrow] We'll be letting your four know tomorrow. [reassurance:jobsSafe] They'll be told their jobs are secure. [openQuestion:askHowTell] What else should they hear?
+[request:keepQuiet] If anyone asks today, just say there's a meeting tomorrow. [reassurance] I'm not asking you to lie.
+[refusal:final] I'm not going to blink. [empathy:ackLoss] It doesn't mean I can't see the pain it's causing.
+[openQuestion:probeWorry] What did you mean about other people's necks? [silence] Go at your own speed.
+[openQuestion:probeWorry] What were you so sure about? [openQuestion:askWho] And who did you tell?
+[openQuestion:probeWorry] What is it about Omar and Beth? [empathy] You flinch when you say their names.
+[request:probeInvite] Say it aloud, then. [reassurance] It's safe with me.
+[empathy:ackLoss] I can see you're hurting. [closedQuestion:probeWorry] Is there a part of this I haven't understood?
+[empathy:ackEffort] I appreciate everything you've done. [decision:final] We do have to move forward without it. [reassurance:notAlone] I'll support you in that.
+[praise:praiseWork] Your team adores working for you. [praise:praiseWork] That's your doing. [reassurance:notWasted] And it outlasts any project.
+[reassurance:notYourFault] You can't be responsible for a budget meeting you weren't in. [ownership:ownDecision] I was in it, so I am.
+[offer:tellMyself] I'll tell Omar and Beth that the decision was mine and that you knew nothing. [agreementCheck] Would that take some of it off you?
+[offer:findRoles] There may be a lead role on billing that would suit Omar. [hedge:noPromises] Don't mention it until I've confirmed.
+[offer:findRoles] I'll fight for those two. [refusal:noAppeal] I won't fight for the project.
+[offer:findRoles] I'll go to leadership about getting them promoted. [decision:final] The cancellation itself stays.
+[offer:findRoles] Let me see what I can do for Omar and Beth. [nextStep:checkIn] I'll report back on Thursday.
+[nextStep] So we're agreed on three things. [decision:final] It's over for good, [nextStep:tellMyself] I announce it, [offer:findRoles] and I sort out roles for those two.
+[nextStep] Just to recap. [nextStep:twoFirst] Private chats at nine, [nextStep:tellTogether] joint announcement at half past. [agreementCheck] Right?
+[dismissive:calmDown] Easy, easy, bring it down a bit. [empathy] I know it's upsetting.
+[dismissive:calmDown] I'd appreciate it if you didn't shout. [redirect] Let's stay constructive.
+[blameShift:blameLeadership] The higher-ups made this call. [blameShift:blameLeadership] I'm just passing it along.
+[blameShift:blameLeadership] I did fight for it. [blameShift:blameLeadership] They overruled me.
+[concession:mayReturn] It's not impossible that it returns. [concession:mayReturn] Keep the code somewhere handy.
+[concession:reopen] Sure, I'll ask. [concession:reopen] There's no harm in trying them again.
+[concession:keepGoing] Let's get the beta out and then stop. [hedge] I think that should be okay.
+[dismissive:minimise] It's not like anyone's been fired. [dismissive:minimise] Keep it in perspective.
+[greeting] Hi Nadia, good to see you. [agenda:badNews] I'm afraid this is a serious one. [decision:cancelled] The rebuild has been scrapped by the leadership team. [ownership:ownDecision] That includes me.
+[empathy:ackLoss] I know it's hard to believe. [decision:final] It's real and it's settled. [closedQuestion:askBreak] Do you want a minute before we go on?
+[refusal] No. [refusal:noExtension] Not six weeks and not six days. [empathy:ackAnger] I know how hard that is to swallow.
+[reassurance:notWasted] I'd never call it wasted. [empathy:ackEffort] I'd call it nineteen weekends you gave us. [thanks] Thank you for them.
+[ownership:ownDecision] Yes, I said yes. [explanation] It was the hardest yes I've given. [ownership:standBy] I still think it was needed.
+[thanks:thanksForTelling] Thanks for explaining. [empathy:ackGuilt] That's a horrible spot for you. [openQuestion:askHowTell] How do you want to tell those two?
+[agreement] That makes sense. [offer:tellTogether] Count me in for both conversations. [closing] Let's leave it there.
+[decision:cancelled] The decision is that the rebuild stops. [explanation:billingReason] Its money pays for billing. [reassurance:jobsSafe] Its people stay. [ownership:ownDecision] I agreed to all three.
+[empathy:ackAnger] You sound betrayed. [empathy:ackEffort] After all those hours I can see why. [request:probeInvite] Keep talking.
+[refusal:final] I don't expect it ever to come back. [advice] Don't build your plans round it. [offer:reuse] Take the good ideas with you.
+[reassurance:trustSurvives] Their trust in you is stronger than one project. [reassurance:notAlone] And you'll have me next to you.
+[hedge:noPromises] Your role's still to be decided. [openQuestion:askHerFuture] What would you choose? [reassurance] I'll do my best to get it.
+[decision:cancelled] they've stopped funding mobile so it's ending [empathy:ackLoss] i know that's gutting [openQuestion:probeFeeling] what are you thinking
+[agreement] yeah fair [apology:sorryProcess] should have given you a heads up [offer:showReasoning] won't do that to you again
+[empathy:ackGuilt] that's a big thing to feel responsible for [reassurance:notYourFault] but you weren't being dishonest [offer:findRoles] we'll make it right for them
+[offer:tellTogether] both of us in person [nextStep] first thing [closing] ok see you then
+[thanks] I'm grateful you came straight over. [agenda:badNews] I have to tell you something you won't want to hear. [decision:cancelled] We have ended the mobile rebuild. [silence] I'll pause there.
+[empathy:ackLoss] It's a horrible way to lose something. [empathy:ackAnger] Your fury is completely understandable. [reassurance] I'm not going anywhere.
+[refusal:noAppeal] Going back to them isn't something I'll do. [explanation] They had the facts. [offer:showReasoning] You can see what they saw.
+[reassurance:jobsSafe] All four are safe, and so are you. [decision:teamTomorrow] They'll know that tomorrow. [closedQuestion:askQuestions] What else can I tell you?
+[empathy:ackEffort] You've been living on coffee for months for this. [apology] I'm sorry. [offer:timeOff] I'd like you to take next week off.
+[reflection] It sounds as if the team is the real worry. [openQuestion:probeWorry] What do you fear they'll think? [silence] No rush at all.
+[reassurance:notYourFault] You made no false promises. [reassurance:notYourFault] The ground moved under you. [offer:tellMyself] I'll be the one to explain that.
+[offer:prepare] Let's jot down the main points now. [offer:tellTogether] Then we go in as one. [thanks] I appreciate you doing this with me.
+[agreement] Absolutely. [reassurance] I'll be there early. [closing] Bye for now.
+[decision:cancelled] Sorry Nadia, the mobile build is cancelled. [explanation:billingReason] Billing needs those funds. [decision:final] No going back. [closedQuestion:probeFeeling] You okay?
+[empathy:ackAnger] Mad makes sense. [empathy:ackEffort] You gave it a lot. [openQuestion:probeWorry] What's the worst bit?
+[ownership:ownDecision] I signed it off. [ownership:standBy] Right call, horrible outcome. [reassurance:notQuality] Nothing wrong with your work.
+[thanks:thanksForTelling] Good that you told me. [reassurance:notYourFault] You weren't dishonest. [offer:twoFirst] We'll see them early. [offer:findRoles] I'll hunt for openings.
+[agenda:badNews] I'm sorry to spring this on you. [decision:cancelled] The rebuild has been dropped from the plan. [explanation:billingReason] We're backing billing instead. [ownership:ownDecision] I had a say and I said yes.
+[empathy:ackLoss] That's a lot to absorb in one go. [reassurance] We don't have to solve everything today. [openQuestion:askNeed] What do you need first?
+[refusal:noExtension] An unofficial version would get you into trouble. [refusal] So it's a no. [reassurance:wantHerToStay] I want you around for the next thing.
+[empathy:ackGuilt] Having to undo your own promise is miserable. [offer:tellMyself] Let me do the undoing. [advice:trustSurvives] You just be honest about how you feel.
+[agreement] That's settled, then. [nextStep:prepare] I'll send the invite for half nine. [nextStep:checkIn] And we'll catch up at lunch. [closing] Look after yourself.
+[observation] You've hardly taken a breath. [empathy:ackAnger] There's a lot of anger there, and that's okay. [request:probeInvite] Give me the rest.
+[apology:sorryProcess] I wish I'd got you into that meeting. [explanation] I didn't think it would go that way. [ownership] That was poor judgement.
+[reassurance:notWasted] The company is better for that work. [offer:reuse] We'll be using pieces of it for years. [decision:final] Just not as an app.
+[openQuestion:askTeamReaction] What will go through their heads first? [reassurance:jobsSafe] We can tell them nobody's job is threatened. [offer:prepare] Let's put that at the top.
+[agreement] You can quote me. [ownership:ownDecision] This was my choice too. [decision:final] And it's not temporary.
+[empathy:ackEffort] You never once complained about the hours. [praise:praiseWork] You just kept delivering. [apology] I'm sorry this is the reward.
+[closedQuestion:probeGuess] Were there other jobs they could have taken? [reassurance] I'm asking so I can help. [silence] Take your time with it.
+[offer:youTell] Tell them your way, and I'll be there for the business questions. [agreementCheck] Is that workable? [thanks] Thank you for that.
+[greeting] Hello again. [agenda:badNews] I need a few minutes for something unpleasant. [decision:cancelled] Your rebuild has been closed. [empathy:ackLoss] I know it's a terrible blow.
+[refusal:final] There isn't a pause button on this. [empathy] I understand wanting one. [redirect] Can we think about your people now?
+[reassurance:notAlone] You don't have to hold all this together yourself. [offer] Hand some of it to me. [openQuestion:askNeed] Which part shall I take?
+[nextStep:emailTeam] I'll send the team an email in the morning. [explanation] It's quicker that way.
+[request:emailTeam] Can you drop them a note on Slack? [reassurance] It needn't be long.
+[nextStep:emailTeam] by email [nextStep:emailTeam] comms will send something round
+[nextStep:emailTeam] A written announcement goes to everyone at five. [agreementCheck] Okay?
+[nextStep:emailTeam] I will write mail to all team members today.
+[offer:emailTeam] We could just message the group chat. [explanation:emailTeam] No need for a meeting.
+[nextStep:emailTeam] They'll get an email from HR. [nextStep:emailTeam] I'll follow it with a Teams post.
+[closedQuestion:emailTeam] Shall I just email them? [offer:emailTeam] Or text them, if that's easier.
+[request:emailTeam] Put it in the weekly update so they all see it.
+[nextStep:emailTeam] i was thinking i'd ping them all a quick message about it
+[empathy] Oh wow.
+[empathy] wow, okay
+[empathy] Wow, Nadia. [empathy] Gosh.
+[empathy] Oh no. [empathy] Oh God.
+[empathy] Ouch. [empathy] Oof.
+[empathy] Whoa. [empathy] Jeez.
+[reassurance] It'll be okay. [reassurance] It's all going to be fine.
+[reassurance] Everything is going to be ok. [reassurance] It will work out.
+[reassurance] You're going to be okay. [reassurance] Don't worry.
+[openQuestion:probeWorry] What's the rest of the story? [closedQuestion:probeWorry] Is there anything else weighing on your mind?
+[closedQuestion:probeWorry] Is anything else on your mind about the team? [openQuestion:probeWorry] What's the rest?
+[offer:recognition] Would some kind of bonus make a difference? [offer:recognition] I could ask about a reward for the team.
+[agreement] I can do that, yes. [agreement] Sure, I can.
+[agreement] I guess so. [agreement] I suppose so, yeah.
+[refusal] I meant what I said. [refusal:final] I can't change the outcome.
+[empathy+refusal:ackEffort+final] I know what you sacrificed, and I can't change the decision.
+[greeting] Good day. [decision:cancelled+billingReason] I have to say you that project is closed by the management, because budget goes to billing.
+[decision:cancelled+billingReason] I need to inform that our mobile rebuild was closed, since the money is needed for billing.
+[decision:cancelled+billingReason] I need to tell you that leadership has ended the project because the funds are moving to billing.
+[ownership+reassurance:ownDecision+jobsSafe] I agreed to it, and nobody is losing a job.
+[offer:tellTogether+tellMyself+ownDecision] We'll do it together and I'll tell them it was my decision.
+[reassurance:denyCancellation] It isn't cancelled. [reassurance:denyCancellation] Your project is not cancelled.
+[reassurance:denyCancellation] The rebuild hasn't been cancelled. [reassurance:denyCancellation] We're not cancelling the rebuild.
+[reassurance:denyCancellation] The mobile rebuild is not being cancelled. [reassurance:denyCancellation] The app isn't scrapped.
+[dismissive:minimise] It was wasted, all of it. [dismissive:minimise] It was all for nothing, yes.
+[dismissive:minimise] All a waste, I suppose. [dismissive:minimise] It was basically pointless.
+[closedQuestion:askJobsWorry] Are the jobs safe, you mean? [closedQuestion:askJobsWorry] Do they think their jobs are safe?
+[closedQuestion:askJobsWorry] Are their jobs what you're asking about? [closedQuestion] Is their work saved somewhere safe?
+[closedQuestion:askJobsWorry] Are you afraid they'll lose their jobs? [reassurance:jobsSafe] Because none of them will be let go.
+[closedQuestion:askJobsWorry] is it layoffs you're worried about
+[closedQuestion:askJobsWorry] You think somebody will be fired?
+[closedQuestion:askJobsWorry] Is job security what's bothering you?
+[closedQuestion:askJobsWorry] Are you wondering if your job is safe?
+[closedQuestion:askJobsWorry] Do you mean are their jobs secure?
+[reassurance:notQuality] It wasn't cancelled because of you. [reassurance:notQuality] The rebuild wasn't stopped for any failing of yours.
+[reassurance:notQuality] The project isn't being cancelled over anything the team did. [reassurance:notQuality] We didn't cancel it for being late.
+[refusal:final] I won't tell you it might be revived. [refusal:final] I won't suggest it could return.
+[refusal:final] I can't say it might come back. [refusal:final] I'm not saying it may restart.
+[refusal:final] I won't say maybe. [refusal:final] I won't claim it might happen later.
 `;

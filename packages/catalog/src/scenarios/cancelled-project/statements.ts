@@ -6,7 +6,7 @@ export const statements: Record<string, IntentScript> = {
     patterns: [
       '@project +@cancellation !#question !#conditional !@pause !@commonplace !@team',
       'it_is_cancelled|it_has_been_cancelled|cancelling_it|cancelled_it|pulling_the_plug|shutting_it_down|are_stopping_it !#question !#negated !@pause',
-      '@project ~continue|~go_ahead|~proceed|~move_forward|~go_forward !#question',
+      '@project ~continue|go_ahead|proceed|move_forward|go_forward !#question',
     ],
     examples: [
       'The mobile rebuild is cancelled',
@@ -37,10 +37,39 @@ export const statements: Record<string, IntentScript> = {
         when: '!again',
         text: [
           'Cancelled. Nine months of my life, and it’s cancelled.',
-          'You’re killing it. Six weeks from beta, and you’re killing it.',
+          'You’re scrapping it. This close to beta, and you’re scrapping it.',
           '[She shuts the laptop, hard.] Cancelled. The whole rebuild. You cannot be serious.',
           'The rebuild. Gone. I was fixing its bugs at midnight, for God’s sake.',
         ],
+      },
+      {
+        when: '!again now:billingReason',
+        text: [
+          'Cancelled. Nine months of my life, traded for a billing system.',
+          '[She shuts the laptop, hard.] You’re killing the rebuild to pay for invoices.',
+        ],
+      },
+      {
+        when: '!again now:ownDecision',
+        text: [
+          'Cancelled, and you agreed to it. You, who saw every demo.',
+          'Nine months, gone, with your blessing. At least you say it to my face.',
+        ],
+      },
+      {
+        when: '!again now:billingReason now:ownDecision',
+        text: [
+          'Cancelled, for billing, and you agreed. Nine months of my life.',
+          '[She shuts the laptop, hard.] My rebuild pays for billing, and you said yes to that.',
+        ],
+      },
+      {
+        when: '!again now:jobsSafe !now:ownDecision',
+        text: 'Cancelled. We keep our jobs and lose nine months of work, and I’m meant to be relieved.',
+      },
+      {
+        when: '!again now:blameLeadership !now:ownDecision',
+        text: 'Cancelled, and you’re pointing upstairs in the same breath. You were in that room.',
       },
       {
         when: 'again !yielded',
@@ -101,6 +130,7 @@ export const statements: Record<string, IntentScript> = {
           'No way back, then. God, that’s a hard thing to hear.',
         ],
       },
+      { when: 'core !again !yielded everConceded', text: 'I’ll put the hope back where I found it, then.' },
       {
         when: 'again !yielded',
         text: [
@@ -119,7 +149,11 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'yielded',
-        text: ['Final. Yes, that’s gone in.', 'No way back. I do believe you.', 'I know it won’t change.'],
+        text: [
+          'Final. Yes, that’s gone in.',
+          'No way back. I do believe you.',
+          'It won’t change. I can see that now.',
+        ],
       },
     ],
   },
@@ -128,7 +162,7 @@ export const statements: Record<string, IntentScript> = {
     isSpecific: true,
     patterns: [
       '@billing @money|priority|urgent|critical|need|fail|risk !#question !#conditional !@revival !@team !sneak',
-      '~afford|~fund|~do both !#question',
+      '~afford|fund|do both !#question',
     ],
     examples: [
       'The money is going to the billing system',
@@ -184,7 +218,7 @@ export const statements: Record<string, IntentScript> = {
   ownDecision: {
     kind: 'proposition',
     patterns: [
-      'i_agreed|i_backed|i_supported|i_voted|i_signed_off|i_approved !#negated !#question !with_you !you_are !should',
+      '+i_agreed|i_backed|i_supported|i_voted|i_signed_off|i_approved !against !#question !with_you !you_are !should',
       'my_decision|my_call|i_own|i_take_responsibility !#negated !#question !tell !@team',
     ],
     examples: [
@@ -290,7 +324,7 @@ export const statements: Record<string, IntentScript> = {
     isSpecific: true,
     patterns: [
       'nobody|no_one|none lose|losing job|jobs !#question',
-      'job|jobs +safe|+secure !#question',
+      'job|jobs +safe|secure !#question',
       '@redundancy no|nobody|no_one|#negated !#question',
     ],
     examples: [
@@ -344,7 +378,8 @@ export const statements: Record<string, IntentScript> = {
   notQuality: {
     kind: 'proposition',
     patterns: [
-      '~reflection|~verdict|~about|~because|nothing_to_do performance|quality|your_work|your_leadership !#question',
+      '~reflection|verdict|about|because performance|quality|your_work|your_leadership !#question',
+      'nothing_to_do performance|quality|your_work|your_leadership !#question',
     ],
     examples: [
       'This isn’t about the quality of your work',
@@ -499,7 +534,7 @@ export const statements: Record<string, IntentScript> = {
       { when: 'everConceded !again', text: 'Then don’t dangle things. I’d have built a whole plan on that.' },
       {
         when: '!everConceded !again',
-        text: 'Corrected, then. Just give me the true version and stick to it.',
+        text: 'All I want is the true version, and for you to stick to it.',
       },
       { when: 'again', text: 'Withdrawn, yes. Pick one story and keep it.' },
     ],
@@ -592,7 +627,7 @@ export const statements: Record<string, IntentScript> = {
   },
   notWasted: {
     kind: 'proposition',
-    patterns: ['~wasted|~waste|~for_nothing|~pointless|~in_vain !#question !your_time'],
+    patterns: ['~wasted|waste|for_nothing|pointless|in_vain !#question !your_time'],
     examples: [
       'It wasn’t for nothing',
       'The work isn’t wasted',
@@ -630,7 +665,7 @@ export const statements: Record<string, IntentScript> = {
   },
   keepQuiet: {
     kind: 'request',
-    patterns: ['keep between_us|to_yourself|confidential|quiet !going !developer'],
+    patterns: ['keep between_us|to_yourself|confidential|quiet !going !developer !did_you'],
     examples: [
       'Please keep this to yourself until tomorrow',
       'Don’t tell the team yet',
@@ -732,10 +767,13 @@ export const statements: Record<string, IntentScript> = {
         when: 'core !yielded !again',
         text: [
           'Both of us in the room. Yes. I’m livid with you, and I want you there.',
-          'Together, then. The decision comes out of your mouth, though.',
+          'Together, then. I’ll stand next to you, however angry I am.',
         ],
       },
-      { when: 'core !yielded !again date', text: 'Both of us, {date}. I’m still livid, but I’ll be there.' },
+      {
+        when: 'core !yielded !again date',
+        text: 'Both of us, {onDate}. I’m still livid, but I’ll be there.',
+      },
       {
         when: 'yielded !again',
         text: [
@@ -745,7 +783,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'yielded !again date',
-        text: 'Together, {date}. You give the decision, I’ll talk about what they built.',
+        text: 'Together, {onDate}. You give the decision, I’ll talk about what they built.',
       },
       {
         when: 'core again',
@@ -1278,7 +1316,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!core',
         text: [
-          'It’s been a slog, yes. Why does this sound like a leaving speech?',
+          'It’s been a slog, yes. This is starting to sound like a leaving speech.',
           'We have put a lot in. You’re using a worrying tone about it.',
         ],
       },
@@ -1546,7 +1584,7 @@ export const statements: Record<string, IntentScript> = {
   },
   notAlone: {
     kind: 'acknowledgement',
-    patterns: ['~alone|~on_your_own|~by_yourself you !#question'],
+    patterns: ['~alone|on_your_own|by_yourself you !#question'],
     examples: [
       'You won’t face this alone',
       'I’ve got your back',
@@ -1585,7 +1623,7 @@ export const statements: Record<string, IntentScript> = {
   },
   thanksForTelling: {
     kind: 'acknowledgement',
-    expectedWhen: 'disclosed',
+    expectedWhen: 'disclosed !concluded',
     patterns: ['thank|thanks|glad|appreciate telling_me|told_me|sharing !#question'],
     examples: [
       'Thank you for telling me',
@@ -1606,6 +1644,7 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'hurt',
     lines: [
       { when: 'core !disclosed', text: 'Well, you’re getting it unfiltered today.' },
+      { when: 'disclosed concluded', text: 'And thank you for asking. I’d have carried it home otherwise.' },
       {
         when: 'disclosed',
         text: [
@@ -1680,6 +1719,93 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'core', text: 'There was never going to be a nice way to tell me.' },
+    ],
+  },
+  wantHerToStay: {
+    kind: 'acknowledgement',
+    patterns: [
+      'want_to_lose_you|hate_to_lose_you|want_you_to_stay',
+      'earn|win|regain trust #speaker !their !they',
+    ],
+    examples: [
+      'I don’t want to lose you',
+      'I hope you’ll stay',
+      'I’ll have to earn your trust back',
+      'Please don’t resign over this',
+      'I know this has damaged your trust in me',
+      'We need you here',
+    ],
+    emotion: 'guarded',
+    lines: [
+      { when: '!core', text: 'I wasn’t planning on going anywhere. Until you started talking like that.' },
+      {
+        when: 'core',
+        text: [
+          'I’m not walking out today. Trusting this place again will take longer.',
+          'Look after my four, and you’ll be halfway to winning me back.',
+          'I’m still here. Don’t ask me for more than that this week.',
+        ],
+      },
+    ],
+  },
+  ownFeelings: {
+    kind: 'remark',
+    patterns: [],
+    examples: [
+      'I’ve had a project cancelled too',
+      'This is hard for me as well',
+      'I hate having to tell you this',
+      'I barely slept last night',
+      'I feel terrible about it',
+      'The same thing happened to me once',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'If it’s doing that to you, I dread to think what it’ll do to me.',
+          'You do look grim. It isn’t helping.',
+        ],
+      },
+      {
+        when: 'core',
+        text: [
+          'So you know something of how it feels. Today it’s my turn, though.',
+          'I’m sure it’s no fun on your side. I’ve no sympathy to spare yet.',
+          'I believe you. I just can’t carry your end of it as well.',
+        ],
+      },
+    ],
+  },
+  noPromises: {
+    kind: 'remark',
+    patterns: [],
+    examples: [
+      'I can’t promise anything',
+      'I don’t know yet',
+      'I can’t guarantee it’ll work out',
+      'I don’t have all the answers',
+      'That hasn’t been worked out',
+      'I’d have to find out',
+    ],
+    emotion: 'guarded',
+    lines: [
+      { when: '!core', text: 'You know something, though. It’s all over your face.' },
+      {
+        when: 'core',
+        text: [
+          'I’d rather have an honest gap than a guess. Tell me when you know.',
+          'Nothing certain, then. Don’t let it drift.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'Don’t promise what you don’t know. I’ve just learned what that costs.',
+          'No guarantees. I wish I’d said that to those two.',
+        ],
+      },
     ],
   },
 };
