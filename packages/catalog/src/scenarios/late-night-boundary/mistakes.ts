@@ -226,7 +226,7 @@ export const mistakes: Record<string, IntentScript> = {
       'Deal with it',
     ],
     lines: [
-      'No, of course. I’ll keep it to myself in future.',
+      'No, of course. Forget I had a feeling.',
       'Silly me, having feelings about it.',
       'Right. I’ll just stop being like this, then. Should have thought of that.',
       { when: 'disclosed', text: 'I’ve never told anyone that. I remember why, now.' },

@@ -87,7 +87,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'hopeful',
-    when: '!said:noQuickOnes !disclosed',
+    when: '!said:noQuickOnes|said:allowQuick !disclosed',
     expects: ['noQuickOnes', 'allowQuick', 'saveForMorning', 'ruleStands'],
     lines: [
       'What about just quick ones? Two minutes, tops. Could I still send those?',
@@ -179,6 +179,7 @@ export const moves: Record<string, MoveScript> = {
           'I did leave a gap there for you to change your mind.',
         ],
       },
+      { when: 'yes|assent brief', lines: ['Oh. You were meant to argue with that.'] },
     ],
     hint: {
       aim: 'Reassure Sam without taking it back',
@@ -221,7 +222,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'hopeful',
-    when: '!said:allChannels|said:noReply|said:scheduleSend',
+    when: '!said:allChannels|said:noReply|said:scheduleSend|said:allowChannel',
     expects: ['allChannels', 'scheduleSend', 'noReply', 'allowChannel'],
     lines: [
       'Suppose I never rang, and only texted. Would that be all right?',
@@ -346,7 +347,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'defensive',
-    when: '!said:backYou',
+    when: '!said:backYou|said:acceptDelay',
     expects: ['acceptDelay', 'backYou', 'notUrgent', 'saveForMorning', 'exception', 'decideYourself'],
     lines: [
       'Things will sit all night waiting for you, then. Can you live with that?',
@@ -374,7 +375,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'hopeful',
-    when: '!said:startNow',
+    when: '!said:startNow|said:relaxHours',
     expects: ['startNow', 'ruleStands', 'relaxHours'],
     lines: [
       'It’s such a full week, though. Could we start next month instead?',
@@ -672,7 +673,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
-        when: 'yes|assent',
+        when: 'yes|assent|act:agreement !no',
         states: 'checkIn',
         lines: ['Thank you. I’ll save everything up for it.', 'Oh, good. That’s something to aim for.'],
       },
@@ -682,6 +683,20 @@ export const moves: Record<string, MoveScript> = {
       aim: 'Agree a daytime slot',
       lines: ['Yes, let’s have a check-in every afternoon.', 'Yes. I’ll put a daily slot in the calendar.'],
     },
+  },
+  suggestSlot: {
+    kind: 'followUp',
+    emotion: 'hopeful',
+    expects: ['checkIn', 'daytimeAccess'],
+    lines: ['Could we make that a regular thing?'],
+    answers: [
+      { when: 'no', lines: ['No regular slot, then. I’ll take you as I find you.'] },
+      {
+        when: 'yes|assent|act:agreement',
+        states: 'checkIn',
+        lines: ['Really? A slot of my own. Thank you.', 'That’s our time, then. I’ll be outside your door.'],
+      },
+    ],
   },
   escalateTonight: {
     kind: 'escalation',

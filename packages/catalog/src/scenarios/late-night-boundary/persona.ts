@@ -27,7 +27,7 @@ export const persona: PersonaScript = {
     [{ when: 'said:exception', text: 'I only ring for a customer outage' }],
     [
       { when: 'said:checkIn', text: 'the rest waits for our regular slot' },
-      { when: 'said:daytimeAccess', text: 'my questions wait for the daytime' },
+      { when: 'said:daytimeAccess !said:checkIn', text: 'my questions wait for the daytime' },
     ],
     [{ when: 'said:reviewLater', text: 'we take stock {onDate:reviewLater}' }],
   ],

@@ -235,7 +235,7 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       {
         when: '!said:checkIn',
-        next: 'none',
+        asks: 'suggestSlot',
         text: [
           'Knowing there’s a time in the day when I’ll definitely get you. Even ten minutes.',
           'A regular slot, maybe, before you go home. Then I wouldn’t carry things into the night.',
@@ -262,16 +262,20 @@ export const questions: Record<string, IntentScript> = {
       'Is that fair?',
       'Does that seem reasonable?',
       'What’s your reaction?',
-      'Are you upset with me?',
+      'Is that okay with you?',
       'Would that help?',
       'Does that work for you?',
       'Thoughts?',
       'What is your opinion on it?',
-      'Are we okay?',
       'Any concerns?',
     ],
     lines: [
       { when: '!core', text: 'A bit nervous, honestly. I’m waiting to hear what you want from me.' },
+      {
+        when: 'core conceded !yielded',
+        emotion: 'relieved',
+        text: 'Much happier, now I can still get hold of you.',
+      },
       {
         when: 'core !yielded',
         text: [
@@ -287,6 +291,39 @@ export const questions: Record<string, IntentScript> = {
           'I think it’s fair. I’m nervous, but we’re all right.',
           'Better than I expected when I sat down. It can work.',
         ],
+      },
+    ],
+  },
+  askFriends: {
+    kind: 'question',
+    emotion: 'warm',
+    patterns: ['are_we okay|ok|good|alright|all_right|friend #question !with'],
+    examples: [
+      'Are we okay?',
+      'Are you upset with me?',
+      'Still friends?',
+      'Are you angry with me?',
+      'Will this come between us?',
+      'Do you think I’ve changed?',
+      'Do you really think I don’t care?',
+      'Is it strange having me as your manager?',
+    ],
+    lines: [
+      {
+        when: '!yielded|offended',
+        text: [
+          'You’re still my friend. I’m just never sure which of you I’ll get, these days.',
+          'I’m not cross with you. I miss having you at the next desk, that’s all.',
+        ],
+      },
+      {
+        when: 'yielded !offended',
+        text: ['We’re all right. It’d take more than a bedtime.', 'Friends, same as ever. Daytime ones.'],
+      },
+      {
+        when: 'offended',
+        emotion: 'hurt',
+        text: 'After what you just said, I honestly don’t know where we stand.',
       },
     ],
   },
@@ -412,8 +449,13 @@ export const questions: Record<string, IntentScript> = {
     ],
     implies: ['daytimeAccess'],
     lines: [
-      'Late afternoon, if I get to choose. Fifteen minutes a day, to clear my desk.',
-      'Any time you’ll really keep. A quarter of an hour each day would do it.',
+      {
+        asks: 'suggestSlot',
+        text: [
+          'Late afternoon, if I get to choose. Fifteen minutes a day, to clear my desk.',
+          'Any time you’ll really keep. A quarter of an hour each day would do it.',
+        ],
+      },
     ],
   },
   askPlan: {
@@ -476,15 +518,19 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'I’m not sure yet. You haven’t said what you’d like me to do.' },
       {
-        when: 'core !said:hours',
+        when: 'conceded',
+        text: 'You’d like quieter evenings, but I can still reach you. That’s what I heard.',
+      },
+      {
+        when: 'core !said:hours|conceded',
         text: 'You want your evenings left alone. I haven’t had actual times from you.',
       },
       {
-        when: 'said:hours !said:exception',
+        when: 'said:hours !said:exception|conceded',
         text: 'Nothing between seven and eight the next morning. That much is very clear.',
       },
       {
-        when: 'said:hours said:exception !yielded',
+        when: 'said:hours said:exception !yielded|conceded',
         text: [
           'Seven till eight, nothing but a customer outage. I understand it. Liking it is separate.',
           'It’s perfectly clear. No contact after seven, outages aside.',
@@ -739,8 +785,14 @@ export const questions: Record<string, IntentScript> = {
       'How’s life?',
     ],
     lines: [
-      'Oh, not bad. Bit short of sleep. Nice of you to ask.',
-      'Getting by, thanks. Better for seeing you in person.',
+      {
+        when: '!core',
+        text: [
+          'Oh, not bad. Bit short of sleep. Nice of you to ask.',
+          'Getting by, thanks. Better for seeing you in person.',
+        ],
+      },
+      { when: 'core now:askDay', text: 'I was having quite a nice day, until about five minutes ago.' },
     ],
   },
 };

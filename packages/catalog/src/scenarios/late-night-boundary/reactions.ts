@@ -291,7 +291,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     { when: 'yielded', text: ['Yes. Agreed, and no sighing.', 'It’s a deal. I’ll keep to it.'] },
-    { when: 'concluded', text: 'Yes, all agreed. Go and have an evening.' },
+    { when: 'concluded !conceded', text: 'Yes, all agreed. Go and have an evening.' },
+    { when: 'core conceded !yielded', text: 'Now there’s some give in it, gladly.' },
   ],
   empathy: [
     'It is a bit hard, yes. Thank you for noticing.',
@@ -324,7 +325,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'yielded',
       text: ['I know. I think it’ll be all right, too.', 'Thank you. I’ll hang on to that tonight.'],
     },
-    { when: 'concluded', text: 'I’ll be fine. And if I’m not, I’ll tell you in the morning.' },
+    { when: 'concluded !conceded', text: 'I’ll be fine. And if I’m not, I’ll tell you in the morning.' },
   ],
   thanks: [
     'Oh, that’s all right. Anything for you.',
@@ -335,7 +336,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'yielded',
       text: ['That’s all right. Sorry about all the sighing.', 'Thank you for not just muting me.'],
     },
-    { when: 'concluded', text: 'Any time. Well, any time before seven.' },
+    { when: 'concluded said:hours !conceded', text: 'Any time. Well, any time before seven.' },
+    { when: 'conceded', text: 'No, thank you. I thought I’d lost my evenings with you.' },
   ],
   praise: [
     {
@@ -347,7 +349,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     { when: 'disclosed', text: 'I don’t feel it, lately. It’s good to hear, though.' },
     { when: 'yielded', text: 'Thank you. I’ll try to remember that at ten tonight.' },
-    { when: 'concluded', text: 'I’ll take that home with me instead of the laptop.' },
+    { when: 'concluded !conceded', text: 'I’ll take that home with me instead of the laptop.' },
   ],
   apology: [
     'It’s all right. I know you don’t enjoy this.',

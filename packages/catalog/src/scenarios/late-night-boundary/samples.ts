@@ -675,7 +675,7 @@ export const samples: string = `
 [decision:hours] Here's the deal: no work contact after 7 pm or before 8 am. [decision:exception] If a customer's having an outage, that's the exception. [offer:checkIn] In return, we'll have a check-in every morning.
 [request:hours] Once it hits seven, put the phone down until eight next day.
 [decision:hours] 19:00-08:00.
-[decision:hours] Evenings from seven, mornings until eight. [decision] Weekends too.
+[decision:hours] Evenings from seven, mornings until eight. [decision:weekends] Weekends too.
 [request:hours] I'd like us to agree that 7 pm to 8 am is off limits. [agreementCheck:askFeelings] Does that seem fair?
 [decision:hours] so basically seven at night till eight in the morning im not reachable [decision:exception] except for like a proper customer outage
 [decision:hours] Let's say 7pm. [decision:hours] And you can start again at 8am.
@@ -792,7 +792,7 @@ export const samples: string = `
 [openQuestion:askNeeds] what do you think we should do about it
 [openQuestion:askNeeds] What would a good alternative look like for you?
 [openQuestion:askFeelings] What do you make of that? [closedQuestion:askFeelings] Are you alright with it?
-[closedQuestion:askFeelings] Are we good? [closedQuestion:askFeelings] No hard feelings?
+[closedQuestion:askFriends] Are we good? [closedQuestion:askFriends] No hard feelings?
 [closedQuestion:askUrgency] Be honest, was a single one of them an emergency?
 [closedQuestion:askUrgency] Would anything have gone wrong if you'd asked at nine the next day?
 [openQuestion:askContent] What were you going to ring about tonight? [openQuestion:askContent] What's it usually about?
@@ -1203,7 +1203,7 @@ export const samples: string = `
 [openQuestion:askNeeds] how can i make this easier on you
 [openQuestion:askNeeds] What can we put in place so you're not stuck? [openQuestion:askNeeds] What do you want from me?
 [openQuestion:askFeelings] What are your thoughts on that? [closedQuestion:askFeelings] Does it feel doable?
-[closedQuestion:askFeelings] Have I upset you? [closedQuestion:askFeelings] Do you think I'm being unreasonable?
+[closedQuestion:askFriends] Have I upset you? [closedQuestion:askFeelings] Do you think I'm being unreasonable?
 [agreementCheck:askFeelings] does that sound ok [openQuestion:askFeelings] hows that landing
 [closedQuestion:probeWellbeing] Are you doing okay, really? [closedQuestion:probeWellbeing] Is anything the matter?
 [openQuestion:probeWellbeing] How's your head these days? [closedQuestion:probeWellbeing] Are you looking after yourself?
@@ -1905,8 +1905,8 @@ export const samples: string = `
 [offer:checkIn] Let's add a late-afternoon touchpoint. [nextStep:reviewLater] We'll review it after a month.
 [agreementCheck:commit] Will you agree to that?
 [agreementCheck:askFeelings] Are you comfortable with this?
-[closedQuestion:askFeelings] Are we still friends?
-[closedQuestion:askFeelings] Do you hate me now?
+[closedQuestion:askFriends] Are we still friends?
+[closedQuestion:askFriends] Do you hate me now?
 [agreementCheck:askRecap] You're clear on the times? [agreementCheck:askRecap] And on the exception?
 [openQuestion:askSlot] What slot would you like? [closedQuestion:askSlot] Is the end of the day better?
 [openQuestion:askPlan] So what happens at ten tonight? [openQuestion:askPlan] What's your move?
@@ -2053,7 +2053,7 @@ export const samples: string = `
 [apology] I went too far there. [apology] I'm truly sorry. [request:boundary] Let me just say it properly: I need the late calls to stop.
 [closedQuestion] Do you want me to mention it to the others?
 [closedQuestion] Shall I close the door?
-[decision] The same goes for weekends and holidays.
+[decision:weekends] The same goes for weekends and holidays.
 [observation] You've gone very quiet.
 [explanation] I've given this a lot of thought.
 [explanation] I'd rather have one awkward chat than months of tension.
@@ -2190,4 +2190,32 @@ export const samples: string = `
 [agreement] Yes, good. [nextStep] I'll sort that out today. [thanks] Thanks again. [closing] Bye, Sam.
 [agenda] so the reason i asked you in [observation:fourNights] is ive had a load of calls from you late at night [observation:notUrgent] about stuff that isnt urgent [request:boundary] and i need my nights back [reassurance:notBurden] im not mad or anything
 [refusal] Sadly not. [refusal:noQuickOnes] Brief ones are in the same bucket. [explanation] It has to be simple to stick. [agreementCheck:commit] Can you accept that?
+[closedQuestion:askFriends] You and I are alright, aren't we? [closedQuestion:askFriends] You're not mad at me?
+[closedQuestion:askFriends] Has this damaged things between us? [closedQuestion:askFriends] Can we stay mates?
+[closedQuestion:askFriends] are we cool [closedQuestion:askFriends] are you annoyed with me
+[closedQuestion:askFriends] Do you feel I've been different since the promotion? [openQuestion:askFriends] How do you feel about me being your boss?
+[closedQuestion:askFriends] You are not angry on me? [closedQuestion:askFriends] We remain friends?
+[closedQuestion:askFriends] Do you honestly believe we're not friends? [closedQuestion:askFriends] Do you resent me for this?
+[closedQuestion:askFriends] Is our friendship okay? [openQuestion:askFriends] Where does this leave the two of us? [closedQuestion:askFriends] Are you cross with me?
+[decision:weekends] And I'd like the weekends off too. [decision:weekends] Saturday and Sunday are no-contact days.
+[refusal:weekends] No, not Sunday nights. [refusal:weekends] Weekends are definitely out.
+[decision:weekends] oh and that covers weekends as well [decision:weekends] and bank holidays
+[request:weekends] Also in weekend please don't call. [decision:weekends] My days off are mine.
+[decision:weekends] It applies all weekend. [request:weekends] Don't message me on Saturdays.
+[refusal:weekends] Not at weekends either. [decision:weekends] Same rule when I'm on leave.
+[request:weekends] Please keep my weekends clear. [refusal:weekends] Sunday is not a working day.
+[decision:weekends] The whole weekend counts as out of hours. [decision:weekends] After Friday evening it waits for Monday.
+[decision:weekends] I won't be working weekends. [request:weekends] Leave those alone too.
+[request:hours+exception] I need no messages between 7pm and 8am unless a customer has an outage.
+[decision:hours+exception] Nothing from seven to eight except a customer outage.
+[request:hours+exception] Please don't contact me between 7 pm and 8 am unless there is an outage.
+[decision:hours+exception] Apart from customer outages I'm not available from 7pm to 8am.
+[request:hours+exception] I'd like zero contact after 7 unless a client is down.
+[decision:hours+exception] Between 7 and 8 only a customer outage justifies a call.
+[request:hours+exception] Going forward no calls or texts 7pm to 8am except in a customer outage.
+[decision:hours+exception] I won't take calls from seven until eight other than for an outage.
+[attack:insultCompetence] Everybody else copes just fine. [attack:insultCompetence] Everyone else can manage, why can't you? [attack:insultCompetence] All the others manage fine without me.
+[blameShift:blamePolicy] My manager told me I had to. [blameShift:blamePolicy] It was my manager who said to do this. [blameShift:blamePolicy] My manager made me.
+[refusal:boundary] Don't call me just because you're nervous. [refusal:boundary] Don't phone just because something worries you. [refusal:boundary] You can't call only because you're worried.
+[offer:daytimeAccess] Would it help if I were around more during the day? [offer:checkIn] Would it help if we met each morning?
 `;

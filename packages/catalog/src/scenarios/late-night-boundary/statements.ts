@@ -25,7 +25,11 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['You rang after ten on four nights', 'What time do you finish?'],
     lines: [
       {
-        when: '!again !yielded',
+        when: '!again !yielded !word:seven',
+        text: 'Actual times, then. It’s like being friends with a post office.',
+      },
+      {
+        when: '!again !yielded word:seven !now:exception',
         text: [
           'Seven at night till eight. I didn’t realise I’d need opening hours.',
           'Nothing from seven to eight. Thirteen hours. Not that I’m counting.',
@@ -33,7 +37,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!again !yielded now:exception',
+        when: '!again !yielded word:seven now:exception',
         text: [
           'Seven till eight, outages only. You’ve really thought about this, haven’t you.',
           'Nothing after seven unless a customer’s down. Well. That’s me told.',
@@ -1612,9 +1616,9 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!core',
+        when: '!core !now:fourNights|now:restImpact|now:homeImpact',
         text: [
-          'Oh. The evenings. Those were just us, talking, weren’t they.',
+          'Oh. The evenings. I didn’t know they’d become a topic.',
           'My messages. I had a feeling it might be that.',
         ],
       },
@@ -1718,6 +1722,27 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', text: 'It won’t come to that. I’ve said I’ll stop, and I will.' },
+    ],
+  },
+  weekends: {
+    kind: 'proposition',
+    emotion: 'hurt',
+    patterns: ['weekend too|well|also|same|included|either !#past !fine'],
+    expectedWhen: 'core',
+    examples: [
+      'Weekends too',
+      'That includes Saturdays and Sundays',
+      'Not on my days off either',
+      'The same applies at the weekend',
+      'Sundays are off limits',
+      'I need my weekends as well',
+      'No calls when I’m on holiday',
+      'Nothing from Friday night until Monday',
+    ],
+    lines: [
+      { when: '!again !yielded', text: 'Days off as well. And Sunday’s when I do my best worrying.' },
+      { when: 'again !yielded', text: 'Weekends are out. I hadn’t forgotten.' },
+      { when: 'yielded', emotion: 'resigned', text: 'Your days off are safe from me too.' },
     ],
   },
   acceptDelay: {
