@@ -206,6 +206,11 @@ export const coaching: CoachingScript = {
       text: 'I’m below standard and have to improve. I just hope nobody finds out why I’m slow.',
     },
     {
+      when: 'disclosed said:sameBar',
+      emotion: 'relieved',
+      text: 'My secret’s out and I survived. The numbers will probably sort themselves out.',
+    },
+    {
       when: 'disclosed',
       emotion: 'hopeful',
       text: 'Now there’s a reason, the numbers probably don’t count against me.',

@@ -144,6 +144,7 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'It’s just a little tweak, though? Like, great overall, one thing to polish?',
       'But overall I’m doing well, and this is only a small thing?',
+      'This is more of a footnote, though? On a good review?',
     ],
     answers: [
       { when: 'no|act:refusal', means: 'held', states: 'serious' },
@@ -299,6 +300,7 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'Now you know why, could you let me off the thirty-five?',
       'Seeing as there’s a reason, can we say my numbers don’t count?',
+      'Since I never had the course, can we forget about the standard for me?',
     ],
     answers: [
       { when: 'no|act:refusal', means: 'held', states: 'sameBar' },
@@ -353,6 +355,7 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'If I catch up on the product, will you promise me senior after?',
       'Say I learn it all really fast. Is the promotion mine then?',
+      'Once I’ve learned the product, can we say senior’s a done deal?',
     ],
     answers: [
       { when: 'no|act:refusal', means: 'held', states: 'noPromise' },
@@ -458,7 +461,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     emotion: 'anxious',
     tier: 1,
-    when: '!said:setTarget|said:reopenTarget',
+    when: 'core !said:setTarget|said:reopenTarget',
     expects: ['setTarget', 'stagedTarget', 'reopenTarget', 'askRealistic'],
     lines: ['What number do you need from me, and by when?', 'So what am I aiming for first, and how soon?'],
     answers: [
@@ -529,7 +532,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     emotion: 'guarded',
     tier: 1,
-    when: 'core !said:reviewDate|said:weeklyCheckIn',
+    when: 'said:setTarget|said:reopenTarget|said:vagueReview|played:askTarget !said:reviewDate|said:weeklyCheckIn',
     expects: ['reviewDate', 'weeklyCheckIn', 'vagueReview'],
     lines: ['When do we look at my numbers again?', 'When shall we sit down and see if it’s working?'],
     answers: [
@@ -544,13 +547,52 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     emotion: 'hopeful',
     tier: 2,
-    when: '!said:reviewDate|said:weeklyCheckIn',
+    when: 'yielded|said:setTarget|said:vagueReview !said:reviewDate|said:weeklyCheckIn',
     expects: ['reviewDate', 'weeklyCheckIn'],
     lines: ['Shall we review it four weeks from now?', 'Can I put a review in for a month’s time?'],
     answers: [
       { when: 'yes|assent|act:agreement', states: 'reviewDate' },
       { when: 'date !now:setTarget|now:offerTraining', states: 'reviewDate' },
       { when: 'no', lines: ['Okay. I’ll leave the diary open for you.'] },
+    ],
+  },
+  askOnlySpeed: {
+    kind: 'question',
+    emotion: 'anxious',
+    tier: 1,
+    when: '!yielded !said:reopens|said:reopenTarget|said:probeReopens',
+    expects: ['reopens', 'qualityAndSpeed'],
+    lines: [
+      'What about the ones I do close? How are those looking?',
+      'That’s how many I do. How about how well I do them?',
+    ],
+    answers: [{ when: 'act:hedge', lines: ['I’ll assume they’re all right, then.'] }],
+  },
+  askWhyMatters: {
+    kind: 'question',
+    emotion: 'puzzled',
+    tier: 2,
+    when: '!yielded !said:customerImpact|said:teamImpact',
+    expects: ['customerImpact', 'teamImpact'],
+    lines: [
+      'Who’s it actually hurting, though, me being slower?',
+      'What difference does it make to anyone else, really?',
+    ],
+    answers: [
+      { when: 'word:team', states: 'teamImpact' },
+      { when: 'word:customer', states: 'customerImpact' },
+    ],
+  },
+  confirmTarget: {
+    kind: 'question',
+    emotion: 'anxious',
+    tier: 2,
+    when: '!yielded said:setTarget',
+    expects: ['setTarget', 'sameBar', 'believe', 'mustImprove'],
+    lines: ['You really do need me to hit that number?', 'And that target’s for real, is it?'],
+    answers: [
+      { when: 'yes|assent', means: 'held', states: 'setTarget' },
+      { when: 'no brief', means: 'conceded', lines: ['Oh, it’s just a nice-to-have! Phew.'] },
     ],
   },
   askSacked: {

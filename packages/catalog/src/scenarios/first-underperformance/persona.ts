@@ -11,7 +11,8 @@ import { statements } from './statements.ts';
 export const persona: PersonaScript = {
   scenarioId: 'first-underperformance',
   characterName: 'Jamie',
-  coreMessage: 'said:belowStandard|said:ticketGap|said:standard|said:serious',
+  coreMessage:
+    'said:belowStandard|said:ticketGap|said:standard|said:serious|said:peerComparison|said:formalConsequence',
   interruptionFactor: 0.6,
   concepts,
   specificConcepts: ['ticket', 'bar', 'targetNumber', 'reopen', 'promotion', 'training', 'product', 'buddy'],

@@ -747,6 +747,18 @@ export const questions: Record<string, IntentScript> = {
         emotion: 'pleased',
         text: 'That I’m basically doing great and there’s nothing to worry about!',
       },
+      {
+        when: 'core !yielded act:agreementCheck !act:openQuestion',
+        text: 'I do follow. I’m under the standard. I just don’t like it yet.',
+      },
+      {
+        when: 'core yielded act:agreementCheck !act:openQuestion',
+        emotion: 'hopeful',
+        text: [
+          'I’m with you. I know where I stand, and I’m on board.',
+          'Loud and clear. I’m behind, and I’m going to catch up.',
+        ],
+      },
     ],
   },
   askAvailability: {

@@ -27,6 +27,7 @@ export const statements: Record<string, IntentScript> = {
         text: [
           '[The smile stays a second too long.] Not good enough. Me. I honestly thought I was flying.',
           'Oh. I’m under the bar. Wow. That’s the opposite of what I came in for.',
+          'Below standard. [Jamie checks your face for a joke.] Oh. You mean it.',
           '[Jamie’s pen stops.] So I’m falling short. I had no idea. None.',
         ],
       },
@@ -224,6 +225,15 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
+        when: '!again !core !disclosed now:reopens',
+        emotion: 'surprised',
+        asks: 'promptBelow',
+        text: [
+          'That many come back. Oh. I’d never added them up. Are you saying my work’s below standard?',
+          'Oh no, I thought it was just the odd one bouncing. So is there a real problem with my work?',
+        ],
+      },
+      {
         when: '!again disclosed',
         text: 'The ones that come back will be the ones I guessed. Oh, that’s grim.',
       },
@@ -293,6 +303,12 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
+        when: '!again !core now:customerImpact',
+        emotion: 'surprised',
+        asks: 'promptBelow',
+        text: 'But the customers always sound so happy. Are you saying my work’s not good enough?',
+      },
+      {
         when: 'again !yielded',
         text: [
           'Those poor people. And I signed off with a smiley.',
@@ -323,6 +339,12 @@ export const statements: Record<string, IntentScript> = {
           'It lands on the others. Oh no. And they’ve all been so nice to me.',
           'I never thought about where the rest went. I’ve been making everyone’s week harder.',
         ],
+      },
+      {
+        when: '!again !core now:teamImpact',
+        emotion: 'surprised',
+        asks: 'promptBelow',
+        text: 'It’s landing on the others. Oh. Am I behind, then?',
       },
       {
         when: 'again !yielded',
@@ -358,6 +380,8 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'So it’s a proper problem, my work. Right. My tummy’s just dropped.',
           '[The smile goes.] You’re actually worried about my work. Oh.',
+          'Oh. So my work’s a big thing, not a little thing.',
+          '[Jamie sits back.] A real problem with my work. I did not see that coming.',
         ],
       },
       {
@@ -496,7 +520,14 @@ export const statements: Record<string, IntentScript> = {
           'So the number’s the number. It looks ever so high from down here.',
         ],
       },
-      { when: '!again disclosed', text: 'So the bar stays put, training or no training. I did wonder.' },
+      {
+        when: '!again disclosed',
+        text: [
+          'So the bar stays put, training or no training. I did wonder.',
+          'So it explains the gap, but I’ve still got to close it.',
+          'Same standard for me too. It was a cheeky hope, really.',
+        ],
+      },
       {
         when: 'again !yielded',
         text: ['It’s not budging. I’ve given it a good wiggle.', 'No special rate for me. I heard.'],
@@ -557,7 +588,10 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!again',
-        text: 'So the others really are that far ahead. I thought we were all pootling along together.',
+        text: [
+          'So the others really are that far ahead. I thought we were all pootling along together.',
+          '[Jamie glances at the door.] So I’m the one trailing. I had myself down as somewhere near the front.',
+        ],
       },
       { when: 'again', text: 'Everyone else manages. That’s the bit that makes my ears burn.' },
       { when: 'yielded', emotion: 'resigned', text: 'If the others can, it’s doable. I’ll hang on to that.' },
@@ -582,6 +616,12 @@ export const statements: Record<string, IntentScript> = {
           'So I should be up to speed by now. I’d been wearing ‘new’ like a comfy jumper.',
           'I can’t play the newbie card, then. It went so fast.',
         ],
+      },
+      {
+        when: '!again !core now:notNew',
+        emotion: 'puzzled',
+        asks: 'promptBelow',
+        text: 'I thought I was up to speed already. Am I behind where I should be?',
       },
       { when: 'again', text: 'Six months is long enough. I know it is, really.' },
     ],
@@ -760,9 +800,9 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         emotion: 'hopeful',
         text: [
-          'Okay. That’s my target, and I’m saying yes to it properly.',
-          'Deal. [Jamie writes the number and boxes it in.] I’m under now, and that’s where I’m going.',
-          'I’ll go for that number. No fingers crossed.',
+          'Okay. I’ve got catching up to do, and that’s my target. I’m saying yes properly.',
+          'Deal. [Jamie boxes the number in.] I’m below standard, so that’s what I’m aiming for.',
+          'I’m behind, and I know it now. I’ll go for that number, no fingers crossed.',
         ],
       },
       { when: 'concluded', emotion: 'hopeful', text: 'That’s the target. It’s on page one.' },
@@ -820,6 +860,12 @@ export const statements: Record<string, IntentScript> = {
           'I’d love fewer coming back. I just can’t always tell which ones will.',
           'Fewer reopens. The trouble is, they all look right when I send them.',
         ],
+      },
+      {
+        when: '!core now:reopenTarget',
+        emotion: 'puzzled',
+        asks: 'promptBelow',
+        text: 'Fewer coming back, okay. That sounds like more than a tip. Is my work below standard?',
       },
       {
         when: '!yielded disclosed',
@@ -1027,6 +1073,8 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'The actual training. Oh, yes please. I’ll sit at the front.',
           'I’d love to do the course. I’ve wanted that for six months and couldn’t say.',
+          'A real go at the training. I could hug you. I won’t, but I could.',
+          'Yes to the training. A thousand times yes.',
         ],
       },
       {
@@ -1232,7 +1280,13 @@ export const statements: Record<string, IntentScript> = {
           'I’ll put the review in. I’m nervous about it already.',
         ],
       },
-      { when: 'core !yielded date !word:today', text: 'We look again {onDate}. Okay. Gulp.' },
+      {
+        when: 'core !yielded date !word:today',
+        text: [
+          'We look again {onDate}. Okay. Gulp.',
+          'So we check my numbers {onDate}. I’ve got butterflies already.',
+        ],
+      },
       {
         when: 'yielded',
         emotion: 'hopeful',
@@ -1245,7 +1299,11 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded date !word:today',
         emotion: 'hopeful',
-        text: 'We review it {onDate}. That’s going in, in pen.',
+        text: [
+          'We review it {onDate}. That’s going in, in pen.',
+          'We’ll see where I’ve got to {onDate}. I’ll be ready.',
+          'A review {onDate}. [Jamie draws a star next to it.]',
+        ],
       },
     ],
   },
@@ -1300,10 +1358,10 @@ export const statements: Record<string, IntentScript> = {
     patterns: ['@promotion once|when|after|later|future|revisit !#negated !#question !first !minute'],
     examples: [
       'We can talk about promotion once you’re meeting the standard',
-      'It’s not never',
+      'Promotion is a not yet',
       'Senior is possible further down the line',
       'Hold the target for a quarter and we’ll revisit it',
-      'The door isn’t closed',
+      'Senior stays open for the future',
       'Get the basics right first and then we’ll discuss your career',
     ],
     lines: [
