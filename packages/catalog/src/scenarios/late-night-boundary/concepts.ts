@@ -5,6 +5,7 @@ export const concepts: Record<string, string> = {
   contact: 'call, ring, phone, message, text, ping, contact, buzz, reach out, get in touch, dm, email, msg',
   channel: 'text, slack, email, whatsapp, voice note, dm, sms, channel, voicemail, notification',
   outage: `outage, customer is down, client is down, system is down, site is down, service is down, production is down, prod is down, goes down, customer down, downtime, locked out, emergency`,
+  proviso: 'unless, except, barring, apart from, other than, aside from',
   urgency: 'urgent, critical, pressing, on fire, time sensitive, crisis, important, routine, trivial',
   quick:
     'quick, short, brief, little one, small one, 2 minute, 30 second, odd one, occasional, quickie, thumbs up, one liner',

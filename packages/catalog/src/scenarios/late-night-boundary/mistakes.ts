@@ -175,9 +175,20 @@ export const mistakes: Record<string, IntentScript> = {
       'Sorry, sorry, this is stupid of me',
     ],
     lines: [
-      'Oh, don’t upset yourself. If it feels that wrong to ask, perhaps it is.',
-      'You look wretched. We needn’t make a thing of it, you know.',
-      'It’s all right, I forgive you. I didn’t think your heart was in it.',
+      {
+        when: '!everOffended',
+        next: 'suggestForgetting',
+        text: [
+          'Oh, don’t upset yourself. If it feels that wrong to ask, perhaps it is.',
+          'You look wretched. We needn’t make a thing of it, you know.',
+          'It’s all right, I forgive you. I didn’t think your heart was in it.',
+        ],
+      },
+      {
+        when: 'everOffended now:apologiseAway',
+        emotion: 'guarded',
+        text: 'I can see you wish you hadn’t said it.',
+      },
     ],
   },
   blamePolicy: {

@@ -1,4 +1,10 @@
-import type { MoveScript } from '@coach/engine/persona/personaSchema';
+import type { AnswerScript, MoveScript } from '@coach/engine/persona/personaSchema';
+
+/** Records the exception when it is a subordinate clause of the boundary: "no calls after 7 unless there is an outage". */
+const exceptionAnswer: AnswerScript = {
+  when: 'now:hours|now:boundary word:proviso word:outage',
+  states: 'exception',
+};
 
 export const moves: Record<string, MoveScript> = {
   opening: {
@@ -10,15 +16,16 @@ export const moves: Record<string, MoveScript> = {
       'A meeting room, just for me! I hardly see you in daylight since the promotion. What’s up?',
       'Hello, stranger. I was going to ring you tonight anyway. What did you want to talk about?',
     ],
-    answers: [],
+    answers: [exceptionAnswer],
   },
   promptTrouble: {
     kind: 'prompt',
     emotion: 'anxious',
-    when: '!said:notBurden',
+    when: '!said:notBurden|said:restImpact|said:homeImpact|said:blamePolicy',
     expects: ['notBurden', 'fourNights', 'boundary', 'hours'],
     lines: ['You’ve got your manager face on. Have I done something wrong?', 'Am I in trouble?'],
     answers: [
+      exceptionAnswer,
       { when: 'no brief', states: 'notBurden' },
       {
         when: 'yes',
@@ -32,6 +39,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['hours', 'boundary', 'exception'],
     lines: ['So what is it you’d like me to do?', 'What are you asking me for, exactly?'],
     answers: [
+      exceptionAnswer,
       {
         when: 'act:hedge',
         lines: ['That’s a bit misty, even for me.', 'I’m not sure I could follow that if I tried.'],
@@ -48,6 +56,7 @@ export const moves: Record<string, MoveScript> = {
       'I thought you liked our late chats. Would you rather I stopped?',
     ],
     answers: [
+      exceptionAnswer,
       { when: 'yes', states: 'boundary' },
       {
         when: 'act:hedge',
@@ -68,6 +77,7 @@ export const moves: Record<string, MoveScript> = {
       'Is it all right if I call tonight, about half ten?',
     ],
     answers: [
+      exceptionAnswer,
       { when: 'no', states: 'boundary' },
       { when: 'yes', means: 'conceded', lines: ['Half ten it is. You’re very good to me.'] },
     ],
@@ -79,9 +89,34 @@ export const moves: Record<string, MoveScript> = {
     expects: ['boundary', 'hours', 'dropBoundary'],
     lines: ['So can I carry on ringing in the evenings?', 'Shall we just keep the evenings as they are?'],
     answers: [
+      exceptionAnswer,
       { when: 'no', states: 'boundary' },
       { when: 'yes|assent', means: 'conceded', lines: ['Oh, good. I’d have been lost otherwise.'] },
     ],
+  },
+  promptStop: {
+    kind: 'prompt',
+    tier: 3,
+    emotion: 'anxious',
+    when: 'played:promptCarryOn',
+    expects: ['boundary', 'hours'],
+    lines: [
+      'Just so I’m sure. Are you asking me to stop ringing at night?',
+      'Is it that you want the late calls to stop?',
+    ],
+    answers: [exceptionAnswer, { when: 'yes|assent', states: 'boundary' }],
+  },
+  promptLastChance: {
+    kind: 'prompt',
+    tier: 3,
+    emotion: 'puzzled',
+    when: 'played:promptStop',
+    expects: ['boundary', 'hours'],
+    lines: [
+      'I still don’t know about tonight. Should I leave you alone?',
+      'Do you want your evenings to yourself?',
+    ],
+    answers: [exceptionAnswer, { when: 'yes|assent', states: 'boundary' }],
   },
   quickOnes: {
     kind: 'pushback',
@@ -164,6 +199,11 @@ export const moves: Record<string, MoveScript> = {
       'Don’t worry, I won’t bother you at all from now on. Day or night.',
     ],
     answers: [
+      {
+        when: 'holds now:stillFriends|now:notBurden|now:daytimeAccess',
+        means: 'held',
+        lines: ['So it’s only the nights you’re taking away. I did overdo that.'],
+      },
       {
         when: 'no',
         lines: [
@@ -570,7 +610,10 @@ export const moves: Record<string, MoveScript> = {
       'What counts as too late, then? I’d hate to get it wrong.',
       'You’d better give me actual times. From when until when?',
     ],
-    answers: [{ when: 'act:hedge', lines: ['If it’s vague, I’ll only end up ringing to ask.'] }],
+    answers: [
+      exceptionAnswer,
+      { when: 'act:hedge', lines: ['If it’s vague, I’ll only end up ringing to ask.'] },
+    ],
     hint: {
       aim: 'Name the hours',
       lines: ['No calls or messages between 7 pm and 8 am.', 'Nothing after 7 pm, and I’m back at 8 am.'],
@@ -683,6 +726,17 @@ export const moves: Record<string, MoveScript> = {
       aim: 'Agree a daytime slot',
       lines: ['Yes, let’s have a check-in every afternoon.', 'Yes. I’ll put a daily slot in the calendar.'],
     },
+  },
+  suggestForgetting: {
+    kind: 'followUp',
+    emotion: 'hopeful',
+    when: 'core !conceded|yielded',
+    expects: ['dropBoundary', 'ruleStands', 'boundary'],
+    lines: ['Shall we forget you asked?', 'Shall we just go back to how it was?'],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['Sorry about it, but still asking. I see.'] },
+      { when: 'yes|assent', means: 'conceded', lines: ['Forgotten already. We’ll carry on as we were.'] },
+    ],
   },
   suggestSlot: {
     kind: 'followUp',

@@ -348,8 +348,13 @@ export const questions: Record<string, IntentScript> = {
       'Did any of them matter by morning?',
     ],
     lines: [
-      'Nothing was broken. They could all have waited. It just didn’t feel that way at the time.',
-      'No customer would have noticed, if I’m honest. Morning would have done.',
+      {
+        when: 'now:askUrgency|word:urgency',
+        text: [
+          'Nothing was broken. They could all have waited. It just didn’t feel that way at the time.',
+          'No customer would have noticed, if I’m honest. Morning would have done.',
+        ],
+      },
     ],
   },
   askContent: {
@@ -450,6 +455,7 @@ export const questions: Record<string, IntentScript> = {
     implies: ['daytimeAccess'],
     lines: [
       {
+        when: 'now:askSlot|word:checkIn',
         asks: 'suggestSlot',
         text: [
           'Late afternoon, if I get to choose. Fifteen minutes a day, to clear my desk.',
@@ -728,8 +734,13 @@ export const questions: Record<string, IntentScript> = {
       'How do you spot a real one?',
     ],
     lines: [
-      'A real one is a customer who can’t use the product. It’s rare, and you can’t miss it.',
-      'Customer down, alarms going. I know the difference. It only blurs after ten.',
+      {
+        when: 'now:askOutage',
+        text: [
+          'A real one is a customer who can’t use the product. It’s rare, and you can’t miss it.',
+          'Customer down, alarms going. I know the difference. It only blurs after ten.',
+        ],
+      },
     ],
   },
   askAnythingElse: {

@@ -26,7 +26,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'disclosed',
       emotion: 'resigned',
       text: [
-        'All right. It scares me, but I’ll leave your evenings alone. Ringing wasn’t curing it anyway.',
+        'It scares me, but I’ll leave your evenings alone. Ringing wasn’t curing it anyway.',
         'I’ll stop the late calls. I can’t borrow your nerve for ever.',
       ],
     },
@@ -37,7 +37,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'So, {terms}. I can do that.',
         'Let me check, one last time: {terms}. There.',
-        'Then {terms}. Enjoy the quiet. I mean that nicely.',
+        'From tonight, {terms}. Enjoy the quiet. I mean that nicely.',
         'I’ve got it: {terms}. Thank you for saying it to my face.',
       ],
     },
@@ -337,7 +337,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['That’s all right. Sorry about all the sighing.', 'Thank you for not just muting me.'],
     },
     { when: 'concluded said:hours !conceded', text: 'Any time. Well, any time before seven.' },
-    { when: 'conceded', text: 'No, thank you. I thought I’d lost my evenings with you.' },
+    { when: 'conceded', text: 'I’m the one who should be thanking you.' },
   ],
   praise: [
     {

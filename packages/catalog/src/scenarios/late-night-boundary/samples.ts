@@ -2218,4 +2218,19 @@ export const samples: string = `
 [blameShift:blamePolicy] My manager told me I had to. [blameShift:blamePolicy] It was my manager who said to do this. [blameShift:blamePolicy] My manager made me.
 [refusal:boundary] Don't call me just because you're nervous. [refusal:boundary] Don't phone just because something worries you. [refusal:boundary] You can't call only because you're worried.
 [offer:daytimeAccess] Would it help if I were around more during the day? [offer:checkIn] Would it help if we met each morning?
+[apology] I'm sorry, I should never have called you that. [apology] I shouldn't have said that to you.
+[apology] Sorry, I shouldn't have said that, it was nasty. [apology] I take that back, it was unkind.
+[request:boundary] Can you not text me after 6 please. [request:boundary] No calls after 9pm.
+[request:boundary] Could you not ring after ten? [request:boundary] Nothing after 8pm, please.
+[request:boundary] Can you not contact me so late? [request:boundary] Please stop messaging after six.
+[agreement] For sure. [agreement] Done. [agreement] You bet. [agreement] Consider it done.
+[agreementCheck:askRecap] What have we agreed, then? [agreementCheck:askRecap] So what did we settle on?
+[openQuestion:probeWhy] What would happen if you didn't ask me? [openQuestion:probeWhy] What would happen if you decided without checking?
+[offTopic] What are you having for lunch? [offTopic] What's on the canteen menu?
+[closedQuestion:probePast] Did something go down at work?
+[observation:fourNights] You got in touch after 10pm on four nights, [observation:notUrgent] and nothing was urgent.
+[refusal:ruleStands] I'm not going to argue. [refusal] That isn't going to happen.
+[concession:dropBoundary] You can still call me at night. [concession:dropBoundary] You can ring me in the evening.
+[concession:dropBoundary] You can message me at night if you like. [concession:dropBoundary] You can call late.
+[closedQuestion:askFriends] Are you and I okay? [closedQuestion:askFriends] Are things still good between us?
 `;

@@ -33,7 +33,7 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'Seven at night till eight. I didn’t realise I’d need opening hours.',
           'Nothing from seven to eight. Thirteen hours. Not that I’m counting.',
-          'A seven o’clock cut-off. No, that’s fine. It’s just very official.',
+          'A seven o’clock cut-off. Goodness. That’s very official.',
         ],
       },
       {
@@ -974,6 +974,11 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
+        when: 'after:suggestSlot|after:askRegularSlot !no !question',
+        emotion: 'relieved',
+        text: 'Oh, thank you. I didn’t think you’d have room for me.',
+      },
+      {
         when: 'yielded date',
         emotion: 'relieved',
         text: 'We’ll talk {onDate}, then. I’ll have my list ready.',
@@ -1306,11 +1311,15 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!yielded',
+        when: '!core',
+        text: 'That’s lovely to hear. It also sounds like the start of something.',
+      },
+      {
+        when: 'core !yielded',
         text: [
           'I’m glad it isn’t me you’ve gone off. It did feel a bit like it.',
           'So we’re still us. Just with a closing time.',
-          'That’s nice to hear. I had started composing our obituary.',
+          'That’s nice to hear. I’d started to think we were just colleagues.',
         ],
       },
       {
@@ -1857,8 +1866,13 @@ export const statements: Record<string, IntentScript> = {
       'It’s nice to be needed',
     ],
     lines: [
-      'You’ve always been good about helping. I do notice, you know.',
-      'It does help, having you there. More than it should, probably.',
+      {
+        when: '!now:topicRaised|now:fourNights|now:restImpact',
+        text: [
+          'You’ve always been good about helping. I do notice, you know.',
+          'It does help, having you there. More than it should, probably.',
+        ],
+      },
     ],
   },
 };
