@@ -761,7 +761,7 @@ export const statements: Record<string, IntentScript> = {
     kind: 'request',
     emotion: 'anxious',
     patterns: [
-      '@obligation|aim|let_us 35|30|28|25 !#past !percent !@reopen !minute !day !20 !@followUp !review',
+      'i_need_you|i_want_you|would_like_you|aim|let_us|commit 35|30|28|25 !#past !percent !@reopen !minute !day !20 !@followUp !review',
     ],
     examples: [
       'I need you at thirty-five a week by the end of next month',
