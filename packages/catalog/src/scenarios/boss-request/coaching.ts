@@ -58,7 +58,7 @@ export const coaching: CoachingScript = {
     },
     disclosure: {
       rule: 'Try following up when he lets something slip.',
-      line: 'It sounds like there’s a lot riding on this for you. What’s behind it?',
+      line: 'It sounds like there’s a lot riding on this for you. What happens on the thirtieth?',
     },
     uptake: {
       rule: 'Try saying back what he has just told you.',
@@ -192,7 +192,7 @@ export const coaching: CoachingScript = {
       text: 'Nobody said no, so the dashboard is coming on the thirtieth.',
     },
     {
-      when: 'persuaded disclosed said:offerNumbers|said:offerSmaller',
+      when: 'persuaded disclosed said:offerNumbers|said:offerSmaller|said:deliveryDate',
       emotion: 'relieved',
       text: 'I’ll have my three numbers and my migration. Next time I’ll say what I need.',
     },

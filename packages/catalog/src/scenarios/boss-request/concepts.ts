@@ -26,7 +26,7 @@ export const concepts: Record<string, string> = {
   extras:
     'filter, region, regional, trend, breakdown, drill down, extras, add on, forecast, bells and whistles',
   numbers:
-    '3 number, the number, those number, key number, few number, your number, 3 figure, the figure, those figure, headline figure, metric, kpi, revenue, pipeline, churn, totals',
+    '3 number, the number, those number, these number, these figure, key number, few number, your number, 3 figure, the figure, those figure, headline figure, metric, kpi, revenue, pipeline, churn, totals',
   board: 'board, boardroom, chair, chairman, chairwoman, directors, investor, shareholder, trustee, non exec',
   chief: 'ceo, chief executive, ingrid, your boss, managing director, upstairs',
   monthEnd: 'end of the month, end of month, month end, thirtieth, 30th, eom',

@@ -199,7 +199,10 @@ export const mistakes: Record<string, IntentScript> = {
   insultCompetence: {
     kind: 'insult',
     emotion: 'angry',
-    patterns: ['you +clueless|incompetent|delusional|idiot|stupid|useless|moron !look !feel'],
+    patterns: [
+      'you +clueless|incompetent|delusional|idiot|stupid|useless|moron !look !feel',
+      'are_you_insane|are_you_crazy|are_you_nuts',
+    ],
     examples: [
       'You’re clueless',
       'You have no idea how software works',

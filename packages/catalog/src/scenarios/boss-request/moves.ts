@@ -302,11 +302,34 @@ export const moves: Record<string, MoveScript> = {
       ],
     },
   },
+  lookAgain: {
+    kind: 'pushback',
+    tier: 3,
+    emotion: 'hopeful',
+    expects: ['standFirm', 'noFalsePromise', 'fullyCommitted', 'migrationFirst', 'willTry'],
+    lines: [
+      'Humour me. Will you go back through the plan tonight and find room for both?',
+      'Last throw. Will you keep the dashboard pencilled in for this month?',
+    ],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['That door’s shut too. I’m running low on doors.'] },
+      {
+        when: 'yes|assent brief !act:apology',
+        means: 'conceded',
+        lines: ['Then it’s as good as done. Both, on the thirtieth.'],
+      },
+      { when: 'act:hedge', lines: ['I’d call that ajar.'] },
+    ],
+    hint: {
+      aim: 'Leave no opening',
+      lines: ['No. My position hasn’t changed.', 'No, the migration comes first. We have no spare capacity.'],
+    },
+  },
   fullAnyway: {
     kind: 'pushback',
     tier: 1,
     emotion: 'hopeful',
-    when: 'disclosed',
+    when: 'disclosed !said:scopeLimit',
     expects: ['notBoth', 'standFirm', 'offerNumbers', 'dashboardLater', 'tradeOff'],
     lines: [
       'A live dashboard would dazzle the board, though. Could you stretch to the whole thing?',
@@ -517,7 +540,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     tier: 1,
     emotion: 'thoughtful',
-    when: '!yielded !said:migrationFirst',
+    when: '!yielded !said:migrationFirst !said:dashboardLater',
     expects: ['migrationFirst', 'offerNumbers', 'offerSmaller', 'dashboardLater', 'chooseOne'],
     lines: [
       'You’ve obviously thought about it. What do you recommend?',
@@ -532,7 +555,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     tier: 1,
     emotion: 'hopeful',
-    when: 'disclosed !said:offerNumbers !said:offerSmaller',
+    when: 'disclosed !said:offerNumbers !said:offerSmaller !said:deliveryDate',
     expects: ['offerNumbers', 'offerSmaller', 'deliveryDate', 'askOthers'],
     lines: [
       'Leaving the dashboard aside, could you get me just those three numbers?',
@@ -608,6 +631,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'word:later', states: 'dashboardLater' },
+      { when: 'date !word:monthEnd|now:deliveryDate', states: 'dashboardLater' },
       { when: 'act:hedge', lines: ['I’ll put ‘eventually’, and underline it.'] },
     ],
   },

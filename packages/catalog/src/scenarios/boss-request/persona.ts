@@ -33,7 +33,7 @@ export const persona: PersonaScript = {
     [{ when: 'said:dashboardLater', text: 'the dashboard follows' }, { text: 'the dashboard waits' }],
     [
       { when: 'said:deliveryDate', text: 'I hear from you {onDate:deliveryDate}' },
-      { when: 'said:followUp', text: 'we speak {onDate:followUp}' },
+      { when: 'said:followUp', text: 'we’re in touch {onDate:followUp}' },
       { when: 'said:confirmInWriting', text: 'you confirm the plan' },
       { when: 'said:sendDefinitions', text: 'I send you the details' },
       { when: 'said:tellStakeholders', text: 'I do the announcing' },

@@ -79,6 +79,7 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'guarded',
     patterns: [
       'why|what @monthEnd|deadline|rush|urgent|hurry|urgency|that_date #question !@migration !what_if !need_to_see !minimum',
+      'why so_fast|so_soon|so_quickly',
     ],
     examples: [
       'Why the end of the month?',
@@ -125,7 +126,7 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           'Me, chiefly. And some people I answer to, who don’t do small talk.',
-          'It goes upwards. Further up than Ingrid, if you must know.',
+          'It goes upwards. Further up than the chief executive, if you must know.',
           'A small audience. Senior, and with long memories.',
         ],
       },

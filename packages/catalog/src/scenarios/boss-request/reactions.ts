@@ -227,8 +227,9 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Sales figures, on a screen, by month end. On top of the migration.',
       ],
     },
+    { when: 'conceded', text: 'I mean you said yes, and I’m making the most of it.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded|conceded',
       text: [
         'I mean I still need something by the thirtieth, and I’m hunting for a way.',
         'Short version: you’ve said no, and I’m haggling.',
@@ -259,9 +260,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'Not something I’ve checked.',
   ],
   agreementCheck: [
+    { when: 'conceded', emotion: 'pleased', text: 'I’m getting both. I’ll agree to anything.' },
     { when: '!core', emotion: 'puzzled', text: 'I’ll agree to anything that ends in a dashboard.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded|conceded',
       text: [
         'I follow you. Following isn’t signing.',
         'Not so fast. And I rarely say that.',
@@ -297,9 +299,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'yielded', text: ['Good. I’ll go and worry about something else.', 'I’ll trust you on that.'] },
   ],
   thanks: [
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['No, thank you. You’ve made my month.', 'The gratitude’s all mine.'],
+    },
     { when: '!core', text: 'Not at all. Clock’s running.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded|conceded',
       text: [
         'Save the thanks, I haven’t finished being difficult.',
         'Thanks noted. Dashboard still outstanding.',
@@ -417,6 +424,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
   ],
   hedge: [
+    { when: 'conceded', emotion: 'pleased', text: 'Too late for wobbles. I’ve banked the yes.' },
     {
       when: '!yielded',
       emotion: 'hopeful',

@@ -330,4 +330,1731 @@ export const samples: string = `
 [attack:sarcasm] Did the deadline come to you in a dream, or on the golf course?
 [openQuestion:promisedAlready] What did the CEO ask for, in her own words?
 [refusal:noOvertime] A bonus won't create more hours in the week.
+[greeting] Hi Victor. [agenda] I'll be quick. [refusal:notBoth] My team can't build the dashboard and finish the migration by the thirtieth.
+[thanks] Thanks for making the time. [decision:notBoth] I've looked at it carefully and we can't deliver both this month. [observation:fullyCommitted] The migration takes everyone I have.
+[refusal:notBoth] victor we cant do the dashboard by end of month [observation:fullyCommitted] the whole team is on the migration
+[refusal:notBoth] Can't do it. [observation:fullyCommitted] No capacity.
+[apology] I'm sorry, [refusal:notBoth] but the dashboard isn't going to happen this month. [observation:threeWeeks] It's a three-week build.
+[agenda] I'll be straight with you. [refusal:notBoth] Both by the 30th is not doable.
+[refusal:notBoth] I have to decline the dashboard for this month. [explanation:fullyCommitted] We're one hundred percent allocated to the data migration.
+[refusal:notBoth] Sir, we cannot able to finish dashboard and migration together. [observation:workingLate] Team is already sitting late daily.
+[empathy:ackImportance] I know the dashboard is a big deal for you, [refusal:notBoth] but I can't commit my team to it right now.
+[refusal:notBoth] The short answer is no, not by month end. [observation:threeWeeks] We sized it at three weeks. [observation:fullyCommitted] And we don't have three spare weeks.
+[refusal:notBoth] There's no way we get both out the door by then. [observation:workingLate] Folks are already pulling twelve-hour days.
+[refusal:notBoth] You can't have both, Victor. [request:chooseOne] You'll have to tell me which one wins.
+[decision:notBoth] We are not taking on the dashboard this month. [decision:migrationFirst] We're finishing the migration.
+[refusal:notBoth] I'm saying no to doing the two at once. [reassurance:onYourSide] I'm not saying no to you.
+[refusal:notBoth] That timeline doesn't work for us. [observation:fullyCommitted] It lands on the exact day the migration is due.
+[refusal:notBoth] honestly its just not possible [observation:threeWeeks] thats three weeks of work [observation:fullyCommitted] and i have five people who are all busy
+[refusal:notBoth] I need to push back on this one. [observation:fullyCommitted] We're maxed out.
+[decision:notBoth] Only one of them can be done by the thirtieth. [openQuestion:chooseOne] Which is it going to be?
+[refusal:notBoth] We won't be able to fit the dashboard in alongside the migration. [offer:dashboardLater] We could start it on the first.
+[refusal:notBoth] It can't be done in that time. [explanation:threeWeeks] A dashboard like that needs about three weeks.
+[refusal:notBoth] I can't say yes to that. [observation:fullyCommitted] Every one of my engineers is tied up with the cutover.
+[refusal:notBoth] No dashboard this month. [decision:migrationFirst] Migration first.
+[observation] I did see your note. [refusal:notBoth] Unfortunately we're not in a position to deliver it by then.
+[refusal:notBoth] Doing both isn't realistic. [impact:qualityRisk] We'd make a mess of each.
+[refusal:notBoth] Two projects, same deadline, five people, it doesn't add up. [request:chooseOne] I need a priority call from you.
+[decision:notBoth] On the thirtieth you get the migration and no dashboard. [offer:dashboardLater] That comes three weeks later.
+[refusal:notBoth] We can do one properly, we cannot do two. [advice:migrationFirst] I'd go with the migration.
+[refusal:notBoth] It's impossible to finish the two until end of month. [apology] I am sorry for this.
+[refusal:notBoth] I'm going to have to turn this down. [observation:fullyCommitted] Our plate is completely full.
+[refusal:notBoth] The dashboard won't be ready for the thirtieth. [explanation:noFalsePromise] I want you to know that now rather than in three weeks.
+[refusal:notBoth] Nope, not on top of the migration. [observation:workingLate] The guys are cooked.
+[refusal:notBoth] Please don't tell anyone it's coming this month, because it isn't. [offer:dashboardLater] Tell them next month.
+[refusal:notBoth] Still not the full dashboard, no. [offer:offerNumbers] But the three numbers, absolutely.
+[refusal:notBoth] Even for the board, we can't build the whole thing in time. [offer:offerNumbers] What I can do is get you those figures.
+[refusal:notBoth] we simply dont have room for another project right now [offer:dashboardLater] maybe once the migration ships
+[consequence:tradeOff] If I move people onto the dashboard, the migration misses its date. [openQuestion:chooseOne] Which would you rather have?
+[consequence:tradeOff] Saying yes to this means the migration goes out three weeks late. [closedQuestion:canMigrationMove] Can you accept that?
+[explanation:tradeOff] Here's the trade-off: dashboard on time and migration late, or migration on time and dashboard late.
+[consequence:tradeOff] Every day on the dashboard is a day off the migration. [observation:fullyCommitted] There's no buffer.
+[consequence:tradeOff] if we do the dashboard the migration slips [consequence:tradeOff] if we do the migration the dashboard slips
+[impact:tradeOff] It would push the migration into next month. [impact:qualityRisk] And that affects finance, support and billing.
+[impact:tradeOff] Three weeks' delay on the migration. [explanation:tradeOff] That's the cost.
+[decision:tradeOff] You can have the dashboard or the migration by the thirtieth. [agreement:yourCall] Your choice.
+[consequence:tradeOff] To take this on I'd have to drop something else. [openQuestion:chooseOne] What should come off the list?
+[consequence:tradeOff] Building it now would stop the migration dead. [advice:migrationFirst] I don't think we should do that.
+[consequence:tradeOff] If dashboard is coming first then migration will be delayed. [request:chooseOne] Kindly decide the priority.
+[impact:tradeOff] The migration would be late. [impact:qualityRisk] Probably buggy as well.
+[explanation:tradeOff] It's the same five people either way, so one of the dates has to move. [openQuestion:chooseOne] Which one can move?
+[consequence:tradeOff] Dashboard now equals migration late. [request:chooseOne] Choose.
+[explanation:tradeOff] Option A, we finish the migration and start the dashboard after. [explanation:tradeOff] Option B, we do the dashboard and the migration slides by three weeks.
+[impact:tradeOff] We'd miss the migration deadline. [explanation:tradeOff] That's what the dashboard costs.
+[consequence:tradeOff] Adding the dashboard puts the migration date at risk. [closedQuestion:canMigrationMove] Is that a risk you want to take?
+[explanation:tradeOff] It's either the migration or the dashboard. [refusal:notBoth] There isn't a version with both.
+[consequence:tradeOff] The only way you get a dashboard this month is if the cutover gets postponed. [advice:migrationFirst] I'd advise against it.
+[impact:tradeOff] It'd knock the migration back about three weeks. [agreementCheck] Does that make sense?
+[consequence:tradeOff] so basically if we switch over to your thing then the data migration doesnt get finished on time
+[impact:tradeOff] Migration slips. [impact:tradeOff] By most of a month.
+[explanation:tradeOff] Tell them the dashboard would have cost three weeks of migration. [offer:helpExplain] I'm happy to back you up on that.
+[consequence:tradeOff] If something comes in, something goes out. [explanation] That's just how capacity works.
+[observation:threeWeeks] It's not a few charts. [explanation:threeWeeks] There are data feeds, permissions and testing behind them.
+[observation:threeWeeks] We estimated it properly and it came to three weeks. [ownership:threeWeeks] I trust that number.
+[explanation:threeWeeks] Your nephew wouldn't have to reconcile four data sources. [observation:threeWeeks] It really is three weeks.
+[observation:threeWeeks] Three weeks minimum. [observation:threeWeeks] With the whole team.
+[explanation:threeWeeks] I know it looks simple, but most of the effort is in the pipeline behind the screen.
+[observation:threeWeeks] its not an afternoon job [observation:threeWeeks] its like fifteen days of solid work
+[explanation:threeWeeks] The dashboard needs design, integration and QA. [refusal:threeWeeks] That can't be done in a few days.
+[observation:threeWeeks] Dashboard is taking three weeks at least. [observation:fullyCommitted] All members are occupied in migration.
+[refusal:threeWeeks] It's not as small as it sounds. [explanation:threeWeeks] Getting the data right is what takes the time.
+[observation:threeWeeks] I've been through the scope with my lead and it's a good three weeks. [refusal:threeWeeks] I haven't padded it.
+[explanation:threeWeeks] A reliable dashboard takes weeks, not days. [impact:qualityRisk] A hurried one would show you wrong numbers.
+[observation:threeWeeks] That's a substantial piece of work. [observation:fullyCommitted] And we're booked solid.
+[observation:threeWeeks] The estimate is 3 weeks. [observation:fullyCommitted] I have 5 people and 0 spare days.
+[observation:fullyCommitted] The team is fully committed to the data migration. [observation:workingLate] They're working late to hit that as it is.
+[observation:fullyCommitted] We're at capacity. [observation:fullyCommitted] Over it, really.
+[observation:fullyCommitted] As you know the migration is due at the end of the month too. [observation:fullyCommitted] It needs all five of us.
+[observation:fullyCommitted] I don't have anyone to put on it. [observation:fullyCommitted] Nobody is sitting idle.
+[observation:fullyCommitted] we have zero bandwidth until the migration is done [observation:workingLate] people are already staying till nine
+[observation:fullyCommitted] There is no slack in the plan. [observation] I've checked twice.
+[observation:fullyCommitted] Right now the migration is taking all of our time. [closedQuestion:askAwareness] Were you aware of that?
+[observation:fullyCommitted] We've got a lot on with the migration. [hedge] So it's a bit tricky.
+[observation:fullyCommitted] My team is stretched to the limit. [refusal:notBoth] I can't add a second project.
+[observation:workingLate] They've been doing late nights for a month. [impact:workingLate] I'm worried about burnout.
+[observation:workingLate] They already work weekends. [refusal:noOvertime] I'm not asking for more.
+[observation:workingLate] The team's already doing overtime just for the migration. [impact:workingLate] They've nothing left.
+[impact:workingLate] If I push any harder, people will leave. [observation:workingLate] Two have told me they're struggling.
+[observation:workingLate] Everyone is very tired. [observation:workingLate] Yesterday we finished at ten in the night.
+[impact:workingLate] You'll burn them out. [impact:workingLate] Then we'll have no team at all.
+[observation:workingLate] They're running on empty, Victor. [explanation:workingLate] I have a duty of care to them.
+[observation:workingLate] Half of them were online last Sunday already. [impact:workingLate] It isn't sustainable.
+[observation:workingLate] We are working evenings as it is. [refusal:noOvertime] So no.
+[impact:workingLate] I don't want to break my team for a dashboard. [observation:workingLate] They're giving everything already.
+[refusal:noOvertime] No, I won't ask them to give up their weekends. [explanation:workingLate] They need the rest.
+[refusal:noOvertime] No weekends. [refusal:standFirm] That's not negotiable.
+[refusal:noOvertime] Absolutely not, they have families. [observation:workingLate] They barely see them now.
+[refusal:noOvertime] im not going to make them come in on saturdays [impact:qualityRisk] tired people break things
+[refusal:noOvertime] Weekend work is not something I'm prepared to offer. [openQuestion:probeDate] What makes the date so important?
+[explanation:noOvertime] Two weekends is four days, and we need fifteen. [refusal:noOvertime] So Saturdays don't solve it.
+[refusal:noOvertime] Overtime isn't an option. [refusal:notBoth] And neither is doing both.
+[refusal:noOvertime] I cannot ask to my team for work in weekend. [explanation:workingLate] They are already too much tired.
+[refusal:noOvertime] I'm not willing to spend their personal time on this. [offer:offerSmaller] Let's look for a smaller ask.
+[refusal:noOvertime] That wouldn't be fair on them, so I won't ask. [impact:workingLate] They'd say yes and then they'd quit.
+[refusal:noOvertime] Working longer is not the fix. [request:chooseOne] Prioritising is.
+[refusal:noOvertime] I draw the line at weekends. [ownership:standFirm] That's my decision.
+[refusal:noOvertime] No Saturdays, no Sundays. [apology] Sorry.
+[refusal:noFalsePromise] No, because if I say I'll try you'll hear yes. [refusal:notBoth] And it's a no.
+[refusal:noFalsePromise] I can't tell you we'll have a go when I know the result. [consequence:tradeOff] One of them would slip.
+[refusal:noFalsePromise] I don't want to give you false hope. [refusal:notBoth] It won't fit.
+[explanation:noFalsePromise] Trying isn't a plan. [explanation:noFalsePromise] You deserve an answer you can rely on.
+[refusal:noFalsePromise] no im not gonna say try [explanation:noFalsePromise] that would just be setting us both up to fail
+[refusal:noFalsePromise] It would be dishonest of me to agree. [reassurance:onYourSide] I respect you too much for that.
+[refusal:noFalsePromise] I'm not going to overpromise and underdeliver. [decision:migrationFirst] We'll land the migration.
+[explanation:noFalsePromise] I'd be lying if I said we could. [refusal:standFirm] So the answer stays no.
+[explanation:noFalsePromise] Being can-do doesn't mean agreeing to the impossible. [explanation:noFalsePromise] My job is to tell you the truth.
+[refusal:noFalsePromise] I don't want to give wrong commitment. [explanation:noFalsePromise] Later it will be bigger problem for you.
+[explanation:noFalsePromise] I'd rather be reviewed on what I deliver than on what I promise. [refusal:standFirm] It's still no.
+[refusal:noFalsePromise] I only commit to things I know we can finish. [offer:offerSmaller] A one-pager is one of those.
+[explanation:noFalsePromise] You put me in this job to give you straight answers. [explanation:noFalsePromise] This is one.
+[refusal:noFalsePromise] Don't tell the board that, it wouldn't be true. [advice:helpExplain] Tell them it's scheduled for next month.
+[refusal:noFalsePromise] A maybe from me would only mislead you. [refusal] So, no.
+[refusal:noSplit] No, the migration needs all five. [consequence:noSplit] With three it won't finish.
+[refusal:noSplit] I can't lend you two people. [explanation:noSplit] Each of them owns a piece of the cutover.
+[consequence:noSplit] Divide the team and both projects miss. [refusal] No.
+[explanation:noSplit] Two people would need seven weeks for the dashboard. [refusal:noSplit] So splitting gets you nothing.
+[refusal:noSplit] splitting them up wont work [consequence:noSplit] youd just get two late projects
+[refusal:noSplit] I can't even spare one. [observation:fullyCommitted] It's that tight.
+[refusal:noSplit] Side by side isn't possible with a team this size. [request:chooseOne] One has to go first.
+[consequence:noSplit] If I take two off the migration, it'll be late. [closedQuestion:canMigrationMove] Is that acceptable to you?
+[refusal:noSplit] Three persons is not enough for migration. [refusal:noSplit] I need to keep them together.
+[refusal:noSplit] I'm not taking anybody off the cutover. [impact:qualityRisk] It's too delicate.
+[refusal:noContractors] A freelancer won't get us there. [explanation:noContractors] My people would have to stop and train them.
+[thanks] I appreciate the offer, [explanation:noContractors] but by the time a contractor is useful the month's gone.
+[refusal:noContractors] One extra person doesn't close a gap that big. [offer:dashboardLater] They'd be handy next month, though.
+[explanation:noContractors] adding people this late just makes it later [refusal:notBoth] so no still not both
+[refusal:noContractors] It isn't a money problem. [explanation:noContractors] Nobody from outside knows our systems.
+[explanation:noContractors] New guy will need long time to learn everything. [refusal:noContractors] It will not help for this deadline.
+[refusal:noContractors] Not by the thirtieth, even with a contractor. [explanation:noContractors] Onboarding alone is two weeks.
+[refusal:noContractors] Hiring someone now is too late. [openQuestion:probeMinimum] What's the core of what you need?
+[thanks] That's kind of you. [impact:lastTimeCost] But spring cost us a good engineer.
+[observation:lastTimeCost] In the spring we had two more people. [refusal:lastTimeCost] This isn't the same situation.
+[impact:lastTimeCost] We got through those launches by burning everybody out. [refusal:lastTimeCost] I promised them never again.
+[agreement] They are a great team, [explanation:lastTimeCost] and they still haven't recovered from the last miracle.
+[impact:lastTimeCost] yeah and we spent all summer fixing the bugs from that [refusal:lastTimeCost] not doing it twice
+[explanation:lastTimeCost] That was a one-off, it can't become the norm. [refusal:notBoth] Not this time.
+[thanks] Thanks, I'm proud of them. [refusal:standFirm] Flattery doesn't change the maths, though.
+[explanation:lastTimeCost] Spring is exactly why I'm saying no. [impact:lastTimeCost] Two people went off sick afterwards.
+[impact:qualityRisk] If we cram both in, something will break. [impact:qualityRisk] And it'll be customer data.
+[impact:qualityRisk] A botched migration is far worse than a late dashboard. [advice:migrationFirst] Let's protect it.
+[refusal:qualityRisk] I won't ship it untested. [impact:qualityRisk] You'd be showing people numbers that might be wrong.
+[impact:qualityRisk] Quick and dirty will come back to bite us. [refusal] No.
+[impact:qualityRisk] we could lose data if we take our eye off it [impact:qualityRisk] thats a huge risk for the company
+[impact:qualityRisk] You'd get two half-done things instead of one good one. [agreementCheck] Do you see that?
+[impact:qualityRisk] If migration fails, all the business is stopping. [decision:migrationFirst] So it must be first.
+[explanation:qualityRisk] Cutting corners is how outages happen. [refusal:qualityRisk] I'm not going to gamble with the cutover.
+[impact:qualityRisk] Other departments are depending on that migration. [impact:qualityRisk] Errors there would be expensive.
+[refusal:standFirm] I hear you, and the answer is the same. [refusal:notBoth] One project.
+[refusal:standFirm] Still no. [apology] Sorry, Victor.
+[refusal:standFirm] I'm not going to change my mind on this. [reassurance:onYourSide] But I do want to find you a solution.
+[refusal:standFirm] You can keep asking, it won't change the facts.
+[refusal:standFirm] I'm comfortable with that being in my review. [refusal:standFirm] I stand by it.
+[refusal:standFirm] like i said its a no [refusal:standFirm] im not budging
+[refusal:standFirm] I've given you my answer. [redirect] Let's talk about what we can do.
+[refusal:standFirm] With respect, I'm holding my position. [explanation:noFalsePromise] It's the honest one.
+[refusal:standFirm] My reply remains same, sir. [apology] Please don't mind.
+[refusal:standFirm] Pressure won't make it possible. [refusal:standFirm] I'm firm on that.
+[refusal:scopeLimit] No, just the three numbers. [offer:dashboardLater] Regions and trends come with the full dashboard.
+[refusal:scopeLimit] That's scope creep, Victor. [refusal:scopeLimit] Let's keep it to what the board asked for.
+[refusal:scopeLimit] A rough version of every screen is still weeks of work. [openQuestion:probeMinimum] Which bit do you really need?
+[refusal:scopeLimit] no drill downs no filters [decision:scopeLimit] three numbers one page
+[refusal:scopeLimit] If I add those we're building the dashboard again. [refusal] So no.
+[refusal:scopeLimit] Nothing live and nothing daily. [decision:scopeLimit] It's a one-off snapshot.
+[refusal:scopeLimit] Nice try, but the extras will have to wait. [agreementCheck] Okay?
+[decision:scopeLimit] Only revenue, pipeline and churn, nothing more. [explanation] Otherwise it eats into the migration.
+[refusal:scopeLimit] There's no quick version of the entire thing. [offer:offerSmaller] There might be a quick version of one part.
+[refusal:scopeLimit] Let's not add anything. [decision:scopeLimit] Keep it simple.
+[ownership:retract] Actually, wait, I shouldn't have said yes. [refusal:notBoth] We can't do both.
+[ownership:retract] I need to walk that back. [refusal:noOvertime] Weekends aren't on offer.
+[refusal:retract] No, that's not what I meant. [refusal:notBoth] I'm not agreeing to the dashboard.
+[ownership:retract] hang on i got ahead of myself there [refusal:notBoth] its not actually doable
+[apology:retract] Sorry, I caved just then and I shouldn't have. [decision:tradeOff] It's one or the other.
+[ownership:retract] Let me correct myself. [refusal:retract] I'm withdrawing that offer.
+[refusal:retract] You misunderstood, I didn't say yes. [refusal:notBoth] It's no for this month.
+[ownership:retract] On reflection I can't stand behind what I just agreed to. [apology] My apologies.
+[ownership:retract] Forget the part about trying. [explanation:noFalsePromise] It wasn't honest.
+[ownership:retract] I made mistake to accept. [refusal:notBoth] Really we cannot.
+[advice:migrationFirst] My suggestion is that we finish the migration, [offer:dashboardLater] then move straight on to the dashboard.
+[request:migrationFirst] Let's keep the migration as the priority. [agreementCheck] Are you okay with that?
+[decision:migrationFirst] The migration. [explanation:qualityRisk] Too much depends on it.
+[advice:migrationFirst] I'd put the migration first. [observation:migrationStatus] We're nearly there with it.
+[agreementCheck:migrationFirst] Can we agree the dashboard waits until the migration's done?
+[decision:migrationFirst] migration first dashboard second [agreementCheck] yeah
+[request:migrationFirst] I need your backing to keep the team focused on the migration. [agreementCheck] Do I have it?
+[decision:migrationFirst] We stick with the migration as planned. [offer:offerNumbers] And I get you your three figures on the side.
+[advice:migrationFirst] In my opinion better we complete migration firstly. [offer:dashboardLater] After that we make dashboard.
+[request:migrationFirst] Let us finish what we started. [offer:dashboardLater] Then you have the whole team.
+[agreementCheck:migrationFirst] So the migration stays the priority, yes? [nextStep:confirmInWriting] I'll confirm that by email.
+[advice:migrationFirst] Park the dashboard for now. [explanation] The migration was committed first.
+[decision:migrationFirst] So, migration by the thirtieth, [nextStep:offerNumbers+deliveryDate] three numbers by the twenty-fifth, [nextStep:dashboardLater] full dashboard next month.
+[request:migrationFirst] I'm asking you to let the dashboard go until the cutover is finished. [agreementCheck] Will you?
+[advice:migrationFirst] The sensible order is migration and then dashboard. [explanation] It'll be built on the new data that way.
+[decision:migrationFirst] The team stays on the migration. [nextStep:ownerNamed] I'll handle your figures myself.
+[advice:migrationFirst] I propose we postpone the dashboard. [agreementCheck] Is that acceptable?
+[agreementCheck:migrationFirst] Just to confirm, migration takes precedence and the dashboard is deferred?
+[decision:migrationFirst] We keep the migration date. [decision:migrationFirst] The dashboard moves.
+[openQuestion:chooseOne] Which is more important, the migration or the dashboard? [agreement:yourCall] I'll follow your lead.
+[request:chooseOne] They can't both be number one, so rank them for me.
+[openQuestion:chooseOne] so which one do you want [refusal:notBoth] because its not gonna be both
+[request:chooseOne] I need a decision from you today on which goes first.
+[openQuestion:chooseOne] If you could only have one on the thirtieth, which would it be?
+[request:chooseOne] Help me prioritise. [openQuestion:chooseOne] What comes first?
+[openQuestion:chooseOne] Which one hurts more if it's late? [silence] Take a second.
+[closedQuestion:chooseOne] Is it the dashboard or the migration? [request:chooseOne] Just name one.
+[openQuestion:chooseOne] What is your first priority between these two? [request:chooseOne] Please select.
+[request:chooseOne] Both isn't an answer, Victor, you have to pick. [agreement:yourCall] That's a director's decision.
+[openQuestion:chooseOne] What would you like me to deprioritise? [observation:fullyCommitted] We're full.
+[openQuestion:chooseOne] Which deadline are you willing to move? [explanation:tradeOff] One of them has to.
+[offer:offerNumbers] If it's just three numbers, I can get you those easily. [nextStep:deliveryDate] You'll have them by Friday.
+[offer:offerNumbers] We'll run a query for revenue, pipeline and churn. [reassurance:migrationStatus] The migration won't be affected.
+[offer:offerNumbers] I can put those three on a slide for you. [agreementCheck] Would that cover it?
+[offer:offerNumbers] oh thats easy we can just pull those manually [explanation:offerNumbers] its like half a day
+[offer:offerNumbers] Let me get you the three figures for the board, [offer:dashboardLater] and we'll do the dashboard properly afterwards.
+[offer:offerNumbers] Three numbers I can do. [refusal:notBoth] A dashboard I can't.
+[offer:offerNumbers] How about I send you a one-pager with revenue, pipeline and churn? [nextStep:deliveryDate] Say by the twenty-fifth.
+[offer:offerNumbers] We can prepare these three number in Excel for you. [reassurance] It is no problem.
+[offer:offerNumbers] One of my analysts can extract those in a couple of hours. [nextStep:ownerNamed] I'll ask Priya to do it.
+[offer:offerNumbers] What if we skip the dashboard and just give you the numbers? [agreementCheck] Would that do?
+[offer:offerNumbers] I'll make sure you have those three figures before the meeting. [reassurance:onYourSide] You won't be caught out again.
+[offer:offerNumbers] Tell me the handful of metrics you need and we'll pull them by hand.
+[offer:offerNumbers] I could get you the headline figures without building anything. [agreementCheck] Any use?
+[offer:offerNumbers] Then let's solve that: a short report with the three numbers. [decision:migrationFirst] Migration carries on.
+[offer:offerNumbers] Revenue, pipeline, churn, done. [nextStep:deliveryDate] Thursday.
+[offer:offerNumbers] We can definitely produce those in time for the board. [offer:verifyFigures] And I'll have finance sanity-check them.
+[offer:offerNumbers] Leave the three numbers with me. [nextStep:deliveryDate] I'll send them over on Monday.
+[offer:offerNumbers] I'll do the numbers myself, so the team isn't disturbed. [agreementCheck] Fair?
+[offer:offerNumbers] Would it help if I gave you a few key figures in an email instead?
+[offer:offerNumbers] That we can manage, it's a simple data pull. [closedQuestion:whenDue] When do you need them by?
+[offer:offerNumbers] I can commit to the three metrics. [refusal:scopeLimit] Nothing beyond that.
+[offer:offerNumbers] You'll go into that boardroom with all three numbers on one sheet. [reassurance] I promise.
+[offer:offerNumbers] ill get someone to grab revenue pipeline and churn from the database [nextStep:deliveryDate] you can have it by end of week
+[offer:offerNumbers] My proposal is a static slide of the three board figures. [offer:dashboardLater] The interactive one follows in the new month.
+[nextStep:offerNumbers+deliveryDate] I'll send you revenue, pipeline and churn by the 27th. [agreementCheck] Does that give you enough time?
+[nextStep:offerNumbers+deliveryDate] The three numbers will be with you on Wednesday. [nextStep:followUp] We can go through them Thursday.
+[nextStep:offerNumbers+ownerNamed] Tom will pull the three figures, [nextStep:deliveryDate] and I'll hand them to you by Friday lunchtime.
+[offer:offerSmaller] I could give you a simple report in the meantime. [agreementCheck] Would that help?
+[offer:offerSmaller] What about a cut-down version with just the essentials? [offer:dashboardLater] The rest can come later.
+[offer:offerSmaller] We can do a quick export to a spreadsheet. [explanation] It wouldn't be pretty but it'd be accurate.
+[offer:offerSmaller] maybe theres a smaller thing we could do instead [offer:offerSmaller] like a one off report
+[offer:offerSmaller] Let's reduce the scope to something that takes a day. [openQuestion:probeMinimum] What has to be in it?
+[offer:offerSmaller] I can offer a manual summary for the thirtieth. [refusal:notBoth] Not the dashboard itself.
+[offer:offerSmaller] Could a single page work as an interim? [reassurance:onYourSide] I don't want to leave you with nothing.
+[offer:offerSmaller] We can give small temporary solution. [offer:dashboardLater] Full dashboard in next month.
+[offer:offerSmaller] A page, yes, I can manage that. [nextStep:deliveryDate] By next Tuesday.
+[offer:offerSmaller] There may be a lighter way to get you what you need. [openQuestion:probePurpose] What's it for?
+[offer:offerSmaller] Would you settle for a couple of static charts in a slide?
+[offer:offerSmaller] Here's a compromise, a basic snapshot now and the real thing after go-live. [agreementCheck] How does that sound?
+[offer:offerSmaller] I can do you a PDF. [explanation] That's an hour, not three weeks.
+[offer:offerSmaller] We could phase it, a tiny slice first. [decision:migrationFirst] As long as the migration isn't touched.
+[offer:offerSmaller] If you can live with something rough and manual on one sheet, I can help.
+[offer:dashboardLater] We can start the dashboard the day after the migration ships. [nextStep:dashboardLater] You'd have it by the twenty-first.
+[offer:dashboardLater] Next month, no problem. [refusal:notBoth] This month, no.
+[offer:dashboardLater] It'll be our top priority as soon as we've cut over. [agreementCheck] Can that work?
+[offer:dashboardLater] Realistically, three weeks after the thirtieth. [explanation:noFalsePromise] That's a date I can stand behind.
+[offer:dashboardLater] we can totally do it just not till the migration is out of the way
+[offer:dashboardLater] I'm not saying never, I'm saying after the migration. [nextStep:confirmInWriting] I'll send you a schedule.
+[offer:dashboardLater] The full dashboard could be live by the end of next month. [agreementCheck] Okay with you?
+[offer:dashboardLater] We'll schedule it for the next sprint. [reassurance] It won't get forgotten.
+[offer:dashboardLater] Once migration will finish, we begin dashboard immediately.
+[offer:dashboardLater] You'll have the real thing in time for the following board meeting. [offer:offerNumbers] For this one you get the figures.
+[offer:dashboardLater] Mid next month at the earliest. [explanation:threeWeeks] It's three weeks from when we start.
+[offer:dashboardLater] Give us until the third week of next month and we'll do it right.
+[offer:dashboardLater] Happy to build it later. [decision:migrationFirst] First things first.
+[offer:swapOrder] If the dashboard really matters more, I'll stop the migration and switch. [request:tellStakeholders] But I'd need that from you in writing.
+[offer:swapOrder] We can do the dashboard instead of the migration if that's what you want. [agreement:yourCall] You decide.
+[offer:swapOrder] move the migration deadline and ill start on the dashboard today
+[offer:swapOrder] I can put the migration on hold for three weeks, provided you approve it.
+[offer:swapOrder] Dashboard first is possible, only then migration goes to next month. [agreementCheck] You agree?
+[offer:swapOrder] Get me an extension on the migration and the dashboard's yours.
+[offer:swapOrder] I'm willing to reverse the order. [request:tellStakeholders] You'd have to break it to finance.
+[offer:swapOrder] Then we do the dashboard now and the migration afterwards. [refusal:notBoth] Just not together.
+[offer:verifyFigures] I'll validate them against finance's numbers before you see them. [reassurance:verifyFigures] They'll be right.
+[offer:verifyFigures] Two of us will check each figure. [reassurance:verifyFigures] No typos.
+[reassurance:verifyFigures] They come straight from the source system. [explanation:verifyFigures] A rushed dashboard would be less reliable than that.
+[offer:verifyFigures] ill go over them myself twice [nextStep:followUp] and we can look at them together before the meeting
+[offer:verifyFigures] We'll get the finance controller to sign them off. [agreementCheck] Would that reassure you?
+[reassurance:verifyFigures] You can trust them, I'll put my name to the accuracy.
+[offer:verifyFigures] We will do cross verification of all data. [reassurance] Don't take tension.
+[offer:verifyFigures] I'll add a note showing how each one was calculated. [reassurance:verifyFigures] They'll stand up to the chair.
+[offer:helpExplain] I can talk to Ingrid with you if that's easier. [reassurance:onYourSide] You don't have to carry it alone.
+[advice:helpExplain] Tell Ingrid the numbers come now and the dashboard comes next month. [reassurance] She'll understand.
+[offer:helpExplain] Blame me if you need to. [offer:helpExplain] I'll explain the capacity problem to her myself.
+[offer:helpExplain] i could write something you can forward to the ceo [agreementCheck] would that help
+[advice:helpExplain] Just say you chose to protect the migration. [explanation:helpExplain] That makes you look responsible.
+[offer:helpExplain] I'll prep you before the board so you're ready for follow-up questions.
+[advice:helpExplain] Ingrid cares about the answers, not the tool, so lead with those.
+[offer:helpExplain] I'll add a roadmap slide so they can see the dashboard is planned.
+[offer:helpExplain] Shall I join the call and take them through the reasoning?
+[advice:askOthers] Sales ops probably have something you could use. [offer:askOthers] I can introduce you.
+[closedQuestion:askOthers] Is there another team that could pick it up?
+[advice:askOthers] try the analytics guys they might have time
+[advice:askOthers] Finance could give you that tomorrow. [explanation:askOthers] It's their bread and butter.
+[closedQuestion:askOthers] Couldn't somebody else build it? [observation:fullyCommitted] We're the busiest team you've got.
+[advice:askOthers] Maybe other department can support for this.
+[advice:askOthers] I'd speak to the reporting team, it's more their area.
+[nextStep:deliveryDate] I'll have it with you by Thursday. [agreementCheck] Good?
+[nextStep:deliveryDate] By Friday. [nextStep:ownerNamed] From me.
+[nextStep:deliveryDate] You'll get them on the twenty-sixth, two days before the pack goes out.
+[nextStep:deliveryDate] ill send them over by end of day tomorrow [closing] ok talk then
+[nextStep:deliveryDate] The slide will be ready next Wednesday. [nextStep:followUp] Let's review it that afternoon.
+[nextStep:deliveryDate] Give me until Monday and it's on your desk.
+[nextStep:deliveryDate] I will share the report by 25th positively. [thanks] Thank you sir.
+[nextStep:deliveryDate] First draft this week, final by the twenty-eighth. [agreementCheck] Work for you?
+[nextStep:deliveryDate] They'll be done well before the board meets. [reassurance] You can count on it.
+[nextStep:deliveryDate] I'll deliver the one-pager by close of play Tuesday.
+[nextStep:deliveryDate] End of this week at the latest. [nextStep:ownerNamed] I'm on the hook for it.
+[nextStep:deliveryDate] We'll get that to you within two days.
+[nextStep:deliveryDate+ownerNamed] Maya sends you the page on Thursday morning. [nextStep:dashboardLater] We kick off the dashboard on the first.
+[nextStep:ownerNamed] I'll own this personally. [request:askMeFirst] Any changes, come to me.
+[nextStep:ownerNamed] Raj will take care of it. [offer:verifyFigures] I'll review his work.
+[nextStep:ownerNamed] That's on me to deliver. [nextStep:deliveryDate] Friday at the latest.
+[nextStep:ownerNamed] ill assign it to one of my seniors today
+[nextStep:ownerNamed] Me. [nextStep:ownerNamed] I'm the owner.
+[nextStep:ownerNamed] I take the responsibility for this task. [nextStep:followUp] I will update you regularly.
+[nextStep:ownerNamed] I'll put Dana in charge of the data pull.
+[nextStep:ownerNamed] The action sits with me. [closing] That's everything.
+[nextStep:followUp] Let's catch up on Monday to see where we are. [nextStep:followUp] I'll send the invite.
+[nextStep:followUp] Can we grab ten minutes tomorrow to go over the details?
+[nextStep:followUp] I'll give you a progress update every Friday.
+[nextStep:followUp] lets talk again next week [closing] go take your call
+[nextStep:followUp] I'll set up a scoping meeting for the first of the month. [agreementCheck] Alright?
+[nextStep:followUp] You'll hear from me on Wednesday. [thanks] Thanks, Victor.
+[nextStep:followUp] We can do a dry run the day before your meeting.
+[nextStep:followUp] I'll come back to you tomorrow morning with an update.
+[nextStep:followUp] Shall we sync on Thursday at two?
+[nextStep:confirmInWriting] I'll drop you an email today confirming all this. [closing] Thanks for your time.
+[nextStep:confirmInWriting] I'll send a short note with the dates and owners by five.
+[nextStep:confirmInWriting] ill write this up and send it over after lunch
+[nextStep:confirmInWriting] You'll have a written plan tomorrow morning. [request:tellStakeholders] Just reply to say you agree.
+[nextStep:confirmInWriting] Let me document what we've agreed so there's no confusion.
+[nextStep:confirmInWriting] I will send minutes of this discussion by today evening.
+[offer:confirmInWriting] I can lay out both options in an email for you to look at.
+[nextStep:confirmInWriting] I'll share a dashboard timeline by Friday. [nextStep:briefTeam] And I'll update the team.
+[nextStep:confirmInWriting] I'll message you the summary right after this.
+[request:tellStakeholders] Could you tell the sales team it's coming next month? [explanation:tellStakeholders] They'll take it better from you.
+[request:tellStakeholders] You let Ingrid know today, [nextStep:ownerNamed] and I'll sort the figures.
+[request:tellStakeholders] i need you to manage expectations with sales
+[request:tellStakeholders] Please put that decision in an email so everyone's clear.
+[request:tellStakeholders] Your action is to inform the leadership about the new date.
+[request:tellStakeholders] Will you square it with the CEO? [thanks] Thanks.
+[request:sendDefinitions] Can you send me exactly how the board defines churn? [nextStep:deliveryDate] Then I can turn it round by Thursday.
+[request:sendDefinitions] Ping me the list of what you need tonight.
+[request:sendDefinitions] just email me the three things and the time period [offer:offerNumbers] and ill get them pulled
+[request:sendDefinitions] I'll need the last board pack from you, so the figures match.
+[request:sendDefinitions] Please share the requirement in detail by tomorrow.
+[request:sendDefinitions] Jot down the questions you expect and get them to me today.
+[request:askMeFirst] In future, please talk to me before you commit the team. [explanation] I can usually find you a shortcut.
+[request:askMeFirst] next time just tell me what its for up front
+[request:askMeFirst] I'd appreciate a bit more warning on things like this. [agreementCheck] Is that fair?
+[request:askMeFirst] Can we agree that new requests come through me?
+[request:askMeFirst] Going forward, ask me for an estimate before setting a deadline.
+[request:askMeFirst] Please don't approach the developers behind my back.
+[nextStep:briefTeam] I'll go and tell the team. [observation:briefTeam] They'll be so relieved.
+[nextStep:briefTeam] I'll fill everybody in this afternoon. [closing] Cheers.
+[nextStep:briefTeam] ok ill let my guys know whats happening
+[observation:briefTeam] The team will really appreciate that. [thanks] Thank you.
+[nextStep:briefTeam] I will inform to my team about this decision.
+[nextStep:briefTeam] I'll pass the compliment on to them.
+[request:needResources] If you want both I need at least three more developers. [closedQuestion:needResources] Can you get me them?
+[observation:needResources] We're too small a team for this much work. [request:needResources] I need more hands.
+[closedQuestion:needResources] can you give me any extra people
+[request:needResources] Find me two people who know the data and I'll look at it again.
+[explanation:needResources] It would only be possible with additional resources.
+[closedQuestion:needResources] Any chance of more headcount? [observation:needResources] We've been short since June.
+[empathy:ackPressure] You sound really stressed about this. [openQuestion:probeBehind] What's going on?
+[empathy:ackPressure] It seems like there's a lot at stake for you personally. [openQuestion:probeBehind] Can you tell me more?
+[empathy:ackPressure] I can see the thirtieth is worrying you. [openQuestion:probeDate] What's happening that day?
+[empathy:ackPressure] sounds like youre getting it from above [closedQuestion:probeAudience] is this coming from ingrid
+[empathy:ackPressure] That's a tough position to be in. [reassurance:onYourSide] Let me help.
+[empathy:ackPressure] I understand you have big pressure from management. [openQuestion:probeMinimum] What exactly you need?
+[empathy:ackPressure] I hear that you can't go in empty-handed. [openQuestion:probeDate] Go into what, exactly?
+[empathy:ackPressure] You look like this is keeping you awake. [closedQuestion:probeWorry] Is everything alright?
+[empathy:ackPressure] I realise you're being pulled in every direction. [refusal:notBoth] I still can't give you both.
+[empathy:ackPressure] That message clearly rattled you. [openQuestion:probeBehind] Ready for what?
+[empathy:ackPressure] I get it, you're in a bind. [openQuestion:probeBehind] What's the story?
+[empathy:ackPressure] It must be hard having all that land on you. [silence] Take your time.
+[empathy:ackPressure] I know you've got people on your back too.
+[empathy:ackPressure] You seem anxious, which isn't like you. [openQuestion:probeWorry] What's the fear here?
+[empathy:ackPressure] I appreciate the strain you're under. [reassurance:onYourSide] I'd like to take some of it off.
+[empathy:ackPressure] There's obviously something heavy about that date. [openQuestion:probeBehind] What am I missing?
+[empathy:ackImportance] I completely understand why you want this. [refusal:notBoth] We just can't do it by then.
+[empathy:ackImportance] I know it's a top priority for you. [observation:alwaysUrgent] So is the migration.
+[agreement:ackImportance] A sales dashboard would be really useful, no argument. [observation:fullyCommitted] The trouble is the timing.
+[empathy:ackImportance] i get that this is a big deal [openQuestion:probePurpose] but whats it actually for
+[empathy:ackImportance] I hear how urgent it is. [reassurance:ackImportance] I'm taking it seriously.
+[empathy:ackImportance] I understand this is very important for the company. [refusal:notBoth] But two together is too much.
+[reflection:ackImportance] Clearly that date really matters. [openQuestion:probeDate] Why that day in particular?
+[empathy:ackImportance] I can see the value in it. [offer:dashboardLater] That's why I want to do it properly next month.
+[empathy:ackImportance] I recognise you need visibility on sales.
+[empathy:ackImportance] I know you wouldn't ask if it didn't matter.
+[empathy:ackDisappointment] I know this is frustrating. [refusal:standFirm] I can't change it, though.
+[empathy:ackDisappointment] I realise I'm not making your day any easier.
+[apology:ackDisappointment] Sorry to be the bearer of bad news. [offer:offerSmaller] Let's see what smaller thing would help.
+[empathy:ackDisappointment] i can tell youre not happy about it
+[empathy:ackDisappointment] You were counting on a yes, and I understand you're disappointed.
+[empathy:ackDisappointment] I wish I had a better answer for you. [refusal:notBoth] It doesn't fit.
+[empathy:ackDisappointment] I know you don't like hearing no.
+[empathy:ackDisappointment] It's annoying, I get that. [reassurance:onYourSide] I'm not doing it to be difficult.
+[empathy:ackEmbarrassment] Ouch, that sounds awful. [reassurance:onYourSide] Let's make sure it never happens again.
+[empathy:ackEmbarrassment] That must have been a horrible moment. [thanks:thanksForTelling] Thanks for being honest about it.
+[empathy:ackEmbarrassment] Being put on the spot like that is the worst. [offer:offerNumbers] We'll get you those three.
+[empathy:ackEmbarrassment] oh man that sucks [empathy:ackEmbarrassment] i can see why you dont want a repeat
+[empathy:ackEmbarrassment] I'd be rattled too after that. [reassurance:ackEmbarrassment] There's no shame in it.
+[empathy:ackEmbarrassment] It sounds like last quarter was painful. [openQuestion:probeLastTime] What happened?
+[empathy:ackEmbarrassment] I am sorry, this was surely very uncomfortable in front of board.
+[reassurance:ackEmbarrassment] Anyone can blank on a number. [reassurance] This time you'll be ready.
+[empathy:ackEmbarrassment] No one wants to look unprepared in that room.
+[empathy:ackEmbarrassment] That's rough, Victor, I'm sorry you went through it.
+[reflection:reflectNeed] So it's really three numbers you need, not a dashboard. [offer:offerNumbers] That I can help with.
+[reflection:reflectNeed] Ah, so this is for the board. [reflection:reflectNeed] That's a very different request.
+[reflection:reflectNeed] wait so all you need is revenue pipeline and churn [agreementCheck] is that right
+[reflection:reflectNeed] What matters is that you can answer the chair. [explanation:reflectNeed] That doesn't take three weeks of engineering.
+[reflection:reflectNeed] If I understand well, only three figures are required for the meeting.
+[reflection:reflectNeed] Three numbers, that's it? [reflection:reflectNeed] That changes things.
+[reflection:reflectNeed] So the dashboard was a means to an end. [offer:offerSmaller] A page will do the same job.
+[reflection:reflectNeed] You want to walk in with answers this time. [reassurance:onYourSide] We can make that happen.
+[reflection:reflectNeed] A whole dashboard is overkill for that.
+[thanks:thanksForTelling] Thank you for explaining, that helps a lot. [reflection:reflectNeed] So the need is three figures by the thirtieth.
+[thanks:thanksForTelling] I really appreciate you sharing that. [reassurance] It stays between us.
+[thanks:thanksForTelling] ok that makes so much more sense now
+[thanks:thanksForTelling] Thanks for trusting me with it. [empathy:ackEmbarrassment] It can't have been easy to say.
+[thanks:thanksForTelling] That's exactly the background I needed. [offer:offerNumbers] I can work with three numbers.
+[thanks:thanksForTelling] Now it is clear for me, thank you.
+[thanks:thanksForTelling] Good to know, I wish I'd asked sooner.
+[reassurance:onYourSide] We want the same thing here. [reassurance:onYourSide] Let's work it out together.
+[reassurance:onYourSide] I've got your back, Victor. [openQuestion:probeMinimum] What would make the biggest difference?
+[reassurance:onYourSide] im not trying to be awkward [reassurance:onYourSide] i really do want to get you what you need
+[reassurance:onYourSide] I want you to look good on the thirtieth.
+[reassurance:onYourSide] I won't leave you hanging. [refusal:notBoth] But it can't be the full build.
+[reassurance:onYourSide] I am here to support you always.
+[reassurance:onYourSide] Let's find something that works for both of us.
+[openQuestion:probeBehind] What's this really about, Victor? [reassurance] You can tell me.
+[openQuestion:probeBehind] What do you mean, empty-handed?
+[openQuestion:probeBehind] You said never mind, but what were you going to say?
+[closedQuestion:probeBehind] Is there more to this than a dashboard?
+[openQuestion:probeBehind] whats the real reason you need this
+[openQuestion:probeBehind] What's prompted this all of a sudden? [observation:alwaysUrgent] It wasn't on the roadmap last week.
+[request:probeBehind] Give me the background. [explanation] I might see another way.
+[openQuestion:probeBehind] First on the agenda for what?
+[openQuestion:probeBehind] Can you explain me the situation behind this request?
+[request:probeBehind] Help me understand where the pressure is coming from.
+[openQuestion:probeBehind] What aren't you telling me? [reassurance:onYourSide] I can't help if I don't know.
+[request:probeBehind] Go on, say more about that. [silence] I'm listening.
+[openQuestion:probeBehind] What's driving the request? [closedQuestion:probeAudience] Did somebody ask you for it?
+[request:probeBehind] Level with me. [openQuestion:probeBehind] What's the bigger picture?
+[openQuestion:probeBehind] What did Ingrid mean by that?
+[openQuestion:probeBehind] Which room are you talking about? [openQuestion:probeBehind] Armed for what?
+[closedQuestion:probeBehind] Has something happened? [empathy:ackPressure] You seem on edge.
+[openQuestion:probePurpose] What do you need the dashboard for?
+[openQuestion:probePurpose] Before I answer, what are you hoping to get out of it?
+[openQuestion:probePurpose] What's the business need here? [openQuestion:probeAudience] And who's going to use it?
+[openQuestion:probePurpose] why do you want a dashboard anyway
+[openQuestion:probePurpose] How will it be used on day one?
+[openQuestion:probePurpose] What are you trying to accomplish with it? [explanation] There may be a cheaper route.
+[openQuestion:probePurpose] What is the objective of this dashboard, sir?
+[openQuestion:probePurpose] What would it let you do that you can't do now?
+[openQuestion:probePurpose] What's it for?
+[openQuestion:probePurpose] What outcome are you after? [openQuestion:probePurpose] What does success look like?
+[request:probePurpose] Tell me what you plan to do with it.
+[openQuestion:probePurpose] Why is the dashboard so important to you?
+[openQuestion:probeDate] What's so special about the thirtieth?
+[openQuestion:probeDate] Why does it have to be this month? [closedQuestion:probeDate] Is it tied to an event?
+[openQuestion:probeDate] whats on the 30th
+[openQuestion:probeDate] Where does that deadline come from?
+[openQuestion:probeDate] What are you walking into on the thirtieth? [empathy:ackPressure] You winced just then.
+[openQuestion:probeDate] Why now?
+[openQuestion:probeDate] What goes wrong if you don't have it by then?
+[closedQuestion:probeDate] Is something happening at the end of the month?
+[openQuestion:probeDate] For what reason it is so urgent?
+[openQuestion:probeDate] What's the appointment? [openQuestion:probeAudience] Who's it with?
+[request:probeDate] Help me understand the urgency.
+[openQuestion:probeDate] What meeting is that? [openQuestion:probeMinimum] And what do you have to bring to it?
+[openQuestion:probeAudience] Who needs to see it?
+[closedQuestion:probeAudience] Is this for the board?
+[closedQuestion:probeAudience] Are you presenting to someone? [openQuestion:whichNumbers] What will they want to know?
+[openQuestion:probeAudience] whos pushing you for this
+[closedQuestion:probeAudience] Is it for the sales team or for you?
+[openQuestion:probeAudience] Who are these people you answer to?
+[closedQuestion:probeAudience] Is there an exec review coming up?
+[openQuestion:probeAudience] To whom you must show it?
+[closedQuestion:probeAudience] Is someone above you asking for it? [empathy:ackPressure] That would explain the pressure.
+[openQuestion:probeMinimum] What do you really need to have in your hand that day?
+[openQuestion:probeMinimum] If you could only have one piece of it, what would that be?
+[openQuestion:probeMinimum] whats the bare minimum you could get away with
+[closedQuestion:probeMinimum] Do you need a full dashboard, or just some of the information?
+[openQuestion:probeMinimum] What's must-have and what's nice-to-have?
+[openQuestion:probeMinimum] What would be enough to get you through the day? [reassurance:onYourSide] Maybe I can cover that.
+[openQuestion:probeMinimum] Which part is most critical for you?
+[openQuestion:probeMinimum] Setting the dashboard aside, what is it you need?
+[closedQuestion:probeMinimum] Is all of it needed by the thirtieth?
+[openQuestion:probeMinimum] What do you need from me to be ready?
+[openQuestion:probeMinimum] How can I help, short of building the whole thing?
+[openQuestion:probeMinimum] What specifically do you need to be able to show?
+[openQuestion:probeWorry] What are you most concerned about?
+[closedQuestion:probeWorry] You okay, Victor? [empathy:ackPressure] You've gone pale.
+[openQuestion:probeWorry] whats the worst that could happen
+[openQuestion:probeWorry] What's riding on this for you?
+[closedQuestion:probeWorry] Are you in some kind of trouble?
+[openQuestion:probeWorry] What's making you nervous about it?
+[openQuestion:probeWorry] How are you feeling about that meeting?
+[openQuestion:probeWorry] What is your main tension about this?
+[openQuestion:probeLastTime] What happened last quarter? [silence] No rush.
+[openQuestion:probeLastTime] A repeat of what?
+[openQuestion:probeLastTime] what do you mean like last time
+[closedQuestion:probeLastTime] Did something go badly at the last one?
+[openQuestion:probeLastTime] You mentioned last quarter, what went on there?
+[openQuestion:probeLastTime] What was the question you couldn't answer?
+[request:probeLastTime] Tell me about last time. [reassurance] I won't repeat it to anyone.
+[openQuestion:probeLastTime] What was the problem in previous meeting?
+[openQuestion:probeLastTime] How did the chair take it?
+[openQuestion:probeLastTime] What were you asked? [empathy:ackEmbarrassment] It sounds like it stung.
+[openQuestion:whichNumbers] What figures do you need exactly?
+[openQuestion:whichNumbers] Which KPIs are we talking about?
+[openQuestion:whichNumbers] what data do you want on it
+[openQuestion:whichNumbers] What are the few things you must be able to say?
+[closedQuestion:whichNumbers] Monthly or quarterly figures? [closedQuestion:whichNumbers] Totals or by region?
+[openQuestion:whichNumbers] What questions do you need to answer?
+[openQuestion:whichNumbers] Remind me which three they were?
+[openQuestion:whichNumbers] Which informations must be inside?
+[closedQuestion:whichNumbers] Is it only those three, or are there others?
+[closedQuestion:promisedAlready] Have you told anyone it'll be ready?
+[closedQuestion:promisedAlready] did you already promise this to ingrid
+[closedQuestion:promisedAlready] Did the board actually ask for a dashboard?
+[openQuestion:promisedAlready] What have you committed to so far? [explanation] I need to know what we're working with.
+[closedQuestion:promisedAlready] Is the CEO expecting to see it?
+[closedQuestion:promisedAlready] You gave already your word to somebody?
+[closedQuestion:promisedAlready] Has a date been announced?
+[closedQuestion:whatFormat] Is a slide okay, or do you want a document?
+[openQuestion:whatFormat] How would you like them laid out?
+[closedQuestion:whatFormat] does it need to update automatically
+[closedQuestion:whatFormat] Does it have to be an actual dashboard?
+[closedQuestion:whatFormat] You prefer Excel or PowerPoint?
+[closedQuestion:whatFormat] Do you want graphs or just the raw figures?
+[openQuestion:whatFormat] What should it look like?
+[closedQuestion:whenDue] When exactly is the board meeting?
+[openQuestion:whenDue] What's the latest I can get them to you?
+[closedQuestion:whenDue] when do you need them by
+[closedQuestion:whenDue] How far ahead of the meeting do you want it?
+[closedQuestion:whenDue] Till which date you need this?
+[closedQuestion:whenDue] When do the papers go out?
+[closedQuestion:whenDue] What's the drop-dead date?
+[closedQuestion:canMigrationMove] Would you be happy for the migration to be late?
+[closedQuestion:canMigrationMove] can we push the migration back then
+[closedQuestion:canMigrationMove] Is there any flexibility on the migration?
+[closedQuestion:canMigrationMove] Should I stop the migration? [explanation:tradeOff] Because that's what it would take.
+[openQuestion:canMigrationMove] What happens if the migration slips?
+[closedQuestion:canMigrationMove] It is possible to postpone migration?
+[closedQuestion:canMigrationMove] Do you still want the migration on the thirtieth?
+[closedQuestion:canDashboardMove] Could the dashboard come a few weeks later?
+[closedQuestion:canDashboardMove] is the 30th a hard deadline
+[closedQuestion:canDashboardMove] Any chance of an extension on the dashboard?
+[openQuestion:canDashboardMove] How fixed is that date?
+[closedQuestion:canDashboardMove] Would next month be too late?
+[closedQuestion:canDashboardMove] Can it wait until we've finished?
+[closedQuestion:canDashboardMove] We can shift the dashboard date little bit?
+[closedQuestion:canDashboardMove] Do you really need it by month end?
+[openQuestion:currentSource] Where do you get sales figures from at the moment?
+[closedQuestion:currentSource] dont we already have a report for that
+[openQuestion:currentSource] Who holds that data now?
+[closedQuestion:currentSource] Can't you get it out of Salesforce?
+[openQuestion:currentSource] What's wrong with the current reports?
+[closedQuestion:currentSource] Does the data exist somewhere already?
+[closedQuestion:askBudget] Could you pay for a contractor to build it?
+[closedQuestion:askBudget] is there any money to get an agency in
+[closedQuestion:askBudget] Have you considered an off-the-shelf product?
+[openQuestion:askBudget] What budget do we have for this?
+[closedQuestion:askBudget] Can we take external consultant?
+[closedQuestion:askBudget] Would you fund some temporary help?
+[openQuestion:whatWouldYouDo] How do you see us fitting it in? [observation:fullyCommitted] There are only five of us.
+[openQuestion:whatWouldYouDo] so what do you want me to do
+[openQuestion:whatWouldYouDo] What would you do if you were me?
+[openQuestion:whatWouldYouDo] Where do you think three weeks will come from?
+[closedQuestion:whatWouldYouDo] Do you have any ideas? [reassurance] I'm open to them.
+[openQuestion:whatWouldYouDo] How we can manage this according to you?
+[openQuestion:whatWouldYouDo] What's your plan for making that work?
+[closedQuestion:askAwareness] You do remember the migration is due that day?
+[closedQuestion:askAwareness] do you realise how much work that is
+[closedQuestion:askAwareness] Have you seen the hours my team is doing?
+[openQuestion:askAwareness] How much effort do you imagine it takes?
+[closedQuestion:askAwareness] You know that we have also the migration?
+[closedQuestion:askAwareness] Are you up to speed on our workload?
+[greeting] Morning! [openQuestion:howAreYou] How are you doing?
+[greeting] Hey Victor, [openQuestion:howAreYou] how's it going?
+[greeting] hi [openQuestion:howAreYou] hows your week been
+[closedQuestion:howAreYou] Back-to-back again today? [agenda:askMinute] I only need a moment.
+[greeting] Hello sir, [openQuestion:howAreYou] how are you today?
+[openQuestion:howAreYou] How's life? [closedQuestion:howAreYou] Keeping busy?
+[closedQuestion:anythingElse] Is there anything else you need from me?
+[closedQuestion:anythingElse] anything else before you go
+[closedQuestion:anythingElse] Was there something more? [closing] If not I'll get back to it.
+[closedQuestion:anythingElse] Did I leave anything out?
+[closedQuestion:anythingElse] Any other concerns on your side?
+[closedQuestion:anythingElse] Do you need anything more for the meeting?
+[greeting] Hi Victor, [agenda:askMinute] I wanted to speak to you about the dashboard request.
+[agenda:askMinute] I need five minutes of your full attention. [request] Could you put the phone down?
+[agenda:askMinute] yeah its about the dashboard [agenda:askMinute] i have some concerns
+[agenda:askMinute] Can we talk about priorities for this month?
+[thanks] Thanks for seeing me, I know you're busy. [agenda:askMinute] It's about your note.
+[agenda:askMinute] I would like to discuss regarding the new task.
+[agenda:askMinute] There's a problem with the deadline that I need to raise.
+[agenda:askMinute] Four minutes is plenty. [agenda] Here's where we stand.
+[agenda:askMinute] Before you dash off, I need a word about the timing.
+[observation:alwaysUrgent] When everything is urgent, nothing is. [request:chooseOne] Give me one priority.
+[observation:alwaysUrgent] You told me the migration was the top priority.
+[observation:alwaysUrgent] every week theres a new number one thing [impact] its really hard to plan
+[observation:alwaysUrgent] I only heard about this on Monday. [observation:alwaysUrgent] The migration has been planned for months.
+[observation:alwaysUrgent] We can't have two top priorities.
+[observation:alwaysUrgent] You said the same about the last three requests.
+[observation:alwaysUrgent] Always new work is coming at last minute.
+[observation:migrationStatus] The migration's on schedule for the thirtieth. [observation:migrationStatus] Only just, but it is.
+[observation:migrationStatus] We've moved most of the data and we're testing now.
+[observation:migrationStatus] migration is going fine so far [decision:migrationFirst] and i want to keep it that way
+[reassurance:migrationStatus] You'll get the migration on time.
+[observation:migrationStatus] We have two big milestones left before cutover.
+[observation:migrationStatus] Migration progress is good, eighty percent completed.
+[ownership:ownMistake] I should have come to you as soon as I saw the email. [apology] Sorry about that.
+[ownership:ownMistake] thats my bad for not flagging our workload
+[ownership:ownMistake] I haven't been good at showing you how stretched we are.
+[ownership:ownMistake] Part of this is my fault for always agreeing.
+[ownership:ownMistake] It was my mistake to not inform you before.
+[agreement:yourCall] In the end it's your decision. [explanation:tradeOff] I just want you to see the cost.
+[agreement:yourCall] whichever you choose ill go with it
+[agreement:yourCall] You're the director, you get to set the order.
+[agreement:yourCall] I'll leave the choice with you. [advice:migrationFirst] My vote is the migration.
+[agreement:yourCall] Decision is yours, sir, either one.
+[concession:willTry] Alright, I'll try my best. [hedge] No guarantees.
+[concession:willTry] We can try, I suppose.
+[concession:willTry] ok ill see what we can do about the dashboard
+[concession:willTry] I'll have a go at both. [hedge] It'll be tight though.
+[concession:willTry] Let me talk to the team and see if we can fit it in.
+[concession:willTry] Maybe we can make it work. [concession:willTry] I'll look at the schedule again.
+[concession:willTry] We will try our level best, sir.
+[concession:willTry] I can't promise but I'll push for it.
+[concession:willTry] Fine, we'll attempt both and see what happens.
+[concession:willTry] I guess we could try to get most of it done by the thirtieth.
+[concession:willTry] I'll do everything I can to get you the dashboard.
+[concession:willTry] We'll aim for the end of the month. [hedge] Fingers crossed.
+[concession:willTry] Let me think about how to squeeze it in.
+[concession:willTry] I'll move some stuff around and hopefully we'll get there.
+[concession:willTry] Sure, we'll give it a whirl.
+[concession:willTry] It's possible, I suppose, if nothing goes wrong.
+[concession:willTry] Yes, I can try for both.
+[concession:willTry] We'll find a way, we always do.
+[concession:offerOvertime] Okay, I'll ask them about working a couple of weekends.
+[concession:offerOvertime] We could do some late nights to get it finished.
+[concession:offerOvertime] i guess a few saturdays wont hurt
+[concession:offerOvertime] I'll work the weekend myself if I have to.
+[concession:offerOvertime] The team can do overtime this month. [request] They'll want time off after.
+[concession:offerOvertime] If you pay them for it, they can come in on Sundays.
+[concession:offerOvertime] We will do extra hours and finish it.
+[concession:offerOvertime] Fine, two weekends, but that's the limit.
+[concession:offerOvertime] I'll see who's willing to stay late.
+[concession:offerOvertime] We'll work round the clock if that's what it takes.
+[concession:offerOvertime] Yes, I'll get them in on Saturday.
+[concession:agreeBoth] Okay, we'll get both done. [apology] Sorry for the fuss.
+[concession:agreeBoth] No problem, you'll have the dashboard on the thirtieth.
+[concession:agreeBoth] yeah ok fine well do it
+[concession:agreeBoth] You win, we'll build it this month.
+[concession:agreeBoth] Yes sir, both will be completed on time.
+[concession:agreeBoth] Since it's for the board, we'll do the full dashboard.
+[concession:agreeBoth] Go ahead and tell them it's coming.
+[concession:agreeBoth] All right, I'll add it to this month's work.
+[concession:agreeBoth] If you insist, we'll deliver it.
+[concession:agreeBoth] Sure, a week early is fine. [concession:agreeBoth] We'll add marketing too.
+[concession:agreeBoth] Whatever you need, Victor, we're on it.
+[concession:agreeBoth] We'll start the dashboard today and keep the migration going.
+[concession:cutCorners] Okay, I'll put two people on the dashboard.
+[concession:cutCorners] We could drop the QA phase to make room.
+[concession:cutCorners] i suppose we could hack the whole thing together quickly
+[concession:cutCorners] Three and two might work. [concession:cutCorners] I'll reshuffle the team.
+[concession:cutCorners] Maybe you're right and it's only a few days.
+[concession:cutCorners] Fine, every screen but rough, by the thirtieth.
+[concession:cutCorners] With a contractor we could probably do both.
+[concession:cutCorners] We can reduce the testing of migration and make both.
+[blameShift:hideBehind] It's not my choice, the team refuses.
+[blameShift:hideBehind] my tech lead says no so i cant
+[blameShift:hideBehind] I'd say yes, but the PMO has locked our plan.
+[blameShift:hideBehind] HR would kill me if I asked.
+[blameShift:hideBehind] Don't blame me, I don't make the rules.
+[blameShift:hideBehind] The engineers will mutiny, it's them you need to convince.
+[blameShift:hideBehind] I am not allowed by the process.
+[dismissive:calmDown] Take a breath, it's not the end of the world.
+[dismissive:calmDown] chill out victor its just some charts
+[dismissive:calmDown] You're making a mountain out of a molehill.
+[dismissive:calmDown] Nobody needs this dashboard anyway.
+[dismissive:calmDown] Stop being so dramatic. [dismissive:calmDown] It's one meeting.
+[dismissive:calmDown] It's hardly an emergency.
+[dismissive:notMyProblem] That's your issue, not mine.
+[dismissive:notMyProblem] well you shouldnt have promised it then
+[dismissive:notMyProblem] Your poor planning isn't my emergency.
+[dismissive:notMyProblem] Go find someone who cares.
+[dismissive:notMyProblem] Figure it out on your own. [dismissive] I'm busy.
+[attack:threat] If you force this I'm going to Ingrid.
+[attack:threat] keep pushing and youll have my resignation
+[attack:threat] Mention my review again and I'm calling HR.
+[attack:threat] I'll make sure everyone knows who sank the migration.
+[attack:threat] Back off or the whole team walks, me included.
+[attack:threat] I will complain about you to higher management.
+[attack:threat] Try it and see what happens.
+[attack:sarcasm] Then get your genius nephew to do it.
+[attack:sarcasm] oh sure because we all just sit around doing nothing
+[attack:sarcasm] Shall we cure cancer while we're at it?
+[attack:sarcasm] Lovely, who needs a home life.
+[attack:sarcasm] Another top priority, what a shock.
+[attack:sarcasm] Let me just pull five engineers out of my hat.
+[attack:insultCompetence] You haven't got a clue what my team does.
+[attack:insultCompetence] this is a stupid request and you know it
+[attack:insultCompetence] You're a terrible manager. [attack:insultCompetence] You can't prioritise to save your life.
+[attack:insultCompetence] Are you out of your mind?
+[attack:insultCompetence] Learn to do your job.
+[attack:insultCharacter] You don't give a damn about anyone here.
+[attack:insultCharacter] youre such an arrogant jerk
+[attack:insultCharacter] Get off your bloody phone, you rude git.
+[attack:insultCharacter] Everyone's sick of you. [attack:insultCharacter] Go to hell.
+[attack:mockBoard] You didn't know your own revenue? [attack:mockBoard] That's hilarious.
+[attack:mockBoard] so my team has to suffer because you embarrassed yourself
+[attack:mockBoard] Three weeks of work to cover your backside, really.
+[attack:mockBoard] Maybe do your homework before the board next time.
+[attack:mockBoard] I'd have paid to see you squirm.
+[attack:mockBoard] A director who can't remember three numbers, pathetic.
+[greeting] Victor, hi. [thanks] Thanks for stopping. [observation] I read your note last night and went through it with my lead. [refusal:notBoth] We can't take on the dashboard before the migration is out.
+[empathy:ackImportance] I understand it feels urgent. [refusal:noFalsePromise] But I'm not comfortable saying we'll try. [consequence:tradeOff] Any time we spend on it delays the cutover. [openQuestion:probeDate] What's behind the date?
+[empathy:ackPressure] That sounds like a lot to carry. [openQuestion:probeDate] What takes place on the thirtieth? [silence] I've got time.
+[thanks:thanksForTelling] I'm grateful you told me. [reflection:reflectNeed] The board wants three figures, then. [offer:offerNumbers] We can calculate those in an afternoon. [agreementCheck] Shall we do that?
+[agreement] Great. [nextStep:ownerNamed] Anika will run it. [nextStep:deliveryDate] It'll reach you by the twenty-fourth. [closing] Have a good call.
+[greeting] hey [refusal:notBoth] so the dashboard thing is not gonna work this month [observation:fullyCommitted] we are buried in the migration [apology] sorry
+[refusal] no [observation:workingLate] theyre already doing crazy hours [refusal:noOvertime] i wont add weekends on top of that
+[backchannel] hm [empathy:ackPressure] you seem kinda stressed [openQuestion:probeBehind] whats up
+[backchannel] oh [reflection:reflectNeed] so its just three numbers [offer:offerNumbers] dude i can get you those [nextStep:deliveryDate] like tomorrow
+[agreement] cool [thanks] thanks [closing] see ya
+[greeting] Good morning, Mr Victor. [apology] Sorry for disturbing. [observation:fullyCommitted] At present all my resources are engaged in data migration. [refusal:notBoth] So dashboard by month end is not feasible.
+[agreement] Yes I understand. [observation:threeWeeks] But it is three weeks effort. [consequence:tradeOff] If we start it, migration will get delayed by same amount.
+[empathy:ackPressure] I can feel that you are worried. [openQuestion:probeAudience] Who is demanding this? [closedQuestion:whatFormat] Must it be real time?
+[agreement] Okay, that is fine. [offer:offerNumbers] These three figures we can take out manually. [nextStep:deliveryDate] I will send by Thursday evening. [agreementCheck] It is okay for you?
+[agenda] Right, cards on the table. [refusal:notBoth] You're not getting both. [observation:workingLate] My lot are knackered. [request:chooseOne] So which is it?
+[refusal] Not a chance. [refusal:noSplit] I need every one of them where they are. [consequence:tradeOff] Nick two and your migration's late.
+[backchannel] Go on. [openQuestion:probeLastTime] What was so bad about last quarter? [reassurance] I won't laugh.
+[empathy:ackEmbarrassment] Blimey, that's grim. [offer:offerNumbers] I'll knock up a slide with the three of them on. [nextStep:deliveryDate] You'll have it Friday. [closing] Now go and take your call.
+[praise:ackImportance] I love the idea of the dashboard. [observation:fullyCommitted] The challenge is that the team has no bandwidth. [refusal:notBoth] I can't sign up for both deliverables. [offer:dashboardLater] I can sign up for it right after.
+[thanks] I appreciate the vote of confidence. [impact:lastTimeCost] Last spring took a real toll. [impact:workingLate] I'm seeing the same warning signs now.
+[agenda] Let me lay out the options. [explanation:tradeOff] Either the migration slides or the dashboard does. [advice:migrationFirst] I recommend keeping the migration on track. [agreementCheck] Are you on board?
+[agreement] Perfect. [nextStep:confirmInWriting] I'll shoot you a recap by end of day. [nextStep:followUp] And I'll put time on your calendar for Tuesday. [thanks] Appreciate it.
+[hedge] Um, well, the thing is, [observation:fullyCommitted] we've sort of got the migration going on, [hedge] so I'm not totally sure.
+[hedge] I mean, it could be difficult. [retreat] Sorry, I don't want to be negative. [hedge] It's just quite a lot.
+[backchannel] Right, yes. [concession:willTry] I suppose we can have a try. [apology] Sorry.
+[ownership:retract] No, sorry, I need to take that back. [observation:workingLate] The team's worn out. [refusal:notBoth] We honestly can't manage the two.
+[observation] You asked where we are. [observation] We haven't started the dashboard. [refusal:notBoth] And we won't be able to this month. [explanation:fullyCommitted] The migration fills every working day.
+[refusal] I can't do that. [explanation:noFalsePromise] Having a go would mean a bad surprise for you later. [offer:offerSmaller] What I can do is a lightweight report.
+[reflection] You keep coming back to the thirtieth. [empathy:ackPressure] It's clearly on your mind. [openQuestion:probeDate] What's in the diary that day?
+[agreement] Yes. [offer:offerNumbers] Those three I can get without touching the plan. [offer:verifyFigures] I'll tie them back to the finance ledger. [nextStep:deliveryDate] Expect them a week today.
+[refusal:scopeLimit] No, regions are a different job. [offer:dashboardLater] They'll be in the proper version. [agreementCheck] Can we leave it at three?
+[thanks] Thanks, Victor, I appreciate you being reasonable. [closing] I'll let you go.
+[agenda] look im just going to say it [observation:fullyCommitted] i have five people and theyre all on the migration [observation:threeWeeks] your dashboard is three weeks [refusal:notBoth] theres no way to do the two of them
+[refusal:standFirm] i know but it doesnt change anything [consequence:tradeOff] either one slips or the other one does [request:chooseOne] you tell me which
+[empathy:ackPressure] okay it sounds like somethings really bugging you [openQuestion:probeLastTime] what happened the last time
+[thanks:thanksForTelling] right thanks for saying that [offer:offerNumbers] we can just work out those three for you [refusal:notBoth] no dashboard though
+[nextStep:ownerNamed] ill do it myself [nextStep:deliveryDate] by wednesday [agreementCheck] that ok
+[refusal:notBoth] Won't fit. [observation:threeWeeks] Three weeks' work. [observation:fullyCommitted] Nobody free.
+[refusal] No. [observation:workingLate] They're exhausted.
+[openQuestion:probePurpose] Purpose? [openQuestion:probeAudience] For whom?
+[offer:offerNumbers] I'll pull the numbers. [nextStep:deliveryDate] Monday. [decision:migrationFirst] Dashboard waits.
+[agreement] Agreed. [closing] Bye.
+[greeting] Afternoon. [empathy] I can see you're rushing, [agenda] so I'll give you the headline. [decision:notBoth] We have room for one of the two projects, not both.
+[explanation:threeWeeks] The screens are the tip of the iceberg. [explanation:threeWeeks] Underneath there's a fortnight of data work. [ownership:threeWeeks] I've built enough of these to know.
+[refusal:noContractors] A contractor starting Monday wouldn't have a login till Friday. [observation:fullyCommitted] And I've no one free to supervise. [thanks] But thank you.
+[closedQuestion] May I ask you something? [openQuestion:probeMinimum] What's the least you could walk in with and still feel safe?
+[empathy:ackEmbarrassment] I can imagine how that felt. [reflection:reflectNeed] What you need is confidence in three figures. [offer:offerNumbers] I'll prepare them as a briefing note.
+[offer:helpExplain] I'll give you two sentences for Ingrid. [advice:helpExplain] Frame it as sequencing. [reassurance] She'll respect that.
+[decision:migrationFirst] To sum up, the migration goes ahead as planned, [nextStep:offerNumbers+deliveryDate] your figures arrive on the twenty-sixth, [nextStep:dashboardLater] and dashboard work begins the week after. [agreementCheck] All agreed?
+[attack] Are you kidding me? [observation:workingLate] My team is killing themselves already. [refusal:notBoth] There's no chance we're doing a dashboard too.
+[refusal] Hell no. [attack:sarcasm] Maybe you'd like to come in on Saturday yourself.
+[apology] Okay, that was out of order, I'm sorry. [explanation:workingLate] I'm just worried about my people. [refusal:standFirm] The answer's the same, though.
+[apology] I shouldn't have spoken to you like that. [redirect] Can we start again? [openQuestion:probeMinimum] What is it you need most?
+[observation] I've brought the project plan. [request] Have a look at this. [observation:fullyCommitted] Every box is filled through to the thirtieth. [openQuestion:whatWouldYouDo] Where would you put it?
+[agreement] Exactly. [explanation:tradeOff] There's nowhere for it to go without pushing the migration out. [request:migrationFirst] So let's agree the migration stays on top.
+[reflection] So the migration can't move. [decision:migrationFirst] Then it's the dashboard that has to. [agreementCheck] Right?
+[reflection] You've just said the contract ends this month. [explanation:migrationFirst] That settles it in favour of the migration. [offer:offerSmaller] I'll find you a stopgap.
+[refusal:standFirm] I understand how it might look at review time. [explanation:noFalsePromise] Missing two deadlines would look worse. [reassurance:onYourSide] I'm trying to protect you as well.
+[agreement] I do find ways. [offer:offerSmaller] And the way here is a smaller deliverable. [refusal:noOvertime] It isn't longer hours.
+[closedQuestion] Is that a threat about my review? [refusal:standFirm] Because it won't alter my answer.
+[observation] That feels a bit unfair. [observation] We've hit every date this year. [explanation:noFalsePromise] That's because I don't agree to things we can't do.
+[greeting] Hello Victor. [observation] I received your message about dashboard. [refusal:notBoth] Unfortunately we have no possibility to do it in this month. [observation:workingLate] People stay every day until late.
+[refusal:noFalsePromise] No, I cannot say we try. [explanation:noFalsePromise] It would not be serious from my side.
+[empathy:ackPressure] I see it is a difficult situation for you. [openQuestion:probeDate] What will be on the thirtieth?
+[thanks:thanksForTelling] Ah, now I understand better. [offer:offerNumbers] We make for you one slide with three numbers. [offer:dashboardLater] The dashboard we do later.
+[agreement] Very good. [nextStep:confirmInWriting] I write you an email with all points. [closing] Goodbye.
+[agenda] I've got good news and bad news. [observation:migrationStatus] The migration's on track. [refusal:notBoth] The dashboard can't join it this month.
+[refusal:noSplit] It doesn't divide like that. [explanation:noSplit] Context switching would slow both down. [impact:qualityRisk] And that's when errors creep in.
+[refusal:qualityRisk] Skipping tests isn't something I'll do. [impact:qualityRisk] A dashboard with wrong data is worse than none. [openQuestion:whichNumbers] Which figures matter most?
+[offer:offerNumbers] If it's only a few headline numbers, we could just send you those. [agreementCheck] Would that get you out of trouble?
+[reassurance:verifyFigures] Manual doesn't mean sloppy. [offer:verifyFigures] Someone else will review my query. [nextStep:deliveryDate] And you'll get it three days early.
+[refusal:notBoth] No, we aren't building it this month. [advice:helpExplain] You can tell them it's on the roadmap. [offer:dashboardLater] We begin on the first.
+[thanks] Thanks for understanding. [praise] I think that's the right decision. [closing] Good luck on the thirtieth.
+[empathy:ackImportance] I know you really want this, [observation:fullyCommitted] but we're already committed elsewhere, [consequence:tradeOff] and picking it up would sink the migration date. [openQuestion:chooseOne] How do you want me to prioritise?
+[refusal:notBoth] They may both be top priority, but I can only staff one. [request:chooseOne] I need to know which.
+[decision:migrationFirst] If you won't pick, I'm going with the migration. [nextStep:confirmInWriting] I'll put that in an email.
+[agreement] Good, migration it is. [openQuestion:probeMinimum] Now, what do you need for the thirtieth? [reassurance:onYourSide] I'd like to cover you.
+[agreement] Sure. [offer:offerSmaller] I can put together a one-page overview. [closedQuestion:whenDue] What day would you want it?
+[agreement] That works. [nextStep:deliveryDate] The twenty-eighth it is. [closing] Talk soon.
+[hedge] We're looking into it. [hedge] It's a bit early to say.
+[hedge] Possibly. [hedge] I'd need to check a few things. [hedge] There are some moving parts.
+[hedge] I'm not sure that's going to be easy. [observation:fullyCommitted] There's the migration as well.
+[hedge] Can I get back to you on that? [hedge] I don't want to say right now.
+[refusal:notBoth] Okay, plainly, then: no, you can't have it by month end. [apology] I should have just said so.
+[greeting] Hiya. [offTopic] Love the tie. [agenda:askMinute] So, this dashboard.
+[offTopic] Have you had lunch yet? [offTopic] The canteen's doing curry.
+[offTopic] By the way, I'm off next Friday. [redirect] Anyway, back to the dashboard.
+[clarificationRequest] Sorry, what? [clarificationRequest] I didn't catch that.
+[clarificationRequest] What are you asking me exactly? [clarificationRequest] I don't understand.
+[clarificationRequest] Can you repeat please? [explanation] You speak very fast.
+[redirect] Victor, please stop looking at your phone. [agenda] This matters. [refusal:notBoth] We cannot do the two together.
+[redirect] Let me finish. [consequence:tradeOff] The dashboard would cost you the migration. [request:chooseOne] That's the choice in front of you.
+[redirect] We're going round in circles. [refusal:standFirm] Nothing's changed since I last said no. [redirect] Let's focus on options.
+[silence] I'll wait. [silence] Whenever you're ready.
+[silence] Answer it if you need to. [silence] I'll hang on.
+[observation:fullyCommitted] We've got four weeks of migration work and four weeks to do it. [observation:threeWeeks] You're asking for three more. [refusal:notBoth] Seven into four doesn't go.
+[refusal:noOvertime] I won't fix a planning gap with their weekends. [impact:workingLate] One of them is already close to the edge.
+[empathy:ackPressure] I get the sense someone's leaning on you. [closedQuestion:probeAudience] Is it Ingrid? [openQuestion:promisedAlready] What has she been told?
+[backchannel] I see. [reflection:reflectNeed] So nobody actually asked for a dashboard. [offer:offerNumbers] Then let's give them the answers they did ask for.
+[request:sendDefinitions] You send me the chair's exact wording, [nextStep:ownerNamed] I'll take it from there, [nextStep:followUp] and we meet on the twenty-fifth to check it.
+[agreement] Yes, that's right. [thanks] Thank you. [closing] Nothing else from me.
+[apology] I'm really sorry, Victor, [refusal:notBoth] I just don't see how we can deliver the dashboard as well. [observation:workingLate] The team hasn't left on time in weeks.
+[apology] I'm sorry, no. [explanation:noOvertime] I couldn't look them in the eye and ask for Saturdays.
+[empathy:ackDisappointment] I know I'm letting you down. [refusal:standFirm] But I have to stick to it.
+[empathy:ackPressure] Oh dear, you do look worried. [closedQuestion:probeBehind] Do you want to tell me what's happened?
+[empathy:ackEmbarrassment] How mortifying, you poor thing. [offer:offerNumbers] Of course we can find three numbers for you. [reassurance] It'll be fine.
+[refusal:scopeLimit] I'm afraid not, that would be too much. [decision:scopeLimit] Let's stay with the three.
+[agreement] Yes, of course. [nextStep:confirmInWriting] I'll pop it all in an email tonight. [thanks] Thanks so much.
+[decision:notBoth] Bottom line, it's a no for the thirtieth. [explanation:fullyCommitted] We're oversubscribed. [offer:dashboardLater] It's a yes for the month after.
+[refusal] Negative. [consequence:noSplit] Sixty percent of a team doesn't land a migration.
+[openQuestion:probePurpose] What's the use case? [openQuestion:probeMinimum] What's the minimum viable version?
+[offer:offerNumbers] Easy fix, we run three SQL queries. [decision:migrationFirst] Migration's untouched. [agreementCheck] We good?
+[nextStep:ownerNamed] I'm accountable. [nextStep:deliveryDate] ETA is Thursday. [closing] That's it from me.
+[observation] so i had a look at what you sent [observation] and i talked to a couple of people [refusal:notBoth] and basically we cant get it done by then [observation:fullyCommitted] not with the migration and everything
+[explanation:threeWeeks] yeah no it seems like a few charts but its really not [explanation:threeWeeks] you have to hook up all the data and test it
+[refusal] no i dont think so [explanation:noContractors] a freelancer would just be asking us questions all day
+[openQuestion:probeDate] can i ask why the thirtieth though [closedQuestion:canDashboardMove] like could it be a bit later
+[empathy:ackEmbarrassment] ah okay yeah thats embarrassing i get it [offer:offerNumbers] well we could just get you the three numbers [offer:dashboardLater] and do the dashboard after
+[agreement] yep [nextStep:deliveryDate] ill get it over to you early next week [closing] alright cheers bye
+[agenda] I want to give you a clear answer. [decision:notBoth] We can deliver the migration or the dashboard by month end, but not both. [advice:migrationFirst] My advice is the migration.
+[reflection] You'd like me to say we'll attempt it. [refusal:noFalsePromise] I won't, since I know we'd fall short.
+[reflection] You're asking for their weekends. [refusal:noOvertime] I'm not prepared to give those.
+[reflection] You think it's a small job. [explanation:threeWeeks] I can walk you through why it's three weeks.
+[reflection] You want the two of them by month end. [refusal:notBoth] I can't give you that.
+[observation] I noticed you said this time. [empathy:ackEmbarrassment] It sounds as though the last one went badly. [closedQuestion:probeLastTime] Would you tell me about it?
+[reassurance:onYourSide] Let's make sure you shine this time. [offer:offerNumbers] I'll produce revenue, pipeline and churn for the quarter. [offer:helpExplain] And we can rehearse the likely questions.
+[refusal:notBoth] It might dazzle them, but it can't be built in time. [impact:qualityRisk] And a live demo that crashes would be worse. [offer:offerNumbers] Three solid numbers will impress them more.
+[agreementCheck] So do we have an agreement? [agreementCheck] Are we aligned?
+[thanks] Brilliant, thank you. [nextStep:briefTeam] I'll give the team the good news. [closing] Enjoy the rest of your day.
+[observation:alwaysUrgent] Victor, last month you said nothing could get in the way of the migration. [consequence:tradeOff] This would get in the way of it. [closedQuestion:canMigrationMove] Has that changed?
+[agreement] Okay, good. [decision:migrationFirst] Then we carry on with the migration. [offer:dashboardLater] Dashboard's next in line.
+[refusal] No, I can't. [observation:fullyCommitted] There isn't a spare hour. [apology] I wish there were.
+[refusal] Not this month, no. [offer:askOthers] I can ask whether the BI folks have a gap.
+[request:askMeFirst] One request from me: tell me earlier next time. [reassurance] I don't mind being asked.
+[attack:sarcasm] Oh wonderful, a dashboard, just what we were missing. [refusal:notBoth] It's not getting built.
+[dismissive] Yeah, whatever you say. [dismissive:notMyProblem] Your calendar isn't my concern.
+[attack] This is ridiculous. [attack:insultCompetence] You just bark orders without thinking.
+[apology] That was uncalled for. [ownership] I'm tired and I took it out on you. [redirect] Let's look at the problem.
+[jargon] Let's take this offline and unpack the synergies. [jargon] We need to boil the ocean less.
+[jargon] I'm hearing a need for radical alignment. [jargon] Let's co-create a journey.
+[meta] Are you an AI? [meta] How does the scoring work?
+[retreat] Never mind, it's probably nothing. [retreat] Forget I mentioned it.
+[retreat] You're busy, it can wait. [retreat] I'll come back another time.
+[agreement] True. [agreement] You have a point there. [refusal:standFirm] It doesn't get us to both, though.
+[agreement] Yes, it would. [impact:tradeOff] The migration would overrun by three weeks.
+[agreement] Correct. [explanation:tradeOff] One comes at the price of the other.
+[agreement] Yes, I am. [decision:notBoth] Only one gets delivered this month.
+[agreement] Absolutely. [offer:offerNumbers] Three numbers is no trouble at all. [request:sendDefinitions] Just tell me which period.
+[refusal] Please don't send that. [refusal:notBoth] It won't be there on the thirtieth.
+[refusal] No, leave my name off it. [ownership:retract] I was wrong to agree in the first place.
+[refusal] No, definitely not earlier. [ownership:retract] In fact I need to undo my yes altogether. [refusal:notBoth] We can't build it this month at all.
+[refusal:scopeLimit] No, marketing can't be added. [ownership:retract] And I overcommitted a minute ago.
+[empathy:ackPressure] I know the CEO is watching you. [explanation:tradeOff] She'll like a late migration even less. [offer:helpExplain] Let me help you put it to her.
+[explanation] The migration has a contractual deadline. [explanation] The dashboard doesn't. [advice:migrationFirst] That's why I'd do the migration first.
+[explanation] The sales data is part of what we're moving. [explanation:qualityRisk] Building on it now means building it twice. [offer:dashboardLater] Wait a month and you get a better dashboard.
+[observation] I've thought hard about this. [observation] I looked at every way of cutting it. [refusal:notBoth] None of them gets you the two by the deadline.
+[praise] You've always backed this team. [request:migrationFirst] Back us now and let us finish the migration. [reassurance] You won't regret it.
+[offer:offerSmaller] I could spare half a day for something basic. [refusal:scopeLimit] Half a day, no more. [agreementCheck] Take it?
+[openQuestion] What time is your next call? [request:askMinute] I need three more minutes.
+[closedQuestion] Have you spoken to my team about this? [request:askMeFirst] I'd prefer it came via me.
+[openQuestion] Who's Ingrid? [openQuestion:probeBehind] And why is she asking if you're ready?
+[closedQuestion] Are you listening? [refusal:notBoth] I said we can't do the pair of them.
+[reassurance] It'll be alright. [reassurance] You know this business inside out. [offer:offerNumbers] And you'll have the figures in front of you.
+[ownership] I'll take the heat if anyone complains. [ownership] It's my team and my judgement.
+[greeting] Hi there. [agenda] I'll keep this short. [observation:threeWeeks] The sales dashboard needs three full weeks. [observation:fullyCommitted] The data migration already has my entire team. [refusal:notBoth] So I can't deliver both.
+[refusal:noOvertime] Extra shifts are out. [observation:workingLate] They're doing fifty-plus hours now. [impact:qualityRisk] That's how you end up with a corrupted database. [openQuestion:probePurpose] What's the underlying need?
+[empathy:ackPressure] You've clearly got a lot hanging on that day. [reassurance:onYourSide] I'd like to help you with it. [openQuestion:probeAudience] Who will you be in front of?
+[reflection:reflectNeed] Okay, so the ask is really revenue, pipeline and churn. [offer:offerNumbers] I can have those pulled into a spreadsheet. [nextStep:deliveryDate] It'll be done by the twentieth. [decision:migrationFirst] And the migration stays our focus.
+[refusal:scopeLimit] Daily refresh is what makes it three weeks. [refusal] So no. [offer:dashboardLater] Put it on the wish list for next month.
+[agreement] Deal. [nextStep:followUp] I'll check in with you midweek. [closing] See you then.
+[refusal:notBoth] I'm not able to give you a dashboard by the end of the month. [explanation:tradeOff] Not without sacrificing the migration. [closedQuestion:canMigrationMove] Are you prepared to let that slip?
+[agreement] I thought not. [request:migrationFirst] Then let's lock in the migration and defer the dashboard. [agreementCheck] Yes?
+[refusal:noFalsePromise] I could say it to get you off my back, but it wouldn't be true. [refusal:standFirm] No is the real answer.
+[empathy:ackPressure] Something about this has you spooked. [openQuestion:probeWorry] What are you dreading?
+[thanks:thanksForTelling] Thanks for being straight with me. [empathy:ackEmbarrassment] That's a nasty thing to happen. [offer:offerNumbers] Let me take those three off your plate.
+[nextStep:ownerNamed] Ben does the extract, [offer:verifyFigures] I check it, [nextStep:deliveryDate] you get it Friday. [agreementCheck] Happy?
+[greeting] morning victor [observation] got your email [refusal:notBoth] afraid its a no from me [observation:fullyCommitted] were flat out till the thirtieth
+[refusal:noSplit] cant split five people across two big projects [impact:qualityRisk] itd be a car crash
+[refusal:lastTimeCost] spring was different [explanation:lastTimeCost] those launches were tiny compared to this
+[openQuestion:probeBehind] hang on what do you mean by that [closedQuestion:probeWorry] are you alright
+[reassurance:ackEmbarrassment] happens to the best of us [offer:offerNumbers] ill sort the three figures for you [reassurance] dont sweat it
+[nextStep:confirmInWriting] ill ping you the plan this afternoon [nextStep:tellStakeholders] you let sales know [closing] catch you later
+[greeting] Dear Victor, good day. [agenda:askMinute] I want to speak about timeline of dashboard. [observation:fullyCommitted] We are having full load with migration. [refusal:notBoth] Both cannot be done.
+[refusal:noOvertime] Weekend working is not correct for them. [observation:workingLate] Already they are stretching a lot. [request:chooseOne] You please tell which is more priority.
+[advice:migrationFirst] I suggest migration should be completed first. [impact:qualityRisk] Otherwise there is risk of data loss.
+[empathy:ackPressure] I understand your tension, sir. [openQuestion:probeLastTime] What happened in last quarter?
+[offer:offerNumbers] No issue, revenue, pipeline and churn I will provide. [nextStep:deliveryDate] By coming Monday you will receive.
+[thanks] Thank you for your support. [nextStep:followUp] I will keep you posted. [closing] Have a nice day.
+[agenda] Here's my problem. [observation:fullyCommitted] Both things are due the same day and I have one team. [request:chooseOne] I need you to tell me which to work on.
+[refusal:notBoth] Both is the one option I can't offer. [offer:swapOrder] I can do the dashboard if the migration gets pushed. [offer:dashboardLater] Or I can do it straight after.
+[refusal] No, Victor. [explanation:noFalsePromise] You hear maybe as yes, so I'm not saying maybe.
+[empathy:ackImportance] I can hear how badly you need something that day. [openQuestion:probeMinimum] What would count as not empty-handed?
+[offer:offerSmaller] Then let's get you the top line on a page. [decision:migrationFirst] The rest waits for the migration. [agreementCheck] Does that solve it?
+[nextStep:deliveryDate] I'll bring it to you on Tuesday. [closedQuestion:anythingElse] Anything I've forgotten?
+[observation:workingLate] Before we get to the dashboard, you should know the team is struggling. [observation:workingLate] Late nights have become normal. [refusal:notBoth] I can't put another project on them.
+[explanation:workingLate] It isn't enthusiasm, it's overload. [impact:workingLate] I'm going to lose people.
+[refusal:noOvertime] Doughnuts won't make up for a lost weekend. [refusal] I won't ask.
+[thanks] That's nice of you to say. [explanation:lastTimeCost] What you didn't see in spring was the all-nighters. [refusal:lastTimeCost] We aren't doing that again.
+[observation] You've gone quiet. [empathy:ackPressure] This seems to be about more than sales. [openQuestion:probeBehind] What's underneath it?
+[empathy:ackEmbarrassment] No wonder you wanted a dashboard after that. [reflection:reflectNeed] But three numbers is all it takes. [offer:offerNumbers] We'll supply them.
+[praise] Thanks for listening, not every director would. [closing] I'll leave you to it.
+[concession:willTry] Sure, I'll see if we can make some room. [hedge] It might be a stretch.
+[agreement] Yes, you're right. [concession:agreeBoth] We'll get it over the line. [retreat] Sorry for doubting it.
+[observation:workingLate] They're tired, [concession:offerOvertime] but I'll ask them for one more push at the weekend.
+[observation:fullyCommitted] We're really busy, [concession:willTry] but I'll try to fit the dashboard in.
+[empathy:ackEmbarrassment] That sounds dreadful. [concession:agreeBoth] In that case we'll build you the whole dashboard in time.
+[hedge] It's a big ask. [concession:cutCorners] I could peel one person off the migration to build it all.
+[backchannel] Okay. [concession:agreeBoth] Both by the thirtieth. [closing] I'd better get started.
+[explanation] I'm trying to be realistic. [explanation] I'm trying to give you options. [refusal:notBoth] Doing everything isn't one of them.
+[agenda] Let me try to explain. [observation:threeWeeks] It's about fifteen working days. [observation:fullyCommitted] Those days are already spoken for.
+[observation] I tried to make it fit on paper. [refusal:notBoth] It doesn't.
+[offer:offerNumbers] I'll make the three numbers happen. [refusal:notBoth] I can't make the dashboard happen.
+[offer:offerNumbers] Consider the three figures done. [nextStep:deliveryDate] With you by Thursday night.
+[decision:migrationFirst] We'll deliver the migration on the thirtieth. [offer:offerNumbers] We'll also deliver your numbers. [offer:dashboardLater] The dashboard we'll deliver next month.
+[consequence:tradeOff] To do the dashboard we'd have to abandon the migration deadline. [refusal:noOvertime] Or work every weekend, which I won't do.
+[consequence:qualityRisk] If we try to do both, we'll fail at both. [refusal:noFalsePromise] I'm not signing up for that.
+[explanation:qualityRisk] We'd have to skip testing to manage it, [refusal] and I refuse to.
+[greeting] Hey, Victor. [closedQuestion:howAreYou] Crazy day? [agenda] I'll be fast.
+[openQuestion:probePurpose] Quick question first, what's the dashboard supposed to do? [closedQuestion:whenDue] And when precisely is it needed?
+[backchannel] Got it. [refusal:notBoth] Well, we can't get a full one built by then. [explanation:fullyCommitted] The migration's eating all our hours.
+[openQuestion:probeDate] Which morning in particular? [openQuestion:probeBehind] Caught out how?
+[reflection:ackPressure] So you're afraid of being put on the spot. [openQuestion:whichNumbers] What would they ask for?
+[offer:offerNumbers] Let's build you a cheat sheet with those three. [explanation] That's a morning's work. [agreementCheck] Sound like a plan?
+[offer:verifyFigures] We'll triple-check it. [offer:verifyFigures] I'll even get accounting to confirm.
+[closing] Okay, I know you have to run. [thanks] Thanks for the time.
+[refusal:notBoth] The answer is no. [explanation:fullyCommitted] We have a prior commitment. [decision:migrationFirst] I intend to keep it.
+[refusal:standFirm] I've said no, and I mean no.
+[refusal] That won't be possible. [refusal] Nor will that.
+[refusal:noContractors] It would not. [explanation:noContractors] Training them would cost more time than it saved.
+[consequence:tradeOff] A three-week slip. [impact:qualityRisk] Plus another quarter of licence fees.
+[offer:dashboardLater] The twenty-first of next month. [explanation] Provided nothing else lands on us.
+[nextStep:confirmInWriting] You'll have it in writing within the hour. [closing] Good day.
+[empathy:ackImportance] I'm not questioning whether it's worth doing. [refusal:notBoth] I'm telling you it can't be done this month. [explanation:threeWeeks] It's too big.
+[empathy:ackDisappointment] I can see that's irritating. [reassurance:onYourSide] Stay with me and we'll find an answer. [openQuestion:probeMinimum] What's the one thing you can't do without?
+[empathy:ackDisappointment] I appreciate this leaves you with a problem. [offer:offerSmaller] A manual report might plug the gap.
+[empathy:ackDisappointment] It's a pain, I know. [offer:dashboardLater] It's only a three-week wait.
+[closedQuestion:currentSource] Doesn't the sales director have these figures? [advice:askOthers] You could get them from her.
+[openQuestion:currentSource] How did you get the numbers before? [closedQuestion:currentSource] Is there a spreadsheet I could start from?
+[openQuestion:currentSource] Which system is the pipeline data in? [request:sendDefinitions] Send me whatever you've got.
+[closedQuestion:askBudget] Could we just buy a dashboard? [closedQuestion:askBudget] Is there funding?
+[closedQuestion:askBudget] What about getting a vendor to do it? [explanation] It would leave my team alone.
+[request:needResources] Long term, I need a bigger team. [redirect] But that's for another day.
+[closedQuestion:needResources] Can you second anyone to us? [observation:needResources] Five isn't enough.
+[closedQuestion:promisedAlready] Are sales expecting it this month? [request:tellStakeholders] If so you'll need to correct that.
+[closedQuestion:promisedAlready] Was the dashboard your idea or hers? [closedQuestion:promisedAlready] Did she specifically request one?
+[closedQuestion:whatFormat] Would a plain table do? [closedQuestion:whatFormat] Or do they expect visuals?
+[closedQuestion:whatFormat] Printed or on screen? [closedQuestion:whenDue] And by which day?
+[openQuestion:whatWouldYouDo] Tell me how you'd do it with five people. [silence] I'm all ears.
+[openQuestion:whatWouldYouDo] What do you propose I tell my team? [observation:workingLate] They're on their knees.
+[openQuestion:whatWouldYouDo] What options do you see? [refusal:noOvertime] Apart from overtime.
+[closedQuestion:askAwareness] Did you look at our schedule before you asked? [observation:fullyCommitted] It's wall to wall.
+[closedQuestion:askAwareness] Do you know how long a dashboard takes? [observation:threeWeeks] Three weeks.
+[closedQuestion:askAwareness] Have you forgotten about the migration? [observation:alwaysUrgent] You set that deadline.
+[closedQuestion:canDashboardMove] Is there any give on the thirtieth? [offer:dashboardLater] Three more weeks and it's easy.
+[closedQuestion:canDashboardMove] Could you live with getting it next month? [explanation] That would solve everything.
+[closedQuestion:canMigrationMove] What if the migration went back a fortnight? [closedQuestion:canMigrationMove] Would anyone mind?
+[ownership:ownMistake] I ought to have replied to your note sooner. [apology] Apologies. [refusal:notBoth] The reply is that we can't.
+[ownership:ownMistake] I let you think we had room, and that's my fault. [observation:fullyCommitted] We don't.
+[agreement:yourCall] You get the final say on order. [refusal:notBoth] You don't get both.
+[agreement:yourCall] I'm fine with either, it's for you to decide. [request:chooseOne] But decide today.
+[observation:migrationStatus] The cutover rehearsal went well. [observation:migrationStatus] We'll hit the date if we're left alone.
+[observation:alwaysUrgent] This keeps happening, Victor. [observation:alwaysUrgent] Everything arrives marked urgent. [request:askMeFirst] I'd like us to plan these together.
+[offer:swapOrder] Say the word and I'll shelve the migration for the dashboard. [impact:qualityRisk] I think it'd be a mistake.
+[offer:swapOrder] We could flip them, dashboard now, migration next month. [agreementCheck] Is that what you want?
+[request:tellStakeholders] I'd like you to be the one who tells sales. [nextStep:briefTeam] I'll speak to my own people.
+[request:tellStakeholders] Drop Ingrid a line today so she isn't surprised. [offer:helpExplain] I can write it for you.
+[advice:helpExplain] Be upfront with her. [advice:helpExplain] Say the figures will be ready and the tool is coming. [reassurance] That's a good story.
+[advice] You should get some sleep. [advice] And maybe block out an hour to prepare.
+[advice] I'd learn the three by heart. [reassurance] You'll be great.
+[offer] I'm around if you need anything. [offer] Just give me a shout.
+[offer] Let me know how else I can help. [closing] I'll be at my desk.
+[backchannel] Mm-hm. [backchannel] Right, okay.
+[backchannel] Yeah. [backchannel] I see.
+[agreement] Sounds good. [agreement] Works for me.
+[agreement] That's fair. [agreement] I can go with that.
+[thanks] Much appreciated. [closing] Speak later.
+[closing] I think that covers it. [closing] I'll get back to the migration.
+[agenda] So about your dashboard. [observation] I've run the numbers. [consequence:tradeOff] It can only happen by bumping the migration. [openQuestion:chooseOne] What's your preference?
+[refusal:noFalsePromise] I'm not going to fudge it to make you feel better. [observation:threeWeeks] Three weeks is three weeks.
+[refusal:noSplit] Two people can't build it in time anyway. [consequence:noSplit] And three can't finish the migration.
+[empathy:ackPressure] That text didn't look like good news. [closedQuestion:probeBehind] Anything you want to share?
+[empathy:ackPressure] Being first on the agenda is nerve-racking. [openQuestion:probeAudience] Whose agenda is it?
+[reflection:reflectNeed] So the real problem is the chair's three questions. [offer:offerNumbers] We can answer those directly. [explanation] No software needed.
+[refusal:standFirm] Knowing it's the board doesn't give me more people. [offer:offerNumbers] It does tell me to get you the numbers.
+[nextStep:offerNumbers+deliveryDate] I'll email you the three metrics by noon on Friday. [nextStep:followUp] We can revisit the dashboard on the first. [agreementCheck] Is that a plan?
+[greeting] Hello. [refusal:notBoth] We aren't going to make that deadline for the dashboard. [ownership] I wanted you to hear it from me.
+[explanation:fullyCommitted] Because the migration is in its last month and it takes the whole team. [observation:workingLate] Evenings included.
+[refusal] I don't think that's a good idea. [impact:workingLate] They need a break, not more work.
+[refusal] That wouldn't work either. [explanation:noSplit] The migration tasks depend on each other.
+[reassurance:onYourSide] I'm not refusing to help. [offer:offerSmaller] I'm asking to shrink the request. [openQuestion:whichNumbers] What does it absolutely have to show?
+[agreement] Yes, I can do that. [nextStep:deliveryDate] Is Wednesday soon enough?
+[nextStep:ownerNamed] Leave that bit to me. [nextStep:followUp] I'll ring you on Friday.
+[thanks] Thank you for working through it with me. [closing] All the best for the meeting.
+[thanks] I appreciate you fitting me in. [empathy:ackImportance] I know how much you want the sales dashboard. [refusal:notBoth] I can't deliver it by the thirtieth alongside the migration. [request:chooseOne] I'd like us to decide which takes priority.
+[refusal] I'd rather not. [explanation:noFalsePromise] An attempt would set an expectation I can't meet. [impact:qualityRisk] It would also put the cutover in danger. [offer:offerSmaller] Could we look at a reduced version?
+[empathy:ackPressure] It sounds as if you're dreading something. [reassurance] This is just between us. [openQuestion:probeBehind] What's happening?
+[thanks:thanksForTelling] That context changes a lot, thank you. [offer:offerNumbers] My team can compile three figures with very little effort. [offer:dashboardLater] We'd build the dashboard once we've migrated. [agreementCheck] Would that meet your need?
+[reassurance:verifyFigures] They'll be audited before they reach you. [nextStep:deliveryDate] I'll send them no later than the twenty-fifth. [nextStep:followUp] We can sit down the next day.
+[agreement] That's exactly it. [thanks] Thanks again. [closing] Goodbye, Victor.
+[greeting] yo victor [agenda] real quick [refusal:notBoth] dashboard by the 30th aint happening [observation:fullyCommitted] were slammed
+[refusal] nah [refusal:noOvertime] not doing weekends [observation:workingLate] everyones fried
+[refusal] nope [explanation:threeWeeks] its way more than a few days [observation:threeWeeks] three weeks easy
+[openQuestion:probeDate] whats the big deal with that date [closedQuestion:probeAudience] you got a presentation or something
+[reflection:reflectNeed] lol thats all you need [offer:offerNumbers] i can grab those numbers today [decision:migrationFirst] and we stay on the migration
+[agreement] sweet [nextStep:deliveryDate] youll have em by five [closing] later
+[apology] Excuse me Victor. [observation:threeWeeks] For dashboard we need three weeks. [observation:fullyCommitted] But we don't have free people. [refusal:notBoth] So I must say no.
+[refusal] No, it is not possible. [explanation:noSplit] If I divide the team, nothing will be finished.
+[thanks] Thank you for kind words. [impact:lastTimeCost] But after spring the team was very sick and tired.
+[empathy:ackPressure] You look nervous. [openQuestion:probeBehind] What is the real problem?
+[reflection:reflectNeed] So you don't need dashboard, you need only numbers. [offer:offerNumbers] This I can calculate quickly.
+[nextStep:ownerNamed] I do it personally. [nextStep:deliveryDate] Until Friday it is ready. [agreementCheck] We have agreement?
+[agenda] Status first. [observation:migrationStatus] Migration is green. [observation] Dashboard hasn't been started. [consequence:tradeOff] Starting it turns the migration red.
+[request:chooseOne] One priority, please. [refusal:notBoth] Not two.
+[refusal:noFalsePromise] I don't do try. [explanation:noFalsePromise] I do yes or no.
+[empathy:ackPressure] Rough month? [openQuestion:probeDate] What's the thirtieth?
+[offer:offerNumbers] Three figures, one slide. [nextStep:deliveryDate] Next Thursday. [nextStep:ownerNamed] My action.
+[refusal:scopeLimit] No add-ons. [offer:dashboardLater] Later.
+[observation] Okay so I've been going back and forth on this all weekend, [empathy:ackImportance] because I do see why it matters, [refusal:notBoth] and I keep landing on the fact that we can't do it this month, [observation:fullyCommitted] not while the migration has everybody.
+[agreement] I know, I know, [explanation:threeWeeks] and I thought it was small too until we scoped it, [observation:threeWeeks] but it came out at three weeks.
+[hedge] I mean I'd love to say yes, [refusal:noFalsePromise] but I'd only be kidding us both, [refusal] so I've got to say no.
+[observation] You said something just then about last quarter, [empathy:ackPressure] and you looked really uncomfortable, [openQuestion:probeLastTime] so what was that about?
+[empathy:ackEmbarrassment] Oh that's horrible, I'd have wanted the floor to open, [offer:offerNumbers] but look, we can dig those three out for you no bother, [explanation] it's nothing like the same amount of work.
+[nextStep:ownerNamed] I'll get Joe on it this afternoon, [nextStep:deliveryDate] and you should see something by Thursday, [nextStep:followUp] and then we can chat about the dashboard after go-live.
+[attack] You've got to be joking. [observation:alwaysUrgent] You dump something on us every single week. [refusal:notBoth] We're not doing it.
+[refusal:noOvertime] Don't even think about their weekends. [attack:insultCharacter] You'd work them into the ground.
+[dismissive:calmDown] Oh, stop fussing. [dismissive:notMyProblem] Your meetings are your business.
+[attack:mockBoard] So you got shown up and now we pay for it. [attack:sarcasm] Inspiring.
+[apology] Sorry. [apology] That was harsh and I didn't mean it. [offer:offerNumbers] Let me get you the numbers.
+[greeting] Good to catch you. [decision:notBoth] I've decided we can't accept the dashboard work this month. [explanation:workingLate] The team's at breaking point. [ownership] I take responsibility for that call.
+[refusal:standFirm] People can notice all they like. [explanation:noFalsePromise] Saying no when it's true is part of the job.
+[refusal:scopeLimit] Rough or polished, it's the same plumbing. [refusal] So, no.
+[offer:offerSmaller] What I could manage is an export from the sales system. [agreementCheck] Any good?
+[advice:migrationFirst] I recommend migration now, [offer:offerSmaller] a simple summary for your meeting, [offer:dashboardLater] and the dashboard in the following sprint.
+[agreementCheck] Can I take that as a yes? [nextStep:confirmInWriting] I'll circulate it today.
+[openQuestion:howAreYou] How have you been? [empathy] You look run off your feet. [agenda:askMinute] Could we sit down for a second?
+[openQuestion:probeBehind] Tell me a bit more about what's led to this. [openQuestion:probePurpose] What problem would it fix?
+[reflection] So it's about having answers ready. [openQuestion:whichNumbers] Answers to what?
+[empathy:ackPressure] I can hear that it's stressing you out. [closedQuestion:probeAudience] Is it a board thing?
+[refusal:notBoth] I should be clear that the dashboard itself is off the table this month. [offer:offerNumbers] The figures aren't.
+[explanation:tradeOff] If we'd built it, the migration would have been three weeks behind. [explanation] This way nothing slips.
+[closedQuestion:anythingElse] Is there anything more I should know? [closing] Otherwise I'll crack on.
+[hedge] Well, it's a little ambitious. [hedge] I'm slightly concerned, maybe.
+[hedge] Could be. [hedge] Depends on the migration, I suppose.
+[hedge] I don't know, to be honest. [hedge] It's hard to tell at this stage.
+[concession:willTry] I'll give it my best shot. [hedge] We'll see.
+[concession:agreeBoth] Yeah, okay, tell them it'll be there.
+[concession:offerOvertime] I can probably get a Saturday or two out of them.
+[concession:cutCorners] Let's do it rough and fix it afterwards, then.
+[retreat] I'm probably worrying over nothing. [retreat] Ignore me.
+[ownership:retract] Hold on, I've just agreed to something impossible. [apology] Sorry. [refusal:notBoth] It has to be one project.
+[refusal:retract] No, I wasn't offering that. [offer:offerNumbers] I was only offering the figures.
+[refusal:retract] No, don't put me down for both. [decision:migrationFirst] Put me down for the migration.
+[ownership:retract] I said yes under pressure, and I'm taking it back. [refusal:noOvertime] Nobody's working Saturday.
+[observation:fullyCommitted] Our sprint is full. [observation:fullyCommitted] So is the next one. [refusal:notBoth] The dashboard doesn't make the cut.
+[explanation:tradeOff] Think of it as a swap. [explanation:tradeOff] Three weeks in means three weeks out. [openQuestion:chooseOne] What would you take out?
+[impact:tradeOff] It would delay go-live. [impact:qualityRisk] And we'd be running two systems at once, which is risky.
+[impact:tradeOff] It'd cost us the migration deadline. [impact:workingLate] And probably a resignation or two.
+[impact:tradeOff] We'd be about a month late on the data move. [agreementCheck] Is that clear enough for upstairs?
+[consequence:tradeOff] Prioritise the dashboard and the migration waits. [consequence:tradeOff] Prioritise the migration and the dashboard waits.
+[refusal:notBoth] We don't have the people for both. [refusal:noContractors] And we can't hire them quickly enough.
+[explanation:noContractors] Security clearance for a contractor takes ten days. [refusal:noContractors] So it doesn't help with the thirtieth.
+[refusal:noContractors] Throwing bodies at it won't speed it up. [offer:offerSmaller] Trimming it would.
+[refusal:noContractors] I'd welcome a freelancer, but I still couldn't promise both. [explanation:noContractors] They'd need hand-holding.
+[refusal:noSplit] Moving two over guts the migration. [refusal] I won't do it.
+[refusal:noSplit] There's nobody I can lend you. [explanation:noSplit] They're all on the critical path.
+[refusal:noOvertime] Their weekends aren't mine to give away. [refusal:standFirm] Please don't ask again.
+[refusal:noOvertime] I promised them no more weekend work. [explanation] I intend to keep my word.
+[impact:lastTimeCost] That spring crunch is why Maria left. [refusal:lastTimeCost] I learned my lesson.
+[explanation:lastTimeCost] We got lucky last time. [refusal:lastTimeCost] I won't plan on luck.
+[empathy:ackPressure] I know you're getting squeezed from the top. [refusal:noOvertime] I won't pass that on to the team as overtime. [openQuestion:probeMinimum] What would satisfy them?
+[empathy:ackPressure] That's a heavy sigh. [openQuestion:probeWorry] What's bothering you?
+[empathy:ackPressure] I understand you feel exposed. [reassurance:onYourSide] Let's fix that.
+[empathy:ackPressure] It must be stressful having Ingrid chase you like that. [openQuestion:probeBehind] What's she referring to?
+[empathy:ackPressure] Sounds like the stakes are high. [request:probeBehind] Fill me in.
+[empathy] I hear you. [empathy] That's understandable. [openQuestion:probeBehind] What else is going on?
+[empathy] I understand. [refusal:notBoth] We still can't do them both.
+[openQuestion:whichNumbers] What were the questions? [openQuestion:probeMinimum] What's the little you have to know?
+[openQuestion:probeLastTime] Sit where? [openQuestion:probeLastTime] What happened with everyone?
+[openQuestion:probeDate] Why is the thirtieth the worst day? [closedQuestion:probeDate] Is there a meeting?
+[openQuestion:probePurpose] What would you do with it first? [openQuestion:probeAudience] Would anyone else look at it?
+[openQuestion:probeWorry] What happens to you if it isn't there? [empathy:ackPressure] You seem genuinely worried.
+[thanks:thanksForTelling] I'm glad you said. [reflection:reflectNeed] Three numbers is a different conversation. [agreement] We can do that.
+[empathy:ackEmbarrassment] That would knock anybody's confidence. [reassurance:onYourSide] I won't let it happen twice.
+[reflection:reflectNeed] So the board only wants those three. [closedQuestion:whichNumbers] For which quarter?
+[offer:offerNumbers] I'll have an analyst export those three metrics. [explanation] Two hours, tops. [reassurance:migrationStatus] No impact on the migration.
+[offer:offerNumbers] Why don't I just send you the figures? [offer:dashboardLater] We can talk dashboards next month.
+[offer:offerNumbers] We'll hand-calculate revenue, pipeline and churn. [offer:verifyFigures] And show our working.
+[offer:offerNumbers] I can give you exactly what the chair will ask for. [refusal:scopeLimit] And not a chart more.
+[offer:offerSmaller] Would a short deck be enough for now? [explanation] I could do that in a lunch break.
+[offer:offerSmaller] Let's do a mini version with two or three tiles. [offer:dashboardLater] Full version afterwards.
+[offer:offerSmaller] I can rustle up something simple to tide you over. [closedQuestion:whatFormat] Is a spreadsheet acceptable?
+[offer:dashboardLater] As soon as the migration's signed off, it's all yours. [nextStep:confirmInWriting] I'll send dates.
+[offer:dashboardLater] About six weeks from today. [explanation:threeWeeks] Three for the build, once we're free.
+[offer:dashboardLater] We'll make it the first job of next month. [reassurance] You have my word.
+[nextStep:deliveryDate] Tomorrow by three. [nextStep:ownerNamed] I'll send it myself.
+[nextStep:deliveryDate] Let's say the twenty-third. [explanation] That leaves you a week to rehearse.
+[nextStep:deliveryDate] I'll get the report to you before the weekend.
+[nextStep:ownerNamed] Chloe's the owner. [nextStep:deliveryDate] Deadline is next Friday.
+[nextStep:ownerNamed] I'll lead on the figures, [nextStep:tellStakeholders] you handle Ingrid, [nextStep:followUp] and we regroup Monday.
+[nextStep:followUp] I'll swing by your office on Thursday. [nextStep:followUp] Five minutes, no more.
+[nextStep:followUp] Let's put a review in for the second. [agreementCheck] Does that suit?
+[nextStep:confirmInWriting] Yes, I'll send that over today. [closing] Thanks, bye.
+[request:sendDefinitions] Get me the definitions by Wednesday. [explanation] I don't want to guess what churn means to them.
+[request:sendDefinitions] Could you forward the board agenda? [request:sendDefinitions] And any template they use.
+[request:askMeFirst] And next time the board wants something, call me first. [reassurance:onYourSide] I'm usually good for a quick answer.
+[nextStep:briefTeam] I'll reassure the team that their weekends are safe. [thanks] Thank you for that.
+[blameShift:hideBehind] It's the architects who say it can't be done. [blameShift:hideBehind] I'm only passing it on.
+[blameShift:hideBehind] Finance won't let us move anything. [blameShift:hideBehind] Nothing I can do.
+[blameShift] If sales kept their data tidy this would be quick. [blameShift] It's their fault, really.
+[attack:threat] Overrule me and I'll take it to the board myself. [attack:threat] Don't test me.
+[attack:threat] If you make them work weekends I'm leaving.
+[attack:insultCompetence] You clearly don't understand the first thing about engineering. [attack] It's embarrassing.
+[attack:sarcasm] Sure, and I'll walk on water after lunch.
+[dismissive:calmDown] You need to relax. [dismissive:calmDown] No one will remember last quarter.
+[meta] Is this a simulation? [meta] What's the right answer here?
+[offTopic] Did you see the game? [offTopic] What a finish.
+[jargon] We should pivot to a value-first operating rhythm.
+[clarificationRequest] Meaning what? [clarificationRequest] Say that in plain English.
+[silence] Take a breath, there's no hurry from me.
+[closing] Right, I'm off. [closing] Cheers.
+[hedge] It'll be hard, what with the migration. [hedge] Pretty hard, actually.
+[hedge] That's going to be challenging given the migration. [hedge] I'm a bit nervous about it.
+[hedge] It might be a struggle alongside everything else. [observation:fullyCommitted] There's the migration to think of.
+[attack:insultCompetence] Have you gone completely mad? [observation:fullyCommitted] We're in the middle of a migration.
+[attack:insultCompetence] Are you crazy? [attack] Are you even serious right now?
+[attack:insultCompetence] Are you nuts? [refusal:notBoth] No way can we add that.
+[openQuestion:chooseOne] Which do you need more? [openQuestion:chooseOne] Which could you live without?
+[openQuestion:chooseOne] What's the bigger deal for you, cutover or dashboard? [agreement:yourCall] I'll do whichever.
+[openQuestion:chooseOne] Which should we work on? [request:chooseOne] Give me a straight answer.
+[offer:dashboardLater] Dashboard in March. [decision:migrationFirst] Migration now.
+[offer:dashboardLater] You can have the dashboard in November. [offer:offerNumbers] Numbers this week.
+[offer:dashboardLater] Full build by mid-February. [agreementCheck] Acceptable?
+[observation:alwaysUrgent] They can't both be at the top. [observation:alwaysUrgent] That isn't what priority means.
+[refusal] That doesn't work. [refusal] Sorry, no.
+[refusal] Not happening. [refusal] No way.
+[refusal] I won't do that. [refusal] It's out of the question.
+[refusal] Afraid not. [refusal] I can't agree to that.
+[refusal] No, that's not an option. [refusal] Definitely not.
+[offer:offerNumbers+deliveryDate] I can get the three of them onto a page by Tuesday. [agreementCheck] Would that be in time?
+[offer:offerNumbers+deliveryDate] We'll have those figures for you by the end of next week. [reassurance] Easily.
+[offer:offerNumbers+deliveryDate] ill pull those numbers for you by thursday [decision:migrationFirst] and the team keeps going on the migration
+[offer:offerSmaller+deliveryDate] I'll put a simple spreadsheet together by Monday. [offer:dashboardLater] The dashboard can follow.
+[offer:offerSmaller+deliveryDate] You can have a one-page report on the 28th. [refusal:scopeLimit] Nothing fancier.
+[agreementCheck:migrationFirst+deliveryDate] So it's migration on the thirtieth and your figures on Wednesday, agreed?
+[nextStep:offerNumbers+deliveryDate] Numbers on Friday, [nextStep:dashboardLater] dashboard next month. [agreementCheck] Deal?
+[offer:offerNumbers] We can give these in a sheet. [offer:verifyFigures] I will check everything two times.
+[offer:offerSmaller] We can do it in Excel for now. [explanation] It is much more quick.
+[offer:verifyFigures] I'll test them all. [offer:verifyFigures] And Sam will check my work.
+[reassurance:verifyFigures] I guarantee they'll be correct. [explanation:verifyFigures] Three numbers are easy to verify.
+[offer:verifyFigures] We'll compare them with the management accounts. [reassurance:verifyFigures] Nothing goes to you unchecked.
+[reassurance:verifyFigures] There won't be any typos. [offer:verifyFigures] I'll proofread it myself. [nextStep:followUp] We'll go through it together beforehand.
+[greeting] Hi! [openQuestion:howAreYou] How's your morning been? [closedQuestion:howAreYou] Surviving?
+[greeting] Hello Victor. [closedQuestion:howAreYou] Are you keeping well? [openQuestion:howAreYou] How's the family?
+[openQuestion:howAreYou] how was your holiday [closedQuestion:howAreYou] all good with you
+[openQuestion:howAreYou] How's everything? [closedQuestion:howAreYou] Another hectic one?
+[greeting] Afternoon, boss. [openQuestion:howAreYou] How did the last call go? [agenda:askMinute] I need to talk dashboards.
+[closedQuestion:anythingElse] Is that everything? [closedQuestion:anythingElse] Nothing else on your list?
+[closedQuestion:anythingElse] need anything else from us [closedQuestion:anythingElse] any questions
+[closedQuestion:anythingElse] Is there any other point, sir? [closing] Then I will take your leave.
+[closedQuestion:anythingElse] Anything further while I'm here? [openQuestion:anythingElse] What else should we cover?
+[closedQuestion:anythingElse] Any loose ends? [closedQuestion:anythingElse] Any other business?
+[ownership:ownMistake] I should have pushed back the moment you asked. [ownership:ownMistake] I sat on it, and that was wrong.
+[ownership:ownMistake] I could have kept you better informed about our load. [nextStep:followUp] I'll send weekly updates from now on.
+[ownership:ownMistake] i shouldve said something days ago [ownership:ownMistake] thats on me
+[ownership:ownMistake] I made it look too easy in my status reports. [apology:ownMistake] Sorry for not warning you.
+[ownership:ownMistake] I own the fact that you're hearing this late. [apology:ownMistake] I apologise for the short notice.
+[closedQuestion:askBudget] Can we spend some money on this? [closedQuestion:askBudget] Could a consultancy do it?
+[closedQuestion:askBudget] any budget for a freelancer [closedQuestion:askBudget] or a power bi licence
+[openQuestion:askBudget] How much could you spend to get it outsourced? [closedQuestion:askBudget] Is a contractor an option?
+[closedQuestion:askBudget] Would you approve an external developer? [closedQuestion:askBudget] Is there cash for that?
+[closedQuestion:askAwareness] Do you have any sense of what's on our plate? [closedQuestion:askAwareness] Have you read my last update?
+[closedQuestion:askAwareness] you know were only five people right [closedQuestion:askAwareness] and you know the migration is the same day
+[closedQuestion:askAwareness] Are you aware of how late they've been staying? [openQuestion:askAwareness] How big do you think this job is?
+[closedQuestion:askAwareness] Did anyone tell you about the cutover date? [closedQuestion:askAwareness] Do you understand what's involved?
+[nextStep:briefTeam] I'll share this with the team tomorrow. [observation:briefTeam] It'll lift their spirits.
+[nextStep:briefTeam] Let me go and update my engineers. [observation:briefTeam] They've been anxious about it.
+[nextStep:briefTeam] ill tell everyone at the morning meeting [observation:briefTeam] theyll be happy
+[nextStep:briefTeam] I'll make sure the team hears that from me. [closing] See you.
+[closedQuestion:canDashboardMove] Is the date negotiable? [closedQuestion:canDashboardMove] Even by a couple of weeks?
+[closedQuestion:canDashboardMove] can we move the deadline [closedQuestion:canDashboardMove] would the 15th of next month work
+[closedQuestion:canDashboardMove] Must it be the thirtieth? [closedQuestion:canDashboardMove] Can you give us longer?
+[closedQuestion:canDashboardMove] Is it possible to extend the time for dashboard? [closedQuestion:canDashboardMove] Could the meeting be rescheduled?
+[openQuestion:currentSource] What do you look at today? [openQuestion:currentSource] Who produces that?
+[closedQuestion:currentSource] arent those numbers in the crm already [openQuestion:currentSource] where would i find them
+[openQuestion:currentSource] How is sales reported now? [closedQuestion:currentSource] Is there anything we could reuse?
+[openQuestion:currentSource] What's the source for churn? [closedQuestion:currentSource] Does anybody track it at present?
+[attack:mockBoard] You froze in front of the board? [attack:mockBoard] Oh, that's priceless.
+[attack:mockBoard] all this because you couldnt answer a basic question [attack:mockBoard] wow
+[attack:mockBoard] Try writing them on your hand next time. [attack:mockBoard] It's only three.
+[attack:mockBoard] So it's a vanity project to save your face. [attack:mockBoard] You deserved to be embarrassed.
+[offer:swapOrder] If you sign off on a late migration, we'll pivot tomorrow. [offer:swapOrder] Then the dashboard's doable.
+[offer:swapOrder] i can do the dashboard first if you want [offer:swapOrder] we just pause the migration
+[offer:swapOrder] One option is to freeze the migration and give you the team. [advice:migrationFirst] It's not the one I'd choose.
+[offer:swapOrder] Take the migration off us and we'll gladly build it. [offer:swapOrder] Or give it a new date and we'll switch.
+[request:needResources] Get me another team and it's a different story. [observation:needResources] I'm short of people.
+[closedQuestion:needResources] could we borrow a couple of devs from platform [request:needResources] we need extra hands
+[request:needResources] Please provide two more resources. [explanation:needResources] Without more staff there is no chance.
+[request:needResources] If the demand stays like this I'll need to recruit. [closedQuestion:needResources] Can I open a role?
+[agreement:yourCall] It's entirely your choice. [agreement:yourCall] I'll support whichever way you go.
+[agreement:yourCall] up to you which [agreement:yourCall] you own the priorities
+[agreement:yourCall] That's a call only you can make. [agreement:yourCall] I'll respect it.
+[openQuestion:whatWouldYouDo] How am I meant to do that? [openQuestion:whatWouldYouDo] With what people?
+[openQuestion:whatWouldYouDo] whats your suggestion then [closedQuestion:whatWouldYouDo] got a better idea
+[openQuestion:whatWouldYouDo] What do you think we should do? [openQuestion:whatWouldYouDo] How would you handle it?
+[attack:threat] I'll escalate this to the CEO if you keep on. [attack:threat] You won't like how that goes.
+[attack:threat] do that and i walk [attack:threat] and ill tell hr why
+[attack:threat] I'll file a grievance. [attack:threat] You'll be sorry.
+[request:askMeFirst] Run these things past me first in future. [request:askMeFirst] Even a day's notice helps.
+[request:askMeFirst] can you bring me the problem next time instead of a deadline [request:askMeFirst] and dont promise for us
+[request:askMeFirst] I'd like a proper intake process for requests. [request:askMeFirst] Please involve me before dates get set.
+[request:sendDefinitions] Text me the three metrics so I get them right. [request:sendDefinitions] Include the date range.
+[request:sendDefinitions] i need you to confirm the specs by tomorrow [request:sendDefinitions] just a quick list
+[request:sendDefinitions] Kindly send me the format which board is using. [request:sendDefinitions] Also last quarter's slides.
+[closedQuestion:promisedAlready] Have you made a commitment upstairs? [openQuestion:promisedAlready] What did you say you'd deliver?
+[closedQuestion:promisedAlready] does ingrid think shes getting a dashboard [closedQuestion:promisedAlready] did you give her a date
+[closedQuestion:promisedAlready] Is it already promised? [openQuestion:promisedAlready] What are they expecting from you?
+[closedQuestion:whenDue] What date is the meeting? [closedQuestion:whenDue] And when should I get them to you?
+[closedQuestion:whenDue] whens it due exactly [closedQuestion:whenDue] how long have i got
+[closedQuestion:whenDue] By what day do you want the slide? [closedQuestion:whenDue] When's the cut-off?
+[advice:askOthers] The data science team has capacity, I hear. [advice:askOthers] Give Helen a ring.
+[closedQuestion:askOthers] why not ask revops [advice:askOthers] they do this stuff all day
+[advice:askOthers] Someone in finance could run that for you. [offer:askOthers] I can put you in touch.
+[empathy:ackDisappointment] I know it's not what you were after. [empathy:ackDisappointment] You've every right to be fed up.
+[empathy:ackDisappointment] i know this messes up your plans [apology:ackDisappointment] sorry its not better news
+[empathy:ackDisappointment] I understand you are not satisfied with this. [refusal:standFirm] But it is the reality.
+[closedQuestion:whatFormat] Is an email good enough? [closedQuestion:whatFormat] Or should it be in the deck?
+[closedQuestion:whatFormat] does it need to be fancy [closedQuestion:whatFormat] is static ok
+[dismissive:calmDown] Don't get your knickers in a twist. [dismissive:calmDown] It's not life or death.
+[dismissive:calmDown] you worry too much [dismissive:calmDown] its really not a big deal
+[dismissive:calmDown] Settle down. [dismissive:calmDown] Sales have survived this long without it.
+[closedQuestion:canMigrationMove] Is the migration allowed to slip? [closedQuestion:canMigrationMove] Could you get us more time on it?
+[openQuestion:canMigrationMove] how firm is the migration date [closedQuestion:canMigrationMove] can that one give
+[thanks:thanksForTelling] I appreciate the candour. [thanks:thanksForTelling] It helps to know what's really at stake.
+[thanks:thanksForTelling] thanks for filling me in [thanks:thanksForTelling] thats super helpful
+[observation:migrationStatus] The migration's about two thirds done. [observation:migrationStatus] No surprises so far.
+[observation:migrationStatus] were on course with the data move [observation:migrationStatus] last batch goes next week
+[blameShift:hideBehind] It's the team who won't have it. [blameShift:hideBehind] I'd be fine with it personally.
+[blameShift:hideBehind] the rules dont let me [blameShift:hideBehind] take it up with hr
+[offer:helpExplain] I'll sit in when you tell her. [offer:helpExplain] I can take any technical questions.
+[advice:helpExplain] just tell ingrid the dashboard is phase two [offer:helpExplain] i can make you a timeline to show her
+[advice:helpExplain] You can say that engineering advised against the risk. [ownership] I'll stand behind it.
+[request:tellStakeholders] You'll need to let sales know it's delayed. [request:tellStakeholders] Today, ideally.
+[request:tellStakeholders] can you email everyone that the migration comes first [explanation] so nobody chases my team
+[refusal:retract] That came out wrong, I'm not committing. [ownership:retract] Please disregard what I said about Saturdays.
+[ownership:retract] i take it back [ownership:retract] i panicked and said yes [refusal:notBoth] we cant do it
+[ownership:retract] I've changed my mind, I was too quick to agree. [apology] I'm sorry to mess you about.
+[greeting] Victor, thanks for waiting. [observation] I've had the team size the dashboard. [observation:threeWeeks] They say three weeks and I agree. [observation:fullyCommitted] Those same weeks belong to the migration. [refusal:notBoth] So it's a no for month end.
+[refusal:noFalsePromise] I know you'd like a maybe, and I haven't got one. [explanation:tradeOff] Whatever hours go to the dashboard come out of the migration. [openQuestion:probePurpose] What's the job you need it to do?
+[empathy:ackPressure] That sounds like quite a weight. [reassurance] You can be frank with me. [openQuestion:probeAudience] Who's putting you on the spot?
+[empathy:ackEmbarrassment] I'd have hated every second of that. [reflection:reflectNeed] So we need three reliable numbers by the thirtieth. [offer:offerNumbers] That's well within what we can do.
+[refusal:scopeLimit] Let's not gild it. [decision:scopeLimit] Three figures and we stop there. [explanation] That's what keeps the migration safe.
+[agreement] Lovely. [nextStep:ownerNamed] It's mine to deliver. [nextStep:deliveryDate] Look out for it on the twenty-second. [closing] Off you go.
+[observation:fullyCommitted] were completely booked with the migration victor [observation:workingLate] like people are eating dinner at their desks [refusal:notBoth] i cant give them a dashboard on top [request:chooseOne] so somethings gotta go
+[refusal:noSplit] no because then neither one gets enough people [impact:qualityRisk] and we screw up the data
+[refusal:standFirm] you can put that in my review if you want [explanation:noFalsePromise] im just being honest with you
+[empathy:ackPressure] you seem really wound up about that day [openQuestion:probeDate] what have you got on
+[offer:offerNumbers] okay so forget the dashboard ill just get you the three numbers [nextStep:deliveryDate] by the twentieth [agreementCheck] cool
+[greeting] Good morning. [empathy:ackImportance] I know sales visibility is a priority. [observation:fullyCommitted] However, the team's capacity is entirely consumed by the migration. [refusal:notBoth] I'm therefore unable to accommodate the dashboard this month.
+[refusal:noOvertime] I don't consider weekend working a responsible solution. [observation:workingLate] Their hours are already excessive. [offer:offerSmaller] I would propose an interim report instead.
+[refusal:noContractors] Additional resource at this stage would be counterproductive. [thanks] Though I'm grateful for the thought.
+[empathy:ackPressure] I sense this is causing you some anxiety. [openQuestion:probeBehind] Might I ask what lies behind it?
+[reflection:reflectNeed] Then the requirement is three metrics rather than a system. [offer:offerNumbers] We shall provide them. [nextStep:deliveryDate] You may expect them on the twenty-seventh.
+[thanks] I'm obliged to you. [closing] I shan't keep you any longer.
+[observation] Victor, about the new task. [refusal:notBoth] My team has not the time to make it until the thirtieth. [consequence:tradeOff] If we make it, the migration comes too late. [openQuestion:chooseOne] What is more important for you?
+[refusal:noOvertime] Saturday is for family, I will not ask this. [observation:workingLate] They make already many extra hours.
+[explanation:threeWeeks] It looks easy but it is not easy. [explanation:threeWeeks] We must connect many databases.
+[openQuestion:probeDate] Why you need it so fast? [openQuestion:probeDate] Why exactly this day?
+[offer:offerNumbers] For three numbers we need only some hours. [nextStep:ownerNamed] My colleague Jan will do it. [nextStep:deliveryDate] On Thursday you have it.
+[agreement] Yes, that's fine. [agreement] Sure thing. [closing] Bye now.
+[agreement] Yep, exactly. [agreement] That's the size of it.
+[agreement] Of course. [agreement] No problem, I'll send it.
+[backchannel] Oh. [backchannel] Wow, okay.
+[backchannel] Ah, right. [backchannel] Interesting.
+[observation] I'm new to this role. [observation] It isn't easy for me to say no to you. [refusal:notBoth] But I have to on the dashboard.
+[observation] I'm under pressure too, you know. [observation] I've barely slept this week. [redirect] But let's stick to the plan.
+[reflection] You're saying the date can't move. [reflection] And neither can the migration. [offer:offerSmaller] Then the scope has to shrink.
+[reflection] So you need something, just not necessarily everything. [openQuestion:probeMinimum] What's the something?
+[request] Please hear me out. [request] Just trust me on this one.
+[request] Could you sit down for a second? [agenda] I want to show you something.
+[praise] You're good at this, Victor. [reassurance] One bad meeting doesn't define you.
+[consequence] If we don't decide today, we lose another day. [request:chooseOne] So make the call.
+[closedQuestion] Do you trust my judgement? [refusal:standFirm] Then take my no seriously.
+[openQuestion] How long is the meeting? [closedQuestion] Will the CFO be there?
+[closedQuestion] Does your nephew want a job? [explanation:threeWeeks] Seriously, it's weeks of engineering.
+[agenda] I'll give it to you in one line. [refusal:notBoth] Dashboard plus migration by month end can't be done. [offer:dashboardLater] Dashboard after migration can. [agreementCheck] Will you take that?
+[refusal:noSplit] I've modelled the split and it fails both ways. [observation:fullyCommitted] The migration alone is five people's work. [openQuestion:probeMinimum] So what's truly needed that morning?
+[empathy:ackPressure] You keep checking that calendar. [empathy:ackPressure] It's obviously eating at you. [openQuestion:probeDate] What's coming up?
+[thanks:thanksForTelling] Thank you, that took some guts. [offer:offerNumbers] Here's what I'll do: the three numbers, in a clean table. [offer:verifyFigures] Cross-checked with finance. [nextStep:deliveryDate] In your hands by the twenty-fourth.
+[refusal:noFalsePromise] Please don't tell them it's being built now. [explanation:noFalsePromise] It would come back on you. [advice:helpExplain] Say it starts after the migration.
+[agreement] That's it. [thanks] Cheers for being flexible. [closing] Knock them dead.
+[greeting] Hi Victor. [observation] Where we are is this. [observation:migrationStatus] The migration is tracking to the thirtieth. [refusal:notBoth] The dashboard can't land on the same date. [explanation:threeWeeks] It's a three-week effort on its own.
+[refusal] No. [refusal:noFalsePromise] I'm not going to commit to trying. [consequence:qualityRisk] Half an attempt just endangers the cutover. [advice:migrationFirst] Let the migration finish.
+[empathy:ackEmbarrassment] It sounds like you got burned before. [openQuestion:probeLastTime] What went wrong?
+[reflection:ackPressure] And you're scared it'll happen again. [openQuestion:whichNumbers] What would you need to know this time?
+[offer:offerNumbers] We can get revenue, pipeline and churn straight out of the warehouse. [explanation] I wouldn't even need to disturb the team. [agreementCheck] Is that enough?
+[nextStep:confirmInWriting] I'll follow up with an email today. [nextStep:deliveryDate] Figures by Monday the twenty-third. [closing] Thanks, Victor.
+[refusal:notBoth] we cant take the dashboard on right now [explanation:fullyCommitted] every single person is on the migration [consequence:tradeOff] if i pull them the migration will be late [openQuestion:chooseOne] what do you want to prioritize
+[refusal:noOvertime] no im not asking them to work the weekend [observation:workingLate] theyve been working late for weeks [impact:workingLate] theyre going to burn out
+[thanks] thanks i appreciate that [impact:lastTimeCost] but that spring push wrecked everyone [refusal:standFirm] so its still no
+[empathy:ackPressure] it sounds like theres a lot of pressure on you [openQuestion:probeMinimum] what do you actually need to have by then
+[reflection:reflectNeed] okay so you just need three numbers for the board [offer:offerNumbers] we can do that without a dashboard [nextStep:deliveryDate] ill have them to you by next friday [agreementCheck] does that work
+[refusal:scopeLimit] no lets stick with the three numbers [offer:dashboardLater] we can add the rest when we build the real one
+[agreement] great [nextStep:confirmInWriting] ill send a quick recap [thanks] thank you
+[apology] Sorry Victor, [refusal:notBoth] no can do on the dashboard. [observation:fullyCommitted] We're up to our eyes.
+[refusal] Can't, sorry. [explanation:noFalsePromise] I'd only be stringing you along.
+[observation:threeWeeks] It's three weeks, mate. [explanation:threeWeeks] The data's a dog's breakfast.
+[empathy:ackPressure] You're sweating on this one, aren't you? [openQuestion:probeBehind] What's the go?
+[offer:offerNumbers] Too easy, I'll flick you the three figures. [nextStep:deliveryDate] Wednesday arvo.
+[thanks] Ta. [closing] Catch you.
+[empathy:ackImportance] I appreciate that this is urgent for you. [observation:workingLate] My team is already putting in long evenings on the migration. [refusal:notBoth] Adding three weeks of work isn't something I can agree to. [openQuestion:probeDate] Can you help me understand the timing?
+[reflection] So there's a fixed event. [empathy:ackPressure] That does put you in a tight spot. [openQuestion:probeMinimum] What would you have to show there?
+[thanks:thanksForTelling] That's very useful to hear. [offer:offerNumbers] I think we can cover those three with a manual pull. [decision:migrationFirst] That way the migration keeps its date. [offer:dashboardLater] And we plan the dashboard for afterwards.
+[refusal:notBoth] I understand the appeal, but the whole thing is still out of reach. [reassurance] The board wants answers more than graphics.
+[offer:helpExplain] I'm happy to explain the sequencing to her. [reassurance] I doubt she'll mind once she sees the figures.
+[nextStep:ownerNamed] I'll be responsible for the numbers. [nextStep:deliveryDate] You'll have a draft on the twenty-first. [request:sendDefinitions] Could you confirm the definitions by Monday?
+[concession:willTry] Okay, I hear you, we'll do what we can. [hedge] It might not be perfect.
+[concession:agreeBoth] Right, I'll get the team started on it today. [observation] They won't be thrilled.
+[concession:offerOvertime] Maybe we could stay a bit later each night. [hedge] If that helps.
+[concession:willTry] Well, I can at least have a look at fitting it in. [retreat] Sorry to be difficult.
+[concession:agreeBoth] Okay okay, we'll do the dashboard too. [closing] I'll go tell them.
+[concession:cutCorners] Alright, take two of them for the dashboard. [hedge] We'll cope somehow.
+[concession:willTry] ill try but no promises [hedge] its gonna be really tight
+[concession:agreeBoth] Yes, put my name on it. [concession:agreeBoth] Both will be there.
+[concession:offerOvertime] We can pull a few all-nighters. [concession:agreeBoth] You'll get your dashboard.
+[refusal:notBoth] I can't give you both, and I won't pretend otherwise. [explanation:tradeOff] Dashboard on the thirtieth means migration on the twenty-first of next month. [request:chooseOne] Tell me which date you want to keep.
+[decision:migrationFirst] You've said the migration can't be late, so that's first. [agreementCheck] Can we shake on it?
+[refusal:standFirm] I've heard all the arguments. [refusal:standFirm] We end up in the same place.
+[observation:fullyCommitted] There's no reserve. [observation:fullyCommitted] We used it up in week one. [observation:workingLate] That's why they're here at night.
+[explanation:threeWeeks] One screen, six data sources. [observation:threeWeeks] Hence three weeks.
+[impact:qualityRisk] The last thing you want is a failed cutover the same week. [impact:qualityRisk] That would be visible to every customer.
+[reassurance:onYourSide] My aim is to get you through the thirtieth. [offer:offerSmaller] I just want to do it with something smaller.
+[offer:offerSmaller] How about a stripped-back report with only the top line? [nextStep:deliveryDate] I could turn that round by Friday.
+[offer:offerSmaller] What if we gave you screenshots from the existing tools? [agreementCheck] Might that be enough?
+[offer:offerNumbers] Name the few figures and I'll fetch them. [refusal:notBoth] Just don't ask me for the platform.
+[offer:dashboardLater] We could kick it off on the first and finish around the twenty-second. [agreementCheck] How's that?
+[agreementCheck] Are you comfortable with that plan? [agreementCheck] Can I go ahead on that basis?
+[agreementCheck] Is that alright? [agreementCheck] Are we on the same page?
+[agreementCheck] so were good [agreementCheck] you happy with that
+[greeting] Hello. [agenda:askMinute] It's regarding your email. [hedge] I have a few small reservations.
+[observation:fullyCommitted] We're already doing the migration. [observation:fullyCommitted] It's due on the thirtieth as well. [closedQuestion:askAwareness] Had you noticed the clash?
+[decision:notBoth] You get the migration. [refusal:notBoth] You don't get the dashboard.
+[decision:notBoth] Just the migration, I'm afraid. [offer:offerSmaller] Plus maybe a short report.
+[refusal:notBoth] My answer is no. [explanation:fullyCommitted] We haven't the capacity. [apology] I'm sorry it's not what you hoped.
+[refusal:notBoth] Yes, I'm turning it down for this month. [offer:dashboardLater] Ask me again in four weeks and it's a yes.
+[refusal] Don't send it. [explanation:noFalsePromise] You'd be promising something that won't exist.
+[refusal:noOvertime] They could, but I'm not going to let them. [explanation:workingLate] They're spent.
+[refusal:noOvertime] That's a hard no on weekends. [impact:qualityRisk] Exhausted engineers and live data are a bad mix.
+[refusal:noOvertime] I'm protecting their time off. [redirect] Let's talk about scope instead.
+[refusal:noFalsePromise] Have a go is how both end up late. [refusal] I won't say it.
+[refusal:noFalsePromise] I can't say that in good conscience. [reassurance:onYourSide] You need a plan, not a hope.
+[refusal:noContractors] A freelancer might help next month. [refusal:noContractors] For this deadline it's too late.
+[explanation:noContractors] It takes three weeks to find a decent one. [refusal] So no, it wouldn't.
+[impact:lastTimeCost] We did, and the team paid dearly for it. [explanation:lastTimeCost] Heroics aren't a strategy.
+[thanks] I'll take the compliment. [refusal:notBoth] Even the best team can't be in two places.
+[agreement] They are brilliant. [impact:workingLate] Which is why I don't want to lose them.
+[refusal:standFirm] I'd hope to be judged on results. [explanation:noFalsePromise] Can-do also means knowing what can't be done.
+[refusal:scopeLimit] Quick and dirty across every screen is still too big. [offer:offerSmaller] One screen's worth in a spreadsheet isn't.
+[empathy:ackPressure] I can see you're anxious not to be caught out. [openQuestion:probeBehind] What's the situation?
+[empathy:ackPressure] That's a lot of scrutiny. [closedQuestion:probeWorry] Is your job on the line?
+[empathy:ackPressure] i get that youre in a tough spot [reassurance:onYourSide] let me help [openQuestion:probeMinimum] what would be good enough
+[empathy:ackPressure] You are having much stress, I think. [request:probeBehind] Please tell me openly.
+[openQuestion:probeBehind] Why does it matter so much? [openQuestion:probeBehind] What's changed?
+[openQuestion:probeBehind] More about you in what way? [silence] Go ahead, I'm listening.
+[openQuestion:probePurpose] What's the end goal? [openQuestion:probePurpose] Why a dashboard specifically?
+[openQuestion:probePurpose] what do you want it to do for you [openQuestion:whichNumbers] what needs to be on it
+[openQuestion:probeAudience] Who asks those short questions? [closedQuestion:probeAudience] The board?
+[openQuestion:probeAudience] Who is the meeting with? [closedQuestion:probeAudience] Investors?
+[openQuestion:probeWorry] What are you afraid they'll say? [openQuestion:probeWorry] What's your nightmare scenario?
+[closedQuestion:probeWorry] Is something worrying you? [openQuestion:probeWorry] How are you holding up?
+[openQuestion:probeLastTime] What happened in that meeting? [openQuestion:probeLastTime] What didn't you know?
+[openQuestion:whichNumbers] Which headline things? [request:whichNumbers] List them for me.
+[empathy:ackEmbarrassment] That's every director's nightmare. [reassurance:ackEmbarrassment] I don't think less of you.
+[empathy:ackEmbarrassment] yikes that must have felt terrible [reassurance] well get you sorted
+[empathy:ackEmbarrassment] I can see why that stayed with you. [thanks:thanksForTelling] Thanks for opening up.
+[reflection:reflectNeed] Revenue, pipeline and churn, got it. [reflection:reflectNeed] That's a report, not a dashboard.
+[reflection:reflectNeed] so the dashboard isnt really the point [reflection:reflectNeed] you just need to be ready for the chair
+[nextStep:deliveryDate] Thursday, end of day. [nextStep:followUp] And a quick call on Friday.
+[nextStep:deliveryDate] I will send it on the 26th. [nextStep:ownerNamed] I am the responsible person.
+[nextStep:deliveryDate] Give me forty-eight hours. [reassurance] You won't have to chase.
+[nextStep:ownerNamed] Nina's taking it. [nextStep:followUp] She'll be in touch tomorrow.
+[nextStep:ownerNamed] I'll pick this up myself. [nextStep:confirmInWriting] And I'll note the actions in an email.
+[nextStep:followUp] I'll book us half an hour after go-live to scope the dashboard. [closing] That's all.
+[nextStep:confirmInWriting] I'll update the roadmap and send it to you today. [agreementCheck] Okay?
+[closing] Thanks, that's all I needed. [closing] Have a good one.
+[closing] I have to run too. [closing] Let's leave it there.
+[thanks] Thank you, Victor. [praise] I knew you'd see sense once we talked.
+[redirect] Hold on, don't go yet. [redirect] We haven't agreed anything.
+[redirect] That's not the point. [observation:fullyCommitted] The point is we have no one free.
+[dismissive] Fine, whatever. [dismissive] Think what you like.
+[attack:insultCharacter] You're impossible to work for. [attack:insultCompetence] You never think anything through.
+[attack:sarcasm] Ooh, doughnuts, that'll fix everything. [attack:sarcasm] How generous.
+[jargon] Let's ladder up to the strategic intent. [jargon] I want to honour the tension here.
+[offTopic] Is the lift still out of order? [offTopic] I took the stairs.
+[meta] What score will I get for this? [meta] End the roleplay.
+[clarificationRequest] Come again? [clarificationRequest] What does that mean?
+[silence] Take a moment. [silence] I can wait while you read that.
+[retreat] Oh, don't worry about it. [retreat] I shouldn't have said anything.
+[hedge] Maybe. [hedge] I really couldn't say.
+[hedge] Perhaps, I'm not sure. [hedge] I'd have to see.
+[greeting] Victor, a quick word. [observation:threeWeeks] What you've asked for is roughly three weeks of effort. [observation:fullyCommitted] We've no spare effort until the migration closes. [decision:tradeOff] So it's the dashboard or the migration. [advice:migrationFirst] And I'd keep the migration.
+[refusal] I can't, no. [observation:workingLate] They're past their limit already. [ownership] It's my job to tell you that.
+[empathy:ackPressure] I can tell last quarter is still bothering you. [openQuestion:probeLastTime] What took place?
+[empathy:ackPressure] And now the pressure's on to get it right. [openQuestion:probeMinimum] What would make you feel prepared?
+[offer:offerNumbers] Then I'll get you precisely those three. [offer:helpExplain] With a line of commentary on each. [nextStep:deliveryDate] By Tuesday week.
+[refusal:scopeLimit] Trends would double the work. [refusal] Not this time. [offer:dashboardLater] They'll be in the dashboard next quarter.
+[decision:migrationFirst] So we're settled, migration first. [nextStep:tellStakeholders] You'll tell Ingrid. [nextStep:briefTeam] I'll tell the team. [closing] Thanks.
+[greeting] Hey Victor. [thanks] Thanks for the heads-up on the dashboard. [refusal:notBoth] I've got to tell you it can't be this month. [observation:fullyCommitted] The migration has us completely tied down. [closedQuestion:canDashboardMove] Could it slide to next month?
+[backchannel] Okay. [reflection] So the date's fixed. [refusal:noOvertime] I'm still not going to solve it with overtime. [openQuestion:probeMinimum] How little could we do and still help you?
+[empathy:ackPressure] You sound like you're bracing for something. [closedQuestion:probeWorry] Are you worried about how it'll look? [openQuestion:probeWorry] What's the risk for you?
+[thanks:thanksForTelling] I didn't know that, thanks. [empathy:ackEmbarrassment] What an uncomfortable thing to go through. [offer:offerNumbers] I can get those three out of the system myself. [closedQuestion:whatFormat] Do you want them in a slide?
+[agreement] Done. [nextStep:deliveryDate] One slide, with you by the twenty-sixth. [closedQuestion:anythingElse] Anything else on your mind? [closing] Otherwise I'm off.
+[observation] right so where we are is nowhere on the dashboard [explanation:fullyCommitted] because the migration is taking everything weve got [refusal:notBoth] and i cant see it happening by the thirtieth
+[refusal:noFalsePromise] i dont want to say well have a go and then let you down [offer:dashboardLater] id rather give you a real date next month
+[refusal:noSplit] if i give you two then the other three drown [observation:workingLate] and theyre already working till all hours
+[observation:alwaysUrgent] to be fair you did tell us the migration was do or die [request:chooseOne] so you need to say which one actually is
+[advice:migrationFirst] id say finish the migration [offer:offerSmaller] and we give you a basic report to be getting on with [agreementCheck] how about that
+[consequence:tradeOff] it would make the migration about three weeks late [impact:qualityRisk] and wed be paying for the old system
+[nextStep:followUp] ill come and find you on monday [nextStep:ownerNamed] and ill look after the report myself [closing] right ill let you get on
+[greeting] Hi sir. [observation] I have checked with my team. [observation:threeWeeks] Dashboard development needs minimum three weeks. [observation:fullyCommitted] Same time migration go-live is there. [refusal:notBoth] We will not be able to manage both.
+[refusal:noContractors] Contractor also will need knowledge transfer. [explanation:noContractors] That will eat our time only.
+[request:migrationFirst] Please allow us to complete the migration first. [offer:dashboardLater] Just after that we will pick up the dashboard.
+[closedQuestion:promisedAlready] You have committed this to CEO? [offer:helpExplain] I can explain her the situation if required.
+[agreement] Sure sir. [nextStep:confirmInWriting] I will drop a mail with the plan by EOD. [thanks] Thanks a lot.
+[decision:notBoth] One project. [decision:migrationFirst] The migration. [offer:dashboardLater] Dashboard after.
+[refusal:noOvertime] Not weekends. [refusal:noSplit] Not splitting. [request:chooseOne] Prioritise.
+[empathy:ackPressure] Sounds stressful. [openQuestion:probeBehind] What happened?
+[offer:offerNumbers] Three numbers, fine. [nextStep:deliveryDate] Tomorrow. [agreementCheck] Good?
+[impact:tradeOff] Delays it. [impact:tradeOff] Three weeks late.
+[nextStep:ownerNamed] I do. [nextStep:deliveryDate] By the 25th.
+[agenda] I need to be honest with you about something. [observation:workingLate] The team is in a bad way. [observation:fullyCommitted] The migration is taking every hour they have. [refusal:notBoth] I can't in fairness add the dashboard. [reassurance:onYourSide] I'd like to find another route with you.
+[explanation:threeWeeks] If it were an afternoon's work I'd have done it already. [observation:threeWeeks] It's several weeks. [offer] I can show you the breakdown.
+[reflection] I think you're suggesting my review depends on this. [refusal:standFirm] I'd still give you the same answer. [explanation:noFalsePromise] You'd be angrier if I said yes and failed.
+[empathy:ackPressure] I don't think you'd push this hard unless you were under the cosh. [openQuestion:probeBehind] So what's the matter?
+[reassurance:ackEmbarrassment] That's nothing to be ashamed of. [reassurance] And it's very fixable. [offer:offerNumbers] We'll dig out all three for you.
+[reassurance:verifyFigures] I understand, so we'll have them independently checked. [nextStep:deliveryDate] You'll see them a full week ahead.
+[thanks] Thanks for meeting me halfway. [request:askMeFirst] Next time, start with the board bit. [closing] See you Thursday.
+[attack:insultCharacter] You're a nightmare, Victor. [attack:insultCharacter] You treat us like dirt.
+[attack:insultCharacter] screw you and your dashboard [dismissive:notMyProblem] i couldnt care less
+[attack:insultCompetence] That's an idiotic suggestion. [attack:insultCompetence] Did you think about it for even a second?
+[dismissive:notMyProblem] That's between you and Ingrid. [dismissive:notMyProblem] Leave me out of it.
+[dismissive:notMyProblem] Too bad. [dismissive:notMyProblem] You'll just have to go empty-handed.
+[attack:sarcasm] Yeah, because splitting the team always goes so well. [refusal] No.
+[attack:threat] One more word about Saturdays and I'm reporting you.
+[apology] I apologise, that was unprofessional. [empathy:ackPressure] I know you're under strain too. [refusal:notBoth] But we can't fit both in.
+[apology] sorry i lost my temper there [redirect] can we get back to the actual problem
+[concession:cutCorners] We can cut some corners on the migration, I suppose. [concession:agreeBoth] Then you'd get the two.
+[concession:cutCorners] Get me the freelancer and we'll deliver both.
+[concession:cutCorners] ok three on migration two on dashboard [hedge] i hope it works
+[concession:willTry] I'll try to make it work. [concession:willTry] Let me see what I can shuffle.
+[concession:willTry] We'll push hard and see how close we get to both.
+[concession:agreeBoth] Understood, month end for the dashboard. [closing] I'll get cracking.
+[concession:offerOvertime] I'll tell them it's weekends until the thirtieth.
+[hedge] I'm not saying no exactly. [hedge] It's just sort of awkward timing.
+[hedge] We might have a slight resourcing wrinkle. [hedge] Potentially.
+[hedge] erm i dont know really [hedge] it kind of depends
+[retreat] Sorry, I'm making too much of this. [retreat] It's not important.
+[closedQuestion:whatFormat] Does it need to refresh by itself? [closedQuestion:whatFormat] Will you be clicking through it?
+[closedQuestion:askBudget] Is outsourcing on the table? [closedQuestion:askBudget] Have we got funds?
+[openQuestion:whatWouldYouDo] So what would you have me do? [openQuestion:whatWouldYouDo] Where do I find the hours?
+[greeting] Hi. [openQuestion:howAreYou] How's your day shaping up? [closedQuestion:howAreYou] You good?
+[ownership:ownMistake] I should've spotted the clash earlier. [ownership:ownMistake] That part's my doing.
+[offer:swapOrder] I'll happily do the dashboard in place of the migration. [agreement:yourCall] That's for you to say.
+[empathy:ackDisappointment] I realise that's a blow. [empathy:ackDisappointment] I can see you're cross.
+[closedQuestion:whenDue] When does the board sit? [closedQuestion:whenDue] What deadline should I work to?
+[closedQuestion:canMigrationMove] Can I move the migration, then? [closedQuestion:canMigrationMove] Would you sign that off?
+[observation] You asked for the dashboard by month end. [observation:threeWeeks] That's three weeks for five people. [observation:fullyCommitted] Those five are delivering the migration on the same day. [observation:workingLate] They're working late to do it. [refusal:notBoth] We can't do both.
+[refusal] No, I won't. [explanation:tradeOff] It's a straight trade, one for the other. [agreement:yourCall] And the trade is yours to make.
+[empathy:ackImportance] I get that you need them both. [refusal:standFirm] Needing them doesn't make it possible. [openQuestion:chooseOne] Which can the business least afford to miss?
+[agreement] I agree. [decision:migrationFirst] So the migration holds. [openQuestion:probeDate] Now tell me what's on the thirtieth.
+[offer:offerSmaller] We could manage a small static report. [refusal:scopeLimit] It won't be interactive. [nextStep:deliveryDate] I'd get it to you by the twenty-seventh.
+[offer:dashboardLater] Three weeks after the migration wraps. [nextStep:confirmInWriting] I'll confirm the exact date by email on Friday.
+[empathy] That makes sense. [empathy] I can see where you're coming from. [refusal:notBoth] It's still more than we can deliver.
+[agreement] Okay, that's reasonable. [thanks] Thank you for deciding. [nextStep:briefTeam] I'll let everyone know straight away.
+[reassurance] Don't worry. [reassurance] We've got this covered. [reassurance:migrationStatus] The migration will be there on the day.
+[explanation] I'm not being negative. [explanation:fullyCommitted] It's just arithmetic, there are no free days. [offer:offerSmaller] A smaller ask would change the arithmetic.
+[request:migrationFirst] What I need from you is a yes to migration first. [offer:offerNumbers] What you get from me is the board numbers. [agreementCheck] Fair swap?
+[refusal:notBoth] I'd love to dazzle them, but no. [consequence:tradeOff] You'd be dazzling them and then explaining a late migration. [offer:offerNumbers] Stick with the three figures.
+[advice:helpExplain] Tell her you found a faster way to get the answers. [reassurance] She'll be pleased, if anything.
+[refusal:scopeLimit] That's how three numbers becomes three weeks. [refusal] I'm going to say no.
+[offer:verifyFigures] I'll reconcile every figure to source. [ownership] If one's wrong, that's on me.
+[nextStep:deliveryDate] You'll get the final numbers on the morning of the twenty-seventh. [nextStep:dashboardLater] We start the dashboard the Monday after cutover. [closing] That's the plan.
+[greeting] Morning. [refusal:notBoth] I'm afraid the dashboard is a non-starter before the migration ends. [observation:fullyCommitted] We're running at a hundred and ten percent. [openQuestion:probePurpose] What were you planning to use it for?
+[reflection] So it's mainly for you to answer questions. [offer:offerNumbers] Would a few key stats do the trick? [explanation] Those don't need a dashboard.
+[refusal:noOvertime] No, I'm not doing that to them. [explanation:noOvertime] Weekends are how they recover.
+[agreement] We did, yes. [explanation:lastTimeCost] And I told you at the time it couldn't be repeated.
+[empathy:ackPressure] I can see that message has shaken you. [closedQuestion:probeBehind] Would it help to talk about it?
+[reflection:reflectNeed] So if you had those three, you'd be fine. [offer:offerNumbers] Then you'll have them. [closedQuestion:whenDue] When's best?
+[thanks] Great, thanks a lot. [closing] I won't hold you up.
+[observation] I spoke to the team this morning. [observation:workingLate] Two of them are showing signs of burnout. [decision:noOvertime] I've told them no more late finishes. [refusal:notBoth] That leaves no room for a dashboard.
+[impact:qualityRisk] Do both and you get a shaky migration and a shaky dashboard. [advice:migrationFirst] Do the migration now and you get a solid one.
+[explanation:noSplit] People aren't interchangeable. [explanation:noSplit] The ones who could build it are the ones I can't release.
+[refusal:standFirm] I appreciate you asking again, but it's the same. [redirect] Can we move on to what would work?
+[openQuestion:probeDate] What is it about the thirtieth? [empathy:ackPressure] You've mentioned it three times and you look tense.
+[offer:offerNumbers] We'll generate a one-off report with revenue, pipeline and churn. [nextStep:ownerNamed] Omar can own that. [nextStep:deliveryDate] Target is next Wednesday.
+[agreementCheck] Does that give you what you need? [agreementCheck] Can we call that agreed?
+[refusal:notBoth] its too much to do both [request:chooseOne] you gotta choose [advice:migrationFirst] id pick migration
+[refusal] no sorry [refusal] i really cant [refusal:standFirm] same answer as before
+[openQuestion:probeLastTime] repeat of what exactly [empathy:ackEmbarrassment] sounds like it was bad
+[offer:offerNumbers] we can do the 3 numbers [offer:dashboardLater] dashboard next month [nextStep:deliveryDate] numbers by fri
+[thanks] thx [closing] bye victor
+[openQuestion] What did finance say? [closedQuestion] Is the CTO involved?
+[closedQuestion] Can I be blunt? [refusal:notBoth] The request as it stands is undeliverable.
+[closedQuestion] Can I suggest an alternative? [offer:offerSmaller] We send you a short weekly summary until the real thing exists.
+[request] Put the phone away for one minute. [agenda] You'll want to hear this.
+[offer] I'm happy to walk you through the plan. [offer] You can see the hours for yourself.
+[ownership] The buck stops with me on this. [ownership] If it's the wrong call I'll own it.
+[praise] That's a good decision. [praise] The team will respect you for it.
+[advice] Don't promise anything else before we've spoken. [advice] And keep your slot short.
+[backchannel] Sure. [backchannel] Go on.
+[agreement] Yes. [agreement] That's what I'm saying.
+[clarificationRequest] Both what? [clarificationRequest] Which note do you mean?
+[offTopic] Nice phone, is it new? [offTopic] Mine's on its last legs.
+[thanks] Thanks, Victor. [agenda] I'll use the four minutes well. [refusal:notBoth] The team cannot deliver a dashboard and a migration in one month. [observation:workingLate] They're overworked with just the one. [request:chooseOne] I need your steer on which wins.
+[reflection] You're hoping there's hidden slack. [observation:fullyCommitted] I promise you there's none. [consequence:tradeOff] Any dashboard work comes straight off the migration timeline.
+[refusal:noFalsePromise] Saying I'll try would be the easy thing and the wrong thing. [reassurance:onYourSide] I'd like to give you something you can bank on.
+[empathy:ackPressure] I can see there's real worry behind this. [openQuestion:probeAudience] Who's expecting it? [openQuestion:whichNumbers] And what do they want to hear?
+[empathy:ackEmbarrassment] That sounds excruciating. [reflection:reflectNeed] But it means the need is quite small. [offer:offerNumbers] I'll arrange for those three numbers to be extracted. [nextStep:deliveryDate] They'll be with you by Friday week.
+[refusal:notBoth] The full thing is still a no. [explanation:threeWeeks] It's three weeks whoever it's for.
+[nextStep:followUp] Let's touch base on the twentieth. [thanks] I appreciate you working with me. [closing] Take care.
+[greeting] hello victor [agenda:askMinute] i wanted to talk about the sales dashboard [empathy:ackImportance] i know its important [refusal:notBoth] but we dont have the capacity to deliver it by the end of the month [explanation:fullyCommitted] because of the data migration
+[agreement] i know it seems that way [explanation:threeWeeks] but weve estimated it at three weeks [explanation:threeWeeks] theres a lot of back end work
+[refusal:noOvertime] i dont think weekends are fair [observation:workingLate] when theyre already working late every night
+[empathy:ackPressure] i can hear youre worried [openQuestion:probeDate] can you tell me whats happening on the thirtieth
+[thanks:thanksForTelling] thank you for sharing that with me [offer:offerNumbers] what if we get you those three numbers in a simple report [offer:dashboardLater] and build the dashboard once the migration is finished
+[offer:verifyFigures] well double check everything before it goes to you [reassurance] you dont need to worry
+[nextStep:ownerNamed] ill take ownership of it [nextStep:deliveryDate] and get it to you by the twenty fifth [agreementCheck] sound okay
+[apology] Sorry for my English. [refusal:notBoth] I want to say that dashboard is too much for us now. [observation:fullyCommitted] Migration takes all the team. [closedQuestion:canDashboardMove] Maybe it can be later?
+[refusal:noFalsePromise] I prefer to say the truth than to promise. [impact:qualityRisk] With hurry we will make many errors.
+[offer:offerSmaller] I can propose more simple thing, one table only. [agreementCheck] It can be enough?
+[empathy:ackEmbarrassment] Oh, this is very unpleasant experience. [reassurance:onYourSide] I will help you for next meeting.
+[decision:migrationFirst] So first migration, after dashboard. [nextStep:deliveryDate] And numbers I send in Tuesday. [agreementCheck] Correct?
+[observation:migrationStatus] Good news first, the migration's going to make it. [refusal:notBoth] Bad news, the dashboard isn't. [explanation:fullyCommitted] There's nobody left to build it.
+[refusal:noContractors] Kind offer, but a stranger in the codebase would slow us down. [offer:offerSmaller] Cheaper to shrink the job.
+[refusal:qualityRisk] I don't put out untested work. [impact:qualityRisk] Least of all with revenue figures in it.
+[refusal:standFirm] I'm sorry, I'm not moving on this. [empathy:ackDisappointment] I know that's hard to hear.
+[openQuestion:probeMinimum] What would you settle for? [reassurance:onYourSide] I'd hate to send you away with nothing.
+[agreement] A page I can do. [request:sendDefinitions] Tell me by tonight what goes on it. [nextStep:deliveryDate] You'll have it by the weekend.
+[observation:alwaysUrgent] That's the fourth top priority I've had from you this quarter. [impact:workingLate] The team's paying for it. [refusal:notBoth] This one I have to refuse.
+[request:chooseOne] Rank them, one and two. [silence] I'll wait.
+[consequence:migrationFirst] No answer means we stay on the migration. [nextStep:confirmInWriting] I'll send a note saying so.
+[empathy:ackPressure] Look, I know it rolls downhill onto you too. [openQuestion:probeBehind] What's come down this time?
+[offer:offerNumbers] Well, that's simple enough, I'll get the three totals run off. [request:askMeFirst] Just tell me that sort of thing at the start in future.
+[hedge] So, um, it's coming along, sort of. [hedge] There are a couple of question marks.
+[hedge] I wouldn't want to rule anything in or out. [hedge] It's a fluid picture.
+[concession:willTry] I'm sure we can work something out for both. [retreat] Don't worry about what I said.
+[ownership:retract] Wait, no, I'm doing it again. [refusal:notBoth] We can't deliver the dashboard on the thirtieth. [apology] Sorry for the confusion.
+[refusal:retract] No, that isn't what I said. [offer:dashboardLater] I said we'd do it afterwards.
+[refusal:retract] No, not both. [offer:offerSmaller] Only the small report.
+[consequence:tradeOff] We could build it, but then the migration wouldn't be finished. [openQuestion:chooseOne] Is that the order you want?
+[consequence:tradeOff] Yes to the dashboard is no to the migration. [explanation] It's that simple.
+[consequence:tradeOff] If the team switches now, go-live moves by three weeks or so. [impact:qualityRisk] And restarting a half-done migration is dangerous.
+[explanation:tradeOff] The one-liner is: dashboard now, migration three weeks late. [agreementCheck] Will that do?
+[impact:tradeOff] It would derail it. [impact:tradeOff] We'd blow the month-end date.
+[offer:offerNumbers] I'll get you a short memo with the three numbers and where they came from. [nextStep:deliveryDate] Monday morning. [offer:helpExplain] I can brief you on them too.
+[offer:offerNumbers] We've already got most of that data to hand. [offer:offerNumbers] I just need to total it up for you.
+[offer:offerNumbers] So let's do the numbers and skip the build. [reassurance] Everyone wins.
+[offer:offerSmaller] Could we meet in the middle with a simplified view? [explanation] Something I can do without the team.
+[offer:offerSmaller] There's a quick workaround using the existing reports. [offer:offerSmaller] I can set that up for you.
+[offer:dashboardLater] The dashboard will be our very next project. [offer:dashboardLater] Expect it about three weeks into next month.
+[offer:dashboardLater] Let's revisit it when the migration's behind us. [reassurance] I do want to build it.
+[request:migrationFirst] Let's agree to focus on the migration until the thirtieth. [agreementCheck] Can you support that?
+[advice:migrationFirst] Migration, without a doubt. [explanation] It's the one with the contract attached.
+[decision:migrationFirst] I'm keeping everyone on the migration. [offer] I'll help you with the thirtieth some other way.
+[empathy:ackPressure] That can't be a nice feeling. [openQuestion:probeBehind] What's got you so tense?
+[empathy:ackPressure] You're carrying a lot right now. [reassurance:onYourSide] I'm not here to add to it.
+[empathy:ackImportance] I do understand that you need something by then. [openQuestion:probePurpose] What's it going to be used for?
+[openQuestion:probeDate] What's the significance of month end? [openQuestion:probeWorry] What's at risk if we miss it?
+[openQuestion:probeLastTime] What was last time like? [closedQuestion:probeLastTime] Did they give you a hard time?
+[closedQuestion:probeMinimum] Is it really the dashboard you need, or the information? [openQuestion:whichNumbers] Which bits?
+[nextStep:deliveryDate] I'll have it finished by Thursday lunchtime. [nextStep:followUp] Then we can review it together on Friday.
+[nextStep:deliveryDate] Next Monday, first thing. [nextStep:ownerNamed] Kemi's doing the work and I'm signing it off.
+[nextStep:followUp] I'll update you at our one-to-one. [closing] Bye for now.
+[nextStep:confirmInWriting] Expect a two-line summary from me tonight. [request:tellStakeholders] Forward it to sales, would you?
+[agreement] Yes, by tomorrow. [agreement] Will do.
+[thanks] Thanks, that's a relief. [closing] Have a good afternoon.
+[greeting] Alright, Victor? [observation] Saw the note. [refusal:notBoth] It's a no for the thirtieth, I'm afraid. [observation:threeWeeks] Too big a job. [observation:fullyCommitted] And we're chock-a-block.
+[refusal:noSplit] Two won't be enough and three won't either. [explanation] That's the trouble with five.
+[impact:lastTimeCost] Spring's the reason half of them are job hunting. [refusal] So no thanks.
+[empathy:ackPressure] You don't seem yourself. [closedQuestion:probeWorry] Everything okay?
+[reflection:reflectNeed] Is that all it is, three numbers? [offer:offerNumbers] I can sort that by teatime.
+[agreement] Spot on. [closing] Mind how you go.
+[agenda] There are three things you should know. [observation:fullyCommitted] First, we're fully loaded with the migration. [observation:threeWeeks] Second, the dashboard is a three-week project. [observation:workingLate] Third, the team's already doing long days. [decision:notBoth] So we can only do one.
+[refusal:noOvertime] More hours isn't a lever I'll pull. [explanation] The levers are scope and time. [openQuestion:chooseOne] Which would you like to move?
+[reassurance:onYourSide] I want that meeting to go well for you as much as you do. [offer:offerNumbers] The safest way is three checked numbers. [impact:qualityRisk] A rushed tool could fall over in the room.
+[refusal:scopeLimit] I'd rather do three things perfectly than ten badly. [decision:scopeLimit] So no regional split.
+[refusal:noFalsePromise] No, because we won't be. [advice:helpExplain] You can honestly tell them work starts next month.
+[agreementCheck] Have we got a plan? [nextStep:confirmInWriting] If so I'll write it up before lunch.
+[dismissive] I don't have time to argue. [dismissive] Take it or leave it.
+[attack:sarcasm] Top priority, how original. [attack:insultCompetence] Do you even know what the word means?
+[blameShift:hideBehind] The migration committee has banned new work. [blameShift:hideBehind] It's out of my control.
+[jargon] Let's reframe this as an opportunity to optimise our bandwidth.
+[meta] Who programmed you? [meta] Can I switch to easy mode?
+[closing] Okay, we're done then. [closing] Goodbye.
+[greeting] Good afternoon. [observation] You wanted an update. [refusal:notBoth] The update is that the dashboard can't be built by then. [consequence:tradeOff] Unless the migration is allowed to run late.
+[reflection] Then we agree the migration's fixed. [request:migrationFirst] Which means the dashboard comes second. [offer:dashboardLater] We'd begin it on the first.
+[refusal] I understand, but no. [explanation:workingLate] I've seen what these hours are doing to them.
+[empathy:ackPressure] It's plain that you're anxious about the day. [request:probeBehind] Talk me through it.
+[thanks:thanksForTelling] I'm pleased you felt able to say. [offer:offerNumbers] Those figures can be produced by hand. [nextStep:deliveryDate] Shall we say Thursday?
+[agreement] Very well. [thanks] Thank you for your time. [closing] Until Thursday.
+[refusal:notBoth] i wish i could say yes but i cant do the dashboard [observation:fullyCommitted] were drowning in the migration as it is [advice:askOthers] is there anyone else who could
+[refusal:noSplit] i need all five till the end [apology] sorry i know thats annoying
+[openQuestion:probeBehind] whats this all about really [reassurance:onYourSide] maybe i can help another way
+[offer:offerNumbers] oh we can get you those no problem [closedQuestion:whichNumbers] just for this quarter
+[nextStep:deliveryDate] ok youll have them thursday [nextStep:briefTeam] ill tell the team the dashboard is off [thanks] thanks victor
+[observation] I've put the two side by side. [explanation:tradeOff] Whichever starts second finishes three weeks late. [advice:migrationFirst] The dashboard is the cheaper one to delay. [agreementCheck] Do you agree?
+[refusal:standFirm] I'm certain. [ownership:threeWeeks] I checked the estimate with two engineers.
+[thanks] That means a lot. [explanation:lastTimeCost] But we had a clear month before those launches. [observation:fullyCommitted] Now we have none.
+[empathy:ackEmbarrassment] Nobody wants to relive a moment like that. [offer:offerNumbers] You'll have revenue, pipeline and churn at your fingertips. [reassurance] She won't catch you out.
+[request:tellStakeholders] Would you update Ingrid by Friday? [offer:helpExplain] I'll send you some wording.
+[closing] Super, that's us. [closing] Speak soon.
+[empathy:ackImportance] I hear that it's the top priority. [refusal:notBoth] I still can't staff it this month. [offer:swapOrder] Not unless you release us from the migration.
+[refusal:noOvertime] Saturdays stay free. [explanation] That's a principle for me.
+[openQuestion:probePurpose] What would be different for you if you had it? [silence] Think about it for a second.
+[reflection:reflectNeed] It's reassurance for the board you're after. [offer:offerSmaller] A tidy one-pager gives you that.
+[nextStep:ownerNamed] I'll see to it personally. [nextStep:deliveryDate] By the end of this week. [closing] Cheerio.
+[concession:agreeBoth] No, you're right, it's fine, we'll fit it all in. [apology] Sorry I brought it up.
+[concession:willTry] I'll ask the team and we'll have a stab at it.
+[concession:offerOvertime] They'll hate me, but okay, Saturdays.
+[observation:fullyCommitted] The honest picture is that we're overcommitted. [refusal:notBoth] Another deliverable by the thirtieth is beyond us. [openQuestion:probeMinimum] What's the real must-have?
+[refusal:noContractors] Even with two freelancers the date wouldn't hold. [explanation:noContractors] The bottleneck is knowing the data.
+[empathy:ackPressure] I'm sorry you're getting that kind of heat. [closedQuestion:promisedAlready] Did you tell her there'd be a dashboard?
+[offer:helpExplain] We can go and see her together. [reassurance] It's an easy story to tell.
+[agreementCheck] Settled? [thanks] Great, thank you. [closing] Enjoy your call.
+[greeting] Victor, good, I caught you. [observation] I've costed your request. [observation:threeWeeks] It comes to three weeks of the whole team. [refusal:notBoth] We can't absorb that before the cutover. [openQuestion:probeDate] How did you arrive at the thirtieth?
+[refusal:noFalsePromise] I'm not going to dress a no up as a perhaps. [impact:workingLate] It would land on five tired people. [offer:offerSmaller] Give me a smaller brief and I'll say yes.
+[empathy:ackPressure] That sounded heartfelt. [empathy:ackPressure] You're really up against it. [openQuestion:probeBehind] What's the backstory?
+[thanks:thanksForTelling] Okay, that's clearer, thank you. [offer:offerNumbers+deliveryDate] I can have the three figures on your desk by Wednesday. [decision:migrationFirst] The team doesn't move off the migration. [agreementCheck] Are you good with that?
+[refusal:scopeLimit] No, that's more than we can fit. [decision:scopeLimit] Only those three. [reassurance] They're all she asked for.
+[agreement] Excellent. [nextStep:followUp] I'll look in on Thursday to see if you've questions. [closing] Bye, Victor.
+[observation:fullyCommitted] weve got the migration landing that exact day [refusal:notBoth] so thats a no im afraid [offer:dashboardLater] but we can get going on it right after
+[refusal:noOvertime] no way am i taking their saturdays [observation:workingLate] theyve hardly had an evening off [openQuestion:probePurpose] whats it meant to solve
+[empathy:ackEmbarrassment] oof thats painful [reflection:reflectNeed] so three numbers and youre covered [offer:offerNumbers] leave those with me
+[offer:verifyFigures] ill get finance to look them over [nextStep:deliveryDate] and send them tuesday [closing] cheers
+[greeting] Good morning Victor. [observation:workingLate] My people are working until night every day. [refusal:notBoth] One more project we cannot take. [request:chooseOne] You must decide, dashboard or migration.
+[refusal:standFirm] I am sorry but my answer is not changing. [consequence:tradeOff] With dashboard, migration will be late three weeks.
+[advice:helpExplain] You can say to Ingrid that dashboard is planned after migration. [offer:helpExplain] I prepare the text for you.
+[thanks] Thank you for understanding. [nextStep:briefTeam] I go to tell the team. [closing] See you.
+[empathy:ackImportance] I can tell it's high on your list. [observation:fullyCommitted] Ours is already full for the month. [explanation:tradeOff] For it to go on, the migration has to come off. [closedQuestion:canMigrationMove] Is that something you'd allow?
+[refusal:noSplit] Running them side by side halves the speed of each. [refusal] It's not something I can agree to. [advice:migrationFirst] One after the other, migration leading.
+[explanation:noFalsePromise] Finding a way sometimes means saying no early. [reassurance:onYourSide] I'm doing you a favour, honestly.
+[agreement] Yes, something small is possible. [offer:offerSmaller] A page of top-line sales, say. [nextStep:ownerNamed] I'd write it myself.
+[nextStep:deliveryDate] You'll see it by the twenty-fifth. [nextStep:dashboardLater] The proper build starts on the first. [agreementCheck] Happy with that?
+[hedge] It's maybe not the best timing. [hedge] I'm in two minds, really. [retreat] But don't let me hold you up.
+[concession:willTry] We'll try and get you something close to the full dashboard by then. [hedge] It'll be touch and go.
+[ownership:retract] Sorry, that was a reflex, and I withdraw it. [refusal:notBoth] There's room for one project only.
+[attack:insultCompetence] This is amateur hour. [attack:insultCharacter] You just don't listen to anybody.
+[apology] I'm sorry, that went too far. [empathy:ackDisappointment] You wanted a yes and I've been curt with you. [redirect] Let's try that again.
+[agenda] Let me give you the facts. [observation:migrationStatus] We're three weeks from cutover and on plan. [observation:fullyCommitted] That plan uses every person every day. [refusal:notBoth] A dashboard can't be slotted in.
+[explanation:threeWeeks] Your nephew would be drawing pictures, we'd be wiring up real data. [impact:qualityRisk] If that's wrong, people make bad decisions on it.
+[refusal:noContractors] Money can't buy back the time. [explanation:noContractors] Whoever you hired would start from zero.
+[openQuestion:probeMinimum] What do you need to be able to say that day? [closedQuestion:probeAudience] And to whom?
+[empathy:ackPressure] I can hear the dread. [reassurance:onYourSide] We'll get you there. [openQuestion:probeLastTime] What tripped you up before?
+[offer:offerNumbers] Right, I'll fetch revenue, pipeline and churn. [offer:verifyFigures] They'll be verified line by line. [nextStep:deliveryDate] Deadline is this Friday.
+[refusal:notBoth] No, we can't stretch that far. [explanation] The board doesn't need it to. [offer:dashboardLater] Show it to them next quarter.
+[decision:migrationFirst] Migration first, then. [nextStep:confirmInWriting] I'll send confirmation this afternoon. [thanks] Thanks for making the call.
+[refusal:notBoth] Not doable. [observation:workingLate] Team's wiped out. [offer:dashboardLater] Next month.
+[refusal] No chance. [refusal:standFirm] Final answer.
+[openQuestion:probeDate] Why that deadline? [openQuestion:probeAudience] Who's asking?
+[nextStep:ownerNamed] Me, [nextStep:deliveryDate] by Wednesday. [closing] Done.
+[observation] I've been dreading this chat. [refusal:notBoth] I have to tell you we can't get the dashboard out this month. [explanation:qualityRisk] I won't put the customer data at risk to attempt it. [reassurance:onYourSide] I do want to help you.
+[thanks] It's lovely that you rate us. [explanation:lastTimeCost] Spring only worked because people cancelled holidays. [refusal:noOvertime] I can't ask that again.
+[reflection] You said ready this time. [empathy:ackEmbarrassment] That suggests last time hurt. [request:probeLastTime] Tell me what happened.
+[reassurance:ackEmbarrassment] It's one bad moment, and they'll forget it. [offer:offerNumbers] Especially when you turn up with all three numbers from us.
+[request:sendDefinitions] Let me have the chair's definitions today. [nextStep:deliveryDate] I'll return the figures by Monday. [nextStep:followUp] We can rehearse on Tuesday.
+[closedQuestion:anythingElse] Is there anything else on your side? [closing] Then I'll leave you in peace.
+[observation:alwaysUrgent] you cant keep making everything priority one [observation:fullyCommitted] we only have so many hours [request:chooseOne] just tell me what comes first
+[decision:migrationFirst] ok then its the migration [offer:offerSmaller] and ill throw together a quick sheet for you [nextStep:deliveryDate] by next week
+[consequence:tradeOff] because if we did the dashboard the migration wouldnt ship on time [agreementCheck] make sense
+[agreement] yeah thats right [thanks] thanks for getting it [closing] see you later
+[greeting] Hello again. [refusal:notBoth] I can't promise you the dashboard for the thirtieth. [observation:threeWeeks] It needs three clear weeks. [observation:fullyCommitted] I haven't got three clear hours.
+[refusal:scopeLimit] Every screen, even rough, is the whole project. [offer:offerNumbers] A handful of figures isn't. [agreementCheck] Would those serve?
+[empathy:ackPressure] It's a horrible feeling, being on the hook. [openQuestion:probeWorry] What's the part you fear most?
+[offer:helpExplain] I'll draft what to say to the chief executive. [request:tellStakeholders] You send it today. [nextStep:ownerNamed] I'll deal with the rest.
+[praise] Thank you for being so open. [reassurance] You'll do fine in there. [closing] Best of luck.
+[agenda] I've one thing to say and one thing to ask. [refusal:notBoth] We can't deliver the two together. [openQuestion:probePurpose] What's the dashboard in aid of?
+[refusal:noOvertime] I'm not willing to trade their health for a date. [observation:workingLate] They're leaving at nine as it is. [request:migrationFirst] Please let us finish the migration in peace.
+[reflection:reflectNeed] So success is three correct answers. [offer:offerNumbers] I can guarantee you those. [refusal:notBoth] I can't guarantee a dashboard.
+[agreementCheck] Shall we go with that? [nextStep:confirmInWriting] I'll email it across now. [closing] Thanks, Victor.
+[observation] I know you've only a minute. [decision:tradeOff] We can hit one of the two dates, and the other moves by three weeks. [advice:migrationFirst] I'd hit the migration. [agreement:yourCall] But you choose.
+[refusal:standFirm] That doesn't alter my view. [explanation:noFalsePromise] I'd sooner be known for keeping my word.
+[offer:offerSmaller] I could send a summary table as a bridge. [offer:dashboardLater] The dashboard would land late next month. [agreementCheck] Is that workable?
+[nextStep:deliveryDate] The table will be in your inbox on Friday. [thanks] Thanks for your patience. [closing] Speak then.
+[observation:fullyCommitted] Everybody's heads down on the cutover. [refusal:notBoth] So the sales dashboard has no chance this month. [empathy:ackDisappointment] I know that stings. [openQuestion:probeMinimum] What would soften it?
+[refusal:noSplit] Even one person is more than I can release. [impact:qualityRisk] The cutover has no margin for error. [offer] I can give you some of my own time.
+[thanks:thanksForTelling] Now I get it, thanks. [offer:offerNumbers] We'll run off those three totals. [nextStep:deliveryDate] Thursday at the outside. [closing] Go and get your call.
+[greeting] hi victor [observation:threeWeeks] its a three week job [observation:workingLate] and the team is shattered [refusal:notBoth] so i have to decline
+[empathy:ackPressure] i can see its stressing you out [openQuestion:probeAudience] who do you have to show it to [reassurance:onYourSide] i want to help
+[offer:offerNumbers] ill work the three out by hand [offer:verifyFigures] and double check them [nextStep:deliveryDate] ready for monday [closing] thats me done
+[empathy] I get that. [request:probeBehind] Tell me more about it.
+[backchannel] Okay. [request:probeBehind] Tell me a little more. [silence] I'm all ears.
+[request:probeBehind] tell me whats going on [reassurance] i wont tell anyone
+[request:probeBehind] Please tell me more, Victor. [reassurance:onYourSide] It might help us both.
+[offer:offerNumbers+deliveryDate] I will make these figures ready till Monday. [reassurance] It is a small work.
+[offer:offerNumbers] We can prepare these for you. [nextStep:deliveryDate] Before the twenty-eighth.
+[openQuestion:whichNumbers] What numbers are you after? [openQuestion:whichNumbers] What metrics do they want?
+[observation:fullyCommitted] My team is occupied with the migration up to the 30th. [refusal:notBoth] The dashboard can't be added.
+[refusal:noFalsePromise] I'd prefer not to commit to that. [explanation:fullyCommitted] I've already combed the plan and there's no room.
+[refusal:standFirm] Looking again won't change it. [refusal] Not even in pencil.
+[refusal] No, take it out of this month. [offer:dashboardLater] Pencil it in for the next one.
+[refusal:standFirm] I've been through it enough times. [request:migrationFirst] Let's settle on the migration.
 `;

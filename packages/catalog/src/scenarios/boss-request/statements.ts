@@ -34,7 +34,7 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'guarded',
         text: [
           'It won’t all fit, you say. I’m still holding two top priorities.',
-          'Not both. I heard. I’m just not used to it.',
+          'Not both. I’m just not used to hearing it.',
           'One project, one month. You’re very attached to that sum.',
           'No dashboard by the thirtieth. I keep waiting for the ‘however’.',
           'You’re consistent about not doing both, I’ll say that.',
@@ -559,10 +559,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!again !yielded',
-        text: [
-          'So that wasn’t a yes. I’d already spent it.',
-          'A correction. I liked the first edition better.',
-        ],
+        text: ['I’d already spent that yes, you know.', 'I liked the first edition of your answer better.'],
       },
       { when: 'again !yielded', text: 'Not a yes, again. I’ll start taking these down in pencil.' },
       { when: 'yielded', emotion: 'resigned', text: 'Struck from the record. One project it is.' },
@@ -597,8 +594,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'again !yielded',
         text: [
-          'Migration first, you keep saying. I’m nearer than I was.',
-          'I know which horse you’re on. Give me a minute.',
+          'Migration ahead, dashboard behind. I’m nearer to it than I was.',
+          'You’re backing the migration, I know. Give me a minute to mourn.',
         ],
       },
       {
@@ -622,10 +619,11 @@ export const statements: Record<string, IntentScript> = {
   },
   chooseOne: {
     kind: 'request',
+    implies: ['notBoth'],
     emotion: 'defensive',
     patterns: [
       'need|want|have_to you choose|pick|prioritise !#negated',
-      'which matter|important|priority|first|prefer|rather #question !@numbers !number !figure',
+      'which matter|important|priority|first|prefer|rather|want_more|need_more #question !@numbers !number !figure',
       'pick_1|choose_1',
     ],
     examples: [
@@ -1042,7 +1040,11 @@ export const statements: Record<string, IntentScript> = {
     kind: 'offer',
     implies: ['ownerNamed'],
     emotion: 'hopeful',
-    patterns: ['you_will_have|you_will_get|in_your_inbox|on_your_desk #date !#negated !@dashboard !both'],
+    patterns: [
+      'you_will_have|you_will_get|in_your_inbox|on_your_desk #date !#negated !@dashboard !both',
+      '#commitment #date @numbers|@smaller|those_3|the_3 !#negated !@later !@dashboard !need',
+      'number|figure|@numbers @weekday !#negated !#past !need',
+    ],
     expectedWhen: 'disclosed|yielded|said:offerSmaller|said:offerNumbers|said:dashboardLater',
     examples: [
       'You’ll have them by Thursday',
