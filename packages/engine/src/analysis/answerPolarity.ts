@@ -13,8 +13,8 @@ const NO_PATTERN = new RegExp(
     `|(?:absolutely|definitely|certainly|of course|course|(?:i am )?afraid) not\\b|i do not think so|(?:${SHORT_ANSWER}|can) not(?: sorry| no)?$)`,
 );
 const YES_PATTERN = new RegExp(
-  `${PREAMBLE}(?:(?:yes|sure|absolutely|definitely|certainly|of course|course|correct|exactly|indeed|agreed|go on then|go ahead|no problem` +
-    `|(?:i am )?afraid so|that is (?:right|correct|fine)|that works|sounds good|i promise)\\b|(?:deal|why not|${SHORT_ANSWER})(?: yes)?$)`,
+  `${PREAMBLE}(?:(?:yes|sure|absolutely|definitely|certainly|of course|course|correct|exactly|indeed|agreed|no problem` +
+    `|(?:i am )?afraid so|that is (?:right|correct|fine)|that works|sounds good|i promise)\\b|(?:deal|go on then|go ahead|why not|${SHORT_ANSWER})(?: yes)?$)`,
 );
 const ASSENT_PATTERN = new RegExp(
   `${PREAMBLE}(?:okay|fine|alright|all right|i guess|i suppose)(?: then| so)?$`,

@@ -1,7 +1,7 @@
 const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 const DAY =
   `(?:(?:a week (?:on|from) |next |every )?${WEEKDAY}s?|tomorrow|today|tonight|this (?:morning|afternoon|evening)` +
-  `|(?:every|each) (?:day|morning|afternoon)|the \\d{1,2} (?:st|nd|rd|th))(?: (?:morning|afternoon|evening|lunchtime|night))?`;
+  `|(?:every|each) (?:day|morning|afternoon)|the \\d{1,2} (?:st|nd|rd|th)(?: of (?:this|next) month)?)(?: (?:morning|afternoon|evening|lunchtime|night))?`;
 const PERIOD =
   '(?:next (?:week|month)|(?:the )?end of (?:the |this |next )?(?:day|week|month)|every (?:other )?week' +
   '|in (?:a|one|a couple of|a few|\\d{1,2}) (?:day|week|month|fortnight)s?)';

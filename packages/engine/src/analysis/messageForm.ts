@@ -32,7 +32,11 @@ function computeRatio(tokens: readonly Token[], predicate: (token: Token) => boo
 
 export function classifyMessageForm(message: string, tokens: readonly Token[]): MessageForm {
   if (PAUSE_PATTERN.test(message)) return 'pause';
-  if (tokens.length === 0 || computeRatio(tokens, (token) => token.isKnown) < MIN_KNOWN_WORD_RATIO)
+  const isShortAnswer = tokens.length === 2 && tokens.some(({ word }) => word === 'yes' || word === 'no');
+  if (
+    tokens.length === 0 ||
+    (!isShortAnswer && computeRatio(tokens, (token) => token.isKnown) < MIN_KNOWN_WORD_RATIO)
+  )
     return 'gibberish';
   const isKeywordList =
     tokens.length >= MIN_KEYWORD_LIST_LENGTH &&

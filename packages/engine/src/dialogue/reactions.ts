@@ -63,7 +63,8 @@ const SALIENCE: Partial<Record<IntentKind | `act:${ReactiveAct}`, number>> = {
 };
 const ANSWER_SALIENCE = 1.35;
 const REPEATED_INTENT_PENALTY = 0.45;
-const GUESS_PENALTY = 0.35;
+const GUESS_PENALTY = 0.2;
+const MIN_QUESTION_SCORE = 0.28;
 const MIN_META_SCORE = 0.5;
 
 function createReaction(persona: Persona, source: ReactionKind, finding?: Finding): Reaction {
@@ -156,7 +157,10 @@ export function listAnswerReactions({ persona, reading, events }: Exchange): Rea
     hasProposal && clause.actScores[0]?.act === 'agreementCheck';
   const reactions = reading.intents
     .filter((finding) => ['question', 'probe'].includes(finding.intent.kind) && !isTagQuestion(finding))
-    .filter(({ clause, score }) => score >= CONFIDENCE.inferred || (clause.isQuestion && !hasProposal))
+    .filter(
+      ({ clause, score }) =>
+        score >= CONFIDENCE.inferred || (clause.isQuestion && !hasProposal && score >= MIN_QUESTION_SCORE),
+    )
     .reverse()
     .sort(
       (first, second) =>
@@ -198,8 +202,13 @@ export function listStatementReactions(exchange: Exchange): Reaction[] {
       (isGuess && !finding.wasSaidBefore && STATEMENT_KINDS.includes(finding.intent.kind))
     )
       continue;
-    const penalty = (finding.wasSaidBefore ? REPEATED_INTENT_PENALTY : 0) + (isGuess ? GUESS_PENALTY : 0);
-    ranked.push([salience + Math.min(1, finding.score) - penalty, createIntentReaction(finding)]);
+    const penalty = finding.wasSaidBefore ? REPEATED_INTENT_PENALTY : 0;
+    // Salience counts in proportion to the confidence, so a doubtful reading loses to a certain one.
+    const weight = Math.min(1, finding.score / CONFIDENCE.explicit);
+    ranked.push([
+      (salience - penalty) * weight + Math.min(1, finding.score) - (isGuess ? GUESS_PENALTY : 0),
+      createIntentReaction(finding),
+    ]);
   }
   for (const [act, finding] of reading.acts) {
     const salience = SALIENCE[`act:${act as ReactiveAct}`];

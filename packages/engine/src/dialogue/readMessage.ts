@@ -76,9 +76,11 @@ export function readMessage(dialogue: Dialogue, state: DialogueState, message: s
     ({ condition, means }) =>
       !(means === 'conceded' && flags.has('holds')) && isSatisfied(condition, flagSet),
   );
-  const answeredConcession = flags.has('holds')
-    ? undefined
-    : findAnsweredConcession(analysis, findings, answer, isConcessionOpen);
+  const hostility = findHostility(state, analysis, findings);
+  const answeredConcession =
+    flags.has('holds') || hostility
+      ? undefined
+      : findAnsweredConcession(analysis, findings, answer, isConcessionOpen);
   if (answeredConcession)
     concession = {
       ...answeredConcession,
@@ -112,7 +114,7 @@ export function readMessage(dialogue: Dialogue, state: DialogueState, message: s
       freshWordCount < analysis.wordCount * MIN_FRESH_WORD_RATIO,
     pendingMove,
     answer,
-    hostility: findHostility(state, analysis, findings),
+    hostility,
     concession,
     hold: flags.has('holds')
       ? (statedHold ?? (firstClause && { clause: firstClause, score: CONFIDENCE.inferred }))

@@ -33,11 +33,11 @@ export type WordCounts = ReadonlyMap<string, number>;
 const LEXEME_CACHE_SIZE = 30_000;
 const WORD_PATTERN = /[\p{L}\p{M}]+(?:['’‘`´′][\p{L}\p{M}]+)*|\d+(?:,\d{3})*(?:[:.]\d+)?|[%&]/gu;
 const APOSTROPHE_PATTERN = /[’‘`´′ʼ]/g;
-const NON_ASCII_PATTERN = /[^ -~]/;
+const PLAIN_WORD_PATTERN = /^[a-z\d']+$/;
 
 function normalizeSpelling(sourceText: string): string {
   const text = sourceText.toLowerCase().replaceAll(',', '');
-  if (!NON_ASCII_PATTERN.test(text)) return text;
+  if (PLAIN_WORD_PATTERN.test(text)) return text;
   return text.replace(APOSTROPHE_PATTERN, "'").normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
 }
 

@@ -1,0 +1,75 @@
+import { describe, expect, it } from 'vitest';
+import { findAnswerPolarity } from '../../src/analysis/answerPolarity.ts';
+import { buildClauseFrame } from '../../src/analysis/clauseFrame.ts';
+import { createConceptMatcher } from '../../src/analysis/conceptMatcher.ts';
+import { classifyMessageForm } from '../../src/analysis/messageForm.ts';
+import { collectClauseKeys, matchesPattern, parsePattern } from '../../src/analysis/pattern.ts';
+import { createTokenizer } from '../../src/text/tokenizer.ts';
+
+const tokenize = createTokenizer(new Map());
+const parseFrame = (text) => buildClauseFrame(tokenize(text));
+
+it.each([
+  ['I’ll do the charts', { subject: 'speaker', modality: 'commitment' }],
+  ['I won’t do the charts', { subject: 'speaker', modality: 'none' }],
+  ['you need to warn me', { subject: 'listener', modality: 'obligation' }],
+  ['so what is going on', { isInterrogative: true }],
+  ['what I need is a date', { isInterrogative: false }],
+  ['if it slips tell me', { isConditional: true }],
+])('builds the frame of %j', (text, expected) => {
+  expect(parseFrame(text)).toMatchObject(expected);
+});
+
+it.each([
+  ['lets meet thursday at two pm', 'Thursday at 2pm'],
+  ['by noon on Friday', 'Friday at noon'],
+  ['send it by EOD', 'the end of the day'],
+  ['we review on the 12th of next month', 'the 12th of next month'],
+  ['I can’t do Friday', undefined],
+  ['it was late on Thursday', undefined],
+  ['you said it is due Friday', undefined],
+])('finds the date of %j', (text, expected) => {
+  expect(parseFrame(text).date).toBe(expected);
+});
+
+it.each([
+  ['Yeah, sure', 'yes'],
+  ['I’m afraid so', 'yes'],
+  ['go ahead', 'yes'],
+  ['go ahead and quit', undefined],
+  ['no problem', 'yes'],
+  ['Sorry, no', 'no'],
+  ['yeah no', 'no'],
+  ['Of course not', 'no'],
+  ['no one blames you', undefined],
+  ['okay', 'assent'],
+])('reads the polarity of %j', (text, expected) => {
+  expect(findAnswerPolarity([parseFrame(text).text])).toBe(expected);
+});
+
+it.each([
+  ['...', 'pause'],
+  ['(says nothing)', 'pause'],
+  ['xqzt vbnm', 'gibberish'],
+  ['🙂', 'gibberish'],
+  ['lol no', 'speech'],
+  ['understand feel appreciate respect deadline support listen agree boundary plan', 'keywordList'],
+])('classifies the form of %j', (text, expected) => {
+  expect(classifyMessageForm(text, tokenize(text))).toBe(expected);
+});
+
+describe('a pattern', () => {
+  const matchConcepts = createConceptMatcher({ report: 'report, write up' }, tokenize);
+
+  it.each([
+    ['#commitment +@report', 'I’ll do the write-up', true],
+    ['+@report', 'I won’t do the report', false],
+    ['~@report', 'I won’t do the report', true],
+    ['+@report', 'you said I would do the report', false],
+    ['+@report', 'no I will do the report', true],
+    ['@report !#question', 'is the report done', false],
+  ])('%j on %j gives %s', (pattern, text, expected) => {
+    const keys = collectClauseKeys(parseFrame(text), matchConcepts(tokenize(text)), []);
+    expect(matchesPattern(parsePattern(pattern), keys)).toBe(expected);
+  });
+});
