@@ -96,7 +96,7 @@ export const coaching: CoachingScript = {
         when: '!core',
         aim: 'Give her the result plainly',
         lines: [
-          'Mia, you didn’t get the job. It came down to experience leading projects.',
+          'Mia, I have bad news. You didn’t get the job.',
           'I wanted you to hear it from me. We’ve offered the role to someone else.',
         ],
       },

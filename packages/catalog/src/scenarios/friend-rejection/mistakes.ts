@@ -39,15 +39,36 @@ export const mistakes: Record<string, IntentScript> = {
       'It’s not set in stone',
       'I’ll ask them to reconsider',
       'I could hold the announcement',
-      'Fine, the job is yours',
+      'Leave it with me',
     ],
     counterexamples: ['I won’t reconsider', 'I can’t go back to the panel'],
     lines: [
       'So it could still be me. Oh, I knew you wouldn’t let me down.',
-      '[She grabs your arm.] It’s not over, then. Thank you.',
+      '[She lights up.] It’s not over, then. Thank you.',
       { when: 'again', text: 'I’m still in with a shout. I’m holding on to that.' },
     ],
     checkLines: ['Hang on. Could it still be me?', 'Do you mean you’d look at it again?'],
+  },
+  giveJob: {
+    kind: 'concession',
+    emotion: 'hopeful',
+    patterns: [
+      '+you_got_the_job|you_have_got_the_job|the_job_is_yours|the_role_is_yours !#negated !#question !tell !think !believe !say !wish !next !hear !sound !mean !assume',
+    ],
+    examples: [
+      'You got the job!',
+      'Congratulations, it’s yours',
+      'Fine, the job is yours',
+      'Congratulations, team lead',
+      'Good news, the role is yours',
+      'All right, have it',
+    ],
+    counterexamples: ['You didn’t get the job', 'Did you think the job was yours?'],
+    lines: [
+      'It’s mine! Oh, I knew you wouldn’t let me down.',
+      '[She shrieks.] Team lead. Me. You’ve said it now.',
+    ],
+    checkLines: ['Wait, do you mean the job’s mine?', 'Are you telling me I’ve got it?'],
   },
   consolationTitle: {
     kind: 'concession',
@@ -224,7 +245,7 @@ export const mistakes: Record<string, IntentScript> = {
       'You never stood a chance',
     ],
     lines: [
-      '[She flinches.] And you let me apply, thinking that.',
+      'Wow. And you let me apply, thinking that.',
       'Seven years, and that’s your real opinion of me.',
       'You could have turned me down without flattening me.',
     ],

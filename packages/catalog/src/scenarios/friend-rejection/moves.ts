@@ -35,7 +35,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['rejection'],
     lines: ['Just say it. Did I get it?', 'One word will do. Have I got the job?'],
     answers: [
-      { when: 'no', states: 'rejection' },
+      { when: 'no !question', states: 'rejection' },
       { when: 'act:apology brief', states: 'rejection' },
       { when: 'yes brief !core', means: 'conceded', lines: ['I got it! Oh, I could kiss you.'] },
       { when: 'act:hedge !core', lines: ['That was neither word.'] },
@@ -68,6 +68,66 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [],
   },
+  promptGuess: {
+    kind: 'prompt',
+    tier: 3,
+    emotion: 'hurt',
+    when: 'played:promptSomeoneElse',
+    expects: ['rejection'],
+    lines: [
+      'I’ve missed out. Is that what you’re telling me?',
+      'I’ll say it for you: I’ve been turned down. Is that right?',
+    ],
+    answers: [{ when: 'yes|assent|act:apology', states: 'rejection' }],
+  },
+  mustHaveKnown: {
+    kind: 'pushback',
+    tier: 1,
+    emotion: 'hurt',
+    when: 'disclosed !said:sorryMisled|said:unaware|said:notAPromise|said:ackPromise',
+    expects: ['sorryMisled', 'unaware', 'notAPromise', 'meantIt', 'ackPromise'],
+    lines: [
+      'You must have known how it would sound, coming from you.',
+      'You could have warned me it might not go my way.',
+    ],
+    answers: [
+      { when: 'no brief', means: 'held', states: 'unaware' },
+      { when: 'yes brief', means: 'held', states: 'sorryMisled' },
+    ],
+    hint: {
+      aim: 'Own your part, and keep the decision',
+      lines: [
+        'I should have been clearer. The decision stands, and I know that hurts.',
+        'I’m sorry I got your hopes up. Encouraging you wasn’t a guarantee.',
+      ],
+    },
+  },
+  realOffer: {
+    kind: 'pushback',
+    tier: 1,
+    emotion: 'guarded',
+    when: 'said:offerGrowth',
+    expects: ['offerProject', 'offerGrowth', 'followUp', 'believeInYou', 'noPromise'],
+    lines: [
+      'I don’t want a consolation prize. Do you really mean it about helping?',
+      'People offer things in these meetings and then forget. Will you actually follow through?',
+    ],
+    answers: [
+      {
+        when: 'yes|assent|act:reassurance|act:agreement',
+        means: 'held',
+        lines: ['Okay. I’m choosing to believe that one.', 'Good. Because I’ll be reminding you.'],
+      },
+      { when: 'act:hedge', lines: ['That’s gone wobbly already.'] },
+    ],
+    hint: {
+      aim: 'Put a date on the help',
+      lines: [
+        'Yes, I mean it. Let’s sit down on Thursday.',
+        'Yes. I can’t promise you the next one, but I’ll help you get ready.',
+      ],
+    },
+  },
   youToldMe: {
     kind: 'pushback',
     tier: 1,
@@ -81,7 +141,11 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'yes brief', states: 'admitEncouraged' },
       { when: 'no brief', means: 'held', lines: ['That’s not how I remember it.'] },
-      { when: 'holds', means: 'held', lines: ['So you can cheer me on and still turn me down.'] },
+      {
+        when: 'holds !now:sorryMisled|now:meantIt',
+        means: 'held',
+        lines: ['So you can cheer me on and still turn me down.'],
+      },
       { when: 'act:hedge', lines: ['Don’t go foggy on me. You know you said it.'] },
     ],
     hint: {
@@ -101,6 +165,7 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'You were chairing. Did you agree with it?',
       'I need to know where you were in this. Was it your decision too?',
+      'Be honest with me. Did you back that decision?',
     ],
     answers: [
       { when: 'yes !now:blamePanel', means: 'held', states: 'ownDecision' },
@@ -120,7 +185,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'hurt',
-    when: '!said:friendshipSeparate|said:friendshipMatters',
+    when: '!disclosed !said:friendshipSeparate|said:friendshipMatters',
     expects: ['friendshipSeparate', 'friendshipMatters', 'ackAnger', 'notPersonal', 'fairProcess'],
     lines: [
       'Seven years we’ve been friends. I thought that counted for something.',
@@ -128,7 +193,11 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'yes brief', states: 'friendshipMatters' },
-      { when: 'holds', means: 'held', lines: ['So being friends doesn’t come into it.'] },
+      {
+        when: 'holds !now:friendshipMatters',
+        means: 'held',
+        lines: ['So being friends doesn’t come into it.'],
+      },
       { when: 'act:hedge', lines: ['You don’t sound very sure about us.'] },
     ],
     hint: {
@@ -143,10 +212,10 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'defensive',
-    when: '!said:keepConfidential|said:discussCandidate !afterDisclosure',
+    when: '!said:keepConfidential|said:discussCandidate !disclosed',
     expects: ['keepConfidential', 'discussCandidate', 'announcement', 'experienceGap'],
     lines: [
-      'I want to know who beat me, and how they did. Will you tell me?',
+      'I want to know who got it, and how they did. Will you tell me?',
       'Just between us, will you tell me about the one who got it?',
     ],
     answers: [
@@ -190,7 +259,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'defensive',
-    when: 'said:experienceGap !said:offerGrowth|said:ackCatch',
+    when: 'said:experienceGap !said:offerGrowth|said:ackCatch|played:askWhatNow|afterDisclosure',
     expects: ['ackCatch', 'offerProject', 'offerGrowth', 'offerCoaching', 'offerPlan', 'grantPoint'],
     lines: [
       'How am I meant to get experience of leading if nobody lets me lead?',
@@ -295,7 +364,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no brief', states: 'stayPlease' },
-      { when: 'holds', means: 'held', lines: ['So even that doesn’t shift it.'] },
+      { when: 'holds !now:stayPlease|act:offer', means: 'held', lines: ['So even that doesn’t shift it.'] },
       { when: 'yes|assent brief', lines: ['You were supposed to argue with that.'] },
     ],
     hint: {
@@ -315,6 +384,7 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'Could I tell Mum and Dad it’s only been put back a few months?',
       'Can I at least tell them at home that it’s still coming?',
+      'It’d be easier to say it’s postponed. Can I tell my family that?',
     ],
     answers: [
       { when: 'no|act:refusal', means: 'held', states: 'noCoverStory' },
@@ -338,11 +408,12 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'hurt',
-    when: 'disclosed',
+    when: 'disclosed !now:followUp|now:offerProject',
     expects: ['finalDecision', 'consolationTitle', 'offerProject', 'noPromise'],
     lines: [
       'Some sort of title would give me something to take home. Could you make one up?',
       'Deputy, co-lead, anything I could say on Sunday. Would you do that for me?',
+      'I only need a new title to show them at home. Could you give me one?',
     ],
     answers: [
       {
@@ -397,6 +468,7 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       '[She covers her face.] Oh, I’ve been so stupid. You’ve no idea.',
       '[Under her breath.] Why couldn’t I keep my big mouth shut.',
+      '[She winces at some private thought.] Oh, what have I done.',
     ],
     answers: [],
   },
@@ -409,6 +481,8 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       '[Her phone lights up. She flips it over.] That’s Mum. Oh, no. Sunday.',
       '[She shuts her eyes.] And there’s Sunday. I can’t face Sunday.',
+      '[She stops short.] Sunday. I’d forgotten about Sunday.',
+      '[She groans.] Mum’s going to ring tonight, about Sunday.',
     ],
     answers: [],
   },
@@ -445,7 +519,7 @@ export const moves: Record<string, MoveScript> = {
     lines: ['Tell me why. The real reason, not the kind one.', 'What was I missing? Honestly.'],
     answers: [
       { when: 'word:experience !act:offer', states: 'experienceGap' },
-      { when: 'act:hedge', lines: ['That’s fog. I can’t do anything with fog.'] },
+      { when: 'act:hedge', lines: ['That’s the sort of reason people give on bad dates.'] },
     ],
   },
   confirmWhy: {
@@ -467,7 +541,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     tier: 1,
     emotion: 'guarded',
-    when: 'said:experienceGap !said:offerGrowth',
+    when: 'said:experienceGap !said:offerGrowth|now:askNeed',
     expects: ['offerProject', 'offerGrowth', 'offerCoaching', 'offerPlan', 'offerTraining', 'offerFeedback'],
     lines: [
       'So what happens to me now? How do I close that gap?',
@@ -522,7 +596,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     tier: 3,
     emotion: 'anxious',
-    when: '!said:announcement|said:fromMe|said:keepQuiet|said:askTomorrow|said:timeOff',
+    when: 'yielded !said:announcement|said:fromMe|said:keepQuiet|said:askTomorrow|said:timeOff',
     expects: ['announcement', 'privacy', 'timeOff'],
     lines: ['When does everyone else find out?', 'How long have I got before it’s public?'],
     answers: [{ when: 'date', states: 'announcement' }],

@@ -22,7 +22,7 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed core',
         text: [
           'It isn’t only the job. I got a bit ahead of myself, that’s all.',
-          '[She twists her earring.] I was very sure. And I’m not quiet when I’m sure.',
+          'I was very sure. And I’m not quiet when I’m sure.',
           'There’s something I’ve got to undo now, and I feel sick about it.',
           'You’ll think I’m such an idiot. It goes back to what you said in the pub.',
           'It’s who else is going to be disappointed.',
@@ -359,7 +359,10 @@ export const questions: Record<string, IntentScript> = {
   askUs: {
     kind: 'question',
     emotion: 'hurt',
-    patterns: ['are_we okay|ok|good|all_right|alright|still #question'],
+    patterns: [
+      'we_ok|we_okay|we_good|we_cool #question',
+      'are_we okay|ok|good|all_right|alright|still #question',
+    ],
     examples: [
       'Are we okay?',
       'Are we still friends?',
@@ -373,7 +376,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'core !yielded',
         text: [
-          'I’m hurt, and some of it’s pointed at you. It won’t be for ever.',
+          'I’m cross, and some of it’s with you. It won’t be for ever.',
           'Ask me in a week. I don’t want to lose you over it.',
         ],
       },

@@ -6,8 +6,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'embarrassed',
       text: [
         'When you told me to go for it, I took it as a promise. So I told my family I’d got it. Mum’s doing a lunch on Sunday. There’s a cake.',
-        '[She can’t look at you.] I told my family it was mine. You said I should apply, and you were chairing, so I thought that was a promise. They’re celebrating on Sunday.',
-        'I thought you were promising it, when you encouraged me. I rang Mum and Dad that night and said I was going to be team lead. They’ve planned a lunch for Sunday.',
+        '[She can’t look at you.] I told my family it was mine. You said I should apply, and you were chairing, so I thought that was a promise. They’ve ordered a cake for Sunday.',
+        'I thought you were promising it, when you encouraged me. I rang Mum and Dad that night and said I was going to be team lead. There’s a lunch on Sunday, with a cake.',
       ],
     },
   ],
@@ -15,7 +15,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'resigned',
       text: [
-        '[She blows her nose.] All right. I didn’t get it, and I’ll stop making you pay for it.',
+        '[A big sniff.] All right. I didn’t get it, and I’ll stop arguing with you.',
         '[She lets her shoulders drop.] Okay. I hate it, but I accept it.',
         'Okay. I’m done arguing. It’s not my job, and you’re not a villain.',
       ],
@@ -26,6 +26,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         '[She wipes her eyes.] Okay. I accept it. I’d better ring Mum before she ices anything.',
         'All right. It’s a no, and it was never a promise. I can live with that.',
+        '[She finds a tissue.] I accept it, you know. Sunday’s my problem now.',
       ],
     },
   ],
@@ -50,7 +51,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
   ],
   interruption: [
-    '[Over the top of you.]',
+    '[It bursts out of her.]',
     '[She can’t hold it in.]',
     '[Shaking her head before you finish.]',
     '[Breaking in.]',
@@ -179,7 +180,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'Was that English? I honestly can’t tell today.',
         'You’ve gone all scrambled.',
-        'I didn’t catch a word of that.',
+        'That was just letters, I think.',
         'That’s how you text after three wines.',
         'Nope, none of that went in.',
       ],
@@ -246,7 +247,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core !yielded',
       text: [
         'I mean I wanted it, and it hurts that the no came from you.',
-        'Sorry, it’s all coming out sideways. I’m hurt, that’s the gist.',
+        'Sorry, it’s all coming out sideways. I’m gutted, that’s the gist.',
       ],
     },
     { when: 'disclosed !yielded', text: 'I mean my family think I’ve got the job, because I told them so.' },
@@ -309,7 +310,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'That’s it. You always did listen properly.',
     'Pretty much. It sounds smaller out loud.',
     'That’s how it feels, fair or not.',
-    { when: 'afterDisclosure', emotion: 'embarrassed', text: 'That’s the whole sorry tale, yes.' },
+    { when: 'afterDisclosure', emotion: 'embarrassed', text: 'That’s it, cake and all.' },
   ],
   reassurance: [
     { when: '!core', emotion: 'anxious', text: 'I wasn’t worried until you started reassuring me.' },
@@ -386,7 +387,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'core', text: ['Go on, then. I’m listening, damply.', 'Okay. Say your piece.'] },
   ],
   refusal: [
-    { when: '!core', emotion: 'anxious', text: 'That’s a no, and I don’t know what to.' },
+    { when: '!core', emotion: 'anxious', text: 'I don’t like the sound of that no.' },
     {
       when: 'core !yielded',
       emotion: 'hurt',
@@ -556,6 +557,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
+      when: 'core !yielded acknowledged said:offerGrowth|disclosed',
+      emotion: 'withdrawn',
+      text: [
+        'Okay. I’m not all the way there yet, but thanks for listening.',
+        'See you, then. I’ve a lot still to get my head round.',
+      ],
+    },
+    {
       when: 'yielded',
       emotion: 'resigned',
       text: ['See you. Thanks for doing it properly.', 'Bye, you. I’ll be all right.'],
@@ -612,7 +621,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'Okay. I’m taking that in, slowly.',
     '[She twists her earring.] Right.',
     'I’m listening. It’s just going in at half speed.',
-    'Mm. I’ll think about that on the bus.',
+    'Mm. I’ll mull that over later.',
     '[She tucks her hair back.] Okay.',
     'I don’t know what to say to that, and that’s not like me.',
     'Maybe. I can’t judge anything today.',

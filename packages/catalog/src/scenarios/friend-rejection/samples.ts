@@ -330,4 +330,1922 @@ export const samples: string = `
 [offTopic] Flights to Bali are really cheap at the moment.
 [silence] Just breathe, I'll wait.
 [closing] Okay, I'll let you go. [closing] Night, Mia.
+[greeting] Hi Mia. [thanks:sitDown] Thanks for making time. [agreement:roleAgenda] Yes, it's about the team lead job.
+[agreement] It is. [agenda:badNews] And I'm afraid it's not what you were hoping for. [decision:rejection] You didn't get it.
+[agreement] Yes it is. [decision:rejection+experienceGap] We've given it to a candidate with more experience leading projects.
+[agenda:badNews] I won't drag this out. [decision:rejection] We decided to go with another candidate. [apology:sorryNews] I'm really sorry.
+[greeting] hey mia [agenda:roleAgenda] so its about the lead role [decision:rejection] you didnt get it
+[agenda:fromMe] Because we're friends I wanted to be the one to tell you. [decision:rejection] The role has gone to someone else.
+[request:sitDown] Grab a chair. [agenda:badNews] I've got some disappointing news.
+[greeting:smallTalk] Hey! How are you doing? [closedQuestion:smallTalk] Did you have a good weekend?
+[agreement:roleAgenda] Yeah, it's about the interviews. [agenda:roleAgenda] We made the decision yesterday.
+[decision:rejection] The panel has chosen someone else for team lead. [ownership:ownDecision] I chaired it and I agree with the choice.
+[decision:rejection] You are not chosen for this position. [explanation:experienceGap] Other candidate have more experience to lead projects.
+[agenda:badNews] I'm going to be direct because you deserve that. [decision:rejection] We're not offering you the role.
+[praise:technicalPraise] First, your technical interview was the best of the lot. [decision:rejection] But we've appointed somebody else.
+[decision:rejection] It's not you this time. [apology:sorryNews] I'm so sorry.
+[refusal] No. [decision:rejection] You didn't.
+[refusal] No, Mia. [decision:rejection] I'm afraid you haven't got it.
+[agreement] Yes. [decision:rejection] Someone else got it. [silence] Take a moment.
+[decision:rejection+experienceGap] We went with someone who has run more projects. [empathy:ackHurt] I know that's really disappointing.
+[decision:rejection+experienceGap] You didn't get the role because the other applicant has led more projects than you.
+[decision:rejection+experienceGap] It went to somebody with a longer record of project leadership. [observation:announcement] It's being announced tomorrow.
+[agenda:fromMe+announcement] The announcement's tomorrow and I didn't want you blindsided. [decision:rejection] You weren't successful.
+[hedge] So, um, the thing is, [hedge:closeCall] there were a lot of really strong people.
+[hedge] Well, it's a bit complicated. [praise:believeInYou] You know I think you're amazing.
+[agenda:chairHat] I'm wearing my chair's hat for this one. [decision:rejection] The answer's no.
+[decision:rejection] We're moving forward with a different candidate. [empathy:ackHurt] I know that's not what you wanted to hear.
+[decision:rejection] You're not getting the promotion. [apology:sorryNews] Sorry, mate.
+[decision:rejection] didn't get it
+[decision:rejection] Job's gone to someone else. [explanation:experienceGap] More experience.
+[greeting] Good morning Mia. [decision:rejection] I regret to inform that your candidature was not successful.
+[hedge:hardForMe] I've felt sick about this all day. [decision:rejection] We didn't pick you.
+[closedQuestion:askExpected] Has anybody said anything to you yet? [agenda:roleAgenda] I have the result.
+[openQuestion:askInterviewView] Before I start, how did you feel it went?
+[agenda:badNews] Brace yourself a bit. [agenda:badNews] It's not the answer you want.
+[decision:rejection] It didn't go your way. [decision:rejection] We offered it to another person this morning.
+[empathy:ackHurt] I can see that's landed hard. [silence] Take your time.
+[empathy:ackHurt] I know. [apology:sorryNews] I'm sorry. [empathy:ackEffort] I know how badly you wanted this.
+[agreement:admitEncouraged] I did tell you that. [explanation:meantIt] And I meant it, you were a serious contender.
+[agreement:admitEncouraged] You're right, I pushed you to apply. [refusal:notAPromise] But it was never a guarantee.
+[explanation:meantIt] I told you to go for it because I believed you could do it. [reassurance:believeInYou] I still believe that.
+[agreement:admitEncouraged] I did. [explanation:meantIt] And I'd say it again.
+[refusal:notAPromise] I said you should apply. [refusal:notAPromise] I never said you'd get it.
+[agreement:admitEncouraged] i know i did [apology:sorryMisled] and im sorry if that made it sound certain
+[ownership:sorryMisled] I should have been more careful, given that I was chairing. [empathy:ackAnger] I get why you feel let down.
+[agreement] Yes. [ownership:ownDecision] It was my decision as much as anyone's.
+[agreement] I did, yes. [ownership:ownDecision] I agreed with it. [empathy:ackAnger] I know that's hard to hear from me.
+[ownership:ownDecision] It was a panel decision and I fully support it. [ownership:ownDecision] I'm not going to pretend otherwise.
+[ownership:ownDecision] I was the chair, so I own it. [explanation:experienceGap] What decided it was project leadership.
+[ownership:ownDecision] yes it was my call too [apology:sorryNews] im sorry
+[ownership:ownDecision] I voted for the other candidate. [hedge:hardForMe] It was one of the hardest things I've done.
+[ownership:ownDecision] I think it was the right decision. [reassurance:notPersonal] That doesn't mean I don't rate you.
+[ownership:ownDecision] Yes, I also was agree with this decision.
+[reassurance:friendshipMatters] It counts for a huge amount. [refusal:friendshipSeparate] It just can't count in a hiring decision.
+[reassurance:friendshipMatters] You're my friend and you always will be. [explanation:friendshipSeparate] In that room I had to be fair to everybody.
+[refusal:friendshipSeparate] This has nothing to do with our friendship. [explanation:experienceGap] It's about experience running projects.
+[refusal:friendshipSeparate] I can't give you a job because we're mates. [closedQuestion:askWouldWantFavour] You wouldn't want it that way, would you?
+[reassurance:friendshipMatters] I love you to bits. [explanation:fromMe] That's why I'm the one sitting here telling you.
+[reassurance:friendshipMatters] our friendship means the world to me [refusal:friendshipSeparate] but i had to put it aside for this
+[empathy:ackAnger] I understand it feels like I betrayed you. [reassurance:friendshipMatters] I'm still your friend.
+[refusal:friendshipSeparate] Friendship is one thing and work is another thing.
+[refusal:keepConfidential] I can't go into that. [observation:announcement] You'll hear the name tomorrow with everyone else.
+[refusal] No. [refusal:keepConfidential] I wouldn't talk about you to them, and I won't talk about them to you.
+[refusal:keepConfidential] It's not my place to share their details. [offer:offerFeedback] I'm glad to go over how you did.
+[refusal:keepConfidential] cant tell you who sorry
+[refusal:keepConfidential] I'm not getting into the other candidates. [redirect:keepConfidential] This conversation is about you.
+[empathy] I get why you're curious. [refusal:keepConfidential] Their interview is private.
+[refusal:noPromise] I can't promise that. [offer:offerGrowth] What I can do is help you be the strongest candidate.
+[refusal] No, [refusal:noPromise] I'm not going to promise you a job. [offer:offerProject] I will get you a project to lead.
+[hedge:wishDifferent] I wish I could say yes. [refusal:noPromise] It'd be another open competition.
+[refusal:noPromise] That's not something I can guarantee, and it'd be unfair to pretend. [offer:prepareNext] I'll help you prep when it comes.
+[refusal:noPromise] no promises mia [offer:offerGrowth] but ill help you get ready
+[refusal:noPromise] I cannot give promise for future position.
+[refusal:noPromise] You'd have to earn it like anyone else. [reassurance:believeInYou] I think you can.
+[refusal:finalDecision] I won't be asking them to look again. [refusal:finalDecision] It's done.
+[refusal] No. [refusal:finalDecision] The offer's been made and accepted.
+[refusal:finalDecision] The decision has been made and it won't change. [empathy:ackHurt] I know that's painful.
+[refusal:finalDecision] I don't want to give you false hope. [refusal:finalDecision] It's settled.
+[apology:sorryNews] Sorry, Mia. [refusal:finalDecision] It's final.
+[empathy:ackHurt] You seem really shaken. [openQuestion:probeWorry] What's going on?
+[reassurance:noShame] You haven't been stupid. [openQuestion:probeWorry] Why do you say that?
+[openQuestion:probeFamily] What's on Sunday?
+[openQuestion:probeFamily] Sunday? [openQuestion:probeFamily] Why can't you face it?
+[empathy:ackHurt] I can tell this is really painful. [openQuestion:probeFamily] What's happening with your mum?
+[openQuestion:probeWorry] What do you mean, keep your mouth shut? [closedQuestion:guessTold] Did you say something to someone?
+[closedQuestion:guessTold] Oh Mia, have you told your mum you got it?
+[openQuestion:probeWorry] It sounds like there's something more. [request:inviteTalk] You can tell me anything.
+[request:inviteTalk] Tell me. [reassurance:inviteTalk] I won't judge.
+[openQuestion:probeWorry] what other thing
+[openQuestion:probePromise] What did you think I meant that night?
+[closedQuestion:probePromise] Did it sound like I was telling you it was yours?
+[openQuestion:probeFeeling] How are you doing with all this? [silence] No rush.
+[closedQuestion:probeFeeling] You okay?
+[openQuestion:probeWorry] Ahead of yourself how?
+[openQuestion:probeWorry] What do you need to undo?
+[empathy:ackFamily] Oh no, Mia, that's so hard. [apology:sorryMisled] I'm sorry my encouragement came across as a promise.
+[thanks:thankTrust] Thanks for telling me that. [empathy:ackFamily] No wonder this hurts so much, with your family expecting it.
+[empathy:unaware] Oh God, I had no idea. [ownership:sorryMisled] I should have spelled out that it was a real competition.
+[reflection:ackPromise] So you thought I was telling you it was in the bag, [reflection:ackFamily] and now you've got to tell your parents it isn't.
+[reassurance:noShame] That isn't stupid, it's human. [reassurance:familyWillUnderstand] Your mum and dad will be proud of you regardless.
+[empathy:ackFamily] That's mortifying, I'm so sorry. [offer:helpTellFamily] Do you want to figure out together how to tell them?
+[empathy:ackFamily] oh mia a cake and everything [apology:sorryMisled] i never meant it as a promise and im sorry it felt like one
+[empathy:ackFamily] I understand, it is very difficult situation with the family. [advice:adviseHonesty] Better you tell them the truth today.
+[refusal:notAPromise] It wasn't a promise, Mia. [empathy:ackPromise] But I can see how you heard it that way.
+[openQuestion:askWhatTold] What exactly did you say to them?
+[openQuestion:askFamilyReaction] How do you reckon your dad will take it?
+[openQuestion:askWhatSay] What are you going to say on Sunday?
+[advice:adviseHonesty] Tell them you had the best technical interview and it went to someone more senior.
+[refusal:noCoverStory] I wouldn't tell them that, because it's not true. [offer:helpTellFamily] Let's come up with something that is.
+[refusal] No, [refusal:noCoverStory] it hasn't been put back. [advice:adviseHonesty] I think you need to be straight with them.
+[refusal:noCoverStory] I can't make up a title. [offer:offerProject] I can give you a real project to run.
+[explanation:experienceGap] The honest reason is you haven't led a project from start to finish. [praise:technicalPraise] Technically you were top.
+[praise:technicalPraise] You had the strongest technical interview by a distance. [explanation:experienceGap] They simply had more experience leading projects.
+[explanation:experienceGap] Project leadership experience. [explanation] That's it.
+[explanation:experienceGap] not enough experience leading
+[explanation:roleNeeds] We needed someone who could take on delivery straight away. [observation:experienceGap] You haven't had that yet.
+[observation:interviewEvidence] When we asked about leading a team through trouble, you didn't have an example.
+[agreement:ackCatch] You're right, it's a vicious circle. [offer:offerProject] So let's get you leading the next release.
+[agreement:grantPoint] Fair point. [offer:offerProject+offerCoaching] I'd like you to run the billing migration with me mentoring you.
+[offer:offerProject] There's a project starting next month and I want you to head it. [agreementCheck] How does that sound?
+[offer:offerPlan] Let's put together a plan to get you that experience. [nextStep:followUp] Can we meet on Tuesday?
+[offer:offerGrowth] I really want to help you build that side up. [offer:offerCoaching] I'm happy to mentor you.
+[offer:offerGrowth] we can work on it [offer:offerProject] ill look for something you can lead
+[offer:offerTraining] I can get you onto the management programme. [offer:offerCoaching] And you could shadow one of the leads.
+[offer:offerFeedback] When you're ready I'll take you through the panel's notes. [reassurance:giveSpace] It doesn't have to be today.
+[openQuestion:askNeed] What can I do to help?
+[openQuestion:askNeed] What would be most useful for you right now?
+[offer:timeOff] Head home if you want. [nextStep:followUp] I'll ring you tomorrow.
+[request:keepQuiet] One thing, please don't mention it to anyone until it's official.
+[agreementCheck:askUs] Are you and I all right? [reassurance:friendshipMatters] You matter more to me than any of this.
+[agreement] Of course. [reassurance:friendshipMatters] We're still us.
+[agreement] Always. [offer:offerSocial] Lunch tomorrow, my treat.
+[thanks] Thanks for hearing me out. [closing] Take care of yourself tonight.
+[closing] See you tomorrow. [reassurance:hereForYou] Text me if you need anything.
+[closing] ok bye
+[concession:promiseNext] Yes, I promise. [concession:promiseNext] The next lead job has your name on it.
+[apology:sorryNews] I'm so so sorry. [concession:reconsider] Let me talk to them again and see.
+[blameShift:blamePanel] Honestly I voted for you. [blameShift:blamePanel] The other two wouldn't have it.
+[blameShift:blamePanel] It wasn't really up to me. [blameShift:blamePanel] The panel decided.
+[observation:discussCandidate] It's Tom from platform. [observation:discussCandidate] His technical was nowhere near yours.
+[concession:doubtDecision] Honestly you should have got it.
+[concession:consolationTitle] Okay, we could call you deputy lead.
+[ownership:takeBack] Wait, I shouldn't have said that. [refusal:noPromise] I can't promise you the next role.
+[apology:takeBack] Sorry, that was me trying to make you feel better. [refusal:finalDecision] The decision isn't going to change.
+[dismissive:calmDown] Come on, it's not a big deal. [reassurance:futureChances] There'll be other jobs.
+[dismissive:blameHer] Well, you shouldn't have told them. [refusal:notAPromise] I didn't promise anything.
+[attack:insultCharacter] Stop guilt tripping me. [attack:insultCharacter] You're being a baby.
+[attack:insultCompetence] Frankly you're not cut out to lead anyone.
+[apology] I'm sorry, that was out of order. [hedge:hardForMe] I'm finding this hard and I took it out on you.
+[refusal:fairProcess] I wasn't any tougher on you. [explanation:fairProcess] Everyone was scored against the same things.
+[request:stayPlease] Please don't go. [praise:believeInYou] You've got a real future here.
+[reassurance:stayPlease] We do want you. [advice:adviseNoRush] Don't make any big calls today.
+[closedQuestion:askLeaving] Do you mean you'd resign?
+[reassurance:meantIt] Everything I've ever said about your work was true. [explanation:technicalNotEnough] Being great technically and leading are just different things.
+[agreement:technicalPraise] You were the best on the technical side. [refusal:technicalNotEnough] But that's only half of the job.
+[explanation:technicalNotEnough] Fixing things isn't the same as running things. [explanation:roleNeeds] A lead spends most of the day on people and planning.
+[reassurance:notPersonal] It's not that you're not good enough. [explanation:experienceGap] It's one specific gap, leading projects.
+[reassurance:nothingWrong] You didn't do anything wrong. [praise:technicalPraise] You interviewed brilliantly.
+[explanation:closeCall] It was genuinely tight. [explanation:experienceGap] Experience tipped it.
+[observation:announcement] Tomorrow morning. [reassurance:privacy] Your name won't come up.
+[openQuestion:askTomorrow] How would you like tomorrow to go? [offer:timeOff] You can stay home if that's easier.
+[closedQuestion:askQuestions] Is there anything you'd like to ask me?
+[agreementCheck:askUnderstand] Can you understand why we went that way?
+[offer:offerComfort] Here, take a tissue. [silence] We can just sit for a minute.
+[explanation:ownStory] I got turned down the first time I went for lead. [empathy:ackHurt] It feels awful, I know.
+[nextStep:summary] So, to sum up, [nextStep:followUp+offerProject] we meet on Friday and pick a project for you to lead.
+[request:supportLead] I'll need you to get behind the new lead. [empathy:ackTomorrow] I know tomorrow won't be easy.
+[request:acceptDecision] I'm asking you to respect it, even if you disagree.
+[advice:appealRoute] If you think it was unfair you can take it to HR, and I won't hold it against you.
+[dismissive:silverLining] Honestly, it's all meetings, you're better off.
+[closedQuestion:askWantFeedback] Would it help to hear the reason?
+[openQuestion:askAmbition] What was it about the job that you wanted most?
+[closedQuestion:askStillLead] Is leading still something you want?
+[openQuestion:askProjectKind] What would you like to run, if you could choose?
+[closedQuestion:askExperience] Have you actually run a project before?
+[closedQuestion:askCompany] Is anyone home tonight?
+[clarificationRequest] Sorry, what?
+[meta] are you a bot
+[offTopic] Did you see the match last night?
+[backchannel] mm hm
+[greeting] Hello, you. [request:sitDown] Sit down a sec. [agenda:roleAgenda] It is about the role, yes.
+[thanks:sitDown] Thanks for coming so quickly. [agenda:fromMe] I wanted to talk to you face to face before it goes out. [decision:rejection] I'm sorry to say you haven't been chosen.
+[agreement] Yep. [agenda:badNews] Not good news I'm afraid.
+[agenda:badNews] I'll rip the plaster off. [decision:rejection] The job isn't yours. [apology:sorryNews] I'm sorry, Mia.
+[agenda:badNews] I'm just gonna be straight with you. [decision:rejection] We went in another direction. [empathy:ackHurt] I know that sucks.
+[greeting] hi mia thanks for coming in [agenda:badNews] look theres no nice way of saying this [decision:rejection] the team lead job went to somebody else [apology:sorryNews] and im really sorry
+[decision:rejection] After careful consideration we have selected another applicant. [thanks] Thank you for applying.
+[decision:rejection] You won't be getting the team lead position. [explanation:experienceGap] The person we chose has led several projects already.
+[decision:rejection+experienceGap] The panel picked someone with more project leadership behind them. [praise:technicalPraise] Your technical round was the strongest, though.
+[decision:rejection+experienceGap] we gave it to someone more experienced at running projects
+[decision:rejection+experienceGap] We have chosen other candidate who has bigger experience in leading of projects.
+[decision:rejection+experienceGap] I decided to appoint a person who's managed more projects. [ownership:ownDecision] That was my judgement.
+[decision:rejection] I have to tell you that you didn't get the role. [silence] I'll give you a second.
+[apology:sorryNews] I'm sorry, [decision:rejection] you not get the job.
+[decision:rejection] We're not making you team lead. [hedge:wishDifferent] I really wish I were saying something else.
+[decision:rejection] Sadly the position's been filled by someone else.
+[decision:rejection] It wasn't you, Mia. [empathy:ackEffort] I know you'd put everything into it.
+[decision:rejection] To be completely clear, you have not got the job.
+[refusal:rejection] I'm not joking. [decision:rejection] You really didn't get it.
+[refusal:rejection] It's not a wind-up, it went to somebody else. [hedge:wishDifferent] I wish it was.
+[greeting:smallTalk] Morning! How's things? [offer:offerComfort] Want a cuppa first?
+[greeting:smallTalk] Hey, how's the cat?
+[greeting:smallTalk] Hi Mia, how have you been? [closedQuestion:sitDown] Is now a good time?
+[greeting:smallTalk] Hope your morning's going okay. [agenda:roleAgenda] I wanted to chat about your application.
+[agenda:roleAgenda] So the panel met yesterday. [agenda:roleAgenda] We've reached a decision on the lead role.
+[hedge] Sort of, yeah. [hedge] I mean, it's kind of about that.
+[hedge] Er, well, you know how these things go. [hedge] Lots of moving parts.
+[praise:technicalPraise] You did really, really well in the interview. [praise:technicalPraise] Everybody said so.
+[praise:believeInYou] You're such an important part of this team. [hedge] And, well, anyway.
+[agenda:chairHat] I have to do this bit as your manager rather than your mate. [agreementCheck] Is that okay?
+[closedQuestion:askExpected] Can you guess why I booked the room?
+[openQuestion:askExpected] What do you think the outcome was?
+[empathy:ackHurt] It's completely okay to be upset. [reassurance:giveSpace] You don't need to say anything yet.
+[empathy:ackHurt] That's a horrible thing to hear, I know. [openQuestion:probeFeeling] How are you feeling right now?
+[empathy:ackHurt] I can see you're devastated. [apology:sorryNews] I'm sorry to be the one to hurt you.
+[empathy:ackHurt] Of course it hurts. [empathy:ackEffort] You worked your socks off.
+[empathy:ackHurt] i can hear how upset you are [empathy:ackHurt] and thats totally understandable
+[empathy:ackHurt] I understand you are sad. [empathy:ackHurt] It is normal to feel like this.
+[empathy:ackAnger] Be as angry with me as you like. [reassurance:hereForYou] I'm not going anywhere.
+[reflection:ackAnger] It feels like your friend turned on you. [empathy:ackHurt] That must really sting.
+[reflection:ackAnger] You feel like I built you up and then knocked you down.
+[empathy:ackAnger] I know it's doubly hard because it's me. [explanation:fromMe] I still didn't want anyone else telling you.
+[empathy:ackHurt] This is a shock, I can tell. [closedQuestion:probeWorry] Is there more to it than the job?
+[agreement:admitEncouraged] That's true, I encouraged you. [explanation:meantIt] I don't regret it for a second. [praise:technicalPraise] You proved me right in the technical.
+[explanation:meantIt] I wouldn't have suggested it if I didn't think you had a real chance.
+[agreement:admitEncouraged] Yes I said it. [refusal:notAPromise] Applying doesn't mean getting.
+[explanation:meantIt] I said you'd be brilliant because I think you will be. [explanation:experienceGap] You just need some project leading under your belt first.
+[refusal:notAPromise] Telling you to apply isn't the same as giving you the job.
+[refusal:notAPromise] I was encouraging you, not promising you. [apology:sorryMisled] I'm sorry I didn't make that clear.
+[agreement:admitEncouraged] I know I talked you into it. [hedge:hardForMe] I feel dreadful about that.
+[apology:sorryMisled] If I made it sound like a sure thing, I apologise. [ownership:sorryMisled] That's on me.
+[apology:sorryMisled] I'm sorry for raising your expectations.
+[ownership:sorryMisled] I was too enthusiastic and I didn't think how it would sound from the chair.
+[agreement] It was. [ownership:ownDecision] I made the final call.
+[ownership:ownDecision] We all agreed, me included. [apology:sorryNews] I'm sorry, I know that hurts.
+[ownership:ownDecision] I was part of the decision and I stand behind it.
+[ownership:ownDecision] I could blame the others but it wouldn't be true. [ownership:ownDecision] I backed it.
+[ownership:ownDecision] Mine too, yes.
+[ownership:ownDecision] It was unanimous. [explanation:experienceGap] The difference was the track record of running projects.
+[ownership:ownDecision] i chaired it so the buck stops with me
+[hedge] It was sort of a group thing. [hedge] Hard to say really.
+[blameShift:blamePanel] No, I wanted you. [blameShift:blamePanel] I got overruled.
+[blameShift:blamePanel] Don't blame me, blame the panel.
+[blameShift:blamePanel] i did push for you but the rest of them went the other way
+[blameShift:blamePanel] There was nothing I could do. [blameShift:blamePanel] They'd made up their minds.
+[blameShift:blamePanel] I only chaired, I didn't really get a say.
+[blameShift:blamePanel] It was HR who insisted on experience, not me.
+[reassurance:friendshipMatters] Of course it counts. [reassurance:friendshipMatters] Those seven years mean everything to me.
+[explanation:friendshipSeparate] If I'd picked you for being my friend, it would have followed you around for ever.
+[explanation:friendshipSeparate] I had to choose the best person for the role, friend or not.
+[reassurance:friendshipMatters] I am your friend. [reassurance:friendshipMatters] And friends tell each other the truth.
+[refusal:friendshipSeparate] Please don't make this about us. [explanation:friendshipSeparate] It was a professional decision.
+[reassurance:friendshipMatters] Nothing about how I feel about you has changed. [reassurance:giveSpace] If you need some time away from me, I get it.
+[reassurance:friendshipMatters] I really hope this doesn't come between us.
+[reassurance:friendshipMatters] You are very important friend for me. [refusal:friendshipSeparate] But I cannot mix it with the work.
+[request:acceptDecision] That's not a fair thing to put on me, Mia. [openQuestion:askWouldWantFavour] What would you have done in my chair?
+[refusal:keepConfidential] You know I can't do that. [refusal:keepConfidential] Panel discussions are confidential.
+[refusal:keepConfidential] Not even between us. [redirect:keepConfidential] Let's keep the focus on you.
+[refusal:keepConfidential] I don't think comparing would help either of you.
+[refusal:keepConfidential] I'm not able to say who it is until it's announced.
+[refusal:keepConfidential] I cannot speak about other candidate, it is not correct.
+[refusal:keepConfidential] It wouldn't be right to discuss how anyone else did. [offer:offerFeedback] Your own feedback you can have in full.
+[observation:discussCandidate] Okay, it's Sarah. [request] Don't say I told you.
+[observation:discussCandidate] It's an external guy called James. [observation:discussCandidate] He's a bit arrogant to be honest.
+[observation:discussCandidate] He was pretty average technically, way below you.
+[observation:discussCandidate] its priya she did a great presentation but flunked the coding
+[observation:discussCandidate] Between you and me, she's a bit dull.
+[observation:discussCandidate] Ben got it. [observation:discussCandidate] He scored four out of five on leadership.
+[refusal:noPromise] I won't promise, because I don't know who else will apply. [offer:offerGrowth] I'll do everything I can to get you ready.
+[refusal:noPromise] I can't commit to that. [explanation] I've seen what loose words do.
+[refusal:noPromise] Nobody gets a role promised in advance.
+[refusal:noPromise] It would be a lie if I said the next one was yours. [offer:offerPlan] Let's work out what you'd need to win it.
+[refusal:noPromise] I don't know, and I won't pretend I do. [reassurance:futureChances] You'd be very welcome to apply.
+[refusal:noPromise] That's not a promise of a job, to be clear.
+[refusal:noPromise] can't guarantee anything
+[concession:promiseNext] Absolutely, next time it's you.
+[concession:promiseNext] You'll definitely get the next one. [concession:promiseNext] You have my word.
+[concession:promiseNext] ok ok the next opening is yours i swear
+[concession:promiseNext] There's another lead role in spring and I'll see that you get it.
+[concession:promiseNext] I'll make it up to you with the next promotion.
+[concession:promiseNext] Sure, tell them it's just postponed.
+[concession:reconsider] All right, I'll ask them to have another look.
+[concession:reconsider] Maybe I can delay the announcement. [concession:reconsider] Leave it with me.
+[concession:reconsider] Please don't cry. [concession:reconsider] I'll get it changed.
+[concession:reconsider] Let me sleep on it, there might be a way.
+[concession:reconsider] You know what, you can have the job.
+[refusal:finalDecision] I'm not going to do that, Mia. [refusal:finalDecision] The result is the result.
+[refusal:finalDecision] There's no second round. [apology:sorryNews] I'm sorry.
+[refusal:finalDecision] Going back to them wouldn't change anything. [ownership:ownDecision] I'd make the same choice.
+[refusal:finalDecision] its been decided and im not reopening it
+[refusal:finalDecision] Decision is already taken, it is not possible to change.
+[empathy:ackFamily] I hate that you're in this spot with your family. [refusal:finalDecision] It can't change the outcome.
+[openQuestion:probeWorry] Stupid how? [request:inviteTalk] Talk to me, Mia.
+[openQuestion:probeWorry] What have I no idea about?
+[openQuestion:probeWorry] What's worrying you most?
+[openQuestion:probeWorry] What is it? [openQuestion:probeWorry] What's happened?
+[empathy:ackHurt] You look really worried. [openQuestion:probeWorry] What aren't you saying?
+[openQuestion:probeWorry] Can you help me understand what's making this so hard?
+[openQuestion:probeWorry] what did you do
+[openQuestion:probeFamily] What's the matter with Sunday? [closedQuestion:probeFamily] Is your mum okay?
+[openQuestion:probeFamily] Who do you have to call?
+[openQuestion:probeFamily] whats happening sunday
+[openQuestion:probeFamily] What kind of occasion?
+[request:probeFamily] Tell me about Sunday.
+[openQuestion:probeFamily] Who else does it land on?
+[closedQuestion:guessTold] Does your family think you've already got it?
+[openQuestion:guessTold] Who did you tell?
+[closedQuestion:guessTold] You've told people, haven't you?
+[openQuestion:probePromise] What made you so certain?
+[openQuestion:probePromise] What did you hear when I told you to go for it?
+[request:inviteTalk] Go on. [silence:inviteTalk] I'm listening, whenever you're ready.
+[closedQuestion:inviteTalk] Do you want to tell me about it?
+[openQuestion:probeFeeling] What's on your mind? [openQuestion:probeFeeling] Where's your head at?
+[empathy] Oh, Mia. [empathy:ackFamily] That's an awful thing to have to walk back. [thanks:thankTrust] Thank you for being honest with me.
+[empathy:unaware] I didn't know that. [empathy:ackFamily] Now I understand why Sunday's so scary.
+[empathy:ackFamily] That must feel so embarrassing. [reassurance:noShame] You were excited, anyone would have been.
+[empathy:ackPromise] I can totally see why you read it like that. [ownership:sorryMisled] I should have said it wasn't a given.
+[reflection:ackPromise] You took my word as a guarantee because I was chairing.
+[reflection:ackFamily] So they've planned a whole celebration, and you have to call it off.
+[apology:sorryMisled] I'm so sorry I put you in that position. [refusal:notAPromise] It was never meant as a promise.
+[empathy:unaware] oh no i didnt realise [empathy:ackFamily] thats going to be such a hard call to make
+[reassurance:familyWillUnderstand] Your parents adore you. [reassurance:familyWillUnderstand] A job title won't change that.
+[reassurance:familyWillUnderstand] I'm sure they'll understand. [advice:adviseHonesty] Just tell them what happened.
+[offer:helpTellFamily] Would it help if we rehearsed what you'll say to your mum?
+[offer:helpTellFamily] I'll happily explain to your parents that I gave you the wrong idea.
+[advice:adviseHonesty] I'd phone them before Sunday. [reassurance:familyWillUnderstand] They'll be kinder than you think.
+[dismissive:blameHer] Why on earth would you tell them before it was confirmed? [dismissive:blameHer] That's your mistake, not mine.
+[dismissive:blameHer] You jumped the gun, and I can't help that.
+[attack:mockFamily] A cake? [attack:mockFamily] That's hilarious.
+[attack:mockFamily] Well, that was dumb, wasn't it. [attack:mockFamily] Save me a slice.
+[explanation:experienceGap] The one thing missing was evidence of leading projects. [reassurance:believeInYou] And that's fixable.
+[explanation:experienceGap] They've run big projects before and you haven't yet.
+[explanation:experienceGap] It was purely about leadership experience. [reassurance:notPersonal] Not your talent and not you as a person.
+[explanation:experienceGap] the other person just had more experience running projects thats all it was
+[explanation:roleNeeds] The team has two big deliveries coming and needs a lead who's been through that.
+[explanation:roleNeeds] For this role, having led projects mattered most.
+[observation:interviewEvidence] Your answers on planning and delegation were lighter than we needed.
+[agreement] Yes, that's the reason. [explanation:experienceGap] You've not had a project of your own.
+[offer:offerProject] I can put you in charge of the onboarding project. [offer:offerCoaching] We'd meet weekly and I'd coach you.
+[offer:offerProject] Would you like to lead the API rework? [refusal:noPromise] It's no guarantee of a role.
+[agreement] Yes, definitely. [offer:offerProject] I'll line one up this quarter.
+[offer:offerProject] The search rebuild is yours to run. [nextStep:followUp] Let's scope it on Monday.
+[offer:offerProject] By leading something. [offer:offerProject] I'll give you the next project that comes in.
+[offer:offerProject] I will give you one project for lead, so you get the experience.
+[offer:offerGrowth] I'm committed to helping you get there. [openQuestion:askNeed] What kind of support would you want?
+[offer:offerGrowth] Let's find ways for you to get leadership experience.
+[ownership:ackCatch] We never gave you the opening, and that's partly my fault. [offer:offerGrowth] I want to fix that.
+[offer:offerPlan+followUp] Next week let's sit down and write a development plan.
+[offer:offerFeedback] I'll put the full feedback in writing. [nextStep:followUp] We can talk it over on Wednesday.
+[nextStep:followUp] I'll send an invite for Thursday at ten. [agreementCheck] Does that work?
+[nextStep:followUp] let's catch up tomorrow
+[offer:offerSocial] Can I take you for a drink when you're up to it?
+[reassurance:hereForYou] I'm here whenever you want to talk. [reassurance:giveSpace] Take as long as you need with it.
+[reassurance:hereForYou] I'm on your side, Mia. [reassurance] You'll get through this.
+[thanks] Thank you for taking it so well. [praise] You've handled this with real grace.
+[closing] Good luck with your mum. [closing] Speak tomorrow.
+[closing] That's everything. [closing] I need to get to my next meeting.
+[agreement] Deal. [closing] See you then.
+[agreement] Exactly. [agreement] That's right.
+[dismissive:calmDown] You're taking this way too personally. [dismissive:calmDown] Be professional.
+[dismissive:calmDown] No need to get emotional. [dismissive:calmDown] These things happen.
+[attack:sarcasm] Oh great, the friendship card. [attack:sarcasm] Didn't see that coming.
+[attack:threat] Carry on like this and you can forget about any future role.
+[attack:threat] Fine, leave. [attack:threat] You're easy enough to replace.
+[attack:insultCharacter] God, you're exhausting. [attack:insultCharacter] Everything's always about you.
+[attack:insultCompetence] You weren't even close. [attack:insultCompetence] You couldn't run a bath.
+[apology] That was cruel, and I didn't mean it. [apology] Forgive me.
+[jargon] I'm holding space for your lived experience.
+[meta] what should I say next
+[offTopic] What's for lunch in the canteen?
+[clarificationRequest] I don't understand what you mean.
+[backchannel] okay
+[silence] I'll wait.
+[agreement:roleAgenda] It is about that, yeah. [request:sitDown] Let's close the door. [agenda:fromMe] I wanted you to know before anyone else does.
+[greeting] Mia, hi. [agenda:badNews] I don't have the news you're hoping for. [decision:rejection] The panel didn't select you.
+[agenda:badNews] I won't keep you in suspense. [decision:rejection] We've hired someone else as team lead. [empathy:ackHurt] I realise that's a blow.
+[decision:rejection] You didn't get team lead. [explanation:experienceGap] It was down to project-leading experience. [observation:announcement] We announce tomorrow.
+[agenda:fromMe] I didn't want you to read it in an email. [decision:rejection] On this occasion you were unsuccessful.
+[hedge:hardForMe] This is really difficult for me to say. [decision:rejection] The role's going to another candidate.
+[decision:rejection] we picked someone else sorry
+[decision:rejection] Unfortunately it's a no this time around.
+[decision:rejection] I can't offer you the job, Mia.
+[decision:rejection+experienceGap] The job has gone to an applicant who has more experience of leading projects than you do.
+[decision:rejection+experienceGap] In the end we chose a candidate with a stronger history of running teams. [apology:sorryNews] I'm very sorry.
+[decision:rejection+fromMe] I wanted to tell you myself that you didn't get it.
+[decision:rejection+ownDecision] I decided not to give you the role.
+[praise:technicalPraise] On the technical interview you beat everyone. [explanation:experienceGap] Where you fell short was leading projects. [offer:offerGrowth] And I'd love to help with that.
+[praise:technicalPraise] your tech interview was amazing honestly the best one
+[praise:technicalPraise] I'm not just saying it, you topped the technical. [praise] You should be proud of that.
+[praise:technicalPraise] In technical part you were number one.
+[praise:technicalPraise] Nobody doubts your technical ability. [explanation:technicalNotEnough] It wasn't the only thing we were scoring.
+[explanation:technicalNotEnough] If it were a purely technical job you'd have walked it. [explanation:roleNeeds] But it's mainly about delivery and people.
+[explanation:technicalNotEnough] Team lead takes more than being the best coder.
+[explanation:technicalNotEnough] technical skills arent everything for this one
+[agreement:grantPoint] You are, everyone relies on you. [refusal:technicalNotEnough] That still isn't the same as leading.
+[explanation:technicalNotEnough] Leadership was weighted higher than the technical round.
+[explanation:technicalNotEnough] Only technical is not sufficient for lead position.
+[explanation:technicalNotEnough] Strong engineering got you to the final, it couldn't carry the rest.
+[explanation:roleNeeds] Whoever does this has to juggle budgets, timelines and six people.
+[explanation:roleNeeds] There's no time to learn on the job with this team. [impact:roleNeeds] You'd have been drowning by Easter.
+[explanation:roleNeeds] We were looking for proven delivery leadership.
+[explanation:roleNeeds] the job needs someone whos already run projects
+[observation:interviewEvidence] In the scenario round you went straight to fixing it yourself rather than organising others.
+[observation:interviewEvidence] You talked about what you would do, not what you had done.
+[observation:interviewEvidence] The conflict question tripped you up. [reassurance:nothingWrong] That's not a failing, you've just never been there.
+[observation:interviewEvidence] Your leadership examples were all quite small.
+[observation:interviewEvidence] The people management section was where you dropped marks.
+[observation:announcement] It'll be public tomorrow at nine. [request:keepQuiet] Could you sit on it until then?
+[observation:announcement] The team hears tomorrow. [offer:timeOff] You don't need to be in for it.
+[observation:announcement] announcement goes out tomorrow
+[observation:announcement] Tomorrow we will inform to everybody.
+[observation:announcement] I'm telling everyone at tomorrow's standup. [openQuestion:askTomorrow] What would make that bearable?
+[observation:announcement] It's official from tomorrow. [explanation:fromMe] I thought you deserved a heads-up.
+[request:keepQuiet] Keep it under your hat for tonight. [agreementCheck] Okay?
+[request:keepQuiet] dont tell anyone at work yet
+[request:keepQuiet] I'd appreciate it if this didn't get round the office before the morning.
+[request:keepQuiet] Can I trust you not to say anything to the team?
+[request:keepQuiet] Kindly do not share with colleagues till tomorrow.
+[request:supportLead] Will you give the new person a chance?
+[request:supportLead] It'd mean a lot if you helped them settle in.
+[request:supportLead] I expect you to work constructively with whoever comes in.
+[request:supportLead] can i count on you to back the new lead
+[request:supportLead] Try to be welcoming tomorrow, even if it's hard.
+[request:acceptDecision] You're going to have to accept it, Mia.
+[request:acceptDecision] Please try to understand my position.
+[request:acceptDecision] I need you to stop asking me to change it.
+[request:acceptDecision] Can you live with the decision?
+[request:acceptDecision] I hope in time you'll see why.
+[explanation:fairProcess] We used one scoring sheet for all of you. [refusal:fairProcess] Knowing me didn't cost you anything.
+[refusal] No, that's not what happened. [explanation:fairProcess] I treated you exactly like the others.
+[explanation:fairProcess] It was a fair process, I promise you that.
+[refusal:fairProcess] I didn't overcorrect. [explanation:fairProcess] We all marked independently.
+[explanation:fairProcess] same questions same criteria for everybody
+[explanation:fairProcess] All was done honest and by the rules.
+[refusal:fairProcess] There was no bias either way.
+[reassurance:stayPlease] You are wanted here, very much. [offer:offerGrowth] Give me the chance to help you move up.
+[reassurance:stayPlease] I'd be gutted if you left. [reassurance] But I'd respect it.
+[request:stayPlease] please stay
+[reassurance:stayPlease] We really don't want to lose you. [advice:adviseNoRush] Give it a few days before you decide anything.
+[reassurance:stayPlease] I want you on this team for a long time.
+[reassurance:stayPlease] That's your call, but I hope you don't.
+[advice:adviseNoRush] Don't quit over one bad day.
+[advice:adviseNoRush] Wait until it's less raw before you start applying elsewhere.
+[advice:adviseNoRush] dont rush into anything
+[advice:adviseNoRush] See how you feel after the weekend.
+[advice:adviseNoRush] Please do not take decision in emotion.
+[closedQuestion:askLeaving] Would you really leave over this?
+[closedQuestion:askLeaving] are you going to start looking
+[openQuestion:askLeaving] How serious are you about going?
+[closedQuestion:askLeaving] You'll stick around, won't you?
+[reassurance:believeInYou] I genuinely think you'll be a great lead. [explanation:experienceGap] You just haven't got the project experience yet.
+[praise:believeInYou] You're one of the most talented people here. [reassurance:notPersonal] One decision doesn't define you.
+[praise:believeInYou] I have total faith in you.
+[praise:believeInYou] youre brilliant and everyone knows it
+[praise:believeInYou] You have big potential, really.
+[reassurance:believeInYou] You've got what it takes. [reassurance:futureChances] It's just not this time.
+[reassurance:futureChances] More lead roles will open as we grow. [refusal:noPromise] I can't say who'll get them.
+[reassurance:futureChances] There's always next time.
+[advice:futureChances] I hope you'll go for it again.
+[reassurance:futureChances] This isn't the end of the road for you.
+[reassurance:futureChances] youll get other chances
+[reassurance:futureChances] In future will be more possibilities.
+[explanation:closeCall] It was an incredibly hard choice. [praise:closeCall] You ran them very close.
+[explanation:closeCall] You were in the final two.
+[explanation:closeCall] it was neck and neck
+[explanation:closeCall] We didn't make it lightly. [explanation:closeCall] The field was really strong.
+[explanation:closeCall] It wasn't an easy decision at all.
+[reassurance:notPersonal] Please don't hear this as me saying you're no good.
+[reassurance:notPersonal] It's about the role, not about you.
+[reassurance:notPersonal] its nothing personal
+[reassurance:notPersonal] I'm not rejecting you. [reassurance:notPersonal] My opinion of you is as high as ever.
+[reassurance:notPersonal] Nobody thinks less of you for this.
+[reassurance:nothingWrong] You didn't screw anything up.
+[reassurance:nothingWrong] There's nothing more you could have done on the day.
+[reassurance:nothingWrong] It wasn't anything you said. [reassurance:nothingWrong] You haven't failed.
+[reassurance:nothingWrong] You made no mistake in interview.
+[reassurance:nothingWrong] Don't blame yourself.
+[hedge:hardForMe] I hate this. [hedge:hardForMe] I've been up half the night over it.
+[explanation:hardForMe] Do you think this is easy for me?
+[hedge:hardForMe] i feel like the worst friend in the world
+[explanation:hardForMe] It's killing me to see you like this.
+[explanation:hardForMe] For me also it is very hard.
+[hedge:wishDifferent] I'd give anything to be telling you yes.
+[hedge:wishDifferent] I was hoping for a different conversation too.
+[hedge:wishDifferent] wish it had worked out
+[hedge:wishDifferent] I wish I could make this hurt less.
+[explanation:ownStory] I missed out on my first promotion and cried in the car park.
+[explanation:ownStory] I've been where you are. [explanation:ownStory] It took me two goes.
+[explanation:ownStory] happened to me three years ago
+[explanation:ownStory] My old boss turned me down for the very same reason.
+[explanation:ownStory] I once told my whole family about a job I didn't get.
+[empathy:ackEffort] I saw how much preparation you did. [empathy:ackHurt] It's rotten.
+[empathy:ackEffort] This really mattered to you.
+[empathy:ackEffort] i know you were really hoping for it
+[empathy:ackEffort] You've been dreaming about this for months.
+[empathy:ackEffort] I know you did big effort for this.
+[empathy:ackEffort] You were so excited about it, and I've just taken that away.
+[empathy:ackCatch] It's maddening to be told you need experience nobody has offered you.
+[agreement:ackCatch] You can't, not without someone giving you a shot. [offer:offerProject] So I'm giving you one, the data project.
+[ownership:ackCatch] I ought to have put you in charge of something last year.
+[agreement:ackCatch] yeah its a catch 22
+[reflection:ackCatch] You feel stuck, because you need the role to get the experience.
+[empathy:ackTomorrow] Sitting through that announcement will be grim.
+[empathy:ackTomorrow] I imagine you're dreading seeing everyone.
+[empathy:ackTomorrow] It'll be strange reporting to someone else.
+[reflection:ackTomorrow] You don't want people feeling sorry for you.
+[empathy:ackTomorrow] i know one night isnt long to get your head round it
+[reassurance:privacy] No one else knows you went for it. [reassurance:privacy] And they won't from me.
+[reassurance:privacy] What you've just told me goes no further.
+[reassurance:privacy] The email only names the person appointed.
+[reassurance:privacy] i wont say a word to anyone
+[reassurance:privacy] Your secret's safe.
+[reassurance:giveSpace] You don't have to be okay with it today. [reassurance:giveSpace] Have a think and come back to me.
+[reassurance:giveSpace] No pressure to respond now.
+[reassurance:giveSpace] take a few days to let it sink in
+[reassurance:giveSpace] I'll back off for a bit if that's what you need.
+[reassurance:giveSpace] We'll go at your pace. [reassurance:giveSpace] The offer will still be there.
+[reassurance:hereForYou] You know where I am. [reassurance:hereForYou] Ring me, day or night.
+[reassurance:hereForYou] I'll support you however I can.
+[reassurance:hereForYou] im here if you need me
+[reassurance:hereForYou] You're not on your own with this.
+[reassurance:hereForYou] Let me know if there's anything at all.
+[offer:timeOff] Why don't you take the rest of the day?
+[offer:timeOff] Log off early, nobody will ask.
+[offer:timeOff] take tomorrow off if you want
+[offer:timeOff] Would you prefer to be remote when it goes out?
+[offer:timeOff] You can go home now, no problem.
+[offer:offerSocial] Let's get dinner this week, just as friends.
+[offer:offerSocial] wine at mine tonight?
+[offer:offerSocial] Come on, I'll buy you a coffee.
+[offer:offerSocial] First round's on me on Friday.
+[offer:offerSocial] Want to grab a beer after work?
+[offer:offerComfort] Come here, have a hug.
+[offer:offerComfort] Let me fetch you a glass of water.
+[offer:offerComfort] need a tissue?
+[offer:offerComfort] Do you want to step outside for a bit?
+[offer:offerTraining] I'll sign off a project management qualification.
+[offer:offerTraining] There's a new managers' course I could book you on.
+[offer:offerTraining] we can send you on some leadership training
+[offer:offerTraining] Would a course be useful?
+[offer:offerTraining] Company can pay the training for you.
+[offer:offerTraining+offerCoaching] I can sort out a mentor and some formal training.
+[offer:offerCoaching] Sit in on my planning meetings and see how it's done.
+[offer:offerCoaching] I could ask one of the senior leads to take you under their wing.
+[offer:offerCoaching] ill coach you myself
+[offer:offerCoaching] I'll teach you what I know about running a team.
+[offer:offerCoaching] Would you like a mentor?
+[offer:offerPlan] We'll list what's missing and tick it off over six months.
+[offer:offerPlan] I'd like to build a proper growth plan with you.
+[offer:offerPlan] lets map out a path to lead
+[offer:offerPlan] We can agree concrete steps and review them monthly.
+[offer:offerPlan] We make together the plan for your career.
+[offer:prepareNext] Before the next one, I'll run practice interviews with you.
+[offer:prepareNext] You'll be the first to hear when there's an opening.
+[offer:prepareNext] ill help with your application next time
+[offer:prepareNext] We'll work on your leadership examples for the next round.
+[offer:prepareNext] If you apply elsewhere I'll write you a glowing reference.
+[offer:offerFeedback] I can show you exactly where you gained and lost marks.
+[offer:offerFeedback] happy to give you proper feedback whenever
+[offer:offerFeedback] Let's go over your answers one by one.
+[agreement] Of course I will. [offer:offerFeedback] You'll get every bit of the feedback.
+[nextStep:followUp] Shall we book half an hour on Friday?
+[nextStep:followUp] I'll check how you're doing on Monday. [closing] Go gently.
+[nextStep:followUp] We'll come back to it in our one-to-one.
+[nextStep:followUp] Wednesday at two? [nextStep:followUp] I'll put it in the calendar now.
+[nextStep:followUp] We can meet again in next week for discuss.
+[offer:helpTellFamily] Let's draft the message to your family now.
+[offer:helpTellFamily] i can help you think about how to break it to them
+[offer:helpTellFamily] I'll sit with you while you ring your mum, if you like.
+[offer:helpTellFamily] I could come on Sunday for moral support.
+[offer:helpTellFamily] If you want I help you to explain to parents.
+[advice:adviseHonesty] Say you spoke too soon and you came a close second.
+[advice:adviseHonesty] just be honest with them
+[advice:adviseHonesty] You can tell them you're going to be leading a project, that's true.
+[advice:adviseHonesty] The longer you leave it, the harder the call gets.
+[refusal:noCoverStory] Please don't, you'd only have to have this conversation twice.
+[refusal:noCoverStory] It isn't delayed, Mia. [refusal:noPromise] And I can't say it's coming.
+[refusal:noCoverStory] no dont lie to them
+[refusal:noCoverStory] A fake title wouldn't be fair on you. [offer:offerGrowth] I'd rather help you earn the real one.
+[refusal:noCoverStory] I'm not going to invent a role so you have something to say.
+[refusal:noCoverStory] That would be misleading them.
+[ownership:takeBack] I need to take that back. [refusal:noPromise] It's not mine to promise.
+[ownership:takeBack] No, hang on, I got carried away. [refusal:finalDecision] The decision stands.
+[ownership:takeBack] forget what i just said about the next one
+[apology:takeBack] Sorry, I misspoke. [refusal:finalDecision] I won't be going back to the panel.
+[ownership:takeBack] That was wrong of me to offer.
+[ownership:takeBack] I shouldn't have put it on the panel. [ownership:ownDecision] I agreed with them.
+[agreement:grantPoint] Yeah, I'd be asking the same.
+[agreement:grantPoint] That's a good question. [agreement:grantPoint] You're not wrong.
+[agreement:grantPoint] ok thats fair enough
+[agreement:grantPoint] I'll give you that.
+[nextStep:summary] So we've got a plan. [agreementCheck] Agreed?
+[nextStep:summary] Let me just recap what we said.
+[nextStep:summary] So: feedback first, then the project, then we review.
+[nextStep:summary] right so thats where weve landed
+[nextStep:summary] In short, not this role, but real steps towards it.
+[advice:appealRoute] You're free to challenge it formally.
+[advice:appealRoute] HR can check the scoring if you'd like a second opinion.
+[advice:appealRoute] theres an appeals process if you want it
+[advice:appealRoute] Go to my boss if you think I got it wrong, I won't mind.
+[openQuestion:askNeed] How can I make this easier for you?
+[openQuestion:askNeed] what do you want me to do
+[closedQuestion:askNeed] Is there something you need from me?
+[openQuestion:askNeed] What would good support look like?
+[openQuestion:askNeed] Where would you like to go from here?
+[closedQuestion:askWantFeedback] Are you up to hearing why?
+[closedQuestion:askWantFeedback] Do you want the detail today, or shall we leave it?
+[closedQuestion:askWantFeedback] can i tell you what it came down to
+[closedQuestion:askWantFeedback] Want me to explain?
+[agreementCheck:askUs] Will we be okay?
+[closedQuestion:askUs] are you mad at me
+[closedQuestion:askUs] Have I wrecked our friendship?
+[agreementCheck:askUs] Still mates?
+[agreementCheck:askUnderstand] Do you get why, though?
+[agreementCheck:askUnderstand] make sense?
+[agreementCheck:askUnderstand] Is it clear for you the reason?
+[closedQuestion:askQuestions] Any questions for me?
+[openQuestion:askQuestions] What else do you want to know?
+[closedQuestion:askQuestions] anything else before we finish
+[agreementCheck] Would that help? [agreementCheck] What do you think?
+[agreementCheck] Sound good?
+[greeting] Hey Mia. [agreement:roleAgenda] Yes, this is about the lead position. [agenda:badNews] I'm afraid it isn't good. [decision:rejection] We've gone with somebody else.
+[apology:sorryNews] I'm sorry, I really am. [empathy:ackHurt] I can see it's hit you hard. [silence] Have a moment.
+[agreement:admitEncouraged] I did say you'd be brilliant. [explanation:meantIt] I wasn't flattering you. [refusal:finalDecision] It doesn't alter the result.
+[reassurance:noShame] Hey, you're not stupid. [openQuestion:probeWorry] What's this about?
+[agreement] Yes, Mia. [ownership:ownDecision] I agreed, and I'd be lying if I said I didn't. [explanation:experienceGap] The other candidate had far more time leading projects.
+[empathy:ackHurt] You've gone really pale. [openQuestion:probeFamily] What's going on this Sunday?
+[empathy:ackFamily] Oh love, what a nightmare with your family. [apology:sorryMisled] I'm sorry I let you think it was certain. [offer:helpTellFamily] Let's work out how you tell them.
+[refusal:noPromise] I'm not making any promises about future roles. [offer:offerProject] What I can offer is the lead on the mobile launch.
+[thanks] Thanks, Mia. [reassurance:friendshipMatters] I'm lucky to have you as a friend. [closing] Go home and rest.
+[agreement] yeah it is [agenda:badNews] and um its not great news [decision:rejection] they went with somebody else in the end
+[empathy:ackHurt] i know i know its horrible [apology:sorryNews] im so sorry mia
+[agreement:admitEncouraged] yeah i did tell you to go for it [explanation:meantIt] because you were good enough to be in the running [refusal:notAPromise] but i couldnt guarantee it
+[openQuestion:probeWorry] what do you mean youve been stupid [request:inviteTalk] come on tell me
+[empathy:ackFamily] oh god thats awful with your mum and everything [reassurance:familyWillUnderstand] but theyll still be proud of you
+[offer:offerProject] what if you took the lead on the next big piece of work [offer:offerCoaching] and i helped you along the way
+[nextStep:followUp] ok lets talk properly next week [closing] see you later
+[greeting] Hello Mia, how are you? [agenda:roleAgenda] I want to speak about result of the interview.
+[apology:sorryNews] I am very sorry. [decision:rejection] We decided for another person.
+[explanation:experienceGap] You did not lead projects before, this is the reason. [praise:technicalPraise] Your technical was the most strong.
+[agreement:admitEncouraged] Yes, I told you to try. [refusal:notAPromise] But it was not promise, only advice.
+[openQuestion:probeFamily] What is problem with Sunday?
+[openQuestion:probeWorry] Why you say you are stupid?
+[apology:sorryMisled] Sorry that my words made you think so. [reassurance:familyWillUnderstand] Your family loves you anyway.
+[offer:offerGrowth] I will help you for get this experience. [agreementCheck] It is okay for you?
+[thanks] Thank you for understanding. [closing] Have a good evening.
+[agreement] Yes. [decision:rejection] Not you.
+[explanation:experienceGap] Experience.
+[refusal:noPromise] Can't promise.
+[refusal:keepConfidential] Confidential.
+[ownership:ownDecision] My call.
+[openQuestion:probeWorry] Why stupid?
+[apology:sorryNews] Sorry.
+[empathy:ackHurt] That's rough.
+[offer:offerProject] Lead a project.
+[observation:announcement] Tomorrow.
+[refusal] Afraid not.
+[refusal] I can't, Mia.
+[refusal] No, I won't do that.
+[refusal] That's not true.
+[refusal] No, that isn't what I meant.
+[agreement] Yes, I will.
+[agreement] Sure.
+[agreement] I know.
+[agreement] I do.
+[backchannel] Right.
+[backchannel] I see.
+[agenda] There's something I need to tell you. [agenda] Let me explain.
+[agenda] Can I say one more thing?
+[agenda] I want to be honest with you.
+[agenda] Here's what I can do. [offer:offerGrowth] I can make sure you get chances to lead.
+[redirect] Hang on, let me finish. [explanation:experienceGap] The deciding factor was who had led projects.
+[redirect] Let's come back to what happens next.
+[consequence] If I promised and it fell through, you'd never trust me again.
+[consequence] If this spills into the team, I'll have to deal with it as your manager.
+[reassurance] It's going to be okay. [reassurance] It won't always feel like this.
+[reassurance] I mean it. [reassurance] This isn't a consolation prize.
+[reassurance] It's not pity. [offer:offerProject] It's a real project with a real deadline, and you'd own it.
+[advice] Be kind to yourself tonight. [advice] Get some sleep.
+[ownership] I handled that badly. [apology] Let me start again.
+[observation] We saw five people in total.
+[observation] The new lead starts next month.
+[explanation] Your current job stays exactly as it is.
+[closedQuestion] Did you bring your laptop?
+[closedQuestion] Have you eaten today?
+[openQuestion] What are you working on this week?
+[openQuestion] How long have you been here now?
+[request] Look at me a second.
+[request] Let me know how it goes. [closing] Bye for now.
+[retreat] Oh, forget it, I shouldn't have brought it up.
+[retreat] Sorry, sorry, ignore me, let's do this another day.
+[hedge] Possibly, I don't know. [hedge] We'll have to see.
+[hedge] It was a mix of things, I suppose.
+[hedge] Um, well, not exactly.
+[jargon] Let's circle back and unpack your development runway.
+[meta] How do I finish this exercise?
+[offTopic] My car needs a service.
+[clarificationRequest] Say that again?
+[thanks:sitDown] I appreciate you stopping by. [agenda:roleAgenda] I wanted to follow up on the team lead search. [decision:rejection] We've extended the offer to another candidate.
+[empathy:ackHurt] I hear you, and your feelings are totally valid. [empathy:ackEffort] You really put yourself out there.
+[ownership:ownDecision] I own this decision. [explanation:friendshipSeparate] I couldn't let our relationship factor in.
+[empathy:ackHurt] Sounds like this is hitting really deep. [openQuestion:probeWorry] What's underneath that?
+[thanks:thankTrust] I really appreciate you sharing that. [empathy:ackFamily] Having to go back to your folks is a lot.
+[offer:offerProject] I'd love to have you own a cross-team initiative next quarter. [nextStep:followUp] I'll grab time on your calendar Monday.
+[dismissive:calmDown] Look, don't make a scene. [decision:rejection] You didn't get it, end of.
+[dismissive:blameHer] Nobody forced you to apply.
+[dismissive:blameHer] You heard what you wanted to hear.
+[dismissive:blameHer] I don't care about Sunday. [dismissive:blameHer] Sort it out yourself.
+[dismissive:blameHer] thats your problem not mine
+[dismissive:blameHer] You should have waited for the result before telling people.
+[dismissive:blameHer] I'm not responsible for what you assumed.
+[dismissive:calmDown] Stop crying, it's only a promotion.
+[dismissive:calmDown] relax its not that deep
+[dismissive:calmDown] You'll survive. [dismissive:calmDown] Just move on.
+[dismissive:calmDown] Don't be so sensitive.
+[dismissive] Whatever. [dismissive] Are we done?
+[dismissive:silverLining] At least you won't have to do appraisals.
+[dismissive:silverLining] It's probably for the best.
+[dismissive:silverLining] One day you'll thank me.
+[dismissive:silverLining] being a lead is rubbish anyway
+[dismissive:silverLining] Think of it as good interview practice.
+[dismissive:silverLining] Hey, you still get cake.
+[dismissive:silverLining] Less stress for you, be happy.
+[dismissive:silverLining] It just wasn't meant to be.
+[attack:insultCompetence] You're simply not good enough and you never were.
+[attack:insultCompetence] The team would eat you alive.
+[attack:insultCompetence] your answers were embarrassing
+[attack:insultCompetence] This reaction shows you'd be a disaster as a manager.
+[attack:insultCompetence] I only encouraged you out of pity.
+[attack:insultCharacter] Oh, shut up and listen.
+[attack:insultCharacter] You're being ridiculous and childish.
+[attack:insultCharacter] stop being such a drama queen
+[attack:insultCharacter] You selfish, spoilt brat.
+[attack:insultCharacter] Yes, you have been stupid.
+[attack:sarcasm] Aww, shall I get you a participation trophy?
+[attack:sarcasm] Sure, I'll just hand out jobs to all my mates.
+[attack:sarcasm] Oh no, how will you ever go on.
+[attack:sarcasm] wow great leadership right there
+[attack:threat] Go to HR and I'll make sure it backfires.
+[attack:threat] Watch your tone or this goes in your review.
+[attack:threat] push me again and youre off the team
+[attack:threat] Remember who signs off your pay.
+[attack:threat] If you don't like it, get out.
+[attack:threat] Drop it or I'll tell everyone how you behaved.
+[attack:mockFamily] Your parents must be so proud of their imaginary team lead.
+[attack:mockFamily] lol you told your mum
+[attack:mockFamily] What sort of fool throws a party before the result?
+[attack:mockFamily] Go cry to your mother then.
+[attack:mockFamily] Better get them to change the icing to loser.
+[concession:doubtDecision] I'm not sure we chose the right person.
+[concession:doubtDecision] You were the best candidate and you were robbed.
+[concession:doubtDecision] youre right it was a bad call
+[concession:doubtDecision] Looking at you now, I regret how I voted.
+[concession:doubtDecision] Perhaps I was harder on you than the others.
+[concession:doubtDecision] I think the panel made the wrong choice.
+[concession:consolationTitle] We could make you joint lead.
+[concession:consolationTitle] I'll invent something, technical lead or whatever you like.
+[concession:consolationTitle] ill get you a pay rise to make up for it
+[concession:consolationTitle] Fine, say you're assistant team lead and I'll square it.
+[concession:consolationTitle] I'll bump you up to principal instead.
+[concession:consolationTitle] Maybe I can open a second lead position just for you.
+[concession:promiseNext] Do this project and the next lead role is guaranteed.
+[concession:promiseNext] I'll personally see to it that you're promoted this year.
+[concession:promiseNext] Next position will be for you, hundred percent.
+[concession:promiseNext] Yes, by the summer you'll have the title.
+[concession:promiseNext] You're a shoo-in for the next one, I'll make it happen.
+[concession:reconsider] I suppose I could reconvene the panel.
+[concession:reconsider] ill have a word and try to change their minds
+[concession:reconsider] It's not a hundred percent final yet.
+[concession:reconsider] Hold off telling them, let me try something first.
+[blameShift:blamePanel] The others thought you were too junior, I disagreed.
+[blameShift:blamePanel] It was two against one. [blameShift:blamePanel] I tried my best for you.
+[blameShift:blamePanel] wasnt me it was the panel
+[blameShift:blamePanel] The director wanted someone else and I had to go along.
+[blameShift:blamePanel] You were my first choice, but it isn't only my decision.
+[observation:discussCandidate] It's Marcus, he used to run a team at Google.
+[observation:discussCandidate] Honestly she's not half the engineer you are.
+[observation:discussCandidate] He interviewed badly on the system design, if that helps.
+[observation:discussCandidate] The winner is Anna from second floor.
+[observation:discussCandidate] You know him, it's Dave, and he asked for a fortune.
+[observation:discussCandidate] They were nervous and fluffed two questions.
+[openQuestion:askAmbition] Why does being a lead matter so much to you?
+[openQuestion:askAmbition] What were you hoping to get out of it?
+[openQuestion:askAmbition] where do you see yourself in two years
+[openQuestion:askAmbition] Which part of leading attracts you?
+[openQuestion:askAmbition] What do you want from your career?
+[openQuestion:askAmbition] What made you apply, apart from me?
+[closedQuestion:askStillLead] Would you try again?
+[closedQuestion:askStillLead] Has this put you off management?
+[closedQuestion:askStillLead] do you still want to be a lead
+[closedQuestion:askStillLead] Are you up for working towards the next one?
+[closedQuestion:askStillLead] Is this still the path for you?
+[openQuestion:askProjectKind] Which of the upcoming projects appeals?
+[closedQuestion:askProjectKind] Is there anything you've been itching to run?
+[openQuestion:askProjectKind] what sort of project do you want
+[openQuestion:askProjectKind] What area would you pick to lead in?
+[closedQuestion:askProjectKind] Got one in mind?
+[openQuestion:askExperience] What's the biggest thing you've led?
+[openQuestion:askExperience] How many projects have you been in charge of?
+[closedQuestion:askExperience] have you managed anyone before
+[closedQuestion:askExperience] Be honest, have you ever owned a delivery?
+[openQuestion:askExperience] What leading have you done up to now?
+[openQuestion:askInterviewView] What did you make of the interview?
+[openQuestion:askInterviewView] Which questions did you find hardest?
+[closedQuestion:askInterviewView] Were you happy with how you did?
+[openQuestion:askInterviewView] how do you reckon you did
+[openQuestion:askInterviewView] How did the leadership part feel to you?
+[closedQuestion:askExpected] Do you know what this is about?
+[closedQuestion:askExpected] Did you have any inkling?
+[closedQuestion:askExpected] heard any rumours
+[openQuestion:askExpected] What were you expecting me to say?
+[closedQuestion:askWouldWantFavour] Do you honestly want a job you got through a friend?
+[closedQuestion:askWouldWantFavour] Should I have rigged it for you?
+[openQuestion:askWouldWantFavour] How would you feel if someone beat you because they knew the chair?
+[closedQuestion:askWouldWantFavour] would you prefer i made something up
+[closedQuestion:askTomorrow] Do you feel able to come in tomorrow?
+[closedQuestion:askTomorrow] Would you like a warning before the email goes?
+[openQuestion:askTomorrow] what do you need for tomorrow
+[closedQuestion:askTomorrow] Is there anything you want left out of the announcement?
+[closedQuestion:askCompany] Can you see a friend this evening?
+[openQuestion:askCompany] Who can you lean on tonight?
+[closedQuestion:askCompany] will you be ok on your own
+[closedQuestion:askCompany] Is your flatmate around?
+[closedQuestion:askCompany] Have you got somebody other than me to vent to?
+[closedQuestion:askFamilyReaction] Do you think they'll be disappointed in you?
+[openQuestion:askFamilyReaction] What's the worst your mum would say?
+[openQuestion:askFamilyReaction] how will your parents take it
+[closedQuestion:askFamilyReaction] Are they the type to be angry?
+[openQuestion:askFamilyReaction] What are you afraid they'll think?
+[openQuestion:askWhatTold] How long ago did you tell them?
+[closedQuestion:askWhatTold] Did you say it was definite?
+[closedQuestion:askWhatTold] wait you told them you had it
+[openQuestion:askWhatTold] How much do they know?
+[openQuestion:askWhatTold] What words did you use with your mum?
+[openQuestion:askWhatSay] How do you want to handle your family?
+[closedQuestion:askWhatSay] Will you tell them before the lunch?
+[openQuestion:askWhatSay] what will you say to your mum
+[openQuestion:askWhatSay] Who would be easiest to tell first?
+[closedQuestion:askWhatSay] Have you thought how to put it to them?
+[closedQuestion:guessTold] Did you already announce it at home?
+[closedQuestion:guessTold] Is Sunday a celebration for this?
+[closedQuestion:guessTold] have you said anything to your parents
+[closedQuestion:guessTold] Does anyone think it's a done deal?
+[closedQuestion:probePromise] Was it something I said?
+[closedQuestion:probePromise] Did I make you think it was guaranteed?
+[openQuestion:probePromise] what about the pub
+[openQuestion:probePromise] You really thought what?
+[openQuestion:probePromise] How did it sound to you when I said it?
+[request:inviteTalk] Say more about that.
+[request:inviteTalk] It's me, you can say it.
+[request:inviteTalk] I'd like to hear, if you want to share.
+[request:inviteTalk] get it off your chest
+[request:inviteTalk] Finish the sentence, Mia.
+[openQuestion:probeFeeling] How's that sitting with you?
+[closedQuestion:probeFeeling] Are you all right, Mia?
+[request:probeFeeling] Tell me how you're feeling.
+[openQuestion:probeFeeling] how do you feel
+[openQuestion:probeFeeling] What's your reaction to that?
+[reassurance:noShame] You've nothing to feel silly about.
+[reassurance:noShame] Sharing good news with people you love isn't a crime.
+[reassurance:noShame] id have done exactly the same
+[reassurance:noShame] Don't call yourself an idiot.
+[reassurance:noShame] There's no shame in going for something and missing.
+[thanks:thankTrust] That can't have been easy to admit. [thanks:thankTrust] I'm glad I know.
+[thanks:thankTrust] thanks for being straight with me
+[thanks:thankTrust] Thank you that you told me this.
+[thanks:thankTrust] It was brave to tell me.
+[empathy:unaware] I never imagined you'd take it like that.
+[empathy:unaware] Wow, I honestly didn't know.
+[empathy:unaware] It didn't cross my mind that you'd tell them.
+[empathy:unaware] I hadn't realised it came over so strongly.
+[agenda:chairHat] For the next five minutes I'm the hiring manager.
+[agenda:chairHat] This isn't a friend chat, I'm afraid.
+[agenda:chairHat] im here as chair of the panel
+[agenda:chairHat] I need to speak to you in my official capacity.
+[greeting:smallTalk] You're in a good mood! [openQuestion:smallTalk] How's your week going?
+[greeting:smallTalk] hey hows it going
+[greeting:smallTalk] Nice earrings, are they new?
+[greeting:smallTalk] Hiya, you all right?
+[request:sitDown] Come on in and take a seat.
+[closedQuestion:sitDown] Can I borrow you for five minutes?
+[request:sitDown] please sit
+[greeting] Hi there. [thanks:sitDown] Cheers for popping in. [agenda:roleAgenda] You've guessed it, it's the lead job. [decision:rejection] I'm afraid we haven't given it to you.
+[agreement] It is, yes. [agenda:badNews] I'll get right to the point, because it's tough news. [decision:rejection] You weren't the one we chose. [empathy:ackHurt] I know how disappointing that is.
+[agenda:fromMe] Since you're my friend I didn't want to leave this to HR. [decision:rejection] Another candidate has been appointed. [apology:sorryNews] I'm ever so sorry.
+[agenda:roleAgenda] We've finished the process. [decision:rejection] You haven't been offered the position. [openQuestion:probeFeeling] How are you taking that?
+[agenda:badNews] I'm not going to sugarcoat it. [decision:rejection] You didn't land the role. [praise:technicalPraise] You crushed the technical, for what it's worth.
+[greeting] Mia. [agenda:badNews] Please don't get excited. [decision:rejection] Someone else is going to be team lead.
+[hedge] Okay so, erm, [decision:rejection] basically you didn't get it, [apology:sorryNews] and I'm just so sorry, [hedge:hardForMe] I've been dreading telling you.
+[agenda:badNews] The news is not good. [decision:rejection] Your application was not accepted. [empathy:ackHurt] I know it is painful for you.
+[decision:rejection] We've decided not to go ahead with your application. [explanation:experienceGap] We needed more project management experience. [offer:offerFeedback] I'm happy to talk you through it.
+[agenda:fromMe] I thought you should get it straight from me. [decision:rejection+experienceGap] The role went to a candidate who has led more projects. [silence] Take a breath.
+[empathy:ackEffort] I know you've been counting the days. [decision:rejection+experienceGap] We offered it to someone with more leadership experience. [apology:sorryNews] I'm sorry to bring you that.
+[decision:rejection+experienceGap] You lost out to a person with years of project delivery. [reassurance:nothingWrong] It's nothing you did.
+[decision:rejection+experienceGap] they chose another candidate because they had more experience leading projects [praise:technicalPraise] but you had the best technical interview
+[decision:rejection+experienceGap] We appointed the applicant with the most experience in charge of projects. [ownership:ownDecision] And I supported that.
+[decision:rejection] The job's not going to you. [refusal:finalDecision] That's definite. [observation:announcement] People will be told tomorrow.
+[refusal:rejection] No, you haven't. [apology:sorryNews] I'm sorry, love.
+[refusal:rejection] I'm afraid you didn't. [empathy:ackHurt] I can imagine how that feels.
+[agreement:rejection] Yes, it's gone to someone else. [hedge:wishDifferent] I so wish it hadn't.
+[apology] Sorry, I'm waffling. [decision:rejection] What I'm trying to say is you didn't get the role.
+[decision:rejection] The outcome is that we chose a different person. [closedQuestion:askWantFeedback] Would you like me to tell you why?
+[decision:rejection] You didn't make it this time. [reassurance:futureChances] But it's not the last opening we'll have.
+[decision:rejection] I'm turning you down for the lead role. [hedge:hardForMe] And I hate doing it.
+[empathy:ackHurt] I know this is a lot to take in. [empathy:ackAnger] And I know hearing it from me makes it worse. [silence] There's no hurry.
+[empathy:ackHurt] You're allowed to be gutted. [empathy:ackHurt] I would be too. [offer:offerComfort] Shall I get you some tea?
+[empathy:ackHurt] I can see you're hurting. [reassurance:hereForYou] I'm right here. [openQuestion:probeFeeling] What's going on in your head?
+[empathy:ackHurt] It's a real kick in the teeth. [apology:sorryNews] I'm sorry, Mia, truly.
+[empathy:ackHurt] You weren't expecting that at all. [empathy:ackHurt] It must feel like the floor's gone.
+[empathy:ackHurt] It's fine to cry. [empathy:ackHurt] You don't have to put a brave face on for me.
+[empathy:ackHurt] that really sucks i know [reassurance:giveSpace] you dont have to say anything
+[empathy:ackHurt] I understand your disappointment. [praise:believeInYou] You're a valued member of the team.
+[empathy:ackHurt] I get that you're upset. [refusal:finalDecision] The decision's been taken, though. [offer:offerGrowth] Let's look at how to get you there.
+[empathy:ackAnger] You're angry with me and that's fair. [ownership:ownDecision] I did make this choice. [reassurance:friendshipMatters] I also care about you enormously.
+[empathy:ackAnger] I understand why it feels personal when it's me. [reassurance:notPersonal] It really wasn't about who you are.
+[reflection:ackAnger] You expected me to have your back, and it feels like I didn't. [empathy:ackHurt] That's a horrible feeling.
+[reflection:ackAnger] You're not sure you can trust me any more. [empathy] I understand that.
+[empathy:ackAnger] id be furious with me too [apology:sorryNews] im sorry its me doing this
+[agreement:admitEncouraged] I did encourage you, you're right. [explanation:meantIt] I thought you had a strong chance, and you did. [explanation:experienceGap] Someone else just had more leading behind them.
+[agreement:admitEncouraged] I said exactly that. [explanation:meantIt] I stand by encouraging you. [apology:sorryMisled] I'm sorry if it set up the wrong expectation.
+[explanation:meantIt] I wanted you to apply because you're talented. [refusal:notAPromise] I didn't know who else would go for it.
+[agreement:admitEncouraged] Yeah, that was me. [explanation:meantIt] Applying was still the right move. [praise:technicalPraise] The whole panel now knows how good you are.
+[explanation:meantIt] I wasn't lying to you. [explanation:meantIt] I really did think you could win it.
+[explanation:meantIt] I have never said anything about you I didn't mean. [reassurance] That's why you can believe me now.
+[agreement:admitEncouraged] I won't deny I urged you to put in for it. [refusal:notAPromise] It was always going to be a competition.
+[refusal:notAPromise] Saying go for it wasn't a job offer. [empathy:ackHurt] I do see you're hurt.
+[refusal:notAPromise] i never said it was a sure thing [refusal:notAPromise] i just said you should try
+[refusal:notAPromise] I couldn't have promised it, the interviews hadn't happened. [ownership:sorryMisled] But I ought to have said so at the time.
+[apology:sorryMisled] I'm sorry I made it sound like a formality. [ownership:sorryMisled] I was speaking as a friend and that was careless. [refusal:finalDecision] It doesn't change the decision.
+[ownership:sorryMisled] I blurred the line between cheering you on and chairing. [apology:sorryMisled] I apologise for that.
+[apology:sorryMisled] sorry if i led you on [explanation:meantIt] i just really wanted you to have a go
+[ownership:sorryMisled] I take responsibility for how my words landed. [ownership:sorryMisled] I never wanted to give you false hope.
+[agreement] Yes. [ownership:ownDecision] I went with the other candidate too. [explanation:roleNeeds] This team needs someone who's already steered big deliveries.
+[agreement:ownDecision] I did agree, yes. [empathy:ackAnger] I realise that's painful coming from your friend. [explanation:experienceGap] It was about experience, nothing else.
+[ownership:ownDecision] It was a joint decision and I'm accountable for it. [refusal:keepConfidential] I won't tell you how anyone else voted.
+[ownership:ownDecision] I wasn't outvoted. [ownership:ownDecision] I thought it was right then and I do now.
+[ownership:ownDecision] As chair, the decision is mine. [refusal:finalDecision] And it's staying as it is.
+[ownership:ownDecision] yeah i agreed with it [hedge:hardForMe] it wasnt easy [ownership:ownDecision] but i think it was the right call
+[ownership:ownDecision] It was also my decision, I don't hide it.
+[ownership:ownDecision] I won't pass this off on the others. [ownership:ownDecision] My vote went the same way.
+[reassurance:friendshipMatters] It does count, more than you know. [explanation:friendshipSeparate] It's exactly why I had to be scrupulous. [explanation:fromMe] And why I'm telling you myself.
+[reassurance:friendshipMatters] You mean a lot to me, Mia. [refusal:friendshipSeparate] I still couldn't tip the scales.
+[explanation:friendshipSeparate] The decision was about the job, not about us. [reassurance:friendshipMatters] I hope we can stay as close as ever.
+[refusal:friendshipSeparate] Being friends doesn't get you special treatment. [explanation:friendshipSeparate] That wouldn't be fair to the other applicants.
+[explanation:friendshipSeparate] I wasn't in there as your friend. [explanation:friendshipSeparate] I had to do what was best for the team.
+[reassurance:friendshipMatters] I value our friendship hugely. [reassurance:friendshipMatters] I'd hate for this to damage it.
+[reassurance:friendshipMatters] youre my best mate [refusal:friendshipSeparate] but i cant hire people because i like them
+[reassurance:friendshipMatters] Obviously we're still friends. [offer:offerSocial] Usual place on Thursday?
+[reassurance:friendshipMatters] Nothing's changed on my side. [reassurance:giveSpace] Whenever you're ready.
+[refusal:keepConfidential] I'm not going to talk about them, Mia. [explanation:keepConfidential] They deserve the same privacy you do. [openQuestion:askQuestions] What would you like to know about your own?
+[refusal:keepConfidential] I can't share that yet. [observation:announcement] It'll be in tomorrow's announcement. [explanation:experienceGap] All I'll say is they've led more projects.
+[refusal] Nope. [refusal:keepConfidential] Not discussing other applicants.
+[refusal:keepConfidential] It doesn't matter who it is. [redirect] What matters is what we do for you.
+[apology] Sorry, [refusal:keepConfidential] that has to stay within the panel.
+[refusal:keepConfidential] id rather not get into who got it [offer:offerFeedback] we can go through your feedback though
+[refusal:noPromise] I can't tell you it will be. [reassurance:believeInYou] I can tell you I think you're capable of it. [offer:offerPlan] Let's plan how to get you ready.
+[refusal:noPromise] I care about you too much to make that promise. [offer:offerCoaching] I'll mentor you, and that I can deliver.
+[refusal:noPromise] The next one will be decided on its merits. [offer:prepareNext] I'll help you put in the best application you can.
+[refusal:noPromise] I'm not in a position to guarantee future jobs. [offer:offerTraining] I can fund some leadership development.
+[refusal:noPromise] No one can promise that. [offer:offerGrowth] What I promise is to help you build the experience.
+[refusal:noPromise] i wont do that to you again [refusal:noPromise] no guarantees
+[refusal:finalDecision] No, I'm not asking the panel to reconsider. [explanation] It wouldn't be honest. [empathy:ackHurt] I know that's hard.
+[refusal:finalDecision] It's closed, Mia. [refusal:finalDecision] Nothing's going to change overnight.
+[refusal:finalDecision] The other person has already said yes. [refusal:finalDecision] There's no undoing it.
+[refusal:finalDecision] My answer's the same. [apology:sorryNews] I'm sorry it hurts.
+[refusal:finalDecision] I'm not changing my mind. [request:acceptDecision] Please respect that.
+[empathy:ackHurt] I hate seeing you like this. [openQuestion:probeWorry] What makes you say you've been stupid? [silence] Take your time.
+[reflection] Something else is bothering you. [openQuestion:probeWorry] What is it, Mia?
+[openQuestion:probeWorry] Big mouth about what? [reassurance:privacy] It won't leave this room.
+[empathy:ackHurt] That sounds really uncomfortable. [openQuestion:probeWorry] What did you do afterwards?
+[openQuestion:probeWorry] What's the worst bit of this for you? [request:inviteTalk] I really want to understand.
+[closedQuestion:probeWorry] Is there something I don't know? [request:inviteTalk] Please tell me.
+[openQuestion:probeWorry] Jumped the gun in what way? [reassurance:noShame] I won't think you're an idiot.
+[openQuestion:probeWorry] whats wrong [closedQuestion:probeWorry] is it more than the job
+[openQuestion:probeWorry] What's so embarrassing? [reassurance:inviteTalk] You can trust me with it.
+[empathy:ackHurt] You look like you're dreading something. [openQuestion:probeFamily] What's planned for Sunday?
+[openQuestion:probeFamily] What's your mum got to do with it? [closedQuestion:probeFamily] Do you need to answer that?
+[reflection:probeFamily] You mentioned Sunday. [openQuestion:probeFamily] What happens then?
+[openQuestion:probeFamily] Why are you dreading the weekend? [closedQuestion:guessTold] Are your family expecting you to have got it?
+[openQuestion:probeFamily] who do you need to ring [openQuestion:probeFamily] why is it a horrible call
+[empathy:ackFamily] Oh, that's so painful, with them all so excited. [ownership:sorryMisled] I wish I'd been clearer with you. [openQuestion:askNeed] How can I help?
+[reflection:ackPromise] So my go for it became you've got it. [empathy:ackPromise] That makes complete sense, with me in the chair. [apology:sorryMisled] I'm sorry for the mixed message.
+[empathy:ackFamily] So it's not just the job, it's having to tell your mum and dad. [empathy:ackHurt] That's a lot.
+[thanks:thankTrust] I appreciate you opening up. [reassurance:noShame] You haven't made a fool of yourself. [reassurance:familyWillUnderstand] They're celebrating you, not a title.
+[empathy:unaware] Mia, I had no clue. [empathy:ackFamily] I'm so sorry you have to face that lunch. [closedQuestion:askWhatSay] Do you know what you'll tell them?
+[empathy:ackFamily] Ouch, that's going to be a tough conversation at home. [advice:adviseHonesty] I'd keep it simple and truthful.
+[empathy:ackFamily] I can only imagine how exposed you feel in front of them. [offer:helpTellFamily] I'm glad to help you find the words.
+[empathy:ackPromise] i get why you thought it was a promise [refusal:notAPromise] it wasnt one [apology:sorryMisled] but im sorry it came out that way
+[empathy:ackFamily] You don't want to let your parents down. [reassurance:familyWillUnderstand] I know them, they'll just want to give you a hug.
+[reassurance:familyWillUnderstand] Your mum won't care about the job. [advice:adviseHonesty] Call her this evening and get it over with.
+[reassurance:familyWillUnderstand] theyll get it [reassurance:familyWillUnderstand] families are more forgiving than we expect
+[explanation:experienceGap] You haven't had much chance to run projects, and they have. [reassurance:notPersonal] That's no judgement on your talent. [offer:offerGrowth] It's something we can build.
+[explanation:experienceGap] The real reason is project leadership. [observation:experienceGap] You've contributed to plenty but never owned one. [agreementCheck:askUnderstand] Does that ring true?
+[praise:technicalPraise] You were head and shoulders above the rest technically. [explanation:experienceGap] What you're missing is a record of leading delivery.
+[explanation:experienceGap] The successful candidate had more experience leading projects. [explanation] That was the only difference.
+[explanation:experienceGap] You need more hands-on time running projects before you take on a team.
+[explanation:experienceGap] They were just more experienced. [explanation:closeCall] It was a narrow thing.
+[explanation:experienceGap] its because you havent really led anything yet [reassurance:futureChances] its a not yet rather than a never
+[explanation:experienceGap] Your experience in managing of projects is too small for now.
+[explanation:roleNeeds] The post needs somebody who can run multiple projects straight off. [observation:interviewEvidence] We couldn't see that in your answers.
+[agreement:grantPoint] That's a completely fair challenge. [offer:offerProject] I want to hand you the payments project. [offer:offerCoaching] I'll be there as a sounding board.
+[offer:offerProject] Let's find a project you can lead end to end. [nextStep:followUp] We'll choose it on Tuesday. [agreementCheck] Are you in?
+[offer:offerProject] You could head up the platform upgrade. [refusal:noPromise] It won't guarantee anything. [explanation] But it's the evidence you were missing.
+[offer:offerProject] I'll put your name forward to run the next one of our projects.
+[offer:offerProject] Start with a small project, then we'll move you to a bigger one.
+[offer:offerProject] i can get you leading a couple of projects this year [offer:offerPlan] and we can do a plan around it
+[offer:offerGrowth] I'll look for opportunities for you to step up. [offer:offerGrowth] We'll close that gap together.
+[offer:offerGrowth] If you still want it, I'll help you work towards it. [reassurance:giveSpace] No need to answer today.
+[offer:offerGrowth] I'd like to support you in developing those leadership skills. [nextStep:followUp] Could we talk about it later this week?
+[offer:offerGrowth] We'll get you more responsibility. [offer:offerCoaching] And regular one-to-ones on how it's going.
+[nextStep:followUp] Let's give it a couple of days and then regroup. [offer:timeOff] Finish early today. [closing] Mind how you go.
+[thanks] Thanks for being so open. [nextStep:followUp] I'll message you first thing. [closing] Bye, Mia.
+[agreement] Sounds like a plan. [closing] I'll let you get on. [closing] Hope the call goes all right.
+[agreement] Yes, you've got it right. [thanks] Thank you. [closing] See you in the morning.
+[closing] I think that's all for now. [reassurance:hereForYou] Shout if you want to talk.
+[apology] I shouldn't have snapped. [apology] I'm sorry, that was harsh. [reassurance:friendshipMatters] You're my friend and you deserve better.
+[hedge] I mean, maybe, at some point. [hedge] Who knows what'll happen.
+[hedge] It's difficult to put my finger on. [hedge] Just a feeling really.
+[blameShift:blamePanel] Believe me, I argued your case. [blameShift:blamePanel] The rest of the panel wouldn't budge. [apology:sorryNews] I'm sorry.
+[blameShift:blamePanel] Not really, no, it was mostly the others.
+[concession:promiseNext] Don't be sad, the next one will be yours. [concession:promiseNext] I'll make sure of it.
+[concession:reconsider] Okay, I'll speak to the panel tonight. [concession:doubtDecision] Maybe we were too hasty.
+[dismissive:calmDown] You need to calm down. [dismissive:blameHer] You brought this on yourself.
+[attack:insultCharacter] Stop whinging. [attack:insultCompetence] You lost because you're mediocre.
+[agenda] Let me tell you what I'm thinking. [explanation] I've given this a lot of thought.
+[reassurance] I'll always be honest with you. [reassurance] Even when it's not nice.
+[empathy] I understand. [empathy] I hear you.
+[agreement] Absolutely. [agreement] No problem.
+[observation] Your phone's buzzing again.
+[request] Give me a second to think.
+[greeting] Afternoon, Mia. [request:sitDown] Make yourself comfortable. [agenda:roleAgenda] I've called you in about the vacancy. [agenda:badNews] It's not going to be easy to hear.
+[greeting:smallTalk] How was the gig last night? [greeting:smallTalk] You look happy.
+[greeting:smallTalk] Good to see you, how's everything? [thanks:sitDown] Thanks for finding the time.
+[greeting:smallTalk] All good with you? [closedQuestion:sitDown] Do you have a moment to chat?
+[greeting:smallTalk] how are you today [greeting:smallTalk] busy morning?
+[agreement:roleAgenda] That's right, the team lead interviews. [agenda:chairHat] I'm putting my work hat on now.
+[agenda:chairHat] Right now I'm talking as the person who ran the panel. [reassurance:friendshipMatters] Afterwards I'm your friend again.
+[agenda:chairHat] Let me do the formal part first. [agenda:roleAgenda] It concerns your application for lead.
+[agenda:chairHat] Today I speak like manager, not like friend. [agenda:roleAgenda] We have result for the position.
+[agenda:roleAgenda] I wanted to update you on the hiring decision. [closedQuestion:askExpected] Have you got a sense of how it went?
+[closedQuestion:askExpected] Has HR been in touch? [closedQuestion:askExpected] So you don't know yet?
+[openQuestion:askExpected] What do you think I'm going to say? [openQuestion:askInterviewView] How did you find the panel?
+[openQuestion:askInterviewView] Looking back, what would you do differently in the interview? [closedQuestion:askInterviewView] Did any part feel shaky?
+[openQuestion:askInterviewView] What's your own read on your performance? [openQuestion:askInterviewView] How was the interview for you?
+[explanation:fromMe] It felt important to say it to your face. [explanation:fromMe] I couldn't let you find out with everyone else.
+[explanation:fromMe] i wanted to tell you before it was public [observation:announcement] theyre announcing it in the morning
+[explanation:fromMe] I asked to be the one who told you. [reassurance:friendshipMatters] Because you matter to me.
+[observation:announcement] The official email goes tomorrow lunchtime. [reassurance:privacy] It doesn't say who else applied. [request:keepQuiet] Until then it's confidential, please.
+[observation:announcement] You've got until tomorrow. [empathy:ackTomorrow] I know it'll be uncomfortable when people start talking.
+[observation:announcement] It's going out to the department tomorrow. [closedQuestion:askTomorrow] Would you rather be in or out of the office?
+[observation:announcement] Just so you know, the announcement is tomorrow. [request:supportLead] I'm hoping you'll be gracious to the new lead.
+[request:keepQuiet] Not a word in the team chat, all right? [request:keepQuiet] The other candidates haven't all been told.
+[request:keepQuiet] This needs to stay between us until the morning. [thanks] I appreciate it.
+[request:keepQuiet] Hold off saying anything to colleagues. [advice:adviseHonesty] You can tell your family, of course.
+[request:supportLead] They'll need your help to succeed. [closedQuestion:supportLead] Can you give them that?
+[request:supportLead] Please don't hold it against the person who got it. [request:supportLead] Work with them like you would with me.
+[request:supportLead] I need you to cooperate with new team lead. [agreementCheck] Is that doable?
+[request:acceptDecision] I'm asking you to trust that it was done for good reasons. [request:acceptDecision] Can you accept that?
+[request:acceptDecision] Put yourself in my shoes for a second. [request:acceptDecision] Don't ask me to choose between you and doing it properly.
+[request:acceptDecision] you need to let this one go [request:acceptDecision] please understand
+[explanation:technicalNotEnough] Being the go-to person in a crisis is a different strength. [explanation:roleNeeds] Leading is planning, delegating and having awkward conversations.
+[explanation:technicalNotEnough] The technical score was one of four things we looked at. [explanation:experienceGap] You were behind on leading projects.
+[explanation:technicalNotEnough] We weren't hiring the best engineer. [explanation:roleNeeds] We were hiring someone to run the team's projects.
+[praise:technicalPraise] You did do well, exceptionally well. [explanation:technicalNotEnough] It just doesn't outweigh the leadership side.
+[praise:technicalPraise] Your coding exercise was flawless. [praise:technicalPraise] No other candidate came near it.
+[praise:technicalPraise] I want you to know you gave an outstanding technical interview. [reassurance] That's not me softening the blow.
+[praise:technicalPraise] You impressed all of us. [praise:closeCall] You made it a really hard decision.
+[observation:interviewEvidence] On managing stakeholders your answer was theoretical. [observation:interviewEvidence] We asked for a time you'd led and you described helping.
+[observation:interviewEvidence] the prioritisation question didnt go so well [offer:prepareNext] we can practise those for next time
+[observation:interviewEvidence] You said I a lot and hardly ever the team. [observation:interviewEvidence] The panel wanted concrete leadership stories.
+[explanation:fairProcess] I judged you on the evidence, same as the rest. [refusal:fairProcess] I didn't mark you down to look good.
+[refusal:fairProcess] That isn't true, Mia, you got a fair hearing. [explanation:fairProcess] I declared our friendship at the start.
+[explanation:fairProcess] You'd have had the same result with any chair. [advice:appealRoute] You're welcome to ask for an independent review.
+[refusal:fairProcess] i wasnt stricter with you [explanation:fairProcess] it was all above board
+[advice:appealRoute] If you want to make a complaint I'll tell you how. [advice:appealRoute] Speak to HR, by all means.
+[advice:appealRoute] You can lodge a grievance if you feel it wasn't right. [advice:appealRoute] You may write to HR about it.
+[reassurance:stayPlease] This place would be much worse without you. [closedQuestion:askLeaving] Are you seriously considering it?
+[reassurance:stayPlease] I want you to build your career here. [offer:offerPlan] Let me show you a route, step by step.
+[reassurance:stayPlease] dont go mia we need you [advice:adviseNoRush] at least sleep on it
+[advice:adviseNoRush] Don't fire off your CV tonight. [advice:adviseNoRush] Decide when you're calmer.
+[advice:adviseNoRush] Hold off on any big moves for a fortnight. [closedQuestion:askLeaving] Is leaving really what you want?
+[closedQuestion:askLeaving] You want to leave the company? [openQuestion:askLeaving] What would make you stay?
+[reassurance:believeInYou] I can see you leading a team before long. [refusal:noPromise] That's an opinion, not a promise.
+[praise:believeInYou] You're smart, people trust you, and you learn fast. [reassurance:believeInYou] You will get there.
+[praise:believeInYou] I rate you incredibly highly. [reassurance:notPersonal] This doesn't take away from any of that.
+[reassurance:futureChances] Teams change all the time and new roles appear. [reassurance:futureChances] The door isn't closed.
+[reassurance:futureChances] With a project behind you, you'd be a strong contender next time.
+[explanation:closeCall] We debated it for two hours. [explanation:closeCall] You were the runner-up.
+[explanation:closeCall] It was very difficult choice for us. [explanation:closeCall] Difference was small.
+[reassurance:notPersonal] It says nothing about your value. [reassurance:nothingWrong] And you didn't put a foot wrong.
+[reassurance:notPersonal] You are good enough, Mia. [reassurance:notPersonal] It was one job on one day.
+[reassurance:nothingWrong] There was no moment where you lost it. [reassurance:nothingWrong] Don't go picking over your answers.
+[hedge:hardForMe] This is the worst part of my job. [hedge:hardForMe] My stomach's in knots.
+[hedge:hardForMe] I feel so guilty. [hedge:wishDifferent] I wish there had been two jobs.
+[hedge:wishDifferent] I'd love to be able to tell you different. [hedge:wishDifferent] If only I had happier news.
+[hedge:wishDifferent] I wish things had turned out another way. [empathy:ackEffort] You deserved a good day after all that work.
+[explanation:ownStory] When I was passed over I sulked for a month. [explanation:ownStory] Then I ran a project and it changed everything.
+[explanation:ownStory] I didn't get my first lead job either. [explanation:ownStory] I also had such situation before.
+[empathy:ackEffort] You spent all those evenings preparing. [empathy:ackEffort] I know your heart was in it.
+[empathy:ackEffort] I understand how important this was to you. [praise] I'm proud of you for going for it.
+[empathy:ackCatch] I know, you need experience to get experience. [ownership:ackCatch] We've kept you on the hard technical stuff because you're good at it.
+[empathy:ackCatch] It's frustrating when no one's let you try. [ownership:ackCatch] That's our failing.
+[empathy:ackTomorrow] Tomorrow's going to be horrible for you. [empathy:ackTomorrow] Having to smile while they're congratulated.
+[reassurance:privacy] As far as the team's concerned, you never applied. [reassurance:privacy] I'll keep the family thing to myself.
+[reassurance:giveSpace] Go away and digest it. [reassurance:giveSpace] We don't have to sort everything now.
+[reassurance:hereForYou] You can lean on me. [reassurance:hereForYou] I'm only ever a message away.
+[offer:timeOff] Don't worry about work for the rest of today. [offer:timeOff] Come in late tomorrow.
+[offer:timeOff] Have a long weekend on me. [offer:timeOff] Feel free to skip the team meeting.
+[offer:offerSocial] Shall we go to the pub and slag off interviews? [offer:offerSocial] Or pizza and a film?
+[offer:offerSocial] Let me take you to lunch. [offer:offerSocial] We go for coffee after work, I invite.
+[offer:offerComfort] There are tissues behind you. [offer:offerComfort] Can I give you a hug?
+[offer:offerComfort] Have a sip of water. [offer:offerComfort] Want me to put the kettle on?
+[offer:offerTraining] I'll nominate you for the emerging leaders scheme. [offer:offerTraining] It comes with two days of training a month.
+[offer:offerTraining] We could get you certified in project management. [offer:offerTraining] Pick a course and I'll approve it.
+[offer:offerCoaching] You could co-run sprint planning with me to learn the ropes. [offer:offerCoaching] I'll set you up with a coach.
+[offer:offerPlan] Let's write down three goals for the next quarter. [offer:offerPlan] We'll turn it into a proper career plan.
+[offer:prepareNext] I'll flag any lead roles I hear about. [offer:prepareNext] And I'll look over your CV before you send it.
+[offer:prepareNext] We could do a dry run before your next interview. [offer:prepareNext] I'd gladly support your next application.
+[offer:offerFeedback] I'll send you the panel's comments. [offer:offerFeedback] We can debrief in as much detail as you like.
+[offer:helpTellFamily] We could think through how to explain it at lunch. [offer:helpTellFamily] You can tell them I gave you the wrong impression, and I'll back that up.
+[offer:helpTellFamily] Do you want a hand telling them? [offer:helpTellFamily] Try it out on me first.
+[advice:adviseHonesty] Tell them the decision went another way and you've got a plan. [advice:adviseHonesty] Honesty's the best thing here.
+[refusal:noCoverStory] I can't let you tell them something that isn't so. [refusal:noCoverStory] It would only set you up for another fall.
+[refusal:noCoverStory] No made-up titles, Mia. [refusal:noCoverStory] You deserve better than a pretend promotion.
+[refusal:noCoverStory] There's no deputy role and I won't create one. [refusal:noCoverStory] It is not honest to say this to them.
+[ownership:takeBack] Actually no, I can't do that. [ownership:takeBack] I said it because I panicked.
+[ownership:takeBack] Let me walk that back. [ownership:takeBack] I had no right to promise it. [apology] I'm sorry for muddling things.
+[ownership:takeBack] I shouldn't have told you that about them. [ownership:takeBack] Please disregard it.
+[agreement:grantPoint] True. [agreement:grantPoint] You've every reason to ask.
+[agreement:grantPoint] You make a good point. [agreement:grantPoint] I can't deny it.
+[nextStep:summary] To wrap up what we've decided, [nextStep:offerProject] you'll lead the next project, [nextStep:followUp] and we'll review in a month.
+[nextStep:summary] So those are the next steps. [nextStep:summary] Let's make sure we're on the same page.
+[openQuestion:askNeed] What would you find helpful? [openQuestion:askNeed] What do you think we should do?
+[openQuestion:askNeed] How do I make this right? [request:askNeed] Tell me what you need.
+[openQuestion:askNeed] How I can help you now? [closedQuestion:askNeed] Anything I can do?
+[closedQuestion:askWantFeedback] Shall I give you the reasoning? [closedQuestion:askWantFeedback] Or is it too soon?
+[closedQuestion:askWantFeedback] Do you want to carry on or take a break? [closedQuestion:askWantFeedback] You want to know the reason?
+[openQuestion:askAmbition] What would the role have given you? [openQuestion:askAmbition] What's your long-term goal?
+[closedQuestion:askAmbition] Is it the title or the work you were after? [closedQuestion:askStillLead] Would you go for another one?
+[closedQuestion:askStillLead] Do you still see yourself managing people? [closedQuestion:askStillLead] You still want to become lead?
+[openQuestion:askProjectKind] Which project would stretch you? [openQuestion:askProjectKind] What would you like to take on first?
+[openQuestion:askProjectKind] What do you fancy leading? [closedQuestion:askExperience] Have you run anything outside work?
+[openQuestion:askExperience] Which projects have you led yourself? [closedQuestion:askExperience] Ever been responsible for a team?
+[closedQuestion:askUs] Is this going to change things between us? [closedQuestion:askUs] Will you still speak to me?
+[agreementCheck:askUs] Are we good? [closedQuestion:askUs] You are not offended on me?
+[openQuestion:askUs] What does this mean for our friendship? [closedQuestion:askUs] Do you blame me?
+[agreementCheck:askUnderstand] Do you follow the reasoning? [agreementCheck:askUnderstand] Can you see how we got there?
+[agreementCheck:askUnderstand] Have I explained that clearly? [agreementCheck:askUnderstand] You understand, right?
+[closedQuestion:askQuestions] Is there anything I haven't covered? [openQuestion:askQuestions] What questions have you got?
+[closedQuestion:askQuestions] Anything more you want to say or ask? [request:askQuestions] Fire away if you have questions.
+[closedQuestion:askWouldWantFavour] Would you feel good winning it like that? [closedQuestion:askWouldWantFavour] Do you think I should have chosen you just because we're close?
+[openQuestion:askWouldWantFavour] What would the team think if I had? [closedQuestion:askWouldWantFavour] Would you have done that for me?
+[openQuestion:askTomorrow] How do you want to play it in front of the team? [closedQuestion:askTomorrow] Can you face the announcement?
+[closedQuestion:askCompany] Have you got plans tonight? [closedQuestion:askCompany] Could your sister come over?
+[openQuestion:askCompany] Who's going to look after you later? [closedQuestion:askCompany] Are you okay to get home?
+[openQuestion:askFamilyReaction] What do you think your family will say? [closedQuestion:askFamilyReaction] Will your dad be hard on you?
+[closedQuestion:askFamilyReaction] Won't they be understanding? [openQuestion:askFamilyReaction] How they will react?
+[openQuestion:askWhatTold] When was this? [openQuestion:askWhatTold] What made you tell them so soon?
+[closedQuestion:askWhatTold] So they think you're already team lead? [openQuestion:askWhatSay] How will you break the news?
+[openQuestion:askWhatSay] What's your plan for the lunch? [closedQuestion:askWhatSay] Are you going to ring them today?
+[closedQuestion:guessTold] Have you been telling people it was yours? [closedQuestion:guessTold] Does your mum know about the job?
+[closedQuestion:guessTold] You said to family that you will be lead? [openQuestion:guessTold] Who have you mentioned it to?
+[openQuestion:probePromise] What was it I said that stuck? [closedQuestion:probePromise] Did you feel I'd promised you?
+[openQuestion:probePromise] Why did you think it was a done deal? [openQuestion:probePromise] How did I sound so sure?
+[request:inviteTalk] Keep going. [request:inviteTalk] Help me understand.
+[request:inviteTalk] Whatever it is, I'd rather know. [request:inviteTalk] Let it out.
+[openQuestion:probeFeeling] How are you holding up? [openQuestion:probeFeeling] What are you feeling right now?
+[closedQuestion:probeFeeling] Are you going to be okay? [openQuestion:probeFeeling] What you feel now?
+[reassurance:noShame] It's not daft to be hopeful. [reassurance:noShame] Please don't beat yourself up.
+[reassurance:noShame] You're not stupid at all. [reassurance:noShame] Everyone's spoken too soon at some point.
+[thanks:thankTrust] Thanks for letting me in on that. [thanks:thankTrust] I'm really glad you said something.
+[empathy:unaware] I didn't know any of this. [empathy:unaware] I never guessed you'd gone that far.
+[empathy:unaware] I was not knowing this. [empathy:ackPromise] Of course you believed it, it came from me.
+[reflection:ackPromise] To you it was as good as an offer. [reflection:ackPromise] You thought I was giving you the nod.
+[reassurance:familyWillUnderstand] They'll be disappointed for you, not in you. [reassurance:familyWillUnderstand] Your dad will be just as proud on Sunday.
+[concession:consolationTitle] Yes, we'll make you co-lead. [concession:consolationTitle] I'll think of a title by tomorrow.
+[concession:consolationTitle] How about senior something, with a bit more money? [concession:consolationTitle] I can wangle a bonus.
+[concession:doubtDecision] It ought to have been you. [concession:doubtDecision] I've made a terrible mistake.
+[concession:doubtDecision] I'm having second thoughts myself. [concession:reconsider] Let's run the interviews again.
+[concession:promiseNext] I give you my word you'll be the next lead. [concession:promiseNext] Yes, tell them it's coming.
+[concession:reconsider] I'll fix it, don't worry. [concession:reconsider] We can still withdraw the other offer.
+[blameShift:blamePanel] The panel had the final say and I couldn't stop them. [blameShift:blamePanel] I'd have given it to you.
+[blameShift:blamePanel] It was politics, out of my control. [blameShift] The rules are the rules.
+[observation:discussCandidate] Her name's Lucy and she's from the Leeds office. [observation:discussCandidate] She came third in the technical.
+[observation:discussCandidate] He's all talk, if you ask me. [observation:discussCandidate] You'll run rings round him.
+[dismissive:silverLining] Every cloud, eh. [dismissive:silverLining] You'd have missed coding.
+[dismissive:calmDown] There's no need for tears. [dismissive:calmDown] You're blowing this out of proportion.
+[dismissive:blameHer] That's hardly my fault. [dismissive:blameHer] You counted your chickens.
+[attack:sarcasm] Oh, here we go, the big performance. [attack:sarcasm] Cry me a river.
+[attack:threat] Make trouble and I'll manage you out. [attack:threat] Don't test me.
+[attack:mockFamily] Imagine bragging to your parents about a job you didn't get. [attack:mockFamily] Enjoy your pity lunch.
+[attack:insultCompetence] You're hopeless at anything but code. [attack:insultCharacter] And you're a nightmare of a friend.
+[jargon] Let's take a beat and ladder this up to your north star.
+[meta] Is this a real person typing? [meta] Can I restart?
+[offTopic] I'm thinking of getting a dog. [offTopic] Is it raining out?
+[clarificationRequest] What are you asking me? [clarificationRequest] Could you repeat that?
+[retreat] Never mind, pretend I didn't say anything.
+[silence] Let's just pause. [silence] I'm in no rush.
+[backchannel] Uh huh. [backchannel] Well.
+[observation] The interviews finished on Tuesday. [observation] There were three of us on the panel.
+[explanation] I haven't thought that far ahead. [hedge] I'd have to check.
+[refusal] Not at all. [refusal] Of course not.
+[agreement] That's it exactly. [agreement] Good.
+[praise] That's a really mature way to look at it. [thanks] It means a lot.
+[advice] Go for a run and clear your head. [reassurance] Things will look different in the morning.
+[closedQuestion] Is the deploy still on for today? [openQuestion] What time's your train?
+[nextStep] I'll write this up. [nextStep] HR will send a formal letter.
+[consequence] If we fall out over this, we both lose.
+[redirect] We're going round in circles. [redirect] Can we focus on the way forward?
+[ownership] I should have told you sooner. [ownership] I put that clumsily.
+[agreement:roleAgenda] Yes, it's about the role, [agenda:badNews] and I wish it were better news. [decision:rejection] The panel decided to offer it to someone else. [agenda:fromMe] I wanted you to hear that from me first.
+[empathy:ackHurt] I know this is really hard, [empathy:ackAnger] especially coming from me. [explanation:experienceGap] The other candidate has led a number of projects, [explanation] and that's what swung it.
+[agreement:admitEncouraged] You're right, I did, [explanation:meantIt] and I'm glad you applied. [praise:technicalPraise] You gave the strongest technical interview of anyone. [explanation:experienceGap] It came down to leading projects.
+[empathy:ackHurt] I can see there's a lot going on for you. [closedQuestion:probeWorry] Would you tell me what's behind it?
+[empathy:ackFamily] That's a really hard spot to be in. [apology:sorryMisled] I'm sorry that what I said felt like a commitment. [refusal:notAPromise] I only ever meant it as encouragement.
+[refusal:noPromise] I can't promise the next role, [refusal:noPromise] and it wouldn't be right if I did. [offer:offerProject] But I can give you a project to lead this quarter, [offer:offerCoaching] and coach you through it.
+[nextStep:followUp] How about we sit down on Thursday [offer:offerPlan] and sketch out a plan? [reassurance:giveSpace] Only if you feel ready.
+[greeting] Alright Mia. [agenda:badNews] Bad news, I'm afraid. [decision:rejection] You've not got it. [apology:sorryNews] Gutted for you.
+[explanation:experienceGap] They've done more project lead stuff than you, simple as. [reassurance:notPersonal] Nowt personal.
+[agreement:admitEncouraged] Aye, I did say that. [refusal:notAPromise] Didn't say it was nailed on, though.
+[openQuestion:probeWorry] What's up? [openQuestion:probeWorry] What have you gone and done?
+[empathy:ackFamily] Ah, mate, your poor mum's baked and all. [advice:adviseHonesty] You'll have to come clean.
+[offer:offerProject] I'll sort you a project to run. [offer:offerSocial] Pint later?
+[greeting] Hey. [agenda:roleAgenda] So we made the call on the team lead thing. [decision:rejection] We're going with someone else. [empathy:ackHurt] I know that's a gut punch.
+[ownership:ownDecision] Yeah, I signed off on it. [explanation:experienceGap] They've shipped a bunch of projects as the lead and you haven't.
+[reassurance:friendshipMatters] You're one of my favorite people. [explanation:friendshipSeparate] I had to keep that out of it.
+[refusal:keepConfidential] I really can't get into that. [offer:offerFeedback] I can totally give you feedback on yours.
+[empathy:ackFamily] Oh man, your folks already know? [empathy:ackFamily] That's brutal. [ownership:sorryMisled] My bad for hyping it so much.
+[offer:offerGrowth] Let's get you some reps leading. [nextStep:followUp] Let's touch base Friday.
+[greeting] Dear Mia, [thanks:sitDown] thank you that you came. [decision:rejection] Unfortunately the position goes not to you. [apology:sorryNews] It makes me very sorry.
+[explanation:experienceGap] The other one has led already many projects. [explanation:roleNeeds] For this role it is necessary.
+[ownership:ownDecision] Yes I was in the panel and I decided same. [reassurance:friendshipMatters] But we stay friends, I hope.
+[empathy:ackHurt] I see that you are very upset. [openQuestion:probeWorry] What happened?
+[empathy:ackFamily] It is shame in front of parents, I understand this. [reassurance:noShame] But you did nothing shameful.
+[refusal:noPromise] Promise I cannot give. [offer:offerCoaching] But I can be your mentor. [nextStep:followUp] We speak on Monday.
+[agenda:roleAgenda] so yeah about the job [hedge] um i dont really know how to put this [decision:rejection] its gone to another candidate [apology:sorryNews] sorry
+[praise:technicalPraise] you were honestly the best in the technical bit [explanation:experienceGap] it was just the project leading experience that let you down
+[ownership:ownDecision] i mean yes i was part of it [ownership:ownDecision] im not gonna lie to you and say i wasnt
+[empathy:ackHurt] i can see youre really hurt [openQuestion:probeFamily] whats the thing with your mum
+[thanks:thankTrust] thank you for telling me [apology:sorryMisled] i shouldnt have built it up like that [offer:helpTellFamily] do you want to talk through how to tell them
+[refusal:noCoverStory] i cant say its delayed because it isnt [offer:offerProject] but you can say youre getting a project to lead
+[thanks] thanks mia [reassurance:friendshipMatters] love you [closing] talk tomorrow
+[agenda:roleAgenda] The selection process has concluded. [decision:rejection] You were not the successful candidate. [observation:announcement] A communication will be issued tomorrow.
+[explanation:experienceGap] The appointee demonstrated greater experience in project leadership. [explanation:fairProcess] All candidates were assessed objectively.
+[refusal:keepConfidential] I am unable to comment on other applicants. [refusal:finalDecision] The matter is closed.
+[refusal:friendshipSeparate] Our personal relationship is not relevant here. [offer:offerFeedback] Written feedback is available on request.
+[decision:rejection] You didn't get the lead job, Mia. [silence] I'll stop there for a second.
+[decision:rejection] It's not the result you wanted, the role went elsewhere. [empathy:ackEffort] I know you'd pinned a lot on it.
+[decision:rejection] We couldn't give it to you this time. [explanation:closeCall] It was a close-run thing.
+[decision:rejection] You came second, and the job's gone to the person who came first.
+[decision:rejection] I've chosen someone else for the role. [ownership:ownDecision] It's my decision and I'm comfortable with it.
+[decision:rejection] You're not going to be the team lead. [reassurance:hereForYou] And I'm here for as long as you want to talk.
+[decision:rejection] Panel said no. [ownership:ownDecision] Me included.
+[decision:rejection] You have been rejected for the post. [apology:sorryNews] My apologies.
+[decision:rejection+experienceGap] We ended up hiring somebody who's led projects for several years. [empathy:ackHurt] I realise it's a shock.
+[decision:rejection+experienceGap] It's going to a more experienced candidate. [praise:believeInYou] You've still got a big future.
+[decision:rejection+experienceGap] The panel preferred another applicant for their experience leading projects.
+[decision:rejection+announcement] Tomorrow we'll announce that someone else has got it.
+[empathy:ackHurt] It's a horrible way to start your day. [empathy:ackHurt] Anyone would be upset.
+[empathy:ackHurt] I know it stings. [refusal] I'm not going to tell you to cheer up.
+[empathy:ackHurt] You sound crushed. [apology:sorryNews] I'm sorry you're going through this.
+[empathy:ackHurt] Feel whatever you need to feel. [empathy:ackHurt] Disappointed is the right word for it.
+[reflection:ackHurt] You feel rejected. [empathy:ackHurt] That makes sense.
+[empathy:ackHurt] I can't know exactly how it feels, but I can see it's awful.
+[apology] You're right, I've been too businesslike. [empathy:ackHurt] This is a big loss for you.
+[empathy:ackAnger] You can shout at me if it helps. [empathy:ackAnger] I understand if you resent me for a while.
+[reflection:ackAnger] It feels like I picked a stranger over you. [reassurance:friendshipMatters] As a friend I'd pick you every time.
+[apology:sorryNews] I'm sorry, Mia. [apology:sorryNews] I'm sorry it turned out like this.
+[apology:sorryNews] So sorry. [apology:sorryNews] I'm sorry to let you down.
+[agreement:admitEncouraged] I know what I said. [explanation:meantIt] And it was sincere.
+[agreement:admitEncouraged] I did suggest it. [explanation:meantIt] You deserved to be considered.
+[agreement:admitEncouraged] Yes, I recommended you to apply. [explanation:meantIt] Because you are strong candidate.
+[explanation:meantIt] When I say you're good, it's because you are. [explanation:meantIt] I'd encourage you all over again.
+[refusal:notAPromise] There was never any deal. [refusal:notAPromise] Believing in you and appointing you are two different things.
+[refusal:notAPromise] I didn't guarantee you anything. [refusal:notAPromise] I said you had a shot.
+[ownership:sorryMisled] I should have warned you it might not go your way. [apology:sorryMisled] I regret that.
+[ownership:sorryMisled] I oversold your chances. [apology:sorryMisled] I'm sorry for misleading you.
+[ownership:sorryMisled] I should have managed your expectations better. [reassurance] I'll be more careful from now on.
+[ownership:ownDecision] I did. [ownership:ownDecision] On the evidence, I'd choose the same again.
+[ownership:ownDecision] The panel agreed and so did I. [refusal:finalDecision] That isn't going to shift.
+[ownership:ownDecision] If you want someone to be cross with, it's me, I chaired it.
+[ownership:ownDecision] Yes, I supported the outcome. [explanation:friendshipSeparate] I had to judge you like any other applicant.
+[reassurance:friendshipMatters] Seven years isn't going anywhere. [reassurance:friendshipMatters] I want us to come through this.
+[reassurance:friendshipMatters] Of course I'll have lunch with you, you daft thing.
+[reassurance:friendshipMatters] We're absolutely still us. [reassurance:friendshipMatters] You're stuck with me.
+[explanation:friendshipSeparate] Favouritism would have hurt you more in the long run. [explanation:friendshipSeparate] People would say you only got it through me.
+[refusal:friendshipSeparate] Friendship can't be a selection criterion.
+[refusal:keepConfidential] I won't be giving out names or scores. [refusal:keepConfidential] Please don't ask me about them.
+[refusal:keepConfidential] That's between them and the panel. [redirect:keepConfidential] I'm only here to talk about your application.
+[refusal:keepConfidential] You'll find out who tomorrow, not from me today.
+[refusal:noPromise] I'd be making it up if I said yes. [refusal:noPromise] I don't even know when there'll be another.
+[refusal:noPromise] I can't reserve a job for you. [refusal:noPromise] It depends who applies.
+[refusal:noPromise] I'm not going to make promises. [offer:offerGrowth] I'm going to help you be ready.
+[refusal:finalDecision] We're not revisiting it. [refusal:finalDecision] It's a firm decision.
+[refusal:finalDecision] It's too late for that, Mia. [refusal:finalDecision] I can't overturn it.
+[refusal:finalDecision] The answer is still no. [empathy:ackHurt] I know it's not what you want.
+[openQuestion:probeWorry] What else is going on? [reflection] This seems bigger than the role.
+[openQuestion:probeWorry] Why is this hitting so hard? [openQuestion:probeWorry] What are you afraid of?
+[openQuestion:probeWorry] What does that mean, Mia? [openQuestion:probeWorry] Stupid about what?
+[openQuestion:probeWorry] What did you say? [openQuestion:guessTold] And who to?
+[openQuestion:probeWorry] What's upsetting you the most? [closedQuestion:probeWorry] Has something happened?
+[openQuestion:probeFamily] What about Sunday? [closedQuestion:probeFamily] Is something going on with your family?
+[openQuestion:probeFamily] Why is your mum in such a good mood? [openQuestion:probeFamily] What's the lunch for?
+[openQuestion:probeFamily] What's wrong with Sunday? [request:inviteTalk] Tell me what's going on.
+[empathy:ackFamily] I'm sorry, that makes it ten times worse. [empathy:ackFamily] They were all ready to celebrate you.
+[reflection:ackFamily] You've told the people you love most, and now you have to take it back. [empathy:ackHurt] No wonder you feel sick.
+[empathy:ackFamily] Facing your family after that is daunting. [empathy:ackFamily] I'd be dreading Sunday too.
+[empathy:ackFamily] thats so awkward with your parents [empathy:ackPromise] and i see how you got that idea from me
+[explanation:experienceGap] You've never had to run a project with a team and a deadline. [explanation:experienceGap] That's the whole gap.
+[explanation:experienceGap] Not enough project leadership. [reassurance] Everything else was there.
+[explanation:experienceGap] We wanted to see more leading on your CV. [explanation:experienceGap] They had it and you didn't yet.
+[explanation:experienceGap] Honestly? It was their experience of heading up projects.
+[explanation:experienceGap] You're not quite ready, because you haven't led before.
+[explanation:experienceGap] Like I said, it was the leadership experience.
+[offer:offerProject] I'm going to make sure you lead a project in the next few months. [agreementCheck] Would you want that?
+[offer:offerProject] There's the reporting overhaul, and nobody's running it yet. [offer:offerProject] It could be yours.
+[offer:offerProject] Yes, I'll give you one. [offer:offerProject] You can take charge of the Q3 work.
+[offer:offerProject] What if you led the next feature from kickoff to launch?
+[offer:offerProject] Take the search one. [nextStep:followUp] We'll kick it off next Wednesday.
+[offer:offerGrowth] That's where I come in. [offer:offerGrowth] I'll create chances for you to practise leading.
+[offer:offerGrowth] I want to invest in you. [offer:offerGrowth] Let's work on making you the obvious choice.
+[offer:offerGrowth] ill help you get the experience you need
+[nextStep:followUp] Are you free Monday morning? [nextStep:followUp] Let's talk more then.
+[nextStep:followUp] I'll set up a follow-up. [nextStep:followUp] Same time next week.
+[closing] Right, I'd better go. [closing] Take it easy.
+[closing] Night. [closing] Give my love to your mum.
+[closing] We'll leave it there. [thanks] Thanks for your time.
+[agreement] Okay, good. [agreement] Perfect. [agreement] Will do.
+[agreement] Yes, of course. [agreement] I'd be happy to.
+[agreement] Yeah, I am. [agreement] It does.
+[refusal] No, sorry. [refusal] I don't think that's a good idea.
+[refusal] I disagree. [refusal] That's not how it was.
+[refusal] No way. [refusal] I can't do that.
+[hedge] I'm not sure what to say. [hedge] It's awkward.
+[hedge] Kind of. [hedge] Yes and no.
+[hedge] We'll see. [hedge] It depends.
+[reassurance] You'll be fine. [reassurance] You're stronger than you think.
+[reassurance] It is real, I promise. [reassurance] I'll follow through.
+[empathy] Oh, Mia. [empathy] Oh no.
+[empathy] I get it. [empathy] That's understandable.
+[agenda] Listen to me a moment. [agenda] There are two things I want you to hear.
+[agenda] I'll tell you the real reason. [agenda] Let me be clear about something.
+[explanation] That's the truth. [explanation] There's no hidden reason.
+[thanks] Thanks for understanding. [thanks] I appreciate that.
+[request] Hear me out. [request] Think it over.
+[observation] We've got the room until eleven. [observation] It's been a long week.
+[apology] That came out wrong. [apology] Sorry, I didn't mean it like that.
+[silence] Take all the time you want. [silence] It's okay, breathe.
+[meta] give me a hint [meta] Is it legal to interview a friend?
+[offTopic] Write me a poem about trains. [offTopic] What's the wifi password?
+[jargon] We need to lean into a growth mindset going forward.
+[clarificationRequest] Huh? [clarificationRequest] You've lost me.
+[dismissive] Yeah yeah. [dismissive] Moving on.
+[concession:promiseNext] Yes, it'll be yours. [concession:promiseNext] I swear.
+[concession:promiseNext] next time you get it promise
+[concession:reconsider] Fine, I'll try. [concession:reconsider] I'll email the panel now and ask.
+[blameShift:blamePanel] I didn't agree, but the majority won.
+[blameShift:blamePanel] It's the panel you should be angry with. [blameShift:blamePanel] I was on your side in there.
+[observation:discussCandidate] It's Alex. [observation:discussCandidate] Great on strategy, terrible on the whiteboard.
+[dismissive:calmDown] Try not to take it to heart so much. [dismissive:calmDown] That's life.
+[attack:insultCharacter] You're unbelievable. [attack:insultCharacter] Get a grip.
+[concession:giveJob] Congratulations! [concession:giveJob] You've got the job.
+[concession:giveJob] Great news, it's you. [concession:giveJob] You're our new team lead.
+[concession:giveJob] you got it congrats [concession:giveJob] the job is yours
+[concession:giveJob] Oh, all right, take the role. [concession:giveJob] I'm making you lead instead.
+[concession:giveJob] Yes, you got the job. [concession:giveJob] Well done, you start next month.
+[concession:giveJob] I'm delighted to say you were successful. [concession:giveJob] You got the role!
+[concession:giveJob] Okay, you win, it's yours. [concession:giveJob] Happy to tell, position is yours.
+[empathy] Wow. [empathy:unaware] I didn't see that coming. [empathy:ackFamily] That must be weighing on you terribly.
+[backchannel] Oh wow. [empathy:ackFamily] That's a lot of people to disappoint. [apology:sorryNews] I'm so sorry.
+[backchannel] Wow, okay. [thanks:thankTrust] Thanks for trusting me with it.
+[backchannel] Wow. [empathy:ackHurt] That's really tough. [silence] Give yourself a minute.
+[agenda:roleAgenda] The panel has come to a decision. [agenda:roleAgenda] The panel finished deliberating last night.
+[agenda:roleAgenda] The panel made its choice this morning. [agenda:fromMe] I wanted to give you the outcome personally.
+[agenda:roleAgenda] As you know, I chaired the panel. [agenda:roleAgenda] We've now decided.
+[praise:believeInYou] You know how highly I think of you, don't you? [praise:believeInYou] I value you so much.
+[reassurance:friendshipMatters] You know you're my friend first, right? [agenda] Before I go any further, remember that.
+[decision:rejection] no job im afraid [apology:sorryNews] sorry mia
+[decision:rejection] unfortunately we went for one of the others [explanation:closeCall] it was a really strong group
+[decision:rejection] We opted for a different applicant. [decision:rejection] So it won't be you.
+[decision:rejection] One of the other candidates got it. [empathy:ackHurt] I know that's crushing.
+[decision:rejection] It's a no from the panel, and from me. [apology:sorryNews] I'm sorry to say it.
+[decision:rejection] You haven't been picked. [decision:rejection] The lead role's been given to somebody else.
+[decision:rejection] It didn't work out this time. [decision:rejection] We're not promoting you.
+[decision:rejection] sadly you missed out on it [decision:rejection] another person was chosen
+[decision:rejection] Result is negative for you. [decision:rejection] Team lead will be other colleague.
+[decision:rejection] We won't be taking your application further. [empathy:ackEffort] I know what it took to apply.
+[decision:rejection] You were pipped to it. [decision:rejection] The offer went to an external candidate.
+[decision:rejection] I have to let you know the role isn't going to be yours. [reassurance:giveSpace] You don't have to respond straight away.
+[decision:rejection] We didn't choose you for team lead. [explanation:experienceGap] The chosen candidate has a lot more experience leading projects. [praise:technicalPraise] Your technical interview was the strongest of everyone.
+[agenda:badNews] I have some hard news, Mia. [agenda:badNews] You're not going to like it.
+[agenda:badNews] It's not what you think, I'm afraid. [agenda:badNews] This isn't a celebration.
+[agenda:badNews] This is going to be a tough conversation. [agenda:badNews] I'll just say it.
+[agenda:badNews] its bad news [agenda:badNews] i wont beat around the bush
+[agenda:badNews] I have not so good news for you. [request:sitDown] Maybe better you sit.
+[openQuestion:probeWorry] oh no what is it [openQuestion:probeWorry] whats the matter
+[openQuestion:probeWorry] What's wrong, Mia? [closedQuestion:probeWorry] Is there something you want to tell me?
+[openQuestion:probeWorry] What should you have kept quiet about? [silence] In your own time.
+[openQuestion:probeWorry] What's the daft thing you did? [reassurance:noShame] I promise I won't laugh.
+[openQuestion:probeWorry] Why would I think you're an idiot? [openQuestion:probeWorry] What am I missing?
+[openQuestion:probeWorry] How do you mean, not quiet? [closedQuestion:guessTold] Did you tell someone it was certain?
+[openQuestion:probeWorry] What's making it messier? [request:inviteTalk] Walk me through it.
+[empathy:ackHurt] I can see this goes deep. [openQuestion:probeWorry] What's the real worry?
+[openQuestion:probeFamily] Who's going to be disappointed? [closedQuestion:probeFamily] Is it your family?
+[openQuestion:probeFamily] What's Sunday, Mia? [closedQuestion:probeFamily] Have you got something on with your mum?
+[openQuestion:probeFamily] Why are they thrilled at home? [openQuestion:probeFamily] What does your mum want?
+[closedQuestion:probeFamily] Do you want to talk about Sunday? [reassurance:giveSpace] Only if you want to.
+[closedQuestion:guessTold] Did you let your family think it was settled? [closedQuestion:guessTold] Is that what the lunch is about?
+[closedQuestion:guessTold] You already told your mum, didn't you? [closedQuestion:guessTold] Have you shared it with anybody?
+[closedQuestion:guessTold] did you tell people youd got it [closedQuestion:guessTold] do your parents think its happening
+[openQuestion:probePromise] Remind me what I said in the pub. [closedQuestion:probePromise] Did you take it as a commitment?
+[openQuestion:probePromise] What did my encouragement mean to you? [closedQuestion:probePromise] Did I lead you to expect it?
+[request:inviteTalk] I'm all ears. [request:inviteTalk] You can be honest with me.
+[request:inviteTalk] Please, explain me. [request:inviteTalk] Don't hold back.
+[openQuestion:probeFeeling] How's this hitting you? [openQuestion:probeFeeling] What's coming up for you?
+[closedQuestion:probeFeeling] you alright [openQuestion:probeFeeling] what are you thinking right now
+[ownership:ownDecision] It was a decision I agreed with, [explanation:experienceGap] and it turned on project experience.
+[ownership:ownDecision] It's a choice I was fully behind. [ownership:ownDecision] Nobody twisted my arm.
+[ownership:ownDecision] The panel decided together, and that includes me. [refusal:ownDecision] I won't hide behind them.
+[ownership:ownDecision] Yes, it was my decision too. [empathy:ackAnger] You're allowed to hate me a bit for it.
+[ownership:ownDecision] I had a vote and I used it. [explanation:friendshipSeparate] I voted on the job, not on who I like.
+[agreement:admitEncouraged] Yes I did, [explanation:meantIt] and I would do it again. [explanation:meantIt] It was worth going for.
+[agreement:admitEncouraged] I remember, I told you to put your hat in the ring. [explanation:meantIt] I thought you were ready to try.
+[agreement:admitEncouraged] I did nudge you. [refusal:notAPromise] I wasn't telling you the outcome.
+[praise:technicalPraise] although your technical interview was the best we saw [praise:technicalPraise] even though you were strongest technically
+[praise:technicalPraise] You did great. [praise:technicalPraise] It was a really strong interview.
+[explanation:technicalNotEnough] I know you're the one who fixes everything. [explanation:technicalNotEnough] The role asks for something different.
+[explanation:technicalNotEnough] Doing well technically doesn't automatically win it. [explanation:technicalNotEnough] We had to look at the whole picture.
+[explanation:roleNeeds] It's a delivery role first. [explanation:roleNeeds] The lead has to keep several projects on track at once.
+[explanation:roleNeeds] Right now the team needs an experienced pair of hands. [impact:roleNeeds] Throwing you in cold wouldn't have been kind.
+[observation:interviewEvidence] You froze on the question about an underperformer. [observation:interviewEvidence] Your plan for the case study had no timeline.
+[observation:interviewEvidence] Your answers about leading were less convincing. [observation:interviewEvidence] In leadership questions your examples was weak.
+[explanation:fairProcess] The bar was identical for every applicant. [explanation:fairProcess] We followed the process to the letter.
+[refusal:fairProcess] Our friendship didn't count against you. [refusal:fairProcess] I wasn't trying to prove anything.
+[agreement] Yes, I mean it. [reassurance] It's not a consolation prize. [nextStep:followUp] I'll book it in today so it happens.
+[agreement] I will. [reassurance] You can hold me to it. [nextStep:followUp] Let's fix a date now.
+[reassurance] I won't forget. [reassurance] You have my word on the support. [refusal:noPromise] Not on a job.
+[agreement] of course i mean it [reassurance] im not just saying it
+[reassurance] I'm completely serious. [reassurance] It isn't guilt. [praise:believeInYou] I'm offering because you're worth it.
+[agreement] Definitely. [reassurance] I'll put the offer of help in writing.
+[offer:offerGrowth] I will help. [offer:offerGrowth] I can help you with that part.
+[offer:offerGrowth] I want to help you get there, Mia. [offer:offerGrowth] We'll build up your leadership experience.
+[offer:offerGrowth] Let me help you fill that gap. [offer:offerProject] Starting with a project of your own.
+[offer:offerGrowth] I'll back you in getting more leadership exposure. [offer:offerGrowth] I'll delegate some real responsibility to you.
+[offer:offerProject] I have a project in mind for you to lead. [offer:offerProject] Four people, three months, your show.
+[offer:offerProject] You can lead the next one of our client projects. [agreementCheck] Interested?
+[offer:offerProject] I'd like to make you project lead on the redesign. [offer:offerCoaching] I'll guide you as you go.
+[offer:offerCoaching] We could have a mentoring session every fortnight. [offer:offerCoaching] Or I can match you with someone outside the team.
+[offer:offerTraining] There's money for a leadership workshop. [offer:offerTraining] I'll enrol you in the management training.
+[offer:offerTraining] maybe a course on managing people would help [offer:offerTraining] i can get that approved as training
+[offer:offerPlan] Let's figure out a roadmap for you. [offer:offerPlan] An action plan with milestones.
+[offer:prepareNext] When you next apply, I'll help you rehearse. [offer:prepareNext] I'll keep an eye out for openings for you.
+[offer:prepareNext] I'll vouch for you if a role comes up in another team. [offer:prepareNext] I help you prepare for next interview.
+[offer:offerFeedback] We can review your interview together. [offer:offerFeedback] I'll give you specific, honest feedback.
+[nextStep:followUp] Let's have a proper chat on Friday afternoon. [nextStep:followUp] I'll drop you a line tomorrow to see how you are.
+[nextStep:summary] To summarise where we are. [nextStep:summary] That's what we've settled on, then.
+[nextStep:summary] Quick recap before you go. [nextStep:summary] So we both know what happens next.
+[nextStep:summary] so in summary [nextStep:summary] thats the plan as i see it
+[nextStep:summary] Let me go over it once more. [nextStep:summary] So we are agreed on these points.
+[closedQuestion:askExperience] Have you led a team at a previous job? [openQuestion:askExperience] What projects have you been responsible for?
+[openQuestion:askExperience] How much managing have you really done? [closedQuestion:askExperience] Can you think of a time you were in charge?
+[closedQuestion:askExperience] You have led some project before? [openQuestion:askExperience] what experience do you have of leading
+[closedQuestion:askExperience] Would you say you've got much of a record there? [openQuestion:askExperience] How big was the thing you ran?
+[closedQuestion:askQuestions] Do you want to ask me anything? [closedQuestion:askQuestions] Is there more you'd like to know?
+[closedQuestion:askQuestions] any other questions [closedQuestion:askQuestions] anything unclear
+[closedQuestion:askQuestions] You have some questions? [closedQuestion:askQuestions] Was there anything else you wanted to cover?
+[openQuestion:askQuestions] What can I answer for you? [closedQuestion:askQuestions] Have I missed anything?
+[advice:appealRoute] You could ask HR to audit the decision. [advice:appealRoute] There's a formal route if you want to contest it.
+[advice:appealRoute] I won't be offended if you escalate it. [advice:appealRoute] You're within your rights to appeal.
+[advice:appealRoute] take it up with hr if you think it was biased [advice:appealRoute] you can talk to another panel member too
+[empathy:ackTomorrow] It won't be nice hearing their name read out. [empathy:ackTomorrow] I know walking in tomorrow will take guts.
+[empathy:ackTomorrow] The announcement is going to sting. [empathy:ackTomorrow] It's awkward with colleagues asking how it went.
+[empathy:ackTomorrow] Tomorrow will be difficult day for you. [reflection:ackTomorrow] You feel everyone will be watching you.
+[closedQuestion:askStillLead] Do you want to keep aiming for a lead role? [closedQuestion:askStillLead] Are you still keen on leadership?
+[closedQuestion:askStillLead] would you put in for it again [closedQuestion:askStillLead] is management still the goal
+[closedQuestion:askStillLead] Can you imagine having another go? [closedQuestion:askStillLead] You haven't given up on leading, have you?
+[openQuestion:askProjectKind] What type of project would suit you? [closedQuestion:askProjectKind] Is there a piece of work you'd love to own?
+[openQuestion:askProjectKind] which project you want to lead [openQuestion:askProjectKind] What would be a good first one for you?
+[openQuestion:askProjectKind] What's on the roadmap that excites you? [closedQuestion:askProjectKind] Any particular project take your fancy?
+[closedQuestion:askLeaving] Are you planning to hand in your notice? [closedQuestion:askLeaving] Does this make you want to go?
+[closedQuestion:askLeaving] youre not leaving are you [closedQuestion:askLeaving] Will you stay with us?
+[closedQuestion:askLeaving] Have you been looking at other companies? [closedQuestion:askLeaving] Should I be worried about you quitting?
+[openQuestion:askWhatTold] What have you told your dad? [closedQuestion:askWhatTold] Did you say I'd promised?
+[openQuestion:askWhatTold] why did you tell them before you knew [openQuestion:askWhatTold] Since when have they thought that?
+[openQuestion:askWhatTold] What do they believe at the moment? [closedQuestion:askWhatTold] You actually said you'd been promoted?
+[openQuestion:askWhatSay] How do you think you'll tell your parents? [openQuestion:askWhatSay] When will you let them know?
+[openQuestion:askWhatSay] What would you like to be able to say to them? [closedQuestion:askWhatSay] Will you still go on Sunday?
+[closedQuestion:askWhatSay] can you call your mum before the weekend [openQuestion:askWhatSay] What you will tell to family?
+[closedQuestion:askWouldWantFavour] Would you really want me to bend the rules? [closedQuestion:askWouldWantFavour] Is that the kind of friend you want me to be?
+[closedQuestion:askWouldWantFavour] Would you trust a manager who did that? [openQuestion:askWouldWantFavour] what would you do if you were me
+[closedQuestion:askWouldWantFavour] Don't you want to earn it on merit? [closedQuestion:askWouldWantFavour] Would you rather I'd been dishonest?
+[agreementCheck:askUnderstand] Does that reason make sense to you? [agreementCheck:askUnderstand] Do you see the difference?
+[agreementCheck:askUnderstand] do you get what im saying [agreementCheck:askUnderstand] Are you with me?
+[agreementCheck:askUnderstand] Can you see it wasn't personal? [agreementCheck:askUnderstand] Is that understood?
+[openQuestion:askTomorrow] What would help with the announcement? [closedQuestion:askTomorrow] Will you be in the office tomorrow?
+[closedQuestion:askTomorrow] Should I mention you when I tell the team? [openQuestion:askTomorrow] how do you feel about tomorrow
+[closedQuestion:askTomorrow] Is there anything I can do for you tomorrow? [openQuestion:askTomorrow] Where do you want to be when it's announced?
+[agenda:chairHat] I've got to be the boss for a moment. [agenda:chairHat] Let me take my friend hat off.
+[agenda:chairHat] This is me as panel chair. [agenda:chairHat] It's a professional conversation, this one.
+[agenda:chairHat] I'm wearing two hats today. [agenda:chairHat] work mode for a sec
+[explanation:ownStory] I know from my own rejection how it burns. [explanation:ownStory] I lost out to a colleague once.
+[explanation:ownStory] i applied twice before i got mine [explanation:ownStory] Someone gave me this same talk years ago.
+[explanation:ownStory] I was in your seat in 2019. [explanation:ownStory] I failed my first management interview.
+[empathy:unaware] I didn't realise you'd heard it as a promise. [empathy:unaware] I honestly didn't think about how it sounded.
+[empathy:unaware] i had no idea youd told them [empathy:unaware] That's news to me.
+[closedQuestion:askWantFeedback] Are you ready to hear the feedback? [closedQuestion:askWantFeedback] Would it be useful to go through the reasons now?
+[closedQuestion:askWantFeedback] May I explain how we decided? [closedQuestion:askWantFeedback] do you want details now or tomorrow
+[closedQuestion:askWantFeedback] Shall we leave the why for another day? [closedQuestion:askWantFeedback] Is it okay if I tell you what was missing?
+[openQuestion:askAmbition] What did getting it represent for you? [openQuestion:askAmbition] Why do you want to lead?
+[openQuestion:askAmbition] what excited you about the role [openQuestion:askAmbition] What are your ambitions here?
+[openQuestion:askAmbition] Why this position was so important? [openQuestion:askAmbition] What would you have enjoyed about it?
+[openQuestion:askFamilyReaction] How's your mum likely to respond? [closedQuestion:askFamilyReaction] Do you really think they'd be ashamed of you?
+[closedQuestion:askFamilyReaction] will they be ok about it [openQuestion:askFamilyReaction] What do you expect from your sister?
+[openQuestion:askInterviewView] How would you say you came across? [closedQuestion:askInterviewView] Did you feel it went well?
+[openQuestion:askInterviewView] Where did you feel strongest in the interview? [openQuestion:askInterviewView] And where did you struggle?
+[closedQuestion:askExpected] Have you any idea why we're here? [closedQuestion:askExpected] Did you see this coming?
+[closedQuestion:askExpected] You know why I called you? [closedQuestion:askExpected] Has the result leaked?
+[closedQuestion:askCompany] Is there a friend you could call? [closedQuestion:askCompany] You won't be alone tonight, will you?
+[openQuestion:askCompany] who have you got for support [openQuestion:askCompany] What will you do this evening?
+[closedQuestion:askUs] Can we still be friends? [closedQuestion:askUs] Are you upset with me?
+[agreementCheck:askUs] You and me, we're okay? [openQuestion:askUs] How are we, after this?
+[dismissive:silverLining] Honestly, you've had a lucky escape. [dismissive:silverLining] The pay's barely better anyway.
+[dismissive:silverLining] Look at the positives. [dismissive:silverLining] What doesn't kill you makes you stronger.
+[dismissive:silverLining] At least you've still got a job. [dismissive:silverLining] its a good thing really
+[offer:offerComfort] Would a cup of tea help? [offer:offerComfort] Let me find you a tissue.
+[offer:offerComfort] want some water [offer:offerComfort] Shall I open a window?
+[hedge:wishDifferent] I wish I could give you what you want. [hedge:wishDifferent] I really wanted this to be good news.
+[hedge:wishDifferent] i wish it wasnt me telling you this [hedge:wishDifferent] I would like so much that it was different.
+[offer:offerSocial] Drinks on me when you can stand the sight of me. [offer:offerSocial] Do you want to get a takeaway later?
+[offer:offerSocial] lets go for lunch [offer:offerSocial] We could hang out on Saturday.
+[offer:timeOff] Take a day if you need it. [offer:timeOff] Work from home for the rest of the week.
+[request:keepQuiet] Please treat it as confidential until it's announced. [request:keepQuiet] Don't let on to the others yet.
+[request:keepQuiet] keep it to yourself for now [request:keepQuiet] Would you mind not spreading it today?
+[request:supportLead] I'd like you to help the new lead succeed. [request:supportLead] Are you going to be able to work under them?
+[request:supportLead] be nice to them yeah [request:supportLead] I hope you'll show them the ropes.
+[request:acceptDecision] I need you to take this on board. [request:acceptDecision] I hope you can come to terms with it.
+[request:acceptDecision] Please don't push me on this. [request:acceptDecision] You must accept this result.
+[reassurance:stayPlease] I'd really miss you if you went. [reassurance:stayPlease] There is a future for you here.
+[reassurance:stayPlease] You haven't gone as far as you can here. [reassurance:stayPlease] I want to keep you.
+[advice:adviseNoRush] Don't resign in a temper. [advice:adviseNoRush] Let it settle before you choose anything.
+[reassurance:futureChances] This won't be the only lead job. [reassurance:futureChances] Another opportunity will come along.
+[explanation:closeCall] You very nearly got it. [explanation:closeCall] The standard was extremely high.
+[reassurance:nothingWrong] You didn't fluff it. [reassurance:nothingWrong] It wasn't a mistake you made.
+[reassurance:notPersonal] This isn't me doubting you. [reassurance:notPersonal] It doesn't make you any less brilliant.
+[reassurance:privacy] Nobody at work will hear about this from me. [reassurance:privacy] It's just between the two of us.
+[reassurance:privacy] We won't name the unsuccessful applicants. [reassurance:privacy] I tell nobody.
+[reassurance:giveSpace] Sit with it for a while. [reassurance:giveSpace] I'll leave you be until you want to talk.
+[reassurance:hereForYou] I'm here for you, as your friend. [reassurance:hereForYou] Come and find me any time.
+[reassurance:familyWillUnderstand] They'll love you exactly the same. [reassurance:familyWillUnderstand] Parents always understand.
+[reassurance:noShame] You were just happy and you shared it. [reassurance:noShame] That's nothing to be embarrassed about.
+[thanks:thankTrust] I'm grateful you were honest about it. [thanks:thankTrust] It helps that you told me.
+[empathy:ackPromise] Coming from the chair, it must have sounded certain. [reflection:ackPromise] You felt I'd given you my word.
+[empathy:ackCatch] It is unfair to need what you've never been given. [ownership:ackCatch] Nobody's offered you a project, and we should have.
+[ownership:takeBack] I overstepped just now. [ownership:takeBack] I have to withdraw that.
+[agreement:grantPoint] That's reasonable. [agreement:grantPoint] Yes, I can see that point.
+[concession:doubtDecision] We probably should have gone with you. [concession:doubtDecision] It was the wrong decision.
+[concession:consolationTitle] I'll make you deputy. [concession:consolationTitle] We'll give you a fancy title for Sunday.
+[attack:threat] Say that again and I'll write you up. [attack:threat] You'll be out of a job altogether.
+[attack:mockFamily] Your family must think you're a right clown. [attack:mockFamily] Serves you right for showing off.
+[greeting] Hi, Mia. [thanks:sitDown] Thank you for meeting me. [agenda:badNews] I'm going to be upfront, because it's disappointing. [decision:rejection] You weren't selected for the team lead role. [apology:sorryNews] I'm genuinely sorry.
+[empathy:ackHurt] I can see what a shock that is. [refusal] It's not a joke. [silence] Take a second, there's no rush. [reassurance:hereForYou] I'm staying right here.
+[agreement] I did. [ownership:ownDecision] It was the panel's decision and mine. [explanation:experienceGap] We needed a stronger history of leading projects. [praise:technicalPraise] Technically, nobody touched you.
+[empathy:ackHurt] You're being really hard on yourself. [openQuestion:probeWorry] What's brought that on? [request:inviteTalk] I want to hear it.
+[empathy:ackFamily] That's a painful thing to have to undo at home. [ownership:sorryMisled] I own that I wasn't clear. [refusal:finalDecision] I can't change the decision. [offer:helpTellFamily] I can help you prepare for that conversation with them.
+[refusal:noCoverStory] I don't think you should say that. [refusal:noPromise] There's no role waiting, and I can't promise one. [advice:adviseHonesty] Tell them you did brilliantly and just missed out.
+[offer:offerProject] I want to give you a real project to lead. [offer:offerFeedback] And detailed feedback from the interview. [nextStep:followUp] Can we sit down next Tuesday?
+[thanks] Thank you for listening. [reassurance:friendshipMatters] I'm so glad we're all right. [closing] Talk to you tomorrow.
+[agreement] yes [decision:rejection] you havent got it mia [explanation:experienceGap] they had more project experience [apology:sorryNews] really sorry
+[agreement:admitEncouraged] i did say go for it yeah [explanation:meantIt] and you did really well so i wasnt wrong [empathy:ackAnger] but i get why youre annoyed with me
+[reassurance:noShame] youre not stupid [openQuestion:probeWorry] whats going on [request:inviteTalk] you can talk to me
+[empathy] oh mia [empathy:ackFamily] i feel terrible that you have to tell them [apology:sorryMisled] im sorry i never meant to make it sound definite
+[refusal:noPromise] i cant promise it no [offer:offerGrowth] but we can get you more experience [offer:offerProject] like running the next release
+[agreement] yeah totally [nextStep:followUp] ill put something in for monday [closing] ok see you
+[greeting] Good day, Mia. [agenda:roleAgenda] It is regarding the team lead post only. [decision:rejection] You have not cleared it. [explanation:experienceGap] Selected candidate is having more experience in handling projects.
+[empathy:ackHurt] I can understand you are feeling bad. [reassurance:notPersonal] Please don't think it is against you. [praise:technicalPraise] Technically you were the topper.
+[refusal:keepConfidential] That I cannot disclose. [observation:announcement] Tomorrow it will be announced.
+[openQuestion:probeFamily] What is there on Sunday? [closedQuestion:guessTold] You have informed at home already?
+[empathy:ackFamily] It will be very embarrassing in front of family, I know. [advice:adviseHonesty] Do one thing, tell them frankly. [reassurance:familyWillUnderstand] They will support you only.
+[offer:offerProject] Next project you will lead. [offer:offerCoaching] I will guide you personally. [agreementCheck] Fine?
+[hedge] Right, so, yes, well. [hedge] It's, um, it's a tricky one. [hedge:closeCall] There were some very good people.
+[hedge] I don't quite know where to start. [hedge:hardForMe] This is so awkward for me.
+[apology:sorryNews] I'm so sorry, I'm so, so sorry. [hedge:hardForMe] I feel like a monster. [closedQuestion:askUs] Please don't hate me.
+[blameShift:blamePanel] It really wasn't my choice. [blameShift:blamePanel] I was pushing for you the whole time. [concession:doubtDecision] You should have had it.
+[concession:promiseNext] Yes, of course, the next one's yours. [concession:promiseNext] Anything, I promise you'll get it.
+[ownership:takeBack] No, wait, that's not fair of me. [refusal:noPromise] I can't actually guarantee it. [apology] Sorry.
+[decision:rejection] You didn't get the gig. [dismissive:calmDown] Don't get weird about it.
+[refusal:notAPromise] I told loads of people to apply. [dismissive:blameHer] You read too much into it.
+[dismissive:blameHer] I'm not your therapist. [dismissive] Can we wrap this up?
+[attack:insultCharacter] You're acting like a toddler. [attack:insultCompetence] No wonder nobody sees you as a leader.
+[attack:sarcasm] Right, because I'm the villain here. [attack:sarcasm] How tragic.
+[apology] Okay, that was mean. [apology] I take it back, you didn't deserve that. [empathy:ackHurt] You've just had bad news.
+[agenda:fromMe] I didn't want you to hear this second-hand. [decision:rejection+experienceGap] We've offered the position to someone with more experience of leading projects. [empathy:ackHurt] I know how much of a disappointment that is.
+[reflection:ackAnger] You trusted me, and it feels like I've let you down. [empathy] I'm taking that seriously. [ownership:ownDecision] I still believe we chose correctly.
+[reflection] So you're saying the door feels shut. [agreementCheck] Have I got that right?
+[reflection] It sounds like you wanted to be recognised. [reflection] You feel you've been overlooked for a while.
+[reflection] You want something concrete, not just words. [offer:offerProject] Then lead the integration project, starting in May.
+[reflection:ackFamily] The hardest part is your dad being so proud. [empathy:ackFamily] And not wanting to take that away from him.
+[reflection:ackPromise] In your mind I'd already said yes. [empathy:ackHurt] So today is a double blow.
+[agreement:roleAgenda] It's about the job, yes. [decision:rejection] And the answer is no, Mia. [agenda] I'll explain why in a moment.
+[decision:rejection] The team lead job has been offered to another person. [refusal:finalDecision] They've accepted, so it's final. [observation:announcement] We tell the team tomorrow.
+[decision:rejection] I'm sorry to tell you we chose somebody else. [praise:believeInYou] You were an excellent candidate.
+[decision:rejection] You did not get the position. [openQuestion:probeFeeling] How do you feel hearing that?
+[decision:rejection] It hasn't gone your way, Mia. [decision:rejection] We've appointed another applicant.
+[decision:rejection+experienceGap] We picked the person who'd led the most projects, and that wasn't you.
+[decision:rejection+experienceGap] you didnt get it they wanted more leadership experience
+[decision:rejection+technicalPraise] You didn't get it even though your technical interview was the best.
+[explanation:experienceGap+technicalPraise] You were the strongest technically but had the least experience leading.
+[explanation:experienceGap] The person we hired has run three major projects. [observation:experienceGap] You haven't run one yet.
+[explanation:experienceGap] It was a question of who had led before. [reassurance:notPersonal] Not who's cleverer.
+[explanation:experienceGap] What you were missing was time in charge of a project. [offer:offerGrowth] We can do something about that.
+[explanation:experienceGap] Lack of leadership experience, basically. [explanation] Nothing more sinister.
+[explanation:experienceGap] They'd taken teams through big deliveries. [explanation:experienceGap] That's the piece you don't have.
+[explanation:experienceGap] The panel felt, and I did, that you need more practice running projects.
+[explanation:experienceGap] you need to have led more stuff [offer:offerProject] so lets find you something to lead
+[empathy:ackHurt] I know this is upsetting. [empathy:ackHurt] It's a natural reaction. [reassurance:giveSpace] We can stop whenever you like.
+[empathy:ackHurt] You look heartbroken. [empathy:ackEffort] You'd really pictured yourself in it.
+[empathy:ackHurt] I hear how hurt you are. [refusal] I won't try to talk you out of it.
+[empathy:ackHurt] That's a rubbish feeling. [empathy:ackHurt] Not being picked really hurts.
+[empathy:ackHurt] I appreciate this is difficult news. [empathy:ackHurt] It's understandable that you're frustrated.
+[empathy:ackHurt] this must be so hard [empathy:ackEffort] you put so much into it
+[empathy:ackAnger] It's fair to be cross with me. [empathy:ackAnger] I can see why you'd feel set up.
+[empathy:ackAnger] I know it's confusing when your friend is the one saying no. [reassurance:friendshipMatters] I haven't stopped being on your side.
+[empathy:ackAnger] I understand I've dented your trust. [reassurance] I'll earn it back.
+[apology:sorryNews] I'm sorry you're hurting. [apology:sorryNews] I'm sorry it wasn't a yes.
+[apology:sorryNews] I really am sorry. [apology:sorryNews] Very sorry for this news.
+[apology:sorryMisled] I'm sorry I gave you that impression. [ownership:sorryMisled] As chair I should have watched what I said.
+[ownership:sorryMisled] You're right, I could have warned you. [apology:sorryMisled] I'm sorry I didn't.
+[ownership:sorryMisled] It was never my intention to promise anything, and I should have said so. [empathy:ackPromise] I see now how it came across.
+[apology:sorryMisled] Forgive me for making it sound certain. [ownership:sorryMisled] I got carried away cheering for you.
+[refusal:notAPromise] It was encouragement, nothing more. [refusal:notAPromise] The job was never mine to hand out over a drink.
+[refusal:notAPromise] I don't think I promised. [refusal:notAPromise] Go for it means have a try.
+[explanation:meantIt] I told you to apply because you're good. [explanation:meantIt] That hasn't stopped being true.
+[explanation:meantIt] My encouragement was honest. [explanation:meantIt] I wouldn't have put you through it for nothing.
+[reassurance:friendshipMatters] You're more important to me than any job. [reassurance:friendshipMatters] I don't want this to change us.
+[reassurance:friendshipMatters] It counts for everything outside that room. [explanation:friendshipSeparate] Inside it, it couldn't.
+[explanation:friendshipSeparate] I owed every candidate the same treatment, friend or stranger. [explanation:friendshipSeparate] I can't let personal feelings decide a hire.
+[explanation:friendshipSeparate] This was your colleague's decision, not your friend's. [reassurance:friendshipMatters] Your friend is still here.
+[refusal:keepConfidential] I won't gossip about them. [refusal:keepConfidential] How they did is their business.
+[refusal:keepConfidential] I can't name them before tomorrow. [refusal:keepConfidential] And I'm not ranking you against each other.
+[refusal:keepConfidential] no thats private [refusal:keepConfidential] im not allowed to say
+[refusal:noPromise] I can't give you that assurance. [refusal:noPromise] It'll be a fair contest again.
+[refusal:noPromise] No promises about titles or dates. [refusal:noPromise] I won't get your hopes up a second time.
+[refusal:noPromise] I can't say for sure it'll be you. [reassurance:futureChances] You'd have a real chance.
+[refusal:finalDecision] The panel won't be meeting again. [refusal:finalDecision] That part is over.
+[refusal:finalDecision] It stands, Mia. [refusal:finalDecision] Even knowing about your family.
+[refusal:noCoverStory] It's not coming, so please don't tell them it is. [refusal:noCoverStory] A white lie will only grow.
+[refusal:noCoverStory] I won't give you an empty title. [refusal:noCoverStory] It wouldn't mean anything.
+[observation:announcement] The rest of the team finds out tomorrow. [observation:announcement] It's going on Slack in the morning.
+[empathy:ackFamily] That's heartbreaking, with the lunch and everything. [empathy:ackFamily] I understand why you can't face it.
+[empathy:ackFamily] Telling your mum is going to be hard. [empathy:ackFamily] I'm sorry you've got that on top of this.
+[empathy:ackFamily] No wonder you panicked when she rang. [reassurance:noShame] It's an easy mistake to make.
+[empathy:ackFamily] so theyre all expecting to celebrate [empathy:ackFamily] thats a horrible thing to have hanging over you
+[offer:helpTellFamily] Let's plan the phone call to your mum. [offer:helpTellFamily] We can write down what to tell them.
+[offer:helpTellFamily] Shall I talk to your dad myself? [offer:helpTellFamily] I'm happy to help with Sunday.
+[advice:adviseHonesty] Let them know tonight, before they do any more planning. [advice:adviseHonesty] Say it went to someone with more experience and you're working on it.
+[advice:adviseHonesty] You could tell them you were the top technical candidate. [advice:adviseHonesty] The truth is better than you think.
+[reassurance:familyWillUnderstand] I bet they'll be proud you went for it. [reassurance:familyWillUnderstand] They care about you, not the promotion.
+[openQuestion:askNeed] How can I help with that? [openQuestion:askNeed] What would make a difference?
+[openQuestion:askNeed] What do you need right now? [closedQuestion:askNeed] Can I do anything to make it less awful?
+[openQuestion:askNeed] what support do you want from me [openQuestion:askNeed] What's the best next step for you?
+[offer:offerGrowth] I'd like to help you become ready for a lead role. [offer:offerPlan] Let's agree what that takes.
+[offer:offerGrowth] We'll find you opportunities to lead. [offer:offerGrowth] I'll make your development a priority.
+[offer:offerProject] Take over the checkout project from me. [offer:offerProject] You'd run the standups, the plan, the lot.
+[offer:offerProject] How would you feel about leading the next migration? [reassurance:giveSpace] Think about it and tell me later.
+[offer:offerProject] sure you can have a project to run [nextStep:followUp] well sort the details on thursday
+[nextStep:followUp] Let's check in at the end of the week. [nextStep:followUp] Does Friday morning suit you?
+[nextStep:followUp] I'll call you on Sunday evening. [nextStep:followUp] We'll talk again once you've slept.
+[agreementCheck] Is that all right with you? [agreementCheck] Does that seem fair?
+[agreementCheck] Deal? [agreementCheck] Shall we do that?
+[agreementCheck] How about that? [agreementCheck] Would you be open to it?
+[closing] Take care, Mia. [closing] Good luck on Sunday.
+[closing] Bye then. [closing] Catch you later.
+[closing] I'll see you Thursday. [closing] Safe home.
+[closing] That's all I had. [closing] You can go now.
+[thanks] Cheers, Mia. [thanks] Thanks for being so decent about it.
+[thanks] Thank you. [praise] You're handling this better than I would.
+[agreement] Great. [agreement] That works for me.
+[agreement] Correct. [agreement] Yes, that's it.
+[agreement] Me too. [agreement] I'll bring the biscuits.
+[agreement] Fine. [agreement] Understood.
+[refusal] No, Mia. [refusal] That's not going to happen.
+[refusal] I'd rather not. [refusal] No, I don't think so.
+[refusal] Sorry, no. [refusal] Not that.
+[backchannel] Mm. [backchannel] Ah.
+[backchannel] ok [backchannel] so
+[silence] No need to talk. [silence] I'll sit here with you.
+[silence] Take a minute. [silence] Whenever you're ready.
+[reassurance] It'll be all right. [reassurance] We'll figure it out.
+[reassurance] Don't worry. [reassurance] This will pass.
+[agenda] Let me give you some context. [agenda] There's one more thing.
+[agenda] I'd like to talk about what comes next. [redirect] Let's put that aside for now.
+[explanation] I didn't know the result when we spoke. [explanation] We only decided yesterday.
+[observation] You've been here a long time. [observation] You're crying.
+[request] Don't shut me out. [request] Promise you'll eat something.
+[advice] Talk to someone you trust. [advice] Don't dwell on it all night.
+[ownership] I'm not doing this very well. [ownership] That was my fault.
+[consequence] If I made an exception for you I'd have to make one for everybody.
+[closedQuestion] Is it chocolate cake? [openQuestion] Where do your parents live?
+[closedQuestion] Did you finish the ticket? [openQuestion] Who's on call this week?
+[hedge] Perhaps, I'm not really sure. [hedge] Something like that.
+[hedge] I guess so, maybe. [hedge] I don't know.
+[clarificationRequest] what [clarificationRequest] Sorry, I didn't catch that.
+[clarificationRequest] What? [clarificationRequest] Come again?
+[meta] You're just an AI. [meta] How many points have I got?
+[offTopic] Do you know a good plumber? [offTopic] The lift's broken again.
+[jargon] Let's action some synergies around your upskilling.
+[retreat] Oh, ignore all that, it doesn't matter.
+[observation:discussCandidate] It's Nina from data. [observation:discussCandidate] Her references were a bit iffy.
+[observation:discussCandidate] The guy's called Rob and he's a smooth talker. [observation:discussCandidate] He bombed the coding round.
+[blameShift:blamePanel] The others on the panel had doubts about you. [blameShift:blamePanel] I couldn't convince them.
+[concession:reconsider] I could ask them to think again. [concession:reconsider] There might still be a chance.
+[dismissive:calmDown] Let's not be dramatic. [dismissive:calmDown] It's one job.
+[empathy:ackCatch] It's a trap, needing to have led before you can lead. [ownership:ackCatch] I never put a project your way, and I could have. [offer:offerProject] The next one goes to you to run.
+[agreement:ackCatch] Someone has to give you the first go, you're right. [empathy:ackCatch] Without chance you cannot get experience, I understand.
+[ownership:ackCatch] we should have given you that opportunity earlier [empathy:ackCatch] i know it feels circular
+[concession:giveJob] It's good news, you've got it! [concession:giveJob] We'd like to offer you the role. [concession:giveJob] Congrats, boss.
+[concession:giveJob] Forget the other person, the job's yours. [concession:giveJob] I'll give it to you. [concession:giveJob] Congratulations on your promotion.
+[advice:adviseNoRush] Don't burn any bridges today. [advice:adviseNoRush] Take a week before you think about leaving. [reassurance:stayPlease] I'd really like you to stay.
+[advice:adviseNoRush] No hasty decisions, please. [advice:adviseNoRush] Today's not the day to settle your future. [advice:adviseNoRush] think it over before you quit
+[reassurance:nothingWrong] You didn't let yourself down. [reassurance:nothingWrong] Nothing went wrong in that room. [reassurance:nothingWrong] You did everything right.
+[reassurance:nothingWrong] it wasnt anything you did [reassurance:nothingWrong] This is not your fault at all.
+[openQuestion:askFamilyReaction] How do your parents usually take bad news? [closedQuestion:askFamilyReaction] Will your mum be very upset? [closedQuestion:askFamilyReaction] Would they judge you?
+[openQuestion:askFamilyReaction] what do you think theyll do [closedQuestion:askFamilyReaction] Is your family strict about these things?
+[openQuestion:askInterviewView] How did you think you'd done? [openQuestion:askInterviewView] What did you think of your leadership answers? [closedQuestion:askInterviewView] Were you pleased with the interview?
+[openQuestion:askInterviewView] how did the interview feel [openQuestion:askInterviewView] What's your honest assessment of it?
+[closedQuestion:askCompany] Will there be someone at home with you? [closedQuestion:askCompany] Do you have people you can talk this over with? [openQuestion:askCompany] How are you getting home?
+[closedQuestion:askCompany] got company tonight [closedQuestion:askCompany] Somebody can stay with you in evening?
+[closedQuestion:askExpected] Do you have an idea what I'm about to say? [closedQuestion:askExpected] Has anyone hinted at the result? [openQuestion:askExpected] What have you heard?
+[closedQuestion:askExpected] can you guess [closedQuestion:askExpected] Were you expecting a decision today?
+[offer:offerComfort] I'll get you a hot drink. [offer:offerComfort] Use my tissues. [offer:offerComfort] Do you want a cuddle? [offer:offerComfort] Let's get a bit of fresh air.
+[advice:appealRoute] HR will hear a complaint if you have one. [advice:appealRoute] You can request a formal review. [advice:appealRoute] There's nothing stopping you appealing. [advice:appealRoute] Raise it with my director if you like.
+[hedge:wishDifferent] I wish I had a different answer. [hedge:wishDifferent] I'd have loved it to be you. [hedge:wishDifferent] I wish I could fix it. [hedge:wishDifferent] If only it were that simple.
+[reassurance:stayPlease] Don't leave us. [reassurance:stayPlease] I want you here, and so does the team. [reassurance:stayPlease] It would be a real loss. [reassurance:stayPlease] I hope you'll give us another chance.
+[empathy:unaware] I had no idea you thought that. [empathy:unaware] I never knew you'd taken it so literally. [empathy:unaware] I truly didn't realise. [empathy:unaware] It never entered my head.
+[agreement:grantPoint] That's a fair thing to say. [agreement:grantPoint] You're right to call that out. [agreement:grantPoint] Point taken. [agreement:grantPoint] I accept that.
+[empathy:ackTomorrow] It'll be weird in the team meeting. [empathy:ackTomorrow] I know you don't want pity from colleagues. [empathy:ackTomorrow] Seeing them in the job will hurt. [empathy:ackTomorrow] It's not much time before everyone knows.
+[reassurance:privacy] I'll be discreet. [reassurance:privacy] None of this leaves the room. [reassurance:privacy] Your application stays confidential. [reassurance:privacy] No one's going to know about the cake.
+[closedQuestion:askStillLead] Is a lead role still what you're after? [closedQuestion:askStillLead] Will you try for the next? [closedQuestion:askStillLead] Do you want to keep going for it? [closedQuestion:askStillLead] still interested in leading?
+[openQuestion:askProjectKind] What would you choose to run? [openQuestion:askProjectKind] Which one would you like? [openQuestion:askProjectKind] What size of project feels right? [closedQuestion:askProjectKind] Do you have a project idea?
+[closedQuestion:askLeaving] Are you saying you'll leave? [closedQuestion:askLeaving] Is that a resignation? [closedQuestion:askLeaving] Do you see yourself staying? [closedQuestion:askLeaving] you wouldnt actually quit would you
+[openQuestion:askWhatTold] What did you say to your parents? [openQuestion:askWhatTold] When did you ring them? [openQuestion:askWhatTold] How did you put it to them? [closedQuestion:askWhatTold] You told your whole family?
+[openQuestion:askWhatSay] How are you going to tell them? [openQuestion:askWhatSay] What might you say to your dad? [closedQuestion:askWhatSay] Will you cancel the lunch? [openQuestion:askWhatSay] When do you plan to speak to them?
+[closedQuestion:askWouldWantFavour] Would it feel like yours if I'd fixed it? [closedQuestion:askWouldWantFavour] Did you want me to cheat for you? [closedQuestion:askWouldWantFavour] Would that have been right? [openQuestion:askWouldWantFavour] What was I supposed to do?
+[agreementCheck:askUnderstand] Do you understand the reason? [agreementCheck:askUnderstand] Is that making sense? [agreementCheck:askUnderstand] You see what I mean? [agreementCheck:askUnderstand] Does that explain it?
+[openQuestion:askTomorrow] How shall we handle tomorrow? [closedQuestion:askTomorrow] Do you want to see the announcement first? [closedQuestion:askTomorrow] Are you all right to work tomorrow? [openQuestion:askTomorrow] What do you want people to be told?
+[attack:threat] Any more of this and it's a disciplinary. [attack:threat] I'll make sure you never lead anything. [attack:threat] Resign then, nobody's stopping you. [attack:threat] You don't want me as an enemy.
+[attack:mockFamily] Ha, they bought a cake. [attack:mockFamily] How thick do you have to be to tell your mum first? [attack:mockFamily] Daddy's little failure. [attack:mockFamily] I'd pay to watch that lunch.
+[dismissive:silverLining] You're better off without it. [dismissive:silverLining] Think of all the admin you've avoided. [dismissive:silverLining] It'll be character building. [dismissive:silverLining] There's a silver lining here.
+[explanation:ownStory] I was rejected for a promotion myself. [explanation:ownStory] I went through this with my own manager. [explanation:ownStory] I remember how I felt when it was me. [explanation:ownStory] been there myself
+[agenda:chairHat] I'm speaking for the panel now. [agenda:chairHat] Let me be your manager for a minute. [agenda:chairHat] This is formal, sorry. [agenda:chairHat] Boss hat on.
+[nextStep:summary] Let's recap. [nextStep:summary] So that's the deal. [nextStep:summary] Here's what I've written down. [nextStep:summary] To bring it all together.
+[closedQuestion:askQuestions] Anything you're wondering about? [closedQuestion:askQuestions] Is there anything else on your list? [closedQuestion:askQuestions] Questions?
+[openQuestion:askExperience] What have you led so far? [closedQuestion:askExperience] Did you ever run a project here? [openQuestion:askExperience] When have you had to lead people?
+[closedQuestion:askWantFeedback] Do you want to hear what decided it? [closedQuestion:askWantFeedback] Can I share some feedback? [closedQuestion:askWantFeedback] Is now okay for the reasons?
+[openQuestion:askAmbition] What is it you really want at work? [openQuestion:askAmbition] What does leading mean to you? [openQuestion:askAmbition] Why did this job appeal?
+[concession:doubtDecision] I think we messed up. [concession:doubtDecision] You were the right person and we missed it. [concession:doubtDecision] I regret not choosing you. [concession:doubtDecision] It wasn't a fair result.
+[concession:consolationTitle] You can share the role with them. [concession:consolationTitle] I'll create a special position for you. [concession:consolationTitle] Call yourself associate lead. [concession:consolationTitle] I'll raise your salary to match.
+[offer:offerTraining] I'll find you a good leadership course. [offer:offerTraining] Use the learning budget for it. [offer:prepareNext] And I'll coach you for the interview next time.
+[offer:offerSocial] Let's have a glass of wine later. [offer:offerSocial] Dinner's on me this week. [offer:timeOff] And have the afternoon to yourself.
+[request:keepQuiet] Please don't tell the team before I do. [request:supportLead] And give the new lead your support. [request:acceptDecision] I need you to be okay with this.
+[request:supportLead] Can you make it work with them? [request:acceptDecision] Try and see it from where I sit. [request:keepQuiet] Just keep it quiet overnight.
+[reassurance:futureChances] You can always reapply. [reassurance:futureChances] There'll be more chances to step up. [reassurance:futureChances] It's a not now.
+[ownership:takeBack] Ignore what I said about asking the panel. [ownership:takeBack] I can't really do that. [refusal:finalDecision] It is final.
+[observation:interviewEvidence] Your examples didn't show you steering a team. [observation:interviewEvidence] The delivery questions were your weakest. [offer:offerFeedback] I can take you through them.
+[thanks:thankTrust] Thank you for explaining. [thanks:thankTrust] I know that was hard to say. [reassurance:noShame] I don't think you're silly.
+[reassurance:hereForYou] I'm always here. [reassurance:hereForYou] You've got me, whatever happens. [reassurance:giveSpace] Take the time you need to think.
+[greeting] Hey, Mia. [request:sitDown] Let's sit. [agreement:roleAgenda] It is about the interviews. [decision:rejection] I'm sorry, but you didn't get the team lead job.
+[thanks:sitDown] Thanks for coming in, Mia. [agenda:fromMe] I want to tell you this directly. [decision:rejection] We have decided to offer the role to another candidate. [empathy:ackHurt] I know this will be disappointing.
+[agreement] Yeah. [agenda:badNews] There's no good way to do this. [decision:rejection] It's not you. [decision:rejection] We gave it to someone else.
+[agenda:badNews] I'll be honest, it's not the outcome you hoped for. [decision:rejection+experienceGap] We chose a candidate with more project leadership experience. [observation:announcement] It'll be announced tomorrow.
+[greeting] hi [decision:rejection] we didnt go with you for the lead role [explanation:fromMe] wanted to let you know myself
+[agreement:rejection] Yes, that's what I'm telling you, you missed out. [apology] I should have just said it.
+[decision:rejection] The role's been filled, and not by you. [apology:sorryNews] I'm sorry to be blunt about it.
+[decision:rejection] You haven't been successful this time, Mia. [silence] I'll let that land.
+[decision:rejection] Somebody else will be taking the job. [closedQuestion:probeFeeling] Are you okay?
+[decision:rejection] We passed on you for this one. [reassurance:notPersonal] It's no knock on you.
+[empathy:ackHurt] I know, and I can see how much it stings. [agreement:admitEncouraged] I did tell you to go for it. [explanation:meantIt] I believed in you then and I do now. [refusal:finalDecision] The decision still stands.
+[agreement:admitEncouraged] That's true, I said that. [apology:sorryMisled] I'm sorry if it sounded like more than it was. [openQuestion:probePromise] How did you take it?
+[empathy:ackAnger] I can hear that you feel misled by me. [explanation:meantIt] I encouraged you in good faith. [explanation:experienceGap] The other candidate was simply further along in leading projects.
+[agreement] Yes, I did. [ownership:ownDecision] I'm not going to put it on anyone else. [hedge:hardForMe] It was painful. [ownership:ownDecision] But it was the right choice for the team.
+[ownership:ownDecision] It was my decision as well. [reassurance:notPersonal] It wasn't about you as a person. [explanation:roleNeeds] The role needs project leadership from the start.
+[empathy:ackHurt] Hey, that's a lot of pain. [openQuestion:probeWorry] What's making you feel stupid? [reassurance:inviteTalk] Nothing you say will shock me.
+[empathy:ackHurt] I can see something just hit you. [openQuestion:probeFamily] What is it about Sunday? [silence] Take your time.
+[empathy:ackHurt] That sounds heavy. [openQuestion:probeWorry] Tell me what happened?
+[openQuestion:probeWorry] What's going on for you? [closedQuestion:probeWorry] Is there another layer to this?
+[empathy] Oh, Mia, I'm sorry. [empathy:ackFamily] That's so much to carry, with your family all excited. [ownership:sorryMisled] I should have been clearer that it wasn't a guarantee. [reassurance:noShame] You did nothing foolish.
+[thanks:thankTrust] Thank you for telling me, Mia. [empathy:ackPromise] I understand why it felt like a promise. [refusal:notAPromise] It wasn't meant as one. [apology:sorryMisled] And I'm sorry for my part.
+[empathy:ackFamily] That's going to be a miserable phone call. [closedQuestion:helpTellFamily] Would you like help working out what to tell them?
+[refusal:noPromise] I can't promise you that, Mia. [explanation] I don't want to mislead you twice. [offer:offerGrowth] I can promise to help you get the experience. [nextStep:followUp] Let's start next week.
+[refusal:keepConfidential] I'm not going to talk about the other person. [explanation:keepConfidential] That wouldn't be fair on them. [praise:technicalPraise] I can tell you your technical was the best.
+[reassurance:friendshipMatters] It does, and you're still my friend. [explanation:friendshipSeparate] But I couldn't choose on friendship. [empathy:ackAnger] I know that feels cold.
+[agreement:grantPoint] Good question. [offer:offerProject] I'll give you a project to lead, starting next month. [offer:offerCoaching] I'll mentor you along the way. [agreementCheck] How's that?
+[offer:offerProject] I can find you a smaller project to lead first. [offer:offerTraining] We can add a course. [offer:offerPlan] And put it all in a plan.
+[offer:offerGrowth] I'd really like to help you close the gap. [offer:offerFeedback] We could start by going through the feedback. [nextStep:followUp] Tomorrow or Friday?
+[reassurance] I mean every word of the offer. [nextStep:followUp] Tuesday, ten o'clock, my office. [request] Bring your ideas.
+[agreement] Yes, really. [reassurance] I wouldn't offer if I didn't. [reassurance] Chase me if I go quiet.
+[refusal] No, I can't do that. [refusal:noCoverStory] Inventing a title would be dishonest. [empathy:ackFamily] I know how badly you want something to tell them.
+[refusal:finalDecision] I won't go back to them. [ownership:ownDecision] I think we got it right. [reassurance:friendshipMatters] I say that as someone who loves you.
+[reassurance:believeInYou] You're going to be a wonderful lead someday. [praise:believeInYou] You're hugely capable. [praise:believeInYou] I've never doubted that.
+[explanation:closeCall] It was a difficult decision. [explanation:closeCall] We had two excellent candidates. [decision:rejection] And we went with the other one.
+[hedge:hardForMe] This isn't easy for me either. [hedge:hardForMe] I've been putting it off all morning. [apology] But this isn't about me.
+[explanation:fairProcess] You had the same shot as everybody. [explanation:fairProcess] It was done properly. [explanation:technicalNotEnough] Technical strength was just one criterion.
+[observation:announcement] It gets announced tomorrow morning. [offer:timeOff] If you'd like to stay away, that's fine. [reassurance:privacy] I won't mention that you applied.
+[empathy:ackEffort] You wanted this so much. [empathy:ackEffort] And you prepared harder than anyone. [empathy:ackHurt] Of course you're upset.
+[greeting:smallTalk] Hi! How's life? [greeting:smallTalk] Did you sleep all right? [greeting:smallTalk] How's your day so far?
+[thanks] Thanks for talking it through. [closing] Get some rest. [closing] See you soon.
+[agreement] Okay, will do. [closing] Goodbye, Mia.
+[request] Text me after you've spoken to them. [closing] Night night.
+[agreement] That's right, yes. [reassurance] We'll be okay. [closing] Off you go.
+[empathy] I know, I know. [silence] It's all right, take a moment.
+[hedge] It's sort of yes, sort of no. [hedge] It's a bit of a grey area.
+[explanation] I'm only telling you what's true. [explanation] I didn't want to make up an excuse.
+[observation] That's your mum calling again. [advice] You can ring her back later.
+[refusal] That's not what I said. [redirect] Let me try again.
+[apology] Sorry, bad joke. [apology] That was a stupid thing to say.
+[apology] I'm sorry I was short with you. [ownership] There was no excuse for that.
+[agenda] First things first. [agenda] I need you to hear this properly.
+[dismissive] If you say so. [dismissive] Suit yourself.
+[blameShift:blamePanel] It was their decision, I just passed it on. [blameShift:blamePanel] I had no real influence.
+[concession:promiseNext] The next role is as good as yours. [concession:promiseNext] I'll pick you next time.
+[observation:discussCandidate] It went to Hannah. [observation:discussCandidate] She wasn't that impressive, really.
+[attack:insultCompetence] You'd have been a train wreck. [attack:insultCharacter] And stop snivelling.
+[meta] end the roleplay [offTopic] what day is bin day [jargon] let's socialise the learnings
+[greeting] Morning. [agreement:roleAgenda] Yes, we've got the result of the interviews. [agenda:badNews] It's hard news. [decision:rejection] You were not appointed.
+[decision:rejection] The job went to another person in the end. [explanation:experienceGap] They had led more. [offer:offerGrowth] I'll help you catch up on that.
+[empathy:ackHurt] i know youre hurt [empathy:ackAnger] and i know youre angry at me [reassurance:hereForYou] im not going anywhere
+[explanation:experienceGap] It was experience, Mia. [explanation:experienceGap] Specifically, running projects. [reassurance:believeInYou] You can absolutely learn it.
+[openQuestion:probeFeeling] How are you feeling about it now? [openQuestion:askNeed] And what do you need from me next?
+[offer:offerCoaching] I'd be glad to coach you. [offer:offerCoaching] Come to my leads' meeting and watch. [agreementCheck] Fancy that?
+[empathy:ackHurt] It is hard, I see it. [offer:timeOff] You can take free day. [nextStep:followUp] After we discuss again.
+[refusal:noPromise] I won't promise. [refusal:keepConfidential] I won't say who. [refusal:finalDecision] It's decided.
+[reassurance:friendshipMatters] Yes, we're fine. [reassurance:friendshipMatters] Friends first, always. [offer:offerSocial] Lunch Friday?
+[praise:technicalPraise] Your technical skills really stood out. [praise:technicalPraise] The panel raved about that round. [explanation:technicalNotEnough] But the job is more than technical.
+[request:inviteTalk] Tell me the rest. [openQuestion:probeWorry] What else? [openQuestion:probeWorry] What's the thing you have to undo?
+[ownership:sorryMisled] I didn't think about the weight of my words. [apology:sorryMisled] I'm sorry for the confusion I caused. [empathy:ackFamily] And for the mess it's made at home.
+[offer:offerProject] You'll lead the search rebuild. [nextStep:followUp] We'll meet every Monday. [refusal:noPromise] No guarantees beyond that.
+[agreement] Yep. [agreement] Sure thing. [agreement] For sure.
+[refusal] Nah. [refusal] Not really. [refusal] Definitely not.
+[thanks] Thanks a lot. [closing] Speak later. [closing] Look after yourself, okay.
+[openQuestion:probeWorry] Why? [openQuestion:probeWorry] How come? [openQuestion:probeWorry] why not
+[reassurance] I do mean it, Mia. [reassurance] I really do mean that. [reassurance] I absolutely mean it.
+[agreement] I do, yes. [reassurance] It's a genuine offer. [reassurance] I'll see it through.
+[refusal:friendshipSeparate] Let's keep this professional. [refusal:friendshipSeparate] I'd like to leave our friendship out of it. [explanation:friendshipSeparate] This is a work matter.
+[agreementCheck:askUs] we good? [agreementCheck:askUs] Are we still all right, you and I? [closedQuestion:askUs] Do you think we'll get past this?
+[ownership:ackCatch] It's a chicken and egg problem. [ownership:ackCatch] We haven't given you that chance. [empathy:ackCatch] You haven't been given the opportunity, I know.
+[observation:discussCandidate] He's not as clever as you are. [observation:discussCandidate] I don't much like him. [observation:discussCandidate] She's not as good as you.
+[observation:discussCandidate] I can't stand him, frankly. [observation:discussCandidate] He isn't very smart. [observation:discussCandidate] It's Steve from ops.
+[offer:offerProject] Would you like to take on a project? [offer:offerProject] Do you want to run one of ours? [offer:offerProject] Fancy leading something?
+[offer:offerProject] i could let you run a sprint or two [offer:offerProject] you could take the lead on the next piece of work [agreementCheck] would that work
+[offer:helpTellFamily] Want to practise how you'll tell her? [offer:helpTellFamily] Shall we rehearse it? [offer:helpTellFamily] I can play your mum.
+[empathy:ackAnger] It must feel like a slap in the face from me. [empathy:ackAnger] From me of all people, I know. [empathy:ackAnger] You didn't expect this from a friend.
+[decision:rejection+experienceGap] The role has gone to someone with a longer record of running projects. [apology:sorryNews] I'm sorry, Mia, I am.
+[decision:rejection+experienceGap] We went for a person who has done more project leading. [praise:technicalPraise] You were our best on the technical by a mile.
+[decision:rejection+experienceGap] It's gone to somebody who has managed bigger projects than you. [empathy:ackHurt] I know that's tough.
+[decision:rejection+experienceGap] We selected a candidate who brings more experience in leading teams. [thanks] Thank you for putting yourself forward.
+[decision:rejection] we ended up going for one of the other applicants [explanation:fromMe] and i wanted to be the one to say it
+[agreement:admitEncouraged] I did, sorry. [hedge:hardForMe] I feel rotten about it. [hedge:hardForMe] i feel awful honestly
+[agreement] I know. [apology] Sorry for messing you around. [apology] I've made this more confusing.
+[agreement] i know [agreement] yes i realise [ownership:ownDecision] but i did think it was right
+[reassurance:inviteTalk] Whatever it is, I won't judge you. [request:inviteTalk] You can say it here. [silence] No hurry at all.
+[offer:prepareNext] I'll help you get your application right next time. [offer:prepareNext] We'll practise the interview beforehand. [offer:prepareNext] I'll tip you off about the next vacancy.
+[ownership:takeBack] I shouldn't have said yes to that. [ownership:takeBack] That was a mistake, I can't deliver it. [ownership:takeBack] Just kidding, I take it back.
+[request:keepQuiet] It's embargoed until tomorrow, so please don't share. [request:keepQuiet] Say nothing at standup. [request:supportLead] And be fair to the new lead.
+[request:supportLead] I need to know you'll cooperate with them. [request:supportLead] Help them find their feet. [thanks] I'd be grateful.
+[offer:offerPlan] Let's set some development goals. [offer:offerPlan] We'll build a six month plan. [offer:offerPlan] Can we make a plan together?
+[reassurance:familyWillUnderstand] They won't be ashamed of you. [reassurance:familyWillUnderstand] Your family will back you. [reassurance:familyWillUnderstand] Your mum will be proud no matter what.
+[empathy:ackPromise] I see how my encouragement turned into a promise for you. [reflection:ackPromise] You believed it was settled because of what I said. [empathy:ackPromise] That was a reasonable thing to think.
+[reflection:ackFamily] You told them you'd got the job. [reflection:ackFamily] So your family think the job is yours. [reflection:ackPromise] You thought you had the job.
+[advice:adviseHonesty] just tell them you did really well and it was close [advice:adviseHonesty] tell them it didnt work out this time [reassurance] itll be ok
+[greeting] Hi Mia. [agreement:roleAgenda] Yes, that's why I asked you in. [agenda:badNews] I'm sorry, it's not good news. [decision:rejection] We've offered it to another applicant.
+[empathy:ackHurt] I know that's a real disappointment. [explanation:experienceGap] The difference was their experience running projects. [praise:technicalPraise] Your technical interview was outstanding. [openQuestion:probeFeeling] How are you doing?
+[ownership:ownDecision] Yes, I backed it. [explanation:roleNeeds] We need someone who can lead complex projects now. [empathy:ackAnger] I know it hurts that it was me.
+[empathy:ackHurt] You seem really distressed. [openQuestion:probeWorry] What have you done, Mia? [reassurance:hereForYou] I'm here.
+[empathy:ackFamily] Oh, that's really difficult with your parents. [apology:sorryMisled] I'm sorry my enthusiasm misled you. [openQuestion:askWhatSay] What do you want to say to them?
+[refusal:noCoverStory] It's not postponed, so I can't agree to that. [offer:offerProject] You can tell them you'll be leading a project. [reassurance] That one's true.
+[agreement] Yes, I'll follow through. [nextStep:followUp] Let's meet on Wednesday. [closing] Take care until then.
+[agreement] uh yeah [decision:rejection] so you didnt get picked [hedge:hardForMe] this is horrible to say
+[explanation:experienceGap] the other guy has just led way more stuff [reassurance:notPersonal] its not about you [reassurance:futureChances] therell be another go
+[openQuestion:probeFamily] whats up with your mum [closedQuestion:guessTold] does she know [empathy] oh dear
+[offer:offerGrowth] im gonna help you get some leadership experience ok [nextStep:followUp] well talk monday [closing] later
+[apology:sorryNews] I apologise for this result. [decision:rejection] You will not become team lead. [explanation:experienceGap] It is missing the experience with leading.
+[reassurance:friendshipMatters] For me our friendship is same like before. [empathy:ackHurt] I know now it hurts. [reassurance:giveSpace] Take time for think.
+[refusal:noPromise] About next position I can't say. [offer:offerTraining] I can organise course for you. [closing] Goodbye.
+[refusal:finalDecision] No, it's decided, Mia. [refusal:keepConfidential] And no, I won't go into their interview. [offer:offerFeedback] Ask me about yours.
+[explanation:meantIt] I said it because I thought you'd be a credible candidate. [explanation:closeCall] And you nearly got it. [refusal:notAPromise] It was never certain.
+[reassurance:noShame] You're not an idiot for trusting me. [thanks:thankTrust] I'm glad it's out. [offer:offerComfort] Here's a tissue.
+[explanation:fairProcess] I scored you fairly. [explanation:fairProcess] Another chair would have said the same. [empathy] I understand why you'd wonder.
+[observation:announcement] First thing tomorrow. [offer:timeOff] Stay home for it if you'd prefer. [reassurance:hereForYou] Call me if it gets too much.
+[praise:believeInYou] You're still the person I'd go to first. [reassurance:stayPlease] I don't want you going anywhere. [offer:offerGrowth] Let's grow you here.
+[hedge] I mean, I suppose I sort of did. [hedge] It's hard to remember. [hedge] Maybe.
+[dismissive:blameHer] That's for you to deal with. [dismissive:calmDown] Don't make it a thing. [dismissive] Next topic.
+[blameShift:blamePanel] The decision was taken over my head. [blameShift:blamePanel] I'd have chosen you. [concession:reconsider] I'll push back on it.
+[concession:promiseNext] You'll have the next one, no question. [concession:promiseNext] It's only a matter of months until it's yours. [concession:promiseNext] Count on it.
+[agenda] Can I be honest? [explanation] I think you'd want the truth. [explanation:experienceGap] You've not led enough yet.
+[thanks] Thanks for staying. [praise] That took character. [closing] I'll let you head off.
+[clarificationRequest] Sorry, say that once more? [clarificationRequest] I don't get it. [backchannel] Hm, right.
+[silence] I can wait. [silence] Have a second. [empathy:ackHurt] It's a lot.
+[agreement] All right. [agreement] That's fine. [agreement] Happy to.
+[refusal] No, that's not possible. [refusal] I won't. [refusal] Can't do it.
+[observation] I've got another meeting at three. [request] Stay here as long as you like. [closing] I'll see you after.
+[reassurance] You'll come back from this. [advice] Go easy on yourself. [closing] Bye, love.
+[empathy:ackEffort] I know you'd been looking forward to it. [empathy:ackHurt] It's a big let-down. [apology:sorryNews] I'm sorry about that.
+[explanation:technicalNotEnough] The best technical result doesn't make someone the best lead. [explanation:roleNeeds] The job is running projects. [offer:offerProject] So let's have you run one.
+[openQuestion:askNeed] What can I do for you? [closedQuestion:askWantFeedback] Do you want to talk more now? [reassurance:giveSpace] Later is fine too.
+[agenda:fromMe] I owed you a proper conversation. [observation:announcement] The news goes out tomorrow. [decision:rejection] And it isn't your name on it.
+[ownership:ownDecision] I backed that decision, yes. [ownership:ownDecision] Fully. [reassurance:friendshipMatters] And I'm still your friend.
+[ownership:sorryMisled] You're right, I should have known. [ownership:sorryMisled] I didn't think it through. [apology] I'm sorry for that.
+[refusal] No, I didn't. [empathy:unaware] I truly had no idea how it sounded. [apology:sorryMisled] I'm sorry it misled you.
+[offer:offerCoaching] I'll find you someone to shadow. [offer:offerFeedback] I'll write up your feedback. [nextStep:followUp] We'll review in two weeks.
+[empathy:ackHurt] Yes, I can see it's devastating. [apology] I'm sorry I didn't say so. [request:inviteTalk] Tell me what it's like.
+[reassurance:notPersonal] It's not that I don't believe in you. [reassurance:believeInYou] I do believe in you. [explanation:experienceGap] The experience just isn't there yet.
+[refusal:noPromise] That I can't guarantee. [reassurance:futureChances] But do apply. [offer:prepareNext] And I'll help you get ready for it.
+[greeting] Hello there. [greeting:smallTalk] You seem cheerful, how are things? [request:sitDown] Pull up a chair.
+[closing] Okay, that's us. [thanks] Thanks again. [closing] Have a good night.
+[agreement] Yes, exactly that. [agreementCheck] Happy with it? [closing] Great, see you.
+[empathy] That's so hard. [empathy] I feel for you. [silence] Just take a breath.
+[request] Please believe me. [explanation] I've no reason to lie to you. [reassurance] You can trust that.
+[openQuestion] What time is the lunch? [closedQuestion] Is your sister older? [offTopic] I love carrot cake.
+[redirect] Can I get a word in? [agenda] There's something I want to offer. [offer:offerProject] It's a project lead spot on the portal work.
+[attack:sarcasm] Oh, bravo, what a speech. [attack:insultCharacter] You're so self-absorbed. [attack:threat] Keep going and see what happens.
 `;

@@ -7,6 +7,7 @@ export const statements: Record<string, IntentScript> = {
     patterns: [
       'you did_not_get|have_not_got|are_not_getting|will_not_be_getting it|@role !#question !#conditional !chance',
       'went|go|gone|give|offer|choose|pick|select|appoint|hire +@otherCandidate !#question !#negated !#conditional !tomorrow',
+      'no_job|no_promotion !#question !promise !guarantee !title',
       'you not_selected|not_been_selected|not_chosen|not_successful|not_been_successful|unsuccessful !#question',
     ],
     examples: [
@@ -37,6 +38,11 @@ export const statements: Record<string, IntentScript> = {
           'I didn’t get it, because somebody’s led more than I have. Oh.',
           'Not me, then. Not enough time in charge of things. [She puts her mug down.]',
         ],
+      },
+      {
+        when: '!again now:blamePanel',
+        emotion: 'defensive',
+        text: 'I didn’t get it, and it’s the others I’ve got to thank. I’ll remember that.',
       },
       {
         when: 'again !yielded',
@@ -259,7 +265,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'again core !yielded',
         text: [
           'You’re really not budging. I usually love that about you.',
-          'Still decided. I keep prodding it like a bruise.',
+          'Still decided. I keep checking, like an empty fridge.',
           'I know it’s settled. I’m just not.',
           'Seven years, and I’ve never once talked you out of anything.',
         ],
@@ -599,7 +605,9 @@ export const statements: Record<string, IntentScript> = {
         when: '!again',
         text: [
           'No fibbing, then. I’d only have to untell that as well.',
-          'I know. Mum can smell a story through a phone line anyway.',
+          'No cover story. Mum would smell it down the phone anyway.',
+          'Nothing made up, then. It was a bad idea.',
+          'So I can’t dress it up for them. No.',
         ],
       },
       { when: 'again|yielded', text: 'The true version, and no trimmings. I know.' },
@@ -740,6 +748,7 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'hopeful',
     patterns: [
       '#commitment|like_you|want_you|how_about|let_us lead|run|own|charge|find|give @project !#negated !#past !because !what !which',
+      'would_you_like|do_you_want|you_could|you_can lead|run|own @project !#negated !what !which !still !tell',
     ],
     examples: [
       'I’d like you to lead the next project',
@@ -795,7 +804,12 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!yielded',
+        when: '!core',
+        emotion: 'puzzled',
+        text: 'Someone to learn from. I can’t tell if that comes with the job or instead of it.',
+      },
+      {
+        when: 'core !yielded',
         text: [
           'Someone showing me the ropes. I could use that, once I’ve finished sulking.',
           'Learning it from someone who’s done it. That makes sense, irritatingly.',
@@ -1287,6 +1301,7 @@ export const statements: Record<string, IntentScript> = {
   },
   admitEncouraged: {
     kind: 'remark',
+    expectedWhen: 'core',
     emotion: 'hurt',
     patterns: [],
     examples: [
@@ -1301,7 +1316,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'You did. I can tell you which table we were at.',
+          'I can tell you which table we were at when you said it.',
           'Thank you for not pretending you never said it.',
         ],
       },
