@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './test/support/findChromium.ts';
+import { findChromium } from './tools/src/browser/findChromium.ts';
 
 export default defineConfig({
   testDir: 'test',

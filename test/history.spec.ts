@@ -1,5 +1,6 @@
 import { routes } from '@coach/domain/routes';
-import { AppDriver } from './support/appDriver.ts';
+import { AppDriver } from '../tools/src/browser/appDriver.ts';
+import { setServerUrls } from '../tools/src/browser/webApp.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const SCENARIO_ID = 'extra-work-request';
@@ -63,18 +64,10 @@ test('history is read offline after a cold start, and an offline deletion reache
   await waitForServerSessionCount(app, 0);
 });
 
-test('sessions and deletions sync between two devices', async ({
-  app,
-  browser,
-  page,
-  server: { apiUrl, controlUrl },
-}) => {
+test('sessions and deletions sync between two devices', async ({ app, browser, page }) => {
   await openHistory(app);
   const secondContext = await browser.newContext();
-  await secondContext.addInitScript((serverUrls) => Object.assign(window, { serverUrls }), {
-    apiUrl,
-    controlUrl,
-  });
+  await setServerUrls(secondContext, app.server);
   const secondApp = new AppDriver(await secondContext.newPage(), app.server);
   await secondApp.signIn();
   await secondApp.openTab('Progress');

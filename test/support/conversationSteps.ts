@@ -1,4 +1,7 @@
 import { expect } from '@playwright/test';
+import { getComposer } from '../../tools/src/browser/appDriver.ts';
+
+export { getComposer };
 
 export const PRIYA_SCENARIO_ID = 'extra-work-request';
 
@@ -8,10 +11,6 @@ export const FIRM_MESSAGES = [
   'I understand, and it’s still a no from me.',
   'Let’s ask your manager today to move the deadline.',
 ];
-
-export function getComposer(page) {
-  return page.getByRole('textbox', { name: 'Your reply' });
-}
 
 export function getUserBubbles(page) {
   return page.getByRole('article', { name: /^You: / });

@@ -1,13 +1,8 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import path from 'node:path';
 import { startDevServer } from '@coach/dev-server/startDevServer';
 import { loadTrainedModel } from '@coach/dev-server/trainedModel';
 import { test as baseTest } from '@playwright/test';
-import sirv from 'sirv';
-import { AppDriver } from './appDriver.ts';
-
-const WEB_EXPORT_DIRECTORY = path.resolve(import.meta.dirname, '../../dev/mobile/dist');
+import { AppDriver } from '../../tools/src/browser/appDriver.ts';
+import { serveWebApp, setServerUrls } from '../../tools/src/browser/webApp.ts';
 
 export { expect } from '@playwright/test';
 
@@ -16,10 +11,9 @@ export const test = baseTest.extend({
   appUrl: [
     async ({}, provide) => {
       if (process.env.E2E_APP_URL) return provide(new URL(process.env.E2E_APP_URL).href);
-      const staticServer = createServer(sirv(WEB_EXPORT_DIRECTORY, { single: true })).listen(0, '127.0.0.1');
-      await once(staticServer, 'listening');
-      await provide(`http://127.0.0.1:${staticServer.address().port}/`);
-      staticServer.close();
+      const webApp = await serveWebApp();
+      await provide(webApp.url);
+      webApp[Symbol.dispose]();
     },
     { scope: 'worker' },
   ],
@@ -36,12 +30,10 @@ export const test = baseTest.extend({
   },
 
   /** An uncaught exception in the page fails the test. */
-  page: async ({ page, server: { apiUrl, controlUrl } }, provide) => {
+  page: async ({ page, server }, provide) => {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack));
-    await page
-      .context()
-      .addInitScript((serverUrls) => Object.assign(window, { serverUrls }), { apiUrl, controlUrl });
+    await setServerUrls(page.context(), server);
     await provide(page);
     // Otherwise the page would still be sending requests while the server stops.
     await page.close();

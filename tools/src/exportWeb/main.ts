@@ -1,4 +1,4 @@
 import { runEntryPoint } from '@coach/server/startupError';
-import { runExpo } from '../expoCli.ts';
+import { exportWebApp } from '../browser/webApp.ts';
 
-await runEntryPoint(() => runExpo('dev/mobile', ['export', '--platform', 'web']));
+await runEntryPoint(exportWebApp);

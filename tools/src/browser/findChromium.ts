@@ -3,7 +3,7 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function findChromium() {
+export function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const candidatePaths = CHROMIUM_PATH
     ? [CHROMIUM_PATH]
