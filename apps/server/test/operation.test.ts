@@ -1,7 +1,7 @@
 import { getMaintenanceUrl } from '@coach/dev-server/databases';
 import { REACHABILITY_PATH, routes } from '@coach/domain/routes';
 import { sql } from 'drizzle-orm';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { runTransaction, runWithClient } from '../src/database/database.ts';
 import { isDatabaseUnavailable } from '../src/database/errors.ts';
 import { getOutcome } from './support/apiClient.ts';
@@ -13,6 +13,24 @@ const getStatusCode = async (request) => (await server.app.inject(request)).stat
 
 test('the reachability probe answers HEAD with 204', async () => {
   expect(await getStatusCode({ method: 'HEAD', url: REACHABILITY_PATH })).toBe(204);
+});
+
+test.each(['/privacy', routes.getUser.path, '/v1/unknown'])('%s has the security headers', async (url) => {
+  expect((await server.app.inject(url)).headers).toMatchObject({
+    'content-security-policy': expect.stringContaining("default-src 'self'"),
+    'referrer-policy': 'no-referrer',
+    'x-content-type-options': 'nosniff',
+  });
+});
+
+test('a response loses undeclared fields, and an invalid one becomes internal_error', async () => {
+  const { api } = await server.signIn();
+  const user = await api.getUser();
+  vi.spyOn(server.services.accountService, 'getUser')
+    .mockResolvedValueOnce({ ...user, accountToken: 'undeclared' })
+    .mockResolvedValueOnce({ ...user, tier: 'invalid' });
+  expect(await api.getUser()).toEqual(user);
+  expect(await getOutcome(api.getUser())).toBe('internal_error');
 });
 
 test('the OpenAPI document describes exactly the shared routes', async () => {

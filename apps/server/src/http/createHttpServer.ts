@@ -1,9 +1,10 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { fastify, LogController, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
+import { z } from 'zod';
 import { MINUTE_MS } from '../clock.ts';
 import type { ServerSettings } from '../configuration.ts';
 import { PRODUCT_NAME } from '../productName.ts';
@@ -15,6 +16,20 @@ import { createLoggerOptions, registerRequestLog, type LogDestination } from './
 const BODY_LIMIT_BYTES = 32 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
 const PREFLIGHT_MAX_AGE_SECONDS = 3_600;
+
+/** Validates a response and strips undeclared fields. The type provider's serializer encodes, which zod cannot compile. */
+function compileSerializer({ schema }: { schema: z.ZodType }): (response: unknown) => string {
+  const compiledSchema = z.compile(schema);
+  return (response) => JSON.stringify(compiledSchema.parse(response));
+}
+
+/** `@fastify/helmet` would rebuild this middleware for every request. */
+function registerSecurityHeaders(app: FastifyInstance): void {
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
+}
 
 /** A Fastify instance with the middleware that every route shares. */
 export async function createHttpServer(
@@ -32,11 +47,11 @@ export async function createHttpServer(
     frameworkErrors: (error, _request, reply) => sendErrorResponse(error, reply),
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   registerErrorHandlers(app);
   registerRequestLog(app);
+  registerSecurityHeaders(app);
 
-  await app.register(helmet);
   if (settings.corsOrigins.length > 0) {
     await app.register(cors, {
       origin: settings.corsOrigins,
