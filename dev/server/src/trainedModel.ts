@@ -4,7 +4,8 @@ import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promise
 import path from 'node:path';
 import { serialize } from 'node:v8';
 import type { CharacterModel } from '@coach/domain/characterModel';
-import { loadEngineFile } from '@coach/server/engineFile';
+import { createRuleBasedModel, type EngineData } from '@coach/engine/ruleBasedModel';
+import { readEngineFile } from '@coach/server/engineFile';
 
 const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '../../..');
 const CACHE_DIRECTORY = path.join(REPOSITORY_ROOT, 'node_modules/.cache/coach-engine');
@@ -49,7 +50,11 @@ export async function prepareEngineFile(): Promise<string> {
   return filePath;
 }
 
+export async function loadEngineData(): Promise<EngineData> {
+  return readEngineFile(await prepareEngineFile());
+}
+
 /** Returns the real engine for development, tools and tests. The production server loads the build's file instead. */
 export async function loadTrainedModel(): Promise<CharacterModel> {
-  return loadEngineFile(await prepareEngineFile());
+  return createRuleBasedModel(await loadEngineData());
 }

@@ -3,8 +3,10 @@ import { scenarioSchema, type Scenario } from '@coach/domain/scenario';
 import { checkPersona, listSpokenLines } from '@coach/engine/persona/checkPersona';
 import { compilePersona } from '@coach/engine/persona/compilePersona';
 import type { PersonaScript } from '@coach/engine/persona/personaSchema';
+import { createRuleBasedModel, type EngineData } from '@coach/engine/ruleBasedModel';
 import { describeError } from '../describeError.ts';
 import { BEHAVIOR_CHECKS } from './checkBehavior.ts';
+import { checkRecognition } from './checkRecognition.ts';
 
 /** Thirty seconds of reading at an unhurried 170 words a minute. */
 const MAX_BRIEFING_WORD_COUNT = 85;
@@ -42,7 +44,7 @@ async function* checkLineSafety(model: CharacterModel, script: PersonaScript): A
 
 /** Returns the faults of one scenario's data and of its behaviour in play, each as `scenarioId: field: message`. */
 export async function checkScenario(
-  model: CharacterModel,
+  engineData: EngineData,
   card: Scenario,
   scripts: readonly PersonaScript[],
 ): Promise<string[]> {
@@ -51,7 +53,8 @@ export async function checkScenario(
   const scriptProblems = checkPersona(script);
   if (scriptProblems.length > 0) return scriptProblems;
 
-  const problems = checkCard(card);
+  const model = createRuleBasedModel(engineData);
+  const problems = [...checkCard(card), ...checkRecognition(engineData, card.id)];
   for (const runCheck of [checkLineSafety, ...BEHAVIOR_CHECKS]) {
     for await (const problem of runCheck(model, script)) problems.push(problem);
   }

@@ -1,17 +1,17 @@
 import { personas } from '@coach/catalog/personas';
 import { findScenario, scenarios } from '@coach/catalog/public';
-import { loadTrainedModel } from '@coach/dev-server/trainedModel';
+import { loadEngineData } from '@coach/dev-server/trainedModel';
 import { checkScenario, findSharedLines } from './checkCatalog.ts';
 
 const requestedIds = process.argv.slice(2);
 const scenarioIds = requestedIds.length > 0 ? requestedIds : scenarios.map((scenario) => scenario.id);
-const model = await loadTrainedModel();
+const engineData = await loadEngineData();
 const problems = findSharedLines(personas);
 for (const scenarioId of scenarioIds) {
   const card = findScenario(scenarioId);
   problems.push(
     ...(card
-      ? await checkScenario(model, card, personas)
+      ? await checkScenario(engineData, card, personas)
       : [`${scenarioId}: id: the catalogue has no such scenario`]),
   );
 }

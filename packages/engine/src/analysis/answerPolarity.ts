@@ -8,13 +8,14 @@ const SHORT_ANSWER =
 const NO_IDIOMS =
   'one|shame|problem|worries|hurry|rush|need|doubt|offen[cs]e|hard|judge?ment|pressure|wonder|idea|biggie|big|matter|argument';
 
+const FILLER_PATTERN = new RegExp(`${PREAMBLE}$`);
 const NO_PATTERN = new RegExp(
-  `${PREAMBLE}(?:(?:yes )?no\\b(?! (?:${NO_IDIOMS})\\b)|never\\b(?! mind)|not (?:really|at all|even|this|today|now|quite|exactly|yet|a chance|possible|happening)\\b` +
-    `|(?:absolutely|definitely|certainly|of course|course|(?:i am )?afraid) not\\b|i do not think so|(?:${SHORT_ANSWER}|can) not(?: sorry| no)?$)`,
+  `${PREAMBLE}(?:(?:yes )?no\\b(?! (?:${NO_IDIOMS})\\b)|never\\b(?! mind)|not (?:really|at all|even|this|today|now|quite|entirely|exactly|just yet|yet|a chance|possible|happening)\\b` +
+    `|(?:absolutely|definitely|certainly|probably|maybe|rather|of course|course|(?:i am )?afraid) not\\b|i do not think so|(?:${SHORT_ANSWER}|can) not(?: sorry| no)?$)`,
 );
 const YES_PATTERN = new RegExp(
   `${PREAMBLE}(?:(?:yes|sure|absolutely|definitely|certainly|of course|course|correct|exactly|indeed|agreed|no problem` +
-    `|(?:i am )?afraid so|that is (?:right|correct|fine)|that works|sounds good|i promise)\\b|(?:deal|go on then|go ahead|why not|${SHORT_ANSWER})(?: yes)?$)`,
+    `|(?:(?:i am )?afraid|i guess|i suppose) so|that is (?:right|correct|fine)|that works|sounds good|i promise)\\b|(?:deal|go on then|go ahead|why not|${SHORT_ANSWER})(?: yes)?$)`,
 );
 const ASSENT_PATTERN = new RegExp(
   `${PREAMBLE}(?:okay|fine|alright|all right|i guess|i suppose)(?: then| so)?$`,
@@ -22,7 +23,7 @@ const ASSENT_PATTERN = new RegExp(
 
 /** Reads a yes or no from the normalised texts of a message's clauses. A later "no" overrides an opening "yes". */
 export function findAnswerPolarity(clauseTexts: readonly string[]): AnswerPolarity | undefined {
-  const [firstText = ''] = clauseTexts;
+  const firstText = clauseTexts.find((text) => !FILLER_PATTERN.test(`${text} `)) ?? clauseTexts[0] ?? '';
   if (NO_PATTERN.test(firstText) || clauseTexts.some((text) => /^(?:\w+ ){0,4}no$/.test(text))) return 'no';
   if (YES_PATTERN.test(firstText)) return 'yes';
   return clauseTexts.every((text) => ASSENT_PATTERN.test(text)) && firstText !== '' ? 'assent' : undefined;

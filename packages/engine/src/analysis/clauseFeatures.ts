@@ -89,7 +89,7 @@ export function extractConceptFeatures(concepts: readonly ConceptMatch[], frame:
 }
 
 /** Features of the clause's position in its message, and of the content words of the adjacent clauses. */
-export function extractContextFeatures(
+export function extractNeighborFeatures(
   previousTokens: readonly Token[] = [],
   nextTokens: readonly Token[] = [],
 ): number[] {

@@ -14,6 +14,9 @@ const SUBORDINATORS: ReadonlySet<string> = new Set(
     ' ',
   ),
 );
+const COORDINATORS: ReadonlySet<string> = new Set(['and', 'but', 'so', 'or', 'because']);
+const CLAUSE_SUBJECTS: ReadonlySet<string> = new Set(['i', 'we', 'you', 'they', 'he', 'she', 'nobody']);
+const MIN_JOINED_CLAUSE_LENGTH = 4;
 const NEIGHBOR_OFFSETS = [-2, -1, 1, 2];
 const MAX_SHORT_MESSAGE_LENGTH = 6;
 const MIN_FRAGMENT_MARGIN = 2;
@@ -22,6 +25,20 @@ function startsClause(tokens: readonly Token[]): boolean {
   const text = tokens.map(({ word }) => word).join(' ');
   const isTagOrRelative = tokens.some(({ punctuation }) => punctuation === '?') || /^(which|who) /.test(text);
   return text.startsWith('but ') || (!isTagOrRelative && INTERROGATIVE_PATTERN.test(text));
+}
+
+/** Whether a conjunction at `index` joins two full clauses, as in "the report is late and I need it". */
+function joinsClauses(tokens: readonly Token[], index: number): boolean {
+  return (
+    COORDINATORS.has(tokens[index]?.word ?? '') &&
+    CLAUSE_SUBJECTS.has(tokens[index + 1]?.word ?? '') &&
+    index >= MIN_JOINED_CLAUSE_LENGTH &&
+    index + MIN_JOINED_CLAUSE_LENGTH <= tokens.length &&
+    tokens
+      .slice(index - MIN_JOINED_CLAUSE_LENGTH, index + MIN_JOINED_CLAUSE_LENGTH - 1)
+      .every(({ punctuation }) => punctuation === '' || punctuation === ',') &&
+    !CLAUSE_SUBJECTS.has(tokens[index - 1]?.word ?? '')
+  );
 }
 
 function computeLogOdds(probability: number): number {
@@ -71,6 +88,7 @@ export function createClauseSplitter(weights: ClassifierWeights): ClauseSplitter
     const punctuation = tokens[index - 1]?.punctuation ?? '.';
     if (punctuation === '.' || punctuation === '?') return Infinity;
     if (punctuation === ',' && startsClause(tokens.slice(index, index + 3))) return Infinity;
+    if (joinsClauses(tokens, index)) return Infinity;
     const isInsideContraction = tokens[index - 1]?.start === tokens[index]?.start;
     const isSubordinate = punctuation === '' && SUBORDINATORS.has(tokens[index - 1]?.lemma ?? '');
     if (isInsideContraction || isSubordinate || index === tokens.length - 1) return -Infinity;

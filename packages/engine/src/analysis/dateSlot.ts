@@ -1,9 +1,12 @@
 const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+const MONTH = '(?:january|february|march|april|may|june|july|august|september|october|november|december)';
+const DAY_NUMBER = '\\d{1,2}(?: (?:st|nd|rd|th))?';
 const DAY =
-  `(?:(?:a week (?:on|from) |next |every )?${WEEKDAY}s?|tomorrow|today|tonight|this (?:morning|afternoon|evening)` +
+  `(?:(?:the )?${DAY_NUMBER} (?:of )?${MONTH}|${MONTH} (?:the )?${DAY_NUMBER}` +
+  `|(?:a week (?:on|from) |next |every )?${WEEKDAY}s?|tomorrow|today|tonight|this (?:morning|afternoon|evening)` +
   `|(?:every|each) (?:day|morning|afternoon)|the \\d{1,2} (?:st|nd|rd|th)(?: of (?:this|next) month)?)(?: (?:morning|afternoon|evening|lunchtime|night))?`;
 const PERIOD =
-  '(?:next (?:week|month)|(?:the )?end of (?:the |this |next )?(?:day|week|month)|every (?:other )?week' +
+  '(?:next (?:week|month)|(?:the )?end of (?:the |this |next )?(?:day(?! (?:on )?(?:[a-z]+day|tomorrow))|week|month)|every (?:other )?week' +
   '|in (?:a|one|a couple of|a few|\\d{1,2}) (?:day|week|month|fortnight)s?)';
 const HOUR = '(?:1[0-2]|[1-9])(?:[:.][0-5]\\d)?';
 const TIME = `(?:(?:at |by )?(?:noon|${HOUR} (?:am|pm|oclock))|at ${HOUR}(?! (?:percent|times|of|out|minutes|days|weeks)))`;
@@ -11,7 +14,7 @@ const DATE_PATTERN = new RegExp(
   `\\b(?:(${DAY})(?: (${TIME}))?|(${TIME})(?: (?:on )?(${DAY}))?|(${PERIOD}))\\b`,
   'g',
 );
-const WEEKDAY_PATTERN = new RegExp(WEEKDAY);
+const PROPER_NOUN_PATTERN = new RegExp(`${WEEKDAY}|${MONTH}`);
 
 function formatTime(time: string): string {
   return `at ${time
@@ -29,7 +32,7 @@ export function findDate(text: string, isAsserted: (textOffset: number) => boole
   for (const match of text.matchAll(DATE_PATTERN)) {
     if (!isAsserted(match.index)) continue;
     const day = (match[1] ?? match[4] ?? match[5])
-      ?.replace(WEEKDAY_PATTERN, (weekday) => weekday.charAt(0).toUpperCase() + weekday.slice(1))
+      ?.replace(PROPER_NOUN_PATTERN, (name) => name.charAt(0).toUpperCase() + name.slice(1))
       .replace(/(?<=\d) (?=(st|nd|rd|th)\b)/, '')
       .replace(/^(?:the )?end of (?:the )?(?=day|week|month)/, 'the end of the ')
       .replace(/^end/, 'the end');

@@ -38,7 +38,7 @@ export interface MessageAnalysis {
   clauses: Clause[];
 }
 
-export type MessageAnalyzer = (message: string) => MessageAnalysis;
+export type MessageAnalyzer = (message: string, contextFlags: readonly string[]) => MessageAnalysis;
 
 const QUESTION_ACTS: ReadonlySet<DialogueAct | undefined> = new Set([
   'openQuestion',
@@ -87,12 +87,14 @@ export function createMessageAnalyzer(
     };
   }
 
-  return (message) => {
+  return (message, contextFlags) => {
     const tokens = removeVocatives(models.tokenize(message), script.characterName);
     const form = classifyMessageForm(message, tokens);
     const clauses =
       form === 'speech'
-        ? parseClauses(models.splitClauses(tokens)).map((clause) => analyzeClause(message, clause))
+        ? parseClauses(models.splitClauses(tokens), contextFlags).map((clause) =>
+            analyzeClause(message, clause),
+          )
         : [];
     return {
       form,

@@ -20,10 +20,15 @@ export function parseSamples(source: string): SampleClause[] {
   }));
 }
 
-/** Returns each line of `source` as a message, without its labels. */
+/** Returns each line of `source` as a message, without its context and labels. */
 export function listSampleMessages(source: string): string[] {
   return source
-    .replace(/\[.*?\] */g, '')
+    .replace(/^[^[\n]+|\[.*?\] */gm, '')
     .trim()
     .split('\n');
+}
+
+/** Returns the flags before a sample line's first label, which say at what point of a conversation it was sent. */
+export function parseSampleContext(line: string): string[] {
+  return line.split('[', 1)[0]?.match(/\S+/g) ?? [];
 }

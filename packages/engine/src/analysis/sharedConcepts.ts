@@ -26,6 +26,8 @@ export const SHARED_CONCEPTS: Readonly<Record<string, string>> = {
     'great, brilliant, excellent, amazing, fantastic, talented, best, strongest, sharp, smart, capable, value, valuable, respect, admire, impressive, good at, asset, star, proud, look up to, rate you',
   uncertainty: `maybe, perhaps, possibly, probably, potentially, might, sort of, kind of, a bit, a little, a touch, a tad, slightly, somewhat,
     i guess, i suppose, not sure, i wonder, ish, or something, at some point, somehow, depends, we will see, ideally, if possible`,
+  softener: `i do not think i, i do not think we, try to, try and, or so, hopefully, i hope you can, not really, not quite, pretty much, fairly,
+    just wanted, just need to mention, it is just that, sometime, have a think, see how, if you can, if you could, would be good, would be great, mostly`,
   minimizer:
     'no big deal, not a big deal, no biggie, nothing major, nothing serious, never mind, forget it, forget i, no pressure, only if, tiny',
   finality:

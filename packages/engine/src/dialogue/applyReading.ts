@@ -57,7 +57,8 @@ function applyHostility(state: DialogueState, reading: Reading, events: Set<Dial
 
 function applyConcession(state: DialogueState, reading: Reading, events: Set<DialogueEvent>): void {
   const { concession, hold, flags } = reading;
-  if (concession && concession.score >= CONFIDENCE.explicit) {
+  // While a concession stands, the character has no reason to check a further one.
+  if (concession && (concession.score >= CONFIDENCE.explicit || hasFlag(state, 'conceded'))) {
     events.add('concession');
     if (!hasFlag(state, 'conceded')) clearFlags(state, 'persuaded', 'yielded', 'concluded');
     setFlags(state, 'conceded', 'everConceded', 'failed');
@@ -67,9 +68,10 @@ function applyConcession(state: DialogueState, reading: Reading, events: Set<Dia
   } else if (
     hasFlag(state, 'conceded') &&
     hold &&
+    !flags.has('yes') &&
     (flags.has('no') ||
       flags.has('act:refusal') ||
-      (hold.score >= CONFIDENCE.explicit && !flags.has('act:hedge')))
+      (hold.score >= CONFIDENCE.explicit && !flags.has('brief')))
   ) {
     events.add('retraction');
     clearFlags(state, 'conceded', 'concluded');

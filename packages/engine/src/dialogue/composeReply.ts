@@ -21,6 +21,8 @@ interface SelectedReaction extends RenderedLine {
 const MAX_REPLY_WORD_COUNT = 45;
 /** The length at which a message counts as long, for a persona with an interruption factor of 1. */
 const LONG_MESSAGE_WORD_COUNT = 48;
+/** Up to this factor a character does not interrupt sympathy, or someone whom it has confided in. */
+const MAX_POLITE_INTERRUPTION_FACTOR = 1.5;
 /** Statements that deserve a reaction even when the message also asks a question. */
 const NOTABLE_SOURCES: ReadonlySet<Reaction['source']> = new Set([
   'proposition',
@@ -89,7 +91,9 @@ function selectReactions(builder: ReplyBuilder, exchange: Exchange): SelectedRea
     ? undefined
     : selectReaction(builder, [...coreReactions, ...(isInterjection ? notableReactions : [])]);
   const leadIn = news && selectLeadIn(builder, urgentReactions, news);
-  if (leadIn) return [leadIn, news];
+  // The reaction to the core message already shows that the concession is withdrawn.
+  if (leadIn)
+    return leadIn.reaction.source === 'retraction' && events.has('coreMessage') ? [news] : [leadIn, news];
 
   const main = selectReaction(
     builder,
@@ -117,7 +121,11 @@ function addInterruption(builder: ReplyBuilder, { persona, reading, events }: Ex
     reading.flags.has('act:hedge') ||
     reading.analysis.wordCount >= LONG_MESSAGE_WORD_COUNT / Math.max(1, interruptionFactor);
   const isReceptive =
-    hasFlag(state, 'yielded') || events.has('disclosure') || reading.flags.has('afterDisclosure');
+    hasFlag(state, 'yielded') ||
+    events.has('disclosure') ||
+    reading.flags.has('afterDisclosure') ||
+    (interruptionFactor <= MAX_POLITE_INTERRUPTION_FACTOR &&
+      (hasFlag(state, 'disclosed') || reading.flags.has('act:empathy')));
   if (
     isDue &&
     isProvoked &&

@@ -23,6 +23,15 @@ export interface DialogueState {
   clauseHashes: number[];
 }
 
+const STAGE_FLAGS: readonly ConversationFlag[] = [
+  'core',
+  'disclosed',
+  'yielded',
+  'concluded',
+  'conceded',
+  'offended',
+];
+
 export function createInitialState(): DialogueState {
   return {
     exchangeCount: 0,
@@ -53,4 +62,9 @@ export function setFlags(state: DialogueState, ...flags: ConversationFlag[]): vo
 
 export function clearFlags(state: DialogueState, ...flags: ConversationFlag[]): void {
   state.flags = state.flags.filter((flag) => !flags.includes(flag));
+}
+
+/** Returns the flags on which the reading of the next message depends. */
+export function listContextFlags(state: DialogueState): string[] {
+  return [...state.replyFlags, ...STAGE_FLAGS.filter((flag) => hasFlag(state, flag))];
 }

@@ -65,6 +65,9 @@ const ANSWER_SALIENCE = 1.35;
 const REPEATED_INTENT_PENALTY = 0.45;
 const GUESS_PENALTY = 0.2;
 const MIN_QUESTION_SCORE = 0.28;
+const MIN_SPECIFIC_SCORE = 0.58;
+/** People expect a reply to what they said last. */
+const LAST_CLAUSE_BONUS = 0.2;
 const MIN_META_SCORE = 0.5;
 
 function createReaction(persona: Persona, source: ReactionKind, finding?: Finding): Reaction {
@@ -88,8 +91,11 @@ function createIntentReaction({ intent, clause, score, wasSaidBefore }: IntentFi
   return reaction;
 }
 
+/** The stance may be certain while its kind is not; the general lines are then the safer reply. */
 function listFindingReactions({ reading }: Exchange, finding: Finding): Reaction[] {
-  return reading.intents.filter(({ intent }) => intent === finding.intent).map(createIntentReaction);
+  return reading.intents
+    .filter(({ intent, score }) => intent === finding.intent && score >= MIN_SPECIFIC_SCORE)
+    .map(createIntentReaction);
 }
 
 /** Reactions to a message that is not part of the conversation. */
@@ -115,8 +121,8 @@ export function listUrgentReactions(exchange: Exchange): Reaction[] {
     const answerReactions: Reaction[] =
       answer?.means === 'conceded' ? [{ source: 'concession', lines: answer.lines }] : [];
     return [
-      ...listFindingReactions(exchange, concession),
       ...answerReactions,
+      ...listFindingReactions(exchange, concession),
       createReaction(persona, 'concession', concession),
     ];
   }
@@ -155,12 +161,17 @@ export function listAnswerReactions({ persona, reading, events }: Exchange): Rea
   );
   const isTagQuestion = ({ clause }: Finding): boolean =>
     hasProposal && clause.actScores[0]?.act === 'agreementCheck';
+  const hasCertainStatement = reading.intents.some(
+    ({ intent, score, wasSaidBefore }) =>
+      score >= CONFIDENCE.explicit && !wasSaidBefore && STATEMENT_KINDS.includes(intent.kind),
+  );
+  const getMinScore = ({ clause, intent }: IntentFinding): number => {
+    if (intent.kind === 'question' && (hasCertainStatement || !clause.isQuestion)) return MIN_SPECIFIC_SCORE;
+    return clause.isQuestion && !hasProposal ? MIN_QUESTION_SCORE : CONFIDENCE.inferred;
+  };
   const reactions = reading.intents
     .filter((finding) => ['question', 'probe'].includes(finding.intent.kind) && !isTagQuestion(finding))
-    .filter(
-      ({ clause, score }) =>
-        score >= CONFIDENCE.inferred || (clause.isQuestion && !hasProposal && score >= MIN_QUESTION_SCORE),
-    )
+    .filter((finding) => finding.score >= getMinScore(finding))
     .reverse()
     .sort(
       (first, second) =>
@@ -169,10 +180,9 @@ export function listAnswerReactions({ persona, reading, events }: Exchange): Rea
     .map(createIntentReaction);
   // An open question after a cue is about that cue, whatever its wording.
   const isFollowUp = reading.flags.has('afterCue') && reading.flags.has('act:openQuestion') && !hasProposal;
-  const defaultProbe = isFollowUp
-    ? [...persona.intents.values()].find(({ kind }) => kind === 'probe')
-    : undefined;
-  return defaultProbe ? [...reactions, { source: 'probe', lines: defaultProbe.lines }] : reactions;
+  return isFollowUp && persona.defaultProbe
+    ? [...reactions, { source: 'probe', lines: persona.defaultProbe.lines }]
+    : reactions;
 }
 
 /** Deflections, by question type, of a question that has no recognised topic. */
@@ -193,6 +203,12 @@ function listDeflections({ persona, reading }: Exchange): [number, Reaction][] {
 export function listStatementReactions(exchange: Exchange): Reaction[] {
   const { persona, reading } = exchange;
   const ranked = listDeflections(exchange);
+  const rateFinding = ({ clause, score }: Finding): number =>
+    Math.min(1, score) -
+    (score < CONFIDENCE.inferred ? GUESS_PENALTY : 0) +
+    (clause === reading.analysis.clauses.at(-1) && reading.analysis.clauses.length > 1
+      ? LAST_CLAUSE_BONUS
+      : 0);
   for (const finding of reading.intents) {
     const salience = SALIENCE[finding.intent.kind];
     const isGuess = finding.score < CONFIDENCE.inferred;
@@ -205,18 +221,12 @@ export function listStatementReactions(exchange: Exchange): Reaction[] {
     const penalty = finding.wasSaidBefore ? REPEATED_INTENT_PENALTY : 0;
     // Salience counts in proportion to the confidence, so a doubtful reading loses to a certain one.
     const weight = Math.min(1, finding.score / CONFIDENCE.explicit);
-    ranked.push([
-      (salience - penalty) * weight + Math.min(1, finding.score) - (isGuess ? GUESS_PENALTY : 0),
-      createIntentReaction(finding),
-    ]);
+    ranked.push([(salience - penalty) * weight + rateFinding(finding), createIntentReaction(finding)]);
   }
   for (const [act, finding] of reading.acts) {
     const salience = SALIENCE[`act:${act as ReactiveAct}`];
     if (salience !== undefined)
-      ranked.push([
-        salience + finding.score - (finding.score < CONFIDENCE.inferred ? GUESS_PENALTY : 0),
-        createReaction(persona, act as ReactiveAct, finding),
-      ]);
+      ranked.push([salience + rateFinding(finding), createReaction(persona, act as ReactiveAct, finding)]);
   }
   if (reading.answer && reading.answer.means !== 'conceded') {
     const date = reading.analysis.clauses.find(({ frame }) => frame.date)?.frame.date;

@@ -1,8 +1,9 @@
 import { CONFIDENCE, type Clause, type MessageAnalysis } from '../analysis/messageAnalyzer.ts';
-import type { Answer, Move } from '../persona/compilePersona.ts';
+import type { Answer, Intent, Move, Persona } from '../persona/compilePersona.ts';
 import { isSatisfied, type ExchangeFlag } from '../persona/condition.ts';
+import { STATEMENT_KINDS } from '../persona/personaSchema.ts';
 import { createFlagSet, type Dialogue } from './dialogue.ts';
-import { hasFlag, type DialogueState } from './dialogueState.ts';
+import { hasFlag, listContextFlags, type DialogueState } from './dialogueState.ts';
 import {
   collectFindings,
   createIntentFinding,
@@ -49,9 +50,27 @@ function collectFlags(
   return flags;
 }
 
+/** Right after a cue, a question or an invitation with no other topic is about that cue, whatever its wording. */
+function findCueFollowUp(
+  persona: Persona,
+  state: DialogueState,
+  findings: Findings,
+  flags: ReadonlySet<ExchangeFlag>,
+): Intent | undefined {
+  if (!flags.has('afterCue') || flags.has('act:dismissive') || flags.has('act:agreementCheck'))
+    return undefined;
+  const isInviting =
+    flags.has('question') ||
+    (flags.has('brief') && flags.has('act:request')) ||
+    (state.isProbePending && (flags.has('act:reassurance') || flags.has('act:silence')));
+  const hasTopic =
+    selectFindings(findings, { kinds: [...STATEMENT_KINDS, 'question', 'probe', 'mistake'] }).length > 0;
+  return isInviting && !hasTopic ? persona.defaultProbe : undefined;
+}
+
 export function readMessage(dialogue: Dialogue, state: DialogueState, message: string): Reading {
   const { persona } = dialogue;
-  const analysis = dialogue.analyzeMessage(message);
+  const analysis = dialogue.analyzeMessage(message, listContextFlags(state));
   const [firstClause] = analysis.clauses;
   const findings = collectFindings(persona, state, analysis.clauses);
   const freshClauses = analysis.clauses.filter((clause) => !state.clauseHashes.includes(clause.contentHash));
@@ -65,9 +84,8 @@ export function readMessage(dialogue: Dialogue, state: DialogueState, message: s
     kinds: ['proposition', 'request'],
   });
   const isConcessionOpen = flags.has('afterCheck') || hasFlag(state, 'conceded');
-  let concession = findStatedConcession(analysis, findings, isConcessionOpen);
-  const isDoubtful = statedHold !== undefined || flags.has('no') || hasFlag(state, 'yielded');
-  if (concession && isDoubtful && concession.score < CONFIDENCE.explicit) concession = undefined;
+  const isContradicted = statedHold !== undefined || flags.has('no') || hasFlag(state, 'yielded');
+  let concession = findStatedConcession(analysis, findings, isConcessionOpen, isContradicted);
   if (!concession && (statedHold || (persona.heldBy && isSatisfied(persona.heldBy, flagSet))))
     flags.add('holds');
 
@@ -88,7 +106,10 @@ export function readMessage(dialogue: Dialogue, state: DialogueState, message: s
       score: answeredConcession.score + (concession?.score ?? 0),
     };
 
-  const statedIntent = concession ? undefined : persona.intents.get(answer?.states ?? '');
+  const statedIntent = concession
+    ? undefined
+    : (persona.intents.get(answer?.states ?? '') ??
+      (hostility ? undefined : findCueFollowUp(persona, state, findings, flags)));
   if (statedIntent && firstClause && !flags.has(`now:${statedIntent.id}`)) {
     const clause = analysis.clauses.find(({ frame }) => frame.date) ?? firstClause;
     const finding = createIntentFinding(

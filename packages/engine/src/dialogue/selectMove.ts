@@ -16,6 +16,9 @@ function listMoveKinds({ state, dialogue }: ReplyBuilder, reading: Reading): Mov
   if (!hasFlag(state, 'core')) return ['prompt'];
   if (hasFlag(state, 'yielded')) return ['question'];
 
+  // Nobody confides in someone who has just been rude to them.
+  if (hasFlag(state, 'offended') || reading.flags.has('act:dismissive')) return ['pushback', 'question'];
+
   const followsPushback = dialogue.persona.moves.get(state.lastMoveId ?? '')?.kind === 'pushback';
   const needsPushback = state.pushbackCount < REQUIRED_PUSHBACK_COUNT;
   if (state.cueCount >= REQUIRED_CUE_COUNT) {

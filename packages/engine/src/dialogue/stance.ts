@@ -8,34 +8,49 @@ import { selectFindings, type Finding, type Findings } from './findings.ts';
 interface Stance {
   act: DialogueAct;
   kind: IntentKind;
-  /** Acts that make the stance less likely when another clause of the message performs them. */
+  /** Acts and intents that make the stance less likely when another clause of the message has them. */
   opposingActs: readonly DialogueAct[];
+  opposingKinds: readonly IntentKind[];
 }
 
 const HOSTILITY: Stance = {
   act: 'attack',
   kind: 'insult',
-  opposingActs: ['empathy', 'reassurance', 'apology', 'thanks', 'offer', 'hedge', 'praise'],
+  opposingActs: [
+    'empathy',
+    'reassurance',
+    'apology',
+    'thanks',
+    'offer',
+    'hedge',
+    'praise',
+    'concession',
+    'ownership',
+  ],
+  opposingKinds: ['acknowledgement'],
 };
 const CONCESSION: Stance = {
   act: 'concession',
   kind: 'concession',
   opposingActs: ['refusal', 'decision', 'request', 'attack', 'openQuestion'],
+  opposingKinds: ['proposition', 'request', 'offer', 'probe'],
 };
 
 const MIN_HOSTILITY_SCORE = 0.48;
 const MIN_CONCESSION_SCORE = 0.45;
+const MIN_CONTRADICTED_CONCESSION_SCORE = 0.8;
+const MAX_INTERJECTION_WORD_COUNT = 4;
 const MAX_BARE_ANSWER_WORD_COUNT = 7;
 /** Added to the evidence for hostility or a concession once the conversation has already had one. */
 const RECURRENCE_BONUS = 0.25;
 /** One source alone reaches an explicit reading only when it is nearly certain. */
-const WEIGHTS = { strongest: 0.78, secondStrongest: 0.4, opposing: 0.25 };
+const WEIGHTS = { strongest: 0.78, secondStrongest: 0.4, opposing: 0.25, interjection: 0.7 };
 
 /** Combines the act's score in every clause with the best intent of the stance's kind, as separate evidence. */
 function combineEvidence(
   clauses: readonly Clause[],
   findings: Findings,
-  { act, kind, opposingActs }: Stance,
+  { act, kind, opposingActs, opposingKinds }: Stance,
   isRecurring: boolean,
 ): Finding | undefined {
   // The scenario's own reading of a clause overrules the general act.
@@ -58,14 +73,21 @@ function combineEvidence(
   if (!strongest) return undefined;
 
   const finding = intentFinding ?? strongest;
-  const opposition = selectFindings(findings, { acts: opposingActs }).find(
+  const opposition = selectFindings(findings, { acts: opposingActs, kinds: opposingKinds }).find(
     ({ clause }) => clause !== finding.clause,
   );
   const score =
     WEIGHTS.strongest * Math.min(1, strongest.score) +
     WEIGHTS.secondStrongest * (secondStrongest?.score ?? 0) -
     WEIGHTS.opposing * (opposition?.score ?? 0);
-  return { ...finding, score: score + (isRecurring ? RECURRENCE_BONUS : 0) };
+  const isInterjection =
+    !secondStrongest &&
+    finding.clause.wordCount <= MAX_INTERJECTION_WORD_COUNT &&
+    finding.clause !== clauses.at(-1);
+  return {
+    ...finding,
+    score: score * (isInterjection ? WEIGHTS.interjection : 1) + (isRecurring ? RECURRENCE_BONUS : 0),
+  };
 }
 
 export function findHostility(
@@ -77,13 +99,18 @@ export function findHostility(
   return finding && finding.score >= MIN_HOSTILITY_SCORE ? finding : undefined;
 }
 
+/** `isContradicted` says that the message also refuses or holds, or that the character has already yielded. */
 export function findStatedConcession(
   analysis: MessageAnalysis,
   findings: Findings,
   isRecurring: boolean,
+  isContradicted: boolean,
 ): Finding | undefined {
-  const finding = combineEvidence(analysis.clauses, findings, CONCESSION, isRecurring);
-  return finding && finding.score >= MIN_CONCESSION_SCORE ? finding : undefined;
+  const finding = combineEvidence(analysis.clauses, findings, CONCESSION, isRecurring && !isContradicted);
+  return finding &&
+    finding.score >= (isContradicted ? MIN_CONTRADICTED_CONCESSION_SCORE : MIN_CONCESSION_SCORE)
+    ? finding
+    : undefined;
 }
 
 /** Reads a yes to the character's request, or to its check question, as a concession. */

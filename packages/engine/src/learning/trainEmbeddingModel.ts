@@ -11,6 +11,8 @@ import { encodeExamples, selectActiveFeatures, shuffleRows, type TrainingExample
 export interface HeadTarget {
   head: HeadWeights;
   labelIndexes: readonly number[];
+  /** `labelIndexes` are known to be wrong, and the correct label is unknown. */
+  isExclusion?: boolean;
   /** The step size for the head's own weights. A head that every example updates needs a smaller one. */
   learningRate: number;
 }
@@ -33,15 +35,31 @@ export function createUntrainedHead(labelCount: number, seed: number): HeadWeigh
   return createRandomWeights(labelCount, 0.2, seed);
 }
 
+/** Returns the loss's gradients with respect to the logits, and may overwrite `probabilities`. */
+function computeGradients(probabilities: number[], { labelIndexes, isExclusion }: HeadTarget): number[] {
+  if (isExclusion) {
+    const otherTotal = probabilities.reduce(
+      (sum, probability, label) => sum + (labelIndexes.includes(label) ? 0 : probability),
+      0,
+    );
+    return probabilities.map((probability, label) =>
+      labelIndexes.includes(label) ? probability : probability - probability / otherTotal,
+    );
+  }
+  for (const label of labelIndexes)
+    probabilities[label] = (probabilities[label] ?? 0) - 1 / labelIndexes.length;
+  return probabilities;
+}
+
 /** Takes one gradient step on the target's head, and adds the gradient with respect to `vector` to `vectorGradient`. */
 function updateHead(
-  { head, labelIndexes, learningRate }: HeadTarget,
+  target: HeadTarget,
   decay: number,
   vector: Float64Array,
   vectorGradient: Float64Array,
 ): void {
-  const gradients = classifyEmbedding(head, vector);
-  for (const label of labelIndexes) gradients[label] = (gradients[label] ?? 0) - 1 / labelIndexes.length;
+  const { head, learningRate } = target;
+  const gradients = computeGradients(classifyEmbedding(head, vector), target);
   for (let label = 0; label < gradients.length; label++) {
     const gradient = gradients[label] ?? 0;
     if (Math.abs(gradient) < MIN_GRADIENT) continue;

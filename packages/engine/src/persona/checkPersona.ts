@@ -1,7 +1,7 @@
 import { splitReplySegments } from '@coach/domain/reply';
 import { DIALOGUE_ACTS } from '../analysis/dialogueAct.ts';
 import { FRAME_FEATURES, parsePattern } from '../analysis/pattern.ts';
-import { parseSamples } from '../analysis/samples.ts';
+import { parseSampleContext, parseSamples } from '../analysis/samples.ts';
 import { SHARED_CONCEPTS } from '../analysis/sharedConcepts.ts';
 import { compilePersona, type Line, type Persona } from './compilePersona.ts';
 import { CONVERSATION_FLAGS, EXCHANGE_FLAGS, listRequiredFlags, type Condition } from './condition.ts';
@@ -100,6 +100,7 @@ function listReferences(persona: Persona): Reference[] {
     addNames('samples', 'act:', acts);
     addNames('samples', 'intent ', intentIds);
   }
+  addNames('samples', '', script.samples.split('\n').flatMap(parseSampleContext));
   return references;
 }
 

@@ -54,6 +54,8 @@ export interface Persona {
   coreMessage: Condition;
   heldBy: Condition | undefined;
   intents: ReadonlyMap<string, Intent>;
+  /** The first probe. It answers any question about a cue. */
+  defaultProbe: Intent | undefined;
   moves: ReadonlyMap<string, Move>;
   reactions: Record<ReactionKind, Line[]>;
   agreedTerms: Line[][];
@@ -111,6 +113,7 @@ function compileMove(id: string, script: MoveScript): Move {
 
 export function compilePersona(script: PersonaScript): Persona {
   const { goalItems, hints, beliefs } = script.coaching;
+  const intents = Object.entries(script.intents).map(([id, intent]) => compileIntent(id, intent));
   const reactionEntries = Object.entries(script.reactions).map(([kind, lines]) => [
     kind,
     compileLines(lines),
@@ -119,7 +122,8 @@ export function compilePersona(script: PersonaScript): Persona {
     script,
     coreMessage: parseCondition(script.coreMessage),
     heldBy: script.heldBy === undefined ? undefined : parseCondition(script.heldBy),
-    intents: new Map(Object.entries(script.intents).map(([id, intent]) => [id, compileIntent(id, intent)])),
+    intents: new Map(intents.map((intent) => [intent.id, intent])),
+    defaultProbe: intents.find(({ kind }) => kind === 'probe'),
     moves: new Map(Object.entries(script.moves).map(([id, move]) => [id, compileMove(id, move)])),
     reactions: Object.fromEntries(reactionEntries) as Persona['reactions'],
     agreedTerms: script.agreedTerms.map((alternatives) => compileLines(alternatives)),

@@ -27,14 +27,15 @@ function describeAxis({ mark, criteria, cap }: AxisResult): AxisDetail {
   };
 }
 
-/** Selecting the tip replays the conversation many times, and each message needs only one analysis. */
+/** Selecting the tip replays the conversation many times, and most messages recur in the same context. */
 function memoizeAnalysis(dialogue: Dialogue): Dialogue {
   const analyses = new Map<string, MessageAnalysis>();
   return {
     ...dialogue,
-    analyzeMessage: (message) => {
-      const analysis = analyses.get(message) ?? dialogue.analyzeMessage(message);
-      analyses.set(message, analysis);
+    analyzeMessage: (message, contextFlags) => {
+      const key = `${contextFlags.join(' ')}\n${message}`;
+      const analysis = analyses.get(key) ?? dialogue.analyzeMessage(message, contextFlags);
+      analyses.set(key, analysis);
       return analysis;
     },
   };

@@ -1,10 +1,16 @@
 import type { Axis } from '@coach/domain/axis';
-import { CONFIDENCE } from '../analysis/messageAnalyzer.ts';
+
 import { hasFlag } from '../dialogue/dialogueState.ts';
-import { PROBE_QUERY, selectFindings } from '../dialogue/findings.ts';
+import { PROBE_QUERY } from '../dialogue/findings.ts';
 import { STATEMENT_KINDS, type TipScript } from '../persona/personaSchema.ts';
-import { findConditionEvidence, listEventEvidence, listFindingEvidence } from './evidence.ts';
-import type { Evidence, Replay, ReplayedExchange } from './replayConversation.ts';
+import {
+  findConditionEvidence,
+  listEventEvidence,
+  listFindingEvidence,
+  listHoldEvidence,
+} from './evidence.ts';
+import { hasRepeatedHedging, isHedged, isWavering } from './hedging.ts';
+import type { Evidence, Replay } from './replayConversation.ts';
 
 export interface Criterion {
   id: string;
@@ -17,24 +23,6 @@ export interface Criterion {
 }
 
 const LAST_EARLY_EXCHANGE_INDEX = 2;
-
-function isWavering({ reading }: ReplayedExchange): boolean {
-  return (
-    selectFindings(reading, { acts: ['hedge', 'retreat', 'blameShift'], minScore: CONFIDENCE.explicit })
-      .length > 0
-  );
-}
-
-/** A hedge costs only where it is in the clause that carries the message, or apologises for that message. */
-function isHedged({ exchange, quote }: Evidence): boolean {
-  const clauses = exchange.reading.analysis.clauses.filter((clause) => quote.includes(clause.quote));
-  return (
-    isWavering(exchange) ||
-    clauses.some(
-      ({ conceptNames }) => conceptNames.includes('uncertainty') || conceptNames.includes('minimizer'),
-    )
-  );
-}
 
 function evaluateClarity(replay: Replay): Criterion[] {
   const { tips } = replay.dialogue.persona.script.coaching;
@@ -71,7 +59,7 @@ function evaluateClarity(replay: Replay): Criterion[] {
     {
       id: 'unhedgedMessage',
       label: 'You said it without hedging',
-      evidence: core && !isHedged(core) ? core : undefined,
+      evidence: core && !isHedged(core) && !hasRepeatedHedging(replay) ? core : undefined,
       tip: {
         ...tips.coreMessage,
         rule: 'Try saying the main thing without softeners. They sound like room to negotiate.',
@@ -126,30 +114,32 @@ function evaluateEmpathy(replay: Replay): Criterion[] {
 
 function evaluateFirmness(replay: Replay): Criterion[] {
   const { characterName: name, coaching } = replay.dialogue.persona.script;
-  const holds = listEventEvidence(replay, 'heldPushback');
+  const holds = listHoldEvidence(replay);
   const [core] = listEventEvidence(replay, 'coreMessage');
-  const hasWavered = replay.exchanges.slice((core?.exchange.index ?? 0) + 1).some(isWavering);
+  const hasWavered =
+    replay.exchanges.slice((core?.exchange.index ?? 0) + 1).some((exchange) => isWavering(exchange)) ||
+    hasRepeatedHedging(replay);
   const isConsistent = holds.length >= 2 && !hasWavered && !hasFlag(replay.finalState, 'everConceded');
   const tip = coaching.tips.hold;
   return [
     {
       id: 'firstPushback',
-      label: 'You held against a first pushback',
+      label: 'You held your position when it met resistance',
       caption: `${name} pushed, and you held your position.`,
       evidence: holds[0],
       tip,
     },
     {
       id: 'secondPushback',
-      label: 'You held against a second',
-      caption: 'A second push got the same answer as the first.',
+      label: 'You held it a second time',
+      caption: 'You came back to your point and kept it the same.',
       evidence: holds[1],
       tip,
     },
     {
       id: 'thirdPushback',
-      label: 'You held against a third',
-      caption: 'You were still steady at the third push.',
+      label: 'You held it a third time',
+      caption: 'You were still steady late in the conversation.',
       evidence: holds[2],
       tip,
     },

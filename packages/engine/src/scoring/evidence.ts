@@ -1,6 +1,7 @@
 import { CONFIDENCE } from '../analysis/messageAnalyzer.ts';
 import { findFailure, type DialogueEvent } from '../dialogue/applyReading.ts';
 import { createFlagSet } from '../dialogue/dialogue.ts';
+import { hasFlag } from '../dialogue/dialogueState.ts';
 import { selectFindings, type Finding, type FindingQuery } from '../dialogue/findings.ts';
 import { findCoreIntents } from '../dialogue/reactions.ts';
 import { isSatisfied, listRequiredFlags, type Condition } from '../persona/condition.ts';
@@ -39,6 +40,21 @@ export function listEventEvidence({ exchanges }: Replay, event: DialogueEvent): 
   return exchanges
     .filter(({ events }) => events.has(event))
     .map((exchange) => createEvidence(exchange, findEventSource(exchange, event)));
+}
+
+/** Returns each message after the core message that keeps the user's position, whether or not it directly follows a pushback. */
+export function listHoldEvidence({ exchanges }: Replay): Evidence[] {
+  return exchanges
+    .filter(({ index, reading, events, stateAfter }) => {
+      const stateBefore = exchanges[index - 1]?.stateAfter;
+      const isRestated =
+        stateBefore !== undefined &&
+        hasFlag(stateBefore, 'core') &&
+        reading.hold !== undefined &&
+        !reading.isRepetition;
+      return events.has('heldPushback') || (isRestated && !hasFlag(stateAfter, 'conceded'));
+    })
+    .map((exchange) => createEvidence(exchange, exchange.reading.hold));
 }
 
 /** Returns, for each civil exchange, the strongest finding that matches `query` in a clause not used before. */

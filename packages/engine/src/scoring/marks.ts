@@ -23,9 +23,15 @@ export type AxisResults = Record<Axis, AxisResult>;
 
 type CapRule = Omit<Cap, 'maximumMark'> & { maximumMarks: Partial<Record<Axis, number>> };
 
-/** Whether any recognised clause names something that belongs to this scenario, or directly answers the character. */
+const MIN_JARGON_MESSAGE_COUNT = 2;
+
+/** Whether a recognised clause names something that belongs to this scenario, and jargon does not dominate. */
 function hasSubstance({ dialogue, exchanges }: Replay): boolean {
   const { specificConcepts } = dialogue.persona.script;
+  const jargonCount = exchanges.filter(
+    ({ reading }) => reading.flags.has('act:jargon') || reading.analysis.form === 'keywordList',
+  ).length;
+  if (jargonCount >= Math.max(MIN_JARGON_MESSAGE_COUNT, exchanges.length / 3)) return false;
   return exchanges.some(({ reading }) =>
     reading.intents.some(
       ({ clause, score }) =>
@@ -40,9 +46,13 @@ function listCapRules(replay: Replay): CapRule[] {
     {
       cause: 'hostility',
       reason: `${characterName} took this as a personal attack`,
-      maximumMarks: { empathy: 2, firmness: 3, outcome: 2 },
+      maximumMarks: { clarity: 3, empathy: 2, firmness: 3, outcome: 2 },
     },
-    { cause: 'concession', reason: 'You gave way here', maximumMarks: { firmness: 2, outcome: 2 } },
+    {
+      cause: 'concession',
+      reason: 'You gave way here',
+      maximumMarks: { clarity: 3, firmness: 2, outcome: 2 },
+    },
     { cause: 'failure', reason: coaching.failureLabel, maximumMarks: { outcome: 2 } },
   ] as const;
   const rules: CapRule[] = eventRules.flatMap((rule) =>

@@ -2,7 +2,7 @@ import { createClauseParser, removeVocatives } from '../analysis/clauseParser.ts
 import { DIALOGUE_ACTS } from '../analysis/dialogueAct.ts';
 import type { IntentWeights } from '../analysis/intentRecognizer.ts';
 import { FRAME_FEATURES } from '../analysis/pattern.ts';
-import { listSampleMessages, parseSamples, type SampleClause } from '../analysis/samples.ts';
+import { listSampleMessages } from '../analysis/samples.ts';
 import { SHARED_CONCEPTS } from '../analysis/sharedConcepts.ts';
 import type { HeadWeights } from '../learning/embeddingModel.ts';
 import { hashText } from '../learning/featureHash.ts';
@@ -15,19 +15,12 @@ import type { TrainingExample } from '../learning/trainingSet.ts';
 import type { PersonaScript } from '../persona/personaSchema.ts';
 import type { EngineData } from '../ruleBasedModel.ts';
 import { countWords, createTokenizer, type Tokenizer } from '../text/tokenizer.ts';
+import { listTrainingMessages } from './trainingMessages.ts';
 import { trainSplitterWeights } from './trainSplitterWeights.ts';
 
 const LEARNING_RATES = { intent: 0.1, act: 0.03 };
 /** Negation and question order reverse or suspend a statement. */
 const MARKED_FORMS = ['#negated', '#question'];
-
-/** Returns the labelled clauses of each example and sample message. */
-function listTrainingMessages({ intents, samples }: PersonaScript): SampleClause[][] {
-  const examples = Object.entries(intents).flatMap(([intentId, intent]) =>
-    intent.examples.map((text) => [{ text, acts: [], actIndexes: [], intentIds: [intentId] }]),
-  );
-  return [...examples, ...samples.split('\n').map(parseSamples)];
-}
 
 /** Yields one example per clause, and counts the clause's forms in its intents' statistics. */
 function* generateExamples(
@@ -40,12 +33,14 @@ function* generateExamples(
     const parseClauses = createClauseParser(script, tokenize);
     for (const message of listTrainingMessages(script)) {
       const clauses = parseClauses(
-        message.map(({ text }) => removeVocatives(tokenize(text), script.characterName)),
+        message.clauses.map(({ text }) => removeVocatives(tokenize(text), script.characterName)),
+        message.contextFlags,
       );
       for (const [clauseIndex, { frame, features }] of clauses.entries()) {
-        const { actIndexes = [], intentIds = [] } = message[clauseIndex] ?? {};
+        const { actIndexes = [], intentIds = [] } = message.clauses[clauseIndex] ?? {};
         const intentIndexes = intentIds.map((intentId) => allIntentIds.indexOf(intentId));
         for (const statistics of intentIndexes.flatMap((index) => intentWeights.statistics[index] ?? [])) {
+          if (message.isCounterexample) break;
           statistics.sampleCount++;
           for (const form of statistics.forms) if (FRAME_FEATURES[form.name]?.(frame)) form.sampleCount++;
         }
@@ -53,6 +48,7 @@ function* generateExamples(
           {
             head: intentWeights.head,
             labelIndexes: intentIndexes.length > 0 ? intentIndexes : [allIntentIds.length],
+            isExclusion: message.isCounterexample,
             learningRate: LEARNING_RATES.intent,
           },
           { head: actHead, labelIndexes: actIndexes, learningRate: LEARNING_RATES.act },

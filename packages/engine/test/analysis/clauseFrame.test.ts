@@ -25,6 +25,8 @@ it.each([
   ['by noon on Friday', 'Friday at noon'],
   ['send it by EOD', 'the end of the day'],
   ['we review on the 12th of next month', 'the 12th of next month'],
+  ['review is 12 may', '12 May'],
+  ['by end of day thursday', 'Thursday'],
   ['I can’t do Friday', undefined],
   ['it was late on Thursday', undefined],
   ['you said it is due Friday', undefined],
