@@ -1,8 +1,9 @@
 import { createTemporaryDatabase } from '@coach/dev-server/databases';
 import { readdir } from 'node:fs/promises';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { runWithClient } from '../src/database/database.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
+import { StartupError } from '../src/startupError.ts';
 import { MIGRATIONS_DIRECTORY } from '../src/migrationsDirectory.ts';
 
 test('instances that start together apply each migration once', async () => {
@@ -13,4 +14,18 @@ test('instances that start together apply each migration once', async () => {
     client.query('select from drizzle.__drizzle_migrations'),
   );
   expect(rowCount).toBe((await readdir(MIGRATIONS_DIRECTORY)).filter((name) => name.endsWith('.sql')).length);
+});
+
+test('a connection lost during migration is a StartupError that gives the cause', async () => {
+  const { databaseUrl, drop } = await createTemporaryDatabase();
+  onTestFinished(drop);
+  await runWithClient(databaseUrl, async (client) => {
+    await client.query("select pg_advisory_lock(hashtext('migrations'))");
+    const failure = migrateDatabase(databaseUrl).catch((error) => error);
+    const terminationQuery = `select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and wait_event = 'advisory'`;
+    await vi.waitUntil(async () => (await client.query(terminationQuery)).rowCount, { timeout: 30_000 });
+    expect(await failure).toBeInstanceOf(StartupError);
+    expect((await failure).message).toContain('terminating connection');
+  });
 });

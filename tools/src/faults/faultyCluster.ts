@@ -12,6 +12,7 @@ const RESPONSE_LOSS_PROBABILITY = 0.1;
 const DUPLICATION_PROBABILITY = 0.15;
 const MAX_DELAY_MS = 20;
 const MAX_ATTEMPT_COUNT = 50;
+const MAX_START_COUNT = 10;
 
 export interface FaultCounts {
   requestCount: number;
@@ -71,11 +72,17 @@ export async function startFaultyCluster(
 
   const pickDelayMs = (): number => pickInteger(random, 0, MAX_DELAY_MS);
 
+  /** An instance exits if it loses its connection while it migrates, and a supervisor starts it again. */
+  function restartServer(startCount = 1): Promise<ServerProcess> {
+    const start = deployment.startServer(serverArguments);
+    return startCount === MAX_START_COUNT ? start : start.catch(() => restartServer(startCount + 1));
+  }
+
   async function killAndRestart(instance: Instance): Promise<void> {
     counts.killCount += 1;
     counts.interruptedRequestCount += instance.pendingRequestCount;
     await instance.server.stop('SIGKILL');
-    instance.server = await deployment.startServer(serverArguments);
+    instance.server = await restartServer();
     pendingRestart = undefined;
   }
 

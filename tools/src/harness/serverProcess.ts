@@ -21,7 +21,9 @@ export async function startServerProcess(
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exit = once(child, 'exit');
+  const killChild = (): boolean => child.kill('SIGKILL');
+  process.on('exit', killChild);
+  const exit = once(child, 'exit').finally(() => process.off('exit', killChild));
 
   const url = await new Promise<string>((resolve, reject) => {
     let output = '';

@@ -67,6 +67,8 @@ export async function runWithClient<Result>(
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
+  // A lost connection also rejects the current or next query, which reports it.
+  client.on('error', () => undefined);
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     // The AggregateError of a host with several addresses has a code and an empty message.
     const cause = error.message || error.code;
