@@ -1,4 +1,6 @@
+import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { createCannedModel } from '@coach/dev-server/cannedModel';
 import { prepareDevDatabase } from '@coach/dev-server/databases';
@@ -9,6 +11,7 @@ import { spawnExpo } from '../expoCli.ts';
 
 const DEFAULT_PORTS = { app: 8081, api: 3000, control: 3100 };
 const PORT_SEARCH_RANGE = 50;
+const POLL_INTERVAL_MS = 200;
 
 const USAGE = `Usage: npm run dev -- [--canned-model] [--host ADDRESS]
   --canned-model  Replace the engine with canned replies.
@@ -24,6 +27,15 @@ function parseOptions(): { 'canned-model'?: boolean; host?: string } {
 
 function findFreePort(defaultPort: number): Promise<number> {
   return getPort({ port: portNumbers(defaultPort, defaultPort + PORT_SEARCH_RANGE) });
+}
+
+/** Returns whether `url` answered before `bundler` exited. */
+async function waitForBundler(bundler: ChildProcess, url: string): Promise<boolean> {
+  while (bundler.exitCode === null && bundler.signalCode === null) {
+    if (await fetch(url).catch(() => undefined)) return true;
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+  return false;
 }
 
 await runEntryPoint(async () => {
@@ -45,16 +57,18 @@ await runEntryPoint(async () => {
   });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => bundler.kill());
 
-  process.stdout.write(`
+  const bundlerExit = once(bundler, 'exit');
+  const addresses = `
   App    ${browserAppUrl}
   API    ${server.apiUrl}
   Inbox  ${server.controlUrl}/emails/latest (also in the panel beside the app)
 
   The first page load waits for the bundle. Ctrl-C stops everything.
 
-`);
+`;
+  if (await waitForBundler(bundler, `${browserAppUrl}status`)) process.stdout.write(addresses);
 
-  await once(bundler, 'exit');
+  await bundlerExit;
   await server.stop();
   process.exitCode = bundler.killed ? 0 : (bundler.exitCode ?? 1);
 });
