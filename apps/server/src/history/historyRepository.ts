@@ -24,7 +24,15 @@ export function matchHistory(userId: string): SQL {
   return sql`${sessions.userId} = ${userId} and ${sessions.isSaved}`;
 }
 
-async function listScoredSessions(executor: Executor, condition: SQL | undefined): Promise<ScoredSession[]> {
+/**
+ * `condition` matches at most `maxRowCount` rows. Without that limit the planner expects a page of a long
+ * history to be all of it, and scans every scorecard.
+ */
+async function listScoredSessions(
+  executor: Executor,
+  condition: SQL | undefined,
+  maxRowCount: number,
+): Promise<ScoredSession[]> {
   const rows = await executor
     .select({
       session: { ...sessionColumns, endedAt: scoredEndedAtColumn },
@@ -34,7 +42,8 @@ async function listScoredSessions(executor: Executor, condition: SQL | undefined
     .from(sessions)
     .innerJoin(scorecards, eq(scorecards.sessionId, sessions.id))
     .where(condition)
-    .orderBy(sessions.historyRevision);
+    .orderBy(sessions.historyRevision)
+    .limit(maxRowCount);
   return rows.map((row) => ({ ...row, scorecard: convertToScorecard(row.scorecard) }));
 }
 
@@ -42,7 +51,7 @@ export async function findScoredSession(
   executor: Executor,
   key: SessionKey,
 ): Promise<ScoredSession | undefined> {
-  return (await listScoredSessions(executor, matchSession(key)))[0];
+  return (await listScoredSessions(executor, matchSession(key), 1))[0];
 }
 
 export function listSavedSessions(
@@ -53,6 +62,7 @@ export function listSavedSessions(
   return listScoredSessions(
     executor,
     and(matchHistory(userId), between(sessions.historyRevision, first, last)),
+    last - first + 1,
   );
 }
 
