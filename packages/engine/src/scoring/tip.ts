@@ -33,29 +33,27 @@ function demonstrateLine({ dialogue, exchanges }: Replay, index: number, line: s
   return { replay, exchange };
 }
 
-/** Returns the indexes at which a better line could go: missed opportunities first, then messages that earned least. */
+/**
+ * Returns the indexes at which a better line could go, missed opportunities first. Except for Clarity, which
+ * rewords the message itself, a message that earned a point is replaced only where it missed an opportunity.
+ */
 function listCandidateIndexes({ exchanges }: Replay, results: AxisResults, axis: Axis): number[] {
   const evidenceExchanges = AXES.flatMap((name) =>
     results[name].criteria.map((criterion) => criterion.evidence?.exchange),
   );
-  const rankExchange = (exchange: ReplayedExchange): number => {
-    const { reading, events, index } = exchange;
-    const isMissed =
-      (axis === 'firmness' && reading.flags.has('afterPushback') && !events.has('heldPushback')) ||
-      (axis === 'empathy' && reading.flags.has('afterCue') && !events.has('answeredCue'));
-    const position = (axis === 'outcome' ? index : -index) / exchanges.length;
-    return (
-      Number(isMissed) * 4 +
-      position -
-      (axis === 'clarity' ? 0 : Number(evidenceExchanges.includes(exchange)) * 2)
-    );
-  };
-  return [
-    ...exchanges
-      .toSorted((first, second) => rankExchange(second) - rankExchange(first))
-      .map(({ index }) => index),
-    exchanges.length,
-  ];
+  const isMissed = ({ reading, events }: ReplayedExchange): boolean =>
+    (axis === 'firmness' && reading.flags.has('afterPushback') && !events.has('heldPushback')) ||
+    (axis === 'empathy' && reading.flags.has('afterCue') && !events.has('answeredCue'));
+  const isReplaceable = (exchange: ReplayedExchange): boolean =>
+    !isMissed(exchange) &&
+    (axis === 'clarity' || (axis !== 'firmness' && !evidenceExchanges.includes(exchange)));
+  const orderedExchanges = axis === 'outcome' ? exchanges.toReversed() : exchanges;
+  const indexes = [...orderedExchanges.filter(isMissed), ...orderedExchanges.filter(isReplaceable)].map(
+    ({ index }) => index,
+  );
+  // A line that holds the position needs a pushback to answer.
+  const canContinue = axis !== 'firmness' || exchanges.at(-1)?.move?.kind === 'pushback';
+  return canContinue ? [...indexes, exchanges.length] : indexes;
 }
 
 /** For Firmness, the line written for the pushback at `index` is preferred to the general one. */
