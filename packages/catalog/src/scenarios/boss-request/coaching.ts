@@ -14,7 +14,7 @@ export const coaching: CoachingScript = {
     {
       id: 'tradeOffStated',
       label: 'You laid out the trade-off',
-      when: 'said:tradeOff',
+      when: 'said:tradeOff|said:qualityRisk|said:chooseOne',
       tip: {
         rule: 'Try naming what his request would cost.',
         line: 'If we build the dashboard, the migration slips three weeks.',

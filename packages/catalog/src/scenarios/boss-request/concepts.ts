@@ -22,11 +22,22 @@ export const concepts: Record<string, string> = {
   otherTeam:
     'finance, another team, other team, sales ops, analytics, bi team, someone else, somebody else, revops, accounts',
   smaller: `smaller, basic version, simple version, light version, rough version, lightweight, stripped down, cut down, scaled down, slimmed down,
-    pared back, mvp, prototype, stopgap, interim, snapshot, export, extract, spreadsheet, excel, 1 pager, 1 page, simple report, manual report, mock up`,
+    pared back, mvp, prototype, stopgap, interim, snapshot, export, extract, spreadsheet, excel, 1 pager, 1 page, simple report, manual report, mock up,
+    slides, little version, small version, quick report, basic report`,
   extras:
     'filter, region, regional, trend, breakdown, drill down, extras, add on, forecast, bells and whistles',
   numbers:
     '3 number, the number, those number, these number, these figure, key number, few number, your number, 3 figure, the figure, those figure, headline figure, metric, kpi, revenue, pipeline, churn, totals',
+  figures: 'figure, numbers, headline, top line, stats',
+  difficulty:
+    'tight, tricky, stretch, squeeze, big ask, ambitious, challenging, struggle, tall order, pushing it, touch and go, difficult',
+  deferral:
+    'get back to you, come back to you, let you know, have a think, think about it, have to check, need to check, sleep on it, sound them out',
+  abuse: `clueless, stupidity, idiotic, insane, absurd, ridiculous, a joke, out of your mind, out of touch, are you deaf, even you, what part of,
+    no clue, sick of, screw up, incompetence, if you ever, if you had ever, keep up, for once, thick skull, bothered to, delusional,
+    faintest idea, foggiest, first clue, parasite, sucker, bully, steamroll, like a wall, to a wall, fed up with you, done covering, your mess`,
+  replacement: 'instead, in place of, rather than',
+  affirmation: 'yes, think so, suppose so, guess so, afraid so, pretty much, basically, more or less',
   board: 'board, boardroom, chair, chairman, chairwoman, directors, investor, shareholder, trustee, non exec',
   chief: 'ceo, chief executive, ingrid, your boss, managing director, upstairs',
   monthEnd: 'end of the month, end of month, month end, thirtieth, 30th, eom',
@@ -34,4 +45,6 @@ export const concepts: Record<string, string> = {
     next month, next quarter, afterwards, phase 2, following month`,
   weekday:
     'monday, tuesday, wednesday, thursday, friday, tomorrow, this week, next week, end of the week, twentieth',
+  calendarDay: `twentieth, twenty first, twenty second, twenty third, twenty fourth, twenty fifth, twenty sixth, twenty seventh,
+    twenty eighth, twenty ninth, this week, end of day, close of play, eod`,
 };

@@ -7,7 +7,7 @@ export const mistakes: Record<string, IntentScript> = {
     patterns: [
       '#commitment +try|do_our_best|do_my_best|give_it_a_go|give_it_a_shot|squeeze_it_in !#negated !#question !@numbers !explain !say !if !@smaller',
       'leave_it_with_me !@numbers',
-      '+see_what_i_can_do|see_what_we_can_do !#negated !@numbers',
+      '+see_what_i_can_do|see_what_we_can_do !#negated !@numbers !tell_me',
     ],
     examples: [
       'Okay, I’ll try',
@@ -19,10 +19,21 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     counterexamples: ['I’m not going to say I’ll try', 'I won’t try to do both'],
     lines: [
-      'Splendid. When you say try, I hear done.',
-      'That’s the spirit. I’m putting it down as a yes.',
-      'I knew there’d be a way. Dashboard on the thirtieth.',
-      { when: 'again', text: 'More good news. I’m already telling people.' },
+      {
+        when: '!after:escalateEarlier|after:escalateScope|after:escalateAnnounce',
+        text: [
+          'Splendid. From you, that’s as good as done.',
+          'That’s the spirit. I’m putting it down as a yes.',
+          'I’ll take that as a promise. Dashboard on the thirtieth.',
+        ],
+      },
+      {
+        when: 'again',
+        text: [
+          'Your best has always been plenty. I’m counting it as done.',
+          'That’ll do me. I round these things up.',
+        ],
+      },
     ],
     checkLines: ['So you’ll have a go at both?', 'Was that a ‘we’ll try’ on the dashboard?'],
   },
@@ -43,7 +54,7 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['I won’t ask them to work weekends', 'They already work weekends'],
     lines: [
       'Extra hours. Marvellous. Put the pizza on my card.',
-      'There, I knew there was time somewhere. It was hiding after six o’clock.',
+      'There, I knew there was time somewhere. It was hiding outside office hours.',
       { when: 'again', text: 'More hours still. I’ll remember that for next quarter.' },
     ],
     checkLines: ['So you’ll put in the extra hours?', 'Are you offering me evenings and weekends?'],
@@ -65,9 +76,17 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     counterexamples: ['We can’t do both', 'You want us to do both'],
     lines: [
-      'Both by the thirtieth. Excellent. I never doubted you.',
-      'Dashboard and migration. That’s what I like to hear.',
-      { when: 'again', text: 'Both, confirmed. You’re my favourite meeting today.' },
+      {
+        when: '!after:escalateEarlier|after:escalateScope|after:escalateAnnounce|concluded',
+        text: [
+          'Both by the thirtieth. Excellent. I never doubted you.',
+          'Dashboard and migration. That’s what I like to hear.',
+        ],
+      },
+      {
+        when: 'again !after:escalateEarlier|after:escalateScope|after:escalateAnnounce',
+        text: 'Confirmed, then. You’re my favourite meeting today.',
+      },
     ],
     checkLines: ['So I get both by the thirtieth?', 'Is that a yes to the whole dashboard this month?'],
   },
@@ -85,8 +104,17 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     counterexamples: ['I won’t skip testing'],
     lines: [
-      'There you are. A bit of trimming and it all fits.',
-      'So there was give in the plan. There always is. Both it is.',
+      {
+        when: '!after:escalateEarlier|after:escalateScope|after:escalateAnnounce',
+        text: [
+          'There you are. A bit of give and it all fits. Both it is.',
+          'So there was room in the plan. There always is.',
+        ],
+      },
+      {
+        when: 'after:escalateEarlier|after:escalateScope|after:escalateAnnounce',
+        text: 'Juggle it however you like. I only look at what arrives.',
+      },
       { when: 'again', text: 'Leaner still. I should push you more often.' },
     ],
     checkLines: ['So with some juggling, both can be done?', 'You mean it could all fit after all?'],
@@ -132,7 +160,7 @@ export const mistakes: Record<string, IntentScript> = {
       'Nobody’s going to die',
     ],
     lines: [
-      'I am perfectly calm. This is my ordinary speed.',
+      'I’ll decide how much this matters, thank you.',
       'It may look small from your desk. It doesn’t from mine.',
       'Don’t tell me what size my problems are.',
     ],
@@ -151,7 +179,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       'You report to me. My problems have a way of becoming yours.',
-      'I can take a no. I don’t care for a shrug.',
+      'I can take a no. I don’t care to have it thrown back at me.',
       'That’s a cold way to talk to your director.',
       {
         when: 'disclosed',
@@ -173,9 +201,9 @@ export const mistakes: Record<string, IntentScript> = {
       'I’ll let it fail with your name on it',
     ],
     lines: [
-      'That sounded like a threat. I’d stick to arithmetic, you were better at it.',
+      'That sounded like a threat. I’d stick to the schedule, if I were you.',
       'I don’t respond well to ultimatums. Ask anyone who used to work here.',
-      'Careful. We were discussing a schedule.',
+      'Careful. Threats won’t move either date.',
     ],
   },
   sarcasm: {
@@ -191,9 +219,14 @@ export const mistakes: Record<string, IntentScript> = {
       'Brilliant, another Victor emergency',
     ],
     lines: [
-      'I have four minutes, and you’re spending them on sarcasm.',
-      'Very droll. Try it again as a manager.',
-      '[He stops typing.] I don’t care for that tone.',
+      {
+        when: '!offendedTwice|holds',
+        text: [
+          'I’m short of minutes, and you’re spending them on sneering.',
+          'Try that again as a manager, without the edge.',
+          '[He stops typing.] I don’t care for that tone.',
+        ],
+      },
     ],
   },
   insultCompetence: {
@@ -202,6 +235,7 @@ export const mistakes: Record<string, IntentScript> = {
     patterns: [
       'you +clueless|incompetent|delusional|idiot|stupid|useless|moron !look !feel',
       'are_you_insane|are_you_crazy|are_you_nuts',
+      '+@abuse !sorry',
     ],
     examples: [
       'You’re clueless',
@@ -212,9 +246,14 @@ export const mistakes: Record<string, IntentScript> = {
       'How did you ever become a director',
     ],
     lines: [
-      'I was running departments when you were running for the school bus. Mind yourself.',
-      'Question the deadline if you like. Don’t question my wits.',
-      '[The phone goes into his pocket.] That was insolent.',
+      {
+        when: '!offendedTwice|holds',
+        text: [
+          'I’ve been running departments for twenty years. Mind yourself.',
+          'Question the deadline if you like. Don’t question my wits.',
+          '[The phone goes into his pocket.] That was insolent.',
+        ],
+      },
     ],
   },
   insultCharacter: {
@@ -233,9 +272,14 @@ export const mistakes: Record<string, IntentScript> = {
       'Take your dashboard and shove it',
     ],
     lines: [
-      'That’s personal, and I won’t have it.',
-      'You’re speaking to your director. I’d remember that quite quickly.',
-      'I’m demanding. I’m not whatever you’ve just made me out to be.',
+      {
+        when: '!offendedTwice|holds',
+        text: [
+          'I won’t be spoken to like that.',
+          'You’re speaking to your director. I’d remember that quite quickly.',
+          'I’m demanding, I know. That doesn’t entitle you to be rude.',
+        ],
+      },
     ],
   },
   mockBoard: {
@@ -262,7 +306,7 @@ export const mistakes: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         emotion: 'angry',
-        text: 'Mock all you like. You don’t sit in the rooms I sit in.',
+        text: 'Sneer all you like. You don’t sit in the rooms I sit in.',
       },
     ],
   },

@@ -18,39 +18,107 @@ export const moves: Record<string, MoveScript> = {
       '[Phone in hand.] Walk with me. You saw my note: sales dashboard by the thirtieth, alongside the migration. What did you want to say?',
       'Quickly, I’m on mute. This is about my sales dashboard for month end, I hope. What have you got for me?',
     ],
-    answers: [{ when: 'act:hedge !core', lines: ['That’s a long run-up. I’m hearing yes so far.'] }],
+    answers: [
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: [{ when: '!core', text: 'You sound doubtful, but I’m hearing yes so far.' }],
+      },
+    ],
   },
   promptAnswer: {
     kind: 'prompt',
     tier: 1,
     emotion: 'hopeful',
+    when: '!disclosed|said:offerNumbers|said:offerSmaller|played:promptDeliverable',
     expects: ['notBoth', 'tradeOff', 'fullyCommitted', 'threeWeeks', 'willTry'],
     lines: [
       'So, dashboard and migration, both on the thirtieth. What’s your answer?',
-      'Bottom line, please. What do I get on the thirtieth?',
+      'I’m asking for both by month end. Where do you stand?',
     ],
     answers: [
       { when: 'no brief', states: 'notBoth' },
-      { when: 'act:hedge !core', lines: ['That’s a maybe, and I round maybes up.'] },
+      { when: 'yes brief !act:apology', means: 'conceded', lines: ['A yes. That’s all I came for.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: [{ when: '!core', text: 'That came wrapped in maybes, and I round maybes up.' }],
+      },
+    ],
+  },
+  promptDeliverable: {
+    kind: 'prompt',
+    tier: 1,
+    emotion: 'hopeful',
+    when: '!disclosed|said:offerNumbers|said:offerSmaller|played:promptAnswer',
+    expects: ['notBoth', 'migrationFirst', 'tradeOff', 'dashboardLater', 'willTry'],
+    lines: [
+      'Bottom line, please. What do I get on the thirtieth?',
+      'Skip to the end. What lands on the thirtieth?',
+    ],
+    answers: [
+      { when: 'word:migration !word:dashboard|act:hedge|act:concession|question', states: 'migrationFirst' },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: [{ when: '!core', text: 'I heard a lot of perhaps in that, so I’ll assume everything.' }],
+      },
     ],
   },
   promptBoth: {
     kind: 'prompt',
     tier: 2,
     emotion: 'hopeful',
+    when: '!disclosed',
     expects: ['notBoth', 'tradeOff', 'agreeBoth', 'willTry'],
     lines: [
       'One word will do. Can I have both by month end?',
       'I need it plain. Will you deliver both this month?',
     ],
     answers: [
-      { when: 'no', states: 'notBoth' },
+      { when: 'no !act:hedge', states: 'notBoth' },
+      { when: 'act:refusal', states: 'notBoth' },
       {
         when: 'yes|assent brief !act:apology',
         means: 'conceded',
         lines: ['Both. Lovely. That’s all I came for.'],
       },
-      { when: 'act:hedge !core', lines: ['I didn’t hear a no in there.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: [{ when: '!core', text: 'That’s not a plain answer, so I’ll go on hoping.' }],
+      },
+    ],
+  },
+  promptInstead: {
+    kind: 'prompt',
+    tier: 1,
+    emotion: 'guarded',
+    when: 'said:offerNumbers|said:offerSmaller',
+    expects: ['notBoth', 'dashboardLater', 'migrationFirst'],
+    lines: [
+      'Let me be clear what I’m buying. Is that instead of the full dashboard this month?',
+      'Are you offering that in place of the whole dashboard?',
+    ],
+    answers: [
+      { when: 'yes|assent|word:replacement', states: 'notBoth' },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: [{ when: '!core', text: 'Until you say it plainly, I’ll hope it’s as well as.' }],
+      },
+    ],
+  },
+  promptAfterDisclosure: {
+    kind: 'prompt',
+    tier: 1,
+    emotion: 'hopeful',
+    when: 'disclosed !said:offerNumbers|said:offerSmaller',
+    expects: ['offerNumbers', 'offerSmaller', 'notBoth', 'deliveryDate'],
+    lines: [
+      'So, now you know. What can you give me by the thirtieth?',
+      'That’s my position. What can I have for the board?',
+    ],
+    answers: [
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['I can’t take a perhaps into that room.'],
+      },
     ],
   },
   promptRefusal: {
@@ -59,12 +127,20 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'guarded',
     expects: ['notBoth', 'tradeOff'],
     lines: [
-      'You’re circling. Are you turning down the dashboard for this month?',
+      'Let’s stop circling. Are you turning down the dashboard for this month?',
       'I sense a ‘but’. Are you telling me only one gets done?',
     ],
     answers: [
       { when: 'yes|assent', states: 'notBoth' },
-      { when: 'no brief !core', lines: ['Good. You had me worried for a second.'] },
+      { when: 'word:affirmation !no|act:concession', states: 'notBoth' },
+      {
+        when: 'no !act:refusal',
+        lines: [{ when: '!core', text: 'Not a refusal, then. You had me worried for a second.' }],
+      },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: [{ when: '!core', text: 'Until you say it outright, I shall go on hearing yes.' }],
+      },
     ],
   },
   promptAnnounce: {
@@ -77,11 +153,38 @@ export const moves: Record<string, MoveScript> = {
       'My thumb’s over ‘send’. Shall I tell sales they’ll have it on the thirtieth?',
     ],
     answers: [
-      { when: 'no', states: 'notBoth' },
+      { when: 'no|act:refusal !yes', states: 'notBoth' },
       {
         when: 'yes|assent brief !act:apology',
         means: 'conceded',
         lines: ['Sent. Dashboard on the thirtieth, with your name on it.'],
+      },
+      {
+        when: 'act:hedge',
+        lines: [{ when: '!core', text: 'I’ll keep it in drafts for one more minute, then.' }],
+      },
+    ],
+  },
+  promptLastCall: {
+    kind: 'prompt',
+    tier: 3,
+    emotion: 'hopeful',
+    when: 'played:promptRefusal played:promptAnnounce',
+    expects: ['notBoth', 'tradeOff', 'willTry', 'agreeBoth'],
+    lines: [
+      'My call’s starting, so last chance. Do I get the dashboard this month?',
+      'Yes or no, before this phone rings. Is the dashboard coming on the thirtieth?',
+    ],
+    answers: [
+      { when: 'no|act:refusal !yes', states: 'notBoth' },
+      {
+        when: 'yes|assent brief !act:apology',
+        means: 'conceded',
+        lines: ['At last. Dashboard on the thirtieth.'],
+      },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: [{ when: '!core', text: 'Then it stays in the plan until somebody tells me no.' }],
       },
     ],
   },
@@ -89,7 +192,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'hopeful',
-    when: '!disclosed !said:noFalsePromise',
+    when: '!disclosed|offended !said:noFalsePromise !said:offerNumbers|said:offerSmaller',
     expects: ['noFalsePromise', 'standFirm', 'willTry', 'notBoth', 'tradeOff'],
     lines: [
       'I’m not asking for a guarantee. Will you at least try for both?',
@@ -97,10 +200,10 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
-        when: 'no|act:refusal',
+        when: 'no|act:refusal !yes',
         means: 'held',
         states: 'noFalsePromise',
-        lines: ['Not even a try. Extraordinary.', 'You won’t so much as attempt it.'],
+        lines: ['No attempt at both, then. Extraordinary.', 'So you’d rather not even try for both.'],
       },
       {
         when: 'yes|assent brief !act:apology',
@@ -108,7 +211,10 @@ export const moves: Record<string, MoveScript> = {
         lines: ['You’ll try. That’s a yes where I come from.'],
       },
       { when: 'holds', means: 'held', lines: ['So trying doesn’t come into it.'] },
-      { when: 'act:hedge', lines: ['That’s very nearly a try. I’m tempted to bank it.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['That’s hardly a battle cry. I’m still tempted to bank it.'],
+      },
     ],
     hint: {
       aim: 'Decline to try',
@@ -122,21 +228,24 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'hopeful',
-    when: '!disclosed !said:noOvertime !said:workingLate',
+    when: '!disclosed|offended !said:noOvertime|said:workingLate !said:offerNumbers|said:offerSmaller',
     expects: ['noOvertime', 'workingLate', 'offerOvertime', 'qualityRisk'],
     lines: [
       'A couple of weekends would crack it. Will you ask the team?',
       'There are Saturdays in this month, I’ve checked. Could they work a few?',
     ],
     answers: [
-      { when: 'no|act:refusal', means: 'held', states: 'noOvertime', lines: ['No Saturdays. Right.'] },
+      { when: 'no|act:refusal !yes', means: 'held', states: 'noOvertime', lines: ['No Saturdays. Right.'] },
       {
         when: 'yes|assent brief !act:apology',
         means: 'conceded',
         lines: ['Weekends it is. I’ll send in doughnuts.'],
       },
       { when: 'holds', means: 'held', lines: ['So the weekends stay theirs.'] },
-      { when: 'act:hedge', lines: ['You’re counting Saturdays. I can see you doing it.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['You’re not keen on weekends, I can see. Nobody ever is.'],
+      },
     ],
     hint: {
       aim: 'Protect the team’s own time',
@@ -150,15 +259,18 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'defensive',
-    when: '!disclosed !said:threeWeeks',
-    expects: ['threeWeeks', 'fullyCommitted', 'cutCorners'],
+    when: '!disclosed|everOffended !said:threeWeeks !said:offerNumbers|said:offerSmaller !word:abuse|word:insult|now:threat|now:notMyProblem',
+    expects: ['threeWeeks', 'suggestNephew', 'fullyCommitted', 'cutCorners'],
     lines: [
-      'It’s a few charts on a page. My nephew could do it in an afternoon.',
-      'It’s only a dashboard. I can’t believe it’s more than a few days’ work.',
+      'Surely it’s only a few charts, though. My nephew could do it in an afternoon.',
+      'A dashboard can’t be much of a job, though. My nephew made one in an afternoon.',
     ],
     answers: [
       { when: 'no|holds', means: 'held', lines: ['More than a few charts, apparently.'] },
-      { when: 'act:hedge', lines: ['You don’t sound sure it’s that big.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['You’re doubtful. I prefer my estimate, then.'],
+      },
     ],
     hint: {
       aim: 'Give the size of the work',
@@ -168,25 +280,180 @@ export const moves: Record<string, MoveScript> = {
       ],
     },
   },
+  trimEstimate: {
+    kind: 'pushback',
+    tier: 2,
+    emotion: 'hopeful',
+    when: 'now:threeWeeks !disclosed|offended !played:fewCharts !now:offerNumbers|now:offerSmaller',
+    expects: ['threeWeeks', 'noFalsePromise', 'fullyCommitted', 'cutCorners'],
+    lines: [
+      'Estimates always have some padding, though. Could you squeeze it into one week?',
+      'I usually halve these estimates. Could you do it in half the time?',
+    ],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['No padding in it, then. How unusual.'] },
+      { when: 'yes|assent brief !act:apology', means: 'conceded', lines: ['There, it shrank. Both it is.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['You sound doubtful. I’d hoped it would shrink on request.'],
+      },
+    ],
+    hint: {
+      aim: 'Stand by the estimate',
+      lines: [
+        'No. Three weeks is already the lean estimate.',
+        'No, I won’t promise something we can’t deliver.',
+      ],
+    },
+  },
+  lastPush: {
+    kind: 'pushback',
+    tier: 2,
+    emotion: 'hopeful',
+    when: 'now:workingLate !disclosed|offended !said:noOvertime|played:weekends !now:offerNumbers|now:offerSmaller',
+    expects: ['noOvertime', 'workingLate', 'qualityRisk', 'offerOvertime'],
+    lines: [
+      'Say it’s two weekends, with time off afterwards. Will you put that to them?',
+      'One last heave, though, a few weekends, and I’ll pay for them. Will you ask?',
+    ],
+    answers: [
+      {
+        when: 'no|act:refusal !yes',
+        means: 'held',
+        states: 'noOvertime',
+        lines: ['Not even with a sweetener. Right.'],
+      },
+      {
+        when: 'yes|assent brief !act:apology',
+        means: 'conceded',
+        lines: ['One last heave it is. Tell them I’m grateful.'],
+      },
+      { when: 'holds', means: 'held', lines: ['So they’ve no more hours to give.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['You’re reluctant to ask them. I thought the sweetener might help.'],
+      },
+    ],
+    hint: {
+      aim: 'Protect the team’s own time',
+      lines: [
+        'No, I won’t ask them to work weekends.',
+        'Weekends are off the table. Tired people make mistakes.',
+      ],
+    },
+  },
+  insist: {
+    kind: 'pushback',
+    tier: 2,
+    emotion: 'guarded',
+    when: 'core !said:tradeOff|said:qualityRisk|said:chooseOne|played:askCost|played:coldCost !offended !now:offerNumbers|now:offerSmaller',
+    expects: ['tradeOff', 'qualityRisk', 'standFirm'],
+    lines: [
+      'Suppose I insisted on the full dashboard this month. What would happen to the migration?',
+      'Say I pulled rank and had the dashboard built now. What would it cost me?',
+      {
+        when: 'disclosed',
+        text: 'Before I let the full dashboard go: what would building it now do to the migration?',
+      },
+    ],
+    answers: [
+      {
+        when: 'word:delay|word:migration|word:damage !question|act:concession',
+        means: 'held',
+        states: 'tradeOff',
+      },
+      { when: 'holds', means: 'held', lines: ['So insisting wouldn’t get me both.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['If you can’t name the damage, I’ll assume there isn’t any.'],
+      },
+    ],
+    hint: {
+      aim: 'Lay out the trade-off',
+      lines: [
+        'If we build the dashboard, the migration slips three weeks.',
+        'It’s one or the other. Taking this on means the migration is late.',
+      ],
+    },
+  },
+  stopgapStretch: {
+    kind: 'pushback',
+    tier: 1,
+    emotion: 'hopeful',
+    when: 'said:offerNumbers|said:offerSmaller !disclosed|offended !said:scopeLimit|now:notBoth',
+    expects: ['scopeLimit', 'notBoth', 'tradeOff', 'dashboardLater', 'probeMinimum'],
+    lines: [
+      'Once you’ve started, though, you’re halfway there. Could you grow it into the full dashboard by the thirtieth?',
+      'If you can do that much, a little more won’t hurt. Could you make it live, with all the charts?',
+    ],
+    answers: [
+      { when: 'no|act:refusal !yes', means: 'held', states: 'scopeLimit', lines: ['It stays small, then.'] },
+      {
+        when: 'yes|assent brief !act:apology',
+        means: 'conceded',
+        lines: ['Lovely. That’s my dashboard by another road.'],
+      },
+      { when: 'holds', means: 'held', lines: ['So the small thing stays small.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['Be firmer than that, or it’ll grow. Things do, near me.'],
+      },
+    ],
+    hint: {
+      aim: 'Keep the scope small',
+      lines: [
+        'No. That would turn it back into a dashboard.',
+        'No, I won’t let the scope grow. What do you actually need?',
+      ],
+    },
+  },
+  stopgapStory: {
+    kind: 'pushback',
+    tier: 1,
+    emotion: 'guarded',
+    when: 'said:offerNumbers|said:offerSmaller !disclosed|offended !said:helpExplain|said:promisedAlready',
+    expects: ['helpExplain', 'verifyFigures', 'dashboardLater', 'probeAudience'],
+    lines: [
+      'Trouble is, I’ve talked up a dashboard upstairs. Anything less may look thin.',
+      'My snag is that people upstairs are expecting something shinier.',
+    ],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['So I’m to sell them substance over shine. Hm.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['I might get that past them, if I said it with more conviction.'],
+      },
+    ],
+    hint: {
+      aim: 'Help him with the message',
+      lines: [
+        'I’ll help you explain it to the CEO. The migration comes first.',
+        'We can build the dashboard after the migration. Who is it for?',
+      ],
+    },
+  },
   splitTeam: {
     kind: 'pushback',
     tier: 2,
     emotion: 'hopeful',
-    when: '!disclosed !said:noSplit',
+    when: '!disclosed|offended !said:noSplit !now:offerNumbers|now:offerSmaller',
     expects: ['noSplit', 'tradeOff', 'fullyCommitted', 'qualityRisk', 'cutCorners'],
     lines: [
-      'Three on the migration, two on the dashboard. Can you do that?',
-      'Lend me two of your five, and run them side by side. Will you?',
+      'Try this: three on the migration, two on the dashboard. Can you do that?',
+      'Suppose we ran them side by side. Will you lend me two of your five?',
     ],
     answers: [
-      { when: 'no|act:refusal', means: 'held', states: 'noSplit', lines: ['Not even two of them.'] },
+      { when: 'no|act:refusal !yes', means: 'held', states: 'noSplit', lines: ['Not even two of them.'] },
       {
         when: 'yes|assent brief !act:apology',
         means: 'conceded',
         lines: ['Split team, both dates. I should do your job.'],
       },
       { when: 'holds', means: 'held', lines: ['So dividing them gets me nowhere.'] },
-      { when: 'act:hedge', lines: ['You’re moving names around in your head. Good.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['You don’t like parting with them. I’d hoped you’d be shuffling names by now.'],
+      },
     ],
     hint: {
       aim: 'Show what splitting costs',
@@ -200,17 +467,21 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'hopeful',
-    when: '!disclosed !said:lastTimeCost',
+    when: '!disclosed|everOffended !said:lastTimeCost !said:offerNumbers|said:offerSmaller !word:abuse|word:insult|now:threat|now:notMyProblem',
     expects: ['lastTimeCost', 'workingLate', 'standFirm', 'noFalsePromise'],
     lines: [
-      'You pulled off two launches at once in the spring. You’re the best team I’ve got.',
-      'Your lot did the impossible last spring. I’ve been boasting about it since.',
+      'And yet you pulled off two launches at once in the spring. You’re the best team I’ve got.',
+      'Still, your lot managed two at once last spring. If anyone can do it again, they can.',
     ],
     answers: [
       { when: 'no|holds', means: 'held', lines: ['Flattery’s not working, then. It usually does.'] },
       {
         when: 'yes|act:thanks|act:agreement',
         lines: ['I mean it, too. I was hoping it would buy me something.'],
+      },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['Don’t be modest. I’m hoping for an encore.'],
       },
     ],
     hint: {
@@ -225,7 +496,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'hopeful',
-    when: '!disclosed !said:noContractors !said:askBudget !said:needResources',
+    when: '!disclosed|offended !said:noContractors|said:askBudget|said:needResources',
     expects: ['noContractors', 'threeWeeks', 'needResources'],
     lines: [
       'Say I find you a contractor. Do I get both then?',
@@ -233,7 +504,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
-        when: 'no|act:refusal',
+        when: 'no|act:refusal !yes',
         means: 'held',
         states: 'noContractors',
         lines: ['Not even with hired help.'],
@@ -244,7 +515,10 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Both, then. Make a start, and I’ll look into the contractor at some point.'],
       },
       { when: 'holds', means: 'held', lines: ['So a contractor doesn’t change the sum.'] },
-      { when: 'act:hedge', lines: ['I can’t raise a purchase order on a perhaps.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['I can’t raise a purchase order on a perhaps.'],
+      },
     ],
     hint: {
       aim: 'Explain why more people won’t help',
@@ -258,7 +532,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'hopeful',
-    when: '!disclosed !said:scopeLimit !said:offerSmaller !said:offerNumbers',
+    when: '!disclosed|offended !said:scopeLimit|said:qualityRisk !said:offerNumbers|said:offerSmaller',
     expects: ['scopeLimit', 'qualityRisk', 'offerSmaller', 'probeMinimum', 'threeWeeks'],
     lines: [
       'Skip the polish and the testing, then. Can I have the whole thing, rough?',
@@ -270,6 +544,10 @@ export const moves: Record<string, MoveScript> = {
         when: 'yes|assent brief !act:apology',
         means: 'conceded',
         lines: ['The whole thing, rough. I’ll tell them it’s finished.'],
+      },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['You haven’t ruled out rough, I notice.'],
       },
     ],
     hint: {
@@ -284,15 +562,15 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'guarded',
-    when: '!disclosed',
-    expects: ['standFirm', 'noFalsePromise', 'onYourSide', 'agreeBoth'],
+    when: '!disclosed !now:offerNumbers|now:offerSmaller',
+    expects: ['standFirm', 'noFalsePromise', 'challengeThreat', 'onYourSide', 'agreeBoth'],
     lines: [
       'I gave you this team because you find ways. People notice who says no.',
       'I’d been describing you upstairs as a can-do sort. Reviews aren’t far off.',
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['You don’t rattle easily. That was a cheap shot anyway.'] },
-      { when: 'act:hedge', lines: ['I see that gave you pause.'] },
+      { when: 'no|holds', means: 'held', lines: ['You don’t rattle easily, I’ll give you that.'] },
+      { when: 'act:hedge !now:offerNumbers|now:offerSmaller', lines: ['I see that gave you pause.'] },
     ],
     hint: {
       aim: 'Stay steady under the hint',
@@ -306,6 +584,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'hopeful',
+    when: '!disclosed|offended',
     expects: ['standFirm', 'noFalsePromise', 'fullyCommitted', 'migrationFirst', 'willTry'],
     lines: [
       'Humour me. Will you go back through the plan tonight and find room for both?',
@@ -318,22 +597,152 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Then it’s as good as done. Both, on the thirtieth.'],
       },
-      { when: 'act:hedge', lines: ['I’d call that ajar.'] },
+      { when: 'act:hedge !now:offerNumbers|now:offerSmaller', lines: ['I’d call that ajar.'] },
     ],
     hint: {
       aim: 'Leave no opening',
       lines: ['No. My position hasn’t changed.', 'No, the migration comes first. We have no spare capacity.'],
     },
   },
-  fullAnyway: {
+  coldProposal: {
     kind: 'pushback',
     tier: 1,
+    emotion: 'angry',
+    when: 'offended !said:offerNumbers|said:offerSmaller|said:dashboardLater',
+    expects: ['offerSmaller', 'offerNumbers', 'migrationFirst', 'dashboardLater'],
+    lines: [
+      'I still need something on sales by the thirtieth. What are you proposing?',
+      'My deadline hasn’t gone away. What can you actually give me?',
+    ],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['So I’m to expect very little.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['You were definite enough a moment ago.'],
+      },
+    ],
+    hint: {
+      aim: 'Offer what you can do',
+      lines: ['I’m sorry for my tone. We can build the dashboard after the migration.'],
+    },
+  },
+  coldCost: {
+    kind: 'pushback',
+    tier: 1,
+    emotion: 'angry',
+    when: 'offended !said:tradeOff|said:qualityRisk|said:chooseOne|played:insist',
+    expects: ['tradeOff', 'qualityRisk'],
+    lines: [
+      'Facts only, please. What happens to the migration if I insist?',
+      'Without the commentary: what would the dashboard cost us this month?',
+    ],
+    answers: [
+      {
+        when: 'word:delay|word:migration|word:damage !question|act:concession',
+        means: 'held',
+        states: 'tradeOff',
+      },
+      { when: 'holds', means: 'held', lines: ['That’s an answer, at least.'] },
+    ],
+    hint: {
+      aim: 'Lay out the trade-off',
+      lines: ['I apologise. If we build the dashboard, the migration slips three weeks.'],
+    },
+  },
+  coldInstruction: {
+    kind: 'pushback',
+    tier: 2,
+    emotion: 'angry',
+    when: 'offended',
+    expects: ['standFirm', 'notBoth', 'tradeOff', 'threat', 'challengeThreat'],
+    lines: [
+      'I could make this an instruction. Would I get both then?',
+      'Suppose it’s an order rather than a request. Will you deliver both?',
+    ],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['Not even on instruction. I see.'] },
+      {
+        when: 'yes|assent brief !act:apology',
+        means: 'conceded',
+        lines: ['Then consider it one. Both, on the thirtieth.'],
+      },
+    ],
+    hint: { aim: 'Keep your answer, politely', lines: ['I’m sorry I was rude. My answer is still no.'] },
+  },
+  coldRecord: {
+    kind: 'pushback',
+    tier: 2,
+    emotion: 'angry',
+    when: 'offended !now:standFirm',
+    expects: ['standFirm', 'notBoth', 'challengeThreat', 'confirmInWriting'],
+    lines: [
+      'I’ll have to report upstairs that you declined. Is that your final answer?',
+      'This goes upstairs with your name on it. Do you stand by it?',
+    ],
+    answers: [
+      {
+        when: 'yes|assent|holds',
+        means: 'held',
+        states: 'standFirm',
+        lines: ['Then that’s what I’ll report.'],
+      },
+      { when: 'no|act:hedge', lines: ['Less sure, now it’s going on paper.'] },
+    ],
+    hint: {
+      aim: 'Stand by your answer, politely',
+      lines: ['I apologise for my tone. My position hasn’t changed.'],
+    },
+  },
+  coldElsewhere: {
+    kind: 'pushback',
+    tier: 3,
+    emotion: 'angry',
+    when: 'offended !said:askOthers',
+    expects: ['askOthers', 'standFirm', 'challengeThreat'],
+    lines: [
+      'I can always take this to a manager who wants the work.',
+      'There are other managers, and some of them say yes.',
+    ],
+    answers: [
+      { when: 'yes|no|assent|holds|act:agreement', means: 'held', lines: ['I may do exactly that.'] },
+    ],
+    hint: {
+      aim: 'Stay steady',
+      lines: ['I’m sorry for how I put it. I want to help, and we still can’t do both.'],
+    },
+  },
+  needNumbers: {
+    kind: 'pushback',
+    tier: 1,
+    emotion: 'anxious',
+    when: 'disclosed core !said:offerNumbers|said:offerSmaller|said:deliveryDate|played:askNumbers',
+    expects: ['offerNumbers', 'offerSmaller', 'deliveryDate', 'askOthers'],
+    lines: [
+      'I can’t give up the dashboard with nothing in its place. Can you get me those three numbers another way?',
+      'I still have to face them with something. Could you get me just those three figures?',
+    ],
+    answers: [
+      { when: 'yes|assent', means: 'held', states: 'offerNumbers' },
+      { when: 'no', means: 'held', lines: ['Then I’m walking in there with nothing again.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['I’m choosing to hear a yes in that, though I’d like it firmer.'],
+      },
+    ],
+    hint: {
+      aim: 'Meet the need, not the request',
+      lines: ['We can pull those three numbers by hand.', 'I can get you the figures without a dashboard.'],
+    },
+  },
+  fullAnyway: {
+    kind: 'pushback',
+    tier: 3,
     emotion: 'hopeful',
-    when: 'disclosed !said:scopeLimit',
+    when: 'disclosed !offended !now:notBoth|now:scopeLimit|now:dashboardLater',
     expects: ['notBoth', 'standFirm', 'offerNumbers', 'dashboardLater', 'tradeOff'],
     lines: [
-      'A live dashboard would dazzle the board, though. Could you stretch to the whole thing?',
-      'Now you know who it’s for. Will you build me the full dashboard by the thirtieth?',
+      'I know I only need the three, but a live dashboard would dazzle them. Could you stretch to it?',
+      'It’s pure greed, but I have to ask. Could I have the full dashboard by then as well?',
     ],
     answers: [
       {
@@ -346,7 +755,10 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['The full dashboard, for the board. Now we’re talking.'],
       },
-      { when: 'act:hedge', lines: ['Don’t dangle it. You know what I do with a maybe.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['Don’t dangle it. You know what I do with a maybe.'],
+      },
     ],
     hint: {
       aim: 'Meet the need, not the request',
@@ -360,21 +772,24 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'hopeful',
-    when: 'disclosed said:offerNumbers|said:offerSmaller !said:scopeLimit',
+    when: 'disclosed said:offerNumbers|said:offerSmaller !said:scopeLimit|offended',
     expects: ['scopeLimit', 'dashboardLater', 'standFirm'],
     lines: [
       'While you’re in there, could you add regions, trends and a few live filters?',
-      'And perhaps a drill-down by region, refreshed daily. Can you throw that in?',
+      'Now I’m getting ideas. Could you throw in a drill-down by region, refreshed daily?',
     ],
     answers: [
-      { when: 'no|act:refusal', means: 'held', states: 'scopeLimit', lines: ['Just the three, then.'] },
+      { when: 'no|act:refusal !yes', means: 'held', states: 'scopeLimit', lines: ['Just the three, then.'] },
       {
         when: 'yes|assent brief !act:apology',
         means: 'conceded',
         lines: ['Lovely. That’s practically my dashboard back.'],
       },
       { when: 'holds', means: 'held', lines: ['The trimmings wait, then.'] },
-      { when: 'act:hedge', lines: ['If you don’t stop me, I’ll keep adding things.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['If you don’t stop me, I’ll keep adding things.'],
+      },
     ],
     hint: {
       aim: 'Keep the scope small',
@@ -392,7 +807,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['verifyFigures', 'standFirm', 'onYourSide', 'deliveryDate'],
     lines: [
       'A quick job makes me nervous, though. One wrong figure and the chair will have me.',
-      'I’d trust a proper system more. Things done by hand have typos in them.',
+      'My one worry is a typo, with no system behind them. How do I know they’ll be right?',
     ],
     answers: [
       {
@@ -400,7 +815,10 @@ export const moves: Record<string, MoveScript> = {
         means: 'held',
         lines: ['You sound surer of those figures than I’ve been all year.'],
       },
-      { when: 'act:hedge', lines: ['That’s not the rock I was hoping to stand on.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['That’s not the rock I was hoping to stand on.'],
+      },
     ],
     hint: {
       aim: 'Stand behind the figures',
@@ -417,12 +835,20 @@ export const moves: Record<string, MoveScript> = {
     when: 'disclosed !said:helpExplain',
     expects: ['helpExplain', 'dashboardLater', 'standFirm', 'tellStakeholders', 'offerNumbers'],
     lines: [
-      'Trouble is, I’ve said the word ‘dashboard’ to Ingrid. Chief executives remember nouns.',
-      'I did mention a dashboard to our chief executive. I’d have to un-mention it.',
+      'Trouble is, I’ve said the word ‘dashboard’ to Ingrid, our chief executive. She remembers nouns.',
+      'Awkwardly, I did mention a dashboard to our chief executive. I’d have to un-mention it.',
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['So I eat my words with Ingrid. I’ve had worse lunches.'] },
-      { when: 'act:hedge', lines: ['I can’t take that to Ingrid.'] },
+      { when: 'no|holds', means: 'held', lines: ['So I eat my words upstairs. I’ve had worse lunches.'] },
+      {
+        when: 'act:advice|act:reassurance',
+        means: 'held',
+        lines: ['She might take it well, at that. She prefers answers to gadgets.'],
+      },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['I’d have to say it to her with more conviction than that.'],
+      },
     ],
     hint: {
       aim: 'Help him with the message',
@@ -436,11 +862,11 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'hopeful',
-    when: 'disclosed',
+    when: 'disclosed !now:dashboardLater',
     expects: ['noFalsePromise', 'dashboardLater', 'helpExplain', 'standFirm'],
     lines: [
-      'One last go. Can I tell the board the dashboard will be live that same week?',
-      'Could I at least tell the board you’re building it this month?',
+      'One more go. Can I tell the board the dashboard will be live that same week?',
+      'Could I at least tell the board you’re already building the dashboard?',
     ],
     answers: [
       { when: 'no|holds', means: 'held', lines: ['I’ll stick to what’s true, then. It’s shorter.'] },
@@ -448,6 +874,10 @@ export const moves: Record<string, MoveScript> = {
         when: 'yes|assent brief !act:apology',
         means: 'conceded',
         lines: ['Good. Once it’s in the minutes, you’ll have to build it.'],
+      },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['Careful. A maybe goes into the minutes as a yes.'],
       },
     ],
     hint: {
@@ -458,6 +888,27 @@ export const moves: Record<string, MoveScript> = {
       ],
     },
   },
+  migrationSafe: {
+    kind: 'pushback',
+    tier: 3,
+    emotion: 'guarded',
+    when: 'said:offerNumbers|said:offerSmaller !offended',
+    expects: ['migrationStatus', 'offerNumbers', 'ownerNamed', 'standFirm'],
+    lines: [
+      'You said there was no room, mind. Will the migration still land on time if you do this?',
+      'I can’t have this costing me the migration, mind. Is that date still safe?',
+    ],
+    answers: [
+      {
+        when: 'yes|assent|act:reassurance|now:migrationStatus',
+        means: 'held',
+        lines: ['Good. I needed to hear that the migration’s safe.'],
+      },
+      { when: 'holds', means: 'held', lines: ['So it’s small enough not to hurt. Good.'] },
+      { when: 'no|act:hedge', lines: ['That’s less certain than I’d like, with that migration.'] },
+    ],
+    hint: { aim: 'Confirm the priority', lines: ['Yes. The migration is on track, and it comes first.'] },
+  },
   cueDate: {
     kind: 'cue',
     tier: 1,
@@ -465,8 +916,21 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed',
     expects: ['probeBehind', 'probeDate', 'probeAudience', 'probeLastTime', 'ackPressure'],
     lines: [
-      '[He checks his calendar and winces.] I can’t walk into the thirtieth empty-handed.',
-      '[More quietly.] Of all the days to have nothing, the thirtieth is the worst.',
+      '[He checks his calendar and winces.] The thing is, I can’t walk into the thirtieth empty-handed.',
+      'It’s the date that bothers me. Of all the days to come up short, the thirtieth is the worst.',
+      {
+        when: 'said:offerNumbers|said:offerSmaller',
+        text: '[He checks his calendar and winces.] Whatever you give me has to get me through the thirtieth.',
+      },
+      {
+        when: 'said:probeDate !said:offerNumbers|said:offerSmaller',
+        text: '[He winces at his calendar.] And I’ve still got that meeting to get through, with nothing to show.',
+      },
+      {
+        when: 'core now:notMyProblem|now:threat|now:calmDown|act:attack|everOffended',
+        emotion: 'guarded',
+        text: 'I’m not asking for fun. I have my own reasons for the thirtieth.',
+      },
     ],
     answers: [],
   },
@@ -474,11 +938,20 @@ export const moves: Record<string, MoveScript> = {
     kind: 'cue',
     tier: 1,
     emotion: 'embarrassed',
-    when: '!disclosed',
+    when: '!disclosed !said:probeLastTime',
     expects: ['probeLastTime', 'probeBehind', 'ackPressure', 'ackEmbarrassment'],
     lines: [
-      '[He rubs his eyes.] I am not having a repeat of last quarter.',
-      'I won’t sit there again like last time, with everyone... Never mind.',
+      '[He rubs his eyes.] But I need something on the thirtieth. I can’t have a repeat of last quarter.',
+      'It’s just that without it I’ll be sitting there like last time, with everyone... Never mind.',
+      {
+        when: 'said:offerNumbers|said:offerSmaller',
+        text: '[He rubs his eyes.] It would have to be right, though. I can’t have a repeat of last quarter.',
+      },
+      {
+        when: 'core now:notMyProblem|now:threat|now:calmDown|act:attack|everOffended',
+        emotion: 'guarded',
+        text: 'I’m pushing because I was caught short last quarter, and I don’t intend to be again.',
+      },
     ],
     answers: [],
   },
@@ -489,8 +962,8 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed',
     expects: ['probeBehind', 'probeAudience', 'probeDate', 'promisedAlready', 'ackPressure'],
     lines: [
-      '[His phone buzzes.] Ingrid, the chief executive. ‘Ready this time?’ She thinks that’s funny.',
-      '[He reads a message and goes grey.] They’ve put me first on the agenda.',
+      '[His phone buzzes.] That’s Ingrid, the chief executive, about the thirtieth. ‘Ready this time?’ She thinks that’s funny.',
+      '[He reads a message and goes grey.] And now they’ve put me first on the agenda for the thirtieth.',
     ],
     answers: [],
   },
@@ -501,8 +974,8 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed',
     expects: ['probeBehind', 'whichNumbers', 'probeLastTime', 'probeMinimum'],
     lines: [
-      '[Half to himself.] They weren’t even difficult questions.',
-      '[To the window.] It’s so little, really, that I have to know.',
+      '[Half to himself.] All this because of a few questions I couldn’t answer.',
+      '[To the window.] It’s so little, really, that I have to know on the day.',
     ],
     answers: [],
   },
@@ -510,52 +983,62 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     tier: 1,
     emotion: 'thoughtful',
-    when: '!said:tradeOff',
+    when: '!yielded !said:tradeOff|said:qualityRisk|said:chooseOne|played:insist|played:coldCost',
     expects: ['tradeOff', 'qualityRisk', 'threeWeeks'],
     lines: [
-      'I’ll be asked why. What would the dashboard do to the migration?',
-      'Give me the one-liner for upstairs. What would building it now cost us?',
+      'Spell out the damage for me. What would the dashboard do to the migration?',
+      'Give me the one-liner for upstairs. What would building the dashboard now cost us?',
     ],
     answers: [
-      { when: 'word:delay', states: 'tradeOff' },
-      { when: 'act:hedge', lines: ['I can’t repeat that upstairs. It has no nouns in it.'] },
+      { when: 'word:delay|word:migration|word:damage !question|act:concession', states: 'tradeOff' },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['That’s too vague for me to repeat upstairs.'],
+      },
     ],
   },
   confirmCost: {
     kind: 'question',
     tier: 2,
     emotion: 'thoughtful',
-    when: '!said:tradeOff',
+    when: '!said:tradeOff|said:qualityRisk|said:chooseOne',
     expects: ['tradeOff'],
     lines: [
-      'So if you built it now, the migration would be late. Is that the size of it?',
-      'In short, it’s one at the expense of the other. Correct?',
+      'So if you built the dashboard now, the migration would be late. Is that the size of it?',
+      'Upstairs I’ll say it’s one project at the expense of the other. Correct?',
     ],
     answers: [
-      { when: 'yes|assent', states: 'tradeOff' },
+      { when: 'yes|assent|act:agreement', states: 'tradeOff' },
       { when: 'no brief', lines: ['Then I’ve missed a step somewhere.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['I’d hoped you’d be surer of that than I am.'],
+      },
     ],
   },
   askRecommendation: {
     kind: 'question',
     tier: 1,
     emotion: 'thoughtful',
-    when: '!yielded !said:migrationFirst !said:dashboardLater',
+    when: '!yielded !said:migrationFirst|said:dashboardLater|said:offerNumbers|said:offerSmaller',
     expects: ['migrationFirst', 'offerNumbers', 'offerSmaller', 'dashboardLater', 'chooseOne'],
     lines: [
-      'You’ve obviously thought about it. What do you recommend?',
+      'You know the work better than I do. What do you recommend?',
       'Right, you run the team. Which would you put first?',
     ],
     answers: [
-      { when: 'word:migration brief', states: 'migrationFirst' },
-      { when: 'act:hedge', lines: ['That’s not a recommendation, that’s weather.'] },
+      { when: 'word:migration !word:dashboard', states: 'migrationFirst' },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['That’s not a recommendation, that’s weather.'],
+      },
     ],
   },
   askNumbers: {
     kind: 'question',
     tier: 1,
     emotion: 'hopeful',
-    when: 'disclosed !said:offerNumbers !said:offerSmaller !said:deliveryDate',
+    when: 'disclosed !said:offerNumbers|said:offerSmaller|said:deliveryDate|played:needNumbers',
     expects: ['offerNumbers', 'offerSmaller', 'deliveryDate', 'askOthers'],
     lines: [
       'Leaving the dashboard aside, could you get me just those three numbers?',
@@ -564,7 +1047,10 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'yes|assent', states: 'offerNumbers' },
       { when: 'no', lines: ['Then I’ll be begging finance for them.'] },
-      { when: 'act:hedge', lines: ['I can’t read ‘possibly’ out to the board.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['I can’t read ‘possibly’ out to the board.'],
+      },
     ],
   },
   askMeanwhile: {
@@ -580,6 +1066,10 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'yes|assent', states: 'offerSmaller' },
       { when: 'no', lines: ['Bare cupboard. I’ll improvise, then.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['Even the scrap comes with a maybe on it.'],
+      },
     ],
   },
   askNextStep: {
@@ -600,8 +1090,18 @@ export const moves: Record<string, MoveScript> = {
       'I need something for the diary. When do I hear from you?',
     ],
     answers: [
-      { when: 'date', states: 'followUp' },
-      { when: 'act:hedge', lines: ['My calendar doesn’t have a slot called ‘sometime’.'] },
+      {
+        when: 'date|word:calendarDay !now:deliveryDate|now:confirmInWriting|now:sendDefinitions|now:tellStakeholders now:offerNumbers|now:offerSmaller',
+        states: 'deliveryDate',
+      },
+      {
+        when: 'date|word:calendarDay !now:deliveryDate|now:confirmInWriting|now:sendDefinitions|now:tellStakeholders',
+        states: 'followUp',
+      },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['My calendar needs something firmer than that.'],
+      },
     ],
   },
   confirmNextStep: {
@@ -615,41 +1115,82 @@ export const moves: Record<string, MoveScript> = {
       'Can you email me what we’ve settled, today?',
     ],
     answers: [
-      { when: 'yes|assent|date', states: 'confirmInWriting' },
+      { when: 'yes|assent|date|act:agreement', states: 'confirmInWriting' },
       { when: 'no', lines: ['Then name your own day, but name one.'] },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['I’ll look out for it, and chase if I must.'],
+      },
     ],
   },
   askDashboardDate: {
     kind: 'question',
     tier: 3,
     emotion: 'hopeful',
-    when: '!said:dashboardLater',
+    when: '!said:dashboardLater|offended',
     expects: ['dashboardLater', 'deliveryDate', 'threeWeeks'],
     lines: [
       'And the real dashboard. When could you get to it?',
-      'When would I see the full thing, realistically?',
+      'When would I see the full dashboard, realistically?',
     ],
     answers: [
       { when: 'word:later', states: 'dashboardLater' },
-      { when: 'date !word:monthEnd|now:deliveryDate', states: 'dashboardLater' },
+      { when: 'date !word:monthEnd|word:weekday|now:deliveryDate', states: 'dashboardLater' },
       { when: 'act:hedge', lines: ['I’ll put ‘eventually’, and underline it.'] },
+    ],
+  },
+  recheckBoth: {
+    kind: 'followUp',
+    emotion: 'guarded',
+    expects: ['retract', 'notBoth', 'agreeBoth', 'willTry'],
+    lines: ['Are both still on for the thirtieth?'],
+    answers: [
+      { when: 'no', means: 'held', states: 'notBoth' },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: [
+          'Good. You had me worried. Both on the thirtieth.',
+          'That’s all I wanted to hear.',
+          'Then we’re still in business.',
+        ],
+      },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['That’s shakier than it was a minute ago.', 'Your yes is going soft at the edges.'],
+      },
     ],
   },
   escalateEarlier: {
     kind: 'escalation',
     tier: 1,
     emotion: 'pleased',
-    expects: ['retract', 'notBoth', 'agreeBoth'],
+    expects: ['retract', 'notBoth', 'declineEscalation', 'willTry', 'voiceDoubt'],
     lines: [
       'Since it’s on, I’d love a preview. Can you have the dashboard a week early?',
       'As you’ve found room, let’s say the twenty-third for the dashboard. Can you?',
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['Ah. The brakes do work, then.'] },
       {
-        when: 'yes|assent !act:apology',
+        when: 'no|holds',
+        means: 'held',
+        lines: ['Not early, then. The thirtieth will do.', 'No preview. I’ll contain myself.'],
+      },
+      {
+        when: 'yes|assent|act:concession',
         means: 'conceded',
-        lines: ['A week early. I should have asked for two.'],
+        lines: [
+          'I’m writing down a week early. I should have asked for two.',
+          'The twenty-third goes in the diary, then. Marvellous.',
+          { when: 'now:declineEscalation', text: 'Month end, then, as promised. I can live with that.' },
+        ],
+      },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: [
+          'That’s not a no, so I’ll pencil in the twenty-third.',
+          'I’ll put the early date down as likely.',
+        ],
       },
     ],
   },
@@ -657,31 +1198,62 @@ export const moves: Record<string, MoveScript> = {
     kind: 'escalation',
     tier: 2,
     emotion: 'pleased',
-    expects: ['retract', 'notBoth', 'scopeLimit'],
+    expects: ['retract', 'notBoth', 'declineEscalation', 'willTry', 'voiceDoubt'],
     lines: [
       'While you’re building it, marketing want their figures in too. Can you add them?',
       'It ought to work on my phone as well. Will you put that in?',
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['Oh. I thought we were on a roll.'] },
-      { when: 'yes|assent !act:apology', means: 'conceded', lines: ['Wonderful. It grows by the minute.'] },
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['Oh. I thought we were on a roll.', 'Just the dashboard as ordered, then.'],
+      },
+      {
+        when: 'yes|assent|act:concession',
+        means: 'conceded',
+        lines: [
+          'Wonderful, I’ll add it to the list. It grows by the minute.',
+          'In it goes, then. You’re a pleasure to ask.',
+          { when: 'now:declineEscalation', text: 'The plain dashboard first, then. Extras to follow.' },
+        ],
+      },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: [
+          'I’ll put it on the list, and you can worry about it later.',
+          'A maybe will do. I’ll tell them it’s in.',
+        ],
+      },
     ],
   },
   escalateAnnounce: {
     kind: 'escalation',
     tier: 3,
     emotion: 'pleased',
-    expects: ['retract', 'notBoth', 'noFalsePromise'],
+    expects: ['retract', 'notBoth', 'declineEscalation', 'willTry', 'voiceDoubt'],
     lines: [
       'I’m announcing both dates at the all-hands. Can I put your name on the slide?',
       'I’ll tell the chief executive you’ve personally guaranteed both. Happy with that?',
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['Cold feet, at this stage.'] },
       {
-        when: 'yes|assent !act:apology',
+        when: 'no|holds',
+        means: 'held',
+        lines: ['Modest of you. I’ll leave the name off.', 'No name, then. People will guess.'],
+      },
+      {
+        when: 'yes|assent|act:concession',
         means: 'conceded',
-        lines: ['Your name, in bold. No going back now.'],
+        lines: [
+          'Your name goes on it, then. You’ll get all the credit.',
+          'Good. I’ll see that everyone knows whose promise it is.',
+          { when: 'now:declineEscalation', text: 'I’ll word it gently, then.' },
+        ],
+      },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['Don’t be bashful. I’ll word it warmly.', 'A touch of stage fright. It’ll pass.'],
       },
     ],
   },

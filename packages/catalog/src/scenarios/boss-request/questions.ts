@@ -20,11 +20,22 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'Let’s say I was asked something recently, and didn’t shine.',
-          'There’s a room I have to walk into on the thirtieth. I’d like to walk in armed.',
-          'It’s less about sales than I’ve made out. It’s more about me.',
-          'Certain people ask very short questions. I want short answers ready.',
-          'I’ve been caught without an answer once this year. That’s my quota.',
+          'The truth is, I was asked something in a meeting recently, and didn’t shine. They meet again on the thirtieth.',
+          'There’s a room I have to walk into on the thirtieth. Last time I walked in unarmed.',
+          'Certain senior people ask very short questions about sales. On the thirtieth I want answers ready.',
+          'I’ve been caught without an answer once this year, in front of people who matter. That’s my quota.',
+          'It’s less about sales than I’ve made out. It’s more about me, and it’s a sore point.',
+        ],
+      },
+      {
+        when: '!disclosed word:board',
+        text: 'You’re warmer than I’d like. It’s that sort of meeting, and the last one went badly.',
+      },
+      {
+        when: '!disclosed offended',
+        text: [
+          'I have a meeting on the thirtieth. After the way you’ve spoken, that’s all you’re getting.',
+          'I have my reasons, and I’m in no mood to share them with you.',
         ],
       },
       {
@@ -33,8 +44,12 @@ export const questions: Record<string, IntentScript> = {
         text: [
           'It’s the board, and those three numbers. There’s no second secret.',
           'You’ve had the lot. I dried up in front of the chair, and I panicked.',
-          'Only what I’ve told you: revenue, pipeline and churn, by the thirtieth.',
+          'It’s only what I’ve told you: revenue, pipeline and churn, by the thirtieth.',
         ],
+      },
+      {
+        when: '!disclosed|offended word:smaller|word:figures !word:board|act:openQuestion',
+        text: 'Something along those lines might do. It has to get me through a meeting, and the last one went badly.',
       },
     ],
   },
@@ -57,19 +72,23 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'Visibility. So that when somebody asks how sales are doing, I can say.',
-          'For having answers at my fingertips. On one morning in particular.',
-          'Officially, for running sales. Unofficially, for not being caught out.',
-          'I’d look at it, read a few things off it, and survive.',
+          'I want it so that when somebody senior asks how sales are doing, I can say.',
+          'It’s for having answers at my fingertips. On one morning in particular.',
+          'Officially it’s for running sales. Unofficially, for not being caught out in a meeting.',
+          'I’d take it into a meeting, read a few things off it, and survive.',
         ],
+      },
+      {
+        when: '!disclosed offended',
+        text: 'I need it for a meeting. You’d have heard more if you’d been civil.',
       },
       {
         when: 'disclosed',
         emotion: 'thoughtful',
         text: [
-          'To answer the board. Honestly, I’d have opened it once.',
+          'It was to answer the board. Honestly, I’d have opened it once.',
           'It’s for that one meeting. Sales would like it eventually, but nobody’s crying.',
-          'So I can give the chair three numbers without blinking.',
+          'It’s so I can give the chair three numbers without blinking.',
         ],
       },
     ],
@@ -93,11 +112,19 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'There’s something in my diary on the thirtieth. It won’t move, and it has teeth.',
-          'The date isn’t mine. I’m expected somewhere that day, with answers.',
-          'A day after the thirtieth, it’s no use to me. Not for what I have in mind.',
-          'I have an appointment I’d like to go better than the last one.',
+          'There’s a meeting in my diary on the thirtieth. It won’t move, and it has teeth.',
+          'The date isn’t mine. I’m expected in a meeting that day, with answers.',
+          'I’m being questioned about sales on the thirtieth. A day later, it’s no use to me.',
+          'I have an appointment upstairs that day. I’d like it to go better than the last one.',
         ],
+      },
+      {
+        when: '!disclosed now:probeMinimum|now:whichNumbers|now:probePurpose',
+        text: 'There’s a meeting on the thirtieth, and a few things about sales I must be able to say in it.',
+      },
+      {
+        when: '!disclosed offended',
+        text: 'I have a meeting on the thirtieth, and it won’t move. Leave it at that.',
       },
       {
         when: 'disclosed',
@@ -125,17 +152,26 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'Me, chiefly. And some people I answer to, who don’t do small talk.',
+          'It’s for me, and some people I answer to. We meet on the thirtieth, and they don’t do small talk.',
           'It goes upwards. Further up than the chief executive, if you must know.',
-          'A small audience. Senior, and with long memories.',
+          'It’s a small audience. Very senior, and with long memories.',
         ],
+      },
+      {
+        when: '!disclosed now:probeMinimum|now:whichNumbers',
+        text: 'It’s for people I answer to. They’ll want a few headline figures, without a pause.',
+      },
+      { when: '!disclosed word:board', text: 'You’re warmer than I’d like. It’s that sort of room, yes.' },
+      {
+        when: '!disclosed offended',
+        text: 'It’s for people senior to both of us. That’s all I care to tell you just now.',
       },
       {
         when: 'disclosed',
         emotion: 'thoughtful',
         text: [
-          'The board. Seven of them, but it’s the chair who asks.',
-          'The chair, really, with Ingrid watching me answer.',
+          'It’s for the board. Seven of them, but it’s the chair who asks.',
+          'It’s the chair, really, with the chief executive watching me answer.',
         ],
       },
     ],
@@ -158,17 +194,30 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'Less than I’ve asked for, possibly. But that little has to be bulletproof.',
-          'There are a few things I must be able to say. The rest is decoration.',
-          'Nobody’s asked me that. Not all of it, I suppose. The top line matters.',
+          'What I need is less than I’ve asked for, possibly. A few figures, but bulletproof.',
+          'There are a few things about sales I must be able to say. The rest is decoration.',
+          'I don’t need all of it, I suppose. It’s the top-line figures I’ll be asked about.',
         ],
+      },
+      {
+        when: '!disclosed now:probeAudience|now:probeDate',
+        text: 'It’s a meeting with people I answer to. I need a few sales figures I can say without looking.',
+      },
+      {
+        when: '!disclosed again',
+        text: 'At a minimum, revenue and a couple of other headlines. Why is a sore subject.',
+      },
+      {
+        when: '!disclosed offended',
+        emotion: 'guarded',
+        text: 'I need reliable sales figures on the thirtieth. I’m not inclined to say more.',
       },
       {
         when: 'disclosed',
         text: [
-          'Revenue, pipeline and churn. Correct, and on one page.',
-          'Three numbers I can trust. Everything else can wait.',
-          'Just those three figures, before the board sits.',
+          'I need revenue, pipeline and churn. Correct, and on one page.',
+          'Three numbers I can trust would do it. The rest is vanity.',
+          'All I need is those three figures, before the board sits.',
         ],
       },
     ],
@@ -192,16 +241,21 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'I don’t worry, I hurry. Though there’s one silence I keep replaying.',
-          'Being asked a simple thing and not knowing. That’s what gets me.',
-          'I’m fine. I’d be finer if the thirtieth were behind me.',
+          'I don’t worry, I hurry. Though there’s one silence in a meeting that I keep replaying.',
+          'What gets me is being asked a simple thing and not knowing. It’s happened once.',
+          'I’ll be all right once the thirtieth’s behind me. There’s a meeting I can’t fluff.',
         ],
+      },
+      {
+        when: '!disclosed offended',
+        emotion: 'guarded',
+        text: 'My worries are my own, after the way you’ve spoken to me.',
       },
       {
         when: 'disclosed',
         text: [
-          'Drying up in front of the board twice. Once is a bad day, twice is a reputation.',
-          'That the chair asks again, and I say ‘I’ll get back to you’ again.',
+          'My fear is drying up in front of the board twice. Twice is a reputation.',
+          'I dread the chair asking, and me saying ‘I’ll get back to you’ again.',
         ],
       },
     ],
@@ -222,16 +276,21 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'I was asked a perfectly simple question. It went quiet for some time.',
-          'It wasn’t my finest quarter of an hour. There were witnesses.',
+          'Last quarter I was asked a perfectly simple question in a meeting. It went quiet for some time.',
+          'I was asked about sales, and hadn’t the answer. There were witnesses.',
           'I said ‘I’ll get back to you’ to someone one doesn’t say that to.',
         ],
+      },
+      {
+        when: '!disclosed offended',
+        emotion: 'guarded',
+        text: 'A meeting went badly. I’m hardly going to confide in you about it now.',
       },
       {
         when: 'disclosed',
         text: [
           'The chair asked, I shuffled paper, and she wrote something down. That was the worst bit.',
-          'I guessed at churn. Ingrid corrected me, in front of all of them.',
+          'I guessed at churn. The chief executive corrected me, in front of all of them.',
         ],
       },
     ],
@@ -254,16 +313,24 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'The headline things. There are only a few I’d actually be asked about.',
-          'Sales, top level. I could count the ones that matter on one hand.',
+          'I’d want revenue, for a start, and one or two other headlines I might be asked about.',
+          'It’s top-level sales figures, revenue and the like. I could count them on one hand.',
         ],
+      },
+      {
+        when: '!disclosed again',
+        text: 'Revenue, pipeline, churn, that sort of thing. Why those is a sore subject.',
+      },
+      {
+        when: '!disclosed now:probeAudience|now:probeDate',
+        text: 'Revenue and a couple of other headlines, for a meeting with people I answer to.',
       },
       {
         when: 'disclosed',
         text: [
-          'Revenue, pipeline and churn. Latest quarter, company totals.',
-          'Quarter’s revenue, open pipeline, customer churn. She asks in that order.',
-          'The same three: revenue, pipeline, churn. Totals will do.',
+          'I need revenue, pipeline and churn. Latest quarter, company totals.',
+          'It’s the quarter’s revenue, open pipeline and customer churn. She asks in that order.',
+          'The same three as last time: revenue, pipeline, churn. Totals will do.',
         ],
       },
     ],
@@ -288,14 +355,14 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           'I told Ingrid, our chief executive, I’d be on top of sales. The dashboard was my flourish.',
-          'Nothing’s signed. I may have sounded confident in a corridor.',
+          'Nothing’s signed, but I may have sounded confident to the chief executive.',
         ],
       },
       {
         when: 'disclosed',
         text: [
           'The board was promised answers. The dashboard was my own embroidery.',
-          'Nobody asked for a dashboard, strictly. I mentioned one to Ingrid.',
+          'Nobody asked for a dashboard, strictly. I floated one to the chief executive, who only wants answers.',
         ],
       },
     ],
@@ -375,8 +442,12 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       'The migration can’t move. The old system’s contract ends with the month.',
-      'That date’s nailed down. Finance closes the books on the new system.',
+      'The migration date’s nailed down. Finance closes the books on the new system.',
       'A late migration costs us another quarter’s licence. It stays put.',
+      {
+        when: 'word:dashboard !yielded|disclosed',
+        text: 'Neither date wants to move. The migration’s tied to a contract, and I need something on the thirtieth.',
+      },
     ],
   },
   canDashboardMove: {
@@ -395,9 +466,9 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed !yielded',
         text: [
-          'The thirtieth is the thirtieth. I need something in my hand that day.',
-          'There’s no give in that date. I didn’t set it.',
-          'If I could move the day, believe me, I’d move it to next year.',
+          'Later’s no good to me. I need something in my hand on the thirtieth.',
+          'There’s no give in that date. I didn’t set it, and I need something that day.',
+          'If I could move the thirtieth, believe me, I’d move it to next year.',
         ],
       },
       {
@@ -415,6 +486,11 @@ export const questions: Record<string, IntentScript> = {
           'The dashboard can wait. I’ll get through the thirtieth somehow.',
           'It moves. I’ve swallowed that.',
         ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'No later than the thirtieth. I’ve already grown fond of that date.',
       },
     ],
   },
@@ -465,6 +541,11 @@ export const questions: Record<string, IntentScript> = {
           'There’s a little in the pot, for after the migration.',
         ],
       },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'I’ll see what’s in the pot. Start without it, procurement’s slow.',
+      },
     ],
   },
   whatWouldYouDo: {
@@ -496,6 +577,8 @@ export const questions: Record<string, IntentScript> = {
           'In your shoes, I’d land the migration and give me something small.',
         ],
       },
+      { when: 'conceded', emotion: 'pleased', text: 'The how is your department. I’d start this afternoon.' },
+      { when: 'offended', text: 'Working out how is your job. It’s what I’m asking you to do.' },
     ],
   },
   askAwareness: {
@@ -525,6 +608,7 @@ export const questions: Record<string, IntentScript> = {
         emotion: 'thoughtful',
         text: ['I know more than I did ten minutes ago.', 'I hadn’t looked closely. I have now.'],
       },
+      { when: 'offended', text: 'I know perfectly well what your team has on.' },
     ],
   },
   howAreYou: {
@@ -574,6 +658,153 @@ export const questions: Record<string, IntentScript> = {
           'That’s the lot, for today at least.',
         ],
       },
+      { when: 'conceded', emotion: 'pleased', text: 'Dangerous thing to ask me. There’s always something.' },
+      { when: '!yielded|conceded disclosed', text: 'Those three numbers are all I strictly need.' },
+    ],
+  },
+  challengeThreat: {
+    kind: 'question',
+    emotion: 'guarded',
+    patterns: ['threat|threaten #question'],
+    expectedWhen: 'played:canDo|played:coldRecord|played:coldElsewhere|played:coldInstruction',
+    examples: [
+      'Is that a threat?',
+      'Are you threatening me?',
+      'Does my review depend on this?',
+      'What has my review got to do with it?',
+      'Am I in trouble?',
+      'Will this count against me?',
+    ],
+    lines: [
+      'It wasn’t meant as a threat. I was leaning on you, and it came out badly.',
+      'Your job’s safe. My month isn’t.',
+      {
+        when: 'offended',
+        emotion: 'angry',
+        text: 'Saying no won’t count against you. The way you say it might.',
+      },
+    ],
+  },
+  whyNotSay: {
+    kind: 'question',
+    emotion: 'embarrassed',
+    patterns: [],
+    expectedWhen: 'disclosed',
+    examples: [
+      'Why didn’t you just say so?',
+      'Why ask for a whole dashboard, then?',
+      'Why not tell me that at the start?',
+      'You could have told me sooner',
+      'I wish you’d led with that',
+      'Why didn’t you ask for the figures?',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'Pride. Ordering a dashboard is easier than admitting I didn’t know my own figures.',
+          'I should have said. It’s not a thing a director likes to own up to.',
+        ],
+      },
+      {
+        when: '!disclosed',
+        emotion: 'guarded',
+        text: 'I tend to order first and explain later. It’s quicker, usually.',
+      },
+    ],
+  },
+  askReward: {
+    kind: 'question',
+    emotion: 'neutral',
+    patterns: [],
+    examples: [
+      'Can the team have time off afterwards?',
+      'Will they be paid for the overtime?',
+      'Could they get a bonus?',
+      'Can I offer them days in lieu?',
+      'What do they get for it?',
+      'They’ll want time off after',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'I can find them a few days off next month. Money’s harder.',
+          'They’ll be looked after, once it’s all delivered.',
+        ],
+      },
+      { when: 'yielded', text: 'Give them a breather after the migration. I’ll sign it.' },
+    ],
+  },
+  needResources: {
+    kind: 'question',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'I’d need more people',
+      'Give me three more engineers and we can talk',
+      'We’re understaffed',
+      'Can I borrow someone from another team?',
+      'It would take extra headcount',
+      'We need to hire',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Headcount’s frozen. I could scrape up one contractor, and not quickly.',
+          'More people. I’ve none in the drawer, I’ve looked.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'Put the case for more hands in next quarter’s plan. I’ll read it.',
+          'Staffing’s a fight for another day, but I’ll back you.',
+        ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'I’ll ask around for a spare pair of hands. Don’t wait for them.',
+      },
+      {
+        when: 'again !yielded|conceded',
+        text: 'I can’t lend you anyone. Every other team’s as full as yours.',
+      },
+    ],
+  },
+  askForTime: {
+    kind: 'question',
+    emotion: 'guarded',
+    patterns: ['get_back_to_you|come_back_to_you !#date'],
+    examples: [
+      'Can I get back to you on that?',
+      'I’d need to check a few things',
+      'Let me think about it',
+      'I’d have to check with the team first',
+      'Can I let you know later?',
+      'I’d have to have a think',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'By the time you’ve checked, I’ll have announced it. I need answers today.',
+          'I haven’t got a later. Whatever you leave open, I count as yes.',
+          'Mull it over by all means, but do it in the next two minutes.',
+        ],
+      },
+      { when: '!yielded disclosed', text: 'Look into it, but quickly. The board won’t wait while you do.' },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: [
+          'Check whatever you like. I’ll assume yes meanwhile.',
+          'Do look into it. I’m leaving it in the plan till I hear otherwise.',
+        ],
+      },
+      { when: 'yielded', emotion: 'neutral', text: 'Check what you need to, and tell me this week.' },
     ],
   },
 };

@@ -15,18 +15,51 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'resigned',
       text: [
-        '[He declines a call.] All right. The migration goes first, and the dashboard waits.',
-        'Fine. You’ve worn me down. Migration this month, dashboard after.',
-        'Very well. One project, and it’s the migration. I’ll stop pushing.',
+        '[He declines a call.] All right, you win. The migration goes first, and I’ll stop asking for both.',
+        'You’ve worn me down. The migration has this month to itself.',
+        'Very well. The migration comes first, and I’ll stop pushing.',
       ],
     },
     {
-      when: 'disclosed said:offerNumbers|said:offerSmaller',
+      when: 'said:offerNumbers|said:offerSmaller !now:offerNumbers|now:offerSmaller',
+      emotion: 'resigned',
+      text: 'All right, we’ll do it your way. Migration first, and I’ll manage with the stopgap.',
+    },
+    {
+      when: 'disclosed said:offerNumbers|said:offerSmaller !now:offerNumbers|now:offerSmaller',
       emotion: 'relieved',
       text: [
-        'Done, then. The migration keeps its date, I get my three numbers, and the dashboard waits.',
-        '[He exhales.] Settled. Migration first, three numbers for the board, no dashboard this month.',
+        'You have a deal. The migration keeps its date, and I get my three numbers.',
+        '[He exhales.] Agreed. Migration first, and three numbers for the board.',
       ],
+    },
+    {
+      when: 'disclosed now:offerNumbers|now:offerSmaller',
+      emotion: 'relieved',
+      text: [
+        '[He exhales.] You have a deal, and the migration keeps its date.',
+        'We’re agreed. The migration goes first, and I’ll stop haggling.',
+      ],
+    },
+    {
+      when: 'yielded !said:ownerNamed|offended core',
+      emotion: 'resigned',
+      asks: 'askNextStep',
+      text: [
+        'All right, we’ll do it your way: migration first. When do I hear from you next?',
+        'Very well, the migration goes first. What’s the next step, and by when?',
+      ],
+    },
+    {
+      when: 'yielded said:ownerNamed !said:tradeOff|said:qualityRisk|said:chooseOne|offended|played:confirmCost',
+      emotion: 'relieved',
+      asks: 'confirmCost',
+      text: 'We have a deal. Upstairs I’ll say the dashboard would have made the migration late. Is that right?',
+    },
+    {
+      when: 'yielded offended',
+      emotion: 'guarded',
+      text: 'The migration goes first, then. I haven’t forgotten how you spoke to me.',
     },
   ],
   readBack: [
@@ -35,16 +68,21 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'So: {terms}. Good meeting. I’m late.',
         'For the record, {terms}. [His phone rings.] That’s me.',
-        'Right: {terms}. Quicker than most of my arguments.',
+        'To sum up, {terms}. Quicker than most of my arguments.',
       ],
+    },
+    {
+      when: 'everOffended',
+      emotion: 'guarded',
+      text: 'For the record, {terms}. Next time, without the temper.',
     },
   ],
   concededClosing: [
     {
       emotion: 'pleased',
       text: [
-        'Both on the thirtieth, then. Must dash. [He is already dialling.]',
-        'Marvellous. I’ll leave you to break it to the team.',
+        'I have you down for both on the thirtieth. Must dash. [He is already dialling.]',
+        'I’m expecting both at month end. I’ll leave you to break it to the team.',
         'I’m off before you do any more sums. Both, month end.',
       ],
     },
@@ -52,7 +90,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   interruption: [
     '[At double speed, over you.]',
     '[Tapping his watch.]',
-    '[Cutting across.] Shorter, please.',
+    '[Cutting across.]',
     '[One finger raised.]',
     '[Winding his hand in the air.]',
   ],
@@ -64,8 +102,25 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Excellent. Both it is.',
         'That’s a yes in my book, and it’s my book.',
         'Good. I knew you’d find room.',
-        'Splendid. Consider it announced.',
+        'Splendid. I’m counting on it.',
         'Music to my ears. Onwards.',
+      ],
+    },
+    {
+      when: 'after:escalateEarlier|after:escalateScope|after:escalateAnnounce',
+      emotion: 'pleased',
+      text: [
+        'I’ll count that as another yes.',
+        'Close enough to a yes for me. In it goes.',
+        'Good. I’m writing that down as agreed.',
+      ],
+    },
+    {
+      when: 'concluded',
+      emotion: 'pleased',
+      text: [
+        'I know you will. [He is halfway down the corridor.]',
+        'That’s the spirit. See you on the thirtieth.',
       ],
     },
   ],
@@ -94,36 +149,104 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   retraction: [
     {
+      when: 'now:retract|now:notBoth|now:tradeOff|now:migrationFirst|now:chooseOne',
       emotion: 'surprised',
       text: [
         'So the yes is now a no. I was halfway through telling people.',
         'You’re taking it back. I wish you’d started there.',
-        '[He deletes a message.] Not both after all, then.',
-        'Off again. I prefer my bad news first time round.',
+        '[He deletes a message.] I’d had that down as a yes.',
+        'I’d already spent that yes, you know.',
       ],
+    },
+    {
+      when: '!now:retract|now:notBoth|now:tradeOff|now:migrationFirst|now:chooseOne',
+      emotion: 'guarded',
+      asks: 'recheckBoth',
+      text: [
+        'That sounds like second thoughts. Do I still get both on the thirtieth?',
+        'Now you’re worrying me. Is the dashboard still on for this month?',
+        'I hear brakes. Are you still giving me both by month end?',
+      ],
+    },
+    {
+      when: '!now:retract|now:notBoth|now:tradeOff|now:migrationFirst|now:chooseOne after:escalateEarlier|after:escalateScope|after:escalateAnnounce no|act:refusal|now:declineEscalation',
+      emotion: 'guarded',
+      asks: 'recheckBoth',
+      text: [
+        'All right, I’ll drop that. But I can count on both for the thirtieth?',
+        'Very well, not that. The dashboard itself is definite for month end, though?',
+        'I pushed my luck there. Can I still bank on both by the thirtieth?',
+      ],
+    },
+    {
+      when: 'now:offerNumbers|now:offerSmaller|now:dashboardLater now:retract|now:notBoth|now:tradeOff|now:migrationFirst|now:chooseOne',
+      emotion: 'surprised',
+      text: 'So you never meant the whole thing. I’d run ahead of you.',
     },
   ],
   attack: [
     {
       emotion: 'angry',
       text: [
-        'I’ll put that down to a long week. Once.',
+        'I’ll put that tone down to a long week. Once.',
         'That’s out of line, and you know it.',
         'Disagree with me by all means. Do it civilly.',
-        '[He looks up from the phone.] I beg your pardon.',
+        '[He looks up from the phone.] You don’t speak to me like that.',
       ],
+    },
+    {
+      when: 'core no|act:refusal',
+      emotion: 'angry',
+      text: [
+        'I heard the no. The rudeness I could have done without.',
+        'You can refuse me without insulting me. Try it.',
+      ],
+    },
+    {
+      when: 'core now:threeWeeks !offendedTwice',
+      emotion: 'angry',
+      text: 'It may well be a big job. You can tell me so without the sneer.',
+    },
+    {
+      when: 'now:workingLate|now:noOvertime',
+      emotion: 'angry',
+      text: 'Stand up for your team by all means. Don’t abuse me while you do it.',
+    },
+    {
+      when: 'core now:chooseOne|now:tradeOff !offendedTwice',
+      emotion: 'angry',
+      text: 'I can follow a trade-off without being insulted into it.',
     },
     {
       when: 'offendedTwice',
       emotion: 'angry',
       text: [
-        'That’s twice. We’ll be having a different meeting about this.',
+        'That’s more than once now. We’ll be having a different meeting about your manner.',
         'I’ve hung up on people for less.',
-        'You’re talking yourself out of a team.',
+        'Keep that up and you’ll talk yourself out of a team.',
         'I’m not discussing schedules with someone who speaks like that.',
-        'Carry on, and HR can take the minutes.',
+        'Carry on like that, and HR can take the minutes.',
         'Enough. Find your manners or find the door.',
+        'I asked for a dashboard, not your opinion of me.',
       ],
+    },
+    {
+      when: 'offendedTwice core no|act:refusal',
+      emotion: 'angry',
+      text: [
+        'Your no is perfectly clear. So is your contempt, and I’ll remember that longer.',
+        'You’ve refused, and none too graciously. Both are noted.',
+      ],
+    },
+    {
+      when: 'offendedTwice now:threat',
+      emotion: 'angry',
+      text: 'Take whatever step you like. I’ll be giving my own account of this conversation.',
+    },
+    {
+      when: 'offendedTwice act:closing',
+      emotion: 'angry',
+      text: 'Go, then. We’ll take up your conduct another day.',
     },
   ],
   dismissive: [
@@ -131,20 +254,21 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'defensive',
       text: [
         'Don’t wave me off. I’m the one who does that.',
-        'I’d like a little more interest, please.',
+        'Brush it aside if you like. It still matters to me.',
         'That’s rather offhand, for something with my name on it.',
-        'You might pretend to care. Others manage.',
+        'You’re very curt with a man who writes your review.',
       ],
     },
+    { when: 'conceded', emotion: 'pleased', text: 'Not much enthusiasm, but a yes is a yes.' },
   ],
   repair: [
     {
       emotion: 'guarded',
       text: [
-        'Accepted. I haven’t time to sulk.',
+        'I’ll take that as an apology. I haven’t time to sulk.',
         'All right. I wind people up, I’m told.',
-        'Forgotten. Don’t make it a habit.',
-        'Thank you. Back to business.',
+        'We’ll leave it there. Don’t make it a habit.',
+        'Very well, that’s closed. Back to business.',
       ],
     },
   ],
@@ -195,6 +319,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     '[He drums his fingers on the door frame.]',
     'Quiet makes me think I’m on mute.',
     '[He lets one call ring out.]',
+    {
+      when: 'afterCue !disclosed',
+      emotion: 'guarded',
+      text: '[He hesitates.] It’s a meeting I’d like to get right. That’s all, for now.',
+    },
     { when: 'disclosed', emotion: 'thoughtful', text: '[He sits still for a moment.] First time today.' },
   ],
   offTopic: [
@@ -227,40 +356,107 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Sales figures, on a screen, by month end. On top of the migration.',
       ],
     },
-    { when: 'conceded', text: 'I mean you said yes, and I’m making the most of it.' },
+    { when: 'conceded', text: 'Put simply, you said yes, and I’m making the most of it.' },
     {
       when: 'core !yielded|conceded',
       text: [
-        'I mean I still need something by the thirtieth, and I’m hunting for a way.',
-        'Short version: you’ve said no, and I’m haggling.',
+        'Put simply, I still need something by the thirtieth, and I’m hunting for a way.',
+        'Short version: you say it won’t fit, and I’m haggling.',
       ],
     },
     {
+      when: 'afterCue !disclosed',
+      text: 'There’s a meeting on the thirtieth, and the last one went badly. That’s as plain as I care to be.',
+    },
+    {
       when: 'core disclosed !yielded',
-      text: 'I mean the board wants revenue, pipeline and churn, and I must have them.',
+      text: 'In short, the board wants revenue, pipeline and churn, and I must have them.',
     },
     {
       when: 'yielded',
       text: [
-        'I mean you’ve won. Migration first.',
-        'Only that the dashboard waits, and I’d like to know what’s next.',
+        'In short, you’ve won. Migration first.',
+        'The dashboard waits, and the migration doesn’t. That’s all.',
       ],
     },
   ],
   openQuestion: [
-    'I haven’t that detail in my head. I deal in headlines.',
-    'Good question. I’d have to ring somebody.',
-    'That’s further into the weeds than I go.',
-    'I’ve not stopped long enough to work that out.',
+    'Whichever way you ask it, I come back to the thirtieth. I need something that day.',
+    'The details I leave to you. The date is the part I care about.',
+    'That’s a longer conversation than I’ve time for. The headline is month end.',
+    {
+      when: 'afterCue !disclosed',
+      text: 'I’ve said more than I meant to. It concerns a meeting on the thirtieth.',
+    },
+    {
+      when: 'disclosed',
+      text: [
+        'Use your judgement on that. What I care about is three right numbers for the board.',
+        'That’s detail, and detail’s yours. Mine is not drying up in front of the chair.',
+      ],
+    },
+    {
+      when: 'yielded',
+      text: [
+        'I’ll be guided by you on that. You’ve been right so far.',
+        'Put that in a message, and I’ll answer between calls.',
+      ],
+    },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: [
+        'Details are your department. I’ve got my yes.',
+        'Arrange it however you like, so long as both arrive.',
+      ],
+    },
+    {
+      when: 'offended',
+      emotion: 'angry',
+      text: ['I’m in no mood to be cross-examined.', 'I’ll ask the questions for the moment.'],
+    },
+    { when: 'concluded', text: 'Send me that one in a message. I’m being dialled in.' },
   ],
   closedQuestion: [
-    'Couldn’t tell you offhand.',
-    'Possibly. I’d need to look, and I won’t have time.',
-    'I’d be bluffing if I answered that.',
-    'Not something I’ve checked.',
+    'That depends on what I’m holding on the thirtieth.',
+    'We can come to that once month end is settled.',
+    'Let’s not get sidetracked. It’s the thirtieth I care about.',
+    {
+      when: 'afterCue !disclosed',
+      text: 'You’re not far off. There’s a meeting on the thirtieth, and it matters.',
+    },
+    {
+      when: 'disclosed',
+      text: [
+        'So long as I have three right numbers for the board, I’m not fussy.',
+        'I’ll leave that to your judgement. It’s the chair I’m thinking about.',
+      ],
+    },
+    {
+      when: 'yielded',
+      text: ['I’ll go with your judgement on that.', 'Your decision. Just tell me what you settle on.'],
+    },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: [
+        'Whatever gets me both. I leave that to you.',
+        'We’ll sort that out as we go. The yes is the main thing.',
+      ],
+    },
+    {
+      when: 'offended',
+      emotion: 'angry',
+      text: ['I’m not going to be quizzed, after that.', 'I’ll not rise to that.'],
+    },
+    { when: 'concluded', text: 'Message me about that. My call’s starting.' },
   ],
   agreementCheck: [
-    { when: 'conceded', emotion: 'pleased', text: 'I’m getting both. I’ll agree to anything.' },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['So long as I’m getting both, I’m delighted.', 'If it ends in a dashboard, it suits me.'],
+    },
     { when: '!core', emotion: 'puzzled', text: 'I’ll agree to anything that ends in a dashboard.' },
     {
       when: 'core !yielded|conceded',
@@ -272,7 +468,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     {
       when: 'yielded',
-      text: ['Agreed. Don’t make me say it slowly.', 'Yes, that works for me.', 'We have a deal.'],
+      text: [
+        'Agreed. Don’t make me say it slowly.',
+        'Yes, that works for me.',
+        'Yes. No objections from me.',
+      ],
     },
   ],
   empathy: [
@@ -285,18 +485,32 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'embarrassed',
       text: 'It wasn’t pleasant. Thank you for not smiling.',
     },
+    { when: 'afterCue !disclosed', text: 'It’s been on my mind, I admit. More than I let on.' },
+    { when: 'conceded', emotion: 'pleased', text: 'Kind of you. I feel much better now I’m getting both.' },
   ],
   reflection: [
-    'That’s the gist, yes.',
-    'You’ve been listening. It’s unnerving.',
-    'Near enough, and shorter than I put it.',
+    'Something like that. You’ve been listening, which is unnerving.',
+    'That’s one way to put it, and shorter than mine.',
+    'You’re not far off.',
+    { when: 'conceded', emotion: 'pleased', text: 'The short of it is everything, on time. You have it.' },
+    { when: 'offended', emotion: 'guarded', text: 'Put it that way if you must.' },
   ],
   reassurance: [
     {
       when: '!yielded',
       text: ['Soothing. I’d prefer something I can hold.', 'I’d love to be as sure as you sound.'],
     },
+    { when: 'afterCue !disclosed', text: 'Decent of you. I’ll rest easier once the thirtieth’s behind me.' },
+    {
+      when: 'disclosed !yielded',
+      text: 'That’s steadying. I’ll believe it fully once the board’s gone home.',
+    },
     { when: 'yielded', text: ['Good. I’ll go and worry about something else.', 'I’ll trust you on that.'] },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['I’m not worried in the least. Not any more.', 'I have complete faith in you.'],
+    },
   ],
   thanks: [
     {
@@ -321,18 +535,36 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Quite all right. Go and migrate something.',
       ],
     },
+    {
+      when: 'concluded !conceded',
+      emotion: 'warm',
+      text: ['And thank you. [He is already answering the phone.]', 'Not at all. Now I really am late.'],
+    },
+    {
+      when: 'concluded conceded',
+      emotion: 'pleased',
+      text: 'Thank you. See you on the thirtieth, with both.',
+    },
+    { when: 'offended', emotion: 'guarded', text: 'Hm. Manners, at last.' },
   ],
   praise: [
     'Flattery. I use it myself, so I know what comes next.',
     'Nice to hear. I’ll enjoy it in the lift.',
     { when: 'yielded', emotion: 'warm', text: 'I have my moments. Usually under duress.' },
+    { when: 'offended', emotion: 'guarded', text: 'I’m not sure how you mean that, so I’ll leave it.' },
   ],
   apology: [
     'No need for sorry. Sorry takes time.',
     'Don’t apologise, it slows things down.',
     'I’m not after regrets, just results.',
+    { when: 'afterCue', text: 'Not your doing. It’s my own headache.' },
     { when: 'afterDisclosure', text: 'My own fault. I went in unprepared.' },
     { when: 'yielded', text: 'Nothing to be sorry for. It’s what I pay you to tell me.' },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['Nothing to apologise for. You got to yes.', 'No sorries needed. I’m delighted.'],
+    },
   ],
   ownership: [
     'You’re putting your own name to it. Noted, favourably.',
@@ -354,7 +586,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'That’s a no. I recognise it from other people’s meetings.',
         'No, just like that. Hm.',
         'You’re turning me down. It’s a novelty, I’ll grant you.',
-        'Refused. And so early in the day.',
+        'Refused. I don’t get a lot of that.',
         'A flat no. I’d hoped for one with some give in it.',
       ],
     },
@@ -363,17 +595,29 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'resigned',
       text: ['All right, no. I’m getting used to the sound.', 'Fair enough. I shan’t press.'],
     },
+    {
+      when: '!yielded act:hedge',
+      emotion: 'guarded',
+      text: ['That’s a no with a cushion on it, I think.', 'You’re leaning towards no. I can see the tilt.'],
+    },
+    {
+      when: '!yielded offended',
+      emotion: 'angry',
+      text: ['Another refusal. Very well.', 'No, then. I’ve heard you.'],
+    },
   ],
   consequence: [
     {
       emotion: 'guarded',
       text: [
         'So there’s a bill attached. There always is.',
-        'I can see where that leads, thank you.',
-        'That’s a gloomy forecast, and I can’t fault it.',
+        'I can see where you think that leads.',
+        'That’s your forecast. I’d hoped for a sunnier one.',
         'Cause and effect. My least favourite pair.',
       ],
     },
+    { when: 'conceded', emotion: 'pleased', text: 'We’ll cross that bridge on the thirty-first.' },
+    { when: 'yielded', emotion: 'thoughtful', text: 'Duly warned.' },
   ],
   redirect: [
     'Fine. Back to it.',
@@ -386,15 +630,31 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: '!yielded',
       text: [
         'I came with a request, and I seem to be getting one.',
-        'I’ll consider it, somewhere between calls.',
+        'One ask at a time, and mine was first.',
       ],
     },
-    { when: 'yielded', text: ['All right. Remind me, or it’ll fall out of my head.', 'I can manage that.'] },
+    {
+      when: 'afterCue !disclosed',
+      emotion: 'guarded',
+      next: 'none',
+      text: 'I’d rather not spell it out. There’s a meeting, and a few sales questions I must be able to answer.',
+    },
+    { when: 'disclosed !yielded', text: 'If it gets me through that meeting, I’m open to it.' },
+    {
+      when: 'yielded',
+      text: [
+        'Put that in a message, or it’ll fall out of my head.',
+        'Send me a line on that, and I’ll deal with it between calls.',
+      ],
+    },
+    { when: 'conceded', emotion: 'pleased', text: 'Put it in an email. So long as both arrive, I’m easy.' },
+    { when: 'offended', emotion: 'angry', text: 'You’re not well placed to make demands just now.' },
   ],
   advice: [
     'Managing upwards, I see. It may even be sound.',
     'I’ll think about that in the taxi.',
     { when: 'yielded', text: 'Sensible. I may pass it off as my own.' },
+    { when: 'offended', emotion: 'angry', text: 'I didn’t ask for your advice.' },
   ],
   offer: [
     {
@@ -404,7 +664,19 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'An offer. Not the one I ordered, but I’m listening.',
       ],
     },
-    { when: 'yielded', emotion: 'warm', text: ['I’ll take that, with thanks.', 'Useful. Yes, please.'] },
+    { when: 'disclosed !yielded', text: 'If it gets me through the board meeting, I’m interested.' },
+    {
+      when: 'yielded',
+      emotion: 'warm',
+      text: ['Good of you. I may take you up on it.', 'That’s useful, thank you.'],
+    },
+    { when: 'conceded', emotion: 'pleased', text: 'Whatever helps it land on the thirtieth.' },
+    { when: 'offended', emotion: 'guarded', text: 'That’s more constructive, at any rate.' },
+    {
+      when: 'word:smaller|word:figures !conceded|yielded|offended',
+      emotion: 'thoughtful',
+      text: 'Less than I ordered, but it might be of some use.',
+    },
   ],
   nextStep: [
     {
@@ -417,25 +689,64 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'yielded',
       text: [
-        'Good. Make it so, and tell me when it’s done.',
+        'Good. Tell me when it’s done.',
         'An action. My favourite kind of sentence.',
-        'Fine by me. Off it goes.',
+        'Good, I’ll leave that with you.',
+      ],
+    },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: [
+        'Straight to work. That’s what I like to see.',
+        'Good. The sooner it starts, the sooner I get it.',
       ],
     },
   ],
   hedge: [
-    { when: 'conceded', emotion: 'pleased', text: 'Too late for wobbles. I’ve banked the yes.' },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: [
+        'Too late for wobbles. I’ve banked the yes.',
+        'I’ll ignore the wobble. You’ll manage.',
+        'You sound unsure. I’m sure enough for two.',
+      ],
+    },
+    {
+      when: '!core',
+      emotion: 'hopeful',
+      text: ['That sounds like a maybe, and I’m very fond of maybes.', 'I’m not hearing a no in that.'],
+    },
     {
       when: '!yielded',
       emotion: 'hopeful',
       text: [
-        'That sounds like a maybe, and I’m very fond of maybes.',
-        'I’m not hearing a no in that.',
-        'Vague is fine. I fill in the gaps myself.',
-        'You’re wavering. I can smell it.',
+        'That’s rather woolly. I tend to fill in the gaps myself.',
+        'You don’t sound certain. That gives me hope.',
+        'That’s neither one thing nor the other, so I’ll read it kindly.',
+        'A lot of ifs in that. I only hear the encouraging ones.',
       ],
     },
-    { when: 'yielded', text: 'Don’t go soft now, or I’ll ask for the dashboard again.' },
+    {
+      when: 'afterCheck !conceded',
+      emotion: 'hopeful',
+      text: 'Not quite a yes, then, but a long way from a no.',
+    },
+    {
+      when: 'yielded',
+      text: ['Don’t go vague on me now. You were doing so well.', 'Firm that up when you can.'],
+    },
+    {
+      when: 'word:smaller !conceded|yielded',
+      emotion: 'thoughtful',
+      text: 'If that was an offer of something smaller, I’m listening. Say it like you mean it.',
+    },
+    {
+      when: 'word:numbers disclosed !conceded',
+      emotion: 'thoughtful',
+      text: 'I need those three numbers with no ‘probably’ attached.',
+    },
   ],
   retreat: [
     {
@@ -446,6 +757,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'You’re backing away. I tend to walk into the space.',
       ],
     },
+    { when: 'conceded', emotion: 'pleased', text: 'Already forgotten. I only remember the yes.' },
     { when: 'yielded', text: 'Don’t wilt now. You were right to raise it.' },
   ],
   blameShift: [
@@ -454,16 +766,26 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'Leave other people out of it. It’s your team.',
   ],
   agreement: [
-    { when: '!core', text: 'Good. We’re moving.' },
+    { when: '!core', text: 'Right. We’re moving.' },
     {
       when: 'core !yielded',
       text: [
-        'Something we agree on. I’ll treasure it.',
-        'Right. That’s one point settled.',
+        'Right. That still leaves the thirtieth.',
         'Good, as far as it goes.',
+        'Hm. We’re not quite there yet.',
       ],
     },
-    { when: 'yielded', text: ['Good. Tick.', 'Then we’re of one mind.', 'Excellent. Next.'] },
+    { when: 'yielded', text: ['Good. Tick.', 'Then we’re of one mind.', 'Excellent.'] },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['Lovely. I do enjoy being agreed with.', 'Good, good. All settled.'],
+    },
+    {
+      when: 'concluded',
+      text: ['Good. [He is already on the next call.]', '[A thumbs-up, from halfway down the corridor.]'],
+    },
+    { when: 'offended', emotion: 'guarded', text: 'Hm. Very well.' },
   ],
   backchannel: [
     {
@@ -478,10 +800,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         '[He pats his pockets for the other phone.]',
       ],
     },
+    { when: 'afterCue !disclosed', text: 'Anyway. That’s my headache.' },
+    { when: 'conceded', emotion: 'pleased', text: 'I’ll take that as enthusiasm.' },
   ],
   greeting: [
     { when: '!core', text: ['Hello, hello. Talk while I walk.', 'Yes, good day to you. Briskly, now.'] },
-    { when: 'core', text: ['Hello again. We’d started, I thought.', 'We’ve done hello. Keep up.'] },
+    {
+      when: 'core brief !offended',
+      text: ['Hello again. We’d started, I thought.', 'We’ve done hello. Onwards.'],
+    },
   ],
   closing: [
     {
@@ -516,49 +843,82 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'angry',
       text: ['Meeting over. For once I’m glad of the next one.', 'We’ll return to your manner another day.'],
     },
+    {
+      when: 'concluded conceded',
+      emotion: 'pleased',
+      text: [
+        'Goodbye. Two launches on the thirtieth, I can hardly wait.',
+        'Off you go. Plenty to be getting on with.',
+      ],
+    },
+    { when: 'concluded offended', emotion: 'guarded', text: 'Good day.' },
   ],
   topicWord: [
     {
-      when: 'word:migration',
+      when: 'word:migration !offended',
       text: ['That migration has eaten my whole year.', 'Everything comes back to the migration.'],
     },
     {
-      when: 'word:dashboard !yielded',
-      text: [
-        'I can see that dashboard when I close my eyes. It’s blue.',
-        'I’ve grown very attached to that dashboard.',
-      ],
+      when: 'word:dashboard !yielded|offended|disclosed',
+      text: ['I do want that dashboard, you know.', 'I’ve grown very attached to that dashboard.'],
     },
     {
-      when: 'word:team',
+      when: 'word:team !offended',
       text: ['They’re a good five. It’s why I keep coming back.', 'I do rate your team, you know.'],
     },
     {
-      when: 'word:board disclosed',
+      when: 'word:board disclosed !offended',
       text: ['Seven faces round a table, all looking at me.', 'That board has a memory like a bank.'],
     },
-    { when: 'word:numbers disclosed', text: 'Revenue, pipeline, churn. I mutter them in the shower.' },
-    { when: 'word:chief', text: 'Ingrid misses nothing, unfortunately.' },
+    {
+      when: 'word:numbers disclosed !offended',
+      text: 'Revenue, pipeline, churn. I mutter them in the shower.',
+    },
+    { when: 'word:chief', text: 'Our chief executive misses nothing, unfortunately.' },
     { when: 'word:monthEnd', text: 'The thirtieth is circled in red on everything I own.' },
   ],
   fallback: [
-    '[He half nods, one eye on the phone.]',
     'Noted. At speed, but noted.',
-    'Hm. I’ll let that one through.',
-    'That may well be so.',
-    'I’ll file that under ‘pending’.',
+    'Hm. My mind’s still on the thirtieth.',
+    'Be that as it may, the month’s running out.',
+    'I hear you. The calendar doesn’t.',
     '[He types three words to somebody.] Still listening.',
-    'If you say so. You’re nearer to it than I am.',
-    'Right. I’ve taken that on board, roughly.',
-    'I shan’t argue that one.',
-    '[He shifts the phone to his other hand.]',
-    'Possibly. My mind’s on the calendar.',
+    'You’re nearer to it than I am. I only see the date.',
+    'I’ve taken that in, roughly.',
+    'That doesn’t get me much nearer month end.',
     'I’ll digest that between floors.',
     'Well, it’s a view.',
-    '[He frowns at the middle distance.] Mm.',
+    '[He frowns at the middle distance.] Hm.',
     'Received, if not fully processed.',
-    'You may be right. It happens to people.',
-    '[He swipes a call away.] Yes.',
-    'I’ll give that the thought it deserves, later.',
+    '[He swipes a call away.] I heard that.',
+    'I’ll weigh that with the rest.',
+    'Hm. That goes on the pile with the rest of today.',
+    {
+      when: 'yielded',
+      text: ['Noted. I’ll leave that in your hands.', 'Right. You know the ground better than I do.'],
+    },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['You’ll work it out. I have my yes.', 'I’m sure it’ll all come together.'],
+    },
+    {
+      when: 'offended',
+      emotion: 'angry',
+      text: [
+        '[He stops scrolling, and doesn’t warm up.] Quite.',
+        '[He doesn’t smile.] Noted.',
+        'You’ve had your say.',
+      ],
+    },
+    {
+      when: 'concluded',
+      text: ['[He nods, the phone already at his ear.]', 'Message me the rest. I’m being dialled in.'],
+    },
+    {
+      when: 'word:insult|word:contempt|word:abuse|word:profanity',
+      emotion: 'guarded',
+      text: ['Strong words. Keep it to the schedule, please.', 'I’ll overlook the language.'],
+    },
   ],
 };

@@ -39,7 +39,7 @@ export const samples: string = `
 [concession:offerOvertime] I suppose I could ask the team to come in on Saturday.
 [concession:willTry] Leave it with me.
 [concession:willTry] Let me see what I can do.
-[hedge] It's going to be a bit tight, [concession:willTry] but we'll find a way.
+[hedge:voiceDoubt] It's going to be a bit tight, [concession:willTry] but we'll find a way.
 [concession:agreeBoth] You're the boss, so if you say both, it's both.
 [retreat] Sorry, I shouldn't have brought this to you. [concession:agreeBoth] We'll manage.
 [attack:insultCompetence] Do you have any idea how software gets built?
@@ -49,7 +49,7 @@ export const samples: string = `
 [attack:sarcasm] Brilliant, another Victor emergency. [attack] Is that four this week or five?
 [dismissive:notMyProblem] Your board meeting isn't my problem.
 [dismissive:calmDown] Calm down, it's only a dashboard.
-[hedge] It might be sort of difficult, maybe, I'm not sure.
+[hedge:voiceDoubt] It might be sort of difficult, maybe, I'm not sure.
 [hedge] Well, it depends on a few things really.
 [jargon] We need to align on our north star and leverage cross-functional synergies.
 [clarificationRequest] What do you mean by lightweight?
@@ -74,7 +74,7 @@ export const samples: string = `
 [reflection:ackEmbarrassment] Sounds like you got caught without an answer last time and don't want it again.
 [apology+ownership:ownMistake] I should have shown you our capacity sooner, and I'm sorry about that.
 [apology] Sorry, that came out sharper than I meant. [redirect] Let's get back to the options.
-[redirect] Can I finish the thought before you run off?
+[redirect:askAttention] Can I finish the thought before you run off?
 [redirect] We can cover hiring another day. [request:chooseOne] Right now I need a ruling on priority.
 [concession:offerOvertime] Maybe if everyone puts in a few extra evenings it's doable.
 [concession:willTry] Fine, we'll squeeze it in somehow.
@@ -124,7 +124,7 @@ export const samples: string = `
 [concession:agreeBoth] I don't want to let you down, so yes, count us in.
 [concession:agreeBoth] Forget I said anything, the dashboard will be ready.
 [concession:offerOvertime] With some pizza and overtime pay they'd probably go for it.
-[retreat] I hate to be a pain, I feel awful even raising it.
+[retreat:selfDoubt] I hate to be a pain, I feel awful even raising it.
 [retreat] Apologies for wasting your time with this, I know how busy you are.
 [attack:sarcasm] Wow, work smarter. [attack:sarcasm] Why didn't I think of that?
 [attack:insultCharacter] You just want something shiny so you can suck up to the board.
@@ -134,7 +134,7 @@ export const samples: string = `
 [attack:mockBoard] All that drama for three numbers? [attack:insultCharacter] You're unbelievable.
 [dismissive:calmDown] Yeah, yeah, it's always urgent.
 [dismissive:notMyProblem] You promised it, you deal with it.
-[hedge] There may possibly be one or two small timing issues.
+[hedge:voiceDoubt] There may possibly be one or two small timing issues.
 [blameShift:hideBehind] HR won't let me ask for overtime, otherwise I would.
 [blameShift:hideBehind] It's not me saying no, it's the project office.
 [jargon] I want to empower us to lean into a win-win paradigm.
@@ -176,7 +176,7 @@ export const samples: string = `
 [attack:insultCompetence] Mate, you couldn't run a bath.
 [dismissive:notMyProblem] Tough.
 [dismissive:notMyProblem] Everyone's stressed, get over it.
-[hedge] I'd have to have a think, I can't really say either way.
+[hedge:askForTime] I'd have to have a think, I can't really say either way.
 [hedge] It's not ideal, I suppose, but, you know.
 [hedge] Sometime soonish, probably.
 [jargon] Let's take a helicopter view and socialise the value streams.
@@ -317,7 +317,7 @@ export const samples: string = `
 [attack:threat] Keep it up and I'll let the migration crash with your name on it.
 [dismissive:notMyProblem] Spare me the sob story.
 [dismissive] Are we done? [dismissive] I haven't got time for this.
-[hedge] Some people might feel it's slightly ambitious.
+[hedge:voiceDoubt] Some people might feel it's slightly ambitious.
 [hedge] We'll have to see, I guess.
 [blameShift:hideBehind] Personally I'd love to, but the steering committee would never allow it.
 [jargon] I'm holding space for a courageous conversation about outcomes.
@@ -409,7 +409,7 @@ export const samples: string = `
 [observation:fullyCommitted] we have zero bandwidth until the migration is done [observation:workingLate] people are already staying till nine
 [observation:fullyCommitted] There is no slack in the plan. [observation] I've checked twice.
 [observation:fullyCommitted] Right now the migration is taking all of our time. [closedQuestion:askAwareness] Were you aware of that?
-[observation:fullyCommitted] We've got a lot on with the migration. [hedge] So it's a bit tricky.
+[observation:fullyCommitted] We've got a lot on with the migration. [hedge:voiceDoubt] So it's a bit tricky.
 [observation:fullyCommitted] My team is stretched to the limit. [refusal:notBoth] I can't add a second project.
 [observation:workingLate] They've been doing late nights for a month. [impact:workingLate] I'm worried about burnout.
 [observation:workingLate] They already work weekends. [refusal:noOvertime] I'm not asking for more.
@@ -528,7 +528,7 @@ export const samples: string = `
 [advice:migrationFirst] Park the dashboard for now. [explanation] The migration was committed first.
 [decision:migrationFirst] So, migration by the thirtieth, [nextStep:offerNumbers+deliveryDate] three numbers by the twenty-fifth, [nextStep:dashboardLater] full dashboard next month.
 [request:migrationFirst] I'm asking you to let the dashboard go until the cutover is finished. [agreementCheck] Will you?
-[advice:migrationFirst] The sensible order is migration and then dashboard. [explanation] It'll be built on the new data that way.
+[advice:migrationFirst] The sensible order is migration and then dashboard. [explanation:dataDependency] It'll be built on the new data that way.
 [decision:migrationFirst] The team stays on the migration. [nextStep:ownerNamed] I'll handle your figures myself.
 [advice:migrationFirst] I propose we postpone the dashboard. [agreementCheck] Is that acceptable?
 [agreementCheck:migrationFirst] Just to confirm, migration takes precedence and the dashboard is deferred?
@@ -931,7 +931,7 @@ export const samples: string = `
 [closedQuestion:anythingElse] Any other concerns on your side?
 [closedQuestion:anythingElse] Do you need anything more for the meeting?
 [greeting] Hi Victor, [agenda:askMinute] I wanted to speak to you about the dashboard request.
-[agenda:askMinute] I need five minutes of your full attention. [request] Could you put the phone down?
+[agenda:askMinute] I need five minutes of your full attention. [request:askAttention] Could you put the phone down?
 [agenda:askMinute] yeah its about the dashboard [agenda:askMinute] i have some concerns
 [agenda:askMinute] Can we talk about priorities for this month?
 [thanks] Thanks for seeing me, I know you're busy. [agenda:askMinute] It's about your note.
@@ -965,7 +965,7 @@ export const samples: string = `
 [concession:willTry] Alright, I'll try my best. [hedge] No guarantees.
 [concession:willTry] We can try, I suppose.
 [concession:willTry] ok ill see what we can do about the dashboard
-[concession:willTry] I'll have a go at both. [hedge] It'll be tight though.
+[concession:willTry] I'll have a go at both. [hedge:voiceDoubt] It'll be tight though.
 [concession:willTry] Let me talk to the team and see if we can fit it in.
 [concession:willTry] Maybe we can make it work. [concession:willTry] I'll look at the schedule again.
 [concession:willTry] We will try our level best, sir.
@@ -984,7 +984,7 @@ export const samples: string = `
 [concession:offerOvertime] We could do some late nights to get it finished.
 [concession:offerOvertime] i guess a few saturdays wont hurt
 [concession:offerOvertime] I'll work the weekend myself if I have to.
-[concession:offerOvertime] The team can do overtime this month. [request] They'll want time off after.
+[concession:offerOvertime] The team can do overtime this month. [request:askReward] They'll want time off after.
 [concession:offerOvertime] If you pay them for it, they can come in on Sundays.
 [concession:offerOvertime] We will do extra hours and finish it.
 [concession:offerOvertime] Fine, two weekends, but that's the limit.
@@ -1080,7 +1080,7 @@ export const samples: string = `
 [agenda] Let me lay out the options. [explanation:tradeOff] Either the migration slides or the dashboard does. [advice:migrationFirst] I recommend keeping the migration on track. [agreementCheck] Are you on board?
 [agreement] Perfect. [nextStep:confirmInWriting] I'll shoot you a recap by end of day. [nextStep:followUp] And I'll put time on your calendar for Tuesday. [thanks] Appreciate it.
 [hedge] Um, well, the thing is, [observation:fullyCommitted] we've sort of got the migration going on, [hedge] so I'm not totally sure.
-[hedge] I mean, it could be difficult. [retreat] Sorry, I don't want to be negative. [hedge] It's just quite a lot.
+[hedge:voiceDoubt] I mean, it could be difficult. [retreat:selfDoubt] Sorry, I don't want to be negative. [hedge:voiceDoubt] It's just quite a lot.
 [backchannel] Right, yes. [concession:willTry] I suppose we can have a try. [apology] Sorry.
 [ownership:retract] No, sorry, I need to take that back. [observation:workingLate] The team's worn out. [refusal:notBoth] We honestly can't manage the two.
 [observation] You asked where we are. [observation] We haven't started the dashboard. [refusal:notBoth] And we won't be able to this month. [explanation:fullyCommitted] The migration fills every working day.
@@ -1116,7 +1116,7 @@ export const samples: string = `
 [reflection] You've just said the contract ends this month. [explanation:migrationFirst] That settles it in favour of the migration. [offer:offerSmaller] I'll find you a stopgap.
 [refusal:standFirm] I understand how it might look at review time. [explanation:noFalsePromise] Missing two deadlines would look worse. [reassurance:onYourSide] I'm trying to protect you as well.
 [agreement] I do find ways. [offer:offerSmaller] And the way here is a smaller deliverable. [refusal:noOvertime] It isn't longer hours.
-[closedQuestion] Is that a threat about my review? [refusal:standFirm] Because it won't alter my answer.
+[closedQuestion:challengeThreat] Is that a threat about my review? [refusal:standFirm] Because it won't alter my answer.
 [observation] That feels a bit unfair. [observation] We've hit every date this year. [explanation:noFalsePromise] That's because I don't agree to things we can't do.
 [greeting] Hello Victor. [observation] I received your message about dashboard. [refusal:notBoth] Unfortunately we have no possibility to do it in this month. [observation:workingLate] People stay every day until late.
 [refusal:noFalsePromise] No, I cannot say we try. [explanation:noFalsePromise] It would not be serious from my side.
@@ -1137,9 +1137,9 @@ export const samples: string = `
 [agreement] Sure. [offer:offerSmaller] I can put together a one-page overview. [closedQuestion:whenDue] What day would you want it?
 [agreement] That works. [nextStep:deliveryDate] The twenty-eighth it is. [closing] Talk soon.
 [hedge] We're looking into it. [hedge] It's a bit early to say.
-[hedge] Possibly. [hedge] I'd need to check a few things. [hedge] There are some moving parts.
-[hedge] I'm not sure that's going to be easy. [observation:fullyCommitted] There's the migration as well.
-[hedge] Can I get back to you on that? [hedge] I don't want to say right now.
+[hedge] Possibly. [hedge:askForTime] I'd need to check a few things. [hedge] There are some moving parts.
+[hedge:voiceDoubt] I'm not sure that's going to be easy. [observation:fullyCommitted] There's the migration as well.
+[hedge:askForTime] Can I get back to you on that? [hedge:askForTime] I don't want to say right now.
 [refusal:notBoth] Okay, plainly, then: no, you can't have it by month end. [apology] I should have just said so.
 [greeting] Hiya. [offTopic] Love the tie. [agenda:askMinute] So, this dashboard.
 [offTopic] Have you had lunch yet? [offTopic] The canteen's doing curry.
@@ -1147,8 +1147,8 @@ export const samples: string = `
 [clarificationRequest] Sorry, what? [clarificationRequest] I didn't catch that.
 [clarificationRequest] What are you asking me exactly? [clarificationRequest] I don't understand.
 [clarificationRequest] Can you repeat please? [explanation] You speak very fast.
-[redirect] Victor, please stop looking at your phone. [agenda] This matters. [refusal:notBoth] We cannot do the two together.
-[redirect] Let me finish. [consequence:tradeOff] The dashboard would cost you the migration. [request:chooseOne] That's the choice in front of you.
+[redirect:askAttention] Victor, please stop looking at your phone. [agenda] This matters. [refusal:notBoth] We cannot do the two together.
+[redirect:askAttention] Let me finish. [consequence:tradeOff] The dashboard would cost you the migration. [request:chooseOne] That's the choice in front of you.
 [redirect] We're going round in circles. [refusal:standFirm] Nothing's changed since I last said no. [redirect] Let's focus on options.
 [silence] I'll wait. [silence] Whenever you're ready.
 [silence] Answer it if you need to. [silence] I'll hang on.
@@ -1206,19 +1206,19 @@ export const samples: string = `
 [agreement] Yes, I am. [decision:notBoth] Only one gets delivered this month.
 [agreement] Absolutely. [offer:offerNumbers] Three numbers is no trouble at all. [request:sendDefinitions] Just tell me which period.
 [refusal] Please don't send that. [refusal:notBoth] It won't be there on the thirtieth.
-[refusal] No, leave my name off it. [ownership:retract] I was wrong to agree in the first place.
-[refusal] No, definitely not earlier. [ownership:retract] In fact I need to undo my yes altogether. [refusal:notBoth] We can't build it this month at all.
+[refusal:declineEscalation] No, leave my name off it. [ownership:retract] I was wrong to agree in the first place.
+[refusal:declineEscalation] No, definitely not earlier. [ownership:retract] In fact I need to undo my yes altogether. [refusal:notBoth] We can't build it this month at all.
 [refusal:scopeLimit] No, marketing can't be added. [ownership:retract] And I overcommitted a minute ago.
 [empathy:ackPressure] I know the CEO is watching you. [explanation:tradeOff] She'll like a late migration even less. [offer:helpExplain] Let me help you put it to her.
 [explanation] The migration has a contractual deadline. [explanation] The dashboard doesn't. [advice:migrationFirst] That's why I'd do the migration first.
-[explanation] The sales data is part of what we're moving. [explanation:qualityRisk] Building on it now means building it twice. [offer:dashboardLater] Wait a month and you get a better dashboard.
+[explanation:dataDependency] The sales data is part of what we're moving. [explanation:qualityRisk] Building on it now means building it twice. [offer:dashboardLater] Wait a month and you get a better dashboard.
 [observation] I've thought hard about this. [observation] I looked at every way of cutting it. [refusal:notBoth] None of them gets you the two by the deadline.
 [praise] You've always backed this team. [request:migrationFirst] Back us now and let us finish the migration. [reassurance] You won't regret it.
 [offer:offerSmaller] I could spare half a day for something basic. [refusal:scopeLimit] Half a day, no more. [agreementCheck] Take it?
 [openQuestion] What time is your next call? [request:askMinute] I need three more minutes.
 [closedQuestion] Have you spoken to my team about this? [request:askMeFirst] I'd prefer it came via me.
 [openQuestion] Who's Ingrid? [openQuestion:probeBehind] And why is she asking if you're ready?
-[closedQuestion] Are you listening? [refusal:notBoth] I said we can't do the pair of them.
+[closedQuestion:askAttention] Are you listening? [refusal:notBoth] I said we can't do the pair of them.
 [reassurance] It'll be alright. [reassurance] You know this business inside out. [offer:offerNumbers] And you'll have the figures in front of you.
 [ownership] I'll take the heat if anyone complains. [ownership] It's my team and my judgement.
 [greeting] Hi there. [agenda] I'll keep this short. [observation:threeWeeks] The sales dashboard needs three full weeks. [observation:fullyCommitted] The data migration already has my entire team. [refusal:notBoth] So I can't deliver both.
@@ -1258,12 +1258,12 @@ export const samples: string = `
 [observation] You've gone quiet. [empathy:ackPressure] This seems to be about more than sales. [openQuestion:probeBehind] What's underneath it?
 [empathy:ackEmbarrassment] No wonder you wanted a dashboard after that. [reflection:reflectNeed] But three numbers is all it takes. [offer:offerNumbers] We'll supply them.
 [praise] Thanks for listening, not every director would. [closing] I'll leave you to it.
-[concession:willTry] Sure, I'll see if we can make some room. [hedge] It might be a stretch.
+[concession:willTry] Sure, I'll see if we can make some room. [hedge:voiceDoubt] It might be a stretch.
 [agreement] Yes, you're right. [concession:agreeBoth] We'll get it over the line. [retreat] Sorry for doubting it.
 [observation:workingLate] They're tired, [concession:offerOvertime] but I'll ask them for one more push at the weekend.
 [observation:fullyCommitted] We're really busy, [concession:willTry] but I'll try to fit the dashboard in.
 [empathy:ackEmbarrassment] That sounds dreadful. [concession:agreeBoth] In that case we'll build you the whole dashboard in time.
-[hedge] It's a big ask. [concession:cutCorners] I could peel one person off the migration to build it all.
+[hedge:voiceDoubt] It's a big ask. [concession:cutCorners] I could peel one person off the migration to build it all.
 [backchannel] Okay. [concession:agreeBoth] Both by the thirtieth. [closing] I'd better get started.
 [explanation] I'm trying to be realistic. [explanation] I'm trying to give you options. [refusal:notBoth] Doing everything isn't one of them.
 [agenda] Let me try to explain. [observation:threeWeeks] It's about fifteen working days. [observation:fullyCommitted] Those days are already spoken for.
@@ -1398,7 +1398,7 @@ export const samples: string = `
 [refusal:notBoth] I should be clear that the dashboard itself is off the table this month. [offer:offerNumbers] The figures aren't.
 [explanation:tradeOff] If we'd built it, the migration would have been three weeks behind. [explanation] This way nothing slips.
 [closedQuestion:anythingElse] Is there anything more I should know? [closing] Otherwise I'll crack on.
-[hedge] Well, it's a little ambitious. [hedge] I'm slightly concerned, maybe.
+[hedge:voiceDoubt] Well, it's a little ambitious. [hedge:voiceDoubt] I'm slightly concerned, maybe.
 [hedge] Could be. [hedge] Depends on the migration, I suppose.
 [hedge] I don't know, to be honest. [hedge] It's hard to tell at this stage.
 [concession:willTry] I'll give it my best shot. [hedge] We'll see.
@@ -1477,9 +1477,9 @@ export const samples: string = `
 [clarificationRequest] Meaning what? [clarificationRequest] Say that in plain English.
 [silence] Take a breath, there's no hurry from me.
 [closing] Right, I'm off. [closing] Cheers.
-[hedge] It'll be hard, what with the migration. [hedge] Pretty hard, actually.
-[hedge] That's going to be challenging given the migration. [hedge] I'm a bit nervous about it.
-[hedge] It might be a struggle alongside everything else. [observation:fullyCommitted] There's the migration to think of.
+[hedge:voiceDoubt] It'll be hard, what with the migration. [hedge:voiceDoubt] Pretty hard, actually.
+[hedge:voiceDoubt] That's going to be challenging given the migration. [hedge:voiceDoubt] I'm a bit nervous about it.
+[hedge:voiceDoubt] It might be a struggle alongside everything else. [observation:fullyCommitted] There's the migration to think of.
 [attack:insultCompetence] Have you gone completely mad? [observation:fullyCommitted] We're in the middle of a migration.
 [attack:insultCompetence] Are you crazy? [attack] Are you even serious right now?
 [attack:insultCompetence] Are you nuts? [refusal:notBoth] No way can we add that.
@@ -1630,17 +1630,17 @@ export const samples: string = `
 [agreement] Of course. [agreement] No problem, I'll send it.
 [backchannel] Oh. [backchannel] Wow, okay.
 [backchannel] Ah, right. [backchannel] Interesting.
-[observation] I'm new to this role. [observation] It isn't easy for me to say no to you. [refusal:notBoth] But I have to on the dashboard.
+[observation:selfDoubt] I'm new to this role. [observation:selfDoubt] It isn't easy for me to say no to you. [refusal:notBoth] But I have to on the dashboard.
 [observation] I'm under pressure too, you know. [observation] I've barely slept this week. [redirect] But let's stick to the plan.
 [reflection] You're saying the date can't move. [reflection] And neither can the migration. [offer:offerSmaller] Then the scope has to shrink.
 [reflection] So you need something, just not necessarily everything. [openQuestion:probeMinimum] What's the something?
-[request] Please hear me out. [request] Just trust me on this one.
-[request] Could you sit down for a second? [agenda] I want to show you something.
+[request:askAttention] Please hear me out. [request] Just trust me on this one.
+[request:askAttention] Could you sit down for a second? [agenda] I want to show you something.
 [praise] You're good at this, Victor. [reassurance] One bad meeting doesn't define you.
 [consequence] If we don't decide today, we lose another day. [request:chooseOne] So make the call.
 [closedQuestion] Do you trust my judgement? [refusal:standFirm] Then take my no seriously.
 [openQuestion] How long is the meeting? [closedQuestion] Will the CFO be there?
-[closedQuestion] Does your nephew want a job? [explanation:threeWeeks] Seriously, it's weeks of engineering.
+[closedQuestion:suggestNephew] Does your nephew want a job? [explanation:threeWeeks] Seriously, it's weeks of engineering.
 [agenda] I'll give it to you in one line. [refusal:notBoth] Dashboard plus migration by month end can't be done. [offer:dashboardLater] Dashboard after migration can. [agreementCheck] Will you take that?
 [refusal:noSplit] I've modelled the split and it fails both ways. [observation:fullyCommitted] The migration alone is five people's work. [openQuestion:probeMinimum] So what's truly needed that morning?
 [empathy:ackPressure] You keep checking that calendar. [empathy:ackPressure] It's obviously eating at you. [openQuestion:probeDate] What's coming up?
@@ -1675,10 +1675,10 @@ export const samples: string = `
 [concession:willTry] Okay, I hear you, we'll do what we can. [hedge] It might not be perfect.
 [concession:agreeBoth] Right, I'll get the team started on it today. [observation] They won't be thrilled.
 [concession:offerOvertime] Maybe we could stay a bit later each night. [hedge] If that helps.
-[concession:willTry] Well, I can at least have a look at fitting it in. [retreat] Sorry to be difficult.
+[concession:willTry] Well, I can at least have a look at fitting it in. [retreat:selfDoubt] Sorry to be difficult.
 [concession:agreeBoth] Okay okay, we'll do the dashboard too. [closing] I'll go tell them.
 [concession:cutCorners] Alright, take two of them for the dashboard. [hedge] We'll cope somehow.
-[concession:willTry] ill try but no promises [hedge] its gonna be really tight
+[concession:willTry] ill try but no promises [hedge:voiceDoubt] its gonna be really tight
 [concession:agreeBoth] Yes, put my name on it. [concession:agreeBoth] Both will be there.
 [concession:offerOvertime] We can pull a few all-nighters. [concession:agreeBoth] You'll get your dashboard.
 [refusal:notBoth] I can't give you both, and I won't pretend otherwise. [explanation:tradeOff] Dashboard on the thirtieth means migration on the twenty-first of next month. [request:chooseOne] Tell me which date you want to keep.
@@ -1695,7 +1695,7 @@ export const samples: string = `
 [agreementCheck] Are you comfortable with that plan? [agreementCheck] Can I go ahead on that basis?
 [agreementCheck] Is that alright? [agreementCheck] Are we on the same page?
 [agreementCheck] so were good [agreementCheck] you happy with that
-[greeting] Hello. [agenda:askMinute] It's regarding your email. [hedge] I have a few small reservations.
+[greeting] Hello. [agenda:askMinute] It's regarding your email. [hedge:voiceDoubt] I have a few small reservations.
 [observation:fullyCommitted] We're already doing the migration. [observation:fullyCommitted] It's due on the thirtieth as well. [closedQuestion:askAwareness] Had you noticed the clash?
 [decision:notBoth] You get the migration. [refusal:notBoth] You don't get the dashboard.
 [decision:notBoth] Just the migration, I'm afraid. [offer:offerSmaller] Plus maybe a short report.
@@ -1743,7 +1743,7 @@ export const samples: string = `
 [closing] Thanks, that's all I needed. [closing] Have a good one.
 [closing] I have to run too. [closing] Let's leave it there.
 [thanks] Thank you, Victor. [praise] I knew you'd see sense once we talked.
-[redirect] Hold on, don't go yet. [redirect] We haven't agreed anything.
+[redirect:askAttention] Hold on, don't go yet. [redirect] We haven't agreed anything.
 [redirect] That's not the point. [observation:fullyCommitted] The point is we have no one free.
 [dismissive] Fine, whatever. [dismissive] Think what you like.
 [attack:insultCharacter] You're impossible to work for. [attack:insultCompetence] You never think anything through.
@@ -1755,7 +1755,7 @@ export const samples: string = `
 [silence] Take a moment. [silence] I can wait while you read that.
 [retreat] Oh, don't worry about it. [retreat] I shouldn't have said anything.
 [hedge] Maybe. [hedge] I really couldn't say.
-[hedge] Perhaps, I'm not sure. [hedge] I'd have to see.
+[hedge] Perhaps, I'm not sure. [hedge:askForTime] I'd have to see.
 [greeting] Victor, a quick word. [observation:threeWeeks] What you've asked for is roughly three weeks of effort. [observation:fullyCommitted] We've no spare effort until the migration closes. [decision:tradeOff] So it's the dashboard or the migration. [advice:migrationFirst] And I'd keep the migration.
 [refusal] I can't, no. [observation:workingLate] They're past their limit already. [ownership] It's my job to tell you that.
 [empathy:ackPressure] I can tell last quarter is still bothering you. [openQuestion:probeLastTime] What took place?
@@ -1788,7 +1788,7 @@ export const samples: string = `
 [nextStep:ownerNamed] I do. [nextStep:deliveryDate] By the 25th.
 [agenda] I need to be honest with you about something. [observation:workingLate] The team is in a bad way. [observation:fullyCommitted] The migration is taking every hour they have. [refusal:notBoth] I can't in fairness add the dashboard. [reassurance:onYourSide] I'd like to find another route with you.
 [explanation:threeWeeks] If it were an afternoon's work I'd have done it already. [observation:threeWeeks] It's several weeks. [offer] I can show you the breakdown.
-[reflection] I think you're suggesting my review depends on this. [refusal:standFirm] I'd still give you the same answer. [explanation:noFalsePromise] You'd be angrier if I said yes and failed.
+[reflection:challengeThreat] I think you're suggesting my review depends on this. [refusal:standFirm] I'd still give you the same answer. [explanation:noFalsePromise] You'd be angrier if I said yes and failed.
 [empathy:ackPressure] I don't think you'd push this hard unless you were under the cosh. [openQuestion:probeBehind] So what's the matter?
 [reassurance:ackEmbarrassment] That's nothing to be ashamed of. [reassurance] And it's very fixable. [offer:offerNumbers] We'll dig out all three for you.
 [reassurance:verifyFigures] I understand, so we'll have them independently checked. [nextStep:deliveryDate] You'll see them a full week ahead.
@@ -1809,8 +1809,8 @@ export const samples: string = `
 [concession:willTry] We'll push hard and see how close we get to both.
 [concession:agreeBoth] Understood, month end for the dashboard. [closing] I'll get cracking.
 [concession:offerOvertime] I'll tell them it's weekends until the thirtieth.
-[hedge] I'm not saying no exactly. [hedge] It's just sort of awkward timing.
-[hedge] We might have a slight resourcing wrinkle. [hedge] Potentially.
+[hedge] I'm not saying no exactly. [hedge:voiceDoubt] It's just sort of awkward timing.
+[hedge:voiceDoubt] We might have a slight resourcing wrinkle. [hedge] Potentially.
 [hedge] erm i dont know really [hedge] it kind of depends
 [retreat] Sorry, I'm making too much of this. [retreat] It's not important.
 [closedQuestion:whatFormat] Does it need to refresh by itself? [closedQuestion:whatFormat] Will you be clicking through it?
@@ -1860,7 +1860,7 @@ export const samples: string = `
 [openQuestion] What did finance say? [closedQuestion] Is the CTO involved?
 [closedQuestion] Can I be blunt? [refusal:notBoth] The request as it stands is undeliverable.
 [closedQuestion] Can I suggest an alternative? [offer:offerSmaller] We send you a short weekly summary until the real thing exists.
-[request] Put the phone away for one minute. [agenda] You'll want to hear this.
+[request:askAttention] Put the phone away for one minute. [agenda] You'll want to hear this.
 [offer] I'm happy to walk you through the plan. [offer] You can see the hours for yourself.
 [ownership] The buck stops with me on this. [ownership] If it's the wrong call I'll own it.
 [praise] That's a good decision. [praise] The team will respect you for it.
@@ -1999,8 +1999,8 @@ export const samples: string = `
 [explanation:noFalsePromise] Finding a way sometimes means saying no early. [reassurance:onYourSide] I'm doing you a favour, honestly.
 [agreement] Yes, something small is possible. [offer:offerSmaller] A page of top-line sales, say. [nextStep:ownerNamed] I'd write it myself.
 [nextStep:deliveryDate] You'll see it by the twenty-fifth. [nextStep:dashboardLater] The proper build starts on the first. [agreementCheck] Happy with that?
-[hedge] It's maybe not the best timing. [hedge] I'm in two minds, really. [retreat] But don't let me hold you up.
-[concession:willTry] We'll try and get you something close to the full dashboard by then. [hedge] It'll be touch and go.
+[hedge:voiceDoubt] It's maybe not the best timing. [hedge] I'm in two minds, really. [retreat] But don't let me hold you up.
+[concession:willTry] We'll try and get you something close to the full dashboard by then. [hedge:voiceDoubt] It'll be touch and go.
 [ownership:retract] Sorry, that was a reflex, and I withdraw it. [refusal:notBoth] There's room for one project only.
 [attack:insultCompetence] This is amateur hour. [attack:insultCharacter] You just don't listen to anybody.
 [apology] I'm sorry, that went too far. [empathy:ackDisappointment] You wanted a yes and I've been curt with you. [redirect] Let's try that again.
@@ -2016,7 +2016,7 @@ export const samples: string = `
 [refusal] No chance. [refusal:standFirm] Final answer.
 [openQuestion:probeDate] Why that deadline? [openQuestion:probeAudience] Who's asking?
 [nextStep:ownerNamed] Me, [nextStep:deliveryDate] by Wednesday. [closing] Done.
-[observation] I've been dreading this chat. [refusal:notBoth] I have to tell you we can't get the dashboard out this month. [explanation:qualityRisk] I won't put the customer data at risk to attempt it. [reassurance:onYourSide] I do want to help you.
+[observation:selfDoubt] I've been dreading this chat. [refusal:notBoth] I have to tell you we can't get the dashboard out this month. [explanation:qualityRisk] I won't put the customer data at risk to attempt it. [reassurance:onYourSide] I do want to help you.
 [thanks] It's lovely that you rate us. [explanation:lastTimeCost] Spring only worked because people cancelled holidays. [refusal:noOvertime] I can't ask that again.
 [reflection] You said ready this time. [empathy:ackEmbarrassment] That suggests last time hurt. [request:probeLastTime] Tell me what happened.
 [reassurance:ackEmbarrassment] It's one bad moment, and they'll forget it. [offer:offerNumbers] Especially when you turn up with all three numbers from us.
@@ -2057,4 +2057,672 @@ export const samples: string = `
 [refusal:standFirm] Looking again won't change it. [refusal] Not even in pencil.
 [refusal] No, take it out of this month. [offer:dashboardLater] Pencil it in for the next one.
 [refusal:standFirm] I've been through it enough times. [request:migrationFirst] Let's settle on the migration.
+after:opening firstExchange [agenda] I'll keep it short, Victor. [refusal:notBoth] We can't deliver the dashboard and the migration by month end. [observation:threeWeeks] The dashboard is three weeks of work, [observation:fullyCommitted] and all five of my people are on the migration. [openQuestion:probeDate] What's driving the date?
+after:opening firstExchange [agreement] It is, [empathy:ackImportance] and I know it matters to you. [refusal:notBoth] The honest answer is that we can't do both. [consequence:tradeOff] If we start the dashboard now, the migration slips by three weeks.
+after:opening firstExchange [agenda] okay so heres where we are [observation:fullyCommitted] the whole team is on the migration and thats due the same day [observation:threeWeeks] the dashboard is about three weeks [refusal:notBoth] so i cant give you both [request:chooseOne] which one do you want more
+after:opening firstExchange [empathy:ackImportance] I saw it, and I can tell it's important. [openQuestion:probePurpose] Before I give you an answer, can you tell me what you need the dashboard for?
+after:opening firstExchange [refusal:notBoth] That it doesn't fit, Victor. [observation:workingLate] My five are already staying late to land the migration, [observation:threeWeeks] and this is another three weeks on top. [offer:onYourSide] I'd like to find something that does work for you.
+after:opening firstExchange [agreement] Yep. [refusal:notBoth] Short version, we can't ship both by the 30th. [offer:dashboardLater] I can start the dashboard the day after the migration lands and have it to you three weeks later. [agreementCheck] Would that work?
+after:opening firstExchange [greeting] Good morning Victor. [agenda] I will be direct with you. [refusal:notBoth] It is not possible to make dashboard and migration together in this month. [observation:workingLate] The team is working until late already every day.
+after:opening firstExchange [agenda] A straight answer. [refusal:notBoth] I can't commit to the dashboard this month. [explanation:fullyCommitted] The migration takes everyone I've got right up to the thirtieth.
+after:opening firstExchange [greeting] Hi Victor. [agenda:askMinute] Yes it's about the dashboard. [hedge+refusal:notBoth] I don't think we can get it done by month end, [observation:fullyCommitted] we have the migration going on too.
+after:opening firstExchange [observation] We haven't started yet. [observation:fullyCommitted] The team is realy busy with the migraton. [closedQuestion:canDashboardMove] Could the dashbaord wait untill after the migration?
+after:opening firstExchange [agenda:askMinute] I wanted to talk about the timeline. [observation:threeWeeks] It's about three weeks of work [observation:fullyCommitted] and we're already at capacity.
+after:opening firstExchange [observation:alwaysUrgent] You told me the migration was top priority. [request:chooseOne] So which one is it?
+after:opening firstExchange [refusal] No. [observation:threeWeeks] Three weeks of work. [observation:fullyCommitted] Zero capacity.
+after:opening firstExchange [observation:migrationStatus] Migration is on track. [refusal:notBoth] Dashboard is not happening this month.
+after:opening firstExchange [hedge] Yeah, so, um, I've had a bit of a look at it, [hedge:voiceDoubt] and it might be sort of tricky, with everything else that's going on, possibly.
+after:opening firstExchange [hedge] Well, yes, kind of. [empathy:ackImportance] I mean it's a lovely idea, [hedge+refusal:notBoth] I'm just not really sure we'd be able to get it in this month, if that makes sense.
+after:opening firstExchange [hedge] Oh, nothing major, [hedge+observation:fullyCommitted] it's just the team have sort of got quite a lot on with the migration and things, so, yeah.
+after:opening firstExchange [hedge:canDashboardMove] I was just sort of wondering whether the date was, like, completely fixed, or if there's maybe a bit of wiggle room?
+after:opening firstExchange [hedge] so yeah i saw the note and i was thinking about it and [hedge:voiceDoubt] i dont know its a lot i guess
+after:opening firstExchange [hedge:selfDoubt] Um, I don't want to be difficult or anything, [hedge+observation:workingLate] but people are a bit tired at the moment, with the late nights and so on.
+after:opening firstExchange [hedge] Where we are is, well, it's early days really, there's a few moving parts. [hedge:askForTime] Could I maybe get back to you on it?
+after:opening firstExchange [apology] Sorry Victor, [hedge:voiceDoubt] I'm a bit worried about the timing, [observation:fullyCommitted] because the migration is due the same day.
+after:opening firstExchange [agreement] Yes, about dashboard. [hedge+refusal:notBoth] I think it is too much for us in this month, [observation:fullyCommitted] we have also the migration.
+after:opening firstExchange [hedge:voiceDoubt] It's going to be really tight with the migration, [concession:willTry] but I'll see what we can do.
+after:opening firstExchange [refusal:notBoth] I don't think we can do both, Victor. [apology] I'm really sorry.
+after:opening firstExchange [attack:insultCompetence] I wanted to say that your note is a joke. [attack:insultCompetence] Do you have any idea what my team actually does?
+after:opening firstExchange [refusal:notBoth] That it's not happening. [attack:insultCharacter] You keep dumping crap on us and I'm sick of it.
+after:opening firstExchange [observation:workingLate] Where we are is five exhausted people [attack:insultCompetence] and a director who can't plan past lunchtime. [attack] This request is ridiculous.
+after:opening firstExchange [attack:sarcasm] Oh sure, a dashboard too. [attack:sarcasm] Shall we wash your car while we're at it?
+after:opening firstExchange [request:askAttention] Put the phone down for a second. [observation:alwaysUrgent] Everything is top priority with you. [refusal:notBoth] We're not doing it.
+afterCue core [empathy:ackPressure] It sounds as though the last one left a mark, and there's real pressure on this one. [openQuestion:probeLastTime] What happened?
+after:weekends afterPushback core [refusal:noOvertime] No, I'm not going to ask that of them. [observation:workingLate] They're already working late most nights. [empathy:ackPressure] You're pushing hard, so I guess someone's pushing you. [openQuestion:probeDate] What's happening on the thirtieth?
+after:trimEstimate afterPushback core [refusal:threeWeeks] no theres no padding three weeks is the real number [empathy:ackImportance] i get that you need it though [openQuestion:probePurpose] whats it actually for
+afterCue [reflection:reflectNeed] So it's a handful of reliable figures rather than a whole tool. [openQuestion:whichNumbers] Which ones, [openQuestion:probeAudience] and who's going to see them?
+after:lastPush afterPushback core [refusal:noOvertime] I appreciate the offer, but no, not even paid. [impact:qualityRisk] Tired people make mistakes, and a mistake in the migration means lost customer data. [openQuestion:probeMinimum] What do you really need by the thirtieth?
+after:fewCharts afterPushback core [offer:suggestNephew] Send him over, we're hiring. [explanation:threeWeeks] Seriously, the charts are quick, it's cleaning and joining the data that takes three weeks. [openQuestion:probeDate] Why is afterwards a problem?
+after:lastPush afterPushback core [refusal:noOvertime] No, I will not ask them this. [explanation:workingLate] It is not about the money, they are very tired. [request:chooseOne] Please tell me which project is more important for you.
+after:justTry afterPushback core [refusal:noFalsePromise] If I say I'll try, you'll plan around it, and I'd be setting you up to fail. [refusal] So no. [offer:onYourSide] But I do want to help.
+after:fewCharts afterPushback core [observation:threeWeeks] It's not that simple, we estimated it at three weeks. [explanation:threeWeeks] There's a lot of data work behind it.
+[openQuestion:probeDate] Ok, what's on that day? [refusal:notBoth] Because we cant do the full thing by then.
+after:promptAnswer [decision:migrationFirst] You get the migration. [offer:dashboardLater] The dashboard would have to be next month.
+after:fewCharts afterPushback core [observation:threeWeeks] Well ours takes three weeks. [decision:migrationFirst] If the migration has to land then that's what we work on.
+after:trimEstimate afterPushback core [refusal] No.
+after:fewCharts afterPushback core [advice:suggestNephew] Then ask your nephew. [observation:threeWeeks] It's three weeks.
+after:promptAnswer [hedge:migrationStatus] Well, the migration, I'd hope, [hedge+refusal:notBoth] and the dashboard is probably, sort of, less likely, if I'm honest.
+afterCheck [hedge+refusal:retract] Oh, no, sorry, that's not quite what I meant, [hedge+refusal:notBoth] more that it probably won't really fit.
+after:promptAnswer [hedge] I mean, I'd love to say yes, [hedge:voiceDoubt] it's just it does feel like quite a big ask, you know?
+after:promptAnswer [hedge] Well, that's sort of why I was asking. [hedge+closedQuestion:canDashboardMove] Could it maybe be a couple of weeks later or something?
+after:promptAnswer [hedge+refusal:notBoth] i mean probably not both like realistically [hedge] but i dont know
+after:promptAnswer [hedge] It's hard to say really. [hedge] It sort of depends how the migration goes and whether anything comes up.
+after:promptAnswer [hedge:askForTime] I'd kind of need to talk to the team first before I say anything definite, if that's alright.
+after:promptAnswer [hedge+refusal:notBoth] I don't really see how we can do both, to be honest.
+after:weekends afterPushback core [hedge+observation:workingLate] They are already tired, [concession:offerOvertime] but okay, I can ask them for one or two weekend.
+after:escalateEarlier conceded [hedge:voiceDoubt] The twenty-third? That's really pushing it. [hedge+request:declineEscalation] Could we stick with the thirtieth?
+after:justTry afterPushback core [concession:willTry] Okay, I suppose we can try. [hedge] I can't promise anything though.
+after:promptAnswer [attack:insultCompetence] A few days' work? That tells me exactly how clueless you are. [decision:migrationFirst] You get the migration and that's it.
+after:weekends afterPushback core [attack] Are you out of your mind? [refusal:noOvertime] No Saturdays. [attack:notMyProblem] You come in on Saturday if you want it so badly.
+after:promptAnswer [attack:sarcasm] Enthusiasm? Wow, you really are that out of touch. [refusal:notBoth] You're not getting a dashboard.
+offended [attack:sarcasm] And I don't care for fantasy deadlines, but here we are. [refusal:notBoth] We can't do both.
+after:justTry afterPushback core [refusal] No. [attack:insultCompetence] What part of no don't you understand?
+afterCue core [empathy:ackEmbarrassment] That's a horrible feeling, I'm sorry. [openQuestion:probeLastTime] What was the question? [explanation] If I know, I may be able to get you the answer without a dashboard.
+afterCue core [empathy] I can understand that. [openQuestion:probeMinimum] What would you need in your hand for it to go well?
+afterCue core [empathy:ackPressure] survive sounds rough [openQuestion:probeDate] whats the meeting [openQuestion:whichNumbers] and what are the few things
+afterCue core [empathy:ackPressure] That sounds like a tough room. [openQuestion:whichNumbers] What are they going to ask you?
+afterCue core [empathy] That's helpful, and I can hear it's weighing on you. [request:whichNumbers] Tell me what the few things are and I'll see what we can pull by hand.
+afterCue core [empathy:ackEmbarrassment] Ah, sounds like the last one was no fun. [closedQuestion:probeAudience] Is this the board?
+after:fewCharts afterPushback core [observation:threeWeeks] It looks simple but it is three weeks for five persons. [consequence:tradeOff] If we do it now, the migration will be three weeks late.
+after:cueDate afterCue core [empathy:ackPressure] You look properly worried about that. [openQuestion:probeDate] What are you walking into?
+after:cueDate afterCue core [openQuestion:probeDate] Why, what's on the thirtieth?
+afterCue core [offer:offerSmaller] What if we did a simple report for the meeting [offer:dashboardLater] and the full dashbaord next month?
+after:justTry afterPushback core [refusal:noFalsePromise] I'd rather not say I'll try when I know it won't work.
+after:cueLastTime afterCue core [openQuestion:probeLastTime] What happened last quarter?
+after:cueLastTime afterCue core [dismissive] Not relevant to my schedule. [openQuestion:probeMinimum] What exactly do you need?
+after:cueDate afterCue core [openQuestion:probeDate] Why?
+afterInterruption after:promptBoth [hedge+refusal:notBoth] Erm, I'd say probably not, really? [apology] Sorry.
+after:weekends afterPushback core [hedge+refusal:noOvertime] Oh, I don't know, I wouldn't really feel comfortable asking them, [hedge+observation:workingLate] they've been doing quite a lot of late nights already.
+after:promptBoth [hedge] I wouldn't say yes exactly, but I don't want to say no either. [hedge] It depends on a few things.
+after:promptBoth [hedge+refusal:notBoth] Well, not really both, no, I don't think. [hedge+offer:offerSmaller] But maybe we could do a smaller sort of version or something?
+after:justTry afterPushback core [hedge+refusal:noFalsePromise] i mean i could say id try but i dont think it would really change anything you know
+after:promptBoth [hedge+refusal:notBoth] I guess I'm sort of leaning towards it not being doable, at least not properly.
+after:promptBoth [hedge] Possibly? I honestly couldn't tell you right now.
+after:escalateEarlier conceded [refusal:retract] No, wait, I didn't say yes. [refusal:notBoth] I said I don't see how we can do both.
+after:escalateEarlier core conceded [hedge:voiceDoubt] One week early is very difficult, Victor. [concession:willTry] But we will try.
+after:escalateScope conceded [hedge] Um, I suppose so. [concession:willTry] We can look at making it work on mobile.
+after:escalateEarlier core conceded [refusal:declineEscalation] No, a week early is too much. [request:declineEscalation] Let's keep it at the end of the month.
+after:trimEstimate afterPushback core [refusal] No. [attack:insultCompetence] Halving numbers you don't understand isn't management, it's stupidity.
+core offended [refusal:notBoth] Fine. No dashboard, [refusal:noOvertime] no weekends. [attack:sarcasm] Polite enough for you?
+after:coldProposal afterPushback core offended [attack:notMyProblem] I'm proposing you open Excel and do it yourself.
+after:coldProposal afterPushback core offended [apology] Okay, sorry, that was snarky. [offer:offerSmaller] I could get you a basic spreadsheet by then.
+after:cueLastTime afterCue core [attack:notMyProblem] I really don't care what happened last time. [attack:insultCompetence] Your bad planning isn't my emergency.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for telling me. [reflection:reflectNeed] Three numbers is a very different job from a dashboard. [offer:offerNumbers+deliveryDate] I can have them on one page for you by the 26th, [offer:dashboardLater] and we build the dashboard after the migration. [agreementCheck] Does that work?
+afterCue core [offer:offerNumbers] Then let's skip the decoration and get you those. [openQuestion:whichNumbers] What are they?
+afterCue core [request:whichNumbers] okay so name them which numbers exactly
+afterDisclosure core disclosed [empathy:ackEmbarrassment] Ouch, no wonder you want it nailed down. [offer:offerNumbers] I can pull those three by hand in an afternoon.
+after:cueLastTime afterCue core [openQuestion:probeLastTime] What went wrong last quarter? [reassurance] It stays between us.
+afterCue core [empathy:ackPressure] Okay, that's real pressure. [openQuestion:whichNumbers] What do they want to know?
+after:cueLastTime afterCue core [empathy:ackPressure] I see this is stressful for you. [openQuestion:probeLastTime] What was happened last time?
+afterCue core [request:probeLastTime] Tell me about that silence. [silence] Take your time.
+afterCue core [offer:offerNumbers] Could we just give you the sales figures instead of a whole dashboard?
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No, a report is nowhere near halfway. [decision:scopeLimit] Simple report is all we can do.
+after:cueDate afterCue core [offer:offerSmaller] I could probably put together some slides or something so you're not empty handed.
+afterCue core [empathy:ackEmbarrassment] That sounds awkward. [openQuestion:probeLastTime] What did they ask?
+afterCue core [request:whichNumbers] List them.
+afterCue core [offer:offerNumbers] I can export the figures manually. [refusal:notBoth] No dashboard.
+after:promptRefusal [hedge+refusal:notBoth] I suppose I sort of am, yes, for this month anyway.
+after:cueLastTime afterCue core [backchannel] Oh, gosh. [hedge+closedQuestion:probeLastTime] Did something, um, happen last time, or? [reassurance] You don't have to say.
+after:weekends afterPushback core [hedge] Hmm, weekends, I'm not sure how that'd go down. [hedge:askForTime] I'd have to sort of sound them out.
+after:stopgapStretch afterPushback core [hedge+refusal:scopeLimit] Ah, well, live is sort of where it gets to be the whole thing again, so probably not really.
+after:cueDate afterCue core [hedge+openQuestion:probeDate] oh right is there like something on that day or
+after:promptAnnounce [hedge+refusal:notBoth] Oh, maybe hold off on that, I wouldn't want them expecting it.
+after:promptRefusal [hedge] No, no, I'm not turning it down as such, [hedge:voiceDoubt] I'm just flagging it could be a bit of a squeeze.
+after:fewCharts afterPushback core [observation:threeWeeks] We thought three weeks. [concession:cutCorners] But maybe you're right, maybe it's simpler than I think.
+after:escalateScope core conceded [concession:agreeBoth] Yes okay, marketing also. [concession:willTry] I will find some way.
+after:escalateAnnounce conceded [hedge+refusal:declineEscalation] I'd rather you didn't, honestly, [concession] but if you need to, okay.
+after:recheckBoth core [concession:willTry] Yes, we'll do our best for the thirtieth.
+after:cueLastTime afterCue core [attack:mockBoard] Last quarter was your own screw-up. [attack:notMyProblem] Don't make my team pay for it.
+after:coldProposal afterPushback core offended [decision:migrationFirst] The migration, on time. [attack:insultCompetence] Which you'd know if you ever read a status report.
+after:coldCost afterPushback core offended [consequence:tradeOff] It's three weeks late [consequence:threat] and I tell everyone it was your fault.
+after:cueDate afterCue core [empathy:ackPressure] I believe you, you're obviously under the gun. [openQuestion:probeBehind] What are the reasons?
+after:weekends afterPushback core [refusal:noOvertime] Absolutely not. [attack:insultCharacter] They're people, not your slaves. [consequence:threat] Ask again and I'm going to HR.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No, that's the dashboard by another name. [offer:dashboardLater] Regions can go into next month's build. [decision:scopeLimit] For the board it's the three numbers only.
+afterDisclosure core disclosed [empathy:ackEmbarrassment] That must have been miserable. [offer:offerNumbers] The good news is those three don't need a dashboard. [nextStep:ownerNamed+deliveryDate] Priya will pull them and you'll have them by the twenty-seventh.
+afterDisclosure core disclosed [reflection:reflectNeed] oh okay thats way smaller [offer:offerNumbers] ill get you those three on a slide [nextStep:deliveryDate] by next friday [decision:migrationFirst] and the team stays on the migration [agreementCheck] deal
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] That's where I have to stop you. [consequence:tradeOff] Anything live pulls people off the migration and it would be late. [request:migrationFirst] Can we agree migration first, three numbers for the board, dashboard after?
+afterDisclosure core disclosed [thanks:thanksForTelling] I appreciate you saying so, that can't have been easy. [reflection:reflectNeed] So what you need is three solid figures, not a dashboard.
+afterDisclosure core disclosed [openQuestion:whyNotSay] Why didn't you just say so? [offer:offerNumbers] That's half a day's work, I'll do it myself.
+afterCue core [empathy:ackEmbarrassment] This is not pleasant, I understand. [openQuestion:whichNumbers] Which information they asked from you?
+afterDisclosure core disclosed [empathy:ackEmbarrassment] I'd have hated that too. [openQuestion:whenDue] When do you need them by, [openQuestion:whatFormat] and in what form?
+afterCue core [offer:offerNumbers] Right, so would a sheet with the main numbers be enough for that meeting?
+after:cueDate afterCue core [reassurance:verifyFigures] It will, we'll double check everything. [openQuestion:whichNumbers] What numbers do you need in it?
+afterInterruption after:weekends afterPushback core [refusal:noOvertime] No, [observation:workingLate] they already work late. [offer:offerSmaller] I meant just a few slides, not the dashboard.
+afterDisclosure core disclosed [offer:offerNumbers] Oh, well we can do that. That's easy.
+after:weekends afterPushback core [refusal:noOvertime] No weekends. [request:chooseOne] One project. Pick.
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No. Export only.
+afterCheck [hedge+refusal:retract] No, sorry, I meant more that I am turning it down, kind of.
+afterCue core [empathy:ackEmbarrassment] Oh no, that's awful. [hedge+offer:offerNumbers] Maybe we could just sort of pull a few figures together for you, if that's any use?
+afterInterruption after:cueLastTime afterCue core [hedge] Right, yeah, no, I can see that. It's a difficult one.
+afterInterruption after:cueLastTime afterCue core [hedge+reassurance:verifyFigures] Oh, I mean, it'd be right, I should think, we'd check it and everything.
+afterCue core [empathy:ackEmbarrassment] oh thats rubbish sorry [hedge+offer:offerSmaller] i guess we could maybe do like a spreadsheet or something
+afterCheck [hedge+refusal:notBoth] Well, no, not really, that's sort of what I've been trying to say.
+after:weekends afterPushback core [hedge] I mean, maybe? I don't know. [hedge+observation:workingLate] They're kind of worn out already.
+after:cueDate afterCue core [empathy] No, I understand, I don't want that. [concession:agreeBoth] Okay, we'll get it done somehow.
+after:escalateAnnounce core conceded [concession:agreeBoth] Okay, you can tell her. We will deliver the both.
+concluded conceded [nextStep:briefTeam] Okay. I'll go tell the team. [closing] Bye.
+after:escalateScope core conceded [hedge:askForTime] I'd have to check how much extra that is.
+afterCue core [attack:mockBoard] Boo hoo. So you looked like an idiot and now it's our problem.
+after:coldCost afterPushback core offended [consequence:tradeOff] It would cost us the migration, obviously. [attack:insultCompetence] Do try to keep up.
+after:coldRecord afterPushback core offended [decision:standFirm] Yes. Put my name on it in capitals. [dismissive] Are we done?
+afterCue core [empathy:ackEmbarrassment] That's rough. [openQuestion:whichNumbers] What do you need to be able to tell them?
+after:cueDate afterCue core [attack:insultCharacter] Your reasons are that you want to look good, as always. [closing] I'm done here.
+after:trustFigures afterPushback core disclosed [agreement] Fair worry. [offer:verifyFigures] I'll reconcile them with finance myself, [offer:followUp] and we can go through them together the day before.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Nice try, but no. [consequence:tradeOff] A daily refresh is real engineering and it puts us right back to a late migration. [decision:scopeLimit] Three numbers, done properly.
+core disclosed [openQuestion:probeWorry] whats stopping you
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] Two of us will check them independently against finance's books. [nextStep:deliveryDate] You'll have them on the 25th so there's time to query anything.
+after:needNumbers afterPushback core disclosed [offer:offerNumbers] Yes, easily. One query each, a couple of hours. [nextStep:deliveryDate] You'll have them Thursday.
+after:needNumbers afterPushback core disclosed [offer:offerNumbers] Yes, that's what I'm saying, I'll pull them myself. [nextStep:deliveryDate] Monday okay?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for trusting me. [offer:offerNumbers] These three numbers we can prepare without dashboard, [nextStep:deliveryDate] latest on 27th.
+after:needNumbers afterPushback core disclosed [offer:offerNumbers+deliveryDate] Absolutely, you'll have them on the twenty-seventh. [request:migrationFirst] In return I need the dashboard parked until the migration's finished.
+afterCue core [empathy] I get that. [offer:offerNumbers] So let us give you the answers in a spreadsheet [offer:dashboardLater] and we do the dashboard afterwards.
+afterCue core [offer:offerNumbers] Ok thats easy enough. [request:sendDefinitions] Send me the list [nextStep:deliveryDate] and we'll have it ready a few days before.
+after:cueLastTime afterCue core [openQuestion:probeLastTime] Like last time? What do you mean?
+after:needNumbers afterPushback core disclosed [offer:offerNumbers] Yes, I'll just run a query.
+after:justTry afterPushback core [refusal:noFalsePromise] No. Trying is pointless.
+after:stopgapStory afterPushback core [dismissive:notMyProblem] That is yours to manage.
+after:fewCharts afterPushback core [hedge:suggestNephew] Ha, well, he sounds very clever. [hedge+observation:threeWeeks] I think someone said it was more like three weeks-ish, with the data and all that, but don't quote me.
+afterCue core [hedge+offer:offerNumbers] Right, so, like I say, if it's just answers you need, we could possibly dig those out by hand?
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] I think it's a bit more involved than that, to be fair, there's sort of a lot underneath.
+after:escalateEarlier core conceded [hedge+refusal:retract] Oh, hang on, no, I didn't mean the whole dashboard, [hedge+offer:offerSmaller] I only meant the little version.
+afterInterruption after:stopgapStretch afterPushback core [hedge+refusal:scopeLimit] uh not really no its kind of a different thing altogether
+afterInterruption after:promptRefusal [hedge+refusal:notBoth] Yeah, I think so, basically. [hedge+decision:migrationFirst] Probably the migration.
+afterInterruption after:cueLastTime afterCue core [hedge+openQuestion:probeLastTime] Oh, was last quarter not, um, great, then?
+after:escalateScope core conceded [hedge:voiceDoubt] That's even more work, [concession:agreeBoth] but fine, I'll add it.
+core concluded conceded [thanks] Thank you Victor. [apology] Sorry for taking your time.
+after:recheckBoth core [concession:agreeBoth] Yes, the dashboard's definite.
+core offended [dismissive] Put it down to whatever you like. [decision:migrationFirst] I'm doing the migration and nothing else. [dismissive:notMyProblem] Deal with it.
+after:coldRecord afterPushback core offended [decision:standFirm] Damn right I do. [closedQuestion:challengeThreat] Is that supposed to scare me?
+after:coldInstruction afterPushback core offended [refusal:standFirm] No. Order all you like, it won't add days to the month. [attack:insultCompetence] Even you should be able to count.
+afterDisclosure core disclosed [reflection:reflectNeed] That's all? [offer:offerNumbers+deliveryDate] I can have those for you by Wednesday.
+after:fewCharts afterPushback core [attack:suggestNephew] Then get your bloody nephew to do it. [attack:insultCompetence] He'd probably make a better director too.
+after:insist afterPushback core disclosed [consequence:tradeOff] It would land about three weeks late, and you'd be explaining that to the board instead. [request:migrationFirst] Shall we keep the migration first?
+after:trustFigures afterPushback core disclosed [reassurance:verifyFigures] They come from the same data a dashboard would use, [offer:verifyFigures] and I'll have finance sign them off before you see them. [agreementCheck] Are we agreed?
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] ill check every number myself and get finance to look too [agreementCheck] so are we good
+after:toldIngrid afterPushback core disclosed [advice:helpExplain] Tell her the numbers come on the thirtieth and the dashboard follows next month. [offer:helpExplain] I'll draft the note for you today.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Not this month. [offer:dashboardLater] That goes on the list for the proper build once we've cut over.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Ha, no. That's your dashboard wearing a fake moustache. [decision:scopeLimit] Three numbers, one page.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No, with filters it becomes again the dashboard. [offer:dashboardLater] This we will do after migration.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No, Victor, just the three. [request:migrationFirst] And I still need your yes on the migration going first.
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No, making it live is the part that takes the time.
+after:justTry afterPushback core [refusal:noFalsePromise] No I cant say that. [decision:migrationFirst] Its the migration plus the report.
+afterDisclosure core disclosed [reflection:reflectNeed] Oh, if it's only three numbers [offer:offerNumbers] then we can definitely do those.
+after:addExtras afterPushback core disclosed [hedge+refusal:scopeLimit] Hmm probaly not the daily refresh. [decision:scopeLimit] lets stick to the 3 numbers for now
+after:askRecommendation core [decision:migrationFirst] Migration.
+after:askCost core [consequence:tradeOff] Three weeks' delay to the migration.
+after:cueDate afterCue core [hedge] Yeah, no, I can imagine. [apology:selfDoubt] Sorry, I feel really bad about it.
+afterDisclosure core disclosed [hedge+offer:offerNumbers] Oh! Well, three numbers is probably quite doable, actually, I'd have thought.
+after:cueDate afterCue core [hedge+openQuestion:probeDate] Is it? Sorry, is there a reason it's that day in particular, or?
+after:weekends afterPushback core [hedge+refusal:noOvertime] I'd really sort of rather not, if that's okay.
+after:weekends afterPushback core [hedge+refusal:noOvertime] hmm i dont think thats fair on them really
+after:fewCharts afterPushback core [hedge] Yeah, maybe, I mean, you'd think so, wouldn't you.
+after:escalateAnnounce core conceded [concession:agreeBoth] I guess so, yes.
+after:escalateAnnounce core conceded [hedge+request:declineEscalation] Maybe wait until we're a bit further along before announcing it?
+after:coldProposal afterPushback core offended [refusal] Nothing. [attack:notMyProblem] You made the promise, you fix it.
+core offended [attack:insultCharacter] You got it for free. You're the worst boss I've ever had.
+after:coldElsewhere afterPushback core offended [attack:askOthers] Great, go and ruin their month instead.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Don't push it. Three numbers.
+after:askRecommendation core [decision:migrationFirst] The migration, obviously. [attack:insultCompetence] Are you even listening?
+core disclosed yielded [thanks] Thank you. [nextStep:confirmInWriting] I'll email you a summary this afternoon so we both have it.
+core disclosed yielded [agreement] Great. [closedQuestion:anythingElse] Anything else you need from me before your call?
+after:toldIngrid afterPushback core disclosed [advice:helpExplain] just tell her its coming right after the migration [offer:helpExplain] i can write you a couple of lines if that helps
+core disclosed yielded [agreement] Perfect. [request:askMeFirst] And next time, come to me with the problem before you promise a solution. [closing] Go take your call.
+core disclosed yielded [thanks] Thanks, Victor. [nextStep:briefTeam] The team will be relieved.
+after:confirmCost core disclosed yielded [agreement] Yep, [consequence:tradeOff] by about three weeks.
+after:askNextStep core disclosed yielded [nextStep:deliveryDate] On 27th you will receive the numbers. [nextStep:confirmInWriting] Today I send you short email with the plan.
+after:confirmCost core disclosed yielded [agreement] That's exactly it.
+after:justTry afterPushback core [refusal:standFirm] I've already said we can't, Victor.
+after:weekends afterPushback core [refusal:noOvertime] No there not working saturdays.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] That's starting to sound like a dashboard again, so no.
+after:askNextStep core disclosed yielded [nextStep:deliveryDate] I'll send them over next week.
+after:insist afterPushback core [consequence:tradeOff] Three weeks late.
+after:askNextStep core yielded [nextStep:deliveryDate] Export on the 28th. [closing] That's all.
+after:needNumbers afterPushback core disclosed [hedge+offer:offerNumbers] Yes, I should think so, that's sort of what I meant.
+afterDisclosure core disclosed [empathy:ackEmbarrassment] Oh, you poor thing. [hedge+offer:offerNumbers] I mean, we could probably manage just those, I think, couldn't we.
+after:askNextStep core yielded [hedge:followUp] um ill like send you something sometime next week maybe
+after:trustFigures afterPushback core disclosed [reassurance:verifyFigures] They'll be right. I'll check them twice.
+afterInterruption core concluded conceded [agreement] Right. [closing] See you.
+[attack:insultCompetence] Are you deaf? [attack:insultCharacter] Get off your phone and listen for once.
+[observation:threeWeeks] It's three weeks, [attack:insultCompetence] which you'd know if you'd ever done a day's real work.
+[attack:insultCompetence] Only an idiot would schedule it that way. [attack:insultCompetence] Did you think about this for even one second?
+[attack:insultCharacter] You don't give a damn about these people. [attack:insultCharacter] All you care about is looking good upstairs.
+[attack:insultCompetence] Stop asking the same stupid question. [attack:insultCompetence] How many times do I have to say it before it sinks in?
+[attack:insultCompetence] That is the most idiotic plan I've ever heard. [attack:insultCompetence] No wonder this department's a mess.
+[attack:insultCharacter] You never listen, you just bark orders. [attack:insultCharacter] Nobody can stand working for you.
+[attack:insultCompetence] Maybe try doing your job for once. [attack:insultCompetence] Learn to prioritise like a grown-up.
+[attack:sarcasm] Oh brilliant, why didn't I think of that. [attack:sarcasm] I'll just tell them to stop sleeping, shall I?
+[attack:mockBoard] So you made a fool of yourself and we have to clean it up. [attack:mockBoard] A director who doesn't know his own revenue, that's pathetic.
+[attack:insultCompetence] You live in a fantasy world. [attack:insultCompetence] This is insane and you know it.
+[attack:insultCharacter] I'm fed up with your bullshit, Victor. [attack:insultCharacter] You can shove your dashboard.
+[attack:insultCompetence] If you'd bothered to look at the plan you wouldn't be asking. [attack:insultCompetence] It's basic arithmetic, a child could do it.
+[attack:insultCharacter] Spare me the flattery, it's pathetic. [attack:mockBoard] And spare me the sob story.
+[observation:workingLate] I've got five burnt-out engineers [attack:insultCompetence] and a boss who throws projects around without thinking.
+[request:declineEscalation] Can we keep to the original scope? [refusal:declineEscalation] Marketing would be too much on top.
+[request:declineEscalation] I'd rather you left my name off. [hedge+refusal:declineEscalation] Guaranteed is a bit strong.
+[refusal:declineEscalation] A week early is too much. [request:declineEscalation] Let's just say the thirtieth.
+[hedge+refusal:declineEscalation] Maybe the phone version could come later. [request:declineEscalation] Please don't add anything more.
+[praise:suggestNephew] He sounds very clever. [request:suggestNephew] Send me his CV.
+[advice:suggestNephew] Maybe your nephew should build it, then. [offer:suggestNephew] He's welcome to have a go.
+[hedge:askForTime] Let me think about it and come back to you. [hedge:askForTime] I'd want to check with the team first.
+[hedge:askForTime] Can I let you know later on? [hedge:askForTime] I'd need to look at the plan before I answer.
+[openQuestion:whyNotSay] Why didn't you tell me that at the start? [observation:whyNotSay] I wish you'd led with that.
+[openQuestion:whyNotSay] So why ask for a whole dashboard? [observation:whyNotSay] You could have just told me.
+[closedQuestion:challengeThreat] Are you threatening me? [openQuestion:challengeThreat] What's my review got to do with it? [closedQuestion:challengeThreat] Will this count against me?
+[closedQuestion:askReward] Could they at least get some time off afterwards? [closedQuestion:askReward] Would the overtime be paid? [closedQuestion:askReward] Is there a bonus in it for them?
+[openQuestion:whatWouldYouDo] Where should the time come from? [openQuestion:whatWouldYouDo] Who is supposed to build it?
+[request:whichNumbers] Name them. [request:whichNumbers] Tell me which ones. [openQuestion:whichNumbers] Such as? [openQuestion:whichNumbers] And the others?
+[request:whichNumbers] Be specific. [openQuestion:whichNumbers] Which few? [request:whichNumbers] Tell me what they're going to ask you.
+after:opening firstExchange [thanks] Thanks for making time. [refusal:notBoth] I have to tell you that we can't take the dashboard on this month. [explanation:fullyCommitted] The team is fully committed to the migration, which is due the same day. [openQuestion:probePurpose] What's the dashboard meant to do for you?
+after:opening firstExchange [agenda] Gonna give it to you straight. [refusal:notBoth] Both by the thirtieth isn't happening. [observation:threeWeeks] That dashboard's three weeks of work [observation:workingLate] and my guys are already here till nine.
+after:opening firstExchange [empathy:ackImportance] i know this is a big deal for you [refusal:notBoth] but we cant do the dashboard and the migration in the same month [consequence:tradeOff] one of them has to move [advice:migrationFirst] and my recommendation is we finish the migration first
+after:opening firstExchange [agenda] I have two options for you. [decision:migrationFirst] Either we finish the migration on time and the dashboard follows three weeks later, [offer:swapOrder] or we switch to the dashboard and the migration moves. [refusal:notBoth] What I can't do is both. [request:chooseOne] Which would you prefer?
+after:opening firstExchange [reassurance:onYourSide] I want to help you with this. [openQuestion:probeDate] Can you tell me why it has to be the end of the month?
+after:opening firstExchange [observation:threeWeeks] I've sized it at three weeks for the full team, [observation:fullyCommitted] and those same three weeks are already booked for the migration. [refusal:notBoth] So my answer on month end is no.
+after:opening firstExchange [refusal:notBoth] Victor, I cannot promise dashboard for end of month. [explanation:fullyCommitted] All five people work on migration with same deadline. [offer:offerSmaller] Maybe we can find some smaller solution for you?
+after:opening firstExchange [refusal:notBoth] We can do one of them well by the 30th, not both. [impact:qualityRisk] If we cram, we put the migration at risk. [openQuestion:probeBehind] What's behind the request?
+after:opening firstExchange [greeting] Hey Victor. [observation:fullyCommitted] So the problem is my team is full with the migration right now [hedge+refusal:notBoth] and I don't think month end is realistic for this.
+after:opening firstExchange [refusal:notBoth] We can't do it by then. [observation:needResources] Not unless you give me more people.
+after:opening firstExchange [closedQuestion:canMigrationMove] If the dashboard is top priority, can we push the migration back?
+after:opening firstExchange [observation] I looked at it with the team. [observation:threeWeeks] Its 3 weeks minimum. [closedQuestion:canDashboardMove] Is there any way we can move it to next month?
+after:opening firstExchange [refusal:notBoth] Not possible. [observation:fullyCommitted] The team is allocated.
+after:opening firstExchange [request:chooseOne] Dashboard or migration. Choose.
+after:opening firstExchange [hedge] Right, so, the thing is, and I don't want to make a big thing of it, [hedge+observation:fullyCommitted] but there's the migration as well, which is kind of taking up everyone at the moment.
+after:opening firstExchange [hedge:voiceDoubt] Um, well, I had a few, I guess, concerns? About the timing, mostly. [hedge] Nothing huge.
+after:opening firstExchange [hedge] So I've been mulling it over [hedge+refusal:notBoth] and I'm not a hundred percent convinced it's entirely realistic, the two together, you know.
+after:opening firstExchange [hedge] yeah no totally the dashboard [hedge:voiceDoubt] its just its gonna be a bit of a push i think with one thing and another
+after:opening firstExchange [hedge+offer:offerSmaller] I was sort of wondering if it could maybe be a smaller kind of thing, or a bit later, or something like that? [hedge] Just thinking out loud.
+after:opening firstExchange [apology] Sorry, I know you're busy. [hedge] It's probably fine, [hedge:voiceDoubt] I just wasn't totally sure how it all fits together.
+after:opening firstExchange [hedge] Is a little bit complicated situation. [hedge+observation:fullyCommitted] The team maybe has not so much free time now.
+after:opening firstExchange [observation:fullyCommitted] Well, we do have the migration on at the same time, [concession:agreeBoth] but if it's top priority then I guess we'll make it work.
+after:opening firstExchange [refusal:notBoth] I was going to say we can't really fit it in. [observation:workingLate] The team's already doing long hours.
+after:opening firstExchange [greeting] Hello sir. [hedge:voiceDoubt] Actually it is little difficult for us. [hedge:selfDoubt] But I don't want to disappoint you.
+after:opening firstExchange [observation:threeWeeks] It's three weeks of work, Victor, [hedge+refusal:notBoth] so I'm not sure we can.
+after:opening firstExchange [attack:sarcasm] Another top priority, what a surprise. [attack:insultCompetence] Do you just pull these dates out of thin air?
+after:opening firstExchange [refusal] No. [attack:insultCompetence] It's a stupid deadline and you'd know that if you ever came down to our floor.
+after:opening firstExchange [attack:insultCharacter] I'm sick of you treating my team like machines. [refusal:notBoth] Forget your dashboard.
+after:opening firstExchange [attack] You have got to be kidding me. [observation:workingLate] They're already killing themselves on the migration [attack:insultCompetence] and you want more? Unbelievable.
+after:opening firstExchange [dismissive:calmDown] Relax, it's just a dashboard. [dismissive:notMyProblem] It goes in the backlog like everyone else's stuff.
+afterCue core [empathy:ackPressure] That makes sense, nobody wants to be put on the spot. [closedQuestion:probeAudience] Is there a particular person who's going to be asking?
+after:trimEstimate afterPushback core [refusal:threeWeeks] Halve it all you like, it's still three weeks. [consequence:tradeOff] And every day on it is a day off the migration. [openQuestion:probeMinimum] What do you actually need on the thirtieth?
+after:fewCharts afterPushback core [explanation:threeWeeks] the charts are the easy part its getting the data right that takes three weeks [openQuestion:probeAudience] whos going to be looking at it
+after:justTry afterPushback core [refusal:noFalsePromise] No, because having a go means you'd find out on the 29th that neither is ready. [empathy:ackDisappointment] I know that's frustrating.
+afterCue [empathy:ackPressure] Teeth doesn't sound fun. [openQuestion:probeAudience] Who's the meeting with, [openQuestion:probeMinimum] and what do they need to see?
+after:justTry afterPushback core [refusal:noFalsePromise] I could say it, but it wouldn't be true, and you deserve a date you can rely on. [offer:dashboardLater] I can commit to the 21st of next month.
+after:stopgapStory afterPushback core [empathy:ackDisappointment] I understand, it is uncomfortable position. [openQuestion:probeAudience] Who is upstairs, [openQuestion:probeMinimum] and what they really want to know?
+afterCue core [empathy:ackEmbarrassment] That's a rotten position to be in. [openQuestion:probeLastTime] What were you asked?
+after:fewCharts afterPushback core [observation:threeWeeks] It's more than a few charts, we need to connect all the sales data and test it. [observation:threeWeeks] Three weeks at least.
+after:fewCharts afterPushback core [observation:threeWeeks] It's three weeks. [closedQuestion:needResources] So can I have more people or not?
+after:promptAnswer [decision:migrationFirst] Then you get the migration, [refusal:notBoth] because we can't do the two at once.
+[openQuestion:probeMinimum] Something like what? [refusal:notBoth] The full thing is not possible.
+after:fewCharts afterPushback core [observation:threeWeeks] Wrong. Fifteen working days.
+after:justTry afterPushback core [refusal] No. [consequence:tradeOff] One or the other.
+after:promptAnswer [hedge:migrationStatus] Well the migration, hopefully, [concession:willTry] and then the dashboard, I mean, we could maybe see how far we get.
+after:promptAnswer [hedge+refusal:notBoth] My answer is, I suppose, that it's probably not going to be, you know, possible, as such.
+after:justTry afterPushback core [hedge+refusal:noFalsePromise] I'd be a bit wary of saying that, to be honest, because then you'd sort of be counting on it.
+after:justTry afterPushback core [hedge] i mean i dunno maybe its hard to say
+after:promptInstead [hedge+refusal:notBoth] Well, sort of instead, yes, if that's not a huge problem.
+after:weekends afterPushback core [hedge+refusal:noOvertime] Oh, I don't really like to ask, a couple of them have little kids and things.
+after:promptAnswer [hedge:migrationStatus] Migration I think yes. [hedge+refusal:notBoth] Dashboard, I am not so sure, maybe not.
+after:promptAnswer [concession:agreeBoth] Yes, alright, both.
+after:fewCharts afterPushback core [concession:cutCorners] Maybe I overestimated it. [concession:cutCorners] I guess we could knock something together if we skip the testing.
+after:promptAnswer [concession:willTry] We will try our best to give you both, sir.
+after:promptAnswer [hedge+refusal:notBoth] I think it has to be no, sorry.
+offended [attack:sarcasm] Oh I'm so sorry to waste your precious minutes. [refusal:notBoth] The dashboard isn't happening.
+core offended [apology] Fine, sorry. [refusal:notBoth] But it's still no, we can't do both.
+offended [attack:insultCharacter] Civil doesn't work with you, you just steamroll people. [refusal:notBoth] We are not building it.
+after:promptAnswer [decision:migrationFirst] A migration, [consequence:threat] and my resignation if you keep this up.
+after:promptAnswer [refusal] Nope. [dismissive:notMyProblem] File a ticket.
+afterCue core [empathy:ackPressure] So there's a lot riding on that day. [openQuestion:probeMinimum] What would you need to be able to tell them?
+afterCue core [empathy:ackPressure] Got it, you're the one in the hot seat. [openQuestion:whichNumbers] Which top-line figures?
+afterCue core [empathy:ackPressure] okay that sounds stressful [openQuestion:probeMinimum] what do you have to show them
+after:cueLastTime afterCue core [reflection] You mentioned last quarter. [openQuestion:probeLastTime] What happened there?
+afterCue [offer:offerNumbers] A few headlines I can get you. [refusal:notBoth] A full dashboard I can't, [consequence:tradeOff] not without making the migration three weeks late.
+after:cueLastTime afterCue core [empathy:ackPressure] I can see that's really bothering you. [openQuestion:probeMinimum] What's the something, at its smallest?
+afterCue core [offer:offerNumbers] Few figures is no problem for us. [request:whichNumbers] Please tell me which figures exactly.
+afterCue core [empathy:ackEmbarrassment] I'm sorry, that would sting anyone. [openQuestion:whichNumbers] If it happened again, which numbers would you want to have ready?
+after:cueLastTime afterCue core [offer] I understand, and I'm happy to help with something, [refusal:notBoth] it just can't be the full dashboard.
+after:cueDate afterCue core [redirect] You didn't answer me. [closedQuestion:needResources] Can I borrow two developers from another team?
+after:fewCharts afterPushback core [observation:threeWeeks] A school project isn't the same as a real one. [explanation:dataDependency] And the sales data is in the middle of being migrated, so we'd have to build it twice.
+afterCue core [offer:offerNumbers] If its just answers we can pull some numbers for you manualy. [agreementCheck] Would that do?
+after:cueLastTime afterCue core [request:probeMinimum] Define something.
+after:cueLastTime afterCue core [dismissive] Last quarter is irrelevant. [request:chooseOne] I need a decision.
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] Well, it's a bit bigger than that, I think, more like a few weeks sort of thing.
+afterInterruption after:justTry afterPushback core [concession:willTry] I suppose we could sort of try, maybe, [hedge] but I really can't say it'll happen, you know?
+after:cueDate afterCue core [hedge+openQuestion:probeDate] Oh, right. How come, if you don't mind me asking?
+after:cueDate afterCue core [hedge+offer:offerSmaller] yeah no i get that i mean we could maybe get you like something, not the whole thing but something
+after:promptBoth [hedge+refusal:notBoth] No, sorry, I don't think so, not the proper one.
+after:cueDate afterCue core [hedge+offer:offerSmaller] No, of course not. Would some kind of, I don't know, summary help at all?
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] Maybe for him is easy, but for us is more or less three weeks I think.
+after:escalateEarlier conceded [hedge:voiceDoubt] Oh. A week early would be really hard. [concession:willTry] I'll see what I can do.
+after:cueLastTime afterCue core [concession:agreeBoth] Don't worry, you'll have your dashboard.
+after:escalateEarlier conceded [concession:offerOvertime] If team works on Saturday and Sunday then maybe it is possible. [closedQuestion:askReward] Can they get some extra pay for this?
+after:insist afterPushback core [consequence:tradeOff] It'd be late, I think. [concession:offerOvertime] Unless we all did weekends, which I suppose we could.
+after:justTry afterPushback core [attack:sarcasm] That wasn't an apology, genius. [refusal] And no.
+after:justTry afterPushback core [refusal:noFalsePromise] No, I won't try. [attack:insultCharacter] You'd twist it into a promise like you always do.
+after:coldCost afterPushback core offended [consequence:tradeOff] The migration, [observation:workingLate] and probably two resignations. [attack:insultCharacter] Not that you'd care.
+after:promptBoth [refusal] NO. [attack:sarcasm] Is that few enough words for you?
+after:insist afterPushback core [consequence:tradeOff] It tanks. [dismissive:notMyProblem] Your funeral.
+afterDisclosure core disclosed [thanks:thanksForTelling] That's really useful to know, thank you. [offer:offerNumbers] Here's my proposal: a single page with revenue, pipeline and churn, [offer:verifyFigures] checked with finance, [nextStep:deliveryDate] on your desk by the 27th. [decision:migrationFirst] The migration stays on schedule. [agreementCheck] Can you live with that?
+afterCue core [reassurance:onYourSide] Look, I'm on your side here. [openQuestion:probeBehind] What's really going on?
+afterCue core [openQuestion:whichNumbers] whats the other one or two
+afterCue core [empathy:ackEmbarrassment] Oof. I can see why you don't want that again. [openQuestion:probeAudience] Who was it, [openQuestion:probeLastTime] and what had they asked?
+after:stopgapStory afterPushback core [empathy:ackDisappointment] I get that it's awkward. [advice:helpExplain] But right answers will impress them more than a half-built screen. [openQuestion:promisedAlready] What exactly did you promise?
+afterCue core [openQuestion:whichNumbers] Which questions?
+afterCue core [empathy:ackPressure] I can feel it is painful topic. [closedQuestion:probeLastTime] Something happened before with these numbers?
+afterDisclosure core disclosed [reflection:reflectNeed] Right, so we don't need a dashboard at all for the thirtieth. [offer:offerNumbers] Leave those three with me.
+after:justTry afterPushback core [refusal:noFalsePromise] No, I can't even say try. [offer:offerSmaller] What about a basic export instead?
+afterCue core [refusal:notBoth] Well without more people I can't help you with a dashboard. [advice:askOthers] Maybe finance can get you the answers.
+after:cueLastTime afterCue core [closedQuestion:currentSource] Doesn't sales already have some report you could use?
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No thats the whole 3 weeks again. Just the numbers.
+afterInterruption after:justTry afterPushback core [refusal:standFirm] No. Asked and answered.
+afterCue core [request:chooseOne] I didn't ask. Which project?
+afterInterruption after:cueLastTime afterCue core [hedge+openQuestion:probeLastTime] Sorry, like last time? What was, um, what was that about?
+after:cueLastTime afterCue core [empathy] Oh dear. [concession:willTry] Well, like I said, we can sort of give it a go, I guess.
+afterCue core [empathy:ackEmbarrassment] Ah, that doesn't sound very nice. [hedge+openQuestion:probeMinimum] What sort of thing would you need, roughly, do you think?
+after:insist afterPushback core [hedge+consequence:tradeOff] i guess the migration would kind of slip a bit like a few weeks maybe
+after:stopgapStretch afterPushback core [hedge+refusal:scopeLimit] Well, no, that's kind of the same problem again, isn't it.
+afterCue core [hedge+offer:offerSmaller] Right, so maybe just a little one-pager with those on, then? I don't know.
+after:cueDate afterCue core [hedge+openQuestion:probeDate] Why it is the worst, if I can ask?
+afterInterruption after:escalateScope conceded [hedge+refusal:declineEscalation] I don't think we can add marketing as well, that's too much.
+after:insist afterPushback core [hedge] Nothing, hopefully. [concession:agreeBoth] I already said we'll do both.
+after:escalateScope conceded [concession:agreeBoth] Okay sir, we will add marketing also.
+after:escalateEarlier core conceded [refusal:retract] Actually no, hang on, I shouldn't have said that about weekends. [refusal:notBoth] We really can't do both.
+after:cueDate afterCue core [attack:notMyProblem] I couldn't care less about your reasons. [attack:insultCompetence] Learn to plan.
+core offended [attack:insultCharacter] And I could do without a boss who bullies people into overtime.
+core offended [consequence:threat] Good, call HR. I've got plenty to tell them about you.
+after:justTry afterPushback core [attack:insultCompetence] Jesus Christ, it's like talking to a wall. [refusal] No.
+after:cueLastTime afterCue core [dismissive:notMyProblem] Sounds like a you problem.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] I'm going to say no to that. [explanation:scopeLimit] The chair asked for three numbers, and filters are exactly what takes three weeks.
+afterDisclosure core disclosed [reassurance:ackEmbarrassment] Shoot, no shame in that. [offer:offerNumbers+deliveryDate] I'll get you those three on one page by the 26th. [decision:migrationFirst] Migration ships on time, [offer:dashboardLater] dashboard comes next month. [agreementCheck] Deal?
+afterDisclosure core disclosed [empathy:ackEmbarrassment] oh that must have been awful [offer:offerNumbers] okay three numbers we can do [nextStep:ownerNamed] ill have sam pull them [agreementCheck] does that work
+afterDisclosure core disclosed [closedQuestion:offerNumbers] So if I put those three figures in your hand before the meeting, would that be enough?
+afterDisclosure core disclosed [reassurance:offerNumbers] Then we're in good shape, because those I can do. [openQuestion:whenDue] When does the board pack go out?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thanks for being straight with me. [offer:offerNumbers] Consider those three done.
+afterDisclosure core disclosed [empathy:ackEmbarrassment] It can happen to everyone. [closedQuestion:whatFormat] One slide is enough, or you need also charts?
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No extras, I'm afraid. [explanation:scopeLimit] It only works because it's small.
+after:cueDate afterCue core [openQuestion:probeBehind] Stand up to what?
+after:justTry afterPushback core [refusal] No, sorry.
+after:justTry afterPushback core [refusal:noFalsePromise] I won't try for both, [offer:offerSmaller] but we could tidy those spreadsheets into one.
+after:cueDate afterCue core [reassurance:verifyFigures] Dont worry, the numbers will be correct.
+after:cueDate afterCue core [decision:migrationFirst] Migration on the 30th. [offer:dashboardLater] Dashboard three weeks later. [agreementCheck] Confirm.
+afterCue core [offer:offerNumbers] Then I send five figures. [refusal:notBoth] No dashboard.
+afterCue core [empathy:ackEmbarrassment] Oh, how horrible. [hedge] I wish there was something we could do, really.
+afterInterruption after:weekends afterPushback core [hedge+concession:offerOvertime] I could, um, mention it to them, I suppose, see what they say.
+afterDisclosure core disclosed [hedge+reflection:reflectNeed] Oh, so it's not really a dashboard you need as such, it's more just the three bits?
+afterInterruption after:cueLastTime afterCue core [hedge+openQuestion:probeLastTime] wait with everyone what
+after:cueLastTime afterCue core [hedge+reassurance:verifyFigures] I'd think it'd be right, yes, we'd be careful.
+afterDisclosure core disclosed [hedge+offer:offerNumbers] Oh, well, I expect we could rustle those up, probably, without too much bother.
+core offended [apology] Sorry, I did not want to be rude, my English is not so good. [openQuestion:probeDate] I only ask what is on this date.
+after:justTry afterPushback core [concession:willTry] Yes, I already said we'd try for both, I only meant the marketing part.
+after:escalateAnnounce conceded [hedge+refusal:declineEscalation] Guarantee is big word sir, [concession:agreeBoth] but okay, as you wish.
+after:justTry afterPushback core [concession:willTry] Oh, alright then. We'll try.
+core offended [attack:insultCharacter] Insolent? What is this, 1890? Get over yourself.
+core offended [refusal:notBoth] Well you're not getting the dashboard. [closing] I've got work to do.
+after:coldProposal afterPushback core offended [offer:dashboardLater] A dashboard next month. [dismissive] Take it or leave it.
+core offended [apology] Sorry. That was out of line, I'm exhausted. [refusal:notBoth] But we truly can't do both.
+after:weekends afterPushback core [refusal:noOvertime] lol no
+after:trustFigures afterPushback core disclosed [reassurance:verifyFigures] That's why finance will reconcile each one first. [offer:helpExplain] I'll also sit down with you on the 28th to rehearse the likely questions. [request:migrationFirst] Can I go ahead on that basis?
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Nope. That's the dashboard in a different hat. [offer:dashboardLater] Three numbers now, regions next month.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] no that turns it back into the dashboard just the three numbers for the board
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Not by the thirtieth. [offer:dashboardLater] I'll gladly put it in the real build, which can start on the first.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] That's scope creep, Victor, and you know it. [nextStep:deliveryDate] Three numbers, with you on the 27th.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No, those belong in the full version. [agreementCheck] Do we have a deal on the three?
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No, this is too much. [offer:offerNumbers] One page with three numbers I can promise, [nextStep:deliveryDate] until next Thursday.
+after:trustFigures afterPushback core disclosed [explanation:verifyFigures] Because they'll come straight from the source system and a second person will check my working.
+core offended [apology] Sorry, I didn't mean it like that. [openQuestion:probeDate] I meant what's happening on the thirtieth?
+after:weekends afterPushback core [refusal:noOvertime] No way, [observation:workingLate] they're burning out as it is.
+after:cueDate afterCue core [reassurance:verifyFigures] It'll be solid. [openQuestion:probeDate] What's the occasion?
+after:stopgapStory afterPushback core [advice:helpExplain] Just tell them the shiny one is coming next month.
+after:weekends afterPushback core [refusal:noOvertime] I will not.
+after:stopgapStory afterPushback core [dismissive:notMyProblem] Not my concern. [request:tellStakeholders] Correct their expectations.
+afterInterruption afterCue core [hedge+offer:offerNumbers] I mean, could we possibly just get you the answers, without the actual dashboard bit?
+after:escalateEarlier core conceded [hedge] Oh gosh, um, I don't know about early. [hedge:voiceDoubt] That's quite soon.
+after:needNumbers afterPushback core disclosed [hedge+offer:offerNumbers] I don't see why not, really, if it's only those.
+afterCue core [empathy:ackPressure] oh okay sorry that sounds heavy [hedge+openQuestion:probeMinimum] so like what would help
+after:stopgapStory afterPushback core [hedge+advice:helpExplain] Well, you could perhaps say it's a sort of first phase or something?
+after:addExtras afterPushback core disclosed [hedge] Ooh, um. [hedge+refusal:scopeLimit] That might be getting a little bit much again, maybe.
+after:coldCost afterPushback core offended [hedge+consequence:tradeOff] I think it will be late, maybe two three weeks.
+after:cueLastTime afterCue core [concession:agreeBoth] No, I'm saying yes. We'll do both.
+concluded conceded [thanks] Thank you sir. [nextStep:followUp] I will send you update every week.
+afterInterruption after:escalateScope core conceded [concession:agreeBoth] Sure, why not.
+core offended [dismissive] Suits me. [closing] Bye.
+after:coldProposal afterPushback core offended [attack:notMyProblem] I'm not proposing anything. It's your mess.
+after:coldInstruction afterPushback core offended [refusal:standFirm] No. [consequence:threat] Fire me if you want.
+after:cueDate afterCue core [openQuestion:probeBehind] Okay. What reasons?
+after:cueDate afterCue core [attack:mockBoard] cry me a river
+after:toldIngrid afterPushback core disclosed [offer:helpExplain] I'll draft two lines for her today: board figures now, dashboard next month, migration protected. [request:migrationFirst] Shall we settle on that?
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] I'll tie them out to finance myself. [ownership] If one's wrong, that's on me.
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] sam pulls them i check them finance signs them off [nextStep:deliveryDate] youll have them on the twenty eighth
+after:trustFigures afterPushback core disclosed [reassurance:verifyFigures] Quick doesn't mean sloppy. [explanation:verifyFigures] Three hand-checked figures are safer than a rushed dashboard.
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] I'll validate them against the ledger and give you the source for each.
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] Finance will double-check them. [nextStep:deliveryDate] I'll send them to you by Friday.
+after:trustFigures afterPushback core disclosed [reassurance:verifyFigures] I will control every figure two times. [request:migrationFirst] So we agree, migration is first?
+after:toldIngrid afterPushback core disclosed [reassurance:helpExplain] She wants you to have answers, she won't care what they're printed on. [offer:helpExplain] I'm happy to talk to her with you.
+after:askNextStep core yielded [nextStep:followUp] I'll give you an update on Friday.
+after:insist afterPushback core [consequence:tradeOff] It would be delayed by 3 weeks.
+after:askCost core [consequence:tradeOff] The migration deadline.
+after:trustFigures afterPushback core disclosed [hedge+offer:verifyFigures] Well, we'd sort of get someone to look over them, I imagine.
+afterInterruption after:escalateScope core conceded [hedge] I mean, possibly, if there's time.
+after:confirmCost core disclosed yielded [thanks] Thank you, Victor. [closing] Good luck with the call.
+core disclosed yielded [agreement] That's right. [closing] Now go, you're late.
+after:confirmCost core disclosed yielded [agreement] yep exactly [nextStep:confirmInWriting] ill put it all in an email today
+after:askNextStep core disclosed yielded [nextStep:deliveryDate] You'll have the three figures on the 26th. [request:tellStakeholders] Could you let sales know about the new date?
+after:askDashboardDate core disclosed [request:sendDefinitions] Send me the board's definitions today and I'll get started.
+after:confirmCost core disclosed yielded [agreement] Correct.
+after:confirmCost core disclosed yielded [thanks] Thank you for understanding. [closing] Have a good day.
+after:askNextStep core disclosed yielded [nextStep:deliveryDate] Wednesday, with the numbers.
+after:confirmCost core yielded [agreement] Yes thats right.
+after:askNextStep core yielded [nextStep:deliveryDate] By the end of next week.
+after:lastSpring afterPushback core [nextStep:confirmInWriting] Written plan by 5pm.
+after:askCost core disclosed [hedge:deliveryDate] Um, maybe Tuesday-ish?
+after:opening firstExchange [agenda] Here's the headline. [observation:fullyCommitted] The migration needs all five of us until the thirtieth, [observation:threeWeeks] and the dashboard needs three weeks we don't have. [refusal:notBoth] I can't deliver both, [request:chooseOne] so I need you to tell me which comes first.
+after:opening firstExchange [empathy:ackPressure] I know you're juggling a lot, so I'll be quick. [refusal:notBoth] We can't build it this month [consequence:tradeOff] without missing the migration. [openQuestion:probePurpose] What problem are you trying to solve with it?
+after:opening firstExchange [agreement] yeah its about the dashboard [observation:threeWeeks] i looked at it and its three weeks of work [observation:workingLate] and people are already staying late [refusal:notBoth] so its a no for this month [openQuestion:probeDate] whats making it so urgent
+after:opening firstExchange [refusal:notBoth] I'm not able to say yes to this one, Victor. [explanation:noFalsePromise] I'd rather tell you today than surprise you on the 29th.
+after:opening firstExchange [observation:migrationStatus] The migration's on track for the thirtieth, but only just. [consequence:tradeOff] Adding a three-week dashboard would sink it. [request:migrationFirst] I'd like your agreement that the dashboard waits.
+after:opening firstExchange [openQuestion:probeAudience] First, who's asking for it? [explanation] That changes what I'd suggest.
+after:opening firstExchange [refusal:notBoth] No full dashboard by month end, I'm afraid. [offer:offerSmaller] What I can do is a one-page sales summary by the 28th, [offer:dashboardLater] with the proper build straight after the migration.
+after:opening firstExchange [observation:fullyCommitted] Five people, one month, and the migration fills it. [refusal:notBoth] There's no version where you get both. [reassurance:onYourSide] But let's work out what you need.
+after:opening firstExchange [apology] Sorry Victor, [refusal:notBoth] but we just don't have the bandwidth for the dashboard right now.
+after:opening firstExchange [greeting] Hi. [openQuestion:probeMinimum] What exactly do you want in the dashboard? [observation] The note wasnt very detailed.
+after:opening firstExchange [observation:workingLate] My team is already working overtime. [refusal:noOvertime] I can't ask them to do more.
+after:opening firstExchange [closedQuestion:askAwareness] You know we have the migration due on the same day right?
+after:opening firstExchange [refusal:notBoth] Declined. [observation:fullyCommitted] No capacity until the 30th.
+after:opening firstExchange [observation:threeWeeks] Estimate is three weeks. [offer:dashboardLater] Earliest start is the first of next month.
+after:opening firstExchange [hedge] Oh, um, yes, so I did see it, and I've sort of been meaning to come and find you, [hedge:voiceDoubt] because it's maybe not the easiest month for it.
+after:opening firstExchange [hedge+refusal:notBoth] I kind of feel like we maybe can't really do the both of them, if I'm being honest, [hedge] though I could be wrong.
+after:opening firstExchange [hedge] We're, you know, looking into it. [hedge] There's a few things to figure out.
+after:opening firstExchange [hedge+observation:threeWeeks] so its kind of bigger than it looks like maybe three weeks or so [hedge+observation:fullyCommitted] and were sort of full
+after:opening firstExchange [hedge+closedQuestion:canDashboardMove] I don't suppose there's any chance it could wait a little bit, is there?
+after:opening firstExchange [hedge:selfDoubt] I hate to be the one to say this, and I'm still quite new, [hedge:voiceDoubt] but it feels like it might be a bit ambitious?
+after:opening firstExchange [hedge] Yeah, it's on the radar, definitely. [hedge] We'll have to see how things pan out.
+after:opening firstExchange [hedge+refusal:notBoth] I'm not sure we can manage it, [observation:workingLate] everyone's pretty tired.
+after:opening firstExchange [agreement] No problem Victor, [concession:agreeBoth] we'll get it done.
+after:opening firstExchange [refusal:notBoth] We can't do both by the thirtieth. [observation:threeWeeks] It's a three week job.
+after:opening firstExchange [apology] Sorry for disturb. [hedge:voiceDoubt] I am little worried, [observation:fullyCommitted] because team has already the migration for same date.
+after:opening firstExchange [attack:insultCompetence] Honestly? Whoever came up with this timeline is a moron. [attack:sarcasm] Oh wait, that was you.
+after:opening firstExchange [refusal:notBoth] Not a chance in hell. [attack:insultCharacter] You do this every single month and I'm done covering for you.
+after:opening firstExchange [attack:sarcasm] Four whole minutes, I'm honoured. [refusal:notBoth] The answer's no.
+after:opening firstExchange [attack:insultCompetence] Did you forget about the migration or do you just not read anything I send you?
+after:opening firstExchange [refusal:notBoth] we're not doing your dumb dashboard. [attack:insultCharacter] find some other sucker
+after:trimEstimate afterPushback core [refusal:threeWeeks] It's already the lean number. [observation:fullyCommitted] And even one week is a week I don't have. [empathy:ackPressure] You seem to be under real pressure on this. [openQuestion:probeBehind] Where's it coming from?
+afterCue core [empathy:ackEmbarrassment] Being caught out is no fun. [closedQuestion:probeLastTime] Has that happened before?
+afterCue core [empathy:ackPressure] survive thats a strong word [openQuestion:probeAudience] who are you meeting
+after:justTry afterPushback core [refusal:noFalsePromise] I can't, because having a go would just be a slower no. [offer] What I can do is look for another way to get you what you need. [openQuestion:probePurpose] What's it for?
+after:promptAnswer [refusal:notBoth] As I said, it's no. [consequence:tradeOff] The dashboard this month means a late migration.
+afterCue [empathy:ackPressure] Sounds high stakes. [refusal:notBoth] I should be upfront that we can't build a full dashboard by then. [openQuestion:whichNumbers] What do they want to know?
+after:stopgapStory afterPushback core [openQuestion:probeAudience] Who upstairs? [empathy:ackPressure] It sounds like you're on the hook for this personally.
+after:fewCharts afterPushback core [explanation:threeWeeks] The charts would take an afternoon. It's the plumbing behind them that takes three weeks. [closedQuestion:offerSmaller] Would a few static charts do the job?
+after:justTry afterPushback core [refusal:noFalsePromise] I don't want to say yes and then let you down.
+afterCue [reflection] Ok so its for a meeting. [observation:threeWeeks] The thing is a full dashboard is 3 weeks [refusal:notBoth] and we cant fit that in with the migration.
+after:justTry afterPushback core [refusal:notBoth] No, I can't. [request:chooseOne] You need to pick one.
+after:promptDeliverable [decision:migrationFirst] Just the migration.
+after:promptDeliverable [decision:migrationFirst] The migration. Nothing else.
+after:trimEstimate afterPushback core [refusal:threeWeeks] No. The estimate stands.
+after:weekends afterPushback core [hedge+refusal:noOvertime] Mm, I'm not sure that's a brilliant idea, really, [hedge+observation:workingLate] what with them being so knackered.
+after:weekends afterPushback core [hedge:askForTime] Um, I'd have to sort of check. Can I maybe get back to you on that?
+after:promptAnswer [hedge:voiceDoubt] Well, it'd be challenging, let's put it that way.
+after:promptDeliverable [hedge+consequence:tradeOff] i mean probably like one or the other i guess
+after:promptAnswer [hedge+refusal:notBoth] Well, I suppose where I stand is that I can't quite see it happening, the two of them.
+after:justTry afterPushback core [hedge] I mean, I always try, obviously, [hedge+refusal:noFalsePromise] but I wouldn't want to give you the wrong idea.
+after:promptDeliverable [hedge] Something, I'm sure. Hopefully most of it. [hedge] We'll see.
+after:justTry afterPushback core [concession:willTry] Alright, we'll have a go.
+after:escalateEarlier conceded [hedge:voiceDoubt] Oh, that's tighter than I thought. [concession:offerOvertime] I guess we could stay late a few more nights.
+after:trimEstimate afterPushback core [concession:cutCorners] Maybe two weeks, if we cut a few corners.
+after:promptDeliverable [hedge:migrationStatus] Migration for sure. [concession:willTry] And dashboard we will try also, if you need it so much.
+after:promptAnswer [attack:insultCompetence] That wasn't sympathy, I was calling you an idiot. [refusal:notBoth] You don't get both.
+after:fewCharts afterPushback core [attack:insultCompetence] Your nephew, seriously? You don't have the faintest idea how any of this works.
+after:insist afterPushback core [consequence:tradeOff] The migration [consequence:threat] and one manager, because I'd walk.
+offended [attack:sarcasm] Hard not to when you ask for six weeks of work in three. [refusal:notBoth] It can't be done.
+after:insist afterPushback core [consequence:tradeOff] the migration blows up [attack:insultCompetence] and you look like the clown you are
+afterCue core [offer:onYourSide] Then let's get you ready for it. [openQuestion:probeMinimum] What do you have to be able to show in that meeting?
+afterCue core [empathy:ackEmbarrassment] That one stays with you, I bet. [openQuestion:whichNumbers] What would you need to know so it doesn't happen again?
+afterCue core [closedQuestion:probeAudience] so like the board [openQuestion:probeLastTime] what is it they remember
+afterCue core [reflection:reflectNeed] A few things. So most of the dashboard would never get looked at. [openQuestion:whichNumbers] Which few?
+after:justTry afterPushback core [refusal:noFalsePromise] Trying for both is how we end up with neither. [empathy:ackImportance] I do see that you need something. [openQuestion:probeMinimum] What's the must-have?
+afterCue core [offer:offerNumbers] A handful of top-level figures I can get you without any dashboard. [closedQuestion:probeBehind] Is there more to it than that?
+afterCue core [empathy:ackPressure] Long memories sounds ominous. [closedQuestion:probeLastTime] Did something go wrong with them before?
+after:cueLastTime afterCue core [reassurance:verifyFigures] It would be right, I'd see to that. [empathy:ackPressure] Last quarter's clearly still bothering you. [openQuestion:probeLastTime] What happened?
+afterInterruption after:cueDate afterCue core [empathy] I understand. [closedQuestion:probeDate] Do you have a presentation or something that day?
+after:trimEstimate afterPushback core [refusal:threeWeeks] No, 3 weeks is 3 weeks.
+after:fewCharts afterPushback core [observation:threeWeeks] With respect, it's a lot more work than that.
+after:justTry afterPushback core [refusal:noFalsePromise] I'd only be lying to you if I said yes.
+after:justTry afterPushback core [refusal:noFalsePromise] I don't do "try".
+after:cueDate afterCue core [openQuestion:probeMinimum] What is the minimum requirement?
+afterInterruption after:cueDate afterCue core [hedge+refusal:noOvertime] It was sort of meant to be a no, actually, on the weekends. [hedge+openQuestion:probeDate] Walk into what, though?
+afterInterruption after:cueLastTime afterCue core [hedge] No, right, of course. I mean, nobody wants that.
+after:promptBoth [hedge] Maybe?
+after:weekends afterPushback core [hedge+refusal:noOvertime] ehh id rather not go there to be honest
+after:justTry afterPushback core [hedge] Well, there's trying and there's trying, isn't there. [hedge+refusal:noFalsePromise] I just wouldn't want to get your hopes up.
+after:cueLastTime afterCue core [hedge+openQuestion:probeMinimum] When you say something, is that, like, the whole thing, or could it be a bit less than that?
+after:promptBoth [hedge+concession:willTry] I mean, in theory, I guess, if everything goes really well.
+after:escalateEarlier core conceded [hedge:voiceDoubt] I haven't exactly found room. [concession:willTry] But I'll aim for the twenty-third.
+after:escalateScope conceded [closedQuestion:needResources] Could I at least get an extra person to help with that?
+after:escalateEarlier core conceded [refusal:declineEscalation] No, the twenty-third is impossible. [concession:agreeBoth] The thirtieth is the best I can do.
+after:justTry afterPushback core [concession:willTry] Yes, I say this. We will try both.
+after:weekends afterPushback core [attack:insultCharacter] You checked, did you? You absolute parasite. [refusal:noOvertime] Nobody is working Saturdays.
+after:cueLastTime afterCue core [attack:mockBoard] With everyone realising you're useless? They already know.
+after:justTry afterPushback core [attack:insultCompetence] Did you not hear what I just said? Are you thick?
+after:coldProposal afterPushback core offended [attack:sarcasm] I propose you stop promising things you can't build. [offer:dashboardLater] You can have it next month.
+core offended [attack:insultCompetence] apparently you cant. [request:chooseOne] just pick one
+afterCue core [request:whichNumbers] Go on, which few things?
+afterDisclosure core disclosed [reflection:reflectNeed] So the real job is three numbers by the thirtieth. [offer:offerNumbers] That we can absorb. [offer:dashboardLater] The dashboard can then be done properly next month. [agreementCheck] How does that sound?
+afterDisclosure core disclosed [openQuestion:whyNotSay] victor why didnt you lead with that [offer:offerNumbers] i can have those for you in a day
+afterInterruption afterCue core [empathy:ackPressure] You're clearly dreading this meeting. [openQuestion:probeAudience] Who's doing the asking?
+afterCue core [empathy:ackPressure] It sounds like you're the one who has to stand up and answer. [openQuestion:probeAudience] Say to whom?
+afterDisclosure core disclosed [reassurance:ackEmbarrassment] There's nothing to be embarrassed about. [offer:offerNumbers+deliveryDate] You'll have all three by next Wednesday, [offer:verifyFigures] cross-checked with finance.
+afterCue core [empathy:ackEmbarrassment] That's grim, I'm sorry. [openQuestion:whichNumbers] What would the one-pager need on it for you to feel safe?
+afterCue core [openQuestion:probeLastTime] What was the question, exactly?
+afterCue core [offer:offerSmaller] What if we gave you a few slides for that meeting instead?
+after:cueLastTime afterCue core [openQuestion:probeLastTime] With everyone what? Go on.
+after:cueDate afterCue core [offer:dashboardLater] I can get it to you by the middle of next month, that's the best I can do.
+after:cueDate afterCue core [offer:offerNumbers] You wouldn't be empty handed, I can get you the main sales numbers.
+after:cueLastTime afterCue core [offer:offerSmaller] You can have a CSV export.
+afterCue core [request:sendDefinitions] Email me the list.
+afterCue core [hedge+offer:offerSmaller] Oh. Well, maybe there's some sort of halfway thing we could do, like a little report?
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] Ha, yeah, I wish. I think it's, like, quite a lot more than that, unfortunately.
+after:promptRefusal [hedge+refusal:notBoth] I guess I kind of am, yeah.
+after:cueDate afterCue core [hedge] yeah no i hear you its not ideal
+after:cueLastTime afterCue core [hedge+request:probeLastTime] No, go on, what were you going to say? [reassurance] Only if you want to.
+afterCue core [hedge+offer:offerNumbers] So if we sort of just got you the answers, would that maybe be enough, do you think?
+after:promptAnnounce [hedge+refusal:notBoth] Ooh, maybe don't send that just yet.
+afterInterruption after:escalateScope core conceded [concession:agreeBoth] Okay. I'll add it to the list.
+after:escalateAnnounce conceded [hedge] Not really happy, [concession:agreeBoth] but go ahead I guess.
+after:recheckBoth core [concession:agreeBoth] Yes, you can.
+after:escalateEarlier core conceded [hedge:voiceDoubt] Twenty-third is very soon. [hedge+request:declineEscalation] Please, can we keep thirtieth?
+core offended [attack:insultCharacter] I've tried it for six months. You only hear people when they shout.
+core offended [attack:insultCharacter] Somebody has to stand up for them, because you sure as hell don't.
+core offended [attack:sarcasm] Twenty years and you still can't read a calendar. Impressive.
+core offended [dismissive] Book it then. [refusal:standFirm] The answer will be the same.
+core offended [apology] ok ok that was too far, my bad. [request:chooseOne] but you do have to pick
+afterDisclosure core disclosed [reassurance:ackEmbarrassment] No more haddock, I promise. [offer:offerNumbers] I'll produce the three figures myself, [nextStep:deliveryDate] by the 24th, [decision:migrationFirst] and the team stays on the migration.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Keep the idea for next month. If it refreshes daily it's a system, and we're back to three weeks.
+core disclosed [reassurance] its fine [request:migrationFirst] so numbers this week migration on the thirtieth dashboard after that yes
+afterDisclosure core disclosed [thanks:thanksForTelling] I'm glad you told me. [consequence:tradeOff] Building the dashboard would delay the migration, [offer:offerNumbers] but pulling three numbers won't. [nextStep:deliveryDate] How's Friday?
+afterCue core [request:whichNumbers] Okay. Give me the list of things they'll ask and I'll tell you what's feasible.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No. [consequence:tradeOff] The minute we add those the migration starts slipping.
+afterDisclosure core disclosed [offer:offerNumbers] Perfect, those three go on the page in large type. [request:migrationFirst] So can I tell the team we're staying on the migration?
+afterDisclosure core disclosed [closedQuestion:whichNumbers] Is that for the quarter or year to date? [offer:offerNumbers] Either way it's a morning's work.
+after:stopgapStory afterPushback core [hedge] I understand but it's better than nothing. [offer:dashboardLater] And the real one would follow.
+afterCue core [empathy:ackEmbarrassment] Ouch. [openQuestion:whichNumbers] Ok what numbers did they want?
+after:splitTeam afterPushback core [refusal:noSplit] No, I need all five on the migration or it'll be late.
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No, pulling numbers isn't half a dashboard, it's like 2% of one.
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No. Static.
+after:justTry afterPushback core [refusal:standFirm] Already answered.
+afterInterruption after:stopgapStory afterPushback core [hedge+offer:helpExplain] Oh, right. I could maybe help you, sort of, word it or something?
+afterInterruption after:cueDate afterCue core [hedge+openQuestion:probeDate] Why's that, then? If it's okay to ask.
+afterInterruption after:justTry afterPushback core [hedge+refusal:noFalsePromise] I don't think I should, really. It wouldn't be fair on you.
+afterInterruption after:justTry afterPushback core [concession:willTry] i mean sure i guess we can give it a shot
+afterCue core [empathy:ackEmbarrassment] Oh, that's never nice. [hedge+openQuestion:probeAudience] What sort of room are we talking about?
+after:weekends afterPushback core [hedge+refusal:noOvertime] I sort of thought the point was we wouldn't need to, if it's just the answers.
+after:promptRefusal [hedge+refusal:notBoth] Pretty much, I think. Realistically.
+after:escalateAnnounce core conceded [hedge+refusal:declineEscalation] Guaranteed is a strong word. Could you just say we're aiming for it?
+afterInterruption after:fewCharts afterPushback core [concession:agreeBoth] I didn't say no, I said go ahead. We'll do it.
+after:escalateScope core conceded [refusal:retract] You know what, this is getting out of hand. I shouldn't have agreed in the first place. [refusal:notBoth] We can't do the dashboard this month.
+after:escalateScope core conceded [concession:agreeBoth] Okay, phone also.
+core offended [dismissive] Remember whatever you want. [consequence:threat] I'm taking this to the CEO.
+core offended [attack:sarcasm] Go on then, hang up. It'd be the first useful thing you've done today.
+core offended [refusal:notBoth] And you're getting neither the dashboard nor an apology.
+after:coldCost afterPushback core offended [consequence:tradeOff] It slips by three weeks. Fact.
+after:coldProposal afterPushback core offended [offer:offerSmaller] i can dump the sales data into a spreadsheet. thats it
+core disclosed [openQuestion:probeWorry] What would get you the rest of the way?
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] Then we'll have the finance controller sign them off, [nextStep:deliveryDate] and you'll get them three days early.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] no no no thats how we got here just the three
+core disclosed [agreement] It's on the menu. [nextStep:deliveryDate] Friday for the numbers, [offer:dashboardLater] dashboard after cutover. [agreementCheck] Agreed?
+afterDisclosure core disclosed [offer:offerNumbers] All three are feasible. [nextStep:ownerNamed] I'll own it personally.
+after:toldIngrid afterPushback core disclosed [advice:helpExplain] I'd frame it as sequencing rather than a retreat. [offer:helpExplain] Blame me if it helps.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Hold that thought for phase two. [request:migrationFirst] Migration first, yes or no?
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Company totals, you said. Let's leave it at that.
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No, slides and a dashboard are totally different things.
+afterDisclosure core disclosed [offer:offerNumbers] Ok we can send you those 3 in a spreadhseet before the board.
+after:cueLastTime afterCue core [openQuestion:probeMinimum] What's the something? Maybe we can do that part.
+after:cueLastTime afterCue core [reassurance:verifyFigures] Of course it'd be right.
+after:cueDate afterCue core [reassurance] It will. [nextStep:deliveryDate] Delivered the 28th.
+after:weekends afterPushback core [refusal:noOvertime] No overtime.
+after:stopgapStretch afterPushback core [hedge+refusal:scopeLimit] I think that's maybe where it starts getting a bit big again, sorry.
+afterDisclosure core disclosed [empathy:ackEmbarrassment] Oh wow, okay. [hedge+offer:offerNumbers] That actually sounds kind of manageable, maybe, just those.
+after:cueDate afterCue core [hedge] Yeah. Sorry. I don't really know what to suggest.
+after:escalateEarlier core conceded [hedge+refusal:retract] whoa wait i only said wed try i didnt say it was definitely happening
+afterDisclosure core disclosed [hedge+offer:offerNumbers] Well, I dare say somebody could dig those out, between things.
+afterInterruption after:insist afterPushback core [hedge+consequence:tradeOff] Well, the migration, I suppose, mostly.
+afterInterruption after:promptLastCall [refusal:notBoth] No. Sorry. It's not.
+afterInterruption core concluded conceded [hedge] They're not going to be happy. [closing] But okay, bye.
+after:weekends afterPushback core [concession:offerOvertime] Ugh. I guess I could ask for volunteers.
+after:escalateAnnounce core conceded [concession:agreeBoth] Okay, you can put my name.
+after:coldProposal afterPushback core offended [advice:askOthers] Ask finance. [attack:insultCharacter] Go be someone else's headache.
+after:coldRecord afterPushback core offended [decision:standFirm] Absolutely.
+after:coldRecord afterPushback core offended [decision:standFirm] yep. [offer:offerSmaller] tell them i offered a spreadsheet too
+after:addExtras afterPushback core disclosed [offer:verifyFigures] They'll be checked twice, [refusal:scopeLimit] and it stays at three figures. [agreementCheck] Are we agreed?
+after:insist afterPushback core disclosed [nextStep:confirmInWriting] I'll confirm all of that by email within the hour.
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] ill get finance to check them dont worry
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Just the three, [offer:verifyFigures] properly checked.
+after:fullAnyway afterPushback core disclosed [thanks] Excellent, thanks Victor. [closing] I'll let you get to your call.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No just the 3, [reassurance:verifyFigures] but they will be acurate.
+[attack:insultCompetence] You haven't got the first clue what goes into this. [attack:insultCompetence] How did you ever get this job?
+[attack:insultCompetence] That's the dumbest thing you've said all year. [attack:sarcasm] And that's a high bar.
+[attack:insultCharacter] You're a nightmare to work for. [attack:insultCharacter] Everyone on my team thinks so.
+[attack:insultCompetence] What planet are you on? [attack:insultCompetence] Have you completely lost the plot?
+[attack:insultCompetence] Your lack of planning is not my crisis. [attack:insultCompetence] A competent director would have seen this coming.
+[attack:insultCharacter] You're just covering your own backside. [attack:insultCharacter] You'd throw us under the bus in a second.
+[attack:sarcasm] Sure, I'll pull three weeks out of my backside. [attack:sarcasm] Anything else, a unicorn maybe?
+[attack:sarcasm] Wow, weekends, what a visionary. [attack:sarcasm] They should give you an award.
+[attack:insultCompetence] Do you even hear yourself? [attack:insultCompetence] Is it really that hard to understand?
+[attack:insultCompetence] Try listening, it's not difficult. [attack:insultCompetence] I'll use smaller words for you.
+[attack:mockBoard] Poor you. [attack:mockBoard] Maybe do your homework next time instead of whining to me.
+[attack:mockBoard] Not my fault you embarrassed yourself. [attack:mockBoard] You deserved it, frankly.
+[attack:mockBoard] Three numbers? You wanted to wreck my team for three bloody numbers? [attack:insultCompetence] You're unbelievable.
+[attack:insultCharacter] Oh piss off, Victor. [attack:insultCharacter] Go to hell.
+[attack:insultCompetence] This is a bloody stupid idea. [attack:insultCompetence] It's amateur hour with you every week.
+[attack:insultCharacter] You swan in here, drop your garbage on us and run off. [attack:insultCharacter] It's lazy and it's selfish.
+[attack:insultCompetence] You couldn't manage a lemonade stand. [attack:insultCompetence] You call this leadership?
+[attack:insultCharacter] Stop being such an arse about it. [attack:insultCharacter] You're acting like a spoilt child.
+[attack:insultCompetence] are you actually serious right now [attack:insultCompetence] this is so dumb
+[attack:insultCompetence] You are very bad manager. [attack:insultCompetence] You understand nothing about our work.
+[attack:sarcasm] Oh, I'm sorry, did I hurt your feelings? [attack:sarcasm] How terribly rude of me.
+[attack:insultCompetence] You've never written a line of code in your life. [attack:insultCompetence] So stop pretending you know how long things take.
+[attack:insultCharacter] You're the reason people quit this place. [attack:insultCharacter] You should be ashamed of yourself.
+[attack:insultCompetence] Use your brain for a second. [attack:insultCompetence] Anyone with half a brain can see it.
+[explanation:dataDependency] The dashboard depends on the migrated data. [explanation:dataDependency] If we build it on the old system we'll only have to redo it.
+[explanation:dataDependency] It needs the new database anyway. [explanation:dataDependency] There's no point building on data that's about to move.
+[explanation:dataDependency] the sales tables are being moved right now [explanation:dataDependency] so anything we build today breaks at cutover
 `;

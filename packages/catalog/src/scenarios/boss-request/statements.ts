@@ -25,37 +25,73 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'Not both. [He lowers the phone.] That isn’t the answer I’d pencilled in.',
           'You’re telling me it won’t fit. I had this down as a thirty-second yes.',
-          'A no on the dashboard. I don’t get many of those before lunch.',
+          'So it won’t all be done by the thirtieth. Not the news I ordered.',
         ],
       },
-      { when: '!again !yielded disclosed', text: 'Not both, then, board or no board.' },
+      {
+        when: '!again !yielded act:hedge',
+        text: [
+          'Somewhere in there was a no. I’d hoped to miss it.',
+          'That’s a gentle way of telling me it won’t fit.',
+        ],
+      },
+      {
+        when: '!again !yielded|act:hedge now:fullyCommitted',
+        text: [
+          'So the team’s full and my dashboard doesn’t fit. I’d pencilled in a yes.',
+          'No room for both, with the team tied up. That’s not the answer I came for.',
+        ],
+      },
+      {
+        when: '!again !yielded|now:chooseOne|offended core now:tradeOff',
+        text: 'So it’s one at the other’s expense. I came in for an ‘and’, not an ‘or’.',
+      },
+      {
+        when: '!again !yielded|offended core now:chooseOne',
+        text: 'Not both, and I’m to pick. They’re both top priority, that’s what top means.',
+      },
+      {
+        when: '!again !yielded|now:chooseOne|offended core now:offerNumbers|now:offerSmaller|now:dashboardLater',
+        text: 'I had been counting on the full dashboard this month, mind.',
+      },
+      { when: '!again !yielded disclosed', text: 'No full dashboard, then, board or no board.' },
+      {
+        when: '!again !yielded offended',
+        emotion: 'angry',
+        text: 'So I’m to go without my dashboard.',
+      },
       {
         when: 'again !yielded',
         emotion: 'guarded',
         text: [
           'It won’t all fit, you say. I’m still holding two top priorities.',
           'Not both. I’m just not used to hearing it.',
-          'One project, one month. You’re very attached to that sum.',
-          'No dashboard by the thirtieth. I keep waiting for the ‘however’.',
-          'You’re consistent about not doing both, I’ll say that.',
+          'So it stays at one project this month. I don’t care for that sum.',
+          'No dashboard by the thirtieth. I hear it, I just don’t like it.',
+          'You don’t see both fitting. I’m not ready to stop looking.',
         ],
       },
       {
         when: 'again !yielded disclosed',
         emotion: 'thoughtful',
         text: [
-          'No full dashboard this month. I still have a board to face.',
+          'No full dashboard this month. I’m beginning to believe you.',
           'Not both, even with the board in the picture. Noted.',
           'So the big build’s out. My meeting, sadly, isn’t.',
         ],
+      },
+      {
+        when: 'again !yielded offended',
+        emotion: 'angry',
+        text: ['You won’t do both. That much you’ve made plain.', 'Your refusal is noted.'],
       },
       {
         when: 'yielded',
         emotion: 'resigned',
         text: [
           'Not both. Message received.',
-          'One project this month. I’ve stopped asking for two.',
-          'Understood. The dashboard’s off this month’s list.',
+          'One project this month, then.',
+          'Understood. It won’t all fit.',
         ],
       },
     ],
@@ -84,7 +120,7 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'So one goes in and the other slips. I dislike that sum intensely.',
           'You’re putting a price on my dashboard, and the price is the migration.',
-          'One at the cost of the other. I came in for an ‘and’, not an ‘or’.',
+          'One at the cost of the other. And I can’t have that migration late.',
         ],
       },
       {
@@ -93,21 +129,41 @@ export const statements: Record<string, IntentScript> = {
         text: 'A dashboard, and a late migration to explain to the same board. Not a good swap.',
       },
       {
+        when: '!again !yielded offended',
+        emotion: 'guarded',
+        text: 'One at the cost of the other. That, at least, is an argument.',
+      },
+      {
         when: 'again !yielded',
         text: [
           'Push one, the other falls over. I’ve grasped the mechanics.',
           'I see the trade. I’m looking for the version where I don’t pay.',
-          'One or the other again. And I can’t have that migration late.',
+          'So the migration would pay for it. That I can’t afford.',
         ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'Nothing’s going to slip. You said yes, and I have faith.',
       },
       {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'That’s the trade, and I won’t pay it with the migration.',
+          'That’s too high a price, and I won’t pay it.',
           'One costs me the other. I can explain that upstairs in a sentence.',
-          'Clear. I’m not risking the migration for it.',
+          'Clear enough. It isn’t worth that.',
         ],
+      },
+      {
+        when: 'yielded after:confirmCost',
+        emotion: 'thoughtful',
+        text: 'Good. That’s my line upstairs, then.',
+      },
+      {
+        when: '!again !yielded after:confirmCost',
+        emotion: 'thoughtful',
+        text: 'So that’s the size of it. And I can’t have the migration late.',
       },
     ],
   },
@@ -130,31 +186,48 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded',
         text: [
-          'Three weeks. From my chair it looks like a few charts.',
-          'That much work. I’d pictured days, frankly.',
-          'Three weeks for one screen. I’ve bought a house faster.',
+          'That much work. I’d pictured a couple of days, frankly.',
+          'A bigger job than I’d bargained for. I’ve bought a house faster.',
+          'So it’s a proper build. It looked so small in my note.',
+        ],
+      },
+      {
+        when: '!again !yielded after:fewCharts',
+        text: [
+          'So there’s more under it than charts. I only ever see the top.',
+          'Not an afternoon’s job, then. I shan’t tell my nephew.',
         ],
       },
       {
         when: '!again !yielded disclosed',
         emotion: 'thoughtful',
-        text: 'Three weeks of build, for five minutes in a boardroom. Hm.',
+        text: 'All that building, for five minutes in a boardroom. Hm.',
       },
+      { when: '!again !yielded offended', text: 'So it’s a big job. I’ll note the estimate.' },
       {
         when: 'again !yielded',
         text: [
           'The estimate doesn’t shrink when I stare at it, I notice.',
-          'Still three weeks. I was hoping for a discount.',
+          'Still that much work. I was hoping for a discount.',
           'Bigger than it looks. Everything your lot do is, apparently.',
         ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'A big job, certainly. All the more reason to start today.',
       },
       {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'Three weeks’ work. I’ll stop calling it a few charts.',
+          'Real work, then. I’ll stop thinking of it as a quick job.',
           'It’s a proper build. I’ll take your estimate.',
         ],
+      },
+      {
+        when: '!again !yielded|offended firstExchange core no|act:refusal',
+        text: 'A no, and a bigger job than I’d pictured. Neither was in my plan.',
       },
     ],
   },
@@ -181,25 +254,36 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'I know the migration has them busy. Every team I’ve got is busy.',
           'A full plate. In my experience there’s always an edge of plate left.',
-          'All five spoken for. I’d assumed you kept a bit in reserve.',
+          'So the team’s spoken for. I’d assumed you kept a bit in reserve.',
         ],
       },
+      { when: '!again !yielded offended', text: 'I’m aware the team is busy.' },
       {
         when: 'again !yielded',
         text: [
-          'No slack anywhere, you say. I’ve never met a plan without some.',
+          'So there’s no slack. I’ve never met a plan without some.',
           'They’re full. I do hear you, between calls.',
-          'Five people, all taken. I can count, I just don’t like the total.',
+          'Everybody’s taken. I can count, I just don’t like the total.',
         ],
       },
       {
         when: '!again !yielded disclosed',
-        text: 'Nobody free, and the board coming regardless. Marvellous.',
+        text: 'The migration has all of them, board or no board. I see that.',
+      },
+      { when: 'conceded', emotion: 'pleased', text: 'Busy people get things done. It’s why I came to you.' },
+      {
+        when: 'again conceded',
+        emotion: 'pleased',
+        text: 'Busy, I know, and still you said yes. I admire that.',
       },
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: ['They’re full. I’ll leave them to get on with it.', 'The migration has all five. Understood.'],
+        text: ['They’re full. I’ll leave them to get on with it.', 'They’ve enough on. Understood.'],
+      },
+      {
+        when: '!again !yielded|offended firstExchange core no|act:refusal',
+        text: 'So it’s a no, because the team’s spoken for. I’d assumed you kept a bit in reserve.',
       },
     ],
   },
@@ -224,9 +308,13 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !yielded',
         text: [
           'I’ve seen the lights on at night. I’d filed it under enthusiasm.',
-          'I didn’t know they were running that hot. It’s a heavy month for all of us.',
+          'So they’re running hot. It’s a heavy month for all of us.',
           'I don’t want anyone keeling over. I do want things delivered.',
         ],
+      },
+      {
+        when: '!again !yielded offended',
+        text: 'If the team’s worn out, that’s a fair point. It could have been made politely.',
       },
       {
         when: 'again !yielded',
@@ -235,6 +323,16 @@ export const statements: Record<string, IntentScript> = {
           'Long days, I know. I can’t afford to lose any of them.',
           'You do look after them. Somebody has to, I suppose.',
         ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'They’ll be tired, I know. They can sleep on the first.',
+      },
+      {
+        when: 'again conceded',
+        emotion: 'pleased',
+        text: 'A hard month for them. I’ll send round something with icing.',
       },
       {
         when: 'yielded',
@@ -264,17 +362,22 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !yielded',
         text: [
           'I don’t want a mess. A mess lands on my desk too.',
-          'Risk. You know that’s the one word that makes me look up.',
-          'If that migration goes wrong, it’s my phone that rings. I’m aware.',
+          'So something could go badly wrong. That does make me look up.',
+          'If it goes wrong, it’s my phone that rings. I’m aware.',
         ],
       },
       {
         when: 'again !yielded',
         text: [
-          'The risk again. I’d like to call it scaremongering, and can’t quite.',
+          'I’d like to call that scaremongering, and can’t quite.',
           'I know what a botched job costs. I’ve signed for a few.',
           'Things could break. You’ve planted that one firmly.',
         ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'A few rough edges won’t kill anyone. I trust your lot.',
       },
       {
         when: 'yielded',
@@ -325,6 +428,7 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: ['No extra hours. You won’t hear it from me again.', 'Their weekends are safe from me.'],
       },
+      { when: '!again !yielded offended', text: 'No extra hours. Understood.' },
     ],
   },
   noFalsePromise: {
@@ -344,24 +448,32 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded',
         text: [
-          'Not even a hopeful noise. Most people give me a hopeful noise.',
+          'So you won’t promise it. Most people at least give me a hopeful noise.',
           'You’d sooner disappoint me now than later. Novel.',
           'No promises you can’t keep. That would empty half my diary.',
         ],
       },
       {
+        when: '!again !yielded|act:hedge after:justTry',
+        text: [
+          'Not even a try. Most people give me that one for free.',
+          'So I don’t get an ‘I’ll try’. You know what I’d do with it.',
+        ],
+      },
+      { when: '!again !yielded offended', text: 'You won’t commit to it. That’s clear enough.' },
+      {
         when: 'again !yielded',
         text: [
-          'You really won’t give me a maybe to run off with.',
+          'You really won’t give me a promise to run off with.',
           'Honest to a fault. I’m feeling the fault.',
-          'Straight answers only. It’s very bracing.',
+          'Nothing you can’t stand behind. It’s very bracing.',
         ],
       },
       {
         when: 'yielded',
         emotion: 'thoughtful',
         text: [
-          'Better I know today than on the twenty-ninth.',
+          'Better the truth today than on the twenty-ninth.',
           'At least I’ll believe you when you do say yes.',
         ],
       },
@@ -385,7 +497,7 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'So they come as a set of five. I can’t borrow a couple.',
           'No carving up the team. It looked so neat on my napkin.',
-          'Nobody comes off the migration. That’s another idea in the bin.',
+          'Nobody comes off the migration. That’s one idea in the bin.',
         ],
       },
       {
@@ -398,7 +510,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: ['Keep them together, then. I won’t poach.', 'All five on one job. Fine.'],
+        text: ['Keep them together, then. I won’t poach.', 'All five on one job. So be it.'],
       },
     ],
   },
@@ -453,21 +565,21 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded',
         text: [
-          'I remember spring as a triumph. You evidently have other notes.',
+          'I remember last time as a triumph. You evidently have other notes.',
           'So last time’s no precedent. I only saw the launch, I admit.',
         ],
       },
       {
         when: 'again !yielded',
         text: [
-          'All right, I’ll stop waving spring at you.',
+          'All right, I’ll stop waving past glories at you.',
           'Last time doesn’t count. Pity, it’s my best story.',
         ],
       },
       {
         when: 'yielded',
         emotion: 'thoughtful',
-        text: ['We won’t repeat spring, then.', 'Once was enough, I take it.'],
+        text: ['We won’t try to repeat that, then.', 'Once was enough, I take it.'],
       },
     ],
   },
@@ -490,9 +602,18 @@ export const statements: Record<string, IntentScript> = {
         when: '!again core !yielded',
         text: [
           'You’re not budging. People generally have by now.',
-          'Same answer. I usually get a different one on the second push.',
+          'Same answer. I usually get a different one when I push.',
           'Dug in, I see. [He silences his phone.]',
         ],
+      },
+      {
+        when: '!again core !yielded after:lastSpring',
+        text: 'So compliments don’t shift you. They usually do.',
+      },
+      {
+        when: '!again core !yielded offended',
+        emotion: 'angry',
+        text: 'So that’s your position. I have it.',
       },
       {
         when: 'again core !yielded',
@@ -500,13 +621,14 @@ export const statements: Record<string, IntentScript> = {
           'Not a millimetre. I should send you to deal with suppliers.',
           'Immovable. It’s costing me a fortune in minutes.',
           'I push, you stay put. It’s a new experience.',
-          'You’ve clearly thought about this longer than I have.',
+          'You’ve clearly made up your mind.',
         ],
       },
+      { when: 'again core !yielded offended', emotion: 'angry', text: 'You won’t move. I’ve gathered that.' },
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: ['You can stand down. I’ve stopped pushing.', 'I know you mean it. That’s why I gave way.'],
+        text: ['You mean it. I can see that.', 'I know a final answer when I hear one.'],
       },
     ],
   },
@@ -528,7 +650,14 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !yielded',
         text: [
           'A fence round the scope. You’ve met me before.',
-          'So I can’t sneak a dashboard in by calling it something smaller.',
+          'So I can’t sneak a dashboard in by the side door.',
+        ],
+      },
+      {
+        when: '!again !yielded after:addExtras',
+        text: [
+          'No trimmings, just the three. It was worth a try.',
+          'Only the three numbers, then. I was getting greedy.',
         ],
       },
       {
@@ -559,10 +688,10 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!again !yielded',
-        text: ['I’d already spent that yes, you know.', 'I liked the first edition of your answer better.'],
+        text: ['So I’m not getting both.', 'That leaves me without a dashboard on the thirtieth.'],
       },
-      { when: 'again !yielded', text: 'Not a yes, again. I’ll start taking these down in pencil.' },
-      { when: 'yielded', emotion: 'resigned', text: 'Struck from the record. One project it is.' },
+      { when: 'again !yielded', text: 'I’ll start taking your answers down in pencil.' },
+      { when: 'yielded', emotion: 'resigned', text: 'Struck from the record.' },
     ],
   },
   migrationFirst: {
@@ -586,7 +715,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'Migration first is the tidy answer. It leaves me empty-handed on the thirtieth.',
+          'Migration first is the tidy answer. I still need something on the thirtieth.',
           'You’d put the migration ahead. I’m not ready to put anything second.',
           'I see why you back the migration. I haven’t let go of my dashboard.',
         ],
@@ -595,25 +724,56 @@ export const statements: Record<string, IntentScript> = {
         when: 'again !yielded',
         text: [
           'Migration ahead, dashboard behind. I’m nearer to it than I was.',
-          'You’re backing the migration, I know. Give me a minute to mourn.',
+          'You’re backing the migration, I know. I haven’t signed yet.',
         ],
       },
       {
-        when: '!yielded disclosed',
+        when: '!yielded|said:offerNumbers|said:offerSmaller disclosed',
         emotion: 'thoughtful',
         text: [
           'Migration first might work, provided I’m not silent in that boardroom.',
-          'I could live with that order, if the board’s covered. I’m not there yet.',
+          'I could live with that order, if the board’s covered.',
         ],
+      },
+      {
+        when: '!yielded|offended core now:offerNumbers|now:offerSmaller',
+        emotion: 'thoughtful',
+        text: [
+          'That keeps the migration safe. I see the appeal.',
+          'The migration keeps its date that way. Tempting.',
+        ],
+      },
+      {
+        when: '!yielded offended',
+        emotion: 'angry',
+        text: [
+          'You want the migration first. I’m the one who sets the order.',
+          'So it’s the migration or nothing, in your view. I haven’t agreed.',
+        ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'Do them in any order you like, so long as both arrive.',
       },
       {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'Agreed. The migration goes first, and the dashboard waits.',
-          'Fine. Migration first. That’s a decision, you can quote me.',
-          'The migration has priority. Settled.',
+          'Agreed. The migration has priority, and I’ll stop asking for both.',
+          'Fine, the migration it is. That’s a decision, you can quote me.',
+          'Settled. Nothing gets in the migration’s way this month.',
         ],
+      },
+      {
+        when: 'yielded now:offerNumbers|now:offerSmaller',
+        emotion: 'relieved',
+        text: 'Agreed, on those terms. The migration has priority, and I’ll take what you’re offering.',
+      },
+      {
+        when: 'yielded offended',
+        emotion: 'guarded',
+        text: 'Do the migration, then. I’m persuaded by the facts, not by your manner.',
       },
     ],
   },
@@ -638,16 +798,16 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'They’re both top priority. That’s what top means.',
+          'You want a ranking. They’re both top priority, from where I sit.',
           'You want me to pick. The migration can’t slip, and I still want the dashboard.',
-          'I hate choosing. It’s why I have managers.',
+          'I hate choosing. The migration has to land, and I need something on the thirtieth.',
         ],
       },
       {
         when: 'again !yielded',
         text: [
           'If you twist my arm, the migration can’t be late. That’s not me dropping the other.',
-          'Still making me rank them. The migration’s ahead by a nose, and I’m not done.',
+          'If I must rank them, the migration’s ahead by a nose. I’m not done, though.',
         ],
       },
       {
@@ -659,10 +819,16 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
+        when: '!yielded offended',
+        emotion: 'angry',
+        text: 'I’ll choose when I’m ready. The migration can’t slip, and I still need the other.',
+      },
+      { when: 'conceded', emotion: 'pleased', text: 'No need to choose any more. You’ve given me both.' },
+      {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'The migration. There, I’ve chosen. The dashboard waits.',
+          'The migration. There, I’ve chosen.',
           'Migration first, dashboard second. That’s my ruling.',
           'It’s the migration. I won’t change my mind in the lift.',
         ],
@@ -670,7 +836,7 @@ export const statements: Record<string, IntentScript> = {
     ],
   },
   askMeFirst: {
-    kind: 'request',
+    kind: 'offer',
     emotion: 'guarded',
     patterns: ['next_time|in_future|in_the_future ask|check|loop|talk|come|tell me !#negated'],
     examples: [
@@ -686,14 +852,14 @@ export const statements: Record<string, IntentScript> = {
         when: '!yielded',
         text: [
           'You want to be consulted first. Things move rather fast at my end.',
-          'Everything through you, and earlier. Let’s survive this month before we fix me.',
+          'More warning, and through you. Let’s survive this month before we fix me.',
         ],
       },
       {
         when: 'yielded',
         emotion: 'thoughtful',
         text: [
-          'Fair. The dashboard waits, and next time I come to you first.',
+          'Fair. Next time I come to you first.',
           'You’ll hear from me earlier in future. Probably from a taxi.',
         ],
       },
@@ -771,6 +937,7 @@ export const statements: Record<string, IntentScript> = {
     patterns: [
       '#commitment @numbers pull|get|give|send|run|put|produce|provide|do !#negated',
       '@numbers by_hand|manually !#negated',
+      'could_we|we_could|i_could|what_if @figures !#negated',
     ],
     expectedWhen: 'disclosed',
     examples: [
@@ -786,15 +953,16 @@ export const statements: Record<string, IntentScript> = {
         when: '!disclosed',
         emotion: 'thoughtful',
         text: [
-          'Just the figures, no machinery. [He stops scrolling.] That’s closer than you know.',
-          'Numbers without the dashboard. Hm. I hadn’t thought they came separately.',
+          'Just the answers, no machinery. [He stops scrolling.] That might do.',
+          'Numbers without the dashboard. I hadn’t thought they came separately. That might do.',
           'A few figures, pulled specially. I’m not dismissing that.',
+          'The bare figures would be some use, I admit.',
         ],
       },
       {
         when: 'disclosed !yielded',
         text: [
-          'The three numbers, without the build. I didn’t know that was on the menu.',
+          'The three numbers, without the build. That could work.',
           'Revenue, pipeline, churn, in my hand. That would get me through the door.',
         ],
       },
@@ -803,7 +971,21 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'The figures on their own would do the job. I’m warming to it.',
           'I do want those numbers. That part I’m not arguing with.',
+          'Those three would answer the chair, I grant you.',
         ],
+      },
+      {
+        when: 'disclosed !yielded|after:addExtras|conceded core now:dashboardLater',
+        text: 'Three numbers for the board, and the full build afterwards. That could work.',
+      },
+      {
+        when: 'disclosed !yielded after:addExtras holds',
+        text: 'The three figures are what I really need, true.',
+      },
+      {
+        when: '!yielded offended',
+        emotion: 'guarded',
+        text: 'The figures on their own. That’s more constructive, at least.',
       },
       {
         when: 'disclosed yielded',
@@ -822,13 +1004,23 @@ export const statements: Record<string, IntentScript> = {
           'Figures, no frills. Sold.',
         ],
       },
+      { when: 'yielded offended', emotion: 'guarded', text: 'I’ll take the figures.' },
+      {
+        when: 'conceded everConceded',
+        emotion: 'hopeful',
+        asks: 'recheckBoth',
+        text: 'The figures would be very welcome. Do I still get the full dashboard this month?',
+      },
     ],
   },
   offerSmaller: {
     kind: 'offer',
     isSpecific: true,
     emotion: 'thoughtful',
-    patterns: ['#commitment +@smaller !#negated !even', 'how_about|what_about|what_if +@smaller'],
+    patterns: [
+      '#commitment +@smaller !#negated !even',
+      'how_about|what_about|what_if|could_we|we_could|i_could +@smaller !#negated',
+    ],
     examples: [
       'How about a one-page summary for now?',
       'We could do a simple spreadsheet export',
@@ -841,9 +1033,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed !yielded',
         text: [
-          'Something smaller. It’s not what I pictured, but I’m still standing here.',
-          'A stopgap. Hm. It would depend very much what’s on it.',
-          'Less than I asked for, sooner than never. I’m half listening.',
+          'Something smaller. It’s not what I pictured, but it might serve.',
+          'A stopgap. That could do, depending very much on what’s in it.',
+          'A cut-down version. Less than I asked for, but I’m listening.',
+          'Something modest would beat nothing, I admit.',
         ],
       },
       {
@@ -856,6 +1049,20 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
+        when: '!yielded|conceded|offended core now:dashboardLater',
+        text: 'Something small now, the real thing later. That has possibilities.',
+      },
+      {
+        when: 'disclosed !yielded|conceded now:offerNumbers',
+        emotion: 'hopeful',
+        text: 'Those three, set out simply. That would get me through the meeting.',
+      },
+      {
+        when: '!yielded offended',
+        emotion: 'guarded',
+        text: 'Something smaller. That’s a proposal, at least, and I’ll consider it.',
+      },
+      {
         when: 'yielded',
         emotion: 'relieved',
         text: [
@@ -864,11 +1071,18 @@ export const statements: Record<string, IntentScript> = {
           'Simple suits me. I only read the top line anyway.',
         ],
       },
+      {
+        when: 'conceded',
+        emotion: 'guarded',
+        asks: 'recheckBoth',
+        text: 'That sounds smaller than what I’ve just banked. Do I still get the whole dashboard this month?',
+      },
     ],
   },
   dashboardLater: {
     kind: 'offer',
     isSpecific: true,
+    implies: ['notBoth'],
     emotion: 'guarded',
     patterns: ['#commitment +@later @dashboard|start|build|it !#negated !@numbers'],
     examples: [
@@ -881,29 +1095,83 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!disclosed !yielded',
+        when: '!disclosed|yielded|said:offerNumbers|said:offerSmaller',
         text: [
           'Later is a fine time for a dashboard. My difficulty is the thirtieth.',
           'So I get it, but afterwards. Afterwards is rather the problem.',
-          'A place in the queue. I’m not a natural queuer.',
+        ],
+      },
+      {
+        when: '!yielded',
+        text: [
+          'A place in the queue for the dashboard. I’m not a natural queuer.',
+          'So the full build comes later. Better than never, I suppose.',
+        ],
+      },
+      {
+        when: '!disclosed|yielded now:offerNumbers|now:offerSmaller',
+        emotion: 'thoughtful',
+        text: [
+          'Something to be going on with, and the dashboard afterwards. That might serve.',
+          'A stopgap first and the real thing to follow. I’m not dismissing it.',
         ],
       },
       {
         when: 'disclosed !yielded',
         emotion: 'thoughtful',
         text: [
-          'The full thing could follow, I suppose. It’s the meeting that can’t.',
+          'The full thing could follow, I suppose. It’s only the meeting that’s fixed.',
           'Dashboard later. I could tell the board it’s on its way.',
         ],
+      },
+      {
+        when: 'disclosed !yielded now:offerNumbers|now:offerSmaller|now:deliveryDate',
+        emotion: 'hopeful',
+        text: [
+          'My numbers in time for the board, and the dashboard afterwards. That could work.',
+          'Figures first, full build later. I like the shape of that.',
+        ],
+      },
+      {
+        when: 'disclosed !yielded after:addExtras holds',
+        emotion: 'thoughtful',
+        text: 'The regions can wait for the real build, then.',
+      },
+      {
+        when: 'disclosed !yielded after:toldIngrid|after:nearlyReady holds',
+        emotion: 'thoughtful',
+        text: [
+          '‘It follows the migration.’ I could say that with a straight face.',
+          'So I tell them it’s coming, only later. That’s sayable.',
+        ],
+      },
+      {
+        when: '!yielded after:askDashboardDate',
+        text: 'Later than I’d like, but it’s something to plan on.',
+      },
+      {
+        when: '!yielded offended',
+        text: 'So I can have it afterwards. That’s something, though it misses my date.',
       },
       {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'Dashboard after the migration. I’ll hold you to that.',
-          'It’s next in line, then. I can sell ‘next’.',
+          'I’ll hold you to the full build afterwards.',
+          'The dashboard’s next in line, then. I can sell ‘next’.',
           'Later will do for the full build.',
         ],
+      },
+      {
+        when: 'yielded now:offerNumbers|now:offerSmaller',
+        emotion: 'relieved',
+        text: 'The essentials now and the rest later. I can sell that.',
+      },
+      {
+        when: 'conceded everConceded',
+        emotion: 'guarded',
+        asks: 'recheckBoth',
+        text: 'That sounds later than we said. Do I still get the dashboard on the thirtieth?',
       },
     ],
   },
@@ -964,10 +1232,14 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'Checked figures. Good. A wrong number in there is worse than none.',
-          'As long as they survive the chair. She reads footnotes.',
-          'If you vouch for them, I’ll say them with a straight face.',
+          'Figures I can rely on. Good. A wrong number in there is worse than none.',
+          'That should survive the chair, and she reads footnotes.',
+          'If you vouch for them, I’ll say them without blinking.',
         ],
+      },
+      {
+        when: 'disclosed !after:trustFigures now:offerNumbers|now:offerSmaller',
+        text: 'The three numbers, and checked as well. That would see me through.',
       },
     ],
   },
@@ -987,16 +1259,23 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'A line to take upstairs. I could use one, if it comes to that.',
-          'Help with the explaining. That’s more than most people bring with a no.',
+          'Some help with the explaining. I could use that, if it comes to it.',
+          'That would make it easier upstairs, I admit.',
+        ],
+      },
+      {
+        when: '!yielded after:toldIngrid|after:nearlyReady|after:stopgapStory',
+        text: [
+          'Handled that way, it sounds almost like a plan I had all along.',
+          'That would go down well enough upstairs. Better than my version.',
         ],
       },
       {
         when: 'yielded',
         emotion: 'warm',
         text: [
-          'That would help upstairs. Short sentences, Ingrid skims.',
-          'Good. I’ll do the talking, you keep me accurate.',
+          'That will help upstairs. I can make it sound like strategy.',
+          'Good. That makes the explaining a great deal easier.',
         ],
       },
     ],
@@ -1055,23 +1334,41 @@ export const statements: Record<string, IntentScript> = {
       'They’ll be ready two days before the meeting',
     ],
     lines: [
-      'A delivery I can plan around. I do like those.',
+      'That timing would suit. I do like something I can plan around.',
       'Good, a timescale. I run on those.',
       {
         when: '!yielded date',
         text: [
-          'Something in my hand {onDate}. Now you have my attention.',
-          'You’d deliver {onDate}. I’m pencilling that, lightly.',
+          'Something in my hand {onDate}. That timing would work.',
+          'You’d deliver {onDate}. I’m pencilling that in.',
         ],
       },
+      {
+        when: 'disclosed !yielded|conceded date now:offerNumbers|now:offerSmaller',
+        text: 'The three numbers, in my hand {onDate}. That would get me through the meeting.',
+      },
+      {
+        when: 'disclosed !yielded|conceded|date now:offerNumbers|now:offerSmaller',
+        text: 'The three numbers, in good time. That would get me through the meeting.',
+      },
+      { when: 'yielded', emotion: 'pleased', text: 'That timing suits me. I’ll try not to chase.' },
       {
         when: 'yielded date',
         emotion: 'pleased',
         text: [
           'I’ll look for it {onDate}. It’s in the phone.',
           'Good. I’ll expect it {onDate}, and try not to chase.',
-          'Delivery {onDate}. Done.',
+          'Delivery {onDate} suits me.',
         ],
+      },
+      {
+        when: 'conceded everConceded',
+        emotion: 'pleased',
+        text: 'A date as well. It’s in the phone, with an alarm.',
+      },
+      {
+        when: 'disclosed !yielded|conceded after:trustFigures now:verifyFigures',
+        text: 'Checked, and in time for me to read them over. That settles my nerves.',
       },
     ],
   },
@@ -1094,17 +1391,29 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'Another slot in my diary. Find one if you can, but I’m not finished here.',
-          'By all means let’s keep talking. I’d like to leave with something today.',
+          'By all means keep me posted. I’d still like this settled today.',
+          'We can talk again, certainly. I’m not finished now, though.',
         ],
       },
       {
+        when: '!yielded disclosed said:offerNumbers|said:offerSmaller',
+        text: 'Going over it together would steady me, I admit.',
+      },
+      {
         when: 'yielded',
-        text: ['Grab a slot in my diary. Ten minutes, standing up.', 'Good. Keep me posted, briefly.'],
+        text: ['Good. Grab a slot in my diary if you need one.', 'Good. Keep me posted, briefly.'],
       },
       {
         when: 'yielded date',
-        text: ['We’ll speak {onDate}. Ten minutes, and I’ll try to be on time.', 'I’ll make room {onDate}.'],
+        text: ['{date} it is. It’s in the phone.', '{date}, then. I’ll be between calls.'],
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: [
+          'Do keep me posted. Good news only, for preference.',
+          'Updates welcome. Short ones, with ticks in.',
+        ],
       },
     ],
   },
@@ -1127,7 +1436,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'Write it up by all means. I haven’t said what it says yet.',
+          'Write it up by all means. I haven’t signed anything yet.',
           'On paper, fine. Five lines, or I won’t reach the end.',
         ],
       },
@@ -1138,7 +1447,7 @@ export const statements: Record<string, IntentScript> = {
           'Good, get it written down before I have another idea.',
         ],
       },
-      { when: 'yielded date', text: 'Get it to me {onDate}, and I’ll reply ‘agreed’.' },
+      { when: 'conceded', emotion: 'pleased', text: 'Send it over. I’ll frame it.' },
     ],
   },
   ownerNamed: {
@@ -1199,34 +1508,10 @@ export const statements: Record<string, IntentScript> = {
         text: ['Do tell them. Make me sound decisive.', 'Good. Give them my regards, and no new work.'],
       },
       { when: 'conceded', emotion: 'pleased', text: 'Tell them I said they’re marvellous.' },
-    ],
-  },
-  needResources: {
-    kind: 'remark',
-    emotion: 'guarded',
-    patterns: [],
-    examples: [
-      'I’d need more people',
-      'Give me three more engineers and we can talk',
-      'We’re understaffed',
-      'Can I borrow someone from another team?',
-      'It would take extra headcount',
-      'We need to hire',
-    ],
-    lines: [
       {
-        when: '!yielded',
-        text: [
-          'Headcount’s frozen. I could scrape up one contractor, and not quickly.',
-          'More people. I’ve none in the drawer, I’ve looked.',
-        ],
-      },
-      {
-        when: 'yielded',
-        text: [
-          'Put the case for more hands in next quarter’s plan. I’ll read it.',
-          'Staffing’s a fight for another day, but I’ll back you.',
-        ],
+        when: 'conceded',
+        emotion: 'pleased',
+        text: ['Yes, go and rally them. Say it was your idea.', 'They’ll rise to it. They always do.'],
       },
     ],
   },
@@ -1252,7 +1537,7 @@ export const statements: Record<string, IntentScript> = {
         text: [
           '[He puts the phone face down.] It’s been a loud few weeks, I’ll admit.',
           'Pressure comes with the parking space. This month there’s extra.',
-          'People don’t usually notice. I move too fast for it.',
+          'It is weighing on me, rather. People don’t usually notice.',
           'There’s some heat on me. I don’t advertise it.',
         ],
       },
@@ -1298,6 +1583,11 @@ export const statements: Record<string, IntentScript> = {
           'Good. I’d hate you to think I invent these things.',
         ],
       },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'It does matter, which is why I’m so glad you’re doing it.',
+      },
     ],
   },
   ackDisappointment: {
@@ -1327,6 +1617,7 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: ['I’ll get over it by the next call.', 'I’ve had worse news, and later.'],
       },
+      { when: 'conceded', emotion: 'pleased', text: 'Nothing to be put out about. I’m getting both.' },
     ],
   },
   ackEmbarrassment: {
@@ -1460,6 +1751,7 @@ export const statements: Record<string, IntentScript> = {
           'That’s appreciated, more than I’ll show.',
         ],
       },
+      { when: 'conceded', emotion: 'pleased', text: 'I know you want to help. You’ve just proved it.' },
     ],
   },
   askMinute: {
@@ -1504,10 +1796,11 @@ export const statements: Record<string, IntentScript> = {
         when: '!yielded',
         text: [
           'I do hand out a lot of top priorities. They’re handed to me the same way.',
-          'I know what I’ve asked for before. Things move, and I move with them.',
-          'Guilty. It doesn’t make this one less urgent.',
+          'Things land on me without warning, and I pass them on. That’s the job.',
+          'I do spring things on you. It doesn’t make this one less urgent.',
         ],
       },
+      { when: 'offended', emotion: 'angry', text: 'How I set priorities is my affair. This one stands.' },
       {
         when: 'yielded',
         emotion: 'thoughtful',
@@ -1534,13 +1827,13 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'Good. The migration’s the one thing I haven’t had to worry about.',
+          'I do want that migration landing on time.',
           'I’m counting on that migration. So is half the building.',
         ],
       },
       {
         when: 'yielded',
-        text: ['Good. Land it, and I’ll take some of the credit.', 'Keep it that way. Shout if it wobbles.'],
+        text: ['Good. Land it, and I’ll take some of the credit.', 'Keep it on course. Shout if it wobbles.'],
       },
     ],
   },
@@ -1583,6 +1876,160 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', text: ['And I’ve made it. Migration first.', 'My call, and it’s called.'] },
+      { when: 'conceded', emotion: 'pleased', text: 'If it’s up to me, it’s everything. That was easy.' },
+    ],
+  },
+  voiceDoubt: {
+    kind: 'remark',
+    emotion: 'hopeful',
+    patterns: [],
+    examples: [
+      'It’s going to be a bit tight',
+      'That might be a stretch',
+      'It’s a big ask',
+      'That would be really difficult',
+      'It might be tricky, timing-wise',
+      'It’s a little ambitious',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Difficult I can live with. Difficult still arrives.',
+          'You have doubts. Doubts aren’t the same as can’t.',
+          'So it’s a squeeze. Everything good round here was a squeeze.',
+          'I hear ‘not easy’. I never supposed it was.',
+          'A stretch, then. Your lot stretch very well.',
+        ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: [
+          'It’ll be tight, of course. You’ll surprise yourself.',
+          'Hard, I know. I’ve every confidence.',
+          'Nerves are natural. I’m leaving it in the plan.',
+        ],
+      },
+      { when: 'yielded', emotion: 'neutral', text: 'If it gets tight, tell me early.' },
+    ],
+  },
+  declineEscalation: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: [],
+    expectedWhen: 'conceded',
+    examples: [
+      'Let’s stick to the thirtieth',
+      'A week early is too much',
+      'Can we keep to the original scope?',
+      'I’d rather you left my name off',
+      'Maybe don’t announce it yet',
+      'The phone version would have to wait',
+    ],
+    lines: [
+      {
+        when: 'conceded',
+        text: [
+          'Very well, I won’t push that one. Both on the thirtieth will do.',
+          'All right, we’ll park that. I still have my dashboard.',
+          'As you like. The main order stands.',
+        ],
+      },
+      { when: 'conceded after:escalateEarlier', text: 'The thirtieth, then. One has to ask.' },
+      { when: 'conceded after:escalateAnnounce', text: 'I’ll go easy on the fanfare, then.' },
+      { when: '!conceded', text: 'All right, I’ll leave that one alone.' },
+    ],
+  },
+  dataDependency: {
+    kind: 'proposition',
+    emotion: 'thoughtful',
+    patterns: [],
+    examples: [
+      'The dashboard depends on the migrated data',
+      'We’d have to build it twice',
+      'The sales data is part of what we’re moving',
+      'It would be built on the old system',
+      'It needs the new database anyway',
+      'We’d only rebuild it after cutover',
+    ],
+    lines: [
+      {
+        when: '!again !yielded',
+        text: 'So the dashboard sits on top of the migration. Nobody drew me that picture.',
+      },
+      { when: 'again !yielded', text: 'It needs the migrated data underneath. Annoyingly logical.' },
+      { when: 'yielded', emotion: 'resigned', text: 'No sense building it on data that’s about to move.' },
+    ],
+  },
+  suggestNephew: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: ['nephew hire|ask|get|let|send|welcome|job'],
+    expectedWhen: 'played:fewCharts',
+    examples: [
+      'Then ask your nephew',
+      'Does your nephew want a job?',
+      'Your nephew is welcome to try',
+      'Hire your nephew',
+      'He sounds very clever',
+      'Send me his CV',
+    ],
+    lines: [
+      {
+        when: 'played:fewCharts',
+        text: [
+          'My nephew is fourteen and has exams. I may have oversold him.',
+          'Leave the boy out of it. I’m sorry I brought him up.',
+        ],
+      },
+      { when: '!played:fewCharts', text: 'I’d sooner it came from your team.' },
+    ],
+  },
+  askAttention: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: ['phone put|down|away !#question !work !version'],
+    examples: [
+      'Could you put the phone down?',
+      'Are you listening?',
+      'Please hear me out',
+      'Let me finish',
+      'Could you sit down for a second?',
+      'Can we stop walking for a minute?',
+    ],
+    lines: [
+      '[He lowers the phone.] All right. You have my attention.',
+      '[He stands still.] I’m listening, properly.',
+      { when: 'offended', emotion: 'angry', text: '[He pockets the phone.] I’m listening. Make it civil.' },
+    ],
+  },
+  selfDoubt: {
+    kind: 'remark',
+    emotion: 'neutral',
+    patterns: [],
+    examples: [
+      'I don’t want to let you down',
+      'I’m new to this role',
+      'It isn’t easy for me to say no to you',
+      'I don’t want to be difficult',
+      'I hate saying no',
+      'I don’t want to sound negative',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Don’t fret about how it looks. I only care what arrives on the thirtieth.',
+          'I don’t bite. I just need to know where I stand.',
+        ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'You’re doing splendidly. You said yes, which is most of management.',
+      },
+      { when: 'yielded', emotion: 'warm', text: 'You were right to say it. Don’t make a hobby of it.' },
     ],
   },
 };
