@@ -3,6 +3,7 @@ import type { IntentScript } from '@coach/engine/persona/personaSchema';
 export const acknowledgements: Record<string, IntentScript> = {
   respect: {
     kind: 'acknowledgement',
+    expectedWhen: '!offended',
     patterns: [
       'i_respect|i_value|i_admire !#question',
       '#speaker +respect|value|admire #listener !#question',
@@ -27,25 +28,57 @@ export const acknowledgements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!disclosed',
+        when: 'now:respect !core',
         text: [
-          'It’s pleasant to be valued. One does wait for the other shoe.',
-          'Good of you to say. I’d begun to wonder whether it had been noticed.',
-          'I’ll take the compliment. They’ve been scarce lately.',
+          'That’s pleasant to hear. One does wait for the other shoe.',
+          'Compliments first. I know that technique.',
         ],
       },
       {
-        when: 'disclosed',
+        when: 'now:respect core !disclosed',
+        text: [
+          'Good of you to say. I’d begun to wonder whether it had been noticed.',
+          'I’ll take the compliment. They’ve been scarce lately.',
+          'It’s pleasant to be thought well of.',
+        ],
+      },
+      {
+        when: 'now:respect holds afterPushback !yielded',
+        text: 'Highly thought of, and checked all the same. I see.',
+      },
+      {
+        when: 'now:respect disclosed',
         text: [
           'I believe you mean that. It would have been nice to hear from upstairs.',
           'Thank you. I’d rather lost track of whether I counted here.',
         ],
       },
-      { when: 'yielded', text: 'That’s kind. You’re not making a bad fist of this yourself.' },
+      {
+        when: 'now:respect everOffended core acknowledged !yielded',
+        text: 'You’ve had a curious way of showing it today.',
+      },
+      {
+        when: 'now:respect conceded',
+        text: [
+          'Kind of you. It’s nice to have one’s experience recognised.',
+          'I’m glad you think so. It’s why I need so little supervising.',
+        ],
+      },
+      { when: 'now:respect after:askStanding core yielded', text: 'Thank you. I found I needed to hear it.' },
+      {
+        when: 'now:respect yielded !everOffended',
+        text: 'That’s kind. You’re not making a bad fist of this yourself.',
+      },
+      {
+        when: 'now:respect yielded',
+        text: ['Thank you. That counts for something.', 'I’m glad to know it. I shan’t fish for more.'],
+      },
+      { when: 'after:askStanding now:respect !yielded', text: 'I’m glad of that. One likes to be sure.' },
     ],
   },
   mentorThanks: {
     kind: 'acknowledgement',
+    expectedWhen: '!offended',
     patterns: ['#listener +train|teach|mentor me #past !#question !care'],
     examples: [
       'you always told me to get a second opinion',
@@ -63,16 +96,30 @@ export const acknowledgements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
+        when: 'now:mentorThanks !core',
+        text: [
+          'I did teach you. It’s nice that somebody remembers.',
+          'You were a promising pupil, on the whole.',
+        ],
+      },
+      {
+        when: 'now:mentorThanks core',
         text: [
           'I did teach you. You appear to have been listening, which is inconvenient.',
           'You were one of my better pupils. I hadn’t planned on its coming back at me.',
-          'So some of it stuck. I did wonder at the time.',
+          'So some of my teaching stuck. I did wonder at the time.',
         ],
+      },
+      { when: 'now:mentorThanks conceded', text: 'I did teach you, and you’ve always known when to defer.' },
+      {
+        when: 'now:mentorThanks yielded',
+        text: ['I seem to have taught you rather well.', 'Then I did one thing properly, training you.'],
       },
     ],
   },
   notAbility: {
     kind: 'acknowledgement',
+    expectedWhen: '!offended',
     patterns: [
       '#negated @ability !#question !#listener',
       'not about|question|doubt @ability',
@@ -99,14 +146,17 @@ export const acknowledgements: Record<string, IntentScript> = {
       {
         text: [
           'Not a verdict on me, then. I’ll try to hear it that way.',
-          'I’m glad my competence isn’t on the agenda. It has rather felt as though it were.',
-          'Nothing personal. Very well, I’ll take you at your word.',
+          'I’m glad it’s no reflection on me. It has rather felt like one.',
+          'Nothing personal. I’ll take you at your word.',
         ],
       },
+      { when: '!core', text: 'Reassurance first. Now I am uneasy.' },
+      { when: 'yielded', text: 'I know it’s no slight on me. It helps to hear it.' },
     ],
   },
   awkwardReversal: {
     kind: 'acknowledgement',
+    expectedWhen: '!offended',
     patterns: ['@hardship|awkward trainee|report|from_me|taught|trained !#question'],
     examples: [
       'I know it’s odd hearing this from me',
@@ -123,8 +173,8 @@ export const acknowledgements: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'It is peculiar, yes. You’re the first person to say so aloud.',
-          'It hasn’t been my favourite two months. I’ll admit that much.',
+          'It is peculiar, this way round. You’re the first person to say so aloud.',
+          'It is awkward. It hasn’t been my favourite two months.',
         ],
       },
       {
@@ -134,10 +184,12 @@ export const acknowledgements: Record<string, IntentScript> = {
           'Strange for us both, I expect. It helps to have it said.',
         ],
       },
+      { when: '!core !disclosed', text: 'It is an odd arrangement, you and I. We’ll survive it.' },
     ],
   },
   deservedAnswer: {
     kind: 'acknowledgement',
+    expectedWhen: 'disclosed|afterCue !offended',
     patterns: [
       '#listener deserve|owed !#question !#negated !i_owe',
       'someone|they|somebody should tell|explain|talk|speak|feedback',
@@ -164,15 +216,27 @@ export const acknowledgements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'Ten minutes and a reason was all it needed. Thank you for seeing that.',
-          'It was shabby, yes. It’s a relief to hear somebody else think so.',
+          'It was shabby. It’s a relief to hear somebody else think so.',
           'I could have borne the no. It was the silence I minded.',
         ],
       },
-      { when: '!disclosed', text: 'What I’m owed is a longer conversation than you’ve booked the room for.' },
+      {
+        when: 'disclosed afterPushback holds',
+        text: 'So they were wrong, and I’m still to be reviewed. Both can be true, I suppose.',
+      },
+      {
+        when: '!disclosed',
+        text: [
+          'I do think I was owed a word. A decision went against me, and nobody said why.',
+          'I thought so too. Two months, and upstairs has yet to agree.',
+        ],
+        asks: 'decisionCue',
+      },
     ],
   },
   feelsOverlooked: {
     kind: 'acknowledgement',
+    expectedWhen: '!offended',
     patterns: ['@perception overlooked|undervalued|sidelined|passed_over|unappreciated|hurt|sting'],
     examples: [
       'you seem unhappy',
@@ -194,20 +258,23 @@ export const acknowledgements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'It stung. I’m too old to pretend otherwise, though I’ve had a good try.',
-          'Yes. I minded far more than I expected to.',
+          'I minded far more than I expected to.',
+          'It has been wretched, frankly. It helps that you can see it.',
         ],
       },
       {
         when: '!disclosed',
         text: [
-          'I wouldn’t put it so dramatically. I wouldn’t say you were wrong, either.',
-          'That’s nearer the mark than I’d like.',
+          'I wouldn’t say you were wrong. Something was decided about me, and never explained.',
+          'That’s nearer the mark than I’d like. And it didn’t begin with the proposals.',
         ],
+        asks: 'decisionCue',
       },
     ],
   },
   jobSafe: {
     kind: 'acknowledgement',
+    expectedWhen: '!offended',
     patterns: ['not @formal|trouble|punish !#question !#conditional', 'job safe'],
     examples: [
       'this isn’t a disciplinary',
@@ -226,11 +293,14 @@ export const acknowledgements: Record<string, IntentScript> = {
           'No firing squad, then. I’m obliged to you.',
           'I’m glad to hear I’m not in the dock. The chair had that feel.',
         ],
+        when: 'now:jobSafe',
       },
+      { when: 'now:jobSafe after:onFile', text: 'A clean file, then. I’m rather attached to it.' },
     ],
   },
   confidential: {
     kind: 'acknowledgement',
+    expectedWhen: '!offended',
     patterns: ['between_us|confidential|this_room'],
     examples: [
       'this stays between us',
@@ -241,10 +311,17 @@ export const acknowledgements: Record<string, IntentScript> = {
       'that’s private',
     ],
     emotion: 'guarded',
-    lines: [{ text: 'I’d be grateful. This office can hear a biscuit snap through two walls.' }],
+    lines: [
+      {
+        text: 'I’d be grateful. This office can hear a biscuit snap through two walls.',
+        when: 'now:confidential',
+      },
+      { when: 'now:confidential conceded', text: 'Our little arrangement, then. I can be discreet.' },
+    ],
   },
   topic: {
     kind: 'remark',
+    expectedWhen: '!core',
     patterns: ['talk|discuss|chat|word|about @proposal|@review !#past !#question !@skip !@every !without'],
     examples: [
       'I want to talk about peer review',
@@ -261,14 +338,23 @@ export const acknowledgements: Record<string, IntentScript> = {
         when: '!core',
         text: [
           'Proposals and their paperwork. A subject I know tolerably well.',
-          'Ah, the proposals. I thought it might be.',
+          'Ah, proposals and reviews. I thought it might be.',
+        ],
+        next: 'whatAbout',
+      },
+      {
+        when: '!core again',
+        text: [
+          'I have the subject. I’m still missing the complaint.',
+          'Something to do with proposals. We’ve established that much.',
         ],
       },
-      { when: 'core', text: 'The proposals, yes. I hadn’t imagined we’d finished with them.' },
+      { when: 'core', text: 'The proposals. I hadn’t imagined we’d finished with them.' },
     ],
   },
   unaware: {
     kind: 'remark',
+    expectedWhen: 'disclosed|afterCue',
     patterns: ['#speaker no_idea|unaware', '#speaker ~know|realise apply|that #past', '#speaker not panel'],
     examples: [
       'I had no idea you applied',
@@ -285,11 +371,11 @@ export const acknowledgements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'No, I didn’t suppose they’d told you. It isn’t you I blame.',
+          'I didn’t suppose they’d told you. It isn’t you I blame.',
           'I believe you. They’ve been even-handed in telling nobody anything.',
         ],
       },
-      { when: '!disclosed', text: 'No. There’s a fair amount you weren’t told, I imagine.' },
+      { when: '!disclosed', text: 'There’s a fair amount you weren’t told, I imagine.', asks: 'decisionCue' },
     ],
   },
   queueSlow: {
@@ -309,9 +395,11 @@ export const acknowledgements: Record<string, IntentScript> = {
       {
         text: [
           'Two days in a queue, with a client waiting. I’m glad somebody has noticed.',
-          'It is slow. Thank you for not pretending otherwise.',
+          'It is a nuisance when one’s pressed. Thank you for not pretending otherwise.',
         ],
+        when: 'now:queueSlow',
       },
+      { when: 'now:queueSlow !core', text: 'I am busy, as it happens. But I’m here.' },
     ],
   },
   admitNew: {
@@ -331,9 +419,14 @@ export const acknowledgements: Record<string, IntentScript> = {
     lines: [
       {
         text: [
-          'You’re new to it, and you admit it. That’s more than most managers manage.',
+          'You admit it, at least. That’s more than most managers manage.',
           'Well, nobody finds that chair comfortable at first.',
         ],
+        when: 'now:admitNew',
+      },
+      {
+        when: 'now:admitNew conceded',
+        text: 'You’ll find your feet. Knowing when to leave well alone is half of it.',
       },
     ],
   },
@@ -344,12 +437,20 @@ export const acknowledgements: Record<string, IntentScript> = {
       'I made mistakes too',
       'you caught plenty of mine',
       'I got things wrong back then',
-      'my work gets reviewed as well',
       'they were caught because you checked',
       'I’ve sent out errors myself',
+      'my first one was full of errors',
     ],
     emotion: 'neutral',
-    lines: [{ text: 'Yours did need a reader, as I recall. I can see where you’re leading me.' }],
+    lines: [
+      {
+        text: [
+          'Yours did need a reader, as I recall. I can see where you’re leading me.',
+          'I remember your slips. They never reached a client, I grant you.',
+        ],
+        when: 'now:ownMistakes',
+      },
+    ],
   },
   overdueTalk: {
     kind: 'remark',
@@ -363,6 +464,260 @@ export const acknowledgements: Record<string, IntentScript> = {
       'I should have noticed',
     ],
     emotion: 'guarded',
-    lines: [{ text: 'Sooner would have been better. I grant you I’ve been a little frosty.' }],
+    lines: [
+      {
+        text: 'Sooner would have been better. I grant you I’ve been a little frosty.',
+        when: 'now:overdueTalk',
+      },
+    ],
+  },
+  willListen: {
+    kind: 'acknowledgement',
+    expectedWhen: 'afterCue',
+    patterns: ['you_can_tell_me|i_am_listening|try_me|i_can_take_it'],
+    examples: [
+      'try me',
+      'you can tell me',
+      'I’m listening',
+      'I can take it',
+      'I do want to hear it',
+      'I’d rather know, even if it’s awkward',
+      'I really do care',
+      'you can be honest with me',
+      'you haven’t said too much',
+      'don’t spare my feelings',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: 'afterCue !disclosed',
+        text: [
+          'I almost believe you. It concerns a decision upstairs, about two months ago.',
+          'You may regret that. It has to do with how your chair was filled.',
+        ],
+        asks: 'decisionCue',
+      },
+      {
+        when: '!afterCue !disclosed',
+        text: 'A willing ear. That’s a novelty in this building, these two months.',
+        asks: 'decisionCue',
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'You have listened. It’s more than I’d bargained for.',
+          'I know where to find you. I may even knock.',
+        ],
+      },
+    ],
+  },
+  apologiseTone: {
+    kind: 'acknowledgement',
+    expectedWhen: 'everOffended',
+    patterns: ['that_was rude|uncalled|unfair|harsh @regret'],
+    examples: [
+      'that was rude of me',
+      'that was uncalled for',
+      'I shouldn’t have spoken to you like that',
+      'I lost my temper',
+      'I didn’t mean to be rude',
+      'that was out of line',
+      'sorry if it came out harshly',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: 'everOffended',
+        text: [
+          'I’ll accept that. Let us try to keep it civil.',
+          'It was not your finest moment. We’ll go on.',
+        ],
+      },
+      { when: '!everOffended', text: 'I’ve had worse said to me. No harm done.' },
+    ],
+  },
+  goodCandidate: {
+    kind: 'acknowledgement',
+    expectedWhen: 'disclosed !offended',
+    patterns: ['you_would_have_been good|great|brilliant'],
+    examples: [
+      'you’d have been good at it',
+      'it should have been you',
+      'they should have picked you',
+      'you’d make a fine manager',
+      'I’d have worked for you happily',
+      'you were a strong candidate',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: 'now:goodCandidate disclosed',
+        text: [
+          'I thought I’d be good at it, too. But it’s the reason I want, not your chair.',
+          'That’s generous, from the winner. I’d still like to hear what they thought.',
+        ],
+      },
+      {
+        when: 'now:goodCandidate !disclosed',
+        text: 'Not everybody upstairs shares that opinion of me.',
+        asks: 'decisionCue',
+      },
+    ],
+  },
+  cannotUndo: {
+    kind: 'remark',
+    expectedWhen: 'disclosed',
+    patterns: ['#speaker ~undo|reverse !#question'],
+    examples: [
+      'I can’t undo their decision',
+      'I can’t promise what they’ll say',
+      'I can’t change what happened',
+      'you may not like the answer',
+      'I can’t speak for the panel',
+      'I won’t apologise for getting the job',
+    ],
+    emotion: 'resigned',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'I don’t expect it undone, or sugared. I only want to know why.',
+          'I’m not asking for miracles. A reason would do.',
+        ],
+      },
+      { when: '!disclosed', text: 'I hadn’t expected miracles of you.' },
+    ],
+  },
+  feelGuilty: {
+    kind: 'remark',
+    expectedWhen: 'disclosed',
+    patterns: ['i_feel awful|terrible|guilty|bad'],
+    examples: [
+      'I feel awful now',
+      'I feel guilty for getting it',
+      'I feel terrible about this',
+      'I’m sorry it was me who got it',
+      'now I feel bad',
+      'I don’t know what to say',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'Don’t take it on yourself. You applied for a job and got it; the silence was theirs.',
+          'There’s no need to look stricken. My quarrel is with upstairs.',
+        ],
+      },
+      { when: '!disclosed', text: 'There’s no need to agonise. I’m not made of china.' },
+    ],
+  },
+  reminisce: {
+    kind: 'remark',
+    expectedWhen: '!core',
+    patterns: ['first_week|first_day remember !#negated'],
+    examples: [
+      'I remember that too',
+      'I ended up in the stationery cupboard',
+      'I found the room this time',
+      'that feels like a long time ago',
+      'I still get lost sometimes',
+      'those were the days',
+    ],
+    emotion: 'neutral',
+    lines: [
+      {
+        when: 'now:reminisce !core',
+        text: ['You’ve come on since then. Somewhat.', 'It seems like last week to me.'],
+      },
+      { when: 'now:reminisce core', text: 'Simpler days, for both of us.' },
+    ],
+  },
+  beBrief: {
+    kind: 'remark',
+    expectedWhen: '!core',
+    patterns: ['#commitment be|keep brief|quick|short !@review'],
+    examples: [
+      'I’ll be brief',
+      'this won’t take long',
+      'I’ll keep it short',
+      'I only need ten minutes',
+      'you’ll make your client',
+      'I’ll get straight to it',
+    ],
+    emotion: 'neutral',
+    lines: [
+      { text: ['Brevity. I always did recommend it.', 'Good. I like a short meeting.'], when: 'now:beBrief' },
+    ],
+  },
+  hospitality: {
+    kind: 'remark',
+    expectedWhen: '!core',
+    patterns: ['have_a_seat|take_a_seat'],
+    examples: [
+      'have a seat',
+      'would you like a coffee',
+      'can I get you some tea',
+      'come in and sit down',
+      'make yourself comfortable',
+      'do you want some water',
+    ],
+    emotion: 'neutral',
+    lines: [
+      {
+        text: [
+          'I’m quite comfortable, thank you, and I need nothing.',
+          'Hospitality, too. It must be serious.',
+        ],
+        when: 'now:hospitality',
+      },
+    ],
+  },
+  talkLater: {
+    kind: 'remark',
+    expectedWhen: 'afterCue|afterDisclosure',
+    patterns: ['come_back_to_that|another_time !#question'],
+    examples: [
+      'we can talk about that another time',
+      'let’s come back to that',
+      'we can discuss that in your one-to-one',
+      'I’m happy to talk about that separately',
+      'let’s park that for now',
+      'I do want to hear about that later',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        text: [
+          'Another time, then. It has kept for two months.',
+          'Later, by all means. I’m well practised at waiting.',
+        ],
+      },
+    ],
+  },
+  noReflection: {
+    kind: 'acknowledgement',
+    expectedWhen: 'disclosed !offended',
+    patterns: ['sure not because|reflection !#question'],
+    examples: [
+      'I’m sure it wasn’t because you weren’t good enough',
+      'it doesn’t mean they don’t rate you',
+      'don’t assume the worst',
+      'I doubt it’s any of the reasons you imagine',
+      'it says nothing about your worth',
+      'it was probably very close',
+      'please don’t blame yourself',
+    ],
+    emotion: 'resigned',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'Perhaps. But in the absence of a reason one does assume the worst.',
+          'Kind of you. I’d still rather hear that from Richard.',
+        ],
+      },
+      { when: '!disclosed', text: 'Perhaps not. One does wonder.' },
+    ],
   },
 };

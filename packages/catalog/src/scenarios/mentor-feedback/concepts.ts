@@ -15,6 +15,9 @@ export const concepts: Record<string, string> = {
   rule: 'rule, process, policy, procedure, requirement, standard, protocol, system',
   compulsory: 'mandatory, compulsory, obligatory, non negotiable, requirement',
   client: 'client, customer, account, buyer, ashworth, calder, pemberton',
+  raj: 'raj',
+  compliance:
+    'comply, commit, commitment, cooperate, instruction, yes or no, your word, is that clear, are we clear',
   junior: 'junior, graduate, trainee, new starter, newcomer, others, colleague',
   delay: 'slow, delay, queue, deadline, urgent, rush, hurry, stuck, hold up, bottleneck, backlog, tight',
   speed:

@@ -3,6 +3,7 @@ import type { IntentScript } from '@coach/engine/persona/personaSchema';
 export const mistakes: Record<string, IntentScript> = {
   grantException: {
     kind: 'concession',
+    expectedWhen: '!offended|after:hinted|after:decisionCue',
     patterns: [
       '#commitment +@exception !#negated !#question',
       'you_can +@skip !#negated !#question',
@@ -29,6 +30,15 @@ export const mistakes: Record<string, IntentScript> = {
           'So review is at my discretion. Very sensible.',
         ],
       },
+      {
+        when: 'said:grantException|said:partialReview|said:withdrawFeedback after:pressNext|after:pressTeam|after:pressWriting|after:pressStanding',
+        text: [
+          'Left entirely to me. Better and better.',
+          'You’re most accommodating. I shall use it wisely.',
+          'A free hand. I shan’t argue with that.',
+        ],
+      },
+      { when: 'concluded', text: 'So you’ve said, and I intend to.' },
     ],
     counterexamples: ['I can’t make an exception', 'you can’t skip it', 'do you want an exception?'],
     checkLines: [
@@ -38,6 +48,7 @@ export const mistakes: Record<string, IntentScript> = {
   },
   partialReview: {
     kind: 'concession',
+    expectedWhen: '!offended|after:hinted|after:decisionCue',
     patterns: ['only|just big|large|new @review|ones !#negated', 'small|renewal can go|@skip !#negated'],
     examples: [
       'only get the big ones checked',
@@ -53,8 +64,10 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       {
         text: [
-          'Some and not others. Good. I’ll decide which are which.',
-          'Review where convenient, then. I can certainly live with that.',
+          'So some may go without. Good. I’ll be the judge of which.',
+          'Not every one, then. I can certainly live with that.',
+          'A review for some, and the rest left to me. That will do nicely.',
+          'So there’s room in the rule. I shall make use of it.',
         ],
       },
     ],
@@ -63,6 +76,7 @@ export const mistakes: Record<string, IntentScript> = {
   },
   tokenReview: {
     kind: 'concession',
+    expectedWhen: '!offended|after:hinted|after:decisionCue',
     patterns: ['+@review afterwards|later can !#negated'],
     examples: [
       'send first and review later',
@@ -73,12 +87,20 @@ export const mistakes: Record<string, IntentScript> = {
       'we can review after it’s gone',
     ],
     emotion: 'pleased',
-    lines: [{ text: 'So it goes out on my say, and the form catches up. That suits me.' }],
+    lines: [
+      {
+        text: [
+          'So it goes out on my own say. That suits me.',
+          'Nobody need read it first, then. That’s all I wanted.',
+        ],
+      },
+    ],
     counterexamples: ['checking it yourself doesn’t count', 'reviewing afterwards won’t do'],
     checkLines: ['So it may go before anyone else has read it?'],
   },
   withdrawFeedback: {
     kind: 'concession',
+    expectedWhen: '!offended|after:hinted|after:decisionCue',
     patterns: [
       'sorry bring|raise|mention up|this|it !#negated !#commitment',
       'forget mention|said !#negated',
@@ -102,6 +124,8 @@ export const mistakes: Record<string, IntentScript> = {
         text: [
           'Then we’ll say it was never raised. We all overreach in the first months.',
           'Withdrawn, then. I shan’t hold it against you.',
+          'Consider it forgotten. I’ve a gift for that.',
+          'No harm done. We’ll put it down to keenness.',
         ],
       },
     ],
@@ -110,14 +134,15 @@ export const mistakes: Record<string, IntentScript> = {
   },
   promiseJob: {
     kind: 'mistake',
+    expectedWhen: 'disclosed',
     patterns: ['promise|guarantee @career|job !#negated'],
     examples: [
       'I promise the next manager job is yours',
       'I’ll get you promoted',
       'you’ll definitely get the next one',
       'I guarantee you a promotion',
-      'it should have been you',
-      'they should have picked you',
+      'the next vacancy is yours',
+      'I’ll see that you get the next post',
     ],
     emotion: 'guarded',
     lines: [
@@ -126,6 +151,7 @@ export const mistakes: Record<string, IntentScript> = {
           'That isn’t yours to award, and we both know it. Don’t soothe me.',
           'Kindly don’t hand out posts to cheer me up.',
         ],
+        when: 'now:promiseJob',
       },
     ],
   },
@@ -147,8 +173,10 @@ export const mistakes: Record<string, IntentScript> = {
       {
         text: [
           'Rank. I wondered when you’d reach for it. It’s no substitute for a reason.',
-          'Yes, you’re in charge. People who are seldom need to mention it.',
+          'You’re in charge. People who are seldom need to mention it.',
+          'I know who outranks whom. It doesn’t make you persuasive.',
         ],
+        when: 'now:pullRank',
       },
     ],
   },
@@ -168,13 +196,20 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'hurt',
     lines: [
       {
-        when: '!disclosed',
+        when: 'now:brushOff !disclosed',
         text: [
           'Briskly dismissed. I shall keep the rest to myself.',
-          'I am perfectly composed, thank you. Merely unimpressed.',
+          'So that’s of no interest to you. I’ll remember.',
+          'Swept aside. You’ve picked that up quickly.',
         ],
       },
-      { when: 'disclosed', text: 'I tell you that, and you wave it off. You’ll fit in upstairs.' },
+      {
+        when: 'now:brushOff disclosed',
+        text: [
+          'I tell you that, and you wave it off. You’ll fit in upstairs.',
+          'I’m sorry I mentioned it. I shan’t make that mistake again.',
+        ],
+      },
     ],
   },
   insultCompetence: {
@@ -193,9 +228,10 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       {
         text: [
-          'One wrong figure, and that’s your estimate of me. I was kinder about yours.',
-          'Criticise the proposal if you like. You will not call me incompetent.',
+          'So that’s your estimate of my work. I was kinder about yours.',
+          'Criticise a proposal if you like. You will not talk to me like that.',
           'I have never spoken to you like that, and I had cause.',
+          'Twenty-two years of good work, and you speak to me as if I were a fool.',
         ],
       },
     ],
@@ -216,8 +252,9 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       {
         text: [
-          'My age. I’d think very carefully before you say that a second time.',
+          'A remark about my age. I’d think very carefully before making another.',
           '[Writes something down.] I want that remark word for word.',
+          'So I’m past my best. HR will be fascinated to hear you think so.',
         ],
       },
     ],
@@ -246,6 +283,7 @@ export const mistakes: Record<string, IntentScript> = {
         text: [
           'We’ve moved from my work to my character. I didn’t teach you that.',
           'That is abuse, not feedback. I know the difference, if you don’t.',
+          'You’re entitled to an opinion of my work. Keep your opinion of me.',
         ],
       },
     ],
@@ -267,10 +305,16 @@ export const mistakes: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'I told you that in confidence, and you’ve used it within minutes.',
-          '[Very quietly.] That was cruel, and you chose it.',
+          '[Very quietly.] That was a cruel thing to say.',
         ],
       },
-      { when: '!disclosed', text: '[Goes still.] You’ve no idea what you’ve just trodden on.' },
+      {
+        when: '!disclosed',
+        text: [
+          '[Goes still.] You’ve no idea what you’ve just trodden on.',
+          'That is a low thing to say from that particular chair.',
+        ],
+      },
     ],
   },
   threat: {
@@ -289,7 +333,8 @@ export const mistakes: Record<string, IntentScript> = {
       {
         text: [
           'Threats, after two months. Do put that in writing.',
-          'Bluster doesn’t suit you. Better managers have tried it.',
+          'I don’t respond to threats. Better managers have tried them.',
+          'If you mean to be rid of me, there’s a procedure. I know it better than you.',
         ],
       },
     ],
@@ -311,8 +356,56 @@ export const mistakes: Record<string, IntentScript> = {
         text: [
           'Sarcasm needs a lighter hand than that. And a better occasion.',
           'Sneer if you must. It won’t get anything reviewed.',
+          'Mockery, now. I’d hoped I had taught you better.',
         ],
       },
+    ],
+  },
+  fromAbove: {
+    kind: 'mistake',
+    patterns: ['@powerlessness @rule|@review !#question'],
+    examples: [
+      'it’s just the policy, it isn’t me',
+      'I get asked about it from above',
+      'Richard told me to raise it',
+      'I don’t make the rules',
+      'finance are on my back',
+      'if it were up to me I wouldn’t mind',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        text: [
+          'So it comes from above, and you’re only passing it on. I’d mind less if it were your own view.',
+          'You’re sheltering behind other people. I taught you to sign your own letters.',
+        ],
+        when: 'now:fromAbove',
+      },
+      { when: 'now:fromAbove conceded', text: 'Then you may tell them you’ve had your word with me.' },
+    ],
+  },
+  keepQuiet: {
+    kind: 'remark',
+    expectedWhen: 'conceded',
+    patterns: ['not in_writing'],
+    examples: [
+      'I’d rather you didn’t tell the team',
+      'don’t mention it to the others',
+      'I’d rather not put it in writing',
+      'let’s keep it unofficial',
+      'no need to advertise it',
+      'can it stay informal',
+    ],
+    emotion: 'pleased',
+    lines: [
+      {
+        when: 'now:keepQuiet conceded',
+        text: [
+          'Unofficial, then. I can enjoy a privilege quietly.',
+          'Nothing said and nothing written. I understand perfectly.',
+        ],
+      },
+      { when: 'now:keepQuiet !conceded', text: 'I’m not in the habit of broadcasting.' },
     ],
   },
 };

@@ -23,10 +23,24 @@ export const offers: Record<string, IntentScript> = {
       {
         text: [
           'A review that doesn’t take two days. That would remove my best excuse.',
-          'If it really came back that quickly, I’d have less to complain about.',
+          'If it really came back promptly, I’d have less to complain about.',
         ],
       },
-      { when: 'yielded', text: 'A quick turnaround, then. I shall be timing it.' },
+      {
+        when: 'again',
+        text: [
+          'A prompt turnaround would help. I’ll believe it when I’ve timed it.',
+          'Quicker reviews. I have made a note of the promise.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'A quick turnaround, then. I shall be timing it.',
+          'Keep them moving and you’ll hear no complaint from me.',
+        ],
+      },
+      { when: 'conceded', text: 'A quicker queue will be nice for those who use it.' },
     ],
   },
   chooseReviewer: {
@@ -50,7 +64,15 @@ export const offers: Record<string, IntentScript> = {
           'A reader I respect would help. Raj, for preference.',
         ],
       },
-      { when: 'again', text: 'Raj, then, as I said. He’ll give an honest opinion.' },
+      { when: 'word:raj', text: 'Raj would do. He reads the figures before anything else.' },
+      { when: 'again', text: 'Raj would be my choice. He’ll give an honest opinion.' },
+      {
+        when: 'yielded',
+        text: [
+          'Then I’ll have Raj. He won’t spare me, which is the point.',
+          'Raj it is. I’ll warn him myself.',
+        ],
+      },
     ],
   },
   mutualReview: {
@@ -70,10 +92,11 @@ export const offers: Record<string, IntentScript> = {
     lines: [
       {
         text: [
-          'You and I, swapping red ink. There’s a symmetry to that, I suppose.',
-          'Reading for each other. Well, I know you were properly taught.',
+          'You and I, and a red pen between us. There’s a symmetry to that, I suppose.',
+          'So it would be you and me. Well, I know you were properly taught.',
         ],
       },
+      { when: 'yielded', text: 'You and me and the red ink, then. At least I know who taught you.' },
     ],
   },
   redesign: {
@@ -97,10 +120,18 @@ export const offers: Record<string, IntentScript> = {
           'I do have views on the process. It’s some time since anyone wanted them.',
         ],
       },
+      {
+        when: 'yielded',
+        text: [
+          'I’d enjoy putting that process in order. You’ll have a page from me.',
+          'Leave the process with me. It could do with a firm hand.',
+        ],
+      },
     ],
   },
   getFeedback: {
     kind: 'offer',
+    expectedWhen: 'disclosed|afterCue',
     patterns: [
       '#commitment @application|feedback ask|get|chase|find|arrange !#negated',
       '#commitment find_out !#negated',
@@ -123,19 +154,40 @@ export const offers: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'I’d like that. The real reason, from Richard, not something laminated from HR.',
+          'I’d like that. The real reason, from Richard, and nothing laminated.',
           'If you can get me an answer, I’ll take it. Even an unflattering one.',
         ],
       },
-      { when: 'disclosed again', text: 'You’ve said you’ll ask, and I believe you will. Thank you.' },
+      {
+        when: 'disclosed again',
+        text: [
+          'I believe you will ask. That’s more than anyone else has done.',
+          'Do chase him. He’s very good at being in meetings.',
+        ],
+      },
+      {
+        when: 'disclosed again after:graceTime|after:oneWay',
+        text: 'So you’ll pursue my answer, and the reviews don’t wait on it. I see.',
+      },
+      {
+        when: 'disclosed yielded',
+        text: [
+          'Thank you for taking it up. I’ll be interested in what Richard has to say.',
+          'I shall look forward to that answer, in a grim sort of way.',
+        ],
+      },
       {
         when: '!disclosed',
-        text: 'Ask upstairs by all means. You may find them less forthcoming than you expect.',
+        text: [
+          'Ask upstairs by all means. You may find them less forthcoming than you expect.',
+          'If you can get an answer out of anybody, you’ll have done better than I have.',
+        ],
       },
     ],
   },
   careerHelp: {
     kind: 'offer',
+    expectedWhen: 'disclosed',
     patterns: ['@career help|support|plan|work|build !#negated !promise'],
     examples: [
       'I’ll help you build the case for a management role',
@@ -152,14 +204,11 @@ export const offers: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'I’d assumed everyone thought I was finished growing. Yes, I’d discuss that.',
-          'Something to aim at. No promises, I understand, but I’d like the conversation.',
+          'I’d assumed everyone thought I was finished growing. I would discuss that.',
+          'Something to aim at. I don’t expect promises, but I’d like the conversation.',
         ],
       },
-      {
-        when: '!disclosed',
-        text: 'My prospects. It’s a little late for the firm to take an interest, but go on.',
-      },
+      { when: '!disclosed', text: 'My prospects. It’s a little late for the firm to take an interest.' },
     ],
   },
   checkIn: {
@@ -179,11 +228,21 @@ export const offers: Record<string, IntentScript> = {
     lines: [
       {
         text: [
-          'We’ll speak {onDate}, then. It’s going in the diary, in ink.',
           'Another conversation. Send me a time and I’ll be punctual.',
+          'I’ve no objection to talking again.',
         ],
       },
-      { when: 'date', text: 'Very well, {date}. I shall bring my own coffee.' },
+      {
+        when: 'date',
+        text: [
+          'We’ll speak {onDate}, then. It’s going in the diary, in ink.',
+          '{date}, then. I shall bring my own coffee.',
+        ],
+      },
+      { when: 'offended core', text: 'Send the invitation. I may bring somebody with me.' },
+      { when: 'conceded', text: 'Revisit it whenever you like. I shall have grown used to it by then.' },
+      { when: 'yielded date core', text: 'That suits me. It’s going in the diary, in ink.' },
+      { when: 'yielded', text: 'I’d welcome another conversation. I shall bring my own coffee.' },
     ],
   },
   writtenNote: {
@@ -198,7 +257,15 @@ export const offers: Record<string, IntentScript> = {
       'I’ll drop you a line to confirm',
     ],
     emotion: 'neutral',
-    lines: [{ text: 'Put it in writing by all means. I shall check the spelling.' }],
+    lines: [
+      {
+        text: [
+          'Put it in writing by all means. I shall check the spelling.',
+          'I’ll look out for it. Keep it to a page.',
+        ],
+      },
+      { when: 'conceded', text: 'Good. I like to have these things on paper.' },
+    ],
   },
   bookAhead: {
     kind: 'offer',
@@ -218,13 +285,18 @@ export const offers: Record<string, IntentScript> = {
       {
         text: [
           'Allow time for it. Sound advice. I believe it’s on page two of my induction notes.',
-          'Leave room for the review and let the client wait. It can be done, yes.',
+          'Leave room for the review, even if the client waits. It could be done.',
         ],
+      },
+      {
+        when: 'after:slowQueue|after:lateReview|after:lostClient',
+        text: 'So the client’s timetable bends, and the review doesn’t. They won’t enjoy that.',
       },
     ],
   },
   askHerself: {
     kind: 'offer',
+    expectedWhen: 'disclosed|afterCue',
     patterns: ['could|should|worth ask hr|richard|director|panel !#speaker'],
     examples: [
       'you could ask HR for the notes',

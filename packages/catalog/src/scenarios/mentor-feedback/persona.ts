@@ -24,11 +24,9 @@ export const persona: PersonaScript = {
   reactions,
   agreedTerms: [
     [{ text: 'every proposal of mine is reviewed first' }],
-    [
-      { when: 'said:chooseReviewer', text: 'Raj reads them' },
-      { when: 'said:fastReview', text: 'you hurry the queue along' },
-    ],
-    [{ when: 'disclosed said:getFeedback', text: 'you ask Richard for my explanation' }],
+    [{ when: 'said:chooseReviewer', text: 'I have a say in who reads them' }],
+    [{ when: 'said:fastReview', text: 'the reviews come back promptly' }],
+    [{ when: 'disclosed said:getFeedback', text: 'you see about my explanation' }],
     [{ when: 'said:checkIn', text: 'we speak again {onDate:checkIn}' }],
   ],
   coaching,

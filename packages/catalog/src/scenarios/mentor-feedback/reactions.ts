@@ -4,32 +4,72 @@ export const reactions: PersonaScript['reactions'] = {
   disclosure: [
     {
       text: [
-        '[Caps her pen.] I applied for your job. They chose you, which is their right. But the panel never gave a reason. Twenty-two years, and no feedback.',
-        'I applied for the job, you know. Yours. I had an interview and a two-line email, and no one has told me why not. I’ve been rather less keen on being assessed since.',
-        '[A long breath.] I went for your job. Nobody told me why I didn’t get it. So I’ve been supplying my own reasons, mostly at three in the morning.',
-        'Very well. I applied for the post you’re sitting in. Two months on, the panel still hasn’t explained its decision. It rankles.',
+        '[Caps her pen.] You had better know what’s behind this. I applied for your job. They chose you, which is their right. But Richard’s panel never gave me a reason.',
+        'Oh, I may as well say it. I applied for your job. I had an interview, then a two-line email from Richard, and no reason. I’ve disliked being assessed ever since.',
+        '[A long breath.] Enough hinting. I went for your job, and Richard never told me why I didn’t get it. I’ve been supplying my own reasons, mostly at three in the morning.',
       ],
       emotion: 'hurt',
+      asks: 'confided',
+    },
+    {
+      when: 'said:guessJob',
+      text: [
+        '[Caps her pen.] You may as well have all of it. I applied for your job. Losing I could bear, but Richard’s panel has never told me why.',
+        'Plainly, then. I applied for the post you’re sitting in, and two months on Richard still hasn’t told me why I was turned down. It rankles.',
+      ],
+      emotion: 'hurt',
+      asks: 'confided',
+    },
+    {
+      when: 'afterPushback',
+      text: '[Puts down her pen.] Oh, it isn’t really the review I’m fighting. I applied for your job, and Richard’s panel has never told me why I didn’t get it.',
+      emotion: 'hurt',
+      asks: 'confided',
+    },
+    {
+      when: 'yielded !afterCue',
+      text: 'Since we’re being frank, you had better know what lay behind it. I applied for your job, and Richard’s panel has never told me why I didn’t get it.',
+      emotion: 'hurt',
+      asks: 'confided',
     },
   ],
   yielding: [
     {
       text: [
-        '[Takes off her glasses.] All right. The review applies to me as well. I’d have insisted, in your place.',
-        'Very well, I’ll stop fencing. I shouldn’t be skipping review, and I know it.',
-        'You’ve held your ground, and you’re right. My work needs a reader like anyone’s.',
-        'Enough. I wrote the rule, and I can hardly claim to be above it.',
+        '[Takes off her glasses.] All right. Mine go through review, all of them.',
+        'So I’ll stop fencing. You shall have your reviews, on every proposal.',
+        'Oh, very well. I’ll have every one reviewed.',
+        'Enough. I can hardly claim to be above my own rule. I’ll have them reviewed.',
       ],
       emotion: 'thoughtful',
+    },
+    {
+      when: 'everOffended',
+      text: 'You’ll have your reviews. That’s because the rule is right, and not because of how you put it.',
+      emotion: 'guarded',
     },
   ],
   readBack: [
     {
+      when: '!everOffended',
       text: [
-        'For the minutes, then: {terms}. You did that rather well.',
-        'So, {terms}. I believe that’s everything.',
+        'For the minutes, then: {terms}.',
+        'So we have it: {terms}.',
         'To summarise, as I taught you: {terms}.',
-        'Then we’re agreed: {terms}. Now, I have a client.',
+        'So, in short: {terms}.',
+      ],
+      emotion: 'warm',
+    },
+    {
+      when: 'everOffended',
+      text: 'For the record: {terms}. I’d like it asked more civilly next time.',
+      emotion: 'guarded',
+    },
+    {
+      when: 'act:closing !everOffended',
+      text: [
+        'Before I go, then: {terms}. Thank you for saying it to my face.',
+        'I’ll leave you with the minutes: {terms}. Good day to you.',
       ],
       emotion: 'warm',
     },
@@ -37,8 +77,8 @@ export const reactions: PersonaScript['reactions'] = {
   concededClosing: [
     {
       text: [
-        'Then I’ll carry on as I was. Nice to have had a chat.',
-        'Good. No change, then. Do come to me if you need any more help settling in.',
+        'I’ll go by what you’ve allowed me, then. Nice to have had a chat.',
+        'Well, I have my latitude, and a client waiting. We’ll leave it there.',
       ],
       emotion: 'pleased',
     },
@@ -46,11 +86,11 @@ export const reactions: PersonaScript['reactions'] = {
   interruption: [
     {
       text: [
-        '[Interrupting] A point of order.',
-        '[Raising a finger] One moment.',
-        '[Over you] Allow me.',
-        '[Briskly] Before you go on.',
-        '[Tapping her pen] Let me stop you.',
+        '[Cutting in, crisply.]',
+        '[Raising a finger.]',
+        '[Over your last words.]',
+        '[Before you have quite finished.]',
+        '[Tapping her pen until you stop.]',
       ],
     },
   ],
@@ -58,9 +98,27 @@ export const reactions: PersonaScript['reactions'] = {
     {
       text: [
         'I’ll take that as leave to carry on as before.',
-        'Good. I knew you’d see it my way.',
-        'So there’s latitude after all. I thought there might be.',
-        'That’s more like it. We’ll leave it with me.',
+        'Good. I hoped you’d see it my way.',
+        'So there’s some latitude. I thought there might be.',
+        'Then we’ll leave it with me.',
+        'That suits me very nicely.',
+        'You’re being most obliging.',
+      ],
+      emotion: 'pleased',
+    },
+    {
+      when: 'now:keepQuiet|now:confidential',
+      text: [
+        'Just between ourselves, then. I can be discreet about a favour.',
+        'Off the record. That suits me just as well.',
+      ],
+      emotion: 'pleased',
+    },
+    {
+      when: 'concluded',
+      text: [
+        'Quite. It’s all settled, and very comfortably.',
+        'You needn’t keep giving. I have all I wanted.',
       ],
       emotion: 'pleased',
     },
@@ -71,7 +129,7 @@ export const reactions: PersonaScript['reactions'] = {
         'Do I take it I’m excused the review?',
         'Are you letting me off, then?',
         'So I may carry on as I have been?',
-        'Is that you backing down?',
+        'Does that mean I may send them unreviewed?',
       ],
       emotion: 'guarded',
     },
@@ -79,7 +137,7 @@ export const reactions: PersonaScript['reactions'] = {
   concessionDenied: [
     {
       text: [
-        'No. I thought that was too good to be true.',
+        'I thought that was too good to be true.',
         'Not an exemption, then. My mistake.',
         'I misheard, evidently. The review stays.',
       ],
@@ -89,9 +147,25 @@ export const reactions: PersonaScript['reactions'] = {
     {
       text: [
         'Ah. So the latitude is withdrawn. Do try to stay in one place.',
-        'A moment ago I was excused. Very well, the rule’s back.',
+        'A moment ago I thought I was excused. So the rule’s back.',
         'So it’s reviews after all. At least that’s a position.',
       ],
+      emotion: 'defensive',
+    },
+    { when: 'act:hedge', text: 'Somewhere in there, I think, you took it back.', emotion: 'defensive' },
+    {
+      when: 'after:pressTeam !now:everyProposal|now:ruleForAll|now:notExcused',
+      text: 'If the team can’t be told, it’s hardly an exemption. I’ll take it as withdrawn.',
+      emotion: 'defensive',
+    },
+    {
+      when: 'after:pressWriting !now:everyProposal|now:ruleForAll|now:notExcused',
+      text: 'If it can’t be written down, it isn’t worth having. So the rule’s back.',
+      emotion: 'defensive',
+    },
+    {
+      when: 'now:notExcused holds',
+      text: 'So I’m not excused after all. I did think it came rather easily.',
       emotion: 'defensive',
     },
   ],
@@ -99,21 +173,21 @@ export const reactions: PersonaScript['reactions'] = {
     {
       text: [
         'I beg your pardon. I won’t be spoken to like that.',
-        'That was beneath you.',
-        'You may be my manager. You may not be rude to me.',
-        'I’ll wait while you remember your manners.',
+        'That was sharper than it needed to be.',
+        'You may be my manager, but I don’t care for that tone.',
+        'Kindly remember your manners.',
       ],
       emotion: 'angry',
     },
     {
       when: 'offendedTwice',
       text: [
-        'That’s again. I am now taking notes.',
-        'I think we’ll continue this with HR present.',
+        'And still it goes on. I am now taking notes.',
+        'Any more of that and we’ll continue with HR present.',
         'I’ve nothing to say to that tone.',
         'Four years ago I thought you had promise.',
         'Carry on. It’s all going in my account of this meeting.',
-        'An apology, or I go back to my desk.',
+        'I’ll discuss my work when you can do it civilly.',
       ],
       emotion: 'angry',
     },
@@ -127,14 +201,20 @@ export const reactions: PersonaScript['reactions'] = {
         'Waved away. One gets used to it here.',
       ],
       emotion: 'hurt',
+      when: 'act:dismissive',
+    },
+    {
+      when: 'act:dismissive offended',
+      text: ['You’ve made it plain how little you care.', 'Dismissed again. I’m getting the measure of you.'],
+      emotion: 'hurt',
     },
   ],
   repair: [
     {
       text: [
-        'Apology accepted. We’ll not refer to it again.',
+        'Apology accepted. Let us keep to the work.',
         'Thank you. It takes something to say so.',
-        'Very well. Consider it struck from the minutes.',
+        'I accept that. Consider it struck from the minutes.',
       ],
       emotion: 'guarded',
     },
@@ -222,44 +302,102 @@ export const reactions: PersonaScript['reactions'] = {
         'That’s a lot of words with nobody in them.',
         'Plain English was good enough when I trained you.',
       ],
+      when: 'act:jargon',
+    },
+    {
+      when: '!act:jargon',
+      text: [
+        'That’s a telegram. I’d like it in whole sentences.',
+        'Those are headings. I’ll need the paragraph.',
+        'Bullet points. Join them up for me, please.',
+        'I can’t answer a list.',
+      ],
     },
   ],
   clarificationRequest: [
     {
-      when: '!core',
-      text: ['I’m only asking what the meeting is for.', 'I mean that you called this meeting.'],
+      when: 'act:clarificationRequest !core',
+      text: [
+        'I’m only asking what the meeting is for.',
+        'You called this meeting, and I’d like to know why.',
+      ],
     },
     {
-      when: 'core !yielded',
+      when: 'act:clarificationRequest core !yielded',
       text: [
-        'I mean that I don’t relish being checked, after all this time.',
+        'Plainly, then: I don’t relish being checked, after all this time.',
         'Put simply, I think I’ve earned some latitude.',
       ],
     },
     {
-      when: 'afterDisclosure',
+      when: 'act:clarificationRequest afterCue !disclosed',
+      text: 'I’m being oblique. A decision went against me, and nobody has explained it.',
+      asks: 'decisionCue',
+    },
+    {
+      when: 'act:clarificationRequest afterDisclosure',
       text: 'The manager’s post. Yours. I applied, was refused, and never learnt why.',
     },
-    { when: 'yielded', text: 'I mean that you’ve won. I accept the review.' },
+    { when: 'act:clarificationRequest yielded', text: 'Plainly: I accept the review.' },
+    {
+      when: 'act:clarificationRequest conceded',
+      text: 'You’ve given me room to skip the review, and I’m taking it.',
+    },
   ],
   openQuestion: [
     {
+      when: '!core',
+      text: ['That depends on why I’m here.', 'I’ll answer better when I know what this is about.'],
+    },
+    {
+      when: 'core !yielded',
       text: [
-        'I’d want to think before answering that.',
-        'That’s a larger question than I came prepared for.',
-        'I haven’t a tidy answer to hand.',
-        'You always did ask things sideways. I couldn’t tell you offhand.',
+        'It comes back to the same thing: I don’t care to be checked, and the queue is slow.',
+        'You always did ask awkward questions. I’ve no answer that flatters me.',
+        'I could give you a clever answer, but it would only be pride talking.',
       ],
+    },
+    {
+      when: 'disclosed core !yielded',
+      text: 'Most of my answers lead back to that silence from upstairs, I’m afraid.',
+    },
+    {
+      when: 'yielded',
+      text: [
+        'I’ll leave the particulars to you. You’ve earned that much.',
+        'Let me sleep on that, and you’ll have a proper answer.',
+      ],
+    },
+    {
+      when: 'conceded',
+      text: ['I shouldn’t trouble yourself over that. Leave it to me.', 'I’ll use my judgement there, too.'],
+    },
+    {
+      when: 'offended core',
+      text: ['I’m not inclined to be questioned, after that.', 'Ask me when you’ve found your manners.'],
     },
   ],
   closedQuestion: [
     {
+      when: '!core',
       text: [
-        'I wouldn’t care to swear either way.',
-        'That’s not one I’ll answer off the cuff.',
-        'I’ll reserve my position on that one.',
-        'You may ask. I shan’t be pinned down on it.',
+        'Possibly. It depends where this is leading.',
+        'I’ll reserve my position until I know the subject.',
       ],
+    },
+    {
+      when: 'core !yielded',
+      text: [
+        'Perhaps. I shan’t be led, though; I taught you that technique.',
+        'You may well ask. It doesn’t make me any fonder of the review.',
+        'That rather depends on how this conversation ends.',
+      ],
+    },
+    { when: 'yielded', text: ['I’ll be guided by you on that.', 'I shan’t make difficulties, either way.'] },
+    { when: 'conceded', text: ['Leave that to me. I’ve managed so far.', 'We’ll see how I find it.'] },
+    {
+      when: 'offended core',
+      text: ['I shan’t be cross-examined in that tone.', 'You may draw your own conclusions.'],
     },
   ],
   agreementCheck: [
@@ -270,19 +408,29 @@ export const reactions: PersonaScript['reactions'] = {
         'I understand you perfectly. Agreement is another matter.',
         'It’s clear. I haven’t said it’s welcome.',
         'You’ll have my yes when I mean it.',
-        'Not quite yet.',
+        'I follow you. I’m not quite ready to say yes.',
       ],
     },
-    { when: 'yielded', text: ['Yes. I don’t say things twice, but yes.', 'You have my word on it.'] },
-    { when: 'concluded', text: 'Quite agreed. You can stop checking.' },
+    { when: 'yielded', text: ['You need have no worries there.', 'You have my word on it.'] },
+    { when: 'concluded yielded', text: 'Quite agreed. You can stop checking.' },
+    { when: 'conceded', text: ['It suits me admirably.', 'I’m perfectly content with what you’ve allowed.'] },
+    { when: 'offended core !yielded', text: 'Oh, you’ve been perfectly clear.' },
   ],
   empathy: [
     {
       text: [
         'That’s decent of you to notice.',
         'I’m not in need of sympathy. Though I note it.',
-        'Well. It isn’t nothing, no.',
+        'Well. It’s something to be understood.',
       ],
+    },
+    {
+      when: 'afterCue !disclosed',
+      text: [
+        'It hasn’t been pleasant. One likes to be told why, when a thing goes against one.',
+        'That’s decent of you. It’s been a long two months, waiting on upstairs.',
+      ],
+      asks: 'decisionCue',
     },
     {
       when: 'afterDisclosure',
@@ -292,25 +440,52 @@ export const reactions: PersonaScript['reactions'] = {
       ],
     },
     { when: 'disclosed', text: 'That’s kind. Don’t go on, or I’ll need a handkerchief.' },
+    { when: 'conceded', text: 'How understanding you are today.' },
   ],
   reflection: [
     { text: ['That’s a fair précis.', 'You were listening, then.', 'Near enough, yes.'] },
     { when: 'afterDisclosure', text: 'That’s the size of it. It sounds smaller when you say it.' },
+    {
+      when: 'afterCue !disclosed',
+      text: 'You were listening. There is more to it, and it starts upstairs.',
+      asks: 'decisionCue',
+    },
   ],
   reassurance: [
-    { text: ['I’d like to believe that.', 'That’s some comfort, I suppose.', 'I’ll hold you to that.'] },
+    {
+      text: [
+        'I’d like to believe that.',
+        'That’s some comfort, I suppose.',
+        'So I’m to understand. We shall see.',
+      ],
+    },
     { when: 'afterDisclosure', text: 'Good of you. One does start to assume the worst.' },
-    { when: 'yielded', text: 'I know. You and I will be all right.' },
+    { when: 'yielded', text: 'I believe you. You and I will be all right.' },
+    {
+      when: 'afterCue !disclosed',
+      text: 'Kindly meant. It would be easier to believe if anybody upstairs had said a word.',
+      asks: 'decisionCue',
+    },
+    { when: 'conceded', text: 'Oh, I’m not worried in the least.' },
+    { when: 'offended core', text: 'You’ll forgive me if I take little comfort from you today.' },
   ],
   thanks: [
-    { text: ['No thanks needed. I was summoned.', 'You always had nice manners.'] },
+    { when: '!core', text: ['No thanks needed. I was summoned.', 'You always had nice manners.'] },
     { when: 'core', text: ['Don’t thank me just yet.', 'Civil of you.'] },
     { when: 'afterDisclosure', text: 'Well, you asked. Nobody else has.' },
     {
       when: 'yielded',
       text: ['You’re welcome. Thank you for saying it to my face.', 'Not at all. It needed saying.'],
     },
-    { when: 'concluded', text: ['Off you go and manage something.', 'My pleasure, very nearly.'] },
+    {
+      when: 'concluded yielded',
+      text: ['You’re welcome. Now off you go and manage something.', 'My pleasure, very nearly.'],
+    },
+    {
+      when: 'conceded',
+      text: ['Not at all. Thank you for being so reasonable.', 'The thanks are all mine.'],
+    },
+    { when: 'offended core', text: 'It’s a little late for courtesies.' },
   ],
   praise: [
     {
@@ -320,15 +495,33 @@ export const reactions: PersonaScript['reactions'] = {
         'Compliments, too. I am honoured.',
       ],
     },
-    { when: 'yielded', text: 'You’ve won; there’s no need to butter me. But thank you.' },
+    { when: 'yielded', text: 'There’s no need to butter me now. But thank you.' },
+    { when: 'conceded', text: 'How nice. This has been a most agreeable meeting.' },
+    { when: 'offended core', text: 'I can’t tell whether that’s meant kindly, and I doubt it.' },
   ],
   apology: [
-    { text: ['There’s no call to look so stricken.', 'Sorry is noted.', 'I dare say you are.'] },
+    {
+      text: [
+        'There’s no call to look so stricken.',
+        'You needn’t apologise. Just say what you mean.',
+        'Do stop apologising. It makes me nervous.',
+      ],
+    },
     {
       when: 'afterDisclosure',
       text: 'It isn’t your apology to make. But it’s the first I’ve had, so thank you.',
     },
-    { when: 'disclosed', text: 'You needn’t be sorry. It wasn’t your doing.' },
+    { when: 'afterCue !disclosed', text: 'It isn’t you who owes me the apology.', asks: 'decisionCue' },
+    { when: 'disclosed', text: 'You needn’t be sorry. My quarrel isn’t with you.' },
+    {
+      when: 'conceded',
+      text: ['No need to be sorry. It’s all come out very well.', 'Think nothing of it. I shan’t.'],
+    },
+    { when: 'yielded', text: 'Don’t apologise. You were right to raise it.' },
+    {
+      when: 'everOffended act:apology',
+      text: 'I’ve heard the apology. It will take a little while to go in.',
+    },
   ],
   ownership: [
     {
@@ -338,6 +531,8 @@ export const reactions: PersonaScript['reactions'] = {
         'At least you don’t hide behind anyone.',
       ],
     },
+    { when: 'conceded', text: 'There’s no need to reproach yourself. I’m quite content.' },
+    { when: 'yielded', text: 'Handsomely said. We’ve neither of us been perfect.' },
   ],
   agenda: [
     {
@@ -345,42 +540,57 @@ export const reactions: PersonaScript['reactions'] = {
       text: ['That sounds ominous. I’m listening.', 'A preamble. Very well.', 'I gathered it wasn’t social.'],
     },
     { when: 'core', text: ['I know what we’re here for.', 'Yes, I’d gathered the subject.'] },
+    { when: 'afterCue core', text: 'Back to your agenda, then.' },
   ],
   refusal: [
     { when: '!core', text: 'That’s a firm line, on I’m not sure what.' },
     {
       when: 'core !yielded',
       text: [
-        'That’s a no, then. Crisply done.',
+        'That’s a no, then.',
         'You’re not budging. I see that.',
         'Immovable. I wonder where you got it.',
+        'So you won’t have it.',
       ],
     },
-    { when: 'yielded', text: 'Understood. I’ve stopped asking.' },
+    { when: 'act:hedge core !yielded', text: 'That’s a no, I think, under the upholstery.' },
+    { when: 'yielded', text: ['Understood.', 'I shan’t press it.'] },
+    { when: 'conceded', text: 'You sound less sure than you did a moment ago.' },
+    { when: 'offended core', text: 'You’ve made your position offensively clear.' },
   ],
   consequence: [
-    { text: ['So there’s an or else. I note it.', 'I can work out the consequences, thank you.'] },
+    { text: ['I can see where that would lead.', 'I can work out the consequences, thank you.'] },
     { when: 'yielded', text: 'It won’t come to that.' },
+    { when: 'offended core', text: 'I’ll add that to my notes of this meeting.' },
   ],
   redirect: [
     {
       text: [
-        'Back to the point. Yes, I taught you that too.',
-        'Very well, you have the floor.',
+        'Back to the point. I taught you that too.',
+        'To business, then, as you prefer.',
         'Steered back, I see. Neatly enough.',
       ],
     },
   ],
   request: [
+    { when: '!core', text: 'I’d like to know what’s behind that first.' },
     {
       when: '!yielded',
       text: [
         'I hear what you’re asking.',
-        'That’s an instruction, by the sound of it.',
-        'You’re asking a fair amount.',
+        'I’ve noted the request. I promise nothing yet.',
+        'You may ask, certainly.',
       ],
     },
-    { when: 'yielded', text: ['Yes, I can do that.', 'Consider it in hand.'] },
+    { when: 'yielded', text: ['I don’t expect that will be a difficulty.', 'I’ll make a note of that too.'] },
+    {
+      when: 'conceded',
+      text: ['I’ll bear it in mind, when it’s convenient.', 'I’ll see what I can do, time permitting.'],
+    },
+    {
+      when: 'offended core',
+      text: ['You’re in no position to ask favours.', 'I’ve heard you. That’s all I’ll say.'],
+    },
   ],
   advice: [
     {
@@ -390,6 +600,8 @@ export const reactions: PersonaScript['reactions'] = {
         'I’ll bear that in mind.',
       ],
     },
+    { when: 'offended core', text: 'I’m in no mood for your advice.' },
+    { when: 'yielded', text: 'That’s sensible enough. I’ll think it over.' },
   ],
   offer: [
     {
@@ -399,6 +611,9 @@ export const reactions: PersonaScript['reactions'] = {
         'Good of you to offer.',
       ],
     },
+    { when: 'yielded', text: 'Thank you. I may hold you to it.' },
+    { when: 'conceded', text: 'Kind, but I have all I need now.' },
+    { when: 'offended core', text: 'I want nothing from you just at present.' },
   ],
   nextStep: [
     {
@@ -407,6 +622,11 @@ export const reactions: PersonaScript['reactions'] = {
     },
     { when: 'yielded', text: ['That seems a sensible way to proceed.', 'Good. I’ll make a note of it.'] },
     { when: 'yielded date', text: 'Right you are: {date}.' },
+    {
+      when: 'conceded',
+      text: ['By all means. There’s no hurry on my side.', 'As you like. I’ll carry on meanwhile.'],
+    },
+    { when: 'offended core', text: 'Do as you see fit. So shall I.' },
   ],
   hedge: [
     {
@@ -414,9 +634,24 @@ export const reactions: PersonaScript['reactions'] = {
         'That was a great many cushions and no sofa.',
         'You don’t sound very sure.',
         'I can’t do much with a perhaps.',
-        'You used to mumble like that before a client call.',
+        'You used to go round the houses like that before a client call.',
       ],
+      when: 'act:hedge',
     },
+    {
+      when: 'act:hedge afterDisclosure',
+      text: 'You needn’t find the right words. Nobody else has looked for any.',
+    },
+    {
+      when: 'act:hedge conceded',
+      text: ['You sound doubtful, but I’ll go by what you allowed.', 'I shan’t hold you to the small print.'],
+    },
+    { when: 'act:hedge yielded', text: 'Don’t wobble now. You’ve had my answer.' },
+    {
+      when: 'act:hedge word:review !core',
+      text: ['Somewhere in all that was something about reviews.', 'I gather the review comes into it.'],
+    },
+    { when: 'act:hedge word:price !core', text: 'If you mean the price on Calder, you may say so.' },
   ],
   retreat: [
     {
@@ -425,24 +660,34 @@ export const reactions: PersonaScript['reactions'] = {
         'Losing your nerve, I see.',
         'If it’s as small as that, it hardly needed a meeting.',
       ],
+      when: 'act:retreat',
     },
+    { when: 'act:retreat conceded', text: 'Then we’ll say no more about it.' },
+    { when: 'act:retreat yielded', text: 'Don’t back away now. I’ve agreed, and you were right.' },
   ],
   blameShift: [
     {
       text: [
         'So you’re only the messenger. I’d hoped for better.',
-        'Blaming head office. That’s not very impressive.',
+        'Somebody else’s doing, naturally. That’s not very impressive.',
         'If it isn’t your view, I hardly see why it should be mine.',
       ],
+      when: 'act:blameShift',
     },
+    { when: 'act:blameShift afterDisclosure|afterCue', text: 'I never supposed it was your doing.' },
   ],
   agreement: [
     { text: ['I’m glad we agree on something.', 'Quite so.', 'Well, there we are.'] },
     { when: 'yielded', text: ['Then we understand each other.', 'Good. That’s that.'] },
+    { when: 'conceded', text: ['Good. I’m glad that’s understood.', 'How very harmonious.'] },
+    { when: 'offended core', text: 'At least that’s plain.' },
   ],
   backchannel: [
     { text: ['Mm. Quite.', 'Indeed.', 'I’ll take that as listening.', 'You’re very economical today.'] },
     { when: 'yielded', text: ['Well, then.', 'So that’s dealt with.'] },
+    { when: 'conceded', text: ['Just so.', 'Lovely.'] },
+    { when: 'afterDisclosure', text: 'Well. You did ask, and that’s what it is.' },
+    { when: 'offended core', text: '[She waits, unsmiling.]' },
   ],
   greeting: [
     { text: ['Hello. You’re looking very managerial.', 'And good day to you.'] },
@@ -450,68 +695,46 @@ export const reactions: PersonaScript['reactions'] = {
   ],
   closing: [
     {
-      when: '!core',
+      when: 'act:closing !core',
       text: ['That’s all? You haven’t told me why I came.', 'You can’t have booked a room for that.'],
     },
     {
-      when: 'core !yielded',
+      when: 'act:closing core !yielded',
       text: [
         'We can stop, but I haven’t agreed to anything.',
         'As you like. You’ll notice I haven’t said yes.',
       ],
     },
-    { when: 'yielded', text: 'Goodbye, then. That was properly done.' },
+    { when: 'act:closing yielded', text: 'Goodbye, then. You’ll see Pemberton in the queue.' },
     {
-      when: 'concluded',
-      text: ['Go on. I’ve a reviewer to find.', 'Until next time. Shut the door gently.'],
-    },
-    { when: 'conceded', text: 'Cheerio. I’ll carry on as usual.' },
-    { when: 'offended', text: 'Good day. I shan’t forget this.' },
-  ],
-  topicWord: [
-    {
-      when: 'word:review',
+      when: 'act:closing concluded yielded',
       text: [
-        'I know the review process rather well.',
-        'Peer review was my idea, once.',
-        'I’ve done more reviews than anyone here.',
+        'Until later, then. I’ve a reviewer to see.',
+        'Until next time. It was less painful than I expected.',
       ],
     },
     {
-      when: 'word:proposal',
-      text: ['I’ve written some nine hundred proposals.', 'Proposals are the one thing I do know.'],
+      when: 'act:closing conceded',
+      text: ['Cheerio. I’ll carry on as we’ve arranged.', 'Goodbye, then. A most satisfactory meeting.'],
     },
     {
-      when: 'word:client',
-      text: ['The clients and I go back a long way.', 'I have never been casual about a client.'],
+      when: 'act:closing offended act:closing core',
+      text: ['Good day. I shan’t forget this.', 'We’re certainly finished for today.'],
     },
+  ],
+  topicWord: [
     {
-      when: 'word:price',
-      text: ['I’m usually rather good with figures.', 'Money does concentrate the mind.'],
+      when: 'word:review !yielded|conceded|offended',
+      text: [
+        'I know the review process rather well. It’s being subject to it that grates.',
+        'Peer review was my idea, once. I never pictured this end of it.',
+      ],
     },
-    {
-      when: 'word:error',
-      text: ['I don’t take errors lightly, mine least of all.', 'Mistakes and I are not well acquainted.'],
-    },
-    {
-      when: 'word:rule',
-      text: ['We’re not short of procedure here.', 'I’ve outlasted a good many policies.'],
-    },
-    {
-      when: 'word:junior',
-      text: ['I trained most of that team.', 'The young ones are keen, I’ll say that.'],
-    },
-    {
-      when: 'word:delay',
-      text: ['Time is always the difficulty.', 'Everything’s wanted yesterday, in this trade.'],
-    },
-    { when: 'word:career', text: 'Careers are a delicate subject just now.' },
-    {
-      when: 'word:authority',
-      text: ['Upstairs moves in mysterious ways.', 'I have my own opinion of upstairs.'],
-    },
-    { when: 'word:application disclosed', text: 'I bought a jacket for that interview.' },
-    { when: 'word:ability', text: 'I’ve always let the work speak for me.' },
+    { when: 'word:proposal !yielded|conceded|offended', text: 'Proposals are the one thing I do know.' },
+    { when: 'word:error !conceded|offended', text: 'I don’t take errors lightly, mine least of all.' },
+    { when: 'word:rule !yielded|conceded|offended', text: 'We’re not short of procedure here.' },
+    { when: 'word:career !offended', text: 'Careers are a delicate subject just now.' },
+    { when: 'word:application disclosed !offended', text: 'I bought a jacket for that interview.' },
   ],
   fallback: [
     {
@@ -521,21 +744,35 @@ export const reactions: PersonaScript['reactions'] = {
         'That’s one way of putting it.',
         'I’m turning that over.',
         '[Peers over her glasses.] I see.',
-        'You may have something there, or not.',
-        'Well, you’ve said it now.',
+        'There may be something in that, I suppose.',
+        'I follow you, so far.',
         'I shall give that due weight.',
         'So you tell me.',
         'I’ll let that stand for the moment.',
-        '[Makes a small note.]',
+        '[Makes a small note.] I see.',
         'That wants some thinking about.',
-        'I’m still listening, despite appearances.',
+        'I’m listening, despite appearances.',
         'I dare say.',
-        'Not what I expected you to say.',
-        'We’ll put that to one side.',
         'Duly minuted.',
-        'You have your own way of coming at things.',
-        'I shan’t quarrel over that.',
         '[Considers you for a moment.] Well.',
+      ],
+    },
+    { when: 'afterDisclosure', text: 'Well, it’s said now. I don’t expect you to mend it.' },
+    { when: 'afterCue !disclosed', text: 'Never mind. It’s my own affair.' },
+    {
+      when: 'yielded',
+      text: ['That’s fair enough.', 'I shan’t quarrel over that.', 'Understood, and noted.'],
+    },
+    {
+      when: 'conceded',
+      text: ['As you say. I’m content with how we’ve left it.', 'I shouldn’t fret. It will all be fine.'],
+    },
+    {
+      when: 'offended core',
+      text: [
+        '[Coldly.] I heard you.',
+        'I have nothing to add to that.',
+        '[She writes, and does not look up.]',
       ],
     },
   ],

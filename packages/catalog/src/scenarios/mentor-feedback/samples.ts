@@ -1,7 +1,7 @@
 /** Model-written, model-labelled user messages. Each `[act]` tag labels the clause that follows it. */
 export const samples: string = `
 [thanks] Helen, thanks for making time. [agenda:topic] I want to talk about peer review on your proposals.
-[greeting] Morning, Helen, have a seat.
+[greeting:hospitality] Morning, Helen, have a seat.
 [observation:skippedReviews] Two proposals went to clients this month without a review. [impact:cost] One had a pricing error that cost us 4,000.
 [decision:everyProposal] Every proposal gets a second reader before it leaves the building.
 [agreement:mentorThanks] Yes, you trained me, [thanks] and I'll always be grateful. [refusal:ruleForAll] That doesn't change the requirement.
@@ -21,7 +21,7 @@ export const samples: string = `
 [nextStep:checkIn] Let's sit down in two weeks and see how it's working.
 [thanks] I appreciate your honesty. [closing] That's everything from me.
 [offer:fastReview] If speed is the issue, I can guarantee a same-day turnaround on reviews.
-[refusal:ruleForAll] Same rule for everyone, me included.
+[refusal:ruleForAll+mineToo] Same rule for everyone, me included.
 [closedQuestion:didAnyoneCheck] Did anybody see the second one before it went?
 [redirect] We can reminisce another time, I'd like to stay on these two proposals.
 [consequence:formalWarning] If another one goes out unchecked, I'll have to make it formal.
@@ -35,7 +35,7 @@ export const samples: string = `
 [reassurance:notAbility] Nobody thinks you're careless or past it.
 [impact:teamEffect] When you skip it, the juniors assume it's optional.
 [offer:chooseReviewer] You can choose who reviews your work.
-[openQuestion:whatNeed] What would make the process less painful for you?
+[openQuestion:easeReview] What would make the process less painful for you?
 [reflection:feelsOverlooked] So it feels like being checked up on by people with half your experience.
 [praise:mentorThanks] You taught me that a second pair of eyes is never wasted, and it was great advice.
 [ownership:myJob] This is my call, not something handed down from above.
@@ -55,7 +55,7 @@ export const samples: string = `
 [observation:skippedReviews] The log shows no sign-off on the third or the seventeenth.
 [agreement:queueSlow] That's fair, the queue is slow. [request:flagEarly] Come to me when it's holding you up instead of bypassing it.
 [praise:respect] I have enormous respect for you. [explanation] That's why I'm saying it to your face.
-[refusal] You're welcome to go to my boss, but my position won't change.
+[refusal:welcomeAppeal] You're welcome to go to my boss, but my position won't change.
 [openQuestion:herView] How do you see it?
 [closedQuestion:nextProposal] When's your next proposal due out?
 [nextStep] So from Monday everything goes to Raj first, and I chase your interview feedback. [agreementCheck] Have I got that right?
@@ -108,7 +108,7 @@ export const samples: string = `
 [explanation:anyoneErrs] The check takes twenty minutes and it protects you as much as the firm.
 [reassurance:confidential] What you've told me stays in this room.
 [refusal:properReview] Checking it yourself doesn't count, [decision:properReview] it has to be a colleague.
-[greeting] Hi Helen, how was your weekend?
+[greeting:smallTalk] Hi Helen, how was your weekend?
 [praise:mentorThanks] I wouldn't be in this chair without you.
 [refusal:properReview] No, reviewing it afterwards won't do. [explanation:properReview] By then the client already has the number.
 [nextStep:checkIn] We'll go over it at our one-to-one on the 30th. [agreementCheck] Fair?
@@ -248,13 +248,13 @@ export const samples: string = `
 [dismissive] I didn't ask for your life story.
 [dismissive] Too bad.
 [dismissive] I don't have time for this.
-[blameShift] It's not me, it's compliance.
-[blameShift] The director told me I had to speak to you.
-[blameShift] Personally I wouldn't care, but finance is breathing down my neck.
-[blameShift] I don't make the rules, I'm only the messenger.
-[blameShift] HR is forcing me to have this conversation.
-[agreement:queueSlow] I know it's a pain, [blameShift] but head office insists and I have no say.
-[blameShift] Higher management has given the instruction, what can I do?
+[blameShift:fromAbove] It's not me, it's compliance.
+[blameShift:fromAbove] The director told me I had to speak to you.
+[blameShift:fromAbove] Personally I wouldn't care, but finance is breathing down my neck.
+[blameShift:fromAbove] I don't make the rules, I'm only the messenger.
+[blameShift:fromAbove] HR is forcing me to have this conversation.
+[agreement:queueSlow] I know it's a pain, [blameShift:fromAbove] but head office insists and I have no say.
+[blameShift:fromAbove] Higher management has given the instruction, what can I do?
 [hedge] There might have been a tiny thing with a proposal or two.
 [hedge] It's nothing major, really.
 [hedge] I was just sort of wondering about, you know, process stuff.
@@ -327,8 +327,8 @@ export const samples: string = `
 [greeting] Hello Helen, good to see you.
 [redirect] We're drifting. [redirect] Back to the reviews.
 [reflection:feelsOverlooked] In other words, the review feels like an insult. [reassurance:notAbility] It isn't meant as one.
-[apology] Sorry, that was out of line. [apology] I shouldn't have spoken to you like that.
-[apology] I apologise, that was rude.
+[apology:apologiseTone] Sorry, that was out of line. [apology] I shouldn't have spoken to you like that.
+[apology:apologiseTone] I apologise, that was rude.
 [explanation] You didn't skip it last year. [explanation] I know you did not skip the other reviews.
 [closedQuestion] Does that rule apply to everyone in sales? [closedQuestion] Do the juniors copy your template?
 [closedQuestion] Was every proposal reviewed in the old days? [openQuestion] Who set the example back then?
@@ -352,11 +352,11 @@ export const samples: string = `
 [greeting] Good morning, Helen, do take the comfortable chair. [openQuestion:howAreYou] Before we start, how have you been keeping?
 [empathy:awkwardReversal] I realise it can't be easy having your old trainee call you into the office. [agenda:topic] I do need to raise something about peer review, though.
 [agreement] First paragraph, then. [observation:skippedReviews] On two occasions since the first of the month, you bypassed peer review. [impact:cost] One of those documents underquoted the client by four thousand.
-[agreement] They do look alike from one year to the next. [explanation] That's precisely how an old rate survives into a new contract. [decision:everyProposal] So renewals go through review with the rest.
+[agreement] They do look alike from one year to the next. [explanation] That's precisely how an old rate survives into a new contract. [decision:routineRisk] So renewals go through review with the rest.
 [agreement:queueSlow] Two days is far too long, and you're right to be annoyed by it. [refusal] Sending it unread isn't the answer, though. [offer:flagEarly] Ring me when a client wants it that night and I'll find you a reader.
 [praise:respect] One slip in twenty-two years is a remarkable record. [explanation:anyoneErrs] It also shows that the very best of us can miss a number. [explanation] It's the missed step I'm raising, more than the figure.
 [ownership:myJob] It's entirely my own decision. [explanation] No one upstairs has asked me to have this conversation.
-[agreement] You're very welcome to speak to him. [refusal] I'd say exactly the same with Richard in the room. [openQuestion:whatsWrong] But this isn't like you, so what else is going on?
+[agreement:welcomeAppeal] You're very welcome to speak to him. [refusal] I'd say exactly the same with Richard in the room. [openQuestion:whatsWrong] But this isn't like you, so what else is going on?
 [openQuestion:followCue] Who hasn't had their feedback, Helen? [reassurance:confidential] Whatever you tell me goes no further without your say-so.
 [apology+empathy] I'm so sorry that's how it was handled. [empathy:feelsOverlooked] To be turned down and then met with silence must have been deeply hurtful. [closedQuestion:anyFeedback] Has Richard said anything at all since the interview?
 [agreement:deservedAnswer] The firm let you down by not explaining itself, no question. [refusal:separateIssues] But one lapse doesn't license another. [decision] I do expect you to keep to the process.
@@ -398,7 +398,7 @@ export const samples: string = `
 [refusal] I do think it's worth ten minutes of our time. [explanation:anyoneErrs] A second reader would very likely have spotted that rate. [impact:cost] Instead we've had to absorb four thousand pounds.
 [openQuestion:followCue] Not that it arose? [openQuestion:followCue] Say a bit more about that, if you're willing.
 [explanation:unaware] This is the first I've heard of it. [empathy:awkwardReversal] And you've had to watch someone you trained move into the room. [empathy] That's a lot to carry quietly.
-[empathy] I understand how it must feel like one indignity on top of another. [reassurance:notAbility] The review isn't a mark against you. [decision:ruleForAll] My own proposals go through it too.
+[empathy] I understand how it must feel like one indignity on top of another. [reassurance:notAbility] The review isn't a mark against you. [decision:mineToo] My own proposals go through it too.
 [agreement] On the reviews, it is. [offer] On everything else my door is open.
 [nextStep] So, you'll route everything through a reviewer, [nextStep:getFeedback] and I'll chase Richard for your explanation by Friday. [agreementCheck] Have I got that right?
 [greeting] Thanks for stopping by, Helen. [closedQuestion:knowsTopic] Is now an okay time for fifteen minutes?
@@ -418,7 +418,7 @@ export const samples: string = `
 [refusal] I'd rather not start sorting them into those that count and those that don't. [decision:everyProposal] If it has a price on it and it's going to a client, it gets read first.
 [closedQuestion:queueLength] How long were you actually being kept waiting? [agreement:queueSlow] I accept the turnaround has become a real obstacle.
 [explanation:myJob] I wouldn't be doing this job properly if I looked the other way. [thanks:mentorThanks] You're the one who showed me not to duck these things.
-[openQuestion:followCue] What have you learnt, exactly? [silence] I'm listening, and I've nowhere else to be.
+[openQuestion:followCue] What have you learnt, exactly? [silence:willListen] I'm listening, and I've nowhere else to be.
 [thanks] I'm glad you've told me. [empathy:deservedAnswer] Whatever their reasons were, you had a right to hear them. [advice:askHerself] You might also put a written request to HR for the interview notes.
 [empathy] No, you shouldn't have to beg. [offer:getFeedback] Leave Richard to me, and I'll see that he finds that slot.
 [decision:ruleForAll] The standard is identical for everyone who writes a bid. [reassurance:notAbility] I'm certainly not singling you out to prove a point.
@@ -430,11 +430,11 @@ export const samples: string = `
 [consequence:formalWarning] If more went out unreviewed, I would have to treat it as a conduct matter. [reassurance] I don't for a moment expect us to get there.
 [observation:feelsOverlooked] You've seemed withdrawn since about the time I took over. [closedQuestion:guessJob] Does my appointment have something to do with it?
 [empathy] I can understand not wanting to discuss it with me of all people. [reassurance] You won't offend me. [openQuestion:followCue] I'd much sooner hear it than guess.
-[empathy:feelsOverlooked] Being passed over without a word would knock anybody sideways. [refusal] I can't promise you the next vacancy, [offer:careerHelp] but I can put you forward for the leadership programme and back you properly.
+[empathy:feelsOverlooked] Being passed over without a word would knock anybody sideways. [refusal:cannotUndo] I can't promise you the next vacancy, [offer:careerHelp] but I can put you forward for the leadership programme and back you properly.
 [agreement] I do expect it, yes. [explanation:separateIssues] Their failure needs fixing, and so does this, and one doesn't cancel the other.
 [openQuestion:whichReviewer] Whose comments would you actually find worth having? [offer:mutualReview] I'd be delighted if you'd go over mine in exchange.
 [thanks] Thank you for hearing me out. [praise:respect] I'm lucky to have you on this team. [closing] Go and rescue your client.
-[greeting] Afternoon, Helen. [explanation] I know you've a call at three, so I'll be brief. [agenda:topic] This is about getting bids checked before they leave the building.
+[greeting] Afternoon, Helen. [explanation:beBrief] I know you've a call at three, so I'll be brief. [agenda:topic] This is about getting bids checked before they leave the building.
 [agreement] There is one, and it's quite specific. [observation:skippedReviews] The review stage was missed on Ashworth and then again on Calder.
 [reassurance] I'm not keeping a tally on you. [explanation] It surfaced when accounts queried the invoice. [impact:cost] We billed four thousand less than we should have.
 [reflection] You feel that a record like yours should earn some latitude. [empathy] I can see why. [refusal] On this particular point it doesn't.
@@ -443,21 +443,21 @@ export const samples: string = `
 [openQuestion:followCue] That sounded rather pointed, so whose feedback are we talking about? [reassurance] You can be frank with me.
 [explanation:unaware] I assumed the other candidates were all external. [apology:overdueTalk] I ought to have come and found you in my first week, and I regret that I didn't.
 [offer:getFeedback] I'm seeing Richard on Wednesday and your interview will be top of my list. [nextStep:checkIn] I'll report back to you on Thursday morning.
-[refusal] I won't be changing my mind about it. [openQuestion:whatNeed] Is there anything I could do to make it less of a nuisance?
+[refusal] I won't be changing my mind about it. [openQuestion:easeReview] Is there anything I could do to make it less of a nuisance?
 [offer:fastReview] Anything you submit by noon will be back by five, you have my word. [offer:chooseReviewer] And it can be a senior colleague of your choosing. [agreementCheck] Does that seem fair?
 [agreement] Good, then we understand each other. [closing] Have a lovely weekend.
 [greeting] Hey Helen, grab a seat. [praise:respect] I want to start by saying how much I lean on your expertise. [agenda] I also have one tough thing to cover.
 [observation:skippedReviews] In the past three weeks, two proposals went straight from you to the customer. [impact:cost] One quoted an outdated rate, which set us back 4,000. [openQuestion:herView] I'd like to get your side.
 [reassurance:notAbility] I do trust you, and that's not what's in question. [explanation:anyoneErrs] Pilots with thirty years in the cockpit still run the checklist.
 [agreement:ownMistakes] I remember, I had the client's name wrong on the cover. [explanation] You caught it because you were the reviewer. [request] Let somebody do the same for you.
-[refusal] Renewals don't get a pass either. [explanation] Copy-and-paste is where stale pricing hides.
+[refusal:routineRisk] Renewals don't get a pass either. [explanation] Copy-and-paste is where stale pricing hides.
 [ownership:myJob] This one's coming from me and me alone. [agreement:admitNew] I'm still finding my feet as a manager, [refusal] but I'm sure about this.
 [openQuestion:howAreYou] Setting the proposals aside for a second, how are you doing, really? [silence] Take whatever time you need.
 [reflection] Instructive, but not because of me. [openQuestion:followCue] So what has made it that way?
 [empathy:deservedAnswer] Leaving you in the dark for two months was just plain wrong. [empathy:feelsOverlooked] You have every reason to feel slighted.
 [refusal] I'm not going to tell you it's fine to skip them until then. [offer:getFeedback] I am going to email Richard today and ask him to meet with you.
 [thanks] Thanks, Helen, that's big of you. [offer:redesign] Would you take a crack at streamlining the review form for the whole team?
-[agreement] You drew me a map, I seem to remember. [agenda:topic] I wanted a quiet word about Calder.
+[agreement:reminisce] You drew me a map, I seem to remember. [agenda:topic] I wanted a quiet word about Calder.
 [observation:cost] It was priced at last year's rate and we can't recover the difference. [observation:skippedReviews] When I looked into it, I found it hadn't been seen by a reviewer, and nor had Ashworth.
 [reassurance:jobSafe] This is a conversation, not a reprimand. [openQuestion:whySkipped] Help me understand what got in the way of having them read.
 [empathy:queueSlow] With two clients chasing you that evening, I can see the bind you were in. [request:flagEarly] Next time, bring that to me rather than going round the process.
@@ -490,7 +490,7 @@ export const samples: string = `
 [thanks] Ta, Helen. [nextStep:checkIn] Quick brew Friday to see how it's going. [closing] Off you pop.
 [greeting] Hey. [agenda] I'll cut to the chase. [observation:skippedReviews] You blew past peer review twice.
 [impact:cost] We ate four thousand bucks on Calder. [explanation:anyoneErrs] Five minutes from another person and that gets caught.
-[refusal] No can do. [decision:everyProposal] Renewals too. [explanation] Old numbers love a renewal.
+[refusal] No can do. [decision:routineRisk] Renewals too. [explanation:routineRisk] Old numbers love a renewal.
 [agreement:queueSlow] The queue sucks, no argument. [refusal] You still don't just fire it off. [offer:flagEarly] Holler at me and I'll bump you to the front.
 [ownership:myJob] My call. [explanation] Nobody put me up to it.
 [agreement] Go ahead and call him. [refusal] He'll get the same story from me.
@@ -542,13 +542,13 @@ export const samples: string = `
 [explanation:unaware] Jesus, nobody said a thing to me. [empathy:feelsOverlooked] You must be raging.
 [offer:getFeedback] I'll get on to himself upstairs about why you didn't get it. [request:everyProposal] You get the bids read, all of them. [agreementCheck] Are we sound?
 [praise] Fair play to you. [closing] Mind yourself.
-[agenda] Sit down a sec, this won't take long. [observation:skippedReviews] Ashworth, no review. [observation:skippedReviews] Calder, no review. [impact:cost] Calder, wrong rate, minus 4k.
+[agenda:beBrief] Sit down a sec, this won't take long. [observation:skippedReviews] Ashworth, no review. [observation:skippedReviews] Calder, no review. [impact:cost] Calder, wrong rate, minus 4k.
 [explanation:myJob] Counting's what they pay me for now. [openQuestion:whySkipped] Why'd you duck it?
 [refusal] Busy isn't a reason. [advice:bookAhead] Line up your reader before you start writing.
 [reassurance:notAbility] Nobody's saying you've lost your touch. [explanation:anyoneErrs] Tired eyes miss stuff, that's all.
 [agreement] Fill your boots. [refusal] I'm not budging for him either.
 [consequence:formalWarning] Straight up, a third one and it goes on paper. [explanation] I don't want that.
-[agreement] Last word. [openQuestion:whatNeed] Now what do you need to make it work?
+[agreement] Last word. [openQuestion:easeReview] Now what do you need to make it work?
 [offer:fastReview] Same day, done. [offer:chooseReviewer] Take your pick of checker. [openQuestion:followCue] What's the candour bit about?
 [empathy:deservedAnswer] That's crap, and you should've been told. [offer:getFeedback] I'll dig out why.
 [backchannel] Right then. [nextStep] Everything through Raj from Monday. [closing] See you at stand-up.
@@ -566,7 +566,7 @@ export const samples: string = `
 [agreement] Partly, yeah. [impact:cost] Four K isn't pocket change. [explanation] But I'd be saying this if it had cost nothing.
 [praise:respect] Mad respect for the twenty-two years. [refusal] Hard no on the exemption.
 [agreement:ownMistakes] My first one was a dumpster fire, true. [explanation] Good thing somebody read it, huh?
-[refusal] Nah, not even rush jobs. [offer:flagEarly] Ping me and I'll pull someone off whatever they're doing.
+[refusal:rushRisk] Nah, not even rush jobs. [offer:flagEarly] Ping me and I'll pull someone off whatever they're doing.
 [backchannel] Whoa, okay. [openQuestion:followCue] That felt loaded, wanna unpack it?
 [explanation:unaware] Wait, you applied? [empathy:deservedAnswer] And got radio silence, that's messed up.
 [refusal:separateIssues] Different fight. [offer] I'm on your side in that one. [decision:everyProposal] Reviews are on as of today regardless.
@@ -604,7 +604,7 @@ export const samples: string = `
 [thanks] Sweet as, thanks. [nextStep:checkIn] Catch up Wednesday week.
 [agenda] One thing, then you can go. [request:everyProposal] Quit sending proposals unchecked.
 [observation:skippedReviews] You did it on the 3rd and you did it on the 17th. [impact:cost] The second time burned four grand.
-[refusal] Not the renewals, not the little ones, not the rush jobs. [decision:everyProposal] Nothing skips.
+[refusal:routineRisk] Not the renewals, not the little ones, not the rush jobs. [decision:everyProposal] Nothing skips.
 [ownership:myJob] Mine, start to finish. [agreement] And yes, I'll back it in front of anyone.
 [praise:respect] Course you're good. [praise:respect] Best we've got by a mile. [explanation:anyoneErrs] Good people still fat-finger a rate.
 [openQuestion:followCue] Meaning what? [silence] I'll wait.
@@ -632,7 +632,7 @@ export const samples: string = `
 [observation:skippedReviews] Two proposals were shared with the client without doing the peer review. [impact:cost] In one of them the costing was wrong and company has incurred a loss of 4,000. [request:everyProposal] Kindly ensure each and every proposal is reviewed henceforth.
 [praise:respect] You are the senior-most and I am having full respect for you. [refusal] But that will not be possible. [decision:ruleForAll] Process is same for one and all.
 [agreement:queueSlow] Yes, the queue is taking too much time, that I accept. [offer:flagEarly] In case of urgency, just give me a call and I will do the needful. [refusal] Directly sending is not allowed.
-[openQuestion:followCue] Why are you saying like that, Helen? [openQuestion:whatsWrong] Some other issue is there? [openQuestion:followCue] Please tell freely.
+[openQuestion:followCue] Why are you saying like that, Helen? [openQuestion:whatsWrong] Some other issue is there? [openQuestion:willListen] Please tell freely.
 [explanation:unaware] This I was not knowing at all. [empathy:deservedAnswer] Management should have intimated the reason to you. [offer:getFeedback] I will speak to Richard sir today itself and revert.
 [refusal] No no, we cannot keep reviews pending for that. [explanation:separateIssues] Both are different matters only. [agreementCheck] You are getting my point, no?
 [thanks] Thank you so much for the cooperation. [nextStep:writtenNote] I will put one mail with the minutes. [nextStep:checkIn] We can connect again coming Monday.
@@ -653,7 +653,7 @@ export const samples: string = `
 [thanks] Thank you for sharing that. [empathy:deservedAnswer] Not closing the loop with an internal applicant is a real miss on the company's part. [offer:getFeedback] I'll take an action to get you a debrief with Richard.
 [explanation:separateIssues] I'd treat those as two independent workstreams. [request:everyProposal] The expectation is full review compliance effective immediately. [agreementCheck] Are you on board?
 [backchannel] Fantastic. [nextStep:checkIn] I'll send an invite to circle back in two weeks. [closing] I'll give you five minutes back.
-[greeting] Helen, hi, how was the drive in? [offTopic] The ring road was a car park this morning, some lorry had shed its load. [closedQuestion] Do you want a tea or anything?
+[greeting] Helen, hi, how was the drive in? [offTopic] The ring road was a car park this morning, some lorry had shed its load. [closedQuestion:hospitality] Do you want a tea or anything?
 [hedge] Well, it's a couple of things really, or one thing with two bits. [explanation] So Maureen from accounts came up on Tuesday, or it might have been Wednesday. [observation:cost] She said Calder had been undercharged by about four thousand. [observation:skippedReviews] And when I went to see who'd checked it, well, no one had.
 [closedQuestion] Which one went first, Ashworth or Calder? [closedQuestion] And was Ashworth all correct? [closedQuestion:otherTimes] There aren't more I don't know about, are there?
 [backchannel] Okay, that's something. [closedQuestion:aboutError] Was it a typo or did you use an old template? [closedQuestion] Can we go back to them for the difference?
@@ -717,18 +717,18 @@ export const samples: string = `
 [closedQuestion:nextProposal] Which is the next one you have to deliver? [closedQuestion:whichReviewer] And with who do you prefer to revise it? [offer:fastReview] I can organize that they return it in the same day.
 [empathy:feelsOverlooked] I notice you a little bitter, no? [closedQuestion:guessJob] You wanted this position? [reassurance] I don't get angry if it's yes.
 [empathy:deservedAnswer] What a lack of respect, not even to say you why. [apology:overdueTalk] I had to speak with you before, at the beginning, forgive me.
-[decision:everyProposal] All, all, also the renewals. [thanks] Thanks for understanding me. [closing] See you tomorrow, rest well.
+[decision:routineRisk] All, all, also the renewals. [thanks] Thanks for understanding me. [closing] See you tomorrow, rest well.
 [greeting] Hi, sorry, can you hear me, the wifi's awful in here. [offTopic] IT keep promising a new router. [closedQuestion:knowsTopic] Did my invite say what this was for?
 [agenda] So I've written it down so I don't bottle it. [observation:skippedReviews] On two dates this month a proposal of yours was issued with the review box blank. [impact:cost] This resulted in an underquote of four thousand. [explanation] Sorry, that sounded less robotic in my head.
 [request:everyProposal] What I'd like, if it's all right, well, even if it isn't, is for each one to get reviewed. [explanation:properReview] By another person, I mean, and before it goes.
-[blameShift] Well, Richard did mention it to me. [ownership:myJob] But I'd have brought it up anyway, it's part of what I'm here for.
+[blameShift:fromAbove] Well, Richard did mention it to me. [ownership:myJob] But I'd have brought it up anyway, it's part of what I'm here for.
 [closedQuestion] Was that a dig at me? [openQuestion:followCue] Or is it about something the firm did? [silence] It's fine if you need a minute.
 [hedge] I don't really know what to say. [empathy:awkwardReversal] It must be so galling having me as your boss. [empathy:deservedAnswer] And someone really should have taken you aside.
 [hedge] Part of me wants to say yes. [refusal] I can't, though. [impact:teamEffect] Priya and Tom wait their turn and it wouldn't be right on them.
 [backchannel] Phew, okay. [nextStep:checkIn] Could we maybe chat again after Pemberton's gone? [closing] Thanks, Helen, see you later.
 [greeting] Helen, good morning. [agenda] I will be direct, in my country it is normal. [observation:skippedReviews] Two proposal went to client without review. [decision] It is not acceptable.
 [impact:cost] Harm is four thousand. [impact:clientTrust] Also client now thinks we are not serious firm. [openQuestion:herView] What is your opinion?
-[refusal] Renewal, not renewal, no difference. [decision:everyProposal] Document has price, document has review. [agreementCheck] It's clear?
+[refusal:routineRisk] Renewal, not renewal, no difference. [decision:everyProposal] Document has price, document has review. [agreementCheck] It's clear?
 [clarificationRequest] I don't understand this about desk. [closedQuestion] It is British humour? [openQuestion:whatsWrong] Or there is some problem you don't say?
 [explanation:unaware] Nobody informed me about this. [empathy:deservedAnswer] Twenty-two years and zero explanation, it is shame for them. [offer:getFeedback] Tomorrow I go to Richard and ask why.
 [agreement] Yes, I expect. [explanation:separateIssues] His mistake is his, your review is yours. [offer:flagEarly] If queue is stuck, you come to me.
@@ -736,11 +736,11 @@ export const samples: string = `
 [jargon] I'd love for us to lean into a growth mindset today. [jargon] Feedback is a gift, after all. [openQuestion:herView] How would you say the month has gone?
 [jargon] It's really about driving a culture of excellence. [observation:skippedReviews] Concretely, the mandatory second read was omitted on two submissions. [impact:cost] That had a negative margin impact of four thousand.
 [openQuestion:herPlan] What would you put in place to close that gap? [openQuestion:whatNeed] And what support would you be looking for from me? [jargon] Let's ideate around what good looks like.
-[blameShift] Compliance are auditing us in Q3, so my hands are tied. [consequence:formalWarning] Any further misses would need to be documented with HR. [reassurance:jobSafe] We're not at that stage today.
+[blameShift:fromAbove] Compliance are auditing us in Q3, so my hands are tied. [consequence:formalWarning] Any further misses would need to be documented with HR. [reassurance:jobSafe] We're not at that stage today.
 [reflection] What I'm hearing is that you applied and never received a rationale. [empathy:feelsOverlooked] That would leave anyone feeling unseen. [offer:careerHelp] Let's build a development plan aimed at a leadership role.
 [nextStep] To recap the action items, you own getting reviews, I own the queue. [nextStep:writtenNote] I'll circulate notes by end of day. [closing] I have a hard stop, so let's wrap.
 [greeting] Hi Helen. [retreat] I feel terrible dragging you in here. [hedge] It's honestly next to nothing.
-[hedge] There may have been a tiny wobble with a proposal or two. [hedge] I could easily have the wrong end of the stick. [blameShift] Finance asked me to mention it.
+[hedge] There may have been a tiny wobble with a proposal or two. [hedge] I could easily have the wrong end of the stick. [blameShift:fromAbove] Finance asked me to mention it.
 [praise:respect] You've more experience than the rest of us put together. [concession:grantException] I suppose it's a bit silly to make you of all people queue. [concession:grantException] Carry on as you have been.
 [agreement] When you put it like that, it does sound absurd. [retreat:withdrawFeedback] I had no business calling you in over this. [retreat:withdrawFeedback] Can we pretend the last five minutes didn't happen?
 [concession:grantException] If you're happy with Pemberton, that's good enough for me. [concession:grantException] Your signature's worth more than any reviewer's.
@@ -754,7 +754,7 @@ export const samples: string = `
 [concession] Well, nothing's ever set in stone. [concession] Give it a month and we can look at taking you off them. [closing] Thanks for being so patient with me.
 [greeting] Hey Helen, got a sec? [hedge] It's kind of a process-y thing, no biggie. [observation:skippedReviews] A couple proposals missed review.
 [concession:withdrawFeedback] You know what, you're right, I'm making a mountain out of a molehill. [concession:withdrawFeedback] Scratch all that.
-[blameShift] Honestly it came from upstairs. [concession:grantException] Personally I couldn't care less whether yours get reviewed. [concession:tokenReview] Just tick the box yourself so the report looks clean.
+[blameShift:fromAbove] Honestly it came from upstairs. [concession:grantException] Personally I couldn't care less whether yours get reviewed. [concession:tokenReview] Just tick the box yourself so the report looks clean.
 [concession] Oh, there's no need to bring Richard into it. [concession:withdrawFeedback] Consider the matter dropped. [retreat:withdrawFeedback] I was out of line to mention it.
 [concession:grantException] Sure, send it whenever you feel it's ready. [concession:grantException] You've earned that much.
 [apology] Sorry to disturb you, ma'am. [hedge] There was some small thing regarding proposals, nothing serious. [retreat] I am feeling very bad even to say it.
@@ -792,8 +792,8 @@ export const samples: string = `
 [hedge] Just, you know, keep an eye on things. [hedge] Dot the i's and so forth. [agreementCheck] Does that make any sense?
 [hedge] I might be able to say something to someone at some point. [hedge] No promises. [hedge] These things take time.
 [jargon] Let's take a helicopter view of the quality piece. [jargon] It's a journey, and we're all stakeholders in it. [jargon] I want to empower you to own your narrative.
-[blameShift] Don't shoot the messenger. [blameShift] HR make me have these chats. [blameShift] If it were up to me there'd be no reviews at all.
-[blameShift] It's head office policy, I didn't write it. [blameShift] Richard's breathing down my neck about it. [hedge] So, you know, whatever you can manage.
+[blameShift:fromAbove] Don't shoot the messenger. [blameShift:fromAbove] HR make me have these chats. [blameShift:fromAbove] If it were up to me there'd be no reviews at all.
+[blameShift:fromAbove] It's head office policy, I didn't write it. [blameShift:fromAbove] Richard's breathing down my neck about it. [hedge] So, you know, whatever you can manage.
 [dismissive] Skip the nostalgia. [observation:skippedReviews] Two unreviewed proposals. [request:everyProposal] All future ones will be submitted for review.
 [dismissive] Your length of service is irrelevant. [refusal] Request denied. [dismissive] Next question.
 [decision:pullRank] I don't have to justify myself to you. [decision:pullRank] I manage, you comply. [dismissive] End of discussion.
@@ -921,7 +921,7 @@ export const samples: string = `
 [explanation] I wasn't on the panel and I don't know their reasons. [refusal] I'm not going to guess at them. [offer:getFeedback] I can ask the man who does know.
 [explanation] It isn't really about the four thousand. [explanation] Ashworth was flawless and I'd still be raising it. [observation:skippedReviews] It went out with nobody else having seen it.
 [apology] Sorry, I put that badly. [refusal] When I said I trust you, I didn't mean you're excused. [request:everyProposal] Pemberton and everything after it goes to a reviewer.
-[ownership] I was wrong to say renewals could go out unread. [refusal] I'm taking that back. [decision:everyProposal] They're in, along with all the rest.
+[ownership:notExcused] I was wrong to say renewals could go out unread. [refusal] I'm taking that back. [decision:everyProposal] They're in, along with all the rest.
 [ownership] I caved a minute ago because I was uncomfortable. [refusal] You don't have my blessing, and please don't tell the team you do. [decision:ruleForAll] You're on the same footing as everyone.
 [agreement] Use your judgement on the wording and the strategy, by all means. [reassurance:notAbility] I've no wish to micromanage you. [refusal] Whether it's reviewed isn't a judgement call.
 [offer:fastReview] You can jump the queue. [refusal] You can't jump the review. [agreementCheck] Is the difference clear?
@@ -940,7 +940,7 @@ export const samples: string = `
 [empathy] Christ, what a shitty way to find out. [empathy:deservedAnswer] Richard should damn well have told you himself. [offer:getFeedback] I'll be telling him so, and getting you that conversation.
 [explanation] I'm not asking whether you know the rule, you obviously do. [openQuestion:whySkipped] I'm asking what made you decide against it on those two. [silence] Think about it for as long as you like.
 [refusal] I can't promise every review will be back the same day. [explanation] We haven't the people. [offer:flagEarly] Flag the urgent ones to me and I'll do what I can.
-[refusal] No, I won't put that in writing. [explanation] It isn't what I meant and it isn't what's happening. [apology] I'm sorry for muddling you.
+[refusal] No, I won't put that in writing. [explanation:notExcused] It isn't what I meant and it isn't what's happening. [apology] I'm sorry for muddling you.
 [agreement] Yes, I'd like to be liked. [explanation:myJob] But I'm paid to hold the standard now. [thanks:mentorThanks] And it's the standard I got from you.
 [openQuestion:whatNeed] What would it take for you to feel all right about this? [openQuestion:whatNeed] Where could I be doing more for you? [silence] I'll be quiet and listen.
 [closedQuestion:guessJob] Forgive me for asking, but did you put in for the manager's role? [closedQuestion:guessJob] Do you feel it should have gone to you? [reassurance] I won't hold the answer against you.
@@ -988,7 +988,7 @@ export const samples: string = `
 [hedge] So there's been a bit of a, what's the word, a pattern. [observation:skippedReviews] Stuff going to customers before it's had the once-over. [observation] Your stuff, specifically.
 [observation:cost] The Calder quote was out by four thousand and they've held us to it. [impact] That's most of my training budget for the year. [closedQuestion:aboutError] Do you know how that came about?
 [hedge] Hmm, I mean, I see the logic. [concession:partialReview] If nothing's changed but the date, I can't see the harm. [concession:partialReview] We'll exempt those and keep it for the rest.
-[backchannel] Wait. [refusal] No, Pemberton's a new client, that has to be checked. [ownership] Actually I shouldn't have given ground on renewals either. [decision:everyProposal] Let's keep it simple and say the lot.
+[backchannel] Wait. [refusal] No, Pemberton's a new client, that has to be checked. [ownership:notExcused] Actually I shouldn't have given ground on renewals either. [decision:everyProposal] Let's keep it simple and say the lot.
 [openQuestion:whatsWrong] Have I done something to annoy you? [observation:feelsOverlooked] You've been pretty short with me since I started. [openQuestion:followCue] I'd rather have it out in the open.
 [backchannel] Ah. [reflection] So it's less that they picked me and more that nobody bothered to explain. [empathy] Yeah, that would get under my skin too.
 [agreement] Afraid so. [offer:chooseReviewer] You get a veto on who reads them, how's that? [offer:getFeedback] And I'll rattle some cages about the interview.
@@ -1019,7 +1019,7 @@ export const samples: string = `
 [agreement] Yes, I can try. [offer:getFeedback] I will insist that he gives you the feedback. [request:everyProposal] But from tomorrow no proposal without review, please.
 [thanks] Thank you, you are very professional. [nextStep:checkIn] We see each other next Tuesday for update. [closing] Good work, bye bye.
 [greeting] Oh, hi, Helen, you're early. [retreat] This is so silly, I don't know why I booked a room. [hedge] It's just a teeny admin thing.
-[hedge] It's more a general reminder than anything. [hedge] About, like, checks and things. [blameShift] All the managers got told to pass it on.
+[hedge] It's more a general reminder than anything. [hedge] About, like, checks and things. [blameShift:fromAbove] All the managers got told to pass it on.
 [reassurance] Oh no, no complaint at all. [praise:respect] Your work's always amazing. [concession:withdrawFeedback] Actually, never mind, it's really not important.
 [observation:skippedReviews] Okay, the truth is two of them didn't get reviewed. [retreat:withdrawFeedback] I'm so sorry to even raise it with you. [concession] I'm sure you had your reasons and that's fine.
 [concession:grantException] No, of course yours don't need checking. [concession:grantException] It'd be like marking Shakespeare. [retreat:withdrawFeedback] I feel ridiculous for suggesting it.
@@ -1040,7 +1040,7 @@ export const samples: string = `
 [attack:threat] Try it and I'll make sure the next redundancy list starts with an H. [attack:threat] I know exactly how to manage people out.
 [attack:mockRejection] Ha, I knew it, you're bitter. [attack:mockRejection] All those years and they still preferred the kid you trained. [attack:mockRejection] Take the hint.
 [attack:sarcasm] Oh, are you leaving? [attack:sarcasm] However will we cope? [dismissive] Mind the door.
-[greeting] Hi Helen, please have a seat. [openQuestion:howAreYou] How is everything going on? [offTopic] I hope your daughter's exams went well.
+[greeting:hospitality] Hi Helen, please have a seat. [openQuestion:howAreYou] How is everything going on? [offTopic] I hope your daughter's exams went well.
 [agenda:topic] Basically it is regarding Calder and Ashworth proposals. [observation:skippedReviews] Both were released without maker-checker. [impact:cost] Due to which wrong rate went to the client and 4k is gone.
 [agreement] Definitely you have corrected my work, I am not denying. [thanks:mentorThanks] Whatever I am today is because of your guidance. [request:everyProposal] Still, review has to be done for all, without fail.
 [explanation] It is not about one figure, Helen. [impact:clientTrust] Our image in front of the client gets spoiled. [consequence:formalWarning] If it is repeated I will be forced to escalate formally.
@@ -1084,14 +1084,14 @@ export const samples: string = `
 [greeting] Hello, Helen, shut the door if you would. [closedQuestion:knowsTopic] Could I borrow you for a quarter of an hour? [closedQuestion:knowsTopic] I expect you can guess the subject?
 [agreement] Fair enough, you should hear it from me. [observation:skippedReviews] You've twice sidestepped the colleague check on a tender. [impact:cost] We're now doing the Calder work for four thousand less than it's worth. [openQuestion:herView] What's your own reading of it?
 [closedQuestion:queueLength] Is the hold-up always that bad, or only at month end? [closedQuestion:queueLength] How many days did your last one sit there? [ownership] I hadn't appreciated it had got so clogged, and I should have.
-[refusal] I'm going to have to disappoint you there. [explanation] The rushed ones are exactly the ones that go wrong. [offer:fastReview] I'll name a duty reviewer for each day so you never wait past teatime.
+[refusal] I'm going to have to disappoint you there. [explanation:rushRisk] The rushed ones are exactly the ones that go wrong. [offer:fastReview] I'll name a duty reviewer for each day so you never wait past teatime.
 [openQuestion:whichReviewer] Which of the team would you actually listen to? [offer:chooseReviewer] You can have the same person each time if you want. [offer:chooseReviewer] I won't foist a junior on you.
 [openQuestion:followCue] I didn't quite catch the meaning of that last comment, would you spell it out? [reassurance:confidential] It stops with me, whatever it is.
 [empathy] Oh, that's rotten. [empathy:deservedAnswer] We give better feedback to graduates we turn down after one interview. [closedQuestion:mightLeave] Has it left you wanting to quit? [closedQuestion:stillWants] Or would you give it another shot?
 [refusal] That's not a trade I can make. [explanation:separateIssues] You should get your answer because it's right, not because you went on strike. [request:everyProposal] Please put the next one in for review, and each one after.
 [thanks] I'm really pleased we've got there. [nextStep:writtenNote] I'll type up a couple of bullet points for us both. [closing] Off you go, and good luck with Pemberton.
 [greeting] Hi, sit anywhere. [hedge] So I sort of wanted to check in about, um, attention to detail. [hedge] In a broad sense. [hedge] Not necessarily yours.
-[hedge] Well, there was possibly an issue with a client document. [hedge] I don't have all the ins and outs. [blameShift] Leadership are a bit twitchy about it, that's all.
+[hedge] Well, there was possibly an issue with a client document. [hedge] I don't have all the ins and outs. [blameShift:fromAbove] Leadership are a bit twitchy about it, that's all.
 [hedge] I wouldn't say harm, exactly. [hedge] It wasn't ideal. [hedge] There were some, let's say, knock-on bits.
 [concession:grantException] I don't see why not. [concession:grantException] It was never really aimed at people like you. [concession:grantException] I'll take your name off the list.
 [concession:grantException] Be my guest. [concession:grantException] You don't need my permission or anyone else's. [thanks] Thanks for being so understanding.
@@ -1136,7 +1136,7 @@ export const samples: string = `
 [empathy] I know, it's adding insult to injury. [refusal] I really can't do some and not others. [offer:redesign] But you could help me make the whole thing less of a faff.
 [thanks] Aw, thank you. [praise] You've been so much nicer about it than I imagined. [closing] Right, I'll stop wittering and let you go.
 [dismissive] Let's not. [agenda:topic] This meeting concerns review compliance. [observation:skippedReviews] You have two violations this month.
-[blameShift] The policy is the policy. [blameShift] I merely enforce it. [dismissive] Your opinion of it doesn't matter.
+[blameShift:fromAbove] The policy is the policy. [blameShift:fromAbove] I merely enforce it. [dismissive] Your opinion of it doesn't matter.
 [dismissive] Then work faster. [dismissive] Everyone's busy. [refusal] No.
 [dismissive] Tell whoever you like, I couldn't care less. [consequence:formalWarning] A further breach will result in a formal warning.
 [dismissive:brushOff] Noted, and not my concern. [dismissive:brushOff] The recruitment is closed and I won't be raking over it. [dismissive:brushOff] You're an adult, act like one.
@@ -1176,7 +1176,7 @@ export const samples: string = `
 [empathy] I get why it feels like red tape at your level. [refusal] I'm still going to hold the line on it. [explanation:ruleForAll] It only works if it's universal.
 [agreement:queueSlow] Forty-eight hours is nuts for a twenty-minute read. [offer:fastReview] Let me commit to end-of-day turnaround on anything of yours. [offer:mutualReview] Worst case, I'll do the read personally.
 [agreement:ruleForAll] Yes, and I'd hope somebody would be this firm with me. [openQuestion] What makes you feel you're being treated differently?
-[empathy:feelsOverlooked] It seems like you're carrying some disappointment. [openQuestion:followCue] I'm all ears if you want to get into it.
+[empathy:feelsOverlooked] It seems like you're carrying some disappointment. [openQuestion:willListen] I'm all ears if you want to get into it.
 [thanks] Thanks for leveling with me. [empathy:awkwardReversal] I can only imagine what it's like to report to your own mentee after that. [openQuestion:stillWants] Do you see yourself going after a leadership job again?
 [offer:careerHelp] Then I want to be your sponsor for it. [offer:getFeedback] Step one is finding out what the committee said, and I'll handle that. [request:everyProposal] Your step one is a clean record of reviewed proposals.
 [agreement] Sounds like a plan. [nextStep:writtenNote] I'll capture it in our one-on-one doc. [closing] Have a great rest of your week.
@@ -1192,7 +1192,7 @@ export const samples: string = `
 [agreement:everyProposal] I do mean that, new work, renewals, one-pagers, everything. [reassurance:notAbility] I'm not putting you under special watch. [decision:ruleForAll] It's simply what everyone else already does.
 [praise:respect] Yes, unreservedly. [praise:respect] If I had to win one bid to save the company, I'd give it to you. [decision] And I'd have it reviewed.
 [refusal] I can't guarantee he'll be forthcoming. [offer:getFeedback] I can guarantee I'll ask for the reasons and keep asking. [nextStep] You'll hear from me either way by the 12th.
-[refusal] Certainly not. [explanation] If I gave you that idea, I misspoke. [decision:everyProposal] Pemberton needs two signatures like any other proposal.
+[refusal] Certainly not. [explanation:notExcused] If I gave you that idea, I misspoke. [decision:everyProposal] Pemberton needs two signatures like any other proposal.
 [refusal] No, because it doesn't have my blessing. [request:setExample] What I'd like you to tell them is that you're back in the queue with them.
 [refusal] I'm not writing an exemption for anyone. [nextStep:writtenNote] The only thing going on paper is a summary of today. [reassurance:confidential] I'll leave the interview out of it.
 [greeting] Come in, Helen, the kettle's just boiled. [agreement] I was hopeless with the floor plan, wasn't I? [closedQuestion:knowsTopic] Do you have an inkling of why I wanted a word? [reassurance:jobSafe] You're not being hauled over the coals.
@@ -1217,7 +1217,7 @@ export const samples: string = `
 [impact:cost] There resulted a damage of 4,000 euros. [explanation:anyoneErrs] With a second person the error would have been found with high probability. [closedQuestion:knowsRule] The regulation is known to you, or?
 [refusal] That is unfortunately not possible. [decision:ruleForAll] The principle is valid for all employees, independent of the years. [reassurance:notAbility] This is no critic of your competence.
 [closedQuestion:queueLength] How long lasts the waiting in average? [advice:bookAhead] Then you must plan these two days into the timeline. [offer:fastReview] In parallel I will make the process faster.
-[clarificationRequest] Pardon, how is this meant? [openQuestion:followCue] Did something occur with the management? [openQuestion:followCue] You can speak openly.
+[clarificationRequest] Pardon, how is this meant? [openQuestion:followCue] Did something occur with the management? [openQuestion:willListen] You can speak openly.
 [empathy:deservedAnswer] That I find not in order, a reason belongs to a rejection. [advice:askHerself] You have the possibility to request the protocol from HR. [offer:getFeedback] Or I ask for you, as you like.
 [agreement] Yes, it stays so. [nextStep:writtenNote] I send you afterwards a short protocol. [closing] Then I wish you still a nice day.
 [greeting] Hey, Helen, thanks for hopping on. [jargon] I wanted to do a quick pulse check. [jargon] Just to socialize some thinking around operational rigor.
@@ -1232,7 +1232,7 @@ export const samples: string = `
 [concession:partialReview] Okay, one thing we can do, renewals you send directly. [concession:partialReview] Only for fresh clients you take the review. [agreementCheck] That much is okay, na?
 [concession] Please don't go to Richard sir, why to trouble him. [concession:withdrawFeedback] Leave it, we will close this topic here only. [retreat:withdrawFeedback] My mistake for raking it up.
 [refusal] No, in writing I cannot give. [ownership] On second thought I have been too lenient. [decision:everyProposal] Review will be mandatory for each proposal, renewal included.
-[agreement] I do remember, and you've never let me forget. [agenda] Today I need to be the one who says the difficult thing. [observation:skippedReviews] Your last two bids went to the customer on your authority alone.
+[agreement:reminisce] I do remember, and you've never let me forget. [agenda] Today I need to be the one who says the difficult thing. [observation:skippedReviews] Your last two bids went to the customer on your authority alone.
 [impact:cost] In cash terms, four thousand. [impact:clientTrust] In other terms, a client who now checks our sums. [impact] And a very long half hour for me with the finance director.
 [empathy] I can tell that stings. [reassurance:notAbility] I'm not judging twenty-two years by one afternoon. [refusal] But yes, it's worth a conversation, [explanation] because skipping was a choice and the figure was only an accident.
 [offer:mutualReview] What if I were your reviewer and you were mine? [explanation:ownMistakes] Heaven knows my drafts still have holes in them. [offer:chooseReviewer] Or nominate someone else, if I'm too close to home.
@@ -1283,8 +1283,8 @@ export const samples: string = `
 [hedge] I'd like to see a bit of a shift, perhaps. [hedge] Nothing drastic. [hedge] Just more in the direction of the process, generally speaking.
 [hedge] More or less. [hedge] In principle, at least. [hedge] We can thrash out the details another day.
 [hedge] I couldn't really say. [hedge] It's all a bit of a grey area. [blameShift] That sort of thing gets decided above my pay grade.
-[blameShift] It's the auditors, not me. [blameShift] They'd have my head if I didn't say something. [hedge] So consider it said, I suppose.
-[blameShift] To be honest Richard told me to have a word. [blameShift] I'm only passing it on. [retreat:withdrawFeedback] I'm sorry you've had to sit through it.
+[blameShift:fromAbove] It's the auditors, not me. [blameShift:fromAbove] They'd have my head if I didn't say something. [hedge] So consider it said, I suppose.
+[blameShift:fromAbove] To be honest Richard told me to have a word. [blameShift:fromAbove] I'm only passing it on. [retreat:withdrawFeedback] I'm sorry you've had to sit through it.
 [attack:sarcasm] Two whole days in a queue, how do you bear it? [attack:sarcasm] We should start a charity.
 [attack:sarcasm] Please, do tell me more about the olden days. [attack:sarcasm] I'm on the edge of my seat. [dismissive] Yawn.
 [attack:sarcasm] All that wisdom and it only cost us four thousand. [attack:sarcasm] What a bargain you are.
@@ -1350,7 +1350,7 @@ export const samples: string = `
 [attack:threat] By the time you reach his office I'll have told him you're finished. [attack:threat] I will end your career, don't test me.
 [attack:mockRejection] Well, that explains the tantrum. [attack:mockRejection] Green really isn't your colour. [dismissive:brushOff] Go cry about it somewhere else.
 [apology] Stop, I've behaved disgracefully. [apology] I'm sorry for every one of those comments. [reassurance:jobSafe] Your job isn't under threat and I was wrong to imply it. [request] Could we take five minutes and begin again?
-[thanks] Thank you for sitting back down. [request:everyProposal] The only thing I actually need is a peer check on each proposal. [openQuestion:whatNeed] What would you need from me to make that happen?
+[thanks] Thank you for sitting back down. [request:everyProposal] The only thing I actually need is a peer check on each proposal. [openQuestion:easeReview] What would you need from me to make that happen?
 [greeting] Morning, Helen, how was Cornwall? [offTopic] We had rain the whole week when we went. [redirect] I could chat all day but I'd better get to it.
 [observation:skippedReviews] Just before you went away, two proposals were posted off with no one else's eyes on them. [observation:cost] While you were gone we found one was four thousand adrift. [openQuestion:aboutError] Any idea how the pricing went astray?
 [empathy] Easily done with two rate cards on the drive. [nextStep] I'll get the old one archived. [explanation:anyoneErrs] It's also just the kind of thing a fresh reader notices.
@@ -1373,11 +1373,11 @@ export const samples: string = `
 [observation:skippedReviews] It seems two of your proposals were not able to undergo peer review. [impact:cost] There was a discrepancy in the pricing amounting to 4,000. [closedQuestion:knowsRule] Were you informed that it's still required?
 [praise:respect] I really look up to you as our most tenured. [refusal] But I cannot approve that one. [request:everyProposal] Moving forward, please have all of them checked first before sending out.
 [offer:flagEarly] If ever it's rush, just chat me. [offer:fastReview] I'll have it prioritised within the day. [agreementCheck] Would that be okay on your end?
-[openQuestion:howAreYou] Are you okay, by the way? [observation:feelsOverlooked] You seem demotivated these past weeks. [openQuestion:followCue] You can share with me if you like.
+[openQuestion:howAreYou] Are you okay, by the way? [observation:feelsOverlooked] You seem demotivated these past weeks. [openQuestion:willListen] You can share with me if you like.
 [empathy] Oh my, that's so disheartening. [empathy:deservedAnswer] You deserve to know the reason. [offer:getFeedback] Let me coordinate with Sir Richard about your result.
 [agreement] Yes, that's already final. [thanks] Thank you for being open. [closing] Take care always.
 [thanks] Thanks for sparing the time. [explanation] I've thought hard about how you'd want to be told this, and I decided on plainly. [observation:skippedReviews] You issued two proposals without waiting for a reviewer. [impact:cost] One mispriced the job by four thousand pounds. [openQuestion:herView] Over to you.
-[explanation] It isn't the slip I'd have you change. [explanation:skippedReviews] You ought to have let someone else read it first. [explanation:anyoneErrs] Then the slip would have stayed in this building.
+[explanation:notTheSlip] It isn't the slip I'd have you change. [explanation:skippedReviews] You ought to have let someone else read it first. [explanation:anyoneErrs] Then the slip would have stayed in this building.
 [agreement] It's a fair question. [explanation] I've asked myself whether I'm overcompensating. [agreement:ruleForAll] I'm confident that anyone who'd done this would be in that chair. [empathy:awkwardReversal] Our history just makes it feel more loaded.
 [consequence:formalWarning] Were it to keep happening, I'd be obliged to put it on a formal footing. [explanation] You'd expect no less. [reassurance] I'm trusting that this one talk will be the end of it.
 [openQuestion:followCue] I don't want to let that remark slide past. [openQuestion:followCue] What's made you feel your experience has been discounted?
@@ -1433,7 +1433,7 @@ export const samples: string = `
 [concession:tokenReview] Give it one more look with a fresh coffee and count that as the peer. [concession] I won't ask who the peer was.
 [retreat:withdrawFeedback] I can see I've insulted you by asking. [concession:withdrawFeedback] Strike it from the record. [concession:withdrawFeedback] As far as I'm concerned, nothing happened.
 [attack:sarcasm] You drafted the rule and then broke it, how poetic. [attack:sarcasm] Is that in the induction slides too? [attack:insultCharacter] What a hypocrite.
-[attack:insultCompetence] Honestly, I'm starting to wonder how you've lasted this long. [attack:insultAge] Maybe it's time to make way for someone who isn't winding down. [apology] No, that was uncalled for, forgive me.
+[attack:insultCompetence] Honestly, I'm starting to wonder how you've lasted this long. [attack:insultAge] Maybe it's time to make way for someone who isn't winding down. [apology:apologiseTone] No, that was uncalled for, forgive me.
 [observation:skippedReviews] You hit send on two proposals that hadn't been cleared. [impact:cost] It wiped out the profit on Calder, four thousand pounds of it. [request:everyProposal] Please don't send another without clearance.
 [observation:skippedReviews] No colleague was asked to look at either bid. [impact:cost] We've paid dearly for the error in one. [decision:everyProposal] Peer review is non-negotiable from here on. [agreementCheck] Can you accept that?
 [thanks:mentorThanks] I wouldn't be in this job if you hadn't taken me under your wing. [praise:respect] And I need what you know more than ever. [request:everyProposal] I also need you to follow the review process, always.
@@ -1445,10 +1445,10 @@ export const samples: string = `
 [impact:clientTrust] We sell ourselves on getting the detail right. [impact:clientTrust] A mispriced bid makes that a harder story to tell. [explanation] You know that better than I do.
 [openQuestion:whatNeed] Tell me what would take the sting out of it. [offer:chooseReviewer] A reviewer at your own level, perhaps? [offer:fastReview] Or a guaranteed answer by the close of play?
 [thanks] I'm glad we could talk like this. [nextStep:writtenNote] I'll set it down in a short message for us to refer back to. [nextStep:checkIn] And I'll see you on the 30th. [closing] Safe home, Helen.
-[greeting] Salaam, Helen, welcome, please sit. [offTopic] Will you take coffee, or some dates? [agenda:topic] I wish to open the subject of the proposal checking.
+[greeting] Salaam, Helen, welcome, please sit. [offTopic:hospitality] Will you take coffee, or some dates? [agenda:topic] I wish to open the subject of the proposal checking.
 [observation:skippedReviews] Two offers left from you to the client with no revision from the colleagues. [impact:cost] One made for us a loss of four thousand. [openQuestion:whySkipped] What was the reason you didn't wait?
 [praise:respect] You are the pillar of this department, everybody knows. [refusal] But this request I cannot give you. [impact:teamEffect] Tomorrow all the others will ask me the same.
-[agreement] Speak with him, it is your right. [refusal] My word will be one, in front of him or behind him. [explanation:myJob] They put this team in my responsibility.
+[agreement:welcomeAppeal] Speak with him, it is your right. [refusal] My word will be one, in front of him or behind him. [explanation:myJob] They put this team in my responsibility.
 [empathy:feelsOverlooked] I feel there is something heavy in your heart. [openQuestion:followCue] What did they do to you? [silence] Slowly, slowly, no rush.
 [explanation:unaware] Believe me, I am hearing it first time. [empathy:deservedAnswer] It's shame to leave you without answer. [offer:getFeedback] I will go to his office and bring you the reason.
 [refusal] Even so, we cannot stop the checking one day. [explanation:separateIssues] This is a subject and that is another subject. [agreementCheck] You give me your promise?
@@ -1465,11 +1465,11 @@ export const samples: string = `
 [reassurance:notAbility] I'm not questioning whether you can write a proposal. [explanation] I'm questioning whether anyone should send one alone. [decision:ruleForAll] My answer is that none of us should.
 [refusal] It doesn't matter how keen the client is. [advice:bookAhead] Quote them a delivery date that leaves room for the check. [explanation] They'll respect it.
 [agreement] It's one more than we needed to have. [explanation:anyoneErrs] And twenty minutes of Raj would have prevented it. [refusal] So I'm not shrugging it off.
-[observation] You keep circling something. [openQuestion:followCue] Just say it, Helen. [reassurance] I can take it.
+[observation] You keep circling something. [openQuestion:followCue] Just say it, Helen. [reassurance:willListen] I can take it.
 [thanks] Right, thank you for saying. [empathy:deservedAnswer] That was handled badly and you're entitled to be sore. [closedQuestion:stillWants] Do you want another crack at it one day?
 [offer:getFeedback] Then you need to know what went against you, and I'll get that. [decision:everyProposal] The reviews aren't part of the bargain, they just happen. [agreementCheck] Are we agreed?
 [backchannel] Excellent. [praise] I didn't doubt you'd come round. [closing] Back to work, both of us.
-[concession:grantException] Look, between ourselves, I never expected you to actually do them. [blameShift] I just have to be seen to have asked. [concession:grantException] So we'll leave you to your own devices.
+[concession:grantException] Look, between ourselves, I never expected you to actually do them. [blameShift:fromAbove] I just have to be seen to have asked. [concession:grantException] So we'll leave you to your own devices.
 [concession:partialReview] Would you humour me with the odd one now and again? [concession:partialReview] Even one a month would keep people quiet. [thanks] I'd be ever so grateful.
 [concession] I wouldn't dream of holding you to it while you're this upset. [concession:grantException] The reviews can go on the back burner for you. [hedge] We'll see how you feel in the autumn.
 [dismissive:brushOff] You can't still be hung up on that. [dismissive:brushOff] Everyone else has forgotten there even was an interview. [dismissive] Can we get on?
@@ -1481,4 +1481,777 @@ export const samples: string = `
 [praise:respect] I think you're exceptional, and I've told Richard so. [reassurance:notAbility] My faith in you hasn't moved an inch. [request:everyProposal] Humour me anyway and get the whole lot checked. [agreementCheck] Yes?
 [nextStep] I'll announce the faster turnaround at Monday's meeting. [reassurance:confidential] Your name won't come into it. [offer:redesign] Unless you'd like to present the new checklist as your own project.
 [thanks] Thank you for hearing it from me. [empathy:awkwardReversal] I know I'm the last person you'd have picked to say it. [reassurance] We're good, you and I. [closing] I'll see you tomorrow.
+[explanation:rushRisk] The rushed ones need it most. [explanation:rushRisk] That's exactly when errors get through.
+[refusal:rushRisk] Urgent doesn't mean unchecked. [explanation:rushRisk] We make our worst mistakes against the clock.
+[explanation:rushRisk] A tight deadline is the very time I want a second reader. [refusal:rushRisk] So not even if they want it tonight.
+[explanation:notTheSlip] It isn't the figure that worries me. [explanation:notTheSlip] I can live with an error.
+[explanation:notTheSlip] It's the skipped step I mind, not the slip. [explanation:notTheSlip] If it had been checked and still gone wrong we wouldn't be sitting here.
+[explanation:notTheSlip] The typo on its own wouldn't be worth a meeting. [explanation:notTheSlip] The money is secondary.
+[refusal:notExcused] I haven't excused you. [refusal:notExcused] There is no exemption.
+[ownership:notExcused] I take back the exception. [ownership:notExcused] I gave in too quickly just now.
+[refusal:notExcused] Hang on, I never said you could skip it. [refusal:notExcused] You've misunderstood me.
+[ownership:notExcused] Scratch that, I shouldn't have offered it. [refusal:notExcused] I'm not letting you off anything.
+[reassurance:willListen] I'd rather know, even if it's awkward. [reassurance:willListen] Don't spare my feelings.
+[reassurance:willListen] You haven't said too much at all. [reassurance:willListen] Try me.
+[reassurance:willListen] You've always been blunt with me, don't stop now. [reassurance:willListen] I do care, as it happens.
+[apology:apologiseTone] I didn't mean to be rude. [apology:apologiseTone] Sorry if it came out harshly.
+[apology:apologiseTone] I shouldn't have snapped. [apology:apologiseTone] That was a cheap shot and I'm sorry.
+[apology:apologiseTone] That came out wrong, I wasn't having a go. [apology:apologiseTone] I apologise for my tone.
+[praise:goodCandidate] Honestly they should have picked you. [praise:goodCandidate] I'd have worked for you happily.
+[praise:goodCandidate] You were a strong candidate. [praise:goodCandidate] You'd have made a really good manager.
+[praise:goodCandidate] I always assumed it would be you. [praise:goodCandidate] You could do this job standing on your head.
+[explanation:cannotUndo] You may not like the answer. [refusal:cannotUndo] And I won't apologise for getting the job.
+[explanation:cannotUndo] I can't change the outcome. [explanation:cannotUndo] I can't guarantee what he'll tell you.
+[apology:feelGuilty] I'm sorry it was me who got it. [hedge:feelGuilty] I don't know what to say.
+[apology:feelGuilty] Now I feel dreadful. [apology:feelGuilty] I feel like I stole it from you.
+[agreement:reminisce] I remember that too. [agreement:reminisce] I ended up in the stationery cupboard.
+[agreement:reminisce] I found the room this time. [agreement:reminisce] I still get lost sometimes. [agreement:reminisce] Those were the days.
+[reassurance:beBrief] You'll make your client. [agenda:beBrief] I'll get straight to it.
+[closedQuestion:knowsRule] You know the rule, don't you? [closedQuestion:knowsRule] Did you forget? [openQuestion:knowsRule] Who wrote the process in the first place?
+[closedQuestion:whichReviewer] Is there someone you'd prefer? [closedQuestion:whichReviewer] Would Raj do? [openQuestion:whichReviewer] Whose opinion do you rate?
+[closedQuestion:queueLength] Were you under pressure? [closedQuestion:queueLength] Was nobody available that day?
+[closedQuestion:mightLeave] Are you looking elsewhere? [closedQuestion:mightLeave] Will you stay?
+[openQuestion:aboutMe] How do you feel about me being your manager? [closedQuestion:aboutMe] Are we okay?
+[closedQuestion:aboutMe] Is that aimed at me? [closedQuestion:aboutMe] Have I done something to upset you?
+[closedQuestion:aboutMe] Is it me you're cross with? [closedQuestion:aboutMe] Was it something I was supposed to do?
+[closedQuestion:anythingElse] Anything else you want to raise? [closedQuestion:anythingElse] Any questions?
+[closedQuestion:anythingElse] Is there anything you'd like to add? [closedQuestion:anythingElse] Have I missed anything? [closedQuestion:anythingElse] Is that everything?
+[closedQuestion:smallTalk] Did you have a good holiday? [closedQuestion:smallTalk] Been up to anything nice? [openQuestion:smallTalk] How's the garden coming on?
+[request:keepQuiet] I'd rather you didn't tell the team. [request:keepQuiet] Let's keep it unofficial.
+[request:keepQuiet] Don't mention it to the others. [request:keepQuiet] No need to advertise it. [request:keepQuiet] Can it stay informal?
+[openQuestion:whoRichard] Sorry, who's Richard? [openQuestion:whoRichard] Who else was on the panel? [closedQuestion:whoRichard] Was it Richard's decision?
+[closedQuestion:clientReaction] Has the client said anything? [closedQuestion:clientReaction] Is there any way to get the money back? [openQuestion:clientReaction] How did Calder react?
+after:opening firstExchange [agreement:mentorThanks] You did, along with most of what I know. [observation:skippedReviews] Helen, two of your proposals went to clients this month without peer review, [impact:cost] and one had a pricing error that cost us 4,000. [openQuestion:whySkipped] I'd like to hear what happened from your side.
+after:opening firstExchange [thanks] Thanks for coming. [observation:skippedReviews] It's about the two proposals that went out with no review. [impact:cost] One had the wrong price and we're four grand down. [openQuestion:whySkipped] What went on?
+after:opening firstExchange [agreement:mentorThanks] ha yes you did teach me that [agenda:topic] so i wanted to talk about the proposals this month [observation:skippedReviews] two went out without anyone reviewing them [impact:cost] and one cost us four thousand
+after:opening firstExchange [thanks] Thanks for accepting it. [openQuestion:howAreYou] Before I get into it, how have you been? [explanation:overdueTalk] We haven't really talked since I took over.
+after:opening firstExchange [agenda:beBrief] Then I'll be quick. [observation:skippedReviews] Twice this month you sent a proposal without the peer review. [request:everyProposal] I need every one reviewed from now on.
+after:opening firstExchange [agreement:reminisce] I remember, you had to come and fetch me. [explanation:admitNew] This is a bit hard for me to say to you. [observation:skippedReviews] Two proposals skipped review this month [impact:cost] and one of them lost us 4,000.
+after:opening firstExchange [agreement:reminisce] i can just about find it now [praise:respect] look you know how much i respect you [observation:skippedReviews] but two proposals went out unreviewed this month [openQuestion:whySkipped] and i want to understand why
+after:opening firstExchange [agenda] I've got some feedback for you, and I'd rather give it straight. [closedQuestion:knowsTopic] Do you know what it might be about?
+after:opening firstExchange [greeting] Hi Helen. [agenda:topic] I wanted to talk about the peer review process for proposals.
+after:opening firstExchange [greeting] Hello Helen, thank you for come. [observation:cost] There was a mistake in price in your proposal and company lost 4,000.
+after:opening firstExchange [closedQuestion:didAnyoneCheck] I wanted to ask, did your last two proposals go through peer review?
+after:opening firstExchange [agreement:reminisce] Haha that was a long time ago. [observation:skippedReviews] So I noticed you havent been getting your proposals reviewed lately.
+after:opening firstExchange [observation:skippedReviews] You skipped peer review twice. [impact:cost] It cost 4,000. [request:everyProposal] Don't do it again.
+after:opening firstExchange [observation:skippedReviews] Two proposals, no review. [openQuestion:whySkipped] Explain.
+after:opening firstExchange [agreement] Ha, yes, you did. [hedge] So it's nothing major really, [hedge+agenda:topic] I just thought we could maybe have a little chat about, you know, proposals and the process side of things.
+after:opening firstExchange [apology] Oh sorry, [hedge:beBrief] I won't keep you long. [hedge] It's just, um, there's a thing that's sort of come up, and I wasn't sure how to mention it.
+after:opening firstExchange [hedge] Right, so, um, [hedge+observation:skippedReviews] I think a couple of your proposals might possibly have gone out without the review bit? [hedge] I could be wrong.
+after:opening firstExchange [agreement:reminisce] God, yes, I was hopeless. [hedge] Anyway I just wanted to sort of touch base really, [openQuestion:howAreYou] see how things are going with you.
+after:opening firstExchange [hedge] so yeah basically um [hedge+observation:cost] there was kind of a pricing thing on one of the proposals [hedge+observation:skippedReviews] and i guess it didnt really get checked
+after:opening firstExchange [hedge] Well it's a bit awkward, [blameShift:fromAbove] but I've been asked to have a word with everyone about reviews and so on.
+after:opening firstExchange [hedge] It's not formal formal. [hedge+request:everyProposal] I was just wondering whether it might be an idea to maybe get the proposals looked at before they go, if that makes sense.
+after:opening firstExchange [apology] Sorry to drag you in Helen, I know you're busy. [hedge+observation:skippedReviews] It's only that two proposals seem to have missed the review.
+after:opening firstExchange [apology] I feel silly even raising this with you. [observation:skippedReviews] The review got skipped a couple of times [impact:cost] and it cost us about 4k.
+after:opening firstExchange [greeting] hi helen [observation:skippedReviews] you sent 2 proposals with out review this month, [reassurance] im sure there was a good reason
+after:opening firstExchange [praise:mentorThanks] You taught me everything, so this is embarrassing. [request:everyProposal] Could you please use the peer review for your proposals?
+after:opening firstExchange [attack:sarcasm] Spare me the trip down memory lane. [observation:skippedReviews] You skipped review twice [attack:insultCompetence+cost] and your carelessness cost us four grand.
+after:opening firstExchange [attack] You can do your job properly, for a start. [observation:skippedReviews] Two proposals out the door with no review.
+after:opening firstExchange [attack:insultCharacter] You can stop acting like you own the place. [impact:cost] You lost us 4,000.
+after:opening firstExchange [dismissive:brushOff] That was four years ago, let it go. [decision:pullRank] I'm the boss now. [observation:skippedReviews] And you've been ignoring the review process.
+after:opening firstExchange [dismissive] Your client can wait. [attack:insultCompetence] What the hell were you thinking, sending out that garbage unchecked?
+after:trainedYou afterPushback core [agreement] Yes, I do. [decision:ruleForAll+mineToo] Everyone's does, mine included. [impact:cost] That pricing error cost us 4,000. [openQuestion:whySkipped] But you haven't told me why you skipped it.
+after:hinted afterCue core [openQuestion:followCue] Officially? What's the unofficial reason?
+after:trainedYou afterPushback core [agreement] yes i am [explanation:ownMistakes] and that red ink saved me more than once [explanation:anyoneErrs] nobody catches their own mistakes
+after:hinted afterCue [reflection] Instructive sounds like a polite word for something else. [openQuestion:followCue] Instructive how?
+after:trackRecord afterPushback core [refusal] No, I'm afraid not. [praise:respect] I have enormous respect for those twenty-two years, [impact:cost] but one of those two had a pricing error that cost 4,000.
+after:trackRecord afterPushback core [refusal] I can't agree to that. [reassurance:notAbility] It's not that I doubt you, [decision:ruleForAll] it's that the review applies to all of us. [openQuestion:whySkipped] What made you skip it?
+after:trackRecord afterPushback core [reassurance:notAbility] i do trust your judgement [refusal] but no [impact:cost] one of them had a pricing error and it cost us four thousand [openQuestion:whySkipped] so what happened
+after:askPoint [observation:skippedReviews] Twice this month a proposal of yours reached a client without peer review. [impact:cost] The second had a pricing error that cost 4,000. [openQuestion:herView] How do you see it?
+after:whatAbout [observation:skippedReviews] Two of them went out this month without being reviewed, [impact:cost] and one had a pricing error.
+after:onlyError [observation:skippedReviews] You did not give it to colleague for review before sending. [observation:skippedReviews] This happened two times.
+after:trainedYou afterPushback core [agreement] Well yes. [decision:ruleForAll] It's required for everyone. [impact:cost] And one of them had a mistake that cost 4000.
+after:trainedYou afterPushback core [agreement] I do yeah. [reassurance:notAbility] Its nothing personal, [decision:ruleForAll] its just the process for everybody.
+after:trackRecord afterPushback core [refusal] No.
+after:trackRecord afterPushback core [refusal] No. [openQuestion:whySkipped] I asked why you skipped it.
+after:askPoint [hedge+observation:skippedReviews] Well, it's just that one or two of yours maybe didn't quite make it to the review stage, [hedge+impact:cost] and there was a little bit of a pricing issue.
+after:askPoint [hedge+agenda:topic] It's, well, it's about the proposals, sort of, the review thing.
+after:trainedYou afterPushback core [hedge] Well not checking exactly, [praise:respect] I mean your work's always great, [hedge+decision:ruleForAll] it's more that everyone's kind of supposed to do it.
+after:askPoint [hedge+observation:skippedReviews] So I noticed, and it's probably nothing, that two proposals sort of went straight to the client without the review.
+after:askPoint [hedge+observation:skippedReviews] just that like two of them didnt go through review [hedge+impact:cost] and one kind of cost us four thousand
+after:askPoint [hedge+observation:skippedReviews] Apparently a couple of yours weren't reviewed. [blameShift:fromAbove] Finance picked it up and they're on at me about it.
+after:askPoint [hedge+observation:skippedReviews] Just that the last two weren't really peer reviewed as such, [hedge+request:everyProposal] and ideally they sort of all should be.
+after:trackRecord afterPushback core [agreement] Well, yes, I suppose so. [concession:grantException] You know best, use your own judgement.
+after:oneSlip afterPushback core [concession:withdrawFeedback] No, you're right, it's not. [concession:withdrawFeedback] Sorry, I shouldn't have made a thing of it.
+after:trackRecord afterPushback core [concession:partialReview] maybe just get the really big ones looked at and the rest is up to you
+after:whatAbout [observation:skippedReviews] Two went out with no review, [impact:cost] and the price was wrong on one. [apology] Sorry.
+after:coldReason afterPushback core offended [decision:pullRank] Because I'm your manager and I'm telling you to. [attack] That's all the reason you need.
+after:trainedYou afterPushback core [agreement] Obviously. [attack:insultCompetence] You can't even get a price right.
+after:onlyError [observation:skippedReviews] You skipped the review twice [attack:insultCharacter] because you think you're too good for it.
+after:trainedYou afterPushback core [agreement] Yes. [attack:sarcasm] And if I hear about that red ink one more time I'll scream.
+after:askPoint [observation:skippedReviews] You know damn well, two proposals with no review. [attack] Don't play dumb with me.
+after:hinted afterCue core [empathy:queueSlow] Two days is too slow, I agree. [openQuestion:followCue] But what's different about this year?
+after:hinted afterCue core [reflection] Two months ago is when I got this job. [closedQuestion:guessJob] Is it to do with that? [reassurance:willListen] You can tell me straight.
+after:experienceCue afterCue core [empathy:feelsOverlooked] that sounds like it really stung [openQuestion:followCue] what happened two months ago
+after:hinted afterCue [empathy] That sounds disheartening. [openQuestion:followCue] What did you put yourself forward for?
+after:processCue afterCue core [openQuestion:followCue] Feedback on what? [reassurance:willListen] If something's been left hanging I'd like to know.
+after:hinted afterCue core [openQuestion:followCue] Tried it recently? What do you mean, whose approval?
+after:hinted afterCue core [reassurance:willListen] try me [reassurance:willListen] i'd honestly rather know even if it's about me
+after:trainedYou afterPushback core [agreement] I am. [praise:mentorThanks] You're the one who taught me nothing leaves the building unread. [explanation:anyoneErrs] A second reader would have caught that rate.
+after:trackRecord afterPushback core [refusal] No, sorry, [request:everyProposal] they all need to be checked before they go out.
+after:trainedYou afterPushback core [agreement] Yes. [explanation:anyoneErrs] Everybody can do mistake, also with big experience.
+after:experienceCue afterCue core [openQuestion:followCue] What's that supposed to mean?
+after:processCue afterCue core [openQuestion:followCue] Waiting for what?
+after:experienceCue afterCue core [dismissive:brushOff] Not relevant. [agreementCheck:everyProposal] Will you get them reviewed, yes or no?
+after:hinted afterCue core [refusal:ruleForAll] Appetite doesn't come into it. It's mandatory.
+afterInterruption after:topLine [apology] Sorry. [observation:skippedReviews] Two proposals weren't reviewed. [hedge+request:everyProposal] And it'd be sort of good if they were, from now on.
+after:whatAbout [hedge+observation:skippedReviews] Well they, um, I don't think they were reviewed, the last two, [hedge] unless I've missed it somewhere.
+after:experienceCue afterCue core [reassurance:respect] Oh, I mean, it counts for loads, I think. [closedQuestion:whatsWrong] Has, um, has something happened?
+after:trainedYou afterPushback core [hedge] I mean, kind of, yes? [hedge+explanation:anyoneErrs] Only in the sense that we all miss things now and then.
+after:onlyError [hedge+observation:skippedReviews] its more that nobody looked at it first you know [hedge+decision:ruleForAll] which is sort of the rule
+after:trackRecord afterPushback core [hedge+refusal] I don't really think I can say yes to that, [blameShift:fromAbove] it's not really up to me, you see.
+afterInterruption after:topLine [hedge+request:everyProposal] I suppose the point is I'd like them reviewed. All of them, if possible.
+after:pressNext core conceded [concession:grantException] Yes, that's fine, if you're confident in it.
+afterCheck core [concession:grantException] I suppose so, yes, you hardly need it.
+after:pressNext core conceded [openQuestion:nextProposal] how big is pemberton? [concession:partialReview] if its small then ok
+after:trackRecord afterPushback core [concession:grantException] Oh, all right, I don't want to fall out over it. [concession:tokenReview] Just double check the prices yourself.
+after:coldDemand afterPushback core offended [agreement] Yes it's an instruction. [attack:threat] Ignore it and you'll be clearing your desk.
+core offended [attack:insultAge] Twenty-two years and stuck in every one of them. Maybe it's time you retired.
+after:coldReason afterPushback core offended [attack:threat] Because if you don't, I'll have you out of here.
+after:experienceCue afterCue core [dismissive:brushOff] I'm not interested in your little grievances. [request:everyProposal] Just get the things reviewed.
+after:trackRecord afterPushback core [attack:sarcasm] Your judgement? That's a laugh. [impact:cost] Your judgement cost us four grand.
+after:hinted afterCue core [empathy:feelsOverlooked] That sounds hurtful, being left in silence. [closedQuestion:guessJob] Was it this role you put yourself forward for?
+after:confided afterDisclosure core disclosed [explanation:unaware] God, Helen, I had no idea. [empathy:deservedAnswer] That's a lousy way to treat anyone, let alone you. [offer:getFeedback] I'll get on to Richard tomorrow and get you a proper answer.
+after:hinted afterCue core [openQuestion:followCue] what decision [reassurance:willListen] i really would like to know
+after:confided afterDisclosure disclosed [thanks] Thank you for telling me. [empathy:deservedAnswer] Two lines after all your years here isn't good enough. [offer:getFeedback] Would you like me to ask Richard to sit down with you?
+after:hinted afterCue core [closedQuestion:guessJob] Do you mean the manager's job? Did you apply for it?
+after:hinted afterCue core [empathy] I'm sorry, that's a rotten position to be left in. [openQuestion:followCue] What was it you went for?
+after:decisionCue afterCue core [closedQuestion:guessJob] two months ago is when they gave me this job did you go for it too
+after:experienceCue afterCue core [reflection:feelsOverlooked] It sounds as if you feel your experience has been brushed aside. [openQuestion:followCue] What's happened?
+after:experienceCue afterCue core [praise:respect] Your experience counts for a lot. [impact:cost] But that error cost us 4,000.
+after:processCue afterCue core [clarificationRequest] Sorry, I don't understand. [openQuestion:followCue] What you are waiting two months?
+after:hinted afterCue core [explanation:unaware] I don't know anything about that. [offer:getFeedback] I can ask around if you want. [redirect:everyProposal] But I still need the reviews done.
+after:hinted afterCue core [openQuestion:followCue] What decision? [closedQuestion:aboutMe] Is it something I did?
+after:trainedYou afterPushback core [agreement] Yes. [decision:ruleForAll] Same as everyone.
+after:trainedYou afterPushback core [agreement] Yes. [impact:cost] Your last one cost 4,000.
+after:trainedYou afterPushback core [hedge] Well, I wouldn't put it quite like that, [hedge+explanation:anyoneErrs] but I suppose a second pair of eyes never hurts, does it.
+after:trackRecord afterPushback core [hedge+refusal] Um, I'd sort of rather you didn't, to be honest, if that's okay.
+after:hinted afterCue core [empathy] Oh. That sounds, well, not very nice. [hedge] I'm sure they'll get round to it, these things take ages, don't they.
+afterInterruption after:processCue afterCue core [openQuestion:followCue] Oh, um, feedback? [closedQuestion:aboutMe] Was I meant to get back to you on something?
+after:topLine [observation:skippedReviews] you didnt get the peer review done. twice
+after:processCue afterCue core [hedge] Right, I don't really know about that. [hedge+redirect:everyProposal] But could we maybe just say you'll do the reviews?
+after:trainedYou afterPushback core [hedge] I mean, not because they're bad or anything, [hedge+impact:cost] but there was that pricing thing, which was sort of four thousand.
+after:pressTeam core conceded [request:keepQuiet] Oh, I'd rather you didn't say anything to them, to be honest.
+after:pressNext core conceded [hedge+refusal:notExcused] Actually, hang on, I'd rather that one did get checked. [ownership:notExcused] I shouldn't have said you were excused.
+after:pressTeam core conceded [concession] yeah ok i guess thats fine
+after:processCue afterCue core [apology] Oh no, I'm sorry. [concession:withdrawFeedback] Forget about the reviews, you've clearly got enough going on.
+core offended [attack] And four years ago I thought you were good. We were both wrong.
+core offended [attack:welcomeAppeal] Go crying to HR then, see if I care.
+after:coldWitness afterPushback core offended [agreement:welcomeAppeal] Gladly, bring them in. [consequence] I'll show them the 4,000 you lost.
+after:trackRecord afterPushback core [refusal] No I won't. [attack:mockRejection] You're just sore that I got promoted over you.
+core offended [apology:apologiseTone] Fine, sorry, that was rude. [request:everyProposal] But every proposal gets reviewed from now on.
+after:confided afterDisclosure core disclosed [explanation:unaware] I didn't know, and I'm sorry. [empathy:deservedAnswer] You were owed a proper conversation. [offer:getFeedback] I'll ask Richard this week to give you his reasons in person. [explanation:separateIssues] That's separate from the reviews, though.
+after:stillStands afterPushback core disclosed [agreement] They do, yes. [explanation:separateIssues] Richard treating you badly doesn't make it safe to send prices out unchecked. [request:everyProposal] I need every one reviewed.
+after:confided afterDisclosure core disclosed [explanation:unaware] oh helen i had no idea [empathy:deservedAnswer] you should have been told why [closedQuestion:anyFeedback] did you ever ask him
+after:askPoint disclosed [explanation] The timing's poor, but I won't duck it. [observation:skippedReviews] Two of your proposals went out without review this month, [impact:cost] and one had a pricing error that cost 4,000.
+after:confided afterDisclosure core disclosed [empathy:feelsOverlooked] I'm not surprised it rankles. [explanation:cannotUndo] I can't speak for the panel, [offer:getFeedback] but I can make sure Richard gives you an answer.
+after:confided afterDisclosure core disclosed [empathy:awkwardReversal] And then you have to report to your old trainee. That can't have been easy. [openQuestion:whatNeed] What would help?
+after:confided afterDisclosure core disclosed [thanks] thank you for telling me [empathy:deservedAnswer] thats really poor of them [offer:getFeedback] i'll talk to richard and get you real feedback by friday
+after:hinted afterCue core [closedQuestion:guessJob] Was it this job? [reassurance:willListen] I'd rather hear it than have you spare me.
+after:trainedYou afterPushback core [agreement] Yes, everyones does. [openQuestion:easeReview] What would make the reviews easier for you?
+after:hinted afterCue core [closedQuestion:guessJob] You mean you also wanted the manager position?
+after:trackRecord afterPushback core [refusal] No, I can't do that. [impact:teamEffect] If I let you skip it everyone else will want to.
+after:hinted afterCue core [empathy] Oh. That must be awkward. [closedQuestion:guessJob] You mean my job?
+after:processCue afterCue core [dismissive:askHerself] Take that up with HR. [redirect] This meeting is about reviews.
+after:experienceCue afterCue core [explanation:notAbility] Experience isn't the issue. [agreementCheck] Will you comply?
+after:experienceCue afterCue core [hedge] Oh, I wouldn't say that. [hedge+praise:respect] I mean everyone thinks you're brilliant, really.
+afterInterruption after:experienceCue afterCue core [hedge] Oh, right. [openQuestion:followCue] Sorry, is that, do you mean something in particular?
+after:confided afterDisclosure core disclosed [explanation:unaware] Oh gosh, I didn't realise. [apology:feelGuilty] I feel terrible now, I don't really know what to say.
+after:hinted afterCue core [empathy] Oh no, that's not great, is it. [hedge+openQuestion:followCue] You don't have to say, but what sort of decision?
+after:trackRecord afterPushback core [hedge+refusal] i mean i dont think i can really [hedge+impact:teamEffect] it wouldnt be super fair on the others
+afterCheck core [refusal:notExcused] No, no, that's not what I meant. [hedge+request:everyProposal] I do sort of need you to do them.
+after:experienceCue afterCue core [hedge] Yeah, it's, I mean it's been a funny old time for everyone, hasn't it.
+afterInterruption after:pressWriting core conceded [request:keepQuiet] Maybe not in writing. Can we just keep it between us?
+after:pressTeam core conceded [refusal:notExcused] No, you don't have any latitude, I got that wrong. [request:everyProposal] They all have to be reviewed.
+after:pressWriting core conceded [concession:writtenNote] ok ill send somthing over later today
+after:decisionCue afterCue core [openQuestion:followCue] Who does, then? [empathy] You seem really upset.
+after:experienceCue afterCue core [attack:insultCompetence] It counts for nothing when you can't add up.
+after:coldDemand afterPushback core offended [agreement] Take it however you like. [request:everyProposal] Just get them reviewed.
+after:coldDemand afterPushback core offended [agreement] Yes. [consequence:formalWarning] One more and it's a written warning.
+after:processCue afterCue core [attack:sarcasm] Oh boo hoo. Here's your feedback, stop sulking.
+after:trainedYou afterPushback core [agreement] Yes, I do. [closedQuestion:seesPoint] Can you really not see why, after this?
+after:beSeen afterPushback core disclosed [agreement] You must, yes. [decision:mineToo] I'll be standing in the same queue. [request:setExample] And frankly, seeing you there is the best example they could get.
+after:slowQueue afterPushback core disclosed [refusal] No. [offer:flagEarly] Ring me [offer:mutualReview+fastReview] and I'll read it myself within the hour.
+after:stillStands afterPushback core disclosed [agreement] yes they stand [offer:getFeedback] and i'll chase richard whichever staircase he's on
+after:beSeen afterPushback core disclosed [agreement:everyProposal] Yes, every proposal. [offer:chooseReviewer] But it needn't be a graduate who reads it; choose someone you rate.
+after:beSeen afterPushback core disclosed [agreement] I'm afraid so. [explanation:anyoneErrs] It isn't a demotion, it's a safety net, and we all need one.
+after:stillStands afterPushback core disclosed [agreement] They do. [offer:getFeedback] I'll get you that reason [offer:fastReview] and I'll get the turnaround down to a day. [agreementCheck] Do I have your word?
+after:stillStands afterPushback core disclosed [agreement] they do [request:everyProposal] every proposal gets a second reader from today [agreementCheck] can you live with that
+after:confided afterDisclosure core disclosed [apology] I'm so sorry, Helen. [empathy:deservedAnswer] You should never have been left guessing. [closedQuestion:stillWants] Is managing still something you want?
+after:processCue afterCue core [offer:fastReview] Ok we can do that, I'll get someone senior to do it the same day.
+after:hinted afterCue core [empathy] I understand, it is difficult for you. [request:followCue] Please tell me, what happened?
+after:oneSlip afterPushback core [agreement] Yes. [explanation:notTheSlip] It's not the one figure, it's that you skipped the check twice.
+after:confided afterDisclosure core disclosed [explanation:unaware] Wow, nobody told me that. [apology] Sorry. [request:everyProposal] But I do still need you to get them reviewed.
+after:selfCheck afterPushback core [refusal] No. [decision:properReview] A colleague checks it.
+after:hinted afterCue core [dismissive:separateIssues] That's a separate matter. [agreementCheck:everyProposal] Every proposal reviewed. Yes or no?
+afterInterruption after:trackRecord afterPushback core [hedge+refusal] Ooh, well, I'd love to, but I don't think I really can, not altogether.
+after:hinted afterCue core [hedge] Right, okay. [hedge+offer:getFeedback] I could maybe try and find out about that, if it would help?
+after:stillStands afterPushback core disclosed [hedge] Well, I mean, I sort of do, yes, sorry. [hedge] If that's not awful of me.
+after:hinted afterCue core [closedQuestion:guessJob] Oh. Oh, you didn't go for it as well, did you?
+after:processCue afterCue core [openQuestion:followCue] wait what feedback
+after:trainedYou afterPushback core [hedge+decision:ruleForAll] Well, everyone's do, I suppose, that's sort of the idea.
+after:hinted afterCue core [hedge] Mm, no, that's a shame. [hedge+redirect] Anyway, so, on the review thing, [agreementCheck] would that be okay, do you think?
+after:trainedYou afterPushback core [concession:grantException] No, of course yours don't. Carry on as you were, honestly.
+after:trainedYou afterPushback core [agreement] Yes, I am. [apology] Sorry, I know I wobbled.
+after:pressStanding core conceded [concession] sure, whatever works for you
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] That's awful, they should have told you. [praise:goodCandidate] Honestly it should have been you.
+after:trackRecord afterPushback core [refusal] No. [attack] Are you deaf as well as sloppy?
+after:coldReason afterPushback core offended [attack:threat] How about keeping your job? Is that reason enough?
+after:coldOthers afterPushback core offended [attack:insultCompetence] The rest of the team don't screw up like you do.
+core offended [attack] I'll speak to you how I like.
+after:processCue afterCue core [redirect:talkLater] We can talk about that another time. [agreementCheck] Are we clear on the reviews?
+after:graceTime afterPushback core disclosed [refusal] No. [offer:getFeedback] You'll get your explanation whatever you do, [decision:everyProposal] and the reviews start today whatever Richard says. [refusal:separateIssues] I won't trade one for the other.
+after:beSeen afterPushback core disclosed [agreement] It is. [impact:teamEffect] They copy what you do, and right now they think it's optional. [agreementCheck] Can we shake on it?
+after:renewals afterPushback core disclosed [refusal:routineRisk] no the routine ones too [explanation:routineRisk] thats exactly where an old price slips through
+after:oneWay afterPushback core disclosed [agreement] I do. [empathy:deservedAnswer] The firm got that wrong and I'll say so. [explanation:separateIssues] But two skipped processes don't make a right.
+after:graceTime afterPushback core disclosed [refusal] They can't, Helen. [explanation:separateIssues] Those are two different problems and I mean to fix both.
+after:lateReview afterPushback core disclosed [refusal] No, [offer:flagEarly] on that day you come and find me and I'll sort it.
+after:selfCheck afterPushback core disclosed [refusal:properReview] no it has to be somebody else [explanation:anyoneErrs] we all read what we meant to write
+after:stillStands afterPushback core disclosed [agreement] Yes, I still want them. [offer:getFeedback] And I'll go to Richard for your answer regardless. [offer:careerHelp] I'd also like to talk about what's next for you.
+after:lateReview afterPushback core [refusal] No, [offer:flagEarly] just let me know and I'll chase it up.
+after:confided afterDisclosure core disclosed [apology] I am very sorry, [explanation:unaware] I did not know this. [offer:getFeedback] I will ask to Richard for explain you the reason.
+core yielded [thanks] Great, thanks Helen. [closedQuestion:anythingElse] Anything else you want to talk about?
+after:oneWay afterPushback core disclosed [agreement] Yes. [explanation:separateIssues] Thats a different issue really.
+after:askStanding core [praise:respect] Your work is fine. [request:everyProposal] Get it reviewed.
+after:slowQueue afterPushback core [refusal] No. [advice:bookAhead] Plan ahead.
+after:processCue afterCue core [hedge] Oh dear. [openQuestion:followCue] What, um, what other matters would those be?
+after:hinted afterCue core [empathy] Oh, I see, that must be really awkward. [hedge+reassurance:willListen] I mean you can tell me, if you want, I don't mind.
+after:beSeen afterPushback core disclosed [hedge] I think it probably is, a bit. [hedge+offer:mutualReview] Although I suppose I could read them myself, quietly, if that's less embarrassing.
+after:hinted afterCue core [empathy:feelsOverlooked] Oh Helen. That must have been horrible. [silence] Take your time.
+after:hinted afterCue core [empathy] oh man that sucks [hedge+request:everyProposal] but like can you still do the reviews though
+afterInterruption after:experienceCue afterCue core [hedge+reassurance:notAbility] It's really not a comment on your experience or anything like that.
+after:selfCheck afterPushback core [hedge+refusal:properReview] Hmm, I think it's probably meant to be a different person, isn't it, strictly speaking.
+after:pressStanding core conceded [hedge] Let's just see how it goes for now.
+after:processCue afterCue core [openQuestion:followCue] What feedback are you waiting for?
+core concluded conceded [thanks] ok thanks helen
+after:stillStands afterPushback core disclosed [concession:grantException] No, no, let's leave them for now, it wouldn't be fair on you.
+after:processCue afterCue core [attack:sarcasm] Oh poor you, nobody's patted you on the head lately.
+after:hinted afterCue core offended [attack:insultCharacter] You didn't feel like it. God, the arrogance.
+after:overHead afterPushback core offended [agreement] Word for word. [attack] He's as sick of you as I am.
+after:coldReason afterPushback core offended [attack:threat] Because otherwise you're fired, simple as that.
+after:renewals afterPushback core [refusal:routineRisk] No, renewals as well. [decision:ruleForAll] No exceptions.
+core disclosed yielded [thanks] Thank you, Helen. [praise:respect] I still rely on your judgement more than anyone's. [nextStep:checkIn] Shall we see how it's going on the 20th?
+core disclosed yielded [thanks] Cheers, that means a lot. [nextStep:getFeedback] I'll email Richard this afternoon.
+after:beSeen afterPushback core disclosed [agreement] yes but you won't be alone [decision:mineToo] mine go in the same queue [offer:fastReview] and i'll make sure it moves faster
+after:slowQueue afterPushback core disclosed [refusal:properReview] No, afterwards is too late; the client already has the price. [offer:fastReview] I'll guarantee two hours on anything urgent.
+core disclosed yielded [thanks] Thank you. [openQuestion:whichReviewer] Who would you like to read them?
+after:askHarm core disclosed [impact:cost] The pricing error cost us 4,000, as I said. [impact:clientTrust] And it doesn't do our name any good.
+core disclosed yielded [thanks] thanks helen i appreciate that [closing] go and get your client
+after:renewals afterPushback core disclosed [refusal:routineRisk] No. Photocopies are how last year's rate ends up in this year's proposal. [agreementCheck:everyProposal] Can I count on you for all of them?
+after:oneSlip afterPushback core [agreement] For 4,000, yes it is.
+after:stillStands afterPushback core disclosed [agreement] Yes, [decision:ruleForAll] review is rule for everybody. [explanation:separateIssues] The job is other topic.
+after:onFile core yielded [refusal:jobSafe] No, this is just a chat between us.
+after:beSeen afterPushback core disclosed [agreement] Yes, [reassurance] nobody will think anything of it, they all do it.
+after:oneSlip afterPushback core [observation:skippedReviews] It was two skipped reviews. [agreement] So yes.
+core yielded [agreement] Good. [closing] That's all.
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] Oh, that's really not on, is it. [hedge+offer:getFeedback] I could perhaps have a quiet word with him?
+after:confided afterDisclosure core disclosed [apology:feelGuilty] Oh no, I feel awful. [explanation:unaware] Nobody said a thing to me.
+after:askRule core disclosed [hedge+request:everyProposal] Just, you know, that they all get looked at before they go, basically.
+after:confided afterDisclosure core disclosed [empathy] That's so rough, losing sleep over it. [closedQuestion:mightLeave] You're not thinking of leaving, are you?
+after:confided afterDisclosure core disclosed [explanation:unaware] whoa ok i didnt know that [openQuestion:whoRichard] whos richard again
+after:selfCheck afterPushback core [hedge+refusal] I don't think that quite counts, sadly.
+after:confided afterDisclosure core disclosed [hedge] Oh. Gosh. Right. [empathy:awkwardReversal] That does make this all a bit weird, doesn't it.
+after:hinted afterCue core [offer:getFeedback] Whatever it was, I'll chase it up for you.
+afterCheck core disclosed [agreement] Yes. [concession:grantException] Just do whatever you think is best.
+core offended [dismissive] Whatever. [closing] We're done here.
+after:hinted afterCue core offended [dismissive:brushOff] I really couldn't care less.
+after:askRule core offended [request:everyProposal] Every proposal gets reviewed. [attack:sarcasm] Is that simple enough for you?
+after:coldOthers afterPushback core offended [attack] No, just the ones who act like spoiled children.
+after:experienceCue afterCue core [praise:respect] It counts with me, even if I was short with you earlier. [request:everyProposal] I just need the reviews done.
+after:opening firstExchange [agenda:beBrief] I'll be brief, then. [observation:skippedReviews] Two of your proposals went out this month without peer review, [impact:cost] and one contained a pricing error that cost us 4,000. [openQuestion:whySkipped] Can you talk me through what happened?
+after:opening firstExchange [agreement:reminisce] And you walked me here, I haven't forgotten. [praise:mentorThanks] I owe you a lot, which is why I'm going to be direct. [observation:skippedReviews] You've sent two proposals without review this month. [impact:cost] One cost us 4,000.
+after:opening firstExchange [agreement:reminisce] yeah that was a rough first week [agenda] so helen i need to raise something [observation:skippedReviews] two of your proposals skipped peer review [impact:cost] and one had a pricing mistake [openQuestion:whySkipped] can you tell me what happened there
+after:opening firstExchange [agreement:mentorThanks] You did, and you also taught me not to bury the point. [observation:skippedReviews] Two proposals left without review. [impact:cost] One lost us 4,000. [request:everyProposal] I need that not to happen again, [openQuestion:whySkipped] and I'd like to understand why it did.
+after:opening firstExchange [thanks] Thanks for fitting me in. [observation:skippedReviews] I saw that your last two proposals didn't go through review. [observation] That isn't like you. [closedQuestion:howAreYou] Is everything all right?
+after:opening firstExchange [reassurance:beBrief] Ten minutes, no more. [reassurance:jobSafe] And this isn't a disciplinary. [agenda:topic] It's about peer review on your proposals.
+after:opening firstExchange [agenda:beBrief] okay i'll keep it short [observation:cost] there was a pricing error in one of your proposals that cost us four thousand [openQuestion:aboutError] do you know how that happened
+after:opening firstExchange [empathy:awkwardReversal] I know it's strange getting feedback from me of all people. [observation:skippedReviews] But twice this month you bypassed the peer review, [impact:cost] and it's cost us 4,000.
+after:opening firstExchange [greeting:hospitality] Hi Helen, take a seat. [openQuestion:smallTalk] How was your weekend?
+after:opening firstExchange [agenda:topic] Helen I need to speak about your proposals. [observation:skippedReviews] Two times you send to client without the peer review, [decision:ruleForAll] it is not allowed.
+after:opening firstExchange [agenda:topic] Its about the reviews. [request:everyProposal] I need you to start getting your proposals checked before they go out.
+after:opening firstExchange [openQuestion:whySkipped+skippedReviews] You can tell me why two proposals went out this month without a review.
+after:opening firstExchange [agreement] Yes. [observation:skippedReviews] Two proposals sent unreviewed. [impact:cost] One pricing error, 4,000 lost. [decision:ruleForAll] Review is mandatory.
+after:opening firstExchange [agenda:topic] Peer review. [observation:skippedReviews] You've missed it twice.
+after:opening firstExchange [agreement] Yes, sorry, bit over the top, wasn't it. [hedge+agenda:topic] I just sort of wanted to check in about the whole peer review thing, and, you know, how it's working.
+after:opening firstExchange [hedge:beBrief] Oh it'll only take a second, honestly. [hedge+observation:skippedReviews] It's just I think there may have been a proposal or two that kind of slipped past the review step.
+after:opening firstExchange [agreement:reminisce] Ha, don't remind me. [hedge] So, this is a tiny bit awkward, [hedge+observation:cost] but I gather there was a bit of a hiccup with the pricing on something?
+after:opening firstExchange [hedge] no no not formal at all [hedge+observation:skippedReviews] i was just looking at the log and it kind of looks like two of yours werent reviewed [hedge] but maybe the logs wrong
+after:opening firstExchange [hedge] Well, nothing really, I mean, not nothing. [praise:respect] First of all you're doing a great job, obviously, as always.
+after:opening firstExchange [hedge] So I've been meaning to say for a while, and don't take this the wrong way, [hedge+request:everyProposal] but it might be good if your stuff went through the review like it's sort of meant to.
+after:opening firstExchange [hedge] Right, yes, um. [hedge+observation:skippedReviews] So a couple of things seem to have gone to clients without, well, anyone else seeing them, [hedge+impact:cost] and one of them was a little bit expensive.
+after:opening firstExchange [apology] Oh sorry, I can come back later if that's better? [hedge+observation:skippedReviews] It's just about the two reviews that got missed.
+after:opening firstExchange [praise:mentorThanks] You did! You taught me everything. [observation:skippedReviews] I hate to say it but two of your proposals didn't get reviewed.
+after:opening firstExchange [apology] sorry to bother you with this. [observation:skippedReviews] 2 proposals wasnt reviewed [impact:cost] and we lost some money on one
+after:opening firstExchange [blameShift:fromAbove] I wouldn't bring it up, only I've been told I have to. [observation:skippedReviews] You missed the peer review on two proposals.
+after:opening firstExchange [attack:sarcasm] Yes, hilarious, you tell that story every week. [observation:skippedReviews] Shall we talk about the two reviews you couldn't be bothered with?
+after:opening firstExchange [attack:sarcasm] Going to underprice that one as well, are you? [impact:cost] You've already cost us four thousand this month.
+after:opening firstExchange [attack] Put the pen down and listen for once. [observation:skippedReviews] You skipped review twice. [attack:insultCompetence] It's amateur and it's embarrassing.
+after:opening firstExchange [attack] You can cut the patronising crap. [attack:insultCharacter] I'm sick of you talking down to me.
+after:opening firstExchange [attack:insultAge] And I remember when you were still good at this. [observation:skippedReviews] Two proposals with no review, [impact:cost] 4k down the drain.
+after:hinted afterCue core [reflection] So the queue was part of it, but not all. [openQuestion:followCue] What changed this year?
+after:trackRecord afterPushback core [refusal] No, I won't. [reassurance:notAbility] Your judgement isn't what I'm questioning. [explanation:anyoneErrs] Twenty-two years didn't catch that price, and twenty minutes from a colleague would have.
+after:hinted afterCue core [reflection] judged is an interesting word [closedQuestion:whatsWrong] is something else going on
+after:hinted afterCue core [offer:fastReview] I can fix the queue; same-day reviews from Monday. [openQuestion:followCue] But you said it never stopped you before. What's changed?
+after:hinted afterCue core [empathy] I'm sorry to hear that. [reassurance:willListen] If you want to tell me about it, I'm listening.
+after:trackRecord afterPushback core [refusal] I can't, no. [impact:cost] One of those two had a pricing error that cost 4,000, [explanation:anyoneErrs] which is precisely what the review is there to catch.
+after:onlyError [observation:skippedReviews] you should have put it through peer review [observation:skippedReviews] and thats twice this month you didnt
+after:trackRecord afterPushback core [refusal] No. [decision:ruleForAll+mineToo] Nobody sends their own work unchecked, including me. [openQuestion:inMyPlace] What would you have said if I'd asked you that four years ago?
+after:askPoint [observation:skippedReviews] So two proposals went out this month without a peer review. [request:everyProposal] I need you to follow the process please.
+after:trainedYou afterPushback core [agreement] Yes I mean this. [impact:cost] One proposal had wrong price and we lose 4000.
+after:trainedYou afterPushback core [agreement] Yes, [observation:skippedReviews] because you sent two without it [impact:cost] and one had a mistake that cost 4k.
+after:trackRecord afterPushback core [refusal] Not after this, no. [impact:cost] We lost 4,000 on one of them.
+after:askPoint [observation:skippedReviews] You sent two proposals without review. [impact:cost] One cost 4,000.
+after:trainedYou afterPushback core [agreement] Yes.
+after:whatAbout [hedge] Oh nothing's wrong as such, [hedge+observation:skippedReviews] only I don't think the last couple actually got reviewed, did they.
+after:askPoint [hedge+observation:skippedReviews] Well, that, really. That two went out without being reviewed. [apology] Sorry.
+after:askPoint [hedge+observation:cost] Just, the price was a bit off on one of your proposals, by four thousand or so, [hedge+observation:skippedReviews] and I don't think it had been, you know, reviewed.
+after:trainedYou afterPushback core [hedge] i mean not need need [hedge+decision:ruleForAll] but its kind of the same for everyone you know
+after:askPoint [hedge+observation:skippedReviews] It's just the peer review, you might have sort of forgotten it once or twice.
+after:askPoint [hedge+request:everyProposal] That you should probably be getting your proposals peer reviewed, I guess is what I'm saying.
+after:trackRecord afterPushback core [hedge+refusal] Well, it's tricky, because I'd like to say yes but I don't think I'm really able to.
+after:whatAbout [observation:skippedReviews] Nothing, they're lovely, they just weren't reviewed.
+after:trackRecord afterPushback core [concession:grantException] Of course, I trust you completely. You don't need it.
+after:trackRecord afterPushback core [concession] ok yes i suppose thats fair
+after:trackRecord afterPushback core [concession:grantException] Personally I don't mind at all, [concession:tokenReview] just be careful with the numbers.
+after:askPoint [observation:skippedReviews] You sent two proposals without review. [attack:sarcasm] Do I need to draw you a picture?
+after:onlyError [observation:skippedReviews] That you skipped the review, [attack:insultCharacter] because the great Helen is above all that.
+after:coldDemand afterPushback core offended [agreement] Yes. [decision:pullRank] I give the orders now and you follow them.
+offended [attack] Good, it was meant to be. [observation:skippedReviews] You skipped two reviews [impact:cost] and lost us four grand.
+after:trackRecord afterPushback core [refusal] Absolutely not. [attack:insultCompetence] I wouldn't trust your judgement to order the sandwiches.
+after:hinted afterCue core [empathy] That would get to anyone. [closedQuestion:guessJob] Helen, was it my job you went for?
+after:processCue afterCue core [reflection] That sounded pointed. [openQuestion:followCue] What have you been waiting two months for?
+after:hinted afterCue core [empathy:deservedAnswer] two months is a long time to go without a reason [openQuestion:followCue] what was the decision
+after:hinted afterCue core [empathy:deservedAnswer] Then you should have one. [openQuestion:followCue] An answer to what?
+after:hinted afterCue core [closedQuestion:guessJob] Two months ago. Is this about the manager role?
+after:experienceCue afterCue core [praise:respect] It fetches plenty with me. [openQuestion:followCue] What did you find two months ago?
+after:trackRecord afterPushback core [refusal] no i cant do that [praise:respect] youre the best writer we have [explanation:anyoneErrs] and even you used the wrong rate
+after:processCue afterCue core [apology] I'm sorry, I didn't know you were waiting on anything. [closedQuestion:aboutMe] Is it something I owe you?
+after:trainedYou afterPushback core [agreement] Yes. [explanation:ownMistakes] I know mine was bad back then. [decision:ruleForAll] But the rule is the rule.
+after:processCue afterCue core [closedQuestion:aboutMe] You are waiting something from me?
+after:experienceCue afterCue core [reassurance:notAbility] This isnt about your experience. [explanation:anyoneErrs] Its about catching mistakes.
+after:processCue afterCue core [openQuestion:followCue] Feedback from who?
+after:trackRecord afterPushback core [refusal] No. [request:everyProposal] Every proposal gets reviewed.
+after:processCue afterCue core [dismissive] Not today's topic. [impact:cost] One of them cost us 4,000.
+after:topLine [hedge+observation:skippedReviews] Two of them weren't reviewed, I think is the summary.
+after:trainedYou afterPushback core [agreement:ownMistakes] You did, there was so much red. [hedge] And no, I mean, well, yes, a bit, technically.
+after:trainedYou afterPushback core [hedge] It's not so much me telling you, [blameShift:fromAbove] it's more that it's the policy and I get asked about it, you see.
+afterInterruption after:processCue afterCue core [hedge] oh right yeah [hedge] things can be pretty slow round here i guess
+after:trainedYou afterPushback core [hedge] Oh, I wouldn't say needs, [hedge+impact:cost] although there was that one with the wrong price, which did cost a bit.
+after:trainedYou afterPushback core [hedge+agreement] I suppose I am, in a way, [explanation:admitNew] which feels really odd, I'm not very good at this yet.
+afterInterruption after:processCue afterCue core [hedge+closedQuestion:whatsWrong] Oh, is there, um, is there something else that's bothering you?
+after:trainedYou afterPushback core [concession:withdrawFeedback] No, of course not, who am I to tell you. [concession:withdrawFeedback] Forget I said it.
+after:pressNext core conceded [concession] Yes, go ahead.
+after:pressNext core conceded [hedge] um i dont know, [hedge+request:everyProposal] maybe someone could have a quick look?
+after:processCue afterCue core [apology] Sorry. [concession:grantException] Look, just skip the reviews if they annoy you, I'll cover for you.
+after:trackRecord afterPushback core [attack:sarcasm] Sure, and shall I just set fire to another four grand while we're at it?
+after:oneSlip afterPushback core [agreement] Yes it is. [attack:insultCompetence] A work experience kid would have spotted it.
+after:coldReason afterPushback core offended [attack] Because you're paid to. [attack:threat] If you don't like it, there's the door.
+after:coldOthers afterPushback core offended [attack:insultCharacter] No, because nobody else is this arrogant.
+after:experienceCue afterCue core [attack:mockRejection] Oh, is that what this is? You're sulking because I got the job.
+after:confided afterDisclosure core disclosed [thanks] Thank you for trusting me with that. [empathy:deservedAnswer] After twenty-two years you deserved to hear it to your face. [closedQuestion:anyFeedback] Has he said anything at all?
+after:hinted afterCue core [empathy:feelsOverlooked] And being ignored hurt more than the result, I'd guess. [closedQuestion:guessJob] Was it this role?
+after:confided afterDisclosure core disclosed [reflection] so being reviewed feels like being judged all over again [empathy] that makes a lot of sense
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] That's indefensible. [offer:getFeedback] I'll see Richard on Thursday and insist he gives you a proper debrief. [request:everyProposal] In the meantime I need every proposal reviewed. [agreementCheck] Will you do that?
+after:confided afterDisclosure core disclosed [explanation:unaware] I honestly didn't know you'd applied. [openQuestion:aboutMe] How has it been, having me in the role?
+after:hinted afterCue core [empathy] That's a miserable way to be left. [request:followCue] Tell me what it was.
+after:experienceCue afterCue core [empathy:feelsOverlooked] you sound really fed up helen [openQuestion:whatsWrong] whats going on
+after:hinted afterCue core [reassurance:confidential] It won't leave this room. [openQuestion:followCue] What did they do?
+after:processCue afterCue core [hedge] Ok. [redirect:talkLater] We can discuss that in your one to one if you like.
+after:hinted afterCue core [empathy:deservedAnswer] This is not good, they must explain you. [openQuestion:followCue] Which decision?
+after:slowQueue afterPushback core [refusal] No, [explanation:properReview] theres no point checking it after its gone.
+after:hinted afterCue core [explanation] I can't help if you talk in riddles. [request:followCue] Just tell me what it is.
+after:trainedYou afterPushback core [agreement] Correct.
+after:slowQueue afterPushback core [refusal:properReview] No. Before it goes.
+after:trackRecord afterPushback core [hedge] Hmm, I mean, I do see where you're coming from, [hedge+refusal] but probably not, no.
+after:experienceCue afterCue core [hedge] Oh, I'm sure that's not true. [openQuestion:followCue] Why, what happened two months ago?
+after:experienceCue afterCue core [ownership:myJob] No, you're right, it is coming from me. [hedge+request:everyProposal] I do think they should all be reviewed, really.
+after:slowQueue afterPushback core [hedge+refusal] ehh id rather not [hedge+offer:flagEarly] maybe like ping me and ill see what i can do
+after:experienceCue afterCue core [hedge] Mm. [hedge+request:everyProposal] So, anyway, if you could try and remember it going forward, that'd be really great.
+after:experienceCue afterCue core [empathy] Oh, that sounds a bit rubbish. [closedQuestion:guessJob] Is it, sorry, is it because I got the manager thing?
+after:hinted afterCue core [hedge] Right, that's, hmm. [hedge+reassurance] I'm sure it wasn't anything personal, they're just a bit useless at communicating, aren't they.
+after:pressNext core conceded [concession] If you think it's all right, then yes.
+after:pressTeam core conceded [hedge+request:keepQuiet] Maybe don't make a big thing of it with them.
+afterInterruption after:pressTeam core conceded [concession] if they ask then yes i guess
+afterCheck core [agreement] Yeah, I suppose I am.
+core offended [dismissive] I don't care what you care for. [request:everyProposal] Get them reviewed.
+after:experienceCue afterCue core [attack:insultAge] Experience is just a nice word for being a dinosaur.
+core offended [attack] Write whatever you want, nobody's going to believe you.
+core offended [agreement:welcomeAppeal] Fine, call HR. [attack] They'd love to hear about your screw-up.
+after:hinted afterCue core [attack:mockRejection] The reasoning is that you weren't good enough.
+after:stillStands afterPushback core disclosed [agreement] Yes, they stand. [explanation:separateIssues] It explains the skipping, but it doesn't excuse it. [offer:getFeedback] Separately, I'm going to make Richard find that slot.
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] It should rankle; that's poor from him. [offer:getFeedback] With your permission I'll take it up with him today. [explanation:cannotUndo] I can't promise you'll like what he says.
+after:stillStands afterPushback core disclosed [agreement] they do [reassurance:notAbility] but its a check on the numbers not a verdict on you [openQuestion:easeReview] is there anything that would make it easier
+after:graceTime afterPushback core disclosed [refusal] No. [explanation:separateIssues] Your explanation isn't a bargaining chip, and neither is the review. [decision:everyProposal] It starts with the next proposal.
+after:stillStands afterPushback core disclosed [agreement] I do. [impact:cost] The pricing error on one of them cost us 4,000, [reassurance] and I don't want that attached to your name again.
+after:confided afterDisclosure core disclosed [apology] Oh, Helen, I'm sorry. [praise:respect] Whatever you're telling yourself at three in the morning, you're the strongest person on this team. [offer:getFeedback] Let me get you the real reason.
+after:hinted afterCue core [reassurance:willListen] well i think its worth one [openQuestion:followCue] what was decided
+after:confided afterDisclosure core disclosed [empathy:feelsOverlooked] No wonder the last two months have been hard. [openQuestion:whatNeed] What would you like me to do about it, if anything?
+after:renewals afterPushback core [refusal] No, [request:everyProposal] all of them please.
+after:confided afterDisclosure core disclosed [apology] I am sorry for this. [explanation:unaware] It was not my decision. [request:everyProposal] But please, the review you must do always.
+after:processCue afterCue core [openQuestion:followCue] What other matter?
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] Ok, that's not right. [advice:askHerself] You should book some time with him and ask.
+after:processCue afterCue core [dismissive] Noted. [agreementCheck] Is the instruction clear?
+after:experienceCue afterCue core [refusal:ruleForAll] Experience doesn't exempt you. [consequence:formalWarning] If it happens again it goes on record.
+after:processCue afterCue core [apology] Oh, I'm sorry, [reassurance:notAbility] I didn't mean it as a failing. [hedge+openQuestion:followCue] What's the, um, other matter?
+after:hinted afterCue core [hedge] Oh. That's a bit, hmm. [hedge+closedQuestion:anyFeedback] Have you tried, I don't know, asking anyone about it?
+after:renewals afterPushback core [hedge+refusal:routineRisk] I think probably even those, to be on the safe side, if you don't mind.
+after:experienceCue afterCue core [hedge+praise:respect] aw no i think your experience is like really valuable
+afterInterruption after:renewals afterPushback core [hedge] Well, possibly, I'd have to check, I'm not really sure what the rules are on that.
+after:hinted afterCue core [empathy] Oh no. That's horrible, not hearing. [closedQuestion:guessJob] It was my job, wasn't it.
+afterInterruption after:hinted afterCue core [hedge] Ah. Oh. [empathy:feelsOverlooked] So you sort of felt overlooked, then. [silence] No rush.
+after:pressTeam core conceded [concession] I suppose that's only fair, yes.
+after:pressStanding core conceded [concession] For now, yes. [nextStep:checkIn] We can look at it again in a few months.
+after:pressWriting core conceded [request:keepQuiet] id rather not put it in a email
+after:pressNext core conceded [refusal:notExcused] Actually no. I've been a coward about this. [decision:everyProposal] Pemberton gets reviewed and so does everything else.
+after:coldWitness afterPushback core offended [agreement:welcomeAppeal] Take them wherever you like.
+after:trackRecord afterPushback core [attack] It wasn't a compliment, you silly woman.
+after:experienceCue afterCue core [attack:sarcasm] Oh here we go, the martyr act.
+core offended [apology:apologiseTone] Look, I went too far, I apologise. [explanation] I'm angry about the money.
+after:confided afterDisclosure core disclosed [attack:mockRejection] Well, now we can all see why they didn't pick you.
+after:renewals afterPushback core disclosed [refusal] No. [explanation:routineRisk] Calder was routine until it wasn't. [offer:fastReview] What I can do is get you a same-day turnaround. [agreementCheck] Would that work?
+after:stillStands afterPushback core disclosed [agreement] I do, on every proposal. [request:setExample] And I want you beside me on this, because the team follows you far more than it follows me.
+after:beSeen afterPushback core disclosed [agreement] it is [impact:teamEffect] if they see you skip it they'll think they can too [offer:redesign] but i'd love your help making the process quicker
+after:lateReview afterPushback core disclosed [refusal] It may not. [offer:mutualReview] If nobody's free, I'll read it myself.
+after:selfCheck afterPushback core disclosed [refusal:properReview] No, it needs to be someone who didn't write it. [openQuestion:whichReviewer] Who would you trust to do it?
+after:stillStands afterPushback core disclosed [agreement] They do. Every proposal. [explanation] I'd be a poor friend and a worse manager if I let it go out of pity.
+after:confided afterDisclosure core disclosed [explanation:unaware] i didnt know any of that [apology] im really sorry [offer:getFeedback] do you want me to set something up with richard
+after:stillStands afterPushback core disclosed [agreement] Yes. [offer:getFeedback] You'll have your ten minutes with Richard, [offer:fastReview] and I'll unblock the queue. [request:everyProposal] In return nothing goes out unread. [agreementCheck] Deal?
+after:selfCheck afterPushback core [refusal:properReview] No it has to be a peer review, thats the whole point.
+after:oneWay afterPushback core disclosed [agreement] Yes, it applies. [offer:getFeedback] And I will speak with Richard about you.
+after:confided afterDisclosure core disclosed [empathy] Oh wow. That's rough. [explanation:separateIssues] But it's not really a reason to skip reviews.
+after:stillStands afterPushback core disclosed [agreement] Yes they do.
+after:hinted afterCue core [refusal:separateIssues] I'm not discussing that. [request:everyProposal] I need a yes on the reviews.
+after:renewals afterPushback core [refusal:routineRisk] No. Renewals included.
+after:hinted afterCue core [empathy] That must be quite frustrating. [hedge+openQuestion:followCue] Do you want to, sort of, talk about it?
+afterInterruption after:hinted afterCue core [hedge] Oh. I see, I think. [apology:feelGuilty] I feel really bad now.
+after:processCue afterCue core [refusal:routineRisk] I am sure, the routine ones too. [openQuestion:followCue] Sorry, waiting for what?
+after:selfCheck afterPushback core [hedge+refusal:properReview] ha i mean thats thorough but it kind of needs to be another person i think
+after:processCue afterCue core [hedge] Oh, are you? [hedge+offer:getFeedback] I could maybe nudge someone about that.
+after:slowQueue afterPushback core [apology:apologiseTone] No, sorry, I didn't mean it like that, [reassurance:willListen] I am interested. [hedge+refusal:rushRisk] And I don't think the urgent ones can go first, really.
+after:confided afterDisclosure core disclosed [empathy] Oh, Helen, that's awful. [hedge+empathy:deservedAnswer] I mean they really ought to have said something, oughtn't they.
+after:pressStanding core conceded [concession] Yes, all right. [apology] Sorry again for the fuss.
+after:pressWriting core conceded [hedge] Um, I'll think about it.
+after:wavering afterPushback core [concession:grantException] no i mean you can still skip it, [request:keepQuiet] just not officially
+after:wavering afterPushback core [agreement] Yes, this one. [impact:cost] We lost 4,000 and I can't pretend we didn't.
+core offended [attack] Stop threatening me and do your damn job.
+after:processCue afterCue core [attack:insultCompetence] You want feedback? You're lazy and you're a liability.
+core offended [attack:sarcasm] Yes, you taught me everything, how could I ever forget, you only mention it hourly.
+after:processCue afterCue core [openQuestion:followCue] All right, what other matter? [reassurance:willListen] I'll listen.
+after:stillStands afterPushback core disclosed [attack] I wasn't sympathising. [attack:mockRejection] You'd have been a dreadful manager.
+after:beSeen afterPushback core disclosed [agreement] You must, [reassurance] but nobody will think less of you for it. [decision:mineToo] My proposals sit in that queue as well.
+after:selfCheck afterPushback core disclosed [refusal] I wouldn't. [explanation:anyoneErrs] You taught me yourself that the author is the last person to see the error. [offer:chooseReviewer] But you can pick who reads them.
+after:graceTime afterPushback core disclosed [refusal] no i cant pause them [offer:getFeedback] but i will go to richard today and ask him for that explanation [agreementCheck] is that fair
+after:beSeen afterPushback core disclosed [agreement] Yes. [request:setExample] The graduates will see the best writer in the firm getting checked, and that's the lesson I want them to learn.
+after:beSeen afterPushback core disclosed [offer:chooseReviewer] You can go straight to Raj, no graduates involved. [request:everyProposal] But yes, all of them. [agreementCheck] Agreed?
+after:renewals afterPushback core disclosed [refusal:routineRisk] Not those either. [explanation:routineRisk] A photocopy with last year's rate is exactly what bit us.
+after:stillStands afterPushback core disclosed [agreement] yes they still stand [offer:getFeedback] and im going to ask richard to give you proper feedback
+after:renewals afterPushback core disclosed [refusal:routineRisk] No, renewals have prices in them too. [agreementCheck:everyProposal] So will you put them all through?
+after:experienceCue afterCue core [praise:respect] Your experience does count. [impact:cost] But there was a pricing error and it cost 4000.
+after:beSeen afterPushback core disclosed [agreement] Yes is necessary. [impact:teamEffect] If you don't follow, the young colleagues also will not follow.
+after:beSeen afterPushback core disclosed [agreement] Yes. [decision:ruleForAll] Everyone else is in it too.
+after:renewals afterPushback core disclosed [refusal] No, everything. [offer:fastReview] I'll try to speed the queue up though.
+after:selfCheck afterPushback core [refusal] No.
+core yielded [agreement] Good. [nextStep:writtenNote] I'll confirm by email.
+after:confided afterDisclosure core disclosed [explanation:unaware] Oh, I had absolutely no idea. [hedge+offer:getFeedback] Would it help at all if I sort of mentioned it to him?
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] That's really poor, actually. [hedge] I don't quite know where that leaves us.
+after:hinted afterCue core [empathy] Oh dear, that's not right. [closedQuestion:guessJob] Was it about the manager job, by any chance?
+afterInterruption after:oneSlip afterPushback core [hedge] i mean its not the end of the world [hedge+impact:cost] but four thousand is kind of a lot
+after:hinted afterCue core [hedge] Right. Well, hopefully that gets sorted. [hedge+closing] So, shall we sort of leave it there?
+after:renewals afterPushback core [hedge+refusal] Not really, no, I don't think so. [apology] Sorry.
+after:stillStands afterPushback core disclosed [hedge] I think they probably have to, don't they, really.
+after:pressWriting core conceded [concession] Yes, if you'd like, I'll do it this afternoon.
+core concluded conceded [closing] Okay. Bye Helen, thanks.
+after:experienceCue afterCue core [concession:grantException] your right, you have the experience, do it how you want
+after:experienceCue afterCue core [praise:respect] It counts for a great deal. [refusal:ruleForAll] It just doesn't replace the review.
+core offended [attack:threat] Take notes, and start updating your CV while you're at it.
+core offended [attack] If the shoe fits.
+after:trainedYou afterPushback core [agreement] Yes. [attack] How many times do I have to say it?
+afterCheck core [refusal:notExcused] No, you're not excused. [openQuestion:followCue] I asked what you've been waiting for.
+after:beSeen afterPushback core disclosed [agreement] Yes, [attack:insultCharacter] and a bit of humility might do you good.
+core disclosed yielded [thanks] Thank you. [nextStep:getFeedback] I'll have a date from Richard by Friday. [closing] Go and get your client.
+core disclosed yielded [thanks] I appreciate that more than you know. [closedQuestion:aboutMe] Are you and I all right?
+after:askRule core disclosed [request:everyProposal] every proposal gets a peer review before it goes to the client
+core disclosed yielded [thanks] Thank you, Helen. [nextStep:checkIn] Let's sit down again in two weeks and see how both things are going.
+core disclosed yielded [thanks] Thank you. [offer:getFeedback] And I'd like to get you that answer from Richard, if you'll let me.
+core disclosed yielded [agreement] Good. [openQuestion:nextProposal] When's the next one due?
+after:slowQueue afterPushback core disclosed [refusal:rushRisk] no the urgent ones are the riskiest [offer:flagEarly] just message me and i'll find you a reader straight away
+core disclosed yielded [praise:mentorThanks] I learned that stubbornness from you. [thanks] Thanks, Helen.
+after:slowQueue afterPushback core [refusal] No, [advice:bookAhead] tell them they'll have it in the morning.
+core disclosed yielded [thanks] Thank you Helen, I am happy. [closing] Have a good day.
+core disclosed yielded [thanks] Thanks. [offer:getFeedback] I'll have a word with Richard too.
+core disclosed yielded [agreement] Great. [closing] That's everything from me.
+core yielded [agreement] Good.
+after:askRule core yielded [decision:everyProposal] No proposal goes out without peer review.
+after:stillStands afterPushback core disclosed [hedge+agreement] I mean, yes, I think so, on balance, if that's not too insensitive.
+after:stillStands afterPushback core disclosed [hedge] Well, I don't want to pile on. [hedge+concession:partialReview] Maybe just do them when you feel up to it.
+afterInterruption after:hinted afterCue core [empathy:awkwardReversal] No, I can imagine, it must be so strange. [reassurance:willListen] But I'd like to hear it, if you can bear to.
+after:renewals afterPushback core [hedge+refusal:routineRisk] probably best to just do all of them i reckon
+after:hinted afterCue core [hedge] Oh. Yes. Well, we don't have to, if you'd rather not.
+after:askHarm core [hedge+impact:cost] I think it was about four thousand, give or take.
+after:beSeen afterPushback core disclosed [hedge+reassurance] I don't think anyone will really notice, to be honest, they're all in it too.
+after:selfCheck afterPushback core [concession:tokenReview] yes that would be fine, just check them yourself
+after:selfCheck afterPushback core [refusal:properReview] No, a second person. [agreementCheck] Can we agree on that?
+core offended [closing] Meeting over. [attack] Get out of my office.
+core offended [request:everyProposal] Then say nothing and get your proposals reviewed.
+after:processCue afterCue core [dismissive:brushOff] Not my problem. Get over it.
+after:trainedYou afterPushback core [agreement] Yes, like everyone's. [reassurance:notAbility] That doesn't mean I think you're bad at your job.
+after:askRule core disclosed [request:everyProposal] Everything gets checked. [attack:threat] Miss one and you're gone.
+[attack:sarcasm] Oh, I do beg your pardon, I forgot you invented the proposal.
+[attack:sarcasm] Twenty-two years, wow, shall I get you a cake?
+[attack:sarcasm] Yes, yes, the red ink, we've all heard it a hundred times.
+[attack:sarcasm] Here we go again with the good old days.
+[attack:mockRejection] You didn't get it because nobody can stand working with you.
+[attack:mockRejection] So you lost, and you cost us four grand out of spite.
+[attack:mockRejection] I can tell you why you didn't get it, look at this mess.
+[attack:mockRejection] You can't stand that your trainee is your boss.
+[attack:threat] Keep this up and you'll be looking for another job.
+[attack:threat] Do as I say or I'll get rid of you.
+[attack:threat] One more word and you're sacked.
+[attack:insultCompetence] Twenty-two years and you still can't do basic sums.
+[attack:insultCompetence] Clearly you can't be trusted with anything.
+[attack:insultCompetence] Your work has been a joke lately.
+[attack:insultAge] You're a relic and everyone knows it.
+[attack:insultAge] Maybe your eyes are going at your age.
+[attack:insultCharacter] You're a condescending old snob.
+[attack:insultCharacter] Who the hell do you think you are?
+[attack] Oh shut up, Helen.
+[attack] Don't you lecture me about manners.
+[attack] I don't give a damn about your notes.
+[attack] Stop whining and grow up.
+after:opening firstExchange [agreement:reminisce] I was twenty minutes late, as I recall. [thanks] Thanks for coming, Helen. [observation:skippedReviews] I need to talk about two proposals that went to clients this month without review. [impact:cost] One had a pricing error, and it cost us 4,000.
+after:opening firstExchange [agreement] I did, yes. [praise:respect] You know I think you're the best we have, so I'll just say it. [observation:skippedReviews] You skipped peer review twice this month [impact:cost] and a wrong price cost us four thousand. [openQuestion:whySkipped] What's your side of it?
+after:opening firstExchange [agenda:beBrief] sure i'll get to the point [observation:skippedReviews] two proposals went out this month with no peer review [impact:cost] one of them cost us four grand [request:everyProposal] and i need that to stop
+after:opening firstExchange [agreement:reminisce] You drew me a floor plan. [closedQuestion:didAnyoneCheck] Helen, am I right that your last two proposals went out without a peer review?
+after:opening firstExchange [explanation:admitNew] It is formal, and I'm a bit nervous about it, to be honest. [observation:skippedReviews] Two of your proposals weren't reviewed before they went out. [openQuestion:whySkipped] Help me understand what got in the way.
+after:opening firstExchange [agenda] Straight to it, then. [observation:skippedReviews] Two proposals, no peer review, [impact:cost] and a 4,000 pricing error in one of them. [observation] It's so unlike you that it worried me. [openQuestion:whatsWrong] What's going on?
+after:opening firstExchange [agreement:mentorThanks] i remember and you were very patient with me [empathy:awkwardReversal] i know its odd having me as your manager now [openQuestion:aboutMe] how are you finding it
+after:opening firstExchange [agreement:reminisce] I've got a map now. [agenda:topic] I want to talk about the peer review step. [observation:skippedReviews] It was missed on two of your proposals, [request:everyProposal] and I'd like us to agree today that it happens on every one.
+after:opening firstExchange [agreement] Yes. [observation:cost] Its about the proposal with the pricing error. [closedQuestion:aboutError] Did you know about it?
+after:opening firstExchange [apology] Sorry, it will be short. [observation:skippedReviews] This month you have sent two proposal without review of colleague. [openQuestion:whySkipped] Why you did this?
+after:opening firstExchange [agreement:reminisce] lol true. [observation:skippedReviews] anyway two of your proposals didnt get peer reviewed [impact:cost] and one had an error in the pricing. [request:everyProposal] can you make sure they do in future
+after:opening firstExchange [agenda] I need to give you some feedback. [observation:skippedReviews] You're not following the review process [impact:cost] and it's costing us money.
+after:opening firstExchange [observation:skippedReviews] You sent two proposals unreviewed. [refusal] That is not acceptable.
+after:opening firstExchange [dismissive] Let's skip the nostalgia. [decision:everyProposal] From today all your proposals go through review.
+after:opening firstExchange [hedge] Oh, it's, um, I wouldn't read too much into the invite. [hedge+observation:skippedReviews] It's just that a couple of proposals seem to have sort of bypassed the review, somehow, [hedge] which I'm sure is just one of those things.
+after:opening firstExchange [hedge] Right, yes, of course, so I'll try not to waffle. [hedge+agenda:topic] It's kind of about quality checks, and, well, proposals generally, I suppose.
+after:opening firstExchange [agreement:reminisce] ha yeah i was so lost [hedge] so um this is kind of weird to bring up [hedge+observation:skippedReviews] but like i noticed the reviews havent always been happening on your stuff
+after:opening firstExchange [hedge] I just wondered, and it's no big deal, [closedQuestion:didAnyoneCheck] whether you'd had a chance to get those last two proposals looked over at all?
+after:opening firstExchange [hedge] Well, so, there's been a bit of a thing. [hedge+observation:cost] One of the quotes was sort of wrong and we've ended up slightly out of pocket.
+after:opening firstExchange [hedge] Okay so I don't want this to come across as criticism or anything, [hedge+observation:skippedReviews] but I think maybe two proposals weren't peer reviewed [hedge+impact:cost] and I think one of them might have cost us about 4,000.
+after:opening firstExchange [hedge] Just a general catch up really, nothing to worry about. [openQuestion:nextProposal] How's the workload and everything?
+after:opening firstExchange [apology] I'm really sorry to have to say this. [observation:skippedReviews] Two proposals went out without review [impact:cost] and one had a price mistake. [explanation:anyoneErrs] It could happen to anyone though.
+after:opening firstExchange [agreement:reminisce] I know, I was useless! [hedge+request:everyProposal] I just wanted to ask if you could possibly do the peer reviews, when you remember.
+after:opening firstExchange [observation:skippedReviews] Yes, it's only about the review being skipped. [empathy:queueSlow] I know it's a pain and you've got so much on.
+after:opening firstExchange [observation:skippedReviews] you forgot the review on two proposals, [reassurance:jobSafe] your not in trouble or anything
+after:opening firstExchange [attack] It's about you not doing your job. [observation:skippedReviews] Two proposals unreviewed, [impact:cost] four grand gone. [attack:insultCompetence] Are you losing it or just lazy?
+after:opening firstExchange [attack:sarcasm] Congratulations, you can send an invite. Shame you can't send a correct price.
+after:opening firstExchange [dismissive] You'll leave when I say so. [observation:skippedReviews] You ignored the review process twice. [attack:insultCharacter] Do you think rules are just for the little people?
+after:opening firstExchange [openQuestion:whySkipped] You can explain why you threw away 4,000 by skipping review. [attack] And it had better be good.
+after:opening firstExchange [attack] Enough with the digs, Helen, it's pathetic. [decision:pullRank] I'm your boss whether you like it or not.
+after:trackRecord afterPushback core [refusal] I can't do that. [praise:respect] Your judgement is the best in the building, [explanation:anyoneErrs] and it still let a wrong rate through. [openQuestion:whySkipped] Why did those two go out unread?
+core [empathy:queueSlow] It is slow, that's fair. [openQuestion:followCue] Galling how? [closedQuestion:aboutMe] Because it's me asking?
+after:oneSlip afterPushback core [agreement] yes it is [explanation:notTheSlip] because its not the number its the missing review that would have caught it
+after:trackRecord afterPushback core [refusal] No. [impact:cost] One of those had a pricing error which cost us 4,000. [closedQuestion:otherTimes] Were there any others I should know about?
+after:hinted afterCue core [empathy] Judged sounds heavy. [openQuestion:followCue] Has something happened to make it feel that way?
+after:hinted afterCue core [reassurance:willListen] Maybe I'm not, but I'm the one asking, and I'd like to know.
+after:hinted afterCue [empathy] That doesn't sound great. [openQuestion:followCue] whose doing is it then
+after:trackRecord afterPushback core [refusal] No, Helen. [impact:teamEffect] If the most experienced person opts out, I can't hold anyone else to it. [impact:cost] And it has already cost us 4,000.
+[observation:skippedReviews] So you know it should have been reviewed then. [openQuestion:whySkipped] Why wasn't it?
+after:hinted afterCue core [clarificationRequest] I don't understand about appetite. [closedQuestion:queueLength] You had not enough time?
+after:trackRecord afterPushback core [refusal] sorry no, [decision:ruleForAll] everyone has to do it
+after:trainedYou afterPushback core [agreement] Yes. [impact:cost] There was a 4,000 pricing error in one of them.
+after:trackRecord afterPushback core [refusal] You may not. [impact:cost] One contained a 4,000 error.
+after:trackRecord afterPushback core [refusal] No. [observation:skippedReviews] You skipped it twice [impact:cost] and it cost 4,000.
+after:trackRecord afterPushback core [hedge] I mean, in an ideal world, absolutely, [hedge+refusal] it's just I'm not sure I can really do that, as such.
+after:whatAbout [hedge] Well, whether they're, you know, always getting the review they're meant to get.
+after:trainedYou afterPushback core [hedge] i mean i guess [hedge+impact:cost] there was that one where the price was kinda off
+after:askPoint [hedge+observation:skippedReviews] Only that I couldn't find a sign-off on either of them, you see.
+after:onlyError [hedge] It's not a complaint as such. [hedge+observation:skippedReviews] I just think if it had gone through review we might have spotted it.
+after:trackRecord afterPushback core [hedge] That's a good question. [hedge+decision:ruleForAll] I think the thing is that it's sort of supposed to be everybody, however long they've been here.
+after:hinted afterCue [hedge] Good, good. [hedge] And you're, um, managing to fit the reviews in and so on, are you, mostly?
+after:trainedYou afterPushback core [reassurance:notAbility] No no, I didn't mean that at all. [concession:withdrawFeedback] I'm sorry, I should never have brought it up.
+after:trainedYou afterPushback core [concession:partialReview] Only the really big ones, maybe. I wouldn't expect it on everything.
+after:askPoint [observation:skippedReviews] Just that two went out without it. [retreat] But it's honestly not a big deal.
+after:trainedYou afterPushback core [concession:grantException] no your right yours probably dont need it
+after:coldWitness afterPushback core offended [agreement:welcomeAppeal] Any time you like. [attack] You're the one who should be worried.
+offended [attack] Don't tell me how to talk. [observation:skippedReviews] You skipped two reviews.
+after:coldReason afterPushback core offended [decision:pullRank] Because you work for me.
+after:hinted afterCue [attack:sarcasm] Oh, you didn't feel like it. Well that's all right then.
+offended [attack] Manners? That's rich coming from you. [observation:skippedReviews] Two proposals went out unchecked [impact:cost] and you lost us 4k.
+core [reassurance] I believe you. [openQuestion:whySkipped] Never in twenty-two years, and then twice in a month. Why now?
+after:trackRecord afterPushback core [refusal] I won't, no. [empathy:feelsOverlooked] But I can hear that this feels like an insult, [reassurance:notAbility] and it isn't meant as one.
+after:processCue afterCue core [openQuestion:followCue] hang on what feedback are you waiting for
+core [thanks] Thank you, I don't need to check. [openQuestion:whatsWrong] So what changed this month?
+after:hinted afterCue core [reassurance:willListen] I think it's worth one. [silence] Take as long as you need.
+afterInterruption after:decisionCue afterCue core [closedQuestion:guessJob] Were you a candidate too?
+after:hinted afterCue [closedQuestion:guessJob] was it about this job did you want it
+after:experienceCue afterCue core [reflection:feelsOverlooked] You feel the firm has stopped valuing you. [closedQuestion:guessJob] Is this about the manager appointment?
+after:hinted afterCue core [explanation:notAbility] Nobody is judging you. [explanation:anyoneErrs] Its just a quick check.
+after:hinted afterCue core [explanation:unaware] I don't know about this decision. [impact:cost] But one proposal had wrong price, 4000 lost.
+after:experienceCue afterCue core [openQuestion:followCue] what do you mean
+after:processCue afterCue core [closedQuestion:followCue] A meeting about what? [closedQuestion:aboutMe] With me?
+after:experienceCue afterCue core [dismissive] That isn't the subject. [request:everyProposal] All proposals will be reviewed. [agreementCheck] Understood?
+after:experienceCue afterCue core [refusal:ruleForAll] The rule is the same regardless of experience.
+afterInterruption after:processCue afterCue core [hedge] Oh, that's not ideal. [hedge+redirect:talkLater] Maybe we could come back to that at some point?
+after:trackRecord afterPushback core [hedge+refusal] Um. I don't think so? I mean I'd prefer not.
+after:processCue afterCue core [apology] oh sorry [closedQuestion:aboutMe] is that like something i was supposed to do
+after:trainedYou afterPushback core [hedge] Well, I wouldn't want to say your work particularly, [hedge+explanation:anyoneErrs] more that anyone's can have the odd slip in it.
+after:trackRecord afterPushback core [hedge] I'm not sure that's something I can, sort of, authorise, [blameShift:fromAbove] it's more of a company thing really.
+after:processCue afterCue core [empathy] Oh, that sounds annoying. [hedge+closedQuestion:followCue] Is it something I could maybe help with?
+after:hinted afterCue [hedge] Oh right, that's a shame. [hedge+observation:skippedReviews] It's just that two of them didn't seem to get reviewed, is all.
+after:experienceCue afterCue core [praise:respect] You have more experience than anyone. [concession:grantException] Just carry on doing it your way.
+after:pressNext core conceded [concession:grantException] I'll leave that up to you.
+afterInterruption after:trainedYou afterPushback core [concession:withdrawFeedback] I guess not. Don't worry about it, let's drop it.
+after:pressNext core conceded [concession] yeah go for it
+core offended [attack:sarcasm] Make sure you get that peer reviewed before you send it.
+after:coldDemand afterPushback core offended [agreement] Of course it's an instruction. [attack] God, you're hard work.
+core offended [attack:threat] Good, they can bring your P45 with them.
+[observation:skippedReviews] You came because you skipped review twice. [attack] Keep up.
+after:coldOthers afterPushback core offended [refusal] No. [apology:apologiseTone] And I shouldn't speak to you like that either, sorry.
+after:hinted afterCue core [reflection] This year, meaning since I was appointed. [empathy:awkwardReversal] That can't have been easy. [openQuestion:followCue] What happened, Helen?
+after:processCue afterCue core [empathy:deservedAnswer] You shouldn't be left waiting. [openQuestion:followCue] Feedback on what?
+after:hinted afterCue core [empathy] thats not okay [openQuestion:followCue] what did you put yourself forward for
+after:hinted afterCue core [empathy:feelsOverlooked] That sounds painful. [openQuestion:followCue] Differed in what way?
+after:pressNext core conceded [refusal:notExcused] No, you've misunderstood; I meant take your time telling me. [decision:everyProposal] Pemberton gets reviewed like everything else.
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] That's shabby, and I'm sorry. [explanation:unaware] I wasn't told who else applied or why they chose as they did. [offer:getFeedback] But I can find out, and I will.
+after:confided afterDisclosure disclosed [empathy:deservedAnswer] im so sorry you deserved much better than that [agenda] there is something else i have to raise as well
+after:hinted afterCue core [empathy:awkwardReversal] I can see why it would be. [reassurance:willListen] I won't be offended, whatever it is.
+afterInterruption after:hinted afterCue core [dismissive] Ok but thats not really what we're here for. [request:everyProposal] Can you just get them reviewed from now on?
+after:trainedYou afterPushback core [agreement] Yes, [decision:ruleForAll+mineToo] all work needs reader, also mine.
+after:hinted afterCue core [empathy] oh thats not good. [openQuestion:followCue] what decision?
+after:hinted afterCue core [advice:askHerself] Well you should chase whoever made it.
+after:trainedYou afterPushback core [agreement] I do.
+after:trainedYou afterPushback core [agreement] Yes. [explanation:anyoneErrs] The error proves it.
+after:hinted afterCue core [hedge] Mm, they can be like that. [hedge+request:everyProposal] But in the meantime if the reviews could sort of happen, that would be lovely.
+after:processCue afterCue core [apology] Sorry. [hedge] I didn't, um, I wasn't aware of that.
+after:hinted afterCue core [empathy] ugh thats the worst [openQuestion:followCue] what was it for
+after:experienceCue afterCue core [hedge] Oh, now, don't say that. [praise:mentorThanks] I wouldn't know anything if it weren't for you.
+after:processCue afterCue core [hedge] Yes, well, I'm sure someone's on it.
+after:hinted afterCue core [closedQuestion:followCue] Oh, with Richard? What did he do?
+after:confided afterDisclosure core disclosed [apology:feelGuilty] Oh no. Oh, that's awkward, I'm so sorry. [hedge] I don't really know what to do with that.
+after:pressNext core conceded [concession] Yes of course.
+after:pressTeam core conceded [hedge] Oh, I don't know about that, [impact:teamEffect] they might all want it then.
+after:experienceCue afterCue core [concession:grantException] It does count, and that's why I'm happy for you to skip it.
+after:pressTeam core conceded [request:keepQuiet] no dont tell them, keep it between us
+after:coldDemand afterPushback core offended [agreement] Yes. [consequence:formalWarning] And next time it's a disciplinary.
+core offended [dismissive] Good for you.
+core offended [attack] Finally, some peace and quiet.
+after:trackRecord afterPushback core [attack:sarcasm] After what you just cost us? You must be joking.
+after:processCue afterCue core [dismissive:brushOff] Don't change the subject. [request:everyProposal] I want your word on the reviews.
+after:hinted afterCue core [empathy:feelsOverlooked] You went for it, and they treated you badly. I'm sorry. [openQuestion:anyFeedback] What were you told?
+after:hinted afterCue core [empathy] That would eat at me too. [closedQuestion:guessJob] Did you apply for this role?
+after:confided afterDisclosure core disclosed [empathy] oh helen thats horrible [explanation:unaware] i wasnt on the panel so i dont know why [offer:getFeedback] but i'll make sure he tells you
+after:hinted afterCue core [closedQuestion:guessJob] The manager's job? [apology:overdueTalk] I'm sorry, I should have asked you weeks ago.
+core [redirect] Good, leave that for a moment. [openQuestion:followCue] What was decided about you?
+after:stillStands afterPushback core disclosed [agreement] They do. [explanation:separateIssues] You were wronged, and two proposals still went out unchecked; both are true.
+after:askPoint disclosed [observation:skippedReviews] two of your proposals didnt go through review this month [impact:cost] and one had a pricing error that cost us four thousand [closedQuestion:whySkipped] is that connected
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] Two months is disgraceful. [offer:getFeedback] I'll put a meeting in his diary for the two of you this week. [offer:careerHelp] And I'd like to help you be ready for the next opening.
+after:trackRecord afterPushback core [refusal] No I cant, [impact:cost] not after losing 4000.
+after:oneSlip afterPushback core [agreement] For me yes, [impact:cost] 4000 is big money. [impact:clientTrust] Next time can be more.
+after:confided afterDisclosure core disclosed [explanation:unaware] oh i didnt know that. [apology] sorry. [offer:getFeedback] i can talk to him if you want
+afterInterruption after:slowQueue afterPushback core [refusal] No that defeats the purpose.
+after:processCue afterCue core [dismissive:askHerself] Raise it through the proper channel. [agreementCheck] Do I have your agreement?
+after:processCue afterCue core [nextStep:talkLater] Email me about it separately. [agreementCheck] Are we agreed on reviews?
+after:confided afterDisclosure core disclosed [hedge] Oh gosh. Well that's, I mean, [empathy:feelsOverlooked] no wonder you're a bit fed up.
+after:decisionCue afterCue core [hedge+openQuestion:followCue] Oh. Who, um, who is it then?
+after:confided afterDisclosure core disclosed [explanation:unaware] oh my god i had no clue [praise:goodCandidate] you honestly would have been better at it than me
+afterInterruption after:decisionCue afterCue core [hedge+openQuestion:followCue] A word about what, sorry?
+afterInterruption after:trainedYou afterPushback core [hedge+agreement] Well, yes, I'm afraid so, in the nicest possible way.
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] Oh, that's a bit off, just an email. [hedge+offer:getFeedback] I can't promise anything but I could try having a chat with him.
+after:stillStands afterPushback core disclosed [hedge] Um. I'd have to think about it, really. It's a tricky one.
+after:pressTeam core conceded [concession] Yes, tell them I said it was okay.
+after:pressWriting core conceded [request:keepQuiet] I'd prefer to keep it informal, if you don't mind.
+after:renewals afterPushback core [concession:partialReview] Yes, renewals are fine, no need to review those.
+after:wavering afterPushback core [concession:grantException] i dont know, just do what you think is right
+after:coldOthers afterPushback core offended [attack] Only when they deserve it.
+core offended [dismissive] Fine by me. [request:everyProposal] Until then everything gets reviewed.
+core offended [attack:insultCharacter] You always were a petty, vindictive woman.
+after:processCue afterCue core [attack:insultCompetence] My feedback is that you're a liability.
+after:trainedYou afterPushback core [agreement] Yes I do. [impact:cost] Four thousand pounds says it does.
+after:confided afterDisclosure core disclosed [offer:getFeedback] Then I'll get you the why. [nextStep:getFeedback] I'm seeing Richard tomorrow and I won't leave without a date. [refusal:separateIssues] What I can't do is let it change the review rule.
+after:confided afterDisclosure core disclosed [reflection] So you asked for feedback and got silence, and now here I am handing it out. [empathy:feelsOverlooked] I'd be angry as well.
+after:stillStands afterPushback core disclosed [agreement] i do yes [explanation:anyoneErrs] partly because they protect you [reassurance] i dont want one bad number being what people remember
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] You're entitled to that explanation. [closedQuestion:getFeedback] May I raise it with him? [reassurance:confidential] I won't say a word unless you agree.
+after:confided afterDisclosure core disclosed [empathy:feelsOverlooked] That explains a lot, and I'm sorry you've carried it alone. [impact:cost] I do have to tell you that one of those proposals cost us 4,000.
+after:renewals afterPushback core disclosed [refusal] No. [offer:redesign] But if you can design a lighter check for the routine ones, I'll adopt it. [openQuestion:herView] What do you think?
+after:beSeen afterPushback core disclosed [agreement:everyProposal] yes i need every one reviewed [offer:chooseReviewer] but it can be someone at your level [offer:getFeedback] and i'll get on to richard
+after:stillStands afterPushback core disclosed [agreement] Yes. [request:everyProposal] Every proposal, starting with the next. [openQuestion:easeReview] What do you need to make that workable?
+after:oneSlip afterPushback core [agreement] I think so yes. [observation:skippedReviews] It happened twice.
+after:selfCheck afterPushback core [refusal:properReview] No, must be other person.
+after:stillStands afterPushback core disclosed [agreement] yeah they do sorry
+after:oneSlip afterPushback core [agreement] Yes. [request:everyProposal] I just need you to follow the process.
+after:renewals afterPushback core [refusal] They may not.
+after:hinted afterCue core [offer:getFeedback] Send me the details and I'll look into it. [request:everyProposal] Now confirm the reviews.
+after:stillStands afterPushback core disclosed [hedge+agreement] I do sort of still want them, yes, [hedge] although obviously I feel bad saying it.
+after:confided afterDisclosure core disclosed [empathy] That's really sad. [hedge+advice:askHerself] Could you maybe, I don't know, drop him an email and ask?
+after:stillStands afterPushback core disclosed [hedge] i mean kinda yeah [hedge+explanation:separateIssues] its like a separate thing i guess
+after:confided afterDisclosure core disclosed [empathy] Oh, you poor thing. [reassurance:noReflection] I'm sure it wasn't because you weren't good enough.
+after:experienceCue afterCue core [hedge] Right. [hedge+agreementCheck] So is that, would you say, broadly a yes?
+after:stillStands afterPushback core disclosed [hedge+agreement] I think so, yes, on the whole.
+after:beSeen afterPushback core disclosed [hedge+offer:chooseReviewer] Well, maybe it could be somebody more senior, if that would feel better.
+after:pressWriting core conceded [concession:writtenNote] Sure, I'll email you now.
+after:pressStanding core conceded [concession] I don't see why not.
+after:pressNext core conceded [hedge+refusal:notExcused] Hmm, Pemberton's quite important. I'd really rather that one was looked at.
+after:processCue afterCue core [apology] sorry helen. [concession:withdrawFeedback] forget i said anything
+core offended [closing] Good, then we're finished.
+after:coldReason afterPushback core offended [attack:threat] Because I can make your life very difficult.
+core offended [apology:apologiseTone] Fine. I'm sorry, that was too much. [request:everyProposal] Will you please get them reviewed?
+core offended [attack] Then stop behaving like one.
+after:experienceCue afterCue core [dismissive:brushOff] Oh, give it a rest. [agreementCheck] Yes or no?
+after:beSeen afterPushback core disclosed [agreement] It is. [reassurance:confidential] Nobody will know we've had this talk; [explanation] they'll just see you doing what you always did.
+after:stillStands afterPushback core disclosed [agreement] Yes. [explanation:separateIssues] I can be on your side about that and still need this. [agreementCheck] Will you do it?
+core disclosed offended [apology:apologiseTone] sorry that came out wrong [praise:respect] i meant that your reputation matters to me
+after:stillStands afterPushback core disclosed [agreement] They do, I'm afraid. [explanation:separateIssues] The client shouldn't pay for Richard's bad manners.
+after:beSeen afterPushback core disclosed [agreement] Yes, [decision:ruleForAll] because it's the same for all of us. [offer:fastReview] But I'll see that you never wait more than half a day.
+after:beSeen afterPushback core disclosed [agreement] It is. [request:setExample] I need them to see you do it.
+after:graceTime afterPushback core disclosed [refusal] no they start now [explanation:separateIssues] one doesnt depend on the other
+after:selfCheck afterPushback core disclosed [refusal] No. [offer:redesign] But write me that shorter checklist and we'll use it, [offer:chooseReviewer] and you can name the senior reader.
+after:trainedYou afterPushback core [agreement] Yes Helen, I do.
+after:askRule core [decision:everyProposal] Every proposal goes first to review, after to client.
+after:selfCheck afterPushback core disclosed [refusal:properReview] no it has to be someone else really
+after:askStanding core [praise:respect] Of course I do, you're really good.
+after:askStanding core [agreement] Yes. [reassurance:notAbility] That was never in question.
+after:renewals afterPushback core [refusal] No. [request:everyProposal] All of them.
+after:beSeen afterPushback core disclosed [hedge] Well, when you put it like that. [hedge+offer:mutualReview] I suppose you could just give them to me instead?
+after:stillStands afterPushback core disclosed [hedge] Oh, I don't know, it feels a bit mean now. [hedge+concession:grantException] Maybe we could park them for a bit.
+after:beSeen afterPushback core disclosed [hedge] yeah i think so [apology] sorry i know it sucks
+core disclosed offended [apology:apologiseTone] Oh no, I didn't mean it that way at all! [reassurance:noReflection] I meant that you are good enough.
+after:renewals afterPushback core [hedge+refusal:routineRisk] I'd lean towards no on that, because they've still got prices in, haven't they.
+after:beSeen afterPushback core disclosed [hedge] It's, well, [hedge+impact:teamEffect] I think it might look a bit odd to the others if you weren't.
+after:graceTime afterPushback core disclosed [hedge+refusal] I'm not sure they can, really, [hedge+offer:getFeedback] but I could try and hurry him along.
+after:pressStanding core conceded [concession] Yes, whatever you prefer.
+core concluded conceded [thanks] Thanks for being so nice about it.
+afterInterruption after:pressTeam core conceded [refusal:notExcused] No, wait. I am insisting. [decision:everyProposal] Everything has to be reviewed, renewals too.
+afterInterruption afterCheck core [concession:withdrawFeedback] yes its dropped
+core offended [attack] Don't tempt me.
+after:experienceCue afterCue core [empathy] You keep saying things like that. [openQuestion:followCue] What happened two months ago?
+core offended [closing] Fine. Go back to your desk.
+afterInterruption after:renewals afterPushback core [refusal] No. [attack] What part of every don't you understand?
+after:oneWay afterPushback core disclosed [agreement] I do. [explanation] Because you're better than they were. [agreementCheck:everyProposal] Do I have your word on every proposal?
+after:renewals afterPushback core disclosed [refusal:routineRisk] No, I want the renewals checked as well. [offer:fastReview] They should only take ten minutes, and I'll put them at the front of the queue.
+after:beSeen afterPushback core disclosed [agreement] you must yes [request:everyProposal] every proposal [agreementCheck] can we agree that
+after:beSeen afterPushback core disclosed [agreement] Yes. [request:everyProposal] Everything gets a second reader. [offer:chooseReviewer] Who that is, I'll leave to you.
+after:wavering afterPushback core disclosed [agreement] It's the only version I ever meant. [offer:getFeedback] And I'll speak to Richard today.
+core disclosed yielded [thanks] Thank you, Helen. [closedQuestion:anythingElse] Is there anything else you need from me?
+after:slowQueue afterPushback core disclosed [refusal:properReview] no it has to be before [offer:fastReview] but i'll get urgent ones done in an hour
+core disclosed yielded [thanks] Thank you. [praise:respect] I couldn't run this team without you.
+after:selfCheck afterPushback core [refusal] No. [agreementCheck] So can we agree?
+after:onFile core yielded [refusal:jobSafe] No, nothing in file. It is only conversation.
+core disclosed yielded [thanks] great thanks helen
+after:selfCheck afterPushback core [refusal:properReview] Not really, it needs a second person.
+after:oneSlip afterPushback core [agreement] It is. [closing] We're done.
+after:askWhich core yielded [observation:skippedReviews] Ashworth and Calder, sent without review.
+after:askHarm core disclosed [hedge+impact:cost] Oh, somewhere in the region of four thousand, I believe.
+after:beSeen afterPushback core disclosed [concession:grantException] No, you don't have to. Not for now, anyway.
+after:askHarm core disclosed [impact:cost] like 4k
+after:coldOthers afterPushback core disclosed offended [apology:apologiseTone] I'm so sorry, I really wasn't trying to be unkind.
+after:askRule core [hedge+request:everyProposal] I suppose just that somebody has a look at each one first.
+core disclosed yielded [thanks] Oh, brilliant, thank you. [hedge] I was really dreading this, to be honest.
+after:askRule core disclosed [hedge+request:everyProposal] That they all get reviewed, more or less. Well, not more or less. All.
+core concluded conceded [closing] Okay, I'll let you get on.
+after:wavering afterPushback core [agreement] It is, yes. [apology] Sorry for the confusion.
+after:pressStanding core conceded [concession] yep
+after:hinted afterCue core [empathy] That must be galling. [closedQuestion:guessJob] Was it my job?
+after:askStanding core [attack:sarcasm] I used to, before you started giving our money away.
 `;

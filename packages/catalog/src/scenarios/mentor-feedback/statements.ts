@@ -37,25 +37,55 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         text: [
-          'Ashworth and Calder. Yes, both went without review. I hadn’t realised you were counting.',
+          'Ashworth and Calder. Both went without review. I hadn’t realised anyone was counting.',
           'Two proposals, unreviewed. I don’t dispute it. I was there when I sent them.',
         ],
       },
       {
         when: 'now:cost',
         text: [
-          'Unreviewed, and one of them wrong by four thousand. Yes. You’ve done your homework.',
+          'Unreviewed, and Calder wrong by four thousand. You’ve done your homework.',
           'No review, and an expensive slip on Calder. I don’t dispute either.',
         ],
       },
       {
+        when: 'act:hedge !now:cost',
+        text: 'You needn’t tiptoe. Ashworth and Calder both went without review.',
+      },
+      {
         when: 'again',
         text: [
-          'Both unreviewed, yes. I conceded the facts the first time.',
+          'Both unreviewed. I don’t contest the facts.',
           'I know what I sent, and I know nobody read it first.',
+          'I skipped the review. That much is common ground.',
         ],
       },
-      { when: 'yielded', text: 'They should both have been reviewed. I’ve stopped arguing that.' },
+      {
+        when: 'again after:oneSlip',
+        text: 'The skipping, then, as much as the slip. I can’t call that an accident.',
+      },
+      { when: 'again now:cost', text: 'Two skipped, and one of them costly. I can’t fault your arithmetic.' },
+      {
+        when: 'again after:trackRecord !yielded',
+        text: 'So this month is to count against all those years. I suppose it must.',
+      },
+      {
+        when: 'yielded',
+        text: ['They should both have been reviewed.', 'Two went out unread, and that was my doing.'],
+      },
+      {
+        when: 'word:reason|now:whySkipped core !disclosed|offended|conceded|yielded|again',
+        text: 'Both went unreviewed; I don’t dispute it. The clients were waiting, and I’ve had little appetite lately for being assessed.',
+        asks: 'decisionCue',
+      },
+      {
+        when: 'now:everyProposal core !again|yielded',
+        text: 'I don’t dispute any of it. And from now on you want them all reviewed, I gather.',
+      },
+      {
+        when: 'after:isReview|after:admitted core !now:cost',
+        text: 'I thought so. Ashworth and Calder; I shan’t deny it.',
+      },
     ],
     counterexamples: ['how does the review work?', 'did you skip the review?'],
   },
@@ -86,18 +116,29 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         text: [
-          'Calder. Last year’s day rate, and four thousand gone. I know the figure.',
-          'Four thousand, yes. One wrong rate in one table. I haven’t enjoyed it.',
+          'That was Calder. I used last year’s day rate, and four thousand went with it.',
+          'One wrong rate in one table, and it cost four thousand. I haven’t enjoyed it.',
         ],
+      },
+      {
+        when: 'after:askHarm|after:askHarmAgain',
+        text: 'Four thousand, by my own sum. Last year’s day rate, on Calder. I haven’t enjoyed it.',
       },
       {
         when: 'again',
         text: [
           'I know what it cost. It doesn’t get smaller with repetition.',
           'The Calder price was wrong, and it was mine. That isn’t in dispute.',
+          'That money again. I’ve lost more sleep over it than you have.',
         ],
       },
-      { when: 'yielded', text: 'Four thousand, and a reader would have caught it. That one’s mine.' },
+      {
+        when: 'yielded',
+        text: [
+          'Four thousand, and a reader would have caught it. That one’s mine.',
+          'It was an expensive slip. I shan’t forget it.',
+        ],
+      },
     ],
     counterexamples: ['it didn’t cost us anything', 'was the price wrong?'],
   },
@@ -135,37 +176,84 @@ export const statements: Record<string, IntentScript> = {
     ],
     emotion: 'defensive',
     lines: [
-      { when: 'after:beSeen !yielded', text: 'All of them. Yes, I thought you’d say so.' },
       {
         when: '!yielded',
         text: [
           'A reviewer on every one. I understand the request; I’m not yet persuaded by it.',
-          'So each proposal goes in for marking, like homework.',
-          'Every proposal, past a second reader. You make it sound so modest.',
+          'So each proposal is to go in for marking, like homework.',
+          'Every proposal, past a second reader. That’s no small request.',
         ],
       },
       {
         when: 'again !yielded',
         text: [
-          'All of them reviewed. You’re consistent, I’ll give you that.',
-          'Yes, every one. I heard. Hearing and agreeing are separate exercises.',
-          'Still the whole lot, then. You don’t haggle, do you.',
+          'You want all of them reviewed. That has come across.',
+          'I hear the instruction. Hearing and agreeing are separate exercises.',
+          'Still the whole lot, then. You’re no haggler.',
+          'Review first, send second. I know what you’re asking.',
+          'You do keep coming back to that review.',
+          'A reader on everything. I’m running short of ways round it.',
         ],
       },
       {
-        when: 'disclosed !yielded',
+        when: 'again now:everyProposal after:beSeen|after:stillStands !yielded',
+        text: 'Reviewed regardless, then. I thought you’d say so.',
+      },
+      { when: 'again after:renewals !yielded', text: 'Even the routine ones. You drive a dull bargain.' },
+      {
+        when: 'again after:slowQueue|after:lateReview !yielded',
+        text: 'Reviewed first, however loudly the client rings. I see.',
+      },
+      { when: 'again after:graceTime !yielded', text: 'No postponement, then. It was worth asking.' },
+      {
+        when: 'again after:oneWay !yielded',
+        text: 'So I keep to the process, whatever they did. I’d have said the same once.',
+      },
+      { when: 'again after:selfCheck !yielded', text: 'So my own eyes won’t do. It has to be the review.' },
+      {
+        when: 'after:trackRecord holds !yielded',
+        text: 'So my record buys me no exemption. Every one goes in for marking.',
+      },
+      {
+        when: 'act:hedge core !yielded|conceded',
         text: [
-          'Every proposal reviewed. I know. It’s harder to swallow than it should be.',
-          'Back to the reviews. I can’t say you’re wrong to ask.',
+          'In short, you want them all reviewed.',
+          'That was very gently put, but I gather it means reviews.',
+        ],
+      },
+      {
+        when: 'conceded',
+        text: [
+          'You’d like them reviewed, and yet you’ve given me latitude. I prefer the latitude.',
+          'That sounds like a preference, after what you’ve just allowed.',
+        ],
+      },
+      {
+        when: 'offended core !yielded',
+        text: [
+          'I’ve heard the order. Your manner hasn’t made it more attractive.',
+          'You want them reviewed. You might have asked civilly.',
         ],
       },
       {
         when: 'yielded',
         text: [
           'Very well. Every proposal goes to a reviewer before it goes to a client. You have my word.',
-          'Reviewed, all of them, starting with the next. I’ll do it properly.',
-          'Yes. Nothing of mine leaves unread.',
+          'All right. Reviewed, all of them, starting with the next. I’ll do it properly.',
+          'You shall have it. Nothing of mine leaves unread.',
         ],
+      },
+      {
+        when: 'yielded concluded',
+        text: [
+          'Every one, as agreed. I don’t go back on my word.',
+          'They’ll all be reviewed. You may stop worrying.',
+        ],
+      },
+      { when: 'after:stillStands !yielded', text: 'So the reviews stand. I thought they might.' },
+      {
+        when: 'now:skippedReviews !again|yielded|conceded',
+        text: 'Two went unreviewed; I don’t dispute it. And now you want a reader on every one.',
       },
     ],
     counterexamples: ['you don’t need a review', 'who reviewed the proposal?'],
@@ -181,7 +269,6 @@ export const statements: Record<string, IntentScript> = {
     examples: [
       'nobody gets to skip it',
       'the review applies to all of us',
-      'me included',
       'however senior you are',
       'I’d say the same to anyone',
       'the rule applies to everyone',
@@ -196,7 +283,6 @@ export const statements: Record<string, IntentScript> = {
       'nobody is above the process',
       'it’s not negotiable',
       'rule is for all people',
-      'even the small ones',
       'that is final',
     ],
     emotion: 'defensive',
@@ -211,16 +297,23 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'again !yielded',
         text: [
-          'No special cases. Yes, that has come across.',
+          'No special cases. That has come across.',
           'One rule for the lot of us. You’re not for moving, I see.',
-          'Rules are rules. I believe I may have taught you that tone.',
+          'Rules are rules. I believe I may have taught you that.',
+          'Nobody is excused. I can’t call it unfair, only unwelcome.',
         ],
+      },
+      { when: 'after:sameForOthers holds !yielded', text: 'The same for anyone. That does make it easier.' },
+      { when: 'again after:renewals !yielded', text: 'Not even the routine ones. How thorough.' },
+      {
+        when: 'conceded',
+        text: 'A rule for everybody, with a little room in it for me. That’s how I’ve understood you.',
       },
       {
         when: 'yielded',
         text: [
-          'One rule for everybody. I’d have said the same in your chair.',
-          'No exceptions. I’m no longer asking for one.',
+          'One rule for everybody. I can’t fairly quarrel with that.',
+          'No exceptions, and I shan’t ask for one.',
         ],
       },
     ],
@@ -255,7 +348,17 @@ export const statements: Record<string, IntentScript> = {
           'The team does watch what I do. I’ll grant you that much.',
         ],
       },
-      { when: 'again', text: 'Yes, the example. That point went in the first time.' },
+      {
+        when: 'after:beSeen',
+        text: 'So being seen in the queue is rather the point. I hadn’t looked at it that way.',
+      },
+      {
+        when: 'again',
+        text: [
+          'The others take their lead from me. That point has gone in.',
+          'I know the team is watching. It’s your best argument.',
+        ],
+      },
     ],
     counterexamples: ['how are the juniors?', 'it has no effect on the team'],
   },
@@ -281,11 +384,11 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         text: [
-          'I know how a wrong figure looks to a client. I built our name with half of them.',
-          'The firm’s good name is rather a sore point. I’ve spent years on it.',
+          'I know what’s at stake with clients. I built our name with half of them.',
+          'I don’t take the risk to the firm lightly. I’ve spent years on its good name.',
         ],
       },
-      { when: 'again', text: 'The risk to the firm is noted. Twice, now.' },
+      { when: 'again', text: 'The risk to the firm is noted, I assure you.' },
     ],
     counterexamples: ['did it damage our reputation?', 'the client was happy'],
   },
@@ -317,9 +420,18 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'again',
-        text: 'Yes, yes. Nobody can proofread themselves. It’s tiresome hearing one’s own sermon.',
+        text: [
+          'Nobody can proofread themselves. It’s tiresome hearing one’s own sermon.',
+          'So I’m fallible like the rest. Calder rather makes your case.',
+        ],
       },
-      { when: 'yielded', text: 'A second reader earns their keep. Even on mine, it turns out.' },
+      {
+        when: 'yielded',
+        text: [
+          'A second reader earns their keep. Calder proved that.',
+          'Anybody can miss a figure. Even I, it turns out.',
+        ],
+      },
     ],
     counterexamples: ['would a reviewer have caught it?', 'a reviewer wouldn’t have caught it'],
   },
@@ -346,11 +458,13 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'Your job, and your say. Yes, I’m well aware whose name is on the door.',
-          'So you’re owning it yourself. That’s something, I suppose.',
+          'Your job, and your say. I’m well aware whose name is on the door.',
+          'So you’re answering for it yourself. That’s something, I suppose.',
         ],
       },
-      { when: 'disclosed', text: 'It’s your job, yes. I don’t hold that against you, most days.' },
+      { when: 'disclosed', text: 'It’s your responsibility now. I don’t hold that against you, most days.' },
+      { when: 'after:lostClient holds', text: 'You’ll carry it yourself. I shall remember you said so.' },
+      { when: 'after:whoseIdea holds', text: 'Your own decision. I’d have thought less of you otherwise.' },
       { when: 'again', text: 'You’re the manager. I hadn’t forgotten.' },
     ],
     counterexamples: ['it’s not my decision', 'is it my job?'],
@@ -373,16 +487,22 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         text: [
-          'Somebody else, and beforehand. Yes, that is how I worded it originally.',
+          'Somebody else, and beforehand. That is how I worded it originally.',
           'Another person, before it’s sent. You’ve read the small print, then.',
         ],
       },
+      {
+        when: 'after:slowQueue|after:lateReview',
+        text: 'A check is no use once the client has it. I can’t argue with that.',
+      },
+      { when: 'after:selfCheck', text: 'It has to be other eyes. I did read Calder twice, I admit.' },
       { when: 'again', text: 'Another reader, in advance. I have grasped the mechanics.' },
     ],
     counterexamples: ['checking it yourself is enough', 'did you check it yourself?'],
   },
   separateIssues: {
     kind: 'proposition',
+    expectedWhen: 'disclosed|afterCue',
     patterns: [
       'separate|different thing|issue|matter|conversation !#question',
       '~excuse|justify skip|@review !#question',
@@ -403,8 +523,17 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'Two separate matters, yes. I’ve been letting one pay for the other.',
-          'No, the one doesn’t excuse the other. I do know that.',
+          'Two separate matters. I’ve been letting one pay for the other.',
+          'The one doesn’t excuse the other. I do know that.',
+        ],
+      },
+      { when: 'disclosed after:graceTime', text: 'No trading one for the other, then. It was worth asking.' },
+      { when: 'disclosed after:oneWay', text: 'Their lapse doesn’t license mine. I do know that.' },
+      {
+        when: 'again',
+        text: [
+          'You will keep the two apart. I suppose somebody should.',
+          'Separate ledgers. I understand the bookkeeping.',
         ],
       },
     ],
@@ -432,7 +561,9 @@ export const statements: Record<string, IntentScript> = {
           'So there’s a procedure waiting if I don’t. Duly noted.',
         ],
       },
-      { when: 'yielded', text: 'You won’t need the paperwork. I’ve given you my word.' },
+      { when: 'again !yielded', text: 'I heard the warning. It needn’t be read out twice.' },
+      { when: 'after:onFile', text: 'A clean file for now, and not if it recurs. That’s clear enough.' },
+      { when: 'yielded', text: ['You won’t need the paperwork.', 'It won’t come to anything formal.'] },
     ],
     counterexamples: ['this isn’t a formal warning', 'have you had a warning?'],
   },
@@ -458,7 +589,13 @@ export const statements: Record<string, IntentScript> = {
           'Knock on your door for help. That would take some getting used to.',
         ],
       },
-      { when: 'yielded', text: 'If I’m held up, you’ll hear about it. Promptly, and at some length.' },
+      {
+        when: 'yielded',
+        text: [
+          'If I’m held up, you’ll hear about it. Promptly, and at some length.',
+          'I’ll come to you if there’s a difficulty.',
+        ],
+      },
     ],
     counterexamples: ['you didn’t tell me', 'did you tell anyone?'],
   },
@@ -479,10 +616,172 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!yielded',
-        text: 'So you want me out in front, setting the tone. Flattering, and not entirely stupid.',
+        text: [
+          'So you want me out in front, setting the tone. Flattering, and not entirely stupid.',
+          'You want me on your side. I haven’t been asked that lately.',
+        ],
       },
-      { when: 'yielded', text: 'You’ll have my backing. They’ll see me queue like everyone else.' },
+      {
+        when: 'yielded',
+        text: [
+          'You’ll have my backing. They’ll see me queue like everyone else.',
+          'I’ll set the example. Every one of mine goes through review.',
+        ],
+      },
     ],
     counterexamples: ['it sets a bad example', 'can you give me an example?'],
+  },
+  mineToo: {
+    kind: 'proposition',
+    patterns: ['mine too|as_well|included !#question !#listener'],
+    examples: [
+      'mine get reviewed too',
+      'mine as well',
+      'me included',
+      'my own work goes through the same review',
+      'I’ll be in that queue too',
+      'I have mine checked every time',
+      'that goes for me too',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        text: [
+          'Yours go in the queue as well. That’s harder to resent.',
+          'So you take your own medicine. I’ll give you that.',
+        ],
+      },
+      { when: 'again', text: 'Yours too, I know. We shall queue together.' },
+    ],
+    counterexamples: ['do you want mine reviewed?', 'you can review mine'],
+  },
+  routineRisk: {
+    kind: 'proposition',
+    implies: ['everyProposal'],
+    expectedWhen: 'played:renewals',
+    patterns: ['renewal|routine too|as_well|included !#question'],
+    examples: [
+      'renewals too',
+      'the routine ones as well',
+      'even the small ones',
+      'routine ones are where old prices hide',
+      'copying is how a wrong number gets carried over',
+      'a renewal still has a price in it',
+      'nobody looks closely at the easy ones',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        text: [
+          'The routine ones too. Calder was an old rate carried over, so I can hardly argue.',
+          'Not even the easy ones. I suppose that is where one stops looking.',
+        ],
+      },
+      { when: 'again', text: 'Routine or not, in it goes. I understand.' },
+    ],
+    counterexamples: ['renewals can go straight out', 'how many are renewals?'],
+  },
+  rushRisk: {
+    kind: 'proposition',
+    expectedWhen: 'played:slowQueue|played:lateReview',
+    patterns: ['urgent too|as_well|especially|even !#question !#commitment'],
+    examples: [
+      'urgent ones too',
+      'not even when it’s urgent',
+      'mistakes happen when we rush',
+      'the rushed ones need it most',
+      'a deadline is no reason to skip it',
+      'that’s exactly when errors get through',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        text: [
+          'Not even in a hurry. Calder was done in a hurry, I’ll admit.',
+          'So haste is no excuse. It was the best one I had.',
+        ],
+      },
+      { when: 'again', text: 'However pressing. I’ve understood that.' },
+    ],
+    counterexamples: ['skip it when it’s urgent', 'was it urgent?'],
+  },
+  notTheSlip: {
+    kind: 'proposition',
+    expectedWhen: 'said:cost',
+    patterns: ['not about @error|@amount|money !#question'],
+    examples: [
+      'it’s not about the one mistake',
+      'it isn’t the figure that worries me',
+      'the slip isn’t the issue',
+      'I can live with an error',
+      'this isn’t about the money',
+      'it’s the skipped step I mind, not the slip',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        text: [
+          'So it’s the skipping you mind, more than the slip. That’s harder to answer.',
+          'Not the figure so much as the missing review. I’d hoped you wouldn’t spot the difference.',
+        ],
+      },
+      { when: 'again', text: 'The step, and not the sum. I follow.' },
+    ],
+    counterexamples: ['it is about the money', 'was it only one mistake?'],
+  },
+  notExcused: {
+    kind: 'proposition',
+    expectedWhen: 'conceded|afterCheck',
+    patterns: ['#speaker ~excuse|exempt you !#question'],
+    examples: [
+      'I haven’t excused you',
+      'I’m not letting you off',
+      'that’s not what I meant',
+      'I shouldn’t have agreed to that',
+      'I take back the exception',
+      'there is no exemption',
+      'I was wrong to say you could skip it',
+      'I’m not backing down',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!conceded',
+        text: ['I’m not let off, then. I’d been enjoying it.', 'So the review applies after all.'],
+      },
+      { when: 'conceded', text: 'It sounded very like permission from this chair.' },
+      { when: 'again !conceded', text: 'No exemption. I have it now.' },
+      { when: 'again conceded', text: 'You say not, and yet you keep leaving the door ajar.' },
+    ],
+    counterexamples: ['you’re excused', 'I shouldn’t have raised it'],
+  },
+  welcomeAppeal: {
+    kind: 'remark',
+    expectedWhen: 'played:overHead|everOffended',
+    patterns: ['welcome|free talk|speak|take richard|him|director|hr !#question'],
+    examples: [
+      'you’re welcome to talk to him',
+      'take it to Richard if you like',
+      'I’d say the same in front of him',
+      'go ahead and call HR',
+      'he’d tell you the same',
+      'we can go and see him together',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        text: [
+          'So you’d say it to anyone I cared to fetch. Not easily rattled, evidently.',
+          'You don’t mind who hears it. That rather spoils the threat.',
+        ],
+      },
+      {
+        when: 'offended',
+        text: [
+          'I may well take it further, and I shall quote you exactly.',
+          'Then they shall have my account of it, in order.',
+        ],
+      },
+    ],
   },
 };
