@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { runEntryPoint, StartupError } from '@coach/server/startupError';
 import { z } from 'zod';
-import { PRODUCTION_ENTRY_PATH } from '../harness/deployment.ts';
+import { PRODUCTION_ARGUMENTS } from '../harness/deployment.ts';
 import { runFaultTest } from './runFaultTest.ts';
 
 const integerSchema = z
@@ -22,7 +22,7 @@ await runEntryPoint(async () => {
   if (!options) throw new StartupError('Usage: npm run test:faults -- [--sessions COUNT] [--seed INTEGER]');
 
   const { violations, faultCounts, ...totals } = await runFaultTest({
-    serverArguments: [PRODUCTION_ENTRY_PATH],
+    serverArguments: PRODUCTION_ARGUMENTS,
     minSessionCount: options.sessions,
     seed: options.seed,
   });

@@ -9,9 +9,11 @@ import { createTokenService } from '@coach/server/auth/tokenService';
 import { systemClock } from '@coach/server/clock';
 import { createDatabase, type Database } from '@coach/server/database/database';
 import { migrateDatabase } from '@coach/server/database/migrate';
+import rootPackage from '../../../package.json' with { type: 'json' };
 import { type ServerProcess, startServerProcess } from './serverProcess.ts';
 
-export const PRODUCTION_ENTRY_PATH = 'apps/server/dist/main.js';
+/** The arguments that `npm start` passes to Node. */
+export const PRODUCTION_ARGUMENTS = rootPackage.scripts.start.split(' ').slice(1);
 
 /** Tells the connections of the server processes from the harness's own. */
 const SERVER_APPLICATION_NAME = 'server-process';
