@@ -52,6 +52,19 @@ export function createInitialState(): DialogueState {
   };
 }
 
+/** Returns a deep copy. Scoring makes many, and `structuredClone` is several times slower. */
+export function copyState(state: DialogueState): DialogueState {
+  const { flags, replyFlags, dates, usedLineIds, clauseHashes } = state;
+  return {
+    ...state,
+    flags: [...flags],
+    replyFlags: [...replyFlags],
+    dates: { ...dates },
+    usedLineIds: [...usedLineIds],
+    clauseHashes: [...clauseHashes],
+  };
+}
+
 export function hasFlag(state: DialogueState, flag: ConversationFlag): boolean {
   return state.flags.includes(flag);
 }

@@ -1,6 +1,6 @@
 import { advanceDialogue, startDialogue, type ExchangeOutcome } from '../dialogue/advanceDialogue.ts';
 import type { Dialogue } from '../dialogue/dialogue.ts';
-import type { DialogueState } from '../dialogue/dialogueState.ts';
+import { copyState, type DialogueState } from '../dialogue/dialogueState.ts';
 import { selectHint } from '../dialogue/selectHint.ts';
 
 export interface ReplayedExchange extends ExchangeOutcome {
@@ -25,20 +25,26 @@ export interface Evidence {
   quote: string;
 }
 
-export function replayConversation(dialogue: Dialogue, messages: readonly string[]): Replay {
-  const { state, openingLine } = startDialogue(dialogue);
-  const exchanges: ReplayedExchange[] = [];
-  for (const [index, message] of messages.entries()) {
+/** Plays `messages` after `earlierExchanges`, which an earlier replay of the same dialogue supplies. */
+export function replayConversation(
+  dialogue: Dialogue,
+  messages: readonly string[],
+  earlierExchanges: readonly ReplayedExchange[] = [],
+): Replay {
+  const { state: initialState, openingLine } = startDialogue(dialogue);
+  const state = copyState(earlierExchanges.at(-1)?.stateAfter ?? initialState);
+  const exchanges = [...earlierExchanges];
+  for (const message of messages) {
     const precedingLine = exchanges.at(-1)?.replyText ?? openingLine;
     const hintLine = selectHint(dialogue.persona, state).fullLine;
     const outcome = advanceDialogue(dialogue, state, message);
     exchanges.push({
       ...outcome,
-      index,
+      index: exchanges.length,
       message,
       precedingLine,
       hintLine,
-      stateAfter: structuredClone(state),
+      stateAfter: copyState(state),
     });
   }
   return { dialogue, exchanges, finalState: state };

@@ -11,6 +11,9 @@ interface Demonstration {
   exchange: ReplayedExchange;
 }
 
+/** Each candidate position costs a replay of the rest of the conversation. */
+const MAX_CANDIDATE_COUNT = 4;
+
 const CHALLENGES: Readonly<Record<Difficulty, string>> = {
   warmup: 'Try it on Realistic, where it takes more to win them round.',
   realistic: 'Try it on Hard Mode, where the pushback lasts longer.',
@@ -25,9 +28,8 @@ const CAP_RULES: Partial<Record<Cap['cause'], string>> = {
 
 /** Replays the conversation with `line` in place of the message at `index`, or after the last message. */
 function demonstrateLine({ dialogue, exchanges }: Replay, index: number, line: string): Demonstration {
-  const messages = exchanges.map(({ message }) => message);
-  messages[index] = line;
-  const replay = replayConversation(dialogue, messages);
+  const laterMessages = exchanges.slice(index + 1).map(({ message }) => message);
+  const replay = replayConversation(dialogue, [line, ...laterMessages], exchanges.slice(0, index));
   const exchange = replay.exchanges[index];
   if (!exchange) throw new RangeError(`index ${index} is outside the conversation`);
   return { replay, exchange };
@@ -48,9 +50,9 @@ function listCandidateIndexes({ exchanges }: Replay, results: AxisResults, axis:
     !isMissed(exchange) &&
     (axis === 'clarity' || (axis !== 'firmness' && !evidenceExchanges.includes(exchange)));
   const orderedExchanges = axis === 'outcome' ? exchanges.toReversed() : exchanges;
-  const indexes = [...orderedExchanges.filter(isMissed), ...orderedExchanges.filter(isReplaceable)].map(
-    ({ index }) => index,
-  );
+  const indexes = [...orderedExchanges.filter(isMissed), ...orderedExchanges.filter(isReplaceable)]
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(({ index }) => index);
   // A line that holds the position needs a pushback to answer.
   const canContinue = axis !== 'firmness' || exchanges.at(-1)?.move?.kind === 'pushback';
   return canContinue ? [...indexes, exchanges.length] : indexes;
