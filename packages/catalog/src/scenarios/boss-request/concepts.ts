@@ -23,7 +23,7 @@ export const concepts: Record<string, string> = {
     'finance, another team, other team, sales ops, analytics, bi team, someone else, somebody else, revops, accounts',
   smaller: `smaller, basic version, simple version, light version, rough version, lightweight, stripped down, cut down, scaled down, slimmed down,
     pared back, mvp, prototype, stopgap, interim, snapshot, export, extract, spreadsheet, excel, 1 pager, 1 page, simple report, manual report, mock up,
-    slides, little version, small version, quick report, basic report`,
+    slides, summary, printout, simple page, sheet, csv, halfway, tide you over, little version, small version, quick report, basic report`,
   extras:
     'filter, region, regional, trend, breakdown, drill down, extras, add on, forecast, bells and whistles',
   numbers:
@@ -38,6 +38,7 @@ export const concepts: Record<string, string> = {
     faintest idea, foggiest, first clue, parasite, sucker, bully, steamroll, like a wall, to a wall, fed up with you, done covering, your mess`,
   replacement: 'instead, in place of, rather than',
   affirmation: 'yes, think so, suppose so, guess so, afraid so, pretty much, basically, more or less',
+  estimate: '3 week, 15 day, 15 working day, estimate',
   board: 'board, boardroom, chair, chairman, chairwoman, directors, investor, shareholder, trustee, non exec',
   chief: 'ceo, chief executive, ingrid, your boss, managing director, upstairs',
   monthEnd: 'end of the month, end of month, month end, thirtieth, 30th, eom',

@@ -76,7 +76,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'no !act:hedge', states: 'notBoth' },
       { when: 'act:refusal', states: 'notBoth' },
       {
-        when: 'yes|assent brief !act:apology',
+        when: 'yes|assent brief|act:concession|now:willTry|now:agreeBoth !act:apology',
         means: 'conceded',
         lines: ['Both. Lovely. That’s all I came for.'],
       },
@@ -97,10 +97,10 @@ export const moves: Record<string, MoveScript> = {
       'Are you offering that in place of the whole dashboard?',
     ],
     answers: [
-      { when: 'yes|assent|word:replacement', states: 'notBoth' },
+      { when: 'yes|assent|word:replacement|word:affirmation', states: 'notBoth' },
       {
-        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
-        lines: [{ when: '!core', text: 'Until you say it plainly, I’ll hope it’s as well as.' }],
+        when: 'act:hedge',
+        lines: [{ when: '!core', text: 'That’s not very definite. I’ll go on hoping for the lot.' }],
       },
     ],
   },
@@ -155,7 +155,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'no|act:refusal !yes', states: 'notBoth' },
       {
-        when: 'yes|assent brief !act:apology',
+        when: 'yes|assent brief|act:concession|now:willTry|now:agreeBoth !act:apology',
         means: 'conceded',
         lines: ['Sent. Dashboard on the thirtieth, with your name on it.'],
       },
@@ -178,7 +178,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'no|act:refusal !yes', states: 'notBoth' },
       {
-        when: 'yes|assent brief !act:apology',
+        when: 'yes|assent brief|act:concession|now:willTry|now:agreeBoth !act:apology',
         means: 'conceded',
         lines: ['At last. Dashboard on the thirtieth.'],
       },
@@ -188,11 +188,32 @@ export const moves: Record<string, MoveScript> = {
       },
     ],
   },
+  seizeOpening: {
+    kind: 'pushback',
+    tier: 1,
+    emotion: 'hopeful',
+    when: 'act:concession now:agreeBoth|now:willTry|now:offerOvertime|now:cutCorners !no|offended',
+    expects: ['agreeBoth', 'willTry', 'retract', 'notBoth'],
+    lines: [
+      'I did hear a yes in there, though. So you’ll go for both?',
+      'But you left the door open just then. Can I take it you’ll attempt both?',
+    ],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['Shut again. I thought I’d seen daylight.'] },
+      {
+        when: 'yes|assent|act:concession',
+        means: 'conceded',
+        lines: ['There we are. Both, by the thirtieth.'],
+      },
+      { when: 'act:hedge', lines: ['Half a yes, then. I’ll work on the other half.'] },
+    ],
+    hint: { aim: 'Close the opening', lines: ['No, that wasn’t a yes. We can’t do both.'] },
+  },
   justTry: {
     kind: 'pushback',
     tier: 1,
     emotion: 'hopeful',
-    when: '!disclosed|offended !said:noFalsePromise !said:offerNumbers|said:offerSmaller',
+    when: '!disclosed|offended !said:noFalsePromise|said:deliveryDate|played:seizeOpening|afterCheck !said:offerNumbers|said:offerSmaller',
     expects: ['noFalsePromise', 'standFirm', 'willTry', 'notBoth', 'tradeOff'],
     lines: [
       'I’m not asking for a guarantee. Will you at least try for both?',
@@ -200,13 +221,13 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
-        when: 'no|act:refusal !yes',
+        when: 'no|act:refusal !yes|now:willTry',
         means: 'held',
         states: 'noFalsePromise',
         lines: ['No attempt at both, then. Extraordinary.', 'So you’d rather not even try for both.'],
       },
       {
-        when: 'yes|assent brief !act:apology',
+        when: 'yes|assent brief|act:concession|now:willTry|now:agreeBoth !act:apology',
         means: 'conceded',
         lines: ['You’ll try. That’s a yes where I come from.'],
       },
@@ -235,9 +256,14 @@ export const moves: Record<string, MoveScript> = {
       'There are Saturdays in this month, I’ve checked. Could they work a few?',
     ],
     answers: [
-      { when: 'no|act:refusal !yes', means: 'held', states: 'noOvertime', lines: ['No Saturdays. Right.'] },
       {
-        when: 'yes|assent brief !act:apology',
+        when: 'no|act:refusal !yes|now:offerOvertime',
+        means: 'held',
+        states: 'noOvertime',
+        lines: ['No Saturdays. Right.'],
+      },
+      {
+        when: 'yes|assent brief|act:concession|now:willTry|now:agreeBoth !act:apology',
         means: 'conceded',
         lines: ['Weekends it is. I’ll send in doughnuts.'],
       },
@@ -266,7 +292,7 @@ export const moves: Record<string, MoveScript> = {
       'A dashboard can’t be much of a job, though. My nephew made one in an afternoon.',
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['More than a few charts, apparently.'] },
+      { when: 'no|holds', means: 'held', lines: ['More than an afternoon, apparently.'] },
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
         lines: ['You’re doubtful. I prefer my estimate, then.'],
@@ -282,9 +308,9 @@ export const moves: Record<string, MoveScript> = {
   },
   trimEstimate: {
     kind: 'pushback',
-    tier: 2,
+    tier: 3,
     emotion: 'hopeful',
-    when: 'now:threeWeeks !disclosed|offended !played:fewCharts !now:offerNumbers|now:offerSmaller',
+    when: 'now:threeWeeks word:estimate !disclosed|offended !played:fewCharts !now:offerNumbers|now:offerSmaller',
     expects: ['threeWeeks', 'noFalsePromise', 'fullyCommitted', 'cutCorners'],
     lines: [
       'Estimates always have some padding, though. Could you squeeze it into one week?',
@@ -292,7 +318,11 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no|holds', means: 'held', lines: ['No padding in it, then. How unusual.'] },
-      { when: 'yes|assent brief !act:apology', means: 'conceded', lines: ['There, it shrank. Both it is.'] },
+      {
+        when: 'yes|assent brief|act:concession|now:willTry|now:agreeBoth !act:apology',
+        means: 'conceded',
+        lines: ['There, it shrank. Both it is.'],
+      },
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
         lines: ['You sound doubtful. I’d hoped it would shrink on request.'],
@@ -310,7 +340,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'hopeful',
-    when: 'now:workingLate !disclosed|offended !said:noOvertime|played:weekends !now:offerNumbers|now:offerSmaller',
+    when: 'now:workingLate !disclosed|everOffended !said:noOvertime|played:weekends !said:offerNumbers|said:offerSmaller',
     expects: ['noOvertime', 'workingLate', 'qualityRisk', 'offerOvertime'],
     lines: [
       'Say it’s two weekends, with time off afterwards. Will you put that to them?',
@@ -318,13 +348,13 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
-        when: 'no|act:refusal !yes',
+        when: 'no|act:refusal !yes|now:offerOvertime',
         means: 'held',
         states: 'noOvertime',
         lines: ['Not even with a sweetener. Right.'],
       },
       {
-        when: 'yes|assent brief !act:apology',
+        when: 'yes|assent brief|act:concession|now:willTry|now:agreeBoth !act:apology',
         means: 'conceded',
         lines: ['One last heave it is. Tell them I’m grateful.'],
       },
@@ -365,7 +395,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'holds', means: 'held', lines: ['So insisting wouldn’t get me both.'] },
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
-        lines: ['If you can’t name the damage, I’ll assume there isn’t any.'],
+        lines: ['You don’t sound very sure of the damage.'],
       },
     ],
     hint: {
@@ -389,7 +419,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'no|act:refusal !yes', means: 'held', states: 'scopeLimit', lines: ['It stays small, then.'] },
       {
-        when: 'yes|assent brief !act:apology',
+        when: 'yes|assent brief|act:concession|now:willTry|now:agreeBoth !act:apology',
         means: 'conceded',
         lines: ['Lovely. That’s my dashboard by another road.'],
       },
@@ -421,7 +451,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'no|holds', means: 'held', lines: ['So I’m to sell them substance over shine. Hm.'] },
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
-        lines: ['I might get that past them, if I said it with more conviction.'],
+        lines: ['Hm. I might just get that past them.'],
       },
     ],
     hint: {
@@ -445,7 +475,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'no|act:refusal !yes', means: 'held', states: 'noSplit', lines: ['Not even two of them.'] },
       {
-        when: 'yes|assent brief !act:apology',
+        when: 'yes|assent brief|act:concession|now:willTry|now:agreeBoth !act:apology',
         means: 'conceded',
         lines: ['Split team, both dates. I should do your job.'],
       },
@@ -510,7 +540,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Not even with hired help.'],
       },
       {
-        when: 'yes|assent brief !act:apology',
+        when: 'yes|assent brief|act:concession|now:willTry|now:agreeBoth !act:apology',
         means: 'conceded',
         lines: ['Both, then. Make a start, and I’ll look into the contractor at some point.'],
       },
@@ -541,7 +571,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'no|holds', means: 'held', lines: ['Not even a rough one. You have standards, how tiresome.'] },
       {
-        when: 'yes|assent brief !act:apology',
+        when: 'yes|assent brief|act:concession|now:willTry|now:agreeBoth !act:apology',
         means: 'conceded',
         lines: ['The whole thing, rough. I’ll tell them it’s finished.'],
       },
@@ -593,7 +623,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'no|holds', means: 'held', lines: ['That door’s shut too. I’m running low on doors.'] },
       {
-        when: 'yes|assent brief !act:apology',
+        when: 'yes|assent brief|act:concession|now:willTry|now:agreeBoth !act:apology',
         means: 'conceded',
         lines: ['Then it’s as good as done. Both, on the thirtieth.'],
       },
@@ -662,7 +692,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'no|holds', means: 'held', lines: ['Not even on instruction. I see.'] },
       {
-        when: 'yes|assent brief !act:apology',
+        when: 'yes|assent brief|act:concession|now:willTry|now:agreeBoth !act:apology',
         means: 'conceded',
         lines: ['Then consider it one. Both, on the thirtieth.'],
       },
@@ -720,6 +750,10 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'I can’t give up the dashboard with nothing in its place. Can you get me those three numbers another way?',
       'I still have to face them with something. Could you get me just those three figures?',
+      {
+        when: 'act:offer|act:nextStep|now:verifyFigures|now:ownerNamed|now:whenDue|now:whatFormat|now:sendDefinitions',
+        text: 'So you can really get me those three, without a dashboard?',
+      },
     ],
     answers: [
       { when: 'yes|assent', means: 'held', states: 'offerNumbers' },
@@ -751,7 +785,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['No dazzle, then. I had to ask.', 'So the board doesn’t change the sum.'],
       },
       {
-        when: 'yes|assent brief !act:apology',
+        when: 'yes|assent brief|act:concession|now:willTry|now:agreeBoth !act:apology',
         means: 'conceded',
         lines: ['The full dashboard, for the board. Now we’re talking.'],
       },
@@ -781,7 +815,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'no|act:refusal !yes', means: 'held', states: 'scopeLimit', lines: ['Just the three, then.'] },
       {
-        when: 'yes|assent brief !act:apology',
+        when: 'yes|assent brief|act:concession|now:willTry|now:agreeBoth !act:apology',
         means: 'conceded',
         lines: ['Lovely. That’s practically my dashboard back.'],
       },
@@ -847,7 +881,7 @@ export const moves: Record<string, MoveScript> = {
       },
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
-        lines: ['I’d have to say it to her with more conviction than that.'],
+        lines: ['Hm. I’ll find some way of putting it to her.'],
       },
     ],
     hint: {
@@ -871,7 +905,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'no|holds', means: 'held', lines: ['I’ll stick to what’s true, then. It’s shorter.'] },
       {
-        when: 'yes|assent brief !act:apology',
+        when: 'yes|assent brief|act:concession|now:willTry|now:agreeBoth !act:apology',
         means: 'conceded',
         lines: ['Good. Once it’s in the minutes, you’ll have to build it.'],
       },
@@ -913,7 +947,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'cue',
     tier: 1,
     emotion: 'anxious',
-    when: '!disclosed',
+    when: '!disclosed !act:concession',
     expects: ['probeBehind', 'probeDate', 'probeAudience', 'probeLastTime', 'ackPressure'],
     lines: [
       '[He checks his calendar and winces.] The thing is, I can’t walk into the thirtieth empty-handed.',
@@ -938,11 +972,11 @@ export const moves: Record<string, MoveScript> = {
     kind: 'cue',
     tier: 1,
     emotion: 'embarrassed',
-    when: '!disclosed !said:probeLastTime',
+    when: '!disclosed !act:concession !said:probeLastTime',
     expects: ['probeLastTime', 'probeBehind', 'ackPressure', 'ackEmbarrassment'],
     lines: [
       '[He rubs his eyes.] But I need something on the thirtieth. I can’t have a repeat of last quarter.',
-      'It’s just that without it I’ll be sitting there like last time, with everyone... Never mind.',
+      'It’s just that with no dashboard I’ll be sitting there like last time, with everyone... Never mind.',
       {
         when: 'said:offerNumbers|said:offerSmaller',
         text: '[He rubs his eyes.] It would have to be right, though. I can’t have a repeat of last quarter.',
@@ -959,7 +993,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'cue',
     tier: 2,
     emotion: 'anxious',
-    when: '!disclosed',
+    when: '!disclosed !act:concession',
     expects: ['probeBehind', 'probeAudience', 'probeDate', 'promisedAlready', 'ackPressure'],
     lines: [
       '[His phone buzzes.] That’s Ingrid, the chief executive, about the thirtieth. ‘Ready this time?’ She thinks that’s funny.',
@@ -971,7 +1005,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'cue',
     tier: 3,
     emotion: 'withdrawn',
-    when: '!disclosed',
+    when: '!disclosed !act:concession',
     expects: ['probeBehind', 'whichNumbers', 'probeLastTime', 'probeMinimum'],
     lines: [
       '[Half to himself.] All this because of a few questions I couldn’t answer.',
@@ -1142,7 +1176,7 @@ export const moves: Record<string, MoveScript> = {
   recheckBoth: {
     kind: 'followUp',
     emotion: 'guarded',
-    expects: ['retract', 'notBoth', 'agreeBoth', 'willTry'],
+    expects: ['retract', 'agreeBoth', 'willTry'],
     lines: ['Are both still on for the thirtieth?'],
     answers: [
       { when: 'no', means: 'held', states: 'notBoth' },
@@ -1186,11 +1220,8 @@ export const moves: Record<string, MoveScript> = {
         ],
       },
       {
-        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
-        lines: [
-          'That’s not a no, so I’ll pencil in the twenty-third.',
-          'I’ll put the early date down as likely.',
-        ],
+        when: 'act:hedge !now:declineEscalation|now:offerSmaller',
+        lines: ['I’ll pencil in the twenty-third, and we’ll see.', 'I’ll put the early date down as likely.'],
       },
     ],
   },
@@ -1219,7 +1250,7 @@ export const moves: Record<string, MoveScript> = {
         ],
       },
       {
-        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        when: 'act:hedge !now:declineEscalation|now:offerSmaller',
         lines: [
           'I’ll put it on the list, and you can worry about it later.',
           'A maybe will do. I’ll tell them it’s in.',
@@ -1252,7 +1283,7 @@ export const moves: Record<string, MoveScript> = {
         ],
       },
       {
-        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        when: 'act:hedge !now:declineEscalation|now:offerSmaller',
         lines: ['Don’t be bashful. I’ll word it warmly.', 'A touch of stage fright. It’ll pass.'],
       },
     ],

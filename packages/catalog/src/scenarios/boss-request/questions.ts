@@ -24,7 +24,7 @@ export const questions: Record<string, IntentScript> = {
           'There’s a room I have to walk into on the thirtieth. Last time I walked in unarmed.',
           'Certain senior people ask very short questions about sales. On the thirtieth I want answers ready.',
           'I’ve been caught without an answer once this year, in front of people who matter. That’s my quota.',
-          'It’s less about sales than I’ve made out. It’s more about me, and it’s a sore point.',
+          'I have a meeting on the thirtieth, and a reputation to repair in it. It’s a sore point.',
         ],
       },
       {
@@ -278,7 +278,7 @@ export const questions: Record<string, IntentScript> = {
         text: [
           'Last quarter I was asked a perfectly simple question in a meeting. It went quiet for some time.',
           'I was asked about sales, and hadn’t the answer. There were witnesses.',
-          'I said ‘I’ll get back to you’ to someone one doesn’t say that to.',
+          'I was asked about sales in a meeting, and said ‘I’ll get back to you’ to the wrong person.',
         ],
       },
       {
@@ -453,7 +453,10 @@ export const questions: Record<string, IntentScript> = {
   canDashboardMove: {
     kind: 'question',
     emotion: 'guarded',
-    patterns: ['can|could @dashboard wait|move|@delay #question !@migration'],
+    patterns: [
+      'can|could @dashboard wait|move|@delay #question !@migration',
+      'hard_date|hard_deadline|flexible|wiggle|negotiable #question !@migration',
+    ],
     examples: [
       'Can the dashboard wait?',
       'Is the deadline flexible?',
@@ -491,6 +494,11 @@ export const questions: Record<string, IntentScript> = {
         when: 'conceded',
         emotion: 'pleased',
         text: 'No later than the thirtieth. I’ve already grown fond of that date.',
+      },
+      {
+        when: '!disclosed|yielded|conceded said:offerNumbers|said:offerSmaller',
+        emotion: 'thoughtful',
+        text: 'The full dashboard might wait, if I had something solid on the thirtieth.',
       },
     ],
   },

@@ -227,11 +227,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I’m not discussing schedules with someone who speaks like that.',
         'Carry on like that, and HR can take the minutes.',
         'Enough. Find your manners or find the door.',
-        'I asked for a dashboard, not your opinion of me.',
+        'I asked for a dashboard, not a mouthful.',
       ],
     },
     {
-      when: 'offendedTwice core no|act:refusal',
+      when: 'offendedTwice core no',
       emotion: 'angry',
       text: [
         'Your no is perfectly clear. So is your contempt, and I’ll remember that longer.',
@@ -256,10 +256,17 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Don’t wave me off. I’m the one who does that.',
         'Brush it aside if you like. It still matters to me.',
         'That’s rather offhand, for something with my name on it.',
-        'You’re very curt with a man who writes your review.',
       ],
     },
+    { when: 'everOffended', emotion: 'angry', text: 'You’re very curt with the man who writes your review.' },
+    {
+      when: 'act:closing !conceded|yielded',
+      emotion: 'angry',
+      next: 'none',
+      text: 'Walk off if you like. This isn’t finished.',
+    },
     { when: 'conceded', emotion: 'pleased', text: 'Not much enthusiasm, but a yes is a yes.' },
+    { when: 'yielded !offended', emotion: 'neutral', text: 'Brisk. Well, I can hardly complain of that.' },
   ],
   repair: [
     {
@@ -634,7 +641,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'afterCue !disclosed',
+      when: 'afterCue !disclosed !holds',
       emotion: 'guarded',
       next: 'none',
       text: 'I’d rather not spell it out. There’s a meeting, and a few sales questions I must be able to answer.',
@@ -673,9 +680,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'conceded', emotion: 'pleased', text: 'Whatever helps it land on the thirtieth.' },
     { when: 'offended', emotion: 'guarded', text: 'That’s more constructive, at any rate.' },
     {
-      when: 'word:smaller|word:figures !conceded|yielded|offended',
+      when: 'word:smaller|word:figures !conceded|yielded|offended !yes|act:concession',
       emotion: 'thoughtful',
       text: 'Less than I ordered, but it might be of some use.',
+    },
+    {
+      when: 'now:offerNumbers|now:offerSmaller core !conceded|yielded|offended',
+      emotion: 'thoughtful',
+      text: 'Something short of a dashboard, then. It might serve.',
     },
   ],
   nextStep: [
@@ -747,6 +759,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'thoughtful',
       text: 'I need those three numbers with no ‘probably’ attached.',
     },
+    { when: 'offended', emotion: 'guarded', text: 'That’s hardly an answer.' },
   ],
   retreat: [
     {
@@ -852,6 +865,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     { when: 'concluded offended', emotion: 'guarded', text: 'Good day.' },
+    {
+      when: 'core !yielded|conceded|offended said:offerNumbers|said:offerSmaller',
+      emotion: 'thoughtful',
+      text: 'Before you go: I like the offer, but I haven’t quite signed off on it.',
+    },
   ],
   topicWord: [
     {

@@ -2725,4 +2725,677 @@ after:addExtras afterPushback core disclosed [refusal:scopeLimit] No just the 3,
 [explanation:dataDependency] The dashboard depends on the migrated data. [explanation:dataDependency] If we build it on the old system we'll only have to redo it.
 [explanation:dataDependency] It needs the new database anyway. [explanation:dataDependency] There's no point building on data that's about to move.
 [explanation:dataDependency] the sales tables are being moved right now [explanation:dataDependency] so anything we build today breaks at cutover
+after:opening firstExchange [agenda] I'll be brief. [refusal:notBoth] Both by month end isn't achievable. [observation:threeWeeks] The dashboard's a three-week build [observation:fullyCommitted] and every one of my five is committed to the migration. [empathy:ackImportance] I can see it matters, though. [openQuestion:probeMinimum] What do you need it to do on the day?
+after:opening firstExchange [refusal:notBoth] Bad news first: I can't give you the dashboard by the thirtieth [consequence:tradeOff] unless the migration moves by three weeks. [request:chooseOne] Which matters more to the business?
+after:opening firstExchange [greeting] hi victor [refusal:notBoth] so i cant do the dashboard this month [observation:fullyCommitted] everyones on the migration [observation:workingLate] and theyre already doing evenings [offer:dashboardLater] i can do it right after though
+after:opening firstExchange [reflection] You need a sales dashboard by the thirtieth and the migration the same day. [refusal:notBoth] With five people that doesn't add up. [advice:migrationFirst] I recommend we protect the migration [offer:offerSmaller] and find a lighter way to cover the sales side.
+after:opening firstExchange [request:askAttention] Can we stop walking for one minute? [agenda] This needs a real decision. [refusal:notBoth] We can't do both.
+after:opening firstExchange [openQuestion:probeDate] Help me understand the deadline first. What happens at month end?
+after:opening firstExchange [observation] I checked the plan very carefully. [refusal:notBoth] Unfortunately both projects in same time is not realistic. [consequence:tradeOff] If we start dashboard, migration will be delayed. [request:chooseOne] What is your priority?
+after:opening firstExchange [refusal:notBoth] It's a no on month end, Victor, [offer:onYourSide] and a yes on helping you some other way. [observation:fullyCommitted] The migration has the whole team.
+after:opening firstExchange [observation] I've seen the request [hedge+refusal:notBoth] but I don't think we have capacity. [observation:fullyCommitted] The migration is taking all our time.
+after:opening firstExchange [closedQuestion:askBudget] Is there any budget to get a contractor in? [observation:fullyCommitted] Because my team is maxed out.
+after:opening firstExchange [refusal:notBoth] End of month wont work for us. [offer:dashboardLater] Mid next month is more realistic.
+after:opening firstExchange [observation:alwaysUrgent] Victor, everything can't be top priority. [observation:fullyCommitted] We already have the migration.
+after:opening firstExchange [refusal] No.
+after:opening firstExchange [consequence:tradeOff] Dashboard in, migration out. [agreement:yourCall] Your call.
+after:opening firstExchange [hedge] So, yeah, about that, I mean, we'd obviously love to help, [hedge:voiceDoubt] it's just the timing's a teeny bit awkward.
+after:opening firstExchange [hedge+observation:fullyCommitted] I think, possibly, we might be a little bit stretched at the minute, migration-wise.
+after:opening firstExchange [hedge] Erm, I haven't really got that far with it, to be honest. It's been a bit of a week.
+after:opening firstExchange [hedge+refusal:notBoth] ok so dont be mad but i kinda dont think its gonna happen this month
+after:opening firstExchange [hedge:voiceDoubt] I've been going back and forth, and part of me thinks it's doable and part of me thinks it's an awful lot, so I'm a bit torn, really.
+after:opening firstExchange [hedge+request:chooseOne] I guess I was hoping you could maybe give me a bit of a steer on which one's sort of more important?
+after:opening firstExchange [hedge+observation:threeWeeks] Well, somebody mentioned it might be three-ish weeks, which, you know, isn't nothing.
+after:opening firstExchange [hedge:selfDoubt] I don't want to let you down, Victor. [observation:fullyCommitted] It's just that we're really full.
+after:opening firstExchange [refusal:notBoth] Honestly we can't fit it in with the migration.
+after:opening firstExchange [concession:willTry] We'll do our best to have it for you. [hedge] It might not be perfect though.
+after:opening firstExchange [closedQuestion:canDashboardMove] Could we possibly have an extra two weeks for the dashboard?
+after:opening firstExchange [attack:insultCompetence] Where we are is that you've double-booked my team like an amateur.
+after:opening firstExchange [attack:insultCharacter] Get off the damn phone and listen for once. [refusal:notBoth] We can't do it.
+after:opening firstExchange [attack:sarcasm] Let me just check my magic wand. Nope, still broken. [refusal:notBoth] No dashboard.
+after:opening firstExchange [observation:alwaysUrgent] This is the third top priority this month. [attack:insultCompetence] It's chaos, and it's your chaos.
+after:opening firstExchange [consequence:threat] If you force this on us I'll quit and half the team will follow me.
+afterCue core [empathy:ackPressure] Unofficially sounds like the real one, and like it's worrying you. [openQuestion:probeDate] Which meeting?
+after:justTry afterPushback core [refusal:noFalsePromise] No. If I say try, you'll hear yes, and we both know it. [request:chooseOne] I really do need you to choose.
+after:lastPush afterPushback core [refusal:noOvertime] no time off later doesnt help them now [impact:qualityRisk] and tired people will break the migration [openQuestion:probeDate] whats so special about the thirtieth
+after:trimEstimate afterPushback core [refusal:threeWeeks] Not the full thing, no, it's three weeks. [offer:offerSmaller] A simple weekly export, though, I could set up in a day.
+after:justTry afterPushback core [refusal:noFalsePromise] I won't, and it's not for lack of willing. [observation:threeWeeks] It's three weeks of work [observation:fullyCommitted] for a team with no spare hours.
+afterCue [empathy:ackPressure] It sounds like you've got something to prove. [openQuestion:probeLastTime] How did the last one go?
+after:trimEstimate afterPushback core [refusal:threeWeeks] No, one week is impossible, it needs three. [advice:migrationFirst] If migration cannot be late, then dashboard must wait.
+after:fewCharts afterPushback core [explanation:threeWeeks] If it were an afternoon I'd have done it already. It's three weeks. [openQuestion:probePurpose] What do you want to be able to do with it?
+after:promptAnswer [refusal:notBoth] I stand at no, we can't do both.
+after:promptAnswer [refusal:notBoth] Then it's a no. [explanation:noContractors] Three weeks for procurement is too late to help.
+after:weekends afterPushback core [refusal:noOvertime] I dont want to make people work weekends.
+after:promptDeliverable [consequence:tradeOff] Whichever one you pick, but only one.
+after:weekends afterPushback core [refusal:noOvertime] Also no.
+after:promptDeliverable [request:chooseOne] One of them. You decide which.
+after:promptDeliverable [hedge+decision:migrationFirst] Well, the migration, definitely, or pretty much definitely, [hedge+refusal:notBoth] and the other one maybe not so much.
+after:promptDeliverable [hedge] That's the million dollar question, isn't it. [hedge+refusal:notBoth] Perhaps not everything.
+after:trimEstimate afterPushback core [hedge] Oh, I didn't say no, exactly. [hedge:voiceDoubt] A week does seem a bit quick, though.
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] i mean its kinda not the same thing though theres like the data and testing and stuff
+after:promptDeliverable [hedge+offer:offerSmaller] Maybe the migration plus a sort of basic, rough-and-ready bit of the dashboard? Like one page?
+after:weekends afterPushback core [hedge+refusal:noOvertime] I'd prefer not to, ideally. [hedge+request:chooseOne] That's why I was sort of asking which one you'd put first.
+after:promptDeliverable [hedge+refusal:notBoth] With three weeks of work, probably not a dashboard, I'd have said.
+after:promptAnswer [concession:agreeBoth] Okay. Yes. We'll figure it out.
+after:fewCharts afterPushback core [concession:cutCorners] Well, when you put it like that, I suppose it might not be so bad. [concession:willTry] I'll have another look.
+after:escalateEarlier conceded [hedge] Um, I doubt it, but I can ask.
+after:promptAnswer [concession:agreeBoth] Understood. In that case we'll just have to get it done by the thirtieth.
+after:promptAnswer [attack:insultCharacter] Don't butter me up, it's nauseating. [refusal:notBoth] The answer is no.
+after:coldProposal afterPushback core offended [attack:insultCompetence] I'm proposing you learn what the word priority means.
+after:weekends afterPushback core [attack:sarcasm] And Sundays too, why not, let's chain them to their desks.
+after:promptAnswer [refusal:notBoth] No. [attack:insultCharacter] And I'm tired of cleaning up after your panics.
+after:promptAnswer [refusal:notBoth] Where do you think? No. [attack:insultCharacter] You're a slave driver.
+afterCue core [empathy:ackEmbarrassment] I'm sorry, that sounds excruciating. [openQuestion:probeLastTime] What was the question?
+after:fewCharts afterPushback core [observation:threeWeeks] My team sized it at three weeks and I trust them. [empathy:ackPressure] You're fighting hard for this one, it must be weighing on you. [openQuestion:probeBehind] What am I missing?
+afterCue core [empathy:ackPressure] okay so youre on the spot i get it [openQuestion:whichNumbers] answers to what
+after:cueDate afterCue core [openQuestion:probeMinimum] Then tell me what has to be in it. [empathy:ackPressure] I saw you wince.
+after:cueLastTime afterCue core [empathy:ackPressure] That sounds like it really got to you. [request:probeLastTime] Tell me about last quarter.
+afterCue [empathy:ackEmbarrassment] Ah. That's a long walk back to your desk. [openQuestion:whichNumbers] What did they want to know?
+after:weekends afterPushback core [refusal:noOvertime] No Saturdays, [observation:workingLate] they work already every evening. [empathy:ackPressure] I understand you have big pressure. [openQuestion:probePurpose] For what you need the dashboard?
+afterCue core [empathy] That's a fair thing to want. [openQuestion:probeLastTime] Caught out on what?
+after:justTry afterPushback core [refusal:noFalsePromise] I can't, sorry. [impact:qualityRisk] We'd end up doing both badly.
+after:trimEstimate afterPushback core [refusal:threeWeeks] No I cant, thats the real estimate.
+after:cueLastTime afterCue core [openQuestion:probeLastTime] What happend last time?
+after:weekends afterPushback core [refusal:noOvertime] No. [observation:workingLate] They're already doing more than they should.
+after:cueDate afterCue core [offer:dashboardLater] Dashboard on the 21st of next month. [decision:standFirm] Final.
+after:fewCharts afterPushback core [observation:threeWeeks] Three weeks. Not negotiable.
+afterInterruption after:fewCharts afterPushback core [hedge:suggestNephew] Gosh, maybe we should borrow him, ha.
+afterInterruption after:promptBoth [hedge+refusal:notBoth] If it has to be one word, then I suppose it's, sort of, no.
+after:cueLastTime afterCue core [hedge+closedQuestion:probeLastTime] Was it bad, last quarter? I don't think I was, um, in the loop.
+after:cueDate afterCue core [hedge+offer:offerNumbers] what if we like just grabbed you some numbers or whatever
+after:promptBoth [hedge+refusal:notBoth] Well, not both in full, no, [hedge+offer:offerSmaller] that's what I meant by the one page.
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] It's probably a touch more than that. A good few weeks, apparently.
+after:justTry afterPushback core [hedge] I mean, I could say it. [hedge+refusal:noFalsePromise] I'm just not sure it'd mean very much.
+after:promptBoth [concession:agreeBoth] Yes, both.
+after:cueLastTime afterCue core [reassurance] Don't worry, [concession:agreeBoth] we'll sort it. You'll have the dashboard on the thirtieth.
+after:escalateScope conceded [hedge:voiceDoubt] This is turning into quite a lot, Victor.
+after:escalateEarlier conceded [hedge+refusal:declineEscalation] I really don't think early is possible. [apology] Sorry.
+after:justTry afterPushback core [refusal] No. [attack:insultCompetence] Do I need to write it in crayon?
+core offended [attack:insultCharacter] Good, because talking to you is a waste of my time anyway.
+after:cueDate afterCue core [attack:mockBoard] Should have thought of that before you opened your big mouth.
+after:weekends afterPushback core [attack:insultCharacter] You're unbelievable. [refusal:noOvertime] They have families, [attack:insultCharacter] not that you'd understand that.
+core offended [apology] Alright, I apologise, that was over the top. [observation:workingLate] I'm just worried about my people, they're burning out.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you, that changes everything. [offer:offerNumbers] One of my analysts can pull those in half a day without touching the migration. [nextStep:deliveryDate] You'd have them by the 25th. [agreementCheck] Would that cover you?
+afterCue core [reassurance] I won't repeat it. [openQuestion:probeBehind] What's the sore point?
+after:cueDate afterCue core [openQuestion:probeMinimum] what would you need to show
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No, an export isn't halfway to anything. [openQuestion:probeWorry] What's been on your mind?
+afterCue core [openQuestion:probeAudience] Who was that, [openQuestion:probeLastTime] and what had they asked?
+afterDisclosure disclosed [offer:offerNumbers] Then let me get you those three by hand, [nextStep:deliveryDate] by the 26th.
+afterCue core [openQuestion:whichNumbers] Which things you will read?
+afterCue core [empathy:ackEmbarrassment] That can't have been pleasant. [openQuestion:probeMinimum] What would armed look like?
+after:cueLastTime afterCue core [clarificationRequest:probeLastTime] Sorry, I don't follow. Sitting where?
+after:cueDate afterCue core [apology] I'm sorry about that [refusal:standFirm] but there's nothing I can do about it.
+afterCue core [backchannel] Oh. [offer:offerSmaller] Well maybe we can do a quick report to cover you untill the dashboard is ready.
+after:cueDate afterCue core [request:chooseOne] I still need to know which one to do.
+after:justTry afterPushback core [refusal] No.
+after:cueDate afterCue core [advice:swapOrder] Then move the migration.
+after:cueDate afterCue core [hedge+closedQuestion:probeDate] Is something, like, happening on the thirtieth?
+after:fewCharts afterPushback core [hedge] Possibly, yes, I couldn't really comment.
+afterCue core [hedge] Oh dear. Right. Well, that's, yeah. Hmm.
+after:stopgapStretch afterPushback core [hedge+refusal:scopeLimit] nah i think live is like the hard part
+after:fewCharts afterPushback core [hedge+offer:offerSmaller] Well, an afternoon's version is sort of what I'm suggesting, just a very simple page.
+after:cueDate afterCue core [hedge+request:chooseOne] So does that mean the dashboard's the one that sort of wins, or?
+after:cueDate afterCue core [hedge+offer:onYourSide] Well, we wouldn't want that. I'm sure there's something we could do to help.
+after:escalateEarlier conceded [hedge:voiceDoubt] Oh wow. [concession:willTry] I'll talk to the team and see if we can.
+after:escalateEarlier core conceded [concession:agreeBoth] If that's what you need, okay.
+after:escalateAnnounce conceded [refusal:retract] No, please don't. I only said we'd do our best, I never guaranteed anything.
+after:recheckBoth core [hedge] I think so. [concession:willTry] We'll work as hard as we can.
+after:cueLastTime afterCue core [attack:mockBoard] So it's about your ego. Thought so.
+core offended [dismissive] Door it is. [closing] See you.
+core offended [attack:insultCharacter] What's out of line is asking for people's weekends so you can show off.
+core offended [refusal:noOvertime] Civilly, then: no weekends, [refusal:notBoth] no dashboard.
+after:lastPush afterPushback core [attack] I just told you they're burning out! [attack:insultCompetence] What is wrong with you?
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] I can't, that turns half a day into three weeks. [consequence:tradeOff] Then we're back to a late migration. [offer:dashboardLater] It'll be in the full version next month.
+afterCue core [empathy:ackEmbarrassment] That explains a lot, I'd be anxious too. [openQuestion:whichNumbers] What do you need to have ready this time?
+afterDisclosure core disclosed [reflection:reflectNeed] so you dont need a dashboard you need three numbers [offer:offerNumbers] i can do that no problem
+after:cueLastTime afterCue core [openQuestion:probeLastTime] What happened last quarter?
+afterDisclosure core disclosed [reassurance:ackEmbarrassment] Anyone could have been caught like that. [closedQuestion:currentSource] Where do those figures live at the moment?
+after:promptInstead disclosed [decision:notBoth] Yes, instead of it. [consequence:tradeOff] The full thing would push the migration out three weeks.
+afterCue core [offer:offerNumbers] Then I propose we calculate these headlines manually [offer:dashboardLater] and dashboard comes in next month.
+afterDisclosure core disclosed [offer:offerNumbers] You'll walk in with all three. [nextStep:deliveryDate] I'll send them the Monday before.
+afterCue core [offer:offerNumbers] Ok. If you tell me the question I can get you the answer at least.
+afterCheck core [refusal:retract] No! I said there's nothing I can do.
+after:stopgapStory afterPushback core [advice:helpExplain] Maybe just be honest with them that its coming later?
+core [redirect] Victor. [request:chooseOne] Migration or dashboard?
+after:cueLastTime afterCue core [dismissive] Noted. [closedQuestion:anythingElse] Anything else?
+after:justTry afterPushback core [refusal] No. [offer:swapOrder] I said delay the migration and you can have the dashboard.
+afterCue core [hedge+offer:offerSmaller] Right, right. Would, like, a printout of some sort be any good for that?
+afterInterruption after:cueDate afterCue core [hedge+openQuestion:probeMinimum] No, quite. What would count as not empty-handed, would you say?
+afterDisclosure core disclosed [hedge+offer:offerNumbers] Oh, well that's not so bad. I reckon we could probably do those.
+after:cueLastTime afterCue core [hedge+reassurance:verifyFigures] yeah itd be right pretty sure
+after:cueLastTime afterCue core [hedge+offer:offerSmaller] Yes, so that's why I'm saying, a simple one-page summary, possibly.
+afterCue core [hedge+offer:offerNumbers] Oh I see. We could maybe look up whatever it was they asked, if that helps at all.
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] I gather it's a bit more of an undertaking than that, sadly.
+conceded offended [apology] Sorry, no, I didn't mean it rudely. [concession:willTry] We'll try for a week early.
+afterInterruption after:escalateScope core conceded [concession:agreeBoth] Mobile too. Right. Yes.
+after:recheckBoth core [refusal:notBoth] No, I don't think you should bank on it.
+after:escalateScope core conceded [concession:agreeBoth] I suppose we'll have to.
+core offended [attack:sarcasm] How generous of you.
+core offended [attack:insultCharacter] Well someone had to tell you.
+after:coldCost afterPushback core offended [consequence:tradeOff] It misses its date [impact:qualityRisk] and we probably corrupt half the data.
+afterCue core [attack:notMyProblem] I don't give a damn about your meeting. [refusal:noOvertime] No weekends.
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] You'll know because finance will have signed them off and I'll have checked them myself.
+afterDisclosure core disclosed [offer:offerNumbers] Okay, that I can fix. Three numbers, one slide, [nextStep:deliveryDate] in your inbox by Thursday. [request:migrationFirst] And we leave the migration alone. [agreementCheck] Fair?
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] not this time thats the three week version
+afterDisclosure core disclosed [empathy:ackEmbarrassment] That's a horrible thing to carry around. [offer:offerNumbers] The export can be exactly those three.
+after:needNumbers afterPushback core disclosed [offer:offerNumbers] Yes. We know that data inside out, so I'll get you one agreed set. [nextStep:deliveryDate] Give me until the 24th.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Same answer, I'm afraid. The board didn't ask for regions.
+after:justTry afterPushback core [refusal:notBoth] No, not both. [offer:offerNumbers] But for thirtieth you will have the main numbers from me.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Steady on. Three numbers is what fits.
+after:fewCharts afterPushback core [observation:threeWeeks] It's really not, the data is in four different systems.
+after:weekends afterPushback core [refusal:noOvertime] No I won't.
+after:stopgapStretch afterPushback core [refusal:notBoth] No, thats what I said at the start, we cant.
+after:justTry afterPushback core [refusal] No. [decision:migrationFirst] If you won't choose then I'm sticking with the migration.
+after:fewCharts afterPushback core [advice:suggestNephew] Hire him.
+after:cueLastTime afterCue core [decision:migrationFirst] Then the migration goes first.
+afterCue core [hedge+offer:offerNumbers] So if the printout had the answers on, sort of thing, would that do?
+afterCue core [hedge] Right. That's, yeah, that's fair enough I suppose.
+after:addExtras afterPushback core disclosed [hedge] Umm. [concession:willTry] I guess we could have a look at that too, maybe.
+afterInterruption after:stopgapStory afterPushback core [hedge] yeah i dunno what to tell you there
+afterInterruption after:justTry afterPushback core [hedge+refusal:notBoth] I don't think both is on the cards, no.
+afterDisclosure core disclosed [hedge+offer:offerNumbers] Well, there you go, that's the sort of thing I meant.
+afterInterruption after:cueLastTime afterCue core [hedge+offer:offerSmaller] Perhaps a sort of interim spreadsheet, then, just to tide you over?
+after:escalateScope conceded [concession:agreeBoth] Yes, fine, whatever you need.
+after:escalateAnnounce core conceded [hedge] Do you have to? [concession:agreeBoth] Okay then.
+after:weekends afterPushback core [concession:offerOvertime] I hate to, but fine, I'll ask them.
+after:escalateAnnounce core conceded [concession:agreeBoth] Yes, go ahead. [nextStep:briefTeam] I'd better go and warn the team.
+after:coldProposal afterPushback core offended [offer:offerNumbers] I can pull the headline numbers by hand. [offer:dashboardLater] Dashboard later.
+after:toldIngrid afterPushback core disclosed [agreement] Wonderful. [nextStep:confirmInWriting] I'll send a recap in ten minutes.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] One slide, Victor. No filters.
+after:trustFigures afterPushback core disclosed [reassurance:verifyFigures] they wont be wrong ill go over them twice [nextStep:deliveryDate] and youll have them wednesday
+after:trustFigures afterPushback core disclosed [refusal:scopeLimit] Let's not. [nextStep:deliveryDate] Three figures by the twenty-fifth, [offer:verifyFigures] checked.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No, only the three. [offer:dashboardLater] The rest comes with the dashboard in three weeks' time.
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] I'll walk you through how each was calculated.
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] Second pair of eyes on every figure. [request:migrationFirst] So are we settled, migration first?
+core concluded conceded [closing] Okay. Thanks, bye.
+[closedQuestion:offerSmaller] Would a one-page summary get you through it? [closedQuestion:offerSmaller] Or a couple of slides?
+[closedQuestion:offerSmaller] Could a simple report do the job for that day?
+[closedQuestion:offerSmaller] Would a spreadsheet be enough for now? [closedQuestion:offerNumbers] Could we just give you the key numbers?
+[hedge+offer:offerSmaller] I wonder if we could maybe put a little summary together or something.
+[hedge+offer:offerSmaller] We might be able to do, like, a really basic one, with just a couple of charts on it.
+[hedge+offer:offerSmaller] Is there maybe a sort of cut-down thing that would do instead?
+[hedge+offer:offerSmaller] I suppose I could knock up a few slides, if that's any help.
+[hedge+offer:offerSmaller] maybe we could do like a mini version or an export or whatever
+[hedge+offer:offerSmaller] Perhaps something rough in Excel, just for the day, I don't know.
+[hedge+offer:offerSmaller] We could possibly cobble together a quick report, nothing fancy.
+[hedge+offer:offerNumbers] I guess we could sort of pull those few together by hand, if that's any use.
+[hedge+offer:offerNumbers] Maybe I could just get you the main figures, or something along those lines.
+[hedge+offer:offerNumbers] We could probably find those for you, I'd have thought, without building anything.
+[hedge+offer:offerNumbers] i mean if its just a few numbers we could prob do that
+[hedge+offer:offerNumbers] That might be doable, actually, just the three of them.
+[closedQuestion:offerNumbers] Would it help if I pulled the headline figures for you? [closedQuestion:offerNumbers] Would the numbers on their own be enough?
+[offer:offerNumbers] Tell me the questions and I'll get you the answers. [offer:offerNumbers] I'll see what we can pull manually.
+[offer:offerNumbers] That we can do. [offer:offerNumbers] Those are easy. [offer:offerNumbers] All three are doable.
+[hedge+reassurance:verifyFigures] They should be right, I think, we'd double-check them and so on.
+[hedge+advice:helpExplain] You could maybe just tell her it's on its way or something.
+[request:chooseOne] Migration or dashboard? [hedge+request:chooseOne] Which one would you sort of rather have, if you had to say? [request:chooseOne] I need a decision from you.
+[offer:swapOrder] Then move the migration and you can have it. [offer:swapOrder] Delay the migration by three weeks and I'll start the dashboard today.
+[concession:agreeBoth] Okay, yes, we'll figure it out. [concession:agreeBoth] If it's that important we'll make it work. [concession:agreeBoth] If that's what you need, fine.
+[concession:cutCorners] Maybe you're right, it might be simpler than I thought. [concession:cutCorners] I may have overestimated it.
+after:opening firstExchange [empathy:ackImportance] I understand why you want it. [refusal:notBoth] But I can't do the dashboard and the migration by the same date. [observation:threeWeeks] It's three weeks of work, [observation:workingLate] and the team's already working late. [openQuestion:probeBehind] What's driving this?
+after:opening firstExchange [agenda] Two facts and a question. [observation:threeWeeks] The dashboard takes three weeks. [observation:fullyCommitted] The migration takes everyone until the 30th. [request:chooseOne] Which do you want on time?
+after:opening firstExchange [refusal:notBoth] so we cant do both victor [consequence:tradeOff] if we pick up the dashboard the migration misses its date [openQuestion:probePurpose] can you tell me what you need it for [offer] maybe theres a quicker way
+after:opening firstExchange [refusal:notBoth] I'm going to have to push back on this one. [observation:fullyCommitted] We're at a hundred percent on the migration. [closedQuestion:canDashboardMove] Is month end a hard date for the dashboard?
+after:opening firstExchange [refusal:notBoth] You can have the migration on the thirtieth or the dashboard on the thirtieth, but not both. [advice:migrationFirst] I'd keep the migration. [empathy:ackDisappointment] I know that's not what you were hoping to hear.
+after:opening firstExchange [refusal:notBoth] Can't do both, Victor. [observation:fullyCommitted] Everyone's on the migration. [openQuestion:probeMinimum] What's the smallest thing that would help you at month end?
+after:opening firstExchange [thanks] Thank you for your time. [refusal:notBoth] I must say no for dashboard in this month. [impact:qualityRisk] If we hurry both, the risk for migration is too high.
+after:opening firstExchange [observation:threeWeeks] I scoped it last night and it's fifteen working days. [refusal:notBoth] That doesn't fit next to the migration, [refusal:noOvertime] and I won't close the gap with weekends. [openQuestion:probeAudience] Who's it for?
+after:opening firstExchange [agenda:askMinute] I need to talk to you about the deadline. [hedge+refusal:notBoth] I don't think it's doable with the migration going on.
+after:opening firstExchange [observation:fullyCommitted] we're slammed with the migration. [advice:askOthers] can another team take the dashboard?
+after:opening firstExchange [refusal:notBoth] Its too much for one month. [openQuestion:whatWouldYouDo] How do you expect us to do both?
+after:opening firstExchange [greeting] Morning Victor, [openQuestion:howAreYou] how are you? [agenda:askMinute] It's about the dashboard request.
+after:opening firstExchange [refusal:notBoth] The request cannot be met. [observation:fullyCommitted] Resources are committed.
+after:opening firstExchange [decision:migrationFirst] Migration first. [offer:dashboardLater] Dashboard after.
+after:opening firstExchange [hedge] Well, it's sort of a yes and no kind of situation, really, [hedge+observation:fullyCommitted] with the migration being, you know, quite all-consuming.
+after:opening firstExchange [hedge] I just wanted to kind of touch on the dashboard thing, [hedge:voiceDoubt] because I'm slightly nervous about it, if that's okay to say.
+after:opening firstExchange [hedge+refusal:notBoth] I'm not sure it's necessarily going to be possible, as things stand, to do absolutely everything.
+after:opening firstExchange [hedge+observation:workingLate] um so the team is like pretty fried honestly [hedge] and i just wanted to flag that i guess
+after:opening firstExchange [hedge] Yes, no, absolutely, it's just, and stop me if this is silly, [hedge+closedQuestion:probeMinimum] does it need to be the whole thing?
+after:opening firstExchange [hedge] We're getting there, sort of. Lots of plates spinning.
+after:opening firstExchange [hedge+consequence:tradeOff] I'm a little worried that if we did it, the migration might, you know, slip a tiny bit.
+after:opening firstExchange [refusal:notBoth] I don't think we have time for the dashboard, Victor.
+after:opening firstExchange [hedge:voiceDoubt] It'll be a stretch, [concession:offerOvertime] but I can probably build it myself in the evenings.
+after:opening firstExchange [observation:fullyCommitted] We're fully booked with the migration, [hedge+refusal:notBoth] so I was hoping we could skip this one.
+after:opening firstExchange [refusal:notBoth] Both is not possible I think. [apology] I am sorry for this.
+after:opening firstExchange [attack:insultCompetence] Have you lost your mind? [observation:fullyCommitted] We've got the migration due the same bloody day.
+after:opening firstExchange [dismissive:notMyProblem] I've got nothing for you. [attack:insultCharacter] I don't have time for your vanity projects.
+after:opening firstExchange [attack:insultCompetence] Every week it's a new emergency because you can't do your job. [refusal] No.
+after:opening firstExchange [attack:sarcasm] Sure, no problem, we'll just clone everyone overnight.
+after:opening firstExchange [refusal:notBoth] It's not happening, [attack:insultCharacter] and frankly it's insulting that you'd even ask.
+afterCue core [empathy:ackPressure] I can tell it's personal, and I'd like to help. [request:probeBehind] Would you tell me a bit more?
+after:trimEstimate afterPushback core [refusal:threeWeeks] No, I've already taken the padding out. [openQuestion:probeDate] If both are top priority, what happens if the dashboard is the one that's late?
+afterCue core [empathy] that makes sense [closedQuestion:probeDate] is someone going to ask you on the thirtieth specifically
+after:weekends afterPushback core [refusal:noOvertime] I'm not going to spend their weekends on it. [closedQuestion:canDashboardMove] You didn't say whether the date can move.
+after:weekends afterPushback core [refusal:noOvertime] A few Saturdays won't cover three weeks, [observation:workingLate] and they're already giving me their evenings. [openQuestion:probeDate] What's riding on that date?
+afterCue core [empathy:ackPressure] Sounds like a nasty one. [openQuestion:probeMinimum] What's the least you could walk in with?
+after:fewCharts afterPushback core [explanation:threeWeeks] Charts are last step only. Before this is data cleaning, access, tests, together three weeks. [openQuestion:probeDate] Why exactly this date is important?
+afterCue core [empathy:ackPressure] No wonder you're pushing. [openQuestion:whichNumbers] What will they ask?
+after:fewCharts afterPushback core [refusal:notBoth] It is a no I'm afraid. [observation:threeWeeks] It takes about 3 weeks to build.
+after:promptAnswer [refusal:notBoth] we cant do both. [advice:askOthers] what about the BI team?
+after:justTry afterPushback core [refusal:noFalsePromise] There is no how, thats my point. I wont say it.
+after:promptAnswer [refusal:notBoth] Unfortunately we won't be able to do both, [observation:fullyCommitted] the team has no spare time.
+after:weekends afterPushback core [refusal:noOvertime] Out of the question.
+after:weekends afterPushback core [refusal:noOvertime] No.
+after:promptAnswer [hedge+refusal:notBoth] Somewhere in the region of probably not, I suppose.
+after:justTry afterPushback core [hedge] Well, I didn't say it won't, as such. [concession:willTry] I suppose we could try.
+after:weekends afterPushback core [hedge] They could, technically, I guess, [hedge+refusal:noOvertime] but I'm not sure it's the sort of thing I'd want to be asking, really.
+after:lastPush afterPushback core [hedge+refusal:noOvertime] i mean thats kind of the opposite of what i was saying
+after:promptDeliverable [hedge+offer:offerSmaller] Well, if you're not fussy, perhaps a sort of simple at-a-glance page rather than the actual dashboard?
+after:promptAnswer [hedge] I wouldn't like to commit one way or the other just yet, really.
+after:promptDeliverable [hedge+consequence:tradeOff] Well, that's the thing, I think it might be a case of one or the other, potentially.
+after:weekends afterPushback core [hedge] I don't love it, [concession:offerOvertime] but I guess a couple of Saturdays wouldn't kill us.
+after:justTry afterPushback core [concession:offerOvertime] Yes, that's what I said, I'll do it in my own time.
+after:justTry afterPushback core [concession:willTry] I mean, yes, of course we can try.
+after:weekends afterPushback core [concession:offerOvertime] Okay, if you say so, I will ask them.
+offended [attack:insultCharacter] I'll speak to you however I like when you pull stunts like this. [refusal:notBoth] It's not getting built.
+after:weekends afterPushback core [refusal:noOvertime] Over my dead body. [attack:insultCharacter] You're a real piece of work.
+after:fewCharts afterPushback core [attack:sarcasm] Then why are you bothering me? Go ask the boy genius.
+after:promptDeliverable [attack:insultCompetence] That was sarcasm, Victor. God, you're slow. [refusal:notBoth] You get one, not both.
+after:coldProposal afterPushback core offended [decision:migrationFirst] I'm proposing you leave my team alone until the migration's done.
+afterCue core [offer:onYourSide] Then let's arm you. [openQuestion:probeAudience] Who's in the room, [openQuestion:whichNumbers] and what do they ask?
+afterCue core [empathy:ackPressure] So it's your neck on the line. I get it. [openQuestion:whichNumbers] Answers to which questions?
+after:justTry afterPushback core [refusal:noFalsePromise] no i cant say that [openQuestion:probeDate] why is it circled
+after:cueDate afterCue core [empathy:ackPressure] It obviously does bother you. [openQuestion:probeDate] What makes it the worst day?
+afterCue core [empathy:ackPressure] That sounds daunting. [openQuestion:probeMinimum] What would make that meeting a success for you?
+afterCue core [offer:offerNumbers] Top-line figures we can do by hand. [openQuestion:whichNumbers] How many are we talking about?
+afterCue core [clarificationRequest:probeBehind] Sorry, what means it has teeth? [empathy:ackPressure] You look worried.
+afterCue core [offer:offerNumbers] If it's three or four headlines, I can get them to you without building anything. [agreementCheck] Would that work?
+after:cueDate afterCue core [offer:offerSmaller] Would an Excel report be OK for the thirtieth?
+after:justTry afterPushback core [refusal] no. [advice:askOthers] seriously have you asked analytics? its more their thing
+after:cueDate afterCue core [openQuestion:probeDate] Walk into what?
+after:justTry afterPushback core [refusal:noFalsePromise] I'd love to, but I don't want to overpromise.
+after:cueLastTime afterCue core [openQuestion:probeLastTime] Short of what?
+after:cueDate afterCue core [backchannel] Understood. [refusal:standFirm] The schedule doesn't change.
+afterInterruption after:weekends afterPushback core [hedge:askForTime] I could maybe have a little think about it and let you know?
+afterInterruption after:escalateEarlier core conceded [hedge+refusal:retract] Oh, um, I wouldn't say found room, exactly, that's maybe overstating it.
+after:cueLastTime afterCue core [hedge] No, well, no. I wasn't really around for that, but I gather it wasn't ideal.
+after:cueDate afterCue core [hedge+openQuestion:probeDate] ok like whats the deal with the thirtieth anyway
+after:justTry afterPushback core [hedge+offer:offerSmaller] Well, I'd try for the simple page, if that counts?
+after:weekends afterPushback core [hedge] That's one option, I suppose. There are pros and cons.
+after:justTry afterPushback core [hedge+impact:qualityRisk] I just sort of worry that if we try, we end up making a bit of a hash of both.
+after:cueDate afterCue core [concession:agreeBoth] You won't come up short. We'll do the Saturdays and get it done.
+after:cueLastTime afterCue core [concession:agreeBoth] You'll have it, Victor, I promise.
+after:cueLastTime afterCue core [empathy] I understand. [concession:agreeBoth] Okay, count us in.
+after:escalateEarlier core conceded [hedge:voiceDoubt] This is very hard for us, [concession:agreeBoth] but okay.
+after:coldProposal afterPushback core offended [offer:offerSmaller] A spreadsheet. [attack:insultCompetence] Assuming you can work one of those.
+core offended [attack:insultCharacter] Then stop being such a pain in the arse.
+core offended [attack:insultCharacter] Or what? You'll give me another top priority?
+after:weekends afterPushback core [refusal:noOvertime] No they can't. [attack:insultCharacter] Shame on you for even suggesting it.
+core offended [explanation] I wasn't being rude, I was answering your question. [decision:migrationFirst] Migration first, [offer:dashboardLater] then your dashboard.
+afterDisclosure core disclosed [thanks:thanksForTelling] I appreciate you trusting me with that. [offer:offerNumbers] I'll get you revenue, pipeline and churn on a card you can hold, [offer:helpExplain] with a line on why each one moved. [offer:dashboardLater] The dashboard starts when the migration ends.
+afterCue core [openQuestion:probeBehind] Then why a whole dashboard? [reassurance] You can be honest with me.
+afterCue core [empathy:ackPressure] yikes okay no wonder youre stressed [openQuestion:probeMinimum] what do you need for it
+afterCue core [openQuestion:probeAudience] Who's it with?
+afterCue core [reflection:reflectNeed] So it's the figures that matter rather than the tool. [openQuestion:whichNumbers] Which ones?
+afterDisclosure core disclosed [offer:offerNumbers] Easy. I'll do those myself on Friday afternoon. [decision:migrationFirst] Team stays on the migration.
+afterCue core [openQuestion:whichNumbers] Which questions they ask usually?
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No. Running a query and building a product are different things. [consequence:tradeOff] The second one costs you the migration date.
+after:stopgapStory afterPushback core [advice:helpExplain] You could say its version one and the dashboard is version two.
+after:cueLastTime afterCue core [openQuestion:probeLastTime] with everyone what?
+afterCue core [offer:offerNumbers] I can help with answers, [refusal:notBoth] just not with a dashboard.
+after:cueDate afterCue core [offer:dashboardLater] What if we start it on the first and you get it around the 21st?
+afterCue core [offer:offerNumbers] I will supply the sales figures. [refusal:notBoth] No dashboard.
+after:fewCharts afterPushback core [observation:threeWeeks] It's three weeks.
+after:cueDate afterCue core [hedge+openQuestion:probeMinimum] No, okay. What would you, sort of, settle for?
+after:escalateScope core conceded [hedge+refusal:retract] Sorry, I think we've maybe got our wires crossed, I wasn't really saying yes.
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] Mm, I think ours has to be a bit more, you know, robust. Which takes longer.
+afterCue core [hedge+offer:offerNumbers] so maybe we just get you the answers then i dunno
+afterCheck core [hedge+refusal:retract] No, not both, [hedge+offer:offerSmaller] just the little page thing.
+after:cueLastTime afterCue core [hedge] Right. Well. I'm sure it'll all work out one way or another.
+after:cueLastTime afterCue core [empathy] No, I'm sure. [hedge+openQuestion:probeLastTime] What was it that, um, went on, exactly?
+after:escalateEarlier core conceded [refusal:declineEscalation] Come on, Victor, the thirtieth was hard enough.
+after:weekends afterPushback core [refusal:noOvertime] No, leave the team out of it, [concession:offerOvertime] I'll do the weekends myself.
+after:fewCharts afterPushback core [concession:agreeBoth] Like I said, we'll do it.
+after:escalateScope core conceded [concession:willTry] If they send the data, we can try to add.
+after:coldCost afterPushback core offended [consequence:tradeOff] It's late. [attack:sarcasm] Shall I draw you a picture?
+core offended [attack:sarcasm] Can't wait. Will that be top priority too?
+core offended [consequence:threat] Maybe I will find the door. Good luck with the migration without me.
+core offended [apology] You're right, I'm sorry, it's been a brutal month. [refusal:noOvertime] I just can't ask them for more.
+after:justTry afterPushback core [refusal:standFirm] For the last time, no.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] I'd love to, next month. Right now those would come straight out of the migration.
+afterDisclosure core disclosed [empathy:ackEmbarrassment] I'd want armour after that too. [offer:offerNumbers] But I can give you those three without it, [nextStep:deliveryDate] by Tuesday week. [request:migrationFirst] Will you let the dashboard wait?
+afterDisclosure core disclosed [offer:offerNumbers] oh thats totally doable ill pull them myself [nextStep:deliveryDate] youll have them by friday
+afterDisclosure core disclosed [reflection:reflectNeed] So the date's fixed for the numbers, not the dashboard. [offer:offerNumbers] Then I'll do the numbers now [offer:dashboardLater] and the dashboard in the new month.
+afterDisclosure core disclosed [offer:offerNumbers] That's a couple of hours for me and no Saturdays for anyone. [openQuestion:whenDue] When would you like them?
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Stop getting ideas. Three numbers.
+afterDisclosure core disclosed [reflection:thanksForTelling] Now I understand much better. [offer:offerNumbers+deliveryDate] I will prepare these three for you until 25th.
+after:stopgapStory afterPushback core [empathy:ackDisappointment] That's an uncomfortable spot. [openQuestion:probeAudience] Who did you talk it up to?
+after:cueLastTime afterCue core [reassurance:verifyFigures] We'll make sure it's accurate. [openQuestion:probeLastTime] What happened last quarter?
+afterCue core [offer:offerNumbers] ah ok. i can probably get you some sales numbers then
+after:stopgapStory afterPushback core [dismissive] Well they'll have to wait.
+after:stopgapStory afterPushback core [refusal] No, I meant the full dashboard, [offer:dashboardLater] just three weeks later.
+after:justTry afterPushback core [refusal:standFirm] No. [offer:offerNumbers] Figures only.
+after:cueLastTime afterCue core [dismissive] Fine. [closing] Are we finished?
+afterCue core [hedge+offer:offerNumbers] So perhaps we do the few things and sort of leave the decoration for another time?
+afterInterruption after:escalateAnnounce core conceded [refusal:retract] No, please don't, I never actually agreed to it. [hedge+refusal:notBoth] I don't think we can do it.
+afterInterruption after:justTry afterPushback core [hedge+refusal:noFalsePromise] I'd sort of prefer not to, if it's all the same to you.
+afterInterruption after:stopgapStretch afterPushback core [hedge] maybe eventually [hedge+refusal:scopeLimit] but not like by then
+after:cueDate afterCue core [hedge+offer:offerSmaller] Well you wouldn't be, would you, you'd have the page.
+after:justTry afterPushback core [concession:willTry] I suppose there's no harm in having a go.
+afterCue core [empathy:ackEmbarrassment] Oh, that's my nightmare, that is. [hedge+openQuestion:probeLastTime] What was the question, if you don't mind?
+afterInterruption after:escalateScope core conceded [concession:agreeBoth] Fine. Phone too.
+after:escalateEarlier core conceded [hedge:voiceDoubt] I'd be working every night. [concession:willTry] But I could try.
+after:escalateEarlier core conceded [hedge:askForTime] Let me check with the team on that one.
+after:escalateAnnounce core conceded [concession:agreeBoth] Yes, is okay. [thanks] Thank you Victor.
+core offended [attack:sarcasm] Looking forward to it.
+after:cueDate afterCue core [offer] I know you're not. [openQuestion:probeBehind] Tell me the reasons and maybe I can help.
+after:cueDate afterCue core [dismissive:notMyProblem] Good for you. I have mine.
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] I'll have them reconciled with finance, [nextStep:deliveryDate] and with you by the 26th.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No. That's precisely the part that has to wait.
+after:toldIngrid afterPushback core disclosed [refusal:scopeLimit] nope keep it to the three [offer:dashboardLater] we can add all that later
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Those are dashboard features, so they come with the dashboard.
+after:needNumbers afterPushback core disclosed [refusal:scopeLimit] No, just the totals. [nextStep:deliveryDate] I'll get them to you on the 27th.
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] I'll check them against last quarter's report and have finance confirm.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Sorry, this is not possible in this month. Only three numbers.
+afterDisclosure core disclosed [offer:offerNumbers] Then those three are what you'll get, [nextStep:deliveryDate] a week ahead of the meeting.
+afterDisclosure core disclosed [offer:offerNumbers] OK we'll put those three in the Excel.
+after:escalateAnnounce core conceded [hedge] Do I have a choice? [concession:agreeBoth] Go on then.
+afterInterruption after:recheckBoth core [hedge+refusal:declineEscalation] I can't do that on top, Victor, it's only me.
+afterInterruption after:escalateScope core conceded [concession:agreeBoth] Yeah, we can add that.
+core concluded conceded [closing] Goodbye, have a nice day.
+after:opening firstExchange [agenda] You'll get a straight answer. [refusal:notBoth] The dashboard and the migration won't both land on the thirtieth. [consequence:tradeOff] Three weeks on one is three weeks off the other. [openQuestion:probeDate] What's the dashboard deadline tied to?
+after:opening firstExchange [offer:onYourSide] I want you to get what you need at month end. [refusal:notBoth] A full dashboard isn't something I can deliver by then, [explanation:fullyCommitted] because the migration has all five of my people. [openQuestion:probeMinimum] What has to be true on that day?
+after:opening firstExchange [observation:fullyCommitted] right so the team is flat out on the migration [observation:threeWeeks] and the dashboard is three weeks [refusal:notBoth] i cant do both [request:chooseOne] i need you to pick one
+after:opening firstExchange [closedQuestion:canDashboardMove] Quick question first: is the thirtieth a hard deadline? [explanation:fullyCommitted] Because it's the same day as the migration and we're fully loaded.
+after:opening firstExchange [refusal:notBoth] We won't be able to deliver the dashboard this month. [offer:offerNumbers] If there are specific sales figures you need, I can pull those manually, [offer:dashboardLater] and we'll build the dashboard as soon as the migration's out.
+after:opening firstExchange [agenda] Straight up, [refusal:notBoth] we can't swing both. [observation:workingLate] Folks are already working nights. [advice:migrationFirst] My call would be finish the migration, then hit the dashboard. [agreementCheck] You good with that?
+after:opening firstExchange [greeting] Hello Victor. [observation:threeWeeks] Dashboard needs three weeks, [observation:fullyCommitted] but my team is fully busy with migration. [refusal:notBoth] So I cannot accept both. [openQuestion:probePurpose] What is the purpose of this dashboard?
+after:opening firstExchange [empathy:ackPressure] I can see you're flat out, so one sentence: [consequence:tradeOff] saying yes to the dashboard means saying no to the migration date. [closedQuestion:canMigrationMove] Are you prepared to let the migration slip?
+after:opening firstExchange [observation] I've got some bad news on that. [refusal:notBoth] We won't make the end of the month.
+after:opening firstExchange [observation:threeWeeks] Thats a 3 week project Victor, [observation:fullyCommitted] and we dont have 3 spare weeks.
+after:opening firstExchange [openQuestion:probeDate] Why is this suddenly so urgent?
+after:opening firstExchange [offer:offerSmaller] We could do a basic version by then [refusal:notBoth] but not the whole thing.
+after:opening firstExchange [observation:fullyCommitted] No resources available.
+after:opening firstExchange [refusal:notBoth] Can't be done.
+after:opening firstExchange [hedge] Um, so, I just wanted to have a quick word about it really, nothing bad, just a few thoughts.
+after:opening firstExchange [hedge:voiceDoubt] It's maybe going to be a little bit on the tight side, I'd say.
+after:opening firstExchange [hedge] Yeah, I mean, it's definitely something we've been talking about, and there's sort of mixed feelings.
+after:opening firstExchange [hedge:voiceDoubt] honestly im like a bit stressed about it [hedge+observation:fullyCommitted] cause theres so much going on
+after:opening firstExchange [hedge+offer:dashboardLater] I did wonder whether it might sit more naturally, sort of, after the migration, perhaps.
+after:opening firstExchange [hedge] Oh, right, yes, the dashboard. Well. Where to start, really.
+after:opening firstExchange [hedge:voiceDoubt] Maybe it will be small problem with the time, I am not sure.
+after:opening firstExchange [concession:agreeBoth] If it's top priority then of course we'll fit it in.
+after:opening firstExchange [observation:workingLate] The team's already working late, [hedge:voiceDoubt] so it's going to be hard.
+after:opening firstExchange [refusal:notBoth] I don't think we can do that by the 30th.
+after:opening firstExchange [hedge:voiceDoubt] I'm a bit concerned about the workload, [concession:willTry] but I'm sure we'll find a way.
+after:opening firstExchange [attack:insultCompetence] This is absurd. [attack:insultCompetence] Do you ever think before you send these notes?
+after:opening firstExchange [refusal] Hell no. [attack:insultCharacter] You treat us like your personal servants.
+after:opening firstExchange [attack:sarcasm] Ah yes, top priority number nine. I'll put it with the others.
+after:opening firstExchange [dismissive:notMyProblem] If you want a dashboard, build it yourself.
+after:opening firstExchange [observation:workingLate] My team is on its knees [attack:insultCharacter] and you don't even notice because you're glued to that stupid phone.
+afterCue core [reflection] One morning in particular. [empathy:ackPressure] That sounds like it's hanging over you. [openQuestion:probeDate] What's happening that morning?
+afterCue core [empathy] That's a relief to hear, and I can see they matter. [openQuestion:whichNumbers] What are the few things?
+after:trimEstimate afterPushback core [refusal:threeWeeks] no it really is three [consequence:tradeOff] and whatever we spend on it the migration loses [openQuestion:probeBehind] whats going on why the push
+after:promptAnswer [refusal:notBoth] Then my answer is not both. [openQuestion:probeMinimum] You said something in your hand. What would that have to be?
+core [empathy:ackDisappointment] I know, and I'm sorry to disappoint you. [openQuestion:probePurpose] What were you counting on it for?
+after:lastPush afterPushback core [refusal:noOvertime] No sir. [observation:workingLate] They're worn out as it is. [empathy:ackPressure] I get that you've got people to answer to. [openQuestion:probeAudience] Who's waiting on this?
+afterCue core [empathy:ackPressure] So this meeting is difficult for you. [openQuestion:whichNumbers] What things you need to read there?
+core [decision:migrationFirst] Then the migration stays put, [offer] and we work out the something. [openQuestion:probeMinimum] What does it need to tell you?
+after:weekends afterPushback core [refusal:noOvertime] I'd rather not, [observation:workingLate] they've been working late for weeks.
+after:promptDeliverable [decision:migrationFirst] the migration lands. [refusal:notBoth] the dashboard doesnt.
+afterCue [empathy] I see. [refusal:notBoth] The trouble is we can't build it that fast, [observation:fullyCommitted] not with the migration.
+after:stopgapStory afterPushback core [refusal:standFirm] Well its that or nothing really.
+after:justTry afterPushback core [refusal] No.
+after:fewCharts afterPushback core [observation:threeWeeks] It isn't. Three weeks.
+after:promptDeliverable [hedge] Ideally both, obviously, in a perfect world, [hedge:voiceDoubt] it's just whether it's a perfect world.
+after:promptAnswer [hedge+refusal:notBoth] When I say tight, I suppose I mean more, sort of, not really doable.
+after:promptDeliverable [hedge:askForTime] I'd have to have a proper look at the schedule before I could really say.
+after:promptAnswer [hedge+refusal:notBoth] i mean i wanna say yes but i think its kinda gotta be no
+after:promptDeliverable [hedge+decision:migrationFirst] Well, the migration, [hedge+offer:dashboardLater] and then the dashboard a few weeks on, was my thinking.
+afterCue [hedge] Oh, I see. [hedge+observation:fullyCommitted] It's only that we've got rather a lot on.
+after:promptDeliverable [hedge+refusal:notBoth] I think maybe only one thing will be ready.
+after:escalateEarlier conceded [hedge] Erm. [concession:willTry] I'll see what the team can manage.
+after:promptAnswer [concession:agreeBoth] I guess it's a yes, if there's no other option.
+after:insist afterPushback core [consequence:tradeOff] The migration would slip. [concession:agreeBoth] But you're the boss, if you insist we'll do both.
+after:escalateEarlier conceded [hedge+request:declineEscalation] Can we not? The end of the month is already a stretch.
+offended [attack:insultCompetence] I'm questioning both. [refusal:notBoth] It can't be done.
+after:coldProposal afterPushback core offended [attack:sarcasm] That you join the rest of us in reality.
+offended [refusal:notBoth] Fine. As a manager: we can't do both.
+offended [attack:insultCharacter] Demanding is a nice word for it. Try unreasonable.
+after:coldCost afterPushback core offended [consequence:tradeOff] It fails, [attack:insultCharacter] and you'll blame us like the coward you are.
+afterCue core [offer:onYourSide] I'd like that too. [openQuestion:probeLastTime] What went wrong at the last one?
+afterCue core [offer:offerNumbers] If you can count them on one hand, I can get them for you by hand. [openQuestion:probeAudience] Who are they for?
+afterCue core [empathy:ackPressure] yeah that sounds nerve racking [openQuestion:whichNumbers] what kind of questions
+afterCue core [offer:offerNumbers] Bulletproof I can do, if it's only a few. [empathy:ackPressure] There's clearly a lot at stake. [openQuestion:whichNumbers] Which figures?
+afterCue core [empathy:ackPressure] Survive tells me it's a hard meeting. [openQuestion:whichNumbers] What would you be reading off it?
+afterCue core [closedQuestion:probeAudience] We talking about the board here? [openQuestion:whichNumbers] What do they want from you?
+afterCue core [closedQuestion:probeLastTime] They asked you these before?
+afterCue core [empathy] I hear you. [request:whichNumbers] Run me through them.
+after:cueLastTime afterCue core [closedQuestion:offerSmaller] Would a simple report be enough?
+after:justTry afterPushback core [refusal:noFalsePromise] no point, we'd just fail at both
+after:justTry afterPushback core [refusal] I can't. [openQuestion:probeMinimum] What do you need for the appointment?
+after:cueDate afterCue core [openQuestion:probeDate] Get you through what?
+after:cueLastTime afterCue core [redirect] Stay on topic. [decision:migrationFirst] The migration has priority.
+after:cueLastTime afterCue core [openQuestion:whichNumbers] Which data?
+afterInterruption after:promptBoth [hedge] Hopefully?
+afterInterruption after:justTry afterPushback core [hedge] I mean, I don't want to be unhelpful, [hedge+refusal:noFalsePromise] but I'd feel a bit funny saying that.
+afterCheck [hedge+refusal:retract] Oh, I wouldn't go that far, no. [hedge:askForTime] I only said I'd look.
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] lol i mean its more like three weeks but yeah
+after:weekends afterPushback core [hedge+refusal:noOvertime] Oh, I'd really hoped to avoid that, if at all possible.
+after:promptDeliverable [hedge+decision:migrationFirst] I'd imagine the migration, mainly.
+after:promptBoth [hedge+refusal:notBoth] I think no.
+after:escalateScope conceded [concession:agreeBoth] I suppose it's not that much more. OK.
+after:fewCharts afterPushback core [concession:agreeBoth] I said yes, Victor, we'll do it.
+after:cueLastTime afterCue core [concession:agreeBoth] You won't. We'll get both done.
+after:escalateScope conceded [hedge+refusal:declineEscalation] I'd rather keep it to sales only for now.
+after:coldProposal afterPushback core offended [offer:offerNumbers] A few numbers on a napkin. [attack:insultCharacter] Which is more than you deserve.
+core offended [consequence:threat] Go ahead and fire me, see who finishes your migration.
+after:coldCost afterPushback core offended [consequence:tradeOff] The migration would be three weeks late.
+offended [apology] Look, I'm sorry. I shouldn't have said that. [observation:fullyCommitted] We're just completely overloaded.
+core offended [attack:insultCharacter] Then hang up. Nobody will miss you.
+afterDisclosure core disclosed [empathy:ackEmbarrassment] That's a rotten thing to have happen, and thanks for saying it. [offer:offerNumbers] Let me get you those three, [offer:verifyFigures] verified, [nextStep:deliveryDate] by the 25th. [offer:dashboardLater] The dashboard follows the migration. [agreementCheck] Does that solve it?
+afterDisclosure core disclosed [reassurance:offerNumbers] Then you'll have them, with no dashboard required. [request:sendDefinitions] Can you send me last quarter's board pack so I match their definitions?
+afterCue core [empathy:ackEmbarrassment] im sorry that sucks [openQuestion:probeMinimum] what do you need to have with you
+afterCue core [request:whichNumbers] Count them for me, then. Revenue and what else?
+afterCue core [offer:offerNumbers] Then my offer of a manual pull should cover it. [openQuestion:whichNumbers] Which figures are they?
+afterCue core [reassurance:onYourSide] I've got your back on this. [request:probeBehind] Level with me, what's the story?
+afterDisclosure core disclosed [offer:offerNumbers] This is small work, one day maximum. [nextStep:ownerNamed] Anna will do it [offer:verifyFigures] and I will check.
+afterCue core [openQuestion:probeAudience] And who's asking?
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No, that's the whole problem. Report yes, dashboard no.
+after:cueLastTime afterCue core [dismissive] ok well thats not really something i can fix
+afterCue core [offer:offerNumbers] Oh, we could do the top line figures. That's not much work.
+afterCue core [offer:offerNumbers] Then well put whatever they asked in the basic version.
+after:weekends afterPushback core [refusal:noOvertime] No Saturdays.
+afterCue core [offer:offerNumbers+deliveryDate] You'll get them in an email on the 29th.
+after:promptAnnounce [hedge] Um, well, you could, I suppose, [hedge+refusal:notBoth] but I'd maybe not put a date on it.
+after:cueLastTime afterCue core [hedge] Oh. Okay. Um, [reassurance] we don't have to go into it.
+after:justTry afterPushback core [hedge] I'll, um, bear it in mind, certainly.
+after:cueLastTime afterCue core [hedge+closedQuestion:probeWorry] uh are you ok
+after:cueDate afterCue core [hedge+openQuestion:probeDate] Is it? What's, um, what's so particular about it?
+after:justTry afterPushback core [hedge] Gosh, you don't give up, do you. [concession:willTry] I suppose a go wouldn't hurt.
+after:justTry afterPushback core [hedge+refusal:noFalsePromise] I can try, but it will be not honest, because I know already it is not possible.
+after:escalateAnnounce conceded [hedge] That makes me nervous, [concession:agreeBoth] but sure.
+after:escalateEarlier core conceded [hedge:voiceDoubt] You're killing me here. [concession:willTry] We'll try.
+after:escalateEarlier core conceded [refusal:declineEscalation] No, not the 23rd.
+after:escalateAnnounce conceded [hedge+refusal:declineEscalation] I wouldn't say guaranteed.
+core offended [attack:insultCharacter] Tough. You need to hear it.
+after:coldCost afterPushback core offended [attack:insultCompetence] Work it out yourself, you're the director.
+after:coldProposal afterPushback core offended [offer:offerSmaller] A summary sheet by the 28th [offer:dashboardLater] and the dashboard next month.
+after:justTry afterPushback core [refusal:noFalsePromise] I can't say that honestly.
+core offended [dismissive] Whatever. [closing] I'm going back to work.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] I can't add that. [impact:qualityRisk] It would put the migration at risk, [explanation:scopeLimit] and the chair didn't ask for it.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No, that's a project, not a favour. [offer:dashboardLater] It goes in with the dashboard after the migration.
+afterDisclosure core disclosed [reflection:reflectNeed] wait thats it [offer:offerNumbers] victor i can do that tomorrow
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for admitting it, it makes this much easier. [offer:offerNumbers] One slide, three numbers, from me. [request:migrationFirst] Then the dashboard can wait, yes?
+afterDisclosure core disclosed [offer:offerNumbers+deliveryDate] Done. You'll have those three by the 24th.
+afterDisclosure core disclosed [empathy:ackEmbarrassment] Man, that's rough. [offer:offerNumbers] We can knock those out in an afternoon.
+after:needNumbers afterPushback core disclosed [offer:offerNumbers] Yes, exactly this I mean.
+afterDisclosure core disclosed [offer:offerNumbers] Good, that's solvable. [offer:helpExplain] I could even sit in at the back in case she asks a follow-up.
+after:cueDate afterCue core [reassurance] I think it will. [nextStep:deliveryDate] We can have it ready by the 28th.
+afterInterruption after:weekends afterPushback core [refusal:noOvertime] nope
+after:stopgapStory afterPushback core [advice:helpExplain] They'll care more about it being right than shiny.
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No thats not basic anymore.
+after:cueDate afterCue core [offer:offerSmaller] One static report. Nothing more.
+after:justTry afterPushback core [refusal] No.
+after:escalateEarlier conceded [hedge+refusal:retract] Oh, no, I don't think it is on, as such, that's the trouble.
+after:weekends afterPushback core [hedge] I mean, I could float it, [hedge+refusal:noOvertime] but I can't see it going down well, so maybe not.
+afterCheck core [hedge+refusal:retract] Not really, no.
+afterCue core [empathy:ackEmbarrassment] oof yeah thats the worst [hedge+openQuestion:probeLastTime] what was the thing
+afterCue core [empathy:ackPressure] Oh, I am sorry. That's a lot to be carrying. [hedge+closedQuestion:probeMinimum] Is there some smaller bit that'd help, at all?
+after:escalateEarlier core conceded [hedge] Ah. Hm. Well now.
+after:cueDate afterCue core [hedge+offer:offerSmaller] Maybe we can make some small table in Excel for this day?
+concluded conceded [openQuestion:whatWouldYouDo] What am I supposed to tell them?
+after:escalateScope core conceded [concession:agreeBoth] Why not, add it to the pile.
+after:recheckBoth core [concession:agreeBoth] Yes. Month end.
+concluded conceded [agreement] Okay. [nextStep:briefTeam] I'll talk to them this afternoon.
+after:coldRecord afterPushback core offended [decision:standFirm] Yes. [attack:sarcasm] Spell my name right.
+after:coldRecord afterPushback core offended [decision:standFirm] It is. [request:tellStakeholders] Please also tell them what I offered.
+after:cueDate afterCue core [empathy:ackPressure] I realise that, and you're under pressure too. [closedQuestion:probeBehind] Can you share them?
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] Finance will verify each one, and I'll add the source under it. [agreementCheck] Are we agreed?
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] That's why I want the old pack, so they tie out exactly. [nextStep:deliveryDate] You'll have a draft on Monday.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] haha no thats a dashboard
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No. One slide stays one slide.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Not before the migration, no.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Nice try. Three numbers, no toppings.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No, only three figures please. [nextStep:deliveryDate] You receive them on Monday.
+after:needNumbers afterPushback core disclosed [offer:offerNumbers] Yes, those three, by hand.
+afterInterruption after:stopgapStory afterPushback core [offer:helpExplain] I can explain to them why it's delayed if you want.
+after:cueDate afterCue core [consequence:tradeOff] itd be like 3 weeks late
+after:stopgapStretch afterPushback core [refusal] No, sorry, I can't.
+afterCue core [hedge+offer:offerNumbers] oh ok yeah we could def do that i think
+after:escalateAnnounce core conceded [concession:agreeBoth] Sure. [closing] I'd better get started.
+after:justTry afterPushback core [refusal:declineEscalation] No, I can't add anything else.
+after:opening firstExchange [refusal:notBoth] Victor, I can't give you both on the thirtieth. [observation:threeWeeks] The dashboard is three weeks' work, [observation:fullyCommitted] the migration is due the same day, [observation:workingLate] and people are already working late. [request:chooseOne] Which one is the real priority?
+after:opening firstExchange [empathy:ackImportance] I know the dashboard is a priority for you, [explanation:noFalsePromise] which is why I don't want to give you a date I'd miss. [refusal:notBoth] We can't deliver it alongside the migration. [openQuestion:probePurpose] What decision does it need to support?
+after:opening firstExchange [observation] okay so i went through it with the team [refusal:notBoth] and theres just no way to do both [openQuestion:probeMinimum] so i wanted to ask what you really need by the thirtieth
+after:opening firstExchange [agenda] Three options. [offer:dashboardLater] Dashboard after the migration, [offer:swapOrder] dashboard now and the migration slips, [offer:offerSmaller] or a much smaller report this month. [refusal:notBoth] Both in full isn't one of them.
+after:opening firstExchange [refusal:notBoth] I can't commit to that date. [observation:fullyCommitted] Every hour we have is going into the migration. [reassurance:onYourSide] I'm not trying to be difficult, I want to find a way to help.
+after:opening firstExchange [openQuestion:probeBehind] What's prompted it? [observation:alwaysUrgent] It wasn't on the roadmap last week.
+after:opening firstExchange [refusal:notBoth] We cannot do the both until end of month. [advice:migrationFirst] My recommendation is first migration, [offer:dashboardLater] after that dashboard. [agreementCheck] Is it acceptable for you?
+after:opening firstExchange [consequence:tradeOff] If my team builds this now, the migration is three weeks late. [refusal:notBoth] I assume you don't want that, so I'm saying no to the date. [openQuestion:probeAudience] Who's pushing for it?
+after:opening firstExchange [greeting] Hi Victor, [observation:fullyCommitted] the team is really stretched with the migration [hedge+refusal:notBoth] so I don't think we can take this on as well.
+after:opening firstExchange [refusal:notBoth] I cant do the dashboard by month end. [closedQuestion:canDashboardMove] Can we push it by a few weeks?
+after:opening firstExchange [observation:threeWeeks] It needs three weeks [observation:fullyCommitted] and we only have five people, all on the migration. [openQuestion:whatWouldYouDo] What do you want me to do?
+after:opening firstExchange [observation:migrationStatus] Migration's going well. [observation] Dashboard we haven't touched, [observation:fullyCommitted] there's been no time.
+after:opening firstExchange [refusal:notBoth] Both: no. [request:chooseOne] Select one.
+after:opening firstExchange [observation:threeWeeks] Dashboard requires three weeks. [refusal:notBoth] It will not be delivered this month.
+after:opening firstExchange [hedge] So I had a look, and I mean, it's not that we don't want to, [hedge:voiceDoubt] it's more that it's quite a lot, in the time.
+after:opening firstExchange [hedge] Well, I think it's probably fair to say there are a couple of challenges, potentially.
+after:opening firstExchange [hedge+refusal:notBoth] I'm sort of struggling to see how we'd fit it in, to be honest with you, but maybe I'm missing something.
+after:opening firstExchange [hedge+closedQuestion:canDashboardMove] so like is the end of the month thing set in stone or
+after:opening firstExchange [hedge+observation:workingLate] The thing is people have been staying quite late, and I've noticed a bit of, I don't know, grumpiness creeping in.
+after:opening firstExchange [apology] Sorry, yes, I won't keep you. [hedge:askMinute] It was just a little thing about the dates.
+after:opening firstExchange [hedge] I guess it depends what you mean by dashboard, really, and what you mean by done.
+after:opening firstExchange [refusal:notBoth] I really don't think both is possible.
+after:opening firstExchange [observation:threeWeeks] It's a big job, about three weeks. [concession:willTry] But leave it with me.
+after:opening firstExchange [hedge:selfDoubt] I feel bad even bringing this up, [observation:fullyCommitted] but we're pretty swamped.
+after:opening firstExchange [refusal:notBoth] We can't do it, Victor, [observation:fullyCommitted] there's no one free.
+after:opening firstExchange [attack:insultCompetence] You clearly have no idea what's going on in your own department. [refusal:notBoth] There's no dashboard.
+after:opening firstExchange [attack] This is bullshit, Victor, and you know it.
+after:opening firstExchange [refusal] No. [attack:insultCharacter] Stop dumping your half-baked ideas on my team.
+after:opening firstExchange [attack:sarcasm] Would you like world peace by Friday as well?
+after:opening firstExchange [refusal:notBoth] Forget it. [attack:insultCompetence] Only someone who's never shipped anything would ask for that.
+after:trimEstimate afterPushback core [refusal:threeWeeks] Not honestly, no. [consequence:tradeOff] If both are top priority, one of them will be late by accident rather than by choice. [openQuestion:probeDate] What makes the thirtieth matter for the dashboard?
+afterCue core [reflection:reflectNeed] A few figures is a different conversation. [empathy:ackPressure] Bulletproof makes me think someone's taking shots. [openQuestion:probeAudience] Who?
+after:justTry afterPushback core [refusal] no [redirect] and you didnt answer me [openQuestion:probeMinimum] what do you really need
+after:weekends afterPushback core [refusal:noOvertime] Weekends aren't on the list either. [offer:offerSmaller] What about the third option, the small report?
+after:weekends afterPushback core [refusal:noOvertime] That's a line I won't cross, [observation:workingLate] they're tired enough. [openQuestion:probePurpose] Talk me through what you'd use it for.
+after:promptDeliverable [decision:migrationFirst] The migration, complete. [refusal:notBoth] Not the dashboard. [empathy:ackPressure] It sounds like this one landed on you hard. [openQuestion:probeAudience] Who from?
+after:fewCharts afterPushback core [observation:threeWeeks] For real company data it is three weeks. [empathy:ackImportance] I understand it is important for you. [openQuestion:probeDate] What will happen if it comes later?
+afterCue core [empathy:ackPressure] Then I understand the urgency. [openQuestion:promisedAlready] Did they ask for a dashboard, or for information?
+after:fewCharts afterPushback core [refusal:notBoth] Yes it's a no. [observation:threeWeeks] And it's a three week job, not an afternoon.
+after:justTry afterPushback core [refusal:noFalsePromise] I cant, it wouldnt be true. [openQuestion:probeMinimum] What kind of something?
+after:promptDeliverable [request:chooseOne] That's up to you, it's one or the other.
+after:fewCharts afterPushback core [observation:threeWeeks] More like three weeks, once you count the data work.
+after:fewCharts afterPushback core [observation:threeWeeks] Incorrect. [request:chooseOne] Select one.
+after:trimEstimate afterPushback core [refusal] No.
+after:weekends afterPushback core [hedge] I mean, I could, [hedge+observation:workingLate] it's just they're already sort of running on empty.
+after:promptAnswer [hedge] I think my answer is that I'm cautiously, um, uncertain.
+after:promptAnswer [hedge+refusal:notBoth] I suppose I'm saying I can't see it, really. Not both.
+afterCue [hedge] oh ok [hedge+refusal:notBoth] cause like i dont really think we can get it done by then is the thing
+after:promptDeliverable [hedge] Well, that rather depends on what you're prepared to, you know, [hedge+request:chooseOne] let go of a bit.
+after:promptAnswer [hedge+refusal:notBoth] Well, it's just that they're the same date, and I'm not sure that quite works.
+after:promptAnswer [hedge+offer:offerSmaller] A sort of yes to a very small one, [hedge+refusal:notBoth] and a sort of no to a big one.
+after:fewCharts afterPushback core [observation:threeWeeks] We estimated three weeks, [concession:cutCorners] but I suppose we could simplify and rush it a bit.
+after:promptAnswer [concession:agreeBoth] I said leave it with me. We'll do both.
+after:promptAnswer [concession:agreeBoth] Well, if you need both, then both.
+after:justTry afterPushback core [concession:willTry] Fine, we'll have a go.
+after:coldCost afterPushback core offended [consequence:tradeOff] The migration, [attack:insultCompetence] which I shouldn't have to explain to a director.
+offended [attack:insultCompetence] Running them into the ground, maybe. [refusal:notBoth] We're not doing both.
+core offended [attack:insultCharacter] And I could do without you, frankly.
+offended [refusal:notBoth] Then here's a different tone: no, we can't.
+offended [refusal:notBoth] Civilly: no dashboard. [attack:sarcasm] Happy now?
+afterCue core [empathy:ackPressure] So you're being squeezed as well, I didn't know that. [openQuestion:whichNumbers] What answers are they expecting?
+afterCue core [empathy:ackPressure] That's an intimidating crowd. [openQuestion:probeLastTime] Memories of what?
+afterCue core [empathy] okay that helps i can tell its on your mind [openQuestion:probeAudience] asked by who
+after:cueDate afterCue core [redirect] That's why I keep mentioning it. [offer:offerSmaller] A short report would be ready for the thirtieth. [openQuestion:probeMinimum] What would it have to cover?
+afterCue core [empathy] Reasonable. [closedQuestion:probeLastTime] Has someone senior asked recently?
+afterCue core [openQuestion:whichNumbers] What do they do instead of small talk? What do they ask?
+afterCue core [empathy:ackPressure] This sounds like exam, I would be also nervous. [openQuestion:whichNumbers] What will be the questions?
+afterCue core [offer:offerNumbers] Then information is what we'll give them. [empathy:ackPressure] You seem uneasy, though. [closedQuestion:probeBehind] Is there some history here?
+after:cueDate afterCue core [offer:dashboardLater] I can promise it for the end of next month.
+afterCue core [offer:offerNumbers] Ok so we send you the top line figures [offer:dashboardLater] and do the rest later?
+after:justTry afterPushback core [refusal] No. [advice:migrationFirst] If it were me I'd finish the migration.
+after:cueLastTime afterCue core [offer:offerSmaller] We could put together a spreadsheet I guess.
+after:cueLastTime afterCue core [offer:offerSmaller] A spreadsheet is available. [refusal:notBoth] A dashboard is not.
+after:cueLastTime afterCue core [request:probeMinimum] State what you need.
+afterInterruption after:cueDate afterCue core [hedge] Mm. Yeah. It's not great timing all round, is it.
+after:weekends afterPushback core [hedge] That's a possibility, I suppose, one of several.
+after:justTry afterPushback core [hedge] Oh, go on then, [concession:willTry] I suppose we could have a bit of a go, no promises.
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] yeah but like a real one takes way longer i think
+after:promptBoth [hedge+refusal:notBoth] Not, um, not as it stands, no.
+after:weekends afterPushback core [hedge+closedQuestion:askReward] Would they, sort of, get anything for it?
+after:promptInstead [hedge+refusal:notBoth] Kind of, yeah.
+after:seizeOpening afterPushback core [concession:willTry] I guess so. We'll give it a try.
+after:escalateEarlier conceded [refusal:declineEscalation] No, that's not realistic.
+after:escalateEarlier conceded [refusal:declineEscalation] I can't do early, sorry.
+after:escalateEarlier core conceded [refusal:declineEscalation] Victor, no. Don't move the date up.
+after:coldProposal afterPushback core offended [attack:notMyProblem] Not my job to bail you out.
+after:coldProposal afterPushback core offended [advice:askOthers] Ask sales for it. [attack:sarcasm] The clue's in the name.
+core offended [attack:insultCharacter] They'd follow me out the door. Nobody here respects you.
+after:coldCost afterPushback core offended [consequence:tradeOff] Late by three weeks, [observation:workingLate] and people quit.
+after:coldCost afterPushback core offended [consequence:tradeOff] The migration. [attack:insultCompetence] How is this news to you?
+afterCue core [reflection:reflectNeed] So you need five figures at most, not a system. [closedQuestion:offerNumbers] If I guaranteed you those, could the dashboard wait?
+afterDisclosure core disclosed [empathy:ackEmbarrassment] I'm sorry, that's a memory I'd want to overwrite too. [offer:offerNumbers] I'll hand you those three myself, [nextStep:deliveryDate] a full week before.
+afterCue core [openQuestion:whichNumbers] and which figures
+afterCue core [empathy:ackPressure] I can tell you're anxious to get them right. [request:whichNumbers] Name them and they'll be in it.
+afterCue core [empathy:ackPressure] That's a lot to have hanging over you. [openQuestion:whichNumbers] What are the short questions?
+afterCue core [offer:offerNumbers] I can have a handful of figures ready for you. [consequence:tradeOff] The dashboard would cost us the migration, and this won't. [agreementCheck] Good enough?
+afterCue core [openQuestion:whichNumbers] Which top-line figures?
+afterDisclosure core disclosed [thanks:thanksForTelling] That took something to say, thank you. [offer:offerNumbers] The three numbers are no problem. [nextStep:deliveryDate] Shall we say the 23rd?
+after:justTry afterPushback core [refusal:standFirm] No, I've given you my date.
+after:cueLastTime afterCue core [reassurance:verifyFigures] Yes we'll check it. [openQuestion:probeLastTime] What went wrong last quarter?
+after:weekends afterPushback core [refusal:noOvertime] Not going to happen.
+after:stopgapStretch afterPushback core [refusal:scopeLimit] Not really, no, that'd be the dashboard.
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No.
+afterCue core [offer:offerNumbers+deliveryDate] Top-line figures, by email, Friday.
+afterCue core [hedge] Oh. Yikes. [hedge+offer:offerSmaller] Well, we might be able to do a little something for it, not the full shebang.
+afterInterruption after:cueLastTime afterCue core [hedge] Sorry, I didn't mean to, um. [request:probeBehind] Do go on.
+after:escalateEarlier core conceded [hedge+refusal:retract] Well, hang on, I did say no promises.
+after:cueLastTime afterCue core [hedge+request:probeLastTime] no wait what were you gonna say
+after:fewCharts afterPushback core [hedge] You might be right, I'm not the most technical, [hedge+observation:threeWeeks] but the team did say three weeks.
+after:cueLastTime afterCue core [hedge] Right, well, in that case, [concession:offerOvertime] I suppose I could see who's up for a Saturday.
+after:promptBoth [hedge+refusal:notBoth] No, then. [hedge+offer:offerSmaller] Just the small one.
+afterInterruption after:escalateEarlier core conceded [refusal:declineEscalation] No way, not early.
+after:weekends afterPushback core [concession:agreeBoth] No, you'll still get it on the thirtieth, just not the twenty-third.
+after:recheckBoth core [concession:agreeBoth] Yes, the thirtieth is fine.
+after:recheckBoth core [concession:willTry] Well, we'll try, like I said.
+core offended [dismissive] And you're getting neither. [closing] We're done.
+after:coldCost afterPushback core offended [consequence:tradeOff] The migration deadline.
+core offended [attack:sarcasm] Best news I've had all week.
+after:coldProposal afterPushback core offended [offer:offerNumbers] Basic sales numbers in an email.
+core offended [apology] All right, I take that back, sorry. [offer:dashboardLater] You can have it after the migration.
+after:stopgapStretch afterPushback core [refusal:scopeLimit] That little more is the three weeks. [openQuestion:probeBehind] What is this meeting, Victor?
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Save the ideas for when we build it properly.
+afterDisclosure core disclosed [offer:offerNumbers] right thats easy then ill get those to you [nextStep:deliveryDate] by the twenty fifth [offer:dashboardLater] and we do the dashboard next month
+afterDisclosure core disclosed [offer:offerNumbers] Then that's the report: three numbers, big font. [nextStep:deliveryDate] You'll have it on the 26th.
+afterDisclosure core disclosed [reflection:reflectNeed] That's a far smaller problem than the one you brought me. [offer:offerNumbers] I'll sort those out for you this week.
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No, it's nowhere near halfway. [request:migrationFirst] Migration first, please.
+afterDisclosure core disclosed [offer:offerNumbers] Okay, three numbers I give you for sure. [nextStep:deliveryDate] On 26th they are ready.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No, and I think you knew that.
+afterCue core [offer:offerNumbers] Well this time youll have the numbers ready.
+after:cueLastTime afterCue core [closedQuestion:offerSmaller] Is there a lighter option we could do instead?
+after:cueDate afterCue core [reassurance] I'll make sure it does.
+after:insist afterPushback core [consequence:tradeOff] Three weeks on the migration.
+after:stopgapStretch afterPushback core [hedge+refusal:scopeLimit] Ah, see, that would be the full shebang.
+afterInterruption after:fewCharts afterPushback core [hedge+observation:threeWeeks] I'm told it's rather more than that, I'm afraid.
+after:justTry afterPushback core [concession:willTry] I can't really say no to trying, can I.
+afterCheck core [hedge+concession:agreeBoth] I suppose so, if they agree.
+after:stopgapStory afterPushback core [hedge+advice:helpExplain] Could you maybe call it a preview or something?
+after:recheckBoth core [concession:agreeBoth] Yes, month end is fine.
+after:cueDate afterCue core [concession:agreeBoth] You won't, I told you, you're getting both.
+after:escalateScope core conceded [hedge] Hmm, maybe.
+after:escalateScope core conceded [refusal:retract] Stop. This is exactly why I should have said no. [refusal:notBoth] We can't do both.
+after:coldRecord afterPushback core offended [decision:standFirm] Final.
+after:coldRecord afterPushback core offended [decision:standFirm] I do.
 `;

@@ -31,8 +31,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded act:hedge',
         text: [
-          'Somewhere in there was a no. I’d hoped to miss it.',
-          'That’s a gentle way of telling me it won’t fit.',
+          'That sounds alarmingly like a no, with padding round it.',
+          'I think you’re gently telling me it won’t fit.',
         ],
       },
       {
@@ -52,7 +52,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: '!again !yielded|now:chooseOne|offended core now:offerNumbers|now:offerSmaller|now:dashboardLater',
-        text: 'I had been counting on the full dashboard this month, mind.',
+        text: 'No full dashboard this month is a blow.',
       },
       { when: '!again !yielded disclosed', text: 'No full dashboard, then, board or no board.' },
       {
@@ -93,6 +93,11 @@ export const statements: Record<string, IntentScript> = {
           'One project this month, then.',
           'Understood. It won’t all fit.',
         ],
+      },
+      {
+        when: 'again !yielded|offended now:offerNumbers|now:offerSmaller',
+        emotion: 'guarded',
+        text: 'So I get something, but not the dashboard.',
       },
     ],
   },
@@ -165,6 +170,11 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'thoughtful',
         text: 'So that’s the size of it. And I can’t have the migration late.',
       },
+      {
+        when: '!again !yielded|offended now:offerNumbers|now:offerSmaller',
+        emotion: 'thoughtful',
+        text: 'So the big job costs me the migration, and the small one doesn’t.',
+      },
     ],
   },
   threeWeeks: {
@@ -194,7 +204,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded after:fewCharts',
         text: [
-          'So there’s more under it than charts. I only ever see the top.',
+          'So there’s more to it than I thought. I only ever see the top.',
           'Not an afternoon’s job, then. I shan’t tell my nephew.',
         ],
       },
@@ -429,6 +439,10 @@ export const statements: Record<string, IntentScript> = {
         text: ['No extra hours. You won’t hear it from me again.', 'Their weekends are safe from me.'],
       },
       { when: '!again !yielded offended', text: 'No extra hours. Understood.' },
+      {
+        when: '!again !yielded|offended word:smaller',
+        text: 'No extra hours, then, and you’d sooner shrink the job.',
+      },
     ],
   },
   noFalsePromise: {
@@ -476,6 +490,10 @@ export const statements: Record<string, IntentScript> = {
           'Better the truth today than on the twenty-ninth.',
           'At least I’ll believe you when you do say yes.',
         ],
+      },
+      {
+        when: '!again !yielded|offended core now:chooseOne',
+        text: 'No promises, and I’m to choose. The migration can’t slip, but I still want the other.',
       },
     ],
   },
@@ -1225,7 +1243,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!disclosed',
         emotion: 'thoughtful',
         text: [
-          'Checked is good. Whatever I get has to stand up to questions.',
+          'Checked is good. Whatever I get has to survive questioning.',
           'Accuracy matters more to me this month than you’d guess.',
         ],
       },
