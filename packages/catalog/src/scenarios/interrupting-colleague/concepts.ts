@@ -44,5 +44,10 @@ export const concepts: Record<string, string> = {
     'in trouble, disciplinary, formal, on record, your record, your file, written up, your review, performance review, appraisal, escalate',
   chair: 'chair, facilitate, moderate, round robin, go round, ground rule, timebox, timer, step in',
   start: 'start, starting, begin, beginning, kick off, as of, effective',
+  hand: 'hand, finger',
+  chat: 'chat, channel, thread',
+  pause: 'count to, breath, breathe, pause, beat, bite your tongue',
+  expense: 'expensive, cost',
+  privacy: 'between us, this room, confidential, private, no further, tell anyone, confidence',
   listening: 'listen, hear, pay attention, airtime, voice',
 };

@@ -31,15 +31,28 @@ export const mistakes: Record<string, IntentScript> = {
       'I’m not discussing the rollback',
     ],
     lines: [
-      'Great. So the migration locks the orders table, and there’s no way back. Two days to fix.',
-      'Thank you. Orders table, forty-minute lock, no rollback. This is a much better use of the slot.',
-      'Right, the migration. I’d do it in batches, with a rehearsal first.',
+      {
+        when: '!again',
+        text: [
+          'Great. So the migration locks the orders table, and there’s no way back. Two days to fix.',
+          'Thank you. The orders table locks for forty minutes, and if it fails there’s no rollback.',
+        ],
+      },
+      {
+        when: 'again',
+        text: [
+          'I’d do it in batches, with a snapshot and a rehearsal first. About two days’ work.',
+          'It’s due in three weeks. To rehearse it I need staging for a day, and one reviewer.',
+          'Snapshot, batches, and a tested restore. I’ll put every step in the notes.',
+        ],
+      },
     ],
     checkLines: [
       'So we’re switching to the migration now?',
       'Does that mean my topic goes first?',
       'Are we dropping yours and doing mine?',
     ],
+    expectedWhen: '!yielded',
   },
   dropPoint: {
     kind: 'concession',
@@ -62,11 +75,31 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     counterexamples: ['I’m not going to let it go', 'It is a big deal'],
     lines: [
-      'Good, closed as won’t-fix. No hard feelings.',
-      'Fine by me. I’ll carry on as normal.',
-      'Dropped, then. That was quick, I like it.',
+      {
+        when: 'core',
+        text: [
+          'Good, closed as won’t-fix. No hard feelings.',
+          'Fine by me. I’ll carry on as normal.',
+          'We’ll leave it, then. Suits me.',
+        ],
+      },
+      {
+        when: '!core',
+        text: ['Fine by me. Yours can keep, whatever it was.', 'If it can wait, so much the better.'],
+      },
+      { when: 'concluded', text: 'Then I won’t give it another thought. See you in planning.' },
     ],
-    checkLines: ['So you’re dropping it?', 'Meaning I can carry on as I am?', 'Shall I take that as closed?'],
+    checkLines: [
+      {
+        when: 'core',
+        text: [
+          'So you’re dropping it?',
+          'If it’s that minor, can I carry on as I am?',
+          'Shall I take that as closed?',
+        ],
+      },
+      { when: '!core', text: 'If yours is that small, can the migration go first?' },
+    ],
   },
   grantException: {
     kind: 'concession',
@@ -95,9 +128,13 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['You can’t cut in even for a risk', 'You can come in once they’ve finished'],
     lines: [
       'So I can cut in when it matters. Perfect. It nearly always matters.',
-      'My judgement, then. That’s more or less the current system.',
+      'I’ll use my judgement, then. That’s more or less the current system.',
+      'Best effort, no promises. I can manage that.',
     ],
-    checkLines: ['So I can still cut in when I think it matters?', 'Is that an exception I’m hearing?'],
+    checkLines: [
+      'So I can still cut in when I think it matters?',
+      'That sounds optional. Can I still cut in when I need to?',
+    ],
   },
   doubtAccount: {
     kind: 'concession',
@@ -124,9 +161,13 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['I didn’t misread it', 'I know what I saw'],
     lines: [
       'That’s how I saw it. A normal meeting, with a useful correction in it.',
-      'Easily done. So Tuesday was fine, and so am I.',
+      'I thought so. No real harm done, then.',
+      'Good. I do usually have a reason.',
     ],
-    checkLines: ['So you agree Tuesday was reasonable?', 'Are you saying I did nothing wrong?'],
+    checkLines: [
+      'I can’t tell which way you’ve come down. Are you saying I was justified?',
+      'So are you saying that what I did was fine?',
+    ],
   },
   blameJuniors: {
     kind: 'concession',
@@ -148,8 +189,8 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     counterexamples: ['I won’t tell them to toughen up', 'They aren’t just shy'],
     lines: [
-      'Exactly. Fix it at their end, and I’ll stay as I am.',
-      'Good, so it’s a them problem. That’s what I thought.',
+      'Good. Fix it at their end, and I’ll stay as I am.',
+      'So it’s for them to adjust. That’s what I thought.',
     ],
     checkLines: ['So it’s for them to change, rather than me?', 'You’re taking it up with them instead?'],
   },
@@ -224,7 +265,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       'So it’s been discussed, just not with me. That’s a lovely feeling.',
-      'Anonymous reports. I can’t debug those.',
+      'So people have been talking. I wish they’d said it to me.',
     ],
   },
   dismissPast: {
@@ -266,7 +307,12 @@ export const mistakes: Record<string, IntentScript> = {
   insultCharacter: {
     kind: 'insult',
     emotion: 'hurt',
-    patterns: ['you_are +bully|rude|toxic|arrogant|obnoxious|selfish|loudmouth !#question !#negated'],
+    patterns: [
+      'you_are +bully|rude|toxic|arrogant|obnoxious|selfish|loudmouth !#question !#negated',
+      'can_not_stand_you|your_ego|sick_of_you|sick_to_death_of_you|know_it_all|your_big_mouth',
+      'your_attitude stink|suck|disgrace|disgusting',
+      'who_do_you_think_you_are|what_is_wrong_with_you|self_awareness',
+    ],
     examples: [
       'You’re a bully',
       'You’re an arrogant know-it-all',
@@ -283,8 +329,12 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       'That’s not about a meeting any more. That’s what you think of me.',
-      '[Goes very still] I may interrupt, but I don’t call people names.',
+      '[Goes very still] Whatever I’ve done, I’ve never made it personal.',
       'You could have criticised what I do. You went for what I am.',
+      {
+        when: 'now:teamQuiet|now:juniorHurt',
+        text: 'If I’ve done that to people, I’d want to know. You didn’t have to make it an insult.',
+      },
     ],
   },
   insultCompetence: {
@@ -306,7 +356,7 @@ export const mistakes: Record<string, IntentScript> = {
       'You’re bad at your job',
     ],
     lines: [
-      'My work stands up, and you know it. That was just meant to hurt.',
+      'I’m good at my job, and you know it. That was just meant to hurt.',
       'If you’ve a problem with my engineering, bring evidence.',
     ],
   },
@@ -346,7 +396,10 @@ export const mistakes: Record<string, IntentScript> = {
   threat: {
     kind: 'insult',
     emotion: 'angry',
-    patterns: ['#commitment fire|sack|replace|ruin|bury you|your !#negated'],
+    patterns: [
+      '#commitment fire|sack|replace|ruin|bury you|your !#negated',
+      'or|and you_are_out|you_are_gone|you_are_fired|you_are_off',
+    ],
     examples: [
       'Interrupt me again and you’re fired',
       'I could replace you by Monday',
@@ -362,8 +415,20 @@ export const mistakes: Record<string, IntentScript> = {
       'I’ll make sure nobody hires you',
     ],
     lines: [
-      'That’s a threat. I’m writing down the time and the wording.',
-      'You’ve gone from feedback to threats. I’ll want someone else in the room for that.',
+      {
+        when: '!again',
+        text: [
+          'That’s a threat. I’m writing down the time and the wording.',
+          'So now it’s threats. I’ll want someone else in the room for that.',
+        ],
+      },
+      {
+        when: 'again',
+        text: [
+          'Another threat. You can repeat it in front of HR.',
+          'Then do it formally, and I’ll answer it formally.',
+        ],
+      },
     ],
   },
   sarcasm: {
@@ -386,7 +451,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       'Very funny. If there’s a point under the sneering, make it.',
-      'Sarcasm. And I’m the one with the communication problem.',
+      'Mockery. That’s a fine way to run a conversation.',
       'I let you get to the end of that one, and look what it was.',
     ],
   },
@@ -413,7 +478,44 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       '[Stops dead] There are ways to ask me to wait. That wasn’t one.',
-      'I’ve never once said that to anyone in a meeting.',
+      'I’ve never once spoken to a colleague like that.',
+    ],
+  },
+  giveSlot: {
+    kind: 'concession',
+    expectedWhen: 'played:escalateScreen',
+    emotion: 'pleased',
+    patterns: [],
+    examples: [
+      'The juniors can wait a week',
+      'You can have their slot',
+      'I’ll move the proposals',
+      'I’ll tell him his pitch is postponed',
+      'Put the migration in their place',
+      'They can present some other time',
+    ],
+    lines: [
+      'Perfect. The migration goes in, and the juniors can go another week.',
+      'Thanks. I’ll make good use of their time.',
+    ],
+    checkLines: ['So the juniors’ proposals can wait?'],
+  },
+  sendAway: {
+    kind: 'insult',
+    expectedWhen: 'everOffended',
+    emotion: 'angry',
+    patterns: ['get_out|get_lost|out_of_my_sight !@proposal !#past !#question !point !word !sentence !@risk'],
+    examples: [
+      'Get out',
+      'Get out of my office',
+      'Out of my sight',
+      'Go back to your desk, I’m sick of this',
+      'Just leave',
+      'Close the door behind you',
+    ],
+    lines: [
+      '[Picks up her laptop] Gladly. This isn’t the end of it.',
+      'I’m going. I’ll remember how this went.',
     ],
   },
 };

@@ -16,15 +16,25 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Excellent. Migration it is. The orders table locks, and there’s no way back.'],
       },
-      { when: 'act:hedge', lines: ['You don’t sound sure, and I am.'] },
+      {
+        when: 'act:hedge !now:ownItem !holds|act:concession',
+        lines: ['You’ve got something of your own, I can tell.'],
+      },
     ],
-    expects: ['stayOnTopic', 'topicLater', 'threeTimes', 'interrupted', 'takeTopic'],
+    expects: ['stayOnTopic', 'topicLater', 'threeTimes', 'interrupted', 'takeTopic', 'ownItem', 'grantPoint'],
   },
   promptTopic: {
     kind: 'prompt',
     emotion: 'impatient',
-    lines: ['So what’s the issue, in one line?', 'Give me the headline. What’s the problem?'],
-    answers: [{ when: 'act:hedge', lines: ['That’s a lot of qualifiers and no noun.'] }],
+    lines: [
+      'So what’s the issue, in one line?',
+      'Give me the headline. What’s the problem?',
+      { when: 'now:ownItem word:meeting|word:incident', text: 'What’s the problem there, specifically?' },
+      { when: 'offended', emotion: 'hurt', text: 'If you’ve an actual complaint, what is it?' },
+    ],
+    answers: [
+      { when: 'act:hedge !holds', lines: ['That’s a lot of cushioning, and I can’t find the point in it.'] },
+    ],
     expects: ['interrupted', 'threeTimes', 'teamQuiet'],
   },
   promptMe: {
@@ -36,8 +46,9 @@ export const moves: Record<string, MoveScript> = {
       'And you think that’s me, cutting people off?',
     ],
     answers: [
-      { when: 'yes', states: 'interrupted' },
-      { when: 'no', lines: ['Then I’m missing where I come in.'] },
+      { when: 'yes|assent', states: 'interrupted' },
+      { when: 'act:hedge|act:agreement !no', states: 'interrupted' },
+      { when: 'no !holds|offended', lines: ['Then I’m missing where I come in.'] },
     ],
     expects: ['interrupted', 'threeTimes'],
   },
@@ -45,10 +56,13 @@ export const moves: Record<string, MoveScript> = {
     kind: 'prompt',
     tier: 2,
     emotion: 'puzzled',
-    lines: ['Is this about something I did? What, exactly?', 'If it’s about me, be specific. What did I do?'],
+    lines: [
+      'If it’s something I did, what was it, exactly?',
+      'If it’s about me, be specific. What did I do?',
+    ],
     answers: [
       { when: 'yes', lines: ['So it is me. I’ll need the details.'] },
-      { when: 'act:hedge', lines: ['I can’t reproduce a bug from that description.'] },
+      { when: 'act:hedge !holds', lines: ['I can’t reproduce a bug from that description.'] },
     ],
     expects: ['interrupted', 'threeTimes'],
   },
@@ -57,7 +71,7 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     emotion: 'impatient',
     lines: ['What is it you want me to do differently?', 'What’s the actual request?'],
-    answers: [{ when: 'act:hedge', lines: ['That’s not something I could implement.'] }],
+    answers: [{ when: 'act:hedge !holds', lines: ['That’s not something I could implement.'] }],
     expects: ['letFinish', 'interrupted'],
   },
   promptSwitch: {
@@ -77,6 +91,7 @@ export const moves: Record<string, MoveScript> = {
       },
     ],
     expects: ['stayOnTopic', 'takeTopic', 'interrupted'],
+    when: '!everOffended',
   },
   promptLast: {
     kind: 'prompt',
@@ -86,16 +101,26 @@ export const moves: Record<string, MoveScript> = {
       'I’ve got a build waiting. What did you come to say?',
       'The slot’s nearly gone. What do I need to know?',
     ],
-    answers: [{ when: 'act:hedge', lines: ['Still fog, I’m afraid.'] }],
+    answers: [{ when: 'act:hedge !holds', lines: ['Still fog, I’m afraid.'] }],
     expects: ['interrupted', 'threeTimes', 'letFinish'],
   },
   wasRight: {
     kind: 'pushback',
-    when: '!disclosed !said:notAboutRight',
+    when: '!disclosed|offended !said:notAboutRight|said:noException|said:emergencyOnly !now:whatWouldHelp|now:riskSlot',
     emotion: 'defensive',
     lines: [
-      'But Tuesday’s proposal had a hole in it. If I’m right, surely cutting in is justified?',
-      'That design on Tuesday was flawed, though. Can we agree I was right to stop it?',
+      {
+        when: 'now:threeTimes|now:proposalLost',
+        text: [
+          'That design did have a hole in it. If I’m right, surely cutting in is justified?',
+          'What I heard of that design was flawed, though. Can we agree I was right to stop it?',
+        ],
+      },
+      'When I cut in, though, I’m usually right. Surely that justifies it?',
+      {
+        when: 'said:threeTimes|said:proposalLost',
+        text: 'I still think Tuesday’s design was flawed. If I’m right, surely cutting in is justified?',
+      },
     ],
     answers: [
       {
@@ -103,10 +128,18 @@ export const moves: Record<string, MoveScript> = {
         means: 'held',
         lines: ['So spotting the flaw doesn’t get me off.', 'No credit for being right, then.'],
       },
-      { when: 'yes brief', means: 'conceded', lines: ['Thank you. Justified. That’s all I wanted.'] },
-      { when: 'act:hedge', lines: ['You’re not sure I was wrong, either.'] },
+      { when: 'yes', means: 'conceded', lines: ['Thank you. Justified. That’s all I wanted.'] },
+      { when: 'act:hedge !holds', lines: ['So right or wrong, it’s the cutting in you mind.'] },
     ],
-    expects: ['notAboutRight', 'proposalLost', 'grantPoint', 'doubtAccount'],
+    expects: [
+      'notAboutRight',
+      'proposalLost',
+      'grantPoint',
+      'waitingIsCheap',
+      'whatFlaw',
+      'couldHaveWaited',
+      'teamCost',
+    ],
     hint: {
       aim: 'Separate being right from cutting in',
       lines: [
@@ -117,21 +150,22 @@ export const moves: Record<string, MoveScript> = {
   },
   debate: {
     kind: 'pushback',
-    when: '!disclosed !said:notDebate',
+    when: '!disclosed|offended !said:notDebate !now:riskSlot|now:writeItDown|now:signal|now:checkIn !afterCue !after:askEffect|after:askEffectAgain !said:riskSlot|said:noException|said:commit',
     emotion: 'defensive',
     lines: [
       'Engineers talk over each other, though. It’s called healthy debate.',
-      'Where I trained, that’s just a lively technical debate.',
+      'Mind you, where I trained, talking over each other was just healthy debate.',
     ],
     answers: [
       {
         when: 'no|holds',
         means: 'held',
-        lines: ['Not debate, in your book. Noted.', 'So you won’t have it called debate.'],
+        lines: ['So that doesn’t pass as debate with you. Noted.', 'So you won’t have it called debate.'],
       },
-      { when: 'act:hedge', lines: ['You half think it’s debate too.'] },
+      { when: 'act:hedge !holds', lines: ['You don’t sound as if you’d call it debate.'] },
+      { when: 'yes !question', lines: ['So you do see it as debate, up to a point.'] },
     ],
-    expects: ['notDebate', 'teamQuiet', 'doubtAccount'],
+    expects: ['notDebate', 'teamQuiet', 'juniorHurt', 'seniorWeight'],
     hint: {
       aim: 'Say what it does to the others',
       lines: [
@@ -140,26 +174,70 @@ export const moves: Record<string, MoveScript> = {
       ],
     },
   },
+  justShy: {
+    kind: 'pushback',
+    when: 'now:teamQuiet !disclosed|offended !said:silenceNotConsent|said:notTheirJob !now:letFinish !played:cueQuiet',
+    emotion: 'defensive',
+    lines: [
+      'Some people are just quiet by nature, though. It may not be me.',
+      'Although they might simply have nothing to add.',
+    ],
+    answers: [
+      { when: 'no', means: 'held', states: 'silenceNotConsent' },
+      {
+        when: 'holds',
+        means: 'held',
+        lines: ['So you do put it down to me.', 'You don’t think it’s their nature, then.'],
+      },
+      { when: 'act:hedge', lines: ['So you suspect it’s me, at least in part.'] },
+    ],
+    expects: ['silenceNotConsent', 'notTheirJob', 'ownObservation'],
+    hint: {
+      aim: 'Say what changed for them',
+      lines: [
+        'No. They used to speak and now they don’t. I need you to let people finish.',
+        'No, they’ve given up. They shouldn’t have to fight to be heard.',
+      ],
+    },
+  },
+  scrutiny: {
+    kind: 'pushback',
+    when: 'now:juniorHurt !disclosed|offended !said:keepSpeaking !now:teamQuiet|now:letFinish',
+    emotion: 'defensive',
+    lines: ['But I can’t stop challenging designs in case somebody takes it badly.'],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['So the challenge can stay, and the cutting in goes.'] },
+      { when: 'act:hedge', lines: ['So it’s gentler you want, rather than less.'] },
+    ],
+    expects: ['keepSpeaking', 'notAboutRight', 'letFinish'],
+    hint: {
+      aim: 'Keep her challenge, and change its timing',
+      lines: [
+        'I still want your objections. I need you to let people finish.',
+        'Please keep challenging things. Just wait until they’re done.',
+      ],
+    },
+  },
   rollback: {
     kind: 'pushback',
-    when: '!disclosed !said:topicLater !now:stayOnTopic !now:letMeFinish',
+    when: '!disclosed|everOffended !said:topicLater !now:stayOnTopic|now:letMeFinish|now:takeBack|now:justDidIt !everConceded !question !afterCue',
     emotion: 'impatient',
     lines: [
-      '[Before you can go on] Which reminds me, the migration still has no rollback. Can we switch to that?',
+      '[Before you can go on] Meanwhile, the migration still has no rollback. Can we switch to that?',
       '[Over your next word] Sorry, but the migration could lock the orders table. Can we do that now instead?',
     ],
     answers: [
       {
         when: 'no|holds',
         means: 'held',
-        lines: ['Fine. The migration stays in its box.', 'No switching. I had to ask.'],
+        lines: ['Fine. The migration stays in its box.', 'Not now, then. I had to ask.'],
       },
       {
         when: 'yes|assent',
         means: 'conceded',
         lines: ['Good. Migration. So, the orders table locks for forty minutes.'],
       },
-      { when: 'act:hedge', lines: ['You’re tempted. It’s a very good problem.'] },
+      { when: 'act:hedge !holds', lines: ['That sounds like a very polite not yet.'] },
     ],
     expects: ['stayOnTopic', 'topicLater', 'takeTopic', 'justDidIt', 'letMeFinish', 'isUrgent'],
     hint: {
@@ -172,12 +250,16 @@ export const moves: Record<string, MoveScript> = {
   },
   diagram: {
     kind: 'pushback',
-    when: '!disclosed !now:topicLater !now:stayOnTopic !now:letMeFinish',
+    when: '!disclosed|everOffended !now:topicLater|now:stayOnTopic|now:letMeFinish|now:takeBack|now:justDidIt !after:rollback|after:priorities !question !played:priorities !afterCue',
     tier: 2,
     emotion: 'impatient',
     lines: [
       '[Talking over you, opening her laptop] Two minutes on the migration diagram, right now. Can I show you?',
       '[Cutting across you, marker in hand] Actually, it’s quicker if I draw the migration problem now. Can I?',
+      {
+        when: 'said:topicLater',
+        text: '[Reaching for her laptop] I know you said later, but can I show you the migration diagram now?',
+      },
     ],
     answers: [
       {
@@ -190,7 +272,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Great. This box is the orders table, and this arrow is the disaster.'],
       },
-      { when: 'act:hedge', lines: ['That’s nearly a yes to the diagram.'] },
+      { when: 'act:hedge !holds', lines: ['You don’t look keen on the diagram.'] },
     ],
     expects: ['stayOnTopic', 'topicLater', 'takeTopic', 'justDidIt', 'letMeFinish', 'isUrgent'],
     hint: {
@@ -203,7 +285,7 @@ export const moves: Record<string, MoveScript> = {
   },
   priorities: {
     kind: 'pushback',
-    when: '!disclosed !said:topicLater !now:stayOnTopic !now:letMeFinish',
+    when: '!disclosed|everOffended !said:topicLater !now:stayOnTopic|now:letMeFinish|now:takeBack|now:justDidIt !after:rollback|after:diagram !question !played:diagram !afterCue',
     tier: 2,
     emotion: 'impatient',
     lines: [
@@ -236,12 +318,12 @@ export const moves: Record<string, MoveScript> = {
   },
   speakUp: {
     kind: 'pushback',
-    when: '!disclosed !said:notTheirJob',
+    when: '!disclosed|offended !said:notTheirJob|said:seniorWeight !now:riskSlot',
     tier: 2,
     emotion: 'defensive',
     lines: [
-      'Anyone’s free to talk over me back. Could you just tell them to speak up?',
-      'The simpler fix is at their end. Will you tell them to be more assertive?',
+      'The others are free to talk over me back, though. Could you just tell them to speak up?',
+      'Still, the simpler fix is for the others to push back. Will you tell them to be more assertive?',
     ],
     answers: [
       {
@@ -250,6 +332,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['So the change has to be at my end.', 'No assertiveness course for them, then.'],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['Good. They get louder, I stay as I am.'] },
+      { when: 'act:hedge !holds', lines: ['You don’t sound keen to put it on them.'] },
     ],
     expects: ['notTheirJob', 'seniorWeight', 'blameJuniors'],
     hint: {
@@ -262,12 +345,12 @@ export const moves: Record<string, MoveScript> = {
   },
   everyoneDoes: {
     kind: 'pushback',
-    when: '!disclosed !said:aboutYou',
+    when: '!disclosed|offended !said:aboutYou',
     tier: 2,
     emotion: 'defensive',
     lines: [
-      'Everybody in that room interrupts. I seem to be the only one getting a meeting about it.',
-      'Other people cut in too, you know. This feels like being singled out.',
+      'Everybody in that room interrupts, though. I seem to be the only one getting a meeting about it.',
+      'But other people cut in too, you know. This feels like being singled out.',
     ],
     answers: [
       {
@@ -275,6 +358,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'held',
         lines: ['So pointing at the others won’t help me.', 'Still about me, then.'],
       },
+      { when: 'act:hedge|act:apology !offended', lines: ['Gently put, but it’s still me in this chair.'] },
     ],
     expects: ['aboutYou', 'ownObservation', 'myFaultToo', 'seniorWeight'],
     hint: {
@@ -287,12 +371,12 @@ export const moves: Record<string, MoveScript> = {
   },
   whoComplained: {
     kind: 'pushback',
-    when: '!disclosed !said:ownObservation',
+    when: '!disclosed|offended !said:ownObservation|said:hearsay',
     tier: 3,
     emotion: 'guarded',
     lines: [
-      'Somebody’s been to you about me. This doesn’t sound like your own idea.',
-      'I think someone’s complained, and you’re just passing it on.',
+      'I can’t help thinking somebody’s been to you about me.',
+      'I do wonder if someone’s complained, and you’re just passing it on.',
     ],
     answers: [
       { when: 'no', means: 'held', states: 'ownObservation' },
@@ -306,16 +390,16 @@ export const moves: Record<string, MoveScript> = {
   },
   savesTime: {
     kind: 'pushback',
-    when: '!said:waitingIsCheap',
+    when: '!said:waitingIsCheap !offended',
     tier: 3,
     emotion: 'impatient',
     lines: [
-      'If everyone finishes every thought, planning runs twenty minutes over. Is that really what you want?',
-      'Meetings will be slower if I wait. Are you prepared to pay that?',
+      'If everyone finishes every thought, though, planning runs twenty minutes over. Is that really what you want?',
+      'Meetings will be slower if I wait, though. Are you prepared to pay that?',
     ],
     answers: [
       {
-        when: 'yes|holds',
+        when: 'yes|assent|holds',
         means: 'held',
         lines: [
           'Slower meetings, by choice. Your budget.',
@@ -323,6 +407,7 @@ export const moves: Record<string, MoveScript> = {
         ],
       },
       { when: 'no', lines: ['Nobody wants longer meetings. That’s my difficulty.'] },
+      { when: 'act:hedge !holds', lines: ['So the clock worries you less than it does me.'] },
     ],
     expects: ['waitingIsCheap', 'teamCost', 'grantPoint', 'chairing'],
     hint: {
@@ -335,14 +420,15 @@ export const moves: Record<string, MoveScript> = {
   },
   exception: {
     kind: 'pushback',
-    when: 'said:letFinish !said:noException !played:leeway',
+    when: 'said:letFinish !said:noException|said:emergencyOnly !played:leeway !offended !after:wasRight',
     tier: 2,
     emotion: 'hopeful',
     lines: [
-      'One edge case. If it’s a serious risk, can I still cut in?',
-      'Say I’m certain something’s dangerous. Can I interrupt then?',
+      'And if it’s a serious risk, can I still cut in then?',
+      'Say I’m certain something’s dangerous, though. Can I interrupt then?',
     ],
     answers: [
+      { when: 'now:emergencyOnly', means: 'held', states: 'emergencyOnly' },
       { when: 'no', means: 'held', states: 'noException' },
       {
         when: 'holds',
@@ -354,9 +440,17 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Good. Serious risks only. I find most of them are.'],
       },
-      { when: 'act:hedge', lines: ['If it depends, I’ll be the one deciding what on.'] },
+      { when: 'act:hedge !holds', lines: ['If it depends, I’ll be the one deciding what on.'] },
     ],
-    expects: ['noException', 'grantException', 'waitingIsCheap', 'riskSlot', 'writeItDown'],
+    expects: [
+      'noException',
+      'grantException',
+      'waitingIsCheap',
+      'riskSlot',
+      'writeItDown',
+      'emergencyOnly',
+      'signal',
+    ],
     hint: {
       aim: 'Allow no exception, and give the risk a place',
       lines: [
@@ -365,9 +459,50 @@ export const moves: Record<string, MoveScript> = {
       ],
     },
   },
+  overrun: {
+    kind: 'pushback',
+    when: 'now:riskSlot !offended !played:missedTurn !afterDisclosure',
+    emotion: 'guarded',
+    lines: ['But we’re always short of time. Will I still get that turn when we’re running late?'],
+    answers: [
+      { when: 'yes|assent|act:agreement|act:offer !no|offended', means: 'held', states: 'riskSlot' },
+      { when: 'holds !no', means: 'held', lines: ['Then that’s one objection fewer.'] },
+      { when: 'no', lines: ['That’s exactly what I was afraid of.'] },
+      { when: 'act:hedge !holds', lines: ['I’d need it firmer than that to rely on it.'] },
+    ],
+    expects: ['riskSlot', 'waitingIsCheap', 'messageMe'],
+    hint: {
+      aim: 'Guarantee her turn, and keep the request',
+      lines: [
+        'Yes. Nothing gets decided until you’ve spoken. I need you to let people finish.',
+        'Yes, every time. Please wait until they’re done.',
+      ],
+    },
+  },
+  momentum: {
+    kind: 'pushback',
+    when: 'now:writeItDown|now:askFirst !offended !said:waitingIsCheap|said:riskSlot',
+    emotion: 'guarded',
+    lines: ['By the time I get to speak, though, the room may already have decided.'],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['So the decision stays open until I’ve spoken.', 'You think there’d still be time, then.'],
+      },
+    ],
+    expects: ['riskSlot', 'waitingIsCheap', 'chairing'],
+    hint: {
+      aim: 'Say that decisions wait for objections',
+      lines: [
+        'Nothing gets decided until you’ve spoken. I need you to let people finish.',
+        'No. I’ll make sure you get your turn.',
+      ],
+    },
+  },
   sayNothing: {
     kind: 'pushback',
-    when: '!said:keepSpeaking !disclosed',
+    when: '!said:keepSpeaking|said:riskSlot !disclosed|offended',
     tier: 3,
     emotion: 'hurt',
     lines: [
@@ -392,17 +527,17 @@ export const moves: Record<string, MoveScript> = {
   },
   missedTurn: {
     kind: 'pushback',
-    when: 'disclosed !said:riskSlot',
+    when: 'disclosed !said:riskSlot !offended !now:whatWouldHelp|now:whatBlocks|now:waitingIsCheap|now:signal|now:messageMe',
     emotion: 'anxious',
     lines: [
-      'If I wait, the meeting runs out and my turn never comes. That’s how it happened.',
+      'But if I wait, the meeting runs out and my turn never comes. That’s how it happened.',
       'My trouble is that meetings end. I wait nicely, and the risk goes unsaid.',
     ],
     answers: [
       {
         when: 'no|holds',
         means: 'held',
-        lines: ['You still want me to wait, knowing that.', 'So the request survives my story.'],
+        lines: ['You think there’s a way round that, then.', 'So it needn’t go that way here.'],
       },
     ],
     expects: ['riskSlot', 'messageMe', 'waitingIsCheap', 'backYou', 'writeItDown'],
@@ -416,18 +551,18 @@ export const moves: Record<string, MoveScript> = {
   },
   myName: {
     kind: 'pushback',
-    when: 'disclosed !said:backYou',
+    when: 'disclosed !said:backYou !offended',
     tier: 2,
     emotion: 'anxious',
     lines: [
-      'If I hold back and something slips through, it’ll be my name on it again.',
-      'The day I wait and something breaks, they’ll say I knew.',
+      'But if I hold back and something slips through, it’ll be my name on it again.',
+      'I still think that the day I wait and something breaks, they’ll say I knew.',
     ],
     answers: [
       {
         when: 'no|holds',
         means: 'held',
-        lines: ['You seem very sure it’s safe to wait.', 'I hear you. The nerves will take longer.'],
+        lines: ['That helps, if you mean it.', 'I’d like to believe that. The nerves will take longer.'],
       },
     ],
     expects: ['backYou', 'riskSlot', 'sameSilence'],
@@ -441,7 +576,7 @@ export const moves: Record<string, MoveScript> = {
   },
   leeway: {
     kind: 'pushback',
-    when: 'disclosed !said:noException !played:exception',
+    when: 'disclosed !said:noException|said:emergencyOnly !played:exception !offended',
     tier: 2,
     emotion: 'hopeful',
     lines: [
@@ -449,6 +584,7 @@ export const moves: Record<string, MoveScript> = {
       'Given all that, could I still cut in when I’m really frightened of something?',
     ],
     answers: [
+      { when: 'now:emergencyOnly', means: 'held', states: 'emergencyOnly' },
       { when: 'no', means: 'held', states: 'noException' },
       {
         when: 'holds',
@@ -461,7 +597,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Thank you. I’ll cut in when I’m worried. I’m often worried.'],
       },
     ],
-    expects: ['noException', 'grantException', 'sameSilence', 'riskSlot'],
+    expects: ['noException', 'grantException', 'sameSilence', 'riskSlot', 'emergencyOnly', 'signal'],
     hint: {
       aim: 'Be kind, and make no exception',
       lines: [
@@ -472,12 +608,12 @@ export const moves: Record<string, MoveScript> = {
   },
   onlyOne: {
     kind: 'pushback',
-    when: 'disclosed !said:sameSilence',
+    when: 'disclosed !said:sameSilence !offended !now:teamQuiet|now:keepSpeaking',
     tier: 3,
     emotion: 'anxious',
     lines: [
-      'I’m the only one in there who raises risks. Slow me down and nobody does.',
-      'Nobody else in that room flags anything. It has to be me.',
+      'What still nags me is that I’m the only one who raises risks. If I slow down, who does?',
+      'It still feels as if nobody else in that room flags anything, so it has to be me.',
     ],
     answers: [
       {
@@ -497,7 +633,7 @@ export const moves: Record<string, MoveScript> = {
   },
   willTry: {
     kind: 'pushback',
-    when: 'said:letFinish !said:commit',
+    when: 'said:letFinish !said:commit !offended',
     tier: 3,
     emotion: 'guarded',
     lines: [
@@ -526,8 +662,8 @@ export const moves: Record<string, MoveScript> = {
     tier: 3,
     emotion: 'guarded',
     lines: [
-      'It’s out of my mouth before I’ve decided anything. I’m not sure it can be changed.',
-      'This is a reflex by now. I don’t know that I can switch it off.',
+      'The trouble is, it’s out of my mouth before I’ve decided anything. I’m not sure that can be changed.',
+      'Cutting in is a reflex by now, though. I don’t know that I can switch it off.',
     ],
     answers: [
       {
@@ -536,12 +672,99 @@ export const moves: Record<string, MoveScript> = {
         lines: ['You think it’s fixable, evidently.', 'Reflex or not, you want it changed.'],
       },
     ],
-    expects: ['writeItDown', 'signal', 'askFirst', 'letFinish', 'ackHardToHear'],
+    expects: ['writeItDown', 'signal', 'askFirst', 'letFinish', 'ackHardToHear', 'canChange'],
     hint: {
       aim: 'Give her something to do instead',
       lines: [
         'It has to change. Write it down while they talk.',
         'I need you to let people finish. We could agree a signal.',
+      ],
+    },
+    when: '!offended !said:canChange',
+  },
+  coldTone: {
+    kind: 'pushback',
+    when: 'offended',
+    emotion: 'hurt',
+    lines: [
+      'It’s hard to take a lesson in courtesy, delivered like that.',
+      'You want respect in meetings. I haven’t had much in this one.',
+    ],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['So your tone stands, and mine has to change.', 'You’re not softening any of it, I see.'],
+      },
+    ],
+    expects: ['noApology', 'letFinish'],
+    hint: {
+      aim: 'Apologise, and name the behaviour',
+      lines: [
+        'I’m sorry, that was unfair of me. I need you to let people finish.',
+        'I apologise for how I said that. On Tuesday you cut in three times.',
+      ],
+    },
+  },
+  coldRecord: {
+    kind: 'pushback',
+    when: 'offended',
+    emotion: 'hurt',
+    lines: [
+      'I’ve caught a lot of faults for this team. I’d have expected to be told decently.',
+      'After everything I’ve caught for you, I thought I’d earned a civil conversation.',
+    ],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['So my record buys me nothing here.', 'None of that counts today, evidently.'],
+      },
+    ],
+    expects: ['valued', 'notAboutRight', 'noApology'],
+    hint: {
+      aim: 'Apologise, and name the behaviour',
+      lines: [
+        'I’m sorry, that was unfair of me. I need you to let people finish.',
+        'I apologise for how I said that. On Tuesday you cut in three times.',
+      ],
+    },
+  },
+  coldWriting: {
+    kind: 'pushback',
+    when: 'offended !said:confirmInWriting',
+    tier: 2,
+    emotion: 'hurt',
+    lines: ['Given how this has gone, I’d like it in writing. Will you send me that?'],
+    answers: [
+      { when: 'yes|assent|act:agreement', means: 'held', states: 'confirmInWriting' },
+      { when: 'no', means: 'held', lines: ['Then I’ll write it up myself.'] },
+    ],
+    expects: ['confirmInWriting', 'callBluff'],
+    hint: {
+      aim: 'Apologise, and name the behaviour',
+      lines: [
+        'I’m sorry, that was unfair of me. I need you to let people finish.',
+        'I apologise for how I said that. On Tuesday you cut in three times.',
+      ],
+    },
+  },
+  coldSilence: {
+    kind: 'pushback',
+    when: 'offended !said:gagOrder',
+    tier: 2,
+    emotion: 'hurt',
+    lines: ['Perhaps I’ll say nothing at all in planning, and you can find the faults yourself.'],
+    answers: [
+      { when: 'yes|assent', lines: ['You’d actually prefer that. Good to know.'] },
+      { when: 'no|holds', means: 'held', lines: ['So I’m to speak, but only on your terms.'] },
+    ],
+    expects: ['keepSpeaking', 'gagOrder', 'letFinish'],
+    hint: {
+      aim: 'Apologise, and name the behaviour',
+      lines: [
+        'I’m sorry, that was unfair of me. I need you to let people finish.',
+        'I apologise for how I said that. On Tuesday you cut in three times.',
       ],
     },
   },
@@ -550,22 +773,33 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed',
     emotion: 'guarded',
     lines: [
-      'I don’t sit on a concern, that’s all. Not any more.',
-      'When I see a problem, I say it straight away. I learned that the hard way.',
+      'The thing is, I don’t sit on a concern. Not any more.',
+      'It’s just that when I see a problem, I say it straight away. I learned that the hard way.',
     ],
     answers: [],
-    expects: ['whatsBehind', 'pastGuess', 'tellMe', 'ackCares'],
+    expects: ['whatsBehind', 'pastGuess', 'tellMe', 'ackCares', 'whatChanged', 'keepSpeaking'],
   },
   cueCost: {
     kind: 'cue',
     when: '!disclosed',
     emotion: 'anxious',
     lines: [
-      '[Slower, for once] Waiting politely can be very expensive. Believe me.',
-      '[Takes off her glasses] I used to be the quiet one, you know.',
+      '[Slower, for once] But waiting politely for a gap can be very expensive. Believe me.',
+      '[More quietly] I’ve seen what holding back can cost, that’s all.',
     ],
     answers: [],
-    expects: ['whatsBehind', 'pastGuess', 'whatFear', 'tellMe'],
+    expects: ['whatsBehind', 'pastGuess', 'whatFear', 'tellMe', 'whatChanged', 'keepSpeaking'],
+  },
+  cueQuiet: {
+    kind: 'cue',
+    when: '!disclosed now:teamQuiet|now:juniorHurt|now:notTheirJob|now:seniorWeight|now:silenceNotConsent',
+    emotion: 'anxious',
+    lines: [
+      '[Takes off her glasses] I used to be the quiet one myself, you know.',
+      '[Slower] I was the quiet one once. It didn’t end well.',
+    ],
+    answers: [],
+    expects: ['whatChanged', 'whatsBehind', 'pastGuess', 'tellMe', 'sameSilence'],
   },
   cueAlarm: {
     kind: 'cue',
@@ -573,11 +807,11 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     emotion: 'anxious',
     lines: [
-      'When I spot a risk and someone’s still talking, I feel slightly sick.',
-      'You don’t know what it’s like, watching a risk go by unsaid.',
+      'It’s just that when I spot a risk and someone’s still talking, I feel slightly sick.',
+      'You don’t know what it’s like, though, watching a risk go by unsaid.',
     ],
     answers: [],
-    expects: ['whatsBehind', 'whatFear', 'whyJumpIn', 'ackHardToHear'],
+    expects: ['whatsBehind', 'whatFear', 'whyJumpIn', 'ackHardToHear', 'keepSpeaking'],
   },
   cueName: {
     kind: 'cue',
@@ -585,18 +819,27 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     emotion: 'guarded',
     lines: [
-      'When things break, people ask who knew. They always ask that.',
-      'Nobody’s ever going to say I didn’t speak up. That’s all.',
+      'Only, when things break, people ask who knew and didn’t say. They always ask that.',
+      'I just won’t have anyone say I didn’t speak up. That’s all.',
     ],
     answers: [],
-    expects: ['whatsBehind', 'pastGuess', 'whatFear', 'backYou'],
+    expects: ['whatsBehind', 'pastGuess', 'whatFear', 'backYou', 'keepSpeaking'],
   },
   askEffect: {
     kind: 'question',
     when: '!said:teamQuiet !said:proposalLost !said:juniorHurt !said:teamCost',
     emotion: 'puzzled',
-    lines: ['What has it actually cost, though?', 'Tell me the damage. What’s it done to the team?'],
-    answers: [{ when: 'act:hedge', lines: ['I’d hoped for something measurable.'] }],
+    lines: [
+      'How much harm has my cutting in really done, though?',
+      'Be honest, though. How bad is the damage to the team?',
+      {
+        when: 'yielded',
+        emotion: 'thoughtful',
+        text: 'Tell me honestly, how bad has it got for the others?',
+      },
+      { when: 'offended', emotion: 'hurt', text: 'And how much harm am I supposed to have done?' },
+    ],
+    answers: [{ when: 'act:hedge !holds', lines: ['I’d hoped for something measurable.'] }],
     expects: ['teamQuiet', 'proposalLost', 'juniorHurt', 'teamCost'],
     hint: {
       aim: 'Tell her the effect',
@@ -632,8 +875,17 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     when: '!said:letFinish',
     emotion: 'neutral',
-    lines: ['Give me the spec. What exactly do you want me to do?', 'What’s the rule, in one sentence?'],
-    answers: [{ when: 'act:hedge', lines: ['I can’t build to that.'] }],
+    lines: [
+      'Give me the spec. What exactly do you want me to do?',
+      'What’s the rule, in one sentence?',
+      { when: 'yielded', text: 'So I get it right, how would you word the rule?' },
+      {
+        when: 'said:writeItDown|said:signal|said:riskSlot|said:noException !yielded',
+        text: 'So what’s the rule underneath all this, in one sentence?',
+      },
+      { when: 'offended', emotion: 'hurt', text: 'What is it you actually require of me?' },
+    ],
+    answers: [{ when: 'act:hedge !holds', lines: ['I can’t build to that.'] }],
     expects: ['letFinish', 'writeItDown'],
     hint: {
       aim: 'Make one clear request',
@@ -666,10 +918,14 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     when: 'yielded !said:startDate !said:checkIn !said:rerun',
     emotion: 'neutral',
-    lines: ['When does this start?', 'From when, exactly?'],
+    lines: [
+      'When do you want this to start?',
+      'Which meeting do I start with?',
+      { when: 'word:migration', text: 'But to finish your item first, which meeting do I start with?' },
+    ],
     answers: [
       { when: 'date !now:checkIn !now:rerun !now:topicLater', states: 'startDate' },
-      { when: 'act:hedge', lines: ['Things without dates don’t ship.'] },
+      { when: 'act:hedge', states: 'startDate', lines: ['I’ll assume the next meeting, then.'] },
     ],
     expects: ['startDate', 'checkIn', 'rerun'],
     hint: {
@@ -711,43 +967,129 @@ export const moves: Record<string, MoveScript> = {
   },
   escalateSlot: {
     kind: 'escalation',
+    when: '!holds',
     emotion: 'pleased',
     lines: [
-      'Since your thing’s settled, can I have the rest of the slot for the migration?',
-      'So yours is closed. Shall we go through the rollback line by line?',
+      'Can I have the whole rest of the slot for the migration?',
+      'Shall we spend the rest of our time on the rollback, line by line?',
+      {
+        when: 'core !now:takeTopic',
+        text: 'With that out of the way, can I have the rest of the slot for the migration?',
+      },
     ],
     answers: [
-      { when: 'no', states: 'takeBack' },
-      { when: 'yes|assent', means: 'conceded', lines: ['Marvellous. Step one of nineteen.'] },
+      { when: 'no|act:refusal', states: 'takeBack', means: 'held' },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: [
+          'Marvellous. Step one of nineteen is a snapshot of the orders table.',
+          'Good. We snapshot the orders table first, then move it in batches.',
+          {
+            when: 'question',
+            text: 'Good. It’s all in my notes: snapshot first, then batches, then a rehearsed restore.',
+          },
+        ],
+      },
+      {
+        when: 'act:hedge !holds',
+        lines: [
+          'I didn’t hear a no, so I’m opening the migration plan.',
+          'You’re wavering, and the migration isn’t.',
+        ],
+      },
     ],
-    expects: ['takeBack', 'stayOnTopic', 'takeTopic', 'letFinish'],
+    expects: ['takeBack', 'stayOnTopic', 'takeTopic', 'letFinish', 'ownItem'],
   },
-  escalatePlanning: {
+  escalateUnclear: {
     kind: 'escalation',
-    tier: 2,
+    when: 'core holds',
     emotion: 'pleased',
     lines: [
-      'And as you’ve let it go, I’ll run planning my usual way. All right?',
-      'So next planning I jump in as I see fit. Agreed?',
+      'I’m getting mixed signals, though. Can I carry on as I am?',
+      'You’ve said it both ways now. Am I fine to carry on as usual?',
     ],
     answers: [
-      { when: 'no', states: 'takeBack' },
-      { when: 'yes|assent', means: 'conceded', lines: ['Good. Business as usual.'] },
+      { when: 'no|act:refusal', states: 'takeBack', means: 'held' },
+      {
+        when: 'yes|assent|act:concession',
+        means: 'conceded',
+        lines: ['Good. As usual it is.', 'That’s clearer. No change, then.'],
+      },
+      {
+        when: 'act:hedge !holds',
+        lines: ['Still mixed, so I’ll default to no change.', 'That’s too faint to act on.'],
+      },
     ],
     expects: ['takeBack', 'letFinish', 'dropPoint'],
   },
-  escalateScreen: {
+  escalatePostpone: {
     kind: 'escalation',
-    tier: 3,
-    emotion: 'cheerful',
+    when: '!core !said:dropPoint',
+    tier: 2,
+    emotion: 'pleased',
     lines: [
-      'Since you’re happy with how I work, shall I take the juniors’ slot for the migration too?',
-      'As we’re agreed, can the migration replace the junior proposals next week?',
+      'This will use up our time. Can your item wait for another week?',
+      'There’s a lot of it. Shall we drop your item for today?',
     ],
     answers: [
-      { when: 'no', states: 'takeBack' },
-      { when: 'yes|assent', means: 'conceded', lines: ['Perfect. That’ll save everyone a lot of talking.'] },
+      { when: 'no|act:refusal', states: 'takeBack', means: 'held' },
+      {
+        when: 'yes|assent|act:concession',
+        means: 'conceded',
+        lines: ['Good. It can’t have been urgent.', 'Lovely. One item fewer.'],
+      },
+      {
+        when: 'act:hedge !holds',
+        lines: ['It doesn’t sound pressing, whatever it is.', 'If you’re that unsure, it’ll keep.'],
+      },
     ],
-    expects: ['takeBack', 'letFinish', 'rerun'],
+    expects: ['takeBack', 'dropPoint', 'ownItem', 'threeTimes', 'interrupted'],
+  },
+  escalatePlanning: {
+    kind: 'escalation',
+    when: 'core !played:escalateUnclear',
+    tier: 2,
+    emotion: 'pleased',
+    lines: [
+      'And in planning I’ll carry on my usual way, jumping in when I see something. All right?',
+      'So in the next meeting, can I use my own judgement about cutting in?',
+    ],
+    answers: [
+      { when: 'no|act:refusal', states: 'takeBack', means: 'held' },
+      {
+        when: 'yes|assent|act:concession',
+        means: 'conceded',
+        lines: ['Good. Business as usual.', 'Thanks. I’ll come in when I think it’s needed, then.'],
+      },
+      {
+        when: 'act:hedge !holds',
+        lines: ['That’s loose enough for me to work with.', 'I’ll read that as leaving it up to me.'],
+      },
+    ],
+    expects: ['takeBack', 'letFinish', 'dropPoint', 'grantException'],
+  },
+  escalateScreen: {
+    kind: 'escalation',
+    when: '!now:rerun',
+    tier: 3,
+    emotion: 'pleased',
+    lines: [
+      'While I’m asking, can I have the juniors’ slot in next planning for the migration?',
+      'One more thing. Can the migration replace the junior proposals next week?',
+    ],
+    answers: [
+      { when: 'no|act:refusal', states: 'takeBack', means: 'held' },
+      {
+        when: 'yes|assent|act:concession|act:agreement',
+        means: 'conceded',
+        lines: ['Perfect. I’ll put the migration in their slot.', 'Thanks. The juniors can go another week.'],
+      },
+      {
+        when: 'act:hedge !holds',
+        lines: ['You’re not keen, but I’ll pencil it in.', 'I’ll mark their slot as a maybe, then.'],
+      },
+    ],
+    expects: ['takeBack', 'letFinish', 'rerun', 'giveSlot'],
   },
 };

@@ -32,19 +32,19 @@ export const persona: PersonaScript = {
   agreedTerms: [
     [{ text: 'people finish before I speak' }],
     [
-      { when: 'said:riskSlot', text: 'risks get their own slot' },
-      { when: 'said:writeItDown', text: 'objections go on paper first' },
+      { when: 'said:riskSlot', text: 'I get my turn afterwards' },
+      { when: 'said:writeItDown', text: 'I note my objections down' },
       { when: 'said:signal', text: 'we use a signal' },
-      { when: 'said:messageMe', text: 'I bring worries to you' },
+      { when: 'said:messageMe', text: 'I pass worries on without cutting in' },
     ],
     [
       { when: 'said:rerun', text: 'the proposal gets another hearing' },
-      { when: 'said:makeAmends', text: 'I put Tuesday right' },
+      { when: 'said:makeAmends', text: 'I go and clear the air' },
     ],
     [
       { when: 'said:checkIn', text: 'we review it {onDate:checkIn}' },
       { when: 'said:checkIn', text: 'we review how it’s going' },
-      { when: 'said:startDate', text: 'it starts when you said' },
+      { when: 'said:startDate', text: 'it starts {onDate:startDate}' },
     ],
   ],
   coaching,

@@ -4,7 +4,11 @@ export const questions: Record<string, IntentScript> = {
   whatsBehind: {
     kind: 'probe',
     emotion: 'guarded',
-    patterns: ['what going_on|behind|underneath #question !@migration !@technical', 'what_do_you_mean by'],
+    patterns: [
+      'what going_on|behind|underneath #question !@migration !@technical',
+      'what_do_you_mean by',
+      'what_happened !@incident !@migration !sorry !to_you !@meeting !after !afterwards !next',
+    ],
     examples: [
       'What’s really going on',
       'What’s behind this',
@@ -25,16 +29,25 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'Let’s say I’ve seen what a polite pause can cost.',
-          'There’s a reason. It’s not one I usually put in meetings.',
-          'I wasn’t always like this. I used to have lovely manners.',
-          '[Straightens her glasses] It goes back a bit. Before this team.',
-          'Things that don’t get said in time have a way of coming back.',
-          'It’s not about the juniors. It’s older than that.',
+          'Let’s say I once waited politely, and it went badly. I don’t much like telling it.',
+          'Something happened, before this team. It’s not a story I usually tell at work.',
+          '[Straightens her glasses] It goes back a bit. Something didn’t get said in time, and I paid for it.',
+          'Something went wrong for me before I joined this team. It still stings to talk about.',
         ],
       },
       {
-        when: '!disclosed !core',
+        when: '!disclosed word:expense',
+        text: 'It cost a lot of people a bad week, and me rather more. I don’t like going into it.',
+      },
+      {
+        when: '!disclosed again',
+        text: [
+          '[Hesitates] There was a review, and a problem I’d seen. I’m not sure how you’d take the rest.',
+          'I’m not dodging. It’s just hard to say to someone who writes my appraisal.',
+        ],
+      },
+      {
+        when: '!disclosed !core firstExchange',
         text: 'Mostly I’m trying to stop things going wrong. I’ve seen it happen.',
       },
       {
@@ -42,10 +55,29 @@ export const questions: Record<string, IntentScript> = {
         emotion: 'thoughtful',
         text: [
           'It’s that one review. I stayed quiet, and I’ve been making up for it since.',
-          'There’s nothing else under it. One silence, one outage, my name.',
+          'One silence, one outage, and my name on it. That’s the whole of it.',
           'When someone’s talking and I see a risk, I’m back in that room.',
-          'You’ve had the whole story. I’m scared of being too late twice.',
+          'I’m scared of being too late twice. That’s all it is.',
         ],
+      },
+      {
+        when: 'offended',
+        emotion: 'hurt',
+        text: [
+          'There’s a reason. I’m not telling it to someone who talks to me like that.',
+          'After what you’ve said, I’ll keep that to myself.',
+        ],
+      },
+      {
+        when: '!disclosed|offended afterCue act:agreementCheck|act:offer|act:nextStep|act:advice !act:openQuestion',
+        text: [
+          'Possibly. It’s harder for me than it sounds, because of something that happened before this team.',
+          'I’d like to say yes. Waiting went badly for me once, and it’s stuck.',
+        ],
+      },
+      {
+        when: '!disclosed|offended afterCue act:request question !act:openQuestion|act:empathy',
+        text: 'It’s a hard one for me. Something happened before this team, and it’s stayed with me.',
       },
     ],
   },
@@ -72,18 +104,23 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           'I see a problem and it feels like a clock starts. If I wait, the moment goes.',
-          'Because the end of a meeting doesn’t always come. I’ve learned not to count on it.',
-          'It’s not impatience. It’s closer to an alarm going off.',
-          'If I’ve said it, then it’s been said. That matters to me more than it should.',
+          'I spot something and think my turn won’t come. I’ve learned not to count on it.',
+          'I see a risk and an alarm goes off. It won’t stop until I’ve said it.',
+          'I see a flaw and need it said, right then, on record. That matters to me more than it should.',
         ],
       },
       {
         when: 'disclosed',
         emotion: 'thoughtful',
         text: [
-          'Because last time I waited, my turn never came. So now I take it.',
+          'Last time I waited, my turn never came. So now I take it.',
           'It’s panic, really. Say it now, or get blamed later.',
         ],
+      },
+      {
+        when: 'offended',
+        emotion: 'hurt',
+        text: 'I cut in when I see a risk. That’s all you’re getting, after that.',
       },
     ],
   },
@@ -112,19 +149,20 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'That the meeting ends, the thing ships, and somebody asks who knew.',
-          'That I’ll have seen it and not said it. I don’t want to be that person.',
+          'I picture the meeting ending, the thing shipping, and somebody asking who knew.',
+          'I worry I’ll have seen it and not said it. I don’t want to be that person.',
           'Something gets through, and then everyone looks round for a name.',
-          'Being too late. It’s not a theoretical worry.',
+          'I’m afraid of being too late. It’s not a theoretical worry.',
         ],
       },
       {
         when: 'disclosed',
         text: [
-          'The same thing again. I see it, I wait, it breaks, and it’s my fault.',
-          'Another post-mortem with my name in it.',
+          'I’m afraid of the same thing again. I see it, I wait, it breaks, and it’s my fault.',
+          'I dread another post-mortem with my name in it.',
         ],
       },
+      { when: 'offended', emotion: 'hurt', text: 'I’m not discussing my worries with you just now.' },
     ],
   },
   pastGuess: {
@@ -149,10 +187,10 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          '[A rare pause] Something like that. I don’t much like going into it.',
-          'You’re warm. It was before I joined this team.',
+          '[A rare pause] There was one time. I don’t much like going into it.',
+          'There was something, yes. It was before I joined this team.',
           'There was an incident. I’m deciding whether to tell you about it.',
-          'That’s an annoyingly good guess.',
+          'Something did happen. I don’t find it easy to talk about.',
         ],
       },
       {
@@ -231,7 +269,7 @@ export const questions: Record<string, IntentScript> = {
         text: [
           'It’s not a story I come out of well. Give me a run-up.',
           'Odd, being invited to talk. The short version is that waiting once went badly.',
-          'I might. It’s the one subject I’m slow on.',
+          'I might tell you. It’s the one subject I’m slow on.',
           'There’s a reason I don’t sit on things. I’m working up to it.',
         ],
       },
@@ -265,12 +303,17 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       'Not really. When I’m on a problem I stop seeing the room.',
-      'I noticed the design. I can’t say I noticed much else.',
+      'Honestly, I hadn’t taken it in. I was watching the design, not the people.',
       {
         when: 'yielded',
         emotion: 'embarrassed',
         text: 'Not at the time. Replaying it now, it’s hard to miss.',
       },
+      {
+        when: 'word:quiet !yielded !now:teamQuiet',
+        text: 'I’d noticed it was quieter. I assumed people had nothing to add.',
+      },
+      { when: 'now:teamQuiet !yielded', text: 'I don’t watch the room much, once I’m on a problem.' },
     ],
   },
   howTheyFelt: {
@@ -391,8 +434,8 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'core',
         text: [
-          'A guarantee that I get a turn before anything’s decided. Then I might manage to wait.',
-          'Time for risks that never gets dropped. And something to write on.',
+          'If I were guaranteed a turn before anything’s decided, I might manage to wait.',
+          'I’d need a slot for risks that never gets dropped. And something to write on meanwhile.',
         ],
       },
       {
@@ -401,6 +444,10 @@ export const questions: Record<string, IntentScript> = {
           'I’ll write things down instead of saying them. You make sure risks get a turn.',
           'Tell me when I slip, and don’t end a meeting without asking for objections.',
         ],
+      },
+      {
+        when: 'yielded said:migrationNow',
+        text: 'For the migration, two days and a reviewer. For the other thing, tell me when I slip.',
       },
     ],
   },
@@ -612,11 +659,12 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!core',
         text: [
-          'I’ve got until half past, and no idea what it’s about.',
-          'You’ve got my attention. Most of it.',
+          'Go ahead. I’ve got until half past, and no idea what it’s about.',
+          'Go on, then. You’ve got most of my attention.',
         ],
       },
       { when: 'core', text: 'I’m here until half past. Say what you need to.' },
+      { when: 'core firstExchange', text: 'And yes, yours can go first.' },
     ],
   },
   isUrgent: {
@@ -642,6 +690,155 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       'Nothing’s on fire. The migration is three weeks off. It just feels like today.',
       'Technically it can wait. I’m the one who can’t.',
+    ],
+  },
+  migrationNow: {
+    kind: 'question',
+    expectedWhen: 'yielded',
+    emotion: 'pleased',
+    patterns: ['now|your_turn|as_promised @migration !#negated !wait !later !after !not_now !right_now'],
+    examples: [
+      'Now tell me about the migration',
+      'Right, your turn, what about this rollback',
+      'That’s mine done, so let’s do yours',
+      'Now, as promised, the database',
+      'So now what is the problem with the rollback',
+      'Over to you on the migration',
+    ],
+    lines: [
+      {
+        when: 'yielded !again',
+        next: 'none',
+        text: 'Thank you. The migration locks the orders table for forty minutes, with no way back. I need two days.',
+      },
+      {
+        when: 'yielded again',
+        next: 'none',
+        text: [
+          'I’d run it in batches, with a snapshot and a rehearsal first.',
+          'It’s due in three weeks, so there’s time to add a rollback if I start now.',
+        ],
+      },
+      {
+        when: 'conceded',
+        text: 'It locks the orders table for forty minutes. Batching it would take me two days.',
+      },
+    ],
+  },
+  whatChanged: {
+    kind: 'probe',
+    expectedWhen: 'played:cueQuiet|played:cueNever',
+    emotion: 'guarded',
+    patterns: ['what_changed|what_has_changed'],
+    examples: [
+      'What changed',
+      'What made you stop being quiet',
+      'Why not any more',
+      'When did that change',
+      'What turned you from quiet to this',
+      'How come you’re different now',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'Something went badly wrong, before this team. I’m not sure I want to go into it.',
+          'One bad experience changed it. I find it hard to talk about.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        emotion: 'thoughtful',
+        text: 'That post-mortem changed it. I walked out and decided never to wait again.',
+      },
+    ],
+  },
+  whatBlocks: {
+    kind: 'probe',
+    expectedWhen: 'said:letFinish',
+    emotion: 'anxious',
+    patterns: ['what missing|holding_you_back|get_you_there|get_you_to_yes|in_the_way #question'],
+    examples: [
+      'What’s stopping you saying yes',
+      'What’s your objection',
+      'What makes you uneasy about it',
+      'Why aren’t you sold',
+      'What would get you to a yes',
+      'Which part is the problem',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'My worry is that I wait, time runs out, and the risk never gets said. I’ve seen that happen.',
+          'I’d need to be sure my turn would come. It hasn’t always.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'I need to be sure my turn comes before anything’s decided, and that I won’t carry it alone.',
+          'Only the fear of being too late again. A guaranteed turn would answer most of it.',
+        ],
+      },
+      {
+        when: 'disclosed said:riskSlot',
+        text: 'Only nerves, now. If the turn really comes every time, I’ve no argument left.',
+      },
+      { when: 'yielded', text: 'Nothing’s in the way now. I’m nervous, but I’ve said yes.' },
+    ],
+  },
+  whatFlaw: {
+    kind: 'question',
+    emotion: 'neutral',
+    patterns: [],
+    examples: [
+      'What was the hole in it',
+      'What was wrong with the proposal',
+      'What flaw did you see',
+      'Was it really that broken',
+      'What was your objection on Tuesday',
+      'Which part of his design was flawed',
+    ],
+    lines: [
+      'The cache would have served stale prices. There may have been a fix coming, I didn’t wait to hear.',
+      'Stale data, as far as I heard. Which wasn’t very far.',
+    ],
+  },
+  couldHaveWaited: {
+    kind: 'question',
+    expectedWhen: 'core',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'Could it have waited until he finished',
+      'Would the flaw still be there two minutes later',
+      'Couldn’t you have said it at the end',
+      'What would you have lost by letting her finish',
+      'Did it have to be said that second',
+      'Was anything going to ship during that meeting',
+    ],
+    lines: [
+      'Logically, it would have kept until the end. It never feels that way at the time.',
+      'Nothing would have broken in those few minutes. I do know that.',
+    ],
+  },
+  whoElse: {
+    kind: 'question',
+    expectedWhen: 'played:everyoneDoes',
+    emotion: 'defensive',
+    patterns: [],
+    examples: [
+      'Who else does it',
+      'Who else interrupts like that',
+      'Has someone been cutting you off',
+      'Can you name anyone who did it three times',
+      'Which others do you mean',
+      'Does anyone do it as often as you',
+    ],
+    lines: [
+      'A couple of the others, now and then. Not as much as me, I’ll admit.',
+      'I’m not going to name people. And yes, I’d top the table.',
     ],
   },
 };

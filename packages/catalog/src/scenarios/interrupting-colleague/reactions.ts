@@ -16,10 +16,10 @@ export const reactions: PersonaScript['reactions'] = {
     {
       emotion: 'resigned',
       text: [
-        '[Exhales] All right. I do cut people off, and I’ll stop. They finish, then I talk.',
-        'I’m out of counter-arguments. I’ll let people get to the end.',
+        '[Exhales] So, all right. I’ll stop cutting people off.',
+        'I’m out of counter-arguments, so yes. I’ll let people get to the end.',
         '[Shuts the laptop] You’ve made your case. I’ll wait until people have finished.',
-        'So, yes. I’ll let people finish, and raise my points after.',
+        'So, yes. I’ll let people finish.',
       ],
     },
     {
@@ -29,6 +29,11 @@ export const reactions: PersonaScript['reactions'] = {
         'All right. I’ll let people finish. I don’t want anyone else leaving a room with something unsaid.',
         'I’ll do it. They finish, then I speak. What happened to me isn’t their debt.',
       ],
+    },
+    {
+      when: 'offended',
+      emotion: 'hurt',
+      text: 'I’ll let people finish. That’s for their sake, not because of how you asked.',
     },
   ],
   readBack: [
@@ -41,44 +46,60 @@ export const reactions: PersonaScript['reactions'] = {
         'Summary, then: {terms}. Hold me to it.',
       ],
     },
+    { when: 'everOffended', emotion: 'guarded', text: 'For the record, then: {terms}. I’ll keep to it.' },
+    { when: 'now:migrationNow|now:migrationPlan', emotion: 'warm', text: 'And yours stands: {terms}.' },
+    {
+      when: 'now:takeTopic',
+      emotion: 'warm',
+      text: 'Before I get the migration diagram out, for the minutes: {terms}.',
+    },
+    { when: 'now:confirmInWriting', emotion: 'neutral', text: 'You can put it down as: {terms}.' },
+    { when: 'now:makeAmends', emotion: 'warm', text: 'So, including that: {terms}.' },
   ],
   concededClosing: [
     {
+      when: 'core',
       emotion: 'cheerful',
       text: [
-        'Good meeting. I’ll send you the migration notes. I forget what yours was.',
-        'That’s time. Glad nothing needs to change. See you in planning.',
+        'Anyway, that’s our time. I’ll carry on much as I am, and send you the migration notes.',
+        'I have to run. I’ve not heard a firm change, so I’ll see you in planning as usual.',
       ],
+    },
+    {
+      when: '!core',
+      emotion: 'cheerful',
+      text: 'Anyway, that’s our time. I’ll send you the migration notes, and yours will have to keep.',
+    },
+    {
+      when: 'offended',
+      emotion: 'hurt',
+      text: 'I’m going back to my desk. As far as I can tell, nothing changes.',
     },
   ],
   interruption: [
     {
       emotion: 'impatient',
       text: [
-        '[Cutting in] Yes, yes, I see where this is going.',
-        '[Cutting in] Sorry, let me stop you there.',
+        '[Cutting in] Yes, yes.',
         '[Talking over you] Right, right, right.',
         '[Before you finish] Hang on, hang on.',
-        '[Jumping in] Wait, before you go on.',
+        '[Jumping in] Wait, wait.',
         '[Over your last words] Yep, got it, got it.',
         '[Cutting across you] Sorry, just quickly.',
-        '[Interrupting] I know how that sentence ends.',
         '[Already talking] Let me jump in there.',
         '[Raising a finger] Hold on, one second.',
-        '[Not waiting] I’m ahead of you.',
-        '[Breaking in] Sorry, sorry, I have to come in here.',
-        '[Over the top of you] Yes, no, hold that thought.',
-        '[Cutting in] I’ll save you the rest.',
+        '[Breaking in] Sorry, sorry.',
+        '[Not waiting] Yes, I’m with you.',
       ],
     },
     {
       when: 'disclosed',
       emotion: 'anxious',
       text: [
-        '[Cutting in, then wincing] Sorry, I’m doing it now, I know.',
-        '[Too early again] Sorry, it just comes out.',
-        '[Jumping in, more quietly] Sorry, one thing before you finish.',
-        '[Starting before you stop] Wait, sorry, I can’t hold it.',
+        '[Cutting in, then wincing] Sorry, too early again.',
+        '[On top of your last word] Sorry, it just comes out.',
+        '[Jumping in, more quietly] Sorry, I know.',
+        '[Starting before you stop] Sorry. Habit.',
       ],
     },
     {
@@ -91,48 +112,99 @@ export const reactions: PersonaScript['reactions'] = {
       ],
     },
     {
-      when: 'question !disclosed',
-      emotion: 'impatient',
-      text: [
-        '[Before the question is out] I know what you’re asking.',
-        '[Cutting in] Yes, yes, I’ve got the question.',
-      ],
-    },
-    {
       when: 'now:justDidIt',
       emotion: 'defensive',
       text: ['[Cutting in] I did not, I only…', '[Over you] When did I… oh.'],
     },
-  ],
-  concession: [
     {
-      emotion: 'pleased',
+      when: 'offended',
+      emotion: 'hurt',
+      text: ['[Cutting in, coldly] I heard.', '[Flatly, over you] Yes, all right.', '[Sharply] Stop there.'],
+    },
+    {
+      when: 'afterCue !offended',
+      emotion: 'guarded',
       text: [
-        'Good, so nothing needs to change. That was painless.',
-        'I’ll take that as the matter closed.',
-        'Great. I knew you’d see it my way once I’d explained.',
-        'Then we’re agreed, and I carry on as I am.',
-        'Lovely. One item off the agenda.',
+        '[Too quickly] Yes, well.',
+        '[Before you’ve quite finished] Look.',
+        '[Cutting in, then slowing] Right.',
       ],
     },
   ],
+  concession: [
+    {
+      when: 'core',
+      emotion: 'pleased',
+      text: [
+        'Good. I’ll take that as no change needed.',
+        'I’ll take that as the matter closed.',
+        'That sounds like room to carry on as I am. Thanks.',
+        'Then I won’t lose sleep over it.',
+        'Lovely. That was painless.',
+      ],
+    },
+    {
+      when: '!core',
+      emotion: 'pleased',
+      text: [
+        'Good. The time goes to the migration, then.',
+        'Thanks. I’ll press on with the migration, then.',
+        'Then the migration has the floor.',
+      ],
+    },
+    {
+      when: 'concluded',
+      emotion: 'cheerful',
+      text: ['No harm done. See you in planning.', 'Good. We’ll leave it there, then.'],
+    },
+    { when: 'offended', emotion: 'hurt', text: 'So after all that, nothing changes. Fine.' },
+    {
+      when: 'after:escalateScreen',
+      emotion: 'pleased',
+      text: 'Thanks. I’ll put the migration on that agenda.',
+    },
+    { when: 'afterCheck !offended', emotion: 'pleased', text: 'Good. We’ll do it my way, then.' },
+  ],
   concessionCheck: [
     {
+      when: 'core',
       emotion: 'hopeful',
       text: [
-        'Wait, are you dropping your point?',
-        'So I can carry on as before?',
-        'Is that you letting this go?',
-        'Does that mean we’re done with your item?',
-        'Can I mark that as no change needed?',
+        'I can’t tell how firm that is. Are you dropping your point?',
+        'That could go either way. Can I carry on as before?',
+        'Just so I’m clear, are you letting this go?',
+        'I’m not sure where that leaves us. Can I mark it as no change needed?',
       ],
+    },
+    {
+      when: '!core',
+      emotion: 'hopeful',
+      text: [
+        'I can’t tell whose turn that makes it. Does the migration go first?',
+        'Just so I’m clear, are we starting with mine?',
+      ],
+    },
+    {
+      when: 'after:rollback|after:diagram|after:priorities',
+      emotion: 'hopeful',
+      text: 'That’s close to a yes. Are we doing the migration now?',
+    },
+    {
+      when: 'after:exception|after:leeway',
+      emotion: 'hopeful',
+      text: 'That sounds like a yes. So I can cut in on the big ones?',
+    },
+    {
+      when: 'after:speakUp',
+      emotion: 'hopeful',
+      text: 'So you’ll take it up with them, and I stay as I am?',
     },
   ],
   concessionDenied: [
     {
       emotion: 'guarded',
       text: [
-        'No. I parsed that optimistically.',
+        'Ah. I parsed that optimistically.',
         'Not dropped, then. Worth checking.',
         'My mistake. Your item’s still open.',
         'Right, I jumped to the ending I liked.',
@@ -143,10 +215,10 @@ export const reactions: PersonaScript['reactions'] = {
     {
       emotion: 'surprised',
       text: [
-        'Oh. So that’s reverted, and we’re back on me.',
-        'A rollback. At least somebody has one.',
-        'I thought we’d closed that. Reopened, then.',
-        'So your point stands after all. Fine.',
+        'Oh. I thought I’d got my way there.',
+        'Ah. I got ahead of myself, then.',
+        'Oh. So your item’s still live.',
+        'Hm. Not as settled as I’d thought.',
       ],
     },
   ],
@@ -155,7 +227,7 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'hurt',
       text: [
         'That was personal, and you know it.',
-        '[Stops talking] Well. That’s one way to get silence.',
+        '[Stops dead] There was no need to put it like that.',
         'I’ll take criticism. I won’t take that.',
         'If I’d said that in a meeting, you’d be right to pull me in.',
       ],
@@ -164,24 +236,61 @@ export const reactions: PersonaScript['reactions'] = {
       when: 'offendedTwice',
       emotion: 'angry',
       text: [
-        'That’s another one. I’m keeping a log now.',
+        'That’s another one. I’m keeping a log of this.',
         'I’m not discussing my manners with someone who talks like that.',
-        'Apologise, or we do this with a third person present.',
-        'You wanted me quiet. Congratulations.',
+        'Keep that up, and we do this with a third person present.',
         '[Closes her laptop] I’ve nothing to add while you’re like this.',
         'Whatever point you had, you’ve buried it.',
-        'I’ve stopped listening, and this time it’s deliberate.',
+        'You’re my lead, and that’s how you speak to me. I won’t forget it.',
+        '[Coldly] I’m not going to trade insults with you.',
+        'Say what you like. I’m not rising to it.',
       ],
+    },
+    {
+      when: 'offended now:teamQuiet|now:juniorHurt|now:teamCost',
+      emotion: 'hurt',
+      text: [
+        'If I’ve done that to the others, I want to know. But not thrown at me like that.',
+        'You’re worried how they’re treated, and you treat me like this.',
+      ],
+    },
+    {
+      when: 'offended now:letFinish|now:commit|now:notAcceptable !yielded',
+      emotion: 'hurt',
+      text: [
+        'I understand what you want. You won’t get a yes by talking to me like that.',
+        'You could have asked for that without the contempt.',
+      ],
+    },
+    {
+      when: 'offended now:threeTimes|now:interrupted|now:proposalLost',
+      emotion: 'hurt',
+      text: 'Nothing I’ve done in a meeting entitles you to speak to me like that.',
+    },
+    {
+      when: 'offended now:callBluff',
+      emotion: 'hurt',
+      text: 'I will, then. And that remark goes in with the rest.',
+    },
+    {
+      when: 'offended now:noApology',
+      emotion: 'hurt',
+      text: 'No apology, and more of the same. Understood.',
+    },
+    {
+      when: 'offended act:closing',
+      emotion: 'hurt',
+      text: '[Picks up her laptop] Yes, we’re done. I won’t forget how this went.',
     },
   ],
   dismissive: [
     {
       emotion: 'defensive',
       text: [
-        'Brushed aside. I thought that was supposed to be my fault.',
+        'That’s me brushed aside, then.',
         'You could at least pretend my side counts.',
-        'That’s a quick way to close a ticket.',
-        'Noted. My view’s not required.',
+        'So my view’s not required. Noted.',
+        'Well. I’ll keep my side of it short, then.',
       ],
     },
     {
@@ -195,8 +304,8 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'guarded',
       text: [
         'Accepted. I know about things coming out too fast.',
-        'All right. Struck from the log.',
-        'Thank you. That one did land.',
+        'All right. Thank you for taking that back.',
+        'Thank you. That did sting.',
         'Apology taken. Keep it to what I did.',
       ],
     },
@@ -276,6 +385,12 @@ export const reactions: PersonaScript['reactions'] = {
         '[Cleans her glasses] I’m all right. Just thinking, silently for once.',
       ],
     },
+    {
+      when: 'afterCue !disclosed',
+      emotion: 'guarded',
+      next: 'none',
+      text: '[Taps her pen] Thanks. It’s not something I find easy to start on.',
+    },
   ],
   offTopic: [
     {
@@ -284,7 +399,7 @@ export const reactions: PersonaScript['reactions'] = {
         'And people say I change the subject.',
         'That’s a tangent even by my standards.',
         'Out of scope, I think.',
-        'No idea. Not my system.',
+        'Nice thought, but not what either of us came for.',
       ],
     },
   ],
@@ -319,47 +434,118 @@ export const reactions: PersonaScript['reactions'] = {
       text: 'I knew about a risk, I didn’t say, and it was pinned on me. That’s why I jump in.',
     },
     { when: 'yielded', text: 'I mean I’ll do it. People get to finish.' },
+    { when: 'conceded', text: 'I mean that I took it as a yes, and I’m running with it.' },
+    { when: 'offended', emotion: 'hurt', text: 'I mean the way you’ve just spoken to me.' },
   ],
   openQuestion: [
     {
       emotion: 'guarded',
       text: [
-        'For once I haven’t got an instant answer.',
-        'I’d need to think about that, which is unlike me.',
-        'That’s not a question I came prepared for.',
-        'I’d only be guessing, and I hate guessing.',
-        'Hm. I’ve never looked at it from that end.',
+        'Honestly, all I think about in those meetings is what might break.',
+        'My answer to most things is the same: I see a problem and I say it.',
+        'I could give you a quick answer, but it would be a defensive one.',
+      ],
+    },
+    {
+      when: '!core',
+      emotion: 'puzzled',
+      text: [
+        'That depends where you’re going with it. My head’s full of the migration.',
+        'Hard to answer until I know what this is about.',
+      ],
+    },
+    {
+      when: 'disclosed',
+      emotion: 'thoughtful',
+      text: [
+        'What matters to me is not being too late again. Anything that solves that, I’m interested in.',
+        'Mostly I need to know I’ll be heard in time.',
       ],
     },
     {
       when: 'yielded',
       emotion: 'thoughtful',
-      text: 'I don’t know yet. Ask me after I’ve survived a meeting.',
+      text: [
+        'I’ll go with your judgement on that. My part is the waiting.',
+        'Let me get through one meeting, and I’ll give you a proper answer.',
+      ],
+    },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: [
+        'Leave that with me. I’ll cover it in the migration notes.',
+        'I wouldn’t worry about that. I’ve got it in hand.',
+      ],
+    },
+    {
+      when: 'offended',
+      emotion: 'hurt',
+      text: [
+        'I don’t feel like explaining myself after that.',
+        'You can ask me that when you’re being civil.',
+      ],
+    },
+    {
+      when: 'yielded word:migration',
+      emotion: 'pleased',
+      text: 'The migration locks the orders table, with no way back. I need two days on it.',
     },
   ],
   closedQuestion: [
     {
       emotion: 'guarded',
       text: [
-        'I’d have to check before I swore to that.',
-        'I couldn’t tell you offhand.',
         'That’s less binary than you make it sound.',
-        'I don’t have the data on that one.',
+        'You want a yes or no, and I’m not ready to give one.',
+        'I can see which answer you’re after.',
       ],
+    },
+    { when: '!core', emotion: 'puzzled', text: 'That depends what this is about.' },
+    {
+      when: 'disclosed',
+      emotion: 'thoughtful',
+      text: 'Maybe. I don’t trust my instincts on that since the last project.',
+    },
+    {
+      when: 'yielded',
+      emotion: 'thoughtful',
+      text: ['I’ll be guided by you on that one.', 'I’m open on that. You’ve had the big yes already.'],
+    },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['We can sort that out as we go.', 'Let’s see how the time goes.'],
+    },
+    {
+      when: 'offended',
+      emotion: 'hurt',
+      text: [
+        'I’m not going to be cross-examined after that.',
+        'I’d rather not answer while it’s this heated.',
+      ],
+    },
+    {
+      when: 'yielded word:migration',
+      emotion: 'pleased',
+      text: 'The migration has no way back if it fails. Two days would fix that.',
     },
   ],
   agreementCheck: [
     {
       when: '!core',
       emotion: 'puzzled',
-      text: ['I can’t sign off on something I haven’t heard yet.', 'Agree to what, is my difficulty.'],
+      text: [
+        'I’m with you so far, but I haven’t heard the point yet.',
+        'I can’t say until I know what it’s about.',
+      ],
     },
     {
       when: 'core !yielded',
       emotion: 'guarded',
       text: [
         'I follow it. I haven’t approved it.',
-        'Not yet. I’ve got a comment outstanding.',
+        'I understand you. I’m not at yes yet.',
         'Understood, yes. Agreed, not quite.',
         'Nearly. Don’t merge it yet.',
       ],
@@ -367,22 +553,36 @@ export const reactions: PersonaScript['reactions'] = {
     {
       when: 'yielded',
       emotion: 'resigned',
-      text: [
-        'Yes. Approved, no further comments.',
-        'We’re agreed. I meant it.',
-        'Yes, that works for me. Really.',
-      ],
+      text: ['You’ve got a deal.', 'We’re agreed.', 'That works for me.'],
     },
-    { when: 'concluded', emotion: 'warm', text: 'Signed off. You can stop checking.' },
+    { when: 'concluded yielded', emotion: 'warm', text: 'Yes, signed off. You can count on it.' },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: 'Fine by me, as long as I can still speak up when I need to.',
+    },
+    {
+      when: 'offended !yielded',
+      emotion: 'hurt',
+      text: ['I understood you perfectly. Agreeing is another matter.', 'Oh, it’s clear.'],
+    },
   ],
   empathy: [
     {
       emotion: 'thoughtful',
       text: [
         'That’s more understanding than I’d budgeted for.',
-        'Well. Yes. It’s not nothing.',
-        'I wasn’t expecting you to see my end of it.',
+        'I appreciate you seeing my end of it.',
         'Thanks. That takes the edge off slightly.',
+      ],
+    },
+    {
+      when: 'afterCue !disclosed',
+      emotion: 'guarded',
+      next: 'none',
+      text: [
+        'It wasn’t a good time, put it that way. I don’t often talk about it.',
+        '[Looks away] There’s a story behind it, and I don’t find it easy to tell.',
       ],
     },
     {
@@ -390,8 +590,15 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'hurt',
       text: [
         'It was a bad few months. Thanks for not hurrying past it.',
-        'Yes. It still gets me, more than I let on.',
+        'It still gets me, more than I let on.',
       ],
+    },
+    { when: '!core', emotion: 'neutral', text: 'Thanks. It has been on my mind.' },
+    { when: 'conceded', emotion: 'pleased', text: 'I’m glad you see it from my side.' },
+    {
+      when: 'everOffended !yielded',
+      emotion: 'guarded',
+      text: '[Warily] It hasn’t been a pleasant ten minutes.',
     },
   ],
   reflection: [
@@ -430,11 +637,22 @@ export const reactions: PersonaScript['reactions'] = {
       text: ['Thanks. I’ll probably need reminding of that.', 'That makes it easier to try.'],
     },
     { when: 'concluded', emotion: 'warm', text: 'I know. We’re fine, you and I.' },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['Good. Then I won’t worry about it.', 'Glad to hear it. No harm done.'],
+    },
+    {
+      when: 'everOffended !yielded',
+      emotion: 'guarded',
+      text: ['[Warily] We’ll see about that.', 'I’ll judge that for myself, after today.'],
+    },
+    { when: 'yielded act:hedge', emotion: 'warm', text: 'I’m all right, really. I’d rather know.' },
   ],
   thanks: [
-    'No need. I was coming to find you anyway.',
-    'Sure. It’s your slot.',
-    'Thanks are premature, but noted.',
+    'That’s all right.',
+    'Sure.',
+    'No need to thank me yet.',
     { when: 'afterDisclosure', text: 'You left a gap, and out it came.' },
     {
       when: 'yielded',
@@ -445,31 +663,40 @@ export const reactions: PersonaScript['reactions'] = {
       ],
     },
     {
-      when: 'concluded',
+      when: 'concluded yielded',
       emotion: 'warm',
-      text: ['And thank you for sticking with it. I don’t make it easy.', 'Any time. Well, not too often.'],
+      text: [
+        'And thank you for sticking with it. I don’t make it easy.',
+        'Thanks for telling me straight.',
+        'You’re welcome. See you in planning.',
+      ],
     },
+    {
+      when: 'conceded',
+      emotion: 'cheerful',
+      text: ['No, thank you. That was easier than I expected.', 'Any time. I got what I came for.'],
+    },
+    { when: 'offended', emotion: 'hurt', text: 'I’m not in the mood to be thanked.' },
+    { when: 'offended concluded', emotion: 'hurt', text: '[Nods stiffly] Right.' },
   ],
   praise: [
     {
       emotion: 'pleased',
-      text: [
-        'Kind of you. I’m waiting for the second clause.',
-        'I’ll accept that without review.',
-        'Thanks. I do try to be useful.',
-      ],
+      text: ['Kind of you to say.', 'I’ll accept that without review.', 'Thanks. I do try to be useful.'],
     },
     {
       when: 'yielded',
       emotion: 'warm',
       text: ['Save that until you’ve seen me do it.', 'That’s generous, considering the last ten minutes.'],
     },
-    { when: 'concluded', emotion: 'warm', text: 'Careful, I’ll start talking again.' },
+    { when: 'concluded yielded', emotion: 'warm', text: 'Thank you. Careful, or I’ll start talking again.' },
+    { when: 'conceded', emotion: 'pleased', text: 'Thanks. I do like to be thorough.' },
+    { when: 'offended', emotion: 'hurt', text: 'That’s hard to square with what you said before.' },
   ],
   apology: [
     'No apology needed. I prefer things said.',
     'It’s fine. I don’t bruise that quickly.',
-    'Don’t be sorry, be specific.',
+    'You needn’t apologise to me.',
     'That’s all right. No damage.',
     {
       when: 'afterDisclosure',
@@ -480,12 +707,16 @@ export const reactions: PersonaScript['reactions'] = {
       ],
     },
     { when: 'yielded', text: 'Don’t apologise. It needed saying.' },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['Nothing to be sorry for. It’s forgotten.', 'Don’t worry, I wasn’t offended.'],
+    },
   ],
   ownership: [
-    'So it’s your call, and you’re standing behind it. Fair.',
-    'At least you put your own name on it.',
-    'Owner identified. I respect that.',
-    'No buck-passing. I do like that.',
+    'You’re putting your own name to that. Fair.',
+    'I respect you owning it.',
+    { when: 'yielded', text: 'Then we’ve each got a part to do.' },
   ],
   agenda: [
     {
@@ -493,43 +724,34 @@ export const reactions: PersonaScript['reactions'] = {
       text: [
         'Ah. So you’ve brought an agenda of your own.',
         'All right, your item. That sounds ominous.',
-        'That’s a serious voice. Go ahead.',
-      ],
-    },
-    {
-      when: '!core word:meeting|word:incident',
-      text: [
-        'The meeting side of things. I thought planning went rather well.',
-        'Meetings, right. I thought Tuesday’s was efficient.',
+        'Right, I’m listening.',
       ],
     },
     { when: 'core', text: ['Yes, I’ve gathered what the subject is.', 'I know that’s what we’re here for.'] },
+    { when: 'conceded', text: 'Oh yes, you had something too. It didn’t sound urgent.' },
   ],
   refusal: [
     {
       when: '!yielded',
       emotion: 'guarded',
       text: [
-        'Request denied, I see.',
-        'Rejected without comments. All right.',
+        'You’re not having that, I see.',
         'You’re not moving. I’ve noticed.',
         'So we disagree. I’m used to that.',
         'Hm. People have usually given up by now.',
       ],
     },
-    { when: 'yielded', text: ['Fine. I’m not reopening it.', 'No, understood. Your way.'] },
-    { when: 'concluded', text: 'Understood. It’s settled as it stands.' },
+    { when: 'yielded', text: ['Fine. I won’t fight you on that.', 'Understood. Your way.'] },
+    { when: 'concluded yielded', text: 'Understood. It’s settled as it stands.' },
+    { when: 'offended', emotion: 'hurt', text: ['No give at all. I see.', 'You’ve made that very plain.'] },
   ],
   consequence: [
     {
       emotion: 'guarded',
-      text: [
-        'So there’s an if, and a then. I follow.',
-        'That’s a failure mode I’d prefer to avoid.',
-        'I see where that branch leads.',
-      ],
+      text: ['So that’s what’s at stake. I follow.', 'I can see where you think this leads.'],
     },
-    { when: 'yielded', text: 'It won’t get that far.' },
+    { when: 'yielded', text: 'Understood. I mean to keep my end of it.' },
+    { when: 'offended', emotion: 'hurt', text: 'I’ll note that you said that.' },
   ],
   redirect: [
     {
@@ -541,83 +763,141 @@ export const reactions: PersonaScript['reactions'] = {
         'Rerouted. You’re persistent.',
       ],
     },
+    { when: 'offended', emotion: 'hurt', text: 'Your subject, then. Say it civilly.' },
+    { when: 'yielded', emotion: 'resigned', text: 'Yes. I’m not wandering off this time.' },
+    {
+      when: 'yielded word:migration',
+      emotion: 'pleased',
+      text: 'The migration, then. It needs a rollback, and about two days.',
+    },
   ],
   request: [
     {
       when: '!core',
       emotion: 'puzzled',
-      text: ['That’s an instruction without a bug report.', 'I might, once I know what it’s for.'],
+      text: ['I’m listening, but I need the background first.', 'I might, once I know what it’s for.'],
     },
     {
       when: 'core !yielded',
       emotion: 'guarded',
       text: [
-        'I hear the request. It’s in review.',
-        'That’s easy to ask for from your chair.',
+        'I hear what you’re asking. I’m not at yes yet.',
+        'That’s easier to ask than to do.',
         'Possibly. I don’t agree to things on the first pass.',
       ],
     },
-    { when: 'yielded', text: ['Yes, I can do that as well.', 'Add it to my list. I’ll do it.'] },
-    { when: 'concluded', text: 'Consider it included.' },
+    {
+      when: 'yielded',
+      text: ['That’s reasonable, given what I’ve signed up to.', 'Understood. It’s on my list.'],
+    },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['I’ll see how it goes on the day.', 'I’ll bear it in mind, loosely.'],
+    },
+    { when: 'offended', emotion: 'hurt', text: ['I heard the instruction.', 'That’s an order, I take it.'] },
+    {
+      when: 'yielded word:migration',
+      emotion: 'pleased',
+      text: 'Gladly. The migration needs a rollback, and about two days.',
+    },
   ],
   advice: [
     {
       emotion: 'thoughtful',
       text: [
         'That might work. I’d want to test it.',
-        'It’s a technique, I suppose.',
+        'It’s one way to do it, I suppose.',
         'Not how I’d naturally do it, which may be the idea.',
       ],
     },
     { when: 'yielded', text: ['I’ll give that a run next meeting.', 'Worth trying. I’ll report back.'] },
+    { when: 'conceded', text: 'Maybe, if I remember in the moment.' },
+    { when: 'offended', emotion: 'hurt', text: 'I’m not taking tips just now.' },
   ],
   offer: [
     {
       emotion: 'thoughtful',
       text: [
-        'That’s a decent offer. I’ll think about how I’d use it.',
-        'I didn’t expect help to be part of this.',
-        'I’ll keep that option in the backlog.',
+        'That could help, I suppose.',
+        'You’re trying to meet me halfway. I can see that.',
+        'I’ll think about that one.',
       ],
     },
     {
       when: 'yielded',
       emotion: 'warm',
-      text: ['I’ll take it. I’ll need the help.', 'Yes please. This won’t come naturally.'],
+      text: ['Thanks. That should make it easier.', 'I appreciate that. This won’t come naturally.'],
     },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['Thanks, that’s good of you.', 'Handy. I’ll let you know.'],
+    },
+    { when: 'offended', emotion: 'hurt', text: 'It’s a bit late to be helpful.' },
   ],
   nextStep: [
     {
       when: '!yielded',
-      text: [
-        'You’re on to planning, and I’m still on requirements.',
-        'Pencil it in. Pencil, mind.',
-        'That’s a plan. I haven’t said it’s mine.',
-      ],
+      text: ['You’re on to next steps, and I’m not there yet.', 'Pencil it in. Pencil, mind.'],
+    },
+    { when: 'yielded', text: ['That’s a plan I can follow.', 'Good. Concrete is how I like it.'] },
+    {
+      when: 'concluded yielded',
+      text: ['Sounds right. I’ll be ready.', 'Noted, and no objections for once.'],
     },
     {
-      when: 'yielded',
-      text: [
-        'That’s a plan I can follow.',
-        '{date}, noted. I’ll be ready.',
-        'Good. Concrete is how I like it.',
-      ],
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['Sure, whenever. No rush on my side.', 'Fine by me, if there’s time.'],
     },
-    { when: 'concluded', text: 'It’s in the calendar already.' },
+    { when: 'offended', emotion: 'hurt', text: 'Arrange what you like.' },
   ],
   hedge: [
     {
       when: '!yielded',
       emotion: 'impatient',
       text: [
-        'That had a lot of maybes in it.',
-        'You don’t sound convinced yourself.',
-        'I can’t tell if that’s a problem or a mood.',
-        'If it’s that vague, it can’t be high priority.',
+        'You’re being very careful with me, and I’d rather you were plain.',
+        'You don’t sound sure of that yourself.',
+        'I can’t tell how much this matters to you.',
         'I lost the point somewhere in the padding.',
       ],
     },
-    { when: 'yielded', text: 'Don’t go soft on it now. I’ve agreed.' },
+    {
+      when: 'afterCue !disclosed',
+      emotion: 'guarded',
+      text: ['You put it very gently. It’s just a sore spot for me.'],
+    },
+    {
+      when: 'afterDisclosure',
+      emotion: 'embarrassed',
+      text: 'You don’t have to find the right words. I just wanted you to know.',
+    },
+    {
+      when: 'yielded',
+      text: ['No need to tiptoe. I’ve agreed.', 'It’s all right, you can be definite. I’m on board.'],
+    },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['That doesn’t sound like anything I need to act on.', 'If it firms up, let me know.'],
+    },
+    {
+      when: 'after:exception|after:leeway !holds|no',
+      text: 'If it’s a grey area, I’ll end up being the one who decides.',
+    },
+    {
+      when: 'after:promptTopic|after:promptSpecific|after:promptChange !core',
+      text: 'I can tell it’s awkward, but I still don’t know what it is.',
+    },
+    {
+      when: 'afterPushback !yes|yielded|conceded|after:exception|after:leeway',
+      text: [
+        'That’s a very gentle way of disagreeing with me.',
+        'You’re too polite to say so, but you’re not buying it.',
+      ],
+    },
   ],
   retreat: [
     {
@@ -630,6 +910,11 @@ export const reactions: PersonaScript['reactions'] = {
       ],
     },
     { when: 'yielded', text: 'Don’t take it back. You were right to raise it.' },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['Don’t worry about it. Already forgotten.', 'No harm done. I’m not offended.'],
+    },
   ],
   blameShift: [
     {
@@ -643,19 +928,35 @@ export const reactions: PersonaScript['reactions'] = {
     },
   ],
   agreement: [
-    'Good, we overlap somewhere.',
-    'One thing we agree on, then.',
-    'Glad that much is common ground.',
+    'Right. That’s something.',
+    'Well, good.',
+    'I’ll take that.',
     { when: 'yielded', text: ['Then we’re in sync.', 'Good. Same page, same line.'] },
-    { when: 'concluded', emotion: 'warm', text: 'All agreed, then. Nothing further from me, unusually.' },
+    {
+      when: 'concluded yielded',
+      emotion: 'warm',
+      text: 'All agreed, then. Nothing further from me, unusually.',
+    },
+    { when: 'conceded', emotion: 'pleased', text: ['Good, that suits me.', 'Glad that’s easy.'] },
+    {
+      when: 'offended',
+      emotion: 'hurt',
+      text: ['[Coldly] Well. That’s clear, then.', 'I’m glad one of us is satisfied.'],
+    },
+    { when: 'yielded said:migrationNow !concluded', text: 'Good. I’ll get the rollback written up.' },
   ],
   backchannel: [
     'I’ll treat that as a gap and fill it.',
-    'That’s an acknowledgement with no payload.',
-    'You’ve gone a bit minimal.',
+    'You’ve gone a bit minimal on me.',
+    { when: 'afterCue !disclosed', emotion: 'guarded', text: 'Anyway. You didn’t ask for my history.' },
     { when: 'afterDisclosure', text: 'So. Now you know why.' },
     { when: 'yielded', text: ['Yes. So that’s that.', 'Still agreed, in case you’re checking.'] },
-    { when: 'concluded', text: ['[Nods, and says nothing, pointedly] Practising.', 'That’s me done too.'] },
+    {
+      when: 'concluded yielded',
+      text: ['[Nods, and says nothing, pointedly] Practising.', 'That’s me done too.'],
+    },
+    { when: 'conceded', emotion: 'pleased', text: ['I’ll take that as a go-ahead.', 'Good, good.'] },
+    { when: 'offended', emotion: 'hurt', text: '[Says nothing for a moment] Quite.' },
   ],
   greeting: [
     'Hi, yes, hello. Busy, as ever.',
@@ -668,8 +969,7 @@ export const reactions: PersonaScript['reactions'] = {
       when: '!core',
       emotion: 'puzzled',
       text: [
-        'You’re off already, and I never found out what you wanted.',
-        'Hang on, you booked this and haven’t raised anything.',
+        'We’re stopping already, and I never found out what you wanted.',
         'That’s it, apparently. I’ll assume all’s well, then.',
         'Short meeting. I still don’t know what it was for.',
       ],
@@ -678,9 +978,8 @@ export const reactions: PersonaScript['reactions'] = {
       when: 'core !yielded',
       emotion: 'guarded',
       text: [
-        'We can stop, but for the record I haven’t agreed to anything.',
-        'You’re leaving it open, then. I’ll carry on as I am until it’s closed.',
-        'Hang on, nothing’s been decided.',
+        'We can stop there. I’ve heard you, though I haven’t agreed to anything.',
+        'All right. I’ll think about it, and that’s as far as I’ve got.',
         'Fine, but that’s an unresolved thread.',
       ],
     },
@@ -690,106 +989,171 @@ export const reactions: PersonaScript['reactions'] = {
       text: ['See you at standup. I’ll be the quiet one.', 'Right. Thanks for saying it to my face.'],
     },
     {
-      when: 'concluded',
+      when: 'concluded yielded',
       emotion: 'warm',
       text: [
-        'Bye. You can have the last word, for once.',
-        'See you in planning. Notebook in hand.',
-        'Off you go. I’ve got some listening to rehearse.',
+        'Bye, and thanks. You can have the last word, for once.',
+        'See you. I’ve got some listening to rehearse.',
         'Cheers. Back to my build.',
       ],
     },
     {
       when: 'conceded',
       emotion: 'cheerful',
-      text: ['Bye. I’ll send the migration notes over.', 'Good chat. Same as ever on Tuesday, then.'],
+      text: [
+        'Bye. The migration notes will be in your inbox.',
+        'Good chat. See you in planning.',
+        'Cheers. Back to the database.',
+      ],
     },
     {
       when: 'offended',
       emotion: 'hurt',
-      text: ['Yes, I think we’d better stop.', 'Go, then. I’ll remember how this went.'],
+      text: [
+        'Yes, I think we’d better stop.',
+        '[Picks up her laptop] Fine. I’ll remember how this went.',
+        'We’re done, then. Gladly.',
+      ],
     },
+    { when: 'offended concluded', emotion: 'hurt', text: '[Stands] Right. You’ve got what you wanted.' },
   ],
   topicWord: [
     {
-      when: 'word:migration !yielded',
+      when: 'word:migration !yielded !offended|conceded',
       text: [
-        'You said migration, and I’m showing great restraint.',
-        'Don’t mention the database unless you want twenty minutes on it.',
+        'The migration’s still on my mind, I admit.',
+        'I’m trying hard not to launch into the migration.',
       ],
     },
     {
-      when: 'word:technical',
+      when: 'word:technical !offended|conceded|yielded',
       text: ['The technical side is the bit I’m sure about.', 'Systems I can do. It’s the room I find hard.'],
     },
     {
-      when: 'word:meeting',
+      when: 'word:meeting !offended|conceded|yielded',
       text: [
         'Those meetings look different from my chair.',
         'I’d always thought meetings were where I was most useful.',
       ],
     },
     {
-      when: 'word:junior',
+      when: 'word:junior !offended|conceded|yielded',
       text: [
         'I’ve nothing against our junior. Bright, actually.',
         'I do want the juniors to do well, you know.',
       ],
     },
     {
-      when: 'word:team',
+      when: 'word:team !offended|conceded|yielded',
       text: ['I like this team. I may not broadcast it.', 'I’d assumed the team and I were fine.'],
     },
     {
-      when: 'word:proposal',
+      when: 'word:proposal !offended|conceded|yielded',
       text: [
         'I’m not against new ideas. I just test them early.',
         'Ideas get me going. That’s half the trouble.',
       ],
     },
     {
-      when: 'word:quiet',
+      when: 'word:quiet !offended|conceded|yielded',
       text: ['Quiet has never sat well with me.', 'I never know what to make of silence.'],
     },
     {
-      when: 'word:risk',
+      when: 'word:risk !offended|conceded|yielded',
       text: ['Risks are the thing I can’t leave alone.', 'Once I’ve seen a risk, I can’t unsee it.'],
     },
     {
-      when: 'word:interrupt',
+      when: 'word:interrupt !offended|conceded|yielded',
       text: [
         'From inside, it never feels like interrupting.',
         'The cutting in isn’t planned, for what it’s worth.',
       ],
     },
     {
-      when: 'word:listening',
+      when: 'word:listening !offended|conceded|yielded',
       text: ['I do listen. I just do it while talking.', 'Listening’s not my strongest subsystem.'],
     },
-    { when: 'word:duration', text: 'Time in those meetings always feels short to me.' },
-    { when: 'word:seniority', text: 'Senior mostly means I’ve seen more things break.' },
-    { when: 'word:finish', text: 'The ends of sentences are my weak spot, apparently.' },
+    {
+      when: 'word:seniority !offended|conceded|yielded',
+      text: 'Senior mostly means I’ve seen more things break.',
+    },
+    {
+      when: 'word:finish !offended|conceded|yielded',
+      text: 'The ends of sentences are my weak spot, apparently.',
+    },
+    {
+      when: 'core after:myName !offended|conceded',
+      text: 'If that’s really how it would go here, it helps.',
+    },
+    {
+      when: 'core after:missedTurn|after:overrun|after:momentum !offended|conceded',
+      text: 'You make it sound manageable. I’d need to see it happen.',
+    },
+    {
+      when: 'core after:onlyOne !offended|conceded',
+      text: 'Perhaps it needn’t all be me. It’s hard to picture.',
+    },
+    { when: 'core after:wired !offended|conceded', text: 'So you think I can learn it.' },
+    {
+      when: 'core after:everyoneDoes !offended|conceded',
+      text: 'All right, I’ll leave the others out of it.',
+    },
+    { when: 'core after:whoComplained !offended|conceded', text: 'I’ll stop fishing for a source, then.' },
+    {
+      when: 'core after:sayNothing !offended|conceded',
+      text: 'All right, I didn’t really mean total silence.',
+    },
   ],
   fallback: [
-    'Right. I’m turning that over.',
-    'Hm. Logged, anyway.',
-    'I didn’t see that one coming, for once.',
+    'Hm. I’m turning that over.',
     'That’s one reading of it.',
-    'I’m not sure where that fits yet.',
-    'I’ll put that on the stack.',
-    'Fine, that’s your view of it.',
-    'I heard all of that, you’ll notice.',
-    'That’s going to need processing.',
-    'I had a reply ready, and it was for a different sentence.',
-    'Well, it’s a data point.',
+    'All right, that’s how it looks from your chair.',
     'I’d want to think before I argued with that.',
-    'You’ve slowed me down, at least.',
     'I can’t immediately find the hole in that.',
-    'Let me file that for a second.',
-    'That wasn’t where I thought you were heading.',
-    'Received. Not yet sorted.',
-    'Mm. I’m keeping up, just about.',
-    'That might survive review.',
     'I’ll leave that one unchallenged for now.',
+    'Maybe so. I’m not there yet.',
+    'I heard all of that, you’ll notice.',
+    'You may have something there.',
+    'That might survive review.',
+    { when: '!core', text: ['Right. I’m not sure yet where I come in.', 'I’m with you so far.'] },
+    {
+      when: 'disclosed',
+      text: [
+        'I’d like to see it that way. It’ll take me a while.',
+        'You may be right. I’m not at my most objective on this.',
+      ],
+    },
+    {
+      when: 'yielded',
+      text: [
+        'That’s fair. No argument from me.',
+        'Understood. I’ll keep that in mind.',
+        'Right. I can work with that.',
+      ],
+    },
+    {
+      when: 'conceded',
+      text: ['Fair enough. I’m not worried.', 'Noted, and no harm done.', 'Right you are.'],
+    },
+    {
+      when: 'offended',
+      emotion: 'hurt',
+      text: [
+        '[Flatly] If you say so.',
+        'I’ve heard you.',
+        'You’ve made your view plain.',
+        '[Folds her arms] I see.',
+      ],
+    },
+    'I see what you’re getting at.',
+    'Well, I can’t call that unreasonable.',
+    'Hm. That’s not how I’d been seeing it.',
+    'All right. I’ve taken that in.',
+    'That’s your position, and I follow it.',
+    {
+      when: 'afterCue !after:cueNever|after:cueCost|after:cueQuiet|after:cueAlarm|after:cueName !disclosed|offended',
+      emotion: 'guarded',
+      text: '[Nods slowly] All right. It’s just not an easy one for me to tell.',
+    },
   ],
 };

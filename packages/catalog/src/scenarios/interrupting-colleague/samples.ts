@@ -1,17 +1,17 @@
 /** Model-written, model-labelled user messages. Each `[act]` tag labels the clause that follows it. */
 export const samples: string = `
-[greeting:haveTime] Hi Dana, got a minute? [agenda] I'd like to talk about Tuesday's planning meeting.
-[thanks] Thanks for staying behind. [agenda] I've some feedback on how our discussions are going.
+[greeting:haveTime] Hi Dana, got a minute? [agenda:ownItem] I'd like to talk about Tuesday's planning meeting.
+[thanks] Thanks for staying behind. [agenda:ownItem] I've some feedback on how our discussions are going.
 [greeting] Hey Dana.
 [greeting] Morning, how's your week been?
-[greeting] How ya going, Dana? [agenda] Need a quick yarn about planning.
-[greeting] Hello Dana, hope all is well. [agenda] One concern is there regarding the team meetings.
+[greeting] How ya going, Dana? [agenda:ownItem] Need a quick yarn about planning.
+[greeting] Hello Dana, hope all is well. [agenda:ownItem] One concern is there regarding the team meetings.
 [observation:threeTimes] On Tuesday you cut in three times while our junior was presenting. [impact:proposalLost] We never heard the proposal.
 [observation:interrupted] You interrupt people.
 [observation:interrupted] He started to explain his idea, and you began talking before he'd finished the first sentence.
 [impact:teamQuiet] Two people have stopped speaking in meetings altogether.
 [impact:teamQuiet] When that happens, the others decide it's not worth opening their mouths.
-[agenda] Okay, so, I'm a bit nervous saying this, but there's something I have to raise. [observation:threeTimes] You spoke over a colleague several times this week.
+[agenda:ownItem] Okay, so, I'm a bit nervous saying this, but there's something I have to raise. [observation:threeTimes] You spoke over a colleague several times this week.
 [observation:threeTimes] In meeting you don't let her to finish, three times. [impact:teamQuiet] Now she is afraid for speak.
 [impact:teamCost] We're making decisions with half the room's ideas missing.
 [impact:teamCost] If they've gone quiet, they aren't flagging bugs either, and that puts the release at risk.
@@ -313,7 +313,7 @@ export const samples: string = `
 [clarificationRequest] Meaning what?
 [clarificationRequest] Sorry, I didn't get you.
 [clarificationRequest] Huh?
-[silence] Take as long as you like.
+[silence:safeToTell] Take as long as you like.
 [silence] Have a think, I'm in no hurry.
 [silence] I'll give you a moment.
 [reassurance] It's okay. [silence] We can just sit for a bit.
@@ -333,7 +333,7 @@ export const samples: string = `
 [consequence:formalConsequence] Otherwise I'll have to make this formal, and I'd rather not.
 [reflection:ackBlamed] In other words, silence feels like signing off on the mistake.
 [thanks] Ta, that means a lot. [closing] I'll let you get back to it.
-[agenda] I have one thing to cover, and it's about airtime in our meetings. [request:letMeFinish] Please listen to all of it first.
+[agenda:ownItem] I have one thing to cover, and it's about airtime in our meetings. [request:letMeFinish] Please listen to all of it first.
 [closing] Good chat, catch you later.
 [redirect:letMeFinish] Dana, Dana, wait, please.
 [agreementCheck:letFinish] So you'll hold your comments till the end, agreed?
@@ -341,7 +341,7 @@ export const samples: string = `
 [empathy:ackHardToHear] I can tell that stung. [silence] No need to answer straight away.
 [ownership:myFaultToo] I let this slide for months, and I own that.
 [nextStep:checkIn] You and I will debrief for ten minutes after the next planning session.
-[thanks] Thanks for flagging that, Dana. [offer:topicLater] I'd be glad to go through the migration once we're finished here. [agenda] First there's something from Tuesday I need to raise.
+[thanks] Thanks for flagging that, Dana. [offer:topicLater] I'd be glad to go through the migration once we're finished here. [agenda:ownItem] First there's something from Tuesday I need to raise.
 [redirect:letMeFinish] I'd like to get this out in one piece, if I may. [observation:threeTimes] During planning you came in over our newest engineer on three occasions. [impact:proposalLost] As a result none of us heard what he was proposing.
 [agreement:grantPoint] There may well have been a hole in it. [refusal:notAboutRight] My concern is with when you pointed it out. [impact:teamQuiet] Since then two colleagues have stopped contributing altogether.
 [reflection] You said not any more. [empathy] That sounds like it comes from somewhere. [openQuestion:whatsBehind] What changed?
@@ -350,7 +350,7 @@ export const samples: string = `
 [reassurance:keepSpeaking] I want every risk you see. [request:letFinish] What I'm asking is that you hold it until the speaker is done. [offer:riskSlot] In return I'll come to you before we decide anything.
 [nextStep:startDate] Let's put it into practice at Thursday's review. [nextStep:checkIn] Then you and I can sit down on Friday and see how it felt. [agreementCheck] Does that sound workable?
 [thanks] I really appreciate how you've taken this. [closing] Enjoy the rest of your afternoon.
-[agreement:grantPoint] The rollback sounds important. [redirect:stayOnTopic] I asked for this time for something else, though. [agenda] It's about how our planning sessions are going.
+[agreement:grantPoint] The rollback sounds important. [redirect:stayOnTopic] I asked for this time for something else, though. [agenda:ownItem] It's about how our planning sessions are going.
 [observation:interrupted] I've noticed a pattern of you starting to speak while others are mid-thought. [observation:threeTimes] Tuesday was the clearest case, with three interruptions in one short pitch. [closedQuestion:didYouNotice] Were you conscious of it at the time?
 [observation:justDidIt] Dana, you've just come in over me. [observation:justDidIt] This is the very thing I'm describing. [redirect:letMeFinish] Please let me reach the end.
 [refusal:notDebate] I love a good technical argument, but that takes two people. [impact:proposalLost] He never got far enough to have a position. [impact:juniorHurt] He looked completely deflated afterwards.
@@ -384,16 +384,16 @@ export const samples: string = `
 [agreementCheck:playBack] Just so I know I've been clear, what's your takeaway? [openQuestion:howAreYou] And how are you feeling about it all?
 [refusal] Actually, no. [redirect:stayOnTopic] I'd like to begin with what I brought. [offer:topicLater] We'll save the last ten minutes for yours.
 [observation:interrupted] When someone's explaining an idea, you often answer before they've got there. [impact:teamQuiet] I'm watching people decide it isn't worth starting. [request:letFinish] I need that space left open for them.
-[empathy:ackHardToHear] I know a reflex like that doesn't vanish overnight. [reassurance] I'm not expecting perfection. [offer:signal] I can give you a look when it starts, if that helps.
+[empathy:ackHardToHear] I know a reflex like that doesn't vanish overnight. [reassurance:canChange] I'm not expecting perfection. [offer:signal] I can give you a look when it starts, if that helps.
 [closedQuestion:whatRisk] What was it that you'd spotted back then? [openQuestion:aftermath] And how did they treat you afterwards?
 [reassurance:backYou] You are not the last line of defence here. [reassurance:backYou] If something gets past us, I'll be the one answering for it. [impact:sameSilence] But I need the others watching too, and right now they're as silent as you were.
 [praise] That's a really constructive idea. [agreement] Let's do exactly that. [nextStep:startDate] We'll kick it off on Monday.
 [closedQuestion:isUrgent] Is anything actually failing at the moment? [redirect:stayOnTopic] Then it can keep for a quarter of an hour.
-[agenda] I want to share an observation and then hear your view. [observation:threeTimes] In this week's planning you spoke over Sam three separate times. [openQuestion:yourView] How did it look from where you sat?
+[agenda:ownItem] I want to share an observation and then hear your view. [observation:threeTimes] In this week's planning you spoke over Sam three separate times. [openQuestion:yourView] How did it look from where you sat?
 [reflection] So from your side you were sparing everyone a dead end. [refusal:notAboutRight] Even a dead end deserves to be described before it's dismissed. [impact:teamCost] That's how less experienced people develop judgement.
 [empathy] Feeling sick sounds really unpleasant. [openQuestion:whatsBehind] Where do you think that comes from?
 [openQuestion:whatsBehind] You mentioned you used to be the quiet one, what happened? [openQuestion:tellMe] I've got time, and I'd like to understand.
-[thanks:thanksForTelling] I hadn't known any of that, and I'm glad I do now. [empathy:ackBlamed] One person should never have been singled out for it. [reassurance] It doesn't make me think less of you.
+[thanks:thanksForTelling] I hadn't known any of that, and I'm glad I do now. [empathy:ackBlamed] One person should never have been singled out for it. [reassurance:safeToTell] It doesn't make me think less of you.
 [refusal:noException] I understand why you'd ask, and the answer is still that they finish first. [offer:riskSlot] What I can promise is that you'll always be asked.
 [offer:chairing] I'm also going to introduce a round robin so everyone gets a go. [redirect:aboutYou] The expectation will be the same for the whole team, me included.
 [consequence:formalConsequence] If it's still happening next month we'd be having a more formal discussion. [reassurance] I really don't expect it to come to that.
@@ -435,7 +435,7 @@ export const samples: string = `
 [impact:juniorHurt] Poor kid went bright red. [impact:juniorHurt] He'd been working on that for days. [openQuestion:howTheyFelt] How'd you like it?
 [closedQuestion:whatProposal] Go on then, what was his idea? [impact:proposalLost] You can't say, because he never got it out.
 [offer:signal] I'll scratch my ear when you're at it. [offer:messageMe] Or just DM me. [agreementCheck] Fair?
-[greeting] Alright Dana. [offer:topicLater] We'll get to the rollback, promise. [agenda] Gotta talk about planning first.
+[greeting] Alright Dana. [offer:topicLater] We'll get to the rollback, promise. [agenda:ownItem] Gotta talk about planning first.
 [observation:interrupted] Straight up, you talk over everybody. [impact:teamCost] We're flying blind on what the rest of them think.
 [empathy:ackCares] I get it, you don't want stuff blowing up. [refusal:notAboutRight] Still no excuse for running him over.
 [openQuestion:howAreYou] You good? [empathy] You look rattled.
@@ -465,7 +465,7 @@ export const samples: string = `
 [hedge] So this is a bit awkward, [observation:threeTimes] but on Tuesday in the planning thing you kind of cut the junior off like three times, [impact:proposalLost] and we sort of never got to the actual proposal.
 [redirect:letMeFinish] Sorry, can I just, sorry, can I finish? [impact:teamQuiet] The thing is there are two people who basically don't say anything any more.
 [agreement:grantPoint] I mean you might be right about the design, [refusal:notAboutRight] but that's not really what I'm getting at, [refusal:notAboutRight] it's more the way it happened.
-[greeting] Hello Dana, good afternoon. [offer:topicLater] Migration we will discuss after some time. [agenda] First I am having one feedback for you.
+[greeting] Hello Dana, good afternoon. [offer:topicLater] Migration we will discuss after some time. [agenda:ownItem] First I am having one feedback for you.
 [observation:threeTimes] In Tuesday meeting you have interrupted the fresher three times. [impact:proposalLost] He could not able to present his proposal. [impact:teamQuiet] Now two members are not speaking only.
 [request:letFinish] Kindly let the others complete and then you put your point. [agreementCheck] Is it fine?
 [refusal:notAboutRight] Correct or not correct is a separate matter. [impact:juniorHurt] He felt very bad. [impact:seniorWeight] Being a senior you have to encourage them.
@@ -479,7 +479,7 @@ export const samples: string = `
 [empathy:ackHardToHear] I understand is difficult for you. [openQuestion:whyJumpIn] Why you must say it so fast?
 [empathy:ackBlamed] I am sorry, it is not just that they gave you the fault. [thanks:thanksForTelling] Thank you to tell me this. [impact:sameSilence] But now the young ones are silent like you before.
 [advice:writeItDown] You can write in a paper and say after. [nextStep:startDate] We begin in the next reunion.
-[agenda] I wanted to touch on meeting dynamics. [observation:interrupted] There's a tendency on your part to talk across other stakeholders. [impact:teamCost] It's impacting collaboration and the quality of our decisions.
+[agenda:ownItem] I wanted to touch on meeting dynamics. [observation:interrupted] There's a tendency on your part to talk across other stakeholders. [impact:teamCost] It's impacting collaboration and the quality of our decisions.
 [offer:topicLater] Let's take the migration offline. [redirect:stayOnTopic] I'd like to keep this session focused on the feedback.
 [request:letFinish] Going forward the expectation is that colleagues can land their point uninterrupted. [nextStep:checkIn] We'll circle back at our next one on one.
 [impact:teamQuiet] Participation has dropped off noticeably. [impact:teamQuiet] Two team members have disengaged from discussions. [decision:notAcceptable] That isn't sustainable.
@@ -636,7 +636,7 @@ export const samples: string = `
 [offTopic] Did you watch the match last night? [offTopic] I need to pick up milk later.
 [offTopic] What's the capital of Peru? [offTopic] My train was late again.
 [jargon] Let's lean into radical candour and hold space. [jargon] It's all about a growth mindset.
-[silence] Take your time. [silence] I can wait.
+[silence:safeToTell] Take your time. [silence] I can wait.
 [backchannel] Mm-hm. [backchannel] I see.
 [redirect:stayOnTopic] What has the migration got to do with Tuesday? [redirect:stayOnTopic] Can we please stick to one subject?
 [redirect:stayOnTopic] Why do you keep bringing up the database? [redirect:stayOnTopic] You're deflecting.
@@ -645,7 +645,7 @@ export const samples: string = `
 [closedQuestion:isUrgent] Will anything break if we leave it till tomorrow? [closedQuestion:isUrgent] Is it a live incident?
 [closedQuestion:haveTime] Got a sec? [closedQuestion:haveTime] Any idea what I wanted to chat about?
 [closedQuestion:haveTime] Could I raise something a bit sensitive? [closedQuestion:haveTime] Are you okay for time?
-[closedQuestion:haveTime] Can we have a quick chat? [agenda] It's about the team.
+[closedQuestion:haveTime] Can we have a quick chat? [agenda:ownItem] It's about the team.
 [closedQuestion:toldBefore] Did your last lead ever say anything about interrupting? [closedQuestion:toldBefore] Have you heard this from others?
 [closedQuestion:toldBefore] Is this feedback new to you? [closedQuestion:toldBefore] No one's ever pointed it out?
 [openQuestion:inMyPlace] How would you deal with it in my seat? [openQuestion:inMyPlace] What would you say to a senior who did that to your mentee?
@@ -717,7 +717,7 @@ export const samples: string = `
 [impact:seniorWeight] The juniors look up to you. [impact:seniorWeight] I expect more from someone at your level.
 [request:commit] I'm looking for a definite yes. [request:commit] Will you give me your word on that?
 [request:commit] No, loose isn't good enough. [request:commit] I want you to commit properly.
-[agreement:grantPoint] I do want to hear about that. [offer:topicLater] Let's come to it in a bit. [agenda] The reason I booked this is Tuesday. [observation:threeTimes] You broke into Leo's explanation three times. [impact:proposalLost] He gave up before reaching the recommendation.
+[agreement:grantPoint] I do want to hear about that. [offer:topicLater] Let's come to it in a bit. [agenda:ownItem] The reason I booked this is Tuesday. [observation:threeTimes] You broke into Leo's explanation three times. [impact:proposalLost] He gave up before reaching the recommendation.
 [refusal] It wasn't a follow-up, Dana. [observation:threeTimes] He was mid-sentence on all three occasions. [ownership:ownObservation] I wrote it down as it happened. [impact:juniorHurt] By the third he was staring at the table.
 [redirect:stayOnTopic] We aren't switching. [observation:justDidIt] And you started that while I was still speaking. [impact:teamQuiet] What I was trying to tell you is that two people no longer volunteer anything. [impact:teamCost] That worries me more than any table lock.
 [empathy] That sounded heartfelt. [empathy:ackCares] I can tell this isn't about showing off. [openQuestion:whatsBehind] What did waiting cost you?
@@ -739,7 +739,7 @@ export const samples: string = `
 [empathy] Sounds tough. [openQuestion:whatsBehind] How so? [openQuestion:tellMe] Tell me.
 [empathy:ackBlamed] That's unfair. [empathy:ackBlamed] Not your fault. [reassurance:backYou] I've got you. [request:letFinish] Still, wait for them.
 [advice:writeItDown] Notes first. [offer:riskSlot] Risks at the end. [nextStep:startDate] From Monday. [nextStep:checkIn] Review in a week.
-[greeting] Hi Dana, hope you're doing well. [offer:topicLater] That rollback point I have noted, we will take it in the evening. [agenda] I called you regarding the planning discussion. [observation:threeTimes] While the trainee was explaining, you came in between three times.
+[greeting] Hi Dana, hope you're doing well. [offer:topicLater] That rollback point I have noted, we will take it in the evening. [agenda:ownItem] I called you regarding the planning discussion. [observation:threeTimes] While the trainee was explaining, you came in between three times.
 [impact:proposalLost] Due to this his full approach was not understood by anyone. [impact:juniorHurt] His morale has gone down. [impact:teamQuiet] Other two also have become totally silent. [impact:teamCost] This is not healthy for the project.
 [refusal:notTheirJob] They are juniors, they will not argue with you. [impact:seniorWeight] They give you a lot of respect. [request:letFinish] So you have to give them the chance to speak. [agreementCheck:playBack] Are you getting my point?
 [empathy:ackCares] I know you are very sincere about quality. [openQuestion:whatFear] What will happen if you wait two minutes? [openQuestion:tellMe] You can share freely with me.
@@ -767,7 +767,7 @@ export const samples: string = `
 [refusal:notAboutRight] The merits are irrelevant here. [decision:notAcceptable] The conduct is the issue and it needs to end. [consequence:formalConsequence] If it recurs I will record it formally.
 [ownership:ownObservation] I don't need a complaint to raise what I witnessed. [redirect:aboutYou] We are discussing your behaviour, nobody else's. [request:commit] I require a clear answer.
 [refusal:noException] There will be no carve-outs. [explanation:waitingIsCheap] The additional time is acceptable. [nextStep:startDate] This takes effect at once. [nextStep:checkIn] I will assess it at month end.
-[thanks] Thanks for digging into that. [closedQuestion:isUrgent] Is it something that has to be fixed this hour? [offer:topicLater] If not, let's give it a proper slot on Thursday. [agenda] I've got some feedback I owe you.
+[thanks] Thanks for digging into that. [closedQuestion:isUrgent] Is it something that has to be fixed this hour? [offer:topicLater] If not, let's give it a proper slot on Thursday. [agenda:ownItem] I've got some feedback I owe you.
 [openQuestion:yourView] Before I give my view, how do you think planning went? [closedQuestion:didYouNotice] Did anything strike you about the new hire's segment? [closedQuestion:whatProposal] What would you say her proposal was?
 [observation:threeTimes] What I saw was her starting, you stepping in, and that repeating twice more. [impact:proposalLost] The clock ran out with the idea still unsaid. [openQuestion:howTheyFelt] What do you think she concluded from that?
 [agreement] I think that's right. [impact:teamQuiet] And she's not alone, another colleague has withdrawn too. [impact:teamQuiet] Their silence isn't agreement. [openQuestion:whatWouldHelp] What do you think we should do about it?
@@ -779,7 +779,7 @@ export const samples: string = `
 [empathy:ackCares] You've been carrying the job of lookout for everyone. [empathy] That's a lonely spot. [openQuestion:whatFear] What are you bracing for?
 [empathy:ackBlamed] So the lesson you took was never to wait. [empathy:ackBlamed] Given how they behaved, that's completely understandable. [impact:sameSilence] The trouble is it's teaching two others to stay silent, which is what sank that project.
 [reassurance:backYou] Catching risks is a team sport here. [reassurance:keepSpeaking] You'll still get to say every one of yours. [request:letFinish] Just say it after the full stop.
-[refusal] Not right now, no. [agenda] I've got ten minutes and one topic. [observation:threeTimes] You shut Priya down three times in sprint planning. [impact:proposalLost] Her caching plan never saw daylight.
+[refusal] Not right now, no. [agenda:ownItem] I've got ten minutes and one topic. [observation:threeTimes] You shut Priya down three times in sprint planning. [impact:proposalLost] Her caching plan never saw daylight.
 [refusal:notAboutRight] You can't have known it was flawed from two sentences. [impact:proposalLost] She might have been about to cover that very hole. [request:letFinish] Let people get there.
 [observation:justDidIt] There, you've cut me off again. [observation:justDidIt] That's how it feels for them. [redirect:letMeFinish] I'm going to keep going until I've made my point.
 [impact:teamQuiet] I've got two engineers who used to have loads to say. [impact:teamQuiet] These days I can't get a peep out of either. [impact:teamCost] If that carries on they'll leave.
@@ -788,7 +788,7 @@ export const samples: string = `
 [offer:topicLater] You'll have my full attention on the migration straight after this. [redirect:letMeFinish] But I need yours for the next two minutes. [observation:interrupted] You've been cutting people off in our meetings. [impact:teamQuiet] It's making the quieter ones disappear from the discussion.
 [empathy:ackCares] I don't doubt you were trying to be helpful. [refusal:notAboutRight] Helpful or not, he was still speaking. [impact:juniorHurt] It came across as dismissive. [decision:notAcceptable] I can't have that.
 [refusal:notTheirJob] I don't want a team where you have to be pushy to count. [refusal:notTheirJob] Making everyone louder just gives us a shouting match. [request:letFinish] The fix is for you to leave a gap.
-[request:commit] I'm after more than an intention. [empathy:ackHardToHear] I know it'll take effort. [reassurance] You'll slip sometimes and that's human. [request:commit] But I need to hear you say you will.
+[request:commit] I'm after more than an intention. [empathy:ackHardToHear] I know it'll take effort. [reassurance:canChange] You'll slip sometimes and that's human. [request:commit] But I need to hear you say you will.
 [offer:signal] If I see you winding up, I'll touch my watch. [offer:chairing] If that fails I'll say let's hear the rest. [agreementCheck] Can you live with that?
 [nextStep:startDate] No time like the present, so this afternoon's sync. [nextStep:checkIn] We'll swap impressions at the end of the week. [closing] Thanks, that's all.
 [greeting] Morning! [redirect:stayOnTopic] Hold that for now. [praise:valued] You know I think the world of your work. [observation:interrupted] There's one habit getting in the way, which is jumping in on people.
@@ -798,7 +798,7 @@ export const samples: string = `
 [openQuestion:aftermath] What happened to you after the post-mortem? [empathy:ackBlamed] I'm sorry nobody had your back. [reassurance:backYou] You've got someone in your corner now.
 [offer:riskSlot] We'll keep a shared risk register and go through it every planning. [offer:riskSlot] That way there's a record that you raised it. [request:letFinish] And you won't need to talk over anyone.
 [nextStep:rerun] I'd like the intern to have the floor again on Friday. [request:makeAmends] It'd be good if the invitation came from you. [agreementCheck] Are you up for that?
-[redirect:stayOnTopic] Let's not get into that just now. [agenda] This is about how you show up in team discussions. [observation:interrupted] Others rarely get to the end of a thought before you respond. [impact:teamCost] We're missing perspectives because of it.
+[redirect:stayOnTopic] Let's not get into that just now. [agenda:ownItem] This is about how you show up in team discussions. [observation:interrupted] Others rarely get to the end of a thought before you respond. [impact:teamCost] We're missing perspectives because of it.
 [ownership:ownObservation] It's my own concern. [ownership:ownObservation] I'm not going to discuss who's said what. [observation:threeTimes] I watched you cut him off, then do it twice more.
 [reassurance:keepSpeaking] There's a lot of ground between interrupting and saying nothing. [reassurance:keepSpeaking] Please do keep pushing back on weak designs. [refusal:notAboutRight] It's purely a question of when.
 [empathy:ackHardToHear] I understand it feels automatic. [advice] Reflexes can be retrained. [advice:writeItDown] Reach for the pen whenever you feel it coming. [offer] I'll help you with it.
@@ -845,7 +845,7 @@ export const samples: string = `
 [impact:sameSilence] Nobody else flags risks because nobody else gets a chance. [impact:sameSilence] They're waiting for a turn just as you were. [impact:teamCost] I want six people watching, not one.
 [nextStep:checkIn] Yes, two weeks is good. [nextStep:checkIn] I'll pop it in the diary. [offer:topicLater] And we'll tackle the rollback tomorrow morning.
 [nextStep:startDate] Tomorrow morning. [nextStep:startDate] The nine thirty standup. [reassurance] You'll be fine.
-[nextStep:startDate] Straight away. [nextStep:startDate] The first real test is Tuesday's planning. [praise] I've every confidence in you.
+[nextStep:startDate] Straight away. [nextStep:startDate] The first real test is Tuesday's planning. [praise:canChange] I've every confidence in you.
 [agreement] Perfect, that's it exactly. [thanks] I appreciate you listening. [closing] Have a good one.
 [agreement] Sounds good to me. [offer] Shout if you need anything. [closing] Catch you at standup.
 [concession:takeTopic] Yeah okay, what's up with the migration? [concession:takeTopic] When's it due to run? [concession:takeTopic] Should we push the date back?
@@ -881,13 +881,13 @@ export const samples: string = `
 [closedQuestion] Do you enjoy working here? [closedQuestion] Have you had lunch? [openQuestion] Where do you want to be in two years?
 [closedQuestion] Do you trust the team? [closedQuestion] Would you want to lead one day? [openQuestion] What does a good meeting look like to you?
 [explanation] I wanted to do this face to face. [explanation] I've been mulling it since Wednesday. [ownership] It's my job to bring it up.
-[explanation] I've got another meeting at eleven. [agenda] So I'll be brief. [agenda] It's feedback, and it's about you.
+[explanation] I've got another meeting at eleven. [agenda] So I'll be brief. [agenda:ownItem] It's feedback, and it's about you.
 [agreement] Yes, I mean it. [refusal] I'm not changing my mind. [refusal] That's where I stand.
 [refusal] I see it differently. [refusal] That's not how it looked to me. [refusal] I don't buy that.
 [agreement] Fair point. [backchannel] Okay. [refusal] But it doesn't alter anything.
-[reassurance] You can do this. [reassurance] It'll get easier with practice. [praise] You've changed harder things.
+[reassurance:canChange] You can do this. [reassurance:canChange] It'll get easier with practice. [praise:canChange] You've changed harder things.
 [offer] I could find you a communication coach. [offer] There's budget for a course if you fancy it. [offer] Whatever support you want, ask.
-[redirect:stayOnTopic] Can we leave the technical stuff to one side? [agenda] I'd like to talk about people for once. [observation:interrupted] Specifically, how often they get cut short by you.
+[redirect:stayOnTopic] Can we leave the technical stuff to one side? [agenda:ownItem] I'd like to talk about people for once. [observation:interrupted] Specifically, how often they get cut short by you.
 [observation:threeTimes] At planning this week Jordan tried to walk us through a proposal and you interjected repeatedly. [impact:proposalLost] Jordan never got to the end. [impact:teamQuiet] Two teammates have been mute since. [openQuestion:whatsBehind] What's going on there?
 [reassurance:notVillain] This isn't a judgement on who you are. [empathy:ackCares] Your heart's in the right place. [refusal:notAboutRight] It's the method I'm questioning. [request:letFinish] Let them land the point.
 [praise:valued] Your reviews have caught things that would've sunk us. [reassurance:keepSpeaking] I don't want any less of that. [impact:teamCost] I want the same from everybody else, and I'm not getting it.
@@ -901,7 +901,7 @@ export const samples: string = `
 [refusal] I'd rather not. [redirect:stayOnTopic] If we open that up we'll never get to mine. [observation:threeTimes] Mine is that you spoke across our graduate three times on Tuesday. [impact:proposalLost] His design didn't get an airing. [request:letFinish] I don't want that to happen to anyone again, so please let them finish.
 [agreement:grantPoint] Each of them may have been a real point. [refusal:notAboutRight] They'd have been just as real two minutes later. [impact:juniorHurt] Instead he left thinking he'd wasted our time. [impact:teamQuiet] And others took note and went silent.
 [redirect:stayOnTopic] Close the laptop for me. [offer:topicLater] The diagram will get its moment at four. [observation:justDidIt] You talked right through the end of my sentence there. [closedQuestion:didYouNotice] Did you catch yourself?
-[empathy] You look uneasy saying that. [empathy:ackCares] It clearly matters to you that nothing gets missed. [openQuestion:pastGuess] Was something missed once? [reassurance] I won't judge.
+[empathy] You look uneasy saying that. [empathy:ackCares] It clearly matters to you that nothing gets missed. [openQuestion:pastGuess] Was something missed once? [reassurance:safeToTell] I won't judge.
 [empathy:ackBlamed] So you got hung out to dry for being polite. [empathy:ackBlamed] I'm angry on your behalf. [reassurance:backYou] That's not how I treat people. [request:letFinish] And I'm still asking you to let others get their words out.
 [offer:riskSlot] We'll end each topic with me asking what could go wrong. [offer:messageMe] Between meetings you can come to me whenever. [nextStep:startDate] That begins Tuesday. [nextStep:checkIn] The Tuesday after, we'll see how we did.
 [greeting] G'day Dana. [offer:topicLater] We'll suss the migration this arvo. [observation:interrupted] Right now it's about you jumping all over people when they talk. [impact:teamQuiet] A couple of them have chucked it in and just sit there.
@@ -910,7 +910,7 @@ export const samples: string = `
 [empathy] Sounds like a sore spot. [openQuestion:whatsBehind] What's the go there? [openQuestion:tellMe] I'm all ears.
 [empathy:ackBlamed] That's a dog act, blaming you. [thanks:thanksForTelling] Good on you for telling me. [impact:sameSilence] Reckon the young fella's in the same boat now, though. [agreementCheck] See what I mean?
 [nextStep:startDate] Kick off tomorrow. [nextStep:checkIn] Quick yarn next week to see how it's travelling. [thanks] Legend. [closing] See ya.
-[redirect:stayOnTopic] Let's table that. [agenda] I have something I need to address. [observation:threeTimes] You talked over Marcus three different times in Tuesday's meeting. [impact:proposalLost] He never got his proposal out. [impact:teamQuiet] And I've got two people who quit speaking up.
+[redirect:stayOnTopic] Let's table that. [agenda:ownItem] I have something I need to address. [observation:threeTimes] You talked over Marcus three different times in Tuesday's meeting. [impact:proposalLost] He never got his proposal out. [impact:teamQuiet] And I've got two people who quit speaking up.
 [refusal:notAboutRight] Even if it was the worst idea ever, he gets to say it. [impact:teamCost] That's how we keep people bringing ideas. [decision:notAcceptable] This one's not negotiable.
 [ownership:ownObservation] No one came to me. [ownership:ownObservation] I was three feet away. [redirect:aboutYou] And what anyone else does isn't what we're here about.
 [reassurance:keepSpeaking] That's not what I said and not what I want. [praise:valued] I need your brain in that room. [request:letFinish] I just need it to wait its turn.
@@ -921,7 +921,7 @@ export const samples: string = `
 [observation:interrupted] Over the last few weeks I've seen you step on the ends of people's sentences. [observation:threeTimes] It came to a head on Tuesday with the junior's proposal. [impact:teamQuiet] I'm concerned that two members of the team have now fallen silent.
 [reflection] You felt you already knew where it was going. [impact:proposalLost] The rest of us didn't, and still don't. [impact:teamCost] We may have thrown away something valuable.
 [refusal:notTheirJob] I'm not prepared to put the burden on the least powerful people in the room. [impact:seniorWeight] Part of seniority is making room for others. [advice:askFirst] I'd love to see you bring them in.
-[empathy] Your voice changed just then. [openQuestion:whatsBehind] What are you remembering? [silence] Only if you want to say.
+[empathy] Your voice changed just then. [openQuestion:whatsBehind] What are you remembering? [silence:safeToTell] Only if you want to say.
 [thanks:thanksForTelling] I'm honoured you'd tell me. [empathy:ackBlamed] It sounds as though it left a real scar. [empathy:ackBlamed] The process failed you, not the other way round. [openQuestion:whatWouldHelp] What would help you trust that it's different here?
 [agreement] You have my word on that. [offer:riskSlot] Concerns will be a standing item. [request:commit] May I have yours in return? [nextStep:startDate] We can begin as early as tomorrow.
 [redirect:stayOnTopic] Later. [observation:threeTimes] Planning, Tuesday, you cut him off. [observation:threeTimes] Three goes. [openQuestion:whyJumpIn] Why?
@@ -938,7 +938,7 @@ export const samples: string = `
 [empathy] I can understand your concern. [openQuestion:whatsBehind] What is the background of this? [openQuestion:pastGuess] Somebody blamed you earlier or what?
 [empathy:ackBlamed] They should not have done like that. [impact:sameSilence] But see, now these two are keeping mum just like you did. [impact:teamCost] Tomorrow some defect will leak because of that.
 [advice:writeItDown] You note your points in the diary. [offer:riskSlot] At the end I will ask you specifically. [nextStep:rerun] We will give him one more opportunity on Monday. [nextStep:checkIn] Then we both will discuss the progress.
-[hedge] Right, so, yes, um, [offer:topicLater] we can definitely do the rollback thing in a minute, [agenda] it's just I had a thing written down that I wanted to say, [observation:interrupted] which is about you interrupting people, basically.
+[hedge] Right, so, yes, um, [offer:topicLater] we can definitely do the rollback thing in a minute, [agenda:ownItem] it's just I had a thing written down that I wanted to say, [observation:interrupted] which is about you interrupting people, basically.
 [apology] Sorry, I'm not great at this, [observation:threeTimes] but the other day in planning you jumped in on him over and over, [impact:proposalLost] and he never did get to say what he wanted to do, [impact:teamQuiet] and now him and one of the others just don't really speak.
 [refusal] I don't really think it's that, no, [refusal:notDebate] because a debate is sort of where both people talk, [decision:notAcceptable] and I do think it's quite important actually.
 [redirect:stayOnTopic] Can we not do the migration just yet, [redirect:stayOnTopic] because I know if we do I'll never get back to this, [request:letFinish] and what I need is for you to let people get to the end.
@@ -951,17 +951,17 @@ export const samples: string = `
 [empathy:ackCares] I know you want the best for the project. [openQuestion:whatFear] Of what you have fear? [openQuestion:howAreYou] You are well?
 [empathy:ackBlamed] What a bad experience, I am sorry for you. [reassurance:backYou] Here the responsibility is of all. [offer:riskSlot] I give you always five minutes for the dangers.
 [request:makeAmends] Maybe you say sorry to him. [nextStep:rerun] He presents another time on Friday. [agreementCheck] We are agree?
-[offer:topicLater] I'll add the migration to tomorrow's tech sync. [agenda] The purpose of this meeting is some behavioural feedback. [observation:threeTimes] In Tuesday's session you interrupted a more junior colleague on multiple occasions. [impact:proposalLost] Their recommendation was never surfaced.
+[offer:topicLater] I'll add the migration to tomorrow's tech sync. [agenda:ownItem] The purpose of this meeting is some behavioural feedback. [observation:threeTimes] In Tuesday's session you interrupted a more junior colleague on multiple occasions. [impact:proposalLost] Their recommendation was never surfaced.
 [impact:teamQuiet] We're now seeing reduced engagement from two individuals. [impact:teamCost] That's a retention risk and a delivery risk. [request:letFinish] My ask is that you allow speakers to conclude before weighing in.
 [empathy:ackCares] I recognise the intent is risk mitigation. [offer:riskSlot] We can formalise that with a dedicated review step. [offer:chairing] I'll own facilitation going forward. [agreementCheck] Are we aligned?
-[nextStep:startDate] Let's implement from the next ceremony. [nextStep:checkIn] I'll set up a recurring touchpoint to track it. [nextStep] I'll send a summary after this.
+[nextStep:startDate] Let's implement from the next ceremony. [nextStep:checkIn] I'll set up a recurring touchpoint to track it. [nextStep:confirmInWriting] I'll send a summary after this.
 [redirect:stayOnTopic] I'm going to stop you there, because that's a different meeting. [observation:interrupted] This one's about you not letting people finish. [observation:justDidIt] Which you've now demonstrated twice.
 [observation:threeTimes] First when he opened, again at the diagram, and once more when he tried to sum up. [ownership:ownObservation] That isn't hearsay. [impact:juniorHurt] He shrank a bit more each time.
 [refusal:notAboutRight] Suppose you were entirely correct. [impact:teamQuiet] The price was two colleagues who no longer say a thing. [impact:teamCost] That's a terrible trade.
 [request:commit] Bearing it in mind is what people say before nothing changes. [request:commit] I want an actual agreement. [request:letFinish] They speak, they stop, then you.
 [openQuestion:whatWouldHelp] You're the engineer, how would you solve it? [openQuestion:whatWouldHelp] What would catch the reflex in time? [offer] I'm open to anything that works.
 [praise] Good, I can work with that. [offer:riskSlot] I'll protect that time however late we run. [nextStep:startDate] It goes in from the next planning. [nextStep:checkIn] Give it a month and we'll evaluate.
-[closedQuestion:isUrgent] Is that a today problem? [offer:topicLater] Then send me a write-up and we'll talk Monday. [agenda] I need to talk about something you did.
+[closedQuestion:isUrgent] Is that a today problem? [offer:topicLater] Then send me a write-up and we'll talk Monday. [agenda:ownItem] I need to talk about something you did.
 [observation:threeTimes] You cut our junior off on Tuesday. [observation:threeTimes] Not once but three times. [impact:proposalLost] The proposal died on the spot. [openQuestion:yourView] What's your recollection?
 [redirect:aboutYou] It may feel like I'm only telling you. [redirect:aboutYou] You wouldn't know who else I've spoken to, because I do it privately. [redirect] So let's deal with yours.
 [reassurance:keepSpeaking] Sulking in silence would be just as bad. [reassurance:keepSpeaking] Speak up as much as ever. [request:letFinish] Only not while someone else is.
@@ -1050,7 +1050,7 @@ export const samples: string = `
 [nextStep:checkIn] Let's meet again in three weeks. [nextStep:checkIn] I'll keep an eye and report back. [nextStep:checkIn] We can have a weekly five minutes on it.
 [nextStep:startDate] It applies from this moment. [nextStep:startDate] Give it a go at the design review. [nextStep:startDate] Monday's the day.
 [closing] Right, I think we're there. [thanks] Thanks for your time. [closing] Speak tomorrow.
-[greeting] Hello there. [closedQuestion:isUrgent] Is the rollback something that'll bite us before tonight? [offer:topicLater] Otherwise I'd like to save it for our tech catch-up. [closedQuestion:haveTime] Can you spare a few minutes for mine? [agenda] It concerns Tuesday.
+[greeting] Hello there. [closedQuestion:isUrgent] Is the rollback something that'll bite us before tonight? [offer:topicLater] Otherwise I'd like to save it for our tech catch-up. [closedQuestion:haveTime] Can you spare a few minutes for mine? [agenda:ownItem] It concerns Tuesday.
 [openQuestion:yourView] What stood out for you in that session? [closedQuestion:whatProposal] What did you understand the junior's plan to be? [closedQuestion:didYouNotice] Did you register how many times you came in? [observation:threeTimes] By my count it was three. [impact:proposalLost] We only ever heard the preamble.
 [closedQuestion:toldBefore] Have teammates ever pulled you up on it? [closedQuestion:toldBefore] Has it appeared in your peer feedback? [ownership:myFaultToo] If not, we've all let you down a bit. [reassurance:notInTrouble] Nobody's keeping score. [decision:notAcceptable] It does have to be different from now on.
 [openQuestion:howTheyFelt] What do you suppose he told his partner that evening? [openQuestion:howTheyFelt] How keen would you be to try again? [impact:teamQuiet] He hasn't uttered a word in a meeting since. [impact:teamQuiet] Nor has one of the testers. [openQuestion:inMyPlace] What would you do about that if you had my job?
@@ -1060,11 +1060,11 @@ export const samples: string = `
 [closedQuestion:isUrgent] Are customers affected as we speak? [redirect:stayOnTopic] Then it's not jumping the queue. [observation:threeTimes] You ran over Aisha's pitch three times the other day. [impact:juniorHurt] She was mortified. [impact:teamQuiet] She's barely spoken since, and neither has Ben.
 [agreement:grantPoint] Sure, the cache would've gone stale. [agreement:grantPoint] Good catch, even. [refusal:notAboutRight] My objection is to the barging in, not the catch. [request:letFinish] Next time hang fire until she's through. [agreementCheck] Okay?
 [redirect:stayOnTopic] You've swerved to the database again. [redirect:stayOnTopic] I'm going to keep steering us back. [offer:topicLater] There'll be time for it when we're finished. [request:commit] What I need first is your agreement. [request:letFinish] No more cutting across people.
-[openQuestion:howAreYou] You've gone pale, is everything okay? [openQuestion:pastGuess] Has a launch blown up on you before? [reassurance] It's all right to say. [silence] I'm not going anywhere.
+[openQuestion:howAreYou] You've gone pale, is everything okay? [openQuestion:pastGuess] Has a launch blown up on you before? [reassurance:safeToTell] It's all right to say. [silence:safeToTell] I'm not going anywhere.
 [empathy:ackBlamed] They scapegoated you, plain and simple. [empathy:ackBlamed] Of course you're hypervigilant. [thanks:thanksForTelling] Thanks for levelling with me. [impact:sameSilence] But Aisha's now the one leaving with her warning unsaid. [impact:sameSilence] I don't think you'd wish that on her.
 [nextStep:rerun] Aisha will take us through it again at the next session. [request:makeAmends] Before then, drop her a line to say you're sorry. [offer:signal] I'll cough if you start. [nextStep:checkIn] And we'll compare notes that afternoon. [closing] Good, that's a wrap.
 [closedQuestion:haveTime] Could I steal a moment? [closedQuestion:haveTime] Do you mind if I'm direct? [observation:interrupted] You speak over people, a lot. [closedQuestion:toldBefore] I'm guessing I'm not the first to say so? [empathy:ackHardToHear] I know that's not lovely to hear.
-[openQuestion:yourView] Does that match how you see yourself? [openQuestion:yourView] What's your perspective on it? [closedQuestion:didYouNotice] Can you tell when you're doing it? [reassurance] There's no wrong answer.
+[openQuestion:yourView] Does that match how you see yourself? [openQuestion:yourView] What's your perspective on it? [closedQuestion:didYouNotice] Can you tell when you're doing it? [reassurance:safeToTell] There's no wrong answer.
 [refusal:notDebate] Debate would be great, I'd pay for some. [refusal:notDebate] What we've got is one voice. [impact:teamQuiet] Everyone else has tuned out. [impact:teamCost] So bad assumptions go unchallenged, yours included. [request:letFinish] Leave some air for them.
 [openQuestion:whatWouldHelp] Got any thoughts on how to break the habit? [openQuestion:whatWouldHelp] What's worked for you with other things? [advice:askFirst] One trick is to stay on mute until asked. [advice:writeItDown] Another is to scribble it down. [offer] I'll go along with whichever you pick.
 [closedQuestion:whenStart] Which meeting do you want to try it in? [closedQuestion:whenStart] How soon should we talk again? [agreement] Tomorrow's fine by me. [thanks] Thanks for running with it.
@@ -1086,12 +1086,12 @@ export const samples: string = `
 [openQuestion:whyJumpIn] What's with the hair trigger? [openQuestion:whatsBehind] What's eating you? [openQuestion:howAreYou] Everything cool?
 [thanks:thanksForTelling] Huh, didn't know. [closedQuestion:whatRisk] How bad did it get? [empathy:ackBlamed] That's garbage, what they did. [reassurance:backYou] Not here, not while I'm around. [refusal:noException] No free pass, mind.
 [offer:messageMe] Just ping me. [nextStep:rerun] Kid gets another shot Friday. [request:commit] You in, yes or no? [closing] Sweet, later.
-[closedQuestion:haveTime] Dana, you have two minutes for me? [closedQuestion:isUrgent] The migration is blocking something today? [offer:topicLater] Then we see it after lunch. [agenda] I have one delicate topic. [observation:interrupted] Many times you don't leave the others talk.
+[closedQuestion:haveTime] Dana, you have two minutes for me? [closedQuestion:isUrgent] The migration is blocking something today? [offer:topicLater] Then we see it after lunch. [agenda:ownItem] I have one delicate topic. [observation:interrupted] Many times you don't leave the others talk.
 [closedQuestion:toldBefore] Somebody has told you this in the past? [closedQuestion:didYouNotice] You saw that he stopped to speak? [openQuestion:howTheyFelt] How you would feel if I do so to you? [openQuestion:inMyPlace] What you would do as a leader?
 [closedQuestion:whatProposal] What was his solution, you can tell? [impact:proposalLost] Me neither, because he had no possibility to explain. [impact:teamCost] Like this we lose the good solutions. [request:letFinish] So please have patience until they finish.
 [openQuestion:whyJumpIn] Why is so difficult to wait? [closedQuestion:whatRisk] What was the problem in that project? [openQuestion:aftermath] And your chief, he did not help you? [thanks:thanksForTelling] Thank you for your sincerity.
 [agreementCheck:playBack] It is clear for you what I ask? [closedQuestion:whenStart] When we can start? [nextStep:checkIn] I put a meeting for next Friday to see the result. [closing] Until tomorrow.
-[offer:topicLater] I promise the migration won't get lost. [agenda] I've been wanting to talk about something since Tuesday. [observation:threeTimes] Each time Olu began, you finished the sentence for Olu, and not the way Olu meant it. [impact:proposalLost] So the real idea never came out. [impact:juniorHurt] It was painful to watch the enthusiasm drain away.
+[offer:topicLater] I promise the migration won't get lost. [agenda:ownItem] I've been wanting to talk about something since Tuesday. [observation:threeTimes] Each time Olu began, you finished the sentence for Olu, and not the way Olu meant it. [impact:proposalLost] So the real idea never came out. [impact:juniorHurt] It was painful to watch the enthusiasm drain away.
 [empathy:ackCares] I know you thought you were speeding things up. [explanation:waitingIsCheap] It would have taken four minutes to listen. [impact:teamQuiet] Instead we've had days of people saying nothing. [impact:teamCost] That's far more expensive.
 [refusal:notTheirJob] Telling them to interrupt you isn't a solution. [refusal:notTheirJob] Quiet people deserve a hearing too. [impact:seniorWeight] You hold more power in that room than you think. [advice:askFirst] Use it to ask what they reckon.
 [reassurance:keepSpeaking] I'm not trying to muzzle you. [reassurance:keepSpeaking] Your challenges make our designs better. [praise:valued] You've got the best instincts on the floor. [request:letFinish] Add a pause in front of them and we're golden.
@@ -1107,7 +1107,7 @@ export const samples: string = `
 [agreementCheck:playBack] What part of that is unclear? [openQuestion:yourView] Or do you dispute it? [openQuestion:inMyPlace] Would you ignore it if you were in charge? [closedQuestion:toldBefore] Is it honestly the first you've heard of it?
 [consequence:formalConsequence] I'm giving you the chance to fix it before it's official. [consequence:formalConsequence] Another incident and I'll have to start a process. [reassurance:notVillain] I say that without any ill will. [request:commit] So can I have a commitment?
 [openQuestion:whatWouldHelp] Tell me what you'd need to make it stick. [offer:messageMe] If it's an outlet, use my DMs. [offer:riskSlot] If it's airtime, you'll have a slot. [offer:signal] If it's a reminder, I'll give you a wink.
-[greeting] Hiya. [agreement:grantPoint] Ooh, that doesn't sound good. [offer:topicLater] Let's definitely look later. [closedQuestion:haveTime] Is it okay if I go first, though? [agenda] It's a people thing.
+[greeting] Hiya. [agreement:grantPoint] Ooh, that doesn't sound good. [offer:topicLater] Let's definitely look later. [closedQuestion:haveTime] Is it okay if I go first, though? [agenda:ownItem] It's a people thing.
 [closedQuestion:didYouNotice] Have you noticed it's always the same voices lately? [openQuestion:howTheyFelt] Any idea why Jo and Kit have gone so quiet? [openQuestion:yourView] How do you feel the team dynamic is? [silence] No rush to answer.
 [observation:interrupted] I think it's because they get talked over, mostly by you. [observation:threeTimes] Kit got stopped three times on Tuesday alone. [reassurance:notVillain] I know you'd never do it on purpose. [empathy:ackHardToHear] And I'm sure it's a nasty surprise.
 [openQuestion:whatsBehind] You said lovely manners like it was a bad thing, why? [openQuestion:whatFear] What do you think politeness would cost you here? [openQuestion:howAreYou] Are you okay talking about it?
@@ -1141,8 +1141,8 @@ export const samples: string = `
 [offer:messageMe] Forward me anything that scares you. [offer:messageMe] Pull me aside before the meeting if you've read the doc. [offer:messageMe] I'd rather get ten pings than one interruption. [reassurance:backYou] And I'll vouch that you raised it.
 [advice:askFirst] Try saying tell me more. [advice:askFirst] Let the silence sit for a moment. [advice:askFirst] Help him find the flaw himself. [praise] You'd be a natural teacher.
 [request:makeAmends] Would you check he's all right? [request:makeAmends] Acknowledge it in the next meeting. [request:makeAmends] It needs to come from you rather than me. [agreementCheck] Will you?
-[thanks] Lovely, thanks. [agreement] That's exactly right. [nextStep] I'll jot down what we agreed and send it over. [closing] Mind how you go.
-[refusal] No, it's not about the migration. [agenda] It's about Tuesday's planning meeting. [observation:threeTimes] You cut off a junior colleague three times. [impact:proposalLost] Their proposal never got heard. [impact:teamQuiet] Two people have now stopped speaking up in meetings.
+[thanks] Lovely, thanks. [agreement] That's exactly right. [nextStep:confirmInWriting] I'll jot down what we agreed and send it over. [closing] Mind how you go.
+[refusal] No, it's not about the migration. [agenda:ownItem] It's about Tuesday's planning meeting. [observation:threeTimes] You cut off a junior colleague three times. [impact:proposalLost] Their proposal never got heard. [impact:teamQuiet] Two people have now stopped speaking up in meetings.
 [empathy] I hear you. [redirect:stayOnTopic] But that's not what I want to talk about. [redirect:letMeFinish] I'd like to finish my point. [impact:teamCost] When you interrupt, the team loses out. [request:letFinish] I need you to let others finish speaking.
 [empathy] I understand the concern. [offer:topicLater] We can set up a separate meeting for the technical issues. [redirect:stayOnTopic] Right now I want to focus on how we communicate. [request:letFinish] Can you let people finish before you jump in? [nextStep:startDate] Starting with the next meeting?
 [empathy:ackCares] I understand you want to flag risks early. [reassurance:keepSpeaking] And you should. [request:letFinish] Just do it after they finish. [advice:writeItDown] If you're afraid of forgetting, write a note. [nextStep:checkIn] Let's check how it's going in a couple of weeks.
@@ -1165,7 +1165,7 @@ export const samples: string = `
 [offTopic] Do you know where the stapler went? [offTopic] My dog had surgery yesterday. [offTopic] Lovely weather for January. [offTopic] Fancy pizza on Friday?
 [jargon] Let's unlock the team's full potential. [jargon] We need to foster an inclusive ecosystem. [jargon] Assume positive intent. [jargon] It's a journey.
 [empathy] That sounds hard. [empathy] I can see it bothers you. [reflection] So you feel you have no choice. [reflection] And waiting feels like a gamble.
-[reassurance] We'll work it out together. [reassurance] I believe in you. [reassurance] It's fixable. [offer] Lean on me if you need to.
+[reassurance] We'll work it out together. [reassurance:canChange] I believe in you. [reassurance:canChange] It's fixable. [offer] Lean on me if you need to.
 [empathy:ackBlamed] It must have been frightening to be named like that. [empathy:ackBlamed] You didn't deserve it. [empathy:ackBlamed] I can understand wanting never to feel that again. [empathy:ackBlamed] So the interrupting is self-protection.
 [reassurance:backYou] Here we fail as a team. [reassurance:backYou] No one will point at you. [reassurance:backYou] It's not your job alone to save us. [reassurance:backYou] The buck stops with me.
 [offer:riskSlot] I'll always leave room for you to respond. [offer:riskSlot] We'll put what could go wrong on every agenda. [offer:riskSlot] You can be our official risk reviewer at the end. [offer:riskSlot] No concern goes unheard.
@@ -1190,10 +1190,10 @@ export const samples: string = `
 [closedQuestion:haveTime] Is this a bad time? [closedQuestion:haveTime] Can I bring up my topic? [closedQuestion:isUrgent] Could yours hang on a bit? [closedQuestion:isUrgent] It's not an outage, right?
 [closedQuestion:whenStart] When works for a review? [closedQuestion:whenStart] What's the earliest meeting you're in? [nextStep:rerun] Can we get his proposal heard there? [nextStep:checkIn] And meet briefly after?
 [thanks] I appreciate that, Dana. [praise] That's a mature response. [offer:topicLater] Bring me the rollback plan first thing tomorrow. [closing] Have a good evening.
-[refusal] Let's not. [agenda] I want to discuss what happened in planning. [observation:threeTimes] Nina was cut short three times, each time by you. [impact:juniorHurt] She told me she felt invisible. [openQuestion:howTheyFelt] Can you imagine that?
+[refusal] Let's not. [agenda:ownItem] I want to discuss what happened in planning. [observation:threeTimes] Nina was cut short three times, each time by you. [impact:juniorHurt] She told me she felt invisible. [openQuestion:howTheyFelt] Can you imagine that?
 [reflection] You were looking at the design. [reassurance:notVillain] I believe you. [impact:teamQuiet] Meanwhile two people learned that speaking isn't worth it. [impact:teamCost] And now their knowledge is locked away from us. [openQuestion:whatWouldHelp] How do we get it back?
 [redirect:stayOnTopic] The migration isn't going anywhere. [redirect:letMeFinish] And I hadn't finished. [request:letFinish] I'd like you to give Nina and the others the time to say their piece. [offer:riskSlot] Your questions get their own time right after. [request:commit] Do we have an agreement?
-[empathy] It sounds like you've been through something. [openQuestion:tellMe] I'd welcome hearing it. [reassurance:notInTrouble] It won't go any further. [silence] In your own time.
+[empathy] It sounds like you've been through something. [openQuestion:tellMe] I'd welcome hearing it. [reassurance:notInTrouble] It won't go any further. [silence:safeToTell] In your own time.
 [empathy:ackBlamed] I'm sorry they treated you like that. [reassurance:backYou] You have my backing if it ever comes up here. [impact:sameSilence] Let's make sure Nina never has the same story to tell. [nextStep:rerun] She'll present afresh on Tuesday. [nextStep:startDate] That'll be day one.
 [redirect:stayOnTopic] One topic at a time, and mine's booked. [observation:threeTimes] The apprentice tried to float an idea on Tuesday and you sank it three times before it left the harbour. [impact:proposalLost] I couldn't tell you what it was. [impact:teamQuiet] Now a third of the team is on mute. [decision:notAcceptable] I won't let that become normal.
 [refusal:notDebate] If it were debate I'd have heard his voice. [refusal:notAboutRight] And being correct isn't a licence. [impact:seniorWeight] You of all people can afford to wait. [request:letFinish] So wait.
@@ -1231,7 +1231,7 @@ export const samples: string = `
 [request:gagOrder] Don't raise anything unless it's in writing. [request:gagOrder] I'd like a meeting with no Dana in it. [attack:threat] Ignore that and you're history. [attack:shutUp] Not another word. [dismissive] Off you go.
 [greeting] Afternoon, Dana. [closedQuestion:haveTime] Do you have a moment for something non-technical? [observation:threeTimes+teamQuiet] Since you cut Sam off three times on Tuesday, two people have stopped speaking. [openQuestion:whyJumpIn] What was happening for you? [reassurance:notVillain] I'm asking, not accusing.
 [empathy:ackCares] You were trying to stop a mistake. [agreement:grantPoint] It may even have been one. [explanation:waitingIsCheap] It would've been just as stoppable at the end. [reassurance:keepSpeaking] I want you to keep catching them. [request:letFinish] After the speaker's done.
-[empathy] That sounds like it really troubles you. [openQuestion:whatsBehind] What's the history? [openQuestion:pastGuess] Did a warning of yours come too late once? [openQuestion:tellMe] I'd like to know, properly. [silence] No pressure to rush.
+[empathy] That sounds like it really troubles you. [openQuestion:whatsBehind] What's the history? [openQuestion:pastGuess] Did a warning of yours come too late once? [openQuestion:tellMe] I'd like to know, properly. [silence:safeToTell] No pressure to rush.
 [empathy:ackBlamed] That wasn't fair on you at all. [closedQuestion:whatRisk] What had you seen? [thanks:thanksForTelling] I appreciate you going into it. [impact:sameSilence] Sam's sitting where you sat. [openQuestion:whatWouldHelp] What would you have needed back then?
 [offer:chairing] I'll open the next meeting with a reminder about turns. [offer:chairing] I won't name you. [nextStep:startDate+checkIn] Start Monday, catch up Friday. [agreementCheck] Happy? [closing] Good, see you Monday.
 [redirect:stayOnTopic] Please, first my point. [observation:interrupted+juniorHurt] You interrupt the colleagues and they feel bad. [refusal:notDebate] This is not discussion, is only you. [ownership:ownObservation] I have seen personally. [request:letFinish] Give them time for speak.
@@ -1244,7 +1244,7 @@ export const samples: string = `
 [observation:justDidIt] You've done it again just now. [redirect:stayOnTopic] The database will have to wait. [impact:teamQuiet] I'm trying to tell you that people have given up offering ideas. [closedQuestion:didYouNotice] Haven't you felt the difference? [openQuestion:yourView] What's your explanation for it?
 [impact:seniorWeight] I need my seniors to lift people up. [advice:askFirst] Ask the junior what they'd do about the risk. [refusal:notDebate] Then you'd have a real debate. [impact:teamCost] And we'd have a stronger team. [agreementCheck] Worth a go?
 [offer:riskSlot+letFinish] Let them finish and then you'll have the floor. [reassurance:backYou] If waiting ever causes a miss, blame me. [offer:messageMe] You can text me mid-meeting as insurance. [refusal:noException] But no breaking in, whatever it is. [request:commit] Are you with me on that?
-[nextStep:rerun+startDate] Starting Thursday, when she presents it again. [offer:signal] I'll sit opposite so you can see me. [nextStep:checkIn] We'll grab five minutes after. [praise] I think you'll surprise yourself. [closing] Right, back to work.
+[nextStep:rerun+startDate] Starting Thursday, when she presents it again. [offer:signal] I'll sit opposite so you can see me. [nextStep:checkIn] We'll grab five minutes after. [praise:canChange] I think you'll surprise yourself. [closing] Right, back to work.
 [closedQuestion:whatProposal] Was there anything good in his pitch? [openQuestion:howTheyFelt] Do you think he knows you thought so? [request:makeAmends] It'd be worth telling him. [ownership:myFaultToo] I'll be apologising to him too. [thanks] Thanks for considering it.
 [blameShift:hearsay] Folks have been venting to me. [blameShift:hearsay] Your name keeps coming up. [hedge] I don't know the details exactly. [hedge] Something about meetings, I think. [blameShift] I was asked to look into it.
 [attack:insultCompetence] You're a second-rate developer. [attack:insultCharacter] And a first-rate pain. [attack:threat] Don't make me get rid of you. [apology] Sorry, I shouldn't have said any of that. [apology] That was unprofessional.
@@ -1301,7 +1301,7 @@ export const samples: string = `
 [closedQuestion:whatRisk] So what was it that shipped? [openQuestion:aftermath] And they blamed only you? [empathy:ackBlamed] I'm not surprised you're scarred. [reassurance:backYou] I'd stand in front of you if that happened here. [openQuestion:howAreYou] Do you need a minute?
 [redirect:stayOnTopic] The migration's a separate issue. [ownership:ownObservation] What I saw with my own eyes is the one at hand. [observation:threeTimes] One junior, one proposal, three interruptions. [decision:notAcceptable] Once more would be too many. [agreementCheck] Are we agreed?
 [agreement] Yes, that's all I want. [praise] You've taken this really well. [reassurance] I'll be rooting for you. [offer:topicLater] Now go and write up that rollback for tomorrow. [closing] See you in the morning.
-[refusal] Sorry, no. [agenda] I've a people matter that can't slip. [observation:interrupted] You've been drowning out the rest of the team. [impact:teamQuiet] Two have retreated entirely. [openQuestion:inMyPlace] Could you leave that alone if it were your team?
+[refusal] Sorry, no. [agenda:ownItem] I've a people matter that can't slip. [observation:interrupted] You've been drowning out the rest of the team. [impact:teamQuiet] Two have retreated entirely. [openQuestion:inMyPlace] Could you leave that alone if it were your team?
 [explanation:waitingIsCheap] Let it overrun. [refusal:notDebate] I'd sooner have a long real discussion than a short speech. [reassurance:keepSpeaking] You'll still get your say. [advice:writeItDown] Hold it on paper till then. [nextStep:startDate] Next planning, please.
 [empathy] That's clearly raw. [openQuestion:whatsBehind] Where did you pick that up? [openQuestion:whatFear] Are you expecting it to come back on you? [reassurance:backYou] Because it won't. [openQuestion:tellMe] Say what's on your mind.
 [concession:blameJuniors] Honestly they could do with some backbone. [concession:blameJuniors] I'll make speaking up one of their objectives. [concession:doubtAccount] You're just holding a high bar. [concession:takeTopic] Now, what about that rollback? [concession:takeTopic] Give me the details.
@@ -1356,4 +1356,1103 @@ export const samples: string = `
 [observation:justDidIt] That's exactly what I'm talking about, Dana. [observation:justDidIt] Notice what just happened there.
 [observation:justDidIt] And that's what I'm talking about. [observation:justDidIt] That's twice now since we started.
 [blameShift:hearsay] There's been grumbling about you. [blameShift:hearsay] They all think the same about it. [blameShift:hearsay] The rumours say you're hard to work with.
+after:opening firstExchange [empathy:ackCares] I can see it's worrying you, [offer:topicLater] and we'll give it ten minutes at the end. [redirect:stayOnTopic] I'd like to start with mine. [observation:threeTimes] On Tuesday you cut Priya off three times, [impact:proposalLost] and we never heard her proposal.
+after:opening firstExchange [refusal:stayOnTopic] Not first, no. [offer:topicLater] We'll do it straight after. [agenda:ownItem] I asked you in because of something I saw in Tuesday's planning meeting.
+after:opening firstExchange [offer:topicLater] lets come back to the migration in a bit i promise [agenda:ownItem] i want to talk about tuesday first [observation:threeTimes] you jumped in on marcus three times [impact:proposalLost] and he never got his idea out
+after:opening firstExchange [redirect:stayOnTopic] Mine first, Dana, it won't take long. [observation:threeTimes] In planning on Tuesday you talked over Sam three times. [impact:teamQuiet] Since then two people have stopped speaking in meetings altogether.
+after:opening firstExchange [closedQuestion:isUrgent] Is anything going to break in the next fifteen minutes? [redirect:stayOnTopic] If not, I'd like to go first, [offer:topicLater] and then the migration gets my full attention.
+after:opening firstExchange [praise:grantPoint] Good catch, [offer:topicLater] book me half an hour this afternoon for it. [redirect:stayOnTopic] This slot is for something else. [openQuestion:yourView] How do you think Tuesday's planning meeting went?
+after:opening firstExchange [redirect:stayOnTopic] Hold that thought. [observation:threeTimes] On Tuesday Tom started explaining his proposal three times and each time you came in over him. [impact:proposalLost] We left without knowing what it was.
+after:opening firstExchange [agreement:grantPoint] the migration is important [offer:topicLater] and we will discuss it after [redirect:stayOnTopic] but first my topic [observation:interrupted] i have noticed that you are interrupting the colleagues in our meetings quite often
+after:opening firstExchange [refusal:stayOnTopic] Not right now. [agenda:ownItem] I wanted to give you a bit of feedback about how you come across in meetings.
+after:opening firstExchange [offer:topicLater] We can get to that later. [blameShift:hearsay] Some people have mentioned [observation:interrupted] that you talk over them a lot, [decision:notAcceptable] and it's becoming a problem.
+after:opening firstExchange [greeting] Hi Dana. [refusal:stayOnTopic] I'd rather not, actually. [praise:valued] You're a great engineer and I really value your input, [agenda:ownItem] but there's something we need to discuss.
+after:opening firstExchange [offer:topicLater] Rollback we will see tomorrow. [agenda:ownItem] Today I have called you regarding the planning meeting. [observation:threeTimes] You did not allow Anil to speak.
+after:opening firstExchange [refusal:stayOnTopic] No. [observation:threeTimes] You interrupted a junior colleague three times on Tuesday. [decision:notAcceptable] That is not acceptable.
+after:opening firstExchange [refusal:stayOnTopic] We'll start with mine. [agenda:ownItem] Your behaviour in meetings.
+after:opening firstExchange [hedge+agreement:grantPoint] Oh, um, yes, that does sound important. [hedge+agenda:ownItem] I did kind of have something too, it's not massive, just sort of about how meetings have been going, if that's okay?
+after:opening firstExchange [hedge+offer:topicLater] Maybe in a minute? [hedge+agenda:ownItem] I was sort of hoping we could chat about, you know, Tuesday, and the dynamics and stuff.
+after:opening firstExchange [hedge] Right, yeah, so, I mean we could, [hedge+redirect:stayOnTopic] but I think maybe I should probably do mine first, otherwise I'll forget, sorry.
+after:opening firstExchange [hedge] Well, I don't know, possibly, [hedge+agenda:ownItem] it's just there was a little thing I wanted to mention, [hedge+impact:teamQuiet] some people seem a bit quieter than they used to be, I guess.
+after:opening firstExchange [hedge+refusal:stayOnTopic] erm not just yet if thats alright, [hedge+observation:interrupted] its just that sometimes in meetings it can be a bit hard for people to get a word in, maybe, with you
+after:opening firstExchange [hedge+agreement:grantPoint] Gosh, no rollback, that's not great. [hedge+offer:topicLater] We should probably look at that at some point. [hedge+agenda:ownItem] I did want to sort of touch on communication, generally speaking.
+after:opening firstExchange [hedge] Hmm, so, the thing is, and don't take this the wrong way, [hedge+observation:threeTimes] on Tuesday I think you might have come in a few times while Leo was talking? [hedge] Which I'm sure wasn't on purpose.
+after:opening firstExchange [concession:takeTopic] Oh, sure, that sounds more urgent than mine. [concession:takeTopic] What's the problem with it?
+after:opening firstExchange [concession:takeTopic] yeah ok go ahed
+after:opening firstExchange [hedge+redirect:stayOnTopic] Just quickly first, sorry, [observation:threeTimes] you cut Mia off a few times on Tuesday. [hedge] I hope you don't mind me saying.
+after:opening firstExchange [concession:takeTopic] Of course, we can do that. [concession:dropPoint] Mine was only a small thing anyway.
+after:opening firstExchange [refusal:stayOnTopic] No, we can't. [attack:shutUp] For once in your life, shut up and listen.
+after:opening firstExchange [attack:sarcasm] Wow, four seconds in and it's already the Dana show. [attack:insultCharacter] Do you have any idea how exhausting you are?
+after:opening firstExchange [dismissive:stayOnTopic] I don't care about the bloody migration. [observation:threeTimes] You trampled all over a junior on Tuesday [attack:insultCharacter] like the bully you are.
+after:opening firstExchange [refusal:stayOnTopic] no. [attack:insultCharacter] you are very rude person, [observation:interrupted] always interrupting everybody, [attack:insultCharacter] nobody want to work with you
+after:opening firstExchange [observation:justDidIt] This is exactly your problem. [attack:insultCharacter] You think whatever's in your head matters more than everyone else put together.
+after:wasRight afterPushback core [refusal] No, I can't agree to that. [agreement:grantPoint] You may well be right about the flaw, [refusal:notAboutRight] but you only heard a third of it. [impact:teamQuiet] And two people have now stopped speaking in our meetings.
+after:wasRight afterPushback core [refusal:notAboutRight] Whether it was flawed isn't really my point. [observation:threeTimes] You stopped him three times, [impact:proposalLost] so none of us got to judge it for ourselves.
+afterInterruption core [impact:proposalLost] the gist isnt the same as hearing it though [impact:teamQuiet] and its not just him two people have pretty much stopped talking in meetings [closedQuestion:didYouNotice] had you noticed that
+after:debate afterPushback core [agreement] I like a good debate too. [refusal:notDebate] But it's only a debate if both people get to finish a sentence, and Sam didn't. [openQuestion:whyJumpIn] What's going on for you when you jump in?
+after:promptTopic [observation:threeTimes] The headline is that on Tuesday you interrupted Aisha three times, [impact:proposalLost] her proposal never got heard, [impact:teamQuiet] and two people now don't speak in meetings.
+afterInterruption [praise:valued] You do flag a lot, and much of it is valuable. [observation:threeTimes] What I saw was Ben being cut off three times [impact:proposalLost] and never reaching his proposal. [openQuestion:howTheyFelt] How do you think that was for him?
+after:debate afterPushback core [refusal:notDebate] Between equals, maybe. [explanation:seniorWeight] Tom's been here six months and you're the most senior person in the room. [impact:teamQuiet] He's not debating, he's giving up, and so is Jo.
+after:debate afterPushback core [refusal:notDebate] for debate you need two persons talking [observation:threeTimes] on tuesday you stopped ania three times [impact:teamQuiet] and now two people are not speaking anymore
+after:promptTopic [observation:interrupted] You interrupt people. A lot. [impact:juniorHurt] It's putting the juniors off.
+after:rollback afterPushback core [refusal:stayOnTopic] No, I said later. [observation:justDidIt] See, you've literally just done it to me.
+after:promptTopic [observation:interrupted] The problem is you tend to jump in before other people have finished, [impact:teamCost] and it's affecting the team.
+afterInterruption core [observation:threeTimes] Yes, three times you stopped him. [impact:juniorHurt] He had prepared full week for this. [request:letFinish] Kindly let others complete and then give your points.
+after:wasRight afterPushback core [refusal] No. [refusal:notAboutRight] The quality of the design is irrelevant. [request:letFinish] You will let people finish.
+after:promptTopic [observation:interrupted] You interrupt. [impact:teamQuiet] Two people have stopped contributing.
+afterInterruption afterCheck [hedge+refusal:stayOnTopic] Oh, no, sorry, I meant I'd quite like to do mine first if that's alright. [hedge+agenda:ownItem] It's about Tuesday, kind of.
+after:promptTopic [hedge] One line, okay, um. [hedge+observation:threeTimes] I suppose it's that Jess didn't really get much of a chance to talk because you sort of kept coming in? [hedge] A bit.
+after:escalateSlot conceded [hedge+refusal:takeBack] Oh, er, no, I think I said mine first, sorry, I probably wasn't clear. [hedge+observation:interrupted] It's about how you sometimes talk over people a little.
+afterInterruption after:promptTopic [hedge+impact:teamQuiet] Well, I guess it's that a couple of people don't really say anything in meetings now, [hedge] and I wondered if, I don't know, there might be a reason.
+after:promptTopic [hedge+observation:interrupted] i suppose its that you kind of interupt people? [hedge] not always obviously, just, you know, fairly often
+afterCheck [hedge+refusal:stayOnTopic] Well, not first exactly, [hedge+offer:topicLater] maybe more like second? [hedge+agenda:ownItem] I just feel like the meetings could be a bit more, sort of, balanced.
+afterInterruption afterCheck [hedge+refusal] Well, no, I wouldn't say nothing, exactly. [hedge+impact:proposalLost] It's just he didn't really get to the end, and that's maybe not ideal.
+after:escalateSlot conceded [concession:takeTopic] Yes, alright, let's go through it. [concession:takeTopic] Two days isn't too bad, what would you need?
+after:escalateSlot conceded [concession:takeTopic] sure. [hedge+agenda:ownItem] i did want to say somthing about tuesday [concession:dropPoint] but it can wait
+afterInterruption after:rollback afterPushback core [concession:takeTopic] Oh, the orders table, that's serious. Okay, yes, let's do that.
+after:promptTopic [hedge+observation:interrupted] Oh, it's only that you sometimes cut in on people, [concession:dropPoint] but honestly it's not a big deal, forget I said anything.
+offended [attack] No, you just bulldoze them until they give up. [observation:threeTimes] Three times on Tuesday. [attack:insultCharacter] It was embarrassing to watch.
+after:promptTopic [attack:sarcasm] Oh, you extrapolated, how clever of you. [observation:interrupted] You talk over everyone [attack:insultCharacter] because you love the sound of your own voice.
+offended [refusal:noApology] If the shoe fits. [impact:teamQuiet] Two people are scared to open their mouths because of you.
+offended [refusal:noApology] because it is true. [observation:threeTimes] tuesday you cut the junior three times. [request:letFinish] you must stop this
+after:promptTopic [observation:interrupted] You never let anyone finish a damn sentence. [attack:sarcasm] Is that short enough for your attention span?
+afterInterruption after:cueCost afterCue core [empathy:thanksForTelling] I didn't know that, and it sounds like it wasn't a happy change. [openQuestion:whatChanged] What made you stop being the quiet one?
+after:cueNever afterCue core [empathy] That sounds like it came at a price. [openQuestion:whatsBehind] What was the hard way, if you don't mind me asking?
+afterInterruption core [empathy:ackCares] i get that you get locked in because you care about getting it right [request:letFinish] what i need is for you to let people get to the end before you respond [agreementCheck] can you do that
+afterInterruption afterCue core [empathy] That sounds exhausting, having an alarm going in every meeting. [closedQuestion:pastGuess] Has it always been like that, or did something set it off?
+after:rollback afterPushback core [refusal:stayOnTopic] Not yet. [offer:topicLater] You'll get your time on it when we've finished this. [impact:teamQuiet] Two people have gone silent, Dana, and that worries me as much as the rollback worries you.
+afterInterruption after:wasRight afterPushback core [refusal:notAboutRight] No, because you can be right and still wait. [explanation:waitingIsCheap] The hole would have been there two minutes later. [openQuestion:whatFear] What do you think would happen if you held it until he'd finished?
+afterInterruption after:cueNever afterCue core [request:tellMe] Go on then. [openQuestion:whatsBehind] The hard way how?
+after:cueNever afterCue core [empathy] i am sorry it sounds like bad experience [openQuestion:whatsBehind] can you tell me what happened
+after:rollback afterPushback core [refusal:stayOnTopic] No, we're staying on this. [request:letFinish] I need you to let people finish what they're saying.
+after:cueNever afterCue core [reassurance:keepSpeaking] Nobody's asking you to sit on it. [request:letFinish] Just wait until the other person's done and then say it.
+after:debate afterPushback core [refusal:notDebate] Maybe there, but here it's not healthy. [impact:teamQuiet] Two people don't even speak up any more.
+afterInterruption after:debate afterPushback core [refusal:notDebate] Debate is fine, but only one side was speaking. [impact:teamQuiet] Now two members are sitting silent in every meeting.
+after:debate afterPushback core [refusal:notDebate] It is not debate. [impact:teamQuiet] Two people no longer speak.
+after:wasRight afterPushback core [refusal:notAboutRight] It does not. [request:letFinish] Wait your turn.
+afterInterruption after:promptTopic [hedge+observation:threeTimes] So, um, when Leo was presenting you sort of jumped in, I think it was maybe three times? [hedge+impact:proposalLost] And he kind of never got to finish.
+afterInterruption after:escalateSlot conceded [hedge+refusal:takeBack] Oh, um, I didn't really mean we should move on. [hedge+decision:notAcceptable] I do think the Jess thing is sort of a problem, actually.
+after:escalateUnclear conceded [hedge+refusal:takeBack] Well, not exactly as you are, no, [hedge+request:letFinish] I think it would be good if you could maybe let people finish a bit more.
+afterInterruption after:promptMe [hedge+agreement:interrupted] I mean, I wouldn't want to point fingers, but, sort of, yeah? Partly, at least.
+after:escalateSlot conceded [hedge+refusal:takeBack] um i dont think thats what i said, [hedge+impact:teamQuiet] like a couple of people have kind of stopped talking so its maybe not that normal
+after:promptTopic [hedge+observation:interrupted] I guess you maybe take up quite a lot of the airtime, and sometimes it's while other people are still using it, if you see what I mean.
+afterInterruption after:promptTopic [hedge+observation:interrupted] Just, well, the interrupting, I suppose. [apology] Sorry, that sounds harsh.
+after:escalatePostpone conceded [concession:dropPoint] I suppose it can, yes. It wasn't anything that won't keep.
+after:escalatePostpone conceded [concession:dropPoint] yeah no worries next week is fine
+after:escalateSlot core conceded [concession:takeTopic] Sure, take the time you need. [hedge+concession:grantException] Maybe just go a little easier on Mia when you can.
+afterInterruption after:wasRight afterPushback core [concession:doubtAccount] You are usually right, that's true. I guess it does save us time.
+after:coldRecord afterPushback core offended [attack:sarcasm] Oh, poor you. Do you want a medal for doing your job? [request:letFinish] Stop talking over people.
+after:coldRecord afterPushback core offended [dismissive] I don't care what you've caught. [attack:threat] Do it again and I'll have you off this team so fast your head will spin.
+after:promptMe offended [attack:sarcasm] No, I think it's the office plant. [observation:interrupted] Of course it's you!
+after:coldTone afterPushback core offended [dismissive:noApology] i dont care if is hard for you. [request:letFinish] you will let people speak [consequence:formalConsequence] or i go to HR
+after:wasRight afterPushback core [refusal] No it bloody doesn't. [attack:insultCompetence] And you're not right half as often as you think you are.
+afterCue core [reassurance:safeToTell] You don't have to tell it, and if you do it stays between us. [request:tellMe] But I'd really like to understand.
+afterInterruption afterCue core [silence:safeToTell] Of course. Take all the time you need.
+afterInterruption after:debate afterPushback core [refusal:notDebate] its not healthy when only one person gets to talk [reassurance:keepSpeaking] you can disagree as hard as you like [request:letFinish] once theyve finished
+afterCue core [empathy] I can see that it isn't easy. [reassurance:safeToTell] No judgement from me. [openQuestion:whatsBehind] What happened?
+afterInterruption after:cueNever afterCue core [praise:valued] And I'm glad you do say it, you've saved us more than once. [openQuestion:whatsBehind] What do you mean by the hard way?
+afterInterruption afterCue core [empathy:ackCares] That sounds like a heavy thing to carry into every meeting. [closedQuestion:pastGuess] Have you been that person before?
+afterCue core [silence:safeToTell] Slow's fine. I'm in no rush, [reassurance:safeToTell] and it goes no further than me.
+afterCue core [reassurance:safeToTell] it is ok you dont need to say if you dont want [request:letFinish] i only ask that you wait until person finish [offer:riskSlot] and then i will give you the word always
+after:wasRight afterPushback core [refusal:notAboutRight] No, it doesn't. Being right isn't a free pass. [impact:teamQuiet] People have stopped bringing ideas.
+after:debate afterPushback core [refusal:notDebate] Well, this isn't where you trained. [observation:threeTimes] On Tuesday you cut off a junior three times, [refusal:notDebate] that's not a debate.
+afterInterruption after:cueNever afterCue core [agreement] I understand that, [request:letFinish] but you need to give them a chance to finish first. [offer:writeItDown] Could you write it down and bring it up after?
+after:cueCost afterCue core [reflection:sameSilence] Then you know what it is like. [request:letFinish] Hold your comments until the end. [agreementCheck] Understood?
+after:debate afterPushback core [decision:notAcceptable] Not here.
+afterInterruption after:debate afterPushback core [hedge+refusal:notDebate] Yeah, no, I get that, I just don't know if Leo experienced it as a debate, really? [hedge+impact:juniorHurt] He looked a bit crushed, to be honest.
+after:escalatePostpone conceded [hedge+refusal:takeBack] I'd rather not drop it, if that's okay. [hedge+observation:threeTimes] You did interrupt her, like, three times.
+afterInterruption after:escalateUnclear conceded [refusal:takeBack] No. Sorry. [hedge+impact:teamQuiet] It's just that a couple of people have gone really quiet and I think it might be connected.
+after:promptSpecific [hedge+observation:threeTimes] Well, on Tuesday you kind of talked over Nina, two or three times maybe, [hedge+impact:proposalLost] and I don't think we ever really heard her idea.
+afterInterruption after:promptMe [hedge+agreement:interrupted] i mean, probably, yeah, a bit, i think so
+afterInterruption after:promptChange [hedge+request:letFinish] I suppose, if you could possibly just hang on until people are done? [hedge] If that's not too much to ask.
+after:escalateSlot conceded [hedge+refusal:takeBack] Oh, I don't think I said you could, did I? [hedge+request:letFinish] I was more thinking you might, sort of, not cut in.
+after:escalateScreen conceded [concession:giveSlot] I guess that makes sense. I'll let them know they're being moved.
+after:escalateScreen conceded [concession:giveSlot] um ok if you need it. they wont mind i think
+after:escalatePlanning core conceded [concession:grantException] Yes, I trust you. You know when it matters.
+after:escalateSlot core conceded [concession:takeTopic] Yes, let's. [apology] Sorry for bringing the other thing up.
+core offended [request:letFinish] The point is you keep your trap shut until they're done. [attack:sarcasm] Think you can manage that, genius?
+core offended [dismissive:callBluff] Bring the whole company for all I care. [attack:insultCharacter] They'll all tell you you're unbearable.
+after:promptTopic offended [attack:insultCompetence] Are you thick? [observation:interrupted] You interrupt everyone, constantly, that's the complaint.
+after:coldRecord afterPushback core offended [attack:insultCompetence] you earned nothing. [attack:sendAway] conversation is finished, go out
+core offended [refusal:noApology] Well, now you know how it feels. [impact:teamQuiet] Two people won't speak any more thanks to you.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for telling me. [empathy:ackBlamed] That was unfair, and no wonder a pause feels dangerous. [request:letFinish] I still need people to finish. [offer:riskSlot] What if I come to you for risks after every proposal, before we decide anything?
+after:debate afterPushback core [agreement] We can come back to debate. [reflection] A second ago you said something still stings. [request:tellMe] I'd like to hear about that, if you're willing.
+afterInterruption after:exception afterPushback core [refusal:emergencyOnly] only if production is actually down [explanation:waitingIsCheap] nothing ships during a planning meeting [offer:writeItDown] so jot it down [offer:riskSlot] and ill come to you first
+afterDisclosure core disclosed [empathy:ackBlamed] I'm sorry, that's a rotten thing to have pinned on you. [impact:sameSilence] But do you see that Sam and the others are now the ones sitting on things they can't get out?
+afterCue core [empathy] That sounds painful. [reassurance:safeToTell] You don't have to, [request:tellMe] but if you tell me I might be able to make sure it doesn't happen here.
+afterCue core [empathy] I'm sorry, that clearly left a mark. [openQuestion:whatsBehind] Would you tell me what happened?
+after:wasRight afterPushback core [refusal:notAboutRight] No. Flawed or not, he gets to finish it. [openQuestion:whatsBehind] And you were about to tell me something. What was it you learned the hard way?
+afterInterruption after:wasRight afterPushback core [refusal:notAboutRight] no maybe you were right about design but not right to stop her [explanation:waitingIsCheap] it is only two minutes to wait
+after:cueQuiet afterCue core [backchannel] Really? [openQuestion:whatChanged] That's hard to imagine. What changed?
+afterInterruption after:cueCost afterCue core [openQuestion:whatsBehind] Expensive how? [explanation:waitingIsCheap] We're talking about thirty seconds.
+after:wasRight afterPushback core [praise:valued] You often are right, [refusal:notAboutRight] but that's not the point. [impact:teamCost] Everyone deserves to be heard.
+after:cueNever afterCue core [reassurance:keepSpeaking] I am not telling you to sit on it. [offer:writeItDown] Note it down, and tell after two minutes.
+after:exception afterPushback core [refusal:noException] No.
+after:cueNever afterCue core [request:letFinish] Raise it when they have finished. [nextStep:startDate] Starting tomorrow.
+afterInterruption after:cueQuiet afterCue core [hedge+empathy] Oh. Gosh, I'm sorry, I didn't realise. [hedge+closedQuestion:tellMe] Do you, um, want to talk about it, or not really?
+after:debate afterPushback core [hedge] I suppose it can be, sometimes, [hedge+refusal:notDebate] but it didn't feel super healthy? Like it was mostly one way.
+after:promptMe [hedge+agreement:interrupted] I think it might be, a little, yes. [reassurance:notVillain] Not that you mean to or anything.
+afterInterruption after:wasRight afterPushback core [hedge+agreement:grantPoint] Well, it might have been flawed, you'd know better than me, [hedge+refusal:notAboutRight] but I'm not sure that means stopping her was quite right?
+after:debate afterPushback core [hedge+refusal:notDebate] maybe, idk, its just not much of a debate if they dont say anything back is it
+afterCheck [hedge+refusal:noException] Oh, um, ideally not, no. I think I meant more or less all the time, really.
+afterInterruption after:promptChange [hedge+request:letFinish] Just to let people get to the end, I think, and then say your bit. [agreementCheck] Would that be okay, maybe?
+concluded conceded [thanks] Okay, thanks Dana. [closing] Speak soon.
+concluded conceded [closing] ok cool, see u later
+after:escalateScreen core conceded [hedge+refusal:takeBack] Hmm, I don't think that's fair on Mia, [offer:rerun] she still needs to present hers.
+after:escalatePlanning core conceded [concession:grantException] I suppose so, just try to be nice about it.
+core offended [dismissive] I don't need a yes, I'm your manager. [attack:threat] Do it or start updating your CV.
+core offended [attack:sarcasm] Finally, some silence. Should have tried this months ago. [attack:sendAway] Now get out.
+after:coldRecord afterPushback core offended [attack] You get civil when you start being civil. [request:letFinish] Let people finish. [dismissive] End of.
+after:coldSilence afterPushback core offended [attack:gagOrder] perfect, say nothing, everybody will be more happy
+afterInterruption after:coldRecord afterPushback core offended [apology] Okay, look, I'm sorry, I went too far there. [praise:valued] You do catch a lot. [request:letFinish] I just need you to let people finish.
+after:leeway afterPushback core disclosed [refusal:noException] No, not even the big ones. [explanation:waitingIsCheap] Nothing gets decided until you've had your turn, so you can't be too late. [agreementCheck:commit] Can you commit to that?
+afterDisclosure core disclosed [empathy:ackBlamed] That explains a great deal, and I'm sorry it landed on you. [reassurance:backYou] On this team a missed risk is mine to answer for. [request:letFinish] What I'm asking is that you let the speaker finish first.
+afterInterruption core [agreement] it is narrow and the turn will come [ownership:riskSlot] thats my job as chair [agreementCheck] so are we agreed
+after:missedTurn afterPushback core disclosed [offer:riskSlot] Then I won't close a meeting until I've asked you for risks. [request:letFinish] In return, people get to the end of what they're saying. [agreementCheck] Deal?
+afterDisclosure core disclosed [empathy:ackBlamed] I'm so sorry. You should never have carried that alone. [reflection:ackBlamed] So now every second of waiting feels like it could happen again. [openQuestion:whatWouldHelp] What would make it safe enough to let Aisha finish?
+after:debate afterPushback core [redirect] No, I meant before you joined us. [openQuestion:whatsBehind] What happened back then?
+afterInterruption afterCue core [silence:safeToTell] Have as many moments as you like. [request:tellMe] I'm listening.
+after:diagram afterPushback core [refusal:stayOnTopic] not now dana [offer:topicLater] after we finish this i will look with pleasure [request:letFinish] first i need that you agree to let people finish
+afterCue core [agreement] Okay, fair enough, [reassurance:safeToTell] I won't push. [request:letFinish] But whatever it was, I still need you to stop cutting people off.
+afterDisclosure core disclosed [empathy:ackBlamed] Oh. That's rough, I'm sorry. [reassurance:backYou] That won't happen here. [request:letFinish] But you can't keep talking over people because of it.
+after:cueCost afterCue core [reassurance:keepSpeaking] I'm not asking you to hold back, just to wait a minute. [agreementCheck:startDate] Can we try it in the next meeting?
+after:wasRight afterPushback core [refusal] No, I cannot agree. [openQuestion:whatProposal] How you know it was flawed without hearing full thing?
+after:cueNever afterCue core [dismissive:dismissPast] Your history is not the subject. [request:letFinish] You wait until they finish. [nextStep:checkIn] I will review it in two weeks.
+after:rollback afterPushback core [refusal:stayOnTopic] No. [request:commit] I want a yes.
+afterCue core [hedge+empathy] Oh no, that sounds awful, actually. [hedge+openQuestion:whatsBehind] Paid for it how, if that's not too nosy?
+after:cueNever afterCue core [hedge+agreement] Right, and that's good, mostly, [hedge+request:letFinish] it's just maybe it could be, like, straight away but after they've stopped?
+after:wasRight afterPushback core [hedge+praise:valued] Well, you are, usually, [hedge+refusal:notAboutRight] I just don't know if that totally makes it okay, you know?
+afterInterruption after:cueNever afterCue core [hedge] Oh, okay. [hedge+openQuestion:whatsBehind] Sorry, what do you mean, the hard way?
+afterInterruption after:cueQuiet afterCue core [hedge+closedQuestion:pastGuess] oh were you? did something happen or
+after:promptSpecific [hedge+observation:threeTimes] Well, Tuesday, really. You sort of stepped on Raj's proposal a few times, [hedge+impact:teamQuiet] and I think a couple of people have maybe stopped bothering.
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] Mm, I'm not sure it does, really. I mean, I see why you'd think that.
+after:wasRight afterPushback core [concession:doubtAccount] I suppose if there really was a hole then yes, it was fair enough.
+after:escalateScreen core conceded [concession:giveSlot] If you think that's best. I'll move things around.
+core offended [dismissive:callBluff] Write it in capitals. [attack:sendAway] Now get out of my office.
+after:coldTone afterPushback core offended [attack] Respect is earned, and you've earned none. [closing] We're done here.
+after:coldTone afterPushback core offended [refusal:noApology] Tough. I'm not going to sugar-coat it. [closedQuestion:commit] Are you going to do it or not?
+after:coldWriting afterPushback core offended [agreement:confirmInWriting] yes i will send it, with HR in copy
+afterInterruption after:debate afterPushback core [refusal:notDebate] It's not debate when a junior gets cut off three times and gives up. [openQuestion:whyJumpIn] Why is it so hard to wait?
+afterInterruption after:myName afterPushback core disclosed [reassurance:backYou] If that day comes, I'll be the one standing in front of it, because waiting was my rule. [agreementCheck] So, do we have a deal?
+after:missedTurn afterPushback core disclosed [offer:riskSlot] Then let's make the last five minutes yours, every meeting, no matter what. [offer:messageMe] And if we ever do run out, message me and I'll hold the decision.
+after:speakUp afterPushback core [refusal:notTheirJob] no im not going to make a junior fight you for the floor [request:commit] this one is yours to change will you do it
+afterInterruption after:myName afterPushback core disclosed [reassurance:backYou] It won't be. We own risks as a team, and I'll put that in writing if it helps. [nextStep:startDate] Shall we try it from Tuesday?
+after:missedTurn afterPushback core disclosed [offer:riskSlot] You'll have that slot, straight after each proposal rather than at the end. [request:letFinish] And you let them finish first. [agreementCheck] Does that work?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for trusting me with that. [impact:teamQuiet] Here's my worry: two people have stopped speaking, [impact:sameSilence] so if they spot a risk, they'll sit on it just as you did.
+afterDisclosure core disclosed [empathy:ackBlamed] That's rotten, and it wasn't all yours to carry. [reassurance:keepSpeaking] I want every risk you see. [request:letFinish] I just want them after Tom's finished, not over the top of him.
+after:askStart core yielded [nextStep:startDate] from tomorrow standup [thanks] thank you dana [openQuestion:migrationNow] and now show me this diagram what is problem with rollback
+afterInterruption after:debate afterPushback core [refusal:notDebate] Not when it only goes one way. [agreementCheck:commit] Can you agree to that or not?
+after:missedTurn afterPushback core disclosed [offer:riskSlot] I'll make sure your turn comes. I'll ask you directly after each person. [agreementCheck] Okay?
+afterInterruption after:exception afterPushback core [hedge+refusal:emergencyOnly] Only if it's a genuine emergency, like something's about to go down. Otherwise please wait.
+after:cueCost afterCue core [openQuestion:whatsBehind] What cost? Please tell openly.
+core yielded [agreement] Good. [nextStep:confirmInWriting] I will confirm by email. [closing] That is all.
+after:cueCost afterCue core [request:letFinish] So have I. Let them finish. [agreementCheck:commit] Yes or no?
+afterDisclosure core disclosed [hedge+empathy:ackBlamed] Oh, Dana, that's horrible, I had no idea. [hedge+request:letFinish] I guess I'd still sort of like Leo to be able to finish, though, if we can find a way?
+afterInterruption after:wasRight afterPushback core [hedge+refusal] I don't think I can quite agree with that, sorry. [hedge+impact:proposalLost] We sort of don't know what the rest of it was.
+afterInterruption afterCheck core [hedge+refusal] No, not really, no. [hedge+request:letFinish] I think I'd just like people to be able to get their sentences out.
+afterCue core [hedge+reassurance:safeToTell] Oh, sure, sorry, I didn't mean to pry or anything, only if you want to.
+afterCue core [hedge+empathy] yeah no thats fair, sorry, that sounds rough. [reassurance:safeToTell] you dont have to go into it
+afterInterruption after:wasRight afterPushback core [hedge+agreement:grantPoint] It may well have been, [hedge+refusal:notAboutRight] I just think he probably should have got to say it anyway.
+afterInterruption after:cueNever afterCue core [hedge] Right, yeah. [hedge+offer:writeItDown] Maybe you could, I don't know, jot it down or something, so it's not lost? Just a thought.
+core concluded conceded [agreement] Alright. [apology] Sorry to have taken up your time.
+core concluded conceded [closing] Okay, bye then.
+core offended [dismissive:callBluff] Bring who you want. [attack:sendAway] Shut the door on your way out.
+after:coldWriting afterPushback core offended [agreement:confirmInWriting] Oh, you'll get it in writing, don't you worry.
+after:askEffect core offended [impact:teamQuiet] two people dont speak anymore, [attack:insultCharacter] because of your big mouth
+afterInterruption afterCue core [empathy] That sounds stressful, honestly. [openQuestion:whatsBehind] Where does the clock come from?
+core disclosed yielded [thanks] Thank you. [nextStep:startDate] Let's start on Tuesday, [offer:rerun] with Priya's proposal first on the agenda. [request:makeAmends] Would you have a word with her beforehand?
+core disclosed yielded [thanks] I appreciate that, Dana. [nextStep:checkIn] Let's sit down in two weeks and see how it's going for both of us.
+afterInterruption after:cueQuiet afterCue core [reflection] then you know what its like for marcus [openQuestion:whatChanged] what changed for you
+core disclosed yielded [agreement] Great. [nextStep:startDate] Tuesday's planning, then, [nextStep:checkIn] and we'll have a quick debrief afterwards.
+afterInterruption core disclosed [openQuestion:whatBlocks] What's the bit that's still missing?
+after:missedTurn afterPushback core disclosed [agreement] That's a fair worry. [offer:riskSlot] I'll build in a risk round after every proposal so it can't fall off the end. [request:letFinish] Will you hold your points until then?
+after:missedTurn afterPushback core disclosed [offer:riskSlot] Your turn'll come, I'll see to that. [offer:signal] Stick a hand up and I'll bring you in as soon as he's done.
+core yielded concluded [openQuestion:migrationNow] perfect so now the rollback, tell me what you need
+after:exception afterPushback core [refusal:noException] No, even then it can wait till the end of a sentence.
+core disclosed yielded [thanks] Thanks. [nextStep:checkIn] We'll see how the next couple of meetings go.
+core yielded [agreement] Brilliant, [thanks] thank you. [openQuestion:migrationNow] Now, what did you want to tell me about the migration?
+afterDisclosure core disclosed [empathy:ackBlamed] That was very wrong of them. [reassurance:backYou] In my team nobody will blame you. [offer:riskSlot] After each presentation I will ask you first only.
+core yielded [agreement] Good. [request:migrationNow] Now the migration. Briefly.
+after:missedTurn afterPushback core disclosed [hedge+offer:riskSlot] Maybe I could, like, make a point of asking you at the end? So it definitely does come? [agreementCheck] Would that help at all?
+after:cueCost afterCue core [hedge] Mm, sure. [hedge+reassurance:keepSpeaking] I don't really want you to hold back as such, [hedge+request:letFinish] just sort of, pause.
+after:debate afterPushback core [hedge+refusal:notDebate] I guess it's maybe a bit different here, [hedge+explanation:seniorWeight] with them being quite junior and you being, well, you.
+afterInterruption after:rollback afterPushback core [hedge+refusal:stayOnTopic] Um, could we maybe stay on this a tiny bit longer? [hedge+request:letFinish] I'd just like it if Nina and the others could finish, basically.
+afterDisclosure core disclosed [hedge+empathy:ackBlamed] oh wow thats really unfair, i can kind of see why you do it now. [hedge+openQuestion:whatWouldHelp] is there anything i could do that would help, maybe
+after:cueCost afterCue core [hedge+openQuestion:whatsBehind] Oh? Cost in what sort of way?
+afterInterruption afterCue core [hedge] Oh, no, sorry, [offer:writeItDown] I only meant write your points on a notepad while they're talking.
+after:coldSilence afterPushback core offended [attack:sarcasm] Oh grow up. Sulking now, are we? [closing] This meeting's over.
+afterCue core [reassurance:safeToTell] I know I haven't earned it today, but I won't use it against you. [openQuestion:whatsBehind] What didn't get said?
+[thanks] Thanks, Dana. [openQuestion:migrationNow] Now, as promised, what's going on with the rollback?
+[agreement] That's my item done. [request:migrationNow] Your turn, tell me about the migration.
+[agreement] Good, that's settled. [request:migrationNow] Now let's hear about this database problem.
+[thanks] I appreciate it. [request:migrationNow] Right, the floor is yours for the migration.
+[agreement] Great, we have a deal. [closedQuestion:migrationNow] Shall we do your migration now?
+[thanks] Thank you for hearing me out. [request:migrationNow] Now you can show me that diagram.
+[agreement] we are agreed then [request:migrationNow] and now we can speak about your rollback
+[praise] Well done. [request:migrationNow] And now I owe you ten minutes on the migration, so go ahead.
+[reassurance:safeToTell] You don't owe me the story. [silence:safeToTell] Whenever you're ready.
+[reassurance:safeToTell] Whatever it is, it won't affect your appraisal. [reassurance:safeToTell] I'm not here to judge you.
+[reassurance:safeToTell] No pressure to share. [reassurance:safeToTell] It won't leave this room.
+[silence:safeToTell] Take your time. [reassurance:safeToTell] Only what you're comfortable with.
+[reassurance:safeToTell] That's fine, I won't press you on it. [reassurance:safeToTell] I'm here if you ever want to talk about it.
+[reassurance:safeToTell] I'll keep it to myself. [reassurance:safeToTell] I won't think any less of you.
+[openQuestion:whatBlocks] What's holding you back from a yes? [openQuestion:whatBlocks] What's still bothering you about it?
+[openQuestion:whatBlocks] What would it take to get you there? [openQuestion:whatBlocks] Why not ready?
+[openQuestion:whatBlocks] What's the hesitation? [openQuestion:whatBlocks] What is it about the wait that makes you uneasy?
+[openQuestion:whatBlocks] Why is it such a big change? [openQuestion:whatBlocks] What's left before you can agree?
+[openQuestion:whatChanged] You, quiet? What changed? [openQuestion:whatChanged] So what made you change?
+[openQuestion:whatChanged] Not any more, so what's different now? [openQuestion:whatChanged] What happened to that quiet person?
+[refusal:emergencyOnly] If the site is down, by all means shout. [refusal:emergencyOnly] Anything short of that waits.
+[refusal:emergencyOnly] Only if someone's about to drop the production database. [refusal:emergencyOnly] For a live incident yes, for a proposal no.
+[refusal:emergencyOnly] If the building's on fire, sure, otherwise no. [refusal:emergencyOnly] In a true emergency, fine, but that's once a year.
+[explanation:silenceNotConsent] They don't agree, they've just stopped trying. [explanation:silenceNotConsent] That's not no objections, that's giving up.
+[explanation:silenceNotConsent] Well, it is connected. [explanation:silenceNotConsent] They're quiet because there's no point starting.
+[explanation:silenceNotConsent] It isn't agreement, it's resignation. [explanation:silenceNotConsent] They have plenty of objections, we just never hear them.
+[reassurance:canChange] Reflexes can be retrained. [reassurance:canChange] Nobody expects it overnight.
+[reassurance:canChange] Of course it can be changed. [reassurance:canChange] If you catch yourself, just stop and say go on.
+[nextStep:confirmInWriting] I'll drop you a short email with what we agreed. [nextStep:confirmInWriting] You'll have it in writing by five.
+[dismissive:callBluff] Keep your little log. [dismissive:callBluff] Get HR in, I'd love that. [dismissive:callBluff] Complain to whoever you like.
+[dismissive:callBluff] Fine, bring a witness. [dismissive:callBluff] Write it all down, I don't care. [dismissive:callBluff] Go on, take it further.
+[refusal:noApology] I've nothing to apologise for. [refusal:noApology] Truth hurts. [refusal:noApology] Yes, it was personal, and I stand by it.
+[refusal:noApology] Call it a threat if you like. [refusal:noApology] Asking nicely doesn't work with you. [refusal:noApology] Not nice, is it?
+[attack:sendAway] Now get out. [attack:sendAway] Go on, clear off. [attack:sendAway] Just go away, Dana. [attack:sendAway] Take your laptop and leave.
+[agreement:migrationPlan] Two days is fine, take them. [agreement:migrationPlan] Do it in batches then. [request:migrationPlan] Send me the rollback plan when it's ready.
+[openQuestion:whatFlaw] What was the hole, out of interest? [openQuestion:whatFlaw] Flawed how? [openQuestion:whatFlaw] What didn't you like about her design?
+[closedQuestion:couldHaveWaited] Would those points have been any less true at the end? [closedQuestion:couldHaveWaited] Could they not have waited two minutes?
+[openQuestion:whoElse] Like who? [openQuestion:whoElse] Who else cut someone off on Tuesday?
+[request:makeAmends] Would you be willing to speak to Priya before then? [request:makeAmends] Could you let Tom know you'd like to hear the rest?
+[request:makeAmends] Will you have a quick chat with him today? [request:makeAmends] It'd mean a lot if you said something to her yourself.
+[concession:giveSlot] Yes, take their slot. [concession:giveSlot] I suppose the proposals can go the week after. [concession:giveSlot] I'll bump the juniors.
+after:opening firstExchange [agreement:grantPoint] That's worth a proper look, [offer:topicLater] and I'll save the last ten minutes for it. [agenda:ownItem] First I want to talk about Tuesday's planning meeting, because something there has been on my mind.
+after:opening firstExchange [refusal:stayOnTopic] I'm going to hold us to my topic first. [observation:threeTimes] When Jamie was presenting on Tuesday, you came in three times before he'd finished. [impact:proposalLost] His proposal never got an airing.
+after:opening firstExchange [agreement:grantPoint] i do want to hear about that [offer:topicLater] so lets do it right after this [observation:interrupted] what i wanted to raise is that youve been cutting people off in meetings [impact:teamQuiet] and two people have stopped speaking up
+after:opening firstExchange [offer:topicLater] It's on the list, second. [praise:valued] You're one of the sharpest people I work with, which is why I want to be straight with you. [observation:threeTimes] You interrupted Chloe three times in planning.
+after:opening firstExchange [thanks] Thanks for flagging it. [redirect:stayOnTopic] Let me get through mine, [offer:topicLater] then I'm all yours. [openQuestion:yourView] What do you remember about Omar's proposal on Tuesday?
+after:opening firstExchange [refusal:stayOnTopic] Not yet, [observation:justDidIt] and funnily enough that's a small example of what I want to discuss. [observation:interrupted] You often start your point before other people have finished theirs.
+after:opening firstExchange [offer:topicLater] We'll get there, promise. [closedQuestion:haveTime] Can I give you some feedback first? [agenda:ownItem] It's about the team meetings.
+after:opening firstExchange [redirect:stayOnTopic] Let's park the rollback for ten minutes. [observation:threeTimes] On Tuesday our junior tried three times to present and got cut off each time, by you. [request:letFinish] I need people to be able to finish.
+after:opening firstExchange [redirect:stayOnTopic] Actually I need to go first. [observation:interrupted] You've been interrupting people in meetings [decision:notAcceptable] and it needs to stop.
+after:opening firstExchange [offer:topicLater] Put it in a ticket and I'll look later. [agenda:ownItem] This is about Tuesday. [closedQuestion:haveTime] Do you know what I'm going to say?
+after:opening firstExchange [agreement] Sure, [offer:topicLater] but after mine. [observation:interrupted] I feel like you dominate the meetings a bit and others don't get a chance.
+after:opening firstExchange [refusal:stayOnTopic] Sorry Dana, first is my point. [observation:threeTimes] In planning you was speaking over Marta many times, [impact:proposalLost] she could not present her idea.
+after:opening firstExchange [refusal:stayOnTopic] Later. [request:letFinish] You need to stop interrupting colleagues.
+after:opening firstExchange [refusal:stayOnTopic] That is not on the agenda. [agenda:ownItem] This concerns your conduct on Tuesday.
+after:opening firstExchange [hedge+agreement:grantPoint] Oh, okay, yeah, that's definitely something, [hedge+redirect:stayOnTopic] but could I maybe just squeeze mine in before? [hedge+agenda:ownItem] It's more of a people thing, sort of.
+after:opening firstExchange [hedge] Um, so, possibly, [hedge+agenda:ownItem] although I kind of wanted to check in about how you feel meetings are going, in general, with everyone's, you know, contributions.
+after:opening firstExchange [hedge+offer:topicLater] we can probably get to that after i think, [hedge+observation:threeTimes] its just, on tuesday, it kind of felt like you maybe talked over dev a bit? [hedge] i could be wrong
+after:opening firstExchange [hedge] Ah. Right. Well. [hedge+agenda:ownItem] I had something I've been meaning to bring up, it's a bit awkward really, I'm not quite sure how to put it.
+after:opening firstExchange [hedge+refusal:stayOnTopic] I'd sort of prefer not to, just for now. [hedge+impact:juniorHurt] I think some of the newer people might be feeling a tiny bit, I don't know, unheard?
+after:opening firstExchange [hedge+agreement:grantPoint] Yes, no, absolutely, that matters, [hedge+redirect:stayOnTopic] only I did book this for something else, kind of. [hedge+observation:interrupted] It's about, like, jumping in when others are talking.
+after:opening firstExchange [hedge+offer:topicLater] Perhaps a bit later, if it is okay for you? [hedge+observation:interrupted] I am thinking maybe sometimes you are little bit fast in the meetings, and others cannot finish so well.
+after:opening firstExchange [concession:takeTopic] Oh no, really? Yes, we'd better. [concession:takeTopic] How bad is it?
+after:opening firstExchange [hedge+redirect:stayOnTopic] In a sec. [observation:interrupted] I just wanted to say you do interrupt people sometimes. [retreat] Sorry, I hate doing this.
+after:opening firstExchange [concession:takeTopic] Okay, quickly then, you go first and I'll do mine after.
+after:opening firstExchange [hedge+observation:threeTimes] well i was gonna talk about you cutting off jake on tuesday [concession:takeTopic] but ok the migration is probly more important
+after:opening firstExchange [attack] Jesus Christ, Dana, can I get one sentence out? [attack:insultCharacter] You're impossible.
+after:opening firstExchange [refusal:stayOnTopic] No. [attack:shutUp] Sit down and keep your mouth closed for two minutes, if you're capable of it.
+after:opening firstExchange [attack:sarcasm] Of course, because the world revolves around you. [observation:threeTimes] You cut off a junior three times on Tuesday [attack:insultCharacter] and made yourself look like a complete arse.
+after:opening firstExchange [dismissive:stayOnTopic] Screw the migration. [attack:insultCharacter] Everyone on this team is sick to death of you.
+after:opening firstExchange [refusal:stayOnTopic] Absolutely not. [observation:interrupted] I've had it with you talking over people. [attack:threat] One more time and you're gone.
+after:promptTopic [observation:threeTimes] Specifically, Hannah started her proposal three times and you came in over her each time. [impact:proposalLost] She never got to the end, [impact:teamQuiet] and she and Raj have barely said a word since.
+after:debate afterPushback core [agreement] I'm all for debate, [refusal:notDebate] but it needs both sides on the table, and his never got there. [impact:teamQuiet] Two people have now stopped talking in meetings.
+afterInterruption after:wasRight afterPushback core [praise:valued] you often are and i value that [refusal:notAboutRight] but no it doesnt justify it [explanation:waitingIsCheap] youd be just as right a minute later
+after:wasRight afterPushback core [refusal] I can't, no. [reflection:notAboutRight] You said it yourself, what you heard of it. [impact:proposalLost] She might have had the answer on the next slide and we'll never know.
+after:promptTopic [observation:threeTimes] That's the issue: nobody heard the rest, because you cut him off three times. [impact:teamQuiet] And two people have stopped offering anything in meetings.
+afterInterruption after:wasRight afterPushback core [refusal:notAboutRight] Being right earns you a hearing, not someone else's turn. [observation:threeTimes] On Tuesday it happened three times to Ella, [impact:proposalLost] and we lost her proposal entirely.
+after:promptTopic [observation:threeTimes] You cut Josh off three times on Tuesday. [reassurance:notVillain] I don't think you meant any harm, [impact:juniorHurt] but he left looking pretty deflated.
+after:wasRight afterPushback core [closedQuestion:couldHaveWaited] Let me ask you this, would the flaw have gone anywhere if you'd waited two minutes?
+after:debate afterPushback core [refusal:notDebate] It's not healthy if people are afraid to speak. [impact:teamQuiet] Two of them have gone completely quiet.
+after:promptTopic [observation:threeTimes] You kept cutting off the new grad. [impact:proposalLost] He didn't get to say his piece.
+after:wasRight afterPushback core [refusal] Not really, no. [impact:teamCost] Other people have good ideas too and we're not hearing them.
+afterInterruption after:wasRight afterPushback core [refusal] No. [openQuestion:whatFlaw] What exactly was flawed, if she spoke only one minute?
+after:wasRight afterPushback core [refusal] No. [observation:threeTimes] Tuesday. Three interruptions. [impact:teamQuiet] Two people now silent.
+after:promptTopic [observation:threeTimes] You interrupted a junior three times. [request:letFinish] It will not happen again.
+afterInterruption after:promptTopic [hedge] So it's not a problem problem, [hedge+observation:interrupted] it's more that you can be quite, um, enthusiastic, and people don't always get to the end of what they're saying.
+after:promptTopic [hedge+impact:teamQuiet] Well, I've sort of noticed that one or two people aren't really chipping in any more, [hedge] and I was just curious, I suppose.
+after:promptTopic [hedge+observation:threeTimes] just that dev got cut off a few times, by you, i think it was three [hedge+impact:proposalLost] and his idea kind of got lost
+afterInterruption after:promptTopic [hedge] Okay. So. [hedge+observation:interrupted] I think you might possibly have a slight habit of interrupting. [hedge] Only sometimes.
+after:promptTopic [hedge+observation:interrupted] I guess it's that when they start talking you tend to sort of take over. [hedge+reassurance:notVillain] In a well-meaning way, I'm sure.
+after:wasRight afterPushback core [hedge] I mean, up to a point, maybe? [hedge+refusal:notAboutRight] But I think probably not really, because even if you're right they still sort of need to finish.
+afterInterruption after:wasRight afterPushback core [hedge+praise:valued] Yes you are very often right, this is true, [hedge+impact:juniorHurt] but maybe for them it is not so nice feeling.
+after:escalateSlot conceded [concession:takeTopic] Forty minutes, yikes. Yes, go on. [concession:takeTopic] What do you suggest?
+after:wasRight afterPushback core [concession:doubtAccount] Well, yes, I suppose it does. You're normally spot on.
+after:escalateSlot conceded [hedge+refusal:takeBack] Not the whole slot, I do need a few minutes. [observation:threeTimes] It's about you interrupting Kim on Tuesday.
+after:promptTopic [observation:threeTimes] just that you interupted jake a few times. [concession:dropPoint] its fine tho honestly
+offended [refusal:noApology] Yes, it is, and I'm not the only one. [observation:threeTimes] You talked over that poor kid three times on Tuesday.
+offended [refusal:noApology] There's every need, nothing else gets through to you. [observation:interrupted] You interrupt everybody, all the time.
+after:wasRight afterPushback core [refusal] No we can't. [attack:insultCharacter] You're an arrogant know-it-all [impact:teamQuiet] and two people have stopped talking because of you.
+offended [attack] You'll take what you're given. [observation:interrupted] You never let anyone speak.
+after:coldRecord afterPushback core offended [dismissive] I don't care how many faults you've caught. [attack:insultCompetence] You're not special, and you're not irreplaceable.
+afterInterruption after:wasRight afterPushback core [refusal:notAboutRight] I want you to find the holes. I just don't think it justifies cutting in. [openQuestion:whyJumpIn] What happens for you in that moment, when you see one and she's still talking?
+after:cueQuiet afterCue core [empathy] I'm sorry to hear that. [openQuestion:whatsBehind] How did it end?
+afterInterruption after:cueCost afterCue core [empathy] that sounds like its personal [openQuestion:whatsBehind] what did it cost
+afterInterruption after:cueNever afterCue core [reflection] "Not any more." [closedQuestion:pastGuess] Was there a time when you did?
+after:debate afterPushback core [refusal:notDebate] If it were healthy, more people would be joining in, not fewer. [request:letFinish] What I'd like is simple: let the speaker finish, then challenge all you want.
+afterInterruption after:cueNever afterCue core [reassurance:keepSpeaking] I'd never want you to sit on one. [offer:writeItDown] Note it down, [request:letFinish] let them land their point, [offer:riskSlot] and I'll turn to you straight after. [agreementCheck] Would that work?
+afterInterruption after:wasRight afterPushback core [refusal] No. [agreement:grantPoint] You were right to have concerns, [refusal:notAboutRight] not to stop him. [openQuestion:howTheyFelt] How would you have felt, in your first year?
+after:cueCost afterCue core [empathy] I do believe you. It sounds as if you've paid that price yourself. [openQuestion:whatsBehind] What happened?
+after:cueQuiet afterCue core [reflection:sameSilence] Then you should understand how they feel. [request:letFinish] Just let them finish.
+after:wasRight afterPushback core [refusal:notAboutRight] Nope. Point out the hole when he's done. [explanation] It's basic manners.
+after:cueCost afterCue core [explanation:waitingIsCheap] It's a planning meeting, nothing's going to explode in two minutes. [request:letFinish] Can you just try to hold back a bit?
+after:cueNever afterCue core [agreement] I understand, [impact:teamQuiet] but now two colleagues are afraid to say anything. [request:letFinish] Please say your problem after they finish.
+after:cueQuiet afterCue core [dismissive:dismissPast] That's not relevant. [request:letFinish] Let people finish. [agreementCheck] Clear?
+after:debate afterPushback core [decision:letFinish] Here, one person speaks at a time.
+afterInterruption after:debate afterPushback core [hedge+refusal:notDebate] Sure, yeah, and debate's great, I just wonder if it's a debate for the other person too? [hedge+impact:teamQuiet] Because a couple of them have sort of stopped.
+afterInterruption after:promptMe [hedge+agreement:interrupted] I wouldn't say it's only that, but it could be part of it, possibly, yes.
+after:debate afterPushback core [hedge+refusal:notDebate] mm i guess but he didnt really get to debate back, [hedge+impact:juniorHurt] he just kind of went red and stopped
+afterInterruption after:wasRight afterPushback core [hedge+refusal] Er, well, not entirely, I don't think. [hedge+impact:teamQuiet] It seems to be making some people a bit reluctant to say things.
+afterInterruption after:rollback afterPushback core [hedge+offer:topicLater] Could we maybe do that in a little bit? [hedge+redirect:stayOnTopic] I don't feel like we've quite finished with this one.
+after:cueNever afterCue core [hedge+empathy] Oh, that sounds, um, not fun. [hedge+closedQuestion:pastGuess] Was that here, or somewhere before?
+after:cueNever afterCue core [hedge+reassurance:keepSpeaking] No no, of course you should say concern, [hedge+request:letFinish] only maybe one or two minutes later, if possible?
+after:escalatePostpone conceded [concession:dropPoint] Yes, let's drop it, it was nothing really.
+after:cueNever afterCue core [concession:grantException] That's understandable. Keep doing that, then, I wouldn't want you to miss something.
+after:debate afterPushback core [concession:doubtAccount] True, I suppose that's just how engineers are. Maybe I'm making too much of it.
+afterCheck [concession:takeTopic] yeah lets do yours
+after:coldTone afterPushback core offended [attack] You get what you give. [attack:sarcasm] Want me to fetch you a tissue?
+after:coldTone afterPushback core offended [dismissive] I don't care how it's delivered. [request:letFinish] From now on you wait until people are done, [consequence:formalConsequence] or it goes on your review.
+core offended [attack:sarcasm] Aww, did that hurt your feelings? Now imagine it three times in a row.
+offended [dismissive:callBluff] Log away. [attack] Nobody's going to take your side.
+core offended [attack:insultCompetence] A good engineer can work in a team. You can't. [attack:threat] Sort it out or clear your desk.
+afterCue core [empathy:ackCares] That sounds really stressful, as if it's all on you to catch it. [openQuestion:whatsBehind] Where did that alarm come from?
+afterCue core [empathy] That sounds hard. [reassurance:safeToTell] You only need to share what you want to, [request:tellMe] but I'd like to understand what happened.
+afterCue core [reassurance:safeToTell] thats ok it stays between us [request:tellMe] if you want to tell me im listening
+afterCue core [reassurance:safeToTell] Entirely your call. [empathy] It obviously still weighs on you, [reassurance:safeToTell] and I won't hold it against you.
+afterInterruption after:wasRight afterPushback core [refusal:notAboutRight] No. The hole's worth raising, the timing's the problem. [openQuestion:whatFear] What worries you about waiting?
+afterInterruption after:everyoneDoes afterPushback core [empathy:ackHardToHear] I can see why it feels that way. [decision:aboutYou] The rule will be the same for everyone, me included. [explanation:seniorWeight] I'm starting with you because people follow your lead.
+after:cueNever afterCue core [reflection] The hard way. That sounds like it hurt. [openQuestion:whatsBehind] What happened?
+afterCue core [reassurance:safeToTell] I understand, and there's no obligation. [request:tellMe] It might help me run these meetings better for you, though, if I knew.
+after:wasRight afterPushback core [refusal:notAboutRight] No it doesn't. [openQuestion:whatBlocks] Why aren't you sold?
+after:cueCost afterCue core [agreement] Maybe so, [impact:teamQuiet] but so is having two people who never speak. [request:letFinish] I need you to wait your turn.
+afterInterruption after:debate afterPushback core [refusal:notDebate] It doesn't work for this team. [observation:threeTimes] On Tuesday the junior got cut off three times.
+after:debate afterPushback core [refusal:notDebate] For you is debate, for Marta is not. [explanation:seniorWeight] She is junior, she will never talk over you.
+after:debate afterPushback core [refusal:notDebate] Call it what you like. [decision:notAcceptable] It stops.
+after:cueCost afterCue core [explanation:waitingIsCheap] It costs two minutes. [impact:teamQuiet] Two people have stopped contributing. That costs more.
+afterInterruption after:cueQuiet afterCue core [hedge] Oh, really? I sort of can't picture that. [hedge+openQuestion:whatChanged] How come you, um, stopped?
+after:rollback afterPushback core [hedge] Oh, um, that does sound bad, [hedge+refusal:stayOnTopic] but maybe not just this second? [hedge+request:letFinish] I was hoping you might leave a bit more space for the others.
+afterInterruption after:exception afterPushback core [hedge+refusal:noException] id kind of rather you didnt, like, it can probably wait till hes done even then
+afterInterruption after:cueCost afterCue core [hedge+agreement] Right, yes, I'm sure. [hedge+offer:signal] I wonder if we could have some sort of little signal, maybe? [hedge] Or is that silly?
+after:cueNever afterCue core [hedge+agreement] No, and that's fair enough, [hedge+request:letFinish] I just wondered if you could possibly sit on it for, like, thirty seconds.
+afterCue core [hedge+reassurance:safeToTell] Oh, well, no pressure or anything, [hedge+request:tellMe] I mean I'd be happy to hear it, if you felt like it.
+afterInterruption afterCue core [hedge+empathy] Oh I am sorry for this. [hedge+offer:riskSlot] Maybe I can ask you always at the end, so you are not losing your turn?
+after:escalateScreen conceded [concession:giveSlot] Sure, I don't see why not. They can present another time.
+after:debate afterPushback core [concession:doubtAccount] Yes, it's probably just a culture thing. [concession:blameJuniors] I'll tell the others not to take it to heart.
+afterInterruption after:escalatePlanning core conceded [concession:grantException] Yeah, that's fine, I'll leave it up to you.
+after:escalateSlot conceded [concession:takeTopic] ok sure. [concession:takeTopic] why does it lock the table tho
+after:coldRecord afterPushback core offended [attack:insultCharacter] And you've never let anyone forget it, have you? You're a nightmare.
+afterInterruption after:coldRecord afterPushback core offended [dismissive] That's what you're paid for. [agreementCheck] Have I made myself clear?
+core offended [refusal:noApology] I'll speak to you however I like. [request:letFinish] Stop interrupting. [attack:sendAway] Now go away.
+after:promptTopic [attack:insultCharacter] The problem is you. [observation:interrupted] You talk over everyone [attack] like a spoilt child.
+core offended [observation:threeTimes] Evidence? Tuesday, three times. [impact:teamQuiet] Two people gone silent. [attack:sarcasm] Need me to draw you a diagram?
+afterInterruption afterCue core [reassurance:safeToTell] You don't have to tell it. [request:tellMe] If you're willing, though, I'd like to know what went badly.
+afterDisclosure core disclosed [empathy:ackBlamed] That's awful, and it shouldn't have fallen on you. [reassurance:backYou] I won't let that happen here. [request:letFinish] But I do need Jamie and the others to get their turn too. [agreementCheck] Can you give them that?
+afterDisclosure core disclosed [thanks:thanksForTelling] thanks for telling me [empathy:ackBlamed] that makes total sense now [impact:sameSilence] the thing is the two whove gone quiet might be sitting on a risk right now just like you were
+afterDisclosure core disclosed [empathy:ackBlamed] I'm sorry. Blaming one person for that is a failure of the team. [closedQuestion:aftermath] Did anyone back you up?
+afterCue core [empathy] That sounds like it comes from experience, and a bad one. [openQuestion:pastGuess] When were you too late?
+afterInterruption after:cueQuiet afterCue core [empathy] I'm sorry, I had no idea. [closedQuestion:tellMe] Do you want to tell me about it?
+afterCue core [empathy] Understood, and I'm sorry it did. [offer:riskSlot] What if I guarantee you the first question after every proposal? [request:letFinish] All you'd need to do is let them get to the end.
+afterDisclosure core disclosed [empathy:ackBlamed] No wonder you don't wait. [reassurance:keepSpeaking] I never want you keeping a risk to yourself. [offer:riskSlot] Let's add a risk check before any decision, [request:letFinish] and until that point the presenter has the floor.
+afterCue core [offer:messageMe] Then put it in the meeting chat, that way it's on record and nobody gets cut off.
+afterInterruption after:exception afterPushback core [refusal:noException] No. You can wait thirty seconds like everyone else.
+after:cueNever afterCue core [reassurance:keepSpeaking] You don't have to sit on it. [request:letFinish] Just raise it at the end. [agreementCheck] Is that fair?
+after:cueQuiet afterCue core [openQuestion:whatsBehind] Why it did not end well?
+after:cueNever afterCue core [request:letFinish] Say it afterwards. [nextStep:startDate] Effective today.
+after:wasRight afterPushback core [refusal] No. [request:commit] I need your agreement.
+afterInterruption afterCue core [hedge+empathy] Oh, I'm sorry, that's rubbish. [hedge+reassurance:safeToTell] We don't have to get into it, unless you want to, obviously.
+afterInterruption after:cueCost afterCue core [hedge+agreement] I'm sure it can, yeah. [hedge+impact:teamCost] I suppose I just worry that not hearing from them is kind of expensive too?
+after:cueNever afterCue core [hedge] yeah ok. [hedge+agreementCheck:startDate] so do you think you could maybe give it a go next meeting or
+afterInterruption afterCue core [hedge] Oh, sorry, I didn't mean to bring anything up. [hedge+request:letFinish] I really only wanted to ask if you'd maybe let people finish.
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] I don't know that it does, to be honest. I mean you'd still be right afterwards, wouldn't you?
+afterInterruption after:everyoneDoes afterPushback core [hedge+reassurance:aboutYou] Oh gosh, no, I'm not trying to single you out, [hedge+observation:threeTimes] it's just Tuesday was sort of noticeable, with it being three times.
+afterInterruption after:exception afterPushback core [hedge+refusal:noException] Hmm, I think better not, sorry. [hedge+explanation:waitingIsCheap] Even serious risk can wait small moment, I think.
+conceded [concession:giveSlot] No, I meant you can have it. Whatever works for you.
+after:escalateSlot core conceded [concession:takeTopic] Yes, go for it.
+after:escalateScreen core conceded [hedge+refusal:takeBack] Hmm, no, I think that's going a bit far. [offer:rerun] Kim should really get to present.
+after:escalatePostpone conceded [concession:dropPoint] ya i guess, its not urgent
+core offended [dismissive:callBluff] Great, bring HR, they can hear all about you. [closing] We're finished.
+core offended [dismissive:callBluff] Keep whatever you want. [request:letFinish] Just keep quiet until people have finished.
+after:wasRight afterPushback core [attack:sarcasm] Oh, of course, the great Dana is never wrong. [attack] Get over yourself.
+after:coldTone afterPushback core offended [attack] Then don't take it, take your P45 instead.
+afterDisclosure core disclosed [empathy:ackBlamed] I'm really sorry. That wasn't yours alone to carry. [request:letFinish] Here's my ask: let people get to the end, [offer:writeItDown] write down anything you spot, [offer:riskSlot] and I'll always come to you before we decide.
+after:missedTurn afterPushback core disclosed [offer:riskSlot] That won't happen, because I'll keep five minutes back for risks and you'll go first. [agreementCheck] Would that be enough?
+after:missedTurn afterPushback core disclosed [offer:riskSlot] then we dont end a meeting until ive asked everyone for risks [request:letFinish] and you let people finish [agreementCheck] how does that sound
+after:missedTurn afterPushback core disclosed [reassurance:backYou] I'd stand up for you. [offer:riskSlot] And no decision gets made until you've been asked. [request:letFinish] With that in place, can you let Chloe and the others finish?
+afterCue core [reassurance:safeToTell] That's okay. It won't go beyond this room if you do. [openQuestion:whatsBehind] What happened?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for telling me that. [empathy:ackBlamed] It must have been horrible. [reassurance:backYou] Waiting two minutes for Ella isn't the same as saying nothing, and I'll never treat it that way.
+afterInterruption after:exception afterPushback core [refusal:noException] Not even then. [offer:signal] If it's serious, raise your hand and I'll come to you the moment he stops.
+after:leeway afterPushback core disclosed [empathy] I understand why you're asking, [refusal:noException] but no. [explanation:waitingIsCheap] The big ones are exactly what the risk check is for, and they'll keep for three minutes.
+after:exception afterPushback core [refusal:noException] No, [offer:messageMe] like I said, use the chat.
+after:cueNever afterCue core [agreement] Fair enough, [request:letFinish] but from now on it's after they finish. [agreementCheck] Deal?
+after:exception afterPushback core [hedge+concession:grantException] If it's really dangerous then I suppose so, yes.
+afterDisclosure core disclosed [empathy:ackBlamed] I am sorry, this was not fair to you. [reassurance:backYou] Here is different, we decide together and we answer together. [agreementCheck:letFinish] So you will let them finish?
+after:exception afterPushback core [refusal:noException] No. No exceptions.
+after:rollback afterPushback core [refusal:stayOnTopic] When this is settled. [closedQuestion:letFinish] Will you let people finish?
+afterDisclosure core disclosed [hedge+empathy:ackBlamed] Oh. Wow. That's, yeah, I can see why that would stay with you. [hedge] I don't really know what to say.
+afterCue core [hedge+empathy] Oh, I'm sorry. [hedge+request:letFinish] I guess all I'm really saying is, could the others maybe get to finish first?
+afterCue core [hedge+empathy] ah that sucks sorry. [hedge+request:letFinish] i do still think letting people finish would be good tho
+afterInterruption after:exception afterPushback core [hedge] Ooh. Um. It sort of depends, I suppose, I don't know really.
+after:cueCost afterCue core [hedge+offer:riskSlot] What if I sort of made sure to come to you afterwards, would that maybe make it easier?
+after:rollback afterPushback core [hedge+offer:topicLater] In a bit, maybe, yes. [hedge+request:letFinish] I'd just quite like to sort of agree you'll let them finish first.
+after:debate afterPushback core [hedge+refusal:notDebate] Maybe in that place yes, but here I feel it is not working so much like debate.
+after:escalatePlanning core conceded [concession:grantException] Of course, you know best.
+afterInterruption core [request:letFinish] Okay, but could you save them till the end? [hedge+concession:grantException] If you can, no worries if not.
+after:escalateScreen conceded [hedge+concession:giveSlot] uhh i mean if u really need it then sure
+after:coldWriting afterPushback core offended [refusal] No. [attack:sarcasm] You've got ears, try using them for a change.
+afterCheck core [refusal] Like hell I am. [request:letFinish] You stop interrupting, today.
+after:coldSilence afterPushback core offended [attack:gagOrder] Please do. It'd be the best meeting we've had all year.
+after:exception afterPushback core disclosed [refusal:emergencyOnly] If something's actually on fire in production, of course. In planning, no. [explanation:waitingIsCheap] Nothing is decided before your turn.
+afterInterruption after:exception afterPushback core disclosed [refusal:noException] I'd rather you didn't, even then. [offer:messageMe] Drop me a message and I'll make sure it's heard before we move on.
+afterInterruption core disclosed [openQuestion:whatBlocks] whats the last bit that would persuade you
+afterInterruption core disclosed [agreement] That's it exactly. [agreementCheck] Do we have an agreement?
+afterDisclosure core disclosed [empathy:ackBlamed] That's a horrible position to be put in. [reassurance:backYou] It won't be on you here. [offer:riskSlot] I'll give you a slot after each proposal, [request:letFinish] and you let them finish. [agreementCheck] Can we agree that?
+after:leeway afterPushback core disclosed [refusal:noException] I don't think that would help you, because that's when it always happens. [offer:signal] Catch my eye instead and I'll bring you in next.
+after:everyoneDoes afterPushback core [decision:aboutYou] If they do, they'll have this same chat with me. [impact:teamQuiet] But two people have stopped speaking, [request:commit] so I need your yes.
+afterInterruption after:myName afterPushback core disclosed [reassurance:backYou] It'll be my name. I lead the team and I set the rule. [agreementCheck] Are you in?
+after:rollback afterPushback core [offer:topicLater] In a minute. [agreementCheck] Are we agreed on this first?
+after:speakUp afterPushback core [refusal:notTheirJob] No, it's not on them. It's on you.
+after:escalateSlot core conceded [refusal:takeBack] Hang on, that's not what I meant. [request:letFinish] I still want you to let people finish.
+after:missedTurn afterPushback core disclosed [offer:riskSlot] I will not end meeting before asking you. This is my promise.
+core yielded [agreement] Good. [request:migrationNow] You have five minutes for the migration.
+after:cueNever afterCue core [redirect] That was not my question. [request:commit] Yes or no.
+after:missedTurn afterPushback core disclosed [hedge+offer:riskSlot] I mean, I could probably try and make sure it does come? [hedge+request:letFinish] And then you could maybe, sort of, wait for it?
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] Well, it's lovely that you're right, I'm just not totally sure it's the same thing as it being okay.
+after:speakUp afterPushback core [hedge+refusal:notTheirJob] hmm i dont really think thats fair on them tbh, theyre pretty new
+afterInterruption after:rollback afterPushback core [hedge+refusal:stayOnTopic] I feel like we maybe shouldn't yet? [hedge+refusal:noException] And thinking about it, probably best not to cut in even for the serious ones.
+afterCue core [hedge+empathy] Oh. I'm sorry, that sounds hard. [hedge+openQuestion:whatsBehind] What sort of thing, if I can ask?
+after:askStart core yielded [hedge+nextStep:startDate] Oh! Um, Tuesday, I suppose? If that suits.
+after:askEffect core [hedge+impact:teamQuiet] I think two people are now not really speaking in the meetings, maybe because of this.
+after:escalateScreen core conceded [concession:giveSlot] Alright, I'll let them know.
+after:exception afterPushback core [concession:grantException] Yes, of course, that's different.
+concluded conceded [thanks] ok thanks dana
+after:coldSilence afterPushback core offended [attack] Don't be so bloody childish. [closing] We're done.
+after:debate afterPushback core [attack] I don't give a toss where you trained. [attack:threat] Do it or you're out.
+after:myName afterPushback core disclosed [reassurance:backYou] Then they'll hear from me that you raised it exactly as I asked. [nextStep:startDate] Shall we begin with next Tuesday's planning?
+core disclosed yielded [thanks] That means a lot. [offer:rerun] I'm going to ask Jamie to present again on Tuesday. [request:makeAmends] Would you tell him yourself that you'd like to hear it?
+after:leeway afterPushback core disclosed [refusal:noException] no leeway sorry [explanation:waitingIsCheap] the big ones will still be big two minutes later
+after:myName afterPushback core disclosed [reassurance:backYou] They'd have to get past me first. [nextStep:checkIn] Let's try it for two weeks and then review.
+after:exception afterPushback core disclosed [refusal:noException] Even then, wait for the end of the thought. [offer:writeItDown] Write it down so you know it's safe.
+core disclosed yielded [thanks] Thank you, Dana. [openQuestion:whenStart] When would you like to check in on how it's going?
+after:askStart core yielded [nextStep:startDate] Tomorrow's standup. [request:makeAmends] And I think Josh would appreciate a word from you.
+core disclosed yielded [praise] That's a really generous way to see it. [request:migrationNow] Now, I promised you the rollback. What have you found?
+after:speakUp afterPushback core [refusal:notTheirJob] No, they shouldn't have to shout over you.
+core yielded [agreement] Great. [request:migrationNow] Go on then, what's up with the migration?
+core yielded [thanks] Thank you. [nextStep:checkIn] Let's see how it goes next week.
+after:leeway afterPushback core disclosed [refusal:noException] No Dana. [offer:signal] If frightened, show me hand, I will give you turn immediately after.
+core yielded concluded [agreement:migrationPlan] Approved. Send me the plan.
+after:askStart core yielded [nextStep:startDate] Immediately.
+afterInterruption after:leeway afterPushback core disclosed [hedge+refusal:noException] Oh, that's hard. I want to say yes but I think it probably has to be a no, sorry.
+afterCheck core [hedge+refusal] No, sorry, the opposite, I think. [hedge+request:letFinish] I'd like you to wait.
+after:rollback afterPushback core [hedge+offer:topicLater] can we do it after? [hedge+redirect:stayOnTopic] nearly done i promise
+afterInterruption after:askEffect core [hedge+impact:teamQuiet] Well, like I sort of said, a couple of people don't really talk any more.
+afterDisclosure core disclosed [hedge+empathy:ackBlamed] Oh, that's so unfair. I think I'd probably be the same. [hedge+reassurance:backYou] I'd like to think that wouldn't happen here, for what it's worth.
+after:askEffect core yielded [hedge+impact:teamQuiet] Well, two of them have gone a bit quiet, [hedge+reassurance] but I'm sure it's fixable.
+core yielded [thanks] Oh thank you very much. [hedge+nextStep:checkIn] Maybe we can speak again on Friday, how it is going?
+after:opening firstExchange [empathy:ackCares] I can tell it's on your mind, [offer:topicLater] so let's give it a proper half hour at two. [agenda:ownItem] Right now I'd like to share something I noticed in planning, and I'd like to get to the end of it before you respond.
+after:opening firstExchange [refusal:stayOnTopic] No, mine first, [offer:topicLater] yours second. [observation:threeTimes] Tuesday, you spoke over Lucy three times. [impact:teamQuiet] Now she and Ahmed don't say anything at all. [openQuestion:yourView] How does it look from your side?
+after:opening firstExchange [offer:topicLater] we will get to it before you leave i promise [observation:threeTimes] so on tuesday when ravi was pitching you interrupted him three times [impact:proposalLost] and the team never heard what he was proposing [closedQuestion:didYouNotice] were you aware of that
+after:opening firstExchange [agreement:grantPoint] A missing rollback is serious, [offer:topicLater] and it deserves its own meeting. [redirect:stayOnTopic] This one's for something else. [observation:threeTimes] I counted three times on Tuesday when you cut across Ben mid-sentence.
+after:opening firstExchange [closedQuestion:isUrgent] When's the migration due to run? If it isn't today, [redirect:stayOnTopic] I'd like to cover my point first.
+after:opening firstExchange [offer:topicLater] Happy to, after this. [reassurance:notInTrouble] You're not in trouble, [observation:interrupted] but I've noticed a pattern where you jump in before people are done, [impact:teamCost] and it's costing us ideas.
+after:opening firstExchange [redirect:stayOnTopic] Let me go first for once. [observation:threeTimes] In planning you cut off Zoe three times, [impact:proposalLost] her proposal went nowhere, [impact:teamQuiet] and two people have gone quiet. [request:letFinish] I need everyone to be able to finish their point.
+after:opening firstExchange [offer:topicLater] I will listen about rollback in ten minutes. [observation:threeTimes] First, on Tuesday you have interrupted Pavel three times. [openQuestion:whyJumpIn] I want to understand why it happens.
+after:opening firstExchange [refusal:stayOnTopic] Nope, not today. [agenda:ownItem] We need to talk about the way you are in meetings.
+after:opening firstExchange [redirect:stayOnTopic] That can wait. [blameShift:hearsay] I've had a couple of complaints about you [observation:interrupted] interrupting.
+after:opening firstExchange [greeting] Hey Dana, [openQuestion:howAreYou] how are you doing? [offer:topicLater] Let's do that in a bit.
+after:opening firstExchange [request:letMeFinish] Dana, let me talk please. [observation:interrupted] You have a tendency to talk over the juniors [impact:juniorHurt] and it's knocking their confidence.
+after:opening firstExchange [refusal:stayOnTopic] No.
+after:opening firstExchange [offer:topicLater] Email me about it. [observation:interrupted] You talk over people. [request:letFinish] Stop.
+after:opening firstExchange [hedge] Oh, right, um, [hedge+agreement:grantPoint] that's probably more important to be fair, [hedge+redirect:stayOnTopic] but I'd better just say my bit while I've got the nerve. [hedge+agenda:ownItem] It's about Tuesday, sort of.
+after:opening firstExchange [hedge+offer:topicLater] Yeah, we can definitely, like, circle back to that. [hedge+agenda:ownItem] I just had some, I guess you'd call it feedback? Nothing bad. Well, not very.
+after:opening firstExchange [hedge+refusal:stayOnTopic] umm maybe not first? [hedge+observation:threeTimes] so you know how amy was doing her proposal the other day and you had, like, quite a lot of thoughts during it
+after:opening firstExchange [hedge] Well, er, I don't want to be difficult, [hedge+observation:interrupted] but I've been wondering whether everyone's really getting a fair crack of the whip in meetings, what with you being so quick off the mark.
+after:opening firstExchange [hedge+agreement:grantPoint] Hmm, that is a worry. [hedge+offer:topicLater] Could it perhaps go second? [hedge+impact:teamQuiet] I've just been noticing that the meetings have got a bit, I don't know, quiet, apart from you.
+after:opening firstExchange [apology] Sorry, [hedge+redirect:stayOnTopic] would you mind awfully if I went first? [hedge+agenda:ownItem] It's only a little thing, about meeting etiquette, I suppose.
+after:opening firstExchange [hedge] so yeah no that sounds bad [hedge+redirect:stayOnTopic] but i kind of need to do my thing [hedge+observation:interrupted] basically i think sometimes you maybe cut people off a little bit without realising
+after:opening firstExchange [concession:takeTopic] Yes, of course. [concession:takeTopic] What do we need to do?
+after:opening firstExchange [hedge+observation:threeTimes] Before that, I think you interrupted Sam quite a bit on Tuesday. [hedge] It's probably nothing.
+after:opening firstExchange [concession:takeTopic] oh wow ok yeah lets talk about that, didnt know there was no rollback
+after:opening firstExchange [offer:topicLater] Can we do it afterwards? [request:letFinish] I wanted to ask you to interrupt a bit less, if that's okay.
+after:opening firstExchange [attack] Unbelievable. I call a meeting about you hijacking meetings and you hijack it. [attack:insultCharacter] Have you got no self-awareness at all?
+after:opening firstExchange [attack:shutUp] Stop talking. Just stop. Nobody asked you.
+after:opening firstExchange [refusal:stayOnTopic] No we can't do that first. [observation:threeTimes] You humiliated a junior on Tuesday [attack:insultCharacter] to feed your own ego, and it was disgusting.
+after:opening firstExchange [attack:sarcasm] oh sure lets all drop everything because queen dana has a thought
+after:opening firstExchange [attack] I'm so sick of this. [observation:interrupted] You butt in on everyone, [attack:insultCharacter] you're rude, and frankly people can't stand you.
+after:promptTopic [observation:threeTimes] The headline is that Maya was interrupted three times, all by you, [impact:proposalLost] and her proposal wasn't heard. [impact:teamQuiet] And I've got two people who no longer speak up.
+core [agreement:grantPoint] We did finish on time. [impact:proposalLost] We just finished without Lucy's proposal. [impact:teamCost] I don't call that efficient.
+afterInterruption core [empathy:ackCares] i believe you and i know its because you care about the design [impact:teamQuiet] but two people have stopped speaking [request:letFinish] so i need you to let people finish before you come in
+after:debate afterPushback core [agreement:grantPoint] They may all have been real points. [refusal:notDebate] Debate comes after the idea's been heard, though. [closedQuestion:whatProposal] Could you tell me what Ben was actually proposing?
+after:promptTopic [observation:interrupted] People aren't getting to finish when you're in the room. [observation:threeTimes] Tuesday it was Noah, three times.
+afterInterruption core [agreement] No, I imagine not. [observation:threeTimes] Tuesday's the clearest example, Isla got stopped three times. [openQuestion:yourView] What's your take on it?
+after:debate afterPushback core [observation:ownObservation] It was three, I was sitting right there. [refusal:notDebate] And a debate that silences two people isn't healthy.
+after:wasRight afterPushback core [refusal] No, I don't agree. [redirect] And you did not answer me. [openQuestion:whyJumpIn] Why you cannot wait until he is finished?
+after:promptTopic [observation:interrupted] You don't let people talk.
+after:debate afterPushback core [refusal:notDebate] Well, the others don't see it like that. [impact:juniorHurt] They find it intimidating.
+afterCue [empathy] Sounds tiring. [agenda:ownItem] Look, I wanted to mention Tuesday. [observation:threeTimes] You cut across Liam quite a few times.
+after:wasRight afterPushback core [refusal:notAboutRight] You can be right and still be rude about it. [request:letFinish] Let them finish, that's all.
+after:promptTopic [observation:threeTimes] Tuesday. You cut off a junior three times.
+after:wasRight afterPushback core [refusal] No.
+afterInterruption after:escalateSlot conceded [hedge+refusal:takeBack] Oh, no, sorry, I meant I'd like to say mine. [hedge+observation:threeTimes] It's that you sort of talked over Ollie on Tuesday, a few times.
+after:promptTopic [hedge+observation:interrupted] Right, so, it's maybe that you can sometimes be a bit of an interrupter? [hedge] In the nicest possible way.
+after:debate afterPushback core [hedge+agreement] yeah i mean i get that, [hedge+impact:juniorHurt] i just think amy maybe took it a bit hard, [hedge+impact:teamQuiet] and shes not really said much since
+afterInterruption after:debate afterPushback core [hedge+refusal:notDebate] Oh, I'm sure it is, sometimes. I suppose I'd just question the healthy part slightly.
+after:wasRight afterPushback core [hedge] Gosh, I don't know. [hedge+refusal:notAboutRight] I suppose I feel like it isn't really about who's right, so much?
+after:promptTopic [hedge+request:letFinish] I wondered if you might possibly let other people finish a bit more often. [retreat] Sorry, that came out blunter than I meant.
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] i mean kind of but also not really [hedge+impact:teamQuiet] because like two people have sort of stopped talking
+after:escalateSlot conceded [concession:takeTopic] I suppose so, yes. [concession:takeTopic] Is there a backup at least?
+after:rollback afterPushback core [concession:takeTopic] Yeah, alright, I've said my bit.
+afterInterruption after:promptTopic [concession:takeTopic] no no i meant lets do yours, [concession:dropPoint] mine doesnt matter
+after:promptTopic [observation:interrupted] Just that you cut people off sometimes, [impact:teamQuiet] and a couple of them have gone quiet.
+after:coldTone afterPushback core offended [dismissive] Boo hoo. [attack:insultCharacter] You wouldn't know courtesy if it bit you.
+offended [refusal:noApology] I've tried the polite ways. [observation:threeTimes] Three times you talked over him on Tuesday. [attack] What is wrong with you?
+after:wasRight afterPushback core [attack:insultCharacter] You really are unbelievable. You just can't admit you're wrong, can you?
+offended [observation:interrupted] the point is you never shut up and nobody else gets a word in. [attack:insultCharacter] its pathetic
+afterInterruption after:debate afterPushback core [attack] Then go back to wherever you trained, because we don't want it here.
+afterInterruption after:wasRight afterPushback core [refusal:notAboutRight] I'd separate the two. Spotting the hole is your job, and you're good at it. Doing it mid-sentence is what has to change.
+after:debate afterPushback core [openQuestion:howTheyFelt] Do you think Lucy would describe it that way? [explanation:seniorWeight] She's a year out of university and you're our most senior engineer.
+afterInterruption after:debate afterPushback core [redirect] lets leave debate for a second [reflection] you said the wait makes you uneasy [openQuestion:whatBlocks] what is it about waiting
+afterInterruption core [impact:proposalLost] Right, so we turned down two thirds of an idea unheard. [impact:teamQuiet] And Ben and Jo have stopped volunteering anything. [openQuestion:whatWouldHelp] What do you think we should do about it?
+after:wasRight afterPushback core [refusal] I don't think so. [explanation:waitingIsCheap] The hole wasn't going anywhere. [impact:juniorHurt] Noah's confidence was.
+core [agreement:grantPoint] You probably do have the most to flag, [reassurance:keepSpeaking] and I want all of it. [impact:teamQuiet] But two people have stopped talking, [request:letFinish] so I need it after they finish.
+after:cueQuiet afterCue core [empathy] Were you? That sounds like it still matters to you. [openQuestion:whatChanged] What changed that?
+after:debate afterPushback core [refusal:notDebate] It is not healthy, [impact:teamQuiet] two people stopped to speak. [openQuestion:whatFear] What you are afraid will happen if you wait?
+after:debate afterPushback core [refusal:notDebate] It's not debate, it's just you talking. [request:letFinish] Give the others a chance.
+after:cueQuiet afterCue core [backchannel] Huh. [reflection:sameSilence] Well then you'll know it's not much fun. [request:letFinish] Can you try to rein it in?
+after:wasRight afterPushback core [refusal:notAboutRight] I don't really care if it was flawed. [request:letFinish] He should get to finish, same as you do.
+after:debate afterPushback core [refusal:notDebate] Not with juniors it isn't. [offer:writeItDown] Try making notes and saving them for the end.
+after:rollback afterPushback core [refusal:stayOnTopic] No. [impact:teamQuiet] Two people have stopped speaking. [request:letFinish] Fix it.
+after:cueNever afterCue core [request:letFinish] Learn to wait.
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] Um, I'm not sure I'd go as far as right. I mean the design, maybe, but the stopping him part, not so much.
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] Ha, well, yes, you are, annoyingly. I just don't think it sort of cancels it out, if that makes sense.
+after:cueQuiet afterCue core [hedge+empathy] oh no. [hedge+openQuestion:whatsBehind] like, how do you mean, didnt end well
+afterInterruption afterCheck core [hedge+refusal] Oh, no, I wouldn't say that. [hedge+impact:teamQuiet] I think it may have put one or two people off speaking, is all.
+afterInterruption after:escalateSlot core conceded [hedge+refusal:takeBack] Oh, hang on, I'm not sure it is out of the way, quite. [hedge+request:letFinish] I do think people need to be able to finish, really.
+after:debate afterPushback core [hedge+refusal:notDebate] Yes, I suppose they do, although on Tuesday it was perhaps a bit one-sided?
+afterInterruption after:cueQuiet afterCue core [hedge] oh right i didnt know that. [hedge+reflection:sameSilence] so i guess you kind of know how it feels for them then
+after:escalatePostpone conceded [concession:dropPoint] Sure, no problem, it can wait.
+after:escalateSlot core conceded [concession:takeTopic] Go on then. [concession:takeTopic] How long would it take to sort out?
+after:promptSpecific [concession:dropPoint] nothing really, dont worry about it
+after:promptMe [agreement:interrupted] Yes, I think so. [apology] Sorry.
+core offended [dismissive:callBluff] Fine by me, get whoever you want. [impact:teamQuiet] They can meet the two people who daren't speak any more.
+after:coldRecord afterPushback core offended [attack:sarcasm] Oh, the martyr act. Spare me. [request:letFinish] You'll wait your turn like everybody else.
+after:cueNever afterCue core [dismissive:dismissPast] I couldn't care less what you learned. [attack:shutUp] Just keep your big mouth shut.
+after:coldTone afterPushback core offended [refusal:noApology] not sorry. [impact:teamQuiet] two ppl literally stopped talking cos of you
+after:cueCost afterCue core [attack:mockPast] Oh, here comes the sob story. [dismissive] Save it.
+after:cueCost afterCue core [empathy] I believe you. You said that like someone who's had the bill. [openQuestion:whatsBehind] What did it cost you?
+afterInterruption after:cueQuiet afterCue core [reflection] So you've been on the other side of this. [openQuestion:whatsBehind] What was that like?
+afterCue core [empathy] that sounds like it went badly once [openQuestion:whatsBehind] what happened when it didnt come
+after:cueQuiet afterCue core [empathy] I'm sorry. That sounds important. [closedQuestion:tellMe] Can you tell me more?
+after:cueQuiet afterCue core [reassurance:notVillain] I know it was aimed at the idea. [openQuestion:whatChanged] And I'm curious, what turned the quiet one into this?
+afterInterruption after:wasRight afterPushback core [refusal] No. [offer:riskSlot] You'd get to point out the hole as soon as she'd finished, I'd make sure of it. [openQuestion:whatBlocks] What would it take to sell you on it?
+afterCue core [empathy] That's alright, I can see it's sore. [reassurance:safeToTell] Nothing you say will be held against you.
+afterCue core [empathy:ackCares] It sounds you are afraid to be blamed. [closedQuestion:pastGuess] It happened to you before?
+after:rollback afterPushback core [refusal:stayOnTopic] No! [observation:justDidIt] You're doing it again.
+afterInterruption afterCue core [empathy] I'm sorry to hear that. [request:letFinish] But I still need you to let people finish. [agreementCheck] Can you do that?
+after:cueCost afterCue core [agreement] Maybe, [explanation:waitingIsCheap] but I'm only asking for a couple of minutes, not forever. [offer:riskSlot] You'll always get your say.
+after:cueNever afterCue core [agreement] Good, I don't want you to. [offer:riskSlot] I'll leave time for questions after each person. [agreementCheck] Sound okay?
+after:cueQuiet afterCue core [request:letFinish] Then let them speak. [nextStep:checkIn] We review on Friday.
+afterInterruption after:exception afterPushback core [refusal:noException] No. Afterwards.
+afterInterruption after:cueCost afterCue core [hedge+openQuestion:whatsBehind] Oh. Um, expensive like, money, or?
+after:cueNever afterCue core [hedge+reassurance:keepSpeaking] Sure, and I wouldn't want you to, really. [hedge+offer:messageMe] Could you maybe pop it in the chat instead, or something like that?
+afterInterruption afterCue core [hedge+empathy] sorry that sounds really hard. [hedge+reassurance:safeToTell] i wont tell anyone if u do want to say
+afterInterruption after:rollback afterPushback core [hedge+concession:takeTopic] Oh, well, I suppose if it's going to lock things, we'd better.
+after:exception afterPushback core [hedge+refusal:emergencyOnly] I mean, if it's literally an outage then obviously, but otherwise I'd kind of prefer not.
+afterInterruption after:cueCost afterCue core [hedge] Yes, I can imagine. [hedge+request:letFinish] It wouldn't really be holding back, though, more just going second? [hedge+agreementCheck] Do you think that might be doable?
+afterInterruption after:speakUp afterPushback core [hedge+refusal:notTheirJob] i could i guess but i dont really feel like its their thing to fix
+after:escalateScreen conceded [hedge+refusal:takeBack] Oh. Hmm, I'm not sure about that, actually. [hedge+observation:threeTimes] My item was sort of about the juniors, you cut one of them off on Tuesday.
+after:escalatePlanning core conceded [hedge+concession:grantException] I guess, just maybe not quite so often.
+after:escalateSlot conceded [concession:takeTopic] yep go
+after:wasRight afterPushback core [hedge+concession:doubtAccount] I guess you have a point there.
+after:coldRecord afterPushback core offended [attack:sarcasm] You didn't know because you never pause for breath. [request:letFinish] Sort it out.
+core offended [attack:threat] Then you'll get a written warning instead, and I'll enjoy writing it.
+after:everyoneDoes afterPushback core [attack] Nobody's as bad as you. Stop playing the victim.
+after:coldRecord afterPushback core offended [apology] ok fine that was out of line, sorry. [request:letFinish] but u have to let them finish
+core offended [refusal:noApology] It was meant to be. [attack:sendAway] Now clear off, I've got work to do.
+afterCue core [reassurance:safeToTell] Then we won't, unless you want to. [request:tellMe] I would like to understand it, though.
+afterCue core [empathy] That sounds like it really hurt. [openQuestion:whatsBehind] What was it that didn't get said?
+afterCue core [reassurance:safeToTell] you can trust me with it but only if you want to
+afterCue core [agreement] That's fair, [reassurance:safeToTell] I'll leave it there. [offer:riskSlot] How about we hear each proposal in full, then go straight to you for risks? [agreementCheck] Would that work for you?
+afterCue core [reassurance:safeToTell] No pressure. [empathy:ackCares] I can see you're trying to protect us from something. [request:letFinish] Could you do that and still let Noah get to the end?
+afterInterruption after:cueCost afterCue core [empathy] That sounds like experience talking. [openQuestion:whatsBehind] What happened?
+afterDisclosure core disclosed [empathy:ackBlamed] That's a heavy thing to carry, and I'm sorry. [impact:sameSilence] Zoe is where you were, though, with something to say and no gap to say it in.
+afterCue core [silence:safeToTell] Decide calmly, I can wait. [reassurance:safeToTell] I will not judge.
+after:cueCost afterCue core [dismissive] Whatever. [request:letFinish] I just need you to let people finish, okay?
+after:wasRight afterPushback core [refusal] No, it doesn't. [consequence:formalConsequence] And if it carries on I'll have to take it further.
+afterInterruption after:everyoneDoes afterPushback core [observation:aboutYou] Nobody else did it three times in one go. [decision:aboutYou] If they do, I'll talk to them too.
+after:exception afterPushback core [refusal:noException] No, note it and raise it at the end. [explanation:waitingIsCheap] It's only a few minutes.
+after:wasRight afterPushback core [refusal] We cannot.
+after:debate afterPushback core [refusal:notDebate] It isn't. [impact:teamQuiet] Two people have stopped speaking.
+afterCue core [hedge+apology] Oh, sorry, of course. [hedge+request:letFinish] Anyway, um, I suppose I'd just love it if Ollie could get to the end next time.
+afterInterruption afterCheck core [hedge+refusal] Oh, no, sorry, [offer:messageMe] I meant type it rather than say it.
+afterDisclosure core disclosed [hedge+empathy:ackBlamed] god thats awful, they shouldnt have done that. [hedge+impact:sameSilence] i guess i just dont want amy to end up in the same spot?
+afterInterruption after:escalateSlot core conceded [hedge+refusal:takeBack] Well, perhaps not all of it, I feel I've rather let my own point slip. [hedge+request:letFinish] I would still like the interrupting to ease off.
+after:cueNever afterCue core [hedge+openQuestion:whatsBehind] Oh dear. Dare I ask what the hard way was?
+afterCue core [hedge+empathy] Oh, I see, I'm sorry. [hedge+openQuestion:whatWouldHelp] Is there anything that would make it feel a bit safer, do you think?
+afterInterruption after:cueCost afterCue core [hedge+agreement] yeah fair. [hedge+offer:askFirst] maybe just like count to five or something before you jump in
+afterInterruption after:wasRight afterPushback core [concession:doubtAccount] Well, if it was flawed then I suppose so. You understand it better than I do.
+afterInterruption after:escalateScreen core conceded [hedge] Hmm. I'd have to think about that, I don't know.
+after:escalateScreen conceded [concession:giveSlot] makes sense yeah
+after:cueNever afterCue core [concession:dropPoint] No, that's good, don't change that. Forget I said anything, really.
+core offended [closing] Then there's nothing more to say. [attack:sendAway] Get out.
+core offended [dismissive] Good, you'd lose. [nextStep:confirmInWriting] Expect an email.
+after:cueCost afterCue core [attack:sarcasm] Ooh, mysterious. [dismissive:dismissPast] I don't care. [request:letFinish] Stop interrupting.
+after:coldWriting afterPushback core offended [apology] i said im sorry, i shouldnt have called u pathetic. [agreement:confirmInWriting] but yeah i can send it
+afterDisclosure core disclosed [thanks:thanksForTelling] I'm glad you told me. [reflection:ackBlamed] So cutting in is how you make sure it never happens again. [openQuestion:whatWouldHelp] How could we get you that safety without Maya losing her turn?
+afterDisclosure core disclosed [empathy:ackBlamed] That's so unfair. [openQuestion:whatRisk] What was the risk?
+afterDisclosure core disclosed [empathy:ackBlamed] im sorry that happened to you [reassurance:backYou] nobody on this team gets blamed for waiting their turn [offer:writeItDown] so write it down when you see it [request:letFinish] and say it when theyre done
+afterInterruption after:wasRight afterPushback core [refusal:notAboutRight] No. Being right makes it worth saying, not worth interrupting for. [request:commit] I'd like your commitment on this.
+afterInterruption after:exception afterPushback core [refusal:noException] I'd say no, because everything feels serious in the moment. [offer:riskSlot] But you'll be the first person I turn to afterwards.
+afterCue core [empathy] I'm sorry. [silence:safeToTell] Take your time, [request:tellMe] I'd rather know.
+after:missedTurn afterPushback core disclosed [offer:riskSlot] Then I'll make it my job that it comes. Risks after every item, before any decision. [agreementCheck] Fair?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for trust. [empathy:ackBlamed] Now I understand much better. [reassurance:backYou] In our team responsibility is on me. [request:letFinish] I ask only, let Pavel finish, then speak.
+after:wasRight afterPushback core [refusal] No! [impact:teamQuiet] People have stopped talking, Dana.
+after:rollback afterPushback core [refusal:stayOnTopic] Not until we've sorted this.
+after:debate afterPushback core [refusal:notDebate] We're going round in circles. It's not debate. [agreementCheck:commit] Will you do it or not?
+after:cueCost afterCue core [agreement] I hear you. [nextStep:startDate] Let's just try it at the next planning [nextStep:checkIn] and see how it goes.
+after:cueCost afterCue core [agreement] Noted. [decision:letFinish] The instruction stands.
+after:cueQuiet afterCue core [dismissive] Not today. [agreementCheck] Do you agree?
+afterInterruption after:exception afterPushback core [hedge+refusal:noException] Ooh, I think probably still no? [hedge+offer:signal] You could maybe give me a little wave or something.
+after:debate afterPushback core [hedge+refusal:notDebate] Sure, I mean, different places are different. [hedge+impact:teamQuiet] Here it seems to have made two people sort of clam up.
+after:missedTurn afterPushback core disclosed [hedge+offer:riskSlot] we could maybe do like a risks bit at the end? that i dont skip
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] I'm afraid I don't think it quite does, much as I'd like it to.
+afterInterruption afterCue core [hedge+empathy] Oh, how horrid. I'm sorry. [hedge+closedQuestion:pastGuess] Did they sort of blame you for it?
+after:wasRight afterPushback core [hedge+offer:riskSlot] Well, I could certainly guarantee you a turn, I think. [hedge+refusal:notAboutRight] And then you could be right then, instead?
+after:exception afterPushback core [hedge+concession:grantException] i mean i guess if its serious then yeah probably
+after:cueCost afterCue core [concession:dropPoint] Oh no, I was agreeing with you. Let's just leave it.
+core concluded conceded [agreement] Right. [closing] See you then.
+afterInterruption after:speakUp afterPushback core [concession:blameJuniors] Yes, I'll have a word with them about speaking up.
+after:coldTone afterPushback core offended [attack] Cry me a river. [closing] Goodbye.
+after:exception afterPushback core [attack:sarcasm] Which part of stop didn't you understand?
+core offended [apology] no really, im apologising. i was angry and it wasnt ok
+after:missedTurn afterPushback core disclosed [offer:riskSlot] Then the slot goes straight after each proposal, not at the end, so it can't be dropped. [request:letFinish] And until then you let them talk. [agreementCheck] Agreed?
+after:missedTurn afterPushback core disclosed [offer:riskSlot] In my meetings it will come. I'll ask for you by name. [request:letFinish] Can you give Lucy her three minutes first?
+after:momentum afterPushback core disclosed [refusal:waitingIsCheap] it wont have because we wont decide anything until objections have been heard
+after:speakUp afterPushback core [refusal:notTheirJob] No. Ben did speak up, three times. [request:commit] What I need is your yes.
+after:debate afterPushback core [refusal:notDebate] It may have worked there. [impact:teamQuiet] Here it's left two people silent. [agreementCheck] So can we agree on this?
+afterDisclosure core disclosed [empathy:ackBlamed] That's awful, and it makes complete sense. [reassurance:backYou] You won't be hung out like that with me. [agreementCheck:letFinish] If I guarantee your turn, will you let people finish?
+after:myName afterPushback core disclosed [reassurance:backYou] They won't, because your concerns will be in the minutes and the decision will be mine.
+after:missedTurn afterPushback core disclosed [offer:riskSlot] We will put risks as fixed point in agenda. [offer:messageMe] And you can always write me after.
+after:cueQuiet afterCue core [reflection:sameSilence] So you know how it feels. [agreementCheck] Will you stop?
+core yielded [thanks] Good, thank you. [request:migrationNow] Okay, now you can tell me about the rollback.
+after:askStart core yielded [nextStep:startDate] The next one. Thursday, I think.
+core yielded [thanks] Perfect, thanks Dana. [closedQuestion:migrationNow] Do you still want to go over the migration?
+after:momentum afterPushback core [refusal:waitingIsCheap] It will not have.
+core yielded [agreement] Good. [closing] Dismissed.
+afterInterruption after:everyoneDoes afterPushback core [hedge+agreement] They do a bit, I suppose, [hedge+observation:aboutYou] just maybe not quite as, um, consistently?
+afterInterruption after:cueQuiet afterCue core [hedge+empathy] Oh, I'm sorry. [hedge+request:letFinish] Well, maybe that's sort of a reason to give them a bit of room?
+after:myName afterPushback core disclosed [hedge+reassurance:backYou] i mean i wouldnt let them, i dont think. no i wouldnt
+after:cueNever afterCue core [hedge+agreement] No, quite. [hedge+agreementCheck:commit] But do you think you might give it a try, at least?
+afterDisclosure core disclosed [hedge+empathy:ackBlamed] Oh, Dana. That's really not okay. [hedge+offer:riskSlot] I'd always want to hear from you before we decided anything, you know.
+after:everyoneDoes afterPushback core [apology] Oh no, I'm sorry it feels like that. [hedge+decision:aboutYou] I'd probably say the same to anyone, honestly.
+afterInterruption after:rollback afterPushback core [concession:takeTopic] yeah go on then
+afterCheck core [concession:blameJuniors] Yes, that's probably easiest.
+afterInterruption after:exception afterPushback core disclosed [refusal:noException] No. A serious risk is exactly what the slot is for. [nextStep:startDate] Can we start on Tuesday?
+afterInterruption after:exception afterPushback core disclosed [refusal:noException] Not even then, [offer:signal] but put your hand up and you're next.
+after:exception afterPushback core disclosed [refusal:noException] no even the serious ones can wait till the end of the pitch
+after:askStart core yielded [nextStep:startDate] Tuesday's planning. [offer:rerun] Ben will go first. [thanks] Thank you, Dana, really.
+core yielded [thanks] Thank you. [praise] That's not easy to say. [nextStep:checkIn] Shall we catch up after next week's planning?
+after:overrun afterPushback core disclosed [agreement:riskSlot] Yes. I'd rather run over than skip it.
+after:leeway afterPushback core disclosed [refusal:noException] I'm sorry, no. [offer:messageMe] If you're frightened, message me and I'll pause us at the next break.
+core disclosed yielded [thanks] Thank you. [nextStep:startDate] We begin from Monday, [nextStep:checkIn] and Friday we speak how it was.
+after:exception afterPushback core [refusal:noException] No. Wait.
+core yielded [agreement:migrationPlan] Okay, take the two days. [closedQuestion:migrationNow] Anything else you need for it?
+after:askEffect core yielded [impact:teamQuiet] Two people have basically stopped talking in meetings.
+core yielded [agreement:migrationPlan] Sounds sensible, go ahead and do that.
+afterInterruption after:askEffect core [hedge+impact:proposalLost] Well, Ollie's idea, I suppose, [hedge+impact:teamQuiet] and a couple of them are quite subdued now.
+afterCue core [hedge+empathy] That's really rough. [hedge+openQuestion:whatsBehind] Can I ask what it was?
+afterInterruption afterCue core [hedge+empathy] Oh, I am sorry. [hedge+request:letFinish] Still, perhaps you could let them finish, even so?
+after:missedTurn afterPushback core disclosed [hedge+offer:riskSlot] What if we did risks in the middle, sort of thing, so it can't run out?
+after:opening firstExchange [thanks] I'm glad you spotted it, [offer:topicLater] and I'll make time for it today. [redirect:stayOnTopic] But I asked for this one. [observation:threeTimes] On Tuesday, Sofia tried to present and you interrupted her three times. [impact:teamQuiet] I've since seen two people stop contributing.
+after:opening firstExchange [offer:topicLater] Second item, I promise. [agenda:ownItem] First item is a bit uncomfortable, and it's about you. [closedQuestion:haveTime] Is it okay if I'm direct?
+after:opening firstExchange [redirect:stayOnTopic] hang on to that for five minutes [observation:threeTimes] on tuesday you cut in on theo three times [impact:proposalLost] we never heard his proposal [ownership:myFaultToo] and i should have stepped in at the time so thats partly on me
+after:opening firstExchange [refusal:stayOnTopic] I'd like to stick with what I booked this for. [praise:valued] You're quick and you're usually right. [observation:interrupted] The side effect is that you finish people's thoughts for them, [impact:teamQuiet] and some have stopped starting.
+after:opening firstExchange [offer:topicLater] We'll cover both. [redirect:stayOnTopic] Mine's shorter, so mine first. [closedQuestion:didYouNotice] Have you noticed that Nina and Carl have stopped speaking in our meetings?
+after:opening firstExchange [agreement:grantPoint] Noted, and it's important. [offer:topicLater] Give me ten minutes and it's yours. [observation:threeTimes] In Tuesday's meeting you talked over our newest engineer three times. [impact:proposalLost] Her idea was never heard.
+after:opening firstExchange [refusal:stayOnTopic] Nah, that'll keep. [observation:threeTimes] You went over the top of young Callum three times on Tuesday, mate, [impact:proposalLost] and he never got his idea out.
+after:opening firstExchange [offer:topicLater] Migration we take directly after, no problem. [agenda:ownItem] Before, I would like to speak about situation in last planning meeting.
+after:opening firstExchange [redirect:stayOnTopic] Let's not get into that now. [observation:interrupted] I've noticed you interrupt a lot. [request:letFinish] Could you tone it down?
+after:opening firstExchange [agreement] Yes, [offer:topicLater] in a minute. [observation:threeTimes] You were pretty hard on the junior on Tuesday, you hardly let him speak.
+after:opening firstExchange [refusal:stayOnTopic] No, this is my meeting. [impact:teamQuiet] People have stopped talking in planning [observation:interrupted] because you keep cutting them off.
+after:opening firstExchange [offer:topicLater] We'll see if there's time. [agenda:ownItem] I want to talk about making our meetings more inclusive.
+after:opening firstExchange [refusal:stayOnTopic] Not now. [observation:threeTimes] Three interruptions on Tuesday. [request:whyJumpIn] Explain.
+after:opening firstExchange [refusal:stayOnTopic] The migration is not why you are here. [request:letFinish] From now on you do not interrupt in meetings.
+after:opening firstExchange [hedge] Ooh, okay, that's, yes. [hedge+offer:topicLater] Can we put a pin in it for a sec? [hedge+agenda:ownItem] There's just something I've been mulling over, about how we all, you know, talk to each other.
+after:opening firstExchange [hedge+agreement:grantPoint] I mean that sounds like a big deal, [hedge+redirect:stayOnTopic] but I think I sort of need to do mine. [hedge+observation:threeTimes] I felt like on Tuesday Kai maybe didn't get much of a look-in, with you coming in and stuff.
+after:opening firstExchange [hedge] erm, so, [hedge+agenda:ownItem] i dont really know how to say this, its about like, listening, i guess
+after:opening firstExchange [hedge+offer:topicLater] Possibly at the end? [hedge+blameShift:hearsay] It's just that one or two people have sort of mentioned, not complained exactly, [hedge+observation:interrupted] that it can be tricky to finish a thought around you.
+after:opening firstExchange [hedge] Oh. Right. I hadn't really planned for that. [hedge+agenda:ownItem] I was kind of thinking we'd talk about planning, the meeting I mean, on Tuesday.
+after:opening firstExchange [hedge+refusal:stayOnTopic] Well, not quite yet, if it's all the same to you. [hedge+observation:interrupted] I may be imagining it, but I think you do tend to come in over people rather.
+after:opening firstExchange [hedge+redirect:stayOnTopic] Maybe first my small thing, sorry. [hedge+impact:proposalLost] On Tuesday the idea of Lin was, how to say, not really arriving to us.
+after:opening firstExchange [concession:takeTopic] Sure thing. Tell me what's going on.
+after:opening firstExchange [redirect:stayOnTopic] Let me just say mine. [observation:threeTimes] You interrupted Eva three times on Tuesday.
+after:opening firstExchange [concession:takeTopic] Fine, we can start there. [concession:takeTopic] Why isn't there a rollback?
+after:opening firstExchange [hedge+redirect:stayOnTopic] um i kinda wanted to go first, [hedge+observation:interrupted] its about u interupting ppl
+after:opening firstExchange [refusal:stayOnTopic] No, Dana. [attack:insultCharacter] Not everything is about you and your bloody database.
+after:opening firstExchange [attack] Do you even hear yourself? [observation:interrupted] You steamroll every single meeting [attack] and I'm fed up with it.
+after:opening firstExchange [attack:shutUp] Be quiet. I'm talking now. [observation:threeTimes] What you did on Tuesday [attack] was a disgrace.
+after:opening firstExchange [attack:insultCompetence] maybe if you spent less time yapping and more time working there would be a rollback
+after:opening firstExchange [attack:sarcasm] Hello to you too. Did nobody teach you manners as a child?
+after:debate afterPushback core [refusal:notDebate] Debate's welcome, once the idea has actually been put. Hers never was. [openQuestion:whyJumpIn] What made it so urgent to come in when you did?
+after:promptTopic [observation:threeTimes] On Tuesday you interrupted Owen three times, [impact:proposalLost] and his proposal never got heard. [empathy:ackHardToHear] I know that's not nice to hear.
+afterInterruption after:debate afterPushback core [refusal:notDebate] it only works if everyone feels able to push back and they dont [impact:teamQuiet] two people have stopped speaking completely
+after:wasRight afterPushback core [refusal:notAboutRight] Usually isn't always, and we can't tell which is which if they never finish. [impact:teamQuiet] Two people have given up trying, Dana.
+after:promptTopic [observation:interrupted] I think they've stopped because they get interrupted, mostly by you. [observation:threeTimes] On Tuesday it happened to Nina three times.
+afterInterruption core [impact:proposalLost] You may have, but the rest of us didn't. [impact:teamQuiet] And it's wider than Tuesday, two people have stopped speaking. [openQuestion:yourView] What do you make of that?
+after:debate afterPushback core [refusal:notDebate] It's not a debate if the other bloke can't get a word in. [impact:teamQuiet] I've got two of them sat there like stuffed animals now.
+after:promptTopic [observation:threeTimes] Jonas wanted to show his proposal and you have cut him three times. [impact:proposalLost] At the end nobody knows what was it.
+after:wasRight afterPushback core [refusal:notAboutRight] It's not about being right, it's about respect. [request:letFinish] I'm asking you to tone it down.
+after:wasRight afterPushback core [agreement:grantPoint] Maybe there was a hole, [request:letFinish] but you should have let him finish and then said so.
+after:wasRight afterPushback core [refusal] No, it really doesn't. [openQuestion:howTheyFelt] How would you like it if I did that to you?
+afterInterruption after:promptTopic [observation:interrupted] Some voices are getting drowned out, and to be honest it's mostly by yours.
+after:wasRight afterPushback core [refusal] It is not. [request:letFinish] You raise it at the end.
+after:debate afterPushback core [refusal:notDebate] It is called interrupting. [observation:threeTimes] You did it three times on Tuesday.
+afterInterruption after:promptTopic [hedge] Headline. Um. [hedge+observation:interrupted] That maybe there's a bit of talking over people going on, and some of it, quite a lot of it, might be you?
+after:debate afterPushback core [hedge+agreement] Yeah, no, totally, and I love that you're passionate, [hedge+impact:proposalLost] it's just we didn't actually, like, hear his thing.
+after:promptTopic [hedge+observation:interrupted] i guess that you dont always let people finish?? sorry
+afterInterruption after:wasRight afterPushback core [hedge] Well, one could argue that, I suppose, [hedge+refusal:notAboutRight] although I'm not sure the person being interrupted would see it quite that way.
+after:promptTopic [hedge] Well, not a problem as such, [hedge+observation:threeTimes] just that Mo was trying to say something and you sort of, a few times, got there first.
+after:wasRight afterPushback core [hedge+refusal:notAboutRight] I can see why you'd say so, but I don't think it can, really, or we'd all be at it.
+afterInterruption after:debate afterPushback core [hedge+explanation:seniorWeight] Yes, maybe, but Lin is new and you are so experienced, so I think she is a bit afraid to debate with you.
+after:escalateSlot conceded [concession:takeTopic] Yes, take it. [concession:takeTopic] Can we do it out of hours?
+after:debate afterPushback core [concession:doubtAccount] Maybe it was only twice. And I suppose they were good questions. [retreat] I'm probably overthinking it.
+after:escalateSlot conceded [concession:takeTopic] I suppose we ought to.
+after:wasRight afterPushback core [concession:doubtAccount] i mean yeah true u are
+after:promptTopic [attack:insultCharacter] The problem is you're a selfish loudmouth [observation:interrupted] who can't let anyone else speak.
+after:debate afterPushback core [attack] Healthy debate my arse. [attack:insultCharacter] It's bullying, plain and simple.
+after:coldTone afterPushback core offended [refusal:noApology] You don't deserve any after that performance. [request:makeAmends] You're going to apologise to him today.
+after:promptTopic [attack:insultCharacter] the problem is your mouth. [observation:threeTimes] three times you cut off the new kid
+offended [refusal:noApology] There clearly was. [observation:interrupted] You talk over everybody [impact:teamQuiet] and half the team has given up speaking.
+afterInterruption afterCue core [reflection:ackCares] So it feels like now or never. That's a lot of pressure. [closedQuestion:pastGuess] Has a moment ever gone, and you regretted it?
+after:wasRight afterPushback core [refusal] I'm afraid not. [impact:proposalLost] He'd been speaking for under a minute, so you couldn't have known. [impact:teamQuiet] And now two people don't speak at all.
+afterInterruption after:cueQuiet afterCue core [empathy] im sorry [openQuestion:whatsBehind] do you mind telling me what happened
+afterInterruption after:cueQuiet afterCue core [explanation:silenceNotConsent] I do think it's connected. [openQuestion:whatChanged] And I'd never have guessed that about you. When did it change?
+after:debate afterPushback core [refusal:notDebate] If it were working as debate, they'd be talking more, not less. [request:letFinish] What I'd like is for everyone to get to the end of their point.
+afterInterruption after:debate afterPushback core [explanation:silenceNotConsent] They've got objections, they've just learned there's no room for them. [refusal:notDebate] That's the opposite of debate.
+afterInterruption after:cueQuiet afterCue core [backchannel] Get away. You? [openQuestion:whatChanged] What happened there, then?
+after:debate afterPushback core [refusal:notDebate] In debate both are allowed to finish. [request:letFinish] I want that you wait, [offer:writeItDown] make your notes, [offer:riskSlot] and after you get all the time you need.
+after:cueNever afterCue core [agreement] I get that, [request:letFinish] but straight away can be when they've finished the sentence.
+after:debate afterPushback core [refusal:notDebate] We do things differently on this team. [impact:juniorHurt] He was really upset afterwards.
+after:cueNever afterCue core [agreement] Exactly, you'd have hated it. [request:letFinish] So please stop doing it to them.
+after:promptSpecific [observation:interrupted] You interrupt, Dana. [observation:threeTimes] Like on Tuesday with the junior.
+after:cueCost afterCue core [impact:teamQuiet] I have seen what interrupting costs. Two people silent. [request:letFinish] You will wait.
+after:cueNever afterCue core [observation:ownObservation] I counted. [reassurance:keepSpeaking] You may raise concerns. [request:letFinish] After the speaker has finished.
+afterInterruption after:wasRight afterPushback core [hedge] I mean, does it, though? [hedge+refusal:notAboutRight] I sort of feel like you could be right and also, like, wait.
+afterInterruption after:cueNever afterCue core [hedge+empathy] Mm, okay, that sounds like there's a story there, [hedge+reassurance:safeToTell] not that you have to tell me or anything.
+after:debate afterPushback core [hedge+refusal:notDebate] ok but i dont think everyone here like, enjoys that [hedge+impact:teamQuiet] some of them have gone kinda quiet
+afterInterruption after:cueCost afterCue core [hedge+openQuestion:whatsBehind] Have you? In what way, if that isn't prying?
+afterInterruption after:wasRight afterPushback core [hedge] Oh, it might have done, I'm not really technical enough to say, [hedge+impact:juniorHurt] I just felt a bit bad for Mo, he seemed quite embarrassed.
+after:cueNever afterCue core [hedge+agreement] And very commendable too, on the whole. [hedge+request:letFinish] I merely wondered whether you might hang fire until they've wound up.
+afterInterruption after:cueQuiet afterCue core [hedge+empathy] Oh, I am sorry, I did not know. [hedge+reflection:sameSilence] Then maybe you can understand little bit how is for Lin?
+after:escalatePostpone conceded [hedge+refusal:takeBack] Well, I did want to mention it today, really. [hedge+observation:interrupted] It's about you interrupting.
+after:cueNever afterCue core [concession:dropPoint] No, and you shouldn't. Just carry on doing what you're doing.
+after:escalatePostpone conceded [concession:dropPoint] Okay. I'll catch you about it some other time.
+after:escalateSlot core conceded [concession:takeTopic] sure whatever u need
+offended [attack:sarcasm] No, you just make people feel worthless impersonally. [observation:threeTimes] Three times on Tuesday you shut that lad down.
+after:cueNever afterCue core [dismissive:dismissPast] Spare me your life story. [attack:threat] Change or I'll make sure you never get promoted here.
+core offended [attack] You'll discuss whatever I tell you to discuss.
+after:coldTone afterPushback core offended [attack:sarcasm] aw diddums. [request:letFinish] just stop doing it
+after:coldRecord afterPushback core offended [attack:insultCharacter] And you've driven everyone up the wall doing it. Nobody likes you, Dana.
+afterCue core [reassurance:safeToTell] I'd never make you. [empathy] It sounds like it's still with you, though. [request:tellMe] If you ever want to tell it, now's fine.
+afterInterruption after:cueQuiet afterCue core [explanation:silenceNotConsent] They're not agreeing, they've given up. [empathy] And I'm sorry it ended badly for you. [openQuestion:whatsBehind] What happened?
+afterCue core [reassurance:safeToTell] totally up to you it wont change how i see you
+afterCue core [agreement] Then let's not. [request:letFinish] Here's what I'd like instead: they finish, you go next. [offer:riskSlot] I'll make sure there's always time for you.
+afterInterruption after:exception afterPushback core [refusal:noException] No, even a serious one can wait sixty seconds. [offer:writeItDown] Make a note so you don't lose it.
+afterInterruption after:cueQuiet afterCue core [empathy] That surprises me, and it sounds like it cost you something. [request:tellMe] Tell me.
+afterCue core [reassurance:safeToTell] No skin off my nose if you don't, [request:tellMe] but I'm all ears if you do.
+afterInterruption after:rollback afterPushback core [refusal:stayOnTopic] As I said, directly after. [redirect] First I need an answer. [agreementCheck:letFinish] Can you wait until they finish?
+after:exception afterPushback core [hedge+refusal:noException] I'd prefer you didn't. [openQuestion] What kind of risk can't wait two minutes?
+after:cueQuiet afterCue core [empathy] Sorry to hear that. [request:makeAmends] I think it would be good if you apologised to him.
+after:exception afterPushback core [refusal:noException] No, because you think everything's a serious risk.
+after:wasRight afterPushback core [refusal] No. [impact:teamCost] I want everyone to feel they can contribute.
+after:exception afterPushback core [refusal:noException] No.
+after:wasRight afterPushback core [refusal] No. [impact:teamQuiet] Two people have stopped speaking as a result.
+afterInterruption after:cueCost afterCue core [hedge] Oh, yeah, no, I bet. [hedge+impact:teamQuiet] It's just a couple of people have sort of stopped talking? [hedge] So I thought I should probably mention it.
+after:wasRight afterPushback core [hedge+refusal] Ehh, I don't know if I can agree agree. [hedge+request:letFinish] I'd just like Kai to maybe get to the end next time.
+afterInterruption after:cueQuiet afterCue core [hedge+openQuestion:whatChanged] wait really? how come ur not now
+afterInterruption afterCue core [hedge+empathy] How dreadful, I'm so sorry. [hedge+request:tellMe] Do go on, if you'd like to.
+after:cueCost afterCue core [hedge+agreement] No, I'm sure. [hedge+offer:riskSlot] I could perhaps make a gap for you, so you wouldn't have to wait for one?
+afterInterruption after:exception afterPushback core [hedge+refusal:noException] I should think it could probably keep even then, couldn't it? [explanation:waitingIsCheap] We're only ever talking about a minute or two.
+afterInterruption afterCue core [empathy] I am very sorry. [hedge+request:letFinish] I only hope maybe you can give Lin some more time to speak.
+afterInterruption after:debate afterPushback core [concession:doubtAccount] Oh, I see. I hadn't thought of it like that. Fair enough.
+after:wasRight afterPushback core [concession:doubtAccount] Yes, I think so.
+after:escalateScreen conceded [hedge+refusal:takeBack] I don't think I can do that to them, sorry.
+after:escalatePlanning core conceded [concession:grantException] yea fine
+after:coldTone afterPushback core offended [dismissive] I'm not here to be courteous. [agreementCheck] Are you going to stop, yes or no?
+core offended [dismissive:callBluff] Write it down, then. It's ten past two.
+core offended [attack:sarcasm] That'd be a first. [attack:sendAway] Get out of my sight.
+core offended [dismissive] dont need ur yes. [consequence:formalConsequence] do it or its a disciplinary
+core offended [apology:retractInsult] Alright, that was too much, I'm sorry. It isn't true that nobody likes you. [impact:teamQuiet] But people really have stopped speaking.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you, that can't have been easy. [empathy:ackBlamed] Anyone would be jumpy after that. [reassurance:keepSpeaking] I don't want you to lose the vigilance, [request:letFinish] just to give Sofia the two minutes first.
+afterCue core [reassurance:safeToTell] You can leave it there if you like. [openQuestion:whatsBehind] But what didn't get said?
+afterDisclosure core disclosed [empathy:ackBlamed] thats really unfair [closedQuestion:aftermath] do you worry that would happen here
+afterInterruption after:overrun afterPushback core [agreement] Every time. [offer:riskSlot] If we're late, I'll cut something else.
+after:cueNever afterCue core [reflection] You said not any more. [closedQuestion:pastGuess] Did sitting on one go wrong for you once?
+afterCue core [empathy] I'm sorry. [request:tellMe] I've got time for the long version.
+afterDisclosure core disclosed [empathy:ackBlamed] That's a shocker, they hung you out to dry. [reassurance:backYou] Won't happen on my watch. [request:letFinish] But let them finish, eh, [offer:riskSlot] and you'll get first crack after.
+after:wasRight afterPushback core [refusal:notAboutRight] No. Flawed design also has right to be presented until the end. [impact:teamQuiet] Two people already stopped to speak.
+after:cueCost afterCue core [openQuestion:whatsBehind] What's that supposed to mean?
+after:exception afterPushback core [refusal:noException] No, wait till they're finished. [offer:messageMe] Or send me a message.
+after:cueCost afterCue core [agreement] Okay, [impact:teamCost] but losing half the team's input is expensive too.
+after:cueNever afterCue core [agreement] That's fine, [request:letFinish] just be mindful of letting others finish.
+after:cueNever afterCue core [reassurance:keepSpeaking] You are not being asked to. [agreementCheck] Do you accept?
+after:cueQuiet afterCue core [decision:letFinish] Regardless. No more interruptions. [nextStep:checkIn] I will assess it after the next two meetings.
+afterInterruption after:everyoneDoes afterPushback core [apology] Oh no, sorry, [hedge+reassurance:aboutYou] I really don't mean to pick on you. [hedge+offer:chairing] Maybe we could have like a ground rule for everybody?
+afterInterruption after:rollback afterPushback core [hedge+refusal:stayOnTopic] Um, I think, sorry, [hedge+observation:justDidIt] that's kind of the thing? Like, what you just did?
+afterCue core [hedge+empathy] ah im sorry. [hedge+openQuestion:whatWouldHelp] is there like a way u could flag stuff without cutting ppl off do u think
+afterCue core [silence:safeToTell] Oh, be as slow as you like.
+afterInterruption after:overrun afterPushback core [hedge+agreement:riskSlot] I should think so, yes, I'd certainly try to make sure.
+after:cueCost afterCue core [hedge] I dare say. [hedge+impact:teamQuiet] The trouble is we do seem to have lost two voices altogether.
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] Hmm, I think maybe not justified, sorry, even when you are right.
+after:cueNever afterCue core [agreement] That makes sense. [concession:takeTopic] So, what was the migration thing?
+afterInterruption after:escalateSlot core conceded [concession:takeTopic] Please do.
+after:promptTopic [hedge+observation:threeTimes] It's just that you cut one of the juniors off a lot on Tuesday.
+after:escalateScreen core conceded [concession:giveSlot] ok
+after:coldRecord afterPushback core offended [attack:sarcasm] Smarting. Good grief. [closing] Come back when you've grown up.
+after:coldRecord afterPushback core offended [attack:insultCompetence] Any half-decent engineer would have caught those.
+core offended [dismissive:callBluff] fine bring ur mum
+afterInterruption after:cueQuiet afterCue core [empathy] I didn't know that. [openQuestion:whatChanged] What changed?
+after:missedTurn afterPushback core disclosed [offer:riskSlot] So let's fix the meeting. Each proposal is followed by a risk round, and I come to you first. [agreementCheck] If I do that, can you hold on till then?
+afterDisclosure core disclosed [empathy:ackBlamed] I'm so sorry. A post-mortem should never name a person. [reassurance:backYou] Ours don't. [request:letFinish] What I need from you is to let Owen finish, [offer:riskSlot] and what you get from me is a guaranteed turn.
+after:missedTurn afterPushback core disclosed [offer:riskSlot] then ill guarantee it [offer:messageMe] and if we ever do run out of time you come straight to me [request:letFinish] but they get to finish
+after:exception afterPushback core [refusal:noException] No. That's what the guaranteed time is for.
+afterCue core [empathy] I'm sorry, I can see it stuck. [closedQuestion:tellMe] Would it help to tell me?
+after:wasRight afterPushback core [clarificationRequest] Sorry, you misheard me, [request:tellMe] I do want the whole story. [openQuestion:whatsBehind] What went badly?
+core disclosed [agreementCheck] So we're sweet? [nextStep:startDate] Starting Tuesday?
+after:cueQuiet afterCue core [empathy] Then something happened, I think. [openQuestion:whatsBehind] What was it?
+afterDisclosure core disclosed [empathy:ackBlamed] Okay, that's bad, I get it now. [refusal:notAboutRight] It doesn't give you the right to talk over people, though.
+after:cueNever afterCue core [reassurance:keepSpeaking] I know, and I'm not asking you to. [agreementCheck] Are we good?
+after:speakUp afterPushback core [refusal:notTheirJob] No, I don't want a team where everyone has to shout.
+after:exception afterPushback core [refusal:emergencyOnly] Only if it really can't wait, like an outage.
+after:speakUp afterPushback core [refusal:notTheirJob] I will not.
+after:exception afterPushback core [refusal:noException] You may not.
+afterInterruption after:cueNever afterCue core [hedge+request:letFinish] Yeah, so, I guess the ask is just, like, let them finish? [hedge+agreementCheck] If you're okay with that?
+after:cueCost afterCue core [hedge] Sure. [hedge+impact:teamQuiet] I just don't want anyone else to go quiet, you know, there's already two.
+after:wasRight afterPushback core [hedge+refusal] not really tho
+afterDisclosure core disclosed [hedge+empathy:ackBlamed] Well, I'm not surprised you don't wait, after that. [hedge+request:letFinish] I suppose I'd only ask that you let them reach a full stop.
+after:cueNever afterCue core [agreement:riskSlot] Sorry, yes. Definitely. You'll get your turn.
+after:everyoneDoes afterPushback core [hedge+observation:aboutYou] To a degree, perhaps, though I don't think anybody else managed three in a row.
+after:rollback afterPushback core [hedge+offer:topicLater] Very soon, yes, [hedge+redirect:stayOnTopic] only first maybe we finish this one?
+afterCheck core [concession:takeTopic] Yes, may as well.
+after:escalatePlanning core conceded [concession:dropPoint] That's fine.
+after:debate afterPushback core [hedge+concession:doubtAccount] Maybe. I suppose I could be being oversensitive.
+core offended [attack] Good. Stay like that in meetings.
+afterInterruption afterCue core [reassurance:safeToTell] That's fair after how I spoke to you. [request:letFinish] Can we at least agree you'll let people finish?
+afterInterruption after:myName afterPushback core disclosed [reassurance:backYou] If anyone says that, they'll be talking to me. [explanation:waitingIsCheap] And you won't have kept quiet, you'll have said it two minutes later.
+after:exception afterPushback core disclosed [refusal:noException] No, let him land it first. [explanation:waitingIsCheap] If it's serious, we'll stop the decision, not the speaker.
+afterInterruption core disclosed [agreement] exactly [agreementCheck] can you live with that
+core yielded [thanks] Thank you, I know that's not small. [nextStep:checkIn] I'll put fifteen minutes in for a fortnight's time. [request:migrationNow] Now, the floor's yours. Migration?
+afterDisclosure core disclosed [empathy:ackBlamed] That explains so much. [impact:sameSilence] It's also why I need Nina and Carl talking, because the next risk might be one only they can see.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thanks for being honest with me. [openQuestion:aftermath] How long have you been carrying that?
+after:leeway afterPushback core disclosed [refusal:noException] Nah, sorry. [offer:signal] Give us a nod and I'll come straight to you.
+after:missedTurn afterPushback core disclosed [offer:riskSlot] I'll leave time at the end, then.
+core yielded [thanks] Thanks. [request:makeAmends] And you'll talk to him?
+core yielded [agreement] Good. [closing] That's all I wanted to say.
+core yielded [nextStep:startDate] From tomorrow. [closing] We are done.
+core yielded [agreement] Good. [openQuestion:migrationNow] What is the migration issue?
+after:missedTurn afterPushback core disclosed [hedge+offer:riskSlot] I could undertake not to wrap up until you've had your go, if that would be any use.
+core yielded [thanks] Oh, that's marvellous, thank you. [hedge+reassurance] I hope I haven't upset you.
+after:opening firstExchange [agreement:grantPoint] That sounds like it needs attention, [offer:topicLater] and I'll give it the second half. [agenda:ownItem] I want to use the first half for some feedback. [observation:threeTimes] In Tuesday's planning, you stepped in three times while Arjun was presenting, [impact:proposalLost] and he never got to make his case.
+after:opening firstExchange [request:letMeFinish] Dana, hold on, I'd like to finish my sentence first. [observation:threeTimes] On Tuesday you cut Emily off three times. [impact:teamQuiet] Two people have now stopped speaking in meetings, and that worries me.
+after:opening firstExchange [refusal:stayOnTopic] not yet [offer:topicLater] ill write it down so we dont forget [observation:interrupted] ive seen you talk over people a few times recently [observation:threeTimes] most clearly on tuesday with sam [openQuestion:yourView] and i wanted to hear how you see it
+after:opening firstExchange [offer:topicLater] We'll get to the rollback, you have my word. [praise:valued] I really value how fast you spot problems. [observation:threeTimes] On Tuesday that speed meant Tariq got cut off three times [impact:proposalLost] and we lost his proposal.
+after:opening firstExchange [closedQuestion:isUrgent] Can it wait fifteen minutes? [agenda:ownItem] I've got something I need to raise with you, and I don't want it to get squeezed out.
+after:opening firstExchange [redirect:stayOnTopic] Mine first, please. [openQuestion:whatProposal] Can you tell me what Grace's proposal was on Tuesday?
+after:opening firstExchange [offer:topicLater] Let's book it for three o'clock. [observation:interrupted] What I want to cover now is interruptions. [impact:teamQuiet] Two of the team have stopped speaking, [request:letFinish] and I want us to agree that whoever's talking gets to finish.
+after:opening firstExchange [empathy:ackCares] I see you are worried, [offer:topicLater] we will solve it today. [observation:threeTimes] But first, Tuesday, you did not let Yuki finish, three times. [impact:juniorHurt] She was very discouraged.
+after:opening firstExchange [offer:topicLater] Yeah we can look at that after. [observation:interrupted] Basically you need to know you're talking over people and it's not great.
+after:opening firstExchange [refusal:stayOnTopic] No, I need to talk to you about Tuesday. [observation:threeTimes] You kept interrupting the junior. [decision:notAcceptable] That wasn't okay.
+after:opening firstExchange [greeting] Morning! [thanks] Thanks for coming. [redirect:stayOnTopic] Let's come to that later, [agenda:ownItem] I've got a bit of feedback first.
+after:opening firstExchange [redirect:stayOnTopic] One thing at a time. [openQuestion:yourView] How do you feel the team meetings have been going lately?
+after:opening firstExchange [refusal:stayOnTopic] Denied. [observation:interrupted] Your interruptions are a problem.
+after:opening firstExchange [refusal:stayOnTopic] Raise a ticket. [observation:threeTimes] On Tuesday you prevented a colleague from presenting. [impact:teamQuiet] Two staff have withdrawn.
+after:opening firstExchange [hedge] Oh, sure, well, actually, hmm, [hedge+redirect:stayOnTopic] maybe let me just get mine out of the way? [hedge+agenda:ownItem] It's nothing major, just a thought about, like, how the meetings feel for everyone.
+after:opening firstExchange [hedge+agreement:grantPoint] That does sound quite urgent, [hedge+agenda:ownItem] although I did also want to have a quick word about Tuesday, if there's time, which there might not be.
+after:opening firstExchange [hedge+offer:topicLater] can we maybe do that after, [hedge+observation:interrupted] i sorta wanted to say that u can be a bit full on in meetings, like with the jumping in
+after:opening firstExchange [hedge] So, this is awkward, and I'm probably not the best at this, [hedge+observation:threeTimes] but I noticed, or I think I noticed, that Ana got cut off a bit on Tuesday. [hedge+observation:interrupted] By, um, you.
+after:opening firstExchange [hedge+refusal:stayOnTopic] I don't think so, not right away, sorry. [hedge+impact:teamCost] I'm a little worried we're maybe not hearing from everybody, ideas-wise.
+after:opening firstExchange [hedge] Ah. Yes. Well. I suppose we could, [hedge+redirect:stayOnTopic] though I'd quite hoped to raise something first.
+after:opening firstExchange [hedge+agenda:ownItem] Sorry, I also have one topic, it is maybe little sensitive, about the speaking in meetings.
+after:opening firstExchange [concession:takeTopic] Oh, okay, if it's worrying you then yes. [concession:takeTopic] Talk me through it.
+after:opening firstExchange [observation:threeTimes] I wanted to talk about you cutting Ben off on Tuesday, [concession:takeTopic] but go on, yours first.
+after:opening firstExchange [offer:topicLater] We'll do that next. [observation:interrupted] You've been interrupting people quite a lot.
+after:opening firstExchange [concession:takeTopic] sure np
+after:opening firstExchange [attack:sarcasm] And she's off. New record. [attack:shutUp] Could you shut it for thirty seconds?
+after:opening firstExchange [refusal:stayOnTopic] No. [attack:insultCharacter] You're the most obnoxious person I've ever managed [impact:teamCost] and you're wrecking my team.
+after:opening firstExchange [attack] For God's sake. [observation:threeTimes] You interrupted a junior three times [attack] like some kind of animal. [attack] Who do you think you are?
+after:opening firstExchange [dismissive:stayOnTopic] nobody cares about ur migration. [request:letFinish] stop interrupting people [attack:threat] or ur fired
+after:opening firstExchange [refusal:stayOnTopic] No, we bloody well can't. [attack:insultCharacter] Your attitude stinks and I've had enough of it.
+[attack:insultCharacter] You've got the social skills of a brick. [attack:insultCharacter] You're insufferable.
+[attack:insultCharacter] It's always me, me, me with you. [attack] I'm sick and tired of it.
+[attack] Are you serious right now? [attack:insultCharacter] You're a bloody menace in meetings.
+[attack:insultCharacter] You behave like a spoilt brat [attack:insultCharacter] and the whole team hates it.
+[attack:insultCharacter] That's not debate, that's you being a bully. [attack] Don't give me that crap.
+[attack] What a load of rubbish. [attack:insultCharacter] You're just rude and you dress it up as rigour.
+[attack:insultCharacter] You're so full of yourself. [attack] Get off your high horse.
+[attack:shutUp] Can you shut up for one minute? [attack:shutUp] Is it physically possible for you to stop talking?
+[attack] Are you deaf? [attack] Are you stupid or just ignorant?
+[attack:sarcasm] Oh, so you're infallible now? [attack:sarcasm] Congratulations, have a gold star.
+[attack:threat] Keep it up and you'll be looking for a new job. [attack:threat] Try me and see what happens.
+[attack] Bullshit. [attack:insultCharacter] You just like showing off at other people's expense.
+[attack:insultCharacter] You're poison in this team. [attack:insultCharacter] People dread being in a room with you.
+[attack] Oh, give me a break. [attack] Stop whining and grow up.
+[attack:insultCharacter] Your arrogance is staggering. [attack] You should be ashamed of yourself.
+core [agreement] You might have had the gist. [impact:juniorHurt] What Arjun got was the message that his idea wasn't worth hearing. [impact:teamQuiet] He and one other have stopped speaking since.
+after:wasRight afterPushback core [agreement:grantPoint] It may have had a hole, and I'd want you to say so. [refusal:notAboutRight] After she's finished. [closedQuestion:couldHaveWaited] What would it have cost to wait?
+afterInterruption after:wasRight afterPushback core [refusal] i cant agree with that one [impact:proposalLost] because sam never got far enough for any of us to know [impact:teamQuiet] and now two people have gone quiet
+core [closedQuestion:whatProposal] And where was it going? Do you actually know?
+after:promptTopic [observation:interrupted] Funnily enough, that's the topic: you not being able to wait. [observation:threeTimes] On Tuesday you interrupted Dylan three times.
+after:promptTopic [observation:threeTimes] You heard a third because you stopped her three times. [impact:proposalLost] The rest of us heard a third as well. [impact:teamQuiet] Grace and Ivan haven't spoken since.
+after:debate afterPushback core [agreement] I want the debate. [impact:teamCost] Right now I'm getting one side of it, and I'm paying for six engineers. [openQuestion:whatBlocks] Why is it a bigger change than it sounds?
+after:wasRight afterPushback core [refusal:notAboutRight] To be right is good, but it is not ticket to interrupt. [request:letFinish] I ask you to listen until end.
+afterInterruption after:wasRight afterPushback core [hedge+refusal] Not really. [impact:juniorHurt] It makes people feel like crap.
+after:debate afterPushback core [refusal:notDebate] I don't care where you trained, it's not how we do things. [impact:teamQuiet] Two people won't speak now.
+after:promptTopic [observation:interrupted] You can be a bit quick to jump in, [impact:teamQuiet] and the quieter ones are switching off.
+after:promptTopic [observation:threeTimes] Well, from my seat you cut off Josie three times [impact:proposalLost] and we never heard her idea.
+after:wasRight afterPushback core [refusal] No. [request:letFinish] Stop.
+after:wasRight afterPushback core [refusal:notAboutRight] Irrelevant. [request:letFinish] Colleagues finish, then you speak. [agreementCheck] Is that understood?
+afterInterruption after:promptTopic [hedge+observation:interrupted] I guess, like, you're really quick, which is great, but it maybe means other people get a bit, um, run over?
+after:promptTopic [hedge+observation:threeTimes] Oh, just that Will didn't really get through his slides, and I think that might have been a little bit to do with your questions.
+after:wasRight afterPushback core [hedge] hmm i mean i dunno, kind of? [hedge+refusal:notAboutRight] but like not really
+afterInterruption after:debate afterPushback core [hedge+agreement] Right, and I can see that, [hedge+explanation:seniorWeight] only Ana's quite junior, so I'm not sure she'd feel she could, you know, debate back.
+after:promptMe [hedge+agreement:interrupted] Well, you said it, not me, but, um, yes, a little.
+after:promptTopic [hedge+decision:notAcceptable] It does matter, rather. [hedge+observation:interrupted] It's the business of your speaking while others are, as it were, still going.
+after:promptTopic [hedge+observation:interrupted] Maybe sometimes you start before other person is ending. [hedge] Not always.
+after:escalateSlot conceded [concession:takeTopic] Yes, I think we'd better. [concession:takeTopic] Who else knows about it?
+after:promptTopic [observation:threeTimes] Just that you interrupted Ben. [hedge] But I'm sure you had your reasons.
+after:wasRight afterPushback core [concession:grantException] Well, I suppose when you're right it's fine. Just not when you're wrong.
+after:promptTopic [concession:takeTopic] i said sure, do the migration
+after:promptMe [observation:interrupted] Yes, obviously it's you, [attack:insultCharacter] you absolute foghorn.
+offended [observation:threeTimes] You cut off a junior three times in front of everyone. [attack] That's about as personal as it gets, you hypocrite.
+after:debate afterPushback core [attack:insultCharacter] It's called being a jerk.
+after:debate afterPushback core [attack] lol what a load of crap
+after:promptTopic [observation:interrupted] You treat every meeting like your personal podcast. [attack:insultCharacter] It's rude and it's arrogant.
+afterInterruption after:debate afterPushback core [refusal:notDebate] They do, when they're on an equal footing. This wasn't that. [request:letFinish] I'd like you to let the presenter finish, every time, [reassurance:keepSpeaking] and then be as rigorous as you like.
+after:debate afterPushback core [refusal:notDebate] Here it's had the opposite effect. [openQuestion:whyJumpIn] I'm curious, though. What makes it feel like it can't wait?
+afterInterruption after:cueQuiet afterCue core [empathy] that sounds painful [openQuestion:whatsBehind] what happened
+after:wasRight afterPushback core [refusal] No. [impact:proposalLost] You guessed at the ending, and so Tariq never got to give it. [request:letFinish] I need people to finish before you respond.
+after:wasRight afterPushback core [refusal:notAboutRight] We can agree you were right to question it. Stopping it is different. [impact:teamQuiet] Dylan and Mei have both stopped speaking.
+afterInterruption after:rollback afterPushback core [observation:justDidIt] That's it happening again, right there. [offer:topicLater] The migration is next, [redirect:stayOnTopic] once we've agreed something on this.
+afterInterruption afterCue core [empathy:ackCares] That's a legitimate fear. [openQuestion:whatsBehind] Where did you see it happen?
+after:debate afterPushback core [refusal:notDebate] Yuki did not train there. [impact:teamQuiet] She and one more colleague are silent now.
+after:cueQuiet afterCue core [reflection:sameSilence] Well then you know what it's like.
+afterInterruption after:rollback afterPushback core [refusal:stayOnTopic] No. Stop changing the subject. [request:letFinish] I want you to let people finish.
+after:debate afterPushback core [agreement] A bit of that's fine, [observation:threeTimes] but three times in one presentation is too much.
+after:rollback afterPushback core [offer:topicLater] Give me two more minutes and then yes. [request:letFinish] Can you let people finish from now on?
+after:rollback afterPushback core [refusal:stayOnTopic] No.
+after:debate afterPushback core [decision:notAcceptable] Not on my team. [consequence:formalConsequence] If it recurs it will be recorded.
+afterInterruption after:debate afterPushback core [hedge+agreement] True, true. [hedge+impact:teamQuiet] I guess I've just noticed that a couple of folks have sort of checked out?
+afterInterruption after:debate afterPushback core [hedge+refusal:notDebate] Mm, I can imagine, although I'm not sure Will found it all that healthy, to be honest.
+after:cueNever afterCue core [hedge+openQuestion:whatsBehind] oh, what was the hard way
+afterInterruption after:cueNever afterCue core [hedge+reassurance:keepSpeaking] No, and honestly I'm really glad you don't, [hedge+offer:writeItDown] I was just thinking maybe a notebook or something might help, for the in-between bit.
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] I sort of see the logic, I'm just not sure I'd want everybody using it.
+after:promptChange [hedge+request:letFinish] Well, to wait, I suppose. Until they've stopped. If you could see your way to it.
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] I am not so sure. [hedge+impact:teamQuiet] Because now two people are maybe afraid to talk.
+after:escalatePostpone conceded [concession:dropPoint] Yes, that's fine, this is more important.
+after:debate afterPushback core [concession:doubtAccount] Yeah, that's true, we all do it.
+after:escalateSlot core conceded [concession:takeTopic] Yep, go ahead.
+afterCheck [concession:takeTopic] yes
+after:wasRight afterPushback core [attack:insultCharacter] The ego on you is incredible. [refusal] No.
+afterInterruption after:coldRecord afterPushback core offended [attack] You've earned a kick up the backside. [request:letFinish] Let people speak.
+core offended [refusal:noApology] Good, maybe it'll sink in.
+after:cueNever afterCue core [attack:sarcasm] wow so brave. [dismissive] r u gonna stop or not
+offended [refusal:noApology] Yes it is. [observation:threeTimes] And after Tuesday, when you cut that girl off three times, so does everyone else.
+after:exception afterPushback core [refusal:noException] I'd say that's when waiting matters most, because you'll have heard the whole thing first. [offer:riskSlot] I'll always give you the floor next.
+afterInterruption afterCue core [empathy] That sounds like a horrible way to sit through a meeting. [closedQuestion:pastGuess] Has the moment gone on you before?
+core [reassurance:safeToTell] no rush and no judgement [request:tellMe] id like to hear it
+afterInterruption after:debate afterPushback core [refusal:notDebate] Two people have dropped out of that debate, so it's not doing its job. [openQuestion:whatBlocks] You said it's a hard one for you. Why?
+afterInterruption after:cueQuiet afterCue core [empathy] I'm sorry. It sounds like you've been where they are. [request:tellMe] I'd like to hear about it, if you're up for that.
+after:cueCost afterCue core [praise] Thanks for owning it. [openQuestion:whatsBehind] And tell me, when was it expensive?
+afterCue core [reassurance:safeToTell] Understood. It can stay your story. [offer:riskSlot] I can promise that time won't run out on a risk here. [agreementCheck] Does that change things?
+after:cueQuiet afterCue core [empathy] I can hear it was not easy time. [openQuestion:whatChanged] Why you decided to change?
+after:everyoneDoes afterPushback core [agreement] Yeah, maybe, [observation:aboutYou] but you do it the most.
+after:wasRight afterPushback core [refusal] No. [agreementCheck:commit] Are you going to do it?
+after:cueCost afterCue core [agreement] I understand. [offer:chairing] What if we go round the table so everyone gets a go?
+after:debate afterPushback core [refusal:notDebate] It's only healthy if everyone's in it. [impact:teamQuiet] Two of them aren't.
+after:cueCost afterCue core [dismissive] Noted. [decision:letFinish] You will wait regardless.
+after:cueCost afterCue core [dismissive:dismissPast] That is your concern. [nextStep:startDate] This applies from the next meeting.
+after:cueQuiet afterCue core [hedge] Huh! Wow. [hedge+closedQuestion:pastGuess] Was there, like, a reason that changed, or?
+after:cueNever afterCue core [hedge+agreement] Of course, yes. [hedge+request:letFinish] Might it be possible to say it very nearly straight away? Once he's done, sort of thing?
+afterInterruption afterCue core [hedge+empathy] oh ok sorry. [hedge+request:letFinish] well maybe just try and let ppl finish anyway?
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] I'm going to have to say probably not. [hedge+offer:writeItDown] But did you hear the notebook idea? You could write your points in it.
+after:cueCost afterCue core [hedge+empathy] That sounds like it might have been a bit of an ordeal.
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] Tempting, but no, I don't believe so. [hedge+impact:teamQuiet] We've two who've rather gone into their shells.
+after:cueQuiet afterCue core [hedge+openQuestion:whatChanged] Really? May I ask, what was changing?
+after:escalateScreen conceded [concession:giveSlot] I expect that's alright, yes.
+afterCheck core [concession:doubtAccount] No, I guess you didn't, really.
+after:escalatePlanning core conceded [hedge+concession:grantException] Okay, within reason.
+after:escalateSlot conceded [concession:takeTopic] k
+core offended [refusal:noApology] Because what you are is the problem. [attack:threat] Fix it or I'll fix it for you.
+after:coldTone afterPushback core offended [dismissive] Tough luck. [agreementCheck] Do we understand each other?
+after:coldRecord afterPushback core offended [attack:sarcasm] Yes, thank you, our saviour. [attack:shutUp] Now pipe down.
+after:exception afterPushback core [refusal:noException] no. [attack] r u deaf
+after:coldRecord afterPushback core offended [attack:sarcasm] How big of you. [request:makeAmends] Go and say sorry to her, then.
+afterInterruption after:cueNever afterCue core [reflection] You keep coming back to speed, as though being late once really cost you. [openQuestion:whatsBehind] What's the story?
+afterCue core [reassurance:safeToTell] That's okay. We can go as slowly as you like, and it stays here.
+afterCue core [silence:safeToTell] take your time
+afterCue core [empathy] I'm sorry to hear it. [reassurance:safeToTell] I'd keep it to myself, [request:tellMe] if you wanted to tell me.
+afterCue core [silence:safeToTell] I'm happy to wait.
+afterCue core [empathy] That sounds heavy. [openQuestion:whatsBehind] What was it?
+afterDisclosure core disclosed [empathy:ackBlamed] No wonder. I'm sorry they did that. [reassurance:backYou] It's not your job alone to catch everything. [agreementCheck:letFinish] Shall we try it, they finish and then you get your turn?
+afterCue core [reassurance:safeToTell] Then we don't have to. [offer:signal] Maybe we make small sign, you lift the pen, and I know you have something.
+after:cueNever afterCue core [agreement] Fine, [request:letFinish] just don't do it mid-sentence.
+after:cueNever afterCue core [redirect] That's not an answer. [request:commit] I need a yes.
+afterCue core [empathy] Sorry to hear that. [nextStep:startDate] Let's give it a go on Tuesday anyway.
+after:cueQuiet afterCue core [agreement] Okay. [reassurance:keepSpeaking] I'm not asking you to go back to that. [request:letFinish] Just take turns.
+after:momentum afterPushback core [refusal:waitingIsCheap] Decisions are made at the end.
+after:exception afterPushback core [refusal:noException] No. [offer:messageMe] Put it in writing to me afterwards.
+afterCue core [hedge+empathy] Oh man, that's, I'm sorry. [hedge+reassurance:safeToTell] You totally don't have to tell me more.
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] I'd lean towards no, on balance. [hedge+impact:proposalLost] We didn't really hear enough to say.
+after:exception afterPushback core [hedge+refusal:noException] umm prob still better to wait i think
+afterInterruption after:cueCost afterCue core [hedge+openQuestion:whatsBehind] Sorry, has something happened? You seem a bit, I don't know.
+afterInterruption after:everyoneDoes afterPushback core [hedge+reassurance:aboutYou] Oh, I'm sure I'll have a word with the others as well at some point. [hedge+request:letFinish] But perhaps you could go first, with the waiting?
+after:cueQuiet afterCue core [hedge+reflection:sameSilence] Were you indeed? Then I dare say you'll have some sympathy for them.
+afterCue core [hedge+empathy] I am sorry. [hedge+offer:messageMe] Maybe you can write to me in chat when you see problem?
+after:escalateUnclear conceded [concession:dropPoint] Yes, yes, carry on.
+afterInterruption after:cueNever afterCue core [concession:dropPoint] That's fair. Don't worry about it then.
+after:escalateScreen core conceded [hedge+refusal:takeBack] Hmm, no. Actually I think I've been too soft here. [request:letFinish] You do need to stop interrupting.
+after:escalatePostpone conceded [concession:dropPoint] yeah whatever its fine
+core offended [closing] Suits me. We're done.
+after:coldWriting afterPushback core offended [agreement:confirmInWriting] Gladly. It'll be on your file by lunchtime.
+after:cueCost afterCue core [attack:sarcasm] cool story bro
+core offended [dismissive] Fine, sulk. [request:letFinish] But no more interrupting.
+afterCue core [empathy] That's understandable, it sounds grim. [openQuestion:whatsBehind] What went wrong?
+afterDisclosure core disclosed [thanks:thanksForTelling] I appreciate you telling me. [empathy:ackBlamed] You didn't deserve that. [explanation:waitingIsCheap] A warning two minutes later isn't late, though. [offer:riskSlot] I'll make sure you're always asked.
+afterDisclosure core disclosed [empathy:ackBlamed] that must have been horrible [openQuestion:whatWouldHelp] what do you need from me so that waiting doesnt feel like that again
+afterCue core [reassurance:safeToTell] This has nothing to do with your appraisal. [request:tellMe] I only want to understand.
+afterDisclosure core disclosed [empathy:ackBlamed] That's a lot to have on your shoulders. [reassurance:keepSpeaking] I want your warnings, all of them. [impact:sameSilence] I also want Dylan's, and right now he's the one keeping quiet.
+afterDisclosure core disclosed [empathy:ackBlamed] I'm sorry, that was their failure, not yours. [offer:writeItDown] Suppose you log every risk in the meeting doc the second you see it, so it's timestamped, [request:letFinish] and speak once they've finished. [agreementCheck] Could that work?
+after:leeway afterPushback core disclosed [empathy] I know it'll be hard, [refusal:noException] but no. [offer:messageMe] Ping me and I'll guarantee it's the next thing we discuss.
+afterDisclosure core disclosed [empathy:ackBlamed] Now I understand, it is terrible. [reassurance:backYou] I will protect you from this. [offer:signal] So, we make the sign?
+after:speakUp afterPushback core [reassurance:keepSpeaking] I'm not muting you. [refusal:notTheirJob] And no, they're not the problem.
+after:cueCost afterCue core [dismissive] Enough. [request:letFinish] Let them finish. [nextStep:startDate] Starting now.
+after:wasRight afterPushback core [refusal:notAboutRight] Even if it was, he deserved to be heard out.
+after:exception afterPushback core [refusal:noException] Wait for a pause, at least. [offer:riskSlot] I'll back you up and make sure it gets discussed.
+after:cueNever afterCue core [agreementCheck] Are we agreed?
+after:cueNever afterCue core [request:commit] Confirm that you will comply.
+afterDisclosure core disclosed [hedge+empathy:ackBlamed] Oh no, that's so rough, I feel kind of bad now. [hedge+concession:grantException] Maybe I shouldn't be asking you to wait, then.
+after:cueCost afterCue core [hedge+offer:rerun] Perhaps we could just let Will have another go on Tuesday, and see?
+after:diagram afterPushback core [hedge+refusal:stayOnTopic] in a min, sorry. [hedge+agreementCheck] r we like ok on the other thing tho
+afterInterruption afterCue core [hedge+empathy] Oh, Dana, I'm sorry. [hedge+openQuestion:whatsBehind] What happened, if you want to say?
+after:cueNever afterCue core [hedge+request:letFinish] I just mean, could you let them finish first? [apology] Sorry to go on.
+after:overrun afterPushback core [hedge+agreement:riskSlot] Well, yes, I don't see why not.
+after:everyoneDoes afterPushback core [hedge+decision:aboutYou] Yes it is true little bit, I will say it also to the others.
+afterCheck core [concession:dropPoint] Yes.
+after:debate afterPushback core [refusal:notDebate] I know, but it isn't here. [impact:teamQuiet] People have stopped talking.
+after:escalateScreen conceded [concession:giveSlot] sure
+after:coldSilence afterPushback core offended [attack:gagOrder] Best idea you've had all day.
+after:everyoneDoes afterPushback core [attack] oh boo hoo poor u
+after:coldTone afterPushback core offended [dismissive] Not my problem. [closing] That's all.
+[refusal:noApology] I meant every word of it. [refusal:noApology] I'll talk to you how I like.
+[refusal:noApology] It's not a threat, it's a promise. [refusal:noApology] That's not an insult, it's a fact.
+[refusal:noApology] I said what I said. [refusal:noApology] I'm not taking it back. [refusal:noApology] I meant it.
+[openQuestion:whatFlaw] What was actually wrong with his proposal? [closedQuestion:whatFlaw] Was it really that bad?
+[openQuestion:whatFlaw] What was your objection to it? [openQuestion:whatFlaw] What was the flaw, then?
+[openQuestion:whatFlaw] What problem did you see in it on Tuesday? [closedQuestion:whatFlaw] Was the design really so broken?
+[openQuestion:whatProposal] So where was it going? [openQuestion:whatProposal] What was the gist, then?
+[closedQuestion:couldHaveWaited] Couldn't it have waited till she was done? [openQuestion:couldHaveWaited] What would have been lost by waiting a minute?
+[openQuestion:whoElse] Who else, specifically? [closedQuestion:whoElse] Can you think of anyone who does it as much?
+[explanation:silenceNotConsent] They weren't quiet before. [explanation:silenceNotConsent] They've got plenty to say one to one.
+[explanation:silenceNotConsent] They used to be full of ideas. [explanation:silenceNotConsent] It's not their nature, it started recently.
+[agreement:migrationPlan] Okay, you've got the two days. [agreement:migrationPlan] That plan sounds good, go ahead with it.
+[offer:rerun] How about we let him present it again next week? [offer:chairing] What if I go round the room after each item?
+[offer:signal] Could we agree on some kind of signal? [offer:writeItDown] What about writing it down as it occurs to you?
+[offer:riskSlot] What if I always came to you straight afterwards? [offer:messageMe] Could you put it in the chat instead?
 `;

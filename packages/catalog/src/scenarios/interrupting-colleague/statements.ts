@@ -37,7 +37,6 @@ export const statements: Record<string, IntentScript> = {
         when: 'again !yielded',
         text: [
           'Yes, I come in before people are done. I’m disputing the severity.',
-          'The interrupting, yes. You’ve made that very clear.',
           'All right, I cut in. I don’t do it for fun.',
           'I’m not denying that I talk over people. I’m saying there are reasons.',
         ],
@@ -47,8 +46,32 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: [
           'I do cut people off. I’ve stopped arguing that one.',
-          'Yes. I talk over people, and it’s mine to fix.',
+          'I talk over people, and it’s mine to fix.',
         ],
+      },
+      { when: 'conceded !again', text: 'So yours was about me cutting in. It doesn’t sound like a big one.' },
+      { when: 'conceded again', text: 'The cutting in, yes. I’d understood that wasn’t a big deal.' },
+      {
+        when: 'offended !again',
+        emotion: 'hurt',
+        text: 'If the complaint is that I interrupt, I’ve heard it.',
+      },
+      {
+        when: 'offended again',
+        emotion: 'hurt',
+        text: 'I interrupt. You’ve left me in no doubt about that.',
+      },
+      {
+        when: '!again now:teamQuiet !offended|conceded|yielded',
+        text: 'So I talk over people, and it’s shutting them up. I hadn’t connected the two.',
+      },
+      {
+        when: '!again now:teamCost|now:juniorHurt !offended|conceded|yielded',
+        text: 'I come in quickly, yes. I didn’t think it was doing anyone harm.',
+      },
+      {
+        when: '!again after:promptMe !offended|conceded|yielded',
+        text: 'So it is me, cutting in. I’d have called it responding early.',
       },
     ],
   },
@@ -80,32 +103,51 @@ export const statements: Record<string, IntentScript> = {
         when: '!again word:count',
         text: [
           'Three times. I’d have said one, with two follow-ups.',
-          'You counted. Fine, three, but each one was a real point.',
+          'Fine, three times, but each one was a real point.',
           'Three sounds high. I remember asking some questions.',
         ],
       },
       {
+        when: '!again word:count now:proposalLost !offended|conceded|yielded',
+        text: [
+          'Three times, and we never got to the end. I thought I could see where it was going.',
+          'Three, was it? I suppose we didn’t hear the rest. I thought I’d got the gist.',
+        ],
+      },
+      {
+        when: '!again now:teamQuiet act:observation|act:impact !offended|conceded|yielded',
+        text: 'I did cut in on Tuesday. I hadn’t connected that with anyone going quiet.',
+      },
+      {
         when: '!again',
         text: [
-          'Tuesday, the proposal. I came in early because I could see where it was going.',
+          'I came in early on Tuesday because I could see where it was going.',
           'In planning, yes, I cut in. I thought I was helping it along.',
         ],
       },
       {
         when: 'again !yielded',
         text: [
-          'Three times on Tuesday. I accept the number.',
+          'All right, I accept that’s what happened on Tuesday.',
           'Your account of planning is accurate. We differ on the severity.',
-          'Yes, Tuesday. I was there, and I did cut in.',
+          'Fine. Whatever I meant by it, I did cut in.',
         ],
       },
       {
         when: 'yielded',
         emotion: 'embarrassed',
-        text: [
-          'Three times in one proposal. It sounds worse now I’ve stopped defending it.',
-          'Tuesday was bad. I see that.',
-        ],
+        text: ['Tuesday sounds worse now I’ve stopped defending it.', 'Tuesday was bad. I see that.'],
+      },
+      {
+        when: 'conceded !again',
+        text: 'Oh, Tuesday. I did come in early, but it doesn’t sound as if it’s troubling you much.',
+      },
+      { when: 'conceded again', text: 'Tuesday, yes. I thought we’d moved past that.' },
+      { when: 'offended !again', emotion: 'hurt', text: 'I did cut in on Tuesday. That part I’ll accept.' },
+      {
+        when: 'offended again',
+        emotion: 'hurt',
+        text: 'I know what I did on Tuesday. I’m not disputing it.',
       },
     ],
   },
@@ -138,8 +180,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded',
         text: [
-          'I got the gist of that proposal. Well, the first third of the gist.',
-          'No, we didn’t get to the end of it. I assumed I knew the end.',
+          'Granted, the proposal didn’t get a full hearing. I only caught the first third myself.',
+          'That’s true. I couldn’t tell you how the proposal ended.',
         ],
       },
       {
@@ -157,6 +199,10 @@ export const statements: Record<string, IntentScript> = {
           'It deserved a hearing, and it got me instead.',
         ],
       },
+      { when: 'conceded !again', text: 'The proposal did get a bit lost. It can always be emailed round.' },
+      { when: 'conceded again', text: 'I expect that proposal will come round again.' },
+      { when: 'offended !again', emotion: 'hurt', text: 'The proposal went unheard. That much I accept.' },
+      { when: 'offended again', emotion: 'hurt', text: 'I know we didn’t hear it. You’ve made that point.' },
     ],
   },
   teamQuiet: {
@@ -193,7 +239,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again disclosed',
         emotion: 'thoughtful',
-        text: 'Colleagues sitting on their concerns. I know exactly where that leads.',
+        text: 'People going quiet and sitting on things. I know exactly where that leads.',
       },
       {
         when: 'again !yielded',
@@ -209,8 +255,27 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'thoughtful',
         text: [
           'I want them talking again. A silent room is no use to anyone.',
-          'The quiet room is the argument that really got through.',
+          'If people have stopped talking because of me, I can’t defend that.',
         ],
+      },
+      {
+        when: 'conceded !again',
+        text: 'People going quiet. I expect they’ll speak when they’ve something to say.',
+      },
+      { when: 'conceded again', text: 'The quiet ones, yes. You didn’t seem too worried a moment ago.' },
+      {
+        when: 'offended !again',
+        emotion: 'hurt',
+        text: 'If people have stopped talking, I’m sorry about that. I didn’t know.',
+      },
+      {
+        when: 'offended again',
+        emotion: 'hurt',
+        text: 'They’ve gone quiet. I heard, and I don’t like it either.',
+      },
+      {
+        when: '!again !yielded|offended after:debate',
+        text: 'If people have stopped talking, it’s not much of a debate. I’d taken it for agreement.',
       },
     ],
   },
@@ -258,6 +323,14 @@ export const statements: Record<string, IntentScript> = {
           'I was junior once. I should’ve seen how that felt.',
         ],
       },
+      { when: 'conceded !again', text: 'I’m sure there are no hard feelings. It was about the design.' },
+      { when: 'conceded again', text: 'They’ll bounce back, I expect.' },
+      {
+        when: 'offended !again',
+        emotion: 'hurt',
+        text: 'I never meant to make anyone feel like that. I now know how it feels.',
+      },
+      { when: 'offended again', emotion: 'hurt', text: 'I’ve understood that it hurt. So did this.' },
     ],
   },
   teamCost: {
@@ -299,7 +372,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'again !yielded',
         text: [
           'Yes, the team pays for it. I’m weighing that against what I catch.',
-          'I follow the argument. One brain is less than six.',
+          'I follow the argument. You need the whole room, not only me.',
         ],
       },
       {
@@ -479,7 +552,7 @@ export const statements: Record<string, IntentScript> = {
           'Parked. Still parked. You’re hard to reroute.',
           'No detours. I’m getting that.',
           'Right, your agenda. It was worth a try.',
-          'You really aren’t going to be drawn. Fine.',
+          'All right, we stay on yours.',
         ],
       },
       {
@@ -493,7 +566,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'again !yielded now:teamQuiet',
-        text: 'Parked. And the people going quiet, I don’t like that either.',
+        text: 'Fine, we stay on this. People going quiet isn’t something I wanted.',
       },
       {
         when: '!again !yielded now:proposalLost|now:juniorHurt|now:teamCost',
@@ -501,8 +574,15 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'again !yielded now:proposalLost|now:juniorHurt|now:teamCost',
-        text: 'Parked. And yes, I see it costs the others something.',
+        text: 'Fine, we stay on this. I do see it costs the others something.',
       },
+      { when: 'offended !again', emotion: 'hurt', text: 'Fine. Your subject.' },
+      { when: 'offended again', emotion: 'hurt', text: 'I’m not changing the subject. I wouldn’t dare.' },
+      {
+        when: '!again !core word:meeting|word:incident !offended|now:topicLater',
+        text: 'Fine, meetings first, migration second. I thought Tuesday’s went rather well.',
+      },
+      { when: '!again !yielded now:topicLater', text: 'Your item first.' },
     ],
   },
   notAboutRight: {
@@ -530,7 +610,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded',
         text: [
-          'So it’s the timing, not the content. I’ve always ranked those the other way round.',
+          'So it’s how I come in, not whether I’m right. I’d always ranked those the other way.',
           'I can be correct and still be the problem. That’s an irritating idea.',
         ],
       },
@@ -548,6 +628,10 @@ export const statements: Record<string, IntentScript> = {
           'If I’m right, I’ll still be right a minute later.',
           'Same point, better timing. I can do that.',
         ],
+      },
+      {
+        when: '!again !yielded|offended now:letFinish',
+        text: 'So even when I’m right, I wait until they’ve finished. I understand it. I don’t love it.',
       },
     ],
   },
@@ -574,11 +658,14 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded',
         text: [
-          'One side only isn’t much of a debate. Technically, granted.',
-          'I thought they’d argue back. They didn’t, I’ll give you that.',
+          'I suppose it isn’t much of a debate if I’m the only one talking.',
+          'I expected people to argue back. They haven’t, I’ll give you that.',
         ],
       },
-      { when: 'again !yielded', text: 'Two sides, yes. I was doing both, which I suppose is your point.' },
+      {
+        when: 'again !yielded',
+        text: 'Not a debate, then. I was doing both sides, which I suppose is your point.',
+      },
       { when: 'yielded', emotion: 'thoughtful', text: 'It’ll be a better argument with both halves in it.' },
       {
         when: '!again !yielded now:teamQuiet',
@@ -648,11 +735,11 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded',
         text: [
-          'So it’s not on them to get louder. That was my whole fix.',
+          'So it’s not on them to get louder. That would have been my fix.',
           'All right, not everybody likes to fight for the floor.',
         ],
       },
-      { when: 'again !yielded', text: 'Not their bug, mine. You’ve said.' },
+      { when: 'again !yielded', text: 'So it’s mine to fix, not theirs.' },
       { when: 'yielded', emotion: 'resigned', text: 'No, they shouldn’t need elbows to get a turn.' },
     ],
   },
@@ -683,12 +770,32 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded',
         text: [
-          'A couple of minutes’ wait. It sounds cheap when you say it. It doesn’t feel cheap.',
+          'A short wait. It sounds cheap when you say it. It doesn’t feel cheap.',
           'Logically, nothing breaks while someone finishes. I do know that.',
         ],
       },
-      { when: 'again !yielded', text: 'Yes, the wait is short. They’re very long minutes from inside.' },
-      { when: 'yielded', emotion: 'resigned', text: 'A few minutes a meeting. I’ve spent more on worse.' },
+      { when: 'again !yielded', text: 'Yes, the wait is short. It feels very long from inside.' },
+      { when: 'yielded', emotion: 'resigned', text: 'It isn’t long to wait, put like that.' },
+      {
+        when: 'after:savesTime !again !yielded',
+        text: 'So you’ll pay for it in meeting time. I didn’t expect that.',
+      },
+      {
+        when: '!again !yielded now:emergencyOnly',
+        text: 'So real fires only, and everything else keeps. Logically, I know that’s true.',
+      },
+      {
+        when: '!again !yielded now:noException !now:emergencyOnly',
+        text: 'So even the big ones keep for a minute. Logically, I know that’s true.',
+      },
+      {
+        when: '!again !yielded after:momentum|after:missedTurn|after:overrun',
+        text: 'So it’s still open when my turn comes. That matters.',
+      },
+      {
+        when: 'again !yielded after:momentum|after:missedTurn|after:overrun',
+        text: 'All right, so nothing’s settled before I speak.',
+      },
     ],
   },
   ownObservation: {
@@ -751,12 +858,16 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded',
         text: [
-          'Same standard all round, and I’m first in the queue. Fine.',
-          'All right, my part. I’ll be watching that the others get it too.',
+          'So it’s my share we’re discussing, and anyone else would hear the same. Fine.',
+          'All right, I’ll answer for my part, as long as it’s one standard for everyone.',
         ],
       },
       { when: 'again !yielded', text: 'Me, today. The others are your business. Got it.' },
-      { when: 'yielded', emotion: 'resigned', text: 'One rule for all of us. I like that better anyway.' },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: 'Fair enough. I’ll answer for my part, and leave the others to you.',
+      },
     ],
   },
   notAcceptable: {
@@ -786,7 +897,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !yielded',
         text: [
           'So you’re filing this as serious. I’d had it down as cosmetic.',
-          'That’s blunt. You mean it, then.',
+          'You really do want it to change, then.',
         ],
       },
       {
@@ -798,6 +909,9 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: 'Agreed, it’s a real problem. Consider it assigned to me.',
       },
+      { when: 'after:debate !again !yielded', text: 'So what passed as debate there doesn’t pass here.' },
+      { when: 'offended !again', emotion: 'hurt', text: 'It has to stop. Yes, that came across.' },
+      { when: 'offended again', emotion: 'hurt', text: 'You’ve left no doubt how seriously you take it.' },
     ],
   },
   noException: {
@@ -824,7 +938,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !yielded',
         text: [
           'No special cases. I hate a rule without an escape hatch.',
-          'Even when I’m certain. That’s the expensive version.',
+          'So I wait even when it’s serious. That’s the expensive version.',
         ],
       },
       {
@@ -834,13 +948,13 @@ export const statements: Record<string, IntentScript> = {
           'Still no exceptions. I’ve run out of edge cases.',
         ],
       },
-      { when: 'yielded', emotion: 'resigned', text: 'Every time, then. Simpler to implement.' },
+      { when: 'yielded', emotion: 'resigned', text: 'No exceptions, then. Simpler to implement.' },
     ],
   },
   sameSilence: {
     kind: 'proposition',
     isSpecific: true,
-    expectedWhen: 'disclosed',
+    expectedWhen: 'disclosed|played:cueQuiet',
     implies: ['teamQuiet'],
     emotion: 'thoughtful',
     patterns: [
@@ -885,6 +999,10 @@ export const statements: Record<string, IntentScript> = {
           'Yes. That one’s already gone in, deep.',
         ],
       },
+      {
+        when: '!again !disclosed played:cueQuiet',
+        text: 'I do know what it’s like to sit there unheard. I hadn’t thought I was doing that to them.',
+      },
     ],
   },
   takeBack: {
@@ -913,10 +1031,31 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['Forget I said anything', 'Do you take it back?'],
     lines: [
       {
-        when: '!again',
-        text: ['So that’s not on offer. Shame, I liked it.', 'Correction noted. Your point stands, then.'],
+        when: '!again !conceded',
+        text: ['So I haven’t got a free hand. Shame.', 'I took more than you were offering.'],
       },
-      { when: 'again', text: 'Reverted, yes. I’ve stopped counting on it.' },
+      { when: 'again !conceded', text: 'Understood. I’ve stopped counting on it.' },
+      { when: '!again !core !conceded', text: 'The migration goes back on hold.' },
+      { when: '!again after:escalateScreen !conceded', text: 'The juniors keep their slot, then.' },
+      {
+        when: '!again after:escalatePlanning|after:escalateUnclear !conceded',
+        text: 'So you do want me to hold back.',
+      },
+      {
+        when: '!again conceded core',
+        asks: 'escalateUnclear',
+        text: 'That sounds like second thoughts. Plainly, can I carry on as I am?',
+      },
+      {
+        when: 'again conceded core',
+        asks: 'escalateUnclear',
+        text: 'You’re wobbling again. Yes or no, can I carry on as I am?',
+      },
+      {
+        when: '!again conceded !core',
+        asks: 'escalatePostpone',
+        text: 'So you do still have an item. Can it wait for another day?',
+      },
     ],
   },
   letFinish: {
@@ -951,7 +1090,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!yielded !again',
         text: [
           'Wait until people finish. Simple to specify, I’ll give you that. I’m not sold.',
-          'You want me to hold everything to the end. I have concerns about that.',
+          'You want me to hold my points until they’re done. That makes me uneasy.',
           'No cutting in. That’s a bigger change than it sounds.',
         ],
       },
@@ -960,8 +1099,8 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'Let them finish, yes. I understand the request. I haven’t signed it.',
           'I know what you’re asking. It’s the waiting I can’t picture.',
-          'People first, then me. I’m still testing that for holes.',
-          'Same request. You don’t drift much.',
+          'They finish, then me. It’s clear enough. I’m still not easy about it.',
+          'Hold it until they’re done. I follow, I’m just not at yes.',
         ],
       },
       {
@@ -969,7 +1108,7 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'anxious',
         text: [
           'I want to say yes to waiting. My stomach’s not there yet.',
-          'Letting them finish is fair. It’s just that waiting is how it went wrong.',
+          'Letting them finish is fair. It’s also the thing I find hardest.',
         ],
       },
       {
@@ -981,6 +1120,55 @@ export const statements: Record<string, IntentScript> = {
           'Yes. No cutting in. You have my word.',
           'They finish, then I talk. I’m committed.',
         ],
+      },
+      {
+        when: 'conceded',
+        text: [
+          'Let people finish, where I can. That sounds fairly optional.',
+          'I’ll wait when it’s convenient, certainly.',
+        ],
+      },
+      {
+        when: 'offended !yielded',
+        emotion: 'hurt',
+        text: [
+          'Let people finish. I understood that, whatever I think of the delivery.',
+          'I know what you want: I wait. I’m in no mood to promise it.',
+          'They talk, I wait. You’ve been very clear.',
+        ],
+      },
+      {
+        when: '!yielded|offended|conceded after:wasRight',
+        text: 'So right or not, I wait until they’re done. That’s a hard one for me.',
+      },
+      {
+        when: '!yielded|offended|conceded|disclosed now:keepSpeaking',
+        text: 'So I still say it, only after they’ve finished. It’s the wait that makes me uneasy.',
+      },
+      {
+        when: '!yielded|offended|conceded|disclosed act:agreementCheck',
+        text: [
+          'I could wait until they finish, in theory. I’m not ready to promise it.',
+          'I understand: they finish first. You haven’t got my yes yet.',
+        ],
+      },
+      {
+        when: '!yielded|offended|conceded now:writeItDown',
+        text: 'Save it until they’re done. I could, in theory.',
+      },
+      { when: '!yielded|offended|conceded now:riskSlot', text: 'So they finish, and then you come to me.' },
+      {
+        when: '!yielded|offended|conceded disclosed again',
+        emotion: 'anxious',
+        text: [
+          'I know they should get to finish. It’s the waiting that frightens me.',
+          'It’s a fair thing to ask, and I’m getting there.',
+        ],
+      },
+      {
+        when: '!yielded|offended|conceded afterDisclosure now:ackBlamed|now:backYou|now:thanksForTelling',
+        emotion: 'thoughtful',
+        text: 'Thank you. I do see that they need to finish. It just frightens me.',
       },
     ],
   },
@@ -1022,6 +1210,17 @@ export const statements: Record<string, IntentScript> = {
           'You have my word. I wait until they’re done.',
         ],
       },
+      { when: 'conceded', text: 'I thought we’d just agreed I needn’t promise anything.' },
+      { when: 'offended !yielded', emotion: 'hurt', text: 'You won’t get my word while I’m still smarting.' },
+      {
+        when: '!yielded|offended disclosed',
+        emotion: 'anxious',
+        text: ['I want to say yes, and I nearly can.', 'I’m close. I don’t want to promise and then panic.'],
+      },
+      {
+        when: '!yielded|offended said:riskSlot !disclosed',
+        text: 'Nearly. The guaranteed turn helps, but I’m not quite at yes.',
+      },
     ],
   },
   makeAmends: {
@@ -1032,6 +1231,7 @@ export const statements: Record<string, IntentScript> = {
       'clear_the_air',
       'ask_to_hear_the_rest',
       'apologise|apology|say_sorry him|her|them|@junior !#past !i_apologise',
+      'have_a_word|have_a_chat|reach_out with|to him|her|them|@junior #listener !#past',
     ],
     examples: [
       'I’d like you to apologise to him',
@@ -1059,10 +1259,11 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         text: [
-          'I’ll go and say sorry, and then I’ll actually listen.',
+          'Yes, I’ll go and have a word. I owe an apology, and a proper listen.',
           'Yes, I’ll talk to them. In person, with pauses.',
         ],
       },
+      { when: 'yielded now:rerun|now:checkIn|now:startDate', text: 'I do owe that much.' },
     ],
   },
   riskSlot: {
@@ -1087,29 +1288,50 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'A guaranteed turn afterwards. That helps, if it survives a meeting that overruns.',
+          'A guaranteed turn afterwards. That does help.',
           'Somewhere for my objections to go. I’d want that to be reliable.',
         ],
       },
       {
-        when: 'disclosed !again',
+        when: '!yielded again',
+        text: [
+          'I do believe you mean to give me the turn. It’s trusting it in the moment that’s hard.',
+          'So I’d always get my say. That does make it harder to argue.',
+        ],
+      },
+      {
+        when: '!yielded disclosed !again',
         text: 'A turn that definitely comes. That’s the thing I didn’t have last time.',
+      },
+      {
+        when: '!yielded !offended|conceded act:agreementCheck|now:commit now:letFinish|now:writeItDown',
+        text: [
+          'With a turn guaranteed afterwards, I’m close to a yes. Not quite there.',
+          'It’s a fair trade, if my turn really comes. I’m nearly persuaded.',
+        ],
       },
       {
         when: 'yielded',
         emotion: 'relieved',
         text: [
           'If I know my turn’s coming, I can wait for it.',
-          'Good. A place for risks, and I’ll keep mine until then.',
-          'That works. Just never let it drop off the agenda.',
+          'Good. As long as I get my say, I can hold on until then.',
+          'That works. Just never let my turn get dropped.',
         ],
       },
+      { when: 'conceded', text: 'A turn afterwards as well. I won’t say no.' },
+      {
+        when: 'offended !yielded',
+        emotion: 'hurt',
+        text: 'A turn afterwards. I’ll believe that when I see it.',
+      },
+      { when: '!yielded after:overrun core', text: 'Even when we’re running late. I’ll hold you to that.' },
     ],
   },
   writeItDown: {
     kind: 'offer',
     emotion: 'thoughtful',
-    patterns: ['write|jot|note down !#past', 'make|take|keep note !#past'],
+    patterns: ['write|jot|note down !#past', 'make|take|keep note !#past', 'notebook|notepad|post_it !#past'],
     examples: [
       'Write it down while they talk',
       'Jot your objections in a notebook',
@@ -1129,17 +1351,28 @@ export const statements: Record<string, IntentScript> = {
         when: '!yielded',
         text: [
           'Write it down. It would give my hands something to do, at least.',
-          'On paper it can’t get lost, I suppose. It’s slower than my mouth.',
+          'Written down, it can’t get lost, I suppose. It’s slower than my mouth.',
         ],
       },
       {
         when: 'yielded',
         text: [
-          'Notebook, then. I’ll need a thick one.',
-          'I’ll write it down and read it out after. Half will be answered by then.',
+          'I’ll note things down, then. I’ll need a thick pad.',
+          'I can write it down. Half of it will be answered by the end anyway.',
         ],
       },
+      { when: 'conceded', text: 'I might jot the odd thing down, if it can wait.' },
+      { when: 'offended !yielded', emotion: 'hurt', text: 'Oh, I’ll be writing things down. Count on it.' },
+      {
+        when: '!yielded !offended|conceded now:riskSlot',
+        text: 'Note it down, and get my turn after. That might work, if the turn really comes.',
+      },
+      {
+        when: '!yielded !offended|conceded act:agreementCheck|now:commit',
+        text: 'I could write it down, probably. I’m not promising yet.',
+      },
     ],
+    counterexamples: ['Noted', 'Duly noted'],
   },
   signal: {
     kind: 'offer',
@@ -1163,15 +1396,19 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'A signal. As long as it’s subtle and nobody rings a bell.',
-          'Some sort of sign between us. I might even notice it.',
+          'A signal. That could work, as long as it’s subtle.',
+          'Some sort of sign between us. It might help.',
         ],
+      },
+      {
+        when: '!yielded word:hand',
+        text: 'A hand signal instead of words. It might work, if it gets noticed.',
       },
       {
         when: 'yielded',
         text: [
-          'A signal works. Keep it small and I’ll watch for it.',
-          'Yes, let’s have a sign. I’ll need it for the first week.',
+          'A signal works. Let’s keep it small.',
+          'Yes, a sign between us. I’ll need it for the first week.',
         ],
       },
     ],
@@ -1199,16 +1436,21 @@ export const statements: Record<string, IntentScript> = {
         when: '!yielded',
         text: [
           'A side channel to you. You may regret the volume.',
-          'I could send it your way instead. You’d have to actually read it.',
+          'I could bring it to you instead. You’d have to actually act on it.',
         ],
+      },
+      {
+        when: '!yielded word:chat',
+        text: 'Type it in the chat instead of saying it. At least it’d be on record.',
       },
       {
         when: 'yielded',
         text: [
-          'I’ll send it to you instead of saying it over someone.',
-          'Good. Then it’s on record, and nobody’s been flattened.',
+          'I’ll bring it to you instead of saying it over someone.',
+          'Good. Then you know about it, and nobody’s been flattened.',
         ],
       },
+      { when: 'yielded word:chat', text: 'The chat, then. It’s on record, and nobody gets talked over.' },
     ],
   },
   topicLater: {
@@ -1232,11 +1474,25 @@ export const statements: Record<string, IntentScript> = {
       'Happy to look at it another time',
     ],
     lines: [
-      'The technical side gets its turn later, then. I’m holding you to that.',
+      'The migration gets its turn later, then. I’m holding you to that.',
       'Later will do, provided later really happens.',
       'Fine, mine goes in the queue behind yours.',
-      '{date} for my topic. I’ll bring diagrams.',
-      { when: 'yielded', text: 'Thanks. My topic can wait until then. See, I’m practising.' },
+      {
+        when: 'again',
+        text: ['All right, the migration waits. I’ll stop asking.', 'Later, yes. You did say.'],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'Thanks. The migration can wait until then. See, I’m practising.',
+          'Good. I’ll bring the rollback notes.',
+        ],
+      },
+      { when: 'offended', emotion: 'hurt', text: 'Fine. The migration can wait.' },
+      {
+        when: '!yielded|offended said:letFinish afterPushback act:agreementCheck|now:commit',
+        text: 'The migration can wait, then. On the rest, I’m still deciding.',
+      },
     ],
   },
   checkIn: {
@@ -1272,11 +1528,21 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         text: [
-          '{date} suits me. Bring numbers, I’ll want to know.',
-          '{date}, then. It’s going in my calendar.',
-          'A follow-up, good. Tell me honestly how I did.',
+          'A check-in {onDate} suits me. I’ll want to know how I did.',
+          'We’ll compare notes {onDate}, then. It’s going in my calendar.',
+          'A follow-up, good. I’ll want to hear how I did.',
           'Send the invite. I’d like to know if it’s working.',
         ],
+      },
+      { when: 'conceded', text: 'Happy to catch up, though I doubt there’ll be much to review.' },
+      { when: 'offended !yielded', emotion: 'hurt', text: 'Book your review. I’ll be there.' },
+      {
+        when: 'yielded now:makeAmends',
+        text: 'Yes, I’ll go and have that word, and you can tell me how I’m doing when we meet.',
+      },
+      {
+        when: 'yielded now:startDate',
+        text: 'That start works, and so does the check-in. I’ll want to know how I did.',
       },
     ],
   },
@@ -1309,10 +1575,21 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         text: [
-          '{date} it is. I’ll be the one biting a pen.',
+          'I’ll start {onDate}, then. I’ll be the one biting a pen.',
           'Fine, that’s when it starts. No grace period needed.',
           'Starting then. I’ll be ready.',
         ],
+      },
+      { when: 'conceded', text: 'Whenever you like. I don’t see much changing.' },
+      {
+        when: 'offended !yielded',
+        emotion: 'hurt',
+        text: 'So that’s when it takes effect. Understood, not agreed.',
+      },
+      { when: 'yielded now:makeAmends', text: 'That start’s fine. And yes, I’ll go and have a word first.' },
+      {
+        when: '!yielded !offended|conceded now:letFinish',
+        text: 'So I’d be waiting my turn, and that soon. I understand it. I haven’t said yes.',
       },
     ],
   },
@@ -1350,9 +1627,19 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         text: [
           'Good. The whole proposal, start to finish, and I go last.',
-          'The proposal {onDate}, then, and not a sound from me until the end.',
+          'The proposal gets a proper hearing, and not a sound from me until the end.',
         ],
       },
+      {
+        when: 'conceded !yes',
+        next: 'none',
+        text: 'All right, the proposal keeps its slot. I expect I’ll have comments along the way.',
+      },
+      {
+        when: 'yielded now:makeAmends',
+        text: 'Yes, I’ll have a word first, and then hear the proposal right through.',
+      },
+      { when: 'conceded yes', text: 'Good. The proposal can have another day.' },
     ],
   },
   chairing: {
@@ -1416,13 +1703,15 @@ export const statements: Record<string, IntentScript> = {
           'Less telling, more asking. I’ve seen other people do it.',
         ],
       },
+      { when: '!yielded word:pause', text: 'A deliberate pause before I speak. It’ll feel like an hour.' },
       {
         when: 'yielded',
         text: [
-          'Pause, then ask rather than tell. I can practise that.',
+          'Ask rather than tell. I can practise that.',
           'I’ll try it. They might find the holes themselves.',
         ],
       },
+      { when: 'yielded word:pause', text: 'A pause first. I can practise that.' },
     ],
   },
   ackHardToHear: {
@@ -1444,7 +1733,7 @@ export const statements: Record<string, IntentScript> = {
       'It must be frustrating to sit through',
     ],
     lines: [
-      'It isn’t comfortable, no. I’d rather be told than not.',
+      'It isn’t comfortable. I’d rather be told than not.',
       'It’s not my favourite ten minutes. I’ll cope.',
       'It is hard, actually. Thanks for not pretending otherwise.',
       { when: 'yielded', emotion: 'warm', text: 'It’s hard, yes. It was probably overdue as well.' },
@@ -1471,7 +1760,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       'I do worry about things getting through. More than is useful, probably.',
       'Somebody has to watch for trouble. It’s nice to have that noticed.',
-      'That’s it. I just don’t want anything going wrong in front of me.',
+      'I just don’t want anything going wrong in front of me. I’m glad that shows.',
       {
         when: 'disclosed',
         text: [
@@ -1507,6 +1796,7 @@ export const statements: Record<string, IntentScript> = {
       'Good to know the work’s not in question.',
       'I’ll take that. I’m better with systems than with rooms.',
       { when: 'yielded', emotion: 'warm', text: 'Thank you. I’d like to be good at this part too.' },
+      { when: 'conceded', text: 'Thanks. That’s why I like to get in early.' },
     ],
   },
   notVillain: {
@@ -1529,8 +1819,8 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       'Good. I’m fast, I’m not nasty.',
-      'I’m glad you separate the two. There’s no malice in it.',
-      'All right. A behaviour, not a character flaw. That’s easier to look at.',
+      'I’m glad you see that. There’s no malice in it.',
+      'All right, so it’s not an attack. That makes it easier to look at.',
       { when: 'yielded', emotion: 'warm', text: 'I know it wasn’t an attack. We’re all right.' },
     ],
   },
@@ -1597,6 +1887,10 @@ export const statements: Record<string, IntentScript> = {
           'Don’t worry, you’ll still hear from me. Just second.',
         ],
       },
+      {
+        when: '!yielded now:letFinish',
+        text: 'So I still object, only after they’ve finished. That’s smaller than I was bracing for.',
+      },
     ],
   },
   ackBlamed: {
@@ -1640,6 +1934,23 @@ export const statements: Record<string, IntentScript> = {
           'There’s some history, yes. It’s decent of you to allow for it.',
         ],
       },
+      {
+        when: 'disclosed !yielded now:letFinish',
+        text: 'Thank you for that. And I know it doesn’t entitle me to other people’s turns.',
+      },
+      {
+        when: 'disclosed now:backYou !now:letFinish',
+        text: 'Thank you. Nobody said that at the time, and I’d like to believe it’s different here.',
+      },
+      {
+        when: 'disclosed now:sameSilence',
+        emotion: 'thoughtful',
+        text: 'Thank you. And now I’m doing it to them. I hadn’t seen that.',
+      },
+      {
+        when: 'disclosed !yielded now:riskSlot !now:letFinish',
+        text: 'Thank you. A turn I could count on would have changed everything.',
+      },
     ],
   },
   backYou: {
@@ -1670,7 +1981,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'I’d like to believe it won’t be my name next time. It helps to hear it.',
-          'Not all on me. I may need that repeated when something breaks.',
+          'So I wouldn’t be left carrying it. I may need that repeated when something breaks.',
           'Nobody offered me that last time. I’ll remember you did.',
         ],
       },
@@ -1712,14 +2023,14 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'I don’t usually tell people. It’s not on my CV.',
-          'Well, you asked, and then you waited. It’s an effective technique.',
+          'Well, you asked. It’s a relief to have said it, oddly.',
           'You’re the first person here who knows.',
         ],
       },
+      { when: '!disclosed', emotion: 'neutral', text: 'It’s not something I advertise.' },
       {
-        when: '!disclosed',
-        emotion: 'neutral',
-        text: 'I say what I think. That’s rarely been the complaint.',
+        when: 'disclosed !yielded now:letFinish|now:sameSilence|now:teamQuiet',
+        text: 'I don’t usually tell people. And I do see it’s not fair on the others.',
       },
     ],
   },
@@ -1777,6 +2088,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       'I wasn’t expecting you to take a share. That’s decent.',
       'So it’s not only me with something to fix. That helps, oddly.',
+      { when: 'offended', emotion: 'hurt', text: '[Coldly] You’ve certainly had your part in this.' },
     ],
   },
   grantPoint: {
@@ -1806,6 +2118,291 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', text: 'Good of you to say. It can still wait its turn.' },
+      { when: 'offended', emotion: 'hurt', text: 'Generous of you.' },
+    ],
+  },
+  ownItem: {
+    kind: 'remark',
+    expectedWhen: '!core',
+    emotion: 'puzzled',
+    patterns: [],
+    examples: [
+      'I did have a thing as well',
+      'I want to talk about Tuesday’s planning meeting',
+      'There’s something I need to raise',
+      'It’s about how our meetings are going',
+      'I wanted a chat about team dynamics',
+      'I have some feedback for you',
+      'It’s sort of about the general vibe',
+      'I called this to discuss communication',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'Ah, you’ve brought an item of your own.',
+          'All right, you’ve got something too. That sounds ominous.',
+        ],
+      },
+      {
+        when: '!core word:meeting|word:incident !again',
+        text: [
+          'Meetings, right. I thought Tuesday’s was efficient.',
+          'Our meetings. I thought planning went rather well.',
+        ],
+      },
+      {
+        when: '!core again',
+        text: ['I’ve got the general area, but not the problem.', 'You’re circling something, I can tell.'],
+      },
+      { when: 'core', text: 'Yes, I’ve gathered that’s the subject.' },
+      {
+        when: 'conceded',
+        text: [
+          'Oh yes, you had something as well. It doesn’t sound pressing.',
+          'Your item, yes. We’ll get to it if there’s time.',
+        ],
+      },
+    ],
+  },
+  safeToTell: {
+    kind: 'acknowledgement',
+    emotion: 'guarded',
+    patterns: [
+      'take_your_time|in_your_own_time|no_judgement|no_judgment|between_us|in_this_room|no_rush|no_hurry|goes_no_further !@migration !@signal',
+      'you_do_not_have_to|you_do_not_need_to tell|say|share|go_into',
+    ],
+    examples: [
+      'You don’t have to tell me',
+      'It stays in this room',
+      'Only if you want to',
+      'I won’t hold it against you',
+      'No judgement from me',
+      'Take your time, there’s no rush',
+      'I don’t want to pry',
+      'Share as much or as little as you like',
+    ],
+    lines: [
+      {
+        when: '!disclosed afterCue',
+        next: 'none',
+        text: [
+          'Thanks for not pushing. It was before this team, and it went badly for me.',
+          '[Nods slowly] I think I would tell you, if you asked me straight.',
+        ],
+      },
+      { when: '!disclosed', text: 'Thanks. It’s easier when I’m not being pushed.' },
+      { when: 'disclosed', text: 'Thank you. That makes it easier to have said.' },
+      { when: 'disclosed word:privacy', text: 'Thank you. I’d rather the team didn’t know.' },
+    ],
+  },
+  emergencyOnly: {
+    kind: 'proposition',
+    expectedWhen: 'core',
+    implies: ['letFinish'],
+    emotion: 'guarded',
+    patterns: ['outage|on_fire|emergency|is_down|burning otherwise|only|unless|if !#question'],
+    examples: [
+      'If production is on fire, yes, otherwise you wait',
+      'Only for a live outage',
+      'Unless the building is burning, it waits',
+      'A real emergency is different, but planning isn’t one',
+      'Only if something is about to break that second',
+      'Nothing in a planning meeting is an emergency',
+    ],
+    lines: [
+      { when: '!again !yielded', text: 'So only a real emergency counts. That’s a narrow gap.' },
+      { when: 'again !yielded', text: 'Real fires only. Yes, I’ve got the distinction.' },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: 'Actual emergencies only. I can tell the difference, if I’m honest.',
+      },
+    ],
+  },
+  silenceNotConsent: {
+    kind: 'proposition',
+    expectedWhen: 'said:teamQuiet',
+    implies: ['teamQuiet'],
+    emotion: 'embarrassed',
+    patterns: [],
+    examples: [
+      'Silence isn’t agreement',
+      'They’re not agreeing, they’ve given up',
+      'Quiet doesn’t mean no objections',
+      'It is connected to you',
+      'They have opinions, they just don’t voice them',
+      'It’s because they expect to be cut off',
+      'They weren’t quiet six months ago',
+      'They talk plenty when you’re not there',
+      'They have lots to say in one to ones',
+      'They used to contribute all the time',
+    ],
+    lines: [
+      {
+        when: '!again !yielded',
+        text: 'So they do have things to say, and they’re quiet because of me. That’s uncomfortable.',
+      },
+      { when: 'again !yielded', text: 'I misread the quiet. Yes.' },
+      { when: 'yielded', text: 'I read that silence the way that suited me.' },
+    ],
+  },
+  canChange: {
+    kind: 'acknowledgement',
+    expectedWhen: 'core',
+    emotion: 'thoughtful',
+    patterns: [],
+    examples: [
+      'Habits can be changed',
+      'I don’t expect perfection',
+      'You’ll slip sometimes and that’s okay',
+      'It just takes practice',
+      'I know you can do this',
+      'If you slip, say sorry and hand it back',
+      'You learned it, so you can unlearn it',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'You’ve more faith in my wiring than I have. It would take practice.',
+          'So it needn’t be perfect from day one. That’s less daunting.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'Thanks. I’ll slip now and then, and I’ll hand it back when I do.',
+          'I’ll get there. It helps that you think so.',
+        ],
+      },
+    ],
+  },
+  confirmInWriting: {
+    kind: 'remark',
+    expectedWhen: 'core',
+    emotion: 'guarded',
+    patterns: ['confirm|summary|recap email|writing !#question'],
+    examples: [
+      'I’ll confirm this by email',
+      'You’ll get it in writing',
+      'I’ll send a summary of what we agreed',
+      'I’m making a note of this conversation',
+      'Expect a written recap today',
+      'I will document this',
+    ],
+    lines: [
+      { when: '!yielded', text: 'Put it in writing, by all means. I’ll read it carefully.' },
+      {
+        when: 'yielded',
+        text: ['Send it over. I like having things in writing.', 'Fine. It’ll match what I’ve agreed to.'],
+      },
+      {
+        when: 'offended',
+        emotion: 'hurt',
+        text: ['Good. I’ll be keeping my own account as well.', 'Do. I’ll be replying to it.'],
+      },
+    ],
+  },
+  callBluff: {
+    kind: 'remark',
+    expectedWhen: 'everOffended',
+    emotion: 'angry',
+    patterns: [],
+    examples: [
+      'Bring whoever you like',
+      'Go ahead and log it',
+      'Write down whatever you want',
+      'Go to HR then',
+      'Spell my name right',
+      'Report me, see if I care',
+    ],
+    lines: [
+      {
+        when: 'everOffended',
+        next: 'none',
+        text: [
+          'Then I will. Don’t think I won’t.',
+          'Fine. Somebody else can judge how this was handled.',
+          'All right. I’ll take it further, then.',
+        ],
+      },
+    ],
+  },
+  noApology: {
+    kind: 'remark',
+    expectedWhen: 'everOffended',
+    emotion: 'hurt',
+    patterns: [],
+    examples: [
+      'I’m not apologising',
+      'I meant every word',
+      'It’s not personal, it’s the truth',
+      'I’ll talk how I like',
+      'Now you know how it feels',
+      'It’s not a threat, it’s a fact',
+      'My tone isn’t the issue',
+    ],
+    lines: [
+      {
+        when: 'everOffended',
+        next: 'none',
+        text: [
+          'So you stand by it. Then don’t expect much goodwill from me.',
+          'You can have a point and still be out of line. You’d tell me the same.',
+          'Justify it how you like. It was no way to speak to me.',
+        ],
+      },
+    ],
+  },
+  migrationPlan: {
+    kind: 'remark',
+    expectedWhen: 'yielded|conceded',
+    emotion: 'pleased',
+    patterns: [],
+    examples: [
+      'Take the two days and fix it',
+      'Batches sound sensible',
+      'Go ahead with the rehearsal',
+      'Write up the rollback plan and send it to me',
+      'We won’t migrate without a rollback',
+      'Put a ticket in for the fix',
+    ],
+    lines: [
+      'Good. I’ll write up the rollback plan and send it to you.',
+      'Thanks. I’ll get the fix moving today.',
+      'Leave it with me. I’ll sleep better with a rollback.',
+    ],
+  },
+  retractInsult: {
+    kind: 'acknowledgement',
+    expectedWhen: 'everOffended',
+    emotion: 'guarded',
+    patterns: [
+      'i_apologise|i_am_apologising|went_too_far|out_of_line|uncalled_for|lost_my_temper !#negated !#question !you_are !you_were',
+    ],
+    examples: [
+      'I’m sorry, that was out of line',
+      'I shouldn’t have said that',
+      'I went too far',
+      'I lost my temper',
+      'That was unfair of me',
+      'I apologise for my tone',
+      'I didn’t mean to insult you',
+      'That was uncalled for, sorry',
+      'I shouldn’t have snapped at you',
+      'Sorry, I was angry and that was rude',
+    ],
+    lines: [
+      {
+        when: 'everOffended',
+        text: [
+          'Thank you for saying so. Let’s start that part again.',
+          'All right. It stung, but I’ll let it go.',
+        ],
+      },
+      { when: '!everOffended', text: 'It’s all right. I’ve had blunter.' },
     ],
   },
 };
