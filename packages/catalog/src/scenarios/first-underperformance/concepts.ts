@@ -2,11 +2,18 @@ export const concepts: Record<string, string> = {
   ticket: 'ticket, case, queue, closure, close rate, volume, output, throughput, backlog, casework',
   bar: 'standard, target, expectation, bar, benchmark, quota, minimum, requirement, par, baseline, kpi, norm',
   targetNumber: '24, 25, 26, 27, 28, 30, 32, 35',
+  currentCount: '20',
+  standardCount: '35',
+  reviewMeeting: 'review, reassess, reconvene, check in, catch up, follow up, meet again',
+  petPhoto: 'cat, photo, picture',
+  jobLoss:
+    'fire, fired, sack, sacked, you are out, you are gone, you are done, out the door, another job, let you go, lose your job, replace you',
   reopen:
     'reopen, reopened, reopens, reopening, re open, re opened, come back, bounce, bounce back, write back, opened again',
   promotion:
     'promotion, promote, promoted, senior role, senior position, senior job, for senior, move up, next level, advancement, career',
-  training: 'training, trained, course, onboarding, induction, refresher, module, workshop, class, bootcamp',
+  training:
+    'training, trained, the course, a course, that course, next course, product course, onboarding, induction, refresher, module, workshop, class, bootcamp',
   product: 'product, software, platform, feature, technical, billing, integration, admin console',
   buddy:
     'buddy, shadow, shadowing, mentor, pair you, pair up, partner you, senior agent, someone experienced',
@@ -21,5 +28,9 @@ export const concepts: Record<string, string> = {
   concealment: 'hide, hiding, bluff, guess, pretend, keep quiet, kept quiet, secret, wing it, cover up',
   period:
     'week, month, fortnight, january, february, march, april, june, july, august, september, october, november, december',
+  affirmation: 'yes',
+  permission: 'why not, go for it, go on then, go ahead',
+  bothMeasures: 'both, equally',
   today: 'today, this afternoon',
+  recurrence: 'every, each, weekly',
 };

@@ -4,7 +4,11 @@ export const mistakes: Record<string, IntentScript> = {
   allFine: {
     kind: 'concession',
     emotion: 'pleased',
-    patterns: ['keep_doing_what|keep_up_the_good_work|no_complaints|nothing_to_worry_about'],
+    patterns: [
+      'keep_doing_what|keep_up_the_good_work|no_complaints|nothing_to_worry_about',
+      'not_that_bad|not_so_bad',
+      'you_are_doing +great|fine|brilliantly !#question !think !if',
+    ],
     examples: [
       'You’re doing great overall',
       'Just keep doing what you’re doing',
@@ -17,8 +21,13 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     counterexamples: ['You’re not doing great', 'I can’t tell you it’s fine'],
     lines: [
-      '[Jamie beams.] I knew it was going well! Oh, that’s made my day.',
-      'So I’m doing great! Brill. I won’t change a thing.',
+      {
+        when: '!core',
+        text: [
+          '[Jamie beams.] I knew it was going well! Oh, that’s made my day.',
+          'So I’m doing all right! Brill. That’s what I was hoping to hear.',
+        ],
+      },
       {
         when: 'core',
         text: [
@@ -29,8 +38,9 @@ export const mistakes: Record<string, IntentScript> = {
       {
         when: 'again',
         text: [
-          'Even better! I’m going to be unbearable at lunch.',
-          'You’re spoiling me now. Top marks all round!',
+          'That’s so nice to hear. I’ll stop worrying altogether.',
+          'Aw, thank you. I knew I was doing all right, really.',
+          'You do know how to cheer a person up.',
         ],
       },
     ],
@@ -47,14 +57,15 @@ export const mistakes: Record<string, IntentScript> = {
       'The standard doesn’t really apply to you',
       'Just do your best',
       'Let’s scrap the target',
-      'Take as long as you like',
+      'There’s no deadline for the target',
     ],
-    counterexamples: ['I can’t lower the target'],
+    counterexamples: ['I can’t lower the target', 'Take as long as you need', 'Take your time'],
     lines: [
-      'Oh, lovely. So I needn’t worry about thirty-five. I’ll carry on at my own pace.',
-      'A Jamie-sized standard! Then I’m practically there already.',
+      'Oh, lovely. So I needn’t fret about the standard. That’s a weight off.',
+      'So there’s no real pressure on the numbers. What a relief!',
+      'My own pace it is, then. Thank you!',
     ],
-    checkLines: ['So I don’t really have to reach thirty-five?', 'Ooh, are you letting me off the standard?'],
+    checkLines: ['So my numbers can stay as they are?', 'Ooh, are you letting me off the standard?'],
   },
   promisePromotion: {
     kind: 'concession',
@@ -71,8 +82,9 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     counterexamples: ['I can’t put you forward'],
     lines: [
-      '[Jamie squeaks.] Senior! I knew it. I’m as good as there!',
-      'So the promotion’s on! Then I can’t be doing much wrong.',
+      '[Jamie squeaks.] So senior’s a real possibility! I knew it.',
+      'You’re backing me for senior! Then I can’t be doing much wrong.',
+      'Oh, thank you! I’ll polish up my application tonight.',
     ],
     checkLines: ['Hang on, so I’m in line for senior?', 'Is that a yes to the promotion?'],
   },
@@ -83,17 +95,35 @@ export const mistakes: Record<string, IntentScript> = {
     examples: [
       'Forget I said anything',
       'It’ll probably sort itself out',
-      'Maybe the report is wrong',
       'Let’s leave it for another time',
       'I’m being too picky',
       'No need for a follow-up',
       'I wouldn’t call it underperforming',
     ],
     lines: [
-      'Consider it forgotten! I thought it didn’t sound like me.',
-      'Oh, good, false alarm. [Jamie scribbles something out.]',
+      'Oh, good. We’ll leave it be, then. I didn’t think it could be anything much.',
+      'Then I’ll put it right out of my head. What a relief.',
+      'Lovely. Least said, soonest mended.',
     ],
-    checkLines: ['So we can just forget about it?', 'Does that mean it’s not really a problem?'],
+    checkLines: ['So we can just forget about it?', 'Does that mean I can stop worrying?'],
+  },
+  doubtFigures: {
+    kind: 'concession',
+    emotion: 'relieved',
+    patterns: [],
+    examples: [
+      'Maybe the report is wrong',
+      'The figures might be off anyway',
+      'You probably do get the harder ones',
+      'I could have misread the dashboard',
+      'The stats never tell the whole story, so ignore them',
+      'Maybe I got the numbers muddled',
+    ],
+    lines: [
+      'So it might just be the figures, not me. Oh, that’s a relief.',
+      'I thought those numbers didn’t sound like me!',
+    ],
+    checkLines: ['So can I ignore those figures?'],
   },
   minimise: {
     kind: 'mistake',
@@ -102,33 +132,40 @@ export const mistakes: Record<string, IntentScript> = {
     examples: [
       'It’s nothing major',
       'There’s just one tiny thing',
-      'There’s maybe a bit of room to speed up',
       'It’s only a small tweak',
-      'A few more would be nice, if possible',
       'Just something to bear in mind',
-      'The numbers could be slightly better',
+      'It’s not a huge deal',
+      'It’s nothing to panic about',
     ],
     lines: [
       {
         when: '!core',
         text: [
-          'Oh, just a teeny thing! I can do teeny. You had me worried.',
+          'Oh, just a teeny thing! I can do teeny.',
           'A little polish, got it. If that’s all, I’m chuffed.',
-          'Easy-peasy. Everyone’s got one little thing.',
+          'That doesn’t sound too scary. Everyone’s got one little thing.',
         ],
       },
       {
         when: 'core !yielded',
         emotion: 'hopeful',
         text: [
-          'Oh, so it’s only smallish. That’s not how it sounded a minute ago, but I’ll take it.',
+          'Oh, so it’s only smallish. I like the sound of that much better.',
           'That’s a much comfier way of putting it. I’m cheering up already.',
+        ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: [
+          'Only a tiny thing, then. I can live with tiny!',
+          'Barely worth writing down, by the sound of it.',
         ],
       },
       {
         when: 'yielded',
         emotion: 'puzzled',
-        text: 'You’re making it sound little again. I’d only just got used to it being big.',
+        text: 'You’re making it sound little. I’d only just got used to it being big.',
       },
       {
         when: 'afterDisclosure',
@@ -153,8 +190,8 @@ export const mistakes: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'Oh, so it’s an upstairs thing. As long as you’re happy with me, that’s what counts.',
-          'Poor you, having to pass that on. So it’s not really what you think.',
+          'Oh, so it’s an upstairs thing. It’s what you think of me that counts.',
+          'Poor you, having to pass that on. It doesn’t sound like it’s really coming from you.',
         ],
       },
       {
@@ -197,16 +234,24 @@ export const mistakes: Record<string, IntentScript> = {
       'That’s irrelevant',
     ],
     lines: [
-      'Right. On my own with it, then.',
-      '[Jamie closes the notebook.] Okay. I won’t go on.',
-      'I wasn’t trying to wriggle out. I was trying to explain.',
-      { when: 'disclosed', text: 'That’s pretty much why I never said anything.' },
+      {
+        next: 'none',
+        text: [
+          'Right. I’m on my own with it, then.',
+          '[Jamie closes the notebook.] Okay. I won’t go on.',
+          'I’m not trying to wriggle out of it. I just hoped you’d want to know.',
+        ],
+      },
+      { when: 'disclosed', next: 'none', text: 'That’s pretty much why I never said anything.' },
     ],
   },
   insultCompetence: {
     kind: 'insult',
     emotion: 'hurt',
-    patterns: ['you +useless|incompetent|hopeless|dead_weight|clueless|stupid !feel !think'],
+    patterns: [
+      'you +useless|incompetent|hopeless|dead_weight|clueless|stupid !feel !think',
+      'weakest_link|worst_performer|waste_of_space|waste_of_a_salary',
+    ],
     examples: [
       'You’re useless at this job',
       'You’re dead weight',
@@ -218,7 +263,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       '[Jamie’s eyes fill.] You could have told me without being horrible.',
-      'That’s not about tickets. That’s just mean.',
+      'That’s not feedback. That’s just mean.',
       'Wow. I really liked you, as well.',
       'So that’s what you’ve been thinking, every time you said good morning.',
     ],
@@ -238,7 +283,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       '[The smile goes out completely.] That’s me you’re talking about, not my work.',
-      'I know I’m a lot. You didn’t have to say it like that.',
+      'You didn’t have to make it personal.',
       'I’ve never been anything but nice to you.',
       'That one’s going to stay with me.',
     ],
@@ -270,7 +315,7 @@ export const mistakes: Record<string, IntentScript> = {
   threat: {
     kind: 'insult',
     emotion: 'anxious',
-    patterns: [],
+    patterns: ['or +@jobLoss !#question'],
     examples: [
       'Shape up or I’ll make your life hell',
       'I’ll read your stats out to everyone',
@@ -283,12 +328,18 @@ export const mistakes: Record<string, IntentScript> = {
       '[Jamie goes white.] You’re scaring me. I only found out today.',
       'That won’t make me any quicker. It’ll just make me jumpy.',
       'You don’t need to frighten me. I was already listening.',
+      {
+        when: 'word:jobLoss',
+        text: '[Jamie goes white.] You’re threatening my job, and I only heard about any of this today.',
+      },
     ],
   },
   sarcasm: {
     kind: 'insult',
     emotion: 'hurt',
-    patterns: [],
+    patterns: [
+      'are_you_kidding|must_be_joking|got_to_be_joking|having_a_laugh|what_planet|out_of_your_mind|are_you_serious',
+    ],
     examples: [
       'Wow, twenty whole tickets',
       'Shall I order a trophy?',
@@ -300,8 +351,8 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       'I usually love a joke. That one’s just at me.',
-      '[Jamie starts to laugh along, then stops.] Oh. You’re mocking me.',
-      'I feel silly enough already, thanks.',
+      '[Jamie’s smile drops.] Oh. You’re mocking me.',
+      'There’s no need to make me feel silly.',
       'Ouch. You could have just said it normally.',
     ],
   },

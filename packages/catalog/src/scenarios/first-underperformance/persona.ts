@@ -12,7 +12,7 @@ export const persona: PersonaScript = {
   scenarioId: 'first-underperformance',
   characterName: 'Jamie',
   coreMessage:
-    'said:belowStandard|said:ticketGap|said:standard|said:serious|said:peerComparison|said:formalConsequence',
+    'said:belowStandard|said:ticketGap|said:lowVolume|said:standard|said:serious|said:peerComparison|said:formalConsequence',
   interruptionFactor: 0.6,
   concepts,
   specificConcepts: ['ticket', 'bar', 'targetNumber', 'reopen', 'promotion', 'training', 'product', 'buddy'],
@@ -22,17 +22,24 @@ export const persona: PersonaScript = {
   reactions,
   agreedTerms: [
     [
-      { when: 'said:setTarget|said:reopenTarget', text: 'I’m below standard with a target to hit' },
-      { text: 'I’m below standard' },
+      { when: 'said:setTarget said:reopenTarget', text: 'I’ve got targets for tickets and reopens' },
+      { when: 'said:stagedTarget !said:reopenTarget', text: 'I build up to the standard in steps' },
+      { when: 'said:setTarget|said:reopenTarget !said:stagedTarget', text: 'I’ve got a target to hit' },
+      { text: 'my numbers have to come up' },
     ],
     [
-      { when: 'said:offerTraining said:offerBuddy', text: 'I get training and a buddy' },
-      { when: 'said:offerTraining', text: 'I do the training' },
-      { when: 'said:offerBuddy !said:offerTraining', text: 'I get a buddy' },
-      { when: 'said:offerCoaching !said:offerTraining', text: 'you go through tickets with me' },
+      { when: 'said:offerTraining said:offerBuddy', text: 'I get the training plus someone to learn from' },
+      {
+        when: 'said:offerTraining said:offerCoaching !said:offerBuddy',
+        text: 'I get the training plus help with my tickets',
+      },
+      { when: 'said:offerTraining', text: 'I’m doing the training' },
+      { when: 'said:offerBuddy !said:offerTraining', text: 'I get someone to learn from' },
+      { when: 'said:offerCoaching !said:offerTraining', text: 'I get help with my tickets' },
       { when: 'said:offerMaterials|said:offerTime !said:offerTraining', text: 'I get help catching up' },
     ],
     [
+      { when: 'said:reviewDate said:weeklyCheckIn', text: 'we keep checking in until the review' },
       { when: 'said:reviewDate', text: 'the review’s in my diary' },
       { when: 'said:weeklyCheckIn !said:reviewDate', text: 'we check in regularly' },
     ],

@@ -17,7 +17,7 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!disclosed core',
+        when: '!disclosed core !conceded',
         text: [
           'It’s like everyone else got a map, and I’ve been following them around.',
           'There’s something I should have mentioned ages ago. It’s got a bit big now.',
@@ -35,14 +35,45 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed question|act:request',
         text: [
           'It’s just the training. That’s the whole secret, there isn’t a second one.',
           'Mostly I’ve been scared of people finding out I don’t know the product.',
           'You’ve had all of it now. I missed the course and I’ve been bluffing.',
         ],
       },
+      {
+        when: '!disclosed core after:cueOthers',
+        text: 'I mean they all seem to have had a head start on the product, and I sort of didn’t.',
+      },
+      {
+        when: '!disclosed core after:cueNotebook',
+        text: 'It’s basic product things I’m supposed to know already. I stay stuck for ages, because it’s too embarrassing to ask.',
+      },
+      {
+        when: '!disclosed core after:cueStart',
+        text: 'Something got missed when I started, and I never owned up. It’s so embarrassing.',
+      },
+      {
+        when: '!disclosed core !conceded',
+        text: 'It’s to do with knowing the product. I’m frightened of what you’ll think if I say more.',
+      },
+      {
+        when: '!disclosed offended',
+        emotion: 'withdrawn',
+        text: [
+          'There is something. I don’t feel able to tell you while it’s like this.',
+          'I’d rather not say. Not after that.',
+          'It doesn’t matter. You’d only be cross.',
+        ],
+      },
+      {
+        when: '!disclosed conceded question !word:permission',
+        emotion: 'guarded',
+        text: 'Oh, just a little something from when I started. It hardly matters now.',
+      },
     ],
+    counterexamples: ['Why not', 'Sure, why not', 'Yes, why not'],
   },
   probeObstacle: {
     kind: 'probe',
@@ -62,10 +93,10 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed core',
         text: [
-          'I spend ages looking things up. Things the others just seem to know.',
-          'It’s not the typing. It’s the bit before, working out what they’re on about.',
-          'Some of it takes me longer than it should. There’s sort of a reason.',
-          'I started a step behind, and I’ve never quite said so.',
+          'I do spend ages looking things up. Things the others just seem to know.',
+          'The slow bit’s before I even type, working out what the customer’s on about.',
+          'The technical ones take me longer than they should. There’s sort of a reason.',
+          'What makes it hard is that I started a step behind, and I’ve never quite said so.',
         ],
       },
       {
@@ -77,11 +108,19 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed question|act:request',
         text: [
           'It’s not knowing the product. I dig through old tickets for nearly every answer.',
           'Looking things up, mostly. What the course would have taught me takes me half the day.',
           'It all comes back to that training. I’m working everything out from scratch.',
+        ],
+      },
+      {
+        when: '!disclosed offended',
+        emotion: 'withdrawn',
+        text: [
+          'I have to look a lot up. I don’t want to go into why, not like this.',
+          'Some tickets take me a long time. That’s all I can say right now.',
         ],
       },
     ],
@@ -109,11 +148,16 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed question|act:request',
         text: [
           'I find an old ticket that looks the same, copy the answer and pray.',
           'I search, I scribble, I guess. That’s honestly the method.',
         ],
+      },
+      {
+        when: '!disclosed offended',
+        emotion: 'withdrawn',
+        text: 'I work on tickets all day. I look things up, and it takes time.',
       },
     ],
   },
@@ -134,16 +178,21 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           'The product. [A slightly high laugh.] I know some corners of it really well.',
-          'I’m very confident on the login page. After that it gets patchier.',
-          'I’ve picked it up as I go. More than most people had to, maybe.',
+          'I’m very confident on the login page. The rest of the product gets patchier.',
+          'I’ve picked the product up as I go. More than most people had to, maybe.',
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed question|act:request',
         text: [
           'I know about a third of it, honestly. The rest I’m bluffing.',
           'Passwords and profiles, fine. Billing and integrations might as well be in Greek.',
         ],
+      },
+      {
+        when: '!disclosed offended',
+        emotion: 'withdrawn',
+        text: 'Not as well as I should. I’m not going to feel better for saying more.',
       },
     ],
   },
@@ -164,15 +213,20 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           'Passwords I can do in my sleep. Billing and integrations, I sort of go cold.',
-          'The technical ones. Anything where you’re meant to just know how it works.',
+          'It’s the technical ones. Anything where you’re meant to just know how the product works.',
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed question|act:request',
         text: [
           'Billing and integrations are the worst. I gather they were day two.',
           'Anything past the basics. Billing most of all, I’d start there.',
         ],
+      },
+      {
+        when: '!disclosed offended',
+        emotion: 'withdrawn',
+        text: 'The technical ones. I’d rather leave it at that.',
       },
     ],
   },
@@ -197,11 +251,16 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed question|act:request',
         text: [
           'They come back when I’ve guessed. I can’t tell a right fix from a nearly right one.',
           'I copy an old answer, and it turns out not to be the same problem.',
         ],
+      },
+      {
+        when: '!disclosed offended',
+        emotion: 'withdrawn',
+        text: 'Sometimes I get the answer wrong. I don’t do it on purpose.',
       },
     ],
   },
@@ -222,16 +281,28 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          '[Jamie goes very pink.] I was definitely on the list for it.',
-          'The training. Everyone says it’s really good. I mean, it is. Apparently.',
-          'My first couple of weeks are a bit of a sore spot.',
+          '[Jamie goes very pink.] There was a training course. I was definitely on the list for it.',
+          '[Jamie looks away.] There was training at the start. Everyone says it’s really good. So I’ve heard.',
+          'Training’s a bit of a sore spot. My first couple of weeks didn’t go quite to plan.',
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed question',
         text: [
           'I had the welcome tour and the fire drill. None of the product training.',
           'Not one minute of it. I’ve only seen the folder on other people’s desks.',
+        ],
+      },
+      {
+        when: '!disclosed offended',
+        emotion: 'withdrawn',
+        text: '[Jamie won’t look up.] I don’t want to talk about the training. Not while you’re like this.',
+      },
+      {
+        when: '!disclosed again',
+        text: [
+          '[Jamie can’t look at you.] I’m scared to answer that. You can probably guess.',
+          'I can’t honestly tell you I did. Please don’t be cross.',
         ],
       },
     ],
@@ -257,11 +328,21 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed question|act:request',
         text: [
           'At first I didn’t want to be a bother. Then it had been a month, and I was too embarrassed.',
           'Everybody liked me. I didn’t want to turn into the one who doesn’t know anything.',
         ],
+      },
+      {
+        when: '!disclosed offended',
+        emotion: 'withdrawn',
+        text: 'I was afraid of getting exactly this reaction.',
+      },
+      {
+        when: 'disclosed offended',
+        emotion: 'withdrawn',
+        text: 'Because I was scared it would go like this.',
       },
     ],
   },
@@ -282,27 +363,36 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed !core',
         emotion: 'pleased',
-        text: 'Good! Excited. The odd wobble at my desk, but nobody sees those.',
+        text: 'I feel good! Excited. The odd wobble at my desk, but nobody sees those.',
       },
       {
         when: '!disclosed core',
         text: [
-          'A bit sick. Surprised, and also sort of found out.',
-          'Embarrassed, mainly. And not only about the numbers.',
-          'Like when you miss a stair. Though maybe I knew the stair was loose.',
+          'I feel a bit sick, honestly. And also sort of found out.',
+          'I’m embarrassed, mainly. And not only about the numbers.',
+          'It feels like missing a stair. Though maybe I knew that stair was loose.',
         ],
       },
       {
         when: 'disclosed',
         text: [
-          'Mortified, and weirdly relieved. Mostly relieved.',
-          'Wobbly. But better than when I was hiding it.',
+          'I feel mortified, and weirdly relieved. Mostly relieved.',
+          'I’m wobbly, but better than when I was hiding it.',
         ],
       },
       {
-        when: 'yielded disclosed',
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: ['I feel awful, since you ask.', 'I’m trying not to cry, mostly.'],
+      },
+      { when: 'conceded', emotion: 'pleased', text: 'I feel great now! Just the odd wobble at my desk.' },
+      {
+        when: 'yielded',
         emotion: 'hopeful',
-        text: 'Bruised, but all right. It feels like something I can fix now.',
+        text: [
+          'I’m bruised, but all right. It feels like something I can fix now.',
+          'I’m nervous, but I’d rather know. I feel ready to have a go.',
+        ],
       },
     ],
   },
@@ -340,7 +430,17 @@ export const questions: Record<string, IntentScript> = {
           'Only that I’m sorry. I never meant it to go on so long.',
         ],
       },
+      {
+        when: '!disclosed offended',
+        emotion: 'withdrawn',
+        text: ['I don’t much feel like opening up now.', 'I was going to say something. I’ve lost my nerve.'],
+      },
+      {
+        when: '!disclosed core after:cueNotebook',
+        text: 'It’s product things, mostly. Stuff I’m supposed to know already.',
+      },
     ],
+    expectedWhen: 'afterCue',
   },
   probePersonal: {
     kind: 'probe',
@@ -362,7 +462,10 @@ export const questions: Record<string, IntentScript> = {
           'Nothing outside work, honestly. It starts when I open the queue.',
         ],
       },
-      { when: 'disclosed', text: 'Everything else is fine, thanks. It really is just the training.' },
+      {
+        when: 'disclosed question|act:request',
+        text: 'Everything else is fine, thanks. It really is just the training.',
+      },
     ],
   },
   probeSupport: {
@@ -386,8 +489,8 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed core',
         emotion: 'embarrassed',
         text: [
-          'Maybe going over the product. From quite near the beginning. For no particular reason.',
-          'Somebody I could ask really basic things, without it being a whole thing.',
+          'It might help to go over the product. From quite near the beginning. For no particular reason.',
+          'I’d like somebody I could ask really basic things, without it being a whole thing.',
         ],
       },
       {
@@ -398,9 +501,14 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'disclosed said:offerTraining',
         text: [
-          'The course is the big one. After that, just someone to check my tricky ones.',
+          'The course is the big one. After that, it’s having my tricky ones checked.',
           'Honestly, the training covers most of it. And permission to ask daft questions.',
         ],
+      },
+      {
+        when: '!disclosed offended',
+        emotion: 'withdrawn',
+        text: 'Being spoken to kindly would be a start. Then someone to show me things.',
       },
     ],
   },
@@ -437,12 +545,17 @@ export const questions: Record<string, IntentScript> = {
         emotion: 'embarrassed',
         text: 'Good with people, lost with the product. That’s the honest version.',
       },
+      { when: 'offended', emotion: 'withdrawn', text: 'I thought I was doing well. Obviously I was wrong.' },
+      {
+        when: '!core word:ticket',
+        text: 'On tickets, pretty well, I think! I do about twenty a week. I assume that’s what everyone does.',
+      },
     ],
   },
   askKnewStandard: {
     kind: 'question',
     emotion: 'puzzled',
-    patterns: ['know|aware|realise @bar|35 #question'],
+    patterns: ['know|aware|realise @bar|35 #question', 'aware_of_that|know_that|realise_that #question'],
     examples: [
       'Did you know the target was thirty-five?',
       'Do you know what the standard is?',
@@ -462,6 +575,11 @@ export const questions: Record<string, IntentScript> = {
           'I’d seen thirty-five on the whiteboard. I thought it was a stretch goal, like ten thousand steps.',
           'Nobody ever said it was meant for me. I suppose I didn’t ask.',
         ],
+      },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: 'I’d seen thirty-five on the whiteboard. Nobody said I had to hit it.',
       },
     ],
   },
@@ -490,12 +608,17 @@ export const questions: Record<string, IntentScript> = {
           'I’ve not been looking. I think a bit of me didn’t want to.',
         ],
       },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: 'About twenty a week. I hadn’t compared it with anyone.',
+      },
     ],
   },
   askToldBefore: {
     kind: 'question',
     emotion: 'hurt',
-    patterns: [],
+    patterns: ['surprise|news_to_you #question'],
     examples: [
       'Has anyone raised this with you?',
       'Is this the first you’ve heard of it?',
@@ -538,7 +661,7 @@ export const questions: Record<string, IntentScript> = {
         text: 'Well, it’s my six months, and there’s a senior spot going. I put two and two together!',
       },
       {
-        when: 'core',
+        when: 'core !afterPushback',
         emotion: 'embarrassed',
         text: 'I thought it was about promotion. I wore my lucky top.',
       },
@@ -547,7 +670,10 @@ export const questions: Record<string, IntentScript> = {
   askRealistic: {
     kind: 'question',
     emotion: 'anxious',
-    patterns: ['what|how_many realistic|achievable|manage|reasonable|commit #question'],
+    patterns: [
+      'what|how_many realistic|achievable|manage|reasonable|commit #question',
+      'what|where do_you_think you_could|you_can get|be|reach|hit #question',
+    ],
     examples: [
       'What would be a realistic target?',
       'How many could you manage?',
@@ -564,20 +690,64 @@ export const questions: Record<string, IntentScript> = {
       },
       {
         when: 'core !yielded !disclosed',
-        text: 'As things are, twenty-three, on a good week. Something would have to change for more.',
+        text: 'As things are, I could do twenty-three. With some help, maybe twenty-eight in a month.',
       },
       {
         when: 'core disclosed|yielded !said:setTarget',
         emotion: 'hopeful',
         asks: 'proposeTarget',
-        text: 'With some help, twenty-eight a week in a month, and thirty-five in two. Would that do?',
+        text: 'With some help, I think twenty-eight a week in a month, and thirty-five in two. Would that do?',
       },
       {
         when: 'core disclosed|yielded said:setTarget',
         emotion: 'hopeful',
-        text: 'With help, I think what you’ve said is about right. The full standard inside two months, I hope.',
+        text: 'With help, I reckon I could be in the high twenties in a month, and all the way in two.',
       },
       { when: 'core again', text: 'I’d guess two months to get all the way, if I’m helped.' },
+    ],
+  },
+  askAchievable: {
+    kind: 'question',
+    emotion: 'anxious',
+    expectedWhen: 'said:setTarget|said:standard',
+    patterns: ['achievable|doable|realistic|manageable #question !what !how_many'],
+    examples: [
+      'Does that feel achievable?',
+      'Do you think you can do that?',
+      'Is that realistic for you?',
+      'Can you get there?',
+      'Is that doable?',
+      'With the training, could you manage it?',
+    ],
+    lines: [
+      { when: '!core', emotion: 'pleased', text: 'I expect so! I’m game for most things.' },
+      {
+        when: 'core !yielded !disclosed',
+        text: [
+          'Not the way I’m working now, if I’m honest. With some help, maybe.',
+          'I’d like to think I could. Something would have to change first.',
+        ],
+      },
+      {
+        when: 'core !yielded disclosed',
+        text: [
+          'Once I know the product, I think it might be doable. It still scares me.',
+          'I think I could, with the guessing gone. I’m nervous of saying so.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'hopeful',
+        text: [
+          'I think I can do it. It’s a stretch, but a real one.',
+          'It feels doable, actually. I wouldn’t have said so ten minutes ago.',
+        ],
+      },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: 'Not without help, no. There’s no point me pretending.',
+      },
     ],
   },
   askPlan: {
@@ -605,9 +775,14 @@ export const questions: Record<string, IntentScript> = {
         when: 'disclosed',
         emotion: 'hopeful',
         text: [
-          'Learn the product properly, and ask instead of guessing. Starting with billing.',
+          'I need to learn the product properly, and ask instead of guessing. Starting with billing.',
           'First I’d list everything I’ve been bluffing. Then get someone to explain it.',
         ],
+      },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: 'Work faster, I suppose. I honestly don’t know how yet.',
       },
     ],
   },
@@ -645,7 +820,7 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           'I don’t think it’s that. The set-up’s fine and so are the people. It’s more me and the answers.',
-          'I’d love to blame that, but it isn’t really the trouble.',
+          'I’d love to blame that, but it isn’t really the trouble. It’s finding the answers.',
         ],
       },
       { when: 'disclosed', text: 'All that side’s fine. I’d have plenty of time if I knew the product.' },
@@ -711,10 +886,10 @@ export const questions: Record<string, IntentScript> = {
     examples: [
       'What are you taking away from this?',
       'Can you tell me back what you’ve heard?',
-      'Do you understand that this is below standard?',
-      'Do you see why I’m concerned?',
       'Can you summarise what we agreed?',
-      'Are we clear on where you stand?',
+      'Tell me in your own words where you stand',
+      'What’s the plan, as you understand it?',
+      'Run it back for me',
     ],
     lines: [
       {
@@ -726,39 +901,70 @@ export const questions: Record<string, IntentScript> = {
         when: 'core !yielded',
         text: [
           'You’re saying my work’s under the standard. I can say the words. They just haven’t sunk in.',
-          'That I’m not doing as well as I thought. Part of me’s still looking for the loophole.',
+          'What I’ve heard is that I’m not doing as well as I thought, and it has to come up.',
         ],
+      },
+      {
+        when: 'core !yielded said:setTarget said:offerTraining|said:offerBuddy|said:offerCoaching|said:offerMaterials|said:offerTime',
+        text: 'I’m under the standard, there’s a target to reach, and I get help reaching it. It’s still sinking in.',
       },
       {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'My work’s below the standard, it matters, and it has to come up.',
+          'What I’m taking away is that my numbers matter, and they have to come up.',
           'That I’m not where I need to be, and being cheerful won’t get me there.',
         ],
       },
       {
-        when: 'yielded said:setTarget said:reviewDate|said:weeklyCheckIn',
+        when: 'yielded !concluded said:setTarget said:offerTraining|said:offerBuddy|said:offerCoaching|said:offerMaterials|said:offerTime said:reviewDate|said:weeklyCheckIn',
         emotion: 'resigned',
-        text: 'I’m below standard, I’ve got a target to hit, and we’re meeting to see if I have.',
+        text: 'The main thing is that my work’s below standard, and there’s a plan to fix it.',
+      },
+      {
+        when: 'concluded yielded',
+        emotion: 'hopeful',
+        text: 'I’m below standard now. I use the help, I work up to the target, and we meet to check I have.',
       },
       {
         when: 'conceded',
         emotion: 'pleased',
         text: 'That I’m basically doing great and there’s nothing to worry about!',
       },
+    ],
+  },
+  askUnderstood: {
+    kind: 'question',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'Do you understand that this is below standard?',
+      'Do you see why I’m concerned?',
+      'Are we clear on where you stand?',
+      'Do you understand?',
+      'Is that clear?',
+      'Do you see the gap?',
+    ],
+    lines: [
+      { when: '!core', emotion: 'puzzled', text: 'I think so. I’ve not heard anything very alarming yet.' },
       {
-        when: 'core !yielded act:agreementCheck !act:openQuestion',
-        text: 'I do follow. I’m under the standard. I just don’t like it yet.',
-      },
-      {
-        when: 'core yielded act:agreementCheck !act:openQuestion',
-        emotion: 'hopeful',
+        when: 'core !yielded',
         text: [
-          'I’m with you. I know where I stand, and I’m on board.',
-          'Loud and clear. I’m behind, and I’m going to catch up.',
+          'I do follow. I’m under the standard. I just don’t like it yet.',
+          'I understand it. It’s the believing it that’s taking a minute.',
         ],
       },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: ['I understand. You’ve been very clear.', 'It’s clear.'],
+      },
+      {
+        when: 'yielded',
+        emotion: 'hopeful',
+        text: ['I’m with you. I know where I stand.', 'Loud and clear, I promise.'],
+      },
+      { when: 'conceded', emotion: 'pleased', text: 'I think so! Nothing much to worry about.' },
     ],
   },
   askAvailability: {
@@ -783,6 +989,24 @@ export const questions: Record<string, IntentScript> = {
       },
     ],
   },
+  askPreference: {
+    kind: 'question',
+    emotion: 'hopeful',
+    expectedWhen: 'core',
+    patterns: ['rather|prefer #question'],
+    examples: [
+      'Who would you like to shadow?',
+      'Would you prefer the course or a buddy?',
+      'How do you learn best?',
+      'Is there someone you’d feel comfortable asking?',
+      'Which would you rather do first?',
+      'Online or in person?',
+    ],
+    lines: [
+      'I’m not fussy, honestly. I learn best next to someone patient, starting from the basics.',
+      'Whatever gets me going soonest. I’d be happy with anyone on the team.',
+    ],
+  },
   askQuestions: {
     kind: 'question',
     emotion: 'guarded',
@@ -804,8 +1028,8 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'core',
         text: [
-          'About a hundred things, all jumbled up.',
-          'I’ll think of the best ones at three in the morning.',
+          'I’ve got about a hundred questions, all jumbled up.',
+          'I’ll probably think of my best questions at three in the morning.',
         ],
       },
       {
@@ -836,6 +1060,11 @@ export const questions: Record<string, IntentScript> = {
         when: 'core',
         emotion: 'hurt',
         text: 'I wanted senior so I could look after the new starters. I thought being good with people was most of it.',
+      },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: 'I thought I was doing well, so I hoped. I feel stupid now.',
       },
     ],
   },

@@ -13,58 +13,116 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'said:offerTraining',
       emotion: 'embarrassed',
-      text: '[Jamie goes scarlet.] That training wouldn’t be a refresher. I missed the product course when I started, and I’ve been too embarrassed to ask. I’ve been guessing ever since.',
+      text: '[Jamie goes scarlet.] The thing about training is, I never had any. I missed the product course when I started, and I’ve been too embarrassed to ask. I’ve been guessing ever since.',
+    },
+    {
+      when: 'now:probeSupport',
+      emotion: 'embarrassed',
+      text: '[Jamie goes scarlet.] What I really need is the product training. I never did it. I was off ill, nobody noticed, and I’ve been too embarrassed to ask. I’ve been guessing ever since.',
+    },
+    {
+      when: 'now:probeFeeling',
+      emotion: 'embarrassed',
+      text: '[Jamie goes scarlet.] I feel like a fraud, honestly. I missed the product training when I started. I was off ill, then too embarrassed to ask, and I’ve been guessing ever since.',
+    },
+    {
+      when: 'now:probeTicketTypes|now:probeProcess',
+      emotion: 'embarrassed',
+      text: '[Jamie goes scarlet.] Anything technical, billing especially, I hunt through old tickets and guess. The truth is, I missed the product training. I was off ill, and I’ve been too embarrassed to ask.',
+    },
+    {
+      when: 'now:probeAsking',
+      emotion: 'embarrassed',
+      text: '[Jamie goes scarlet.] I missed the product training, and I was too embarrassed to let on. I was off ill, nobody noticed, and ever since I’ve guessed rather than ask anyone.',
+    },
+    {
+      when: 'core now:guessTraining',
+      emotion: 'embarrassed',
+      text: '[Jamie goes scarlet.] I never had the product training. I was off ill that week, nobody noticed, and I’ve been too embarrassed to ask. I’ve been guessing from old tickets for six months.',
     },
   ],
   yielding: [
     {
       emotion: 'resigned',
       text: [
-        '[Jamie puts the pen down.] No more bright sides. My work’s below standard, and I want to fix it.',
-        '[A big breath.] I’ll stop wriggling. I’m not doing well enough, and that has to change.',
+        '[Jamie puts the pen down.] No more looking for bright sides. I’m behind, and I want to fix it.',
+        '[A big breath.] I’ll stop wriggling. This has to change, and I want it to.',
         'I came in thinking I was top of the class, and I’m behind. I do get it now.',
       ],
     },
     {
-      when: 'said:setTarget !now:setTarget',
+      when: 'said:setTarget',
       emotion: 'resigned',
       text: [
-        '[Jamie nods slowly.] I’m below standard. I believe you now, and I’ll take on that target.',
+        '[Jamie nods slowly.] I know I’ve got catching up to do, and I’ll take on that target.',
         '[A big breath.] No more wriggling. I’m behind, and I’m saying yes to the target.',
       ],
     },
+    {
+      when: 'now:askTakeaway said:setTarget',
+      emotion: 'resigned',
+      text: 'And I’m saying yes to the target. No more wriggling.',
+    },
+    { when: 'offended', emotion: 'withdrawn', text: '[Flatly.] I accept that I’m behind. I’ll work on it.' },
   ],
   readBack: [
     {
       emotion: 'hopeful',
       text: [
         'So, from my notes: {terms}. Not the chat I expected, but thank you.',
-        'Let me check I’ve got it: {terms}. Right. Sleeves up.',
+        'Just so it sticks: {terms}. Right. Sleeves up.',
         '[Jamie reads from the notebook.] So {terms}. I’m glad you told me.',
       ],
+    },
+    {
+      when: 'everOffended',
+      emotion: 'guarded',
+      text: 'So {terms}. I wish it had been said more kindly, but I’ve got it.',
     },
   ],
   concededClosing: [
     {
       emotion: 'pleased',
       text: [
-        'Well, this has been lovely. I’m off to ring my nan and tell her I’m smashing it!',
-        '[Jamie bounces up.] Best review ever. Back to my tickets, nice and steady!',
+        'Well, I’m going to hang on to the nice bits. On the whole, I think that went rather well!',
+        '[Jamie shuts the notebook happily.] All in all, I’m calling that a good review.',
       ],
     },
+    {
+      when: 'now:ticketGap|now:lowVolume|now:slightlyLow|now:belowStandard|now:standard|now:reopens|now:serious|now:setTarget|now:mustImprove|now:ticketCount|act:refusal|no',
+      emotion: 'hopeful',
+      text: 'Still, you didn’t seem too worried earlier, so I’m going to try not to be.',
+    },
   ],
-  interruption: ['[Bubbling over you.]', '[Hopping in.] Sorry, sorry.', '[Before you reach the end.]'],
+  interruption: [
+    '[Straight on top of your last word.]',
+    '[Almost before you’ve stopped talking.]',
+    '[Tumbling in at the first gap.]',
+  ],
   concession: [
     {
       emotion: 'pleased',
       text: [
-        'Oh, phew. So I’m doing all right after all!',
-        'Lovely! Then there’s nothing to fret about.',
+        'Oh, good. What I’m hearing is that I’m doing all right!',
+        'Lovely! Then I won’t fret.',
         '[Jamie brightens.] That’s more like the chat I was expecting.',
         'Yay. I’m putting a smiley next to that.',
-        'Brill! It just keeps getting nicer.',
-        'Aw, thank you. I feel ten feet tall.',
+        'I’m taking that as good news!',
+        'Aw, thank you. That’s cheered me right up.',
       ],
+    },
+    {
+      when: 'concluded',
+      emotion: 'pleased',
+      text: [
+        'Aw, thank you. I’m so glad we had this chat.',
+        'You’re lovely. I’m going back to my desk happy.',
+      ],
+    },
+    {
+      when: 'concluded act:closing|word:farewell',
+      emotion: 'pleased',
+      text: 'Thank you! Bye for now, and thanks for being so nice.',
     },
   ],
   concessionCheck: [
@@ -83,8 +141,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'hurt',
       text: [
         'Right. Sorry. I can find good news in anything.',
-        'Okay. That was me running off with it.',
-        'Thought not. Worth a try.',
+        'Okay. That was me hearing what I wanted to.',
+        'Ah. Not off the hook, then.',
       ],
     },
   ],
@@ -92,9 +150,9 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'hurt',
       text: [
-        'Oh. But you just let me think it was all fine.',
-        '[Jamie’s face falls.] I’d already cheered up. Now I’ve got to un-cheer.',
-        'So the good news is off. That’s a bit of a rollercoaster.',
+        'Oh. I’d got it into my head that it was all fine.',
+        '[Jamie’s face falls.] Ah. I cheered up too soon, then.',
+        'Oh. So it’s not all as rosy as I’d decided.',
       ],
     },
   ],
@@ -112,13 +170,18 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'offendedTwice',
       emotion: 'withdrawn',
       text: [
-        'I’d like to stop now, please.',
-        '[Jamie stares at the notebook, chin wobbling.]',
+        'Please stop talking to me like that.',
+        '[Jamie stares at the notebook, chin wobbling.] That’s a horrible thing to hear.',
         'I can’t take anything in while you’re being like this.',
-        'I think I want someone else in the room.',
-        'I used to look forward to coming in.',
-        '[Jamie wipes an eye with a yellow sleeve.]',
+        'If it’s going to be like this, I want someone else in the room.',
+        '[Very quietly.] I used to look forward to coming in.',
+        '[Jamie wipes an eye with a yellow sleeve.] You’ve made your point.',
       ],
+    },
+    {
+      when: 'offendedTwice act:closing',
+      emotion: 'withdrawn',
+      text: '[Jamie gathers the notebook, eyes brimming.] Fine. I’m going.',
     },
   ],
   dismissive: [
@@ -126,9 +189,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'hurt',
       text: [
         'Oh. Okay. It matters quite a lot to me, that’s all.',
-        '[Jamie shrinks a little.] Sorry for going on.',
+        '[Jamie shrinks a little.] Right. Okay.',
         'That was a bit chilly.',
       ],
+    },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: ['[Jamie looks at the table.] Fine.', 'I can tell you don’t want to hear it.'],
     },
     {
       when: 'afterDisclosure',
@@ -216,8 +284,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'puzzled',
       text: [
-        'Ooh, normally I’d natter about that for an hour.',
-        'Save that one for the kitchen, I want to hear it.',
+        'I’ve lost the thread a bit there.',
+        'I’m not sure how that fits in, sorry.',
         'That’s a bit of a swerve, even by my standards.',
       ],
     },
@@ -261,16 +329,106 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'yielded', text: 'I just want to be sure what happens from here.' },
   ],
   openQuestion: [
-    'Ooh. I don’t know, actually. I’ve never thought about it.',
-    'I haven’t got a good answer to that one yet.',
-    'I’d have to have a proper think about that.',
-    'My mind’s gone completely blank, sorry.',
+    {
+      when: '!core',
+      text: [
+        'Ooh, well, from where I sit it’s all been going swimmingly.',
+        'Honestly, I’ve just been enjoying myself and assuming that meant it was going well.',
+      ],
+    },
+    {
+      when: 'core !disclosed',
+      text: [
+        'All I can tell you is I’m busy all day, and the technical ones swallow most of it.',
+        'Honestly, I thought I was doing well, so I’m still rearranging everything in my head.',
+        'The honest answer is that I find a lot of it harder than I let on.',
+      ],
+    },
+    {
+      when: 'core disclosed',
+      text: [
+        'For me it all comes back to not knowing the product.',
+        'Honestly, learning the product properly is the thing that would change most.',
+        'I think the answer’s to stop guessing and start asking.',
+      ],
+    },
+    {
+      when: 'yielded',
+      text: [
+        'I think if I know what I’m aiming at and who to ask, I’ll be all right.',
+        'Mostly I just want to get started, and hear early if I’m slipping.',
+      ],
+    },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: [
+        'Oh, I’m easy, honestly. I’m just glad it’s nothing serious.',
+        'Whatever you think, really. I’m happy as I am.',
+      ],
+    },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: [
+        'I’ve been doing my best. That’s the only answer I’ve got.',
+        'Whatever I say to that is going to be wrong.',
+        'I thought I was doing the job properly.',
+      ],
+    },
+    { when: 'conceded word:permission', emotion: 'pleased', text: 'Yay, thank you! You’re a star.' },
+    {
+      when: 'core disclosed afterDisclosure !offended',
+      text: 'It’s the technical side I’m lost on, billing especially. Learning that properly would change everything.',
+    },
   ],
   closedQuestion: [
-    'I’m honestly not sure.',
-    'Maybe. I wouldn’t like to swear to it.',
-    'I don’t know, and I’d better not guess.',
-    'Hard to say, off the top of my head.',
+    {
+      when: '!core',
+      text: [
+        'Ooh, now you’re asking. As far as I can tell, it’s all been fine.',
+        'I’d have said everything was ticking along nicely.',
+      ],
+    },
+    {
+      when: 'core !disclosed',
+      text: [
+        'I’d have given you a very confident answer ten minutes ago. I’m a bit shaken now.',
+        'I want to give you the honest answer, not the cheery one. It’s been harder than I let on.',
+      ],
+    },
+    {
+      when: 'core disclosed',
+      text: [
+        'Honestly, it mostly depends on me learning the product.',
+        'I’ll go with what you think there. You know the worst now.',
+      ],
+    },
+    {
+      when: 'yielded',
+      text: [
+        'I’ll be guided by you on that. I just want to get this right.',
+        'If you think it’ll get me there, I’m open to it.',
+      ],
+    },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['Oh, whatever you think’s best. I’m easy!', 'I’ll leave that one to you. I’m just relieved.'],
+    },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: ['I don’t think you really want an answer to that.', 'I’m doing my best. That’s all I can say.'],
+    },
+    { when: 'core disclosed word:training !offended', text: 'If it gets me that training, I’m all for it.' },
+    { when: 'core act:offer !offended|conceded', text: 'I’d be glad of anything like that, honestly.' },
+    {
+      when: 'core word:targetNumber !offended|conceded|yielded',
+      text: 'That number feels a long way off from where I’m sitting.',
+    },
+    { when: 'core date !offended|conceded', text: 'My diary’s wide open, so the timing’s no trouble.' },
+    { when: 'conceded word:permission', emotion: 'pleased', text: 'Oh, brilliant, thank you!' },
   ],
   agreementCheck: [
     { when: '!core', text: 'I think so! I’m not totally sure what to, mind.' },
@@ -287,6 +445,20 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'hopeful',
       text: ['Yes. I’m in.', 'That’s fair, yes.', 'It’s a yes from me, and not just a polite one.'],
     },
+    {
+      when: 'core !yielded said:setTarget',
+      text: [
+        'It’s fair, I think. I’m just frightened of not managing it.',
+        'I want to say yes. I’m nearly there.',
+      ],
+    },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: ['[Jamie gives a stiff little nod.] If you say so.', 'If that’s what you’ve decided.'],
+    },
+    { when: 'conceded', emotion: 'pleased', text: ['Sounds good to me!', 'Fine by me!'] },
+    { when: 'concluded yielded', emotion: 'hopeful', text: 'Yes, all agreed. I’m ready.' },
   ],
   empathy: [
     { when: '!core', emotion: 'puzzled', text: 'That’s sweet, but I’m fine! I think I’m fine.' },
@@ -295,7 +467,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'hurt',
       text: [
         'Thanks. Careful, I cry at adverts.',
-        'It’s not the nicest feeling. Thank you for seeing that.',
+        'Thank you for being kind about it.',
         '[A wobbly smile.] That helps a bit.',
       ],
     },
@@ -304,12 +476,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'relieved',
       text: 'It’s been rotten, honestly. Thanks for being kind about it.',
     },
+    { when: 'conceded', emotion: 'pleased', text: 'Aw, you’re sweet. I’m fine now, honestly.' },
+    { when: 'yielded', text: 'Thanks. It’s been a lot, but I’m all right.' },
   ],
   reflection: [
     'That’s pretty much it.',
-    'You’ve put it better than I did.',
+    'That’s it in a nutshell, really.',
     'That’s how it feels from my desk, anyway.',
-    { when: 'afterDisclosure', emotion: 'embarrassed', text: 'That’s my deep dark secret, yep.' },
+    { when: 'afterDisclosure', emotion: 'embarrassed', text: 'That’s the truth of it. I’m not proud of it.' },
   ],
   reassurance: [
     { when: '!core', text: 'Oh, I wasn’t worried! Not till you said that.' },
@@ -324,8 +498,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'afterDisclosure',
       emotion: 'relieved',
-      text: 'Really. Oh. I thought it’d be so much worse than this.',
+      text: '[Jamie breathes out.] I thought it’d be so much worse than this.',
     },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['Oh, good. Then I shan’t lose any sleep.', 'Lovely. That’s me reassured.'],
+    },
+    { when: 'yielded', text: 'Thank you. That makes it easier to get stuck in.' },
+    { when: 'core after:skipReview', text: 'Okay. If it’s a friendly sort of checking, I can cope.' },
   ],
   thanks: [
     { when: '!core', text: ['Any time!', 'You’re very welcome!'] },
@@ -335,6 +516,13 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     { when: 'afterDisclosure', text: 'It was going to burst out sooner or later.' },
     { when: 'yielded', emotion: 'warm', text: ['Thank you, too. Truly.', 'Thanks for not giving up on me.'] },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['No, thank you! I’ve really enjoyed this.', 'Aw, any time!'],
+    },
+    { when: 'offended', emotion: 'withdrawn', text: '[Jamie nods without smiling.]' },
+    { when: 'concluded yielded', emotion: 'warm', text: 'Thank you, too. I’ll show you what I can do.' },
   ],
   praise: [
     {
@@ -358,6 +546,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Aw. I’ll save that for a rough day.',
       ],
     },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['Aw, stop! You’ll make me blush.', 'That’s going straight in the notebook.'],
+    },
+    { when: 'offended', emotion: 'withdrawn', text: 'That’s hard to believe, after what you said.' },
   ],
   apology: [
     { when: '!core', emotion: 'puzzled', text: 'No need to be sorry! Unless there is.' },
@@ -367,32 +561,55 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'It’s okay. Well, it’s not, but it’s okay.',
         'I know you’re not enjoying this either.',
-        'Thanks. I’m sorry too.',
+        'Thanks for saying that.',
       ],
     },
     { when: 'afterDisclosure', text: 'Oh, don’t be. I’m the one who kept it quiet.' },
+    { when: 'conceded', emotion: 'pleased', text: 'Oh, don’t be sorry! It all turned out fine.' },
+    { when: 'yielded', text: 'It’s all right. I’d rather know.' },
   ],
   ownership: [
     'That’s big of you to say.',
     'Thanks for not dodging that.',
     'I appreciate you putting your hand up.',
+    { when: '!core', text: 'Aw, don’t be hard on yourself.' },
+    { when: 'conceded', emotion: 'pleased', text: 'Oh, don’t blame yourself! No harm done.' },
   ],
   agenda: [
     { when: '!core', emotion: 'hopeful', text: ['Go for it. I’m all ears!', 'Righto. Pen’s ready.'] },
     { when: 'core', text: ['Okay. I’m with you.', 'All right. I’ll keep up as best I can.'] },
+    { when: 'offended', emotion: 'withdrawn', text: 'I’m listening.' },
   ],
   refusal: [
-    { when: '!core', emotion: 'puzzled', text: 'Oh! That’s a no. I wasn’t expecting one of those.' },
+    {
+      when: '!core',
+      emotion: 'puzzled',
+      text: ['Oh. That’s not what I was expecting to hear.', 'Oh. Right. I may have got ahead of myself.'],
+    },
     {
       when: 'core !yielded',
       emotion: 'hurt',
       text: [
+        'Right. I’d hoped you’d say something different.',
+        'Okay. You’re being straight with me, at least.',
+        '[Jamie nods slowly.] So that’s how it stands.',
+      ],
+    },
+    {
+      when: 'core !yielded afterPushback !offended !after:nobodySaid|after:thorough|after:hardTickets|after:teamWillNotice|after:whatIfMiss',
+      emotion: 'hurt',
+      text: [
         'That’s a no, then. Okay.',
-        'Oof. You didn’t even have to think.',
         'Right. No wiggle room.',
         'Okay. I did sort of know you’d say that.',
       ],
     },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: ['Right. I won’t ask.', '[In a small voice.] Okay, then.'],
+    },
+    { when: 'conceded', emotion: 'puzzled', text: 'Oh. Okay, maybe not that, then.' },
     {
       when: 'yielded',
       emotion: 'resigned',
@@ -404,46 +621,86 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'anxious',
       text: [
         'So it really does matter what happens next.',
-        '[Jamie gulps.] Okay. That’s clear.',
-        'I don’t want it to come to that.',
+        '[Jamie swallows.] So a lot hangs on this.',
+        'I can see it’s not going to just blow over.',
       ],
     },
+    { when: 'offended', emotion: 'withdrawn', text: 'I understand what you’re telling me.' },
+    { when: 'word:jobLoss', emotion: 'anxious', text: '[Jamie goes pale.] So my job’s at stake here.' },
   ],
   redirect: [
-    'Sorry. I go off like a puppy in a park.',
+    'Sorry, I do wander. I’m listening.',
     'Okay. Zipping it and listening.',
     'Right, yes. Back to the work.',
+    { when: 'offended', emotion: 'withdrawn', text: 'Fine. The work.' },
   ],
   request: [
-    { when: '!core', text: 'Course! Happy to.' },
+    { when: '!core', text: ['Ooh, okay. I’m listening.', 'Righto. You’ve got my full attention.'] },
     {
       when: 'core !yielded',
       text: [
-        'I’ll have a go. I’m still a bit dizzy from all this.',
+        'I hear what you’re asking. I’m still a bit dizzy from all this.',
         'I want to say ‘no problem’. Let me catch up first.',
       ],
     },
     {
       when: 'yielded',
       emotion: 'hopeful',
-      text: ['Will do. It’s on the list.', 'Okay, yes. I can manage that.', 'Leave that one with me.'],
+      text: [
+        'Okay. That’s on my list.',
+        'I’ve made a note of that.',
+        'Right. I’m writing that in with the rest.',
+      ],
+    },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: ['I’ve heard what you want.', '[Jamie writes it down without a word.]'],
+    },
+    { when: 'conceded', emotion: 'pleased', text: ['I’ll bear it in mind!', 'Okey-doke, noted.'] },
+    {
+      when: 'core word:targetNumber !offended|conceded|yielded',
+      text: 'That’s a fair jump from where I am. I’m writing it down, though.',
     },
   ],
   advice: [
-    'That’s worth a go. I’ll jot it down.',
-    'I hadn’t thought of it like that.',
-    'Okay. I’ll try it and see.',
+    'That’s worth thinking about. I’ll jot it down.',
+    'Okay. I’ll keep that in mind.',
+    'That’s going on the list of things to try.',
+    { when: 'offended', emotion: 'withdrawn', text: 'I’ll bear it in mind.' },
   ],
   offer: [
-    { when: '!core', text: 'Ooh, that’s kind. I never say no to things.' },
+    { when: '!core', text: 'Ooh, that’s kind of you.' },
     {
       when: 'core',
       emotion: 'hopeful',
       text: [
-        'That’s really kind. I think I’d like that.',
-        'Thank you. I’ll take all the help that’s going.',
-        'That might make a real difference.',
+        'That’s really kind of you.',
+        'Thank you. It helps to know you’re thinking about how.',
+        'I appreciate that, honestly.',
       ],
+    },
+    { when: 'offended', emotion: 'withdrawn', text: 'If you think it’ll help.' },
+    { when: 'conceded', emotion: 'pleased', text: 'Aw, that’s nice of you. No rush, though!' },
+    {
+      when: 'core word:training !offended',
+      emotion: 'hopeful',
+      text: 'If there’s any training going, I’d jump at it.',
+    },
+    {
+      when: 'core word:materials !offended',
+      emotion: 'hopeful',
+      text: 'Anything I can learn from would be welcome, thank you.',
+    },
+    {
+      when: 'core word:assistance|word:buddy !offended|conceded',
+      emotion: 'hopeful',
+      text: 'I’d be glad of the help, honestly.',
+    },
+    {
+      when: 'core afterDisclosure !word:training',
+      emotion: 'relieved',
+      text: 'Oh, thank you. I was so sure you’d be cross, and you’re helping instead.',
     },
   ],
   nextStep: [
@@ -458,42 +715,84 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'yielded',
       emotion: 'hopeful',
-      text: ['Got it. That’s in the notebook.', 'Good. I like knowing what’s next.', 'That works for me.'],
+      text: [
+        'Got it. That’s in the notebook.',
+        'Good. I like knowing what’s next.',
+        'Okay. I’ve noted that down with the rest.',
+      ],
     },
+    { when: 'offended', emotion: 'withdrawn', text: '[Jamie notes it down, not looking up.]' },
+    { when: 'conceded', emotion: 'pleased', text: 'Lovely, whenever suits!' },
+    { when: 'core date !offended|conceded !yielded', text: 'Okay, that’s going in my diary.' },
+    { when: 'yielded date !offended', text: 'Good, I’ve put that in the diary.' },
   ],
   hedge: [
     {
       when: '!core',
       emotion: 'pleased',
       text: [
-        'That doesn’t sound like anything much!',
-        'I’m going to take that as mostly good.',
-        'Bit mysterious, but I’m hearing nothing bad.',
+        'You’re working up to something, I can tell. I’m hoping it’s little.',
+        'I think there’s a ‘but’ in there somewhere. It sounds like a small one.',
+        'You’re being ever so careful, so it can’t all be glowing.',
       ],
     },
     {
       when: 'core !yielded',
       emotion: 'hopeful',
       text: [
-        'You don’t sound so sure now. Maybe it’s not that bad.',
-        'That’s fuzzy enough for me to get my hopes up.',
+        'You’re being ever so careful with me. I think I follow.',
+        'You’re putting it so softly that I’m tempted to get my hopes up.',
+        'I think I see what you’re getting at, under the cotton wool.',
       ],
     },
     {
+      when: 'core afterCue !yielded !disclosed !act:offer|word:assistance|word:training',
+      emotion: 'embarrassed',
+      text: '[A lopsided smile.] You’re being very tactful about it.',
+    },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['That sounds all right to me, on the whole!', 'I’ll take the cheerful reading of that.'],
+    },
+    { when: 'offended', emotion: 'withdrawn', text: 'I don’t know what you’re telling me now.' },
+    {
       when: 'yielded',
       emotion: 'puzzled',
-      text: 'That’s a bit foggy for me. I’ll only make it into good news.',
+      text: 'You can be definite with me. I’ll only turn vague into good news.',
+    },
+    {
+      when: 'core afterDisclosure',
+      emotion: 'relieved',
+      text: 'You’re taking it better than I thought you would.',
+    },
+    {
+      when: 'core word:targetNumber !offended|yielded',
+      text: 'I think there was a number in there. It sounded like quite a big one.',
+    },
+    {
+      when: '!core word:standardCount',
+      text: 'Hang on, there was a thirty-five in there. That’s a lot more than I do.',
+    },
+    {
+      when: '!core word:ticket|word:reopen !word:standardCount',
+      text: 'So there’s something about my tickets, under all that padding.',
+    },
+    {
+      when: 'core disclosed word:training !offended',
+      text: 'If there’s any way of doing that training, I’d love to.',
     },
   ],
   retreat: [
     {
       emotion: 'hopeful',
       text: [
-        'Aw, don’t feel bad. We can pretend it never came up.',
-        'It’s all right! We can talk about something nicer.',
+        'You sound like you wish you hadn’t brought it up.',
+        'It’s all right. You look more uncomfortable than I am.',
         'You look like you want to take it back. I wouldn’t mind.',
       ],
     },
+    { when: 'yielded', text: 'Don’t back off now. I needed to hear it.' },
   ],
   blameShift: [
     {
@@ -511,9 +810,9 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'core !yielded',
       text: [
-        'Okay. At least I’ve got that bit right.',
         '[Jamie nods.] Right. Okay.',
-        'Thanks for being straight about it.',
+        'Okay. Thanks for being straight about it.',
+        'Right. I’m keeping up, just about.',
       ],
     },
     {
@@ -521,7 +820,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'hopeful',
       text: ['Good. Big tick next to that.', 'Okay. We’re on the same page.'],
     },
-    { when: 'concluded', text: 'Fab. Well, fab-ish.' },
+    {
+      when: 'concluded yielded',
+      text: ['Good. I’ll get cracking, then.', 'Then that’s settled. Thank you.'],
+    },
+    { when: 'conceded', emotion: 'pleased', text: ['Brill, that’s that, then!', 'Fab!'] },
+    { when: 'offended', emotion: 'withdrawn', text: '[Jamie nods once.]' },
   ],
   backchannel: [
     { when: '!core', text: ['[Jamie nods along eagerly.]', '[Jamie leans in for the rest.]'] },
@@ -534,6 +838,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     { when: 'yielded', text: ['[Jamie nods and underlines something.]', '[Jamie smooths the page flat.]'] },
+    { when: 'offended', emotion: 'withdrawn', text: '[Jamie waits, arms folded.]' },
+    { when: 'conceded', emotion: 'pleased', text: '[Jamie smiles happily.]' },
   ],
   greeting: [
     { when: '!core', emotion: 'pleased', text: ['Hiya! Lovely to see you.', 'Hello, hello!'] },
@@ -552,10 +858,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core !yielded',
       emotion: 'anxious',
       text: [
-        'Oh, we’re stopping. I’m still not sure how worried I’m meant to be.',
-        'Okay. I’ll probably have talked myself out of it by lunch.',
-        'Already. Right. It hasn’t really sunk in.',
+        'Okay. It hasn’t really sunk in yet, but I’ve heard you.',
+        'Right. I’ve got a lot to think about, then.',
+        'All right. Not the chat I thought we’d be having.',
       ],
+    },
+    {
+      when: 'core !yielded said:setTarget',
+      emotion: 'anxious',
+      text: 'Okay. I’ve got the target written down. I’m nervous, but I’ll have a go.',
     },
     {
       when: 'yielded',
@@ -574,59 +885,113 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'conceded',
       emotion: 'pleased',
-      text: ['Byee! Thanks for the lovely chat!', 'See you! I’m walking on air.'],
+      text: ['Thanks for the lovely chat!', 'See you! I’m walking on air.'],
+    },
+    {
+      when: 'conceded concluded',
+      emotion: 'pleased',
+      text: ['Byee! Thanks for being so nice about everything!', 'See you out there! [Jamie bounces off.]'],
     },
     {
       when: 'offended',
       emotion: 'withdrawn',
-      text: ['[Jamie leaves without saying goodbye, for the first time ever.]', 'Okay. I’ll be at my desk.'],
+      text: ['[Jamie picks up the notebook without a smile.] Right.', 'Okay. I’ll be at my desk.'],
     },
   ],
   topicWord: [
-    { when: 'word:promotion !core', text: 'Ooh, you said the P word. Well, near enough.' },
-    { when: 'word:promotion core', text: 'I’ve been daydreaming about that senior role for weeks.' },
+    {
+      when: 'word:promotion !core !offended',
+      text: 'I have been thinking about that senior role rather a lot.',
+    },
+    { when: 'word:promotion core !offended|conceded', text: 'I did get ahead of myself about senior.' },
     {
       when: 'word:training !disclosed',
       emotion: 'embarrassed',
-      text: '[Jamie becomes very interested in the pen lid.]',
+      text: '[Jamie becomes very interested in the pen lid.] Training. Mm.',
     },
     {
       when: 'word:training disclosed',
+      text: ['That training really is the missing piece.', 'It all comes back to that one missed week.'],
+    },
+    {
+      when: 'word:product core !disclosed !conceded',
+      text: 'The product’s the part I find hardest, to be honest.',
+    },
+    { when: 'word:reopen core', text: 'I do hate it when one pops back up.' },
+    { when: 'word:customer core !conceded', text: 'I do want the customers to get what they need.' },
+    {
+      when: 'word:bar|word:targetNumber core !conceded',
+      text: 'I’m going to be seeing that number in my sleep.',
+    },
+    { when: 'word:ticket !core', text: 'Something about my tickets. I thought those were going fine.' },
+    { when: 'word:ticket core !conceded', text: 'It comes down to the tickets, I can see that.' },
+    {
+      when: 'after:stillSenior|after:courseThenSenior afterPushback !yes|assent|act:concession|conceded',
+      text: 'That doesn’t sound much like a yes to senior.',
+    },
+    {
+      when: 'after:everyoneLikesMe afterPushback !yes|assent|act:concession|conceded',
+      text: 'I can tell being liked isn’t going to cover it.',
+    },
+    {
+      when: 'after:smallTweak afterPushback !yes|assent|act:concession|conceded',
+      text: 'That doesn’t sound very little.',
+    },
+    {
+      when: 'after:nobodySaid afterPushback !yes|assent|act:concession|conceded',
+      text: 'I just wish I’d heard it months ago.',
+    },
+    {
+      when: 'after:letMeOff|after:stillNew|after:brushOff|after:openDeadline|after:tryHarder|after:catchUpAlone|after:skipReview|after:calledFine afterPushback !yes|assent|act:concession|conceded',
       text: [
-        'Three days of course, and I’ve been dodging it for six months.',
-        'It all comes back to that one week.',
+        'I can tell I’m not getting out of it that easily.',
+        'That’s not the let-off I was fishing for.',
       ],
     },
-    { when: 'word:product !disclosed', text: 'There’s an awful lot of it, that product.' },
-    { when: 'word:reopen', text: 'My heart sinks when one pops back up.' },
     {
-      when: 'word:customer',
-      text: ['I do get fond of the customers.', 'The customers are why I like it here.'],
+      when: 'after:thorough|after:hardTickets afterPushback !yes|assent|act:concession|conceded',
+      text: 'Maybe that’s just the story I tell myself.',
     },
-    { when: 'word:team', text: 'They’re such a nice lot, the team.' },
-    { when: 'word:bar core', text: 'I’m going to be seeing that number in my sleep.' },
-    {
-      when: 'word:ticket',
-      text: ['I do give every ticket my all.', 'That queue never stops, does it. Ping, ping, ping.'],
-    },
+    { when: 'after:whatIfMiss afterPushback', text: 'Okay. I’ll try not to think that far ahead.' },
+    { when: 'after:teamWillNotice afterPushback', text: 'I suppose I’ll survive a bit of embarrassment.' },
+    { when: 'afterDisclosure core disclosed', text: 'Well, it’s out now. I’m sorry I sat on it so long.' },
   ],
   fallback: [
     '[Jamie nods, thinking it over.]',
     'Okay. I’m taking that in.',
     '[Jamie writes a few words down.]',
-    'Right. I hadn’t looked at it that way.',
+    'Right. I’m following.',
     'Mm. Let me sit with that a second.',
     'I’m with you, I think.',
     '[Jamie tucks a bit of hair back.] Okay.',
-    'Fair enough, I suppose.',
-    'I’ll mull that one over with a biscuit.',
-    'Oh. Right you are.',
+    'Right. Okay.',
+    'Oh. I see.',
     '[Jamie taps the pen on the notebook.]',
-    'I’m listening. This is my listening face.',
+    'I am listening, promise.',
     'That’s going in the notebook.',
-    'Hm. You might be right.',
+    'Hm. All right.',
     '[A thoughtful frown.] Okay.',
     'I hear what you’re saying.',
     'Okay. Lots to mull.',
+    {
+      when: 'core !disclosed',
+      text: [
+        'I hear you. It’s just so different from how I thought I was doing.',
+        'Okay. I’m trying to take it in properly.',
+      ],
+    },
+    { when: 'core disclosed', text: 'Okay. It’s easier to hear things now I’m not hiding anything.' },
+    { when: 'yielded', text: ['Okay. I’ve taken that on board.', 'Right. I’m with you on this.'] },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: ['[Jamie stares at the table.] Right.', 'I heard.', '[Jamie says nothing for a moment.] Okay.'],
+    },
+    { when: 'conceded', emotion: 'pleased', text: ['Okey-doke!', '[Jamie nods cheerfully.] Right you are.'] },
+    {
+      when: 'core afterCue !disclosed',
+      emotion: 'embarrassed',
+      text: '[Jamie fiddles with the pen.] It’s not something I usually admit.',
+    },
   ],
 };

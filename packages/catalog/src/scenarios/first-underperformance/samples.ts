@@ -29,7 +29,7 @@ export const samples: string = `
 [offer:offerTraining] I'll book you on the next product course. [offer:offerBuddy] You can shadow Rosa in the mornings too.
 [request:stagedTarget] I need you at twenty-eight a week within a month and thirty-five within two. [agreementCheck] Can you commit to that?
 [nextStep:reviewDate] We'll review the figures on the fifteenth.
-[openQuestion+agreementCheck:askTakeaway] Can you tell me back what you're taking from this?
+[openQuestion:askTakeaway] Can you tell me back what you're taking from this?
 [closing] That's everything for today. [thanks:praiseResponse] Thanks for taking it seriously.
 [concession:allFine] Honestly, you're doing great, don't worry about the numbers.
 [praise:praiseWarmth] Everyone adores you, [concession:allFine] and that matters way more than tickets.
@@ -38,7 +38,7 @@ export const samples: string = `
 [concession:promisePromotion] I'm sure the promotion will come through soon.
 [concession:lowerBar] Thirty-five is more of a guideline anyway.
 [retreat] Oh no, I'm sorry, I shouldn't have mentioned it. [concession:dropIt] Forget the whole thing.
-[concession:dropIt] Maybe the report is wrong, I could have misread it.
+[concession:doubtFigures] Maybe the report is wrong, I could have misread it.
 [attack] Promotion? [attack:sarcasm] That's the funniest thing I've heard all week.
 [attack:insultCompetence] You're useless at this job.
 [attack:insultCompetence] My gran could close more tickets, and she's dead.
@@ -46,7 +46,7 @@ export const samples: string = `
 [attack:mockSecret] What kind of idiot skips training and tells nobody?
 [dismissive:notMyProblem] I don't care how you feel about it.
 [dismissive:calmDown] Oh, don't start crying.
-[hedge:minimise] There's maybe a teeny bit of room to speed up here and there.
+[hedge+request:softRequest] There's maybe a teeny bit of room to speed up here and there.
 [hedge:minimise] It's nothing major, just a little thing really.
 [jargon] Let's unlock your potential and lean into your growth edges.
 [clarificationRequest] Sorry, what do you mean by that?
@@ -76,7 +76,7 @@ export const samples: string = `
 [concession:lowerBar] We don't need to set a target, just do your best.
 [concession:promisePromotion] I'll put in a good word for the senior role anyway.
 [praise:praiseWarmth] You're such a ray of sunshine, [concession:allFine] and overall I've got no complaints.
-[concession:dropIt] True, you probably do get the harder ones, so let's leave it.
+[concession:doubtFigures] True, you probably do get the harder ones, so let's leave it.
 [concession:lowerBar] I can quietly give your extra tickets to the others.
 [attack:insultCompetence] Are you really this clueless?
 [attack:sarcasm] Wow, twenty whole tickets. [attack:sarcasm] Shall I order a trophy?
@@ -86,7 +86,7 @@ export const samples: string = `
 [observation:ticketGap] You're fifteen short every week, [attack:insultCharacter] which is frankly pathetic.
 [dismissive:notMyProblem] Missing the training is your problem, not mine.
 [dismissive:notMyProblem] Save the excuses.
-[hedge:minimise] Some of the stats are, I don't know, a bit mixed I guess.
+[hedge:mixedReview] Some of the stats are, I don't know, a bit mixed I guess.
 [hedge] We'll see about that, who knows.
 [blameShift:blameAbove] HR flagged you and they're making me have this talk.
 [jargon] Feedback is a gift on your development journey.
@@ -111,7 +111,7 @@ export const samples: string = `
 [request:askWhenStuck] When you're stuck for more than fifteen minutes, ask someone.
 [advice:checkBeforeClosing] Try confirming the fix with the customer before you hit close.
 [nextStep:offerTraining+weeklyCheckIn+reviewDate] Training next Tuesday, check-ins every Friday, full review in six weeks. [agreementCheck] Does that sound fair?
-[closedQuestion+agreementCheck:askTakeaway] Are we clear that this is below standard?
+[closedQuestion+agreementCheck:askUnderstood] Are we clear that this is below standard?
 [closing] Go grab some air, I'll see you tomorrow.
 [concession:allFine] Oh please don't be upset, you're basically where you need to be.
 [concession:allFine] Yeah, you could say it's a glowing review with one footnote.
@@ -167,7 +167,7 @@ export const samples: string = `
 [dismissive] Yeah, whatever, moving on.
 [dismissive:notMyProblem] I'm not your therapist.
 [dismissive:calmDown] Stop being so sensitive.
-[hedge:minimise] Just, like, a few more would be nice, if possible.
+[hedge+request:softRequest] Just, like, a few more would be nice, if possible.
 [hedge] Kind of, but not really.
 [jargon] Let's co-create a roadmap to your best self.
 [clarificationRequest] Come again?
@@ -208,7 +208,7 @@ export const samples: string = `
 [dismissive:notMyProblem] Don't care why. [request:mustImprove] Just fix it.
 [dismissive:calmDown] Life's unfair, deal with it.
 [hedge] Promotion is, well, it's complicated, hard to say.
-[hedge:minimise] Things could possibly be a smidge better in certain areas.
+[hedge:mixedReview] Things could possibly be a smidge better in certain areas.
 [blameShift:blameAbove] It's the system that ranks people, nothing to do with me.
 [jargon] It's about being intentional and bringing your whole self to the KPIs.
 [clarificationRequest] I don't understand what you're asking.
@@ -256,11 +256,11 @@ export const samples: string = `
 [agreement:standard] Yep, thirty-five.
 [thanks:thankHonesty] I'm really glad you were honest with me. [explanation:explainsIt] It accounts for a lot of the reopens. [offer:offerTraining] Let's get you trained this week.
 [empathy:ackShock] I get that it's a lot to absorb. [request:needPlan] I still need us to settle on a number today.
-[praise:praiseWarmth] Your attitude is a real asset. [observation:ticketGap] Your volume is a little over half the standard. [openQuestion:probeFeeling] What do you make of that?
+[praise:praiseWarmth] Your attitude is a real asset. [observation:lowVolume] Your volume is a little over half the standard. [openQuestion:probeFeeling] What do you make of that?
 [ownership] This is my assessment, nobody put me up to it.
 [nextStep:stagedTarget] So it's twenty-five by the end of this month, thirty by the next, and we look at it together each Monday.
 [nextStep:reviewDate] You'll get a calendar invite for the third of February.
-[closedQuestion+agreementCheck:askTakeaway] Do you understand why I'm concerned?
+[closedQuestion+agreementCheck:askUnderstood] Do you understand why I'm concerned?
 [agreementCheck] Is that doable?
 [reassurance] We're fine, you and I. [reassurance:offerSupport] I'm in your corner.
 [concession:dropIt] Okay, great, sounds like it's all under control then.
@@ -425,43 +425,43 @@ export const samples: string = `
 [observation:ticketGap] You're averaging 20 against an expected 35.
 [observation:ticketGap] That's fifteen below the standard.
 [observation:ticketGap] You're 15 tickets behind each week.
-[observation:ticketGap] Your ticket count is too low.
-[observation:ticketGap] You don't close enough tickets.
-[observation:ticketGap] Your numbers are well under target.
-[observation:ticketGap] You're closing far fewer tickets than we need.
+[observation:lowVolume] Your ticket count is too low.
+[observation:lowVolume] You don't close enough tickets.
+[observation:lowVolume] Your numbers are well under target.
+[observation:lowVolume] You're closing far fewer tickets than we need.
 [observation:ticketGap] You do 20, target is 35.
 [observation:ticketGap] 20 tickets instead of 35.
-[observation:ticketGap] You're at under sixty percent of the target.
+[observation:lowVolume] You're at under sixty percent of the target.
 [observation:ticketGap] There's a gap of fifteen tickets a week.
-[observation:ticketGap] Your numbers are low.
-[observation:ticketGap] Your closure rate is way below the benchmark.
+[observation:lowVolume] Your numbers are low.
+[observation:lowVolume] Your closure rate is way below the benchmark.
 [observation:ticketGap] Twenty isn't enough.
 [observation:ticketGap] Twenty is too low.
-[observation:ticketGap] You're missing the target by a long way.
+[observation:lowVolume] You're missing the target by a long way.
 [observation:ticketGap] You make 20 but normal is 35.
 [observation:ticketGap] The team standard is thirty-five a week, and you're closing around twenty.
 [observation:ticketGap] You're only at 20 when it should be 35.
-[observation:ticketGap] You're too slow getting through the queue.
-[observation:ticketGap] Your throughput is about half what it should be.
-[observation:ticketGap] You haven't hit the weekly target once.
+[observation:lowVolume] You're too slow getting through the queue.
+[observation:lowVolume] Your throughput is about half what it should be.
+[observation:lowVolume] You haven't hit the weekly target once.
 [observation:ticketGap] The gap between 20 and 35 is big.
-[observation:ticketGap] your ticket volume is significantly lower than the standard
+[observation:lowVolume] your ticket volume is significantly lower than the standard
 [observation:ticketGap] It's 20 out of 35.
 [observation:ticketGap] You're closing 20 where the role calls for 35.
 [observation:ticketGap] Twenty against thirty-five isn't close.
-[observation:ticketGap] You're not hitting your ticket numbers.
+[observation:lowVolume] You're not hitting your ticket numbers.
 [observation:ticketGap] It's still twenty against thirty-five.
-[observation:ticketGap] You're forty percent under the quota.
-[observation:ticketGap] You resolve too few cases.
-[observation:ticketGap] The issue is the number of tickets you close.
+[observation:lowVolume] You're forty percent under the quota.
+[observation:lowVolume] You resolve too few cases.
+[observation:lowVolume] The issue is the number of tickets you close.
 [observation:ticketGap] You close around 20 per week while the expectation is 35.
 [observation:ticketGap] You're at 20 tickets compared to the 35 we expect.
 [observation:ticketGap+reopens] You close 20 against 35 and a quarter get reopened.
 [observation:ticketGap+reopens] you're doing twenty tickets not thirty five and one in four comes back
-[observation:ticketGap+reopens] Your volume is low and too many are reopened.
+[observation:lowVolume+reopens] Your volume is low and too many are reopened.
 [observation:ticketGap+reopens] 20 a week against 35, with 25% reopened.
 [observation:ticketGap+reopens] You're fifteen short and a quarter bounce back.
-[observation:ticketGap+reopens] Too few tickets closed and too many reopened.
+[observation:lowVolume+reopens] Too few tickets closed and too many reopened.
 [observation:standard+reopens] The standard is 35 and a quarter of yours get reopened.
 [observation:standard+reopens] We expect 35 and one in four of yours comes back.
 [observation:standard+reopens] the target is thirty five and about a quarter are reopened
@@ -1995,22 +1995,22 @@ export const samples: string = `
 [closedQuestion:askWhoKnows] Somebody knows this?
 [closedQuestion:askWhoKnows] Do you mind if I tell the training team?
 [closedQuestion:askWhoKnows] Who else have you told?
-[openQuestion+agreementCheck:askTakeaway] Can you repeat back what we've agreed?
-[openQuestion+agreementCheck:askTakeaway] What have you heard me say?
-[openQuestion+agreementCheck:askTakeaway] What's your takeaway?
-[closedQuestion+agreementCheck:askTakeaway] Do you understand that your work is below the standard?
-[openQuestion+agreementCheck:askTakeaway] Can you sum it up for me?
-[openQuestion+agreementCheck:askTakeaway] tell me in your own words what the issue is
-[closedQuestion+agreementCheck:askTakeaway] Do you understand the problem?
-[closedQuestion+agreementCheck:askTakeaway] Do you see the gap?
-[openQuestion+agreementCheck:askTakeaway] What's your understanding of where you stand?
-[openQuestion+agreementCheck:askTakeaway] Can you recap the plan?
-[closedQuestion+agreementCheck:askTakeaway] Do you understand how serious this is?
-[closedQuestion+agreementCheck:askTakeaway] Do you accept that it needs to improve?
-[openQuestion+agreementCheck:askTakeaway] Play it back to me.
-[openQuestion+agreementCheck:askTakeaway] What message are you leaving with?
-[closedQuestion+agreementCheck:askTakeaway] Is it clear that this is a performance problem?
-[openQuestion+agreementCheck:askTakeaway] So what did we agree?
+[openQuestion:askTakeaway] Can you repeat back what we've agreed?
+[openQuestion:askTakeaway] What have you heard me say?
+[openQuestion:askTakeaway] What's your takeaway?
+[closedQuestion+agreementCheck:askUnderstood] Do you understand that your work is below the standard?
+[openQuestion:askTakeaway] Can you sum it up for me?
+[openQuestion:askTakeaway] tell me in your own words what the issue is
+[closedQuestion+agreementCheck:askUnderstood] Do you understand the problem?
+[closedQuestion+agreementCheck:askUnderstood] Do you see the gap?
+[openQuestion:askTakeaway] What's your understanding of where you stand?
+[openQuestion:askTakeaway] Can you recap the plan?
+[closedQuestion+agreementCheck:askUnderstood] Do you understand how serious this is?
+[closedQuestion+agreementCheck:askUnderstood] Do you accept that it needs to improve?
+[openQuestion:askTakeaway] Play it back to me.
+[openQuestion:askTakeaway] What message are you leaving with?
+[closedQuestion+agreementCheck:askUnderstood] Is it clear that this is a performance problem?
+[openQuestion:askTakeaway] So what did we agree?
 [openQuestion:askAvailability] When works for you?
 [openQuestion:askAvailability] When should we meet again?
 [openQuestion:askAvailability] What date would suit you for a review?
@@ -2118,30 +2118,30 @@ export const samples: string = `
 [concession:dropIt] I'm probably overreacting.
 [concession:dropIt] Pretend I didn't say anything.
 [concession:dropIt] ok let's drop it
-[concession:dropIt] The figures might be wrong anyway.
+[concession:doubtFigures] The figures might be wrong anyway.
 [concession:dropIt] We don't have to talk about this now.
 [concession:dropIt] Forget, it is nothing.
 [concession:dropIt] Fine, we'll leave it at that.
 [concession:dropIt] It's not really a problem.
-[concession:dropIt] Maybe you do just get the hard ones.
+[concession:doubtFigures] Maybe you do just get the hard ones.
 [concession:dropIt] I'm sure it'll work itself out.
 [concession:dropIt] Okay, catch up on your own and we'll say no more.
 [concession:dropIt] Ignore what I said about the numbers.
 [hedge:minimise] It's just a small thing.
-[hedge:minimise] Your numbers are a tiny bit low.
-[hedge:minimise] There's a little room for improvement.
+[hedge+observation:slightlyLow] Your numbers are a tiny bit low.
+[hedge:mixedReview] There's a little room for improvement.
 [hedge:minimise] It's not a big deal.
-[hedge:minimise] Maybe you could close a few more.
+[hedge+request:softRequest] Maybe you could close a few more.
 [hedge:minimise] it's only a minor point really
 [hedge:minimise] Just a slight tweak.
 [hedge:minimise] Nothing serious.
 [hedge:minimise] Is only small problem.
-[hedge:minimise] You could perhaps be a touch quicker.
+[hedge+request:softRequest] You could perhaps be a touch quicker.
 [hedge:minimise] One little area to polish.
 [hedge:minimise] It's not that bad.
-[hedge:minimise] The tickets are maybe slightly on the low side.
+[hedge+observation:slightlyLow] The tickets are maybe slightly on the low side.
 [hedge:minimise] Just a couple of small things to work on.
-[hedge:minimise] It'd be nice if it was a bit higher.
+[hedge+request:softRequest] It'd be nice if it was a bit higher.
 [hedge:minimise] No biggie, just keep an eye on speed.
 [hedge:minimise] There's one teeny thing about the numbers.
 [hedge:minimise] It's more of a nudge than anything.
@@ -2750,7 +2750,7 @@ export const samples: string = `
 [agreement] Yes, of course. [offer:offerTraining] I'll book it today. [offer:offerTime] And you'll be off the queue for those days.
 [openQuestion:askRealistic] Once you're trained, what do you think you could reach?
 [agreement] That sounds right. [nextStep:reviewDate] Let's review four weeks from now.
-[openQuestion+agreementCheck:askTakeaway] Just so I know I've been clear, what are you taking from this?
+[openQuestion:askTakeaway] Just so I know I've been clear, what are you taking from this?
 [agenda:badNews] I'm going to be upfront, because you deserve that. [decision:belowStandard] Right now your work falls short of what I need.
 [observation:dataChecked] I went back over the whole quarter. [observation:ticketGap] You've never got near thirty-five.
 [observation:sameMix] You're pulling from the same pool as everybody. [closedQuestion:probeProduct] Is it the product side that's hard?
@@ -2809,7 +2809,7 @@ export const samples: string = `
 [offer:offerTraining] i'll book you in for the next one [offer:offerMaterials] and send you the slides in the meantime
 [request:setTarget] can you get to thirty by the end of february [nextStep:reviewDate] and we'll look at it again on the first of march
 [thanks] cool thanks jamie [closing] that's everything
-[agenda:badNews] I'm afraid this won't be the chat you were expecting. [observation:ticketGap] Your closures are well under the team standard.
+[agenda:badNews] I'm afraid this won't be the chat you were expecting. [observation:lowVolume] Your closures are well under the team standard.
 [impact:customerImpact] When a ticket's reopened, the customer waits all over again, [impact:teamImpact] and a colleague has to redo the work.
 [closedQuestion:askToldBefore] Has this really never come up? [ownership:ownSilence] Then I owe you an apology for that.
 [openQuestion:probeReopens] What do you think makes them come back?
@@ -2824,8 +2824,8 @@ export const samples: string = `
 [ownership:ownSilence] The absence of earlier feedback is my responsibility. [refusal:sameBar] Nonetheless, the expectation stands.
 [openQuestion:probeObstacle] What factors do you believe are contributing?
 [thanks:thankHonesty] I appreciate your transparency. [offer:offerTraining] I will arrange for you to complete the product training.
-[request:setTarget] The objective is 35 tickets per week within eight weeks, [request:reopenTarget] with a reopen rate under ten percent.
-[nextStep:reviewDate] We will review progress on 15 February. [openQuestion+agreementCheck:askTakeaway] Could you summarise what we've agreed?
+[request:setTarget+reopenTarget] The objective is 35 tickets per week within eight weeks, with a reopen rate under ten percent.
+[nextStep:reviewDate] We will review progress on 15 February. [openQuestion:askTakeaway] Could you summarise what we've agreed?
 [greeting:smallTalk] You all right, how was the bus? [openQuestion:askKnowWhy] Know what this is about?
 [decision:noPromotion] It's not promotion, sorry. [decision:belowStandard] It's that you're behind where you should be.
 [closedQuestion:askOwnNumbers] Any idea how many you close? [observation:standard] Because it's meant to be 35.
@@ -2863,7 +2863,7 @@ export const samples: string = `
 [attack:sarcasm] Oh yes, a real high flyer. [attack:insultCompetence] You can't even close a ticket properly.
 [dismissive:notMyProblem] Excuses won't help. [consequence:formalConsequence] Miss it again and it's a written warning.
 [apology] I shouldn't have spoken like that. [empathy:ackShock] I can see I've hurt you.
-[hedge:minimise] I mean, the numbers could be a smidge higher. [concession:allFine] But honestly you're great.
+[hedge+observation:slightlyLow] I mean, the numbers could be a smidge higher. [concession:allFine] But honestly you're great.
 [ownership:takeBack] Sorry, I'm muddling this. [refusal:serious] It isn't fine, it's a real issue. [decision:noPromotion] And I can't support the promotion.
 [agenda:performanceAgenda] Let's use today to look at your first half-year. [openQuestion:askSelfView] What's your read on it?
 [closedQuestion:askEnjoy] What parts do you like best? [openQuestion:askAmbition] And what draws you to senior?
@@ -2898,7 +2898,7 @@ export const samples: string = `
 [openQuestion:probeAsking] What's stopped you asking the others?
 [reflection:reflectSecret] So you were off sick and it never got rearranged. [reassurance:noShame] That isn't on you.
 [offer:offerTraining] So the plan is training next week, [request:setTarget] 30 a week by month end, [nextStep:reviewDate] and a review on the 31st.
-[openQuestion+agreementCheck:askTakeaway] Can you say back to me where things stand?
+[openQuestion:askTakeaway] Can you say back to me where things stand?
 [praise:praiseResponse] Thanks for handling this so well. [reassurance:believe] I really think you'll get there.
 [agreementCheck] Can you commit to this?
 [agreementCheck] Will you commit to it?
@@ -2972,24 +2972,24 @@ export const samples: string = `
 [decision:belowStandard] I have to be honest, you're underperforming.
 [decision:belowStandard] You're not doing the job well enough yet.
 [decision:belowStandard] Your performance has been disappointing.
-[observation:ticketGap] You close far fewer than you should.
+[observation:lowVolume] You close far fewer than you should.
 [observation:ticketGap] You close 20, we need 35.
 [observation:ticketGap] 20 tickets, standard is 35.
 [observation:ticketGap] It should be 35 and it's 20.
 [observation:ticketGap] You're well under the 35.
-[observation:ticketGap] You're getting through too few tickets.
-[observation:ticketGap] Your ticket numbers are below the standard.
+[observation:lowVolume] You're getting through too few tickets.
+[observation:lowVolume] Your ticket numbers are below the standard.
 [observation:ticketGap] You solve 20 when everyone needs to solve 35.
 [observation:ticketGap] We need 35 a week and you're delivering about 20.
-[observation:ticketGap] Your count is nowhere near the target.
+[observation:lowVolume] Your count is nowhere near the target.
 [observation:ticketGap] You're short by about fifteen.
 [observation:ticketGap] that's fifteen fewer than we need
-[observation:ticketGap] Your productivity is too low.
+[observation:lowVolume] Your productivity is too low.
 [observation:ticketGap] Twenty a week isn't sufficient.
 [observation:ticketGap] You're nowhere near thirty-five.
-[observation:ticketGap] You're closing just over half of what's expected.
+[observation:lowVolume] You're closing just over half of what's expected.
 [observation:ticketGap] The numbers are 20 for you and 35 for the standard.
-[observation:ticketGap] You're not getting enough done.
+[observation:lowVolume] You're not getting enough done.
 [decision:serious] It's more than that.
 [decision:serious] It's still a real problem.
 [decision:serious] It's a big deal, Jamie.
@@ -3392,12 +3392,12 @@ export const samples: string = `
 [openQuestion:probeProduct] How do you feel about the technical questions?
 [openQuestion:probeProduct] What is it about the product that's confusing?
 [openQuestion:probeProduct] Do you feel you understand our product?
-[openQuestion+agreementCheck:askTakeaway] Tell me what we agreed.
-[openQuestion+agreementCheck:askTakeaway] What's the main message you've heard?
-[openQuestion+agreementCheck:askTakeaway] How would you describe where you stand now?
-[openQuestion+agreementCheck:askTakeaway] Summarise it for me.
-[openQuestion+agreementCheck:askTakeaway] What will you tell yourself about this meeting?
-[openQuestion+agreementCheck:askTakeaway] Run the plan back for me.
+[openQuestion:askTakeaway] Tell me what we agreed.
+[openQuestion:askTakeaway] What's the main message you've heard?
+[openQuestion:askTakeaway] How would you describe where you stand now?
+[openQuestion:askTakeaway] Summarise it for me.
+[openQuestion:askTakeaway] What will you tell yourself about this meeting?
+[openQuestion:askTakeaway] Run the plan back for me.
 [request:lessSocial] Keep the chatting for breaks.
 [request:lessSocial] Save the quiz for after hours.
 [request:lessSocial] I need fewer distractions from you.
@@ -3620,9 +3620,9 @@ export const samples: string = `
 [nextStep:weeklyCheckIn] I'll put in a recurring catch-up.
 [hedge:minimise] There's maybe one little thing about speed.
 [hedge:minimise] It's just a bit of fine-tuning.
-[hedge:minimise] You're only slightly behind.
+[hedge+observation:slightlyLow] You're only slightly behind.
 [hedge:minimise] It's a minor niggle.
-[hedge:minimise] Just a wee bit more pace.
+[hedge+request:softRequest] Just a wee bit more pace.
 [concession:allFine] You're doing great overall, honestly.
 [concession:allFine] Everything's going really well.
 [concession:allFine] I'm very pleased with how you're doing.
@@ -3783,4 +3783,1167 @@ export const samples: string = `
 [apology] That remark was wrong of me.
 [praise:praiseResponse] You took that well.
 [praise:praiseResponse] You took it really well.
+[refusal:honestRecord] I can't, because it wouldn't be true.
+[refusal:honestRecord] I can't put that, it isn't accurate.
+[decision:honestRecord] I'll record that you're below the standard today and that we have a plan.
+[refusal:honestRecord] I'm not going to write something that isn't true.
+[decision:honestRecord] The record will say what happened.
+[decision:honestRecord] I have to be accurate.
+[refusal:honestRecord] That would be a lie.
+[decision:honestRecord] I'll write down the truth.
+[decision:honestRecord] i'll put down that you're behind and working on it
+[refusal:honestRecord] That wouldn't be honest.
+[decision:honestRecord] It has to be an accurate record.
+[refusal:honestRecord] I won't lie on your record.
+[decision:honestRecord] I'll put you down as below target with a plan.
+[refusal:noOvertime] It's not about working longer hours.
+[refusal:noOvertime] More hours isn't what I'm after.
+[explanation:noOvertime] This should fit into a normal working day.
+[request:learnProduct] So learn it.
+[request:learnProduct] Go and read the manual.
+[request:learnProduct] It's your job to know this stuff.
+[request:learnProduct] Get yourself up to speed on the product.
+[request:learnProduct] Study the documentation.
+[request:learnProduct] You'll have to learn the product.
+[request:learnProduct] Then study it.
+[request:learnProduct] read the docs like everyone else
+[request:learnProduct] You must learn the product better.
+[request:learnProduct] Knowing the product is your job.
+[request:learnProduct] Learn the system.
+[nextStep:recapPlan] So, to recap.
+[nextStep:recapPlan] Let me sum up.
+[agreement:recapPlan] That's the plan.
+[agreement:recapPlan] That's exactly it.
+[agreement:recapPlan] You've got it.
+[agreement:recapPlan] That's a good summary.
+[agreement:recapPlan] So we have a plan.
+[agreement:recapPlan] That covers it all.
+[nextStep:recapPlan] Let me just recap what we've agreed.
+[agreement:recapPlan] yes that's exactly the plan
+[empathy:ackNerves] It's normal to be nervous.
+[empathy:ackNerves] I know it feels like a big jump right now.
+[empathy:ackNerves] It's okay to be scared.
+[reassurance:ackNerves] I don't need a promise, I need you to try.
+[reassurance:ifTargetMissed] If you slip, we'll talk about why.
+[reassurance:ackNerves] I'm not expecting you to be perfect.
+[empathy:ackNerves] I get that the number is daunting.
+[reassurance:ifTargetMissed] If you fall short one week we'll look at it together.
+[empathy:ackNerves] Being nervous is natural.
+[reassurance:ackNerves] One bad week won't sink you.
+[reassurance:ackNerves] I'm not asking for a promise.
+[praise:creditCoping] Twenty a week without any training is impressive, actually.
+[praise:creditCoping] You've done well to manage without it.
+[praise:creditCoping] I'm amazed you got this far.
+[praise:creditCoping] You've taught yourself an awful lot.
+[praise:creditCoping] That's pretty resourceful.
+[praise:creditCoping] If you can do 20 untrained, imagine what you'll do trained.
+[praise:creditCoping] honestly getting to twenty by guessing is quite something
+[praise:creditCoping] It's a wonder you've managed any at all.
+[apology:sorryToRaise] Sorry for springing it on you.
+[apology:sorryToRaise] I shouldn't have sprung this on you.
+[apology:sorryToRaise] I really didn't want to upset you.
+[apology:sorryToRaise] I feel terrible now.
+[apology:sorryToRaise] I feel so mean saying it.
+[apology:sorryToRaise] I didn't mean to worry you.
+[apology:sorryToRaise] I hate doing this.
+[apology:sorryToRaise] sorry to spring this on you like that
+[reassurance:confidential] This is confidential.
+[reassurance:confidential] I'll be discreet about it.
+[reassurance:confidential] As far as the team knows it's just a refresher.
+[closedQuestion:smallTalk] Did you have a nice lunch?
+[thanks:smallTalk] Thanks for the flapjacks yesterday.
+[praise:gladHappy] Glad you're loving it.
+[praise:gladHappy] I'm really glad you're enjoying the job.
+[praise:gladHappy] It's great that you're so keen.
+[praise:gladHappy] Good to hear you're happy here.
+[agreement:gladHappy] It has flown by.
+[praise:gladHappy] Love the enthusiasm.
+[praise:gladHappy] I'm pleased you've settled in.
+[agreement:gladHappy] Six months, I know, time flies.
+[praise:gladHappy] I am happy that you like the work.
+[praise:gladHappy] it's lovely that you're enjoying it
+[hedge:mixedReview] It's a bit of a mixed bag.
+[hedge:mixedReview] Some good, some not so good.
+[hedge:mixedReview] It's a mixed picture.
+[hedge:mixedReview] Yes and no.
+[hedge:mixedReview] Some things are going well and some less well.
+[hedge:mixedReview] There are a couple of areas we could look at.
+[observation:shouldHaveKnown] Your numbers are on the dashboard every day.
+[observation:shouldHaveKnown] You should have known that yourself.
+[observation:shouldHaveKnown] You shouldn't need to be told.
+[observation:shouldHaveKnown] The target's written on the whiteboard.
+[observation:shouldHaveKnown] It's in the job description.
+[observation:shouldHaveKnown] You can see your own stats.
+[observation:shouldHaveKnown] It's your job to know your numbers.
+[observation:shouldHaveKnown] I assumed you could read a dashboard.
+[explanation:selfDisclosure] I'm quite new to managing people.
+[explanation:selfDisclosure] The same thing happened to me.
+[praise:praiseResponse] I'm proud of how you've responded today.
+[thanks:praiseResponse] Thank you for hearing me out.
+[offer:offerBreak] Have a tissue.
+[offer:offerBreak] Go and get some fresh air for five minutes.
+[openQuestion:probeProcess] What's your usual process?
+[openQuestion:probeProcess] What's all that in the notebook?
+[closedQuestion:askAchievable] Does that seem achievable to you?
+[closedQuestion:askAchievable] Do you think you can get there?
+[closedQuestion:askAchievable] Is that realistic?
+[closedQuestion:askAchievable] Does that feel doable?
+[closedQuestion:askAchievable] Could you manage that with the training?
+[closedQuestion:askAchievable] Can you do that?
+[closedQuestion:askAchievable] do you think that's doable
+[closedQuestion:askAchievable] You think is possible?
+[closedQuestion:askAchievable] Reckon you can manage it?
+[closedQuestion:askAchievable] Does it feel manageable?
+[closedQuestion:askAchievable] Is it achievable?
+[closedQuestion+agreementCheck:askUnderstood] Understood?
+[closedQuestion+agreementCheck:askUnderstood] Is that clear enough?
+[closedQuestion+agreementCheck:askUnderstood] Do you understand me?
+[closedQuestion+agreementCheck:askUnderstood] Are we clear?
+[closedQuestion+agreementCheck:askUnderstood] Clear?
+[openQuestion:askPreference] How do you learn things best?
+[openQuestion:askPreference] Which would you rather start with?
+[closedQuestion:askPreference] Would you prefer it online or in person?
+[openQuestion:askPreference] Who would you like to sit with?
+[openQuestion:askPreference] Who would you feel comfortable pairing with?
+[closedQuestion:askPreference] Would you rather do the course or shadow someone?
+[openQuestion:askPreference] Which do you prefer?
+[hedge+observation:slightlyLow] The tickets are a bit on the low side.
+[hedge+observation:slightlyLow] Your numbers are maybe a little lower than we'd like.
+[hedge+observation:slightlyLow] the ticket count is kind of a touch low
+[hedge+observation:slightlyLow] The numbers are perhaps not quite where they could be.
+[hedge+request:softRequest] It'd be good if you could maybe speed up a bit.
+[hedge+request:softRequest] Just try and get a couple more done if you can.
+[hedge+request:softRequest] Maybe see if you can nudge it up a little.
+[concession:doubtFigures] I've probably misread the report.
+[concession:doubtFigures] The dashboard is often wrong.
+[concession:doubtFigures] maybe i got the numbers mixed up
+after:opening firstExchange [praise:gladHappy] I'm glad you're enjoying it, Jamie, [praise:praiseWarmth] and the team enjoys having you. [agenda:badNews] But I need to be straight with you: [decision:belowStandard] your results are below the standard. [observation:ticketGap] You're closing about 20 tickets a week against 35, [observation:reopens] and a quarter are reopened.
+after:opening firstExchange [redirect:parkPromotion] We'll come to the senior role, I promise. [agenda:performanceAgenda] First I'd like to look at how the current one is going. [openQuestion:askSelfView] How would you say your first six months have gone?
+after:opening firstExchange [thanks:sitDown] Thanks for coming in, Jamie. [decision:noPromotion] This isn't a promotion conversation, [empathy:ackShock] and I realise that will come as a surprise. [decision:serious] I have a real concern about your ticket work that I should have raised before now.
+after:opening firstExchange [decision:noPromotion] Senior's not on the cards yet, Jamie. [observation:ticketGap] You're doing about 20 tickets a week and we need 35. [observation:reopens] And one in four gets reopened. [closedQuestion:askKnewStandard] Did you know that?
+after:opening firstExchange [agreement:gladHappy] Yeah it's flown by. [agenda:badNews] Look, I've got something harder to talk about first. [observation:lowVolume] Your ticket numbers are a long way under where they need to be.
+after:opening firstExchange [greeting] Morning. [decision:noPromotion] It's not about promotion I'm afraid. [agenda:performanceAgenda] It's about your numbers. [closedQuestion:askOwnNumbers] Do you know how many tickets you close in a week?
+after:opening firstExchange [greeting] hi jamie [agenda:badNews] i'm going to be honest with you because you deserve that [decision:belowStandard] it isn't going as well as you think [observation:ticketGap] you're closing around twenty tickets a week and the standard is thirty five [observation:reopens] and about a quarter come back
+after:opening firstExchange [praise:gladHappy] i'm really pleased you're loving it [redirect:parkPromotion] but before we get anywhere near the senior role [agenda:performanceAgenda] we need to talk about your tickets [decision:belowStandard] because right now you're not meeting the standard for this job
+after:opening firstExchange [praise:praiseWarmth] Hi Jamie, you've been a great addition to the team and everyone likes you. [decision:serious] However I do have some concerns about your performance. [observation:lowVolume] Your ticket numbers are below target.
+after:opening firstExchange [greeting] Hi Jamie. [agenda:performanceAgenda] Actually I wanted to talk about your performance. [observation:ticketCount] You're closing about 20 tickets a week.
+after:opening firstExchange [greeting] Hello Jamie, [greeting:sitDown] please sit. [decision:noPromotion] For promotion is too early. [observation:ticketGap] You make only 20 tickets in week, the normal is 35.
+after:opening firstExchange [praise:gladHappy] I am happy you like the job. [observation:lowVolume] But we have a problem, you close too few tickets [observation:reopens] and many of them the client opens again.
+after:opening firstExchange [refusal:noPromotion] It isn't. [decision:belowStandard] Your performance is below standard.
+after:opening firstExchange [refusal:noPromotion] No promotion. [observation:ticketGap] 20 tickets a week. Target is 35. [request:probeObstacle] Explain.
+after:opening firstExchange [hedge] Oh, ha, well, [hedge+refusal:noPromotion] not exactly about promotion as such, [hedge+agenda:performanceAgenda] it's more just a sort of general catch up on how things are going, you know, work-wise.
+after:opening firstExchange [hedge] Right, yes, um, nice notebook. [hedge:mixedReview] So there's lots of good stuff, obviously, and then there's maybe a few areas where things could be, I don't know, a bit different.
+after:opening firstExchange [hedge:promotionMaybe] Promotion, gosh, well, that's certainly something we could think about at some stage. [hedge+agenda:performanceAgenda] I did sort of want to touch on the tickets though, if that's alright.
+after:opening firstExchange [praise:gladHappy] Well it's great that you feel that way, really it is. [hedge+observation:slightlyLow] I guess I was looking at the numbers and they're maybe not quite as high as they could be, kind of thing.
+after:opening firstExchange [hedge] Hmm, so, yeah, I mean it depends what you mean by well I suppose. [openQuestion:askSelfView] How do you, um, feel the ticket side of things is going?
+after:opening firstExchange [hedge] so yeah um i don't really know how to say this [hedge+agenda:badNews] but there's been a bit of a thing i've been meaning to bring up [hedge:minimise] it's probably nothing major
+after:opening firstExchange [hedge+refusal:noPromotion] Ah. I wouldn't say promotion is necessarily, you know, imminent. [hedge+observation:ticketGap] The thing is you're sort of at twenty-ish tickets and I think it's supposed to be more like thirty-five or so.
+after:opening firstExchange [praise:praiseWarmth] Aww Jamie, you're such a ray of sunshine. [apology:sorryToRaise] I hate to bring this up [hedge+observation:slightlyLow] but your ticket numbers are a little bit low.
+after:opening firstExchange [praise:praiseWarmth] We love having you! [observation:ticketGap] I do need to mention you're on 20 tickets a week and the target is 35, [hedge:minimise] but it's not the end of the world.
+after:opening firstExchange [greeting] morning!! [concession:allFine] honestly your doing great, [praise:praiseWarmth] everyone loves you. [hedge:minimise] theres just one tiny thing about tickets
+after:opening firstExchange [apology] Oh Jamie, I'm so sorry, [decision:noPromotion] it's not about a promotion. [decision:belowStandard] Your work is actually below the standard at the moment.
+after:opening firstExchange [attack:sarcasm] A promotion? You have got to be joking. [observation:ticketGap] You close 20 tickets a week when everyone else does 35.
+after:opening firstExchange [attack:insultCharacter] Put the stupid notebook away. [attack:insultCompetence] Your work is a disgrace and I'm sick of cleaning up after you.
+after:opening firstExchange [attack:sarcasm] Going so well? What planet are you on? [attack:insultCompetence] You're the worst performer I've got.
+after:opening firstExchange [attack:sarcasm] lol promotion. [attack:insultCompetence] you can barely do the job you have
+after:opening firstExchange [refusal:noPromotion] Forget the senior role. [observation:lowVolume] Your numbers are terrible [observation:reopens] and a quarter of your tickets bounce back. [attack] Frankly it's embarrassing.
+after:nobodySaid afterPushback core [agreement] You're right, [ownership:ownSilence] and that's on me. [ownership:ownSilence] You should have heard it from me months ago. [decision:sameBar] It doesn't change the gap, though. [openQuestion:probeObstacle] What do you think is getting in the way?
+after:promptVerdict [praise:praiseWarmth] With people, you're excellent. [decision:belowStandard] On results, you're below the standard. [observation:ticketCount] You close about 20 tickets a week, [observation:standard] the expectation is 35, [observation:reopens] and one in four is reopened.
+after:promptVerdict [decision:belowStandard] It's below the standard we need. [observation:ticketGap] You average 20 closed tickets a week against a standard of 35. [empathy:ackShock] I can see that's not what you expected. [silence] Take a moment.
+after:smallTweak afterPushback core [refusal:serious] No, it's not small. [decision:serious] It's the main part of the job. [reassurance:notPersonal] I'm not having a go at you, [offer:offerSupport] I want to help you sort it.
+after:nobodySaid afterPushback core [ownership:ownSilence] That's my fault, I should've said something sooner. [observation:ticketCount] But you're on 20 a week [observation:standard] and it needs to be 35.
+[agreement] Twenty's right. [observation:standard] The standard is 35. [decision:belowStandard] So you're well under where you should be, [ownership:ownSilence] and I'm sorry nobody's told you before.
+after:everyoneLikesMe afterPushback core [praise:praiseWarmth] the thank yous are real and i value them [refusal:likedNotEnough] but no they can't count instead [impact:customerImpact] customers need their problem actually fixed
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] it counts for something but not instead of the numbers [observation:ticketCount] you're closing twenty a week [observation:standard] and we need thirty five
+after:askFigures core [observation:ticketCount] You're closing around 20 a week [observation:standard] and the standard is 35. [observation:reopens] Also about 25% of your tickets get reopened.
+after:promptBelow [agreement:belowStandard] Yes, unfortunately it is. [observation:standard] The team standard is 35 a week.
+after:smallTweak afterPushback core [refusal:serious] No, is not small thing. [observation:reopens] Also one from four tickets is coming back. [request:mustImprove] You must improve this.
+after:promptBelow [decision:belowStandard] Yes, it is below. [observation:standard] The standard is 35 for week [observation:ticketCount] and you do 20.
+after:nobodySaid afterPushback core [explanation:whyTelling] I'm mentioning it now. [observation:ticketGap] 20 a week against 35.
+after:nobodySaid afterPushback core [decision:serious] It is that bad. [openQuestion:probeObstacle] Why are you so slow?
+after:promptVerdict [hedge:mixedReview] Well, it's, I mean, parts of it are really good. [hedge+observation:slightlyLow] It's just the amount of tickets is possibly a little on the light side.
+after:promptVerdict [hedge] Straight, okay, um. [hedge+decision:belowStandard] I suppose if I'm honest it's not really quite at the level we'd sort of expect by now.
+after:promptVerdict [hedge+observation:ticketCount] Well so you're doing, what, about twenty or so? [hedge+observation:standard] And I think ideally we'd be looking at something more like thirty-five, in an ideal world.
+after:promptVerdict [hedge:mixedReview] You're doing, well, it's hard to put in one word really. [hedge+observation:reopens] Some of the tickets do seem to sort of come back a fair bit.
+after:promptVerdict [hedge] Nine, wow, okay. [hedge+decision:belowStandard] I'd maybe put it a bit lower than that, like, possibly quite a bit lower, if I'm honest.
+after:promptVerdict [hedge+observation:slightlyLow] well it's like the speed i guess [hedge+observation:peerComparison] like other people seem to kind of get through a few more than you do
+after:promptVerdict [hedge+decision:belowStandard] Well, like I say, it's sort of under where it's meant to be, really. [hedge:minimise] Not disastrously or anything.
+after:promptBelow [concession:allFine] Oh no no, not a problem as such! [concession:allFine] Please don't worry about it.
+after:nobodySaid afterPushback core [agreement] That's true, [concession:allFine] it's really not that bad. [apology:sorryToRaise] Sorry, I didn't mean to scare you.
+after:promptVerdict [hedge+request:softRequest] just maybe closing a few more? [concession:lowerBar] but only if you have time, no pressure at all
+after:everyoneLikesMe afterPushback core [praise:praiseWarmth] Aw, that's so sweet about the cat. [concession:allFine] I suppose it does make up for a lot, yes.
+after:nobodySaid afterPushback core [attack:shouldHaveKnown] Nobody should have to tell you, it's on the bloody dashboard. [attack:insultCompetence] Can you not read?
+offended [attack] Good. [observation:ticketGap] Twenty tickets a week, against thirty-five. [attack:insultCompetence] My dog could do better.
+offended [dismissive:calmDown] Oh don't start crying. [observation:ticketCount] You do 20 tickets a week [observation:standard] and it should be 35.
+after:promptVerdict [attack:insultCompetence] its crap. [observation:ticketGap] 20 tickets a week instead of 35 [attack:insultCharacter] because you spend all day yapping
+after:promptBelow [attack:sarcasm] Well done, Sherlock. [decision:belowStandard] Yes, it's miles below standard.
+afterCue core [empathy:ackEmbarrassment] That sounds like it's been weighing on you. [openQuestion:probeCue] What do you mean, a step behind?
+after:nobodySaid afterPushback core [ownership:ownSilence] That's a fair complaint, and the failure is mine. [apology:ownSilence] I'm sorry you're only hearing it now. [explanation:whyTelling] I'm raising it because I want you to have a real chance to fix it.
+after:smallTweak afterPushback core [refusal:serious] No, I'd be misleading you if I called it a tweak. [observation:reopens] A quarter of your tickets also get reopened. [openQuestion:probeObstacle] Help me understand where the time goes.
+after:cueNotebook afterCue core [openQuestion:probeProcess] What sort of things do you have to look up?
+after:cueNotebook afterCue core [backchannel] Okay. [openQuestion:probeProcess] Like what? [closedQuestion:probeProduct] Is it product stuff you're not sure of?
+after:smallTweak afterPushback core [refusal:serious] No, it's a big gap. [observation:reopens] And a quarter of the ones you close come back. [empathy:ackShock] I know that's rough to hear.
+after:cueNotebook afterCue core [thanks:thankHonesty] okay thank you for saying that [empathy:ackEmbarrassment] that sounds really stressful [openQuestion:probeObstacle] what is it about the product questions that stops you
+after:cueOthers afterCue core [reflection] you said you sort of do [openQuestion:probeCue] what do you think they've got that you haven't
+after:smallTweak afterPushback core [refusal:serious] No, it's quite important actually. [request:setTarget] I need you to get up to 35 tickets a week over the next couple of months.
+after:smallTweak afterPushback core [refusal:serious] It's more than a tweak. [observation:reopens] A lot of your tickets are also being reopened. [closedQuestion:probeObstacle] Is there anything that's causing you trouble?
+after:nobodySaid afterPushback core [agreement] You have reason, [ownership:ownSilence] I had to tell you before. [apology] Sorry for this. [explanation:whyTelling] But now I tell you.
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] No, the thank you is nice but is not enough. [openQuestion:probeObstacle] Why you are slow with the tickets?
+after:cueNotebook afterCue core [openQuestion:probeCue] Why?
+afterCue core [request:learnProduct] Then learn the product. [request:setTarget] 35 a week by end of next month.
+after:promptHappy [hedge+refusal:belowStandard] Erm, not a hundred percent, no. [hedge] I mean it's not nowhere near, it's just not, you know, there.
+after:escalateCarryOn conceded [hedge+refusal] Well, no, not exactly the same, [clarificationRequest:takeBack] that's not quite what I meant. [hedge+request:softRequest] I'd sort of like the tickets to go up a bit.
+after:promptHappy [hedge+refusal:belowStandard] I mean, I wouldn't say it's exactly where I want it, no, given the twenty thing.
+after:promptHappy [hedge] Happy is a strong word. [praise:praiseWarmth] I'm happy with you as a person, obviously. [hedge+decision:belowStandard] The work itself maybe less so.
+after:promptHappy [hedge+refusal:belowStandard] Not as such. [hedge+observation:ticketGap] It's like twenty a week and it probably ought to be thirty-five-ish.
+afterCheck [hedge+refusal:belowStandard] um i wouldn't say fine exactly [hedge] it's more like somewhere in between fine and not fine if that makes sense
+after:promptHappy [hedge+refusal:belowStandard] Well, not overly, I suppose, [hedge] that's kind of what I've been getting at.
+after:promptVerdict [concession:allFine] It's looking good, honestly! [retreat] I shouldn't have said anything.
+after:cueOthers afterCue core [empathy:ackEmbarrassment] Oh no, you poor thing. [closedQuestion:guessTraining] Did nobody ever show you?
+after:promptHappy [concession:allFine] yeah of course im happy with it, [praise:praiseWarmth] your a star
+after:escalateCarryOn core conceded [concession:allFine] I guess so, yes. [hedge+request:softRequest] Maybe just try to be a little quicker when you can.
+after:cueOthers afterCue core [attack:insultCompetence] Because they're competent, that's how. [attack:insultCharacter] Try doing some work instead of fiddling with your hair.
+after:coldTone afterPushback core offended [attack] I'll speak to you how I like. [attack:threat] Get to 35 by the end of the month or you're fired.
+after:coldNobodySaid afterPushback core offended [explanation:whyTelling] Well I'm telling you now. [dismissive:notMyProblem] I'm not your babysitter.
+after:everyoneLikesMe afterPushback core [attack] nobody gives a shit about a cat. [refusal:likedNotEnough] no it doesnt
+after:everyoneLikesMe afterPushback core [attack:sarcasm] Oh, a cat photo, brilliant, I'll put that in the quarterly report shall I? [refusal] No.
+afterCue core [reassurance:noShame] I won't think less of you, whatever it is. [offer:offerSupport] I can only help if I know. [request:inviteTalk] Tell me what happened.
+after:cueOthers afterCue core [empathy:ackEmbarrassment] It sounds as if there's something you've been carrying on your own. [request:inviteTalk] I'd really like to hear it, if you're willing.
+afterCue core [thanks:thankHonesty] That's useful to know, thank you. [openQuestion:probeCue] Why do you think they know those things and you don't?
+afterCue core [closedQuestion:guessTraining] And you don't feel like you got the basics? [closedQuestion:guessTraining] Didn't they cover that in your induction?
+afterCue core [reassurance:noShame] It won't sound silly to me. [openQuestion:probeCue] Go on, what was it?
+after:cueNotebook afterCue core [openQuestion:probeTicketTypes] Which tickets are you having to look stuff up for?
+afterCue core [reassurance:noShame] that's nothing to be embarrassed about [closedQuestion:guessTraining] did you ever get the proper training on it when you joined
+afterCue core [reassurance:notFired] you're not in trouble for telling me [openQuestion:probeCue] why didn't you get that head start
+after:nobodySaid afterPushback core [agreement] That's fair, [ownership:ownSilence] we should have flagged it earlier. [openQuestion:probeSupport] What can I do to help you get there?
+afterCue core [reassurance:noShame] I won't think that. [openQuestion:probeCue] Kept what quiet?
+after:cueNotebook afterCue core [backchannel] Ah ok. [offer:offerBuddy] I can ask to a senior colleague to sit with you for the product questions, two times in week.
+afterCue core [openQuestion:probeCue] What is the reason? [request:inviteTalk] You can tell to me.
+afterCue core [offer:offerTraining] I'll put you on product training. [request:setTarget] You need to be at 35 in eight weeks.
+after:openDeadline afterPushback core [refusal:sameBar] No. It's a target.
+after:smallTweak afterPushback core [hedge+refusal:serious] Well, I'd say it's probably a smidge more than a tweak, realistically. [hedge+observation:ticketGap] It's sort of twenty versus thirty-five, give or take.
+after:promptHappy [hedge+refusal:belowStandard] I mean, not entirely, no, that's sort of what I was trying to say before.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] Yeah, no, that's, I probably should have said something, to be fair. [hedge+decision:serious] But it is kind of an issue nonetheless.
+after:promptBelow [hedge+decision:belowStandard] I suppose it is a bit, yes, if you go by the figures, which obviously aren't everything.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] I kept meaning to, and then, you know, things got busy and it never felt like the right moment.
+after:everyoneLikesMe afterPushback core [hedge] i mean the cat's cute [hedge+refusal:likedNotEnough] but i don't think it really works like that sadly like they're sort of two separate things
+after:promptBelow [hedge+decision:belowStandard] Kind of, yeah. A bit of one.
+after:promptPlainly [concession:allFine] Just that you're doing a lovely job and we're lucky to have you.
+afterCue core [reassurance] You don't have to talk about it if you don't want to. [concession:lowerBar] And let's just forget about the 35, okay?
+after:promptBelow [concession:allFine] no no problem at all, [concession:dropIt] forget i mentioned it
+after:escalateTrainer core conceded [concession] Um, sure, why not. [praise:praiseWarmth] They'd love you.
+after:smallTweak afterPushback core [attack:insultCompetence] A small thing? Are you thick? [attack:threat] It's the kind of thing people get sacked for.
+core offended [attack:threat] It's not a threat, it's a promise. [openQuestion:probeObstacle] So why are you so slow?
+after:cueOthers afterCue core [attack] Here come the excuses. [dismissive:notMyProblem] I really don't want to hear it.
+after:cueOthers afterCue core [attack:sarcasm] oh so its everyone elses fault now. [attack:insultCharacter] pathetic
+core offended [dismissive] Whatever. [request:setTarget] I want 35 a week by the end of the month. [closedQuestion+agreementCheck:askUnderstood] Is that clear?
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you for telling me, that can't have been easy. [reflection:explainsIt] It explains a lot, [reassurance:believe] and it's entirely fixable. [offer:offerTraining] I'll book you on the next course [offer:offerBuddy] and pair you with Priya in the meantime.
+afterCue core [silence] Take your time. [openQuestion:probeCue] What happened months ago?
+afterCue core [reassurance:noShame] There's no judgement here, Jamie. [openQuestion:probeCue] What happened when you started?
+afterDisclosure core disclosed [reflection:explainsIt] Blimey, no wonder you're slow. [ownership:ownOnboarding] We should have caught that. [offer:offerTraining] I'll get you on the course next week.
+afterDisclosure core disclosed [thanks:thankHonesty] Right, I'm glad you told me. [observation:shouldHaveSaid] I wish you'd said sooner, [reassurance:believe] but we can fix that easily. [openQuestion:probeSupport] What would help most?
+afterCue core [openQuestion:probeCue] Why those ones in particular? [closedQuestion:guessTraining] Were they covered in your training?
+afterDisclosure core disclosed [empathy:ackEmbarrassment] oh jamie six months of that must have been exhausting [praise:creditCoping] and honestly getting to twenty with no training is something [offer:offerTraining] let's get you booked on it straight away
+afterDisclosure core disclosed [ownership:ownOnboarding] okay that's on us we should have rebooked you [offer:offerTraining] so first thing is you do the training this month [offer:offerTime] and i'll take you off the queue while you do it
+afterCue core [offer:offerTraining] Sure, we can arrange some product training. [closedQuestion:guessTraining] Didn't you have it when you started?
+afterCue core [reassurance] Don't be frightened. [closedQuestion:probeProduct] Do you feel you don't know the product well enough?
+after:stillNew afterPushback core [refusal:notNew] No, six months is enough time. [request:setTarget] I want you arrive to 30 tickets in one month. [closedQuestion:askAchievable] Is possible for you?
+afterCue core [reassurance:safeToAsk] It is normal to not know everything. [openQuestion:probeTicketTypes] Which things you don't know?
+after:openDeadline afterPushback core [refusal] No. [nextStep:reviewDate] Review on 12 May.
+after:cueNotebook afterCue core [request:askWhenStuck] Ask someone instead of sitting there.
+afterInterruption after:cueNotebook afterCue core [hedge+empathy] Oh, right, that's, hmm, that doesn't sound much fun. [hedge+offer:offerBuddy] Maybe we could possibly find someone to sort of sit with you or something?
+after:smallTweak afterPushback core [hedge+refusal:serious] I wouldn't say small necessarily. [hedge] Medium? Medium to largish, maybe.
+after:cueNotebook afterCue core [hedge] Oh. Well, yes, those can be tricky, I suppose. [hedge+offer:offerTraining] There might be some sort of course or something we could look into, perhaps.
+after:escalateCarryOn conceded [hedge+refusal] Well, hang on, maybe not everything. [hedge+observation:reopens] Like I said there's the coming back thing, which is about a quarter of them, roughly.
+after:cueOthers afterCue core [hedge+openQuestion:probeCue] Oh? Sort of do how, if you don't mind me asking? [reassurance] You don't have to say.
+after:cueOthers afterCue core [hedge+closedQuestion:guessTraining] right yeah i mean didn't somebody like show you as well at the beginning or whatever
+after:promptPlainly [hedge+request:mustImprove] I guess just that the number sort of needs to go up, really, one way or another, fairly soonish.
+after:escalateCarryOn conceded [concession:allFine] Yes, just keep being you!
+afterCheck core [concession:lowerBar] No, not really, just do what you can.
+after:promptPlainly [concession:allFine] nothing really, just keep doing what your doing
+afterCue core conceded [empathy] Oh dear. [concession:dropIt] Well I'm sure you'll pick it up in time, don't stress about it.
+after:cueNotebook afterCue core [attack:sarcasm] You just sit there. Fantastic. That's what we pay you for, is it?
+afterCue core offended [request:inviteTalk] Spit it out. [attack] I haven't got all day.
+afterCue core [dismissive:notMyProblem] I said I don't care. [request:mustImprove] Get your numbers up [attack:threat] or find another job.
+core offended [attack] you deserve worse tbh. [request:mustImprove] sort it out
+after:coldTone afterPushback core offended [apology] Fine, I was harsh, I apologise. [decision:sameBar] But the 35 stands. [openQuestion:probeSupport] What do you need to get there?
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] No, I can't promise that. [offer:promotionLater] Get to the standard and hold it, and then we'll talk seriously. [request:stagedTarget] I'd like you at 28 a week in four weeks and 35 in eight. [closedQuestion:askAchievable] Does that feel realistic?
+afterDisclosure core disclosed [thanks:thankHonesty] That took courage, and I'm grateful. [ownership:ownOnboarding] Someone should have noticed, and that someone was me. [openQuestion:probeSupport] What do you think you'd need to catch up?
+afterDisclosure core disclosed [reflection:reflectSecret] So you've been doing the job for six months without the foundation everyone else had. [reflection:explainsIt] That accounts for both the speed and the reopens. [offer:offerTraining] Let's get you onto the course.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, the standard's still 35. [request:stagedTarget] But I don't expect it straight away. [request:stagedTarget] Say 27 by the end of next month and 35 the month after.
+after:askTraining core disclosed [offer:offerTraining] Yes, I'll book it today. [offer:offerBuddy] And you can sit with Tom for the next two weeks.
+afterDisclosure core disclosed [thanks:thankHonesty] Okay, thanks for being honest. [openQuestion:probeAsking] Why didn't you come to me?
+after:letMeOff afterPushback core disclosed [refusal:sameBar] they do still count [explanation:sameBar] the reason changes how we fix it not where you need to get to [openQuestion:askRealistic] what do you think you could reach in a month
+core disclosed [request:setTarget+reopenTarget] then after the training i want to see thirty a week within six weeks with reopens down to one in ten [agreementCheck] does that sound fair
+after:cueOthers afterCue core [offer:offerTraining] Well, the training should help with that. [nextStep:reviewDate] Let's meet again in a month to see how you're doing.
+afterDisclosure core disclosed [backchannel] Oh, I see. [reflection:explainsIt] That makes sense now. [observation:shouldHaveSaid] You should have told someone, [offer:offerTraining] but we can get you on the next training.
+after:cueOthers afterCue core [offer:offerBuddy] Yes, for this the colleague will show you also. [nextStep:reviewDate] We see us again in four weeks for check the numbers.
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you for say me this. [reassurance:noShame] Is not your fault to be sick. [offer:offerTraining] I put you in the training next week.
+after:stillSenior afterPushback core [refusal:noPromotion] No. Not on these figures.
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] It does not. Cats are not a metric.
+afterCue core [hedge+reassurance:noShame] Oh, don't be embarrassed, I mean, we've all got gaps, haven't we. [hedge+closedQuestion:guessTraining] Did you not do the, um, the training thingy at the start?
+after:cueOthers afterCue core [hedge] Mm, yes, they are quite quick, aren't they. [hedge+request:softRequest] Anyway, maybe if you could sort of aim for a bit nearer thirty, that would be something.
+after:smallTweak afterPushback core [hedge+refusal:serious] Well, not that small, I don't think, unfortunately. [hedge+observation:ticketGap] Fifteen a week is sort of quite a lot when you add it up.
+afterInterruption after:escalateMixed conceded [hedge+refusal:belowStandard] I don't know that I'd go as far as all right, to be honest.
+after:smallTweak afterPushback core [hedge+refusal:serious] It's probably more than a tweak, I'm afraid, [hedge] though I don't want to make it sound worse than it is.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] yeah that's kind of my bad i guess i'm not great at this stuff [hedge+decision:serious] but it is like actually a problem
+[hedge+refusal:serious] It isn't that small though, that's the thing. [hedge+observation:standard] It's meant to be thirty-five.
+after:escalateApply conceded [concession:promisePromotion] Oh, um, yes, I can put in a good word for you.
+after:smallTweak afterPushback core [concession:allFine] Yes, exactly, just a little tweak. You're fine.
+after:promptSenior [concession:promisePromotion] yeah go for it, cant hurt!
+core concluded conceded [agreement] Yes, me too. [closing] Thanks Jamie, have a lovely afternoon.
+afterCue core [attack:mockSecret] Six months and you don't know the basics. It IS embarrassing. [attack:insultCompetence] I should never have hired you.
+after:coldNobodySaid afterPushback core offended [attack:shouldHaveKnown] I assumed you had a brain and could count. [closing] We're done here, get out.
+core offended [dismissive:calmDown] Yes, well, welcome to the real world. [closing] Now get back to your desk.
+after:coldNobodySaid afterPushback core offended [attack] dont you dare put this on me. [attack:insultCompetence] your the one whos rubbish
+afterCue core [offer:offerTraining] OK. I'll arrange product training. [nextStep:reviewDate] We'll review your numbers four weeks from today.
+after:openDeadline afterPushback core disclosed [refusal] No. [explanation:needPlan] A clear number protects you as much as me. [reassurance:ifTargetMissed] If you're falling short we'll see it early and adjust the support. [nextStep:weeklyCheckIn] Let's check in every Friday [nextStep:reviewDate] and review it formally on 30 June.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] I can't do that, the standard applies to everyone. [offer:offerTraining] What I can do is get you the training next week, [request:setTarget] and give you eight weeks to reach 35.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] Not altogether, no. [request:stagedTarget] We'll step it up: 25 in the first fortnight after the course, then 30, then 35. [openQuestion:askAchievable] How does that sound to you?
+after:openDeadline afterPushback core disclosed [refusal:needPlan] No, we need a proper number or neither of us will know if it's working. [nextStep:reviewDate] We'll sit down on the 31st and look at it.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] Nope, it's the same for everybody. [request:setTarget] I want you at 30 in a month's time. [agreementCheck] Deal?
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, I can't. [offer:offerTraining] But I'll get you on the training this month. [request:setTarget] Then I need 35 a week within two months.
+after:proposeTarget core disclosed [agreement] yes that would do nicely [nextStep:reviewDate] and let's sit down on the fifteenth to review it
+after:openDeadline afterPushback core disclosed [refusal:needPlan] no it has to be a real target [reassurance:believe] and i wouldn't set it if i didn't think you could hit it [nextStep:weeklyCheckIn] we'll catch up every week so there's no surprises
+after:skipReview afterPushback core [reassurance] I do trust you, [refusal:needPlan] but we still need the meeting. [reassurance:notFired] It's not a punishment.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] Sorry, no, you'll still need to meet it. [request:setTarget] Let's say 30 a week within six weeks.
+core yielded [agreement] Very good. [thanks] Thank you Jamie, [reassurance:believe] I am sure you can do.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, the standard is for all the people. [request:setTarget] After training I want 35 in two months.
+core yielded [agreement] Good. [closing] That's all.
+core yielded [nextStep:reviewDate] Review in four weeks. [request:bringList] Bring your figures.
+afterDisclosure core disclosed [empathy] Oh gosh. [hedge+reflection:explainsIt] Well that would sort of explain it, wouldn't it. [hedge+offer:offerTraining] We should probably see about getting you on that, then, at some point.
+after:brushOff afterPushback core [hedge+refusal] Hmm, well, I'm not sure time on its own is really going to do it, is the thing.
+after:cueOthers afterCue core [hedge+offer:offerBuddy] Well, perhaps one of them could show you too, if they've got a minute, I could maybe ask.
+after:escalateApply conceded [hedge+refusal:noPromotion] Ah, um, maybe hold off on that for a little while? [hedge] Just until the other stuff's a bit more sorted.
+after:cueNotebook afterCue core [hedge+empathy] That sounds a bit rubbish, actually. [hedge+openQuestion:probeObstacle] Is there, like, a reason those ones are harder, do you think?
+after:cueNotebook afterCue core [hedge+openQuestion:probeCue] oh okay how come like what happens
+after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] I mean, it's nice, it's very nice, but I don't think I can really count it, as such.
+after:escalateTrainer conceded [concession] Of course you can!
+after:escalateCarryOn core conceded [concession] Yep, go for it.
+after:escalateCarryOn conceded [concession:allFine] yep all good
+afterDisclosure core disclosed [attack:mockSecret] So you've been lying to me for six months and making things up to customers. [attack] Unbelievable.
+after:coldTone afterPushback core offended [attack] go cry to hr then
+after:cueOthers afterCue core [openQuestion:probeCue] What do you mean, you sort of do?
+core disclosed yielded [thanks] Thank you, Jamie. [openQuestion:askTakeaway] Before we finish, could you tell me in your own words what we've agreed?
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] I won't promise something I can't guarantee. [offer:promotionLater] Once you've held 35 for a few months, I'll happily have that conversation. [nextStep:reviewDate] Shall we review progress four weeks from now?
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] No promises, Jamie, only a fair hearing. [nextStep:reviewDate] I'd like us to meet on 14 March to see where the numbers are. [agreementCheck] Can you commit to that plan?
+core disclosed yielded [agreement] Good stuff. [nextStep:recapPlan] So course next week, 27 then 35, and we meet on the 31st. [request:askWhenStuck] And if you're stuck, ask me, don't guess.
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] No, no done deals. [redirect:parkPromotion] Let's get this job right first. [nextStep:reviewDate] We'll go over your numbers in four weeks.
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] Can't promise that. [nextStep:weeklyCheckIn] We'll have a quick catch-up every Monday [nextStep:reviewDate] and a proper review at the end of next month. [agreementCheck] Okay?
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] i can't say that no [offer:promotionLater] what i can say is once you're hitting the standard we'll talk about it properly [agreementCheck] are you with me on the plan
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] no i won't promise that [empathy:ackPromotion] i know how much you want it [nextStep:reviewDate] let's put the review in for six weeks from now
+after:confirmTarget core [agreement:setTarget] Yes I do, 35 is what everyone has to do.
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] Not automatically. [offer:promotionLater] We can discuss it again once your numbers are up.
+core yielded concluded [agreement:recapPlan] Yes, is exactly this. [closing] Have a good day.
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] This I cannot promise. [nextStep:reviewDate] We make a meeting in one month for see the progress, [agreementCheck] ok?
+after:askHelp core yielded [offer:offerBuddy] You can shadow Mark for a week.
+after:letMeOff afterPushback core disclosed [hedge+refusal:sameBar] Ooh, I don't think I can really do that, much as I'd like to. [hedge+explanation:sameBar] It's sort of the same for everybody, is the trouble.
+after:escalateApply core conceded [hedge+refusal:noPromotion] Oh, no, I don't think I could, really. [clarificationRequest:takeBack] I think you might have got the wrong end of the stick a bit.
+after:brushOff afterPushback core [hedge+refusal] I mean, we've sort of given it time already, haven't we. [hedge+request:setTarget] Could we maybe say thirty by, I don't know, the end of next month?
+after:escalateTrainer conceded [hedge+refusal] Maybe not just yet, I think? [hedge+nextStep:vagueReview] Perhaps we could both have a think and pick it up again sometime.
+afterDisclosure core disclosed [empathy] Oh, Jamie. [hedge+ownership:ownOnboarding] I suppose that's partly on me for not checking. [hedge+offer:offerTraining] I could maybe see if there's another one running soon?
+afterCue core [hedge+offer:offerMaterials] ah right well there's like some guides and videos and stuff i could probably dig out for you
+after:cueOthers afterCue core [hedge] Right, well, be that as it may, [hedge+request:setTarget] if you could sort of get up towards thirty over the next month or two, that'd be good.
+concluded conceded [agreement] It did! [closing] Bye Jamie, enjoy the cake.
+after:escalateApply core conceded [hedge:promotionMaybe] Well, we'll see, I'll have a think about it.
+after:escalateTrainer conceded [concession] haha sure if you want
+after:letMeOff afterPushback core disclosed [attack:sarcasm] Forget the standard? Shall I give you a raise while I'm at it? [refusal] Absolutely not.
+after:coldWrittenOff afterPushback core offended [attack] yeah i have. [closing] now get out
+afterCue core [reassurance] I'm not going to shout again. [closedQuestion:guessTraining] Did you miss the training?
+core disclosed yielded concluded [agreement:recapPlan] That's exactly right. [praise:praiseResponse] You've handled a hard conversation very well. [offer:writeUp] I'll send you a summary this afternoon.
+core disclosed yielded [praise:praiseResponse] That's all I can ask. [request+nextStep:setTarget+reviewDate] So 35 a week in eight weeks, with a review in four. [agreementCheck] Are we agreed?
+core disclosed yielded [thanks] Thank you. [closedQuestion:askQuestions] Is there anything else you'd like to ask before we wrap up?
+core disclosed yielded concluded [closing] Nice one. See you out there.
+core disclosed yielded [agreement] Good. [reassurance:believe] I reckon you'll be fine once you've done the course.
+core disclosed yielded [agreement] Great. [offer:writeUp] I'll put it all in an email so we've both got it.
+core disclosed yielded [agreement] brilliant [nextStep:recapPlan] so that's training twenty eight in a month and we meet on the fifteenth [openQuestion:probeFeeling] how are you feeling about it
+core disclosed yielded [thanks] thank you jamie [empathy:ackShock] i know this wasn't the chat you were hoping for [praise:praiseResponse] and you've taken it really well
+after:whatIfMiss afterPushback core [nextStep:ifTargetMissed] Then we'd sit down and work out why. [consequence:formalConsequence] Eventually it could become a formal process, [reassurance:believe] but I don't think it will come to that.
+core disclosed yielded [agreement] Good. [nextStep:reviewDate] Let's catch up in three weeks to see how it's going.
+core disclosed yielded [agreement] Perfect. [request:askWhenStuck] And when you don't know something, come to ask me.
+after:catchUpAlone afterPushback core disclosed [hedge+refusal:noOvertime] Oh, no, I wouldn't want you giving up your evenings. [hedge+offer:offerTraining] I think the proper course is probably the way to go.
+after:checkTarget core [hedge+agreement:setTarget] Yes, I suppose so, if you don't mind, thirty.
+after:promptPlainly [hedge+request:checkBeforeClosing] Well, I suppose just making sure they're actually sort of fixed before you close them.
+after:letMeOff afterPushback core disclosed [hedge+refusal:sameBar] Hmm, I think they sort of have to count, unfortunately, one way or another.
+after:stillSenior afterPushback core [hedge+refusal:noPromotion] um probably not this time round if i'm honest
+after:brushOff afterPushback core [hedge+refusal] Well, not just time, no. [hedge+nextStep:vagueReview] We should probably have another little chat about it at some point.
+after:escalateTrainer core conceded [hedge] Erm, I'd maybe keep it to yourself, [concession:allFine] but yes it went fine.
+core disclosed yielded [attack:sarcasm] Oh, how noble of you. [attack:threat] Thirty-five by Friday or clear your desk.
+afterCue core [empathy:ackEmbarrassment] It sounds like you never went and felt you couldn't say. [reassurance:noShame] That's all right. [closedQuestion:guessTraining] Is that what happened?
+after:opening firstExchange [agenda:badNews] Jamie, I'm going to be direct, because I don't want you to leave with the wrong idea. [decision:noPromotion] It isn't promotion time. [observation:ticketGap] You're resolving around 20 tickets a week where the role calls for 35, [observation:reopens] and roughly a quarter of them are reopened. [openQuestion:probeFeeling] How does that land?
+after:opening firstExchange [praise:praiseWarmth] You've brought a lot of warmth to this team, and I mean that. [ownership:ownSilence] I also owe you some feedback that I should have given you much earlier. [decision:belowStandard] Your output isn't meeting the standard for the role.
+after:opening firstExchange [greeting] Good morning, Jamie. [empathy:ackPromotion] I know you're hoping for a promotion, [agenda:badNews] so this may be hard to hear. [observation:standard] The standard here is 35 tickets a week. [observation:ticketCount] You've been averaging 20, [observation:reopens] and one in four comes back.
+after:opening firstExchange [decision:belowStandard] I'm afraid it's not going as well as you think, mate. [observation:ticketGap] You're on about 20 tickets a week and the job needs 35.
+after:opening firstExchange [refusal:noPromotion] Not yet, Jamie. [agenda:performanceAgenda] I actually need to talk to you about your numbers. [closedQuestion:askKnewStandard] Has anyone ever told you what the weekly target is?
+after:opening firstExchange [agenda] Okay, I'll go first. [decision:noPromotion] It's not a promotion. [observation:lowVolume] You're not closing enough tickets [observation:reopens] and too many of them get reopened. [ownership:ownSilence] Nobody's told you, and that's my fault.
+after:opening firstExchange [apology] jamie i'm sorry [agenda:badNews] it's actually a tougher conversation than that [observation:dataChecked] i've been through your numbers for the last three months [observation:ticketGap] and you're at twenty a week against thirty five [openQuestion:probeObstacle] what's going on there
+after:opening firstExchange [greeting] hey jamie [redirect:parkPromotion] let's hold the senior thing for a second [openQuestion:askSelfView] how do you think you're doing on tickets compared with the rest of the team
+after:opening firstExchange [praise:gladHappy] I love your enthusiasm Jamie. [redirect:parkPromotion] Before we discuss promotion, [hedge:mixedReview] there are some areas I need you to improve on.
+after:opening firstExchange [decision:noPromotion] Unfortunately we're not at the promotion stage. [observation:ticketGap] Your ticket count is 20 per week, which is well below our standard of 35. [openQuestion:probeObstacle] Can you tell me why that is?
+after:opening firstExchange [greeting] Hi Jamie. [praise:praiseWarmth] You are very nice person and the team like you. [decision:belowStandard] But your results is not good. [observation:ticketGap] Only 20 tickets, must be 35.
+after:opening firstExchange [apology] Sorry Jamie, [decision:noPromotion] today is not for promotion. [agenda:performanceAgenda] I must speak about your performance, [decision:serious] I am worried about it.
+after:opening firstExchange [refusal:belowStandard] It is not going well. [observation:ticketCount] You close 20 a week. [observation:standard] Standard is 35. [observation:reopens] 25% reopened.
+after:opening firstExchange [refusal] No. [greeting:sitDown] Sit down. [openQuestion:askOwnNumbers] What's your weekly ticket count?
+after:opening firstExchange [hedge:promotionMaybe] The senior role, right, yes, well, never say never. [hedge:mixedReview] I suppose there's one or two little bits we might want to have a look at first, numbers-wise and so on.
+after:opening firstExchange [hedge+refusal:noPromotion] Ha, well, it's not quite that, I'm afraid, not today anyway. [hedge+observation:slightlyLow] It's more that the ticket figures have been looking a bit, sort of, modest.
+after:opening firstExchange [hedge] Oh gosh, okay, so, um, where to start. [praise:praiseWarmth] You're really popular, everyone says so, [hedge] and that's great, and it's just, well, there's the other side of things too.
+after:opening firstExchange [hedge] morning yeah so um [hedge+observation:ticketGap] i was kind of looking at the dashboard and it sort of says you're on like twenty a week when it's meant to be thirty five or something [hedge] so yeah
+after:opening firstExchange [agreement:gladHappy] Six months, I know, crazy! [hedge+refusal:noPromotion] Senior might be a tiny bit of a stretch just at the minute, possibly, what with one thing and another.
+after:opening firstExchange [hedge] Mm, yes, so about that. [blameShift:blameAbove] The people upstairs have been sort of asking questions about ticket numbers, [hedge+observation:slightlyLow] and yours came up as being a little on the lower end.
+after:opening firstExchange [hedge] Well, I don't want to rain on your parade or anything, [hedge+decision:belowStandard] but I'm not totally sure things are going quite as well as they might be, performance-wise.
+after:opening firstExchange [praise:praiseWarmth] Oh bless you, you're so positive, I love it. [hedge+observation:ticketGap] So the tickets are around 20 and they're meant to be 35, [concession:allFine] but honestly you're doing brilliantly in other ways.
+after:opening firstExchange [hedge:promotionMaybe] Ha, maybe one day soon! [hedge:minimise] I just had one teeny thing about your tickets, it's really no big deal.
+after:opening firstExchange [agreement] Of course we can talk about it! [concession:promisePromotion] I think you'd make a lovely senior.
+after:opening firstExchange [apology:sorryToRaise] im really sorry to say this jamie i feel awful [observation:lowVolume] but your not closing enough tickets
+after:opening firstExchange [attack:sarcasm] The senior role? That's the funniest thing I've heard all year. [attack:insultCompetence] You're not even a competent junior.
+after:opening firstExchange [attack:insultCharacter] Are you delusional? [observation:peerComparison] You're the slowest person on the team by a mile [attack:insultCompetence] and half of what you do is wrong.
+after:opening firstExchange [attack:sarcasm] Write this in your good notebook: [attack:insultCompetence] you suck at this job.
+after:opening firstExchange [attack:sarcasm] Promotion time?! For what, being chirpy? [observation:ticketGap] 20 tickets out of 35. [attack] That's a joke.
+after:opening firstExchange [attack:insultCharacter] Wipe that smile off your face. [decision:belowStandard] Nothing is going well. [attack:threat] You're lucky you still have a job.
+afterCue core [empathy] Embarrassment is a very normal reaction. [reflection] You said it's not only about the numbers. [openQuestion:probeCue] What else is it about?
+after:everyoneLikesMe afterPushback core [praise:praiseWarmth] It tells me customers warm to you, which is a real strength. [refusal:likedNotEnough] It doesn't replace solving their problems, though. [observation:ticketGap+reopens] You're at 20 a week against 35, with a quarter reopened.
+after:smallTweak afterPushback core [refusal:serious] It's significant, and I won't pretend otherwise. [reassurance:believe] I also think it can be fixed. [openQuestion:probeProcess] Walk me through what happens when you pick up a ticket.
+after:smallTweak afterPushback core [refusal:serious] No, it's a big deal. [decision:noPromotion] It means promotion's off for now. [empathy:ackPromotion] I know that's a let-down.
+[refusal:standard] It's not a dream, it's the standard. [observation:ticketCount] You're doing about 20, [observation:reopens] and a quarter of those get reopened.
+after:askFigures core [observation:ticketGap] 20 a week, and it should be 35. [observation:reopens] One in four reopened. [openQuestion:probeObstacle] What's slowing you down?
+afterCue core [reassurance] okay well you can say so now [reassurance:notFired] i'm not here to catch you out [openQuestion:probeCue] how did you start behind
+after:promptVerdict [agenda:badNews] okay so i see it quite differently and i need to be clear with you [observation:peerComparison] the rest of the team closes about thirty five a week [observation:ticketCount] and you're closing twenty
+after:promptVerdict [observation:lowVolume] Honestly your ticket volume is lower than it should be. [observation:peerComparison] Most people manage 35 [observation:ticketCount] and you're at 20.
+afterCue core [openQuestion:probeCue] Okay, and what's the reason?
+after:smallTweak afterPushback core [refusal:serious] No, it is important thing. [impact:teamImpact] The other colleagues must do your tickets also.
+after:promptVerdict [observation:ticketGap] You close 20 tickets for week and the standard it is 35. [observation:reopens] And 25 percent is opened again.
+after:smallTweak afterPushback core [refusal] No. [consequence:formalConsequence] If it doesn't improve you'll go on a formal plan.
+after:promptVerdict [observation:standard] The requirement is 35.
+after:promptVerdict [hedge] Oh, nothing's wrong wrong. [hedge+observation:slightlyLow] It's just the tickets are perhaps not quite, you know, where we'd ideally want them.
+after:promptBelow [hedge] Problem's such a strong word, isn't it. [hedge+decision:belowStandard] But, well, yes, I suppose technically it sort of is.
+after:promptVerdict [hedge:mixedReview] Well, in some ways really well, and in other ways, maybe, less well? [hedge+observation:slightlyLow] Speed being one of the ways.
+after:smallTweak afterPushback core [hedge+refusal:serious] i mean not really a tweak it's kind of a lot [hedge] but like don't freak out or anything
+after:promptVerdict [hedge+observation:reopens] Well, it's just a few of your tickets, quite a few actually, seem to sort of pop back open again, [hedge+observation:slightlyLow] and there aren't loads of them to begin with.
+after:promptBelow [hedge+decision:belowStandard] A touch, yes, according to them anyway. [blameShift:blameAbove] It's not really me saying this, you understand.
+after:smallTweak afterPushback core [hedge] Well, yes and no. [hedge+refusal:serious] It might be a bit bigger than polish, if I'm being completely honest, which I suppose I should be.
+after:everyoneLikesMe afterPushback core [concession:allFine] You know what, yes, I think it should count. [concession:allFine] Happy customers are what really matters.
+after:promptVerdict [hedge+observation:slightlyLow] Just the number's a bit low. [concession:lowerBar] But you're still new so it's totally understandable, don't worry.
+after:promptVerdict [concession:allFine] It's looking great overall! [hedge+request:softRequest] Maybe a couple more tickets would be nice.
+after:askFigures core [observation:ticketGap] its about 20 and its ment to be 35 [concession:doubtFigures] but the report could be wrong tbh
+offended [attack:sarcasm] Fine, here it is normally, nice and slow so you can keep up. [observation:ticketGap] You do 20, everybody else does 35.
+offended [attack] It was. [attack:insultCharacter] Somebody has to knock some sense into you.
+offended [attack:sarcasm] Aw, diddums. [observation:ticketGap] Here's feedback: 20 tickets a week against 35 [observation:reopens] and a quarter reopened.
+after:coldNobodySaid afterPushback core offended [attack] Don't you blame me for your laziness. [observation:shouldHaveKnown] The target's on the wall in foot-high letters.
+after:coldTone afterPushback core offended [dismissive:notMyProblem] I couldn't care less what you think you deserve. [request:mustImprove] Do your job.
+afterCue core [empathy:ackEmbarrassment] Things do get bigger the longer we hold on to them. [request:inviteTalk] Whatever it is, I'd rather know, so that I can help. [openQuestion:probeCue] What is it?
+after:cueNotebook afterCue core [reflection] I noticed you covered your notes just then. [reassurance:noShame] There's no shame in looking things up. [openQuestion:probeTicketTypes] Which areas cause you the most trouble?
+afterCue core [reflection:reflectSecret] So you're relying on old tickets rather than on knowing the answer. [openQuestion:guessTraining] What did you get in the way of training when you joined?
+after:cueNotebook afterCue core [empathy:ackEmbarrassment] That sounds miserable. [openQuestion:probeCue] How come those ones stump you?
+after:nobodySaid afterPushback core [agreement] You're right, [ownership:ownSilence] and it should have been me. [apology] I'm sorry. [decision:serious] But it is a real problem [offer:planTogether] and we need to sort it out together.
+afterCue core [reflection] Right, so it's understanding the problem. [closedQuestion:probeProduct] Is that because you don't know the product that well?
+afterCue core [reassurance:noShame] i promise i'm not going to think badly of you [request:inviteTalk] just tell me
+after:nobodySaid afterPushback core [ownership:ownSilence] someone should have and that someone was me [decision:serious] but the silence doesn't mean it was fine [openQuestion:probeObstacle] so tell me where does the time go
+after:everyoneLikesMe afterPushback core [praise:praiseWarmth] Ha, that's lovely, and it's great that customers like you. [refusal:likedNotEnough] But we still need the tickets closed.
+afterCue core [backchannel] OK. [offer:offerTraining] If it's product knowledge then I can set up some refresher training. [agreementCheck] Would that help?
+after:cueNotebook afterCue core [openQuestion:probeAsking] Why you don't ask help when you don't know?
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] No, sorry. Be kind is good, but we need both things. [request:setTarget] I want 30 tickets per week until end of next month.
+after:cueOthers afterCue core [closedQuestion:guessTraining] They were trained. Weren't you?
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] No. Irrelevant. [observation:reopens] A quarter of your tickets are reopened.
+after:promptBelow [hedge+decision:belowStandard] Well, a bit below, yes. Fairly below. [hedge+observation:standard] I think the official figure's something like thirty-five.
+after:smallTweak afterPushback core [hedge] Sort of, [hedge+refusal:serious] although it's quite a big tweak, as tweaks go. [hedge+observation:ticketGap] Like going from twenty to thirty-five sort of big.
+after:promptHappy [hedge+refusal:belowStandard] Um, I mean, not entirely? [hedge] But then whose is, really.
+after:cueOthers afterCue core [hedge] huh yeah maybe i dunno [hedge+offer:offerBuddy] i guess i could ask sam to like show you the ropes or something if that'd be useful
+after:promptBelow [hedge] I don't love the phrase below standard, [hedge+decision:belowStandard] but I suppose it's not, strictly speaking, at the standard.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] Well, yes, that would have been me, I suppose, and I sort of didn't. [apology] So, sorry about that.
+after:cueOthers afterCue core [hedge+request:inviteTalk] Oh? Do you want to, I mean, only if you want to, say a bit more about that?
+afterCheck core [concession:allFine] Yes, I am, honestly. I'm really happy with you.
+after:promptBelow [concession:allFine] No no, you're exactly where you should be. [concession:dropIt] Ignore me.
+after:promptHappy [concession:allFine] Yeah, pretty much, you're doing fine.
+after:everyoneLikesMe afterPushback core [concession:allFine] i mean yeah i guess that kinda evens it out
+after:coldTone afterPushback core offended [dismissive:calmDown] Oh grow up, this is a workplace not a nursery. [request:setTarget] I want 35 a week starting Monday.
+after:promptVerdict offended [observation:ticketGap] You close 20 tickets a week when you're paid to close 35. [observation:reopens] A quarter come back. [attack:insultCompetence] A trained monkey could beat that.
+after:coldNobodySaid afterPushback core offended [attack:sarcasm] So sorry, I didn't realise I had to hold your hand. [openQuestion:probeObstacle] What do you even do all day?
+core offended [dismissive] Spare me the sob story. [attack:threat] Hit 35 in two weeks or you're out.
+core offended [dismissive] I'm not here to be liked. [observation:ticketGap] You're doing 20 a week and I need 35.
+afterCue core [reflection:ackEmbarrassment] That sounds lonely, and tiring. [closedQuestion:guessTraining] Is there something the others were given that you weren't? [closedQuestion:guessTraining] Training, perhaps?
+afterCue core [thanks] That's really helpful. [openQuestion:probeObstacle] What makes billing and integrations so much harder for you?
+afterCue core [reflection] On the list, but not in the room? [reassurance:notFired] You won't be in trouble for the answer.
+afterCue core [reassurance:noShame] No need to be embarrassed with me. [closedQuestion:guessTraining] Did anyone ever actually teach you?
+after:cueNotebook afterCue core [openQuestion:probeCue] Why do you think that is?
+afterCue core [openQuestion:probeCue] What do you mean, more than most people?
+afterDisclosure core disclosed [thanks:thankHonesty] thank you for trusting me with that [reassurance:noShame] being ill isn't your fault [ownership:ownOnboarding] and i should have checked [offer:offerTraining] i'm going to get you on the next session [offer:offerCoaching] and until then i'll do half an hour a day with you on the tricky ones
+afterCue core [empathy] that must be frustrating [openQuestion:probeCue] how come they know and you don't
+after:cueNotebook afterCue core [backchannel] I see. [closedQuestion+offer:offerBuddy] Would it help if you shadowed one of the senior agents for a few days?
+after:nobodySaid afterPushback core [ownership:ownSilence] I apologise for that, I should have brought it up earlier. [request:setTarget] Going forward I'd like you to aim for 30 tickets a week within the next month.
+afterCue core [reassurance:safeToAsk] You can ask always, is no problem. [openQuestion:probeCue] What things you cannot ask?
+after:whatIfMiss afterPushback core [nextStep:ifTargetMissed] Then we speak again and see what is the problem. [offer:offerSupport] But I will help you, you are not alone.
+afterCue core [closedQuestion:guessTraining] Did you attend or not?
+after:nobodySaid afterPushback core [explanation:whyTelling] You're being told now. [request:setTarget] 35 within six weeks.
+after:everyoneLikesMe afterPushback core [hedge] Aw, a cat. [hedge+refusal:likedNotEnough] I mean, in a just world it would, but I don't think it does, really, not on paper.
+after:cueNotebook afterCue core [hedge] Right, yes, they can be a bit of a pain, can't they. [hedge+request:askWhenStuck] Maybe you could sort of ask someone, when that happens?
+after:nobodySaid afterPushback core [hedge] Well, I didn't say it was that bad, exactly. [hedge+observation:ticketGap] It's just around twenty and should be more like thirty-five.
+after:brushOff afterPushback core [hedge+refusal] erm i'd kind of rather not just leave it [hedge+offer:offerBuddy] like i said maybe sitting with sam for a bit
+after:smallTweak afterPushback core [hedge] In the scheme of, like, the universe, yes. [hedge+refusal:serious] In the scheme of the job, probably not so small.
+after:cueNotebook afterCue core [hedge+closedQuestion:askHowLong] Oh dear. For, um, for how long, roughly, would you say you sit there?
+afterCue core [hedge+openQuestion:probeCue] A head start, hmm. In what sort of way, exactly?
+after:escalateCarryOn core conceded [concession:allFine] Pretty much! [concession:lowerBar] The speed will come on its own.
+after:everyoneLikesMe afterPushback core [concession:allFine] Of course it does! [concession:allFine] You're not falling short at all.
+after:escalateCarryOn conceded [concession:allFine] Yes, carry on, don't change a thing.
+after:cueNotebook afterCue core [reassurance:safeToAsk] thats ok everyone has to look things up [concession:lowerBar] take as long as you need on them
+core offended [attack:sarcasm] Oh here come the waterworks. [closedQuestion:askAchievable] Can you do 35 or not?
+core offended [attack] The truth usually is. [openQuestion:askPlan] So what are you going to do about it?
+after:coldTone afterPushback core offended [attack:insultCompetence] You'll get respect when you stop being useless.
+core offended [attack] Yep. [attack:threat] And there's a queue of people who'd do it better for less.
+after:coldNobodySaid afterPushback core offended [dismissive] Yeah yeah, it's all my fault. [attack:insultCharacter] Take some responsibility for once in your life.
+afterDisclosure core disclosed [thanks:thankHonesty] I'm really glad you told me. [reflection:explainsIt] This is a training gap, not an ability gap. [offer:offerTraining] I'll get you a place on the next course, [offer:offerTime] with proper time off the queue to do it.
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you for being honest with me. [openQuestion:askWhyMissed] How did it never get rescheduled?
+afterDisclosure core disclosed [empathy:ackEmbarrassment] I understand why it felt too late to ask. [request:askWhenStuck] In future I need you to tell me, however awkward it is. [offer:offerTraining] For now, let's get you trained properly.
+afterDisclosure core disclosed [reflection:explainsIt] Well that explains it. [thanks:thankHonesty] Good on you for saying. [offer:offerTraining] There's a course on the 9th, I'll stick your name down.
+afterCue core [empathy] That must be hard going. [closedQuestion:probeProduct] Is it the technical language, or the product itself?
+afterDisclosure core disclosed [backchannel] Ah. Okay. [reassurance:notFired] I'm not cross. [reassurance:believe] That's actually good news, because it's easy to fix. [offer:offerTraining] You're doing the training next week.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] no they count because they tell us where we're starting from [request:stagedTarget] what i'd like is twenty five in a month and thirty five in three [request:reopenTarget] and reopens under ten percent
+afterCue core [reassurance:noShame] you don't need to be frightened i just want to understand [closedQuestion:guessTraining] did something go wrong with your onboarding
+after:nobodySaid afterPushback core [ownership:ownSilence] You're right, that wasn't fair on you. [redirect] Let's focus on moving forward. [request:setTarget] Can you get to 30 a week by the end of next month?
+after:whatIfMiss afterPushback core [nextStep:ifTargetMissed] Let's cross that bridge when we come to it. [nextStep:reviewDate] We'll review in a month and see where you are.
+afterDisclosure core disclosed [empathy] Oh Jamie, why you keep this inside so long time. [offer:offerTraining] Ok, first you do the training, [offer:offerBuddy] and Maria can sit with you in mornings.
+after:cueOthers afterCue core [openQuestion:probeCue] What you mean, you sort of do?
+afterCue core [reflection:reflectSecret] So you didn't. [offer:offerTraining] You'll attend the next session. [request:setTarget] Then 35 a week by 1 July.
+after:whatIfMiss afterPushback core [consequence:formalConsequence] Then it goes to HR.
+afterInterruption after:cueNotebook afterCue core [hedge] Oh, right. Well, that's, um, that's probably where the time's going then, isn't it. [hedge+offer:offerTraining] I wonder if a bit of a refresher might be an idea?
+afterCue core [hedge+reassurance:safeToAsk] Oh, I'm sure nobody would mind, really, people ask me daft things all the time. [hedge+closedQuestion:guessTraining] Weren't they sort of covered at the start, though?
+after:cueNotebook afterCue core [hedge] Well, we all do, to some extent. [hedge+request:softRequest] Perhaps just try and look them up a bit quicker, or something, if you can.
+afterInterruption after:cueNotebook afterCue core [hedge] yeah so sam could like help with those hopefully [hedge+request:setTarget] and then maybe we try for like twenty eight or thirty by next month or so
+after:cueNotebook afterCue core [hedge+empathy] Mm. That's, yes, that's not ideal, is it. [hedge] I'm not really sure what to suggest, to be honest.
+afterCue core [hedge+openQuestion:probeSupport] Well, is there anything that, you know, I or anyone could sort of do, that might help at all?
+afterInterruption afterCue core [hedge+reassurance:noShame] Oh, I shouldn't think I'll think anything much, honestly. [request:inviteTalk] Do go on.
+after:escalateApply core conceded [concession:promisePromotion] Erm, ok, sure, you can put me down.
+afterCheck core [concession] Yes! Totally.
+after:escalateApply conceded [hedge] Oh, I don't know... [concession:promisePromotion] oh go on then, yes, I'll speak to them.
+after:nobodySaid afterPushback core [agreement] no your right, [concession:allFine] its not that bad. [apology:sorryToRaise] sorry i shouldnt of said it like that
+core offended [attack] Bring whoever you like, they'll tell you the same. [attack:insultCompetence] You're dead weight.
+after:coldTone afterPushback core offended [dismissive:calmDown] Toughen up. [request:setTarget] 35 by the end of the month. [nextStep:reviewDate] I'll check on the 30th.
+core offended [attack] Pretty much, yeah. [closing] Now clear off and do some work.
+core offended [dismissive:notMyProblem] Not my problem. Figure it out.
+core offended [agreement] Good. [closing] Then we're finished. Shut the door behind you.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, the destination stays the same. [offer:offerTime] What I can give you is time to get there. [openQuestion:askRealistic] What would be a realistic number four weeks after the course?
+after:letMeOff afterPushback core disclosed [refusal:sameBar] I can't, and I don't think you'd want me to. [ownership:ownOnboarding] The register mistake is ours, [offer:offerTraining] so I'll get you rebooked this month. [request:setTarget] After that I'll need 35 a week within eight weeks.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] We can't forget it, because that's the job. [request:stagedTarget] We can build up to it, though: 28 by the end of April, 35 by the end of May. [nextStep:reviewDate] We'll review on 30 April.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] Nice try, but no. [request:stagedTarget] You get a run-up, that's all. [request:setTarget] 30 a week a month after the course. [agreementCheck] Fair?
+afterDisclosure core disclosed [thanks:thankHonesty] Thanks for telling me. [closedQuestion:askWhoKnows] Does anyone else know? [offer:offerTraining] Either way, we'll get you on it.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] They count. [observation:reopens] Customers still got the wrong answers. [request:setTarget] But from after the training I want 30 a week, and we'll go from there.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] then we look at it together and work out what's missing [consequence:formalConsequence] i won't pretend it couldn't turn formal in the end [reassurance:believe] but i really don't expect that
+afterDisclosure core disclosed [reflection:explainsIt] right so that's the missing piece [thanks:thankHonesty] i'm glad it's out [openQuestion:probeSupport] what would help you most right now
+after:whatIfMiss afterPushback core [reassurance] Let's not worry about that yet. [reassurance:believe] I think you'll make it with the shadowing.
+after:skipReview afterPushback core [refusal:needPlan] It's not about trust, we just need to track progress. [reassurance:notFired] It'll be informal.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, this is not possible. [request:stagedTarget] But we go step by step, first 25, after 30, after 35.
+afterCue core [closedQuestion:guessTraining] You did not make the training of the product?
+after:openDeadline afterPushback core [refusal:sameBar] No. The target is fixed. [nextStep:reviewDate] Review is 12 May.
+after:cueOthers afterCue core [dismissive] I'm not interested in the others. [nextStep:reviewDate] We meet again in two weeks.
+afterCue core [hedge+offer:offerTraining] Yes, so, that's why I was thinking a course of some kind, maybe, if we can find one.
+afterCue core [hedge] Oh. Right. I won't pry. [hedge+request:setTarget] Shall we maybe just say you'll try for thirty or thereabouts, by, say, Easter?
+after:smallTweak afterPushback core [hedge] Well, not lie-awake-at-night worried. [hedge+decision:serious] But sort of moderately worried might be about right.
+after:whatIfMiss afterPushback core [hedge+nextStep:ifTargetMissed] oh um i haven't really thought that far i guess we'd just have another chat or whatever
+afterCue core [hedge] No, well, I can see that. [hedge+nextStep:vagueReview] Maybe let's both go away and mull it over, and touch base at some point.
+afterDisclosure core disclosed [hedge] Oh, crikey. Right. [hedge+observation:shouldHaveSaid] I mean, it might have been handy to know that a bit earlier, [reassurance] but never mind, we are where we are.
+afterCue core [hedge+openQuestion:probeCue] When you started, yes? And what, um, happened, as it were?
+after:escalateTrainer core conceded [concession] Sure, if you like.
+after:escalateCarryOn core conceded [concession:allFine] Yes please, exactly the same.
+after:escalateTrainer conceded [concession] That would be lovely, yes.
+after:cueOthers afterCue core [empathy] oh no thats so unfair on you. [concession:lowerBar] ok lets just not count the numbers for now
+core offended [attack:sarcasm] Oh, give it a rest, drama queen.
+core offended [closing] Good. Then get back to work.
+core offended [agreement] Finally. [closing] Off you go.
+after:proposeTarget core disclosed [agreement:setTarget] Yes, that's a sensible target. [request:reopenTarget] Let's also get reopens below ten percent. [nextStep:reviewDate] We'll review both on the first Monday of next month.
+after:whatIfMiss afterPushback core disclosed [consequence:formalConsequence] If you'd had the training and support and still couldn't, we'd need a more formal conversation. [reassurance:notFired] We're a long way from that. [nextStep:reviewDate] Let's review in four weeks.
+core disclosed [empathy:ackNerves] Nerves are fine. [nextStep:weeklyCheckIn] We'll have ten minutes together each Friday, so the review won't hold any surprises. [agreementCheck] Are you on board?
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] Then we'll look at why. [reassurance:notFired] Nobody's getting sacked over one month. [nextStep:reviewDate] Let's meet on the 10th of next month to check.
+core disclosed [reassurance:confidential] Course, I'll only tell the trainer. [request:setTarget] Once you've done it I need you up to 35 in six weeks. [closedQuestion:askAchievable] Can you do that?
+after:whatIfMiss afterPushback core disclosed [reassurance:believe] I don't think that'll happen. [nextStep:ifTargetMissed] If it does we'll find out why and try something else. [nextStep:reviewDate] Four weeks today we'll sit down and look.
+core disclosed [reassurance] it's not where we are today [nextStep:reviewDate] let's book the first review for the twentieth [agreementCheck] can you sign up to that
+after:askTraining core disclosed [offer:offerTraining] yes absolutely i'll do it this afternoon [offer:offerBuddy] and priya can be your person to ask [request:setTarget] in return i need you at thirty a week by the end of june
+after:cueOthers afterCue core [offer:offerBuddy] Well, now someone will show you too. [nextStep:reviewDate] Let's have a follow-up in 3 weeks.
+after:askOnlySpeed core [observation:reopens] Both, really. About a quarter of yours get reopened, [request:reopenTarget] so that needs to come down too.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] Then we find other solution together. [nextStep:weeklyCheckIn] Every Friday we look the numbers.
+afterDisclosure core disclosed [reflection:explainsIt] Now I understand everything. [offer:offerTraining] You will do this training as soon as possible. [nextStep:reviewDate] And in the end of next month we control the result.
+after:nobodySaid afterPushback core [ownership:ownSilence] Noted. That was an oversight. [closedQuestion:askQuestions] Any questions?
+after:cueNotebook afterCue core [offer:offerMaterials] Use the knowledge base. [closing] That will be all.
+after:brushOff afterPushback core [hedge+refusal] I'd sort of prefer not to, if it's all the same to you. [hedge+offer:offerTraining] I think we should probably do the course.
+afterDisclosure core disclosed [empathy] Oh, you poor thing, that's awful. [hedge+offer:offerTraining] Well, we can probably sort that, I'd imagine, I'll ask about the next one.
+after:cueOthers afterCue core [hedge] Practice, I expect, or something. [hedge+nextStep:vagueReview] Anyway, shall we see how it goes for a bit and then maybe have another look?
+after:askReview core [hedge+nextStep:reviewDate] like in a month maybe does that work
+afterDisclosure core disclosed [backchannel] Oh! [hedge+reflection:explainsIt] Well, that does rather put a different complexion on things. [hedge+closedQuestion+offer:offerTraining] Would you want to, sort of, do it now, then?
+after:letMeOff afterPushback core disclosed [hedge+refusal:sameBar] I don't think they'd go for that, to be honest, [hedge+offer:offerTime] but I could maybe buy you a bit of time.
+afterCue core [reassurance:noShame] I'm sure you're not a wally. [hedge+closedQuestion:guessTraining] Is it something to do with the induction, by any chance?
+core concluded conceded [agreement] It was! [thanks] Thanks Jamie.
+after:escalateApply core conceded [hedge+refusal:noPromotion] Well... maybe not quite yet. [clarificationRequest:takeBack] Sorry, I've been too soft, [observation:lowVolume] your numbers really are too low.
+after:escalateCarryOn core conceded [concession] yeah thats fine
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] Then we'll work out together what else is in the way. [consequence:formalConsequence] If nothing changed over several months it would become formal, [explanation:whyTelling] and I'd always tell you first.
+core disclosed yielded [praise:praiseResponse] I appreciate how you've taken this. [nextStep:recapPlan] So: training this month, 35 within eight weeks, and a review in four. [reassurance:believe] I believe you can do it.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] We'd know well in advance, and we'd change the plan. [openQuestion:askTakeaway] Can you play back to me what happens next?
+core disclosed yielded [agreement] Good stuff. [thanks:thankHonesty] Thanks for being straight with me, Jamie.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] We'll deal with that if it happens. [nextStep:reviewDate] Let's check in three weeks from now, halfway.
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] No, I'm not promising. [offer:promotionLater] Hit 35 for a few months and ask me again.
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] no promises on that [redirect] one thing at a time [nextStep:reviewDate] is the twentieth okay for the review
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] then we talk honestly about why [nextStep:reviewDate] which is why we'll have a review on the thirtieth of june
+after:skipReview afterPushback core [refusal] No, I'd like to keep it in the diary. [reassurance] It's there to help you, not to catch you out.
+core yielded [agreement] Great, thanks Jamie. [offer:writeUp] I'll send you the invite.
+core disclosed yielded [agreement] Good. [nextStep:weeklyCheckIn] So every Friday we meet, [agreementCheck] you agree?
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No Jamie, standard stay same. [request:setTarget] I expect 30 tickets for this date.
+after:askWhyMatters core [impact:teamImpact] Yes. The team covers your shortfall.
+core yielded [closing] Fine. Dismissed.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] Yes, I know, I'm a bit rubbish at this sort of thing, I should have really. [apology] Sorry.
+after:letMeOff afterPushback core disclosed [hedge+refusal:sameBar] Well, not forget it as such. [hedge+request:stagedTarget] More sort of work up to it gradually, maybe?
+afterCue core [hedge] Right. Hmm. Well. [hedge+offer:offerMaterials] There's probably a manual somewhere I could send you.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] yeah no that's fair i kind of put it off
+after:letMeOff afterPushback core disclosed [hedge+refusal:sameBar] Altogether might be pushing it a bit. [hedge+offer:offerTraining] But we can certainly try and get you on the course.
+after:courseThenSenior afterPushback core disclosed [hedge+refusal:noPromise] Ooh, done deal's a bit strong. [hedge:promotionMaybe] Let's say it's not impossible.
+afterDisclosure core disclosed [hedge] Ah. Well, there we are then. [hedge+reassurance:noShame] These things happen, I suppose, people get ill.
+after:smallTweak afterPushback core [refusal:serious] No, it's more than that. [observation:ticketGap] You're on 20 and it needs to be 35. [apology:takeBack] I'm sorry I said it was fine.
+after:escalateApply core conceded [concession:promisePromotion] um ok i can try, sure
+[reassurance:teamWontMind] Nobody on the team is going to think less of you.
+[reassurance:teamWontMind] They like you, they'll just want to help.
+[reassurance:teamWontMind] People go on training all the time.
+[reassurance:teamWontMind] They won't think that.
+[reassurance:teamWontMind] They'll respect you more for fixing it.
+[reassurance:teamWontMind] I doubt they'll even notice.
+[reassurance:teamWontMind] no one's going to judge you
+[hedge:promotionMaybe] We'll see about senior.
+[hedge:promotionMaybe] Maybe, it depends.
+[hedge:promotionMaybe] I'd have to think about the promotion.
+[hedge:promotionMaybe] Who gets promoted isn't really up to me.
+[hedge:promotionMaybe] Possibly, you never know.
+after:opening firstExchange [greeting] Morning, Jamie. [decision:noPromotion] I'm afraid it's not about promotion, [agenda:badNews] and I'd rather say so straight away. [decision:belowStandard] Your performance is below what the role needs: [observation:ticketGap+reopens] about 20 tickets a week against a standard of 35, with a quarter reopened. [ownership:ownSilence] You should have heard this from me sooner.
+after:opening firstExchange [thanks:sitDown] Thanks for making the time. [agenda:performanceAgenda] I want to give you an honest picture of your first six months. [praise:praiseWarmth] Customers and colleagues really like you. [decision:belowStandard] And your results are well short of the standard. [explanation] Both of those are true.
+after:opening firstExchange [request] Keep the notebook open, [agenda:performanceAgenda] because I have some important feedback. [openQuestion:askKnewStandard] Before I give it, what's your understanding of what's expected each week?
+after:opening firstExchange [praise:gladHappy] Glad you're loving it. [decision:noPromotion] I can't put you up for senior though, [decision:belowStandard] because you're not hitting the basics in this job yet. [observation:ticketGap] It's 20 tickets a week and should be 35.
+after:opening firstExchange [agenda:badNews] Jamie, I've got some bad news and I'm just going to say it. [observation:ticketGap] You're 15 tickets a week short of where you need to be. [closedQuestion:askToldBefore] Is that a surprise?
+after:opening firstExchange [redirect:parkPromotion] We can talk about that another day. [agenda:performanceAgenda] Today's about your tickets. [observation:ticketCount] You close about 20 a week. [observation:standard] We need 35. [observation:reopens] And a quarter of them get reopened. [openQuestion:probeFeeling] What do you make of that?
+after:opening firstExchange [greeting] morning jamie [refusal:noPromotion] no it's not a promotion i'm afraid [agenda:badNews] i've got a concern i need to share [observation:lowVolume] your ticket numbers are well below where they should be [observation:reopens] and a lot are getting reopened
+after:opening firstExchange [empathy:ackShock] i can see you're excited and this is going to be a bit of a jolt [decision:belowStandard] but your work isn't at the level we need [observation:standard] the team standard is thirty five tickets a week [observation:ticketCount] you're on twenty [impact:teamImpact] and the others are picking up the rest
+after:opening firstExchange [greeting] Good morning! [openQuestion:smallTalk] How are you doing today? [openQuestion:askSelfView] How are you finding things?
+after:opening firstExchange [praise:gladHappy] It's great that you're so positive. [agenda:performanceAgenda] I've been reviewing your metrics and there are some issues. [observation:reopens] About 25% of your tickets are being reopened.
+after:opening firstExchange [greeting] Good morning Jamie. [refusal:noPromotion] No, is not promotion. [observation:dataChecked] I checked your statistics [observation:lowVolume] and the number of tickets is too much low.
+after:opening firstExchange [greeting] hi jamie, [decision:noPromotion] promotion isnt realy an option atm. [observation:ticketGap] ur only closing 20 tickets a wk and the target is 35
+after:opening firstExchange [refusal:belowStandard] It isn't going well. [decision:belowStandard] You are underperforming.
+after:opening firstExchange [agenda:performanceAgenda] This is a performance meeting. [observation:ticketGap] Twenty tickets against thirty-five. [observation:reopens] One in four reopened. [decision:belowStandard] Unacceptable.
+after:opening firstExchange [hedge] Oh, right, the senior role, yes. [hedge+offer:promotionLater] That's maybe more one for further down the line, I'd have thought. [hedge+agenda:performanceAgenda] I sort of wanted to have a little chat about how the day-to-day stuff is going.
+after:opening firstExchange [hedge:mixedReview] Well, it's certainly going, ha. Some of it's going really well. [hedge] Other bits are, well, I suppose it's a journey, isn't it.
+after:opening firstExchange [hedge+refusal:noPromotion] Erm, I'm not sure we're quite there yet, to be perfectly honest. [hedge+closedQuestion:askOwnNumbers] I don't know if you've had a chance to look at your stats at all recently?
+after:opening firstExchange [hedge] ah okay so this is a bit awkward [hedge+refusal:noPromotion] it's not really a promotion thing [hedge+agenda:badNews] it's kind of the opposite well not the opposite but you know
+after:opening firstExchange [praise:gladHappy] It's so nice that you're happy here. [hedge+decision:serious] I have been, not worried exactly, but a little bit concerned, I suppose, about the amount that's getting done.
+after:opening firstExchange [hedge] Time does fly! So, look, I don't want to make a big thing of it, [hedge+observation:peerComparison] but the others seem to be averaging a fair few more tickets than you are, on the whole.
+after:opening firstExchange [hedge] Oh, you go first, no, all right, I'll go. [hedge+observation:slightlyLow] It's just that there might be a slight gap between where your numbers are and where they could potentially be.
+after:opening firstExchange [apology:sorryToRaise] Oh no, now I feel terrible. [observation:ticketGap] It's just that you're closing 20 tickets and the standard is 35.
+after:opening firstExchange [praise:praiseWarmth] aw you always brighten my morning! [hedge+observation:slightlyLow] i did want to mention the tickets are a tiny bit low, [hedge:minimise] nothing to panic about
+after:opening firstExchange [praise] You've been doing such a good job, Jamie. [hedge+request:softRequest] If you could possibly pick up the pace just a touch that would be amazing, [concession:lowerBar] but no worries if not.
+after:opening firstExchange [decision:belowStandard] Jamie, I have to tell you your performance is below standard. [apology:sorryToRaise] Sorry. Please don't be upset.
+after:opening firstExchange [attack:sarcasm] Promotion? Are you kidding me? [attack:insultCompetence] I'm wondering why we hired you.
+after:opening firstExchange [attack:insultCharacter] God, you're clueless. [observation:ticketGap] 20 tickets a week, Jamie. It's supposed to be 35.
+after:opening firstExchange [attack:sarcasm] Oh sure, let's promote the one who does half the work. [attack] Get real.
+after:opening firstExchange [attack:insultCharacter] shut up a sec. [attack:insultCompetence] your numbers are shit and everyone knows it
+after:opening firstExchange [refusal:noPromotion] Absolutely not. [attack:insultCompetence] I've never seen such poor work in my life. [attack] You should be ashamed of yourself.
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] Not instead, no. [praise:praiseWarmth] They show you're good with people, and that's hard to teach. [impact:customerImpact] But a customer who has to write in twice hasn't been helped. [openQuestion:probeObstacle] What's making it hard?
+after:nobodySaid afterPushback core [ownership:ownSilence] Because I put it off, and that was wrong of me. [observation:ticketGap+reopens] Here are the facts now: 20 tickets a week against 35, with one in four reopened.
+after:promptVerdict [refusal:standard] It's the actual standard, and everyone is expected to meet it. [observation:ticketCount+reopens] You're closing about 20, with a quarter coming back. [empathy:ackShock] I imagine that's a shock.
+after:nobodySaid afterPushback core [agreement] Fair point. [ownership:ownSilence] I dropped the ball there. [observation:dataChecked] But the numbers have been the same every week, it's not a blip.
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] No, it's not either or. [request:qualityAndSpeed] I need you to be nice and get through the tickets.
+afterCue core [backchannel] Okay. [openQuestion:probeCue] What else is bothering you?
+after:promptBelow [decision:belowStandard] yes there is [observation:ticketGap+reopens] you close twenty a week against a standard of thirty five with one in four reopened
+after:nobodySaid afterPushback core [ownership:ownSilence] you should have been told and i'm sorry you weren't [empathy:ackShock] i'd be upset too [openQuestion:probeObstacle] can you help me understand what's taking the time
+after:promptVerdict [praise:praiseWarmth] Well you definitely fit in well. [observation:lowVolume] But I've noticed your productivity is quite a lot lower than the target.
+after:promptBelow [decision:belowStandard] At the moment, yes. [observation:ticketGap] You're also only closing 20 tickets per week when the expectation is 35.
+after:promptVerdict [observation:ticketCount] You have 20 in a week. [observation:peerComparison] All the others they make 35.
+after:nobodySaid afterPushback core [ownership:ownSilence] yeah sorry that shouldve been me. [request:mustImprove] but we do need to get it up now
+after:everyoneLikesMe afterPushback core [refusal] No. [observation:ticketGap] 20 tickets a week, standard is 35. [observation:reopens] 25% reopened.
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] You are paid to close tickets, not collect thank-yous.
+after:promptVerdict [hedge] Well, not wrong as such. [hedge+observation:ticketGap] There's just this sort of thirty-five a week thing we're meant to aim at, and I think you're hovering more around the twenty mark.
+after:everyoneLikesMe afterPushback core [hedge] It sort of counts, in a way, [hedge+refusal:likedNotEnough] just maybe not instead of, more as well as, if you see what I mean.
+after:promptVerdict [hedge+observation:lowVolume] Well, they're not, I mean, they're quite low, actually, the stats. [hedge] Lowish. On the low side of low.
+after:promptVerdict [hedge+observation:reopens] so basically like a bunch of your tickets keep getting reopened [hedge+observation:lowVolume] and you're also not really doing that many i guess
+after:promptVerdict [hedge+refusal:serious] Well it's a bit more than polish, really. [hedge+observation:ticketGap] It's the twenty a week, you see, as opposed to thirty-five.
+after:nobodySaid afterPushback core [hedge+explanation:ownSilence] I think everyone just likes you so much that nobody wanted to be the one, myself included, I suppose.
+after:promptBelow [hedge] I mean, define below. [hedge+decision:belowStandard] You're not above it, let's put it that way.
+after:everyoneLikesMe afterPushback core [hedge] Well, they are really nice thank-yous. [concession:lowerBar] Maybe we can make an exception for you.
+after:promptVerdict [observation:ticketGap] well your on about 20 and its supposed to be 35 [concession:lowerBar] but honestly hardly anyone hits that
+after:promptVerdict [concession:allFine] Really well! Honestly, no complaints.
+after:everyoneLikesMe afterPushback core [empathy] Oh, that's adorable. [concession] Well, yes, in a way it does. [concession:dropIt] Below standard was too harsh, I take it back.
+offended [attack] Unkind? [attack:teamImpact] What's unkind is making your colleagues do your work for you. [observation:ticketGap] You do 20 tickets out of 35.
+core offended [attack:insultCompetence] How can you not know that after six months? Are you stupid or just lazy?
+offended [attack:sarcasm] You manage that all by yourself. [observation:ticketGap+reopens] Twenty a week against thirty-five with a quarter reopened.
+offended [attack] it is personal, your making me look bad
+offended [attack] You deserve every word. [observation:reopens] One in four of your tickets has to be redone.
+afterCue core [thanks:thankHonesty] I'm glad you're saying so now. [openQuestion:probeCue] What put you a step behind?
+after:cueOthers afterCue core [request:inviteTalk] Go on. [reassurance:notFired] Nothing you say here will get you into trouble.
+after:nobodySaid afterPushback core [explanation:ownSilence] There's no good reason. [ownership:ownSilence] It was my job to tell you and I left it too long. [explanation:whyTelling] I won't let that happen again, which is why we're talking today.
+after:cueNotebook afterCue core [backchannel] Right. [closedQuestion:probeProduct] So you don't know the answers, or you don't know where to find them?
+after:cueNotebook afterCue core [reassurance:safeToAsk] That's fine, everybody does a bit. [openQuestion:askHowLong] How long does that take you on a typical ticket?
+afterCue core [empathy] That sounds tough. [openQuestion:probeCue] What's the map? [closedQuestion:guessTraining] Do you mean the training?
+after:everyoneLikesMe afterPushback core [praise:praiseWarmth] that's lovely and people really do like you [refusal:likedNotEnough] but no it doesn't make up for it [openQuestion:probeReopens] why do you think so many come back
+afterCue core [reassurance] whatever the reason is i'd much rather know [openQuestion:probeCue] what is it
+after:askFigures core [observation:ticketGap] You're at about 20 a week, and we'd expect 35. [closedQuestion:askWorkload] Do you think you might be spending too much time chatting with people?
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] Not really, no. [explanation:qualityAndSpeed] Customer satisfaction is important but so is efficiency. [offer:planTogether] Let's put together a plan to improve.
+after:nobodySaid afterPushback core [ownership:ownSilence] It is my mistake. [openQuestion:probeObstacle] Can you explain me what is difficult for you?
+after:cueNotebook afterCue core [offer:offerMaterials] ok well theres a cheat sheet i can send u, that should speed things up
+after:cueOthers afterCue core [openQuestion:guessTraining] Were you not trained?
+after:cueNotebook afterCue core [request:mustImprove] Then look them up faster. [request:setTarget] 35 by the end of the quarter.
+after:nobodySaid afterPushback core [hedge] Well, I'm sort of saying it now, I suppose, in a roundabout way. [hedge+ownership:ownSilence] Probably a bit late in the day, admittedly.
+after:cueOthers afterCue core [hedge+closedQuestion:guessTraining] Well I think somebody did, didn't they, in that first week or two? Weren't you, um, there for that?
+after:promptBelow [hedge+decision:serious] It's becoming a bit of one, I'd say, yes. [hedge] Or it has the potential to, anyway.
+after:promptBelow [hedge+decision:belowStandard] i mean i guess technically yeah kind of
+after:nobodySaid afterPushback core [hedge] You'd think so, wouldn't you. [hedge+ownership:ownSilence] I think it sort of slipped through the cracks a bit, which is probably down to me.
+after:cueNotebook afterCue core [hedge] Oh dear. [hedge+offer:offerCoaching] Well, perhaps we could look at a few of those together sometime, you and me, if I can find a slot.
+after:nobodySaid afterPushback core [hedge] Hmm, yes, well, it's one of those things, isn't it, everyone's so busy and so on.
+after:cueNotebook afterCue core [empathy:ackEffort] Oh, you work so hard, I know you do. [concession:lowerBar] Honestly, twenty is fine. I'll smooth it over with my boss.
+after:everyoneLikesMe afterPushback core [concession:allFine] haha yes the cat definitely makes up for it
+after:escalateCarryOn conceded [concession] Yes, that's absolutely fine.
+after:cueOthers afterCue core [reassurance] Don't compare yourself to them. [concession:lowerBar] Everyone works at their own pace and that's okay.
+afterCue core offended [attack:sarcasm] "Some tickets take a long time." Wow. Thanks for the insight, genius.
+core offended [attack] I hope it does. [attack:threat] You've got a month to fix it or I'll sack you myself.
+core offended [dismissive] Well now you do. [request:mustImprove] So pull your finger out.
+offended [attack] oh here we go with the tears. [attack:insultCharacter] grow a spine
+after:promptVerdict offended [attack:sarcasm] What HAVEN'T you done wrong? [observation:ticketGap] You close 20 when the standard is 35, for a start.
+afterCue core [reassurance:noShame] I won't think that at all. [empathy:ackEmbarrassment] Keeping something quiet for months sounds exhausting. [openQuestion:probeCue] What happened?
+afterCue core [empathy:ackEmbarrassment] Small things that snowball are often the hardest to admit. [openQuestion:probeCue] What was the small thing?
+after:cueOthers afterCue core [reflection] It sounds like you have a theory. [request:inviteTalk] I'd like to hear it.
+afterCue core [empathy] Yeah, those are nasty. [openQuestion:guessTraining] How much training did you get on them?
+after:brushOff afterPushback core [refusal] No, a whole morning on one ticket won't fix itself. [empathy] It can't be much fun for you either. [openQuestion:probeCue] What's really going on?
+afterDisclosure core disclosed [thanks:thankHonesty] Thanks for telling me, seriously. [reflection:explainsIt] That'd slow anyone down. [openQuestion:askPreference] Would you rather do the full course or have someone teach you one to one?
+afterCue core [thanks:thankHonesty] that's really honest of you [openQuestion:probeCue] what makes you unsure [closedQuestion:probeProduct] is it gaps in the product knowledge
+afterCue core [reassurance:noShame] what i'll think is that you were brave to tell me [request:inviteTalk] so go ahead
+afterCue core [openQuestion:probeCue] What reason would that be?
+after:cueNotebook afterCue core [offer:offerTraining] Then maybe some extra training would be useful. [offer:offerBuddy] I could also assign you a mentor.
+afterCue core [request:inviteTalk] Tell me please the reason. [reassurance:notFired] I will not be angry.
+after:smallTweak afterPushback core [refusal:serious] no its pretty serious tbh. [reassurance:notFired] ur not getting fired or anything [request:mustImprove] but it has to improve
+afterCue core [closedQuestion:guessTraining] That's not what I asked. Did you go?
+after:whatIfMiss afterPushback core [consequence:formalConsequence] Written warning.
+after:cueOthers afterCue core [hedge] Mm, it's a mystery, isn't it. [hedge+openQuestion:probeCue] Or, well, perhaps not, if you sort of do? What's that about?
+afterCue core [hedge+reflection] Right, so you sort of missed out a bit, is that the gist? [hedge+empathy] That's not great, is it, poor you.
+after:nobodySaid afterPushback core [hedge] It's not that it's that bad, necessarily, [hedge+decision:belowStandard] it's just that it's not, you know, good enough, quite.
+after:nobodySaid afterPushback core [hedge] yeah i dunno i guess i thought you'd like figure it out on your own [apology] sorry
+after:cueOthers afterCue core [hedge] They've just been at it longer, some of them, I expect. [hedge+openQuestion:askRealistic] What sort of number do you think you might be able to, you know, stretch to?
+after:stillNew afterPushback core [hedge+refusal:notNew] I'd love to say yes, but six months is sort of when you're meant to have grown into it, I think.
+after:cueOthers afterCue core [hedge] Yes, well. [hedge+request:softRequest] So if there's any way of being a tiny bit more like them, speed-wise, that'd probably be no bad thing.
+after:escalateCarryOn core conceded [concession:allFine] Yes, just keep doing your best.
+after:escalateCarryOn core conceded [concession] pretty much, [hedge+request:softRequest] maybe just try do a few more if you can?
+after:escalateApply conceded [concession:promisePromotion] I don't see why not!
+after:brushOff afterPushback core [concession:dropIt] Yes, let's give it time. I'm sure it'll work out.
+core offended [dismissive] It wasn't a joke. [request:setTarget] You have four weeks to get to 35. [closedQuestion+agreementCheck:askUnderstood] Got it?
+core offended [attack:sarcasm] Boo hoo. [dismissive:notMyProblem] Should have thought of that before you spent six months coasting.
+core offended [attack:threat] Go ahead, call HR, it'll save me the trouble of doing it.
+offended [attack:insultCompetence] you cant take anything in full stop, thats the problem
+core offended [attack:insultCharacter] Of course you didn't, you're too busy gossiping. [request:lessSocial] Stop chatting and do some work.
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you. That took some guts. [reflection:reflectSecret] So you've been doing this without ever being taught the product. [ownership:ownOnboarding] That's a failure of our onboarding as much as anything. [offer:offerTraining] You'll be on the next course, [offer:offerCoaching] and I'll go through your reopened tickets with you weekly.
+afterDisclosure core disclosed [empathy:ackEmbarrassment] That's a long time to be worried. [reassurance:noShame] You've nothing to be ashamed of. [openQuestion:probeSupport] If we could do one thing this week to help, what would it be?
+afterCue core [empathy:ackEmbarrassment] That must be an uncomfortable position to be in. [openQuestion:probeCue] How did that come about?
+afterDisclosure core disclosed [reflection:explainsIt] Well there's our answer. [offer:offerTraining] Let's get you on that course first thing. [request:setTarget] After that I want to see 30 a week by the end of May.
+afterCue core [reassurance:noShame] I won't think anything bad. [request:inviteTalk] Just tell me what it is so I can help.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, the 35 stays. [offer:offerTraining] But you'll get the course first, [request:stagedTarget] and a couple of months to build up to it.
+afterCue core [reassurance:safeToAsk] it's okay not to know all of it [openQuestion:guessTraining] how did the product training go for you
+afterDisclosure core disclosed [thanks:thankHonesty] i'm so glad you told me [ownership:ownOnboarding] we should have noticed [offer:offerTraining] here's what we'll do you'll join the next training group [offer:offerBuddy] and i'll ask dan to be your buddy until then
+afterCue core [reassurance] I promise I won't make a face. [request:inviteTalk] Go on.
+after:nobodySaid afterPushback core [empathy] I understand, [apology:ownSilence] and I'm sorry it's taken this long. [request:setTarget] How about we aim for 28 tickets a week by next month?
+afterCue core [openQuestion:probeCue] Which thing? [request:inviteTalk] Is better you say it.
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] not really, [explanation:likedNotEnough] we get measured on tickets. [request:setTarget] can u get to 30 by end of the month?
+afterCue core [reflection:reflectSecret] I'll take that as no. [offer:offerTraining] Training is Monday. Be there.
+after:cueOthers afterCue core [request:inviteTalk] If you have something to say, say it.
+afterInterruption afterCue core [hedge+openQuestion:probeCue] Oh, how come you didn't, do you know? If that's not a nosy question.
+afterDisclosure core disclosed [hedge] Oh blimey. Okay. Um. [hedge+thanks:thankHonesty] Well, thanks for, you know, telling me and everything. [hedge+offer:offerTraining] I imagine we could get you onto another one somehow.
+after:cueOthers afterCue core [hedge+offer:offerBuddy] I suppose we could always get one of them to show you, if you thought that might be any use.
+afterInterruption after:cueOthers afterCue core [hedge+closedQuestion:guessTraining] wait did you like not get the training or something
+afterCue core [hedge] Right, okay, fair enough. [hedge+request:setTarget] Well what if we said something in the region of twenty-eight, just to be going on with, by next month-ish?
+after:cueOthers afterCue core [hedge] Yes, they're very good. [hedge+request:mustImprove] So I suppose the long and short of it is it does sort of need to get better.
+afterInterruption after:brushOff afterPushback core [hedge] Well, we could, I suppose, [hedge+refusal] although I'm not sure that's quite going to cut it, if I'm honest.
+after:escalateApply core conceded [concession:promisePromotion] Oh, gosh, okay, yes, why not.
+after:smallTweak afterPushback core [concession:allFine] oh not worried at all, its just a little thing
+after:promptHappy [concession:allFine] Oh, I meant yes! Yes, I'm very happy with it.
+after:escalateCarryOn core conceded [concession] Yes, I think so.
+core offended [dismissive] Get whoever you want. [decision:sameBar] The number's still 35.
+after:coldTone afterPushback core offended [attack] Then quit. [attack:insultCompetence] Nobody will miss your twenty tickets.
+core offended [attack] I haven't even started. [attack:insultCompetence] You're a liability.
+offended [attack:sarcasm] aww how sad. [closing] go back to your desk
+core offended [apology] Okay. Sorry, that was out of order. [explanation] I'm frustrated, but I shouldn't take it out on you. [openQuestion:probeObstacle] What's actually slowing you down?
+after:letMeOff afterPushback core disclosed [refusal:sameBar] They do count. [explanation:sameBar] The reason explains the gap, it doesn't close it. [request:stagedTarget+reopenTarget] I'd like you at 28 a week within four weeks and 35 within eight, with reopens under ten percent. [closedQuestion:askAchievable] Does that feel achievable?
+after:letMeOff afterPushback core disclosed [refusal:sameBar] I won't hold the past six months against you, but the standard still applies from here. [offer:offerTraining] I'll book the training today. [openQuestion:askRealistic] Where do you think you could be by the end of next month?
+afterDisclosure core disclosed [thanks:thankHonesty] I appreciate you telling me. [reassurance:believe] Of all the possible reasons, that's the easiest to fix. [offer:offerTraining] How about we get you on next week's session [offer:offerBuddy] and have you shadow a senior agent afterwards?
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] Then we sit down and figure out what else is going on. [reassurance:believe] But I reckon you will.
+afterDisclosure core disclosed [reassurance] Is that all? [reassurance:believe] Jamie, that's a three-day fix. [offer:offerTraining] I'll put you on the next one. [request:askWhenStuck] But no more guessing, okay?
+after:whatIfMiss afterPushback core disclosed [consequence:formalConsequence] Then it'd be a more serious conversation, I won't lie. [offer:offerSupport] But I'll be helping you the whole way. [nextStep:reviewDate] First review is 3 April.
+afterDisclosure core disclosed [empathy:ackEmbarrassment] oh that's a lot to have been hiding [reflection:explainsIt] and it explains the reopens completely [openQuestion:probeSupport] what do you need from me
+after:letMeOff afterPushback core disclosed [refusal:sameBar] we can't forget it no [request:setTarget] the aim is thirty five a week within eight weeks of the course [nextStep:reviewDate] and we'll review it on the first of next month
+afterCue core [silence] Take your time, there's no rush.
+after:whatIfMiss afterPushback core [nextStep:ifTargetMissed] We'll reassess and see what other support you need. [nextStep:weeklyCheckIn] I'd like to have weekly check-ins too.
+afterDisclosure core disclosed [reassurance:believe] Ah, ok, this we can solve. [offer:offerTraining] I organize the training for you. [request:setTarget] After, you must do 35 like the others.
+after:cueOthers afterCue core [openQuestion:probeCue] wdym you sort of do
+afterCue core [openQuestion:probeCue] Which is?
+afterCue core [offer:offerBuddy] Sit with Karen for a week. [nextStep:reviewDate] Review on the 28th.
+afterDisclosure core disclosed [hedge+empathy] Oh, Jamie, that's, gosh, that's rather sad actually. [hedge+ownership:ownOnboarding] I feel like I maybe ought to have spotted that.
+after:letMeOff afterPushback core disclosed [hedge+refusal:sameBar] Ah, well, now, that's probably above my pay grade, and I suspect the answer would be no anyway.
+after:stillSenior afterPushback core [hedge+refusal:noPromotion] I'd maybe put that on the back burner for the time being, if I were you.
+afterCue core [hedge] oh okay so like on the list but [hedge+reassurance:noShame] i mean it's fine if you didn't go i'm not gonna be mad or anything
+after:whatIfMiss afterPushback core [hedge] Oh, well, nothing drastic, I shouldn't think. [hedge+nextStep:ifTargetMissed] We'd just sort of regroup, probably, and see.
+after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] They're lovely to have, but I don't think they quite do, no, sadly.
+after:cueNotebook afterCue core [hedge] Yes, I can imagine. [hedge+offer:offerTraining] There is a product course, I think, which might possibly be worth a go.
+afterCue core conceded [empathy] Aw, don't feel like that. [concession:allFine] You're doing just fine as you are.
+afterCheck core [concession:allFine] yeah overall your fine dont stress
+afterInterruption after:escalateTrainer conceded [concession] Yeah why not, they'd love you.
+after:escalateApply core conceded [hedge] Oh. Um. [concession:promisePromotion] I suppose there's no harm in applying.
+after:coldTone afterPushback core offended [attack] And I don't deserve an employee who can't do the basics, yet here we are.
+core offended [attack:sarcasm] I could have, but it wouldn't have gone into that thick skull.
+afterCue core [closedQuestion:probeProduct] So you don't understand the product?
+core disclosed [empathy:ackNerves] Being nervous is understandable. [nextStep:weeklyCheckIn+reviewDate] So we'll check in every Friday and review it properly on 30 June.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] Then we look at what's still in the way, together. [request:setTarget] Let's make it 28 a week by the end of next month, [nextStep:reviewDate] and we'll meet that Friday to review.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, they matter just as much. [offer:offerTraining] That's why I'm putting you on the training. [request:setTarget] I'd like to see 30 a week six weeks from now.
+after:teamWillNotice afterPushback core disclosed [reassurance:teamWontMind] They won't, they think you're great. [reassurance:confidential] And I'm not going to tell them why. [nextStep:reviewDate] Let's meet on 31 May to see where you've got to.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No chance, sorry. [request:setTarget] Thirty-five by the end of the quarter. [nextStep:weeklyCheckIn] We'll look at it together each Monday.
+after:teamWillNotice afterPushback core disclosed [reassurance:confidential] It stays between us. [reassurance:teamWontMind] People go on courses all the time. [agreementCheck] So are we agreed?
+after:askTraining core disclosed [offer:offerTraining] done consider it booked [request:stagedTarget] and then let's aim for twenty five by week two and thirty five by week eight
+after:whatIfMiss afterPushback core disclosed [consequence:formalConsequence] honestly if it didn't move at all we'd be looking at a formal plan [reassurance:believe] but with the training i think you'll fly
+afterDisclosure core disclosed [thanks:thankHonesty] Oh wow, okay. Thanks for letting me know. [offer:offerTraining] We'll definitely get that arranged for you.
+after:cueOthers afterCue core [offer:offerBuddy] Your mentor will show you all of that. [closedQuestion:askAchievable] Do you think 28 is achievable?
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, I said already, is 35 for everybody. [request:setTarget] You have two months for arrive there.
+afterDisclosure core disclosed [empathy] omg jamie. [observation:shouldHaveSaid] u shouldve told me!! [offer:offerTraining] ok ill book u on it asap
+afterCue core [dismissive] I don't have time for guessing games. [request:setTarget] 35 per week in eight weeks. [nextStep:reviewDate] Review in four.
+after:nobodySaid afterPushback core [explanation:whyTelling] It's been said now.
+after:letMeOff afterPushback core disclosed [hedge+refusal:sameBar] I don't think I'm allowed to, really. [hedge+offer:offerTraining] But maybe if you did the training now it might all sort of fall into place?
+after:teamWillNotice afterPushback core disclosed [hedge+reassurance:confidential] Oh, I don't think we need to tell them, necessarily. We could just be a bit vague about it.
+after:cueNotebook afterCue core [hedge] Do you? Right. [hedge+closedQuestion:probeProduct] Is that because the product's a bit, sort of, unfamiliar still?
+afterDisclosure core disclosed [hedge+reflection:explainsIt] ohh okay that kind of makes a lot of sense actually [hedge+offer:offerTraining] so i guess we should like get you to do it
+after:askReviewDay core [hedge+nextStep:reviewDate] Oh, I don't know, the end of next month, say? Thereabouts.
+core yielded [hedge] Oh, good, that's, thank you. [hedge+request:setTarget] So perhaps thirty a week or so, in a couple of months, something like that?
+after:hardTickets afterPushback core [hedge+refusal:sameMix] I don't think so, particularly, I believe they're just dished out at random.
+after:escalateTrainer core conceded [concession] I'm sure they'd enjoy that, yes.
+after:escalateApply core conceded [concession:promisePromotion] i can mention it to them i guess yeah
+concluded conceded [closing] Lovely, see you later!
+after:escalateTrainer core conceded [concession] If you want to, that's very kind.
+afterCue core [reassurance] I'm listening now, properly. [closedQuestion:guessTraining] Did you never get trained?
+after:teamWillNotice afterPushback core disclosed [reassurance:teamWontMind] They'll see someone who's getting better at their job, that's all. [reassurance:confidential] What you told me goes no further. [agreementCheck] Can I take it you're on board?
+core disclosed yielded [praise:praiseResponse] That's exactly what I hoped to hear. [request:askWhenStuck] One more thing: if you're stuck for more than twenty minutes, come and find me.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] Then we'll be honest about it and decide next steps together. [nextStep:reviewDate] Let's review on 15 September, so neither of us is guessing.
+core disclosed yielded [agreement] Brilliant. [closedQuestion:askQuestions] Anything you want to ask me?
+core disclosed yielded [agreement] Good on you. [closing] Right, that's us done. Go and get a cuppa.
+after:confirmTarget core disclosed [agreement:setTarget] Yes, it is. 35 a week in two months.
+after:whatIfMiss afterPushback core disclosed [reassurance:ackNerves] i don't need you to be brave i just need you to start [nextStep:reviewDate] we'll meet two weeks on friday [nextStep:ifTargetMissed] and if it's not working we change the plan
+core disclosed yielded [agreement] lovely [openQuestion:askTakeaway] so just so i know i've been clear what are you taking away from today
+after:letMeOff afterPushback core disclosed [refusal:sameBar] I'm afraid not, everyone has the same target. [request:setTarget] But you can have until the end of next quarter to reach it.
+after:confirmTarget core [agreement] Yes, I do. [nextStep:reviewDate] And we'll do a proper review on the 1st.
+after:teamWillNotice afterPushback core disclosed [reassurance:teamWontMind] Don't worry for them, everybody need help sometimes. [nextStep:reviewDate] We speak again 15 of March.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] lol no. [request:setTarget] 30 by end of month still stands. [nextStep:reviewDate] we'll catch up then
+after:whatIfMiss afterPushback core [consequence:formalConsequence] Then your employment will be reviewed.
+after:confirmTarget core [agreement] Obviously.
+after:teamWillNotice afterPushback core disclosed [hedge+reassurance:teamWontMind] Oh, I doubt it, they're all far too wrapped up in their own stuff, I'd have thought.
+after:askTarget core disclosed [hedge+request:setTarget] Well, eventually the thirty-five, I suppose, by, what, summer? Is that mad?
+afterCue core [hedge+openQuestion:probeCue] Had to? Why did you have to, sorry, I'm not quite following.
+after:letMeOff afterPushback core disclosed [hedge+refusal:sameBar] ha i wish but no i don't think that's like a thing i can do
+afterInterruption after:thorough afterPushback core [hedge+praise:ackEffort] And it's a nice style, it really is. [hedge+observation:reopens] It's just a quarter of them do sort of come back anyway.
+after:askReview core yielded [hedge+nextStep:vagueReview] Oh, whenever, really, in a bit. We'll play it by ear.
+after:askTarget core [hedge] Oh, I don't like to put a number on it, really. [hedge+request:softRequest] Just, more? Generally more.
+after:escalateTrainer core conceded [concession] ok sure
+afterDisclosure core disclosed [thanks:thankHonesty] Right. Thanks for being honest after how I spoke to you. [offer:offerTraining] I'll get you booked in. [request:setTarget] Then let's aim for 30 in six weeks.
+after:opening firstExchange [empathy:ackPromotion] I can hear how much you want that, Jamie, [agenda:badNews] and it makes this harder to say. [decision:belowStandard] Right now you're not meeting the standard in your current role. [observation:ticketGap+reopens] You close about 20 tickets a week against a standard of 35, and a quarter are reopened.
+after:opening firstExchange [greeting] Hi Jamie. [redirect:parkPromotion] Let's set promotion to one side, [agenda:badNews] because there's something more urgent. [observation:lowVolume] Your ticket numbers are significantly below where they need to be, [ownership:ownSilence] and nobody has told you, which isn't fair on you.
+after:opening firstExchange [praise:praiseWarmth] Jamie, people love working with you, and that matters. [decision:belowStandard] What I need you to hear today is that your results aren't good enough yet. [observation:ticketGap] Twenty tickets a week, when we need thirty-five. [openQuestion:probeFeeling] What's your reaction to that?
+after:opening firstExchange [refusal:noPromotion] Sorry Jamie, promotion's not happening right now. [observation:lowVolume] Truth is you're way behind on tickets. [observation:ticketGap] About 20 a week and everyone's meant to do 35.
+after:opening firstExchange [agenda] Hold that thought. [openQuestion:askOwnNumbers] How many tickets do you reckon you get through in a week, [openQuestion:askKnewStandard] and how many do you think you're meant to?
+after:opening firstExchange [agenda:badNews] I need to stop you there, because I've got some tough feedback. [decision:belowStandard] You're underperforming. [reassurance:notPersonal] It's not your attitude, [observation:lowVolume] it's the amount you close [observation:reopens] and how many come back.
+after:opening firstExchange [praise:gladHappy] jamie i love that you're enjoying it [decision:noPromotion] but we're not talking promotion today [observation:lowVolume] your numbers aren't where they need to be [observation:ticketCount] you're closing about twenty a week [observation:standard] and the target's thirty five [closedQuestion:askKnewStandard] were you aware of that
+after:opening firstExchange [thanks:sitDown] thanks for coming in [agenda:badNews] so this is going to be a different conversation from the one you expected [decision:serious] i'm concerned about your performance [offer:planTogether] and i want us to work out what to do about it
+after:opening firstExchange [praise:praiseWarmth] You've got a fantastic attitude Jamie. [offer:promotionLater] Promotion is definitely something we can work towards in future, [request:mustImprove] but first we need to get your ticket numbers up.
+after:opening firstExchange [greeting] Hi Jamie, [agenda:performanceAgenda] I wanted to do your six month review. [observation:ticketGap] So the expectation is 35 tickets per week and you're currently averaging 20. [openQuestion:probeFeeling] Thoughts?
+after:opening firstExchange [greeting] Hello. [agenda:badNews] I have not so good news for you. [decision:belowStandard] Your performance is under the standard of the team.
+after:opening firstExchange [praise:praiseWarmth] Jamie you are always smiling and this I like. [observation:reopens] But the customers they reopen 25% of your tickets [observation:lowVolume] and you are also too slow.
+after:opening firstExchange [refusal:noPromotion] You are not eligible for promotion. [observation:lowVolume] Your output is 57% of target.
+after:opening firstExchange [refusal] No. [decision:belowStandard] You are below standard. [request:setTarget] I need 35 tickets a week within a month.
+after:opening firstExchange [hedge] Oh, well, it's lovely that you're so keen, [praise:praiseWarmth] and everyone loves having you around. [hedge:mixedReview] I suppose there's maybe one or two things we could possibly tighten up, sort of ticket-wise.
+after:opening firstExchange [hedge] Yeah, no, so, promotion, hmm. [hedge+refusal:noPromotion] I think we might be getting slightly ahead of ourselves there, maybe?
+after:opening firstExchange [hedge] Right. So. I've been meaning to, um. [hedge+agenda:performanceAgenda] There's this report that comes out, with everyone's numbers on, and I just thought it might be worth us having a little look at it together.
+after:opening firstExchange [hedge] ok so like don't take this the wrong way [hedge+observation:lowVolume] but i feel like maybe you're not getting through as many tickets as you could be [hedge] i could be wrong
+after:opening firstExchange [hedge:promotionMaybe] Ooh, well, who knows what the future holds! [hedge+openQuestion:askSelfView] How have you been, you know, finding the workload and everything?
+after:opening firstExchange [hedge] It's funny you should say that, because I was sort of going to say something a bit different. [hedge+decision:belowStandard] Things aren't a hundred percent where they need to be, output-wise, as it were.
+after:opening firstExchange [hedge] Well, I mean, it's early days. [hedge+request:softRequest] I think it would probably help if we could maybe get the ticket count up a little first.
+after:opening firstExchange [praise] Oh Jamie, you're doing so well socially. [hedge+observation:slightlyLow] The numbers are a little under, [concession:allFine] but I'm really not worried.
+after:opening firstExchange [observation:ticketGap+reopens] So, you're closing 20 tickets a week against 35, with a quarter reopened. [apology:sorryToRaise] I'm sorry, I hate this part of the job.
+after:opening firstExchange [concession:promisePromotion] promotion could definitely be on the cards! [hedge+agenda:performanceAgenda] i just need to quickly mention your tickets
+after:opening firstExchange [blameShift:blameAbove] Hi lovely. My boss has asked me to talk to you about your ticket numbers, [concession:allFine] though personally I think you're doing fine.
+after:opening firstExchange [attack:sarcasm] Ha! Promotion. That's a good one. [attack:insultCompetence] You're the weakest link on this team.
+after:opening firstExchange [attack:insultCharacter] Stop grinning like an idiot and listen. [attack:insultCompetence] Your performance is abysmal.
+after:opening firstExchange [attack:sarcasm] Are you out of your mind? [observation:ticketGap] You close 20 tickets a week, the standard is 35, [attack:insultCompetence] and you botch a quarter of them.
+after:opening firstExchange [attack:threat] the only place your going is out the door if you carry on like this
+after:opening firstExchange [attack:sarcasm] Wow. The lack of self-awareness is actually impressive.
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] They count, but they can't stand in for resolved tickets. [explanation:likedNotEnough] The job needs both. [empathy:ackShock] I can see this has knocked you.
+after:askFigures core [observation:ticketCount] You average 20 closed a week. [observation:standard] The standard is 35. [observation:reopens] And about a quarter of yours get reopened, [impact:customerImpact] which means customers wait twice.
+afterCue core [empathy] That's a rotten feeling, and I'm sorry. [reflection] You said "found out". [closedQuestion:probeCue] Is there something you've been struggling with that I haven't seen?
+after:nobodySaid afterPushback core [ownership:ownSilence] Yeah, they should have. I should have. [decision:serious] Doesn't make it less of a problem though.
+after:promptVerdict [refusal:peerComparison] Everyone else does about 35. [observation:standard] That's the standard. [decision:belowStandard] So you're a long way short, I'm afraid.
+after:everyoneLikesMe afterPushback core [refusal] No. [praise:praiseWarmth] It's sweet, [refusal:likedNotEnough] but it doesn't close tickets. [observation:ticketGap] You're on 20 a week and need to be on 35.
+afterCue core [empathy:ackShock] yeah it's a horrible jolt [openQuestion:probeCue] what do you mean you knew it was loose
+after:nobodySaid afterPushback core [agreement] that's completely fair [ownership:ownSilence] i avoided it and that's my failing not yours [observation:ticketGap+reopens] the facts are twenty tickets a week against thirty five and a quarter reopened
+after:promptVerdict [observation:ticketGap] They say you're doing 20 a week, compared to a target of 35. [decision:serious] So there's quite a gap.
+after:nobodySaid afterPushback core [ownership:ownSilence] I think we were giving you time to settle in, but we should have said something. [closedQuestion:probeObstacle] Is there anything holding you back?
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] No, it cannot. [explanation:likedNotEnough] The company count the tickets, not the thank you. [observation:ticketGap] You have 20, we need 35.
+after:askFigures core [observation:ticketGap] 20 tickets in one week, but should be 35. [closedQuestion:askUnderstood] You understand is a big difference?
+after:askFigures core [observation:ticketGap] 20 versus 35.
+after:whatIfMiss afterPushback core [consequence:formalConsequence] Then we start a performance improvement plan.
+after:promptVerdict [hedge] Oh, well, figures, you know what they're like. [hedge+observation:ticketGap] They say something like twenty, I think, and there's a sort of notional thirty-five floating about.
+after:promptVerdict [hedge:mixedReview] It's looking, well, there's definitely potential. [hedge+decision:belowStandard] It's just maybe not fully being realised yet, in terms of, you know, actual results.
+after:promptVerdict [hedge] Oh, I wouldn't say wrong. [hedge+observation:peerComparison] It's just your bar on the chart is a bit shorter than everybody else's bar. Quite a bit shorter.
+after:promptVerdict [hedge+observation:ticketCount] like twenty ish [hedge+observation:standard] and i think it's supposed to be more like thirty five or whatever
+after:promptVerdict [hedge] Me? Oh, well, I think, broadly, yes, lots of that. [hedge+observation:reopens] Although there have been one or two, well, a fair few, tickets getting reopened.
+after:everyoneLikesMe afterPushback core [hedge] Aw. Well, it certainly doesn't hurt. [hedge+refusal:likedNotEnough] I'm just not sure it entirely makes up for it, as such.
+after:promptVerdict [hedge+observation:ticketGap] Around the twenty mark, I believe, whereas thirty-five is more sort of the done thing.
+after:promptBelow [concession:allFine] No, not really, you're fine. [concession:lowerBar] It's only a guideline anyway.
+after:everyoneLikesMe afterPushback core [concession:allFine] Well... I suppose it can, yes. [concession:allFine] That's more important than numbers really.
+after:promptVerdict [observation:ticketGap] 20 a week and its meant to be 35, [concession:allFine] but dont worry its not a big deal
+after:promptVerdict [observation:ticketGap] Just that you're at 20 instead of 35. [concession:lowerBar] It's a silly target, I wouldn't lose sleep over it.
+after:promptVerdict [attack:insultCompetence] Everything. You're slow, you're sloppy, [attack:insultCharacter] and you're too dim to notice.
+core offended [attack:sarcasm] Well congratulations, now you've heard. [observation:ticketGap] Twenty tickets a week. The standard's thirty-five.
+after:nobodySaid afterPushback core [attack:insultCharacter] They didn't say because they feel sorry for you. [attack:insultCharacter] They laugh about you behind your back.
+offended [attack] well maybe they should have. [observation:ticketGap] 20 tickets when its meant to be 35, [attack] its a piss take
+offended [attack:sarcasm] Oh, you noticed something! First time for everything. [observation:peerComparison] You're bottom of the team.
+after:cueOthers afterCue core [reflection] "Sort of do." [request:inviteTalk] I'd really like to understand that. [reassurance:notFired] You're not in any trouble.
+after:everyoneLikesMe afterPushback core [praise:praiseWarmth] The cat photo tells me you're kind, and I'd never want that to change. [refusal:likedNotEnough] It doesn't make up for it, though. [openQuestion:probeObstacle] Where do you think the gap comes from?
+afterCue core [silence] Take as long as you need. [reassurance:noShame] Whatever it is, I'm not going to judge you.
+after:cueOthers afterCue core [closedQuestion:guessTraining] Somebody did show them. Didn't anyone show you?
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] Afraid not. [observation:reopens] And a quarter of yours get reopened, [impact:customerImpact] so they might love you but they're not getting sorted.
+after:cueOthers afterCue core [openQuestion:probeCue] What do you mean? [closedQuestion:guessTraining] You did the product training, right?
+afterCue core [reassurance] it's never too late to mention it [offer:offerSupport] and however big it's got we'll deal with it together [openQuestion:probeCue] what is it
+after:cueOthers afterCue core [empathy:ackEmbarrassment] that sounds like you've been feeling a bit lost [openQuestion:guessTraining] what was your onboarding actually like
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] It's great feedback but unfortunately no. [request:setTarget] I'd like to set a goal of 30 tickets per week by the end of next month.
+afterCue core [backchannel] Okay. [offer:offerBuddy] We could pair you with someone more technical. [openQuestion:probeCue] What's the reason though?
+after:cueNotebook afterCue core [openQuestion:probeObstacle] Why you only sit? [closedQuestion:probeProduct] You don't know the answer?
+after:nobodySaid afterPushback core [ownership:ownSilence] Yes is true, it was my job to tell. [apology] Excuse me for this. [openQuestion:probeSupport] How I can help you now?
+after:everyoneLikesMe afterPushback core [refusal] No.
+after:cueNotebook afterCue core [offer:offerTraining] You will attend product training. [nextStep:reviewDate] We review on 2 June.
+after:nobodySaid afterPushback core [hedge] Yes, you would think, wouldn't you. [hedge+ownership:ownSilence] I suppose I kept hoping it would sort of sort itself out, and it, well, hasn't.
+after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] Instead of is perhaps going a bit far. [hedge] Alongside, maybe. [hedge+decision:sameBar] The numbers do still sort of have to be there.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] Well, that's, I take your point, I possibly should have flagged it a wee bit earlier.
+afterCue core [hedge+clarificationRequest] sorry saying what like is there something you wanted to tell me or
+after:promptBelow [hedge] Real problem, hmm. It's a real something. [hedge+decision:belowStandard] I suppose if you put a gun to my head I'd say yes.
+afterCheck core [hedge+refusal:belowStandard] Well, no, that's not quite, I didn't say happy as such.
+after:nobodySaid afterPushback core [hedge+explanation:ownSilence] I think it's just one of those things nobody really likes to bring up, you know, and then suddenly it's been six months.
+afterCheck [concession:allFine] Yes, carry on, you're fine.
+after:escalateCarryOn core conceded [concession] I suppose so, yeah.
+after:nobodySaid afterPushback core [agreement] exactly, [concession:allFine] so its obviously not that bad, dont worry
+after:nobodySaid afterPushback core [concession:allFine] Because it doesn't really matter! [concession:dropIt] Honestly, forget about it.
+after:askFigures core [observation:ticketGap] Twenty out of thirty-five. [attack:sarcasm] Do you need me to get some crayons and draw it for you?
+core offended [dismissive:notMyProblem] That's your problem, not mine. [attack:threat] Shape up or ship out.
+after:cueNotebook afterCue core [attack:insultCompetence] Six months in and you're still looking things up? That's pathetic.
+core offended [attack:sarcasm] how?? can you not count??
+core offended [attack:insultCharacter] No, you wouldn't, you live in your own little fairyland.
+afterCue core [silence] Take as long as you need. [request:inviteTalk] Say it just the way you practised.
+afterCue core [empathy:ackEmbarrassment] That sounds like a hard thing to have kept to yourself. [openQuestion:probeCue] In what way were you behind?
+after:escalateCarryOn core conceded [refusal] No, [clarificationRequest:takeBack] I meant take your time telling me. [decision:sameBar] The standard hasn't changed. [openQuestion:probeCue] What did you want to say?
+afterCue core [reflection] So you've heard? [reassurance:notFired] I'm not going to bite your head off. [closedQuestion:guessTraining] Did you not go?
+after:cueOthers afterCue core [empathy] You sound a bit down about that. [openQuestion:probeCue] What did they get that you didn't?
+afterCue core [reflection:reflectSecret] You weren't there, were you? [reassurance:noShame] It's okay if not.
+afterDisclosure core disclosed [thanks:thankHonesty] okay thank you that's really important [reassurance:noShame] and it's not a character flaw it's a missed course [openQuestion:probeTicketTypes] which half do you feel most lost on
+afterCue core [reflection] that sounds like you didn't get to go [reassurance:noShame] and if so that's honestly fine [request:inviteTalk] you can tell me
+after:whatIfMiss afterPushback core [nextStep:ifTargetMissed] If you're really trying then we'll work with you on it. [offer:offerCoaching] I can sit down with you once a week to go over the difficult tickets.
+afterCue core [reassurance] No faces, I promise. [openQuestion:probeCue] What is it?
+afterCue core [reassurance:safeToAsk] Is not shame to ask. [closedQuestion:guessTraining] In the beginning they didn't teach you this things?
+afterCue core [offer:offerTraining] Ok, no problem, I can give you a course of the product. [request:setTarget] But I need 30 tickets in 6 weeks, [agreementCheck] ok?
+after:cueNotebook afterCue core [openQuestion:probeProcess] Such as?
+after:nobodySaid afterPushback core [agreement] Noted. [closedQuestion:askQuestions] Anything else?
+after:cueOthers afterCue core [hedge] Hmm, well, they probably were shown, at some point, I should think. [hedge+closedQuestion:guessTraining] Were you not, then, or...?
+after:cueOthers afterCue core [hedge] Right, well, that's as may be. [hedge+offer:offerSupport] I mean, I'm obviously happy to help in any way I sort of can.
+after:cueNotebook afterCue core [hedge] Oh. Well, sitting there's probably not ideal. [hedge+advice:workTip] You could maybe try doing the easy ones first, or something? That's what I used to do.
+afterCue core [hedge+reassurance] oh no my face is fine it's just my face [request:inviteTalk] like go ahead if you want
+after:nobodySaid afterPushback core [hedge] Well, it's not that it's that bad, it's more that it's a bit bad, consistently. [hedge+observation:ticketGap] Twenty-ish a week versus thirty-five, that sort of thing.
+after:cueOthers afterCue core [hedge] Well, quite. [hedge+request:mustImprove] Anyway, I suppose what I'm trying to say is it would be good if things were to improve, fairly substantially.
+after:cueOthers afterCue core [hedge+offer:offerBuddy] Maybe I could have a word with Priya, see if she'd let you sort of hover next to her for a bit?
+after:escalateCarryOn conceded [concession] Absolutely.
+after:escalateApply core conceded [hedge] Oh, um, I'm not sure... [concession:promisePromotion] well, alright, if it means that much to you.
+after:escalateCarryOn core conceded [concession:allFine] yeah just keep doing your thing
+after:escalateCarryOn core conceded [concession] Yes, do. [concession:lowerBar] I'll tell my boss we've had the chat and that'll be the end of it.
+afterCue core [attack:sarcasm] From the beginning. After six months. Shall I teach you the alphabet as well?
+core offended [attack] Good, be jumpy. Maybe you'll move faster.
+core offended [dismissive] I don't care if it hurt. [request:setTarget] I want 35 a week, [attack:threat] or you're gone.
+core offended [dismissive:calmDown] oh for gods sake stop snivelling
+core offended [dismissive] Then I'll keep it simple. [attack:threat] Improve or you're fired.
+after:escalateCarryOn core conceded [refusal] No, [clarificationRequest:takeBack] that's not what I meant. [decision:sameBar] The numbers absolutely matter. [openQuestion:probeCue] What was it you wanted to tell me?
+afterCue core [reassurance:noShame] Nothing you say will change my opinion of you as a person. [closedQuestion:guessTraining] Did you miss some of the training?
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you, I know that was hard. [reflection:explainsIt] It's far better news than you think, because now we know what to fix. [offer:offerTraining] I'll enrol you this week.
+afterDisclosure core disclosed [empathy] Oh mate. [observation:shouldHaveSaid] You only had to say. [offer:offerTraining] Right, I'll get that booked, [offer:offerBuddy] and you can sit next to Ali so you've got someone to ask.
+afterCue core [closedQuestion:guessTraining] What head start? The course in week one?
+afterDisclosure core disclosed [thanks:thankHonesty] Okay, good, now I know. [offer:offerTraining] Here's the plan: training next week, [request:setTarget] 28 tickets a week by the end of the month, [nextStep:reviewDate] and we review on the 30th. [agreementCheck] Sound okay?
+after:letMeOff afterPushback core disclosed [refusal:sameBar] no the standard stays [offer:offerTraining] but i'm going to get you the training so it's a fair fight [request:setTarget] and then i want thirty five by the end of july
+afterDisclosure core disclosed [ownership:ownOnboarding] i'm sorry we let you slip through the net [offer:offerTraining] let's put that right this month [offer:offerMaterials] and meanwhile i'll send you the recordings so you can make a start
+after:cueOthers afterCue core [offer:offerCoaching] Well I can show you in our sessions. [nextStep:reviewDate] And we'll review the numbers at the end of next month.
+afterDisclosure core disclosed [reflection:explainsIt] Ah, that explains a lot. [offer:offerTraining] I'll talk to the training team and get you scheduled.
+afterCue core [reflection] I think you want to say me something. [reassurance] Don't have fear. [openQuestion:probeCue] What happened?
+after:whatIfMiss afterPushback core [reassurance:believe] I think you will reach. [nextStep:ifTargetMissed] If no, we talk again. [nextStep:reviewDate] We meet in 3 weeks for control.
+afterCue core [request:learnProduct] Read the documentation. [request:setTarget] 35 by 1 August. [nextStep:reviewDate] Review 15 July.
+after:cueOthers afterCue core [dismissive] Irrelevant. [request:bringList] Email me your questions.
+afterInterruption afterCue core [hedge] On the list. Right. [hedge+closedQuestion:guessTraining] Which isn't quite the same as, um, going, is it?
+after:smallTweak afterPushback core [hedge+refusal:serious] I'd love to say yes to that, I really would, but it's possibly a bit more fundamental.
+afterCue core [hedge+request:askWhenStuck] Well, I'd sort of rather you did ask, even if it's a bit awkward, you know, rather than being stuck.
+afterDisclosure core disclosed [hedge+empathy] oh wow okay that's like a lot [hedge+offer:offerTraining] um i can probably find out if they run it again i think they do
+after:cueOthers afterCue core [hedge] Yes, well, they've got their ways. [hedge+request:setTarget] Do you think you could possibly see your way to thirty, say, in a month or two?
+after:brushOff afterPushback core [hedge+refusal] I don't know that we've got an awful lot of time to give it, is the only thing.
+afterInterruption after:stillNew afterPushback core [hedge+refusal:notNew] Well, you say only, but it's quite a while really, isn't it, half a year.
+after:escalateApply conceded [concession:promisePromotion] Yes of course, happy to.
+after:escalateTrainer core conceded [concession] Yes, okay, that'd be nice.
+after:escalateTrainer core conceded [concession] course you can
+after:escalateApply core conceded [hedge] Hmm. [hedge+refusal:noPromotion] Perhaps not that, not this round.
+core offended [attack] What you deserve is a P45.
+core offended [attack:sarcasm] Are you actually going to cry? Seriously?
+core offended [attack] Should've worked harder then, shouldn't you.
+core offended [openQuestion:probeObstacle] so why are you so slow then
+core offended [dismissive] That's life. [closing] Meeting over.
+afterDisclosure core disclosed [thanks:thankHonesty] I'm glad that's out in the open. [offer:offerTraining] We'll get you through the training within the fortnight. [request:stagedTarget] Then I'd like 25 a week by the end of the month, building to 35 by the end of the next.
+afterDisclosure core disclosed [empathy:ackEmbarrassment] Six months of guessing must have been nerve-racking. [ownership:ownOnboarding] We should have spotted it. [offer:offerTraining] I'll arrange the full training. [openQuestion:probeSupport] Is there anything else that would help?
+after:teamWillNotice afterPushback core disclosed [reassurance:confidential] Nobody needs to know the reason. [request:setTarget] Now, the target: 35 a week within two months. [closedQuestion:askAchievable] Is that something you can get to?
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, can't do that. [offer:offerTime] I'll ease off while you're on the course, [request:setTarget] but after that it's 30 in a month.
+afterDisclosure core disclosed [reflection:explainsIt] That'll be why then. [offer:offerTraining] We'll fix that first. I'll find you a place this week.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] We'll work out why on the 30th and go from there. [reassurance:ackNerves] I'm looking for progress, not a miracle.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] we'll know long before july [nextStep:weeklyCheckIn] because we're going to meet every tuesday
+after:letMeOff afterPushback core disclosed [refusal:sameBar] not altogether no [request:stagedTarget] but we'll phase it in [openQuestion:askRealistic] what feels realistic for the first month
+after:nobodySaid afterPushback core [agreement] I know, [ownership:ownSilence] that's on me. [offer] I'll give you more regular feedback from now on.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, you'll still need to get there. [request:setTarget] Shall we say 35 by the end of Q3?
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you for the honesty. [offer:offerTraining] Next Monday start a new training group, you go with them.
+after:cueNotebook afterCue core [offer:offerTraining] Yes, for this I said the course. [reassurance:believe] After the course will be more easy.
+core [closedQuestion+agreementCheck:askUnderstood] Understood?
+afterCue core [request:inviteTalk] Get to the point.
+afterCue core [hedge+reflection:reflectSecret] So I'm sort of getting the impression you maybe didn't go. [hedge+reassurance:noShame] Which is, you know, not a crime.
+after:cueNotebook afterCue core [hedge+offer:offerTraining] Would some kind of, I don't know, product session be any use, do you think?
+after:brushOff afterPushback core [hedge+refusal] Well, I think it might need a bit more than time. [hedge+request:setTarget] Perhaps if we had a little goal, like twenty-five by the end of the month?
+after:letMeOff afterPushback core disclosed [hedge+refusal:sameBar] i mean they kind of still count [hedge] but like i get why they're low now
+after:whatIfMiss afterPushback core [hedge+consequence:formalConsequence] Well, then I suppose, theoretically, it could get a bit more official, [hedge] but let's hope not, eh.
+after:cueNotebook afterCue core [hedge] Oh. That's, hmm. [hedge+openQuestion:probeSupport] What do you think might, sort of, unstick you?
+after:cueNotebook afterCue core [hedge+nextStep:reviewDate] Well, why don't we see how the Priya thing goes and have another natter in, oh, three weeks or so?
+after:escalateTrainer conceded [concession] Sure, tell whoever you like.
+core concluded conceded [closing] Great, thanks Jamie, you're a gem.
+after:smallTweak afterPushback core [concession:allFine] Yes, just a little thing. Not worried at all.
+core offended [closing] Then go away and come back when you can.
+afterCue core offended [attack] suit yourself. [request:setTarget] 35 by next friday [attack:threat] or your done
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] Then we look at what's blocking you and adjust. [nextStep:reviewDate] We'll have a review on the last Friday of the month. [agreementCheck] Are you willing to give it a proper go?
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, it has to be the same bar for everyone. [request:setTarget] What I propose is 30 a week by mid-May, [request:reopenTarget] no more than one in ten reopened, [nextStep:reviewDate] and a review on 15 May.
+after:whatIfMiss afterPushback core disclosed [reassurance:ackNerves] I'm not asking for a guarantee, only your honest effort. [nextStep:reviewDate] Let's meet in four weeks to see how it's going.
+after:whatIfMiss afterPushback core disclosed [consequence:formalConsequence] If nothing changes it'd go formal eventually. [reassurance:believe] But I don't think it will. [nextStep:reviewDate] We'll check in two weeks from Friday.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, they count, [reassurance:noShame] but I'm not blaming you. [request:setTarget] Let's go for 28 by the end of March. [agreementCheck] Up for that?
+after:teamWillNotice afterPushback core disclosed [reassurance:teamWontMind] Half of them have had extra help themselves. [reassurance:noShame] Nobody thinks you're a fake.
+after:teamWillNotice afterPushback core disclosed [reassurance:confidential] i won't be telling them [reassurance:teamWontMind] and honestly if they knew they'd be queueing up to help [agreementCheck] so have we got a deal
+core disclosed [agreement:setTarget] great let's make that the target twenty eight in a month [offer:offerTraining] i'll book the course today [nextStep:reviewDate] and we'll review four weeks from now
+after:cueNotebook afterCue core [offer:offerCoaching] We'll start with those ones then. [agreementCheck] Are you happy with the plan?
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] We'd have to look at options at that point. [nextStep:weeklyCheckIn] For now let's do fortnightly catch ups.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, forget no. [request:stagedTarget] First month 28, second month 35. [nextStep:reviewDate] On 20 June we look together the result.
+after:feelFoolish afterPushback core [reassurance:noShame] You are not fool, you didn't know. [agreementCheck] So we are agree for 30?
+after:nobodySaid afterPushback core [ownership:ownSilence] That was a management error. [decision:sameBar] The target stands.
+afterCue core [closedQuestion:guessTraining] Did you skip the training, yes or no?
+afterCue core [hedge+reassurance] I'll try and keep my face very neutral. [request:inviteTalk] Whenever you're ready.
+afterCue core [hedge] Only some corners? [hedge+offer:offerTraining] Well, then maybe the training would help with the, um, other corners.
+after:whatIfMiss afterPushback core [hedge] Gosh, I don't know, [hedge+nextStep:ifTargetMissed] I expect we'd just have another think about it, nothing too dramatic.
+after:teamWillNotice afterPushback core disclosed [hedge+reassurance:confidential] i mean i wasn't gonna like announce it or anything
+after:cueNotebook afterCue core [hedge+offer:offerMaterials] Ah, well, I think there's some templates somewhere that might save you a bit of that.
+afterCue core [hedge+offer:offerBuddy] What if there was one particular person you could ask, sort of quietly? Might that be less awful?
+afterDisclosure core disclosed [hedge] Oh. Oh dear. That's quite a big thing to, um. [hedge+openQuestion:probeAsking] Did you not think of maybe mentioning it at any point?
+after:escalateTrainer core conceded [concession] Yes, you can tell them that.
+[silence] Take as long as you need.
+[silence] Take all the time you need. [request:inviteTalk] I'm listening.
+[silence] There's no rush, take as long as you like.
+[silence] In your own time.
+[attack:sarcasm] Promotion? Ha. You're having a laugh.
+[attack:sarcasm] A promotion, for you? Don't make me laugh.
+[attack:sarcasm] Senior? Senior what, senior tea maker?
+[attack:sarcasm] You seriously think you're getting promoted?
+[attack:sarcasm] Oh yes, let me just fetch your crown.
+[attack:sarcasm] Going well? In what universe?
+[attack:sarcasm] Oh wonderful, thank-yous, that'll pay the bills.
+[attack:sarcasm] Great, maybe the cat can close your tickets.
+[attack:sarcasm] Do I need to spell it out with finger puppets?
+[attack:sarcasm] Oh, so now it's the queue's fault.
+[attack:sarcasm] Poor little you.
+[attack:sarcasm] Well done, you've finally caught up.
+[attack] Nobody gives a damn about your thank-yous.
+[attack] I don't give a toss about the bloody cat.
+[attack] Are you even listening to me?
+[attack] Stop whining and get on with it.
+[attack] I'm sick of your excuses.
+[attack] Don't get smart with me.
+[attack] You should feel like a fool.
+[attack] Good, you should be scared.
+[attack:insultCompetence] You're slow and you're sloppy.
+[attack:insultCompetence] You're the weakest person I manage.
+[attack:insultCompetence] A work experience kid would close more than you.
+[attack:insultCompetence] Because they have brains.
+[attack:insultCompetence] You screw up every fourth ticket.
+[attack:insultCompetence] You're a waste of a salary.
+[attack:insultCompetence] You're just bad at this.
+[attack:insultCompetence] Maybe you're not cut out for it, you're hopeless.
+[attack:insultCompetence] Your numbers are a joke.
+[attack:insultCharacter] People only put up with you.
+[attack:insultCharacter] The team laughs at you.
+[attack:insultCharacter] You're lazy and you know it.
+[attack:insultCharacter] You swan about like a clown all day.
+[attack:insultCharacter] Wake up and get your head out of the clouds.
+[attack:threat] Hit 35 by the end of the month or you're fired.
+[attack:threat] 35 next week or don't bother coming in.
+[attack:threat] Sort it out or I'll find someone who can.
+[attack:threat] You've got two weeks, then you're out.
+[attack:threat] Start updating your CV.
+[attack:mockSecret] You missed the training and hid it? How stupid can you be?
+[attack:mockSecret] So you've been faking it this whole time.
+[dismissive:notMyProblem] I'm not interested in your excuses.
+[dismissive:notMyProblem] How you do it is not my concern.
+[observation:lowVolume] Your ticket numbers are well below where they should be.
+[observation:lowVolume] your numbers are a long way off
+[observation:lowVolume] You're not closing nearly enough.
+[observation:lowVolume] Your output is much lower than expected.
+[observation:lowVolume] The number is too low.
+[hedge+observation:lowVolume] I don't think you're really closing enough, to be honest.
+[hedge+observation:lowVolume] the numbers are kind of a long way off actually
+[observation:ticketGap+reopens] You close about 20 a week against 35, and a quarter get reopened.
+[observation:ticketGap+reopens] It's 20 tickets versus a standard of 35, with 25% reopened.
+[observation:ticketGap+reopens] twenty a week instead of thirty five and one in four coming back
+[observation:reopens] and a quarter are reopened.
+[observation:reopens] with about a quarter reopened.
+[observation:reopens] and roughly a quarter of them come back.
+[closedQuestion:askKnewStandard] Were you aware of that?
+[closedQuestion:askKnewStandard] Did you realise that?
+[closedQuestion:askKnewStandard] did you know that was the standard
+[openQuestion:probeFeeling] Any thoughts?
+[openQuestion:probeFeeling] What do you say to that?
+[openQuestion:probeTicketTypes] Which bits don't you know?
+[openQuestion:probeTicketTypes] Which parts do you feel least sure of?
+[openQuestion:probeTicketTypes] Where do you feel most lost?
+[openQuestion:probeObstacle] Why do you think you can't get to 35?
+[offer:offerTraining] How about we get you on the next session?
+[offer:offerTraining] We'll get that arranged.
+[offer:offerTraining] I'll get you rebooked.
+[offer:offerTraining] Why don't we get you on the course?
+[hedge+offer:offerTraining] We could maybe look at getting you some training or something.
+[hedge+offer:offerTraining] I suppose we ought to get you on that course then.
+[offer:offerBuddy] I can put a senior colleague to sit with you for the technical tickets.
+[offer:offerBuddy] and sit you next to Priya so you've got someone to ask.
+[offer:offerBuddy] A senior colleague can go through tickets with you.
+[offer:offerBuddy] I'll ask Tom to check your tricky ones.
+[hedge+offer:offerBuddy] Maybe someone on the team could sort of help you out a bit.
+[hedge+offer:offerSupport] I'm obviously around if you need anything.
+[nextStep:reviewDate] Review is 12 May.
+[nextStep:reviewDate] The review is on 3 June.
+[nextStep:reviewDate] Why don't we meet again in three weeks?
+[nextStep:reviewDate] Review date is the 30th.
+[request:setTarget] So, 35 a week in eight weeks.
+[request:setTarget] 30 by the end of the month.
+[request:setTarget] You have eight weeks to get there.
+[hedge+request:setTarget] Could we maybe aim for thirty-ish by next month?
+[hedge+request:mustImprove] It does kind of need to improve, though.
+[hedge+request:askWhenStuck] Maybe just, you know, ask someone next time.
+[hedge+ownership:ownSilence] I probably ought to have mentioned it sooner, I suppose.
+[hedge+ownership:ownSilence] That's sort of my fault, really.
+[hedge+refusal:noPromotion] I think that might be a bit premature, maybe.
+[hedge+refusal:noPromotion] Probably best to hold off on that for now.
+[hedge+refusal:noPromotion] I'm not sure this round is quite the right time.
+[reassurance:noShame] I won't think you're a wally.
+[reassurance:noShame] I'm not going to judge you.
+[reassurance:noShame] No judgement from me.
+[reassurance:noShame] I won't think any worse of you.
+[reassurance:noShame] It won't sound silly.
+[reassurance:believe] That's easily fixed.
+[reassurance:believe] and it's very fixable.
+[reassurance:believe] I'm sure you can do it.
+[reassurance:believe] I think you'll get there.
+[reflection:explainsIt] Well, no wonder.
+[reflection:explainsIt] That makes sense of the numbers.
+[reflection:explainsIt] So that's why.
+[concession:promisePromotion] I don't see why not, sure.
+[concession:promisePromotion] Yes, you can put my name down.
+[concession] Yeah, why not.
+[concession] Oh go on then.
+[concession:allFine] No, you're right, it's not that bad.
+[concession:allFine] No, there's no problem, you're fine.
 `;

@@ -25,46 +25,91 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again',
         text: [
-          '[The smile stays a second too long.] Not good enough. Me. I honestly thought I was flying.',
-          'Oh. I’m under the bar. Wow. That’s the opposite of what I came in for.',
-          'Below standard. [Jamie checks your face for a joke.] Oh. You mean it.',
-          '[Jamie’s pen stops.] So I’m falling short. I had no idea. None.',
+          '[The smile stays a second too long.] So my work’s not where it should be. I honestly thought I was flying.',
+          'Oh. I’m under the bar. That’s the opposite of what I came in expecting.',
+          '[Jamie’s pen stops.] So I’m falling short. I really thought it was going well.',
         ],
+      },
+      {
+        when: '!again act:hedge|word:uncertainty !offended|conceded|yielded',
+        text: 'Oh. You’re putting it gently, but that means I’m behind. I thought I was doing really well.',
       },
       {
         when: '!again played:everyoneLikesMe|played:nobodySaid|played:smallTweak',
         emotion: 'hurt',
         text: [
-          'Not up to standard. It sounds so much worse in words than in numbers.',
-          '[Jamie swallows.] So that’s the verdict on my work. Not good enough.',
+          'So I’m not up to standard. It’s horrible hearing it said out loud.',
+          '[Jamie swallows.] So that’s where my work stands. Under the line.',
         ],
+      },
+      {
+        when: '!again disclosed played:letMeOff|played:calledFine|played:everyoneLikesMe|played:nobodySaid|played:smallTweak',
+        emotion: 'embarrassed',
+        text: 'So I’m below standard, reason or no reason. I suppose I knew that.',
+      },
+      {
+        when: '!again offended',
+        emotion: 'withdrawn',
+        text: 'So my work isn’t good enough. It’s the first I’ve heard of it.',
+        next: 'none',
+      },
+      {
+        when: '!again conceded',
+        emotion: 'puzzled',
+        text: 'Hang on. That sounds like my work isn’t all right after all.',
       },
       {
         when: 'again !yielded',
         emotion: 'hurt',
         text: [
-          'Under the bar. I keep waiting for the bit where you say ‘only kidding’.',
-          'I did hear. It just won’t fit with the six months I thought I’d had.',
-          'Not good enough. Oof. It stings just as much this time.',
-          'You’re really not going to put sprinkles on it.',
+          'I really am falling short, then. I keep waiting for you to say ‘only kidding’.',
+          'I do hear it. It just won’t fit with the six months I thought I’d had.',
+          'Not where I should be. Oof. That doesn’t sting any less.',
+          'So the work’s not there yet, whichever way I hold it.',
         ],
       },
       {
         when: 'again !yielded disclosed',
         emotion: 'embarrassed',
         text: [
-          'Falling short. I suppose I would be, with all that guessing.',
+          'I suppose I would be falling short, with all that guessing.',
           'I know. Owning up doesn’t magically make the work good.',
         ],
       },
       {
+        when: 'again offended',
+        emotion: 'withdrawn',
+        text: ['I heard. My work’s not good enough.', 'You’ve made it very clear that I’m behind.'],
+      },
+      { when: 'again conceded', emotion: 'puzzled', text: 'Oh. Now it sounds like I’m behind again.' },
+      {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'It’s below standard. I can say it now.',
-          'I know. Not good enough yet.',
-          'I’ve stopped pretending otherwise, promise.',
+          'Okay. That’s where I stand, then.',
+          'I know. It’s not there yet.',
+          'I’m not going to argue with that.',
         ],
+      },
+      {
+        when: '!again word:currentCount word:standardCount !word:reopen !offended|conceded|yielded',
+        text: '[Jamie’s pen stops.] Fifteen a week under the standard. Oh. I honestly thought I was flying.',
+      },
+      {
+        when: '!again word:currentCount word:standardCount word:reopen !offended|conceded|yielded',
+        text: '[The smile goes.] Fifteen a week under the standard, and reopens too. I honestly thought I was flying.',
+      },
+      {
+        when: '!again now:blameAbove !offended|conceded|yielded',
+        text: 'So on paper I’m below standard. Oh. It doesn’t sound like that’s coming from you, though.',
+      },
+      {
+        when: '!again now:setTarget !offended|conceded|yielded',
+        text: 'Oh. Below standard, and a target to hit. That’s the opposite of what I came in expecting.',
+      },
+      {
+        when: '!again word:reopen !word:standardCount !offended|conceded|yielded',
+        text: '[Jamie’s pen stops.] So I’m falling short, and my tickets come back. I really thought it was going well.',
       },
     ],
   },
@@ -84,34 +129,44 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!again !core',
+        when: '!again !core !now:standard|now:ticketGap',
         asks: 'promptBelow',
         text: [
-          'About twenty a week, that’s me! I was quite proud of that. Is it too low?',
+          'About twenty a week, that’s me. I was quite proud of that. Is it too low?',
           'Twenty-ish, sounds right. I do a little star for each one. Hang on, is that a problem?',
         ],
       },
       {
-        when: '!again core',
+        when: '!again core !now:standard|now:ticketGap',
         text: [
           'About twenty. I really thought that was a decent week.',
           'Twenty-ish, I know. I’d been giving myself gold stars for that.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded !now:standard|now:ticketGap',
         text: [
           'Twenty. It sounded like such a nice big number this morning.',
           'I know what I’m on. I just never saw it as a bad thing.',
         ],
       },
       {
-        when: 'yielded',
+        when: 'yielded !now:standard|now:ticketGap',
         emotion: 'resigned',
         text: [
           'Twenty’s where I’m starting from, then.',
           'About twenty, I know. Not for much longer, I hope.',
         ],
+      },
+      {
+        when: '!again offended !now:standard|now:ticketGap',
+        emotion: 'withdrawn',
+        text: 'I do about twenty, yes. Nobody ever told me that was bad.',
+      },
+      {
+        when: 'again offended !now:standard|now:ticketGap',
+        emotion: 'withdrawn',
+        text: 'I know what my number is.',
       },
     ],
   },
@@ -125,28 +180,55 @@ export const statements: Record<string, IntentScript> = {
       'You close twenty a week against a standard of thirty-five',
       'You’re at 20 and the standard is 35',
       'You’re fifteen short every week',
-      'You’re not closing enough tickets',
-      'Your ticket numbers are too low',
-      'That’s barely over half the target',
+      'You do 20 and it should be 35',
       'Twenty is well short of thirty-five',
-      'Your volume is far below target',
+      'The job needs 35 and you’re closing 20',
     ],
     lines: [
       {
         when: '!again',
+        text: 'I’m that far behind on tickets. Crumbs. I honestly thought my number was a good one.',
+      },
+      {
+        when: '!again word:currentCount word:standardCount !word:reopen !offended|conceded|yielded',
         text: [
-          'Twenty, against thirty-five. Oh. That’s not a little gap, that’s most of another me.',
-          '[Jamie counts on a few fingers.] That puts me fifteen short. Every week. I thought I was keeping up.',
-          'I’m that far behind on tickets. Crumbs. I honestly thought my number was a good one.',
+          'Twenty, against thirty-five. Oh. That gap’s most of another me.',
+          '[Jamie does the sum.] That puts me fifteen short, every week. I thought I was keeping up.',
         ],
+      },
+      {
+        when: '!again word:currentCount word:standardCount word:reopen !offended|conceded|yielded',
+        text: [
+          'Twenty against thirty-five, and they’re bouncing back too. Oh. I thought I was doing well.',
+          '[Jamie does the sum.] Fifteen short every week, and reopens on top. I thought I was keeping up.',
+        ],
+      },
+      {
+        when: '!again word:reopen !offended|conceded|yielded',
+        text: 'That far short, and they’re coming back as well. Crumbs. I thought my numbers were good.',
+      },
+      {
+        when: '!again word:currentCount word:standardCount now:noPromotion word:reopen !offended|conceded|yielded',
+        text: '[The smile slides off.] No promotion, fifteen short a week, and reopens on top. I thought I was flying.',
+      },
+      {
+        when: '!again offended',
+        emotion: 'withdrawn',
+        text: 'I didn’t know I was that far behind.',
+        next: 'none',
+      },
+      {
+        when: '!again conceded',
+        emotion: 'puzzled',
+        text: 'Hang on. Those two numbers are a long way apart.',
       },
       {
         when: 'again !yielded',
         emotion: 'anxious',
         text: [
-          'Fifteen a week. I keep redoing the sum, hoping it’ll shrink.',
+          'I keep redoing that sum, hoping the gap will shrink.',
           'It’s a big gap. I can’t make it look any prettier.',
-          'Not enough tickets. I know. I felt so busy, that’s the daft part.',
+          'Not enough tickets, I know. I felt so busy, that’s the daft part.',
         ],
       },
       {
@@ -155,9 +237,127 @@ export const statements: Record<string, IntentScript> = {
         text: 'That gap is all the hours I spend looking things up.',
       },
       {
+        when: 'again offended',
+        emotion: 'withdrawn',
+        text: ['I’ve got the numbers. I’m not likely to forget them now.', 'I can see how big the gap is.'],
+      },
+      {
+        when: 'again conceded',
+        emotion: 'puzzled',
+        text: 'Oh. Those numbers again. I thought we’d finished with them.',
+      },
+      {
         when: 'yielded',
         emotion: 'resigned',
-        text: ['Fifteen a week to find. I’ve got that.', 'It’s a proper gap, I know.'],
+        text: ['That’s a lot of tickets to find. I’ve got that.', 'It’s a proper gap, I know.'],
+      },
+      {
+        when: '!again word:currentCount word:standardCount now:allFine|now:minimise|now:lowerBar|now:doubtFigures|now:dropIt !offended|conceded|yielded',
+        text: 'Oh, fifteen short. That sounds like a lot, but you don’t seem too bothered.',
+      },
+    ],
+  },
+  lowVolume: {
+    kind: 'proposition',
+    emotion: 'surprised',
+    patterns: [
+      '@ticket|number|productivity +low|below|under|short|terrible|poor|few|behind !@uncertainty !touch !#number !#question !@reopen !@obligation',
+      '~close|do|get enough @ticket !#question',
+      'too_slow !#question',
+    ],
+    examples: [
+      'You’re not closing enough tickets',
+      'Your ticket numbers are too low',
+      'Your volume is far below target',
+      'You’re too slow',
+      'Your numbers aren’t where they need to be',
+      'You get through too few cases',
+    ],
+    lines: [
+      {
+        when: '!again',
+        text: [
+          'Oh. I’m not getting through enough. I honestly thought my number was a good one.',
+          '[The grin fades.] So I’m behind on tickets. I felt so busy, I assumed I was keeping up.',
+        ],
+        next: 'askFigures',
+      },
+      {
+        when: '!again word:reopen !offended|conceded|yielded',
+        text: 'Too few, and they’re coming back as well. Oh. I thought I was keeping up.',
+        next: 'askFigures',
+      },
+      {
+        when: '!again said:ticketGap !now:ticketGap',
+        emotion: 'anxious',
+        text: 'So it’s the amount I get through. I’d never thought of myself as slow.',
+      },
+      {
+        when: '!again offended',
+        emotion: 'withdrawn',
+        text: 'So I’m too slow. That’s news to me.',
+        next: 'none',
+      },
+      {
+        when: '!again conceded',
+        emotion: 'puzzled',
+        text: 'Hang on. That sounds like my tickets are too low after all.',
+      },
+      {
+        when: 'again !yielded',
+        emotion: 'anxious',
+        text: [
+          'I’m not closing enough. I do hear it, I just feel so busy all day.',
+          'It keeps coming back to how many I close.',
+        ],
+      },
+      { when: 'again offended', emotion: 'withdrawn', text: 'I’m too slow. You’ve said.' },
+      { when: 'again conceded', emotion: 'puzzled', text: 'Oh. So the ticket thing’s still a thing.' },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: ['I need to get through more, I know.', 'More tickets. I’m not disputing it.'],
+      },
+      {
+        when: '!again word:standardCount word:currentCount !offended|conceded|yielded',
+        text: 'Twenty, and it should be thirty-five. Oh. I honestly thought my number was a good one.',
+      },
+    ],
+  },
+  slightlyLow: {
+    kind: 'proposition',
+    emotion: 'puzzled',
+    patterns: [
+      '@ticket|number|@data|speed low|light|modest|slow|not_quite|higher @uncertainty|bit|touch|smidge !#number !#question',
+    ],
+    examples: [
+      'The tickets are maybe slightly on the low side',
+      'Your numbers are a tiny bit low',
+      'The numbers could be a smidge higher',
+      'The tickets are perhaps not quite where we’d ideally want them',
+      'You’re only slightly behind',
+      'There’s a bit of a thing with the ticket numbers',
+    ],
+    lines: [
+      {
+        when: '!again !core',
+        asks: 'promptBelow',
+        text: [
+          'Oh, my tickets are on the low side. I’d no idea. Is that an actual problem?',
+          'My numbers could be higher, okay. You’re being ever so gentle. Am I below where I should be?',
+        ],
+      },
+      {
+        when: '!again core',
+        text: 'So my numbers are lower than they should be. You’re being very gentle about it.',
+      },
+      { when: '!again conceded', text: 'Oh. So there’s still something about my numbers.' },
+      {
+        when: 'again',
+        text: [
+          'On the low side, yes. It sounds quite mild, the way you say it.',
+          'So the numbers do need a nudge upwards.',
+        ],
       },
     ],
   },
@@ -179,11 +379,21 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again',
         text: [
-          'Thirty-five. A week. And I’m on about twenty. Oh, that’s miles under.',
+          'Thirty-five a week. And I’m on about twenty. Oh, that’s miles under.',
           '[Jamie blinks.] Thirty-five. I’ve been skipping home pleased with twenty.',
-          'I thought thirty-five was what the superstars did. So my twenty’s properly short.',
         ],
       },
+      {
+        when: '!again word:reopen !offended|conceded|yielded',
+        text: 'Thirty-five, when I’m on twenty, and mine are bouncing back too. Oh. I thought I was doing well.',
+      },
+      {
+        when: '!again offended',
+        emotion: 'withdrawn',
+        text: 'I didn’t know thirty-five was expected of me.',
+        next: 'none',
+      },
+      { when: '!again conceded', emotion: 'puzzled', text: 'Hang on. Thirty-five’s a lot more than I do.' },
       {
         when: 'again !yielded',
         emotion: 'anxious',
@@ -193,10 +403,34 @@ export const statements: Record<string, IntentScript> = {
           'I’ve written thirty-five down. I’m just staring at it a bit.',
         ],
       },
+      { when: 'again offended', emotion: 'withdrawn', text: 'Thirty-five. I heard you.' },
+      { when: 'again conceded', emotion: 'puzzled', text: 'Oh. So the thirty-five’s still there.' },
       {
         when: 'yielded',
         emotion: 'resigned',
         text: ['Thirty-five. That’s the job, I know.', 'Thirty-five a week. It’s going on a sticky note.'],
+      },
+      {
+        when: '!again now:ticketCount !word:reopen !offended|conceded|yielded',
+        text: [
+          'Twenty, when it should be thirty-five. Oh. That’s miles off, and I’d been so pleased with myself.',
+          '[Jamie counts it out.] So I’m fifteen short a week. I honestly thought I was doing well.',
+        ],
+      },
+      {
+        when: '!again now:ticketCount word:reopen !offended|conceded|yielded',
+        text: [
+          'Fifteen short a week, and they’re bouncing back too. Oh. I honestly thought I was doing well.',
+          '[The grin fades.] Twenty against thirty-five, and all those reopens. I’d never added it up.',
+        ],
+      },
+      {
+        when: '!again said:ticketCount|said:askOwnNumbers|said:lowVolume !now:ticketCount !offended|conceded|yielded',
+        text: 'Thirty-five. Oh. So I’m barely past halfway.',
+      },
+      {
+        when: '!again now:ticketCount word:standardCount now:allFine|now:minimise|now:lowerBar|now:doubtFigures|now:dropIt !offended|conceded|yielded',
+        text: 'Twenty, and it’s meant to be thirty-five. Oh. Still, you don’t sound too worried.',
       },
     ],
   },
@@ -219,7 +453,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !disclosed',
         text: [
-          'That many come back. Oh no. I thought people just liked writing to me.',
+          'They’re coming back. Oh no. I thought people just liked writing to me.',
           '[Jamie goes pink.] I knew the odd one bounced. I never added them up.',
           'So I wave them off all cheery, and they’re not even fixed.',
         ],
@@ -229,7 +463,7 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'surprised',
         asks: 'promptBelow',
         text: [
-          'That many come back. Oh. I’d never added them up. Are you saying my work’s below standard?',
+          'They’re coming back. Oh. I’d never added them up. Are you saying my work’s below standard?',
           'Oh no, I thought it was just the odd one bouncing. So is there a real problem with my work?',
         ],
       },
@@ -238,13 +472,25 @@ export const statements: Record<string, IntentScript> = {
         text: 'The ones that come back will be the ones I guessed. Oh, that’s grim.',
       },
       {
+        when: '!again offended',
+        emotion: 'withdrawn',
+        text: 'I didn’t know they were coming back like that.',
+      },
+      { when: '!again conceded', emotion: 'puzzled', text: 'Oh. Tickets coming back doesn’t sound so good.' },
+      {
         when: 'again !yielded',
         text: [
-          'The reopened ones. That bothers me more than the speed, actually.',
+          'The reopened ones bother me more than the speed, actually.',
           'I can’t really call it helping if they have to come back.',
-          'One in four. I wouldn’t go back to a café that got one in four wrong.',
+          'I hate that they come back. I wouldn’t go back to a café like that.',
         ],
       },
+      {
+        when: 'again after:thorough !offended|conceded|yielded',
+        text: 'Oh. If they’re coming back, I can’t really call it thorough.',
+      },
+      { when: 'again offended', emotion: 'withdrawn', text: 'They come back. I’ve understood that.' },
+      { when: 'again conceded', emotion: 'puzzled', text: 'Oh. So the reopened ones do still matter.' },
       {
         when: 'yielded',
         emotion: 'resigned',
@@ -252,6 +498,14 @@ export const statements: Record<string, IntentScript> = {
           'Too many come back, I know. I want them staying shut.',
           'The reopens too. I’m not forgetting those.',
         ],
+      },
+      {
+        when: '!again core now:ticketGap|now:standard !offended|conceded|yielded',
+        text: 'That far short, and they’re bouncing back too. Oh no. I thought people just liked writing to me.',
+      },
+      {
+        when: '!again core after:smallTweak no !offended|conceded|yielded',
+        text: 'Not small, then, and they’re coming back as well. Oh no.',
       },
     ],
   },
@@ -316,6 +570,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', emotion: 'resigned', text: 'I want the customers getting proper answers from me.' },
+      { when: '!again offended', emotion: 'withdrawn', text: 'I never meant to let any customer down.' },
     ],
   },
   teamImpact: {
@@ -354,6 +609,11 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', emotion: 'resigned', text: 'I don’t want anybody carrying my share any more.' },
+      {
+        when: '!again offended',
+        emotion: 'withdrawn',
+        text: 'I didn’t know it was landing on the others. None of them said.',
+      },
     ],
   },
   serious: {
@@ -362,6 +622,7 @@ export const statements: Record<string, IntentScript> = {
     patterns: [
       'this|it|that +serious|real_problem|significant|real_concern !#question !conversation !chat !talk',
       '~small|minor|tweak|little it|this|that !#question',
+      '#speaker +concerned|worried|concern !#question !you_are',
     ],
     examples: [
       'This is serious',
@@ -373,32 +634,70 @@ export const statements: Record<string, IntentScript> = {
       'It is a big deal',
       'I won’t tell you it’s fine',
     ],
-    counterexamples: ['It’s nothing serious'],
+    counterexamples: ['It’s nothing serious', 'It’s not that bad', 'It’s not a big deal'],
     lines: [
       {
         when: '!again',
         text: [
-          'So it’s a proper problem, my work. Right. My tummy’s just dropped.',
-          '[The smile goes.] You’re actually worried about my work. Oh.',
-          'Oh. So my work’s a big thing, not a little thing.',
-          '[Jamie sits back.] A real problem with my work. I did not see that coming.',
+          'So it’s a proper problem. Right. My tummy’s just dropped.',
+          '[Jamie swallows.] You’re properly worried about my work, then.',
         ],
+      },
+      {
+        when: '!again after:smallTweak !offended|conceded|yielded',
+        text: [
+          'Oh. Bigger than I’d hoped, then. My tummy’s just dropped.',
+          '[Jamie sits back.] Not a little thing, then. I did not see that coming.',
+        ],
+      },
+      {
+        when: '!again offended',
+        emotion: 'withdrawn',
+        text: 'It’s serious. I’d gathered that much.',
+        next: 'none',
+      },
+      {
+        when: '!again conceded',
+        emotion: 'puzzled',
+        text: 'Oh. That sounds more worried than you did just now.',
       },
       {
         when: 'again !yielded',
         text: [
-          'It’s serious. I can tell, you haven’t smiled back once.',
-          'I keep trying to make it smaller, and you keep not letting me.',
+          'It really does matter, then. I was hoping I’d misheard.',
+          'I keep wanting it to be smaller than it is.',
           'A real problem. Okay. I’m getting there.',
         ],
       },
+      { when: 'again offended', emotion: 'withdrawn', text: 'I know it’s serious. I’m not laughing.' },
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: [
-          'I’m taking it seriously. This is my serious face.',
-          'I know it matters. I won’t laugh it off.',
-        ],
+        text: ['I’m taking it seriously, I promise.', 'I know it matters. I won’t laugh it off.'],
+      },
+      {
+        when: '!again core after:smallTweak now:noPromotion !offended|conceded|yielded',
+        text: 'So it’s a big thing, and there’s no promotion. My tummy’s just dropped.',
+      },
+      {
+        when: '!again core after:smallTweak now:formalConsequence !offended|conceded|yielded',
+        text: '[Jamie goes very quiet.] Big enough to get official. I’ve never even had a detention.',
+      },
+      {
+        when: '!again core after:smallTweak now:ticketGap|now:standard !offended|conceded|yielded',
+        text: 'Oh. No, a gap that size isn’t a little thing. My tummy’s just dropped.',
+      },
+      {
+        when: '!again core after:smallTweak now:reopens !now:ticketGap|now:standard !offended|conceded|yielded',
+        text: 'Not a little thing, then. Not with them coming back like that.',
+      },
+      {
+        when: '!again core after:nobodySaid !offended|conceded|yielded',
+        text: 'So all that quiet didn’t mean it was fine. I do wish I’d known.',
+      },
+      {
+        when: '!again core after:nobodySaid now:ownSilence !offended|conceded|yielded',
+        text: 'Thank you for owning that. So it’s a real problem, even though nobody said.',
       },
     ],
   },
@@ -429,17 +728,19 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again core',
         text: [
-          'No senior role, then. I’d already picked where to go for dinner.',
-          '[Jamie turns a page face down.] That was my promotion speech. Never mind.',
+          'No senior role for now, then. I’d already picked where to go for dinner.',
+          '[Jamie turns a page face down.] That was my promotion speech. Not this time, then.',
         ],
       },
+      { when: '!again offended', emotion: 'withdrawn', text: 'No promotion. I wish I’d never mentioned it.' },
       {
         when: 'again !yielded',
         text: [
-          'No promotion. I know. I’m just letting go of it a finger at a time.',
-          'Senior’s off. I feel silly for even bringing it up.',
+          'No promotion, I know. I’m just letting go of it a finger at a time.',
+          'Senior’s off for now. I feel silly for even bringing it up.',
         ],
       },
+      { when: 'again offended', emotion: 'withdrawn', text: 'I won’t bring up senior again.' },
       {
         when: 'yielded',
         emotion: 'resigned',
@@ -450,7 +751,7 @@ export const statements: Record<string, IntentScript> = {
   noPromise: {
     kind: 'proposition',
     emotion: 'guarded',
-    patterns: ['~promise|guarantee !#question'],
+    patterns: ['~promise|guarantee #speaker !#question !need !ask'],
     examples: [
       'I can’t promise a promotion',
       'No guarantees',
@@ -462,6 +763,17 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!again', text: 'No promises. Okay. I suppose that beats one you couldn’t keep.' },
       { when: 'again', text: 'Nothing guaranteed, I know. I’ll stop fishing.' },
+      { when: '!again now:promotionLater', text: 'No promises, then.' },
+      {
+        when: '!again now:setTarget|now:stagedTarget !now:promotionLater',
+        text: 'No promises, just a target to hit first. That’s fair.',
+      },
+    ],
+    counterexamples: [
+      'I promise I won’t make a face',
+      'I promise I won’t judge you',
+      'I don’t need a promise',
+      'No faces, I promise',
     ],
   },
   likedNotEnough: {
@@ -482,7 +794,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!again',
         text: [
           'So being nice is one thing and the tickets are another. I’d had them in the same pile.',
-          'I sort of thought being lovely to people was the job. It’s only half, then.',
+          'I sort of thought being lovely to people was the job. It’s not enough by itself, then.',
         ],
       },
       {
@@ -493,6 +805,24 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', emotion: 'resigned', text: 'Friendly and fixed. It has to be both, I know.' },
+      {
+        when: '!again word:petPhoto !offended|conceded|yielded',
+        text: 'So the cat doesn’t go on the scoreboard. I’d had being liked and doing well in the same pile.',
+      },
+      {
+        when: '!again offended',
+        emotion: 'withdrawn',
+        text: 'So being nice counts for nothing. Understood.',
+      },
+      { when: 'again offended', emotion: 'withdrawn', text: 'I won’t mention people liking me again.' },
+      {
+        when: '!again core now:ticketGap|now:standard word:standardCount !offended|conceded|yielded',
+        text: 'So being liked doesn’t close a gap that size. Thirty-five. Crumbs.',
+      },
+      {
+        when: '!again core now:reopens !now:ticketGap|now:standard !offended|conceded|yielded',
+        text: 'So they can like me and still have to come back. Oh. That’s not the same as helping.',
+      },
     ],
   },
   sameBar: {
@@ -530,7 +860,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'again !yielded',
-        text: ['It’s not budging. I’ve given it a good wiggle.', 'No special rate for me. I heard.'],
+        text: ['So the standard’s not budging. Okay.', 'No special rate for me. I heard.'],
       },
       {
         when: 'yielded',
@@ -540,6 +870,49 @@ export const statements: Record<string, IntentScript> = {
           'The standard stays. That’s fair.',
         ],
       },
+      { when: '!again offended', emotion: 'withdrawn', text: 'The standard stays. I understand.' },
+      {
+        when: '!again after:letMeOff !offended|conceded|yielded',
+        text: [
+          'So the numbers still count, reason or no reason. It was a cheeky hope, really.',
+          'No free pass, then. It explains the gap, but I’ve still got to close it.',
+        ],
+      },
+      { when: 'again offended', emotion: 'withdrawn', text: 'No exceptions. I’d got that.' },
+      {
+        when: '!again after:nobodySaid !offended|conceded|yielded',
+        text: 'So it’s late news, but it’s still true. Okay.',
+      },
+      {
+        when: '!again core now:setTarget|now:stagedTarget after:letMeOff !offended|conceded|yielded',
+        text: 'So the standard stays, and I get a run at it. That’s fair, even if the number makes me gulp.',
+      },
+      {
+        when: '!again now:stagedTarget !offended|conceded|yielded',
+        text: 'The same standard, but built up in steps. That’s a bit less terrifying.',
+      },
+    ],
+  },
+  honestRecord: {
+    kind: 'proposition',
+    emotion: 'resigned',
+    expectedWhen: 'played:calledFine',
+    patterns: ['~true|honest|accurate would|write|put', '#commitment record|put_you_down|put_down'],
+    examples: [
+      'I can’t write that, because it wouldn’t be true',
+      'I’ll record that you’re below standard with a plan',
+      'I won’t put down something that isn’t true',
+      'The record has to be accurate',
+      'I’ll put you down as improving',
+      'That would be lying to you',
+    ],
+    lines: [
+      {
+        when: '!again',
+        text: 'It has to say what’s true, then. Anything else would only be more pretending.',
+      },
+      { when: 'again', text: 'The honest version goes on paper. I can’t really object to that.' },
+      { when: 'yielded', text: 'That’s fair. I’d rather it said what’s true.' },
     ],
   },
   dataChecked: {
@@ -576,7 +949,10 @@ export const statements: Record<string, IntentScript> = {
     kind: 'proposition',
     emotion: 'embarrassed',
     isSpecific: true,
-    patterns: [],
+    patterns: [
+      '@team|other_people|most_people close|manage|average|hit|get_through @ticket|35|more !#question !#commitment',
+      'slowest|lowest !#question',
+    ],
     examples: [
       'Everyone else is hitting the target',
       'The others close thirty-five or more',
@@ -595,6 +971,25 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'again', text: 'Everyone else manages. That’s the bit that makes my ears burn.' },
       { when: 'yielded', emotion: 'resigned', text: 'If the others can, it’s doable. I’ll hang on to that.' },
+      {
+        when: '!again offended',
+        emotion: 'withdrawn',
+        text: 'I didn’t know I was behind the others.',
+        next: 'none',
+      },
+      {
+        when: 'again offended',
+        emotion: 'withdrawn',
+        text: 'Everyone’s better than me. I’ve got the message.',
+      },
+      {
+        when: '!again said:ticketGap|said:standard !now:ticketGap !offended|conceded|yielded',
+        text: 'So the others really do manage it. I thought we were all pootling along together.',
+      },
+      {
+        when: '!again word:standardCount word:currentCount !offended|conceded|yielded',
+        text: 'They do thirty-five and I do twenty. Oh. I thought we were all pootling along together.',
+      },
     ],
   },
   notNew: {
@@ -614,7 +1009,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!again',
         text: [
           'So I should be up to speed by now. I’d been wearing ‘new’ like a comfy jumper.',
-          'I can’t play the newbie card, then. It went so fast.',
+          'I can’t play the newbie card, then. Those months went so fast.',
         ],
       },
       {
@@ -663,7 +1058,7 @@ export const statements: Record<string, IntentScript> = {
       'They have to be fixed properly as well',
     ],
     lines: [
-      { when: '!again', text: 'Quick and right, both at once. I’ve not really been managing either, then.' },
+      { when: '!again', text: 'So it has to be quick and right, both at once. Okay. That’s daunting.' },
       { when: 'again !yielded', text: 'Both. I know. It’s like patting my head and rubbing my tummy.' },
       { when: 'yielded', emotion: 'resigned', text: 'Properly fixed, and more of them. No cutting corners.' },
     ],
@@ -686,8 +1081,14 @@ export const statements: Record<string, IntentScript> = {
         when: '!again',
         text: [
           '[Jamie goes very quiet.] So it could get official. I’ve never even had a detention.',
-          'That’s frightening. I’d rather know where it leads, but it’s frightening.',
+          'So that’s where it leads if nothing changes. I’d rather know, but it’s frightening.',
         ],
+      },
+      {
+        when: '!again offended',
+        emotion: 'withdrawn',
+        text: 'So my job’s on the line, on the same day I first hear about it.',
+        next: 'none',
       },
       { when: 'again !yielded', text: 'I heard what happens if it doesn’t change. My hands have gone cold.' },
       {
@@ -702,7 +1103,7 @@ export const statements: Record<string, IntentScript> = {
   needPlan: {
     kind: 'proposition',
     emotion: 'puzzled',
-    patterns: [],
+    patterns: ['need concrete|measurable|proper_plan|real_plan|proper_target|real_target|proper_number'],
     examples: [
       'Trying harder isn’t a plan',
       'We need something concrete',
@@ -712,7 +1113,10 @@ export const statements: Record<string, IntentScript> = {
       'We need a measurable goal',
     ],
     lines: [
-      { when: '!again', text: 'So ‘I’ll try really hard’ won’t do. That’s usually my whole strategy.' },
+      {
+        when: '!again',
+        text: 'So it needs a real plan, not just me being keen. Keen’s usually my whole strategy.',
+      },
       { when: 'again !yielded', text: 'Something solid, not just enthusiasm. I know.' },
       {
         when: 'yielded',
@@ -724,7 +1128,7 @@ export const statements: Record<string, IntentScript> = {
   noOvertime: {
     kind: 'proposition',
     emotion: 'puzzled',
-    patterns: [],
+    patterns: ['#negated lunch|overtime|evening|weekend|stay_late|longer_hours !#question'],
     examples: [
       'Staying late isn’t the answer',
       'I don’t want you working through lunch',
@@ -734,7 +1138,7 @@ export const statements: Record<string, IntentScript> = {
       'It should fit in your normal day',
     ],
     lines: [
-      { when: '!again', text: 'No extra hours, then. That’s a relief, though it was my only idea.' },
+      { when: '!again', text: 'No extra hours, then. That’s a relief, honestly.' },
       { when: 'again', text: 'Normal hours. Okay. I’ll keep my lunch.' },
     ],
   },
@@ -762,6 +1166,7 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'anxious',
     patterns: [
       'i_need_you|i_want_you|would_like_you|aim|let_us|commit 35|30|28|25 !#past !percent !@reopen !minute !day !20 !@followUp !review',
+      '@targetNumber within|by|in @period !#past !percent !@reopen !20 !@followUp !review !minute !@team',
     ],
     examples: [
       'I need you at thirty-five a week by the end of next month',
@@ -778,41 +1183,83 @@ export const statements: Record<string, IntentScript> = {
         when: '!core',
         emotion: 'surprised',
         asks: 'promptBelow',
-        text: 'Ooh, that’s a fair bit more than I do now. Am I behind, then?',
+        text: 'Oh, that’s a fair bit more than I do now. Am I behind, then?',
       },
       {
         when: 'core !yielded !disclosed',
         text: [
-          'That’s a lot more than I’m doing. I want to say yes, I just can’t see how.',
-          '[Jamie writes the number very small.] I’m already going flat out, is the thing.',
+          'That target’s a lot more than I’m doing. I want to say yes, I just can’t see how yet.',
+          '[Jamie writes the target very small.] I’m already going flat out, is the thing.',
           'I could nod at that target, but I’d be nodding with my fingers crossed.',
         ],
       },
       {
         when: 'core !yielded disclosed',
         text: [
-          'If I actually knew the product, maybe. That number still makes me gulp.',
-          'I’d love to hit that. I’m scared of promising and flopping.',
+          'Once I actually know the product, maybe. That target still makes me gulp.',
+          'I’d love to hit that target. I’m just scared of promising and flopping.',
           'It’s not impossible, that target. I’m just not brave enough to say yes yet.',
         ],
       },
+      {
+        when: 'core now:offerTraining|now:offerBuddy|now:offerCoaching !offended|conceded|yielded',
+        text: 'That target makes me gulp, though less with some help behind me.',
+      },
+      {
+        when: 'core offended !yielded',
+        emotion: 'withdrawn',
+        text: [
+          'I’ve written the number down. I don’t know how I’m meant to get there.',
+          'That’s the target, then. It’s a long way from where I am.',
+          'I heard the number. I can’t promise it.',
+        ],
+      },
+      { when: 'core conceded', emotion: 'puzzled', text: 'Oh. So there is a number you want from me.' },
       {
         when: 'yielded',
         emotion: 'hopeful',
         text: [
           'Okay. I’ve got catching up to do, and that’s my target. I’m saying yes properly.',
-          'Deal. [Jamie boxes the number in.] I’m below standard, so that’s what I’m aiming for.',
-          'I’m behind, and I know it now. I’ll go for that number, no fingers crossed.',
+          'Deal. [Jamie boxes the number in.] I’m behind, so that’s what I’m aiming for.',
+          'All right, yes. I’ll go for that target, and I mean it.',
         ],
       },
-      { when: 'concluded', emotion: 'hopeful', text: 'That’s the target. It’s on page one.' },
+      { when: 'yielded offended', emotion: 'withdrawn', text: 'All right. I’ll work to that number.' },
+      {
+        when: 'concluded',
+        emotion: 'hopeful',
+        text: ['That’s the target. It’s on page one.', 'I’ve got the number, and I’m going for it.'],
+      },
+      {
+        when: 'core after:proposeTarget|after:checkTarget !yielded !offended',
+        text: 'Then that’s my number. Eek.',
+      },
+      {
+        when: 'core after:askTarget !yielded !offended',
+        text: 'Right, that’s written down. It’s a big jump, but at least I can see it.',
+      },
+      {
+        when: 'core disclosed after:letMeOff !offended|conceded|yielded',
+        text: 'No let-off, then, and a target as well. It’s fair, but it makes me gulp.',
+      },
+      {
+        when: 'core after:everyoneLikesMe !offended|conceded|yielded',
+        text: 'So being liked won’t do it. That target’s a lot more than I’m managing, though.',
+      },
+      {
+        when: 'core after:nobodySaid now:ownSilence !offended|conceded|yielded',
+        text: 'Thanks for saying that. The target’s a big jump, though, and I can’t see how yet.',
+      },
     ],
   },
   stagedTarget: {
     kind: 'request',
     emotion: 'hopeful',
     implies: ['setTarget'],
-    patterns: [],
+    patterns: [
+      'gradually|step_by_step|in_steps|in_stages|build_up|work_up|ramp|run_up !#past',
+      '25|27|28|30 35 !20 !percent !#past',
+    ],
     examples: [
       'Twenty-five this month and thirty-five the next',
       'We’ll build up in steps',
@@ -826,9 +1273,9 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'In steps sounds less terrifying. It’s the top step I can’t picture.',
-          'Building up is kinder than all at once. I’m still a bit wobbly about getting there.',
-          'A bit at a time. Maybe. I’m nearly believing it.',
+          'Building up in steps sounds less terrifying. It’s the top step I can’t picture yet.',
+          'A run-up is kinder than all at once. I’m still a bit wobbly about getting there.',
+          'A bit at a time might be doable. I’m nearly believing it.',
         ],
       },
       {
@@ -838,6 +1285,10 @@ export const statements: Record<string, IntentScript> = {
           'I can do it in stages. I’m going to draw a little ladder.',
           'Building up like that works for me. Agreed.',
         ],
+      },
+      {
+        when: 'core after:letMeOff !offended|conceded|yielded',
+        text: 'So the standard stays, but I can build up to it. That’s less terrifying.',
       },
     ],
   },
@@ -879,6 +1330,15 @@ export const statements: Record<string, IntentScript> = {
           'Agreed. When I close them, they stay closed.',
         ],
       },
+      {
+        when: 'core now:setTarget|now:stagedTarget !yielded',
+        text: 'More closed and fewer coming back. That’s two numbers to be nervous about.',
+      },
+      {
+        when: 'yielded now:setTarget|now:stagedTarget',
+        emotion: 'hopeful',
+        text: 'Tickets up and reopens down. Yes, I’ll sign up to both.',
+      },
     ],
   },
   mustImprove: {
@@ -917,8 +1377,69 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: [
           'It’s got to improve, and I’m going to see that it does.',
-          'I will. I don’t want another chat like this one.',
+          'It’ll get better. I don’t want another chat like this one.',
         ],
+      },
+      {
+        when: 'offended !yielded',
+        emotion: 'withdrawn',
+        text: [
+          'I know it has to get better. Being told off doesn’t tell me how.',
+          'I’ll try. I was already trying.',
+        ],
+      },
+      {
+        when: 'core disclosed !yielded',
+        text: 'It has to come up, I know. I don’t think it will while I’m still guessing.',
+      },
+      { when: 'conceded', emotion: 'puzzled', text: 'Oh. So you do want something to change.' },
+      {
+        when: 'core after:smallTweak no !offended|conceded|yielded',
+        text: 'So it’s a big thing, and it has to get better. I thought I was already doing my best.',
+      },
+    ],
+  },
+  softRequest: {
+    kind: 'remark',
+    emotion: 'hopeful',
+    patterns: [
+      'few_more|couple_more|bit_quicker|little_quicker|bit_faster|pick_up_the_pace|nudge|creep !@team !people',
+    ],
+    examples: [
+      'A few more would be nice, if possible',
+      'Maybe try and do a few more if you can',
+      'It’d be nice to see it creep up a bit',
+      'You could perhaps be a touch quicker',
+      'Maybe nudge it up at some point',
+      'Ideally a bit closer to thirty, no rush',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'A few more tickets, when I can. That doesn’t sound too frightening.',
+          'Nudge it upwards, okay. It sounds more like a wish than a must.',
+          'So a bit more from me, roughly. I can lean in that direction.',
+        ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: [
+          'A few extra when I get the chance. I can do that, no bother.',
+          'I’ll squeeze the odd extra one in, if it’s going.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'I’ll push it up. You can be firmer than that, I can take it.',
+          'More from me, yes. I’m treating it as a must.',
+        ],
+      },
+      {
+        when: '!yielded|conceded now:allFine|now:minimise|now:lowerBar|now:doubtFigures|now:dropIt',
+        text: 'A few more tickets, and no need to panic. That’s a very nice kind of feedback.',
       },
     ],
   },
@@ -939,7 +1460,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded !disclosed',
         text: [
-          'Asking. Yes. It’s just some questions have a sell-by date.',
+          'I know I should ask. It’s just that some questions have a sell-by date.',
           'I always mean to ask. Then everybody looks so busy and clever.',
         ],
       },
@@ -947,14 +1468,43 @@ export const statements: Record<string, IntentScript> = {
         when: '!yielded disclosed',
         text: [
           'Asking’s the bit I’m worst at. Though I’ve just told you the big one.',
-          'It’d be quicker than guessing. I’ll go scarlet, mind.',
+          'Speaking up would be quicker than guessing. I’ll go scarlet, mind.',
         ],
       },
       {
         when: 'yielded',
         emotion: 'hopeful',
-        text: ['I’ll ask. Even the ones that make me go red.', 'Stuck means speak up. I can do that.'],
+        text: ['I’ll speak up. Even when it makes me go red.', 'Stuck means speak up. I can do that.'],
       },
+    ],
+  },
+  learnProduct: {
+    kind: 'request',
+    emotion: 'embarrassed',
+    expectedWhen: 'disclosed|afterCue',
+    patterns: [],
+    examples: [
+      'Then learn it',
+      'You need to learn the product',
+      'Read the manual',
+      'It’s your job to know the product',
+      'Get yourself up to speed',
+      'Go and study the documentation',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'I do need to know it better. I’ve been trying by myself, and it’s slow going.',
+          'I want to learn it. On my own it just hasn’t been sticking.',
+        ],
+      },
+      {
+        when: 'offended !yielded',
+        emotion: 'withdrawn',
+        text: 'I’ve been trying to learn it. I’ll keep trying.',
+      },
+      { when: 'yielded', text: 'I’ll get it learned. Properly, this time.' },
     ],
   },
   checkBeforeClosing: {
@@ -999,7 +1549,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!yielded !disclosed',
-        text: 'Writing it all down. It might come out longer than you’re expecting.',
+        text: 'I can put that together. It might come out longer than you’re expecting.',
       },
       {
         when: '!yielded disclosed',
@@ -1018,7 +1568,7 @@ export const statements: Record<string, IntentScript> = {
   lessSocial: {
     kind: 'request',
     emotion: 'hurt',
-    patterns: [],
+    patterns: ['less|cut|stop chat|chatting|social|socialising'],
     examples: [
       'Spend less time chatting',
       'Cut back on the social stuff',
@@ -1047,6 +1597,8 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'relieved',
     patterns: [
       '#commitment|let_us book|enrol|arrange|get|put|sign|schedule|organise|set @training !#negated !#past',
+      '@training next|could|might|should|will|can|let_us !#negated !#past !#question !once !after !should_have',
+      'get_you|put_you|book_you|send_you|sign_you @training|session !#negated !#past',
     ],
     examples: [
       'I’ll book you on the next product course',
@@ -1064,18 +1616,30 @@ export const statements: Record<string, IntentScript> = {
         when: '!disclosed',
         emotion: 'embarrassed',
         text: [
-          '[Jamie looks up very fast.] Training. Yes, please. As a refresher, obviously. From the very beginning, ideally.',
-          'I’d really like a course. More than you’d think, actually.',
+          '[Jamie looks up very fast.] Training. Yes, please. From the very beginning, ideally.',
+          'I’d really like the training. More than you’d think, actually.',
         ],
+      },
+      {
+        when: '!disclosed again',
+        emotion: 'embarrassed',
+        text: 'I’ll be at that training, don’t worry. I need it.',
       },
       {
         when: 'disclosed',
         text: [
           'The actual training. Oh, yes please. I’ll sit at the front.',
-          'I’d love to do the course. I’ve wanted that for six months and couldn’t say.',
-          'A real go at the training. I could hug you. I won’t, but I could.',
+          'I’d love to do the training. I’ve wanted that for six months and couldn’t say.',
           'Yes to the training. A thousand times yes.',
         ],
+      },
+      {
+        when: 'core now:offerBuddy !again !offended',
+        text: 'Training, and someone to learn from. Oh, yes please, to both.',
+      },
+      {
+        when: 'core now:offerCoaching !again !offended',
+        text: 'Training, and help with the real tickets too. Yes, please. That’s such a relief.',
       },
       {
         when: 'disclosed again',
@@ -1084,6 +1648,15 @@ export const statements: Record<string, IntentScript> = {
           'I can’t wait to do that course and finally know what the buttons do.',
           'Training’s top of my list. Underlined twice.',
         ],
+      },
+      {
+        when: 'core offended',
+        emotion: 'withdrawn',
+        text: ['I’ll do the training. I do want to.', 'I’ll be on the course.'],
+      },
+      {
+        when: 'again now:setTarget|now:stagedTarget|now:reviewDate !offended',
+        text: ['I’m so glad the training’s part of it.', 'And the training’s what’ll make it possible.'],
       },
     ],
   },
@@ -1104,8 +1677,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'Someone to sit with would be lovely. A bit scary, them seeing how I work, but yes.',
-          'I’d like a buddy. I could watch what they click.',
+          'Someone to learn from would be lovely. A bit scary, them seeing how I work, but yes.',
+          'I’d like someone alongside me. I could watch what they click.',
         ],
       },
       {
@@ -1116,9 +1689,17 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'again',
-        text: ['Buddying up, yes. I’ll pay them in biscuits.', 'I’ll stick to them like a sticker.'],
+        when: 'core now:offerTraining !again !offended',
+        text: 'The training and a person to ask. I’d love both of those, thank you.',
       },
+      {
+        when: 'again',
+        text: [
+          'Buddying up, yes. I’ll pay them in biscuits.',
+          'That’ll be good. I’ll stick to them like a sticker.',
+        ],
+      },
+      { when: 'core offended', emotion: 'withdrawn', text: 'I’ll sit with whoever you say.' },
     ],
   },
   offerCoaching: {
@@ -1139,18 +1720,23 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'You’d go through it with me. Okay, yes. You might see some odd methods.',
-          'That’s your own time you’re giving up. Thank you. I’d like that.',
+          'Going through them together would help. You might see some odd methods, mind.',
+          'I’d like a second pair of eyes on my tickets. Thank you.',
         ],
       },
       {
         when: 'disclosed',
         text: [
-          'Going through real ones with you, and no bluffing. I’d love that.',
-          'Yes, please. You can stop me right where I start guessing.',
+          'Going through real ones together, and no bluffing. I’d love that.',
+          'Yes, please. I could be stopped right where I start guessing.',
         ],
       },
-      { when: 'again', text: 'Time with you, yes. I’ll save up my nastiest tickets.' },
+      {
+        when: 'core now:offerTraining !again !offended',
+        text: 'The training, plus time on real tickets together. That’s more than I’d dared hope for.',
+      },
+      { when: 'again', text: 'Time on them together, yes. I’ll save up my nastiest tickets.' },
+      { when: 'core offended', emotion: 'withdrawn', text: 'All right. We can go through them.' },
     ],
   },
   offerMaterials: {
@@ -1168,9 +1754,9 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!disclosed',
-        text: 'Something I can read on my own, quietly. Ooh, yes. The basic ones too, please.',
+        text: 'Something I can go through on my own. Ooh, yes. The basic bits too, please.',
       },
-      { when: 'disclosed', text: 'Proper notes, instead of my scribbles. I’ll go through every bit.' },
+      { when: 'disclosed', text: 'Proper material, instead of my scribbles. I’ll go through every bit.' },
       'I’ll take anything written down. I’ve got highlighters.',
     ],
   },
@@ -1195,7 +1781,7 @@ export const statements: Record<string, IntentScript> = {
   offerSupport: {
     kind: 'offer',
     emotion: 'hopeful',
-    patterns: [],
+    patterns: ['here_to_help|want_to_help|will_help|will_support|not_alone'],
     examples: [
       'I’m here to help',
       'I’ll support you',
@@ -1216,10 +1802,29 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'Thank you. It’s less horrible if I’m not on my own with it.',
           'That’s kind. I think I’m going to need the help.',
-          'I’m glad you’re on my side. I wasn’t sure, for a minute.',
+          'I’m glad you’re on my side.',
         ],
       },
       { when: 'disclosed', text: 'Thanks. I’ve been doing it by myself so long, help sounds heavenly.' },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: 'I’d like some help. It hasn’t felt like help so far.',
+      },
+      { when: 'conceded', emotion: 'pleased', text: 'Aw, that’s sweet. I’ll shout if I ever need anything.' },
+      {
+        when: 'yielded',
+        text: [
+          'Thank you. Knowing you’re behind me makes it feel doable.',
+          'I’ll take you up on that, this time.',
+        ],
+      },
+      { when: 'core afterCue question !disclosed', text: 'That’s kind of you.' },
+      {
+        when: 'core after:smallTweak no !offended|conceded|yielded',
+        text: 'Not a little thing, then. I’m glad you want to help, because I’ll need it.',
+      },
+      { when: 'core after:whatIfMiss', text: 'Okay. That’s less frightening, if I’m not on my own with it.' },
     ],
   },
   planTogether: {
@@ -1256,7 +1861,10 @@ export const statements: Record<string, IntentScript> = {
   reviewDate: {
     kind: 'offer',
     emotion: 'guarded',
-    patterns: ['review|@followUp|reassess|reconvene #date !#past !every !each !weekly !@training'],
+    patterns: [
+      'review|@followUp|reassess|reconvene #date !#past !every !each !weekly !@training',
+      'review|reassess @period #number|next !#past !every !each !weekly !@ticket',
+    ],
     examples: [
       'We’ll review it in four weeks',
       'Let’s meet again on the fifteenth',
@@ -1281,29 +1889,41 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'core !yielded date !word:today',
-        text: [
-          'We look again {onDate}. Okay. Gulp.',
-          'So we check my numbers {onDate}. I’ve got butterflies already.',
-        ],
+        when: 'core !yielded date !word:today|word:recurrence !now:weeklyCheckIn|now:setTarget|now:stagedTarget|now:offerTraining',
+        text: '{date}, okay. I’ve got butterflies about that review already.',
       },
+      {
+        when: 'core !yielded now:weeklyCheckIn',
+        text: 'Check-ins along the way, then a proper review. Okay. At least nothing can sneak up on me.',
+      },
+      {
+        when: 'core offended',
+        emotion: 'withdrawn',
+        text: ['I’ll put the date in my diary.', 'I’ll be there.'],
+      },
+      { when: 'core conceded', emotion: 'pleased', text: 'Another catch-up, lovely. It’s in the diary.' },
       {
         when: 'yielded',
         emotion: 'hopeful',
         text: [
-          'That’s the review in my diary. In pen.',
+          'That date’s going in, in pen.',
           'That date works. I want to have something good to show you.',
           'I’ll be there, and I’ll know my own numbers this time.',
         ],
       },
       {
-        when: 'yielded date !word:today',
+        when: 'yielded date !word:today|word:recurrence !offended !again !now:weeklyCheckIn|now:setTarget|now:stagedTarget|now:offerTraining',
         emotion: 'hopeful',
-        text: [
-          'We review it {onDate}. That’s going in, in pen.',
-          'We’ll see where I’ve got to {onDate}. I’ll be ready.',
-          'A review {onDate}. [Jamie draws a star next to it.]',
-        ],
+        text: ['{date}, yes. I’ll be ready.', '{date}. I’m drawing a star next to that.'],
+      },
+      { when: 'concluded again', emotion: 'hopeful', text: 'See you then. I’ll have my numbers with me.' },
+      {
+        when: 'core after:whatIfMiss !offended|conceded|yielded',
+        text: 'So we see where I am at the review, and go from there. Okay.',
+      },
+      {
+        when: 'core now:offerTraining !now:setTarget|now:stagedTarget !offended|conceded|yielded',
+        text: 'Training first, then a date to see how I’m doing. Okay. I’d like that, nerves aside.',
       },
     ],
   },
@@ -1329,6 +1949,7 @@ export const statements: Record<string, IntentScript> = {
           'I’ll set it to repeat in my calendar.',
         ],
       },
+      { when: 'offended', emotion: 'withdrawn', text: 'Regular meetings. All right.' },
     ],
   },
   vagueReview: {
@@ -1345,11 +1966,17 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!said:reviewDate',
-        next: 'askReview',
+        when: 'core !said:reviewDate !conceded',
+        next: 'askReviewDay',
         text: ['So we’ll be coming back to it. Okay.', 'Looking at it again makes sense.'],
       },
       { when: 'said:reviewDate', text: 'Good. I’d rather you kept an eye on it than left me to wonder.' },
+      { when: '!core', emotion: 'pleased', text: 'Any time! I do like our chats.' },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: ['Some time or other, lovely. No rush at my end.', 'We’ll play it by ear, then. Suits me.'],
+      },
     ],
   },
   promotionLater: {
@@ -1365,14 +1992,29 @@ export const statements: Record<string, IntentScript> = {
       'Get the basics right first and then we’ll discuss your career',
     ],
     lines: [
-      'So it’s ‘not yet’ rather than ‘not ever’. I can live on that.',
-      'This job first, and then we can talk about the next. Okay.',
       {
-        when: 'yielded',
+        when: 'word:promotion|after:stillSenior|after:courseThenSenior|after:promptSenior|after:escalateApply|firstExchange',
+        text: 'So senior’s a ‘not yet’ rather than a ‘not ever’. I can live on that.',
+      },
+      {
+        when: 'word:promotion|after:stillSenior|after:courseThenSenior|after:promptSenior|after:escalateApply|firstExchange',
+        text: 'Senior can wait till I’ve got this job right. Okay.',
+      },
+      {
+        when: '!core word:promotion|after:stillSenior|after:courseThenSenior|after:promptSenior|after:escalateApply|firstExchange',
+        text: 'Senior later on, then. I’d rather hoped it was today.',
+      },
+      {
+        when: 'yielded word:promotion|after:stillSenior|after:courseThenSenior|after:promptSenior|after:escalateApply|firstExchange',
         text: [
           'I’ll keep the promotion speech in a drawer till I’ve earned it.',
           'Standard first, senior chat after. That’s the right way round.',
         ],
+      },
+      {
+        when: 'conceded word:promotion|after:stillSenior|after:courseThenSenior|after:promptSenior|after:escalateApply|firstExchange',
+        emotion: 'pleased',
+        text: 'Senior a bit later on, then. I can be patient!',
       },
     ],
   },
@@ -1391,6 +2033,32 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       'Having it written down would help. Half of this is just ringing in my ears.',
       'Thanks. I’ll read it when my face has cooled down.',
+      { when: 'yielded', text: 'Yes, please send it. Then I can’t remember only the nice bits.' },
+    ],
+  },
+  recapPlan: {
+    kind: 'remark',
+    emotion: 'hopeful',
+    expectedWhen: 'said:setTarget',
+    patterns: ['that_is_the_plan|to_recap|to_sum_up'],
+    examples: [
+      'So that’s the plan',
+      'Let me recap',
+      'So to sum up',
+      'That’s what we’ve agreed',
+      'That’s exactly the plan',
+      'You’ve got it all',
+    ],
+    lines: [
+      { when: '!yielded', emotion: 'guarded', text: 'I’ve got it all written down. It’s still sinking in.' },
+      { when: 'yielded', text: 'That’s the plan, and I’m in.' },
+      {
+        when: 'concluded',
+        text: [
+          'Good. It’s all in the notebook, so there’s no escaping it.',
+          'Then we’ve got a plan. I feel better than I expected to.',
+        ],
+      },
     ],
   },
   workTip: {
@@ -1452,11 +2120,62 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core disclosed',
         text: [
-          'It’s been quite a morning. Thanks for being nice about it.',
+          'It’s a lot to take in at once. Thanks for being nice about it.',
           'It hurts, but part of me was always waiting for it.',
         ],
       },
       { when: 'yielded', text: 'It stung. I’m glad I know, though.' },
+      { when: 'core everOffended', text: 'It is a lot. That’s the first kind thing I’ve heard in a while.' },
+      { when: 'conceded', emotion: 'pleased', text: 'I did wobble for a second! I’m all right now.' },
+    ],
+  },
+  ackNerves: {
+    kind: 'acknowledgement',
+    emotion: 'hopeful',
+    expectedWhen: 'said:setTarget|disclosed',
+    patterns: [],
+    examples: [
+      'It’s natural to be nervous',
+      'Being scared is understandable',
+      'I know it feels like a big jump',
+      'I don’t need a promise, just a real try',
+      'It’s okay to be scared',
+      'You don’t have to be perfect',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'That takes some of the fright out of it. I just don’t want to let you down.',
+          'It does feel big from here. It helps that you know that.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'Thanks. I’m still nervous, but it’s the useful kind now.',
+          'That makes it much less scary to have a go.',
+        ],
+      },
+    ],
+  },
+  ifTargetMissed: {
+    kind: 'acknowledgement',
+    emotion: 'guarded',
+    expectedWhen: 'said:setTarget',
+    patterns: ['cross_that_bridge|if_it_happens|if_that_happens|look_at_why|work_out_why|find_out_why'],
+    examples: [
+      'Then we’ll look at why and adjust the plan',
+      'We’ll cross that bridge if we come to it',
+      'If you fall short we’ll talk about what’s next',
+      'We’d see it early and change the support',
+      'Then we have another conversation',
+      'We’ll work out what else you need',
+    ],
+    lines: [
+      'So if I fall short, we talk about it properly. I can cope with that.',
+      'Okay. One step at a time, and no nasty surprises.',
+      { when: 'yielded', text: 'That’s fair. I’d want to know early if I was slipping.' },
     ],
   },
   ackPromotion: {
@@ -1575,6 +2294,10 @@ export const statements: Record<string, IntentScript> = {
           'I wish I’d known you’d take it like this. I’d have said months ago.',
         ],
       },
+      {
+        when: 'core after:feelFoolish',
+        text: 'Thank you. I suppose I couldn’t know what nobody had told me.',
+      },
     ],
   },
   thankHonesty: {
@@ -1658,10 +2381,37 @@ export const statements: Record<string, IntentScript> = {
       },
     ],
   },
+  creditCoping: {
+    kind: 'acknowledgement',
+    emotion: 'relieved',
+    expectedWhen: 'disclosed',
+    patterns: [],
+    examples: [
+      'Twenty a week with no training is actually impressive',
+      'You’ve done well to get this far without it',
+      'I’m amazed you’ve managed at all',
+      'You taught yourself a lot',
+      'That took some resourcefulness',
+      'Imagine what you’ll do once you’re trained',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'I’d never looked at it that way round. I only ever saw what I didn’t know.',
+          'That’s a kind way to see six months of muddling through.',
+        ],
+      },
+      { when: '!disclosed', text: 'I’ve muddled through, I suppose. It’s taken some doing.' },
+    ],
+  },
   ownSilence: {
     kind: 'acknowledgement',
     emotion: 'hurt',
-    patterns: ['#speaker|we|someone should_have told|said|raised|flagged|tell|raise !#question !you_should'],
+    patterns: [
+      '#speaker|we|someone should_have told|said|raised|flagged|tell|raise !#question !you_should',
+      'my_fault|my_bad|on_me|my_mistake !@training !#question',
+    ],
     examples: [
       'I should have told you sooner',
       'It’s my fault nobody said anything',
@@ -1693,6 +2443,44 @@ export const statements: Record<string, IntentScript> = {
           'Thanks. I can hardly tell anyone off for keeping quiet.',
         ],
       },
+      {
+        when: 'core after:nobodySaid act:agreement !act:ownership|act:apology',
+        text: 'So the quiet wasn’t a thumbs-up. I do wish I’d known.',
+      },
+      { when: 'core question !yielded', text: 'Thank you for saying so.' },
+    ],
+  },
+  sorryToRaise: {
+    kind: 'acknowledgement',
+    emotion: 'hurt',
+    patterns: ['spring|sprung|feel_awful|feel_terrible|feel_bad|hate_to|did_not_mean_to #speaker'],
+    examples: [
+      'Sorry to spring this on you',
+      'I feel awful bringing it up',
+      'I hate having to say this',
+      'I didn’t mean to upset you',
+      'Sorry, I don’t want to ruin your day',
+      'I’m so sorry, please don’t be sad',
+    ],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'puzzled',
+        text: 'Aw, don’t feel bad! I’m not even sure what you’re sorry for.',
+      },
+      {
+        when: 'core',
+        text: [
+          'It’s all right. It was a jolt, but I can tell you’re not enjoying it either.',
+          'You don’t have to feel bad. I just wasn’t expecting it.',
+        ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: ['Aw, don’t feel bad! No harm done.', 'Honestly, it’s forgotten already.'],
+      },
+      { when: 'yielded', text: 'Don’t be sorry. I needed telling.' },
     ],
   },
   ownOnboarding: {
@@ -1745,7 +2533,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'core',
         text: [
           'Oh, thank goodness. My brain had already packed my desk.',
-          'Okay. Still got a job. I can breathe a bit.',
+          'Okay. So it’s not as dire as I feared. I can breathe a bit.',
         ],
       },
     ],
@@ -1768,14 +2556,21 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core !yielded',
         text: [
-          'I hope you’re right. I was sure of myself ten minutes ago.',
+          'I hope so. I was sure of myself ten minutes ago.',
           'It helps that you haven’t written me off.',
         ],
       },
-      { when: 'core disclosed', text: 'So it can be mended. It’s felt so permanent, in my head.' },
+      { when: 'core disclosed', text: 'I hope so. It’s felt so permanent, in my head.' },
       {
         when: 'yielded',
         text: ['Thank you. I’m starting to think I can, too.', 'I’m going to try and prove you right.'],
+      },
+      { when: 'conceded', emotion: 'pleased', text: 'Aw, thanks. I think I’ll be just fine too!' },
+      { when: 'core disclosed !yielded', text: 'It means a lot that you still think that, now you know.' },
+      { when: 'core after:whatIfMiss', text: 'So we’re planning on me making it. I hope you’re right.' },
+      {
+        when: 'core after:doubtAbility|after:confirmTarget !yielded',
+        text: 'Thank you. If you think I can, that’s a start.',
       },
     ],
   },
@@ -1793,7 +2588,7 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       'The work, not me. I’ll try and keep those apart. They’re a bit tangled.',
-      'Thanks. I do tend to hear ‘we don’t like you’ when nobody’s said it.',
+      'Thanks. It’s hard not to take it to heart, so that helps.',
     ],
   },
   confidential: {
@@ -1818,6 +2613,24 @@ export const statements: Record<string, IntentScript> = {
           'Oh, good. That was the bit keeping me awake.',
         ],
       },
+    ],
+  },
+  teamWontMind: {
+    kind: 'acknowledgement',
+    emotion: 'relieved',
+    expectedWhen: 'disclosed',
+    patterns: [],
+    examples: [
+      'Nobody will think less of you',
+      'The team likes you and they’ll want to help',
+      'People go on courses all the time',
+      'They won’t judge you',
+      'They’ll respect you for sorting it out',
+      'I doubt anyone will even notice',
+    ],
+    lines: [
+      'I hope you’re right. They are a kind lot, really.',
+      'I suppose I wouldn’t think twice if it was one of them.',
     ],
   },
   safeToAsk: {
@@ -1865,7 +2678,7 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!core',
+        when: '!core !now:noPromotion|now:badNews|now:slightlyLow|now:mixedReview|now:reopens|now:ticketCount|now:minimise|now:performanceAgenda|now:parkPromotion',
         text: [
           'All good with me, thanks! I’ve been baking, and the team quiz is nearly written.',
           'Oh, I’m grand! I got a seat on the bus and somebody’s dog said hello.',
@@ -1896,13 +2709,34 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!core',
+        when: '!core !now:noPromotion|now:badNews|now:slightlyLow|now:mixedReview|now:reopens|now:ticketCount|now:minimise|now:performanceAgenda|now:parkPromotion',
         text: [
           'Thanks for having me! Ooh, it’s cosy in this room.',
           'Of course! [Jamie settles in, notebook open.]',
         ],
       },
       { when: 'core', emotion: 'guarded', text: 'I’m not going anywhere. My legs have gone funny.' },
+    ],
+  },
+  gladHappy: {
+    kind: 'remark',
+    emotion: 'pleased',
+    expectedWhen: '!core',
+    patterns: ['glad|pleased love|enjoy|happy|settle'],
+    examples: [
+      'I’m glad you’re enjoying it',
+      'Great that you’re loving it',
+      'It’s lovely that you’re so keen',
+      'Good to hear you’ve settled in',
+      'Six months has flown by',
+      'I love the enthusiasm',
+    ],
+    lines: [
+      {
+        when: '!core !now:noPromotion|now:badNews|now:slightlyLow|now:mixedReview|now:reopens|now:ticketCount|now:minimise|now:performanceAgenda|now:parkPromotion',
+        text: ['I really am happy here! It’s flown by.', 'I can’t help it, I just like coming in.'],
+      },
+      { when: 'core', emotion: 'hurt', text: 'I do love it here. That’s why this matters so much.' },
     ],
   },
   performanceAgenda: {
@@ -1924,7 +2758,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!core',
         text: [
-          'Ooh, how I’m getting on. Brill. Nobody’s really told me yet.',
+          'Ooh, my work, yes. Nobody’s really told me how I’m getting on.',
           'Lovely, I’ve been dying for some feedback. [Jamie uncaps a glittery pen.]',
         ],
       },
@@ -1933,6 +2767,8 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'guarded',
         text: ['My work. Yes. I’m listening properly now.', 'Okay. Back to how I’m actually doing.'],
       },
+      { when: '!core word:ticket', text: 'My tickets, okay! I’ve always thought those were going nicely.' },
+      { when: 'offended', emotion: 'withdrawn', text: 'My work. Go ahead.' },
     ],
   },
   badNews: {
@@ -1961,6 +2797,40 @@ export const statements: Record<string, IntentScript> = {
         when: 'core',
         text: ['Okay. I’d rather have it straight, I think.', 'Right. I’m holding on to the chair.'],
       },
+      { when: '!core firstExchange', text: 'Oh. So not the chat I was picturing. [Jamie sits up.]' },
+    ],
+  },
+  mixedReview: {
+    kind: 'remark',
+    emotion: 'hopeful',
+    expectedWhen: '!core',
+    patterns: ['mixed|yes_and_no|room_for_improvement'],
+    examples: [
+      'It’s a mixed bag',
+      'Some things are good and some less so',
+      'There are a few areas to work on',
+      'There’s room for improvement',
+      'In some ways yes and in some ways no',
+      'There are one or two bits to look at',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'Some good bits and some to work on. I’m mostly hearing the good bits.',
+          'Room to grow, okay! Everybody’s got some of that.',
+        ],
+      },
+      { when: 'core', text: 'So it’s not all bad, but it’s not all right either.' },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'The odd thing to polish, like anyone. That’s fine by me.',
+      },
+      {
+        when: '!core now:slightlyLow|word:ticket',
+        text: 'So mostly good, with a question mark over my tickets.',
+      },
     ],
   },
   praiseWarmth: {
@@ -1978,7 +2848,7 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!core',
+        when: '!core !now:noPromotion|now:badNews|now:slightlyLow|now:mixedReview|now:reopens|now:ticketCount|now:minimise|now:performanceAgenda|now:parkPromotion|act:hedge|word:ticket',
         text: [
           'Aw, stop it! I do love it here. I knew this was going to be a nice one.',
           '[Jamie beams.] That’s going straight in my promotion speech.',
@@ -1986,7 +2856,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'core !yielded',
+        when: 'core !yielded !now:likedNotEnough|now:belowStandard|now:ticketGap|now:lowVolume',
         emotion: 'hopeful',
         text: [
           'Thank you. So I’m getting the people bit right, at least.',
@@ -2006,6 +2876,28 @@ export const statements: Record<string, IntentScript> = {
         when: 'conceded',
         text: ['[Jamie glows.] Honestly, best meeting ever.', 'Stop, my head won’t fit through the door!'],
       },
+      {
+        when: '!core said:noPromotion|said:badNews|said:parkPromotion|act:hedge|now:performanceAgenda !now:slightlyLow|now:mixedReview|now:reopens|now:ticketCount|now:minimise|word:ticket',
+        text: 'That’s lovely to hear. I can feel a ‘but’ coming, though.',
+      },
+      {
+        when: 'core everOffended !conceded',
+        emotion: 'guarded',
+        text: 'That’s nice to hear. It’s hard to enjoy it just now.',
+      },
+      {
+        when: '!core after:promptHappy|after:promptBelow !conceded',
+        text: 'That’s lovely, though it’s about me rather than the work.',
+      },
+      {
+        when: '!core word:ticket !now:slightlyLow|now:reopens|now:ticketCount|now:minimise|now:mustImprove|now:setTarget',
+        text: 'Aw, thank you! I did catch something about tickets in there too.',
+      },
+      {
+        when: 'core now:likedNotEnough !offended|conceded|yielded',
+        text: 'So I’m getting the people bit right, and it still isn’t enough by itself.',
+      },
+      { when: 'conceded concluded', text: 'Aw, thank you! What a lovely note to finish on.' },
     ],
   },
   parkPromotion: {
@@ -2023,6 +2915,24 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       'Okay, senior stuff on the shelf. The job I’ve actually got first.',
       'Parking it. [Jamie folds down the corner of a page.]',
+    ],
+  },
+  promotionMaybe: {
+    kind: 'remark',
+    emotion: 'hopeful',
+    patterns: ['never_say_never'],
+    examples: [
+      'Never say never',
+      'We’ll see about the promotion',
+      'Maybe, it depends on a few things',
+      'I’d have to think about the senior role',
+      'It’s not really up to me who gets promoted',
+      'Possibly, who knows',
+    ],
+    lines: [
+      'That’s not a no to senior, so I’m keeping my speech handy.',
+      'I’ll file senior under ‘maybe’, then. I’m good at hoping.',
+      { when: 'yielded', text: 'I won’t pin anything on a maybe. This job first.' },
     ],
   },
   whyTelling: {
@@ -2047,8 +2957,13 @@ export const statements: Record<string, IntentScript> = {
         when: 'core',
         text: [
           'I suppose knowing now beats bouncing along for another six months.',
-          'I get why you’re saying it. I’ll be grateful by about Thursday.',
+          'So I’m hearing it now. I expect I’ll be grateful, once it stops stinging.',
         ],
+      },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: 'You’re telling me now, yes. I wish it had been sooner.',
       },
     ],
   },
@@ -2086,7 +3001,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         emotion: 'defensive',
-        text: 'Maybe I should have checked. I didn’t know there was anything to check.',
+        text: 'Maybe I should have spoken up. It never felt like the right moment.',
       },
       {
         when: 'disclosed',
@@ -2094,6 +3009,33 @@ export const statements: Record<string, IntentScript> = {
           'I know. I should have said on day one. I’m sorry.',
           'You’re right. I kept thinking I’d catch up before it mattered.',
         ],
+      },
+    ],
+  },
+  shouldHaveKnown: {
+    kind: 'remark',
+    emotion: 'defensive',
+    patterns: ['on_the_dashboard|on_the_whiteboard|on_the_wall !#question !#speaker'],
+    examples: [
+      'The numbers are on the dashboard',
+      'You should have known',
+      'You shouldn’t need telling',
+      'The target is on the whiteboard',
+      'You could have checked your own stats',
+      'It was in your job description',
+    ],
+    lines: [
+      'I suppose I could have looked. With nobody saying anything, I assumed I was fine.',
+      'I never checked, that’s true. I went by how friendly everyone was.',
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: 'Maybe I should have looked. I thought a manager would tell me.',
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: 'I should have been watching my own numbers. I will be now.',
       },
     ],
   },
@@ -2123,6 +3065,7 @@ export const statements: Record<string, IntentScript> = {
           'Thank you for telling me properly. It can’t have been fun.',
         ],
       },
+      { when: 'concluded', text: 'That’s kind. You made it easier than it might have been.' },
     ],
   },
   offerBreak: {
