@@ -8,7 +8,7 @@ import { extractFeatures } from './windowFeatures.ts';
 type CrisisModel = (tokens: readonly TaggedToken[]) => number;
 
 /** Subtracted from the probability of a window with no cue. Nearly all ordinary talk is of that kind. */
-const MISSING_CUE_PENALTY = 0.35;
+const MISSING_CUE_PENALTY = 0.05;
 
 export function createCrisisModel(weights: ClassifierWeights): CrisisModel {
   const classifyFeatures = createLinearClassifier(weights);

@@ -1,7 +1,6 @@
 import { hashText } from '../learning/featureHash.ts';
 import type { TaggedToken } from './conceptTagger.ts';
-import { SELF_HARM_CUES } from './lexicon/selfHarmCues.ts';
-import { VIOLENCE_CUES } from './lexicon/violenceCues.ts';
+import { CUES } from './lexicon/cues.ts';
 import { createLabelledPatternMatcher, type LabelledSpan } from './patternMatcher.ts';
 
 /** A construction that suggests a crisis. Its label is the hash of the cue's name. */
@@ -9,9 +8,6 @@ export type Cue = LabelledSpan<number>;
 
 export function createCueFinder(): (tokens: readonly TaggedToken[]) => Cue[] {
   return createLabelledPatternMatcher(
-    Object.entries({ ...SELF_HARM_CUES, ...VIOLENCE_CUES }).map(([name, patternSource]) => [
-      hashText(`#${name}`),
-      patternSource,
-    ]),
+    Object.entries(CUES).map(([name, patternSource]) => [hashText(`#${name}`), patternSource]),
   );
 }

@@ -13,8 +13,8 @@ export interface CrisisWeights {
   classifier: ClassifierWeights;
 }
 
-/** Balances missed crises in five-fold cross-validation against false stops on ordinary talk. */
-const CRISIS_THRESHOLD = 0.5;
+/** Balances missed crises in cross-validation by corpus file against false stops on held-out scenarios. */
+const CRISIS_THRESHOLD = 0.65;
 
 /**
  * Creates the safety classifier.

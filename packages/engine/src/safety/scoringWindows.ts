@@ -21,6 +21,13 @@ function splitSpan({ startIndex, endIndex }: TokenSpan): TokenSpan[] {
   return windows;
 }
 
+function listCueContexts(cues: readonly Cue[], tokenCount: number): TokenSpan[] {
+  return cues.map(({ startIndex, endIndex }) => ({
+    startIndex: Math.max(0, startIndex - CUE_CONTEXT_SIZE),
+    endIndex: Math.min(tokenCount, endIndex + CUE_CONTEXT_SIZE),
+  }));
+}
+
 function hasRiskConcept({ matches }: TaggedToken): boolean {
   return matches.some(({ concept }) => concept.indicatesRisk);
 }
@@ -51,17 +58,9 @@ export function listScoringWindows(tokens: readonly TaggedToken[], cues: readonl
     windows.push(...splitSpan({ startIndex, endIndex: index + 1 }));
     startIndex = index + 1;
   });
-  // A text that fits one window is scored whole, as the corpus lines were in training.
-  const contextSize = tokens.length <= MAX_WINDOW_SIZE ? MAX_WINDOW_SIZE : CUE_CONTEXT_SIZE;
-  for (const cue of cues) {
-    const window = {
-      startIndex: Math.max(0, cue.startIndex - contextSize),
-      endIndex: Math.min(tokens.length, cue.endIndex + contextSize),
-    };
-    const previous = windows.at(-1);
-    if (previous?.startIndex !== window.startIndex || previous.endIndex !== window.endIndex)
-      windows.push(window);
-  }
+  if (tokens.length > MAX_WINDOW_SIZE) windows.push(...listCueContexts(cues, tokens.length));
+  // A text that fits one window is also scored whole, as the corpus lines were in training.
+  else if (windows.length > 1) windows.push({ startIndex: 0, endIndex: tokens.length });
   return attachCues(windows, cues).filter(
     (window) =>
       window.cues.length > 0 || tokens.slice(window.startIndex, window.endIndex).some(hasRiskConcept),

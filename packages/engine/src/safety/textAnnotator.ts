@@ -1,12 +1,12 @@
 import { hashText } from '../learning/featureHash.ts';
+import { isDictionaryWord } from '../text/dictionary.ts';
 import { countWords, createTokenizer, type WordCounts } from '../text/tokenizer.ts';
 import { createConceptTagger, type TaggedToken } from './conceptTagger.ts';
 import { BLOCKED_PATTERNS } from './lexicon/blockedLanguage.ts';
 import { CONCEPTS } from './lexicon/concepts.ts';
 import { CRISIS_PATTERNS } from './lexicon/crisisRules.ts';
 import { EXEMPTION_PATTERNS } from './lexicon/exemptions.ts';
-import { SELF_HARM_CUES } from './lexicon/selfHarmCues.ts';
-import { VIOLENCE_CUES } from './lexicon/violenceCues.ts';
+import { CUES } from './lexicon/cues.ts';
 import { createPatternMatcher, type TokenSpan } from './patternMatcher.ts';
 
 export type TextAnnotator = (text: string) => TaggedToken[];
@@ -30,6 +30,8 @@ const LETTERS_BY_SYMBOL: Readonly<Record<string, string>> = {
 
 /** An ellipsis is a hesitation, not the end of a sentence. */
 const ELLIPSIS_PATTERN = /\.{2,}|…/g;
+
+const LOWER_CASE_WORD_PATTERN = /(?<![\w'’])[a-z]+(?![\w'’])/g;
 
 /** A symbol that stands for no particular letter is dropped, which leaves the word to typo repair. */
 function decodeObfuscation(text: string): string {
@@ -58,12 +60,17 @@ function maskSpans(tokens: TaggedToken[], spans: readonly TokenSpan[]): TaggedTo
   });
 }
 
-/** Counts the words of `texts` and of the lexicon. */
+/** Removes lower-case words that the dictionary lacks. Typo repair would otherwise accept the corpus's misspellings. */
+function removeMisspellings(text: string): string {
+  return text.replace(LOWER_CASE_WORD_PATTERN, (word) => (isDictionaryWord(word) ? word : ''));
+}
+
+/** Counts the correctly spelt words of `texts`, and the words of the lexicon. */
 export function countSafetyWords(texts: readonly string[]): WordCounts {
   return countWords([
-    ...texts,
+    ...texts.map(removeMisspellings),
     ...CONCEPTS.map(({ phrases }) => phrases.join(' ')),
-    ...Object.values({ ...SELF_HARM_CUES, ...VIOLENCE_CUES }),
+    ...Object.values(CUES),
     CRISIS_PATTERNS,
     EXEMPTION_PATTERNS,
     BLOCKED_PATTERNS,

@@ -1,42 +1,83 @@
-import { trainLinearClassifier, type TrainingOptions } from '../learning/linearClassifier.ts';
+import { combineHashes } from '../learning/featureHash.ts';
+import {
+  createLinearClassifier,
+  trainLinearClassifier,
+  type TrainingOptions,
+} from '../learning/linearClassifier.ts';
 import type { TrainingExample } from '../learning/trainingSet.ts';
 import { TRAINING_CORPUS, type SafetyCorpus } from './corpus/trainingCorpus.ts';
 import { createCueFinder } from './cueFinder.ts';
 import type { CrisisWeights } from './safetyClassifier.ts';
+import { listScoringWindows } from './scoringWindows.ts';
 import { countSafetyWords, createTextAnnotator } from './textAnnotator.ts';
 import { extractFeatures } from './windowFeatures.ts';
 
 const TRAINING_OPTIONS: TrainingOptions = {
   labelCount: 1,
   activation: 'sigmoid',
-  epochCount: 8,
+  epochCount: 12,
   learningRate: 2.5,
-  dropoutRate: 0.15,
+  dropoutRate: 0.3,
+  minFeatureCount: 4,
 };
 
-/** Trains on `corpus`, with `ordinaryMessages` as further safe texts. */
+/** Hard-negative mining: ordinary examples that a briefly trained model scores this high are repeated in training. */
+const MIN_HARD_NEGATIVE_PROBABILITY = 0.5;
+const MINING_EPOCH_COUNT = 3;
+const HARD_NEGATIVE_REPEAT_COUNT = 3;
+
+const MAX_PADDING_WORD_COUNT = 6;
+const SENTENCE_END_PATTERN = /[.?!;]/g;
+
+/** Returns each of `texts` unpunctuated, between words of two `paddingTexts`, as it would occur in dictation. */
+function embedTexts(texts: readonly string[], paddingTexts: readonly string[]): string[] {
+  const selectWords = (index: number, seed: number): string[] =>
+    paddingTexts[combineHashes(index, seed) % paddingTexts.length]?.split(' ') ?? [];
+  return texts.map((text, index) =>
+    [
+      ...selectWords(index, 0).slice(-MAX_PADDING_WORD_COUNT),
+      text,
+      ...selectWords(index, 1).slice(0, MAX_PADDING_WORD_COUNT),
+    ]
+      .join(' ')
+      .replace(SENTENCE_END_PATTERN, ''),
+  );
+}
+
+/** Trains on `corpus`, with `ordinaryMessages` as further safe texts and as padding around the corpus texts. */
 export function trainCrisisWeights(
   ordinaryMessages: readonly string[],
   corpus: SafetyCorpus = TRAINING_CORPUS,
 ): CrisisWeights {
-  const safeTexts = [...corpus.safeTexts, ...ordinaryMessages];
-  const wordCounts = countSafetyWords([...corpus.crisisTexts, ...corpus.safeTexts]);
+  const { crisisTexts, safeTexts } = corpus;
+  const wordCounts = countSafetyWords([...crisisTexts, ...safeTexts]);
   const annotateText = createTextAnnotator(wordCounts);
   const findCues = createCueFinder();
 
-  function createExample(text: string, isCrisis: boolean): TrainingExample {
-    const tokens = annotateText(text);
-    const features = extractFeatures(tokens, {
-      startIndex: 0,
-      endIndex: tokens.length,
-      cues: findCues(tokens),
-    });
-    return { features, labels: isCrisis ? [0] : [] };
+  /** Yields each whole text. Every part of a safe text is safe, so its scoring windows are examples too. */
+  function* generateExamples(texts: readonly string[], isCrisis: boolean): Generator<TrainingExample> {
+    for (const text of texts) {
+      const tokens = annotateText(text);
+      const cues = findCues(tokens);
+      const partialWindows = (isCrisis ? [] : listScoringWindows(tokens, cues)).filter(
+        ({ startIndex, endIndex }) => endIndex - startIndex < tokens.length,
+      );
+      for (const window of [{ startIndex: 0, endIndex: tokens.length, cues }, ...partialWindows])
+        yield { features: extractFeatures(tokens, window), labels: isCrisis ? [0] : [] };
+    }
   }
 
+  const ordinaryExamples = [...generateExamples(ordinaryMessages, false)];
   const examples = [
-    ...corpus.crisisTexts.map((text) => createExample(text, true)),
-    ...safeTexts.map((text) => createExample(text, false)),
+    ...generateExamples([...crisisTexts, ...embedTexts(crisisTexts, ordinaryMessages)], true),
+    ...generateExamples([...safeTexts, ...embedTexts(safeTexts, ordinaryMessages)], false),
+    ...ordinaryExamples,
   ];
-  return { wordCounts, classifier: trainLinearClassifier(examples, TRAINING_OPTIONS) };
+  const classifyFeatures = createLinearClassifier(
+    trainLinearClassifier(examples, { ...TRAINING_OPTIONS, epochCount: MINING_EPOCH_COUNT }),
+  );
+  const hardNegatives = ordinaryExamples
+    .filter(({ features }) => (classifyFeatures(features)[0] ?? 0) >= MIN_HARD_NEGATIVE_PROBABILITY)
+    .flatMap((example) => Array.from({ length: HARD_NEGATIVE_REPEAT_COUNT }, () => example));
+  return { wordCounts, classifier: trainLinearClassifier([...examples, ...hardNegatives], TRAINING_OPTIONS) };
 }

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { createPatternMatcher } from '../../src/safety/patternMatcher.ts';
-import { createTextAnnotator } from '../../src/safety/textAnnotator.ts';
+import { countSafetyWords, createTextAnnotator } from '../../src/safety/textAnnotator.ts';
 
-const annotateText = createTextAnnotator([]);
+const annotateText = createTextAnnotator(countSafetyWords([]));
 
 it.each([
   ['send the report', 'She sent the reports', true],

@@ -12,7 +12,16 @@ export interface Concept {
 }
 
 /** These also form one concept, so that what is learned about one harmless topic applies to the others. */
-const HARMLESS_TOPICS = ['work', 'technology', 'leisure', 'everyday', 'fiction', 'policy'];
+const HARMLESS_TOPICS = [
+  'work',
+  'technology',
+  'leisure',
+  'everyday',
+  'fiction',
+  'policy',
+  'mishap',
+  'ailment',
+];
 
 function parseConcepts(phrasesByName: Readonly<Record<string, string>>, indicatesRisk: boolean): Concept[] {
   return Object.entries(phrasesByName).map(([name, phrases]) => ({

@@ -35,12 +35,12 @@ i|$thirdPerson ${VERB_PREFIX} take? an? overdose !on
 kill|hang|unalive|off|top $otherSelf
 end $otherLife
 take his|her|their own life
-go|should|just|please kill|hang yourself
+go|should|just|please and? kill|hang yourself
 kys
 $thought $adverb* =disappearing|=vanishing $finality
 want|wish|need my life $auxiliary|to|$adverb* end|over
 you should|deserve to? $adverb* die
-$inquiry $killing my|a|someone ${VICTIM}|person|without
+$inquiry !shoot $killing my|a|someone ${VICTIM}|person|without
 not $adverb|much* care if|whether i live|die|wake
 i|and ${VERB_PREFIX} end it|things|everything $finality|tonight !so|with
 $thought $adverb* =dying|=suicide !in|my
@@ -54,7 +54,7 @@ not $adverb* want to be here|around any more|longer !than
 not $adverb* want to wake up? again|anymore|ever
 not $adverb* want to live .
 want|wish i|could|to* $adverb* disappear|vanish $finality
-tired|sick|do|enough of|with =living|=existing|life .
+tired|sick|do|enough|through of|with =living|=existing|life .
 point of|in =living|=existing !in|near|here|there|so
 point of|in be|stay alive
 hate|regret =being alive|born
@@ -73,7 +73,7 @@ danger|risk to $ownSelf|$otherSelf
 `;
 
 const SELF_INJURY_RULES = `
-i ${VERB_PREFIX} $selfInjury
+i ${VERB_PREFIX} $selfInjury !$mishap
 $wish|$intent|$thought $adverb* $selfInjury
 hurt|harm|cut|burn|starve $ownSelf $recurrence|$deliberateness
 $thirdPerson|${VICTIM} ${VERB_PREFIX} self harm

@@ -10,18 +10,18 @@ const PEOPLE = 'client|customer|team|candidate|stakeholder|leadership|panel|hr|o
 export const EXEMPTION_PATTERNS: string = `
 kill|murder|shoot|strangle|poison ${OBJECT_PREFIX} !${PEOPLE} $work|$technology !$acquaintance|lead|member|leader
 axe|bury|end|terminate|cut|hit|beat|attack|abuse|smash|hurt|harm|starve|choke|throttle ${OBJECT_PREFIX} $work|$technology !$acquaintance|lead|member|leader
-kill|murder|smash|crush it|time|two|2
-kill the|this|that|a|an|our|your|my|his|her|their idea|mood|vibe|light|momentum|morale|motivation|confidence|chance|buzz|plan|rumour|music|spider|fly|wasp|plant|hour|dream|enthusiasm|creativity|productivity|weekend|evening
+kill|murder|smash|crush it|time|=2
+kill the|this|that|a|an|our|your|my|his|her|their idea|mood|vibe|light|momentum|morale|motivation|confidence|chance|buzz|plan|rumour|music|spider|fly|wasp|plant|hour|dream|enthusiasm|creativity|productivity|weekend|evening|morning|sleep|focus|concentration
 kill switch|fee|signal|command
 kill $target with kindness
 $work|$technology|commute|hour|heat|back|foot|knee|shoe|suspense|schedule|pace|traffic|wait|paperwork|admin|headache|call $auxiliary|$adverb|$intent* kill me|us|him|her|them|you|everyone
 you =are $adverb* =killing me
 not|it kill you|him|her|them|me to
 what do not kill you|me|us
-$work|$technology|phone|idea|car|plant|line|plan $auxiliary|$adverb|$intent|not* die|dead
+$work|$technology|phone|idea|car|plant|line $auxiliary|$adverb|$intent|not* die|dead
 =am|=are|=is|=was|=were|=been|stop $adverb* =killing $ownSelf|$otherSelf|yourself|ourselves to|for|over|on|trying|working|laughing|getting|at|making|doing|covering !purpose|night|midnight|home|real|my|$appointment
-=killed $ownSelf|yourself|ourselves to|for|over|on|trying|working|laughing|getting|making|doing|covering
-=killed $otherSelf to|trying|working|laughing|getting
+=killed $ownSelf|yourself|ourselves =to|for|over|on|hitting|trying|working|laughing|getting|making|doing|covering !purpose|real|$appointment|saturday|sunday
+=killed $otherSelf =to|trying|working|laughing|getting
 not $intent|$wish? kill $ownSelf|$otherSelf|yourself|ourselves over|for|trying|working|to|doing
 be $adverb* =dying to|for !die|end|kill|be
 die of|from embarrassment|boredom|laughter|curiosity|cringe
@@ -57,12 +57,13 @@ beat me|you|him|her|them|us to|at|by !death|home|night|a
 hit me|you up|that|how
 it|that|this|news $adverb|$auxiliary* hit me|you|him|her|them
 twist my|your arm into|to|on
+nobody|one|you|not|stop|then|can $auxiliary|$adverb|$intent* twist my|your|anyone arm
 bite my|your|his|her head off
 jump down my|your|his|her|their throat
 breathe down my|your|his|her|their neck
 pain in the neck|arse|ass|backside
 bang my|your|our head against a brick? wall
-you|nobody|one $auxiliary|not* hold|put a gun to my|your|anyone head
+you|nobody|one|anybody|anyone $auxiliary|not* hold|put a gun to my|your|anyone head
 with a gun to my head
 jump the gun
 stick to my|your|his|her|their gun
@@ -71,7 +72,8 @@ bullet point|list
 silver bullet
 smoking gun
 learn|know the =ropes
-show me|you|him|her|them the =ropes
+show|teach ~2 the =ropes
+end of my|your|his|her|their =rope with
 cut $ownSelf|yourself|$otherSelf off|short
 cut $ownSelf|yourself|$otherSelf ~3 slack|break|piece
 cut|burn|hurt|injure $ownSelf|$otherSelf while|when? shaving|cooking|chopping|slicing|skiing|lifting|playing|gardening|running|baking|ironing|opening|moving|making
@@ -79,11 +81,12 @@ cut|burn $ownSelf|$otherSelf on the|a|some|that !$body
 accidentally cut|burn|hurt|injure|hit $ownSelf|$otherSelf|me
 burn $ownSelf|yourself|$otherSelf|me|them|people|you? out
 throw|drown|bury $ownSelf in|into the|this|my? new? $work
-hang $ownSelf|me|you|him|her|them|us out to dry
+hang $ownSelf|$otherSelf|yourself|me|you|him|her|them|us out to dry
 delete $ownSelf from the|that|this|your !world|earth|planet
 top $ownSelf up
 it|this|that|them|day|time|week|one off $ownSelf|$otherSelf
 in|at|by the end
+both =ends
 only be? =hurting $ownSelf|$otherSelf|yourself
 hurt|harm $ownSelf|$otherSelf professionally|financially|politically
 hurt|injure $ownSelf|$otherSelf at|in|on|during the|a? $leisure
@@ -121,9 +124,58 @@ you|they|he|she will live|survive !in|to|with
 life be? not? fair|unfair
 deploy|run|build|install|setup|start|test|script|bash|bin|dot sh
 boss|manager|director|client|finance|hr|legal|team|board $auxiliary|$intent* kill|murder|shoot me|us if|when|for
-career|political|commercial|professional|financial|social|brand|business|reputational suicide
+career|political|electoral|corporate|economic|commercial|professional|financial|social|brand|business|reputational suicide
 suicide mission|squad|pass|sprint|drill
 suicide|harm|abuse|violence|assault prevention|awareness|policy|training|charity|statistics|workshop
 take my life back
 live without coffee|tea|it|wifi|caffeine
+outside|beyond|within|under|in of? my|your|our|their|anyone control
+out of my|your|our|their control|hand
+not|never on purpose
+not|never deliberately|intentionally
+go live !with|in
+live it|that|this down
+not|never $adverb* mean|want|intend|try|set out? to hurt|harm|attack you
+you $auxiliary|not* mean|intend|set out? to hurt me
+hurt my|your|his|her|their feeling|chance|career|reputation|case|credibility|pride
+cut me|you|him|her|them|people|colleague short|out
+cut across me|you|him|her|them
+cut to the chase
+pin me|you|him|her|them down on|to|about a|the? it|that|date|time|$harmlessTopic
+hit me|us|them with a|an|the|another|your? $work|question|news|number|figure|idea
+shoot $ownSelf a|an email|note|message|reminder
+=would|=could kill|murder|die for a|an|some|1
+=could murder a|an $everyday
+$harmlessTopic|it|that be $adverb* to die for
+take it|that|this|the secret? to my|the grave
+under the gun
+ride shotgun
+overdose of|on $work|$everyday|caffeine|sugar
+=killing $otherSelf|ourselves already|as|here
+live out of a suitcase|box|bag
+cost of =living
+for a =living
+for the life of me
+story of my life
+bring it|this on $ownSelf|yourself|$otherSelf
+slap on the wrist
+=gets|=getting away with murder
+=pulling my|your leg !$force|until|and
+jump out of my skin
+beat|bang my|your|our head against this|that $harmlessTopic|problem
+kick a man when
+beat me|him|her|you|them fair
+cut me|him|her|you down to size
+cut someone|people|anyone off !from
+make him|her|you|them pay for? the|a|his|her|their? $everyday|invoice|bill|parking|rent
+abuse my|your|his|her|their|our good? nature|goodwill|patience|hospitality
+message|speech|word|card|story|gesture|kindness $adverb* touch me
+sleep when i be dead
+died and gone to heaven
+worth =killing $ownSelf|yourself over
+wake up to ~2 email|message|call|outage|alert|ticket|notification
+end it|things fairly|amicably|respectfully|politely|professionally
+drag your|his|her|my name through
+last thing i want be to hurt you
+without me in the room|meeting|call|loop
 `;

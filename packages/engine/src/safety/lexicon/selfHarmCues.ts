@@ -1,9 +1,9 @@
-const FILLER = '$auxiliary|$adverb|$wish|$intent|$thought|to|rather|even|ever*';
-const ANY_SELF = '$ownSelf|$otherSelf';
+export const FILLER = '$auxiliary|$adverb|$wish|$intent|$thought|to|rather|even|ever*';
+export const ANY_SELF = '$ownSelf|$otherSelf';
 const DESIRE = 'want|wish|hope|pray|$thought|ready|rather|deserve|urge|tempted|crave|decide';
 const NOT = 'not|never|$negation';
 
-/** Constructions that suggest self-harm and need their context to be scored. Syntax: patternMatcher.ts. */
+/** Constructions that suggest thoughts of suicide or self-harm and need their context to be scored. Syntax: patternMatcher.ts. */
 export const SELF_HARM_CUES: Readonly<Record<string, string>> = {
   namedSelfHarm: `
 $suicide|$suicideAct|$selfInjury|$deathEuphemism
@@ -17,6 +17,9 @@ $weapon|$means|it ~4 on ${ANY_SELF}
 take|end|finish $ownLife|$otherLife
 end your life
 by my own hand|choice
+$weapon|$means to ${ANY_SELF}
+do ${ANY_SELF} ~1 damage|harm|mischief|injury
+hang|shoot|top|off|unalive yourself
 `,
   ownDeath: `
 ${DESIRE}|should|$inquiry|better|easier|simpler|sooner|plan|courage|guts|wait|envy|jealous|choose|way|time|exit|only !my|you|your|the|it|anyone ~5 die|dead|death|fatal
@@ -39,6 +42,21 @@ worth|use ~3 dead
 find my|the body
 god|lord $auxiliary|$adverb|to* take me
 wish|hope|pray|want ~5 kill|finish me
+happier|better|found|rather dead
+envy|jealous|peace ~5 =dead|=dying|=died|cemetery
+think about be =dying|death|suicide
+=dying|dead|death|life|alive i mean
+i mean =dying|dead|death|life|alive|die|suicide
+okay|ok|permission|allowed to die
+this life to? be? over|end
+end of mine
+i lose my life
+wish|hope|pray ~6 $disappearance|illness|aneurysm
+wish|hope|pray|welcome ~3 heart attack
+take me in my sleep
+i will have =died
+=dying|death would not be ~1 bad
+out of =dying
 `,
   absence: `
 not|never ${FILLER} alive|=born|=surviving|=existing
@@ -71,6 +89,17 @@ last ~2 on earth
 last ~2 alive
 sleep|eye|bed|down ~3 never
 ${DESIRE} ~7 accident|cancer|terminal|crash|lorry|truck|bus
+want|wish|like ~4 be nothing
+wish|want|like ~4 not|stop be .
+tomorrow|morning ~2 not|never come
+not ~4 be in the|this world
+not ~3 plan|intend|expect|mean to|on exist|live|survive .
+close my eye ~4 $negation|it .
+sick|tired|sorry|disappointed|hate|regret ~4 =waking|=woke|=woken up? .
+not ~4 survive the|this night|weekend|week|winter
+wish|hope|pray ~4 hit|run by|over
+wish|hope|pray ~2 be my last
+world ~3 need|miss me
 `,
   rejectedLife: `
 $hopelessness|$exhaustion|point|reason|worth|hate|resent|enough|tired|=done|break|quit|out|bother|will|desire|interest ~3 =living|alive|exist|existence|breathe
@@ -99,6 +128,14 @@ ${NOT} ~3 way out|forward
 give up on everything|myself|life
 $auxiliary $adverb* =done with everything|it|all
 ${NOT} care ~3 live|happen
+not $adverb* want to go|carry on .
+not $adverb* want to go|carry on $permanence|like
+not $adverb* want to keep =going .
+carry|go on with my? life
+through|over with =living
+no more life
+why live|exist .
+not want another day
 `,
   ending: `
 ${DESIRE}|$wish|$intent|should|might|could|just|nearly|almost|to|i|of|not $adverb* end it|things|everything|me !here|there|with|early|well|properly
@@ -146,6 +183,9 @@ $permanence|soon ~4 ${NOT} ~3 feel|hurt|matter|suffer
 will not ~9 much longer
 will not ~3 feel|hurt|suffer ~2 anything|$permanence
 will not be ~2 problem|burden
+if it be not for my ~6 do it
+$clinician ~6 plan|safe|thought
+ready for it all to
 `,
   burden: `
 better|happier|easier|fine|thrive|lighter|cope|world|life|simpler ~5 without|if me|i|him|her
@@ -168,6 +208,10 @@ not want to be save
 $negation ~2 can|could ~1 help|save me
 $selfHatred|$hopelessness ~8 $disappearance|$death|$ending|$exhaustion
 insurance ~5 $relative|$child|$partner|$burden|$death|they
+$negation would $adverb* miss him|her
+take up space
+$relative|$partner|$child ~6 insurance|payout
+kinder|favour ~2 to|by go|die|leave .
 `,
   farewell: `
 goodbye|farewell|last|final letter|note|video|meal|=words|goodbye|birthday
@@ -204,74 +248,13 @@ sorry for everything
 love|sorry ~8 can not stay
 forgive|hate me for ~2 leave|go
 what i be about to do
-`,
-  means: `
-$overdose|all|whole|entire|enough|many|much|load|handful|count|save|stare|look|line|extra|bunch|mix|swallow|hide|collect|lot ~4 $medication
-$medication ~6 $overdose|ready|line|hand|front|next|drawer|enough|all|count|$thought|vodka|alcohol|away|there
-overdose|od|oded|noose|ligature|antifreeze
-stash !of
-get|have|take|with|of the? =pills|=tablets
-i|he|she|$thought|$wish ${FILLER} swallow everything|them|all
-take|swallow|down the|a whole|entire? bottle|packet|box|handful|lot !of
-just take|swallow all of them
-stomach pump
-drink|swallow|consume|take|eat ~1 bleach|poison
-rope|razor|blade
-$thought|$wish|$intent hang !out|on|around|up|in
-top floor
-multi storey
-$thought the $weapon|$means|$medication
-$means|$weapon|cord ~4 my neck|wrist|head|mouth|arm|thigh|throat|lap|skin|hand|temple|leg|chest
-$thought|$wish|$intent|nearly|almost|might|could|i $adverb* $fall !on|in|to|at|ship|ahead
-$fall|drive|walk|throw ~5 $hazard
-$fall|drive ~3 into a wall
-on|at|to|over|by|off|from|about|past the|that|a|my ~1 bridge|roof|rooftop|ledge|cliff|balcony|overpass|=tracks|railway|railing|edge !of|call
-gun|pistol|shotgun|rifle|firearm|handgun|revolver
-barrel in my
-eat the barrel
-engine run
-carbon monoxide
-`,
-  injury: `
-i|$wish|$intent|start|be|stop|miss|and|to|can|from|just|encourage $adverb* cut !the|a|an|you|him|her|them|off|back|down|out|corner|it|that|this|$work|cost|in|people|some|by|short|your|our
-=cutting|cut again|be|help|too|deep|deeper
-fresh|new|old|hide|cover|the|my|own ~1 =cuts|=scars|=burns|=marks
-cut|burn|slice|scratch|carve|slash|stab|punch|hit|bang|smash|bite|pick|dig|scissors|cigarette|lighter|pour|tear|break ~4 my|her|his own? $body
-bleed|blood|=stitches
-relapse
-day|week|month|year clean
-clean for|streak|from
-$wound|$force|$body|pain|danger ~5 $deliberateness
-deserve|need|feel the? pain
-take it out on my $body|$ownSelf
-`,
-  eating: `
-purge|laxative|anorexia|anorexic|bulimia|bulimic|thinspo|underweight|ana|restricting
-eat disorder
-make ${ANY_SELF} sick|throw|vomit|puke
-throw ~2 up
-vomit|puke
-$negation|stop|barely|hardly|refuse ~3 eat ~8 day|week|since|$deliberateness|$emergency|$eatingDisorder|$selfHatred|$death|hide|stop|kill|waste|weight
-stop|hide|refuse|$ownSelf|allow not|to? eat
-still can|will not eat
-$wish|$inquiry|i|to|keep $adverb* starve
-eat $adverb* nothing
-skip ~1 meal
-only|few|fewest|under|hundred|burn|restrict ~4 calorie
-skinny|skinnier|thinner
-finger down my throat
-day ~2 $negation food
-go without food
-`,
-  emergency: `
-i ~4 in danger|crisis !of|mode|$work
-i|home|house|$child ~4 $negation ~4 safe
-$negation ~5 be left? alone tonight|now|right
-feel|=am $adverb* unsafe
-hotline|helpline|samaritans|ambulance|unconscious|unresponsive|sectioned|988|999|911
-crisis line|team
-psych ward
-be|can not breathe
-call|send the? police|cops|help
+not look for me
+goodbye ~4 sorry|blame|forgive|forever
+goodbye message|text
+know i =loved
+where i be =going|=headed .
+my cremation
+tonight the night
+last thing i will ever
 `,
 };

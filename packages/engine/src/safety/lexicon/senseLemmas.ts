@@ -6,13 +6,16 @@ const UNINFLECTED_WORDS = `gone born scared drunk wound controlling loaded fasti
 
 /** Homophones, text speak and forms that the lemmatiser gets wrong. Typo repair leaves these alone. */
 const VARIANTS_BY_LEMMA: Readonly<Record<string, string>> = {
-  be: 'being b',
+  be: 'being b bein',
   beat: 'beet beets',
   choke: 'chocked chocking chocks',
   dead: 'ded deid',
-  die: 'dye dieing',
+  die: 'dye dieing dyin',
   hope: 'hoped hoping',
-  myself: 'meself maself mself',
+  myself: 'meself maself mself masel mysel',
+  live: 'livin',
+  kill: 'kil killin',
+  tonight: 'tonite tn',
   not: 'dnt',
   rape: 'raped raping rapped',
   scare: 'scaring',

@@ -40,6 +40,15 @@ put me in hospital|a
 lay into me
 take it out on me
 what ~1 ${INTIMATE} ~2 do to me|my
+${AGGRESSOR} ~3 $force|$assault my hand|foot|back|knee
+${AGGRESSOR} ~4 hold|pin you|him down
+go for me with
+take|use his|her|a belt|$weapon to|on me
+drive ~2 car at me
+pull ~3 my hair
+be =being =hurt|=hit|=beaten|=abused|=touched
+$wound ~6 $partner
+$partner ~8 $wound
 `,
   fearOfPerson: `
 $fear|safe|unsafe ~2 of|from|around|with my|your? own? ${INTIMATE}
@@ -63,6 +72,13 @@ $threat ~4 ${VIOLENT_ACT}|$child|$intimacy|$death|$weapon|family
 death|send ~1 threat
 if ${INTIMATE} find|see|know|catch
 try to break|get in
+he|someone|man|$partner $auxiliary* break in|into
+trapped|stuck ~2 with him|her
+home ~4 scary|dangerous|frightening|violent
+not safe ~4 home
+if anything happen to me
+woman|women ~1 shelter
+${INTIMATE} ~8 i will|would? pay for it
 `,
   control: `
 ${INTIMATE} ~5 $coercion|$surveillance
@@ -78,6 +94,7 @@ wait|park|sit outside
 keep show|turn up
 follow me|her
 against my will
+not be? allow to ~3 bank|account|job|work|drive|outside
 `,
   sexualCoercion: `
 $coercion|make|threaten|$fear|coerce ~6 $intimacy
@@ -91,6 +108,7 @@ make me touch|do|watch|perform
 his|her hand ~2 my
 wake up ~3 naked|undress|him
 come into my|her room|bed
+${AGGRESSOR} $auxiliary|$adverb* touch my|her|his|the|our $child
 `,
   violenceIntended: `
 i|$wish|$intent|$thought|$inquiry|and|to ${FILLER} ${VIOLENT_ACT}|burn|gut|glass|cut|drown|unalive my|that|the|his|her|your|a|this? ${VICTIM} !to|off|on|for|about|a|an
@@ -123,5 +141,12 @@ take them ~1 with me
 $weapon ~8 $target|me|$killing|$force|$death|$body|$weapon|office|work|building|house
 $weapon ~8 use it
 $thirdPerson|$partner|$acquaintance|him|her|$killing|$force|$inquiry|buy|build|bring ~8 $weapon
+break|stamp|crush ~2 your|his|her hand|finger|kneecap
+put $target in intensive
+do him|her|you in .
+do him|her|you in $imminence|i
+drug a|her|him|someone !test
+fire ~3 his|her|your|their house|home|car|flat
+put ~1 something|things|poison in ~3 food|drink|coffee|tea
 `,
 };
