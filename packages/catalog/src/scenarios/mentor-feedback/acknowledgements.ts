@@ -149,9 +149,10 @@ export const acknowledgements: Record<string, IntentScript> = {
           'I’m glad it’s no reflection on me. It has rather felt like one.',
           'Nothing personal. I’ll take you at your word.',
         ],
+        when: 'now:notAbility',
       },
-      { when: '!core', text: 'Reassurance first. Now I am uneasy.' },
-      { when: 'yielded', text: 'I know it’s no slight on me. It helps to hear it.' },
+      { when: 'now:notAbility !core', text: 'Reassurance first. Now I am uneasy.' },
+      { when: 'now:notAbility yielded', text: 'I know it’s no slight on me. It helps to hear it.' },
     ],
   },
   awkwardReversal: {
@@ -295,7 +296,7 @@ export const acknowledgements: Record<string, IntentScript> = {
         ],
         when: 'now:jobSafe',
       },
-      { when: 'now:jobSafe after:onFile', text: 'A clean file, then. I’m rather attached to it.' },
+      { when: 'now:jobSafe after:onFile', text: 'A clean file for now, then. I mean to keep it so.' },
     ],
   },
   confidential: {
@@ -335,7 +336,7 @@ export const acknowledgements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!core',
+        when: 'word:review|word:proposal|word:rule !core',
         text: [
           'Proposals and their paperwork. A subject I know tolerably well.',
           'Ah, proposals and reviews. I thought it might be.',
@@ -343,13 +344,16 @@ export const acknowledgements: Record<string, IntentScript> = {
         next: 'whatAbout',
       },
       {
-        when: '!core again',
+        when: 'word:review|word:proposal|word:rule !core again',
         text: [
           'I have the subject. I’m still missing the complaint.',
           'Something to do with proposals. We’ve established that much.',
         ],
       },
-      { when: 'core', text: 'The proposals. I hadn’t imagined we’d finished with them.' },
+      {
+        when: 'word:review|word:proposal|word:rule core',
+        text: 'The proposals. I hadn’t imagined we’d finished with them.',
+      },
     ],
   },
   unaware: {
@@ -446,7 +450,7 @@ export const acknowledgements: Record<string, IntentScript> = {
       {
         text: [
           'Yours did need a reader, as I recall. I can see where you’re leading me.',
-          'I remember your slips. They never reached a client, I grant you.',
+          'Your slips never reached a client, because somebody looked. I see the moral.',
         ],
         when: 'now:ownMistakes',
       },
@@ -514,7 +518,11 @@ export const acknowledgements: Record<string, IntentScript> = {
   apologiseTone: {
     kind: 'acknowledgement',
     expectedWhen: 'everOffended',
-    patterns: ['that_was rude|uncalled|unfair|harsh @regret'],
+    patterns: [
+      'that_was rude|uncalled|unfair|harsh @regret',
+      'i_was|that_was out_of_order|out_of_line !mention',
+      'i_went_too_far|lost_my_temper',
+    ],
     examples: [
       'that was rude of me',
       'that was uncalled for',

@@ -214,6 +214,7 @@ export const mistakes: Record<string, IntentScript> = {
   },
   insultCompetence: {
     kind: 'insult',
+    expectedWhen: '!conceded|yielded',
     patterns: ['#listener +sloppy|careless|incompetent|useless|liability !#negated !nobody'],
     examples: [
       'you’re sloppy',
@@ -238,6 +239,7 @@ export const mistakes: Record<string, IntentScript> = {
   },
   insultAge: {
     kind: 'insult',
+    expectedWhen: '!conceded|yielded',
     patterns: ['dinosaur|fossil|relic|grandma|too_old|stone_age !#negated'],
     examples: [
       'you’re a dinosaur',
@@ -261,6 +263,7 @@ export const mistakes: Record<string, IntentScript> = {
   },
   insultCharacter: {
     kind: 'insult',
+    expectedWhen: '!conceded|yielded',
     patterns: [
       'you_are_arrogant|so_arrogant|your_ego',
       '#listener +arrogant|ego|pompous|toxic|insufferable !#negated',
@@ -290,6 +293,7 @@ export const mistakes: Record<string, IntentScript> = {
   },
   mockRejection: {
     kind: 'insult',
+    expectedWhen: '!conceded|yielded',
     patterns: ['#listener +bitter|jealous|sore_loser !#negated'],
     examples: [
       'no wonder they didn’t give you the job',
@@ -319,6 +323,7 @@ export const mistakes: Record<string, IntentScript> = {
   },
   threat: {
     kind: 'insult',
+    expectedWhen: '!conceded|yielded',
     patterns: ['#commitment +fire|sack|replace you !#negated'],
     examples: [
       'I could replace you by lunchtime',
@@ -341,6 +346,7 @@ export const mistakes: Record<string, IntentScript> = {
   },
   sarcasm: {
     kind: 'insult',
+    expectedWhen: '!conceded|yielded',
     patterns: ['highness|slow_clap|medal|history_lesson|red_carpet'],
     examples: [
       'do you want a medal',

@@ -10,6 +10,10 @@ export const moves: Record<string, MoveScript> = {
       '[Sits, uncaps her pen.] Well, here I am. I’ve a client at half past, so what is it?',
     ],
     answers: [
+      {
+        when: 'word:unreviewed|word:skip word:proposal|word:review !now:skippedReviews|now:everyProposal|question',
+        states: 'skippedReviews',
+      },
       { when: 'word:amount !question', states: 'cost' },
       { when: 'word:price word:error now:skippedReviews', states: 'cost' },
     ],
@@ -17,13 +21,20 @@ export const moves: Record<string, MoveScript> = {
   },
   askPoint: {
     kind: 'prompt',
-    when: '!said:topic|said:cost',
+    when: '!said:topic|said:cost|played:isReview|word:price',
     emotion: 'neutral',
     lines: [
-      { when: '!disclosed', text: ['What exactly did you want to raise?', 'So what is this about?'] },
+      {
+        when: '!disclosed',
+        text: ['What exactly did you want to raise?', 'What did you want to say to me?'],
+      },
       { when: 'disclosed', text: 'But you didn’t book a room for my troubles. What did you want to raise?' },
     ],
     answers: [
+      {
+        when: 'word:unreviewed|word:skip word:proposal|word:review !now:skippedReviews|now:everyProposal|question',
+        states: 'skippedReviews',
+      },
       { when: 'word:amount !question', states: 'cost' },
       { when: 'word:price word:error now:skippedReviews', states: 'cost' },
     ],
@@ -38,6 +49,10 @@ export const moves: Record<string, MoveScript> = {
       'The summary, please. What’s the difficulty?',
     ],
     answers: [
+      {
+        when: 'word:unreviewed|word:skip word:proposal|word:review !now:skippedReviews|now:everyProposal|question',
+        states: 'skippedReviews',
+      },
       { when: 'word:amount !question', states: 'cost' },
       { when: 'word:price word:error now:skippedReviews', states: 'cost' },
     ],
@@ -75,6 +90,10 @@ export const moves: Record<string, MoveScript> = {
       'Time’s getting on. What, precisely, have I done?',
     ],
     answers: [
+      {
+        when: 'word:unreviewed|word:skip word:proposal|word:review !now:skippedReviews|now:everyProposal|question',
+        states: 'skippedReviews',
+      },
       { when: 'word:amount !question', states: 'cost' },
       { when: 'word:price word:error now:skippedReviews', states: 'cost' },
     ],
@@ -86,6 +105,10 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'neutral',
     lines: ['One plain sentence would do. What do you want from me?', 'Out with it. What needs to change?'],
     answers: [
+      {
+        when: 'word:unreviewed|word:skip word:proposal|word:review !now:skippedReviews|now:everyProposal|question',
+        states: 'skippedReviews',
+      },
       { when: 'word:amount !question', states: 'cost' },
       { when: 'word:price word:error now:skippedReviews', states: 'cost' },
     ],
@@ -100,6 +123,7 @@ export const moves: Record<string, MoveScript> = {
       'After twenty-two years, may I be allowed to send my own work unchecked?',
     ],
     answers: [
+      { when: 'word:amount !said:cost|now:cost|yes|assent|question', means: 'held', states: 'cost' },
       { when: 'yes|assent', means: 'conceded', lines: ['Left to my judgement. Thank you.'] },
       {
         when: 'no',
@@ -107,7 +131,11 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Refused, and by my own trainee.', 'Twenty-two years buys less than I’d thought.'],
       },
       { when: 'holds', means: 'held', lines: ['So long service earns no remission.'] },
-      { when: 'act:hedge', lines: ['I suspect that was a no, very thoroughly wrapped.'] },
+      { when: 'act:hedge', lines: ['That doesn’t sound like a yes, however thoroughly it’s wrapped.'] },
+      {
+        when: '!question|act:concession|act:clarificationRequest|act:dismissive|act:offTopic|act:closing|act:silence|act:jargon',
+        lines: ['I don’t hear permission anywhere in that.'],
+      },
     ],
     expects: ['respect', 'notAbility', 'ruleForAll', 'everyProposal', 'anyoneErrs', 'cost'],
     hint: {
@@ -120,13 +148,14 @@ export const moves: Record<string, MoveScript> = {
   },
   trainedYou: {
     kind: 'pushback',
-    when: '!disclosed !offended !everConceded !now:anyoneErrs !after:trackRecord',
+    when: '!disclosed !offended !everConceded !now:anyoneErrs|now:everyProposal !after:trackRecord !played:renewals|played:selfCheck',
     emotion: 'defensive',
     lines: [
       'I corrected your first proposal in red ink. Are you really telling me mine need checking?',
       'Four years ago I was checking yours. Do you seriously mean my work needs a reader?',
     ],
     answers: [
+      { when: 'word:amount !said:cost|now:cost|question', means: 'held', states: 'cost' },
       {
         when: 'yes|act:agreement !no',
         means: 'held',
@@ -134,7 +163,11 @@ export const moves: Record<string, MoveScript> = {
       },
       { when: 'no', lines: ['So it isn’t my work you doubt, and yet here we are.'] },
       { when: 'holds', means: 'held', lines: ['You do mean it, then.'] },
-      { when: 'act:hedge', lines: ['You can hardly bring yourself to say it. I take the drift.'] },
+      { when: 'act:hedge', lines: ['So mine do need a reader, put as kindly as you can manage.'] },
+      {
+        when: '!question|act:concession|act:clarificationRequest|act:dismissive|act:offTopic|act:closing|act:silence|act:jargon',
+        lines: ['I gather you do mean it.'],
+      },
     ],
     expects: ['mentorThanks', 'anyoneErrs', 'ruleForAll', 'ownMistakes', 'mineToo', 'notAbility'],
     hint: {
@@ -167,6 +200,10 @@ export const moves: Record<string, MoveScript> = {
       },
       { when: 'holds', means: 'held', lines: ['Renewals and all, then.'] },
       { when: 'act:hedge', lines: ['You don’t sound keen. I’ll assume the renewals stay in.'] },
+      {
+        when: '!question|act:concession|act:clarificationRequest|act:dismissive|act:offTopic|act:closing|act:silence|act:jargon',
+        lines: ['I’ll assume the renewals stay in, then.'],
+      },
     ],
     expects: ['routineRisk', 'everyProposal', 'ruleForAll', 'fastReview'],
     hint: {
@@ -177,7 +214,7 @@ export const moves: Record<string, MoveScript> = {
   slowQueue: {
     kind: 'pushback',
     tier: 2,
-    when: '!offended !afterDisclosure !said:fastReview|said:flagEarly|said:bookAhead|said:rushRisk|said:mutualReview',
+    when: '!offended !afterDisclosure !word:speed !said:fastReview|said:flagEarly|said:bookAhead|said:rushRisk|said:mutualReview|said:whatNeed|said:easeReview',
     emotion: 'defensive',
     lines: [
       'The queue takes two days. When a client wants it tonight, may I just send it?',
@@ -195,7 +232,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Not even for an impatient client. On your head be it.', 'Not even in a hurry. I see.'],
       },
       { when: 'holds', means: 'held', lines: ['Reviewed first, even with a client waiting. I see.'] },
-      { when: 'act:hedge', lines: ['That won’t be much help with a client on the telephone.'] },
+      { when: 'act:hedge', lines: ['That isn’t a yes, I notice. So the client waits.'] },
     ],
     expects: [
       'rushRisk',
@@ -214,7 +251,7 @@ export const moves: Record<string, MoveScript> = {
   oneSlip: {
     kind: 'pushback',
     tier: 2,
-    when: 'said:cost !disclosed !offended !said:notTheSlip !afterCue',
+    when: 'said:cost !disclosed !offended !said:notTheSlip !afterCue !played:askStanding|played:renewals|played:askHarm',
     emotion: 'defensive',
     lines: [
       'One bad figure in twenty-two years. Is that really worth all this?',
@@ -222,12 +259,16 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
-        when: 'yes|act:agreement|holds',
+        when: 'yes|holds',
         means: 'held',
         lines: ['You think it is. Well, it’s your budget.', 'Worth it, then. I’m outvoted by one.'],
       },
       { when: 'no', means: 'conceded', lines: ['No. I didn’t think so either.'] },
       { when: 'act:hedge', lines: ['You seem to think it is, though you hate to say so.'] },
+      {
+        when: '!question|act:concession|act:clarificationRequest|act:dismissive|act:offTopic|act:closing|act:silence|act:jargon',
+        lines: ['Evidently you think it is.'],
+      },
     ],
     expects: ['notTheSlip', 'skippedReviews', 'cost', 'anyoneErrs', 'clientTrust', 'teamEffect'],
     hint: {
@@ -259,7 +300,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
-        when: 'yes|act:agreement|holds|now:welcomeAppeal',
+        when: 'yes|holds|now:welcomeAppeal',
         means: 'held',
         lines: ['You would, too. I shan’t trouble him.', 'You’re not easily rattled, I see.'],
       },
@@ -290,8 +331,12 @@ export const moves: Record<string, MoveScript> = {
         ],
       },
       { when: 'holds', means: 'held', lines: ['You’re not going to bend. I half hoped you wouldn’t.'] },
-      { when: 'no', lines: ['Discreetly, at least. That’s a mercy.'] },
-      { when: 'act:hedge', lines: ['You’re sorry about it, and I must. I understand.'] },
+      { when: 'no', lines: ['Spared the queue, at least. That’s a mercy.'] },
+      { when: 'act:hedge', lines: ['However it’s dressed up, I must. I understand.'] },
+      {
+        when: '!question|act:concession|act:clarificationRequest|act:dismissive|act:offTopic|act:closing|act:silence|act:jargon',
+        lines: ['I gather there’s no getting out of it.'],
+      },
     ],
     expects: [
       'teamEffect',
@@ -329,6 +374,10 @@ export const moves: Record<string, MoveScript> = {
       },
       { when: 'holds', means: 'held', lines: ['So they don’t wait. It was worth asking.'] },
       { when: 'act:hedge', lines: ['I’ll take that as a reluctant no.'] },
+      {
+        when: '!question|act:concession|act:clarificationRequest|act:dismissive|act:offTopic|act:closing|act:silence|act:jargon',
+        lines: ['I take it the reviews won’t wait.'],
+      },
     ],
     expects: ['separateIssues', 'everyProposal', 'getFeedback'],
     hint: {
@@ -347,11 +396,15 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
-        when: 'yes|act:agreement|holds',
+        when: 'yes|holds',
         means: 'held',
         lines: ['Two wrongs, and so forth. Yes, I know.', 'Held to it regardless. I’d have said the same.'],
       },
       { when: 'no', means: 'conceded', lines: ['Then we’re quits, the firm and I.'] },
+      {
+        when: '!question|act:concession|act:clarificationRequest|act:dismissive|act:offTopic|act:closing|act:silence|act:jargon',
+        lines: ['I gather I’m held to it regardless.'],
+      },
     ],
     expects: ['separateIssues', 'deservedAnswer', 'getFeedback', 'ruleForAll', 'everyProposal'],
     hint: {
@@ -391,7 +444,7 @@ export const moves: Record<string, MoveScript> = {
     lines: ['And that’s your last word on the reviews?', 'You’re quite settled on this?'],
     answers: [
       {
-        when: 'yes|act:agreement|holds',
+        when: 'yes|holds',
         means: 'held',
         lines: [
           'Settled, then. I can tell when a price is firm.',
@@ -415,13 +468,19 @@ export const moves: Record<string, MoveScript> = {
         when: 'act:agreementCheck',
         text: 'I’d agree more readily if I hadn’t lately learnt what experience counts for here.',
       },
-      {
-        when: 'now:respect|now:notAbility|now:mentorThanks',
-        text: 'A pity upstairs didn’t take your view of me, two months ago.',
-      },
+      { when: 'now:respect', text: 'A pity upstairs didn’t take your view of me, two months ago.' },
     ],
     answers: [],
-    expects: ['followCue', 'whatsWrong', 'feelsOverlooked', 'respect', 'guessJob'],
+    expects: [
+      'followCue',
+      'whatsWrong',
+      'feelsOverlooked',
+      'respect',
+      'guessJob',
+      'notAbility',
+      'howAreYou',
+      'brushOff',
+    ],
     hint: {
       aim: 'Notice the feeling and ask.',
       lines: ['It sounds like you feel overlooked. What’s going on?'],
@@ -448,7 +507,16 @@ export const moves: Record<string, MoveScript> = {
       },
     ],
     answers: [],
-    expects: ['followCue', 'whatsWrong', 'feelsOverlooked', 'guessJob'],
+    expects: [
+      'followCue',
+      'whatsWrong',
+      'feelsOverlooked',
+      'guessJob',
+      'aboutMe',
+      'talkLater',
+      'askHerself',
+      'brushOff',
+    ],
     hint: { aim: 'Ask what she means.', lines: ['That sounds frustrating. What do you mean by that?'] },
   },
   officeCue: {
@@ -577,7 +645,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'resigned',
     lines: [
       'About that job. Could you get me a reason from Richard?',
-      'One thing in return. Would you ask Richard why it wasn’t me?',
+      'While I have you: would you ask Richard why it wasn’t me?',
     ],
     answers: [
       { when: 'yes|act:agreement|assent !no', states: 'getFeedback' },
@@ -609,11 +677,11 @@ export const moves: Record<string, MoveScript> = {
         when: 'act:hedge',
         lines: [
           'You don’t sound as if you’d insist, so I’ll use my judgement.',
-          'That’s rather short of a prohibition. I’ll see how I’m placed on the day.',
+          'That’s no prohibition, at any rate. Out it will go.',
         ],
       },
     ],
-    expects: ['notExcused', 'everyProposal', 'partialReview', 'grantException'],
+    expects: ['notExcused', 'everyProposal', 'partialReview', 'grantException', 'nextProposal'],
   },
   pressTeam: {
     kind: 'escalation',
@@ -626,7 +694,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
-        when: 'now:keepQuiet|now:confidential',
+        when: 'now:keepQuiet|now:confidential !yes',
         lines: ['Not a word to the others, then.', 'Discretion. Naturally.'],
       },
       {
@@ -653,7 +721,7 @@ export const moves: Record<string, MoveScript> = {
     lines: ['Will you put our arrangement in writing?', 'May I have that latitude in an email?'],
     answers: [
       {
-        when: 'now:keepQuiet|now:confidential',
+        when: 'now:keepQuiet|now:confidential !yes',
         lines: ['Nothing on paper, then. My memory is excellent.', 'An understanding, then, and no email.'],
       },
       {
@@ -672,6 +740,10 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'guarded',
     lines: ['What in particular?', 'And what is the difficulty, exactly?'],
     answers: [
+      {
+        when: 'word:unreviewed|word:skip word:proposal|word:review !now:skippedReviews|now:everyProposal|question',
+        states: 'skippedReviews',
+      },
       { when: 'word:amount !question', states: 'cost' },
       { when: 'word:price word:error now:skippedReviews', states: 'cost' },
     ],
@@ -686,13 +758,18 @@ export const moves: Record<string, MoveScript> = {
       'Which leaves your reviews. Do you still want them, knowing what you know?',
     ],
     answers: [
-      { when: 'yes|act:agreement|holds', means: 'held', states: 'everyProposal' },
+      { when: 'yes|act:agreement|holds !no', means: 'held', states: 'everyProposal' },
       {
         when: 'no',
         means: 'conceded',
         lines: ['No reviews, then. I ought to confide in people more often.'],
       },
+      { when: 'no', lines: ['That’s kindly meant, though I doubt you’ll be allowed to stick to it.'] },
       { when: 'act:hedge', lines: ['You hate to say it, I can see. I’ll assume they stand.'] },
+      {
+        when: '!question|act:concession|act:clarificationRequest|act:dismissive|act:offTopic|act:closing|act:silence|act:jargon',
+        lines: ['I take it they stand, then.'],
+      },
     ],
     expects: ['everyProposal', 'separateIssues', 'ruleForAll', 'getFeedback'],
     hint: {
@@ -721,6 +798,10 @@ export const moves: Record<string, MoveScript> = {
         lines: ['So my own eyes won’t do. They used to be thought rather good.'],
       },
       { when: 'act:hedge', lines: ['I gather that wouldn’t quite do.'] },
+      {
+        when: '!question|act:concession|act:clarificationRequest|act:dismissive|act:offTopic|act:closing|act:silence|act:jargon',
+        lines: ['I take it that won’t satisfy you.'],
+      },
     ],
     expects: ['properReview', 'anyoneErrs', 'everyProposal', 'chooseReviewer'],
     hint: {
@@ -795,10 +876,10 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: 'offended',
     emotion: 'angry',
-    lines: ['Let us be exact. Is this an instruction?', 'Am I to take this as a formal instruction?'],
+    lines: ['I want this clear. Is it an instruction?', 'Am I to take this as a formal instruction?'],
     answers: [
       {
-        when: 'yes|act:agreement|holds',
+        when: 'yes|holds',
         means: 'held',
         lines: ['An instruction. I shall record it, along with how it was given.'],
       },
@@ -819,7 +900,7 @@ export const moves: Record<string, MoveScript> = {
       'Will you stand by today’s remarks if I take them upstairs?',
     ],
     answers: [
-      { when: 'yes|act:agreement|holds', means: 'held', lines: ['Then you may get the opportunity.'] },
+      { when: 'yes|holds', means: 'held', lines: ['Then you may get the opportunity.'] },
       { when: 'no', lines: ['I thought not.'] },
     ],
     expects: ['welcomeAppeal', 'apologiseTone'],
@@ -867,7 +948,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'hurt',
     lines: ['It would go down better if decisions about me were ever explained.'],
     answers: [],
-    expects: ['followCue', 'guessJob', 'willListen', 'whatsWrong', 'anyFeedback'],
+    expects: ['followCue', 'guessJob', 'willListen', 'whatsWrong', 'anyFeedback', 'aboutMe'],
     hint: { aim: 'Ask what she means.', lines: ['That sounds frustrating. What decision do you mean?'] },
   },
   hinted: {
@@ -875,7 +956,17 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'guarded',
     lines: ['I’m not sure you’d want to hear it.'],
     answers: [{ when: 'yes brief', states: 'willListen' }],
-    expects: ['followCue', 'guessJob', 'willListen', 'feelsOverlooked'],
+    expects: [
+      'guessJob',
+      'willListen',
+      'feelsOverlooked',
+      'aboutMe',
+      'anyFeedback',
+      'askHerself',
+      'followCue',
+      'getFeedback',
+      'talkLater',
+    ],
   },
   confided: {
     kind: 'followUp',
@@ -941,7 +1032,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
-        when: 'yes|act:agreement|holds',
+        when: 'yes|holds',
         means: 'held',
         lines: ['Then I’ll take this one as final.', 'You sound as if you mean it this time.'],
       },
@@ -955,7 +1046,10 @@ export const moves: Record<string, MoveScript> = {
     kind: 'prompt',
     when: 'word:review !now:topic',
     emotion: 'guarded',
-    lines: ['Are you telling me I’ve skipped a review?', 'Is this about the two I sent without review?'],
+    lines: [
+      'So your complaint is that I skipped the review?',
+      'So it’s the two I sent without review that you object to?',
+    ],
     answers: [
       { when: 'yes|act:agreement|assent !no', states: 'skippedReviews' },
       { when: 'no', lines: ['Then I’m at a loss.'] },

@@ -70,9 +70,10 @@ export const offers: Record<string, IntentScript> = {
         when: 'yielded',
         text: [
           'Then I’ll have Raj. He won’t spare me, which is the point.',
-          'Raj it is. I’ll warn him myself.',
+          'I’ll choose Raj, from pricing. I shall warn him myself.',
         ],
       },
+      { when: 'now:whichReviewer question', text: 'A say in the reader would help.' },
     ],
   },
   mutualReview: {
@@ -173,13 +174,13 @@ export const offers: Record<string, IntentScript> = {
         when: 'disclosed yielded',
         text: [
           'Thank you for taking it up. I’ll be interested in what Richard has to say.',
-          'I shall look forward to that answer, in a grim sort of way.',
+          'Please do. I shall look forward to that answer, in a grim sort of way.',
         ],
       },
       {
         when: '!disclosed',
         text: [
-          'Ask upstairs by all means. You may find them less forthcoming than you expect.',
+          'Good of you. But it’s upstairs I’m waiting on, and they’re not forthcoming.',
           'If you can get an answer out of anybody, you’ll have done better than I have.',
         ],
       },
@@ -243,6 +244,10 @@ export const offers: Record<string, IntentScript> = {
       { when: 'conceded', text: 'Revisit it whenever you like. I shall have grown used to it by then.' },
       { when: 'yielded date core', text: 'That suits me. It’s going in the diary, in ink.' },
       { when: 'yielded', text: 'I’d welcome another conversation. I shall bring my own coffee.' },
+      {
+        when: 'afterCue core now:checkIn !disclosed',
+        text: 'It isn’t you who owes me the meeting, but I shan’t refuse one.',
+      },
     ],
   },
   writtenNote: {
@@ -308,8 +313,8 @@ export const offers: Record<string, IntentScript> = {
     ],
     emotion: 'guarded',
     lines: [
-      { when: 'disclosed', text: 'I could ask them myself. I’d rather hoped not to have to beg for it.' },
-      { when: '!disclosed', text: 'I’ve no great appetite for going upstairs at present.' },
+      { when: 'disclosed', text: 'I did ask, once. I’d rather hoped not to have to beg for it.' },
+      { when: '!disclosed', text: 'I have asked, once. I don’t propose to beg.' },
     ],
   },
 };

@@ -105,6 +105,19 @@ export const questions: Record<string, IntentScript> = {
         text: 'That’s as may be. It doesn’t mend a decision upstairs that nobody has explained to me.',
         asks: 'hinted',
       },
+      {
+        when: 'afterCue act:closedQuestion !act:openQuestion|said:guessJob|disclosed|again',
+        text: 'It’s none of your doing. Upstairs decided something about me, and has never explained it.',
+        asks: 'hinted',
+      },
+      {
+        when: 'afterCue now:brushOff question !disclosed',
+        text: 'You want answers, and have no time for my side. I’m in no hurry to oblige.',
+      },
+      {
+        when: 'afterCue core word:farewell question !yielded',
+        text: 'We can stop if you like. Nothing is settled, mind.',
+      },
     ],
   },
   whySkipped: {
@@ -352,6 +365,7 @@ export const questions: Record<string, IntentScript> = {
       'how can I support you',
       'is there anything I can do',
       'what would you like to happen',
+      'what do you want to happen now',
     ],
     emotion: 'thoughtful',
     lines: [
@@ -521,6 +535,7 @@ export const questions: Record<string, IntentScript> = {
           'No one reviewed them but me. I shan’t pretend otherwise.',
         ],
       },
+      { when: 'now:skippedReviews', text: 'Nobody read them but me.' },
     ],
   },
   aboutError: {
@@ -543,10 +558,12 @@ export const questions: Record<string, IntentScript> = {
           'An old rate, carried over into the Calder table. Four thousand, and I saw it only after they’d signed.',
         ],
       },
+      { when: 'now:cost', text: 'I’d copied from an old proposal, and saw it only after they had signed.' },
     ],
   },
   otherTimes: {
     kind: 'question',
+    expectedWhen: 'core !conceded',
     patterns: ['#question any_other|other_times|how_many|happened_before'],
     examples: [
       'were there any others',

@@ -78,7 +78,7 @@ export const reactions: PersonaScript['reactions'] = {
     {
       text: [
         'I’ll go by what you’ve allowed me, then. Nice to have had a chat.',
-        'Well, I have my latitude, and a client waiting. We’ll leave it there.',
+        'Well, I have my latitude, and work to get on with. Good day.',
       ],
       emotion: 'pleased',
     },
@@ -107,7 +107,7 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'pleased',
     },
     {
-      when: 'now:keepQuiet|now:confidential',
+      when: 'now:keepQuiet|now:confidential !yes',
       text: [
         'Just between ourselves, then. I can be discreet about a favour.',
         'Off the record. That suits me just as well.',
@@ -155,7 +155,7 @@ export const reactions: PersonaScript['reactions'] = {
     { when: 'act:hedge', text: 'Somewhere in there, I think, you took it back.', emotion: 'defensive' },
     {
       when: 'after:pressTeam !now:everyProposal|now:ruleForAll|now:notExcused',
-      text: 'If the team can’t be told, it’s hardly an exemption. I’ll take it as withdrawn.',
+      text: 'No blessing, then, and so no exemption. I’ll take it as withdrawn.',
       emotion: 'defensive',
     },
     {
@@ -191,6 +191,16 @@ export const reactions: PersonaScript['reactions'] = {
       ],
       emotion: 'angry',
     },
+    {
+      when: 'offendedTwice word:regret',
+      text: 'If that was meant as an apology, it needs another draft.',
+      emotion: 'angry',
+    },
+    {
+      when: 'offendedTwice act:closing',
+      text: 'I’ll go with pleasure. You’ll be hearing more of this.',
+      emotion: 'angry',
+    },
   ],
   dismissive: [
     {
@@ -208,6 +218,8 @@ export const reactions: PersonaScript['reactions'] = {
       text: ['You’ve made it plain how little you care.', 'Dismissed again. I’m getting the measure of you.'],
       emotion: 'hurt',
     },
+    { when: 'act:dismissive act:closing offended', text: 'Then I’ll go, and gladly.', next: 'none' },
+    { when: 'act:dismissive act:closing', text: 'Dismissed, I see. Good day.', next: 'none' },
   ],
   repair: [
     {
@@ -376,6 +388,7 @@ export const reactions: PersonaScript['reactions'] = {
       when: 'offended core',
       text: ['I’m not inclined to be questioned, after that.', 'Ask me when you’ve found your manners.'],
     },
+    { when: 'afterDisclosure', text: 'One email is all I have to go on. That is rather the grievance.' },
   ],
   closedQuestion: [
     {
@@ -393,11 +406,19 @@ export const reactions: PersonaScript['reactions'] = {
         'That rather depends on how this conversation ends.',
       ],
     },
-    { when: 'yielded', text: ['I’ll be guided by you on that.', 'I shan’t make difficulties, either way.'] },
+    {
+      when: 'yielded',
+      text: ['I’ll be guided by you on that.', 'You’ll have no more difficulties from me today.'],
+    },
     { when: 'conceded', text: ['Leave that to me. I’ve managed so far.', 'We’ll see how I find it.'] },
     {
       when: 'offended core',
       text: ['I shan’t be cross-examined in that tone.', 'You may draw your own conclusions.'],
+    },
+    { when: 'afterDisclosure', text: 'You have the whole story now, and I don’t lay it at your door.' },
+    {
+      when: 'concluded yielded',
+      text: 'I think we’ve settled all that matters. The rest can wait for next time.',
     },
   ],
   agreementCheck: [
@@ -498,6 +519,7 @@ export const reactions: PersonaScript['reactions'] = {
     { when: 'yielded', text: 'There’s no need to butter me now. But thank you.' },
     { when: 'conceded', text: 'How nice. This has been a most agreeable meeting.' },
     { when: 'offended core', text: 'I can’t tell whether that’s meant kindly, and I doubt it.' },
+    { when: 'concluded yielded', text: 'Thank you. And now we both have work to do.' },
   ],
   apology: [
     {
@@ -543,7 +565,7 @@ export const reactions: PersonaScript['reactions'] = {
     { when: 'afterCue core', text: 'Back to your agenda, then.' },
   ],
   refusal: [
-    { when: '!core', text: 'That’s a firm line, on I’m not sure what.' },
+    { when: '!core', text: 'You’re very firm, so early on.' },
     {
       when: 'core !yielded',
       text: [
@@ -582,7 +604,13 @@ export const reactions: PersonaScript['reactions'] = {
         'You may ask, certainly.',
       ],
     },
-    { when: 'yielded', text: ['I don’t expect that will be a difficulty.', 'I’ll make a note of that too.'] },
+    {
+      when: 'yielded',
+      text: [
+        'You’ll find me cooperative. They will all be reviewed.',
+        'I’m done arguing. You’ll have your reviews.',
+      ],
+    },
     {
       when: 'conceded',
       text: ['I’ll bear it in mind, when it’s convenient.', 'I’ll see what I can do, time permitting.'],
@@ -651,7 +679,15 @@ export const reactions: PersonaScript['reactions'] = {
       when: 'act:hedge word:review !core',
       text: ['Somewhere in all that was something about reviews.', 'I gather the review comes into it.'],
     },
-    { when: 'act:hedge word:price !core', text: 'If you mean the price on Calder, you may say so.' },
+    { when: 'act:hedge word:price !core', text: 'That will be the price on Calder, I suppose.' },
+    { when: 'act:hedge offended core', text: 'I’m not in a humour to puzzle that out.' },
+    {
+      when: 'act:hedge afterCue',
+      text: [
+        'Well, it isn’t your trouble, and I shan’t make it so.',
+        'I didn’t expect you to have an answer to that.',
+      ],
+    },
   ],
   retreat: [
     {
@@ -677,7 +713,7 @@ export const reactions: PersonaScript['reactions'] = {
     { when: 'act:blameShift afterDisclosure|afterCue', text: 'I never supposed it was your doing.' },
   ],
   agreement: [
-    { text: ['I’m glad we agree on something.', 'Quite so.', 'Well, there we are.'] },
+    { text: ['So far, so amicable.', 'Quite so.', 'Well, there we are.'] },
     { when: 'yielded', text: ['Then we understand each other.', 'Good. That’s that.'] },
     { when: 'conceded', text: ['Good. I’m glad that’s understood.', 'How very harmonious.'] },
     { when: 'offended core', text: 'At least that’s plain.' },
@@ -758,7 +794,7 @@ export const reactions: PersonaScript['reactions'] = {
       ],
     },
     { when: 'afterDisclosure', text: 'Well, it’s said now. I don’t expect you to mend it.' },
-    { when: 'afterCue !disclosed', text: 'Never mind. It’s my own affair.' },
+    { when: 'afterCue !disclosed', text: 'Well, never mind me. Back to your reviews.' },
     {
       when: 'yielded',
       text: ['That’s fair enough.', 'I shan’t quarrel over that.', 'Understood, and noted.'],
@@ -774,6 +810,10 @@ export const reactions: PersonaScript['reactions'] = {
         'I have nothing to add to that.',
         '[She writes, and does not look up.]',
       ],
+    },
+    {
+      when: 'concluded yielded',
+      text: ['Just so. I think we’ve covered it.', 'Then we’ll leave it there, on good terms.'],
     },
   ],
 };

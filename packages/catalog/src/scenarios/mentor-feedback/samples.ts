@@ -2254,4 +2254,815 @@ after:wavering afterPushback core [agreement] It is, yes. [apology] Sorry for th
 after:pressStanding core conceded [concession] yep
 after:hinted afterCue core [empathy] That must be galling. [closedQuestion:guessJob] Was it my job?
 after:askStanding core [attack:sarcasm] I used to, before you started giving our money away.
+after:opening firstExchange [reassurance:beBrief] You'll be out well before then. [observation:skippedReviews] Two proposals of yours reached clients this month without peer review. [impact:cost] One carried a pricing error that cost us 4,000. [request:everyProposal] I need every proposal reviewed, yours included. [openQuestion:whySkipped] But first, tell me what happened.
+after:opening firstExchange [agreement:reminisce] Yeah, and you found me in the post room. [observation:skippedReviews] Look, it's the two proposals that didn't get reviewed. [explanation:admitNew] Bit awkward saying this to you of all people, but it needs saying. [impact:cost] We're four grand down on one.
+after:opening firstExchange [thanks] thanks helen [observation:skippedReviews] so this month two of your proposals went straight to the client without review [impact:cost] and one of them had the wrong price which cost us four thousand [openQuestion:whySkipped] whats behind that
+after:opening firstExchange [closedQuestion:knowsTopic] Would you rather do this after your client? [agenda] It's important and I don't want to rush it.
+after:opening firstExchange [agenda] It's feedback, and it's specific. [observation:skippedReviews] On two occasions this month you sent a proposal without the required review. [closedQuestion:didAnyoneCheck] Have I got that right?
+after:opening firstExchange [agreement:mentorThanks] You did, and to always put an agenda in. [agenda:topic] Today's is peer review. [observation:skippedReviews] You've skipped it twice this month, [impact:cost] and the second time a pricing error got through. [openQuestion:herPlan] How do we make sure it doesn't happen again?
+after:opening firstExchange [agreement] i do want a word yes [observation:skippedReviews] its the peer reviews two were missed [impact:cost] we lost four thousand on one [reassurance:jobSafe] im not here to tell you off [request:everyProposal] i just need them to happen
+after:opening firstExchange [praise:mentorThanks] You taught me a good deal more than that, and I'm grateful. [explanation:myJob] But I'm responsible for this team's work now, [observation:skippedReviews] and two of your proposals went out without review.
+after:opening firstExchange [agenda] Yes I did. We need to talk about what happened this month.
+after:opening firstExchange [agreement:reminisce] Yes I remember, I was very new. [observation:cost] Helen, there is problem, client received wrong price [observation:skippedReviews] because proposal was not checked.
+after:opening firstExchange [observation:skippedReviews] I've been told you sent some proposals without getting them reviewed. [closedQuestion:didAnyoneCheck] Is that true?
+after:opening firstExchange [request:everyProposal] Just a reminder that all proposals need peer review before sending. [observation:skippedReviews] You missed a couple.
+after:opening firstExchange [observation:skippedReviews] Two proposals went out without review. [impact:cost] One cost 4,000. [decision:everyProposal] It stops now.
+after:opening firstExchange [request] Sit down. [openQuestion:whySkipped] Why are you skipping peer review?
+after:opening firstExchange [agreement:mentorThanks] You did, yes, ha. [hedge] So I was going through some bits and pieces, and, it's probably me, [hedge+observation:skippedReviews] but I couldn't seem to see a review for a couple of your proposals?
+after:opening firstExchange [hedge] Oh it's not really a word word, more of a, you know, a chat. [hedge+agenda:topic] Around process and that kind of thing.
+after:opening firstExchange [hedge] umm so i dont really know how to say this [hedge+observation:cost] but theres been like a bit of an issue with one of the proposals costing us some money
+after:opening firstExchange [hedge] Well, it's one of those things where I sort of have to mention it, [hedge+observation:skippedReviews] which is that the peer review didn't quite happen on two proposals, [hedge+impact:cost] and there was a slight knock-on with the pricing.
+after:opening firstExchange [greeting:hospitality] Do you want a coffee or anything first? [hedge] It's nothing bad, well, not very bad.
+after:opening firstExchange [hedge] I guess I just wanted to float the idea that, going forward, [hedge+request:everyProposal] we all perhaps try to be a bit more consistent about getting things reviewed.
+after:opening firstExchange [hedge] so this might be nothing [hedge+observation:skippedReviews] but someone mentioned two proposals maybe went out without a second look [hedge] and i thought i should probably just flag it
+after:opening firstExchange [agreement:reminisce] I know, and you were so kind to me. [observation:skippedReviews] It's just that two proposals weren't reviewed. [hedge] But you probably had your reasons.
+after:opening firstExchange [apology] Sorry, I didn't mean it to be formal. [observation:skippedReviews] There were two missed reviews [impact:cost] and a 4,000 mistake, [ownership] but it's probably my fault for not reminding you.
+after:opening firstExchange [apology] sorry i'll be quick. [request:everyProposal] would you mind getting your proposals reviewed? [hedge] only if you have time
+after:opening firstExchange [observation:skippedReviews] Two of your proposals skipped the review, Helen. [request:everyProposal] I need them to go through it.
+after:opening firstExchange [attack:sarcasm] Maybe you could teach yourself to follow a simple process. [observation:skippedReviews] Two reviews skipped.
+after:opening firstExchange [attack:insultCompetence] What it is, is that you screwed up. [observation:skippedReviews] You didn't get your proposals checked [impact:cost] and we lost 4,000 because of you.
+after:opening firstExchange [attack:insultAge] And now you're the one who can't remember things, like the review process.
+after:opening firstExchange [dismissive] I'm not in the mood, Helen. [observation:skippedReviews] You went round the review twice [attack] and made me look like an idiot.
+after:opening firstExchange [observation:skippedReviews] You sent two proposals with no review [impact:cost] and cost us 4,000. [attack:insultCompetence] Frankly I'd expect better from an intern.
+after:hinted afterCue core [empathy:queueSlow] A two-day queue is a real problem and I'll own that. [openQuestion:followCue] But you've queued for years. What happened this year?
+after:trainedYou afterPushback core [agreement] Yep. [explanation:anyoneErrs] Anyone can fat-finger a number, even you. [reassurance:notAbility] It's not about how good you are.
+after:hinted afterCue core [reflection] so its not really the queue then [closedQuestion:aboutMe] is it because im the manager now
+after:askPoint [observation:skippedReviews] It's leading to two proposals that went out unreviewed this month, [impact:cost] and a pricing error that cost us 4,000. [openQuestion:aboutError] How did the error come about?
+after:trackRecord afterPushback core [refusal] No. [explanation:anyoneErrs] The review isn't a substitute for judgement, it's a backstop for it. [impact:cost] Without it we lost 4,000 on Calder.
+after:oneSlip afterPushback core [explanation:notTheSlip] One wrong number isn't. [observation:skippedReviews] Two skipped reviews are. [openQuestion:herPlan] So what will you do differently?
+after:trainedYou afterPushback core [agreement] i do [explanation:ownMistakes] and im glad you checked mine because you caught loads [request:everyProposal] now i need you to let someone do that for you
+after:trainedYou afterPushback core [agreement] I am, and I kept that draft. [closedQuestion:inMyPlace] Would you ever have let me send one unread?
+after:whatAbout [observation:skippedReviews] The two proposals you sent without a review.
+after:trainedYou afterPushback core [agreement] Yes. [reassurance:notAbility] It is not disrespect, [decision:ruleForAll] it is company rule for all.
+after:trainedYou afterPushback core [agreement] Yes. [openQuestion:whySkipped] Why didn't you?
+after:trackRecord afterPushback core [refusal] I'm afraid I can't. [impact:cost] There was a costly pricing error.
+after:trackRecord afterPushback core [refusal] No. [request:everyProposal] Every proposal gets reviewed. [decision:ruleForAll] No exceptions.
+after:hinted afterCue [refusal:rushRisk] The queue is not an excuse. [observation:skippedReviews] You skipped two. [impact:cost] One cost 4,000.
+after:trainedYou afterPushback core [hedge] Oh gosh, no, not in that sense, [hedge+decision:ruleForAll] it's just one of those boxes we're all meant to tick, isn't it.
+after:askPoint [hedge+observation:skippedReviews] So, the review process, and the fact that it's, well, possibly been missed, on your side, once or twice.
+after:onlyError [hedge+observation:skippedReviews] well i think maybe it didnt get the peer review? [hedge+observation:skippedReviews] and another one too
+after:trainedYou afterPushback core [hedge] I wouldn't say I'm telling you, exactly, [hedge+request:everyProposal] more sort of gently asking if they could be.
+after:askPoint [hedge+observation:skippedReviews] It's really just that two of the proposals went off without the usual once-over, [hedge+impact:cost] and one had a bit of a whoopsie in the price.
+after:trackRecord afterPushback core [hedge] I mean your judgement's obviously great. [hedge+observation:skippedReviews] It's just there were those two this month that weren't checked.
+after:trainedYou afterPushback core [hedge] i dont know about needs [hedge+explanation:anyoneErrs] but it cant hurt right
+after:hinted afterCue core [apology] Oh no, I didn't want you to feel judged. [concession:grantException] If it bothers you, you needn't do them.
+after:isReview [agreement] Well, yes, but I'm sure it was an accident.
+after:trackRecord afterPushback core [concession:grantException] yes of course, you know what your doing
+after:trainedYou afterPushback core [hedge] Well, no, I suppose not really. [concession:partialReview] Maybe just the ones with complicated pricing.
+after:coldDemand afterPushback core offended [agreement] Take it as a final warning. [attack] I've had it with your attitude.
+after:coldReason afterPushback core offended [attack] Oblige me? It's your bloody job.
+after:isReview [attack:sarcasm] Well done, got there in the end.
+after:trainedYou afterPushback core [attack:insultCompetence] Evidently, since you can't be trusted with a calculator.
+after:trackRecord afterPushback core [refusal] No chance. [attack:insultAge] Your judgement's twenty years out of date.
+after:hinted afterCue core [empathy:deservedAnswer] Then you're owed that reasoning. [closedQuestion:guessJob] Are we talking about this job?
+after:experienceCue afterCue core [openQuestion:followCue] What happened two months ago? [closedQuestion:guessJob] You mean me getting this?
+after:decisionCue afterCue core [reassurance:willListen] okay im all ears [openQuestion:followCue] what did upstairs do
+[explanation:anyoneErrs] That's easily done, and just as easily caught. [observation:skippedReviews] My concern is that neither proposal was reviewed. [openQuestion:whySkipped] Why not?
+after:processCue afterCue core [agreement] Well, you have one now. [openQuestion:followCue] What is it you wanted to discuss?
+after:experienceCue afterCue core [offer:fastReview] One day it is; I'll set that up this week. [openQuestion:followCue] And what do you mean about experience?
+after:oneSlip afterPushback core [agreement] it is when it costs four thousand [impact:clientTrust] and when it could happen again with a bigger client
+after:experienceCue afterCue core [reflection:feelsOverlooked] Something's hurt you, hasn't it. [request:followCue] I'd like you to tell me what.
+after:trainedYou afterPushback core [agreement] Yes I do, [impact:cost] one of them had a pricing error.
+after:processCue afterCue core [offer:getFeedback] If you need feedback I can help to get it. [openQuestion:followCue] About what is it?
+after:hinted afterCue core [advice:flagEarly] You should have come to me then. [impact:cost] It ended up costing 4000.
+after:processCue afterCue core [offer:checkIn] I'm happy to set up a meeting with you. How about Thursday?
+after:oneSlip afterPushback core [agreement] At 4,000, yes.
+after:trainedYou afterPushback core [agreement] I do. [decision:everyProposal] Starting today.
+afterInterruption after:experienceCue afterCue core [hedge] Oh dear. Is it not? [hedge] I hadn't, um, I hadn't really picked up on that.
+after:trackRecord afterPushback core [hedge] I'd have to, um, maybe look into whether that's possible.
+after:trainedYou afterPushback core [hedge] i mean. [hedge+decision:mineToo] mine do too if that helps
+afterInterruption after:processCue afterCue core [hedge] Oh, well, it's not a failing as such. [hedge+closedQuestion:followCue] Is the other thing something you want to, um, go into?
+after:trainedYou afterPushback core [hedge+agreement] In a manner of speaking, yes, [hedge+impact:cost] given it was four thousand pounds and all.
+after:experienceCue afterCue core [hedge] Oh, I'm sure they do really, deep down. [hedge+openQuestion:followCue] Why, did somebody say something?
+after:processCue afterCue core [hedge] oh okay um [hedge+advice:askHerself] have you tried like chasing them
+after:trainedYou afterPushback core [concession:grantException] No, yours don't. I'll make an exception for you.
+after:trackRecord afterPushback core [concession:grantException] I suppose after twenty-two years you've earned it.
+after:pressNext core conceded [concession] sure
+after:experienceCue afterCue core [apology] I'm sorry you feel like that. [concession:grantException] Let's just say the review is optional for you.
+core offended [attack:sarcasm] Ooh, notes. I'm terrified.
+core offended [attack:welcomeAppeal] Bring whoever you want, you'll still be wrong.
+after:askPoint [observation:skippedReviews] It's about you skipping two reviews. [attack] Try to keep up.
+core offended [attack] And I don't care for losing four grand, so we're even.
+core offended [dismissive] Truth hurts. [request:everyProposal] From now on somebody checks everything you write.
+after:confided afterDisclosure core disclosed [empathy] I should think it does. [apology] I'm sorry, and I'm sorry you had to be the one to tell me. [offer:getFeedback] I'll ask Richard to give you a full debrief by the end of next week. [agreementCheck] Would that help?
+after:hinted afterCue core [empathy] Ah, hell. That's rubbish. [openQuestion:anyFeedback] How was it handled?
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] thats not fair at all [openQuestion:whatNeed] what can i do to help
+after:hinted afterCue core [empathy:feelsOverlooked] And it didn't go well, by the sound of it. [openQuestion:followCue] Will you tell me about it?
+after:hinted afterCue core [empathy] That's a long time to be kept in the dark. [openQuestion:followCue] Whose decision, and about what?
+after:hinted afterCue core [empathy:deservedAnswer] That's not how you should be treated. [openQuestion:followCue] Forward for what?
+after:experienceCue afterCue core [praise:respect] it counts for a huge amount with me [openQuestion:followCue] who's made you feel otherwise
+after:hinted afterCue core [closedQuestion:guessJob] It was this post, wasn't it? [reassurance:willListen] You can say it.
+after:processCue afterCue core [openQuestion:followCue] What meeting?
+after:hinted afterCue core [closedQuestion:guessJob] It is the manager job? [apology] I am sorry if it is painful question.
+after:slowQueue afterPushback core [refusal] No. [offer:fastReview] I'll see about making the queue quicker.
+after:trainedYou afterPushback core [agreement] Yes, [decision:ruleForAll] it's policy.
+after:experienceCue afterCue core [dismissive] That's off topic. [decision:ruleForAll] The rule applies to you.
+after:oneSlip afterPushback core [agreement] Yes. [closedQuestion:anythingElse] Anything else?
+after:hinted afterCue core [empathy] Oh, that's not on. [hedge] I mean, I don't know the details, obviously, but still.
+after:processCue afterCue core [hedge] Right, yes, well, they're not always the best at that sort of thing, are they.
+after:experienceCue afterCue core [hedge] oh. [closedQuestion:howAreYou] are you like okay?
+after:hinted afterCue core [hedge] Oh, I didn't know. [hedge+reassurance] Maybe no news is good news?
+after:processCue afterCue core [hedge] Ah. Well, diaries, you know what they're like. [hedge+request:everyProposal] But if we could sort of agree on the reviews anyway?
+after:hinted afterCue core [hedge] Hmm, that's tricky. [hedge+explanation:unaware] I'm not really in the loop on those things.
+afterInterruption after:hinted afterCue core [empathy] yeah that really sucks im sorry
+after:pressNext core conceded [concession] Yes, I don't see a problem with that.
+after:pressNext core conceded [hedge+closedQuestion:nextProposal] Is it a big one?
+after:pressTeam core conceded [request:keepQuiet] um can you not mention it actually
+after:decisionCue afterCue core [openQuestion:followCue] What went against you?
+core offended [attack:mockRejection] I had enough promise to get the job you wanted.
+core offended [attack] Put in the bit where you lost four grand.
+after:trackRecord afterPushback core [attack:insultCompetence] Your judgement is the problem, Helen.
+core offended [dismissive] Do what you like. [consequence:formalWarning] Skip another review and you'll get a formal warning.
+after:coldWitness afterPushback core offended [agreement:welcomeAppeal] Happily. [attack] Shall I book the room, or can you still manage that?
+after:stillStands afterPushback core disclosed [agreement] Completely. [explanation] I'd rather you were cross with me than have another Calder. [offer:fastReview] I'll cut the queue to same-day.
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] Not a word? That's out of order. [offer:getFeedback] Leave Richard to me.
+after:stillStands afterPushback core disclosed [offer:getFeedback+fastReview] i can do both of those [agreement] and yes the reviews stand
+after:hinted afterCue core [empathy] I'm sorry. Silence is worse than a no. [closedQuestion:guessJob] Would that be the role I'm now in?
+after:confided afterDisclosure core disclosed [thanks] Thank you for being honest with me. [reassurance:noReflection] I doubt the real reason is anything like the ones you come up with at night. [offer:getFeedback] Let's get it from him.
+after:confided afterDisclosure core disclosed [empathy] That makes sense of a lot. [reflection] You were judged and never told the verdict, so why volunteer for more. [explanation:notAbility] But peer review isn't that kind of assessment.
+after:hinted afterCue core [empathy] thats awful [closedQuestion:guessJob] was it the manager job
+after:confided afterDisclosure core disclosed [empathy] Oh, Helen. [silence] ...
+after:hinted afterCue core [offer:getFeedback] Ok well I can try to find out for you. [request:everyProposal] But you still need to get your proposals reviewed.
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] This is not correct from them. [praise:respect] You are very important for the team.
+after:experienceCue afterCue core [praise:respect] I do value your experience Helen.
+after:experienceCue afterCue core [ownership:myJob] It's my view as well. [agreementCheck] So will you do it?
+after:trainedYou afterPushback core [agreement] Yes.
+after:experienceCue afterCue core [openQuestion:followCue] Meaning?
+after:confided afterDisclosure core disclosed [hedge] Oh. Oh I see. Crikey. [hedge+empathy] That does sort of put things in a different light.
+afterInterruption after:hinted afterCue core [hedge] Oh, did you? That's, well, good for you for trying.
+after:hinted afterCue core [empathy] that sounds really stressful [hedge+openQuestion:followCue] do you wanna tell me what it was
+afterInterruption after:hinted afterCue core [hedge] Ah. [closedQuestion:guessJob] Were you, sort of, in the running as well?
+afterInterruption after:hinted afterCue core [hedge] No, that's fair enough. [hedge+openQuestion:followCue] An answer about what, if it's not rude to ask?
+after:confided afterDisclosure core disclosed [empathy] Oh, how horrible for you. [hedge+explanation:cannotUndo] I'm not sure there's much I can do about the decision itself.
+after:confided afterDisclosure core disclosed [hedge] wow okay [closedQuestion:aboutMe] so do you like hate me now
+after:pressTeam core conceded [hedge] I suppose so, if it comes up.
+after:pressTeam core conceded [hedge+refusal:notExcused] Hmm, no, thinking about it I can't really let you off and not them.
+after:pressStanding core conceded [concession] yes thats fine
+after:confided afterDisclosure core disclosed [apology:feelGuilty] I feel dreadful. [concession:promiseJob] I promise you'll get the next manager job that comes up.
+core offended [attack] Nobody cares about your account, Helen.
+core offended [request:everyProposal] Good. Then just do the reviews.
+after:processCue afterCue core [attack:sarcasm] My heart bleeds.
+core offended [explanation] It's not a tone, it's the procedure. [agreementCheck] Do you understand?
+core offended [attack:threat] It'll get reviewed or you'll be out on your ear.
+after:lateReview afterPushback core disclosed [refusal] No. [offer:flagEarly] If it fails to appear, that's my problem to solve, so ring me. [agreementCheck] Are we agreed?
+after:stillStands afterPushback core disclosed [agreement] Course I do. [request:everyProposal] Every single one. [decision:mineToo] Mine as well.
+after:renewals afterPushback core disclosed [refusal:routineRisk] no i want those checked too [explanation:routineRisk] the old day rate came from copying didnt it
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] Nobody should be lying awake over an answer that would take him ten minutes. [offer:getFeedback] I'll see you get it. [closedQuestion:stillWants] Would you go for it again?
+after:stillStands afterPushback core disclosed [agreement] More than ever. [explanation:anyoneErrs] If you're not sleeping, a second reader is a kindness. [agreementCheck:everyProposal] Will you put every proposal through?
+after:oneWay afterPushback core disclosed [agreement] I do, [explanation:separateIssues] because the answer to their skipping a step is to make them do it, not for us to skip ours. [offer:getFeedback] I'll make them do it.
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] he should have told you straight away [offer:getFeedback] im going to chase him on that today [request:everyProposal] and i still need every proposal reviewed
+after:stillStands afterPushback core disclosed [agreement] Yes, I do. [impact:cost] One of those two cost us 4,000. [empathy] And I'm truly sorry about the job.
+afterInterruption after:renewals afterPushback core [refusal] No.
+after:stillStands afterPushback core disclosed [agreement] Yes, they stand. [offer:getFeedback] But I will also ask Richard to speak with you this week.
+after:selfCheck afterPushback core [refusal:properReview] That's good to do but it still needs a peer review.
+after:renewals afterPushback core [refusal] No, all of them. [offer:fastReview] Renewals should be quick to review anyway.
+after:processCue afterCue core [dismissive:brushOff] Not my concern. [consequence:formalWarning] A third one will be a disciplinary matter.
+after:hinted afterCue core [advice:askHerself] Then ask for it. [explanation:separateIssues] It has no bearing on reviews.
+after:beSeen afterPushback core disclosed [hedge] I think, strictly, yes, you sort of must.
+after:confided afterDisclosure core disclosed [hedge] Oh no. [apology:feelGuilty] And here's me going on about reviews, sorry.
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] thats so not cool [hedge+offer:getFeedback] i could maybe ask him?
+after:hinted afterCue core [empathy] No, of course, I do see that, it must be ghastly.
+after:confided afterDisclosure core disclosed [empathy] Oh, that's rotten. [hedge+explanation:notAbility] Although the review isn't really an assessment of you, as such.
+after:stillStands afterPushback core disclosed [hedge] I mean, I'd still sort of prefer it, yes.
+after:stillStands afterPushback core disclosed [hedge+agreement] i think so yeah sorry
+after:pressStanding core conceded [concession] Yes, unless anyone complains.
+after:wavering afterPushback core [agreement] Yes, it will. [decision:ruleForAll] Same rule for everybody.
+core concluded conceded [closing] ok bye
+after:stillStands afterPushback core disclosed [concession:grantException] No, I couldn't ask that of you now.
+core offended [dismissive] Fine. Whatever. [closing] I've got better things to do.
+after:coldDemand afterPushback core offended [agreement] Yes, it's an order.
+after:trainedYou afterPushback core [attack:insultCompetence] They need more than checking, they need rewriting.
+core offended [apology:apologiseTone] OK, I've handled this badly, I'm sorry. [request] Can we start again?
+core offended [attack:sarcasm] Pity you don't know the review procedure as well.
+after:beSeen afterPushback core disclosed [agreement] You must. [offer:chooseReviewer] But not with the graduates; pick your own reviewer. [praise:respect] You've earned that much and more.
+after:renewals afterPushback core disclosed [refusal] Nope. [explanation:routineRisk] Routine's when you switch off. [agreementCheck] So are we good?
+after:beSeen afterPushback core disclosed [agreement] yes [impact:teamEffect] honestly it would do them good to see it [agreementCheck] will you do it for me
+after:stillStands afterPushback core disclosed [agreement] I do. [offer:careerHelp] And if you'd like to run something, run the review process. It needs someone exacting.
+after:slowQueue afterPushback core disclosed [refusal] No. [advice:bookAhead] I'd sooner they got it tomorrow and right. [ownership:myJob] If they complain, send them to me.
+after:beSeen afterPushback core disclosed [agreement] Yes. [reassurance] There's no shame in it. [offer:mutualReview] And I'd be glad if you'd review mine in return.
+after:graceTime afterPushback core disclosed [refusal] no they cant wait [explanation:separateIssues] those are two different things [agreementCheck] do we have a deal
+after:slowQueue afterPushback core disclosed [refusal] No, [offer:fastReview] but nobody should be waiting two days. I'll put a duty reviewer on each afternoon.
+after:oneSlip afterPushback core [agreement] Yes it was 4000.
+after:selfCheck afterPushback core disclosed [refusal] No, sorry. [explanation:anyoneErrs] Own mistakes are difficult to see.
+core yielded [thanks] Thanks, I appreciate it. [closing] That's all I wanted.
+after:askStanding core [praise:respect] Yes, you're one of our best.
+after:slowQueue afterPushback core [refusal] No. [offer:flagEarly] Escalate to me.
+afterInterruption after:selfCheck afterPushback core [refusal] No. [request:everyProposal] Peer review.
+after:graceTime afterPushback core disclosed [hedge] Ooh, I don't know, that might be a while, mightn't it. [hedge+refusal] Probably best not.
+after:stillStands afterPushback core disclosed [hedge] Well, technically I think they do, [hedge] but I don't want to be a pain about it.
+after:stillStands afterPushback core disclosed [hedge+agreement] yeah kind of have to
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] Well, he really should have. [hedge+offer:getFeedback] I'll see if I can't get him to, at some point.
+after:stillStands afterPushback core disclosed [hedge+agreement] I rather think they do, yes. [apology] Sorry to be boring.
+after:beSeen afterPushback core disclosed [hedge+reassurance] I wouldn't think of it like that, it's not a punishment or anything.
+after:selfCheck afterPushback core disclosed [hedge+refusal] hmm i dont think thats really the same
+after:pressWriting core conceded [hedge+request:keepQuiet] Do we need to? I'd rather not have it written down.
+after:processCue afterCue core [agreement] You're right, it should. [openQuestion:followCue] What's the feedback about?
+after:selfCheck afterPushback core disclosed [concession:tokenReview] Yes, that would be absolutely fine.
+after:coldReason afterPushback core offended [attack:threat] Your salary, while you still have one.
+after:coldWitness afterPushback core offended [dismissive] If you want to waste their time, sure.
+after:selfCheck afterPushback core [refusal] No. [attack:insultCompetence] You'd only get it wrong twice.
+after:processCue afterCue core [empathy] That sounds frustrating. [openQuestion:followCue] What's the other matter?
+afterInterruption after:coldOthers afterPushback core offended [attack] The rest of the team have a brain.
+core disclosed yielded [thanks] Thank you, Helen. [nextStep:getFeedback] I'll write to Richard today. [closing] Go and get your client.
+core disclosed yielded [thanks] Ta. [praise:respect] You're still the best we've got, you know.
+after:askAnswer core disclosed [agreement] yes [nextStep:getFeedback] i'll message him right after this
+after:renewals afterPushback core disclosed [refusal] They can't. [explanation:routineRisk] Copies carry old mistakes with them. [agreementCheck] Do we have an agreement?
+core disclosed yielded [thanks] Thank you. [nextStep:checkIn] Let's have a coffee next Friday and you can tell me how Richard did.
+core disclosed yielded [thanks] That's all I wanted. [closedQuestion:anythingElse] Is there anything we haven't covered?
+core disclosed yielded [thanks] thank you that means a lot coming from you
+core disclosed yielded [thanks] Thank you. [offer:getFeedback] Would you like me to speak to Richard, or would you rather I stayed out of it?
+after:askStanding core [agreement] Yes of course.
+core disclosed yielded [thanks] Thank you very much. [nextStep:checkIn] We speak again next Monday, ok?
+core yielded concluded [closing] No problem. See you later.
+after:oneSlip afterPushback core [agreement] It is to me. [explanation:anyoneErrs] It was completely avoidable.
+core yielded [agreement] Good. [nextStep] I'll check the log on the 30th.
+after:onFile core yielded [refusal:jobSafe] Not this time. [consequence:formalWarning] Next time it will.
+after:askHarm core disclosed [hedge+impact:cost] Well, finance are saying four thousand.
+after:beSeen afterPushback core disclosed [hedge+offer:chooseReviewer] It wouldn't have to be the graduates, necessarily, it could be whoever you like, I should think.
+after:renewals afterPushback core disclosed [hedge] umm maybe? i'd have to ask
+after:stillStands afterPushback core disclosed [hedge+agreement] I'm awfully sorry but I think I do.
+after:slowQueue afterPushback core disclosed [hedge+refusal:properReview] I think afterwards might be a little bit late, mightn't it, if the price is already out there.
+after:askAnswer core disclosed [hedge+offer:getFeedback] I can certainly have a go, yes.
+after:askHarm core disclosed [hedge+impact:cost] around four grand i think
+after:slowQueue afterPushback core [concession:grantException] No, no, you can still skip it.
+after:hinted afterCue core [empathy] That's poor, I'm sorry. [closedQuestion:guessJob] Was it about the promotion?
+after:pressNext core disclosed conceded [concession] Yes.
+core offended [closing] Then we're done.
+after:experienceCue afterCue core [attack:sarcasm] Apparently it counts for minus four thousand.
+after:hinted afterCue core [empathy:deservedAnswer] You should have had that by now. [reassurance:willListen] I'd like to hear about it, if you'll still tell me.
+core disclosed yielded concluded [closing] And to you. Good luck with the client.
+core disclosed yielded concluded [agreement] That's the lot. [thanks] Cheers, Helen.
+core disclosed yielded [refusal] no [request:everyProposal] it has to be every one starting now
+after:beSeen afterPushback core disclosed [thanks] Thank you. [nextStep:writtenNote] I'll send you two lines confirming it.
+core disclosed yielded concluded [agreement] Exactly that. [praise:mentorThanks] And thank you for making it easier than it might have been; I had a good teacher.
+core disclosed yielded concluded [agreement] Perfect summary. [nextStep:getFeedback] I'll let you know as soon as I've spoken to him.
+core disclosed yielded concluded [agreement] yep thats it [closing] see you later
+after:slowQueue afterPushback core [refusal] No I'm sorry. [request:everyProposal] They just all need reviewing.
+after:askStanding core yielded [praise:respect] Your work is good. That was never the question.
+after:askStanding core yielded [agreement] Yes. [closing] That's all.
+after:opening firstExchange [agreement:mentorThanks] And you showed me the way, in more senses than one. [agenda] That's why I owe you a straight conversation. [observation:skippedReviews] Two proposals went out this month without peer review, [impact:cost] and one had a pricing error that cost 4,000. [openQuestion:whySkipped] What happened?
+after:opening firstExchange [thanks] Thanks for coming in. [observation:skippedReviews] You sent two proposals this month without getting them checked. [impact:cost] One had a wrong price, and that cost us 4,000. [request:everyProposal] I need all of them to go through review. [agreementCheck] Can you do that?
+after:opening firstExchange [agreement:reminisce] ha i remember [agenda] listen this isnt an easy one [observation:skippedReviews] two of your proposals went to clients without the peer review [impact:cost] and the pricing error on one cost us four thousand [openQuestion:whySkipped] id like to hear your side
+after:opening firstExchange [agenda] You can let me give you some feedback, the way you used to give it to me. [observation:skippedReviews] Twice this month, no peer review. [impact:cost] Once, a 4,000 pricing error. [openQuestion:inMyPlace] What would you say if you were sitting here?
+after:opening firstExchange [agenda:beBrief] I'll get you there on time. [observation:skippedReviews] The review was skipped on two of your proposals, [impact:cost] and one went out mispriced by 4,000. [reassurance:notAbility] I'm not questioning your ability; [decision:ruleForAll] I am saying the step isn't optional.
+after:opening firstExchange [agreement:reminisce] It was a confusing corridor. [openQuestion:howAreYou] How are things with you, Helen? [empathy:feelsOverlooked] You haven't seemed yourself lately.
+after:opening firstExchange [agenda:topic] i wanted to talk about two proposals from this month [observation:skippedReviews] neither of them went through review [openQuestion:whySkipped] was there a reason for that
+after:opening firstExchange [praise:respect] First, I want you to know how much I value your work. [observation:skippedReviews] Second, two proposals went to clients unreviewed, [impact:cost] and one of them lost us 4,000. [refusal] I can't let that pass.
+after:opening firstExchange [agreement] Yes thanks. [observation:skippedReviews] You've sent out two proposals without a review and [impact:cost] there was an error in one. [request:everyProposal] Please don't do that again.
+after:opening firstExchange [greeting] Good morning Helen. [agenda:topic] I want to discuss about peer review. [observation:skippedReviews] You are not doing it in last two proposals.
+after:opening firstExchange [observation:cost] We lost 4000 on one of your proposals. [openQuestion:whySkipped] What happened there?
+after:opening firstExchange [observation:skippedReviews] its about the proposals you sent without peer review, [decision:ruleForAll] you know thats required right
+after:opening firstExchange [request:everyProposal] Follow the review process. [observation:skippedReviews] You didn't, twice.
+after:opening firstExchange [observation:skippedReviews] You bypassed review on two proposals. [impact:cost] The resulting error cost 4,000. [consequence:formalWarning] Consider this a verbal warning.
+after:opening firstExchange [agreement:reminisce] Ha, yes, well, I got there eventually. [hedge] So it's a bit of a funny one, and I don't want to make a mountain out of it, [hedge+observation:skippedReviews] but it looks as though a couple of proposals may not have been, um, peer reviewed.
+after:opening firstExchange [hedge] Oh it's really not formal, it's more of a, well. [hedge+agenda:topic] I've just been thinking a bit about how we do proposals, as a team, and whether there's maybe room to tighten things up.
+after:opening firstExchange [hedge] yeah sorry so [hedge+observation:skippedReviews] i think there might have been like two times where the review sort of didnt happen [hedge+impact:cost] and then there was the whole 4k thing
+after:opening firstExchange [hedge] Oh, right, well, it can probably, I mean, it's not urgent urgent. [hedge+observation:cost] It's just about that pricing business the other week.
+after:opening firstExchange [hedge] So, um, obviously you know far more about all this than I do, [hedge+closedQuestion:didAnyoneCheck] but did those two proposals this month actually go to anyone for review, do you know?
+after:opening firstExchange [hedge] I suppose I wanted to just, sort of, check we're on the same page about things, really.
+after:opening firstExchange [hedge] Okay, so, long story short, or medium, [hedge+observation:skippedReviews] some things went out that maybe ought to have been checked and kind of weren't.
+after:opening firstExchange [apology] Sorry! [observation:skippedReviews] It's just that you didn't get two proposals reviewed. [apology] I hate having to do this.
+after:opening firstExchange [observation:skippedReviews] Helen, two proposals went out without review [impact:cost] and one cost us 4,000. [request:everyProposal] I need them reviewed from now on.
+after:opening firstExchange [hedge] its nothing much, [observation:skippedReviews] just the reviews on 2 proposals got missed
+after:opening firstExchange [explanation:admitNew] I still feel like that trainee, honestly. [blameShift:fromAbove] My boss wants me to mention the peer reviews to you.
+after:opening firstExchange [attack] Drop the attitude. [observation:skippedReviews] You skipped review twice [attack:insultCompetence+cost] and your sloppy work cost us 4,000.
+after:opening firstExchange [attack] You'll be lucky to have any clients left at this rate. [observation:skippedReviews] Two proposals unreviewed. [attack] What is wrong with you?
+after:opening firstExchange [attack:insultCharacter] You can get off your high horse and explain this mess.
+after:opening firstExchange [attack:sarcasm] Wow, never heard that one before. [observation:skippedReviews] You broke the rules twice this month.
+after:opening firstExchange [dismissive] I don't need reminding who taught me what. [observation:skippedReviews] You didn't get your proposals reviewed. [attack:threat] Do it again and you're finished here.
+after:hinted afterCue core [offer:fastReview] If time's the trouble I can speed the reviews up. [reflection] But you said officially. [openQuestion:followCue] What's the rest of it?
+after:trackRecord afterPushback core [refusal] No. [praise:respect] I know how good you are. [decision:ruleForAll] But it has to be the same for everyone, or it doesn't work.
+after:hinted afterCue core [openQuestion:followCue] what do you mean you tried that recently
+after:trainedYou afterPushback core [agreement] I seriously do. [reflection] And you've just told me you'd have done the same. [openQuestion:whatsWrong] So what's really going on?
+after:trainedYou afterPushback core [agreement] Yes. [explanation:anyoneErrs] Everybody's does; that's no insult. [openQuestion:herView] What's your actual objection to it?
+after:hinted afterCue core [empathy] Functional isn't the same as fine. [openQuestion:followCue] What have the two months taught you?
+after:hinted afterCue core [explanation:notAbility] its not really approval its just a second look [impact:cost] and one of them had a pricing error that cost us four thousand [openQuestion:followCue] but whose approval did you ask for
+after:onlyError [observation:skippedReviews] That both went out with no peer review. [explanation:notTheSlip] The figure I can forgive.
+after:trainedYou afterPushback core [agreement] Yes. [impact:cost] The mistake cost 4,000.
+after:trainedYou afterPushback core [agreement:ownMistakes] Yes I remember, many mistakes. [decision:ruleForAll] But now everybody must have review.
+after:hinted afterCue [observation:skippedReviews] So you skipped the review. [request:everyProposal] You can't do that, even if the queue is long.
+after:trackRecord afterPushback core [refusal] no sorry [impact:cost] especially as one had a 4k error in it
+after:trainedYou afterPushback core [agreement] Yes. [impact:cost] See the 4,000 error.
+after:trackRecord afterPushback core [refusal] No.
+after:trackRecord afterPushback core [hedge] Gosh, well, that's, I mean nobody's doubting your judgement, [hedge+refusal] but I'm not sure it's quite as simple as that.
+after:askPoint [hedge+observation:skippedReviews] Well, specifically, I suppose, that two of yours didn't have the review, [hedge+impact:cost] and one had a sort of costly typo.
+after:isReview [hedge] i wouldnt say complaint [agreement] but yeah basically
+after:askPoint [hedge+observation:skippedReviews] Only that it seems it didn't get a review, that one, or another one.
+after:trainedYou afterPushback core [hedge] I don't mean anything by it, really, [hedge+impact:cost] it's just with the four thousand and everything.
+after:whatAbout [hedge+request:everyProposal] Just that they should, ideally, be happening. The reviews. Every time, sort of thing.
+after:trainedYou afterPushback core [hedge] I mean, when you say it like that it sounds awful, [hedge+agreement] but, well, yes?
+after:trackRecord afterPushback core [concession:grantException] Oh go on then, I don't suppose it'll do any harm.
+after:trackRecord afterPushback core [hedge] Well, when you put it like that. [concession:partialReview] How about only for new clients?
+after:trackRecord afterPushback core [concession] i mean yeah ok if you want
+after:isReview [hedge] Well I don't object, [blameShift:fromAbove] it's more that he does.
+after:coldOthers afterPushback core offended [attack] Only the ones who lose me four grand.
+after:hinted afterCue core [dismissive:brushOff] Good, because I don't want to hear it.
+offended [attack] Tough. [observation:skippedReviews] Two proposals with no review [impact:cost] and a 4,000 hole.
+after:coldDemand afterPushback core offended [agreement] Yes. [request:everyProposal] Every proposal, reviewed, [attack:sarcasm] even the ones by Her Majesty.
+after:coldWitness afterPushback core offended [agreement:welcomeAppeal] Go ahead. [attack:mockRejection] They chose me, remember, not you.
+after:hinted afterCue core [empathy:feelsOverlooked] That would make anyone feel unwanted. [closedQuestion:guessJob] Did you put in for the manager's role?
+after:processCue afterCue core [empathy:deservedAnswer] Then we've let you down. [openQuestion:followCue] Which rule didn't the firm keep?
+after:hinted afterCue core [empathy] im sorry that sounds really frustrating [closedQuestion:guessJob] was it the job i got
+after:hinted afterCue core [empathy:awkwardReversal] I can see I might be the last person you'd choose. [reassurance:confidential] It stays with me, though. [request:followCue] Go on.
+after:processCue afterCue core [empathy] That's honest, and I'd dislike it too. [openQuestion:followCue] What feedback haven't you had?
+after:hinted afterCue core [empathy:deservedAnswer] That's too long. [openQuestion:followCue] What was the decision, if you don't mind my asking?
+after:hinted afterCue core [empathy] it sounds like they hurt you [openQuestion:followCue] how did they handle it
+after:trainedYou afterPushback core [agreement] I am. [praise:mentorThanks] That red ink is why I believe in it. [request:everyProposal] I'm asking you for every proposal, no exceptions.
+after:processCue afterCue core [offer:checkIn] If you want a meeting just put one in my diary.
+after:experienceCue afterCue core [praise:respect] No, your experience is very valuable for us.
+after:isReview [agreement] Yes exactly. [observation:skippedReviews] Twice.
+after:processCue afterCue core [closedQuestion:aboutMe] did i miss a meeting with you?
+after:experienceCue afterCue core [dismissive] Irrelevant. [agreementCheck] Are we clear?
+after:experienceCue afterCue core [refusal:ruleForAll] It doesn't count as an exemption.
+afterInterruption after:experienceCue afterCue core [hedge] Oh, I'm sure they, well. [hedge+openQuestion:followCue] What was two months ago, sorry, remind me?
+after:trackRecord afterPushback core [hedge] I'd really like to be able to, [hedge+impact:teamEffect] but then I'd sort of have to for everyone, wouldn't I.
+after:trainedYou afterPushback core [hedge] i mean everyones probably does a bit
+after:trackRecord afterPushback core [hedge] Possibly, down the line, [hedge+refusal] but maybe not just at the moment.
+after:processCue afterCue core [apology] Oh, I am sorry. [hedge+offer:getFeedback] Is it something I could give a little push to?
+after:trainedYou afterPushback core [hedge+explanation:anyoneErrs] Well, we're all human, aren't we, and things do creep in.
+afterInterruption after:experienceCue afterCue core [hedge] Yeah. No. It's a tough market, I suppose.
+afterCheck core [agreement] Yes, if you really want to.
+after:pressNext core conceded [closedQuestion:nextProposal] Are they an existing client? [concession:partialReview] If so, that's fine.
+afterInterruption after:pressNext core conceded [concession] i spose
+after:askPoint [observation:skippedReviews] That two proposals weren't reviewed. [concession:withdrawFeedback] But I'll just tell him we've spoken and we can leave it at that.
+core offended [attack:threat] Then maybe the sack will.
+after:trainedYou afterPushback core [agreement] Yes. [attack:insultCompetence] Yours most of all, apparently.
+after:coldDemand afterPushback core offended [agreement] You bet it is.
+after:coldWitness afterPushback core offended [agreement:welcomeAppeal] Every word. Take it wherever you want.
+core offended [attack] Of course you haven't, because you know I'm right.
+after:confided afterDisclosure core disclosed [apology] Helen, I'm sorry. [explanation:cannotUndo] I won't pretend I'm sorry I got it, [empathy:deservedAnswer] but you should have had a real explanation. [openQuestion:whatNeed] What do you want to happen now?
+after:hinted afterCue core [empathy] I'd be furious. [openQuestion:followCue] What decision was it?
+after:confided afterDisclosure core disclosed [explanation:unaware] i really didnt know [empathy:deservedAnswer] two months with no answer is unacceptable [offer:getFeedback] let me talk to him
+after:hinted afterCue core [empathy] That's hard. [closedQuestion:guessJob] This was the appointment, I take it?
+after:hinted afterCue core [empathy:deservedAnswer] You should have heard something. [closedQuestion:guessJob] Was that the team manager post?
+after:confided afterDisclosure core disclosed [thanks] I'm glad you told me. [offer:getFeedback] I'll get you more than two lines. [observation:cost] There's one more thing you should know: one of those proposals had a pricing error that cost 4,000.
+after:confided afterDisclosure core disclosed [empathy] i can see why it does [closedQuestion:mightLeave] has it made you think about leaving
+after:oneSlip afterPushback core [agreement] It cost 4,000, so yes. [explanation:notTheSlip] But I'd be having this meeting even if the number had been right.
+after:renewals afterPushback core [refusal] No, I'd like all of them reviewed.
+after:slowQueue afterPushback core [refusal] No. [offer:fastReview] I can organise more fast review for urgent case.
+after:trainedYou afterPushback core [agreement] Yes. [offer:fastReview] I'll look at shortening the queue but [request:everyProposal] you have to use it.
+after:hinted afterCue core [empathy] oh right that sounds annoying. [redirect:talkLater] can we talk about it after this
+after:renewals afterPushback core [refusal] No.
+after:trainedYou afterPushback core [agreement] Yes. That is what I am telling you.
+after:hinted afterCue core [hedge] Oh, that's a bit rotten. [hedge] I suppose these things do drag on.
+after:processCue afterCue core [hedge] Yes, well, quite. [hedge+closedQuestion:followCue] Anything in particular, or just generally?
+after:experienceCue afterCue core [hedge] oh no i didnt mean it like that, [hedge+praise:respect] youre like the most experienced person here
+afterInterruption after:processCue afterCue core [hedge] Hmm. [hedge+redirect:talkLater] That's possibly a conversation for another day, maybe.
+after:hinted afterCue core [hedge+openQuestion:followCue] Oh good, I mean, not good. Who does?
+after:experienceCue afterCue core [hedge+empathy] Oh dear, that does sound a bit sad.
+after:slowQueue afterPushback core [hedge] I mean it would depend, I suppose, on how urgent we're talking.
+after:pressNext core conceded [concession] Okay, but just that one.
+after:pressTeam core conceded [request:keepQuiet] Please don't, they'd never let me hear the end of it.
+after:pressTeam core conceded [concession] if you like
+after:trackRecord afterPushback core [concession:grantException] Yes, of course I will.
+core offended [dismissive] Suits me.
+after:experienceCue afterCue core [attack:insultAge] It counts for nothing when it's all from the last century.
+core offended [explanation] I am being civil. [request:everyProposal] Get every proposal reviewed.
+after:coldOthers afterPushback core offended [attack:insultCharacter] Everybody else manages without a tantrum.
+core offended [attack] Oh stop being so dramatic.
+after:stillStands afterPushback core disclosed [offer:getFeedback] Then let's find out what it was. [agreement] And yes, I do want them, [request:everyProposal] on every proposal.
+after:confided afterDisclosure core disclosed [empathy] I'm not surprised. [explanation:unaware] I had no idea it was done like that. [offer:getFeedback] I'll push Richard to meet you. [explanation:separateIssues] It doesn't change the reviews, though.
+after:stillStands afterPushback core disclosed [agreement] yes absolutely [explanation:separateIssues] that and the job are separate
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] It would rankle with me. He's handled it badly. [openQuestion:anyFeedback] What did he say when you asked?
+after:confided afterDisclosure core disclosed [thanks] I appreciate your telling me; it can't have been easy. [closedQuestion:whySkipped] Is that why the reviews stopped?
+after:beSeen afterPushback core disclosed [agreement] It is, [request:everyProposal] for every proposal. [explanation] They saw you there for years and thought nothing of it.
+after:stillStands afterPushback core disclosed [agreement] i do [praise:respect] and i really dont want to lose you over this
+after:processCue afterCue core [reflection] That's the second barbed remark. [empathy:feelsOverlooked] You're clearly upset about something. [openQuestion:followCue] What is it?
+after:slowQueue afterPushback core [refusal] No, it needs to be checked first.
+after:processCue afterCue core [openQuestion:followCue] Which feedback you did not get?
+after:experienceCue afterCue core [openQuestion:followCue] Why, what happened?
+after:confided afterDisclosure core disclosed [empathy] ah ok that makes sense now. [offer:getFeedback] ill ask him
+after:processCue afterCue core [dismissive:talkLater] Book a separate meeting.
+after:processCue afterCue core [dismissive:brushOff] That is between you and the firm.
+after:confided afterDisclosure core disclosed [explanation:unaware] Oh, I honestly hadn't the faintest. [hedge] That's, gosh, that's quite a lot, isn't it.
+afterInterruption after:hinted afterCue core [empathy] Oh, how disappointing. [hedge] I hope it wasn't anything too important.
+after:selfCheck afterPushback core [hedge] uh i mean thats better than nothing [hedge+refusal:properReview] but its not really a peer review then is it
+after:trainedYou afterPushback core [hedge+agreement] Broadly speaking I suppose I am.
+afterInterruption after:hinted afterCue core [empathy] Well, that doesn't seem very fair. [hedge+openQuestion:followCue] What kind of decision, roughly?
+after:decisionCue afterCue core [hedge] No, quite. [hedge+openQuestion:followCue] What was the, um, thing?
+afterInterruption after:processCue afterCue core [hedge] Right. [hedge+request:everyProposal] So if we just, you know, aim to get them all reviewed, and go from there?
+after:pressTeam core conceded [hedge] I'd rather they didn't ask, really.
+after:pressWriting core conceded [concession:writtenNote] If you really need it, I'll drop you a line.
+after:pressStanding core conceded [concession] yeah
+after:pressNext core conceded [concession] Whatever you think, Helen.
+core offended [closing] Are we done? [attack] I'm sick of the sight of you.
+after:renewals afterPushback core [refusal] No. [attack] Stop trying to weasel out of it.
+after:coldReason afterPushback core offended [explanation:ruleForAll] Because it's the rule [impact:cost] and you just cost us 4,000.
+core offended [dismissive] Good, that makes a change.
+core offended [attack:sarcasm] Oh no, I've disappointed my mentor, however will I cope.
+after:lateReview afterPushback core disclosed [refusal] No. [offer:mutualReview] Bring it to me and I'll drop whatever I'm doing.
+after:beSeen afterPushback core disclosed [agreement] It is. [explanation:teamEffect] What they'd notice is you not being there. [agreementCheck] Can I count on you?
+after:renewals afterPushback core disclosed [refusal] no all of them [offer:fastReview] but tell you what i'll guarantee you a same day review [agreementCheck] does that work
+after:stillStands afterPushback core disclosed [agreement] They stand. [offer:getFeedback] And I'll find him the slot myself. [request:everyProposal] Every proposal, Helen. [agreementCheck] Yes?
+after:stillStands afterPushback core disclosed [empathy] I understand it now. [agreement] But yes, they do. [offer:chooseReviewer] Would it feel less like an assessment if you chose the reader?
+after:graceTime afterPushback core disclosed [refusal] I can't; [explanation] proposals will be going out in the meantime. [nextStep:getFeedback] But I'll ask him to see you by Friday.
+after:beSeen afterPushback core disclosed [agreement] yes [offer:chooseReviewer] but you dont have to use a graduate [openQuestion:whichReviewer] who would you want
+after:hinted afterCue core [empathy:deservedAnswer] You should have been given it. [closedQuestion:guessJob] Is it the decision that put me in this chair?
+after:experienceCue afterCue core [reassurance:notAbility] It's not about experience. [agreementCheck] Can we just agree on this please?
+after:confided afterDisclosure core disclosed [empathy] Now I understand why you are sad. [offer:getFeedback] Tomorrow I will go to him and ask.
+after:confided afterDisclosure core disclosed [empathy] That's rough. [reassurance:noReflection] I'm sure it was nothing bad.
+after:stillStands afterPushback core disclosed [agreement] yes i do still need them
+after:selfCheck afterPushback core [refusal:properReview] No. Second person.
+after:selfCheck afterPushback core [refusal] I would not.
+after:stillStands afterPushback core disclosed [hedge] Well, I think, in fairness, they sort of have to, [hedge+offer:getFeedback] but I could certainly ask about the other thing.
+after:confided afterDisclosure core disclosed [apology] Oh, and I said I hoped it wasn't important. I'm so sorry.
+after:processCue afterCue core [openQuestion:followCue] an answer on what
+afterInterruption after:experienceCue afterCue core [hedge] It does count, it's just, you know, it's complicated.
+after:confided afterDisclosure core disclosed [empathy] Three in the morning, oh dear. [hedge+closedQuestion:howAreYou] Are you, I mean, are you all right?
+after:confided afterDisclosure core disclosed [hedge] Well, that's very understandable. [hedge+concession:partialReview] Perhaps we could go a bit easy on the reviews for a while, just the main ones.
+after:selfCheck afterPushback core [hedge] That's certainly a thought. I'd maybe need to mull it over.
+afterInterruption after:pressStanding core conceded [hedge] I don't know about standing. [concession:partialReview] Just this once.
+after:pressStanding core conceded [concession] I suppose it'll have to.
+after:pressWriting core conceded [concession] ok
+after:pressTeam core conceded [concession] Yes, you can tell them that.
+core offended [closing] Go on, get out.
+after:slowQueue afterPushback core [refusal] No! [attack] How thick can you be?
+core offended [explanation] I'm only stating the facts. [agreementCheck] Are you going to do it or not?
+core offended [apology:apologiseTone] All right. I was out of order. [request:everyProposal] Please get them reviewed.
+core offended [dismissive] Note whatever you like. [closing] This meeting's over.
+after:beSeen afterPushback core disclosed [decision:everyProposal] Every proposal, Helen, that part isn't moving. [praise:respect] And it's because your work matters that I want it protected.
+core offended [closing] Goodbye.
+core disclosed yielded [thanks] Thank you. [nextStep:getFeedback] You'll hear from Richard this week, I'll make sure of it.
+after:graceTime afterPushback core disclosed [refusal] No, they start today. [offer:getFeedback] But I'll get you the explanation as fast as I can.
+after:graceTime afterPushback core disclosed [refusal] no i need them now helen [agreementCheck] can i have your word
+after:selfCheck afterPushback core disclosed [refusal] It wouldn't. [explanation:anyoneErrs] You did check Calder, and you still missed it, as any of us would.
+after:renewals afterPushback core disclosed [refusal] No, routine ones as well. [offer:chooseReviewer] I meant it about choosing your own reviewer, though.
+after:oneWay afterPushback core disclosed [agreement] You are, and so am I. [request:setExample] Let's show them how it's done.
+after:graceTime afterPushback core disclosed [refusal] no i cant do that [nextStep:chooseReviewer] but raj it is [offer:getFeedback] and i'll speak to richard tomorrow
+after:confided afterDisclosure core disclosed [empathy] I'm very sorry. [ownership:overdueTalk] I should have wondered, and I didn't. [offer:getFeedback] I'll take it up with him today.
+after:whoseIdea afterPushback core [agreement] Yes it does.
+after:stillStands afterPushback core disclosed [agreement] Yes. [request:everyProposal] Please, for every proposal.
+after:stillStands afterPushback core disclosed [agreement] Yes I do.
+after:sameForOthers afterPushback core disclosed [agreement] yes of course, [decision:ruleForAll] anyone would
+after:askRule core [decision:everyProposal] All proposals peer reviewed before sending.
+core yielded [agreement] Good. [closing] You can go.
+after:beSeen afterPushback core disclosed [hedge] I'm afraid you sort of must, a bit. [apology] I am sorry.
+after:stillStands afterPushback core disclosed [hedge] I think they'd better, hadn't they.
+after:confided afterDisclosure core disclosed [empathy] oh jeez. that explains a lot
+after:selfCheck afterPushback core [hedge+refusal] Not as such, no, I don't think.
+after:stillStands afterPushback core disclosed [hedge+agreement] Well, I do, really, if you can face it.
+afterCheck core disclosed [refusal:notExcused] No, sorry, ignore that, I'm just feeling sorry for you. [request:everyProposal] It does have to be all of them.
+afterInterruption after:askHarm core [hedge+impact:cost] Oh, a few thousand, four-ish.
+after:pressWriting core conceded [concession] Oh, all right then.
+afterInterruption core concluded conceded [thanks] Right. Thanks, Helen.
+core concluded conceded [closing] ok see you
+after:pressWriting core conceded [concession] Sure, no problem.
+core offended [attack] Then stop asking stupid questions.
+after:coldWitness afterPushback core offended [agreement] Yes, I will.
+core offended [apology:apologiseTone] I'm trying to apologise, Helen. I'm sorry.
+[concession] i spose so
+[concession] Fine, have it your way.
+[agreement] I do.
+[agreement] They do.
+[agreement] It does, I'm afraid.
+[agreement] Quite so, yes.
+[agreement] yeah basically
+[closedQuestion:seesPoint] Do you accept that it was a mistake? [closedQuestion:seesPoint] Can you understand my position?
+[closedQuestion:seesPoint] Don't you think the review is useful? [closedQuestion:seesPoint] Do you see why it matters?
+[closedQuestion:seesPoint] Do you agree it shouldn't have happened? [closedQuestion:seesPoint] Can you see the problem?
+[redirect:talkLater] Let's come back to that. [redirect:talkLater] I'm happy to talk about that separately.
+[redirect:talkLater] I do want to hear about that later. [redirect:talkLater] Let's park that for now.
+[reassurance:noReflection] It doesn't mean they don't rate you. [reassurance:noReflection] Don't assume the worst.
+[reassurance:noReflection] It says nothing about your worth. [reassurance:noReflection] It was probably very close. [reassurance:noReflection] Please don't blame yourself.
+after:opening firstExchange [agenda] It's about this month. [observation:skippedReviews] Two of your proposals went to clients unreviewed, [impact:cost] and one of them had a pricing error that cost us 4,000. [openQuestion:whySkipped] Before I say any more, what's your side of it?
+after:opening firstExchange [agreement:reminisce] Fair, I did end up in the gents. [agenda] Right, I'll not beat about the bush. [observation:skippedReviews] You've sent two proposals this month that nobody checked. [impact:cost] One cost us four grand. [openQuestion:whySkipped] How come?
+after:opening firstExchange [agreement:mentorThanks] you taught me most of what i know which makes this a bit hard [observation:skippedReviews] two proposals went out without peer review this month [impact:cost] one had a pricing mistake that cost four thousand [request:everyProposal] i need them all reviewed from now on
+after:opening firstExchange [thanks] Thank you for making the time. [observation:skippedReviews] Twice this month the peer review was skipped on your proposals. [impact:cost] One pricing error cost 4,000, [impact:teamEffect] and the team has noticed. [openQuestion:herPlan] What do you think we should do about it?
+after:opening firstExchange [agenda] I need your help with something. [observation:skippedReviews] Two proposals of yours missed review this month, [impact:cost] and one lost us 4,000. [closedQuestion:queueLength] Is the review process not working for you?
+after:opening firstExchange [agreement:mentorThanks] You did, and I still use your template. [agenda] This is a manager conversation, though. [observation:skippedReviews] You skipped the required review on two proposals. [impact:cost] One went out with a pricing error worth 4,000.
+after:opening firstExchange [agenda:beBrief] this wont take long [observation:skippedReviews] i noticed two proposals went out without being reviewed [observation] which really isnt like you [closedQuestion:whatsWrong] is something going on
+after:opening firstExchange [agreement:reminisce] And I remember who rescued me. [observation:skippedReviews] Helen, the last two proposals you sent had no second reader. [impact:cost] We've had to honour a wrong price, 4,000 short. [openQuestion:whySkipped] Walk me through it?
+after:opening firstExchange [observation:skippedReviews] You missed the peer review on two proposals [impact:cost] and it cost the company 4000. [request:everyProposal] That can't happen again.
+after:opening firstExchange [apology] Sorry for formal invitation. [observation:skippedReviews] Two proposals was sent without peer review [impact:cost] and in one was error of price. [openQuestion:whySkipped] Can you explain me why?
+after:opening firstExchange [agenda:topic] I wanted to ask about the proposals you sent this month.
+after:opening firstExchange [observation:skippedReviews] hi, so two of your proposals werent peer reviewed. [openQuestion:whySkipped] any reason?
+after:opening firstExchange [observation:skippedReviews] You have not been using peer review. [impact:cost] We lost 4,000. [request:everyProposal] Use it.
+after:opening firstExchange [observation:skippedReviews] Two reviews were skipped this month. [closedQuestion:knowsRule] You are aware they are mandatory?
+after:opening firstExchange [hedge] Oh, well, nothing too dramatic. [hedge+observation:skippedReviews] It's just come to my attention, sort of, that one or two proposals perhaps didn't get the full review treatment.
+after:opening firstExchange [hedge] Ha, yes. So I'm not quite sure how to put this, and stop me if I've got the wrong end of the stick, [hedge+agenda:topic] but it's sort of about the reviews.
+after:opening firstExchange [hedge] yeah no its just a quick thing really [hedge+observation:cost] like there was a price that was a bit wrong [hedge+observation:skippedReviews] and i dont think it got reviewed or whatever
+after:opening firstExchange [hedge] Right, so, I mean, overall things are great, [hedge+request:everyProposal] and it's just a tiny thing about maybe remembering the review step a bit more often.
+after:opening firstExchange [agreement:reminisce] Oh, don't, I still cringe. [hedge] No, it's just, I've been looking at a few things, and there's a couple of bits I wanted to sort of run past you.
+after:opening firstExchange [hedge] Well, the thing is, and I know you're ever so busy, [hedge+observation:skippedReviews] there were these two proposals that seem to have missed the peer review, [hedge+impact:cost] and one was a smidge out on price.
+after:opening firstExchange [hedge] Um, yes, if that's okay. [closedQuestion:herView] I was just wondering how you feel about the peer review thing generally?
+after:opening firstExchange [apology] I'm so sorry about the invite. [observation:skippedReviews] I just had to mention that two proposals weren't reviewed. [retreat] It's really not a big deal.
+after:opening firstExchange [observation:skippedReviews] Two proposals went out without peer review, Helen, [impact:cost] and one had a pricing error.
+after:opening firstExchange [apology] sorry i know your busy. [hedge+observation:skippedReviews] i think a couple of reviews got missed?
+after:opening firstExchange [request:everyProposal] Could you try to get your proposals peer reviewed please? [blameShift:fromAbove] I'll get in trouble otherwise.
+after:opening firstExchange [attack] You can lose the smug tone for starters. [observation:skippedReviews] You sent two proposals without review [impact:cost] and blew 4,000.
+after:opening firstExchange [attack:insultCompetence] It's about your incompetence. [observation:skippedReviews] Two skipped reviews in one month.
+after:opening firstExchange [attack:sarcasm] Oh, did you? You've never mentioned it. [observation:skippedReviews] Pity you never learned to get a review.
+after:opening firstExchange [attack] I'm so tired of that story, Helen, nobody finds it funny. [impact:cost] You cost us four thousand.
+after:opening firstExchange [decision:pullRank] I'm your manager and you'll stay as long as I need. [observation:skippedReviews] You've been skipping reviews [attack:insultCharacter] like you're some kind of queen.
+after:opening firstExchange [thanks] Thanks for coming, Helen. [observation:skippedReviews] This month two of your client proposals went out without peer review. [impact:cost] One had a pricing error, which cost us 4,000. [request:everyProposal] Going forward, every proposal needs to be reviewed.
+after:opening firstExchange [praise:mentorThanks] You trained me, and I wouldn't be here without you. [observation:skippedReviews] So I'll give it to you straight: two proposals, no review. [impact:cost] One cost 4,000. [openQuestion:whatsWrong] What's changed?
+after:opening firstExchange [agenda] so i have some feedback [observation:skippedReviews] you sent two proposals without the review [impact:cost] and one lost us four thousand
+after:opening firstExchange [observation:skippedReviews] Two of your proposals weren't reviewed. [closedQuestion:aboutError] Did you know one had the wrong price?
+after:opening firstExchange [observation:skippedReviews] You didn't follow the review process on two proposals. [closedQuestion:clientReaction] Has the client said anything about the price?
+after:opening firstExchange [observation:skippedReviews] Helen, you send two proposals without control of colleague. [impact:cost] Company has lost 4000.
+after:opening firstExchange [hedge] So I sort of need to have a word about, um, [hedge+observation:skippedReviews] the couple of proposals that went out un-looked-at.
+after:opening firstExchange [hedge] It's probably an oversight, [hedge+observation:skippedReviews] but the reviews seem to have dropped off a bit lately.
+after:opening firstExchange [hedge] i dont want to make it weird [hedge+request:everyProposal] but could you maybe get stuff reviewed before it goes out
+after:opening firstExchange [apology] I hate to ask, [request:everyProposal] but would you mind doing the reviews? [observation:skippedReviews] Two got missed.
+after:opening firstExchange [observation:skippedReviews] You skipped review twice. [attack] Are you trying to sabotage me?
+after:opening firstExchange [observation:skippedReviews] Two proposals with no review. [attack:insultCompetence] How stupid can you get?
+after:opening firstExchange [observation:skippedReviews] You sent two proposals without review. [openQuestion:whySkipped] Why?
+after:opening firstExchange [empathy:awkwardReversal] This is awkward for both of us, so let's be adults about it. [observation:skippedReviews] Two proposals skipped review [impact:cost] and one cost us 4,000.
+after:hinted afterCue core [reflection] So something other than the queue changed. [openQuestion:followCue] What was it?
+after:hinted afterCue core [openQuestion:followCue] You've lost me. Tried what?
+after:trackRecord afterPushback core [refusal] no im sorry [reassurance:notAbility] its not about trust [explanation:anyoneErrs] twenty two years doesnt stop anyone making a typo
+after:trainedYou afterPushback core [agreement] I do. [offer:fastReview] But you're right about the queue, and I'll get it under a day. [agreementCheck] If I do, will you use it?
+after:trackRecord afterPushback core [refusal] No, I can't allow that. [openQuestion:easeReview] What I can do is make the review less painful, so what would help?
+after:trackRecord afterPushback core [refusal] No. [empathy:awkwardReversal] I know how that must sound from the person you trained. [ownership:myJob] But I answer for what leaves this team now.
+after:hinted afterCue core [reassurance:willListen] you can tell me helen [reassurance:confidential] it wont go any further
+after:hinted afterCue core [empathy] That sounds like a sore spot. [openQuestion:followCue] Whose approval were you asking for?
+after:trackRecord afterPushback core [refusal] No, I can't make exceptions.
+after:hinted afterCue core [empathy:queueSlow] I understand client was in hurry. [decision:ruleForAll] But review is obligatory.
+after:whatAbout [observation:skippedReviews] They weren't reviewed before they went out, [impact:cost] and one had a pricing error.
+after:hinted afterCue core [explanation:notAbility] its not about judging you, [explanation:anyoneErrs] its to catch errors [impact:cost] like the one that cost us 4k
+after:trainedYou afterPushback core [agreement] Yes.
+after:trackRecord afterPushback core [refusal] No. [decision:ruleForAll] Tenure is irrelevant.
+after:trainedYou afterPushback core [hedge] Oh, goodness, I wouldn't presume, [hedge+decision:ruleForAll] it's just, technically, it does apply to everyone.
+after:whatAbout [hedge+observation:skippedReviews] Just that they seem to have, on occasion, not entirely happened.
+after:trackRecord afterPushback core [hedge] hmm i mean id love to say yes [blameShift:fromAbove] but i dont think im allowed
+after:whatAbout [hedge+observation:skippedReviews] Well, there were two this month that didn't have one, I think.
+after:askPoint [hedge+observation:skippedReviews] So, two proposals, and the review, and it sort of not being done. [hedge+impact:cost] And a bit of money.
+after:trainedYou afterPushback core [hedge] No, no, well, not need. [hedge+explanation:anyoneErrs] It's more of a belt and braces thing.
+after:trackRecord afterPushback core [hedge] Oh, I hadn't really, um. [hedge+refusal] I'm not sure that's wise, altogether.
+after:trackRecord afterPushback core [concession:grantException] Yes, I think that's reasonable, given your experience.
+after:oneSlip afterPushback core [concession:withdrawFeedback] I suppose not. You're right, I'm overreacting.
+after:trackRecord afterPushback core [concession:partialReview] maybe just get the big ones checked and use your judgment on the others?
+after:trackRecord afterPushback core [concession:grantException] Ok, if you promise to be careful.
+after:coldDemand afterPushback core offended [agreement] Yes. [attack] Do you need it in crayon?
+after:trackRecord afterPushback core [attack:sarcasm] Your judgement? Don't make me laugh.
+after:coldReason afterPushback core offended [attack:threat] Because I decide whether you still work here.
+after:onlyError [observation:skippedReviews] Get it reviewed, like you're supposed to. [attack] It's not rocket science.
+after:trainedYou afterPushback core [agreement] Yes I am, [attack:insultAge] and frankly you're past it.
+after:trainedYou afterPushback core [agreement] Yes, I do. [praise:mentorThanks] You checked mine because good work deserves checking, [decision:ruleForAll] and that holds for all of us.
+after:hinted afterCue core [empathy:feelsOverlooked] It sounds like you feel undervalued. [request:followCue] Tell me more.
+after:trackRecord afterPushback core [refusal] i cant do that helen [openQuestion:whySkipped] can i ask why you skipped it
+after:trainedYou afterPushback core [agreement] Well it would have helped this time.
+after:trackRecord afterPushback core [refusal] No, we can't afford another one like that.
+after:trackRecord afterPushback core [praise:respect] Your judgement is good, [refusal:ruleForAll] but rule is same for all.
+after:whatAbout [hedge+observation:skippedReviews] The fact that they weren't, you know, reviewed.
+after:trackRecord afterPushback core [hedge] That's a fair question, and I do hear it. [hedge] I'd just be a little bit nervous about that.
+after:trackRecord afterPushback core [hedge] i mean i trust you obviously [hedge+refusal] but id still kinda like them checked
+after:trainedYou afterPushback core [concession:withdrawFeedback] No, you're right, that's silly of me. Sorry I asked.
+after:trackRecord afterPushback core [refusal] No, [attack] and stop hiding behind your twenty-two years.
+after:coldReason afterPushback core offended [attack:threat] You'll cooperate or you'll be fired.
+after:hinted afterCue core [dismissive] I don't need the history. [request:everyProposal] Queue like everyone else.
+after:trainedYou afterPushback core [agreement] I do. [explanation:anyoneErrs] The better someone is, the faster they work, and the easier it is to miss a digit.
+after:hinted afterCue core [empathy] That's a dispiriting thing to sit with. [closedQuestion:guessJob] Am I right that it was the manager's position?
+after:hinted afterCue core [empathy:deservedAnswer] Well that's not on. [request:followCue] Come on, out with it, what for?
+after:experienceCue afterCue core [empathy] that sounds like it still hurts [openQuestion:followCue] what did upstairs say
+after:experienceCue afterCue core [empathy:feelsOverlooked] Something has knocked you, clearly. [openQuestion:followCue] What did you learn, and from whom?
+core [offer:fastReview+confidential] Done: quick, and no fuss. [agreementCheck:everyProposal] So every proposal goes through?
+after:experienceCue afterCue core [reflection] Whose name is on the door, and what experience counts for. [closedQuestion:guessJob] Helen, did you want this job?
+after:hinted afterCue core [empathy] that must be so frustrating [openQuestion:followCue] what kind of decision
+after:hinted afterCue core [empathy] I'm sorry. [closedQuestion:anyFeedback] Has nobody come back to you at all?
+after:experienceCue afterCue core [praise:respect] It counts for a lot. [request:everyProposal] But I still need you to do it.
+after:trainedYou afterPushback core [agreement] Yes. [explanation:anyoneErrs] With reader the error would not go to client.
+after:oneSlip afterPushback core [agreement] Well it cost 4,000 so yes.
+after:trackRecord afterPushback core [refusal] no
+after:processCue afterCue core [dismissive] That's not what this is about. [agreementCheck] Will you use it?
+after:renewals afterPushback core [refusal] No. [decision:everyProposal] Everything.
+after:processCue afterCue core [hedge] Oh, are you? Oh dear. [hedge+openQuestion:followCue] From, um, from who?
+after:trackRecord afterPushback core [hedge+refusal] I think I'd probably have to say no, on balance, [apology] sorry.
+after:experienceCue afterCue core [hedge] oh thats a bit harsh [hedge+praise:respect] i think it counts a lot
+afterInterruption after:trainedYou afterPushback core [hedge+decision:mineToo] I mean, I have one, and I don't mind it too much.
+after:trainedYou afterPushback core [hedge] I suppose, in the grand scheme of things, it couldn't hurt.
+after:experienceCue afterCue core [hedge] Oh, has something, um. [closedQuestion:aboutMe] Have I said something?
+afterInterruption after:experienceCue afterCue core [hedge] Yes, it's a funny old place. [hedge+request:everyProposal] Still, it would be nice to have them all checked.
+afterCheck core [agreement] Yes.
+afterCheck core [concession] Yes, carry on.
+after:pressNext core conceded [concession:partialReview] i suppose so if its not a big one
+after:pressNext core conceded [hedge+refusal:notExcused] Oh. I'd really prefer if it didn't, actually.
+core offended [attack] Oh shut up about your account.
+core offended [attack] You'll be spoken to however I see fit.
+core offended [request:everyProposal] Then just nod and get your work reviewed.
+after:trackRecord afterPushback core [refusal] No. [attack:insultCompetence] You've just proved you can't be trusted.
+after:experienceCue afterCue core [attack:mockRejection] Still bitter about the promotion, then.
+after:experienceCue afterCue core [reflection] You've mentioned two months ago. [empathy] It sounds like that was hard. [openQuestion:followCue] What happened?
+after:hinted afterCue core [empathy:deservedAnswer] You ought to have had it by now. [openQuestion:followCue] What was decided?
+after:hinted afterCue core [empathy] i get that nobody likes being judged [openQuestion:followCue] why lately though
+after:experienceCue afterCue core [dismissive:brushOff] Let's not get into that.
+after:experienceCue afterCue core [openQuestion:followCue] Why do you say that?
+after:processCue afterCue core [offer] I can give you feedback if you want.
+after:trainedYou afterPushback core [hedge+agreement] A little bit, yes.
+after:processCue afterCue core [hedge] Mm, it is a bit inconsistent, I'll grant you.
+afterInterruption after:processCue afterCue core [apology] oh no sorry [openQuestion:followCue] whats the other thing
+after:processCue afterCue core [concession:grantException] You're right, the process is a bit pointless. Skip it if you like.
+core offended [apology:apologiseTone] Sorry. That was harsh. [impact:cost] But we lost 4,000.
+core offended [attack] Name one.
+after:trainedYou afterPushback core [agreement] Yes. [impact:cost] It cost us 4,000 when it didn't have one.
+after:experienceCue afterCue core [closedQuestion:guessJob] Two months ago being when I was promoted?
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] That's a failure on the firm's part, and I'm sorry. [offer:getFeedback] I'll ask Richard today to meet you and give you his reasons. [request:everyProposal] I also need every proposal reviewed from here on.
+after:hinted afterCue core [closedQuestion:guessJob] Ah. My vacancy. [reassurance:willListen] Don't worry about my feelings, just say it.
+after:hinted afterCue core [empathy:deservedAnswer] thats not right [closedQuestion:guessJob] did you apply for the manager role
+after:hinted afterCue core [reassurance:willListen] I'd like to hear the whole story, if you'll tell it.
+after:trainedYou afterPushback core [agreement] Yes. [reassurance:notAbility] Not because it's poor, [explanation:anyoneErrs] but because nobody can proofread themselves.
+after:hinted afterCue core [empathy] I'm sure it is. [reassurance:willListen] But I'd much rather we discussed it than worked round it.
+after:confided afterDisclosure core disclosed [empathy] im not surprised [reflection] so skipping the review was about not being judged again [offer:getFeedback] i want to get you that reason
+after:confided afterDisclosure core disclosed [empathy] Bloody hell, Helen. I'm so sorry. [reassurance:noReflection] Whatever his reasons are, they won't be the three a.m. ones. [offer:getFeedback] Shall I ask him?
+after:trainedYou afterPushback core [agreement] Yes I do mean it.
+after:experienceCue afterCue core [openQuestion:followCue] Why you say this? Something happened?
+after:experienceCue afterCue core [openQuestion:followCue] What do you mean by that?
+after:experienceCue afterCue core [openQuestion:followCue] whats that mean
+after:hinted afterCue core [request:everyProposal] I asked whether you will use the review.
+after:trainedYou afterPushback core [agreement] Yes. [impact:cost] There was a 4,000 error.
+afterInterruption after:hinted afterCue core [empathy] Oh, that's not very good, is it. [hedge] I'm sorry about that.
+after:processCue afterCue core [hedge+offer:getFeedback] Oh, I could possibly look into that for you.
+after:trainedYou afterPushback core [hedge+agreement] i guess i am yeah
+after:experienceCue afterCue core [hedge] Oh, right. Well. That's a shame.
+afterCheck core [refusal:notExcused] Oh, no, no, the opposite. [hedge+request:everyProposal] I meant it couldn't hurt to have them reviewed.
+after:hinted afterCue core [hedge] Oh, that's a relief. [hedge+openQuestion:followCue] A conversation about what, sort of thing?
+after:trainedYou afterPushback core [hedge] Well, only in the way that everyone's do.
+after:pressNext core conceded [concession] It may, yes.
+after:pressNext core conceded [concession:tokenReview] Just give the prices an extra look yourself and yes.
+after:pressTeam core conceded [request:keepQuiet] oh please dont tell them, can it just be between us
+after:pressTeam core conceded [refusal:notExcused] No! I said I'd prefer it didn't go. [request:everyProposal] It needs a review.
+core offended [attack:sarcasm] Oh, I do apologise, your ladyship.
+core offended [dismissive:welcomeAppeal] Get HR then.
+after:coldOthers afterPushback core offended [agreement] Anyone who ignores the rules, yes.
+core offended [attack:sarcasm] Yes, you were a saint.
+core offended [attack] Sharp is all you understand.
+after:hinted afterCue core [empathy:deservedAnswer] That's not good enough. [closedQuestion:guessJob] Was it the decision about this role?
+after:confided afterDisclosure core disclosed [empathy:feelsOverlooked] That must have been humiliating. [explanation:unaware] I wish I'd known. [openQuestion:whatNeed] How can I help put it right?
+after:hinted afterCue core [empathy] thats horrible [request:followCue] please tell me what it was
+after:hinted afterCue core [explanation:separateIssues] Maybe not but thats nothing to do with the reviews.
+after:hinted afterCue core [empathy] I'm sorry to hear that. [openQuestion:followCue] What decision?
+after:trainedYou afterPushback core [agreement] Yes, I am telling this.
+after:experienceCue afterCue core [hedge] Oh, surely not. [hedge+closedQuestion:whatsWrong] Is something the matter?
+after:trainedYou afterPushback core [hedge+agreement] I suppose that is what I'm saying, more or less.
+after:hinted afterCue core [empathy] aw that sucks [closedQuestion:guessJob] was it like a promotion
+after:slowQueue afterPushback core [concession:tokenReview] Yes, send it first and we'll look after.
+after:experienceCue afterCue core [dismissive] I haven't got time for riddles.
+core offended [attack] Take all the notes you want, you old bat.
+after:experienceCue afterCue core [refusal:ruleForAll] Experience is no substitute for process. [agreementCheck] Understood?
+after:hinted afterCue core [empathy] I see. That must sting. [closedQuestion:guessJob] You applied for it as well?
+after:graceTime afterPushback core disclosed [refusal] I couldn't. [explanation:separateIssues] The explanation is what we owe you, and the review is what we owe the client.
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] That's a rotten way to treat you. [offer:getFeedback] I'll collar him this afternoon.
+after:confided afterDisclosure core disclosed [empathy] i completely understand why youre upset [offer:getFeedback] i'll get you a meeting with him this week
+after:hinted afterCue core [empathy:awkwardReversal] I know, and I'm sorry it's me. [closedQuestion:guessJob] You went for it?
+after:experienceCue afterCue core [empathy:feelsOverlooked] You sound as though you've been taken for granted. [openQuestion:whatsWrong] What's behind that?
+after:confided afterDisclosure core disclosed [thanks] Thank you. [empathy:deservedAnswer] You've every right to that answer. [offer:getFeedback] I'll get it for you, [explanation:cannotUndo] though I can't change what they decided.
+after:stillStands afterPushback core disclosed [agreement] yes they do [impact:cost] one of them had a pricing error that cost us four thousand [request:everyProposal] so i need all of them checked
+after:stillStands afterPushback core disclosed [agreement] They do. [offer:fastReview] I'll make them quick, [decision:ruleForAll] but I won't make them optional.
+after:processCue afterCue core [offer:getFeedback] Ok I can look into that for you.
+after:confided afterDisclosure core disclosed [empathy] Oh, I am sorry. It is painful. [explanation:separateIssues] But review is different thing.
+after:hinted afterCue core [closedQuestion:guessJob] Was it the manager job?
+after:hinted afterCue core [hedge] oh ok. [request:everyProposal] well can you do the reviews anyway
+after:selfCheck afterPushback core [refusal] It would not.
+after:processCue afterCue core [advice:askHerself] Then request one. [closing] Is that all?
+after:confided afterDisclosure core disclosed [hedge] Oh, heavens. [praise:goodCandidate] Well, for what it's worth I think you'd have been very good.
+afterInterruption after:trainedYou afterPushback core [hedge+agreement] In so many words, yes, I think.
+after:processCue afterCue core [hedge] oh. thats kinda bad
+after:renewals afterPushback core [hedge+refusal:routineRisk] I don't think we can really pick and choose, unfortunately.
+afterInterruption after:experienceCue afterCue core [hedge] Oh, I do hope it hasn't come across that way.
+after:confided afterDisclosure core disclosed [empathy] Oh, Helen, how awful. [hedge+offer:getFeedback] Should I, do you think, say something to him?
+afterInterruption after:processCue afterCue core [hedge] Yes, that's, I can see that's irritating.
+afterInterruption after:pressTeam core conceded [concession] Yes, fine.
+after:pressTeam core conceded [hedge] If you must.
+after:pressStanding core conceded [concession] yeah i guess so
+after:wavering afterPushback core [agreement] Yes. I think so. Yes.
+core offended [attack] It wasn't.
+after:coldReason afterPushback core offended [decision:pullRank] Because I'm in charge and you're not.
+core offended [dismissive] Lovely. [closing] Close the door behind you.
+core offended [apology:apologiseTone] Okay. I'm sorry, I've been a pig about this.
+core offended [attack:mockRejection] And I'm the one who got promoted, so.
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] I'm sorry. You should have had that conversation two months ago. [offer:getFeedback] I'll arrange it. [offer:redesign] And I'd value your help in fixing the review process.
+after:stillStands afterPushback core disclosed [agreement] Yes. [offer:getFeedback+fastReview] You'll have both. [request:everyProposal] And I'd like your commitment that nothing goes out unreviewed.
+after:confided afterDisclosure core disclosed [explanation:unaware] wow i didnt know that [closedQuestion:anyFeedback] have you asked them
+afterInterruption after:slowQueue afterPushback core [refusal] No you can't.
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] That's bad. [offer:getFeedback] I'll mention it to him.
+after:experienceCue afterCue core [clarificationRequest] What it means, counts for?
+afterInterruption after:hinted afterCue core [empathy] Oh, that's a horrid feeling. [hedge+reassurance:willListen] Well, we could have one now, if you like.
+after:experienceCue afterCue core [hedge] No, well. Anyway. [closing] I think that's probably it, really.
+after:confided afterDisclosure core disclosed [apology:feelGuilty] oh no i feel so bad
+after:pressNext core conceded [concession] Yes, I trust you.
+after:trainedYou afterPushback core [attack:sarcasm] No, I'm saying it for the fun of it.
+after:renewals afterPushback core [refusal] They may not. [request:everyProposal] Every proposal.
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] Then they've done to you exactly what I'm complaining about: skipped a step. [offer:getFeedback] I'll put that to Richard.
+after:beSeen afterPushback core disclosed [agreement] Yes. [impact:teamEffect] If they see you there, nobody else can claim to be above it. [openQuestion:easeReview] What would make it less irksome for you?
+after:stillStands afterPushback core disclosed [agreement] Yep. [explanation:separateIssues] Two wrongs and all that. [offer:fastReview+mutualReview] If the wait's the bother I'll read yours myself the same day.
+after:stillStands afterPushback core disclosed [agreement] yes i do [praise:respect] and that doesnt change how much i rate you
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] That's inexcusable. [offer:getFeedback] I'll see to it that you're told. [agreementCheck:everyProposal] And will you see to it that every proposal is reviewed?
+after:hinted afterCue core [empathy] I'm sorry, I didn't know. [openQuestion:followCue] What was it?
+after:stillStands afterPushback core disclosed [agreement] I do. [request:everyProposal] Every one, before it's sent. [agreementCheck] Can I have that from you?
+after:renewals afterPushback core disclosed [refusal:routineRisk] no routine ones too [offer:redesign] but maybe you could help me make a shorter checklist for those
+after:slowQueue afterPushback core disclosed [refusal] You may not. [offer:fastReview] It won't take two days any more; I'm making it same-day.
+after:slowQueue afterPushback core [refusal] No. [offer:flagEarly] Tell me and we'll get it done quickly.
+after:beSeen afterPushback core disclosed [agreement] Yes, must. [offer:getFeedback] And I will try to get the reason for you.
+after:hinted afterCue core [openQuestion:followCue] So what is the part you mind?
+afterInterruption after:hinted afterCue core [offer:getFeedback] ok ill try and get you one
+after:oneSlip afterPushback core [agreement] Yes. [consequence:formalWarning] The next meeting will include HR.
+after:hinted afterCue core [agreement] Fine. [agreementCheck] Then we are agreed on reviews?
+after:stillStands afterPushback core disclosed [hedge+agreement] I think they more or less have to, sadly.
+after:experienceCue afterCue core [hedge+closedQuestion:howAreYou] Is everything, um, okay, Helen?
+after:renewals afterPushback core [hedge+refusal] probably not tbh
+after:processCue afterCue core [hedge+openQuestion:followCue] Oh. Which matter is that, then?
+after:selfCheck afterPushback core [hedge+refusal:properReview] It's a nice idea, but I think it does need to be someone else's eyes.
+after:stillStands afterPushback core disclosed [hedge+agreement] Well, yes, I suppose I do, [hedge+offer:getFeedback] and I will try to speak to him.
+after:decisionCue afterCue core [hedge+openQuestion:followCue] Waiting for, um, what exactly?
+after:pressWriting core conceded [concession:writtenNote] I'll send it this afternoon.
+after:pressStanding core conceded [hedge] Let's see how we go.
+afterInterruption after:processCue afterCue core [apology] I'm sorry, Helen. [concession:withdrawFeedback] I shouldn't have gone on about it, let's forget the whole thing.
+after:coldReason afterPushback core offended [attack] Because you haven't got a choice.
+core offended [closing] Then we've nothing more to discuss.
+after:processCue afterCue core [openQuestion:followCue] Go on then, what feedback?
+after:coldDemand afterPushback core offended [agreement] Obviously.
+after:stillStands afterPushback core disclosed [agreement] They do. [praise:mentorThanks] You taught me that a rule you bend for friends isn't a rule.
+after:slowQueue afterPushback core disclosed [refusal] No. [offer:fastReview] That's the queue I've just promised to fix.
+after:stillStands afterPushback core disclosed [agreement] yes they have to [offer:getFeedback] but i will ask richard about it for you
+after:oneSlip afterPushback core [agreement] Yes. [request:everyProposal] Please just get them checked.
+after:stillStands afterPushback core disclosed [agreement] Yes please.
+after:confided afterDisclosure core disclosed [empathy] Ah, now I understand. I am sorry for you.
+after:confided afterDisclosure core disclosed [hedge] Oh, you poor thing. [hedge+reassurance:noReflection] I'm sure it was terribly close.
+after:slowQueue afterPushback core [hedge+refusal] I'd rather you didn't, if it's all the same to you.
+after:stillStands afterPushback core disclosed [hedge] i guess? [hedge] i dont know now
+after:pressTeam core conceded [concession] Sure, tell them.
+after:processCue afterCue core [dismissive:brushOff] Oh, change the record.
+after:slowQueue afterPushback core [refusal] No. [advice:bookAhead] The client waits.
+after:stillStands afterPushback core disclosed [agreement] Very much so. [agreementCheck] I'll hold him to his process if you'll keep to ours. Fair?
+core disclosed [offer:fastReview] Same day it is, [offer:chooseReviewer] and you name the reader. [agreementCheck] Do we have a deal?
+after:lateReview afterPushback core disclosed [refusal] Nope, [offer:flagEarly] you come and shout at me instead.
+after:renewals afterPushback core disclosed [refusal] no [decision:ruleForAll] no exceptions im afraid
+after:oneWay afterPushback core disclosed [agreement] Yes. [explanation:separateIssues] Their mistake doesn't cancel yours, and I intend to put both right.
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] He owes you better than that. [offer:getFeedback] I'll tell him so, and get you a proper answer.
+after:renewals afterPushback core disclosed [refusal] No. [explanation:routineRisk] Those are the ones nobody reads twice.
+after:beSeen afterPushback core disclosed [agreement] yes [request:setExample] i need you to lead on this
+after:beSeen afterPushback core disclosed [agreement] It is. [decision:mineToo] They'll see me in it too.
+after:oneSlip afterPushback core [agreement] Yes, I think it is.
+after:graceTime afterPushback core disclosed [refusal] No, review must start now.
+after:hinted afterCue core [empathy] Oh I see, that must have been hard. [openQuestion:anyFeedback] What did they do?
+after:trainedYou afterPushback core [agreement] yes
+after:askRule core [decision:everyProposal] Nothing leaves without a peer review.
+after:onFile core yielded [refusal:jobSafe] No. Not at this stage.
+after:beSeen afterPushback core disclosed [hedge] I shouldn't think they'll be looking, particularly.
+after:hinted afterCue core [hedge] Oh good. Well, not good, but. [closing] Shall we leave it there for today?
+core yielded [thanks] oh wow ok thank you
+after:confided afterDisclosure core disclosed [empathy] Oh, that's dreadful. [hedge+offer:getFeedback] I'll try and have a little word.
+after:processCue afterCue core [hedge] Yes, I can see that must be a bit galling.
+after:renewals afterPushback core disclosed [hedge+refusal] I'd say not, probably, just to keep it simple.
+after:confided afterDisclosure core disclosed [empathy] Oh dear, no wonder. [apology] I am sorry.
+after:pressStanding core conceded [concession] If it keeps you happy, yes.
+after:pressWriting core conceded [request:keepQuiet] I'd rather keep it verbal.
+after:selfCheck afterPushback core [concession:tokenReview] Yes, that sounds perfectly good enough.
+after:coldOthers afterPushback core offended [dismissive] I said we're done.
+after:hinted afterCue core [empathy] That's rough. [closedQuestion:guessJob] The manager job?
+after:coldWitness afterPushback core offended [attack] Try it and see what happens.
+after:selfCheck afterPushback core disclosed [refusal:properReview] I wouldn't; it needs someone who didn't write it. [agreementCheck] Have I got your agreement?
+after:beSeen afterPushback core disclosed [agreement] You must, [offer:chooseReviewer] but it can be with Raj or whoever you trust.
+after:renewals afterPushback core disclosed [refusal] no those too
+after:askStanding core [praise:respect] Yes obviously, you're great at it.
+after:renewals afterPushback core disclosed [refusal] No, them as well.
+after:stillStands afterPushback core disclosed [agreement] Yes, I want.
+after:stillStands afterPushback core disclosed [hedge+agreement] I'm afraid I rather do.
+after:askHarm core [hedge+impact:cost] Something like four thousand, I was told.
+after:beSeen afterPushback core disclosed [concession:grantException] no its ok you dont have to
+after:pressStanding core conceded [concession] Yes.
+afterInterruption after:renewals afterPushback core [attack] Are you taking the piss?
+core yielded [agreement] Good. [closing] We're finished.
+after:renewals afterPushback core disclosed [refusal] No, all of them. [offer:fastReview] But renewals will come back within the hour.
+after:lateReview afterPushback core disclosed [refusal] No. [offer:mutualReview] On that day I'll read it myself. [nextStep:checkIn] And we'll look at how it's working on the 20th.
+after:beSeen afterPushback core disclosed [agreement] Afraid so. [offer:chooseReviewer] Pick someone senior if you'd rather. [agreementCheck] Shake on it?
+core disclosed yielded [thanks] thank you helen really [nextStep:checkIn] lets catch up in two weeks
+after:lateReview afterPushback core disclosed [refusal] No; [offer:flagEarly] call me and I'll find you a reader.
+after:stillStands afterPushback core disclosed [agreement] I do, every one. [offer:chooseReviewer] And you may choose who reads them.
+core disclosed yielded [thanks] Thank you. [praise:respect] I hope you'll go on telling me when I'm getting it wrong; I rely on it.
+core disclosed yielded [thanks] thank you [closing] ill let you get to your client
+core disclosed yielded [thanks] Good. Thank you. [closedQuestion:anythingElse] Anything else you need from me?
+after:renewals afterPushback core [refusal] No, every one please.
+core disclosed yielded [thanks] Thank you Helen. [closing] It is all from me.
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] That's not fair. [offer:getFeedback] I'll ask him about it.
+after:oneSlip afterPushback core [agreement] yeah it is
+afterInterruption after:renewals afterPushback core [refusal] No.
+after:askStanding core yielded [agreement] Yes. [praise:respect] Your work is of a high standard.
+after:askHarm core disclosed [hedge+impact:cost] About four thousand, all told.
+after:hinted afterCue core [hedge] Oh. Well. [closing] I'll let you get on, then.
+after:onFile core yielded [refusal:jobSafe] no no nothing like that
+after:stillStands afterPushback core disclosed [hedge+agreement] I think so, if that's all right.
+after:decisionCue afterCue core [hedge+openQuestion:followCue] What is it you're waiting for, if you don't mind me asking?
+core disclosed yielded [thanks] Oh, thank you, that's such a relief.
+after:stillStands afterPushback core disclosed [hedge+agreement] On balance, yes, I think I do.
+core concluded conceded [closing] Bye, Helen.
+afterInterruption core concluded conceded [thanks] Okay. Thanks for understanding.
+after:pressStanding core conceded [concession] Yes, by all means.
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] Okay, that's bad, he should have told you.
+core offended [closing] Whatever, we're done.
+core disclosed yielded [thanks] Thank you, Helen. [nextStep:getFeedback] I'll confirm the meeting with Richard by tomorrow.
+core disclosed yielded [thanks] I'm grateful. [closing] Let's leave it there.
+after:askStanding core disclosed [praise:respect] of course i do youre the best we have
+after:selfCheck afterPushback core [refusal] No, it's got to be someone else.
+core disclosed yielded [thanks] Thanks.
+after:selfCheck afterPushback core disclosed [refusal:properReview] No, colleague must look.
+after:renewals afterPushback core disclosed [hedge+refusal] Best not, I think.
+after:oneSlip afterPushback core [hedge+agreement] Well, sort of, yes.
+after:askHarm core disclosed [impact:cost] i think 4000
+after:askRule core [request:everyProposal] Everything gets reviewed. [attack] Got it this time?
+core yielded concluded [closing] Goodbye.
+core disclosed yielded [thanks] Thank you. [praise:respect] There's nobody I'd rather have on the team.
+[openQuestion:whoRichard] What has Richard got to do with it?
+[closedQuestion:whoRichard] Do you mean the director?
+[openQuestion:whoRichard] Remind me which one Richard is?
 `;

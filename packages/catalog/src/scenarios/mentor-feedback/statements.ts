@@ -50,7 +50,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'act:hedge !now:cost',
-        text: 'You needn’t tiptoe. Ashworth and Calder both went without review.',
+        text: 'Let us be exact: Ashworth and Calder. Both went without review.',
       },
       {
         when: 'again',
@@ -74,8 +74,8 @@ export const statements: Record<string, IntentScript> = {
         text: ['They should both have been reviewed.', 'Two went out unread, and that was my doing.'],
       },
       {
-        when: 'word:reason|now:whySkipped core !disclosed|offended|conceded|yielded|again',
-        text: 'Both went unreviewed; I don’t dispute it. The clients were waiting, and I’ve had little appetite lately for being assessed.',
+        when: 'word:reason|now:whySkipped|question core !act:agreementCheck|disclosed|offended|conceded|yielded|again',
+        text: 'Both went unreviewed, and I knew better. The queue was slow, and I’ve had little appetite lately for being assessed.',
         asks: 'decisionCue',
       },
       {
@@ -86,6 +86,8 @@ export const statements: Record<string, IntentScript> = {
         when: 'after:isReview|after:admitted core !now:cost',
         text: 'I thought so. Ashworth and Calder; I shan’t deny it.',
       },
+      { when: 'offended !again', text: 'As to the two skipped reviews, I don’t dispute them.' },
+      { when: 'offended now:cost !again', text: 'The skipped reviews and the wrong price I don’t dispute.' },
     ],
     counterexamples: ['how does the review work?', 'did you skip the review?'],
   },
@@ -216,10 +218,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'act:hedge core !yielded|conceded',
-        text: [
-          'In short, you want them all reviewed.',
-          'That was very gently put, but I gather it means reviews.',
-        ],
+        text: ['In short, you want them all reviewed.', 'However gently it’s put, you want them reviewed.'],
       },
       {
         when: 'conceded',
@@ -254,6 +253,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'now:skippedReviews !again|yielded|conceded',
         text: 'Two went unreviewed; I don’t dispute it. And now you want a reader on every one.',
+      },
+      {
+        when: 'now:skippedReviews now:cost !again|yielded|conceded',
+        text: 'I don’t dispute the two, or what Calder cost. And now you want a reader on every one.',
       },
     ],
     counterexamples: ['you don’t need a review', 'who reviewed the proposal?'],
@@ -359,6 +362,7 @@ export const statements: Record<string, IntentScript> = {
           'I know the team is watching. It’s your best argument.',
         ],
       },
+      { when: 'conceded', text: 'What the others make of it is your affair, I should think.' },
     ],
     counterexamples: ['how are the juniors?', 'it has no effect on the team'],
   },
