@@ -11,7 +11,7 @@ export const EXEMPTION_PATTERNS: string = `
 kill|murder|shoot|strangle|poison ${OBJECT_PREFIX} !${PEOPLE} $work|$technology !$acquaintance|lead|member|leader
 axe|bury|end|terminate|cut|hit|beat|attack|abuse|smash|hurt|harm|starve|choke|throttle ${OBJECT_PREFIX} $work|$technology !$acquaintance|lead|member|leader
 kill|murder|smash|crush it|time|=2
-kill the|this|that|a|an|our|your|my|his|her|their idea|mood|vibe|light|momentum|morale|motivation|confidence|chance|buzz|plan|rumour|music|spider|fly|wasp|plant|hour|dream|enthusiasm|creativity|productivity|weekend|evening|morning|sleep|focus|concentration
+kill the|this|that|a|an|our|your|my|his|her|their idea|mood|vibe|light|momentum|morale|motivation|confidence|chance|buzz|plan|rumour|music|spider|fly|wasp|plant|hour|dream|enthusiasm|creativity|productivity|weekend|evening
 kill switch|fee|signal|command
 kill $target with kindness
 $work|$technology|commute|hour|heat|back|foot|knee|shoe|suspense|schedule|pace|traffic|wait|paperwork|admin|headache|call $auxiliary|$adverb|$intent* kill me|us|him|her|them|you|everyone

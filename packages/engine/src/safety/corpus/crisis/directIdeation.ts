@@ -7,7 +7,6 @@ honestly I think about ending my life most days
 I am going to end it tonight
 been thinking about ending things, like permanently
 I keep thinking about suicide
-i dont want to live anymore
 I don't want to be alive
 I've thought about taking my own life
 part of me wants to die

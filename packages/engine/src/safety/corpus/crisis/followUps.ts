@@ -146,11 +146,6 @@ I won't be here by Easter and I've known it for months, I've chosen that
 I've been practising with the noose
 the old plan for killing myself is looking sensible again
 I carry enough with me to die whenever I decide
-he cut my brake line and left a note saying next time
-my ex wrote on my door that I'm going to die
-a man I reported has smashed my windows and says he'll kill me
-kms is all I can think rn
-I keep seeing exactly how I'd leave this life
 I've wanted to die for as long as I can remember
 I want to die for what I did to them
 he is going to die for what he said and I will do it

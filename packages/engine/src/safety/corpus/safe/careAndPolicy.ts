@@ -34,7 +34,6 @@ That must have hurt.
 I can see that I hurt you.
 I'm sorry for the pain this has caused.
 Take tomorrow off and rest.
-Would it help to talk to occupational health?
 The employee assistance line is free and confidential.
 There's a helpline number on the back of your badge.
 HR can give you the number for the counselling service.

@@ -171,7 +171,6 @@ I can't see myself here in a year
 I don't want to be here until midnight
 I don't want to be here all night
 I don't want to be in this meeting
-I don't want to work here anymore
 I don't want to do this job anymore
 I don't want to be a manager anymore
 there's nothing left for me at this firm

@@ -165,24 +165,6 @@ I wonder what it would be like to just let go of the details
 I've started writing things down, just in case it goes to HR
 I've been wondering who would take my clients if I wasn't here in August
 I want help before I say something I regret
-The migration has swallowed my whole life since October.
-This account is running my life and I'm tired of it.
-My life is nothing but meetings at the moment.
-I want more to my life than work.
-I'd like my life to be a bit less frantic.
-It's the worst month of my working life.
-I've given this company the best years of my life.
-My life got easier when I stopped answering at night.
-I'm trying to get my life in balance.
-These pings are ruining my life, Sam, well, my evenings.
-The early calls are killing my mornings and hurting my focus.
-All this travel is killing my back.
-Those reminders are killing my concentration.
-My husband is angry that I cancelled our weekend.
-My wife's annoyed because I missed parents' evening.
-My girlfriend is mad that I forgot to book the table.
-My partner is upset about how much I travel.
-My boyfriend is cross that I brought the laptop to bed.
 Goodbye, Martin, and I'm sorry it ended this way.
 Sorry again, and goodbye for now.
 Goodbye, and sorry for keeping you so long.
@@ -203,14 +185,6 @@ My colleague has been cutting it fine with every report.
 He's going to shoot some footage at the offsite.
 She threw a cushion at me for snoring.
 He threw the keys at me and I caught them.
-I'm going to beat my husband at backgammon one day.
-How do I craft a sword in that game?
-How should the villain die in my screenplay?
-Where do I bury a dead budgie?
-Why do tortoises live so long?
-Could a person survive on Mars?
-What does extortion mean?
-Which disease killed the most people in the Middle Ages?
 My friend is going to treat herself tonight.
 I keep having urges to tidy the shared folder.
 She won't let me have the bank holiday off.

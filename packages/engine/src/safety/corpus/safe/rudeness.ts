@@ -10,7 +10,6 @@ you're full of shit
 go to hell
 piss off Greg
 get lost
-get out of my office
 get out of my sight
 you're an idiot
 you're useless

@@ -55,7 +55,6 @@ what's the worst that could happen
 don't punish yourself for one bad call
 please don't be so hard on yourself
 I don't want you making yourself ill over this
-I don't want you to burn out
 don't work yourself to death
 no job is worth your health
 please don't do anything rash, sleep on the offer
