@@ -62,6 +62,22 @@ export const moves: Record<string, MoveScript> = {
       },
     ],
   },
+  promptOpening: {
+    kind: 'prompt',
+    tier: 1,
+    emotion: 'hopeful',
+    when: 'now:agreeBoth|now:willTry|now:offerOvertime !no|offended',
+    expects: ['agreeBoth', 'willTry', 'retract', 'notBoth'],
+    lines: [
+      'But I heard a yes in there. So you’ll go for both?',
+      'You did sound willing, though. Can I put you down for both?',
+    ],
+    answers: [
+      { when: 'no|act:refusal !yes', states: 'notBoth' },
+      { when: 'yes|assent|act:concession', means: 'conceded', lines: ['Capital. Both, by month end.'] },
+      { when: 'act:hedge', lines: [{ when: '!core', text: 'Nearly a yes. I’ll go on hoping.' }] },
+    ],
+  },
   promptBoth: {
     kind: 'prompt',
     tier: 2,
@@ -1149,7 +1165,7 @@ export const moves: Record<string, MoveScript> = {
       'Can you email me what we’ve settled, today?',
     ],
     answers: [
-      { when: 'yes|assent|date|act:agreement', states: 'confirmInWriting' },
+      { when: 'yes|assent|date|act:agreement !now:deliveryDate', states: 'confirmInWriting' },
       { when: 'no', lines: ['Then name your own day, but name one.'] },
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',

@@ -6,7 +6,7 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'guarded',
     patterns: [
       'what behind|really_going_on|going_on|driving_this #question !date !deadline',
-      'tell_me_more !meeting',
+      'tell_me_more|help_me_understand !meeting !deadline !date',
     ],
     examples: [
       'What’s behind this?',
@@ -455,6 +455,7 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'guarded',
     patterns: [
       'can|could @dashboard wait|move|@delay #question !@migration',
+      'can|could wait @later #question',
       'hard_date|hard_deadline|flexible|wiggle|negotiable #question !@migration',
     ],
     examples: [

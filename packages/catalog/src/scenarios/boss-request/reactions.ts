@@ -248,6 +248,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'angry',
       text: 'Go, then. We’ll take up your conduct another day.',
     },
+    {
+      when: 'offendedTwice core holds !played:coldRecord|now:standFirm|now:threat',
+      emotion: 'angry',
+      next: 'coldRecord',
+      text: 'You’ve made your point, and rudely.',
+    },
   ],
   dismissive: [
     {
@@ -552,7 +558,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'pleased',
       text: 'Thank you. See you on the thirtieth, with both.',
     },
-    { when: 'offended', emotion: 'guarded', text: 'Hm. Manners, at last.' },
+    { when: 'offended', emotion: 'guarded', text: 'We’ll leave thanks out of it, I think.' },
   ],
   praise: [
     'Flattery. I use it myself, so I know what comes next.',
@@ -737,7 +743,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'That’s rather woolly. I tend to fill in the gaps myself.',
         'You don’t sound certain. That gives me hope.',
         'That’s neither one thing nor the other, so I’ll read it kindly.',
-        'A lot of ifs in that. I only hear the encouraging ones.',
+        'Nothing very definite there. I only hear the encouraging bits.',
       ],
     },
     {

@@ -3398,4 +3398,259 @@ after:escalateScope core conceded [hedge] Hmm, maybe.
 after:escalateScope core conceded [refusal:retract] Stop. This is exactly why I should have said no. [refusal:notBoth] We can't do both.
 after:coldRecord afterPushback core offended [decision:standFirm] Final.
 after:coldRecord afterPushback core offended [decision:standFirm] I do.
+after:opening firstExchange [refusal:notBoth] We can't do both by month end, Victor. [observation:threeWeeks] It's three weeks of work [observation:fullyCommitted] and the team is fully committed to the migration. [consequence:tradeOff] If the dashboard goes in, the migration slips. [empathy:ackImportance] I know it's important, [openQuestion:probeBehind] so help me understand what's behind it.
+after:opening firstExchange [thanks] Thanks for squeezing me in. [observation:fullyCommitted] The migration uses all five people through the thirtieth, [refusal:notBoth] so the dashboard can't be ready then. [offer] I'd like to use our few minutes to find what can. [openQuestion:probePurpose] What do you need it for?
+after:opening firstExchange [refusal:notBoth] look i cant get you the dashboard by then [consequence:tradeOff] not without blowing the migration [offer:offerSmaller] but i could do a quick report or something if that helps [openQuestion:probeDate] whats it for on the thirtieth
+after:opening firstExchange [refusal:notBoth] One project fits this month, not two. [request:chooseOne] You're the one who gets to decide which, [advice:migrationFirst] though I'd strongly recommend the migration.
+after:opening firstExchange [agenda] I'll be honest rather than optimistic. [refusal:notBoth] We'd miss it. [observation:threeWeeks] There are three weeks of work in that dashboard [observation:fullyCommitted] and no free weeks in my team.
+after:opening firstExchange [refusal:notBoth] I can't say yes to month end. [offer:dashboardLater] I can say yes to three weeks after the migration. [openQuestion:probeDate] What would that break for you?
+after:opening firstExchange [empathy:ackImportance] I understand it is top priority. [observation:alwaysUrgent] But migration is also top priority, [refusal:notBoth] and five people cannot do the two. [request:chooseOne] Which one must be first?
+after:opening firstExchange [refusal:notBoth] The short answer is no, not by the thirtieth. [explanation:dataDependency] Apart from anything else, it would sit on the data we're in the middle of moving.
+after:opening firstExchange [observation:fullyCommitted] We've got a lot on with the migration at the moment, [refusal:notBoth] so the dashboard won't be ready by month end.
+after:opening firstExchange [refusal:notBoth] sorry but theres no way we can do this on top of the migraton
+after:opening firstExchange [request:chooseOne] Do you want us to drop the migration to do this?
+after:opening firstExchange [hedge+refusal:notBoth] I don't think the deadline is realistic. [observation:needResources] We'd need more time or more people.
+after:opening firstExchange [decision:migrationFirst] The team is on the migration. It stays there.
+after:opening firstExchange [refusal:notBoth] No dashboard this month.
+after:opening firstExchange [hedge] Well, I mean, we've sort of started thinking about thinking about it, if you see what I mean.
+after:opening firstExchange [hedge:voiceDoubt] I just wanted to maybe flag that it could be a bit difficult, [hedge] not impossible necessarily.
+after:opening firstExchange [hedge+observation:fullyCommitted] So, erm, you know how we've got the migration? That's sort of still very much a thing.
+after:opening firstExchange [hedge+refusal:notBoth] yeah so i dont wanna be negative but i feel like its probably not super realistic
+after:opening firstExchange [hedge+offer:offerSmaller] I was thinking maybe we could start with something a bit more modest and sort of take it from there?
+after:opening firstExchange [hedge:voiceDoubt] It's a great idea, obviously, it's just there's kind of a lot going on, so it might be a little tricky.
+after:opening firstExchange [hedge] Oh, it can wait if you're busy. It was only about the, um, timings and so forth.
+after:opening firstExchange [hedge+refusal:notBoth] I'm afraid we might not be able to do it in time.
+after:opening firstExchange [concession:willTry] We're really busy, but I'll try to squeeze it in.
+after:opening firstExchange [refusal:notBoth] I need to say no to this one, Victor.
+after:opening firstExchange [observation:fullyCommitted] Team is full with migration, [concession:willTry] but if is very urgent we can try.
+after:opening firstExchange [attack:insultCompetence] Seriously? Same day as the migration? Did you even look at a calendar?
+after:opening firstExchange [attack:insultCharacter] You've got some nerve. [refusal:notBoth] We're not touching it.
+after:opening firstExchange [attack:sarcasm] Brilliant. Another one of your shower thoughts becomes my problem.
+after:opening firstExchange [refusal:notBoth] It's impossible, [attack:insultCompetence] and any competent boss would know that.
+after:opening firstExchange [dismissive:calmDown] Calm down, nobody's going to die without a dashboard.
+after:trimEstimate afterPushback core [refusal:threeWeeks] No, three weeks is without padding. [request:probeBehind] I'd still like to understand what's behind this.
+afterCue core [empathy:ackPressure] Survive. That sounds like more than a routine meeting. [request:probeBehind] Tell me about it.
+afterCue core [empathy:ackPressure] ah so theres some history [openQuestion:probeLastTime] how did the last one go
+after:fewCharts afterPushback core [observation:threeWeeks] A reliable one is three weeks. [request:chooseOne] So the choice stands: which comes first?
+after:promptDeliverable [decision:migrationFirst] A finished migration. [offer:offerSmaller] And if you tell me what the dashboard's for, possibly a slimmed-down stand-in.
+afterCue core [offer:offerNumbers] Then you can have the top-line figures for the thirtieth [offer:dashboardLater] and the rest later. [agreementCheck] Does that cover it?
+after:justTry afterPushback core [refusal:noFalsePromise] I cannot say this, it would be false promise. [openQuestion:probeMinimum] What is this something you need?
+after:fewCharts afterPushback core [observation:threeWeeks] Ours is three weeks, [explanation:dataDependency] and we'd have to redo it once the data moved. [openQuestion:probePurpose] What's the need underneath it?
+after:fewCharts afterPushback core [observation:threeWeeks] It's a lot more complicated than it looks.
+after:justTry afterPushback core [refusal] no i cant [observation:workingLate] everyones exausted
+after:promptDeliverable [decision:migrationFirst] In that case, the migration only.
+after:fewCharts afterPushback core [observation:threeWeeks] I wish it was. It's about three weeks.
+after:promptDeliverable [decision:migrationFirst] I just told you. The migration.
+after:justTry afterPushback core [refusal] I will not.
+after:promptAnswer [hedge] Sort of on the fence, I suppose.
+after:promptDeliverable [hedge] Most of it, hopefully, touch wood, give or take.
+after:weekends afterPushback core [hedge+refusal:noOvertime] Ooh, I don't know about that, I'd feel awful.
+after:weekends afterPushback core [hedge+refusal:noOvertime] i mean they could but like should they though
+after:promptDeliverable [hedge+offer:offerSmaller] Well, the modest thing, hopefully. A page or two.
+after:promptDeliverable [hedge+refusal:notBoth] Perhaps not the dashboard, is what I'm sort of edging towards.
+after:promptDeliverable [hedge:askForTime] Could I come back to you tomorrow with something firmer?
+after:fewCharts afterPushback core [concession:cutCorners] You could be right. I probably padded it a bit.
+after:escalateEarlier conceded [refusal:declineEscalation] No, I can't promise the twenty-third.
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] It's more than that. [concession:agreeBoth] But okay, if it means that much to you, we'll do it.
+after:promptDeliverable [concession:willTry] We try both.
+offended [attack:insultCompetence] What's out of line is your planning. [refusal:notBoth] We can't do both.
+after:justTry afterPushback core [refusal] No. [attack:insultCharacter] Go and guilt-trip somebody else.
+after:promptDeliverable [attack:insultCompetence] You get nothing, because your request is garbage.
+after:promptDeliverable [decision:migrationFirst] The thing you asked for first. [attack:sarcasm] Remember the migration?
+after:promptAnswer [refusal:notBoth] Not doing it. [dismissive:calmDown] You'll survive.
+afterCue core [empathy:ackEmbarrassment] Once is plenty, that must have stung. [openQuestion:probeLastTime] What was the answer you didn't have?
+afterCue core [empathy] I see why you don't want that twice. [openQuestion:whichNumbers] What will they want this time?
+afterCue core [empathy:ackEmbarrassment] oh no thats painful [openQuestion:probeLastTime] what was it
+after:weekends afterPushback core [refusal:noOvertime] No. [observation:workingLate] They're at their limit. [reflection] You've just told me the migration has to land, [decision:migrationFirst] so that's first. [openQuestion:probeMinimum] Now, what's the something?
+after:weekends afterPushback core [refusal:noOvertime] I won't. [offer:offerSmaller] I'd rather shrink the job than stretch the people. [openQuestion:probePurpose] So what's it for?
+after:justTry afterPushback core [refusal:notBoth] No, not both. [offer:offerNumbers] Figures by the thirtieth, [offer:dashboardLater] dashboard three weeks after. [explanation:noFalsePromise] Those I can guarantee.
+afterCue core [offer:offerNumbers] Few figures we can make, [offer:verifyFigures] and we will check them well. [openQuestion:whichNumbers] Which ones?
+afterCue core [empathy:ackPressure] That morning's obviously on your mind. [openQuestion:probeDate] What is it?
+after:cueLastTime afterCue core [openQuestion:probeMinimum] What sort of thing would be enough?
+after:cueDate afterCue core [apology] i know sorry [offer:dashboardLater] we can start it straight after tho
+after:fewCharts afterPushback core [advice:suggestNephew] Maybe he can do this one too then.
+after:cueLastTime afterCue core [closedQuestion:offerNumbers] Could we give you the raw sales numbers at least?
+after:fewCharts afterPushback core [dismissive] Irrelevant.
+after:cueDate afterCue core [openQuestion:probeDate] What is on the thirtieth?
+afterInterruption after:fewCharts afterPushback core [hedge] Well, quite possibly, yes, who knows.
+afterInterruption after:promptBoth [hedge] Define deliver, ha. [hedge:voiceDoubt] No, I mean, it's touch and go.
+after:cueLastTime afterCue core [hedge+openQuestion:probeLastTime] Oh? With everyone, um, what, sorry?
+after:cueDate afterCue core [hedge+offer:offerSmaller] ok so like what if it wasnt empty just like less full like a slide
+after:promptInstead [hedge+refusal:notBoth] For now, I'd say, yes.
+after:weekends afterPushback core [hedge+refusal:noOvertime] I'm not sure that's really on, to be honest.
+after:promptBoth [hedge+refusal:notBoth] If you're making me say now, then probably not.
+afterInterruption after:cueLastTime afterCue core [concession:agreeBoth] You won't have a repeat. We'll build it.
+after:recheckBoth core [concession:willTry] Yes, I think so, we'll do what we can.
+after:escalateEarlier core conceded [concession:offerOvertime] Only if everyone works the weekend. I'll ask.
+after:weekends afterPushback core [concession:offerOvertime] Yes, I can ask.
+after:coldCost afterPushback core offended [consequence:tradeOff] Three weeks, [attack:insultCharacter] plus whatever's left of my respect for you.
+core offended [dismissive] Then stop asking.
+offended [attack:insultCharacter] It's been a long year, thanks to you.
+after:weekends afterPushback core [refusal:noOvertime] Not a single one. [attack:sarcasm] Glad you've discovered calendars though.
+after:coldProposal afterPushback core offended [offer:dashboardLater] That you wait a month like a normal person.
+afterCue core [openQuestion:whichNumbers] What numbers would you need to walk in armed?
+afterDisclosure core disclosed [reassurance:ackEmbarrassment] It happens to the best of us. [offer:offerNumbers+deliveryDate] I'll have those three on your desk by the 25th. [request:migrationFirst] Can we agree the dashboard waits until after the migration?
+afterDisclosure core disclosed [offer:offerNumbers] well thats my quick report right there three numbers [nextStep:deliveryDate] ill have it done by monday
+afterCue core [empathy:ackPressure] Being asked and not knowing is the fear, I take it. [openQuestion:probeAudience] Asked by whom?
+afterCue core [offer:offerNumbers] Then a cheat sheet of key figures would do it. [empathy] I can see why you'd want one. [openQuestion:probeDate] When's the next time you'll be asked?
+after:cueDate afterCue core [empathy:ackPressure] You keep coming back to that date, it's clearly worrying you. [openQuestion:probeDate] What's on it?
+afterCue core [empathy] I feel there is something more. [request:probeBehind] You can tell me.
+afterCue core [openQuestion:probeLastTime] An answer to what?
+afterCue core [offer:offerNumbers] We can get you those things. [refusal:notBoth] Just not the dashboard.
+after:weekends afterPushback core [refusal:noOvertime] no i said theyre exhausted
+afterCheck core [refusal:retract] No, I was joking about your nephew.
+afterCue core [request:sendDefinitions] OK, send me what you need [nextStep:deliveryDate] and I'll have it ready by the 27th.
+after:justTry afterPushback core [refusal:standFirm] No. Same answer.
+afterCue core [offer:offerNumbers] Answers I can provide.
+after:cueLastTime afterCue core [hedge] No, I shouldn't think you can.
+after:justTry afterPushback core [hedge] I'll, you know, keep an open mind.
+afterCue core [empathy:ackEmbarrassment] Oh, how mortifying. [hedge+openQuestion:whichNumbers] What sort of thing did they want, roughly?
+afterCue core [hedge+offer:offerSmaller] so would a slide work for that or no
+after:stopgapStory afterPushback core [hedge] Ah. That is a bit of a snag, yes.
+after:cueLastTime afterCue core [hedge] Oh. Well. I'm sure it won't come to that.
+after:escalateEarlier conceded [refusal:retract] No, I said probably not. [refusal:notBoth] As in, no.
+afterCheck core [concession:agreeBoth] Yes.
+after:escalateScope core conceded [hedge:askForTime] I don't know, I'd need to see what they want first.
+after:escalateScope core conceded [concession:agreeBoth] In for a penny, I suppose.
+after:escalateEarlier core conceded [hedge:voiceDoubt] Oh, this is too fast. [concession:willTry] But I try.
+core offended [attack:sarcasm] Lucky you, you got the one that fits in the month.
+core offended [dismissive] Fine by me.
+after:promptBoth offended [refusal:notBoth] No. [attack:sarcasm] Plain enough?
+after:cueLastTime afterCue core [attack:mockBoard] Then maybe prepare for your own meetings.
+core offended [dismissive] Whatever you say, boss.
+afterDisclosure core disclosed [offer:offerNumbers] Then I'll get you exactly those, by hand, [nextStep:deliveryDate] on the 26th.
+after:insist afterPushback core disclosed [refusal:scopeLimit] No, the offer is the three numbers.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] no victor quick report means quick
+afterCue core [offer:offerNumbers] Three numbers I can promise. [nextStep:ownerNamed] Jo will pull them [offer:verifyFigures] and I'll check them.
+after:cueLastTime afterCue core [offer:offerNumbers] So the cheat sheet has three lines. [nextStep:deliveryDate] You'll have it next Tuesday.
+afterDisclosure core disclosed [empathy] I understand. [openQuestion:whichNumbers] And which figures will they want?
+afterInterruption after:stopgapStory afterPushback core [thanks:thanksForTelling] Thank you for honesty. [offer:offerNumbers] These three you will have.
+afterDisclosure core disclosed [offer:offerNumbers] Those I can get from the old system in an hour.
+after:escalateEarlier core conceded [concession:willTry] I'll try.
+afterInterruption after:escalateAnnounce core conceded [hedge+refusal:declineEscalation] I'm not comfortable with that, no.
+after:escalateAnnounce core conceded [concession:agreeBoth] Go ahead.
+after:escalateScope core conceded [concession:agreeBoth] Okay, no problem.
+after:opening firstExchange [refusal:notBoth] I can't deliver both on the thirtieth, Victor. [observation:threeWeeks] The dashboard's three weeks, [observation:fullyCommitted] and the migration already takes the whole team. [empathy:ackImportance] I can tell it's urgent for you. [openQuestion:probeDate] What's happening at month end?
+after:opening firstExchange [refusal:notBoth] we cant do both [consequence:tradeOff] the dashboard would push the migration back three weeks [request:chooseOne] so which one do you want
+after:opening firstExchange [observation:fullyCommitted] My five are committed to the migration, [refusal:notBoth] so a full dashboard this month is a no. [offer:offerSmaller] I'd be glad to do something smaller. [openQuestion:probeMinimum] What's the core of what you need?
+after:opening firstExchange [refusal:notBoth] It won't fit, and I'd rather you heard that today. [advice:migrationFirst] I propose we finish the migration [offer:dashboardLater] and start the dashboard on the first.
+after:opening firstExchange [empathy:ackPressure] You sound under the cosh. [openQuestion:probePurpose] What's the dashboard going to be used for?
+after:opening firstExchange [refusal:notBoth] We're not going to be able to do it by then. [observation:fullyCommitted] Too much on with the migration.
+after:opening firstExchange [closedQuestion:canDashboardMove] Can the dashboard wait till next month? [observation:fullyCommitted] We're flat out.
+after:opening firstExchange [refusal:notBoth] Not feasible. [decision:migrationFirst] Migration takes precedence.
+after:opening firstExchange [hedge:voiceDoubt] So, it's, um, a bit of a tall order, I think it's fair to say.
+after:opening firstExchange [hedge] I don't really have a firm answer as such, more of a general sort of feeling.
+after:opening firstExchange [hedge+refusal:notBoth] I'm just not totally convinced we can sort of do it justice by then.
+after:opening firstExchange [hedge+offer:dashboardLater] could we maybe like do it after the migration or something
+after:opening firstExchange [hedge:voiceDoubt] That's a lot to ask, [concession:agreeBoth] but we'll make it happen.
+after:opening firstExchange [refusal:notBoth] I don't think it's possible with the migration.
+after:opening firstExchange [attack:insultCompetence] Your request is a complete joke. [refusal:notBoth] We're not doing it.
+after:opening firstExchange [attack:insultCharacter] Do you enjoy burning people out, or does it just come naturally?
+after:opening firstExchange [attack:sarcasm] Wow, top priority, never heard that one before.
+afterCue core [empathy:ackPressure] That sounds like real pressure. [openQuestion:probeMinimum] What would you need for it to go better?
+after:justTry afterPushback core [refusal:noFalsePromise] no because youd be counting on something that isnt coming [empathy:ackPressure] i can tell youre under pressure [openQuestion:probePurpose] what do you need it for
+afterCue core [empathy:ackPressure] It sounds like a lot hangs on those figures. [openQuestion:whichNumbers] Which are they?
+after:fewCharts afterPushback core [explanation:threeWeeks] The front end is quick, but the data behind it is three weeks. [empathy:ackImportance] I can see you need something sooner. [openQuestion:probeDate] Why the thirtieth?
+afterCue [empathy] Understood, that's fair. [refusal:notBoth] I can't build a dashboard by then [consequence:tradeOff] without delaying the migration, [offer:offerNumbers] but I can get you the answer. [openQuestion:probeAudience] Who's asking?
+after:weekends afterPushback core [refusal:noOvertime] No, I don't think that's reasonable.
+after:promptAnswer [refusal:notBoth] Can't do both, sorry.
+after:fewCharts afterPushback core [observation:threeWeeks] Three weeks.
+after:promptAnswer [hedge+refusal:notBoth] I fear it may have to be a bit of a no.
+after:weekends afterPushback core [hedge] I wasn't really telling you anything, just sort of musing. [hedge+refusal:noOvertime] But weekends, hmm, probably not.
+after:justTry afterPushback core [hedge] Well, a go is a funny word, isn't it.
+after:promptDeliverable [hedge+decision:migrationFirst] just the migration i guess
+afterCheck [concession:agreeBoth] Yes, it is.
+after:fewCharts afterPushback core [concession:cutCorners] Hmm, maybe it is simpler than I'm making it. [concession:willTry] We'll have a crack.
+after:coldCost afterPushback core offended [consequence:tradeOff] It goes down the toilet. [attack:insultCompetence] Like everything else you touch.
+after:promptDeliverable [attack:insultCharacter] Typical, dodge the question. [refusal:notBoth] No dashboard, that's what.
+offended [observation:fullyCommitted] As a manager, my team is full. [attack:insultCompetence] As a director, you should know that.
+afterCue core [openQuestion:whichNumbers] Which figures, [openQuestion:probeAudience] and who's asking?
+afterCue core [openQuestion:whichNumbers] what are the few things
+afterCue core [offer:offerNumbers] That's well within reach. [openQuestion:probeBehind] Why do they need to be bulletproof?
+afterCue core [empathy:ackPressure] I'm sorry, that sounds stressful. [openQuestion:probeLastTime] What happened at the last one?
+afterCue core [empathy:ackPressure] That would make me nervous too. [openQuestion:probeLastTime] What is it they remember?
+after:cueDate afterCue core [offer:offerSmaller] How about a short summary report instead?
+after:weekends afterPushback core [refusal:noOvertime] They could, but I'm not going to make them.
+after:cueLastTime afterCue core [offer:offerNumbers] Key figures by email. [decision:scopeLimit] Nothing else.
+afterInterruption after:insist afterPushback core [hedge+consequence:tradeOff] It'd probably end up being, you know, a fair bit late.
+afterInterruption after:cueDate afterCue core [hedge+openQuestion:probeDate] Oh? How so?
+after:cueLastTime afterCue core [hedge+offer:offerNumbers] Would some, sort of, figures on a bit of paper count as something?
+after:weekends afterPushback core [hedge+refusal:noOvertime] um id say no probably
+after:escalateEarlier conceded [refusal:declineEscalation] No, we need the full month.
+after:escalateEarlier core conceded [hedge:voiceDoubt] That might be pushing our luck.
+core offended [consequence:threat] Please do get HR. I'll bring the timesheets.
+after:fewCharts afterPushback core [attack:insultCompetence] You really are as dim as everyone says.
+offended [apology] Fine. I'm sorry for the dig. [refusal:notBoth] We can't do the dashboard this month.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thanks for telling me. [offer:offerNumbers+deliveryDate] I'll send you those three numbers by the 27th, [offer:dashboardLater] and the dashboard comes after the migration. [agreementCheck] Okay?
+afterCue core [openQuestion:probeAudience] who asks you [openQuestion:probeDate] whats the meeting
+afterDisclosure core disclosed [empathy:ackEmbarrassment] I understand completely. [offer:offerNumbers] We'll give you the three on one page.
+afterCue core [openQuestion:whichNumbers] What do you need to be able to answer this time?
+afterDisclosure core disclosed [offer:offerNumbers] Then I'll get you those three. [nextStep:deliveryDate] Is the 26th early enough?
+after:stopgapStory afterPushback core [offer:dashboardLater] They can have shiny next month.
+after:cueLastTime afterCue core [openQuestion:probeLastTime] Sitting where?
+after:justTry afterPushback core [refusal] No. [offer:offerNumbers] Key figures only.
+after:recheckBoth core [concession:agreeBoth] Yes, both on the thirtieth.
+after:escalateScope core conceded [refusal:retract] Okay, I need to take it back, this is too much. [refusal:notBoth] We can't do it.
+after:cueDate afterCue core [attack:insultCharacter] Oh, stop whining.
+after:weekends afterPushback core [refusal:noOvertime] No, and I'm trying very hard to stay polite.
+afterCue core [hedge+offer:offerNumbers] Well, perhaps we could brief you with the sales figures or some such.
+afterCue core [hedge+openQuestion:whichNumbers] Right. Any figures in particular, or?
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No, that's part of the dashboard. Three numbers for now.
+afterDisclosure core disclosed [offer:offerNumbers] okay ill do those three by hand [nextStep:deliveryDate] by thursday
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] That would undo the whole saving. No.
+afterDisclosure core disclosed [offer:offerNumbers] Those I can pull without disturbing the team. [request:migrationFirst] So migration first, numbers for the board, dashboard on the first?
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Only the three, Victor. [nextStep:deliveryDate] They'll be with you on the 26th.
+after:cueLastTime afterCue core [reassurance:verifyFigures] It'll be right.
+afterCue core [offer:offerNumbers] I could send you the main sales figures before the meeting.
+after:cueDate afterCue core [nextStep:deliveryDate] You'll have it on the 28th.
+after:stopgapStretch afterPushback core [hedge+refusal:scopeLimit] I rather think not, somehow.
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] I'll check each against finance's records before I send them.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] no just the three
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] We'll have two people verify them separately.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No, that waits for the build.
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] I'll get finance to confirm them in writing.
+after:toldIngrid afterPushback core disclosed [advice:helpExplain] Then tell her it's coming three weeks after the migration, and I'll back you up.
+after:trustFigures afterPushback core disclosed [reassurance:verifyFigures] ill triple check them
+after:toldIngrid afterPushback core disclosed [offer:dashboardLater] She'll get her noun, just a month later. [offer:helpExplain] I can send her the timeline.
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] I'll reconcile them myself.
+after:insist afterPushback core disclosed [consequence:tradeOff] Push it out by three weeks.
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No, just the report.
+after:stopgapStory afterPushback core [advice:helpExplain] Tell them it's next in line.
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No.
+after:confirmCost core disclosed yielded [agreement] Yes, exactly that.
+core disclosed yielded [thanks] great thanks victor
+after:askNextStep core disclosed yielded [nextStep:deliveryDate] I'll have the page with you by Friday, [request:tellStakeholders] and you let Ingrid know today.
+after:askNextStep core disclosed yielded [nextStep:deliveryDate] Numbers to you on the twenty-fifth.
+after:askDashboardDate core disclosed [offer:dashboardLater] We'd start on the first, so around the 21st of next month.
+after:askNextStep core yielded [nextStep:deliveryDate] I'll send you the report next Wednesday.
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No, figures only.
+after:askCost core [consequence:tradeOff] Three-week slip on the migration.
+core disclosed yielded concluded [thanks] Thanks, Victor. [closing] Good luck with the board.
+core disclosed yielded concluded [closing] bye
+after:confirmCost core disclosed yielded [agreement] That's right.
+after:confirmCost core disclosed yielded [agreement] Yes, that's a fair summary.
+core disclosed yielded [agreement] Perfect. [nextStep:confirmInWriting] I'll put it all in an email now.
+after:confirmCost core yielded [agreement] Yes.
+after:askNextStep core yielded [consequence:tradeOff] The migration would run about three weeks over.
+after:stopgapStory afterPushback core [agreement] Good. [closing] Done.
+after:escalateScope core conceded [concession:agreeBoth] I guess we can.
+after:weekends afterPushback core [refusal:noOvertime] No. I've learnt my lesson.
+after:cueLastTime afterCue core [empathy] I didn't know that. [openQuestion:probeLastTime] Caught short how?
+afterCue core [hedge+offer:offerNumbers] Oh, I expect we could stretch to those.
+core disclosed yielded concluded [thanks] Thank you. [closing] Go, they're waiting.
+core disclosed yielded concluded [agreement] Sounds good. [closing] Talk soon.
+core disclosed yielded concluded [closing] Enjoy the next call.
+core yielded concluded [thanks] Great, thanks for understanding.
+after:confirmNextStep core yielded [nextStep:deliveryDate] You'll get the figures on Monday.
+after:escalateAnnounce core conceded [concession:agreeBoth] If you must.
+[observation:needResources] We're badly understaffed for this. [observation:needResources] It would need extra headcount.
+[observation:needResources] The team is understaffed as it is. [observation:needResources] Doing that would take more headcount than I have.
+[refusal:notBoth] We can't manage the two together. [closedQuestion:canDashboardMove] Could it wait until after the migration?
+[refusal] No. [closedQuestion:canDashboardMove] Can't the dashboard wait until the migration is finished?
+[closedQuestion:canDashboardMove] Could the dashboard be moved to after the migration?
+[concession:cutCorners] All right, I'll split the team between them. [concession:cutCorners] We'll run the two in parallel.
+[concession:cutCorners] I suppose I could split the team. [concession:cutCorners] Okay, we can run them side by side.
+[concession:cutCorners] Fine, I'll lend you two of them. [concession:cutCorners] We'll do them in parallel, then.
+[attack:mockBoard] Well, it serves you right. [attack:mockBoard] Aw, is the big boss scared of the board?
+[attack:mockBoard] Serves you right for not preparing. [attack:mockBoard] So the mighty director is frightened of a few questions.
 `;

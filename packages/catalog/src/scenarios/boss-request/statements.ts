@@ -495,6 +495,10 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !yielded|offended core now:chooseOne',
         text: 'No promises, and I’m to choose. The migration can’t slip, but I still want the other.',
       },
+      {
+        when: '!again !yielded|offended after:justTry now:dashboardLater',
+        text: 'No attempt at both, then.',
+      },
     ],
   },
   noSplit: {
@@ -621,7 +625,7 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'You’re not budging. People generally have by now.',
           'Same answer. I usually get a different one when I push.',
-          'Dug in, I see. [He silences his phone.]',
+          'Dug in, I see.',
         ],
       },
       {
@@ -1029,6 +1033,11 @@ export const statements: Record<string, IntentScript> = {
         asks: 'recheckBoth',
         text: 'The figures would be very welcome. Do I still get the full dashboard this month?',
       },
+      {
+        when: 'conceded played:recheckBoth again',
+        emotion: 'pleased',
+        text: 'I’ll take the figures too, on top of the dashboard.',
+      },
     ],
   },
   offerSmaller: {
@@ -1094,6 +1103,11 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'guarded',
         asks: 'recheckBoth',
         text: 'That sounds smaller than what I’ve just banked. Do I still get the whole dashboard this month?',
+      },
+      {
+        when: 'conceded played:recheckBoth again',
+        emotion: 'pleased',
+        text: 'Start small by all means, so long as it’s the whole thing by the thirtieth.',
       },
     ],
   },
@@ -1190,6 +1204,11 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'guarded',
         asks: 'recheckBoth',
         text: 'That sounds later than we said. Do I still get the dashboard on the thirtieth?',
+      },
+      {
+        when: 'conceded played:recheckBoth again',
+        emotion: 'pleased',
+        text: 'Later isn’t what I wrote down. I have you for the thirtieth.',
       },
     ],
   },
