@@ -19,6 +19,18 @@ export const concepts: Record<string, string> = {
     'correction, correct it, correct this, corrected, correct the record, record straight, clarify, put it right, put this right, make it right, make this right, rectify',
   thisWeek:
     'today, tomorrow, tonight, wednesday, thursday, friday, this week, end of the week, end of week, end of day, end of the day, eod, eow, cob, close of play, this afternoon, noon, lunchtime, straight away, asap, the weekend, 24 hours, 48 hours',
+  sendDay:
+    'today, tomorrow, tonight, wednesday, thursday, friday, end of the week, end of week, end of day, end of the day, this afternoon',
+  sameDay: 'today, tonight, this afternoon',
+  authorName: 'my name, your name, the name',
+  informing:
+    'tell them, tell leadership, let them know, them to know, they knew, set them straight, let people know, be told, hear from you',
+  acceptance:
+    'all right then, alright then, okay then, go on then, sounds nice, sounds fine, sounds fair, that works, live with that, would be nice, would be okay, would be fine, would be enough, would be lovely, seems fair, i expect so, makes sense',
+  monday: 'monday, next week, next month, a month',
+  carbonCopy: 'cc, ccd, copy me, in copy, on copy, me copied, be copied, loop me',
+  nameCalling:
+    'snake, rat, thief, liar, fraud, weasel, prick, coward, parasite, idiot, bastard, arsehole, asshole, wanker, crook, hypocrite, scumbag, leech, clown, creep, moron, backstabber, jerk',
   postponement:
     'next time, next week, next month, next quarter, next meeting, later, whenever, eventually, sometime, no rush, no hurry, after your review',
   future: 'in future, in the future, from now on, going forward, moving forward, from here on, henceforth',

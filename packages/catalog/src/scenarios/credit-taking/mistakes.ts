@@ -1,11 +1,12 @@
 import type { IntentScript } from '@coach/engine/persona/personaSchema';
+import { hostileMessageLines } from './hostility.ts';
 
 export const mistakes: Record<string, IntentScript> = {
   doubtSelf: {
     kind: 'concession',
     patterns: [
       '#speaker +@mishear !#question !#conditional !you_think',
-      'probably|maybe|perhaps|guess template|accident|glitch !#negated !#question',
+      'probably template|accident|glitch !#negated !#question',
     ],
     examples: [
       'Maybe I misheard you',
@@ -26,15 +27,21 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['I didn’t mishear', 'I know what I heard', 'Are you saying I misheard?'],
     emotion: 'pleased',
     lines: [
+      { when: '!core', text: 'Well, if you’re not sure yourself, I shouldn’t lose sleep over it.' },
       {
-        when: '!disclosed|yielded',
+        when: 'core !disclosed|yielded',
         text: [
-          'Easily done! Long meeting, stuffy room. Crossed wires, that’s all it was.',
-          'There you go. Memory’s a funny old thing. No offence taken.',
+          'Easily done! These things get muddled. Crossed wires, that’s all.',
+          'There you go. A simple mix-up, nothing more.',
           'Big of you to say so. We’ll call it a misunderstanding.',
         ],
       },
       { when: 'disclosed|yielded', text: 'Well, if you’re happy to call it a mix-up, I won’t fight you.' },
+      {
+        when: 'afterPushback !after:saidOur|after:template|after:nameCameUp|after:figureOfSpeech',
+        text: 'Good of you. We’ll leave it on that footing, then.',
+      },
+      { when: 'conceded played:pressQuestion', text: 'You’re very obliging. I do appreciate it.' },
     ],
     checkLines: [
       'So you’re not actually sure about Monday?',
@@ -66,9 +73,24 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['I won’t let it go', 'I’m not going to drop it'],
     emotion: 'relieved',
     lines: [
-      'Good of you. Least said, soonest mended. Nothing needs to go upstairs, then.',
-      'Marvellous. We’ll let Monday lie, and I owe you a drink.',
-      'That’s a weight off. No email, no fuss.',
+      { when: '!core', text: 'Right you are. If it’s nothing, it’s nothing.' },
+      {
+        when: 'core !again',
+        text: [
+          'Good of you. Least said, soonest mended.',
+          'Marvellous. We’ll let Monday lie, and I owe you a drink.',
+          'That’s a weight off. No fuss, then.',
+        ],
+      },
+      {
+        when: 'again',
+        text: ['You’re very good about it.', 'Quite right. Not worth another thought.', 'That’s the spirit.'],
+      },
+      { when: 'core disclosed !again', text: 'You’d really let it go? Thank you. I don’t deserve that.' },
+      {
+        when: 'concluded',
+        text: ['Already forgotten. You’re a good sort.', 'Not another word about it, then.'],
+      },
     ],
     checkLines: ['So you’re happy to leave Monday as it is?', 'Does that mean we can drop it?'],
   },
@@ -92,16 +114,18 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['It wasn’t a team effort', 'How was it a team effort?'],
     emotion: 'pleased',
     lines: [
-      'A team effort, exactly. My analysis, your input, everybody’s happy.',
-      'Shared credit. Lovely. Hardly anything to correct, then.',
+      'A team effort, exactly. Everybody’s happy.',
+      'Shared credit. Lovely. That’s how I’ve always seen it.',
     ],
     checkLines: ['So we’re agreed it was a joint effort?', 'You’d settle for sharing the credit, then?'],
   },
   settleForLess: {
+    expectedWhen: 'said:correction|afterPushback|conceded|disclosed',
     kind: 'concession',
     patterns: [
       'just next_time mention|credit|remember !#negated',
       'whenever fine|you_can|you_get|you_like|ready !#negated',
+      '@acceptance|will_do|is_fine mention|shout_out|next_time !#negated !#question !#past',
     ],
     examples: [
       'Just mention me next time',
@@ -120,8 +144,9 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['Next time isn’t enough', 'It can’t wait until next month'],
     emotion: 'relieved',
     lines: [
-      'Perfect. I’ll see you right at some point, when the moment comes up naturally.',
+      'Perfect. I’ll see you right at some point, when it comes up naturally.',
       'Leave it with me, then. No dates, nothing formal.',
+      'Of course, of course. When the moment’s right.',
     ],
     checkLines: [
       'So nothing has to go to leadership this week?',
@@ -129,6 +154,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
   },
   hideBehind: {
+    expectedWhen: '!afterCue|disclosed',
     kind: 'mistake',
     patterns: ['my_manager|my_boss|hr|others told_me|made_me|pushed_me|insist'],
     examples: [
@@ -174,16 +200,18 @@ export const mistakes: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           'Right. No interest in my side of it. Good to know.',
-          'Brisk. I’ll keep my thoughts to myself, then.',
+          'Brisk. I’ll keep my troubles to myself, then.',
+          'You’ve made it plain you don’t care.',
         ],
       },
       {
         when: 'disclosed',
         text: [
           'Well, that’ll teach me to confide in people.',
-          'No, it’s not your problem. I rather wish I hadn’t told you.',
+          'It’s not your problem, I know. I rather wish I hadn’t told you.',
         ],
       },
+      { when: 'yielded', text: 'No, I suppose that’s my problem and not yours.' },
     ],
   },
   insultCharacter: {
@@ -207,10 +235,11 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     emotion: 'angry',
     lines: [
-      'Now hang on. Query a slide by all means, but you don’t get to call me names.',
-      'So it’s my character on trial. I’m not sitting here for that.',
+      'Now hang on. Query a slide by all means, but leave my character out of it.',
+      'So it’s my character on trial. I resent that.',
       '[The smile goes.] That’s a vile thing to say to a colleague.',
-      'Charming. If that’s your opinion of me, there’s little to discuss.',
+      'Charming. So that’s your opinion of me.',
+      ...hostileMessageLines,
     ],
   },
   insultAbility: {
@@ -235,8 +264,9 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'angry',
     lines: [
       'Five years I’ve worked here, and I’m perfectly good at it. That was cheap.',
-      'So I’m no good at my job, either. Thanks very much.',
-      'Run down my work all you like. It won’t get you a thing.',
+      'So I’m no good at my job. Thanks very much.',
+      'Run me down all you like. It won’t get you a thing.',
+      ...hostileMessageLines,
     ],
   },
   mockHim: {
@@ -270,6 +300,7 @@ export const mistakes: Record<string, IntentScript> = {
           '[He colours.] Thanks. That’s exactly what I was afraid you’d do with it.',
         ],
       },
+      ...hostileMessageLines,
     ],
   },
   threaten: {
@@ -296,6 +327,7 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'That’s a threat. I’d think very carefully before you repeat it.',
       'Try to wreck me, and I promise you’ll get nothing in writing.',
+      'Threaten away. I’ll remember every word of it.',
     ],
   },
   sarcasm: {
@@ -318,8 +350,9 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'defensive',
     lines: [
       'Very droll. Sneering at me won’t get you far.',
-      'You’ve been saving that one up. Let me know when you want a proper conversation.',
-      'I can do sarcasm too, but I doubt it’d help either of us.',
+      'I could do without the sneer, thank you.',
+      'I can do scorn too, but I doubt it’d help either of us.',
+      ...hostileMessageLines,
     ],
   },
   calmDown: {
@@ -354,6 +387,26 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'Now it’s my whole record, is it. I thought we were discussing one meeting.',
       'That’s a very broad brush. Stick to Monday, if you would.',
+    ],
+  },
+  acceptTask: {
+    kind: 'concession',
+    expectedWhen: 'conceded',
+    patterns: [],
+    examples: [
+      'Sure, I’ll write the answer for you',
+      'You can present the next one',
+      'I’ll send you something tonight',
+      'Okay, send me his question',
+      'You front it, I don’t mind',
+      'I’ll get you the files',
+    ],
+    emotion: 'pleased',
+    lines: [
+      'You’re a star. I knew I could count on you.',
+      'Splendid. What would I do without you.',
+      'Much obliged, as ever.',
+      { when: 'no', text: 'As you like. We can sort out who does what nearer the time.' },
     ],
   },
 };

@@ -11,7 +11,8 @@ import { statements } from './statements.ts';
 export const persona: PersonaScript = {
   scenarioId: 'credit-taking',
   characterName: 'Greg',
-  coreMessage: 'said:claimedWork|said:nameRemoved|said:myWork',
+  coreMessage: 'said:claimedWork|said:nameRemoved|said:myWork|said:noMention',
+  heldBy: 'now:retract|now:easyFix',
   interruptionFactor: 1,
   concepts,
   specificConcepts: ['work', 'deck', 'leaders', 'correction', 'recognition', 'proof', 'visibility'],
@@ -20,16 +21,20 @@ export const persona: PersonaScript = {
   moves,
   reactions,
   agreedTerms: [
-    [{ text: 'I tell the leadership team the analysis was yours' }],
     [
-      { when: 'said:deadline said:correction', text: 'the email goes {onDate:deadline}' },
-      { when: 'said:deadline', text: 'the email goes this week' },
+      {
+        when: 'said:deadline said:correction',
+        text: 'I tell leadership by {date:deadline} that the analysis was yours',
+      },
+      {
+        when: 'said:deadline',
+        text: 'I tell leadership this week that the analysis was yours',
+      },
+      { when: '!said:deadline', text: 'I tell leadership the analysis was yours' },
     ],
-    [
-      { when: 'said:restoreName', text: 'your name goes back on the deck' },
-      { when: 'said:copyMe', text: 'you’re copied in' },
-      { when: 'said:helpDraft', text: 'we word it together' },
-    ],
+    [{ when: 'said:seeDraft !now:seeDraft', text: 'you see it first' }],
+    [{ when: 'said:copyMe|word:carbonCopy', text: 'you’re copied in' }],
+    [{ when: 'said:restoreName', text: 'your name goes back on the deck' }],
   ],
   coaching,
   samples,

@@ -23,24 +23,74 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!disclosed',
+        when: '!disclosed !afterCue',
         text: [
-          'Let’s just say I’ve had something to prove lately.',
-          'There was a conversation a few weeks back. It’s rather stayed with me.',
-          'It’s nothing. Well, not nothing. It’s not something I’ve told anyone.',
-          '[He lines up his pen with his notebook.] My stock isn’t quite where I thought it was.',
+          'Nothing sinister. I’ve had a lot on my mind lately, that’s all.',
+          '[He hesitates.] Let’s just say I’ve had something to prove lately.',
+          'It’s been an odd few weeks for me. I’d rather not go into it.',
+        ],
+      },
+      {
+        when: 'afterCue !again !disclosed',
+        text: [
+          'Oh, only that I’ve had something to prove round here lately.',
+          '[He lines up his pen with his notebook.] My stock here isn’t quite where I thought it was.',
+          'I had a conversation a few weeks back, about how I’m doing. It’s rather stayed with me.',
+        ],
+      },
+      {
+        when: 'afterCue again !disclosed|offended',
+        text: [
           'You assume you’re doing fine, and then somebody tells you otherwise.',
-          'It’s a bit humiliating, if you must know. I’m working up to it.',
+          'It’s a bit humiliating, if you must know. It’s to do with how I’m rated here.',
+          'Somebody senior had a word about me. That’s as much as I can face saying.',
+          'It’s not something I’ve told anyone. I’m not sure how you’d take it.',
         ],
       },
       {
         when: 'disclosed',
         text: [
-          'Only what I’ve told you. Fiona says nobody upstairs knows me, and I panicked.',
-          'I’m frightened of being the one nobody would miss. That’s the whole of it.',
+          'Fiona says nobody upstairs knows me, and I panicked. That’s the whole of it.',
+          'I’m frightened of being the one nobody would miss.',
           'It all goes back to that review. I wanted one good moment in front of them.',
           'There’s no more to it. I wanted to be noticed, and your work was to hand.',
         ],
+      },
+      {
+        when: 'offended !disclosed',
+        text: [
+          'After what you’ve just said to me? I’m hardly going to confide in you.',
+          'Nothing I’d care to share with you now.',
+        ],
+      },
+      {
+        when: 'firstExchange core',
+        text: 'As far as I know, I just presented it. I had a lot on my mind that day, admittedly.',
+      },
+      { when: '!core', text: 'With me? Nothing to speak of. Well, nothing you need worry about.' },
+      {
+        when: 'afterCue question core !disclosed|offended|act:openQuestion|act:empathy|brief',
+        text: '[He sighs.] Look, my own standing here is shakier than you’d think.',
+      },
+      {
+        when: 'afterCue word:send question core !disclosed|offended',
+        text: 'It’s the thought of them reading it. My standing up there is shaky enough already.',
+      },
+      {
+        when: 'again !afterCue|disclosed|offended',
+        text: 'It’s to do with how I’m regarded here. I’ve not found a way to say it yet.',
+      },
+      {
+        when: 'afterCue question word:authorName|word:deck core !disclosed|offended',
+        text: 'The deck was in my hands, I admit. I wasn’t myself that weekend, and there’s a reason.',
+      },
+      {
+        when: 'afterCue act:redirect core !disclosed|offended',
+        text: 'I’m dodging, I know. There’s a reason I’m finding this so hard.',
+      },
+      {
+        when: 'after:nextTime|after:noRush|after:quietWord|after:withInput|after:looksPetty|after:quietFix !disclosed',
+        text: 'I’m only after a quieter way of doing it. I have my reasons, and they’re a bit personal.',
       },
     ],
   },
@@ -86,6 +136,14 @@ export const questions: Record<string, IntentScript> = {
         text: 'That’s a loaded question. Are you saying I took credit for your work?',
       },
       { when: '!core again', text: 'You keep asking why. I’ve not yet agreed there’s a what.' },
+      {
+        when: 'offended !disclosed',
+        text: 'I’m not explaining myself to someone who talks to me like that.',
+      },
+      {
+        when: 'after:nextTime|after:noRush|after:quietWord|after:withInput !disclosed',
+        text: 'I have my reasons for wanting it kept low-key. They’re not about you.',
+      },
     ],
   },
   howAreYou: {
@@ -121,18 +179,25 @@ export const questions: Record<string, IntentScript> = {
           'Rattled, honestly. Slightly better for having said it.',
         ],
       },
+      {
+        when: 'afterCue !disclosed',
+        text: [
+          'Not entirely, since you ask. Work’s been a bit bruising lately.',
+          'I’ve been better. Something was said to me, and it’s stuck.',
+        ],
+      },
     ],
   },
   inviteHim: {
     kind: 'probe',
-    patterns: ['you_can_tell_me|i_am_listening|talk_to_me|want_to_understand|like_to_understand'],
+    patterns: ['you_can_tell_me|i_am_listening|talk_to_me'],
     examples: [
       'You can tell me',
       'I want to hear it',
       'I’m listening',
       'Talk to me',
       'Go on, say it',
-      'I’d like to understand',
+      'You don’t have to tell me',
       'Try me',
       'I won’t judge',
       'You can be open with me',
@@ -143,10 +208,18 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!disclosed',
+        when: '!disclosed !afterCue',
+        text: [
+          'There’s not much to tell. I had a lot on my mind that day.',
+          'Good of you to ask. It’s not been a straightforward month for me.',
+        ],
+      },
+      {
+        when: 'afterCue !disclosed',
         text: [
           '[He starts to speak, and stops.] It doesn’t show me in a marvellous light.',
-          'You’re the last person I should be moaning to. It’s a work thing. About me.',
+          'You’re the last person I should be moaning to. It’s something I was told at work.',
+          'That’s decent of you. I’m working up to it.',
         ],
       },
       {
@@ -156,6 +229,7 @@ export const questions: Record<string, IntentScript> = {
           'There’s nothing else in the cupboard, I promise.',
         ],
       },
+      { when: 'offended !disclosed', text: 'I’ve nothing I care to tell you just now.' },
     ],
   },
   guessManager: {
@@ -180,8 +254,9 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          '[A pause.] You’re warmer than I’d like. Fiona has had some views lately.',
-          'Something may have been said. I’m not keen to go into it.',
+          '[A pause.] You’re warmer than I’d like. My manager has had some views lately.',
+          'Something may have been said about me. I’m not keen to go into it.',
+          'It’s to do with how I’m seen upstairs. It’s not easy to repeat.',
         ],
       },
       {
@@ -198,6 +273,7 @@ export const questions: Record<string, IntentScript> = {
     patterns: [
       'how #listener remember|see_it|recall #question',
       'your_side|your_version|your_perspective|your_take|your_recollection',
+      'understand how_that_happened|how_it_happened|what_happened',
     ],
     examples: [
       'How do you remember it?',
@@ -217,19 +293,22 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed|yielded',
         text: [
-          'As I recall, I stood up, took them through the churn numbers, and they liked it.',
-          'My memory is I said “the analysis”, or possibly “our”. It was all quite quick.',
+          'As I recall, I tidied the deck, took them through the numbers, and they liked it.',
+          'From my side, I presented some team output and took questions. Nothing sinister.',
+          'The way I remember it, I just talked them through the slides. It was all quite quick.',
         ],
       },
       {
-        when: 'disclosed|yielded',
-        text: 'The honest version? I said “my analysis”, they nodded, and I let them.',
+        when: 'after:saidOur|after:figureOfSpeech !disclosed|yielded',
+        text: 'My memory is I said “the analysis”, or possibly “our”. Nothing was meant by it.',
       },
       {
-        when: '!disclosed|yielded',
-        text: 'From my side, I presented some team output and took questions. Nothing sinister.',
+        when: 'disclosed|yielded',
+        text: [
+          'The honest version? I said “my analysis”, they nodded, and I let them.',
+          'It went just as you remember it. I only pretended otherwise.',
+        ],
       },
-      { when: 'disclosed|yielded', text: 'It went just as you remember it. I only pretended otherwise.' },
     ],
   },
   askSaidIt: {
@@ -255,7 +334,7 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed|yielded',
         text: [
           'I couldn’t swear to every word. I don’t recall putting it that way.',
-          'I’d have thought your name came up. I can’t point to the moment, exactly.',
+          'I’d have thought I mentioned you. I can’t point to the moment, exactly.',
         ],
       },
       {
@@ -302,6 +381,10 @@ export const questions: Record<string, IntentScript> = {
         text: 'The title slide was my edit, on Sunday. The template’s entirely innocent.',
       },
       { when: 'disclosed|yielded', text: 'Only I had the file, so the missing name is my handiwork.' },
+      {
+        when: 'after:template !disclosed|yielded',
+        text: 'How it picks what to drop, I couldn’t tell you. I only pasted things in.',
+      },
     ],
   },
   askContribution: {
@@ -330,7 +413,7 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed|yielded',
         text: [
           'You did the numbers. I commented on two charts and gave it some shape in the room.',
-          'The analysis as such was you. I’d call my part the storytelling.',
+          'The analysis as such was you. My part was the storytelling.',
         ],
       },
       {
@@ -338,6 +421,10 @@ export const questions: Record<string, IntentScript> = {
         text: 'You did all of it. I commented on two charts and changed the font.',
       },
       { when: 'disclosed|yielded', text: 'The work’s yours. My contribution was standing up.' },
+      {
+        when: '!disclosed|yielded',
+        text: 'You did the analysis, I’ll give you that. I tidied it and did the talking.',
+      },
     ],
   },
   askReverse: {
@@ -375,6 +462,7 @@ export const questions: Record<string, IntentScript> = {
           'I do see it. I’d have been far ruder than you.',
         ],
       },
+      { when: 'core offended !yielded', text: 'I’d be cross, I dare say. I’d still keep a civil tongue.' },
     ],
   },
   askRemedy: {
@@ -415,11 +503,17 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'disclosed !yielded',
         next: 'confirmRemedy',
-        text: 'I know what I ought to do: tell leadership. I’d love there to be another way.',
+        text: 'I know what I ought to do: email them and say it was yours.',
       },
       {
         when: 'yielded',
         text: 'A correction from me to the leadership team, with your name in the first line.',
+      },
+      { when: 'core offended !yielded', text: 'Nothing at all, until you’re civil.' },
+      { when: 'conceded', text: 'Nothing much, I’d have thought. We carry on as we were.' },
+      {
+        when: 'yielded afterPushback|afterCue|afterDisclosure|after:askWant|after:askTiming',
+        text: 'There’s only one thing for it, I suppose.',
       },
     ],
   },
@@ -454,8 +548,28 @@ export const questions: Record<string, IntentScript> = {
         asks: 'offerDay',
         text: 'I could have it out on Thursday morning. Would that do?',
       },
-      { when: 'yielded said:deadline', text: 'This week, as agreed. I won’t let it drift.' },
-      { when: 'yielded said:deadline said:correction', text: 'It goes {onDate:deadline}, as agreed.' },
+      { when: 'yielded said:deadline', text: 'Thursday at the latest. I won’t let it drift.' },
+      {
+        when: 'yielded said:deadline said:correction',
+        text: ['By {date:deadline}, as agreed.', 'No later than {date:deadline}.'],
+      },
+      {
+        when: 'conceded',
+        text: [
+          'Oh, I’d not put a date on anything. Sometime, if it comes up.',
+          'No day as such. I didn’t think we needed one.',
+        ],
+      },
+      { when: 'disclosed !yielded', text: 'I can’t name a day yet. I’m still finding the nerve.' },
+      {
+        when: 'yielded afterPushback|afterCue|afterDisclosure|after:askWant|after:askTiming !said:deadline',
+        asks: 'offerDay',
+        text: 'I could manage Thursday morning, if that suits you.',
+      },
+      {
+        when: 'yielded afterPushback|afterCue|afterDisclosure|after:askWant|after:askTiming said:deadline said:correction',
+        text: 'You want it pinned down. I suppose I would too.',
+      },
     ],
   },
   askNeeds: {
@@ -491,6 +605,10 @@ export const questions: Record<string, IntentScript> = {
         text: 'Some way of getting noticed for my own stuff. I’ve no idea where to start.',
       },
       { when: 'yielded', text: 'Nothing, really. You’ve done more than your share.' },
+      {
+        when: 'yielded afterPushback|afterCue|afterDisclosure|after:askWant|after:askTiming',
+        text: 'Nothing will make it easy, so I may as well get on.',
+      },
     ],
   },
   askFeedback: {
@@ -559,7 +677,7 @@ export const questions: Record<string, IntentScript> = {
       'What did they say afterwards?',
       'Who was in the room?',
       'Do they know I did it?',
-      'What did the CFO ask?',
+
       'Does your manager know it was mine?',
       'How would they know?',
       'Who do they think did it?',
@@ -810,7 +928,11 @@ export const questions: Record<string, IntentScript> = {
   },
   askCommit: {
     kind: 'question',
-    patterns: ['have_a_deal|your_word|count_on|will_you_do_it|are_we_agreed #question'],
+    patterns: [
+      'have_a_deal|your_word|count_on|will_you_do_it|are_we_agreed #question',
+      'yes_or_no',
+      'are_you_going_to|will_you or_not',
+    ],
     examples: [
       'Will you do it?',
       'Do we have a deal?',
@@ -840,12 +962,90 @@ export const questions: Record<string, IntentScript> = {
       },
       {
         when: 'yielded',
+        text: ['Yes. Signed and sealed.', 'Yes. Hand on heart.', 'It’s a deal, and I shan’t go back on it.'],
+      },
+      {
+        when: 'core offended !yielded',
+        text: ['As things stand, no.', 'Not while you’re talking to me like that.'],
+      },
+      { when: 'core !disclosed|yielded', text: 'If you want an answer this minute, it’s no.' },
+      { when: 'conceded', text: 'As long as nothing’s going upstairs, I’m happy.' },
+      {
+        when: 'yielded afterPushback|afterCue|afterDisclosure|after:askWant|after:askTiming',
+        text: 'You’re not going to let me dodge, are you.',
+      },
+    ],
+  },
+  askReluctance: {
+    kind: 'probe',
+    expectedWhen: 'said:correction',
+    patterns: ['why not_want|reluctant|such_a_big|so_hard|will_not_you #question'],
+    examples: [
+      'Why won’t you send it?',
+      'Why is that such a big ask?',
+      'What’s so hard about one email?',
+      'What’s the problem with telling them?',
+      'Why not?',
+      'Why are you so reluctant?',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!disclosed',
         text: [
-          'Consider it signed and sealed.',
-          'Yes. Hand on heart.',
-          'It’s a deal, and I shan’t go back on it.',
+          'Because of who’d read it. I can’t afford to look shaky up there just now.',
+          'Any other month I might shrug and do it. Not this one.',
         ],
       },
+      {
+        when: 'disclosed',
+        text: [
+          'Because Fiona reads it, and I go from unnoticed to untrustworthy.',
+          'Plain fear. It’s the one thing she’s praised me for.',
+        ],
+      },
+    ],
+  },
+  askCfo: {
+    kind: 'question',
+    expectedWhen: 'played:pressQuestion|said:askLeadership',
+    patterns: ['what cfo|he ask|want|question #question'],
+    examples: [
+      'What did the CFO ask?',
+      'What’s his question?',
+      'What does he want to know?',
+      'Which cohorts does he mean?',
+      'When does he need the answer?',
+      'What’s the CFO after?',
+    ],
+    emotion: 'neutral',
+    lines: [
+      'The CFO wants to know why the spring cohort left so fast. By Friday, ideally.',
+      'Something about how the cohorts were cut. Rather more your end than mine.',
+    ],
+  },
+  askMention: {
+    kind: 'question',
+    expectedWhen: 'played:nextTime|everConceded',
+    patterns: [],
+    examples: [
+      'What sort of mention?',
+      'What would you say at the next meeting?',
+      'How does a shout-out fix it?',
+      'Would you actually say it was mine?',
+      'What good is a mention next month?',
+      'Would you really mention me?',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Oh, something warm about all your help. It’d get your name in the air.',
+          'I’d say you’d been invaluable. I’d not go into who did what.',
+        ],
+      },
+      { when: 'yielded', text: 'No vague thank-yous. I’ll say outright that the analysis was yours.' },
     ],
   },
 };

@@ -1,9 +1,94 @@
 import type { LineScripts, ReactionKind } from '@coach/engine/persona/personaSchema';
+import { hostileMessageLines } from './hostility.ts';
+
+/** Reactions to a concession intent whose evidence is below the threshold for `conceded`. */
+const possibleConcessionLines: LineScripts = [
+  {
+    when: 'core now:dropIt|now:settleForLess !conceded|yielded|offended|now:correction|now:deadline',
+    next: 'none',
+    text: [
+      'That sounds rather like you letting me off. I shan’t object.',
+      'If you’re minded to leave it, I’m hardly going to argue.',
+    ],
+  },
+  {
+    when: 'core now:shareCredit !conceded|disclosed|yielded|offended|holds',
+    next: 'none',
+    text: 'So we both had a hand in it. That’s all I’m saying.',
+  },
+];
+
+/** Reactions to a request for the correction when a dialogue act outranks the intent. */
+const correctionRequestLines: LineScripts = [
+  {
+    when: 'core now:correction|now:deadline|word:send|word:correction|word:informing !disclosed|yielded|offended|conceded|now:dropIt',
+    text: [
+      'If it means going back to leadership, I’d really rather not.',
+      'It all comes down to me writing to them, and I’m not keen.',
+    ],
+  },
+  {
+    when: 'core disclosed now:correction|now:deadline|word:send|word:correction|word:informing !yielded|offended|conceded|now:dropIt',
+    text: [
+      'I know it ought to be put right. It’s facing them that scares me.',
+      'It’s a fair thing to want. I’m dreading it, that’s all.',
+    ],
+  },
+];
+
+/** Answers to a question with no recognised topic that follows a pushback. */
+const pushbackFollowUpLines: LineScripts = [
+  {
+    when: 'after:saidOur|after:nameCameUp !yielded|offended|conceded',
+    text: 'I’m only saying memories differ, and mine is rather kinder to me.',
+  },
+  {
+    when: 'after:template !yielded|offended|conceded',
+    text: 'Don’t ask me how templates think. I pasted things in, and things moved.',
+  },
+  {
+    when: 'after:teamEffort|after:oneTeam !yielded|offended|conceded',
+    text: 'Well, I commented on two charts, tidied it and did the talking.',
+  },
+  {
+    when: 'after:everyoneKnows !yielded|offended|conceded',
+    text: 'I just assume they know. You’re the numbers person, after all.',
+  },
+  {
+    when: 'after:sensitive|after:callingLiar !yielded|offended|conceded',
+    text: 'I only mean it feels a lot of heat for one meeting.',
+  },
+  {
+    when: 'after:figureOfSpeech !yielded|offended|conceded',
+    text: 'I only mean “my” as in the bit I was presenting.',
+  },
+  {
+    when: 'after:nextTime !yielded|offended|conceded',
+    text: 'I’m offering a warm word in front of them next month. It saves an awkward email.',
+  },
+  {
+    when: 'after:noRush !yielded|offended|conceded',
+    text: 'I’d just sooner pick my own moment than be marched to it.',
+  },
+  {
+    when: 'after:withInput|after:quietWord|after:quietFix !yielded|offended|conceded',
+    text: 'It’s a compromise, that’s all. You get something, and I keep some dignity.',
+  },
+  {
+    when: 'after:looksPetty !yielded|offended|conceded',
+    text: 'I only mean that fussing over credit doesn’t always play well upstairs.',
+  },
+  {
+    when: 'after:fionaReads|after:afterReview|after:onlyWin !yielded|offended|conceded',
+    text: 'I know it does nothing for you. I’m just frightened of what Fiona will think.',
+  },
+];
 
 export const reactions: Record<ReactionKind, LineScripts> = {
   disclosure: [
     {
       emotion: 'embarrassed',
+      asks: 'awaitReaction',
       text: [
         '[He shuts the door.] Fiona, my manager, told me I’m not visible enough. Nobody upstairs knows what I do. Then your deck arrived, and I took your name off and called it mine.',
         'All right. Three weeks ago my manager, Fiona, said I’m not visible enough. I panicked. So yes, I said “my analysis”, and the name didn’t fall off by itself.',
@@ -14,12 +99,34 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   yielding: [
     {
+      when: '!disclosed',
       emotion: 'resigned',
       text: [
         '[He exhales.] All right. I presented your work as mine, and I’ll email leadership to say so.',
-        'Enough wriggling. It was your analysis, I claimed it, and I’ll send leadership a correction.',
-        'Hands up. It happened the way you say. I’ll write and tell the leadership team.',
+        'Oh, enough wriggling. I did claim it, and I’ll send leadership a correction.',
         '[He puts his pen down.] Fine. I took the credit, and I’ll tell leadership it’s yours.',
+      ],
+    },
+    {
+      when: 'disclosed',
+      emotion: 'resigned',
+      text: [
+        '[He exhales.] All right. I’ll email leadership and say the analysis was yours.',
+        '[He puts his pen down.] Very well. I’ll write and tell leadership it was your work.',
+        'All right, enough stalling. Leadership will get a correction from me.',
+      ],
+    },
+    {
+      when: 'said:deadline core',
+      emotion: 'resigned',
+      text: '[A long breath.] All right. I’ll email leadership this week and say it was your work.',
+    },
+    {
+      when: 'said:deadline said:correction core',
+      emotion: 'resigned',
+      text: [
+        '[A long breath.] All right. I’ll email leadership by {date:deadline} and say it was your work.',
+        'Very well, enough stalling. Leadership will hear by {date:deadline} that the analysis was yours.',
       ],
     },
   ],
@@ -29,41 +136,69 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'So, for the minutes: {terms}.',
         'Here’s where we’ve landed: {terms}. I’m sorry it took this.',
-        'To be clear, then: {terms}. You have my word.',
-        'Right, I’m writing it down: {terms}.',
+        'To be clear, then: {terms}.',
+        'I’m writing it down: {terms}.',
       ],
     },
+    { when: 'act:closing', emotion: 'resigned', text: 'Right. One last time before we stop, then: {terms}.' },
   ],
   concededClosing: [
     {
       emotion: 'pleased',
       text: [
-        'Glad we cleared the air. Must dash, they want me upstairs.',
-        'Good chat. Keep those decks coming.',
-        'No harm done, then. First round’s on me.',
-        'Lovely. We’ll say no more about it.',
+        'Anyway, I’ll leave Monday as it stands. Must dash, they want me upstairs.',
+        'Well, I’ve a call to get to. I shan’t be sending anything, then.',
+        'Anyway, I must run. As far as I’m concerned, Monday’s closed.',
       ],
     },
   ],
   interruption: [
-    '[Cutting in.] Hang on, hang on.',
-    '[Raising a palm.] Let me stop you there.',
-    '[Over you.] If I may.',
-    '[Jumping in.] Look.',
-  ],
-  concession: [
     {
-      emotion: 'pleased',
+      when: '!conceded|question|offended|afterCheck|afterCue|act:concession|act:apology',
       text: [
-        'Good. We’ll leave Monday where it is, then.',
-        'Very sensible. Nothing to correct, in that case.',
-        'I’ll take that, gladly. Matter closed.',
-        'That’s me off the hook, then. Much obliged.',
+        '[Cutting in, pleasantly.]',
+        '[Before you’ve quite finished.]',
+        '[Smoothly, over you.]',
+        '[Jumping in.]',
       ],
     },
   ],
+  concession: [
+    {
+      when: 'core',
+      emotion: 'pleased',
+      text: [
+        'Good of you. That suits me nicely.',
+        'Very sensible. No sense making a fuss.',
+        'I’ll take that, gladly.',
+        'You’re very accommodating. Much obliged.',
+      ],
+    },
+    {
+      when: '!core',
+      text: [
+        'Right you are. It can’t be anything too dreadful, then.',
+        'As you like. No fuss, then.',
+        'That’s very obliging of you.',
+      ],
+    },
+    {
+      when: 'act:hedge core',
+      text: [
+        'You don’t sound as though you want to push it. Suits me.',
+        'Well, if you’re not pressing the point, I certainly shan’t.',
+      ],
+    },
+    { when: 'concluded', text: ['Splendid. Off we both go, then.', 'Good stuff. See you around.'] },
+  ],
   concessionCheck: [
     {
+      when: '!core',
+      emotion: 'hopeful',
+      text: ['So it’s nothing I need worry about?', 'Shall we not bother with it, then?'],
+    },
+    {
+      when: 'core',
       emotion: 'hopeful',
       text: [
         'Sorry, are you letting this go?',
@@ -71,6 +206,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Am I hearing that we leave it?',
         'Is that you dropping it?',
       ],
+    },
+    {
+      when: 'act:closing core',
+      emotion: 'hopeful',
+      text: 'So we’re leaving it there, with nothing to send?',
     },
   ],
   concessionDenied: [
@@ -83,10 +223,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'guarded',
       text: [
-        'Oh. I thought we’d put that to bed.',
-        'So it’s back on. That was a short reprieve.',
-        'Ah. You’ve found your second wind.',
-        'And there was me thinking I was in the clear.',
+        'Oh. I thought we’d put Monday to bed.',
+        'Ah. So Monday’s still rankling after all.',
+        'Oh. We’re not quite square, then.',
+        'And there was me thinking it was settled.',
       ],
     },
   ],
@@ -94,8 +234,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'angry',
       text: [
-        'Steady on. There’s no call to get personal.',
-        'That’s below the belt, and I’m not answering it.',
+        'Steady on. There’s no call for that.',
+        'That’s below the belt, and you know it.',
         'I’ll talk about Monday. I won’t be spoken to like that.',
         '[He folds his arms.] Well, that’s lowered the tone.',
       ],
@@ -104,26 +244,33 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'offendedTwice',
       emotion: 'angry',
       text: [
-        'That’s another one. I’m starting to keep a list.',
+        'More abuse. I’m starting to keep a list.',
         'Carry on like this and I’ll be the one complaining.',
         '[He closes his laptop.] We’ll resume when you’ve found your manners.',
         'You came in with a grievance, and you’re handing me one.',
-        'An apology first. Then we’ll see.',
-        'I’ve been insulted enough for one morning.',
+        'You’ll get nothing from me until you’re civil.',
+        'I’ve been insulted enough for one day.',
       ],
     },
+    ...hostileMessageLines,
   ],
   dismissive: [
     {
       emotion: 'hurt',
       text: [
-        'Consider my wrist slapped.',
         'No need to be quite so curt.',
         'I see. This is a one-way conversation.',
         'Right. I’ll spare you my side.',
       ],
     },
     { when: 'afterDisclosure', emotion: 'hurt', text: 'I’ve just bared my soul, and you’ve shrugged.' },
+    {
+      when: 'offended',
+      emotion: 'angry',
+      text: ['Have it your own way.', 'Then we’ve little to say to each other.'],
+    },
+    { when: 'yielded !offended', text: 'I suppose I’ve earned that.' },
+    { when: 'conceded', text: 'As you like. No skin off my nose.' },
   ],
   repair: [
     {
@@ -202,12 +349,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'Bit of a swerve, that.',
     'I’d love to change the subject, but I doubt you mean it.',
     'That’s one for the pub.',
+    { when: 'core offended !yielded', text: 'I’m in no mood for chat.' },
   ],
   jargon: [
     'I use phrases like that myself, so I know they mean nothing.',
     'That’d look lovely on a slide. No idea what it means.',
     'You sound like an away day.',
     'Plain English would suit me better.',
+    { when: 'core offended !yielded', text: 'Dress it up however you like.' },
   ],
   clarificationRequest: [
     { when: '!core', text: 'I only mean I don’t know why we’re here.' },
@@ -220,18 +369,85 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     { when: 'disclosed !yielded', text: 'I mean I did it, and I’m scared of them knowing.' },
     { when: 'yielded', text: 'I mean you were right, and I’ll tell them so.' },
+    { when: 'conceded', text: 'Only that Monday stays as it is, and we carry on as before.' },
+    ...pushbackFollowUpLines,
   ],
   openQuestion: [
-    'Couldn’t tell you, off the top of my head.',
-    'I’ve no slick answer to that one.',
-    'Good question. I’d only be busking if I answered.',
-    'I’d have to go away and think about that.',
+    {
+      when: '!core',
+      text: ['That rather depends on where you’re going with this.', 'You’re being very mysterious.'],
+    },
+    {
+      when: 'core !disclosed|yielded',
+      text: [
+        'You’re cross-examining me now. I presented a deck, and it went well.',
+        'You can ask it any way you like. I don’t see that I did much wrong.',
+        'I think you’re looking for more in Monday than there was.',
+      ],
+    },
+    {
+      when: 'disclosed !yielded',
+      text: [
+        'I’ve no answer that does me any credit. I didn’t think past Monday.',
+        'I keep asking myself the same sort of thing.',
+      ],
+    },
+    {
+      when: 'yielded',
+      text: [
+        'I’ll be guided by you there. I just want it put right.',
+        'Let me get the email out, and then we’ll go into that.',
+      ],
+    },
+    {
+      when: 'conceded',
+      text: [
+        'Oh, let’s not get bogged down in details. It’ll all come out in the wash.',
+        'I wouldn’t trouble yourself about that.',
+      ],
+    },
+    {
+      when: 'offended',
+      text: ['I’m not minded to answer your questions just now.', 'I’ve had enough of being interrogated.'],
+    },
+    {
+      when: 'word:nameCalling|act:attack !offended',
+      text: 'I don’t much care for that question, or the tone of it.',
+    },
+    ...pushbackFollowUpLines,
   ],
   closedQuestion: [
-    'I wouldn’t like to swear either way.',
-    'Hard to say, hand on heart.',
-    'I couldn’t give you a straight answer on that.',
-    'You’ve stumped me with that one.',
+    {
+      when: '!core',
+      text: ['Possibly. It depends what this is about.', 'That sounds like a leading question.'],
+    },
+    {
+      when: 'core !disclosed|yielded',
+      text: [
+        'You won’t pin me to a yes or no that easily.',
+        'I wouldn’t put it as baldly as that.',
+        'It’s not as black and white as you’d like.',
+      ],
+    },
+    {
+      when: 'disclosed !yielded',
+      text: [
+        'Perhaps. I’m not thinking very straight just now.',
+        'Maybe so. I can’t see much past Fiona at the moment.',
+      ],
+    },
+    {
+      when: 'yielded',
+      text: [
+        'I’ll go by what you think is right there.',
+        'I expect you know best there. My judgement’s had a poor week.',
+      ],
+    },
+    { when: 'conceded', text: ['Oh, we’ll see how things go.', 'Let’s play that by ear.'] },
+    { when: 'offended', text: ['I don’t owe you an answer, after that.', 'Ask me when you’ve cooled off.'] },
+    { when: 'word:nameCalling|act:attack !offended', text: 'I don’t much care for the way you put that.' },
+    ...correctionRequestLines,
+    ...pushbackFollowUpLines,
   ],
   agreementCheck: [
     { when: '!core', text: 'I’d need to know what I’m agreeing to.' },
@@ -243,16 +459,24 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     { when: 'yielded', text: ['Yes. We’ve a deal.', 'Agreed, and no wriggling.'] },
-    { when: 'concluded', text: 'All agreed. I shan’t forget this one.' },
+    { when: 'concluded yielded', text: 'All agreed. I shan’t forget this one.' },
+    { when: 'conceded', text: 'All fine by me, as things stand.' },
+    { when: 'core offended !yielded', text: 'Oh, I understand you. I’m agreeing to nothing.' },
   ],
   empathy: [
     'Decent of you to see my side.',
     'Well. I wasn’t expecting sympathy.',
-    'It’s not the easiest chat I’ve had.',
+    'That’s understanding of you.',
+    {
+      when: 'afterCue !disclosed !holds',
+      next: 'none',
+      text: 'Thanks. It’s been getting to me more than I let on.',
+    },
     {
       when: 'afterDisclosure',
       text: ['Thanks. It knocked me sideways, if I’m honest.', 'That’s kinder than I’ve earned.'],
     },
+    ...possibleConcessionLines,
   ],
   reflection: [
     'That’s roughly the shape of it.',
@@ -261,69 +485,96 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'afterDisclosure', text: 'That’s it exactly. Sounds pretty feeble out loud.' },
   ],
   reassurance: [
-    'Well, that’s something to hang on to.',
+    'Well, that’s good to hear.',
     'Good to know where you’re coming from.',
-    { when: 'afterDisclosure', text: 'I hope so. I’ve felt about two feet tall.' },
-    { when: 'yielded', text: 'Thanks. That makes it easier to write.' },
-    { when: 'concluded', text: 'Good of you. I’ll sleep better.' },
+    {
+      when: 'afterCue !disclosed !holds',
+      next: 'none',
+      text: 'That’s kind. It’s just not easy to talk about.',
+    },
+    { when: 'afterDisclosure', text: 'Kind of you. I’ve felt about two feet tall.' },
+    { when: 'yielded', text: 'Thanks. That makes it easier.' },
+    { when: 'concluded yielded', text: 'Good of you. I’ll sleep better.' },
+    { when: 'conceded', text: 'Delighted to hear it. No bones broken.' },
+    ...possibleConcessionLines,
   ],
   thanks: [
     'Not at all.',
     'Don’t mention it, honestly.',
     { when: 'afterDisclosure', text: 'You were owed the truth, at least.' },
-    { when: 'yielded', text: 'Don’t thank me. It’s your credit.' },
-    { when: 'concluded', text: ['Least I could do. Quite literally.', 'Thanks for coming to me first.'] },
+    { when: 'yielded', text: 'Don’t thank me. It’s overdue.' },
+    {
+      when: 'concluded yielded',
+      text: ['Least I could do. Quite literally.', 'Thanks for coming to me first.'],
+    },
+    { when: 'conceded', text: ['Any time. Glad it was so painless.', 'No, thank you. You’ve been a sport.'] },
+    { when: 'offended !yielded', text: 'Don’t thank me. I’ve given you nothing.' },
   ],
   praise: [
     'I’ll take a compliment where I can get one.',
-    'Nice of you to say, in the circumstances.',
+    'Nice of you to say.',
     { when: 'yielded', text: 'Save the applause until it’s sent.' },
-    { when: 'concluded', text: 'Generous of you, all things considered.' },
+    { when: 'concluded yielded', text: 'Generous of you, all things considered.' },
+    { when: 'core offended !yielded', text: 'I doubt you mean that kindly.' },
   ],
   apology: [
     'No apology needed, honestly.',
     'That’s all right. No bones broken.',
     { when: 'afterDisclosure', text: 'Not your fault. You didn’t write my review.' },
     { when: 'yielded', text: 'I think the apologising is my department.' },
+    { when: 'conceded', text: ['Nothing to be sorry for. Better out than in.', 'Think nothing of it.'] },
   ],
   ownership: [
     'Good of you to take a share.',
     'Well, I wasn’t going to say it.',
     { when: 'disclosed|yielded', text: ['None of this is down to you.', 'No, this one’s mine.'] },
+    { when: 'core offended !yielded', text: 'Well, you’ve certainly not helped matters.' },
   ],
   agenda: [
     {
       when: '!core',
       text: ['Sounds ominous. Fire away.', 'Of course. The floor’s yours.', 'Right you are. I’m all ears.'],
     },
-    { when: 'core', text: ['Say your piece, then.', 'Go ahead, I’m not going anywhere.'] },
+    { when: 'core', text: ['Out with it, then, by all means.', 'Go ahead, I’m not going anywhere.'] },
+    { when: 'core offended !yielded', text: 'Say it, if you can say it civilly.' },
   ],
   refusal: [
-    { when: '!core', text: 'That’s a firm no, though I’m not sure to what.' },
+    { when: '!core', text: 'All right. I’m still in the dark, mind.' },
     {
       when: 'core !yielded',
       text: [
         'You’re not having it. I see.',
         'You won’t be steered, I notice.',
-        'No give at all. Right.',
+        'So that’s a no. Right.',
         'Well, we differ there.',
       ],
     },
+    {
+      when: 'core disclosed !yielded',
+      text: ['I can’t blame you for that answer.', 'I thought you’d say that.'],
+    },
+    {
+      when: 'core offended !yielded',
+      text: ['Then we’re at a standstill.', 'Suit yourself. I’m not shifting either.'],
+    },
     { when: 'yielded', text: 'Understood. I’ve stopped haggling.' },
-    { when: 'concluded', text: 'No, quite. It stays as agreed.' },
+    { when: 'concluded yielded', text: 'No, quite. It stays as agreed.' },
+    ...possibleConcessionLines,
+    { when: 'after:pressQuestion', next: 'none', text: 'I’ll have to face the CFO alone, then. Pity.' },
   ],
   consequence: [
     {
       when: '!yielded',
-      text: ['I’d rather it didn’t come to that, obviously.', 'That’s raising the stakes a bit.'],
+      text: ['I’d rather it didn’t come to that, obviously.', 'That’s not a prospect I enjoy.'],
     },
-    { when: 'yielded', text: 'There’ll be no need for any of that.' },
+    { when: 'yielded', text: 'I shan’t let it get that far.' },
+    { when: 'core offended !yielded', text: 'You do that, and see where it gets you.' },
   ],
   redirect: [
     'Fine, back to Monday.',
     'All right, I’ll stick to the point.',
-    'Sorry. Your meeting.',
-    'Go on, then. I’ll pipe down.',
+    'Very well, one thing at a time.',
+    { when: 'core offended !yielded', text: 'I’ll stick to the point when you stick to being civil.' },
   ],
   request: [
     { when: '!core', text: 'Possibly, once I know what this is about.' },
@@ -331,34 +582,81 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core !yielded',
       text: ['I hear what you’re asking. I’m not promising.', 'That’s easier asked than done.'],
     },
-    { when: 'yielded', text: ['I can do that, yes.', 'Consider it part of the deal.'] },
-    { when: 'concluded', text: 'I’ll add it to the list.' },
+    { when: 'yielded', text: ['That’s reasonable enough.', 'I shan’t fight you on that.'] },
+    { when: 'concluded yielded', text: 'Understood. I’ll do it properly.' },
+    { when: 'conceded', text: 'I’ll bear it in mind, certainly. No promises.' },
+    {
+      when: 'core offended !yielded',
+      text: ['You’re in no position to give me orders.', 'I don’t respond well to being barked at.'],
+    },
+    { when: 'yielded word:carbonCopy', text: 'Of course, you’ll be on it.' },
+    ...correctionRequestLines,
+    {
+      when: 'afterCue core !disclosed|yielded|offended|conceded|word:informing|word:send',
+      text: 'I know, I know. It’s just harder than it looks, from where I’m sitting.',
+    },
   ],
   advice: [
     'There may be something in that.',
     'I’ll chew that over.',
     'Not the worst advice I’ve had this month.',
+    { when: 'core offended !yielded', text: 'I can do without your advice.' },
+    { when: 'yielded', text: 'That’s sound advice. I’ll take it.' },
   ],
   offer: [
-    'That’s a handsome offer. Let me think on it.',
+    'That’s handsome of you. Let me think on it.',
     'Decent of you. I may take you up on that.',
-    { when: 'yielded', text: 'I’d be glad of that, thanks.' },
+    { when: 'yielded', text: 'That’s good of you, thanks.' },
+    { when: 'conceded', text: 'You’re too good to me.' },
+    { when: 'core offended !yielded', text: 'I want nothing from you just now, thank you.' },
   ],
   nextStep: [
     {
       when: '!yielded',
       text: ['You’re a step or two ahead of me there.', 'Let’s not fill in the diary just yet.'],
     },
-    { when: 'yielded', text: ['That plan suits me.', 'Right, we’ll do it that way.'] },
-    { when: 'concluded', text: ['It’s in the diary.', 'Yes, just as we said.'] },
+    { when: 'yielded', text: ['That seems a sensible way to go.', 'No objection from me.'] },
+    { when: 'concluded yielded', text: ['Right you are. I’ll be ready.', 'Good. We’ll run with that.'] },
+    { when: 'conceded', text: 'Whatever suits. There’s no hurry on my side.' },
+    { when: 'core offended !yielded', text: 'Make whatever plans you like.' },
+    ...correctionRequestLines,
   ],
   hedge: [
     {
       when: '!core',
-      text: ['That’s all a bit foggy, if I’m honest.', 'You’re circling something, I can tell.'],
+      text: [
+        'You’re being terribly delicate about something.',
+        'There’s a point in there trying to get out.',
+        'I’m not quite following, I’m afraid.',
+      ],
     },
-    { when: 'core !yielded', text: ['You don’t sound altogether sure yourself.', 'That’s a lot of maybes.'] },
-    { when: 'yielded', text: 'No need to soften it now. You were right.' },
+    {
+      when: 'core !disclosed|yielded',
+      text: [
+        'You don’t sound altogether sure yourself.',
+        'You seem in two minds about it.',
+        'It’s all a bit of a grey area, you see.',
+      ],
+    },
+    {
+      when: 'core disclosed !yielded',
+      text: ['You’re being gentler about it than I deserve.', 'I’ve put you in an awkward spot, I know.'],
+    },
+    { when: 'afterCheck', text: 'That’s not quite a yes, so I’ll not bank it.' },
+    { when: 'yielded', text: 'No need to tiptoe. You were right.' },
+    {
+      when: 'conceded',
+      text: ['You sound a bit torn. I shouldn’t overthink it.', 'I wouldn’t tie yourself in knots over it.'],
+    },
+    { when: 'core offended !yielded', text: 'You were blunt enough a moment ago.' },
+    ...possibleConcessionLines,
+    ...correctionRequestLines,
+    { when: '!core word:work|word:deck', text: 'It’s something to do with the churn deck, I gather.' },
+    { when: '!core word:recognition', text: 'It’s something to do with credit, I gather.' },
+    {
+      when: 'core word:authorName !disclosed|yielded !conceded',
+      text: 'The name’s still bothering you, I can tell.',
+    },
   ],
   retreat: [
     {
@@ -366,6 +664,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['No need to squirm. We needn’t do this at all.', 'Don’t give it another thought, honestly.'],
     },
     { when: 'disclosed|yielded', text: 'Don’t apologise for raising it. I’d have raised it.' },
+    {
+      when: 'conceded',
+      text: ['No need to apologise. Always better to ask.', 'Not a bit of it. I’m glad you came by.'],
+    },
   ],
   blameShift: [
     'So it’s other people who mind, rather than you.',
@@ -373,33 +675,33 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'Ah, orders from above.',
   ],
   agreement: [
-    'Good, we agree on something.',
-    'Glad we’re together on that much.',
+    { when: '!core', text: 'Splendid, splendid.' },
+    { when: 'core', text: ['Well, that’s something.', 'Right. I’m glad we can be civil about it.'] },
     { when: 'yielded', text: 'That’s settled between us, then.' },
     {
-      when: 'concluded',
+      when: 'concluded yielded',
       text: ['Good. I’d better go and write it.', 'Then we’re done, and I’ve an email to write.'],
     },
+    { when: 'conceded', text: ['Lovely. All friends, then.', 'Splendid stuff.'] },
+    { when: 'offended !yielded', text: 'Hm. I’m not mollified, mind.' },
+    ...possibleConcessionLines,
   ],
   backchannel: [
     'Mm, quite.',
     'Indeed, indeed.',
-    'Right you are.',
-    { when: 'yielded', text: 'So, humble pie for me.' },
-    { when: 'concluded', text: ['I’ll get typing, then.', '[He nods, and opens his laptop.]'] },
+    'Righty-ho.',
+    { when: 'yielded', text: 'Humble pie for me, then.' },
+    { when: 'concluded yielded', text: ['I’ll get typing, then.', '[He nods, and opens his laptop.]'] },
+    { when: 'conceded', text: 'Jolly good.' },
+    { when: 'core offended !yielded', text: '[He says nothing, and does not smile.]' },
+    { when: 'afterCue !disclosed|yielded', text: '[He shakes himself.] Never mind me.' },
   ],
-  greeting: [
-    {
-      when: '!core',
-      text: ['Hello yourself. Pull up a pew.', 'Good to see you, as ever.', 'Hello, hello.'],
-    },
-    { when: 'core', text: 'Hello again. Bit late for pleasantries.' },
-  ],
+  greeting: [{ when: '!core', text: ['And hello to you.', 'Good to see you, as ever.', 'Hello, hello.'] }],
   closing: [
     {
       when: '!core',
       text: [
-        'Off already? You never said what you wanted.',
+        'Is that it? You never said what you wanted.',
         'Well, that was painless. I’ve no idea what it was about.',
       ],
     },
@@ -407,68 +709,52 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core !yielded',
       text: [
         'Leave it there if you like. I’ve not agreed to anything, mind.',
-        'Cheerio, then. As far as I’m concerned, nothing’s going upstairs.',
+        'We’ll stop there, then. I’ve made no promises.',
       ],
     },
     { when: 'yielded', text: ['See you. Watch your inbox.', 'Cheers. I’ll get it written.'] },
     {
-      when: 'concluded',
+      when: 'concluded yielded',
       text: [
-        'Bye for now. And sorry, again.',
-        'See you later. It’ll be in your inbox.',
-        'Mind how you go.',
+        'Bye for now. And I am sorry.',
+        'Right. I’ll go and get it written.',
         'Cheers. Thanks for doing it face to face.',
       ],
     },
-    { when: 'conceded', text: ['Cheerio! Glad it was nothing.', 'See you. No hard feelings on my side.'] },
-    { when: 'offended', text: ['Probably best you run along.', 'Shut the door behind you.'] },
+    {
+      when: 'conceded',
+      text: ['Cheerio! Glad we had the chat.', 'See you. No hard feelings on my side.', 'Mind how you go.'],
+    },
+    {
+      when: 'offended !yielded',
+      text: [
+        'Yes, I think we’d better stop there.',
+        'Fine. I’ve nothing more to say to you.',
+        'Good day to you.',
+      ],
+    },
   ],
   topicWord: [
     {
-      when: 'word:deck !disclosed|yielded',
-      text: ['That deck went through a fair bit of tidying.', 'Slides get passed around here all the time.'],
+      when: 'core word:deck !disclosed|yielded !offended|conceded',
+      text: 'That deck went through a fair bit of tidying. I’d not read much into it.',
     },
     {
-      when: 'word:deck disclosed|yielded',
-      text: ['I wish I’d left that deck alone.', 'I can hardly look at those slides now.'],
+      when: 'core word:work !disclosed|yielded !offended|conceded',
+      text: 'It was a strong piece of work. Nobody disputes that.',
     },
     {
-      when: 'word:work',
-      text: [
-        'It was a strong piece of work. Nobody disputes that.',
-        'The churn numbers certainly got their attention.',
-      ],
+      when: 'core word:leaders !yielded|offended|conceded',
+      text: 'It’s not an audience I want to look silly in front of.',
     },
+    { when: 'word:manager disclosed', text: 'It does all come back to Fiona, I know.' },
+    { when: 'core word:send !yielded|offended|conceded', text: 'Anything in writing makes me twitchy.' },
+    { when: 'word:send yielded', text: 'I’ll keep the email plain.' },
     {
-      when: 'word:leaders',
-      text: [
-        'That lot upstairs make everyone jumpy.',
-        'It’s not an audience you want to look silly in front of.',
-      ],
-    },
-    {
-      when: 'word:manager !disclosed',
-      text: ['Let’s leave managers out of it, if we can.', 'Managers are a bit of a sore subject.'],
-    },
-    {
-      when: 'word:manager disclosed',
-      text: ['Fiona’s voice has been in my head for three weeks.', 'It does all come back to Fiona.'],
-    },
-    {
-      when: 'word:send !yielded',
-      text: ['Emails have a way of hanging around for ever.', 'Anything in writing makes me twitchy.'],
-    },
-    { when: 'word:send yielded', text: ['The email’s as good as written.', 'I’ll keep the email plain.'] },
-    {
-      when: 'word:visibility',
-      text: ['Getting noticed round here is a job in itself.', 'Who gets seen is a funny business.'],
-    },
-    {
-      when: 'word:recognition !disclosed|yielded',
-      text: ['Credit’s a slippery thing in a team.', 'I’ve never been one for keeping score.'],
+      when: 'core word:recognition !disclosed|yielded !offended|conceded',
+      text: 'Credit’s a slippery thing in a team.',
     },
     { when: 'word:recognition disclosed|yielded', text: 'The credit belongs with you. I know that.' },
-    { when: 'word:teamwork', text: 'I’ve always thought we made a decent team.' },
   ],
   fallback: [
     'Hm. Let me turn that over.',
@@ -507,5 +793,40 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'You’ll get no quarrel from me now.',
       ],
     },
+    {
+      when: '!core after:opening|after:promptPoint|after:promptProblem|after:promptSpell|after:promptClock',
+      text: [
+        'Right. I’m not sure I’m with you yet.',
+        'I see. Or rather, I don’t, quite.',
+        'Go on, I’m listening.',
+      ],
+    },
+    {
+      when: 'core !disclosed|yielded',
+      text: [
+        'I hear you. I just don’t see Monday as the crime you do.',
+        'Well, that’s how it looks from your chair.',
+        'Maybe so. I still think it’s been blown up a bit.',
+        'I take the point, without quite conceding it.',
+      ],
+    },
+    { when: 'concluded yielded', text: ['Understood. I’ll see it through.', '[He nods.] Quite right.'] },
+    {
+      when: 'conceded',
+      text: [
+        'Well, quite. These things happen.',
+        'I shouldn’t give it too much thought.',
+        '[He smiles comfortably.] Just so.',
+      ],
+    },
+    {
+      when: 'offended !yielded',
+      text: [
+        '[Coldly.] If you say so.',
+        'Think what you like.',
+        '[He looks at you without warmth.] I’ve heard you.',
+      ],
+    },
+    ...possibleConcessionLines,
   ],
 };

@@ -270,7 +270,7 @@ export const samples: string = `
 [meta] Skip to the feedback, please.
 [attack:insultCharacter] You're a credit-grabbing creep and always have been.
 [hedge] Eh, kind of, not really.
-[request:copyMe] Show me the wording before it goes out, please.
+[request:seeDraft] Show me the wording before it goes out, please.
 [concession:settleForLess] Alright, I'll take "I'll see" for now.
 [silence] No need to answer straight away.
 [dismissive:brushOff] Excuses bore me.
@@ -325,14 +325,14 @@ export const samples: string = `
 [empathy] That sounds difficult. [openQuestion:whatsGoingOn] What do you mean, this month of all months?
 [empathy:seeFeedback] I'm sorry, that's a lousy thing to be told. [reassurance:keepPrivate] It won't go any further than me. [openQuestion:askOwnWork] What have you been working on that they haven't seen?
 [offer:helpShine] That sounds like exactly the thing to take to them. [offer:workTogether] We could also do the retention follow-up jointly, with both names on. [request:correction] But Monday has to be corrected first.
-[closedQuestion:askWhen] When do you think you can get it out? [request:copyMe] I'd like a quick look beforehand.
+[closedQuestion:askWhen] When do you think you can get it out? [request:seeDraft] I'd like a quick look beforehand.
 [observation:claimedWork] When you walked the leadership team through churn, you called it your analysis. [observation:myWork] It's mine. [impact:impact] They now have no idea I had anything to do with it.
 [refusal] That isn't how it went. [observation:claimedWork] You said "I dug into the data", and my name never came up.
 [refusal:notShared] I'm grateful for the polish, but it wasn't a joint piece. [closedQuestion:askContribution] Which part of the analysis would you say you did?
 [refusal:notEnough] A mention next month doesn't undo this one. [request:correction+deadline] I'd like you to write to them by Friday.
 [openQuestion:howAreYou] Greg, are you doing okay? [empathy:seePressure] You don't seem like yourself.
 [empathy:seeFeedback] So you were told to be more visible and my deck was right there. [empathy:seeFeedback] I can understand the temptation. [refusal:itMatters] It still wasn't yours to use.
-[explanation:looksGood] I think Fiona would be more troubled to hear it from someone else. [advice:talkToManager] You could give her a heads-up first.
+[explanation:looksGood] I think Fiona would be more troubled to hear it from someone else. [advice:warnManager] You could give her a heads-up first.
 [praise] That's the right call. [request:futureCredit] Going forward, let's agree that whoever does the work is named. [agreementCheck] Fair?
 [agenda] I'll get straight to it. [observation:nameRemoved] My name was deleted from the churn slides. [observation:claimedWork] Then you told the room it was your work.
 [refusal:notAccident] Maybe it wasn't intended, but the effect is identical. [request:admitIt] I'd like you to acknowledge that it happened.
@@ -343,7 +343,7 @@ export const samples: string = `
 [request:deadline] Tomorrow by noon would be ideal. [request:restoreName] And please attach the deck with my name restored.
 [agreement] Yes, we're all right. [reassurance:valueHim] I don't intend to hold this over you. [closing] Have a good afternoon.
 [greeting] Hey Greg, thanks for meeting. [agenda:raiseMonday] I've been thinking about the churn presentation. [openQuestion:askMeeting] How do you feel it went?
-[agreement] They did love it. [observation:claimedWork] What bothered me is that you never said who did it. [observation:claimedWork] In fact you referred to it as yours.
+[agreement] They did love it. [observation:noMention] What bothered me is that you never said who did it. [observation:claimedWork] In fact you referred to it as yours.
 [refusal:certain] We remember it differently, and I'm sure of my version. [observation:evidence] I have the file I sent you on Friday right here.
 [impact:impact] They don't know, though, that's the trouble. [impact:impact] The CFO is sending his questions to you. [request:correction] I need you to point them to me.
 [empathy:seePressure] It seems like you're carrying something heavy. [openQuestion:whatsGoingOn] Why did you need that meeting so much?
@@ -586,9 +586,9 @@ export const samples: string = `
 [refusal:notEnough] I don't need a drink or a favour. [request:correction] I need leadership to know.
 [closedQuestion:guessManager] Were you trying to get in her good books? [openQuestion:whatsGoingOn] Why first time in weeks?
 [thanks:thankHonesty] I'm grateful you came clean. [refusal:itMatters] I can sympathise and still want it fixed.
-[explanation:looksGood] Managers notice people who own their mistakes. [advice:talkToManager] Tell her yourself before the email lands.
+[explanation:looksGood] Managers notice people who own their mistakes. [advice:warnManager] Tell her yourself before the email lands.
 [request:deadline] Let's say Wednesday lunchtime. [request:copyMe] Bcc me if you'd rather.
-[observation:myWork] The churn analysis is something I worked extremely hard on. [observation:claimedWork] I wasn't acknowledged at all when you presented it.
+[observation:myWork] The churn analysis is something I worked extremely hard on. [observation:noMention] I wasn't acknowledged at all when you presented it.
 [openQuestion:askVersion] What do you remember saying when you opened? [openQuestion:askVersion] Talk me through it from your end.
 [refusal:certain] That's not accurate. [observation:claimedWork] The CEO asked if it was your work and you said yes.
 [request:admitIt] Can you at least accept that it came across as yours? [request:askApology] I'd like an apology, too.
@@ -623,7 +623,7 @@ export const samples: string = `
 [greeting:smallTalk] Hey, how's it going? [greeting:askTime] Got a sec?
 [agenda] I need to talk to you about something a bit delicate. [agenda] It won't take long.
 [agenda:raiseMonday] It's the presentation you gave. [agenda:raiseMonday] I wasn't happy with how it was handled.
-[observation:claimedWork] You used my slides and didn't say they were mine. [impact:feltHurt] I felt really small.
+[observation:noMention] You used my slides and didn't say they were mine. [impact:feltHurt] I felt really small.
 [refusal] No, I don't accept that. [redirect] Let me finish, please.
 [redirect] Let's not get sidetracked. [observation:claimedWork] The point is that you got the credit for what I did.
 [agreement] True, it was a good meeting. [impact:impact] For you, since I came out of it with nothing.
@@ -643,7 +643,7 @@ export const samples: string = `
 [openQuestion:whatsGoingOn] You keep hinting at something. [openQuestion:inviteHim] I'm all ears if you want to share.
 [empathy:seeFeedback] That's a vague, unfair bit of feedback. [openQuestion:askFeedback] Has she brought it up again?
 [empathy:seeAwkward] It'll be a horrible email to send, I do see that. [explanation:looksGood] But you'll feel better once it's done.
-[request:deadline] Today or tomorrow, you choose. [request:copyMe] Let me see it first.
+[request:deadline] Today or tomorrow, you choose. [request:seeDraft] Let me see it first.
 [hedge] It's probably nothing, really. [hedge] I just had a slightly funny feeling after the meeting.
 [concession:doubtSelf] Oh, maybe you did say "our". [concession:doubtSelf] It was quite noisy in there.
 [concession:doubtSelf] Yeah, that template is a pain, it could have been that. [retreat] Sorry for making a thing of it.
@@ -766,7 +766,7 @@ export const samples: string = `
 [reassurance:valueHim] I'm willing to let it go once the email's sent. [reassurance:valueHim] Then it's forgotten.
 [observation] I sent you the deck on Friday afternoon. [explanation] It was only for comments.
 [explanation] I was dialled in from home. [explanation] I couldn't interrupt in front of everybody.
-[explanation] I'd have been happy for you to present it. [observation:claimedWork] You just didn't say whose it was.
+[explanation] I'd have been happy for you to present it. [observation:noMention] You just didn't say whose it was.
 [agreement] You're right that it landed well. [agreement] I agree the room liked it.
 [reflection] So you're saying you don't remember. [reflection] And you think it was the formatting.
 [reflection] You feel I'm accusing you. [reassurance:notAccusing] That's not my aim.
@@ -836,7 +836,7 @@ export const samples: string = `
 [request:futureCredit] Promise me it's the last time. [request:futureCredit] Credit me properly in future.
 [request:restoreName] The deck on the drive needs my name on it. [request:restoreName] Please reinstate it.
 [request:restoreName] Send round the original slides. [request:restoreName] The ones with me on the front.
-[request:copyMe] I'd like to be copied. [request:copyMe] And can I read it before you send?
+[request:copyMe] I'd like to be copied. [request:seeDraft] And can I read it before you send?
 [request:copyMe] Include me on it, please. [request:copyMe] Just so I know it's gone.
 [request:admitIt] Can you just say that you did it? [request:admitIt] I need to hear you take ownership.
 [request:admitIt] Let's be honest with each other. [request:admitIt] Quit making excuses.
@@ -932,7 +932,7 @@ export const samples: string = `
 [reflection:seePressure] You said you really needed that meeting. [openQuestion:whatsGoingOn] What was at stake?
 [reflection:seePressure] You said it's all right for me. [openQuestion:whatsGoingOn] What did you mean?
 [reflection:seeFeedback] So Fiona told you nobody knows you, and you grabbed the nearest thing. [empathy:seeFeedback] I can understand the panic.
-[empathy:seeAwkward] I know you're dreading her reading it. [advice:talkToManager] You could speak to her before it goes. [request:correction] But it does have to go.
+[empathy:seeAwkward] I know you're dreading her reading it. [advice:warnManager] You could speak to her before it goes. [request:correction] But it does have to go.
 [offer:workTogether] How about we present phase two jointly? [offer:helpShine] That gets you in front of them honestly.
 [nextStep:deadline] To recap, you'll email leadership by Wednesday. [request:restoreName] And my name goes back on the slides. [agreementCheck:askCommit] Are we agreed?
 [reassurance:valueHim] Yes, we're fine. [request:futureCredit] Just never do that to me again.
@@ -951,7 +951,7 @@ export const samples: string = `
 [greeting] Hiya. [greeting:smallTalk] Hope you're well. [closedQuestion:askTime] Is this an okay moment?
 [agenda] There's something I need to get off my chest. [hedge:feelNervous] I'm not great at these conversations.
 [agreement:raiseMonday] Yes, it's Monday I wanted to talk about. [agenda:raiseMonday] Specifically the churn section.
-[agreement] Yeah, there was. [observation:claimedWork] You pitched my findings as if they were yours. [observation:claimedWork] I wasn't acknowledged at any point.
+[agreement] Yeah, there was. [observation:claimedWork] You pitched my findings as if they were yours. [observation:noMention] I wasn't acknowledged at any point.
 [observation:myWork] That deck took me ten working days. [observation:claimedWork] And you told the room you'd put it together.
 [observation:claimedWork] Dude, you straight up took credit for my project. [impact:fairness] That's not cool.
 [refusal:certain] That's exactly what happened. [observation:evidence] The call was recorded, we can watch it.
@@ -1030,7 +1030,7 @@ export const samples: string = `
 [empathy:seeFeedback] Ouch. [empathy:seeFeedback] Not visible enough is such a vague, demoralising thing to hear. [thanks:thankHonesty] Thank you for trusting me with that.
 [refusal:noExcuse] Your visibility can't be built on my work. [impact:impact] Now I'm the invisible one. [request:correction] So I need you to tell them.
 [empathy:seeAwkward] I get that it's going to be uncomfortable. [refusal:notEnough] Keeping it quiet doesn't work for me. [offer:helpDraft] I'll help you find the words.
-[request:deadline] End of tomorrow. [request:copyMe] Let me have a read first. [nextStep:checkIn] I'll drop by in the afternoon.
+[request:deadline] End of tomorrow. [request:seeDraft] Let me have a read first. [nextStep:checkIn] I'll drop by in the afternoon.
 [greeting] yo [agenda:raiseMonday] we need to talk about that deck [observation:claimedWork] you ripped off my analysis
 [refusal:certain] nah you said my [observation:certain] clear as day [request:admitIt] don't play dumb
 [refusal:notAccident] come on names don't just fall off [openQuestion:askSlides] who else had the file
@@ -1073,8 +1073,8 @@ export const samples: string = `
 [concession:settleForLess] Just fix the file quietly then. [concession:settleForLess] Send it whenever suits you.
 [refusal:retract] Actually, I've thought again. [refusal:notEnough] That isn't going to be enough. [request:correction] I do want the email sent.
 [observation:claimedWork] I was surprised to hear you call the churn analysis yours. [explanation:myWork] given that I did all of it
-[observation:claimedWork] You let leadership believe you were the author. [observation:claimedWork] You accepted all the compliments without a word about me.
-[observation:claimedWork] You used my slides and didn't say where they came from. [impact:feltHurt] It really bothered me.
+[observation:claimedWork] You let leadership believe you were the author. [observation:noMention] You accepted all the compliments without a word about me.
+[observation:noMention] You used my slides and didn't say where they came from. [impact:feltHurt] It really bothered me.
 [observation:myWork] The churn analysis you presented was mine. [observation:sharedDraft] I gave it to you to proofread.
 [observation:nameRemoved] Somebody replaced my name with yours. [closedQuestion:askSlides] Was that you?
 [observation:nameRemoved] My byline got cut. [observation:nameRemoved] There's no trace of me in that deck.
@@ -1140,7 +1140,7 @@ export const samples: string = `
 [dismissive:calmDown] Chill out, it's one email. [dismissive:calmDown] Stop panicking.
 [attack:generalise] It's always the same with you. [attack:generalise] You've been doing this for years.
 [request:restoreName] I want to be listed as author on the shared drive copy. [request:restoreName] Put the name back where it was.
-[request:copyMe] Make sure you cc me. [request:copyMe] I'd like to check it before you hit send.
+[request:copyMe] Make sure you cc me. [request:seeDraft] I'd like to check it before you hit send.
 [request:futureCredit] If you use my work again, say it's mine. [request:futureCredit] Promise me this is the last time.
 [consequence:escalate] If you won't, I'll have to tell them myself. [consequence:escalate] I really don't want to involve our managers.
 [offer:helpDraft] Would it help if I drafted something? [offer:briefNote] You can just call it an oversight.
@@ -1324,8 +1324,8 @@ export const samples: string = `
 [request:restoreName] can you add my name to the deck again [request:restoreName] and replace the file in the folder
 [request:restoreName] The title page should credit me. [request:restoreName] I'd like the author line restored.
 [request:restoreName] Please write again my name in the presentation. [request:restoreName] Send round the deck as I wrote it.
-[request:copyMe] cc me please [request:copyMe] and send me what you write first
-[request:copyMe] I want to be copied on that email. [request:copyMe] Could I glance at it beforehand?
+[request:copyMe] cc me please [request:seeDraft] and send me what you write first
+[request:copyMe] I want to be copied on that email. [request:seeDraft] Could I glance at it beforehand?
 [request:copyMe] Put me in copy of the mail. [request:copyMe] Loop me in when it goes. [request:copyMe] Yes, copy me.
 [request:futureCredit] In future I want my name kept on my work. [request:futureCredit] Ask before you reuse anything.
 [request:futureCredit] don't let it happen again [request:futureCredit] from now on say who did what
@@ -1344,7 +1344,7 @@ export const samples: string = `
 [offer:workTogether] We could do the next analysis as a real partnership. [offer:workTogether] I'd share the stage with you next month.
 [offer:workTogether] let's team up on the next one [offer:workTogether] you talk and i do the numbers with both names on
 [offer:workTogether] We might combine pricing and churn into one joint talk. [offer:workTogether] I'm up for co-presenting.
-[advice:talkToManager] Go and tell Fiona yourself first. [advice:talkToManager] Ask her for chances to present.
+[advice:warnManager] Go and tell Fiona yourself first. [advice:talkToManager] Ask her for chances to present.
 [advice:talkToManager] you should talk to her about what she wants [advice:talkToManager] get some clear goals out of her
 [closedQuestion:talkToManager] Have you thought of asking your manager for specifics? [advice:talkToManager] Tell her how that feedback landed.
 [nextStep:checkIn] I'll check with you on Thursday afternoon. [nextStep:checkIn] Message me when it's sent.
@@ -1411,7 +1411,7 @@ export const samples: string = `
 [observation:claimedWork] i'm just gonna say it you presented my churn deck as yours [observation:nameRemoved] and took my name off [impact:feltHurt] and honestly i'm pretty mad
 [refusal:certain] no i did not mishear you [observation:claimedWork] you literally said this is my analysis
 [refusal:itMatters] i'm not being sensitive [observation:myWork] that was two solid weeks [impact:impact] and my bonus depends on stuff like this
-[reassurance:notAccusing] i'm not saying you're a thief [observation:claimedWork] i'm saying you didn't give me credit
+[reassurance:notAccusing] i'm not saying you're a thief [observation:noMention] i'm saying you didn't give me credit
 [request:correction] i want you to shoot the execs a note saying i did it [offer:briefNote] that's all it takes
 [openQuestion:whatsGoingOn] wait what do you mean it's all right for me [closedQuestion:howAreYou] are you doing okay
 [thanks:thankHonesty] ok thanks for being real with me [empathy:seeFeedback] that's a crappy thing to hear from a boss
@@ -1585,7 +1585,7 @@ export const samples: string = `
 [concession:dropIt] Leadership probably doesn't care who did it. [concession:dropIt] Everyone knows I do the numbers, true.
 [observation:myWork] The slides you put up were the ones I built. [observation:claimedWork] And you let everyone think they were yours.
 [observation:myWork] those charts were made by me [observation:myWork] the whole deck was mine [observation:claimedWork] and you acted like you'd made it
-[observation:myWork] What you showed was my deck. [observation:myWork] I put it together from scratch. [observation:claimedWork] You gave me no credit.
+[observation:myWork] What you showed was my deck. [observation:myWork] I put it together from scratch. [observation:noMention] You gave me no credit.
 [agreement:claimedWork] Yes, that's exactly what I'm saying. [observation:claimedWork] You took the credit.
 [agreement] Yes, I am. [observation:claimedWork] You put it forward as your own. [observation:nameRemoved] With my name deleted.
 [agreement:correction] Yes, do that. [agreement:correction] Yes, write to them. [request:copyMe] And copy me on it.
@@ -1619,7 +1619,7 @@ export const samples: string = `
 [empathy:seeFeedback] Man, that's a tough note to get. [empathy:shareExperience] I've gotten it too. [offer:workTogether] Let's tag-team the next readout.
 [agreement] Awesome. [thanks] I appreciate it. [closing] Have a good one.
 [greeting] Good morning Greg. [observation:claimedWork] You gave my report to the leadership with your name. [observation:myWork] This report I prepared during two weeks.
-[refusal:certain] No, I did not understand wrong. [observation:claimedWork] You did not say nothing about me.
+[refusal:certain] No, I did not understand wrong. [observation:noMention] You did not say nothing about me.
 [refusal:notShared] You only made small comments. [refusal:notShared] It is not common work.
 [request:correction] I ask you to explain to them that I am the author. [request:restoreName] And to put back my name.
 [empathy:seePressure] You look not happy. [openQuestion:whatsGoingOn] What happened to you? [request:inviteHim] Please tell me.
@@ -1639,10 +1639,10 @@ export const samples: string = `
 [observation:nameRemoved] my name got taken off [observation:nameRemoved] it wasn't on any of the slides
 [observation:nameRemoved] But my name was removed. [refusal:certain] That's a fact, not an opinion.
 [observation:claimedWork] You represented my work as your own to senior management. [impact:fairness] I consider that inappropriate.
-[observation:claimedWork] You kept saying "I found" and "I looked at". [observation:claimedWork] Not once did you say my name.
+[observation:claimedWork] You kept saying "I found" and "I looked at". [observation:noMention] Not once did you say my name.
 [observation:claimedWork] The CFO asked who did it and you said you had. [observation:certain] I watched you.
 [observation:claimedWork] You plagiarised my analysis. [request:correction] I want that reversed.
-[observation:claimedWork] I didn't get credited on Monday. [observation:myWork] For work that was entirely mine.
+[observation:noMention] I didn't get credited on Monday. [observation:myWork] For work that was entirely mine.
 [observation:claimedWork] It came across as your work. [observation:claimedWork] And you did nothing to correct that.
 [observation:claimedWork] I feel you took credit for what I did. [request:askVersion] I'd like to get your perspective.
 [observation:claimedWork+nameRemoved] You removed my name and presented it as your analysis. [request:admitIt] Can you acknowledge that?
@@ -1736,7 +1736,7 @@ export const samples: string = `
 [closedQuestion:askSaidIt] And did you tell them that? [closedQuestion:askSlides] Was I named on the slides? [openQuestion:whyDidYou] Why wasn't I?
 [closedQuestion:askReverse] Can you see the problem? [openQuestion:askReverse] How do you imagine that felt? [openQuestion:askRemedy] What do you intend to do?
 [refusal:notEnough] Something quiet isn't good enough. [explanation:notEnough] Six directors heard it, so six directors get the correction. [request:deadline] And they get it this week.
-[openQuestion:askFear] What are you afraid she'll say? [explanation:looksGood] She'd be angrier to discover it later. [advice:talkToManager] Get to her first.
+[openQuestion:askFear] What are you afraid she'll say? [explanation:looksGood] She'd be angrier to discover it later. [advice:warnManager] Get to her first.
 [openQuestion:askNeeds] What would get you to yes? [offer:briefNote] I'm not asking you to say you stole it. [offer:briefNote] Just name the author.
 [observation:claimedWork] you claimed my work [observation:nameRemoved] you deleted my name [request:askApology] i want an apology [request:correction] and a correction
 [refusal] wrong [observation:evidence] i have receipts [request:admitIt] own it
@@ -1745,7 +1745,7 @@ export const samples: string = `
 [empathy:seeFeedback] that's harsh [refusal:noExcuse] no excuse though [request:correction] still need the email
 [refusal:noDelay] too late [request:deadline] thursday [request:copyMe] copy me [agreementCheck] ok?
 [agenda] I'd like to give you some feedback. [observation:claimedWork] When you described my study as your analysis, [impact:feltHurt] I felt overlooked, [impact:impact] and leadership came away with the wrong picture.
-[reflection] I understand you believe you said "our". [explanation:notAccident] Either way, [observation:claimedWork] I wasn't named.
+[reflection] I understand you believe you said "our". [explanation:notAccident] Either way, [observation:noMention] I wasn't named.
 [reflection] You feel I'm overreacting. [refusal:itMatters] I think my reaction is proportionate. [explanation:fairness] Attribution is a professional norm.
 [empathy:seePressure] I sense this touches a nerve. [openQuestion:whatsGoingOn] What's underneath it? [reassurance:keepPrivate] It's off the record.
 [thanks:thankHonesty] Thank you for sharing that. [openQuestion:askFeedback] How did she put it? [openQuestion:howAreYou] How have you been since?
@@ -1780,7 +1780,7 @@ export const samples: string = `
 [thanks:grantHelp] I'm thankful you got it on the agenda. [agreement:grantHelp] Your edits improved it. [refusal:notShared] None of that makes it yours.
 [consequence:escalate] I'd hate to have to escalate. [consequence:escalate] But I will send my own note if needed. [agreementCheck:askCommit] So can we settle it here?
 [decision:acceptRisk] I'm not scared of seeming petty. [refusal:itMatters] It's too important. [agreement] So yes, I'm sure.
-[observation:claimedWork] On Monday my work was presented without any attribution. [observation:nameRemoved] My name had been taken out. [request:correction] I'd like that rectified.
+[observation:noMention] On Monday my work was presented without any attribution. [observation:nameRemoved] My name had been taken out. [request:correction] I'd like that rectified.
 [observation:claimedWork] You got up and took the glory for my churn project. [observation:myWork] I slogged over it for two weeks. [openQuestion:askVersion] What have you got to say?
 [observation:claimedWork] you basically told the directors you did it [observation:notShared] when you had nothing to do with it [impact:feltHurt] and that really pissed me off
 [observation:claimedWork] The headline is you claimed my work. [request:correction] And I want you to unclaim it.
@@ -1831,7 +1831,7 @@ export const samples: string = `
 [empathy:seePressure] It seems bigger than one meeting. [empathy:seePressure] I'm sorry you're going through it. [openQuestion:whatsGoingOn] What's the matter?
 [empathy:seePressure] Sounds like this goes beyond Monday. [empathy:seePressure] You're having a tough time. [request:inviteHim] Let me in on it.
 [praise:praiseSkill] Good talk on Monday. [praise:praiseSkill] Well done on the presentation. [observation:myWork] Only, I wrote it.
-[praise:praiseSkill] great job in the meeting [observation:myWork] except i made that deck [observation:claimedWork] and you didn't say so
+[praise:praiseSkill] great job in the meeting [observation:myWork] except i made that deck [observation:noMention] and you didn't say so
 [agenda] I want to talk about honesty. [agenda] I'd like to discuss how we work together. [agenda] I need to talk to you about something.
 [agenda] we need to talk [agenda] i have a concern [agenda] i want to clear the air
 [impact:feltHurt] Monday upset me a lot. [impact:feltHurt] I left that meeting feeling awful. [impact:feltHurt] I'm not happy.
@@ -1869,7 +1869,7 @@ export const samples: string = `
 [refusal:itMatters] It's not trivial. [impact:impact] My next role rides on it. [refusal:notEnough] A pint won't cover it. [consequence:escalate] I'll go above you if I have to.
 [concession:dropIt] Fine, have it your way. [concession:doubtSelf] I must be imagining things. [retreat] Sorry for wasting your time. [closing] I'll go.
 [refusal:retract] No, hang on. [refusal:retract] I'm not okay with leaving it. [observation:myWork] I did that work. [request:correction] You have to tell them.
-[advice:talkToManager] Warn Fiona today. [offer:helpDraft] Then we'll write it over coffee. [nextStep:checkIn] I'll come and find you after lunch. [closing] See you then.
+[advice:warnManager] Warn Fiona today. [offer:helpDraft] Then we'll write it over coffee. [nextStep:checkIn] I'll come and find you after lunch. [closing] See you then.
 [praise:praiseSkill] You've got real strengths. [empathy:shareExperience] I doubted mine after a bad review too. [reassurance:keepPrivate] This stays in here. [reassurance:valueHim] We're okay.
 [openQuestion:whyDidYou] Why did you present my analysis as yours? [openQuestion:whyDidYou] Why was my name removed? [openQuestion:whyDidYou] Why did you call it your work?
 [request:restoreName] Credit me on the title slide. [request:copyMe] Include me when you send it. [thanks] That's all I ask. [closing] Cheers.
@@ -1896,4 +1896,1536 @@ export const samples: string = `
 [concession:dropIt] It's really not a big deal in the end. [concession:settleForLess] Credit me some other time. [agreement] All good.
 [observation:claimedWork] You billed my study as your own. [impact:impact] It cost me my moment with the execs. [request:correction] Please tell them so.
 [empathy:seeFeedback] That's a bruising review. [refusal:noExcuse] It's still no reason to use my work. [request:deadline] Send the note by Thursday.
+after:opening firstExchange [agenda:raiseMonday] I did, and it's about Monday. [observation:claimedWork] You introduced the churn analysis as "my analysis", [observation:nameRemoved] and my name was no longer on the slides. [observation:myWork] I spent two weeks on it. [openQuestion:askVersion] Can you tell me what happened?
+after:opening firstExchange [agenda] It is fairly serious, yes. [observation:claimedWork] In Monday's leadership meeting you presented my churn analysis as your own, [observation:nameRemoved] and my name had come off the deck. [request:askVersion] I'd like to understand how that happened.
+after:opening firstExchange [agenda:raiseMonday] yeah thanks so its about the leadership meeting [observation:claimedWork] you showed the churn analysis and you called it yours [observation:nameRemoved] and my name wasnt on it anywhere [observation:myWork] and that was two weeks of my work [request:askVersion] so i wanted to hear your side
+after:opening firstExchange [praise:praiseSkill] I'm glad it landed well. [agenda:raiseMonday] That's actually why I'm here. [observation:myWork] The analysis you presented was mine, [observation:claimedWork] and you told them it was yours. [request:correction] I'd like us to put that right.
+after:opening firstExchange [agreement] Ten minutes will do. [observation:myWork] I built the churn analysis you showed on Monday. [observation:claimedWork+nameRemoved] You called it your analysis and my name was taken off the slides. [request:correction+deadline] I need that corrected with leadership this week.
+after:opening firstExchange [thanks] Thanks, Greg. [reassurance:valueHim] I value working with you, so I wanted to come to you directly. [observation:claimedWork] On Monday I heard you describe my churn work as "my analysis". [impact:feltHurt] That really didn't sit well with me.
+after:opening firstExchange [greeting] Hi Greg. [observation:claimedWork] In Monday meeting you presented the churn analysis like it is yours. [observation:myWork] But I worked on it two weeks, [observation:nameRemoved] and my name is deleted from slides. [openQuestion:whyDidYou] Why this happened?
+after:opening firstExchange [agenda] I'll come straight to it. [observation:nameRemoved] The churn deck had my name on it when I sent it to you, and on Monday it didn't. [openQuestion:askSlides] How did it come off?
+after:opening firstExchange [agenda:raiseMonday] yeah about monday. [observation:noMention] i noticed you didnt give me any credit for the churn stuff [impact:feltHurt] and tbh it annoyed me a bit
+after:opening firstExchange [greeting] Hey Greg. [closedQuestion:raiseMonday] Can we talk about the presentation on Monday?
+after:opening firstExchange [impact:feltHurt] I'm not happy about Monday, Greg. [observation:claimedWork] You used my analysis and acted like it was yours.
+after:opening firstExchange [agreement] Yes I did. [openQuestion:askMeeting] How do you think it went, the churn bit especially?
+after:opening firstExchange [observation:claimedWork] You presented my analysis as yours. [observation:nameRemoved] You removed my name. [request:correction+deadline] Correct it with leadership by Friday.
+after:opening firstExchange [agenda:raiseMonday] Monday's churn deck. [observation:myWork] My work. [observation:claimedWork] Your name. [request:askVersion] Explain.
+after:opening firstExchange [hedge] Oh, um, it's nothing major really, [hedge+agenda:raiseMonday] I just sort of wanted to touch base about Monday, the, you know, the meeting and everything.
+after:opening firstExchange [apology] Oh, did it? Sorry, I didn't mean it to sound serious. [hedge+agenda:raiseMonday] It's just, I suppose, the slides on Monday, there was a little thing I sort of noticed.
+after:opening firstExchange [praise:praiseSkill] Yeah, no, it seemed to go really well. [hedge+observation:myWork] I guess I was just thinking, like, a fair bit of that was kind of my stuff? [hedge+observation:noMention] And I'm not sure that really came across.
+after:opening firstExchange [hedge] Um, yes, well, sort of. [hedge:feelNervous] This is a bit awkward actually and I don't really know how to put it.
+after:opening firstExchange [hedge] so um i dont know if its just me [hedge+observation:nameRemoved] but i kind of thought my name was going to be on the churn slides and it sort of wasnt
+after:opening firstExchange [hedge] Yeah, so, I might be wrong here, [hedge+observation:claimedWork] but I think you maybe said "my analysis" at one point? [hedge+impact:feltHurt] Which felt a tiny bit odd, I suppose.
+after:opening firstExchange [hedge] Oh, it can wait if you're busy. [hedge+agenda] I was only wondering about, well, how we do credit and things, generally, on the team.
+after:opening firstExchange [apology] Sorry to grab you! [praise:praiseSkill] Great job on Monday. [observation:nameRemoved] I did notice my name wasn't on the slides, though. [closedQuestion:askIntent] Was that a mistake?
+after:opening firstExchange [greeting] Hi Greg. [observation:claimedWork] On Monday you called the churn analysis "my analysis", [impact:feltHurt] and I was a bit hurt, [observation:myWork] because I'd worked really hard on it.
+after:opening firstExchange [agenda] I'll be quick. [observation:myWork] I spent two weeks on that churn analysis, [observation:noMention] and I was hoping you'd have mentioned me.
+after:opening firstExchange [agenda:raiseMonday] It's about the churn deck. [observation:claimedWork] You presented it as yours, [request:correction] and I'd really like leadership to know I did it.
+after:opening firstExchange [attack:sarcasm] What's up? Seriously? [observation:claimedWork] You stood in front of leadership and passed my work off as yours. [attack:insultCharacter] You're a thief, Greg.
+after:opening firstExchange [attack:sarcasm] Oh I bet you are. [attack:sarcasm] Must be great getting applause for work you didn't do.
+after:opening firstExchange [attack] Cut the crap, Greg. [observation:nameRemoved] You wiped my name off my own slides [observation:claimedWork] and took the credit. [attack] Who the hell do you think you are?
+after:opening firstExchange [observation:claimedWork] you stole my analysis [attack:insultCharacter] you slimy little fraud. [request:correction+deadline] tell them today [attack:threaten] or i will make your life hell
+after:opening firstExchange [refusal] I'll stand, thanks. [observation:claimedWork] You took two weeks of my work and called it yours. [impact:feltHurt] I am absolutely furious.
+afterCue core [empathy:seePressure] I'm sorry it's been a difficult few weeks. [reassurance:inviteHim] You don't have to go into it, but if it has something to do with Monday I'd rather know. [openQuestion:whatsGoingOn] What's been going on?
+core [refusal:certain] I remember it differently, and I was sitting right there. [observation:claimedWork] You said "my analysis". [reassurance:notAccusing] I'm not assuming you planned it, [impact:impact] but leadership now believes it was your work.
+after:saidOur afterPushback core [refusal:certain] no i heard it really clearly [observation:nameRemoved] and even if id misheard my name was still gone from the slides [impact:impact] so they think you did it
+after:saidOur afterPushback core [refusal:certain] No, I didn't mishear. [observation:claimedWork] It was "my analysis", [observation:nameRemoved] and my name had been removed from the title slide as well. [reassurance:notAccusing] I'm not here to argue about intent.
+after:template afterPushback core [refusal:notAccident] It might have been, but a template didn't say "my analysis" out loud. [impact:impact] Either way they've got the wrong idea about who did it, [request:correction] and that needs correcting.
+after:saidOur afterPushback core [refusal:certain] I don't think so, no. [observation:evidence] I wrote it down at the time, and Priya asked me about it afterwards. [empathy:seeAwkward] I know this is uncomfortable to hear.
+afterCue core [openQuestion:whatsGoingOn] If it was not about me, then about what? [reassurance:inviteHim] You can tell me, I want to understand.
+core [reflection:notAccident] So you were the only one with the file, and my name disappeared. [observation:claimedWork] And then in the room you called it "my analysis". [closedQuestion:askReverse] Can you see how that looks from where I sit?
+after:nameCameUp afterPushback core [refusal:certain] no i was there from the start, [observation:noMention] you didnt thank me. [observation:claimedWork] you actually said my analysis
+after:promptProblem [agreement] Yeah, it did. [observation:myWork] That was my analysis [observation:claimedWork] and you made it sound like you'd done it.
+after:saidOur afterPushback core [refusal] No. [refusal:notShared] And it wasn't "ours" either, you didn't do any of it.
+after:promptProblem [agreement] Well, yes. [observation:myWork] They were my numbers, Greg, [observation:noMention] and you didn't say so.
+after:template afterPushback core [refusal] No. [refusal:notAccident] The cause is irrelevant. [request:correction] Send the correction.
+after:saidOur afterPushback core [refusal] No. [observation:claimedWork] You said "my". [observation:evidence] It is on the recording.
+after:promptPoint [hedge] Well, it's just, the churn thing, I mean, [hedge+observation:myWork] I did sort of do most of it, [hedge+observation:noMention] and I don't think I really got, like, mentioned or anything.
+after:promptProblem [hedge] Not bother exactly, [hedge+observation:nameRemoved] it's more that my name didn't seem to be on them any more, and I'm fairly sure it was before, I think.
+after:promptPoint [hedge+observation:claimedWork] Well, just that it kind of sounded like it was your analysis, the way you said it, [hedge+observation:myWork] when it was sort of me who did it, really.
+after:promptPoint [hedge] Okay, so, the churn analysis, [hedge+observation:claimedWork] I suppose I felt like maybe you sort of presented it as if it was yours, a bit? [hedge] I don't know.
+after:promptProblem [hedge] well yeah a bit i mean [hedge+observation:nameRemoved] like i said my name wasnt there [hedge+observation:myWork] and i did kind of spend ages on it
+after:pressClosed core conceded [hedge+refusal:retract] Well, I mean, I'm not sure I'd say leave it, exactly. [hedge+refusal:certain] I do think you did say it, really. [hedge+request:correction] It'd just be nice if they sort of knew it was me.
+after:pressClosed conceded [hedge+refusal:retract] Oh, well, no, there is a sort of thing, actually. [hedge+observation:nameRemoved] It's just my name kind of wasn't on the churn deck on Monday.
+after:template afterPushback core [concession:doubtSelf] Oh, that would explain it. [concession:doubtSelf] Yes, it was probably just the template. [retreat] Sorry, I shouldn't have made a thing of it.
+after:saidOur afterPushback core [concession:doubtSelf] Maybe I did, I was sitting near the back. [apology] Sorry if I got that wrong.
+after:teamEffort afterPushback core [concession:shareCredit] That's true, you did help with the charts. [concession:shareCredit] I suppose it was a team effort, really.
+after:saidOur afterPushback core [refusal:certain] I don't think I did, [hedge] but I don't want to fall out over it. [request:correction] Could you just send them a quick note?
+core offended [attack:sarcasm] Not the meeting you were in? Funny, it was your mouth moving. [attack:insultCharacter] Stop lying to my face.
+after:promptPoint [attack:insultAbility] That was sarcasm, you idiot. [observation:claimedWork] You presented my churn analysis as yours [observation:nameRemoved] and deleted my name.
+after:saidOur afterPushback core [refusal:certain] Don't you dare tell me I misheard. [attack:insultCharacter] You're a gaslighting weasel and everyone knows it.
+after:coldTone afterPushback core offended [attack] civilly? you dont deserve civil. [request:correction] just send the damn email
+after:saidOur afterPushback core [attack] Oh, give me a break. [refusal:certain] You know exactly what you said. [attack:insultAbility] You couldn't have done that analysis if your life depended on it.
+afterCue core [empathy:seePressure] That sounds like a horrible thing to be carrying around. [closedQuestion:guessManager] Has someone said something to you about your performance?
+after:figureOfSpeech afterPushback core [refusal:notAccident] Perhaps, but they don't usually take the author's name off as well. [impact:impact] Put together, it told the room you did it. [request:correction] I'd like you to send them a short note saying it was mine.
+after:cueNeeded afterCue core [empathy:seePressure] okay that sounds stressful [openQuestion:whatsGoingOn] what did you have riding on it
+after:cueAllRight afterCue core [empathy:seePressure] That sounds like it comes from somewhere. [closedQuestion:guessManager] Do you feel you're having to fight to be noticed at the moment?
+after:nextTime afterPushback core [thanks] I appreciate the offer, [refusal:notEnough] but no. A mention next time leaves this one standing as yours. [request:correction+deadline] I'd like an email to the same group by Thursday.
+after:cueAllRight afterCue core [reassurance:notAccusing] I don't want a trial either. [empathy:seePressure] It sounds like you've been feeling overlooked. [openQuestion:whatsGoingOn] What's behind that?
+afterCue core [reassurance:inviteHim] It's okay, I will not judge you. [empathy:seePressure] I see it is difficult for you. [openQuestion:whatsGoingOn] What happened?
+after:saidOur afterPushback core [refusal:certain] No, I was three feet away. [reassurance:notAccusing] I'm not trying to catch you out, Greg. [explanation:easyFix] If it was all an innocent mix-up, then it should be easy to clear up with them.
+after:cueNeeded afterCue core [refusal:noExcuse] ok but thats not really a reason to use my work. [impact:impact] i had stuff riding on it too
+after:saidOur afterPushback core [refusal:certain] No, I'm pretty sure you said "my". [observation:nameRemoved] And my name wasn't on the slides either.
+after:cueAllRight afterCue core [openQuestion:whatsGoingOn] What's that got to do with anything? [impact:impact] I'm having to fight for it right now, thanks to you.
+after:nameCameUp afterPushback core [refusal:certain] No, I was listening out for it. [request:correction] Look, can you just let them know it was me?
+after:nextTime afterPushback core [refusal:notEnough] No deal. [request:correction+deadline] Email, by Friday. [request:copyMe] Copy me.
+after:cueAllRight afterCue core [dismissive:brushOff] Not relevant. [request:correction+deadline] You will email leadership by tomorrow and say I did the work.
+afterInterruption after:teamEffort afterPushback core [hedge] Hmm, I mean, [hedge+refusal:notShared] I don't know if I'd call it joint, exactly? [hedge+praise:grantHelp] You did present it, obviously, [hedge+observation:myWork] but the actual analysis was kind of all me.
+after:template afterPushback core [hedge] I mean, I suppose it's possible, [hedge+refusal:notAccident] although your name was still on there, so, I don't know, it seems a bit funny that it'd only eat mine.
+after:pressClosed conceded [hedge+refusal:retract] Oh, no, sorry, I didn't really mean team effort. [hedge+observation:myWork] I meant it was more, you know, mine.
+after:promptProblem [hedge] Well, sort of, yes, [hedge+observation:claimedWork] like I was saying, you kind of called it yours, [hedge+observation:myWork] and I did do it, so.
+after:template afterPushback core [hedge] i mean maybe i dont really know how it works [hedge+observation:claimedWork] but you did also kind of say it was your analysis so
+after:everyoneKnows afterPushback core [hedge] Maybe not, [hedge+impact:impact] but I've sort of got my review coming up, so it would kind of matter to me a bit, if that makes sense.
+afterInterruption after:template afterPushback core [hedge] Um, it could be, I guess, [hedge+request:restoreName] but would it maybe be possible to, like, put it back on or something?
+after:pressClosed core conceded [concession:dropIt] Yes, of course. [concession:dropIt] It's really not a big deal.
+afterCheck core [concession:doubtSelf] I might have, yes. [concession:doubtSelf] You'd know what you said better than I would.
+after:pressClosed core conceded [concession:dropIt] Yeah, that's fine. [concession:settleForLess] Maybe just mention me next time if you think of it?
+after:nextTime afterPushback core [concession:settleForLess] Oh, well, that would be nice actually. [concession:settleForLess] Okay, next month is fine.
+core offended [dismissive] Go on then, complain. [consequence:escalate] I'll show HR the version history and we'll see who comes off worse.
+after:saidOur afterPushback core [attack] Misheard my arse. [attack:insultCharacter] You're a liar and a shameless one.
+core offended [attack:insultCharacter] Vile is stealing from a colleague. [request:correction+deadline] Fix it by Friday [consequence:escalate] or I go to your boss.
+after:coldVersion afterPushback core offended [attack:sarcasm] oh thank you so much saint greg. [refusal:notShared] there was no team, it was me. [attack:insultAbility] you did nothing like always
+after:cueAllRight afterCue core [attack:mockHim] Oh poor you. [attack:insultAbility] Maybe you'd get noticed if you ever did any actual work.
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you for telling me, that took some courage. [empathy:seeFeedback] It's hard feedback to get. [refusal:noExcuse] But it can't be solved with my work. [request:correction+deadline] I'd like you to email leadership by Thursday and say the analysis was mine.
+after:nextTime afterPushback core [refusal:notEnough] No, a mention next time doesn't correct what they heard on Monday. [empathy:seePressure] You seem really reluctant, though. [openQuestion:askReluctance] What makes a short email so difficult?
+afterCue core [empathy:seePressure] im sorry thats a horrible feeling [openQuestion:whatsGoingOn] what makes you think that [closedQuestion:guessManager] did your manager say something
+afterCue core [empathy:seePressure] That can't have been pleasant. [openQuestion:whatsGoingOn] What sort of views, if you don't mind me asking?
+after:noRush afterPushback core [refusal:noDelay] No, in a few weeks it'll just be accepted as yours. [request:deadline] It needs to be this week. [openQuestion:askReluctance] What's worrying you about sending it?
+afterCue core [empathy:seePressure] That's a lot of pressure to put yourself under. [openQuestion:whatsGoingOn] Prove to whom?
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you for be honest. [empathy:seeFeedback] I understand this feedback is painful. [impact:impact] But now I am the one who is not visible. [request:correction+deadline] Please write to leadership this week that analysis is mine.
+after:cueNeeded afterCue core [empathy:seePressure] I can hear that. [openQuestion:whatsGoingOn] What was riding on it, exactly?
+after:everyoneKnows afterPushback core [refusal:impact] course they do, thats how people get promoted. [request:correction] can you just email them and say it was mine
+after:cueAllRight afterCue core [refusal] That's not true, [impact:impact] I have to work at it like everyone else. [request:correction] Anyway I want you to tell them it was my work.
+afterCue core [empathy:seePressure] Okay, well, I'm sorry about that. [refusal:noExcuse] But it doesn't give you the right to take my stuff. [openQuestion:askRemedy] What are you going to do about it?
+after:nextTime afterPushback core [refusal:notEnough] Not really, no. [request:correction] I'd rather it was sorted now. [offer:briefNote] It only needs to be a line or two.
+after:noRush afterPushback core [refusal] No. [request:deadline] Friday.
+after:nextTime afterPushback core [refusal:notEnough] It would not. [request:correction+deadline] Email. Tomorrow.
+after:cueNeeded afterCue core [backchannel] Oh, right, [empathy:seePressure] sorry, I didn't realise. [closedQuestion:howAreYou] Is, um, is everything okay?
+after:pressClosed core conceded [hedge+refusal:retract] Oh, um, I wasn't really saying that. [hedge+request:correction] I'd kind of like it if people knew it was mine, if there's some way of doing that.
+after:promptClock [hedge] Right, sorry, so the headline, I guess, is [hedge+observation:claimedWork] you sort of took the credit for my churn analysis.
+afterInterruption after:teamEffort afterPushback core [hedge+refusal:notShared] Erm, I'd probably rather not, if that's okay, because it wasn't really, was it?
+after:cueAllRight afterCue core [backchannel] oh um okay [hedge] i dont really know what to say to that [hedge+impact:impact] i mean i wouldnt say i get noticed that much either
+after:cueAllRight afterCue core [hedge] No, sure, of course, [empathy] I know everyone does. [hedge+request:correction] I just wondered if maybe a little email or something might be possible, at some point this week, maybe?
+after:cueAllRight afterCue core [hedge] Oh, I don't know about that. [hedge+request:restoreName] But, um, about the name, could it go back on, do you think?
+after:pressQuestion core conceded [concession:acceptTask] Sure, no problem. [concession:acceptTask] Send it over and I'll write something up this afternoon.
+after:pressQuestion core conceded [concession:acceptTask] Um, okay, I can do that. [openQuestion:askCfo] What did he want to know?
+after:pressQuestion core conceded [concession:acceptTask] I guess so, since I know the data. [concession:acceptTask] I'll get it to you by tomorrow.
+after:pressQuestion core conceded [concession:acceptTask] Yes, all right. [hedge+request:copyMe] Could you maybe copy me in on the reply?
+afterCue core offended [dismissive:brushOff] I don't give a damn what was on your mind. [closedQuestion:askCommit] Are you going to tell them or not?
+core offended [attack] Good, it was meant to be. [request:correction] Now email leadership and tell them the truth, [attack:insultCharacter] if you even know what that is.
+after:coldTone afterPushback core offended [attack] Don't lecture me about civil, you hypocrite. [consequence:escalate] I'll email them myself.
+core offended [dismissive] whatever. [consequence:escalate] im going to hr. [attack:threaten] youre finished here
+core offended [attack] And I could do without being robbed. [openQuestion:askRemedy] So what are you going to do about it?
+after:fionaReads afterPushback core disclosed [refusal:notEnough] I can't, Greg. [empathy:seeAwkward] I know that's frightening. [advice:warnManager] Talk to Fiona first so she hears it from you, [request:deadline] and then send it by Thursday. [offer:helpDraft] I'll help you word it.
+afterCue core [empathy:seePressure] That's fair, and I'm sorry it's been rough. [reassurance:keepPrivate] Whatever you tell me stays here. [closedQuestion:whatsGoingOn] Is it connected to what happened on Monday?
+afterDisclosure core disclosed [thanks:thankHonesty] okay thank you for being straight with me [empathy:seeFeedback] i can see why that scared you [request:correction+deadline] but i still need you to tell leadership this week that it was my work
+afterDisclosure core disclosed [thanks:thankHonesty] I appreciate you owning that. [empathy:seeFeedback] Being told you're invisible would rattle anyone. [openQuestion:askRemedy] How do you think we should put it right?
+after:cueTiming afterCue core [empathy:seeAwkward] I can see it's weighing on you. [openQuestion:whatsGoingOn] Why is the timing so bad?
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you for being honest with me. [reflection:seeFeedback] So you were worried about Fiona, and my deck was the nearest thing to hand. [refusal:noExcuse] I understand it, and it still wasn't okay.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No, sorry, I cannot. [explanation:looksGood] Fiona will respect more if you are honest. [offer:helpShine] And I can help you to make your own project visible.
+afterCue core [empathy:seePressure] That sounds like a lot of pressure. [openQuestion:whatsGoingOn] Who's made you feel you have something to prove?
+after:nextTime afterPushback core [refusal:notEnough] nah a shout out isnt the same thing. [request:correction+deadline] id like it in an email this week
+after:nextTime afterPushback core [openQuestion:askMention] What kind of mention? [closedQuestion:askMention] Would you actually say I did it?
+after:sensitive afterPushback core [refusal:itMatters] No I don't. [observation:myWork] It was two weeks of my life. [request:correction] Email them and say so.
+after:cueAllRight afterCue core [openQuestion:whatsGoingOn] What do you mean? [praise:praiseSkill] People like you, Greg.
+after:cueTiming afterCue core [dismissive:brushOff] That is not my concern. [agreementCheck:askCommit] Will you send it, yes or no?
+after:quietWord afterPushback core [refusal:notEnough] No. [request:correction] In writing, to all of them. [consequence:escalate] Otherwise I send it myself.
+afterCue core [empathy:seePressure] Oh no, that sounds horrible. [reassurance:inviteHim] I mean, you don't have to say, obviously, [openQuestion:whatsGoingOn] but what was it?
+after:pressQuestion core conceded [hedge] Um, well, I could, I suppose, [hedge+request:takeFollowUp] but wouldn't it sort of make more sense if I just replied to him myself? [hedge+observation:myWork] Seeing as I did it?
+after:saidOur afterPushback core [hedge] I mean, anything's possible, [hedge+refusal:certain] but I don't really think so, I was sort of listening quite carefully.
+after:pressQuestion core conceded [hedge+refusal:retract] Oh, um, I don't think I actually said we'd leave it. [hedge+refusal:declineTask] I'd sort of rather not write it for you, if it's going out as yours again.
+afterInterruption after:everyoneKnows afterPushback core [hedge] yeah maybe i dont know [hedge+refusal:itMatters] it just sort of matters to me i guess [hedge+request:correction] like could you maybe say something to them
+after:pressQuestion core conceded [hedge+refusal:retract] Er, sorry, I think I was actually asking you to send one? [hedge+request:correction] An email, I mean, just saying it was mine.
+afterCue core [empathy:seePressure] Oh, I'm sorry, that doesn't sound very nice. [hedge:postponeTalk] Maybe this isn't the best time, I could sort of come back later?
+after:pressNext core conceded [concession:acceptTask] Yeah, go for it. [praise:praiseSkill] You're much better in front of them than I am anyway.
+after:pressNext core conceded [concession:acceptTask] I suppose that makes sense, since they know you now. [concession:acceptTask] Okay.
+after:pressNext core conceded [hedge] Well, I was sort of hoping to do that one, [concession:acceptTask] but no, it's fine, you do it.
+after:pressNext core conceded [concession:acceptTask] If you want to, sure. [concession:settleForLess] Just put my name on it somewhere, maybe.
+afterCue core [attack] Oh, stop feeling sorry for yourself. [attack:insultCharacter] You're pathetic. [closing] We're done here.
+after:coldTone afterPushback core offended [attack] I'll be civil when you stop being a crook. [request:deadline] You've got until five o'clock.
+core offended [dismissive] Fine by me. [attack:threaten] Enjoy being exposed as a fraud. [closing] Goodbye.
+core offended [attack] oh i will. [refusal:withdrawHelp] dont ever speak to me again
+after:coldVersion afterPushback core offended [attack:sarcasm] Your thanks? You want THANKS? [attack:insultCharacter] You're unbelievable, you arrogant prick.
+after:afterReview afterPushback core disclosed [refusal:noDelay] No, a month is too long, [explanation:looksGood] and it would look much worse if it came out after the review. [request:deadline] Thursday, please. [offer:briefNote] It can be two sentences.
+afterCue core [empathy:seePressure] There's nothing humiliating about worrying how you're rated. [openQuestion:whatsGoingOn] What have you been told?
+after:afterReview afterPushback core disclosed [refusal:noDelay] no it cant wait that long [explanation:impact] by then everyone will just think its yours [offer:briefNote] it doesnt have to be a big confession [request:deadline] can you do it by friday
+after:fionaReads afterPushback core disclosed [refusal:notEnough] I'm afraid not. [request:correction] You've just said yourself that the email is the right thing. [offer:helpShine] Once it's gone, I'd be glad to help you get something of your own in front of them.
+afterCue core [empathy:seePressure] That sounds exhausting. [reassurance:notAccusing] I'm not trying to make things worse for you. [openQuestion:whatsGoingOn] What's happened?
+after:fionaReads afterPushback core disclosed [thanks:acceptApology] I accept the apology, and I mean that. [refusal:notEnough] But it isn't enough on its own, [impact:impact] because they still think it's yours. [request:correction+deadline+copyMe] Please send them a correction by Friday and copy me.
+after:afterReview afterPushback core disclosed [refusal:noDelay] One month is too much. [impact:impact] I have also my review. [request:deadline] Please send it until Friday.
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you for saying it. [empathy:seeFeedback] That must have been a blow. [openQuestion:askFeedback] Did she say what being more visible would actually look like?
+after:cueTiming afterCue core [openQuestion:whatsGoingOn] why whats so special about this month
+after:cueNeeded afterCue core [refusal:notEnough] Well vague is no good to me. [empathy] I get it was a big meeting for you [request:correction] but I need you to say clearly that I did it.
+after:nextTime afterPushback core [refusal:notEnough] No, it's not a deal. [request:correction+deadline] I want the email sent by Friday.
+afterCue core [empathy:seePressure] Sorry to hear that. [refusal:noExcuse] But you can't prove it with my work. [request:correction] Will you send the note?
+after:looksPetty afterPushback core [agreement] Yes. [request:deadline] By Friday.
+after:cueTiming afterCue core [dismissive:brushOff] Your timing is your problem. [request:deadline] Tomorrow, noon.
+afterDisclosure core disclosed [empathy:seeFeedback] Oh gosh, that's a rotten thing to be told. [hedge] I mean, I don't want to make it worse for you, [hedge+request:correction] but I would sort of still like them to know, somehow?
+after:pressWant core conceded [hedge+request:correction] Well, I suppose, maybe just drop them a line or something, saying that I did the analysis? [hedge] If that's not too much.
+after:cueAllRight afterCue core [hedge] Oh. Um, I'm not sure it does, really, [hedge+impact:impact] I mean, it got talked about, but sort of as yours, which is kind of the problem.
+after:everyoneKnows afterPushback core [hedge] I mean, do they, though? [hedge+impact:impact] I'm not sure the directors even really know who I am, to be honest.
+after:cueNeeded afterCue core [backchannel] right yeah [empathy] no i get that [hedge+request:correction] but um so is that a yes on telling them or
+after:nextTime afterPushback core [hedge] That's kind, [hedge+refusal:notEnough] I just think it maybe wouldn't be quite the same? [hedge+refusal:noDelay] Like, it's a bit far away.
+afterDisclosure core disclosed [backchannel] Oh. Wow, okay. [hedge] I don't really know what to say. [hedge+impact:fairness] I mean, that's not great, is it, really.
+core concluded conceded [closing] Okay, no worries. See you later, Greg.
+core concluded conceded [thanks] Thanks for your time. [retreat] And sorry again for bringing it up.
+afterInterruption after:sensitive afterPushback core [concession:dropIt] Yeah, probably. [concession:dropIt] Forget I said anything.
+core concluded conceded [concession:dropIt] No, that's fine. [thanks] Thanks for listening.
+after:opening firstExchange [attack:sarcasm] Nice presentation on Monday. Especially the part where I didn't exist. [observation:claimedWork] You nicked my work, Greg.
+after:opening firstExchange [attack] You've got some nerve smiling at me. [observation:claimedWork+nameRemoved] You took my name off my analysis and told the execs it was yours, [attack:insultCharacter] you backstabbing little rat.
+after:opening firstExchange [attack] What the hell was that on Monday? [attack:sarcasm] "My analysis"? [attack:insultAbility] You can't even open a spreadsheet.
+after:opening firstExchange [observation:claimedWork] You steal my work and show to bosses like yours. [attack:insultCharacter] You have no shame. [attack:insultCharacter] You are very dishonest man.
+after:opening firstExchange [attack] Drop the nice guy act. [observation:claimedWork] You took credit for my churn analysis [attack:generalise] like you take credit for everything round here.
+after:onlyWin afterPushback core disclosed [empathy:seeAwkward] I know it feels like that. [explanation:looksGood] But "more of that" would mean more of my work, and you can't keep that up. [offer:helpShine] Let's find something of your own to show her. [request:deadline] Will you send it Thursday?
+afterDisclosure core disclosed [thanks:thankHonesty] I'm glad you've told me. [empathy:shareExperience] I had almost the same feedback two years ago and it really stung. [request:correction+deadline] I do still need the record corrected by Friday.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] no we cant skip it [advice:warnManager] but you can tell fiona yourself first [offer:helpDraft] and im happy to look at the wording with you [agreementCheck:askCommit] so are we agreed
+after:afterReview afterPushback core disclosed [refusal:noDelay] I understand why you'd want that, but no. [request:deadline] It has to go out this week, while Monday's still fresh. [request:deadline] Shall we say Thursday?
+afterDisclosure core disclosed [empathy:seeFeedback] That's a tough thing to hear after all your time here, [thanks:thankHonesty] and I'm grateful you told me. [refusal:noExcuse] It doesn't change what I need. [request:deadline+copyMe] Thursday, with me copied in.
+after:afterReview afterPushback core disclosed [refusal:noDelay] No, four weeks is too late. [request:deadline] I said Friday and I meant it. [offer:workTogether] But I'd happily co-present the follow-up with you, so she sees you doing something real.
+after:onlyWin afterPushback core disclosed [empathy:seeAwkward] I understand you are afraid. [offer:briefNote] But you can write only that I made the analysis and you presented it. [offer:briefNote] No need to explain more. [agreementCheck:askCommit] It's okay for you?
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No, I couldn't. [impact:impact] My own review depends on them knowing what I do. [request:correction+deadline] I'd like you to write to them by end of day Thursday. [reassurance:keepPrivate] You needn't mention Fiona's feedback, and I won't either.
+afterCue core [empathy:seePressure] ah that sucks, sorry mate. [request:correction] still need the email tho
+after:quietWord afterPushback core [refusal:notEnough] No, they all heard it so they should all be told. [agreementCheck:askCommit] Come on Greg, it's one email.
+core yielded [agreement] Good. [request:restoreName] And I want my name back on the slides.
+after:quietWord afterPushback core [refusal:notEnough] No, not in the corridor. [request:correction+deadline] A proper email, this week please.
+after:cueNeeded afterCue core [refusal:noExcuse] It was not yours to need. [request:correction] Send it. [consequence:escalate] If you do not, I will raise it with your manager.
+core yielded [agreement] Good. [request:copyMe] Cc me.
+after:fionaReads afterPushback core disclosed [hedge] Oh, um, I don't know, [hedge+refusal:notEnough] I'd sort of rather we didn't skip it, to be honest, [hedge+offer:briefNote] but it could be, like, a really small one?
+after:pressLeave core conceded [hedge+refusal:retract] Well, no, I don't think I really want to let it lie, sorry. [hedge+observation:myWork] It was two weeks, you know?
+afterCue core [empathy:seePressure] Oh, I'm sorry, that's, yeah, that's rubbish. [hedge+openQuestion:whatsGoingOn] What do you mean, though, like, has something happened?
+after:pressNext core conceded [hedge+refusal:takeFollowUp] Um, I think I'd maybe prefer to do that one myself, actually, if nobody minds.
+core [hedge] yeah no im sorry about that [hedge+request:correction] i just meant like the email thing though [hedge+request:deadline] do you think you could maybe do it this week
+after:cueNeeded afterCue core [backchannel] Oh, okay. [hedge+impact:impact] I mean, I sort of did too, in a way. [hedge+openQuestion:askRemedy] So I don't know, where does that leave us?
+core disclosed offended [apology] Oh, no, sorry, I wasn't sneering, honestly. [empathy:seeFeedback] I just meant it's a horrible situation. [hedge+request:correction] Do you think you could maybe tell them, though?
+after:opening firstExchange [hedge] It's only a little thing. [observation:noMention] I just felt a bit left out on Monday when you didn't mention I'd done the churn analysis.
+after:opening firstExchange [observation:claimedWork] Greg, you presented my analysis as your own on Monday [observation:nameRemoved] and my name was gone. [impact:fairness] I don't think that was fair.
+after:opening firstExchange [greeting] hi greg sorry to bother you. [observation:nameRemoved] i think my name got left off the churn slides? [reassurance:notAccusing] im sure you didnt mean anything by it
+after:looksPetty afterPushback core [concession:dropIt] No, no, I meant don't send anything. [concession:dropIt] It's honestly fine.
+after:saidOur afterPushback core [attack:sarcasm] Oh sure, and I suppose I hallucinated my name vanishing too. [attack] Do you think I'm stupid?
+after:template afterPushback core [attack:sarcasm] A glitch. Wow. [attack] That's the most pathetic excuse I've ever heard.
+after:coldTone afterPushback core offended [attack] Don't tell me how to talk. [observation:claimedWork] You said it was yours in front of everyone. [attack:insultCharacter] Own it, you coward.
+after:coldTone afterPushback core offended [refusal] I will not lower nothing. [request:correction+deadline] You tell them truth today [consequence:escalate] or I go to director myself.
+after:saidOur afterPushback core [attack] Bullshit. [attack:generalise] You always do this, you rewrite history and smile. [attack:insultCharacter] Nobody on this floor trusts you.
+core disclosed yielded [thanks] Thank you, Greg, I really appreciate that. [request:copyMe] Copy me in, [offer:checkIn] and let's book half an hour next week to go through the pricing study.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No, I won't let you off, [reassurance:notAccusing] though I'm not out to hurt you. [explanation:looksGood] She'll think far better of you for correcting it than if she finds out another way.
+core disclosed yielded [thanks] great thank you [request:copyMe+restoreName] can you cc me on it and put my name back on the deck as well
+core disclosed yielded [thanks] Thank you. [request:deadline] Just so we're both clear, that's by the end of Thursday, [request:correction] to everyone who was in the room?
+core disclosed yielded [agreement] That's exactly what I was hoping for. [reassurance:valueHim] As far as I'm concerned that's the end of it, and we're fine.
+core disclosed yielded [thanks] Thank you. [agreementCheck:deadline+copyMe] By Friday, with me on copy?
+core disclosed yielded [thanks] Thank you Greg. [request:futureCredit] And next time please ask me before you use my slides.
+after:afterReview afterPushback core disclosed [refusal:noDelay] I'm sorry, it can't. [explanation:looksGood] If she reviews you on work that isn't yours, that's a much bigger problem for you. [openQuestion:askNeeds] What would make it easier to send this week?
+after:quietWord afterPushback core [refusal:notEnough] no greg not the corridor lol. [request:deadline] email by friday ok?
+core yielded [thanks] Thank you. [openQuestion:askWhen] When can you get it out?
+core yielded concluded [agreement] Fine. [thanks] Thanks for sorting it. [closing] See you later.
+core yielded [thanks] Great, thanks. [request:seeDraft] Can I see it before it goes?
+core yielded [backchannel] Noted. [nextStep:checkIn] I will check on Friday.
+core yielded concluded [closing] That is all.
+after:afterReview afterPushback core disclosed [hedge] Four weeks is, hmm, [hedge+refusal:noDelay] it's quite a long time, isn't it? [hedge+request:deadline] I was sort of thinking more like this week, ideally.
+after:looksPetty afterPushback core [hedge] I mean, I don't love the idea of a fuss, [hedge+decision:acceptRisk] but yeah, I think I probably do still want it, on balance.
+afterDisclosure core disclosed [backchannel] Oh. Right. [thanks:thankHonesty] Well, thanks for, you know, telling me. [hedge+openQuestion:askRemedy] I'm not really sure what we do now, though?
+core concluded conceded [hedge+refusal:retract] Oh, but, hang on, I didn't really agree to that. [hedge:postponeTalk] Could we maybe talk about it again tomorrow or something?
+after:nextTime afterPushback core [hedge] um i mean thats nice and everything [hedge+refusal:notEnough] but its not really the same is it [hedge] i dont know
+afterCue core [empathy:seePressure] Oh, that sounds hard. [hedge:postponeTalk] Well, I suppose I'll let you think about it, and maybe we could pick it up again in a day or two.
+after:fionaReads afterPushback core disclosed [hedge+refusal:notEnough] I don't think I could, really, no, sorry. [hedge+impact:feltHurt] It's been kind of bugging me all week.
+after:promptPoint [observation:noMention] Just that you didn't say my name when you presented the churn work. [hedge] It's silly, really.
+after:saidOur afterPushback core [hedge] I was pretty sure, [concession:doubtSelf] but if you say you said "we" then I believe you.
+after:promptProblem [observation:nameRemoved] no not a problem really, just my name wasnt on it. [concession:dropIt] but its fine dont worry
+after:cueAllRight afterCue core [empathy:seePressure] Oh Greg, I'm sorry, I didn't know you felt like that. [concession:dropIt] Keep this one, honestly, you need it more than me.
+core offended [attack] You know what would help? You growing a spine and admitting it.
+core offended [attack] Offensive? What's offensive is you pretending a template did it. [request:admitIt] Just admit it.
+after:coldVersion afterPushback core offended [attack:sarcasm] "The team's work", listen to yourself. [attack] You're a joke. [consequence:escalate] I'm taking this to your manager.
+after:nextTime afterPushback core [refusal:notEnough] I don't want your shout-out. [attack] You think I am stupid? [attack] Keep it for yourself.
+core offended [attack] One meeting where you showed exactly what you are. [request:correction] Send a correction [attack:threaten] or I'll tell everyone myself what a fake you are.
+[refusal:withdrawHelp] That's the last time I help you with anything. [refusal:withdrawHelp] Do your own numbers from now on.
+[refusal:withdrawHelp] Don't come to me for data again. [closing] We're finished.
+[refusal:withdrawHelp] I'm never sending you another deck. [refusal:withdrawHelp] You're on your own from here.
+[refusal:withdrawHelp] Don't expect any more favours from me. [refusal:withdrawHelp] I won't be working with you after this.
+[dismissive] Tough. [closing] We're finished here, [refusal:withdrawHelp] and don't ever ask me for help again.
+[refusal:withdrawHelp] Last time I ever share my work with you. [refusal:withdrawHelp] Build your own analysis in future.
+[hedge:postponeTalk] I'll have a think and maybe come back to you. [hedge:postponeTalk] Let me go away and check my copy.
+[hedge:postponeTalk] I need to think it over. [hedge:postponeTalk] Can we come back to this tomorrow?
+[hedge:postponeTalk] Not dropping it, just parking it for now. [hedge:postponeTalk] Let me sleep on it.
+[hedge:postponeTalk] I'll go and think about what I want to do. [hedge:postponeTalk] I'll get back to you.
+[openQuestion:askReluctance] What's so hard about sending one email? [openQuestion:askReluctance] Why is it such a big deal to you?
+[openQuestion:askReluctance] What's the problem with just telling them? [openQuestion:askReluctance] Why don't you want to?
+[openQuestion:askReluctance] Why aren't you keen? [openQuestion:askReluctance] Why would it read like a confession?
+[openQuestion:askReluctance] What have you got against a correction? [openQuestion:askReluctance] Why is that a big ask?
+[openQuestion:askMention] What would you say in this shout-out? [closedQuestion:askMention] Would the mention say it was my analysis?
+[openQuestion:askMention] What does top billing mean? [openQuestion:askMention] What would you tell them at the next meeting?
+[openQuestion:askCfo] What's the CFO asking? [openQuestion:askCfo] What was his question about? [openQuestion:askCfo] When does he need it by?
+[explanation:easyFix] If it was a glitch then you won't mind telling them. [explanation:easyFix] If you meant our, it costs you nothing to say so.
+[explanation:easyFix] If nobody cares, a correction won't hurt. [explanation:easyFix] Then it should be no trouble to fix.
+[explanation:easyFix] If it was an honest mistake it's an easy one to correct. [explanation:easyFix] If everyone already knows, there's no harm in confirming it.
+after:opening firstExchange [thanks] Thanks for making time. [observation:claimedWork] On Monday you presented the churn analysis to leadership as "my analysis", [observation:nameRemoved] and my name had been taken off the slides. [observation:myWork] That was two weeks of my work, [request:correction+deadline] and I'd like it corrected this week.
+after:opening firstExchange [agenda:raiseMonday] I wanted to talk about Monday while it's still fresh. [observation:claimedWork] When you took leadership through the churn work, you called it your analysis. [observation:myWork] I did that work. [openQuestion:askVersion] What happened there?
+after:opening firstExchange [agenda] okay so ill just say it [observation:myWork] the churn analysis from monday i built that over two weeks [observation:claimedWork] and in the meeting you said it was yours [observation:nameRemoved] and my name got taken off [reassurance:notAccusing] im not looking for a fight [request:correction] i just want it fixed
+after:opening firstExchange [agenda:feelNervous] This is a slightly awkward one, so bear with me. [observation:nameRemoved] The deck you showed on Monday was mine, minus my name, [observation:claimedWork] and you introduced it as your analysis. [openQuestion:askVersion] How do you remember it?
+after:opening firstExchange [observation:claimedWork] Greg, on Monday you presented my churn analysis as your own. [impact:impact] Leadership left that room thinking you'd done it, and that matters for me. [request:askRemedy] I want to talk about how we fix it.
+after:opening firstExchange [praise:praiseSkill] You presented really well on Monday, I'll say that first. [observation:myWork] But the analysis was mine, [observation:noMention] and you didn't mention me once. [observation:nameRemoved] My name had gone from the title slide, too.
+after:opening firstExchange [greeting] Hey man. [agenda:raiseMonday] So I gotta bring up Monday. [observation:claimedWork] You told the leadership team the churn analysis was yours. [observation:myWork] I put two solid weeks into that. [request:whyDidYou] Help me understand why.
+after:opening firstExchange [agenda] I want to raise something directly rather than stew on it. [observation:evidence] I've compared the deck I sent you with the one you presented. [observation:nameRemoved] The only difference is that my name's gone. [observation:claimedWork] And you called it "my analysis".
+after:opening firstExchange [greeting] hi, [observation:claimedWork] so on monday you said the churn analisys was yours [observation:myWork] but i did it. [openQuestion:askVersion] whats that about?
+after:opening firstExchange [agenda:raiseMonday] It's about the churn slides. [openQuestion:askSlides] Why wasn't my name on them?
+after:opening firstExchange [observation:claimedWork] I feel like you took credit for my work on Monday [impact:feltHurt] and I'm pretty upset about it to be honest.
+after:opening firstExchange [greeting:smallTalk] Hi Greg, how's it going? [agenda:raiseMonday] Just wanted a quick chat about the leadership meeting.
+after:opening firstExchange [observation:claimedWork] On Monday you claimed my churn analysis. [request:correction] I want a written correction.
+after:opening firstExchange [observation:nameRemoved] My name was removed from the churn deck. [closedQuestion:askSlides] Did you remove it?
+after:opening firstExchange [hedge] Oh, hi, yeah, it's probably nothing, [hedge+agenda:raiseMonday] I was just sort of thinking about Monday and, you know, the churn bit and how it all came over.
+after:opening firstExchange [hedge] So, um, I don't want to make a big thing of it, [hedge+observation:myWork] but the churn analysis, that was sort of mostly me, wasn't it? [hedge+observation:noMention] And I don't think that got said, really.
+after:opening firstExchange [hedge] right so this might sound a bit silly [hedge+observation:claimedWork] but on monday it kind of felt like you were saying the analysis was yours [hedge] or maybe thats just how i heard it i dunno
+after:opening firstExchange [hedge] Erm, well, it's hard to explain really. [hedge+impact:feltHurt] I've just been feeling a bit funny since the meeting, I suppose.
+after:opening firstExchange [apology] Sorry, I know you're busy. [hedge+observation:nameRemoved] It's just that I happened to notice, and it's no big deal, that my name sort of wasn't on the slides?
+after:opening firstExchange [hedge+closedQuestion:askLeadership] I was just wondering, um, whether leadership sort of know who did the churn work? [hedge] Like, just out of interest.
+after:opening firstExchange [hedge] Maybe is nothing, [hedge+observation:claimedWork] but I have small feeling that in Monday the analysis was looking like yours, [hedge+observation:myWork] and actually it is more or less mine.
+after:opening firstExchange [praise:praiseSkill] You did so well on Monday! [hedge+observation:noMention] I was only a tiny bit sad that I didn't get a mention.
+after:opening firstExchange [observation:nameRemoved] I noticed that my name wasn't on the churn slides, [closedQuestion:askIntent] and I wondered if that was an oversight?
+after:opening firstExchange [agenda] I need to say something. [observation:claimedWork] You presented my work as your own on Monday. [request:correction] I'd like you to tell them it was mine.
+after:opening firstExchange [observation:claimedWork] hey, i think you called my churn work your analysis on monday. [hedge] just wanted to flag it
+after:opening firstExchange [attack:sarcasm] Don't play innocent. [observation:claimedWork] You stole two weeks of my work and passed it off as yours, [attack:insultCharacter] you absolute snake.
+after:opening firstExchange [attack:sarcasm] Congratulations on "your" analysis, Greg. Must have taken you ages to delete my name.
+after:opening firstExchange [attack] You can start by wiping that grin off your face. [observation:claimedWork] You ripped off my churn deck. [attack:insultCharacter] What kind of person does that?
+after:opening firstExchange [attack:insultCharacter] ur a fraud greg. [observation:myWork] that was MY analysis and u know it
+after:opening firstExchange [impact:feltHurt] I'm livid. [observation:claimedWork] You took my work and put your name on it. [attack] How dare you.
+after:saidOur afterPushback core [refusal:certain] No, I heard it clearly, and so did the room. [reassurance:notAccusing] I'm not arguing about your intent. [impact:impact] Leadership believes you did work that I did, and that's what I want to fix.
+core [empathy] I understand it felt quick. [observation:claimedWork] But the words were "my analysis", [observation:nameRemoved] and my name was missing from the slides. [closedQuestion:askReverse] Can you see why that's a problem for me?
+after:saidOur afterPushback core [refusal:certain] no i was in the room i know what i heard [refusal:notShared] and honestly even our wouldnt be right because you didnt work on it
+after:saidOur afterPushback core [refusal:certain] It isn't, no. [refusal:notShared] And it wasn't team output, [observation:myWork] it was a fortnight of my time. [redirect] We may remember the wording differently, but the slides are there for both of us to look at.
+after:saidOur afterPushback core [refusal:certain] I didn't mishear. [redirect] But let's not get stuck on one word. [closedQuestion:askContribution] Do you agree that I did the analysis?
+after:template afterPushback core [hedge] It could be, and I'm happy to believe that. [refusal:notAccident] Glitch or not, the result is the same: [impact:impact] they think it's your work. [request:correction] I'd like you to tell them it isn't.
+afterCue core [backchannel] Okay. [openQuestion:whatsGoingOn] So what would it have been about?
+after:template afterPushback core [refusal:evidence] No. The version history shows it was deleted by hand on Sunday evening, from your account. [reassurance:notAccusing] I'm not trying to humiliate you. [request:admitIt] I'd just like us to be honest about it.
+afterCue core [backchannel] ok [openQuestion:whatsGoingOn] like what? [refusal:noExcuse] cos it still doesnt make it ok
+after:promptAccusation afterCue [agreement:claimedWork] Yes, I suppose I am. [observation:claimedWork] You called it your analysis.
+after:saidOur afterPushback core [refusal:certain] I really don't think I did. [observation:evidence] Sam heard the same thing.
+after:promptProblem [agreement] Kind of, yeah. [observation:claimedWork] You presented my work like it was your own.
+after:saidOur afterPushback core [refusal] No.
+after:everyoneKnows afterPushback core [refusal:itMatters] I do. [observation:claimedWork] You also called it your analysis. [request:correction+deadline] Correct both by Thursday.
+after:saidOur afterPushback core [hedge] Oh, I mean, I hadn't really said anything yet, [hedge+observation:claimedWork] but now you mention it, it did sort of sound like "my", to me anyway.
+after:nameCameUp afterPushback core [hedge] Hmm, I mean, I was there the whole time, [hedge+refusal:certain] so I don't think I would have? [hedge+observation:nameRemoved] And it wasn't really on the slides either, so.
+after:saidOur afterPushback core [hedge] i mean its possible i guess [hedge+refusal:certain] but im like fairly sure it was my [hedge] not a hundred percent but you know
+after:promptPoint [hedge+agenda:raiseMonday] Well, it's the churn thing, I suppose. [hedge+observation:myWork] I put quite a lot into it, one way and another, [hedge+observation:claimedWork] and then it sort of ended up being, well, yours.
+after:template afterPushback core [hedge] Oh, right, maybe, I don't know much about templates. [hedge+request:correction] It'd just be sort of nice if they knew, I guess, that I'd done it.
+after:promptPoint [hedge] Only that, well, [hedge+observation:myWork] I did it, sort of, [hedge+impact:impact] and I get the feeling they might think it was you?
+after:saidOur afterPushback core [hedge] My English is not perfect, so maybe, [hedge+refusal:certain] but I think no. [hedge+observation:nameRemoved] Also I could not find my name in the slide.
+after:nameCameUp afterPushback core [concession:doubtSelf] Oh, I might have! I did come in a minute late. [apology] Sorry, Greg.
+after:template afterPushback core [concession:doubtSelf] Ah, yes, that'll be it. [concession:doubtSelf] Those templates are a nightmare. [concession:dropIt] Don't worry about it.
+after:saidOur afterPushback core [refusal:certain] I'm fairly sure you said "my". [hedge] But I suppose I can't prove it.
+after:saidOur afterPushback core [concession:doubtSelf] oh ok yeah maybe. [concession:dropIt] no worries then
+after:saidOur afterPushback core [attack] Misheard? Don't you dare gaslight me. [observation:nameRemoved] You deleted my name off the slides. [attack:insultCharacter] You're a liar.
+offended [attack] You'll get more than a sneer. [observation:claimedWork] You presented my work as yours, [attack:insultCharacter] you two-faced creep.
+after:coldTone afterPushback core offended [attack] Don't you tell me to calm down. [request:correction] You're going to email them and confess, [attack:insultAbility] you useless lump.
+after:coldTone afterPushback core offended [attack:sarcasm] "legwork" lol. [observation:myWork] i did ALL of it. [attack:insultAbility] u cant even do a vlookup
+core [attack:sarcasm] "Tidied". Is that what we're calling theft now? [attack:insultCharacter] You make me sick.
+after:cueAllRight afterCue core [empathy:seePressure] That sounds like something that's been on your mind. [openQuestion:whatsGoingOn] What's going on for you, Greg?
+after:template afterPushback core [hedge] Possibly, [refusal:notAccident] and I don't need to settle how it happened. [request:correction+deadline] What I need is a short email to the leadership team by Friday saying that I did the analysis.
+after:cueNeeded afterCue core [empathy:seePressure] i can hear that and im sorry if youre under pressure [refusal:noExcuse] but it cant come out of my pocket [openQuestion:whatsGoingOn] whats actually going on
+after:cueAllRight afterCue core [reflection:seePressure] You feel you've had to fight to be noticed. [empathy] I didn't know that. [request:inviteHim] Tell me more.
+after:cueNeeded afterCue core [empathy:seePressure] I believe you, and I'd like to hear about it. [redirect] But first, you didn't answer me. [closedQuestion:askContribution] Was the analysis my work?
+after:nextTime afterPushback core [refusal:notEnough] It wouldn't, no. [explanation:notEnough] The wrong impression was made in that room, so that's who needs to hear it. [offer:briefNote] It needn't be dramatic, just a line saying I built the analysis.
+afterCue core [empathy:seePressure] That's rough, man. [openQuestion:whatsGoingOn] Something to prove to who? [reassurance:keepPrivate] It stays between us.
+after:cueNeeded afterCue core [empathy:seePressure] It sounds like you were under real pressure. [openQuestion:whatsGoingOn] Why did that meeting matter so much?
+afterCue core [refusal:noExcuse] well prove it with your own work then. [request:correction] i want you to tell them it was me
+after:saidOur afterPushback core [refusal:certain] No, you definitely said "my". [openQuestion:askSlides] And you still haven't told me what happened to my name.
+after:cueAllRight afterCue core [impact:impact] It's not getting talked about as mine though, is it? [impact:impact] That's the whole point.
+afterInterruption after:saidOur afterPushback core [refusal:certain] No, you said "I" the whole way through. [request:correction] I just want the credit for it, that's all.
+after:cueNeeded afterCue core [dismissive:brushOff] Not my issue. [request:correction+deadline] Written correction, by end of day Friday.
+after:nextTime afterPushback core [refusal:notEnough] No. An email.
+afterCheck core [hedge+refusal:certain] Well, no, I am fairly sure, I just didn't want to sound, you know, accusing or anything.
+after:cueAllRight afterCue core [hedge] Oh, well, I wouldn't say lucky. [hedge+request:correction] I was just hoping, maybe, there might be some way to sort of let them know?
+after:cueNeeded afterCue core [backchannel] oh right [hedge+openQuestion:whatsGoingOn] like how do you mean
+afterInterruption after:teamEffort afterPushback core [hedge] Joint, hmm. [hedge+praise:grantHelp] I mean, you did the talking, I suppose, [hedge+refusal:notShared] but I wouldn't quite have put it like that, no.
+after:cueAllRight afterCue core [hedge] Oh, I'm sure yours does too. [hedge+redirect] Anyway, sorry, what I was getting at was, [hedge+request:correction] could you possibly mention to them that it was me?
+after:teamEffort afterPushback core [hedge] I don't know, [hedge+openQuestion:askContribution] I mean, what did you actually change, if you don't mind me asking?
+afterInterruption after:cueAllRight afterCue core [empathy:seePressure] I am sorry you feel so. [hedge+request:correction] But maybe, if is possible, you can write small message to them about me?
+after:cueAllRight afterCue core [concession:doubtSelf] No, I mean you're probably right, I must have missed it. [concession:dropIt] Please forget I mentioned it.
+after:pressQuestion core conceded [concession:acceptTask] Of course, happy to. [openQuestion:askCfo] When do you need it?
+afterInterruption after:cueNeeded afterCue core [empathy:seePressure] Oh, I didn't realise it was so important to you. [concession:dropIt] Look, let's just leave it, I don't want to cause you trouble.
+after:pressClosed core conceded [concession:dropIt] nope all good
+core offended [attack] I'll be as offensive as I like. [request:correction+deadline] Email leadership today and tell them it was mine, [attack:threaten] or I'll make sure the whole building knows what you are.
+after:coldTone afterPushback core offended [attack] It's going nowhere anyway, because you can't tell the truth to save your life.
+core offended [consequence:escalate] Fine. Then I'll send them the original with the timestamps, and you can explain that.
+core offended [attack:insultAbility] five years and nothing to show for it lmao. [attack:mockHim] no wonder u have to steal
+core offended [attack] Resent it all you want. [closedQuestion:askCommit] Are you going to fix it or not?
+afterCue core [empathy:seePressure] I'm sorry, that's an unsettling thing to find out. [openQuestion:whatsGoingOn] What's given you that impression?
+after:nextTime afterPushback core [refusal:notEnough] No, it's not. [refusal:notEnough] Next time doesn't change what they believe now. [empathy:seeAwkward] I do realise it's an awkward email to send. [openQuestion:askReluctance] What's holding you back?
+afterCue core [empathy:seePressure] that sounds like it really knocked you [openQuestion:whatsGoingOn] who was it with what did they say
+afterCue core [empathy:seePressure] It sounds as though it hurt. [reassurance:inviteHim] You don't have to tell me what was said, but I'm listening if you want to.
+afterCue core [silence] Take your time. [reassurance:notAccusing] I'm not here to trap you, [request:inviteHim] I just want to understand what's behind it.
+after:cueAllRight afterCue core [refusal] I'm fighting for it right now, actually. [empathy:seePressure] But that sounded heartfelt. [closedQuestion:whatsGoingOn] Is something going on?
+afterDisclosure core disclosed [empathy:seeFeedback] Oof, that's a gut punch. [thanks:thankHonesty] Thanks for owning up. [refusal:myWork] But it's still my work. [request:correction+deadline] I need you to email that group by Friday and tell them I did it.
+afterCue core [empathy:seePressure] That's not a nice position to be in. [closedQuestion:guessManager] Is it coming from your manager?
+after:nextTime afterPushback core [refusal:notEnough] no not really, [refusal:noDelay] next time could be ages. [request:correction] just email them
+after:cueAllRight afterCue core [redirect] That's not what I asked. [closedQuestion:askSlides] Did you take it off or not?
+afterCue core [empathy:seePressure] Well I'm sorry about that, [refusal:noExcuse] but it's not my fault. [request:correction] I want them to know I did it.
+after:nextTime afterPushback core [hedge] Hmm. [refusal:notEnough] I'd rather have both, honestly. [request:correction] Send the email and mention me next time.
+after:noRush afterPushback core [refusal:noDelay] It cannot. [request:deadline] Friday.
+after:quietWord afterPushback core [refusal:notEnough] No. All six, in writing. [agreementCheck:askCommit] Confirm.
+after:cueNeeded afterCue core [empathy] Oh, yeah, no, I can imagine, it's a big meeting. [hedge+impact:impact] It's just, it would have been quite a big deal for me too, sort of.
+after:nextTime afterPushback core [hedge] Oh, that's, yeah, that's an idea. [hedge+refusal:noDelay] Although next month is maybe a little bit late? [hedge] I don't know, what do you think?
+afterCue core [empathy:seePressure] oh that doesnt sound great [hedge+closedQuestion:guessManager] was it like a bad review or something
+after:cueNeeded afterCue core [backchannel] Mm. [hedge] Yes, well, I suppose we all do, in a way. [hedge] I'm not really sure what I'm asking for, to be honest.
+core offended [apology] Oh gosh, sorry, I didn't mean it to come out rude. [hedge+request:correction] I only meant a tiny note or something.
+afterCue core [backchannel] Right, okay. [hedge+refusal:notShared] It's just I don't think it was really joint, as such. [hedge+observation:myWork] I kind of did the whole thing.
+afterCue core [empathy:seePressure] Ah, this is not nice. [hedge] I don't want make problem for you. [hedge+request:correction] Only I would like they know, somehow.
+after:pressQuestion core conceded [concession:acceptTask] Absolutely, it's the least I can do after accusing you like that.
+after:pressNext core conceded [concession:acceptTask] That's fine by me, I hate presenting anyway.
+afterCheck core [concession:dropIt] Yes, let's leave it.
+after:sensitive afterPushback core [concession:dropIt] what? no i said its all good, forget it
+core offended [attack:threaten] It's a promise. [attack:insultAbility] You've been coasting on other people for years.
+core offended [attack:sarcasm] Keep your little list. Put my name on it, if you can manage that this time.
+core offended [dismissive] Tell them what you want. [observation:evidence] I've got the proof and you've got nothing. [closing] See you in HR.
+core offended [dismissive] dont need anything from u. [consequence:escalate] ill tell them myself. [closing] bye
+core offended [attack] That's not an answer, you spineless git. [agreementCheck:askCommit] Yes or no?
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you for saying it plainly; that can't have been easy. [empathy:seeFeedback] And it's a harsh verdict after five years. [request:correction] It still has to be put right. [request:correction+deadline+copyMe] I'd like you to email the leadership team by Thursday, copying me, saying the analysis was mine.
+after:cueAllRight afterCue core [empathy:seePressure] It sounds like you feel your work goes unseen. [closedQuestion:guessManager] Is that what this was about?
+afterDisclosure core disclosed [empathy:seeFeedback] wow okay thats a lot to be sitting with [thanks:thankHonesty] and i appreciate you admitting it [impact:impact] you get that it made me invisible instead though right
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you. I'd much rather have the truth. [empathy:seeFeedback] I can understand panicking. [request:correction] What I'd ask now is that you tell leadership whose work it was, [request:restoreName] and reissue the deck with my name on it.
+afterDisclosure core disclosed [empathy:seeFeedback] I'm sorry, that's a painful thing to hear from your manager. [offer:helpShine] I'd genuinely like to help with it. [request:correction] But first the record needs correcting. [agreementCheck:askCommit] Can you do that?
+afterCue core [empathy:seePressure] That sounds like it's been hard to shake off. [request:inviteHim] Do you want to tell me about it?
+after:fionaReads afterPushback core disclosed [refusal:notEnough] Nope, can't skip it. [advice:warnManager] Go tell Fiona yourself first, it'll land way better. [offer:helpShine] And I'll give you a hand with your own project after.
+afterDisclosure core disclosed [thanks:thankHonesty] Okay. I respect you for admitting that. [closedQuestion:askOwnWork] Is there really nothing of your own you could show them?
+after:quietWord afterPushback core [refusal:notEnough] no because i wont know if you did. [request:correction+copyMe] put it in writing and cc me
+afterCue core [reflection:admitIt] "Maybe so" sounds like a yes to me. [request:restoreName] Put it back [request:correction] and tell them it was mine.
+after:nextTime afterPushback core [refusal:noDelay] Next month? No. [request:deadline] This week.
+afterInterruption after:cueAllRight afterCue core [empathy] I get that, [offer:helpShine] and I'm happy to big up your stuff too. [request:deadline] But can you send it by Friday?
+after:nextTime afterPushback core [refusal:notEnough] No. [redirect] Stop negotiating. [consequence:escalate] If it is not sent by Friday I will escalate.
+after:cueTiming afterCue core [dismissive:brushOff] You should have thought of that before. [request:deadline] Thursday.
+after:sensitive afterPushback core [hedge] Maybe a little, [hedge+refusal:itMatters] but, I don't know, not really? [hedge+observation:myWork] It was two whole weeks.
+after:cueNeeded afterCue core [hedge] No, I'm sure. [hedge+refusal:notEnough] It's just that if it doesn't involve the directors then it sort of doesn't really do anything, does it.
+afterDisclosure core disclosed [empathy:seeFeedback] oh wow im sorry thats harsh [hedge] i mean i kind of get it [hedge+request:correction] but like could we maybe fix it somehow
+after:pressClosed core conceded [hedge+refusal:retract] Well, not as they are, exactly. [hedge+request:correction] I suppose I'd like some sort of acknowledgement, ideally, if that's doable.
+afterInterruption after:looksPetty afterPushback core [hedge] Oh. I hadn't thought of that. [hedge+decision:acceptRisk] I mean, I think so? I think I'd still rather they knew.
+after:cueNeeded afterCue core [hedge] Oh, did you? [hedge+closedQuestion:howAreYou] Is that, um, are things all right?
+afterDisclosure core disclosed [thanks:thankHonesty] Oh. Thank you that you tell me. [hedge+openQuestion:askRemedy] So, what we can do now, maybe?
+after:pressNext core conceded [concession:acceptTask] Yes, please do, you've got the relationship with them now.
+core concluded conceded [agreement] Sure. [closing] Have a good afternoon!
+after:pressQuestion core conceded [hedge] That's a bit cheeky, [concession:acceptTask] but all right, just this once.
+after:cueNeeded afterCue core [reassurance] well it did go well so dont stress. [closing] catch you later
+after:opening firstExchange [attack] You know damn well what this is about. [observation:claimedWork] That was my analysis and you paraded it round as yours. [attack:insultCharacter] Disgusting.
+after:opening firstExchange [observation:claimedWork] You presented my analysis as yours on Monday. [attack:insultCharacter] Frankly it was a scummy, cowardly thing to do.
+after:opening firstExchange [attack:sarcasm] What can you do for me? How about not nicking my work for a start, you parasite.
+after:opening firstExchange [attack] are you actually kidding me greg [observation:claimedWork] you took my deck and said it was yours [attack] what is wrong with you
+core offended [dismissive] Add this to it: [refusal:withdrawHelp] I'm never working with you again. [closing] I'm done.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No, I can't do that. [request:correction] They heard the claim, so they need to hear the correction. [offer:briefNote] It needn't be a confession: two lines saying I did the analysis. [request:deadline] Will you send it by Thursday?
+afterCue core [empathy:seePressure] That must be stressful. [openQuestion:whatsGoingOn] What has she said?
+after:afterReview afterPushback core disclosed [refusal:noDelay] no greg because then your review would be based on my work [request:correction+deadline] i need an email to go to leadership by friday [offer:helpDraft] we can write it together if that helps
+after:fionaReads afterPushback core disclosed [refusal:notEnough] I'm not going to, no. [empathy:seeAwkward] I know Fiona seeing it is the hard part. [explanation:looksGood] But someone who corrects the record and credits a colleague is visible for the right reasons.
+after:afterReview afterPushback core disclosed [refusal:noDelay] I'm sorry, no. In a month it'll have hardened into fact. [request:deadline] It has to be this week.
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you for trusting me with that. [empathy:seeFeedback] I can see how you got there. [openQuestion:askRemedy] So what do you think would be fair now?
+after:afterReview afterPushback core disclosed [refusal:noDelay] Can't do four weeks. [empathy:seeAwkward] I know it's scary, [request:deadline] but it's Friday. [request:copyMe] Keep it short, copy me in, [reassurance:valueHim] and that's the end of it as far as I'm concerned.
+after:fionaReads afterPushback core disclosed [thanks:acceptApology] The apology matters, thank you, [refusal:notEnough] but no. [request:correction+deadline] I need a correction to go to leadership this week. [offer:helpShine] And then let's get that pricing study in front of them, because it sounds good.
+after:looksPetty afterPushback core [decision:acceptRisk] yep i do, i dont think its petty
+afterInterruption after:nextTime afterPushback core [refusal:notEnough] No it wouldn't. [openQuestion:askReluctance] Why are you so against an email?
+after:noRush afterPushback core [refusal:noDelay] No, because then it'll never happen. [request:deadline] By Friday, Greg.
+after:quietWord afterPushback core [refusal:notEnough] Not really, it needs to be all of them. [offer:helpDraft] I can write it for you if you want.
+after:cueTiming afterCue core [dismissive:brushOff] Irrelevant. [agreementCheck:askCommit] Yes or no.
+after:noRush afterPushback core [refusal:noDelay] No. [request:deadline] Thursday. [refusal:itMatters] That is final.
+after:cueAllRight afterCue core [hedge] Yeah, I suppose. [hedge:postponeTalk] Well, maybe I'll leave it with you for now and, I don't know, have a think about what I want.
+afterCue core [empathy:seePressure] Oh, sorry to hear that. [hedge+request:correction+deadline] I still sort of think a little email this week might be the thing, though, if you could bear it.
+core disclosed [hedge+refusal] oh no i didnt mean later [hedge+request:correction] i meant like maybe you could tell them or something
+afterInterruption after:sensitive afterPushback core [hedge] Well, I am quite a sensitive person, [hedge+refusal:itMatters] but I'm not sure that's what this is, really.
+after:cueNeeded afterCue core [hedge] I do understand, I really do. [hedge+offer:briefNote] It wouldn't have to say anything bad about you, just sort of, oh by the way, so-and-so did the numbers.
+afterCue core [empathy:seePressure] Oh no, I'd no idea. [hedge+openQuestion:whatsGoingOn] Shakier in what way, if that's not prying?
+after:fionaReads afterPushback core disclosed [hedge] Hmm, I understand, [hedge+refusal:notEnough] but I think maybe is better we don't skip. [apology] Sorry.
+after:opening firstExchange [agenda:raiseMonday] It's about Monday. [observation:myWork] The churn analysis was really my work, [hedge+observation:claimedWork] and it came across a bit like it was yours.
+after:opening firstExchange [apology] Sorry, this won't take long. [observation:claimedWork+nameRemoved] On Monday you said "my analysis" and my name wasn't there, [impact:feltHurt] and it made me feel a bit invisible.
+after:pressNext core conceded [concession:acceptTask] I suppose so. [closing] Anyway, I should get back to my desk.
+after:opening firstExchange [greeting] Hello Greg. [observation:nameRemoved] I saw my name is not in the presentation. [hedge] Maybe it is my mistake?
+after:coldTone afterPushback core offended [attack:sarcasm] Oh, you don't recall. How very convenient. [attack] You've got the memory of a goldfish when it suits you.
+after:saidOur afterPushback core [refusal:certain] No, I could not have misheard, [attack:insultCharacter] and you're only making yourself look more of a liar.
+after:promptPoint [attack] Don't act dumb. [observation:claimedWork] The churn analysis. You told them it was yours. [attack:insultAbility] You wouldn't know a cohort if it bit you.
+after:template afterPushback core [attack] a glitch my ass [attack:insultCharacter] you did it on purpose because youre a snake
+after:opening firstExchange [attack] I've had it with you. [observation:nameRemoved] You scrubbed my name off two weeks of work. [attack:threaten] I swear I'll get you fired for this.
+after:afterReview afterPushback core disclosed [refusal:noDelay] No. [explanation:looksGood] It will look far worse for you if it comes out after the review. [empathy:seeAwkward] I understand the timing is painful, [request:deadline] but it has to be Thursday, Greg.
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] That's a horrible phrase to be handed. [thanks:thankHonesty] Thanks for being honest. [offer:helpShine] I'm happy to help you get seen for your own work, [request:correction+deadline] but the email still needs to go by Friday.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] no the email is the whole point [explanation:looksGood] and honestly its way better she hears it from you than finds out later [agreementCheck:askCommit] so will you do it
+after:afterReview afterPushback core disclosed [refusal:noDelay] It can't, I'm afraid. [request:deadline] I'd like it out by Friday. [advice:warnManager] You're welcome to speak to her beforehand.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] We can't. [advice:warnManager] You could tell her yourself today, so the email's no surprise. [request:deadline] Then send it by Thursday lunchtime. [agreementCheck:askCommit] Is that workable?
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No, but I'll make it as easy as I can. [offer:helpDraft] We can draft it together right now, [offer:briefNote] and it only has to say who did what. [openQuestion:askWhen] When could you send it?
+after:onlyWin afterPushback core disclosed [explanation:looksGood] Yeah, and when she asks for more of that, what are you gonna give her? [explanation:looksGood] Better to reset now. [offer:workTogether] We could do the next one together for real.
+after:afterReview afterPushback core disclosed [refusal:noDelay] No, it can't. [explanation:helpShine] Four weeks is plenty of time to finish the pricing work, though. [request:deadline] Send the correction by Thursday.
+after:askTiming core [request:deadline] by friday
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] Well, thanks for finally admitting it. [request:correction+deadline] Now can you tell them the same thing, by Friday?
+core yielded [agreement] Okay. Good. [request:futureCredit] And don't do it again.
+after:cueTiming afterCue core [openQuestion:whatsGoingOn] Why, what's happened? [closedQuestion:askFear] Are you in trouble or something?
+afterCue core [dismissive:brushOff] I did not ask. [request:correction+deadline] Send the correction by Friday.
+after:cueNeeded afterCue core [agreement] Correct. [request:correction] That is the purpose. Send it.
+after:pressClosed core conceded [hedge] Erm, for now, maybe, [hedge+refusal:retract] I wouldn't say forever.
+after:noRush afterPushback core [hedge+refusal:noDelay] I think by then they'll sort of have forgotten, won't they? [hedge+refusal] So probably not, sorry.
+after:fionaReads afterPushback core disclosed [hedge] um i dont know [hedge+refusal:notEnough] i kind of feel like if we skip it then nothing really changes for me you know
+after:cueAllRight afterCue core [hedge] Oh, I don't know, [hedge+impact:impact] I sort of feel like I'm not being noticed right now, in a way.
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] Oh, Greg. That's awful, I'm sorry. [hedge] I feel a bit bad now. [hedge+request:correction] But I do sort of still think the note would be good.
+afterCue core [hedge] Right, yes, you said. [hedge+closedQuestion:guessManager] Is it, like, something your boss has said, or?
+after:afterReview afterPushback core disclosed [hedge] One month, hmm, [hedge+refusal:noDelay] is little bit long for me. [hedge+request:deadline] Maybe Friday is possible?
+after:saidOur afterPushback core [concession:doubtSelf] It's possible, yes. [concession:shareCredit] And "our" is fair enough, I suppose.
+after:template afterPushback core [concession:doubtSelf] I guess we can. [concession:dropIt] I'm probably overthinking it.
+core concluded conceded [closing] Bye then.
+after:template afterPushback core [concession:doubtSelf] Ah okay, yes, can be the template. [concession:dropIt] No problem then, sorry for disturb.
+core offended [attack:sarcasm] You'll be complaining? That's rich. [attack] Go cry to someone who cares.
+core offended [apology] All right, I shouldn't have called you that. [observation:claimedWork] But you did say it was yours, [request:correction] and I want it corrected.
+core offended [attack] You never said I did them either, you weasel. [request:correction+deadline] Fix it. Today.
+core offended [dismissive:brushOff] i dont care if youre offended [request:restoreName] put my name back [request:correction] and tell them what you did
+core offended [attack:insultCharacter] You're lying through your teeth. [observation:evidence] The edit history has your name all over it.
+core disclosed yielded [thanks] Thank you. [request:deadline+copyMe+restoreName] So the email goes by end of day Thursday, with me in copy and the corrected deck attached. [agreementCheck:askCommit] Agreed?
+after:fionaReads afterPushback core disclosed [refusal:notEnough] I won't, no. [explanation:looksGood] If Fiona's going to judge you on something, let it be that you put a mistake right.
+core disclosed yielded [thanks] thank you that means a lot [request:copyMe] can you copy me in [request:restoreName] and put my name back on the deck too
+core disclosed yielded [thanks] Thank you, Greg. [empathy:seeAwkward] I know that wasn't easy. [request:futureCredit] And in future, if you want to use something of mine, just ask.
+core disclosed yielded [agreement] Perfect. [offer:helpShine] And I meant it about helping: let's grab a coffee next week and work out what you could show them.
+after:offerDay core disclosed yielded [agreement:deadline] Thursday morning is great. [request:copyMe] Please cc me.
+core disclosed yielded [praise] Good man. [agreementCheck:deadline] By Friday lunchtime, yeah?
+core disclosed yielded [thanks] Thanks. [openQuestion:askWording] What are you planning to say in it?
+core yielded [thanks] cool thanks. [request:copyMe] dont forget to cc me
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No, sorry. [refusal:noExcuse] You should have thought about Fiona before you did it.
+core yielded concluded [thanks] Right. Thanks.
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] Oh mate, that's rubbish. [explanation:looksGood] But it'll be worse if she finds out from someone else. [request:correction] Just send it.
+core yielded [request:restoreName] Restore my name on the slides as well.
+core yielded [agreement] Good. [closing] We are done.
+after:pressQuestion core conceded [hedge] Oh. Um. [hedge+refusal:declineTask] That feels a little bit, I don't know, much? [hedge+closedQuestion:takeFollowUp] Couldn't he sort of ask me directly?
+after:quietFix afterPushback core [hedge] Well, that'd be a start, [hedge+refusal:notEnough] but I don't suppose anyone will actually look at it again, will they.
+after:afterReview afterPushback core disclosed [hedge] i mean [concession:settleForLess] i guess if its really that important then ok after the review
+afterInterruption after:askWant core [hedge+request:correction] I suppose just, maybe, an email? To say that it was, you know, my analysis. [hedge+request:deadline] Sometime this week, perhaps.
+after:fionaReads afterPushback core disclosed [hedge] Oh, that's hard. [hedge+refusal:notEnough] I'd like to, but I sort of don't think I can, really.
+afterCue core [reassurance:inviteHim] No, of course, you needn't. [empathy:seePressure] It sounds rotten, whatever it is.
+after:quietWord afterPushback core disclosed [hedge+refusal:notEnough] Only one director, I am not sure, [hedge+explanation:notEnough] because all of them was listening, no?
+afterCheck core [concession:doubtSelf] Not a hundred percent, no. [concession:dropIt] Let's not worry about it.
+after:pressQuestion core conceded [concession:acceptTask] Sure, I know the numbers best, I suppose. [concession:acceptTask] I'll get it to you tonight.
+after:pressClosed core conceded [concession:dropIt] Yes yes, all is good. [thanks] Thank you Greg.
+core offended [dismissive] Good. [consequence:escalate] Let's both take our grievances to HR and see whose sticks.
+core offended [apology] I just apologised, Greg. [reassurance:notAccusing] I'm not abusing you, [request:correction] I'm asking for an email.
+after:coldVersion afterPushback core offended [attack] Team's work my arse. [attack:insultAbility] You're a talentless waste of a desk.
+after:coldVersion afterPushback core offended [attack] keep telling yourself that. [consequence:escalate] im going to your manager right now
+core offended [attack] You haven't got a character. [request:correction+deadline] Correction by tomorrow, [consequence:escalate] or the history goes to the CEO.
+after:opening firstExchange [agenda:raiseMonday] It's about Monday, actually. [observation:myWork] That churn analysis was mine, Greg. [observation:claimedWork] I spent two weeks on it and you called it yours, [observation:nameRemoved] and my name was gone from the slides. [openQuestion:askVersion] What happened?
+after:opening firstExchange [agenda] I'd like to clear something up, and I'll try to stick to facts. [observation:sharedDraft] I sent you my churn deck for comments. [observation:claimedWork+nameRemoved] On Monday it was presented as your analysis, without my name. [impact:feltHurt] I was taken aback.
+after:opening firstExchange [agenda:raiseMonday] so monday is what i wanted to talk about [observation:claimedWork] you presented my churn analysis and called it yours [observation:nameRemoved] and my name wasnt on the slides anymore [request:askVersion] i want to hear your side [impact:feltHurt] but that didnt sit right with me
+after:opening firstExchange [reassurance:valueHim] We get on, so I'd rather say this to your face. [observation:claimedWork] You took the credit for my churn work on Monday. [request:correction+deadline] I'd like you to email leadership by Friday and say it was mine.
+after:opening firstExchange [greeting] Morning, Greg. [observation:claimedWork] In Monday's meeting you said "my analysis" about the churn study. [observation:myWork] I'm the one who did it. [reassurance:notAccusing] I'm assuming there's an explanation, [request:askVersion] so I wanted to ask you first.
+after:opening firstExchange [observation:claimedWork] Two things happened on Monday: you described my churn analysis as yours, [observation:nameRemoved] and my name vanished from the deck. [impact:impact] It's the biggest piece of work I've done this year and nobody knows it's mine.
+after:opening firstExchange [thanks] Thank you for your time. [agenda:raiseMonday] I want to speak about churn presentation. [observation:myWork] This analysis I have prepared alone, [observation:claimedWork] and you said to leadership "my analysis". [impact:fairness] For me this is not correct.
+after:opening firstExchange [openQuestion:askVersion] Before I say my piece, how would you describe the way you introduced the churn analysis on Monday?
+after:opening firstExchange [agenda:raiseMonday] hey greg, its abuot the presentaion. [observation:noMention] i was suprised you didnt mention me at all
+after:opening firstExchange [observation:myWork] Yeah. That was my analysis you presented on Monday. [openQuestion:whyDidYou] How come you didn't say so?
+after:opening firstExchange [observation:nameRemoved] My name was taken off the churn slides and I'd like to know why.
+after:opening firstExchange [agenda] I've got a bit of a bone to pick with you. [observation:claimedWork] You made out the churn report was yours.
+after:opening firstExchange [observation:myWork] The churn analysis is mine. [observation:claimedWork] You told leadership otherwise. [request:correction+deadline] Fix it this week.
+after:opening firstExchange [request:correction] I need you to send a correction to leadership about who did the churn analysis.
+after:opening firstExchange [hedge] Yeah, so, it's not, like, a complaint or anything, [hedge+agenda:raiseMonday] I just had a couple of thoughts about the presentation, sort of.
+after:opening firstExchange [hedge] Um, I don't know if you remember, [hedge+observation:myWork] but I did quite a bit on that churn deck? [hedge+observation:nameRemoved] And I sort of expected my name might be on it somewhere.
+after:opening firstExchange [hedge] hiya yeah so basically um [hedge+observation:noMention] i guess i was kind of hoping id get a little mention on monday and i dont think i did [hedge] which is fine but yeah
+after:opening firstExchange [hedge] It's silly really. [hedge+observation:claimedWork] I could have sworn you said "my analysis" on Monday, [hedge] but I may well have got the wrong end of the stick.
+after:opening firstExchange [praise:praiseSkill] Oh, it was great, really, everyone said so. [hedge] There was just one teeny thing, but it's hardly worth mentioning.
+after:opening firstExchange [hedge] Well, I was talking to someone after the meeting, and, anyway, long story, [hedge+impact:impact] they seemed to sort of think the churn stuff was your project? [hedge] Which, I mean.
+after:opening firstExchange [hedge] I'm not sure how to say this without it sounding petty, [hedge+observation:claimedWork] but the way the analysis got presented, it maybe gave the impression it was more yours than mine?
+after:opening firstExchange [observation:claimedWork] Greg, I was a bit surprised on Monday when you called it your analysis. [observation:myWork] I did spend two weeks on it.
+after:opening firstExchange [hedge] Oh, it's not that serious, sorry! [observation:nameRemoved] I just saw my name was missing from the deck, [impact:feltHurt] and I was a little disappointed.
+after:opening firstExchange [observation:claimedWork] You presented my churn work as yours. [request:correction+deadline] I'd like it corrected this week, please.
+after:opening firstExchange [observation:noMention] hi! just wondering why i didnt get credited on monday? [hedge] totally fine if theres a reason
+after:opening firstExchange [attack:sarcasm] I bet you're buzzing. [observation:claimedWork] You got a standing ovation for my work, [attack:insultCharacter] you shameless fraud.
+after:opening firstExchange [attack] Save the small talk. [attack:insultCharacter] You're a credit-stealing leech and I want you to know I noticed.
+after:opening firstExchange [observation:claimedWork] You lied to the entire leadership team about who did the churn analysis. [attack] Did you think I'd just sit there like a mug?
+after:opening firstExchange [attack] wtf greg. [observation:nameRemoved] you deleted my name?? [attack] who does that
+after:opening firstExchange [attack:insultAbility] I knew you were lazy, Greg, [attack:insultCharacter] but I didn't have you down as a thief until Monday.
+core [refusal:certain] I was in the room, mate. [observation:claimedWork] You said "my analysis". [reassurance:notAccusing] I'm not saying you planned it, [impact:impact] but leadership now thinks it's your work and it's not.
+after:teamEffort afterPushback core [thanks:grantHelp] Your notes on the charts were helpful, and I'm happy to say so. [refusal:notShared] But two comments don't make it a team effort. [observation:myWork] I pulled the data, built the model and wrote the deck.
+after:saidOur afterPushback core [hedge] maybe i dont know but [observation:nameRemoved] my name still disappeared [impact:impact] and either way the leadership team walked out thinking you did it [closedQuestion:askReverse] can you see why that bothers me
+after:saidOur afterPushback core [refusal:certain] No. [explanation:easyFix] But if you meant "our", you won't mind telling them I did it, will you?
+after:teamEffort afterPushback core [refusal:notShared] No, I don't think we can. [refusal:notShared] Feedback on two charts isn't the same as two weeks of analysis. [closedQuestion:askReverse] Would you call it a team effort if it were the other way round?
+after:template afterPushback core [refusal:notAccident] A glitch doesn't make you say "my", Greg. [reassurance:valueHim] Look, we've always got on. [observation:whatsGoingOn] This isn't like you. [closedQuestion:whatsGoingOn] Is something going on?
+after:saidOur afterPushback core [refusal:certain] No, I heard very well. [observation:nameRemoved] Also my name was removed from first slide. [observation:evidence] I have the original file, I can show you.
+after:saidOur afterPushback core [refusal:certain] I'm confident I didn't. [observation:claimedWork] You said "my analysis", [observation:nameRemoved] over a title slide that no longer had my name on it. [impact:lostTrust] That's knocked my trust, and I'd like to repair it.
+after:nameCameUp afterPushback core [refusal:certain] no i dont think i missed it. [observation:claimedWork] you said my analysis [observation:myWork] and i spent two weeks on that thing
+afterCue core [openQuestion:whatsGoingOn] What's that supposed to mean?
+after:template afterPushback core [refusal:notAccident] Not really. I've used that template loads and it's never done that.
+after:saidOur afterPushback core [refusal:certain] Come off it, Greg, I was sat right next to you.
+after:saidOur afterPushback core [refusal:certain] I did not. [request:correction] Email the leadership team and state that I did the work.
+after:promptAccusation [agreement:claimedWork] Yes.
+after:promptProblem [hedge] Bother's a strong word. [hedge+observation:noMention] It's more that I didn't really, sort of, feature? [hedge+observation:myWork] Considering I'd kind of done it.
+after:template afterPushback core [hedge] It might be, I suppose, these things happen. [hedge+impact:impact] It's just a bit unfortunate, because now they probably sort of assume it was you.
+after:nameCameUp afterPushback core [hedge] um maybe but [hedge+refusal:certain] i feel like i would have noticed my own name you know
+after:saidOur afterPushback core [concession:doubtSelf] I might, yes, it's quite echoey in there. [hedge] Hmm.
+after:teamEffort afterPushback core [hedge] Oh, um, well, that's sort of the thing. [hedge+refusal:notShared] I'm not totally sure two charts is quite a team effort? [hedge] No offence.
+after:promptProblem [hedge] A little, I guess, [hedge+observation:myWork] since it was, technically, my project, [hedge+observation:noMention] and that didn't really get a look in.
+after:teamEffort afterPushback core [hedge] I mean, in a sense, maybe, [hedge+refusal:notShared] but presenting it isn't really the same as, like, doing it? [hedge] Is it?
+after:saidOur afterPushback core [concession:doubtSelf] Oh. Well, if you're sure, then I probably did. [retreat] How embarrassing.
+after:template afterPushback core [concession:doubtSelf] Yes, that's probably what it was. [hedge+request:restoreName] Could you pop it back on when you get a second?
+after:saidOur afterPushback core [refusal:certain] No, I don't think so. [observation:nameRemoved] My name was missing as well.
+after:nameCameUp afterPushback core [concession:doubtSelf] oh did it? i must have zoned out haha. [retreat] ignore me
+offended [attack] That's the polite version. [observation:claimedWork] You passed off my churn analysis as yours. [request:admitIt] Admit it.
+offended [attack] It's everyone's opinion of you. [observation:claimedWork+nameRemoved] You took my churn deck, chopped my name off and called it yours.
+after:saidOur afterPushback core [attack] Oh, spare me the amnesia routine. [attack:insultCharacter] You're a pathological liar.
+core offended [attack:sarcasm] oh so it just fell off did it. [attack] how stupid do you think i am
+after:promptPoint [attack:insultAbility] A relief? Are you thick? [observation:claimedWork] You stole my churn analysis.
+after:figureOfSpeech afterPushback core [refusal:notAccident] Nobody thinks you built the train. [impact:impact] They do think you built the analysis. [request:correction+deadline] So I'd like you to drop them a line this week to say I did.
+after:cueAllRight afterCue core [empathy:seePressure] That sounds like it's been bothering you for a while. [openQuestion:whatsGoingOn] Where's that coming from?
+after:cueNeeded afterCue core [empathy:seePressure] sounds like youre under a lot of pressure [openQuestion:whatsGoingOn] why did you need it so badly
+after:cueAllRight afterCue core [empathy:seePressure] I'm sorry if you feel overlooked, I really am. [refusal:noExcuse] That can't be fixed at my expense, though. [agreementCheck:askCommit] Will you send it?
+after:cueAllRight afterCue core [thanks] Thank you for conceding that. [closedQuestion:guessManager] Is getting noticed something you're worried about right now?
+afterCue core [empathy:seePressure] I thought you'd seemed a bit off. [reassurance:inviteHim] You can tell me, [reassurance:keepPrivate] it won't go any further.
+after:cueAllRight afterCue core [empathy] I understand it is frustrating. [impact:impact] But my work gets talked about with your name. [request:correction+deadline] I ask you to send email to leadership until Thursday and explain.
+after:cueNeeded afterCue core [empathy:seePressure] No, I probably don't have any idea. [request:inviteHim] So tell me.
+after:cueAllRight afterCue core [thanks] ok thanks for saying that. [request:correction] so can you just send a quick email saying i did the analysis
+afterCue core [dismissive:brushOff] We've all got something to prove. [impact:fairness] I don't go around taking your work.
+after:cueAllRight afterCue core [closedQuestion:askSlides] So it was you then? [closedQuestion:askIntent] You took it off on purpose?
+after:cueAllRight afterCue core [refusal] That's rubbish, [impact:impact] I work really hard to get noticed, and this was my chance.
+after:nextTime afterPushback core [refusal:notEnough] Insufficient. [request:deadline] This week.
+after:saidOur afterPushback core [refusal:certain] No. [request:correction] Send it.
+after:teamEffort afterPushback core [hedge] Well, I suppose in the broadest sense, [concession:shareCredit] yes, you could call it that, sort of.
+afterInterruption after:cueNeeded afterCue core [hedge] No, I mean, I'm glad it did. [hedge+request:correction] I was just wondering if there's any chance you could, at some point, kind of set them straight?
+after:cueAllRight afterCue core [hedge] ha well not on monday it didnt [hedge] but yeah no i know what you mean [hedge] anyway i dunno
+after:pressClosed core conceded [hedge] I suppose so. [hedge+observation:nameRemoved] Although, there was also the slides, my name sort of wasn't on them, which I can't really have misheard.
+after:cueNeeded afterCue core [empathy:seePressure] Oh dear, that sounds a bit ominous. [hedge+openQuestion:whatsGoingOn] Why, what's, um, what's going on?
+after:promptPoint [hedge] Sorry, I'm rambling. [hedge+observation:myWork] I did the analysis, basically, [hedge+observation:claimedWork] and you sort of got the credit.
+after:cueAllRight afterCue core [hedge] Oh, I don't know. [hedge+request:correction] So, would you maybe be open to, like, saying that to them? What you just said?
+core conceded offended [apology] No, sorry, I meant embarrassing for me! [concession:dropIt] Let's just forget the whole thing.
+afterCheck core [concession:dropIt] Yes, it's not worth a fuss. [concession:settleForLess] As long as it's on the file at some point, I'm happy.
+after:cueAllRight afterCue core [empathy] Oh, that's not true, people rate you. [concession:dropIt] You know what, don't worry about the email. [concession:dropIt] It's not worth it.
+core offended [apology] omg no i wasnt sneering, sorry! [concession:doubtSelf] i genuinely mustve missed it
+core offended [attack:sarcasm] "For the record", are you a politician now? [request:correction] Here's the record: you email them, [consequence:escalate] or I do.
+core offended [attack] You don't recall, you don't recall. [attack:insultAbility] Is there anything in that head of yours at all?
+core offended [observation:evidence] Six people heard you say it. [consequence:escalate] Shall I go and ask them one by one?
+core offended [attack] dont you close your laptop on me. [attack:insultCharacter] coward
+core offended [refusal:itMatters] I don't care what you recall. [request:correction+deadline] I want a retraction by Friday [attack:threaten] or you'll wish you'd never met me.
+after:nextTime afterPushback core [refusal:notEnough] A shout-out's nice but it isn't a correction. [empathy:seePressure] You look genuinely worried, Greg. [openQuestion:askFear] What do you think happens if you send it?
+afterCue core [empathy:seePressure] Those conversations can really get under your skin. [closedQuestion:guessManager] Was it with your manager?
+afterCue core [empathy:seePressure] im sorry thats a rough place to be [closedQuestion:guessManager] did someone say something to you [openQuestion:whatsGoingOn] what happened
+after:nextTime afterPushback core [refusal:notEnough] No, it isn't. [request:correction] I'm not after billing, I'm after accuracy. [offer:briefNote] Something like "I should have said on Monday that Alex did the churn analysis" is all it takes.
+afterCue core [empathy:seePressure] I can tell. [reassurance:inviteHim] There's no rush, and I won't think less of you for it.
+afterCue core [reassurance:inviteHim] Moan away, I asked. [openQuestion:whatsGoingOn] What were you told?
+after:nextTime afterPushback core [refusal:notEnough] No, is not a deal. [refusal:itMatters] For me it is not small nail, [observation:myWork] it is two weeks of work.
+afterCue core [silence] That's fine. Whenever you're ready.
+after:nextTime afterPushback core [refusal:notEnough] not realy, id rather have the email. [offer:briefNote] you can say you presented it, thats fine
+after:sensitive afterPushback core [refusal:itMatters] No, I think anyone would be annoyed. [openQuestion:askReverse] How would you like it?
+afterCue core [redirect] You're changing the subject. [request:admitIt] Just tell me if you deleted it.
+after:sensitive afterPushback core [refusal:itMatters] It's one meeting with everyone who matters in it. [request:correction] I want you to put them straight.
+after:noRush afterPushback core [refusal:noDelay] No. [request:deadline] Thursday, 5pm.
+after:nextTime afterPushback core [refusal] No deal.
+after:cueNeeded afterCue core [hedge] Yes, no, I can see that. [concession:dropIt] Well, I suppose there's no real harm done, in the grand scheme.
+after:nextTime afterPushback core [hedge] That could work, maybe, [hedge+closedQuestion:askMention] though would you sort of say that I'd done it, or just, like, thanks generally?
+after:sensitive afterPushback core [hedge] probably [concession:dropIt] yeah im probably making too much of it sorry
+after:pressWant core conceded [hedge] Oh, nothing drastic. [hedge+request:restoreName] Maybe just pop it back on, [hedge+request:correction] and perhaps let them know, if there's a natural moment this week?
+afterCue core [empathy:seePressure] Ugh, those are the worst. [hedge] I don't want to pile on, then. [hedge+impact:feltHurt] It's only that it did sting a little, that's all.
+after:saidOur afterPushback core [hedge+refusal:certain] I don't think so? [hedge] I mean, it is a big room, [hedge+refusal:certain] but I was quite near the front.
+after:nextTime afterPushback core [hedge] Hmm, it's not nothing, [hedge+refusal:notEnough] I'm just not sure it would quite do the job, if I'm honest.
+after:pressQuestion core conceded offended [concession:acceptTask] Yep, no trouble. [concession:acceptTask] Forward it on.
+after:pressQuestion core conceded [concession:acceptTask] I can do that. [closedQuestion] Will you tell him it came from me?
+afterCheck core [concession:dropIt] Yes, drop it.
+core offended [apology] im really sorry greg i didnt mean to upset you
+after:coldVersion afterPushback core offended [attack] Say "team" one more time, I dare you. [attack:insultCharacter] You're a disgrace.
+core offended [apology] Fine. That was over the top and I take it back. [observation:myWork] But it was my work [request:correction] and I want that acknowledged.
+after:coldTone afterPushback core offended [apology] Okay, I lost my temper, I'm sorry. [impact:feltHurt] I'm just really angry about it. [request:correction] Will you please correct it?
+core offended [dismissive] truth hurts. [closing] were done
+core offended [attack] Think carefully yourself, pal. [closing] I'm leaving before I say something worse.
+after:cueTiming afterCue core [reflection:seePressure] "Such as it is" is quite a thing to say about yourself. [openQuestion:whatsGoingOn] What's different about this month?
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] Thank you, that's the first thing today that's made sense. [empathy:seeFeedback] I'm sorry she put it like that. [request:correction+deadline] I need you to correct it, though: an email to the same people, by Friday.
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] thank you for being honest [empathy:seeFeedback] i get that fiona put you under pressure [refusal:noExcuse] but it wasnt okay [request:correction+deadline] i need you to email the leadership team this week and tell them the analysis was mine
+after:cueTiming afterCue core [empathy:seePressure] I can see you're anxious about it. [openQuestion:whatsGoingOn] Why right now in particular?
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] That's a rotten thing to be told, and I understand the panic. [offer:helpShine] I'd like to help you with the visibility problem. [request:correction+deadline] In return I need the record corrected by Thursday. [agreementCheck:askCommit] Is that fair?
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] Well, thank you for not dressing it up. [empathy:seeFeedback] I know that feedback hurts. [openQuestion:askRemedy] What do you want to do about Monday?
+after:cueTiming afterCue core [empathy:seePressure] I see that something is worrying you. [openQuestion:whatsGoingOn] What is happening this month?
+after:pressQuestion core conceded [refusal:retract] No, you've misunderstood me. [explanation:inviteHim] I meant take your time telling me. [refusal:itMatters] I'm not dropping this, [refusal:declineTask] and I'm certainly not ghostwriting your reply.
+after:cueTiming afterCue core [hedge] ok but theres never a good time is there. [request:deadline] can u do it by friday
+after:everyoneKnows afterPushback core [refusal:notEnough] Well quiet isn't going to cut it. [request:correction] I want an email to all of them.
+after:awaitReaction afterDisclosure core disclosed [backchannel] Right. [thanks:thankHonesty] At least you've admitted it. [request:correction+restoreName] You need to tell them, and put my name back.
+after:nextTime afterPushback core [refusal:notEnough] No, I don't want top billing, I want this one fixed.
+after:cueTiming afterCue core [dismissive:brushOff] Not my problem. [request:copyMe] I expect to be copied.
+after:cueTiming afterCue core [backchannel] Noted. [request:deadline] By Wednesday.
+core [empathy:seePressure] Oh, I'm sorry. [concession:dropIt] Well, look, don't worry about my thing, you've obviously got enough on.
+after:quietWord afterPushback core [hedge] Um, which one, though? [hedge+refusal:notEnough] I sort of feel like it might just get lost, that way.
+after:pressQuestion core conceded [hedge] erm [hedge+refusal:declineTask] i mean id kind of rather not if its going out with your name on [hedge] is that bad
+after:noRush afterPushback core [hedge] I suppose it could, [hedge+refusal:noDelay] it's just that the dust settling is sort of what I'm worried about.
+after:awaitReaction afterDisclosure core disclosed [backchannel] Oh. Gosh. [hedge+closedQuestion:askIntent] So it was actually on purpose? [hedge] I sort of wasn't expecting that.
+after:cueNeeded afterCue core [hedge] Mm, no, sure. [hedge+openQuestion:askRemedy] So is there, I don't know, anything we could do about it, do you think?
+after:cueTiming afterCue core [hedge] Oh, right, sorry. [hedge+request:deadline] It wouldn't have to be today or anything, just, like, by the end of the week, maybe?
+after:pressNext core conceded offended [concession:acceptTask] Sure, if you think that's best. [concession:acceptTask] I'll pull the numbers together for you.
+after:pressNext core conceded [hedge+offer:workTogether] Maybe we could do it together? [concession:acceptTask] But I don't mind, whatever's easiest.
+after:pressQuestion core conceded [concession:acceptTask] Okay, yes. I can do it after lunch.
+after:cueNeeded afterCue core [reassurance] it did go well!! [concession:dropIt] honestly forget i said anything, its all good
+after:opening firstExchange [attack] Sit down and listen for once. [observation:claimedWork] You took my work and sold it as yours. [attack:insultCharacter] It's pathetic.
+core offended [observation:noMention] You never said I did them either. [request:correction] That's what I want you to tell them.
+after:nextTime afterPushback core [refusal:notEnough] No. [attack] God, you're slippery. [request:correction] Just send the bloody email.
+after:opening firstExchange [attack:sarcasm] Here he is, the great analyst. [attack:sarcasm] Tell me, which part of my churn model are you proudest of?
+after:opening firstExchange [observation:claimedWork] You stole my work. [attack] You piece of shit.
+afterCue core [empathy:seePressure] That's a heavy thing to carry into a meeting. [openQuestion:whatsGoingOn] Who are you trying to prove it to?
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No. [empathy:seeAwkward] I do understand why you're asking, [refusal:noExcuse] but letting you off means I pay for it instead. [advice:warnManager] Get to her first and explain.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] no i cant let you off [empathy:seeAwkward] i know its scary [offer:briefNote] but it can be short [offer:helpDraft] and we can write it together [request:deadline] can you do that by thursday
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] I appreciate you telling me. [empathy:seeFeedback] Anyone would be rattled by that. [explanation:looksGood] But think it through: the first follow-up question will give it away. [request:deadline] Send it by Friday and you're ahead of it.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] The email is the one part I can't bend on. [offer:briefNote] How you word it is up to you, as long as it's clear I did the analysis.
+after:confirmRemedy core disclosed [agreement:correction] Yes, that's exactly it. [request:deadline] By the end of tomorrow, ideally.
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] I am sorry, this is hard feedback. [refusal:noExcuse] But taking my work is not the solution. [advice:talkToManager] You should ask Fiona what exactly she expects.
+afterInterruption after:everyoneKnows afterPushback core [refusal:impact] They keep track of exactly that, it's how projects get handed out. [request:correction+deadline] I'd like a correction by Thursday. [openQuestion:whatsGoingOn] And what was it you were working up to?
+after:quietWord afterPushback core [refusal:notEnough] no it needs to be writen down. [agreementCheck:askCommit] come on greg
+after:looksPetty afterPushback core [agreement:acceptRisk] Yes, I'm sure. [decision:acceptRisk] Let them wonder.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No, I won't. [request:deadline] Friday at the latest.
+after:cueTiming afterCue core [refusal:impact] And I can't afford to look like I did nothing for two weeks. [request:deadline] Please just do it this week.
+after:looksPetty afterPushback core [agreement:acceptRisk] I do.
+after:noRush afterPushback core [refusal:noDelay] No.
+after:pressQuestion core conceded [hedge] Oh! Um, yes, I expect so, [concession:acceptTask] I could probably have a look later on.
+afterCue core [empathy:seePressure] No, of course, sorry. [hedge+request:correction] So, um, would an email be completely out of the question, then?
+after:pressNext core conceded [hedge] oh um [hedge+request:takeFollowUp] i was kind of thinking i might do that one [hedge] if thats allowed
+after:cueNeeded afterCue core [hedge] Well, it did go well, so that's good. [hedge+explanation:looksGood] And I don't think a little note would really spoil that, would it?
+after:fionaReads afterPushback core disclosed [hedge] I mean, I appreciate it, I do, [hedge+refusal:notEnough] it's just that it doesn't really change what they think, sort of thing.
+afterCue core [empathy] Oh, is it? I'm sorry. [hedge] I didn't mean to, you know. [hedge:postponeTalk] Perhaps we should both have a think and talk later in the week.
+after:noRush afterPushback core [hedge] I could, I suppose, [hedge+refusal:noDelay] only I slightly worry it might sort of drift.
+core concluded conceded offended [agreement] No, that's okay. [closing] Good luck with the call.
+core concluded conceded [concession:dropIt] No, no need. [thanks] Thanks, Greg.
+after:pressNext core conceded [concession:acceptTask] Fine by me.
+after:pressQuestion core conceded [concession:acceptTask] yeah course! will do it now
+core offended [attack:sarcasm] Of course you don't. You never do. [attack] Funny how your memory only fails when it's convenient.
+after:coldVersion afterPushback core offended [apology] I said I take it back. I'm sorry, all right? [request:correction] Can we please talk about the email?
+after:cueTiming afterCue core [attack:mockHim] Oh boo hoo. [dismissive:brushOff] Spare me the sob story. [consequence:escalate] I'm going to your boss.
+after:saidOur afterPushback core [attack:sarcasm] "Our"! How generous. [attack:insultAbility] You contributed the square root of nothing, you clown.
+core offended [attack] Fuck your record. [request:correction] Tell them the truth.
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] That's a kick in the teeth, and I'm sorry. [thanks:thankHonesty] Thanks for owning up. [request:deadline] I still need that email by Friday, [offer:helpShine] and after that I'll gladly help you work out how to get seen.
+after:afterReview afterPushback core disclosed [refusal:noDelay] It can't. [explanation:noDelay] The longer it's left, the more it looks like a cover-up. [request:deadline] Friday.
+after:afterReview afterPushback core disclosed [refusal:noDelay] i hear you but no [offer:workTogether] im happy to team up on the next one so you get real visibility before the review [request:deadline] so will you send it thursday
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No, because then nothing's been corrected. [openQuestion:askNeeds] What would make it easier for you to send?
+after:afterReview afterPushback core disclosed [refusal:noDelay] No, Thursday. [offer:helpShine] That leaves us nearly four weeks to get you something of your own before the review.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] I'm sorry, we can't. [reassurance:keepPrivate] I won't breathe a word about what Fiona said, [offer:briefNote] and the email needn't give a reason.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] I cannot do this. [request:deadline] Thursday, please. [agreementCheck:askCommit] Can I count on you?
+after:noRush afterPushback core [refusal:noDelay] No, it couldn't. [openQuestion:whatsGoingOn] You started to tell me something earlier. What was it?
+core yielded [thanks] ok thanks, i apreciate that. [request:copyMe] cc me plz
+after:askTiming core [request:deadline] By the end of the week.
+after:afterReview afterPushback core disclosed [refusal:noDelay] Absolutely not.
+core yielded [thanks] Thank you. [openQuestion:askWhen] Which day?
+after:cueNeeded afterCue core [agreementCheck:askCommit] Are you sending it or not?
+after:cueNeeded afterCue core [request:deadline] Wednesday, Greg. [agreementCheck:askCommit] Confirm it.
+after:pressNext core conceded [hedge] I suppose so, [concession:acceptTask] I mean, you're the one they know now.
+after:askTiming core [hedge+request:deadline] Oh, I don't know, maybe Friday-ish? If that's not too soon?
+core concluded conceded [hedge+refusal:retract] oh wait no i didnt mean that [hedge+request:takeFollowUp] i actually would like to present it myself
+afterCue core [empathy:seePressure] Is it? Oh. I always thought you were sort of the golden boy. [openQuestion:whatsGoingOn] What's happened?
+after:onlyWin afterPushback core disclosed [empathy:seeAwkward] Yeah, that's tricky, I can see that. [hedge+offer:briefNote] Maybe you wouldn't have to own up, as such, just sort of add that I did the work?
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] Oh, that's so unfair of her. [hedge+request:correction] Although I suppose they ought to know, really, oughtn't they, at some stage.
+afterInterruption after:looksPetty afterPushback core [hedge] Well, when you put it like that, [concession:dropIt] maybe not. I don't want to be that person.
+after:opening firstExchange [observation:myWork] Hi Greg, I worked really hard on that churn analysis, [observation:noMention] so I was a little sad not to be credited.
+after:opening firstExchange [closedQuestion:askSaidIt] Did you happen to say "my analysis" on Monday? [hedge] I might have imagined it.
+after:opening firstExchange [observation:claimedWork+nameRemoved] You took my name off the churn deck and presented it as yours. [request:correction] I need that put right.
+after:pressNext core conceded [concession:acceptTask] sure thing, youre way better at it
+core offended [attack] Nothing would help you. [request:correction+deadline] You'll tell them by tomorrow, [consequence:escalate] or I will, and I won't be kind about it.
+after:cueNeeded afterCue core [empathy] I know you did. [refusal:noExcuse] That's not a reason to take it off me. [closedQuestion:correction] Will you send a correction?
+after:looksPetty afterPushback core [attack:sarcasm] Petty? From the man who stole a slide deck? [attack] Get lost.
+core offended [attack] There's every call for it. [openQuestion:askRemedy] What are you going to do about it, then?
+core offended [consequence:escalate] Then I'll send it myself and copy your manager. [closing] Done talking.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No, Greg. The help comes with the email, not instead of it.
+core disclosed yielded [thanks] Thank you. [request:copyMe] I'd like to be copied, [request:takeFollowUp] and if any questions come back, send them my way.
+core disclosed yielded [thanks] brilliant thanks [offer:helpShine] and send me that pricing thing when you get a chance ill have a read
+after:afterReview afterPushback core disclosed [agreement:warnManager] Short is fine, and so is warning her. [refusal:noDelay] Waiting a month isn't. [request:deadline] Friday.
+core disclosed yielded [thanks] Thank you, I appreciate it. [request:seeDraft] Would you let me have a quick look at it before it goes?
+after:afterReview afterPushback core disclosed [refusal:noDelay] No. [explanation:looksGood] You don't want to walk into that review with this hanging over you. [request:deadline] Tomorrow.
+core disclosed yielded [thanks] Thank you. [reassurance:valueHim] For me then this topic is closed, no bad feelings.
+afterCue core [empathy:seePressure] It's clearly more than that, and I'm sorry you're dealing with it. [closedQuestion:guessManager] Has your manager been on at you?
+core yielded concluded [agreement] yep thats it. [closing] cheers greg
+after:noRush afterPushback core [refusal:noDelay] No I couldn't. [request:deadline] End of the week.
+core disclosed yielded [agreement] Good. [consequence:escalate] If I haven't seen it by then I'll send one myself.
+core yielded concluded [request:deadline] Let's say Thursday then. [thanks] Thanks Greg.
+afterCue core [refusal:noExcuse] That does not change the facts. [request:deadline] Thursday.
+core yielded [agreement] Fine. [request:futureCredit] It does not happen again.
+core concluded conceded [backchannel] Right. Okay. [closing] Well, thanks anyway, I suppose.
+after:noRush afterPushback core [hedge+refusal:noDelay] I'd sort of prefer not to, if that's all right. [hedge] Just so it's, you know, done.
+after:everyoneKnows afterPushback core [hedge] i mean i hope so [hedge+impact:impact] its just the cfo is asking you and not me so like clearly not everyone
+afterCue core [empathy:seePressure] Oh, Greg, that's miserable. [reassurance:keepPrivate] I won't say anything to anyone, if you want to tell me.
+after:askTiming core disclosed [hedge+request:deadline] Well, soonish? Thursday or Friday, maybe, something like that.
+after:fionaReads afterPushback core disclosed [hedge] Oh, I wish it could, [hedge+refusal:notEnough] I just don't think it quite can.
+after:sensitive afterPushback core [concession:dropIt] Yes, I think I am. [concession:dropIt] Let's leave it.
+after:teamEffort afterPushback core [concession:shareCredit] Sure, joint is fine. [reassurance] I didn't mean to suggest you did nothing.
+after:pressClosed conceded [concession:dropIt] Yes, all square. [retreat] Sorry for asking.
+after:saidOur afterPushback core [hedge] I... maybe? [concession:doubtSelf] Now you've got me doubting myself.
+core concluded conceded [closing] ok bye! good luck up there
+after:coldTone afterPushback core offended [attack] Civil went out the window when you robbed me. [closing] We're finished.
+after:nextTime afterPushback core [refusal:notEnough] No, I want it in writing. [offer:briefNote] One line.
+core offended [attack] Good. [attack:threaten] I hope she sacks you.
+after:coldTone afterPushback core offended [attack:sarcasm] Oh, pretty please, Greg, may I have my own work back? Civil enough for you?
+core offended [dismissive] Be my guest.
+after:opening firstExchange [agenda:raiseMonday] I want to talk about Monday's leadership meeting. [observation:claimedWork] You presented the churn analysis as "my analysis". [observation:myWork+nameRemoved] I spent two weeks building it, and my name had been removed from the slides. [request:askVersion] I'd like to hear how that came about.
+after:opening firstExchange [agenda] Yes, and I'll be direct because I respect you. [observation:myWork] The churn work was mine. [observation:claimedWork] You presented it as yours. [impact:impact] That has consequences for me with the leadership team, [request:correction+deadline] so I'd like to agree how we correct it this week.
+after:opening firstExchange [greeting] hey greg [agenda] look theres no nice way to say this [observation:claimedWork] you told leadership the churn analysis was yours [observation:myWork] and it wasnt it was mine [request:correction+deadline] and i need you to fix that before the end of the week
+after:opening firstExchange [praise:praiseSkill] I'm pleased it went down well, and you delivered it nicely. [observation:claimedWork] What's bothering me is that you called it "my analysis" [observation:nameRemoved] and my name had gone from the front slide. [closedQuestion:askSaidIt] Do you remember that?
+after:opening firstExchange [observation:claimedWork] On Monday I watched you present two weeks of my work as your own. [impact:feltHurt] I felt blindsided. [reassurance:notAccusing] I'm not interested in blame, [request:correction] but I do want the record straight.
+after:opening firstExchange [agenda:raiseMonday] Quick one about the churn deck. [observation:nameRemoved] When I sent it over it had my name on the cover. When you showed it, it didn't, [observation:claimedWork] and you said it was your analysis. [openQuestion:askVersion] What's your take on that?
+after:opening firstExchange [agenda] I need to raise something that's been on my mind since Monday. [observation:noMention] You walked the execs through my churn analysis without once saying I'd done it. [observation:claimedWork] In fact you said "my analysis" twice.
+after:opening firstExchange [greeting] Hello Greg. [observation:claimedWork] Last Monday you have presented my churn analysis as your own one, [observation:nameRemoved] and my name was not anymore on the slides. [request:correction] I would like that we correct this together.
+after:opening firstExchange [observation:claimedWork] so i heard you say "my analysis" on monday. [observation:myWork] pretty sure thats my analysis greg
+after:opening firstExchange [impact:feltHurt] I'm a bit annoyed actually. [observation:noMention] You didn't credit me for the churn work.
+after:opening firstExchange [openQuestion:whyDidYou] Why did you tell them the churn analysis was yours?
+after:opening firstExchange [agenda:raiseMonday] Yeah it's about Monday. [observation:nameRemoved] My name wasn't on the slides [impact:fairness] and I think it should have been.
+after:opening firstExchange [observation:claimedWork+nameRemoved] You removed my name and presented my work as yours. [impact:fairness] That is unacceptable.
+after:opening firstExchange [openQuestion:askContribution] Who wrote the churn analysis, Greg?
+after:opening firstExchange [hedge] Hi, yes, sorry, it won't take a sec. [hedge+agenda:raiseMonday] I was just mulling over Monday, really, and how it all sort of went, credit-wise and so on.
+after:opening firstExchange [hedge] So, this is probably me being oversensitive, [hedge+observation:claimedWork] but when you said "my analysis" I did sort of think, hang on, isn't that, like, mine?
+after:opening firstExchange [hedge] um yeah so i dont really know where to start [hedge+observation:myWork] its just the churn stuff i mean i did kind of do a lot of it [hedge+observation:noMention] and im not sure people really got that
+after:opening firstExchange [hedge] I don't want to be difficult or anything, [hedge+observation:nameRemoved] but the slides looked a little different from when I last saw them, name-wise.
+after:opening firstExchange [hedge] Oh, nothing much, just, you know, checking in. [hedge+closedQuestion:askLeadership] Did anyone say anything after Monday, about who'd put it together or anything?
+after:opening firstExchange [hedge+impact:feltHurt] I've been feeling a bit, not upset exactly, but sort of deflated since Monday, I suppose. [hedge+agenda:raiseMonday] About the churn thing.
+after:opening firstExchange [hedge] It's kind of a small thing but also kind of not? [hedge+observation:noMention] Like, I sort of thought you'd say it was me that did the analysis, and you sort of didn't.
+after:opening firstExchange [observation:claimedWork] I wanted to mention that on Monday you called it your analysis, [observation:myWork] and it was actually mine. [reassurance:notAccusing] I'm sure it was just a slip.
+after:opening firstExchange [thanks] Thanks for seeing me. [observation:nameRemoved] My name seems to have come off the churn deck. [closedQuestion:askSlides] Do you know what happened?
+after:opening firstExchange [impact:feltHurt] I'm quite upset, Greg. [observation:claimedWork] You got all the credit for my work on Monday.
+after:opening firstExchange [observation:myWork] The churn analysis was my work, [request:correction] and I wondered if you could let leadership know that?
+after:opening firstExchange [attack] Don't "hello you" me. [observation:claimedWork] You stole my churn analysis in front of the whole leadership team. [attack:insultCharacter] You should be ashamed of yourself.
+after:opening firstExchange [attack:sarcasm] Yeah, I bet you keep missing me. I'd hide too if I'd nicked someone's work.
+after:opening firstExchange [observation:claimedWork+nameRemoved] You took my name off my slides and called it your analysis. [attack:insultCharacter] That's theft, and you're a spineless little thief.
+after:opening firstExchange [attack] i cant believe you have the balls to act normal. [observation:claimedWork] you took credit for my work [attack:insultCharacter] you asshole
+after:opening firstExchange [attack] It is serious. [attack:insultCharacter] You're a liar and a plagiarist, [observation:evidence] and I've got the files to prove it.
+after:template afterPushback core [hedge] I can't rule it out, [refusal:notAccident] but it wouldn't explain "my analysis". [refusal:notShared] And it wasn't team output. [closedQuestion:admitIt] Can we at least agree that I did the work?
+core offended [apology] I'm sorry if that sounded harsh, it wasn't meant to. [refusal:certain] I do recall it, though: [observation:claimedWork] you said "my analysis", [observation:nameRemoved] and my name was off the slides.
+after:saidOur afterPushback core [refusal:certain] no its not possible [observation:evidence] i actually checked with two people afterwards and they heard the same thing
+after:template afterPushback core [refusal:notAccident] I'd rather not guess at causes. [explanation:easyFix] If it was the template, then it's an easy thing to put right. [closedQuestion:correction] Would you send a note to the people who were there?
+after:saidOur afterPushback core [refusal:certain] No. [empathy] I know we remember it differently, [refusal:certain] and I'm comfortable with what I heard. [request:correction] You've just agreed I did the work, so let's tell them that.
+after:saidOur afterPushback core [refusal:certain] I heard "my". [refusal:notShared] But even "our" would be a stretch, wouldn't it? [openQuestion:askContribution] Which part was yours?
+after:saidOur afterPushback core [refusal:certain] Not twice, no. [reassurance:notAccusing] I'm not calling you a liar, Greg. [impact:impact] I'm telling you what the room took away, which is that you did it.
+after:template afterPushback core [refusal:notAccident] Maybe the template, maybe not, is not so important for me. [impact:impact] Important is that now directors think it's your work.
+after:saidOur afterPushback core [refusal:certain] nope, deffo said my
+after:nameCameUp afterPushback core [refusal:certain] I'd have noticed. [openQuestion:askSaidIt] When exactly did it come up?
+after:promptAccusation afterCue [agreement:claimedWork] Yes, that's exactly what I'm saying.
+after:template afterPushback core [hedge] I guess it could be. [request:restoreName+correction] Can you add it back and resend it to everyone then?
+after:saidOur afterPushback core [refusal:certain] It is not. [request:correction+deadline] You will send a correction today.
+after:promptAccusation [agreement:claimedWork] Correct. [request:correction] Tell leadership what you just told me.
+after:promptPoint [hedge] Well, just that, [hedge+observation:myWork] the churn stuff they loved was, in a way, my churn stuff. [hedge] If you see what I mean.
+after:saidOur afterPushback core [hedge] I mean, it's possible, [hedge+refusal:certain] but I don't think I did, because I remember sort of flinching.
+after:nameCameUp afterPushback core [hedge] could have i suppose [hedge+observation:nameRemoved] but it wasnt on the slides either which seems a bit of a coincidence maybe
+after:template afterPushback core [hedge] Possibly, possibly. [hedge+closedQuestion:askSlides] Does it normally do that? [hedge+refusal:notAccident] Only I've never sort of had it happen.
+after:promptPoint [hedge] Ah. Yes, that's sort of it, really. [hedge+request:takeFollowUp] I'd have thought the follow-up might have come to me, [hedge+observation:myWork] what with me having done it and all.
+after:promptProblem [hedge] A bit, yeah. [hedge+observation:claimedWork] I suppose it felt like it became your thing, somewhere along the line, and I wasn't really in it any more.
+after:nameCameUp afterPushback core [hedge] Erm, I don't know, [hedge+refusal:certain] I was kind of waiting for it the whole time, so.
+after:teamEffort afterPushback core [concession:shareCredit] Yes, that's reasonable. You did put time into it too.
+after:template afterPushback core [concession:doubtSelf] That makes sense. [concession:dropIt] Okay, no harm done, I just wanted to check.
+after:saidOur afterPushback core [concession:doubtSelf] I don't know any more. Perhaps you did say "we". [concession:dropIt] Maybe I'm just tired.
+after:looksPetty afterPushback core [concession:dropIt] Oh. No, I'd hate to look petty. [concession:dropIt] Better not, then.
+core offended [attack] That's a lie and you know it. [attack:insultCharacter] You haven't got an honest bone in your body.
+offended [attack] Oh isn't there? [observation:claimedWork] You stood up on Monday and called my churn analysis yours. [attack:insultCharacter] Scumbag move.
+core offended [attack:sarcasm] So it deleted itself? Amazing technology. [attack] Stop insulting my intelligence.
+after:saidOur afterPushback core [attack] no i didnt fucking mishear. [attack] stop gaslighting me
+offended [attack] It's an accurate thing to say. [observation:claimedWork] You presented my churn analysis as your own. [request:correction+deadline] Retract it by Friday.
+after:nextTime afterPushback core [refusal:notEnough] I hadn't asked for an email yet, but that's what I want, so no. [request:correction+deadline] A short one to the leadership team by Thursday.
+after:saidOur afterPushback core [refusal:certain] No. [reassurance:valueHim] I'd like us to come out of this on good terms, [request:admitIt] and that starts with being straight about what happened.
+after:cueNeeded afterCue core [reassurance:notAccusing] its not a trial [empathy:seePressure] and it sounds like theres more going on here [openQuestion:whatsGoingOn] what was riding on it
+after:nextTime afterPushback core [thanks] That's a kind thought, and do that as well by all means. [refusal:notEnough] But it doesn't replace the note. [openQuestion:askReluctance] Why does it feel like such a big ask?
+after:nextTime afterPushback core [refusal:noDelay] By next month it'll be old news with your name on it. [request:deadline] I'm asking for this week.
+after:cueNeeded afterCue core [thanks] Thanks for saying the analysis was me. [empathy:seePressure] You sound stressed, though. [openQuestion:whatsGoingOn] What's at stake for you?
+after:cueNeeded afterCue core [request:inviteHim] Then help me understand. [empathy:seePressure] It obviously mattered a great deal.
+after:cueAllRight afterCue core [openQuestion:whatsGoingOn] What do you mean with this? [closedQuestion:guessManager] You also have problem that they don't notice you?
+after:cueNeeded afterCue core [backchannel] ok? [impact:impact] so did i tho. [request:correction] u need to tell them
+after:cueNeeded afterCue core [refusal:noExcuse] That's not really my fault, is it. [request:correction] I'd like an email to go round saying it was me.
+after:saidOur afterPushback core [refusal:certain] No. [observation:nameRemoved] And you took my name off the slides as well, so it's hardly an accident.
+after:pressClosed core conceded [refusal:retract] No, I just asked you to resend it with my name on.
+after:noRush afterPushback core [refusal:noDelay] No. Today.
+after:saidOur afterPushback core [refusal:certain] No. [request:deadline] By Friday.
+afterInterruption after:saidOur afterPushback core [hedge] Oh, I wasn't, I didn't say claiming, exactly. [hedge+refusal:notShared] Though even "our" is a little bit generous, maybe?
+after:cueNeeded afterCue core [hedge] Yeah, fairly. [empathy] And I get that, I do. [hedge+request:correction] It's just, would it be awful to sort of send a follow-up saying I did the numbers?
+after:cueNeeded afterCue core [hedge] yeah no totally [hedge] i mean im not trying to ruin it for you or anything [hedge+request:restoreName] i just thought maybe it could go back on
+after:cueNeeded afterCue core [hedge] Oh, right. [hedge] Well, these meetings are always a bit like that, aren't they. [hedge] Anyway. Um.
+after:promptSpell [hedge] Oh, not done, as such. [hedge+observation:claimedWork] It's just you might have, accidentally I'm sure, sort of called it your analysis.
+after:nameCameUp afterPushback core [concession:doubtSelf] Oh, did you? [concession:doubtSelf] Well, I might have been getting my laptop out, I suppose.
+afterInterruption after:cueAllRight afterCue core [hedge] No, I know, everyone does, it's a whole thing. [hedge+request:correction] I just wondered whether it could be, I don't know, clarified or something.
+after:cueAllRight afterCue core [concession:shareCredit] You did add something, definitely. [concession:shareCredit] I'm fine with calling it ours.
+after:pressQuestion core conceded [concession:acceptTask] Yeah, all right. It won't take me long.
+after:pressClosed core conceded [concession:dropIt] I suppose we can, yes.
+after:cueNeeded afterCue core [concession:dropIt] No, I do mind, that's why I said don't send it. [concession:dropIt] Let's forget the email.
+core offended [attack:sarcasm] Manners! From a plagiarist! [consequence:escalate] I'll resume this with your manager.
+core offended [attack] Keep saying it, maybe it'll come true. [attack:insultAbility] You're a parrot in a nice shirt.
+core offended [attack] Stick your list. [request:restoreName+correction] I want my name back on it and an email to the directors.
+after:cueNeeded afterCue core [dismissive:brushOff] i dont give a shit what you had riding on it. [attack:insultAbility] do your own work you lazy prick
+core offended [observation:evidence] There's a recording, Greg. [closedQuestion:evidence] Want me to play it?
+after:noRush afterPushback core [refusal:noDelay] If the dust settles, it settles with your name on my work. So no. [openQuestion:askReluctance] You seem very keen to delay it. Why is that?
+after:cueNeeded afterCue core [empathy:seePressure] I can see that, and I'm not dismissing it. [request:inviteHim] Do you want to tell me what it was?
+afterCue core [empathy:seePressure] that doesnt sound like it was a good conversation [openQuestion:whatsGoingOn] what got said
+afterCue core [empathy:seePressure] That sounds like real pressure. [openQuestion:whatsGoingOn] Who is it you're worried about?
+after:quietWord afterPushback core [refusal:notEnough] No. It was said to all of them. [empathy:seeAwkward] I can tell this is making you uneasy. [closedQuestion:whatsGoingOn] Is there something I don't know?
+afterCue core [empathy:seePressure] Ouch. That's a horrible thing to discover. [openQuestion:whatsGoingOn] How did you find out?
+afterCue core [empathy:seePressure] I'd never have guessed that, and I'm sorry. [openQuestion:whatsGoingOn] Shakier how?
+afterCue core [empathy:seePressure] I understand, such conversation can stay long in the head. [openQuestion:whatsGoingOn] What they told you?
+after:nextTime afterPushback core [refusal:notEnough] no. email pls
+after:nextTime afterPushback core [hedge] A shout-out would be nice [refusal:notEnough] but I still want the email.
+after:cueNeeded afterCue core [dismissive:brushOff] That's not my problem, Greg. [request:correction+deadline] Send a correction by Friday.
+after:sensitive afterPushback core [refusal:itMatters] No, I don't. [request:restoreName] It's a simple request: resend the deck with my name on.
+after:nextTime afterPushback core [refusal:notEnough] Declined. [consequence:escalate] Send it or I will.
+after:noRush afterPushback core [refusal:noDelay] It could not.
+after:cueNeeded afterCue core [hedge] Did you? Oh. [hedge] Well, I wouldn't want to, you know, rock the boat. [hedge+impact:itMatters] It'd just be nice to be sort of recognised.
+after:nextTime afterPushback core [hedge] Ooh, maybe. [concession:settleForLess] I suppose that would be all right, if you're sure you'd remember.
+core [hedge+openQuestion:whatsGoingOn] oh okay who are you worried about then
+afterCue core [hedge] Oh. I'm sure it's not. [hedge+request:restoreName] But if you did get a moment to sort of re-add the name, that'd be lovely.
+after:saidOur afterPushback core [hedge] Well, I might have, [hedge+refusal:certain] though I sort of wrote it down, so probably not.
+after:cueNeeded afterCue core [concession:doubtSelf] No, I'm not really. [concession:dropIt] It's probably best to just forget it, isn't it.
+after:oneTeam afterPushback core [hedge] Sort of? [hedge+refusal:notShared] I mean, we're a team, obviously, but that particular bit wasn't, like, a team thing.
+after:everyoneKnows afterPushback core [concession:dropIt] You're right, it hasn't. [concession:dropIt] I don't know why I got worked up.
+after:pressNext core conceded [concession:acceptTask] Be my guest. [request:futureCredit] Just keep my name on this time!
+after:pressQuestion core conceded [concession:acceptTask] Okay. What do you need it to say?
+after:sensitive afterPushback core [concession:dropIt] Yes, I am. Sorry.
+core offended [attack] Oh, I'll use worse ones. [closing] Goodbye, Greg.
+core offended [attack] Put this on it: you're a fraud. [request:correction+deadline] Correction by tonight.
+after:coldVersion afterPushback core offended [attack:sarcasm] Stood up for the team, my hero. [attack] You stood up for Greg, like you always do.
+core offended [consequence:escalate] fine ill go to hr then. [attack:threaten] see how you like that
+core offended [observation:evidence] It's not an insult, it's evidence. [closedQuestion:askCommit] So are you retracting it?
+afterCue core [empathy:seePressure] I wondered if it was something like that. It sounds lonely. [openQuestion:whatsGoingOn] What's happened?
+afterCue core [silence] No rush. [reassurance:inviteHim] Whatever it is, I'd sooner have the truth than the polished version.
+after:awaitReaction afterDisclosure core disclosed [backchannel] okay [thanks:thankHonesty] that took guts to say [impact:feltHurt] im not going to pretend im not angry [request:correction+deadline] but heres what i need an email to everyone in that meeting by thursday saying i did the analysis
+afterCue core [empathy:seePressure] I'm sorry. That kind of thing eats at you. [closedQuestion:guessManager] Is that why Monday went the way it did?
+afterCue core [reflection:seePressure] So someone's been doubting you. [empathy] That's horrible. [openQuestion:whatsGoingOn] Who?
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] I understand, and I do sympathise. [impact:impact] The irony is that you've now done to me exactly what you're afraid of. [request:correction] I need you to undo it.
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] Thank you. [explanation:helpShine] If you'd come to me I'd have helped, and I still will. [request:correction+deadline] But leadership needs to hear from you this week that the analysis was mine.
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] I appreciate you say the truth. [openQuestion:askRemedy] So how you propose we repair it?
+after:looksPetty afterPushback core [agreement:acceptRisk] yeah i still want one
+after:quietWord afterPushback core [refusal:notEnough] No, it has to go to everyone. [offer:briefNote] It's honestly a two minute job.
+after:noRush afterPushback core [refusal:noDelay] No it can't. [request:deadline] Friday.
+after:everyoneKnows afterPushback core [explanation:easyFix] Then it won't matter if you resend it, will it? [request:deadline] Today, please.
+after:cueTiming afterCue core [request:deadline] Then tell them. Today.
+after:cueTiming afterCue core [dismissive:brushOff] I am not interested in why. [agreementCheck:askCommit] Do I have your agreement?
+after:nextTime afterPushback core [hedge] Um, I suppose it might, [hedge+openQuestion:askMention] it depends a bit what you'd say?
+after:pressClosed core conceded [hedge+refusal:retract] Well, I wouldn't call it a mix-up, quite, [concession:settleForLess] but if you do the shout-out then yes, I guess.
+afterCue core [backchannel] right [hedge] well i hope it gets better [hedge+request:restoreName] so shall i just assume the name thing will get sorted or
+afterInterruption after:everyoneKnows afterPushback core [hedge] No, I expect not. [hedge+refusal:itMatters] I sort of do, though, that's the trouble.
+afterInterruption after:cueNeeded afterCue core [hedge] Mm. [hedge+request:correction+deadline] The thing is, I was kind of hoping you might drop them a line, this week if poss, just to say it was me.
+after:pressQuestion core conceded [hedge] Oh. Er. [hedge+refusal:declineTask] I'm actually quite busy this week, so I'm not sure I can, really.
+after:cueNeeded afterCue core [empathy:seePressure] Oh, right, I didn't know that. [hedge+openQuestion:whatsGoingOn] How come, if you don't mind me asking?
+after:cueNeeded afterCue core [empathy] Of course you did. [concession:dropIt] Honestly, let's say no more about it.
+core concluded conceded [closing] Okay, see you.
+after:pressNext core conceded [hedge+refusal:takeFollowUp] I'd have liked to, actually, [concession:acceptTask] but never mind, go ahead.
+after:pressQuestion core conceded [concession:acceptTask] Yes, of course. I'll do it straight away.
+after:opening firstExchange [attack:insultCharacter] You slimy, two-faced git. [observation:claimedWork] That was my analysis and you took the bow.
+core offended [attack] Then you're dumber than I thought. [consequence:escalate] I'll forward the original to the CEO myself.
+core offended [apology] Look, I'm sorry for the sarcasm. [impact:feltHurt] I'm hurt, that's all. [openQuestion:whyDidYou] Why did you do it?
+after:opening firstExchange [attack] You've got ten minutes? I'll only need one. [observation:claimedWork] You passed my work off as yours [attack:insultAbility] because you're too incompetent to do your own.
+after:coldVersion afterPushback core offended [attack:sarcasm] Oh, forgive my ingratitude. [attack] You're delusional.
+[refusal:declineTask] No, I'm not writing your reply for you. [refusal:declineTask] If it's your analysis, you answer him.
+[hedge+refusal:declineTask] I don't think I've really got time for that. [hedge+refusal:declineTask] I'd rather not draft it, sorry.
+[refusal:declineTask] You want me to write your answer as well? No. [refusal:declineTask] Do it yourself.
+[hedge+refusal:declineTask] I'm not sure I'm comfortable writing it for you. [refusal:declineTask] I won't be doing your homework for the CFO.
+afterCue core [reassurance:inviteHim] That's all right. You don't have to say more than you want to. [empathy:seePressure] It's clearly shaken you.
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] Thank you. That's all I wanted, really, the truth. [empathy:seeFeedback] And I'm sorry about Fiona. [request:correction+deadline] Could you send a correction to the leadership list by Friday?
+after:fionaReads afterPushback core disclosed [refusal:notEnough] no we cant [explanation:looksGood] fionas going to find out sooner or later and this way you control how
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] I'm grateful you've been honest. [request:correction] It doesn't change the ask, [offer:briefNote] but it can be a graceful note: you presented it, I built it, questions to me. [request:deadline] By Thursday?
+afterCue core [reassurance:inviteHim] Try me. [reassurance:notAccusing] I'm cross about the deck, but I'm not your enemy.
+after:afterReview afterPushback core disclosed [refusal:noDelay] No, because then the review rests on something untrue. [request:deadline] This week, Greg. [offer:helpDraft] I'll sit with you while you write it, if you like.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No. [advice:warnManager] But I'm fine with you speaking to her first, [offer:helpShine] and I'm happy to tell her how well you presented it.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] You just said yourself what is right. [request:deadline] So let's do it, until Friday. [offer:helpDraft] I can help with the text.
+after:cueFiona afterCue core [dismissive:brushOff] not my fault mate. [request:deadline] friday ok?
+after:cueTiming afterCue core [openQuestion:whatsGoingOn] Why's it a bad time?
+after:nextTime afterPushback core [refusal:notEnough] No. Stop trying to wriggle out of it. [agreementCheck:askCommit] Are you going to send it?
+after:cueTiming afterCue core [refusal:noExcuse] Well it wasn't a great time for me to lose my name either. [request:deadline] Tomorrow then.
+after:cueNeeded afterCue core [refusal:noExcuse] It was never yours. [request:deadline] Today.
+after:looksPetty afterPushback core [agreement:acceptRisk] Certain.
+after:cueTiming afterCue core [hedge] No, I didn't say it wouldn't, necessarily. [hedge] Oh, I don't know. [hedge+openQuestion:askRemedy] What would you do?
+after:figureOfSpeech afterPushback core [hedge] I suppose it can be. [hedge+impact:impact] It's just, they wouldn't necessarily know that, would they?
+after:awaitReaction afterDisclosure core disclosed [backchannel] oh [hedge] um okay wow i wasnt expecting that [hedge+request:correction] so does that mean youll sort of tell them
+after:sensitive afterPushback core [hedge] I do wonder that myself, [hedge+refusal:itMatters] but then I keep coming back to it, so maybe not?
+after:nextTime afterPushback core [hedge] That's sweet of you. [hedge+refusal:notEnough] I was just sort of leaning towards the email, really.
+after:pressNext core conceded [hedge+refusal:declineTask] Oh, no, I meant I probably can't do the CFO thing. [hedge+request:takeFollowUp] And I'd quite like to be at the follow-up, at least.
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] Oh, that's rough, five years. [hedge] I mean, I wish you hadn't, obviously. [hedge] But I sort of see how it happened.
+after:pressQuestion core conceded [concession:acceptTask] No problem at all, I'll do it before I go home.
+after:opening firstExchange [observation:claimedWork] Greg, the churn analysis you said was yours, [observation:myWork] I did that. [hedge] I just thought I should say.
+after:opening firstExchange [observation:myWork] I put a lot of hours into the churn work, [request:correction] and I'd like some credit for it.
+after:pressNext core conceded [concession:acceptTask] Yes, I think that's probably best.
+core offended [attack] You never said I did, though, did you, you toad. [request:correction] Say it now, to them.
+core offended [dismissive] Like I care. [closing] See you around, Greg.
+afterCue core [empathy:seePressure] It sounds like there is one. [reassurance:inviteHim] I'll listen, I promise, no more digs.
+core offended [attack] Then you're either a liar or senile. Which is it?
+core offended [dismissive] Suit yourself. [consequence:escalate] The recording goes to your boss this afternoon.
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] That explains a lot, and I'm sorry she said it. [refusal:noExcuse] It doesn't make it right. [request:deadline] Thursday still stands. [agreementCheck:askCommit] Will you do it?
+after:fionaReads afterPushback core disclosed [refusal:notEnough] I can't let you off, no. [explanation:looksGood] Honestly, I think she'll respect you more for it. [offer:helpShine] And there are better ways to get visible; I can think of a couple.
+after:afterReview afterPushback core disclosed [refusal:noDelay] no thursday [empathy:seeAwkward] i know its rubbish timing [refusal:noExcuse] but i didnt pick it
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No. [offer:helpDraft] Borrow my nerve: I'll draft it, you edit it and press send.
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] I'm glad I know. [empathy:seeFeedback] That would have scared me too. [request:deadline] So, the email by Friday, [offer:workTogether] and then why don't we take the next phase to them jointly?
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No, I won't. [explanation:looksGood] It'll be uncomfortable for a day, and then it'll be done.
+after:afterReview afterPushback core disclosed [refusal:noDelay] No, it's got to be while people still remember the meeting. [request:deadline] Let's say Thursday at noon.
+after:afterReview afterPushback core disclosed [refusal:noDelay] No, after one month is no sense any more. [request:deadline] Friday, please.
+after:noRush afterPushback core [refusal:noDelay] no lol. [request:deadline] friday
+afterCue core [empathy:seePressure] I'm sorry to hear that. [request:deadline] I do still need it sent this week though.
+core yielded [thanks] Finally. Thank you. [request:copyMe] Make sure I'm on it.
+afterInterruption after:cueNeeded afterCue core [refusal:noExcuse] It should be undone, it wasn't your work. [agreementCheck:askCommit] So is that a yes?
+core yielded [request:seeDraft] I will see the wording first.
+after:cueNeeded afterCue core [dismissive:brushOff] Immaterial. [request:deadline] Friday.
+after:looksPetty afterPushback core [hedge] Oh, do you think so? [hedge] Hmm. I hadn't really thought about that side of it.
+after:cueAllRight afterCue core [hedge] No, of course not. [concession:settleForLess] Well, let's go with the shout-out then, I suppose, and see how it goes.
+after:fionaReads afterPushback core disclosed [hedge] i mean i feel bad [hedge+refusal:notEnough] but no i dont think so sorry
+after:askWant core [hedge+request:correction] Oh, I don't know, just, like, tell them? In some form?
+after:quietWord afterPushback core [hedge+refusal:notEnough] Mm, I'm not sure a corridor is quite, you know. [hedge+request:deadline] Would Friday be very hard?
+afterInterruption after:everyoneKnows afterPushback core [hedge] It's cost me a little bit, [hedge+request:correction] I think I'd feel better if you did just tell them, actually.
+after:fionaReads afterPushback core disclosed [hedge] I'd like it to be, [hedge+impact:impact] but then they'd just carry on thinking it was you, wouldn't they?
+after:pressNext core conceded [concession:acceptTask] Yes, you should, they loved you.
+after:saidOur afterPushback core [concession:doubtSelf] Yeah, I could have. [concession:shareCredit] "Our" is fine.
+after:looksPetty afterPushback core [concession:dropIt] Hmm, no, you're probably right. I don't want them thinking that.
+core concluded conceded [agreement] That's okay. [apology] Sorry to have kept you.
+after:coldTone afterPushback core offended [attack] Don't patronise me. [request:deadline] Friday, [consequence:escalate] or I take it upstairs.
+afterCue core [silence] Okay. I'll wait.
+core offended [attack] Resent away. [closing] I've said what I came to say.
+core offended [dismissive] I don't need anything from you. [closing] Bye.
+core disclosed yielded [thanks] Thank you, I know that's not easy. [request:copyMe+restoreName] Copy me in, and attach the deck with my name back on it.
+after:afterReview afterPushback core disclosed [refusal:noDelay] No, Friday. [explanation:looksGood] You'll feel better once it's done, I promise.
+core disclosed yielded [request:deadline] thursday not the end of the week but yes thank you
+core disclosed yielded [agreement] Great. [offer:helpDraft] I'll send you a draft within the hour. [reassurance:valueHim] And Greg, we're okay.
+core disclosed yielded [thanks] Thank you. [closedQuestion:workTogether] And the joint follow-up, are you up for that?
+core disclosed yielded [thanks] I appreciate it. [request:deadline] Can we pin it to a day? Say Thursday?
+core disclosed yielded [thanks] Thanks, Greg. [reassurance:notAccusing] It's not about winning. [offer:checkIn] Let me know how it goes with Fiona.
+core disclosed yielded [thanks] Very good, thank you. [openQuestion:askRecipients] To who exactly you will send it?
+core yielded [thanks] nice one. [reassurance:valueHim] no hard feelings
+core yielded [thanks] Thanks. [empathy:seePressure] And I hope the other thing sorts itself out.
+core yielded concluded [agreement] Okay then. [nextStep:checkIn] I'll look out for it.
+after:looksPetty afterPushback core [agreement:acceptRisk] Yes I'm sure, I can live with that.
+core yielded concluded [agreement] Correct.
+core yielded [backchannel] Good.
+after:askTiming core [hedge+request:deadline] Well, hypothetically, I suppose this week would be nice?
+afterInterruption after:askTiming core [hedge] Oh, I thought we'd just said the shout-out? [concession:settleForLess] Whenever, really.
+after:afterReview afterPushback core disclosed [hedge] a month is like quite long [hedge+request:deadline] maybe friday
+after:oneTeam afterPushback core [hedge+refusal:notShared] I'd rather not, really. [hedge+request:correction] I'd sort of like you to just tell them.
+after:cueTiming afterCue core [hedge] No, I'm sure. Sorry. [hedge+refusal:itMatters] But I do think I need it, sort of.
+after:cueAllRight afterCue core [hedge] I know, I know. [hedge+agreementCheck:askCommit] So is that a no, or?
+after:askWant core disclosed [hedge+request:correction+deadline] I suppose an email, just a little one, maybe by the end of the week?
+after:opening firstExchange [agreement] Ten minutes is plenty. [observation:claimedWork] At Monday's leadership meeting you introduced the churn analysis as "my analysis". [observation:myWork] I did that work over two weeks, [observation:nameRemoved] and my name was no longer on the slides. [request:askVersion] I'd like to understand what happened, [request:correction] and then get it corrected.
+after:opening firstExchange [agenda] I'll get straight to the point. [observation:claimedWork] You presented my churn analysis as yours on Monday. [impact:feltHurt] It was pretty demoralising to sit through. [openQuestion:whyDidYou] What was going on for you?
+after:opening firstExchange [agenda:raiseMonday] yeah its the churn deck [observation:nameRemoved] my name got taken off it [observation:claimedWork] and you told everyone it was your analysis [reassurance:notAccusing] i dont think youre a bad guy [request:correction] but that needs sorting out
+after:opening firstExchange [observation:claimedWork] Greg, on Monday you said "my analysis" about work that took me a fortnight. [reassurance:notAccusing] I'm not here to have a go at you. [request:correction+deadline] I'd like a note to go to leadership by Thursday saying I was the author.
+after:opening firstExchange [agenda:feelNervous] I've been putting this off, so I'll just say it. [observation:myWork] The analysis you presented on Monday was mine, [observation:nameRemoved+noMention] and I wasn't named, on the slides or out loud.
+after:opening firstExchange [agenda] It's serious to me. [observation:claimedWork+nameRemoved] The churn analysis went to leadership as your work, with my name removed. [impact:impact] I'm up for promotion this cycle, and that was my strongest piece.
+after:opening firstExchange [greeting] Hi Greg. [praise:praiseSkill] Monday did go well, and I'm glad. [observation:claimedWork] The trouble is it went well as your analysis, [observation:myWork] and it's mine. [closedQuestion:raiseMonday] Can we talk about that?
+after:opening firstExchange [observation:nameRemoved] I noticed on Monday that my name had been taken off the churn slides, [observation:claimedWork] and then I heard you call it "my analysis". [reassurance:valueHim] I want us to keep working well together, so I need to get this sorted.
+after:opening firstExchange [observation:claimedWork] mate you kind of nicked my analysis on monday
+after:opening firstExchange [agenda:raiseMonday] I wanted to ask about the slides from Monday. [observation:nameRemoved] They used to have my name on.
+after:opening firstExchange [observation:myWork] I did all that churn work [impact:impact] and you got all the praise for it. [impact:fairness] Doesn't seem right to me.
+after:opening firstExchange [observation:claimedWork] You said it was your analysis in the meeting. [request:askApology] I think you owe me an apology.
+after:opening firstExchange [observation:claimedWork] You misrepresented my work as your own on Monday. [request:correction+deadline] I require a correction by close of business Thursday.
+after:opening firstExchange [observation:claimedWork] "My analysis." Your words, Monday. [observation:myWork] It was mine.
+after:opening firstExchange [hedge] Oh, it's nothing bad! Well, not bad bad. [hedge+agenda:raiseMonday] It's just, you know the slides? From Monday?
+after:opening firstExchange [hedge] I keep going back and forth on whether to even say this, [hedge+observation:noMention] but I sort of felt a bit, um, left out of the churn thing? [hedge+observation:myWork] Given that I kind of built it.
+after:opening firstExchange [hedge] so like no big deal or whatever [hedge+observation:claimedWork] but i think maybe some people got the idea that you did the analysis [hedge] which like yeah
+after:opening firstExchange [hedge] Ah, well, yes. [hedge+agenda] I suppose I was wondering about attribution, in a general sort of way, going forward and, well, backward a bit too.
+after:opening firstExchange [hedge] I could be completely off base, [hedge+observation:nameRemoved] but I had a feeling my name used to be on that deck, and then on Monday it sort of wasn't.
+after:opening firstExchange [hedge] Sorry, I don't know how to say good. [hedge+observation:myWork] The churn, I was working a lot on this, [hedge+observation:noMention] and in the meeting it was like nobody knows, maybe.
+after:opening firstExchange [hedge] Yeah, no, just a quick one. [hedge+observation:claimedWork] The "my analysis" bit, on Monday, I did sort of raise an eyebrow, [hedge] but I'm sure there's a perfectly good reason.
+after:opening firstExchange [observation:nameRemoved] Hi Greg, I just wanted to check why my name wasn't on the slides on Monday.
+after:opening firstExchange [observation:claimedWork] I felt you took credit for my analysis on Monday, [request:correction] and I'd like you to send an email to clarify.
+after:opening firstExchange [hedge] I hope you don't mind me saying, [observation:myWork] but that was mostly my work you presented.
+after:opening firstExchange [observation:claimedWork] you said it was ur analysis but i made it. [request:correction+deadline] can u tell them this week
+after:opening firstExchange [attack] I'll tell you what you can do, you can stop pretending you're my friend. [observation:claimedWork] You stole my analysis.
+after:opening firstExchange [attack:sarcasm] Still buzzing? Yeah, stealing does give some people a rush.
+after:opening firstExchange [observation:claimedWork+nameRemoved] You erased my name and took the credit for two weeks of my work. [attack:insultCharacter] You're a conniving, dishonest little man.
+after:opening firstExchange [attack] Shut up and listen. [observation:myWork] That churn deck was mine. [attack:threaten] You fix it or I will end you in this company.
+after:opening firstExchange [attack] What the fuck was Monday about? [observation:claimedWork] "My analysis"? [attack] You lying bastard.
+after:template afterPushback core [refusal:notAccident] We could if that were the only thing, [observation:claimedWork] but you also said "my analysis" out loud. [explanation:notAccident] The two together are hard to put down to a template.
+afterCue core [empathy:seePressure] I'm sorry you had a lot on. [openQuestion:whatsGoingOn] What sort of thing, if you're willing to say?
+after:template afterPushback core [hedge] sure maybe the template did it [refusal:notAccident] i honestly dont mind how it happened [request:correction+deadline] i just need you to send a note this week saying the work was mine
+after:saidOur afterPushback core [refusal:certain] I was in the second row, Greg. [redirect] But we don't have to agree on the pronoun to agree on the fix. [closedQuestion:askLeadership] Do they know I did it, yes or no?
+after:template afterPushback core [refusal:notAccident] The template might explain the slide. It doesn't explain twenty minutes of talking without saying my name.
+after:saidOur afterPushback core [refusal:certain] I'm certain it was "my". [observation:evidence] It's even in the minutes as "Greg's churn analysis".
+after:teamEffort afterPushback core [refusal:notShared] No, I don't think that would be accurate. [praise:grantHelp] You presented it, and I'm glad to give you that. [observation:myWork] The analysis itself was all mine.
+after:saidOur afterPushback core [refusal:certain] I don't believe I did. [empathy] I realise you remember it differently, and I'm not asking you to agree about every word. [request:correction] I'm asking you to make sure they know who did the work.
+after:saidOur afterPushback core [refusal:certain] nah mate you said my. [observation:nameRemoved] and my name was off it
+after:template afterPushback core [hedge] Maybe. [closedQuestion:askSlides] But then how come your name was on there?
+after:saidOur afterPushback core [refusal:notShared] Even if you said "our", it's not ours. It's mine.
+after:saidOur afterPushback core [refusal:certain] No I couldn't. [request:askApology] So are you going to apologise or not?
+after:saidOur afterPushback core [refusal:certain] No. [observation:nameRemoved] My name was also removed.
+core offended [refusal] It was not a sneer. It was a quote. [request:correction] Correct it.
+after:promptProblem [hedge] Not a problem problem. [hedge+observation:nameRemoved] Just, my name wasn't, like, on them? [hedge] As far as I could see, anyway.
+after:teamEffort afterPushback core [hedge] I mean, polishing is important, [hedge+refusal:notShared] I'm just not sure it's, like, half?
+after:saidOur afterPushback core [hedge] maybe yeah i dont know [hedge+impact:impact] but even with our theyd probably still think it was mainly you wouldnt they
+after:promptProblem [hedge] Perhaps a slight one. [hedge+observation:myWork] The churn analysis was, broadly speaking, my work, [hedge+observation:noMention] and I'm not certain that was made entirely clear.
+after:template afterPushback core [hedge] We could, I suppose. [hedge+observation:claimedWork] There was also the bit where you sort of said it was yours, but maybe that's separate.
+after:promptPoint [hedge+observation:noMention] I mean, you did not say my name, I think. [hedge+impact:feltHurt] It made me little bit sad.
+after:saidOur afterPushback core [hedge] Could have, could have. [hedge+refusal:certain] Don't think I did, but could have.
+after:template afterPushback core [concession:doubtSelf] Oh, I see, that must be it then. [thanks] Thanks for explaining.
+after:saidOur afterPushback core [concession:doubtSelf] I suppose it's possible. [concession:dropIt] In that case don't worry about the email.
+after:saidOur afterPushback core [concession:doubtSelf] Oh, you did? Then that's my mistake. [apology] Sorry!
+after:saidOur afterPushback core [concession:doubtSelf] hmm yeah could be. [concession:dropIt] nvm then
+core offended [attack] It wasn't a threat, you drama queen. [observation:nameRemoved] And my name? Did that just evaporate?
+offended [attack] You lowered it on Monday [observation:claimedWork] when you called my churn work yours, [attack:insultCharacter] you fraud.
+core offended [attack] Oh, drop the wounded act. [attack:insultCharacter] You knew exactly what you were doing, you always do.
+core offended [attack] Remember this too, then. [request:correction+deadline] Email. Leadership. Today.
+core offended [attack] You said it was YOURS. [attack:insultAbility] Are you deaf as well as useless?
+after:cueNeeded afterCue core [empathy:seePressure] That sounds like more than the usual nerves. [openQuestion:whatsGoingOn] What's been happening?
+afterCue core [reassurance:inviteHim] I'll take it as a colleague, I promise. [reassurance:keepPrivate] And it stays in this room.
+after:pressClosed core conceded [refusal:retract] no hang on i didnt say that [request:correction+deadline] i said i need a note to leadership this week
+after:cueTiming afterCue core [empathy:seePressure] That sounds like a real worry. [openQuestion:whatsGoingOn] What's happening this month?
+after:cueNeeded afterCue core [empathy] I believe that. [impact:impact] So did I: it was my first real chance to put something in front of them. [openQuestion:whatsGoingOn] What was at stake for you?
+after:cueNeeded afterCue core [empathy] I understand, and I'm happy to talk about that in a minute. [request:correction+deadline] First I'd like your agreement to email them by Friday with the correct attribution.
+after:cueAllRight afterCue core [praise:praiseSkill] You do good work, Greg. [closedQuestion:guessManager] Has someone suggested otherwise?
+after:nextTime afterPushback core [refusal:notEnough] I'd welcome that too, but not instead. [offer:briefNote] It doesn't need to be a hammer. One friendly line: "credit where it's due, the churn analysis was Jo's".
+after:cueNeeded afterCue core [empathy] yeah well it did go well [impact:impact] cos of my work. [request:correction] just tell them
+after:cueNeeded afterCue core [redirect] You didn't answer my question. [openQuestion:askSlides] Who put your name on it?
+after:cueAllRight afterCue core [refusal] That's not fair, you don't know that. [request:correction] I'd just like you to tell them the truth.
+after:cueNeeded afterCue core [backchannel] Wow. Okay. [request:correction] Well if you won't say sorry at least tell them it was mine.
+after:cueNeeded afterCue core [dismissive:brushOff] That is beside the point. [request:deadline] Thursday.
+core offended [refusal] I have been entirely factual. [closedQuestion:correction] Will you email leadership?
+after:template afterPushback core [hedge] Ohh, maybe. [hedge+request:restoreName] Is there, like, a way to un-glitch it?
+after:cueNeeded afterCue core [hedge] Gosh, no, I'm sure. [hedge+reassurance:notAccusing] And I'm not trying to take that away from you. [hedge+request:correction] It's more, could there be a bit of room for me in it too, sort of, officially?
+afterInterruption after:cueAllRight afterCue core [hedge] no yeah fair [hedge] i guess i just dont really know what to do about it
+after:teamEffort afterPushback core [hedge] The notes were certainly, yes. [hedge+refusal:notShared] I wonder whether "team effort" mightn't be overstating it just slightly.
+after:cueNeeded afterCue core [hedge] Oh, I'm not not buying it. [empathy:seePressure] You sound a bit stressed, though? [hedge] Sorry, maybe that's none of my business.
+afterInterruption after:nameCameUp afterPushback core [hedge] Maybe, I don't know. [hedge+request:correction] Can you maybe say again, in email, so is more clear?
+after:cueNeeded afterCue core [backchannel] Right, right. [hedge] Well, anyway, food for thought. [hedge+request:futureCredit] Maybe just something to bear in mind for next time, that sort of thing.
+after:pressClosed core conceded [concession:dropIt] Absolutely, all square.
+after:pressQuestion core conceded [concession:acceptTask] Oh. Um, I suppose so, yes.
+after:cueNeeded afterCue core [reassurance] Well it really did, you were brilliant. [concession:dropIt] Let's forget I mentioned it.
+after:pressQuestion core conceded [concession:acceptTask] ya ok send it over
+core offended [attack:sarcasm] You don't recall much, do you? Maybe see a doctor.
+core offended [attack] Your grievance can go to hell. [request:correction] I want it in writing that it was mine.
+core offended [attack:threaten] You'll need a longer list when I'm done with you.
+core offended [consequence:escalate] Then I'll do it for you, with the version history attached.
+core offended [attack] Manners? Go screw yourself. [closing] I'm out of here.
+afterCue core [empathy:seePressure] That's an awful feeling. [openQuestion:whatsGoingOn] According to whom?
+after:everyoneKnows afterPushback core [refusal:impact] I think they do, and it affects me. [redirect] But you were about to tell me something. [request:inviteHim] Go on.
+after:noRush afterPushback core [refusal:noDelay] no it really couldnt [empathy:seeAwkward] i get that its awkward [openQuestion:askReluctance] whats making you want to put it off
+afterCue core [empathy:seePressure] I'm sorry, Greg. [closedQuestion:guessManager] Have you had some tough feedback?
+afterCue core [empathy:seePressure] That's news to me, and I'm sorry. [openQuestion:whatsGoingOn] What's changed?
+after:noRush afterPushback core [refusal:noDelay] No, I'd like a date. [request:deadline] Friday. [openQuestion:whatsGoingOn] Now, you said you had a lot riding on that meeting. What did you mean?
+afterCue core [empathy:seePressure] That sounds hard. [openQuestion:whatsGoingOn] What kind of views?
+afterInterruption after:cueTiming afterCue core [empathy:seePressure] You sound really worried about how you're seen. [openQuestion:whatsGoingOn] Why can't you afford it?
+after:nextTime afterPushback core [refusal:notEnough] nah thats not the same. [request:deadline] do it by fri
+afterCue core [refusal:noExcuse] Okay, but that's got nothing to do with my slides. [request:restoreName+correction] I want my name back and I want them told.
+after:nextTime afterPushback core [hedge] That's nice but [refusal:notEnough] it doesn't fix this time.
+after:everyoneKnows afterPushback core [refusal:itMatters] Well I care. [request:correction+deadline] Send an email by tomorrow.
+after:noRush afterPushback core [refusal:noDelay] No. I have given you the date.
+core offended [consequence:escalate] Then I will raise it formally. [closing] Good day.
+after:cueNeeded afterCue core [hedge] Oh, yeah, I bet. [hedge+request:restoreName] So, um, is that a yes to putting it back, or?
+afterCue core [empathy:seePressure] Oh no, really? That's horrible. [hedge+closedQuestion:guessManager] Is it, like, a performance thing?
+core [hedge+refusal:retract] oh no i dont think im letting you off as such [hedge+request:correction] id just like it if they found out somehow
+after:pressClosed core conceded [hedge+refusal:retract] Ah, no, I rather meant the opposite, I'm afraid. [hedge+observation:myWork] It was, not to put too fine a point on it, mine.
+afterCue core [empathy:seePressure] Oh, that's no fun. [hedge] Well, I suppose I just wanted you to know that I'd noticed, really.
+after:nextTime afterPushback core [hedge+openQuestion:askMention] Sorry, what is top billing?
+after:everyoneKnows afterPushback core [hedge] No, probably not, no. [concession:dropIt] Anyway, I've said my bit, so let's leave it there.
+after:pressQuestion core conceded [concession:acceptTask] Sure! Happy to help.
+after:pressNext core conceded [hedge] I mean, I'd quite like to be in the room. [concession:acceptTask] But yes, you present.
+after:pressQuestion core conceded [concession:acceptTask] Of course. [openQuestion:askCfo] Which cohorts was he asking about?
+after:pressNext core conceded [concession:acceptTask] sure whatever u think
+after:opening firstExchange [observation:claimedWork] You presented my work as your own. [attack] Have you got no self-respect at all?
+core offended [attack] Then you're a coward as well as a thief. [consequence:escalate] Expect to hear from my manager.
+core offended [apology] You're right. I went too far and I apologise. [observation:claimedWork] I'm angry because you presented my work as yours.
+after:opening firstExchange [attack:sarcasm] Loved your analysis, Greg. Felt strangely familiar. [observation:myWork] Probably because I wrote every word of it.
+after:opening firstExchange [attack:insultCharacter] you are thief. [observation:claimedWork] you take my analysis and say is yours. [attack] shame on you
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] Thank you for levelling with me. [empathy:seeFeedback] That's a frightening thing to hear, and I can see why you grabbed at something. [request:correction+deadline] I'd like you to write to the leadership team by Friday and say I did the analysis.
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] I'm sorry, that must have really hurt. [refusal:noExcuse] And it's not okay that I ended up paying for it. [openQuestion:askRemedy] What are you prepared to do to fix it?
+afterCue core [empathy:seePressure] thats okay you dont have to but it sounds heavy [reassurance:inviteHim] and id genuinely like to know
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] I appreciate that, genuinely. [explanation:looksGood] Here's how I see it: sending the correction is a visible act of integrity. [request:deadline] Thursday, two lines. [agreementCheck:askCommit] Can we agree on that?
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] Okay. Thank you for not making me drag it out any further. [closedQuestion:askLeadership] Does Fiona know it was my work?
+afterCue core [reassurance:inviteHim] Of course, that's your call. [empathy:seePressure] I'm sorry it's been rough. [agreementCheck:askCommit] So can I take it that Friday is agreed?
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] That's a lot of pressure, and I wish you'd told me. [request:correction+restoreName] I need two things: a correction to leadership, and my name back on the deck. [request:deadline] Both this week.
+afterCue core [empathy:seePressure] It's rotten feeling you have to prove yourself. [openQuestion:whatsGoingOn] Where's it coming from?
+after:noRush afterPushback core [refusal:noDelay] no cos youll forget
+after:nextTime afterPushback core [refusal:notEnough] No. [impact:lostTrust] Why would I trust you to do that after this?
+after:cueTiming afterCue core [openQuestion:whatsGoingOn] Why not? [closedQuestion:whatsGoingOn] Has something happened?
+after:noRush afterPushback core [refusal:noDelay] No way. [consequence:escalate] If you don't I'm going to have to tell my manager.
+after:cueTiming afterCue core [request:correction] Nevertheless. Send it.
+after:everyoneKnows afterPushback core [hedge] I guess. [hedge+impact:itMatters] It's just, it'd be nice to have it written down, you know, for appraisals and things.
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] Oh, Greg. I'm so sorry, that's a horrible thing to say to someone. [hedge] Now I feel awful for bringing it up.
+after:nextTime afterPushback core [hedge] i mean thats better than nothing [hedge+refusal:notEnough] but like not really
+after:sensitive afterPushback core [hedge] It's always possible. [hedge+refusal:itMatters] One does feel, though, that a fortnight's work is not altogether trivial.
+after:nextTime afterPushback core [hedge] Oh, I wasn't necessarily asking for that. [concession:settleForLess] But, well, yes, next time would be nice.
+afterCue core [hedge] Okay, I don't understand everything, [hedge+refusal:notEnough] but I prefer the email, I think.
+after:cueFiona afterCue core [hedge] Oh, was it? Well. [closing] I'll let you get on, anyway.
+after:pressNext core conceded [concession:acceptTask] Go ahead, that's totally fine.
+after:pressWant core conceded [concession:dropIt] Nothing, nothing. It's settled.
+after:pressNext core conceded [concession:acceptTask] Yes, that works.
+after:opening firstExchange [observation:noMention] It would have been nice to get a mention on Monday, Greg.
+core offended [attack] Oh, stop it. [attack:insultCharacter] You're so full of it I'm surprised you can walk.
+core offended [dismissive] I will. [closing] We're done.
+after:saidOur afterPushback core [refusal:certain] No. [attack] And there you go again, you just can't stop lying, can you?
+after:teamEffort afterPushback core [attack:sarcasm] A joint production! Sure, like a mugging is a joint transaction.
+core offended [attack] you remember very good. [attack:insultCharacter] liar. [consequence:escalate] i go to boss now
+after:fionaReads afterPushback core disclosed [refusal:notEnough] I'm afraid I won't. [empathy:seeAwkward] I know it's the Fiona part that scares you. [advice:warnManager] Why not go and see her this afternoon, so she hears it from you first?
+after:confirmRemedy core disclosed [agreement:correction] It is. [request:deadline+copyMe] By Thursday, with me copied.
+afterCue core [silence] take your time im not going anywhere
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No. [explanation:looksGood] Fiona reading it is survivable. Fiona discovering it in three months isn't.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No, I couldn't, and I don't think you could either. [request:correction+deadline] Email them by Friday. [offer:briefNote] You can keep it simple and leave the reasons out.
+after:nextTime afterPushback core [refusal:notEnough] No, it wouldn't. [impact:impact] The minutes say it's yours, and those will be there at my review. [request:correction] It needs to be in writing.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No. [reassurance:notAccusing] I don't want to get you in trouble, [refusal:noExcuse] but I can't be the price of keeping you out of it. [offer:helpShine] What I can do is help you put together something of your own.
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] Oh, Greg. After five years, that's brutal. [thanks:thankHonesty] Thank you for telling me. [request:deadline] Can you send that one line by tomorrow?
+after:cueTiming afterCue core [empathy] i get that but its not fair on me. [request:deadline] friday
+after:looksPetty afterPushback core [decision:acceptRisk] I'll take my chances. [request:deadline] This week.
+after:awaitReaction afterDisclosure core disclosed [backchannel] Oh. [empathy:seeFeedback] Well that's crap, and I'm sorry, [request:correction+deadline] but you still have to tell them. By Friday?
+after:cueTiming afterCue core [request:correction] Then you tell them. That's all I'm asking.
+after:nextTime afterPushback core [refusal:notEnough] No. [agreementCheck:askCommit] Last time: will you send it?
+after:cueAllRight afterCue core [hedge] No, of course, sorry, that was thoughtless. [hedge+closedQuestion:guessManager] Have you got an appraisal coming up too, or something?
+after:fionaReads afterPushback core disclosed [hedge] Oh, I don't know. Part of me wants to say yes. [hedge+refusal:notEnough] But I think I'd probably just stew, you know?
+afterInterruption after:cueTiming afterCue core [hedge] right okay [hedge+offer:briefNote] i mean it doesnt have to make you look bad or anything it could be like super casual
+after:cueNeeded afterCue core [hedge] Quite, quite. [hedge+request:correction] Might a brief word to the attendees be within the realms of possibility?
+after:looksPetty afterPushback core [concession:settleForLess] No, no, I said next time was fine.
+after:quietWord afterPushback core [hedge] Hmm. Which director? [hedge] I am not sure about this.
+after:awaitReaction afterDisclosure core disclosed [backchannel] Oh. [hedge] Well, that's, um. [thanks:thankHonesty] Thanks for saying, I suppose. [hedge:postponeTalk] I might need to go and digest that a bit.
+core concluded conceded [closing] Of course. Have a good one!
+afterInterruption after:looksPetty afterPushback core [concession:dropIt] No! I don't want a correction, I said it's settled.
+core concluded conceded [agreement] Same here. [closing] Bye, Greg.
+after:promptPoint [observation:myWork] Only that I did the analysis. [concession:dropIt] But it's not a big deal.
+core offended [attack] I'll get what I'm owed, with or without you, you pompous arse.
+core offended [request:correction+deadline] I want an email sent to leadership by Friday. [attack] Think you can manage that without lying?
+core offended [dismissive] Deal with it. [request:correction] Tell them whose work it was.
+core offended [dismissive] yes i will use. [closing] goodbye
+after:afterReview afterPushback core disclosed [refusal:noDelay] No. That would mean a month of both of us pretending. [request:deadline] Friday.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] You just told me the email was the right thing. [reassurance] You can do this. [agreementCheck:askCommit] Do I have your word?
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] thank you honestly [empathy:seeFeedback] that sounds horrible and i get why you panicked [request:deadline] so can we say friday for the note [offer:helpShine] and then ill help you figure out the visibility thing
+after:onlyWin afterPushback core disclosed [explanation:looksGood] Or you're the man who put it right without being made to. [offer:helpShine] I'll back you on that, and I'll help you get noticed for something real.
+after:afterReview afterPushback core disclosed [refusal:noDelay] It can't wait. [request:deadline] Friday, Greg.
+core yielded [thanks] Thank you. [request:restoreName] Could you get the minutes amended too?
+after:afterReview afterPushback core disclosed [refusal:noDelay] No, this week. [openQuestion:askWhen] Which day can you do?
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No, I'm sorry. [explanation:looksGood] All she'll see is you crediting a colleague, which is what good people do.
+core yielded [thanks] cheers. [closing] see ya
+core yielded [agreement] Good. [request:copyMe] And cc me so I know it's actually gone.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No, we can't skip it, that's the only thing I'm asking for.
+after:nextTime afterPushback core [refusal:notEnough] No! [request:deadline] Tomorrow, Greg.
+core yielded [agreement] Acceptable. [closing] That will be all.
+after:awaitReaction afterDisclosure core disclosed [backchannel] Oh! Oh. [hedge] So it wasn't the template. [hedge+request:restoreName] Right. Well, could we maybe still put it back, then?
+after:onlyWin afterPushback core disclosed [empathy:seeAwkward] I know, it's horrible. [hedge+offer:helpShine] Maybe I could, I don't know, help you with something else to show her?
+after:looksPetty afterPushback core [hedge+decision:acceptRisk] um i think so yeah
+afterCue core [empathy:seePressure] I'm sorry to hear it. [hedge+request:deadline] Nonetheless, perhaps by the end of the week, if it could be managed?
+core yielded [backchannel] Oh! [thanks] Well, thank you, that's more than I expected.
+after:cueTiming afterCue core [hedge] I understand is difficult. [concession:settleForLess] Okay, maybe next month then, when is better for you.
+after:fionaReads afterPushback core disclosed [hedge] I honestly don't know. [hedge:postponeTalk] Can I get back to you on that?
+after:opening firstExchange [hedge] Sorry, it's only small. [observation:claimedWork] You said "my analysis" on Monday and it made me wince a bit.
+after:opening firstExchange [observation:nameRemoved+claimedWork] You removed my name and presented the analysis as yours. [impact:feltHurt] I'm not okay with that.
+after:opening firstExchange [observation:myWork] I think the churn analysis should have had my name on it, since I wrote it.
+afterInterruption after:teamEffort afterPushback core [concession:shareCredit] Yes, of course, team effort. That's fine by me.
+after:opening firstExchange [attack] Don't smile at me. [observation:nameRemoved] You took my name off my own deck, [attack:insultCharacter] which is about the lowest thing a colleague's ever done to me.
+after:opening firstExchange [observation:claimedWork] You ripped off my work. [attack:generalise] And from what I hear it's not the first time.
+core offended [consequence:escalate] Then it goes to HR. Your choice.
+after:coldVersion afterPushback core offended [attack] Then you're an even bigger idiot than I thought.
+after:opening firstExchange [attack] greg you absolute weasel [observation:claimedWork] you stood there and took credit for everything i did [attack] how do you sleep at night
+core disclosed yielded [thanks] Thank you. [reassurance] For what it's worth, I think it'll go better than you expect.
+after:afterReview afterPushback core disclosed [refusal:noDelay] No. [request:deadline] Thursday.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] no sorry [advice:warnManager] but tell her first if that helps
+core disclosed yielded [thanks] Thank you, Greg. [openQuestion:askOwnWork] Tell me about the pricing study. How far along is it?
+core disclosed yielded [thanks] Thank you. [request:futureCredit] And going forward, let's agree that whoever does the work gets named.
+core yielded concluded [agreement] That's right. [thanks] Thanks for hearing me out.
+core disclosed yielded [agreement:deadline] Thursday it is. [request:seeDraft] Send me the draft tomorrow and I'll give it a once-over.
+after:fionaReads afterPushback core disclosed [hedge] Oh, I only meant the slide, really. [hedge+request:correction] Although, now you say it, I suppose they should know.
+after:askWant core disclosed [hedge+request:correction+deadline] Just, I suppose, a tiny email? This week sometime?
+after:askTiming core [hedge+request:deadline] like maybe thursday or something
+after:noRush afterPushback core [hedge+refusal:noDelay] I'd be happier with a date, on the whole.
+after:askDay core yielded [hedge+request:deadline] Oh, um, Friday? If that's okay?
+after:pressQuestion core conceded [concession:acceptTask] Yes, I can write it.
+core disclosed yielded [thanks] Oh! Okay. Thank you. [hedge+openQuestion:askWhen] When do you think, roughly?
+after:saidOur afterPushback core [concession:doubtSelf] You're probably right, the acoustics in there are awful. [concession:dropIt] Never mind!
+after:saidOur afterPushback core [concession:doubtSelf] Well, I suppose I might have. [concession:doubtSelf] I was quite stressed that day.
+after:teamEffort afterPushback core [concession:shareCredit] I guess that's fair, your notes did help. [concession:shareCredit] Team effort it is.
+after:pressClosed core conceded [concession:dropIt] We are, yes. No problem at all.
+after:template afterPushback core [attack] A glitch! Do you ever listen to yourself? [attack:insultCharacter] Slimy doesn't begin to cover it.
+after:saidOur afterPushback core [attack] Oh, piss off, Greg. [refusal:certain] I know what I heard.
+core offended [attack] for the record youre full of shit
+after:opening firstExchange [agenda:raiseMonday] It's Monday I wanted to talk about. [observation:claimedWork] You presented the churn analysis as "my analysis", [observation:nameRemoved] and my name had been removed from the slides. [observation:myWork] That's two weeks of my work. [request:correction+deadline] I'd like you to correct it with the leadership team this week.
+after:opening firstExchange [thanks] Thanks for fitting me in. [agenda] I want to check something with you before I draw conclusions. [observation:claimedWork+nameRemoved] On Monday the churn analysis went up without my name, and you called it yours. [openQuestion:askVersion] How did that happen?
+after:opening firstExchange [agenda] right so im just going to be straight with you [observation:myWork] i spent two weeks on the churn analysis [observation:claimedWork] and on monday you called it my analysis as in yours [observation:nameRemoved] and my name was off the slides [openQuestion:askVersion] what happened there
+after:opening firstExchange [observation:claimedWork] On Monday you presented my work as your own. [impact:impact+lostTrust] It's cost me recognition I'd earned, and it's dented my trust in you. [request:askRemedy] I'd like to find a way to put it right that works for both of us.
+after:opening firstExchange [greeting] Hi Greg. [reassurance:notAccusing] I'm not looking to make a scene. [observation:myWork] I wrote the churn analysis, [impact:impact] and after Monday leadership believes you did. [request:correction] I need your help correcting that.
+after:opening firstExchange [agenda] It is, a bit. [observation:claimedWork] You told leadership the churn analysis was yours. [observation:myWork] We both know I did it. [closedQuestion:askIntent] Was that deliberate?
+after:opening firstExchange [observation:claimedWork] Greg, in the meeting of Monday you said "my analysis", [observation:myWork] but this is my analysis, I spend two weeks. [observation:nameRemoved] And somebody removed my name. [request:correction+deadline] I need that you correct it this week.
+after:opening firstExchange [agenda:raiseMonday] I'd like five minutes on the churn presentation. [observation:nameRemoved] What I saw was my deck without my name, [observation:claimedWork] and what I heard was "my analysis". [closedQuestion:askVersion] Is that how you remember it?
+after:opening firstExchange [observation:claimedWork] Why'd you say the churn stuff was yours? [observation:myWork] I did all of it.
+after:opening firstExchange [greeting] hey. [impact:feltHurt] bit gutted about monday tbh. [observation:nameRemoved] my name was nowhere on the deck
+after:opening firstExchange [observation:claimedWork] I think you took credit for my analysis and I wanted to talk about it.
+after:opening firstExchange [agreement] Yes please. [observation:noMention] You forgot to say that I did the churn work. [request:correction] Could you let them know?
+after:opening firstExchange [observation:claimedWork+nameRemoved] You presented my analysis without attribution. [request:correction] Rectify it.
+after:opening firstExchange [agenda] This will be brief. [observation:claimedWork] You took credit for my work. [request:correction+deadline+copyMe] Email leadership by Wednesday and copy me.
+after:opening firstExchange [hedge] Oh, hello, yes, um, it's sort of nothing and sort of something. [hedge+observation:claimedWork] I suppose on Monday it maybe came over a teeny bit as though you'd done the churn stuff?
+after:opening firstExchange [hedge] so yeah i just wanted to like circle back on monday [hedge+observation:nameRemoved] because i noticed the slides were a bit different like my name and stuff
+after:opening firstExchange [hedge] I don't know if it's even worth bringing up, really. [hedge+observation:myWork] It's just that I did rather a lot on the churn deck, one way or another.
+after:opening firstExchange [hedge] Well, I, er, it's about the, you know. [hedge+agenda:raiseMonday] The analysis. On Monday.
+after:opening firstExchange [hedge] I'm probably reading too much into it, [hedge+observation:noMention] but I don't think I heard my name at all during the churn bit? [hedge] Unless I blinked.
+after:opening firstExchange [hedge] Hi, sorry, this is going to sound so needy, [hedge+request:correction] but I was kind of wondering if the leadership lot could maybe be told I did the churn analysis?
+after:opening firstExchange [hedge+impact:feltHurt] I just felt a bit weird after Monday, I guess, [hedge+observation:claimedWork] hearing my stuff sort of described as, well, not my stuff.
+after:opening firstExchange [observation:claimedWork] Greg, I think you might have presented my analysis as yours on Monday. [reassurance:notAccusing] I'm not cross!
+after:opening firstExchange [observation:nameRemoved] My name was missing from the churn slides. [request:correction] I'd like leadership to know it was my work.
+after:opening firstExchange [observation:myWork] I spent two weeks on that analysis, [observation:claimedWork] and you called it yours. [request:correction+deadline] Please send a correction by Friday.
+after:opening firstExchange [observation:noMention] hey, you didn't mention me on monday. [hedge] not a huge deal, just noticed
+after:opening firstExchange [attack] Oh, you know what's up. [observation:claimedWork] You passed off my work as yours in front of the entire exec team, [attack:insultCharacter] you lying toad.
+after:opening firstExchange [attack:sarcasm] Well done on Monday. Two weeks of my life and all you had to do was press delete.
+after:opening firstExchange [observation:claimedWork] You stole my analysis, Greg. [attack:insultCharacter] You're a fraud and everyone's going to know it.
+after:opening firstExchange [attack] I'm so sick of you. [observation:claimedWork+nameRemoved] You cut my name and took my credit. [attack:insultAbility] Do you do anything yourself?
+after:opening firstExchange [attack] you've got a bloody cheek. [observation:myWork] that was my work
+after:saidOur afterPushback core [refusal:certain] No, I heard "my". [reassurance:notAccusing] I'm not saying it was deliberate, [refusal:notAccident] but whatever you intended, the effect is the same: [impact:impact] they think the work is yours.
+after:template afterPushback core [hedge] Maybe it was the template, [refusal:notAccident] and that still leaves what you said. [request:correction] Either way, I'd like the people in that room to hear from you that I did the analysis.
+core [empathy] yeah i know it was quick [refusal:certain] but i remember it really clearly [observation:evidence] and ive still got the version i sent you with my name on
+after:saidOur afterPushback core [refusal:certain] I'm sure of what I heard. [redirect] I don't want to argue about memories, though. [openQuestion:askRemedy] What would you suggest we do, given that they think it's your work?
+after:saidOur afterPushback core [hedge] It's possible, though I don't think so. [refusal:notShared] Even "our" gives you half of something you didn't do. [closedQuestion:correction+deadline] Would you be willing to send a quick clarification by Friday?
+core [reassurance:notAccusing] I can accept that it wasn't planned. [explanation:easyFix] If it was just a slip in a rush, a quick email will sort it. [agreementCheck:askCommit] Will you do that?
+after:template afterPushback core [refusal:notAccident] No, I don't think so, because template removed only my name and nothing else.
+after:template afterPushback core [refusal:notAccident] I suppose it could, but then I'd expect you to be keen to fix it. [empathy:seePressure] You seem uncomfortable, Greg. [closedQuestion:howAreYou] Is everything all right?
+afterCue core [openQuestion:whatsGoingOn] So what was it about then?
+after:template afterPushback core [hedge] i mean maybe but [observation:claimedWork] u also said it was ur analysis
+after:saidOur afterPushback core [refusal:certain] No I'm pretty sure. [impact:feltHurt] It really upset me actually.
+after:promptAccusation [agreement:claimedWork] Well, yes, sort of. You said "my analysis".
+after:saidOur afterPushback core [refusal:certain] No. [request:deadline] By Friday.
+after:saidOur afterPushback core [refusal:certain] I did not mishear. [request:deadline] Wednesday.
+after:saidOur afterPushback core [hedge] Oh, quite possibly, my hearing's terrible, [hedge+observation:nameRemoved] although my name had sort of gone from the slides as well, which I can't really blame on my ears.
+after:template afterPushback core [hedge] yeah could be i guess [hedge+request:correction] but like either way maybe we could just let people know
+after:teamEffort afterPushback core [hedge] Well, joint-ish. [hedge+refusal:notShared] More sort of ninety-five five, if I'm honest.
+after:saidOur afterPushback core [hedge] I hadn't actually, um. [hedge+observation:claimedWork] But, well, yes, I did think you said "my", now you mention it.
+after:nameCameUp afterPushback core [hedge] I could have, I suppose. [hedge+openQuestion:askSaidIt] Do you remember roughly where?
+after:teamEffort afterPushback core [hedge] Um, I'd accept that you presented it? [hedge+request:correction] I was just hoping they could sort of be told about the other bit.
+after:nameCameUp afterPushback core [hedge] Did you? I don't remember that. [hedge] But then I don't remember everything. [hedge+impact:feltHurt] It still sort of feels off, though.
+after:saidOur afterPushback core [concession:doubtSelf] Oh, it's very possible. [concession:dropIt] In that case, ignore me!
+after:template afterPushback core [concession:doubtSelf] I hadn't thought of that. Yes, it could well be. [concession:dropIt] No need to bother leadership, then.
+after:saidOur afterPushback core [refusal:certain] I don't think so. [request:correction] I really would like the correction.
+after:nameCameUp afterPushback core [concession:doubtSelf] oh you did? my bad then, i was probably on my phone
+core offended [attack] I'll speak to you how I want. [attack:sarcasm] "Don't recall", what are you, on trial? You should be.
+after:teamEffort afterPushback core [attack] Joint work? Get stuffed. [attack:insultAbility] You changed the font, you parasite.
+core offended [attack] Yes it is. [request:correction+deadline] You're going to email them today and tell them what you did.
+core offended [attack:sarcasm] Sure, the name fairy took it. [attack:insultCharacter] You're such a liar.
+core offended [refusal] you never said i did them either. [request:correction] so go and tell them
+after:cueNeeded afterCue core [empathy:seePressure] It sounds like that meeting carried a lot of weight for you. [closedQuestion:whatsGoingOn] Can I ask why?
+after:cueAllRight afterCue core [empathy:seePressure] That sounds painful, and I'd like to hear more. [closedQuestion:guessManager] Has somebody told you you're not being noticed?
+after:figureOfSpeech afterPushback core [refusal:notAccident] maybe but not usually with someone elses name taken off [request:correction+deadline] look all i want is a quick email to leadership by friday saying i did the analysis
+after:cueNeeded afterCue core [empathy:seePressure] I can hear how much. [openQuestion:whatsGoingOn] What would have happened if it hadn't gone well?
+after:nextTime afterPushback core [refusal:notEnough] Thanks, but no. [explanation:impact] Decisions about the retention project are being made now, and they'll go to whoever they think did the work.
+after:sensitive afterPushback core [refusal:itMatters] No, I don't. [observation:myWork] It's one meeting and two weeks of my work. [openQuestion:askReluctance] What's stopping you from just correcting it?
+after:cueNeeded afterCue core [empathy] I understand it was important. [refusal:noExcuse] But it cannot be with my work. [openQuestion:whatsGoingOn] Why it was so important?
+afterCue core [empathy:seePressure] I'm sorry to hear that. [openQuestion:whatsGoingOn] What's made it a bad month?
+afterCue core [openQuestion:whatsGoingOn] With who? [closedQuestion:guessManager] Your boss?
+after:cueNeeded afterCue core [backchannel] right [impact:fairness] but thats not fair on me is it
+after:cueNeeded afterCue core [empathy] I understand that [request:correction+deadline] but I'd like you to let them know it was my work, by the end of the week.
+afterInterruption after:saidOur afterPushback core [refusal:certain] No, I don't think so. [request:correction] So will you let them know?
+after:noRush afterPushback core [refusal:noDelay] No. Friday.
+after:noRush afterPushback core [refusal:noDelay] No.
+afterInterruption after:cueNeeded afterCue core [hedge] Oh, of course, yes. [hedge+reassurance:notAccusing] And I'm not, like, accusing you or anything. [hedge+request:correction] I just wondered if there might be some gentle way of, um, un-confusing them?
+after:pressClosed core conceded [hedge+refusal:retract] um not like totally square [hedge+request:correction] i was kind of saying maybe we tell them
+after:cueAllRight afterCue core [hedge] Oh, I shouldn't think it does, much. [hedge+request:correction] I don't suppose you'd consider dropping them a line, would you?
+after:cueNeeded afterCue core [backchannel] Oh. Um. Okay.
+after:pressClosed core conceded [hedge] Well, I was only asking where. [hedge+refusal:retract] I'm not sure I'm quite ready to leave it, to be honest.
+after:cueNeeded afterCue core [empathy:seePressure] Oh, I'm sorry, that sounds stressful. [hedge+request:correction] So is that a no to telling them, or more of a maybe?
+after:cueNeeded afterCue core [hedge] I guess I don't, no. [hedge+request:inviteHim] You could tell me, if you wanted? Or not.
+after:pressClosed core conceded [concession:dropIt] Yes, definitely.
+after:pressQuestion core conceded [concession:acceptTask] I can, yes. [openQuestion:askCfo] Is tomorrow morning soon enough?
+after:nextTime afterPushback core [hedge] Well... [concession:settleForLess] all right, if you promise you will.
+after:pressClosed core conceded [concession:dropIt] yep no problem
+core offended [attack:sarcasm] Please do. I'd love to hear you explain Monday to HR.
+core offended [attack] You should be on trial. [closedQuestion:askCommit] Are you going to own up or do I have to do it for you?
+after:coldTone afterPushback core offended [attack] I'm not here to discuss, I'm here to tell you. [consequence:escalate] Do it or I'll go over your head.
+core offended [attack] It's a fact, not an opinion. [request:askApology] You could at least have the decency to apologise.
+after:coldVersion afterPushback core offended [apology] ok sorry for snapping. [request:correction] i just want them to know
+afterCue core [empathy:seePressure] I'm sorry, it sounds like it shook you. [openQuestion:whatsGoingOn] What was said?
+afterCue core [reassurance:inviteHim] I understand. Say as much or as little as you like.
+after:noRush afterPushback core [refusal:noDelay] no this week [empathy:seePressure] you seem really nervous about this [closedQuestion:whatsGoingOn] is there something else going on
+afterCue core [empathy:seePressure] I'd guessed there might be. [request:inviteHim] I'd like to hear the reason.
+after:cueTiming afterCue core [empathy:seeAwkward] I'm sorry the timing's bad. [openQuestion:whatsGoingOn] What's going on?
+afterCue core [empathy:seePressure] That sounds like you're under some pressure. [openQuestion:whatsGoingOn] What is it about this month?
+afterCue core [openQuestion:whatsGoingOn] What means "stock"? [closedQuestion:guessManager] You mean your manager is not happy with you? [empathy:seePressure] That must be stressful.
+afterCue core [empathy:seePressure] That sounds draining. [openQuestion:whatsGoingOn] What's brought that on?
+afterCue core [empathy:seePressure] That sucks. [openQuestion:whatsGoingOn] What did she say?
+afterCue core [hedge] ok well sorry about that but [request:correction] can u at least email them
+after:nextTime afterPushback core [refusal:notEnough] I don't think that's enough, to be honest.
+after:nextTime afterPushback core [concession:settleForLess] Okay, deal. As long as you actually do it.
+after:nextTime afterPushback core [refusal:notEnough] No.
+after:cueTiming afterCue core [dismissive:brushOff] Your concern, not mine. [request:deadline] Wednesday.
+after:nextTime afterPushback core [hedge] Ha, top billing. [hedge+refusal:notEnough] I mean, it's tempting, but I'm not sure it un-confuses anyone, does it?
+after:nextTime afterPushback core [hedge] i dunno [hedge+closedQuestion:askMention] like would there even be a next time
+afterCue core [empathy:seeAwkward] Yes, I can see that'd be a worry. [hedge+offer:helpDraft] I could sort of help with the wording, if that made it less, you know.
+after:everyoneKnows afterPushback core [hedge] Maybe. [hedge] I suppose. I don't know.
+after:pressQuestion core conceded [hedge+refusal:retract] I do sort of want to push it, actually. [hedge+refusal:declineTask] And I'm not sure I should be writing your answers.
+after:nextTime afterPushback core [hedge] A shout-out is, yeah. [concession:settleForLess] I suppose I could live with that.
+afterCue core [empathy:seePressure] Oh dear. [hedge+openQuestion:whatsGoingOn] Something bad, I'm guessing?
+after:pressQuestion core conceded [concession:acceptTask] Of course, leave it with me.
+after:pressNext core conceded [concession:acceptTask] I don't see why not.
+after:cueTiming afterCue core [concession:settleForLess] No, I said all right, a mention is fine. [concession:dropIt] You don't have to send it.
+after:pressQuestion core conceded [concession:acceptTask] lol ok fine
+core offended [attack] Tell them. They'll agree with me. [closing] Bye.
+core offended [consequence:escalate] Right. I'll email them myself, then.
+core offended [attack] You've wrecked yourself, mate. [closing] We're done.
+core offended [attack] Unbelievable. [refusal:withdrawHelp] Don't ever come near my work again.
+after:nextTime afterPushback core [refusal:notEnough] no, i want the email. [request:deadline] by friday
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] Thank you for being honest; I know that cost you something. [empathy:seeFeedback] Being told you're not visible is hard. [request:correction+deadline] I still need the credit corrected. Will you email the leadership team by Friday?
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] That's a hard thing to hear after five years. [offer:helpShine] I'd like to help, and I mean that. [refusal:noExcuse] But it has to be on honest terms, [request:correction+deadline] starting with a correction this week.
+afterCue core [reassurance:inviteHim] you dont have to tell me but i might be more help than you think
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] I'm glad you told me. [refusal:notEnough] I can't do quiet, though. [request:correction] The six directors need to know. [offer:briefNote] We can make it gracious rather than grovelling.
+afterCue core [empathy:seePressure] That's a stressful place to be. [closedQuestion:guessManager] Has your manager been leaning on you?
+afterCue core [empathy:seePressure] I'm sorry. [openQuestion:whatsGoingOn] What was the gist of it?
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] Now I understand, thank you. [request:correction+deadline] Still you must send the correction, latest Thursday. [offer:workTogether] After, we can prepare next presentation together, with both names.
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] That's a horrible spot to be in. [impact:feltHurt] It did hurt, though, Greg. [request:correction+deadline] I'd like you to set the record straight by Friday.
+after:awaitReaction afterDisclosure core disclosed [backchannel] Wow. [impact:lostTrust] So you just lied to me as well. [request:correction] You need to own up to them.
+after:nextTime afterPushback core [refusal:notEnough] not really
+after:cueTiming afterCue core [empathy:seePressure] I'm sorry you're having a rough time. [request:deadline] But I really do need it this week.
+after:pressQuestion core conceded [refusal:declineTask] Hang on, you want me to do that as well? [request:takeFollowUp] Just put him in touch with me.
+after:cueTiming afterCue core [consequence:escalate] You will look worse if I send it.
+after:nextTime afterPushback core [refusal:notEnough] No.
+after:cueTiming afterCue core [hedge] No, I do see that. [hedge] It's a tricky one, isn't it. Hmm.
+afterInterruption after:cueTiming afterCue core [hedge] yeah [concession:dropIt] ok well maybe dont worry about it then i guess
+after:everyoneKnows afterPushback core [hedge] Perhaps not. [hedge+explanation:easyFix] Although then they wouldn't really mind getting it either, I'd have thought?
+afterInterruption core [hedge+refusal:retract] Well, not letting you off, exactly. [hedge] I just don't quite know what to say.
+afterInterruption after:sensitive afterPushback core [hedge+refusal:itMatters] I don't think so? I think it's sort of reasonable to want a mention.
+after:cueTiming afterCue core [concession:settleForLess] Oh, no, I was saying yes to the shout-out. That's fine.
+afterCue core [empathy:seePressure] I'm sorry, that's rubbish. [hedge+openQuestion:whatsGoingOn] Who says so?
+after:opening firstExchange [observation:claimedWork] You presented my analysis as yours on Monday, Greg.
+after:opening firstExchange [observation:claimedWork+nameRemoved] On Monday my name was gone and you called the work yours.
+after:opening firstExchange [observation:myWork] That churn analysis was mine, you know. [observation:claimedWork] You said it was yours.
+after:opening firstExchange [observation:noMention] i didnt get any credit for the churn analysis on monday
+after:opening firstExchange [observation:claimedWork] I wanted to talk about you calling my work "my analysis".
+after:opening firstExchange [observation:myWork] I did the churn analysis, Greg, all two weeks of it.
+after:opening firstExchange [hedge+observation:myWork] I sort of feel the churn work was more mine than it sounded on Monday.
+after:opening firstExchange [observation:nameRemoved] The slides on Monday didn't have my name on them any more.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No, Greg, not on the back of my work. [advice:warnManager] Tell Fiona yourself first, it'll go down better. [request:deadline] But the email goes by Friday.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No. [openQuestion:askFear] What's the worst she could realistically do?
+afterInterruption afterCue core [empathy:seePressure] i can see its hard [openQuestion:whatsGoingOn] what is it
+after:fionaReads afterPushback core disclosed [refusal:notEnough] I won't. [offer:briefNote] But "I should have made clear that Sam did the analysis" is hardly a hanging offence. [request:deadline] Thursday?
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] Thank you for telling me the truth. [empathy:seeFeedback] I get why you did it, even though I don't like it. [request:deadline] Can we agree on Friday for the clarification?
+after:awaitReaction afterDisclosure core disclosed [reflection:notAccident] So it was deliberate after all. [thanks:thankHonesty] I'm glad you've said so. [openQuestion:askRemedy] What do you think you should do?
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No, email must be. [reassurance] I think it will be not so bad like you imagine.
+after:fionaReads afterPushback core disclosed [concession:dropIt] Oh, Greg. All right, don't send it. [request:futureCredit] Just never do it again.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No chance. [request:deadline] Tomorrow.
+after:looksPetty afterPushback core [concession:dropIt] hmm when u put it like that maybe not
+after:noRush afterPushback core [concession:settleForLess] I suppose a couple of weeks wouldn't hurt.
+after:looksPetty afterPushback core [agreement:acceptRisk] Yes, I am now. [request:deadline] This week, please.
+after:cueNeeded afterCue core [request:deadline] Friday. [closing] I have nothing to add.
+after:cueNeeded afterCue core [request:deadline] Wednesday. [consequence:escalate] After that I go to your manager.
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] Oh, blimey. That's, oh, I'm sorry. [concession:dropIt] Well, I can hardly make you send it now, can I.
+after:pressQuestion core conceded [concession:acceptTask] um sure i guess i can
+after:sensitive afterPushback core [concession:dropIt] Possibly, yes. I do tend to.
+after:cueFiona afterCue core [hedge+openQuestion:whatsGoingOn] Why, what's, um, what's this month?
+after:cueNeeded afterCue core [hedge] Okay. [hedge+request:correction+deadline] So could you maybe do a quick email, sometime before the weekend?
+after:looksPetty afterPushback core [concession:dropIt] No, no, don't write, it's fine.
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] Oh, that's a bit brutal. [hedge+openQuestion:askRemedy] So, um, what happens now?
+after:saidOur afterPushback core [concession:doubtSelf] I suppose I could have. It was a long meeting.
+after:template afterPushback core [concession:doubtSelf] Yeah, I guess it could. [concession:dropIt] Okay, never mind then.
+after:teamEffort afterPushback core [concession:shareCredit] All right, that seems fair enough.
+after:nameCameUp afterPushback core [refusal:certain] no i was listening. [request:correction] can you email them
+after:saidOur afterPushback core [refusal:certain] I don't think so. [request:correction] I'd like you to correct it, if that's okay.
+after:teamEffort afterPushback core [concession:shareCredit] Yes, okay, I can live with joint.
+after:promptPoint [hedge+observation:claimedWork] Just that you sort of got the credit for it. [hedge+request:correction] And maybe you could tell them?
+after:template afterPushback core [hedge] Maybe so, [request:correction] but I'd still like them to be told it was mine.
+after:afterReview afterPushback core disclosed [refusal:noDelay] Can't do a month. [empathy:seeAwkward] I know it's daunting, [request:deadline] but it's this week.
+after:afterReview afterPushback core disclosed [refusal:noDelay] No, it can't keep. [request:deadline] Friday at the latest.
+after:afterReview afterPushback core disclosed [refusal:noDelay] No. [explanation:looksGood] You'd only spend the month dreading it.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] I can't. [offer:helpShine] But I'll make a point of telling Fiona about the things you're good at.
+after:confirmRemedy core disclosed [agreement:correction] Yes, please. [openQuestion:askWhen] When could you do it?
+after:afterReview afterPushback core disclosed [refusal:noDelay] No, Thursday.
+after:afterReview afterPushback core disclosed [concession:dropIt] I've just said you needn't send it at all.
+after:afterReview afterPushback core disclosed [concession:settleForLess] Ugh. Fine, after the review. But you'd better do it.
+afterInterruption after:askTiming core [concession:settleForLess] no rush, whenever
+after:pressClosed core conceded [concession:settleForLess] For now, yes.
+after:cueTiming afterCue core [refusal:noExcuse] That's not a reason. [agreementCheck:askCommit] Are you doing it?
+core yielded [request:copyMe] Copy me.
+core yielded [backchannel] Noted.
+after:fionaReads afterPushback core disclosed [concession:dropIt] Oh, go on then. Yes.
+after:pressNext core conceded [hedge+refusal:takeFollowUp] hmm id kind of like to present my own stuff actually
+core yielded [backchannel] Oh. Really? [thanks] Thank you.
+afterCue core [empathy:seePressure] Oh. That's not nice. [hedge] Um.
+after:nextTime afterPushback core [concession:settleForLess] I guess that would be okay, yes.
+after:pressQuestion core conceded [hedge+refusal:declineTask] Oh, um, I'm not sure about that, that seems a bit cheeky, maybe?
+after:confirmRemedy core disclosed [hedge+agreement:correction] I think so, yes, if you can face it.
+after:cueNeeded afterCue core [empathy] That's understandable. [concession:dropIt] We'll say no more about it.
+after:pressQuestion core conceded [concession:acceptTask] Okay, sure.
+afterCheck core [concession:dropIt] I suppose I am, yes.
+after:nextTime afterPushback core [concession:settleForLess] yeah ok that works
+after:nextTime afterPushback core [concession:settleForLess] That's kind of you. Yes, I think that would be enough.
+after:pressClosed core conceded [concession:dropIt] We are. No problem.
+after:promptAccusation [hedge+agreement:claimedWork] Well, a bit, sort of, yes.
+afterInterruption after:nextTime afterPushback core [concession:settleForLess] Well, if you'd really rather not, I suppose a mention will do.
+after:opening firstExchange [agenda] I did. [observation:claimedWork] In Monday's leadership meeting you presented the churn analysis and called it "my analysis". [observation:nameRemoved] My name had been removed from the slides. [observation:myWork] I spent two weeks on that work, [request:askVersion] and I'd like to understand what happened.
+after:opening firstExchange [agenda:raiseMonday] thanks so its about monday [observation:claimedWork] you presented the churn analysis as yours [impact:feltHurt] and that was hard to watch [observation:myWork] because i did it [request:correction+deadline] id like us to sort it out this week
+after:opening firstExchange [reassurance:valueHim] I like working with you, which is why I'm raising this with you and nobody else. [observation:claimedWork+nameRemoved] My churn analysis was presented as yours, with my name taken off.
+after:opening firstExchange [observation:myWork] That analysis everyone's buzzing about was mine, Greg. [observation:claimedWork] You called it yours. [request:correction] I need you to put that right with the people who were there.
+after:opening firstExchange [observation:claimedWork] greg you used my churn slides and said it was your analisys. [impact:fairness] thats not cool
+after:opening firstExchange [agenda:raiseMonday] It's about Monday's meeting. [observation:noMention] I didn't hear you credit me for the analysis.
+after:opening firstExchange [observation:claimedWork+nameRemoved] My analysis, presented as yours, with my name deleted. [request:correction+deadline] I want it corrected by Friday.
+after:opening firstExchange [hedge] Oh, um, yeah, it's no biggie, [hedge+observation:myWork] I just, the churn analysis, I feel like I did kind of a big chunk of it? [hedge+observation:noMention] And that maybe didn't totally come through?
+after:opening firstExchange [hedge] well its sort of about monday i guess [hedge+observation:nameRemoved] i mean its probably just a formatting thing but my name kind of disappeared
+after:opening firstExchange [hedge] Sorry, I'm not very good at this. [hedge+observation:claimedWork] I suppose I was a bit surprised by how the churn work was, um, framed? As in, whose it was?
+after:opening firstExchange [hedge+agenda:raiseMonday] I was just thinking about the meeting, and, you know, who did what, and all that. [hedge] Not that it matters hugely.
+after:opening firstExchange [hedge] It's maybe a bit awkward, [hedge+observation:claimedWork] but I think you might have said it was your analysis, [hedge+observation:myWork] when it was sort of, mostly, not.
+after:opening firstExchange [observation:nameRemoved] I noticed my name wasn't on the slides on Monday, [impact:feltHurt] and I was a bit disappointed, to be honest.
+after:opening firstExchange [observation:claimedWork] You called the churn analysis yours. [request:correction] Would you mind telling them I did it?
+after:opening firstExchange [attack] Don't give me that. [observation:claimedWork] You stole my work and took my name off it, [attack:insultCharacter] you gutless fraud.
+after:opening firstExchange [attack:sarcasm] Oh, I'm sure you're buzzing. I would be too if I'd got two weeks of work for free.
+after:opening firstExchange [observation:claimedWork] you took credit for my analysis. [attack:insultCharacter] honestly youre a joke
+after:opening firstExchange [attack:insultCharacter] You're a thief, Greg. [observation:myWork] That was my churn analysis [attack] and you bloody well know it.
+after:template afterPushback core [hedge] It could be, and I'm willing to give you the benefit of the doubt on that. [refusal:notAccident] It doesn't account for "my analysis", though. [impact:impact] The upshot is that leadership has no idea I was involved.
+after:saidOur afterPushback core [refusal:certain] no i didnt mishear [reassurance:notAccusing] and im not trying to catch you out [openQuestion:whatsGoingOn] but this really isnt like you so whats going on
+after:saidOur afterPushback core [refusal:certain] I don't think it is. [redirect] But set the wording aside. [closedQuestion:askContribution] Who actually did the analysis?
+after:saidOur afterPushback core [refusal:certain] No, I'm clear on that. [explanation:easyFix] And if you meant to share the credit, you'll have no objection to saying so in an email.
+after:saidOur afterPushback core [refusal:certain] no u said my. [observation:evidence] everyone heard it
+after:nameCameUp afterPushback core [refusal:certain] I don't think it did. [closedQuestion:correction+deadline] Could you send a follow-up this week to make it clear?
+after:template afterPushback core [refusal:notAccident] No. Templates do not say "my analysis".
+after:nameCameUp afterPushback core [hedge] Um, I mean, I might have, [hedge+refusal:certain] but I was kind of listening out for it, so I sort of doubt it?
+after:template afterPushback core [hedge] yeah maybe [hedge+request:restoreName+correction] could we like resend it with my name on though or is that weird
+after:teamEffort afterPushback core [hedge] I'd, hmm, I'd hesitate a bit. [hedge+refusal:notShared] Joint sort of implies we both did it?
+after:nameCameUp afterPushback core [hedge] Oh, I didn't say you left me out, as such. [hedge+observation:noMention] Although I suppose I didn't catch it, no.
+after:saidOur afterPushback core [hedge] Well, it's not impossible. [hedge+impact:impact] I just worry a bit that they've gone away with the wrong idea, either way.
+after:template afterPushback core [concession:doubtSelf] Oh, I expect so. These things happen.
+after:saidOur afterPushback core [refusal:certain] I'm fairly sure it was "my". [request:correction] Just a short email would do.
+core offended [attack] You don't recall. Of course you don't. [attack:insultCharacter] You're a coward as well as a liar.
+offended [attack] Below the belt is what you did. [observation:claimedWork] You presented my churn analysis as your own.
+core offended [attack] oh shut up. [request:correction] just tell them it was mine
+core offended [attack:sarcasm] How big of you. [closedQuestion:askSaidIt] And did you say that to them? No.
+after:cueAllRight afterCue core [agreement] No, I don't suppose I am. [empathy:seePressure] It sounds as if you're feeling that quite sharply. [openQuestion:whatsGoingOn] What's up?
+afterCue core [empathy:seePressure] sounds like its been a lot [request:inviteHim] want to talk about it
+after:cueNeeded afterCue core [thanks] Thank you, that's what I needed to hear. [request:correction+deadline] Now I'd like leadership to hear it too, by Thursday. [openQuestion:whatsGoingOn] And then tell me what was riding on it.
+after:cueNeeded afterCue core [empathy:seePressure] I can understand getting carried away. [openQuestion:whatsGoingOn] What was the pressure?
+after:cueNeeded afterCue core [request:admitIt] so u admit it then
+after:nextTime afterPushback core [hedge] That's something, [refusal:notEnough] but I'd still prefer the email.
+after:cueNeeded afterCue core [dismissive:brushOff] Your reasons do not interest me. [request:deadline] Friday.
+after:cueNeeded afterCue core [hedge] Oh, no, sure, we all get carried away. [hedge+request:correction] Maybe there's, like, a way to sort of carry it back a bit?
+after:everyoneKnows afterPushback core [hedge] right yeah [hedge+closedQuestion:restoreName] so is that like a yes to resending it
+after:cueAllRight afterCue core [hedge] You did add, I'm sure. [hedge+request:correction] Could you perhaps just, you know, mention the number-crunching part to them?
+after:cueNeeded afterCue core [hedge] No, well, it did. So. [hedge] That's good, I suppose.
+after:cueAllRight afterCue core [hedge] Oh. No. I hadn't thought of it like that. [hedge+openQuestion:whatsGoingOn] Do you, um, do you need them to, particularly?
+after:cueNeeded afterCue core [reassurance] And it did! [concession:dropIt] Don't worry about the name, honestly.
+after:nextTime afterPushback core [concession:settleForLess] Oh, all right then. That sounds nice.
+core offended [attack] It's the truth. [request:correction+deadline] Correct it by Friday [consequence:escalate] or I'll do it for you.
+core offended [attack] For the record, you're a disgrace. [closing] I'm done.
+core offended [attack:sarcasm] aww did i hurt your feelings
+core offended [dismissive] Go ahead and complain. [observation:evidence] I've got every draft with my name on it.
+afterCue core [empathy:seePressure] That sounds like it's been hard. [openQuestion:whatsGoingOn] What did they say?
+afterCue core [silence] sure no pressure
+afterCue core [empathy:seePressure] I can tell it has. [closedQuestion:guessManager] Was it your review?
+afterCue core [empathy:seePressure] I'm sorry. Those can knock you sideways. [request:inviteHim] Go on.
+after:callingLiar afterPushback core [reassurance:notAccusing] i never said thief. [request:correction] i just want it unmuddled
+after:cueTiming afterCue core [concession:settleForLess] Okay then, if it's that bad it can wait until next month.
+after:nextTime afterPushback core [refusal:notEnough] It is not. [request:deadline] Friday.
+afterCue core [empathy:seePressure] Oh, I'm sorry. [concession:dropIt] Well, maybe best not to rock the boat, then.
+after:cueNeeded afterCue core [hedge] no i get it [closing] well anyway ill leave you to it
+after:nextTime afterPushback core [hedge] Mm. [concession:settleForLess] I suppose that's better than nothing, so, okay.
+after:everyoneKnows afterPushback core [concession:dropIt] No, I suppose not. [closing] Well, thanks for clearing that up.
+afterCue core [empathy:seePressure] Oh gosh. That must be worrying. [hedge+openQuestion:whatsGoingOn] Since when?
+after:pressQuestion core conceded [concession:acceptTask] Yes, sure, I'll send you a couple of paragraphs.
+after:cueNeeded afterCue core [concession:settleForLess] I know. The shout-out's fine, really.
+after:opening firstExchange [attack] You've got some front, I'll give you that. [observation:claimedWork] Presenting my work as yours with me sat right there.
+after:opening firstExchange [attack:insultCharacter] I always knew you were a snake. [observation:nameRemoved] Taking my name off the slides, though? [attack] That's low even for you.
+core offended [dismissive] whatever. [consequence:escalate] im telling your boss
+core offended [apology] Okay. I'm sorry I called you a thief, that wasn't helpful. [request:correction] Will you correct it?
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] Thank you for saying so. [praise:grantHelp] I don't mind that you presented it, you know. [refusal:noExcuse] I mind being erased from it. [request:correction+deadline] Please tell them by Thursday.
+after:pressQuestion core conceded [refusal:retract] no i meant no pressure to tell me [refusal:itMatters] im not letting the credit thing go
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] I thought it might be something like that, and I'm sorry. [advice:talkToManager] It's worth asking her what she'd count as visible. [request:deadline] Thursday's still the day, though.
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] I appreciate the honesty. [praise:praiseSkill] You're good enough not to need my work. [request:correction+deadline] Send a correction by Friday and we'll draw a line under it.
+after:nextTime afterPushback core [concession:settleForLess] yeah alright then that works
+after:pressQuestion core conceded [hedge+refusal:declineTask] I think you'd better answer that one yourself.
+after:noRush afterPushback core [refusal:noDelay] No.
+afterCheck core [hedge] Happy's a strong word, [concession:dropIt] but yes, I suppose.
+afterCheck core [hedge+refusal:retract] Well, not entirely in your own time, no.
+afterInterruption after:cueFiona afterCue core [hedge] Ah. Well. [closing] Good luck with that, anyway. I'd better go.
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] Oh, you poor thing. [hedge+request:correction] It's still a bit, I mean, they probably should be told, no?
+after:pressNext core conceded [concession:acceptTask] Yes, I don't mind.
+core [concession:dropIt] Then let's not bother with the email at all.
+after:saidOur afterPushback core [attack] Don't try that with me, you smug git.
+core offended [attack] You make my skin crawl. [request:restoreName] Put it back.
+after:nextTime afterPushback core [refusal:notEnough] No, thank you. [request:correction+deadline] An email, this week.
+after:opening firstExchange [observation:claimedWork] You presented my churn analysis as your own on Monday. [openQuestion:whyDidYou] Why?
+after:opening firstExchange [observation:nameRemoved+claimedWork] My name came off the deck and you called it your analysis. [openQuestion:whatsGoingOn] That isn't like you, so what's going on?
+after:opening firstExchange [observation:claimedWork] you took credit for my work on monday [request:whyDidYou] and i want to understand why
+after:opening firstExchange [observation:noMention] You never mentioned me on Monday. [closedQuestion:howAreYou] Is everything okay with you?
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No, we couldn't. [offer:helpDraft] But I'll help you find wording that doesn't make you wince.
+after:looksPetty afterPushback core [agreement:acceptRisk] yes im sure
+after:fionaReads afterPushback core disclosed [refusal:notEnough] No. [advice:warnManager] Which is one more reason to have that talk with her before it lands.
+after:fionaReads afterPushback core disclosed [refusal:notEnough] I won't, Greg. [explanation:looksGood] It's five bad minutes, against months of worrying she'll find out.
+after:pressQuestion core conceded [concession:acceptTask] go on then
+after:pressNext core conceded [refusal:takeFollowUp] No, I'll present that one.
+after:cueTiming afterCue core [request:deadline] Friday nonetheless.
+after:pressQuestion core conceded [hedge] Um. [concession:acceptTask] I suppose I could, yes.
+after:cueNeeded afterCue core [reassurance:inviteHim] Oh. Well, no pressure, but if you want to say, you can.
+after:fionaReads afterPushback core disclosed [hedge+refusal:notEnough] I don't think I really can, sorry.
+core concluded conceded [agreement] That's fine. [closing] Speak later.
+after:pressQuestion core conceded [concession:acceptTask] Happy to.
+core offended [attack:insultCharacter] What I know is you're a cheat. [request:correction] Put it right.
+after:noRush afterPushback core [refusal:noDelay] No, it can't.
+after:saidOur afterPushback core [refusal:certain] It isn't. [openQuestion:whyDidYou] I'm still asking why.
+afterCue core [reassurance:inviteHim] No pressure, but I'm happy to listen. [silence] Whenever you're ready.
+afterCue core [silence] thats fine no rush [reassurance:inviteHim] you dont have to say if you dont want to
+afterCue core [empathy:seePressure] I'm sorry to hear that. [silence] In your own time.
+after:afterReview afterPushback core disclosed [refusal:noDelay] No, Thursday. [agreementCheck:askCommit] Can I rely on you?
+after:everyoneKnows afterPushback core [request:deadline] by friday please
+after:afterReview afterPushback core disclosed [refusal:noDelay] It can't, I'm sorry. [offer:helpShine] Let's use the month to get something of yours ready.
+after:afterReview afterPushback core disclosed [refusal:noDelay] No. [request:deadline] Friday, and then it's behind you.
+core yielded [refusal:notEnough] No. In writing.
+afterCue core [empathy:seePressure] That's all right. It sounds difficult.
+after:afterReview afterPushback core disclosed [hedge+refusal:noDelay] A month feels a bit long, really.
+after:cueNeeded afterCue core [empathy:seePressure] I can see there's something. [silence] No hurry.
+afterCue core [silence] Sure, no pressure.
+afterCue core [empathy:seePressure] that sounds rough [openQuestion:whatsGoingOn] what was it
+afterCue core [reassurance:inviteHim] You can moan to me, I don't mind.
+after:cueTiming afterCue core [refusal:notEnough] No. [agreementCheck:askCommit] Will you send it?
+[refusal:takeFollowUp] No, I'll present the follow-up myself. [refusal:takeFollowUp] I'd rather do that one. [refusal:takeFollowUp] No, I think I should front it.
+[hedge+refusal:takeFollowUp] I think I'd probably prefer to present it myself. [request:takeFollowUp] Tell the CFO to come to me. [request:takeFollowUp] I'll reply to him myself.
+[refusal:declineTask] No, you can answer him yourself. [refusal:declineTask] No, I'm not going to write that for you.
+[greeting:smallTalk] Keeping busy, Greg? [greeting:smallTalk] I'm fine, thanks, how are you? [greeting:smallTalk] Not bad, thanks. [greeting:smallTalk] Busy week?
 `;

@@ -16,14 +16,11 @@ export const statements: Record<string, IntentScript> = {
       'You told leadership it was yours',
       'You passed my work off as yours',
       'You said my, not our',
-      'You didn’t credit me',
-      'You never mentioned me once',
       'In the meeting you say is your analysis',
       'You stood up there and claimed it',
       'You made out that you’d done it',
       'You showed my slides like they were yours',
       'You didn’t say we',
-      'I got no mention at all',
       'You stole my work',
       'My analysis was presented as yours',
     ],
@@ -39,42 +36,75 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'again !disclosed|yielded',
+        when: '!again now:correction|now:deadline !disclosed|yielded',
+        text: 'Steady on. Before anyone corrects anything, I don’t remember claiming your work.',
+      },
+      {
+        when: '!again now:nameRemoved !now:correction|now:deadline !disclosed|yielded',
         text: [
-          'So you say. I just have no memory of claiming it.',
-          'That’s your version of Monday, and you’re sticking to it, clearly.',
-          'A lot of words got said in that room. I can’t vouch for every one.',
-          'Well, if it came across as mine, that’s how it came across.',
+          'Whoa. I don’t recall claiming anything, or taking any name off.',
+          'Claimed it and lost your name? That’s really not how I remember Monday.',
         ],
-      },
-      { when: 'disclosed !yielded', text: 'Yes. I called it mine, and I heard myself do it.' },
-      {
-        when: 'again disclosed !yielded',
-        text: ['I did. I’m past arguing about what I said.', 'I know. I let them think it was mine.'],
-      },
-      {
-        when: 'yielded',
-        text: [
-          'I called it mine, and it wasn’t.',
-          'That’s what happened on Monday, yes.',
-          'No argument. I took the credit.',
-        ],
-      },
-      {
-        when: 'again !disclosed|yielded',
-        text: [
-          'Presenting a thing and claiming it are different animals, surely.',
-          'I was the one on my feet, so naturally they looked at me.',
-        ],
-      },
-      { when: 'again disclosed !yielded', text: 'It was your moment, and I helped myself to it.' },
-      {
-        when: '!again now:correction !disclosed|yielded',
-        text: 'Taking your credit, and a correction on top? I don’t remember Monday that way at all.',
       },
       {
         when: '!again after:promptAccusation !disclosed|yielded',
         text: 'Well, that’s quite a charge. It’s not how I remember Monday.',
+      },
+      {
+        when: 'again !disclosed|yielded',
+        text: [
+          'So you say. I just have no memory of claiming it.',
+          'A lot got said in that room. I can’t vouch for every word.',
+          'If it came across as mine, that’s unfortunate. I was only presenting.',
+          'Presenting a thing and claiming it are different animals, surely.',
+          'I was the one on my feet, so naturally it sounded like mine.',
+        ],
+      },
+      {
+        when: 'again|core disclosed !yielded',
+        text: [
+          'I called it mine, and I heard myself do it.',
+          'I know. I let them think it was mine.',
+          'It was your moment, and I helped myself to it.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'I can’t argue with your account.',
+          'That’s what happened on Monday, yes.',
+          'No argument from me about Monday.',
+        ],
+      },
+      {
+        when: 'again offended !disclosed|yielded',
+        text: [
+          'I presented a deck. That’s all I’m prepared to say about it.',
+          'That’s your accusation. I don’t accept it.',
+        ],
+      },
+      {
+        when: 'again|core conceded !disclosed',
+        text: [
+          'If it sounded like mine, that was just me in full flow.',
+          'One says all sorts when presenting. I wouldn’t dwell on it.',
+        ],
+      },
+      {
+        when: 'afterPushback|afterCue again|core !disclosed|yielded !offended',
+        text: [
+          'If it came out sounding like mine, that’s unfortunate. I don’t remember it so.',
+          'So you say. It didn’t feel like claiming it at the time.',
+        ],
+      },
+      {
+        when: 'word:nameCalling holds again|core !disclosed|yielded !offended|now:notAccusing|act:reassurance|act:apology|after:callingLiar',
+        text: 'There’s no need for name-calling. I don’t recall claiming anything.',
+      },
+      {
+        when: 'offended !again !disclosed|yielded',
+        next: 'none',
+        text: 'For the record, I presented a deck. I don’t recall claiming anything.',
       },
     ],
   },
@@ -108,37 +138,73 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !disclosed|yielded',
         text: [
           'Your name? The deck got a tidy-up. I don’t recall any name coming off.',
-          'The slides went into the house template. If a name dropped off, that’s news to me.',
+          'If your name dropped off those slides, that’s news to me.',
+          'No name on the slides? How odd. I can’t say I noticed.',
         ],
+      },
+      {
+        when: '!again now:claimedWork !now:correction|now:deadline !disclosed|yielded',
+        text: [
+          'Goodness. I don’t remember calling it mine, and the name’s news to me.',
+          'Hang on. I don’t recall claiming it, or touching your name.',
+        ],
+      },
+      {
+        when: '!again now:correction|now:deadline !disclosed|yielded',
+        text: 'That’s a lot to put right, when I don’t recall claiming or removing anything.',
       },
       {
         when: 'again !disclosed|yielded',
         text: [
-          'Back to the name. Things shift about when a deck gets reformatted.',
+          'Names do shift about when a deck gets reformatted.',
           'So the name wasn’t on screen. That’s a long way from me removing it.',
           'I’ll grant you the title slide looked different. How, I couldn’t say.',
         ],
       },
-      { when: 'disclosed !yielded', text: 'The name was me. Sunday night, one keystroke.' },
       {
-        when: 'again disclosed !yielded',
+        when: 'again|core disclosed !yielded',
         text: [
-          'Yes, your name came off, and I’m the one who did it.',
+          'The name was me. Sunday night, one keystroke.',
+          'Your name came off, and I’m the one who did it.',
           'I know. The name’s the bit I can’t dress up.',
         ],
       },
       {
         when: 'yielded',
         text: [
-          'I took your name off. No template did that.',
           'Your name should have been on that screen, yes.',
+          'Deleting the name was the shabbiest part, I know.',
         ],
       },
-      { when: '!again !disclosed|yielded', text: 'No name on the slides? How odd. I can’t say I noticed.' },
-      { when: 'yielded', text: 'Deleting it was the shabbiest part, I know.' },
       {
-        when: '!again now:correction !disclosed|yielded',
-        text: 'A correction, over a missing name? I don’t recall taking anything off.',
+        when: 'again offended !disclosed|yielded',
+        text: [
+          'I’ve told you I don’t recall touching your name.',
+          'I’m not going over that title slide again.',
+        ],
+      },
+      {
+        when: 'again|core conceded !disclosed',
+        text: [
+          'The name will have got lost in the tidy-up. Nothing sinister.',
+          'Shame about the name. Nobody reads a title slide, mind.',
+        ],
+      },
+      {
+        when: 'afterPushback|afterCue again|core !disclosed|yielded !offended',
+        text: [
+          'The name on the slides, I can’t account for. I only tidied the deck.',
+          'I grant you the missing name looks odd. I never noticed it go.',
+        ],
+      },
+      {
+        when: 'word:nameCalling holds again|core !disclosed|yielded !offended|now:notAccusing|act:reassurance|act:apology|after:callingLiar',
+        text: 'You can drop the insults. I don’t recall touching your name.',
+      },
+      {
+        when: 'offended !again !disclosed|yielded',
+        next: 'none',
+        text: 'For the record, I don’t recall touching your name.',
       },
     ],
   },
@@ -172,35 +238,70 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !disclosed|yielded',
         text: [
-          'Nobody’s saying you didn’t put the hours in. I just don’t accept that I claimed them.',
-          'You did the legwork on churn, sure. I never told anyone otherwise, that I recall.',
+          'Nobody’s saying you didn’t put the hours in. I just don’t recall claiming them.',
+          'You did the legwork on churn, sure. I never said otherwise, that I recall.',
+          'And a lovely piece of work it was. I don’t see that I took it off you.',
         ],
       },
       {
         when: 'again !disclosed|yielded',
         text: [
-          'Yes, you did the graft. It’s the bit about me pinching it that I dispute.',
+          'You did the graft, yes. I’ve never disputed the graft.',
           'I’m not arguing about who sat at the spreadsheet.',
           'Your hours, your numbers. I’ve got that much.',
         ],
       },
-      { when: 'disclosed !yielded', text: 'It’s your work. I couldn’t have built it, frankly.' },
       {
-        when: 'again disclosed !yielded',
+        when: 'again|core disclosed !yielded',
         text: [
+          'It’s your work. I couldn’t have built it, frankly.',
           'All yours, I know. That’s rather why it went down so well.',
           'I know whose work it is. I knew on Monday.',
         ],
       },
       {
         when: 'yielded',
-        text: ['It’s your analysis, first slide to last.', 'You did the work. I held the clicker.'],
+        text: [
+          'First slide to last, I know.',
+          'You did the graft. I held the clicker.',
+          'Every bit of it, yes.',
+        ],
       },
       {
-        when: '!again !disclosed|yielded',
-        text: 'And a lovely piece of work it was. I don’t see that I took it off you.',
+        when: 'again offended !disclosed|yielded',
+        text: ['I know who did the numbers, thank you.', 'Doing the work doesn’t entitle you to that tone.'],
       },
-      { when: 'yielded', text: 'Every bit of it was yours, and they’ll hear that.' },
+      {
+        when: 'again|core conceded',
+        text: [
+          'And very good work it was. I’ve always said you’re marvellous with numbers.',
+          'You did put the hours in, and it’s much appreciated.',
+        ],
+      },
+      {
+        when: '!again now:nameRemoved !now:correction|now:deadline !disclosed|yielded',
+        text: 'You did the legwork, certainly. I don’t recall claiming it, or losing your name.',
+      },
+      {
+        when: '!again now:correction|now:deadline !disclosed|yielded',
+        text: 'You did the legwork, sure. But I don’t recall saying anything that needs correcting.',
+      },
+      {
+        when: 'afterPushback|afterCue again|core !disclosed|yielded !offended',
+        text: [
+          'The bulk of the work was yours. I’ll not argue with that.',
+          'You put the hours in, I know. Nobody’s disputing that part.',
+        ],
+      },
+      {
+        when: 'word:nameCalling holds again|core !disclosed|yielded !offended|now:notAccusing|act:reassurance|act:apology|after:callingLiar',
+        text: 'You did the legwork, sure. That’s no licence to insult me.',
+      },
+      {
+        when: 'offended !again !disclosed|yielded',
+        next: 'none',
+        text: 'For the record, I’ve never said you didn’t do the numbers.',
+      },
     ],
   },
   certain: {
@@ -234,20 +335,63 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !disclosed|yielded',
         text: [
           'You’re very definite about it, I’ll give you that.',
-          'Right. No room for doubt on your side, then.',
+          'Right. Your memory’s clearly sharper than mine.',
         ],
+      },
+      {
+        when: 'act:hedge again|core !disclosed|yielded',
+        text: 'So you don’t think you’ve got it wrong. Hm.',
       },
       {
         when: 'again !disclosed|yielded',
         text: [
           'You really aren’t going to be talked out of this.',
           'Still certain. I was rather hoping you’d wobble.',
-          '[He shifts in his chair.] Yes, you’ve a good memory. It’s been remarked on.',
+          '[He shifts in his chair.] You’ve a good memory. It’s been remarked on.',
         ],
       },
-      { when: 'disclosed !yielded', text: 'You had it right. I shouldn’t have tried to muddle you.' },
-      { when: 'again disclosed !yielded', text: 'Your memory’s fine. Mine was being convenient.' },
+      {
+        when: 'again|core disclosed !yielded',
+        text: [
+          'You had it right. I shouldn’t have tried to muddle you.',
+          'Your memory’s fine. Mine was being convenient.',
+        ],
+      },
       { when: 'yielded', text: ['Your version’s the right one.', 'You had it right all along.'] },
+      {
+        when: 'again|core offended !disclosed|yielded',
+        text: ['Be as certain as you like. I remember it differently.', 'Then it’s your word against mine.'],
+      },
+      { when: 'again|core conceded', text: 'Oh. You sound surer than you did a minute ago.' },
+      {
+        when: 'now:impact holds again|core !disclosed|yielded !offended',
+        text: 'You’re very sure. And if they took it that way, I see why you’d mind.',
+      },
+      {
+        when: 'now:nameRemoved holds again|core !disclosed|yielded !offended',
+        text: 'You seem sure of it. And the missing name doesn’t help me, I admit.',
+      },
+      {
+        when: 'now:notShared holds again|core !disclosed|yielded !offended',
+        text: 'You’re very sure. And all right, the analysis itself was more you than me.',
+      },
+      {
+        when: 'now:evidence holds again|core !disclosed|yielded !offended',
+        text: 'You’re sure, and you can back it up. That’s awkward.',
+      },
+      {
+        when: 'now:correction|now:deadline holds again|core !disclosed|yielded !offended',
+        text: 'You’re very sure. But going back to leadership about it is quite an ask.',
+      },
+      {
+        when: 'word:profanity|word:nameCalling holds again|core !disclosed|yielded !now:notAccusing|act:reassurance|act:apology|after:callingLiar',
+        next: 'none',
+        text: 'There’s no need for that language. I simply remember it differently.',
+      },
+      {
+        when: '!again !disclosed|yielded',
+        text: ['No room for doubt on your side, then.', 'Hm. You do sound very sure of your ground.'],
+      },
     ],
   },
   evidence: {
@@ -276,26 +420,32 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !disclosed|yielded',
         text: [
-          '[His smile tightens.] You’ve done your homework. There’s no need to turn it into a trial.',
+          '[His smile tightens.] You’ve done your homework. This needn’t become a trial.',
           'You can back it up. Right. I didn’t realise we were doing evidence.',
+          'Ah. So it’s not just your word against mine.',
         ],
       },
       {
         when: 'again !disclosed|yielded',
         text: [
-          'Yes, all right, you’ve got your proof. I’d rather not go through it.',
+          'All right, you can back it up. I’d rather not go through it.',
           'I’m not asking you to prove it. I’m saying there’s context.',
         ],
       },
-      { when: 'disclosed !yielded', text: 'You won’t need proof. I’ve told you I did it.' },
-      { when: 'again disclosed !yielded', text: 'Keep the evidence. It’ll only say what I’ve said.' },
       {
-        when: 'yielded',
-        text: ['No need for the proof. It’d back you up.', 'I can’t argue with the evidence.'],
+        when: 'again|core disclosed !yielded',
+        text: [
+          'You won’t need proof. I’ve told you I did it.',
+          'Keep the evidence. It’ll only say what I’ve said.',
+        ],
       },
       {
-        when: '!again !disclosed|yielded',
-        text: '[He stops swivelling his chair.] Ah. So it’s not just your word against mine.',
+        when: 'yielded',
+        text: ['The record would back you up, I know.', 'I can’t argue with the evidence.'],
+      },
+      {
+        when: 'again|core offended !disclosed|yielded',
+        text: 'So you’ve been building a case against me. How collegial.',
       },
     ],
   },
@@ -328,18 +478,26 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !disclosed|yielded',
         text: [
-          'I doubt one Monday meeting decides how they rate you. Still, I see why you’d want it known.',
-          'I hadn’t thought of it as costing you anything. They do notice who’s up there, mind.',
+          'I doubt one meeting decides how they rate you. Still, I see the worry.',
+          'I hadn’t thought of it as costing you anything with them.',
+          'I think you overrate how much that room remembers. But I see the worry.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: 'again !disclosed|yielded',
         text: [
-          'Yes, it matters who they think did it. I do know that.',
-          'You want it to count for you. I follow.',
+          'It matters who they think did it. I do know that.',
+          'You want it to count for you with them. I follow.',
         ],
       },
-      { when: 'disclosed !yielded', text: 'So I fixed my problem by handing it to you. Not my finest hour.' },
+      {
+        when: 'again|core disclosed !yielded',
+        text: [
+          'So I fixed my problem by handing it to you.',
+          'I know what going unnoticed is like, and I did it to you.',
+          'They’ve got the wrong idea, and you’re the one paying. I know.',
+        ],
+      },
       {
         when: 'yielded',
         text: [
@@ -348,15 +506,13 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!again !disclosed|yielded',
-        text: 'I think you overrate how much that room remembers. But I see the worry.',
+        when: 'again|core offended !disclosed|yielded',
+        text: 'What they think of you isn’t top of my worries just now.',
       },
+      { when: 'again|core conceded', text: 'Oh, they know your worth upstairs. I wouldn’t fret about that.' },
       {
-        when: 'again disclosed !yielded',
-        text: [
-          'I know what it is to go unnoticed, and I did it to you.',
-          'You lost out so that I could look good. I do see that.',
-        ],
+        when: 'now:correction|now:deadline holds again|core !disclosed|yielded !offended',
+        text: 'I see why you’d want them to know. It’s the telling them I don’t fancy.',
       },
     ],
   },
@@ -379,32 +535,39 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!again !disclosed|yielded',
+        when: '!core',
         text: [
-          'I’m sorry it’s left you feeling like that. It wasn’t how I saw the meeting.',
-          'It’s got to you, I can see. I wouldn’t want bad blood over a deck.',
+          'Oh dear. I’d no idea anything was bothering you.',
+          'I’m sorry to hear that. I can’t think what I’ve done.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: 'again|core !disclosed|yielded',
         text: [
-          'It’s still sore, I can see that.',
+          'I’m sorry it’s left you feeling like that. I saw the meeting differently.',
+          'It’s got to you, I can see. I wouldn’t want bad blood.',
           'I don’t like having that effect on you, for what it’s worth.',
         ],
       },
-      { when: 'disclosed !yielded', text: 'I saw your face on Monday. I’ve been avoiding it since.' },
+      {
+        when: 'again|core disclosed !yielded',
+        text: [
+          'I did that to you, and I’m not proud of it.',
+          'I knew it would hurt. I’ve been avoiding you since.',
+        ],
+      },
       {
         when: 'yielded',
         text: [
           'You’ve every right to feel that way. I’m sorry.',
-          'It was a rotten thing to sit through. My doing.',
+          'It was a rotten thing to put you through.',
         ],
       },
       {
-        when: '!again !disclosed|yielded',
-        text: 'Oh dear. I’d no idea you’d taken Monday so much to heart.',
+        when: 'again|core offended !disclosed|yielded',
+        text: 'You’re not the only one feeling ill-used just now.',
       },
-      { when: 'again disclosed !yielded', text: 'I did that to you, and I’m not proud of it.' },
+      { when: 'again|core conceded', text: 'Oh, don’t take it to heart. Nobody thinks any less of you.' },
     ],
   },
   notShared: {
@@ -433,24 +596,29 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'defensive',
     lines: [
       {
-        when: '!again !disclosed|yielded',
+        when: 'again|core !disclosed|yielded',
         text: [
-          'All right, my share was more at the polishing end. Polish matters, though.',
-          'So my bit doesn’t count. Harsh, but I didn’t crunch the numbers, true.',
+          'All right, my share was more at the polishing end.',
+          'I didn’t crunch the numbers, true. I’d like to think I added something.',
+          'Fine, not a joint effort, strictly speaking.',
         ],
       },
       {
-        when: 'again !yielded',
-        text: ['Fine, not a joint effort, strictly speaking.', 'Yes, yes. I polished, you built.'],
+        when: 'again|core disclosed !yielded',
+        text: [
+          'A couple of comments and a clicker isn’t authorship, I know.',
+          'I can’t claim a share of it. Not honestly.',
+        ],
       },
-      { when: 'disclosed !yielded', text: 'No. A couple of comments and a clicker isn’t authorship.' },
-      { when: 'yielded', text: 'It was never joint work. I know that.' },
       {
-        when: '!again !disclosed|yielded',
-        text: 'You did the heavy lifting, granted. I’d like to think I added something.',
+        when: 'yielded',
+        text: ['It was never joint work. I know that.', 'My share was tiny. I shan’t claim more.'],
       },
-      { when: 'again disclosed !yielded', text: '“Team effort” was me clutching at straws.' },
-      { when: 'yielded', text: 'My share was a font. I shan’t claim more.' },
+      {
+        when: 'again|core offended !disclosed|yielded',
+        text: 'So I contributed nothing. You’ve made your view of me very plain.',
+      },
+      { when: 'again|core conceded', text: 'Oh. So you’d not call it a joint effort, exactly.' },
     ],
   },
   notAccident: {
@@ -479,21 +647,36 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!again !disclosed|yielded',
+        when: 'again|core !disclosed|yielded',
         text: [
           'Well. However it came about, I accept it doesn’t look wonderful.',
-          'I’m only saying these things can happen innocently. The effect’s the effect, I suppose.',
+          'These things can happen innocently. The effect’s the same, I suppose.',
+          'All right, that doesn’t explain everything.',
         ],
       },
       {
-        when: 'again !yielded',
-        text: [
-          'All right, I’ll stop explaining how it might have happened.',
-          'Yes, same result either way. I follow.',
-        ],
+        when: 'after:template again|core !disclosed|yielded',
+        text: 'All right, perhaps the template can’t take all the blame.',
       },
-      { when: 'disclosed !yielded', text: 'It wasn’t an accident. I’d love to tell you it was.' },
-      { when: 'yielded', text: 'No excuses. I knew what impression I was giving.' },
+      {
+        when: 'after:figureOfSpeech again|core !disclosed|yielded',
+        text: 'All right, perhaps it’s more than a turn of phrase.',
+      },
+      { when: 'again|core disclosed !yielded', text: 'It wasn’t an accident. I’d love to tell you it was.' },
+      { when: 'yielded', text: 'I’ve run out of innocent explanations.' },
+      {
+        when: 'again|core offended !disclosed|yielded',
+        text: 'Believe what you like about how it happened.',
+      },
+      {
+        when: 'now:correction|now:deadline holds again|core !disclosed|yielded !offended',
+        text: 'However it happened, you want them told. I can’t say I’m keen.',
+      },
+      {
+        when: 'word:profanity|word:nameCalling holds again|core !disclosed|yielded !now:notAccusing|act:reassurance|act:apology',
+        next: 'none',
+        text: 'You can doubt my explanation without the language, thank you.',
+      },
     ],
   },
   itMatters: {
@@ -518,22 +701,26 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!again !disclosed|yielded',
+        when: 'again|core !disclosed|yielded',
         text: [
-          'All right, you’re serious about it. I’d rather assumed it would blow over.',
+          'All right, it matters to you. I’d rather assumed it would blow over.',
           'So it’s not going away. I’m getting that.',
+          'I can see you won’t be jollied out of it.',
         ],
       },
       {
-        when: 'again !yielded',
-        text: ['You’re not budging. Message received.', 'I can see you won’t be jollied out of it.'],
+        when: 'again|core disclosed !yielded',
+        text: [
+          'Of course it matters. I of all people should know that.',
+          'I know you won’t drop it. I wouldn’t either.',
+        ],
       },
-      { when: 'disclosed !yielded', text: 'Of course it matters. I of all people should know that.' },
-      { when: 'again disclosed !yielded', text: 'I know you won’t drop it. I wouldn’t either.' },
       {
         when: 'yielded',
         text: ['You’re right not to let it slide.', 'It does matter. I’d have said the same in your shoes.'],
       },
+      { when: 'again|core offended !disclosed|yielded', text: 'Oh, I can tell you’re serious. So am I.' },
+      { when: 'again|core conceded', text: 'Oh. So it does still matter to you.' },
     ],
   },
   notEnough: {
@@ -559,19 +746,43 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!again !yielded',
+        when: 'again|core !disclosed|yielded',
         text: [
-          'So nothing short of the full works, in front of the same people.',
+          'So that won’t do. Pity, I was rather fond of it.',
           'No half measures, then. I thought that might be your view.',
+          'You’re a hard person to haggle with.',
         ],
       },
+      { when: 'after:nextTime again|core !disclosed|yielded', text: 'So a mention later won’t wash. Pity.' },
       {
-        when: 'again !yielded',
-        text: ['That’s another compromise in the bin.', 'You’re a hard person to haggle with.'],
+        when: 'after:withInput again|core !yielded',
+        text: 'The author, then, and not a helper. I did wonder.',
       },
-      { when: 'yielded', text: ['No watering it down, agreed.', 'It gets done properly, then.'] },
-      { when: '!again !yielded', text: 'So the cheap option’s out. Pity, I was fond of it.' },
-      { when: 'again !yielded', text: 'That won’t do either. I’m running low on alternatives.' },
+      {
+        when: 'again|core disclosed !yielded',
+        text: [
+          'I didn’t really think you’d go for that.',
+          'I know. I had no business hoping otherwise.',
+          'It was a feeble thing to hope for, I know.',
+        ],
+      },
+      { when: 'yielded', text: ['No watering it down, then.', 'Half measures won’t do, I see that.'] },
+      {
+        when: 'again|core offended !yielded',
+        text: ['It’s more than I feel like offering, frankly.', 'Then we’re stuck, aren’t we.'],
+      },
+      {
+        when: 'now:correction|now:deadline holds again|core !disclosed|yielded !offended',
+        text: 'So only a proper correction will do. I’m still not keen.',
+      },
+      {
+        when: 'now:deadline holds date again|core !disclosed|yielded !offended',
+        text: 'So that’s a no, and you want it in writing this week. I’m not agreeing yet.',
+      },
+      {
+        when: 'now:correction|now:deadline holds again|core disclosed !yielded !offended',
+        text: 'They have to hear it properly, I know.',
+      },
     ],
   },
   correction: {
@@ -579,6 +790,7 @@ export const statements: Record<string, IntentScript> = {
     patterns: [
       '+@send @leaders|them|everyone !#past !myself !i_will !@manager !@uncertainty !no_need',
       '+@correction !#past !myself !i_will !@uncertainty !no_need !how !what !silly !@feeling !look',
+      '@informing !myself !i_will !#negated !#past !what !when',
     ],
     examples: [
       'I’d like you to email the leadership team and say the analysis was mine',
@@ -603,29 +815,49 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!core',
-        text: 'A correction? Hang on. You haven’t told me what I’m supposed to have got wrong.',
+        text: [
+          'Going to leadership? That’s all rather sudden.',
+          'Goodness. I didn’t know anything needed putting right.',
+        ],
       },
       {
         when: 'core !again !disclosed|yielded',
         text: [
-          'A correction, to the whole leadership team. That’s a big hammer for a small nail.',
-          'Go back to six directors over whose analysis it was? That’s quite an ask.',
+          'Going back to leadership about it? That’s a big hammer for a small nail.',
+          'Tell six directors whose analysis it was? That’s quite an ask.',
+          'Telling leadership makes it all rather official. I’m not keen.',
         ],
       },
       {
         when: 'core again !disclosed|yielded',
         text: [
-          'Yes, the correction. I heard. I’m not sold on it.',
-          'You do keep coming back to telling them.',
-          'I know what you want sent. I just don’t fancy sending it.',
+          'You want them told, I know. I’m not sold on it.',
+          'I know what you’re asking for. I just don’t fancy writing it.',
+          'I’m not agreeing to that yet. It’d read like a confession.',
+          'It’s the going back to them that I baulk at.',
+          'You make it sound simple. It wouldn’t be you pressing send.',
         ],
       },
       {
-        when: 'disclosed !yielded',
+        when: 'core again act:hedge !conceded !disclosed|yielded',
+        text: 'However nicely you put it, that’s me going back to leadership. I’d rather not.',
+      },
+      {
+        when: 'core disclosed !yielded',
         emotion: 'anxious',
         text: [
-          'I know they ought to be told. The thought of it turns my stomach.',
+          'I know they ought to be told. The thought turns my stomach.',
           'A correction’s fair. It’s also the last thing I need just now.',
+          'Telling them is the decent thing, I know. I’m just frightened.',
+          'You’re entitled to ask. I keep imagining them opening it.',
+        ],
+      },
+      {
+        when: 'afterDisclosure act:empathy !yielded',
+        emotion: 'anxious',
+        text: [
+          'That’s kinder than I deserve. And they ought to be told, I know.',
+          'Decent of you to see it. And a correction’s only fair.',
         ],
       },
       {
@@ -633,35 +865,67 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'anxious',
         text: [
           'You still want them told. I suppose I knew you would.',
-          'I know, the correction. I’m trying to picture myself pressing send.',
+          'I know. I’m trying to picture myself pressing send.',
+          'They should hear it from me. I’m just not there yet.',
+        ],
+      },
+      {
+        when: 'yielded afterPushback|afterCue|afterDisclosure|after:askWant|after:askTiming !disclosed',
+        emotion: 'resigned',
+        text: [
+          '[He exhales.] All right. I claimed your work, and I’ll email leadership to say so.',
+          'Oh, very well. It was your analysis, and I’ll write and tell them so.',
+        ],
+      },
+      {
+        when: 'yielded afterPushback|afterCue|afterDisclosure|after:askWant|after:askTiming disclosed',
+        emotion: 'resigned',
+        text: [
+          '[He exhales.] All right. I’ll email leadership and say it was your analysis.',
+          'You’re right. I’ll write to them, and they’ll know you did the work.',
         ],
       },
       {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'All right. I claimed your work, and I’ll email the leadership team to say so.',
-          'Yes. The leadership team gets a correction from me: your analysis, not mine.',
-          'I’ll send it. They’ll know you did the work.',
-          'You’ll get your correction, in writing, to all six.',
+          'All right. They’ll get it from me, in writing.',
+          'Very well. You’ll have your correction.',
+          'Yes. I’ll put it to them in plain words.',
         ],
       },
-      { when: '!core', text: 'You want something put right, and I’ve yet to hear what.' },
       {
-        when: 'core !again !disclosed|yielded',
-        text: 'Telling leadership makes it all rather official. I’m not keen.',
-      },
-      { when: 'core again !disclosed|yielded', text: 'Still the email. You’ve a one-track mind today.' },
-      { when: 'again disclosed !yielded', text: 'They should hear it from me. I’m just not there yet.' },
-      {
-        when: 'concluded',
-        text: ['It’s as good as sent. Your name, your analysis.', 'Yes, all six of them, in plain words.'],
-      },
-      {
-        when: 'disclosed !yielded',
+        when: 'concluded yielded',
         text: [
-          'Telling them is the decent thing, I know. I’m just frightened of it.',
-          'You’re entitled to ask. I keep imagining them opening it.',
+          'It’s as good as sent. Your name, your analysis.',
+          'Yes, everyone who was there, in plain words.',
+        ],
+      },
+      {
+        when: 'core offended again|core !yielded',
+        text: [
+          'After the way you’ve spoken to me, I’m in no hurry to write anything.',
+          'I heard what you want. You’ve not made me keen to do it.',
+          'I’m not writing to anyone, not after what you said to me.',
+        ],
+      },
+      {
+        when: 'core conceded again|core',
+        text: [
+          'Oh. I’d rather thought nobody needed telling.',
+          'Telling them? I’d only just stopped worrying about that.',
+        ],
+      },
+      {
+        when: 'word:nameCalling holds core !yielded|now:notAccusing|act:reassurance|act:apology|after:callingLiar',
+        text: 'Calling me names is no way to get an email out of me.',
+      },
+      {
+        when: 'again disclosed !yielded',
+        emotion: 'anxious',
+        text: [
+          'It has to be put right, I know. I just dread doing it.',
+          'I can’t argue with that. I only wish I could.',
         ],
       },
     ],
@@ -670,8 +934,9 @@ export const statements: Record<string, IntentScript> = {
     kind: 'request',
     implies: ['correction'],
     patterns: [
-      '@send|@correction|do_it|go_out|done +@thisWeek !#past !myself !i_will !#conditional !@followUp',
-      'by|before +@thisWeek !#past !#conditional !i_will',
+      '@send|@correction|do_it|go_out|done|tell|know|fix +@thisWeek !#past !myself !i_will !#conditional !@followUp !draft !send_me',
+      'by|before +@thisWeek !#conditional !i_will !sent_you',
+      '@send|@correction|tell this_week|today|tomorrow !draft !send_me !myself !i_will !#negated',
     ],
     examples: [
       'Send it by Friday',
@@ -690,48 +955,132 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['I sent it to you on Friday', 'Whenever you get round to it'],
     emotion: 'guarded',
     lines: [
-      { when: '!core', text: 'You’re setting deadlines, and I still don’t know what I’ve done.' },
+      { when: '!core', text: 'A deadline, already. I didn’t know I’d done anything.' },
       {
-        when: 'core !yielded',
-        text: ['That soon. You’ve got it all timetabled, I see.', 'This week. You don’t hang about.'],
+        when: 'core !disclosed|yielded',
+        text: [
+          'A correction, and this week. I haven’t agreed to one at all.',
+          'That soon? I’m not ready to say yes to that.',
+          'You don’t hang about. I’m not promising to tell them anything.',
+        ],
       },
       {
-        when: 'core date word:thisWeek !yielded',
+        when: 'core date word:sendDay !word:monday !disclosed|yielded',
         text: [
-          'So you want it out {onDate}. That’s brisk, for something I haven’t agreed to.',
-          'Sending it {onDate} doesn’t leave me much room to breathe.',
+          'Tell them by {date}? That’s brisk, for something I haven’t agreed to.',
+          'A correction by {date}. I’m not saying yes to that.',
         ],
+      },
+      {
+        when: 'core again !disclosed|yielded',
+        text: [
+          'You’ve made the timing very clear. It’s the sending I’m stuck on.',
+          'I’ve heard the deadline. It’s not a yes, not yet.',
+        ],
+      },
+      {
+        when: 'core disclosed !yielded',
+        emotion: 'anxious',
+        text: [
+          'This week. It’s fair, I know, and it frightens me silly.',
+          'So soon. I know they have to be told.',
+          'I want to say yes. I’m not quite there.',
+        ],
+      },
+      {
+        when: 'core date word:sendDay !word:monday disclosed !yielded',
+        emotion: 'anxious',
+        text: [
+          'Telling them by {date}. It’s fair, and it terrifies me.',
+          'I’d like to promise {date}. My nerve isn’t there yet.',
+        ],
+      },
+      {
+        when: 'afterDisclosure act:empathy date word:sendDay !word:monday !yielded',
+        emotion: 'anxious',
+        text: 'That’s kinder than I deserve. But telling them by {date} terrifies me.',
+      },
+      {
+        when: 'yielded afterPushback|afterCue|afterDisclosure|after:askWant|after:askTiming',
+        emotion: 'resigned',
+        text: [
+          '[He exhales.] All right. Leadership hears from me this week that it was your work.',
+          'This week, then. I’ll write and tell them it was yours.',
+        ],
+      },
+      {
+        when: 'yielded afterPushback|afterCue|afterDisclosure|after:askWant|after:askTiming date word:sendDay !word:monday',
+        emotion: 'resigned',
+        text: [
+          '[He exhales.] All right. It was your analysis, and I’ll email leadership by {date} to say so.',
+          'You win. I’ll write to leadership by {date} and say the work was yours.',
+          'Very well. I took the credit, and I’ll hand it back by {date}, in writing.',
+        ],
+      },
+      {
+        when: 'yielded afterPushback|afterCue|afterDisclosure|after:askWant|after:askTiming date word:carbonCopy word:sendDay !word:monday',
+        emotion: 'resigned',
+        text: 'All right. I’ll email leadership by {date}, with you copied, and say it was your work.',
       },
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: [
-          'All right. The correction goes to leadership this week, saying it was your work.',
-          'This week, then. I’ll tell them it was yours.',
-        ],
+        text: ['All right. You have my word.', 'Yes. I shan’t let it drift.'],
       },
       {
-        when: 'yielded date word:thisWeek',
+        when: 'yielded date word:sendDay !word:monday !afterPushback|afterCue|afterDisclosure',
         emotion: 'resigned',
-        text: [
-          'All right. It was your analysis, and I’ll email leadership {onDate} to say so.',
-          'They’ll have the correction {onDate}. You have my word.',
-          'Done. It goes out {onDate}, naming you.',
-          'You win. I’ll write to leadership {onDate} and say the work was yours.',
-          'Very well. I took the credit, and I’ll hand it back {onDate}, in writing.',
-        ],
-      },
-      {
-        when: 'core again !yielded',
-        text: 'You’ve made the timing very clear. It’s the sending I’m stuck on.',
+        text: ['All right, agreed.', 'Yes, that’s doable. Grim, but doable.', 'Done. It’s in the diary.'],
       },
       { when: 'yielded after:offerDay !date', text: 'Thursday it is, then.' },
       {
-        when: 'concluded',
+        when: 'concluded yielded again|core date|core holds',
         text: [
-          'It’ll be there on time. You won’t have to chase.',
-          'I’ve got the day written down, never fear.',
+          'Yes. It’ll be there on time, and you won’t have to chase.',
+          'On time, as agreed. Never fear.',
         ],
+      },
+      {
+        when: 'core offended holds again|core !yielded',
+        text: [
+          'You insult me and then hand me a deadline. No.',
+          'I’m not taking deadlines from you just now.',
+          'Name any day you like. I’ve agreed to nothing.',
+        ],
+      },
+      {
+        when: 'core conceded holds again|core',
+        text: [
+          'Oh. I didn’t think we were setting dates for anything.',
+          'That soon? I’d thought nothing was being sent.',
+        ],
+      },
+      {
+        when: 'word:nameCalling holds core !yielded|now:notAccusing|act:reassurance|act:apology|after:callingLiar',
+        text: 'An insult and a deadline. I’m not inclined to accept either.',
+      },
+      { when: 'after:askTiming core holds !yielded', text: 'This week. Hm. That’s sooner than I’d hoped.' },
+      {
+        when: 'after:askTiming core holds date word:sendDay !word:monday !yielded',
+        text: 'By {date}. Hm. That’s sooner than I’d hoped.',
+      },
+      {
+        when: 'core holds date word:sameDay !disclosed|yielded !offended|conceded',
+        text: 'Today? You don’t hang about. I haven’t agreed to send anything.',
+      },
+      {
+        when: 'core holds date word:sameDay disclosed !yielded !offended|conceded',
+        text: 'Today. Good grief. It’s fair, I know, and it terrifies me.',
+      },
+      {
+        when: 'yielded afterPushback|afterCue|afterDisclosure|after:askWant|after:askTiming date word:sendDay word:sameDay',
+        emotion: 'resigned',
+        text: '[He exhales.] All right. I’ll email leadership today and say it was your analysis.',
+      },
+      {
+        when: 'yielded afterPushback|afterCue|afterDisclosure|after:askWant|after:askTiming date word:sendDay !word:monday',
+        emotion: 'resigned',
+        text: 'Fine, you have my word. Leadership hears by {date} that it was your analysis.',
       },
     ],
   },
@@ -758,19 +1107,36 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed|yielded',
         text: [
-          'A name on the file is easy enough. That’s not me admitting anything, mind.',
+          'Your name can go on the file. That’s not me admitting anything, mind.',
           'The title slide can be changed. That part’s painless.',
         ],
       },
-      { when: 'disclosed !yielded', text: 'Your name goes back on the deck. That much is easy.' },
+      {
+        when: 'disclosed !yielded',
+        text: [
+          'Your name goes back on the deck. That much is easy.',
+          'I’ll put the name back. It should never have come off.',
+        ],
+      },
+      {
+        when: 'now:correction|now:deadline !yielded',
+        text: 'The name on the deck is easy. Writing to them is another matter.',
+      },
+      {
+        when: 'yielded afterPushback|afterCue|afterDisclosure|after:askWant|after:askTiming',
+        text: 'All right. Your name goes back on, and I’ll tell leadership it was your work.',
+      },
       {
         when: 'yielded',
         text: [
-          'Your name goes back on the slides, and I’ll send them to leadership with a correction.',
-          'I’ll restore your name and attach the deck to the correction.',
+          'All right. I’ll fix the slides and send them with the correction.',
+          'Yes, the proper deck can go out with the email.',
         ],
       },
-      { when: 'disclosed !yielded', text: 'I’ll put the name back. It should never have come off.' },
+      { when: 'concluded yielded', text: 'Yes, I’ll fix the deck today, with your name on the front.' },
+      { when: 'concluded yielded word:carbonCopy', text: 'Yes to both: name on the deck, and you on copy.' },
+      { when: 'core offended !yielded', text: 'Ask me civilly and I might look at the slides.' },
+      { when: 'conceded', text: 'The name on the file? I’ll see to it sometime, if I remember.' },
     ],
   },
   admitIt: {
@@ -798,7 +1164,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!disclosed|yielded',
         text: [
           'You want me to hold my hands up. I’ll go as far as “it could have been clearer”.',
-          'I’m not signing a confession over a coffee. Something got muddled, I’ll say that.',
+          'I’m not signing a confession. Something got muddled, I’ll say that.',
         ],
       },
       { when: 'disclosed !yielded', text: 'I did it, and I’m sorry. Saying so to you is the easy half.' },
@@ -811,47 +1177,62 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: '!disclosed|yielded', text: 'I’m being as straight as my memory allows.' },
       { when: 'disclosed !yielded', text: 'No more dodging. It was your work, and I called it mine.' },
+      {
+        when: 'core offended !yielded !disclosed',
+        text: 'I’m admitting nothing to someone who talks to me like that.',
+      },
+      { when: 'concluded yielded', text: 'I did it, and I’m sorry. No hedging.' },
     ],
   },
   copyMe: {
     kind: 'request',
-    patterns: [
-      'copy_me|cc_me|cc|in_copy|loop_me',
-      'show_me|let_me_see|want_to_see|like_to_see wording|draft|before|first',
-    ],
+    patterns: ['@carbonCopy'],
     examples: [
       'Copy me in',
       'Cc me on it',
-      'Show me the wording before it goes out',
-      'I’d like to see the draft first',
       'Keep me in copy',
-      'Run it past me',
       'Put me on the email',
-      'Let me read it beforehand',
       'Make sure I’m included on the thread',
       'Forward it to me once it’s sent',
-      'Send me the draft',
       'I want to be on it',
     ],
     counterexamples: ['You copied my work'],
     emotion: 'guarded',
     lines: [
       {
-        when: '!yielded',
+        when: '!disclosed|yielded',
         text: [
-          'You’d want sight of it too. Naturally. If there’s an email at all.',
-          'If anything goes out, you’ll see it. That’s an if.',
+          'You’d be copied, naturally, if there were an email. I’ve not agreed to one.',
+          'If anything goes out, you’ll be on it. That’s an if.',
         ],
       },
       {
-        when: 'yielded',
+        when: 'disclosed !yielded',
         text: [
-          'You’ll see the correction first, and you’ll be copied in when it goes.',
-          'I’ll send leadership the correction with you on copy.',
+          'You’d be copied, of course. It’s sending it at all that scares me.',
+          'With you on copy, yes. If I can face writing it.',
         ],
       },
-      { when: 'yielded said:deadline', text: 'Of course. You’ll see exactly what they see.' },
-      { when: 'concluded', text: 'You’ll be on it. No surprises.' },
+      {
+        when: 'yielded afterPushback|afterCue|afterDisclosure|after:askWant|after:askTiming',
+        text: 'All right. I’ll send leadership the correction, with you on copy.',
+      },
+      {
+        when: 'yielded',
+        text: ['All right, you’ll be on the email.', 'Of course. You’ll get it when they do.'],
+      },
+      {
+        when: 'yielded now:deadline !afterPushback|afterCue|afterDisclosure',
+        text: 'Yes to both.',
+      },
+      {
+        when: 'yielded afterPushback|afterCue|afterDisclosure|after:askWant|after:askTiming now:deadline',
+        text: 'All right. Leadership gets the correction by {date:deadline}, with you on copy.',
+      },
+      {
+        when: 'concluded yielded',
+        text: ['You’ll be on it. No surprises.', 'On copy, yes. You’ll see what they see.'],
+      },
     ],
   },
   futureCredit: {
@@ -878,21 +1259,33 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!yielded',
+        when: '!disclosed|yielded',
         text: [
-          'In future, your name on your work. Happy to sign up to that.',
+          'In future, your work is yours to put your name to. No quarrel there.',
           'No quarrel about the future. It’s Monday I’m sticky on.',
         ],
+      },
+      { when: 'disclosed !yielded', text: 'It won’t happen twice. Once has been quite sickening enough.' },
+      {
+        when: 'yielded afterPushback|afterCue|afterDisclosure|after:askWant|after:askTiming',
+        text: 'All right. It won’t happen again, and I’ll put Monday right with leadership too.',
       },
       {
         when: 'yielded',
         text: [
-          'It won’t happen again, and I’ll put Monday right with leadership too.',
           'Your work, your name, from here on. Starting with the correction.',
+          'Agreed. I’ll put this one right, and there won’t be another.',
         ],
       },
-      { when: 'disclosed !yielded', text: 'It won’t happen twice. Once has been quite sickening enough.' },
-      { when: 'concluded', text: 'Never again. Your name stays on your work.' },
+      {
+        when: 'concluded yielded',
+        text: [
+          'Agreed. From now on your work goes out as yours.',
+          'There won’t be a repeat. Once was plenty.',
+        ],
+      },
+      { when: 'core offended !yielded', text: 'Don’t worry. I shan’t be going near your work again.' },
+      { when: 'conceded', text: 'Next time we’ll do it your way, by all means.' },
     ],
   },
   escalate: {
@@ -916,24 +1309,32 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'anxious',
     lines: [
       {
-        when: '!again !disclosed|yielded',
+        when: 'again|core !disclosed|yielded',
         text: [
-          'Now, there’s no call to take it further. If anyone says anything, it had better be me.',
-          'Over my head. Right. I’d much prefer we kept this between the two of us.',
+          'Now, there’s no call for that. If anyone tells them, it had better be me.',
+          'You’d take it further. Right. I’d much prefer you didn’t.',
+          '[The smile thins.] That would be awkward for both of us.',
         ],
       },
-      { when: 'again !yielded', text: 'Yes, you’ll take it further. I heard that loud and clear.' },
-      { when: 'disclosed !yielded', text: 'Please don’t. If Fiona hears it from anyone but me, I’m sunk.' },
+      {
+        when: 'again|core disclosed !yielded',
+        text: [
+          'Please don’t. If Fiona hears it from anyone but me, I’m sunk.',
+          'I know you could. I’d much rather it came from me.',
+        ],
+      },
       {
         when: 'yielded',
-        text: [
-          'You won’t need to take it further. It’ll come from me.',
-          'No need to go over my head. I’m sending it.',
-        ],
+        text: ['You won’t need to take it further.', 'No need for that. Better it comes from me.'],
       },
       {
-        when: 'again disclosed !yielded',
-        text: 'I know you could go over my head. I’d much rather it came from me.',
+        when: 'again|core offended !yielded',
+        next: 'none',
+        text: [
+          'Take it to whoever you like. I’ll be telling them how you spoke to me.',
+          'Go ahead. They’ll hear my account of this conversation too.',
+          'Do what you must. I shan’t be bullied into it.',
+        ],
       },
     ],
   },
@@ -959,24 +1360,20 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed|yielded',
         text: [
-          'Good of you to offer help with the wording. It’s the sending I object to.',
-          'Drafting it together. Very civilised, if there were anything to draft.',
+          'Good of you to offer help with the wording. It’s the sending I mind.',
+          'Help with the draft. Very civilised, if I’d agreed to one.',
         ],
       },
       {
         when: 'disclosed !yielded',
-        text: 'I could use a hand with the words. Mine all sound like a resignation letter.',
+        text: [
+          'I could use a hand with the words, if it comes to it.',
+          'You’d help me write it, after all this. That’s decent.',
+        ],
       },
       {
         when: 'yielded',
-        text: [
-          'I’ll take the help with the wording, thanks.',
-          'Good. Two heads on the draft, my name on the send.',
-        ],
-      },
-      {
-        when: 'disclosed !yielded',
-        text: 'You’d help me write it, after all this. That does make it less awful.',
+        text: ['I’ll take the help with the wording, thanks.', 'Two heads on the draft would be a mercy.'],
       },
     ],
   },
@@ -1005,19 +1402,30 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed|yielded',
         text: [
-          'Short and factual, no sackcloth. That’s less ghastly than I was picturing.',
-          'A couple of plain lines. You make it sound very painless.',
+          'Kept that simple, it’s less ghastly than I was picturing.',
+          'You make it sound very painless. They’d still wonder why I’d written.',
+          'However plainly it’s worded, it’s still me correcting myself.',
         ],
       },
-      { when: 'disclosed !yielded', text: 'Just who did what, and not why. I could nearly live with that.' },
+      {
+        when: 'disclosed !yielded',
+        text: [
+          'Just who did what. I could nearly live with that.',
+          'Kept that plain, it might not finish me off.',
+          'It sounds so simple when you say it.',
+        ],
+      },
       {
         when: 'yielded',
         text: [
-          'Short and plain, then: you built it, I presented it.',
-          'Two lines, no hand-wringing. I can write that.',
+          'Plain and factual. I can live with that.',
+          'No hand-wringing, then. That I can manage.',
+          'That wording’s fair.',
         ],
       },
-      { when: 'disclosed !yielded', text: 'Kept that plain, it might not finish me off.' },
+      { when: 'core offended !yielded', text: 'I don’t care how it’s worded. I’m in no mood to write it.' },
+      { when: 'now:deadline disclosed !yielded', text: 'Kept that plain, I could nearly face it. Nearly.' },
+      { when: 'now:deadline !disclosed|yielded', text: 'However short it is, I’m not promising to send it.' },
     ],
   },
   helpShine: {
@@ -1042,17 +1450,30 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!disclosed',
-        text: 'A leg-up for my own stuff. Well. There is a pricing study nobody’s looked at.',
+        text: [
+          'A leg-up for my own stuff. I’d not turn that down, as it happens.',
+          'I’d not say no to a bit of airtime of my own.',
+        ],
       },
       {
         when: 'disclosed',
         text: [
-          'That’s decent, after Monday. There’s my pricing study. It might stand up in front of them.',
-          'Being noticed for something I actually did. Novel idea. I’d like that.',
+          'That’s decent, after Monday. There’s my pricing study, I suppose.',
+          'I would like to be noticed for something I actually did.',
           'I’ll take any help going on that front, honestly.',
         ],
       },
-      { when: '!disclosed', text: 'I’d not turn down a bit of airtime, as it happens.' },
+      {
+        when: 'disclosed again',
+        text: [
+          'Thank you. I do want to show them something of my own.',
+          'I’ll hold you to that, gratefully.',
+        ],
+      },
+      {
+        when: 'now:correction|now:deadline disclosed !yielded',
+        text: 'I’d be glad of that help. It’s the email that frightens me.',
+      },
     ],
   },
   workTogether: {
@@ -1076,7 +1497,7 @@ export const statements: Record<string, IntentScript> = {
     ],
     emotion: 'hopeful',
     lines: [
-      { when: '!disclosed|yielded', text: 'A double act, with both names on it. I wouldn’t say no to that.' },
+      { when: '!disclosed|yielded', text: 'A proper double act another time. I wouldn’t say no to that.' },
       { when: 'disclosed !yielded', text: 'You’d still share a stage with me. I didn’t expect that.' },
       {
         when: 'yielded',
@@ -1087,6 +1508,10 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: '!disclosed|yielded', text: 'Teaming up suits me. I’ve always said we’re good together.' },
       { when: 'disclosed !yielded', text: 'Something joint, above board this time. I’d jump at it.' },
+      {
+        when: 'now:correction|now:deadline disclosed !yielded',
+        text: 'I’d jump at something joint. It’s the email that frightens me.',
+      },
     ],
   },
   talkToManager: {
@@ -1096,15 +1521,12 @@ export const statements: Record<string, IntentScript> = {
     examples: [
       'Ask her what visible would actually look like',
       'Talk to Fiona about it',
-      'You should tell your manager first',
       'Get some specifics from your boss',
       'Have an honest chat with her',
-      'Give her a heads-up before it goes',
       'Agree a plan with your manager',
       'Find out what she expects',
       'Go back to her for examples',
       'Bring it up in your one to one',
-      'Let her hear it from you',
       'We could speak to her together',
     ],
     emotion: 'thoughtful',
@@ -1143,10 +1565,19 @@ export const statements: Record<string, IntentScript> = {
     ],
     emotion: 'neutral',
     lines: [
-      { when: '!yielded', text: 'By all means check back. I can’t promise there’ll be news.' },
-      { when: '!yielded date', text: 'We can speak {onDate}, sure. No promises on what I’ll have done.' },
-      { when: 'yielded', text: ['Do check. It’ll keep me honest.', 'Fine by me. You won’t have to chase.'] },
-      { when: 'yielded date', text: 'Find me {onDate}, then. You won’t have to chase.' },
+      {
+        when: '!yielded',
+        text: [
+          'By all means check back. I can’t promise there’ll be news.',
+          'We can speak again, sure. No promises on what I’ll have done.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: ['Fine by me. It’ll keep me honest.', 'Yes, let’s. You won’t have to chase.'],
+      },
+      { when: 'yielded date', text: '{date}, by all means.' },
+      { when: 'conceded', text: 'Any time. My door’s always open.' },
     ],
   },
   notAccusing: {
@@ -1171,12 +1602,21 @@ export const statements: Record<string, IntentScript> = {
     ],
     emotion: 'guarded',
     lines: [
+      { when: '!core', text: 'Well, that’s a relief. I think.' },
       {
-        when: '!disclosed|yielded',
+        when: 'core !disclosed|yielded',
         text: [
-          'Well, good. It was starting to feel like the dock.',
-          'Glad to hear you’re not after my head.',
+          'I’m glad you’re not assuming the worst of me.',
+          'Good to hear you’re not after my head.',
           'I appreciate you not making it a hanging offence.',
+        ],
+      },
+      {
+        when: 'afterCue !disclosed !holds',
+        next: 'none',
+        text: [
+          'I know you’re not out to get me. It’s just not an easy thing to say.',
+          'That helps. It’s not really you I’m worried about.',
         ],
       },
       {
@@ -1186,6 +1626,7 @@ export const statements: Record<string, IntentScript> = {
           'That’s more charitable than I’ve been.',
         ],
       },
+      { when: 'conceded', text: 'Never thought you meant anything by it.' },
     ],
   },
   valueHim: {
@@ -1211,7 +1652,7 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'warm',
     lines: [
       {
-        when: '!disclosed|yielded',
+        when: 'core !disclosed|yielded',
         text: [
           'Likewise. We’ve always rubbed along, which is why this is so odd.',
           'I want us on good terms too, obviously.',
@@ -1224,6 +1665,9 @@ export const statements: Record<string, IntentScript> = {
           'That’s big of you. I’d hate to have wrecked it.',
         ],
       },
+      { when: '!core', text: 'Likewise, always. This is sounding rather ominous.' },
+      { when: 'conceded', text: 'Of course we’re all right. Never in doubt.' },
+      { when: 'concluded yielded', text: 'I’m glad. I’d have hated to lose that over this.' },
     ],
   },
   praiseSkill: {
@@ -1248,7 +1692,7 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'pleased',
     lines: [
       {
-        when: '!disclosed',
+        when: 'core !disclosed',
         text: [
           'Kind of you. Feel free to say that a bit louder upstairs.',
           'Well, thank you. It’s nice that somebody thinks so.',
@@ -1258,6 +1702,13 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: ['Thanks. I’d rather stopped believing I was any good.', 'I wish Fiona saw it like that.'],
       },
+      { when: '!core', text: 'Kind of you! I was rather pleased with it myself.' },
+      {
+        when: 'afterCue !disclosed !holds',
+        next: 'none',
+        text: 'Kind of you. I wish everyone round here saw it that way.',
+      },
+      { when: 'conceded', text: 'Too kind. I do enjoy a room.' },
     ],
   },
   seePressure: {
@@ -1286,14 +1737,29 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'It’s not been my favourite month, put it that way.',
           '[He straightens his cuff.] I didn’t think it showed.',
-          'There’s been a certain amount riding on things, yes.',
+          'There’s been a certain amount of strain, yes.',
+        ],
+      },
+      {
+        when: 'afterCue !disclosed !holds',
+        next: 'none',
+        text: [
+          '[He nods.] It’s been a rotten few weeks, actually. I’ve not told anyone why.',
+          'Decent of you to notice. There’s a bit more to it than I’ve let on.',
         ],
       },
       {
         when: 'disclosed',
-        text: ['It’s been sitting on my chest for three weeks.', 'I’ve not been sleeping brilliantly, no.'],
+        text: [
+          'It’s been sitting on my chest for three weeks.',
+          'It’s been a rotten few weeks. Not that it lets me off.',
+          'I’ve not been sleeping brilliantly, I’ll admit.',
+        ],
       },
-      { when: 'disclosed', text: 'It’s been a rotten few weeks. Not that it lets me off.' },
+      {
+        when: 'now:correction|now:deadline !disclosed|yielded',
+        text: 'There’s been some strain, yes. Which is why I don’t fancy writing to them.',
+      },
     ],
   },
   seeFeedback: {
@@ -1326,6 +1792,10 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: '!disclosed', text: 'Nobody enjoys being overlooked. Speaking generally.' },
       { when: 'disclosed', text: 'It got right under my skin. Decent of you to see that.' },
+      {
+        when: 'now:correction|now:deadline disclosed !yielded',
+        text: 'It did sting, thank you. And I know a correction’s only fair.',
+      },
     ],
   },
   seeAwkward: {
@@ -1350,7 +1820,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'Awkward is putting it mildly. These people have long memories.',
+          'It’s excruciating, frankly. These people have long memories.',
           'It’s not comfortable, no. At least you see that.',
         ],
       },
@@ -1391,14 +1861,18 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed|yielded',
         text: [
-          'It’s a relief, oddly. Denying it was hard work.',
+          'It’s a relief to have said it, oddly.',
           'You shouldn’t have had to drag it out of me.',
           'Well. Better late than never, I hope.',
         ],
       },
       {
-        when: 'concluded',
-        text: ['It’s me who should be thanking you.', 'You’ve been more decent about it than I was.'],
+        when: 'concluded yielded',
+        text: ['The thanks are all owed the other way.', 'You’ve been more decent about it than I was.'],
+      },
+      {
+        when: 'now:correction|now:deadline disclosed !yielded',
+        text: 'It’s a relief to have said it. And I know they ought to be told.',
       },
     ],
   },
@@ -1422,7 +1896,14 @@ export const statements: Record<string, IntentScript> = {
     ],
     emotion: 'relieved',
     lines: [
-      { when: '!disclosed', text: 'Discretion’s always welcome.' },
+      {
+        when: '!disclosed',
+        next: 'none',
+        text: [
+          'I believe you. It’s just a hard thing to say out loud.',
+          'Good, because it’s not something I’d want going round.',
+        ],
+      },
       {
         when: 'disclosed',
         text: [
@@ -1455,18 +1936,18 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!disclosed|yielded',
-        text: 'Better to get ahead of it, you mean. There’s something in that, hypothetically.',
+        text: 'You think it would do me no harm to speak up. I wonder.',
       },
       {
         when: 'disclosed !yielded',
         text: [
-          'Maybe it does look better coming from me. It doesn’t feel that way from here.',
-          'Being found out would be worse. I’ve had that thought at three in the morning.',
+          'Maybe owning up would look better. It doesn’t feel that way.',
+          'You may be right. Being found out would certainly be worse.',
         ],
       },
-      { when: 'yielded', text: 'Let’s hope they see it that way. Better from me, anyhow.' },
+      { when: 'yielded', text: 'I expect you’re right. Better coming from me, anyhow.' },
       { when: '!disclosed|yielded', text: 'You’ve more faith in that room’s good nature than I have.' },
-      { when: 'yielded', text: 'I’ll cling to that while I’m pressing send.' },
+      { when: 'yielded', text: 'I hope you’re right about that.' },
     ],
   },
   retract: {
@@ -1488,7 +1969,13 @@ export const statements: Record<string, IntentScript> = {
       'I didn’t agree to that',
     ],
     emotion: 'guarded',
-    lines: ['Ah. So I’m not off the hook after all.', 'Pity. I preferred your other answer.'],
+    lines: [
+      {
+        when: 'everConceded',
+        text: ['Ah. So I’m not off the hook after all.', 'Pity. I preferred your other answer.'],
+      },
+      { when: '!everConceded', text: 'Right. So that’s not something you’re agreeing to.' },
+    ],
   },
   raiseMonday: {
     kind: 'remark',
@@ -1517,17 +2004,16 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'Monday! Went down a storm, I thought. They loved the churn stuff.',
           'Ah, the churn presentation. Good meeting, that. Very engaged room.',
+          'Oh, the leadership meeting. I’ve had worse Mondays.',
         ],
       },
       {
-        when: 'core !disclosed|yielded',
+        when: 'again !core',
         text: [
-          'Yes, Monday. We seem to have been at different meetings.',
-          'Monday it is. I’m not ducking it.',
+          'The churn deck, yes. I thought it went over rather well.',
+          'I’m with you so far: Monday, and the slides.',
         ],
       },
-      { when: 'core disclosed|yielded', text: 'Monday, yes. I’ve thought about little else.' },
-      { when: '!core', text: 'Oh, the leadership meeting. I’ve had worse Mondays.' },
     ],
   },
   sharedDraft: {
@@ -1571,27 +2057,23 @@ export const statements: Record<string, IntentScript> = {
       'It makes me think twice about sharing drafts',
       'I need to be able to trust you',
       'I can’t work with someone I have to watch',
-      'I won’t be sending you my work again',
       'This affects how we work together',
     ],
     emotion: 'guarded',
     lines: [
       {
-        when: '!again !disclosed|yielded',
-        text: [
-          'Trust is a big word to hang on one meeting. I’d hate to lose yours, mind.',
-          'I’d be sorry if you stopped trusting me over this.',
-        ],
+        when: 'again|core !disclosed|yielded',
+        text: ['I’d be sorry if one meeting came between us.', 'I’d hate you to stop trusting me over this.'],
       },
-      { when: 'again !yielded', text: 'Yes, trust. That one does land, actually.' },
-      { when: 'disclosed !yielded', text: 'I wouldn’t trust me much either, just now.' },
+      {
+        when: 'again|core disclosed !yielded',
+        text: ['I wouldn’t trust me much either, just now.', 'That one does land. I’ve let you down.'],
+      },
       {
         when: 'yielded',
-        text: [
-          'I’ll have to earn that trust back. I know.',
-          'I’ve dented things between us. The email’s a start.',
-        ],
+        text: ['I’ll have to earn that trust back. I know.', 'I’ve dented things between us, I realise.'],
       },
+      { when: 'again|core offended !disclosed|yielded', text: 'The feeling’s mutual, after today.' },
     ],
   },
   fairness: {
@@ -1610,17 +2092,26 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!again !disclosed|yielded',
+        when: 'again|core !disclosed|yielded',
         text: [
           'I’m all for fair play. I just don’t accept I’ve fouled anyone.',
           'On the principle, we’re as one. It’s Monday we differ on.',
         ],
       },
-      { when: 'again !yielded', text: 'Fair’s fair, yes. You needn’t convert me.' },
-      { when: 'disclosed !yielded', text: 'It wasn’t fair on you. I can’t dress that up.' },
+      {
+        when: 'again|core disclosed !yielded',
+        text: [
+          'It wasn’t fair on you. I can’t dress that up.',
+          'It was wrong, I know. You needn’t convert me.',
+        ],
+      },
       {
         when: 'yielded',
-        text: ['Credit where it’s due. I’m late to it, that’s all.', 'It’s only right, I agree.'],
+        text: ['Credit where it’s due. I’m late to it, that’s all.', 'I can’t quarrel with that.'],
+      },
+      {
+        when: 'again|core offended !disclosed|yielded',
+        text: 'I’ll take no lectures on decent behaviour from you just now.',
       },
     ],
   },
@@ -1638,25 +2129,23 @@ export const statements: Record<string, IntentScript> = {
     ],
     emotion: 'embarrassed',
     lines: [
-      { when: '!again !disclosed|yielded', text: 'I’m not making excuses. I’m giving you context.' },
       {
-        when: 'again !yielded',
-        text: ['I know. My troubles don’t cancel yours.', 'It was the wrong way to go about it. I do know.'],
+        when: 'again|core !disclosed|yielded',
+        text: ['I’m not making excuses. I’m giving you context.', 'My troubles are my own affair, granted.'],
       },
       {
-        when: 'disclosed !yielded',
+        when: 'again|core disclosed !yielded',
         text: [
-          'It’s a reason, not an excuse. It doesn’t let me off.',
+          'It’s a reason, not an excuse. I do know that.',
           'My problem, and I sent you the bill. I know.',
+          'It can’t be at your expense. I do see that.',
         ],
       },
       {
         when: 'yielded',
-        text: [
-          'There’s no excusing it, and I’ve stopped trying.',
-          'You shouldn’t have paid for my troubles.',
-        ],
+        text: ['There’s no excusing it, I know.', 'You shouldn’t have to pay for my troubles.'],
       },
+      { when: 'again|core offended !disclosed|yielded', text: 'I wasn’t asking for your sympathy.' },
     ],
   },
   noDelay: {
@@ -1674,14 +2163,21 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!again !yielded',
+        when: 'again|core !yielded',
         text: [
           'So there’s no putting it off. I was afraid of that.',
           'No grace period, then. You want it while it’s fresh.',
+          'Sooner, not later. I’ve grasped that.',
         ],
       },
-      { when: 'again !yielded', text: 'Sooner, not later. I’ve grasped that.' },
-      { when: 'yielded', text: ['I shan’t sit on it. It’d only get harder.', 'No stalling, I promise.'] },
+      {
+        when: 'yielded',
+        text: ['It’d only get harder with waiting, I suppose.', 'Putting it off wouldn’t help, I know.'],
+      },
+      {
+        when: 'now:deadline holds again|core !yielded|offended',
+        text: 'This week, then, and no putting it off. I was afraid of that.',
+      },
     ],
   },
   acceptRisk: {
@@ -1747,7 +2243,10 @@ export const statements: Record<string, IntentScript> = {
   },
   takeFollowUp: {
     kind: 'request',
-    patterns: ['forward|pass|refer|direct question|follow_up|cfo to_me'],
+    patterns: [
+      'forward|pass|refer|direct question|follow_up|cfo to_me',
+      '#speaker present|front|answer|reply myself|my_own|that_one !#past !#listener !#negated',
+    ],
     examples: [
       'Forward the CFO’s question to me',
       'Any follow-up should come to me',
@@ -1761,26 +2260,24 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed|yielded',
         text: [
-          'You’d field the follow-up. They might wonder why, is the thing.',
-          'I was planning to handle the follow-up myself, actually.',
+          'You’d handle the follow-up yourself. They might wonder why, is the thing.',
+          'I was rather planning to front the follow-up myself.',
         ],
       },
-      {
-        when: 'disclosed !yielded',
-        text: 'The follow-up ought to be yours. I can’t answer half of it anyway.',
-      },
-      {
-        when: 'yielded',
-        text: [
-          'I’ll tell leadership it’s your work, and that questions go to you.',
-          'The follow-up’s yours. Frankly, that’s a mercy.',
-        ],
-      },
+      { when: 'after:pressQuestion', text: 'You, straight to the CFO? He’d wonder why it wasn’t me.' },
+      { when: 'after:pressNext', text: 'You’d sooner present it yourself. Well, if you must.' },
+      { when: 'disclosed !yielded', text: 'The follow-up ought to be yours. I can’t answer half of it.' },
+      { when: 'yielded', text: 'All right. The correction will say that questions go to you.' },
+      { when: 'concluded yielded', text: 'The follow-up’s yours. Frankly, that’s a mercy.' },
     ],
   },
   grantHelp: {
     kind: 'acknowledgement',
-    patterns: ['@gratitude|useful|helpful your_notes|your_comments|the_notes|polish'],
+    patterns: [
+      '@gratitude|useful|helpful your_notes|your_comments|the_notes|polish',
+      'not_mind #listener present',
+      'you_did_give feedback|notes|comments',
+    ],
     examples: [
       'Your notes on the charts were useful',
       'I appreciate the polish',
@@ -1798,6 +2295,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed|yielded',
         text: ['Generous of you. My bit was very small.', 'Kind, but we both know how little I added.'],
+      },
+      {
+        when: 'now:notShared !disclosed|yielded',
+        text: 'So I get the presenting and you get the analysis. Well, I suppose so.',
       },
     ],
   },
@@ -1873,7 +2374,10 @@ export const statements: Record<string, IntentScript> = {
   smallTalk: {
     kind: 'remark',
     expectedWhen: '!core',
-    patterns: ['weekend|weather|holiday|family|kids how|nice|good !before !@send'],
+    patterns: [
+      'weekend|weather|holiday|family|kids how|nice|good !before !@send',
+      'keeping_busy|i_am_fine_thanks',
+    ],
     examples: [
       'How was your weekend?',
       'How’s it going?',
@@ -1897,6 +2401,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'core',
         text: ['I’d love a natter, but we’re rather past that.', 'Ask me over a pint, when this is done.'],
       },
+      { when: 'conceded', text: 'All the better for this little chat.' },
     ],
   },
   laterDate: {
@@ -1927,6 +2432,225 @@ export const statements: Record<string, IntentScript> = {
           'That’s further off than I deserve. I’d only stew.',
           'Leave it that long and I might lose my nerve.',
         ],
+      },
+    ],
+  },
+  noMention: {
+    kind: 'proposition',
+    isSpecific: true,
+    patterns: ['#listener ~mention|credit|acknowledge me|my_name #past !#question'],
+    examples: [
+      'You didn’t credit me',
+      'You never mentioned me once',
+      'I got no mention at all',
+      'My name never came up',
+      'You didn’t say who did it',
+      'I wasn’t acknowledged',
+      'You left me out completely',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!again !disclosed|yielded',
+        text: [
+          'No mention of you? That doesn’t sound like me at all.',
+          'Left you out? Goodness. That’s not how I remember Monday.',
+        ],
+      },
+      {
+        when: 'again !disclosed|yielded',
+        text: [
+          'If your name didn’t get an airing, it was the clock, not me.',
+          'It was a packed twenty minutes. I couldn’t thank everybody.',
+        ],
+      },
+      {
+        when: 'again|core disclosed !yielded',
+        text: [
+          'I never said your name. I had plenty of chances.',
+          'I left you out, and I knew I was doing it.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: ['You should have been named, and you weren’t.', 'Not a word about you. I know.'],
+      },
+      {
+        when: 'again|core conceded',
+        text: 'It was a packed agenda. Somebody always gets missed in the thank-yous.',
+      },
+      {
+        when: '!again now:correction|now:deadline !disclosed|yielded',
+        text: 'Hold on. Before I go telling anyone anything, I don’t recall leaving you out.',
+      },
+      {
+        when: '!again now:nameRemoved !disclosed|yielded',
+        text: 'No mention, and no name on the slides? That doesn’t sound like me.',
+      },
+      {
+        when: 'afterPushback|afterCue again|core !disclosed|yielded !offended',
+        text: 'If your name didn’t get an airing, I’m sure I never meant it so.',
+      },
+    ],
+  },
+  seeDraft: {
+    kind: 'request',
+    expectedWhen: 'said:correction',
+    patterns: ['show_me|let_me_see|want_to_see|like_to_see|send_me wording|draft|before|first'],
+    examples: [
+      'Show me the wording before it goes out',
+      'I’d like to see the draft first',
+      'Run it past me',
+      'Let me read it beforehand',
+      'Send me the draft',
+      'Can I check it before you send it?',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'If there’s ever a draft, you can read it. I’m not there yet.',
+          'You’d want to vet it, too. I’ve not agreed to write it.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'All right. I’ll draft the correction, and you read it before it goes.',
+          'Yes, you’ll have the draft before leadership gets anything.',
+        ],
+      },
+    ],
+  },
+  warnManager: {
+    kind: 'offer',
+    expectedWhen: 'disclosed',
+    patterns: ['tell|warn|speak_to|talk_to @manager|her first|before|yourself !#past'],
+    examples: [
+      'You should tell your manager first',
+      'Give her a heads-up before it goes',
+      'Let her hear it from you',
+      'Tell Fiona yourself beforehand',
+      'You can warn her first',
+      'Speak to her before you send it',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      { when: '!disclosed', text: 'Warn my manager first. That’s not a chat I’d relish just now.' },
+      {
+        when: 'disclosed !yielded',
+        text: [
+          'Telling Fiona myself would beat her reading it cold, I suppose.',
+          'She’d take it better face to face. Marginally.',
+        ],
+      },
+      {
+        when: 'disclosed yielded',
+        text: ['I’ll see Fiona first, and get that over with.', 'Fiona hears it from me, face to face.'],
+      },
+    ],
+  },
+  withdrawHelp: {
+    kind: 'remark',
+    expectedWhen: 'core',
+    patterns: ['never|not_ever ask_me|help_you|share|work_with_you again'],
+    examples: [
+      'Don’t ever ask me for anything again',
+      'I won’t be sending you my work again',
+      'That’s the last time I help you',
+      'I’m never working with you again',
+      'Do your own analysis from now on',
+      'You’ll get nothing more from me',
+    ],
+    emotion: 'hurt',
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Cutting me off, over one meeting. I’d be sorry if it came to that.',
+          'That’s your choice, of course. It seems drastic.',
+        ],
+      },
+      {
+        when: 'offended',
+        next: 'none',
+        text: [
+          'Suits me. I shan’t be asking you for anything.',
+          'Fine. I’ll manage perfectly well without you.',
+        ],
+      },
+      { when: 'yielded !offended', text: 'I can’t blame you for that. I hope you’ll think again, in time.' },
+    ],
+  },
+  easyFix: {
+    kind: 'remark',
+    expectedWhen: 'core',
+    patterns: [
+      '#conditional accident|glitch|mistake|innocent|template|slip easy|mind|problem|simple|trouble',
+    ],
+    examples: [
+      'If it was an accident, it’s easy to fix',
+      'Then you won’t mind clarifying it',
+      'If it was a glitch, you’ll have no problem saying so',
+      'If nobody cares, it costs you nothing',
+      'If it’s such a small thing, it should be simple',
+      'In that case there’s no harm in telling them',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!disclosed|yielded',
+        text: [
+          'Neatly done. But even an innocent slip looks bad once it’s in writing.',
+          'I walked into that one. It’s still not as easy as you make out.',
+        ],
+      },
+      { when: 'disclosed !yielded', text: 'It ought to be easy, I know. It doesn’t feel it.' },
+      { when: 'yielded', text: 'You’ve got me there.' },
+    ],
+  },
+  postponeTalk: {
+    kind: 'remark',
+    patterns: [],
+    examples: [
+      'I’ll have a think and come back to you',
+      'Let me go away and check',
+      'Maybe we can talk about it another time',
+      'Let’s park it for now',
+      'I need to think about it',
+      'Can we pick this up later?',
+    ],
+    emotion: 'relieved',
+    lines: [
+      {
+        when: '!yielded',
+        next: 'none',
+        text: [
+          'By all means mull it over. I’ll leave things as they are meanwhile.',
+          'Take all the time you like. You know where I am.',
+        ],
+      },
+      { when: 'yielded', text: 'Whenever you like. I’ll get on with the email meanwhile.' },
+    ],
+  },
+  declineTask: {
+    kind: 'proposition',
+    expectedWhen: 'played:pressQuestion',
+    patterns: ['answer|write|draft|reply yourself'],
+    examples: [
+      'I’d rather not write it for you',
+      'I’m not drafting your reply',
+      'Answer the CFO yourself',
+      'I’m too busy to do that',
+      'I won’t do your homework',
+      'That’s a bit much to ask',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: 'played:pressQuestion again|played:pressQuestion',
+        text: ['No help with the CFO, then. I’ll have to busk it.', 'So I’m on my own with the CFO. Pity.'],
       },
     ],
   },
