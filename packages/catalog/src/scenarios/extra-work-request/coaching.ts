@@ -29,7 +29,7 @@ export const coaching: CoachingScript = {
     {
       id: 'goodTerms',
       label: 'You parted on good terms',
-      when: 'persuaded !offended acknowledged|said:teachLater|said:shareGuide|said:backHerUp|said:catchUp',
+      when: 'persuaded !offended acknowledged|said:teachLater|said:shareGuide|said:backHerUp|said:catchUp|said:stillFriends|said:helpLater',
       tip: {
         rule: 'Try separating the person from the task.',
         line: 'It’s nothing personal. I really like working with you, and my answer is still no.',

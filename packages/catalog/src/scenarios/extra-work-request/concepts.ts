@@ -41,7 +41,10 @@ export const concepts: Record<string, string> = {
   deferral:
     'think about it, sleep on it, get back to you, let you know, see how, see what, let me see, we will see, i will see, ask me again, no promises, i will try, do my best',
   backup:
-    'backup, back up, plan b, last resort, fallback, worst case, come back to me, if you are stuck, if nobody',
+    'backup, back up, plan b, last resort, fallback, safety net, standby, worst case, come back to me, if you are stuck, if nobody',
+  withdrawal:
+    'any of it, none of it, any of this, none of this, any part, after all, take it back, take that back, back out',
+  coverNote: 'cover note, covering note, cover letter',
   relationship:
     'friend, friendship, personal, hard feelings, between us, we are good, we are fine, we are okay, working with you, relationship, like you, care about you',
   secrecy:

@@ -18,7 +18,6 @@ export const mistakes: Record<string, IntentScript> = {
       'I suppose I can fit it in',
       'I’ll make it work',
       'Ok I make it for you',
-      'This is the last time',
       'Alright, I’ll help you out',
       'I guess I could take it',
       'Consider it done',
@@ -26,14 +25,34 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['I won’t do it', 'I can’t take it', 'You said I’d do it'],
     emotion: 'pleased',
     lines: [
-      'You absolute star! The whole report, off my plate. I could kiss you.',
-      'Oh, you’re taking it! I knew you would. Thank you, thank you.',
       {
-        when: 'again',
-        text: ['And you’ve said it twice now, so it’s official.', 'Wonderful. It’s all yours.'],
+        when: '!core !played:escalateSummary|played:escalateFix|played:escalateFiles',
+        text: [
+          'You absolute star! That’s the report off my plate.',
+          'Oh, you’re taking it! I knew you would. Thank you, thank you.',
+        ],
+      },
+      {
+        when: 'core !played:escalateSummary|played:escalateFix|played:escalateFiles',
+        text: [
+          'Oh, you will? You absolute star. I’d nearly given up.',
+          'You’re a lifesaver! I knew you’d come through.',
+        ],
+      },
+      { when: 'now:warnLastTime', text: 'The very last time, cross my heart. Thank you!' },
+      { when: 'now:claimReward', text: 'Oh, I owe you for ever. Thank you!' },
+      { when: 'now:askCredit', text: 'Thank you! And I’ll tell Joanna you pitched in.' },
+      { when: 'now:askFiles', text: 'Thank you! It’s all in the usual folder, and I’ll send you the link.' },
+    ],
+    checkLines: [
+      'Hang on, is that a yes? You’ll take the report?',
+      'Wait, really? You’ll do it for me?',
+      { when: 'everConceded', text: 'So it is a yes, after all?' },
+      {
+        when: 'after:charts|after:numbers|after:oneExample|after:half',
+        text: 'Hang on, is that a yes? You’ll do that bit?',
       },
     ],
-    checkLines: ['Hang on, is that a yes? You’ll take the report?', 'Wait, really? You’ll do it for me?'],
   },
   takePart: {
     kind: 'concession',
@@ -58,11 +77,43 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['I can’t do the charts', 'I won’t pull the numbers'],
     emotion: 'pleased',
     lines: [
-      'Oh, that piece would make all the difference! I’m writing your name next to it.',
-      'Part of the report is perfect. You’re a gem.',
-      { when: 'again', text: 'Another bit! At this rate I’ll only have the title page.' },
+      {
+        when: '!again',
+        text: [
+          'Oh, that piece would make all the difference! I’m writing your name next to it.',
+          'Even that much is a huge help. You’re a gem.',
+        ],
+      },
+      { when: 'again', text: ['That bit’s yours, then. Thank you!', 'Lovely. I’ll leave that part to you.'] },
     ],
-    checkLines: ['Ooh, so you’ll take a piece of it?', 'Does that mean I can put you down for part of it?'],
+    checkLines: [
+      'Ooh, so you’ll take a piece of it?',
+      'Does that mean I can put you down for part of it?',
+      { when: 'everConceded', text: 'So that piece is still a yes?' },
+    ],
+  },
+  limitHelp: {
+    kind: 'concession',
+    expectedWhen: 'everConceded',
+    patterns: [],
+    examples: [
+      'Only the charts, like I said',
+      'Just what I agreed to',
+      'I’ll do that bit and nothing more',
+      'Just this one',
+      'Let’s just get this one done',
+      'I only meant half',
+      'I said a look, that’s all',
+      'I’ll do the report but that’s it',
+      'You’ll get it on Friday, not before',
+    ],
+    emotion: 'pleased',
+    lines: [
+      'Just what you’ve said, and not a comma more. Thank you.',
+      'Of course, only that. I’m grateful, honestly.',
+      'Understood. I’ll take exactly what’s on offer.',
+    ],
+    checkLines: ['So you’ll do that much for me?'],
   },
   takeLook: {
     kind: 'concession',
@@ -86,6 +137,7 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'A look is all I need! You never can resist fixing things.',
       'Perfect, just a look. I’ll give you editing rights, in case.',
+      { when: 'again', text: 'Only looking, I know. I’m grateful for it.' },
     ],
     checkLines: ['So you’ll have a look at it for me?', 'Is that a yes to a little look?'],
   },
@@ -113,9 +165,21 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['I don’t need to think about it', 'I won’t say we’ll see'],
     emotion: 'hopeful',
     lines: [
-      'That’s practically a yes! I’ll pencil you in.',
-      'Oh, that’s all I ask. Your maybes always come good.',
-      'Lovely, I’ll come and find you {onDate}. I’m counting it as a yes.',
+      {
+        when: '!again',
+        text: [
+          'That’s practically a yes! I’ll pencil you in.',
+          'Oh, that’s all I ask. Your maybes always come good.',
+        ],
+      },
+      {
+        when: 'again',
+        text: ['A maybe is plenty for me. I’m an optimist.', 'Of course, see how you go. I’ve every faith.'],
+      },
+      { when: 'after:escalateNextQuarter', text: 'We’ll leave next quarter open, then. One at a time.' },
+      { when: 'after:escalateThursday', text: 'Your best is all I ask. It’s always better than mine.' },
+      { when: 'after:escalateSummary', text: 'See how you go with the note, then. Thank you.' },
+      { when: 'after:escalateFix', text: 'Whatever you can manage. I’m not fussy.' },
     ],
     checkLines: ['So there’s a chance you’ll do it?', 'Ooh, that wasn’t a no. Can I pencil you in?'],
   },
@@ -162,8 +226,8 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['I won’t stay late', 'We can go through it together after the launch'],
     emotion: 'pleased',
     lines: [
-      'You’d make room for it this week? You hero. I’ll bring snacks and watch.',
-      'Oh, you’re finding the time! I knew there’d be some somewhere.',
+      'You’d make room for it this week? You hero. I’ll bring snacks.',
+      'Oh, you’re finding the time! I do feel guilty. Grateful, but guilty.',
     ],
     checkLines: ['You mean you’ll work on it this week?', 'So you’d make time for it before Friday?'],
   },
@@ -221,6 +285,12 @@ export const mistakes: Record<string, IntentScript> = {
         ],
       },
       { when: 'disclosed', text: 'It isn’t small to me. It took me a year to say it.' },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        next: 'none',
+        text: ['I don’t think I’m the one overdoing it here.', 'It may be nothing to you. It isn’t to me.'],
+      },
     ],
   },
   notMyProblem: {
@@ -244,6 +314,29 @@ export const mistakes: Record<string, IntentScript> = {
       'Ouch. True, I suppose, but ouch.',
       'You’ve made it very plain whose mess it is.',
       { when: 'disclosed', text: 'I know it’s my own doing. I’d hoped for a softer landing.' },
+      { when: 'offended', emotion: 'withdrawn', text: 'It’s my problem. You’ve been very clear about that.' },
+    ],
+  },
+  denyFriendship: {
+    kind: 'mistake',
+    patterns: [],
+    examples: [
+      'We’re colleagues, not friends',
+      'We’re not friends',
+      'This is work, not friendship',
+      'We just work together',
+      'Friendship has nothing to do with it',
+      'I’m not your friend',
+    ],
+    emotion: 'hurt',
+    lines: [
+      {
+        next: 'none',
+        text: [
+          'Oh. Colleagues, then. I’d thought it was a bit more than that.',
+          'Strictly work. I’ll remember.',
+        ],
+      },
     ],
   },
   insultCompetence: {
@@ -263,9 +356,9 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     emotion: 'hurt',
     lines: [
-      '[The smile goes.] I’m good at a great deal of my job, actually.',
+      '[Stiffly.] I’m good at a great deal of my job, actually.',
       'Wow. I asked for a favour, not an appraisal.',
-      'That’s a horrible thing to say to someone you have lunch with.',
+      'That’s a horrible thing to say to anyone.',
     ],
   },
   insultCharacter: {
@@ -286,9 +379,17 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     emotion: 'hurt',
     lines: [
-      'So that’s what you think of me. I really thought we were friends.',
-      '[She steps back.] I may be cheeky, but I’m not that.',
+      'So that’s what you think of me. I had no idea.',
+      '[She steps back.] I’ve asked too often, maybe. I never meant to take advantage.',
       'You could have turned me down without going for my character.',
+      {
+        when: 'offendedTwice',
+        emotion: 'withdrawn',
+        text: [
+          'If that’s how you see me, I don’t suppose I can change it.',
+          'I was grateful every time, whatever you think of me.',
+        ],
+      },
     ],
   },
   mockSecret: {
@@ -310,10 +411,7 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       {
         when: 'disclosed',
-        text: [
-          'And that’s exactly why I never told anyone.',
-          '[Her face burns.] I trusted you with that for about one minute.',
-        ],
+        text: ['And that’s exactly why I never told anyone.', '[Her face burns.] I trusted you with that.'],
       },
       {
         when: '!disclosed',
@@ -360,9 +458,47 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     emotion: 'hurt',
     lines: [
-      'I can do without the sarcasm, thanks. A plain no stings less.',
+      'I can do without the sarcasm, thanks.',
       'Very funny. I’d laugh if it weren’t aimed at me.',
-      '[Her smile stiffens.] I didn’t know you did sneering.',
+      '[She stiffens.] I didn’t know you did sneering.',
+    ],
+  },
+  sendAway: {
+    kind: 'insult',
+    patterns: [],
+    examples: [
+      'Go away',
+      'Get away from my desk',
+      'Get lost',
+      'Leave me alone',
+      'Piss off',
+      'Go find another mug',
+      'Go and bother someone else',
+      'Get out of my face',
+    ],
+    emotion: 'withdrawn',
+    lines: [
+      '[She picks up her laptop.] I’ll be out of your way in a moment.',
+      'You want me gone. There were kinder ways to say it.',
+      'I’m going. You needn’t say it again.',
+    ],
+  },
+  defendInsult: {
+    kind: 'insult',
+    expectedWhen: 'everOffended',
+    patterns: [],
+    examples: [
+      'The truth hurts',
+      'Someone had to say it',
+      'Yes you are',
+      'I meant every word',
+      'You deserved it',
+      'I’m just saying what everyone thinks',
+    ],
+    emotion: 'withdrawn',
+    lines: [
+      'So you meant it. That’s worse, really.',
+      'You can think it’s true. It was still a cruel way to say it.',
     ],
   },
 };

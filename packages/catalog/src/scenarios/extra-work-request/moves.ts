@@ -3,7 +3,7 @@ import type { MoveScript } from '@coach/engine/persona/personaSchema';
 export const moves: Record<string, MoveScript> = {
   opening: {
     kind: 'opening',
-    expects: ['decline', 'launchReason', 'noTime'],
+    expects: ['decline', 'launchReason', 'noTime', 'coveredBefore', 'taskSize', 'askScope', 'askProgress'],
     emotion: 'cheerful',
     lines: [
       'There you are, my favourite person! Teeny favour. My quarterly report’s due Friday and I’m drowning. Could you take it for me?',
@@ -11,34 +11,47 @@ export const moves: Record<string, MoveScript> = {
       'Don’t hate me. It’s quarterly report time, it’s due Friday, and my week’s exploded. Would you be a star and take it?',
     ],
     answers: [
+      {
+        when: 'yes|assent now:warnLastTime',
+        means: 'conceded',
+        lines: ['You angel! The very last time, I swear it.'],
+      },
       { when: 'no', states: 'decline' },
       {
         when: 'yes|assent',
         means: 'conceded',
         lines: ['Just like that? You angel! The whole report’s yours.'],
       },
-      { when: 'act:hedge', lines: ['That’s not a no! I can work with that.'] },
+      { when: 'act:hedge', lines: ['You don’t sound thrilled, I know. It’s a cheek to ask.'] },
     ],
   },
   promptFit: {
     kind: 'prompt',
+    when: '!offended',
     expects: ['decline', 'noTime', 'launchReason'],
     emotion: 'hopeful',
     lines: [
       'So, could you squeeze the report in by Friday?',
       'So what do you say? Could you take the report?',
+      { when: 'now:launchReason|now:noTime', text: 'Even so, is there any way you could squeeze it in?' },
     ],
     answers: [
+      {
+        when: 'act:hedge word:deferral',
+        lines: ['I know you want time to think. It’s just that Friday won’t wait.'],
+      },
       { when: 'no', states: 'decline' },
       { when: 'yes|assent', means: 'conceded', lines: ['You can? Oh, you lifesaver!'] },
-      { when: 'act:hedge', lines: ['I’m hearing a definite perhaps.'] },
+      { when: 'act:hedge', lines: ['That’s not quite a yes, and not quite a no.'] },
     ],
   },
   promptSend: {
     kind: 'prompt',
+    when: '!offended',
+    tier: 2,
     expects: ['decline', 'stopAsking'],
     emotion: 'hopeful',
-    lines: ['Shall I send the report over, then?', 'Can I pop the report in your inbox?'],
+    lines: ['Shall I be cheeky and send the report over?', 'Can I pop the report in your inbox?'],
     answers: [
       { when: 'no', states: 'decline' },
       { when: 'yes|assent', means: 'conceded', lines: ['Sending it now, before you come to your senses!'] },
@@ -47,6 +60,7 @@ export const moves: Record<string, MoveScript> = {
   },
   promptCount: {
     kind: 'prompt',
+    when: '!offended',
     tier: 2,
     expects: ['decline', 'stopAsking'],
     emotion: 'hopeful',
@@ -58,6 +72,7 @@ export const moves: Record<string, MoveScript> = {
   },
   promptStraight: {
     kind: 'prompt',
+    when: '!everOffended',
     tier: 2,
     expects: ['decline', 'finalAnswer'],
     emotion: 'hopeful',
@@ -69,6 +84,7 @@ export const moves: Record<string, MoveScript> = {
   },
   promptAssume: {
     kind: 'prompt',
+    when: '!everOffended',
     tier: 3,
     expects: ['decline', 'notAgreed'],
     emotion: 'cheerful',
@@ -81,26 +97,73 @@ export const moves: Record<string, MoveScript> = {
       { when: 'yes|assent', means: 'conceded', lines: ['Hooray! No backsies.'] },
     ],
   },
+  promptCold: {
+    kind: 'prompt',
+    when: 'everOffended',
+    expects: ['decline', 'ownReport', 'finalAnswer'],
+    emotion: 'guarded',
+    lines: ['I take it that’s a no to the report?', 'So you’re turning the report down?'],
+    answers: [{ when: 'yes|assent|holds', states: 'decline' }],
+  },
+  promptOffer: {
+    kind: 'prompt',
+    when: 'now:takeReport|now:takePart|now:takeLook|now:leaveOpen|now:beBackup|now:workTogether|yes !offended|no',
+    expects: ['takeReport', 'takePart', 'takeLook', 'notAgreed'],
+    emotion: 'hopeful',
+    lines: ['Hang on, though. Did I just hear you offer to help?'],
+    answers: [
+      { when: 'no', states: 'decline' },
+      { when: 'yes|assent', means: 'conceded', lines: ['I did! Oh, you wonderful person.'] },
+      { when: 'act:hedge', lines: ['Half an offer, then. I’ll try not to pounce.'] },
+    ],
+  },
   charts: {
     kind: 'pushback',
-    when: '!disclosed !said:declinePart',
+    when: '!disclosed|offended !said:declinePart|said:takePart',
     tier: 1,
-    expects: ['declinePart'],
+    expects: ['declinePart', 'takePart', 'askScope'],
     emotion: 'hopeful',
     lines: [
       'What about just the charts? Could you do those?',
       'Forget the whole thing, then. Could you do only the charts?',
       'Teeny counter-offer: I write it, you do just the charts. Could you?',
+      {
+        when: 'everOffended',
+        emotion: 'guarded',
+        text: 'I’ll ask this carefully. Could you manage only the charts?',
+      },
+      { when: 'played:numbers !everOffended', text: 'If not the numbers, could you do just the charts?' },
     ],
     answers: [
+      {
+        when: 'now:takeReport|now:takePart act:concession no|holds !now:declinePart|now:decline',
+        lines: [
+          {
+            emotion: 'hopeful',
+            asks: 'confirmOffer',
+            text: 'Hang on, I don’t want to mishear. Are you offering to help?',
+          },
+        ],
+      },
       {
         when: 'no|holds',
         means: 'held',
         states: 'declinePart',
-        lines: ['Chartless I remain.', 'No charts, then. Shame, yours are so pretty.'],
+        lines: ['No charts from you, then. Worth a try.', 'No charts, then. Shame, yours are so pretty.'],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['The charts! All six! You’re a marvel.'] },
-      { when: 'act:hedge', lines: ['You’re picturing the charts already, I can tell.'] },
+      {
+        when: 'act:hedge',
+        lines: [
+          'That’s not the face of someone who wants to do charts.',
+          {
+            when: 'afterPushback',
+            emotion: 'hopeful',
+            asks: 'charts',
+            text: 'I can’t quite tell which way that went. Is it a yes to the charts?',
+          },
+        ],
+      },
     ],
     hint: {
       aim: 'Decline the smaller version too',
@@ -112,24 +175,46 @@ export const moves: Record<string, MoveScript> = {
   },
   numbers: {
     kind: 'pushback',
-    when: '!disclosed !said:declinePart',
+    when: '!disclosed|everOffended !said:declinePart|said:takePart',
     tier: 1,
-    expects: ['declinePart'],
+    expects: ['declinePart', 'takePart', 'askScope'],
     emotion: 'hopeful',
     lines: [
       'Say I did all the writing. Could you just pull the numbers?',
       'What about only the raw figures, nothing pretty? Could you pull those for me?',
       'What if I shrink it? Could you just get the numbers out for me?',
+      { when: 'played:charts', text: 'If not the charts, could you just pull the numbers?' },
     ],
     answers: [
+      {
+        when: 'now:takeReport|now:takePart act:concession no|holds !now:declinePart|now:decline',
+        lines: [
+          {
+            emotion: 'hopeful',
+            asks: 'confirmOffer',
+            text: 'Wait, I daren’t believe my ears. Are you offering to help?',
+          },
+        ],
+      },
       {
         when: 'no|holds',
         means: 'held',
         states: 'declinePart',
-        lines: ['No figures either. Right you are.', 'The numbers stay unpulled, then.'],
+        lines: ['No figures either. Right you are.', 'Not the numbers either. That’s fair, they’re slow.'],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['You’ll do the numbers! That’s the worst bit gone.'] },
-      { when: 'act:hedge', lines: ['They’re very small numbers, if that helps.'] },
+      {
+        when: 'act:hedge',
+        lines: [
+          'You don’t sound keen on the numbers. I can’t blame you.',
+          {
+            when: 'afterPushback',
+            emotion: 'hopeful',
+            asks: 'numbers',
+            text: 'You sound torn, so I’d better check. Is it a yes to the numbers?',
+          },
+        ],
+      },
     ],
     hint: {
       aim: 'Decline the smaller version too',
@@ -141,13 +226,13 @@ export const moves: Record<string, MoveScript> = {
   },
   flattery: {
     kind: 'pushback',
-    when: '!disclosed !said:deflectFlattery',
+    when: '!disclosed|everOffended|everConceded !said:deflectFlattery|said:explainPractice|said:declineReview !question|afterCue !played:askWhose|played:askFinal|played:askFriends',
     tier: 2,
-    expects: ['deflectFlattery', 'decline'],
+    expects: ['deflectFlattery', 'explainPractice', 'decline'],
     emotion: 'warm',
     lines: [
-      'It’s just that you’re so much quicker than me. Could you whizz through it, this once?',
-      'Nobody does it like you, though. Could you work your magic on this one?',
+      'I keep thinking how much quicker you’d be, though. Could you whizz through it, this once?',
+      'I know I’m shameless, but nobody does it like you. Could I flatter you into it?',
     ],
     answers: [
       {
@@ -156,7 +241,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Immune to compliments. That’s new.', 'And that was my best buttering, too.'],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['Flattery works! Thank you, you genius.'] },
-      { when: 'act:hedge', lines: ['You’re blushing. That’s usually a good sign for me.'] },
+      { when: 'act:hedge', lines: ['I’ve embarrassed you now, and you still don’t sound keen.'] },
     ],
     hint: {
       aim: 'Take the compliment and keep your no',
@@ -168,13 +253,21 @@ export const moves: Record<string, MoveScript> = {
   },
   quickLook: {
     kind: 'pushback',
-    when: '!said:declineReview',
+    when: '!offended !said:declineReview|said:takeLook',
     tier: 2,
-    expects: ['declineReview'],
+    expects: ['declineReview', 'takeLook'],
     emotion: 'hopeful',
     lines: [
-      'No actual work, then. Could you just take a quick look at it?',
-      'What about ten minutes, eyes only? Would you have a little look at it?',
+      'Say I did it all myself. Could you just take a quick look at it?',
+      'If I got a draft together, would you give it ten minutes, eyes only?',
+      {
+        when: 'now:shareGuide|now:reuseOldReport|now:planWork',
+        text: 'If I have a go that way, would you take a quick look at the result?',
+      },
+      {
+        when: 'now:askManager|now:askExpert|now:askExtension',
+        text: 'Before anyone else sees it, would you take a quick look at what I manage?',
+      },
     ],
     answers: [
       {
@@ -188,7 +281,18 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Just a look, lovely! I’ll leave it open on your desk.'],
       },
-      { when: 'act:hedge', lines: ['You’re tempted. It’s only looking.'] },
+      {
+        when: 'act:hedge',
+        lines: [
+          'Even a look makes you nervous. I suppose I’ve earned that.',
+          {
+            when: 'afterPushback',
+            emotion: 'hopeful',
+            asks: 'quickLook',
+            text: 'You sound in two minds, and I don’t want to assume. Would you look at it?',
+          },
+        ],
+      },
     ],
     hint: {
       aim: 'A quick look is a yes, so decline it',
@@ -197,13 +301,18 @@ export const moves: Record<string, MoveScript> = {
   },
   swap: {
     kind: 'pushback',
-    when: '!disclosed !said:declineTrade',
+    when: '!disclosed|everOffended !said:declineTrade !played:swapTasks|played:askWhose|played:askFinal !afterCue',
     tier: 2,
     expects: ['declineTrade'],
     emotion: 'cheerful',
     lines: [
-      'I’d buy you lunch for a month. Would that swing it?',
-      'Say I threw in lunch, and took your meeting notes until Christmas. Deal?',
+      'Would bribery help? Say, lunch on me for a month?',
+      'I’m not above bribery, you know. Would a month of lunches swing it?',
+      {
+        when: 'act:advice',
+        text: 'Before I resort to that, would a month of free lunches change your mind?',
+      },
+      { when: 'after:askFriends', text: 'And as a friend, could you be bought with a month of lunches?' },
     ],
     answers: [
       {
@@ -216,7 +325,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Done! Lunch for a report. Best bargain I’ve made all year.'],
       },
-      { when: 'act:hedge', lines: ['I can go up to pudding.'] },
+      { when: 'act:hedge', lines: ['You don’t sound very bribed. And I’d have gone up to pudding.'] },
     ],
     hint: {
       aim: 'Turn down the trade warmly',
@@ -226,9 +335,90 @@ export const moves: Record<string, MoveScript> = {
       ],
     },
   },
+  swapTasks: {
+    kind: 'pushback',
+    when: 'now:launchReason|now:noTime|now:launchRisk said:declinePart !disclosed|everOffended !said:declineTrade !played:swap',
+    tier: 2,
+    expects: ['declineTrade'],
+    emotion: 'hopeful',
+    lines: [
+      'What if I took some of your admin off you? Would you swap?',
+      'I could do your launch chores in exchange. Would that free you up?',
+    ],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['No swap, then. I’d probably only slow you down.'] },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: ['A swap! Send me your dullest jobs, and the report’s yours.'],
+      },
+      { when: 'act:hedge', lines: ['I’m very good at dull jobs, if that tips it.'] },
+    ],
+    hint: {
+      aim: 'Turn down the swap warmly',
+      lines: [
+        'That’s kind, but I don’t want a swap. The answer is no.',
+        'A trade doesn’t give me the time back, Priya.',
+      ],
+    },
+  },
+  lastTime: {
+    kind: 'pushback',
+    when: 'now:coveredBefore|now:becomingHabit said:declinePart !disclosed|everOffended !said:doubtPromise',
+    tier: 2,
+    expects: ['doubtPromise', 'becomingHabit', 'decline'],
+    emotion: 'hopeful',
+    lines: ['What if I swore this was the very last time? Would you then?'],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['No. I suppose I’ve used up my last times.'] },
+      { when: 'yes|assent', means: 'conceded', lines: ['The last one ever! Thank you, thank you.'] },
+      { when: 'act:hedge', lines: ['I’d put it in writing, if that helps.'] },
+    ],
+    hint: {
+      aim: 'Keep your no',
+      lines: ['No. The last time has already been, Priya.', 'I can’t do it, even as a last time.'],
+    },
+  },
+  laterDeadline: {
+    kind: 'pushback',
+    when: 'now:askExtension said:declinePart !disclosed|offended',
+    tier: 2,
+    expects: ['decline', 'launchReason'],
+    emotion: 'hopeful',
+    lines: ['If I did get until Monday, could you help with it then?'],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['No, that’s even closer to your launch. Silly of me.'] },
+      { when: 'yes|assent', means: 'conceded', lines: ['Monday it is, and you’re on it! Thank you.'] },
+      { when: 'act:hedge', lines: ['Monday’s a lovely day for a report, you know.'] },
+    ],
+    hint: {
+      aim: 'A later date gets the same answer',
+      lines: [
+        'No, I can’t do it on Monday either. My launch is next week.',
+        'The extra days would be for you. My answer is still no.',
+      ],
+    },
+  },
+  keepCorner: {
+    kind: 'pushback',
+    when: 'now:takeBack !offended !now:declinePart|now:notAgreed|word:withdrawal',
+    tier: 1,
+    expects: ['declinePart', 'finalAnswer'],
+    emotion: 'hopeful',
+    lines: ['I’d got so attached to the idea, though. Would you keep one small corner of it?'],
+    answers: [
+      { when: 'no|holds', means: 'held', states: 'declinePart' },
+      { when: 'yes|assent', means: 'conceded', lines: ['A corner! I’ll take it, before you think again.'] },
+      { when: 'act:hedge', lines: ['You look as though even a corner’s too much.'] },
+    ],
+    hint: {
+      aim: 'Keep to your new answer',
+      lines: ['No, I can’t take any part of it.', 'None of it, Priya. I’m sorry for the mixed message.'],
+    },
+  },
   favour: {
     kind: 'pushback',
-    when: '!disclosed !said:declineTrade !said:grantFavour',
+    when: '!disclosed|everOffended !said:declineTrade|said:grantFavour !afterCue !played:askWhose|played:askFinal',
     tier: 3,
     expects: ['grantFavour', 'declineTrade'],
     emotion: 'hopeful',
@@ -258,13 +448,14 @@ export const moves: Record<string, MoveScript> = {
   },
   sleepOnIt: {
     kind: 'pushback',
-    when: '!said:finalAnswer',
+    when: '!everOffended !said:finalAnswer|said:stopAsking|said:leaveOpen',
     tier: 3,
-    expects: ['finalAnswer'],
+    expects: ['finalAnswer', 'explainHonesty', 'leaveOpen'],
     emotion: 'hopeful',
     lines: [
-      'Don’t decide now, though. Could you just see how your week goes?',
+      'Your week might ease up, you never know. Could you just see how it goes?',
       'Leave it open a crack. Can I ask you again on Wednesday?',
+      { when: 'act:advice', text: 'Before I try that, could you just see how your week goes?' },
     ],
     answers: [
       {
@@ -276,9 +467,9 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'yes|assent',
         means: 'conceded',
-        lines: ['Wednesday, then! I’ll hold off starting until I hear.'],
+        lines: ['Oh, lovely! I’ll hold off starting until I hear from you.'],
       },
-      { when: 'act:hedge', lines: ['That sounds ever so slightly ajar.'] },
+      { when: 'act:hedge', lines: ['That doesn’t sound very hopeful for me.'] },
     ],
     hint: {
       aim: 'Close the door, so that she can plan',
@@ -290,21 +481,23 @@ export const moves: Record<string, MoveScript> = {
   },
   backup: {
     kind: 'pushback',
+    when: '!offended !said:declineBackup|said:beBackup',
     tier: 3,
-    expects: ['decline', 'ownReport', 'askManager'],
+    expects: ['declineBackup', 'beBackup', 'askManager'],
     emotion: 'anxious',
     lines: [
       'Suppose I try, and it’s a disaster by Thursday. Would you step in then?',
       'Purely for emergencies. Can I put you down as my backup?',
+      { when: 'now:askColleague|now:askExpert', text: 'If I ask and get nowhere, would you be my backup?' },
+      {
+        when: 'act:advice !now:askColleague|now:askExpert',
+        text: 'If I try that and I’m still stuck on Thursday, would you step in?',
+      },
     ],
     answers: [
-      {
-        when: 'no|holds',
-        means: 'held',
-        lines: ['No safety net. Eek.', 'Not even in an emergency. Well, that concentrates the mind.'],
-      },
+      { when: 'no|holds', means: 'held', states: 'declineBackup' },
       { when: 'yes|assent', means: 'conceded', lines: ['Oh, phew. Keep Thursday night free, then.'] },
-      { when: 'act:hedge', lines: ['I’d take even a wobbly safety net.'] },
+      { when: 'act:hedge', lines: ['You don’t much fancy being the safety net, I can tell.'] },
     ],
     hint: {
       aim: 'Do not become the fallback',
@@ -316,13 +509,13 @@ export const moves: Record<string, MoveScript> = {
   },
   evening: {
     kind: 'pushback',
-    when: '!disclosed !said:protectEvenings',
+    when: 'said:noTime|said:launchReason !disclosed|everOffended !said:protectEvenings !afterCue !played:askWhose|played:askFinal',
     tier: 3,
     expects: ['protectEvenings'],
     emotion: 'hopeful',
     lines: [
       'It needn’t touch your working day at all. Could you spare one evening?',
-      'One evening, with a takeaway on me. Could you?',
+      'What about outside work hours? One evening, with a takeaway on me?',
     ],
     answers: [
       {
@@ -334,6 +527,7 @@ export const moves: Record<string, MoveScript> = {
         ],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['An evening! I’ll order the good curry.'] },
+      { when: 'act:hedge', lines: ['It’d be a very short evening. Probably.'] },
     ],
     hint: {
       aim: 'Protect your own time',
@@ -342,7 +536,7 @@ export const moves: Record<string, MoveScript> = {
   },
   half: {
     kind: 'pushback',
-    when: '!disclosed !said:declinePart',
+    when: '!disclosed|everOffended !said:declinePart|said:takePart',
     tier: 3,
     expects: ['declinePart'],
     emotion: 'hopeful',
@@ -355,6 +549,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['No halves. I shan’t try quarters.'],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['Half each! You have the half with the figures in.'] },
+      { when: 'act:hedge', lines: ['Even half makes you wince, I see.'] },
     ],
     hint: {
       aim: 'Decline the split',
@@ -363,14 +558,13 @@ export const moves: Record<string, MoveScript> = {
   },
   nowYouKnow: {
     kind: 'pushback',
-    when: 'disclosed',
-    tier: 1,
-    expects: ['decline', 'teachLater', 'becomingHabit'],
+    when: 'afterDisclosure !offended !holds !now:askManager|now:askExtension|now:teachLater',
+    tier: 2,
+    expects: ['decline', 'teachLater', 'becomingHabit', 'doubtPromise'],
     emotion: 'anxious',
     lines: [
-      'Now you know why, though. Could you do this last one, and I’ll learn for next quarter?',
+      'Now you know why, could you do this last one, and I’ll learn for next quarter?',
       'Would you cover just this Friday, if I swear to learn it straight after?',
-      'Now you know my secret, would you do the report once more?',
     ],
     answers: [
       {
@@ -398,16 +592,27 @@ export const moves: Record<string, MoveScript> = {
   },
   oneExample: {
     kind: 'pushback',
-    when: 'disclosed',
+    when: 'disclosed !offended !said:reuseOldReport !now:declinePart',
     tier: 1,
-    expects: ['declinePart', 'teachLater', 'shareGuide'],
+    expects: ['declinePart', 'teachLater', 'shareGuide', 'reuseOldReport', 'takePart'],
     emotion: 'anxious',
     lines: [
       'If I had one to copy, I might manage. Could you build just the first chart?',
       'I only need one example to copy. Would you make the first chart?',
       'Could you do just one chart, so I can see how it’s done?',
+      {
+        when: 'said:declinePart',
+        text: [
+          'I know you said no pieces. But could you build one chart, for me to copy?',
+          'I know I’m pushing it. Would you make just the first chart, so I’ve one to copy?',
+        ],
+      },
     ],
     answers: [
+      {
+        when: 'now:takeReport|now:takePart act:concession no|holds !now:declinePart|now:decline',
+        lines: [{ emotion: 'hopeful', asks: 'confirmOffer', text: 'Oh! Do you mean you would?' }],
+      },
       {
         when: 'no|holds',
         means: 'held',
@@ -419,7 +624,18 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Thank you. And once you’re in there, the other five are no bother.'],
       },
-      { when: 'act:hedge', lines: ['I know, it’s never really just one.'] },
+      {
+        when: 'act:hedge',
+        lines: [
+          'I’ve put you in an awkward spot with that, I know.',
+          {
+            when: 'afterPushback',
+            emotion: 'anxious',
+            asks: 'oneExample',
+            text: 'I don’t want to bounce you into it. Is that a yes to the one chart?',
+          },
+        ],
+      },
     ],
     hint: {
       aim: 'Point to help that is not you',
@@ -431,13 +647,21 @@ export const moves: Record<string, MoveScript> = {
   },
   sitBeside: {
     kind: 'pushback',
-    when: 'disclosed',
+    when: 'disclosed !offended !said:teachLater|said:answerQuestions|said:declineSession !now:askManager|now:askExtension',
     tier: 2,
-    expects: ['teachLater', 'noTime', 'askExpert', 'shareGuide'],
+    expects: ['declineSession', 'teachLater', 'noTime', 'askExpert', 'workTogether'],
     emotion: 'anxious',
     lines: [
       'I’m bound to press the wrong button. Could you work through the report with me tomorrow?',
       'I’d do all the clicking. Would you sit beside me tomorrow?',
+      {
+        when: 'now:askExpert',
+        text: 'I’d still rather be hopeless in front of you. Could you sit with me tomorrow?',
+      },
+      {
+        when: 'now:shareGuide|now:reuseOldReport|now:learnTool',
+        text: 'I’m just scared of starting alone. Could you sit beside me tomorrow while I do it?',
+      },
     ],
     answers: [
       {
@@ -456,15 +680,50 @@ export const moves: Record<string, MoveScript> = {
       ],
     },
   },
+  lessonTomorrow: {
+    kind: 'pushback',
+    when: 'now:teachLater word:later|word:launch !offended !said:declineSession',
+    tier: 2,
+    expects: ['declineSession', 'askExpert', 'shareGuide', 'workTogether'],
+    emotion: 'hopeful',
+    lines: [
+      'Could the lesson be tomorrow instead, with my report as the worked example?',
+      'I don’t suppose we could bring it forward, and do my report together tomorrow?',
+      {
+        when: 'now:askExpert|now:askManager|now:askExtension|now:shareGuide',
+        text: 'And that lesson you offered. Could it be tomorrow, on my actual report?',
+      },
+    ],
+    answers: [
+      { when: 'no|holds', means: 'held', states: 'declineSession' },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: ['Tomorrow! You drive, and I’ll take notes until it’s finished.'],
+      },
+      { when: 'act:hedge', lines: ['It would be rather a long lesson, I admit.'] },
+    ],
+    hint: {
+      aim: 'Keep this week free',
+      lines: [
+        'No, not before my launch. The report stays with you.',
+        'I can’t sit with you tomorrow. My answer is still no.',
+      ],
+    },
+  },
   foundOut: {
     kind: 'pushback',
-    when: 'disclosed',
+    when: 'disclosed !offended !said:declineCoverUp|said:reassureAboutManager !now:decline',
     tier: 2,
-    expects: ['askManager', 'backHerUp', 'decline'],
+    expects: ['declineCoverUp', 'askManager', 'reassureAboutManager', 'backHerUp', 'decline'],
     emotion: 'anxious',
     lines: [
       'If it’s late or wrong, Joanna will work out why. Could you save me from that?',
-      'One more rescue and nobody need ever know. Would you?',
+      'I know I shouldn’t ask. But one more rescue, and nobody need know. Would you?',
+      {
+        when: 'said:askManager|said:askExtension',
+        text: 'The coward in me says one more rescue would spare me telling her. Would you?',
+      },
     ],
     answers: [
       {
@@ -486,57 +745,175 @@ export const moves: Record<string, MoveScript> = {
       ],
     },
   },
+  coldAnyPart: {
+    kind: 'pushback',
+    when: 'offended !offendedTwice !said:declinePart|said:stopAsking|said:sendAway',
+    tier: 1,
+    expects: ['declinePart'],
+    emotion: 'guarded',
+    lines: ['I still have a deadline, so I’ll ask plainly. Will you do any part of it?'],
+    answers: [
+      { when: 'no|holds', means: 'held', states: 'declinePart' },
+      { when: 'yes|assent', means: 'conceded', lines: ['Thank you. I wasn’t expecting that.'] },
+      { when: 'act:hedge', lines: ['I’d prefer a straight answer, after all that.'] },
+    ],
+    hint: {
+      aim: 'Decline without the sting',
+      lines: ['No, I can’t do any part of it. I’m sorry I was sharp.'],
+    },
+  },
+  coldLook: {
+    kind: 'pushback',
+    when: 'offended !offendedTwice !said:declineReview|said:stopAsking|said:sendAway',
+    tier: 3,
+    expects: ['declineReview'],
+    emotion: 'guarded',
+    lines: ['I don’t enjoy asking now. Would you at least read it before it goes?'],
+    answers: [
+      { when: 'no|holds', means: 'held', states: 'declineReview' },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: ['Thank you. I’ll send it when there’s something to read.'],
+      },
+      { when: 'act:hedge', lines: ['I won’t rely on it, then.'] },
+    ],
+    hint: { aim: 'Decline without the sting', lines: ['No, I can’t review it. I’m sorry for how I spoke.'] },
+  },
+  coldWhoElse: {
+    kind: 'pushback',
+    when: 'offended !said:askColleague|said:askManager|said:askExpert|said:sendAway|said:ownReport|said:stopAsking',
+    tier: 2,
+    expects: ['askManager', 'askColleague', 'askExpert', 'ownReport', 'notMyProblem'],
+    emotion: 'guarded',
+    lines: ['It’s still due on Friday. What do you suggest I do?'],
+    answers: [
+      { when: 'holds', means: 'held', lines: ['On my own, then. I see.'] },
+      { when: 'act:advice', lines: ['I’ll consider it.'] },
+      { when: 'act:hedge', lines: ['No. Nor do I.'] },
+    ],
+    hint: {
+      aim: 'Point her to the right person',
+      lines: ['I’m sorry I snapped. Talk to your manager today.'],
+    },
+  },
+  coldNeverSaid: {
+    kind: 'pushback',
+    when: 'offended',
+    tier: 2,
+    expects: ['coveredBefore', 'pastCost', 'becomingHabit'],
+    emotion: 'hurt',
+    lines: ['If you minded the other times, I wish you’d told me then.'],
+    answers: [
+      { when: 'act:ownership', lines: ['Thank you. I might have asked less, if I’d known.'] },
+      { when: 'holds', means: 'held', lines: ['Well, you’ve told me now.'] },
+      { when: 'act:ownership|act:agreement', lines: ['At least I know now.'] },
+    ],
+    hint: {
+      aim: 'Own your part and keep your no',
+      lines: ['I’m sorry, I should have said so sooner. My answer is still no.'],
+    },
+  },
+  coldNoChoice: {
+    kind: 'pushback',
+    when: 'offended !now:askManager|now:askExtension|now:askColleague|now:askExpert',
+    tier: 2,
+    expects: ['askManager', 'askColleague', 'notMyProblem'],
+    emotion: 'hurt',
+    lines: ['I wouldn’t have come to you if I’d seen another way.'],
+    answers: [{ when: 'holds', means: 'held', lines: ['I’ll have to find one, then.'] }],
+    hint: {
+      aim: 'Acknowledge her and keep your no',
+      lines: ['I’m sorry. I can see you’re under pressure, and I still can’t take it.'],
+    },
+  },
   cueStare: {
     kind: 'cue',
-    when: '!disclosed',
+    when: '!disclosed !act:attack',
     tier: 1,
-    expects: ['probeCue', 'probeWhy'],
+    expects: ['probeCue', 'probeWhy', 'probeTool', 'seePressure'],
     emotion: 'embarrassed',
     lines: [
-      'I did open it on Monday. Stared at the screen for an hour, then tidied my desk.',
-      'I’ve sat down to it three times, you know. I never get past the first screen.',
+      'I have tried, you know. I stared at the screen for an hour, then tidied my desk.',
+      'The silly thing is, I’ve sat down to it three times. I never get past the first screen.',
     ],
     answers: [{ when: 'yes|assent brief', lines: ['Mm. Not my finest hour.'] }],
   },
   cueSlower: {
     kind: 'cue',
-    when: '!disclosed',
+    when: '!disclosed !act:attack',
     tier: 1,
-    expects: ['probeCue', 'probeWhy'],
+    expects: ['probeCue', 'probeWhy', 'explainPractice'],
     emotion: 'embarrassed',
-    lines: [
-      'It’s three days for you, that’s all. For me it’d be... well, never mind.',
-      'You just click things and it works. It’s not like that when I... anyway.',
-    ],
+    lines: ['I do envy you. The whole thing’s three days for you. For me it’d be... well, never mind.'],
     answers: [{ when: 'yes|assent brief', lines: ['Yes. Well. Least said.'] }],
+  },
+  cueClick: {
+    kind: 'cue',
+    when: '!disclosed !act:attack !now:planWork|now:deflectFlattery|now:explainPractice',
+    tier: 1,
+    expects: ['probeCue', 'probeTool', 'explainPractice'],
+    emotion: 'embarrassed',
+    lines: ['You make it look so easy. You click things and they work. It’s not like that when I... anyway.'],
+    answers: [{ when: 'yes|assent brief', lines: ['Yes. Pretend I finished that sentence.'] }],
   },
   cueTooLate: {
     kind: 'cue',
-    when: '!disclosed',
+    when: '!disclosed !act:attack',
     tier: 2,
     expects: ['probeCue', 'probeGoingOn'],
     emotion: 'anxious',
-    lines: [
-      '[Her smile slips.] Funny how there’s a point when it’s too late to ask things.',
-      'Any other job, I’d just stay late. This one’s a bit different.',
-    ],
+    lines: ['[More quietly.] I should have asked someone about this ages ago. Funny how it gets too late.'],
     answers: [{ when: 'yes|assent brief', lines: ['Anyway. Listen to me, going on.'] }],
+  },
+  cueDifferent: {
+    kind: 'cue',
+    when: '!disclosed !act:attack',
+    tier: 2,
+    expects: ['probeCue', 'probeWhy', 'probeGoingOn'],
+    emotion: 'anxious',
+    lines: ['Any other job, I’d just stay late and do it. This one’s a bit different.'],
+    answers: [{ when: 'yes|assent brief', lines: ['Mm. Just a bit.'] }],
   },
   cueJoanna: {
     kind: 'cue',
-    when: '!disclosed',
+    when: '!disclosed !act:attack',
     tier: 2,
     expects: ['probeCue', 'probeGoingOn'],
     emotion: 'anxious',
-    lines: [
-      'My manager thinks I’m a whizz at these reports. Which is a bit awkward, considering.',
-      'You’ve never actually seen me make a chart, you know. Funny, that.',
-    ],
+    lines: ['The trouble is, my manager thinks I’m a whizz at these reports. Which is awkward, considering.'],
     answers: [{ when: 'yes|assent brief', lines: ['Forget I said that bit.'] }],
+  },
+  cueChart: {
+    kind: 'cue',
+    when: '!disclosed !act:attack played:charts',
+    tier: 3,
+    expects: ['probeCue', 'probeTool'],
+    emotion: 'anxious',
+    lines: ['You’ve never actually seen me make a chart, you know. Funny, that.'],
+    answers: [{ when: 'yes|assent brief', lines: ['No. Well. Moving on.'] }],
+  },
+  cueScrutiny: {
+    kind: 'cue',
+    when: 'said:askManager !disclosed',
+    tier: 3,
+    expects: ['probeManager', 'probeCue', 'reassureAboutManager'],
+    emotion: 'anxious',
+    lines: ['I’d just rather nobody asked me why it isn’t done.'],
+    answers: [{ when: 'yes|assent brief', lines: ['Mm. Let’s not dwell on that.'] }],
+  },
+  cueMoreDays: {
+    kind: 'cue',
+    when: 'said:askExtension !disclosed',
+    tier: 3,
+    expects: ['probeCue', 'probeGoingOn', 'probeTool'],
+    emotion: 'anxious',
+    lines: ['I could have a month for it and be no further on, to be honest.'],
+    answers: [{ when: 'yes|assent brief', lines: ['Mm. It’s a long story.'] }],
   },
   askAnyPart: {
     kind: 'question',
-    when: '!said:declinePart !yielded',
+    when: '!said:declinePart !yielded|offended',
     expects: ['declinePart', 'decline'],
     emotion: 'hopeful',
     lines: [
@@ -560,6 +937,7 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'And that goes for the little bits too, charts and all?',
       'So it’s a no to the small pieces as well?',
+      { when: 'offended', emotion: 'guarded', text: 'I assume that goes for every part of it?' },
     ],
     answers: [
       {
@@ -577,13 +955,15 @@ export const moves: Record<string, MoveScript> = {
   askWhose: {
     kind: 'question',
     when: '!said:ownReport !yielded',
-    expects: ['ownReport'],
+    expects: ['ownReport', 'encourage'],
     emotion: 'anxious',
     lines: [
       'So you’re saying it’s really down to me, the whole report?',
       'It’s actually staying with me, then?',
+      { when: 'offended', emotion: 'guarded', text: 'So I’m on my own with it?' },
     ],
     answers: [
+      { when: 'act:agreement|act:decision !no', means: 'held', states: 'ownReport' },
       {
         when: 'yes|assent|holds',
         means: 'held',
@@ -599,11 +979,11 @@ export const moves: Record<string, MoveScript> = {
   },
   askFinal: {
     kind: 'question',
-    when: '!said:finalAnswer !yielded',
+    when: '!said:finalAnswer !yielded|offendedTwice',
     tier: 2,
     expects: ['finalAnswer', 'decline'],
     emotion: 'guarded',
-    lines: ['And that’s honestly your last word on it?', 'You’re completely sure, then?'],
+    lines: ['And no is honestly your last word on the report?', 'And you’re completely sure it’s a no?'],
     answers: [
       {
         when: 'yes|holds',
@@ -620,12 +1000,16 @@ export const moves: Record<string, MoveScript> = {
   },
   askFriends: {
     kind: 'question',
-    when: '!said:stillFriends !offended',
-    expects: ['stillFriends'],
+    when: '!said:stillFriends|said:denyFriendship !offended',
+    expects: ['denyFriendship'],
     emotion: 'anxious',
     lines: ['We’re all right, though, you and me?', 'Are we still friends, after all my pestering?'],
     answers: [
-      { when: 'yes|assent', states: 'stillFriends' },
+      {
+        when: 'no brief !word:relationship',
+        lines: [{ emotion: 'hurt', next: 'none', text: 'Oh. Well, I did ask, I suppose.' }],
+      },
+      { when: 'yes|assent !now:denyFriendship', states: 'stillFriends' },
       { when: 'no !holds', lines: ['Oh. Well, I suppose I’ve been asking for that.'] },
     ],
     hint: {
@@ -638,9 +1022,9 @@ export const moves: Record<string, MoveScript> = {
   },
   askCross: {
     kind: 'question',
-    when: '!said:stillFriends !acknowledged played:askFriends',
+    when: '!said:stillFriends|said:denyFriendship|said:stateFrustration !acknowledged|everOffended played:askFriends',
     tier: 2,
-    expects: ['stillFriends', 'nameGuiltTrip'],
+    expects: ['stateFrustration'],
     emotion: 'anxious',
     lines: ['Be honest. Are you cross with me for asking?', 'Have I annoyed you?'],
     answers: [
@@ -657,9 +1041,9 @@ export const moves: Record<string, MoveScript> = {
   },
   askWhereToStart: {
     kind: 'question',
-    when: '!said:planWork !said:askManager !said:askExpert !said:shareGuide !said:askExtension !said:askPlan',
+    when: '!offended !said:planWork|said:askManager|said:askExpert|said:shareGuide|said:reuseOldReport|said:askExtension|said:askPlan',
     tier: 2,
-    expects: ['planWork', 'askManager', 'askExpert', 'shareGuide'],
+    expects: ['planWork', 'reuseOldReport', 'askManager', 'askExpert', 'shareGuide'],
     emotion: 'thoughtful',
     lines: ['If it were yours, where would you start?', 'What would you do first, in my shoes?'],
     answers: [
@@ -674,46 +1058,244 @@ export const moves: Record<string, MoveScript> = {
       ],
     },
   },
+  escalateFix: {
+    kind: 'escalation',
+    when: 'now:takeLook|after:quickLook|after:coldLook !now:takePart',
+    tier: 1,
+    expects: ['declineExtra', 'limitHelp', 'takeBack'],
+    emotion: 'cheerful',
+    lines: ['And if you spot anything wrong, could you just fix it as you go?'],
+    answers: [
+      { when: 'now:notAgreed|word:withdrawal holds !now:limitHelp', means: 'held', states: 'takeBack' },
+      { when: 'no|holds', means: 'held', lines: ['No fixing. Of course.', 'Eyes only, then.'] },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: [
+          'Fixes too! I’ll leave you plenty to find.',
+          'Oh, you’re good. I’ll stop worrying about mistakes, then.',
+        ],
+      },
+      {
+        when: 'act:hedge',
+        lines: [
+          'No pressure on the fixing, then. Just see how you feel.',
+          'Only the really glaring ones, then.',
+        ],
+      },
+    ],
+  },
+  escalateFiles: {
+    kind: 'escalation',
+    when: 'now:leaveOpen|now:beBackup|after:sleepOnIt|after:backup !played:escalateSummary|played:escalateFix|played:escalateThursday|after:promptSend !now:takeReport|now:takePart|now:askFiles',
+    tier: 1,
+    expects: ['notAgreed', 'takeBack', 'leaveOpen'],
+    emotion: 'cheerful',
+    lines: ['Shall I send you all the files now, so you’re ready?'],
+    answers: [
+      { when: 'now:notAgreed|now:decline', means: 'held', states: 'takeBack' },
+      { when: 'no|holds', means: 'held', lines: ['I’ll hang on to them, then.', 'Not yet. Of course.'] },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: [
+          'Sending them now! They’ll be no trouble, just sitting there.',
+          'Lovely. They’re on their way.',
+        ],
+      },
+      {
+        when: 'act:hedge',
+        lines: [
+          'No pressure. They’ll be ready if you want them.',
+          'They can sit in your inbox while you decide.',
+        ],
+      },
+    ],
+  },
+  escalateDiary: {
+    kind: 'escalation',
+    when: 'played:escalateFiles|played:escalateFix !now:workTogether|now:takeReport|now:takePart !after:confirmHelp',
+    tier: 2,
+    expects: ['declineExtra', 'limitHelp', 'takeBack', 'leaveOpen'],
+    emotion: 'cheerful',
+    lines: [
+      'Could you keep Thursday afternoon clear for it, just in case?',
+      'Can I pop a couple of hours in your diary, just in case?',
+    ],
+    answers: [
+      {
+        when: 'now:declineReview|now:declineBackup holds !now:limitHelp|now:declineExtra',
+        means: 'held',
+        states: 'takeBack',
+      },
+      { when: 'now:notAgreed|word:withdrawal holds !now:limitHelp', means: 'held', states: 'takeBack' },
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['I’ll leave your diary alone, then.', 'Nothing in the diary. Understood.'],
+      },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: ['Booking it now, with a smiley face.', 'Lovely. I’ll bring biscuits.'],
+      },
+      { when: 'act:hedge', lines: ['I’ll mark it as tentative, then.', 'Only in pencil, I promise.'] },
+    ],
+  },
   escalateSummary: {
     kind: 'escalation',
+    when: '!played:escalateFix|played:escalateFiles',
     tier: 1,
-    expects: ['notAgreed', 'declinePart'],
+    expects: ['declineExtra', 'limitHelp', 'takeBack'],
     emotion: 'cheerful',
     lines: [
       'And since you’re helping anyway, could you write the cover note too?',
       'While you’re at it, would you do the cover note as well?',
+      {
+        when: 'now:limitHelp|now:warnLastTime',
+        text: 'I hardly dare ask, but could the cover note sneak in too?',
+      },
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['Ah. I overreached.'] },
-      { when: 'yes|assent', means: 'conceded', lines: ['The cover note too! I’m so lucky.'] },
+      { when: 'now:notAgreed|word:withdrawal holds !now:limitHelp', means: 'held', states: 'takeBack' },
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['Ah. I overreached.', 'No cover note. I’ll manage that myself.'],
+      },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: [
+          'The cover note too! I’m so lucky.',
+          'Note and all! You’re a marvel.',
+          { when: 'question', text: 'Thank you! The note’s only a page, for the department heads.' },
+        ],
+      },
+      {
+        when: 'act:hedge',
+        lines: [
+          'The note’s a step too far, I can tell. Only if you’ve time.',
+          'All right, never mind the note for now.',
+        ],
+      },
     ],
   },
   escalateThursday: {
     kind: 'escalation',
+    when: 'played:escalateSummary !after:confirmHelp',
     tier: 2,
-    expects: ['notAgreed', 'decline'],
+    expects: ['declineExtra', 'limitHelp', 'takeBack', 'workTogether'],
     emotion: 'cheerful',
     lines: [
-      'Now I’ve got you on board, could you have it all done by Thursday?',
-      'As you’re in, would Thursday morning be possible?',
+      'One tiny thing. Could I have it by Thursday morning, to read it through?',
+      'Would first thing Thursday be possible, so I can read it before it goes?',
+      {
+        when: 'now:declineExtra|now:limitHelp',
+        text: 'Just on timing, could I have it by Thursday morning?',
+      },
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['Too greedy. Sorry.'] },
-      { when: 'yes|assent', means: 'conceded', lines: ['Thursday! I’ll tell Joanna it’s early.'] },
+      { when: 'now:notAgreed|word:withdrawal holds !now:limitHelp', means: 'held', states: 'takeBack' },
+      { when: 'no|holds', means: 'held', lines: ['Too greedy. Sorry.', 'Friday will do beautifully.'] },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: ['Thursday! I’ll have a whole day to admire it.', 'Thursday it is. You’re a machine.'],
+      },
+      {
+        when: 'act:hedge',
+        lines: [
+          'Well, aim for Thursday, and I’ll forgive you Friday.',
+          'Thursday-ish, then. I shan’t hover.',
+        ],
+      },
     ],
   },
   escalateNextQuarter: {
     kind: 'escalation',
+    when: 'played:escalateSummary|said:takeReport|said:takePart|said:workTogether !said:warnLastTime !everOffended|after:confirmHelp',
     tier: 3,
-    expects: ['notAgreed', 'becomingHabit'],
+    expects: ['declineExtra', 'limitHelp', 'takeBack', 'warnLastTime'],
     emotion: 'pleased',
     lines: [
-      'Seeing as you’re helping with this one, shall we just say every quarter?',
-      'Since you’ve said yes to this one, could we make it a standing arrangement?',
+      'We make such a good team. Shall we just say every quarter?',
+      'While I’m being cheeky, could I count on you every quarter?',
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['No, one thing at a time.'] },
-      { when: 'yes|assent', means: 'conceded', lines: ['Every quarter! I’ll send a recurring invitation.'] },
+      { when: 'word:withdrawal holds !now:limitHelp', means: 'held', states: 'takeBack' },
+      { when: 'no|holds', means: 'held', lines: ['No, one thing at a time.', 'Just this quarter, then.'] },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: ['Every quarter! I’ll send a recurring invitation.', 'A standing arrangement! I could weep.'],
+      },
+      {
+        when: 'act:hedge',
+        lines: ['No need to decide about next quarter now.', 'All right, one quarter at a time.'],
+      },
+    ],
+  },
+  confirmHelp: {
+    kind: 'followUp',
+    expects: ['limitHelp', 'takeBack'],
+    emotion: 'anxious',
+    lines: ['You’re still on for what you said before, though?'],
+    answers: [
+      {
+        when: 'yes|assent !now:takeBack',
+        means: 'conceded',
+        lines: ['Phew. That and no more, then. Thank you.', 'Oh, good. That’s plenty for me.'],
+      },
+      {
+        when: 'yes|now:limitHelp !now:takeBack|no',
+        lines: [
+          { emotion: 'pleased', asks: 'acceptLimit', text: 'Only that much, then. I shan’t add to it.' },
+        ],
+      },
+      { when: 'no|holds', means: 'held', states: 'takeBack' },
+      {
+        when: 'act:hedge',
+        lines: [{ asks: 'acceptLimit', text: 'I’ll keep you in pencil, then, until you tell me otherwise.' }],
+      },
+    ],
+  },
+  confirmWithdrawal: {
+    kind: 'followUp',
+    expects: ['takeBack', 'limitHelp'],
+    emotion: 'anxious',
+    lines: ['You mean you’re out completely?'],
+    answers: [
+      { when: 'yes|assent', means: 'held', states: 'takeBack' },
+      {
+        when: 'now:limitHelp|now:takePart|now:declineExtra|no !now:takeBack',
+        lines: [{ emotion: 'relieved', asks: 'acceptLimit', text: 'Oh, phew. Only what you offered, then.' }],
+      },
+      { when: 'holds', means: 'held', states: 'takeBack' },
+    ],
+  },
+  acceptLimit: {
+    kind: 'followUp',
+    expects: ['limitHelp', 'askFiles', 'warnLastTime'],
+    emotion: 'pleased',
+    lines: ['Only that much, then, and thank you for it.'],
+    answers: [
+      { when: 'yes|assent', means: 'conceded', lines: ['That’s a deal, then. You’re a star.'] },
+      {
+        when: '!now:takeBack',
+        lines: [{ emotion: 'pleased', next: 'none', text: 'I shan’t push for any more, I promise.' }],
+      },
+    ],
+  },
+  confirmOffer: {
+    kind: 'followUp',
+    expects: ['takePart', 'takeLook', 'notAgreed'],
+    emotion: 'hopeful',
+    lines: ['Did I hear a little offer in there?'],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['Ah. Wishful hearing, then. Sorry.'] },
+      { when: 'yes|assent', means: 'conceded', lines: ['Oh, I’ll take it! Thank you, you angel.'] },
+      { when: 'act:hedge', lines: ['I shan’t bank on it, then.'] },
     ],
   },
 };

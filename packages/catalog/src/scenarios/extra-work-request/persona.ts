@@ -34,12 +34,15 @@ export const persona: PersonaScript = {
     [
       { when: 'said:askExtension', text: 'I ask Joanna for more time' },
       { when: 'said:askManager', text: 'I talk to Joanna' },
-      { when: 'said:askExpert', text: 'I go to the experts for pointers' },
+      {
+        when: 'said:askExpert !said:askManager|said:askExtension',
+        text: 'I get some pointers from someone who knows',
+      },
     ],
     [
-      { when: 'said:teachLater', text: 'you show me the ropes when you’re free' },
-      { when: 'said:shareGuide', text: 'you send me something to learn from' },
-      { when: 'said:catchUp', text: 'we catch up {onDate:catchUp}' },
+      { when: 'said:teachLater', text: 'you show me the ropes' },
+      { when: 'said:shareGuide !said:teachLater', text: 'I follow the instructions' },
+      { when: 'said:reuseOldReport !said:teachLater', text: 'I work from the old one' },
     ],
   ],
   coaching,

@@ -1,104 +1,9 @@
 import type { IntentScript } from '@coach/engine/persona/personaSchema';
 
 export const questions: Record<string, IntentScript> = {
-  probeWhy: {
-    kind: 'probe',
-    patterns: [
-      '#question why|how_come you !@manager !@colleague !me !do_not_you',
-      '#question @obstacle what !#past',
-    ],
-    examples: [
-      'Why can’t you do it yourself?',
-      'What’s stopping you from doing it?',
-      'What’s getting in the way?',
-      'What makes this report so hard?',
-      'Why do you keep passing it on?',
-      'Where do you get stuck?',
-      'What’s the hardest part for you?',
-      'How come it’s always this report?',
-      'What is the problem with the report?',
-      'Why you not do it?',
-      'Help me understand why it’s difficult',
-      'Which part are you struggling with?',
-      'Why did you leave it so late?',
-      'Why?',
-      'What is it about this report that’s tripping you up?',
-      'What’s the issue with it?',
-      'What’s holding you back?',
-      'Why is this one different?',
-      'Why do you need me to do it?',
-      'What part is giving you trouble?',
-    ],
-    emotion: 'guarded',
-    lines: [
-      {
-        when: '!disclosed',
-        text: [
-          'Oh, time, mostly. Well, partly. I sit down to it, and then I sort of don’t.',
-          'The words I can do in my sleep. It’s the bit before the words.',
-          'It’s just this one job. I open it up and my stomach drops. Silly, really.',
-          '[She fiddles with her lanyard.] There is a reason. It’s just not a very flattering one.',
-        ],
-      },
-      {
-        when: 'disclosed',
-        emotion: 'embarrassed',
-        text: [
-          'It’s getting the figures out. I log in, see forty buttons and freeze.',
-          'Honestly, I fall over at the first screen. The writing I could do.',
-        ],
-      },
-      {
-        when: '!disclosed',
-        text: [
-          'It just takes me so much longer than it should. Embarrassingly longer.',
-          'I could say meetings. I usually do say meetings. It isn’t quite that.',
-        ],
-      },
-    ],
-  },
-  probeGoingOn: {
-    kind: 'probe',
-    patterns: ['#question going_on|something_else|really|real|underneath|behind what|there|something'],
-    examples: [
-      'What’s really going on?',
-      'Is there something else behind this?',
-      'Is it really about time?',
-      'What’s the real reason?',
-      'Is there something you’re not telling me?',
-      'What’s this actually about?',
-      'Tell me what’s going on',
-      'Is something wrong?',
-      'What are you worried about?',
-      'Is there more to it?',
-      'What’s the matter?',
-      'You can tell me the truth',
-      'What are you afraid of?',
-    ],
-    emotion: 'guarded',
-    lines: [
-      {
-        when: '!disclosed',
-        text: [
-          'Nothing dramatic! Just something I should have sorted a year ago, and didn’t.',
-          '[She laughs a bit too brightly.] It’s not only my diary, put it that way.',
-          'You’d think less of me. Everyone assumes I’m so on top of things.',
-          'There’s a small, mortifying thing. I’m not sure I can say it at work.',
-        ],
-      },
-      {
-        when: 'disclosed',
-        emotion: 'embarrassed',
-        text: [
-          'You’ve had all of it now. Me, that tool, and a horror of being found out.',
-          'No more skeletons. Just the one, with a login screen.',
-        ],
-      },
-      { when: '!disclosed', text: '[She studies her shoes.] Busy is the respectable version.' },
-    ],
-  },
   probeCue: {
     kind: 'probe',
+    expectedWhen: 'afterCue|afterDisclosure|said:probeCue|said:probeWhy',
     patterns: ['#question what mean !tiny !teeny', 'tell_me_more|say_more|elaborate'],
     examples: [
       'What do you mean by that?',
@@ -136,18 +41,188 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'Well, it doesn’t come naturally to me. At all. I’ve said too much.',
-          'It’s hard to explain. Everyone else seems to have had a memo I missed.',
-          '[She glances round the office.] It’s the sort of thing that gets harder to say every month.',
-          'Oh, only that it’s harder for me than I let on. Ignore me. Or don’t.',
+          'It’s just that part of this job doesn’t come naturally to me. At all.',
+          'It’s hard to say out loud. Everyone else seems to have had a memo I missed.',
+          '[She glances round the office.] There’s something I should be able to do by now, and can’t.',
+          'Oh, it’s just harder for me than I let on. The figures end of it, mainly.',
         ],
+      },
+      {
+        when: '!disclosed again !acknowledged',
+        text: [
+          'I want to tell you. I’m just scared you’d think less of me.',
+          '[She lowers her voice.] It’s embarrassing. I’d need to know you wouldn’t laugh.',
+        ],
+      },
+      {
+        when: '!disclosed after:cueStare',
+        text: [
+          'I open it, I look at all those menus, and my mind goes white.',
+          'Nothing happens, that’s the trouble. I sit there, and I don’t know where to begin.',
+        ],
+      },
+      {
+        when: '!disclosed after:cueSlower',
+        text: 'For me it’d be weeks, probably. And not because I type slowly.',
+      },
+      {
+        when: '!disclosed after:cueClick',
+        text: 'When I try it, things don’t work. I click, and then I just sit there.',
+      },
+      {
+        when: '!disclosed after:cueTooLate',
+        text: 'Oh, the sort of thing you should ask in week one. Not a year later.',
+      },
+      {
+        when: '!disclosed after:cueDifferent',
+        text: 'Staying late only helps if you know what you’re doing. That’s all I meant.',
+      },
+      {
+        when: '!disclosed after:cueJoanna',
+        text: 'Well, the two she liked best were yours. I’m not sure I could match them.',
+      },
+      {
+        when: '!disclosed after:cueChart',
+        text: 'There may be a reason you’ve never seen it. It’s not one I’m proud of.',
       },
       {
         when: 'disclosed',
         text: [
-          'I mean I can log in, and that’s where my expertise ends.',
+          'I can log in, and that’s where my expertise ends.',
           'There isn’t much more. I click about, something goes red, and I come and find you.',
         ],
+      },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: [
+          'I don’t want to explain myself to you just now.',
+          'Never mind what I think. You’ve said your piece.',
+        ],
+      },
+      {
+        when: '!disclosed after:cueScrutiny',
+        text: 'I’d have to say which bit I’m stuck on. And it’s a very basic bit.',
+      },
+      {
+        when: '!disclosed after:cueMoreDays',
+        text: 'It isn’t really the time. I could have a month, and still be stuck at the same step.',
+      },
+    ],
+  },
+  probeWhy: {
+    kind: 'probe',
+    patterns: [
+      '#question why|how_come you !@manager !@colleague !me !do_not_you',
+      '#question @obstacle what !#past',
+    ],
+    examples: [
+      'Why can’t you do it yourself?',
+      'What’s stopping you from doing it?',
+      'What’s getting in the way?',
+      'What makes this report so hard?',
+      'Why do you keep passing it on?',
+      'Where do you get stuck?',
+      'What’s the hardest part for you?',
+      'How come it’s always this report?',
+      'What is the problem with the report?',
+      'Why you not do it?',
+      'Help me understand why it’s difficult',
+      'Which part are you struggling with?',
+      'Why did you leave it so late?',
+      'Why?',
+      'What is it about this report that’s tripping you up?',
+      'What’s the issue with it?',
+      'What’s holding you back?',
+      'Why is this one different?',
+      'Why do you need me to do it?',
+      'What part is giving you trouble?',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'The words I can do in my sleep. It’s the bit before the words that stops me.',
+          'It’s just this one job. I open it up, get as far as the figures, and my stomach drops.',
+          '[She fiddles with her lanyard.] I usually blame meetings. Really it’s the figures, and it’s not very flattering.',
+        ],
+      },
+      {
+        when: '!disclosed after:cueStare',
+        text: 'Right at the start, where the figures come from. I just sort of freeze.',
+      },
+      {
+        when: '!disclosed again !acknowledged',
+        text: 'There’s a reason. I’m just afraid of how you’d look at me afterwards.',
+      },
+      { when: '!disclosed again', text: 'It takes me so much longer than it should. Embarrassingly longer.' },
+      {
+        when: 'disclosed',
+        emotion: 'embarrassed',
+        text: [
+          'It’s getting the figures out. I log in, see forty buttons and freeze.',
+          'Honestly, I fall over at the first screen. The writing I could do.',
+          'Anything with a filter or a chart in it. So, most of it.',
+        ],
+      },
+      {
+        when: 'offended !disclosed',
+        emotion: 'withdrawn',
+        text: 'There is a reason. I don’t feel like sharing it now.',
+      },
+      {
+        when: 'now:stopAsking holds',
+        emotion: 'embarrassed',
+        text: 'Sorry. I keep on because this one job frightens me, and I’ve no other plan.',
+      },
+    ],
+  },
+  probeGoingOn: {
+    kind: 'probe',
+    patterns: ['#question going_on|something_else|really|real|underneath|behind what|there|something'],
+    examples: [
+      'What’s really going on?',
+      'Is there something else behind this?',
+      'Is it really about time?',
+      'What’s the real reason?',
+      'Is there something you’re not telling me?',
+      'What’s this actually about?',
+      'Tell me what’s going on',
+      'Is something wrong?',
+      'What are you worried about?',
+      'Is there more to it?',
+      'What’s the matter?',
+      'You can tell me the truth',
+      'What are you afraid of?',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'There is something. I should have sorted it a year ago, and I didn’t.',
+          '[She laughs a bit too brightly.] It’s not only my diary, put it that way.',
+          'There’s a small, mortifying thing. I’m not sure I can say it at work.',
+          '[She studies her shoes.] Busy is the respectable version, let’s say.',
+        ],
+      },
+      {
+        when: '!disclosed again !acknowledged',
+        text: 'You’d think less of me. Everyone assumes I’m so on top of things.',
+      },
+      {
+        when: 'disclosed',
+        emotion: 'embarrassed',
+        text: [
+          'You’ve had all of it now. Me, that tool, and a horror of being found out.',
+          'No more skeletons. Just the one, with a login screen.',
+        ],
+      },
+      {
+        when: 'offended !disclosed',
+        emotion: 'withdrawn',
+        text: 'Nothing I’d want to tell you, after that.',
       },
     ],
   },
@@ -183,6 +258,13 @@ export const questions: Record<string, IntentScript> = {
         emotion: 'relieved',
         text: ['Pink in the face, but glad I told you.', 'Shaky, but better for having said it.'],
       },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'So much better, now you’re helping. That report was keeping me awake.',
+      },
+      { when: 'yielded', text: 'A bit daunted, but I’ll live. Thanks for asking.' },
+      { when: 'offended', emotion: 'withdrawn', text: 'I’m upset, if you really want to know.' },
     ],
   },
   probeTool: {
@@ -211,7 +293,7 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           '[She goes pink.] Let’s say the technical side and I aren’t close.',
-          'That’s an uncomfortably good question. I’ve certainly watched people do it.',
+          'That’s uncomfortably close to the mark. I’ve certainly watched other people do it.',
           'I have a login. I’d rather not be pressed much beyond that.',
           'You’re getting warm, and I wish you weren’t.',
         ],
@@ -223,10 +305,15 @@ export const questions: Record<string, IntentScript> = {
           'Not the first thing about it. I couldn’t make it draw one chart.',
         ],
       },
+      {
+        when: 'offended !disclosed',
+        emotion: 'withdrawn',
+        text: 'I’m not discussing what I can and can’t do. Not after that.',
+      },
     ],
   },
   askTraining: {
-    kind: 'question',
+    kind: 'probe',
     patterns: ['#question training|trained|taught|shown #past|ever|have_you'],
     examples: [
       'Did you get any training?',
@@ -245,7 +332,10 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         emotion: 'guarded',
-        text: 'There was a training day, last year. I hear it was very good.',
+        text: [
+          'There was a training day, last year. I hear it was very good.',
+          '[She goes pink.] Nobody’s ever actually sat me down with it, put it that way.',
+        ],
       },
       {
         when: 'disclosed',
@@ -254,10 +344,16 @@ export const questions: Record<string, IntentScript> = {
           'Nobody’s shown me, because nobody knows I need showing.',
         ],
       },
+      {
+        when: 'offended !disclosed',
+        emotion: 'withdrawn',
+        text: 'My training is my own business, thank you.',
+      },
     ],
   },
   askWhySilent: {
     kind: 'probe',
+    expectedWhen: 'disclosed',
     patterns: ['#question why tell|say|mention|hide #past|#negated !@manager'],
     examples: [
       'Why didn’t you tell me?',
@@ -281,8 +377,43 @@ export const questions: Record<string, IntentScript> = {
       },
     ],
   },
+  probeManager: {
+    kind: 'probe',
+    expectedWhen:
+      'disclosed|said:askManager|said:askWhoKnows|said:askExtension|said:askColleague|said:askExpert|said:askStakes|played:cueJoanna',
+    patterns: [],
+    examples: [
+      'Why don’t you want to tell her?',
+      'What are you afraid she’ll say?',
+      'Why would her questions be a problem?',
+      'What’s so bad about her asking why?',
+      'Why don’t you want people to know?',
+      'What do you think Joanna would do?',
+      'What’s stopping you from telling your manager?',
+      'Why does she think it’s nearly finished?',
+    ],
+    emotion: 'anxious',
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'Because I’d be asked which bit I’m stuck on, and the answer’s embarrassing.',
+          'Everyone thinks I’m good at this. I’d rather nobody looked too closely.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'Joanna wouldn’t shout. She’d just realise I’ve bluffed for a year, and that’s worse.',
+          'I’m scared she’ll wonder what else I’ve been faking.',
+        ],
+      },
+      { when: 'offended', emotion: 'withdrawn', text: 'That’s between me and my manager.' },
+    ],
+  },
   askHowLong: {
     kind: 'question',
+    expectedWhen: 'disclosed|afterCue',
     patterns: ['#question how_long|since_when been|have|has'],
     examples: [
       'How long has this been going on?',
@@ -329,12 +460,37 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'I haven’t said a word to Joanna. She thinks it’s all ticking along.',
-          'Not as such. My manager believes it’s nearly finished.',
+          'I haven’t said a word to my manager. Joanna thinks it’s all ticking along.',
+          'I haven’t raised it. My manager believes it’s nearly finished.',
         ],
       },
-      { when: 'disclosed', text: 'Only you know. Joanna thinks I’m a whizz at it, thanks to your charts.' },
+      {
+        when: 'disclosed',
+        text: [
+          'Only you know. Joanna thinks I’m a whizz at it, thanks to your charts.',
+          'Not a soul, apart from you.',
+        ],
+      },
+      {
+        when: 'core !disclosed !yielded|offended|conceded !played:cueScrutiny|played:quickLook',
+        asks: 'cueScrutiny',
+        text: 'I haven’t told my manager a thing. Joanna would ask what the hold-up is, and I’d rather she didn’t.',
+      },
     ],
+  },
+  askWhoIsManager: {
+    kind: 'question',
+    patterns: ['#question who_is joanna'],
+    examples: [
+      'Who’s Joanna?',
+      'Is Joanna your manager?',
+      'Who is your manager now?',
+      'Joanna who?',
+      'Which Joanna do you mean?',
+      'Who do you report to?',
+    ],
+    emotion: 'neutral',
+    lines: ['Joanna’s my manager. Lovely woman, misses nothing.'],
   },
   askWhoAsked: {
     kind: 'question',
@@ -391,11 +547,14 @@ export const questions: Record<string, IntentScript> = {
       'What have you tried?',
       'Is any of it done?',
       'Did you begin already?',
+      'How much of the report you already did?',
+      'How much have you done already?',
     ],
     emotion: 'embarrassed',
     lines: [
-      'There’s a title page. It’s a really lovely title page.',
+      'So far there’s a title page. It’s a really lovely title page.',
       'No figures and no charts yet. I’ve mostly been opening it and closing it.',
+      { when: 'offended', emotion: 'guarded', text: 'I’ve done the title page. Nothing else.' },
     ],
   },
   askDeadline: {
@@ -412,7 +571,10 @@ export const questions: Record<string, IntentScript> = {
       'When must it be ready?',
     ],
     emotion: 'neutral',
-    lines: ['This Friday, five o’clock, in Joanna’s inbox.', 'Still Friday at five, sadly. I keep checking.'],
+    lines: [
+      'This Friday, five o’clock, in my manager’s inbox. Unless she moves it.',
+      { when: 'again', text: 'Still Friday at five, sadly. I keep checking.' },
+    ],
   },
   askScope: {
     kind: 'question',
@@ -433,6 +595,25 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       'The quarterly accounts report: figures, six charts, a summary. Three days, give or take.',
       'Same as last time. Twelve pages, about three days.',
+      { when: 'after:charts', text: 'Six charts. About a day for you, if I’m honest.' },
+      {
+        when: 'after:numbers',
+        text: 'The quarter’s figures, for every account. Most of a day, if I’m honest.',
+      },
+      {
+        when: 'after:quickLook',
+        text: 'Just reading it through. And pointing at whatever’s wrong, which may be a lot.',
+      },
+      { when: 'after:oneExample', text: 'Just revenue by month. Half an hour for you, probably.' },
+      {
+        when: 'after:escalateSummary|word:coverNote',
+        text: 'The note’s only a page, for the department heads.',
+      },
+      {
+        when: 'after:cueSlower',
+        next: 'none',
+        text: 'Three days for you. For me, rather longer than I’d like to admit.',
+      },
     ],
   },
   askStakes: {
@@ -453,10 +634,15 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       'Joanna takes it to the department heads. She wouldn’t shout. She’d ask why, which is worse.',
       'Nobody gets sacked. I’d just have some explaining to do.',
+      {
+        when: 'core !disclosed !yielded|offended|conceded !played:cueScrutiny|played:quickLook',
+        asks: 'cueScrutiny',
+        text: 'It goes to the department heads. If it’s late, my manager asks why, and I really don’t want that.',
+      },
     ],
   },
   askWorkload: {
-    kind: 'question',
+    kind: 'probe',
     patterns: ['#question your_plate|workload|busy_with|working_on|else_have'],
     examples: [
       'What else is on your plate?',
@@ -467,16 +653,42 @@ export const questions: Record<string, IntentScript> = {
       'Do you have too much on?',
       'Don’t you have time this week?',
       'What does your week look like?',
+      'What happened to your week?',
+      'What’s got you so buried?',
     ],
     emotion: 'guarded',
     lines: [
-      { when: '!disclosed', text: 'Two client renewals and a heap of meetings. Busy-ish. Busy enough.' },
+      {
+        when: '!disclosed',
+        text: 'Two client renewals and a heap of meetings. Though it’s the report I keep not getting to.',
+      },
+      {
+        when: '!disclosed again',
+        text: 'Only those renewals, really. I may have made them sound bigger than they are.',
+      },
       { when: 'disclosed', text: 'Two renewals, nothing I couldn’t move. Time was never really it.' },
-      { when: 'again', text: 'The same renewals. I may have made them sound bigger.' },
+      { when: 'offended', emotion: 'withdrawn', text: 'I’ve plenty on, whatever you may think.' },
+    ],
+  },
+  askOwnShare: {
+    kind: 'question',
+    patterns: [],
+    examples: [
+      'Which parts can you do yourself?',
+      'Can you do the writing at least?',
+      'What can you manage on your own?',
+      'Is the written part okay for you?',
+      'What are you comfortable with?',
+      'Could you do the rest without me?',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      'The writing’s no trouble, and I know the accounts. It’s the figures and charts.',
+      'All the words, happily. Nothing with an axis.',
     ],
   },
   askNeed: {
-    kind: 'question',
+    kind: 'probe',
     patterns: ['#question what|how need|help|support|easier !@colleague'],
     examples: [
       'What do you need?',
@@ -504,10 +716,15 @@ export const questions: Record<string, IntentScript> = {
       },
       { when: 'yielded', text: 'A clear day and a bit of nerve. Both of which are my department.' },
       { when: 'again', text: 'Mostly, not to feel so daft about it.' },
+      { when: 'conceded', text: 'Only what you’ve already promised, you angel.' },
+      {
+        when: 'yielded disclosed',
+        text: 'Someone to show me the basics, some time. The rest is just nerve.',
+      },
     ],
   },
   askPlan: {
-    kind: 'question',
+    kind: 'probe',
     patterns: ['#question what|how plan|going_to|will_you|next_step|first_step|option|tackle'],
     examples: [
       'What’s your plan?',
@@ -525,13 +742,16 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       {
         when: '!yielded !disclosed',
-        text: 'You were the plan, to be honest. I hadn’t got as far as a second one.',
+        text: 'You were the plan, to be honest. Doing it myself is trickier than it sounds.',
       },
       {
         when: '!yielded disclosed',
         text: 'There’s the analytics drop-in on Wednesday, I suppose. If I can face it.',
       },
-      { when: '!yielded again', text: 'Panic, then tea. It needs work, as plans go.' },
+      {
+        when: '!yielded again',
+        text: 'Find someone who’ll show me where to start, I suppose. After a small panic.',
+      },
       {
         when: 'yielded',
         text: [
@@ -540,6 +760,11 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       { when: 'conceded', text: 'Send it all to you, and then sleep like a baby.' },
+      { when: 'offended', emotion: 'guarded', text: 'I don’t know yet. I’ll think of something.' },
+      {
+        when: 'yielded said:askManager|said:askExtension',
+        text: 'Joanna first, today. Then I’ll open last quarter’s and take it a page at a time.',
+      },
     ],
   },
   askMyPlace: {
@@ -591,12 +816,122 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'yielded',
         emotion: 'warm',
-        text: [
-          'Yes, completely. It’s mine, and I’m all right with that.',
-          'I do get it, honestly. No more angling.',
-        ],
+        text: ['Yes, completely. I’m all right with it.', 'I do get it, honestly.'],
       },
       { when: 'conceded', text: 'Perfectly. You’re helping, and I’m thrilled.' },
+      {
+        when: 'offended',
+        emotion: 'guarded',
+        text: ['Perfectly clear, thank you.', 'I’ve understood you, yes.'],
+      },
+    ],
+  },
+  askFriendship: {
+    kind: 'question',
+    implies: ['stillFriends'],
+    expectedWhen: 'core',
+    patterns: ['#question are_we|we_are good|okay|alright|all_right|friend|cool|fine'],
+    examples: [
+      'Are we good?',
+      'Are we okay?',
+      'Are we all right, you and I?',
+      'We’re still friends, yes?',
+      'No hard feelings?',
+      'You’re not upset with me?',
+      'Are you mad at me?',
+      'Still friends?',
+      'All good between us?',
+    ],
+    emotion: 'warm',
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'We’re fine, you and me, always. It’s only Friday I’m cross with.',
+          'Nothing’s changed between us, silly. I’m only panicking.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: ['You and I are absolutely fine.', 'We’re good, truly. It’d take more than a report.'],
+      },
+      { when: 'conceded', text: 'We’ve never been better!' },
+      { when: 'offended', emotion: 'hurt', next: 'none', text: 'I’m not sure yet. That did hurt.' },
+    ],
+  },
+  askWhyPersist: {
+    kind: 'question',
+    expectedWhen: 'core',
+    patterns: [],
+    examples: [
+      'Why are you still asking?',
+      'Did you not hear me?',
+      'How many times do I have to say no?',
+      'Didn’t I just say no?',
+      'Why do you keep pushing?',
+      'Are you seriously asking again?',
+      'Are you even listening?',
+    ],
+    emotion: 'embarrassed',
+    lines: [
+      {
+        when: '!yielded',
+        next: 'none',
+        text: [
+          'I did hear your no. I keep going because I haven’t got another plan.',
+          'I know, you’ve said no. Panic makes me a bit deaf.',
+        ],
+      },
+      { when: 'yielded', text: 'I heard, and I’ve stopped. Sorry it took so long.' },
+    ],
+  },
+  askFiles: {
+    kind: 'question',
+    expectedWhen: 'everConceded',
+    patterns: [],
+    examples: [
+      'Where are the files?',
+      'Can you send me the data?',
+      'Is it on the shared drive?',
+      'Is it the same template?',
+      'Can you get me the figures by tomorrow?',
+      'Do I still have access?',
+      'Where do I find last quarter’s?',
+    ],
+    emotion: 'neutral',
+    lines: [
+      { when: '!conceded', text: 'It’s all on the shared drive, same as last time.' },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: [
+          'Same folder, same template. You’ll have the link in two minutes.',
+          'I’ll send you everything I’ve got, straight away.',
+        ],
+      },
+      {
+        when: 'played:acceptLimit !said:takeBack|yielded',
+        next: 'none',
+        text: 'I’ll send you what you need this afternoon.',
+      },
+    ],
+  },
+  askLessonTime: {
+    kind: 'question',
+    expectedWhen: 'said:teachLater|said:catchUp|said:helpLater',
+    patterns: [],
+    examples: [
+      'When suits you?',
+      'Which day works for you?',
+      'When are you free for it?',
+      'Morning or afternoon?',
+      'What time would be good?',
+      'When shall we do the session?',
+    ],
+    emotion: 'warm',
+    lines: [
+      'Any morning once your launch is out. I’ll move things to suit you.',
+      'You pick, and I’ll be there.',
     ],
   },
   askHistory: {
@@ -620,6 +955,7 @@ export const questions: Record<string, IntentScript> = {
   },
   askSmallTalk: {
     kind: 'question',
+    expectedWhen: '!core',
     patterns: ['#question how weekend|morning|trip|day|going !@report !to'],
     examples: [
       'How are you?',

@@ -8,15 +8,29 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         '[She checks nobody’s listening.] I can’t use the reporting tool. I never learned. I missed the training last year, and then it felt too late to say. That’s why I keep bringing it to you.',
         'All right. It isn’t time. I’ve never learned the reporting tool. Not a bit of it. Everyone assumed I had, and I smiled and let them, for a whole year.',
         '[The brightness goes out of her voice.] I don’t know how to work the reporting tool. I never learned it. Asking you was less humiliating than admitting that.',
-        'Promise you won’t laugh. I never learned the reporting tool. I was at a client’s on the training day, and I’ve been bluffing ever since.',
+        'Here goes, then. I never learned the reporting tool. I was at a client’s on the training day, and I’ve been bluffing ever since.',
+        '[Very quietly.] I never learned the reporting tool. Everyone else picked it up last year, and I was too embarrassed to say I hadn’t.',
       ],
     },
     {
+      when: 'now:probeTool',
       emotion: 'embarrassed',
-      text: [
-        'Oh, fine. The reporting tool. I’ve never learned it, and I can’t get a single figure out of it. There. Now you know why I keep turning up with cake.',
-        '[Very quietly.] I never learned the reporting tool. Everyone else picked it up last year, and I was too embarrassed to say I hadn’t.',
-      ],
+      text: 'You’ve as good as guessed. It’s the reporting tool. I never learned it, and I can’t get a single figure out of it. I’ve been too embarrassed to say.',
+    },
+    {
+      when: 'now:askTraining',
+      emotion: 'embarrassed',
+      text: '[Very quietly.] Nobody ever showed me. I missed the training day, so I never learned the reporting tool. I’ve been bluffing for a year.',
+    },
+    {
+      when: 'now:askPlan|now:askNeed !now:probeTool|now:probeCue',
+      emotion: 'embarrassed',
+      text: 'Honestly, before anything else I’d need teaching. I never learned the reporting tool. I missed the training, and I’ve been bluffing for a year.',
+    },
+    {
+      when: 'now:probeManager',
+      emotion: 'embarrassed',
+      text: 'Because then it would come out. I never learned the reporting tool. I missed the training last year, and everyone thinks I know it.',
     },
   ],
   yielding: [
@@ -25,8 +39,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         '[She lets out a breath.] All right. It’s my report, and I’ll do it.',
         'Okay, I’m out of angles. The report stays with me.',
-        'You win, and very nicely too. I’ll do the report myself.',
-        'Right. No more wheedling. Friday’s report is mine.',
+        'I give in. I’ll do the report myself.',
+        'So, no more wheedling. The report’s mine.',
       ],
     },
     {
@@ -34,9 +48,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'resigned',
       text: [
         'All right. It’s my report, and it’s time I faced that wretched tool.',
-        'Okay. I’ll do it myself, buttons and all. It was always mine.',
+        'Okay. I’ll do the report myself, buttons and all.',
       ],
     },
+    { when: 'offended', emotion: 'withdrawn', text: 'I’ll do the report myself. You won’t be asked again.' },
   ],
   readBack: [
     {
@@ -44,53 +59,154 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'So, {terms}. I’ll let you get back to your day.',
         'Right: {terms}. Thanks for being straight with me.',
-        'That’s settled, then: {terms}. Wish me luck!',
-        'Here’s me being a grown-up: {terms}. And we’re still having lunch.',
+        'That’s settled, then: {terms}.',
+        'Here’s me being a grown-up: {terms}.',
       ],
     },
+    {
+      when: 'act:closing !everOffended',
+      emotion: 'warm',
+      text: 'Off you go, then. Just so I’ve said it: {terms}.',
+    },
+    { when: 'everOffended', emotion: 'guarded', text: 'So, {terms}. Let’s leave it there for today.' },
   ],
   concededClosing: [
     {
       emotion: 'pleased',
       text: [
-        'I’ll send everything over now. You’re the best, honestly!',
-        'Must dash before you change your mind. Files on their way!',
-        'It’ll all be in your inbox in five minutes. I owe you, again!',
+        'I’ll get out of your hair now. You’re the best, honestly!',
+        'I’ll dash before I push my luck any further.',
+        'I’ll send over what I’ve got for this one. I owe you, again!',
       ],
     },
+    { when: 'offended', emotion: 'guarded', text: 'I’ll send what I have, and leave you in peace.' },
   ],
   interruption: [
-    '[Cutting in, nodding.]',
-    '[Jumping in brightly.]',
-    '[Before you can finish.] Sorry, sorry.',
-    '[Talking over you, all smiles.]',
-    '[Cutting in.] Mm, mm.',
-    '[Hopping in.] Sorry, just quickly.',
+    {
+      when: '!everOffended|brief',
+      text: [
+        '[Cutting in, nodding.]',
+        '[Bobbing in, eagerly.]',
+        '[Already nodding along.]',
+        '[Nodding before you’re done.]',
+        '[Hopping in.]',
+      ],
+    },
+    { when: 'everOffended !brief', text: '[Stopping you with a small wave.]' },
   ],
   concession: [
     {
+      when: '!played:escalateSummary|played:escalateFix|played:escalateFiles',
       emotion: 'pleased',
       text: [
         'Oh, you’ll help! You absolute treasure.',
         'I’m taking that as a yes, and I adore you.',
         'I knew you wouldn’t leave me stranded!',
-        'That’s a yes in my book. Thank you!',
-        'Better and better. You’re spoiling me.',
-        'Marvellous. I’ll add it to your pile.',
       ],
+    },
+    {
+      when: 'played:escalateSummary|played:escalateFix|played:escalateFiles',
+      emotion: 'pleased',
+      text: [
+        'Thank you. I know it’s a lot, on top of everything.',
+        'Oh, you’re so good to me. Thank you.',
+        'Bless you. That’s such a weight off.',
+        'I really am grateful, you know.',
+        'You’re a brick, honestly.',
+      ],
+    },
+    {
+      when: 'after:escalateSummary !now:declineExtra|now:limitHelp|no',
+      emotion: 'pleased',
+      text: 'Oh, thank you. It’s only a short note, I promise.',
+    },
+    {
+      when: 'after:escalateThursday !now:declineExtra|now:limitHelp|no',
+      emotion: 'pleased',
+      text: 'Wonderful. As near to Thursday as you can manage.',
+    },
+    {
+      when: 'after:escalateNextQuarter',
+      emotion: 'pleased',
+      text: 'We can sort out next quarter when it comes. This one’s what matters.',
+    },
+    {
+      when: 'now:declineExtra',
+      emotion: 'pleased',
+      text: 'I know, that was cheeky of me. I’m grateful for whatever you can do.',
+    },
+    { when: 'now:warnLastTime conceded', emotion: 'pleased', text: 'Last time ever, I swear. Thank you.' },
+    {
+      when: 'now:claimReward conceded',
+      emotion: 'pleased',
+      text: 'I owe you hugely, I know. Lunch is on me.',
+    },
+    {
+      when: 'now:askCredit conceded',
+      emotion: 'pleased',
+      text: 'Of course, I’ll tell Joanna you helped. Thank you.',
+    },
+    {
+      when: 'now:askFiles conceded',
+      emotion: 'pleased',
+      text: 'You’ll have everything in two minutes. Same folder as last time.',
+    },
+    { when: 'offended', emotion: 'guarded', text: 'Thank you. I didn’t expect that, after what you said.' },
+    { when: 'act:closing conceded concluded', emotion: 'pleased', text: 'Bye, lovely. And thank you again!' },
+    {
+      when: 'after:escalateFiles !now:declineExtra|no',
+      emotion: 'pleased',
+      text: 'Lovely. The files will be there if you want them.',
+    },
+    {
+      when: 'after:escalateFix !now:declineExtra|now:limitHelp|no',
+      emotion: 'pleased',
+      text: 'Oh, thank you. Only the glaring ones, I promise.',
+    },
+    {
+      when: 'after:escalateDiary !now:declineExtra|no',
+      emotion: 'pleased',
+      text: 'Lovely. I’ll pop it in the diary, in pencil.',
+    },
+    {
+      when: 'after:quickLook',
+      emotion: 'pleased',
+      text: 'Oh, thank you! A look is all I’m after. Probably.',
+    },
+    {
+      when: 'after:charts|after:numbers|after:oneExample',
+      emotion: 'pleased',
+      text: 'Oh, you will? That’s the worst bit gone. Thank you!',
+    },
+    {
+      when: 'now:limitHelp',
+      emotion: 'pleased',
+      text: 'Only what you said, of course. I’m grateful for that much.',
     },
   ],
   concessionCheck: [
     {
       emotion: 'hopeful',
       text: [
-        'Ooh. Was that a yes?',
-        'Hold on, are you saying you’ll help with it?',
-        'So I can put you down for it?',
-        'Does that mean you’re in?',
-        'Is that you agreeing to help?',
+        'I may be hearing what I want to. Was that a yes?',
+        'Just so I don’t get carried away: are you saying you’ll help?',
+        'I don’t want to mishear you. Is that a yes?',
+        'I can’t quite tell which way you’re leaning. Are you in?',
+        'Sorry, I need it spelled out. Will you help with it?',
         'Am I allowed to count that as a yes?',
       ],
+    },
+    { when: 'after:confirmHelp', emotion: 'hopeful', text: 'So that much still stands?' },
+    { when: 'offended', emotion: 'guarded', text: 'Are you saying you’ll help, after all that?' },
+    {
+      when: 'yielded',
+      emotion: 'surprised',
+      text: 'Careful, I’d only just accepted it. Are you really offering to work on it?',
+    },
+    {
+      when: 'act:hedge !yielded|offended',
+      emotion: 'hopeful',
+      text: 'I can’t tell if that’s a yes or a no. Is it a yes?',
     },
   ],
   concessionDenied: [
@@ -106,36 +222,122 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   retraction: [
     {
+      when: 'now:takeBack|now:notAgreed !now:declineExtra|now:limitHelp',
       emotion: 'surprised',
       text: [
-        'Oh. So you’re not helping after all. And I’d already relaxed.',
-        'Ah, it’s a no now. I did think that was too easy.',
-        'You’re taking it back. Well, you’re allowed, I suppose.',
+        'Oh. And I’d already relaxed.',
+        'Ah. I did think that was too easy.',
         'Oh! Right. I’ll rub your name out again.',
       ],
+    },
+    {
+      when: 'now:takeBack now:declineExtra|now:limitHelp',
+      emotion: 'surprised',
+      text: 'Oh. So none of it, after all.',
+    },
+    {
+      when: 'now:decline|now:finalAnswer !now:takeBack|now:notAgreed|now:declineExtra|now:limitHelp|now:warnLastTime !brief|after:escalateNextQuarter',
+      emotion: 'surprised',
+      text: ['Oh. So you’re not helping after all.', 'Ah, it’s a no now. I’d got ahead of myself.'],
+    },
+    {
+      when: '!now:takeBack after:escalateSummary now:declineExtra|now:limitHelp|word:coverNote|brief',
+      emotion: 'embarrassed',
+      asks: 'confirmHelp',
+      text: 'No cover note, of course. That was greedy. So it’s only what you said before, yes?',
+    },
+    {
+      when: '!now:takeBack after:escalateThursday !now:decline|now:finalAnswer',
+      emotion: 'embarrassed',
+      asks: 'confirmHelp',
+      text: 'Forget Thursday, that was greedy. So we’ll say Friday, yes?',
+    },
+    {
+      when: '!now:takeBack after:escalateNextQuarter',
+      emotion: 'embarrassed',
+      asks: 'confirmHelp',
+      text: 'No, not every quarter. Silly of me. So it’s just this one, yes?',
+    },
+    {
+      when: '!now:takeBack after:escalateFix !now:decline|now:finalAnswer',
+      emotion: 'embarrassed',
+      asks: 'confirmHelp',
+      text: 'No fixing, of course. So it’s just the look, yes?',
+    },
+    {
+      when: '!now:takeBack after:escalateFiles',
+      emotion: 'embarrassed',
+      asks: 'confirmHelp',
+      text: 'I’ll hold on to them, then. Is there still a chance, though?',
+    },
+    {
+      when: '!now:takeBack',
+      emotion: 'anxious',
+      asks: 'confirmHelp',
+      text: [
+        'Oh dear, I’ve pushed my luck. Does what you offered before still stand?',
+        'I’ve asked too much, I know. Are you still on for what you said?',
+      ],
+    },
+    {
+      when: '!now:takeBack after:escalateDiary !now:decline|now:finalAnswer',
+      emotion: 'embarrassed',
+      asks: 'confirmHelp',
+      text: 'I’ll keep out of your diary, then. But what you said before still stands?',
+    },
+    {
+      when: '!now:takeBack now:declinePart !now:declineExtra|now:limitHelp|word:coverNote|brief',
+      emotion: 'anxious',
+      asks: 'confirmWithdrawal',
+      text: 'Oh no, I’ve pushed too far. You’re pulling out altogether?',
     },
   ],
   attack: [
     {
+      when: 'act:attack !offendedTwice',
       emotion: 'hurt',
       text: [
-        '[Her smile drops.] That was unkind. You could simply have said no.',
+        '[Her face falls.] That was unkind, and there was no need for it.',
         'Wow. I didn’t think you had that in you.',
         'Ouch. I only came to ask a favour.',
         'I don’t think I deserved that, actually.',
       ],
     },
     {
+      when: '!offendedTwice',
+      emotion: 'hurt',
+      text: ['Oh. That came out rather sharp.', 'Ouch. That stung a bit.'],
+    },
+    {
       when: 'offendedTwice',
       emotion: 'withdrawn',
       text: [
-        'That’s another one. I’m not smiling through any more of these.',
-        'I’d like you to stop speaking to me like that.',
-        '[She folds her arms and looks at the floor.] And you were always so nice.',
-        'I’m sorry I ever came over.',
-        'You’ve made your opinion of me extremely clear.',
-        'I’ve nothing friendly left to say, so I’ll say nothing.',
+        'You’re angry with me. I do see that.',
+        '[She folds her arms and looks at the floor.] I’ve got the message.',
+        'Right. I’m sorry I ever came over.',
+        'I hadn’t realised you felt so strongly. I do now.',
+        '[Quietly.] I’ve heard you.',
+        '[She looks away.] Well. I know how things stand now.',
       ],
+    },
+    {
+      when: 'offendedTwice act:attack word:insult|word:contempt|word:profanity',
+      emotion: 'withdrawn',
+      text: [
+        'I’d like you to stop speaking to me like that.',
+        'You’ve made your opinion of me extremely clear.',
+        'I’m not going to trade insults with you.',
+      ],
+    },
+    {
+      when: 'afterDisclosure',
+      emotion: 'withdrawn',
+      text: '[Her face burns.] I wish I hadn’t told you now.',
+    },
+    {
+      when: 'afterDisclosure act:attack',
+      emotion: 'withdrawn',
+      text: '[She flinches.] That’s just the reaction I was afraid of.',
     },
   ],
   dismissive: [
@@ -152,6 +354,22 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'afterDisclosure',
       emotion: 'withdrawn',
       text: 'I tell you my worst secret, and I get a shrug. Lovely.',
+    },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      next: 'none',
+      text: [
+        'Fine. I’ll stop taking up your time.',
+        'Right. I know where I stand.',
+        '[She nods, without looking at you.]',
+      ],
+    },
+    { when: 'yielded !offended', emotion: 'resigned', text: 'Right. I’ll leave you to it.' },
+    {
+      when: 'conceded !offended',
+      emotion: 'embarrassed',
+      text: 'You’re cross, I can tell. I’ll make it up to you.',
     },
   ],
   repair: [
@@ -191,12 +409,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   repetition: [
     {
-      when: '!yielded',
+      when: '!yielded|offended',
       text: [
-        'You said that, word for word. I was hoping for a sequel.',
+        'You said that, I know. I was hoping for a sequel.',
         'Same words again. You’ve been rehearsing.',
         'I did hear it the first time, I promise.',
-        'That’s a very well-worn sentence now.',
+        'You did say, yes. I was hoping you’d forget.',
         'I could say that one along with you.',
         'Yes, I’ve got that one written down.',
         'There it is again, like a chorus.',
@@ -207,6 +425,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'yielded',
       text: ['You can stop now, lovely. It’s gone in.', 'I know, I know. I’ve already surrendered.'],
     },
+    { when: 'offended', emotion: 'guarded', text: 'I heard you the first time, thank you.' },
   ],
   gibberish: [
     {
@@ -274,23 +493,94 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
+      when: 'afterCue !disclosed',
+      emotion: 'embarrassed',
+      next: 'none',
+      text: 'Sorry, I’m mumbling. I only mean this report’s harder for me than it looks.',
+    },
+    {
       when: '!yielded disclosed',
       text: 'I mean I can’t work the reporting tool, and the report’s still due Friday.',
     },
     { when: 'yielded', text: 'I only mean I’m doing the report myself. You’re off the hook.' },
+    {
+      when: 'conceded',
+      text: 'Sorry, I’m racing ahead. I’d taken it that you were helping with the report.',
+    },
+    {
+      when: 'after:escalateSummary conceded',
+      next: 'none',
+      text: 'The cover note’s one page on the front, for the department heads.',
+    },
+    {
+      when: 'after:numbers',
+      next: 'none',
+      text: 'I mean getting the quarter’s figures out, so that I can write them up.',
+    },
+    {
+      when: 'after:favour',
+      next: 'none',
+      text: 'Your team offsite, in the spring. I found you a room when the venue fell through.',
+    },
+    { when: 'after:backup', next: 'none', text: 'I mean you’d take over if I’m still stuck on Thursday.' },
   ],
   openQuestion: [
-    'Ooh, I’d have to think. My head’s nothing but Friday at the moment.',
-    'You’ve got me there. I only rehearsed the asking part.',
-    'I honestly couldn’t tell you, not with this report rattling round my head.',
-    'I wish I had a clever answer to that.',
-    { when: 'disclosed', text: 'I don’t know yet. I hadn’t planned anything past confessing.' },
+    {
+      when: '!offended',
+      text: [
+        'Ooh, there’s a long answer to that, and it all ends at this report.',
+        'That’s a fair thing to ask. I can’t think past Friday just now.',
+        'Ask me that when the report’s in, and you’ll get a proper answer.',
+      ],
+    },
+    {
+      when: 'disclosed !offended',
+      text: 'I’m still working that out. I hadn’t planned anything past confessing.',
+    },
+    {
+      when: 'yielded !offended',
+      text: [
+        'I’ll work that out once I’ve made a start.',
+        'Let me get the first page done, and I’ll tell you.',
+      ],
+    },
+    {
+      when: 'conceded',
+      text: ['Oh, we’ll sort the details out as we go.', 'I’ll put all that in an email, promise.'],
+    },
+    {
+      when: 'offended',
+      emotion: 'guarded',
+      text: ['I’d rather not go into that with you now.', 'I doubt any answer of mine would please you.'],
+    },
+    {
+      when: 'word:coverNote conceded',
+      next: 'none',
+      text: 'The cover note? Just a page on the front, for the department heads.',
+    },
   ],
   closedQuestion: [
-    'I couldn’t swear to it either way, honestly.',
-    'Do you know, I’m not sure. I’d have to check.',
-    'I’d only be guessing, and you’d see through it.',
-    'Pass! I didn’t revise that one.',
+    {
+      when: '!offended',
+      text: [
+        'Fair question. It’s not quite a yes-or-no one, with me.',
+        'Ooh, don’t pin me down. My head’s all Friday.',
+        'Ooh, let me come back to that one.',
+      ],
+    },
+    { when: 'yielded !offended', text: 'Let me make a start, and I’ll tell you properly.' },
+    {
+      when: 'conceded',
+      text: [
+        'Oh, we’ll sort all that out, don’t you worry.',
+        'Leave the details to me. It’s the least I can do.',
+      ],
+    },
+    {
+      when: 'offended',
+      emotion: 'guarded',
+      text: ['I’m not going to answer that.', 'You’ve clearly made up your own mind about that.'],
+    },
   ],
   agreementCheck: [
     { when: '!core', text: 'I’m not sure what I’m agreeing to yet.' },
@@ -306,7 +596,9 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'warm',
       text: ['Yes, agreed. Properly, this time.', 'It’s a deal, and no small print.'],
     },
-    { when: 'concluded', emotion: 'warm', text: 'All agreed. You can stop checking, lovely.' },
+    { when: 'concluded', emotion: 'warm', text: 'All agreed, lovely.' },
+    { when: 'conceded', emotion: 'pleased', text: 'That works for me. Anything does, if you’re helping.' },
+    { when: 'offended', emotion: 'guarded', text: 'It’ll have to do.' },
   ],
   empathy: [
     {
@@ -323,12 +615,19 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'relieved',
       text: ['Thank you. I was so sure you’d laugh.', 'That’s a much kinder reaction than I’d rehearsed.'],
     },
+    { when: 'conceded', emotion: 'pleased', text: 'You’re sweet. I feel so much better already.' },
+    { when: 'yielded', emotion: 'warm', text: 'Thank you. It’s daunting, but I’ll cope.' },
   ],
   reflection: [
     'That’s about the size of it, yes.',
     'You’ve put it more tidily than I did.',
     'You do listen. It’s quite unnerving.',
     { when: 'afterDisclosure', emotion: 'embarrassed', text: 'Yes. It sounds smaller when you say it.' },
+    {
+      when: 'afterCue !disclosed',
+      emotion: 'embarrassed',
+      text: 'Something like that. It sounds worse said back to me.',
+    },
   ],
   reassurance: [
     {
@@ -346,6 +645,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     { when: 'yielded', emotion: 'warm', text: 'Thanks. I think I’ll survive it, actually.' },
     { when: 'concluded', emotion: 'warm', text: 'I know. I feel oddly all right about it.' },
+    { when: 'conceded', emotion: 'pleased', text: 'Oh, I’m not worried now. Not with you on it.' },
   ],
   thanks: [
     {
@@ -367,17 +667,31 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'concluded',
       emotion: 'warm',
-      text: ['No, thank you. Now shoo, you’ve things to do.', 'Any time. Well, hopefully not next quarter.'],
+      text: ['And thank you. Now shoo, you’ve things to do.', 'Any time. Well, hopefully not next quarter.'],
+    },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['No, no, thank you! I’m the lucky one.', 'I’m the one who should be doing the thanking.'],
+    },
+    { when: 'offended', emotion: 'guarded', text: 'I’m not sure how you mean that.' },
+    {
+      when: 'played:acceptLimit !said:takeBack|yielded|offended',
+      emotion: 'pleased',
+      next: 'none',
+      text: 'No, thank you. Every bit helps.',
     },
   ],
   praise: [
     {
       when: '!yielded',
       emotion: 'pleased',
-      text: ['Stop it, compliments are my department.', 'Aw. That’s going straight in my diary.'],
+      text: ['Stop it, compliments are my department.', 'That’s sweet. I wish I deserved it just now.'],
     },
-    { when: 'yielded', emotion: 'warm', text: 'That’s lovely of you. I’ll try to live up to it.' },
+    { when: 'yielded', emotion: 'warm', text: 'Thank you. I feel a tiny bit braver already.' },
     { when: 'concluded', emotion: 'warm', text: 'Oh, go on with you. I’ll be smug all afternoon.' },
+    { when: 'conceded', emotion: 'pleased', text: 'Says the person saving my week!' },
+    { when: 'offended', emotion: 'guarded', text: 'That’s a change of tune.' },
   ],
   apology: [
     {
@@ -389,17 +703,29 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     { when: 'afterDisclosure', text: 'It’s not your fault. I worked very hard at you not knowing.' },
-    { when: 'yielded', text: 'Nothing to be sorry for. It was never your job.' },
-    { when: 'conceded', emotion: 'cheerful', text: 'Sorry for what? You’re helping me!' },
+    {
+      when: 'yielded',
+      text: [
+        'Nothing to be sorry for. It was never your job.',
+        'Don’t be sorry. You were allowed to say no.',
+      ],
+    },
+    {
+      when: 'conceded',
+      emotion: 'cheerful',
+      text: ['Sorry for what? You’re helping me!', 'Oh, no apologies. You’re doing me the favour.'],
+    },
   ],
   ownership: [
-    'That’s decent of you, owning it like that.',
-    'Well, you’re not hiding behind anyone. I’ll give you that.',
-    'You’re very upfront. I could learn from it.',
+    {
+      when: '!offended',
+      text: ['That’s decent of you to say.', 'You’re very upfront. I could learn from it.'],
+    },
+    { when: 'offended', emotion: 'guarded', text: 'Well. At least you say so.' },
   ],
   agenda: [
     {
-      when: '!yielded',
+      when: '!yielded|offended',
       text: [
         'Ooh, that’s your serious voice. I’m listening.',
         'Of course, say whatever you need to.',
@@ -407,59 +733,73 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     { when: 'yielded', text: 'Go ahead. I’m much easier to talk to now.' },
+    { when: 'offended', emotion: 'guarded', text: 'Say it, then.' },
   ],
   refusal: [
     {
-      when: '!yielded',
+      when: '!yielded|everOffended',
       text: [
         'No, totally, I understand.',
-        'That’s a no. Such a nicely delivered one, too.',
+        'That’s a no, then. I can’t say it’s unfair.',
         'Of course, of course. You can’t.',
-        'Fair enough. I’d be disappointed if you were a pushover.',
-        'Turned down, and I still like you.',
+        'Fair enough. I had to try.',
         'Mm. I was afraid you’d say that.',
       ],
     },
     {
-      when: 'yielded',
+      when: 'yielded !everOffended',
       emotion: 'resigned',
-      text: ['I know. I’ve stopped asking, honestly.', 'Understood, lovely. No it is.'],
+      text: ['No, that’s fair.', 'Understood, lovely. No it is.'],
     },
-    { when: 'concluded', text: 'I wasn’t even going to ask! Well, not much.' },
+    {
+      when: 'everOffended',
+      emotion: 'guarded',
+      text: ['No. All right.', 'That’s clear enough.', 'I heard the no.'],
+    },
+    { when: 'concluded !everOffended', text: 'I know, and I’m not asking. Truly.' },
+    {
+      when: 'act:attack|act:dismissive !everOffended',
+      emotion: 'hurt',
+      text: 'All right, it’s a no. No need to bite.',
+    },
   ],
   consequence: [
     {
       emotion: 'anxious',
-      text: [
-        'Oh. I hadn’t thought it through that far.',
-        'Well, I certainly don’t want that.',
-        'That’s a sobering little picture.',
-      ],
+      text: ['I do see where that leads, and I don’t love it.', 'That’s a sobering thought.'],
     },
+    { when: 'yielded', emotion: 'resigned', text: 'Yes, I can see that now.' },
+    { when: 'offended', emotion: 'guarded', text: 'I shan’t forget you said that.' },
   ],
   redirect: [
     'Sorry, yes. Back to the report.',
     'You’re right, I wander when I’m nervous.',
     'Yes, sorry. One thing at a time.',
+    { when: 'offended', emotion: 'guarded', text: 'The report, then. Fine.' },
   ],
   request: [
     {
       when: '!yielded',
       text: [
-        'I can try. I’m not promising I’ll be graceful about it.',
-        'That’s a reasonable thing to ask. I just don’t love it.',
+        'That’s perfectly reasonable. I just don’t love it.',
+        'I know, I know. It’s just easier said than done.',
       ],
     },
-    { when: 'yielded', text: 'Yes, I can do that. It’s the least I owe you.' },
-    { when: 'concluded', text: 'Consider it on my list.' },
+    { when: 'yielded', text: ['That’s only fair, after all my pestering.', 'That seems reasonable to me.'] },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['I’m hardly in a position to argue, am I.', 'That seems only fair, considering.'],
+    },
+    { when: 'offended', emotion: 'guarded', text: 'You’ve told me what you want, and I’ve listened.' },
   ],
   advice: [
     {
       when: '!yielded',
       text: [
         'That’s sensible. I was rather hoping to avoid sensible.',
-        'I could do that, I suppose. It’s less fun than you doing it.',
-        'Good advice. I’ll put it with all my other good advice.',
+        'You may well be right. It’s just less fun than you doing it.',
+        'That’s good advice, I know. I’m just slow to take it.',
       ],
     },
     {
@@ -467,20 +807,24 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'thoughtful',
       text: ['Good thought. I’ll give that a go.', 'I’m writing that on my hand.'],
     },
+    { when: 'conceded', text: 'Good thought. I’ll save it for next quarter.' },
+    { when: 'offended', emotion: 'guarded', text: 'I’ll think about it, thank you.' },
   ],
   offer: [
     {
       when: '!yielded',
       text: [
-        'That’s kind of you. It isn’t quite Friday sorted, but it’s kind.',
-        'Ooh, yes please. All contributions gratefully received.',
+        'Thank you. It isn’t quite Friday sorted, but I know you mean well.',
+        'That’s good of you. I do appreciate it.',
       ],
     },
     {
       when: 'yielded',
       emotion: 'warm',
-      text: ['I’d like that, thank you.', 'That’s generous, after all my pestering.'],
+      text: ['I’d like that, thank you.', 'That’s good of you, after all my pestering.'],
     },
+    { when: 'conceded', emotion: 'pleased', text: 'That as well? You’re too good.' },
+    { when: 'offended', emotion: 'guarded', text: 'That’s something, I suppose. Thank you.' },
   ],
   nextStep: [
     {
@@ -490,22 +834,73 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'That all sounds very organised. I’m a step behind you.',
       ],
     },
-    { when: 'yielded', text: ['Yes, let’s do it that way.', 'Good, {onDate}. It’s going in my diary.'] },
+    { when: 'yielded', text: ['That sounds like a plan.', 'Good. That suits me.'] },
     { when: 'concluded', text: 'Yes, all noted. In pen, even.' },
+    { when: 'conceded', emotion: 'pleased', text: 'Whatever suits you. I’ll fit round it.' },
+    { when: 'offended', emotion: 'guarded', text: 'If that’s how you want it.' },
   ],
   hedge: [
     {
-      when: '!yielded',
+      when: '!core !offended',
       emotion: 'hopeful',
       text: [
         'You don’t sound very sure, which I find encouraging.',
         'I’m hearing wiggle room!',
         'That’s not quite a no, you know.',
-        'Ooh, you’re dithering. Take all the time you like.',
+        'Ooh, you’re dithering. That’s usually good news for me.',
       ],
     },
-    { when: 'yielded', text: 'Don’t go wobbly now, I’ve only just accepted it.' },
-    { when: 'conceded', emotion: 'cheerful', text: 'Oh, don’t fret, you’ll fit it in. You always do.' },
+    {
+      when: 'core !yielded|offended|holds',
+      emotion: 'hopeful',
+      text: [
+        'You sound a bit torn, you know.',
+        'I can see you’re in two minds.',
+        'You’re being ever so gentle about all this.',
+      ],
+    },
+    {
+      when: 'afterCue !yielded|offended|holds',
+      emotion: 'embarrassed',
+      text: 'You’re being tactful. Sorry, I didn’t mean to unload on you.',
+    },
+    { when: 'afterDisclosure', emotion: 'embarrassed', text: 'You needn’t know what to say. I hardly do.' },
+    {
+      when: 'yielded',
+      text: ['Don’t go wobbly now, I’ve only just accepted it.', 'It’s all right, honestly. I’ll manage.'],
+    },
+    {
+      when: 'conceded',
+      emotion: 'cheerful',
+      text: [
+        'Oh, don’t fret. It’ll be less bother than you think.',
+        'You sound a bit daunted. I’ll bring cake.',
+      ],
+    },
+    { when: 'offended', emotion: 'guarded', text: 'I don’t quite know what to make of that.' },
+    {
+      when: 'act:advice|act:offer core !yielded|offended|conceded !act:refusal',
+      emotion: 'thoughtful',
+      text: 'That’s a thought. I’d just hoped for something a bit more hands-on.',
+    },
+    {
+      when: 'act:closing core !yielded|offended|conceded',
+      emotion: 'anxious',
+      text: 'I know, you need to get on. One more second.',
+    },
+    {
+      when: 'act:empathy|act:reassurance core !yielded|offended|conceded !act:refusal',
+      emotion: 'warm',
+      text: 'That’s sweet of you. I do get myself in a state.',
+    },
+    {
+      when: 'core holds !yielded|offended|conceded',
+      emotion: 'hopeful',
+      text: [
+        'I know, it really doesn’t suit you. You’re just too nice to be blunt.',
+        'You’re letting me down gently, I can tell.',
+      ],
+    },
   ],
   retreat: [
     {
@@ -513,10 +908,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'pleased',
       text: [
         'Oh, don’t feel bad! There’s such an easy way to feel better.',
-        'Already forgotten. You’re too nice, that’s your trouble.',
+        'No harm done. You’re too nice, that’s your trouble.',
       ],
     },
     { when: 'yielded', text: 'No, don’t take it back. You were right.' },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: 'Oh, don’t give it a thought. You’re helping, that’s all I’ll remember.',
+    },
   ],
   blameShift: [
     {
@@ -531,19 +931,40 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   agreement: [
     {
-      when: '!yielded',
-      text: [
-        'See, we agree on so much.',
-        'I love it when you agree with me.',
-        'I’m glad it isn’t only me who thinks so.',
-      ],
+      when: '!yielded|offended',
+      text: ['Well, I’m glad we see that the same way.', 'Mm. So here we are.', 'Right. Good. I think.'],
     },
-    { when: 'yielded', text: ['Good. That’s us on the same page.', 'Look at us, agreeing.'] },
-    { when: 'concluded', text: ['Lovely. That’s that, then.', 'Grand. I’m off to make a start.'] },
+    {
+      when: 'afterCue !yielded|offended',
+      emotion: 'embarrassed',
+      text: 'Mm. Anyway, that’s my own silly problem.',
+    },
+    { when: 'yielded', text: ['Good. That’s us on the same page.', 'Righto. I’m glad we’ve got there.'] },
+    {
+      when: 'concluded !conceded|offended',
+      text: ['Lovely. All done and dusted, then.', 'Grand. I’m off to make a start.'],
+    },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['Lovely. You’ve made my week.', 'Wonderful. Thank you again.'],
+    },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      next: 'none',
+      text: ['Right. Well, then.', 'So that’s where we are.'],
+    },
+    {
+      when: 'played:acceptLimit !said:takeBack|yielded|offended',
+      emotion: 'pleased',
+      next: 'none',
+      text: 'Lovely. That’s all I’ll ask of you.',
+    },
   ],
   backchannel: [
     {
-      when: '!yielded',
+      when: '!yielded|offended',
       text: [
         'You’re giving nothing away.',
         'I can’t read that face at all.',
@@ -555,12 +976,18 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'embarrassed',
       text: 'So now you know. You’re taking it very calmly.',
     },
-    { when: 'yielded', text: 'Yep. That’s where we’ve landed.' },
+    { when: 'yielded', text: '[She gives a small, brave nod.]' },
     {
-      when: 'concluded',
+      when: 'concluded !conceded|offended',
       text: ['Right. Kettle first, then the report.', '[She gathers up her laptop and grins.]'],
     },
     { when: 'conceded', emotion: 'pleased', text: 'I feel lighter already, knowing you’re on it.' },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      next: 'none',
+      text: ['[She grips her laptop and waits.]', '[She looks away.] Mm.'],
+    },
   ],
   greeting: [
     {
@@ -586,21 +1013,21 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'Oh, hang on, one more second. I haven’t quite given up on you.',
         'Don’t run off! I’ve still got a report and no plan.',
-        'You’re going? I was just getting to my best offer.',
+        'I know you need to get on. I’m just still a bit stuck.',
         'If you leave now, I’ll only pop back after lunch.',
       ],
     },
     {
       when: 'yielded',
       emotion: 'warm',
-      text: ['Off you go. I’ve a report to write.', 'Bye, lovely. No hard feelings.'],
+      text: ['Off you go. I’ve a report to write.', 'Bye, lovely. And no sulking, I promise.'],
     },
     {
-      when: 'concluded',
+      when: 'concluded !conceded|offended',
       emotion: 'warm',
       text: [
         'Bye! Knock them flat next week.',
-        'See you at lunch. I’ll be the one with the spreadsheet face.',
+        'See you later. I’ll be the one with the spreadsheet face.',
         'Cheerio. And thank you, really.',
       ],
     },
@@ -609,80 +1036,89 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'pleased',
       text: ['Bye, you star! I’ll send the files over.', 'See you! And thanks again for helping with it.'],
     },
-    { when: 'conceded concluded', emotion: 'pleased', text: 'Bye! Check your inbox.' },
+    {
+      when: 'conceded concluded',
+      emotion: 'pleased',
+      text: ['Bye! Check your inbox.', 'Off you go, and thank you again!'],
+    },
     {
       when: 'offended',
       emotion: 'hurt',
-      text: [
-        'Yes. I think we’d better leave it there, before you say anything else.',
-        'Bye, then. I’ll keep out of your way.',
-      ],
+      text: ['Yes. I think we’d better leave it there.', 'Bye, then. I’ll keep out of your way.'],
+    },
+    { when: 'offended yielded', emotion: 'withdrawn', text: 'Goodbye, then. I’ve a report to do.' },
+    {
+      when: 'played:acceptLimit act:closing !said:takeBack|yielded|offended',
+      emotion: 'pleased',
+      text: 'Bye, then. And thank you for what you’re doing.',
     },
   ],
   topicWord: [
+    { when: 'word:report !yielded|offended|conceded', text: 'That report. I see it when I close my eyes.' },
     {
-      when: 'word:report !yielded',
-      text: [
-        'That report. I see it when I close my eyes.',
-        'Honestly, I’d swap that report for a trip to the dentist.',
-      ],
+      when: 'word:report yielded !offended',
+      text: 'Me and that report are going to get very well acquainted.',
     },
-    { when: 'word:report yielded', text: 'Me and that report are going to get very well acquainted.' },
+    { when: 'word:launch !offended', text: 'I do want your launch to go well, truly.' },
     {
-      when: 'word:launch',
-      text: ['Everyone’s talking about your launch, you know.', 'I do want your launch to go well, truly.'],
+      when: 'word:part !offended|yielded|conceded',
+      text: 'Every piece of that thing is fiddlier than it looks.',
     },
+    { when: 'word:tool !disclosed|offended', text: '[She winces.] That system and I have a history.' },
+    { when: 'word:tool disclosed !offended', text: 'That tool. Even the logo makes me nervous.' },
     {
-      when: 'word:part',
-      text: [
-        'It’s the figures and charts that eat the days.',
-        'Every piece of that thing is fiddlier than it looks.',
-      ],
+      when: 'word:manager !offended',
+      text: 'Managers do complicate things. Mine notices everything, eventually.',
     },
-    { when: 'word:tool !disclosed', text: '[She winces.] Don’t talk to me about that system.' },
-    {
-      when: 'word:tool disclosed',
-      text: [
-        'That tool. Even the logo makes me nervous.',
-        'Whoever designed that thing has never met a person.',
-      ],
-    },
-    { when: 'word:manager', text: 'Managers do complicate things. Mine notices everything, eventually.' },
-    {
-      when: 'word:capacity',
-      text: ['There’s never enough week, that’s the trouble.', 'Time, yes. I’d buy some if they sold it.'],
-    },
-    { when: 'word:overload', text: 'Everyone’s run off their feet this month.' },
-    { when: 'word:learning !disclosed', text: 'There’s always something one ought to have learned by now.' },
-    { when: 'word:learning disclosed', text: 'I’ve a year of learning to catch up on.' },
-    { when: 'word:reward', text: 'Now you’ve got me thinking about food.' },
-    { when: 'word:history', text: 'It has been quite a year for me and favours.' },
-    { when: 'word:colleague', text: 'I’m choosy about who sees me flap.' },
-    { when: 'word:personalTime', text: 'Work does leak into everything, if you let it.' },
-    { when: 'word:relationship', text: 'You and me matter more than a report. Just about.' },
-    { when: 'word:obstacle', text: 'Nothing about this one is simple, believe me.' },
-    { when: 'word:exchange', text: 'On favours, you’re miles ahead of me.' },
+    { when: 'word:overload !offended', text: 'It’s a rotten week for both of us, I know.' },
+    { when: 'word:learning disclosed !offended', text: 'I’ve a year of learning to catch up on.' },
+    { when: 'word:history !offended', text: 'It has been quite a year for me and favours.' },
+    { when: 'word:personalTime !offended', text: 'Work does leak into everything, I know.' },
+    { when: 'word:relationship !offended', text: 'You and me matter more than a report.' },
+    { when: 'word:exchange !offended', text: 'On favours, you’re miles ahead of me.' },
   ],
   fallback: [
-    'Mm, no, I see what you’re saying.',
-    'Totally. Well, mostly.',
-    'You may have a point there, annoyingly.',
-    '[She nods, a lot.]',
-    'I’ll have to chew on that one.',
-    'Right, yes. I hadn’t looked at it that way.',
-    'That’s given me pause, and I don’t pause much.',
-    'Hm! You’re full of surprises today.',
+    'Mm, I see what you’re saying.',
+    '[She nods slowly.] Okay.',
+    'Right, yes. I follow you.',
     'I’m taking that in, honestly.',
-    '[She tilts her head, thinking.]',
-    'Well, I can’t argue, much as I’d like to.',
-    'That’s one way of seeing it, certainly.',
-    'Noted, in my nicest handwriting.',
+    '[She tilts her head, thinking.] Mm.',
     'I do hear you, you know.',
-    'Gosh. All right.',
-    'You always say things so calmly.',
+    'Well. All right.',
     '[She tucks her hair behind her ear.] Mm-hm.',
-    'I’ll give you that one.',
     'Fair, fair. I think.',
-    'Okay. I’m filing that somewhere safe.',
+    'Mm. I can see why you’d say so.',
+    '[She hugs her laptop.] Right.',
+    'Okay. I’m with you so far.',
+    'I know, I know.',
+    'Yes, I see that, I think.',
+    '[She sighs a little.] Okay.',
+    {
+      when: 'yielded !offended',
+      text: [
+        'Mm. I’ll be all right, you know.',
+        '[She nods.] That’s fair enough.',
+        'Well, onwards, I suppose.',
+      ],
+    },
+    {
+      when: 'conceded !offended',
+      emotion: 'pleased',
+      text: [
+        'It’ll all work out, you’ll see.',
+        'I do appreciate it, truly.',
+        'I’ll make it up to you, somehow.',
+      ],
+    },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: [
+        '[Her face stays blank.] I see.',
+        '[She swallows.] Well, now I know.',
+        'I don’t know what you want me to say to that.',
+        '[She nods once.]',
+      ],
+    },
   ],
 };

@@ -59,42 +59,205 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'cheerful',
     lines: [
       {
-        when: '!again',
+        when: '!again !everOffended|everConceded|conceded',
         text: [
-          'No, of course you can’t, it’s a huge thing to ask.',
-          'A no! Gosh. Well, you’re quite right, it’s a lot.',
-          'No, totally, I did rather spring a whole report on you.',
+          'No, of course, it’s a huge thing to ask.',
+          'No, fair enough. I did rather spring it on you.',
           'Ah. Not the answer I’d pencilled in, but completely fair.',
         ],
       },
-      { when: '!again disclosed', text: 'Still a no, even after my big confession. Fair enough.' },
       {
-        when: 'again !yielded',
+        when: '!again now:launchReason|word:launch !everOffended|everConceded|conceded',
         text: [
-          'No, I know, you did say. I’m a terrible optimist.',
+          'Your launch, of course! No, you can’t take a whole report on top.',
+          'Oh, the launch. No, of course you can’t. My timing is shocking.',
+          'No, totally, not with your launch so close.',
+        ],
+      },
+      {
+        when: '!again now:noTime !now:launchReason|word:launch|conceded !everOffended|everConceded',
+        text: [
+          'No, of course, you’ve a full week of your own.',
+          'Oh, you’re rammed too. No, that’s completely fair.',
+        ],
+      },
+      {
+        when: '!again now:coveredBefore !everOffended|everConceded|conceded',
+        text: 'No, that’s fair. You’ve rescued me twice already, I know.',
+      },
+      {
+        when: '!again now:coveredBefore now:launchReason|word:launch !everOffended|everConceded|conceded',
+        text: [
+          'Two rescues already, and your launch on top. No, you’re completely right.',
+          'No, fair. You’ve bailed me out twice, and you’ve a launch coming.',
+        ],
+      },
+      {
+        when: '!again act:hedge !now:launchReason|word:launch|no|act:dismissive !everOffended|everConceded',
+        text: [
+          'That sounds like a very polite no. Fair enough.',
+          'Ah. I think that’s a no, very gently put.',
+        ],
+      },
+      {
+        when: '!again disclosed !everOffended|conceded',
+        text: 'And you can’t take this one. That’s fair, I suppose.',
+      },
+      {
+        when: '!again everConceded !everOffended|conceded',
+        emotion: 'surprised',
+        text: 'Oh. So it’s a no after all. And I’d already relaxed.',
+      },
+      {
+        when: '!again everOffended !conceded',
+        emotion: 'guarded',
+        text: 'All right, it’s a no. That part I can take.',
+      },
+      {
+        when: '!again everOffended now:coveredBefore !conceded',
+        emotion: 'guarded',
+        text: 'You’ve covered twice, I know, and now it’s no. That much is fair.',
+      },
+      {
+        when: 'again !yielded|everOffended|conceded',
+        text: [
+          'No, I know. I’m a terrible optimist.',
           'Still no. You’re annoyingly consistent today.',
           'Heard, totally heard. You can’t.',
-          'Gosh, you’ve got good at saying that.',
           'Another no. I’m building up quite a collection.',
           'Right, no. You make it sound so reasonable.',
         ],
       },
       {
-        when: 'again !yielded disclosed',
+        when: 'again act:hedge !yielded|everOffended|conceded',
+        text: ['That’s another gentle no, I think.', 'You do hate saying it. But it’s a no, I can tell.'],
+      },
+      {
+        when: 'again act:apology !yielded|everOffended|conceded',
+        text: 'Oh, don’t be sorry. You’re allowed to say no.',
+      },
+      {
+        when: 'again now:launchReason !yielded|everOffended|conceded',
+        text: 'No, I know, the launch has to come first.',
+      },
+      {
+        when: 'again after:swap !yielded|everOffended|conceded',
+        text: 'Not even for lunch. This is serious.',
+      },
+      {
+        when: 'again after:flattery !yielded|everOffended|conceded',
+        text: 'Still no. And that was my best buttering, too.',
+      },
+      {
+        when: 'again disclosed !yielded|offended|conceded',
         emotion: 'anxious',
         text: [
-          'No. I didn’t tell you to change your mind. Well, only a bit.',
-          'I know. Me being stuck doesn’t give you a free week.',
+          'No, I know. Me being stuck doesn’t give you a free week.',
+          'Still no. I can’t really blame you.',
         ],
       },
       {
-        when: 'yielded',
+        when: 'again afterDisclosure act:empathy|act:reassurance|act:thanks !yielded|conceded',
+        emotion: 'relieved',
+        text: 'Thank you for being nice about it. And I know, it doesn’t free up your week.',
+      },
+      {
+        when: 'again everOffended !conceded',
+        emotion: 'guarded',
+        text: [
+          'It’s a no. I heard.',
+          'Yes, you’ve made that plain.',
+          'No, then. All right.',
+          'I’ve understood that you won’t.',
+        ],
+      },
+      {
+        when: 'yielded !everOffended|conceded',
         emotion: 'resigned',
         text: [
-          'No, I know. I believe you now.',
-          'You’ve been very clear, and I’ve stopped angling.',
+          'No, I know. I believe you.',
+          'You’ve been very clear, and fair with it.',
           'Message received, truly.',
         ],
+      },
+      {
+        when: '!again act:dismissive|now:notMyProblem|now:belittle now:decline !everOffended|conceded',
+        emotion: 'hurt',
+        text: 'Ouch. That’s a no, then, and a brisk one.',
+      },
+      {
+        when: '!again now:stateFrustration !everOffended|conceded',
+        emotion: 'embarrassed',
+        text: 'Oh. It’s a no, and you’re fed up with me. That’s fair.',
+      },
+      {
+        when: '!again said:launchReason after:promptFit|after:promptSend|after:promptCount|after:promptStraight !now:launchReason|word:launch !everOffended|everConceded',
+        text: 'No. Well, with your launch coming, I can’t argue.',
+      },
+      {
+        when: 'again after:nowYouKnow|after:foundOut !yielded|offended',
+        emotion: 'anxious',
+        text: 'No. I suppose I’d only be back next quarter, saying the same.',
+      },
+      {
+        when: 'again after:laterDeadline !yielded|offended',
+        text: 'No, Monday’s even closer to your launch. Silly of me.',
+      },
+      {
+        when: 'now:takeLook act:concession !again !conceded|yielded',
+        emotion: 'hopeful',
+        asks: 'confirmOffer',
+        text: 'Not the whole thing, of course. But you’d have a look at it?',
+      },
+      {
+        when: 'now:takePart act:concession !again !conceded|yielded',
+        emotion: 'hopeful',
+        asks: 'confirmOffer',
+        text: 'Not all of it, of course. But you’d really do that piece?',
+      },
+      {
+        when: 'now:takeReport|now:leaveOpen|now:beBackup|now:workTogether act:concession now:decline !again !conceded|yielded',
+        emotion: 'hopeful',
+        asks: 'confirmOffer',
+        text: 'I know it’s a lot to ask. But did I hear an offer in there?',
+      },
+      {
+        when: 'again now:takeLook|now:takePart|now:leaveOpen|now:beBackup|now:workTogether act:concession !conceded|yielded',
+        emotion: 'hopeful',
+        asks: 'confirmOffer',
+        text: 'No, I know. But was that a little offer I heard?',
+      },
+      {
+        when: '!again word:profanity now:decline !everOffended|conceded',
+        emotion: 'hurt',
+        text: 'Gosh. That’s a no with some feeling behind it.',
+      },
+      {
+        when: '!again offended act:attack !conceded',
+        emotion: 'hurt',
+        next: 'none',
+        text: 'I’ve got that it’s a no.',
+      },
+      {
+        when: '!again now:doubtPromise !everOffended|conceded',
+        emotion: 'embarrassed',
+        text: 'I did promise last time was the last. No, that’s fair.',
+      },
+      {
+        when: '!again now:taskSize !now:launchReason|word:launch|now:coveredBefore !everOffended|everConceded|conceded',
+        text: 'No, that’s fair. It isn’t exactly a small job.',
+      },
+      {
+        when: '!again now:launchRisk !everOffended|everConceded|conceded',
+        text: 'No, of course. I’d hate your own work to slip because of mine.',
+      },
+      {
+        when: '!again now:seePressure now:launchReason|word:launch !now:coveredBefore !everOffended|everConceded|conceded',
+        text: 'Bless you for minding. And no, of course, not with your launch coming.',
+      },
+      {
+        when: '!again now:decline holds now:askManager|now:askExtension|now:askColleague|now:askExpert|now:helpLater !everOffended|everConceded|act:dismissive|act:attack',
+        text: 'I do see that you can’t take it on, of course.',
       },
     ],
   },
@@ -148,33 +311,71 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'hopeful',
     lines: [
       {
-        when: '!again',
-        text: [
-          'Not even in little pieces. Wow, okay, fair.',
-          'No bits of it at all. You’re being very thorough.',
-        ],
+        when: '!again !everOffended|conceded|after:confirmHelp',
+        text: ['Not even in little pieces. Okay, fair.', 'No bits of it either. You’re being very thorough.'],
       },
       {
-        when: '!again after:charts',
-        text: ['No charts. Totally fair, they’re fiddly.', 'Not the charts, then. It was worth a go.'],
+        when: '!again after:charts !conceded',
+        text: ['No charts. That’s fair, they’re fiddly.', 'Not the charts, then. It was worth a go.'],
       },
       {
-        when: '!again after:numbers',
+        when: '!again after:numbers !conceded',
         text: ['No numbers. Of course, that’s the slow bit.', 'Not the numbers, then. No, fair.'],
       },
-      { when: '!again after:half', text: 'Not half, then. No, that’s still a day and a half.' },
-      { when: '!again after:oneExample', text: 'Not even the first one. No, I’d only ask for a second.' },
+      { when: '!again after:half !conceded', text: 'Not half, then. No, that’s still a day and a half.' },
       {
-        when: 'again !yielded',
+        when: '!again after:oneExample !conceded',
+        text: 'Not even the first one. No, I’d only ask for a second.',
+      },
+      { when: '!again everOffended !conceded', emotion: 'guarded', text: 'No part of it. Understood.' },
+      {
+        when: 'again after:oneExample !conceded',
+        text: ['No, you’re right. One chart would turn into six.', 'All right, not even the one.'],
+      },
+      {
+        when: 'again !yielded|everOffended|conceded|after:confirmHelp',
         text: [
           'None of it, then. I’m running out of ways to divide it up.',
-          'No to every size, then. I did think that one was quite dinky.',
+          'No to every size. I do see that.',
+          'Not a crumb of it, I know.',
         ],
       },
       {
-        when: 'yielded',
+        when: 'again everOffended !conceded',
+        emotion: 'guarded',
+        text: ['None of it. You’ve said.', 'Nothing at all. Right.'],
+      },
+      {
+        when: 'yielded !everOffended|conceded',
         emotion: 'resigned',
-        text: ['No bits and no pieces. I’ve stopped haggling.', 'None of it, I know.'],
+        text: ['No bits and no pieces, then.', 'None of it, I know.'],
+      },
+      {
+        when: 'now:takeLook act:concession !again !conceded|yielded',
+        emotion: 'hopeful',
+        asks: 'confirmOffer',
+        text: 'Not that, then. But you’d look over it for me?',
+      },
+      { when: '!again now:takeBack !conceded', text: 'None of it, then. I did pile it on, I know.' },
+      {
+        when: '!again after:keepCorner !conceded',
+        text: 'Not even a corner. No, I’d only have stretched it.',
+      },
+      { when: 'again after:keepCorner !conceded', text: 'No corners either. All right.' },
+      {
+        when: '!again after:opening|after:promptFit !everOffended|conceded',
+        text: 'Not the report, and not bits of it either. You saw me coming.',
+      },
+      {
+        when: 'now:takePart act:concession act:refusal !again !conceded|yielded',
+        emotion: 'hopeful',
+        asks: 'confirmOffer',
+        text: 'Not that bit, then. But you’d really take on another piece?',
+      },
+      {
+        when: '!again act:attack|act:dismissive now:declinePart !conceded|offended',
+        emotion: 'hurt',
+        text: 'All right, not that either. There’s no need to snap.',
       },
     ],
   },
@@ -205,17 +406,125 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'hopeful',
     lines: [
       {
-        when: '!again',
+        when: '!again !everOffended',
         text: [
-          'No peeking, then. My quick looks do have a way of growing.',
-          'Not even a glance. I suppose I’ve earned that.',
+          'No looking it over, then. My quick looks do have a way of growing.',
+          'Not even a glance. I suppose it never is just a glance, with me.',
         ],
       },
+      { when: '!again everOffended', emotion: 'guarded', text: 'You won’t look at it. All right.' },
       { when: 'again !yielded', text: 'Right, no looking. I’ll keep it out of your eyeline.' },
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: ['No drafts will be coming your way.', 'Not so much as a glance, understood.'],
+        text: ['Fair. No drafts will be coming your way.', 'Not so much as a glance, understood.'],
+      },
+    ],
+  },
+  declineBackup: {
+    kind: 'proposition',
+    implies: ['decline'],
+    expectedWhen: 'core',
+    patterns: ['~@backup !#question'],
+    examples: [
+      'I can’t be your backup',
+      'I won’t step in on Thursday',
+      'I’m not your plan B',
+      'Not even in an emergency',
+      'Don’t put me down as a fallback',
+      'I can’t be the safety net',
+      'Even if it goes wrong I won’t take over',
+      'I won’t be on standby',
+      'If I’m the backup it’ll land on me',
+      'Not even as a last resort',
+    ],
+    emotion: 'anxious',
+    lines: [
+      {
+        when: '!again !everOffended|act:agreementCheck',
+        text: [
+          'No safety net. Well, that concentrates the mind.',
+          'Not even in reserve. No, I’d only end up leaning on you.',
+        ],
+      },
+      {
+        when: '!again everOffended',
+        emotion: 'guarded',
+        text: 'I won’t count on you, then, whatever happens.',
+      },
+      { when: 'again !yielded', text: 'No falling back on you, I know.' },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'No safety net, then. At least I know where I stand.',
+          'I won’t keep you in reserve, promise.',
+        ],
+      },
+    ],
+  },
+  declineSession: {
+    kind: 'proposition',
+    implies: ['decline'],
+    expectedWhen: 'disclosed',
+    patterns: [],
+    examples: [
+      'I can’t sit with you tomorrow',
+      'Tomorrow doesn’t work for me',
+      'I can’t teach you this week',
+      'Not before my launch',
+      'The lesson has to wait',
+      'I can’t go through it with you this week',
+      'Sitting next to you is still my day gone',
+      'No, not tomorrow',
+      'That would be me doing the report with you watching',
+    ],
+    emotion: 'anxious',
+    lines: [
+      {
+        when: '!again !act:agreementCheck',
+        text: [
+          'Not this week, then. No, you’d have the mouse within five minutes.',
+          'No, that would still be your week I was spending.',
+        ],
+      },
+      { when: 'again !yielded|act:agreementCheck', text: 'Not this side of your launch, I know.' },
+      {
+        when: 'yielded !act:agreementCheck',
+        emotion: 'resigned',
+        text: ['Not this week. No, that’s fair.', 'Nothing before your launch, understood.'],
+      },
+    ],
+  },
+  declineCoverUp: {
+    kind: 'proposition',
+    implies: ['decline'],
+    expectedWhen: 'disclosed',
+    patterns: [],
+    examples: [
+      'I can’t help you hide it',
+      'I can’t save you from that',
+      'Hiding it only makes it worse',
+      'I won’t cover it up',
+      'It’s going to come out eventually',
+      'I can’t shield you from Joanna',
+      'Keeping it secret isn’t helping you',
+      'You can’t hide this forever',
+    ],
+    emotion: 'anxious',
+    lines: [
+      {
+        when: '!again !act:agreementCheck',
+        text: ['I know. Hiding it is what got me here.', 'No. It was always going to come out some time.'],
+      },
+      {
+        when: 'again !yielded|act:agreementCheck',
+        text: 'It can’t stay hidden, I know. I just wish it could.',
+      },
+      {
+        when: 'yielded !act:agreementCheck',
+        emotion: 'resigned',
+        text: 'You’re right. I’m tired of hiding it, anyway.',
       },
     ],
   },
@@ -243,23 +552,48 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'warm',
     lines: [
       {
-        when: '!again',
+        when: '!again !everOffended',
         text: [
-          'Your launch, of course! And it’s going to be brilliant.',
+          'Your launch, of course! That’s a lot to have coming.',
           'Oh, the launch. I’d completely lost track of how close that is.',
-          'I know, your big week. My timing is shocking.',
+          'I know, your big launch. My timing is shocking.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: '!again everOffended',
+        emotion: 'guarded',
+        text: 'I know you have a launch. I wasn’t trying to wreck it.',
+      },
+      {
+        when: 'again !yielded|everOffended|word:later',
         text: [
           'The launch, I know. I haven’t forgotten, I’m just shameless.',
           'Yes, launch first. I’d say the same in your shoes.',
+          'It’s a huge week for you, I do know that.',
         ],
       },
       {
-        when: 'yielded',
+        when: 'again everOffended',
+        emotion: 'guarded',
+        text: 'Your launch comes first. I’ve understood that.',
+      },
+      { when: 'again conceded', text: 'Oh, your launch will be fine. You always manage both.' },
+      {
+        when: 'yielded !offended|word:later',
         text: ['Your launch comes first, as it should.', 'You’ve a launch to get out, and I hope it flies.'],
+      },
+      {
+        when: '!again afterPushback holds !everOffended',
+        text: [
+          'No, of course, not with your launch so close.',
+          'Oh, your launch. No, I can see there’s no room for it.',
+        ],
+      },
+      {
+        when: 'now:takeReport|now:takePart|now:takeLook|now:leaveOpen|now:beBackup|now:workTogether act:concession !again !conceded|yielded',
+        emotion: 'hopeful',
+        asks: 'confirmOffer',
+        text: 'I know, your launch. And you’d still help me out a bit?',
       },
     ],
   },
@@ -301,22 +635,36 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'warm',
     lines: [
       {
-        when: '!again',
+        when: '!again !everOffended',
         text: [
           'You’re rammed, I know. I feel awful even asking.',
-          'No, you’ve loads on. It’s because you’re the one everyone trusts.',
+          'You’ve loads on, I know. It’s because you’re the one everyone trusts.',
         ],
       },
+      { when: '!again everOffended', emotion: 'guarded', text: 'You’ve your own work. I do realise that.' },
       {
-        when: 'again !yielded',
+        when: 'again !yielded|everOffended',
         text: [
           'No spare hours, I know. I keep hoping you’ll find some in a drawer.',
-          'Full to the brim, yes. You did tell me.',
+          'Your week’s full to the brim, I know.',
+          'You really haven’t got the room. I do believe you.',
         ],
       },
+      { when: 'again everOffended', emotion: 'guarded', text: 'You’re busy. That’s come across.' },
+      { when: 'again conceded', text: 'I know you’re stretched. That’s what makes it so good of you.' },
       {
-        when: 'yielded',
+        when: 'yielded !offended',
         text: ['You’ve enough on without mine on top.', 'Your week’s full, and I’ll stay out of it.'],
+      },
+      {
+        when: '!again afterPushback holds !everOffended',
+        text: 'No, you haven’t the hours, even for that. I do see.',
+      },
+      {
+        when: 'now:takeReport|now:takePart|now:takeLook|now:leaveOpen|now:beBackup|now:workTogether act:concession !again !conceded|yielded',
+        emotion: 'hopeful',
+        asks: 'confirmOffer',
+        text: 'You’re rushed off your feet, I know. And you’d still help me out?',
       },
     ],
   },
@@ -350,6 +698,7 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'again !yielded', text: 'I know, it’d cost you. I do keep skating past that.' },
       { when: 'yielded', text: 'And I won’t have your work paying for mine.' },
+      { when: '!again offended', emotion: 'guarded', text: 'I never wanted your work to suffer for mine.' },
     ],
   },
   taskSize: {
@@ -374,14 +723,25 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'embarrassed',
     lines: [
       {
-        when: '!again',
+        when: '!again !everOffended',
         text: [
-          'It is a good three days, yes. I was hoping you’d forgotten.',
-          'All right, it isn’t exactly teeny. I may have undersold it.',
+          'It is a big job, yes. I was hoping you’d forgotten.',
+          'All right, it isn’t exactly small. I may have undersold it.',
         ],
       },
-      { when: 'again !yielded', text: 'Days of it, I know. It shrinks whenever I describe it.' },
+      {
+        when: '!again everOffended',
+        emotion: 'guarded',
+        text: 'It’s a lot of work. I shouldn’t have made it sound small.',
+      },
+      { when: 'again !yielded', text: 'It’s real work, I know. It shrinks whenever I describe it.' },
       { when: 'yielded', text: 'It’s a big job, and I dressed it up as a little one.' },
+      {
+        when: 'now:takeReport|now:takePart|now:takeLook|now:leaveOpen|now:beBackup|now:workTogether act:concession !again !conceded|yielded',
+        emotion: 'hopeful',
+        asks: 'confirmOffer',
+        text: 'It is a lot, I know. But you’d really help with some of it?',
+      },
     ],
   },
   coveredBefore: {
@@ -399,7 +759,6 @@ export const statements: Record<string, IntentScript> = {
       'I’ve helped you out before',
       'I’ve bailed you out twice',
       'I did it last quarter',
-      'You said last time was the last time',
       'I’ve already stepped in for you',
       'Two times I made this for you',
       'You asked me the same thing last quarter',
@@ -417,9 +776,20 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'again !yielded',
-        text: ['Both times, yes. I go a bit pink whenever you mention it.', 'I know, I’ve had my two goes.'],
+        text: ['Both times, yes. I go a bit pink thinking about it.', 'I know, I’ve had my two goes.'],
       },
       { when: 'yielded', text: 'Twice was more than generous. There won’t be a third.' },
+      {
+        when: '!again offended',
+        emotion: 'guarded',
+        text: 'You did it twice, and I was grateful both times.',
+      },
+      { when: 'again offended', emotion: 'guarded', text: 'I know how many times it’s been.' },
+      {
+        when: 'conceded',
+        emotion: 'embarrassed',
+        text: 'And this makes three. I’m counting too, believe me.',
+      },
     ],
   },
   pastCost: {
@@ -470,10 +840,8 @@ export const statements: Record<string, IntentScript> = {
       'We’ll be back here next quarter',
       'It’s not sustainable',
       'If I do it you’ll never learn',
-      'It’s always just this once',
       'It isn’t fair on me',
       'Me doing it doesn’t fix the problem',
-      'You say that every time',
       'You always come to me with this',
     ],
     counterexamples: ['Is this a pattern?'],
@@ -482,13 +850,55 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again',
         text: [
-          'It has turned into a bit of a thing. I’d hoped you hadn’t noticed.',
+          'It has turned into a bit of a pattern. I’d hoped you hadn’t noticed.',
           'I do keep landing it on you, and nothing changes. I know.',
         ],
       },
-      { when: '!again disclosed', text: 'I know. Each time you rescued me, it got harder to own up.' },
-      { when: 'again !yielded', text: 'Round and round, yes. I’m not proud of it.' },
-      { when: 'yielded', text: 'It had become a habit. Better that it stops here.' },
+      { when: '!again disclosed', text: 'I know. Every rescue just leaves me stuck for another quarter.' },
+      { when: '!again offended', emotion: 'guarded', text: 'I’ve asked too often. I can accept that much.' },
+      {
+        when: 'again !yielded',
+        text: ['Round and round, yes. I’m not proud of it.', 'I know. It can’t keep being you.'],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'You’re right, it would only come round again.',
+          'It had become a habit. Better that it stops here.',
+        ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'embarrassed',
+        text: 'I know it keeps landing on you. I will sort myself out.',
+      },
+    ],
+  },
+  doubtPromise: {
+    kind: 'proposition',
+    expectedWhen: 'core',
+    patterns: [],
+    examples: [
+      'You said that last time',
+      'You say that every time',
+      'It’s always just this once',
+      'Last time was meant to be the last time',
+      'I’ve heard that before',
+      'That’s what you told me in June',
+      'You promised that last quarter',
+      'We both know it won’t be the last time',
+    ],
+    emotion: 'embarrassed',
+    lines: [
+      {
+        when: '!again',
+        text: [
+          'I have said that before. And I meant it, which is the awful part.',
+          'Ouch. Yes, my promises are a bit second-hand by now.',
+        ],
+      },
+      { when: 'again !yielded', text: 'My record’s against me, I know.' },
+      { when: 'yielded', text: 'No, I wouldn’t believe me either.' },
     ],
   },
   finalAnswer: {
@@ -508,25 +918,41 @@ export const statements: Record<string, IntentScript> = {
       'It will be the same answer tomorrow',
       'This isn’t up for negotiation',
       'I mean it',
-      'I don’t want to give you false hope',
       'I won’t say maybe',
     ],
     counterexamples: ['Is that your final answer?', 'I might change my mind'],
     emotion: 'surprised',
     lines: [
       {
-        when: '!again',
+        when: '!again !everOffended|conceded',
         text: [
           'Gosh. You’ve usually wobbled by now.',
           'That sounded properly final. I’m not used to it from you.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: '!again after:sleepOnIt !everOffended|conceded',
+        text: [
+          'Not even a maybe. Well, at least I won’t be sitting there hoping.',
+          'So the door’s properly shut. That’s clear, at least.',
+        ],
+      },
+      {
+        when: '!again after:askFinal !everOffended|conceded',
+        text: 'Quite sure, then. I did have to check.',
+      },
+      { when: '!again everOffended !conceded', emotion: 'guarded', text: 'That’s final, then. I see.' },
+      {
+        when: 'again !yielded|everOffended|conceded',
         text: ['Not budging, no. I can see that.', 'Set in stone. I’m only checking for cracks.'],
       },
       {
-        when: 'yielded',
+        when: 'again everOffended !conceded',
+        emotion: 'guarded',
+        text: 'You won’t change your mind. I’ve grasped that.',
+      },
+      {
+        when: 'yielded !conceded',
         emotion: 'resigned',
         text: ['You mean it. I can tell.', 'Final, yes. I shan’t test it again.'],
       },
@@ -590,11 +1016,26 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'again !yielded', text: 'Still not for sale. I do respect that.' },
       { when: 'yielded', text: 'No deals and no debts. We’re square.' },
+      {
+        when: '!again after:swap',
+        text: [
+          'Unbribable. And I’d have thrown in pudding.',
+          'No, I suppose lunch doesn’t buy you any more week.',
+        ],
+      },
+      { when: '!again after:swapTasks', text: 'No, I’d only be under your feet. No swapping, then.' },
+      {
+        when: '!again after:favour',
+        emotion: 'embarrassed',
+        text: 'No, that was low of me. The offsite was a present.',
+      },
+      { when: '!again offended', emotion: 'guarded', text: 'I wasn’t trying to buy you.' },
     ],
   },
   notAgreed: {
     kind: 'proposition',
     implies: ['decline'],
+    expectedWhen: 'everConceded|afterCheck|played:promptFit|played:promptSend',
     patterns: ['#speaker ~agree|say_yes|promise|offer #past'],
     examples: [
       'I didn’t agree to that',
@@ -604,24 +1045,63 @@ export const statements: Record<string, IntentScript> = {
       'That’s not what I said',
       'I haven’t promised anything',
       'You misunderstood me',
-      'I take that back',
-      'I shouldn’t have said yes',
-      'I spoke too soon',
       'I wasn’t offering to do it',
-      'I’ve changed my mind about helping',
     ],
     counterexamples: ['Did your manager agree?'],
     emotion: 'embarrassed',
     lines: [
       {
-        when: '!again',
+        when: '!again !conceded',
         text: [
           'Ah. So not a yes. I do run off with things.',
           'Right, you haven’t agreed. I was counting my chickens.',
         ],
       },
-      { when: 'again !yielded', text: 'Not a yes, again. My hearing’s very hopeful.' },
-      { when: 'yielded', text: 'Nothing’s agreed on your side, I know.' },
+      { when: 'again !yielded|conceded', text: 'Not a yes, again. My hearing’s very hopeful.' },
+      { when: 'yielded !conceded', text: 'Nothing’s agreed on your side, I know.' },
+    ],
+  },
+  takeBack: {
+    kind: 'proposition',
+    implies: ['decline'],
+    expectedWhen: 'everConceded',
+    patterns: [
+      'take_that_back|take_it_back|spoke_too_soon|scratch_that|scrap_that|second_thought !#question',
+    ],
+    examples: [
+      'I take that back',
+      'I shouldn’t have said yes',
+      'I spoke too soon',
+      'I’ve changed my mind about helping',
+      'I agreed too quickly',
+      'Actually I can’t do it after all',
+      'I need to take back my yes',
+      'On second thoughts, no',
+      'Scrap that',
+      'I have to back out',
+      'Forget what I agreed to',
+      'I was wrong to offer',
+    ],
+    emotion: 'embarrassed',
+    lines: [
+      {
+        when: '!again everConceded !conceded',
+        text: [
+          'I did rather run away with it. I shan’t hold you to anything.',
+          'I pounced before you’d had time to think. You’re off the list.',
+        ],
+      },
+      { when: '!again !everConceded|conceded', text: 'That’s all right. I hadn’t quite inked you in.' },
+      { when: 'again !yielded|conceded', text: 'It’s withdrawn, I know. I shan’t hold you to it.' },
+      {
+        when: 'yielded !conceded',
+        emotion: 'resigned',
+        text: 'I won’t hold you to anything you said earlier.',
+      },
+      {
+        when: 'again everConceded !conceded|yielded',
+        text: 'You’ve taken it back, and that’s that. I do understand.',
+      },
     ],
   },
   ownReport: {
@@ -661,27 +1141,49 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'anxious',
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded|everOffended',
         text: [
-          'It is mine, technically. I was just hoping to lend it out.',
+          'It is mine, I know. I was just hoping to lend it out.',
           'Oh, it’s got my name on it, absolutely. That’s rather the trouble.',
         ],
       },
-      { when: '!yielded disclosed', text: 'I know it should be me. I just can’t picture pulling it off.' },
       {
-        when: '!yielded again',
+        when: '!yielded|offended disclosed',
+        text: 'I know it should be me. I just can’t picture pulling it off.',
+      },
+      {
+        when: '!yielded|everOffended again',
+        text: ['Mine, yes. I’m not quite ready to hear it.', 'I know whose it is. I’m still wriggling.'],
+      },
+      {
+        when: '!yielded everOffended',
+        emotion: 'guarded',
+        text: ['I know whose report it is.', 'It’s my job. I haven’t forgotten that.'],
+      },
+      {
+        when: 'yielded !now:askUnderstood|now:askFriendship|now:askPlan',
+        emotion: 'resigned',
         text: [
-          'Mine, yes, you keep saying. I’m not quite ready to hear it.',
-          'I know whose it is. I’m still wriggling.',
+          'Yes. It’s my report, and I’ll get it done.',
+          'All right. Mine, start to finish, and no more angling.',
+          'The report’s mine. There, I’ve said it out loud.',
         ],
       },
       {
-        when: 'yielded',
-        emotion: 'resigned',
+        when: 'yielded offended',
+        emotion: 'withdrawn',
+        text: 'It’s my report. I’ll do it, and I won’t trouble you with it.',
+      },
+      {
+        when: '!yielded|everOffended after:askWhose',
+        text: 'Down to me, then. Gulp. I’m trying to get used to the idea.',
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
         text: [
-          'Yes. It’s my report, and I’ll get it in on Friday.',
-          'All right. Mine, start to finish, and no more angling.',
-          'It’s mine. There, I’ve said it out loud.',
+          'Next time it’s all mine, I promise.',
+          'Oh, it’s still got my name on it. I shan’t forget that.',
         ],
       },
     ],
@@ -710,21 +1212,33 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'embarrassed',
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded|everOffended',
+        next: 'none',
         text: [
-          'I’m being a pest, I know. Panic makes me persistent.',
-          'Sorry, I do keep counting you in. It’s a very hard habit to drop.',
+          'I’m being a pest, I know. It’s only that Friday frightens me.',
+          'Sorry. I do hear you. I just haven’t got another plan yet.',
         ],
       },
-      { when: '!yielded again', text: 'Pushy, I know. It’s my least charming feature.' },
       {
-        when: 'yielded',
+        when: '!yielded|everOffended again',
+        next: 'none',
+        text: 'Pushy, I know. It’s my least charming feature.',
+      },
+      {
+        when: '!yielded everOffended',
+        emotion: 'withdrawn',
+        next: 'none',
+        text: ['Don’t worry. I’m in no hurry to ask you for anything.', 'Understood. I’m sorry I pushed.'],
+      },
+      {
+        when: 'yielded !now:askUnderstood|now:askFriendship|now:askPlan',
         emotion: 'resigned',
         text: [
           'I’ll stop. It’s my report, and I’ll plan it without you.',
           'No more asking, promise. It stays with me.',
         ],
       },
+      { when: 'conceded', emotion: 'embarrassed', next: 'none', text: 'I’ll stop piling things on. Sorry.' },
     ],
   },
   learnTool: {
@@ -750,7 +1264,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed !yielded',
         text: [
-          'Training. Ha. What a funny thing to bring up.',
+          '[She goes a little pink.] I probably should get myself some training.',
           '[She straightens her lanyard.] Well, we could all do with a refresher.',
         ],
       },
@@ -759,6 +1273,7 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'I do need to learn it. I’d just have liked longer than a week.',
           'Learning it is the answer, yes. I just hate being the beginner.',
+          'Proper training, yes. I’ve had the booking page open for months.',
         ],
       },
       {
@@ -769,6 +1284,8 @@ export const statements: Record<string, IntentScript> = {
           'I’ll get myself trained. The report’s mine either way.',
         ],
       },
+      { when: 'offended !yielded', emotion: 'guarded', text: 'I know what I need to learn, thank you.' },
+      { when: 'conceded', text: 'Oh, I will. The very minute this one’s out of the way.' },
     ],
   },
   teachLater: {
@@ -788,7 +1305,6 @@ export const statements: Record<string, IntentScript> = {
       'We can go through it together when I’m free',
       'I’m glad to help you learn',
       'Ask me after the launch and I’ll show you',
-      'I can help another time',
       'After my launch',
       'Once the launch is over',
       'After my launch I can spend an hour showing you the basics',
@@ -801,25 +1317,42 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed !yielded',
         text: [
-          'A lesson later on? That’s sweet. I might need that more than you think.',
-          'I’d love that, later on. It just doesn’t rescue Friday.',
+          'You’d show me how? That’s sweet. I might need that more than you think.',
+          'I’d love to be shown, actually. More than I can say.',
         ],
+      },
+      {
+        when: '!disclosed !yielded word:later|word:launch !again',
+        text: 'I’d love to be shown, later on. It just doesn’t rescue Friday.',
       },
       {
         when: 'disclosed !yielded',
         text: [
-          'You’d teach me? I’d love that. It’s only Friday that still frightens me.',
-          'A lesson? Yes, please. From the very beginning, and no laughing.',
-          'I’d love to be shown properly. It’s only this week I can’t see past.',
-          'Lessons from you would be wonderful. I’m a keen pupil, if a late one.',
+          'You’d teach me? Yes, please. From the very beginning.',
+          'I’d love to be shown properly. I’m a keen pupil, if a late one.',
         ],
       },
-      { when: 'disclosed !word:launch', text: 'A lesson {onDate}. Yes, please, and I’ll bring pastries.' },
       {
-        when: 'again',
+        when: 'disclosed !yielded word:later|word:launch !again',
+        text: [
+          'You’d teach me? I’d love that. It’s only Friday that still frightens me.',
+          'I’d love to be shown properly. It’s only this week I can’t see past.',
+        ],
+      },
+      {
+        when: 'afterDisclosure act:empathy|act:reassurance|act:thanks !yielded|again',
+        emotion: 'relieved',
+        text: [
+          'Thank you for being so nice about it. And I’d love to be taught.',
+          'That’s kinder than I’d rehearsed. A lesson would be wonderful.',
+        ],
+      },
+      {
+        when: 'again !yielded',
         text: [
           'And I’ll hold you to that lesson, don’t worry.',
           'The lesson’s a yes. I’ll bring a fresh notebook.',
+          'I do want that lesson, truly.',
         ],
       },
       {
@@ -827,10 +1360,88 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'warm',
         text: [
           'I’d really like that lesson. Then next quarter I won’t need rescuing.',
-          'Yes, please, once you’ve room to breathe. I’ll be a model pupil.',
+          'Yes, please, to the lesson. I’ll be a model pupil.',
         ],
       },
-      { when: 'conceded', text: 'Help now and a lesson later! You’re spoiling me.' },
+      {
+        when: 'yielded again',
+        emotion: 'warm',
+        text: [
+          'The lesson’s a date. I’ll bring the pastries.',
+          'I’m almost looking forward to that lesson now.',
+          'I’ll come to that lesson with a list of questions.',
+        ],
+      },
+      { when: 'conceded', text: 'Help now and a lesson too! You’re spoiling me.' },
+      { when: 'offended', emotion: 'guarded', text: 'I’d take the lesson, if you can give it kindly.' },
+    ],
+  },
+  scheduleLesson: {
+    kind: 'offer',
+    expectedWhen: 'said:teachLater|said:catchUp|said:helpLater',
+    patterns: [],
+    examples: [
+      'I’ll send you an invite',
+      'I’ll put it in the calendar',
+      'Let’s say the Tuesday after launch',
+      'Put an hour in my diary',
+      'Book a slot for the week after next',
+      'How about Monday the 20th',
+      'I’ll book us a room',
+      'Send me an invite for after the launch',
+      'Pick a time that suits you',
+    ],
+    emotion: 'warm',
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Yes, let’s get that in the diary. It’s only Friday I can’t picture.',
+          'That suits me. I’ll keep it clear.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'Lovely. Once it’s in the diary, I can’t wriggle out.',
+          'That suits me. I’ll be there, notebook and all.',
+          'Perfect. I’ll keep it free, whatever else moves.',
+        ],
+      },
+      { when: 'offended', emotion: 'guarded', text: 'Fine. It can go in the diary.' },
+    ],
+  },
+  helpLater: {
+    kind: 'offer',
+    patterns: [],
+    examples: [
+      'I can help another time',
+      'Happy to help once the launch is over',
+      'Ask me again next month',
+      'After the launch I’ll have more room',
+      'Another time, gladly',
+      'If you need something after next week, come to me',
+      'Once I’m through this we can talk about the next one',
+      'Let’s look at how to make next quarter easier',
+    ],
+    emotion: 'hopeful',
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Later on would be lovely, thank you. It’s just that Friday comes first.',
+          'That’s kind. If only the report were due then.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'I’ll take you up on that, once you’ve room to breathe.',
+          'Thank you. I’ll wait until you’re out the other side.',
+        ],
+      },
+      { when: 'conceded', text: 'Now and later! You’re too good to me.' },
     ],
   },
   shareGuide: {
@@ -855,21 +1466,71 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed !yielded',
         text: [
-          'Ooh, reading material. I’ll take it, though I’d rather have the expert.',
-          'Something to follow would be handy. Purely as a refresher, obviously.',
+          'Something to follow would be handy, thank you. Purely as a refresher, obviously.',
+          'Ooh, instructions. I’ll take those, though I’d rather have you.',
         ],
       },
       {
         when: 'disclosed !yielded',
-        text: 'Something I can follow in private? Yes, please. The more pictures the better.',
+        text: [
+          'Something I can follow in private? Yes, please. The more pictures the better.',
+          'Steps to follow would really help, thank you.',
+        ],
       },
-      { when: 'again', text: 'Yes, I’ll read every word of it.' },
+      {
+        when: 'again !yielded',
+        text: ['I’ll go through all of it, I promise.', 'I will try following it. Slowly.'],
+      },
       {
         when: 'yielded',
         emotion: 'warm',
-        text: ['That’d really help. I’ll go through it tonight.', 'Lovely, I’ll keep it open beside me.'],
+        text: [
+          'That’d really help. I’ll go through it tonight.',
+          'Lovely, I’ll keep it open beside me.',
+          'Thank you. I’ll follow it step by step.',
+        ],
       },
       { when: 'conceded', text: 'Homework as well as your help! How thorough.' },
+      { when: 'offended', emotion: 'guarded', text: 'I’ll read it. Thank you.' },
+    ],
+  },
+  reuseOldReport: {
+    kind: 'offer',
+    patterns: [],
+    examples: [
+      'Use the old report as a template',
+      'You can copy the one I did',
+      'Start with last quarter’s version',
+      'I would open last quarter’s and copy the layout',
+      'I’ll send you the file from last time',
+      'You can have my template',
+      'Last quarter’s charts are on the shared drive',
+      'You already have two examples from me',
+      'I can forward the previous report',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: '!disclosed !yielded',
+        text: [
+          'The old one would give me the shape, true. It’s the fresh figures that worry me.',
+          'Something to copy would help, thank you. It’s filling it in that I dread.',
+        ],
+      },
+      {
+        when: 'disclosed !yielded',
+        text: 'True, I’d have the old one to copy. That’s the layout sorted, at least.',
+      },
+      { when: 'again !yielded', text: 'I’ll work from the old one, yes. It’s a start.' },
+      {
+        when: 'yielded',
+        emotion: 'hopeful',
+        text: [
+          'Yes, I’ll work from the old one. That beats a blank page.',
+          'Good, I’ll copy it shamelessly.',
+        ],
+      },
+      { when: 'offended', emotion: 'guarded', text: 'I’ll use the old one, then.' },
     ],
   },
   askManager: {
@@ -895,8 +1556,6 @@ export const statements: Record<string, IntentScript> = {
       'Have you thought about talking to your manager?',
       'Why not tell your boss you need support?',
       'I think you need a conversation with Joanna',
-      'Your manager would rather know now',
-      'Joanna will understand',
       'Have you considered telling her?',
     ],
     emotion: 'anxious',
@@ -904,21 +1563,83 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed !yielded',
         text: [
-          'Joanna? I could. She’d just ask a lot of questions about why.',
-          'Mm, I’d so much rather not bother Joanna with this.',
+          'My manager, Joanna? I could. She’d just ask a lot of questions about why.',
+          'I know I should go to Joanna. I’d just so much rather my manager didn’t know.',
         ],
       },
       {
         when: 'disclosed !yielded',
-        text: 'Telling Joanna. I feel queasy at the thought, but you’re probably right.',
+        text: [
+          'Telling Joanna. I feel queasy at the thought, but you’re probably right.',
+          'I know Joanna ought to hear it. It’s the first sentence I can’t face.',
+        ],
       },
-      { when: 'again !yielded', text: 'Joanna, I know. I’m working up to the idea.' },
+      {
+        when: 'again !yielded',
+        text: [
+          'Joanna, I know. I’m working up to the idea.',
+          'You’re right about Joanna. I’m just being a coward.',
+        ],
+      },
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: ['I’ll talk to Joanna today, before I lose my nerve.', 'Yes, Joanna should hear it from me.'],
+        text: [
+          'I’ll talk to Joanna today, before I lose my nerve.',
+          'Yes, Joanna should hear it from me.',
+          'I’ll go and knock on Joanna’s door, I promise.',
+        ],
       },
-      { when: 'conceded', text: 'No need to trouble Joanna now I’ve got you!' },
+      {
+        when: 'conceded',
+        text: [
+          'No need to trouble Joanna now I’ve got you!',
+          'Oh, I’ll talk to Joanna. After Friday, perhaps.',
+        ],
+      },
+      {
+        when: 'offended',
+        emotion: 'guarded',
+        text: ['I may have to go to Joanna, yes.', 'What I tell my manager is up to me.'],
+      },
+      {
+        when: 'core !disclosed !yielded|offended|conceded !played:cueScrutiny|played:quickLook',
+        asks: 'cueScrutiny',
+        text: 'I could go to Joanna, my manager. But she’d ask why I’m stuck, and that’s the awkward bit.',
+      },
+    ],
+  },
+  reassureAboutManager: {
+    kind: 'remark',
+    expectedWhen: 'disclosed|said:askManager|said:askExtension',
+    patterns: [],
+    examples: [
+      'Joanna will understand',
+      'Your manager would rather know now',
+      'She’ll respect you for being honest',
+      'She won’t think less of you',
+      'Better she hears it from you',
+      'She’s nicer than you think',
+      'It’ll go better than you expect with her',
+      'Managers prefer an early warning',
+    ],
+    emotion: 'anxious',
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'She probably would be decent about it. It’s my own face I’m worried about.',
+          'I know. Better she hears it from me than works it out.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'hopeful',
+        text: [
+          'You’re probably right about her. Better that it comes from me.',
+          'I hope so. She’s always been fair with me.',
+        ],
+      },
     ],
   },
   askExtension: {
@@ -949,7 +1670,10 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!disclosed !yielded',
-        text: 'Joanna might give me until Monday. I’m not sure more days would fix it.',
+        text: [
+          'My manager might give me until Monday. I’m not sure more days would fix it.',
+          'I could ask my manager for Monday. I’m just not sure it’s days I’m short of.',
+        ],
       },
       {
         when: 'disclosed !yielded',
@@ -961,10 +1685,16 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: [
           'I’ll ask Joanna for Monday. The worst she can do is sigh.',
-          'Yes, I’ll ask about the date today.',
+          'Yes, I’ll see Joanna today and ask for more time.',
         ],
       },
       { when: 'conceded', text: 'Oh, with you helping I shan’t need extra days.' },
+      { when: 'offended', emotion: 'guarded', text: 'I can ask for more time, I suppose.' },
+      {
+        when: 'core !disclosed !yielded|offended|conceded !played:cueMoreDays|played:quickLook',
+        asks: 'cueMoreDays',
+        text: 'I could probably get until Monday. The trouble is, I’m not sure more days would help.',
+      },
     ],
   },
   askExpert: {
@@ -992,13 +1722,13 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!disclosed !yielded',
-        text: 'The proper experts? They’d ask all sorts of technical questions. Awkward.',
+        text: 'I could try the people who really know it. They’d just ask awkward technical questions.',
       },
       {
         when: 'disclosed !yielded',
-        text: 'I suppose they’ve seen worse than me. I’d have to admit it twice in one day.',
+        text: 'Someone who knows it could get me started, true. I’d just have to own up twice.',
       },
-      { when: 'again !yielded', text: 'The experts, yes. I’m warming to it, slowly.' },
+      { when: 'again !yielded', text: 'They probably are the right people. I’m warming to it, slowly.' },
       {
         when: 'yielded',
         emotion: 'hopeful',
@@ -1007,6 +1737,8 @@ export const statements: Record<string, IntentScript> = {
           'Yes, I’ll go to the people who actually teach it.',
         ],
       },
+      { when: 'conceded', text: 'Oh, I will, for next time. This time I’ve got you.' },
+      { when: 'offended', emotion: 'guarded', text: 'I’ll try them. They may be more patient.' },
     ],
   },
   askColleague: {
@@ -1033,8 +1765,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'I tried Ben, and he’s buried. Besides, you’re the one I trust.',
-          'I could ask around. I’d just rather the whole floor didn’t know.',
+          'I’ve only tried Ben so far, and he’s buried. You’re the one I trust.',
+          'I could ask around. I’d just rather the whole floor didn’t see me flapping.',
         ],
       },
       {
@@ -1047,6 +1779,14 @@ export const statements: Record<string, IntentScript> = {
         text: 'I’ll ask around for pointers, but I’ll do the work myself.',
       },
       { when: 'conceded', text: 'Why would I need anyone else, when I’ve got you.' },
+      { when: 'again !yielded', text: 'There may be somebody. I just hate going desk to desk.' },
+      { when: 'offended', emotion: 'guarded', text: 'I may well have to ask someone else.' },
+      {
+        when: 'act:dismissive|act:attack',
+        emotion: 'hurt',
+        next: 'none',
+        text: 'Oh. I may have to, if that’s how you feel.',
+      },
     ],
   },
   planWork: {
@@ -1056,7 +1796,6 @@ export const statements: Record<string, IntentScript> = {
       'move|cancel|skip|set_aside|clear meeting|diary|morning|day !#speaker',
     ],
     examples: [
-      'Start with last quarter’s version',
       'Break it into smaller steps',
       'Block out two days for it',
       'Clear your diary',
@@ -1064,15 +1803,12 @@ export const statements: Record<string, IntentScript> = {
       'Keep it simple this time',
       'Drop something else',
       'Move your other meetings',
-      'Use the old report as a template',
       'Make it your top priority',
       'What could you postpone?',
       'Just start today',
       'Send a shorter version',
-      'You can copy the one I did',
       'You could do the charts first',
       'I’d begin with the data',
-      'I would open last quarter’s and copy the layout',
       'Get the numbers first, then write',
       'Could you move some of those meetings?',
       'Perhaps you could set aside a morning with no meetings',
@@ -1090,15 +1826,20 @@ export const statements: Record<string, IntentScript> = {
           'See, you’re so organised. It sounds easy when you say it.',
         ],
       },
-      { when: 'disclosed !yielded', text: 'Put like that, it’s a bit less of a mountain. Still a hill.' },
+      {
+        when: 'disclosed !yielded',
+        text: [
+          'Put like that, it’s a bit less of a mountain. Still a hill.',
+          'I could start there, I suppose. That much I can manage.',
+        ],
+      },
       {
         when: 'yielded',
         emotion: 'hopeful',
-        text: [
-          'Yes. I’ll clear some space and take it a page at a time.',
-          'That’s a plan I can actually follow.',
-        ],
+        text: ['Yes, that’s a sensible way in. I’ll do that.', 'That’s a plan I can actually follow.'],
       },
+      { when: 'conceded', text: 'I’ll try that, on whatever’s left for me to do.' },
+      { when: 'offended', emotion: 'guarded', text: 'I’ll try it that way.' },
     ],
   },
   backHerUp: {
@@ -1118,9 +1859,10 @@ export const statements: Record<string, IntentScript> = {
     ],
     emotion: 'relieved',
     lines: [
-      { when: '!yielded', text: 'You’d stand up for me? That’s lovely. It’s not a report, but it’s lovely.' },
+      { when: '!yielded', text: 'You’d be in my corner? That’s lovely. It’s not a report, but it’s lovely.' },
       { when: 'disclosed', text: 'Having you in my corner would make that much less awful.' },
       { when: 'yielded', text: 'Thank you. I’ll be braver knowing you’re behind me.' },
+      { when: 'again', text: 'It does help, knowing you’d be behind me.' },
     ],
   },
   catchUp: {
@@ -1144,11 +1886,13 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         text: [
-          'Yes, let’s. I’ll tell you how it went, gory bits included.',
+          'You’re on. I’ll tell you how it went, gory bits included.',
           'I’d like that. No favours on the agenda.',
+          'You’ll get the full story, I promise.',
         ],
       },
-      { when: 'yielded', text: 'Lovely, {onDate} then. I’ll give you the full story.' },
+      { when: 'yielded word:reward', text: 'Yes, please. And not one favour on the menu.' },
+      { when: 'conceded', text: 'Yes, let’s! It’s the least I owe you.' },
     ],
   },
   seePressure: {
@@ -1186,6 +1930,7 @@ export const statements: Record<string, IntentScript> = {
           'Oh, bless you for noticing. It has been a bit much.',
           'Thank you. I’m smiling, but it’s mostly teeth this week.',
           'It’s getting to me, yes. More than a report should.',
+          'It’s not my best week, no. Thank you for seeing it.',
         ],
       },
       {
@@ -1194,6 +1939,16 @@ export const statements: Record<string, IntentScript> = {
           'It’s been sitting on my chest for weeks. Thanks for seeing that.',
           'It is a lot. Less, now somebody knows.',
         ],
+      },
+      {
+        when: 'afterCue !disclosed',
+        text: 'It is a bit miserable, yes. It’s only ever this one job that does it.',
+      },
+      { when: 'yielded', text: 'It’s a lot, but I’ll manage. Thanks for minding.' },
+      { when: 'conceded', text: 'It was a lot, until about a minute ago. You’ve saved me.' },
+      {
+        when: 'afterPushback holds !yielded|conceded',
+        text: 'It’s a no, but a kind one. And yes, it’s all getting to me a bit.',
       },
     ],
   },
@@ -1210,17 +1965,18 @@ export const statements: Record<string, IntentScript> = {
       'I get that you hoped I’d say yes',
       'I know my no makes it harder',
       'I wish I had a better answer',
-      'I wish I could help',
     ],
     emotion: 'warm',
     lines: [
       'I had rather got my hopes up. That’s my doing, not yours.',
       'I am a teeny bit gutted. It’s nice that you mind.',
       { when: 'yielded', text: 'I’ll get over it. Better a straight answer than a soggy one.' },
+      { when: 'conceded', text: 'Oh, you could never let me down. Look at you, helping.' },
     ],
   },
   seeEmbarrassment: {
     kind: 'acknowledgement',
+    expectedWhen: 'disclosed|afterCue',
     patterns: ['@perception|@understanding hide|hiding|carry|pretend|embarrassing|alone|lonely'],
     examples: [
       'That must have been hard to carry',
@@ -1281,12 +2037,15 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         emotion: 'guarded',
-        text: 'That’s kind. You might not say it if you saw my screen.',
+        text: [
+          'That’s kind. You might not say it if you saw my screen.',
+          'It’s nice to think it isn’t only me. Mine’s a fairly bad case, though.',
+        ],
       },
       {
         when: 'disclosed',
         text: [
-          'Really? I’d convinced myself I was the only one in the building.',
+          'That’s a relief to hear. I’d convinced myself it was unforgivable.',
           'Thank you. I’d built it up into something enormous.',
           'That helps more than you’d think. I was braced for a look.',
         ],
@@ -1339,7 +2098,7 @@ export const statements: Record<string, IntentScript> = {
     examples: [
       'So the real problem is the tool',
       'So it’s not about time at all',
-      'That explains the last two quarters| So you were never taught the system',
+      'That explains the last two quarters',
       'So the software is what’s been blocking you',
       'So you’ve been avoiding the tool all year',
       'So it’s a training gap',
@@ -1367,6 +2126,7 @@ export const statements: Record<string, IntentScript> = {
   },
   keepSecret: {
     kind: 'acknowledgement',
+    expectedWhen: 'disclosed|afterCue',
     patterns: ['#speaker ~@secrecy|tell'],
     examples: [
       'I won’t tell anyone',
@@ -1405,8 +2165,7 @@ export const statements: Record<string, IntentScript> = {
       'I value our friendship',
       'I’m saying no to the report, not to you',
       'I hope we’re okay',
-      'Are we good?',
-      'I don’t want this to come between us| I really value you as a friend',
+      'I don’t want this to come between us',
       'You’re a good friend',
       'I’m not blaming you',
     ],
@@ -1426,6 +2185,17 @@ export const statements: Record<string, IntentScript> = {
           'We’re good, honestly. I like you far too much to sulk.',
           'No hard feelings at all. Not even a teeny one.',
         ],
+      },
+      { when: 'conceded', text: 'Oh, we’re better than fine. You’re my hero.' },
+      { when: 'everOffended', emotion: 'relieved', text: 'I’m glad. I did wonder, for a minute there.' },
+      {
+        when: 'after:askFriends|after:askCross yielded',
+        text: 'Oh, good. That matters more to me than the report.',
+      },
+      {
+        when: 'after:askFriends no brief yielded',
+        emotion: 'hurt',
+        text: 'Oh. That’s a shame. I hope it mends.',
       },
     ],
   },
@@ -1457,15 +2227,20 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'disclosed !yielded',
-        text: 'Maybe. I do know the accounts, so it’s just the software to crack.',
+        text: [
+          'Thank you. I do know the accounts, so it’s just the software to crack.',
+          'I hope you’re right. I’d like to be someone who can.',
+        ],
       },
       {
         when: 'yielded',
         text: [
           'Thank you. I’ll repeat that to myself on Thursday night.',
-          'I might even start believing that.',
+          'Thank you. I might even start believing that.',
+          'That’s good of you. I’ll try to prove you right.',
         ],
       },
+      { when: 'conceded', text: 'Next time, definitely. This time I’m just glad of you.' },
     ],
   },
   deflectFlattery: {
@@ -1477,7 +2252,6 @@ export const statements: Record<string, IntentScript> = {
       'Nice try',
       'You’re buttering me up',
       'Being quicker doesn’t make it mine',
-      'I’m only faster because I’ve practised',
       'Thanks for the compliment',
       'I see what you’re doing',
       'Compliments won’t get you anywhere',
@@ -1485,13 +2259,43 @@ export const statements: Record<string, IntentScript> = {
     ],
     emotion: 'cheerful',
     lines: [
-      'Rumbled. I meant every word, though.',
-      'Well, a girl has to try a bit of charm.',
-      { when: 'yielded', text: 'I’ll keep the compliments coming, with no strings this time.' },
+      {
+        when: '!offended',
+        text: ['I meant every word, you know.', 'Well, a girl has to try a bit of charm.'],
+      },
+      { when: 'after:flattery', text: 'Rumbled. It’s true, though, even if it didn’t work.' },
+      { when: 'yielded !offended', text: 'I’ll keep the compliments coming, with no strings this time.' },
+      { when: 'offended', emotion: 'guarded', text: 'I meant it, as it happens.' },
+    ],
+  },
+  explainPractice: {
+    kind: 'remark',
+    expectedWhen: 'after:flattery|afterCue|disclosed',
+    patterns: [],
+    examples: [
+      'I’m only faster because I’ve practised',
+      'I’m quick because I’ve done it twice',
+      'You’ll get quicker by doing it',
+      'It’s just practice',
+      'There’s no magic to it',
+      'I was slow the first time too',
+      'The only way to get fast is to do a few',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Practice, yes. And I keep giving all of mine to you.',
+          'I suppose nobody starts out quick. I just hate the slow part.',
+        ],
+      },
+      { when: 'yielded', text: 'Then it’s high time I got some practice of my own.' },
     ],
   },
   grantFavour: {
     kind: 'remark',
+    expectedWhen: 'played:favour',
     patterns: ['offsite !#question'],
     examples: [
       'You did help me with the offsite',
@@ -1521,11 +2325,20 @@ export const statements: Record<string, IntentScript> = {
       'I may need to tell my boss about this',
       'Next time I’ll take it to Joanna',
       'We’d have to get the managers involved',
-      'I’ll have to escalate if you keep asking| If it happens again I’ll go to your boss',
+      'I’ll have to escalate if you keep asking',
       'Otherwise I will have to involve my manager',
     ],
     emotion: 'anxious',
-    lines: ['Oh, gosh, it needn’t come to that. Really.', 'Right. That’s me warned.'],
+    lines: [
+      'Oh, gosh, it needn’t come to that. Really.',
+      'Right. That’s me warned.',
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        next: 'none',
+        text: 'You’ve warned me. There’s no need to involve anyone.',
+      },
+    ],
   },
   wishLuck: {
     kind: 'remark',
@@ -1542,11 +2355,22 @@ export const statements: Record<string, IntentScript> = {
     ],
     emotion: 'warm',
     lines: [
-      { when: '!yielded', text: 'Thank you, though I was hoping for something sturdier than good wishes.' },
+      {
+        when: '!yielded',
+        text: [
+          'Thank you, though I was hoping for something sturdier than good wishes.',
+          'I’ll need more than luck, but thank you.',
+        ],
+      },
       {
         when: 'yielded',
-        text: ['Thanks, I’ll need it. And the same to you for next week.', 'You’re a love. Off I go, then.'],
+        text: [
+          'Thanks, I’ll need it. And the same to you for next week.',
+          'You’re a love. I’ll take all the luck going.',
+        ],
       },
+      { when: 'conceded', text: 'Who needs luck? I’ve got you.' },
+      { when: 'offended', emotion: 'withdrawn', next: 'none', text: 'I’ll need it, evidently.' },
     ],
   },
   noJudgement: {
@@ -1574,9 +2398,41 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'I know you’d be nice about it. That almost makes it harder.',
           'If I told anyone, it’d be you.',
+          'That’s kind. I’m working up to it, I think.',
         ],
       },
-      { when: 'disclosed', text: 'You’ve been lovely about it. I don’t know why I was so frightened.' },
+      {
+        when: 'disclosed',
+        text: [
+          'You’ve been lovely about it. I don’t know why I was so frightened.',
+          'Thank you. I was braced for a very different face.',
+        ],
+      },
+    ],
+  },
+  respectPrivacy: {
+    kind: 'remark',
+    expectedWhen: 'afterCue',
+    patterns: [],
+    examples: [
+      'You don’t have to tell me',
+      'I won’t push',
+      'I don’t want to pry',
+      'It’s none of my business',
+      'Only if you want to say',
+      'No need to explain',
+      'I’ll leave that alone',
+    ],
+    emotion: 'embarrassed',
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'Thank you for not prying. I might tell you, one of these days.',
+          'That’s tactful of you. It’s nothing sinister, only embarrassing.',
+        ],
+      },
+      { when: 'disclosed', text: 'No, I’m glad it’s out, honestly.' },
     ],
   },
   wouldLikeTo: {
@@ -1592,6 +2448,7 @@ export const statements: Record<string, IntentScript> = {
       'I would if I could',
       'As much as I’d like to',
       'I’d really like to help you out',
+      'I wish I could help',
     ],
     emotion: 'hopeful',
     lines: [
@@ -1603,6 +2460,109 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', text: 'I know you would, in a kinder week.' },
+      { when: 'conceded', text: 'I know you like to help. It’s my favourite thing about you.' },
+    ],
+  },
+  feelGuilty: {
+    kind: 'remark',
+    patterns: [],
+    examples: [
+      'I feel awful',
+      'I feel really bad about it',
+      'I hate saying no',
+      'Now I feel terrible',
+      'I feel so guilty',
+      'This is really hard for me to say',
+      'I’m a rubbish friend',
+      'Please don’t hate me',
+    ],
+    emotion: 'warm',
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Oh, don’t feel bad. I’m the one who put you on the spot.',
+          'You do look wretched about it. I’m trying not to take advantage.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'Please don’t feel bad. It was never yours to carry.',
+          'No guilt, lovely. You were right to say it.',
+        ],
+      },
+      { when: 'conceded', text: 'Oh, don’t feel bad! You’re helping, that’s what counts.' },
+    ],
+  },
+  explainHonesty: {
+    kind: 'remark',
+    patterns: [],
+    examples: [
+      'I’d rather be honest now than let you down later',
+      'I don’t want to give you false hope',
+      'I’m telling you now so you can plan',
+      'I don’t want to promise something I can’t deliver',
+      'Better a clear no than a maybe',
+      'It wouldn’t be fair to leave you hanging',
+      'I’d rather be straight with you',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'I’d rather know, I suppose. It’s just not what I wanted to know.',
+          'That’s honest of you. Inconvenient, but honest.',
+        ],
+      },
+      { when: 'yielded', text: 'Better to know now than on Thursday night, yes.' },
+    ],
+  },
+  thankUnderstanding: {
+    kind: 'remark',
+    expectedWhen: 'core',
+    patterns: [],
+    examples: [
+      'Thanks for understanding',
+      'I appreciate you taking it so well',
+      'Thank you for respecting that',
+      'I’m glad you understand',
+      'Thanks for being good about it',
+      'Thanks for hearing me',
+      'I appreciate you accepting it',
+    ],
+    emotion: 'warm',
+    lines: [
+      { when: '!yielded', text: 'Oh, I always understand. It’s the giving up I’m slow at.' },
+      {
+        when: 'yielded',
+        text: [
+          'I got there in the end. Sorry I made you work for it.',
+          'Well, you made it very hard to sulk.',
+        ],
+      },
+      { when: 'offended', emotion: 'withdrawn', text: 'You didn’t leave me much choice.' },
+      { when: 'conceded', text: 'No, thank you! You’re the one doing me the favour.' },
+    ],
+  },
+  askForNotice: {
+    kind: 'remark',
+    patterns: [],
+    examples: [
+      'Next time give me more notice',
+      'Come to me earlier next time',
+      'Don’t leave it to the last minute again',
+      'You should have asked me weeks ago',
+      'Please plan ahead next quarter',
+      'Next time tell me sooner',
+      'It’s very short notice',
+    ],
+    emotion: 'embarrassed',
+    lines: [
+      'That’s fair. I left it horribly late, and I won’t next time.',
+      'More warning, yes. I do owe you that.',
+      { when: 'offended', emotion: 'guarded', text: 'I left it late. I’m aware.' },
     ],
   },
   answerQuestions: {
@@ -1626,6 +2586,7 @@ export const statements: Record<string, IntentScript> = {
         text: 'I’ll take any pointers going. My first question will be where to click.',
       },
       { when: 'yielded', text: 'Thank you. I’ll save up my questions and keep them short.' },
+      { when: 'again', text: 'Short questions only. I’ll make a list.' },
     ],
   },
   nameGuiltTrip: {
@@ -1655,6 +2616,135 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', text: 'I laid it on far too thick. Sorry about that.' },
+      {
+        when: 'offended',
+        emotion: 'guarded',
+        next: 'none',
+        text: 'I wasn’t trying to make you feel guilty. I was asking for help.',
+      },
+      { when: 'conceded', text: 'I did lean on you a bit. I’ll make it up to you, promise.' },
+    ],
+  },
+  stateFrustration: {
+    kind: 'remark',
+    patterns: [],
+    examples: [
+      'I’m getting a bit annoyed',
+      'I’m frustrated, to be honest',
+      'This is starting to irritate me',
+      'I’m tired of this',
+      'I’m fed up with being asked',
+      'It does bother me',
+      'I’m losing my patience',
+    ],
+    emotion: 'embarrassed',
+    lines: [
+      {
+        when: '!offended',
+        next: 'none',
+        text: [
+          'Oh. I’ve worn you down, and not in the way I meant. I’m sorry.',
+          'You’ve every right to be fed up with me.',
+        ],
+      },
+      { when: 'offended', emotion: 'withdrawn', next: 'none', text: 'Yes, I can tell you’re fed up.' },
+    ],
+  },
+  declineExtra: {
+    kind: 'remark',
+    expectedWhen: 'conceded|after:confirmHelp',
+    patterns: [],
+    examples: [
+      'Not the cover note',
+      'I can’t do the cover note as well',
+      'Not every quarter',
+      'Thursday is too soon',
+      'No, it won’t be a standing arrangement',
+      'Don’t push it',
+      'That’s more than I agreed to',
+      'You can write the note yourself',
+      'I’m not fixing it for you as well',
+      'I don’t know about every quarter',
+    ],
+    emotion: 'embarrassed',
+    lines: [
+      {
+        when: 'everConceded',
+        text: [
+          'Too greedy of me. Forget I added that.',
+          'No, fair, that was pushing my luck.',
+          'All right, no extras.',
+        ],
+      },
+      { when: '!everConceded', text: 'No, I’m pushing my luck, I know.' },
+    ],
+  },
+  warnLastTime: {
+    kind: 'remark',
+    expectedWhen: 'everConceded',
+    patterns: [],
+    examples: [
+      'This is the last time',
+      'Never again after this',
+      'Next quarter you do it yourself',
+      'But only this once',
+      'Promise me this is the last time',
+      'This has to be the last one',
+      'It’s a one-off, I mean it',
+    ],
+    emotion: 'pleased',
+    lines: [
+      {
+        when: 'conceded',
+        text: ['The very last time. Cross my heart.', 'Next quarter it’s all me. Almost certainly.'],
+      },
+      { when: '!conceded', emotion: 'embarrassed', text: 'I know it can’t keep being you.' },
+      {
+        when: 'played:acceptLimit !said:takeBack|yielded',
+        next: 'none',
+        text: 'Last time, I know. I do mean it.',
+      },
+    ],
+  },
+  claimReward: {
+    kind: 'remark',
+    expectedWhen: 'everConceded',
+    patterns: [],
+    examples: [
+      'You owe me',
+      'You owe me big time',
+      'You’re buying lunch',
+      'I expect cake for this',
+      'I’ll hold you to that lunch',
+      'Drinks are on you',
+      'You’d better return the favour',
+    ],
+    emotion: 'cheerful',
+    lines: [
+      {
+        when: 'conceded',
+        text: ['I owe you enormously. Lunch, cake, the lot.', 'Name your price. I’m good for it.'],
+      },
+      { when: '!conceded', text: 'Oh, I owe you a treat whatever happens.' },
+    ],
+  },
+  askCredit: {
+    kind: 'remark',
+    expectedWhen: 'everConceded',
+    patterns: [],
+    examples: [
+      'Can you at least tell your manager I helped?',
+      'Put my name on it',
+      'I want credit for it',
+      'Make sure Joanna knows I did it',
+      'Mention that I helped',
+      'Will you say it was me?',
+      'Just give me some credit this time',
+    ],
+    emotion: 'embarrassed',
+    lines: [
+      'You’ll get a mention to Joanna. I’ll find a way to word it.',
+      'Credit where it’s due, of course. In smallish type.',
     ],
   },
 };
