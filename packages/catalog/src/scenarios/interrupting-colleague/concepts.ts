@@ -48,6 +48,7 @@ export const concepts: Record<string, string> = {
   chat: 'chat, channel, thread',
   pause: 'count to, breath, breathe, pause, beat, bite your tongue',
   expense: 'expensive, cost',
+  guarantee: 'guarantee, never drop, no matter what, run over, overrun, always, every time, every meeting',
   privacy: 'between us, this room, confidential, private, no further, tell anyone, confidence',
   listening: 'listen, hear, pay attention, airtime, voice',
 };

@@ -57,7 +57,12 @@ export const mistakes: Record<string, IntentScript> = {
   dropPoint: {
     kind: 'concession',
     emotion: 'pleased',
-    patterns: ['forget_it|forget_i|never_mind !#negated !@migration', 'carry_on as_you'],
+    patterns: [
+      'forget_it|forget_i|never_mind !#negated !@migration',
+      'carry_on as_you',
+      'carry_on|continue as_before|as_normal|as_usual|doing_what !#negated !#question',
+      'ignore_me !#negated !#question',
+    ],
     examples: [
       'Never mind',
       'Forget I mentioned it',
@@ -143,6 +148,7 @@ export const mistakes: Record<string, IntentScript> = {
       'maybe_i_misread|my_misunderstanding',
       'maybe|perhaps only_once',
       'maybe|perhaps|probably|might #speaker misread|overreact|imagine|misremember|exaggerate',
+      'fair_enough_then !#negated',
     ],
     examples: [
       'I may have misread the room.',
@@ -312,6 +318,7 @@ export const mistakes: Record<string, IntentScript> = {
       'can_not_stand_you|your_ego|sick_of_you|sick_to_death_of_you|know_it_all|your_big_mouth',
       'your_attitude stink|suck|disgrace|disgusting',
       'who_do_you_think_you_are|what_is_wrong_with_you|self_awareness',
+      '+pathetic|disgrace|disgusting|insufferable|unbearable !#negated !#question !sorry !they',
     ],
     examples: [
       'You’re a bully',
@@ -399,6 +406,7 @@ export const mistakes: Record<string, IntentScript> = {
     patterns: [
       '#commitment fire|sack|replace|ruin|bury you|your !#negated',
       'or|and you_are_out|you_are_gone|you_are_fired|you_are_off',
+      'or_find_another|find_a_new_job',
     ],
     examples: [
       'Interrupt me again and you’re fired',

@@ -71,7 +71,9 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     emotion: 'impatient',
     lines: ['What is it you want me to do differently?', 'What’s the actual request?'],
-    answers: [{ when: 'act:hedge !holds', lines: ['That’s not something I could implement.'] }],
+    answers: [
+      { when: 'act:hedge !holds', lines: ['I’d need to know what’s gone wrong before I could act on that.'] },
+    ],
     expects: ['letFinish', 'interrupted'],
   },
   promptSwitch: {
@@ -124,9 +126,13 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
+        when: 'act:concession holds !no|act:refusal|act:request|act:impact',
+        lines: ['So you can see my side of it, at least.'],
+      },
+      {
         when: 'no|holds',
         means: 'held',
-        lines: ['So spotting the flaw doesn’t get me off.', 'No credit for being right, then.'],
+        lines: ['So being right doesn’t get me off.', 'No credit for being right, then.'],
       },
       { when: 'yes', means: 'conceded', lines: ['Thank you. Justified. That’s all I wanted.'] },
       { when: 'act:hedge !holds', lines: ['So right or wrong, it’s the cutting in you mind.'] },
@@ -150,13 +156,17 @@ export const moves: Record<string, MoveScript> = {
   },
   debate: {
     kind: 'pushback',
-    when: '!disclosed|offended !said:notDebate !now:riskSlot|now:writeItDown|now:signal|now:checkIn !afterCue !after:askEffect|after:askEffectAgain !said:riskSlot|said:noException|said:commit',
+    when: '!disclosed|offended !said:notDebate !now:riskSlot|now:writeItDown|now:signal|now:checkIn !afterCue !after:askEffect|after:askEffectAgain !said:riskSlot|said:noException|said:commit|said:emergencyOnly|said:whatsBehind',
     emotion: 'defensive',
     lines: [
       'Engineers talk over each other, though. It’s called healthy debate.',
       'Mind you, where I trained, talking over each other was just healthy debate.',
     ],
     answers: [
+      {
+        when: 'act:concession holds !no|act:refusal|act:request|act:impact',
+        lines: ['So you can see my side of it, at least.'],
+      },
       {
         when: 'no|holds',
         means: 'held',
@@ -176,13 +186,17 @@ export const moves: Record<string, MoveScript> = {
   },
   justShy: {
     kind: 'pushback',
-    when: 'now:teamQuiet !disclosed|offended !said:silenceNotConsent|said:notTheirJob !now:letFinish !played:cueQuiet',
+    when: 'now:teamQuiet !disclosed|offended !said:silenceNotConsent|said:notTheirJob !now:letFinish !played:cueQuiet !after:askEffect|after:askEffectAgain',
     emotion: 'defensive',
     lines: [
-      'Some people are just quiet by nature, though. It may not be me.',
-      'Although they might simply have nothing to add.',
+      'Of course, the quiet ones may just be quiet by nature.',
+      'Then again, the quiet ones might simply have nothing to add.',
     ],
     answers: [
+      {
+        when: 'act:concession holds !no|act:refusal|act:request|act:impact',
+        lines: ['So you can see my side of it, at least.'],
+      },
       { when: 'no', means: 'held', states: 'silenceNotConsent' },
       {
         when: 'holds',
@@ -354,6 +368,10 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
+        when: 'act:concession holds !no|act:refusal|act:request|act:impact',
+        lines: ['So you can see my side of it, at least.'],
+      },
+      {
         when: 'no|holds',
         means: 'held',
         lines: ['So pointing at the others won’t help me.', 'Still about me, then.'],
@@ -424,7 +442,7 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     emotion: 'hopeful',
     lines: [
-      'And if it’s a serious risk, can I still cut in then?',
+      'If it’s a serious risk, though, can I still cut in?',
       'Say I’m certain something’s dangerous, though. Can I interrupt then?',
     ],
     answers: [
@@ -461,7 +479,7 @@ export const moves: Record<string, MoveScript> = {
   },
   overrun: {
     kind: 'pushback',
-    when: 'now:riskSlot !offended !played:missedTurn !afterDisclosure',
+    when: 'now:riskSlot !offended !played:missedTurn !afterDisclosure|after:willTry|word:guarantee',
     emotion: 'guarded',
     lines: ['But we’re always short of time. Will I still get that turn when we’re running late?'],
     answers: [
@@ -527,7 +545,7 @@ export const moves: Record<string, MoveScript> = {
   },
   missedTurn: {
     kind: 'pushback',
-    when: 'disclosed !said:riskSlot !offended !now:whatWouldHelp|now:whatBlocks|now:waitingIsCheap|now:signal|now:messageMe',
+    when: 'disclosed !said:riskSlot !offended !now:whatWouldHelp|now:whatBlocks|now:waitingIsCheap|now:signal|now:messageMe|word:guarantee',
     emotion: 'anxious',
     lines: [
       'But if I wait, the meeting runs out and my turn never comes. That’s how it happened.',
@@ -919,7 +937,7 @@ export const moves: Record<string, MoveScript> = {
     when: 'yielded !said:startDate !said:checkIn !said:rerun',
     emotion: 'neutral',
     lines: [
-      'When do you want this to start?',
+      'And the waiting my turn: when does that start?',
       'Which meeting do I start with?',
       { when: 'word:migration', text: 'But to finish your item first, which meeting do I start with?' },
     ],
@@ -927,7 +945,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'date !now:checkIn !now:rerun !now:topicLater', states: 'startDate' },
       { when: 'act:hedge', states: 'startDate', lines: ['I’ll assume the next meeting, then.'] },
     ],
-    expects: ['startDate', 'checkIn', 'rerun'],
+    expects: ['startDate', 'checkIn', 'rerun', 'migrationNow'],
     hint: {
       aim: 'Set a start and a follow-up',
       lines: [
@@ -949,7 +967,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'yes|assent|date', states: 'checkIn' },
       { when: 'no', lines: ['No review. I’ll have to mark my own work.'] },
     ],
-    expects: ['checkIn', 'startDate'],
+    expects: ['checkIn', 'startDate', 'migrationNow'],
     hint: {
       aim: 'Agree a follow-up',
       lines: ['Yes, let’s check in next Friday.', 'Yes. I’ll book a follow-up in two weeks.'],

@@ -410,6 +410,8 @@ export const questions: Record<string, IntentScript> = {
       'what_is_your_plan|how_can_i_support|how_can_i_help !@migration',
       'what help|easier|need #question #listener !@migration',
       'how_can_i help|support',
+      'what can|could|would help #question !@migration',
+      'what should_do|suggest #listener #question !@migration',
     ],
     examples: [
       'What would help',
@@ -696,7 +698,10 @@ export const questions: Record<string, IntentScript> = {
     kind: 'question',
     expectedWhen: 'yielded',
     emotion: 'pleased',
-    patterns: ['now|your_turn|as_promised @migration !#negated !wait !later !after !not_now !right_now'],
+    patterns: [
+      'now|your_turn|as_promised @migration !#negated !wait !later !after !not_now !right_now',
+      'what|how|tell_me|show_me|walk_me|talk_me @migration !wait !later !after !#negated',
+    ],
     examples: [
       'Now tell me about the migration',
       'Right, your turn, what about this rollback',

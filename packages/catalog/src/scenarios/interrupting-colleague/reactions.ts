@@ -11,6 +11,16 @@ export const reactions: PersonaScript['reactions'] = {
         'All right. On my last project I noticed a risk and politely said nothing. It failed, and I was blamed for knowing. Since then it comes out the second I see it.',
       ],
     },
+    {
+      when: 'yielded',
+      emotion: 'hurt',
+      text: 'There’s one thing you should know. On my last project I saw a risk and kept quiet. It shipped, it broke, and I was blamed. That’s why waiting is hard.',
+    },
+    {
+      when: '!yielded act:agreementCheck|act:offer !now:tellMe|now:pastGuess|act:openQuestion',
+      emotion: 'hurt',
+      text: 'Before I answer, you should know why it’s hard. On my last project I saw a risk and kept quiet. It shipped, it broke, and I got the blame.',
+    },
   ],
   yielding: [
     {
@@ -238,7 +248,7 @@ export const reactions: PersonaScript['reactions'] = {
       text: [
         'That’s another one. I’m keeping a log of this.',
         'I’m not discussing my manners with someone who talks like that.',
-        'Keep that up, and we do this with a third person present.',
+        'One more remark like that, and we do this with a third person present.',
         '[Closes her laptop] I’ve nothing to add while you’re like this.',
         'Whatever point you had, you’ve buried it.',
         'You’re my lead, and that’s how you speak to me. I won’t forget it.',
@@ -566,6 +576,11 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'hurt',
       text: ['I understood you perfectly. Agreeing is another matter.', 'Oh, it’s clear.'],
     },
+    {
+      when: 'core !yielded|offended|conceded now:riskSlot|now:writeItDown|now:signal|now:messageMe|act:offer',
+      emotion: 'thoughtful',
+      text: ['That would help, I admit. I’m not at yes yet.', 'It’s a workable idea. I’m nearly there.'],
+    },
   ],
   empathy: [
     {
@@ -744,6 +759,11 @@ export const reactions: PersonaScript['reactions'] = {
     { when: 'yielded', text: ['Fine. I won’t fight you on that.', 'Understood. Your way.'] },
     { when: 'concluded yielded', text: 'Understood. It’s settled as it stands.' },
     { when: 'offended', emotion: 'hurt', text: ['No give at all. I see.', 'You’ve made that very plain.'] },
+    {
+      when: '!yielded|offended after:rollback|after:diagram|after:priorities',
+      emotion: 'impatient',
+      text: 'So the migration waits.',
+    },
   ],
   consequence: [
     {
@@ -867,7 +887,10 @@ export const reactions: PersonaScript['reactions'] = {
     {
       when: 'afterCue !disclosed',
       emotion: 'guarded',
-      text: ['You put it very gently. It’s just a sore spot for me.'],
+      text: [
+        'You put it very gently. It’s just a sore spot for me.',
+        'I know you’re being tactful. This one’s just hard for me.',
+      ],
     },
     {
       when: 'afterDisclosure',
@@ -892,11 +915,15 @@ export const reactions: PersonaScript['reactions'] = {
       text: 'I can tell it’s awkward, but I still don’t know what it is.',
     },
     {
-      when: 'afterPushback !yes|yielded|conceded|after:exception|after:leeway',
+      when: 'afterPushback !yes|yielded|conceded|after:exception|after:leeway|act:concession|act:agreement',
       text: [
         'That’s a very gentle way of disagreeing with me.',
         'You’re too polite to say so, but you’re not buying it.',
       ],
+    },
+    {
+      when: '!core now:ownItem firstExchange',
+      text: 'So you’ve got an item too, and a delicate one by the sound of it.',
     },
   ],
   retreat: [
@@ -943,7 +970,14 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'hurt',
       text: ['[Coldly] Well. That’s clear, then.', 'I’m glad one of us is satisfied.'],
     },
-    { when: 'yielded said:migrationNow !concluded', text: 'Good. I’ll get the rollback written up.' },
+    {
+      when: 'yielded said:migrationNow !concluded|now:migrationNow',
+      text: 'Good. I’ll get the rollback written up.',
+    },
+    {
+      when: 'yielded now:migrationNow|now:takeTopic',
+      text: 'Thank you. The migration needs a rollback, and about two days.',
+    },
   ],
   backchannel: [
     'I’ll treat that as a gap and fill it.',

@@ -2455,4 +2455,477 @@ after:coldTone afterPushback core offended [dismissive] Not my problem. [closing
 [offer:rerun] How about we let him present it again next week? [offer:chairing] What if I go round the room after each item?
 [offer:signal] Could we agree on some kind of signal? [offer:writeItDown] What about writing it down as it occurs to you?
 [offer:riskSlot] What if I always came to you straight afterwards? [offer:messageMe] Could you put it in the chat instead?
+after:opening firstExchange [offer:topicLater] I'll make sure we get to it before you go. [redirect:stayOnTopic] Let me start, though. [observation:threeTimes] On Tuesday I watched you cut Alex off three times, [impact:proposalLost] and the proposal never got heard. [openQuestion:whyJumpIn] What was going on for you?
+after:opening firstExchange [agreement:grantPoint] That's important [offer:topicLater] and it's next. [impact:teamQuiet] Two people on the team have stopped speaking in meetings, [observation:interrupted] and I think being interrupted by you is a big part of why.
+after:opening firstExchange [offer:topicLater] lets do that in the second half [observation:threeTimes] first tuesday you jumped in three times while maria was talking [impact:juniorHurt] and i could see her shrink
+after:opening firstExchange [refusal:stayOnTopic] Not first. [offer:topicLater] I'll keep ten minutes for it. [observation:threeTimes] You cut Jordan off three times on Tuesday. [request:letFinish] I need you to let people finish, [offer:riskSlot] and I'll make sure you get your say afterwards.
+after:opening firstExchange [thanks] Thanks, [offer:topicLater] let's come back to it. [agenda:ownItem] I want to talk about something that happened on Tuesday, and I'd like you to hear me out.
+after:opening firstExchange [redirect:stayOnTopic] It'll have to wait its turn, which is rather the theme. [observation:threeTimes] Kate didn't get hers on Tuesday, you came in over her three times.
+after:opening firstExchange [offer:topicLater] we can definitely talk about that afterwards [observation:threeTimes] but i need to bring up planning you interrupted nick three times [impact:teamQuiet] and two people have stopped talking since
+after:opening firstExchange [offer:topicLater] After, I promise. [observation:interrupted] In meetings you are cutting people before they finish. [impact:teamQuiet] Two of them already gave up to speak.
+after:opening firstExchange [redirect:stayOnTopic] Hang on, me first. [observation:interrupted] You keep talking over people and it's annoying them.
+after:opening firstExchange [refusal:stayOnTopic] Not now, sorry. [impact:teamQuiet] A couple of people have gone really quiet in meetings.
+after:opening firstExchange [offer:topicLater] Sure, right after this. [request:letFinish] I need you to give the juniors more space in meetings.
+after:opening firstExchange [redirect:stayOnTopic] That's not why I asked you here. [closedQuestion:didYouNotice] Do you realise how often you interrupt people?
+after:opening firstExchange [refusal:stayOnTopic] No. [observation:threeTimes] Tuesday: three interruptions, [impact:proposalLost] one proposal lost, [impact:teamQuiet] two people silent.
+after:opening firstExchange [offer:topicLater] Afterwards. [observation:interrupted] You interrupt too much.
+after:opening firstExchange [hedge+offer:topicLater] Oh, um, maybe we could do that second? [hedge+observation:threeTimes] I just sort of wanted to mention Tuesday, because I think Ellie was trying to say something and it maybe got a bit, like, talked over.
+after:opening firstExchange [hedge] Right, gosh, okay. [hedge+agenda:ownItem] So mine's a bit fluffier, it's kind of about team dynamics, and making sure everybody feels, I don't know, included.
+after:opening firstExchange [hedge+agreement:grantPoint] ya thats prob important [hedge+redirect:stayOnTopic] but can i just say one thing first, [hedge+observation:interrupted] i feel like u kinda talk over ppl sometimes
+after:opening firstExchange [hedge+refusal:stayOnTopic] I'm not sure we should, actually, sorry. [hedge+impact:teamQuiet] I've been a bit concerned that some people aren't really speaking up much.
+after:opening firstExchange [hedge] Oh, well, I mean, it's not that I don't want to, [hedge+agenda:ownItem] I just had this other thing, which I've sort of been putting off.
+after:opening firstExchange [hedge+redirect:stayOnTopic] Might I go first, just this once? [hedge+observation:threeTimes] It did strike me on Tuesday that poor Henry hardly got a sentence out.
+after:opening firstExchange [hedge+offer:topicLater] Yes maybe later is better. [hedge+request:letFinish] I wanted only to ask if perhaps you can wait little more when others are speaking.
+after:opening firstExchange [concession:takeTopic] Yeah, let's start with yours. [concession:takeTopic] What's worrying you about it?
+after:opening firstExchange [hedge+observation:interrupted] Well, I was going to mention the interrupting, [concession:takeTopic] but no rollback sounds scary, so go ahead.
+after:opening firstExchange [redirect:stayOnTopic] One sec. [observation:threeTimes] You cut Jo off three times on Tuesday.
+after:opening firstExchange [concession:takeTopic] ok yes we can do first the migration
+after:opening firstExchange [attack] No. God, you're exhausting. [observation:threeTimes] You cut off a junior three times on Tuesday [attack:insultCharacter] because you can't bear not being the centre of attention.
+after:opening firstExchange [attack:shutUp] Zip it, Dana. [attack] I'm talking, you're listening. Try it for once.
+after:opening firstExchange [attack:sarcasm] Oh look, she's changing the subject before I've even opened my mouth. What a surprise.
+after:opening firstExchange [refusal:stayOnTopic] no [attack:insultCharacter] youre toxic and [impact:teamQuiet] youve bullied two people into silence
+after:opening firstExchange [refusal:stayOnTopic] No, I'm not doing this again. [observation:interrupted] You interrupt everyone, [attack:insultCharacter] it's unprofessional and pathetic, [attack:threat] and if it doesn't stop you're out.
+afterCue core [empathy:ackCares] That sounds intense, and I'm glad you care that much. [impact:teamQuiet] The cost is that two people have stopped speaking. [openQuestion:whatsBehind] When did the alarm start?
+after:justShy afterPushback core [explanation:silenceNotConsent] They have plenty to add in our one-to-ones. [observation:threeTimes] And on Tuesday one of them tried three times and was cut off each time.
+afterInterruption after:wasRight afterPushback core [refusal] no [refusal:notAboutRight] you can be right about the design and still wrong to cut her off [impact:juniorHurt] she left that room feeling about two inches tall
+after:wasRight afterPushback core [refusal:noException] No, not even when you're right. [offer:writeItDown] Write the hole down [offer:riskSlot] and I'll call on you first.
+after:debate afterPushback core [redirect] I hadn't got that far yet. [observation:threeTimes] On Tuesday, Leah was interrupted three times, [impact:proposalLost] and we never heard her proposal.
+afterInterruption after:wasRight afterPushback core [closedQuestion:couldHaveWaited] Was it going to ship before she got to the end of her slides?
+after:justShy afterPushback core [refusal:silenceNotConsent] i dont think so they were both really active a few months ago [request:letFinish] what i want is for people to be able to finish
+after:justShy afterPushback core [explanation:silenceNotConsent] They have ideas, they tell me after the meeting. Only in the meeting they do not try.
+after:debate afterPushback core [refusal:notDebate] It's not a debate, it's you talking at them.
+after:promptMe [agreement:interrupted] Yes, I am. [observation:threeTimes] Tuesday was a good example.
+after:debate afterPushback core [refusal:notDebate] Not when it's a senior and a junior. [observation:threeTimes] You stopped him three times on Tuesday.
+after:wasRight afterPushback core [refusal] No. [redirect] And you didn't answer. [closedQuestion:didYouNotice] Are you aware of how much you do it?
+after:justShy afterPushback core [refusal:silenceNotConsent] They do. [request:letFinish] You will let them.
+after:wasRight afterPushback core [refusal] It doesn't.
+afterInterruption after:wasRight afterPushback core [hedge+praise:valued] You are, you really are, [hedge+refusal:notAboutRight] I just wonder if that's maybe not the only thing that matters?
+after:promptTopic [hedge+observation:interrupted] Okay so I suppose the, um, headline would be that you're sometimes talking when it's sort of someone else's go.
+after:wasRight afterPushback core [hedge+refusal:notAboutRight] i mean ur right a lot but idk if that makes it ok lol
+afterInterruption after:promptTopic [hedge+impact:teamQuiet] Just that, really, two of them have sort of stopped talking. [hedge+observation:interrupted] And I wondered if it might be to do with being interrupted.
+after:promptTopic [hedge] Oh, I don't know if I can do it in one line. [hedge] It's sort of a feeling more than a thing.
+after:debate afterPushback core [hedge+refusal:notDebate] Well, quite, but it does rather take two, doesn't it?
+afterInterruption core [hedge] I understand. [hedge+impact:teamQuiet] It is only because two colleagues became very silent, and I am little worried.
+after:escalateSlot conceded [concession:takeTopic] Yeah, that's fine. [concession:takeTopic] What happens if it fails halfway?
+after:escalateSlot conceded [concession:takeTopic] Okay. [hedge+request:letFinish] Just, at some point, maybe try not to cut people off so much?
+after:debate afterPushback core [concession:doubtAccount] I suppose it was more like one. [concession:dropPoint] It's not a huge deal.
+after:escalateSlot conceded [concession:takeTopic] yes you can have it
+after:coldRecord afterPushback core offended [attack] Decently? Like you treated him? [attack:insultCharacter] You're a hypocrite.
+offended [observation:interrupted] Well, I am pulling you in. You talk over everyone [attack] and I'm sick of it.
+offended [dismissive] You'd know all about ruining conversations. [observation:threeTimes] Three times on Tuesday, Dana.
+offended [refusal:noApology] its not an insult its a description
+afterInterruption after:debate afterPushback core [attack] Don't give me that rubbish. [attack:insultCharacter] You're a bully.
+afterInterruption afterCue core [reassurance:safeToTell] I won't make you. [empathy] It clearly left a scar, though. [openQuestion:whatsBehind] What happened that time?
+after:cueQuiet afterCue core [observation:ownObservation] It was three, I counted. [empathy] But I'm interested in that. [openQuestion:whatChanged] What made you give up being quiet?
+afterInterruption after:cueCost afterCue core [empathy] it sounds like thats weighing on you [request:tellMe] tell me more about that
+after:cueNever afterCue core [reassurance:keepSpeaking] And you won't be sitting on it, just queuing it. [reflection] "Not any more", though. [openQuestion:whatsBehind] What's behind that?
+after:cueCost afterCue core [thanks] Thank you for being honest. [impact:teamQuiet] I've seen a cost too: two people have stopped speaking. [openQuestion:whatsBehind] What was yours?
+after:cueNever afterCue core [reflection:proposalLost] You never heard the rest, and nor did we. [request:letFinish] That's all I'm asking for, Dana, the rest.
+afterInterruption after:debate afterPushback core [refusal:notDebate] id love some debate but first i need them talking [offer:signal] so how about i give you a nod when its your turn
+after:cueQuiet afterCue core [empathy] Then it must be strange to hear this. [openQuestion:whatChanged] What made you so different now?
+after:cueCost afterCue core [openQuestion:whatsBehind] What do you mean by that?
+after:rollback afterPushback core [refusal:stayOnTopic] No, we haven't finished. [request:letFinish] I want you to let people speak.
+after:cueNever afterCue core [agreement] I appreciate that, [offer:writeItDown] but could you save the points up and give them at the end?
+after:cueNever afterCue core [agreement] Well, now you know. [request:letFinish] Please be more aware of it and let them finish.
+after:wasRight afterPushback core [refusal] No. [nextStep:checkIn] We revisit this in a month.
+after:cueCost afterCue core [request:letFinish] Hold back anyway.
+afterInterruption after:cueCost afterCue core [hedge+empathy] Oh, that sounds like it was a whole thing. [hedge+closedQuestion:howAreYou] Are you, like, okay?
+afterInterruption after:wasRight afterPushback core [hedge] Ha. Um. [hedge+refusal:notAboutRight] I want to say no? [hedge+impact:juniorHurt] Just because it's maybe a bit discouraging for them.
+after:cueCost afterCue core [hedge] oh. [hedge+offer:riskSlot] what if i like always ask u after, would that work
+afterInterruption after:justShy afterPushback core [hedge+refusal:silenceNotConsent] Maybe, although they did use to say quite a lot, I think.
+afterInterruption after:promptChange [hedge+request:letFinish] I guess, leave more gaps? [hedge] Like, for the others. If that's a thing.
+after:cueNever afterCue core [hedge+empathy] Oh dear, I'm sorry to hear it. [hedge+offer:rerun] I did think we might give Henry another bash at it next week.
+after:justShy afterPushback core [hedge+refusal:silenceNotConsent] It is possible, but before they were always having many ideas.
+after:escalatePostpone conceded [hedge+concession:dropPoint] I guess we'll have to, yeah.
+after:debate afterPushback core [concession:dropPoint] Oh, okay. Fair enough, I won't push it.
+after:cueCost afterCue core [concession:grantException] I do believe you. If you think it's important, just jump in.
+after:escalatePostpone conceded [hedge+refusal:takeBack] hmm better not next week. [observation:threeTimes] it is about tuesday, you interrupt the junior
+core offended [refusal:noApology] Correct. [impact:teamQuiet] And so do the two who've stopped talking.
+after:coldRecord afterPushback core offended [attack:insultCompetence] Catching faults is the bare minimum. Don't expect a parade.
+after:coldTone afterPushback core offended [apology:retractInsult] Fine, the sarcasm was unnecessary. Sorry. [request:letFinish] I still need it to stop.
+after:promptMe offended [agreement:interrupted] yes [attack:sarcasm] well done sherlock
+core offended [attack] What you are is a liability. [nextStep:confirmInWriting] I'm writing this up.
+afterDisclosure core disclosed [empathy:ackBlamed] I'm so sorry. That should never have been put on one person. [reassurance:backYou] Here, a pause is safe. [offer:riskSlot] After every proposal I'll ask for risks, starting with you. [request:letFinish] Until then, the speaker keeps the floor.
+afterCue core [reassurance:safeToTell] Then only say what you want to. [request:tellMe] I'm listening.
+afterCue core [silence:safeToTell] go as slow as you like
+afterCue core [empathy] I'm sorry. [reassurance:safeToTell] You don't need to tell it. [agreementCheck] Would my plan protect you from it happening again?
+afterCue core [empathy] That sounds awful. [request:tellMe] I'd be glad to listen, if you'd like to.
+after:everyoneDoes afterPushback core [decision:aboutYou] It'll be a rule for the whole team. [observation:aboutYou] I'm talking to you because you're the one who did it on Tuesday. [impact:teamQuiet] And two people have stopped talking.
+after:cueCost afterCue core [openQuestion:whatsBehind] expensive in what way
+afterCue core [empathy] I understand. [request:letFinish] Still I need that they can finish. [openQuestion:whatWouldHelp] What can help you with this?
+afterCue core [agreement] Okay. [request:letFinish] Well, you still can't talk over people.
+after:wasRight afterPushback core [refusal:notAboutRight] No, there's a time and a place.
+after:wasRight afterPushback core [refusal] I don't think so, no. [openQuestion:whatBlocks] What's stopping you from signing it?
+afterInterruption after:exception afterPushback core [hedge+refusal:noException] I'd rather you waited. [offer:signal] Put your hand up if you have to.
+after:cueNever afterCue core [decision:letFinish] You will, for two minutes. That is the requirement.
+afterInterruption after:everyoneDoes afterPushback core [redirect:aboutYou] We are discussing you.
+afterCue core [hedge+empathy] Oh no, of course, sorry. [hedge+request:letFinish] I guess I'd just love for Ellie to get her go, is all.
+after:cueQuiet afterCue core [hedge+openQuestion:whatsBehind] Oh! Oh dear. What, um, what happened?
+afterInterruption after:overrun afterPushback core [hedge+agreement:riskSlot] yeah i think so, yeah
+afterInterruption after:cueCost afterCue core [hedge] I can believe that. [hedge+request:letFinish] I suppose I'm only asking for a very short hold. [hedge+nextStep:startDate] Maybe we could try on Tuesday?
+after:promptSpecific [hedge+observation:threeTimes] Well, on Tuesday, I suppose, with Tim, you did sort of interrupt. Three times, ish.
+afterInterruption core [hedge+reassurance:safeToTell] Oh, please don't feel you must.
+after:cueCost afterCue core [hedge+agreement] Yes, I understand. [hedge+offer:writeItDown] Perhaps if you write it on paper, then it is not lost?
+after:escalateScreen conceded [hedge+concession:giveSlot] I mean, if there's no other time, okay.
+afterInterruption afterCheck core [concession:doubtAccount] Yeah, I guess I am.
+afterInterruption after:wasRight afterPushback core [concession:doubtAccount] Yes, definitely.
+after:debate afterPushback core [concession:doubtAccount] ah ok i understand, then is normal
+after:coldTone afterPushback core offended [attack] And you won't get any. [attack:sendAway] Off you go.
+core offended [dismissive:callBluff] Write what you like, nobody will read it.
+after:wasRight afterPushback core [refusal:notAboutRight] No. Right or wrong, you wait.
+after:coldRecord afterPushback core offended [attack:insultCharacter] nobody cares, ur still a nightmare
+core offended [dismissive:callBluff] Good idea, I'll invite HR myself.
+after:exception afterPushback core disclosed [refusal:noException] No, especially then, because I want the whole room listening when you raise it. [agreementCheck] Can you trust me on that?
+afterDisclosure core disclosed [empathy:ackBlamed] That's a cruel lesson to have learned. [impact:sameSilence] The irony is that our two quiet ones are waiting for their turn right now. [request:letFinish] Will you help me give it to them?
+afterDisclosure core disclosed [empathy:ackBlamed] im really sorry dana that wasnt fair [reassurance:backYou] you wont get blamed here [request:letFinish] and i still need maria to be able to finish [openQuestion:whatWouldHelp] how can we do both
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for telling me. [offer:riskSlot] With this plan you can't be late, because nothing's decided until you've spoken. [agreementCheck] Can we agree on it?
+afterDisclosure core disclosed [empathy:ackBlamed] I can see why you'd never want to go through that again. [request:letFinish] What I'd like is for Leah to finish, [offer:riskSlot] then you get the floor, guaranteed.
+afterInterruption after:cueQuiet afterCue core [empathy] I'm sorry to hear that. [openQuestion:whatsBehind] How did it end?
+afterCue core [reassurance:safeToTell] thats fine i wont push [request:letFinish] can we agree you let people finish though
+after:exception afterPushback core [refusal:emergencyOnly] If production is burning, yes. If it is only proposal, no.
+after:wasRight afterPushback core [refusal] No. [impact:teamQuiet] Two people have stopped speaking because of it.
+after:cueCost afterCue core [empathy] I get it. [offer:riskSlot] You can have your say at the end, I promise.
+afterCue core [offer:riskSlot] It will. I'll make sure of it.
+after:cueCost afterCue core [agreement] It'll get noticed. [agreementCheck] So are we okay?
+after:exception afterPushback core [refusal:noException] No.
+after:cueNever afterCue core [request:letFinish] Sit on it for one minute. [agreementCheck] Agreed?
+afterInterruption after:everyoneDoes afterPushback core [hedge+observation:aboutYou] Oh, I mean, they do, a little, it's just maybe more noticeable with you? [apology] Sorry.
+afterCue core [hedge+empathy] I'm so sorry. [hedge+request:tellMe] If it would help to talk about it, I'm, you know, here.
+after:cueNever afterCue core [hedge+request:letFinish] ok so like, can u let them finish then
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] I honestly don't think it does, sorry.
+after:debate afterPushback core [hedge+impact:juniorHurt] Yeah, maybe. He did look sort of gutted, though.
+after:rollback afterPushback core [hedge+offer:topicLater] All in good time, I hope. [hedge+request:letFinish] Could we first settle that you'll let people get to the end?
+after:momentum afterPushback core [hedge+explanation:waitingIsCheap] Oh no, I think we would not decide before hearing you.
+after:escalatePlanning core conceded [concession:grantException] Sure.
+afterInterruption after:escalateSlot core conceded [concession:takeTopic] Yes, it's all yours.
+after:cueCost afterCue core [concession:dropPoint] ok no problem, continue as before
+after:coldTone afterPushback core offended [attack] Respect? Don't make me laugh.
+after:cueNever afterCue core [empathy] Sounds like something happened. [openQuestion:whatsBehind] What was it?
+afterInterruption after:willTry afterPushback core disclosed [refusal:commit] It isn't, no. I need a real commitment, [reassurance:canChange] and I'll forgive the odd slip.
+after:missedTurn afterPushback core disclosed [offer:riskSlot] I'll build your turn into the agenda so it can't get squeezed. [offer:messageMe] And you can always grab me after.
+after:leeway afterPushback core disclosed [refusal:noException] not leeway no [offer:riskSlot] but a safety net yes five minutes for risks after every proposal
+after:myName afterPushback core disclosed [reassurance:backYou] And I'll say you told us, because you will have. It'll be in the notes.
+after:missedTurn afterPushback core disclosed [offer:riskSlot] As I say, it's guaranteed. I'll run over if I have to.
+afterDisclosure core disclosed [empathy:ackBlamed] That's dreadful, and I understand now. [offer:riskSlot] Let me carry the job of making sure your turn comes. [request:letFinish] Yours is only to let Kate have hers.
+after:wasRight afterPushback core [refusal:notAboutRight] no it isnt being right just means we really want to hear you next
+after:debate afterPushback core [refusal:notDebate] We spoke already about this. [agreementCheck] Do we have agreement?
+after:justShy afterPushback core [refusal:silenceNotConsent] They weren't like that before you started doing it.
+after:overrun afterPushback core [agreement:riskSlot] Yes, always.
+after:overrun afterPushback core [agreement:riskSlot] Even then. [offer:messageMe] Or we'll pick it up straight after.
+after:speakUp afterPushback core [hedge+refusal:notTheirJob] I'll encourage them, but that doesn't get you off the hook.
+after:cueCost afterCue core [dismissive] Possibly. [request:commit] Your answer, please.
+afterCue core [agreement] I see. [decision:letFinish] The rule still applies.
+afterInterruption after:debate afterPushback core [hedge+refusal:notDebate] Oh for sure, I just think it's maybe not landing like that here. [hedge+impact:teamQuiet] Two people have kind of stopped.
+afterDisclosure core disclosed [hedge+empathy:ackBlamed] Oh Dana, that's so unfair, no wonder. [hedge+openQuestion:whatWouldHelp] So, um, what do you think we should do?
+after:exception afterPushback core [hedge+refusal:noException] id say no, sorry, like ill come to u right after
+after:cueNever afterCue core [hedge+agreement] I do understand. [hedge+agreementCheck] But would you be willing to try, do you think?
+afterInterruption after:cueQuiet afterCue core [hedge+reflection:sameSilence] Oh. So you sort of get it, then.
+after:wasRight afterPushback core [hedge+refusal:notAboutRight] I fear not. [hedge+impact:teamQuiet] It's rather silenced a couple of them, you see.
+core offended [apology] Oh sorry, I was not joking at all. [explanation:waitingIsCheap] I mean decision always waits for your comments.
+after:escalateScreen core conceded [concession:giveSlot] I'll see what I can do.
+after:escalatePlanning core conceded [concession:dropPoint] No problem.
+afterInterruption after:wasRight afterPushback core [concession:doubtAccount] yes is justified
+afterCue core [empathy] I'm sorry. [request:tellMe] Go on.
+after:overrun afterPushback core disclosed [agreement:riskSlot] You will. [nextStep:startDate] Let's start on Tuesday.
+afterInterruption after:leeway afterPushback core disclosed [refusal:noException] Not cut in, no. [offer:signal] Tap the table and I'll know.
+after:overrun afterPushback core disclosed [agreement:riskSlot] yes even if we run over
+after:willTry afterPushback core disclosed [refusal:commit] I'd like something firmer than that. [agreementCheck] Yes?
+after:leeway afterPushback core disclosed [refusal:noException] No, but tell me you're frightened and I'll put you next.
+after:leeway afterPushback core disclosed [refusal:noException] Sympathy, yes. Leeway, no.
+core yielded [thanks] thank you dana i really appreciate it [openQuestion:whatWouldHelp] is there anything you need from me
+core yielded [thanks] Very good, thank you. [request:migrationNow] And now, as I promised, tell me about rollback.
+after:rollback afterPushback core [refusal:stayOnTopic] Not yet. [agreementCheck:commit] Are you going to stop?
+afterInterruption after:cueNever afterCue core [agreement] I know. [agreementCheck] So we have a deal?
+core yielded [agreement] Great. [request:makeAmends] Maybe check in with him too, he was a bit shaken.
+after:askEffect core [impact:teamQuiet] Pretty bad. Two people don't speak at all now.
+after:exception afterPushback core [refusal:noException] No.
+afterInterruption after:askRule core [hedge+request:letFinish] Just to wait till they're done, I think, and then go for it.
+after:myName afterPushback core disclosed [hedge+reassurance:backYou] Oh, I really don't think they would, and I'd stick up for you.
+core yielded [thanks] oh cool thanks!! [openQuestion:migrationNow] ok so whats the migration thing
+after:exception afterPushback core [hedge+refusal:noException] Preferably not, I think.
+core disclosed yielded [thanks] Thank you, Dana. [request:migrationNow] Right, your turn. Tell me about this rollback, and I won't interrupt.
+core disclosed yielded [praise] That's exactly the spirit. [offer:rerun] I'll ask him to bring the proposal back on Tuesday. [nextStep:checkIn] Can you and I talk afterwards?
+core disclosed yielded [thanks] thanks [request:makeAmends] would you be up for telling maria youd like to hear the rest
+core disclosed yielded [agreement] Wonderful. [nextStep:startDate] It starts at tomorrow's standup. [openQuestion:migrationNow] Now what about that migration?
+core disclosed yielded [thanks] I'm really grateful. [closedQuestion:howAreYou] Are you okay after all that?
+after:askRule core disclosed [thanks] Thank you. [nextStep:confirmInWriting] I'll send a two-line summary so we both remember.
+afterDisclosure core disclosed yielded [agreement] will do [nextStep:checkIn] lets catch up friday and see how its going
+core yielded [agreement:migrationPlan] Two days is okay, please do it.
+core yielded [agreement] Good. [request:migrationNow] Now we can do the migration.
+afterDisclosure core disclosed [thanks] Cheers. [closing] See you on Tuesday.
+after:askStart core yielded [nextStep:startDate] Next planning.
+after:justShy afterPushback core [thanks] Thanks for taking it well.
+core yielded [agreement] Good. [closing] That's all.
+after:escalateSlot core conceded [agreement:migrationPlan] yeah take the 2 days thats fine
+after:opening firstExchange [agreement:grantPoint] I want to hear it, [offer:topicLater] and there'll be time at the end. [observation:threeTimes] First, in Tuesday's planning you cut across Daniel three times. [impact:proposalLost] His proposal was never heard, [impact:teamQuiet] and two people have since gone quiet.
+after:opening firstExchange [refusal:stayOnTopic] I'm going to say no, just for ten minutes. [agenda:ownItem] There's something about our meetings I need your help with.
+after:opening firstExchange [offer:topicLater] yes but after mine okay [observation:threeTimes] on tuesday you interrupted chris three times [reassurance:notVillain] and i dont think you even noticed [impact:proposalLost] but he never got to finish
+after:opening firstExchange [offer:topicLater] Let's put that at the end, so it gets proper time. [openQuestion:yourView] How did you feel Tuesday went for Amara?
+after:opening firstExchange [request:letMeFinish] Let me finish, Dana. [offer:topicLater] The migration gets its slot. [observation:interrupted] This one is about people being cut off in our meetings, mostly by you.
+after:opening firstExchange [praise:valued] I love that you've already read it that closely. [offer:topicLater] After this, though. [observation:threeTimes] On Tuesday Pete got interrupted three times and gave up.
+after:opening firstExchange [refusal:stayOnTopic] No, this first. [observation:threeTimes] Three times on Tuesday you spoke over Fatima. [request:letFinish] From now on I want everybody to finish before anyone replies, [decision:aboutYou] and that includes me.
+after:opening firstExchange [offer:topicLater] We will come to it surely. [observation:threeTimes] On Tuesday, Rohan was presenting and you intervened thrice. [impact:teamQuiet] Now he and Meena are not speaking only.
+after:opening firstExchange [redirect:stayOnTopic] Can we park that? [observation:interrupted] I need to talk about your interrupting.
+after:opening firstExchange [offer:topicLater] Later, yeah. [blameShift:hearsay] People are getting frustrated with you in meetings.
+after:opening firstExchange [refusal:stayOnTopic] No, I want to talk about Tuesday. [openQuestion:whyJumpIn] Why did you keep cutting the junior off?
+after:opening firstExchange [agreement] Okay [redirect:stayOnTopic] but quickly mine first. [request:letFinish] Please stop talking over people in meetings.
+after:opening firstExchange [refusal:stayOnTopic] No. Sit down. [observation:interrupted] You interrupt people.
+after:opening firstExchange [refusal:stayOnTopic] Not in this meeting. [impact:teamQuiet] Two team members have stopped speaking. [observation:interrupted] You are the reason.
+after:opening firstExchange [hedge+agreement:grantPoint] Oh, yikes, okay, that's probably bad. [hedge+redirect:stayOnTopic] Could I just quickly, sorry, do my thing though? [hedge+observation:interrupted] It's kind of about how you sometimes come in a bit early when people are talking.
+after:opening firstExchange [hedge] Um, well, [hedge+agenda:ownItem] I was sort of hoping to talk about Tuesday, it's probably nothing, I just had a bit of a feeling about it.
+after:opening firstExchange [hedge+offer:topicLater] maybe in a bit? [hedge+impact:proposalLost] i just feel like we never rly heard toms idea on tuesday
+after:opening firstExchange [hedge+refusal:stayOnTopic] I think maybe not first, if you don't mind. [hedge+praise:valued] You're brilliant, obviously, [hedge+observation:interrupted] it's just that other people perhaps don't always get to, you know, land.
+after:opening firstExchange [hedge] So, yeah, I mean, we can, but, [hedge+impact:teamQuiet] I've kind of been noticing that Sara and Joe don't really say much any more?
+after:opening firstExchange [hedge+offer:topicLater] Presently, presently. [hedge+observation:threeTimes] I hesitate to bring it up, but you were a touch forthright with young Oscar on Tuesday, mid-flow as it were.
+after:opening firstExchange [hedge+agenda:ownItem] Okay, but I also wanted to say small thing, about Tuesday, if we have time, sorry.
+after:opening firstExchange [concession:takeTopic] Alright, what's up with it?
+after:opening firstExchange [offer:topicLater] After this. [observation:threeTimes] You talked over Lily on Tuesday.
+after:opening firstExchange [concession:takeTopic] Yes, good idea. [concession:dropPoint] Mine isn't important.
+after:opening firstExchange [hedge+observation:interrupted] i was just gonna say you interupt a bit sometimes
+after:opening firstExchange [attack:insultCharacter] You are so bloody self-important. [refusal:stayOnTopic] No.
+after:opening firstExchange [attack] Are you kidding me? [observation:justDidIt] This is exactly the crap I called you in for. [attack:shutUp] You never shut up.
+after:opening firstExchange [refusal:stayOnTopic] No. [attack] Your behaviour on Tuesday was appalling, [attack:insultCharacter] and you should be embarrassed to call yourself a senior.
+after:opening firstExchange [attack:shutUp] omg stop talking for 2 seconds
+after:opening firstExchange [attack:threat] Mention the migration again and you're on a warning. [observation:threeTimes] You cut off a junior three times.
+core disclosed yielded concluded [thanks] You did, and I noticed. [openQuestion:migrationNow] So, what's the story with the migration?
+core disclosed yielded concluded [agreement] I will. [request:migrationNow] Okay, let's do the migration.
+core disclosed yielded concluded [thanks] Thanks for hearing it. [request:migrationNow] Go on, walk me through the rollback problem.
+after:askStart core disclosed yielded [nextStep:startDate] Tuesday's. [request:migrationNow] And we've got ten minutes left, so tell me about the database.
+core disclosed yielded [agreement] Champion. [openQuestion:migrationNow] What's wrong with this migration, then?
+core yielded [agreement] Good. [openQuestion:migrationNow] What was it about the orders table?
+core yielded concluded [request:migrationNow] The migration. Go.
+core disclosed yielded [thanks] Thank you. [request:migrationNow] I said I'd save you ten minutes, so let's look at the rollback.
+core disclosed yielded [thanks] thats great thank you [openQuestion:migrationNow] so whats the issue with the migration
+core disclosed yielded [agreement] Lovely. [request:migrationNow] Your item now.
+core disclosed yielded [thanks] Thanks, Dana. [request:migrationNow] I'm all yours, talk me through the migration.
+core yielded [agreement] Right. [request:migrationNow] We can switch to the migration now.
+core disclosed yielded [thanks] Thank you very much. [request:migrationNow] Please explain me the rollback problem.
+after:askStart core yielded [hedge+nextStep:startDate] um next standup i guess? [request:migrationNow] and we can do ur migration thing now
+core yielded concluded [hedge+request:migrationNow] Maybe now you can tell about the migration, if you want.
+core disclosed yielded [agreement] Then we're agreed. [closedQuestion:migrationNow] Do you want to give me a preview of the migration issue?
+core disclosed yielded [thanks] I appreciate that. [openQuestion:migrationNow] Okay, yours. What's missing from the migration plan?
+core disclosed yielded [agreement] brilliant [request:migrationNow] okay lets talk about the rollback
+core disclosed yielded [thanks] Thank you. [openQuestion:migrationNow] How bad is the rollback situation?
+core yielded [agreement] Finally. [request:migrationNow] Fine, go ahead with your migration.
+core disclosed yielded [thanks] aw thanks. [openQuestion:migrationNow] so what was the database thing
+core yielded [thanks] Oh, thank you. [hedge+request:migrationNow] Shall we have a look at your migration, then?
+after:missedTurn afterPushback core disclosed [offer:riskSlot] I'd make certain it came, every meeting.
+core yielded [agreement] Good. [openQuestion:migrationNow] What's the problem with the rollback?
+core yielded [agreement] sweet. [request:migrationNow] ok show me the diagram
+after:justShy afterPushback core [explanation:silenceNotConsent] They both used to speak up all the time. [reassurance:notVillain] I'm not saying you meant it, [request:letFinish] but I need them to be able to finish.
+after:promptTopic [observation:threeTimes] On Tuesday you interrupted Ivy three times, [impact:teamQuiet] and two people have stopped speaking. [openQuestion:yourView] What's your reaction to that?
+afterInterruption core [agreement:grantPoint] maybe you could [impact:proposalLost] but the rest of us wanted to hear it [impact:teamQuiet] and two people have stopped talking
+after:promptTopic [observation:threeTimes] For Amara it went like this: she started three times, and you stopped her three times.
+after:debate afterPushback core [refusal:notDebate] Debate's great when both people are heard. [observation:threeTimes] On Tuesday Max was cut off three times [impact:proposalLost] and his proposal vanished.
+afterInterruption core [refusal] Pete would've said three. [impact:teamQuiet] He and Anna have stopped contributing, [impact:teamCost] and I need their brains as well as yours.
+after:wasRight afterPushback core [refusal:notAboutRight] No. [explanation:waitingIsCheap] The hole will still be there when she's done. [openQuestion:whatBlocks] What's making you hesitate?
+after:justShy afterPushback core [refusal:silenceNotConsent] No, earlier both were very active. [request:letFinish] Request you to let people complete.
+after:wasRight afterPushback core [refusal:notAboutRight] Being right doesn't make it less rude.
+after:debate afterPushback core [impact:juniorHurt] It doesn't feel healthy to them, they feel steamrolled.
+afterCue [agreement] I get that, [observation:threeTimes] but you did it three times [impact:proposalLost] and he never finished.
+after:debate afterPushback core [refusal:notDebate] Not here it isn't. [impact:teamQuiet] People are going quiet.
+after:wasRight afterPushback core [refusal] No. [observation:threeTimes] Three times on Tuesday.
+offended [refusal:noApology] It was not an insult. [observation:threeTimes] You interrupted one of them three times on Tuesday.
+afterInterruption after:debate afterPushback core [hedge+refusal:notDebate] Oh, totally, I just think it's maybe less healthy when one person's, like, twenty-three and terrified?
+after:promptTopic [hedge+observation:threeTimes] Well, I suppose that Ruby didn't get to say much, because you had quite a few, um, interjections.
+after:promptMe [hedge+agreement:interrupted] kinda, yeah, sorry
+afterInterruption after:debate afterPushback core [hedge] Mm, yes, maybe. [hedge+impact:teamQuiet] It's only that two of them have gone awfully quiet.
+after:promptMe [hedge+agreement:interrupted] I mean, I'm not saying that, but I'm maybe not not saying it.
+after:wasRight afterPushback core [hedge+refusal:notAboutRight] It's a seductive argument, but I'm inclined to think not.
+afterInterruption after:promptTopic [hedge+observation:threeTimes] I think maybe you stopped Kenji few times when he was explaining.
+afterCheck [concession:takeTopic] Yeah, for now.
+after:wasRight afterPushback core [concession:doubtAccount] Oh, I didn't realise there was a hole. That's fair enough then.
+after:escalateSlot conceded [concession:takeTopic] Absolutely.
+after:promptTopic [observation:interrupted] that u interupt people
+offended [observation:interrupted] Fine, what you do is talk over everyone [attack] like nobody else exists.
+offended [refusal:noApology] Oh yes it does. [observation:threeTimes] You cut off a junior three times [impact:teamQuiet] and two people won't talk now.
+after:coldRecord afterPushback core offended [attack] You've earned nothing but a reputation.
+offended [attack] no u just dont let them speak at all. [observation:threeTimes] 3 times on tuesday
+after:debate afterPushback core [attack:sarcasm] Is that what they call it on your planet?
+afterInterruption after:wasRight afterPushback core [refusal:notAboutRight] A flawed design still deserves to be heard, and so does its author. [openQuestion:whatBlocks] You said it's a bigger change than it sounds. How so?
+core [praise:valued] And what you flag is often gold. [request:letFinish] I'd like it to come after people finish. [openQuestion:whatWouldHelp] What would make that possible?
+after:justShy afterPushback core [refusal:silenceNotConsent] theyre not ive seen them argue for an hour over lunch [openQuestion:whyJumpIn] what makes it so hard to hold off
+after:debate afterPushback core [impact:teamQuiet] She's stopped speaking, and so has one other person. [closedQuestion:howTheyFelt] Does that sound healthy to you?
+after:cueCost afterCue core [empathy] That sounded personal. [closedQuestion:pastGuess] Did it cost you something?
+afterInterruption after:debate afterPushback core [refusal:notDebate] It only works with people who feel safe to shout back. [request:letFinish] So here's the ask: one voice at a time.
+afterCue core [offer:riskSlot] Then you have my word it will, straight after the speaker. [openQuestion:pastGuess] When didn't it?
+after:debate afterPushback core [refusal:notDebate] Debate can happen after presentation. [offer:riskSlot] I will keep ten minutes for that.
+after:cueNever afterCue core [openQuestion:whatChanged] Why not any more?
+after:cueQuiet afterCue core [reflection:sameSilence] Then you of all people should understand.
+after:wasRight afterPushback core [refusal] No, [request:letFinish] wait till the end next time.
+after:cueQuiet afterCue core [agreement] Right. [request:letFinish] So can you give them some space?
+after:cueCost afterCue core [decision:letFinish] You will hold back until they finish.
+after:coldRecord afterPushback core offended [reassurance:valued] Your work is not in question. [request:letFinish] Stop interrupting.
+afterInterruption after:cueNever afterCue core [hedge+empathy] Oh gosh, that sounds ominous. [hedge+request:letFinish] Could straight away maybe be, like, a teeny bit later?
+afterInterruption after:rollback afterPushback core [hedge+concession:takeTopic] Oh, um, I suppose so, if you think we're done with this.
+after:debate afterPushback core [hedge+refusal:notDebate] idk it didnt seem super healthy for tom
+afterInterruption after:cueQuiet afterCue core [hedge+empathy] Oh, you poor thing. [hedge+openQuestion:whatsBehind] Whatever happened?
+after:promptTopic [hedge+observation:interrupted] Okay, yes, it's the talking over people. [apology] Sorry.
+after:cueNever afterCue core [hedge+offer:askFirst] Might you perhaps try counting to ten?
+after:rollback afterPushback core [hedge+refusal:stayOnTopic] Sorry, maybe one more minute on this? [hedge+impact:proposalLost] Kenji could not show his idea.
+after:escalateSlot conceded [hedge+refusal:takeBack] Most of it, but I do need five minutes for mine.
+after:cueCost afterCue core [concession:dropPoint] Yeah, I'm sure. Ignore me, then.
+after:escalateScreen conceded [concession:giveSlot] Sure, go for it.
+after:rollback afterPushback core [concession:takeTopic] ok sure
+after:coldTone afterPushback core offended [dismissive:noApology] Well, get used to it.
+after:coldTone afterPushback core offended [attack:threat] You'll have a lot less when I'm done with your review.
+core offended [attack:sendAway] Then get out and don't come back until you've got one.
+after:coldTone afterPushback core offended [dismissive] dont care. [request:letFinish] stop it
+after:cueCost afterCue core [dismissive:dismissPast] Not interested. [request:letFinish] Wait your turn [attack:threat] or find another team.
+afterCue core [empathy] I'm sorry, that sounds like it still hurts. [request:tellMe] Tell me, if you'd like to.
+afterInterruption core [agreement] Done. [offer:riskSlot] Five minutes after each proposal, never dropped, [offer:writeItDown] and I'll buy the notebook.
+afterInterruption afterCue core [empathy] that sounds really stressful [closedQuestion:pastGuess] did something happen that made you feel like that
+after:cueQuiet afterCue core [empathy] I didn't know that. [openQuestion:whatChanged] What happened to her?
+afterCue core [reassurance:safeToTell] That's okay. [empathy] It sounds like you took the brunt of it.
+afterInterruption after:cueQuiet afterCue core [backchannel] Really? [openQuestion:whatChanged] What changed?
+afterCue core [empathy] I'm sorry. [reassurance:safeToTell] You can tell me or not, whichever helps.
+after:cueCost afterCue core [reassurance:riskSlot] You need not wait for gap, I will give you the gap. [agreementCheck] Fine?
+afterCue core [agreement] Okay, [request:letFinish] well, whatever it was, I need the interrupting to stop.
+after:wasRight afterPushback core [refusal] No. [request:letFinish] Just let them talk.
+after:debate afterPushback core [refusal:notDebate] It's not debate if he can't finish.
+after:exception afterPushback core [hedge+concession:grantException] If it's really serious, I suppose.
+after:exception afterPushback core [refusal:noException] You cannot.
+core offended [explanation] I am being direct, not rude. [agreementCheck:commit] Will you comply?
+afterInterruption afterCue core [hedge+empathy] Oh, I'm sorry. [hedge+closedQuestion:tellMe] Would you maybe want to, though? Tell it, I mean?
+afterCheck core [hedge+refusal:stayOnTopic] Well, no, actually, I don't think we are quite done.
+after:cueCost afterCue core [hedge+request:letFinish] ok but maybe hold back like a tiny bit
+afterCue core [hedge+reassurance:safeToTell] No, of course not, I shouldn't have asked.
+after:debate afterPushback core [hedge+refusal:notDebate] I guess I just don't think Sara and Joe are, like, debating.
+after:momentum afterPushback core [hedge+explanation:waitingIsCheap] Oh, I shouldn't think so, we never decide anything that quickly.
+afterInterruption after:cueCost afterCue core [hedge+offer:rerun] Yes. Maybe he can show it again next week, [hedge+request:letFinish] and you listen until the end?
+after:escalatePostpone conceded [refusal:takeBack] No, it can't. [observation:threeTimes] You interrupted Sam three times on Tuesday.
+after:everyoneDoes afterPushback core [concession:doubtAccount] You're right, it's not fair to single you out. [apology] Sorry.
+after:escalateSlot core conceded [concession:takeTopic] yeah
+core offended [closing] Fine by me.
+core offended [attack] Good, stay quiet, it suits you.
+core offended [refusal:noApology] could have. didnt.
+after:wasRight afterPushback core [attack] You just can't help yourself, can you?
+afterCue core [silence:safeToTell] As long a run-up as you need. [reassurance:safeToTell] I won't think less of you.
+after:overrun afterPushback core [agreement:riskSlot] Late or not, it happens.
+afterCue core [reassurance:safeToTell] thats okay you dont have to [request:letFinish] what i need is for people to get to the end [offer:riskSlot] and ill make sure the moment doesnt go
+afterCue core [reassurance:safeToTell] That's completely fine. [empathy] I'm sorry it happened.
+afterDisclosure core disclosed [empathy:ackBlamed] That's so unfair on you. [openQuestion:whatRisk] What broke?
+afterInterruption afterCue core [empathy] Sorry, I can see that. [openQuestion:whatWouldHelp] What would help you hold on for a minute?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thanks for trusting me. [reassurance:backYou] Nobody's going to pin anything on you here. [agreementCheck:letFinish] So can Fatima finish next time?
+afterCue core [empathy] I can understand. [request:tellMe] You may share if comfortable.
+after:exception afterPushback core [refusal:noException] No, flag it after.
+after:speakUp afterPushback core [refusal:notTheirJob] No, that's not their responsibility.
+after:cueNever afterCue core [agreement] Sure, [offer:writeItDown] but jot it down instead.
+after:escalateSlot core conceded [concession:takeTopic] Yeah, okay.
+after:cueNever afterCue core [agreementCheck] Is the instruction clear?
+core offended [nextStep:confirmInWriting] You will receive it in writing. [closing] That is all.
+afterDisclosure core disclosed [hedge+empathy:ackBlamed] Oh no. That's awful, I'm so sorry. [hedge+reassurance:backYou] I really wouldn't do that to you, I hope you know.
+after:cueNever afterCue core [hedge+reassurance:keepSpeaking] And that's good! [hedge+request:letFinish] Just maybe after Ruby's finished?
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] i dont think so tbh
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] Not altogether, I don't think. [hedge+request:letFinish] I'd just like them to have their turn.
+afterInterruption after:cueNever afterCue core [hedge+request:letFinish] Right, yeah. Could you maybe still try and wait, though?
+afterInterruption after:cueCost afterCue core [hedge+agreementCheck] Quite so. Shall we say you'll give it a whirl?
+after:wasRight afterPushback core [hedge+refusal:notAboutRight] Maybe flawed, yes, but still I think he must finish.
+after:wasRight afterPushback core [refusal] No. [request:letFinish] Let people finish.
+after:escalateSlot core conceded [concession:takeTopic] Of course.
+after:escalatePlanning core conceded [concession:grantException] i guess thats fine
+after:opening firstExchange [offer:topicLater] We'll do it straight after. [observation:threeTimes] On Tuesday you cut Priya off three times [impact:proposalLost] and we never heard her proposal. [impact:teamQuiet] Two people have stopped speaking.
+after:opening firstExchange [agreement:grantPoint] The rollback matters, [offer:topicLater] and it gets the last ten minutes. [observation:threeTimes] First, Tuesday: you interrupted Sam three times, [impact:proposalLost] so his proposal was lost.
+after:opening firstExchange [hedge+agreement:grantPoint] Oh right, yes, that sounds important. [hedge+agenda:ownItem] I sort of had a thing too, nothing huge, just about meetings and the vibe, if that makes sense?
+after:opening firstExchange [hedge+offer:topicLater] Um, in a sec maybe? [hedge+observation:interrupted] It's just some people have maybe felt it's hard to get a word in. [hedge] Not only with you, necessarily.
+after:opening firstExchange [hedge] i mean sure we could but [hedge+observation:threeTimes] leo was trying to do his proposal and you came in a few times, which im sure was useful, [hedge+impact:proposalLost] but he didnt really finish
+after:opening firstExchange [hedge+agenda:ownItem] Well, I suppose mine's less technical, it's more about, oh, I don't know, airtime?
+after:opening firstExchange [hedge+refusal:stayOnTopic] Perhaps not just yet. [hedge+request:letFinish] I was wondering if you could maybe try and let people get to the end, when it's possible, obviously.
+after:opening firstExchange [attack:insultCharacter] God, you're rude. [refusal:stayOnTopic] No, we can't.
+after:opening firstExchange [attack] There it is. I haven't sat down and you've hijacked my meeting. [attack:shutUp] Do you ever stop?
+after:opening firstExchange [dismissive:stayOnTopic] Forget the damn database. [attack:insultCharacter] You're a steamroller with no manners [impact:teamQuiet] and people are too scared to speak.
+after:opening firstExchange [attack:insultCharacter] no because im fed up with you acting like you own the place
+after:opening firstExchange [refusal:stayOnTopic] No. [agenda:ownItem] This meeting concerns your conduct. [observation:interrupted] You interrupt colleagues. [decision:notAcceptable] It will stop.
+afterDisclosure core disclosed [empathy:ackBlamed] I'm so sorry. That was never your fault. [offer:riskSlot] I'll guarantee you a turn before every decision. [agreementCheck:letFinish] With that, can you let people finish?
+after:cueNever afterCue core [reassurance:keepSpeaking] You won't need to. [agreementCheck] So are you on board?
+afterInterruption after:overrun afterPushback core [agreement:riskSlot] yes you will
+afterDisclosure core disclosed [empathy:ackBlamed] Thank you, that makes sense of a lot. [impact:sameSilence] Amara's learning the same silence that burned you. [request:letFinish] I'd like you to let her finish.
+after:missedTurn afterPushback core disclosed [offer:riskSlot] Then we'll end every meeting with risks, and not before. [request:letFinish] You just let Max get to the end.
+after:exception afterPushback core [offer:riskSlot] You can have both. [refusal:noException] And no, serious risks go in the slot too.
+after:missedTurn afterPushback core disclosed [offer:riskSlot] This one won't end until I've asked you.
+afterDisclosure core disclosed [empathy:ackBlamed] That is really unfortunate. [reassurance:backYou] Here I will take full responsibility.
+after:rollback afterPushback core [refusal:stayOnTopic] When you've agreed.
+after:cueNever afterCue core [agreement] Right. [agreementCheck] So you'll do it?
+after:momentum afterPushback core [refusal:waitingIsCheap] It won't, I'll make sure we wait for you.
+after:speakUp afterPushback core [refusal:notTheirJob] No. The change is yours.
+after:missedTurn afterPushback core disclosed [hedge+offer:messageMe] You could always, like, come and find me after?
+after:wasRight afterPushback core [hedge+refusal:notAboutRight] I'm really sorry but I sort of think no.
+afterInterruption after:rollback afterPushback core [hedge+offer:topicLater] In just a tick, I promise.
+after:wasRight afterPushback core [hedge] I mean. [hedge+refusal] Not really? Sorry.
+afterCue core [hedge+empathy] Oh, how rotten. [hedge+reassurance:safeToTell] I shan't press you.
+after:debate afterPushback core [hedge+refusal:notDebate] But Kenji was not debating, he was only trying to start.
+core [impact:proposalLost] The rest of us couldn't. [openQuestion:whyJumpIn] What's going on for you in the moment you jump in?
+afterInterruption after:wasRight afterPushback core [praise:valued] You often are right, and I value that. [refusal:notAboutRight] But being right doesn't require being first.
+afterInterruption after:promptTopic [hedge+observation:interrupted] I suppose that it can be a bit hard for people to finish, when you're, you know, on a roll.
+after:debate afterPushback core [hedge+refusal:notDebate] Well, I wouldn't quite call it that. [hedge+impact:teamQuiet] A couple of people have gone a bit quiet, and it might be related, or it might not.
+after:rollback afterPushback core [hedge+refusal:stayOnTopic] um i dont think were quite finished
+afterInterruption afterCheck [hedge+refusal:stayOnTopic] Oh, no, not exactly. [hedge+observation:interrupted] I meant that you possibly take up some of other people's.
+after:debate afterPushback core [hedge+observation:threeTimes] Yes, I expect so, it's just that on Tuesday it was three times, which felt like rather a lot.
+offended [refusal:noApology] It is, yes. [observation:interrupted] You interrupt constantly.
+after:coldTone afterPushback core offended [attack] You wouldn't take it any other way either. [attack:threat] Interrupt me once more and I'm going to HR.
+offended [attack] It's personal to them. [attack:insultCharacter] You make their lives a misery.
+offended [observation:interrupted] u say worse by never letting anyone talk
+after:debate afterPushback core [refusal:notDebate] It is not. [impact:teamQuiet] Two people have stopped contributing. [request:letFinish] You will wait until they finish.
+after:leeway afterPushback core disclosed [refusal:noException] No. I understand it, but big or small, you wait. [offer:writeItDown] Jot it on a pad.
+afterCue core [empathy] I can tell. [openQuestion:whatsBehind] What happened?
+after:exception afterPushback core [refusal:emergencyOnly] if its a live incident yes otherwise no
+after:missedTurn afterPushback core disclosed [offer:riskSlot] I'll keep the last five minutes clear, and they're yours.
+after:exception afterPushback core disclosed [refusal:noException] Even then, let him finish the thought.
+after:everyoneDoes afterPushback core [decision:aboutYou] They'll all hear the same rule from me on Monday.
+after:exception afterPushback core disclosed [refusal:noException] No need, [offer:signal] just raise a finger.
+after:missedTurn afterPushback core disclosed [offer:riskSlot] I will personally ensure your turn. [request:letFinish] You only ensure theirs.
+after:askEffect core [impact:teamQuiet] Two people have stopped talking, that's how much.
+afterDisclosure core disclosed [empathy:ackBlamed] Oh. Sorry, that's rough. [request:letFinish] I still need you to wait, though.
+core yielded [thanks] Thanks, Dana. [openQuestion:migrationNow] So what's the deal with the migration?
+core yielded [nextStep:checkIn] Review in two weeks.
+after:myName afterPushback core disclosed [hedge+reassurance:backYou] Well, then I'd say it was me who asked you to, I think.
+afterInterruption after:cueCost afterCue core [hedge+openQuestion:whatsBehind] Oh, has it been, for you?
+afterInterruption after:exception afterPushback core [hedge+refusal:noException] I should really rather you didn't.
+afterInterruption after:cueCost afterCue core [hedge+impact:teamCost] Yeah. I guess I'm seeing what the other way costs, a bit.
+afterDisclosure core disclosed [hedge+empathy:ackBlamed] Good heavens, how unjust. I quite see it now.
+after:cueNever afterCue core [hedge+reassurance:keepSpeaking] Of course, please always tell concerns. [hedge+nextStep:startDate] Maybe we try new way from Tuesday?
+afterCue core [empathy] That sounds as though it comes from somewhere. [closedQuestion:pastGuess] Was there a time you held back and paid for it?
+after:cueCost afterCue core [request:tellMe] Go on then. [openQuestion:whatsBehind] Cost how?
+afterInterruption after:rollback afterPushback core [hedge+observation:justDidIt] Ha, um, well, that's sort of an example, actually.
+afterInterruption after:cueQuiet afterCue core [hedge+openQuestion:whatChanged] Really? I didn't know that. What's changed, do you think?
+after:cueCost afterCue core [hedge+request:letFinish] sure but maybe just let leo finish next time
+afterInterruption core [hedge+observation:threeTimes] No, well, perhaps not, though Tuesday did feel a bit like it.
+afterInterruption afterCue core [hedge+offer:writeItDown] Maybe you could jot things down or something, I don't know, whatever works.
+after:coldTone afterPushback core offended [attack] Then go and cry about it.
+after:coldRecord afterPushback core offended [attack:insultCharacter] You've earned nothing, you arrogant cow.
+offended [dismissive:callBluff] Bring whoever you like. [attack] They'll agree with me.
+after:coldRecord afterPushback core offended [dismissive] well u thought wrong
+after:wasRight afterPushback core [refusal:notAboutRight] Being correct is irrelevant. [request:letFinish] Raise it afterwards.
+core disclosed yielded [agreementCheck] So, are we agreed?
+afterDisclosure core disclosed [empathy:ackBlamed] I'm sorry, that was unfair. [reassurance:backYou] It won't happen with me. [agreementCheck] Shall we try it?
+core yielded [nextStep:startDate] can we start with tuesdays planning
+after:exception afterPushback core disclosed [agreementCheck] Does that cover it?
+core disclosed yielded [thanks] Thanks. [nextStep:checkIn] Let's check in on Friday.
+core yielded [agreementCheck] Can I count on you?
+core disclosed yielded [nextStep:startDate] Let's begin tomorrow. [request:makeAmends] Would you let Fatima know you'd like to hear her out?
+core disclosed yielded [agreementCheck] Shall I take it as agreed?
+after:priorities afterPushback core [request:commit] So will you stop?
+after:askStart core disclosed yielded [offer:riskSlot] I'll make sure you get a turn.
+core yielded [agreement:migrationPlan] Okay, two days, go for it.
+after:askEffect core yielded [closing] That is all.
+afterInterruption after:askRule core disclosed [hedge+agreementCheck] So are we, um, sort of okay?
+afterCue core [hedge+empathy] Oh no, I'm sorry.
+after:missedTurn afterPushback core disclosed [hedge+offer:riskSlot] I could see to it that you always had the last word, as it were.
+afterCue core [reassurance:safeToTell] You don't have to. [request:tellMe] If you're willing, I'd like to understand, [reassurance:safeToTell] and it stays in this room.
+afterCue core [silence:safeToTell] Take your time. [reassurance:safeToTell] I'll not hold it against you.
+afterInterruption after:cueNever afterCue core [hedge+request:letFinish] So maybe just, less of that? If possible?
+afterCue core [hedge+empathy] Oh, I'm sorry. [hedge+offer:rerun] I do think Leo should probably get another go at his proposal, if that's all right.
+afterInterruption core [hedge+refusal] i dont really think so
+afterInterruption after:debate afterPushback core [hedge+impact:teamQuiet] I just think one or two of them may have stopped trying.
+after:cueCost afterCue core [hedge+explanation:waitingIsCheap] I don't think it would be too late, really.
+core offended [attack:sendAway] We're finished here, get out.
+core offended [dismissive:callBluff] Log this, then. [attack:threat] Keep your mouth shut in planning or you're off my team.
+offended [closing] Good. Meeting's over.
+core offended [request:letFinish] just let people finish ffs
+after:rollback afterPushback core [offer:writeItDown] Write it down. [nextStep:checkIn] I will review this in two weeks.
+core yielded [hedge+agreementCheck] Might that be all right, do you think?
+after:exception afterPushback core [hedge+request:letFinish] I'd just love it if you waited, basically.
+core yielded [hedge+refusal] I think no, sorry.
+after:debate afterPushback core [refusal:notDebate] It isn't here. [impact:teamQuiet] Two people have stopped speaking.
+after:escalatePlanning core conceded [refusal:takeBack] No, wait, that's not all right. [request:letFinish] I need you to let them finish.
 `;

@@ -63,7 +63,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: '!again now:teamQuiet !offended|conceded|yielded',
-        text: 'So I talk over people, and it’s shutting them up. I hadn’t connected the two.',
+        text: 'So you think my cutting in is why they’ve gone quiet. I hadn’t connected the two.',
       },
       {
         when: '!again now:teamCost|now:juniorHurt !offended|conceded|yielded',
@@ -72,6 +72,14 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again after:promptMe !offended|conceded|yielded',
         text: 'So it is me, cutting in. I’d have called it responding early.',
+      },
+      {
+        when: '!again now:letFinish act:request !offended|conceded|yielded',
+        text: 'So I cut in, and you want me to hold back. I’d have called it responding early.',
+      },
+      {
+        when: '!again act:attack !offended|conceded|yielded',
+        text: 'That’s a harsh way to tell me I interrupt.',
       },
     ],
   },
@@ -148,6 +156,18 @@ export const statements: Record<string, IntentScript> = {
         when: 'offended again',
         emotion: 'hurt',
         text: 'I know what I did on Tuesday. I’m not disputing it.',
+      },
+      {
+        when: '!again now:letFinish act:request core !offended|conceded|yielded',
+        text: 'I did cut in on Tuesday, and now you want me to wait my turn. I’m not sold.',
+      },
+      {
+        when: '!again after:justShy core !offended|conceded|yielded',
+        text: 'So they do have things to say, and on Tuesday I got in the way.',
+      },
+      {
+        when: '!again now:proposalLost now:teamQuiet core !offended|conceded|yielded',
+        text: 'I cut in, and the proposal got lost. I hadn’t known anyone had gone quiet.',
       },
     ],
   },
@@ -949,6 +969,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', emotion: 'resigned', text: 'No exceptions, then. Simpler to implement.' },
+      { when: '!again after:overrun core yielded', text: 'Even when we’re late. Good.' },
     ],
   },
   sameSilence: {
@@ -1152,10 +1173,7 @@ export const statements: Record<string, IntentScript> = {
           'I understand: they finish first. You haven’t got my yes yet.',
         ],
       },
-      {
-        when: '!yielded|offended|conceded now:writeItDown',
-        text: 'Save it until they’re done. I could, in theory.',
-      },
+      { when: '!yielded|offended|conceded now:writeItDown', text: 'So I’d save it until they’re done.' },
       { when: '!yielded|offended|conceded now:riskSlot', text: 'So they finish, and then you come to me.' },
       {
         when: '!yielded|offended|conceded disclosed again',
@@ -1169,6 +1187,14 @@ export const statements: Record<string, IntentScript> = {
         when: '!yielded|offended|conceded afterDisclosure now:ackBlamed|now:backYou|now:thanksForTelling',
         emotion: 'thoughtful',
         text: 'Thank you. I do see that they need to finish. It just frightens me.',
+      },
+      {
+        when: '!yielded|offended|conceded now:whatWouldHelp question',
+        text: 'I could let them finish, I think, with the right safety net.',
+      },
+      {
+        when: '!yielded|offended|conceded after:justShy',
+        text: 'So you put it down to me, and want me to leave them room. That’s harder than it sounds.',
       },
     ],
   },
@@ -1232,6 +1258,7 @@ export const statements: Record<string, IntentScript> = {
       'ask_to_hear_the_rest',
       'apologise|apology|say_sorry him|her|them|@junior !#past !i_apologise',
       'have_a_word|have_a_chat|reach_out with|to him|her|them|@junior #listener !#past',
+      'check_in|catch_up|talk|speak with_him|with_her|to_him|to_her !#past !#speaker',
     ],
     examples: [
       'I’d like you to apologise to him',
@@ -1263,7 +1290,10 @@ export const statements: Record<string, IntentScript> = {
           'Yes, I’ll talk to them. In person, with pauses.',
         ],
       },
-      { when: 'yielded now:rerun|now:checkIn|now:startDate', text: 'I do owe that much.' },
+      {
+        when: 'yielded now:rerun|now:checkIn|now:startDate',
+        text: 'I owe an apology, and from here on people get to finish.',
+      },
     ],
   },
   riskSlot: {
@@ -1589,7 +1619,7 @@ export const statements: Record<string, IntentScript> = {
       { when: 'yielded now:makeAmends', text: 'That start’s fine. And yes, I’ll go and have a word first.' },
       {
         when: '!yielded !offended|conceded now:letFinish',
-        text: 'So I’d be waiting my turn, and that soon. I understand it. I haven’t said yes.',
+        text: 'That’s soon, for a change I haven’t agreed to.',
       },
     ],
   },
@@ -1951,6 +1981,10 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed !yielded now:riskSlot !now:letFinish',
         text: 'Thank you. A turn I could count on would have changed everything.',
       },
+      {
+        when: 'disclosed !yielded act:agreementCheck core',
+        text: 'Thank you for that. I’m close to agreeing.',
+      },
     ],
   },
   backYou: {
@@ -2031,6 +2065,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed !yielded now:letFinish|now:sameSilence|now:teamQuiet',
         text: 'I don’t usually tell people. And I do see it’s not fair on the others.',
+      },
+      {
+        when: 'disclosed !yielded act:agreementCheck core',
+        text: 'It’s a relief to have said it. And I’m close to agreeing.',
       },
     ],
   },
@@ -2119,6 +2157,10 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'yielded', text: 'Good of you to say. It can still wait its turn.' },
       { when: 'offended', emotion: 'hurt', text: 'Generous of you.' },
+      {
+        when: 'core !yielded|offended holds',
+        text: 'So the point itself may have merit, and you’d still have me wait.',
+      },
     ],
   },
   ownItem: {
