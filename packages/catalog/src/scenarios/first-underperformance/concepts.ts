@@ -7,7 +7,7 @@ export const concepts: Record<string, string> = {
   reviewMeeting: 'review, reassess, reconvene, check in, catch up, follow up, meet again',
   petPhoto: 'cat, photo, picture',
   jobLoss:
-    'fire, fired, sack, sacked, you are out, you are gone, you are done, out the door, another job, let you go, lose your job, replace you',
+    'fire, fired, sack, sacked, you are out, you are gone, you are done, out the door, another job, let you go, lose your job, replace you, part ways, your position, your employment',
   reopen:
     'reopen, reopened, reopens, reopening, re open, re opened, come back, bounce, bounce back, write back, opened again',
   promotion:
@@ -24,11 +24,13 @@ export const concepts: Record<string, string> = {
   likeability:
     'liked, likeable, popular, popularity, friendly, friendliness, nice, cheerful, attitude, personality, warmth, charm, positivity, energy',
   data: 'data, figure, report, dashboard, stats, statistics, metric',
-  formalStep: 'formal, pip, improvement plan, performance plan, warning, disciplinary, at risk, consequence',
+  formalStep:
+    'formal, pip, improvement plan, performance plan, warning, disciplinary, probation, official, at risk, consequence',
   concealment: 'hide, hiding, bluff, guess, pretend, keep quiet, kept quiet, secret, wing it, cover up',
   period:
-    'week, month, fortnight, january, february, march, april, june, july, august, september, october, november, december',
+    'week, month, fortnight, january, february, march, april, june, july, august, september, october, november, december, jan, feb, aug, sept, oct, nov, dec',
   affirmation: 'yes',
+  negation: 'no, not',
   permission: 'why not, go for it, go on then, go ahead',
   bothMeasures: 'both, equally',
   today: 'today, this afternoon',

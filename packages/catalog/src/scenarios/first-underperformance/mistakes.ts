@@ -43,8 +43,19 @@ export const mistakes: Record<string, IntentScript> = {
           'You do know how to cheer a person up.',
         ],
       },
+      {
+        when: 'word:currentCount word:standardCount',
+        text: 'So I’m a way off thirty-five, but you’re still pleased with me. I’ll hang on to the second bit!',
+      },
     ],
-    checkLines: ['Ooh. So overall I’m doing fine?', 'Wait, so you’re happy with my work as it is?'],
+    checkLines: [
+      'Ooh. So overall I’m doing fine?',
+      'Wait, so you’re happy with my work as it is?',
+      {
+        when: 'after:promptBelow yes|word:affirmation',
+        text: 'Only a little bit, by the sound of it. So overall I’m all right?',
+      },
+    ],
   },
   lowerBar: {
     kind: 'concession',

@@ -33,7 +33,6 @@ export const moves: Record<string, MoveScript> = {
       'ticketGap',
       'ticketCount',
       'reopens',
-      'allFine',
       'lowVolume',
       'slightlyLow',
       'mixedReview',
@@ -80,11 +79,15 @@ export const moves: Record<string, MoveScript> = {
     kind: 'prompt',
     emotion: 'hopeful',
     tier: 2,
-    expects: ['belowStandard', 'ticketGap', 'allFine'],
+    expects: ['belowStandard', 'ticketGap'],
     lines: ['Are you happy with my work, overall?', 'Big picture, is my work where you want it?'],
     answers: [
       { when: 'no|act:refusal', states: 'belowStandard' },
       { when: 'yes brief', means: 'conceded', lines: ['Yay! I thought so, but it’s lovely to hear it.'] },
+      {
+        when: 'act:hedge word:negation !yes|now:allFine|now:minimise|act:concession',
+        states: 'belowStandard',
+      },
       { when: 'act:hedge !core', lines: ['That’s not quite the big yes I was expecting.'] },
     ],
     when: '!everOffended !played:promptBelow',
@@ -93,7 +96,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'prompt',
     emotion: 'puzzled',
     tier: 3,
-    expects: ['belowStandard', 'ticketGap', 'standard', 'serious'],
+    expects: ['ticketGap', 'standard', 'allFine'],
     lines: [
       'I’m rubbish at hints. Is my work below what it should be?',
       'Just so I’ve got it straight, is there a problem with my work?',
@@ -156,8 +159,8 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     emotion: 'hopeful',
     tier: 1,
-    when: '!disclosed !everOffended !said:likedNotEnough !now:setTarget|now:stagedTarget|now:reviewDate|now:offerTraining|now:offerBuddy|now:formalConsequence|act:offer|now:serious',
-    expects: ['likedNotEnough', 'praiseWarmth', 'reopens', 'allFine', 'belowStandard'],
+    when: '!disclosed !everOffended !said:likedNotEnough !now:setTarget|now:stagedTarget|now:reviewDate|now:offerTraining|now:offerBuddy|now:formalConsequence|act:offer|now:serious !act:dismissive|act:attack|act:closedQuestion',
+    expects: ['likedNotEnough', 'praiseWarmth', 'reopens', 'belowStandard'],
     lines: [
       'But people love me! One customer sent a photo of her cat. Does that make up for the numbers?',
       'I get the nicest thank-yous on the team, though. Can that count instead of the numbers?',
@@ -178,6 +181,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['I knew it! Happy people beat spreadsheets.'],
       },
+      { when: 'word:affirmation !word:negation', means: 'conceded' },
       { when: 'act:hedge !holds', lines: ['So it counts for something, at least.'] },
     ],
     hint: {
@@ -193,7 +197,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'hurt',
     tier: 1,
     when: '!disclosed !offended !said:ownSilence|said:askToldBefore|said:whyTelling|said:shouldHaveKnown|played:coldNobodySaid !act:ownership|now:minimise|now:allFine|now:lowerBar',
-    expects: ['ownSilence', 'whyTelling', 'belowStandard', 'serious', 'ackShock', 'shouldHaveKnown'],
+    expects: ['ownSilence', 'whyTelling', 'shouldHaveKnown', 'ackShock', 'allFine', 'dropIt'],
     lines: [
       'But nobody’s said a word in six months. If it was that bad, someone would have said.',
       'I just don’t get why nobody told me. Six months, and not one person’s mentioned it.',
@@ -201,14 +205,28 @@ export const moves: Record<string, MoveScript> = {
         when: 'act:offer|now:setTarget|now:reviewDate',
         text: 'I do wish somebody had said sooner, though. Six months, and not a word.',
       },
+      {
+        when: 'act:closedQuestion now:ticketGap|now:standard|now:belowStandard|now:lowVolume',
+        text: 'It’s all news to me. Six months, and nobody’s said a word.',
+      },
     ],
     answers: [
       {
-        when: 'act:ownership !act:concession|now:sorryToRaise|now:allFine|now:minimise',
+        when: 'act:ownership !act:concession|act:retreat|word:uncertainty|now:sorryToRaise|now:allFine|now:minimise',
         means: 'held',
         states: 'ownSilence',
       },
-      { when: 'holds', means: 'held', lines: ['So no news wasn’t good news.'] },
+      {
+        when: 'holds',
+        means: 'held',
+        lines: [
+          'So no news wasn’t good news.',
+          {
+            when: 'word:standardCount',
+            text: 'Thirty-five. Oh. I wish someone had shown me that months ago.',
+          },
+        ],
+      },
       {
         when: 'act:hedge|act:apology|act:agreement',
         lines: ['I’d just have liked to know sooner, that’s all.'],
@@ -226,8 +244,8 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     emotion: 'hopeful',
     tier: 1,
-    when: '!disclosed !everOffended !said:serious|said:formalConsequence|said:setTarget|said:reviewDate|said:offerTraining !now:offerBuddy|now:offerCoaching|now:ticketGap|now:standard|now:reopens|now:peerComparison|act:offer|now:mustImprove',
-    expects: ['serious', 'belowStandard', 'minimise', 'allFine'],
+    when: '!disclosed !everOffended !said:serious|said:formalConsequence|said:setTarget|said:reviewDate|said:offerTraining !now:offerBuddy|now:offerCoaching|now:ticketGap|now:standard|now:reopens|now:peerComparison|act:offer|now:mustImprove !act:dismissive|act:attack|question|after:stillSenior|now:noPromotion',
+    expects: ['serious', 'belowStandard', 'minimise'],
     lines: [
       'Is it just a little tweak, though? One thing to polish, and otherwise I’m fine?',
       'Is it only a small thing, though, in the scheme of things?',
@@ -243,6 +261,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Great overall, one tiny tweak. That’s what I’m writing down!'],
       },
+      { when: 'word:affirmation !word:negation', means: 'conceded' },
       { when: 'holds', means: 'held', lines: ['Bigger than a tweak, then.'] },
       { when: 'act:hedge', lines: ['That’s not quite the ‘don’t worry’ I was fishing for.'] },
     ],
@@ -258,21 +277,19 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     emotion: 'hopeful',
     tier: 2,
-    when: '!disclosed !everOffended !said:noPromotion|said:promotionLater|said:parkPromotion|said:promotionMaybe|said:formalConsequence|said:reviewDate',
-    expects: [
-      'noPromotion',
-      'promotionLater',
-      'ackPromotion',
-      'promisePromotion',
-      'parkPromotion',
-      'promotionMaybe',
-    ],
+    when: '!disclosed !everOffended !said:noPromotion|said:promotionLater|said:parkPromotion|said:promotionMaybe|said:formalConsequence|said:reviewDate !act:dismissive|act:attack|act:agreementCheck|said:weeklyCheckIn',
+    expects: ['noPromotion', 'promotionLater', 'ackPromotion', 'parkPromotion', 'promotionMaybe'],
     lines: [
       'I hardly dare ask now, but can I still go for the senior role this round?',
       'And where does that leave the promotion? Is it still on?',
     ],
     answers: [
       { when: 'no|act:refusal !word:permission', means: 'held', states: 'noPromotion' },
+      {
+        when: 'act:hedge|act:apology word:negation !word:affirmation|word:permission|act:concession|now:promotionMaybe',
+        means: 'held',
+        states: 'noPromotion',
+      },
       { when: 'act:apology brief', means: 'held', states: 'noPromotion' },
       {
         when: 'yes|assent|word:permission !act:apology',
@@ -315,8 +332,8 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     emotion: 'hopeful',
     tier: 2,
-    when: '!disclosed !offended !said:notNew|said:sameBar|said:setTarget|said:reviewDate|played:brushOff !act:offer',
-    expects: ['notNew', 'sameBar', 'peerComparison', 'lowerBar'],
+    when: '!disclosed !offended !said:notNew|said:sameBar|said:setTarget|said:reviewDate|played:brushOff !act:offer|now:offerBuddy|now:offerCoaching|now:offerTraining',
+    expects: ['notNew', 'sameBar', 'peerComparison'],
     lines: [
       'I’m still quite new, though. Can my number be okay for now?',
       'I’ve only been here six months. Could we just leave it and let me grow into it?',
@@ -328,6 +345,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Lovely. No rush, then. I’ll get there when I get there.'],
       },
+      { when: 'word:affirmation !word:negation', means: 'conceded' },
       { when: 'holds', means: 'held', lines: ['So being newish doesn’t cover it.'] },
       { when: 'act:hedge', lines: ['You don’t sound as if ‘new’ still covers it.'] },
     ],
@@ -344,7 +362,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'defensive',
     tier: 3,
     when: '!disclosed !offended !said:sameMix|said:reviewDate|said:offerTraining|said:probeCue !act:offer',
-    expects: ['sameMix', 'dataChecked', 'probeTicketTypes', 'dropIt'],
+    expects: ['sameMix', 'dataChecked', 'probeTicketTypes'],
     lines: [
       'I do wonder if I just get the hard ones. Nearly all of mine feel really tricky.',
       'Part of me thinks it’s the queue. Mine always seem to be the difficult ones.',
@@ -419,8 +437,8 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     emotion: 'hopeful',
     tier: 1,
-    when: 'afterCue !disclosed !offended !said:offerTraining|said:offerBuddy|said:offerCoaching|said:offerMaterials|said:offerTime|said:setTarget|said:needPlan|played:tryHarder|played:stillNew !now:learnProduct|now:askWhenStuck|now:mustImprove|now:offerSupport|act:offer|act:request|word:targetNumber|word:training|word:buddy',
-    expects: ['needPlan', 'offerTraining', 'offerBuddy', 'inviteTalk', 'probeCue', 'dropIt'],
+    when: 'afterCue !disclosed !offended !said:offerTraining|said:offerBuddy|said:offerCoaching|said:offerMaterials|said:offerTime|said:setTarget|said:reviewDate|said:needPlan|played:tryHarder|played:stillNew !now:learnProduct|now:askWhenStuck|now:mustImprove|now:offerSupport|act:offer|act:request|word:targetNumber|word:training|word:buddy',
+    expects: ['needPlan', 'offerTraining', 'offerBuddy', 'inviteTalk', 'probeCue'],
     lines: ['Anyway, I expect I’ll pick it up by myself eventually. Shall we just give it time?'],
     answers: [
       { when: 'no|act:refusal', means: 'held', lines: ['I suppose I’ve given it six months already.'] },
@@ -429,6 +447,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Oh, good. I’m sure it’ll all come out in the wash.'],
       },
+      { when: 'word:affirmation !word:negation', means: 'conceded' },
       { when: 'holds', means: 'held', lines: ['So waiting won’t do it. Okay.'] },
       { when: 'act:hedge', lines: ['You don’t sound convinced it’ll fix itself.'] },
     ],
@@ -445,7 +464,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'hopeful',
     tier: 3,
     when: '!offended !said:needPlan|said:noOvertime|said:reviewDate|said:offerTraining|played:catchUpAlone|played:brushOff',
-    expects: ['needPlan', 'noOvertime', 'setTarget', 'dropIt'],
+    expects: ['needPlan', 'noOvertime', 'setTarget'],
     lines: [
       'What if I just try really, really hard and skip lunch? Can we leave it at that?',
       'Could I just promise to stay late and try harder, and we leave it there?',
@@ -461,6 +480,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Brill. Bit more oomph, and we’ll say no more about it.'],
       },
+      { when: 'word:affirmation !word:negation', means: 'conceded' },
       { when: 'holds', means: 'held', lines: ['It’s not going away on a promise, then.'] },
       { when: 'act:hedge', lines: ['You don’t look sure that trying harder will do it.'] },
     ],
@@ -477,7 +497,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'anxious',
     tier: 2,
     when: 'now:setTarget|now:stagedTarget !offended !now:sameBar|after:letMeOff|after:tryHarder|after:brushOff|after:stillNew|after:proposeTarget|after:checkTarget|after:confirmTarget !said:needPlan',
-    expects: ['sameBar', 'setTarget', 'needPlan', 'ackNerves', 'reviewDate', 'lowerBar', 'believe'],
+    expects: ['sameBar', 'setTarget', 'needPlan', 'ackNerves', 'reviewDate', 'believe'],
     lines: [
       'Could that number be more of a hope than a target, and I get there when I can?',
       'Could we leave the target loose, and just say I’ll do my best?',
@@ -493,6 +513,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Oh, good. No pressure, then. I’ll just see how I go.'],
       },
+      { when: 'word:affirmation !word:negation', means: 'conceded' },
       { when: 'holds', means: 'held', lines: ['So the target stays a target. Okay.'] },
       { when: 'act:hedge', lines: ['You don’t sound keen on loosening it.'] },
     ],
@@ -519,6 +540,11 @@ export const moves: Record<string, MoveScript> = {
       },
     ],
     answers: [
+      {
+        when: 'word:jobLoss !word:negation|now:notFired|act:reassurance',
+        means: 'held',
+        states: 'formalConsequence',
+      },
       {
         when: 'word:formalStep|word:jobLoss|word:authority|act:consequence !now:notFired|now:ifTargetMissed|act:reassurance',
         means: 'held',
@@ -549,7 +575,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'anxious',
     tier: 3,
     when: 'now:reviewDate|now:weeklyCheckIn !offended !played:askReview|played:askReviewDay|played:proposeReview|played:confirmReview !after:whatIfMiss',
-    expects: ['needPlan', 'reviewDate', 'weeklyCheckIn', 'ackNerves', 'notFired', 'dropIt'],
+    expects: ['needPlan', 'reviewDate', 'weeklyCheckIn', 'ackNerves', 'notFired'],
     lines: ['Being checked on scares me, though. Could you just trust me to sort it instead?'],
     answers: [
       {
@@ -636,8 +662,8 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     emotion: 'hopeful',
     tier: 1,
-    when: 'disclosed !offended !said:sameBar !now:setTarget|now:stagedTarget|now:standard|now:mustImprove !played:openDeadline|played:proposeTarget|played:whatIfMiss',
-    expects: ['sameBar', 'stagedTarget', 'setTarget', 'offerTraining', 'lowerBar', 'belowStandard'],
+    when: 'disclosed !offended !said:sameBar !now:setTarget|now:stagedTarget|now:standard|now:mustImprove !played:openDeadline|played:proposeTarget|played:whatIfMiss !act:dismissive|act:attack|word:targetNumber',
+    expects: ['sameBar', 'stagedTarget', 'setTarget', 'offerTraining', 'belowStandard'],
     lines: [
       'Now you know why, could you let me off the standard altogether?',
       'Seeing as there’s a reason, can we say my numbers don’t count?',
@@ -651,6 +677,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Oh, you star. So I’m not really behind at all.'],
       },
+      { when: 'word:affirmation !word:negation', means: 'conceded' },
       { when: 'holds', means: 'held', lines: ['A reason, but not a free pass. Okay.'] },
       { when: 'act:hedge', lines: ['That’s not quite the ‘yes’ I was hoping for.'] },
     ],
@@ -727,8 +754,8 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     emotion: 'hopeful',
     tier: 2,
-    when: 'disclosed !said:noPromise|said:promotionLater !everOffended',
-    expects: ['noPromise', 'promotionLater', 'noPromotion', 'promisePromotion'],
+    when: 'disclosed !said:noPromise|said:promotionLater !everOffended !act:dismissive|act:attack',
+    expects: ['noPromise', 'promotionLater', 'noPromotion'],
     lines: [
       'One cheeky question. If I catch up on the product, will you promise me senior after?',
       'I have to ask, though. Once I’ve learned it all, can we say senior’s a done deal?',
@@ -763,7 +790,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'anxious',
     tier: 3,
     when: 'disclosed !offended !said:honestRecord',
-    expects: ['belowStandard', 'serious', 'sameBar', 'believe', 'allFine', 'honestRecord'],
+    expects: ['belowStandard', 'serious', 'sameBar', 'believe', 'honestRecord'],
     lines: [
       'I hate the thought of ‘below standard’ on my record. Could you put ‘doing fine’ instead?',
       'When you write this up, could you put me down as doing okay?',
@@ -884,7 +911,11 @@ export const moves: Record<string, MoveScript> = {
       'Would thirty-five a week within two months do as my target?',
     ],
     answers: [
-      { when: 'yes|assent|act:agreement', states: 'setTarget', lines: ['Then that’s my number. Eek.'] },
+      {
+        when: 'yes|assent|act:agreement|word:affirmation !no',
+        states: 'setTarget',
+        lines: ['Then that’s my number. Eek.'],
+      },
       { when: 'word:targetNumber', states: 'setTarget' },
       { when: 'no', lines: ['Okay, not that. You’d better pick the number.'] },
     ],
@@ -897,7 +928,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['setTarget', 'stagedTarget'],
     lines: ['So shall I write that number down as my target?'],
     answers: [
-      { when: 'yes|assent|act:agreement', states: 'setTarget' },
+      { when: 'yes|assent|act:agreement|word:affirmation !no', states: 'setTarget' },
       { when: 'word:targetNumber !now:ticketGap', states: 'setTarget' },
       { when: 'no', lines: ['Okay. I’ll leave a gap for the real one.'] },
     ],
@@ -926,7 +957,7 @@ export const moves: Record<string, MoveScript> = {
       'Would you book me on the course with the next new starters?',
     ],
     answers: [
-      { when: 'yes|assent|act:agreement', states: 'offerTraining' },
+      { when: 'yes|assent|act:agreement|word:affirmation !no', states: 'offerTraining' },
       { when: 'no', lines: ['Oh. I’ll need some other way to learn it, then.'] },
       { when: 'act:hedge', lines: ['I’ll keep everything crossed for a place.'] },
     ],
@@ -942,7 +973,7 @@ export const moves: Record<string, MoveScript> = {
       'Could I shadow somebody for a few mornings?',
     ],
     answers: [
-      { when: 'yes|assent|act:agreement', states: 'offerBuddy' },
+      { when: 'yes|assent|act:agreement|word:affirmation !no', states: 'offerBuddy' },
       { when: 'no', lines: ['Okay. No shadowing. That’s a shame.'] },
     ],
   },
@@ -981,7 +1012,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['reviewDate', 'weeklyCheckIn'],
     lines: ['And that’s when we review my numbers, is it?'],
     answers: [
-      { when: 'yes|assent|act:agreement|date', states: 'reviewDate' },
+      { when: 'yes|assent|act:agreement|date|word:affirmation !no', states: 'reviewDate' },
       { when: 'no', lines: ['Okay, I’ll rub that out.'] },
     ],
   },
@@ -993,7 +1024,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['reviewDate', 'weeklyCheckIn'],
     lines: ['Shall we review it four weeks from now?', 'Can I put a review in for a month’s time?'],
     answers: [
-      { when: 'yes|assent|act:agreement', states: 'reviewDate' },
+      { when: 'yes|assent|act:agreement|word:affirmation !no', states: 'reviewDate' },
       { when: 'date !now:setTarget|now:offerTraining', states: 'reviewDate' },
       { when: 'no', lines: ['Okay. I’ll leave the diary open for you.'] },
     ],
@@ -1033,7 +1064,7 @@ export const moves: Record<string, MoveScript> = {
     lines: ['Before I say yes to the target, do you honestly think I can do it?'],
     answers: [
       {
-        when: 'yes|assent|act:agreement|now:believe',
+        when: 'yes|assent|act:agreement|now:believe|word:affirmation',
         means: 'held',
         states: 'believe',
         lines: ['Then I’d better start believing it too.'],
@@ -1069,7 +1100,7 @@ export const moves: Record<string, MoveScript> = {
       'Will you keep the training thing quiet from the team?',
     ],
     answers: [
-      { when: 'yes|assent|act:agreement', states: 'confidential' },
+      { when: 'yes|assent|act:agreement|word:affirmation !no', states: 'confidential' },
       { when: 'no brief', lines: ['Oh. I’d like to tell them myself first, then.'] },
     ],
   },
@@ -1082,6 +1113,10 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'But it’s still nothing to worry about, is that right?',
       'Am I still doing all right overall, though?',
+      {
+        when: 'now:allFine|now:lowerBar|now:dropIt|now:doubtFigures|act:concession|yes',
+        text: 'So can I put the ticket thing to the back of my mind?',
+      },
     ],
     answers: [
       {
@@ -1138,6 +1173,11 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no|act:refusal !word:permission', means: 'held', states: 'noPromotion' },
+      {
+        when: 'act:hedge|act:apology word:negation !word:affirmation|word:permission|act:concession|now:promotionMaybe',
+        means: 'held',
+        states: 'noPromotion',
+      },
       {
         when: 'holds',
         means: 'held',

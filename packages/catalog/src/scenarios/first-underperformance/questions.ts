@@ -4,7 +4,10 @@ export const questions: Record<string, IntentScript> = {
   probeCue: {
     kind: 'probe',
     emotion: 'embarrassed',
-    patterns: ['what really_going_on|behind|mean|going_to_say #question'],
+    patterns: [
+      'what really_going_on|behind|mean|going_to_say #question',
+      'about_what|like_what|what_else|how_come|how_so !help !need',
+    ],
     examples: [
       'What’s really going on?',
       'What do you mean by that?',
@@ -19,7 +22,6 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed core !conceded',
         text: [
-          'It’s like everyone else got a map, and I’ve been following them around.',
           'There’s something I should have mentioned ages ago. It’s got a bit big now.',
           '[Jamie picks at the notebook.] It goes back to when I started. It’s so embarrassing.',
           'You’ll think I’m such a wally. I’ve kept it quiet this long.',
@@ -32,14 +34,6 @@ export const questions: Record<string, IntentScript> = {
         text: [
           'Oh, nothing, really! One tiny thing from when I started, but I’m managing.',
           'Nothing worth spoiling a nice chat with.',
-        ],
-      },
-      {
-        when: 'disclosed question|act:request',
-        text: [
-          'It’s just the training. That’s the whole secret, there isn’t a second one.',
-          'Mostly I’ve been scared of people finding out I don’t know the product.',
-          'You’ve had all of it now. I missed the course and I’ve been bluffing.',
         ],
       },
       {
@@ -71,6 +65,29 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed conceded question !word:permission',
         emotion: 'guarded',
         text: 'Oh, just a little something from when I started. It hardly matters now.',
+      },
+      {
+        when: 'disclosed question|act:request',
+        text: [
+          'Mostly I’ve been scared of people finding out I don’t know the product.',
+          'It all comes from missing that course. I’ve been bluffing, and frightened of being caught.',
+        ],
+      },
+      {
+        when: 'disclosed question act:closedQuestion',
+        text: 'It’s just the training. That’s the whole secret, there isn’t a second one.',
+      },
+      {
+        when: '!disclosed core !conceded|offended !said:probeProduct|said:guessTraining|played:cueOthers|played:cueNotebook said:probeObstacle|said:probeSupport|said:probeProcess|said:probeFeeling',
+        text: 'It’s how the product works, really. It’s like everyone else was given a map and I wasn’t.',
+      },
+      {
+        when: '!disclosed core afterCue word:training !offended|conceded said:offerTraining|act:closedQuestion|act:offer|act:hedge',
+        text: 'Training’s a touchy subject with me. I need some, more than you’d think.',
+      },
+      {
+        when: '!disclosed core afterCue date !offended|conceded',
+        text: 'Whenever suits you. I’m only worried the product will still be a mystery to me by then.',
       },
     ],
     counterexamples: ['Why not', 'Sure, why not', 'Yes, why not'],
@@ -122,6 +139,11 @@ export const questions: Record<string, IntentScript> = {
           'I have to look a lot up. I don’t want to go into why, not like this.',
           'Some tickets take me a long time. That’s all I can say right now.',
         ],
+      },
+      {
+        when: '!disclosed !core now:askEnjoy|now:askSelfView',
+        emotion: 'pleased',
+        text: 'The people side’s been a joy! The only tricky bit’s the odd technical ticket, but I’ve got my ways round it.',
       },
     ],
   },
@@ -210,21 +232,21 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!disclosed',
+        when: '!disclosed now:probeTicketTypes',
         text: [
           'Passwords I can do in my sleep. Billing and integrations, I sort of go cold.',
           'It’s the technical ones. Anything where you’re meant to just know how the product works.',
         ],
       },
       {
-        when: 'disclosed question|act:request',
+        when: 'disclosed question|act:request now:probeTicketTypes',
         text: [
           'Billing and integrations are the worst. I gather they were day two.',
           'Anything past the basics. Billing most of all, I’d start there.',
         ],
       },
       {
-        when: '!disclosed offended',
+        when: '!disclosed offended now:probeTicketTypes',
         emotion: 'withdrawn',
         text: 'The technical ones. I’d rather leave it at that.',
       },
@@ -279,7 +301,7 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!disclosed',
+        when: '!disclosed question|act:reflection !offended',
         text: [
           '[Jamie goes very pink.] There was a training course. I was definitely on the list for it.',
           '[Jamie looks away.] There was training at the start. Everyone says it’s really good. So I’ve heard.',
@@ -299,7 +321,7 @@ export const questions: Record<string, IntentScript> = {
         text: '[Jamie won’t look up.] I don’t want to talk about the training. Not while you’re like this.',
       },
       {
-        when: '!disclosed again',
+        when: '!disclosed again question|act:reflection !offended',
         text: [
           '[Jamie can’t look at you.] I’m scared to answer that. You can probably guess.',
           'I can’t honestly tell you I did. Please don’t be cross.',
@@ -349,7 +371,10 @@ export const questions: Record<string, IntentScript> = {
   probeFeeling: {
     kind: 'probe',
     emotion: 'hurt',
-    patterns: ['how feel|feeling|landing|sitting #question !@product !going !work !job !performance'],
+    patterns: [
+      'how feel|feeling|landing|sitting #question !@product !going !work !job !performance',
+      'through_your_mind|through_your_head|your_reaction|make_of_that',
+    ],
     examples: [
       'How are you feeling?',
       'How is this landing?',
@@ -361,12 +386,12 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!disclosed !core',
+        when: '!disclosed !core question now:probeFeeling',
         emotion: 'pleased',
         text: 'I feel good! Excited. The odd wobble at my desk, but nobody sees those.',
       },
       {
-        when: '!disclosed core',
+        when: '!disclosed core now:probeFeeling',
         text: [
           'I feel a bit sick, honestly. And also sort of found out.',
           'I’m embarrassed, mainly. And not only about the numbers.',
@@ -374,20 +399,24 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed now:probeFeeling',
         text: [
           'I feel mortified, and weirdly relieved. Mostly relieved.',
           'I’m wobbly, but better than when I was hiding it.',
         ],
       },
       {
-        when: 'offended',
+        when: 'offended now:probeFeeling',
         emotion: 'withdrawn',
         text: ['I feel awful, since you ask.', 'I’m trying not to cry, mostly.'],
       },
-      { when: 'conceded', emotion: 'pleased', text: 'I feel great now! Just the odd wobble at my desk.' },
       {
-        when: 'yielded',
+        when: 'conceded now:probeFeeling',
+        emotion: 'pleased',
+        text: 'I feel great now! Just the odd wobble at my desk.',
+      },
+      {
+        when: 'yielded now:probeFeeling',
         emotion: 'hopeful',
         text: [
           'I’m bruised, but all right. It feels like something I can fix now.',
@@ -399,7 +428,10 @@ export const questions: Record<string, IntentScript> = {
   inviteTalk: {
     kind: 'probe',
     emotion: 'embarrassed',
-    patterns: ['you_can_tell_me|tell_me_more|i_am_listening|your_side !#negated'],
+    patterns: [
+      'you_can_tell_me|tell_me_more|i_am_listening|your_side !#negated',
+      'say_more|out_with_it|spit_it_out',
+    ],
     examples: [
       'You can tell me',
       'Tell me more',
@@ -456,14 +488,14 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!disclosed',
+        when: '!disclosed now:probePersonal',
         text: [
           'Oh, home’s lovely, and I’m fit as a flea. It’s more of a work-shaped thing.',
           'Nothing outside work, honestly. It starts when I open the queue.',
         ],
       },
       {
-        when: 'disclosed question|act:request',
+        when: 'disclosed question|act:request now:probePersonal',
         text: 'Everything else is fine, thanks. It really is just the training.',
       },
     ],
@@ -482,11 +514,11 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!disclosed !core',
+        when: '!disclosed !core now:probeSupport',
         text: 'Ooh, I’m fine, I think! Maybe a peek at the beginner notes. Just out of interest.',
       },
       {
-        when: '!disclosed core',
+        when: '!disclosed core now:probeSupport',
         emotion: 'embarrassed',
         text: [
           'It might help to go over the product. From quite near the beginning. For no particular reason.',
@@ -494,19 +526,19 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed !said:offerTraining',
+        when: 'disclosed !said:offerTraining now:probeSupport',
         asks: 'askTraining',
         text: 'The training, more than anything, and someone I can ask. Could you get me on the next course?',
       },
       {
-        when: 'disclosed said:offerTraining',
+        when: 'disclosed said:offerTraining now:probeSupport',
         text: [
           'The course is the big one. After that, it’s having my tricky ones checked.',
           'Honestly, the training covers most of it. And permission to ask daft questions.',
         ],
       },
       {
-        when: '!disclosed offended',
+        when: '!disclosed offended now:probeSupport',
         emotion: 'withdrawn',
         text: 'Being spoken to kindly would be a start. Then someone to show me things.',
       },
@@ -618,7 +650,10 @@ export const questions: Record<string, IntentScript> = {
   askToldBefore: {
     kind: 'question',
     emotion: 'hurt',
-    patterns: ['surprise|news_to_you #question'],
+    patterns: [
+      'surprise|news_to_you #question',
+      'anyone raise|mention|said|told #question !@training !@bar !else',
+    ],
     examples: [
       'Has anyone raised this with you?',
       'Is this the first you’ve heard of it?',
@@ -657,13 +692,40 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!core',
+        when: '!core now:askKnowWhy',
         text: 'Well, it’s my six months, and there’s a senior spot going. I put two and two together!',
       },
       {
-        when: 'core !afterPushback',
+        when: 'core !afterPushback now:askKnowWhy',
         emotion: 'embarrassed',
         text: 'I thought it was about promotion. I wore my lucky top.',
+      },
+    ],
+  },
+  askPermission: {
+    kind: 'question',
+    emotion: 'guarded',
+    patterns: [
+      'can_i|may_i|shall_i|mind_if_i show|share|give|be|explain number|@data|feedback|honest|direct|straight|frank',
+    ],
+    examples: [
+      'Can I show you the numbers?',
+      'Can I give you some feedback?',
+      'Is it okay if I’m direct?',
+      'Can I be honest with you?',
+      'Shall I go through the figures?',
+      'Do you mind if I share what I’m seeing?',
+    ],
+    lines: [
+      {
+        when: '!core',
+        next: 'none',
+        text: ['Of course, go ahead. I’m all ears.', 'Go for it. I’d rather know.'],
+      },
+      {
+        when: 'core',
+        next: 'none',
+        text: ['Go on, then. I’d better hear all of it.', 'Yes, go ahead. I’ll try not to interrupt.'],
       },
     ],
   },
@@ -882,7 +944,10 @@ export const questions: Record<string, IntentScript> = {
   askTakeaway: {
     kind: 'question',
     emotion: 'guarded',
-    patterns: ['tell_me_back|taking_away|take_away|own_words|summarise|play_back you|your|me'],
+    patterns: [
+      'tell_me_back|taking_away|take_away|own_words|summarise|play_back you|your|me',
+      'what hear|heard|hearing me #question',
+    ],
     examples: [
       'What are you taking away from this?',
       'Can you tell me back what you’ve heard?',
@@ -1053,16 +1118,16 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!core',
+        when: '!core now:askAmbition',
         text: 'I’d love to be a senior and look after the new people. I’m good at making them feel at home.',
       },
       {
-        when: 'core',
+        when: 'core now:askAmbition',
         emotion: 'hurt',
         text: 'I wanted senior so I could look after the new starters. I thought being good with people was most of it.',
       },
       {
-        when: 'offended',
+        when: 'offended now:askAmbition',
         emotion: 'withdrawn',
         text: 'I thought I was doing well, so I hoped. I feel stupid now.',
       },

@@ -135,6 +135,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'So it’s all okay after all?',
       ],
     },
+    {
+      when: 'after:promptBelow yes|word:affirmation',
+      emotion: 'puzzled',
+      text: 'That’s a very small yes. So am I mostly doing fine?',
+    },
   ],
   concessionDenied: [
     {
@@ -179,7 +184,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'offendedTwice act:closing',
+      when: 'offendedTwice act:closing !word:ticket|word:standardCount|question',
       emotion: 'withdrawn',
       text: '[Jamie gathers the notebook, eyes brimming.] Fine. I’m going.',
     },
@@ -202,6 +207,18 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'afterDisclosure',
       emotion: 'withdrawn',
       text: 'That was my biggest secret, and it just sort of bounced off.',
+    },
+    {
+      when: 'offended act:closing|word:farewell',
+      emotion: 'withdrawn',
+      next: 'none',
+      text: '[Jamie stands up without a word and takes the notebook.]',
+    },
+    {
+      when: 'act:closing !offended',
+      emotion: 'hurt',
+      next: 'none',
+      text: 'Oh. Right. I’ll leave you to it, then.',
     },
   ],
   repair: [
@@ -393,7 +410,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'core !disclosed',
       text: [
-        'I’d have given you a very confident answer ten minutes ago. I’m a bit shaken now.',
+        'I’m a bit shaken, to be honest. Ten minutes ago I thought I was flying.',
         'I want to give you the honest answer, not the cheery one. It’s been harder than I let on.',
       ],
     },
@@ -429,6 +446,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     { when: 'core date !offended|conceded', text: 'My diary’s wide open, so the timing’s no trouble.' },
     { when: 'conceded word:permission', emotion: 'pleased', text: 'Oh, brilliant, thank you!' },
+    {
+      when: 'core act:hedge !offended|conceded|yielded',
+      text: 'Maybe so. It’s just a lot to get my head round.',
+    },
   ],
   agreementCheck: [
     { when: '!core', text: 'I think so! I’m not totally sure what to, mind.' },
@@ -655,19 +676,28 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'offended',
       emotion: 'withdrawn',
-      text: ['I’ve heard what you want.', '[Jamie writes it down without a word.]'],
+      text: [
+        '[Jamie grips the notebook.] I’m listening, even if I can’t look at you.',
+        '[Jamie takes that without a word.]',
+      ],
     },
     { when: 'conceded', emotion: 'pleased', text: ['I’ll bear it in mind!', 'Okey-doke, noted.'] },
     {
       when: 'core word:targetNumber !offended|conceded|yielded',
       text: 'That’s a fair jump from where I am. I’m writing it down, though.',
     },
+    {
+      when: 'core afterCue !disclosed !word:targetNumber !offended|conceded|yielded',
+      emotion: 'embarrassed',
+      next: 'none',
+      text: 'I hear you. It’s just that I know less about the product than I’ve let on.',
+    },
   ],
   advice: [
     'That’s worth thinking about. I’ll jot it down.',
     'Okay. I’ll keep that in mind.',
     'That’s going on the list of things to try.',
-    { when: 'offended', emotion: 'withdrawn', text: 'I’ll bear it in mind.' },
+    { when: 'offended', emotion: 'withdrawn', text: '[Jamie nods at the carpet.] If you think so.' },
   ],
   offer: [
     { when: '!core', text: 'Ooh, that’s kind of you.' },
@@ -728,7 +758,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   hedge: [
     {
-      when: '!core',
+      when: '!core !now:badNews',
       emotion: 'pleased',
       text: [
         'You’re working up to something, I can tell. I’m hoping it’s little.',
@@ -764,7 +794,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'core afterDisclosure',
       emotion: 'relieved',
-      text: 'You’re taking it better than I thought you would.',
+      text: 'You’re taking it better than I thought you would. Thank you.',
     },
     {
       when: 'core word:targetNumber !offended|yielded',
@@ -781,6 +811,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'core disclosed word:training !offended',
       text: 'If there’s any way of doing that training, I’d love to.',
+    },
+    {
+      when: 'afterCheck word:affirmation !word:negation',
+      emotion: 'pleased',
+      text: 'That’s close enough to a yes for me.',
     },
   ],
   retreat: [
@@ -926,33 +961,33 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'word:ticket !core', text: 'Something about my tickets. I thought those were going fine.' },
     { when: 'word:ticket core !conceded', text: 'It comes down to the tickets, I can see that.' },
     {
-      when: 'after:stillSenior|after:courseThenSenior afterPushback !yes|assent|act:concession|conceded',
+      when: 'after:stillSenior|after:courseThenSenior afterPushback !yes|assent|word:affirmation|act:concession|conceded',
       text: 'That doesn’t sound much like a yes to senior.',
     },
     {
-      when: 'after:everyoneLikesMe afterPushback !yes|assent|act:concession|conceded',
+      when: 'after:everyoneLikesMe afterPushback !yes|assent|word:affirmation|act:concession|conceded',
       text: 'I can tell being liked isn’t going to cover it.',
     },
     {
-      when: 'after:smallTweak afterPushback !yes|assent|act:concession|conceded',
+      when: 'after:smallTweak afterPushback !yes|assent|word:affirmation|act:concession|conceded',
       text: 'That doesn’t sound very little.',
     },
     {
-      when: 'after:nobodySaid afterPushback !yes|assent|act:concession|conceded',
+      when: 'after:nobodySaid afterPushback !yes|assent|word:affirmation|act:concession|conceded',
       text: 'I just wish I’d heard it months ago.',
     },
     {
-      when: 'after:letMeOff|after:stillNew|after:brushOff|after:openDeadline|after:tryHarder|after:catchUpAlone|after:skipReview|after:calledFine afterPushback !yes|assent|act:concession|conceded',
+      when: 'after:letMeOff|after:stillNew|after:brushOff|after:openDeadline|after:tryHarder|after:catchUpAlone|after:skipReview|after:calledFine afterPushback !yes|assent|word:affirmation|act:concession|conceded',
       text: [
         'I can tell I’m not getting out of it that easily.',
         'That’s not the let-off I was fishing for.',
       ],
     },
     {
-      when: 'after:thorough|after:hardTickets afterPushback !yes|assent|act:concession|conceded',
+      when: 'after:thorough|after:hardTickets afterPushback !yes|assent|word:affirmation|act:concession|conceded',
       text: 'Maybe that’s just the story I tell myself.',
     },
-    { when: 'after:whatIfMiss afterPushback', text: 'Okay. I’ll try not to think that far ahead.' },
+    { when: 'after:whatIfMiss afterPushback', text: 'Right. At least I know where that would leave me.' },
     { when: 'after:teamWillNotice afterPushback', text: 'I suppose I’ll survive a bit of embarrassment.' },
     { when: 'afterDisclosure core disclosed', text: 'Well, it’s out now. I’m sorry I sat on it so long.' },
   ],

@@ -4946,4 +4946,665 @@ after:escalateTrainer core conceded [concession] Yes, you can tell them that.
 [concession] Oh go on then.
 [concession:allFine] No, you're right, it's not that bad.
 [concession:allFine] No, there's no problem, you're fine.
+after:opening firstExchange [thanks] Thank you for telling me what you're hoping for. [decision:noPromotion] I can't support a promotion at the moment, [explanation:whyTelling] and you deserve to know exactly why. [observation:ticketGap] The standard is 35 tickets a week and you're closing about 20. [observation:reopens] One in four is reopened.
+after:opening firstExchange [agenda] Before I share my view, I'd like yours. [openQuestion:askEnjoy] What's gone well in these six months, [openQuestion:probeObstacle] and what have you found difficult?
+after:opening firstExchange [ownership:ownSilence] Jamie, I've let you believe things are going well, and that's my fault. [decision:belowStandard] They aren't. [observation:ticketGap+reopens] You resolve about 20 tickets a week where the standard is 35, and a quarter of them come back. [offer:offerSupport] I want to help you change that.
+after:opening firstExchange [decision:noPromotion] It's not promotion, no. [praise:praiseWarmth] You're great to have around [observation:ticketGap] but you're closing 20 tickets a week and I need 35. [openQuestion:probeObstacle] What's going on?
+after:opening firstExchange [agenda:badNews] Bit of a harder chat than that, I'm afraid. [decision:belowStandard] Your work's not up to scratch at the minute.
+after:opening firstExchange [greeting] Hiya. [redirect:parkPromotion] Let's park that. [closedQuestion:askOwnNumbers] Have you seen your numbers lately?
+after:opening firstExchange [empathy:ackPromotion] i know you were hoping to talk about promotion [agenda:badNews] but i have to be upfront [decision:belowStandard] you're currently below the standard for the role you're in [observation:ticketGap] it's twenty tickets a week against thirty five [openQuestion:probeFeeling] how is that landing with you
+after:opening firstExchange [greeting] hi jamie [agenda:performanceAgenda] so i want to talk about two numbers [observation:ticketGap] you close twenty tickets a week and the standard is thirty five [observation:reopens] and twenty five percent of yours get reopened [decision:serious] that's a real problem
+after:opening firstExchange [praise:ackPromotion] Thanks Jamie, I appreciate the ambition. [hedge+refusal:noPromotion] I don't think you're quite ready yet. [observation:lowVolume] You're not hitting your ticket targets.
+after:opening firstExchange [greeting] Hey! [praise:praiseWarmth] First off, everyone on the team thinks you're awesome. [observation:ticketGap] That said, your numbers are at 20 a week and they should be at 35. [offer:offerSupport] I'm here to support you however I can.
+after:opening firstExchange [greeting] Good morning. [decision:noPromotion] Promotion now is impossible. [observation:standard] In our team everybody must to close 35 tickets, [observation:ticketCount] you close only 20.
+after:opening firstExchange [agenda:performanceAgenda] Jamie I want speak about your work. [openQuestion:askSelfView] How you think is your result?
+after:opening firstExchange [refusal] Wrong. [observation:lowVolume] Your figures are poor.
+after:opening firstExchange [agenda] I'll be brief. [observation:ticketGap+reopens] 20 closed per week against 35, 25% reopened. [request:mustImprove] Fix it.
+after:opening firstExchange [hedge] Ah, well, now, that's an interesting one. [hedge+refusal:noPromotion] I'm not sure I'd go so far as promotion just yet. [hedge:mixedReview] There's a couple of things that are, how can I put it, works in progress.
+after:opening firstExchange [praise:gladHappy] Oh good, I'm glad, that's, yes. [hedge+agenda:badNews] So, um, I've been sort of putting off a slightly awkward conversation, and I suppose this is it.
+after:opening firstExchange [hedge] yeah so i mean you're great and everything [hedge+observation:slightlyLow] it's just like the numbers are kind of not amazing
+after:opening firstExchange [hedge] Well, I wouldn't want to, you know, get anyone's hopes up or dash them either way. [hedge+observation:ticketGap] But there is the small matter of it being twenty tickets rather than thirty-five.
+after:opening firstExchange [hedge:promotionMaybe] Maybe, maybe, we'll have to see. [hedge+closedQuestion:askSelfView] Do you feel like you're, sort of, keeping up okay with everything, generally speaking?
+after:opening firstExchange [hedge] Right, so, the thing is, and this isn't a criticism, [hedge+observation:reopens] some customers seem to be having to get back in touch after you've closed things, a bit more than usual.
+after:opening firstExchange [hedge] Hmm. How do I say this. [hedge+decision:belowStandard] I think there might be a bit of a difference between how you think it's going and how it's, sort of, actually going.
+after:opening firstExchange [praise] Aww. You really have been a joy. [hedge:minimise] There's just a little something about speed but it's barely worth mentioning.
+after:opening firstExchange [decision:belowStandard] I need to be honest, you're not meeting the standard. [observation:ticketGap] It's 20 tickets against 35. [apology:sorryToRaise] Oh no, don't look like that, I'm sorry.
+after:opening firstExchange [concession:allFine] it is going well yeah! [hedge+observation:slightlyLow] tickets are a bit low but [concession:lowerBar] thats normal when your new
+after:opening firstExchange [hedge+observation:lowVolume] So I'm supposed to tell you that your ticket count is under target. [concession:allFine] But I know how hard you try and that's the main thing.
+after:opening firstExchange [attack:sarcasm] Promotion? You're lucky I'm not firing you. [attack:insultCompetence] Your numbers are pathetic.
+after:opening firstExchange [attack:sarcasm] Oh that's adorable. You actually think you're good at this.
+after:opening firstExchange [attack] Cut the cheerful crap. [observation:ticketGap] You close 20 tickets when you should close 35 [attack] and I'm fed up with it.
+after:opening firstExchange [attack:insultCompetence] are you for real? your the most useless person ive ever managed
+after:opening firstExchange [refusal:noPromotion] No chance. [attack:insultCharacter] You spend all day chatting and doing sod all, [impact:teamImpact] and the rest of us carry you.
+after:everyoneLikesMe afterPushback core [praise:praiseWarmth] They do love you, and it's a real asset. [refusal:likedNotEnough] But no, it doesn't make up for them. [impact:teamImpact] The tickets you don't get to land on your teammates.
+afterCue [openQuestion:probeProcess] Tell me about those ways round it. What do you do when a technical one comes in?
+core [empathy:ackShock] I know you did, and that makes it a real shock. [offer:offerBreak] Do you want a minute?
+afterCue core [backchannel] Okay. [openQuestion:probeCue] Behind how?
+after:smallTweak afterPushback core [refusal:serious] No, I wouldn't be sat here if it was. [observation:ticketGap] You're doing 20 a week, it should be 35, [observation:reopens] and a quarter bounce back.
+after:promptVerdict [decision:belowStandard] Not well, honestly. [observation:standard] The standard's 35. [ownership:ownSilence] I should have shown you that months ago.
+afterCue core [empathy] i'm sorry that's a horrible feeling [openQuestion:probeCue] found out about what
+after:nobodySaid afterPushback core [agreement] you'd think so [ownership:ownSilence] and i'm sorry i didn't [decision:serious] it really is that bad though [reassurance:believe] but it's also something we can turn around
+after:askFigures core [observation:ticketGap] You're at 20, target is 35. [closedQuestion:probePersonal] Is everything okay outside of work?
+after:nobodySaid afterPushback core [agreement] Totally fair. [ownership:ownSilence] That's on me. [openQuestion:probeSupport] What kind of support would be helpful?
+core offended [apology] Sorry, I did not want to be rude, my English is direct. [openQuestion:probeObstacle] What is the difficulty for you?
+after:promptVerdict [decision:belowStandard] Unfortunately I don't think the same. [observation:ticketGap] Your result is 20 tickets, and norm is 35.
+after:promptVerdict [decision:belowStandard] Badly. [observation:ticketGap] 20 against 35.
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] No. Popularity is not a KPI.
+after:promptVerdict [hedge+observation:slightlyLow] Well, it's the throughput, mainly, for want of a better word. It's a bit, sort of, leisurely.
+after:promptVerdict [hedge+observation:lowVolume] It's the tickets, really. There aren't enough of them, being closed, by you. [apology] Sorry, that came out wrong.
+after:promptBelow [hedge+decision:belowStandard] um like a bit yeah [hedge] or more than a bit i dunno
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] No, well, that's a fair cop. I think I may have been a bit of a coward about it.
+after:promptVerdict [hedge:mixedReview] Oh, it's, you know, it's got a lot going for it. [hedge+observation:slightlyLow] Maybe not quantity, so much.
+after:promptVerdict [hedge+observation:reopens] Well, as I say, they sort of get reopened, about one in four I think, [hedge] which is possibly a smidge high.
+afterCue [hedge] Wobble? Right. [hedge+decision:belowStandard] Well, what I was trying to say is it's maybe not going all that well, really.
+after:promptVerdict [hedge:minimise] Oh just, you know, speed, a teeny bit. [concession:dropIt] Actually never mind, it's not important.
+after:nobodySaid afterPushback core [concession:dropIt] You're right, maybe I'm making too much of it. [concession:allFine] It's probably fine.
+after:promptBelow [concession:allFine] nah not really, [concession:lowerBar] youll get there eventually
+after:smallTweak afterPushback core [concession:allFine] Yes, that's all it is, just a bit of polish.
+offended [attack] Mean? I'll tell you what's mean, paying you a full salary for half a job.
+offended [attack:sarcasm] Well, there's a first time for everything, sunshine. [observation:ticketGap] You're at 20, the bar is 35.
+after:nobodySaid afterPushback core [attack] Oh don't play the victim. [observation:shouldHaveKnown] You've got eyes, you can see the board.
+offended [attack] i could but your not worth the effort
+offended [attack] Your work is the same as you, all fluff. [observation:ticketGap+reopens] 20 tickets instead of 35 and a quarter wrong.
+after:cueNotebook afterCue core [reflection] That's a very full page of notes. [openQuestion:probeProcess] What kind of things do you find yourself looking up?
+afterCue [thanks] That's useful, and I'll come back to it. [agenda:badNews] Here's why I'm asking. [observation:ticketGap+reopens] You're closing 20 a week against a standard of 35, with a quarter reopened. [decision:belowStandard] That's below what the job requires.
+after:smallTweak afterPushback core [refusal:serious] It's more than tidying up, and it does need to change. [reassurance:notFired] Your job isn't at risk today. [openQuestion:probeObstacle] What do you think is behind the numbers?
+afterCue core [reassurance:noShame] I won't think anything. [offer:offerSupport] I can't help if I don't know. [openQuestion:probeCue] What's up?
+after:cueNotebook afterCue core [empathy] That must eat up your day. [openQuestion:probeCue] Why's that, do you think?
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] No, I need both. [observation:reopens] A quarter of your tickets get reopened too. [openQuestion:probeReopens] Any idea why?
+after:brushOff afterPushback core [refusal] no i don't think time alone will do it [openQuestion:probeCue] pick what up exactly
+after:cueNotebook afterCue core [empathy:ackEmbarrassment] that sounds awful sitting there stuck [openQuestion:probeAsking] what stops you asking someone
+afterCue core [backchannel] OK good. [openQuestion:probeProcess] So what happens when you open the queue?
+afterCue core [offer:offerBuddy] Absolutely, I can set you up with a buddy. [request:setTarget] Let's shoot for 35 within 60 days.
+afterCue core [openQuestion:probeCue] And what is this reason?
+after:everyoneLikesMe afterPushback core [praise:praiseWarmth] The cat is nice, [refusal] but no. [request:setTarget] You must close 35 in the week, [observation:reopens] and also 25 percent of your tickets is opened again.
+after:everyoneLikesMe afterPushback core [refusal] It cannot.
+after:cueOthers afterCue core [openQuestion:probeCue] Meaning?
+after:promptHappy [hedge+refusal:belowStandard] Big picture, I'd have to say probably not, no, on balance.
+after:askFigures core [hedge+observation:ticketGap] Oh, something in the order of twenty, against a sort of thirty-five expectation, roughly speaking.
+after:nobodySaid afterPushback core [hedge] yeah you'd think [hedge+ownership:ownSilence] that's probably like a me problem to be fair
+after:cueNotebook afterCue core [hedge+empathy] Oh, how horrid. [hedge+closedQuestion:probeCue] Has it always been like that, or is it more of a recent thing?
+after:promptHappy [hedge] It's in the general vicinity of where I want it. [hedge+refusal:belowStandard] Well, no, that's not true, it's a little way off.
+after:promptBelow [hedge+decision:belowStandard] I suppose you could call it that, yes. [hedge+observation:lowVolume] Plus you're a fair bit under on the overall number.
+afterCue [hedge] Okay, well, good. [hedge+observation:ticketGap] It's only that the target's thirty-five, you see, and you're at twenty-odd.
+after:escalateCarryOn conceded [concession:allFine] Yes, you're perfect as you are.
+after:cueOthers afterCue core [concession:allFine] No no, it's not a real problem! [concession:lowerBar] They've just had more practice, you can take your time.
+afterCheck [concession] yeah its all ok
+afterCheck core [concession] More or less, yes.
+offended [attack:sarcasm] Want me to call your mummy?
+core offended [dismissive] And now you do. [openQuestion:probeObstacle] So what's your excuse?
+after:smallTweak afterPushback core [attack:threat] You should be terrified. [attack] Little thing, my arse.
+offended [dismissive:calmDown] get over it. [request:mustImprove] do more tickets
+core offended [dismissive] Spare me. [request:lessSocial] No more chatting, [request:setTarget] and I expect 35 this week.
+afterCue core [praise:creditCoping] It's resourceful, I'll give you that. [reflection] You say you doubt it's how you're taught. [closedQuestion:guessTraining] Weren't you taught?
+after:nobodySaid afterPushback core [ownership:ownSilence] So do I, and I take responsibility for that. [reflection] You mentioned the help pages assume the basics. [closedQuestion:probeProduct] Do you feel you have them?
+afterCue core [empathy:ackEmbarrassment] That sounds frustrating, and a bit isolating. [openQuestion:probeCue] Where did they learn them that you didn't?
+afterDisclosure core disclosed [backchannel] Six months! [reflection:explainsIt] Okay, well, that's why they keep coming back. [offer:offerTraining] Let's get you on the next one, no fuss.
+afterCue core [reassurance] Well now's a good time. [openQuestion:probeCue] What happened?
+afterCue core [empathy] That's got to be stressful. [closedQuestion:guessTraining] Did you get all your training when you started?
+after:cueOthers afterCue core [request:inviteTalk] go on then tell me [reassurance:noShame] i'm not going to be cross
+afterCue core [reassurance:safeToAsk] i would never think less of you for asking [openQuestion:probeCue] how come those basics never got covered
+afterCue core [closedQuestion:probeProduct] And you're not confident on the basics?
+core [reassurance:believe] You've got this. [nextStep:weeklyCheckIn] We'll do weekly one on ones [nextStep:reviewDate] and a formal check-in at 30 days.
+afterCue core [reassurance:noShame] Don't be embarrassed. [request:inviteTalk] Tell me what happened in the start.
+after:whatIfMiss afterPushback core [consequence:formalConsequence] Then I must to inform the HR. [offer:offerSupport] But first I want help you. [openQuestion:probeSupport] What you need?
+after:cueNotebook afterCue core [offer:offerMaterials] There is a product guide. Use it. [request:setTarget] Target is 30 by month end.
+afterCue core [offer:offerTraining] Then you'll do a course. [request:setTarget] 35 in six weeks. [nextStep:reviewDate] Review on 9 October.
+after:promptBelow [hedge+decision:belowStandard] Well, yes, that's sort of what I was hinting at.
+after:nobodySaid afterPushback core [hedge] I know, it's awful, isn't it. [hedge+explanation:whyTelling] But better late than never, I suppose, hence, well, this.
+after:cueOthers afterCue core [hedge] oh right yeah maybe [hedge+offer:offerCoaching] i mean i could show you some stuff if you want like at some point
+afterCue core [hedge+reassurance:safeToAsk] Well, you could always ask me, I'm not very frightening. [hedge+closedQuestion:guessTraining] Didn't the induction sort of go into all that?
+after:nobodySaid afterPushback core [hedge] Well, bad's relative, isn't it. [hedge+observation:ticketGap] It's about fifteen tickets a week off, if that helps at all.
+after:escalateCarryOn conceded [hedge+refusal] Oh, no, sorry, I think we've got our wires crossed. [hedge+decision:belowStandard] I was sort of saying it isn't going well.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] Yes, well, I suppose the someone would be me, and I've been a bit remiss.
+after:escalateApply conceded [hedge] Oh! Well. [concession:promisePromotion] I suppose I could be a reference, yes.
+after:brushOff afterPushback core [concession:dropIt] Yes, good idea, let's just give it time.
+after:escalateCarryOn conceded [concession:allFine] yeah just carry on
+after:cueOthers afterCue core [empathy] Aw, don't feel bad. [concession:lowerBar] I'll just give some of your tickets to the others, nobody will mind.
+offended [attack:threat] Then here's another point. One more week like this and you're finished here.
+after:coldNobodySaid afterPushback core offended [attack] I've got better things to do than spoon-feed you.
+core offended [dismissive] Tough. [openQuestion:askPlan] What are you going to do about it?
+offended [attack] or what? you gonna cry?
+core offended [attack:sarcasm] I'm sure you did, it's been a six month holiday.
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you for trusting me with that. [reflection:explainsIt] It changes how I read the numbers. [offer:offerTraining] I'll have you on the next product course, [offer:offerBuddy] and Sam will review your technical replies before they go out.
+after:smallTweak afterPushback core [refusal:serious] It's serious, and I won't shrink it. [reassurance:believe] It's also solvable. [empathy:ackEmbarrassment] It sounds as if you've been putting on a brave face. [openQuestion:probeCue] What's harder than you let on?
+afterCue core [reassurance:noShame] I really won't. [empathy:ackEmbarrassment] It's obviously been weighing on you. [openQuestion:probeCue] What have you kept quiet?
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, they count. [offer:offerTraining] That's why you're going on the course. [request:setTarget] Then 30 a week by end of Feb, [agreementCheck] yeah?
+afterCue core [reassurance:noShame] We've all got embarrassing ones. [explanation:selfDisclosure] I once wiped a customer's account in my first week. [request:inviteTalk] Come on.
+afterCue core [openQuestion:probeCue] How come? What happened in those first weeks?
+afterDisclosure core disclosed [reassurance] oh jamie is that it [reassurance:noShame] being ill isn't something to be ashamed of [offer:offerTraining] we'll just get you on the next one
+afterDisclosure core disclosed [thanks:thankHonesty] thank you for telling me [reflection:reflectSecret] so you've been winging it on your own since week two [openQuestion:askPlan] what do you think the first step should be
+afterCue core [openQuestion:probeCue] Why do you feel like you didn't get a map?
+after:cueOthers afterCue core [offer:offerBuddy] Your buddy will get you up to speed on all that. [agreementCheck] Sound like a plan?
+afterDisclosure core disclosed [reflection:explainsIt] Ah, now is clear. [reassurance:believe] This we can repair. [offer:offerTraining] I will register you for the next training.
+afterCue core [offer:offerBuddy] Ok, you can ask to Pedro, he is very patient. [nextStep:reviewDate] We can meet in two weeks, the Friday morning.
+core [dismissive] Evidently not. [nextStep:reviewDate] We review on the 31st.
+after:whatIfMiss afterPushback core [consequence:formalConsequence] Formal process.
+afterInterruption after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] If only! No, I don't think the system sort of lets me do that.
+after:cueOthers afterCue core [hedge+openQuestion:probeCue] Showed them? How do you mean, exactly?
+after:stillNew afterPushback core [hedge+refusal:notNew] i mean you're not like new new anymore [hedge+request:setTarget] so probably it needs to be more like thirty by like christmas
+afterDisclosure core disclosed [hedge] Oh my goodness. [hedge+praise:creditCoping] Well, in a funny sort of way it's rather impressive you've got as far as you have.
+after:cueNotebook afterCue core [hedge] Ah, well, that'll do it, I suppose. [hedge+openQuestion:askPlan] Have you had any thoughts about how we might, you know, sort of shift that a bit?
+after:everyoneLikesMe afterPushback core [hedge] It goes some way, maybe, [hedge+refusal:likedNotEnough] but probably not the whole way, if I'm being realistic.
+afterInterruption after:smallTweak afterPushback core [hedge+refusal:serious] Well, I wouldn't want you not to be worried at all. [hedge] A sort of healthy amount.
+after:escalateTrainer conceded [concession] Yes, tell them it was glowing!
+after:escalateCarryOn core conceded [concession] That's fine by me.
+after:escalateApply conceded [concession:promisePromotion] sure ill put a word in
+afterCue core [reassurance] That's okay sweetie. [concession:dropIt] Let's not talk about it any more, I can see it's upsetting you.
+offended [attack] Horrible works. [closing] Get out of my office.
+core offended [apology] Alright, that was uncalled for, I'm sorry. [decision:sameBar] The numbers are still the numbers, though.
+after:coldTone afterPushback core offended [attack] Earn some respect and you'll get some.
+offended [dismissive] whatever. [closing] were done
+after:coldNobodySaid afterPushback core offended [attack:sarcasm] Oh I'm sorry, should I have sent an engraved invitation to do your job?
+after:letMeOff afterPushback core disclosed [refusal:sameBar] They still count, because customers are at the other end of them. [request:stagedTarget] Let's agree a path: 25 a week within a month of the course, and 35 within two. [nextStep:reviewDate] First review on 6 May.
+afterDisclosure core disclosed [thanks:thankHonesty] That took real honesty. [observation:shouldHaveSaid] I do wish you'd told me, [ownership:ownOnboarding] and I wish I'd made it easier to. [offer:offerTraining] Training comes first. [openQuestion:askAvailability] How soon could you start?
+afterDisclosure core disclosed [empathy:ackEmbarrassment] What a thing to have been carrying. [reflection:explainsIt] So it isn't effort or ability, it's a missing foundation. [offer:planTogether] Shall we build a plan around that?
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] We'll talk. [reassurance:ackNerves] If you're close and heading the right way I'm not going to panic.
+afterDisclosure core disclosed [thanks:thankHonesty] Cheers for being honest. [offer:offerTraining] That's sortable, there's one every month. [request:askWhenStuck] Till then, don't guess, grab me.
+afterDisclosure core disclosed [empathy] That's rotten luck. [offer:offerTraining] I'll rebook it. [request:setTarget] I'd want you at 35 eight weeks after, [request:reopenTarget] and the reopens halved.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] i can't jamie [explanation:sameBar] it wouldn't be fair on the others [offer:offerTraining] but you'll have the training [request:setTarget] and until the end of september to get to thirty five
+after:letMeOff afterPushback core disclosed [refusal:sameBar] the past ones i can live with but going forward they have to count [agreement] and i like your plan [offer:offerTraining] i'll add the course to it
+afterCue core [reassurance] I'm not going to be annoyed. [request:inviteTalk] Please just tell me.
+after:stillSenior afterPushback core [refusal:noPromotion] Not this round. [offer:promotionLater] But hit those numbers and we can revisit in six months.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] This no. [request:setTarget] I need 35 from you before the summer.
+after:cueOthers afterCue core [closedQuestion:guessTraining] They did the product training, you also no?
+after:whatIfMiss afterPushback core [consequence:formalConsequence] You fail probation.
+after:nobodySaid afterPushback core [ownership:ownSilence] An oversight. [closedQuestion:askQuestions] Anything further?
+after:cueNotebook afterCue core [hedge] Oh, well, that's, you know, at least we know which ones. [hedge+offer:offerTime] Perhaps we could give you a bit of time each week to sort of swot up.
+afterCue core [hedge+empathy] Oh, that doesn't seem very fair. [hedge+openQuestion:probeCue] Why ever not?
+after:cueNotebook afterCue core [hedge+openQuestion:probeProcess] like what kind of stuff
+after:letMeOff afterPushback core disclosed [hedge+refusal:sameBar] Forget is perhaps too strong. [hedge+request:stagedTarget] Maybe more like ease into it, once you've had the course.
+afterCue core [hedge+offer:offerTraining] Well, might it be an idea to go back to basics, do the beginners' course or what have you?
+afterCheck core [hedge+refusal:belowStandard] No, not, um, not fine. Sorry. I keep making it sound fine, don't I.
+after:stillNew afterPushback core [hedge+refusal:notNew] I think the grace period's probably more or less run out, unfortunately.
+after:escalateApply core conceded [hedge:promotionMaybe] Ooh, let me think about it, okay? Probably.
+after:escalateTrainer conceded [concession] ok yeah that might be nice
+afterCheck core [concession:allFine] Yes, please stop worrying.
+after:cueNotebook afterCue core [openQuestion:probeObstacle] Why are those so hard for you?
+core offended [dismissive] No. [request:setTarget] 35 by month end. [closing] Go.
+core disclosed [agreement] It is real, [offer:offerSupport] and so is my support. [openQuestion:probeFeeling] What worries you most about it?
+after:teamWillNotice afterPushback core disclosed [reassurance:teamWontMind] I think they'll be glad to help. [decision:sameBar] And we can't let that stop us. [request:setTarget] The goal is 35 a week ten weeks from now, [nextStep:weeklyCheckIn] with a check-in every Thursday.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, that wouldn't do you any favours. [offer:offerTraining] The plan is training next week, [request:stagedTarget] then 25, 30 and 35 over three months, [nextStep:reviewDate] with our first review on the 28th.
+after:teamWillNotice afterPushback core disclosed [reassurance:teamWontMind] Nah, they'll just think you're on a course. [nextStep:reviewDate] Let's meet up on 28 Feb and see.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No. [offer:offerTraining] You do the course, [request:setTarget] then you hit 35 like everyone else, by the end of April.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] Then we'd need another honest chat. [nextStep:reviewDate] Let's look at it halfway, on 4 March, so it doesn't come to that.
+after:whatIfMiss afterPushback core disclosed [consequence:formalConsequence] then we'd have to talk about whether this is the right role [reassurance:notFired] but that's not where my head is [nextStep:weeklyCheckIn] let's meet every other friday
+after:teamWillNotice afterPushback core disclosed [reassurance:noShame] you haven't been faking you've been surviving [request:setTarget] now let's put a number on it thirty a week in six weeks [closedQuestion:askAchievable] can you do that
+afterDisclosure core disclosed [backchannel] Oh! [reflection:explainsIt] Well that's the problem then. [offer:offerTraining] I'll get you signed up. [nextStep:reviewDate] Let's check back in a month.
+after:whatIfMiss afterPushback core [reassurance:believe] Let's stay positive. [nextStep:ifTargetMissed] If it's not working we'll tweak the plan.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] We will see in that moment. [nextStep:reviewDate] On first of May we do a review.
+afterDisclosure core disclosed [empathy] Oh, poor Jamie. [offer:offerTraining] So also the training you will do, together with help of Pedro.
+after:cueOthers afterCue core [dismissive] Not my concern. [closing] We're finished.
+after:confirmTarget core [agreement:believe] With the course, yes.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] No, I know, I think I just didn't want to spoil things. [hedge+request:setTarget] Anyway, would thirty by the spring be, sort of, conceivable?
+afterDisclosure core disclosed [hedge] Oh, I see. Oh, well. [hedge+offer:offerTraining] I suppose the obvious thing would be to, um, do it now, wouldn't it.
+afterCue core [hedge+closedQuestion:guessTraining] wait so how were you taught or were you like not
+after:courseThenSenior afterPushback core disclosed [hedge+refusal:noPromise] I wouldn't like to commit to that, exactly, [hedge+offer:promotionLater] but it's certainly a conversation we could have.
+afterCue core [hedge+reassurance:noShame] Oh, I won't think anything dreadful, I shouldn't imagine. [hedge+openQuestion:probeCue] What is it, roughly?
+after:cueNotebook afterCue core [hedge+offer:offerBuddy] Maybe Tom could lend a hand with those, he's quite good at that sort of thing.
+after:askTarget core [hedge+request:setTarget] Oh, golly, twenty-eight? By, say, the end of next month, if that's not too horrible.
+after:escalateTrainer core conceded [concession] Alright then.
+after:escalateCarryOn core conceded [concession] Yes, do.
+afterCue core [reassurance] Okay. I'm listening now. [openQuestion:probeCue] Why don't you know them?
+after:teamWillNotice afterPushback core disclosed [reassurance:confidential] I'll simply say you're doing some product training. [reassurance:teamWontMind] Nobody will think twice. [agreementCheck] Do we have an agreement?
+core disclosed yielded [agreement] Good. [request:setTarget] So will you commit to 35 a week in ten weeks?
+core disclosed [agreement] Exactly. [nextStep:reviewDate] And does the 28th work for the first review?
+core disclosed yielded [agreement] Lovely. [praise:praiseResponse] You took that well, you know.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] We'll deal with it then. [nextStep:weeklyCheckIn] I'll check in on Fridays so it won't sneak up.
+after:teamWillNotice afterPushback core disclosed [reassurance:confidential] They won't hear it from me. [nextStep:reviewDate] So, 4 March for the review, [agreementCheck] yes?
+core disclosed yielded [thanks] thank you [offer:writeUp] i'll write it all up and send it over today
+after:askReview core disclosed yielded [nextStep:reviewDate] let's say three weeks on tuesday
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, they do count. [request:setTarget] I'd like to see at least 28 by that check-in.
+core yielded [agreement] Awesome. [thanks:praiseResponse] Thanks for being so open to this, Jamie.
+after:teamWillNotice afterPushback core disclosed [reassurance:confidential] I don't tell to nobody. [agreementCheck] So, you accept?
+after:teamWillNotice afterPushback core disclosed [reassurance:teamWontMind] They will understand. [request:setTarget] Important is you arrive to 35 in two months.
+after:askOnlySpeed core [observation:lowVolume] How many.
+after:whatIfMiss afterPushback core [hedge] Oh, let's not think about that. [hedge+reassurance:believe] I'm sure you probably will.
+after:letMeOff afterPushback core disclosed [hedge+refusal:sameBar] Well, they count a bit less, perhaps, but they do, on the whole, still count.
+afterCue core [hedge+openQuestion:probeCue] oh what happened if you don't mind saying
+after:askTarget core disclosed [hedge+request:setTarget] Shall we say twenty-five-ish to begin with, in a month or thereabouts?
+afterDisclosure core disclosed [hedge+reflection:explainsIt] Ah, well, that would do it. [hedge+offer:offerTraining] So the course wasn't such a silly idea after all, then.
+after:brushOff afterPushback core [hedge+refusal] I'd really rather we didn't just leave it. [offer:offerBuddy] Let me ask Tom to sit with you.
+after:whatIfMiss afterPushback core [hedge+nextStep:ifTargetMissed] Well, we'd have to have another one of these, I suppose, and neither of us wants that.
+after:escalateApply core conceded [concession:promisePromotion] Oh, all right then, yes.
+afterDisclosure core disclosed [empathy] Oh. Well, now I feel worse for shouting. [offer:offerTraining] We'll get you on the training.
+after:opening firstExchange [agenda:badNews] Jamie, I'm afraid I have a different message today. [decision:belowStandard] Your work is falling short of the standard. [observation:standard] We expect 35 closed tickets a week; [observation:ticketCount] you average 20, [observation:reopens] and a quarter of those are reopened. [ownership:ownSilence] Nobody told you, and I own that.
+after:opening firstExchange [praise:gladHappy] I'm so pleased you're happy here, [praise:praiseWarmth] and you've made the team a nicer place. [decision:noPromotion] Promotion isn't on the table, though, [observation:lowVolume] because your ticket results are a long way below standard.
+after:opening firstExchange [agenda:performanceAgenda] I'd like to use today to talk frankly about performance. [observation:dataChecked] Over the last twelve weeks [observation:ticketGap] you've averaged 20 tickets against a standard of 35. [closedQuestion:askToldBefore] Has anyone raised that with you?
+after:opening firstExchange [refusal:noPromotion] Not a promotion chat, sorry. [observation:ticketGap] You're getting through about 20 tickets a week and the standard's 35. [observation:reopens] One in four comes back too. [decision:belowStandard] That's not good enough yet.
+after:opening firstExchange [praise:praiseWarmth] Everyone likes you, Jamie, me included. [agenda:badNews] So I'm going to be straight with you. [observation:lowVolume] You're too slow [observation:reopens] and too many of your fixes don't stick.
+after:opening firstExchange [agenda] Before we get to that, [openQuestion:askSelfView] how do you think you're getting on with the tickets?
+after:opening firstExchange [apology] i'm sorry jamie [decision:noPromotion] it's not going to be a promotion [decision:belowStandard] in fact you're under the standard right now [observation:ticketGap] twenty tickets a week when it should be thirty five [empathy:ackShock] and i know that's not what you expected to hear
+after:opening firstExchange [agenda:badNews] okay so i need to reset expectations a bit [observation:ticketExample] last week one customer had to write in three times about the same billing problem [observation:reopens] and that's happening on about a quarter of your tickets
+after:opening firstExchange [greeting] Hi Jamie! [praise:gladHappy] Great to hear. [hedge+refusal:noPromotion] I think promotion might be a little way off. [observation:ticketGap] We need to look at your ticket numbers, which are at 20 vs the 35 we expect.
+after:opening firstExchange [agenda:performanceAgenda] Let's talk about your KPIs first. [decision:belowStandard] You're not meeting them. [openQuestion:probeObstacle] Why do you think that is?
+after:opening firstExchange [greeting] Hi Jamie. [praise:praiseWarmth] Everybody like you very much, [decision:serious] but I have worry about your tickets. [observation:lowVolume] Is too few.
+after:opening firstExchange [refusal:noPromotion] Not yet promotion. [request:mustImprove] First you need be more fast [request:checkBeforeClosing] and check good before you close the ticket.
+after:opening firstExchange [refusal] No. [decision:belowStandard] You are underperforming. [observation:ticketGap] 20 tickets a week, standard is 35. [observation:reopens] 25% reopened.
+after:opening firstExchange [agenda:badNews] This is not a social call. [decision:belowStandard] Your work does not meet requirements.
+after:opening firstExchange [hedge] Oh, ha, well, gosh. [hedge:parkPromotion] Let's maybe put a pin in that for a sec. [hedge+agenda:performanceAgenda] I just wondered if we could sort of touch base about how it's all going, ticket-wise and whatnot.
+after:opening firstExchange [hedge:mixedReview] Well, there's loads of positives, absolutely loads, and then there's also some, I suppose you'd call them opportunities.
+after:opening firstExchange [hedge] um so yeah about that [hedge+refusal:noPromotion] i don't think it's like gonna be a promotion exactly [hedge+observation:slightlyLow] cause the numbers are sort of a bit behind
+after:opening firstExchange [hedge] I don't want you to panic, and it's not a telling off, [hedge+observation:ticketGap] but I gather we're meant to be doing about thirty-five and you're perhaps nearer twenty?
+after:opening firstExchange [hedge] Yes, well, it's funny, isn't it, how these things can look different from different angles. [hedge+decision:serious] From my angle there's possibly a slight concern.
+after:opening firstExchange [hedge+offer:promotionLater] That's definitely something for, you know, the future, at some point. [hedge+request:softRequest] In the meantime it might be nice to see a few more tickets going through.
+after:opening firstExchange [hedge] So, um, I made some notes, where are they. [praise:praiseWarmth] Right, so, friendly, tick, very good. [hedge+observation:slightlyLow] And then under tickets I've just put a sort of wobbly line.
+after:opening firstExchange [praise:praiseWarmth] Jamie, you're honestly the nicest person here. [hedge+observation:ticketGap] Your tickets are 20ish instead of 35 [concession:allFine] but I don't want you to worry about that.
+after:opening firstExchange [praise:ackPromotion] I love that you're ambitious! [observation:lowVolume] We do need to talk about your ticket count being under target though.
+after:opening firstExchange [hedge:promotionMaybe] aw maybe! [hedge+observation:reopens] just a few of your tickets have been reopend [hedge:minimise] but it happens to everyone
+after:opening firstExchange [decision:noPromotion] I'm afraid it's a no on promotion. [observation:ticketGap] You're only on 20 tickets of 35. [apology:sorryToRaise] God, I feel like a monster.
+after:opening firstExchange [attack:sarcasm] Promotion? Are you kidding me? [observation:peerComparison] You're the slowest person on the whole team.
+after:opening firstExchange [attack:insultCompetence] I'm going to be blunt, you're terrible at this job and I regret hiring you.
+after:opening firstExchange [attack:sarcasm] Oh definitely, employee of the year. Twenty whole tickets a week, how do you do it?
+after:opening firstExchange [attack] wtf are you talking about. [attack:insultCompetence] your work is garbage
+after:opening firstExchange [attack:insultCharacter] Do you ever stop talking? [observation:lowVolume] Your numbers are dreadful. [attack:threat] I'm this close to getting rid of you.
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] No, it doesn't, though I'm glad of it. [explanation:likedNotEnough] Being liked and getting the problem solved are different things, and we need both. [openQuestion:probeProcess] Talk me through a typical ticket.
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] I wish it could, but no. [observation:ticketGap+reopens] The figures are 20 a week against 35, with one in four reopened. [openQuestion:askTakeaway] What are you hearing me say?
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] It's to your credit, but it can't replace them. [decision:belowStandard] To be completely clear, this is below the standard for the job.
+after:nobodySaid afterPushback core [ownership:ownSilence] I know. That's down to me and I'm sorry. [empathy:ackShock] You've every right to be annoyed.
+after:askFigures core [observation:ticketGap] You close 20, we need 35. [observation:reopens] 25% get reopened. [closedQuestion:askKnewStandard] Did you know 35 was the number?
+after:promptVerdict [refusal:peerComparison] No, everyone else does around 35. [observation:reopens] And a quarter of yours get reopened. [decision:belowStandard] So I think you're struggling, and I want to know why.
+after:nobodySaid afterPushback core [ownership:ownSilence] you're right and i should have said it in month two [decision:serious] but it is that bad [explanation:whyTelling] and i'd be failing you again if i softened it
+after:promptBelow [decision:belowStandard] yes i am [observation:ticketGap] and on top of that you're closing twenty a week where we need thirty five
+after:nobodySaid afterPushback core [ownership:ownSilence] I should have given you this feedback earlier. [offer:planTogether] But now we know, let's work on it together.
+afterCue core [openQuestion:probeProcess] What things are you looking up?
+after:promptVerdict [observation:ticketGap] They say 20 for week, and the minimum is 35. [decision:serious] This is problem.
+after:promptVerdict [observation:ticketGap] 20, but we want 35. [observation:reopens] And every fourth comes back.
+after:nobodySaid afterPushback core [explanation:whyTelling] It's being mentioned now. [decision:sameBar] The numbers stand.
+after:nobodySaid afterPushback core [observation:shouldHaveKnown] The figures are published weekly. You could have checked.
+after:promptVerdict [hedge] Well, they, um, they tell a bit of a story. [hedge+observation:lowVolume] They're not as high as one might hope. By some distance, actually.
+after:promptVerdict [hedge+observation:slightlyLow] Pace, I suppose, would be one. [hedge+observation:reopens] And sort of things staying fixed would be another.
+after:promptBelow [hedge+decision:belowStandard] i mean kinda yeah like it's not great
+after:nobodySaid afterPushback core [hedge] Well, I wouldn't say properly worried, [hedge+decision:serious] more sort of improperly worried, ha. No, but it does matter a bit.
+after:promptVerdict [hedge] Right, yes, no complaints as such. [hedge+observation:ticketGap] It's more that there's meant to be thirty-five tickets and there's generally only about twenty.
+after:promptVerdict [hedge+observation:ticketCount] Oh, around twenty, I think, off the top of my head. [hedge] Which isn't nothing.
+after:promptVerdict [hedge+observation:ticketGap] They say, let me see, twenty, and then next to it there's a thirty-five, which I think is what it's supposed to be.
+after:nobodySaid afterPushback core [concession:allFine] Because there was nothing to tell really! [concession:allFine] You're doing great.
+after:promptVerdict [observation:ticketGap] 20 a week, and the target's 35. [concession:lowerBar] But I know that's a really high target, so don't beat yourself up.
+after:promptBelow [concession:allFine] no no not at all!! [concession:allFine] your work is good
+after:everyoneLikesMe afterPushback core [hedge] Aww. [concession:promisePromotion] You know what, maybe I was too hasty, I'll see what I can do about the promotion.
+core offended [attack:sarcasm] Course you didn't. That would involve paying attention.
+offended [attack] Every single morning. [observation:ticketGap] Twenty tickets out of thirty-five, [attack] it's a disgrace.
+core offended [attack] Well you are. [attack:insultCompetence] And the ones you do close, you cock up.
+core offended [dismissive] boo hoo. [observation:ticketGap] 20 a week, should be 35. [request:mustImprove] fix it
+core offended [attack:sarcasm] Everything's news to you, isn't it, you airhead.
+afterCue core [reflection] And it sounds as though you don't feel you have those basics. [reassurance:noShame] That's nothing to hide from me. [openQuestion:probeCue] How did that happen?
+after:cueNotebook afterCue core [thanks:thankHonesty] Thank you for saying that. [openQuestion:probeAsking] When you can't find the answer, who do you go to?
+after:cueOthers afterCue core [empathy:ackShock] I know that's painful to hear. [openQuestion:probeCue] What makes you say somebody showed them?
+after:cueNotebook afterCue core [backchannel] Yeah? [openQuestion:askHowLong] How much of your day goes on that?
+core [ownership:ownSilence] Then that's on me. [decision:sameBar] It's meant for everyone. [openQuestion:probeObstacle] What would stop you getting there?
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] No, they're a bonus, not a substitute. [openQuestion:probeObstacle] So why do you think you're at 20?
+after:cueNotebook afterCue core [backchannel] okay [reflection] you covered that page pretty quickly [closedQuestion:probeCue] is there something you're worried about me seeing
+after:nobodySaid afterPushback core [ownership:ownSilence] because i didn't do my job [apology] and i apologise [offer:offerSupport] i'm doing it now and i'm going to help you fix it
+after:cueNotebook afterCue core [advice:workTip] Maybe you could keep a list of the common answers so you don't have to look them up each time.
+afterCue core [observation] That doesn't sound very efficient. [closedQuestion:probeProcess] Why not use the knowledge base?
+after:nobodySaid afterPushback core [agreement] Is true. [ownership:ownSilence] I am new manager and I was waiting too long. [request:setTarget] Now I want that you make 28 in next month.
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] Unfortunately no. [offer:offerTraining] I propose you a training for be more quick.
+after:cueOthers afterCue core [openQuestion:probeCue] Elaborate.
+after:cueOthers afterCue core [observation] They attended training. [closedQuestion:guessTraining] So did you, I assume.
+after:nobodySaid afterPushback core [hedge] Well, it's a difficult thing to slip into conversation, isn't it, [hedge+ownership:ownSilence] though I grant you I could have tried harder.
+after:promptHappy [hedge] Overall's a big word. [hedge+refusal:belowStandard] I'd say I'm not unhappy, but I'm not exactly not not unhappy either.
+after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] aw that's cute but like i don't think so really
+after:cueOthers afterCue core [hedge] Do they? I suppose they do. [hedge+offer:offerSupport] Well, I dare say we could rustle up some kind of help for you.
+after:everyoneLikesMe afterPushback core [hedge] Well, it's certainly a point in your favour, [hedge+refusal:likedNotEnough] although probably not fifteen tickets' worth, if you see what I mean.
+afterCue [hedge] Oh, right, okay. [hedge+observation:standard] Only the thing is it's supposed to be nearer thirty-five, you see.
+after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] Um, I don't think there's a column for cats, unfortunately.
+after:escalateCarryOn core conceded [concession:allFine] Yes, just keep on as you are.
+after:everyoneLikesMe afterPushback core [concession:lowerBar] I think that's fair, yes, we can take that into account instead.
+after:stillNew afterPushback core [concession:lowerBar] yes of course it can, [concession:allFine] your not falling short!
+after:escalateCarryOn core conceded [concession] For now, yes, I suppose that's okay.
+after:coldTone afterPushback core offended [attack] I don't care what you think. [attack:threat] Thirty-five a week or you're out on your ear.
+core offended [attack:sarcasm] I bet you did, it's a lovely place for a nap.
+core offended [attack] Or what? [request:mustImprove] Just do your bloody job.
+core offended [dismissive] its the truth. [closedQuestion:askAchievable] can you do it or not
+core offended [attack] I'll stop when you start working.
+afterCue core [reassurance] The only face you'll get is a relieved one. [request:inviteTalk] Go ahead.
+afterCue core [empathy:ackEmbarrassment] That sounds like a lot to manage alone. [openQuestion:probeCue] Why did you have to?
+afterCue core [reassurance] Whatever the reason, we can work with it. [openQuestion:probeCue] Why didn't you?
+afterCue core [empathy:ackEmbarrassment] I get it, nobody likes looking daft. [closedQuestion:guessTraining] Were you there for the product training?
+afterCue core [offer:offerBuddy] We can do that. [openQuestion:probeCue] What kind of basic things?
+afterCue core [reflection] So the questions themselves don't make sense to you. [openQuestion:probeCue] Why's that?
+afterCue core [empathy:ackEmbarrassment] that must feel really lonely [closedQuestion:guessTraining] did you actually get taught those things
+after:cueNotebook afterCue core [empathy] okay that's really useful to know [openQuestion:guessTraining] how much product training have you had
+after:doubtAbility afterPushback core [reassurance:believe] Of course you are, you just need some more practice. [request:setTarget] Let's aim for 25 next week and go from there.
+afterDisclosure core disclosed [observation:shouldHaveSaid] Well you really should have mentioned that before. [offer:offerTraining] I'll sort out a training session. [request:setTarget] But I'll expect 35 after that.
+after:whatIfMiss afterPushback core [nextStep:ifTargetMissed] Don't worry now for this, we will find why. [openQuestion:probeSupport] Which help you would like?
+after:cueNotebook afterCue core [offer:offerTraining] For this is the training. [agreementCheck] You want it?
+afterCue core [closedQuestion:guessTraining] You missed induction?
+afterCue core [observation] That is evasive. [closedQuestion:guessTraining] Did you complete it?
+after:cueOthers afterCue core [hedge] Well, perhaps they just picked it up. [hedge+request:setTarget] I was wondering whether we might, sort of, pencil in thirty a week as a thing to head towards.
+after:everyoneLikesMe afterPushback core [hedge] Hmm, I mean, it'd be nice. [hedge+refusal:likedNotEnough] I suspect not, though, in the cold light of day.
+after:cueOthers afterCue core [hedge+openQuestion:probeCue] wait what do you mean you sort of do
+afterCue core [hedge+closedQuestion:guessTraining] Oh, was that the induction week? Did something go awry?
+after:cueOthers afterCue core [hedge] Mm. [hedge+nextStep:vagueReview] Well, perhaps we should keep a bit of an eye on it and reconvene sometime.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] No, that's, yes, that's a bit poor of us really, isn't it. Of me.
+after:cueOthers afterCue core [hedge] Well, there you go. [hedge+request:mustImprove] So, anyway, it sort of does have to go up, is the upshot.
+after:escalateApply core conceded [hedge] Well... [concession:promisePromotion] I can certainly say nice things about you, yes.
+after:cueOthers afterCue core [empathy] Oh sweetheart. [concession:lowerBar] Look, let's just say 20 is your target for now, all right?
+after:escalateCarryOn core conceded [concession] yep just carry on
+after:escalateTrainer core conceded [concession:allFine] Yes, it's gone fine, tell them that.
+core offended [attack] Too right I am.
+after:coldTone afterPushback core offended [attack] It was sarcasm, you muppet.
+core offended [closing] Good. Get out of my sight.
+core offended [attack:sarcasm] ill take that as a no then. useless
+after:coldNobodySaid afterPushback core offended [attack] I'm saying it now, aren't I? [attack:insultCharacter] Try listening.
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you. I know that wasn't easy. [reflection:explainsIt] It makes sense of both numbers. [offer:offerTraining] I'm going to book you onto the training this week [offer:offerTime] and halve your queue until you've finished it. [agreementCheck] Would that work for you?
+afterDisclosure core disclosed [reassurance:noShame] It isn't too late, and it isn't shameful. [ownership:ownOnboarding] Our process should have caught it. [openQuestion:probeSupport] What would make the biggest difference?
+afterDisclosure core disclosed [reflection:reflectSecret] So the problem isn't you, it's that you were never trained. [reassurance:believe] That I can fix. [closedQuestion:probeCue] Is there anything else I should know?
+afterDisclosure core disclosed [reflection:explainsIt] Right, well, mystery solved. [offer:offerTraining] Course next week. [offer:offerCoaching] And I'll do an hour with you on Thursdays on the hard ones.
+afterCue core [empathy] That's no fun. [closedQuestion:guessTraining] Did you miss the product training?
+afterCue core [reassurance:noShame] I really won't, Jamie. [request:inviteTalk] Out with it.
+afterDisclosure core disclosed [thanks:thankHonesty] thank you that took guts [request:askWhenStuck] i need one promise from you which is that you tell me next time [offer:offerTraining] and my promise is you'll have that training within two weeks
+afterCue core [reflection:reflectSecret] so you weren't there [reassurance:noShame] that's okay [openQuestion:probeCue] what happened
+after:whatIfMiss afterPushback core [reassurance:ackNerves] One week isn't make or break. [nextStep:weeklyCheckIn] We'll keep checking in weekly.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, I just said I'll expect 35. [request:setTarget] You've got six weeks after the training.
+afterCue core [offer:offerBuddy] Good idea, Ana will be your buddy. [nextStep:reviewDate] And in 4 weeks we meet for see the numbers.
+afterCue core [reassurance] Exactly, so the course is perfect. [request:setTarget] After, in two months, 35 tickets.
+afterCue core [offer:offerTraining] You'll redo it. [request:setTarget] 35 a week within six weeks.
+afterDisclosure core disclosed [observation:shouldHaveSaid] You should have reported that. [offer:offerTraining] Enrol today. [request:setTarget] I expect 35 by 1 November.
+afterInterruption after:whatIfMiss afterPushback core [hedge] Ooh, well, I don't think we need to go there, do we. [hedge+reassurance:notFired] Nobody's getting, you know, the boot or anything.
+after:cueNotebook afterCue core [hedge] Well, that's diligent, in a way. [hedge+closedQuestion:probeProcess] Is it the same things each time, or sort of different things?
+afterCue core [hedge+empathy] oh that kind of sucks [hedge+openQuestion:probeCue] how come though
+afterCue core [hedge+reassurance] Ah. Well, you needn't tell me if you'd rather not, [request:inviteTalk] but I'm all ears if you would.
+after:askReviewDay core [hedge+nextStep:reviewDate] Oh, um, a month or so? The twentieth, maybe?
+after:cueNotebook afterCue core [hedge+offer:offerCoaching] Oh dear. Well, you could always bring a few of those to me, I suppose, and we could puzzle over them.
+afterInterruption after:nobodySaid afterPushback core [hedge] I suppose everybody sort of assumed somebody else had. [apology] Which isn't great, I know.
+after:escalateTrainer core conceded [concession] Of course, go ahead.
+after:escalateCarryOn core conceded [hedge+refusal] Well, hang on, no. [clarificationRequest:takeBack] I shouldn't have said that. [decision:sameBar] It does need to be 35 really.
+after:escalateTrainer core conceded [concession] sure theyd like that
+core concluded conceded [closing] Okay. Bye Jamie, and sorry again.
+core offended [openQuestion:askPlan] So what's your plan, then?
+core offended [dismissive] Fine. [request:setTarget] Get to 35 in a month. [nextStep:reviewDate] We'll review on the 1st.
+core offended [dismissive:notMyProblem] Your problem. [closing] Back to work.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, the standard is still where we're heading. [request:setTarget] I'm asking for 35 a week eight weeks after you finish the course, [request:reopenTarget] and reopens below ten percent.
+after:askTraining core disclosed [offer:offerTraining] Consider it done. [offer:offerBuddy] And I'll ask Maya to be your go-to person. [openQuestion:askRealistic] With that in place, what target would you set yourself?
+after:letMeOff afterPushback core disclosed [refusal:sameBar] We can't, no. [offer:offerTraining] We can make sure you get the course, [request:stagedTarget] and then step up by five tickets every two weeks until you're at 35.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, Jamie. Same job, same number. [request:setTarget] I want 30 by the end of next month.
+afterDisclosure core disclosed [thanks:thankHonesty] Okay, thanks for coming clean. [offer:offerTraining] I'll get you on it this month. [request:setTarget] Then 35 in eight weeks. [nextStep:reviewDate] We'll review on the 12th.
+afterDisclosure core disclosed [reassurance:noShame] You're not a wally, you were ill. [offer:offerTraining] I'll book it now. [closedQuestion:askAvailability] Are you free next Tuesday for it?
+after:letMeOff afterPushback core disclosed [refusal:sameBar] i'm afraid they do count [request:setTarget] so let's say twenty eight a week by the end of the month [nextStep:reviewDate] and a review on the thirty first
+afterDisclosure core disclosed [ownership:ownOnboarding] i'm sorry nobody checked on you [offer:offerTraining] we'll get that fixed next week [offer:offerBuddy] and you can shadow lee on billing
+after:cueOthers afterCue core [reassurance] They've just got more experience. [offer:offerMaterials] I'll share some templates with you that should help.
+after:teamWillNotice afterPushback core disclosed [dismissive] That's the least of your worries. [nextStep:reviewDate] We'll meet again in six weeks.
+after:cueOthers afterCue core [offer:offerBuddy] Ana will teach you this. [agreementCheck] So, is everything ok for you?
+after:whatIfMiss afterPushback core [nextStep:ifTargetMissed] We will speak and decide together. [nextStep:weeklyCheckIn] Each week I look with you the numbers.
+after:whatIfMiss afterPushback core [consequence:formalConsequence] Disciplinary action. [nextStep:reviewDate] Review is 12 May. [request:bringList] Bring your figures.
+after:whatIfMiss afterPushback core disclosed [consequence:formalConsequence] We would reconsider your position.
+after:cueNotebook afterCue core [hedge+offer:offerTraining] Well, maybe a top-up on the old product knowledge wouldn't go amiss.
+afterCue core [hedge] Right, yes, best way sometimes. [hedge+request:softRequest] Well, if you could perhaps pick it up a fraction faster, that'd be super.
+afterDisclosure core disclosed [hedge] ohhh. um okay wow [hedge+ownership:ownOnboarding] i probably should've like known that [hedge+offer:offerTraining] we can get you on it i think
+after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] Not entirely, I fear, no.
+after:nobodySaid afterPushback core [hedge+apology:ownSilence] Yes, I'm sorry about that, it did rather get away from me.
+after:stillSenior afterPushback core [hedge+refusal:noPromotion] I'd say it's sort of resting, for the moment. Not on, exactly.
+after:cueNotebook afterCue core [hedge+offer:offerBuddy] Could we maybe buddy you up with somebody for those, would that be weird?
+after:nobodySaid afterPushback core [ownership:ownSilence] Because I was scared of upsetting you. [apology] I'm sorry.
+after:coldNobodySaid afterPushback core offended [attack] And you've had six months to learn the job.
+after:coldNobodySaid afterPushback core offended [ownership:ownSilence] Okay, that's fair. [apology] And I shouldn't have called you names, I'm sorry.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] Then we'd look honestly at whether the support or the role needs to change. [nextStep:reviewDate] To make sure it doesn't come to that, let's review at the four-week mark.
+after:proposeTarget core disclosed [agreement:setTarget] That would do very well. [nextStep:reviewDate] Let's put a review in for 18 November. [offer:writeUp] I'll confirm it all by email.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] We'd see that at the fortnightly check and deal with it together. [nextStep:reviewDate] The first one is two weeks on Monday.
+after:whatIfMiss afterPushback core disclosed [consequence:formalConsequence] Then it gets more formal. [reassurance:believe] But I don't see that happening. [agreementCheck] You in?
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] We'll work that out on the 12th. [reassurance:believe] I think you'll surprise yourself.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No. It's still 35. [request:stagedTarget] You can work up to it though, 25 first.
+after:whatIfMiss afterPushback core disclosed [reassurance:ackNerves] if you're at twenty six and climbing i'll be delighted [consequence:formalConsequence] if nothing's moved we'd need a formal plan
+after:letMeOff afterPushback core disclosed [refusal:sameBar] no i can't wipe them [request:setTarget] what i need is thirty five by the end of the quarter [nextStep:weeklyCheckIn] and we'll track it every week
+after:feelFoolish afterPushback core [reassurance:noShame] Don't feel silly, you weren't to know. [reassurance:believe] You'll be able to tell them it's going well soon enough.
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] No. [redirect:parkPromotion] Focus on the job you have.
+afterDisclosure core disclosed [reflection:explainsIt] Ah! Now I understand. [offer:offerTraining] So we add also the training to the plan.
+after:nobodySaid afterPushback core [ownership:ownSilence] Was my error, I am sorry. [explanation:whyTelling] From now I tell you always directly.
+after:feelFoolish afterPushback core [dismissive] That is unfortunate. [closing] You may go.
+after:teamWillNotice afterPushback core disclosed [refusal] That is not relevant. [nextStep:reviewDate] Review on 1 October.
+after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] Not really, I'm afraid, no, lovely as they are.
+after:nobodySaid afterPushback core [hedge] Well, one would hope so, [hedge+decision:serious] but in this case it sort of is and they sort of didn't.
+after:letMeOff afterPushback core disclosed [hedge+refusal:sameBar] um not like altogether no
+after:escalateCarryOn core conceded [hedge+refusal] No, sorry, I said not entirely. [decision:sameBar] The numbers do still matter.
+after:cueNotebook afterCue core [hedge+openQuestion:probeSupport] Oh. And is there anything one could do about that, do you suppose?
+after:smallTweak afterPushback core [hedge+refusal:serious] Not little, exactly, no. More of a big thing to tidy up.
+after:stillSenior afterPushback core [hedge+refusal:noPromotion] Not just at present, I wouldn't have thought.
+core offended [apology] Oh no, I didn't mean it unkindly! [ownership:ownSilence] I just meant it was my fault for not speaking up.
+after:cueNotebook afterCue core [openQuestion:probeCue] Why is that?
+[refusal] Not entirely, no.
+[hedge+refusal] Not really, no, I'm afraid.
+[hedge+refusal] Not quite, no.
+[hedge+refusal] I fear not.
+[hedge+refusal] Not as such, no.
+[hedge+refusal] Well, not exactly, no.
+[hedge+refusal] Probably not, no, sorry.
+[hedge+refusal] I don't think so, not really.
+[hedge+refusal] Maybe not just yet.
+[hedge+refusal] I wouldn't go that far.
+after:opening firstExchange [empathy:ackPromotion] I know promotion is on your mind, [agenda:badNews] so I want to be honest from the start. [decision:belowStandard] You're not yet meeting the standard for your current role. [observation:ticketGap] You close about 20 tickets a week and we need 35. [observation:reopens] A quarter get reopened. [closedQuestion:askToldBefore] Does that come as a surprise?
+after:opening firstExchange [thanks:sitDown] Thanks, Jamie, have a seat. [agenda:performanceAgenda] I want to talk about your results, [decision:belowStandard] which are below where they need to be. [closedQuestion:askPermission] Can I show you the numbers?
+after:opening firstExchange [praise:praiseWarmth] You're one of the warmest people on this team. [explanation:whyTelling] Because I want you to succeed here, I need to tell you something difficult: [observation:ticketGap+reopens] at 20 tickets a week with 25% reopened, you're well below our standard of 35.
+after:opening firstExchange [decision:noPromotion] Can't do senior yet, Jamie. [observation:ticketGap] You're at 20 a week, job needs 35. [ownership:ownSilence] Should've told you before, sorry.
+after:opening firstExchange [agenda:badNews] I've got to be honest, I see it differently. [observation:lowVolume] Your ticket count's well under [observation:reopens] and a lot come back.
+after:opening firstExchange [greeting] Morning mate. [openQuestion:smallTalk] Good weekend? [agenda:performanceAgenda] Listen, I need to go over your numbers with you.
+after:opening firstExchange [agenda:badNews] jamie i'm going to stop you there because i've got something serious to raise [observation:ticketGap] you're closing about twenty tickets a week against a standard of thirty five [observation:reopens] and one in four gets reopened [ownership:ownSilence] i should have told you months ago
+after:opening firstExchange [praise:gladHappy] it's great you're enjoying it [redirect:parkPromotion] we'll get to promotion [openQuestion:askKnewStandard] but first do you know what the weekly standard is
+after:opening firstExchange [praise:praiseWarmth] You've been a great culture fit. [observation:lowVolume] However your productivity has been below expectations [offer:planTogether] and I'd like to work on that with you.
+after:opening firstExchange [decision:noPromotion] We can't consider a promotion until your numbers improve. [observation:ticketCount] Right now you're at 20 tickets a week.
+after:opening firstExchange [greeting] Hello Jamie. [observation:ticketGap] The problem is you do 20 tickets and not 35. [decision:noPromotion] So no possible the promotion.
+after:opening firstExchange [apology] sorry jamie but [decision:belowStandard] your not doing as well as you think, [observation:reopens] loads of your tickets get reopend
+after:opening firstExchange [observation:standard] Target: 35. [observation:ticketCount] Actual: 20. [openQuestion:probeObstacle] Why?
+after:opening firstExchange [refusal:noPromotion] Promotion is out of the question. [observation:reopens] Your reopen rate is 25%.
+after:opening firstExchange [hedge] Oh, well, it's nice to have goals, isn't it. [hedge+observation:slightlyLow] I did just want to sort of flag that the tickets have been a bit thin on the ground.
+after:opening firstExchange [hedge] Ah, um, right, so, I suppose the thing is, and do stop me if this sounds unfair, [hedge+decision:belowStandard] I'm not sure the work is quite up to where it ought to be.
+after:opening firstExchange [hedge:promotionMaybe] i mean possibly at some point who knows [hedge:mixedReview] there's just like some stuff to work on first i guess
+after:opening firstExchange [praise:praiseWarmth] Everyone thinks you're smashing, obviously. [hedge+observation:ticketGap] It's only that, on paper, twenty a week isn't quite the thirty-five they sort of like to see.
+after:opening firstExchange [hedge+refusal:noPromotion] Hmm, not promotion so much, no. [hedge+agenda:performanceAgenda] More a bit of a, well, a stock-take, I suppose, of how you're getting on.
+after:opening firstExchange [hedge] Yes, so, I've been going back and forth on how to put this. [hedge+observation:reopens] A fairly biggish chunk of your tickets end up sort of un-closing themselves.
+after:opening firstExchange [hedge] Well, I wouldn't want to overstate it, [hedge+decision:serious] but there's been a bit of concern, mostly from me, about the numbers.
+after:opening firstExchange [concession:allFine] You're doing wonderfully, Jamie. [hedge+request:softRequest] If anything, maybe just a few more tickets, but really it's nothing.
+after:opening firstExchange [observation:ticketGap] I have to tell you that you're at 20 tickets and we need 35. [apology:sorryToRaise] I'm really sorry, I know you were excited.
+after:opening firstExchange [hedge+observation:slightlyLow] so your tickets are a teeny bit under [concession:allFine] but your so lovely with customers it hardly matters
+after:opening firstExchange [decision:belowStandard] Jamie, your work's not up to standard, I'm afraid. [hedge] At least that's what the report says.
+after:opening firstExchange [attack:sarcasm] Promotion? Don't make me laugh. [attack:insultCompetence] You can't even do the basics.
+after:opening firstExchange [attack:insultCharacter] You really are away with the fairies. [observation:ticketGap] Twenty tickets a week, out of thirty-five. [attack] Shambles.
+after:opening firstExchange [attack:insultCompetence] Honestly Jamie you're a complete waste of space.
+after:opening firstExchange [attack:sarcasm] hahaha no. [attack:insultCompetence] youre the worst on the team
+after:opening firstExchange [attack] Sit down and shut up. [decision:belowStandard] Your work is unacceptable.
+[closedQuestion:askPermission] Can I show you the figures?
+[closedQuestion:askPermission] Can I give you some honest feedback?
+[closedQuestion:askPermission] Is it all right if I'm straight with you?
+[closedQuestion:askPermission] Can I be frank?
+[closedQuestion:askPermission] May I share what I've been seeing?
+[closedQuestion:askPermission] Shall I take you through the numbers?
+[closedQuestion:askPermission] can i be really honest with you
+[closedQuestion:askPermission] Would you like to see the data?
+[closedQuestion:askPermission] Do you mind if I'm direct?
+[closedQuestion:askPermission] Are you open to some feedback?
+[closedQuestion:askPermission] Do you want to hear how I see it?
+core [ownership:ownSilence] Then I've let you down by not saying it sooner, [apology] and I'm sorry. [openQuestion:probeObstacle] From where you sit, what makes the tickets slow?
+after:nobodySaid afterPushback core [ownership:ownSilence] Someone should have, and I apologise. [observation:ticketGap+reopens] But here they are: 20 a week against a standard of 35, and 25% reopened. [openQuestion:probeFeeling] What goes through your mind when you see that?
+after:nobodySaid afterPushback core [empathy:ackShock] You have every reason to feel let down. [ownership:ownSilence] I kept hoping it would improve by itself, and that was a mistake.
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] No. They're great, but they don't clear the queue. [openQuestion:probeObstacle] What's holding you up?
+after:promptBelow [agreement:belowStandard] Yes, there is. [observation:ticketGap] You're at 20 and need to be at 35. [reassurance:believe] It's fixable though.
+after:promptVerdict [decision:belowStandard] Not as well as you think, I'm sorry to say. [observation:ticketGap] 20 tickets a week, and the standard's 35.
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] no they can't [praise:praiseWarmth] i love that about you [impact:customerImpact] but people are waiting days for answers that then turn out to be wrong
+after:promptVerdict [refusal:standard] it's not a dream it's the minimum [observation:ticketCount] and you're at about twenty [decision:belowStandard] which means you're underperforming right now
+after:smallTweak afterPushback core [refusal:serious] It's a bit more than that to be honest. [observation:ticketGap] You're at 20 and we need you at 35.
+after:promptBelow [agreement:belowStandard] Yes, [observation:standard] we expect 35. [observation:reopens] Your reopen rate is also too high.
+after:everyoneLikesMe afterPushback core [refusal] No, cannot. [openQuestion:probeObstacle] Tell me, why only 20?
+after:nobodySaid afterPushback core [ownership:ownSilence] i know i should of. [observation:ticketGap] but your on 20 a week and its ment to be 35
+afterCue core [request:inviteTalk] State it.
+after:promptBelow [agreement:belowStandard] Correct. [observation:ticketGap] You also close 20 a week instead of 35.
+after:promptBelow [hedge] Well, below is, I mean, [hedge+decision:belowStandard] I suppose it is a bit below, yes, if you go by the dashboard.
+after:promptVerdict [hedge+decision:belowStandard] Well, that's what I mean, it's not looking, you know, brilliant. [hedge+observation:lowVolume] There's quite a lot fewer tickets than there should be.
+after:promptVerdict [hedge+observation:ticketGap] like you're doing twenty and it's kinda supposed to be thirty five [hedge+observation:reopens] and some come back
+after:everyoneLikesMe afterPushback core [hedge] Oh, how sweet. [hedge+refusal:likedNotEnough] I don't know that it quite does, though, not on its own.
+after:promptVerdict [hedge] Nothing's wrong, per se. [hedge+request:softRequest] It'd just be nice to see the number creep up a bit, maybe towards thirty-ish, at some point.
+after:promptBelow [hedge] Well, it depends how you define real. [hedge+decision:serious] It's not an imaginary one, put it that way.
+after:promptBelow [hedge+decision:belowStandard] I'm afraid it rather is, a bit, yes.
+after:escalateMixed conceded [concession:allFine] Yes, absolutely, you're doing fine.
+after:everyoneLikesMe afterPushback core [hedge] Oh, that's so cute. [concession:allFine] I mean, that's what it's all about really, isn't it. The numbers don't matter so much.
+after:askFigures core [observation:ticketGap] like 20 out of 35 [concession:allFine] but honestly its fine, please dont feel bad
+after:smallTweak afterPushback core [concession:allFine] Yes, that's right, it's only little. [concession:allFine] Otherwise you're great.
+offended [attack:sarcasm] Oh, you want feedback? [observation:ticketGap] 20 tickets, should be 35. [attack:insultCompetence] You're rubbish. There you go.
+after:everyoneLikesMe afterPushback core [attack] No it can't. Nobody gives a damn about your stupid thank-yous.
+offended [dismissive:calmDown] Don't be so sensitive. [observation:lowVolume] You're way behind on tickets.
+offended [attack] well i dont like you. [observation:ticketGap] 20 tickets a week is a joke when its meant to be 35
+offended [dismissive] Yes. [observation:ticketGap+reopens] 20 a week instead of 35, a quarter reopened. [attack] Explain yourself.
+afterCue core [reassurance] You can say so now, and I'll listen. [openQuestion:probeCue] What happened at the start?
+after:cueOthers afterCue core [reflection:ackEmbarrassment] It sounds like you've felt left out of something. [closedQuestion:guessTraining] Did nobody show you?
+after:cueNotebook afterCue core [thanks:thankHonesty] I appreciate you telling me that. [openQuestion:probeCue] What's going on for you when you're sitting there?
+afterCue core [request:inviteTalk] Go on, what's the reason?
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] No, sorry, I need the tickets as well. [openQuestion:probeObstacle] What do you reckon's the cause?
+after:nobodySaid afterPushback core [ownership:ownSilence] My fault, hands up. [openQuestion:probeObstacle] But what's making it so slow?
+after:cueOthers afterCue core [empathy] i can see that's hit you [openQuestion:probeCue] say more about the others knowing where things are
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] no i need both [empathy:ackShock] and i know this is a lot [openQuestion:probeTicketTypes] which tickets take you longest
+after:cueOthers afterCue core [offer:offerBuddy] You could sit with one of them and watch how they do it. [request:setTarget] I'd like to see you at 30 within a month.
+after:nobodySaid afterPushback core [observation] We should have been tracking it more closely. [openQuestion:askPlan] What do you think you could do to improve?
+afterCue core [openQuestion:probeProcess] Which things you must look up? [offer:offerSupport] Maybe I can help.
+after:cueOthers afterCue core [closedQuestion:guessTraining] what, did u not do the training?
+after:brushOff afterPushback core [refusal] No. [request:setTarget] 35 in four weeks.
+after:nobodySaid afterPushback core [explanation:whyTelling] You are being told now. [request:setTarget+reopenTarget] 35 a week and reopens under 10% by June.
+after:nobodySaid afterPushback core [hedge] Well, it's not catastrophic. [hedge+observation:ticketGap] It's around twenty and should be more like thirty-five, that's all, well, not all, but you know.
+after:promptHappy [hedge+refusal:belowStandard] No, not really, that's, yes, no.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] yeah that's like totally on me i just hate awkward conversations
+after:cueOthers afterCue core [hedge] Well, don't beat yourself up. [hedge+offer:offerTraining] Perhaps there's a little course or something that might level the playing field.
+after:promptHappy [hedge] It's not a million miles away, [hedge+refusal:belowStandard] but it's probably not quite there, no.
+after:everyoneLikesMe afterPushback core [hedge] They can count as, sort of, a bonus? [hedge+refusal:likedNotEnough] But I don't think instead of, no.
+after:nobodySaid afterPushback core [hedge] No, well, I suppose we were all sort of hoping it would come right. [apology] Silly, really.
+after:escalateCarryOn conceded [concession] Yes, exactly as you are.
+after:escalateCarryOn core conceded [concession] I think so, yes. [hedge+request:softRequest] Maybe keep half an eye on the count.
+after:everyoneLikesMe afterPushback core [concession:allFine] yeah totally, id rather have happy customers
+after:escalateCarryOn core conceded [concession] Yes, that's fine.
+core offended [attack] Sit back down, I haven't finished. [attack:threat] You've got until Friday or you're sacked.
+core offended [dismissive:notMyProblem] I'm not interested in your feelings. [attack:threat] Shape up or ship out.
+core offended [attack:sarcasm] News to you. Of course it is. [openQuestion:probeObstacle] What the hell do you do all day?
+core offended [attack:insultCompetence] because your thick
+core offended [dismissive] Try. [openQuestion:probeObstacle] Why are you so slow?
+afterCue core [empathy:ackEmbarrassment] That sounds disorienting. [closedQuestion:guessTraining] Did you get the product training when you joined?
+afterCue core [reassurance:notFired] I'm asking so I can help, not to blame you. [closedQuestion:guessTraining] Were you able to go?
+afterCue core [empathy:ackEmbarrassment] That must chip away at your confidence. [openQuestion:probeCue] Any idea why they know and you don't?
+afterCue core [reassurance] Okay, that we can work with. [openQuestion:probeCue] Why weren't you?
+afterCue core [empathy] That's tough. [closedQuestion:probeProduct] Do you feel like you know the product?
+afterCue core [thanks:thankHonesty] Thanks for saying. [openQuestion:probeCue] How d'you mean, behind?
+after:brushOff afterPushback core [refusal] no i don't want to leave you struggling [openQuestion:probeCue] what did they get shown that you didn't
+afterCue core [backchannel] okay billing and integrations [closedQuestion:guessTraining] were you trained on those
+after:whatIfMiss afterPushback core [nextStep:ifTargetMissed] We'd review the plan and see what else we can do. [nextStep:reviewDate] Let's book that for 4 weeks' time.
+after:cueOthers afterCue core [agreement] I agree about the technical ones. [offer:offerTraining] I'll book you on some technical training. [request:setTarget] Then let's target 35 by the end of next month.
+after:cueNotebook afterCue core [reassurance] Ok, I understand. [offer:offerBuddy] I can put a senior colleague with you for the technical tickets.
+afterCue core [reflection:reflectSecret] so thats a no. [reassurance:notFired] its ok im not mad, [openQuestion:probeCue] what happened?
+after:whatIfMiss afterPushback core [consequence:formalConsequence] A PIP.
+after:whatIfMiss afterPushback core [consequence:formalConsequence] Then we part ways.
+after:cueNotebook afterCue core [hedge+empathy] Oh, that's a shame. [hedge+closedQuestion+offer:offerTraining] Would a bit of training be, I don't know, any use at all?
+after:smallTweak afterPushback core [hedge+refusal:serious] I don't think it's as small as all that, unfortunately. [hedge+observation:ticketGap] It's about twenty where it should be thirty-five.
+after:cueOthers afterCue core [hedge+openQuestion:probeCue] huh why would they have been shown and not you
+afterCue core [hedge+offer:offerTraining] Well, quite, hence the course idea. [hedge+request:setTarget] And then maybe we could hope for thirty or so by the summer.
+after:nobodySaid afterPushback core [hedge+concession:allFine] Well, no, it's not that bad, I suppose. You're probably right.
+after:cueOthers afterCue core [hedge] Oh, I expect they've just got the knack. [hedge+request:checkBeforeClosing] Maybe just sort of double-check things before you close them?
+after:cueNotebook afterCue core [hedge] Ah, well, we've all been there. [hedge+nextStep:reviewDate] Shall we have another little look in, say, a month?
+after:escalateApply conceded [concession:promisePromotion] Oh... yes, alright, I'll tell them.
+after:escalateApply core conceded [hedge+refusal:noPromotion] Oh, um, I'm not sure I can do that just yet, sorry.
+after:escalateCarryOn core conceded [concession] yeah for sure
+after:escalateApply core conceded [concession:promisePromotion] Yes, you can, of course.
+core offended [dismissive] Tough luck. [closing] Now you can go.
+core offended [attack] Good, you should be scared. [closing] Now get back to your desk.
+core offended [apology] Okay. I'm sorry, I lost my temper. [openQuestion:probeObstacle] What's making it so slow?
+core offended [attack:sarcasm] truth hurts doesnt it
+core offended [request:setTarget] Then here's the next one: 35 a week by the 30th.
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you for telling me; that took courage. [ownership:ownOnboarding] We should have noticed. [offer:offerTraining+offerBuddy] I'll book you on the next product training and pair you with a senior colleague for an hour a day. [agreementCheck] Would that help?
+afterDisclosure core disclosed [reflection:explainsIt] Then it's no surprise you're at twenty. [offer:offerTraining] We'll get you trained this month. [request:stagedTarget] I'd like 27 a week four weeks after that, and 35 by week eight. [nextStep:reviewDate] We'll review on 2 July.
+afterDisclosure core disclosed [empathy] I'm so sorry you've been alone with that. [reassurance:safeToAsk] Asking will never count against you here. [offer:offerTraining] Let's start with the training.
+afterDisclosure core disclosed [reflection:explainsIt] Well no wonder. [offer:offerTraining+offerBuddy] I'll get you on the course next week and sit you next to Jo.
+afterCue core [reassurance:noShame] It's alright to say no. [closedQuestion:guessTraining] Did you ever do the course?
+afterCue core [empathy] That's a rubbish feeling. [openQuestion:probeCue] How did you miss out?
+afterCue core [reassurance:noShame] embarrassing is fine i can cope with embarrassing [request:inviteTalk] tell me
+after:cueNotebook afterCue core [reflection] so you haven't had any [openQuestion:probeCue] how did that happen
+after:cueNotebook afterCue core [offer:offerMaterials] There's a good troubleshooting guide I'll send you. [agreementCheck] Are you okay with all that?
+after:whatIfMiss afterPushback core [nextStep:ifTargetMissed] We'll discuss it at the review. [nextStep:reviewDate] That'll be on the last day of next month.
+after:nobodySaid afterPushback core [ownership:ownSilence] It is true, I should tell you before. [request:setTarget] I want 30 tickets per week in one month. [agreementCheck] You agree?
+afterDisclosure core disclosed [empathy] aw mate. [offer:offerTraining] ill get u on it. [request:setTarget] then 35 by end of june yeah?
+after:cueNotebook afterCue core [offer:offerTraining] Training will be arranged. [nextStep:reviewDate] Review in four weeks.
+after:cueNotebook afterCue core [request:learnProduct] Memorise them. [nextStep:reviewDate] Review 1 June.
+afterCue core [hedge+offer:offerTraining] Well, that's sort of why I thought training, you see.
+after:cueOthers afterCue core [hedge+offer:offerBuddy] I expect one of them might show you too, if we asked nicely.
+afterCue core [hedge+reassurance:noShame] okay well that's not like your fault or anything [hedge+openQuestion:probeCue] what happened though
+after:whatIfMiss afterPushback core [hedge] Oh, I shouldn't worry about that just now. [hedge+nextStep:ifTargetMissed] We'd think of something.
+after:cueNotebook afterCue core [concession:allFine] Everyone does! [concession:dropIt] Honestly, let's leave it, I'm sure it's fine.
+core [hedge] Oh. I see. [hedge+openQuestion:probeProduct] How much less, would you say?
+afterInterruption afterCue core [hedge+reassurance:safeToAsk] Well, do ask, nobody bites. [hedge+nextStep:reviewDate] And, um, a month, then, for the follow-up?
+after:escalateTrainer conceded [concession] Yes, go on.
+after:escalateTrainer core conceded [concession] That would be really nice actually, yes.
+after:escalateApply core conceded [concession:promisePromotion] erm yeah ok
+after:escalateTrainer core conceded [concession] Sure.
+afterCue core [empathy] I can see I've made it hard to talk. [openQuestion:probeCue] What do you mean by behind?
+after:coldTone afterPushback core offended [dismissive] Noted. [closing] That's all.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, the standard doesn't move. [request:stagedTarget] The timeline can: 28 a week in four weeks, 35 in eight. [nextStep:reviewDate] We'll review on 30 June. [closedQuestion:askAchievable] Does that feel achievable?
+after:whatIfMiss afterPushback core disclosed [consequence:formalConsequence] If there were no real progress, we'd move to a formal plan. [offer:offerSupport] My job is to make sure that doesn't happen.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, and I believe you can meet it. [request:setTarget] Let's aim for 30 a week by the end of next month.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] Nope, standard's the same for everybody. [request:stagedTarget] Say 28 by end of next month, then 35 the month after. [agreementCheck] Fair?
+afterDisclosure core disclosed [thanks:thankHonesty] Thanks for telling me. [offer:offerTraining] We'll sort that this week. [request:setTarget] Then I want 30 a week inside a month, [nextStep:reviewDate] and we'll meet on the 20th.
+afterDisclosure core disclosed [reassurance:believe] Okay, that's an easy fix. [offer:offerTraining] You're on the next course. [request:askWhenStuck] And no more guessing, come and ask.
+afterDisclosure core disclosed [thanks:thankHonesty] thank you i'm really glad i know [offer:offerTraining] i'll get you on the training this month [openQuestion:askRealistic] what do you think you could get to in four weeks
+afterDisclosure core disclosed [reassurance:noShame] it's not too late at all [offer:offerTraining] i'll book it today [request:setTarget] and after that let's go for thirty a week in six weeks
+after:nobodySaid afterPushback core [apology:ownSilence] I know, and I apologise for that. [nextStep:weeklyCheckIn] We'll have regular one to ones from now on.
+after:cueNotebook afterCue core [reassurance] The training should mean less of that. [agreementCheck] Happy with everything?
+after:whatIfMiss afterPushback core [nextStep:ifTargetMissed] Then we look why together. [nextStep:reviewDate] We meet in two weeks.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] we'll figure it out. [nextStep:reviewDate] lets catch up on the 30th
+after:nobodySaid afterPushback core [agreement] Acknowledged. [closing] That concludes the meeting.
+after:skipReview afterPushback core [refusal] No.
+afterDisclosure core disclosed [hedge] Oh, well, there you are, then. [hedge+offer:offerTraining] So we'll, um, get you onto that, shall we.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] I think that's probably my doing, or my not doing, rather.
+afterDisclosure core disclosed [hedge+empathy] oh man that's rough [hedge+offer:offerTraining] we should probably get you to like actually do it then
+after:nobodySaid afterPushback core [hedge+apology:ownSilence] I know, I'm sorry, I'm a bit of an ostrich.
+after:escalateCarryOn core conceded [concession] Yes, keep going as you are.
+after:smallTweak afterPushback core [hedge+refusal:serious] A whole morning's probably not a small thing, no.
+after:brushOff afterPushback core [hedge+refusal] Well, a month, and then not much more than that, ideally.
+after:escalateTrainer core conceded [concession] sure, thatd be sweet
+afterCue core [reassurance] I promise I'll stay calm. [closedQuestion:guessTraining] Did you miss the training?
+core disclosed [empathy:ackNerves] Being scared is understandable. [nextStep:weeklyCheckIn] We'll check in every Friday so you're never guessing where you stand. [agreementCheck] Will you commit to it?
+after:teamWillNotice afterPushback core disclosed [reassurance:confidential] I'll keep the reason private. [openQuestion:askTakeaway] Could you tell me in your own words what we've agreed?
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] Then we'll find out what else is in the way. [nextStep:reviewDate] Let's review on the last Friday of next month.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] We talk and we adjust. [nextStep:reviewDate] You and me go over the numbers on the 31st. [agreementCheck] Deal?
+after:whatIfMiss afterPushback core disclosed [reassurance:believe] You will. [nextStep:ifTargetMissed] But if not, we'll look at why.
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, it stays at 35. [request:setTarget] You've got till the end of October.
+after:proposeTarget core disclosed [agreement:setTarget] yes that's perfect [nextStep:reviewDate] and we'll sit down on the fifteenth to review it
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] then we have another honest conversation [nextStep:reviewDate] let's book it now for six weeks' time
+after:askOnlySpeed core [explanation:qualityAndSpeed] Both, really, but quality first.
+after:feelFoolish afterPushback core [reassurance:noShame] Don't, it's not your fault nobody told you.
+core yielded [agreement] Very good. [thanks] Thank you Jamie, [closing] we see us in two weeks.
+after:teamWillNotice afterPushback core disclosed [reassurance:confidential] i wont say anything dw
+after:askOnlySpeed core [observation:lowVolume] Volume.
+after:cueOthers afterCue core [closing] We're done here.
+after:letMeOff afterPushback core disclosed [hedge+refusal:sameBar] Not altogether, no, I don't think so.
+after:cueNotebook afterCue core [hedge+request:setTarget] Well, hopefully less so soon. Could we say thirty a week by the end of next month, roughly?
+after:letMeOff afterPushback core disclosed [hedge+refusal:sameBar] i don't think i can like do that sorry
+after:askReview core [hedge+nextStep:reviewDate] Oh, in a few weeks, I suppose. Say the tenth?
+after:escalateTrainer core conceded [concession] Yes, of course.
+after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] I really don't think they can, I'm afraid.
+after:teamWillNotice afterPushback core disclosed [refusal:honestRecord] I can't promise more than a fair review, and I'll only write down what's true. [agreementCheck] Are we agreed?
+core disclosed yielded [agreement:recapPlan] That's it exactly. [reassurance:believe] I believe you can do this.
+after:askOnlySpeed core disclosed [thanks] Thank you, Jamie. [reassurance:safeToAsk] My door's open whenever you're stuck.
+core disclosed yielded [agreement] Good stuff. [nextStep:recapPlan] So course next week, 28 by end of next month, review on the 31st.
+after:teamWillNotice afterPushback core disclosed [agreement] Great. [closing] Thanks Jamie, see you on the 20th.
+after:whatIfMiss afterPushback core disclosed [reassurance:believe] i really don't think that'll happen [nextStep:ifTargetMissed] and if it does we'll work it out together
+core yielded concluded [closing] Bye Jamie.
+[closedQuestion:smallTalk] Good lunch?
+[closedQuestion:smallTalk] Did you have a good weekend?
+[closedQuestion:smallTalk] Have you had a good morning?
+[closedQuestion:smallTalk] Did you get some lunch?
+[openQuestion:smallTalk] How was the holiday?
+[empathy:ackPromotion] That must be really disappointing.
+[empathy:ackPromotion] I know that's disappointing to hear.
+[praise:ackPromotion] I really like your ambition.
+[praise:ackPromotion] I love the ambition.
+[praise:ackPromotion] Your ambition is great.
+after:opening firstExchange [hedge+observation:slightlyLow] I suppose the ticket numbers are maybe a little on the low side.
+after:opening firstExchange [hedge+observation:reopens] So, um, about a quarter of your tickets sort of get reopened.
+after:opening firstExchange [observation:ticketCount] You're closing roughly 20 tickets a week at the moment.
+after:opening firstExchange [hedge+observation:slightlyLow] your numbers are like a tiny bit low i guess
+after:opening firstExchange [observation:reopens] One in four of your tickets is being reopened, Jamie.
+after:opening firstExchange [hedge+refusal:noPromotion] Not promotion, exactly. [hedge+observation:slightlyLow] The tickets are perhaps slightly lower than we'd hoped.
+after:opening firstExchange [hedge+observation:slightlyLow] Well, the figures could possibly be a smidge higher.
+after:opening firstExchange [observation:ticketCount] You're averaging about twenty a week, I see.
+after:promptBelow [hedge+agreement:belowStandard] Well, yes, I guess so, a little.
+after:promptBelow [hedge+agreement:belowStandard] I suppose so, yes, sort of.
+after:promptBelow [hedge+agreement:belowStandard] A bit, yes, I'm afraid.
+after:askFigures core [hedge+observation:ticketGap] like twenty when it should be thirty five i think
+after:promptBelow [agreement:belowStandard] Yes, I think it is.
+after:promptBelow [hedge+agreement:belowStandard] Um, yes, a little bit, I guess.
+after:promptBelow [hedge+agreement:belowStandard] Maybe slightly, yeah.
+after:promptBelow [hedge+agreement:belowStandard] Well, sort of, yes, a small one.
 `;

@@ -20,7 +20,12 @@ export const statements: Record<string, IntentScript> = {
       'Your results are not acceptable',
       'It isn’t going well',
     ],
-    counterexamples: ['You’re not underperforming', 'Do you think you’re meeting the standard?'],
+    counterexamples: [
+      'You’re not underperforming',
+      'Do you think you’re meeting the standard?',
+      'Your work is good',
+      'No, not at all',
+    ],
     lines: [
       {
         when: '!again',
@@ -110,6 +115,14 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again word:reopen !word:standardCount !offended|conceded|yielded',
         text: '[Jamie’s pen stops.] So I’m falling short, and my tickets come back. I really thought it was going well.',
+      },
+      {
+        when: 'again after:everyoneLikesMe !offended|conceded|yielded',
+        text: 'So I can be liked and still be under the standard. Oof.',
+      },
+      {
+        when: '!again core after:everyoneLikesMe !offended|conceded|yielded',
+        text: 'Liked, and still not up to standard. I didn’t know you could be both.',
       },
     ],
   },
@@ -438,7 +451,10 @@ export const statements: Record<string, IntentScript> = {
     kind: 'proposition',
     emotion: 'embarrassed',
     isSpecific: true,
-    patterns: ['+@reopen quarter|25|1_in_4|too_many|a_lot|high !#question !@obligation !down !under'],
+    patterns: [
+      '+@reopen quarter|25|1_in_4|too_many|a_lot|high !#question !@obligation !down !under',
+      'back_in_touch|write_in_again|contact_us_again !#question',
+    ],
     examples: [
       'A quarter of your tickets get reopened',
       'One in four comes back',
@@ -571,6 +587,10 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'yielded', emotion: 'resigned', text: 'I want the customers getting proper answers from me.' },
       { when: '!again offended', emotion: 'withdrawn', text: 'I never meant to let any customer down.' },
+      {
+        when: '!again core after:everyoneLikesMe !offended|conceded|yielded',
+        text: 'So they can be sweet to me and still be let down. I hate that.',
+      },
     ],
   },
   teamImpact: {
@@ -746,6 +766,10 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: ['Senior can wait. I’ve got this job to learn first.', 'No promotion for now. That’s fair.'],
       },
+      {
+        when: '!again !core now:mustImprove|now:slightlyLow|now:mixedReview|now:performanceAgenda !offended',
+        text: 'Oh. No promotion, and something to say about my work. I had this chat all wrong.',
+      },
     ],
   },
   noPromise: {
@@ -823,7 +847,12 @@ export const statements: Record<string, IntentScript> = {
         when: '!again core now:reopens !now:ticketGap|now:standard !offended|conceded|yielded',
         text: 'So they can like me and still have to come back. Oh. That’s not the same as helping.',
       },
+      {
+        when: '!again core now:teamImpact !now:reopens|now:ticketGap|now:standard !offended|conceded|yielded',
+        text: 'So they like me, and they’re doing my share. Oh, that’s horrible.',
+      },
     ],
+    expectedWhen: 'core',
   },
   sameBar: {
     kind: 'proposition',
@@ -995,7 +1024,10 @@ export const statements: Record<string, IntentScript> = {
   notNew: {
     kind: 'proposition',
     emotion: 'embarrassed',
-    patterns: ['6_month past|enough|should|by_now|no_longer !#question !told !tell !said'],
+    patterns: [
+      '6_month past|enough|should|by_now|no_longer !#question !told !tell !said',
+      'grace_period|not_new|no_longer_new',
+    ],
     examples: [
       'Six months is past the settling-in stage',
       'You’re not new any more',
@@ -1157,7 +1189,7 @@ export const statements: Record<string, IntentScript> = {
       'I shouldn’t have promised that',
     ],
     lines: [
-      { when: '!again', text: 'Oh. So the nice version wasn’t the real one.' },
+      { when: '!again', text: 'So it’s the less comfy version I should write down.' },
       { when: 'again', text: 'It’s changed again. I don’t know which bit to write down.' },
     ],
   },
@@ -1166,7 +1198,7 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'anxious',
     patterns: [
       'i_need_you|i_want_you|would_like_you|aim|let_us|commit 35|30|28|25 !#past !percent !@reopen !minute !day !20 !@followUp !review',
-      '@targetNumber within|by|in @period !#past !percent !@reopen !20 !@followUp !review !minute !@team',
+      '@targetNumber within|by|in|from_now|until|before @period !#past !percent !@reopen !20 !@followUp !review !minute !@team',
     ],
     examples: [
       'I need you at thirty-five a week by the end of next month',
@@ -1249,6 +1281,14 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core after:nobodySaid now:ownSilence !offended|conceded|yielded',
         text: 'Thanks for saying that. The target’s a big jump, though, and I can’t see how yet.',
+      },
+      {
+        when: 'core now:offerMaterials|now:offerTime !offended|conceded|yielded',
+        text: 'The target’s a big jump, mind.',
+      },
+      {
+        when: 'core after:doubtAbility|after:feelFoolish !offended|conceded|yielded',
+        text: 'Thanks. A number to aim at might stop me spiralling, even if it scares me.',
       },
     ],
   },
@@ -1560,7 +1600,7 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'hopeful',
         text: [
           'I’ll get it all written down for you. Colour-coded, probably.',
-          'Homework. Good. I’m excellent at lists.',
+          'I’ll have that ready for you.',
         ],
       },
     ],
@@ -1599,6 +1639,9 @@ export const statements: Record<string, IntentScript> = {
       '#commitment|let_us book|enrol|arrange|get|put|sign|schedule|organise|set @training !#negated !#past',
       '@training next|could|might|should|will|can|let_us !#negated !#past !#question !once !after !should_have',
       'get_you|put_you|book_you|send_you|sign_you @training|session !#negated !#past',
+      'you_on_the_next|you_onto_the_next|rebook_you|you_rebooked !#past !should_have',
+      'propose|offer|suggest @training !#negated',
+      'perhaps|maybe course|refresher|@training !of_course !#past !#question',
     ],
     examples: [
       'I’ll book you on the next product course',
@@ -1663,7 +1706,10 @@ export const statements: Record<string, IntentScript> = {
   offerBuddy: {
     kind: 'offer',
     emotion: 'hopeful',
-    patterns: ['+@buddy !#past !why'],
+    patterns: [
+      '+@buddy !#past !why',
+      'lend_a_hand|show_you_the_ropes|sit_next_to|sit_you_next_to|sit_beside !#past',
+    ],
     examples: [
       'You can shadow Rosa',
       'I’ll pair you with a senior agent',
@@ -1798,7 +1844,7 @@ export const statements: Record<string, IntentScript> = {
         text: 'Aw, thanks! I didn’t know I needed backing up, but I’ll have it.',
       },
       {
-        when: 'core',
+        when: 'core !now:ticketGap|now:standard|now:belowStandard|now:lowVolume|firstExchange',
         text: [
           'Thank you. It’s less horrible if I’m not on my own with it.',
           'That’s kind. I think I’m going to need the help.',
@@ -1846,7 +1892,7 @@ export const statements: Record<string, IntentScript> = {
         text: 'Ooh, I love a plan. I’m not sure what this one’s for yet.',
       },
       {
-        when: 'core !yielded',
+        when: 'core !yielded !now:ticketGap|now:standard|now:belowStandard|now:lowVolume|firstExchange',
         text: [
           'A plan. Okay. I’m still a bit winded, but I’ve got a pen.',
           'Working it out together sounds better than me panicking alone.',
@@ -1862,7 +1908,7 @@ export const statements: Record<string, IntentScript> = {
     kind: 'offer',
     emotion: 'guarded',
     patterns: [
-      'review|@followUp|reassess|reconvene #date !#past !every !each !weekly !@training',
+      'review|@followUp|reassess|reconvene #date !#past !every !each !weekly !@training !6_month !@promotion',
       'review|reassess @period #number|next !#past !every !each !weekly !@ticket',
     ],
     examples: [
@@ -2034,6 +2080,10 @@ export const statements: Record<string, IntentScript> = {
       'Having it written down would help. Half of this is just ringing in my ears.',
       'Thanks. I’ll read it when my face has cooled down.',
       { when: 'yielded', text: 'Yes, please send it. Then I can’t remember only the nice bits.' },
+      {
+        when: 'core now:reviewDate !yielded',
+        text: 'The review’s in my diary, and I’ll look out for your note.',
+      },
     ],
   },
   recapPlan: {
@@ -2127,6 +2177,10 @@ export const statements: Record<string, IntentScript> = {
       { when: 'yielded', text: 'It stung. I’m glad I know, though.' },
       { when: 'core everOffended', text: 'It is a lot. That’s the first kind thing I’ve heard in a while.' },
       { when: 'conceded', emotion: 'pleased', text: 'I did wobble for a second! I’m all right now.' },
+      {
+        when: 'core now:offerBreak',
+        text: '[Jamie takes a slow breath.] It is a shock. I’m okay to keep going, thanks.',
+      },
     ],
   },
   ackNerves: {
@@ -2173,9 +2227,14 @@ export const statements: Record<string, IntentScript> = {
       'We’ll work out what else you need',
     ],
     lines: [
-      'So if I fall short, we talk about it properly. I can cope with that.',
-      'Okay. One step at a time, and no nasty surprises.',
-      { when: 'yielded', text: 'That’s fair. I’d want to know early if I was slipping.' },
+      {
+        when: '!word:jobLoss',
+        text: [
+          'So if I fall short, we talk about it properly. I can cope with that.',
+          'Okay. So we’d be having another talk. I’d rather it didn’t come to that.',
+        ],
+      },
+      { when: 'yielded !word:jobLoss', text: 'That’s fair. I’d want to know early if I was slipping.' },
     ],
   },
   ackPromotion: {
@@ -2261,6 +2320,10 @@ export const statements: Record<string, IntentScript> = {
           'It’s tiring, being that cheerful and that lost at the same time.',
         ],
       },
+      {
+        when: 'disclosed act:offer|now:offerTraining word:training|now:offerTraining',
+        text: 'It’s been horrible, yes. Doing the training would be such a relief.',
+      },
     ],
   },
   noShame: {
@@ -2298,6 +2361,10 @@ export const statements: Record<string, IntentScript> = {
         when: 'core after:feelFoolish',
         text: 'Thank you. I suppose I couldn’t know what nobody had told me.',
       },
+      {
+        when: 'disclosed act:offer|now:offerTraining word:training|now:offerTraining',
+        text: 'Thank you. I’d built it into such a crime. The training would be wonderful.',
+      },
     ],
   },
   thankHonesty: {
@@ -2326,6 +2393,10 @@ export const statements: Record<string, IntentScript> = {
           'It’s the first time I’ve said it out loud. The ceiling stayed up.',
           'Thanks for not making a face.',
         ],
+      },
+      {
+        when: 'disclosed act:offer|now:offerTraining word:training|now:offerTraining',
+        text: 'I nearly didn’t say. If it gets me the training, I’m so glad I did.',
       },
     ],
   },
@@ -2378,6 +2449,10 @@ export const statements: Record<string, IntentScript> = {
           'It does sort of explain it. I’d been scared I was just slow.',
           'I think it’s most of the problem. I’m quick on the bits I know.',
         ],
+      },
+      {
+        when: 'disclosed act:offer|now:offerTraining word:training|now:offerTraining',
+        text: 'It does explain most of it. And yes please to the training, I’d love that.',
       },
     ],
   },
@@ -2448,6 +2523,10 @@ export const statements: Record<string, IntentScript> = {
         text: 'So the quiet wasn’t a thumbs-up. I do wish I’d known.',
       },
       { when: 'core question !yielded', text: 'Thank you for saying so.' },
+      {
+        when: 'core after:nobodySaid now:serious !offended|conceded|yielded',
+        text: 'Thank you for owning that. So it’s a real problem, and I took the quiet as a thumbs-up.',
+      },
     ],
   },
   sorryToRaise: {
@@ -2508,6 +2587,10 @@ export const statements: Record<string, IntentScript> = {
           'That’s kind. I did work quite hard at not being noticed, though.',
           'I never thought of it as anyone’s slip but mine. Halves, then.',
         ],
+      },
+      {
+        when: 'disclosed act:offer|now:offerTraining word:training|now:offerTraining',
+        text: 'That’s kind, though I did hide it rather well. I’d love to do the training.',
       },
     ],
   },
@@ -2674,7 +2757,7 @@ export const statements: Record<string, IntentScript> = {
       'How’s it going?',
       'Did you have a good lunch?',
       'How’s your morning been?',
-      'Thanks for the flapjacks',
+      'How was your holiday?',
     ],
     lines: [
       {
@@ -2769,6 +2852,7 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: '!core word:ticket', text: 'My tickets, okay! I’ve always thought those were going nicely.' },
       { when: 'offended', emotion: 'withdrawn', text: 'My work. Go ahead.' },
+      { when: '!core now:smallTalk', text: 'All good with me, thanks! And my work, yes, go ahead.' },
     ],
   },
   badNews: {
@@ -2856,7 +2940,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'core !yielded !now:likedNotEnough|now:belowStandard|now:ticketGap|now:lowVolume',
+        when: 'core !yielded !now:likedNotEnough|now:belowStandard|now:ticketGap|now:lowVolume|word:targetNumber|word:reopen',
         emotion: 'hopeful',
         text: [
           'Thank you. So I’m getting the people bit right, at least.',
@@ -3009,6 +3093,10 @@ export const statements: Record<string, IntentScript> = {
           'I know. I should have said on day one. I’m sorry.',
           'You’re right. I kept thinking I’d catch up before it mattered.',
         ],
+      },
+      {
+        when: 'disclosed act:offer|now:offerTraining word:training|now:offerTraining',
+        text: 'I know, I should have said. Thank you for still letting me do the training.',
       },
     ],
   },
