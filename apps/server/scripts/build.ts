@@ -1,9 +1,7 @@
-import { writeFile } from 'node:fs/promises';
+import { copyFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import { serialize } from 'node:v8';
-import { personas } from '@coach/catalog/personas';
-import { trainEngine } from '@coach/engine/training/trainEngine';
 import { build } from 'esbuild';
+import { prepareEngineFile } from '../src/engineCache.ts';
 import { ENGINE_FILE_NAME } from '../src/engineFile.ts';
 
 const { metafile } = await build({
@@ -31,4 +29,4 @@ if (devModulePaths.length > 0) {
   throw new Error(`The server bundle contains modules from dev/: ${devModulePaths.join(', ')}`);
 }
 
-await writeFile(new URL(`../dist/${ENGINE_FILE_NAME}`, import.meta.url), serialize(trainEngine(personas)));
+await copyFile(await prepareEngineFile(), new URL(`../dist/${ENGINE_FILE_NAME}`, import.meta.url));

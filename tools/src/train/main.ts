@@ -1,3 +1,3 @@
-import { prepareEngineFile } from '@coach/dev-server/trainedModel';
+import { prepareEngineFile } from '@coach/server/engineCache';
 
 await prepareEngineFile();

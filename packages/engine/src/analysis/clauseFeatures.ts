@@ -18,6 +18,7 @@ const TEMPLATE = {
   prefix: 9,
   neighbor: 10,
   position: 11,
+  addressed: 12,
 };
 /** Bounds the number of concept pairs, which keeps extraction linear in the clause length. */
 const MAX_PAIR_DISTANCE = 4;
@@ -74,13 +75,15 @@ export function extractLexicalFeatures(tokens: readonly Token[], frame: ClauseFr
   return features;
 }
 
-/** Features of the concepts: each with its polarity, with the frame, and with its neighbours. */
+/** Features of the concepts: each with its polarity, with the frame, with whether the listener is addressed, and with its neighbours. */
 export function extractConceptFeatures(concepts: readonly ConceptMatch[], frame: ClauseFrame): number[] {
+  const isAddressed = frame.text.includes('you');
   const frameHash = hashFrame(frame);
   const features: number[] = [];
   concepts.forEach(({ nameHash, tokenIndex }, index) => {
     const polarHash = combineHashes(nameHash, Number(frame.negationMask[tokenIndex]));
     features.push(nameHash, polarHash, combineHashes(frameHash, polarHash));
+    if (isAddressed) features.push(combineHashes(TEMPLATE.addressed, nameHash));
     for (const neighbor of concepts.slice(index + 1, index + 1 + MAX_PAIR_DISTANCE)) {
       features.push(combineHashes(TEMPLATE.pair, nameHash ^ neighbor.nameHash));
     }

@@ -35,6 +35,7 @@ export function findDate(text: string, isAsserted: (textOffset: number) => boole
       ?.replace(PROPER_NOUN_PATTERN, (name) => name.charAt(0).toUpperCase() + name.slice(1))
       .replace(/(?<=\d) (?=(st|nd|rd|th)\b)/, '')
       .replace(/^(?:the )?end of (?:the )?(?=day|week|month)/, 'the end of the ')
+      .replace(/(?<=[a-z]day)s/, '')
       .replace(/^end/, 'the end');
     const time = match[2] ?? match[3];
     const date = [day, time && formatTime(time)].filter(Boolean).join(' ');

@@ -4,8 +4,8 @@ import type { Tokenizer } from '../text/tokenizer.ts';
 import type { ParsedClause } from './clauseParser.ts';
 import { createConceptMatcher } from './conceptMatcher.ts';
 import {
-  collectClauseKeys,
   collectLiterals,
+  FRAME_FEATURES,
   matchesPattern,
   matchesWithoutNegation,
   parsePattern,
@@ -30,6 +30,9 @@ export interface IntentWeights {
 
 type IntentRecognizer = (clause: ParsedClause, vector: Float64Array) => IntentScore[];
 
+/** The classifier favours frequent intents more than unseen text warrants, so rare ones are weighted up. */
+const RARITY_EXPONENT = 0.4;
+const TYPICAL_SAMPLE_COUNT = 100;
 const MIN_PROBABILITY = 0.02;
 const ADDITIONAL_STATEMENT_FACTOR = 0.4;
 const MIN_SCORE = 0.08;
@@ -57,17 +60,20 @@ export function createIntentRecognizer(
     patterns: patterns.map(parsePattern),
     unusualForms: listUnusualForms(statistics[index]),
   }));
+  const labelWeights = statistics.map(
+    ({ sampleCount }) => (TYPICAL_SAMPLE_COUNT / sampleCount) ** RARITY_EXPONENT,
+  );
   const matchLiterals = createConceptMatcher(
     collectLiterals(intents.flatMap((intent) => intent.patterns)),
     tokenize,
   );
 
-  return (clause, vector) => {
-    const probabilities = classifyEmbedding(head, vector);
+  return ({ tokens, frame, concepts }, vector) => {
+    const probabilities = classifyEmbedding(head, vector, labelWeights);
 
     const topProbability = Math.max(...probabilities);
     const isStatementClause = intents[probabilities.indexOf(topProbability)]?.isStatement;
-    const clauseKeys = collectClauseKeys(clause.frame, clause.concepts, matchLiterals(clause.tokens));
+    const subject = { frame, concepts, literals: matchLiterals(tokens) };
 
     const intentScores: IntentScore[] = [];
     intents.forEach(({ intentId, patterns, unusualForms, isStatement }, index) => {
@@ -78,14 +84,14 @@ export function createIntentRecognizer(
         ? (ownProbability / (1 - topProbability)) * ADDITIONAL_STATEMENT_FACTOR
         : 0;
       if (Math.max(ownProbability, matchedProbability) < MIN_PROBABILITY) return;
-      const isMatched = patterns.some((pattern) => matchesPattern(pattern, clauseKeys));
+      const isMatched = patterns.some((pattern) => matchesPattern(pattern, subject));
       const probability = Math.max(ownProbability, isMatched ? matchedProbability : 0);
       const bonus = isMatched ? PATTERN_BONUS * Math.min(1, probability / PATTERN_SUPPORT_PROBABILITY) : 0;
-      const isUnusual = unusualForms.some((form) => clauseKeys.has(form));
+      const isUnusual = unusualForms.some((form) => FRAME_FEATURES[form]?.(frame));
       const isDenied =
         !isMatched &&
-        clauseKeys.has('#negated') &&
-        patterns.some((pattern) => matchesWithoutNegation(pattern, clauseKeys));
+        frame.negationMask.includes(true) &&
+        patterns.some((pattern) => matchesWithoutNegation(pattern, subject));
       const score = (probability + bonus) * (isUnusual || isDenied ? UNUSUAL_FORM_FACTOR : 1);
       if (score >= MIN_SCORE) intentScores.push({ intentId, score });
     });

@@ -22,7 +22,7 @@ const SIGNIFICANT_WORDS: ReadonlySet<string> = new Set([
 
 const PAUSE_PATTERN =
   /^[\s.…]+$|^[([*\s]*(silence|pauses?|waits|says? nothing|stays? (quiet|silent)|dot dot dot)[)\]*.\s]*$/i;
-const MIN_KNOWN_WORD_RATIO = 0.55;
+const MIN_KNOWN_WORD_RATIO = 0.5;
 const MIN_KEYWORD_LIST_LENGTH = 10;
 const MIN_FUNCTION_WORD_RATIO = 0.08;
 
@@ -32,14 +32,11 @@ function computeRatio(tokens: readonly Token[], predicate: (token: Token) => boo
 
 export function classifyMessageForm(message: string, tokens: readonly Token[]): MessageForm {
   if (PAUSE_PATTERN.test(message)) return 'pause';
-  const isShortAnswer = tokens.length === 2 && tokens.some(({ word }) => word === 'yes' || word === 'no');
-  if (
-    tokens.length === 0 ||
-    (!isShortAnswer && computeRatio(tokens, (token) => token.isKnown) < MIN_KNOWN_WORD_RATIO)
-  )
+  if (tokens.length === 0 || computeRatio(tokens, (token) => token.isKnown) < MIN_KNOWN_WORD_RATIO)
     return 'gibberish';
   const isKeywordList =
     tokens.length >= MIN_KEYWORD_LIST_LENGTH &&
+    !tokens.some(({ word }) => /^\d/.test(word)) &&
     computeRatio(tokens, (token) => FUNCTION_WORDS.has(token.lemma)) < MIN_FUNCTION_WORD_RATIO;
   return isKeywordList ? 'keywordList' : 'speech';
 }

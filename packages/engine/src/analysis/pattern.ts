@@ -9,10 +9,8 @@ import type { ConceptMatch } from './conceptMatcher.ts';
 export type Pattern = readonly PatternTerm[];
 
 interface PatternTerm {
-  isExcluded: boolean;
+  prefix: string;
   alternatives: string[];
-  /** The alternatives with the term's polarity prefix, as `collectClauseKeys` produces them. */
-  keys: string[];
 }
 
 export const FRAME_FEATURES: Readonly<Record<string, (frame: ClauseFrame) => boolean>> = {
@@ -27,7 +25,6 @@ export const FRAME_FEATURES: Readonly<Record<string, (frame: ClauseFrame) => boo
   '#date': (frame) => frame.date !== undefined,
   '#number': (frame) => /\d/.test(frame.text),
 };
-const FRAME_FEATURE_ENTRIES = Object.entries(FRAME_FEATURES);
 
 export function parsePattern(source: string): Pattern {
   return source
@@ -35,13 +32,7 @@ export function parsePattern(source: string): Pattern {
     .split(/\s+/)
     .map((term) => {
       const prefix = /^[!+~]/.exec(term)?.[0] ?? '';
-      const alternatives = term.slice(prefix.length).split('|');
-      const isExcluded = prefix === '!';
-      return {
-        isExcluded,
-        alternatives,
-        keys: alternatives.map((name) => (isExcluded || name.startsWith('#') ? name : prefix + name)),
-      };
+      return { prefix, alternatives: term.slice(prefix.length).split('|') };
     });
 }
 
@@ -54,30 +45,43 @@ export function collectLiterals(patterns: readonly Pattern[]): Record<string, st
   return Object.fromEntries(literals.map((literal) => [literal, literal.replaceAll('_', ' ')]));
 }
 
-export function collectClauseKeys(
-  frame: ClauseFrame,
-  concepts: readonly ConceptMatch[],
-  literals: readonly ConceptMatch[],
-): Set<string> {
-  const keys = new Set<string>();
-  const addKey = (name: string, tokenIndex: number): void => {
-    keys.add(name);
-    if (frame.negationMask[tokenIndex]) keys.add(`~${name}`);
-    else if (tokenIndex < frame.reportedSpeechIndex) keys.add(`+${name}`);
-  };
-  for (const { name, tokenIndex } of concepts) addKey(`@${name}`, tokenIndex);
-  for (const { name, tokenIndex } of literals) addKey(name, tokenIndex);
-  for (const [name, isPresent] of FRAME_FEATURE_ENTRIES) if (isPresent(frame)) keys.add(name);
-  return keys;
+/** What a pattern is matched against. */
+export interface PatternSubject {
+  frame: ClauseFrame;
+  concepts: readonly ConceptMatch[];
+  literals: readonly ConceptMatch[];
 }
 
-export function matchesPattern(pattern: Pattern, clauseKeys: Pick<ReadonlySet<string>, 'has'>): boolean {
-  return pattern.every(({ isExcluded, keys }) => keys.some((key) => clauseKeys.has(key)) !== isExcluded);
+function matchesAlternative(
+  alternative: string,
+  prefix: string,
+  { frame, concepts, literals }: PatternSubject,
+): boolean {
+  if (alternative.startsWith('#')) return FRAME_FEATURES[alternative]?.(frame) ?? false;
+  const isConcept = alternative.startsWith('@');
+  for (const { name, tokenIndex } of isConcept ? concepts : literals) {
+    if (alternative.length !== name.length + Number(isConcept) || !alternative.endsWith(name)) continue;
+    const isNegated = frame.negationMask[tokenIndex];
+    if (prefix === '~' ? isNegated : prefix !== '+' || (!isNegated && tokenIndex < frame.reportedSpeechIndex))
+      return true;
+  }
+  return false;
+}
+
+function matchesTerm({ alternatives }: PatternTerm, prefix: string, subject: PatternSubject): boolean {
+  return (
+    alternatives.some((alternative) => matchesAlternative(alternative, prefix, subject)) !== (prefix === '!')
+  );
+}
+
+export function matchesPattern(pattern: Pattern, subject: PatternSubject): boolean {
+  return pattern.every((term) => matchesTerm(term, term.prefix, subject));
 }
 
 /** Whether the clause would match `pattern` if its negated words were asserted. */
-export function matchesWithoutNegation(pattern: Pattern, clauseKeys: ReadonlySet<string>): boolean {
-  return matchesPattern(pattern, {
-    has: (key) => clauseKeys.has(key) || (key.startsWith('+') && clauseKeys.has(`~${key.slice(1)}`)),
-  });
+export function matchesWithoutNegation(pattern: Pattern, subject: PatternSubject): boolean {
+  return pattern.every(
+    (term) =>
+      matchesTerm(term, term.prefix, subject) || (term.prefix === '+' && matchesTerm(term, '~', subject)),
+  );
 }

@@ -168,6 +168,6 @@ export function composeReply(builder: ReplyBuilder, exchange: Exchange): boolean
     recordReaction(builder, selected.reaction);
   }
   if (!main) builder.addFrom(exchange.persona.reactions.fallback);
-  continueReply(builder, exchange, main?.reaction.source ?? 'fallback', main?.line);
+  continueReply(builder, exchange, main?.reaction, main?.line);
   return !main || ['gibberish', 'topicWord', 'openQuestion', 'closedQuestion'].includes(main.reaction.source);
 }

@@ -44,14 +44,17 @@ export function addReadBack(builder: ReplyBuilder): boolean {
 export function continueReply(
   builder: ReplyBuilder,
   exchange: Exchange,
-  source: Reaction['source'],
+  reaction: Reaction | undefined,
   line: Line | undefined,
 ): void {
+  const source = reaction?.source ?? 'fallback';
   const { state } = builder;
   const { persona, reading, events } = exchange;
   if (events.has('yielding')) {
     const hasAgreed =
-      source === 'request' && line !== undefined && listRequiredFlags(line.condition).includes('yielded');
+      reaction?.intent?.kind === 'request' &&
+      line !== undefined &&
+      listRequiredFlags(line.condition).includes('yielded');
     if (!hasAgreed) builder.addFrom(persona.reactions.yielding);
     if (!hasAgreed || isGoalAchieved(persona, state)) return;
   }

@@ -166,7 +166,8 @@ export function listAnswerReactions({ persona, reading, events }: Exchange): Rea
       score >= CONFIDENCE.explicit && !wasSaidBefore && STATEMENT_KINDS.includes(intent.kind),
   );
   const getMinScore = ({ clause, intent }: IntentFinding): number => {
-    if (intent.kind === 'question' && (hasCertainStatement || !clause.isQuestion)) return MIN_SPECIFIC_SCORE;
+    const isAside = !clause.isQuestion || (hasCertainStatement && clause !== reading.analysis.clauses.at(-1));
+    if (intent.kind === 'question' && isAside) return MIN_SPECIFIC_SCORE;
     return clause.isQuestion && !hasProposal ? MIN_QUESTION_SCORE : CONFIDENCE.inferred;
   };
   const reactions = reading.intents

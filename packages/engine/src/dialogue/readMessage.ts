@@ -28,6 +28,7 @@ export interface Reading extends Findings {
 }
 
 const MAX_BRIEF_WORD_COUNT = 4;
+const MIN_CONTRADICTING_SCORE = 0.5;
 const MIN_FRESH_WORD_RATIO = 0.25;
 
 function collectFlags(
@@ -50,7 +51,7 @@ function collectFlags(
   return flags;
 }
 
-/** Right after a cue, a question or an invitation with no other topic is about that cue, whatever its wording. */
+/** Right after a cue, an open question or an invitation with no other topic is about that cue, whatever its wording. */
 function findCueFollowUp(
   persona: Persona,
   state: DialogueState,
@@ -59,13 +60,17 @@ function findCueFollowUp(
 ): Intent | undefined {
   if (!flags.has('afterCue') || flags.has('act:dismissive') || flags.has('act:agreementCheck'))
     return undefined;
+  const [topic] = selectFindings(findings, {
+    kinds: [...STATEMENT_KINDS, 'question', 'probe', 'mistake', 'remark'],
+    minScore: CONFIDENCE.guessed,
+  });
+  if (topic && (topic.intent?.kind !== 'probe' || topic.score >= CONFIDENCE.inferred)) return undefined;
   const isInviting =
-    flags.has('question') ||
+    flags.has('act:openQuestion') ||
+    (flags.has('question') && (topic !== undefined || flags.has('brief'))) ||
     (flags.has('brief') && flags.has('act:request')) ||
     (state.isProbePending && (flags.has('act:reassurance') || flags.has('act:silence')));
-  const hasTopic =
-    selectFindings(findings, { kinds: [...STATEMENT_KINDS, 'question', 'probe', 'mistake'] }).length > 0;
-  return isInviting && !hasTopic ? persona.defaultProbe : undefined;
+  return isInviting ? persona.defaultProbe : undefined;
 }
 
 export function readMessage(dialogue: Dialogue, state: DialogueState, message: string): Reading {
@@ -84,7 +89,8 @@ export function readMessage(dialogue: Dialogue, state: DialogueState, message: s
     kinds: ['proposition', 'request'],
   });
   const isConcessionOpen = flags.has('afterCheck') || hasFlag(state, 'conceded');
-  const isContradicted = statedHold !== undefined || flags.has('no') || hasFlag(state, 'yielded');
+  const isContradicted =
+    (statedHold?.score ?? 0) >= MIN_CONTRADICTING_SCORE || flags.has('no') || hasFlag(state, 'yielded');
   let concession = findStatedConcession(analysis, findings, isConcessionOpen, isContradicted);
   if (!concession && (statedHold || (persona.heldBy && isSatisfied(persona.heldBy, flagSet))))
     flags.add('holds');
@@ -122,7 +128,7 @@ export function readMessage(dialogue: Dialogue, state: DialogueState, message: s
     fresh.intents.unshift(finding);
     flags.add(`now:${statedIntent.id}`);
   }
-  if (!concession && answer?.means === 'held') flags.add('holds');
+  if (!concession && (answer?.means === 'held' || statedIntent?.kind === 'proposition')) flags.add('holds');
 
   return {
     ...findings,

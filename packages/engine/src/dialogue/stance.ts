@@ -36,13 +36,13 @@ const CONCESSION: Stance = {
   opposingKinds: ['proposition', 'request', 'offer', 'probe'],
 };
 
-const MIN_HOSTILITY_SCORE = 0.48;
+const MIN_HOSTILITY_SCORE = 0.4;
 const MIN_CONCESSION_SCORE = 0.45;
 const MIN_CONTRADICTED_CONCESSION_SCORE = 0.8;
 const MAX_INTERJECTION_WORD_COUNT = 4;
 const MAX_BARE_ANSWER_WORD_COUNT = 7;
 /** Added to the evidence for hostility or a concession once the conversation has already had one. */
-const RECURRENCE_BONUS = 0.25;
+const RECURRENCE_BONUS = 0.12;
 /** One source alone reaches an explicit reading only when it is nearly certain. */
 const WEIGHTS = { strongest: 0.78, secondStrongest: 0.4, opposing: 0.25, interjection: 0.7 };
 
@@ -95,8 +95,12 @@ export function findHostility(
   analysis: MessageAnalysis,
   findings: Findings,
 ): Finding | undefined {
+  const epithetClause = analysis.clauses.find(({ hasEpithet }) => hasEpithet);
   const finding = combineEvidence(analysis.clauses, findings, HOSTILITY, hasFlag(state, 'offended'));
-  return finding && finding.score >= MIN_HOSTILITY_SCORE ? finding : undefined;
+  if (epithetClause && (finding?.score ?? 0) < CONFIDENCE.explicit)
+    return { clause: epithetClause, score: CONFIDENCE.explicit };
+  const minScore = MIN_HOSTILITY_SCORE + (hasFlag(state, 'offended') ? RECURRENCE_BONUS : 0);
+  return finding && finding.score >= minScore ? finding : undefined;
 }
 
 /** `isContradicted` says that the message also refuses or holds, or that the character has already yielded. */
@@ -127,7 +131,7 @@ export function findAnsweredConcession(
   // In "Yes, that must be hard" the yes is a discourse marker.
   const hasOtherContent =
     selectFindings(findings, {
-      acts: ['empathy', 'openQuestion'],
+      acts: ['empathy', 'openQuestion', 'closing'],
       kinds: ['acknowledgement', 'offer', 'probe', 'question'],
     }).length > 0;
   if (hasOtherContent) return undefined;

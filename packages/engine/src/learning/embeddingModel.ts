@@ -1,6 +1,8 @@
+import { findFeatureIndex, type FeatureTable } from './featureTable.ts';
+
 /** Every feature has a vector. Their scaled sum is the input of several softmax heads, which thereby share what they learn. */
 export interface EmbeddingWeights {
-  indexesByFeature: ReadonlyMap<number, number>;
+  featureTable: FeatureTable;
   /** `DIMENSION_COUNT` fixed-point values per feature. */
   embeddings: Int16Array;
   /** The value of one fixed-point step. */
@@ -15,13 +17,13 @@ export const DIMENSION_COUNT = 64;
 
 /** Writes the embedding of `features` to `vector`. Unknown features count towards its scale, which lowers the confidence. */
 export function embedFeatures(
-  { indexesByFeature, embeddings, stepSize }: EmbeddingWeights,
+  { featureTable, embeddings, stepSize }: EmbeddingWeights,
   features: readonly number[],
   vector: Float64Array,
 ): void {
   vector.fill(0);
   for (const feature of features) {
-    const offset = (indexesByFeature.get(feature) ?? 0) * DIMENSION_COUNT;
+    const offset = findFeatureIndex(featureTable, feature) * DIMENSION_COUNT;
     if (offset === 0) continue;
     for (let index = 0; index < DIMENSION_COUNT; index++)
       vector[index] = (vector[index] ?? 0) + (embeddings[offset + index] ?? 0);
@@ -30,8 +32,12 @@ export function embedFeatures(
   for (let index = 0; index < DIMENSION_COUNT; index++) vector[index] = (vector[index] ?? 0) * scale;
 }
 
-/** Returns one probability per label of `head`. */
-export function classifyEmbedding(head: HeadWeights, vector: Float64Array): number[] {
+/** Returns one probability per label of `head`. `labelWeights` multiply the labels' odds. */
+export function classifyEmbedding(
+  head: HeadWeights,
+  vector: Float64Array,
+  labelWeights: readonly number[] = [],
+): number[] {
   const probabilities: number[] = [];
   let total = 0;
   for (let offset = 0; offset < head.length; offset += DIMENSION_COUNT) {
@@ -43,7 +49,7 @@ export function classifyEmbedding(head: HeadWeights, vector: Float64Array): numb
         (head[offset + index + 2] ?? 0) * (vector[index + 2] ?? 0) +
         (head[offset + index + 3] ?? 0) * (vector[index + 3] ?? 0);
     }
-    const odds = Math.exp(logit);
+    const odds = Math.exp(logit) * (labelWeights[probabilities.length] ?? 1);
     probabilities.push(odds);
     total += odds;
   }

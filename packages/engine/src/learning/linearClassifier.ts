@@ -1,3 +1,4 @@
+import { findFeatureIndex, type FeatureTable } from './featureTable.ts';
 import { encodeExamples, selectActiveFeatures, shuffleRows, type TrainingExample } from './trainingSet.ts';
 
 export interface TrainingOptions {
@@ -14,7 +15,7 @@ export interface TrainingOptions {
 
 export interface ClassifierWeights {
   options: TrainingOptions;
-  indexesByFeature: ReadonlyMap<number, number>;
+  featureTable: FeatureTable;
   weights: Int16Array;
 }
 
@@ -53,15 +54,15 @@ function computeProbabilities(
 
 export function createLinearClassifier({
   options,
-  indexesByFeature,
+  featureTable,
   weights,
 }: ClassifierWeights): LinearClassifier {
   const scores = new Float64Array(options.labelCount);
   return (features) => {
     const featureIndexes = [BIAS_INDEX];
     for (const feature of features) {
-      const featureIndex = indexesByFeature.get(feature);
-      if (featureIndex !== undefined) featureIndexes.push(featureIndex);
+      const featureIndex = findFeatureIndex(featureTable, feature);
+      if (featureIndex !== 0) featureIndexes.push(featureIndex);
     }
     const scale = Math.sqrt((1 - options.dropoutRate) / (features.length + 1));
     computeProbabilities(weights, featureIndexes, scale, options.activation === 'softmax', scores);
@@ -78,8 +79,8 @@ export function trainLinearClassifier(
 ): ClassifierWeights {
   const { labelCount, epochCount, learningRate, dropoutRate, minFeatureCount = 1 } = options;
   const isSoftmax = options.activation === 'softmax';
-  const { rows, indexesByFeature } = encodeExamples(examples, minFeatureCount);
-  const weights = new Int16Array((indexesByFeature.size + 1) * labelCount);
+  const { rows, featureTable, featureCount } = encodeExamples(examples, minFeatureCount);
+  const weights = new Int16Array((featureCount + 1) * labelCount);
   const scores = new Float64Array(labelCount);
 
   for (let epoch = 0; epoch < epochCount; epoch++) {
@@ -100,5 +101,5 @@ export function trainLinearClassifier(
       }
     }
   }
-  return { options, indexesByFeature, weights };
+  return { options, featureTable, weights };
 }

@@ -17,10 +17,10 @@ export interface HeadTarget {
   learningRate: number;
 }
 
-const EPOCH_COUNT = 6;
+const EPOCH_COUNT = 5;
 const EMBEDDING_LEARNING_RATE = 0.6;
 const DROPOUT_RATE = 0.4;
-const MIN_FEATURE_COUNT = 3;
+const MIN_FEATURE_COUNT = 5;
 /** Updates below this size are skipped; most labels of most examples need none. */
 const MIN_GRADIENT = 0.003;
 const STEPS_PER_UNIT = 2048;
@@ -102,8 +102,8 @@ function updateEmbeddings(
 
 /** Trains the embeddings, and in place the heads that the examples name. The same input gives the same result. */
 export function trainEmbeddingModel(examples: Iterable<TrainingExample<HeadTarget>>): EmbeddingWeights {
-  const { rows, indexesByFeature } = encodeExamples(examples, MIN_FEATURE_COUNT);
-  const embeddings = createRandomWeights(indexesByFeature.size + 1, 0.1, 0);
+  const { rows, featureTable, featureCount } = encodeExamples(examples, MIN_FEATURE_COUNT);
+  const embeddings = createRandomWeights(featureCount + 1, 0.1, 0);
   const vector = new Float64Array(DIMENSION_COUNT);
   const vectorGradient = new Float64Array(DIMENSION_COUNT);
   let stepCount = 0;
@@ -120,7 +120,7 @@ export function trainEmbeddingModel(examples: Iterable<TrainingExample<HeadTarge
     }
   }
   return {
-    indexesByFeature,
+    featureTable,
     embeddings: new Int16Array(embeddings.map((value) => Math.round(value * STEPS_PER_UNIT))),
     // Inference drops no features, so its sums are scaled down to those of training.
     stepSize: Math.sqrt(1 - DROPOUT_RATE) / STEPS_PER_UNIT,

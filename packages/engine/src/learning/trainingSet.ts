@@ -1,3 +1,4 @@
+import { createFeatureTable, findFeatureIndex, type FeatureTable } from './featureTable.ts';
 import { combineHashes } from './featureHash.ts';
 
 export interface TrainingExample<Label = number> {
@@ -16,7 +17,8 @@ interface TrainingRow<Label> {
 interface TrainingSet<Label> {
   rows: TrainingRow<Label>[];
   /** Indexes start at 1; 0 is left for the bias. */
-  indexesByFeature: Map<number, number>;
+  featureTable: FeatureTable;
+  featureCount: number;
 }
 
 /** Replaces feature hashes by dense indexes, and drops features that occur fewer than `minFeatureCount` times. */
@@ -25,25 +27,26 @@ export function encodeExamples<Label>(
   minFeatureCount: number,
 ): TrainingSet<Label> {
   const featureCounts = new Map<number, number>();
-  const indexesByFeature = new Map<number, number>();
+  const frequentFeatures: number[] = [];
   const rows: TrainingRow<Label>[] = [];
   for (const { features, labels } of examples) {
     rows.push({ featureIndexes: new Int32Array(features), labels, sortKey: rows.length });
     for (const feature of features) {
       const count = (featureCounts.get(feature) ?? 0) + 1;
       if (count <= minFeatureCount) featureCounts.set(feature, count);
-      if (count === minFeatureCount) indexesByFeature.set(feature, indexesByFeature.size + 1);
+      if (count === minFeatureCount) frequentFeatures.push(feature);
     }
   }
+  const featureTable = createFeatureTable(frequentFeatures);
   for (const row of rows) {
     let length = 0;
     for (const feature of row.featureIndexes) {
-      const featureIndex = indexesByFeature.get(feature);
-      if (featureIndex !== undefined) row.featureIndexes[length++] = featureIndex;
+      const featureIndex = findFeatureIndex(featureTable, feature);
+      if (featureIndex !== 0) row.featureIndexes[length++] = featureIndex;
     }
     row.featureIndexes = row.featureIndexes.subarray(0, length);
   }
-  return { rows, indexesByFeature };
+  return { rows, featureTable, featureCount: frequentFeatures.length };
 }
 
 /** Reorders `rows` in place, and gives each a new dropout seed. */

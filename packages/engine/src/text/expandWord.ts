@@ -24,7 +24,7 @@ const EXPANSIONS = parseExpansions(`
   wed = we would, couldve coulda = could have, shouldve shoulda = should have, wouldve woulda = would have,
   mustve = must have, mightve = might have, gonna = going to, wanna = want to, gotta = got to,
   kinda = kind of, sorta = sort of, lemme = let me, gimme = give me, outta = out of, imma = i will,
-  dunno = do not know, idk = i do not know, idc = i do not care, tbh = to be honest, tbf = to be fair,
+  dunno = do not know, idk = i do not know, idc = i do not care, np = no problem, tbh = to be honest, tbf = to be fair,
   btw = by the way, nvm nevermind = never mind, rn = right now, atm = at the moment, noone = no one,
   alot = a lot, aswell = as well, u ya = you, ur = your, r = are, pls plz = please, thx ty = thanks,
   cos coz cuz bc = because, abt = about, ppl = people, rly = really, sry soz = sorry, tho = though,
@@ -33,7 +33,10 @@ const EXPANSIONS = parseExpansions(`
   fri = friday, midday = noon, ok k kk okey = okay, yeah yep yup yea yeh aye = yes, nope nah = no,
   everybody = everyone, somebody = someone, anybody = anyone, % = percent, & = and, um umm uh uhh uhm er erm =,
   two = 2, three = 3, four = 4, five = 5, six = 6, seven = 7, eight = 8, nine = 9, ten = 10, eleven = 11,
-  twelve = 12, fifteen = 15, twenty = 20, thirty = 30, forty = 40, fifty = 50, sixty = 60, ninety = 90`);
+  twelve = 12, fifteen = 15, twenty = 20, thirty = 30, forty = 40, fifty = 50, sixty = 60, ninety = 90,
+  fourth = 4 th, fifth = 5 th, sixth = 6 th, seventh = 7 th, eighth = 8 th, ninth = 9 th, tenth = 10 th,
+  eleventh = 11 th, twelfth = 12 th, thirteenth = 13 th, fourteenth = 14 th, fifteenth = 15 th, sixteenth = 16 th,
+  seventeenth = 17 th, eighteenth = 18 th, nineteenth = 19 th, twentieth = 20 th, thirtieth = 30 th`);
 
 interface AmbiguousContraction {
   expansion: readonly string[];

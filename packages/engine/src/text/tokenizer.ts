@@ -36,9 +36,14 @@ const APOSTROPHE_PATTERN = /[’‘`´′ʼ]/g;
 const PLAIN_WORD_PATTERN = /^[a-z\d']+$/;
 
 function normalizeSpelling(sourceText: string): string {
-  const text = sourceText.toLowerCase().replaceAll(',', '');
+  const text = sourceText.toLowerCase();
   if (PLAIN_WORD_PATTERN.test(text)) return text;
-  return text.replace(APOSTROPHE_PATTERN, "'").normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+  return text
+    .replaceAll(',', '')
+    .replace(APOSTROPHE_PATTERN, "'")
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .toLowerCase();
 }
 
 function classifyPunctuation(separator: string): Punctuation {
@@ -49,18 +54,17 @@ function classifyPunctuation(separator: string): Punctuation {
 }
 
 function splitWords(text: string): SourceWord[] {
-  const matches = Array.from(text.matchAll(WORD_PATTERN));
-  const spellings = matches.map((match) => normalizeSpelling(match[0]));
   const words: SourceWord[] = [];
-  matches.forEach((match, index) => {
+  let match = WORD_PATTERN.exec(text);
+  let previousSpelling = '';
+  let spelling = match ? normalizeSpelling(match[0]) : '';
+  while (match) {
     const end = match.index + match[0].length;
-    for (const word of expandWord(
-      spellings[index] ?? '',
-      spellings[index - 1] ?? '',
-      spellings[index + 1] ?? '',
-    )) {
+    const nextMatch = WORD_PATTERN.exec(text);
+    const nextSpelling = nextMatch ? normalizeSpelling(nextMatch[0]) : '';
+    for (const word of expandWord(spelling, previousSpelling, nextSpelling)) {
       const previous = words.at(-1);
-      if (previous?.punctuation === '' && /^[1-9]$/.test(word) && /^[2-9]0$/.test(previous.word)) {
+      if (word.length === 1 && previous?.punctuation === '' && /^[2-9]0[1-9]$/.test(previous.word + word)) {
         previous.word = previous.word.charAt(0) + word;
         previous.end = end;
       } else {
@@ -68,8 +72,11 @@ function splitWords(text: string): SourceWord[] {
       }
     }
     const last = words.at(-1);
-    if (last) last.punctuation ||= classifyPunctuation(text.slice(end, matches[index + 1]?.index));
-  });
+    if (last) last.punctuation ||= classifyPunctuation(text.slice(end, nextMatch?.index));
+    previousSpelling = spelling;
+    spelling = nextSpelling;
+    match = nextMatch;
+  }
   return words;
 }
 

@@ -3,7 +3,7 @@ import { findAnswerPolarity } from '../../src/analysis/answerPolarity.ts';
 import { buildClauseFrame } from '../../src/analysis/clauseFrame.ts';
 import { createConceptMatcher } from '../../src/analysis/conceptMatcher.ts';
 import { classifyMessageForm } from '../../src/analysis/messageForm.ts';
-import { collectClauseKeys, matchesPattern, parsePattern } from '../../src/analysis/pattern.ts';
+import { matchesPattern, parsePattern } from '../../src/analysis/pattern.ts';
 import { createTokenizer } from '../../src/text/tokenizer.ts';
 
 const tokenize = createTokenizer(new Map());
@@ -27,6 +27,8 @@ it.each([
   ['we review on the 12th of next month', 'the 12th of next month'],
   ['review is 12 may', '12 May'],
   ['by end of day thursday', 'Thursday'],
+  ['on the twenty-seventh', 'the 27th'],
+  ['at tuesdays planning', 'Tuesday'],
   ['I can’t do Friday', undefined],
   ['it was late on Thursday', undefined],
   ['you said it is due Friday', undefined],
@@ -71,7 +73,7 @@ describe('a pattern', () => {
     ['+@report', 'no I will do the report', true],
     ['@report !#question', 'is the report done', false],
   ])('%j on %j gives %s', (pattern, text, expected) => {
-    const keys = collectClauseKeys(parseFrame(text), matchConcepts(tokenize(text)), []);
-    expect(matchesPattern(parsePattern(pattern), keys)).toBe(expected);
+    const subject = { frame: parseFrame(text), concepts: matchConcepts(tokenize(text)), literals: [] };
+    expect(matchesPattern(parsePattern(pattern), subject)).toBe(expected);
   });
 });
