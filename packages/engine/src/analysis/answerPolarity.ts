@@ -15,7 +15,7 @@ const NO_PATTERN = new RegExp(
 );
 const YES_PATTERN = new RegExp(
   `${PREAMBLE}(?:(?:yes|sure|absolutely|definitely|certainly|of course|course|correct|exactly|indeed|agreed|no problem` +
-    `|(?:(?:i am )?afraid|i guess|i suppose) so|that is (?:right|correct|fine)|that works|sounds good|i promise)\\b|(?:deal|go on then|go ahead|why not|${SHORT_ANSWER})(?: yes)?$)`,
+    `|(?:(?:i am )?afraid|i guess|i suppose) so|that is (?:right|correct|fine)|that works|sounds good|i promise)\\b|(?:deal|go on then|go ahead|(?:i do not see )?why not|${SHORT_ANSWER})(?: yes)?$)`,
 );
 const ASSENT_PATTERN = new RegExp(
   `${PREAMBLE}(?:okay|fine|alright|all right|i guess|i suppose)(?: then| so)?$`,

@@ -64,7 +64,7 @@ const DISCOURSE_MARKERS =
   '(?:(?:so|and|but|okay|well|right|now|then|look|just|hey|honestly|also|sorry|or|oh|i mean|like|wait|anyway|please) )*';
 export const INTERROGATIVE_PATTERN = new RegExp(
   `^${DISCOURSE_MARKERS}(?:` +
-    `(?:what|how|why|who|where|when|which|whose)\\b(?! (?:i|we|you|it|they|a|an|matters|people|someone)\\b)` +
+    `(?:what|how|why|who|where|when|which|whose)\\b(?! (?:i|we|you|it|they|a|an|matters|people|someone|is why|means)\\b)` +
     `|${AUXILIARY}(?: not)? (?:i|we|you|it|that|this|there|they|he|she|any\\w*|some\\w+|every\\w+|your|the)\\b` +
     `|(?:do|have)(?: not)? (?:i|we|you|they)\\b)`,
 );

@@ -3,7 +3,7 @@ const MONTH = '(?:january|february|march|april|may|june|july|august|september|oc
 const DAY_NUMBER = '\\d{1,2}(?: (?:st|nd|rd|th))?';
 const DAY =
   `(?:(?:the )?${DAY_NUMBER} (?:of )?${MONTH}|${MONTH} (?:the )?${DAY_NUMBER}` +
-  `|(?:a week (?:on|from) |next |every )?${WEEKDAY}s?|tomorrow|today|tonight|this (?:morning|afternoon|evening)` +
+  `|(?:(?:a week|[2-9] weeks) (?:on|from) |next |every )?${WEEKDAY}s?|tomorrow|today|tonight|this (?:morning|afternoon|evening)` +
   `|(?:every|each) (?:day|morning|afternoon)|the \\d{1,2} (?:st|nd|rd|th)(?: of (?:this|next) month)?)(?: (?:morning|afternoon|evening|lunchtime|night))?`;
 const PERIOD =
   '(?:next (?:week|month)|(?:the )?end of (?:the |this |next )?(?:day(?! (?:on )?(?:[a-z]+day|tomorrow))|week|month)|every (?:other )?week' +
@@ -15,6 +15,8 @@ const DATE_PATTERN = new RegExp(
   'g',
 );
 const PROPER_NOUN_PATTERN = new RegExp(`${WEEKDAY}|${MONTH}`);
+
+const NUMBER_WORDS = ['two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
 
 function formatTime(time: string): string {
   return `at ${time
@@ -36,6 +38,7 @@ export function findDate(text: string, isAsserted: (textOffset: number) => boole
       .replace(/(?<=\d) (?=(st|nd|rd|th)\b)/, '')
       .replace(/^(?:the )?end of (?:the )?(?=day|week|month)/, 'the end of the ')
       .replace(/(?<=[a-z]day)s/, '')
+      .replace(/\b[2-9](?= (?:day|week|month))/, (digit) => NUMBER_WORDS[Number(digit) - 2] ?? digit)
       .replace(/^end/, 'the end');
     const time = match[2] ?? match[3];
     const date = [day, time && formatTime(time)].filter(Boolean).join(' ');
@@ -47,7 +50,7 @@ export function findDate(text: string, isAsserted: (textOffset: number) => boole
 /** Turns a `findDate` result into an adverbial: "on Thursday", "at the end of the month", "tomorrow". */
 export function addDatePreposition(date: string): string {
   if (date.startsWith('the end')) return `at ${date}`;
-  return /^([A-Z]|the )/.test(date) ? `on ${date}` : date;
+  return /^([A-Z\d]|the )/.test(date) ? `on ${date}` : date;
 }
 
 /** Turns a `findDate` result into a noun phrase: "2pm", "Thursday at noon". */

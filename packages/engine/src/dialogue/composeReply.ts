@@ -109,7 +109,9 @@ function selectReactions(builder: ReplyBuilder, exchange: Exchange): SelectedRea
       )
     : [];
   const secondPoint = selectLeadIn(builder, secondPoints, main);
-  return secondPoint && !events.has('yielding') ? [secondPoint, main] : [main];
+  if (!secondPoint || events.has('yielding')) return [main];
+  const isOfferLast = secondPoint.reaction.source === 'offer' && !main.line.asks;
+  return isOfferLast ? [main, secondPoint] : [secondPoint, main];
 }
 
 function addInterruption(builder: ReplyBuilder, { persona, reading, events }: Exchange): void {

@@ -112,6 +112,9 @@ export function readMessage(dialogue: Dialogue, state: DialogueState, message: s
       score: answeredConcession.score + (concession?.score ?? 0),
     };
 
+  // The meaning of a direct answer outweighs a concession that is only inferred.
+  if (answer?.states && answer.means !== 'conceded' && (concession?.score ?? 1) < CONFIDENCE.explicit)
+    concession = undefined;
   const statedIntent = concession
     ? undefined
     : (persona.intents.get(answer?.states ?? '') ??

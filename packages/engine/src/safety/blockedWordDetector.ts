@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import {
   DataSet,
   englishDataset,
@@ -6,9 +5,9 @@ import {
   parseRawPattern,
   RegExpMatcher,
 } from 'obscenity';
+import { memoizeByWord } from '../text/memoizeByWord.ts';
 import { ADDITIONAL_BLOCKED_WORDS, ALLOWED_WORDS, PERMITTED_ENTRIES } from './lexicon/blockedLanguage.ts';
 
-const RESULT_CACHE_SIZE = 30_000;
 /** Includes the symbols that obscenity decodes as letters. The length limit bounds the cache's memory. */
 const WORD_PATTERN = /[\p{L}$](?:[\p{L}\d@$*]|[!|](?=\p{L})){2,40}/gu;
 
@@ -35,15 +34,6 @@ function createWordMatcher(): RegExpMatcher {
  */
 export function createBlockedWordDetector(): (text: string) => boolean {
   const matcher = createWordMatcher();
-  const results = new LRUCache<string, boolean>({ max: RESULT_CACHE_SIZE });
-
-  function isBlockedWord(word: string): boolean {
-    const cachedResult = results.get(word);
-    if (cachedResult !== undefined) return cachedResult;
-    const isBlocked = matcher.hasMatch(word);
-    results.set(word, isBlocked);
-    return isBlocked;
-  }
-
+  const isBlockedWord = memoizeByWord((word) => matcher.hasMatch(word));
   return (text) => text.match(WORD_PATTERN)?.some(isBlockedWord) ?? false;
 }

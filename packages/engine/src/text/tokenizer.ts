@@ -1,8 +1,8 @@
-import { LRUCache } from 'lru-cache';
 import { hashText } from '../learning/featureHash.ts';
 import { getLemma, isDictionaryWord } from './dictionary.ts';
 import { expandWord } from './expandWord.ts';
-import { repairTypo } from './repairTypo.ts';
+import { memoizeByWord } from './memoizeByWord.ts';
+import { createTypoRepair } from './typoRepair.ts';
 import { getWordClass } from './wordClass.ts';
 
 /** The strongest punctuation after a token: none, a pause, a sentence end or a question mark. */
@@ -30,7 +30,6 @@ export type Token = SourceWord & Lexeme;
 export type Tokenizer = (text: string) => Token[];
 export type WordCounts = ReadonlyMap<string, number>;
 
-const LEXEME_CACHE_SIZE = 30_000;
 const WORD_PATTERN = /[\p{L}\p{M}]+(?:['’‘`´′][\p{L}\p{M}]+)*|\d+(?:,\d{3})*(?:[:.]\d+)?|[%&]/gu;
 const APOSTROPHE_PATTERN = /[’‘`´′ʼ]/g;
 const PLAIN_WORD_PATTERN = /^[a-z\d']+$/;
@@ -90,28 +89,25 @@ export function countWords(texts: Iterable<string>): WordCounts {
 
 /** Creates a tokenizer that repairs typos towards the words of `wordCounts`. */
 export function createTokenizer(wordCounts: WordCounts): Tokenizer {
-  const lexemes = new LRUCache<string, Lexeme>({ max: LEXEME_CACHE_SIZE });
+  const repairTypo = createTypoRepair(wordCounts);
 
-  function createLexeme(sourceWord: string): Lexeme {
+  const getLexeme = memoizeByWord((sourceWord): Lexeme => {
     const isListed = wordCounts.has(sourceWord) || isDictionaryWord(sourceWord) || /^\d/.test(sourceWord);
-    const knownWord = isListed ? sourceWord : repairTypo(sourceWord, wordCounts);
+    const knownWord = isListed ? sourceWord : repairTypo(sourceWord);
     const word = knownWord ?? sourceWord;
     const lemma = getLemma(word);
-    const lexeme = {
+    return {
       word,
       lemma,
       lemmaHash: hashText(lemma),
       wordClass: getWordClass(word),
       isKnown: knownWord !== undefined,
     };
-    lexemes.set(sourceWord, lexeme);
-    return lexeme;
-  }
+  });
 
   return (text) =>
     splitWords(text).map(({ word: sourceWord, start, end, punctuation }) => {
-      const { word, lemma, lemmaHash, wordClass, isKnown } =
-        lexemes.get(sourceWord) ?? createLexeme(sourceWord);
+      const { word, lemma, lemmaHash, wordClass, isKnown } = getLexeme(sourceWord);
       return { word, lemma, lemmaHash, wordClass, isKnown, start, end, punctuation };
     });
 }

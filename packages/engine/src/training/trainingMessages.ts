@@ -26,12 +26,10 @@ export function listTrainingMessages({ intents, samples }: PersonaScript): Train
     ];
   });
   return examples.concat(
-    samples
-      .split('\n')
-      .map((line) => ({
-        clauses: parseSamples(line),
-        contextFlags: parseSampleContext(line),
-        isCounterexample: false,
-      })),
+    samples.split('\n').map((line) => ({
+      clauses: parseSamples(line),
+      contextFlags: parseSampleContext(line),
+      isCounterexample: false,
+    })),
   );
 }

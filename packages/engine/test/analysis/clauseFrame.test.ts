@@ -29,6 +29,7 @@ it.each([
   ['by end of day thursday', 'Thursday'],
   ['on the twenty-seventh', 'the 27th'],
   ['at tuesdays planning', 'Tuesday'],
+  ['3 weeks on tuesday', 'three weeks on Tuesday'],
   ['I can’t do Friday', undefined],
   ['it was late on Thursday', undefined],
   ['you said it is due Friday', undefined],
