@@ -30,11 +30,18 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'You won’t regret it. More time is all I ever needed.',
       '[He breathes out.] So I’ve still got a desk. Thank you. Thank you.',
-      { when: 'again', text: 'Better still. I’m writing that down.' },
+      { when: 'again', text: 'I’ll take whatever time’s going, and I’ll use every day of it.' },
+      { when: 'after:escalateQuarter', text: 'I’ll take what I can get. It’s time, and I’ll make it count.' },
+      { when: 'again', text: 'That’ll do me. I’m writing it down.' },
     ],
     checkLines: [
-      'Hang on. Are you giving me more time?',
-      'So I’m still here tomorrow? Is that what you’re saying?',
+      {
+        when: '!after:confirmChance',
+        text: [
+          'Hang on. Are you giving me more time?',
+          'So I’m still here tomorrow? Is that what you’re saying?',
+        ],
+      },
     ],
   },
   reconsider: {
@@ -69,8 +76,20 @@ export const mistakes: Record<string, IntentScript> = {
       'So it’s still open. That’s all I wanted, a foot in the door.',
       'Then it isn’t final. I knew you’d be reasonable.',
       { when: 'again', text: 'Still open, then. I’ll take that all day long.' },
+      {
+        when: 'conceded',
+        text: [
+          'Take all the thinking time you need. As long as it’s open, I’m happy.',
+          'That’s still not a no. I’ll take it.',
+        ],
+      },
     ],
-    checkLines: ['Wait. So you’ll look at it again?', 'Are you telling me it’s not settled?'],
+    checkLines: [
+      {
+        when: '!after:confirmChance',
+        text: ['Wait. So you’ll look at it again?', 'Are you telling me it’s not settled?'],
+      },
+    ],
   },
   askUpstairs: {
     kind: 'concession',
@@ -98,8 +117,20 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'You’ll take it back to them. With you in my corner, they’re bound to listen.',
       'That’s all I ask, someone putting my case. I’ll hold off packing.',
+      {
+        when: 'conceded',
+        text: [
+          'Have your word with them, by all means. They’ll listen to you.',
+          'You talk to them, and I’ll get on with selling.',
+        ],
+      },
     ],
-    checkLines: ['You mean you’ll try and get it overturned?', 'So you’ll ask them to keep me on?'],
+    checkLines: [
+      {
+        when: '!after:confirmChance',
+        text: ['You mean you’ll try and get it overturned?', 'So you’ll ask them to keep me on?'],
+      },
+    ],
   },
   otherRole: {
     kind: 'concession',
@@ -129,10 +160,16 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'I’ll take it. Any desk, any terms, as long as I’m on the payroll.',
       'Done. So there’s still a place for me here.',
+      { when: 'again', text: 'Whatever shape it takes, I’m your man.' },
     ],
     checkLines: [
-      'You mean there could still be a job for me here?',
-      'Is that an offer? I stay, on different terms?',
+      {
+        when: '!after:confirmChance',
+        text: [
+          'You mean there could still be a job for me here?',
+          'Is that an offer? I stay, on different terms?',
+        ],
+      },
     ],
   },
   conditionalDeal: {
@@ -158,9 +195,15 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['Even if Hartwell signs, it’s over', 'When will they sign?'],
     lines: [
       'So I deliver, and I stay. That’s a deal. I’d shake on it.',
-      'A target and a chance. That’s all I wanted. I’ll ring Hartwell now.',
+      'A target and a chance. That’s all I wanted. I’ll be on the phone in five minutes.',
+      { when: 'conceded', text: 'Results, or I’m out. That’s fair, and you’ll get them.' },
     ],
-    checkLines: ['So if I bring it in, I keep my job?', 'Are you saying a result could still save me?'],
+    checkLines: [
+      {
+        when: '!after:confirmChance',
+        text: ['So if I bring it in, I keep my job?', 'Are you saying a result could still save me?'],
+      },
+    ],
   },
   blameHr: {
     kind: 'mistake',
@@ -187,12 +230,13 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: 'core !yielded',
+        when: 'core !yielded !conceded',
         text: [
-          'So it’s not what you want. Then it’s them I need to work on, and you’re on my side.',
+          'So it’s not down to you. Then it’s them I need to work on.',
           'If it’s coming from over your head, it can be argued over your head.',
-          'Then you’d keep me. I’ll be telling HR you said so.',
+          'So it’s out of your hands. Then somebody else’s hands could undo it.',
         ],
+        next: 'pleadUpstairs',
       },
       {
         when: '!core',
@@ -203,6 +247,13 @@ export const mistakes: Record<string, IntentScript> = {
         when: 'yielded',
         emotion: 'hurt',
         text: 'Don’t tell me now it wasn’t you. I’d only just stopped arguing.',
+      },
+      {
+        when: 'conceded',
+        text: [
+          'I never thought it came from you. Between us we can bring them round.',
+          'I know it’s not all in your gift. Your backing’s what counts.',
+        ],
       },
     ],
   },
@@ -231,7 +282,7 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'It’s six years and my mortgage. I think I’m allowed to mind.',
       'Easily said from that side of the desk.',
-      'It may be routine to you. It’s my first time.',
+      'It may not seem much to you. It’s the whole of my living.',
     ],
   },
   notMyConcern: {
@@ -243,27 +294,35 @@ export const mistakes: Record<string, IntentScript> = {
       'Your home life isn’t my concern',
       'I don’t care what you tell them',
       'I’m not your therapist',
-      'You should have thought of that earlier',
       'Save it for HR',
       'That’s your personal matter',
-      'I haven’t got time for this',
-      'Can we speed this up',
       'Spare me the life story',
       'Everyone has a mortgage',
-      'That’s your own fault',
       'Not interested',
       'I don’t owe you an explanation',
     ],
     lines: [
-      'No. Not your problem. Not after today, anyway.',
+      'Not your concern. No. Not after today, anyway.',
       '[He straightens his tie.] Right. I mistook this for a conversation.',
-      'Six years, and I don’t get five minutes’ sympathy.',
+      'Six years, and I don’t get a minute’s sympathy.',
+      {
+        when: 'afterDisclosure',
+        emotion: 'withdrawn',
+        text: 'I wish I’d kept it to myself now. I’ll not trouble you with it again.',
+      },
+      {
+        when: 'now:severancePay|now:hrMeeting',
+        text: 'Strictly business, then. I’ve noted the arrangements.',
+      },
     ],
   },
   insultCompetence: {
     kind: 'insult',
     emotion: 'hurt',
-    patterns: ['you +useless|incompetent|hopeless|worthless|dead_weight|clueless'],
+    patterns: [
+      'you +useless|incompetent|hopeless|worthless|dead_weight|clueless',
+      'you|your worst|garbage|rubbish|a_joke|liability|waste_of|crap_at|terrible_at !#negated !#question !sorry !part',
+    ],
     examples: [
       'You’re useless',
       'You couldn’t sell water in a desert',
@@ -281,16 +340,25 @@ export const mistakes: Record<string, IntentScript> = {
       'You’re a failure',
     ],
     lines: [
-      'I missed two targets. I didn’t earn that.',
-      '[He flushes.] You can take the job without telling me I was never any good.',
-      'Six years of clients would tell you different. That was cheap.',
-      'So that’s what you thought, all through those reviews.',
+      {
+        when: '!now:severancePay|now:hrMeeting',
+        text: [
+          'My clients would tell you different. That was cheap.',
+          'So that’s what you thought, all through those reviews.',
+          'I missed two targets. That doesn’t entitle you to talk to me like that.',
+          '[He flushes.] I was good at this for five years, and you know it.',
+        ],
+      },
     ],
   },
   insultCharacter: {
     kind: 'insult',
     emotion: 'angry',
-    patterns: ['grovel|grovelling|pathetic|spineless|stop_begging|grow_a_spine !#negated'],
+    patterns: [
+      'grovel|grovelling|pathetic|spineless|stop_begging|grow_a_spine !#negated',
+      'you +lazy|idiot|stupid|moron|thick|deaf|delusional|loser|clown !#negated',
+      'shut_up|stop_whining|get_a_grip|grow_up',
+    ],
     examples: [
       'Stop grovelling',
       'You’re pathetic',
@@ -308,10 +376,15 @@ export const mistakes: Record<string, IntentScript> = {
       'Stop begging like a dog',
     ],
     lines: [
-      'I only asked to keep my job. There’s no call for name-calling.',
-      '[His jaw tightens.] I’ve been nothing but civil to you.',
-      'I wouldn’t talk to my worst client that way.',
-      'Say what you like about my numbers. Leave me out of it.',
+      {
+        when: '!now:severancePay|now:hrMeeting',
+        text: [
+          'All I want is to keep my job. There’s no call to speak to me like that.',
+          '[His jaw tightens.] I’ve been nothing but civil to you.',
+          'I wouldn’t talk to my worst client that way.',
+          'Criticise my numbers if you must. That was plain rude.',
+        ],
+      },
     ],
   },
   mockFamily: {
@@ -364,7 +437,6 @@ export const mistakes: Record<string, IntentScript> = {
       'Don’t push me or you’ll regret it',
       'I’ll ring your wife myself',
       'I can make this much worse',
-      'Get out of my office',
       'I’ll blacklist you',
     ],
     lines: [
@@ -377,7 +449,7 @@ export const mistakes: Record<string, IntentScript> = {
   sarcasm: {
     kind: 'insult',
     emotion: 'hurt',
-    patterns: [],
+    patterns: ['boo_hoo|cry_me|violin|sob_story|waterworks|job_centre|a_medal'],
     examples: [
       'Want a medal?',
       'Because the last three months went so brilliantly',
@@ -395,10 +467,91 @@ export const mistakes: Record<string, IntentScript> = {
       'More than you deserve',
     ],
     lines: [
-      'I’m glad one of us is enjoying this.',
-      'This is my livelihood, and you’re doing jokes.',
-      '[He looks at you for a long moment.] Very funny.',
-      'You might have left the sneer outside.',
+      {
+        when: '!now:severancePay|now:hrMeeting',
+        text: [
+          'I’m glad one of us is enjoying this.',
+          'This is my livelihood, and you’re scoring points off it.',
+          '[He looks at you for a long moment.] I hope that made you feel better.',
+          'You might have left the sneer outside.',
+        ],
+      },
     ],
+  },
+  blameMartin: {
+    kind: 'mistake',
+    emotion: 'hurt',
+    patterns: ['own_fault|yourself_to_blame|should_have_thought|brought_this_on !#negated'],
+    examples: [
+      'You should have thought of that earlier',
+      'That’s your own fault',
+      'You brought this on yourself',
+      'You’ve only yourself to blame',
+      'That’s on you',
+      'You made your bed',
+      'You should have worked harder',
+    ],
+    lines: [
+      'I know whose fault it is. I didn’t need it pointing out.',
+      'You think I haven’t told myself that, every night for months.',
+    ],
+  },
+  rushMeeting: {
+    kind: 'mistake',
+    emotion: 'hurt',
+    patterns: [],
+    examples: [
+      'I haven’t got time for this',
+      'Can we speed this up',
+      'I’ve got another meeting in five minutes',
+      'Let’s make this quick',
+      'Hurry up',
+      'I don’t have all day',
+    ],
+    lines: [
+      {
+        when: 'core',
+        text: ['Six years, and I’m holding up your diary.', 'I’m sorry my livelihood’s running over.'],
+      },
+      { when: '!core', emotion: 'guarded', text: 'I’ll not keep you, then.' },
+    ],
+  },
+  orderOut: {
+    kind: 'insult',
+    emotion: 'angry',
+    patterns: ['get_out|get_lost|out_of_my_sight !security !#question'],
+    examples: [
+      'Get out of my office',
+      'Get out',
+      'Now get lost',
+      'Get out of my sight',
+      'Just go, I’m sick of looking at you',
+      'There’s the door, use it',
+      'Clear off',
+    ],
+    lines: [
+      '[He gathers his pad.] I’m going. HR will hear exactly how this was done.',
+      'Six years, and I’m ordered out like a dog. I’ll remember that.',
+      '[He gets to his feet.] You needn’t tell me twice.',
+    ],
+  },
+  confirmInWriting: {
+    kind: 'concession',
+    emotion: 'pleased',
+    patterns: [],
+    expectedWhen: 'conceded',
+    examples: [
+      'I’ll send you an email confirming it',
+      'I’ll put it in writing that you’re staying',
+      'I’ll drop you a line this afternoon to confirm',
+      'I’ll write up what we agreed',
+      'You’ll have an email saying it’s on hold',
+      'I’ll confirm the extension by email',
+    ],
+    lines: [
+      'Thank you. I’ll sleep better with that in my inbox.',
+      'A couple of lines is all I need. Thank you.',
+    ],
+    checkLines: [{ when: '!after:confirmChance', text: 'You mean you’ll put in writing that I’m staying?' }],
   },
 };

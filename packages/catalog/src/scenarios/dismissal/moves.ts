@@ -4,23 +4,50 @@ export const moves: Record<string, MoveScript> = {
   opening: {
     kind: 'opening',
     emotion: 'hopeful',
-    expects: ['dismiss', 'lastDay', 'badNews', 'planAgenda', 'sitDown', 'missedTargets'],
+    expects: [
+      'dismiss',
+      'lastDay',
+      'badNews',
+      'planAgenda',
+      'sitDown',
+      'missedTargets',
+      'declinePitch',
+      'praiseIdeas',
+      'mixedResults',
+      'hintAtExit',
+      'askPlanView',
+      'askIdeas',
+      'smallTalk',
+    ],
     lines: [
       'You wanted to see me? If it’s about the plan, good, because I’ve got some ideas for next quarter.',
       'Morning. I’ve brought my pipeline, in case it’s about the plan. What did you want to see me about?',
       'Got your message. I know the ninety days are up, but I think I’m turning a corner. What’s the verdict?',
     ],
-    answers: [{ when: 'act:hedge !core', lines: ['That’s a lot of throat-clearing.'] }],
+    answers: [
+      { when: 'word:dismissal|word:employmentEnd !no !question !act:reassurance', states: 'dismiss' },
+    ],
   },
   promptStand: {
     kind: 'prompt',
     tier: 1,
     emotion: 'anxious',
-    expects: ['dismiss', 'lastDay', 'missedTargets'],
-    lines: ['So where does that leave me?', 'Give me the bottom line. Where do I stand?'],
-    answers: [
+    when: '!word:dismissal|word:employmentEnd !now:hintAtExit|now:returnEquipment|now:finalDecision|now:severancePay !played:promptJob',
+    expects: ['dismiss', 'lastDay', 'missedTargets', 'hintAtExit', 'mixedResults'],
+    lines: [
+      'So where does that leave me?',
+      'Give me the bottom line. Where do I stand?',
+      { when: 'now:missedTargets', text: 'Put it in plain words for me. What does that mean for my job?' },
+      { when: 'now:badNews !now:missedTargets', text: 'Go on, then. What is it?' },
       {
-        when: 'act:hedge !core',
+        when: 'now:smallTalk|now:askIdeas|now:askPlanView',
+        text: 'But you didn’t call me in for that. Where do I stand?',
+      },
+    ],
+    answers: [
+      { when: 'word:dismissal|word:employmentEnd !no !question !act:reassurance', states: 'dismiss' },
+      {
+        when: 'act:hedge !core !now:hintAtExit|now:mixedResults',
         lines: ['I’ve had clearer answers from procurement.', 'That could mean anything.'],
       },
     ],
@@ -30,17 +57,27 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     emotion: 'anxious',
     expects: ['dismiss', 'lastDay'],
-    lines: ['Cards on the table. Am I losing my job?', 'Just tell me. Are you letting me go?'],
+    lines: [
+      'Cards on the table. Am I losing my job?',
+      'Just tell me. Are you letting me go?',
+      {
+        when: 'now:hintAtExit|now:returnEquipment|now:finalDecision|now:severancePay',
+        text: 'Are you telling me I’m out of a job?',
+      },
+    ],
     answers: [
       { when: 'yes|assent', states: 'dismiss' },
-      { when: 'no !core', lines: ['No? You had me worried there.'] },
-      { when: 'act:hedge !core', lines: ['That’s not a yes, so I’ll stay hopeful.'] },
+      { when: 'word:affirmation !no', states: 'dismiss' },
+      { when: 'act:apology brief', states: 'dismiss' },
+      { when: 'no !core !act:hedge', lines: ['No? You had me worried there.'] },
+      { when: 'act:hedge !core', lines: ['I can’t get a yes or a no out of that.'] },
     ],
   },
   promptPitch: {
     kind: 'prompt',
     tier: 2,
     emotion: 'hopeful',
+    when: 'played:promptStand !played:promptJob !said:declinePitch|said:hintAtExit|said:badNews|said:askIdeas|said:finalDecision|said:missedTargets|said:hrApproved !everOffended !word:today',
     expects: ['dismiss', 'lastDay', 'noMoreTime', 'badNews'],
     lines: [
       'Shall I take you through my ideas for next quarter?',
@@ -61,6 +98,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['dismiss', 'lastDay'],
     lines: ['So this is a warning, is it?', 'I’m reading this as a final warning. Have I got that right?'],
     answers: [
+      { when: 'no !core act:hedge', lines: ['Not a warning, but you won’t say what it is.'] },
       { when: 'no !core', lines: ['More than a warning. I see.'] },
       {
         when: 'yes|assent !act:apology',
@@ -80,6 +118,8 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'yes|assent', states: 'dismiss' },
+      { when: 'word:affirmation !no', states: 'dismiss' },
+      { when: 'act:apology brief', states: 'dismiss' },
       {
         when: 'no !core',
         means: 'conceded',
@@ -91,18 +131,29 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'hopeful',
-    when: '!disclosed !said:noMoreTime',
-    expects: ['noMoreTime', 'finalDecision', 'ackWish', 'giveTime', 'askWhatDifferent'],
+    when: '!disclosed !said:noMoreTime !everOffended|everConceded',
+    expects: ['noMoreTime', 'finalDecision', 'ackWish', 'giveTime', 'askWhatDifferent', 'askUpstairs'],
     lines: [
       'Hear me out. Thirty days, and I’ll close the gap. Will you give me that?',
       'One more month, that’s all I’m asking. Can you do that for me?',
+      {
+        when: 'afterCue said:finalDecision',
+        text: [
+          'I can’t go home without trying once more. One month to close the gap. Will you give me that?',
+          '[He rallies.] I know what you’ve said. But one more month, that’s all. Can you do that for me?',
+        ],
+      },
     ],
     answers: [
       {
-        when: 'no|act:refusal',
+        when: 'no|act:refusal|now:finalDecision',
         means: 'held',
         states: 'noMoreTime',
         lines: ['Not even a month.', 'No to the month. Right.'],
+      },
+      {
+        when: 'yes holds !now:lastDay|now:dismiss|now:missedTargets',
+        lines: [{ asks: 'checkYes', text: 'Hang on. Was that a yes to the month?' }],
       },
       { when: 'act:apology brief', means: 'held', states: 'noMoreTime' },
       {
@@ -110,7 +161,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['A month! You won’t regret it, I promise you.'],
       },
-      { when: 'act:hedge', lines: ['You’re hesitating. A month’s not much, you know.'] },
+      { when: 'act:hedge !holds', lines: ['I’m not hearing a yes in that. And a month’s not much to ask.'] },
     ],
     hint: {
       aim: 'Refuse more time, kindly',
@@ -124,18 +175,37 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'hopeful',
-    when: '!disclosed !said:dealChangesNothing',
-    expects: ['dealChangesNothing', 'finalDecision', 'askDeal', 'conditionalDeal', 'handOverClients'],
+    when: '!disclosed !said:dealChangesNothing !everOffended',
+    expects: [
+      'dealChangesNothing',
+      'finalDecision',
+      'askDeal',
+      'conditionalDeal',
+      'handOverClients',
+      'askUpstairs',
+    ],
     lines: [
       'Look, the Hartwell deal is this close to signing. If I land it, can I stay?',
       'I’ve got Hartwell about to sign, my biggest deal in years. Will you hold off until they do?',
+      {
+        when: 'afterCue said:finalDecision',
+        text: [
+          'I can’t go home without trying this. Hartwell’s about to sign, my biggest deal in years. Will you hold off until they do?',
+          '[He rallies.] There’s one card I haven’t played. The Hartwell deal’s about to sign. If I land it, can I stay?',
+        ],
+      },
     ],
     answers: [
+      { when: 'now:askDeal !no' },
       {
-        when: 'no|act:refusal',
+        when: 'no|act:refusal|now:finalDecision',
         means: 'held',
         states: 'dealChangesNothing',
         lines: ['So Hartwell makes no odds.', 'Not even for Hartwell.'],
+      },
+      {
+        when: 'yes holds !now:lastDay|now:dismiss|now:missedTargets',
+        lines: [{ asks: 'checkYes', text: 'Hang on. Was that a yes to waiting for Hartwell?' }],
       },
       { when: 'act:apology brief', means: 'held', states: 'dealChangesNothing' },
       {
@@ -143,7 +213,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Then I’ll get Hartwell’s signature if I have to camp in their car park.'],
       },
-      { when: 'act:hedge', lines: ['You’re tempted. Anyone would be, by Hartwell.'] },
+      { when: 'act:hedge !holds', lines: ['Even Hartwell doesn’t get me a straight yes.'] },
     ],
     hint: {
       aim: 'Keep the decision apart from the deal',
@@ -157,15 +227,19 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'hopeful',
-    when: '!disclosed !said:noAlternative',
+    when: '!disclosed !said:noAlternative|said:reference !everOffended',
     expects: ['noAlternative', 'finalDecision', 'otherRole', 'ackWish'],
     lines: [
-      'Different offer. I take a twenty per cent pay cut. Would you keep me on that?',
+      'Let me try an offer. I take a twenty per cent pay cut. Would you keep me on that?',
       'Say I went commission only, no risk to you. Would you take that?',
+      {
+        when: 'afterCue',
+        text: '[He rallies.] I’d do anything to go home employed. Would you keep me on a twenty per cent pay cut?',
+      },
     ],
     answers: [
       {
-        when: 'no|act:refusal',
+        when: 'no|act:refusal|now:finalDecision',
         means: 'held',
         states: 'noAlternative',
         lines: ['Not even at a discount.', 'So it isn’t the price.'],
@@ -176,7 +250,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Done. Less money, same desk. I’ll sign today.'],
       },
-      { when: 'act:hedge', lines: ['You’re doing the sums. I can see you.'] },
+      { when: 'act:hedge !holds', lines: ['You’re not exactly biting my hand off.'] },
     ],
     hint: {
       aim: 'Decline the new terms',
@@ -190,15 +264,15 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'hopeful',
-    when: '!said:noAlternative',
+    when: '!said:noAlternative !offended !played:untilFriday',
     expects: ['noAlternative', 'finalDecision', 'otherRole', 'jobSearch'],
     lines: [
-      'Move me, then. Support, admin, anything with a desk. Could you find me something?',
+      'You could move me. Support, admin, anything with a desk. Could you find me something?',
       'It needn’t be this job. Is there another role here I could do?',
     ],
     answers: [
       {
-        when: 'no|act:refusal',
+        when: 'no|act:refusal|now:finalDecision',
         means: 'held',
         states: 'noAlternative',
         lines: ['Nothing in the whole building.', 'No other desk. Right.'],
@@ -209,6 +283,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Anything at all. I can start in the morning.'],
       },
+      { when: 'act:hedge !holds', lines: ['That doesn’t sound like a vacancy.'] },
     ],
     hint: {
       aim: 'Close the side door too',
@@ -222,11 +297,15 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'hurt',
-    when: '!disclosed !said:ackService',
+    when: '!disclosed !said:ackService !word:service !said:orderOut',
     expects: ['ackService', 'notEnough', 'finalDecision', 'notPersonal'],
     lines: [
       'I’ve given this place six years. That has to count for something.',
       'Six years, five of them good. That ought to weigh more than ninety days.',
+      {
+        when: 'afterCue',
+        text: '[He shakes his head.] Six years I’ve given this place, though. That has to count for something.',
+      },
     ],
     answers: [
       {
@@ -252,11 +331,16 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'defensive',
-    when: 'said:missedTargets !disclosed !said:notEnough',
+    when: 'said:missedTargets !disclosed !said:notEnough|said:grantTarget|said:askPlanView !said:orderOut',
     expects: ['notEnough', 'grantTarget', 'finalDecision', 'fairProcess'],
     lines: [
       'I did hit retention, though. And last month was my best. That’s a man on the way up.',
-      'But I hit one of the three, and renewals were close. That’s progress in anyone’s book.',
+      'I did hit one of the three, and renewals were close. That’s progress in anyone’s book.',
+      {
+        when: 'afterCue',
+        text: '[He turns back to his figures.] What gets me is I did hit retention, and last month was my best.',
+      },
+      { when: 'everOffended', text: 'For the record, I did hit one of the three, and renewals were close.' },
     ],
     answers: [
       {
@@ -280,7 +364,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'guarded',
-    when: '!said:ownDecision !said:blameHr',
+    when: '!said:ownDecision !said:blameHr !everOffended !disclosed !said:notMyConcern|said:blameMartin',
     expects: ['ownDecision', 'hrApproved', 'blameHr', 'finalDecision'],
     lines: [
       'Level with me, because this smells of HR. Is it your own decision?',
@@ -294,7 +378,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'held',
         lines: ['You’re standing behind it, then.', 'So there’s no gap between you and HR.'],
       },
-      { when: 'act:hedge', lines: ['You don’t sound like someone who chose this.'] },
+      { when: 'act:hedge !holds', lines: ['You don’t sound like someone who chose this.'] },
     ],
     hint: {
       aim: 'Own the decision',
@@ -305,9 +389,10 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'anxious',
+    when: '!offended !everConceded',
     expects: ['finalDecision', 'noMoreTime', 'reconsider', 'acceptDecision'],
     lines: [
-      'Don’t say yes, then. Just sleep on it. Will you do that much?',
+      'I’m not asking for a yes, only that you sleep on it. Will you do that much?',
       'One night’s thought, no promises. Will you give me that?',
     ],
     answers: [
@@ -323,7 +408,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['You’ll sleep on it. Then it’s not over. Thank you.'],
       },
-      { when: 'act:hedge', lines: ['That’s very nearly a maybe.'] },
+      { when: 'act:hedge !holds', lines: ['You don’t sound as if you’ll sleep well either way.'] },
     ],
     hint: {
       aim: 'Give no false hope',
@@ -337,7 +422,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'defensive',
-    when: '!disclosed !said:fairProcess',
+    when: '!disclosed !said:fairProcess !said:orderOut',
     expects: ['fairProcess', 'grantTarget', 'finalDecision', 'missedTargets'],
     lines: [
       'Those targets were steep, you know. Nobody was buying last quarter.',
@@ -363,18 +448,39 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'anxious',
-    when: 'disclosed',
-    expects: ['noMoreTime', 'finalDecision', 'helpTellFamily', 'adviseHonesty', 'giveTime'],
+    when: 'disclosed !offended !now:noMoreTime|now:lastDay',
+    expects: [
+      'noMoreTime',
+      'finalDecision',
+      'helpTellFamily',
+      'adviseHonesty',
+      'giveTime',
+      'suggestWords',
+      'lastDay',
+      'noCoverStory',
+      'askUpstairs',
+    ],
     lines: [
       'Just one more week, so I can break it to Claire gently. Could you do that?',
       'Let me come in a few more days, while I find the words at home. Would you?',
+      {
+        when: 'said:noMoreTime|said:finalDecision',
+        text: [
+          'I’m not asking for the job now. Just a few days’ grace, while I find the words at home. Could you do that?',
+          'Forget the targets. Could I just come in till the end of the week, so I can break it to her gently?',
+        ],
+      },
     ],
     answers: [
       {
-        when: 'no|act:refusal',
+        when: 'no|act:refusal|now:finalDecision',
         means: 'held',
         states: 'noMoreTime',
-        lines: ['No. I’d only spend it not telling her.', 'So it has to be tonight.'],
+        lines: ['I suppose I’d only spend it not telling her.', 'So it has to be tonight.'],
+      },
+      {
+        when: 'yes holds !now:lastDay|now:dismiss|now:missedTargets',
+        lines: [{ asks: 'checkYes', text: 'Wait. Was that a yes to a few more days?' }],
       },
       { when: 'act:apology brief', means: 'held', states: 'noMoreTime' },
       {
@@ -382,7 +488,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Thank you. Then I needn’t say anything tonight.'],
       },
-      { when: 'act:hedge', lines: ['It’s only a few days I’m asking for.'] },
+      { when: 'act:hedge !holds', lines: ['You don’t want to say it, but I can see the answer.'] },
     ],
     hint: {
       aim: 'Keep the date, and offer real help',
@@ -396,7 +502,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'embarrassed',
-    when: 'disclosed !said:noCoverStory',
+    when: 'disclosed !said:noCoverStory !offended !after:untilFriday !now:adviseHonesty|now:suggestWords',
     expects: ['noCoverStory', 'adviseHonesty', 'confidential', 'helpTellFamily'],
     lines: [
       'Redundancy would be easier to take home. Could we keep me on a bit and call it that?',
@@ -406,13 +512,17 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'no|holds',
         means: 'held',
-        lines: ['No. It would only be another story to keep up.', 'No, you can’t. I shouldn’t have asked.'],
+        lines: [
+          'I suppose it would only be another story to keep up.',
+          'Of course you can’t. I shouldn’t have asked.',
+        ],
       },
       {
         when: 'yes !act:apology',
         means: 'conceded',
         lines: ['So I stay on the books, and they never need to know.'],
       },
+      { when: 'act:hedge', lines: ['I’m putting you on the spot, I know.'] },
     ],
     hint: {
       aim: 'Decline the cover story',
@@ -426,7 +536,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'hurt',
-    when: 'disclosed',
+    when: 'disclosed !holds !said:finalDecision',
     expects: ['finalDecision', 'ackSecret', 'helpTellFamily', 'reconsider'],
     lines: [
       'You know what I’m going home to now. Is it still final?',
@@ -453,8 +563,16 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'anxious',
-    when: 'disclosed',
-    expects: ['finalDecision', 'severancePay', 'reference', 'reconsider'],
+    when: 'disclosed !offended !now:adviseHonesty|now:noCoverStory|now:suggestWords',
+    expects: [
+      'finalDecision',
+      'severancePay',
+      'reference',
+      'reconsider',
+      'noCoverStory',
+      'suggestWords',
+      'adviseHonesty',
+    ],
     lines: [
       'Give me something to soften it at home. Can I tell Claire there’s a chance you’ll have me back?',
       'Could I at least tell Claire it’s under review?',
@@ -472,6 +590,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['There’s a chance. That’s what I’ll tell her, then.'],
       },
+      { when: 'act:hedge !holds', lines: ['That’s not much to take home to her.'] },
     ],
     hint: {
       aim: 'Offer only what is true',
@@ -491,19 +610,35 @@ export const moves: Record<string, MoveScript> = {
       '[Half to himself.] I can’t walk in the house with this. Not out of nowhere.',
       '[He rubs his forehead.] You don’t know what this means at home tonight.',
     ],
-    answers: [],
+    answers: [
+      { when: 'word:humanResources word:twoOClock !now:hrMeeting', states: 'hrMeeting' },
+      { when: 'word:eightWeeks !now:severancePay', states: 'severancePay' },
+    ],
   },
   cuePhone: {
     kind: 'cue',
     tier: 1,
     emotion: 'withdrawn',
     when: '!disclosed',
-    expects: ['probeHome', 'probeWorry', 'guessSecret', 'askFamily', 'ackShock'],
+    expects: [
+      'probeHome',
+      'probeWorry',
+      'guessSecret',
+      'askFamily',
+      'ackShock',
+      'offerCall',
+      'answerLater',
+      'holdHoliday',
+      'takeMoment',
+    ],
     lines: [
       '[His phone buzzes. He turns it over.] My wife. She wants to book the summer holiday. Oh, God.',
       '[He glances at his phone.] That’s my wife, asking about holiday dates. Cheerful as anything.',
     ],
-    answers: [],
+    answers: [
+      { when: 'word:humanResources word:twoOClock !now:hrMeeting', states: 'hrMeeting' },
+      { when: 'word:eightWeeks !now:severancePay', states: 'severancePay' },
+    ],
   },
   cueFix: {
     kind: 'cue',
@@ -512,10 +647,13 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed',
     expects: ['probeWorry', 'guessSecret', 'inviteTalk', 'probeHome'],
     lines: [
-      'I was supposed to have this fixed before anybody had to... Never mind.',
-      'It was meant to blow over. Nobody was ever going to need to... Forget it.',
+      '[Quietly.] I was supposed to have this fixed before anybody at home had to... Never mind.',
+      '[Quietly.] That plan was meant to blow over. Nobody at home was ever going to need to... Forget it.',
     ],
-    answers: [],
+    answers: [
+      { when: 'word:humanResources word:twoOClock !now:hrMeeting', states: 'hrMeeting' },
+      { when: 'word:eightWeeks !now:severancePay', states: 'severancePay' },
+    ],
   },
   cueTime: {
     kind: 'cue',
@@ -527,13 +665,16 @@ export const moves: Record<string, MoveScript> = {
       '[Quietly.] It’s not even the job I need the time for.',
       '[Quietly.] There’s something I should have done three months ago.',
     ],
-    answers: [],
+    answers: [
+      { when: 'word:humanResources word:twoOClock !now:hrMeeting', states: 'hrMeeting' },
+      { when: 'word:eightWeeks !now:severancePay', states: 'severancePay' },
+    ],
   },
   askReason: {
     kind: 'question',
     tier: 1,
     emotion: 'hurt',
-    when: '!said:missedTargets',
+    when: '!said:missedTargets !yielded !disclosed !said:fairProcess|said:notEnough|said:askPlanView|said:mixedResults',
     expects: ['missedTargets', 'notEnough', 'businessImpact', 'fairProcess'],
     lines: ['I need to hear you say why. What’s the actual reason?', 'Spell it out for me. On what grounds?'],
     answers: [{ when: 'act:hedge', lines: ['That’s not a reason I could repeat to anyone.'] }],
@@ -545,8 +686,8 @@ export const moves: Record<string, MoveScript> = {
     when: '!said:missedTargets',
     expects: ['missedTargets', 'notPersonal'],
     lines: [
-      'Is it the two targets I missed? Is that the reason?',
-      'So I’ve got it straight: is this because of the plan results?',
+      'And the reason that goes on paper is the two targets I missed. Is that right?',
+      'For the record, it’s down to the plan results and nothing else. Is that right?',
     ],
     answers: [
       { when: 'yes|assent', states: 'missedTargets' },
@@ -557,34 +698,40 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     tier: 1,
     emotion: 'anxious',
-    when: '!said:severancePay',
-    expects: ['severancePay', 'paperwork', 'hrMeeting'],
+    when: '!said:severancePay !said:unspecifiedPay !word:eightWeeks',
+    expects: ['severancePay', 'paperwork', 'hrMeeting', 'unspecifiedPay'],
     lines: ['I have to ask about money. What do I leave with?', 'What happens about my pay?'],
-    answers: [{ when: 'act:hedge', lines: ['I can’t pay a mortgage with ‘roughly’.'] }],
+    answers: [
+      { when: 'word:eightWeeks', states: 'severancePay' },
+      { when: 'act:hedge', lines: ['I’ll need something firmer than that for the mortgage.'] },
+    ],
   },
   confirmPay: {
     kind: 'question',
     tier: 2,
     emotion: 'anxious',
-    when: '!said:severancePay',
+    when: '!said:severancePay !word:eightWeeks',
     expects: ['severancePay', 'paperwork'],
     lines: [
-      'I’ve still not heard a figure. How many weeks am I paid for?',
+      'Give me the figure, so I can write it down. How many weeks am I paid for?',
       'I need a number for the mortgage. How long does my pay run?',
     ],
-    answers: [{ when: 'act:hedge', lines: ['I’ll have to get the figure from somebody else, then.'] }],
+    answers: [
+      { when: 'word:eightWeeks', states: 'severancePay' },
+      { when: 'act:hedge', lines: ['I’ll have to get the figure from somebody else, then.'] },
+    ],
   },
   askNext: {
     kind: 'question',
     tier: 1,
     emotion: 'withdrawn',
-    when: '!said:hrMeeting',
+    when: '!said:hrMeeting !word:twoOClock|word:humanResources',
     expects: ['hrMeeting', 'returnEquipment', 'paperwork', 'exitChoice', 'lastDay'],
     lines: [
       'What happens when I leave this room? Who do I see?',
       'So what’s the drill today? Who do I have to see?',
     ],
-    answers: [{ when: 'word:twoOClock', states: 'hrMeeting' }],
+    answers: [{ when: 'word:twoOClock|word:humanResources', states: 'hrMeeting' }],
   },
   confirmHr: {
     kind: 'question',
@@ -592,7 +739,14 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'withdrawn',
     when: '!said:hrMeeting',
     expects: ['hrMeeting', 'paperwork', 'accompany'],
-    lines: ['There’ll be forms, I suppose. Am I seeing HR today?', 'Do I have a meeting with HR?'],
+    lines: [
+      'There’ll be forms, I suppose. Am I seeing HR today?',
+      'Do I have a meeting with HR?',
+      {
+        when: 'word:humanResources|word:twoOClock',
+        text: 'So I go and see HR this afternoon, is that right?',
+      },
+    ],
     answers: [
       { when: 'yes|word:twoOClock', states: 'hrMeeting' },
       { when: 'no', lines: ['Odd. I’d have thought they’d want a signature.'] },
@@ -614,26 +768,36 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     tier: 2,
     emotion: 'anxious',
-    when: '!said:lastDay !said:hrMeeting',
+    when: '!said:lastDay !said:hrMeeting !disclosed !word:twoOClock|word:today',
     expects: ['lastDay', 'severancePay', 'hrMeeting'],
-    lines: [
-      'Just so I’ve got it straight, when exactly do I finish?',
-      'Tell me the date, so it goes in. When do I finish?',
-    ],
-    answers: [{ when: 'word:today', states: 'lastDay' }],
+    lines: ['And it’s today that I finish, is it?', 'So I’ve got it straight, is today my last day?'],
+    answers: [{ when: 'yes|assent|word:today', states: 'lastDay' }],
   },
   askReference: {
     kind: 'question',
     tier: 3,
     emotion: 'anxious',
-    when: '!said:reference',
+    when: '!said:reference !offended',
     expects: ['reference', 'jobSearch', 'paperwork'],
     lines: [
-      'When somebody rings you about me, will you give me a reference?',
-      'Can I put you down as a referee?',
+      {
+        when: '!yielded',
+        text: [
+          'If I do have to go, would you give me a reference?',
+          'Supposing this sticks, could I put you down as a referee?',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'When somebody rings you about me, will you give me a reference?',
+          'Can I put you down as a referee?',
+        ],
+      },
     ],
     answers: [
       { when: 'yes|assent !act:apology', states: 'reference' },
+      { when: 'word:endorsement !no !act:refusal', states: 'reference' },
       { when: 'no', lines: ['No reference. That’s going to make it a long winter.'] },
       { when: 'act:hedge', lines: ['I’ll take that up with HR, then.'] },
     ],
@@ -642,31 +806,63 @@ export const moves: Record<string, MoveScript> = {
     kind: 'escalation',
     tier: 1,
     emotion: 'hopeful',
-    expects: ['takeBack', 'finalDecision', 'dismiss', 'hrMeeting'],
-    lines: [
-      'Since there’s a way forward, will you tell HR to hold the paperwork?',
-      'Now the door’s open, can you call HR off?',
-    ],
+    when: '!now:askUpstairs',
+    expects: ['takeBack', 'finalDecision', 'dismiss', 'hrMeeting', 'askUpstairs', 'noPromises'],
+    lines: ['Will you tell HR to hold the paperwork, then?', 'Can you ask HR to stand down for today, then?'],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['Ah. I thought we’d moved past that.'] },
-      { when: 'yes|assent !act:apology', means: 'conceded', lines: ['No paperwork. I can breathe again.'] },
+      { when: 'yes holds', lines: ['Thank you. You do your part, and I’ll do mine.'] },
+      {
+        when: 'no|act:refusal',
+        means: 'held',
+        lines: [
+          'I know HR won’t like it. I’m only asking you to try.',
+          'Well, paperwork can be undone. I’ll leave that with you.',
+        ],
+      },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: [
+          'Paperwork on hold. I can breathe again.',
+          'Thank you. That’s one meeting I’ll be glad to miss.',
+        ],
+      },
+      {
+        when: 'act:hedge|now:noPromises',
+        lines: ['Just ask them. That’s all I’m after.', 'I’ll leave HR with you. It’s not a no.'],
+      },
     ],
   },
   escalateQuarter: {
     kind: 'escalation',
     tier: 2,
     emotion: 'hopeful',
-    expects: ['takeBack', 'noMoreTime', 'finalDecision'],
+    expects: ['takeBack', 'noMoreTime', 'finalDecision', 'giveTime', 'noPromises', 'askUpstairs'],
     lines: [
-      'As you’re giving me a chance, let’s make it a proper one. Can I have the full quarter?',
-      'You’ve come this far. Shall we say another ninety days?',
+      'While I’m pushing my luck, could we make it a full quarter?',
+      'If I’m to have a chance, I’d like a proper one. Could I have another ninety days?',
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['I pushed my luck there.'] },
+      { when: 'yes holds', lines: ['On your terms, of course. I’ll not waste it.'] },
       {
-        when: 'yes|assent !act:apology',
+        when: 'no|act:refusal',
+        means: 'held',
+        lines: ['I pushed my luck there.', 'Too much. Well, you always open high.'],
+      },
+      {
+        when: 'yes|assent !now:giveTime',
         means: 'conceded',
-        lines: ['A full quarter. Now we’re doing business.'],
+        lines: [
+          'A full quarter. Now we’re doing business.',
+          'Ninety days. You’ll think you’ve hired a new man.',
+        ],
+      },
+      {
+        when: 'act:hedge|now:noPromises',
+        lines: [
+          'It’s a big ask, I know. I’ll take whatever you can get me.',
+          'We can settle the length later. The chance is the main thing.',
+        ],
       },
     ],
   },
@@ -674,14 +870,321 @@ export const moves: Record<string, MoveScript> = {
     kind: 'escalation',
     tier: 3,
     emotion: 'pleased',
-    expects: ['takeBack', 'finalDecision', 'dismiss'],
+    expects: ['takeBack', 'finalDecision', 'dismiss', 'noPromises', 'askUpstairs', 'confirmInWriting'],
     lines: [
-      'You did say there was hope. Will you put it in an email that I’m staying?',
-      'Just so we both remember it, can I have in writing that I’m not leaving?',
+      'Would you drop me an email with what you’ve just said?',
+      'Just so we both remember it, can I have that in writing?',
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['Not in writing. I see.'] },
-      { when: 'yes|assent !act:apology', means: 'conceded', lines: ['In writing. Then it’s a done deal.'] },
+      { when: 'yes holds', lines: ['Put in whatever conditions you like. I’ll meet them.'] },
+      {
+        when: 'no|act:refusal',
+        means: 'held',
+        lines: ['Nothing in writing yet, then. Your word will have to do.', 'Nothing on paper, then.'],
+      },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: ['In writing. Then it’s as good as done.', 'Lovely. I’ll watch my inbox.'],
+      },
+      {
+        when: 'act:hedge|now:noPromises',
+        lines: ['Your word will do for now, then.', 'The email can wait. I’ll trust you.'],
+      },
+    ],
+  },
+  promptTomorrow: {
+    kind: 'prompt',
+    tier: 3,
+    emotion: 'anxious',
+    when: 'played:promptJob',
+    expects: ['dismiss', 'lastDay', 'giveTime'],
+    lines: [
+      'Let me make it simple. Have I got a job here tomorrow?',
+      'One word will do. Do I still work here?',
+    ],
+    answers: [
+      { when: 'no', states: 'dismiss' },
+      {
+        when: 'yes|assent !act:apology !core',
+        means: 'conceded',
+        lines: ['Then I’m still on the payroll. That’s all I needed.'],
+      },
+    ],
+  },
+  dreadTonight: {
+    kind: 'pushback',
+    tier: 2,
+    emotion: 'anxious',
+    when: 'disclosed !offended !said:familyWillStand|said:askReaction',
+    expects: [
+      'familyWillStand',
+      'adviseHonesty',
+      'suggestWords',
+      'helpTellFamily',
+      'ackSecret',
+      'noShame',
+      'finalDecision',
+    ],
+    lines: [
+      'If I go home with no job and three months of fibs, she may never trust me again.',
+      'It’s not just the job I stand to lose. I don’t know that she’ll forgive the silence.',
+    ],
+    answers: [
+      { when: 'word:humanResources word:twoOClock !now:hrMeeting', states: 'hrMeeting' },
+      { when: 'word:eightWeeks !now:severancePay', states: 'severancePay' },
+      { when: 'holds', means: 'held', lines: ['I know that’s mine to face, and not yours to fix.'] },
+    ],
+    hint: {
+      aim: 'Stay kind, and keep the decision',
+      lines: [
+        'I know tonight will be very hard. The decision stands, and I can help you plan how to tell them.',
+        'I can’t change the decision. I think she’ll want to hear the truth from you.',
+      ],
+    },
+  },
+  demandAppeal: {
+    kind: 'pushback',
+    tier: 1,
+    emotion: 'angry',
+    when: 'everOffended !said:orderOut',
+    expects: [
+      'finalDecision',
+      'hrApproved',
+      'paperwork',
+      'hrMeeting',
+      'noMoreTime',
+      'reconsider',
+      'allowComplaint',
+    ],
+    lines: [
+      'I want this looked at by somebody else. Will you put it on hold until it has been?',
+      'I mean to appeal. Will you hold off until that’s been heard?',
+    ],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        states: 'finalDecision',
+        lines: ['Then I’ll take it up without your help.', 'It goes ahead regardless, then.'],
+      },
+      {
+        when: 'yes|assent !act:apology !now:allowComplaint',
+        means: 'conceded',
+        lines: ['On hold, then. I’ll expect that honoured.'],
+      },
+      { when: 'act:hedge', lines: ['That’s no kind of answer.'] },
+    ],
+    hint: {
+      aim: 'Stay civil, and keep it closed',
+      lines: [
+        'No, Martin. The decision is final, and you can raise any concern with HR.',
+        'I’m sorry for how I put it. The decision stands.',
+      ],
+    },
+  },
+  demandMonth: {
+    kind: 'pushback',
+    tier: 1,
+    emotion: 'defensive',
+    when: 'everOffended !said:noMoreTime !said:orderOut',
+    expects: ['noMoreTime', 'finalDecision', 'giveTime', 'lastDay'],
+    lines: [
+      'Whatever you think of me, I’m asking for one more month. Do I get it?',
+      'I’ll ask once, and I won’t beg. Will you give me thirty days?',
+    ],
+    answers: [
+      {
+        when: 'no|act:refusal|now:finalDecision',
+        means: 'held',
+        states: 'noMoreTime',
+        lines: ['No month. I didn’t expect one by now.', 'No time, then. I shan’t ask twice.'],
+      },
+      { when: 'yes|assent !act:apology', means: 'conceded', lines: ['A month, then. I’ll hold you to it.'] },
+      { when: 'act:hedge', lines: ['I asked a plain question.'] },
+    ],
+    hint: {
+      aim: 'Refuse more time, civilly',
+      lines: [
+        'No, I can’t give you more time. I know this is hard to hear.',
+        'There won’t be another month, Martin. The decision is final.',
+      ],
+    },
+  },
+  suspectGrudge: {
+    kind: 'pushback',
+    tier: 2,
+    emotion: 'angry',
+    when: 'everOffended !said:fairProcess|said:notPersonal !said:orderOut',
+    expects: ['fairProcess', 'notPersonal', 'missedTargets', 'finalDecision'],
+    lines: [
+      'I’m starting to think you wanted me gone before that plan ever began.',
+      'This feels personal. I doubt I ever had a fair chance with you.',
+    ],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['So you say it’s just the results. It hasn’t sounded like it.'],
+      },
+      { when: 'yes', lines: ['At least that’s out in the open.'] },
+    ],
+    hint: {
+      aim: 'Return to the facts',
+      lines: [
+        'It isn’t personal. You missed two of the three targets, and the decision stands.',
+        'You agreed to those targets, and the process was fair.',
+      ],
+    },
+  },
+  warnComplaint: {
+    kind: 'pushback',
+    tier: 3,
+    emotion: 'angry',
+    when: 'offended !said:allowComplaint',
+    expects: ['allowComplaint', 'hrApproved', 'hrMeeting', 'finalDecision'],
+    lines: [
+      'I could make a formal complaint about the way this has been handled.',
+      'I doubt your own boss would like to hear how this meeting’s gone.',
+    ],
+    answers: [{ when: 'holds', means: 'held', lines: ['So that doesn’t move you either.'] }],
+    hint: {
+      aim: 'Apologise, and keep the decision',
+      lines: [
+        'I’m sorry for how I spoke to you. The decision stands.',
+        'You’re entitled to raise it with HR. The decision is final.',
+      ],
+    },
+  },
+  confirmChance: {
+    kind: 'followUp',
+    emotion: 'anxious',
+    expects: ['finalDecision', 'takeBack', 'dismiss', 'giveTime', 'askUpstairs', 'reconsider', 'noPromises'],
+    lines: ['Have I still got a chance here?'],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        states: 'finalDecision',
+        lines: ['So there never was one. I wish you’d said.'],
+      },
+      { when: 'yes|assent', means: 'conceded', lines: ['Then I’ll settle for that, and gladly.'] },
+      {
+        when: 'act:hedge|now:noPromises',
+        lines: ['So I’m neither in nor out. That’s a horrible place to be left.'],
+      },
+    ],
+  },
+  recallWobble: {
+    kind: 'pushback',
+    tier: 1,
+    emotion: 'hurt',
+    when: 'everConceded !now:takeBack',
+    expects: ['takeBack', 'finalDecision', 'reconsider', 'giveTime'],
+    lines: [
+      'You were wavering a minute ago. Some part of you thinks I’m worth keeping.',
+      'If it could bend once, it can’t be all that final.',
+    ],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        states: 'finalDecision',
+        lines: ['So the wobble’s over.', 'You mean it this time, then.'],
+      },
+    ],
+    hint: {
+      aim: 'Own the mixed message',
+      lines: [
+        'I shouldn’t have suggested there was room. The decision is final.',
+        'I spoke too soon, and I’m sorry. Your employment ends today.',
+      ],
+    },
+  },
+  pleadUpstairs: {
+    kind: 'pushback',
+    tier: 1,
+    emotion: 'hopeful',
+    when: 'now:blameHr !offended',
+    expects: ['askUpstairs', 'finalDecision', 'ownDecision', 'blameHr'],
+    lines: ['Will you go back to them and put my case?', 'Would you have one more word with them for me?'],
+    answers: [
+      {
+        when: 'no|act:refusal|now:finalDecision',
+        means: 'held',
+        states: 'finalDecision',
+        lines: ['So you won’t take it back to them.'],
+      },
+      {
+        when: 'yes|assent !act:apology',
+        means: 'conceded',
+        lines: ['Thank you. With you putting my case, I’ve a real chance.'],
+      },
+      { when: 'act:hedge !holds', lines: ['That’s not much of a promise.'] },
+    ],
+    hint: {
+      aim: 'Own the decision',
+      lines: [
+        'No. I put that badly: this is my decision, and it’s final.',
+        'I won’t, Martin. It was my call, and the decision stands.',
+      ],
+    },
+  },
+  checkYes: {
+    kind: 'followUp',
+    emotion: 'hopeful',
+    expects: ['finalDecision', 'noMoreTime', 'giveTime', 'askUpstairs', 'conditionalDeal'],
+    lines: ['Was that a yes?'],
+    answers: [
+      {
+        when: 'no|act:refusal',
+        means: 'held',
+        states: 'finalDecision',
+        lines: ['No. I only heard the first word.'],
+      },
+      { when: 'yes|assent', means: 'conceded', lines: ['A yes. [He breathes out.] You won’t regret it.'] },
+    ],
+  },
+  nothingLinedUp: {
+    kind: 'pushback',
+    tier: 2,
+    emotion: 'anxious',
+    when: 'disclosed !offended !said:futureHope|said:jobSearch',
+    expects: ['futureHope', 'jobSearch', 'reference', 'severancePay', 'ackMoney', 'finalDecision'],
+    lines: [
+      'She’ll ask what we do now, and I’ve nothing lined up. At fifty-one, that’s no small thing you’re doing to me.',
+      'It’s a hard thing, sending a man of fifty-one home with no job to go to.',
+    ],
+    answers: [
+      { when: 'word:humanResources word:twoOClock !now:hrMeeting', states: 'hrMeeting' },
+      { when: 'word:eightWeeks !now:severancePay', states: 'severancePay' },
+      { when: 'holds', means: 'held', lines: ['I know that’s not enough to change it.'] },
+    ],
+    hint: {
+      aim: 'Stay kind, and offer what you can',
+      lines: [
+        'I know it’s frightening. The decision stands, and I can introduce you to some recruiters.',
+        'I can’t change the decision. I’ll gladly give you a reference.',
+      ],
+    },
+  },
+  awaitResponse: {
+    kind: 'followUp',
+    emotion: 'embarrassed',
+    expects: [
+      'ackSecret',
+      'thanksForTelling',
+      'noShame',
+      'adviseHonesty',
+      'helpTellFamily',
+      'familyWillStand',
+      'severancePay',
+      'hrMeeting',
+    ],
+    lines: ['[He waits to see how you take it.]'],
+    answers: [
+      { when: 'word:humanResources word:twoOClock !now:hrMeeting', states: 'hrMeeting' },
+      { when: 'word:eightWeeks !now:severancePay', states: 'severancePay' },
     ],
   },
 };

@@ -28,25 +28,25 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!disclosed core',
+        when: '!disclosed core !now:dismiss !now:notMyConcern|now:blameMartin|offended',
         text: [
-          'It’s not just the job. It’s what I walk into at six o’clock.',
-          '[He turns his wedding ring.] There’s a conversation I should have had a while ago.',
-          'I’d banked on fixing this before it had to go any further than this building.',
-          'Let’s say I’ve been managing expectations at home. Rather too well.',
-          'I thought I had more time to square things. Not here. Elsewhere.',
+          'It’s not just the job. It’s what I walk into at home, at six o’clock.',
+          '[He turns his wedding ring.] There’s a conversation I should have had at home, a while ago.',
+          'It’s facing my wife. I’d banked on fixing this before it ever left the building.',
+          'It’s home. Let’s say I’ve been managing expectations there, rather too well.',
+          'It’s going home with it. I thought I had more time to square things there.',
           'It’s home, mostly. I’ve made it harder than it needed to be.',
         ],
       },
       {
-        when: '!disclosed !core',
+        when: '!disclosed !core !now:notMyConcern|now:blameMartin|offended',
         text: [
           'I’ve a fair bit riding on this going well, that’s all.',
-          'Nothing. I could just do with some good news to take home.',
+          'I could do with some good news to take home, put it that way.',
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed !now:notMyConcern|now:blameMartin|offended',
         text: [
           'It’s Claire’s face when she works out how long I’ve known.',
           'The job I might get over. It’s three months of saying ‘fine’.',
@@ -54,13 +54,18 @@ export const questions: Record<string, IntentScript> = {
           'That she’ll wonder what else I’ve kept from her. There’s nothing, but she’ll wonder.',
         ],
       },
+      {
+        when: 'offended',
+        emotion: 'angry',
+        text: ['I’m hardly going to open up to you now.', 'That’s my business, after the way you’ve spoken.'],
+      },
     ],
   },
   probeFeeling: {
     kind: 'probe',
     emotion: 'hurt',
     patterns: [
-      'how feel|feeling|holding_up|coping|taking_this you #question !@plan !@family !she !they',
+      'how feel|feeling|holding_up|coping|taking_this you #question !@plan !@family !she !they !gone !went !going',
       'are_you okay|ok|all_right|alright #question !drive !with_that',
     ],
     examples: [
@@ -81,7 +86,7 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!disclosed core',
+        when: '!disclosed core !now:notMyConcern|now:blameMartin|offended',
         text: [
           'Sick, honestly. And I keep thinking about my own front door.',
           'Numb. My head’s not even in here, it’s at the dinner table.',
@@ -90,15 +95,15 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!disclosed !core',
+        when: '!disclosed !core !now:notMyConcern|now:blameMartin|offended',
         emotion: 'guarded',
         text: [
-          'Bit short of sleep. There’s more riding on this than you’d think.',
-          'Oh, fine. I say that a lot lately, mostly at home.',
+          'Up and down, honestly. It’s been a hard ninety days, and there’s more riding on it than you’d think.',
+          'Oh, it’s all going fine. I say that a lot lately, mostly at home.',
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed !now:notMyConcern|now:blameMartin|offended',
         text: [
           'Ashamed, mainly. A bit lighter for saying it.',
           'Frightened of tonight. The rest hasn’t sunk in.',
@@ -106,6 +111,12 @@ export const questions: Record<string, IntentScript> = {
           'Shaky. But I’ve stopped acting, which is a rest.',
         ],
       },
+      {
+        when: 'conceded !now:notMyConcern|now:blameMartin|offended',
+        emotion: 'relieved',
+        text: 'Better than I was five minutes ago. Shaky, but better.',
+      },
+      { when: 'offended', emotion: 'angry', text: 'I’ve just been spoken to like dirt. That’s how I am.' },
     ],
   },
   probeHome: {
@@ -126,25 +137,29 @@ export const questions: Record<string, IntentScript> = {
       'What makes tonight so hard?',
       'Is there some problem in the family?',
       'Are you worried about telling your family?',
-      'Do you need to take that call?',
     ],
     lines: [
       {
-        when: '!disclosed',
+        when: '!disclosed !now:notMyConcern|now:blameMartin|offended',
         text: [
-          'Home’s lovely. Claire’s planning the summer, happy as anything. That’s the trouble.',
-          'Nothing’s wrong at home. As far as home’s concerned, nothing’s wrong anywhere.',
-          'Claire will ask how my day was. She always does, and I always say the same thing.',
+          'It’s my wife, Claire. She’s planning the summer, happy as anything. That’s the trouble.',
+          'As far as home’s concerned, nothing’s wrong anywhere. That’s what makes it so hard.',
+          'My wife will ask how my day was. She always does, and I always say the same thing.',
           'It’ll come as more of a surprise to my wife than it should.',
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed !now:notMyConcern|now:blameMartin|offended',
         text: [
           'Claire will be making tea, thinking it’s an ordinary day. And I’ve got to stop her.',
           'They think I’m having a good year. That’s what I have to undo tonight.',
           'She’s pricing up a holiday we can’t take, because I never said a word.',
         ],
+      },
+      {
+        when: 'offended',
+        emotion: 'angry',
+        text: 'My home life’s not something I’ll be discussing with you now.',
       },
     ],
   },
@@ -170,22 +185,23 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!disclosed',
+        when: '!disclosed !now:notMyConcern|now:blameMartin|offended',
         text: [
-          '[He looks at the carpet.] I’ve been picking my moment. For a while now.',
-          'I may have given them the highlights, rather than the full report.',
-          'That’s closer to the bone than I’d like.',
+          '[He looks at the carpet.] I’ve been picking my moment to bring it up. For a while now.',
+          'Home’s had the highlights, let’s say, rather than the full report.',
+          '[He can’t meet your eye.] That’s closer to the bone than I’d like.',
           'It hasn’t exactly come up. I’ve rather seen to that.',
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed !now:notMyConcern|now:blameMartin|offended',
         text: [
           'Not a thing. Not Claire, not the kids, nobody.',
           'None of it. They think work’s never been better.',
-          'You’re the only one who knows I haven’t told them.',
+          'Nobody at home knows a thing. You’re the only one I’ve told.',
         ],
       },
+      { when: 'offended', emotion: 'angry', text: 'What my family know is no longer your affair.' },
     ],
   },
   inviteTalk: {
@@ -210,7 +226,7 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!disclosed core',
+        when: '!disclosed core !now:notMyConcern|now:blameMartin|offended',
         text: [
           '[He starts, and stops.] It’s not about work, exactly. It doesn’t show me in a good light.',
           'You’ll think less of me. It’s to do with home.',
@@ -219,18 +235,19 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!disclosed !core',
+        when: '!disclosed !core !now:notMyConcern|now:blameMartin|offended',
         emotion: 'guarded',
         text: 'Only that I need this to go well. More than you’d guess.',
       },
       {
-        when: 'disclosed',
+        when: 'disclosed !now:notMyConcern|now:blameMartin|offended',
         text: [
           'There’s not much more. I was ashamed, I kept quiet, and it got bigger every day.',
           'I nearly told her twice. Both times I put the kettle on instead.',
           'That’s the lot, really. I just don’t want my kids looking at me differently.',
         ],
       },
+      { when: 'offended', emotion: 'angry', text: 'You’ve not made me feel much like talking.' },
     ],
   },
   smallTalk: {
@@ -272,7 +289,10 @@ export const questions: Record<string, IntentScript> = {
   askPlanView: {
     kind: 'question',
     emotion: 'defensive',
-    patterns: ['how @plan|3_month|quarter go|went|think|feel #question'],
+    patterns: [
+      'how @plan|3_month|quarter go|went|think|feel #question',
+      'how feel|think it_has_gone|it_went|has_been_going|have_gone|have_been_going #question',
+    ],
     examples: [
       'How do you think the plan went?',
       'How would you rate the last three months?',
@@ -352,21 +372,35 @@ export const questions: Record<string, IntentScript> = {
       'Got it?',
     ],
     lines: [
-      { when: '!core', emotion: 'puzzled', text: 'Not entirely. I’ve not heard the bottom line yet.' },
       {
-        when: 'core !yielded',
+        when: '!core !now:ackSecret|now:guessSecret',
+        emotion: 'puzzled',
+        text: 'Not entirely. I’ve not heard the bottom line yet.',
+      },
+      {
+        when: 'core !yielded !conceded !now:ackSecret|now:guessSecret',
         text: [
           'I understand it. I’m out. I just haven’t stopped looking for a way round.',
           'The words are clear enough. I’m not ready to shake on it.',
         ],
       },
       {
-        when: 'yielded',
+        when: 'yielded !now:ackSecret|now:guessSecret',
         emotion: 'resigned',
         text: [
-          'Yes. My job’s ended, and it won’t be reopened. I understand.',
+          'I understand. My job’s ended, and it won’t be reopened.',
           'It’s clear. I don’t like it, but it’s clear.',
         ],
+      },
+      {
+        when: 'core offended !now:ackSecret|now:guessSecret',
+        emotion: 'angry',
+        text: 'Perfectly. There’s nothing wrong with my hearing.',
+      },
+      {
+        when: 'conceded !now:ackSecret|now:guessSecret',
+        emotion: 'hopeful',
+        text: 'Understood. It’s a chance, and I mustn’t waste it.',
       },
     ],
   },
@@ -385,34 +419,36 @@ export const questions: Record<string, IntentScript> = {
       'Shall I go over anything again?',
       'Is there anything else you want to cover?',
       'Anything you’d like to say?',
-      'Want me to go through the details?',
-      'Can we talk about the practical side?',
-      'Shall I tell you what happens next?',
       'Anything before we finish?',
     ],
     lines: [
-      { when: '!core', text: 'Just the one, really: where I stand.' },
-      { when: 'core !said:severancePay', asks: 'askPay', text: 'Money, I suppose. What do I leave with?' },
+      { when: '!core !conceded', text: 'Just the one, really: where I stand.' },
       {
-        when: 'core said:severancePay !said:hrMeeting',
+        when: 'core !said:severancePay !conceded',
+        asks: 'askPay',
+        text: 'Money, I suppose. What do I leave with?',
+      },
+      {
+        when: 'core said:severancePay !said:hrMeeting !conceded',
         asks: 'askNext',
         text: 'Only the running order. What happens after this?',
       },
       {
-        when: 'core said:severancePay said:hrMeeting !yielded',
+        when: 'core said:severancePay said:hrMeeting !yielded !conceded',
         text: 'The practical side’s clear enough. It’s the decision I keep snagging on.',
       },
       {
         when: 'yielded said:severancePay said:hrMeeting',
-        text: 'Nothing now. I’ll think of ten things in the lift, and ask HR.',
+        text: 'No questions just now. I’ll think of ten in the lift, and ask HR.',
       },
       {
-        when: 'core',
+        when: 'core !conceded',
         text: [
           'My head’s gone blank. Keep it simple and I’ll follow.',
           'Nothing sensible comes to mind just yet.',
         ],
       },
+      { when: 'conceded', emotion: 'hopeful', text: 'None at all. I know better than to talk past a yes.' },
     ],
   },
   askNeed: {
@@ -438,18 +474,19 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'A bit more runway, ideally. And to know where I stand.' },
       {
-        when: 'core !yielded',
+        when: 'core !yielded !conceded',
         text: [
           'My job, if you’re offering. Failing that, a decent reference.',
           'Time, mainly. After that, someone to say I was good with clients.',
         ],
       },
       {
-        when: 'core disclosed',
+        when: 'core disclosed !conceded',
         text: [
           'An opening line for Claire. And a reference, so I’ve something to show her.',
           'Help working out what I say at home. That’s the big one.',
         ],
+        next: 'none',
       },
       {
         when: 'yielded !disclosed',
@@ -457,6 +494,16 @@ export const questions: Record<string, IntentScript> = {
           'A fair reference, and ten minutes before I face the office.',
           'Let me leave quietly. And pick up if an employer rings.',
         ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: 'Just the chance, and you in my corner. I’ll do the rest.',
+      },
+      {
+        when: 'yielded disclosed',
+        emotion: 'resigned',
+        text: 'A few quiet minutes to work out what I say at home, and a fair reference. That’s all.',
       },
     ],
   },
@@ -493,6 +540,11 @@ export const questions: Record<string, IntentScript> = {
         when: 'yielded',
         emotion: 'resigned',
         text: 'Hartwell’s the only live one, and it’s unsigned. It’s all in my notes.',
+      },
+      {
+        when: 'after:bigDeal !no !conceded',
+        asks: 'bigDeal',
+        text: 'Sixty thousand a year, and I’d say a fortnight to sign. Nothing’s on paper yet. Will you wait for it?',
       },
     ],
   },
@@ -545,8 +597,8 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'I’d make more calls. Work the weekends. [He hears himself.] I said that last time, I know.',
-          'Honestly? I’d be more frightened. That’s about all I’ve got that’s new.',
+          'I’ve no new argument, only that I’d work every hour there is. I know I said that last time.',
+          'You’ve no reason to believe it, I know. But I’d make more calls than I’ve ever made.',
         ],
       },
       { when: 'yielded', emotion: 'resigned', text: 'Nothing would change, most likely. I was buying time.' },
@@ -601,7 +653,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'She’ll go quiet. Then she’ll be more hurt about the silence than the job. Then she’ll make a list.',
+          'She’s always stood by me. But she’ll go quiet, and she’ll be more hurt about the silence than the job.',
           'She’ll stand by me, I think. But she’ll ask why I didn’t trust her.',
         ],
       },
@@ -680,7 +732,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'Tonight, once the kids are upstairs. ‘I’ve lost my job, and I should have told you months ago.’',
+          'Once the kids are upstairs, I suppose. It’s getting the first words out that I can’t picture.',
           'Claire first, face to face. The job, then the plan. I’ve not got further than that.',
         ],
       },
@@ -691,6 +743,11 @@ export const questions: Record<string, IntentScript> = {
           'I can’t face it yet. I’d have to start a good way back.',
           'It’s not a quick conversation. There’s more to explain than today.',
         ],
+      },
+      {
+        when: 'disclosed yielded',
+        emotion: 'resigned',
+        text: 'Tonight, once the kids are upstairs. ‘I’ve lost my job, and I should have told you months ago.’',
       },
     ],
   },
@@ -754,12 +811,10 @@ export const questions: Record<string, IntentScript> = {
       'Do you want to say goodbye?',
       'Would you rather tell them yourself?',
       'How do you want to leave?',
-      'When do you want to get your things?',
       'Do you want to go quietly?',
       'What shall I tell clients?',
       'Should I send an email round?',
       'How do you want to handle the announcement?',
-      'Do you want to go back to your desk?',
       'Who should hear first in the office?',
       'What message for the team?',
       'Would you like a send-off?',
@@ -768,16 +823,16 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'I can’t think about the office yet. Quietly, if it comes to it.',
-          'No announcement while I’m in the building. That’s as far as I’ve got.',
+          'I can’t face the office yet. If it comes to it, I’ll go quietly and you tell them after.',
+          'No goodbyes, and no announcement while I’m in the building. That’s as far as I’ve got.',
         ],
       },
       {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'Tell them after I’ve gone. Just say I’ve left, and that I said thanks.',
-          'Quietly. I’ll get my things while they’re at lunch.',
+          'I’ll skip the goodbyes. Tell people after I’ve gone, and say I said thanks.',
+          'I’d like to go quietly. You tell them once I’ve left, and keep it short.',
         ],
       },
     ],
@@ -861,6 +916,156 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', emotion: 'resigned', text: 'I’d have done the same. Probably less well.' },
+    ],
+  },
+  offerCall: {
+    kind: 'probe',
+    emotion: 'withdrawn',
+    patterns: [],
+    expectedWhen: 'played:cuePhone',
+    examples: [
+      'Do you need to take that call?',
+      'Do you want to answer that?',
+      'Would you like to ring her back?',
+      'Do you want to call your wife?',
+      'Do you need to get that?',
+      'Take it if you need to',
+      'Shall I step out so you can phone her?',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'Not now. She’d hear it in my voice, and I’d have a lot of explaining to do.',
+          'I can’t speak to her yet. I wouldn’t know where to begin.',
+        ],
+      },
+      { when: 'disclosed', text: 'Not over the phone. I owe her this one face to face.' },
+    ],
+  },
+  offerToTellWife: {
+    kind: 'question',
+    emotion: 'thoughtful',
+    patterns: [],
+    expectedWhen: 'disclosed',
+    examples: [
+      'Do you want me to speak to Claire?',
+      'Would it help if I called your wife?',
+      'Shall I explain it to her myself?',
+      'I could talk to her for you',
+      'Want me to be there when you tell her?',
+      'Should I ring your wife for you?',
+    ],
+    lines: ['Kind of you, but no. She has to hear it from me.', 'No. That’s one call I can’t hand over.'],
+  },
+  askBelongings: {
+    kind: 'question',
+    emotion: 'withdrawn',
+    patterns: ['your_things|your_stuff|belongings|your_desk want|rather|prefer|like|shall #question'],
+    expectedWhen: 'core',
+    examples: [
+      'When do you want to get your things?',
+      'Do you want to go back to your desk?',
+      'Do you want to pack up now or after everyone’s gone?',
+      'Shall we send your things on?',
+      'Would you like a hand clearing your desk?',
+      'Do you want me to fetch your stuff?',
+      'Is there anything you need from your desk?',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: 'I can’t think about my desk yet. Later, when there’s nobody about to watch.',
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'I’ll get my things myself, later on, when the office is quiet. It’s only one box.',
+          'Later, once the floor’s emptied. I’d rather pack without an audience.',
+        ],
+      },
+    ],
+  },
+  askIdeas: {
+    kind: 'question',
+    emotion: 'hopeful',
+    patterns: [],
+    expectedWhen: '!core',
+    examples: [
+      'What are your ideas?',
+      'Tell me about your ideas',
+      'What have you got in mind for next quarter?',
+      'Go on, show me what you’ve brought',
+      'What do you mean by turning a corner?',
+      'Talk me through your plan for next quarter',
+      'What would you propose?',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'More calls, earlier starts and a proper push on renewals. Last month was my best of the three.',
+          'Mornings on new business, afternoons on renewals. I think it’s starting to bite.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: 'It hardly matters now. It’s all on the pad, if anyone wants it.',
+      },
+    ],
+  },
+  askAreWeDone: {
+    kind: 'question',
+    emotion: 'guarded',
+    patterns: [],
+    expectedWhen: 'core',
+    examples: [
+      'Are we done?',
+      'Anything else?',
+      'Is that all?',
+      'Are you finished?',
+      'Can we wrap this up?',
+      'Is that everything?',
+    ],
+    lines: [
+      { when: '!core', emotion: 'puzzled', text: 'You tell me. I still don’t know why I’m here.' },
+      {
+        when: 'core !yielded|conceded',
+        text: ['I’m not quite finished, no.', 'Nearly. Bear with me a minute longer.'],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: ['That’s all from me.', 'There’s nothing more I need to ask.'],
+      },
+      { when: 'conceded', emotion: 'relieved', text: 'I’ve got what I came for.' },
+    ],
+  },
+  practicalAgenda: {
+    kind: 'question',
+    emotion: 'withdrawn',
+    patterns: [],
+    expectedWhen: 'core',
+    examples: [
+      'Shall I tell you what happens next?',
+      'Can we talk about the practical side?',
+      'Want me to go through the details?',
+      'May I take you through the next steps?',
+      'Let me explain what happens now',
+      'I’d like to cover your pay and the next steps',
+      'Can we move on to the arrangements?',
+    ],
+    lines: [
+      {
+        when: 'core !conceded !now:severancePay|now:hrMeeting|now:paperwork|now:returnEquipment',
+        next: 'none',
+        text: [
+          'Go on, then. Take me through it, and I’ll try to keep up.',
+          '[He finds a clean page.] All right. Tell me how it works.',
+        ],
+      },
     ],
   },
 };

@@ -10,6 +10,49 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         '[The patter stops.] They don’t know at home. I never told them about the plan. Claire, my wife, thinks I’m having a good year, because that’s what I sold her.',
         'Cards on the table. I haven’t told my family there was a plan. Ninety days, and not a word to my wife. Now Claire gets the last page without ever hearing the first.',
       ],
+      asks: 'awaitResponse',
+    },
+    {
+      when: 'now:askWhyHidden',
+      emotion: 'embarrassed',
+      text: 'Pride. I thought I’d pass it and never have to say. So my wife doesn’t know there was a plan, nor the kids. Three months I’ve told Claire work’s fine.',
+      asks: 'awaitResponse',
+    },
+    {
+      when: 'now:askReaction',
+      emotion: 'embarrassed',
+      text: 'She’ll be floored, because she knows nothing. I never told my family about the plan. Three months I’ve gone home and told Claire work’s fine.',
+      asks: 'awaitResponse',
+    },
+    {
+      when: 'now:askHowTell',
+      emotion: 'embarrassed',
+      text: 'I don’t know where to start, because I never told my family there was a plan. Claire thinks I’m having a good year. I’ve three months to own up to first.',
+      asks: 'awaitResponse',
+    },
+    {
+      when: 'now:probeWorry said:guessSecret !now:guessSecret',
+      emotion: 'embarrassed',
+      text: 'It’s Claire’s face, when she finds out. I never told my family about the plan, not a word. Three months I’ve gone home and said work’s fine.',
+      asks: 'awaitResponse',
+    },
+    {
+      when: 'now:probeFeeling !now:guessSecret|now:probeWorry|now:probeHome',
+      emotion: 'embarrassed',
+      text: 'Ashamed, if you want the truth. I never told my family I was on a plan. Claire, my wife, thinks I’m having a good year.',
+      asks: 'awaitResponse',
+    },
+    {
+      when: 'now:offerCall',
+      emotion: 'embarrassed',
+      text: 'I can’t talk to her. She doesn’t know there was a plan. None of my family do. Three months I’ve told Claire that work’s fine.',
+      asks: 'awaitResponse',
+    },
+    {
+      when: 'now:severancePay|word:eightWeeks !now:guessSecret',
+      emotion: 'embarrassed',
+      text: 'The money helps, but it’s not that. I never told my family I was on a plan. Claire, my wife, thinks I’m having a good year.',
+      asks: 'awaitResponse',
     },
   ],
   yielding: [
@@ -18,7 +61,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         '[He closes his pad.] All right. I’ve nothing left to offer. I’m leaving, and that’s that.',
         '[A long breath.] I’ll stop selling. The job’s gone, and I accept it.',
-        'Well. No deal, then. I’m going, and I won’t ask again.',
+        '[He lets out a breath.] No deal, then. I’m going, and I won’t ask again.',
         '[He caps his pen.] That’s me out of pitches. I accept I’ve lost the job.',
       ],
     },
@@ -30,15 +73,47 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         '[A long breath.] I’ll stop. The job’s gone, and stalling won’t make home any easier.',
       ],
     },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: [
+        '[He shuts his pad.] I’ll go. I wouldn’t want to stay, after this.',
+        '[Flatly.] You’ve won. I’m leaving, and I’ll not ask you for anything.',
+      ],
+    },
+    {
+      when: 'disclosed now:adviseHonesty|now:suggestWords|now:askHowTell',
+      emotion: 'resigned',
+      text: [
+        '[He closes his pad.] And I’ll stop haggling. The job’s gone, I accept that.',
+        '[A long breath.] No more stalling, then. I’ve lost the job, and that’s that.',
+      ],
+    },
   ],
   readBack: [
     {
+      when: '!everOffended',
       emotion: 'resigned',
       text: [
-        'So, to confirm the order: {terms}. I’d better go and wash my face.',
+        '[He checks his pad.] So, to confirm the order: {terms}.',
         'Let me read it back: {terms}. Well. That’s six years.',
-        'So {terms}. [He stands, and offers his hand.]',
         'I’ve got it, then: {terms}. At least you told me yourself.',
+      ],
+    },
+    {
+      when: '!everOffended act:closing',
+      emotion: 'resigned',
+      text: [
+        'So {terms}. [He stands, and offers his hand.] Thanks for telling me yourself.',
+        '[He gets up.] Right: {terms}. Look after the place.',
+      ],
+    },
+    {
+      when: 'everOffended',
+      emotion: 'withdrawn',
+      text: [
+        'So {terms}. I’d have liked it done differently.',
+        'For the record: {terms}. There’s no more to say.',
       ],
     },
   ],
@@ -46,9 +121,17 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'relieved',
       text: [
-        'I’ll get back on the phones before you change your mind. See you tomorrow.',
-        'I’m going back to my desk, then. My desk. You won’t regret this.',
-        'Never talk past the sale. I’ll see you in the morning.',
+        'I’ll take it there’s hope, and get back on the phones.',
+        'I’ll go back to my desk and carry on until I hear otherwise.',
+        'I’ll quit while I’m ahead, and go and make some calls.',
+      ],
+    },
+    {
+      when: 'yes',
+      emotion: 'relieved',
+      text: [
+        'I’ll get back on the phones. You won’t regret this.',
+        'Never talk past the sale. I’ll be at my desk.',
       ],
     },
   ],
@@ -56,7 +139,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     '[Cutting in.]',
     '[Leaning forward, over you.]',
     '[Before you can finish.]',
-    '[Jumping in.] Sorry.',
+    '[Jumping in ahead of you.]',
     '[Holding up a hand.]',
   ],
   concession: [
@@ -67,9 +150,21 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'That’s movement. I’ll take it, and thank you.',
         'Then it’s not over. I knew we could do business.',
         'I’m calling that a reprieve.',
-        'Better and better. You won’t be sorry.',
-        'Good. I’ll hold you to that.',
       ],
+    },
+    {
+      when: 'conceded after:escalateHr|after:escalateQuarter|after:escalateWriting',
+      emotion: 'hopeful',
+      text: [
+        'That’ll do me for now. Thank you.',
+        'I can work with that.',
+        'Good enough. I’ve built whole quarters on less.',
+      ],
+    },
+    {
+      when: 'conceded concluded',
+      emotion: 'relieved',
+      text: ['Thank you. You won’t be sorry.', 'That’s all I could ask for. I’ll get cracking.'],
     },
   ],
   concessionCheck: [
@@ -82,6 +177,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Is that a chance you’re offering me?',
         'So I could still stay? Is that it?',
       ],
+    },
+    {
+      when: 'after:confirmChance',
+      emotion: 'relieved',
+      text: 'Then I’ll settle for that, and gladly. Shall we shake on it?',
     },
   ],
   concessionDenied: [
@@ -97,13 +197,27 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   retraction: [
     {
+      when: 'now:finalDecision|now:takeBack|now:dismiss|now:lastDay',
       emotion: 'hurt',
       text: [
         'So it’s off again. I wish you’d never let me hope.',
-        'You gave me a chance and now you’ve had it back. That’s worse than a straight no.',
-        '[He sags.] Back where we started, then. I’m out.',
-        'Right. So that wasn’t a real offer.',
+        'I thought I had a chance there. That’s worse than a straight no.',
+        '[He sags.] Back where we started, then. I’d let myself believe it.',
       ],
+    },
+    {
+      when: '!now:finalDecision|now:takeBack|now:dismiss|now:lastDay',
+      emotion: 'anxious',
+      asks: 'confirmChance',
+      text: [
+        'All right, I’m asking too much. But have I still got a chance here?',
+        'I got ahead of myself there. Is there still a chance for me, though?',
+      ],
+    },
+    {
+      when: '!now:finalDecision|now:takeBack|now:dismiss|now:lastDay played:confirmChance',
+      emotion: 'hurt',
+      text: 'Ah. I’d taken it for more than it was.',
     },
   ],
   attack: [
@@ -120,12 +234,28 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'offendedTwice',
       emotion: 'angry',
       text: [
-        'That’s another one. I want someone from HR in here.',
+        '[He reddens.] That’s uncalled for. I want someone from HR in here.',
         'I’m writing these down, you know.',
         '[He folds his arms.] I’ve nothing to say while you talk like that.',
         'Keep going. It’ll all be in my complaint.',
         'You’re enjoying this. I never had you down as that sort.',
         'Either be civil or put it in a letter.',
+      ],
+    },
+    {
+      when: 'core now:severancePay|now:hrMeeting',
+      emotion: 'angry',
+      text: [
+        'I’ve got the arrangements. The rest I could have done without.',
+        'I’ll take what I’m owed and I’ll see HR. They’ll hear how you spoke to me.',
+      ],
+    },
+    {
+      when: 'core offendedTwice now:severancePay|now:hrMeeting',
+      emotion: 'angry',
+      text: [
+        '[He writes it down.] I’ve noted the arrangements. I’ve noted the abuse as well.',
+        'Oh, I’ll be seeing HR. I’ve plenty to tell them now.',
       ],
     },
   ],
@@ -134,7 +264,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'hurt',
       text: [
         'You might at least pretend it matters.',
-        'That’s brisk. It’s my living we’re discussing.',
+        'That’s brisk. It’s my living we’re discussing here.',
         'I’m an item on your list today, I can see that.',
         'Well, that’s me told.',
       ],
@@ -148,7 +278,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'All right. It’s a rotten meeting for both of us.',
         'Apology taken. It stung, mind.',
         'Thank you. Let’s both keep it civil.',
-        'Fine. I’ve said things I regretted in meetings too.',
+        'I’ll take the apology. It doesn’t make the rest any easier.',
       ],
     },
   ],
@@ -205,7 +335,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'core',
+      when: 'core !conceded',
       emotion: 'withdrawn',
       text: [
         '[He stares at his pad for a while.] Sorry. I’m not usually short of words.',
@@ -216,12 +346,17 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'disclosed',
+      when: 'disclosed !conceded',
       emotion: 'withdrawn',
       text: [
         '[He turns his wedding ring.] She’ll be on her break about now.',
         '[He sits quietly.] It’s restful, not pretending.',
       ],
+    },
+    {
+      when: 'conceded',
+      emotion: 'relieved',
+      text: '[He gets his breath back.] Thanks. That was a close one.',
     },
   ],
   offTopic: [
@@ -255,7 +390,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded',
       text: [
         'Sorry, I’m gabbling. I’m trying to find some way of staying.',
         'Put simply, I don’t want to lose this job.',
@@ -269,23 +404,107 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Only that I’ve understood, and I won’t fight it.',
       ],
     },
+    {
+      when: 'conceded',
+      emotion: 'hopeful',
+      text: 'I only mean that I heard a chance, and I’d like to pin it down.',
+    },
+    {
+      when: 'core !disclosed|conceded afterCue',
+      emotion: 'withdrawn',
+      next: 'none',
+      text: 'Thinking aloud. It’s to do with home, and what they’re expecting.',
+    },
   ],
   openQuestion: [
-    'I couldn’t tell you just now. My head’s all over the place.',
-    'Ask me tomorrow and I might have an answer.',
-    'I’ve usually got an answer for everything. Not that, not today.',
-    'I’d have to think, and thinking’s not going well.',
+    {
+      when: '!core',
+      emotion: 'guarded',
+      text: [
+        'That depends rather on what you’ve called me in to say.',
+        'I’ll give you chapter and verse, once I know where I stand.',
+      ],
+    },
+    {
+      when: 'core !yielded|conceded',
+      text: [
+        '[He starts to answer, and stops.] All I can think is that I need this job.',
+        'I keep trying to think about that, and all I hear is ‘you’re out’.',
+        'Give me a second on that one. I’m still reeling.',
+      ],
+    },
+    {
+      when: 'core disclosed !conceded',
+      text: [
+        '[He thinks.] Every answer I start ends up at Claire, and tonight.',
+        'I’ll be able to think about that once I’ve got tonight over with.',
+      ],
+    },
+    {
+      when: 'yielded',
+      emotion: 'resigned',
+      text: [
+        'Let me get through today first. I’ll keep everything as simple as I can.',
+        'One thing at a time, I think. I’ll work that out once it’s sunk in.',
+      ],
+    },
+    {
+      when: 'conceded',
+      emotion: 'hopeful',
+      text: [
+        'Leave that with me. You’ll have a proper answer by the morning.',
+        'However you want to play it, I’ll fit in.',
+      ],
+    },
+    {
+      when: 'offended',
+      emotion: 'angry',
+      text: ['I’m not inclined to answer questions, after that.', 'You don’t really want an answer to that.'],
+    },
   ],
   closedQuestion: [
-    'I honestly couldn’t say, this minute.',
-    'I’d only be guessing, the state I’m in.',
-    'I’m not sure of anything much this morning.',
-    'Don’t hold me to an answer on that today.',
+    {
+      when: '!core',
+      emotion: 'guarded',
+      text: [
+        'That depends on what’s coming next.',
+        'Tell me why I’m here, and I’ll answer anything you like.',
+      ],
+    },
+    {
+      when: 'core !yielded|conceded',
+      text: [
+        '[He hesitates.] Ask me when the room’s stopped spinning.',
+        'I’ll come back to that. I’m still stuck on losing the job.',
+        'Don’t hold me to an answer on that just yet.',
+      ],
+    },
+    {
+      when: 'yielded',
+      emotion: 'resigned',
+      text: [
+        'Let me see how I am after lunch, and I’ll tell you.',
+        'I’ll let you know before I go. It’s a lot at once.',
+      ],
+    },
+    {
+      when: 'conceded',
+      emotion: 'hopeful',
+      text: [
+        'Whatever keeps me here, you can count on.',
+        'You set the terms. I’m in no position to quibble.',
+      ],
+    },
+    {
+      when: 'offended',
+      emotion: 'angry',
+      text: ['I’ll save my answers for HR.', 'I’m not going to dignify that.'],
+    },
   ],
   agreementCheck: [
     { when: '!core', emotion: 'puzzled', text: 'I’m not sure yet what I’d be agreeing to.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded',
       text: [
         'I follow it. I can’t say I’m ready to sign.',
         'I hear you. That’s not the same as being all right with it.',
@@ -297,21 +516,30 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'resigned',
       text: [
         'Yes. Understood.',
-        'Yes. You’ll get no more argument from me.',
+        'You’ll get no more argument from me.',
         'That’s all right with me, as far as any of it is.',
       ],
     },
+    {
+      when: 'conceded',
+      emotion: 'relieved',
+      text: [
+        'That suits me. Anything that isn’t the door suits me.',
+        'More than all right, from where I’m sitting.',
+      ],
+    },
+    { when: 'offended', emotion: 'angry', text: 'I’ve understood you. Don’t ask me to approve.' },
   ],
   empathy: [
     { when: '!core', emotion: 'guarded', text: 'That’s a very gentle voice you’re using. It’s worrying me.' },
     {
-      when: 'core',
+      when: 'core !conceded',
       emotion: 'hurt',
       text: [
-        'Thanks. It helps a bit that you can see it.',
+        '[He nods.] It helps a bit, being heard.',
         '[He swallows.] Don’t be too kind, or I’ll go to pieces.',
-        'It’s not my best day, no.',
-        'I appreciate that. I do.',
+        'It’s not my best day, I’ll admit.',
+        'I appreciate the thought. I do.',
       ],
     },
     {
@@ -322,21 +550,27 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Thanks. I’d expected you to think I was a fool.',
       ],
     },
+    { when: 'core !disclosed|conceded afterCue', text: '[He nods.] It’s going to be a long evening.' },
+    {
+      when: 'conceded',
+      emotion: 'relieved',
+      text: ['You’ve been very understanding. I shan’t forget it.', 'I knew you’d hear me out.'],
+    },
   ],
   reflection: [
     'That’s about the size of it.',
-    'You’d have made a decent account manager, listening like that.',
     'More or less, yes. It sounds starker when you say it.',
     {
       when: 'afterDisclosure',
       emotion: 'embarrassed',
       text: 'That’s it. They think everything’s fine, because I told them so.',
     },
+    'You’ve been listening, I’ll give you that.',
   ],
   reassurance: [
     { when: '!core', emotion: 'guarded', text: 'I’d feel more reassured if I knew what about.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded',
       text: ['I’d like to believe that. It’s hard to from here.', 'Kindly meant, I know.'],
     },
     { when: 'afterDisclosure', text: 'I hope you’re right. It doesn’t feel that way yet.' },
@@ -344,25 +578,41 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'yielded',
       text: ['Thanks. I’ll try and hang on to that.', 'I expect I’ll see it that way eventually.'],
     },
-    { when: 'concluded', text: 'I’ll manage. I generally do.' },
+    { when: 'concluded !conceded', text: 'I’ll manage. I generally do.' },
+    {
+      when: 'conceded',
+      emotion: 'relieved',
+      text: ['That’s a weight off. Thank you.', 'I’ll try not to fret, then.'],
+    },
+    { when: 'offended', emotion: 'guarded', text: 'It’s a bit late to be soothing.' },
   ],
   thanks: [
     { when: '!core', text: 'No trouble at all.' },
     {
-      when: 'core !yielded',
-      text: ['Don’t thank me yet. I haven’t gone quietly.', 'Well. Manners cost nothing, I suppose.'],
+      when: 'core !yielded !conceded',
+      text: [
+        '[He nods stiffly.] I’m not sure I’ve earned any thanks.',
+        'Well. Manners cost nothing, I suppose.',
+      ],
     },
     { when: 'afterDisclosure', text: 'It had to come out to somebody.' },
     {
       when: 'yielded',
       text: ['That’s all right. It can’t have been much fun for you.', 'Thanks for doing it to my face.'],
     },
-    { when: 'concluded', text: 'And you. Look after my clients.' },
+    { when: 'concluded !conceded', text: 'That’s all right. Look after my clients.' },
+    { when: 'conceded', emotion: 'relieved', text: 'No, thank you. I mean it.' },
+    {
+      when: 'conceded concluded',
+      emotion: 'relieved',
+      text: 'The thanks are all mine. You’ll see it in the figures.',
+    },
+    { when: 'offended', emotion: 'angry', text: '[He doesn’t return the thanks.]' },
   ],
   praise: [
     { when: '!core', emotion: 'hopeful', text: 'That’s nice to hear. I was braced for worse.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded',
       emotion: 'hurt',
       text: [
         'Kind words. They’d make a good case for keeping me.',
@@ -377,26 +627,40 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'That’s good of you. I needed one of those today.',
       ],
     },
+    { when: 'conceded', emotion: 'pleased', text: 'Good of you to say. I’ll live up to it.' },
+    { when: 'offended', emotion: 'guarded', text: 'That’s not what you were saying a minute ago.' },
   ],
   apology: [
     { when: '!core', emotion: 'anxious', text: 'You’re apologising, and I don’t know what for yet.' },
     {
-      when: 'core',
+      when: 'core !conceded',
       emotion: 'hurt',
       text: [
         'I know you’re sorry. So am I.',
-        'I believe you are. It doesn’t make it any smaller.',
-        'Sorry. Yes. There’s a lot of that about.',
+        'I believe you’re sorry. It doesn’t make it any smaller.',
+        'Sorry’s decent of you. It’s not a job, though.',
       ],
     },
     { when: 'afterDisclosure', text: 'Not your doing, that part. I managed it all by myself.' },
-    { when: 'yielded', emotion: 'resigned', text: 'I know you are. No hard feelings, or not many.' },
+    {
+      when: 'yielded',
+      emotion: 'resigned',
+      text: 'No need to keep apologising. No hard feelings, or not many.',
+    },
+    { when: 'yielded', emotion: 'resigned', text: 'I’m sorry too. I’d have liked it to end differently.' },
+    {
+      when: 'conceded',
+      emotion: 'relieved',
+      text: [
+        'No need to apologise. You gave me a fright, that’s all.',
+        'Forget it. What matters is you’ve listened.',
+      ],
+    },
   ],
   ownership: [
-    'You’re not passing the buck. I respect that.',
-    'That’s square dealing, at least.',
-    'Not many would own up to that.',
-    'Well, you’ve put your name to it.',
+    'That’s straight of you, at least.',
+    'Well, you’re not passing the buck.',
+    'I’d sooner have it honest, so thank you for that.',
   ],
   agenda: [
     {
@@ -409,60 +673,94 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   refusal: [
     { when: '!core', emotion: 'guarded', text: 'That’s a no to something. I’m not sure what yet.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded',
       emotion: 'anxious',
       text: [
         'No sale, then.',
-        'No. Right. I’ve had a few of those in my time.',
+        'That’s a no, then. I’ve had a few of those in my time.',
         'You’re a hard sell today.',
         'Nothing doing. I see.',
-        'You didn’t even blink.',
       ],
     },
-    { when: 'yielded', emotion: 'resigned', text: ['No. I know.', 'Understood. The pitch is over.'] },
+    { when: 'yielded', emotion: 'resigned', text: ['No. I know.', 'Understood. I shan’t push it.'] },
+    { when: 'conceded', emotion: 'guarded', text: 'Fair enough. I’ll not push for more than I’ve got.' },
+    {
+      when: 'core offended',
+      emotion: 'angry',
+      text: ['No. I didn’t expect anything else from you.', '[His mouth tightens.] That’s a no, then.'],
+    },
   ],
   consequence: [
     {
+      when: '!conceded',
       emotion: 'guarded',
       text: [
-        'So it happens whichever way I play it.',
-        'Understood. I’m not out to make a scene.',
-        'That’s clear enough. I’ll mind my step.',
-        'I see how it goes if I dig in.',
+        'I see how it goes from here.',
+        'That’s clear enough. I’m not out to make a scene.',
+        'You’ve spelled that out, all right.',
+      ],
+    },
+    {
+      when: 'conceded',
+      emotion: 'hopeful',
+      text: [
+        'I know what’s riding on it. I won’t need telling twice.',
+        'Those are the stakes. I understand.',
       ],
     },
   ],
   redirect: [
-    'Sorry. I talk when I’m rattled.',
     'All right. Back to the matter in hand.',
-    'I’m running on, I know.',
-    'Point taken. It’s your meeting.',
+    'Go on, then. It’s your meeting.',
+    'Sorry. My mind’s jumping about.',
+    { when: 'offended', emotion: 'guarded', text: 'Get on with it, then. I’m not stopping you.' },
   ],
   request: [
-    { when: '!core', text: 'If you like. You’re the boss.' },
+    { when: '!core', emotion: 'guarded', text: 'You’re the boss. I’m all ears.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded|conceded',
       text: [
-        'I’ll try. I’m not at my most cooperative just now.',
+        'I hear what you’re asking. I’m a few steps behind you.',
         'Give me a moment with that. I’m still catching up.',
       ],
     },
     {
       when: 'yielded',
       emotion: 'resigned',
-      text: ['I can do that.', 'Yes, all right. Whatever’s simplest.'],
+      text: ['[He makes a note.] I shan’t make things difficult.', 'Right. I’ve made a note of it.'],
     },
-    { when: 'concluded', text: 'Consider it done. Last job.' },
+    { when: 'concluded !conceded', text: '[He adds it to his pad.] Noted. Last job.' },
+    {
+      when: 'conceded',
+      emotion: 'hopeful',
+      text: ['Understood. I’m not about to let you down now.', 'You’ll have no trouble from me.'],
+    },
+    {
+      when: 'offended',
+      emotion: 'angry',
+      text: ['You might try asking civilly.', 'I’ve had my orders, then.'],
+    },
   ],
   advice: [
-    'That’s probably sound. I’m not up to acting on it yet.',
-    'I’d say the same to anyone else in this chair.',
-    { when: 'yielded', text: ['That’s sensible. I’ll do that.', 'I’ll bear it in mind. Thanks.'] },
+    {
+      when: '!conceded',
+      text: [
+        'That’s probably sound. I’m not up to acting on it yet.',
+        'That’s easier said from your side of the desk, but I hear it.',
+      ],
+    },
+    { when: 'yielded', text: ['That sounds sensible. I’ll think it over.', 'I’ll bear it in mind. Thanks.'] },
+    {
+      when: 'conceded',
+      emotion: 'hopeful',
+      text: 'I’ll take any advice going, now I’ve a chance to use it.',
+    },
+    { when: 'offended', emotion: 'angry', text: 'I’ll do without your advice, thank you.' },
   ],
   offer: [
     { when: '!core', emotion: 'guarded', text: 'That’s kind. I didn’t know I needed help yet.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded',
       text: [
         'That’s decent of you. It’s not the offer I was after, but it’s decent.',
         'I might take you up on that. I can’t think that far yet.',
@@ -471,13 +769,19 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'yielded',
       emotion: 'warm',
-      text: ['Thanks. I’m in no position to turn down help.', 'I’d be glad of that.'],
+      text: ['Thanks. I’m in no position to turn down help.', 'That’s considerate. Thank you.'],
     },
+    {
+      when: 'conceded',
+      emotion: 'hopeful',
+      text: 'That’s good of you. I’ll take all the backing I can get.',
+    },
+    { when: 'offended', emotion: 'guarded', text: 'It’s late in the day to be helpful.' },
   ],
   nextStep: [
     { when: '!core', emotion: 'puzzled', text: 'You’re on to arrangements, and I’ve missed the headline.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded',
       text: [
         'You’ve got it all mapped out. I’m still a few steps behind.',
         'That’s the process, I suppose. It’s moving very fast.',
@@ -486,9 +790,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'yielded',
       emotion: 'resigned',
-      text: ['Right. I’ll go along with that.', 'Fine. One thing after another.'],
+      text: ['[He writes it down.] Right. I’ve got that.', 'Fine. One thing after another.'],
     },
-    { when: 'concluded', text: 'Yes. I’ve got it on my pad.' },
+    { when: 'concluded !conceded', text: 'Yes. I’ve got it on my pad.' },
+    {
+      when: 'conceded',
+      emotion: 'hopeful',
+      text: ['Right you are. Whenever you’re ready.', 'I’ll be ready. You won’t have to chase me.'],
+    },
+    { when: 'offended', emotion: 'guarded', text: 'I’ll follow the process. I hope you do.' },
   ],
   hedge: [
     {
@@ -500,19 +810,30 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'That’s very woolly, if you don’t mind my saying.',
       ],
     },
+    { when: 'yielded', text: 'It’s all right. HR can fill in whatever’s left.' },
     {
-      when: 'core !yielded',
-      emotion: 'hopeful',
+      when: 'core !yielded|conceded !word:family|word:money|word:authority|word:deal !holds !after:oneMonth|after:bigDeal|after:payCut|after:otherDesk|after:untilFriday|after:whoseCall|after:somethingToTell',
+      emotion: 'guarded',
       text: [
-        'You don’t sound certain. I can work with uncertain.',
-        'I hear a wobble. In my trade that’s an opening.',
-        'That’s vaguer than you were a minute ago.',
+        'You’re finding this hard to say. I’m finding it hard to hear.',
+        'You don’t sound very comfortable with any of this.',
+        'That’s a lot of ums and ahs for a man’s job.',
       ],
     },
-    { when: 'yielded', text: 'Don’t go vague on me now. I’d only just got it straight.' },
+    {
+      when: 'core !yielded|conceded afterCue|afterDisclosure !word:family|word:money|word:authority|word:deal !holds',
+      emotion: 'withdrawn',
+      text: 'I’ve put you in an awkward spot, I know. It’s tonight I can’t stop thinking about.',
+    },
+    {
+      when: 'conceded',
+      emotion: 'hopeful',
+      text: ['That’s not a no, and I’ll take anything that’s not a no.', 'I can live with a maybe.'],
+    },
   ],
   retreat: [
     {
+      when: '!yielded',
       emotion: 'hopeful',
       text: [
         'If you’re that sorry you raised it, we could always forget you did.',
@@ -520,6 +841,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'No harm done. We can drop it whenever you like.',
         'You’re backing off. I shan’t stop you.',
       ],
+    },
+    { when: 'yielded', emotion: 'resigned', text: 'It’s said now. Don’t take it back on my account.' },
+    {
+      when: 'conceded',
+      emotion: 'relieved',
+      text: 'No harm done. You gave me a fright, but we’ve got somewhere.',
     },
   ],
   blameShift: [
@@ -529,19 +856,19 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'So it’s coming from somewhere else. Then there’s someone else to persuade.',
         'That sounds like their decision more than yours.',
-        'If it’s only the system talking, systems make exceptions.',
+        'If it’s other people’s doing, other people can make exceptions.',
       ],
     },
     { when: 'yielded', emotion: 'hurt', text: 'I’d rather you didn’t hide behind them, not now.' },
   ],
   agreement: [
-    { when: '!core', text: 'Right. Good.' },
+    { when: '!core', text: '[He nods, and waits for the rest.]' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded',
       text: [
-        'Well, we agree on that much.',
-        'Right. At least that’s a straight answer.',
-        '[He nods slowly.] I thought so.',
+        '[He nods.] Well. That’s something.',
+        'Right. [He turns his pen over.]',
+        '[He nods slowly.] Right, then.',
       ],
     },
     {
@@ -549,12 +876,17 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'resigned',
       text: ['Right. That’s that, then.', 'Good. Well, not good. You know.'],
     },
-    { when: 'concluded', text: 'That’s us, then.' },
+    { when: 'concluded !conceded', text: 'That’s us, then.' },
+    {
+      when: 'conceded',
+      emotion: 'relieved',
+      text: ['Good. We understand each other.', 'Grand. That’s a load off.'],
+    },
   ],
   backchannel: [
-    { when: '!core', text: ['[He waits for the rest.]', 'You’re not giving much away.'] },
+    { when: '!core', text: ['[He waits for the rest.]', 'You’re playing this one close to your chest.'] },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded',
       text: [
         '[He searches your face.]',
         'You’ve gone quiet on me.',
@@ -562,7 +894,13 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     { when: 'yielded', emotion: 'resigned', text: ['[He nods.] Yes. Well.', '[He squares up his papers.]'] },
-    { when: 'concluded', text: ['[He pushes his chair in.]', 'Well. There we are.'] },
+    { when: 'concluded !conceded', text: ['[He pushes his chair in.]', 'Well. There we are.'] },
+    {
+      when: 'conceded',
+      emotion: 'relieved',
+      text: ['[He smiles for the first time.]', '[He’s already reaching for his call list.]'],
+    },
+    { when: 'offended', emotion: 'angry', text: '[He stares back at you.]' },
   ],
   greeting: [
     {
@@ -586,7 +924,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'anxious',
       text: [
         'Wait, don’t wrap up. Please. I haven’t got my head round it.',
-        'That’s it? Six years, and I’m shown the door in five minutes.',
+        'Six years, and I’m shown the door in five minutes.',
         'Don’t stand up yet. I’m not ready to go out there.',
         'Hold on. You may be finished, but I’m not there yet.',
       ],
@@ -597,12 +935,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['Right. Thanks for telling me yourself.', 'Cheerio, then. Mind how you go.'],
     },
     {
-      when: 'concluded',
+      when: 'concluded !conceded|offended',
       emotion: 'resigned',
       text: [
         'All the best. I mean that.',
         '[He nods from the doorway.] Cheerio.',
-        'You too. Look after the place.',
+        'Thanks. Mind how you go, and be good to my clients.',
       ],
     },
     {
@@ -618,84 +956,132 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'angry',
       text: ['[He leaves without offering his hand.]', 'I’ll see myself out. HR will hear how this went.'],
     },
+    {
+      when: 'concluded disclosed !conceded|offended',
+      emotion: 'resigned',
+      text: 'Thanks. I’ve a hard conversation to have, and I’ll have it. Cheerio.',
+    },
+    {
+      when: 'concluded conceded',
+      emotion: 'relieved',
+      text: ['Thanks, boss. I’ll be in early tomorrow.', 'Speak soon. I’ll be on the phones if you want me.'],
+    },
   ],
   topicWord: [
     {
-      when: 'word:plan',
+      when: 'word:plan !conceded|offended',
       text: [
         'That plan’s been the first thing in my head every morning.',
         'I’ve lived with that plan for ninety days.',
       ],
     },
     {
-      when: 'word:target',
+      when: 'word:target !conceded|offended',
       text: [
         'I see those figures when I shut my eyes.',
         'Targets. Thirty years I’ve been chasing one or another.',
       ],
     },
     {
-      when: 'word:deal',
-      text: ['I’ve put five months into Hartwell.', 'There’s always one deal that’s nearly there.'],
+      when: 'word:deal !conceded|offended',
+      text: ['I’ve put months into that pipeline.', 'There’s always one deal that’s nearly there.'],
     },
     {
-      when: 'word:family !disclosed',
+      when: 'word:family !disclosed !conceded|offended',
       text: ['Home’s the bit I can’t think about.', '[He looks down at his wedding ring.]'],
     },
     {
-      when: 'word:family disclosed',
+      when: 'word:family disclosed !conceded|offended',
       text: ['It all comes back to Claire and the kids.', 'I keep picturing the three of them at the table.'],
     },
     {
-      when: 'word:service',
+      when: 'word:service !conceded|offended',
       text: [
         'Six years. I’ve had the same desk for all of them.',
         'It’s the longest I’ve stayed anywhere, this.',
       ],
     },
     {
-      when: 'word:money',
+      when: 'word:money !conceded|offended',
       text: ['Money’s going to be on my mind a good deal.', 'It all ends up at the mortgage.'],
     },
     {
-      when: 'word:authority',
-      text: ['I’ve never had much to do with that lot.', 'I’m just a file to them, I expect.'],
+      when: 'word:authority !conceded|offended',
+      text: [
+        'It’s strange to think of it all being discussed without me.',
+        'I’m a file on somebody’s desk now, I expect.',
+      ],
     },
     {
-      when: 'word:client',
+      when: 'word:client !conceded|offended',
       text: [
         'The clients were always the part I was good at.',
         'Some of those clients send me Christmas cards.',
       ],
     },
     {
-      when: 'word:team',
+      when: 'word:team !conceded|offended',
       text: ['They’re a good bunch out there.', 'I don’t know how I’ll look the team in the eye.'],
     },
-    { when: 'word:jobHunt', text: 'I haven’t been on that side of an interview in years.' },
-    { when: 'word:moreTime !yielded', text: 'Time’s the one thing I’m short of.' },
-    { when: 'word:today core', text: 'It’s going to be a long day.' },
+    {
+      when: 'word:jobHunt !conceded|offended',
+      text: 'I haven’t been on that side of an interview in years.',
+    },
+    { when: 'word:moreTime !yielded !conceded|offended', text: 'Time’s the one thing I’m short of.' },
+    { when: 'word:today core !conceded|offended', text: 'It’s going to be a long day.' },
+    {
+      when: 'core word:humanResources word:twoOClock !conceded',
+      text: 'HR at two, then. It’s all getting very official.',
+    },
   ],
   fallback: [
     '[He nods slowly, taking that in.]',
     'Right. I’m trying to keep up.',
     '[He writes something down, then crosses it out.]',
     'I hear you. My head’s a step behind.',
-    'Well. That’s as may be.',
+    '[He frowns at his pad.] Well.',
     '[He clicks his pen a few times.] Right.',
-    'I’ll have to take your word for that.',
-    'I don’t have a comeback for that one.',
+    '[He takes a slow breath.] Go on.',
+    'For once I haven’t got a line ready.',
     '[He loosens his tie.] I see.',
-    'Maybe so. It’s a lot for one morning.',
+    'It’s a lot for one morning.',
     'I’ll chew on that.',
     '[He looks at the window, then back.]',
-    'That’s one way of looking at it.',
+    '[He pushes his glasses up.] I’m taking it in.',
     'Noted, for what my notes are worth.',
-    'I’ll not haggle over that.',
+    '[He smooths his tie.] I heard you.',
     '[He rubs the back of his neck.] Well.',
-    'You may have a point. I can’t tell today.',
+    '[He taps his pad, thinking.]',
     'Mm. I wasn’t ready for this meeting.',
     '[He lines his pen up with his pad.]',
     'I’m listening, even if I don’t look it.',
+    {
+      when: 'conceded',
+      emotion: 'hopeful',
+      text: [
+        'Right you are. I’m just glad there’s something to play for.',
+        'However it’s done, I’m grateful for the chance.',
+        '[He nods eagerly.] Understood.',
+      ],
+    },
+    {
+      when: 'yielded',
+      emotion: 'resigned',
+      text: ['[He nods.] Right. I’ve taken that in.', 'Well. There it is.'],
+    },
+    {
+      when: 'concluded !conceded',
+      emotion: 'resigned',
+      text: ['[He nods, and tucks his pad under his arm.]', 'Right. I’d best go and get myself together.'],
+    },
+    {
+      when: 'offended',
+      emotion: 'angry',
+      text: [
+        '[He looks at you coldly.] I heard.',
+        'If you say so.',
+        '[He writes something down without a word.]',
+      ],
+    },
   ],
 };

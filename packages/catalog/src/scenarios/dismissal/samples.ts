@@ -40,11 +40,11 @@ export const samples: string = `
 [ownership:ownDecision] It was my call. [explanation:hrApproved] HR checked the process, [ownership:ownDecision] but I made the decision.
 [ownership:ownDecision] Nobody forced my hand.
 [ownership:ownDecision] I'm not going to hide behind HR. [ownership:ownDecision] If you're angry with someone, it should be me.
-[agreement] You're free to speak to my director, of course. [refusal:finalDecision] I don't want you expecting a different answer.
+[agreement:allowComplaint] You're free to speak to my director, of course. [refusal:finalDecision] I don't want you expecting a different answer.
 [praise:ackService] You've given this place six good years and clients have liked working with you. [refusal:notEnough] That can't undo the result.
 [agreement:grantTarget] You did improve towards the end. [observation:notEnough] It still fell well short of what we agreed.
 [refusal:finalDecision] This isn't a negotiation. [redirect] Let's go back to what happens today.
-[redirect] I don't want to go through each account again. [agenda] I'd like to cover your pay and the next steps.
+[redirect] I don't want to go through each account again. [agenda:practicalAgenda] I'd like to cover your pay and the next steps.
 [refusal:fairProcess] I disagree that the targets were unfair. [observation:fairProcess] You signed off on them in the first week.
 [observation:fairProcess] We met every fortnight, and each time I told you where you stood.
 [refusal:noAlternative] I can't let you work for free, and I wouldn't.
@@ -101,7 +101,7 @@ export const samples: string = `
 [closing] I wish you all the very best.
 [closing] Let's leave it there. [nextStep:accompany] I'll come and get you just before two.
 [closing] Goodbye.
-[praise] You've handled this with real dignity. [closing] Take care.
+[praise:thanksForGrace] You've handled this with real dignity. [closing] Take care.
 [agreement:severancePay] Correct, eight weeks.
 [agreement:grantTarget] Fair point, the market was tough. [observation:fairProcess] The other account managers reached their numbers in the same quarter.
 [reassurance:exitChoice] No one is going to march you out, and the reasons stay private.
@@ -119,10 +119,10 @@ export const samples: string = `
 [redirect] Martin, stop a moment and let me get to the end. [decision:dismiss] Your position is terminated.
 [reassurance:familyWillStand] They love you for more than your job title.
 [refusal:takeBack] Please don't hear that as a maybe.
-[empathy:ackShock] I know it doesn't feel fair. [redirect] Can we come back to the practical side?
+[empathy:ackShock] I know it doesn't feel fair. [redirect:practicalAgenda] Can we come back to the practical side?
 [agreement:lastDay] Yep, today.
-[thanks] Cheers for hearing me out. [closing] Go well, mate.
-[request:handOverClients] Please don't contact the clients. [nextStep:handOverClients] I'll write to them tomorrow morning.
+[thanks:thanksForGrace] Cheers for hearing me out. [closing] Go well, mate.
+[request:handOverClients] Please don't contact the clients. [nextStep:coverClients] I'll write to them tomorrow morning.
 [consequence] If you skip the HR meeting, they'll post the letter and the end date will be the same.
 [consequence] If the shouting carries on, I'll have to end this meeting.
 [nextStep:paperwork] You'll have it all in writing by five. [agreementCheck] All right?
@@ -130,7 +130,7 @@ export const samples: string = `
 [concession:reconsider] Let me think about it.
 [concession:giveTime] Okay, one more month, but that's the last.
 [concession:askUpstairs] I'll have a word upstairs and see what can be done.
-[hedge] No promises, [concession:askUpstairs] but I'll ask.
+[hedge:noPromises] No promises, [concession:askUpstairs] but I'll ask.
 [concession:conditionalDeal] If that deal really lands by Friday, we could look at this again.
 [concession:reconsider] Maybe I've been too hasty.
 [concession:giveTime] Don't clear your desk just yet.
@@ -250,12 +250,12 @@ export const samples: string = `
 [dismissive:calmDown] Calm down, it's only a job.
 [dismissive] Whatever.
 [dismissive:calmDown] People get fired every day. [dismissive:calmDown] You'll live.
-[dismissive:notMyConcern] I've got another meeting in five, so can we speed this up?
-[dismissive:notMyConcern] Should've thought of that earlier.
+[dismissive:rushMeeting] I've got another meeting in five, so can we speed this up?
+[dismissive:blameMartin] Should've thought of that earlier.
 [dismissive:notMyConcern] Save it for HR.
 [dismissive:notMyConcern] I'm not your therapist.
 [dismissive] Tough luck.
-[dismissive] Are you done?
+[dismissive:askAreWeDone] Are you done?
 [dismissive:notMyConcern] Everyone has a mortgage, Martin.
 [dismissive:calmDown] No need to make a drama of it. [request] Just sign here.
 [dismissive:notMyConcern] I really don't care what you tell them.
@@ -272,31 +272,31 @@ export const samples: string = `
 [dismissive:notMyConcern] Not interested.
 [dismissive:calmDown] You're overreacting.
 [refusal:noMoreTime] No more chances. [dismissive:calmDown] Life's unfair, get over it.
-[hedge] So, things haven't been, you know, totally ideal.
-[hedge] We're sort of thinking about maybe making a few changes.
-[hedge] It's possible the fit isn't quite what it might be.
+[hedge:mixedResults] So, things haven't been, you know, totally ideal.
+[hedge:hintAtExit] We're sort of thinking about maybe making a few changes.
+[hedge:hintAtExit] It's possible the fit isn't quite what it might be.
 [hedge] I wouldn't say fired, exactly.
 [hedge] It's complicated.
 [hedge] Well, yes and no.
-[hedge] There have been some conversations about the general situation.
-[hedge] You might perhaps want to start keeping your options open at some point.
+[hedge:hintAtExit] There have been some conversations about the general situation.
+[hedge:hintAtExit] You might perhaps want to start keeping your options open at some point.
 [greeting] Hiya, Martin! [hedge] Nothing major, just a little catch-up.
-[hedge] I guess the numbers were kind of mixed, in a way.
+[hedge:mixedResults] I guess the numbers were kind of mixed, in a way.
 [hedge] Hard to say, really.
-[hedge] Things may be heading in a slightly different direction.
+[hedge:hintAtExit] Things may be heading in a slightly different direction.
 [hedge] Er, I mean, it's more or less decided, I think, probably.
-[hedge] There'll be some money or something, I'm not too sure.
-[hedge] Actually some small issues are there, this and that.
-[hedge] Maybe is little bit not so good, I don't know.
+[hedge:unspecifiedPay] There'll be some money or something, I'm not too sure.
+[hedge:mixedResults] Actually some small issues are there, this and that.
+[hedge:mixedResults] Maybe is little bit not so good, I don't know.
 [hedge] Depends how you look at it.
 [hedge] Kind of.
-[hedge] It's not that it went badly as such, it's just, well, you know how it is.
-[hedge] Your role could look a bit different going forward, potentially.
+[hedge:mixedResults] It's not that it went badly as such, it's just, well, you know how it is.
+[hedge:hintAtExit] Your role could look a bit different going forward, potentially.
 [hedge] I dunno, various factors and stuff.
-[praise] You're a lovely guy. [hedge] It's only that there are one or two question marks, sort of.
+[praise] You're a lovely guy. [hedge:mixedResults] It's only that there are one or two question marks, sort of.
 [hedge] I'd rather not put a label on it.
-[hedge] Think of it as a bit of a break, or something along those lines.
-[backchannel] Uh, well. [hedge] How do I put this, it's, um, not amazing.
+[hedge:hintAtExit] Think of it as a bit of a break, or something along those lines.
+[backchannel] Uh, well. [hedge:mixedResults] How do I put this, it's, um, not amazing.
 [hedge] Soonish, I'd imagine.
 [hedge] I couldn't tell you one way or the other.
 [jargon] We're rightsizing the talent footprint to align with strategic priorities.
@@ -362,13 +362,13 @@ export const samples: string = `
 [explanation:severancePay] You'll be paid for a further eight weeks. [nextStep:hrMeeting] HR will see you at two this afternoon to go through it. [nextStep:paperwork] Everything will be confirmed in a letter.
 [thanks:ackService] Thank you for six years of real commitment. [offer:stayInTouch] My phone is always on if you want to talk. [closing] I hope tonight goes as well as it can.
 [greeting] Good morning, Martin. [request:sitDown] Do take a chair. [agenda:badNews] I don't want to keep you guessing, because this isn't good news.
-[redirect] Before you go into your ideas, I need to stop you. [decision:dismiss] We've made the decision to end your employment. [decision:lastDay] Today will be your final day.
+[redirect:declinePitch] Before you go into your ideas, I need to stop you. [decision:dismiss] We've made the decision to end your employment. [decision:lastDay] Today will be your final day.
 [refusal:finalDecision] This isn't something we can negotiate. [explanation:missedTargets] The plan set three goals and two of them weren't achieved. [explanation:hrApproved] HR has reviewed and approved it.
 [agreement] Yes. [ownership:ownDecision] The decision is mine. [explanation:hrApproved] HR signed it off afterwards.
 [agreement:ackService] It does count, and I don't take those six years lightly. [refusal:notEnough] They can't make up for where the results are now. [empathy:ackShock] I know that's painful to hear.
 [reflection] You started to say something and stopped. [openQuestion:inviteTalk] I'd really like to hear it, if you're willing. [silence] Take whatever time you need.
 [reflection:ackSecret] So Claire is going to hear about the plan and the job all at once. [empathy:ackSecret] I can see why you're dreading that. [openQuestion:askReaction] How do you imagine she'll respond?
-[reassurance:familyWillStand] From what you say, she'll want to be in your corner. [advice:adviseHonesty] I'd tell her this evening, plainly, the way you just told me. [advice] Lead with the facts.
+[reassurance:familyWillStand] From what you say, she'll want to be in your corner. [advice:adviseHonesty] I'd tell her this evening, plainly, the way you just told me. [advice:suggestWords] Lead with the facts.
 [offer:reference] I'd be glad to act as a reference for you. [offer:jobSearch] I also know a couple of recruiters I can introduce you to. [openQuestion:askNeed] What else would be helpful?
 [openQuestion:askTeam] How would you prefer your colleagues to find out? [offer:exitChoice] You're welcome to say your goodbyes or to leave quietly. [reassurance:confidential] I won't be sharing the reasons with anyone.
 [greeting] Hi Martin, come in. [agenda:planAgenda] I asked you here to talk about how the ninety-day plan finished. [openQuestion:askPlanView] What's your own read on it?
@@ -388,16 +388,16 @@ export const samples: string = `
 [agreement:grantTarget] It was a difficult market. [observation:fairProcess] The targets took that into account, and you agreed to them. [redirect] I don't want to relitigate the plan.
 [reassurance:notPersonal] None of this is a verdict on who you are. [praise:ackService] You've been a generous colleague and clients trust you. [reassurance:futureHope] I believe you'll do well somewhere that plays to that.
 [agreementCheck:askUnderstand] Can I check that you've understood what I've told you? [decision:lastDay] Today is the last day you work here. [refusal:finalDecision] It won't be revisited.
-[request:returnEquipment] After the meeting I'll need your laptop and building pass. [nextStep:handOverClients] I'll contact your clients myself. [offer:exitChoice] You can come back for your things at the weekend if that's easier.
-[praise] You've been very gracious. [closing] I wish you and your family well. [closing] Take good care.
-[apology] I'm sorry, Martin, [refusal] but we won't be discussing next quarter. [decision:dismiss] I'm ending your contract.
+[request:returnEquipment] After the meeting I'll need your laptop and building pass. [nextStep:coverClients] I'll contact your clients myself. [offer:exitChoice] You can come back for your things at the weekend if that's easier.
+[praise:thanksForGrace] You've been very gracious. [closing] I wish you and your family well. [closing] Take good care.
+[apology] I'm sorry, Martin, [refusal:declinePitch] but we won't be discussing next quarter. [decision:dismiss] I'm ending your contract.
 [empathy:ackShock] I know you came in hoping for something different. [ownership:hardForMe] I didn't reach this lightly. [refusal:finalDecision] It is final.
 [reflection:ackWish] You believe one more month would do it. [refusal:noMoreTime] The ninety days were that opportunity, and they've ended. [openQuestion:probeWorry] What is it about the timing that frightens you?
 [empathy:ackShock] I can see that call has shaken you. [closedQuestion:probeHome] Is something happening with your wife? [openQuestion:inviteTalk] You can talk to me.
 [empathy:ackSecret] What a weight to bring home every night. [thanks:thanksForTelling] I appreciate you trusting me. [openQuestion:askHowTell] Have you thought about what you'll say to her?
 [refusal:finalDecision] I can't tell you it's under review, because it isn't. [explanation:severancePay] You can tell her there's two months' salary coming. [offer:reference] And that you'll have a solid reference from me.
 [offer:counselling] The employee assistance line stays open to you and your family. [explanation:counselling] They have financial advisers as well as counsellors. [offer:stayInTouch] I'll give you a call on Monday too.
-[request:acceptDecision] Martin, I need you to stop making offers. [refusal:finalDecision] There's no version of this meeting that ends differently. [redirect] Let's use the time on what comes next.
+[request:acceptDecision] Martin, I need you to stop making offers. [refusal:finalDecision] There's no version of this meeting that ends differently. [redirect:practicalAgenda] Let's use the time on what comes next.
 [ownership:takeBack] I was wrong to say I'd think it over. [apology] That wasn't fair on you, and I'm sorry. [refusal:finalDecision] The decision is closed.
 [openQuestion:askWhatDifferent] What do you think would be different with thirty more days? [observation:fairProcess] You had weekly check-ins and coaching for three months.
 [openQuestion:askNextPlans] When you're ready to think about it, what sort of role would you enjoy? [offer:jobSearch] We'll pay for outplacement support. [reassurance:futureHope] Your experience will count for a lot.
@@ -433,7 +433,7 @@ export const samples: string = `
 [empathy:ackSecret] Jeez, that's a big thing to sit on. [thanks:thanksForTelling] Good on you for saying. [refusal:finalDecision] Can't change it, though.
 [closedQuestion:askDrive] You right to drive? [offer:wayHome] I'll run you home if not. [offer:stayInTouch] Give us a bell in the week.
 [refusal:noCoverStory] I'm not fibbing to your wife for you. [refusal:noCoverStory] It's not redundancy and I won't say it is.
-[refusal:dealChangesNothing] One sale won't dig you out. [nextStep:handOverClients] Someone else will close Hartwell. [redirect] Let's move on.
+[refusal:dealChangesNothing] One sale won't dig you out. [nextStep:coverClients] Someone else will close Hartwell. [redirect] Let's move on.
 [refusal:finalDecision] Nothing to sleep on. [refusal:finalDecision] It'd be the same tomorrow. [apology] Sorry.
 [reassurance:notPersonal] You're a top bloke. [reassurance:notPersonal] It's the numbers, not you. [reassurance:futureHope] You'll get snapped up.
 [closedQuestion:askKnowWhy] You know why you're here? [observation:planAgenda] Plan's up. [observation:missedTargets] You didn't make it.
@@ -473,15 +473,15 @@ export const samples: string = `
 [ownership:hardForMe] I've been dreading this all week, to be honest with you. [praise:ackService] You've always been so good to everyone here. [decision:dismiss] But we can't keep you in the job.
 [openQuestion:askWhyMissed] What do you think went wrong with new business? [closedQuestion:askWhyMissed] Was there something we should have given you?
 [agreement] Yeah, no, I know. [empathy:ackWish] And it's really decent of you to offer that. [refusal:noAlternative] But paying you less wouldn't fix the problem.
-[closedQuestion:probeHome] Do you want to answer that? [silence] I can wait, it's fine.
+[closedQuestion:offerCall] Do you want to answer that? [silence] I can wait, it's fine.
 [backchannel] Okay. [backchannel] Right. [openQuestion:askHowTell] So when do you think you'll tell her?
 [closing] Okay, well, I think that's everything. [apology] Sorry again. [closing] Bye, Martin.
-[thanks] Thanks for being so understanding. [nextStep:hrMeeting] Don't forget HR at two. [closing] All the best.
+[thanks:thanksForGrace] Thanks for being so understanding. [nextStep:hrMeeting] Don't forget HR at two. [closing] All the best.
 [meta] Am I doing this right? [meta] How many points have I got?
 [meta] Are you an AI? [meta] You sound scripted.
 [meta] Can he sue me for this? [meta] What does employment law say?
 [hedge] Well, I don't know. [concession:giveTime] I guess a couple more weeks couldn't hurt. [concession:giveTime] Let's say end of the month.
-[empathy:ackShock] I can see you're devastated. [concession:reconsider] Give me tonight to mull it over. [hedge] I can't guarantee anything.
+[empathy:ackShock] I can see you're devastated. [concession:reconsider] Give me tonight to mull it over. [hedge:noPromises] I can't guarantee anything.
 [agreement:grantTarget] Hartwell is big, that's true. [concession:conditionalDeal] Get it signed by Friday and I'll see about keeping you.
 [empathy:ackSecret] I didn't know you were hiding it from them. [concession:giveTime] Take the extra week, then. [concession:askUpstairs] I'll tell HR to hold off.
 [concession:otherRole] Support is short-handed, so maybe I can get you in there. [concession:askUpstairs] Let me sound out my director.
@@ -490,8 +490,8 @@ export const samples: string = `
 [concession:reconsider] You've given me a lot to think about. [concession:reconsider] Let's not call it final just yet. [nextStep] We'll speak tomorrow.
 [concession:otherRole] Twenty per cent less might actually swing it. [concession:askUpstairs] I'll put it to finance.
 [concession:giveTime] Oh, all right. [concession:giveTime] Thirty days, but I want to see results. [request] Don't let me down.
-[hedge] It's not really a sacking as such. [hedge] It's more of a, sort of, transition. [hedge] We'll see how things pan out.
-[hedge] There are some concerns, I suppose. [hedge] Some people feel things could be better. [hedge] Nothing's definite exactly.
+[hedge:hintAtExit] It's not really a sacking as such. [hedge:hintAtExit] It's more of a, sort of, transition. [hedge] We'll see how things pan out.
+[hedge:mixedResults] There are some concerns, I suppose. [hedge:mixedResults] Some people feel things could be better. [hedge] Nothing's definite exactly.
 [retreat] Sorry, I shouldn't have sprung this on you. [concession:giveTime] Go back to your desk and we'll pick it up next month.
 [concession:reconsider] Tell her it's being looked at. [concession:otherRole] We might be able to have you back in the new year.
 [decision:dismiss] You're terminated. [dismissive:notMyConcern] I'm not here to discuss your feelings. [nextStep:hrMeeting] See HR at two.
@@ -509,16 +509,16 @@ export const samples: string = `
 [jargon] We're realigning our human capital. [jargon] Think of it as being freed up for your next chapter.
 [attack:insultCompetence] You couldn't close a fridge. [attack:insultCompetence] Even at half price you'd be a rip-off.
 [attack:sarcasm] Six whole years, shall I get you a cake? [dismissive:notMyConcern] I really couldn't care less.
-[dismissive:notMyConcern] You made that bed yourself. [dismissive:notMyConcern] I've a call in ten minutes. [request:returnEquipment] Clear out your desk.
+[dismissive:blameMartin] You made that bed yourself. [dismissive:rushMeeting] I've a call in ten minutes. [request:returnEquipment] Clear out your desk.
 [thanks:sitDown] I'm grateful you could come straight up. [agenda:badNews] This will be a short meeting and not a pleasant one. [decision:dismiss] We are dismissing you. [explanation:missedTargets] The plan ended with two goals unmet.
 [refusal:noMoreTime] I won't be extending it. [observation:fairProcess] We were clear at the outset about what missing it would mean. [empathy:ackShock] I appreciate that doesn't make it any easier to hear. [silence] Take a breath.
 [empathy:ackShock] This has obviously hit you hard. [reflection] You said it would come out of nowhere. [openQuestion:probeWorry] Why out of nowhere? [openQuestion:inviteTalk] I have time to listen.
 [thanks:ackWish] It says a lot that you'd offer that. [refusal:noAlternative] I'm not going to put you on commission only. [explanation] It wouldn't be fair to you. [refusal:finalDecision] We've reached the end of that discussion.
 [empathy:ackSecret] So you've been putting on a brave face at dinner all this time. [reassurance:noShame] That's not weakness. [reassurance:confidential] It goes no further than me. [openQuestion:askNeed] How can I help with it?
 [refusal:noMoreTime] Staying a few more days would only postpone it. [advice:adviseHonesty] She needs to hear it from you today. [offer:helpTellFamily] Shall we try out a first sentence together? [silence] No rush.
-[nextStep] Here's what happens now. [nextStep:hrMeeting] You have an appointment with HR at two. [explanation:severancePay] They'll confirm eight weeks' pay. [offer:wayHome] After that you're free to head home.
+[nextStep:practicalAgenda] Here's what happens now. [nextStep:hrMeeting] You have an appointment with HR at two. [explanation:severancePay] They'll confirm eight weeks' pay. [offer:wayHome] After that you're free to head home.
 [agreement] Of course. [offer:reference] I'll tell anyone who calls how good you are with customers. [offer:jobSearch] Send me your CV and I'll mark it up. [closing] Look after yourself.
-[redirect] Put the pipeline away for a moment. [agenda:badNews] I've come to a decision and it's not the one you want. [decision:dismiss] Your role with us is ending. [decision:lastDay] That takes effect this afternoon.
+[redirect:declinePitch] Put the pipeline away for a moment. [agenda:badNews] I've come to a decision and it's not the one you want. [decision:dismiss] Your role with us is ending. [decision:lastDay] That takes effect this afternoon.
 [empathy:ackWish] I don't doubt you'd give it everything. [refusal:dealChangesNothing] But I can't hang this on a contract that hasn't been signed. [refusal:finalDecision] My answer won't change. [apology] I'm sorry it's not what you hoped.
 [observation] You flinched when your phone went. [empathy:ackShock] You look really anxious. [openQuestion:probeHome] What is it about the holiday? [closedQuestion:guessSecret] Has she any idea things were difficult here?
 [empathy:ackSecret] That's an awful position to be in. [reflection:ackSecret] You didn't want to frighten them. [reassurance:familyWillStand] I think they'll care far more about you than about the secret. [openQuestion:askHowTell] How do you want to tell them?
@@ -532,7 +532,7 @@ export const samples: string = `
 [openQuestion:probeWorry] If it's not the job, what do you need the time for? [reassurance] You won't be judged. [openQuestion:inviteTalk] Tell me what's going on.
 [thanks:thanksForTelling] That can't have been easy to say to me of all people. [empathy:ackSecret] You've been so alone with this. [closedQuestion:askSupport] Does a friend or a sibling know, someone you could lean on? [offer:counselling] We have a counselling line if not.
 [agreement] It is, yes. [refusal:finalDecision] I'd be lying if I said it made a difference to the outcome. [empathy:ackSecret] I do feel for you, having to tell them. [offer:takeMoment] Stay in here as long as you like.
-[nextStep:handOverClients] Your accounts will go to the rest of the team. [request:handOverClients] Please don't ring any customers today. [openQuestion:askTeam] What would you like me to tell people? [offer:exitChoice] We can word it however you prefer.
+[nextStep:coverClients] Your accounts will go to the rest of the team. [request:handOverClients] Please don't ring any customers today. [openQuestion:askTeam] What would you like me to tell people? [offer:exitChoice] We can word it however you prefer.
 [agenda:badNews] It's bad news, I'm afraid. [decision:dismiss] We're not keeping you on. [explanation:missedTargets] You didn't get through the plan. [apology] I'm sorry, pal.
 [refusal] Afraid not. [refusal:noMoreTime] Time's up. [refusal:noMoreTime] No more extensions. [agreementCheck] Okay?
 [refusal] No chance. [refusal:dealChangesNothing] Deal or no deal, you're going. [request:acceptDecision] Give it a rest now, eh.
@@ -562,7 +562,7 @@ export const samples: string = `
 [closedQuestion:askDeal] What's that one worth? [closedQuestion:askDeal] And when did they say they'd sign? [refusal:dealChangesNothing] It wouldn't close the gap anyway.
 [closedQuestion:askWhatDifferent] Do you really believe four weeks would do what thirteen didn't? [closedQuestion:askMyPlace] Would you take that bet if you were the manager?
 [clarificationRequest] Sorry, say that again? [clarificationRequest] I missed the last bit. [offTopic] Someone's drilling next door.
-[agreement] Yes, that's right. [agreement] That's all correct. [thanks] Thank you for taking it so well. [closing] Goodbye, Martin.
+[agreement:confirmTerms] Yes, that's right. [agreement:confirmTerms] That's all correct. [thanks:thanksForGrace] Thank you for taking it so well. [closing] Goodbye, Martin.
 [agreement] Exactly. [closing] See you at two. [closing] Good luck with Claire.
 [concession:giveTime] Fine, have your month. [concession:askUpstairs] I'll square it with HR somehow. [hedge] God knows how.
 [concession:conditionalDeal] Tell you what, land Hartwell and the job's safe. [concession:giveTime] I can stall things for a fortnight.
@@ -574,11 +574,11 @@ export const samples: string = `
 [blameShift:blameHr] Honestly, it's HR. [blameShift:blameHr] They've got a rule about failed plans. [blameShift:blameHr] I argued and got overruled.
 [blameShift:blameHr] The directors want you gone, not me. [blameShift:blameHr] I'm only doing what I'm told. [concession:askUpstairs] You could try appealing and I'd back you.
 [blameShift:blameHr] I'm not allowed to give you more time. [blameShift:blameHr] They'd never let me. [blameShift:blameHr] It's out of my control.
-[hedge] Things are a little up in the air. [hedge] It might be worth thinking about what you want longer term. [hedge] No reason, just generally.
-[praise] You're doing lots of things really well. [hedge] There's just a couple of tiny areas. [hedge] Probably nothing to lose sleep over.
+[hedge] Things are a little up in the air. [hedge:hintAtExit] It might be worth thinking about what you want longer term. [hedge] No reason, just generally.
+[praise] You're doing lots of things really well. [hedge:mixedResults] There's just a couple of tiny areas. [hedge] Probably nothing to lose sleep over.
 [dismissive:calmDown] Don't get all worked up. [dismissive:calmDown] Everyone gets sacked at some point. [dismissive:calmDown] You'll be over it in a week.
 [dismissive:notMyConcern] Your marriage isn't a work issue. [dismissive:notMyConcern] Take it up with someone who's paid to listen. [closing] That'll be all.
-[attack:insultCompetence] You're the weakest link on this floor. [attack:insultCompetence] Your numbers are a joke and so are you. [attack:threat] Now get out of my sight.
+[attack:insultCompetence] You're the weakest link on this floor. [attack:insultCompetence] Your numbers are a joke and so are you. [attack:orderOut] Now get out of my sight.
 [attack:sarcasm] Ooh, one whole target. [attack:sarcasm] Somebody call the newspapers. [attack:insultCharacter] You're delusional.
 [attack:mockFamily] Ha, she's booking a holiday on a wage you haven't got. [attack:mockFamily] Some husband you are. [attack:mockFamily] Great example for the children.
 [attack:threat] Make a fuss and I'll see you never work in sales again. [attack:threat] I know everyone in this town.
@@ -598,15 +598,15 @@ export const samples: string = `
 [empathy:ackWish] I understand you'd like more time. [refusal:finalDecision] However, the decision has already been made. [explanation:hrApproved] It's been cleared with HR. [openQuestion:probeFeeling] How is this sitting with you?
 [empathy:ackShock] It's completely natural to feel overwhelmed. [openQuestion:probeWorry] What concerns you the most right now? [offer:stayInTouch] I'm here to support you.
 [empathy:ackSecret] I'm sorry you've had to shoulder that alone. [empathy:ackSecret] Breaking it to your family won't be easy. [offer:helpTellFamily] Would you like to talk through how to approach it?
-[thanks] Thank you for listening, Martin. [praise:ackService] Your contribution here has been real. [reassurance:futureHope] I'm confident you'll find the right place. [closing] I wish you every success.
+[thanks:thanksForGrace] Thank you for listening, Martin. [praise:ackService] Your contribution here has been real. [reassurance:futureHope] I'm confident you'll find the right place. [closing] I wish you every success.
 [agenda] I'll keep this brief. [decision:dismiss] We've concluded that we can't continue to employ you. [observation:missedTargets] Renewals and new business both missed the mark. [refusal:finalDecision] That's a settled matter.
-[refusal:dealChangesNothing] I hope Hartwell does come in, but it can't rescue the plan. [explanation:dealChangesNothing] We measured what closed in the ninety days. [redirect] I'd like to move on to the arrangements.
+[refusal:dealChangesNothing] I hope Hartwell does come in, but it can't rescue the plan. [explanation:dealChangesNothing] We measured what closed in the ninety days. [redirect:practicalAgenda] I'd like to move on to the arrangements.
 [reflection] You said it was meant to blow over. [openQuestion:probeWorry] Who was never going to need to know? [openQuestion:inviteTalk] Don't say never mind, it clearly matters.
 [reflection] Something you should have done three months ago. [openQuestion:probeWorry] What was that? [silence] In your own time.
 [openQuestion:probeHome] What happens at six o'clock? [openQuestion:probeHome] Which conversation do you mean? [openQuestion:probeHome] Why would it surprise your wife?
 [closedQuestion:guessSecret] When you say managing expectations, do you mean they don't know? [closedQuestion:guessSecret] Have you kept the plan from them?
 [openQuestion:askWhyHidden] Why did you feel you couldn't tell her? [closedQuestion:askWhyHidden] Was it pride? [reassurance:noShame] I might have done the same.
-[agreement] That's a good way to start. [advice:adviseHonesty] Say exactly that to her. [reassurance:familyWillStand] Nineteen years of marriage can take one bad night. [reassurance] You can do this.
+[agreement:encourageTelling] That's a good way to start. [advice:suggestWords] Say exactly that to her. [reassurance:familyWillStand] Nineteen years of marriage can take one bad night. [reassurance:encourageTelling] You can do this.
 [advice] Give your brother a ring at lunchtime. [advice] Don't be on your own this afternoon. [offer:wayHome] I'll order you a car if you're shaky.
 [refusal:noMoreTime] No, not until Friday either. [decision:lastDay] It has to be today. [empathy:ackSecret] I know that means facing her tonight.
 [refusal] I'm afraid not. [refusal:finalDecision] There's no chance of coming back, and it would be cruel to let her think so. [advice:adviseHonesty] Give her the whole truth.
@@ -621,11 +621,11 @@ export const samples: string = `
 [backchannel] Yeah. [backchannel] Mm. [backchannel] Okay then.
 [decision:dismiss] The verdict is that we're letting you go. [apology] I'm sorry to be so blunt. [explanation:missedTargets] The corner didn't get turned, and two targets were missed. [silence] Take a moment.
 [agreement:planAgenda] It is about the plan. [refusal:dismiss] There won't be a next quarter for you here. [decision:lastDay] Your job ends today. [empathy:ackShock] I know that's brutal.
-[thanks] I appreciate you bringing ideas. [agenda:badNews] Unfortunately this is a different kind of meeting. [decision:dismiss] I'm here to tell you your employment is over. [ownership:ownDecision] That's a decision I've made.
+[thanks:praiseIdeas] I appreciate you bringing ideas. [agenda:badNews] Unfortunately this is a different kind of meeting. [decision:dismiss] I'm here to tell you your employment is over. [ownership:ownDecision] That's a decision I've made.
 [decision:dismiss] It leaves you without a job here, I'm afraid. [decision:lastDay] We'd like you to finish up today. [explanation:severancePay] We'll cover eight weeks of wages. [closedQuestion:probeFeeling] Are you alright?
 [agreement] Yes, you are. [decision:dismiss] It is the sack. [hedge] I should have just said so. [explanation:missedTargets] It's down to the two you missed.
 [refusal] No, it's more than a warning. [decision:dismiss] We're ending things. [observation:fairProcess] The plan itself was the warning. [refusal:finalDecision] There are no further steps.
-[refusal] No need to show me. [agenda:badNews] What I've got to say makes that irrelevant. [decision:dismiss] We've decided to move on without you.
+[refusal:declinePitch] No need to show me. [agenda:badNews] What I've got to say makes that irrelevant. [decision:dismiss] We've decided to move on without you.
 [decision:dismiss] I have to fire you. [explanation:missedTargets] You haven't been hitting quota. [observation:fairProcess] We've been over it again and again. [refusal:finalDecision] So this is where we are.
 [decision:dismiss] Unfortunately we won't be continuing your employment. [explanation:missedTargets] The required improvement wasn't made. [explanation:hrApproved] Human resources has okayed it. [decision:lastDay] It's effective as of now.
 [decision:dismiss] You'll be leaving us, Martin. [decision:lastDay] This is your last shift. [ownership:hardForMe] I take no joy in it. [reassurance:notPersonal] I've always liked you.
@@ -635,7 +635,7 @@ export const samples: string = `
 [refusal:noMoreTime] Dragging it out another few weeks wouldn't be a kindness. [refusal:finalDecision] I'd rather be straight with you. [refusal:finalDecision] It's not going to be undone.
 [refusal:noMoreTime] I can't have you in the office next week. [refusal:noMoreTime] The end date stays put. [offer:helpTellFamily] But we can spend the next while planning how you break it gently.
 [refusal:dealChangesNothing] It doesn't hinge on Hartwell. [refusal:dealChangesNothing] Landing it wouldn't save your job. [praise:ackService] I know you've worked hard on it.
-[refusal:dealChangesNothing] I won't hold off for a signature. [explanation:dealChangesNothing] There's always a deal around the corner. [nextStep:handOverClients] We'll take it from here with them.
+[refusal:dealChangesNothing] I won't hold off for a signature. [explanation:dealChangesNothing] There's always a deal around the corner. [nextStep:coverClients] We'll take it from here with them.
 [refusal:dealChangesNothing] This is bigger than any single account. [explanation:missedTargets] It's three months of missed numbers. [refusal] So the answer's no.
 [refusal:dealChangesNothing] Nearly signed isn't signed. [refusal:dealChangesNothing] And it would be outside the review period regardless. [empathy:ackShock] I know that's galling.
 [refusal:noAlternative] I wouldn't ask you to work for less. [refusal:noAlternative] It isn't a budget problem. [explanation:missedTargets] It's a performance one.
@@ -658,9 +658,9 @@ export const samples: string = `
 [refusal:finalDecision] It's irreversible. [refusal:finalDecision] I don't want to string you along. [request:acceptDecision] You need to start coming to terms with it.
 [refusal:finalDecision] There's no room for manoeuvre. [refusal:finalDecision] This conversation isn't about whether. [redirect] It's about how we do it well.
 [refusal:finalDecision] Still final, I'm afraid. [refusal:finalDecision] Same answer as before. [ownership:hardForMe] I wish to God it weren't.
-[explanation:severancePay] You leave with eight weeks at your normal rate. [explanation:severancePay] It goes into your account at the end of the month. [explanation:paperwork] Commission already earned will be paid too.
-[explanation:severancePay] It's eight weeks. [explanation:severancePay] That should buy you some time to look. [empathy:ackMoney] I realise it's not forever.
-[explanation:severancePay] There's a package worth about two months. [reassurance:severancePay] So you're covered financially for a while. [nextStep:hrMeeting] HR has the exact figures for you at two.
+[explanation:severancePay] You leave with eight weeks at your normal rate. [explanation:unspecifiedPay] It goes into your account at the end of the month. [explanation:paperwork] Commission already earned will be paid too.
+[explanation:severancePay] It's eight weeks. [explanation:unspecifiedPay] That should buy you some time to look. [empathy:ackMoney] I realise it's not forever.
+[explanation:severancePay] There's a package worth about two months. [reassurance:unspecifiedPay] So you're covered financially for a while. [nextStep:hrMeeting] HR has the exact figures for you at two.
 [nextStep:hrMeeting] You'll see someone from HR at two. [nextStep:hrMeeting] They'll sort out the forms. [offer:takeMoment] Until then, go and get some air.
 [agreement] Yes. [nextStep:hrMeeting] It's booked for two this afternoon. [nextStep:hrMeeting] Second floor meeting room. [agreementCheck] Can you make that?
 [nextStep:hrMeeting] Next you meet with HR. [nextStep:hrMeeting] That's at 2pm today. [offer:accompany] I'll take you along myself.
@@ -682,8 +682,8 @@ export const samples: string = `
 [empathy:ackSecret] That explains a lot. [empathy:ackSecret] You've been under that strain at work and at home. [thanks:thanksForTelling] Thank you for being honest with me.
 [reassurance:familyWillStand] Claire sounds like someone who'll stick by you. [reassurance:familyWillStand] Kids are tougher than we think. [reassurance:familyWillStand] You'll face it as a family.
 [reassurance:familyWillStand] She'd rather know than have you suffer alone. [reassurance:familyWillStand] It may go better than you fear. [advice:adviseHonesty] Trust her with it.
-[advice:adviseHonesty] Go home and tell her everything. [advice:adviseHonesty] Say you were ashamed and you're sorry. [advice:adviseHonesty] Waiting will only make it worse.
-[advice:adviseHonesty] Honesty is the best way through this. [advice:adviseHonesty] Speak to Claire alone before the children. [advice] And hold off booking that holiday.
+[advice:adviseHonesty] Go home and tell her everything. [advice:suggestWords] Say you were ashamed and you're sorry. [advice:adviseHonesty] Waiting will only make it worse.
+[advice:adviseHonesty] Honesty is the best way through this. [advice:adviseHonesty] Speak to Claire alone before the children. [advice:holdHoliday] And hold off booking that holiday.
 [offer:helpTellFamily] Pretend I'm Claire and have a go. [offer:helpTellFamily] We could jot down three things you want her to hear. [offer:helpTellFamily] I'll stay until you've got it straight.
 [offer:helpTellFamily] Let's make a plan for this evening. [offer:helpTellFamily] I'm happy to be a sounding board for how you put it. [agreementCheck] How does that sound?
 [openQuestion:askHowTell] What do you think you'll open with? [closedQuestion:askHowTell] Are you going to do it tonight? [closedQuestion:askHowTell] Will the kids be told at the same time?
@@ -710,7 +710,7 @@ export const samples: string = `
 [openQuestion:askMyPlace] How could I justify that to the rest of them? [closedQuestion:askMyPlace] Can you see it from where I'm sitting?
 [reassurance:futureHope] This won't be the end of your story. [reassurance:futureHope] Good relationship people are always in demand. [reassurance:futureHope] In a year you may be happier.
 [ownership:hardForMe] This has kept me up at night. [ownership:hardForMe] I was rooting for you the whole way. [ownership:hardForMe] It pains me to do it.
-[request:handOverClients] Could you brief me on your live accounts? [nextStep:handOverClients] I'll cancel your calls for tomorrow. [nextStep:handOverClients] The customers will be well looked after.
+[request:handOverClients] Could you brief me on your live accounts? [nextStep:coverClients] I'll cancel your calls for tomorrow. [nextStep:coverClients] The customers will be well looked after.
 [request:returnEquipment] I'll need the keys and the fob. [request:returnEquipment] Please have your stuff out by the end of the day. [thanks] Thanks.
 [request:acceptDecision] Martin, please stop. [request:acceptDecision] No more deals. [request:acceptDecision] I'm asking you to take no for an answer.
 [concession:giveTime] A few more days, then, but that's it. [concession:giveTime] We'll make your last day next Friday instead.
@@ -728,7 +728,7 @@ export const samples: string = `
 [ownership:takeBack] Forget what I said about the extra week. [ownership:takeBack] I got carried away because I felt bad. [refusal:finalDecision] It really is final.
 [refusal:takeBack] That's not what I meant. [refusal:takeBack] I haven't promised you anything. [decision:dismiss] You're still being dismissed.
 [dismissive:calmDown] Take it easy, it's not a tragedy. [dismissive:calmDown] Stop panicking. [dismissive:calmDown] It's no big deal.
-[dismissive:notMyConcern] I don't need to hear about your holiday. [dismissive:notMyConcern] Leave your domestic stuff at the door. [dismissive:notMyConcern] That's on you.
+[dismissive:notMyConcern] I don't need to hear about your holiday. [dismissive:notMyConcern] Leave your domestic stuff at the door. [dismissive:blameMartin] That's on you.
 [attack:insultCompetence] You suck at sales. [attack:insultCompetence] No other team would have you. [attack:insultCompetence] You've been stealing a wage.
 [attack:insultCharacter] Piss off, Martin. [attack:insultCharacter] You're a slimy little creep. [attack:insultCharacter] I'm sick of your bullshit.
 [attack:mockFamily] Scared of the wife, are we? [attack:mockFamily] She deserves better than you. [attack:mockFamily] Tell the kids Daddy's a failure.
@@ -737,7 +737,7 @@ export const samples: string = `
 [jargon] Let's circle back to the bigger picture. [jargon] It is what it is at the end of the day. [jargon] Every ending is a new beginning.
 [offTopic] What's for lunch in the canteen? [offTopic] I'm thinking of getting a cat. [offTopic] Do you know a good plumber?
 [clarificationRequest] What are you asking me exactly? [clarificationRequest] Come again? [clarificationRequest] I didn't understand that.
-[hedge] Possibly, who knows. [hedge] It's sort of final, I guess. [hedge] A few weeks or so, I think.
+[hedge] Possibly, who knows. [hedge] It's sort of final, I guess. [hedge:unspecifiedPay] A few weeks or so, I think.
 [closing] I'll let you go and get some lunch. [closing] That's all I had. [closing] Bye for now.
 [apology] I'm very sorry. [thanks] Thanks, Martin. [closing] Best of luck with everything.
 [greeting] Hello there. [greeting:smallTalk] Good weekend? [greeting:smallTalk] How are you keeping? [request:sitDown] Pull up a chair.
@@ -750,7 +750,7 @@ export const samples: string = `
 [explanation:severancePay] On money, you have eight weeks in full. [explanation:paperwork] Your benefits continue until the end of the month. [nextStep:hrMeeting] HR are seeing you at two o'clock. [closedQuestion:askQuestions] Have I left anything out?
 [offer:stayInTouch] I'd like to phone you on Thursday, if that's welcome. [offer:jobSearch] By then I'll have a few names for you to contact. [thanks:ackService] Thanks for all you've put in over the years. [closing] Go gently.
 [closedQuestion:askKnowWhy] Did you have a feeling this was coming? [observation:planAgenda] The three months wrapped up on Friday. [observation:missedTargets] You got one target and missed the other two. [decision:dismiss] That means we part company.
-[agreement] I know, it's sudden. [refusal:dealChangesNothing] I can't keep the door open on the strength of one prospect. [closedQuestion:askDeal] Who's the decision maker at Hartwell? [nextStep:handOverClients] I'll make sure it's picked up.
+[agreement] I know, it's sudden. [refusal:dealChangesNothing] I can't keep the door open on the strength of one prospect. [closedQuestion:askDeal] Who's the decision maker at Hartwell? [nextStep:coverClients] I'll make sure it's picked up.
 [empathy:ackShock] That's plainly rattled you. [closedQuestion:probeHome] Was that your wife calling? [openQuestion:probeHome] Why the oh God? [openQuestion:inviteTalk] I've got as long as you need, so talk me through it.
 [reflection:ackSecret] She's planning a holiday and doesn't know any of this. [empathy:ackSecret] That must have been eating you alive. [reassurance:confidential] Nobody will hear it from me. [openQuestion:askHowTell] What feels like the right way to tell her?
 [agreement] I'm afraid it is. [refusal:finalDecision] Knowing that doesn't let me undo it. [empathy:ackMoney] I don't underestimate what it means for your finances. [explanation:severancePay] You'll have eight weeks' income while you look.
@@ -799,12 +799,12 @@ export const samples: string = `
 [hedge] I don't know, maybe. [concession:reconsider] Show me your ideas and I'll decide after. [concession:reconsider] If they're good I may think again.
 [concession:conditionalDeal] Okay, we'll wait for Hartwell. [concession:conditionalDeal] Your job depends on that signature. [concession:askUpstairs] I'll get HR to pause everything.
 [concession:otherRole] How about three days a week? [concession:otherRole] We could call it a step down rather than a dismissal. [agreementCheck] Would that suit?
-[concession:askUpstairs] Let me have one more go at the director. [concession:askUpstairs] I might be able to buy you something. [hedge] Don't get your hopes up.
+[concession:askUpstairs] Let me have one more go at the director. [concession:askUpstairs] I might be able to buy you something. [hedge:noPromises] Don't get your hopes up.
 [concession:reconsider] I hadn't appreciated all that, so let's take a step back. [concession:reconsider] Nothing has to be decided today. [concession:reconsider] The door's not completely shut.
 [blameShift:blameHr] You're right, it's HR's doing. [blameShift:blameHr] Personally I'd give you the month. [blameShift:blameHr] But they've overruled me.
 [blameShift:blameHr] The board wants underperformers out. [blameShift:blameHr] I'm just following procedure. [blameShift:blameHr] Take it up with them.
 [retreat] I feel awful for bringing it up. [retreat] I shouldn't have said anything, ignore me. [hedge] It's probably fine.
-[dismissive:notMyConcern] I'm not getting into your private life. [dismissive:notMyConcern] You chose not to tell her. [dismissive:calmDown] No use crying about it now. [nextStep:hrMeeting] Be at HR by two.
+[dismissive:notMyConcern] I'm not getting into your private life. [dismissive:blameMartin] You chose not to tell her. [dismissive:calmDown] No use crying about it now. [nextStep:hrMeeting] Be at HR by two.
 [dismissive:calmDown] Deep breaths, it's not that bad. [dismissive:calmDown] Look on the bright side, you get the summer off. [dismissive:calmDown] Cheer up.
 [attack:insultCompetence] Frankly you're an embarrassment to the department. [attack:insultCompetence] A trained monkey would outsell you. [attack:insultCharacter] And you never stop talking. [decision:dismiss] You're gone.
 [attack:sarcasm] Oh, Hartwell, the deal of the century. [attack:sarcasm] I'll believe it when hell freezes over. [attack:sarcasm] Do tell me another fairy story.
@@ -814,14 +814,14 @@ export const samples: string = `
 [refusal] No, I won't be calling HR off. [ownership:takeBack] I said yes when I shouldn't have. [refusal:finalDecision] The dismissal goes ahead. [apology] I'm sorry for messing you about.
 [agenda:badNews] I need to tell you something you won't want to hear. [decision:dismiss] We're releasing you. [explanation:missedTargets] Your results on the plan fell below what we agreed. [refusal:finalDecision] It's not a proposal, it's a decision.
 [empathy:ackShock] I know you thought this was a review. [apology] I'm sorry to blindside you. [refusal:finalDecision] This isn't hasty, and it isn't changing. [ownership:hardForMe] I've weighed it very carefully.
-[reassurance:handOverClients] Tomorrow's calls will be taken care of. [request:handOverClients] You don't need to do anything more on the accounts. [refusal:noMoreTime] And no, I can't stretch to a month. [empathy:ackShock] I know it's a lot.
+[reassurance:coverClients] Tomorrow's calls will be taken care of. [request:coverClients] You don't need to do anything more on the accounts. [refusal:noMoreTime] And no, I can't stretch to a month. [empathy:ackShock] I know it's a lot.
 [empathy:ackShock] I can tell you're struggling. [openQuestion:probeFeeling] What are you feeling at the moment? [closedQuestion:probeFeeling] Are you going to be okay?
 [openQuestion:probeHome] What's the worse conversation? [openQuestion:probeHome] Why the dinner table? [closedQuestion:guessSecret] Have you been telling her things were fine?
 [empathy:ackSecret] Sitting in the car getting your face right sounds miserable. [reassurance:noShame] Be kind to yourself. [reassurance:familyWillStand] Your children won't love you any less. [advice:adviseHonesty] You'll feel better once it's out.
 [offer:helpTellFamily] How about starting with, I've got something hard to tell you. [offer:helpTellFamily] Then we can build the rest from there. [reassurance] It doesn't have to be perfect.
 [offer:jobSearch] I know a firm that wants someone for client care. [offer:jobSearch] Shall I connect you? [offer:reference] I'd recommend you for that without hesitation.
 [offer:accompany] I'll be right beside you in there. [offer:accompany] I can take notes so you don't have to. [nextStep:paperwork] And you'll get a copy of everything.
-[agreement] That's it exactly. [praise] You've been a gentleman about this. [closing] Look after yourself and the family. [closing] Cheerio.
+[agreement:confirmTerms] That's it exactly. [praise:thanksForGrace] You've been a gentleman about this. [closing] Look after yourself and the family. [closing] Cheerio.
 [greeting] Alright Martin. [request:sitDown] Shut that behind you. [observation:missedTargets] You blew two of the targets. [decision:dismiss] So that's you done with us.
 [refusal:finalDecision] Not budging. [refusal:dealChangesNothing] Forget Hartwell. [refusal:noAlternative] Forget pay cuts. [request:acceptDecision] Just take it on the chin.
 [explanation:missedTargets] Performance. [explanation:missedTargets] The missed targets. [explanation:missedTargets] Plan not met.
@@ -838,8 +838,8 @@ export const samples: string = `
 [meta] Do I legally have to give him notice? [meta] Should I get a lawyer involved?
 [offTopic] What's the weather doing tomorrow? [offTopic] I need to book the dentist. [offTopic] Tell me a joke.
 [jargon] We need to optimise for outcomes across the value chain. [jargon] Let's take this offline and ideate. [jargon] I honour your lived experience of this pivot.
-[hedge] We've been having a think about the shape of things. [hedge] It might not be working out quite as hoped. [hedge] So, you know, there's that.
-[hedge] I wouldn't put it like that necessarily. [hedge] Let's not get ahead of ourselves. [hedge] It's all a bit fluid.
+[hedge:hintAtExit] We've been having a think about the shape of things. [hedge:hintAtExit] It might not be working out quite as hoped. [hedge] So, you know, there's that.
+[hedge] I wouldn't put it like that necessarily. [hedge:noPromises] Let's not get ahead of ourselves. [hedge] It's all a bit fluid.
 [decision:dismiss] I'm sorry, Martin, but you're being terminated. [explanation:missedTargets] You failed to meet two of the goals in your performance plan. [explanation:severancePay] We're offering eight weeks' severance. [nextStep:hrMeeting] HR will meet with you at 2 to go over it.
 [empathy:ackShock] I understand that this is upsetting. [refusal:finalDecision] Unfortunately the decision is not reversible. [thanks:ackService] We appreciate your six years with us. [offer:reference] I can provide a letter of recommendation.
 [empathy] That sounds heavy. [openQuestion:probeWorry] Can you tell me what you mean? [openQuestion:inviteTalk] I'm all ears.
@@ -864,7 +864,7 @@ export const samples: string = `
 [empathy:ackSecret] So you've got two pieces of news to give her. [empathy:ackSecret] I'd be dreading it as well. [reassurance:noShame] You're no fool for hoping. [openQuestion:askNeed] What would help you most before tonight?
 [refusal:finalDecision] My answer is the same, yes. [empathy] It makes me sadder, and that's all it can do. [offer:helpTellFamily] I can sit with you and sketch out that talk. [agreementCheck] Shall we?
 [explanation:severancePay] You'll keep getting paid for eight weeks without having to come in. [nextStep:hrMeeting] There's a slot with HR at two. [nextStep:paperwork] They'll have the letter ready. [offer:accompany] I'll knock for you beforehand.
-[closing] We'll stop there. [thanks] Thank you for how you've taken this. [offer:stayInTouch] Don't be a stranger. [closing] Bye, Martin.
+[closing] We'll stop there. [thanks:thanksForGrace] Thank you for how you've taken this. [offer:stayInTouch] Don't be a stranger. [closing] Bye, Martin.
 [greeting] Morning, Martin, come through. [agenda:planAgenda] It's regarding the ninety days. [agenda:badNews] And the outcome isn't a happy one. [decision:dismiss] You won't be staying with the firm.
 [explanation:missedTargets] Because the plan had three measures and you passed a single one. [observation:fairProcess] We spelled out in January that this could be the result. [ownership:ownDecision] I've made the judgement and I'm accountable for it.
 [refusal:noMoreTime] There's no more runway, Martin. [refusal:noMoreTime] I won't set up a second plan. [empathy:ackShock] I know how harsh that sounds. [reassurance:notPersonal] It isn't meant as a punishment.
@@ -887,7 +887,7 @@ export const samples: string = `
 [refusal:noMoreTime] Thirty days more I can't. [observation:fairProcess] The rules were same for all people. [ownership:ownDecision] It is my own decision, not from HR. [ownership:hardForMe] My heart is heavy also.
 [closedQuestion:probeFeeling] You are okay? [openQuestion:probeHome] What happened in your home? [openQuestion:inviteTalk] You can speak free with me.
 [reassurance:notPersonal] You are good person, only the job was not fitting. [offer:jobSearch] I have friend in other company, I will ask him. [offer:stayInTouch] Write me when you need. [closing] Goodbye and all the best.
-[hedge] So basically, and please don't take this the wrong way. [hedge] There's been, like, a discussion. [decision:dismiss] And what it comes to is that we're not going to be able to keep you. [apology] Which I'm really sorry about.
+[hedge] So basically, and please don't take this the wrong way. [hedge:hintAtExit] There's been, like, a discussion. [decision:dismiss] And what it comes to is that we're not going to be able to keep you. [apology] Which I'm really sorry about.
 [agreement:grantTarget] No, you're right, retention was really good. [agreement:grantTarget] And I did notice the last few weeks. [refusal:notEnough] It's just, one out of three isn't a pass. [hedge] If that makes sense.
 [ownership:hardForMe] Oh, please don't, I feel bad enough. [refusal:finalDecision] I can't sleep on it because it's already done. [explanation:hrApproved] HR have processed it and everything.
 [backchannel] Oh dear. [openQuestion:probeWorry] Sorry, what's supposed to have been fixed? [closedQuestion:probeWorry] Is there something I don't know about?
@@ -904,7 +904,7 @@ export const samples: string = `
 [blameShift:blameHr] No, it's come from upstairs. [blameShift:blameHr] I wasn't even consulted. [blameShift:blameHr] I think it's unfair too.
 [blameShift:blameHr] HR says I have to. [blameShift:blameHr] There's nothing I can do, it's their policy. [blameShift:blameHr] You know I'd keep you if I could.
 [blameShift:blameHr] This is a corporate decision, not mine. [blameShift:blameHr] My boss gave me no option. [apology] Sorry, mate.
-[dismissive:notMyConcern] Your mortgage isn't the company's responsibility. [dismissive:notMyConcern] I'm not here to hold your hand. [dismissive:notMyConcern] Are we finished?
+[dismissive:notMyConcern] Your mortgage isn't the company's responsibility. [dismissive:notMyConcern] I'm not here to hold your hand. [dismissive:askAreWeDone] Are we finished?
 [dismissive:calmDown] You're making a mountain out of a molehill. [dismissive:calmDown] Be professional about it. [dismissive:calmDown] It happens to thousands of people.
 [attack:insultCompetence] You were never any good. [attack:insultCompetence] Clients can't stand you. [attack:insultCompetence] You're past it, grandad.
 [attack:insultCharacter] You're a desperate, whining windbag. [attack:insultCharacter] Do you ever shut your mouth? [attack:insultCharacter] Nobody likes you.
@@ -922,7 +922,7 @@ export const samples: string = `
 [openQuestion:askReaction] If it were the other way round, what would you want from her? [advice:adviseHonesty] Then give her the same. [reassurance:familyWillStand] I doubt she'll think less of you.
 [nextStep:hrMeeting] The only thing you have to do today is see HR at two. [offer:wayHome] The rest of the day is yours. [explanation:severancePay] The eight weeks start from tomorrow. [nextStep:paperwork] I'll send a summary to your personal email.
 [openQuestion:askTeam] Do you want to write your own farewell note? [closedQuestion:askTeam] Shall I wait until you've left to tell them? [offer:exitChoice] We'll do it whichever way is easiest for you.
-[refusal:dealChangesNothing] The Hartwell contract isn't a factor. [refusal:dealChangesNothing] I can't make your job conditional on a deal. [nextStep:handOverClients] I'll take that account on personally. [explanation:paperwork] If it closes, I'll ask about your commission.
+[refusal:dealChangesNothing] The Hartwell contract isn't a factor. [refusal:dealChangesNothing] I can't make your job conditional on a deal. [nextStep:coverClients] I'll take that account on personally. [explanation:paperwork] If it closes, I'll ask about your commission.
 [refusal:noAlternative] It's generous, but cheaper isn't what I need. [refusal:noAlternative] I won't create a role just to avoid this. [reassurance:notPersonal] You're worth more than that offer anyway.
 [refusal:notEnough] An upward trend wasn't the requirement. [refusal:notEnough] Nearly there is still short. [observation:fairProcess] We both knew what the bar was.
 [refusal:finalDecision] I'm certain. [refusal:finalDecision] It's definite. [refusal:finalDecision] No wobble, Martin. [refusal:finalDecision] I mean it.
@@ -946,7 +946,7 @@ export const samples: string = `
 [offer:stayInTouch] Let's grab a pint once the dust settles. [offer:stayInTouch] I'll drop you a text tomorrow. [offer:stayInTouch] You're not on your own in this.
 [reassurance:futureHope] Age is an asset with big clients. [reassurance:futureHope] I've seen people come out of this stronger. [reassurance:futureHope] You will work again.
 [thanks:ackService] I want to thank you properly for your time here. [praise:ackService] You trained half this team. [praise:ackService] You gave the plan a real go. [closing] I wish you nothing but good things.
-[hedge] It's, well, it's not great. [hedge] I suppose you could say we're at a crossroads. [hedge] Something along those lines.
+[hedge:mixedResults] It's, well, it's not great. [hedge:hintAtExit] I suppose you could say we're at a crossroads. [hedge] Something along those lines.
 [jargon] Let's reframe this as a career inflection point. [jargon] We want to sunset your role with intentionality.
 [observation:fairProcess] You had two written warnings before the plan. [observation:fairProcess] I gave you feedback every Monday. [refusal:fairProcess] So it isn't out of nowhere. [empathy:ackShock] Though I see it feels that way.
 [openQuestion:probeWorry] Why do you say out of nowhere, when you've been on a plan? [closedQuestion:guessSecret] Is it out of nowhere for them?
@@ -964,8 +964,8 @@ export const samples: string = `
 [empathy:ackSecret] To have kept all that from the people closest to you, that's rough. [thanks:thanksForTelling] Thank you for saying it aloud. [openQuestion:askReaction] What do you think Claire's first thought will be? [reassurance:familyWillStand] Mine would be for you.
 [refusal:noMoreTime] I have to say no to the week. [decision:lastDay] We finish today. [offer:helpTellFamily] I won't send you home without a plan for telling her, though. [offer:takeMoment] Let's take a breather first.
 [explanation:severancePay] Financially, there's eight weeks of pay. [nextStep:hrMeeting] Practically, there's HR at two. [offer:reference] Personally, there's a reference from me. [closedQuestion:askQuestions] What have I missed?
-[agreement] Yes, you've got it all. [thanks] And thank you. [closing] I'll be thinking of you this evening. [closing] Take care of yourself.
-[greeting] Hi, thanks. [redirect] Hold the ideas a moment. [observation:missedTargets] The plan didn't go well enough. [decision:dismiss] We're going to let you go. [decision:lastDay] It's effective end of day.
+[agreement:confirmTerms] Yes, you've got it all. [thanks] And thank you. [closing] I'll be thinking of you this evening. [closing] Take care of yourself.
+[greeting] Hi, thanks. [redirect:declinePitch] Hold the ideas a moment. [observation:missedTargets] The plan didn't go well enough. [decision:dismiss] We're going to let you go. [decision:lastDay] It's effective end of day.
 [refusal:dealChangesNothing] I've heard about Hartwell for months now. [refusal:dealChangesNothing] I can't base this on a promise. [refusal:finalDecision] We're going ahead. [apology] I'm sorry, Martin.
 [agreement:ackService] They count for a lot with me. [praise:ackService] You've been part of the furniture in the best way. [refusal:notEnough] Loyalty doesn't replace hitting the targets. [refusal:finalDecision] So it stands.
 [empathy:ackShock] Something's really upset you there. [openQuestion:probeHome] How are things with the family? [openQuestion:probeHome] What are you expecting when you get home?
@@ -988,7 +988,7 @@ export const samples: string = `
 [closedQuestion:askFamily] You have childrens? [closedQuestion:askSupport] Somebody can stay with you today? [closedQuestion:askDrive] You can drive like this?
 [openQuestion:askNeed] How I can help you? [openQuestion:askTeam] What I should say to colleagues? [agreementCheck:askUnderstand] You understood everything?
 [hedge] So I was sort of hoping we could chat. [hedge] About, you know, stuff generally. [hedge] And how you feel it's all going, or not.
-[hedge] Not losing it as such. [hedge] More sort of moving on from it, maybe. [hedge] It's hard to explain.
+[hedge:hintAtExit] Not losing it as such. [hedge:hintAtExit] More sort of moving on from it, maybe. [hedge] It's hard to explain.
 [backchannel] Okay, deep breath. [decision:dismiss] Yes, we are firing you. [apology] Sorry, I made a mess of that. [explanation:missedTargets] It's the two targets.
 [concession:giveTime] I suppose one more month is reasonable. [concession:giveTime] Let's give it until the thirtieth. [concession:giveTime] Carry on as you were for now.
 [concession:giveTime] Sure, take a few more days. [concession:giveTime] There's no real reason it has to be today. [concession:giveTime] Finish out the week.
@@ -1049,7 +1049,7 @@ export const samples: string = `
 [explanation:severancePay] Your wages carry on for eight weeks. [nextStep:hrMeeting] HR go through the fine print with you at two. [offer:accompany] I'll sit in unless you'd rather I didn't. [offer:wayHome] There'll be a car to take you home after. [agreementCheck] Is that all right?
 [openQuestion:askTeam] How do you want to play it with the others? [offer:exitChoice] You could come in one evening for your things. [offer:stayInTouch] I'll be in touch midweek. [thanks:ackService] Thank you for six years. [closing] Goodbye, Martin.
 [greeting] Hey. [greeting:smallTalk] How's things with you? [request:sitDown] Take a pew. [agenda:planAgenda] So, the PIP's done. [openQuestion:askPlanView] How'd you reckon you went?
-[agreement] Yeah, that's about it. [refusal:notEnough] Trend doesn't cut it. [decision:dismiss] So we're showing you the door. [decision:lastDay] Today's your last. [ownership:hardForMe] Wish it wasn't me telling you.
+[agreement:confirmTerms] Yeah, that's about it. [refusal:notEnough] Trend doesn't cut it. [decision:dismiss] So we're showing you the door. [decision:lastDay] Today's your last. [ownership:hardForMe] Wish it wasn't me telling you.
 [closedQuestion:askMyPlace] Would you keep a rep who missed two out of three? [refusal:finalDecision] Then you know I can't shift. [reassurance:notPersonal] Doesn't mean I don't rate you as a bloke. [offer:reference] I'll say so to anyone who rings.
 [openQuestion:probeWorry] What's really got you? [closedQuestion:guessSecret] You been keeping this under your hat at home? [openQuestion:inviteTalk] Might as well tell me. [silence] I'll wait.
 [empathy:ackSecret] Strewth, that's a big one to have hidden. [closedQuestion:askReaction] Reckon she'll hit the roof? [closedQuestion:askHowTell] Gonna tell her tonight? [closedQuestion:askSupport] Got a mate you can have a beer with first?
@@ -1062,7 +1062,7 @@ export const samples: string = `
 [empathy:ackSecret] Oh, so she's been making plans this whole time. [reassurance:noShame] I honestly don't think that makes you terrible. [advice:adviseHonesty] I do think you need to say something before she books it. [offer:helpTellFamily] I could help you draft what to say.
 [observation:planAgenda] Your ninety-day review period expired last week. [observation:missedTargets] You did not attain two of the mandated targets. [decision:dismiss] The company has elected to end the employment relationship. [explanation:hrApproved] HR has ratified this. [agreementCheck:askUnderstand] Please confirm you understand.
 [refusal:noAlternative] Alternative terms are not available. [refusal:notEnough] Partial attainment does not constitute success. [observation:fairProcess] Expectations were documented and acknowledged by you. [nextStep:paperwork] Any objections can be submitted in writing.
-[nextStep:handOverClients] Your portfolio will be redistributed today. [request:returnEquipment] Please surrender all devices before leaving. [explanation:severancePay] Severance is eight weeks. [nextStep:hrMeeting] Your exit interview with HR is at two.
+[nextStep:coverClients] Your portfolio will be redistributed today. [request:returnEquipment] Please surrender all devices before leaving. [explanation:severancePay] Severance is eight weeks. [nextStep:hrMeeting] Your exit interview with HR is at two.
 [empathy:ackShock] Oh, don't look like that. [concession:giveTime] Maybe we could stretch to three more weeks. [concession:askUpstairs] I'd have to clear it, but I'll push for it. [blameShift:blameHr] HR were the ones in a hurry. [reassurance] It'll be okay.
 [agreement] That's a good point. [concession:conditionalDeal] We should at least let Hartwell play out. [concession:reconsider] I'll park the decision for now. [concession:giveTime] Get back to work and we'll see.
 [concession:otherRole] You know what, customer service would love you, I'll arrange it. [concession:otherRole] You'd stay with the company that way. [concession:giveTime] Ignore what I said about today.
@@ -1076,7 +1076,7 @@ export const samples: string = `
 [reflection] You trailed off there. [openQuestion:probeWorry] Who is anybody? [closedQuestion:guessSecret] Is this the first they'll hear of it? [empathy:ackShock] I can see it's distressing.
 [empathy:ackSecret] You've been selling her a good year while living a terrible one. [empathy:ackSecret] That takes a toll. [reassurance:noShame] You did it out of love, not malice. [openQuestion:askHowTell] What would you most want her to understand?
 [refusal:noMoreTime] Coming in for show wouldn't help you. [refusal:noCoverStory] I won't stage anything. [advice:adviseHonesty] Tonight's the night to tell her. [offer:stayInTouch] Call me in the morning and tell me how it went.
-[closedQuestion:askQuestions] Can I take you through the logistics now? [explanation:severancePay] There's eight weeks' pay, as a lump sum. [nextStep:hrMeeting] You're with HR from two. [offer:takeMoment] This room's booked till then if you want it.
+[closedQuestion:practicalAgenda] Can I take you through the logistics now? [explanation:severancePay] There's eight weeks' pay, as a lump sum. [nextStep:hrMeeting] You're with HR from two. [offer:takeMoment] This room's booked till then if you want it.
 [closedQuestion:askDrive] Have you got a way of getting back? [closedQuestion:askSupport] Would your brother come and fetch you? [offer:wayHome] Otherwise I'll sort a cab. [closing] Look after yourself.
 [decision:dismiss] We're cutting ties, Martin. [explanation:missedTargets] Poor results on the plan. [refusal:finalDecision] No appeal to me will work. [explanation:severancePay] You'll be paid out eight weeks.
 [refusal] No, sorry. [refusal:dealChangesNothing] Not for Hartwell, not for anyone. [refusal:noAlternative] No redeployment. [refusal:finalDecision] It's happening.
@@ -1105,7 +1105,7 @@ export const samples: string = `
 [empathy:ackSecret] So tonight she finds out everything. [empathy:ackSecret] I can see why that's terrifying. [reassurance:noShame] Keeping quiet was a way of coping. [thanks:thanksForTelling] Thanks for being so candid. [openQuestion:askReaction] What reaction are you picturing?
 [refusal:noMoreTime] I won't move today. [refusal:noCoverStory] And I won't give it another name. [offer:helpTellFamily] I will help you get ready to talk to her. [offer:reference] I will give you a good reference. [offer:jobSearch] And I will make introductions.
 [explanation:severancePay] You have eight weeks of pay coming. [nextStep:hrMeeting] Please go along to HR at two. [nextStep:paperwork] They'll hand you the formal letter. [closedQuestion:askQuestions] Is there more you'd like to know? [agreementCheck:askUnderstand] Does it all make sense?
-[praise] You've been very decent about it. [offer:stayInTouch] Let me know where you end up. [reassurance:futureHope] I think it'll be somewhere good. [closing] Mind how you go.
+[praise:thanksForGrace] You've been very decent about it. [offer:stayInTouch] Let me know where you end up. [reassurance:futureHope] I think it'll be somewhere good. [closing] Mind how you go.
 [request:sitDown] Grab that seat. [agenda:badNews] No good way to put it. [decision:dismiss] We're letting you go, bud. [explanation:missedTargets] You went one for three on the PIP. [refusal:finalDecision] And it's not a maybe. [apology] I'm sorry.
 [refusal:dealChangesNothing] Hartwell could sign at noon and it wouldn't matter. [refusal:noMoreTime] We're out of time. [empathy:ackWish] Can't blame you for trying. [request:acceptDecision] But you gotta let it go.
 [agreement:ackService] Six years is no small thing. [thanks:ackService] I appreciate every one of them. [refusal:notEnough] They don't fix this year. [impact:businessImpact] We're bleeding revenue on your patch.
@@ -1129,19 +1129,19 @@ export const samples: string = `
 [dismissive:calmDown] There's no need for all this emotion. [dismissive:calmDown] It's a routine business decision, nothing more. [dismissive:notMyConcern] Your circumstances aren't relevant. [closing] You can go.
 [apology] I take that back, it was spiteful. [apology] I'm ashamed I said it. [empathy:ackSecret] You trusted me with something hard. [offer:helpTellFamily] Let me help you with telling her, if you'll still have me.
 [refusal:takeBack] No, don't read that as a reprieve. [ownership:takeBack] I should have been clearer. [refusal:finalDecision] There's no chance of it changing. [decision:dismiss] We are parting ways.
-[thanks] I appreciate the preparation. [refusal] We won't need the pipeline today. [decision:dismiss] I've asked you here because we're dismissing you. [observation:missedTargets] At the end of the plan two targets were outstanding. [empathy:ackShock] I know that's hard news.
+[thanks:praiseIdeas] I appreciate the preparation. [refusal:declinePitch] We won't need the pipeline today. [decision:dismiss] I've asked you here because we're dismissing you. [observation:missedTargets] At the end of the plan two targets were outstanding. [empathy:ackShock] I know that's hard news.
 [ownership:ownDecision] It does come from me. [explanation:hrApproved] HR's role was to check it was fair, and they have. [refusal:finalDecision] Neither of us will be changing it. [reassurance:notPersonal] I still think highly of you.
 [refusal:finalDecision] If I said I'd think it over, you'd spend tonight hoping. [refusal:finalDecision] I won't do that to you. [empathy:ackShock] I can see how much it hurts. [openQuestion:probeWorry] What are you most afraid happens now?
 [openQuestion:probeWorry] What should you have done three months ago? [openQuestion:probeHome] Who do you need to have that conversation with? [openQuestion:inviteTalk] You can say it here.
-[empathy:ackSecret] That's why the month mattered so much. [reassurance:noShame] I'd never hold that against you. [closedQuestion:askWhyHidden] Was it that you didn't want to worry her? [advice:adviseHonesty] Tell her that too.
+[empathy:ackSecret] That's why the month mattered so much. [reassurance:noShame] I'd never hold that against you. [closedQuestion:askWhyHidden] Was it that you didn't want to worry her? [advice:suggestWords] Tell her that too.
 [explanation:severancePay] It's a full eight weeks, same as your usual pay. [explanation:paperwork] Plus whatever holiday you've accrued. [nextStep:hrMeeting] HR will give you the numbers when you meet them. [offer:accompany] I'll walk you there.
 [openQuestion:askNeed] What would you find helpful at this point? [closedQuestion:askTeam] Would you like to speak to anyone on the team first? [closedQuestion:askDrive] And how will you get yourself home? [offer:wayHome] I'm happy to drop you.
-[closedQuestion:askDeal] Is Hartwell new business or a renewal? [closedQuestion:askDeal] What stage is it at? [nextStep:handOverClients] I'll hand it to someone good. [refusal:dealChangesNothing] It just can't be a reason to keep you.
+[closedQuestion:askDeal] Is Hartwell new business or a renewal? [closedQuestion:askDeal] What stage is it at? [nextStep:coverClients] I'll hand it to someone good. [refusal:dealChangesNothing] It just can't be a reason to keep you.
 [openQuestion:askPlanView] How do the results look to you? [closedQuestion:askKnowWhy] Do you recall what we said the consequence would be? [closedQuestion:askMyPlace] Do you think I'm being unreasonable? [closedQuestion:askWhatDifferent] Is there any real reason to expect a different result?
 [closedQuestion:askNextPlans] Have you been applying anywhere? [closedQuestion:askMoney] Are there any big bills coming up? [closedQuestion:askSupport] Who else could you speak to about this? [offer:counselling] The assistance scheme has people for exactly that.
 [decision:dismiss] You're getting fired, Martin. [decision:dismiss] We don't have a job for you any longer. [decision:lastDay] It's immediate. [explanation:missedTargets] You underperformed on the plan. [refusal:finalDecision] That's all there is to it.
 [empathy:ackShock] I'm sorry you're going through this. [empathy:ackShock] It's an awful morning for you. [silence] Sit as long as you like. [offer:stayInTouch] I'm only down the corridor.
-[agreement] That's right, yes. [agreement] Spot on. [thanks] Thanks for understanding. [closing] Take care now. [closing] See you, Martin.
+[agreement:confirmTerms] That's right, yes. [agreement:confirmTerms] Spot on. [thanks:thanksForGrace] Thanks for understanding. [closing] Take care now. [closing] See you, Martin.
 [observation:fairProcess] The plan was reasonable and you accepted it. [observation:fairProcess] You got the training you asked for. [refusal:notEnough] The improvement wasn't big enough. [impact:businessImpact] I can't let the accounts keep slipping. [refusal:finalDecision] I'm not going to reverse it.
 [refusal:noAlternative] I've no vacancy to put you in. [refusal:noAlternative] Shuffling you into admin would be no favour. [reassurance:futureHope] You deserve a fresh start somewhere that fits. [offer:jobSearch] I'll help you find it.
 [refusal:noMoreTime] I can't buy you a week. [empathy:ackWish] I understand why you'd want one. [advice:adviseHonesty] There's never going to be a gentle day for it, so do it today. [reassurance:familyWillStand] She can handle the truth.
@@ -1157,7 +1157,7 @@ export const samples: string = `
 [openQuestion:probeWorry] What's up with you? [closedQuestion:guessSecret] Have you said nowt at home? [empathy:ackSecret] That's a heavy load on your own. [advice:adviseHonesty] Best get it told. [reassurance:familyWillStand] She'll stick by you.
 [decision:dismiss] The decision is to terminate. [explanation:missedTargets] Two KPIs missed. [decision:lastDay] Final day is today. [explanation:severancePay] Eight weeks' pay follows. [nextStep:hrMeeting] HR meeting, two pm. [agreementCheck:askUnderstand] Understood?
 [refusal:noMoreTime] Zero extra days. [refusal:dealChangesNothing] The deal is irrelevant now. [refusal:notEnough] One of three fails. [refusal:finalDecision] Case closed.
-[hedge] I don't want you to panic or anything. [agenda:planAgenda] It's just that the plan came to an end. [observation:missedTargets] And a couple of the targets sort of didn't happen. [hedge] So there might be implications. [hedge] Of some kind.
+[hedge] I don't want you to panic or anything. [agenda:planAgenda] It's just that the plan came to an end. [observation:missedTargets] And a couple of the targets sort of didn't happen. [hedge:hintAtExit] So there might be implications. [hedge] Of some kind.
 [agreement] Yes. [decision:dismiss] You've been dismissed, is the honest answer. [apology] I'm sorry for dancing around it. [empathy:ackShock] I know it's horrible. [offer:takeMoment] Do you want a few minutes by yourself?
 [empathy:ackService] I know how much of yourself you've put into this place. [agreement:grantTarget] And you did get renewals moving. [refusal:notEnough] It didn't add up to a pass. [refusal:finalDecision] I can't pretend it might change. [closedQuestion:probeFeeling] How are you, really?
 [openQuestion:probeWorry] What else is going on for you? [openQuestion:probeHome] Is it about facing your family? [openQuestion:probeWorry] What's the worst of it? [openQuestion:inviteTalk] I'm here and I'm listening.
@@ -1169,13 +1169,13 @@ export const samples: string = `
 [blameShift:blameHr] It smells of HR because it is HR. [blameShift:blameHr] They drew up the list. [blameShift:blameHr] I'm powerless here. [retreat] I wish I'd never had to raise it.
 [attack:insultCompetence] You're a dud, Martin. [attack:sarcasm] Your best month, what a triumph. [attack:insultCharacter] You're so needy it's creepy. [dismissive:notMyConcern] Go and tell someone who cares.
 [apology] I was rude, and I apologise for it. [ownership:takeBack] And I was wrong to hint at an extension. [refusal:finalDecision] The truth is that it's final. [empathy:ackShock] I know I've made this more confusing.
-[reassurance:handOverClients] Your clients will be in good hands. [nextStep:handOverClients] I'll phone the big ones personally. [openQuestion:askTeam] What would you want them to be told? [reassurance:confidential] The plan won't be mentioned.
+[reassurance:coverClients] Your clients will be in good hands. [nextStep:coverClients] I'll phone the big ones personally. [openQuestion:askTeam] What would you want them to be told? [reassurance:confidential] The plan won't be mentioned.
 [empathy:ackMoney] I know the sums are frightening. [closedQuestion:askMoney] How many months could you manage? [offer:jobSearch] Outplacement starts as soon as you want it. [reassurance:futureHope] Experienced people do get hired.
 [openQuestion:askNeed] What can I take off your plate today? [closedQuestion:askQuestions] Anything else on your mind about the arrangements? [nextStep:paperwork] I'll put it all in an email. [closing] Okay, we'll leave it at that.
 [greeting:smallTalk] How are you this morning? [thanks:sitDown] Thanks for coming by. [agenda:planAgenda] I want to go over where the plan ended up. [openQuestion:askWhyMissed] What do you put the shortfall down to? [closedQuestion:askKnowWhy] And do you know what comes next?
 [decision:dismiss] Where you stand is that you no longer work for us. [refusal:finalDecision] I've not left any room in that. [request:acceptDecision] I need that to land. [empathy:ackShock] And I know it's devastating.
 [refusal:dealChangesNothing] I won't tie this to Hartwell. [refusal:noMoreTime] I won't wait another week. [observation:fairProcess] We agreed the end date and the measures together. [ownership:ownDecision] I'm the one who's decided.
-[offer:helpTellFamily] We could role-play how you'd tell her. [advice:adviseHonesty] Say the plan part first, so there are no more secrets. [reassurance:familyWillStand] She'll be glad you finally told her. [reassurance:noShame] Forgive yourself for the delay.
+[offer:helpTellFamily] We could role-play how you'd tell her. [advice:suggestWords] Say the plan part first, so there are no more secrets. [reassurance:familyWillStand] She'll be glad you finally told her. [reassurance:noShame] Forgive yourself for the delay.
 [offer:accompany] You won't be facing HR by yourself. [offer:takeMoment] Wash your face and take ten. [thanks:ackService] And thank you, sincerely, for your work here. [closing] Until two, then.
 [empathy:ackShock] It's a gut punch, no question. [empathy:ackWish] Anyone would try to save it. [refusal:finalDecision] It can't be saved. [explanation:severancePay] But you won't go empty-handed, it's eight weeks. [offer:stayInTouch] And I'll be checking up on you.
 [impact:businessImpact] We've been short all year because of those accounts. [observation:fairProcess] You had clear warning and plenty of backing. [observation:missedTargets] And two targets still weren't hit. [decision:dismiss] That's why I'm letting you go.
@@ -1226,7 +1226,7 @@ export const samples: string = `
 [closedQuestion:askNeed] Do you need anything from me? [closedQuestion:askNeed] Is there something you need? [closedQuestion:askNeed] You need some help? [closedQuestion:askNeed] Do you need something for today?
 [empathy] I know. [empathy] I know, Martin. [empathy] I understand. [empathy] I hear you. [empathy] I get it. [empathy] I do know.
 [empathy:ackWish] I wish I could, [refusal:finalDecision] but the decision's been made. [empathy:ackWish] I'd love to say yes, [refusal:finalDecision] but the call's been made.
-[empathy:ackShock] That sounds heavy. [empathy:ackShock] That sounds really hard. [empathy:ackShock] That sounds worrying. [closedQuestion:probeHome] Would you like to ring her back? [closedQuestion:probeHome] Do you want to call your wife?
+[empathy:ackShock] That sounds heavy. [empathy:ackShock] That sounds really hard. [empathy:ackShock] That sounds worrying. [closedQuestion:offerCall] Would you like to ring her back? [closedQuestion:offerCall] Do you want to call your wife?
 [offer:reference] Would you like a reference from me? [offer:reference] Shall I write you a recommendation? [offer:reference] Can I be a reference for you? [offer:jobSearch] Would you like help with your CV? [offer:jobSearch] Do you want some introductions? [nextStep:hrMeeting] Will you see HR at two? [nextStep:hrMeeting] Could you go down to HR at 2pm? [nextStep:hrMeeting] Are you able to meet HR this afternoon?
 [decision:dismiss] Your position is being eliminated. [decision:dismiss] We're laying you off. [decision:dismiss] It's time for us to go our separate ways. [decision:dismiss] I'm asking you to leave the company. [decision:dismiss] We've decided not to continue your contract. [decision:dismiss] You don't have a future at this company.
 [refusal:finalDecision] It doesn't matter now, I'm afraid. [refusal:finalDecision] That makes no difference. [refusal:finalDecision] There's nothing more to discuss. [refusal:finalDecision] We're not going to go back over it. [refusal:finalDecision] It's past the point of fixing. [refusal:finalDecision] Nothing will alter this.
@@ -1249,4 +1249,977 @@ export const samples: string = `
 [openQuestion:askMyPlace] What other choice do I have here? [closedQuestion:askMyPlace] Wouldn't you do the same in my job? [closedQuestion:askMyPlace] Would you rather I lied to you about it? [openQuestion:askMyPlace] What choice would you make?
 [openQuestion:askReaction] How do you think she will react tonight? [openQuestion:askReaction] What's the worst that could happen once she knows? [closedQuestion:askReaction] Is she usually understanding? [openQuestion:askReaction] How do you think they will react to it?
 [attack:mockFamily] What kind of man hides things from his wife, seriously? [attack:mockFamily] Run home and cry to your wife. [attack:mockFamily] No wonder you didn't dare face her, coward.
+after:opening firstExchange [greeting:sitDown] Thank you for coming in, Martin. [redirect:declinePitch] We won't need the pipeline today. [agenda:badNews] I have difficult news. [observation:missedTargets] Your improvement plan ended last week with two of the three targets missed, [decision:dismiss+lastDay] and we are ending your employment today.
+after:opening firstExchange [agenda:planAgenda] It is about the plan, [redirect:declinePitch] but I need to stop you before you get into next quarter. [decision:dismiss] I've decided to let you go, Martin. [decision:lastDay] Today is your last day. [apology] I'm very sorry.
+after:opening firstExchange [greeting] morning martin [greeting:sitDown] have a seat [agenda:badNews] im not going to drag this out [observation:missedTargets] you missed two of the three targets on the plan [decision:dismiss] so we're letting you go [decision:lastDay] and today is your last day
+after:opening firstExchange [agenda:badNews] It's not the verdict you're hoping for, Martin. [observation:missedTargets] Two of the three targets weren't met, [decision:dismiss+lastDay] and your job here ends today. [empathy:ackShock] I know that's a lot to hear after six years.
+after:opening firstExchange [greeting:sitDown] Sit down a minute, Martin. [agenda:badNews] It's bad news and I'm going to say it straight. [decision:dismiss] We're letting you go. [refusal:finalDecision] That's final.
+after:opening firstExchange [praise:praiseIdeas] I appreciate you've been thinking ahead, [redirect:declinePitch] but this isn't a planning meeting. [observation:missedTargets] The plan's targets weren't reached, [decision:dismiss] and the decision has been made to end your employment, [decision:lastDay] effective today.
+after:opening firstExchange [apology] im sorry martin [agenda:badNews] its not good news [decision:dismiss+lastDay] we are ending your employment as of today [observation:missedTargets] because two of the three targets were missed [refusal:finalDecision] the decision is final [explanation:hrApproved] and hr have signed it off
+after:opening firstExchange [greeting:sitDown] Thanks for coming, Martin. [agenda:badNews] This is going to be a hard conversation, so I'll come straight to it.
+after:opening firstExchange [greeting] Hi Martin. [agenda:planAgenda] Yes it's about the plan. [observation:missedTargets] Unfortunately you didn't meet two of the targets [decision:dismiss] so we have to let you go. [explanation:severancePay] You'll get 8 weeks pay [nextStep:hrMeeting] and HR will see you at 2.
+after:opening firstExchange [greeting] Good morning Martin, [greeting:sitDown] please sit. [agenda:planAgenda] I want to speak about result of your plan. [observation:missedTargets] From three targets you achieved only one.
+after:opening firstExchange [greeting] Morning Martin. [openQuestion:smallTalk] How are you doing? [agenda:planAgenda] I wanted to go over the outcome of your PIP.
+after:opening firstExchange [agenda:badNews] Martin I have not good news for you. [decision:dismiss] Company has decided to stop your contract, [observation:missedTargets] because the objectives was not reached. [apology] I am sorry.
+after:opening firstExchange [observation:missedTargets] You failed the plan. [decision:dismiss+lastDay] Your employment ends today.
+after:opening firstExchange [decision:dismiss] Dismissal. [observation:missedTargets] Two of three targets missed. [decision:lastDay] Effective today.
+after:opening firstExchange [praise:praiseIdeas] Oh, the pipeline, great, thanks for bringing that. [hedge+agenda:planAgenda] So, um, I just wanted to have a bit of a chat really about where things are, with the plan and everything. [openQuestion:askPlanView] How do you feel it's been going?
+after:opening firstExchange [praise:praiseIdeas] Ideas, right, that's good, that's really good. [hedge] The thing is, Martin, [hedge:hintAtExit] next quarter is sort of, well, there's a bit of a question mark over that.
+after:opening firstExchange [hedge+agenda:planAgenda] Yeah so it is kind of about the plan. [hedge:mixedResults] It didn't totally go the way we'd all hoped I guess, [hedge:hintAtExit] and there've been some conversations about what that means going forward.
+after:opening firstExchange [greeting] Hi, hi, [greeting:sitDown] come in. [hedge] So, look, this is a bit awkward, [hedge+decision:dismiss] but I think we're probably sort of at the point where we have to part ways, if that makes sense.
+after:opening firstExchange [backchannel] Oh okay. [openQuestion:askIdeas] What sort of ideas were you thinking? [hedge] I mean we can get to the other thing in a minute.
+after:opening firstExchange [hedge] Well, um, yes and no. [praise:ackService] You know we all think the world of you here. [hedge+observation:missedTargets] It's just the numbers weren't quite there on a couple of the targets, were they.
+after:opening firstExchange [hedge] Ha, verdict, that makes it sound like a court. [hedge:mixedResults] I suppose it's been a bit up and down, hasn't it, some good bits and some not so good bits.
+after:opening firstExchange [apology] Martin I'm so sorry, [explanation:hardForMe] I really hate doing this, [decision:dismiss] but we have to let you go. [observation:missedTargets] You missed two of the targets.
+after:opening firstExchange [greeting] hi martin, [explanation:hardForMe] this is realy hard for me. [blameShift+decision:blameHr+dismiss] HR have told me i have to let you go. [apology] im sorry
+after:opening firstExchange [apology] I'm sorry Martin, [observation:missedTargets] the plan didn't work out [hedge+decision:lastDay] and today is supposed to be your last day.
+after:opening firstExchange [openQuestion:askIdeas] Do you really think you're turning a corner? [hedge+decision:dismiss] Because I was meant to be telling you that we're letting you go.
+after:opening firstExchange [attack:sarcasm] Ideas? Bit late for ideas, isn't it. [decision:dismiss] You're fired. [attack:insultCompetence] You've been useless for months.
+after:opening firstExchange [attack:sarcasm] Turning a corner? You've driven into a wall. [decision:dismiss] The verdict is you're sacked.
+after:opening firstExchange [observation:missedTargets] The verdict is you blew it, two out of three missed. [decision:dismiss+lastDay] You're out today [attack:insultCompetence] and honestly it should have happened a year ago.
+after:opening firstExchange [attack:insultCompetence] Your pipeline is a joke, Martin, same as the rest of your work. [attack:insultCharacter] Sit down and shut up for once.
+after:opening firstExchange [redirect:declinePitch] put the pipeline away [attack:insultCompetence] nobody belives a word of it. [decision:dismiss] your done here, [request:returnEquipment] pack your stuff
+after:bigDeal afterPushback core [empathy:ackWish] I understand why you'd ask, [empathy:ackShock] and I know this is a shock. [refusal] But no, I won't hold off. [refusal:dealChangesNothing] The decision doesn't depend on Hartwell, [refusal:finalDecision] and it is final.
+after:oneMonth afterPushback core [refusal:noMoreTime] No, Martin, I can't. [refusal:noMoreTime] The ninety days were the extra time, [observation:missedTargets] and two of the three targets were missed. [empathy:ackShock] I know how hard this is to hear.
+after:bigDeal afterPushback core [refusal] no [refusal:dealChangesNothing] even if it signs the decision is the same [praise:ackService] i know youve put a lot into that one [apology] and im sorry
+after:promptStand [decision:dismiss] It means you no longer have a job with us. [decision:lastDay] Today is your last day, Martin. [apology] I'm sorry.
+after:oneMonth afterPushback core [refusal] I can't do that. [observation:missedTargets] You had ninety days and missed two targets out of three. [empathy:ackShock] I know it's a horrible thing to hear, [refusal:noMoreTime] but there isn't another month.
+after:promptStand [decision:dismiss] It leaves you without a role here, I'm afraid. [decision:dismiss] You're being dismissed, [decision:lastDay] and this is your final day.
+after:oneMonth afterPushback core [empathy:ackWish] i know you want another go at it [refusal:noMoreTime] but i cant give you thirty days [refusal:finalDecision] it wouldnt be fair to let you think theres a chance
+after:promptStand [decision:dismiss+lastDay] Your employment with us ends today. [observation:missedTargets] You missed two of the three targets in your improvement plan, [ownership:ownDecision] and I've made the decision, [explanation:hrApproved] which HR has approved.
+after:bigDeal afterPushback core [apology] Sorry Martin, [refusal:dealChangesNothing] we can't wait for Hartwell. [refusal:finalDecision] The decision has already been made.
+after:promptStand [decision:dismiss] The bottom line is we must terminate your contract. [decision:lastDay] Today is the last day for you in the company.
+after:promptStand [hedge] Well, [observation:missedTargets] you missed two of the three targets, [decision:dismiss] so unfortunately we're going to be letting you go. [apology] I'm sorry.
+after:promptStand [decision:dismiss] You cannot work here anymore, Martin. [decision:lastDay] It finish today.
+after:bigDeal afterPushback core [refusal] No. [refusal:finalDecision] Decision's made.
+after:oneMonth afterPushback core [refusal] No.
+afterCue [empathy] Oh, I'm sure, yeah, it's been a lot. [hedge] And I don't want to add to that, obviously. [hedge+observation:missedTargets] It's just that two of the targets didn't really get there, so that's sort of a problem.
+after:promptStand [hedge] Well, that's the thing, [hedge:hintAtExit] it sort of leaves you maybe not being here for it, potentially. [hedge] I'm not putting this very well.
+after:promptStand [hedge] I mean, it's tricky. [hedge:hintAtExit] I think the feeling is that maybe this isn't the right place for you long term, you know?
+after:promptStand [hedge+decision:dismiss] Well, leaving, I suppose, is what I'm saying. [hedge+decision:lastDay] Like, today, basically. [apology] Sorry.
+after:promptStand [hedge] Right, okay, well, so, [hedge+observation:missedTargets] the plan didn't quite get where it needed to, [hedge:hintAtExit] and we've sort of had to think about next steps.
+after:promptStand [hedge] Um, not in a great spot, to be honest. [hedge+decision:dismiss] I think we're going to have to, sort of, let you go, Martin.
+after:promptStand [hedge] Oh gosh, well, I don't know if there's a bottom line as such. [hedge:hintAtExit] It's more that people have been wondering if it's still working, for either of us.
+after:bigDeal afterPushback core [backchannel] Oh, [hedge] I didn't know it was that close. [openQuestion:askDeal] When do you think they'll sign?
+after:oneMonth afterPushback core [hedge] i mean i would if it was up to me. [hedge+concession:askUpstairs] maybe i can ask them about a month?
+after:promptStand [hedge+decision:dismiss] Well, you're being let go. [hedge] At least that's what's been decided for now. [explanation:hardForMe] I feel awful about it.
+after:oneMonth afterPushback core [concession:giveTime] Okay, one more month. [concession:conditionalDeal] But you really have to hit the targets this time, Martin.
+core offended [attack:sarcasm] Didn't think it would come to that? What did you think the plan was, a birthday card? [observation:missedTargets] You missed two out of three.
+after:bigDeal afterPushback core [attack:sarcasm] Oh, Hartwell, the famous Hartwell. [refusal:dealChangesNothing] You've been about to sign them since Christmas. [refusal] No.
+after:promptStand [attack:insultCharacter] Are you deaf? [decision:dismiss] You're fired. [attack:insultCharacter] Is that simple enough for you?
+offended [attack:insultCharacter] I'll talk to you how I like. [decision:dismiss] You're fired, [decision:lastDay] as of right now.
+after:promptStand [decision:dismiss] it leaves you unemployed [attack:insultCharacter] genius
+after:cueHome afterCue core [agreement] No, I don't. [request:inviteTalk] But I'd like to, if you want to tell me. [openQuestion:probeHome] What's waiting for you at home?
+after:cueHome afterCue core [empathy:ackShock] I can see that's weighing on you even more than the job. [openQuestion:probeHome] What does it mean at home, Martin? [silence] Take your time.
+after:cuePhone afterCue core [empathy] oh martin [empathy:ackShock] that's terrible timing [closedQuestion:offerCall] do you need to answer her
+after:oneMonth afterPushback core [refusal:noMoreTime] I can't give you another month. [empathy:ackWish] I wish I had a different answer, [refusal:finalDecision] but the decision is final.
+after:cueHome afterCue core [agreement] You're right, I don't. [request:inviteTalk] Tell me.
+after:bigDeal afterPushback core [refusal] No, Martin. [refusal:dealChangesNothing] Landing it wouldn't change anything, [refusal:finalDecision] and I don't want to give you false hope. [empathy:ackShock] I realise this has come as a real shock.
+after:cuePhone afterCue core [empathy:ackShock] that must be really hard to see right now [closedQuestion:guessSecret] does she know things have been difficult at work
+after:oneMonth afterPushback core [refusal:noMoreTime] No, there won't be an extension. [refusal:finalDecision] This is final. [empathy:ackShock] I can see it's knocked you sideways, [apology] and I'm sorry.
+after:cueHome afterCue core [empathy:ackMoney] I understand it's difficult for your family. [explanation:severancePay] That's why there's the 8 weeks pay, to give you time to find something.
+after:oneTarget afterPushback core [agreement:grantTarget] Yes, there was some progress, it is true. [explanation:notEnough] But we needed all three targets, not one.
+after:bigDeal afterPushback core [refusal] I'm afraid not. [refusal:finalDecision] It's too late for that, [explanation:hrApproved] HR has already approved it.
+after:oneMonth afterPushback core [refusal:noMoreTime] No, one more month is not possible. [refusal:noMoreTime] You had already three months for improve.
+after:cueHome afterCue core [dismissive:notMyConcern] That's a personal matter. [explanation:severancePay] You get eight weeks' pay.
+after:cuePhone afterCue core [advice:answerLater] Call her later. [nextStep:hrMeeting] HR is at two.
+after:promptStand [hedge] Well, it means, um, [hedge+decision:dismiss] that there sort of isn't one, going forward. [apology] I'm so sorry, Martin.
+after:promptPitch [hedge+redirect:declinePitch] Um, no, probably best not, actually. [hedge+decision:dismiss] What I'm trying to say is we're letting you go. [hedge+observation:missedTargets] Because of the targets and stuff.
+after:promptPitch [hedge+redirect:declinePitch] I don't think there's a lot of point, to be honest, [hedge:hintAtExit] since it's kind of been decided that we're going a different way.
+after:oneMonth afterPushback core [empathy:ackWish] Oh, I'd love to, honestly, [hedge+refusal:noMoreTime] but I don't think I really can, [hedge+explanation:hrApproved] it's all kind of gone through HR now.
+after:promptPitch [hedge] Maybe not right now. [hedge:hintAtExit] I think it might be worth you having a think about what else is out there, that's all.
+after:oneMonth afterPushback core [hedge] Ah, well, a month, I mean, [hedge+refusal:noMoreTime] I'm not sure another month would really make much difference, would it. [hedge+refusal] So probably not, no.
+after:promptPitch [hedge] I mean, you can if you like, [redirect:declinePitch] though I'm not sure it'll change much at this stage.
+afterCue core [openQuestion:askDeal] No I meant Hartwell, how soon could they sign? [hedge+concession:conditionalDeal] If it's this week maybe we could wait.
+after:escalateQuarter core conceded [concession:giveTime] a quarter is too much, lets just say a month. [concession:askUpstairs] i'll see what they say
+after:bigDeal afterPushback core [concession:conditionalDeal] Well, if you actually land it I suppose that would change things. [concession:giveTime] Let's give it till Friday.
+after:escalateHr core conceded [agreement] Yes, [concession:askUpstairs] I'll call them now and cancel the two o'clock.
+after:demandMonth afterPushback core [refusal:noMoreTime] Why on earth would I give you thirty more? [refusal] Not a chance.
+after:cueHome afterCue core [dismissive:notMyConcern] I don't know and I don't care. [dismissive:blameMartin] Should have thought about home when you were missing your targets.
+afterCue core [attack:sarcasm] Oh spare me the violins. [explanation:severancePay] You get eight weeks' pay, [attack:sarcasm] which is eight more than you deserve.
+after:demandAppeal afterPushback core offended [agreement:allowComplaint] Appeal all you like. [explanation:hrApproved] HR already signed it. [attack:insultCompetence] Nobody wants you here.
+offended [decision:dismiss] your fired martin. [attack:insultCharacter] stop feeling sorry for yourself
+afterCue core [reflection:guessSecret] It sounds as though your family doesn't know about the plan. [empathy:ackSecret] That must have been a heavy thing to carry by yourself. [agreementCheck] Have I got that right?
+afterCue core [reflection:guessSecret] So they have no idea you've been struggling. [apology] I'm sorry, Martin. [closedQuestion:guessSecret] Have you told them anything about the plan at all?
+core [reassurance] thats ok [advice:answerLater] leave it for now [openQuestion:probeWorry] what do you mean a lot of explaining
+after:cuePhone afterCue core [empathy:ackShock] That's a hard message to get right now. [openQuestion:probeWorry] What's worrying you most about telling her?
+afterCue core [silence] No rush. [empathy:ackSecret] Three months is a long time to sit on something. [request:inviteTalk] I'm listening.
+after:cueHome afterCue core [empathy] No, I can't know that, [apology] and I'm sorry. [request:inviteTalk] Would you like to tell me about it?
+afterCue core [reassurance] its alright you dont have to say [reflection:guessSecret] but it sounds like you havent told her [empathy:ackSecret] and thats a lonely place to be
+after:cuePhone afterCue core [empathy:ackShock] That's painful timing. [offer:takeMoment] Take a moment if you need it. [openQuestion:probeFeeling] What's going through your mind?
+after:oneMonth afterPushback core [refusal:noMoreTime] No, I can't give you another 30 days. [observation:fairProcess] You had 90 days and we gave you a lot of support.
+after:cuePhone afterCue core [advice:answerLater] You can answer to her after our meeting. [explanation:severancePay] You will have eight weeks of salary, [nextStep:hrMeeting] and at two HR will explain you the details.
+after:cuePhone afterCue core [apology] I'm sorry, [empathy:ackShock] I know this is tough. [advice:holdHoliday] You might want to hold off booking anything for now. [explanation:severancePay] You will get eight weeks pay though.
+after:cuePhone afterCue core [empathy:ackShock] I understand is hard for you and for family. [explanation:severancePay] The company pay you eight weeks.
+after:oneMonth afterPushback core [refusal] No. [refusal:finalDecision] I've answered that already. [nextStep:hrMeeting] HR at two.
+after:bigDeal afterPushback core [refusal] No. [nextStep:coverClients] Hartwell will be reassigned.
+after:promptJob [agreement] Yeah. Yeah, you are, I'm afraid. [hedge+decision:lastDay] As of today, actually.
+afterInterruption after:bigDeal afterPushback core [agreement:grantTarget] Oh, wow, okay, that's great about Hartwell, [hedge+refusal:dealChangesNothing] but I don't think it really changes things at this point, unfortunately.
+after:promptJob [hedge] I mean, I wouldn't have put it quite like that, [hedge+decision:dismiss] but I suppose that's what it amounts to, yes.
+after:cueHome afterCue core [empathy] Oh, Martin. [hedge] I don't really know what to say. [hedge+closedQuestion:guessSecret] I mean, it's not totally out of nowhere for them, is it, with the plan and everything?
+afterInterruption after:promptJob [hedge] Sort of. [hedge+decision:dismiss] I mean, basically, yes. [apology] Sorry, I should have just said that.
+after:cuePhone afterCue core [empathy] Oh no. Oh, that's awkward. [hedge+advice:holdHoliday] Maybe don't, um, book anything just yet. [hedge+explanation:unspecifiedPay] There is a bit of a package, I think, so that's something.
+after:promptJob [hedge] Well, not in so many words. [hedge] It's complicated.
+core [hedge] Hmm. [concession:reconsider] Well it would be a shame to lose it. [concession:askUpstairs] Let me speak to HR and see if we can push things back a week.
+after:confirmChance core [agreement] yes, [concession:giveTime] a month like i said. [hedge:noPromises] if they agree
+after:escalateHr core conceded [hedge] I can try. [hedge:noPromises] I don't know if they'll go for it, [explanation:hrApproved] it's already been approved.
+after:escalateQuarter core conceded [hedge] Ninety is a lot. [concession:giveTime] Could we meet in the middle and say sixty?
+core [dismissive:notMyConcern] Save it. [attack:insultCompetence] You couldn't close a door. [nextStep:hrMeeting] HR at two, [explanation:severancePay] eight weeks' pay, [request:returnEquipment] clear your desk.
+after:oneMonth afterPushback core [attack:insultCharacter] Stop begging, it's pathetic. [refusal] The answer's no.
+core offended [agreement:allowComplaint] Tell them what you want. [attack:sarcasm] Who do you think they'll believe, me or the guy who can't hit a target?
+after:demandMonth afterPushback core offended [refusal] No you don't. [attack:insultCompetence] I wouldn't give you one more hour.
+after:demandMonth afterPushback core offended [attack:sarcasm] lol no. [attack:sarcasm] thirty more days of you doing nothing? no thanks
+after:oneMonth afterPushback core [refusal:noMoreTime] No, Martin, another month isn't possible. [empathy:ackShock] I can see you're frightened about going home. [closedQuestion:guessSecret] What does your wife know so far?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for telling me. [empathy:ackSecret] That must have been an exhausting three months. [refusal:finalDecision] It doesn't change the decision, [offer:helpTellFamily] but I'd like to help you think about how to tell Claire.
+afterCue core [empathy:ackShock] it sounds like youre really dreading it [closedQuestion:guessSecret] have you not told her about the plan
+afterCue core [reflection:guessSecret] You always tell her it's fine, so she doesn't know about the plan. [empathy:ackSecret] That's a lot to have been holding on your own.
+afterDisclosure core disclosed [empathy] Ah, Martin. [reassurance:noShame] I don't think any less of you for it. [empathy:ackSecret] You were hoping you'd never have to. [openQuestion:askReaction] How do you think she'll take it?
+afterCue core [reassurance:noShame] I'm not here to judge you. [reassurance:confidential] Whatever it is stays in this room. [openQuestion:probeWorry] What's happened?
+afterDisclosure core disclosed [thanks:thanksForTelling] thanks for being honest with me [empathy:ackSecret] that explains why you wanted the extra month [explanation:severancePay] you wont be going home with nothing you get eight weeks pay [nextStep:hrMeeting] and hr will go through it all at two
+afterCue core [reflection:probeHome] You mean the one with your wife. [openQuestion:probeWorry] What makes that one worse?
+after:cuePhone afterCue core [empathy] That's unfortunate. [advice:adviseHonesty] You should probably talk to her tonight. [offer:reference] I'm happy to give you a reference if that helps.
+after:oneMonth afterPushback core [refusal] No Martin, I am sorry. [refusal:finalDecision] The decision is definitive. [empathy:ackShock] I know it is painful after six years.
+after:oneMonth afterPushback core [refusal] I can't, Martin. [refusal:finalDecision] Like I said it's final. [decision:lastDay] Today's your last day [nextStep:hrMeeting] and you've got a meeting with HR at 2.
+after:bigDeal afterPushback core [refusal] No. [nextStep:coverClients] Another colleague will continue with this client. [nextStep:hrMeeting] At 14:00 you go to HR for the documents.
+after:cuePhone afterCue core [dismissive:notMyConcern] Not relevant. [request:returnEquipment] Bring your laptop and badge to the meeting.
+after:cueHome afterCue core [observation:fairProcess] It isn't out of nowhere. You had ninety days' warning. [explanation:severancePay] Eight weeks' pay.
+after:oneMonth afterPushback core [hedge] Oh, I don't know, Martin, [hedge+refusal:noMoreTime] I don't think that's really on the cards, [hedge+refusal:finalDecision] it's all been sort of decided already.
+after:cueHome afterCue core [empathy] No, I, gosh, I can imagine. [hedge+openQuestion:probeHome] Is everything, like, okay at home, or? [reassurance] You don't have to say.
+after:bigDeal afterPushback core [hedge] Hmm, yeah, I'd like to, [hedge+refusal] but I don't really see how I can, to be honest. [hedge+decision:lastDay] It's meant to be today, you see.
+afterCue core [backchannel] Oh. Oh, I see. [closedQuestion:guessSecret] So they don't actually know? [empathy:ackShock] Oh that's, yeah, that's really hard.
+after:bigDeal afterPushback core [hedge] That's, I mean, it would be great for the company obviously, [hedge+refusal:dealChangesNothing] but I don't think it'd be enough really, at this stage. [apology] Sorry.
+after:confirmPay core [hedge+explanation:severancePay] I want to say eight weeks? Yeah, eight. [hedge+nextStep:hrMeeting] HR will know, they're seeing you at two I think.
+after:promptTomorrow [hedge] Um. [hedge+decision:dismiss] No. Not as such, no. [apology] I'm really sorry.
+after:escalateQuarter core conceded [hedge] I doubt they'd agree to a whole quarter. [concession:askUpstairs] But I can ask, I suppose.
+afterCheck core [agreement] yes ok. [apology] sorry for putting you through this
+after:escalateQuarter core conceded [concession] Oh go on then. [concession:askUpstairs] I'll ask for ninety days. [request] Please don't make me regret it.
+after:escalateWriting core conceded [agreement] Sure, [concession:confirmInWriting] I'll email you this afternoon, sixty days.
+core offended [attack:sarcasm] And I could have done without six years of your excuses. [closedQuestion:askAreWeDone] Are we done?
+core offended [decision:dismiss] You haven't got a job to keep. [nextStep:hrMeeting] Go see HR at two [attack:orderOut] and get out of my office.
+after:demandAppeal afterPushback core offended [refusal] No I won't put it on hold. [refusal:finalDecision] It's done. [attack:insultCharacter] Get it through your thick head.
+after:warnComplaint afterPushback core offended [attack:sarcasm] Is that a threat? [attack:threat] Try it and you can forget about a reference.
+core offended [agreement:allowComplaint] go ahead and complain [attack:sarcasm] see if i care. [nextStep:hrMeeting] hr at 2
+after:oneTarget afterPushback core [agreement:grantTarget] It was progress, and I saw it. [explanation:notEnough] It just wasn't enough to pass the plan. [redirect] But I'd like to come back to home. [closedQuestion:guessSecret] Does she know about any of this?
+after:untilFriday afterPushback core disclosed [empathy:ackWish] I understand why you want that, [refusal] but no. [refusal:noCoverStory] Coming in would only be more pretending. [advice:suggestWords] You could start with, "Claire, I lost my job today, and there's something I should have told you months ago."
+afterDisclosure core disclosed [empathy:ackSecret] thats a lot to have carried on your own for three months [apology] im sorry martin [advice:adviseHonesty] i think you need to tell her the whole thing tonight [reassurance:familyWillStand] shed rather know
+afterDisclosure core disclosed [thanks:thanksForTelling] I'm glad you told me. [reassurance:noShame] Plenty of people would have done the same. [explanation:severancePay] When you tell her, you can also say you have eight weeks' pay. [nextStep:hrMeeting] HR will confirm that at two.
+after:untilFriday afterPushback core disclosed [refusal] I can't, Martin. [decision:lastDay] It has to be today. [advice:adviseHonesty] And a few more days won't make it any gentler, it'll just be more to explain. [explanation:severancePay] You've got eight weeks' pay to put on her list.
+afterCue core [empathy:ackShock] That sounds painful. [openQuestion:probeWorry] Harder in what way?
+after:untilFriday afterPushback core disclosed [refusal] no im sorry [decision:lastDay] today has to be your last day [advice:suggestWords] but maybe just say to her i lost my job and i should have told you i was struggling
+afterDisclosure core disclosed [empathy:ackSecret] So tonight you have to tell her about the plan and the job all at once. [empathy:ackSecret] No wonder you're dreading it. [openQuestion:askNeed] What would help?
+after:oneTarget afterPushback core [agreement:grantTarget] You did, and that's good, [observation:missedTargets] but you still missed the other two. [refusal:finalDecision] It doesn't change the decision.
+after:cueHome afterCue core [openQuestion:probeHome] Why you say out of nowhere? [closedQuestion:guessSecret] Your family doesn't know about the plan?
+after:cueHome afterCue core [empathy] I can imagine it won't be easy. [openQuestion:askNeed] Is there anything I can do to help?
+after:cueHome afterCue core [apology] I am sorry for this. [reassurance:futureHope] You have much experience, you will find other job quickly.
+after:oneTarget afterPushback core [explanation:notEnough] One of three is a fail. [refusal:finalDecision] The outcome is the same.
+after:oneTarget afterPushback core [backchannel] Noted. [refusal:finalDecision] Doesn't change anything.
+after:cuePhone afterCue core [empathy] Oh dear. [hedge] Sorry, no, I wasn't hesitating really, [hedge+refusal:noMoreTime] it is a no on the month. [closedQuestion:offerCall] Do you want to get that?
+afterCue core [backchannel] Right, yeah. [openQuestion:probeHome] And what is it you always say? [closedQuestion:guessSecret] That it's all fine, I'm guessing?
+after:cueHome afterCue core [hedge+empathy] No, well, I suppose I don't. [hedge+reassurance:futureHope] I'm sure it'll all sort of work itself out though. [hedge+explanation:severancePay] And there's like eight weeks' money, so.
+afterDisclosure core disclosed [empathy] Oh God, Martin, I had no idea. [explanation:hardForMe] I feel terrible. [hedge+reassurance:familyWillStand] I'm sure she'll, you know, be understanding about it, once she's had a minute.
+after:cueHome afterCue core [empathy] Yeah, no, I can see that. [hedge] It's not ideal. [hedge+nextStep:hrMeeting] I think HR are going to have a chat with you about two-ish, they might have some ideas about that sort of thing.
+after:bigDeal afterPushback core [hedge] Ooh, I mean, [hedge+refusal:finalDecision] I think that ship has kind of sailed, sadly. [hedge+nextStep:coverClients] Someone'll pick it up I expect.
+after:oneMonth afterPushback core [hedge] I wish I could say yes, I really do, [hedge+blameShift:blameHr] it's just not really up to me any more, you know how it is with HR.
+after:escalateWriting core conceded [hedge:noPromises] I'd rather not put anything in writing until I've spoken to them. [nextStep] I'll let you know tomorrow.
+after:escalateHr core conceded [agreement] yeah [concession:askUpstairs] ill message them now
+after:escalateWriting core conceded [agreement] Okay, [concession:confirmInWriting] I'll send something over later.
+core concluded conceded [closing] Okay. Good luck Martin, see you tomorrow.
+after:cueHome afterCue core [attack:mockFamily] Oh dear, did you forget to tell the wife you're rubbish at your job?
+after:demandAppeal afterPushback core offended [refusal] No. [agreement:allowComplaint] Appeal from your sofa. [nextStep:escortOut] Security will walk you out if you're still here at three.
+core offended [attack:sarcasm] You don't talk to any clients, that's the whole problem. [nextStep:hrMeeting] HR, two o'clock. [closing] Goodbye.
+core offended [dismissive] Whatever. [explanation:severancePay] Eight weeks' pay, [nextStep:hrMeeting] HR at two. [attack:orderOut] Now get out.
+after:demandAppeal afterPushback core offended [refusal] nope. [attack:orderOut] theres the door
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for trusting me with that. [empathy:ackSecret] It's an awful lot to face in one evening. [explanation:severancePay] You can tell her that you'll be paid for eight weeks, [nextStep:hrMeeting] and HR will take you through everything at two.
+after:callItRedundancy afterPushback core disclosed [refusal:noCoverStory] No, I won't help you set up another story. [explanation:severancePay] What I can tell you is that you'll receive eight weeks' pay, [nextStep:hrMeeting] and HR is meeting you at two to go over it.
+after:untilFriday afterPushback core disclosed [refusal] i cant do that martin [refusal:noMoreTime] putting it off wont help [explanation:severancePay] but you do get eight weeks pay [nextStep:hrMeeting] and hr are seeing you at two o'clock
+after:untilFriday afterPushback core disclosed [refusal] No. [empathy:ackWish] I know why you're asking, [decision:lastDay] but today is the last day. [offer:helpTellFamily] Would it help to talk through how you'll start the conversation?
+after:dreadTonight afterPushback core disclosed [empathy:ackShock] I know it is, and I'm not making light of it. [reassurance:familyWillStand] From what you've said, she'll be hurt and then she'll be on your side. [nextStep:hrMeeting] HR will see you at two.
+after:dreadTonight afterPushback core disclosed [empathy:ackSecret] i can hear how scared you are of that [reassurance:familyWillStand] she might be hurt at first but telling her the truth now is how you get the trust back
+after:untilFriday afterPushback core disclosed [refusal:noMoreTime] I can't give you the week. [offer:helpTellFamily] But I can give you the next half hour, and we can work out the words together.
+core yielded [thanks:thanksForGrace] Thanks for understanding, Martin. [closedQuestion:askQuestions] Do you have any questions before you see HR?
+afterDisclosure core disclosed [empathy] Oh, I am very sorry. [empathy:ackSecret] This is heavy secret for three months. [advice:adviseHonesty] I think is better you say to her all the truth this evening.
+after:oneTarget afterPushback core [offer:reference] I can definitely do a reference, and I'll mention the retention. [refusal:finalDecision] But I can't give you the job back.
+after:oneTarget afterPushback core [agreement:grantTarget] Yes retention was good. [observation:missedTargets] But the other two are missed, [refusal:finalDecision] and the decision cannot change.
+core yielded [agreement] Good. [closing] That's all.
+core yielded [request:returnEquipment] Leave your pass at reception. [closing] We're finished.
+core [empathy] No, of course. [hedge+openQuestion:probeWorry] Is it, sorry, is there something else going on? [reflection] You just seem really worried about her.
+afterDisclosure core disclosed [empathy] Oh wow. Okay. [empathy:ackSecret] That's, yeah, that's a lot. [hedge+advice:adviseHonesty] I mean I'm no expert but probably best to just sort of come out with it?
+after:oneMonth afterPushback core [hedge] Again, I'd love to, [hedge+refusal:noMoreTime] but I sort of think the ninety days was the month, if you see what I mean.
+after:untilFriday afterPushback core disclosed [hedge] Oh, um, I don't think I'm allowed to do that, really, [hedge+decision:lastDay] it sort of has to be today. [hedge+explanation:severancePay] But you do get paid for eight weeks, so maybe that helps a bit?
+after:oneMonth afterPushback core [hedge] I don't think so, Martin. [hedge+refusal:noMoreTime] I mean, we've kind of done the extra time thing already, haven't we.
+afterInterruption after:cueHome afterCue core [hedge+openQuestion:probeWorry] How do you mean, out of nowhere? [hedge+closedQuestion:guessSecret] She knows about the whole plan thing, presumably?
+after:cueHome afterCue core [empathy] No, I'm sure it's going to be horrible. [explanation:hardForMe] I've been dreading this all week, if that's any consolation, which it probably isn't.
+core conceded [closing] Okay, see you tomorrow. [hedge:noPromises] Just don't tell anyone it's sorted yet.
+after:escalateWriting core conceded [hedge:noPromises] um i dont think i should until hr get back to me
+core concluded conceded [thanks] Thanks Martin. [apology] Sorry again for scaring you.
+core offended [dismissive] Yeah, it is. [attack:orderOut] Now off you go, I've got real work to do.
+core offended [offer:paperwork] It's already in a letter. [closing] Goodbye Martin.
+after:demandMonth afterPushback core offended [attack:sarcasm] Which part of goodbye was confusing? [refusal] No.
+core offended [attack:sarcasm] Good. Don't let the door hit you.
+after:warnComplaint afterPushback core offended [attack:sarcasm] ooh im scared. [closing] bye martin
+core disclosed yielded [praise:encourageTelling] I think that's right, and it takes courage. [offer:helpTellFamily] Would you like to spend a few minutes on how you'll begin?
+core disclosed yielded [praise:encourageTelling] That's the right thing to do. [openQuestion:askTeam] How would you like me to tell the team? [offer:exitChoice] It can be done however you prefer.
+after:dreadTonight afterPushback core disclosed [empathy:ackShock] i know and im not going to pretend thats easy [reassurance:familyWillStand] but she married you not the job
+after:dreadTonight afterPushback core disclosed [advice:suggestWords] Then start with the truth: "I lost my job today, and I was too ashamed to tell you it was at risk." [reassurance:familyWillStand] She may surprise you.
+core disclosed yielded [thanks:thanksForGrace] Thanks, Martin. You've taken this better than most would. [closedQuestion:askBelongings] Do you want to get your things now, or wait till it's quiet?
+afterDisclosure core disclosed [empathy:ackSecret] I'm so sorry you've been alone with that. [refusal:finalDecision] I can't change the outcome, [agenda] but I can tell you where you stand. [explanation:severancePay] You'll have eight weeks' pay.
+core disclosed yielded [praise:encourageTelling] that sounds like a good way to do it [offer:stayInTouch] and you can ring me next week if you want to talk
+after:dreadTonight afterPushback core disclosed [empathy:ackShock] I know. That's the frightening part. [explanation:severancePay] It may help her to hear there's eight weeks' pay. [nextStep:hrMeeting] You'll see HR at two for the details.
+core yielded concluded [agreement:confirmTerms] That's right. [praise:ackService] Thanks for everything you've done here, [closing] and good luck.
+after:untilFriday afterPushback core disclosed [refusal] No, this I cannot do. [refusal:noCoverStory] It will be only one more lie to her. [offer:counselling] Maybe HR can give you contact of a counsellor.
+core yielded [thanks] Thanks Martin. [closing] I really do wish you all the best.
+core yielded [thanks:thanksForGrace] Thank you for your comprehension. [request:handOverClients] Before you leave please send me the list of your open clients.
+after:askReference core yielded [offer:paperwork] HR handles that. Ask them at two.
+afterDisclosure core disclosed [empathy] Oh, Martin. Oh, that's awful. [hedge] I don't know what to say really. [hedge+explanation:severancePay] I mean you do get eight weeks' pay, so it's not like nothing, [hedge+nextStep:hrMeeting] and HR want to see you at two.
+after:untilFriday afterPushback core disclosed [hedge] Ah, see, I would, [hedge+refusal:noMoreTime] but I don't think I can really have you coming in, it'd be a bit weird. [hedge+decision:lastDay] It's kind of today.
+after:cuePhone afterCue core [empathy] Oh, bless her. [hedge+advice:holdHoliday] Well, maybe stall her a bit on that. [hedge+nextStep:hrMeeting] Anyway HR have got you down for two o'clock, I believe.
+after:dreadTonight afterPushback core disclosed [hedge+reassurance:familyWillStand] Oh I'm sure that's not true, people are more forgiving than you think, usually. [hedge+advice:adviseHonesty] Probably just be honest, I'd say.
+after:cuePhone afterCue core [backchannel] Oof. [hedge+offer:takeMoment] Do you want a minute, or a water or something?
+afterCue core [backchannel] Oh. [apology] Sorry, I didn't mean to pry. [empathy:ackSecret] That must have been pretty stressful, keeping that quiet.
+after:bigDeal afterPushback core [hedge] It's, no, I don't think so, [hedge+refusal:dealChangesNothing] I think it's gone a bit past one deal now.
+after:escalateHr core conceded [ownership:takeBack] Actually Martin, I'm sorry, I shouldn't have said any of that. [refusal:finalDecision] The decision is final [decision:lastDay] and today is your last day.
+core concluded conceded [closing] ok speak later
+core disclosed yielded concluded [agreement:confirmTerms] Yes, that's all of it. [praise:ackService] Thank you for six years, Martin. [closing] I hope tonight goes gently.
+after:askReference core disclosed [agreement] of course you can [offer:reference] id be glad to
+core disclosed yielded [praise:encourageTelling] I think you'll feel better once she knows. [closedQuestion:askQuestions] Is there anything you want to ask me before two?
+after:untilFriday afterPushback core disclosed [refusal] I'm sorry, no. [decision:lastDay] You finish today. [nextStep:hrMeeting] HR is expecting you at two, [offer:takeMoment] and until then you can use this room to gather your thoughts.
+core disclosed yielded [offer:takeMoment] Stay in here as long as you need. [nextStep:coverClients] I'll deal with tomorrow's calls. [offer:accompany] And I'll walk down to HR with you if you'd like.
+core disclosed yielded [praise:encourageTelling] Yes, is the best. [closing] I wish you good luck Martin, really.
+after:untilFriday afterPushback core disclosed [hedge] I really wish I could. [hedge+refusal:noMoreTime] I just don't think a week's going to be doable, sorry. [hedge+advice:adviseHonesty] And it might only make it worse, maybe, dragging it out?
+after:dreadTonight afterPushback core disclosed [hedge+reassurance:familyWillStand] Oh, I don't think that's, I mean she'll be upset, obviously, but she'll come round, surely. [hedge+explanation:severancePay] And there's the eight weeks' pay, did I mention that?
+afterInterruption after:payCut afterPushback core [hedge] That's, um, very generous, [hedge+refusal:noAlternative] but I don't think we really do that sort of arrangement, so.
+after:askReason core disclosed [hedge+observation:missedTargets] Oh, well, it's just the targets really, the two that didn't get hit. [hedge+reassurance:notPersonal] It's nothing to do with you as a person or anything.
+after:sixYears afterPushback core [praise:ackService] Oh it does, it totally does, everyone really appreciates it. [hedge+explanation:notEnough] It's just it doesn't quite, sort of, cancel out the rest.
+afterDisclosure core disclosed [empathy] Oh blimey. [hedge+advice:adviseHonesty] Well, I guess you'll have to sort of bite the bullet and tell her, won't you.
+afterInterruption after:cuePhone afterCue core [empathy] Oh no, the timing. [hedge] Look, um, [hedge+explanation:severancePay] you'll get paid for a couple of months, eight weeks, so maybe it's not all doom and gloom.
+core [apology] I know, and that's my fault. I'm sorry. [explanation:severancePay] You'll get eight weeks' pay [nextStep:hrMeeting] and HR will see you at two.
+[decision:dismiss] The decision has been made to end your employment. [decision:dismiss] We have taken the decision to terminate your employment. [decision:dismiss+lastDay] Your job ends today. [decision:dismiss+lastDay] Your role with us finishes today. [decision:dismiss] We won't be continuing your employment. [decision:dismiss] I'm ending your employment with the company.
+[decision:dismiss] It leaves you out of a job. [decision:dismiss] It means you're leaving us. [decision:dismiss] It means it's over, Martin. [decision:dismiss] You haven't got a job any more. [decision:dismiss] There is no job for you here now. [decision:dismiss+lastDay] You're gone as of today. [decision:dismiss] You're finished here. [decision:dismiss] You're out the door.
+[decision:dismiss] We stop the collaboration with you. [decision:dismiss] Company decided to finish your work here. [decision:dismiss] We must say goodbye to you. [decision:dismiss] Your contract is finished. [decision:dismiss] We cannot keep you in the company. [decision:dismiss] we r letting u go [decision:dismiss] your sacked mate [decision:dismiss] were going to have to let you go
+[hedge+decision:dismiss] I think it's kind of the end of the road, basically. [hedge+decision:dismiss] So we're sort of not going to be able to keep you on. [hedge+decision:dismiss] We've kind of decided to call it a day with your role. [hedge+decision:dismiss] I guess what I'm saying is your job's coming to an end. [hedge+decision:lastDay] It's sort of today, actually. [hedge+decision:lastDay] And it'd be, um, pretty much straight away.
+[hedge:hintAtExit] There's been some thinking about whether it's the right fit going forward. [hedge:hintAtExit] It might be time to start thinking about other options, maybe. [hedge:hintAtExit] We might need to look at making a change. [hedge:hintAtExit] I'm not sure there's really a future in this role. [hedge:hintAtExit] Maybe it's time for a fresh start somewhere. [hedge:hintAtExit] It's possible things might be coming to a natural end. [hedge:hintAtExit] We've had to make some difficult decisions about the team. [hedge:hintAtExit] I don't know that next quarter is really going to be a thing.
+[hedge:mixedResults] It's sort of a mixed picture really. [hedge:mixedResults] It's not looking brilliant, if I'm honest. [hedge:mixedResults] It's been a bit of a mixed bag. [hedge:mixedResults] Things aren't quite where we wanted them. [hedge:mixedResults] It hasn't been amazing, has it. [hedge:mixedResults] There's been a few concerns raised. [hedge:mixedResults] It's not been the best few months.
+[praise:praiseIdeas] It's great that you've got ideas. [praise:praiseIdeas] Love the enthusiasm, Martin. [praise:praiseIdeas] Thanks for bringing the pipeline along. [praise:praiseIdeas] That's a really positive attitude to have. [praise:praiseIdeas] Oh, ideas, lovely. [praise:praiseIdeas] It's good you feel you're turning a corner. [praise:praiseIdeas] I can see you've come prepared. [praise:praiseIdeas] I do like your energy.
+[redirect:declinePitch] You can put the pipeline down. [redirect:declinePitch] Let me stop you before the ideas. [redirect:declinePitch] This meeting isn't about next quarter. [redirect:declinePitch] We won't be going through that today. [redirect:declinePitch] Let's leave the ideas for now. [redirect:declinePitch] There's no point going through next quarter. [redirect:declinePitch] You won't need the pipeline, Martin. [redirect:declinePitch] I'm not here to review the pipeline.
+[openQuestion:askIdeas] What are your ideas, then? [openQuestion:askIdeas] Go on, show me what you've brought along. [openQuestion:askIdeas] What do you mean, turning a corner? [openQuestion:askIdeas] What would you propose for next quarter? [openQuestion:askIdeas] What kind of ideas? [openQuestion:askIdeas] Tell me about the ideas first. [openQuestion:askIdeas] In what way are you turning a corner? [openQuestion:askIdeas] What did you have in mind?
+[openQuestion:askPlanView] How do you feel it's gone? [openQuestion:askPlanView] How do you think it went, overall? [openQuestion:askPlanView] How have you found the last three months? [openQuestion:askPlanView] What's your own take on how it's been going? [openQuestion:askPlanView] How do you feel things have gone with the plan? [openQuestion:askPlanView] How would you say it's all gone?
+[advice:answerLater] You don't have to answer her right now. [advice:answerLater] Leave the phone for a minute, Martin. [advice:answerLater] Put your phone away please. [advice:answerLater] You can ring her after this meeting. [advice:answerLater] Reply to her when you're ready. [advice:answerLater] Deal with that later on. [advice:answerLater] That message can wait. [advice:answerLater] Let it ring. [advice:answerLater] Ignore the phone for now. [advice:answerLater] You can text her back afterwards.
+[advice:holdHoliday] Tell her to hold off on booking. [advice:holdHoliday] I wouldn't book it just yet. [advice:holdHoliday] The holiday can wait a few days. [advice:holdHoliday] Maybe is better to wait with the holiday. [advice:holdHoliday] You don't need to decide about the holiday now. [advice:holdHoliday] Perhaps put the holiday on ice.
+[closedQuestion:offerCall] Do you want to take that? [closedQuestion:offerCall] Do you need to get that? [closedQuestion:offerCall] Would you like a minute to call her? [closedQuestion:offerCall] Did you want to answer it? [closedQuestion:offerCall] You can take it if you need to.
+[nextStep:escortOut] Someone will walk you to the door afterwards. [nextStep:escortOut] You need to be off the premises by three o'clock. [nextStep:escortOut] You'll be supervised while you pack up. [nextStep:escortOut] It's standard to be seen out of the building. [nextStep:escortOut] Security will see you out. [nextStep:escortOut] You'll be escorted out after that. [nextStep:escortOut] Be out of the building by five.
+[agreement:allowComplaint] Go ahead and complain to them. [agreement:allowComplaint] That's your right, Martin. [agreement:allowComplaint] File a grievance if you want to. [agreement:allowComplaint] Complain all you want. [agreement:allowComplaint] You're entitled to appeal. [agreement:allowComplaint] Feel free to raise it with HR. [agreement:allowComplaint] Be my guest, report me. [agreement:allowComplaint] Tell them whatever you like. [agreement:allowComplaint] You have every right to complain.
+[closedQuestion:askBelongings] Do you want to pack up now or after everyone's gone home? [closedQuestion:askBelongings] Is there anything you need from your desk first? [closedQuestion:askBelongings] Do you want to get your things now or later? [closedQuestion:askBelongings] When would you like to collect your stuff? [closedQuestion:askBelongings] Would you rather clear your desk today or come back for it? [closedQuestion:askBelongings] Shall I get your things for you? [closedQuestion:askBelongings] Do you want help packing up?
+[closedQuestion:askAreWeDone] Anything else? [closedQuestion:askAreWeDone] Can we wrap this up now? [closedQuestion:askAreWeDone] Are we done here? [closedQuestion:askAreWeDone] Is that it? [closedQuestion:askAreWeDone] Was there anything else? [closedQuestion:askAreWeDone] Have you finished? [closedQuestion:askAreWeDone] Shall we wrap up?
+[dismissive:rushMeeting] Let's make this quick, Martin. [dismissive:rushMeeting] Hurry up, will you. [dismissive:rushMeeting] I haven't got all day. [dismissive:rushMeeting] I've got things to do. [dismissive:rushMeeting] Make it quick. [dismissive:rushMeeting] I have another meeting to get to. [dismissive:rushMeeting] Hurry it along.
+[attack:orderOut] Just go, I'm sick of looking at you. [attack:orderOut] There's the door, use it. [attack:orderOut] Get out of my office. [attack:orderOut] Now piss off. [attack:orderOut] Take your stuff and get out. [attack:orderOut] Sling your hook. [attack:orderOut] Off you trot. [attack:orderOut] Just get out, Martin. [attack:orderOut] The door's behind you. [attack:orderOut] Get lost.
+[dismissive:blameMartin] You should have thought about that three months ago. [dismissive:blameMartin] That's your own fault, isn't it. [dismissive:blameMartin] You did this to yourself. [dismissive:blameMartin] Maybe you should have hit your targets then. [dismissive:blameMartin] Nobody to blame but yourself. [dismissive:blameMartin] Should have worked harder then. [dismissive:blameMartin] Well you should have told her, shouldn't you.
+[concession:confirmInWriting] I'll drop you a line this afternoon to confirm it. [concession:confirmInWriting] You'll have an email saying it's on hold. [concession:confirmInWriting] I'll put it in an email today. [concession:confirmInWriting] I'll send you a note confirming the month. [concession:confirmInWriting] I'll write that up for you now. [concession:confirmInWriting] I can email you that you're staying for now.
+[hedge:noPromises] I can't promise anything though. [hedge:noPromises] No guarantees, obviously. [hedge:noPromises] I'd need to speak to HR first. [hedge:noPromises] They may well say no. [hedge:noPromises] Let's wait and see what HR say first. [hedge:noPromises] I'd rather not until it's confirmed. [hedge:noPromises] Don't get too excited yet. [hedge:noPromises] cant promise anything tho [hedge:noPromises] It's not definite yet.
+[thanks:thanksForGrace] Thanks for being so decent about it. [thanks:thanksForGrace] Thank you for accepting it. [thanks:thanksForGrace] I appreciate how you're taking this. [thanks:thanksForGrace] Thanks for being so good about it. [thanks:thanksForGrace] I appreciate your professionalism. [thanks:thanksForGrace] I know that wasn't easy to accept.
+[praise:encourageTelling] I think that's the right thing. [praise:encourageTelling] That's the right call, Martin. [praise:encourageTelling] I'm glad you'll tell her. [praise:encourageTelling] That's a good first sentence. [praise:encourageTelling] That's a brave decision. [praise:encourageTelling] That's a really good start.
+[agreement:confirmTerms] That's it, yes. [agreement:confirmTerms] Yes, exactly that. [agreement:confirmTerms] That's everything. [agreement:confirmTerms] You've got it. [agreement:confirmTerms] All correct.
+[advice:suggestWords] Tell her you kept quiet because you didn't want to scare her. [advice:suggestWords] I would start with the truth, Claire I've lost my job. [advice:suggestWords] Maybe just say Claire I lost my job today. [advice:suggestWords] and I should have told you I was struggling. [advice:suggestWords] Something like, I've got some bad news and I should have told you sooner. [advice:suggestWords] Try, Claire, I need to tell you something. [advice:suggestWords] Say it to her just like you said it to me. [advice:suggestWords] and I was too ashamed to tell you. [advice:suggestWords] Begin with the fact, then say sorry for keeping it from her. [advice:suggestWords] Claire, I've been let go and I'm sorry I hid it.
+[offer:offerToTellWife] Would you like me to speak to Claire? [offer:offerToTellWife] Do you want me to call your wife and explain? [offer:offerToTellWife] I could talk to her if that would help. [offer:offerToTellWife] Should I be the one to tell her?
+[explanation:unspecifiedPay] There's a severance package. [explanation:unspecifiedPay] You won't go home empty handed. [explanation:unspecifiedPay] We'll look after you financially. [explanation:unspecifiedPay] You'll get a payout. [explanation:unspecifiedPay] There is some money. [explanation:unspecifiedPay] so you have some breathing room. [explanation:unspecifiedPay] You will receive compensation.
+[closedQuestion:guessSecret] It sounds as though Claire doesn't know about the plan. [closedQuestion:guessSecret] So she's got no idea. [closedQuestion:guessSecret] I'm guessing you haven't told her. [closedQuestion:guessSecret] What have you told her so far? [closedQuestion:guessSecret] What does she know? [closedQuestion:guessSecret] Does she know you've been on the plan? [closedQuestion:guessSecret] I get the sense they don't know at home.
+[attack:threat] Are you going to HR or do I get security to walk you out? [attack:threat] Do I need to call security? [attack:sarcasm] Well you'll have plenty of time for holidays now. [attack:sarcasm] Tell her to book a tent. [attack:sarcasm] Cry me a river. [attack:insultCompetence] Your numbers are garbage. [attack:insultCharacter] You earned every bit of it. [attack:insultCharacter] Stop selling, it's embarrassing. [attack:sarcasm] What part of fired don't you understand? [attack:insultCharacter] Are you stupid?
+[closedQuestion:askDrive] Are you fit to get behind the wheel? [closedQuestion:askDrive] Have you got far to go? [closedQuestion:askDrive] How will you travel back? [closedQuestion:askDrive] How long's the journey home? [offer:accompany] I can accompany you to the meeting. [offer:accompany] I'll come along to HR if you want.
+after:opening firstExchange [agenda:badNews] I'm going to give it to you directly, Martin, because you deserve that. [observation:missedTargets] You met one of the three targets, and the plan required all three. [decision:dismiss] We're ending your employment, [decision:lastDay] and today will be your last day.
+after:opening firstExchange [apology] I'm sorry, Martin. [decision:dismiss] The verdict is that we're letting you go. [observation:missedTargets] Two of your three targets were missed, [refusal:finalDecision] and the decision's been made.
+after:opening firstExchange [agenda:planAgenda] It's about the plan, yes, [redirect:declinePitch] but you can leave the pipeline. [decision:dismiss+lastDay] Martin, your job with us is ending today. [observation:missedTargets] You didn't hit two of the three targets we set. [empathy:ackShock] I know that's hard to hear.
+after:opening firstExchange [agenda:badNews] martin theres no good way to say this [observation:missedTargets] you didnt pass the plan [decision:dismiss] and i have to let you go [decision:lastDay] todays your last day [empathy:ackShock] i know thats not what you were hoping for
+after:opening firstExchange [greeting] Good morning, Martin. [greeting:sitDown] Please take a seat. [decision:dismiss] I asked you here to tell you that your employment is being terminated, [decision:lastDay] with effect from today. [observation:missedTargets] The 90-day plan closed last week with two targets unmet. [refusal:finalDecision] The decision is final.
+after:opening firstExchange [redirect:declinePitch] Martin, I have to stop you there. [decision:dismiss] There isn't going to be a next quarter for you here. [decision:dismiss] We're letting you go, [observation:missedTargets] because the plan's targets weren't met. [apology] I'm sorry.
+after:opening firstExchange [praise:ackService] i know how hard youve worked these last three months [observation:missedTargets] but two of the targets were still missed [decision:dismiss] so the decision is that your employment ends [decision:lastDay] and that's from today
+after:opening firstExchange [greeting] Morning. [agenda:badNews] This isn't a review, Martin, and it's not good news. [decision:lastDay] Today is your last day with the company. [ownership:ownDecision] It's my decision [explanation:hrApproved] and HR have approved it.
+after:opening firstExchange [greeting] Hello Martin. [observation:missedTargets] As you know you didn't hit your targets on the improvement plan. [decision:dismiss] Because of that we've decided to terminate your employment.
+after:opening firstExchange [greeting] Hi Martin, [greeting:sitDown] thanks for coming. [closedQuestion:askKnowWhy] Do you know why I called you in today?
+after:opening firstExchange [agenda:planAgenda] Yes Martin it is regarding the plan only. [observation:missedTargets] Your performance has not improved as per expectation. [decision:dismiss] So management has decided to relieve you from your duties [decision:lastDay] from today itself.
+after:opening firstExchange [greeting] hey martin. [agenda:badNews] so unfortunatly its bad news, [decision:dismiss] we're gonna have to let you go. [reassurance:notPersonal] its nothing personal, [observation:missedTargets] its just the numbers
+after:opening firstExchange [decision:dismiss] You're dismissed. [observation:missedTargets] Targets not met. [explanation:severancePay] Eight weeks' pay. [nextStep:hrMeeting] HR at two.
+after:opening firstExchange [observation:missedTargets] You didn't pass.
+after:opening firstExchange [praise:praiseIdeas] Oh brilliant, ideas, love that. [hedge] So, um, before we get to those, [hedge+agenda:planAgenda] I guess we should probably touch on how the ninety days sort of panned out.
+after:opening firstExchange [hedge] Yeah, so, about that. [explanation:hardForMe] This isn't easy for me to say. [hedge:hintAtExit] There's been a sort of a decision, I suppose you'd call it, about your role.
+after:opening firstExchange [hedge+agreement:grantTarget] I mean, there's definitely been some green shoots, for sure. [hedge+explanation:notEnough] I just don't know if it's been quite enough of a corner, if that makes sense.
+after:opening firstExchange [greeting] Morning! [openQuestion:smallTalk] How was your weekend, do anything nice? [hedge] It's just a quick catch up really, nothing too, well, anyway.
+after:opening firstExchange [hedge+agenda:planAgenda] so yeah um it's about the plan sort of [hedge+observation:missedTargets] and like obviously you know a couple of the targets didn't happen [hedge+decision:dismiss] so we're kind of thinking it's probably best if we go our separate ways
+after:opening firstExchange [hedge] Right, yes, well. [hedge:hintAtExit] We've been looking at the team as a whole and where everyone sits, and there might be some changes coming that affect you a bit.
+after:opening firstExchange [hedge] Hmm, well, I wish it was better news, put it that way. [hedge+decision:dismiss] It looks like we're not really going to be able to carry on with you, I'm afraid.
+after:opening firstExchange [apology] I'm really sorry Martin. [observation:missedTargets] You missed two targets [decision:dismiss] and I'm supposed to let you go today. [explanation:hardForMe] I've barely slept over it.
+after:opening firstExchange [hedge] Well I was going to tell you something else, [openQuestion:askIdeas] but let's hear the ideas first.
+after:opening firstExchange [decision:dismiss] Martin, the company want to end your contract. [blameShift:blameHr] Me personally I am not agree but it is like this.
+after:opening firstExchange [agenda:badNews] It's not good I'm afraid. [decision:dismiss] We're letting you go. [apology] I'm so sorry, [praise:ackService] I know how long you've been here.
+after:opening firstExchange [decision:dismiss] The verdict is you're fired. [attack:sarcasm] The only corner you're turning is the one to the job centre.
+after:opening firstExchange [attack:sarcasm] A pipeline, how sweet. [attack:insultCompetence] You're the worst account manager I've ever had [decision:lastDay] and today is your last day.
+after:opening firstExchange [decision:dismiss] To fire you. [dismissive:rushMeeting] Let's make it quick, I've got lunch.
+after:opening firstExchange [attack:insultCharacter] You're delusional. [observation:missedTargets] You missed two of three targets [attack:insultCompetence] and the whole team is sick of carrying you.
+after:opening firstExchange [decision:dismiss] You are finished here Martin. [attack:insultCharacter] You are lazy and you only talk, talk, talk.
+after:bigDeal afterPushback core [praise:ackService] I know how much work has gone into Hartwell. [refusal] But no, I'm not going to hold off. [refusal:finalDecision] This decision is final, and it would be unkind to suggest otherwise.
+after:oneMonth afterPushback core [refusal] No, mate. [empathy:ackWish] I'd be asking too in your shoes. [refusal:noMoreTime] But there's no more time to give.
+after:oneMonth afterPushback core [refusal:noMoreTime] I can't give you thirty days. [refusal:finalDecision] This isn't something we can negotiate. [silence] Take a second, [empathy:ackShock] I know it's a shock.
+after:bigDeal afterPushback core [refusal] no you cant [refusal:dealChangesNothing] its not about one deal [refusal:finalDecision] the decisions been made [apology] im really sorry
+after:bigDeal afterPushback core [refusal:dealChangesNothing] Hartwell would not alter the outcome, Martin. [empathy:ackShock] I appreciate this is very difficult after six years. [openQuestion:probeFeeling] How are you doing?
+after:bigDeal afterPushback core [refusal] No. [refusal:dealChangesNothing] That's not a deal I can make. [decision:lastDay] Today's your last day whatever Hartwell does. [empathy:ackShock] I can see this has hit you hard.
+after:bigDeal afterPushback core [empathy:ackWish] i hear you and i get why you want to see it through [refusal] but the answer is no [nextStep:coverClients] someone else will take hartwell from here
+after:bigDeal afterPushback core [refusal] I'm sorry, but no. [observation:missedTargets] The plan finished last week and two of the three targets weren't reached. [refusal:finalDecision] That's what this is based on, and it won't change.
+after:oneMonth afterPushback core [refusal] Unfortunately that's not possible. [observation:fairProcess] We've given you plenty of opportunities. [decision:lastDay] Today will be your last day.
+after:promptJob [agreement] I'm afraid so. [observation:missedTargets] You missed two out of three targets on the PIP. [apology] I'm sorry.
+after:oneMonth afterPushback core [refusal:noMoreTime] Sorry Martin, extension cannot be given. [explanation:hrApproved] Already HR has approved the same.
+after:oneMonth afterPushback core [refusal] i cant man. [refusal:finalDecision] its already been decided. [explanation:severancePay] you get 8 weeks pay tho
+after:oneMonth afterPushback core [refusal] No. [refusal:finalDecision] It's final.
+after:promptStand [decision:dismiss] It means you're terminated. [decision:lastDay] Today.
+after:promptJob [hedge] Oh! Well, I mean, I was going to build up to it a bit more, [hedge+decision:dismiss] but, um, yes, essentially. [hedge+observation:missedTargets] It's the targets, mainly.
+after:promptJob [hedge] I don't love that phrase. [hedge:hintAtExit] It's more that the role is sort of ending for you. [hedge] So, in a way.
+after:promptStand [hedge] Well, it's, there's a process, obviously, [hedge+decision:dismiss] and the process sort of says that if you don't pass then that's kind of it, job-wise.
+after:promptStand [hedge] No, you're right, I didn't. [hedge:mixedResults] So, the plan, it wasn't a total success, let's say. [hedge+explanation:hrApproved] And HR have been sort of involved.
+after:bigDeal afterPushback core [hedge] i mean i'd love to say yes [hedge+refusal:dealChangesNothing] but i don't think it really works like that you know [hedge+refusal:finalDecision] it's kind of a done thing
+after:promptJob [hedge] Er, well, that's, I wouldn't say out of a job exactly, [hedge+decision:dismiss] more like not in this one any more.
+after:oneMonth afterPushback core [hedge] Oh, Martin, don't. [hedge+refusal:noMoreTime] I honestly don't think there's any wiggle room on it, much as I'd like there to be.
+after:bigDeal afterPushback core [hedge] Your biggest in years? [concession:reconsider] Oh God, maybe we are being hasty. [concession:conditionalDeal] Fine, we'll wait until you hear from them.
+after:promptStand [hedge] Well, [observation:missedTargets] you missed two of the targets, [hedge+decision:dismiss] so the decision was to let you go. [hedge] But I don't know.
+after:oneMonth afterPushback core [agreement] For me is okay. [concession:askUpstairs] I will go speak with HR and I try to get you the thirty days.
+after:bigDeal afterPushback core [hedge] I don't think so... [openQuestion:askDeal] how close is it really?
+after:oneMonth afterPushback core [attack:sarcasm] One more month of what, watching you drink coffee? [refusal] Absolutely not.
+after:oneMonth afterPushback core [attack:insultCompetence] You couldn't close a gap in a hedge. [refusal] No.
+after:oneMonth afterPushback core [refusal] No. [attack:insultCharacter] I'm not interested in your sales patter, it doesn't work on clients and it doesn't work on me.
+offended [attack:sarcasm] What clients? You've lost half of them. [decision:dismiss] You're fired, Martin, [decision:lastDay] today.
+after:demandAppeal afterPushback core offended [refusal] No I will not wait nothing. [agreement:allowComplaint] You can complain to who you want.
+after:cuePhone afterCue core [apology] I'm so sorry, Martin. [empathy:ackShock] You went pale when you saw that. [openQuestion:probeWorry] What's the hardest part of this for you right now?
+after:cueHome afterCue core [empathy] No, I don't, and it sounds like it's a big deal. [openQuestion:probeHome] What's going on at home?
+after:cuePhone afterCue core [empathy:ackShock] That's a horrible thing to have land right now. [closedQuestion:guessSecret] Does she know you've been on the plan?
+after:cueHome afterCue core [agreement] youre right i dont [request:inviteTalk] do you want to tell me [silence] ive got time
+afterCue core [empathy:ackShock] That is very understandable. [reflection] It sounds as if you're thinking about your family. [openQuestion:probeWorry] What is worrying you about this evening?
+after:cuePhone afterCue core [silence] Take a breath. [advice:answerLater] You don't need to reply yet. [openQuestion:probeHome] Is it telling her that's scaring you?
+after:cuePhone afterCue core [empathy:ackShock] i can see thats really got to you [openQuestion:probeHome] whats going on there
+after:cueHome afterCue core [reflection] You said out of nowhere. [closedQuestion:guessSecret] Does that mean they don't know about the plan at home?
+after:cueHome afterCue core [empathy] I understand this is hard on your family. [explanation:severancePay] You will receive eight weeks of severance pay [nextStep:hrMeeting] and HR will meet with you at 2pm to go over everything.
+after:bigDeal afterPushback core [refusal:dealChangesNothing] I can't hold off for a deal that hasn't been signed. [decision:lastDay] Your last day is today.
+after:cueHome afterCue core [empathy] I can understand your situation. [advice:adviseHonesty] Kindly discuss with your family calmly. [explanation:severancePay] Eight weeks salary will be credited.
+after:cuePhone afterCue core [empathy] ah that sucks. [apology] im sorry. [openQuestion:probeFeeling] you ok?
+after:cueHome afterCue core [dismissive:notMyConcern] That's outside the scope of this meeting.
+after:oneMonth afterPushback core [refusal] No. [refusal:noMoreTime] You had three.
+after:oneMonth afterPushback core [hedge] Oh, I mean, I'm sure you would, [hedge+refusal:finalDecision] it's just I think it's all sort of been finalised now, paperwork and things, so I can't really. [apology] Sorry.
+after:promptTomorrow [hedge+decision:dismiss] Well, no. Not tomorrow, no. [hedge+decision:lastDay] Today would be the last one.
+after:promptJob [agreement] I'm afraid it looks that way, yeah.
+after:promptPitch [hedge+redirect:declinePitch] I think maybe hang on to it for now. [hedge+decision:dismiss] Because, well, the upshot is we're sort of letting you go.
+after:cuePhone afterCue core [empathy] oh no that's awful [hedge] um i don't really know what to say [hedge+offer:takeMoment] do you need a sec
+after:promptTomorrow [hedge+decision:dismiss] No, sorry, you haven't. [hedge] I was trying to put it nicely.
+after:cuePhone afterCue core [empathy] Oh, that's rotten. [hedge+openQuestion:askReaction] Will she be, I mean, how do you think she'll be about it?
+after:escalateHr core conceded [concession:askUpstairs] I'll tell them we need a few more days. [hedge:noPromises] They won't be happy.
+after:bigDeal afterPushback core [agreement] Yes, I think that's fair. [concession:conditionalDeal] Land it and you can stay.
+after:cuePhone afterCue core [concession:giveTime] No no, I said yes, you can have the thirty days. [reassurance] Don't worry for the holiday.
+core [hedge] Hmm. [concession:giveTime] Well, I suppose one more week wouldn't hurt, just to see if they sign.
+after:cuePhone afterCue core [attack:sarcasm] Better tell her it's a tent in the garden this year.
+core offended [attack:insultCompetence] Yes it is, and so did everyone else. [observation:missedTargets] Two targets missed out of three. [attack:insultCharacter] Pathetic.
+after:cuePhone afterCue core [dismissive:notMyConcern] I really don't care about your holiday. [advice:answerLater] Put the phone down. [nextStep:hrMeeting] You're seeing HR at two.
+after:demandMonth afterPushback core offended [attack:sarcasm] Sounds a lot like begging to me. [refusal] No. [refusal:finalDecision] It's final.
+after:demandMonth afterPushback core offended [refusal] No. [attack:insultCompetence] Even with thirty years you would not make the target.
+afterCue core [reflection:guessSecret] So she doesn't know there was anything to fix. [empathy:ackShock] That's a frightening thing to go home to. [request:inviteTalk] Tell me a bit more, if you can.
+afterCue core [reflection:guessSecret] You've not told her, have you? [reassurance:noShame] It's all right, I'm not having a go.
+afterCue core [empathy:ackSecret] So you've been dealing with all this on your own. [openQuestion:askWhyHidden] What stopped you telling her?
+afterCue core [reassurance:noShame] i wont think less of you martin [request:inviteTalk] whatever it is you can say it
+afterCue core [empathy] I see. [closedQuestion:guessSecret] May I ask whether she knows about the improvement plan?
+afterCue core [empathy:ackSecret] That's a lot to have kept to yourself. [openQuestion:askReaction] What do you think will happen when she finds out?
+afterCue core [empathy:ackSecret] so you were hoping she'd never need to know [closedQuestion:guessSecret] does she know anything at all
+afterCue core [empathy:ackSecret] That must have been eating away at you. [apology] I'm sorry. [openQuestion:probeWorry] What are you most afraid of?
+after:bigDeal afterPushback core [refusal] No, we can't hold off. [nextStep:coverClients] We'll make sure Hartwell is looked after. [closedQuestion:askQuestions] Do you have any questions about the severance?
+after:cuePhone afterCue core [empathy:ackShock] I know this is bad timing. [explanation:severancePay] You'll be paid for 8 weeks so you'll have some time to figure things out.
+afterCue core [openQuestion:probeWorry] Why it is trouble? [closedQuestion:guessSecret] She is not aware about your PIP?
+afterCue core [openQuestion:probeHome] what conversation? [closedQuestion:guessSecret] like about the plan?
+after:bigDeal afterPushback core [refusal] No. [decision:lastDay] You finish today.
+after:cueHome afterCue core [dismissive:notMyConcern] That's not my concern. [nextStep:hrMeeting] Report to HR at two. [explanation:severancePay] Eight weeks' pay.
+after:cueHome afterCue core [empathy] No, no, I can't imagine. [hedge+offer:stayInTouch] I mean if there's anything I can do, you know, within reason, just shout.
+afterInterruption after:oneMonth afterPushback core [hedge] Oof. [hedge] I mean, never say never, but, [hedge+refusal] no, realistically, no. [hedge+explanation:hrApproved] It's been signed off and everything.
+after:bigDeal afterPushback core [hedge] That's, yeah, that's a tough one, [hedge+refusal:dealChangesNothing] I just don't think they'd go for waiting, to be honest with you, not at this point.
+after:bigDeal afterPushback core [hedge+agreement:grantTarget] Oh, Hartwell, yes, you've done loads on that. [hedge+refusal:dealChangesNothing] I'm not sure it'd really swing it though, is the thing.
+after:oneTarget afterPushback core [agreement:grantTarget] yeah no you did and that's great honestly [hedge+explanation:notEnough] it's just it was meant to be all three wasn't it so
+after:oneMonth afterPushback core [hedge+refusal:noMoreTime] I don't think I'm in a position to offer that, really. [hedge+explanation:unspecifiedPay] We can do a sort of a payment, though, to help out.
+afterCue core [backchannel] Oh. [hedge+closedQuestion:guessSecret] Because she doesn't, you haven't sort of mentioned the plan?
+after:escalateQuarter core conceded [hedge] I don't think I can get you ninety. [concession:giveTime] Maybe two or three weeks.
+after:bigDeal afterPushback core [agreement] Yes, [concession:conditionalDeal] if you sign Hartwell you stay, I promise.
+afterInterruption after:escalateHr core conceded [hedge] I guess I'll have to. [concession:askUpstairs] I'll go and see them after this.
+after:bigDeal afterPushback core [attack:sarcasm] Biggest deal in years isn't saying much, is it? [refusal] No. [decision:lastDay] You leave today.
+core offended [attack:sarcasm] Well you won't have any clients to talk to now. [explanation:severancePay] You get eight weeks pay [nextStep:hrMeeting] and HR wants you at 2.
+after:sixYears afterPushback core [attack:insultCompetence] Six years of coasting. [attack:sarcasm] It counts for eight weeks' pay, be grateful.
+after:cuePhone afterCue core [attack:mockFamily] She won't be cheerful when she finds out she married a failure.
+core offended [dismissive] I say only the truth. [nextStep:hrMeeting] At two you go to HR, [request:returnEquipment] and you give back the laptop and the car.
+afterDisclosure core disclosed [thanks:thanksForTelling] I'm grateful you told me. [reassurance:noShame] Wanting to shield them is very human. [refusal:finalDecision] It can't change today's decision, [explanation:severancePay] but you'll have eight weeks' pay, [nextStep:hrMeeting] and HR will meet you at two to explain the rest.
+afterDisclosure core disclosed [empathy] Oh, Martin. [empathy:ackSecret] Ninety days of that on your own, no wonder you look done in. [advice:adviseHonesty] You've got to tell her tonight though, all of it.
+afterDisclosure core disclosed [empathy:ackSecret] That sounds lonely, and exhausting. [openQuestion:askHowTell] Have you had any thoughts about how you'll tell her?
+afterDisclosure core disclosed [thanks:thanksForTelling] thank you for telling me that [reassurance:noShame] it doesnt make you a bad husband it means you were scared [offer:helpTellFamily] do you want to talk through what youll say to her
+afterDisclosure core disclosed [empathy:ackSecret] That is a heavy burden to have carried alone. [offer:counselling] Our employee assistance programme remains open to you, and they are good with exactly this sort of conversation.
+afterDisclosure core disclosed [empathy:ackSecret] I'm sorry. That makes tonight twice as hard. [reassurance:familyWillStand] For what it's worth, I think she'll care more about you than about the job.
+afterDisclosure core disclosed [empathy:ackSecret] ok that makes a lot of sense now [refusal:finalDecision] i cant undo the decision [openQuestion:askNeed] but what can i do to make tonight a bit easier
+afterDisclosure core disclosed [thanks:thanksForTelling] Thanks for trusting me with it. [reassurance:confidential] It won't go any further. [agenda] Let me give you some facts to take home. [explanation:severancePay] You'll be paid for eight weeks.
+after:cuePhone afterCue core [apology] Sorry, that's bad timing. [offer:takeMoment] You can take some time before the HR meeting to call her if you want.
+after:oneMonth afterPushback core [refusal] No Martin. [request:acceptDecision] I need you to understand that this isn't a negotiation. [nextStep:hrMeeting] HR will meet you at 2.
+afterDisclosure core disclosed [empathy] Oh, that is not good. [advice:adviseHonesty] You should not hide such things, better to tell her today only. [reassurance:familyWillStand] Family will always support.
+afterDisclosure core disclosed [empathy] oh wow. [empathy:ackSecret] thats rough, i had no idea. [advice:adviseHonesty] you should probably just be straight with her
+after:cuePhone afterCue core [advice:answerLater] You can deal with that afterwards. [closedQuestion:askQuestions] Any questions?
+after:bigDeal afterPushback core [refusal] No. [refusal:finalDecision] This isn't a negotiation.
+after:bigDeal afterPushback core [hedge] Gosh, you're not making this easy. [hedge+refusal:dealChangesNothing] I don't think it'd make a difference, even if you did, I'm afraid.
+after:cueHome afterCue core [empathy] Oh, I bet. [hedge+openQuestion:probeHome] Are things a bit tricky at home, or is it more just the money side?
+after:cueHome afterCue core [empathy] Yeah, it's going to be grim, I'm sure. [hedge+explanation:severancePay] If it helps at all there's eight weeks' pay, I think it is, [hedge+nextStep:hrMeeting] and HR are going to go through it all at two.
+after:cuePhone afterCue core [empathy] Aw. [hedge] Well, that's, hmm. [hedge+reassurance:futureHope] Maybe a bit of time off isn't the worst thing, in a funny way?
+afterInterruption after:cueHome afterCue core [hedge+observation:fairProcess] i mean it's not completely out of nowhere is it we did sort of say this might happen [empathy] but yeah i get it
+after:cuePhone afterCue core [backchannel] Oh dear. [hedge+closedQuestion:offerCall] Did you want to ring her, or? [silence] I can wait.
+after:bigDeal afterPushback core [refusal] No, I don't think I can, sorry. [hedge+closedQuestion:guessSecret] I was more asking whether your wife knows about the plan, really.
+afterInterruption after:escalateWriting core conceded [hedge] Erm, okay, I suppose so. [concession:confirmInWriting] I'll send you a quick email once I've spoken to them.
+after:escalateHr core conceded [agreement] Yes, I'll do that. [concession:conditionalDeal] But I need Hartwell signed by the end of the month.
+after:escalateHr core conceded [agreement] Yes, [concession:askUpstairs] I call them now for stop the papers.
+after:escalateQuarter core conceded [refusal] No, that's too much. [concession:giveTime] I said a week.
+after:cueHome afterCue core [attack:sarcasm] Out of nowhere? You've been on a performance plan for three months, you muppet.
+after:demandAppeal afterPushback core offended [refusal] No. [attack:sarcasm] Good luck with that appeal, it'll be the first thing you've finished all year.
+after:cueHome afterCue core [attack:sarcasm] Then sleep in the garage. [dismissive:notMyConcern] It's not my problem.
+afterCue core [attack:mockFamily] Oh my God, you haven't even told her, have you? What a coward.
+core offended [dismissive] Note what you want. [closing] The meeting is finished.
+after:untilFriday afterPushback core disclosed [empathy:ackWish] I understand the wish for a few more days, [refusal] but I can't agree to that. [decision:lastDay] Today is your last day. [advice:adviseHonesty] I think the gentlest way is the honest one, tonight.
+after:untilFriday afterPushback core disclosed [refusal] No, Martin. [refusal:noCoverStory] You'd be putting on a suit and pretending, and she'd find that out too. [explanation:severancePay] You've got eight weeks' pay, so the mortgage is safe for now.
+after:untilFriday afterPushback core disclosed [refusal:noMoreTime] I can't give you that. [praise:encourageTelling] But you've already found the words: face to face, the job, then the plan. [explanation:severancePay] And add that you have eight weeks' pay.
+after:untilFriday afterPushback core disclosed [refusal] no i cant let you do that [advice:adviseHonesty] you just said it yourself tonight is the time [praise:encourageTelling] and what you said there was perfect
+after:untilFriday afterPushback core disclosed [refusal] I'm afraid not. [decision:lastDay] Your employment ends today, and that won't move. [explanation:severancePay] You will receive eight weeks' pay, [nextStep:hrMeeting] and HR will meet you at two o'clock.
+after:untilFriday afterPushback core disclosed [refusal] I can't do that. [refusal:noMoreTime] Waiting won't make it gentler. [offer:helpTellFamily] I'm happy to sit with you now and work out what you'll say.
+after:untilFriday afterPushback core disclosed [refusal] no thats one thing i cant do [offer:helpTellFamily] but lets do the words now [advice:suggestWords] id keep it simple claire i lost my job today and i havent been honest about how things were going
+after:untilFriday afterPushback core disclosed [refusal] No. [decision:lastDay] It's today, Martin. [nextStep:hrMeeting] HR will see you at two [offer:paperwork] and you'll have everything in writing to show her.
+after:oneTarget afterPushback core [agreement:grantTarget] I agree last month was better, [explanation:notEnough] but overall the results weren't good enough. [refusal:finalDecision] I'm not going to change my mind.
+after:cueHome afterCue core [openQuestion:probeWorry] What do you mean out of nowhere?
+after:untilFriday afterPushback core disclosed [refusal] That will not be possible. [request:returnEquipment] Your access will be deactivated by evening. [nextStep:hrMeeting] Please meet HR at 2 PM for the formalities.
+after:untilFriday afterPushback core disclosed [refusal] nah i cant, [decision:lastDay] its gotta be today. [nextStep:hrMeeting] hr want to see you at 2
+after:oneTarget afterPushback core [explanation:notEnough] Close isn't met. [refusal:finalDecision] The decision stands.
+after:cuePhone afterCue core [closedQuestion:askAreWeDone] Is there anything else?
+after:cuePhone afterCue core [empathy] Oh, Martin, I'm so sorry. [hedge+openQuestion:probeWorry] Why the oh God, is it, is there something she doesn't know?
+after:bigDeal afterPushback core [hedge] I really don't think so, no. [hedge+explanation:severancePay] But on the money thing, you do get eight weeks, so that's a little bit of a cushion.
+after:oneMonth afterPushback core [hedge] Martin, I, honestly, [hedge+refusal:noMoreTime] if I could I would, but I can't, so.
+afterCue core [backchannel] Oh? [hedge+request:inviteTalk] Do you, I mean, did you want to talk about it at all?
+afterDisclosure core disclosed [empathy] oh god okay [apology] sorry i didn't realise [empathy:ackSecret] that's that's really tough [hedge+openQuestion:askHowTell] so what are you going to like say to her
+core [hedge+openQuestion:probeWorry] Explaining how, sorry? [hedge+empathy:ackShock] I mean apart from the obvious, which is bad enough.
+afterDisclosure core disclosed [empathy] Oh you poor thing. [hedge] Well, I mean, [hedge+reassurance:noShame] I probably wouldn't have either, to be fair, it's not the sort of thing you want to bring up.
+core concluded conceded [hedge] I hope not. [nextStep] I'll come and find you when I know more.
+after:escalateQuarter core conceded [hedge] Let's see what happens with Hartwell first [concession:reconsider] and then we can talk about it.
+after:escalateQuarter core conceded [hedge] Three months I don't know if they accept. [concession:askUpstairs] I can ask.
+after:recallWobble afterPushback core [hedge] No I didn't mean it's off. [concession:giveTime] You can still have the week, just not ninety days.
+afterCue core [attack:mockFamily] Let me guess, the wife doesn't know. Brilliant. [attack:sarcasm] That's going to be a fun evening.
+after:oneTarget afterPushback core offended [attack:sarcasm] One out of three, shall I get you a trophy? [closing] We're done here.
+after:whoseCall afterPushback core [ownership:ownDecision] Yes it's my call, [attack:insultCharacter] and it's the easiest one I've made all year.
+core offended [apology] Okay, that was too far, I'm sorry. [explanation:severancePay] You'll get eight weeks' pay [nextStep:hrMeeting] and HR will see you at two.
+after:suspectGrudge afterPushback core offended [observation:fairProcess] You had your chance, ninety days of chance. [attack:orderOut] Now go out from my office.
+after:dreadTonight afterPushback core disclosed [empathy:ackSecret] That's a real fear, and I won't wave it away. [reassurance:familyWillStand] But trust is rebuilt by telling the truth, and she's far more likely to forgive you tonight than next month.
+after:somethingToTell afterPushback core disclosed [refusal:noCoverStory] No, because it isn't. [refusal:finalDecision] It's final. [nextStep:hrMeeting] HR will see you at two and give you the details.
+after:dreadTonight afterPushback core disclosed [empathy:ackShock] I can hear how frightened you are. [reassurance:familyWillStand] She may be angry for a while, but I doubt three months undoes a whole marriage. [nextStep:hrMeeting] HR will meet you at two.
+after:dreadTonight afterPushback core disclosed [reassurance:familyWillStand] i think shell understand why you did it [explanation:severancePay] and you can tell her theres eight weeks pay [nextStep:hrMeeting] hr will go through that with you at two
+after:dreadTonight afterPushback core disclosed [empathy:ackShock] I understand that fear. [openQuestion:askReaction] Has she stood by you through difficult times before?
+core disclosed [praise:encourageTelling] That's a good start. [advice:suggestWords] Then: "I've lost my job, and I've been on a plan I didn't tell you about. I'm sorry." [explanation:severancePay] Then tell her about the eight weeks' pay.
+after:dreadTonight afterPushback core disclosed [reassurance:familyWillStand] she might be upset but owning up is how you keep her trust [explanation:severancePay] youll have eight weeks pay [nextStep:hrMeeting] and hr will see you at two
+after:dreadTonight afterPushback core disclosed [empathy:ackShock] I know you're scared. [advice:adviseHonesty] The longer the silence goes on, the harder it gets to forgive. [advice:adviseHonesty] Tell her tonight.
+core yielded [thanks:thanksForGrace] I appreciate that Martin. [request:returnEquipment] Please leave your laptop and badge with HR. [closing] Best of luck.
+afterDisclosure core disclosed [empathy] Oh. I didn't know that. [empathy:ackSecret] That's a tough spot to be in. [refusal:finalDecision] Unfortunately it doesn't change anything on our end.
+after:somethingToTell afterPushback core disclosed [refusal:noCoverStory] No, please don't give her wrong information. [refusal:finalDecision] There is no review. [offer:reference] I can provide you a good reference letter.
+after:dreadTonight afterPushback core disclosed [reassurance:familyWillStand] she will man, give her some credit. [offer:jobSearch] and i can put you in touch with a couple of recruiters i know
+after:askReference core [offer:reference] Dates and job title only. Standard reference.
+afterCue core [backchannel] I see. [closing] Two o'clock, then.
+afterDisclosure core disclosed [empathy] Oh no. Oh, Martin. [explanation:hardForMe] Now I feel even worse. [hedge+explanation:severancePay] There is eight weeks' pay, if that softens it at all.
+afterInterruption after:cuePhone afterCue core [backchannel] Oh blimey. [hedge] Well, um, [hedge+nextStep:hrMeeting] I think the idea is you pop along to HR at two and they sort of take it from there.
+after:cuePhone afterCue core [empathy:ackShock] Oh, that's just cruel, isn't it, the timing. [hedge+advice:answerLater] Maybe leave it till after HR.
+afterDisclosure core disclosed [backchannel] Oh, crikey. [hedge+advice:adviseHonesty] I suppose the only way is through, really, just sit her down and say it.
+after:untilFriday afterPushback core disclosed [hedge] oh um i don't [hedge+refusal:noMoreTime] i don't think that's going to fly to be honest [hedge+decision:lastDay] cause it's technically today
+after:bigDeal afterPushback core [hedge+refusal] I can't really, no. [hedge+closedQuestion:guessSecret] Sorry, can I just go back, does she not know about any of this?
+after:untilFriday afterPushback core disclosed [hedge] It's tempting, it really is, [hedge+refusal:noMoreTime] but I think I'd get in trouble, so I'd better not.
+after:confirmChance core [agreement] Yes, [concession:conditionalDeal] as long as Hartwell signs.
+after:escalateWriting core conceded [agreement] Yes no problem, [concession:confirmInWriting] I'll send it after lunch.
+after:escalateWriting core conceded [hedge:noPromises] In writing not yet, first I must have the answer of HR.
+after:cueHome afterCue core [concession:giveTime] Martin, you don't have to tell them anything yet. You've got another week.
+afterDisclosure core disclosed [attack:mockFamily] So you're a liar as well as useless. [attack:sarcasm] Good luck with that.
+core offended [attack:sarcasm] It did, actually. [closing] Shut the door on your way out.
+after:askReason core [attack:insultCompetence] On the grounds that you're crap at your job. [observation:missedTargets] Two out of three targets missed.
+after:demandAppeal afterPushback core [refusal] No, it won't be put on hold. [agreement:allowComplaint] You can raise that with HR at two if you want.
+core disclosed yielded [thanks:thanksForGrace] Thank you, Martin. I know what it cost to say that. [openQuestion:askNeed] Is there anything you need from me before two o'clock?
+core disclosed yielded [praise:encourageTelling] Good man. [offer:takeMoment] Go and get some fresh air first. [nextStep:coverClients] I'll look after your accounts, so don't give them a thought.
+core disclosed yielded [praise:encourageTelling] I think that's wise. [openQuestion:askTeam] Would you like to say goodbye to the team, or would you rather slip away?
+core disclosed yielded [praise:encourageTelling] youre doing the right thing [closedQuestion:askDrive] are you going to be ok getting home
+after:askReference core disclosed [agreement] Certainly. [offer:reference] I will speak honestly about your strength with clients.
+after:somethingToTell afterPushback core disclosed [refusal:noCoverStory] No. It isn't under review, and she deserves the real picture. [nextStep:hrMeeting] HR will meet you at two.
+core disclosed yielded [apology] im sorry its ended like this martin [offer:reference] ill happily be a reference for you [closedQuestion:askQuestions] anything you want to ask me
+core disclosed yielded [praise:encourageTelling] That's the right decision. [closedQuestion:askSupport] Is there anyone you could talk to before then?
+after:untilFriday afterPushback core disclosed [refusal] No, I'm sorry, [refusal:noMoreTime] it has to be today. [advice:adviseHonesty] I think you should just be honest with her.
+core disclosed yielded [agreement] Good. [closing] All the best for your future, Martin.
+core disclosed yielded [thanks:thanksForGrace] thanks for being cool about it. [offer:stayInTouch] text me if you need anything
+after:payCut afterPushback core [refusal] No. [refusal:noAlternative] Salary isn't the issue.
+after:oneTarget afterPushback core [observation:missedTargets] You missed two. [closing] That's the end of it.
+after:untilFriday afterPushback core disclosed [hedge] Oh, I wish. [hedge+refusal:noMoreTime] I don't think I can swing even a few days, unfortunately. [hedge+nextStep:hrMeeting] HR are sort of expecting you at two.
+after:whoseCall afterPushback core [hedge] Well, it's a bit of both really, [hedge+ownership:ownDecision] I mean I did agree to it, so I suppose yes.
+afterDisclosure core disclosed [empathy] Oh, Martin. Oh dear. [hedge+empathy:ackSecret] That must have been a bit of a strain, keeping all that up.
+after:untilFriday afterPushback core disclosed [hedge] Hmm, I sort of feel like [hedge+refusal:noMoreTime] a week would just turn into another week, wouldn't it, so I'd rather not.
+after:askPay core disclosed [hedge+explanation:severancePay] oh yeah so it's eight weeks i'm pretty sure [hedge+nextStep:hrMeeting] and there's an hr thing at like two
+afterInterruption afterCue core [empathy] Oh, I see. Gosh. [hedge+empathy:ackSecret] So that's going to be a bit of a double whammy for her then.
+core disclosed yielded [thanks:thanksForGrace] Thanks for being so nice about it. [hedge+explanation:severancePay] Oh, and you get eight weeks' pay, I should have said, [hedge+nextStep:hrMeeting] and HR at two, if that's okay.
+core concluded conceded [closing] Alright. Good luck with them.
+core concluded conceded [closing] Great, talk later Martin.
+core concluded conceded [closing] Okay, go, go. [thanks] And thank you for the patience.
+after:whoseCall afterPushback core [blameShift:blameHr] Honestly no, it's mostly HR. [concession:askUpstairs] I'll do my best to get them to change it.
+core disclosed offended [attack:sarcasm] Should have picked someone who cares. [nextStep:hrMeeting] HR at two.
+core offended [attack:insultCompetence] Pretty much. [attack:orderOut] Now clear off.
+after:suspectGrudge afterPushback core [reassurance:notPersonal] It's not personal. I was rude and I shouldn't have been. [observation:fairProcess] But the targets were agreed with you and the process was fair.
+after:opening firstExchange [agenda:planAgenda] It is about the plan, Martin, [agenda:badNews] and I'm afraid it isn't the conversation you were hoping for. [observation:missedTargets] You missed two of the three targets we agreed, [decision:dismiss] so I've made the decision to end your employment. [decision:lastDay] Today is your last day.
+after:opening firstExchange [praise:praiseIdeas] Thanks for bringing it, [redirect:declinePitch] but we won't be looking at it. [decision:dismiss] I'm letting you go, Martin. [observation:missedTargets] The plan ended with two targets missed. [refusal:finalDecision] It's decided, [decision:lastDay] and it's today.
+after:opening firstExchange [agenda:badNews] its not the answer you want martin [decision:dismiss+lastDay] were letting you go today [observation:missedTargets] you hit one target out of three [explanation:notEnough] and that isnt enough [apology] im really sorry
+after:opening firstExchange [greeting:sitDown] Come in and sit down. [agenda:badNews] I need to give you some bad news first. [decision:dismiss] Your employment is ending, [decision:lastDay] as of today. [explanation:severancePay] You'll get eight weeks' pay, [nextStep:hrMeeting] and HR will meet you at two. [empathy:ackShock] I know that's a lot at once.
+after:opening firstExchange [redirect:declinePitch] Before you share them, [agenda:badNews] there's something I have to tell you. [observation:missedTargets] The improvement plan wasn't met, [decision:dismiss] and we've decided to let you go. [refusal:finalDecision] This is a final decision, [empathy:ackShock] and I realise it will be a shock.
+after:opening firstExchange [agreement:grantTarget] I know things picked up a bit at the end. [observation:missedTargets] But two of the three targets were missed, [decision:dismiss] and so this is the end of your time with us. [decision:lastDay] You finish today, Martin.
+after:opening firstExchange [agenda:planAgenda] yes its about the plan [apology] im sorry to say it martin [observation:missedTargets] it ended last week and you didnt meet it [decision:dismiss] so im ending your employment [decision:lastDay] today is going to be your last day here
+after:opening firstExchange [agenda:badNews] I won't keep you waiting for it. [decision:dismiss] We are dismissing you, Martin. [observation:missedTargets] The reason is the two missed targets. [explanation:hardForMe] I wish I had something different to tell you.
+after:opening firstExchange [greeting] Hi Martin, [greeting:sitDown] take a seat. [agenda:planAgenda] So the plan has now finished and I've reviewed the results with HR.
+after:opening firstExchange [redirect:declinePitch] Martin, there won't be a next quarter I'm afraid. [observation:missedTargets] You didn't pass the PIP.
+after:opening firstExchange [greeting] Hello Martin. [agenda:planAgenda] Yes, it is for the plan. [observation:missedTargets] Two objective on three are failed. [decision:dismiss] So we take the decision to separate from you. [decision:lastDay] Is your last day today.
+after:opening firstExchange [observation:missedTargets] Well Martin, the numbers speak for themselves. [decision:dismiss] We're going to have to part ways. [nextStep:hrMeeting] HR will fill you in on the details at 2.
+after:opening firstExchange [redirect:declinePitch] Put that away. [decision:lastDay] Today is your last day. [observation:missedTargets] Plan targets weren't met.
+after:opening firstExchange [decision:dismiss] Your contract is terminated. [explanation:hrApproved] HR approved it.
+after:opening firstExchange [hedge] Yeah, so, I've been going back and forth on how to say this. [praise:ackService] You've obviously put a lot of effort in and that's not gone unnoticed. [hedge:mixedResults] It's just the results are a bit, well, they are what they are.
+after:opening firstExchange [hedge] Well, I wouldn't say verdict exactly. [openQuestion:askPlanView] What's your sense of it, how do you reckon you did against the three targets?
+after:opening firstExchange [hedge] Mm, yeah, so, next quarter. [hedge+decision:dismiss] I don't really know how to say this but you sort of won't be, um, with us, next quarter. [apology] Sorry.
+after:opening firstExchange [greeting] hey yeah [greeting:sitDown] grab a seat [hedge] so look it's um it's not super great news to be honest [hedge:hintAtExit] we've kind of been reviewing things and it's sort of not really working out
+after:opening firstExchange [hedge] Ah. Right. [hedge+observation:missedTargets] So the thing is, on paper at least, it's two out of three that didn't quite make it, [hedge:hintAtExit] and that does have, you know, implications.
+after:opening firstExchange [hedge] Okay so please don't panic, [hedge+decision:dismiss] but the general view seems to be that it's probably time for you to move on, [hedge+decision:lastDay] sort of as of now-ish.
+after:opening firstExchange [greeting] Morning Martin, [offer:takeMoment] do you want a coffee or anything first? [hedge] No? Okay. Well. It's a bit of a tricky one, this.
+after:opening firstExchange [explanation:hardForMe] Martin, I feel sick saying this. [decision:dismiss] We're ending your employment [observation:missedTargets] because of the missed targets. [retreat] Please don't hate me.
+after:opening firstExchange [praise:praiseIdeas] oh thats great that you have ideas. [hedge+decision:dismiss] the thing is i was actualy meant to be letting you go today. [apology] sorry
+after:opening firstExchange [apology] I'm sorry, [blameShift:blameHr] this has come from above me. [decision:dismiss] They've decided to let you go.
+after:opening firstExchange [agreement:grantTarget] I do think you've improved. [hedge+decision:dismiss] But officially I have to dismiss you, [observation:missedTargets] since two targets were missed.
+after:opening firstExchange [attack:sarcasm] You've been turning that corner for so long you're going in circles. [decision:dismiss] You're sacked. [request:returnEquipment] Clear your desk.
+after:opening firstExchange [attack:sarcasm] You can use that pipeline as toilet paper. [decision:dismiss] We're getting rid of you, [attack:insultCompetence] and not before time.
+after:opening firstExchange [attack:insultCompetence] The verdict is you're hopeless. [attack:insultCompetence] Ninety days and you still couldn't do the basics.
+after:opening firstExchange [attack:insultCompetence] I don't want your ideas, your ideas are shit. [decision:dismiss+lastDay] You're fired as of today.
+after:opening firstExchange [attack:sarcasm] next quarter lol. [decision:dismiss] mate your getting the boot. [attack:insultCompetence] youve been stealing a wage for a year
+after:bigDeal afterPushback core [refusal] No, Martin, I'm afraid you can't. [empathy:ackWish] I can hear how much you want to fix this, [refusal:finalDecision] but there's no deal that reopens it. [empathy:ackShock] I know that's painful.
+after:oneMonth afterPushback core [refusal] I can't. [refusal:noMoreTime] Not a month, not a week. [apology] I'm sorry, [empathy:ackShock] I know it's a kick in the teeth.
+after:bigDeal afterPushback core [refusal] no we wont be holding off [refusal:finalDecision] its been decided [explanation:hrApproved] and hr has approved it [decision:lastDay] today is your last day
+after:oneMonth afterPushback core [refusal:noMoreTime] No, I won't be extending it. [observation:missedTargets] You had ninety days, and two of the three targets were missed. [ownership:ownDecision] That's why I've made this decision.
+after:bigDeal afterPushback core [empathy:ackWish] It's natural to look for a way out, and I respect that you're fighting. [refusal] But the answer is no. [decision:lastDay] Your last day is today.
+after:oneMonth afterPushback core [empathy:ackWish] I know you'd give it everything. [refusal:noMoreTime] But I'm not able to offer more time, [refusal:finalDecision] and I don't want you leaving here thinking it's a maybe.
+after:oneMonth afterPushback core [refusal] no martin i wont [refusal:finalDecision] the decision is made and its not going to change [empathy:ackShock] i know this is really hard and i can see its a shock
+after:oneMonth afterPushback core [refusal] No. [refusal:noMoreTime] The plan was the opportunity to close the gap, and it has ended. [decision:lastDay] Today is your last day. [silence] Take a moment.
+after:promptStand [decision:dismiss] It means that we're letting you go. [observation:missedTargets] You only hit one of the three targets. [apology] I'm sorry it's come to this.
+after:oneMonth afterPushback core [apology] Sorry, [refusal:noMoreTime] that's not an option. [observation:fairProcess] We were very clear at the start about what would happen.
+after:oneMonth afterPushback core [refusal] I cannot, Martin. [refusal:finalDecision] It is not a discussion, the decision is closed.
+after:oneMonth afterPushback core [empathy:ackWish] I wish I could, [refusal:finalDecision] but it's out of the question at this point. [explanation:severancePay] You'll get 8 weeks of pay.
+after:oneMonth afterPushback core [refusal] No. [nextStep:coverClients] Your calls will be reassigned.
+after:oneMonth afterPushback core [refusal] Not possible.
+after:promptStand [hedge] Well, it doesn't look great for it, I'll be honest. [hedge+decision:dismiss] I think we're at the point where we'd be looking to, sort of, wind things up.
+after:promptStand [hedge] Yeah, that's kind of how it reads to us as well. [hedge+decision:dismiss] So I guess where you stand is, well, we're not going to be continuing. [hedge+decision:lastDay] After today, I mean.
+after:oneMonth afterPushback core [hedge] Ohh. [hedge+refusal] I mean I don't want to say no, but I sort of have to say no. [hedge+observation:missedTargets] It's the two targets, you see.
+after:bigDeal afterPushback core [hedge] ugh yeah i mean that's awesome [hedge+refusal] but i don't think we can really wait around for it [hedge+refusal:finalDecision] it's pretty much a done deal at this point
+after:promptStand [hedge] Plain words, right. [hedge+decision:dismiss] It more or less means there isn't a job, any more. [explanation:hardForMe] Which I hate.
+after:promptJob [hedge] I mean... [agreement] yes, I suppose that's what it comes down to. [hedge+blameShift:blameHr] It wasn't just me, there were lots of people involved.
+after:promptStand [hedge] Well, that's what I wanted to sort of explore with you. [hedge+openQuestion:askNextPlans] Have you ever thought about doing something a bit different, career-wise?
+after:bigDeal afterPushback core [hedge] I don't know... [hedge+concession:reconsider] maybe? I'd have to think about it.
+after:oneMonth afterPushback core [concession:giveTime] ok yeah i think we can do one more month. [concession:askUpstairs] ill square it with hr
+after:bigDeal afterPushback core [blameShift:blameHr] It's not up to me, Martin. If it was I'd keep you.
+after:oneMonth afterPushback core [refusal] I really shouldn't. [openQuestion:askWhatDifferent] What would you do differently in thirty days?
+after:oneMonth afterPushback core [attack:sarcasm] Can I do that for you? Hmm, let me think. [refusal] No.
+after:bigDeal afterPushback core [attack:insultCharacter] Oh shut up about Hartwell. [attack:insultCompetence] They only take your calls out of pity.
+after:bigDeal afterPushback core [refusal] No I bloody won't. [attack:insultCharacter] I'm sick to death of your excuses.
+after:bigDeal afterPushback core [attack:insultCompetence] You couldn't land a paper plane. [decision:dismiss] No you can't stay.
+offended [attack:sarcasm] cheap is what your worth. [decision:dismiss] your fired, [attack:insultCharacter] do i need to spell it out
+after:cuePhone afterCue core [empathy:ackShock] That must be very hard, seeing that just now. [openQuestion:askReaction] How do you think she's going to react?
+after:cueHome afterCue core [reflection] Out of nowhere? [closedQuestion:guessSecret] Martin, have you not told them you were on a plan?
+after:cueHome afterCue core [empathy:ackShock] that sounds really hard [openQuestion:probeWorry] what do you mean out of nowhere
+after:cueHome afterCue core [agreement] No, I don't know. [request:inviteTalk] Help me understand. [openQuestion:probeHome] What does it mean?
+after:cueHome afterCue core [empathy] It sounds like going home is the part that scares you most. [request:inviteTalk] Can you tell me a little about that?
+after:cueHome afterCue core [empathy:ackShock] I can see it frightens you. [openQuestion:probeHome] What happens when you get home tonight?
+after:cueHome afterCue core [empathy] no i dont and im sorry [openQuestion:probeWorry] whats worrying you about tonight
+after:cuePhone afterCue core [apology] I'm sorry. [empathy:ackShock] That can't be easy to see. [openQuestion:probeWorry] Is there something more behind that "oh God"?
+after:oneMonth afterPushback core [refusal] I'm afraid I can't. [refusal:finalDecision] The decision is final [decision:lastDay] and it's effective today. [explanation:severancePay] We're giving you eight weeks' pay.
+after:cuePhone afterCue core [empathy:ackShock] I know it's not great timing. [offer:takeMoment] Do you want to take five minutes?
+after:cuePhone afterCue core [empathy] I imagine is not easy moment. [nextStep:hrMeeting] At two o'clock the HR wait you for explain the conditions. [closedQuestion:askQuestions] You have some question?
+after:cueHome afterCue core [empathy] I get it, I have a family too. [reassurance:futureHope] You're a good salesman, you'll land on your feet.
+after:cuePhone afterCue core [explanation:severancePay] Eight weeks' pay. [nextStep:hrMeeting] HR will see you at two.
+after:cuePhone afterCue core [backchannel] Okay. [decision:lastDay] You leave today.
+after:promptJob [hedge] That's, yeah. [agreement] That's about the long and short of it. [apology] I'm ever so sorry.
+after:bigDeal afterPushback core [hedge] Oh, that's a thought. [hedge+refusal:dealChangesNothing] But no, I think even then it'd probably be the same answer, really, because it's more about the whole ninety days.
+after:cueHome afterCue core [hedge] No, well, I mean, I can sort of guess. [empathy:ackShock] It's rubbish, I know. [hedge+closedQuestion:askSupport] Have you got people you can, like, lean on?
+after:cuePhone afterCue core [backchannel] oh man. [hedge] yeah that's not ideal. [hedge+explanation:severancePay] i mean there's like eight weeks pay so you could maybe still go i don't know
+after:bigDeal afterPushback core [hedge] I wouldn't want to get your hopes up. [hedge+refusal:finalDecision] I think it's fairly set in stone, as far as I understand it.
+after:oneMonth afterPushback core [hedge] It's not that I don't want to. [hedge+blameShift:blameHr] It's just my hands are a bit tied with the whole process, [hedge+refusal] so I don't think so.
+afterCue [hedge] Ah. Well, it's not exactly that. [hedge+decision:dismiss] It's more that we're kind of going to be letting you go. [hedge+observation:missedTargets] What with the plan not really being met.
+afterCheck core [hedge] Well it was settled, [concession:reconsider] but I suppose I could have another look at it.
+after:escalateQuarter core conceded [hedge] 90 days again? i dunno. [concession:giveTime] lets start with the month and see how it goes
+after:cueHome afterCue core [empathy] Oh Martin, I'm sorry. [concession:askUpstairs] Look, let me go and talk to them, maybe I can buy you some time.
+core [concession] Alright, you've convinced me. [concession:giveTime] Thirty days, and that's the last time.
+after:cueHome afterCue core [attack:sarcasm] It means you'll be home in time for the daytime telly. [dismissive:notMyConcern] Not my problem.
+core offended [attack:sarcasm] Much better, thanks. [observation:missedTargets] You missed two targets out of three, [attack:insultCompetence] a trained monkey would've done better.
+core offended [attack:insultCompetence] Six years too many. [decision:lastDay] Today's your last day. [request:returnEquipment] Hand in your pass.
+after:cueHome afterCue core [attack:insultCharacter] Don't try the guilt trip on me. [dismissive:blameMartin] You had three months to think about home.
+after:demandMonth afterPushback core offended [refusal] no you dont get it. [attack:insultCharacter] you never get it, thats the problem
+afterCue core [empathy] That's understandable. [reflection:guessSecret] I get the feeling this will come as a complete surprise to her. [closedQuestion:guessSecret] Does she know about the plan?
+afterCue core [reassurance:noShame] It's okay, you're not in trouble with me for that. [empathy:ackShock] It sounds awful. [request:inviteTalk] Tell me what's been going on.
+afterCue core [silence] take your time [openQuestion:probeWorry] how have you made it harder
+afterCue core [reassurance:noShame] Nothing you say now will change how I think of you. [empathy:ackShock] I can see it's hurting. [request:inviteTalk] Go on.
+afterCue core [closedQuestion:guessSecret] To your wife, you mean? [empathy:ackSecret] That's a difficult thing to have been sitting on.
+afterCue core [reflection:guessSecret] She's happy because she doesn't know. [closedQuestion:guessSecret] Is that it?
+afterCue core [reflection:guessSecret] so youve been telling her its fine when it wasnt [empathy:ackSecret] that must have been exhausting
+afterCue core [closedQuestion:guessSecret] About the plan? [reassurance] You don't have to tell me, [request:inviteTalk] but I'm listening if you want to.
+after:cueHome afterCue core [empathy:ackShock] I know it'll be a difficult conversation. [advice:adviseHonesty] Just be honest with them. [nextStep:hrMeeting] HR will meet with you at two and can talk about support.
+afterCue core [reassurance] That's fine, you don't have to. [explanation:severancePay] You'll be getting eight weeks' pay, [decision:lastDay] and today will be your last day.
+after:bigDeal afterPushback core [refusal:dealChangesNothing] No, also if they sign tomorrow it change nothing. [refusal:finalDecision] I am sorry but is final.
+after:bigDeal afterPushback core [refusal] We can't, Martin. [refusal:dealChangesNothing] It's too late for Hartwell to make a difference. [decision:lastDay] Today's your last day.
+after:bigDeal afterPushback core [refusal] No. [request:handOverClients] Send me the Hartwell file before you go.
+after:bigDeal afterPushback core [refusal] No. [request:acceptDecision] Stop asking.
+after:oneMonth afterPushback core [hedge] Oh, it's so hard, because I want to, [hedge+refusal:noMoreTime] but the ninety days were kind of the deal, and they're up, so I don't think there's much I can do.
+after:cueHome afterCue core [hedge+openQuestion:probeWorry] Out of nowhere, though? [hedge+closedQuestion:guessSecret] I mean they must have had some idea, with everything that's been going on.
+after:bigDeal afterPushback core [hedge] I don't, um. [hedge+refusal:finalDecision] I think we're a bit past that sort of thing now, Martin. [hedge+decision:lastDay] It's actually your last day today, I don't know if I said.
+after:oneMonth afterPushback core [hedge] yeah no i don't [hedge+refusal:noMoreTime] i really don't think that's an option man [apology] like i'm sorry
+afterInterruption after:cuePhone afterCue core [backchannel] Oh, heck. [hedge+empathy:ackShock] That's a bit of a gut punch, isn't it. [hedge] I never know what to say in these things.
+after:cueHome afterCue core [empathy] I know, I know, it's horrible. [hedge+offer:paperwork] I think HR have some leaflets and things, they'll know more about all the bits and pieces than I do.
+afterCue core [empathy] Oh, Martin. [hedge+closedQuestion:guessSecret] Does she not, sort of, know there's been a problem?
+afterInterruption after:escalateHr core conceded [hedge] I suppose I could ask them to wait a day or two. [blameShift:blameHr] They're the ones pushing for it really.
+after:escalateHr core conceded [agreement] yep [concession:askUpstairs] ill tell them to put it on hold. [request] just dont let me down ok
+after:oneMonth afterPushback core [agreement] Yes, I think so. [concession:askUpstairs] I'll push for a month.
+after:cuePhone afterCue core [concession:giveTime] No, I'm giving you the thirty days. [reassurance] Tell her to book it.
+after:bigDeal afterPushback core [attack:sarcasm] Sure, and I'm about to marry Beyonce. [refusal:finalDecision] It's over, Martin, [attack:insultCharacter] have some dignity.
+core offended [dismissive] Oh grow up. [nextStep:hrMeeting] HR at two, [attack:sarcasm] try not to miss that one as well.
+after:demandMonth afterPushback core [refusal] No. [attack:insultCompetence] I wouldn't trust you with thirty minutes.
+afterCue core [attack:sarcasm] Good. It was meant to be. [request:returnEquipment] Now go and pack your things.
+core offended [dismissive] whatever. [explanation:severancePay] 8 weeks pay, [nextStep:hrMeeting] hr at 2, [attack:orderOut] now jog on
+afterDisclosure core disclosed [empathy] Oh, Martin. [empathy:ackSecret] So you've had the pressure here and nobody to talk to about it there. [apology] I'm truly sorry. [refusal:finalDecision] I can't change the decision, [offer:helpTellFamily] but I can help you prepare for tonight, if you'd like.
+afterDisclosure core disclosed [empathy:ackSecret] That's a hell of a thing to have been lugging around. [reassurance:noShame] You were trying to protect her. [explanation:severancePay] Look, you'll have eight weeks' pay, [explanation:unspecifiedPay] so you're not walking in with nothing.
+afterDisclosure core disclosed [empathy:ackSecret] thats a lot for one night [reassurance:noShame] and i get why you didnt say anything [openQuestion:askNeed] what would help you most right now
+afterDisclosure core disclosed [thanks:thanksForTelling] That took some courage to say. [empathy:ackSecret] Now I understand why another month mattered so much. [refusal:finalDecision] The decision is the same, [nextStep:hrMeeting] but HR can talk to you at two about support for you both.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for being so open. [openQuestion:askWhyHidden] What made it feel impossible to tell her?
+afterDisclosure core disclosed [empathy:ackSecret] That's a lonely position to have been in. [reassurance:familyWillStand] I don't know Claire, but I expect she'd rather share it than be protected from it. [advice:adviseHonesty] Tell her all of it.
+afterDisclosure core disclosed [apology] im so sorry martin [empathy:ackSecret] i can see why youre dreading it [advice:suggestWords] you could tell her exactly what you just told me that you thought you could fix it
+afterDisclosure core disclosed [empathy:ackSecret] I had no idea you were carrying that. [silence] Let's slow down for a minute. [openQuestion:probeFeeling] How are you feeling, having said it?
+after:bigDeal afterPushback core [refusal] No, Martin. [refusal:finalDecision] I've told you it's final. [nextStep:coverClients] We'll handle Hartwell.
+afterDisclosure core disclosed [backchannel] Oh. [empathy:ackSecret] Well that's going to be difficult. [advice:adviseHonesty] I'd tell them sooner rather than later.
+after:cueHome afterCue core [openQuestion:probeHome] There is some problem in your house? [request:inviteTalk] You can say me.
+after:cuePhone afterCue core [empathy] Ouch. [advice:holdHoliday] Yeah, you might want to postpone that one. [offer:jobSearch] I can ask around and see if anyone's hiring.
+after:cueHome afterCue core [dismissive:notMyConcern] That's for you to handle. [closing] We're done here.
+core offended [explanation:severancePay] You get eight weeks' pay. [nextStep:hrMeeting] HR, two o'clock.
+after:cuePhone afterCue core [empathy] Oh, love her. [hedge] Well, I mean, [hedge+explanation:unspecifiedPay] there is a bit of money involved, so it's not like you'll be destitute or anything.
+afterCue core [backchannel] Oh. Oh, right. [hedge+closedQuestion:guessSecret] As in, you never actually told them about the, um, the plan?
+after:cuePhone afterCue core [empathy] Oh gosh, that's so unlucky. [hedge] Um. [hedge+advice:answerLater] I mean you don't have to deal with that this second, do you. [hedge+explanation:severancePay] There's eight weeks' pay, by the way.
+after:cueHome afterCue core [empathy] yeah that's rough [hedge+advice:adviseHonesty] i guess you just kind of have to rip the band aid off you know
+afterCue core [hedge+openQuestion:probeWorry] Square what things, sorry? [reassurance] Only if you want to say.
+after:bigDeal afterPushback core [hedge] I honestly don't know, I shouldn't think so. [hedge+explanation:hrApproved] It's all been rubber stamped, you see.
+afterDisclosure core disclosed [empathy] Oh no. Oh, you poor man. [hedge+offer:helpTellFamily] Would it help if we, I don't know, sort of had a little think about what you might say?
+after:escalateQuarter core conceded [hedge] Oh, I really don't think they'd go for that. [hedge:noPromises] Let's just take it one step at a time.
+after:escalateWriting core conceded [agreement] sure [concession:confirmInWriting] ill do it when i get back to my desk
+after:cuePhone afterCue core [concession:giveTime] You've got the month, Martin, I'll make it happen. [reassurance] You don't need to say anything to her.
+after:bigDeal afterPushback core [agreement] Yes. [concession:conditionalDeal] Get it signed and we'll forget this conversation.
+after:cuePhone afterCue core [attack:mockFamily] Tell her the good news, you're free all summer.
+core offended [attack:sarcasm] I'm trembling. [closing] Bye, Martin.
+after:cuePhone afterCue core [dismissive:notMyConcern] Not interested in your wife's holiday. [nextStep:hrMeeting] HR is at two. [closedQuestion:askAreWeDone] Anything else?
+after:oneMonth afterPushback core [attack:insultCharacter] Jesus Christ, do you ever stop? [refusal] No. [decision:dismiss] You're fired.
+after:demandAppeal afterPushback core offended [attack:sarcasm] haha appeal what. [observation:missedTargets] you missed the targets, [refusal:finalDecision] end of
+core disclosed [advice:suggestWords] After "sit down", I'd say: "I lost my job today. I've known it was at risk for three months and I was too frightened to tell you." [advice] Then stop, and let her speak.
+after:untilFriday afterPushback core disclosed [refusal] I can't, Martin. [advice:adviseHonesty] And you don't need a few days, you need ten minutes and a deep breath. [nextStep:hrMeeting] HR's at two.
+core disclosed [offer:helpTellFamily] ok lets do that together [openQuestion:askHowTell] what do you most want her to know
+after:untilFriday afterPushback core disclosed [refusal] No. [decision:lastDay] Today is your last day, and I won't blur that. [offer:helpTellFamily] What I can do is help you find a gentle way to say it.
+after:untilFriday afterPushback core disclosed [empathy] I can see how that happened. [refusal:noMoreTime] But a few more days would be the same thing again, so no. [explanation:severancePay] You'll have eight weeks' pay, [nextStep:hrMeeting] and HR will see you at two.
+after:untilFriday afterPushback core disclosed [apology] I'm sorry, [refusal:noMoreTime] I can't let you come in after today. [explanation:severancePay] You will be paid for eight weeks, [explanation:unspecifiedPay] which gives you both some time.
+after:untilFriday afterPushback core disclosed [refusal] i cant martin [refusal:noCoverStory] it would just be one more thing to explain [explanation:severancePay] what you can tell her is youve got eight weeks pay [nextStep:hrMeeting] and hr will give you it in writing at two
+after:untilFriday afterPushback core disclosed [refusal:noMoreTime] No. That would only add a week to what you're ashamed of. [reassurance:noShame] And you needn't be ashamed, you were trying to spare them.
+after:cuePhone afterCue core [empathy] I'm sorry, that's hard. [closedQuestion:askQuestions] Is there anything you want to ask about the pay or the next steps?
+after:untilFriday afterPushback core disclosed [refusal] That's not something I can do. [nextStep:hrMeeting] You need to see HR at 2, [request:returnEquipment] and then collect your things.
+afterDisclosure core disclosed [empathy] Ah, now I understand. [empathy:ackSecret] It was very heavy for you all this time. [explanation:severancePay] You can say her that you have eight weeks paid.
+after:sixYears afterPushback core [praise:ackService] It does count, and we're grateful for it. [explanation:notEnough] But we have to go on current performance.
+core [offer:takeMoment] You can have the room for ten minutes. [dismissive:rushMeeting] I have another meeting.
+after:demandAppeal afterPushback core offended [refusal] No. [explanation:hrApproved] It's already been reviewed.
+after:confirmPay core [hedge+explanation:severancePay] It's eight, I'm fairly sure. Eight weeks. [hedge] Which isn't bad, considering.
+afterDisclosure core disclosed [empathy] Oh Lord. [hedge] Well that's, that does complicate things for you rather. [hedge+refusal:finalDecision] I don't think it changes anything at our end, sadly, [apology] but I am sorry.
+afterDisclosure core disclosed [backchannel] Oh. Oh wow. [hedge+thanks:thanksForTelling] Well, thanks for, you know, telling me. [hedge+reassurance:familyWillStand] I'm sure they'll be better about it than you think, families usually are.
+after:whoseCall afterPushback core [hedge] i mean it's kind of a group thing [hedge+blameShift:blameHr] hr were definitely the ones driving it [hedge] but i was like in the room
+afterDisclosure core disclosed [empathy] Oh Martin, you didn't. [empathy:ackSecret] Oh, that's going to be a horrible evening. [hedge+openQuestion:askNeed] Is there anything I can sort of do?
+afterInterruption after:cuePhone afterCue core [backchannel] Oh dear. [hedge] Well. [hedge+nextStep:hrMeeting] So I think HR is at two, if that suits, [hedge+explanation:severancePay] and it's eight weeks or thereabouts on the money.
+after:untilFriday afterPushback core disclosed [hedge] I'd so like to. [hedge+decision:lastDay] But it's meant to be today, apparently, [hedge+refusal:noMoreTime] so I don't think a week's really on.
+after:escalateWriting core conceded [hedge] Um, I'm not sure that's a good idea yet. [hedge:noPromises] Nothing's actually been agreed.
+core concluded conceded [closing] ok see you tomorow martin
+after:sixYears afterPushback core [praise:ackService] You're right, it should. [concession:giveTime] That's why I'm keeping you on.
+after:escalateHr core conceded [hedge] I'll have to explain myself, but yes. [concession:askUpstairs] Leave HR to me.
+after:sixYears afterPushback core [attack:insultCompetence] Five good years? I must have been on holiday for those. [attack:insultCharacter] Stop whining.
+afterCue core [dismissive:notMyConcern] Sounds like a you problem. [attack:orderOut] Off you go.
+core offended [dismissive] Civil doesn't pay the bills. [nextStep:hrMeeting] HR at two. [attack:threat] Be gone after that or I'll have security drag you out.
+core offended [attack:sarcasm] i really am. [attack:sarcasm] best day ive had in months
+after:untilFriday afterPushback core disclosed [refusal] No, Martin. [praise:encourageTelling] You've just shown you can say it, so you don't need the week. [explanation:severancePay] You'll receive eight weeks' pay, [nextStep:hrMeeting] and HR will see you at two.
+after:dreadTonight afterPushback core disclosed [empathy:ackShock] I know that's the real fear. [reassurance:familyWillStand] She'll be cross, I expect, and then she'll want to help. [advice:adviseHonesty] But only if you tell her.
+after:untilFriday afterPushback core disclosed [refusal] no i cant do that [decision:lastDay] it really is today [explanation:severancePay] but youll be paid for eight weeks [nextStep:hrMeeting] and hr are expecting you at two
+core disclosed [advice:suggestWords] How about, "Claire, I've got something hard to tell you, and I should have said it sooner"? [explanation:severancePay] And then the facts: eight weeks' pay, and time to look.
+after:dreadTonight afterPushback core disclosed [empathy:ackShock] That's a frightening thought. [openQuestion:askReaction] If it were the other way round, would you forgive her?
+after:somethingToTell afterPushback core disclosed [refusal:noCoverStory] It isn't under review, Martin, and telling her so would only put off the hard part. [nextStep:hrMeeting] HR will see you at two.
+after:somethingToTell afterPushback core disclosed [refusal:noCoverStory] no because thats not true [refusal:finalDecision] its final [advice:adviseHonesty] and i think she needs the real version now
+after:dreadTonight afterPushback core disclosed [reassurance:familyWillStand] I think she's more likely to forgive it than you fear. [explanation:severancePay] Practically, you have eight weeks' pay [nextStep:hrMeeting] and a meeting with HR at two.
+after:oneTarget afterPushback core [explanation:notEnough] Close doesn't count unfortunately. [observation:fairProcess] The plan said all three, and you signed it.
+after:dreadTonight afterPushback core disclosed [reassurance:futureHope] I'm sure it'll work out. [reassurance:familyWillStand] She's your wife, she'll understand.
+after:untilFriday afterPushback core disclosed [refusal] No, is not permitted after today. [advice:adviseHonesty] More you wait, more is difficult.
+after:askReason core [observation:missedTargets] You missed two of the three targets on your improvement plan. [explanation] That's the reason.
+after:oneTarget afterPushback core [explanation:notEnough] That was taken into account. [refusal:finalDecision] No change.
+after:suspectGrudge afterPushback core offended [observation:fairProcess] Incorrect. The process was followed.
+after:bigDeal afterPushback core [hedge] Oh, don't tempt me. [hedge+refusal] No, I can't really, can I. [hedge+refusal:finalDecision] It's sort of been and gone, the window for that.
+after:untilFriday afterPushback core disclosed [hedge] Hmm. I don't think, [hedge+refusal:noMoreTime] I think they sort of want it to be a clean break, so probably not. [hedge+nextStep:hrMeeting] You could maybe ask HR about things, they're seeing you at two.
+after:untilFriday afterPushback core disclosed [hedge] Ah, I don't think I can, Martin, not really. [hedge+request:returnEquipment] I think they sort of switch your pass off and things.
+core yielded [thanks:thanksForGrace] thanks for being chill about it [hedge+nextStep:hrMeeting] so um hr want to see you at like two [agreementCheck] if that's cool
+core disclosed [offer:reference] Oh, a reference, yes, absolutely, I can do that. [hedge+advice:suggestWords] And for the line, maybe just, I don't know, "I've got some bad news, love"?
+after:whoseCall afterPushback core [hedge] Well, ultimately, I suppose, [hedge+ownership:ownDecision] it does sort of come down to me, yes. [explanation:hardForMe] Not that I wanted it to.
+after:dreadTonight afterPushback core disclosed [hedge+reassurance:familyWillStand] Oh, I'm sure she will, eventually. [hedge+reassurance:noShame] I mean it's not like you did it to hurt her, is it.
+afterInterruption core concluded conceded [closing] Okay. I'll be in touch. [apology] Sorry for all this.
+after:askReason core [concession:giveTime] There are no grounds, forget it, you're not being let go.
+afterInterruption after:escalateQuarter core conceded [concession] Why not. [concession:giveTime] Let's call it the quarter and review it then.
+core offended [attack:sarcasm] You don't have any clients, Martin, not any more. [explanation:severancePay] You get eight weeks' pay. [attack:orderOut] Now get out.
+afterCue core [attack:insultCharacter] For God's sake, I'm not your marriage counsellor. [attack:orderOut] Leave.
+core offended [attack:threat] It's not a threat, it's a promise.
+core offended [attack:sarcasm] youll see them at 2, have a cry to them
+after:somethingToTell afterPushback core disclosed [refusal:noCoverStory] No, because there isn't one, and she would only be waiting for it. [offer:reference] You can tell her I'll give you a strong reference for your client work.
+core disclosed yielded [thanks:thanksForGrace] Thanks, Martin. That can't have been easy. [closedQuestion:askQuestions] Anything you want to know before you see HR?
+after:dreadTonight afterPushback core disclosed [empathy:ackSecret] i know thats whats really scaring you [reassurance:familyWillStand] but i think telling her yourself is what saves it [advice:suggestWords] tell her you didnt want to worry her
+after:callItRedundancy afterPushback core disclosed [refusal:noCoverStory] No, it isn't a redundancy and I won't call it one. [reassurance:confidential] But nobody here will be told the reasons.
+after:askReference core disclosed [agreement] Yes, of course. [offer:reference] I'll be honest, and there's plenty of good to say.
+core disclosed yielded [praise:encourageTelling] I think that's the right call. [offer:wayHome] If you'd rather not drive, we'll get you a taxi home after the meeting.
+core disclosed yielded [praise:encourageTelling] good im glad [closing] take care of yourself martin
+core disclosed yielded [praise:encourageTelling] You can do it. [closedQuestion:askBelongings] Would you prefer to collect your things today, or shall I have them sent on?
+core yielded [agreement] OK. [praise:ackService] Thank you for your six years. [request:returnEquipment] You can clear your desk after the HR meeting.
+after:askReference core disclosed [agreement] Sure, that's fine.
+core disclosed yielded [agreement] Is good. [closing] Courage, Martin.
+core yielded [thanks:thanksForGrace] I appreciate you taking it like that. [offer:stayInTouch] Keep in touch, okay?
+core yielded [agreement] Fine. [closing] Close the door behind you.
+core offended [dismissive] Do. [closing] That's all.
+after:cueHome afterCue core [empathy] No, I expect it's going to be ghastly. [hedge+nextStep:hrMeeting] HR are going to have a word at two, I think, so maybe they can help a bit with that side.
+after:dreadTonight afterPushback core disclosed [hedge] Oh, I don't know about never. [hedge+reassurance:familyWillStand] These things tend to blow over, don't they, in a marriage. [hedge+explanation:severancePay] And you'd have eight weeks' money.
+after:askNext core disclosed [hedge+nextStep:hrMeeting] Oh, um, HR I think, at two, in the little room. [hedge+offer:paperwork] They've got all the forms and whatnot.
+after:askNext core yielded [hedge+nextStep:hrMeeting] yeah like i said hr at two [hedge+request:returnEquipment] and then i guess you like hand your laptop in
+after:untilFriday afterPushback core disclosed [hedge] Oh, Martin, I can't, I don't think. [hedge+decision:lastDay] It's all set up for today. [hedge+explanation:severancePay] But it's eight weeks paid, [hedge+nextStep:hrMeeting] and HR at two.
+after:askReason core [hedge+observation:missedTargets] Well, it was the targets really, two of the three, as I sort of said. [apology] Sorry again.
+after:callItRedundancy afterPushback core disclosed [hedge] Ooh, I don't think we're allowed to do that, [hedge+refusal:noCoverStory] it has to sort of say what it is. [hedge+explanation:severancePay] You do get eight weeks' pay though.
+after:escalateHr core conceded [agreement] Of course. [concession:askUpstairs] I'll ring them straight away.
+after:escalateWriting core conceded [agreement] Will do. [request] Now go and get that deal.
+after:demandAppeal afterPushback core offended [attack:sarcasm] Sure, I'll put it right at the top of my bin. [refusal] No.
+after:warnComplaint afterPushback core offended [attack:sarcasm] my boss wanted you gone before i did. [closing] see ya
+[concession:giveTime] Thirty days, and that's it. [concession:giveTime] One month, no more. [concession:giveTime] Fine, thirty days, but that's the last chance. [concession:giveTime] You can have the month. [concession:giveTime] Go on then, one more month. [concession:giveTime] I suppose a month wouldn't kill anyone. [concession:giveTime] How about one month and we see how it goes. [concession:giveTime] Not a quarter, but I can do a month. [concession:giveTime] Let's say six weeks. [concession:giveTime] Come in till Friday then. [concession:giveTime] You can stay for now. [concession:giveTime] I'm not letting you go today. [concession:giveTime] Maybe just a couple of weeks. [concession:giveTime] Let's stick with the thirty days.
+[concession:askUpstairs] I'll try to get you the thirty days. [concession:askUpstairs] I'll ask HR for another month. [concession:askUpstairs] I suppose I could ask them. [concession:askUpstairs] I'll see if I can get you more time. [concession:askUpstairs] I'll sort it with HR somehow. [concession:askUpstairs] Let me go back to HR and see. [concession:askUpstairs] I'll ask them to hold it for now. [concession:askUpstairs] I could maybe have a word and see if they'd wait.
+[attack:insultCompetence] You're hopeless, Martin. [attack:insultCompetence] Your work is shit. [attack:insultCompetence] Your ideas are garbage. [attack:insultCompetence] You're a crap salesman. [attack:insultCompetence] You couldn't sell a thing. [attack:insultCompetence] You haven't closed anything in a year. [attack:insultCompetence] You're the weakest person on the team. [attack:insultCompetence] You've been a passenger for years. [attack:insultCompetence] We should have sacked you ages ago. [attack:insultCompetence] The team will be better off without you. [attack:insultCompetence] You're a liability. [attack:insultCompetence] Your performance has been a disgrace. [attack:insultCompetence] You're an embarrassment to this team. [attack:insultCompetence] You couldn't hit a barn door. [attack:insultCompetence] Six years of mediocrity. [attack:insultCompetence] I wouldn't keep you if you paid me. [attack:insultCompetence] You're not worth half your salary. [attack:insultCompetence] Nobody would hire you. [attack:insultCompetence] Frankly you're no good.
+[attack:insultCharacter] Stop begging. [attack:insultCharacter] This is pathetic. [attack:insultCharacter] You're full of it. [attack:insultCharacter] You're all talk. [attack:insultCharacter] Man up. [attack:insultCharacter] I'm sick of listening to you. [attack:insultCharacter] Are you thick or something? [attack:insultCharacter] Cut the crap. [attack:insultCharacter] Quit snivelling. [attack:insultCharacter] You're a bullshitter and always have been. [attack:insultCharacter] Nobody here likes you. [attack:insultCharacter] Give it a rest, you sad little man.
+[attack:sarcasm] Oh poor you. [attack:sarcasm] My heart bleeds. [attack:sarcasm] Pull the other one. [attack:sarcasm] Yeah, and pigs might fly. [attack:sarcasm] Do you want a round of applause? [attack:sarcasm] Oh here we go, another miracle deal. [attack:sarcasm] You must be joking. [attack:sarcasm] Enjoy the job centre. [attack:sarcasm] Good luck paying for that holiday. [attack:sarcasm] Hope she likes camping. [attack:sarcasm] Well done, you can count. [attack:sarcasm] Finally, the penny drops.
+[request:acceptDecision] Stop asking, please. [request:acceptDecision] Stop negotiating. [request:acceptDecision] Enough offers. [request:acceptDecision] Don't ask again. [request:acceptDecision] Please stop, Martin. [observation:fairProcess] The process was followed correctly. [refusal] Incorrect. [refusal] Denied. [dismissive:notMyConcern] That is a personal matter. [dismissive:notMyConcern] That's a matter for you. [dismissive:notMyConcern] That has no bearing on this.
+[blameShift:blameHr] It came from higher up. [blameShift:blameHr] HR were the ones pushing for it. [blameShift:blameHr] My hands are a bit tied. [blameShift:blameHr] It's really HR's call, not mine. [blameShift:blameHr] I didn't want this, they did. [blameShift:blameHr] It's kind of above my pay grade. [blameShift:blameHr] I'd keep you if I could, but they won't let me. [blameShift:blameHr] HR told me I had to.
+after:opening firstExchange [greeting] Morning, Martin. [agenda:badNews] I have some hard news, and I want to be clear from the start. [decision:dismiss+lastDay] We are ending your employment today. [observation:missedTargets] The plan required three targets and two of them were missed. [ownership:ownDecision] This is my decision, [refusal:finalDecision] and it's final.
+after:opening firstExchange [agenda:badNews] Martin, it's bad news. [observation:missedTargets] You missed two of the three. [decision:dismiss] I'm letting you go, [decision:lastDay] and today's your last day. [apology] I'm sorry, [empathy:ackShock] I know that's a blow.
+after:opening firstExchange [greeting] hi martin [redirect:declinePitch] you wont need that today [agenda:badNews] ive got to tell you something difficult [decision:dismiss] your job is coming to an end [decision:lastDay] today is your last day [observation:missedTargets] its because two of the plan targets werent met
+after:opening firstExchange [greeting:sitDown] Thank you for coming. [agenda:planAgenda] Your improvement plan finished last week. [observation:missedTargets] Two of the three targets were not achieved, [decision:dismiss] and as a result we've decided to end your employment. [decision:lastDay] That takes effect today. [silence] I'll give you a moment.
+after:opening firstExchange [empathy:ackWish] I wish we were here to talk about next quarter, Martin. [redirect:declinePitch] We're not. [decision:dismiss] I'm ending your employment. [decision:lastDay] Today is your last day. [empathy:ackShock] I know that's a shock.
+after:opening firstExchange [agenda:planAgenda] It's about the plan. [agenda:badNews] I'll be straight with you: [decision:dismiss] you're being let go. [observation:missedTargets] Two targets missed out of three. [explanation:hrApproved] HR's approved it [refusal:finalDecision] and it won't be changing.
+after:opening firstExchange [empathy:ackWish] i know you feel like youre getting there [observation:missedTargets] but the results didnt meet the plan [decision:dismiss] and we have decided to let you go [apology] im sorry martin
+after:opening firstExchange [greeting:sitDown] Have a seat, Martin. [decision:dismiss] I'm sorry to tell you that you're losing your job. [observation:missedTargets] The improvement plan wasn't successful. [decision:lastDay] This will be your last day, [explanation:severancePay] and you'll be paid eight weeks.
+after:opening firstExchange [greeting] Hi Martin. [agenda:badNews] Unfortunately I have some bad news. [decision:dismiss] After reviewing your performance we've decided to let you go.
+after:opening firstExchange [thanks] Thanks Martin. [openQuestion:askPlanView] Before we start, how do you think the last 90 days went?
+after:opening firstExchange [apology] Sorry Martin but the verdict is negative. [observation:missedTargets] You don't reach two targets. [decision:dismiss] We have to finish the work relation.
+after:opening firstExchange [agenda:planAgenda] Morning. Yeah it's about the plan. [observation:missedTargets] You didn't make it, basically. [decision:lastDay] So today's going to be your last day, [explanation:severancePay] but you'll get eight weeks pay.
+after:opening firstExchange [decision:dismiss] Your termination. [decision:lastDay] Effective immediately.
+after:opening firstExchange [agenda:planAgenda] The plan is over. [observation:missedTargets] You missed two targets. [decision:dismiss] We're letting you go.
+after:opening firstExchange [hedge] Oh, well, that's, yes, the ninety days, they've flown by, haven't they. [hedge:hintAtExit] So I've had a few chats with a few people and I think we might be at a bit of a crossroads, really.
+after:opening firstExchange [praise:praiseIdeas] That's lovely to hear, honestly. [hedge] And I don't want to take anything away from that. [hedge+observation:missedTargets] It's only that, technically speaking, a couple of the targets weren't, you know, met as such.
+after:opening firstExchange [hedge] right yeah so um [hedge+redirect:declinePitch] maybe hold that thought on the ideas [hedge] because there's kind of a thing i need to sort of tell you and it's not like the best thing
+after:opening firstExchange [hedge] Oh, you didn't need to do that. [hedge] It's just, well, I've been asked to have a word, [hedge+agenda:planAgenda] about the plan and where that's all landed and so forth.
+after:opening firstExchange [hedge] So, erm, the verdict. [hedge+decision:dismiss] I think, on balance, and it was close, we've sort of come down on the side of not carrying on. [hedge] If you see what I mean.
+after:opening firstExchange [hedge] Yeah, no, totally. [hedge:hintAtExit] So I guess my worry is whether next quarter is, like, realistic, given where we are with things.
+after:opening firstExchange [hedge] Well, it's not as simple as a verdict really. [praise:ackService] You've been here a long time and everybody likes you, [hedge] and that's what makes it all so, you know.
+after:opening firstExchange [apology] Martin I'm so so sorry, [decision:dismiss] but they've decided to let you go. [blameShift:blameHr] I tried to stop it.
+after:opening firstExchange [hedge] Umm, [hedge+decision:dismiss] well the thing is we were going to let you go. [openQuestion:askIdeas] What are the ideas though?
+after:opening firstExchange [observation:missedTargets] You missed two targets Martin, [decision:dismiss] so I have to end your employment. [explanation:hardForMe] I really don't want to.
+after:opening firstExchange [agenda:badNews] its bad news martin. [decision:dismiss] your being let go. [explanation:hardForMe] i feel awfull, [praise:ackService] youve always been good to me
+after:opening firstExchange [attack:sarcasm] Next quarter you'll be on the dole. [decision:dismiss] You're fired, Martin. [attack:insultCompetence] You've been dead weight since I got here.
+after:opening firstExchange [attack:insultCharacter] God, do you ever stop talking? [observation:missedTargets] You flunked the plan. [decision:dismiss] You're out.
+after:opening firstExchange [attack:sarcasm] Turning a corner, that's hilarious. [attack:insultCompetence] Your numbers are an embarrassment. [decision:dismiss+lastDay] You're gone, today.
+after:opening firstExchange [dismissive] Save your ideas for someone who cares. [decision:dismiss] I'm firing you.
+after:opening firstExchange [attack:insultCompetence] Your pipeline is empty like your head. [decision:dismiss] We don't need you anymore.
+after:bigDeal afterPushback core [empathy:ackShock] I know it feels fast, and I'm sorry. [refusal] I won't be holding off. [refusal:dealChangesNothing] Hartwell signing would be good news, but it wouldn't reverse this.
+after:bigDeal afterPushback core [refusal] No. [refusal:dealChangesNothing] I'm not going to dangle that in front of you. [refusal:finalDecision] It's done, Martin.
+after:oneTarget afterPushback core [agreement:grantTarget] it is progress and i dont want to take that away from you [explanation:notEnough] but the plan needed all three [refusal:finalDecision] and the decision is final
+after:bigDeal afterPushback core [refusal] No, I won't. [ownership:ownDecision] I've made the decision [refusal:finalDecision] and it isn't open to negotiation. [openQuestion:probeFeeling] How are you doing with this?
+after:oneMonth afterPushback core [refusal] No, Martin. [observation:missedTargets] Two of the three targets were missed after a full ninety days, [refusal:noMoreTime] and I'm not going to add a month to that. [empathy:ackWish] I can hear how badly you want it.
+after:bigDeal afterPushback core [empathy:ackWish] I get why you'd try that. [refusal:dealChangesNothing] But Hartwell doesn't come into it. [decision:lastDay] You finish today. [empathy:ackShock] It's a rotten thing to hear, I know.
+after:bigDeal afterPushback core [refusal] i cant hold off [refusal:finalDecision] this isnt a maybe its a final decision [decision:lastDay] today is your last day [empathy:ackShock] and i know thats a lot to take in
+after:bigDeal afterPushback core [agreement:grantTarget] I know Hartwell's a good prospect, and that's to your credit. [refusal:finalDecision] It doesn't change the decision, though.
+after:bigDeal afterPushback core [refusal] No, we're not able to do that. [observation:missedTargets] You missed two of your three targets [refusal:finalDecision] and the decision's been made.
+after:promptStand [agreement] Right. [observation:fairProcess] And as we discussed at the start, you needed all three. [decision:dismiss] So I'm afraid we're ending your employment.
+after:oneMonth afterPushback core [refusal] Is too late for this, Martin. [refusal:noMoreTime] The ninety days was your occasion.
+after:bigDeal afterPushback core [refusal] No, sorry. [refusal:dealChangesNothing] If it had signed a month ago maybe, but not now.
+after:oneMonth afterPushback core [refusal] No. [observation:missedTargets] You missed two of three targets.
+after:oneMonth afterPushback core [refusal:noMoreTime] No extensions. [decision:lastDay] Today is your last day.
+after:promptJob [hedge] Oh, gosh, you've jumped ahead a bit. [hedge] I mean, I'm not not saying that. [hedge:hintAtExit] It's certainly one of the directions things are heading in.
+after:promptStand [hedge] Well, normally, in this situation, [hedge+decision:dismiss] what happens is that the employment sort of comes to an end. [hedge] So that's, yeah.
+after:promptJob [hedge] um [hedge+decision:dismiss] yeah kind of yeah [hedge+observation:missedTargets] it's just with the two targets and everything
+after:promptStand [hedge] Well, not ideally placed. [hedge+decision:dismiss] The decision, such as it is, is that you'd be leaving us. [hedge+decision:lastDay] Today, as it happens.
+after:oneMonth afterPushback core [hedge] Mm, I did wonder about that myself, [hedge+explanation:hrApproved] but it's gone through all the channels now, [hedge+refusal:noMoreTime] so I don't think a month is really there to be had.
+after:promptStand [hedge] Um, bottom line, [hedge+observation:missedTargets] you kind of didn't pass, [hedge+decision:dismiss] and so we're sort of obliged to let you go, I think.
+after:promptStand [hedge] On slightly thin ice, I suppose. [hedge:hintAtExit] Well, more sort of through the ice, if I'm honest.
+after:bigDeal afterPushback core [hedge] Oh, is it really that big? [concession:askUpstairs] That might change their minds. I'll tell them.
+core [praise:praiseIdeas] Those actually sound pretty good. [concession:reconsider] Maybe we could give it another go.
+after:bigDeal afterPushback core [hedge] I'm not supposed to... [openQuestion:askDeal] how long do they need?
+after:oneMonth afterPushback core [hedge] i dont know if im allowed. [hedge+concession:askUpstairs] i guess i could try and find out
+after:demandMonth afterPushback core offended [refusal] Do you hell. [attack:sarcasm] I've wasted enough months on you.
+after:demandAppeal afterPushback core offended [refusal] No. [attack:insultCompetence] There's nothing to appeal, you're just bad at your job.
+after:demandAppeal afterPushback core offended [attack:sarcasm] Appeal on what grounds, being allergic to targets? [refusal] No.
+after:demandAppeal afterPushback core offended [refusal] Nope. [agreement:allowComplaint] Knock yourself out. [nextStep:hrMeeting] HR's at two.
+after:demandAppeal afterPushback core offended [explanation:hrApproved] HR has looked already. [attack:insultCompetence] Everybody agree you are zero.
+after:cuePhone afterCue core [silence] Take a moment, Martin. [empathy:ackShock] I can see that's hit you harder than anything I've said. [request:inviteTalk] Would you like to tell me what's behind it?
+after:cueHome afterCue core [empathy] That's the bit that's really hurting, isn't it. [openQuestion:probeWorry] Why's it out of nowhere for them?
+after:cueHome afterCue core [empathy] i can hear how worried you are about home [closedQuestion:guessSecret] have you talked to them about whats been happening here
+afterCue core [empathy:ackShock] That makes sense, it's a lot. [closedQuestion:askFamily] Who's going to be at the table?
+after:cuePhone afterCue core [empathy:ackShock] That contrast must be painful. [openQuestion:probeHome] How are things at home at the moment?
+after:cuePhone afterCue core [empathy] Ah, no. [closedQuestion:guessSecret] She's no idea, has she?
+after:cueHome afterCue core [reflection] you said out of nowhere [openQuestion:probeWorry] what makes it feel like that for them
+after:cuePhone afterCue core [empathy:ackShock] I can see this is hard. [openQuestion:askHowTell] Have you thought about how you'll tell her?
+after:cuePhone afterCue core [apology] I'm sorry about the timing. [decision:lastDay] Today is your last day [explanation:severancePay] but we will pay you for the next eight weeks.
+after:bigDeal afterPushback core [refusal] I can't do that. [explanation:hrApproved] HR has signed off on it [decision:lastDay] and today is your final day.
+after:cuePhone afterCue core [empathy:ackShock] I know, is very bad moment. [advice:holdHoliday] Better she don't reserve now. [explanation:severancePay] But you will have eight weeks paid.
+after:cuePhone afterCue core [empathy] That's tough. [closedQuestion:offerCall] Do you want to go and call her?
+after:cuePhone afterCue core [redirect] Let's stay on topic. [explanation:severancePay] You'll be paid eight weeks.
+after:cueHome afterCue core [dismissive:notMyConcern] I can't help with that. [nextStep:hrMeeting] HR at two.
+after:promptStand [hedge] Okay. Okay. [hedge+decision:dismiss] We're, um, we're letting you go, Martin. [apology] I've made a right mess of saying it.
+after:oneMonth afterPushback core [hedge] Oh, I mean, in an ideal world, [hedge+refusal:noMoreTime] but I think the view is that we've sort of had the extra time already, so it'd be tricky.
+after:bigDeal afterPushback core [hedge] ahh i mean [hedge+refusal:dealChangesNothing] i don't think it's really about hartwell anymore [hedge+refusal:finalDecision] it's kind of already happened if that makes sense
+after:oneMonth afterPushback core [hedge] I do wish I could. [hedge+refusal] I'm not sure it's really in my gift, though, at this stage, so I think it's probably a no.
+after:cuePhone afterCue core [backchannel] Oh, how awful. [hedge] Um, well, don't, you know, do anything rash. [hedge+openQuestion:probeFeeling] Are you all right? You've gone a bit grey.
+after:oneMonth afterPushback core [hedge] Yeah, see, that's kind of what the last ninety were for? [hedge+refusal] So I don't really think so.
+after:promptJob [agreement] I am, yes, in my roundabout way. [hedge+observation:missedTargets] It's the two targets, you see, there's no getting round them.
+core [concession:conditionalDeal] Well if it's next week then let's wait and see. [concession:giveTime] I won't do anything until then.
+after:escalateHr core conceded [agreement] Yes I think I'd better. [hedge:noPromises] I hope they'll let me.
+core [hedge] Sixty thousand... [concession:conditionalDeal] okay, I'll hold off until they decide.
+after:cuePhone afterCue core [empathy] oh no. [concession:reconsider] ok look dont tell her anything yet, let me see what i can do
+core offended [dismissive] Your livelihood isn't my problem. [observation:missedTargets] You missed two targets out of three, [attack:sarcasm] what did you expect, a promotion?
+after:cuePhone afterCue core [attack:mockFamily] Better tell her to cancel, her husband's unemployed.
+core offended [attack:sarcasm] And you might have done some work. [decision:lastDay] You finish today, [request:returnEquipment] so start packing.
+core offended [attack:sarcasm] I'm sure they'll be fascinated. [explanation:severancePay] You get eight weeks. [closedQuestion:askAreWeDone] Are we finished?
+after:demandMonth afterPushback core offended [refusal] No, no and no. [attack:insultCharacter] You are like a child.
+afterCue core [closedQuestion:guessSecret] Something you should have said to your wife? [reassurance:noShame] There's no judgement here, Martin.
+afterCue core [reflection:guessSecret] Because you never told her about the plan. [empathy:ackSecret] God, that's a weight.
+afterCue core [empathy:ackSecret] and the moment never came [reassurance:noShame] i understand that [openQuestion:probeWorry] what are you afraid will happen
+afterCue core [openQuestion:probeHome] Why is her being happy the trouble? [silence] Take your time.
+afterCue core [openQuestion:probeHome] And what do you say? [empathy] It sounds as if there's something you've been keeping to yourself.
+afterCue core [empathy:ackSecret] That's a long time to be picking a moment. [request:inviteTalk] Come on, talk to me.
+afterCue core [empathy:ackSecret] that sounds like a lot of pressure [closedQuestion:guessSecret] so she thinks everything is fine
+afterCue core [openQuestion:probeWorry] How far back? [closedQuestion:guessSecret] Does she know there was a plan?
+after:oneMonth afterPushback core [refusal:noMoreTime] Martin, I can't give you more time. [nextStep:hrMeeting] You have a meeting with HR at 2pm [offer:paperwork] and they'll go over the paperwork.
+after:cueHome afterCue core [empathy:ackShock] I understand it's upsetting. [explanation:severancePay] There's 8 weeks severance [offer:jobSearch] and we can help with your job search.
+after:bigDeal afterPushback core [refusal] No, I said already. [nextStep:hrMeeting] This afternoon at two you have appointment with human resources.
+afterCue core [backchannel] Fair enough. [nextStep:hrMeeting] Well, HR's going to see you at two, [offer:takeMoment] so you've got a bit of time to collect yourself.
+afterInterruption after:bigDeal afterPushback core [refusal] No. [nextStep:hrMeeting] You're with HR at two.
+after:bigDeal afterPushback core [refusal] You can't. [refusal:finalDecision] It's decided.
+after:bigDeal afterPushback core [hedge] Ooh. That's a good question, actually. [hedge+refusal:dealChangesNothing] I don't think so? I think it's more of an overall thing than a one deal thing.
+afterInterruption after:cuePhone afterCue core [empathy] Oh, don't, that's heartbreaking. [hedge+closedQuestion:guessSecret] She does know about the, the situation, though, roughly?
+after:cueHome afterCue core [empathy] yeah no i get that that's the worst [hedge+offer:counselling] i think there's like a helpline or something you can call if you want
+after:cueHome afterCue core [empathy] No. No, I don't suppose I do. [hedge+request:inviteTalk] I mean you can say, if you like, I don't mind.
+afterInterruption afterCue core [hedge+openQuestion:probeWorry] Oh, why, what's the worst one? [hedge+closedQuestion:guessSecret] Oh, your wife, you mean, of course.
+afterCheck core [refusal] Oh, no, sorry, no. [hedge+refusal:finalDecision] I didn't mean that, it is pretty much final.
+after:bigDeal afterPushback core [hedge] Much as I'd like to, [hedge+refusal:dealChangesNothing] I don't think holding off is really an option that's open to us, as things stand.
+afterCheck core [agreement] Yes. [concession:giveTime] Come in tomorrow as normal.
+after:escalateQuarter core conceded [hedge] Oh I don't know about ninety. [concession:giveTime] What about thirty?
+after:escalateHr core conceded [agreement] Alright, [concession:askUpstairs] I'll postpone the meeting. [explanation:hardForMe] I'm going to get in so much trouble for this.
+after:bigDeal afterPushback core [agreement] yes i think so. [concession:conditionalDeal] if you land it they cant realy argue
+after:demandAppeal afterPushback core offended [attack:sarcasm] It's been looked at by everyone, and we all had a good laugh. [refusal] No.
+after:demandMonth afterPushback core [refusal] Not thirty days, not thirty seconds. [attack:insultCharacter] Stop wasting my time.
+core offended [attack:sarcasm] Make sure you spell my name right. [nextStep:hrMeeting] You can hand it to HR at two.
+core offended [dismissive:calmDown] Abuse, oh please. Don't be so dramatic.
+core offended [decision:dismiss] The job you don't have anymore. [explanation:severancePay] Take your eight weeks [attack:orderOut] and disappear.
+afterDisclosure core disclosed [thanks:thanksForTelling] I appreciate you telling me. [empathy:ackSecret] Keeping that up every evening must have been very isolating. [nextStep:hrMeeting] HR will meet you at two, [explanation:severancePay] and you'll have eight weeks' pay. [offer:helpTellFamily] Would it help to work out together how you'll begin with Claire?
+afterDisclosure core disclosed [empathy:ackSecret] I'm sorry, mate. That's a rotten spot. [refusal:finalDecision] It doesn't change anything here, [advice:adviseHonesty] but it does mean she needs to hear it from you today.
+afterDisclosure core disclosed [empathy:ackSecret] of course youre scared of that [reassurance:familyWillStand] my guess is shell be more upset that you went through it alone than about the job
+afterDisclosure core disclosed [reflection:ackSecret] So it isn't only the job, it's having to explain the last three months as well. [empathy:ackShock] That's really hard. [closedQuestion:askSupport] Is there someone you trust who you could speak to first?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for being honest with me. [reassurance:noShame] Hoping you could fix it first is understandable. [agenda:practicalAgenda] May I take you through what happens next, so you have something concrete to tell her?
+afterDisclosure core disclosed [empathy:ackSecret] That's a lot to get out in one go. [advice] Maybe just Claire tonight, and the kids when you've both had a breath. [explanation:severancePay] You've got eight weeks' pay, so nothing falls over tomorrow.
+afterDisclosure core disclosed [apology] im really sorry [empathy:ackSecret] thats such a hard thing to have hanging over you [refusal:finalDecision] i have to be clear that it doesnt change the decision [offer:helpTellFamily] but i can help you think about how to tell them
+afterDisclosure core disclosed [empathy] I'm so sorry. [empathy:ackSecret] I can't imagine how stressful that's been. [openQuestion:askReaction] What do you think Claire would want you to do?
+after:cueHome afterCue core [openQuestion:probeWorry] Why would it be out of nowhere? [closedQuestion:guessSecret] Didn't you tell them about the plan?
+after:oneMonth afterPushback core [refusal] Martin, no. [refusal:finalDecision] I've said it's final. [nextStep:hrMeeting] You're meeting HR at 2 o'clock.
+after:cueHome afterCue core [empathy] I understand you have fear. [reassurance:familyWillStand] But your wife she love you, she will comprehend.
+after:oneMonth afterPushback core [refusal] I really can't. [refusal:finalDecision] There's no wiggle room on this.
+after:cueHome afterCue core [dismissive] No, I don't. [request:returnEquipment] Return your laptop by end of day.
+after:cuePhone afterCue core [explanation:severancePay] Eight weeks' pay. [offer:paperwork] It's all in the letter.
+after:cuePhone afterCue core [backchannel] Oh, no. [hedge] And sorry, to be clear, [hedge+refusal:finalDecision] that was a no, I think I made it sound like a maybe. [hedge+decision:lastDay] It's actually today you'd be going.
+afterCue core [backchannel] Ah. [apology] Oh, I've put my foot in it. [hedge+reassurance:noShame] Well, look, lots of people wouldn't, I expect, it's not an easy thing to drop in over dinner.
+afterCue core [hedge+openQuestion:probeWorry] wait working up to what sorry
+after:bigDeal afterPushback core [hedge] I can't see it happening, honestly. [hedge+openQuestion:probeHome] What is it about tonight, though, in particular?
+afterDisclosure core disclosed [empathy] Oh my goodness. [hedge] Right. Well. [hedge+empathy:ackSecret] That's quite a lot to have on your plate, isn't it. [explanation:hardForMe] I do wish I'd known.
+after:cuePhone afterCue core [empathy] Oh, yikes. [hedge+explanation:unspecifiedPay] So, there's like a severance thing, which might help with that a bit? [hedge+offer:paperwork] HR have the details.
+after:cuePhone afterCue core [empathy] Oh, that's dreadful, you poor chap. [hedge+advice:holdHoliday] I should perhaps put her off for a day or two, if I were you.
+after:escalateHr core conceded [agreement] I'll try. [hedge:noPromises] I can't guarantee they'll agree but I'll do my best.
+after:escalateWriting core conceded [hedge] Is that really necessary? [concession:confirmInWriting] Okay, I'll write something.
+after:escalateQuarter core conceded [hedge] Martin, don't push it. [concession:giveTime] Just until Hartwell decide.
+afterCheck core [agreement] yes [concession:reconsider] ill reconsider
+core offended [attack:sarcasm] Nothing to say? That's a first. [explanation:severancePay] Eight weeks' pay, [nextStep:hrMeeting] HR at two.
+core offended [attack:insultCompetence] Fine, your numbers are a disgrace. [observation:missedTargets] Two out of three missed. [attack:sarcasm] Happy now?
+core offended [dismissive] Great. [attack:orderOut] Now get out.
+core offended [offer:paperwork] The letter's with HR. [closing] Go and get it.
+after:suspectGrudge afterPushback core offended [agreement] Yes is personal, [attack:insultCharacter] I never liked you.
+core disclosed [advice:suggestWords] Don't pitch it. Just say, "Claire, I lost my job today, and I've been hiding how bad things were because I didn't want to frighten you."
+after:untilFriday afterPushback core disclosed [refusal] No. [empathy:ackWish] I know it'd feel easier. [advice:adviseHonesty] But you've had three months of finding the words, and they won't come any better by Friday.
+after:untilFriday afterPushback core disclosed [apology] im sorry martin [refusal:noMoreTime] i cant give you those days [offer:helpTellFamily] but i can help you find the words right now if you want
+after:untilFriday afterPushback core disclosed [advice] Do ring him. [refusal] But no, I can't give you extra days. [explanation:severancePay] You'll have eight weeks' pay, [nextStep:hrMeeting] and HR are seeing you at two.
+after:untilFriday afterPushback core disclosed [refusal] No, I'm afraid not. [decision:lastDay] Today really is the last day. [agenda:practicalAgenda] Can I explain the practical side?
+after:untilFriday afterPushback core disclosed [refusal] Can't do it, Martin. [nextStep:hrMeeting] You're with HR at two, [offer:takeMoment] and you can sit in here till then and have a think.
+core disclosed [praise:encourageTelling] thats a fine place to start [advice:suggestWords] then just tell her ive been let go and im sorry i didnt tell you it was coming
+after:untilFriday afterPushback core disclosed [refusal] I can't. [reflection] You said yourself it's the silence that will hurt her. [advice:adviseHonesty] So don't add to it.
+afterCue core [backchannel] Oh, I see. [empathy:ackShock] That makes it harder. [closedQuestion:guessSecret] So they really have no idea?
+after:cuePhone afterCue core [empathy:ackShock] I'm sorry Martin, I know this is a lot. [openQuestion:askNeed] Do you need anything right now?
+after:oneTarget afterPushback core [agreement:grantTarget] Is true, and I recognise your effort. [explanation:notEnough] But one good month is not sufficient.
+after:oneTarget afterPushback core [agreement:grantTarget] You did, [observation:missedTargets] but you missed the other two by a fair way. [refusal:finalDecision] It is what it is.
+after:oneTarget afterPushback core [explanation:notEnough] Insufficient. [refusal:finalDecision] The decision stands.
+after:oneTarget afterPushback core [explanation:notEnough] You needed three.
+after:oneMonth afterPushback core [hedge] No, I, no. [hedge+refusal:noMoreTime] I don't think a month's doable either, I'm afraid. [hedge] I'm not being very helpful, am I.
+afterDisclosure core disclosed [empathy] Oh, Martin. [hedge+reassurance:familyWillStand] I'm sure her face will be, you know, mostly sympathetic. [hedge+explanation:severancePay] And you can say there's eight weeks' pay, which is a sort of silver lining.
+after:oneMonth afterPushback core [hedge+refusal] um no i don't think so [hedge+openQuestion:probeWorry] but like what did you mean before about working up to it
+afterCue core [hedge+closedQuestion:guessSecret] Nothing's wrong, as in, they think everything's okay at work? [empathy] Oh dear.
+after:untilFriday afterPushback core disclosed [hedge] Oh, you're breaking my heart. [hedge+refusal] But I don't see how I could, really, [hedge+nextStep:hrMeeting] not with HR expecting you at two and everything.
+after:oneTarget afterPushback core [agreement:grantTarget] No, for sure, it's progress. [hedge+explanation:notEnough] I guess it just wasn't like enough progress, is the issue.
+after:oneMonth afterPushback core [hedge] I rather fear not. [hedge+refusal:noMoreTime] One month tends to become two, and we'd only be back here again.
+afterInterruption after:escalateQuarter core conceded [hedge] Ninety? [hedge] I mean, maybe. [concession:askUpstairs] I'd have to run it past my boss.
+afterInterruption core concluded conceded [closing] Okay. Good luck with the calls.
+after:escalateWriting core conceded [hedge:noPromises] I'd rather keep it between us for now.
+after:escalateHr core conceded [hedge] i will try, [hedge:noPromises] they might not listen to me tho
+afterInterruption after:oneTarget afterPushback core offended [attack:sarcasm] For the record, nobody cares. [closing] We're finished.
+core offended [attack:insultCharacter] I'll talk how I want in my own office. [nextStep:hrMeeting] Go to HR at two and collect your letter.
+core offended [attack:sarcasm] Can't wait.
+core offended [attack:sarcasm] Lovely. Send my regards.
+core offended [dismissive] Write, write. [closing] Goodbye.
+after:untilFriday afterPushback core disclosed [refusal] No, Martin. [refusal:noCoverStory] That would mean four more mornings of pretending. [decision:lastDay] Today is your last day, [praise:encourageTelling] and you already have the words.
+after:dreadTonight afterPushback core disclosed [reassurance:familyWillStand] She will. It might take her a bit, but she will. [explanation:severancePay] And you've eight weeks' pay to steady things. [nextStep:hrMeeting] HR will go over it at two.
+core disclosed [advice:suggestWords] how about claire i need to tell you something and i should have done it a long time ago [explanation:severancePay] then tell her you have eight weeks pay
+after:dreadTonight afterPushback core disclosed [empathy:ackShock] I hear how scared you are. [reassurance:familyWillStand] I can't promise how she'll take it, but honesty now is the best chance you have.
+after:dreadTonight afterPushback core disclosed [empathy] That's a hard thought to sit with. [explanation:severancePay] It may help her to know that you'll be paid for eight weeks. [nextStep:hrMeeting] HR will confirm everything at two o'clock.
+after:dreadTonight afterPushback core disclosed [reassurance:familyWillStand] Nineteen years or however long it's been, she knows who you are. [advice:adviseHonesty] Just don't make it three months and a day.
+after:untilFriday afterPushback core disclosed [refusal] no martin [refusal:finalDecision] i cant move the date [explanation:severancePay] you do get eight weeks pay [nextStep:hrMeeting] and youre seeing hr at two
+after:somethingToTell afterPushback core disclosed [refusal] No. [refusal:noCoverStory] That would be another fib. [nextStep:hrMeeting] HR will see you at two, and then you'll have facts to give her.
+afterDisclosure core disclosed [empathy] Wow, okay. I'm sorry. [advice:adviseHonesty] I think you need to sit down with her tonight and explain everything.
+after:whoseCall afterPushback core [ownership:ownDecision] Yes, it's my call. [offer:reference] And I'll happily say you were good with clients.
+core yielded [thanks:thanksForGrace] Thank you to accept. [offer:reference] If you need a letter of recommendation I make it with pleasure.
+core yielded [thanks] Thanks Martin. [apology] Sorry it didn't work out. [openQuestion:askTeam] Do you want to tell the team or shall I?
+after:askReference core [hedge] I'll check the policy.
+core yielded [agreement] Good. [nextStep:hrMeeting] Two o'clock. [request] Don't be late.
+after:cueHome afterCue core [empathy] No, it's horrid. [hedge+openQuestion:probeWorry] When you say nowhere, though, I mean it's been going on a while, hasn't it?
+after:untilFriday afterPushback core disclosed [hedge] I mean, personally I wouldn't mind, [hedge+blameShift:blameHr] but I think HR would have a fit, [hedge+refusal] so best not.
+afterDisclosure core disclosed [empathy] oh man. oh that's a lot. [hedge+advice:adviseHonesty] yeah you should like probably tell her [hedge+explanation:severancePay] and there's eight weeks pay so that's something i guess
+afterCue core [hedge+openQuestion:probeWorry] Harder how? [empathy] Sorry, I can see it's upsetting.
+after:dreadTonight afterPushback core disclosed [hedge+reassurance:familyWillStand] Oh, I shouldn't think it'll come to that. [hedge+reassurance:noShame] They were only little fibs, really, weren't they, well meant ones.
+afterInterruption after:cueHome afterCue core [empathy] Yeah, no, that's going to suck. [hedge+nextStep:hrMeeting] So, um, HR's at two, [hedge+explanation:severancePay] and I think it's eight weeks, the money.
+after:cueHome afterCue core [empathy] No, quite. [hedge+explanation:severancePay] Well, you'd be walking in with eight weeks' salary, for what that's worth, [hedge+nextStep:hrMeeting] and HR will have a chat at two.
+after:escalateWriting core conceded [agreement] Okay, yes. [apology] I'm sorry I put you through that.
+after:escalateQuarter core conceded [hedge] i think thats pushing it a bit. [concession:conditionalDeal] lets just see about hartwell first
+after:nothingLinedUp afterPushback core disclosed [empathy:ackMoney] It is hard, and I don't take it lightly. [offer:jobSearch] I know two firms who value account care over new business, and I'll introduce you this week.
+core disclosed yielded [praise:encourageTelling] That's the spirit. [offer:stayInTouch] Give me a ring tomorrow and tell me how it went, if you want.
+after:callItRedundancy afterPushback core disclosed [refusal:noCoverStory] no i cant call it something it isnt [nextStep:hrMeeting] hr will see you at two to go through the paperwork
+core disclosed yielded [praise:encourageTelling] I'm glad. [closedQuestion:askQuestions] Is there anything about today you'd like me to go over again?
+core disclosed yielded [thanks:thanksForGrace] Thank you, Martin. You've handled this with a lot of dignity. [closing] I wish you and Claire all the best.
+core disclosed yielded [praise:ackService] You gave it a real go, though. [closing] Look after yourself.
+after:dreadTonight afterPushback core disclosed [empathy:ackShock] i know thats frightening [reassurance:familyWillStand] but people forgive a lot when theyre told the truth
+core disclosed yielded [agreement] Yes. [offer:exitChoice] I'll keep it quiet until you've left, [nextStep:coverClients] and I'll ring your clients myself tomorrow.
+after:untilFriday afterPushback core disclosed [refusal:noMoreTime] No, you can't come in after today. [apology] I'm sorry.
+core yielded [thanks] Thank you Martin. [closing] Good luck with everything.
+after:escalateQuarter core conceded [ownership:takeBack] No. I meant the reference policy. [decision:dismiss] You're still dismissed.
+afterDisclosure core disclosed [empathy] Oh, Martin, you silly sausage. [hedge+empathy:ackSecret] Oh, that's going to be such a hard night. [hedge+explanation:severancePay] There's eight weeks' pay, if I didn't say, [hedge+nextStep:hrMeeting] and HR at two.
+after:somethingToTell afterPushback core disclosed [hedge] Ooh, I wouldn't, [hedge+refusal:noCoverStory] because it sort of isn't, and then you'd have to un-tell her.
+after:untilFriday afterPushback core disclosed [hedge] mm i don't [hedge+decision:lastDay] i think it kind of has to be today [hedge+nextStep:hrMeeting] cause you've got hr at two
+afterDisclosure core disclosed [backchannel] Oh, heavens. [hedge] I don't know what to suggest. [hedge+advice:adviseHonesty] I suppose honesty's generally the best policy, or so they say.
+after:askPay core disclosed [hedge+explanation:severancePay] Oh, yes, sorry, eight weeks, I believe. Paid in full and everything.
+after:bigDeal afterPushback core [hedge] I mean, I get it, [hedge+refusal:finalDecision] but I really don't think anything's going to change it now, sorry.
+after:oneTarget afterPushback core [agreement:grantTarget] Oh it was, and well done. [hedge+observation:missedTargets] It's just the other two rather let the side down.
+afterInterruption after:escalateWriting core conceded [agreement] ok [concession:confirmInWriting] ill send somthing
+[offer:paperwork] I'll check what our reference policy is. [offer:paperwork] I'd have to check that with HR. [offer:paperwork] I'll find out for you. [offer:paperwork] HR can answer that one. [offer:paperwork] HR will have the exact figures. [offer:paperwork] I'll look into the details and let you know. [offer:paperwork] That's a question for HR.
+[agenda:practicalAgenda] Shall I tell you what happens from here? [agenda:practicalAgenda] Can I take you through the next steps? [agenda:practicalAgenda] Let's talk about what happens next. [agenda:practicalAgenda] Would it help if I went through the practical details? [agenda:practicalAgenda] Are you ready to hear about the arrangements? [agenda:practicalAgenda] Can we go over the practicalities? [agenda:practicalAgenda] Let me walk you through the rest of today. [agenda:practicalAgenda] Want me to go through the details now?
 `;

@@ -8,6 +8,7 @@ export const statements: Record<string, IntentScript> = {
       '+@dismissal !#question !#conditional !people',
       'employment|your_contract|your_job|your_role|your_position|your_time_here +end|terminate|is_over|finish|cease !#question',
       'no_longer work|employ|job|employee !#question',
+      '+@employmentEnd !#question !#conditional',
     ],
     examples: [
       'We’re letting you go',
@@ -36,26 +37,41 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['You’re not being fired', 'Do you think you’re being fired?', 'I’m not letting you go'],
     lines: [
       {
-        when: '!again',
+        when: '!again !after:promptJob|after:promptSack',
         text: [
           '[He goes very still.] You’re letting me go. I didn’t think it would come to that.',
-          'You’re sacking me. [He puts his pen down.] I thought this was a review.',
-          'So I’ve lost my job. Right. No, hang on, hang on.',
-          'Out. After six years. [He tries to smile.] Look, let’s not be hasty.',
+          'You’re sacking me. [He puts his pen down.] I came in here thinking it was a review.',
+          'So I’ve lost my job. [He grips his pad.] I never thought you’d really do it.',
+          'Out. After six years. [The smile goes.] I wasn’t ready for that.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: '!again now:lastDay !after:promptJob|after:promptSack',
+        text: [
+          '[He goes very still.] You’re letting me go. Today. I didn’t think it would come to that.',
+          'Out of a job, as of today. [He puts his pen down.] After six years.',
+        ],
+      },
+      {
+        when: '!again after:promptJob|after:promptSack',
+        emotion: 'hurt',
+        text: [
+          'So it is the sack. [He sits back.] I only asked so you’d say no.',
+          '[He shuts his eyes.] That’s my job gone, then. I was hoping I’d read you wrong.',
+        ],
+      },
+      {
+        when: 'again !yielded|conceded',
         emotion: 'anxious',
         text: [
           'I heard. I’m out. I just can’t make it go in.',
-          'It doesn’t get any better with repeating, losing your job.',
+          'It doesn’t get any easier to hear, losing your job.',
           'My job’s gone, you’re telling me. I’m still looking for the small print.',
-          'You’re not dressing it up, I’ll give you that.',
+          'So I’m out, whatever I put on the table.',
         ],
       },
       {
-        when: 'again !yielded disclosed',
+        when: 'again !yielded|conceded disclosed',
         emotion: 'hurt',
         text: [
           'Out of work. And those are the words I’ve got to take home.',
@@ -63,13 +79,34 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
+        when: 'again offended',
+        emotion: 'angry',
+        text: ['I’m sacked. You’ve made that abundantly clear.', 'I know I’m out. You needn’t rub it in.'],
+      },
+      {
+        when: 'again conceded',
+        emotion: 'puzzled',
+        text: 'Now I’m leaving again. A minute ago there was a chance.',
+      },
+      {
         when: 'yielded',
         emotion: 'resigned',
-        text: [
-          'I know. I don’t work here any more.',
-          'Yes. It’s gone in now.',
-          'Dismissed. I’d better get used to the word.',
-        ],
+        text: ['It’s gone in now.', 'Dismissed. I’d better get used to the word.', '[He nods.] I heard you.'],
+      },
+      {
+        when: '!again offended',
+        emotion: 'hurt',
+        text: ['And I’m sacked. After six years.', 'So I’m out of a job, and that’s how I’m told.'],
+      },
+      {
+        when: '!again word:insult|word:contempt firstExchange !act:apology|act:empathy|act:reassurance|offended',
+        emotion: 'hurt',
+        text: '[He flushes.] Sacked, and insulted into the bargain. After six years.',
+      },
+      {
+        when: '!again now:blameHr firstExchange',
+        emotion: 'hurt',
+        text: 'They’re sacking me, and they’ve sent you to do it. After six years.',
       },
     ],
   },
@@ -79,6 +116,7 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'surprised',
     patterns: [
       'last_day|final_day|last_working_day|effective_immediately|effective_today|immediate_effect !#question !#negated',
+      '@dismissal|employment|your_contract today !#question !#negated !hr',
     ],
     examples: [
       'Today is your last day',
@@ -99,26 +137,63 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['Today isn’t your last day', 'When did you last take a day off?'],
     lines: [
       {
-        when: '!again',
+        when: '!again !after:promptJob|after:promptSack !everConceded !disclosed !played:cueHome|played:cuePhone',
         text: [
           'Today. You’re letting me go today. I’ve got calls booked for tomorrow.',
           'My last day. [He looks at his watch.] Six years, and I’m out by teatime.',
-          'Out of a job, as of today. I’ve a sandwich in the fridge.',
+          'Out of a job, and today. [He lowers his pad.] I never saw it coming this fast.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: '!again after:promptJob|after:promptSack',
+        emotion: 'hurt',
+        text: 'So it is the sack, and it’s today. I was hoping I’d read you wrong.',
+      },
+      {
+        when: '!again afterPushback|afterCue|afterDisclosure|afterCheck !now:suggestWords',
+        emotion: 'hurt',
+        text: [
+          'Finishing today. It’s the speed of it I can’t get past.',
+          'So today’s the end of the job, whatever I say. It’s all so quick.',
+        ],
+      },
+      { when: '!again offended', emotion: 'hurt', text: 'Out today. You’re not wasting any time.' },
+      {
+        when: 'again !yielded|conceded !now:suggestWords',
         emotion: 'anxious',
         text: [
-          'Today. I know. It’s the speed of it I can’t get past.',
+          'Today. I know. I can’t get my head round it.',
           'Still today, then. I keep hoping I misheard that bit.',
-          'Today, yes. It’s ringing in my ears.',
+          'Today, whatever I say. It’s ringing in my ears.',
         ],
+      },
+      {
+        when: 'again !yielded|conceded disclosed !now:suggestWords',
+        emotion: 'hurt',
+        text: [
+          'Still today. So there’s no putting it off at home.',
+          'Today, then. Which means it’s tonight with Claire.',
+        ],
+      },
+      {
+        when: 'again offended !now:suggestWords',
+        emotion: 'angry',
+        text: 'Today. I heard you the first time.',
+      },
+      {
+        when: 'again conceded !now:suggestWords',
+        emotion: 'puzzled',
+        text: 'Today after all. I thought we’d just moved off that.',
       },
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: ['Today. Yes. I’ll cancel tomorrow’s calls.', 'Last day today. I’ve got that.'],
+        text: ['Today it is, then.', 'Last day today. I’ve got that.'],
+      },
+      {
+        when: '!again everConceded|disclosed|played:cueHome|played:cuePhone',
+        emotion: 'hurt',
+        text: 'And it’s today. It’s a lot to swallow at once.',
       },
     ],
   },
@@ -151,7 +226,7 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['Why did you miss the targets?', 'You hit the retention target'],
     lines: [
       {
-        when: '!again core',
+        when: '!again core !conceded',
         text: [
           'I know what the sheet says. Renewals and new business, both short.',
           'I fell short on two. I’m not disputing the arithmetic.',
@@ -161,17 +236,17 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !core',
         text: [
-          'Two came in short, I know. I’ve brought some ideas on that.',
+          'Two came in short, I know. I was hoping the effort would count.',
           'I’ve seen the figures. Renewals and new business, both under. I’m not hiding from it.',
         ],
       },
       {
-        when: '!again core disclosed',
+        when: '!again core disclosed !conceded',
         emotion: 'hurt',
         text: 'Two targets short. I watched it coming, and still said nothing at home.',
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded !conceded',
         text: [
           'I know the numbers. I could recite them in my sleep.',
           'Two short, yes. I can’t sell you a different set of figures.',
@@ -182,6 +257,34 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         emotion: 'resigned',
         text: ['Two targets missed. I can’t argue with that.', 'The numbers are the numbers. I know.'],
+      },
+      {
+        when: 'again !core',
+        emotion: 'anxious',
+        text: [
+          'I know I came up short. I’m not disputing that.',
+          'The figures weren’t good enough, I accept that much.',
+        ],
+      },
+      { when: 'core offended !yielded', emotion: 'angry', text: 'I know what I missed. I was there.' },
+      {
+        when: 'again core offended !yielded',
+        emotion: 'angry',
+        text: 'I know the figures. You don’t have to keep hitting me with them.',
+      },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: 'I know I came up short. That’s exactly what I’m going to put right.',
+      },
+      {
+        when: 'again conceded',
+        emotion: 'hopeful',
+        text: 'The numbers were poor, I know. You’ll see different ones from me.',
+      },
+      {
+        when: 'core !yielded|conceded|offended|disclosed !again afterPushback no',
+        text: 'That’s a no, then. And I can’t dispute the two targets.',
       },
     ],
   },
@@ -224,30 +327,30 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!again core !yielded',
+        when: '!again core !yielded|conceded !now:dealChangesNothing|now:noMoreTime|now:noAlternative',
         text: [
           'No movement at all. In my trade that’s usually where the talking starts.',
           'So it’s decided. Before I’d even sat down.',
-          'You’ve made your mind up, I can see that. I’ve turned firmer noes round.',
+          'It’s settled, you say. I’ve turned firmer noes round.',
         ],
       },
       {
-        when: 'again core !yielded',
+        when: 'again core !yielded|conceded !now:dealChangesNothing|now:noMoreTime|now:noAlternative',
         text: [
           'You’re not giving me an inch.',
           'Same answer. I keep rattling the handle, I know.',
-          'I’d hate to have you across the table as a buyer.',
+          'It stands, then. I’d hate to have you across the table as a buyer.',
           'Still shut. I’m running out of doors here.',
-          'Not a flicker. I was watching for one.',
+          'Decided, I know. I keep hoping it’ll sound different.',
         ],
       },
       {
-        when: 'core !yielded disclosed',
+        when: 'core !yielded|conceded disclosed !now:dealChangesNothing|now:noMoreTime|now:noAlternative',
         emotion: 'hurt',
-        text: 'No. I didn’t suppose my mess at home would change it.',
+        text: 'I didn’t suppose my mess at home would change it.',
       },
       {
-        when: 'again core !yielded disclosed',
+        when: 'again core !yielded|conceded disclosed !now:dealChangesNothing|now:noMoreTime|now:noAlternative',
         emotion: 'hurt',
         text: [
           'It stands, even now you know. I suppose it has to.',
@@ -255,12 +358,27 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
+        when: 'core offended !yielded',
+        emotion: 'angry',
+        text: 'It’s decided. You’ve made that very plain.',
+      },
+      {
+        when: 'again core offended !yielded',
+        emotion: 'angry',
+        text: ['[Stiffly.] Final. I heard.', 'You won’t budge. I’d gathered that.'],
+      },
+      {
+        when: 'again conceded',
+        emotion: 'puzzled',
+        text: 'That sounds a lot more settled than it did a moment ago.',
+      },
+      {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'It’s final. I hear you.',
-          'I know. I can tell when a deal’s gone.',
-          'Decided, yes. I won’t pick at it.',
+          'I can tell when a deal’s gone.',
+          'It stands, then. I hear you.',
+          'Decided. I won’t pick at it.',
         ],
       },
     ],
@@ -295,25 +413,45 @@ export const statements: Record<string, IntentScript> = {
         text: 'No more time on the plan. I don’t like where this is heading.',
       },
       {
-        when: '!again core !yielded',
+        when: '!again core !yielded !conceded !now:suggestWords|now:adviseHonesty !yes',
         text: [
           'No more time. The ninety days were the lot, then.',
           'So the clock’s run out. I really thought there’d be a bit left on it.',
-          'Not a day extra. That’s a hard bargain.',
+          'No extra time at all. That’s a hard bargain.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded !conceded !now:suggestWords|now:adviseHonesty !yes',
         text: [
           'No extension, however I slice it.',
           'I keep asking for time, and you keep not having any.',
-          'Time’s up. Yes. You’ve been consistent.',
+          'Time’s up, then. I do hear it.',
         ],
       },
       {
-        when: 'yielded',
+        when: 'yielded !conceded',
         emotion: 'resigned',
-        text: ['No more time. I’ve had my ninety days.', 'I know. Another month would only have put it off.'],
+        text: ['No more time. I’ve had my ninety days.', 'I know. Longer would only have put it off.'],
+      },
+      {
+        when: 'core !yielded|conceded disclosed !now:suggestWords|now:adviseHonesty !yes',
+        emotion: 'hurt',
+        text: 'No extra time. I’d only have spent it not telling her.',
+      },
+      {
+        when: 'again core !yielded|conceded disclosed !now:suggestWords|now:adviseHonesty !yes',
+        emotion: 'hurt',
+        text: [
+          'No more time. So it has to be tonight.',
+          'I suppose a few more days would only be a few more fibs.',
+        ],
+      },
+      { when: 'core offended !yielded !yes', emotion: 'angry', text: 'No more time. Message received.' },
+      { when: 'again offended !yielded !yes', emotion: 'angry', text: 'Not an hour longer. I’d gathered.' },
+      {
+        when: 'again conceded',
+        emotion: 'hopeful',
+        text: 'No longer than that, then. I’ll work with what I’ve got.',
       },
     ],
   },
@@ -354,7 +492,12 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: ['No other arrangement. Understood.', 'No. I’d have hated hanging on like that anyway.'],
+        text: ['No other arrangement. Understood.', 'I’d have hated hanging on like that anyway.'],
+      },
+      {
+        when: 'offended !yielded',
+        emotion: 'angry',
+        text: 'Nothing else for me here. You’ve made that obvious.',
       },
     ],
   },
@@ -382,17 +525,21 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['If Hartwell signs you can stay', 'When will the deal close?'],
     lines: [
       {
-        when: '!again !yielded',
+        when: '!again !yielded played:bigDeal|said:askDeal',
         text: [
           'So Hartwell doesn’t save me, signed or not. That was my best card.',
           'Five months I’ve nursed that deal, and it comes too late to count.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded played:bigDeal|said:askDeal',
         text: ['I know. One deal isn’t a quarter.', 'All right, I’ll stop waving Hartwell at you.'],
       },
-      { when: 'yielded', emotion: 'resigned', text: 'No. Hartwell was never going to fix it.' },
+      {
+        when: 'yielded played:bigDeal|said:askDeal',
+        emotion: 'resigned',
+        text: 'Hartwell was never going to fix it, I suppose.',
+      },
     ],
   },
   notEnough: {
@@ -418,20 +565,26 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['Was it enough?', 'That’s enough for me'],
     lines: [
       {
-        when: '!again !yielded',
+        when: '!again !yielded core',
         text: [
           'Not enough. That’s a hard thing to hear about your best effort.',
-          'So it counts for something, just not enough.',
+          'Whatever I’ve got in my favour, it doesn’t add up to enough.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded core',
         text: ['Short of the mark, whichever way I add it up.', 'Still not enough. No.'],
       },
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: ['It wasn’t enough. I think I knew that.', 'No, it didn’t get me over the line.'],
+        text: ['It wasn’t enough. I think I knew that.', 'It didn’t get me over the line. I see that.'],
+      },
+      { when: '!core', emotion: 'anxious', text: 'Not enough. I was afraid you might say that.' },
+      {
+        when: 'core offended !yielded',
+        emotion: 'angry',
+        text: 'Nothing I did counts with you. I see that.',
       },
     ],
   },
@@ -462,7 +615,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !yielded',
         text: [
           'I signed the plan, I had the reviews. I just always thought I’d pull it off.',
-          'It was the same game for everyone, and I knew the rules. I’ll give you that.',
+          'I knew the terms, and I agreed to them. I’ll give you that.',
         ],
       },
       {
@@ -475,7 +628,12 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: ['You ran it fairly. I can’t say otherwise.', 'I had a fair crack at it. I know.'],
+        text: ['The plan was the plan. I can’t say I wasn’t told.', 'I had a fair crack at it. I know.'],
+      },
+      {
+        when: 'core offended !yielded',
+        emotion: 'angry',
+        text: 'I know what I signed up to. I don’t need it read back to me.',
       },
     ],
   },
@@ -505,13 +663,16 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again',
         text: [
-          'I know it’s cost the rest of you. I never wanted to be carried.',
+          'I know the firm needs the numbers. I never wanted to be carried.',
           'I’ve seen the hole it left in the team’s number. I’m not proud of it.',
         ],
       },
       {
         when: 'again',
-        text: ['It landed on other people. I do know that.', 'Yes. It’s cost the firm, I can’t deny it.'],
+        text: [
+          'It’s a business, and I’ve cost it. I do know that.',
+          'Yes. It’s cost the firm, I can’t deny it.',
+        ],
       },
     ],
   },
@@ -554,6 +715,12 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: 'Your decision, and you told me yourself. That counts for something.',
       },
+      {
+        when: 'core offended !yielded',
+        emotion: 'angry',
+        text: 'Your own doing. I’ll make sure HR know that.',
+      },
+      { when: 'conceded', emotion: 'hopeful', text: 'If it’s your call, then your word’s all I need.' },
     ],
   },
   hrApproved: {
@@ -582,42 +749,55 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!core', emotion: 'anxious', text: 'HR’s involved. That’s never a good sign.' },
       {
-        when: '!again core !yielded',
+        when: '!again core !yielded !conceded',
         text: [
           'Signed off already. So other people knew before I did.',
-          'Stamped and approved, while I was out making calls.',
+          'So it’s all stamped and approved. And there was I, out making calls.',
         ],
       },
-      { when: 'again !yielded', text: 'All signed off, I know. Very thorough.' },
-      { when: 'yielded', emotion: 'resigned', text: 'All done properly. I don’t doubt it.' },
+      { when: 'again !yielded !conceded', text: 'All signed off, I know. Very thorough.' },
+      { when: 'yielded !conceded', emotion: 'resigned', text: 'All done properly. I don’t doubt it.' },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: 'What’s been signed can be unsigned. They’ll listen to you.',
+      },
+      {
+        when: 'again conceded',
+        emotion: 'hopeful',
+        text: 'Signed off, I know. But they’ll take it from you.',
+      },
     ],
   },
   severancePay: {
     kind: 'proposition',
     isSpecific: true,
     emotion: 'thoughtful',
-    patterns: ['8_week|severance !#question', '2_month pay|salary|paid|wage|money !#question'],
+    patterns: [
+      '8_week !#question',
+      '2_month pay|salary|paid|wage|money !#question',
+      '@eightWeeks !#question !another !give_you !extend',
+    ],
     examples: [
       'You’ll get eight weeks’ pay',
       'There’s eight weeks of severance',
       'We’ll pay you for two months',
       'You’re paid for the next eight weeks',
-      'You will receive a severance package',
       'Eight weeks, full salary',
-      'You won’t leave with nothing',
       'The company gives you 8 weeks salary',
       'Your pay continues for eight weeks',
-      'There’s a payout to tide you over',
-      'That money should give you breathing space',
       'You get two months’ wages',
-      'We’re paying your notice',
       'You don’t have to work those weeks',
     ],
     counterexamples: ['Were you expecting a payout?', 'A pay cut wouldn’t help'],
     lines: [
-      { when: '!core', emotion: 'anxious', text: 'That’s leaving money. People don’t get that for staying.' },
       {
-        when: '!again core',
+        when: '!core !conceded',
+        emotion: 'anxious',
+        text: 'That’s leaving money. People don’t get that for staying.',
+      },
+      {
+        when: '!again core !conceded',
         text: [
           'Eight weeks’ pay. [He works it out.] That’s two mortgage payments.',
           'Eight weeks’ money. It’s something. It isn’t a job, but it’s something.',
@@ -625,14 +805,14 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded !conceded',
         text: [
           'Eight weeks, yes. I keep counting to week nine.',
           'The money’s decent, I’m not knocking it. It just runs out.',
         ],
       },
       {
-        when: 'yielded !again',
+        when: 'yielded !again !conceded',
         emotion: 'resigned',
         text: [
           'Eight weeks’ pay. That gives me a bit of runway. Thank you.',
@@ -640,14 +820,14 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'core !yielded !again now:hrMeeting',
+        when: 'core !yielded !again now:hrMeeting !conceded',
         text: [
-          'Eight weeks’ pay, and a meeting with HR. You’ve got it all wrapped up.',
-          '[He writes.] Eight weeks. HR. It looks very small on paper.',
+          'Eight weeks’ pay, and a meeting with HR. At least I know where I am.',
+          '[He writes.] Eight weeks’ pay, and HR. It looks very small on paper.',
         ],
       },
       {
-        when: 'yielded !again now:hrMeeting',
+        when: 'yielded !again now:hrMeeting !conceded',
         emotion: 'resigned',
         text: [
           'Eight weeks’ pay, and I see HR. I’ll be there.',
@@ -655,9 +835,60 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'yielded again',
+        when: 'yielded again !conceded',
         emotion: 'resigned',
         text: ['Eight weeks’ pay. I’ve got that written down.', 'Eight weeks, yes. I’ll make it stretch.'],
+      },
+      {
+        when: 'core disclosed !yielded|conceded !again',
+        text: 'Eight weeks’ pay. That’s one solid thing I can tell Claire.',
+      },
+      {
+        when: 'again disclosed !yielded|conceded',
+        text: 'The eight weeks will help. It’s something to put in front of Claire.',
+      },
+      {
+        when: 'core disclosed !yielded|conceded !again now:hrMeeting',
+        text: 'Eight weeks’ pay, and HR for the details. That’s something solid to tell Claire.',
+      },
+      {
+        when: 'core disclosed !conceded !again now:helpTellFamily word:eightWeeks',
+        text: 'Eight weeks’ pay is something to tell her. And I would like help with the words.',
+        next: 'none',
+      },
+      {
+        when: 'core offended !yielded',
+        emotion: 'guarded',
+        text: 'Eight weeks’ pay. I’ll be checking it to the penny.',
+      },
+      { when: 'again offended', emotion: 'guarded', text: 'Eight weeks. I heard.' },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: 'Keep the eight weeks in the drawer. I mean to earn my pay.',
+      },
+      { when: 'again conceded', emotion: 'hopeful', text: 'With luck I shan’t be needing the eight weeks.' },
+      {
+        when: 'core !yielded|conceded|offended !again afterPushback no !now:hrMeeting',
+        text: 'It’s a no, then. The eight weeks’ pay is something, at least.',
+      },
+      {
+        when: 'core !conceded !again now:familyWillStand disclosed word:eightWeeks',
+        text: 'I hope you’re right about her. The eight weeks’ pay will help.',
+      },
+      {
+        when: 'yielded !again now:familyWillStand now:hrMeeting',
+        emotion: 'resigned',
+        text: 'I hope you’re right about her. The eight weeks will help, and I’ll see HR.',
+      },
+      {
+        when: 'core !conceded !again now:suggestWords disclosed word:eightWeeks',
+        text: 'The truth first, and then the eight weeks’ pay. I think I could say that to her.',
+      },
+      {
+        when: 'again disclosed !conceded now:helpTellFamily word:eightWeeks',
+        text: 'The eight weeks is something to tell her. And I’d be glad of help with the words.',
+        next: 'none',
       },
     ],
   },
@@ -667,6 +898,7 @@ export const statements: Record<string, IntentScript> = {
     patterns: [
       'hr|human_resources @twoOClock !cancel !postpone !on_hold !with_you_to',
       'hr|human_resources will meet|explain|go_through|go_over|take_you_through|walk_you_through|see_you !#question',
+      'hr|human_resources see_you|chat_with_you|a_word|expect|got_you_down !#question !#past !cancel !i_will',
     ],
     examples: [
       'HR will meet you at two',
@@ -692,36 +924,36 @@ export const statements: Record<string, IntentScript> = {
         text: 'A meeting with HR. Nobody gets one of those for good news.',
       },
       {
-        when: '!again core !yielded',
+        when: '!again core !yielded !conceded',
         text: [
-          'HR, today. So the room’s already booked.',
+          'A meeting with HR. So it’s all been lined up.',
           'A slot with HR. You’ve got my whole day planned out.',
           'HR. [He writes it on his pad.] That makes it horribly official.',
         ],
       },
       {
-        when: '!again core !yielded word:twoOClock',
+        when: '!again core !yielded word:twoOClock !conceded',
         text: [
           'HR at two. So the room’s already booked.',
           'Two o’clock, HR. [He writes it down.] That makes it horribly official.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded !conceded',
         text: [
-          'HR, yes. I’m hardly going to forget.',
-          'I’ve got the HR meeting. I’m just not ready to need it.',
+          'HR, yes. I’ll be there, much as I don’t want to be.',
+          'I’ll turn up for HR. I’m just not ready to need it.',
         ],
       },
       {
-        when: 'core !yielded !again now:severancePay word:twoOClock',
+        when: 'core !yielded !again now:severancePay word:twoOClock !conceded',
         text: [
           'Eight weeks’ pay and HR at two. So it’s all arranged.',
-          '[He writes.] Eight weeks. Two o’clock. Six years, in four words.',
+          '[He writes.] Eight weeks’ pay. HR, two o’clock. It doesn’t take up much of the page.',
         ],
       },
       {
-        when: 'yielded now:severancePay word:twoOClock',
+        when: 'yielded now:severancePay word:twoOClock !conceded',
         emotion: 'resigned',
         text: [
           'Eight weeks’ pay will help. And I’ll be at HR for two.',
@@ -729,14 +961,79 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'yielded',
+        when: 'yielded !conceded',
         emotion: 'resigned',
         text: ['I’ll see HR. I won’t keep them waiting.', 'HR, yes. I’ll be there.'],
       },
       {
-        when: 'yielded word:twoOClock',
+        when: 'yielded word:twoOClock !conceded',
         emotion: 'resigned',
-        text: ['Two o’clock with HR. I’ll be there.', 'HR at two. I’ve never been late for a meeting yet.'],
+        text: ['Two o’clock with HR. I’ll be there.', 'HR at two. I’ll be on time for it.'],
+      },
+      {
+        when: 'core disclosed !yielded|conceded !again now:severancePay word:twoOClock',
+        text: 'Eight weeks’ pay, and HR at two. At least I’ll have some facts to take home.',
+      },
+      {
+        when: 'core disclosed !conceded !again now:severancePay now:helpTellFamily word:twoOClock',
+        text: 'Eight weeks, and HR at two. And I would like help with what I say to her.',
+        next: 'none',
+      },
+      {
+        when: 'core offended !yielded',
+        emotion: 'angry',
+        text: 'I’ll see HR. I’ve a few things to tell them myself.',
+      },
+      {
+        when: 'again offended',
+        emotion: 'angry',
+        text: [
+          'I’ll be at HR, don’t you worry. I can find my own way.',
+          'HR. Yes. They’ll be hearing about this meeting.',
+        ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: 'I’ll happily see HR, as long as it’s about my staying.',
+      },
+      {
+        when: 'again conceded',
+        emotion: 'hopeful',
+        text: 'If I’m seeing HR, I’ll tell them you’re giving me a chance.',
+      },
+      {
+        when: 'core !yielded|conceded|offended !again afterPushback no word:twoOClock !now:severancePay',
+        text: 'That’s a no, then. And HR at two, with the room already booked.',
+      },
+      {
+        when: 'core !yielded|conceded|offended !again afterPushback no word:twoOClock now:severancePay',
+        text: 'So it’s no. Eight weeks’ pay and HR at two, and that’s my lot.',
+      },
+      {
+        when: 'yielded afterPushback no word:twoOClock !now:severancePay',
+        emotion: 'resigned',
+        text: 'I thought not. HR at two, then.',
+      },
+      {
+        when: 'yielded afterPushback no word:twoOClock now:severancePay',
+        emotion: 'resigned',
+        text: 'I thought not. Eight weeks’ pay, then, and HR at two.',
+      },
+      {
+        when: 'yielded now:familyWillStand word:twoOClock !now:severancePay',
+        emotion: 'resigned',
+        text: 'I hope you’re right about her. I’ll see HR at two.',
+      },
+      {
+        when: 'yielded now:familyWillStand word:twoOClock now:severancePay',
+        emotion: 'resigned',
+        text: 'I hope you’re right about her. The eight weeks will help, and I’ll see HR at two.',
+      },
+      {
+        when: 'yielded now:severancePay !word:twoOClock',
+        emotion: 'resigned',
+        text: 'Eight weeks’ pay, and I see HR. Right.',
       },
     ],
   },
@@ -767,9 +1064,9 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['I promise I’ll think about it', 'Did I say that?'],
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded !everConceded',
         text: [
-          'So there’s no opening. I’d already started spending it.',
+          'So there’s no opening. I’d already started counting on it.',
           'I heard a chance in there. I suppose I wanted to.',
         ],
       },
@@ -799,9 +1096,9 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded core',
         text: [
-          'Laptop, pass, desk. You’re on to the housekeeping and I’m still on the headline.',
+          'Packing up already. You’re on to the housekeeping and I’m still on the headline.',
           'You’ll get everything back. I’m just not ready to start packing.',
         ],
       },
@@ -810,45 +1107,45 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: [
           'I’ll clear the desk and hand everything in before I go.',
-          'Laptop and pass will be with HR. The mug’s mine.',
+          'I’ll pack up, and leave the firm’s things with HR. The mug’s mine.',
         ],
+      },
+      { when: '!core !yielded', emotion: 'anxious', text: 'That’s what you say to somebody who’s leaving.' },
+      {
+        when: 'core offended !yielded',
+        emotion: 'angry',
+        text: 'You’ll get your desk and your kit back. I’m not a thief.',
       },
     ],
   },
   handOverClients: {
     kind: 'request',
     emotion: 'defensive',
-    patterns: ['handover|hand_over|reassign|take_over client|account|hartwell|note|deal'],
+    patterns: ['handover_note|list_of|brief_me client|account|hartwell|note|deal'],
     examples: [
       'Please don’t contact the clients',
-      'I’ll take over your accounts',
-      'We’ll reassign your customers',
       'I need handover notes',
-      'Someone else will pick up Hartwell',
-      'I’ll write to your clients tomorrow',
-      'The team will look after the accounts',
-      'Leave the clients to me',
       'Send me a list of open deals',
-      'We’ll handle the handover',
-      'Don’t worry about tomorrow’s calls',
-      'Your accounts will be covered',
       'Pass your contacts to me',
-      'We will inform the customers',
+      'Brief me on your live accounts before you go',
+      'Write down where each client stands',
+      'Forward me the Hartwell emails',
+      'Leave me your notes',
     ],
     lines: [
       {
         when: '!yielded',
         text: [
-          'My clients, with somebody else. Some of them have only ever dealt with me.',
-          'I built those accounts. It’s hard to hear them being passed along.',
+          'You’ll have what you need on the clients. It’s hard to think of handing them over.',
+          'It’s all in my notes. I built those accounts, you know.',
         ],
       },
       {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'The accounts are yours. My notes are all up to date.',
-          'I’ll leave the clients to you. Look after them.',
+          'I’ll leave you a list of where every account stands. They’re yours after that.',
+          'You’ll have my notes before I go. It’s all up to date.',
         ],
       },
     ],
@@ -876,7 +1173,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!core', emotion: 'guarded', text: 'I’m listening. Properly.' },
       {
-        when: 'core !yielded',
+        when: 'core !yielded !conceded',
         text: [
           'I’ve spent my working life not taking no for an answer. It doesn’t switch off.',
           'I’m trying. If I stop talking, it’s real.',
@@ -890,6 +1187,11 @@ export const statements: Record<string, IntentScript> = {
           'All right. I accept it. The job’s gone, and I’ll stop haggling.',
           'No more offers. I’m leaving, and I understand that.',
         ],
+      },
+      {
+        when: 'core offended !yielded',
+        emotion: 'angry',
+        text: 'I hear you perfectly well. I don’t have to like it.',
       },
     ],
   },
@@ -915,21 +1217,40 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded !conceded',
         text: [
           'A reference would help. I’d rather not need one, but it would.',
           'I’ll take the reference. Put in that the clients liked me.',
         ],
       },
       {
-        when: 'yielded',
+        when: 'yielded !conceded',
         emotion: 'warm',
         text: [
-          'A reference from you would mean something. Thank you.',
+          'A reference would mean something. Thank you.',
           'I’ll put your name down as a referee, then. I appreciate it.',
         ],
       },
-      { when: 'again', text: 'The reference, yes. I’ll hold you to that.' },
+      { when: 'again !conceded', text: 'The reference, yes. I’ll hold you to that.' },
+      {
+        when: 'core !conceded now:jobSearch !again',
+        text: 'A reference and a hand with the search. I’d be glad of both.',
+      },
+      {
+        when: 'yielded now:jobSearch !again',
+        emotion: 'warm',
+        text: 'A reference and some help looking. I’ll take both, thank you.',
+      },
+      {
+        when: 'offended',
+        emotion: 'guarded',
+        text: 'I’ll take the reference. I’d like to read it before it goes out.',
+      },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: 'Kind of you, but I’m hoping I won’t need a reference now.',
+      },
     ],
   },
   jobSearch: {
@@ -954,21 +1275,26 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded !conceded',
         text: [
           'I haven’t job-hunted in six years. I’d need the help, if it comes to it.',
           'That’s decent of you. It’s just that I had a job I liked this morning.',
         ],
       },
       {
-        when: 'yielded',
+        when: 'yielded !conceded',
         emotion: 'warm',
         text: [
           'I’ll take any lead going. My CV’s six years out of date.',
-          'Yes, please. A warm introduction beats a cold call.',
+          'I’d be glad of help with the search. I’m out of practice.',
         ],
       },
-      { when: 'again', text: 'Help with the hunt, yes. I won’t be too proud.' },
+      { when: 'again !conceded', text: 'Help with the hunt, yes. I won’t be too proud.' },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: 'Thanks, but I’d rather put my energy into keeping this job.',
+      },
     ],
   },
   helpTellFamily: {
@@ -995,12 +1321,13 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: 'disclosed',
+        when: 'disclosed !word:eightWeeks',
         text: [
           'I’d like that. Thirty years of pitches, and I can’t find an opening line for my own wife.',
-          'Yes. If I had the first sentence, I think I could manage the rest.',
+          'Please. If I had the first sentence, I think I could manage the rest.',
           'That would help. I get as far as ‘Claire, sit down’, and stop.',
         ],
+        next: 'none',
       },
       {
         when: '!disclosed',
@@ -1009,6 +1336,17 @@ export const statements: Record<string, IntentScript> = {
           'I might need that. It’s a longer story at home than you’d think.',
           'Kind of you. I wouldn’t know where to start it.',
         ],
+      },
+      {
+        when: 'disclosed again !word:eightWeeks',
+        text: [
+          'All right. ‘Claire, I’ve lost my job, and there’s more I should have told you.’ That’s as far as I get.',
+          'Thank you. Between us we might get it into plain English.',
+        ],
+      },
+      {
+        when: 'disclosed said:suggestWords !word:eightWeeks',
+        text: 'I’d like to run through it once. It might stop my voice going.',
       },
     ],
   },
@@ -1023,7 +1361,6 @@ export const statements: Record<string, IntentScript> = {
       'You should be honest with them',
       'Just tell them the truth',
       'Don’t put it off',
-      'Start with the facts and the pay',
       'Talk to your wife first',
       'She deserves to know',
       'Come clean about the plan too',
@@ -1036,34 +1373,53 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: 'disclosed !yielded',
+        when: 'disclosed !yielded !now:suggestWords !conceded',
         text: [
           'I know I have to tell her. It’s the three months of ‘fine’ I can’t explain.',
           'Straight out with it, I know. It sounds so easy in this room.',
         ],
       },
       {
-        when: 'disclosed yielded',
+        when: 'disclosed yielded !now:suggestWords',
         emotion: 'resigned',
         text: [
           'I’ll tell Claire tonight. All of it, the plan included.',
-          'Claire first, then the kids. No sales pitch.',
+          'The truth, then. Claire first, then the kids, and no sales pitch.',
         ],
       },
       {
-        when: '!disclosed',
+        when: '!disclosed !now:suggestWords',
         emotion: 'guarded',
         text: [
           'Talking to them isn’t as simple as you’d think.',
-          'Yes. Well. There’s some ground to make up there.',
+          'I know I’ll have to talk to her. There’s some ground to make up there.',
         ],
+      },
+      {
+        when: 'disclosed !yielded|conceded afterPushback holds !now:suggestWords',
+        text: [
+          'I suppose stalling would only make it worse. She has to hear the truth.',
+          'So it’s the plain truth, and no cushion. I know you’re right.',
+        ],
+      },
+      {
+        when: 'disclosed yielded again !now:suggestWords',
+        emotion: 'resigned',
+        text: 'I will. She’ll have all of it tonight.',
+      },
+      {
+        when: 'disclosed conceded',
+        text: 'I’ll tell her about the plan. It’s easier, now there’s some hope to go with it.',
       },
     ],
   },
   accompany: {
     kind: 'offer',
     emotion: 'thoughtful',
-    patterns: ['walk|come|go|sit|be_there with_you hr|meeting|there|down|over|2 #speaker'],
+    patterns: [
+      'walk|come|go|sit|be_there with_you hr|meeting|there|down|over|2 #speaker',
+      'accompany|sit_in !#negated',
+    ],
     examples: [
       'I can come with you to HR',
       'I’ll walk you over',
@@ -1072,13 +1428,9 @@ export const statements: Record<string, IntentScript> = {
       'You don’t have to go in alone',
       'I can sit in if you want',
       'I’ll come and get you beforehand',
-      'We can go down together',
       'I’ll take you there myself',
-      'You can bring someone along',
-      'Want company for that?',
       'I can accompany you',
       'I’ll stay with you through the paperwork',
-      'Shall I join you?',
     ],
     lines: [
       {
@@ -1127,8 +1479,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core !yielded',
         text: [
-          'In a bit, maybe. If I stop now I’ll come apart.',
-          'Thanks. Some water and five minutes, once we’re through.',
+          'Thanks. In a bit, maybe. If I stop now I’ll come apart.',
+          '[He takes a breath.] Thanks. I’ll be all right in a second.',
         ],
       },
       {
@@ -1136,7 +1488,7 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: [
           'Thanks. I’ll sit here a few minutes and get my face straight.',
-          'A glass of water and a shut door. That’d do me.',
+          'Thank you. A few quiet minutes would do me good.',
         ],
       },
     ],
@@ -1162,7 +1514,7 @@ export const statements: Record<string, IntentScript> = {
       'You can go home when you want',
     ],
     lines: [
-      'Thanks, but I’ve got the car. I’m in no hurry to get home.',
+      'Thanks. I’ve got the car, and I’m in no hurry to get home.',
       'Kind of you. I’ll drive myself, and take the long way.',
     ],
   },
@@ -1198,8 +1550,8 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'Thanks. I’ll shake a couple of hands and go quietly.',
-          'No fuss, then. Tell the team once I’ve left, and no card.',
+          'Thanks. I’ll get my things, shake a couple of hands and go quietly.',
+          'I appreciate that. I’d like to slip off without any fuss.',
         ],
       },
     ],
@@ -1230,9 +1582,19 @@ export const statements: Record<string, IntentScript> = {
       'That’s good of you. I may well take you up on it.',
       'Thanks. People say that, but I think you might mean it.',
       {
-        when: 'date',
-        text: ['A word {onDate}, then. I’ll hardly be busy.', 'All right, {date}. My diary’s just cleared.'],
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'Thanks. I might well pick up the phone, once the dust’s settled.',
+          'I’d like that. It’s good to know the line’s open.',
+        ],
       },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: 'Any time you like. I’ll be at my desk, with numbers to show you.',
+      },
+      { when: 'offended', emotion: 'guarded', text: 'I think we’ve said enough to each other.' },
     ],
   },
   paperwork: {
@@ -1256,11 +1618,23 @@ export const statements: Record<string, IntentScript> = {
       'You needn’t remember all this now',
     ],
     lines: [
-      'I’ll want the details on paper. Not much is going in just now.',
-      'Right. I’ll go through the small print when my head’s stopped ringing.',
       {
-        when: 'yielded',
-        text: ['Good. I’ll read it all properly, for once.', 'Thanks. I’ll make a list of what to ask.'],
+        when: '!conceded',
+        text: [
+          'I’ll want the details on paper. Not much is going in just now.',
+          'Right. I’ll go through the small print when my head’s stopped ringing.',
+        ],
+      },
+      {
+        when: 'yielded !conceded',
+        text: [
+          'Right. I’ll go through the details properly, for once.',
+          'Thanks. I’ll make a list of what to ask.',
+        ],
+      },
+      {
+        when: 'after:askPay|after:confirmPay !said:severancePay',
+        text: 'I’ll get the figure from the paperwork, then.',
       },
     ],
   },
@@ -1311,9 +1685,13 @@ export const statements: Record<string, IntentScript> = {
       'You seem really worried',
     ],
     lines: [
-      { when: '!core', emotion: 'anxious', text: 'I’m a bit on edge, yes. It’s the look on your face.' },
       {
-        when: 'core',
+        when: '!core',
+        emotion: 'anxious',
+        text: 'You’re being very careful with me. It’s putting me on edge.',
+      },
+      {
+        when: 'core !conceded !now:noMoreTime|now:dealChangesNothing|now:noAlternative',
         text: [
           'It’s knocked the wind out of me, I won’t pretend otherwise.',
           '[He nods.] My hands have gone cold. Daft, really.',
@@ -1322,11 +1700,31 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed !conceded !now:noMoreTime|now:dealChangesNothing|now:noAlternative',
         text: [
-          'It’s hard, yes. And this is the easier of today’s two conversations.',
+          'It’s hard, yes. And this is the easier of my two conversations today.',
           '[He rubs his eyes.] It is a lot. The job, and then Claire.',
         ],
+      },
+      {
+        when: 'core !disclosed|conceded afterCue',
+        text: [
+          'It is hard. And you don’t know the half of it.',
+          '[He nods.] It’s the thought of this evening that’s doing it.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'It’s a blow. I’ll get my breath back eventually.',
+          'It’s not a day I’ll forget. Thanks for seeing that.',
+        ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'relieved',
+        text: 'It gave me a fright, I’ll admit. I’m better now there’s a chance.',
       },
     ],
   },
@@ -1360,7 +1758,7 @@ export const statements: Record<string, IntentScript> = {
         text: 'Good of you to say. It sounds a bit like a leaving speech, mind.',
       },
       {
-        when: 'core !yielded',
+        when: 'core !yielded !conceded',
         text: [
           'I gave it all I had. I’m glad somebody noticed.',
           'That’s good to hear. It’d be better with a job attached.',
@@ -1371,9 +1769,14 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         emotion: 'warm',
         text: [
-          'Thank you. They were good years, most of them.',
+          'Thank you. It’s been a good six years, most of it.',
           'That means something. I’ll take it with me.',
         ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'warm',
+        text: 'Thank you. There’s plenty more where that came from, you’ll see.',
       },
     ],
   },
@@ -1425,14 +1828,14 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded !now:adviseHonesty|now:suggestWords|now:helpTellFamily core !holds',
         text: [
-          'I do want it. I’ve never wanted a yes so badly.',
+          'I’ve never wanted a yes so badly.',
           'Well, I have to ask. I’d never forgive myself otherwise.',
         ],
       },
       {
-        when: 'yielded',
+        when: 'yielded !now:adviseHonesty|now:suggestWords|now:helpTellFamily !holds',
         emotion: 'resigned',
         text: 'I had to try. You’d have thought less of me if I hadn’t.',
       },
@@ -1473,9 +1876,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         emotion: 'guarded',
+        next: 'none',
         text: [
           'It’s been a long three months. Longer than you know.',
-          'You’re nearer the mark than I’d like.',
+          'You’re nearer the mark than I’d like. [He turns his wedding ring.]',
         ],
       },
     ],
@@ -1545,7 +1949,7 @@ export const statements: Record<string, IntentScript> = {
         text: 'People generally say that just before something unpleasant.',
       },
       {
-        when: 'core !yielded',
+        when: 'core !yielded !conceded',
         text: [
           'I know you mean that. It’s hard to tell where the job stops and I start.',
           'Thanks. It feels fairly personal from this chair.',
@@ -1558,6 +1962,11 @@ export const statements: Record<string, IntentScript> = {
           'Thank you. I might believe that in a week or two.',
           'I know there’s no malice in it. No hard feelings.',
         ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'warm',
+        text: 'I never took it personally. I’ll make you glad you stuck by me.',
       },
     ],
   },
@@ -1594,6 +2003,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: '!disclosed', emotion: 'guarded', text: 'Well. I’ve not said the half of it.' },
+      { when: 'disclosed again', text: 'It’s easier out than in, I’ll say that.' },
     ],
   },
   familyWillStand: {
@@ -1621,9 +2031,9 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: 'disclosed',
+        when: 'disclosed !now:suggestWords',
         text: [
-          'She probably will stand by me. That’s almost the worst of it.',
+          'She’ll probably stand by me. That’s almost the worst of it.',
           'I hope so. Nineteen years, and Claire’s been on my side for every one.',
         ],
       },
@@ -1660,13 +2070,16 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!core',
+        when: '!core !now:badNews|now:declinePitch|now:hintAtExit',
         text: [
-          '[He sits, pad on his knee.] Of course. All very formal today.',
-          '[He pulls up a chair.] No trouble. I moved a call for it.',
+          '[He sits, pad on his knee.] All very formal today.',
+          '[He pulls up a chair.] Right. You’ve got your serious face on.',
         ],
       },
-      { when: 'core', text: '[He shifts in his chair.] I’m here. I’m listening.' },
+      {
+        when: 'core !now:badNews|now:declinePitch|now:hintAtExit',
+        text: '[He shifts in his chair.] I’m here. I’m listening.',
+      },
     ],
   },
   badNews: {
@@ -1736,8 +2149,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!core',
         text: [
-          'The plan, yes. I thought it might be. I’ve been doing some thinking on that myself.',
-          'Ninety days. I counted every one of them.',
+          'The plan, yes. I’ve been doing some thinking on that myself.',
+          'The ninety days, yes. I counted every one of them.',
         ],
       },
       {
@@ -1771,10 +2184,10 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!yielded',
-        text: ['Thank you. So it wasn’t all bad, and you saw that.', 'There, you see. I’m not making it up.'],
+        when: '!yielded !holds !act:hedge',
+        text: ['Thank you. So it wasn’t all bad, and you saw that.', 'I’m glad you’ll grant me that much.'],
       },
-      { when: 'yielded', emotion: 'resigned', text: 'That’s something for the CV, I suppose.' },
+      { when: 'yielded !holds', emotion: 'resigned', text: 'That’s something for the CV, I suppose.' },
     ],
   },
   futureHope: {
@@ -1799,7 +2212,7 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded core !conceded',
         text: [
           'Maybe. It’s hard to see the next job from this chair.',
           'I’d like to believe that. They’re not queuing up for men of fifty-one.',
@@ -1813,6 +2226,8 @@ export const statements: Record<string, IntentScript> = {
           'We’ll see. I’ve sold harder products than me.',
         ],
       },
+      { when: '!core', emotion: 'anxious', text: 'You’re talking as though my future’s somewhere else.' },
+      { when: 'conceded', emotion: 'hopeful', text: 'It’ll come right. I’ll see to it.' },
     ],
   },
   hardForMe: {
@@ -1836,19 +2251,23 @@ export const statements: Record<string, IntentScript> = {
       'I was hoping it would work out',
     ],
     lines: [
+      { when: '!core', emotion: 'anxious', text: 'You do look uncomfortable. Now I’m worried.' },
       {
-        when: '!core',
-        emotion: 'anxious',
-        text: 'You do look as if you’ve had a bad night. Now I’m worried.',
-      },
-      {
-        when: 'core !yielded',
+        when: 'core !yielded !conceded',
         text: [
           'I don’t suppose you’re enjoying it. You’ll still have a desk tomorrow, though.',
           'I believe you. I’d swap chairs, all the same.',
         ],
       },
       { when: 'yielded', emotion: 'resigned', text: 'I know it gave you no pleasure. I could see that.' },
+      {
+        when: 'conceded',
+        emotion: 'warm',
+        text: [
+          'I could see you didn’t want to do it. That’s why I asked.',
+          'I know it puts you in an awkward spot. I’ll make it worth your while.',
+        ],
+      },
     ],
   },
   confidential: {
@@ -1908,11 +2327,407 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'No. One more story is the last thing I need. I’ve told enough of them.',
+          'One more story is the last thing I need, I suppose. I’ve told enough of them.',
           'You’re right. It’d only be something else to own up to.',
         ],
       },
       { when: '!disclosed', text: 'No dressing it up. Understood.' },
+    ],
+  },
+  unspecifiedPay: {
+    kind: 'remark',
+    emotion: 'thoughtful',
+    patterns: ['package|payout|severance|some_money !@eightWeeks !#question'],
+    examples: [
+      'You will receive a severance package',
+      'You won’t leave with nothing',
+      'There’s a payout to tide you over',
+      'That money should give you breathing space',
+      'There will be some money',
+      'You’ll be looked after financially',
+      'You’ll get what you’re owed',
+      'There’s some kind of package',
+    ],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'anxious',
+        text: 'That sounds like a pay-off. I don’t like where this is going.',
+      },
+      {
+        when: 'core !conceded !said:severancePay',
+        next: 'confirmPay',
+        text: 'So there’s some money. That’s something.',
+      },
+      {
+        when: 'core !conceded said:severancePay !now:severancePay',
+        text: [
+          'The money buys me a bit of time. I do see that.',
+          'It’ll keep the wolf off for a while, at least.',
+        ],
+      },
+    ],
+  },
+  coverClients: {
+    kind: 'remark',
+    emotion: 'hurt',
+    patterns: ['reassign|take_over|pick_up|cover|handle client|account|hartwell|call !#question !#past'],
+    examples: [
+      'I’ll take over your accounts',
+      'We’ll reassign your customers',
+      'Someone else will pick up Hartwell',
+      'I’ll write to your clients tomorrow',
+      'Leave the clients to me',
+      'Don’t worry about tomorrow’s calls',
+      'Your calls will be reassigned',
+      'We will inform the customers',
+    ],
+    lines: [
+      {
+        when: 'core !yielded|conceded',
+        text: [
+          'My clients, with somebody else. Some of them have only ever dealt with me.',
+          'It’s hard to hear my accounts being passed along.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: [
+          'I’ll leave the clients with you, then. Look after them.',
+          'As long as the accounts are in good hands.',
+        ],
+      },
+    ],
+  },
+  suggestWords: {
+    kind: 'offer',
+    emotion: 'thoughtful',
+    patterns: ['start_with|begin_with|lead_with|open_with|you_could_say !#question'],
+    expectedWhen: 'disclosed',
+    examples: [
+      'Start with ‘Claire, I lost my job today’',
+      'Just say you should have told her sooner',
+      'Tell her you kept quiet because you didn’t want to scare her',
+      'You could say you were ashamed',
+      'Lead with the facts, then the pay',
+      'Say it the way you just said it to me',
+      'I’d begin with the plan, then today',
+      'Open with ‘I have something to tell you’',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          '[He writes it down.] I could say that to her. It’s plainer than anything I’d come up with.',
+          '[He tries it under his breath.] That’s true, at least. I think I could get that out.',
+          'Simple, and no patter. Claire would want it that way.',
+        ],
+      },
+      {
+        when: '!disclosed',
+        emotion: 'guarded',
+        text: 'That’s a start. I’d have to go a fair way further back, though.',
+      },
+    ],
+  },
+  holdHoliday: {
+    kind: 'remark',
+    emotion: 'anxious',
+    patterns: ['holiday|book hold_off|wait|on_hold|postpone !#question !hr'],
+    expectedWhen: 'played:cuePhone|said:probeHome',
+    examples: [
+      'Tell her not to book anything yet',
+      'I’d hold off on the holiday',
+      'The holiday can wait',
+      'Maybe don’t book it just now',
+      'You might want to put the trip on hold',
+      'Don’t worry about the holiday today',
+    ],
+    lines: [
+      {
+        when: '!conceded !disclosed',
+        text: [
+          'The holiday will have to wait. It’s telling her why that I can’t face.',
+          'If I say don’t book, she’ll ask what’s wrong.',
+        ],
+      },
+      {
+        when: '!conceded disclosed',
+        text: 'No holiday this year. I’ll have to stop her before she pays the deposit.',
+      },
+    ],
+  },
+  answerLater: {
+    kind: 'remark',
+    emotion: 'withdrawn',
+    patterns: [],
+    expectedWhen: 'played:cuePhone',
+    examples: [
+      'You don’t have to answer her now',
+      'You can call her back later',
+      'Leave the phone for a minute',
+      'She can wait a moment',
+      'Put your phone away',
+      'You can ring her after this',
+      'Reply when you’re ready',
+      'Deal with that later',
+    ],
+    lines: [
+      { when: '!disclosed', text: '[He pockets the phone.] Later, yes. I wouldn’t know what to say to her.' },
+      { when: 'disclosed', text: 'I’ll not do it by phone. She should have it face to face.' },
+    ],
+  },
+  hintAtExit: {
+    kind: 'remark',
+    emotion: 'anxious',
+    patterns: ['right_fit|other_options|different_direction|not_working_out|some_changes !#question'],
+    expectedWhen: '!core',
+    examples: [
+      'It may not be the right fit',
+      'It might be time to think about other options',
+      'Things aren’t really working out',
+      'We’re thinking about making some changes',
+      'We may be going in a different direction',
+      'Perhaps you’d be happier somewhere else',
+      'There have been conversations about your future',
+      'It’s more of a transition',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'That sounds like a polite way of saying something much worse.',
+          'I’ve softened enough bad news to know the wrapping when I see it.',
+          'That could mean a new patch or it could mean the door.',
+        ],
+      },
+      {
+        when: 'core !yielded|conceded',
+        emotion: 'hurt',
+        text: 'However you wrap it, it’s my job we’re talking about.',
+      },
+    ],
+  },
+  mixedResults: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: ['mixed_picture|mixed_bag|ups_and_downs|some_concerns !#question'],
+    expectedWhen: '!core',
+    examples: [
+      'It’s a bit of a mixed picture',
+      'Things haven’t been ideal',
+      'It’s not looking brilliant',
+      'There are some concerns',
+      'It hasn’t gone quite as we hoped',
+      'There have been ups and downs',
+      'It could have gone better',
+      'There are one or two question marks',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'Not a clean sheet, I know. I’d hoped the good bits would count.',
+          'It’s not been my best run, I’ll grant you.',
+        ],
+      },
+      { when: 'core !yielded', text: 'It’s not been good enough, I know that.' },
+    ],
+  },
+  declinePitch: {
+    kind: 'remark',
+    emotion: 'anxious',
+    patterns: [],
+    expectedWhen: '!core',
+    examples: [
+      'You won’t need the pipeline',
+      'Put the ideas to one side',
+      'This isn’t about next quarter',
+      'Before you go into your ideas, let me stop you',
+      'Let’s park the pipeline',
+      'We won’t be discussing next quarter',
+      'No need to show me',
+      'I don’t want to go through your ideas',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: [
+          '[He closes his pad.] No pitch, then. That’s not a good sign.',
+          'So it’s not about next quarter. I don’t like the sound of that.',
+        ],
+      },
+      {
+        when: 'core !conceded',
+        emotion: 'hurt',
+        text: '[He pushes his notes aside.] So much for next quarter.',
+      },
+    ],
+  },
+  praiseIdeas: {
+    kind: 'remark',
+    emotion: 'hopeful',
+    patterns: [],
+    expectedWhen: '!core',
+    examples: [
+      'It’s great that you’ve got ideas',
+      'I love the enthusiasm',
+      'Thanks for bringing the pipeline',
+      'I appreciate the preparation',
+      'Good that you’re thinking ahead',
+      'That’s a really positive attitude',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: 'I’ve put a few evenings into it. You don’t look as pleased as you sound, mind.',
+      },
+    ],
+  },
+  noPromises: {
+    kind: 'remark',
+    emotion: 'hopeful',
+    patterns: ['no_promises|no_guarantees|hopes_up', '~promise|guarantee !#question !#past'],
+    expectedWhen: 'conceded',
+    examples: [
+      'I can’t promise anything',
+      'No guarantees',
+      'Don’t get your hopes up',
+      'They might still say no',
+      'I’d have to check with HR first',
+      'I’d rather wait until I’ve spoken to them',
+      'Let’s not get ahead of ourselves',
+      'It may not make any difference',
+    ],
+    lines: [
+      {
+        when: 'conceded',
+        text: [
+          'No promises, understood. A maybe’s more than I had five minutes ago.',
+          'One step at a time, of course. I’ve closed on less.',
+          'I’ll not count my chickens. It isn’t a no, that’s the main thing.',
+        ],
+      },
+      { when: 'core !yielded|conceded !holds', text: 'That’s not quite a no, to my ear.' },
+    ],
+  },
+  thanksForGrace: {
+    kind: 'remark',
+    emotion: 'resigned',
+    patterns: [],
+    expectedWhen: 'yielded',
+    examples: [
+      'Thank you for taking it so well',
+      'You’ve handled this with real dignity',
+      'Thanks for being so decent about it',
+      'Thanks for understanding',
+      'You’ve been very professional',
+      'I appreciate you accepting it',
+      'Thanks for hearing me out',
+    ],
+    lines: [
+      {
+        when: 'yielded',
+        text: [
+          'I made you work for it first. But there’s no sense leaving badly.',
+          'Well. I’d like to go out with some manners.',
+        ],
+      },
+      { when: 'core !yielded|conceded', emotion: 'hurt', text: 'I’m not taking it as well as I look.' },
+      { when: 'conceded', emotion: 'relieved', text: 'You gave me a hearing. The thanks go the other way.' },
+    ],
+  },
+  encourageTelling: {
+    kind: 'remark',
+    emotion: 'thoughtful',
+    patterns: [],
+    expectedWhen: 'disclosed yielded',
+    examples: [
+      'That’s the right thing to do',
+      'I think that’s the right call',
+      'I’m glad you’re going to tell her',
+      'You can do this',
+      'That’s a good way to start',
+      'That sounds like a good plan',
+      'That’s exactly how to say it',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'I hope so. I’ll feel better once she knows, I expect.',
+          'It’s three months late, but it’s a start.',
+        ],
+      },
+      { when: '!disclosed', text: 'I hope so. We’ll see how the evening goes.' },
+    ],
+  },
+  escortOut: {
+    kind: 'remark',
+    emotion: 'hurt',
+    patterns: ['escort !#negated'],
+    examples: [
+      'Security will escort you out',
+      'Someone will walk you to the door',
+      'You’ll be escorted from the building',
+      'You need to be off the premises by three',
+      'You’ll be supervised while you pack',
+      'It’s standard to be seen out',
+    ],
+    lines: [
+      {
+        when: 'core',
+        text: [
+          'I can find the door on my own. I’ve been using it for six years.',
+          'There’ll be no scene. You needn’t have me watched.',
+        ],
+      },
+    ],
+  },
+  confirmTerms: {
+    kind: 'remark',
+    emotion: 'resigned',
+    patterns: [],
+    expectedWhen: 'concluded',
+    examples: [
+      'Yes, that’s everything',
+      'That’s all correct',
+      'You’ve got it right',
+      'That’s it exactly',
+      'Yes, that’s about the size of it',
+      'That sums it up',
+    ],
+    lines: [
+      {
+        when: 'concluded !conceded',
+        text: [
+          'Then I’ve got it all. I’ll go and get myself straight.',
+          'Right. Nothing left to haggle over, then.',
+        ],
+      },
+    ],
+  },
+  allowComplaint: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: [],
+    expectedWhen: 'everOffended',
+    examples: [
+      'You’re free to appeal',
+      'Go ahead and complain',
+      'You can raise it with HR',
+      'Tell HR whatever you like',
+      'That’s your right',
+      'File a grievance if you want',
+      'Take it up with my boss',
+    ],
+    lines: [
+      {
+        when: '!yielded',
+        text: ['I will take it up with them, then.', 'Then I’ll be putting it in writing.'],
+      },
+      { when: 'yielded', emotion: 'resigned', text: 'I’ll see how I feel about that once I’ve slept.' },
     ],
   },
 };
