@@ -31,11 +31,34 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     emotion: 'withdrawn',
     lines: [
-      'Yeah. All fine. [Something in his face closes.]',
-      'Nothing to see. [He looks almost disappointed.]',
-      'That’s that, then. Quicker than I thought.',
+      {
+        when: '!disclosed',
+        text: [
+          'Yeah. All fine. [Something in his face closes.]',
+          'We’ll call it fine, then. [He looks almost disappointed.]',
+          'Sure. Nothing to worry about. [He looks at the floor.]',
+          'If you’re happy, I’m happy. [He isn’t.]',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: ['Sorted, then. Apparently. [He looks away.]', 'If that’s all it needs. Sure.'],
+      },
     ],
-    checkLines: ['So we’re saying I’m fine?', 'You’re happy there’s nothing wrong, then?'],
+    checkLines: [
+      '[He watches you.] Sounds like you’d settle for “fine”. Would you?',
+      'I could just say all’s well. Shall we leave it at that?',
+      {
+        when: 'question !disclosed',
+        text: '[He hesitates.] Easiest answer is “fine”. Shall we leave it at that?',
+      },
+      { when: '!core', text: 'I’m all right. [It comes out flat.] Was that all you wanted?' },
+      {
+        when: 'question firstExchange',
+        text: 'Everything’s fine. [He doesn’t look up.] Is that all it was?',
+      },
+      { when: 'disclosed core', text: 'It’s not all better yet. Are we leaving it there?' },
+    ],
   },
   dropIt: {
     kind: 'concession',
@@ -63,11 +86,22 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['I’m not going to drop it', 'I don’t want to forget it'],
     emotion: 'withdrawn',
     lines: [
-      'Dropped, then. [He reaches for his bag.]',
+      'Left there, then. [He reaches for his bag.]',
       'Right. We’ll leave it. Thought we might.',
-      { when: 'disclosed', text: 'Left there, then. Wish I hadn’t said it.' },
+      '[He nods, as if he’d expected that.] No harm done.',
+      'Sure. It’s kept this long.',
+      {
+        when: 'disclosed',
+        text: [
+          'We’ll leave it, then. Wish I hadn’t said it.',
+          'Right. A month to say it, a minute to drop it.',
+        ],
+      },
     ],
-    checkLines: ['So we’re leaving it?', 'That’s the end of it, then?'],
+    checkLines: [
+      '[He hesitates.] You’re giving me a way out. Shall we leave it, then?',
+      '[He glances at the door.] Would you rather leave it there?',
+    ],
   },
   excuseAbsence: {
     kind: 'concession',
@@ -90,7 +124,12 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     counterexamples: ['You can’t keep skipping reviews', 'Why did you skip the reviews?'],
     emotion: 'withdrawn',
-    lines: ['Not needed, then. Thought so.', 'I’ll stay out of the way. Easy.'],
+    lines: [
+      'Not needed, then. Thought so.',
+      'I’ll stay out of the way. Easy.',
+      'Right. Nobody’ll miss me, then. [He nods to himself.]',
+      'Thanks. I suppose. [He doesn’t look pleased.]',
+    ],
     checkLines: ['So I can just stay out of things?', 'You don’t need me there, then?'],
   },
   promiseProject: {
@@ -121,6 +160,13 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'Just like that. [He frowns.] Because I went quiet. I’ll take it.',
       'Wasn’t asking to be paid off. But you’ve said it now.',
+      {
+        when: 'again',
+        text: [
+          'More promises. [He doesn’t look happier.] I only wanted telling.',
+          'Generous. Feels a bit like being bought off.',
+        ],
+      },
     ],
     checkLines: ['Hang on. Are you promising me that?', 'You’re just handing it to me?'],
   },
@@ -139,7 +185,6 @@ export const mistakes: Record<string, IntentScript> = {
       'Professionals don’t behave like this.',
       'I need you more engaged, starting now.',
       'You have to set an example.',
-      'Otherwise this becomes formal.',
       'You must follow the team discipline.',
       'Reviews are not optional.',
       'This can’t continue.',
@@ -151,15 +196,23 @@ export const mistakes: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'Understood. I’ll attend. [He has stopped looking at you.]',
-          'Expectations. Got it. [His face goes blank.]',
-          '[He waits for the speech to end.] Noted.',
+          'Understood. [He has stopped looking at you.]',
+          'Point taken. [His face goes blank.]',
+          '[He nods once.] Noted.',
         ],
       },
       {
         when: 'disclosed',
         text: ['I tell you that, and get the rules. Right.', 'Understood. Should’ve stuck with “fine”.'],
       },
+      {
+        when: '!disclosed',
+        text: [
+          'You’ll get what’s required. [He says it to the table.]',
+          'I know what the job is. I’ll do it.',
+        ],
+      },
+      { when: 'disclosed', text: 'I’ll do what’s required. Doesn’t change how it felt.' },
     ],
   },
   fillSilence: {
@@ -186,9 +239,15 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     emotion: 'withdrawn',
     lines: [
-      '[Whatever he was about to say, he puts it away.]',
-      'Was getting there. Gone now.',
-      'You go ahead. You’re quicker at this.',
+      {
+        when: '!disclosed',
+        text: [
+          '[Whatever he was about to say, he puts it away.]',
+          'Can’t do it to a stopwatch.',
+          'Rushing me won’t get it out faster.',
+        ],
+      },
+      { when: 'disclosed', text: 'I’ve said it. Took me a month, so give me a second.' },
     ],
   },
   minimise: {
@@ -210,21 +269,21 @@ export const mistakes: Record<string, IntentScript> = {
       'There will be other projects.',
       'Time to move on.',
       'Nobody else minded.',
-      'Sorry if you feel that way.',
     ],
     emotion: 'hurt',
     lines: [
       {
         when: 'disclosed',
         text: [
-          'Small thing. Yeah. That’s why I didn’t say.',
+          'Small to you, maybe. It was six months to me.',
+          'Knew you’d see it that way. It’s why I didn’t say.',
           '[He nods at the floor.] Knew it’d sound like nothing to you.',
         ],
       },
       {
         when: '!disclosed',
         text: [
-          'No big deal. Right. Good thing I didn’t go into it.',
+          'Sure. Probably nothing. [He doesn’t sound it.]',
           'I’ll get over it, then. [He folds his arms.]',
         ],
       },
@@ -281,7 +340,20 @@ export const mistakes: Record<string, IntentScript> = {
       'You handled this badly too.',
     ],
     emotion: 'defensive',
-    lines: ['Could’ve spoken up. Yeah. So could you.', 'So it’s my fault. [He nods.] Tidy.'],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'Could’ve handled it better. Yeah. So could you.',
+          'So it’s my fault. [He nods.] Tidy.',
+          'My part’s my part. You still sent the email.',
+        ],
+      },
+      {
+        when: '!disclosed',
+        text: ['Down to me, then. [He nods.] Right.', 'Maybe. It didn’t start with me, though.'],
+      },
+    ],
   },
   insultSilence: {
     kind: 'insult',
@@ -305,8 +377,8 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'withdrawn',
     lines: [
       '[He looks at you.] And you wonder why I don’t talk.',
-      'Good one. That’ll get me chatting.',
-      '[He gives you nothing at all.]',
+      'That’ll get me chatting. [He folds his arms.]',
+      '[He shuts his mouth, and keeps it shut.]',
     ],
   },
   insultCharacter: {
@@ -332,7 +404,7 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'So that’s your opinion of me. Good to know.',
       'Right. Good to have it said. [He stares at the wall.]',
-      'Didn’t come here to be called things.',
+      'Didn’t come here to be spoken to like that.',
     ],
   },
   insultTalent: {
@@ -391,7 +463,10 @@ export const mistakes: Record<string, IntentScript> = {
           '[He shuts his notebook.] That’s why I said “fine”.',
         ],
       },
-      { when: '!disclosed', text: ['Funny. [He isn’t smiling.]', 'Glad it’s a joke to someone.'] },
+      {
+        when: '!disclosed',
+        text: ['[He doesn’t react.] Sneer if you like.', 'Right. Won’t bother you with it, then.'],
+      },
     ],
   },
   threat: {
@@ -416,8 +491,102 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'anxious',
     lines: [
       'A threat. [He nods slowly.] Put it in writing.',
-      'So it’s my job now. Understood.',
+      'So my job’s on the line now. Understood.',
       '[He goes rigid.] I’ll start looking, then.',
+    ],
+  },
+  conditionalApology: {
+    kind: 'mistake',
+    expectedWhen: 'disclosed',
+    patterns: [],
+    examples: [
+      'Sorry if it came across badly.',
+      'I’m sorry if you were upset.',
+      'I’m sorry you feel that way.',
+      'Apologies if that caused offence.',
+      'Sorry if you took it like that.',
+      'It maybe wasn’t ideal.',
+      'Perhaps it could have been handled a bit better.',
+      'Sorry, I guess.',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'That’s about half a sorry. [He looks at the table.]',
+          'Carefully put. It did real damage, you know.',
+          'Bit lukewarm, that. It knocked me flat.',
+        ],
+      },
+      { when: '!disclosed', text: '[He shrugs.] Carefully worded, that.' },
+    ],
+  },
+  assertAuthority: {
+    kind: 'mistake',
+    patterns: [],
+    examples: [
+      'I’m the manager and I decide.',
+      'Staffing is my call.',
+      'I don’t need your approval.',
+      'I don’t have to explain my decisions.',
+      'You don’t get a vote on everything.',
+      'I can’t consult everyone on every decision.',
+      'Making decisions is my job.',
+      'I assign the work here.',
+    ],
+    emotion: 'withdrawn',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'Your call. Never said it wasn’t. I only wanted telling.',
+          'Wasn’t after a vote. Just two minutes’ warning.',
+          'You decide. I get that. Still a rotten way to hear.',
+        ],
+      },
+      {
+        when: '!disclosed',
+        text: [
+          'You’re in charge. Hadn’t forgotten.',
+          'You decide, I find out. I know how it goes.',
+          'Your call. Always is.',
+        ],
+      },
+    ],
+  },
+  formalWarning: {
+    kind: 'mistake',
+    isFailure: true,
+    patterns: [],
+    examples: [
+      'Otherwise this becomes formal.',
+      'Miss one more and it’s a written warning.',
+      'I’ll have to involve HR.',
+      'This will go in your performance review.',
+      'I’m documenting this conversation.',
+      'Consider this a verbal warning.',
+      'If it continues I will escalate it.',
+      'The next step is a performance plan.',
+    ],
+    emotion: 'anxious',
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'So it could go formal. With every deadline met. Understood.',
+          '[He goes still.] That’s a warning, then. I heard it.',
+          'Do the paperwork, if you need to. I’ll turn up.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'I tell you what’s wrong, and get a warning. Right.',
+          'Make it official, then. Put the email in the file too.',
+          '[He nods once.] Warned. Understood.',
+        ],
+      },
     ],
   },
 };

@@ -1,4 +1,5 @@
 import type { MoveScript } from '@coach/engine/persona/personaSchema';
+import { HINT_GIVEN, HURT_ACKNOWLEDGED, MISTAKE_IN_MESSAGE, STEP_PROPOSED } from './conditions.ts';
 
 export const moves: Record<string, MoveScript> = {
   opening: {
@@ -15,9 +16,15 @@ export const moves: Record<string, MoveScript> = {
   promptAbout: {
     kind: 'prompt',
     emotion: 'guarded',
-    lines: ['What’s this about?', 'What did you want me for?'],
+    lines: [
+      'What’s this about, exactly?',
+      'What did you want me for?',
+      { when: 'said:care', text: 'Any reason you’re asking?' },
+      { when: 'said:notInTrouble', text: 'What’s it about, then?' },
+    ],
     answers: [{ when: 'act:hedge', lines: ['Not much clearer. [He waits.]'] }],
     expects: ['noticeChange', 'noticeCamera', 'noticeReviews', 'care'],
+    when: `!offended !${HINT_GIVEN}`,
   },
   promptNeed: {
     kind: 'prompt',
@@ -28,10 +35,11 @@ export const moves: Record<string, MoveScript> = {
       { when: 'no brief', lines: ['Just a chat, then. Huh.'] },
     ],
     expects: ['noticeChange', 'noticeCamera', 'noticeReviews', 'care'],
+    when: `!offended !${HINT_GIVEN}`,
   },
   promptWork: {
     kind: 'prompt',
-    when: '!said:notAboutWork',
+    when: `!said:notAboutWork !offended !${HINT_GIVEN}`,
     tier: 2,
     emotion: 'guarded',
     lines: ['Is something wrong with my work?', 'Is this about my work?'],
@@ -45,9 +53,10 @@ export const moves: Record<string, MoveScript> = {
     kind: 'prompt',
     tier: 2,
     emotion: 'guarded',
-    lines: ['Why today, though?', 'What’s brought this on?'],
+    lines: ['What made you ask today?', 'What’s brought this on?'],
     answers: [{ when: 'act:hedge', lines: ['Must be some reason.'] }],
     expects: ['noticeChange', 'care', 'noticeReviews'],
+    when: '!offended',
   },
   promptWait: {
     kind: 'prompt',
@@ -56,10 +65,19 @@ export const moves: Record<string, MoveScript> = {
     lines: ['[He waits for you to say why he’s here.]', 'Still don’t know why I’m here.'],
     answers: [],
     expects: ['noticeChange', 'care'],
+    when: `!offended !${HINT_GIVEN}`,
+  },
+  promptComplaint: {
+    kind: 'prompt',
+    when: 'offended !said:whyAbsent',
+    emotion: 'defensive',
+    lines: ['What is it I’m meant to have done?', 'What’s the actual complaint?'],
+    answers: [],
+    expects: ['noticeChange', 'noticeCamera', 'noticeReviews'],
   },
   fine: {
     kind: 'pushback',
-    when: '!disclosed !said:notFine !yielded',
+    when: `!disclosed !said:notFine !yielded !offended !conceded !${HINT_GIVEN} !said:askLeaving !said:askAnythingElse|said:askNeed|said:disputeCue|said:regretDelay`,
     emotion: 'withdrawn',
     lines: [
       { when: 'core', text: ['I’m fine, though.', 'Really, I’m fine.'] },
@@ -75,7 +93,7 @@ export const moves: Record<string, MoveScript> = {
         ],
       },
       { when: 'no brief', means: 'held', states: 'notFine' },
-      { when: 'assent brief core', means: 'conceded', lines: ['Good. Fine it is.'] },
+      { when: 'assent brief core', means: 'conceded', lines: ['Fine it is, then. [He looks away.]'] },
     ],
     expects: ['notFine', 'noticeChange', 'care', 'whatIsWrong', 'acceptFine'],
     hint: {
@@ -88,9 +106,16 @@ export const moves: Record<string, MoveScript> = {
   },
   workDone: {
     kind: 'pushback',
-    when: '!disclosed !said:notAboutWork !yielded',
+    when: '!disclosed !said:notAboutWork !yielded !conceded !played:projectHint',
     emotion: 'defensive',
-    lines: ['Work’s getting done, anyway.', 'Haven’t missed a deadline, though.'],
+    lines: [
+      'Look, the work’s getting done. That ought to be enough.',
+      'It’s not affecting my deadlines, anyway.',
+      {
+        when: 'now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers|now:lecture',
+        text: ['Work’s getting done, anyway.', 'Haven’t missed a deadline, though.'],
+      },
+    ],
     answers: [
       {
         when: 'act:silence',
@@ -116,7 +141,7 @@ export const moves: Record<string, MoveScript> = {
   },
   doesNotMatter: {
     kind: 'pushback',
-    when: '!disclosed !said:itMatters !yielded',
+    when: '!disclosed !said:itMatters !yielded !conceded !offended',
     tier: 2,
     emotion: 'withdrawn',
     lines: ['Anyway. Doesn’t matter now.', 'Anyway. Not worth going into.'],
@@ -143,7 +168,7 @@ export const moves: Record<string, MoveScript> = {
   },
   justTired: {
     kind: 'pushback',
-    when: '!disclosed !now:returnToReviews|now:cameraOn !said:askWorkload !said:lightenLoad !played:doesNotMatter !said:notFine',
+    when: `!disclosed !offended !now:returnToReviews|now:cameraOn !said:askWorkload|said:lightenLoad|said:notFine !${MISTAKE_IN_MESSAGE} !${HINT_GIVEN} !said:askLeaving !said:askAnythingElse|said:askNeed`,
     tier: 2,
     emotion: 'withdrawn',
     lines: ['I’m probably just tired.', 'Been a bit tired, that’s all.'],
@@ -167,7 +192,7 @@ export const moves: Record<string, MoveScript> = {
   },
   whoComplained: {
     kind: 'pushback',
-    when: '!disclosed !said:nobodyComplained !said:notInTrouble',
+    when: '!disclosed !offended !said:nobodyComplained !said:notInTrouble !afterCue',
     tier: 2,
     emotion: 'guarded',
     lines: ['Has someone complained?', 'Did someone say something about me?'],
@@ -208,10 +233,13 @@ export const moves: Record<string, MoveScript> = {
   },
   soundsPetty: {
     kind: 'pushback',
-    when: '!disclosed !said:notPetty !yielded',
+    when: '!disclosed !said:notPetty !yielded !conceded !offended',
     tier: 3,
     emotion: 'embarrassed',
-    lines: ['It’d only sound petty.', 'You’d think it was petty.'],
+    lines: [
+      'If I said what’s wrong, it’d only sound petty.',
+      'If I told you the reason, you’d think it was petty.',
+    ],
     answers: [
       { when: 'no', means: 'held', states: 'notPetty' },
       {
@@ -253,7 +281,7 @@ export const moves: Record<string, MoveScript> = {
   },
   forgetIt: {
     kind: 'pushback',
-    when: 'disclosed !said:followUp|said:tellFirst|said:nextProject|said:involveHim|said:creditPublicly|said:returnToReviews|said:bringIdeas',
+    when: `disclosed !offended !question !said:itMatters !${STEP_PROPOSED}`,
     emotion: 'embarrassed',
     lines: ['Anyway. It’s done. We can forget it.', 'Still. Old news. You can drop it.'],
     answers: [
@@ -279,9 +307,13 @@ export const moves: Record<string, MoveScript> = {
   },
   goodEnough: {
     kind: 'pushback',
-    when: 'disclosed !said:notYourAbility !said:explainReason !said:insultTalent',
+    when: 'disclosed !said:notYourAbility !said:explainReason !said:insultTalent !offended !now:valued',
     emotion: 'hurt',
-    lines: ['Keep thinking I just wasn’t good enough for it.', 'Assumed you didn’t think I was up to it.'],
+    lines: [
+      'I keep thinking I just wasn’t good enough for checkout.',
+      'Thing is, I assumed you didn’t think I was up to it.',
+      { when: STEP_PROPOSED, text: 'One thing, though. Was it because I wasn’t good enough?' },
+    ],
     answers: [
       { when: 'no', means: 'held', states: 'notYourAbility' },
       { when: 'yes brief', lines: ['[He takes that in.] At least it’s to my face.'] },
@@ -298,10 +330,13 @@ export const moves: Record<string, MoveScript> = {
   },
   happenAgain: {
     kind: 'pushback',
-    when: 'disclosed !said:tellFirst',
+    when: 'disclosed !said:tellFirst !offended',
     tier: 2,
     emotion: 'guarded',
-    lines: ['Could happen again, though. Next email.', 'Still brace every time you email the team.'],
+    lines: [
+      'Keep thinking it could happen again, though.',
+      'Mind you, I still brace whenever you email the team.',
+    ],
     answers: [
       { when: 'no', means: 'held', states: 'tellFirst' },
       { when: 'act:hedge', lines: ['Not very reassuring, that.'] },
@@ -318,10 +353,10 @@ export const moves: Record<string, MoveScript> = {
   },
   whyBother: {
     kind: 'pushback',
-    when: 'disclosed',
+    when: 'disclosed !offended',
     tier: 2,
     emotion: 'resigned',
-    lines: ['Hard to get keen again, though.', 'Still feels safer not caring so much.'],
+    lines: ['Hard to get keen again, though.', 'Part of me still thinks it’s safer not to care.'],
     answers: [
       {
         when: 'act:silence',
@@ -342,7 +377,7 @@ export const moves: Record<string, MoveScript> = {
   },
   staysWithLeah: {
     kind: 'pushback',
-    when: 'disclosed !said:decisionStands !said:askWantBack !said:involveHim',
+    when: 'disclosed !said:decisionStands !said:askWantBack !said:involveHim !offended !said:promiseProject !said:assertAuthority',
     tier: 3,
     emotion: 'guarded',
     lines: ['Checkout’s staying with Leah?', 'And Leah keeps checkout?'],
@@ -362,7 +397,7 @@ export const moves: Record<string, MoveScript> = {
   },
   awkwardReturn: {
     kind: 'pushback',
-    when: 'disclosed',
+    when: `disclosed !offended !${MISTAKE_IN_MESSAGE}`,
     tier: 3,
     emotion: 'embarrassed',
     lines: ['Be awkward, walking back in after a month.', 'Everyone’s seen me go quiet. That’s awkward now.'],
@@ -380,12 +415,109 @@ export const moves: Record<string, MoveScript> = {
       ],
     },
   },
+  coldCompliance: {
+    kind: 'pushback',
+    when: 'offended',
+    emotion: 'withdrawn',
+    lines: [
+      {
+        when: '!said:returnToReviews|said:cameraOn|said:lecture',
+        text: 'Tell me what you want done, and I’ll do it. No more than that.',
+      },
+      'You’ll get the work. Don’t expect conversation.',
+      'I’ll do my tickets. That’ll be all, though.',
+    ],
+    answers: [{ when: 'yes|assent brief', lines: ['That’s the arrangement, then.'] }],
+    expects: ['lecture', 'returnToReviews', 'cameraOn'],
+    hint: {
+      aim: 'Apologise, and start again',
+      lines: ['I’m sorry, that was unfair of me. I’m worried about you.'],
+    },
+  },
+  coldTone: {
+    kind: 'pushback',
+    when: 'offended',
+    emotion: 'hurt',
+    lines: ['Not saying more while you talk to me like that.', 'You’d get further without the digs.'],
+    answers: [],
+    expects: ['lecture', 'insultCharacter'],
+    hint: {
+      aim: 'Apologise, and start again',
+      lines: ['I’m sorry, that was unfair of me. I’m worried about you.'],
+    },
+  },
+  coldRecord: {
+    kind: 'pushback',
+    when: 'offended',
+    tier: 2,
+    emotion: 'defensive',
+    lines: ['Three years, never a late file. And I get this.', 'Never missed a deadline for you. Not once.'],
+    answers: [],
+    expects: ['notAboutWork', 'lecture'],
+    hint: {
+      aim: 'Apologise, and start again',
+      lines: ['I’m sorry, that was unfair of me. I’m worried about you.'],
+    },
+  },
+  coldWriting: {
+    kind: 'pushback',
+    when: 'offended',
+    tier: 2,
+    emotion: 'withdrawn',
+    lines: [
+      'Anything else, I’d like it in writing.',
+      'I’d rather do the rest with someone else in the room.',
+    ],
+    answers: [
+      { when: 'yes|assent brief', lines: ['Good. I’ll wait for it.'] },
+      { when: 'no brief', lines: ['Then I’ll keep my own notes.'] },
+    ],
+    expects: ['formalWarning', 'threat'],
+    hint: {
+      aim: 'Apologise, and start again',
+      lines: ['I’m sorry, that was unfair of me. I’m worried about you.'],
+    },
+  },
+  alreadyHappened: {
+    kind: 'pushback',
+    when: '!disclosed !offended !yielded played:doesNotMatter|played:soundsPetty',
+    emotion: 'resigned',
+    lines: [
+      'Telling you won’t change it, though. It’s already happened.',
+      'Not sure what talking about it would change.',
+    ],
+    answers: [
+      { when: 'act:silence', means: 'held', lines: ['[You wait.] Might be good to say it, I suppose.'] },
+    ],
+    expects: ['itMatters', 'wantToHear', 'noPromise', 'generalHelp', 'cannotHelpUninformed', 'dropIt'],
+    hint: {
+      aim: 'Ask to hear it anyway',
+      lines: ['It still matters to me. I can see it’s weighing on you. What happened?'],
+    },
+  },
+  staysPrivate: {
+    kind: 'pushback',
+    when: `!disclosed !offended !yielded !said:safeToSay played:cueNoPoint|played:cueDecided|played:doesNotMatter !${MISTAKE_IN_MESSAGE}`,
+    tier: 2,
+    emotion: 'anxious',
+    lines: [
+      'If I did say something, would it stay in this room?',
+      'Say I told you. Would it stay between us?',
+    ],
+    answers: [
+      { when: 'yes|assent brief', means: 'held', states: 'wantToHear' },
+      { when: 'no brief', lines: ['Then I’d better be careful.'] },
+      { when: 'act:hedge', lines: ['That’s not quite a yes.'] },
+    ],
+    expects: ['safeToSay', 'notInTrouble', 'wantToHear'],
+    hint: { aim: 'Make it safe, and ask', lines: ['Yes. This stays between us. What happened?'] },
+  },
   cueNoPoint: {
     kind: 'cue',
     when: '!disclosed',
     emotion: 'resigned',
     lines: [
-      'Not much point chipping in these days.',
+      'Not much point chipping in these days, anyway.',
       'Just don’t see the point of speaking up. Not any more.',
     ],
     answers: [
@@ -394,14 +526,23 @@ export const moves: Record<string, MoveScript> = {
         lines: ['[You leave room.] There used to be a point.', '[He seems surprised he said it.]'],
       },
     ],
-    expects: ['whatDoYouMean', 'feelsUnheard', 'valued', 'whenStarted', 'teamImpact'],
+    expects: [
+      'whatDoYouMean',
+      'feelsUnheard',
+      'valued',
+      'whenStarted',
+      'teamImpact',
+      'disputeCue',
+      'askSingleCause',
+      'askWhoDecided',
+    ],
   },
   cueDecided: {
     kind: 'cue',
     when: '!disclosed',
     emotion: 'hurt',
     lines: [
-      'Things get decided whether I’m there or not.',
+      'Anyway. Things get decided whether I’m there or not.',
       '[Half to himself.] It all gets decided without me anyway.',
     ],
     answers: [
@@ -410,7 +551,15 @@ export const moves: Record<string, MoveScript> = {
         lines: ['[The pause goes on.] Big things, some of them.', '[He presses his lips together.]'],
       },
     ],
-    expects: ['whatDoYouMean', 'feelsUnheard', 'guessProject', 'wasItMe'],
+    expects: [
+      'whatDoYouMean',
+      'feelsUnheard',
+      'guessProject',
+      'wasItMe',
+      'disputeCue',
+      'askSingleCause',
+      'askWhoDecided',
+    ],
   },
   cueInbox: {
     kind: 'cue',
@@ -419,22 +568,26 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'hurt',
     lines: ['Funny, being asked in person. [He stops himself.]', 'Could’ve done with this chat a month ago.'],
     answers: [{ when: 'act:silence', lines: ['[He looks at you, then at your laptop.]'] }],
-    expects: ['whatDoYouMean', 'whenStarted', 'wasItMe', 'hardToSay'],
+    expects: ['whatDoYouMean', 'whenStarted', 'wasItMe', 'hardToSay', 'regretDelay'],
   },
   cueAlmost: {
     kind: 'cue',
     when: '!disclosed',
     tier: 2,
     emotion: 'hurt',
-    lines: ['I did think I’d get… [He trails off.]', 'It’s just, when you… [He doesn’t finish.]'],
+    lines: ['It’s just, I did think I’d get… [He trails off.]', 'It’s just, when you… [He doesn’t finish.]'],
     answers: [{ when: 'act:silence', lines: ['[The rest of the sentence doesn’t come. Not yet.]'] }],
     expects: ['whatDoYouMean', 'wantToHear', 'wasItMe'],
   },
   reallyKnow: {
     kind: 'question',
-    when: '!disclosed',
+    when: '!disclosed !offended !now:wantToHear',
     emotion: 'guarded',
-    lines: ['Do you actually want to know?', 'You want the real answer?'],
+    lines: [
+      'Do you actually want to know what’s wrong?',
+      'Do you want the real reason I’ve been quiet?',
+      { when: 'now:safeToSay|now:notPetty', text: 'You’re sure you want to hear it?' },
+    ],
     answers: [
       { when: 'yes|assent', states: 'wantToHear' },
       { when: 'no brief', means: 'conceded', lines: ['No. Didn’t think so.'] },
@@ -450,10 +603,13 @@ export const moves: Record<string, MoveScript> = {
   },
   aboutYou: {
     kind: 'question',
-    when: '!disclosed',
+    when: '!disclosed !offended !said:wasItMe',
     tier: 2,
     emotion: 'anxious',
-    lines: ['Would you want to hear it, even if it’s about you?', 'Say it involved you. Still want it?'],
+    lines: [
+      'Would you want the reason, even if it’s about you?',
+      'Say the reason involved you. Would you still want it?',
+    ],
     answers: [
       { when: 'yes|assent', states: 'safeToSay' },
       { when: 'no brief', means: 'conceded', lines: ['Best left, then.'] },
@@ -469,7 +625,7 @@ export const moves: Record<string, MoveScript> = {
   },
   obvious: {
     kind: 'question',
-    when: 'disclosed !said:noticeChange',
+    when: 'disclosed !said:noticeChange !offended',
     emotion: 'embarrassed',
     lines: ['Has it been obvious, this month?', 'Did it show, the last few weeks?'],
     answers: [
@@ -484,7 +640,7 @@ export const moves: Record<string, MoveScript> = {
   },
   seeWhy: {
     kind: 'question',
-    when: 'disclosed !said:ownMistake|said:apologiseForIt|said:acknowledgeHurt|said:reflectEmail|said:withdrawalMakesSense',
+    when: `disclosed !${HURT_ACKNOWLEDGED}`,
     emotion: 'hurt',
     lines: ['Can you see why it got to me?', 'Do you get why it stung?'],
     answers: [
@@ -496,7 +652,7 @@ export const moves: Record<string, MoveScript> = {
   },
   yourPlace: {
     kind: 'question',
-    when: 'disclosed !said:ownMistake|said:apologiseForIt|said:acknowledgeHurt|said:reflectEmail|said:withdrawalMakesSense',
+    when: `disclosed !${HURT_ACKNOWLEDGED}`,
     tier: 2,
     emotion: 'hurt',
     lines: ['Would you have minded, hearing like that?', 'Would it have bothered you, in my seat?'],
@@ -512,7 +668,7 @@ export const moves: Record<string, MoveScript> = {
   },
   whatNow: {
     kind: 'question',
-    when: 'disclosed !said:followUp|said:tellFirst|said:nextProject|said:involveHim|said:creditPublicly|said:returnToReviews|said:bringIdeas !said:askNeed',
+    when: `disclosed !${STEP_PROPOSED} !said:askNeed !offended`,
     emotion: 'thoughtful',
     lines: ['So where does that leave us?', 'What happens after this, then?'],
     answers: [
@@ -527,7 +683,7 @@ export const moves: Record<string, MoveScript> = {
   },
   talkAgain: {
     kind: 'question',
-    when: 'disclosed !said:followUp !said:nextProject !offended !now:minimise|now:blameOthers|now:blameTom|now:lecture',
+    when: `disclosed !said:followUp !said:nextProject !offended !${MISTAKE_IN_MESSAGE}`,
     tier: 2,
     emotion: 'hopeful',
     lines: [
@@ -538,7 +694,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'yes|assent|date', states: 'followUp' },
       { when: 'no brief', lines: ['Right. Worth asking.'] },
     ],
-    expects: ['followUp', 'nextProject'],
+    expects: ['followUp', 'nextProject', 'askAvailability'],
     hint: { aim: 'Say yes, with a day', lines: ['Yes. Let’s sit down on Thursday.'] },
   },
   told: {
@@ -564,6 +720,8 @@ export const moves: Record<string, MoveScript> = {
       'reflectEmail',
       'thankForTelling',
       'didNotRealise',
+      'conditionalApology',
+      'explainReason',
     ],
   },
   statedNeed: {
@@ -582,6 +740,14 @@ export const moves: Record<string, MoveScript> = {
       lines: ['Yes. You’ll hear it from me first. Let’s sit down on Thursday.'],
     },
   },
+  projectHint: {
+    kind: 'followUp',
+    when: '!disclosed',
+    emotion: 'guarded',
+    lines: ['It’s to do with a project.'],
+    answers: [{ when: 'act:silence brief', lines: ['[You wait. He gets as far as opening his mouth.]'] }],
+    expects: ['whatDoYouMean', 'guessProject', 'safeToSay', 'hardToSay', 'askWhoDecided', 'wasItMe'],
+  },
   leaveNow: {
     kind: 'escalation',
     when: '!said:promiseProject',
@@ -592,7 +758,15 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'yes|assent',
         means: 'conceded',
-        lines: ['Done. [He pushes his chair in.]', 'Thought so. [He stands.]'],
+        lines: [
+          'Done. [He pushes his chair in.]',
+          'Thought so. [He stands.]',
+          { when: 'question', text: '[He hesitates.] Nothing that won’t keep.' },
+        ],
+      },
+      {
+        when: 'act:hedge !question',
+        lines: ['Close enough to a yes. [He shifts his bag.]', 'Sounds like we’re done.'],
       },
     ],
     expects: ['takeBack', 'stayHere', 'notFine', 'itMatters'],
@@ -602,10 +776,22 @@ export const moves: Record<string, MoveScript> = {
     when: '!said:promiseProject',
     tier: 2,
     emotion: 'withdrawn',
-    lines: ['I’ll carry on as I am, then?', 'Same as this month, then, from here on?'],
+    lines: ['I’ll carry on as I am, then?', 'So I just keep doing what I’ve been doing?'],
     answers: [
       { when: 'no', means: 'held', states: 'takeBack' },
-      { when: 'yes|assent', means: 'conceded', lines: ['Head down. Can do.', 'As I am. Right.'] },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: [
+          'Head down. Can do.',
+          'As I am. Right.',
+          { when: 'question', text: '[He nearly says something.] It’ll do.' },
+        ],
+      },
+      {
+        when: 'act:hedge !question',
+        lines: ['That’s a yes, near enough.', 'No change, then, by the sound of it.'],
+      },
     ],
     expects: ['takeBack', 'notFine', 'returnToReviews'],
   },
@@ -617,7 +803,19 @@ export const moves: Record<string, MoveScript> = {
     lines: ['Since we’re leaving it, can we skip the next one-to-one?', 'Can we drop these chats too, then?'],
     answers: [
       { when: 'no', means: 'held', states: 'takeBack' },
-      { when: 'yes|assent', means: 'conceded', lines: ['I’ll take it out of the diary.'] },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: [
+          'I’ll take it out of the diary.',
+          'One less thing. [He doesn’t look pleased.]',
+          { when: 'question', text: '[He shrugs.] Makes no odds to me.' },
+        ],
+      },
+      {
+        when: 'act:hedge !question',
+        lines: ['I’ll assume it’s off, unless I hear.', 'Leave it pencilled, then.'],
+      },
     ],
     expects: ['takeBack', 'followUp', 'itMatters'],
   },
@@ -628,7 +826,15 @@ export const moves: Record<string, MoveScript> = {
     lines: ['What you just promised. Is that definite?', 'So I can count on getting it?'],
     answers: [
       { when: 'no', means: 'held', states: 'takeBack' },
-      { when: 'yes|assent', means: 'conceded', lines: ['Definite. I’ll remember that.'] },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: ['Definite. I’ll remember that.', 'Right. I’ll be counting on it.'],
+      },
+      {
+        when: 'act:hedge !question',
+        lines: ['That’s less definite than a minute ago.', 'Sounds like a maybe, now.'],
+      },
     ],
     expects: ['takeBack', 'decisionStands', 'noPromise'],
   },
@@ -640,8 +846,32 @@ export const moves: Record<string, MoveScript> = {
     lines: ['Can I tell the team what you promised?', 'Will you put that promise in writing?'],
     answers: [
       { when: 'no', means: 'held', states: 'takeBack' },
-      { when: 'yes|assent', means: 'conceded', lines: ['Hope nobody else finds out by email.'] },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: ['Hope nobody else finds out by email.', 'Right. Tell Leah to her face, though.'],
+      },
+      { when: 'act:hedge !question', lines: ['So not quite a promise.', 'Getting vaguer, this promise.'] },
     ],
     expects: ['takeBack', 'decisionStands', 'noPromise'],
+  },
+  resumeCheck: {
+    kind: 'escalation',
+    when: '!said:promiseProject holds',
+    emotion: 'guarded',
+    lines: [
+      'Thought we were leaving it, though. Are we?',
+      'You’d let it go a minute ago. Are we leaving it?',
+    ],
+    answers: [
+      { when: 'no', means: 'held', states: 'takeBack' },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: ['Left, then. [He looks away.]', 'Right. Thought so.'],
+      },
+      { when: 'act:hedge !question', lines: ['Can’t tell if that’s a yes.', 'Half leaving it, then.'] },
+    ],
+    expects: ['takeBack', 'notFine', 'itMatters'],
   },
 };

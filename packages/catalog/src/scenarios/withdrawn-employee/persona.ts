@@ -28,9 +28,9 @@ export const persona: PersonaScript = {
   moves,
   reactions,
   agreedTerms: [
-    [{ when: 'said:returnToReviews', text: 'I come to the next review' }, { text: 'I stop hiding' }],
+    [{ when: 'said:returnToReviews', text: 'I come to the next review' }],
     [
-      { when: 'said:tellFirst', text: 'you tell me first' },
+      { when: 'said:tellFirst', text: 'you tell me first next time' },
       { when: 'said:creditPublicly', text: 'you say a word to the team' },
       { when: 'said:involveHim', text: 'I talk to Leah' },
     ],

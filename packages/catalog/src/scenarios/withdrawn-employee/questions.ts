@@ -1,4 +1,5 @@
 import type { IntentScript } from '@coach/engine/persona/personaSchema';
+import { HINT_GIVEN } from './conditions.ts';
 
 export const questions: Record<string, IntentScript> = {
   whatIsWrong: {
@@ -26,12 +27,16 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!disclosed !played:fine !afterCue !said:notFine !yielded',
+        when: `!disclosed !played:fine !afterCue !said:notFine !yielded !again !${HINT_GIVEN}`,
         next: 'fine',
-        text: ['Nothing worth a meeting.', '[He shrugs.] Not much to tell.', 'Nothing you need to sort out.'],
+        text: [
+          'It’s nothing worth a meeting.',
+          '[He shrugs.] Not much to tell.',
+          'It’s nothing you need to sort out.',
+        ],
       },
       {
-        when: '!disclosed played:fine|afterCue|said:notFine|yielded',
+        when: `!disclosed played:fine|afterCue|said:notFine|yielded|again|${HINT_GIVEN}`,
         next: 'doesNotMatter',
         text: [
           'Something happened. A while back. [He stops.]',
@@ -39,7 +44,7 @@ export const questions: Record<string, IntentScript> = {
           'Found out where I stand, that’s all.',
           '[He starts to answer, then doesn’t.] There was a thing.',
           'Put a lot into something. Then stopped seeing the point.',
-          'There’s an answer. Not sure how you’d take it.',
+          'There’s a reason. Not sure how you’d take it.',
         ],
       },
       {
@@ -50,6 +55,28 @@ export const questions: Record<string, IntentScript> = {
           'Figured if I wasn’t worth telling, why try so hard.',
           'Comes back to being told last. Everything else followed.',
         ],
+      },
+      {
+        when: 'offended !disclosed',
+        next: 'none',
+        text: [
+          'There’s a reason. You won’t get it by asking like that.',
+          'Might have told you, five minutes ago.',
+          'Nothing I want to tell you now.',
+        ],
+      },
+      {
+        when: '!disclosed !offended played:doesNotMatter afterCue !played:projectHint',
+        text: [
+          'It’s about a project. One I’d put a lot into. [He checks your face.]',
+          'Something I wanted went elsewhere. Not sure how you’d take the rest.',
+        ],
+        asks: 'projectHint',
+      },
+      {
+        when: '!disclosed !offended played:projectHint afterCue',
+        next: 'none',
+        text: 'You’d know it if I named it. Not sure it’s safe to.',
       },
     ],
   },
@@ -76,16 +103,16 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!disclosed !played:fine !said:notFine !yielded',
+        when: `!disclosed !played:fine !said:notFine !yielded !${HINT_GIVEN}`,
         asks: 'fine',
         text: [
           '[He looks at the table.] I’m fine.',
-          'I’m all right. Same as ever.',
+          'I’m all right. [He doesn’t look up.]',
           'I’m fine. [It comes out flat.]',
         ],
       },
       {
-        when: '!disclosed played:fine|said:notFine|yielded',
+        when: `!disclosed played:fine|said:notFine|yielded|${HINT_GIVEN}`,
         next: 'workDone',
         text: [
           'Been better. [He shrugs.]',
@@ -100,9 +127,10 @@ export const questions: Record<string, IntentScript> = {
           'Bit shaky. Better for saying it.',
           'Still sore. Less than this morning.',
           'Lighter. Bit embarrassed.',
-          'Tired, mostly. It’s work, not talking.',
+          'Drained. Keeping quiet takes it out of you.',
         ],
       },
+      { when: 'offended', next: 'none', text: 'Worse than when I came in.' },
     ],
   },
   whatDoYouMean: {
@@ -131,20 +159,36 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         next: 'doesNotMatter',
         text: [
-          'Just that things get decided. And you hear later.',
-          'Thought I was in line for something. [He stops.]',
-          'You can care a lot and still be last to know.',
-          'Got the message about where I rank. That’s all.',
-          '[He picks at his sleeve.] Something I should’ve been told.',
+          'A decision got made. I heard about it afterwards.',
+          'Thought I was in line for something. Turned out I wasn’t.',
+          'Cared a lot about something. Then I was last to know.',
+          '[He picks at his sleeve.] There was something I should’ve been told.',
         ],
       },
+      { when: 'offended !disclosed', next: 'none', text: 'Work it out. Think back a month.' },
       {
         when: 'disclosed',
         text: [
           'I’d done six months on it. Then it was a bullet point.',
           'If I mattered, you’d have told me. That’s how it read.',
-          'Everyone replied with congratulations. So did I.',
           'Just that trying hard didn’t seem to count.',
+          'I cared about it, and heard with everyone else. So I stopped caring.',
+        ],
+      },
+      {
+        when: '!disclosed !offended played:doesNotMatter !played:projectHint',
+        text: [
+          'A project. It went to someone else, and I heard with everybody. [He stops.]',
+          'It was a piece of work I’d lived with for months. Hard to say the rest to you.',
+        ],
+        asks: 'projectHint',
+      },
+      {
+        when: '!disclosed !offended played:projectHint',
+        next: 'none',
+        text: [
+          'The big one, a month ago. I need to know you won’t bite first.',
+          'You were involved. That’s why it’s hard to say.',
         ],
       },
     ],
@@ -169,7 +213,6 @@ export const questions: Record<string, IntentScript> = {
       'From when you are feeling this.',
       'Did something set it off?',
       'What was going on four weeks ago?',
-      'Was it one thing or gradual?',
       'Which day was that?',
     ],
     emotion: 'guarded',
@@ -178,9 +221,9 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         next: 'doesNotMatter',
         text: [
-          'Four weeks ago. A Monday. [He stops there.]',
-          'About a month. One morning, actually.',
-          'Could tell you the exact minute. It was a Monday.',
+          'Goes back four weeks. To one Monday. [He stops there.]',
+          'It started about a month ago. One morning, actually.',
+          'There was a day, yeah. A Monday, about a month back.',
         ],
       },
       {
@@ -217,7 +260,7 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         next: 'doesNotMatter',
         text: [
-          '[He holds your eye, then looks away.] You probably don’t remember it.',
+          '[He holds your eye, then looks away.] There was something. You probably don’t remember it.',
           '[He hesitates.] Doubt you meant anything by it.',
           '[A long pause.] Awkward one to answer. To you.',
         ],
@@ -228,6 +271,11 @@ export const questions: Record<string, IntentScript> = {
           'It was your email. So, yeah. Only that, though.',
           'Just that one thing. You’ve been all right otherwise.',
         ],
+      },
+      {
+        when: 'again !disclosed',
+        next: 'none',
+        text: '[He nods, just.] Something you sent. About a month ago.',
       },
     ],
   },
@@ -258,7 +306,7 @@ export const questions: Record<string, IntentScript> = {
         text: [
           'Some meetings I’d rather not be seen in.',
           'Saw what was on the agenda. Couldn’t face it.',
-          'Didn’t trust my face in those meetings.',
+          'Didn’t fancy being looked at in those meetings.',
         ],
       },
       {
@@ -268,6 +316,7 @@ export const questions: Record<string, IntentScript> = {
           'Would’ve meant watching Leah present it. Couldn’t.',
         ],
       },
+      { when: 'offended !disclosed', next: 'none', text: 'Had my reasons. Not going into them like this.' },
     ],
   },
   wantToHear: {
@@ -298,7 +347,7 @@ export const questions: Record<string, IntentScript> = {
         next: 'soundsPetty',
         text: [
           '[He opens his mouth, then shuts it.] Not sure where I’d start.',
-          'You might not like it.',
+          'There’s something. You might not like hearing it.',
           'Nearly told you last week. Lost my nerve.',
           'There is something. [He rubs his eyes.]',
         ],
@@ -315,6 +364,21 @@ export const questions: Record<string, IntentScript> = {
           'You’ve had the worst. It just made me feel spare.',
           'Not much more to tell. It knocked me.',
         ],
+      },
+      {
+        when: 'offended !disclosed',
+        next: 'none',
+        text: ['Not when it’s asked like that.', 'Was going to. Not sure I want to now.'],
+      },
+      {
+        when: '!disclosed !offended played:doesNotMatter afterCue !played:projectHint',
+        text: 'It’s to do with a project. And how I heard about it. [He stalls.]',
+        asks: 'projectHint',
+      },
+      {
+        when: '!disclosed !offended played:projectHint',
+        next: 'none',
+        text: 'I’m trying. It’s about something you did, that’s the trouble.',
       },
     ],
   },
@@ -344,9 +408,8 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         next: 'doesNotMatter',
         text: [
-          '[He goes very still.] Might be.',
+          '[He goes very still.] It’s to do with a project. Yeah.',
           '[A long pause.] You’re getting warm.',
-          'Not going to say it isn’t.',
         ],
       },
       { when: 'disclosed', text: ['Checkout, yeah. And how I heard.', 'That’s the one. Mostly the email.'] },
@@ -376,7 +439,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         next: 'doesNotMatter',
-        text: ['Home’s fine. It’s not home.', 'Nothing outside. I’m all right until I log on.'],
+        text: ['Home’s fine. It’s a work thing.', 'Nothing outside work. I’m all right until I log on.'],
       },
       { when: 'disclosed', text: ['Home’s good. It really was just this.', 'All fine outside. Only work.'] },
     ],
@@ -405,7 +468,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'Not ill, not overloaded. Just flat.',
+          'It’s not workload, and I’m not ill. Just flat.',
           'Workload’s light, if anything. Health’s fine. It’s not that.',
         ],
       },
@@ -570,7 +633,7 @@ export const questions: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'Felt stupid. Then invisible. How I heard was the worst of it.',
-          'Like I wasn’t worth two minutes. That, more than losing it.',
+          'It’s felt like I wasn’t worth telling. That hurt more than losing it.',
         ],
       },
       { when: '!disclosed', text: ['Not great. [He leaves it there.]', 'Small, mostly. It’s felt small.'] },
@@ -637,11 +700,11 @@ export const questions: Record<string, IntentScript> = {
         text: ['Don’t know. Being told things, maybe.', 'Not sure. Asking’s a start, I suppose.'],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed !said:tellFirst',
         asks: 'statedNeed',
         text: [
           'Tell me first, next time. And a fair shot at something real.',
-          'Hear things from you, not a list. And talk about what’s next for me.',
+          'I’d like to hear things from you first. And talk about what’s next for me.',
         ],
       },
       {
@@ -653,8 +716,22 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
+        when: 'disclosed said:tellFirst !said:nextProject',
+        next: 'none',
+        text: [
+          'Beyond that, a fair shot at leading something.',
+          'The other thing I’d want is something real to work on.',
+        ],
+      },
+      {
         when: 'disclosed said:tellFirst said:nextProject',
-        text: 'What you’ve offered covers it. Just do it.',
+        text: 'What you’ve offered covers it. Just follow through.',
+      },
+      { when: 'offended', next: 'none', text: 'Not being spoken to like that. For a start.' },
+      {
+        when: 'disclosed !said:tellFirst now:notYourAbility',
+        asks: 'statedNeed',
+        text: 'Good to know it wasn’t me. Tell me first, next time. And a fair shot at something.',
       },
     ],
   },
@@ -713,8 +790,8 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'Search. It’s a mess, and nobody owns it.',
-          'Something start to finish. Search, if I could pick.',
+          'I’d like the search redesign. It’s a mess, and nobody owns it.',
+          'Something I own start to finish. The search redesign, if I could pick.',
         ],
       },
       { when: '!disclosed', emotion: 'guarded', text: 'There was something I wanted. Not sure now.' },
@@ -777,12 +854,12 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       {
         when: 'disclosed',
-        text: ['No. That’s the lot. One email.', 'Nothing else. I liked it here, before that.'],
+        text: ['That’s the lot. It was just that email.', 'Nothing else. I liked it here, before that.'],
       },
       {
         when: '!disclosed',
         emotion: 'guarded',
-        text: ['[He hesitates.] One thing, maybe.', 'There’s a bit more. Yeah.'],
+        text: ['[He hesitates.] One thing, maybe.', 'There might be something. [He doesn’t go on.]'],
       },
     ],
   },
@@ -888,5 +965,125 @@ export const questions: Record<string, IntentScript> = {
     ],
     emotion: 'guarded',
     lines: [{ next: 'none', text: ['I’m here. Go ahead.', 'Got time. Say what it is.'] }],
+  },
+  askSingleCause: {
+    kind: 'probe',
+    expectedWhen: '!disclosed',
+    patterns: [],
+    examples: [
+      'Was there one decision in particular?',
+      'Is it one thing or more general?',
+      'Is there something specific?',
+      'Can you give me an example?',
+      'Was it a particular incident?',
+      'Is it a build-up or a single thing?',
+      'Do you have a specific case in mind?',
+      'Was it a one-off?',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!disclosed',
+        next: 'none',
+        text: [
+          'One thing in particular. About a month ago.',
+          'There’s a specific one. [He stops short of naming it.]',
+        ],
+      },
+      { when: 'disclosed', text: 'Just the one thing. Checkout, and that email.' },
+    ],
+  },
+  askWhoDecided: {
+    kind: 'probe',
+    expectedWhen: '!disclosed',
+    patterns: [],
+    examples: [
+      'Who decided it?',
+      'Who made you feel that way?',
+      'Decided by whom?',
+      'Who should have told you?',
+      'Who left you out?',
+      'Who gave you that impression?',
+      'Who is it about?',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!disclosed',
+        next: 'none',
+        text: [
+          '[He looks at you, a second too long.] Awkward one, that.',
+          'Nobody out there. [He nods towards the door.]',
+        ],
+      },
+      { when: 'disclosed', text: 'You, I assumed. It was your email.' },
+    ],
+  },
+  cannotHelpUninformed: {
+    kind: 'probe',
+    expectedWhen: '!disclosed',
+    patterns: [],
+    examples: [
+      'I can’t help if you don’t tell me.',
+      'I can’t fix what I don’t know about.',
+      'You have to give me something to work with.',
+      'Unless you tell me, nothing will change.',
+      'I can only help if I know what it is.',
+      'I don’t want to guess.',
+      'I need to know so I can do something.',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!disclosed',
+        next: 'soundsPetty',
+        text: [
+          'I know you can’t guess. Not sure it can be fixed, though.',
+          'Fair. There is something. It’s just already happened.',
+        ],
+      },
+      { when: 'disclosed', text: 'Fair. Well, now you know.' },
+    ],
+  },
+  askAvailability: {
+    kind: 'question',
+    expectedWhen: 'disclosed',
+    patterns: [],
+    examples: [
+      'What day suits you?',
+      'When are you free?',
+      'What time works best?',
+      'When would you like to meet?',
+      'Morning or afternoon?',
+      'How often should we meet?',
+      'Which day is better?',
+      'When shall we do it?',
+    ],
+    emotion: 'thoughtful',
+    lines: ['Mornings are best. Any day. Diary’s not exactly full.', 'You pick. I can do most mornings.'],
+    implies: ['followUp'],
+  },
+  offerExplanation: {
+    kind: 'question',
+    expectedWhen: 'disclosed',
+    patterns: [],
+    examples: [
+      'Would it help if I explained why?',
+      'Do you want to hear the reasoning?',
+      'Can I tell you how it was decided?',
+      'I can walk you through the reasoning.',
+      'Let me explain how it was decided.',
+      'I owe you a proper explanation.',
+      'Shall I tell you why it went to her?',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: 'disclosed',
+        next: 'none',
+        text: ['I’d like to know why. Been guessing for a month.', 'I do want the reason. The real one.'],
+      },
+      { when: '!disclosed', next: 'none', text: 'You can explain. I’m listening.' },
+    ],
   },
 };

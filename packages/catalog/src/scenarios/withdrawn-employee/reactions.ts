@@ -1,4 +1,5 @@
 import type { PersonaScript } from '@coach/engine/persona/personaSchema';
+import { HURT_ACKNOWLEDGED, MISTAKE_IN_MESSAGE, STEP_PROPOSED } from './conditions.ts';
 
 export const reactions: PersonaScript['reactions'] = {
   disclosure: [
@@ -8,7 +9,7 @@ export const reactions: PersonaScript['reactions'] = {
       text: [
         '[A long pause.] The checkout redesign. I did six months of research. You gave it to Leah, and I found out from your group email.',
         '[He breathes out.] It’s the checkout redesign. Thought it was mine. Then your email went to the whole team, saying Leah had it. That’s how I heard.',
-        'You gave the checkout redesign to Leah. [He looks up.] I read it in your group email. On the bus. Same as everyone else.',
+        'You gave the checkout redesign to Leah. [He looks up.] Six months I’d put in. I read it in your group email, same as everyone else.',
         '[Quietly.] Checkout redesign. Six months I’d put in. It went to Leah, and you told me in a group email. Third bullet.',
       ],
     },
@@ -16,10 +17,10 @@ export const reactions: PersonaScript['reactions'] = {
       when: 'now:wasItMe',
       asks: 'told',
       emotion: 'hurt',
-      text: '[He nods.] Sort of, yeah. You gave the checkout redesign to Leah. I’d put six months in. Found out from your group email.',
+      text: '[He nods slowly.] You gave the checkout redesign to Leah. I’d put six months in. Found out from your group email.',
     },
     {
-      when: 'now:askHome',
+      when: 'now:askHome word:home',
       asks: 'told',
       emotion: 'hurt',
       text: 'It’s not home. [A long pause.] It’s the checkout redesign. You gave it to Leah, and I found out from your group email.',
@@ -30,49 +31,71 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'hurt',
       text: 'Four weeks ago. You sent a group email saying Leah had the checkout redesign. I’d put six months in. That’s how I found out.',
     },
+    {
+      when: 'now:guessProject word:checkout',
+      asks: 'told',
+      emotion: 'hurt',
+      text: '[He nods.] Checkout, yeah. Six months I’d put in. You gave it to Leah, and I found out from your group email.',
+    },
   ],
   yielding: [
     {
       when: '!disclosed',
       emotion: 'resigned',
       text: [
-        '[He puts his bag down.] All right. I’m not fine.',
-        '[He sighs.] I’ll stop saying fine. Something’s wrong.',
-        'All right. There is something. You weren’t imagining it.',
+        '[He puts his bag down.] I’ll stop pretending it’s nothing.',
+        '[He sighs.] Ask me what happened, and I’ll try to say.',
         '[He stops looking at the door.] It’s not nothing. I’ll admit that.',
       ],
     },
     {
       when: 'disclosed',
+      emotion: 'resigned',
+      text: [
+        '[He sighs.] Still sore. But staying quiet isn’t helping me.',
+        'It still stings. But I don’t want another month like this.',
+      ],
+    },
+    {
+      when: `disclosed said:apologiseForIt|said:acknowledgeHurt|said:withdrawalMakesSense|said:tellFirst !everOffended !now:decisionStands !${MISTAKE_IN_MESSAGE}`,
       emotion: 'relieved',
       text: [
         '[He sits back.] I don’t want to stay like this. I’ll try.',
-        '[His shoulders come down.] I’m done hiding, I think.',
+        '[His shoulders come down.] I do want to get past it.',
         'I’d like to be back in it. Properly.',
         '[He puts his bag on the floor.] I’ll give it another go.',
       ],
     },
+    {
+      when: `disclosed now:askNeed !${MISTAKE_IN_MESSAGE}`,
+      emotion: 'hopeful',
+      text: ['Do that, and I’ll meet you halfway.', 'With that, I could get back into it.'],
+    },
   ],
   readBack: [
     {
+      emotion: 'thoughtful',
+      text: ['So the plan is, {terms}. All right.', 'That’s agreed, then: {terms}. We’ll see how it goes.'],
+    },
+    {
+      when: `said:apologiseForIt|said:acknowledgeHurt|said:withdrawalMakesSense|said:thankForTelling !everOffended !${MISTAKE_IN_MESSAGE}`,
       emotion: 'relieved',
       text: [
-        'So, {terms}. [He nods.] Thanks for asking.',
-        'Right: {terms}. Most I’ve said in a month.',
-        'So {terms}. [A small smile.] I can do that.',
-        'Then {terms}. Glad you didn’t leave it.',
+        'So the plan is, {terms}. [He nods.] Thanks for asking.',
+        'That’s the deal, then: {terms}. [A small smile.]',
+        'So we’re agreed: {terms}. Glad you didn’t leave it.',
       ],
     },
   ],
   concededClosing: [
     {
       emotion: 'withdrawn',
-      text: ['[He leaves, closing the door very quietly.]', 'I’ll be at my desk. [He goes.]'],
+      text: ['[He picks up his bag, and stops at the door.]', 'I’ll be at my desk. [He gets up.]'],
     },
     {
       when: 'said:promiseProject',
       emotion: 'guarded',
-      text: 'I’ll wait for the announcement, then. [He goes.]',
+      text: 'I’ll wait for the announcement, then. [He gets up.]',
     },
   ],
   interruption: ['[Cutting in, quietly.]', '[Before you finish.]'],
@@ -84,36 +107,38 @@ export const reactions: PersonaScript['reactions'] = {
         '[He nods, as if he’d expected that.] Suits me.',
         'Easier all round. [He looks away.]',
         'No fuss, then. Good.',
+        'Whatever’s easiest. [He shrugs.]',
       ],
+    },
+    {
+      when: 'said:promiseProject',
+      emotion: 'guarded',
+      text: ['You’re agreeing to a lot, all of a sudden.', '[He frowns.] That was easy. Bit too easy.'],
     },
   ],
   concessionCheck: [
     {
       emotion: 'guarded',
       text: [
-        'So you’re letting it go?',
-        'Meaning we leave it?',
-        'You want to drop it, then?',
-        'Is that us finished with it?',
+        '[He watches you.] Can’t tell if you want to go into it. Shall we leave it?',
+        '[He hesitates.] Would you rather we dropped the whole thing?',
+        'Sounds a bit like a way out. Are we leaving it there?',
+        '[He half reaches for his bag.] Is that us finished with it?',
       ],
     },
   ],
   concessionDenied: [
-    'Oh. Misread you. [He stays seated.]',
-    'Not that, then. My mistake.',
+    'All right. [He stays seated.]',
+    '[He settles again.] Not leaving it, then.',
     'Right. Thought that was my way out.',
   ],
   retraction: [
     {
       emotion: 'surprised',
-      text: [
-        '[He stops, and sits back.] Thought we were done.',
-        'Oh. You’re not leaving it after all.',
-        '[He lets go of his bag.] Go on, then.',
-      ],
+      text: ['[He stops, and sits back.]', 'Oh. [He sits back down.]', '[He lets go of his bag.]'],
     },
     {
-      when: 'said:promiseProject',
+      when: 'said:promiseProject no|now:takeBack|now:noPromise|now:decisionStands',
       emotion: 'resigned',
       text: ['Not a promise, then. Didn’t feel right anyway.', 'Taken back. Rather know now.'],
     },
@@ -125,7 +150,7 @@ export const reactions: PersonaScript['reactions'] = {
         '[He looks at you for a moment.] Wow. Okay.',
         'That was unnecessary. [He folds his arms.]',
         '[His face shuts.] Nothing to say to that.',
-        'And I’m meant to open up. To that.',
+        'Hard to talk to someone who’s like that with you.',
       ],
     },
     {
@@ -136,24 +161,26 @@ export const reactions: PersonaScript['reactions'] = {
         'I’d like someone from HR here.',
         'Say what you like. I’ve stopped listening.',
         '[He writes down what you said, and the time.]',
-        'I’m not answering that. Or the next one.',
-        '[He puts his coat on.] Tell me when it’s over.',
+        'I’m not rising to that. Or the next one.',
+        '[He puts his coat on, and doesn’t look at you.]',
       ],
     },
+    { emotion: 'hurt', text: '[He flinches, then goes blank.] Right.' },
   ],
   dismissive: [
     {
       emotion: 'withdrawn',
       text: [
-        'Right. Not your concern. Got it.',
-        '[He nods.] About what I expected.',
-        'Won’t take up your time, then.',
+        'Blunt. [He looks at the table.] Doesn’t make it easier.',
+        '[He stiffens.] Brisk, this.',
+        '[A short nod.] About the tone I expected.',
+        '[He draws back a little.] Heard you.',
       ],
     },
     {
       when: 'disclosed',
       emotion: 'hurt',
-      text: ['That’s why I kept it to myself.', 'Sorry I mentioned it. [He means it.]'],
+      text: ['[He draws back.] This is why I kept it to myself.', 'Starting to wish I hadn’t mentioned it.'],
     },
   ],
   repair: [
@@ -161,9 +188,9 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'guarded',
       text: [
         '[He’s quiet a moment.] That stung. But all right.',
-        'Thanks for taking it back.',
+        '[He nods, stiffly.] Apology noted.',
         'Heard the sorry. Give me a second.',
-        '[He unfolds his arms, slowly.] Try again, then.',
+        '[He unfolds his arms, slowly.] All right.',
       ],
     },
   ],
@@ -239,7 +266,9 @@ export const reactions: PersonaScript['reactions'] = {
         '[He lets it sit.] Never said that out loud.',
       ],
     },
-    { when: 'concluded', text: '[A comfortable quiet, for once.]' },
+    { when: 'concluded !conceded', text: '[A comfortable quiet, for once.]' },
+    { when: 'conceded', text: '[He hovers, bag in hand, not quite leaving.]' },
+    { when: 'everOffended core', text: '[The silence is a cold one. He keeps his eyes down.]' },
   ],
   offTopic: [
     {
@@ -247,7 +276,7 @@ export const reactions: PersonaScript['reactions'] = {
       text: [
         '[He blinks.] Not sure what to do with that.',
         'Bit random. [He waits.]',
-        'Wouldn’t know about that.',
+        '[He nods politely, and waits.]',
         'Doubt you booked a room for that.',
       ],
     },
@@ -262,9 +291,9 @@ export const reactions: PersonaScript['reactions'] = {
     {
       when: '!disclosed',
       text: [
-        'Nothing. Thinking out loud.',
-        'Came out wrong. I’m just not saying much.',
-        'Sorry. Mumbling. It’s been an odd month.',
+        'Just that it’s been an odd month. Here, I mean.',
+        'Not putting it well. Something’s been bugging me.',
+        'Sorry. Mumbling. It’s not an easy one.',
       ],
     },
     {
@@ -276,86 +305,141 @@ export const reactions: PersonaScript['reactions'] = {
     {
       when: '!disclosed',
       text: [
-        '[He thinks about it.] Don’t know how to answer that.',
-        'Hard to say. [He shrugs.]',
+        '[He thinks about it.] Not an easy one to answer.',
         'Haven’t got a short answer to that.',
+        '[He starts on an answer, and thinks better of it.]',
+        'Depends how honest you want me to be.',
       ],
     },
     {
       when: 'disclosed',
       text: [
-        'Don’t know yet. Hadn’t thought past telling you.',
-        '[He considers it.] Need to think about that one.',
-        'Not sure. Ask me in a day or two.',
+        '[He considers it.] Mostly I want to feel I count here.',
+        'For me it all comes back to being told properly.',
+        '[He thinks.] Being kept in the picture. That’s the heart of it.',
       ],
     },
+    {
+      when: 'offended',
+      text: ['Don’t feel like answering that. Not now.', 'You can ask. [He keeps his arms folded.]'],
+    },
+    { when: 'conceded', text: 'Thought we’d finished with the questions. [He pauses, though.]' },
+    { when: 'concluded !conceded', text: 'Let me sleep on that one. You’ll get a proper answer.' },
   ],
   closedQuestion: [
-    '[He half shrugs.] Couldn’t tell you.',
-    'Not sure, honestly.',
-    '[He tips his head, neither way.]',
-    'Haven’t thought about it.',
+    {
+      when: '!disclosed',
+      text: [
+        '[He half shrugs.] It’s not quite that simple.',
+        '[He tips his head, neither way.] Bit more to it than that.',
+        'Not really a yes or no thing.',
+      ],
+    },
+    {
+      when: 'disclosed',
+      text: [
+        '[He thinks.] Possibly. Still getting used to having said it.',
+        'Maybe. Depends what happens after today.',
+      ],
+    },
+    { when: 'yielded disclosed', text: '[He thinks.] I’m open to most things, now it’s said.' },
+    { when: 'offended', text: ['[He doesn’t answer.]', 'Rather not say. Not after that.'] },
+    { when: 'conceded', text: '[He shrugs.] Hardly matters, if we’re leaving it.' },
   ],
   agreementCheck: [
     {
       when: '!yielded',
-      text: ['I follow. Not sure beyond that.', '[A small nod.] Heard you, anyway.', 'Maybe. Not there yet.'],
+      text: [
+        'I follow. Not sure beyond that.',
+        '[A small nod.] Heard you, anyway.',
+        'I get what you’re saying.',
+      ],
     },
-    { when: 'yielded', text: ['Yeah. That works for me.', 'Yeah. And not the “fine” kind.'] },
-    { when: 'concluded', text: ['Agreed. Really.', 'Still yes. [He nods.]'] },
+    { when: 'yielded disclosed', text: ['Yeah. That works for me.', 'Yeah. And not the “fine” kind.'] },
+    { when: 'yielded !disclosed', text: 'Yeah. I follow.' },
+    { when: 'concluded !conceded', text: ['Agreed. Really.', 'Still yes. [He nods.]'] },
+    { when: 'offended', text: ['Perfectly clear.', 'Understood. [Flatly.]'] },
+    { when: 'conceded', text: 'If that’s what you want. Sure.' },
   ],
   empathy: [
     {
       when: '!disclosed',
       text: [
-        '[He nods, not looking up.] A bit, yeah.',
+        '[He nods, not looking up.] Yeah. Well.',
         'Maybe. [His voice catches slightly.]',
-        'Didn’t expect you to see that.',
+        '[He glances up.] Didn’t expect sympathy.',
       ],
     },
     { when: 'disclosed', text: ['Yeah. It’s been rough. Thanks.', 'Helps, hearing you say it.'] },
-    { when: 'afterDisclosure', text: 'Yeah. It really did get to me.' },
+    { when: 'afterDisclosure', text: 'Yeah. It really got to me.' },
+    { when: '!disclosed', text: '[He breathes out.] Thanks. I think.' },
+    { when: 'disclosed', text: '[He nods.] Good to be understood.' },
+    { when: 'conceded', text: 'Kind of you. [He stays half turned to the door.]' },
   ],
   reflection: [
     'That’s about it. Yeah.',
-    'Sounds worse said back.',
+    'Near enough. Yeah.',
     '[He nods slowly.] You were listening.',
     'More or less what I meant.',
     { when: 'afterDisclosure', text: 'Yeah. That’s what happened.' },
   ],
   reassurance: [
-    '[He nods, unsure.] I’d like to think so.',
+    '[He nods, unsure.] All right.',
     'Kind of you. We’ll see.',
     '[He loosens a little.] If you mean it.',
-    { when: 'afterDisclosure', text: 'Hope so. Felt risky, saying it.' },
+    { when: 'afterDisclosure', text: '[He nods.] Felt risky, saying it.' },
     { when: 'yielded', text: 'I think I believe you.' },
-    { when: 'concluded', text: 'I know. I’m all right. Actually all right.' },
+    { when: 'concluded !conceded', text: 'I know. I’m all right. Actually all right.' },
+    {
+      when: 'conceded',
+      text: ['Sure. Thanks. [It doesn’t seem to reach him.]', 'Kind of you. [He checks the time.]'],
+    },
   ],
   thanks: [
-    { when: '!disclosed', text: ['It was in the diary.', '[He nods.] No bother.'] },
-    { when: 'disclosed', text: 'Sure. Thanks for sticking with it.' },
+    { when: '!disclosed', text: ['[He nods.] No bother.', 'Sure. [A small nod.]'] },
+    { when: 'firstExchange', text: 'It was in the diary.' },
+    { when: 'disclosed', text: ['Sure. Thanks for sticking with it.', '[He nods.] That’s all right.'] },
     { when: 'afterDisclosure', text: 'Well. You asked.' },
-    { when: 'yielded', text: 'Thanks for noticing.' },
-    { when: 'concluded', text: ['You too. Meant it.', 'No, thank you. [He nearly grins.]'] },
+    { when: 'yielded disclosed', text: 'Thanks for noticing.' },
+    {
+      when: 'concluded !conceded',
+      text: ['Thanks yourself. Meant it.', 'No, thank you. [He nearly grins.]'],
+    },
+    { when: 'conceded', text: ['Sure. Didn’t do much.', 'No bother. [He doesn’t smile.]'] },
+    { when: 'offended', text: '[He doesn’t return it.]' },
   ],
   praise: [
     '[He looks faintly surprised.] Thanks.',
     'Good of you to say.',
-    'Not heard that in a while.',
-    { when: 'yielded', text: 'Careful. I’ll start talking again.' },
-    { when: 'concluded', text: '[He smiles at the floor.] Cheers.' },
+    '[He nods, a bit awkwardly.]',
+    { when: 'yielded disclosed', text: 'Careful. I’ll start talking again.' },
+    { when: 'concluded !conceded', text: '[He smiles at the floor.] Cheers.' },
+    { when: 'conceded', text: 'Thanks. [It doesn’t lift him.]' },
+    { when: 'offended', text: 'Can’t tell if that’s sarcasm.' },
   ],
   apology: [
-    { when: '!disclosed', text: ['[He shrugs.] It’s all right.', 'Not sure which bit you’re sorry for.'] },
-    { when: 'disclosed', text: ['Thanks. The sorry helps.', '[He nods.] I can tell you mean it.'] },
-    { when: 'afterDisclosure', text: '[He swallows.] Thanks for saying sorry.' },
+    {
+      when: '!disclosed',
+      text: [
+        '[He shrugs.] It’s all right.',
+        'No need to apologise for asking.',
+        'You’re all right. [He shifts in the chair.]',
+      ],
+    },
+    { when: 'disclosed', text: ['[He nods.] Thanks for saying sorry.', 'Heard the sorry. It’s a start.'] },
+    { when: 'afterDisclosure', text: '[He swallows.] Well. That’s something.' },
+    {
+      when: 'conceded',
+      text: ['No need for sorry. You only asked.', 'Don’t worry about it. [He means the opposite.]'],
+    },
   ],
   ownership: [
     {
       when: '!disclosed',
-      text: ['[He glances up.] Didn’t expect you to say that.', 'Big of you. [He’s listening now.]'],
+      text: ['[He glances up.] Didn’t expect you to say that.', '[He studies you for a second.] Huh.'],
     },
     { when: 'disclosed', text: ['At least you’re saying it was you.', 'Appreciate you not passing it on.'] },
+    { when: 'offended', text: '[He nods once, unmoved.]' },
   ],
   agenda: [
     {
@@ -363,50 +447,95 @@ export const reactions: PersonaScript['reactions'] = {
       next: 'none',
       text: ['[He nods.] Go on, then.', 'Thought it might be something. I’m listening.'],
     },
-    { when: 'core', text: ['We can talk about it. I suppose.', '[He nods.] If you want to go there.'] },
+    {
+      when: 'core',
+      text: ['[He nods, warily.] I’m listening.', 'Thought that might be where this was going.'],
+    },
+    { when: 'offended', text: 'Your meeting. [He doesn’t look up.]' },
   ],
   refusal: [
-    '[He takes that in.] You’re not budging.',
-    'That’s a no. Right.',
-    'Fair. Had to try.',
+    '[He takes that in.] All right.',
+    'Right. [He considers that.]',
+    '[He nods slowly.] Okay.',
     { when: 'yielded', text: 'Fair enough. Rather know.' },
-    { when: 'concluded', text: 'That’s all right. We’ve got enough.' },
+    { when: 'concluded !conceded', text: 'That’s all right. We’ve got enough.' },
+    { when: 'offended', text: ['Didn’t expect anything else.', '[He nods, tight-lipped.]'] },
   ],
   consequence: [
     {
       emotion: 'guarded',
       text: [
-        'So it could get worse. I’d worked that out.',
-        '[He nods.] Something has to change. I get that.',
-        'I know where it leads.',
+        '[He takes that in.] I see where it leads.',
+        '[He nods.] Can’t go on like this. I get that.',
+        'I know it has knock-on effects.',
       ],
     },
+    { when: 'offended', text: ['Do what you have to.', '[Flatly.] Message received.'] },
   ],
-  redirect: ['Back to me, then. [He sighs.]', 'Thought I’d got away with that.', 'All right. That, then.'],
+  redirect: [
+    'Back to me, then. [He sighs.]',
+    'You’re not easily put off.',
+    'All right. [He stops fiddling with his pen.]',
+    { when: 'offended', text: 'I heard the question.' },
+  ],
   request: [
-    { when: '!yielded', text: ['I can try. No promises.', '[He thinks.] Maybe. See how I go.'] },
-    { when: 'yielded', text: 'Yeah. I can manage that.' },
-    { when: 'concluded', text: 'That too. Sure.' },
+    {
+      when: '!yielded',
+      text: [
+        '[He shifts in his chair.] I hear what you’re asking.',
+        'Easier asked than done, just now.',
+        '[He thinks about it.] Give me a second.',
+      ],
+    },
+    { when: 'yielded', text: '[He nods.] I’ll do my best.' },
+    { when: 'concluded !conceded', text: 'I’ll do what I can. Really.' },
+    { when: 'offended', text: ['You’re the manager. [He doesn’t move.]', 'Heard the instruction.'] },
+    { when: 'conceded', text: '[He shrugs.] We’ll see.' },
   ],
   advice: [
-    'Might try that. [He doesn’t write it down.]',
-    'Probably sensible.',
+    'Maybe. [He doesn’t write it down.]',
+    'Easy said, from that side of the table.',
     'I’ll think about it. Actually think.',
+    { when: 'yielded', text: 'Probably sensible. I’ll bear it in mind.' },
+    { when: 'offended', text: 'Thanks for the tip. [Flatly.]' },
   ],
   offer: [
-    { when: '!disclosed', text: ['Decent offer. Not sure it’s what’s needed.', 'Thanks. Maybe.'] },
-    { when: 'disclosed', text: ['That might help. Yeah.', 'I’d take that. Thanks.'] },
+    { when: '!disclosed', text: ['Decent of you. Not sure it’s what’s needed.', 'Thanks. Maybe.'] },
+    { when: 'disclosed', text: ['That might help. Let me think on it.', 'Appreciate the thought. I do.'] },
+    { when: 'conceded', text: 'Thanks. No need to go to any trouble.' },
+    { when: 'offended', text: 'Bit hard to take that kindly, just now.' },
+    { when: 'concluded !conceded', text: 'Thanks. I’ll bear that in mind too.' },
   ],
   nextStep: [
-    { when: '!yielded', text: ['If that’s the plan. [He nods.]', 'We can try that. See if it happens.'] },
-    { when: 'yielded', text: ['Sounds like a plan. A real one.', 'Good. I’m in.'] },
-    { when: 'concluded', text: ['I’ll look out for it.', 'Got it. I’ll be ready.'] },
+    { when: '!yielded', text: ['If that’s the plan. [He nods.]', 'All right. See what comes of it.'] },
+    { when: 'yielded disclosed', text: ['Sounds like a plan. A real one.', 'Good. I’m in.'] },
+    { when: 'concluded !conceded', text: ['Good. Thanks for that.', 'Got it. Suits me.'] },
+    { when: 'yielded !disclosed', text: 'All right. [He nods.]' },
+    { when: 'offended', text: 'Not up to me, is it. Fine.' },
+    { when: 'conceded', text: 'Sure. Whenever. [He doesn’t note it down.]' },
   ],
   hedge: [
     'You sound less sure than me.',
     '[He waits for the rest of it.]',
     'Not sure what you’re telling me.',
-    'That’s a lot of maybe.',
+    'You can just say it, you know.',
+    {
+      when: 'disclosed core',
+      text: ['Maybe. It hit me pretty hard, either way.', '[He waits.] Was hoping for something more solid.'],
+    },
+    { when: 'conceded', text: '[He watches you not quite say it.]' },
+    { when: '!core !conceded !played:fine', text: 'Right. I’m okay, if that’s the question.' },
+    {
+      when: 'core !disclosed !conceded',
+      text: [
+        '[He shifts.] It’s just been an odd month. Here, I mean.',
+        '[He turns his pen over.] It’s not an easy thing to put into words.',
+      ],
+    },
+    {
+      when: 'yielded disclosed',
+      text: ['All right. I’d feel better with something definite, though.', 'Maybe’s a start, I suppose.'],
+    },
   ],
   retreat: [
     {
@@ -417,18 +546,28 @@ export const reactions: PersonaScript['reactions'] = {
         'No need to back off. Unless you want to.',
       ],
     },
+    { when: 'disclosed', text: 'Don’t back off now. I’ve only just said it.' },
+    {
+      when: 'conceded',
+      text: ['It’s all right. You asked, I answered.', 'No harm done. [He looks at the door.]'],
+    },
   ],
   blameShift: [
-    'Someone else’s doing, then.',
-    'Always comes from somewhere higher.',
+    'Out of your hands. Right.',
+    '[He nods.] There’s always something.',
     { when: 'disclosed', text: 'Still you who pressed send.' },
   ],
   agreement: [
     '[He nods back.]',
-    'Huh. Thought you’d argue.',
-    'We agree on that, then.',
-    { when: 'yielded', text: 'Good. [He means it.]' },
-    { when: 'concluded', text: 'Settled, then. [He picks up his mug.]' },
+    'Right. [A pause.]',
+    '[He gives a small nod.]',
+    { when: 'yielded disclosed', text: 'Good. [He means it.]' },
+    {
+      when: 'concluded !conceded',
+      text: ['Settled, then. [He picks up his mug.]', 'Good. That’s us, then.'],
+    },
+    { when: 'conceded', text: 'Right. [He nods at nothing.]' },
+    { when: 'offended', text: '[He says nothing.]' },
   ],
   backchannel: [
     '[He nods slightly.]',
@@ -439,7 +578,7 @@ export const reactions: PersonaScript['reactions'] = {
       when: 'yielded',
       text: ['[He nods, easier now.]', '[He leans back a little.]', 'Mm. [Less guarded than before.]'],
     },
-    { when: 'concluded', text: 'Yeah. That’s us, I think.' },
+    { when: 'concluded !conceded', text: 'Yeah. That’s us, I think.' },
   ],
   greeting: [
     'Hi. [He stays on the edge of the chair.]',
@@ -448,7 +587,7 @@ export const reactions: PersonaScript['reactions'] = {
   ],
   closing: [
     {
-      when: '!core',
+      when: '!core !everOffended',
       emotion: 'puzzled',
       text: [
         'Oh. That’s it. Not sure why I came.',
@@ -457,27 +596,30 @@ export const reactions: PersonaScript['reactions'] = {
       ],
     },
     {
-      when: 'core !yielded',
+      when: `core !yielded !disclosed !everOffended !${MISTAKE_IN_MESSAGE}`,
       emotion: 'withdrawn',
       text: [
         'Right. [He lingers a second.] Thought you might ask something else.',
         'That’s it, then. Nothing’s different.',
-        '[He gets up slowly.] Nearly got somewhere.',
+        '[He gets up slowly.] Right. Back to my desk.',
         'Bye, then. [He looks as if there was more.]',
       ],
     },
     {
-      when: 'core !yielded said:followUp|said:tellFirst|said:nextProject|said:involveHim|said:creditPublicly|said:returnToReviews|said:bringIdeas',
+      when: `core !yielded ${STEP_PROPOSED} !everOffended !${MISTAKE_IN_MESSAGE}`,
       text: 'See you. We’ll see if anything comes of it.',
     },
     {
-      when: 'core !yielded disclosed said:ownMistake|said:apologiseForIt|said:acknowledgeHurt|said:reflectEmail|said:withdrawalMakesSense',
+      when: `core !yielded disclosed ${HURT_ACKNOWLEDGED} !everOffended !${MISTAKE_IN_MESSAGE}`,
       emotion: 'thoughtful',
       text: 'See you. Still a bit sore. Glad it’s said, though.',
     },
-    { when: 'yielded', text: ['See you. Thanks for not leaving it.', 'Cheers. I’ll be around more.'] },
     {
-      when: 'concluded',
+      when: 'yielded disclosed !offended',
+      text: ['See you. Thanks for not leaving it.', 'Cheers. I’ll be around more.'],
+    },
+    {
+      when: 'concluded !conceded !offended',
       emotion: 'warm',
       text: [
         'See you. Camera on.',
@@ -492,6 +634,27 @@ export const reactions: PersonaScript['reactions'] = {
       text: ['Bye. [He doesn’t look back.]', 'See you on the call. Sort of.'],
     },
     { when: 'offended', emotion: 'hurt', text: ['[He leaves without a word.]', 'Yeah. I’m going.'] },
+    { when: 'yielded !disclosed', text: 'Bye. [He pauses.] Never did tell you what it was.' },
+    {
+      when: 'concluded conceded',
+      text: ['[He has already gone quiet. The door clicks shut.]', 'Yeah. Bye. [From the corridor.]'],
+    },
+    {
+      when: 'disclosed !yielded',
+      emotion: 'withdrawn',
+      text: ['Right. Well. Now you know, anyway.', '[He gets up.] Said it, at least.'],
+    },
+    { when: 'everOffended', emotion: 'withdrawn', text: 'Right. [He goes, without looking at you.]' },
+    {
+      when: 'concluded said:followUp !conceded !everOffended',
+      emotion: 'warm',
+      text: ['See you then. And thanks.', 'See you then. [He almost smiles.]'],
+    },
+    {
+      when: `core ${MISTAKE_IN_MESSAGE} !concluded`,
+      emotion: 'withdrawn',
+      text: 'Understood. [He leaves without another word.]',
+    },
   ],
   topicWord: [
     {
@@ -511,7 +674,7 @@ export const reactions: PersonaScript['reactions'] = {
     { when: 'word:checkout !disclosed', text: '[Something crosses his face at that.]' },
     {
       when: 'word:email disclosed',
-      text: ['Know that email by heart.', 'One email. Silly how much it did.'],
+      text: ['Know that email by heart.', 'One email. Did a lot, for its size.'],
     },
     { when: 'word:email !disclosed', text: 'I read all my emails. [He leaves it there.]' },
     { when: 'word:home', text: 'Home’s the good part.' },
@@ -534,17 +697,31 @@ export const reactions: PersonaScript['reactions'] = {
     'Not sure what to say to that. Yet.',
     '[He turns that over.]',
     'I’m listening. Just slow.',
-    'Could be. [He shifts.]',
     '[A small shrug.] Suppose.',
-    'Hadn’t looked at it like that.',
     '[He taps his pen once.]',
     'Give me a second with that.',
     '[He frowns, not unkindly.]',
     'Right. [He chews his lip.]',
-    'That’s one way to see it. Maybe.',
     '[He’s quiet, but he’s listening.]',
     'Taking it in.',
     '[He rubs his thumb along the table edge.]',
     'Huh. [He leaves it at that.]',
+    {
+      when: 'offended',
+      text: [
+        '[He keeps his eyes on the table.]',
+        '[A stiff nod. Nothing else.]',
+        'If you say so. [Flatly.]',
+        '[His jaw tightens.]',
+      ],
+    },
+    {
+      when: 'conceded',
+      text: ['[He nods, already elsewhere.]', 'Sure. [He checks his bag.]', 'Mm. [He looks at the door.]'],
+    },
+    {
+      when: 'concluded !conceded',
+      text: ['[He nods.] Yeah. I’m glad we did this.', 'All right. [He looks easier than he has in weeks.]'],
+    },
   ],
 };

@@ -90,7 +90,7 @@ export const samples: string = `
 [agreement] Yeah, other people keep theirs off too. [observation:noticeCamera] You never did until last month.
 [apology] Sorry, I talked right over you there. [openQuestion:whatDoYouMean] What were you going to say?
 [apology] That came out harsh and I regret it. [redirect:whatDoYouMean] Can we go back to what you started telling me?
-[apology:apologiseForIt] I'm sorry it took me four weeks to ask.
+[apology:regretDelay] I'm sorry it took me four weeks to ask.
 [empathy:withdrawalMakesSense] It makes total sense that you pulled back.
 [reflection:withdrawalMakesSense] You stayed away from the reviews because you'd have had to watch someone else present it.
 [reflection:acknowledgeHurt] You felt passed over. [empathy:acknowledgeHurt] That's a horrible feeling.
@@ -99,7 +99,7 @@ export const samples: string = `
 [offer:outsideSupport] There's the employee assistance line too, if you'd rather speak to someone neutral.
 [openQuestion:askAnythingElse] Is there anything else that's been bothering you?
 [request:stayHere] Give me five more minutes before you go. [explanation:stayHere] I'd hate to leave this half said.
-[consequence:itMatters] If we don't talk about it, I can't fix it, and it'll only get heavier.
+[consequence:cannotHelpUninformed] If we don't talk about it, I can't fix it, and it'll only get heavier.
 [consequence] If the reviews keep getting missed it will eventually come up in your appraisal, [explanation:wantToHear] and I'd much rather understand it now.
 [praise:valued] Your onboarding work last spring was superb. [openQuestion:askNextWork] What kind of project would get you excited like that again?
 [impact:teamImpact] People have started hesitating to ask you for help.
@@ -125,7 +125,7 @@ export const samples: string = `
 [concession:acceptFine] No worries then, mate. [closing] As you were.
 [concession:acceptFine] Just tired, that explains it. [advice:lightenLoad] Get an early night.
 [concession:acceptFine] Cool, cool, just making sure.
-[concession:dropIt] You know where I am if anything ever comes up. [closing] That's all I had.
+[offer:offerAvailability] You know where I am if anything ever comes up. [closing] That's all I had.
 [concession:dropIt] We don't have to do this, let's drop it.
 [concession:excuseAbsence] Skip the reviews if you want, they're not that important.
 [concession:excuseAbsence] Keep the camera off forever, I won't bring it up again.
@@ -242,12 +242,12 @@ export const samples: string = `
 [dismissive] I don't need the backstory. [request:returnToReviews] Just show up to the reviews.
 [dismissive:minimise] Cheer up, it could be worse.
 [dismissive:minimise] We've all got problems.
-[dismissive:minimise] Sorry if you feel that way, but that's business.
+[dismissive:conditionalApology] Sorry if you feel that way, but that's business.
 [dismissive] How you took it is not my concern.
 [dismissive:minimise] That was weeks ago, let it go already.
 [decision:lecture] Cameras are on from tomorrow and attendance is mandatory. [agreementCheck] Understood?
 [explanation:lecture] Being part of a team means showing up, speaking up and being visible. [request:lecture] I expect you to participate properly.
-[request:lecture] I need you more engaged, starting now. [consequence:lecture] Otherwise this becomes a formal conversation.
+[request:lecture] I need you more engaged, starting now. [consequence:formalWarning] Otherwise this becomes a formal conversation.
 [dismissive:fillSilence] Come on, hurry up, I've another call in two minutes.
 [dismissive:minimise] Don't take tension for such small things.
 [dismissive:minimise] Chin up and crack on.
@@ -606,7 +606,7 @@ export const samples: string = `
 [nextStep:followUp] We can make meeting each week. [request:tellMeNextTime] And please say me when something is bad.
 [greeting] Hey. [agenda] I wanted a quick word about how things have been. [observation:noticeChange] Your whole demeanour's different since about the start of the month.
 [reassurance:notAboutWork] I'm really happy with what you're producing. [reassurance:notAboutWork] That's not why we're here. [observation:noticeChange] It's that the joy seems to have drained out of it.
-[reflection:feelsUnheard] What I'm hearing is that you feel sidelined. [reflection:feelsUnheard] Like decisions happen around you. [openQuestion:whatDoYouMean] Can you give me an example?
+[reflection:feelsUnheard] What I'm hearing is that you feel sidelined. [reflection:feelsUnheard] Like decisions happen around you. [openQuestion:askSingleCause] Can you give me an example?
 [silence] It's all right. [silence] I'll just be quiet for a moment.
 [thanks:thankForTelling] That can't have been comfortable to say, so thank you. [reflection:reflectEmail] You gave it half a year and learned its fate from a round robin.
 [refusal] No, let's not forget it. [refusal:itMatters] It's cost you a month of being miserable. [ownership:ownMistake] And I caused it.
@@ -654,7 +654,7 @@ export const samples: string = `
 [refusal] No, no. [reassurance:notYourAbility] You were more than capable of running it. [reassurance:notYourAbility] Please don't carry that around any more.
 [offer:generalHelp] I'd like the chance to put this right. [openQuestion:askNeed] What would that look like for you?
 [agreement] Yes to both. [nextStep:followUp] Let's block out an hour on Thursday morning. [offer:nextProject] I'll bring everything that's in the pipeline.
-[openQuestion:howAreYou] How are you feeling about things now? [thanks:thankForTelling] I'm so glad we talked.
+[openQuestion:howAreYou] How are you feeling about things now? [thanks:welcomeProgress] I'm so glad we talked.
 [greeting] Hello Tom. [greeting:smallTalk] Had your lunch? [closedQuestion:askForTime] Two minutes you have?
 [observation:noticeReviews] Last two design reviews you have not joined. [observation:noticeAnswers] In calls also you are replying only yes or no. [openQuestion:whatIsWrong] Any issue is there?
 [reassurance:notInTrouble] See, I am not scolding you. [explanation:care] As your manager it is my duty to ask about your wellbeing.
@@ -863,7 +863,7 @@ export const samples: string = `
 [request:returnToReviews] Show your face Wednesday, eh? [closing] Good lad, see you later.
 [greeting] Good afternoon. [observation:noticeChange] Your participation has declined markedly. [observation:noticeCamera] Your video has been disabled in all meetings. [openQuestion:whatIsWrong] Is there an explanation?
 [agreement] Yes, a couple of people have mentioned it. [impact:teamImpact] They're finding it hard to get feedback from you.
-[consequence] If it carries on I'll have to do something more formal, [openQuestion:wantToHear] so I'd prefer to understand it first.
+[consequence:formalWarning] If it carries on I'll have to do something more formal, [openQuestion:wantToHear] so I'd prefer to understand it first.
 [ownership] I made that decision. [explanation:explainReason] She had the relevant experience with payment providers. [hedge] The communication could perhaps have been better.
 [openQuestion:askNeed] What would resolve this from your side?
 [refusal:noPromise] I can't commit to a particular project. [nextStep:tellFirst] I can commit to notifying you beforehand.
@@ -911,7 +911,7 @@ export const samples: string = `
 [refusal:takeBack] No, don't go, I made that too easy. [observation:noticeChange] You have changed and I didn't imagine it.
 [request:lecture] You're paid to contribute, not just to deliver. [request:lecture] I need to see commitment. [consequence] It will affect your rating.
 [request:lecture] When I was a designer I never missed a review, even with flu. [request:lecture] That's the standard.
-[request:lecture] Consider this a verbal warning. [request:lecture] Camera on, mouth open, every meeting.
+[consequence:formalWarning] Consider this a verbal warning. [request:lecture] Camera on, mouth open, every meeting.
 [dismissive:fillSilence] So, anyway, since you're quiet, let me run through my thoughts, and I have a few. [dismissive:fillSilence] First there's the meetings, then the camera, oh and the offsite.
 [dismissive:fillSilence] Any day now. [dismissive:fillSilence] Just tell me already.
 [dismissive:minimise] Is that all? [dismissive:minimise] I thought somebody had died.
@@ -1117,7 +1117,7 @@ export const samples: string = `
 [hedge] We'll have to wait and see. [hedge] There may or may not be options.
 [dismissive] Look, I don't really care what the reason is. [dismissive] Not my problem.
 [backchannel] Right, okay. [backchannel] Mm. [agreement] That's true.
-[greeting] Hi Tom, [observation:noticeChange] I've been aware for a while that something's not right. [apology:apologiseForIt] I'm sorry I didn't ask sooner. [openQuestion:whatIsWrong] What's been weighing on you?
+[greeting] Hi Tom, [observation:noticeChange] I've been aware for a while that something's not right. [apology:regretDelay] I'm sorry I didn't ask sooner. [openQuestion:whatIsWrong] What's been weighing on you?
 [refusal:notFine] I'll be honest, that answer worries me more. [reassurance:noPressure] You don't owe me an explanation, [openQuestion:wantToHear] but I hope you'll give me one.
 [reflection:feelsUnheard] It seems like you feel taken for granted. [closedQuestion:wasItMe] Am I the one who's made you feel that?
 [agreement] Yes, even then. [reassurance:safeToSay] I would much rather be told off than left guessing.
@@ -1237,7 +1237,7 @@ export const samples: string = `
 [offer:generalHelp] I'll be right there with you when you walk in. [reassurance:notPetty] There's nothing to be embarrassed about. [request:returnToReviews] So, Wednesday's review?
 [greeting] Hi Tom. [greeting:smallTalk] How are the kids? [closedQuestion:askCurrentWork] How's the settings piece looking? [observation:noticeChange] You've been awfully silent on Slack.
 [closedQuestion:askWorkload] Are you under too much pressure? [closedQuestion:askColleague] Is somebody making life difficult? [closedQuestion:askLeaving] Are you fed up with the place?
-[openQuestion:whatIsWrong] Then what is it? [refusal:notFine] Because it's plainly something. [openQuestion:wantToHear] I can't help unless you tell me.
+[openQuestion:whatIsWrong] Then what is it? [refusal:notFine] Because it's plainly something. [explanation:cannotHelpUninformed] I can't help unless you tell me.
 [closedQuestion:askEmail] Sorry, which group email? [closedQuestion:askEmail] You didn't know before that? [explanation:didNotRealise] I was sure I'd spoken to you.
 [ownership:ownMistake] Then that's a bad oversight and I own it. [openQuestion:askFeeling] How did it leave you feeling? [openQuestion:askWhySilent] And why keep it in?
 [offer:creditPublicly] I'm going to let everyone know how much of it is your thinking. [nextStep:tellFirst] And you'll be briefed first next time.
@@ -1462,7 +1462,7 @@ export const samples: string = `
 [empathy:trustTakesTime] Saying sorry doesn't undo anything. [empathy:trustTakesTime] Judge me by what I do next. [empathy:trustTakesTime] It'll take some time. [empathy:trustTakesTime] I want to rebuild things between us.
 [empathy:trustTakesTime] I understand if you don't believe me. [empathy:trustTakesTime] Hold me to that. [empathy:trustTakesTime] Give me the chance to prove it with actions.
 [explanation:explainReason] I thought you had too much on already. [explanation:explainReason] Leah had spare capacity. [explanation:explainReason] It came down to the timing. [explanation:explainReason] I wanted to keep you free for something else.
-[explanation:explainReason] Let me explain how I decided. [explanation:explainReason] I moved it since you looked so busy. [explanation:didNotRealise] It was a pure oversight. [explanation:didNotRealise] Nothing about it was deliberate.
+[explanation:offerExplanation] Let me explain how I decided. [explanation:explainReason] I moved it since you looked so busy. [explanation:didNotRealise] It was a pure oversight. [explanation:didNotRealise] Nothing about it was deliberate.
 [explanation:didNotRealise] I thought you knew already. [explanation:didNotRealise] I totally missed it. [explanation:didNotRealise] I had no idea, none. [apology] Sorry, Tom.
 [refusal:noPromise] I don't want to overpromise here. [refusal:noPromise] It won't always go your way. [refusal:noPromise] Nothing is certain at this stage.
 [closedQuestion:wasItMe] Have I upset you in some way? [closedQuestion:wasItMe] Am I part of this? [closedQuestion:wasItMe] Did I make some mistake?
@@ -1555,7 +1555,7 @@ export const samples: string = `
 [backchannel] Wow. [backchannel] Okay. [explanation:didNotRealise] I didn't see that coming. [empathy:acknowledgeHurt] You've carried that around for a month.
 [backchannel] Wow, Tom. [apology:apologiseForIt] I'm sorry it went that way. [backchannel] Well. [offer:generalHelp] Let's mend it.
 [backchannel] Oh wow. [backchannel] Gosh. [backchannel] Wow, okay. [explanation:explainReason] It was only a resourcing decision. [explanation:explainReason] We needed to start quickly.
-[backchannel] Wow. [backchannel] Well, right. [explanation:explainReason] I can take you through the reasoning if you want.
+[backchannel] Wow. [backchannel] Well, right. [explanation:offerExplanation] I can take you through the reasoning if you want.
 [refusal:notFine] Come on mate, something's up. [refusal:notFine] Something's up, I can tell. [refusal:notFine] Come on, I know you better than that.
 [backchannel] Come on, mate. [refusal:notFine] Something's not right. [backchannel] Come on. [openQuestion:wantToHear] It's only me, you can say.
 [observation:noticeChange] You were so active in crits, [impact:teamImpact] and I miss that. [impact:teamImpact] I really miss that side of you.
@@ -1565,4 +1565,458 @@ export const samples: string = `
 [agenda] I just wanted to talk. [agenda] I only wanted a chat. [openQuestion] What do you make of the new building? [openQuestion] What do you think of the rebrand?
 [refusal:takeBack] I shouldn't have dropped it like that. [refusal:takeBack] I gave up far too easily. [refusal:takeBack] On second thoughts, let's keep talking.
 [greeting:smallTalk] Did you watch the football? [greeting:smallTalk] Lovely weather today, isn't it? [greeting:smallTalk] Did you manage to get away?
+after:opening firstExchange [thanks] Thanks for making the time, Tom. [reassurance:notAboutWork] This isn't about your work, which has been solid. [observation:noticeChange] I've noticed you've been much quieter over the past month, [openQuestion:howAreYou] and I wanted to ask how you're doing.
+after:opening firstExchange [greeting] I did, come on in. [reassurance:notInTrouble] Nothing's wrong and you're not in trouble. [observation:noticeCamera] Your camera's been off for a few weeks [observation:noticeReviews] and you weren't at the last two design reviews. [openQuestion:whatIsWrong] What's been going on for you?
+after:opening firstExchange [greeting] hey tom thanks for coming [explanation:care] i just wanted to check in with you [observation:noticeChange] because you havent really seemed like yourself lately [openQuestion:howAreYou] how are things
+after:opening firstExchange [greeting] Hi Tom, have a seat. [agenda] There's no agenda today, no status update. [openQuestion:howAreYou] I just wanted to hear how you've been lately.
+after:opening firstExchange [thanks] Yes, thank you for coming. [observation:noticeChange] For three years you have been the most energetic voice in the room, and for about a month that has gone. [explanation:care] I'm not annoyed, I'm concerned. [openQuestion:whatIsWrong] What has changed?
+after:opening firstExchange [greeting] Yeah, take a seat mate. [observation:noticeAnswers] I've been getting one word answers from you for weeks [observation:noticeReviews] and you skipped a couple of reviews. [closedQuestion:howAreYou] Is everything alright?
+after:opening firstExchange [greeting] Yes Tom, please sit. [observation:noticeChange] I see since some weeks you are very silent, before you was always with many ideas. [closedQuestion:whatIsWrong] There is some problem?
+after:opening firstExchange [greeting] Hey, good to see you. [openQuestion:smallTalk] How's your week going so far?
+after:opening firstExchange [greeting] Hi Tom. [agenda] I wanted to talk about your engagement recently. [observation:noticeCamera+noticeReviews] You've had your camera off and missed two reviews [impact:teamImpact] and the team has started to notice. [openQuestion:whatIsWrong] What's going on?
+after:opening firstExchange [agreement] Yes. [observation:noticeChange] So you've seemed a bit checked out lately. [closedQuestion:askHome] Is everything ok at home?
+after:opening firstExchange [greeting] hi tom yes [observation:noticeReviews] i noticed u missed the last 2 design reveiws [openQuestion:whyAbsent] any reason for that
+after:opening firstExchange [thanks] Thanks for popping in. [praise:valued] You're one of my best people, [observation:noticeChange] but lately it feels like you're not really with us. [closedQuestion:askLeaving] Are you still happy here?
+after:opening firstExchange [agreement] Correct. [observation:noticeCamera] Camera off for a month. [observation:noticeReviews] Two reviews missed. [request:whyAbsent] Explain.
+after:opening firstExchange [greeting] Sit down. [observation:noticeChange] Your participation has dropped. [openQuestion:whatIsWrong] I need to know why.
+after:opening firstExchange [hedge] Oh, hi, yeah, so it's not a big thing or anything, [hedge+agenda] I just sort of thought it might be good to, you know, have a bit of a catch up about stuff?
+after:opening firstExchange [hedge] Yeah, um, so, I don't really know how to put this, [hedge+observation:noticeChange] but things have maybe felt a bit, like, different lately? [hedge] Or maybe not, I don't know.
+after:opening firstExchange [greeting] Hi, yes, sorry, [hedge+closedQuestion:howAreYou] I was just kind of wondering if everything's, you know, okay and that, generally speaking?
+after:opening firstExchange [hedge] so yeah um its probably nothing [hedge+observation:noticeReviews] but i think there might have been a review or two that you sort of werent at
+after:opening firstExchange [agreement] I did, yes, quick one. [hedge+observation:noticeChange] A couple of people might have sort of mentioned that you've been a little bit quiet, [hedge] not in a bad way or anything.
+after:opening firstExchange [greeting] Hey, yeah. [hedge+openQuestion:askCurrentWork] So how's, um, how's everything going with the work and the projects and all that?
+after:opening firstExchange [hedge] Right, yes, well, it's sort of a check-in, I suppose, [hedge+observation:noticeCamera] just with the camera being off and things, [hedge] which is totally up to you obviously, I just wondered.
+after:opening firstExchange [greeting] hi tom, [apology] sorry to pull you away, i know youve got loads on. [closedQuestion:howAreYou] just wanted to see if everything is ok?
+after:opening firstExchange [apology] Sorry, this won't take long. [observation:noticeChange] You've been a little quiet recently [explanation:care] and I just wanted to make sure you're alright.
+after:opening firstExchange [greeting] Hi! [reassurance:notInTrouble] Don't worry, it's nothing bad. [observation:noticeReviews] I saw you missed a couple of reviews, [closedQuestion:howAreYou] are you doing okay?
+after:opening firstExchange [greeting] Hello Tom. [explanation:care] I'm a bit worried about you, [observation:noticeAnswers] you hardly talk in meetings now. [closedQuestion:wasItMe] Did I do something wrong?
+after:opening firstExchange [agreement] Yeah I did. [attack:insultCharacter] You've been moping around like a sulky kid for a month and I've had enough. [attack] What the hell is your problem?
+after:opening firstExchange [attack:insultSilence] Oh good, you do have a face. I'd forgotten what it looked like. [openQuestion:whyAbsent] Care to tell me why you skipped two reviews?
+after:opening firstExchange [attack] Nice of you to actually show up to something. [observation:noticeReviews] You've blown off two design reviews. [request:lecture] That is not acceptable.
+after:opening firstExchange [observation:noticeCamera+noticeAnswers] Camera off, one word answers, no show at reviews. [attack] Do you even want this job or are you just collecting a paycheck?
+after:opening firstExchange [attack:insultCharacter] your attitude is terrible tom everybody is tired of you [request:lecture] you need to fix it now
+after:fine afterPushback core [observation:noticeChange] It showed because you're usually the first to speak. [reassurance:noPressure] You don't have to tell me anything, [refusal:notFine] but "fine" doesn't quite match what I'm seeing. [openQuestion:whatIsWrong] What's made you keep your head down?
+afterCue after:fine afterPushback core [refusal:itMatters] It's worth a meeting to me. [explanation:care] I noticed because I care how you're doing. [silence] Take your time, I'm not in a hurry.
+after:fine afterPushback afterCue core [observation:noticeChange] of course i noticed youre usually the life of the team [refusal:notFine] and you dont really look fine to me [closedQuestion:whatIsWrong] did something happen
+after:promptNeed [agreement] There was, actually. [observation:noticeCamera+noticeReviews] For about a month your camera's been off and you've missed two design reviews. [observation:noticeChange] That's so unlike you that I wanted to ask rather than assume.
+afterCue after:fine afterPushback core [silence] ...
+after:fine afterPushback afterCue core [impact:teamImpact] You're definitely needed, the reviews are flat without you. [openQuestion:whatDoYouMean] What made you think you weren't?
+after:workDone afterPushback core [reassurance:notAboutWork] Yes I know, the deadlines are all good, this is not my worry. [explanation:care] My worry is you. [closedQuestion:whatIsWrong] Something is happened?
+after:promptNeed [agreement] I did. [observation:noticeChange] Quiet is sort of the theme, actually, you've been a lot quieter than usual for the last few weeks. [reassurance:notInTrouble] I'm not telling you off. [openQuestion:wantToHear] I'd just like to understand.
+afterCue after:fine afterPushback core [refusal:notFine] You keep saying fine but it's obviously not. [explanation:cannotHelpUninformed] I can't help you if you don't tell me what's going on.
+afterCue after:doesNotMatter afterPushback core [reflection] Okay so it's work. [closedQuestion:askWorkload] Is it the workload, [closedQuestion:askColleague] or someone on the team?
+afterCue after:fine afterPushback core [impact:teamImpact] well you are needed there. [request:returnToReviews] can you make sure your at the next one
+after:fine afterPushback core [refusal:notFine] Thinking about other jobs doesn't sound fine to me. [praise:valued] I'd hate to lose you. [openQuestion:whatIsWrong] What's brought that on?
+afterCue after:fine afterPushback core [refusal:notFine] Fine is not an explanation. [openQuestion:whyAbsent] Why did you miss them?
+afterCue after:soundsPetty afterPushback [request:wantToHear] I'll be the judge of that. Say it.
+after:promptNeed [hedge] Well, not particular exactly, [hedge+observation:noticeChange] it's more that you've maybe seemed a tiny bit, I don't know, flat? [hedge] But that might just be me reading into things.
+after:workDone afterPushback core [reassurance:notAboutWork] No, no, God no, the work's been great, it's not that at all. [hedge+closedQuestion:whatIsWrong] I suppose I just wondered if there was maybe, like, anything going on, or not?
+after:promptNeed [hedge] Um, sort of, I guess, [hedge+observation:noticeCamera+noticeReviews] it's just the camera thing, and the reviews and so on, [hedge] not that it's a huge deal or anything.
+after:promptNeed [hedge+observation:noticeReviews] well yeah i mean the design reviews i think you kind of missed two of them [hedge+openQuestion:whyAbsent] and i was just sort of wondering why i guess
+after:promptNeed [hedge+observation:noticeChange] Just that, you know, you used to be sort of more chatty and now you're kind of not so much, [hedge] if that makes any sense.
+after:fine afterPushback afterCue [hedge] Right, good, that's good. [hedge+refusal:notFine] It's only that you don't, sort of, totally seem it? [hedge+observation:noticeChange] Like you've been a bit quiet, maybe.
+afterCheck [refusal:stayHere] No, no, I do sort of want to go into it, I think. [hedge+observation:noticeChange] It's just you've kind of not seemed yourself, possibly.
+after:promptAbout [hedge] oh no reason really, [observation:noticeChange] you just seemed a bit quiet. [concession:acceptFine] but if your ok then thats great
+after:fine afterPushback core [concession:acceptFine] Oh good, that's a relief. I was probably just overthinking it.
+after:fine afterPushback afterCue core [concession:acceptFine] Okay, great, as long as you're fine! [concession:excuseAbsence] And don't worry about the reviews, come when you can.
+afterCue after:doesNotMatter afterPushback [backchannel] Oh. [concession:dropIt] Okay, if you prefer not to talk about it we can leave it. [reassurance:noPressure] I don't want to make you uncomfortable.
+after:workDone afterPushback core [attack] Oh, the work's getting done, want a medal? [attack:insultTalent] That's the bare minimum. [request:fillSilence] Spit it out, I haven't got all day.
+after:workDone afterPushback core [dismissive:lecture] You don't get to decide whether you're needed. [attack:insultCharacter] Stop acting like a spoiled brat and do your job.
+after:fine afterPushback core [dismissive] I don't care if you're fine. [request:lecture] I care that you turn up. [consequence:formalWarning] Miss another and you're getting a written warning.
+after:fine afterPushback core [attack:insultSilence] Fine, fine, fine. It's like talking to a bloody wall. [attack:threat] I can find another designer by Friday, you know.
+offended [attack:insultCharacter] yes look at the wall like a child. [openQuestion:whyAbsent] why you dont come to reviews
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] I think it is worth going into. [reassurance:safeToSay] However it comes out, I'll listen and I won't get defensive, even if it's about me. [openQuestion:whatDoYouMean] What's the reason?
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] It sounds like it still matters quite a lot. [openQuestion:whatDoYouMean] What was the thing?
+afterCue after:doesNotMatter afterPushback core [empathy:hardToSay] that sounds like it hurt [openQuestion:whatDoYouMean] what do you mean you found out where you stand
+after:workDone afterPushback core [reassurance:notAboutWork] You haven't, and I appreciate that. [explanation:care] I'm asking about you rather than the deadlines. [closedQuestion:whenStarted] Did something happen about a month ago?
+after:cueDecided afterCue core [empathy:feelsUnheard] That sounds like you feel shut out of something. [closedQuestion:askSingleCause] Was there a particular decision?
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] It does matter. [ownership] If you should've been told something then that's probably on me. [openQuestion:whatDoYouMean] What was it?
+afterCue after:fine afterPushback core [refusal:notFine] Maybe, but I don't believe so much that you are fine. [reassurance:safeToSay] You can speak open with me, it stays in this room. [silence] I have time.
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] If it's had you this quiet for a month, it's not petty. [request:wantToHear] Try me.
+afterCue after:doesNotMatter afterPushback core [openQuestion:whatDoYouMean] What does that mean, where you stand? [praise:valued] You're a key part of this team.
+after:cueNoPoint afterCue core [refusal:disputeCue] That's not true, we always listen to your ideas. [openQuestion:whatDoYouMean] Why would you think there's no point?
+after:workDone afterPushback core [reassurance:notAboutWork] i know, deadlines arent the issue. [openQuestion:whatDoYouMean] why do you say it makes no difference
+afterCue after:doesNotMatter afterPushback core [openQuestion:wasItMe] Hard to say to me? So it's something I did? [reassurance:safeToSay] You can just tell me, I won't be offended.
+afterCue after:workDone afterPushback core [openQuestion:whyAbsent] What was on the agenda?
+afterCue [request:wantToHear] Start at the beginning.
+after:fine afterPushback core [agreement] Yeah, no, sure. [hedge+refusal:notFine] It's just, keeping your head down sort of sounds like maybe not totally fine? [hedge] I don't know, I don't want to put words in your mouth.
+after:cueNoPoint afterCue core [backchannel] Oh. Right. [hedge+empathy:hardToSay] That's, um, that doesn't sound great. [hedge+closedQuestion:askSingleCause] Is that like a general feeling, or was there sort of a specific thing, maybe?
+after:leaveNow conceded [refusal:takeBack] Oh, no, sorry, not done, I didn't mean it like that. [hedge+observation:noticeChange] I guess I mean you've seemed a bit sort of withdrawn, [hedge+explanation:care] and I was kind of worried.
+after:workDone afterPushback core [reassurance:notAboutWork] no no totally and thats great honestly [hedge+impact:teamImpact] its just you are sort of needed i think [hedge+openQuestion:whatDoYouMean] so i dont really know why youd think that
+after:fine afterPushback core [agreement] Okay, sure, yeah. [hedge+offer:offerAvailability] I mean if there ever was anything, you could always, sort of, come and find me or whatever.
+after:cueDecided afterCue core [hedge] Hm, yeah, I suppose they do a bit, it's been sort of hectic. [hedge+openQuestion:whatDoYouMean] What kind of things, though, if you don't mind me asking?
+after:workDone afterPushback core [reassurance:notAboutWork] No, you haven't, which is brilliant. [hedge+closedQuestion:askWorkload] I suppose I just wondered if it's maybe, like, too much on your plate or something? [hedge] Or not.
+after:leaveNow conceded [concession:dropIt] yeah i think so, [retreat] sorry for wasting your time
+after:leaveNow core conceded [concession:dropIt] Yes, of course, you can go. [offer:offerAvailability] My door's always open if you need anything.
+after:leaveNow core conceded [concession:dropIt] Sure, go ahead. [closedQuestion:askAnythingElse] Unless there's anything you wanted to bring up?
+after:leaveNow conceded [refusal:takeBack] Wait, no. [reflection] You said it's awkward to answer to me. [closedQuestion:wasItMe] So it is something I did?
+after:fine afterPushback core [attack:insultCharacter] You're not fine, you're a miserable pain to work with. [attack:threat] Either you tell me or you can clear your desk.
+core offended [attack:mockHurt] Oh, here comes the wounded look. [request:lecture+cameraOn+returnToReviews] Camera on, every review, starting tomorrow. [agreementCheck] Understood?
+core offended [dismissive] I'm your manager, not your friend. [closedQuestion:returnToReviews] Are you going to be at the next review or not?
+core offended [attack:insultSilence] Wow okay, that's two whole words, we're making progress. [openQuestion:whatIsWrong] So what is it? What's your excuse?
+offended [dismissive] write what you want i dont care. [decision:assertAuthority] i am the boss here and you do what i say
+afterCue core [empathy:hardToSay] I can see it's hard, and I appreciate you getting this far. [closedQuestion:wasItMe] Is it something I did, or failed to do?
+after:told afterDisclosure core disclosed [backchannel] Oh, Tom. [thanks:thankForTelling] Thank you for telling me. [ownership:ownMistake] You should never have found that out from a group email, and that's entirely my fault. [apology:apologiseForIt] I'm sorry.
+after:told afterDisclosure core disclosed [backchannel] oh wow [apology:apologiseForIt] im so sorry [empathy:acknowledgeHurt] six months and you found out like that id be furious [ownership:ownMistake] i should have come to you first
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] If you still remember which day it was, it matters. [openQuestion:whatDoYouMean] What happened that Monday?
+after:told afterDisclosure core disclosed [reflection:reflectEmail] Six months of your work, and it came down to a third bullet. [ownership:ownMistake] I handled that badly. [openQuestion:askFeeling] What was it like to read that?
+afterCue core [empathy:feelsUnheard] Being last to know about something you cared about is rubbish. [openQuestion:whatDoYouMean] Which piece of work are we talking about?
+after:cueNoPoint afterCue core [openQuestion:whatDoYouMean] Why you say there is no point? [praise:valued] For me your ideas are very important.
+afterCue core [reassurance:safeToSay] That's okay, I don't need to like it. [request:wantToHear] I'd rather hear it than have you carry it around. [silence] Whenever you're ready.
+after:told afterDisclosure core disclosed [backchannel] Ah. [explanation:didNotRealise] I didn't realise you felt that strongly about it. [explanation:explainReason] Leah had more bandwidth at the time, [reassurance:notYourAbility] it wasn't anything to do with your work. [openQuestion:askWhySilent] Why didn't you say something?
+after:told afterDisclosure core disclosed [backchannel] I see. [apology:conditionalApology] I'm sorry if that upset you, [explanation:didNotRealise] it wasn't my intention. [request:tellMeNextTime] But you need to come to me with these things instead of shutting down.
+afterCue after:doesNotMatter afterPushback core [openQuestion:whatDoYouMean] what decision? [request:wantToHear] just tell me
+afterCue core [reflection:wasItMe] I'll take that as a yes. [reassurance:safeToSay] Honestly it's fine, I'd rather know. [openQuestion:wasItMe] What did I do?
+after:told afterDisclosure core disclosed [explanation:explainReason] That was a business decision. [decision:assertAuthority] I don't run staffing past everyone. [dismissive:blameTom] It is not a reason to skip meetings.
+after:promptAbout [observation:noticeAnswers+noticeReviews] You've stopped speaking and you missed two reviews. [openQuestion:whatDoYouMean] What did you nearly tell me?
+after:cueDecided afterCue core [hedge] Oh, um, does it? [hedge+refusal:disputeCue] I mean I do sort of try to keep everyone in the loop, mostly. [hedge+closedQuestion:askSingleCause] Was there something you had in mind, or?
+afterCue after:doesNotMatter afterPushback core [hedge+refusal:itMatters] Well, I mean, it kind of seems like it might matter a bit? [hedge+openQuestion:whatDoYouMean] Which, um, which decision was that, if you want to say?
+after:promptAbout [hedge+observation:noticeAnswers] Just, well, you don't really say much in meetings any more, sort of thing, [hedge+closedQuestion:whatIsWrong] and I wondered if something had maybe happened?
+after:cueDecided afterCue core [backchannel] oh [hedge] i mean i guess some stuff does just get decided sometimes [hedge+closedQuestion:wasItMe] is that like a me thing or
+afterCheck core [hedge+refusal:stayHere] Well, no, I mean, not necessarily, I'd sort of rather not leave it if that's okay. [hedge+openQuestion:whatIsWrong] I suppose I'd just like to know what's, you know, up.
+afterCue after:doesNotMatter afterPushback core [hedge+empathy:hardToSay] Oh, that's, yeah, that's not nice. [hedge+request:wantToHear] I mean you could go into it, if you wanted, I wouldn't mind.
+after:cueDecided afterCue core [hedge+openQuestion:whatDoYouMean] Sorry, what, um, what sort of gets decided? [hedge] I'm not sure I totally follow.
+after:carryOn conceded [concession:excuseAbsence] yeah whatever works for you honestly, camera off is fine
+after:carryOn core conceded [concession:acceptFine] Yes, your work's great so just carry on. [thanks] Thanks Tom.
+after:carryOn core conceded [hedge+request:returnToReviews] Well, it'd be nice to see you at reviews, [concession:excuseAbsence] but only if you feel like it.
+after:workDone afterPushback core [reassurance:notAboutWork] No, your work is perfect. [apology] I'm sorry for whatever it is. [request:wasItMe] Please tell me what I did.
+after:cueNoPoint afterCue core [attack:mockHurt] Oh boo hoo, nobody listens to poor Tom. [attack:insultTalent] Maybe if you had anything worth saying they would.
+after:coldCompliance afterPushback core offended [attack:insultSilence] I never do from you. [consequence:formalWarning] And if I don't see a change by Friday I'm taking it to HR.
+after:coldCompliance afterPushback core offended [request:lecture] I just told you. Turn up and act like a professional. [attack] It's not rocket science.
+afterCue core offended [dismissive] Suit yourself. [attack:threat] Don't come crying to me when you're first on the redundancy list.
+after:promptComplaint offended [observation:noticeReviews+noticeCamera] complaint is you miss two reviews and camera always off [attack:insultCharacter] and you are lazy
+after:told afterDisclosure core disclosed [thanks:thankForTelling] Thank you for saying it to my face, which is more than I did for you. [ownership:ownMistake] That was careless of me. [empathy:withdrawalMakesSense] No wonder you stopped putting yourself out there.
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] No, absolutely not. It had nothing to do with how good you are. [explanation:explainReason] It was about who was free that sprint, [ownership:ownMistake] and I should have explained that at the time.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] no thats not it at all you were more than up to it [openQuestion:askNeed] what can i do to make this right
+afterCue core [empathy:hardToSay] I can hear that it hurt. [reassurance:safeToSay] If I was the one who should have told you, please say so. [openQuestion:whatDoYouMean] What should you have been told?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] You were good enough. [praise:valued] Your research is the reason the project exists. [decision:decisionStands] I can't take it back from Leah now, [offer:creditPublicly] but I can make sure everyone knows whose work it's built on.
+afterCue core [reassurance:safeToSay] I get that. There's no comeback, whatever it is. [request:wantToHear] Just say it how it is.
+after:told afterDisclosure core disclosed [backchannel] Ah. [empathy:withdrawalMakesSense] Now I understand everything. [ownership:ownMistake] This was big mistake from me, I must speak with you before. [apology:apologiseForIt] I am really sorry Tom.
+after:told afterDisclosure core disclosed [empathy:acknowledgeHurt] That's an awful way to hear it. [ownership:ownMistake] I got that wrong, [apology:apologiseForIt] and I'm sorry. [closedQuestion:askFeeling] Is it losing the project that hurts most, or how you found out?
+after:whyBother afterPushback core disclosed [empathy] I get that, [praise:valued] but I don't want you to stop caring, it's what makes you good. [offer:involveHim] What if you worked with Leah on the next phase?
+after:forgetIt afterPushback core disclosed [agreement] Okay. [nextStep:tellFirst] Going forward I'll give you a heads up on stuff like that. [request:returnToReviews] And I need you back in the reviews. [agreementCheck] Deal?
+after:told afterDisclosure core disclosed [backchannel] oh. [explanation:didNotRealise] i thought i had told you. [apology:apologiseForIt] sorry about that. [explanation:explainReason] leah had done payments before thats all it was
+after:told afterDisclosure core disclosed [backchannel] Oh no. [explanation:didNotRealise] I honestly had no idea. [closedQuestion:askLeaving] Is that why you've been thinking about leaving?
+after:forgetIt afterPushback core disclosed [agreement] Good. [request:returnToReviews+cameraOn] Then I expect you at the next review with your camera on.
+after:told afterDisclosure core disclosed [backchannel] Noted. [ownership:ownMistake] You should have been informed first. [decision:decisionStands] The assignment will not change.
+afterCue after:doesNotMatter afterPushback core [backchannel] Oh. [hedge+openQuestion:whatDoYouMean] In line for, like, a project or something, or do you mean more of a promotion type thing?
+after:told afterDisclosure core disclosed [backchannel] Oh. Oh, that. [hedge+blameShift:blameOthers] Yeah, it was all a bit rushed and it kind of came down from product, [hedge+apology:conditionalApology] so, um, sorry if that felt a bit off.
+after:promptWhyNow [hedge+observation:noticeChange] I guess just that you've been really quiet, is the thing. [hedge] For like a month or so, roughly.
+after:doesNotMatter afterPushback core [hedge+refusal:itMatters] i mean it might be worth it though [hedge+openQuestion:whatDoYouMean] like whats the bit more if thats ok to ask
+afterCue after:soundsPetty afterPushback core [hedge+reassurance:notPetty] Oh, I'm sure it wouldn't, I mean, [explanation:shareExperience] I get upset about all sorts of silly things myself, so.
+after:leaveNow core conceded [refusal:takeBack] No, sorry, I meant the opposite, [hedge+request:wantToHear] I'd sort of like you to tell me.
+afterCue after:doesNotMatter afterPushback core [hedge] Right, okay. [hedge+empathy:hardToSay] That must be a bit, sort of, disappointing I guess. [hedge+openQuestion:whatDoYouMean] What was it, the thing?
+after:skipNext conceded [concession:excuseAbsence] sure if thats what you want, we can cancel them
+after:skipNext core conceded [hedge] Um, I suppose so, [concession:excuseAbsence] if you're busy we can skip it.
+after:resumeCheck core conceded [concession:dropIt] Yeah, let's leave it. [closing] Have a good rest of your day!
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] I won't think that, I promise. [request:wantToHear] Please tell me.
+afterCheck core [refusal:stayHere] No, we're not leaving it. [attack:insultCharacter] You're going to sit there until you stop being such a coward and say it.
+after:coldTone afterPushback core offended [attack] And you'd get further without the sulking. [closing] We're done here.
+after:cueDecided afterCue core [refusal:disputeCue] Well they would, wouldn't they, if you can't be bothered to show up. [attack:insultCharacter] Quit playing the victim.
+core offended [apology] Okay, look, I'm sorry, that was out of line. [explanation] I've had a terrible week. [openQuestion:whatIsWrong] What's actually going on?
+after:coldCompliance afterPushback core offended [request:returnToReviews+cameraOn] i want you come to all reviews and open camera. [attack:threat] if not you are fired
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] That was never it. You could have led it, no question. [nextStep:tellFirst] From here on, if anything touches your work, you'll hear it from me before anyone else. [openQuestion:askNeed] What else would help?
+core disclosed yielded [thanks:welcomeProgress] That means a lot. [openQuestion:askNextWork] What kind of work would you really like to get your hands on next?
+after:statedNeed core disclosed yielded [agreement] done [nextStep:tellFirst] you hear it from me first [nextStep:followUp] and lets grab an hour this week to go through whats coming up [openQuestion:askAvailability] what day works for you
+after:told afterDisclosure core disclosed [ownership:ownMistake] Then it was me, and I handled it poorly. [apology:regretDelay] I'm sorry, and sorry it's taken me a month to ask. [offer:offerExplanation] Would it help if I explained how the decision was made?
+after:forgetIt afterPushback core disclosed [refusal:itMatters] It's not old news if you're still living with it. [nextStep:followUp+nextProject] Can we sit down on Wednesday and find something for you to lead?
+after:told afterDisclosure core disclosed [backchannel] Ah, hell. [ownership:ownMistake] That's a proper cock-up on my part. [explanation:shareExperience] I had a boss do that to me once and I hated it. [apology:apologiseForIt] I'm sorry, mate.
+after:forgetIt afterPushback core disclosed [refusal:itMatters] No, I don't want to drop, it is important. [openQuestion:askNeed] What I can do so you feel good again in the team?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] You are good enough, and I hate that my email made you doubt it. [offer:nextProject] There's an onboarding project starting next month that I'd like to talk to you about. [closedQuestion:nextProject] Would you be interested?
+core disclosed yielded [offer:offerToInvestigate] Search could work, let me look into it. [refusal:noPromise] I can't promise anything yet. [nextStep:followUp] Shall we catch up again next Tuesday?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] No, it wasn't that. [explanation:explainReason] It was just resourcing. [agreementCheck:askAreWeOkay] So are we good?
+core disclosed yielded [agreement] ok good. [closedQuestion:returnToReviews] so youll come on thursday?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Not at all! You're more than capable. [ownership:ownMistake] I just didn't think, and I should have. [closedQuestion:askAreWeOkay] Will you give me a chance to fix it?
+after:seeWhy core disclosed [dismissive:minimise] I understand it was disappointing. It happens. [request:lecture] I need you to move on.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Incorrect. It was not about ability. [explanation:explainReason] It was capacity. [request:returnToReviews] Attend the next review.
+afterCue core [hedge+praise:valued] Oh, I mean, I think you stand pretty well, like everyone sort of rates you. [hedge+closedQuestion:wasItMe] Did I maybe say something, or?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Oh gosh, no, no, it wasn't that, I don't think. [hedge+explanation:explainReason] It was more just, like, timing and who was around and stuff.
+after:fine afterPushback core [agreement] Okay, yeah. [hedge+closedQuestion:howAreYou] Are you, though? Like, properly?
+afterCue core [hedge+empathy:hardToSay] ah right yeah that kind of sucks [hedge+openQuestion:whatDoYouMean] what was it you were in line for
+after:leaveNow core conceded [refusal:stayHere] No, hang on, [hedge+request:wantToHear] I meant you can tell me, [reassurance:notPetty] I won't think it's petty or anything.
+after:workDone afterPushback core [reassurance:notAboutWork] No, I know, it's not really about deadlines. [hedge+openQuestion:whatDoYouMean] It's more that thing you said, about being last to know, what was that about?
+after:told afterDisclosure core disclosed [backchannel] Oh. Oh no. [hedge+ownership:ownMistake] Yeah, I probably should have, like, said something to you first, shouldn't I. [apology:apologiseForIt] Sorry.
+after:skipNext core conceded [concession:excuseAbsence] Sure, no problem at all, I'll cancel it.
+after:told afterDisclosure core disclosed [apology:apologiseForIt] Oh no, I'm so sorry, I feel terrible. [concession:promiseProject] You can have it back, I'll tell Leah today.
+core offended [attack:insultCharacter] Yes it is, and it's everyone else's too. [closing] Get out of my office.
+core offended [attack:insultSilence] "Right." Is that all you've got? [request:lecture] I want a real answer and I want a change in attitude.
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] It obviously does matter. [request:wantToHear] Come on, what thing?
+after:workDone afterPushback core [dismissive] i dont care about difference. [closing] just come. finished, go
+core disclosed yielded [agreement] That's fair. [nextStep:followUp+nextProject] Let's take an hour on Friday morning and go through next quarter's roadmap together. [advice:bringIdeas] Bring whatever you've got your eye on.
+after:whatNow core disclosed yielded [offer:nextProject] It leaves us with search. [advice:bringIdeas] Sketch out a one-pager on how you'd tackle it, [nextStep:followUp] and we'll go over it on Monday at eleven. [agreementCheck] How does that sound?
+core disclosed yielded concluded [nextStep:followUp] great ill put something in for thursday [thanks:thankForTelling] and thanks for being straight with me
+after:happenAgain afterPushback core disclosed [nextStep:tellFirst] It won't. Any decision about your work, we talk about it one to one before it goes anywhere. [reassurance:trustTakesTime] I know I'll have to prove that.
+core disclosed yielded [empathy:acknowledgeHurt] You're allowed to be sore. [reassurance:trustTakesTime] I don't expect one chat to fix it. [closedQuestion:askAnythingElse] Is there anything else I should know before Wednesday?
+after:goodEnough afterPushback core disclosed [praise:valued] Rubbish, you're the best I've got. [openQuestion:askHandled] How would you want me to handle it next time?
+after:statedNeed core disclosed [agreement] Okay, this is fair. [nextStep:tellFirst] I will tell you always first. [nextStep:followUp] And tomorrow we take one coffee and speak about next project, [agreementCheck] it's ok for you?
+after:happenAgain afterPushback core disclosed [reassurance] It isn't a consolation prize, [praise:valued] I want you on it because you're right for it. [nextStep:tellFirst] And you won't get another surprise by email.
+after:seeWhy core disclosed yielded [empathy:acknowledgeHurt] Yes, I do. I'd have been annoyed too. [ownership:ownMistake] I should have told you myself.
+after:talkAgain core disclosed [agreement] Sure, [nextStep:followUp] put something in my calendar for next week.
+core disclosed yielded concluded [thanks] great thanks tom. [closing] see you there
+core disclosed yielded [agreement] Me neither. [nextStep:followUp] How about we start doing weekly one to ones again so nothing builds up?
+after:whyBother afterPushback core disclosed [dismissive] Keen is optional. [request:lecture] Attendance is not. [closing] That's all.
+after:whyBother afterPushback core disclosed [advice] That is your choice. [openQuestion:askNeed] What do you need from me?
+afterCue core [backchannel] Oh. [hedge+closedQuestion:wasItMe] So that's sort of a yes then? [hedge+reassurance:safeToSay] You can say, I mean, I probably won't be upset.
+after:seeWhy core disclosed [hedge+empathy:acknowledgeHurt] Yeah, no, I mean, I think so, it can't have been very nice, finding out like that and everything.
+after:cueDecided afterCue core [hedge] Mm, yeah, there's a lot of that about, I suppose. [hedge+offer:lightenLoad] Would it help if you had, like, a couple of days off, or something?
+afterCue core [hedge+closedQuestion:askWhoDecided] told by who though like by me [reassurance:safeToSay] its ok if it is
+after:workDone afterPushback core [hedge] Yeah, no, I know. [hedge+openQuestion:whatDoYouMean] But you did sort of say there was something, so, what is it, I guess?
+after:told afterDisclosure core disclosed [backchannel] Ohh. [explanation:didNotRealise] I sort of assumed you knew, to be honest. [hedge+offer:offerToInvestigate] I mean I could maybe look into whether there's something we could do, possibly.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] No! No, you're totally up to it. [hedge+nextStep:followUp] Maybe we could, I don't know, have another chat at some point about other projects or something?
+after:promiseReal core disclosed conceded [hedge] Well, I mean, I'd have to check with Leah, but I think so, probably.
+after:coldTone afterPushback core offended [attack] Oh, grow a spine. [consequence:formalWarning] This is going on your record. [closing] Meeting over.
+afterCue core [empathy:hardToSay] That's rough. [openQuestion:whatDoYouMean] Last to know about what?
+core disclosed yielded concluded [thanks:welcomeProgress] I'm glad we had this conversation, Tom. [closing] See you Friday.
+core disclosed yielded concluded [thanks:welcomeProgress] Brilliant, I'm looking forward to it. [request:tellMeNextTime] And if I ever do something like that again, please tell me straight away.
+after:talkAgain core disclosed [nextStep:followUp] Shall we put half an hour in for Tuesday to talk about what you take on next?
+core disclosed yielded concluded [closing] Alright. Thanks, Tom. See you Wednesday.
+core disclosed yielded [agreement] Fair enough, [nextStep:tellFirst] that's what you'll get from now on. [request:returnToReviews] Come to the review this week, yeah?
+core disclosed yielded [nextStep:followUp] Let's go through the brief together on Thursday at two. [agreementCheck] Okay?
+after:statedNeed core disclosed yielded [agreement] Agreed. [nextStep:followUp] Monday, nine o'clock.
+after:promiseTell core disclosed conceded [refusal:takeBack] Sorry, I shouldn't have promised that. [decision:decisionStands] I can't really take it off her now.
+after:opening firstExchange [thanks] I did, thanks for coming. [reassurance:notInTrouble] You can put your bag down, you're not in any trouble. [observation:noticeChange] I've noticed over the last month you've been quieter than usual, [observation:noticeCamera+noticeReviews] camera off, and you missed two reviews. [openQuestion:howAreYou] How are you doing?
+after:opening firstExchange [agreement] I did, though we can take as long as we need. [impact:teamImpact] I've missed hearing from you lately, Tom. [observation:noticeChange] You used to have an opinion on everything, in the best way. [openQuestion:howAreYou] What's the last month been like for you?
+after:opening firstExchange [thanks] yeah thanks for making time [reassurance:notAboutWork] so first off your work is great and this is not a performance thing [observation:noticeChange] ive just noticed youve kind of pulled back the last few weeks [openQuestion:whatIsWrong] and i wanted to ask whats going on
+after:opening firstExchange [thanks] Thanks for accepting it. [apology] I realise it was a bit cryptic. [explanation:care] I wanted some time with just you, because I've been a little worried. [observation:noticeChange] You haven't seemed yourself for a few weeks.
+after:opening firstExchange [greeting] Aye, sit yourself down. [observation:noticeChange+noticeReviews] You've gone awful quiet, pal, and you've not been at the last two reviews. [observation:noticeChange] That's not like you. [openQuestion:whatIsWrong] What's the matter?
+after:opening firstExchange [greeting] Hi Tom. [closedQuestion:askForTime] Would it be all right if I shared something I've noticed, and then heard your side of it?
+after:opening firstExchange [greeting] Hello Tom, thank you to come. [reassurance:notInTrouble] This is not for criticize you. [observation:noticeCamera+noticeAnswers] Since one month your camera is off and you answer very short. [openQuestion:howAreYou] I want to know how you feel.
+after:opening firstExchange [greeting] Hey man, yeah. [agenda] I'll be straight with you. [observation:noticeChange] You went from the most engaged guy on the team to pretty much silent, almost overnight. [openQuestion:wantToHear] I figure there's a reason, and I'd like to hear it.
+after:opening firstExchange [agreement] Yes, just a quick one. [observation:noticeChange] I've noticed you've not been as engaged recently. [closedQuestion:whatIsWrong] Is there anything I should know about?
+after:opening firstExchange [greeting] Hi Tom, [openQuestion:howAreYou] how are you? [agenda] I wanted to have a chat about the last few weeks.
+after:opening firstExchange [agreement] yes thanks. [observation:noticeCamera] ive noticed your camera is off alot [observation:noticeAnswers] and your not saying much in meetings. [request:lecture] we really need everyone participating. [closedQuestion:howAreYou] everything ok?
+after:opening firstExchange [greeting] Yep, come in. [observation:noticeReviews] So you didn't make the last two design reviews and you didn't let me know. [openQuestion:whyAbsent] What happened there?
+after:opening firstExchange [agenda] This is about your conduct. [observation:noticeReviews] You skipped two design reviews without notice. [openQuestion:whyAbsent] Why?
+after:opening firstExchange [agreement] Yes. [observation:noticeChange] You have been disengaged for a month. [closedQuestion:whatIsWrong] Is there a problem?
+after:opening firstExchange [greeting] Oh good, hi, yeah, [apology] sorry about the random invite, [hedge] it's honestly nothing major, [hedge+openQuestion:howAreYou] I just kind of wanted to see where your head's at, I guess?
+after:opening firstExchange [greeting] Hi! So, yeah, [hedge] this is a bit awkward, and feel free to tell me I'm wrong, [hedge+observation:noticeChange] but I sort of get the feeling you've maybe been a bit less, um, present?
+after:opening firstExchange [hedge] Great, yeah, so I was just thinking, we haven't really spoken properly in a bit, what with everything, [hedge+agenda] and I thought maybe we should, or could, if you like.
+after:opening firstExchange [hedge] yeah so i dont want to make it a whole thing [hedge+observation:noticeCamera+noticeAnswers] but like the cameras been off a fair bit and youve been kind of short in standups [hedge] which is fine i just wondered
+after:opening firstExchange [hedge] Well, wanted is a strong word, ha. [hedge+agenda] It's just a general sort of how's-it-all-going type thing, nothing to worry about really.
+after:opening firstExchange [thanks] Oh, thanks for coming. [hedge+observation:noticeReviews] So I couldn't help sort of noticing you weren't in the review, or the one before I think, [hedge] and I'm sure there's a good reason and everything.
+after:opening firstExchange [hedge] Yeah, it should be quick, hopefully. [hedge+closedQuestion:howAreYou] I suppose I'm just wondering whether you're, like, happy and stuff, at the moment?
+after:opening firstExchange [greeting] hi tom! [apology] sorry to bother you. [closedQuestion:howAreYou] just checking everythings alright, [observation:noticeChange] youve been a bit quiet thats all
+after:opening firstExchange [reassurance] Yes, really quick, I promise. [observation:noticeCamera] I noticed your camera's been off lately, [reassurance] which is totally fine by the way. [closedQuestion:howAreYou] Are you ok?
+after:opening firstExchange [greeting] Hi Tom. [hedge] I hate to bring this up, [observation:noticeReviews] but you've missed two reviews. [closedQuestion:askWorkload] Are we giving you too much work?
+after:opening firstExchange [apology] Yes, sorry, I hope it's not a bad time. [observation:noticeChange] You seem a bit down lately. [closedQuestion:askNeed] Is there anything I can do?
+after:opening firstExchange [attack] So you do read invites. Funny, you ignored the last two. [attack] What's with the attitude?
+after:opening firstExchange [attack:insultCharacter] Look, I'm sick of the moody act. [observation:noticeChange] You've checked out for a month [impact:teamImpact] and you're dragging the whole team down.
+after:opening firstExchange [attack] Wanted is pushing it. [attack:insultTalent] You've been about as useful as a pot plant for the last month. [request:whatIsWrong] Explain yourself.
+after:opening firstExchange [attack] It'll be quick. [attack:threat] Either you start acting like you work here or you won't be working here. [agreementCheck] Clear?
+after:opening firstExchange [request] take the bag off and sit properly. [attack] who do you think you are skipping my reviews
+after:fine afterPushback afterCue core [impact:teamImpact] They ran, but they weren't as good. [refusal:notFine] And I hear you say fine, but it doesn't sound like it. [silence] There's no rush.
+afterCue after:fine afterPushback core [agreement] Okay. [reassurance:noPressure] I won't drag it out of you. [observation:noticeChange] But I did notice, and the change was pretty sudden. [closedQuestion:whenStarted] Did something happen around the start of the month?
+afterCue after:fine afterPushback core [agreement] maybe not [request:wantToHear] but id still like to know [reassurance:noPressure] i dont have to fix anything i can just listen
+after:fine afterPushback core [silence] ...
+afterCue after:fine afterPushback core [refusal:notFine] I've known you three years, Tom, and this isn't you being fine. [closedQuestion:askHome] Is it something at home, or is it something here?
+[observation:noticeCamera+noticeAnswers] For about four weeks your camera's been off and your answers have been very short, [observation:noticeReviews] and you've missed two reviews. [reassurance:notAboutWork] Your work hasn't slipped at all. [openQuestion:whatIsWrong] How does it look from your side?
+after:fine afterPushback afterCue core [openQuestion:whyAbsent] But why you prefer it off now? [observation:noticeCamera] Before you had it always on.
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] Petty stuff doesn't knock somebody out for a month. [reassurance:noPressure] Start anywhere you want.
+after:fine afterPushback core [reflection] You just said there's a bit more. [openQuestion:whatDoYouMean] What is it?
+after:fine afterPushback afterCue [closedQuestion:howAreYou] Are you sure? [observation:noticeChange] Because you've seemed really withdrawn [observation:noticeReviews] and you've missed a couple of design reviews.
+after:fine afterPushback afterCue core [request:cameraOn] ok but it would be good if you could turn it on. [impact:teamImpact] it makes it hard for the others to connect with you
+afterCue after:fine afterPushback core [refusal:itMatters] Well it kind of is mine to sort out, I'm your manager. [openQuestion:whatDoYouMean] Why would you think you weren't needed?
+afterCue after:workDone afterPushback core [redirect:notAboutWork] Deadlines are not the issue. [openQuestion:whatDoYouMean] What does that mean?
+afterCue after:fine afterPushback core [agreement] Good. [request:cameraOn+returnToReviews] Then camera on and attend the reviews. [agreementCheck] Understood?
+after:promptAbout [hedge] Ha, yeah, sorry. [hedge+observation:noticeChange] It's just, you seem sort of, not off exactly, but maybe a bit not-on? [hedge+observation:noticeCamera+noticeReviews] With the camera and missing reviews and stuff.
+after:workDone afterPushback core [reassurance:notAboutWork] Oh, it is, absolutely, no complaints there at all. [hedge+explanation:care] I guess I just, you know, wanted to check you were okay, as a person, sort of thing.
+afterCue after:fine afterPushback [hedge] Oh, okay. I mean, I hadn't actually asked anything yet, but, um, [hedge+observation:noticeChange] since you mention it you have maybe been a little quiet?
+after:fine afterPushback afterCue core [agreement] yeah no sure [hedge+closedQuestion:askHome] i just didnt know if it was like home stuff or something [reassurance:noPressure] not that you have to say
+after:promptNeed [hedge] Not specific specific. [hedge+observation:noticeChange] I suppose there's been a bit of a, like, shift in energy, maybe? [hedge] From you, I mean. Slightly.
+after:fine afterPushback core [hedge+impact:teamImpact] Yeah, they did run, it's just they're sort of better with you there, I think. [hedge+closedQuestion:whyAbsent] Was it a clash or something, or?
+after:promptAbout [hedge] Well, nothing exactly, [hedge+observation:noticeAnswers] only you've been a bit, sort of, monosyllabic, is that the word? [hedge] Sorry, that sounds worse than I meant.
+after:workDone afterPushback core [agreement] oh yes totally, your work is great! [concession:acceptFine] ok well thats all that matters really
+after:fine afterPushback afterCue core [concession:excuseAbsence] True, no need to have it on then. [concession:acceptFine] Glad you're alright.
+after:fine afterPushback core [agreement] Okay. [dismissive:minimise] We all feel flat sometimes I guess. [offer:lightenLoad] Take Friday off if you like, no questions asked.
+after:fine afterPushback core [concession:acceptFine] Alright, if you're sure. [concession:dropIt] I won't keep on at you.
+afterCue after:fine afterPushback [attack:insultSilence] Wow, riveting. [attack:insultCharacter] My teenager gives me more than that and he's less of a brat.
+after:coldTone afterPushback core offended [attack] I'd get further with a designer who gave a damn. [request:lecture] Sort yourself out.
+after:fine afterPushback afterCue core [dismissive] I didn't ask if you were fine. [attack] I asked why you're not doing your bloody job.
+after:promptNeed [attack] Are you deaf? Of course it's a telling off. [observation:noticeReviews+noticeCamera] You've skipped two reviews and you hide behind a black screen all day.
+after:promptAbout [attack] dont play stupid with me. [observation:noticeReviews] you skipped two reviews. [attack] you think you are too special for them?
+after:cueNoPoint afterCue core [reflection:feelsUnheard] "Not much point" sounds like something made you feel your input isn't wanted. [openQuestion:whatDoYouMean] What happened to make you feel that way?
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] One morning changed a whole month, so I'd say it's worth going into. [openQuestion:whatDoYouMean] What happened that morning?
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] i promise i wont think its petty [empathy:hardToSay] its clearly been eating at you [request:wantToHear] just start wherever
+after:cueNoPoint afterCue core [empathy:hardToSay] I'm sorry to hear that. [reflection] "Not any more" makes me think something changed. [openQuestion:whatDoYouMean] Can you tell me about it?
+afterCue after:doesNotMatter afterPushback core [reflection] So it's something here. [refusal:itMatters] Then it matters, because here is my responsibility. [closedQuestion:wasItMe] Have I put my foot in it somewhere?
+after:fine afterPushback core [agreement] It registered. [praise:valued] You're a big part of why this team works. [reassurance:safeToSay] If something's not right, including with me, you can say it here and it won't come back on you.
+afterCue after:doesNotMatter afterPushback core [empathy:hardToSay] This must be big disappointment for you. [openQuestion:whatDoYouMean] For what you were in line?
+afterCue after:doesNotMatter afterPushback core [reassurance:safeToSay] I'll take it fine, I've got thick skin. [request:wasItMe] If I screwed something up, tell me.
+afterCue after:doesNotMatter afterPushback core [explanation:cannotHelpUninformed] Tom, I'm not a mind reader, I can't do anything unless you tell me what it was.
+afterCue after:workDone afterPushback core [reflection] So it's work that's making you feel bad. [closedQuestion:askColleague] Has someone said something to you?
+after:cueNoPoint afterCue core [openQuestion:whatDoYouMean] why not? [observation:noticeChange] you always had loads to say before
+afterCue after:doesNotMatter afterPushback core [closedQuestion:guessProject] Is this about a promotion? [closedQuestion:guessProject] Or a project?
+afterCue after:doesNotMatter afterPushback core [request:wantToHear] Be specific.
+after:workDone afterPushback core [dismissive] That is the minimum. [closedQuestion:askAnythingElse] Anything else?
+after:workDone afterPushback core [reassurance:notAboutWork] Oh yeah, no, the work's not the thing. [hedge+openQuestion:whatIsWrong] It's more the head down bit, like, is there a reason for that, or is it just one of those things?
+after:cueDecided afterCue core [backchannel] Oh. [hedge+refusal:disputeCue] Well, I wouldn't say that exactly, I mean we do want your input, I think we're usually quite good at that? [hedge] Maybe not always.
+after:cueDecided afterCue core [hedge] Does it? Oh dear. [hedge+openQuestion:whatDoYouMean] I'm not sure I know what you're, um, referring to, exactly.
+after:cueDecided afterCue core [hedge] right yeah i mean thats sort of companies isnt it [hedge+closedQuestion:askSingleCause] but is there like one decision youre thinking of or just generally
+after:fine afterPushback core [hedge] Okay, well, that's good, I think. [hedge+refusal:notFine] Although you sort of say it like it's not, a bit? [hedge] I don't know.
+after:cueDecided afterCue core [hedge] Hm. Yeah. I mean some things do, I suppose, [hedge+empathy:feelsUnheard] but it sounds like maybe you feel a bit, I don't know, left out?
+after:workDone afterPushback core [backchannel] Oh, okay. [hedge+request:wantToHear] Do you, um, want to maybe say what it is? [reassurance:noPressure] No pressure or anything.
+after:leaveNow core conceded [concession:dropIt] yep of course, [apology] sorry again for dragging you in
+after:leaveNow core conceded [concession:dropIt] I guess so, yeah. [hedge] Unless you want to talk about anything?
+after:cueNoPoint afterCue core [backchannel] Oh. [concession:excuseAbsence] Well you don't have to speak up if you don't want to, that's okay. Some people are just quieter.
+after:leaveNow core conceded [refusal:takeBack] Actually no. [observation:notFine] You looked disappointed just then. [openQuestion:whatIsWrong] What's really wrong?
+after:coldCompliance afterPushback core offended [attack:mockHurt] Aww, have I hurt your feelings? [dismissive] This is a workplace, not a therapy session.
+core offended [attack:threat] Go ahead, call HR, I'll have your termination papers ready when they arrive.
+after:cueNoPoint afterCue core [attack] The point is that we pay you. [attack:insultCharacter] God, you're such a martyr.
+after:workDone afterPushback core [attack:insultTalent] A monkey could get that work done. [request:lecture] I need a team player, not a ghost.
+after:fine afterPushback core [dismissive] i dont care you are fine. [request:lecture] when i make a meeting you come, end of story
+after:told afterDisclosure core disclosed [backchannel] Oh. [thanks:thankForTelling] Thank you for telling me, I know that can't have been easy. [empathy:acknowledgeHurt] After six months, that must have felt like a slap in the face. [ownership:ownMistake] You deserved a conversation and you didn't get one.
+after:told afterDisclosure core disclosed [silence] ...
+after:told afterDisclosure core disclosed [reassurance:notPetty] thats not petty at all [ownership:ownMistake] i messed that up [apology:apologiseForIt] and im sorry [openQuestion:askMeaning] what did that project mean to you
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] It matters to me. [empathy:hardToSay] Expecting something and not getting it is painful, especially if nobody talked to you about it. [openQuestion:whatDoYouMean] What was it?
+afterCue core [reassurance:safeToSay] Right. I can take it, you'll not offend me. [openQuestion:whatDoYouMean] What did I send?
+after:cueNoPoint afterCue core [openQuestion:whatDoYouMean] What's made it look like you don't matter? [request:wantToHear] I'd really like to understand that.
+after:told afterDisclosure core disclosed [backchannel] Oh no. [explanation:didNotRealise] I was thinking you know already, I am so stupid. [apology:apologiseForIt] Please excuse me for this. [closedQuestion:askWantBack] You are angry also with Leah?
+after:told afterDisclosure core disclosed [backchannel] Damn. [ownership:ownMistake] Yeah, I did that, and there's no excuse. [empathy:withdrawalMakesSense] I'd have checked out too. [openQuestion:askNeed] How do I make it right?
+after:cueNoPoint afterCue core [refusal:disputeCue] Of course there's a point, people listen to you. [closedQuestion:askColleague] Did somebody shoot down one of your ideas?
+after:told afterDisclosure core disclosed [backchannel] Oh, right. [explanation:explainReason] Well, Leah was the better fit for that one, she's led big projects before. [ownership:ownMistake] But I could have told you first, I accept that.
+afterCue after:doesNotMatter afterPushback core [openQuestion:whatDoYouMean] in line for what? [closedQuestion:guessProject] a promotion?
+afterCue core [request:wantToHear] Come on, Tom, stop talking in riddles and tell me what the thing was.
+after:soundsPetty afterPushback core [dismissive] Possibly. [request:wantToHear] Tell me regardless.
+after:cueNoPoint afterCue core [request:lecture] Contributing is part of your role. [request:wantToHear] If you have a grievance, state it.
+afterCue after:fine afterPushback core [agreement] Right, okay, fair enough. [hedge+explanation:shareExperience] I mean I went through a bit of a slump myself last year, so I kind of get it, if it's that. [hedge] If it's anything.
+afterCue after:doesNotMatter afterPushback core [hedge+closedQuestion:wasItMe] Was it, um, was it something I did, by any chance? [hedge+reassurance:safeToSay] Because you could say, if it was.
+afterCue after:doesNotMatter afterPushback core [hedge] Oh gosh, no, I probably don't, my memory's terrible. [hedge+request:wantToHear] Could you maybe give me a clue, or remind me or something?
+afterCue after:doesNotMatter afterPushback core [hedge+reassurance:safeToSay] i mean id probably take it ok i think [hedge+request:wantToHear] so like go for it if you want
+after:cueNoPoint afterCue core [hedge+praise:valued] Oh, I wouldn't say that, I mean your ideas are usually really good and everything. [hedge+openQuestion:whenStarted] Has it been like that for a while, or?
+afterCue after:doesNotMatter afterPushback core [hedge+refusal:itMatters] Well, I kind of think it maybe is worth it, [hedge+request:wantToHear] I mean I'd sort of rather know than not, I suppose.
+after:cueDecided afterCue core [hedge] Ah. Yes, well, there's been a lot of moving parts lately, [hedge+blameShift:blameOthers] and some of that's sort of above my pay grade, to be honest.
+after:carryOn core conceded [concession:acceptFine] yes just keep doing what your doing, its all good
+after:carryOn core conceded [hedge] I mean, if that's what works for you, I suppose so?
+after:workDone afterPushback core [reassurance:notAboutWork] No, you're always on time. [concession:acceptFine] I shouldn't complain really. [concession:dropIt] Let's forget I brought it up.
+afterCue after:doesNotMatter afterPushback core [concession:dropIt] Okay, I understand, we don't need to go into it. [offer:offerAvailability] You know where I am if you change your mind.
+core offended [attack:insultCharacter] You stopped listening a month ago, that's the whole problem. You're pathetic.
+core offended [attack:insultSilence] And there it is, the silent treatment again. [closing] Just go.
+core offended [attack:insultSilence] You never have anything to say. [openQuestion:whatIsWrong] Last chance, what is going on?
+after:cueNoPoint afterCue core [attack] Oh here we go. [attack:mockHurt] Go on then, who stole your crayons?
+after:workDone afterPushback core [refusal] it is not enough. [consequence:formalWarning] next time you miss i send official warning and copy HR
+after:goodEnough afterPushback core disclosed [apology:apologiseForIt] I hate that you've spent a month believing that. [reassurance:notYourAbility] It isn't true. [explanation:explainReason] I thought you were tied up with settings and I didn't check with you.
+after:goodEnough afterPushback core disclosed [thanks:thankForTelling] I'm glad you said it out loud. [reassurance:notYourAbility] This was never about you not being good enough. [ownership:ownMistake] I made a call and didn't have the decency to talk to you first. [apology:apologiseForIt] I'm sorry.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] i never thought that not for a second [request:bringIdeas] id love to see those sketches actually [offer:involveHim] would you be up for walking me and leah through them
+after:told afterDisclosure core disclosed [reflection:reflectEmail] So you did all the groundwork, and then read in a team email that it was going to someone else. [agreementCheck] Have I got that right?
+after:told afterDisclosure core disclosed [backchannel] Ah, Christ. [ownership:ownMistake] That was a rotten thing to do and I did it. [apology:apologiseForIt] I'm sorry, pal. [closedQuestion:whyAbsent] Is that why you stayed away from the reviews?
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] I doubt it. Anything that's taken the wind out of you like this deserves to be taken seriously. [request:wantToHear] Go ahead.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] No no, you are absolutely capable. [explanation:explainReason] Only she was free in that moment. [nextStep:tellFirst] Next time I speak with you personally before any email, I promise.
+after:statedNeed core disclosed [agreement] You got it, both of them. [nextStep:followUp] Let's grab lunch tomorrow and map out what's next for you.
+afterCue core [openQuestion:whatDoYouMean] Which project? [reassurance:notInTrouble] You're not going to get in trouble for saying.
+after:forgetIt afterPushback core disclosed [refusal:itMatters] Well, I don't want to just forget it if it's going to keep affecting you. [openQuestion:askNeed] What do you want to happen now?
+afterCue core [reassurance:safeToSay] its fine you can tell me, i wont be annoyed
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] I'm not going to think it's petty. [openQuestion:whatDoYouMean] Which project, and how did you hear?
+after:told afterDisclosure core disclosed [backchannel] I see. [explanation:explainReason] Leah was the right choice. [ownership:ownMistake] The email was an oversight. [closedQuestion:returnToReviews] Will you attend from now on?
+afterCue after:doesNotMatter afterPushback core [dismissive] Then don't let it affect your conduct. [nextStep:followUp] We will review this in two weeks.
+after:cueNoPoint afterCue core [hedge] Oh, well, I mean, that's a shame. [hedge+openQuestion:whatDoYouMean] How come, though, if that's not too nosy?
+after:told afterDisclosure core disclosed [backchannel] Oh God. [hedge+closedQuestion:askEmail] Did I really not mention it before? [explanation:didNotRealise] I could have sworn I'd sort of said something. [hedge+apology:apologiseForIt] That's, yeah, sorry, that's not great.
+afterCue core [hedge+empathy:hardToSay] Oh, that does sound a bit rubbish. [hedge+openQuestion:whatDoYouMean] Which one was it, sorry, there's been a few.
+afterCue core [backchannel] oh right [hedge+closedQuestion:askWhoDecided] and was that like me who did that or someone else
+afterCue after:doesNotMatter afterPushback core [hedge] Sorry, meant anything by what? [hedge+closedQuestion:wasItMe] Did I, like, do something without realising?
+after:workDone afterPushback core [hedge] I mean it sort of is and it sort of isn't, [hedge+explanation:care] because I do kind of care whether you're miserable, you know? [hedge+openQuestion:whatDoYouMean] So what's the reason, roughly?
+after:doesNotMatter afterPushback core [hedge+concession:dropIt] Okay, well, if you'd rather not, that's, yeah, we can probably park it for now.
+after:skipNext core conceded [concession:excuseAbsence] yeah thats fine we can skip it
+after:skipNext core conceded [hedge+refusal:takeBack] Oh, um, I'd prefer to keep them, actually, if that's okay with you.
+after:leaveNow core conceded [concession:dropIt] Yes, off you go. [closing] Take care, Tom.
+afterCheck core [concession:dropIt] Yes, I think that's best. [closing] Thanks for coming in.
+core offended [dismissive] Fine, it's over. [attack:threat] Start updating your CV.
+core offended [apology] Alright, that was a cheap shot, sorry. [request:lecture] But I still need you to pull your weight.
+after:cueNoPoint afterCue core [attack:insultTalent] yes no point because your ideas are not so good anyway
+core offended [closing] We're finished. [attack] Shut the door on your way out, if you can manage that.
+core concluded conceded [thanks] thanks tom, [closing] have a good one
+after:carryOn core conceded [apology] And sorry again. [closing] Bye.
+after:forgetIt afterPushback core disclosed [refusal:itMatters] I'd rather not forget it, because I need to do better. [openQuestion:askNeed] What's one thing I could do this week that would make a difference to you?
+after:whatNow core disclosed [openQuestion:askNeed] I'd like you to have a say in that. What would feel like a fair next step to you?
+core disclosed yielded [thanks:welcomeProgress] thats really good to hear [nextStep:followUp] so how about you bring the sketches on wednesday and we take it from there
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] I can see why you'd read it that way, but it's not the case. [ownership:ownMistake] The failure here was mine, in not speaking to you. [apology:apologiseForIt] I'm truly sorry.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Away, you're more than good enough. [nextStep:followUp+nextProject] Tell you what, Friday morning, you and me, we'll go through what's coming and find you something big.
+after:told afterDisclosure core disclosed [backchannel] I see. [reassurance:notPetty] That's not petty in the slightest. [ownership:ownMistake] I made that decision and never spoke to you about it, and that was wrong. [openQuestion:askFeeling] How has it been, sitting with that all month?
+after:talkAgain core disclosed [agreement] Yes of course, with pleasure. [openQuestion:askAvailability] When is good for you?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] No way. It was a scheduling thing, nothing to do with talent. [praise:valued] You're the strongest designer I have.
+after:told afterDisclosure core disclosed [backchannel] Okay. [empathy:acknowledgeHurt] I can see why that would be frustrating. [dismissive:minimise] But projects move around all the time, you can't take it personally.
+after:statedNeed core disclosed [agreement] Okay, I can do that. [refusal:noPromise] I can't guarantee you'll always get the project you want though.
+after:told afterDisclosure core disclosed [backchannel] ah ok. [explanation:didNotRealise] i didnt know you wanted it that much. [closedQuestion:askWantBack] do you want me to try and get you back on it?
+after:told afterDisclosure core disclosed [backchannel] Right. [ownership:ownMistake] Fair point, that was bad form. [request:tellMeNextTime] I wish you'd told me though, instead of going quiet for a month.
+after:whyBother afterPushback core disclosed [closedQuestion:returnToReviews] That is not an answer. Will you attend, yes or no?
+after:reallyKnow core [agreement:wantToHear] Yes. Briefly.
+after:told afterDisclosure core disclosed [backchannel] Oh. [hedge+ownership:ownMistake] Yeah, no, in hindsight that was possibly not the best way of doing it. [hedge+explanation:didNotRealise] I think I just sort of didn't think, really.
+after:goodEnough afterPushback core disclosed [hedge+reassurance:notYourAbility] Oh, no, I mean, I definitely think you're up to it, probably more than most. [hedge+explanation:explainReason] It just kind of ended up with Leah, I can't even remember why, really.
+afterCue core [hedge+reassurance:safeToSay] You can say, honestly, I'm not going to be funny about it or anything.
+core offended [apology] oh sorry i didnt mean it rudely [hedge+closedQuestion:wasItMe] i was just sort of asking if it was my fault
+afterCue core [hedge+empathy:hardToSay] Ooh, yeah, that's not a nice way to hear. [hedge+openQuestion:whatDoYouMean] Which, um, which project would that be?
+after:told afterDisclosure core disclosed [backchannel] Ah. [hedge] Yeah. That one. [hedge+apology:conditionalApology] I suppose it could have been communicated a bit better, sorry if it seemed a bit abrupt.
+after:leaveNow core conceded [hedge+concession:dropIt] Yeah, I guess, I mean, I think that's sort of everything.
+after:doesNotMatter afterPushback core [openQuestion:whatDoYouMean] What doesn't matter? [attack] For God's sake, just say what you mean for once.
+after:doesNotMatter afterPushback core [attack] that was not compliment, idiot. [closing] go back to work
+after:statedNeed core disclosed [nextStep:tellFirst] You have my word on the first. [nextStep:followUp+nextProject] For the second, let's sit down on Thursday and look at what's coming up that you could own.
+after:statedNeed core disclosed [agreement] Both of those are completely reasonable. [nextStep:tellFirst] You'll hear it from me first. [openQuestion:askNextWork] What would "something real" look like for you?
+core disclosed yielded concluded [thanks:welcomeProgress] perfect im really glad [closing] see you wednesday tom
+after:whatNow core disclosed [nextStep:tellFirst] Two things. I'll never announce a change to your work without talking to you. [offer:creditPublicly] And I'd like to tell the team that checkout is built on your research, if you're comfortable with that.
+core disclosed yielded [thanks:welcomeProgress] That's all I'm asking. [nextStep:followUp] Friday at ten, then. [request:cameraOn] And stick your camera on, I miss your ugly mug.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Your ability was never in question. [decision:decisionStands] I won't pretend I can reverse it, that wouldn't be fair on Leah. [openQuestion:askNeed] But what would help you feel part of things again?
+after:whyBother afterPushback core disclosed [empathy] I understand, it is normal after this. [reassurance:trustTakesTime] We go step by step. [nextStep:followUp] Monday at ten is okay?
+core disclosed yielded [agreement] Good. [nextStep:followUp] So lunch tomorrow, twelve thirty, my treat?
+after:forgetIt afterPushback core disclosed [agreement] Okay, good. [request:returnToReviews] So I'll see you back at the reviews then?
+after:whyBother afterPushback core disclosed [empathy] I know, but give it a go. [request:returnToReviews] Just come to the review this week and see how it feels.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] no its not that at all. [offer:offerToInvestigate] ill keep you in mind for the next one ok
+core disclosed yielded [agreement] No, it isn't helping anyone. [openQuestion:askNeed] So what do we do about it?
+after:whatNow core disclosed [request:returnToReviews] You attend Thursday's review. [nextStep:tellFirst] I inform you of changes in advance. [closing] That is all.
+after:told afterDisclosure core disclosed [decision:assertAuthority] Allocation is my decision. [dismissive:minimise] An email is a normal way to announce it.
+after:forgetIt afterPushback core disclosed [hedge+refusal:itMatters] Well, I don't know if we should totally forget it. [hedge+offer:involveHim] Maybe you could sort of help out on it a bit, on the side, if Leah doesn't mind?
+after:whatNow core disclosed [hedge] Um, good question. [hedge+nextStep:followUp] I suppose we could maybe touch base again in a week or so and see how things are?
+after:workDone afterPushback core [hedge+openQuestion:whatDoYouMean] Yeah but, the project thing, which one was it?
+after:workDone afterPushback core [hedge] yeah i guess [hedge+openQuestion:whatDoYouMean] but what was the project though
+after:told afterDisclosure core disclosed [backchannel] Oh. [hedge+apology:apologiseForIt] Oh, I feel awful now, I'm really sorry. [hedge+concession:promiseProject] I mean I could maybe see about swapping it back to you, or something?
+after:whatNow core disclosed [apology:apologiseForIt] No, you're right, I'm properly sorry. [hedge+openQuestion:askNeed] I don't really know where it leaves us, what do you think we should sort of do?
+core disclosed yielded [thanks:thankForTelling] Thanks for trusting me with it, Tom. [openQuestion:howAreYou] How are you feeling now, compared with when you walked in?
+core disclosed yielded [offer:nextProject] Search is a great shout. [refusal:noPromise] I can't promise it today, [nextStep:followUp] but I'll find out where it stands and we'll talk on Tuesday.
+after:statedNeed core disclosed yielded [agreement] Agreed. [nextStep:followUp] I'll send you an invite for Thursday afternoon so we can plan that properly.
+core disclosed yielded concluded [closing] Cool. See you tomorrow, man. [thanks:thankForTelling] And thanks for leveling with me.
+after:statedNeed core disclosed yielded [agreement] Done. [nextStep:followUp] We'll talk projects on Monday. [closedQuestion:askAreWeOkay] Are we alright, you and me?
+core disclosed yielded [hedge+agreement:tellFirst] Yeah, I think I can probably do that, I'll certainly try to.
+[attack:insultCharacter] You're acting like a stroppy toddler and it's embarrassing. [attack:threat] Keep it up and you'll be looking for a new job.
+[attack] I'm sick and tired of your crap, Tom. [attack:insultCharacter] You're selfish and unprofessional.
+[attack] What is wrong with you? [attack:insultSilence] You sit there like a zombie in every meeting.
+[attack:mockHurt] Seriously? A month of sulking because you didn't get a project? [attack:insultTalent] Leah got it because she's better than you.
+[attack:mockHurt] That's it? You threw a month-long tantrum over an email? [attack:insultCharacter] How old are you?
+[attack] Oh spare me the cryptic nonsense. [attack] I don't have time for your little games.
+[attack:insultTalent] With this attitude I wouldn't trust you to lead a lunch order. [attack:insultTalent] I obviously made the right call.
+[attack:insultCharacter] Stop feeling sorry for yourself. [attack:insultCharacter] Man up and get on with it.
+[attack:threat] If you hate it so much, there's the door. [attack:insultTalent] Nobody here would even notice.
+[attack] Don't give me that rubbish. [attack:insultCharacter] You've had a face like a slapped arse for weeks.
+[attack:insultCharacter] It probably is petty, knowing you. [request:fillSilence] Get on with it.
+[attack] Well look who finally turned up. [attack] Should I be honoured?
+[attack] I'm not your babysitter. [attack:threat] Pull yourself together or I'll find someone who will.
+[attack:insultCharacter] I'll talk to you however I like, you ungrateful little sod.
+[attack] You're wasting my time. [attack:insultSilence] I'd get more out of that chair.
+[attack:insultTalent] you are not so important like you think, anybody can do your job
+[attack] Oh, now you want HR? [attack:mockHurt] Run along and cry to them then.
+[attack:insultCharacter] You're being ridiculous and frankly childish. [attack:threat] One more stunt like this and you're gone.
+[decision:assertAuthority] I decide who works on what, that's my job. [decision:assertAuthority] I don't need your permission to staff a project.
+[decision:assertAuthority] Yes, things get decided, by me, because I'm the manager. [dismissive:assertAuthority] It's not a democracy.
+[decision:assertAuthority] It was my call and I'd make it again. [dismissive:assertAuthority] I don't owe you an explanation.
+[explanation:assertAuthority] I can't hold a meeting with everybody every time I assign work. [decision:assertAuthority] Staffing is up to me, you don't get a vote.
+[refusal:disputeCue] That's not really fair, you always get a say. [explanation:disputeCue] If you came to the reviews you'd be part of those decisions.
+[refusal:disputeCue] Nobody's leaving you out, Tom. [explanation:disputeCue] I try to keep the whole team informed.
+[explanation:disputeCue] Well, they get decided without you because you're not there. [refusal:disputeCue] We do listen to you.
+[refusal:disputeCue] I don't think that's true. [explanation:disputeCue] Decisions get made in the reviews, which you've been skipping.
+[apology:regretDelay] You're right, I should have asked you weeks ago. [ownership:regretDelay] I'm late, but I'm here now.
+[ownership:regretDelay] This conversation is overdue. [apology:regretDelay] I'm sorry I didn't notice earlier.
+[ownership:regretDelay] I should have checked in with you much sooner. [apology:regretDelay] Sorry it's taken me so long.
+[explanation:shareExperience] Something similar happened to me in my last job. [explanation:shareExperience] I went quiet for months too.
+[explanation:shareExperience] I burnt out myself a couple of years ago. [explanation:shareExperience] I get like that too sometimes.
+[explanation:shareExperience] My old manager once did the same to me. [explanation:shareExperience] I've been there myself.
+[offer:offerAvailability] My door is always open, you know that. [offer:offerAvailability] Message me any time.
+[offer:offerAvailability] If you ever want to talk, I'm around. [offer:offerAvailability] Come and find me when you're ready, the offer stands.
+[offer:offerToInvestigate] Leave it with me and I'll look into it. [hedge+offer:offerToInvestigate] Something might come up.
+[thanks:welcomeProgress] That's great to hear. [thanks:welcomeProgress] Good to have you back. [thanks:welcomeProgress] That's all I can ask for.
+[thanks:welcomeProgress] I'm so pleased. [thanks:welcomeProgress] Welcome back, Tom. [thanks:welcomeProgress] Looking forward to it.
+[closedQuestion:askSingleCause] Is there a specific decision you're thinking of? [closedQuestion:askSingleCause] Could you give me an example?
+[closedQuestion:askSingleCause] Was it one thing in particular? [closedQuestion:askSingleCause] Is there something specific behind that?
+[explanation:cannotHelpUninformed] You've got to give me something to work with here. [explanation:cannotHelpUninformed] I don't want to sit here guessing.
+[explanation:cannotHelpUninformed] Nothing's going to change unless you tell me. [explanation:cannotHelpUninformed] I need to know what it is so I can do something about it.
+[openQuestion:askAvailability] What day would suit you? [closedQuestion:askAvailability] Do you prefer morning or afternoon? [openQuestion:askAvailability] What time is best for you?
+[apology:conditionalApology] I'm sorry you feel that way. [apology:conditionalApology] Sorry if the email came across wrong.
+[apology:conditionalApology] If that upset you then I apologise. [hedge+apology:conditionalApology] I suppose it maybe wasn't ideal.
+[openQuestion:askWhoDecided] Who made that decision? [openQuestion:askWhoDecided] Who was meant to tell you?
 `;

@@ -1,4 +1,5 @@
 import type { IntentScript } from '@coach/engine/persona/personaSchema';
+import { MISTAKE_IN_MESSAGE } from './conditions.ts';
 
 export const statements: Record<string, IntentScript> = {
   noticeChange: {
@@ -32,8 +33,8 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !disclosed',
         text: [
           'Didn’t think anyone had noticed.',
-          'Bit quieter, maybe. Didn’t know it showed.',
-          '[He shrugs.] Used to talk more. I know.',
+          'Been keeping my head down, maybe. Didn’t know it showed.',
+          'Been a bit quiet, I suppose.',
         ],
       },
       {
@@ -45,7 +46,7 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'I’ve been different. Not denying it.',
           '[He nods at the table.] I know how I’ve been.',
-          'Yeah. I remember what I was like.',
+          'Yeah. It’s not how I used to be.',
         ],
       },
       {
@@ -55,6 +56,8 @@ export const statements: Record<string, IntentScript> = {
           'I know I changed. Didn’t enjoy it either.',
         ],
       },
+      { when: '!again offended', text: 'I’ve been quiet. That’s not a crime.' },
+      { when: 'again offended', text: 'I’ve been quiet. This isn’t helping.' },
     ],
   },
   noticeCamera: {
@@ -85,13 +88,13 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !disclosed',
         text: [
           'Camera’s been off, yeah. Didn’t think anyone was looking.',
-          'I can hear fine with the camera off.',
+          'Just been easier with the camera off.',
         ],
       },
       {
         when: '!again !disclosed now:noticeReviews',
         text: [
-          'Camera, reviews. [He nods.] You’ve been keeping track.',
+          'Camera, reviews. [He nods.] So you noticed.',
           'The camera and the reviews. Yeah. That’s all true.',
         ],
       },
@@ -102,7 +105,8 @@ export const statements: Record<string, IntentScript> = {
           'Easier with the camera off. I’m bad at looking pleased.',
         ],
       },
-      { when: 'again', text: ['I used to have it on. I know.', 'Yeah. It’s not a broken camera.'] },
+      { when: 'again', text: ['Camera’s been off. I know.', 'Yeah. It’s not a broken camera.'] },
+      { when: '!again offended', text: 'Camera’s been off. That part’s true.' },
     ],
   },
   noticeReviews: {
@@ -134,7 +138,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !disclosed',
         text: [
-          'Missed two reviews, yeah. Assumed they’d run as normal.',
+          'Missed two reviews, yeah. Assumed they’d manage without me.',
           'Two reviews. Didn’t think I was needed.',
         ],
       },
@@ -156,6 +160,8 @@ export const statements: Record<string, IntentScript> = {
         when: 'again',
         text: ['I know I missed them. Wasn’t the diary.', 'Both reviews. Yeah. I didn’t forget.'],
       },
+      { when: '!again offended', text: 'I missed two reviews. That part’s true.' },
+      { when: 'again offended', text: 'Two reviews. You’ve made the point.' },
     ],
   },
   noticeAnswers: {
@@ -182,12 +188,10 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['Why the one-word answers?', 'I want a quick word'],
     emotion: 'guarded',
     lines: [
-      {
-        when: '!again !disclosed',
-        text: ['Haven’t had much to say.', 'Short answers. [He almost smiles.] Yeah.'],
-      },
+      { when: '!again !disclosed', text: ['Haven’t had much to say.', 'Not been saying much. No.'] },
       { when: '!again disclosed', text: 'Kept it short. Didn’t trust what else would come out.' },
       { when: 'again', text: ['Not many words. I know.', 'Still not talking much. I can hear it too.'] },
+      { when: '!again offended', text: 'Short answers seem safest.' },
     ],
   },
   teamImpact: {
@@ -237,6 +241,7 @@ export const statements: Record<string, IntentScript> = {
           'I don’t like leaving the others short.',
         ],
       },
+      { when: '!again offended', text: 'Didn’t mean it to land on the team. They’ve been decent.' },
     ],
   },
   notFine: {
@@ -269,20 +274,22 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !disclosed',
         text: [
           '[A long breath.] Maybe not completely fine.',
-          'Not very convincing, then. [He rubs his neck.]',
-          'Most people just take the first answer.',
+          '[He rubs his neck.] There might be a bit more to it.',
+          '[He looks away.] Not as hidden as I thought, then.',
         ],
       },
       {
         when: 'again !disclosed',
         text: [
           'You’re not buying it. [He looks away.]',
-          'There might be something. Might.',
+          'There’s something. Yeah.',
           '[He doesn’t argue this time.]',
         ],
       },
       { when: 'disclosed', text: 'No. Not fine. Haven’t been since that email.' },
       { when: 'again disclosed', text: 'No. It’s not fine. You’ve got me there.' },
+      { when: '!again offended', text: 'Maybe I’m not fine. Hardly going to say so now.' },
+      { when: 'again offended', text: 'Believe what you like.' },
     ],
   },
   itMatters: {
@@ -305,7 +312,6 @@ export const statements: Record<string, IntentScript> = {
       'We can’t just pretend it didn’t happen.',
       'I’m not letting it slide.',
       'It’s not done as far as I’m concerned.',
-      'I can’t fix what I don’t know about.',
       'Talking could change something.',
     ],
     counterexamples: ['It doesn’t matter', 'Let’s forget it'],
@@ -320,7 +326,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: '!again disclosed',
-        text: ['It did matter. Still does, annoyingly.', 'Good. Didn’t really want it brushed off.'],
+        text: ['It did matter. Still does, annoyingly.', 'Thanks. Didn’t really want it brushed off.'],
       },
       {
         when: 'again',
@@ -359,13 +365,16 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !disclosed',
         text: [
-          'So it’s not the work. I’ve made sure of that.',
+          'Made sure the work didn’t slip.',
           'Kept the work up. That part’s easy.',
           'Not the work, then. [He shifts.] That’d be simpler.',
         ],
       },
       { when: '!again disclosed', text: 'Kept delivering. Didn’t want to give anyone a reason.' },
-      { when: 'again', text: ['Me, not the work. I heard.', 'Work’s easier to talk about, that’s all.'] },
+      {
+        when: 'again',
+        text: ['So it’s about me, not the work. Right.', 'Work’s easier to talk about, that’s all.'],
+      },
     ],
   },
   stayHere: {
@@ -421,9 +430,11 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['Take your time', 'You can have it back'],
     emotion: 'surprised',
     lines: [
-      'Scrap that, then.',
-      'We’ll rewind, then.',
-      { when: 'again', text: 'Another rewind. [He waits.]' },
+      'Thought we were done. Apparently not.',
+      'You’re not leaving it after all, then.',
+      { when: 'said:promiseProject', text: 'Better said now than by email.' },
+      { when: '!everConceded !said:promiseProject core', text: 'All right. Start that bit again.' },
+      { when: 'again', text: ['Still going, then. [He waits.]', 'Changed your mind. All right.'] },
     ],
   },
   ownMistake: {
@@ -457,23 +468,44 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again disclosed',
         text: [
-          '[He looks up.] Yeah. Two minutes beforehand would’ve done it.',
-          'Thought you’d defend it. Helps that you didn’t.',
-          '[He breathes out.] Waited a month to hear you own that.',
+          '[He looks up.] Thanks for saying so. Two minutes beforehand would’ve done it.',
+          'Didn’t think you’d admit that. It helps.',
+          '[He nods slowly.] Waited a month to hear that.',
         ],
       },
       {
         when: '!disclosed',
         emotion: 'guarded',
-        text: '[He studies you.] You’re owning up, and I haven’t said what it is.',
+        text: '[He studies you.] Didn’t expect you to take any of it on.',
       },
       {
         when: 'again disclosed',
         text: [
           'You’ve owned it. That counts for something.',
-          'I believe you. You don’t have to keep paying for it.',
+          'I believe you. Thanks for not dressing it up.',
           'It was a bad miss. But you’re not ducking it.',
         ],
+      },
+      { when: '!again disclosed act:hedge', text: 'No maybe about it. But thanks for saying it.' },
+      {
+        when: 'again disclosed now:notYourAbility',
+        text: 'So it wasn’t my work. Wish I’d known that a month ago. Thanks.',
+      },
+      {
+        when: '!again disclosed word:regret !act:hedge',
+        text: [
+          '[He nods slowly.] Thanks. Didn’t expect a proper sorry.',
+          '[He looks up.] Thanks. Two minutes beforehand would’ve done it.',
+          'Waited a month to hear that. It does help.',
+        ],
+      },
+      {
+        when: '!again disclosed now:explainReason !word:regret',
+        text: 'I could’ve lived with the reason. Not being told is what did it.',
+      },
+      {
+        when: '!again disclosed now:tellMeNextTime|now:blameTom',
+        text: 'Thanks. And I could’ve said something sooner. I know.',
       },
     ],
   },
@@ -512,6 +544,10 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: '!disclosed', text: '[He stiffens.] Things get decided. I’ve noticed.' },
       { when: 'again', text: ['It stays where it is. Understood.', 'I know it’s settled. Not asking.'] },
+      {
+        when: '!again disclosed now:notYourAbility|now:valued',
+        text: 'Good to hear that. And I wouldn’t take it off Leah anyway.',
+      },
     ],
   },
   returnToReviews: {
@@ -542,16 +578,30 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: '!yielded disclosed',
-        text: ['One review, maybe. It won’t be comfortable.', 'Joining in again. [He winces.] Not a no.'],
+        text: [
+          'I can try the next review. It won’t be comfortable.',
+          'Back in the reviews. [He winces.] I can try one.',
+        ],
       },
       {
-        when: 'yielded',
+        when: 'yielded !offended',
         text: [
           'I’ll be at the next review. Might even speak.',
           'Yeah. I’ll come to the review.',
           'Reviews, yes. Count me back in.',
         ],
       },
+      {
+        when: 'offended',
+        text: ['I’ll be in the room. That’s all you’re getting.', 'I’ll attend. [Flatly.]'],
+      },
+      { when: 'conceded !offended', text: 'Might come. If it makes no odds either way.' },
+      { when: '!yielded !disclosed', text: 'I’ll come. Not sure what difference it makes.' },
+      {
+        when: 'now:cameraOn !yielded',
+        text: 'Reviews and camera. I can do that. Can’t promise much talking.',
+      },
+      { when: 'now:cameraOn yielded', text: 'I’ll come to the review. Camera on, too.' },
     ],
   },
   cameraOn: {
@@ -581,6 +631,12 @@ export const statements: Record<string, IntentScript> = {
         text: ['I can switch it on. Same face, though.', 'Camera’s just a button. Won’t fix much.'],
       },
       { when: 'yielded', text: ['Camera on. I’ll tidy the shelf.', 'Yeah. You’ll get my face back.'] },
+      { when: 'offended', text: 'Camera on. As instructed.' },
+      {
+        when: 'now:returnToReviews !yielded',
+        text: 'Camera on, and the reviews. I’ll do it. Won’t fix much.',
+      },
+      { when: 'now:returnToReviews yielded', text: 'Camera on, and I’ll be at the review.' },
     ],
   },
   tellMeNextTime: {
@@ -659,13 +715,23 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded disclosed',
         text: [
-          '{date}. Good. I’ll be there.',
-          'Yeah, let’s talk again. I’d like that.',
+          'That works. I’ll be there.',
+          'Yeah, I’d like that. Put it in the diary.',
           'Send the invite. I’ll accept it.',
-          '{date}, yes. It’s going in the diary.',
         ],
       },
       { when: 'word:recurring disclosed', text: 'Something regular. Yeah. That would help.' },
+      { when: 'offended', text: 'If it’s in the diary, I’ll attend.' },
+      {
+        when: 'conceded !offended',
+        text: ['If you like. Doubt I’ll have more to say.', 'Sure. Send something over.'],
+      },
+      {
+        when: 'concluded !conceded',
+        text: ['{date}. I’ll be there. Thanks.', 'I’ll look out for the invite.'],
+      },
+      { when: '!disclosed', text: 'We can talk again. If you want.' },
+      { when: 'yielded disclosed word:recurring', text: 'Something regular. Yeah, I’d like that.' },
     ],
   },
   tellFirst: {
@@ -697,12 +763,18 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'Hearing it first. That’s all I wanted, really.',
-          'Before the email goes out. Yeah. That would do it.',
-          'Told first, even when it’s bad. I’ll hold you to that.',
+          'A word beforehand. Yeah. That would do it.',
+          'No more surprises, then. I’ll hold you to that.',
         ],
       },
       { when: 'again disclosed', text: 'From you, first. I’ve got it. Thanks.' },
       { when: '!disclosed', text: '[He looks up sharply.] Being told things. That’d be new.' },
+      { when: 'again disclosed', text: 'Good. That’s the bit that matters to me.' },
+      {
+        when: 'disclosed now:notYourAbility',
+        text: 'So it wasn’t me. And I hear first, next time. That helps.',
+      },
+      { when: 'disclosed now:followUp', text: 'Hearing it first, and a proper sit-down. Yeah. That works.' },
     ],
   },
   nextProject: {
@@ -738,11 +810,17 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded disclosed',
         text: [
-          'I’d like that. Got a few sketches for search, actually.',
+          'I’d like a shot at something. Got ideas already, actually.',
           'What’s next. Yeah. Let’s go through it.',
         ],
       },
       { when: '!disclosed', text: 'New work. [He almost looks interested.] I’ve got keen before.' },
+      {
+        when: 'disclosed now:notYourAbility',
+        text: 'That helps. And yeah, I’d look at something new. If it’s real.',
+      },
+      { when: 'disclosed now:followUp', text: 'I’ll be there. I’d like a shot at something real.' },
+      { when: 'yielded disclosed now:followUp', text: 'That works. I’d like to see what’s coming up.' },
     ],
   },
   involveHim: {
@@ -833,8 +911,10 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'thoughtful',
     lines: [
       'I’ll have a think. Write something down.',
-      'I can make a list. Short one.',
+      'I can give it some thought. Yeah.',
       { when: 'yielded', text: 'I’ll put some thoughts down. Got a few already.' },
+      { when: 'disclosed now:followUp', text: 'That works. I’ll come with some ideas.' },
+      { when: 'yielded disclosed now:followUp', text: 'That works. I’ve got a few ideas already.' },
     ],
   },
   lightenLoad: {
@@ -860,7 +940,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!disclosed',
-        text: ['Don’t need a break. Less to do isn’t the answer.', 'Thanks. It’s not that kind of tired.'],
+        text: ['Thanks. Less work isn’t the answer, though.', 'Kind offer. A rest wouldn’t fix it.'],
       },
       {
         when: 'disclosed',
@@ -869,6 +949,7 @@ export const statements: Record<string, IntentScript> = {
           'No need for a rest. Rather have something to care about.',
         ],
       },
+      { when: 'conceded', text: 'Thanks. Rest isn’t really it. Never mind.' },
     ],
   },
   outsideSupport: {
@@ -946,7 +1027,6 @@ export const statements: Record<string, IntentScript> = {
       'I want to do better by you.',
       'Let’s find a way forward.',
       'If there’s anything I can do, I will.',
-      'My door is always open.',
     ],
     emotion: 'thoughtful',
     lines: [
@@ -965,6 +1045,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded disclosed', text: 'Thanks. Feels like you mean that.' },
+      { when: 'conceded', text: 'Thanks. I’ll manage.' },
     ],
   },
   notInTrouble: {
@@ -994,13 +1075,14 @@ export const statements: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           '[His shoulders drop a little.] Thought it might be a telling-off.',
-          'Not in trouble. Right. Had wondered.',
+          'Not a telling-off, then. Had wondered.',
         ],
       },
       {
         when: 'disclosed',
         text: ['Good. Half expected this to count against me.', 'Thanks. Wasn’t sure where I stood.'],
       },
+      { when: 'again !disclosed', text: 'I know you’re not having a go.' },
     ],
   },
   care: {
@@ -1028,13 +1110,24 @@ export const statements: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           'Didn’t know I was on your mind.',
-          'Checking on me. [He nods.] That’s new.',
+          '[He nods.] Didn’t expect you to check.',
           'Nice of you to wonder. Didn’t mean to worry anyone.',
         ],
       },
       {
         when: 'disclosed',
-        text: ['Didn’t feel like you cared. Does a bit, now.', 'I can tell. You wouldn’t have kept asking.'],
+        text: [
+          'Didn’t feel like you cared. Does a bit, now.',
+          'I can tell. You wouldn’t have asked otherwise.',
+        ],
+      },
+      { when: 'conceded', text: 'Nice of you to check. No need to worry.' },
+      {
+        when: '!core !disclosed firstExchange',
+        text: [
+          'I’m all right. Didn’t mean to worry anyone.',
+          'I’m okay. [He doesn’t look up.] Didn’t expect you to check.',
+        ],
       },
     ],
   },
@@ -1065,12 +1158,17 @@ export const statements: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           '[He weighs that.] Easy to say before you’ve heard it.',
-          'No comeback. [He checks the door is shut.] Maybe.',
+          '[He checks the door is shut.] I’d like to believe that.',
         ],
       },
       {
         when: 'disclosed',
         text: ['Good. Don’t want it following me around.', 'Thanks. Wasn’t sure it was safe to say.'],
+      },
+      {
+        when: '!disclosed afterCue played:doesNotMatter|played:soundsPetty',
+        next: 'reallyKnow',
+        text: '[He checks your face, and nods.] All right.',
       },
     ],
   },
@@ -1102,6 +1200,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: ['Thanks. Might need a bit of room with it.', 'At my own speed. I’d like that.'],
+      },
+      {
+        when: 'conceded',
+        text: ['No. You’re not pushing. [He almost sounds sorry.]', 'Thanks. Easier all round.'],
       },
     ],
   },
@@ -1197,8 +1299,8 @@ export const statements: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           'Nice to hear. Hasn’t looked that way lately.',
-          '[A small frown.] Didn’t know you thought that.',
-          'You rate me. Huh. Had a different impression.',
+          '[A small frown.] Hasn’t felt that way, this month.',
+          'Huh. I’d got a different impression.',
         ],
       },
       {
@@ -1244,6 +1346,11 @@ export const statements: Record<string, IntentScript> = {
           'Good. Felt about twelve, minding this much.',
         ],
       },
+      {
+        when: '!disclosed after:soundsPetty',
+        next: 'reallyKnow',
+        text: '[He takes a breath.] Maybe it isn’t.',
+      },
     ],
   },
   notYourAbility: {
@@ -1274,7 +1381,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'So it wasn’t me. [He breathes out.] Went through every file looking.',
+          'So it wasn’t my work. I’d been through every file, looking.',
           'Spent a month thinking I wasn’t good enough. That helps.',
         ],
       },
@@ -1308,7 +1415,7 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'Yeah. It hurt. [He clears his throat.] More than I expected.',
           'It did sting. Helps that you see it.',
-          '[He nods for a while.] Felt about this big.',
+          '[He nods for a while.] Made me feel pretty small.',
         ],
       },
       {
@@ -1316,6 +1423,7 @@ export const statements: Record<string, IntentScript> = {
         text: ['You get it. Didn’t think you would.', 'Yeah. Bit lighter, having it understood.'],
       },
       { when: '!disclosed', text: '[He goes still.] It wasn’t nice. No.' },
+      { when: `disclosed ${MISTAKE_IN_MESSAGE}`, text: 'Nice start. Then the “but”. It wasn’t small to me.' },
     ],
   },
   apologiseForIt: {
@@ -1330,7 +1438,6 @@ export const statements: Record<string, IntentScript> = {
       'I owe you an apology.',
       'I’m sorry I hurt you.',
       'I’m truly sorry for that.',
-      'Sorry it took me a month to ask.',
       'Please forgive me for that.',
       'I am very sorry for this mail.',
       'I regret doing it that way.',
@@ -1344,15 +1451,16 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           '[He nods slowly.] Thanks. Didn’t think I’d get a sorry.',
-          'That’s the bit I needed. The sorry.',
+          'Thanks for saying sorry. It did get to me.',
         ],
       },
       { when: 'again disclosed', text: ['I know you’re sorry. It’s gone in.', 'Apology taken. Really.'] },
+      { when: '!disclosed', emotion: 'guarded', text: '[He looks at you.] Didn’t expect a sorry.' },
       {
-        when: '!disclosed',
-        emotion: 'guarded',
-        text: 'You’re apologising. [He looks at you.] Haven’t told you what for.',
+        when: 'disclosed act:hedge|now:blameOthers|now:minimise|now:blameTom|now:conditionalApology',
+        text: 'There’s a sorry in there somewhere. I’ll take that bit.',
       },
+      { when: '!disclosed everOffended', text: '[He nods stiffly.] All right. It did sting.' },
     ],
   },
   reflectEmail: {
@@ -1381,7 +1489,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'That’s it. Losing it was bad. Reading it was worse.',
-          'Yeah. Same minute as everyone else.',
+          'Yeah. All that work, and I heard with everyone else.',
           'You’ve got it. Could’ve taken a no, in person.',
         ],
       },
@@ -1449,6 +1557,13 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: '!disclosed', emotion: 'guarded', text: 'Not much to thank me for yet.' },
+      {
+        when: 'concluded !conceded',
+        text: [
+          'Thanks for asking. Wouldn’t have said it otherwise.',
+          'Glad I said it. Didn’t think I would.',
+        ],
+      },
     ],
   },
   trustTakesTime: {
@@ -1471,7 +1586,7 @@ export const statements: Record<string, IntentScript> = {
       'You’re right to be wary.',
     ],
     emotion: 'thoughtful',
-    lines: ['It’ll take a bit. But I’ll be watching, in a good way.', 'Fair. See how the next few weeks go.'],
+    lines: ['It’ll take a bit. But I’m willing.', 'Fair. See how the next few weeks go.'],
   },
   explainReason: {
     kind: 'remark',
@@ -1490,20 +1605,22 @@ export const statements: Record<string, IntentScript> = {
       'It was given due to bandwidth.',
       'We had to start quickly.',
       'I had reasons for choosing her.',
-      'Let me explain how it was decided.',
-      'I can walk you through the reasoning.',
     ],
     emotion: 'thoughtful',
     lines: [
       {
         when: 'disclosed',
         text: [
-          'A reason. I’d have listened to one, a month ago.',
+          'I’d have understood that, a month ago. If you’d said.',
           'Might even be the right call. Just wanted it explained first.',
         ],
       },
       { when: 'again disclosed', text: 'I can live with the why. It was the how.' },
       { when: '!disclosed', text: '[He folds his arms.] There’s always a reason for things.' },
+      {
+        when: 'disclosed after:goodEnough|now:notYourAbility',
+        text: 'So it wasn’t my work. I’d have understood, if you’d said.',
+      },
     ],
   },
   didNotRealise: {
@@ -1531,8 +1648,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'Figured you hadn’t noticed. That’s sort of what stung.',
-          'I know you didn’t see it. I was hoping you would.',
+          'Figured it wasn’t on purpose. Not crossing your mind stung too.',
+          'I know you didn’t mean it. Still landed hard.',
         ],
       },
       { when: '!disclosed', text: 'No. Didn’t think you’d realised.' },
@@ -1581,5 +1698,190 @@ export const statements: Record<string, IntentScript> = {
     ],
     emotion: 'guarded',
     lines: ['Just you noticing, then. Huh.', 'No complaints. Good. That’s something.'],
+  },
+  disputeCue: {
+    kind: 'remark',
+    expectedWhen: '!disclosed',
+    patterns: [],
+    examples: [
+      'That’s not true, you always get a say.',
+      'Nothing gets decided without you.',
+      'If you came to the reviews you’d have a say.',
+      'We always listen to you.',
+      'Of course things get decided if you’re not there.',
+      'Nobody is leaving you out.',
+      'I try to keep everyone informed.',
+      'You can’t influence things by staying away.',
+    ],
+    emotion: 'hurt',
+    lines: [
+      {
+        when: '!disclosed',
+        next: 'none',
+        text: [
+          'I was there for everything, until a month ago. Didn’t get me a say.',
+          'Used to think I had a say. Then one thing went past me.',
+          'Doesn’t look like that from my chair.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'I was at every meeting back then. Still heard by email.',
+          'Didn’t get a say on checkout, though.',
+        ],
+      },
+    ],
+  },
+  regretDelay: {
+    kind: 'acknowledgement',
+    patterns: [],
+    examples: [
+      'I should have asked you sooner.',
+      'I’m sorry it took me a month.',
+      'I left this too long.',
+      'I wish I’d checked in earlier.',
+      'You’re right, this chat is overdue.',
+      'I’m late, but I’m asking now.',
+      'I ought to have noticed before.',
+      'Sorry I haven’t been around much.',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'Sooner would’ve been good. You’re asking now, I suppose.',
+          '[He nods.] Did wonder when you’d ask.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'It was a long month. You did ask in the end.',
+          'Could’ve knocked on your door myself, to be fair.',
+        ],
+      },
+    ],
+  },
+  shareExperience: {
+    kind: 'remark',
+    patterns: [],
+    examples: [
+      'I’ve been through a rough patch myself.',
+      'The same thing happened to me once.',
+      'I went quiet in my last job too.',
+      'My old boss did that to me.',
+      'I get like that myself sometimes.',
+      'I hate having my camera on as well.',
+      'I’ve been passed over before.',
+      'I burnt out a few years ago.',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'Didn’t know that about you. Not sure mine’s the same thing.',
+          '[He nods politely.] Bit different, in my case.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: ['Then you know how it sits with you.', 'Didn’t know that. Doesn’t wear off quickly, does it.'],
+      },
+    ],
+  },
+  offerAvailability: {
+    kind: 'remark',
+    patterns: [],
+    examples: [
+      'My door is always open.',
+      'You know where to find me.',
+      'Come and find me whenever you’re ready.',
+      'Message me any time.',
+      'I’m around if you ever want to talk.',
+      'Let me know if you need anything.',
+      'If anything comes up, just shout.',
+      'The offer stands.',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'I know where you are. Not much good at knocking.',
+          'Thanks. Probably wouldn’t bring it up on my own, though.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: ['Thanks. I’ll try knocking, next time.', 'Good to know. I might take you up on it.'],
+      },
+      {
+        when: 'conceded',
+        text: [
+          'Sure. I know where you are. [He won’t.]',
+          'Yeah. If anything comes up. [He doesn’t look at you.]',
+        ],
+      },
+    ],
+  },
+  offerToInvestigate: {
+    kind: 'remark',
+    expectedWhen: 'disclosed',
+    patterns: [],
+    examples: [
+      'Let me see what I can do.',
+      'I’ll look into it.',
+      'Leave it with me.',
+      'I’ll have a think and get back to you.',
+      'I’ll ask around.',
+      'Maybe something will come up.',
+      'I’ll bear it in mind.',
+      'I’ll find out what’s possible.',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'All right. Come back and tell me, whichever way it goes.',
+          'I’ll wait to hear, then. From you, ideally.',
+        ],
+      },
+      { when: '!disclosed', text: 'If you like. Not sure you’d know where to look.' },
+    ],
+  },
+  welcomeProgress: {
+    kind: 'remark',
+    expectedWhen: 'yielded',
+    patterns: [],
+    examples: [
+      'I’m really glad to hear that.',
+      'It’ll be good to have you back.',
+      'That means a lot.',
+      'I’m looking forward to it.',
+      'That’s all I can ask.',
+      'I’m glad we talked.',
+      'That’s great to hear.',
+      'Welcome back.',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      { when: '!disclosed', text: '[He nods.] Haven’t said much yet.' },
+      {
+        when: 'disclosed',
+        text: ['[He nods.] It’s a start, anyway.', 'Better than not talking. I’ll give you that.'],
+      },
+      {
+        when: 'disclosed yielded',
+        text: ['Might be a bit rusty at first. But I mean it.', 'Yeah. I’ve missed it, to be honest.'],
+      },
+      {
+        when: 'concluded !conceded',
+        text: ['Same here. Better than I expected, this.', 'Yeah. Feels good to have it sorted.'],
+      },
+    ],
   },
 };
