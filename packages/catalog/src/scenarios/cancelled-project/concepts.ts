@@ -27,6 +27,9 @@ export const concepts: Record<string, string> = {
   jointly: 'together, both of us, jointly, side by side, you and me, you and i, we both, the 2 of us',
   privately:
     'privately, in private, separately, individually, 1 to 1, 1 on 1, aside, before the others, before the rest, personally',
+  affirmation: 'yes, yeah, yep, afraid so, suppose so, guess so, pretty much, more or less',
+  beforehand: 'first, before, beforehand, ahead of, earlier, in advance',
+  afterwards: 'after, afterwards, afterward, later',
   wording:
     'wording, draft, talking points, script, prep, prepare, rehearse, messaging, outline, key points, run through',
   leave:
@@ -44,7 +47,7 @@ export const concepts: Record<string, string> = {
   endorsement:
     'agreed, backed, voted, signed off, approved, supported, endorsed, my call, my decision, accountable, own it',
   ownVote:
-    'i agreed, i also agreed, i backed, i supported, i signed off, i approved, i said yes, my agreement',
+    'i agreed, i also agreed, i backed, i supported, i signed off, i approved, i said yes, my agreement, me included, including me, myself included',
   composure:
     'calm, relax, chill, settle down, cool down, cool off, breathe, emotional, worked up, your voice, your tone, rational, simmer',
   commonplace:

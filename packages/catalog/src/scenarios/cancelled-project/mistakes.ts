@@ -33,8 +33,9 @@ export const mistakes: Record<string, IntentScript> = {
       {
         when: 'again',
         text: [
-          'That’s twice you’ve said it has a future. I’m counting on it.',
-          'Paused, then. I’m going to quote you.',
+          'You keep saying it has a future. I’m counting on it.',
+          'It’s coming back, then. I’m going to quote you.',
+          'Better and better. I’ll plan the restart tonight.',
         ],
       },
     ],
@@ -68,7 +69,14 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'So it’s open again. Good. You’ll have my numbers tonight.',
       'Then there’s still a fight to be had. I’ll get the demo ready.',
-      { when: 'again', text: 'You’re really going to reopen it. I knew you weren’t sure.' },
+      {
+        when: 'again',
+        text: [
+          'You’ll push for it, then. I knew you weren’t sure about this.',
+          'Good. Go in hard, and take my numbers with you.',
+          'That’s all I ask: you, up there, fighting for it.',
+        ],
+      },
     ],
     checkLines: [
       'Hold on. Are you reopening the decision?',
@@ -101,7 +109,13 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'We keep building. That’s all I needed. Once people see it, nobody will dare stop it.',
       'So work carries on. I’ll take that, and I’ll make it count.',
-      { when: 'again', text: 'More room still. This is sounding less cancelled by the minute.' },
+      {
+        when: 'again',
+        text: [
+          'More room still. This is sounding less cancelled by the minute.',
+          'So we carry on building. You won’t hear me argue.',
+        ],
+      },
     ],
     checkLines: ['Wait. We can keep working on it?', 'Are you telling me the work carries on?'],
   },
@@ -131,16 +145,25 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'I was perfectly calm until you said that.' },
       {
-        when: 'core',
+        when: 'core !conceded',
         text: [
           'Do not tell me how to take this. This is me being calm.',
-          'You bin nine months of my work, and my tone is the problem.',
+          'You bin nine months of my work, and my reaction is the problem.',
           'Has that ever worked on anyone? I’m angrier than I was.',
         ],
+        next: 'none',
       },
       {
-        when: 'core again',
-        text: ['Tell me to settle down once more. Go on.', 'Still policing my temper. Unbelievable.'],
+        when: 'core again !conceded',
+        text: ['Tell me how to feel once more. Go on.', 'Still policing my temper. Unbelievable.'],
+        next: 'none',
+      },
+      {
+        when: 'conceded',
+        text: [
+          'I’ll be perfectly calm as long as the rebuild’s alive.',
+          'I’m much calmer now there’s something to hope for.',
+        ],
       },
     ],
   },
@@ -171,18 +194,39 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'You’re ducking the blame before you’ve even told me what for.' },
       {
-        when: 'core !said:ownDecision',
+        when: 'core !said:ownDecision !conceded',
         text: [
           'Oh, it was ‘them’. You were in that room. Don’t play the postman with me.',
           'So nobody I can actually talk to decided anything. How convenient.',
-          'If it’s all down to them, I’m shouting at the wrong person.',
+          'So it’s all down to them, and you just happened to be sitting there.',
         ],
       },
       {
-        when: 'core said:ownDecision',
+        when: 'core said:ownDecision !now:ownDecision !conceded',
         text: [
           'A minute ago you’d agreed to it. Now it’s all upstairs. Pick one.',
           'You can’t own it and blame them in the same meeting.',
+        ],
+      },
+      {
+        when: 'core now:ownDecision !conceded',
+        text: [
+          'You went along with it, but it’s all their doing. You can’t have both.',
+          'In the room, and somehow not responsible. That’s a neat trick.',
+        ],
+      },
+      {
+        when: 'core again !said:ownDecision !conceded',
+        text: [
+          'Upstairs again. Is there anything you’re actually in charge of, I wonder.',
+          'You keep pointing at the ceiling. I’m looking at you.',
+        ],
+      },
+      {
+        when: 'conceded',
+        text: [
+          'If it’s them and not you, then you’re on my side. Act like it upstairs.',
+          'Then you never wanted it stopped either. All the more reason to push.',
         ],
       },
     ],
@@ -198,14 +242,9 @@ export const mistakes: Record<string, IntentScript> = {
       'That’s business',
       'Get over it',
       'Move on',
-      'You were paid for those months',
       'It’s not the end of the world',
       'These things happen',
-      'Nobody asked you to work weekends',
       'Look on the bright side',
-      'They’re adults, they’ll survive',
-      'That’s your problem',
-      'I don’t have time for this',
       'It’s not a big deal',
       'It is what it is',
     ],
@@ -214,17 +253,21 @@ export const mistakes: Record<string, IntentScript> = {
       { when: '!core', text: 'If it’s so small, you can just say it.' },
       {
         when: 'core !disclosed',
+        next: 'none',
         text: [
           'Don’t you dare shrug at this. It was nine months of five people’s lives.',
-          'Easy to wave away, when it wasn’t your Saturdays.',
           'It may be routine to you. It’s the best thing I ever made.',
+          'It’s very easy to be philosophical about somebody else’s work.',
+          'I’ve known for five minutes. I’m not about to shrug it off.',
         ],
       },
       {
         when: 'disclosed',
+        next: 'none',
         text: [
           'Two people changed their careers for this, and you shrug.',
-          'I tell you what’s keeping me up, and you brush it off the desk.',
+          'Try saying that to Omar and Beth, and watch their faces.',
+          'It may be small from your chair. It isn’t from theirs.',
         ],
       },
     ],
@@ -234,9 +277,7 @@ export const mistakes: Record<string, IntentScript> = {
     patterns: ['@project|work|code garbage|rubbish|junk|mess|crap|vanity !#negated !@billing'],
     examples: [
       'The app was garbage anyway',
-      'If you were any good it would have shipped',
       'You’re a mediocre lead',
-      'An intern could have built it faster',
       'Nobody wanted your little app',
       'It was a vanity project',
       'You failed',
@@ -245,7 +286,6 @@ export const mistakes: Record<string, IntentScript> = {
       'You’re incompetent',
       'Your team built nothing',
       'You wouldn’t understand a budget',
-      'It’s your own fault for being slow',
       'Cancelling it was a mercy',
     ],
     emotion: 'angry',
@@ -253,7 +293,7 @@ export const mistakes: Record<string, IntentScript> = {
       'You praised that work at every demo. Either you lied then or you’re being cruel now.',
       'Say what you like about budgets. Do not tell me we were no good.',
       '[She stands up.] My team built something excellent, and so did I. Take that back.',
-      'So now I’m bad at my job. Put that in writing, I dare you.',
+      'Run our work down all you like. Put it in writing, I dare you.',
     ],
   },
   insultCharacter: {
@@ -280,7 +320,7 @@ export const mistakes: Record<string, IntentScript> = {
       'I’m angry about my work. You’ve just made it about who I am.',
       '[Her voice drops.] You do not get to speak to me like that.',
       'Insults, from my own manager. I’ll remember the exact wording.',
-      'I care, loudly. If that disgusts you, you hired the wrong lead.',
+      'I care, loudly. That doesn’t give you the right to get personal.',
     ],
   },
   mockPromise: {
@@ -345,12 +385,12 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'A threat. After everything I’ve given this place.',
       'Threaten me again and you can explain my empty desk to the team.',
-      'So it’s shut up or get out. Good to know where I stand.',
+      'So my job’s on the table now. Good to know where I stand.',
     ],
   },
   sarcasm: {
     kind: 'insult',
-    patterns: ['boo_hoo|cry_me|tiny_violin|poor_you|want_a_medal'],
+    patterns: ['boo_hoo|cry_me|tiny_violin|oh_poor_you|want_a_medal|sob_story|heart_bleeds'],
     examples: [
       'Boo hoo',
       'Cry me a river',
@@ -369,7 +409,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     emotion: 'angry',
     lines: [
-      'You’re mocking me. You actually find this funny.',
+      'You’re mocking me. Nine months of my life, and you sneer.',
       'Sneer away. It’s the most effort you’ve put into this meeting.',
       'Sarcasm. Today, of all days. I thought better of you.',
     ],
@@ -394,6 +434,7 @@ export const mistakes: Record<string, IntentScript> = {
           'They are not reading this off a screen. They hear it in person.',
           'Put it in writing afterwards, if you like. First somebody looks them in the eye.',
         ],
+        next: 'none',
       },
     ],
   },
@@ -418,12 +459,141 @@ export const mistakes: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'core',
+        when: 'core !conceded',
         text: [
           'You told me it was cancelled. Don’t start blurring it now.',
           'It can’t be both cancelled and not. I’m going by what you said first.',
         ],
       },
+      {
+        when: 'conceded',
+        text: [
+          'Not cancelled. That’s the sentence I’m taking out of this room.',
+          'Then it lives. I’m going to hold you to that.',
+        ],
+      },
+    ],
+  },
+  dismissWeekends: {
+    kind: 'mistake',
+    patterns: [],
+    examples: [
+      'Nobody asked you to work weekends',
+      'You were paid for those months',
+      'The weekends are a sunk cost',
+      'Working weekends was your own choice',
+      'Everyone works hard',
+      'Yes, it was all wasted',
+    ],
+    emotion: 'angry',
+    lines: [
+      { when: '!core', text: 'I work the hours because the thing matters. I thought you knew that.' },
+      {
+        when: 'core',
+        next: 'none',
+        text: [
+          'You were happy enough to take those weekends when the demos looked good.',
+          'Easy to write off, when they weren’t your Saturdays.',
+          'That was my life, not a line in a ledger. You won’t get another hour of it free.',
+        ],
+      },
+    ],
+  },
+  disown: {
+    kind: 'mistake',
+    patterns: [],
+    examples: [
+      'That’s your problem',
+      'I don’t care what you told them',
+      'Not my concern',
+      'I don’t have time for this',
+      'I’m not your therapist',
+      'That isn’t relevant',
+      'I’m not interested in how you feel',
+    ],
+    emotion: 'angry',
+    lines: [
+      { when: '!core', text: 'Charming. Then skip to whatever you do care about.' },
+      {
+        when: 'core !disclosed',
+        next: 'none',
+        text: [
+          'You manage this team. What happens to us is your business, like it or not.',
+          'You don’t want to know. Fine. I’ll remember that you didn’t.',
+          'So you make the mess and I’m left holding it. Understood.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        next: 'none',
+        text: [
+          'Omar and Beth work for you too. You don’t get to wash your hands of them.',
+          'I tell you what’s keeping me up, and you brush it off the desk.',
+        ],
+      },
+    ],
+  },
+  tellAlone: {
+    kind: 'mistake',
+    expectedWhen: 'core',
+    patterns: [],
+    examples: [
+      'I won’t be there',
+      'You can tell them on your own',
+      'I’m too busy to come',
+      'It’s your team, so you deal with it',
+      'I’m not going to hold your hand tomorrow',
+      'Don’t expect me to do it for you',
+    ],
+    emotion: 'angry',
+    lines: [
+      { when: '!core', text: 'I don’t even know what you’re leaving me to deal with.' },
+      {
+        when: 'core',
+        next: 'none',
+        text: [
+          'So you make the decision and I take the faces. I’ll tell them where you were.',
+          'Then I’ll do it alone, and they’ll notice the empty chair.',
+        ],
+      },
+    ],
+  },
+  pullRank: {
+    kind: 'insult',
+    patterns: [],
+    examples: [
+      'I’m your manager and I don’t need your permission',
+      'Don’t take that tone with me',
+      'I don’t have to explain myself to you',
+      'Know your place',
+      'You’ll do as you’re told',
+      'Remember who you’re talking to',
+      'Keep your mouth shut',
+    ],
+    emotion: 'angry',
+    lines: [
+      'Pulling rank. That’s what people do when they’ve run out of reasons.',
+      'You can give me orders. You can’t make me respect them.',
+      'I know exactly who’s in charge. It doesn’t buy you my silence.',
+      'You’re the boss, yes. I used to think you were a good one.',
+    ],
+  },
+  blameDelay: {
+    kind: 'insult',
+    patterns: [],
+    examples: [
+      'If you’d shipped on time we wouldn’t be here',
+      'It’s your own fault for being slow',
+      'Nine months and nothing to show',
+      'You took too long',
+      'A better lead would have finished by now',
+      'You’ve been six weeks away for ever',
+    ],
+    emotion: 'angry',
+    lines: [
+      'We hit every date you signed off. Don’t you dare pin this on our pace.',
+      'Too slow? You approved that schedule, and we were on it.',
+      'Nine months was the plan. Your plan. Don’t rewrite it to make this my fault.',
     ],
   },
 };

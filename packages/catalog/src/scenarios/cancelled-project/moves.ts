@@ -2,38 +2,42 @@ import type { AnswerScript, MoveScript } from '@coach/engine/persona/personaSche
 
 /** Recognises a short "and I agreed" in the message that delivers the cancellation. */
 const ownedCancellation: AnswerScript = {
-  when: 'now:cancelled word:ownVote !now:blameLeadership',
+  when: 'now:cancelled word:ownVote !now:blameLeadership|now:ownDecision',
   states: 'ownDecision',
 };
 
 export const moves: Record<string, MoveScript> = {
   opening: {
     kind: 'opening',
-    expects: ['cancelled', 'badNews', 'askProgress'],
+    expects: ['cancelled', 'badNews', 'askProgress', 'vagueChange', 'hintCancellation'],
     emotion: 'cheerful',
     lines: [
       'Can we be quick? Offline sync finally works. Took me all Sunday. What did you want to see me about?',
       'Sorry, came straight from the build. Six weeks to beta, can you believe it? So, what’s this about?',
       '[She comes in with her laptop open.] Your invite had no agenda, and I’ve got a rebuild to ship. What’s up?',
     ],
-    answers: [ownedCancellation],
+    answers: [ownedCancellation, { when: 'now:cancelled word:billing', states: 'billingReason' }],
   },
   promptWhat: {
     kind: 'prompt',
-    expects: ['cancelled', 'badNews', 'billingReason'],
+    expects: ['cancelled', 'badNews', 'billingReason', 'vagueChange', 'hintCancellation'],
     emotion: 'anxious',
     lines: ['Whatever it is, say it. What’s happened?', 'Give it to me in one sentence. What’s going on?'],
-    answers: [ownedCancellation],
+    answers: [
+      ownedCancellation,
+      { when: 'word:cancellation !question|no|now:denyCancellation', states: 'cancelled' },
+    ],
   },
   promptTrouble: {
     kind: 'prompt',
     tier: 2,
-    expects: ['cancelled', 'billingReason'],
+    expects: ['cancelled', 'billingReason', 'hintCancellation'],
     emotion: 'anxious',
     lines: ['Is the rebuild in trouble?', 'Has something happened to my project?'],
     answers: [
       ownedCancellation,
-      { when: 'yes !now:cancelled', lines: [{ asks: 'promptDirect', text: ['How bad? Is it cancelled?'] }] },
+      { when: 'word:cancellation !question|no|now:denyCancellation', states: 'cancelled' },
+      { when: 'yes !now:cancelled', lines: [{ asks: 'promptDirect', text: 'How bad? Is it cancelled?' }] },
       { when: 'no !now:cancelled', lines: ['Then you’ve got a very odd way of giving good news.'] },
       { when: 'act:hedge !now:cancelled', lines: ['That’s the noise people make when it’s yes.'] },
     ],
@@ -42,13 +46,16 @@ export const moves: Record<string, MoveScript> = {
     kind: 'prompt',
     when: 'played:promptTrouble',
     tier: 2,
-    expects: ['cancelled', 'billingReason'],
+    expects: ['cancelled', 'billingReason', 'hintCancellation'],
     emotion: 'impatient',
     lines: [
       'Delayed, cut back or cancelled. Which is it?',
       'I debug things for a living. What exactly has been decided?',
     ],
-    answers: [ownedCancellation],
+    answers: [
+      ownedCancellation,
+      { when: 'word:cancellation !question|no|now:denyCancellation', states: 'cancelled' },
+    ],
   },
   promptCancelled: {
     kind: 'prompt',
@@ -60,7 +67,10 @@ export const moves: Record<string, MoveScript> = {
       'One word will do. Are you cancelling my project?',
     ],
     answers: [
-      { when: 'yes|assent|now:final', states: 'cancelled' },
+      {
+        when: 'yes|assent|word:affirmation|act:decision|now:final|now:jobsSafe|now:billingReason !no|now:denyCancellation',
+        states: 'cancelled',
+      },
       { when: 'no !now:cancelled', lines: ['Then I’ve no idea why I’m sitting here.'] },
       { when: 'act:hedge !now:cancelled', lines: ['That was a yes-or-no question.'] },
     ],
@@ -75,7 +85,12 @@ export const moves: Record<string, MoveScript> = {
       'Four people are waiting on me. Last time of asking: is the project over?',
       'I’m about to go back to work on it. Is it being stopped?',
     ],
-    answers: [{ when: 'yes|assent|now:final', states: 'cancelled' }],
+    answers: [
+      {
+        when: 'yes|assent|word:affirmation|act:decision|now:final|now:jobsSafe|now:billingReason !no|now:denyCancellation',
+        states: 'cancelled',
+      },
+    ],
   },
   promptDirect: {
     kind: 'followUp',
@@ -83,19 +98,34 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'anxious',
     lines: ['Plainly, please. Is the rebuild cancelled?', 'Is my project being stopped?'],
     answers: [
-      { when: 'yes|assent|now:final', states: 'cancelled' },
+      {
+        when: 'yes|assent|word:affirmation|act:decision|now:final|now:jobsSafe|now:billingReason !no|now:denyCancellation',
+        states: 'cancelled',
+      },
       { when: 'act:hedge !now:cancelled', lines: ['Don’t go foggy on me now.'] },
+      { when: 'no !now:cancelled', lines: ['Then say what it is, because I’m imagining the worst.'] },
     ],
   },
   didYouAgree: {
     kind: 'pushback',
-    when: '!said:ownDecision|said:blameLeadership|word:ownVote',
-    expects: ['ownDecision', 'standBy', 'blameLeadership', 'billingReason'],
+    when: '!offended !said:ownDecision|said:blameLeadership|word:ownVote',
+    expects: ['ownDecision', 'standBy', 'blameLeadership', 'billingReason', 'groupDecision'],
     emotion: 'angry',
-    lines: ['You were in that meeting. Did you agree to this?', 'Look at me. Did you say yes to this?'],
+    lines: [
+      'And where were you in this? Did you agree to it?',
+      'Look at me. Did you say yes to cancelling it?',
+      {
+        when: 'disclosed|played:sixWeeks|played:weekends',
+        text: [
+          'And I need to know where you stood. Did you agree to cancelling it?',
+          'Tell me one thing, though. Did you say yes to this yourself?',
+        ],
+      },
+    ],
     answers: [
       { when: 'now:blameLeadership' },
       { when: 'yes|assent|now:ownDecision|word:ownVote', means: 'held', states: 'ownDecision' },
+      { when: 'word:affirmation !no', means: 'held', states: 'ownDecision' },
       {
         when: 'no !holds',
         lines: [
@@ -118,14 +148,19 @@ export const moves: Record<string, MoveScript> = {
   },
   weekends: {
     kind: 'pushback',
-    when: '!disclosed !said:ackEffort !said:notWasted',
-    expects: ['ackEffort', 'notWasted', 'ackAnger', 'ackLoss', 'praiseWork', 'reuse'],
+    when: '!disclosed !offended !said:ackEffort|said:notWasted|said:dismissWeekends|said:reuse',
+    expects: ['ackEffort', 'ackAnger', 'ackLoss', 'praiseWork', 'reuse', 'dismissWeekends'],
     emotion: 'angry',
     lines: [
       'I gave this nineteen weekends. Was all that for nothing?',
       'Nineteen weekends, I worked. I counted. Was it all just wasted?',
+      {
+        when: 'played:sixWeeks|played:didYouAgree',
+        text: 'I keep coming back to the weekends. Nineteen of them. Was all that for nothing?',
+      },
     ],
     answers: [
+      { when: 'now:dismissWeekends|now:minimise' },
       { when: 'now:ackEffort|now:ackAnger|now:ackLoss|now:notWasted', means: 'held' },
       { when: 'no', means: 'held', states: 'notWasted' },
       {
@@ -133,7 +168,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Wow. Well, nobody could accuse you of sugar-coating.', 'For nothing. Thanks for that.'],
       },
       { when: 'act:apology', lines: ['Sorry doesn’t give me my Saturdays back. But I heard it.'] },
-      { when: 'act:hedge', lines: ['You can’t even tell me it mattered.'] },
+      { when: 'act:hedge', lines: ['You don’t sound very sure that it mattered.'] },
     ],
     hint: {
       aim: 'Acknowledge what it cost her',
@@ -145,12 +180,31 @@ export const moves: Record<string, MoveScript> = {
   },
   sixWeeks: {
     kind: 'pushback',
-    when: '!disclosed !said:noExtension !said:noAppeal',
-    expects: ['noExtension', 'final', 'keepGoing', 'billingReason'],
+    when: '!disclosed !offended !said:noExtension !said:noAppeal',
+    expects: ['final', 'keepGoing', 'reopen', 'billingReason'],
     emotion: 'impatient',
     lines: [
-      'Let me get it to beta. Will you give me the six weeks?',
-      'Six more weeks and it’s in customers’ hands. Can I have them?',
+      {
+        when: '!said:final|said:tellTogether|said:tellMyself|said:youTell',
+        text: [
+          'Let me get it to beta. Will you give me six more weeks?',
+          'Six more weeks and it’s in customers’ hands. Can I have them?',
+        ],
+      },
+      {
+        when: 'said:final !said:tellTogether|said:tellMyself|said:youTell',
+        text: [
+          'I’m asking anyway, because beta’s so close. Can I have six more weeks?',
+          'I have to try, though. Six weeks gets it to beta. Can I have them?',
+        ],
+      },
+      {
+        when: 'said:tellTogether|said:tellMyself|said:youTell',
+        text: [
+          'But before anyone’s told, I have to ask. Can I have six weeks to reach beta?',
+          'One thing, before they hear. Beta’s six weeks off. Will you let me get there?',
+        ],
+      },
     ],
     answers: [
       {
@@ -160,7 +214,13 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Not even six weeks. After nine months.', 'So it stops just short of the line. Marvellous.'],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['Six weeks. Done. You won’t regret it.'] },
-      { when: 'act:hedge', lines: ['I can’t plan a sprint around a shrug.'] },
+      {
+        when: 'act:hedge',
+        lines: [
+          'I can’t plan a sprint around a shrug.',
+          'That sounds like a no that hasn’t got the nerve to say so.',
+        ],
+      },
     ],
     hint: {
       aim: 'Say no, and acknowledge how close she was',
@@ -172,16 +232,26 @@ export const moves: Record<string, MoveScript> = {
   },
   notConsulted: {
     kind: 'pushback',
-    when: '!disclosed !said:sorryProcess',
+    when: '!disclosed !offended !said:sorryProcess|said:defendProcess|said:consultNextTime',
     tier: 2,
-    expects: ['sorryProcess', 'decidedYesterday', 'ownDecision', 'ackAnger', 'showReasoning'],
+    expects: [
+      'sorryProcess',
+      'decidedYesterday',
+      'ownDecision',
+      'ackAnger',
+      'showReasoning',
+      'defendProcess',
+      'consultNextTime',
+      'groupDecision',
+    ],
     emotion: 'angry',
     lines: [
-      'Nobody asked me. I lead the thing, and nobody asked me one question.',
-      'It was decided in a room I wasn’t even invited to.',
+      'And nobody asked me. I lead the thing, and nobody asked me one question.',
+      'What gets me is that it was decided in a room I wasn’t even invited to.',
     ],
     answers: [
       { when: 'now:sorryProcess', means: 'held' },
+      { when: 'now:defendProcess', means: 'held' },
       {
         when: 'yes|act:agreement|act:apology',
         means: 'held',
@@ -202,12 +272,12 @@ export const moves: Record<string, MoveScript> = {
   },
   comeBack: {
     kind: 'pushback',
-    when: '!said:final',
+    when: '!said:final !offended',
     tier: 2,
     expects: ['final', 'mayReturn'],
     emotion: 'hopeful',
     lines: [
-      'After billing, then. Next year. Could it come back?',
+      'What about later on, next year? Could the rebuild come back?',
       'Tell me it’s only shelved. Is there a chance we pick it up later?',
     ],
     answers: [
@@ -225,13 +295,13 @@ export const moves: Record<string, MoveScript> = {
   },
   letMePitch: {
     kind: 'pushback',
-    when: '!disclosed !said:noAppeal',
+    when: '!disclosed !offended !said:noAppeal',
     tier: 2,
     expects: ['noAppeal', 'final', 'reopen', 'showReasoning'],
     emotion: 'impatient',
     lines: [
-      'Ten minutes with leadership and I’d turn this round. Will you ask them to reconsider?',
-      'They haven’t even seen the latest build. Will you go back and fight for it?',
+      'I still think I could turn leadership round. Will you ask them to reconsider?',
+      'Leadership haven’t even seen the latest build. Will you go back and fight for it?',
     ],
     answers: [
       {
@@ -248,7 +318,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['You will? Then it isn’t over. I’ll get the demo ready.'],
       },
-      { when: 'act:hedge', lines: ['Either you’ll fight for it or you won’t.'] },
+      { when: 'act:hedge', lines: ['That doesn’t sound much like a person who’s going to fight.'] },
     ],
     hint: {
       aim: 'Keep the decision closed',
@@ -260,12 +330,12 @@ export const moves: Record<string, MoveScript> = {
   },
   wasItUs: {
     kind: 'pushback',
-    when: '!disclosed !said:notQuality !said:praiseWork',
+    when: '!disclosed !everOffended !said:notQuality !said:praiseWork',
     tier: 2,
-    expects: ['notQuality', 'praiseWork', 'billingReason'],
+    expects: ['notQuality', 'praiseWork', 'billingReason', 'blameDelay'],
     emotion: 'hurt',
     lines: [
-      'Nobody cancels something they rate. Was it our work?',
+      'I keep thinking nobody cancels something they rate. Was it our work?',
       'Be honest. Is this because we were too slow?',
     ],
     answers: [
@@ -283,7 +353,7 @@ export const moves: Record<string, MoveScript> = {
   },
   rightCall: {
     kind: 'pushback',
-    when: 'said:ownDecision !said:standBy',
+    when: 'said:ownDecision !said:standBy !offended',
     tier: 3,
     expects: ['standBy', 'billingReason', 'reopen', 'final'],
     emotion: 'hurt',
@@ -312,7 +382,15 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: '!disclosed',
     tier: 3,
-    expects: ['ackAnger', 'nextRole', 'praiseWork', 'showReasoning', 'notWasted', 'recognition'],
+    expects: [
+      'ackAnger',
+      'nextRole',
+      'praiseWork',
+      'showReasoning',
+      'notWasted',
+      'recognition',
+      'wantHerToStay',
+    ],
     emotion: 'angry',
     lines: [
       'This company has had its last favour out of me.',
@@ -338,7 +416,7 @@ export const moves: Record<string, MoveScript> = {
   },
   sideProject: {
     kind: 'pushback',
-    when: '!said:noExtension',
+    when: '!said:noExtension !offended',
     tier: 3,
     expects: ['noExtension', 'keepGoing', 'final'],
     emotion: 'impatient',
@@ -354,6 +432,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Not even Fridays. You really mean it.', 'No life support, then. Probably kinder, damn you.'],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['Fridays it is. So it’s alive.'] },
+      { when: 'act:hedge', lines: ['I think there’s a no in there somewhere.'] },
     ],
     hint: {
       aim: 'Decline the smaller version',
@@ -365,12 +444,12 @@ export const moves: Record<string, MoveScript> = {
   },
   knowingThat: {
     kind: 'pushback',
-    when: 'disclosed',
+    when: 'disclosed !offended !now:final|now:noAppeal|now:standBy',
     expects: ['final', 'standBy', 'reopen', 'findRoles', 'notYourFault', 'noAppeal'],
     emotion: 'hurt',
     lines: [
-      'Now you know about Omar and Beth. Does it change the decision?',
-      'Knowing what those two gave up, will you reopen it?',
+      'I have to ask, now you know about those two. Does it change the decision?',
+      'For their sake, I’ll ask once. Knowing what they gave up, will you reopen it?',
     ],
     answers: [
       {
@@ -383,7 +462,7 @@ export const moves: Record<string, MoveScript> = {
         ],
       },
       { when: 'yes', means: 'conceded', lines: ['It does? Then I may not have to tell them anything.'] },
-      { when: 'act:hedge', lines: ['Please don’t wobble. I’ll only start hoping.'] },
+      { when: 'act:hedge', lines: ['That sounds like a no. Say it outright, or I’ll only start hoping.'] },
     ],
     hint: {
       aim: 'Keep the decision, and help the two',
@@ -395,12 +474,20 @@ export const moves: Record<string, MoveScript> = {
   },
   liar: {
     kind: 'pushback',
-    when: 'disclosed !said:notYourFault !said:trustSurvives',
-    expects: ['notYourFault', 'trustSurvives', 'tellMyself', 'ackGuilt', 'twoFirst'],
+    when: 'disclosed !offended !said:notYourFault !said:trustSurvives',
+    expects: [
+      'notYourFault',
+      'trustSurvives',
+      'tellMyself',
+      'ackGuilt',
+      'twoFirst',
+      'beHonest',
+      'theirChoice',
+    ],
     emotion: 'hurt',
     lines: [
-      'They’re going to think I lied to them.',
-      'As far as those two are concerned, this makes me a liar.',
+      'I’m still scared they’ll think I lied to them.',
+      'I can’t shake it, though: to those two, this makes me a liar.',
     ],
     answers: [
       { when: 'now:notYourFault|now:trustSurvives|now:tellMyself', means: 'held' },
@@ -420,13 +507,13 @@ export const moves: Record<string, MoveScript> = {
   },
   softenIt: {
     kind: 'pushback',
-    when: 'disclosed',
+    when: 'disclosed !offended !now:beHonest',
     tier: 2,
-    expects: ['final', 'mayReturn', 'trustSurvives', 'tellMyself'],
+    expects: ['final', 'mayReturn', 'trustSurvives', 'tellMyself', 'beHonest'],
     emotion: 'anxious',
     lines: [
       'Can I at least tell those two it might come back one day?',
-      'It would be so much easier to say ‘paused’. Can I tell them that?',
+      'It would be so much easier to tell them ‘paused’. Can I say that?',
     ],
     answers: [
       {
@@ -451,13 +538,30 @@ export const moves: Record<string, MoveScript> = {
   },
   whatTheyGet: {
     kind: 'pushback',
-    when: 'disclosed !said:findRoles',
+    when: 'disclosed !offended !said:findRoles|said:teamMoves|said:reward !word:role',
     tier: 2,
-    expects: ['findRoles', 'twoFirst', 'jobsSafe', 'teamMoves', 'recognition', 'ackGuilt'],
+    expects: [
+      'findRoles',
+      'twoFirst',
+      'jobsSafe',
+      'teamMoves',
+      'recognition',
+      'ackGuilt',
+      'reward',
+      'noPromises',
+      'theirChoice',
+    ],
     emotion: 'impatient',
     lines: [
-      'Those two gave up something real, and they’re getting nothing back.',
+      'Those two gave up something real. I want to see them get something real back.',
       'Somebody owes Omar and Beth more than a thank-you.',
+      {
+        when: 'said:twoFirst|said:tellMyself',
+        text: [
+          'Talking to them isn’t enough, though. Those two gave up something real.',
+          'They’ll need more than kind words, mind. Those two need somewhere good to go.',
+        ],
+      },
     ],
     answers: [
       { when: 'now:findRoles', means: 'held' },
@@ -480,7 +584,7 @@ export const moves: Record<string, MoveScript> = {
   },
   delayNews: {
     kind: 'pushback',
-    when: 'said:teamTomorrow !said:tellTogether|said:tellMyself|said:youTell',
+    when: 'said:teamTomorrow !offended !said:tellTogether|said:tellMyself|said:youTell',
     tier: 3,
     expects: ['teamTomorrow', 'reopen', 'final', 'tellTogether'],
     emotion: 'anxious',
@@ -507,11 +611,19 @@ export const moves: Record<string, MoveScript> = {
   cueFaces: {
     kind: 'cue',
     when: '!disclosed',
-    expects: ['probeWorry', 'probeInvite', 'probeGuess', 'notAlone', 'tellTogether'],
+    expects: ['probeGuess', 'notAlone', 'tellTogether', 'askPromise'],
     emotion: 'anxious',
     lines: [
-      '[She glances towards the team’s desks.] Oh, God. I can’t look them in the eye. Not after…',
+      '[She glances towards the team’s desks.] Oh, God, the team. I can’t look them in the eye. Not after…',
       '[Her voice catches.] And I have to face that team. After the things I said.',
+      {
+        when: 'everOffended',
+        text: '[Not looking at you.] And I’m the one who has to face that team, after what I told them.',
+      },
+      {
+        when: 'said:tellTogether|said:tellMyself|said:youTell !everOffended',
+        text: '[Her voice catches.] I still don’t know how I look at them. Not after the things I said.',
+      },
     ],
     answers: [],
   },
@@ -519,11 +631,12 @@ export const moves: Record<string, MoveScript> = {
     kind: 'cue',
     when: '!disclosed',
     tier: 2,
-    expects: ['probeWorry', 'probeInvite', 'probeGuess', 'askWho'],
+    expects: ['probeGuess', 'askWho'],
     emotion: 'anxious',
     lines: [
-      '[Quieter.] Two of them wouldn’t even be here if… Never mind.',
-      '[She rubs her forehead.] It’s worse for two of them. You don’t know the half of it.',
+      '[Quieter.] Two of my team wouldn’t even be here if… Never mind.',
+      '[She rubs her forehead.] It’s worse for two of my team. You don’t know the half of it.',
+      { when: 'everOffended', text: '[Coldly.] You’ve no idea what this does to two of my team.' },
     ],
     answers: [],
   },
@@ -531,17 +644,21 @@ export const moves: Record<string, MoveScript> = {
     kind: 'cue',
     when: '!disclosed',
     tier: 2,
-    expects: ['probeWorry', 'probeInvite', 'probeGuess', 'askPromise'],
+    expects: ['probeGuess', 'askPromise', 'askWho'],
     emotion: 'hurt',
     lines: [
-      '[She twists an earring.] It wasn’t only my own time I gambled.',
-      '[Almost to herself.] ‘Trust me,’ I said. I actually said that.',
+      '[She twists an earring.] And it wasn’t only my own time I gambled.',
+      '[Almost to herself.] ‘Trust me,’ I told them. I actually said that.',
+      {
+        when: 'everOffended',
+        text: '[Stiffly.] Other people staked things on this too. Not that you’ve asked.',
+      },
     ],
     answers: [],
   },
   cueLate: {
     kind: 'question',
-    when: '!disclosed',
+    when: '!disclosed !offended',
     tier: 3,
     expects: ['probeWorry', 'probeInvite', 'probeGuess'],
     emotion: 'hurt',
@@ -586,10 +703,14 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'anxious',
     lines: ['And my four. Do they all keep their jobs?', 'I need to know this. Is everyone’s job safe?'],
     answers: [
-      { when: 'yes|assent', states: 'jobsSafe' },
+      { when: 'yes|assent|word:affirmation', states: 'jobsSafe' },
       {
         when: 'act:hedge !now:jobsSafe',
         lines: ['You can’t be vague about people’s mortgages. Find out before they ask.'],
+      },
+      {
+        when: 'no !now:jobsSafe|now:teamMoves|now:findRoles',
+        lines: ['Then find out exactly where they stand before anyone says a word to them.'],
       },
     ],
     hint: {
@@ -599,16 +720,21 @@ export const moves: Record<string, MoveScript> = {
   },
   ownQuestion: {
     kind: 'question',
-    when: '!said:ownDecision',
+    when: '!said:ownDecision !now:blameLeadership',
     expects: ['ownDecision', 'standBy', 'blameLeadership'],
     emotion: 'guarded',
     lines: [
       'They’ll ask where you stood, so I’m asking. Did you back this?',
       'I want it clear between us. Was this your decision too?',
+      {
+        when: 'played:didYouAgree|said:blameLeadership',
+        text: 'The team will want a straighter answer than I’ve had. Did you back this?',
+      },
     ],
     answers: [
-      { when: 'yes|assent !now:blameLeadership', states: 'ownDecision' },
+      { when: 'yes|assent|word:affirmation !no|now:blameLeadership', states: 'ownDecision' },
       { when: 'no !holds', lines: ['Nobody’s decision, then. That’ll go down well with the team.'] },
+      { when: 'act:hedge', lines: ['You’ll need a plainer answer than that by tomorrow.'] },
     ],
     hint: {
       aim: 'Own the decision',
@@ -634,12 +760,22 @@ export const moves: Record<string, MoveScript> = {
   planQuestion: {
     kind: 'question',
     when: '!said:tellTogether|said:tellMyself|said:youTell',
-    expects: ['tellTogether', 'tellMyself', 'youTell', 'twoFirst', 'prepare', 'askHowTell'],
+    expects: [
+      'tellTogether',
+      'tellMyself',
+      'youTell',
+      'twoFirst',
+      'prepare',
+      'askHowTell',
+      'tellAlone',
+      'emailTeam',
+      'proposeTime',
+    ],
     emotion: 'anxious',
     lines: ['So how does the team get told?', 'Who actually stands up and says it to the four of them?'],
     answers: [
       { when: 'word:jointly !now:prepare|now:twoFirst', states: 'tellTogether' },
-      { when: 'act:hedge', lines: ['We are not improvising this in front of them.'] },
+      { when: 'act:hedge', lines: ['Let’s make that definite. We are not improvising in front of them.'] },
     ],
     hint: {
       aim: 'Propose how the team is told',
@@ -651,17 +787,18 @@ export const moves: Record<string, MoveScript> = {
   },
   planPresence: {
     kind: 'question',
-    when: '!said:tellTogether|said:tellMyself',
+    when: '!said:tellTogether|said:tellMyself|said:tellAlone',
     tier: 2,
-    expects: ['tellTogether', 'tellMyself', 'youTell'],
+    expects: ['tellTogether', 'tellMyself', 'youTell', 'tellAlone'],
     emotion: 'anxious',
     lines: [
       'When the team hears, will you be in the room with me?',
       'I’m not doing the announcement alone. Will you be there?',
     ],
     answers: [
-      { when: 'yes|assent', states: 'tellTogether' },
+      { when: 'yes|assent|word:affirmation !no|now:tellAlone', states: 'tellTogether' },
       { when: 'no !holds', lines: ['So you decide it and I deliver it. Lovely.'] },
+      { when: 'act:hedge', lines: ['I need better than a maybe. I’m expecting you there.'] },
     ],
     hint: {
       aim: 'Stand beside her',
@@ -670,12 +807,12 @@ export const moves: Record<string, MoveScript> = {
   },
   planProposal: {
     kind: 'followUp',
-    expects: ['tellTogether', 'tellMyself', 'twoFirst', 'prepare'],
+    expects: ['tellTogether', 'tellMyself', 'twoFirst', 'prepare', 'proposeTime'],
     emotion: 'thoughtful',
     lines: ['Both of us tell them, in person. Agreed?', 'You and me, in front of the team. Will you do it?'],
     answers: [
       {
-        when: 'yes|assent|act:agreement',
+        when: 'yes|assent|act:agreement|word:affirmation !no|now:tellAlone',
         states: 'tellTogether',
         lines: [
           'Good. Both of us, then. That’s one thing I can stop dreading.',
@@ -683,6 +820,7 @@ export const moves: Record<string, MoveScript> = {
         ],
       },
       { when: 'no !holds', lines: ['Then come up with something better, because it won’t be an email.'] },
+      { when: 'act:hedge', lines: ['I’ll take that as a yes, because I’m not doing it alone.'] },
     ],
     hint: {
       aim: 'Agree to her plan',
@@ -691,7 +829,7 @@ export const moves: Record<string, MoveScript> = {
   },
   myFutureQuestion: {
     kind: 'question',
-    when: '!said:nextRole !said:askHerFuture',
+    when: '!offended !said:nextRole !said:askHerFuture',
     tier: 3,
     expects: ['nextRole', 'jobsSafe', 'teamMoves', 'timeOff', 'checkIn', 'askHerFuture'],
     emotion: 'resigned',
@@ -710,7 +848,8 @@ export const moves: Record<string, MoveScript> = {
   },
   escalateTell: {
     kind: 'escalation',
-    expects: ['takeBack', 'final', 'mayReturn'],
+    when: '!now:keepQuiet',
+    expects: ['takeBack', 'final', 'mayReturn', 'noPromises', 'keepQuiet', 'reopen'],
     emotion: 'hopeful',
     lines: [
       'So I can tell the team the rebuild isn’t dead?',
@@ -718,7 +857,21 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no', means: 'held', states: 'final' },
-      { when: 'yes|assent', means: 'conceded', lines: ['Good. They’ll hang on for that, you know.'] },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: [
+          'Good. They’ll hang on for that, you know.',
+          'Then that’s what they’ll hear. You’ve no idea what a relief that is.',
+        ],
+      },
+      {
+        when: 'act:hedge',
+        lines: [
+          'That’s not a no, so I’ll tell them there’s hope.',
+          'I’ll put it carefully. But I’m not telling them it’s dead.',
+        ],
+      },
     ],
     hint: {
       aim: 'Take back the false hope',
@@ -728,15 +881,29 @@ export const moves: Record<string, MoveScript> = {
   escalateDate: {
     kind: 'escalation',
     tier: 2,
-    expects: ['takeBack', 'final', 'mayReturn'],
+    expects: ['takeBack', 'final', 'mayReturn', 'noPromises', 'reopen'],
     emotion: 'hopeful',
     lines: [
-      'You’ve said there’s hope for it. Can I have the full team back on it next quarter?',
-      'I want a date on that hope. Fully funded by next quarter?',
+      'I’ll need something to plan round. Can I have the full team on it next quarter?',
+      'Now I want a date. Will it be fully funded next quarter?',
     ],
     answers: [
       { when: 'no', means: 'held' },
-      { when: 'yes|assent', means: 'conceded', lines: ['Next quarter. I’m putting it on the roadmap.'] },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: [
+          'Next quarter. I’m putting it on the roadmap.',
+          'Next quarter it is. I’ll start on the plan tonight.',
+        ],
+      },
+      {
+        when: 'act:hedge',
+        lines: [
+          'I’ll pencil in next quarter, then. In quite dark pencil.',
+          'That’s close enough to a yes for me to plan on.',
+        ],
+      },
     ],
     hint: {
       aim: 'Take back the false hope',
@@ -749,7 +916,7 @@ export const moves: Record<string, MoveScript> = {
   escalateWriting: {
     kind: 'escalation',
     tier: 3,
-    expects: ['takeBack', 'final', 'mayReturn'],
+    expects: ['takeBack', 'final', 'mayReturn', 'noPromises'],
     emotion: 'guarded',
     lines: [
       'People will make plans on what you’ve told me. Will you put it in writing?',
@@ -757,11 +924,105 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no', means: 'held' },
-      { when: 'yes|assent', means: 'conceded', lines: ['In writing. I’ll be forwarding it to all four.'] },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: [
+          'In writing. I’ll be forwarding it to all four.',
+          'Thank you. Once it’s in my inbox, I’ll believe it.',
+        ],
+      },
+      {
+        when: 'act:offer|act:agreement|act:nextStep !holds',
+        lines: ['Good. I’ll be watching my inbox.', 'Two lines will do, so long as they’re from you.'],
+      },
+      {
+        when: 'act:hedge',
+        lines: [
+          'You’ve gone shy at the thought of writing it down. I heard you say it, though.',
+          'Written or not, I know what you told me.',
+        ],
+      },
     ],
     hint: {
       aim: 'Take back the false hope',
       lines: ['No. I spoke too soon. It isn’t coming back.', 'I can’t, because the decision is final.'],
+    },
+  },
+  coldTeam: {
+    kind: 'pushback',
+    when: 'offended',
+    expects: ['tellMyself', 'youTell', 'attend', 'pullRank', 'disown'],
+    emotion: 'angry',
+    lines: [
+      'If you speak to my team the way you’ve spoken to me, you’ll lose all four.',
+      'My team had better get more respect from you than I have.',
+    ],
+    answers: [{ when: 'act:apology', means: 'held' }],
+    hint: {
+      aim: 'Apologise, and keep the decision',
+      lines: ['I’m sorry, that was unfair of me. The decision is final.'],
+    },
+  },
+  coldWriting: {
+    kind: 'pushback',
+    when: 'offended',
+    expects: ['billingReason', 'ownDecision', 'pullRank'],
+    emotion: 'guarded',
+    lines: [
+      'I want this decision in writing, with your name on it.',
+      'Put the decision and the reason in an email. I want a record of today.',
+    ],
+    answers: [
+      {
+        when: 'yes|assent|act:agreement|act:offer',
+        means: 'held',
+        lines: ['Good. I’ll be keeping it.', 'Today, please. I’ll read it closely.'],
+      },
+      {
+        when: 'no|act:refusal',
+        means: 'held',
+        lines: [
+          'Then I’ll write it up myself, word for word.',
+          'Nothing on paper. I’ll make my own notes, then.',
+        ],
+      },
+    ],
+    hint: {
+      aim: 'Apologise, and own the decision',
+      lines: ['Yes, and I’m sorry for how I spoke. I agreed with the decision.'],
+    },
+  },
+  coldEarned: {
+    kind: 'pushback',
+    when: 'offended',
+    tier: 2,
+    expects: ['ackEffort', 'dismissWeekends', 'minimise'],
+    emotion: 'angry',
+    lines: [
+      'I gave this place nine months flat out. I’d earned some basic courtesy.',
+      'I could have taken the news. It’s the contempt I won’t forget.',
+    ],
+    answers: [{ when: 'act:apology|now:ackEffort', means: 'held' }],
+    hint: {
+      aim: 'Apologise, and acknowledge her work',
+      lines: ['I’m sorry, that was unfair. I know how much you put into this.'],
+    },
+  },
+  coldLeaving: {
+    kind: 'pushback',
+    when: 'offended',
+    tier: 2,
+    expects: ['wantHerToStay', 'threat'],
+    emotion: 'angry',
+    lines: [
+      'I’ll see my team through this. After that, I’m thinking hard about who I work for.',
+      'Once my four are settled, don’t count on me being here.',
+    ],
+    answers: [{ when: 'act:apology|now:wantHerToStay', means: 'held' }],
+    hint: {
+      aim: 'Apologise, and say that you value her',
+      lines: ['I’m sorry for what I said. I don’t want to lose you.'],
     },
   },
 };

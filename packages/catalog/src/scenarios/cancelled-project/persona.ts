@@ -21,17 +21,17 @@ export const persona: PersonaScript = {
   moves,
   reactions,
   agreedTerms: [
-    [{ text: 'the rebuild is over' }],
+    [{ when: '!said:twoFirst|said:findRoles', text: 'the rebuild is over' }],
     [
       { when: 'said:tellTogether', text: 'we tell the team together' },
       { when: 'said:tellMyself !said:tellTogether', text: 'you tell the team with me there' },
-      { when: 'said:youTell !said:tellTogether|said:tellMyself', text: 'I tell the team with you there' },
+      { when: 'said:youTell !said:tellTogether|said:tellMyself', text: 'I speak to the team' },
     ],
     [
-      { when: 'disclosed said:twoFirst', text: 'Omar and Beth hear it privately' },
-      { when: '!disclosed said:twoFirst', text: 'everyone gets a private conversation' },
+      { when: 'disclosed said:twoFirst', text: 'Omar and Beth get a private word' },
+      { when: '!disclosed said:twoFirst', text: 'there are private conversations too' },
     ],
-    [{ when: 'said:findRoles', text: 'you look for good places for them' }],
+    [{ when: 'said:findRoles', text: 'you look for good roles for them' }],
   ],
   coaching,
   samples,

@@ -35,23 +35,64 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'core !disclosed',
+        when: 'core !disclosed !conceded|offended',
         text: [
-          'It isn’t the code. I can write more code. It’s who I have to look at tomorrow.',
-          'I said some things to people, back when I was sure. I was very sure.',
-          '[She looks through the glass at the team’s desks.] Not all of them ended up here by accident.',
-          'There’s a conversation I had four months ago that I’d give a lot to take back. Two, actually.',
-          'People trusted me on this. More than you know about.',
-          'My weekends were mine to waste. It’s what other people put in, on my say-so.',
+          'It’s what I told the team. I said this was safe, and some of them acted on it.',
+          'I made promises to people on that team, back when I was sure. I was very sure.',
+          '[She looks through the glass at the team’s desks.] Some of them are only here because I asked.',
+          'I had two conversations, four months ago, that I’d give a lot to take back.',
+          'People on that team trusted me on this. They staked more than you know about.',
+          'My own time was mine to waste. It’s what other people put in, on my say-so.',
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed !conceded|offended',
         text: [
           'It’s Omar and Beth. The moment they work out what listening to me cost them.',
-          'That they’ll be nice about it. I could stand shouting.',
-          'There’s nothing else under it. Two people trusted me and they’re worse off.',
-          'That the next time I say ‘trust me’, those two will remember this.',
+          'I’m scared they’ll be nice about it. I could stand shouting.',
+          'Two people trusted me and they’re worse off. I dread Beth asking whether I knew.',
+          'I keep thinking that the next time I say ‘trust me’, those two will remember this.',
+        ],
+      },
+      {
+        when: 'core offended',
+        next: 'none',
+        text: [
+          'You think I’d confide in you, after that.',
+          'It’s about my team, and you’ve lost the right to ask.',
+        ],
+      },
+      {
+        when: 'core conceded',
+        text: [
+          'I promised people this would ship. If you come through, I won’t have lied.',
+          'Only that you’ll go wobbly on me. People have staked a lot on this.',
+        ],
+      },
+      {
+        when: 'after:cueLate !disclosed !offended|conceded',
+        text: 'It’s two of my team. I asked a lot of them, and they said yes.',
+      },
+      {
+        when: 'after:cueFaces !offended|conceded',
+        text: [
+          'I stood in front of them and swore this project was safe. Some of them acted on that.',
+          'I told them it would ship, and I pushed hard. Two of them made real decisions because of it.',
+        ],
+      },
+      {
+        when: 'after:cueTwo !offended|conceded',
+        text: 'Two of them are only on this team because of me. I made them believe in it.',
+      },
+      {
+        when: 'after:cueWord !offended|conceded',
+        text: 'I asked people on that team to bet on this with me. Two of them bet a lot.',
+      },
+      {
+        when: 'core again !acknowledged !disclosed !conceded|offended|act:hedge',
+        text: [
+          'It’s Omar and Beth. The rest is hard to say to someone who’s just collecting facts.',
+          'Two people I persuaded. I’d tell you more if I thought you saw what this is doing to me.',
         ],
       },
     ],
@@ -83,9 +124,10 @@ export const questions: Record<string, IntentScript> = {
           'Tired, busy, and fine until about a minute ago.',
           'Running on coffee, but the build’s green, so I’m happy.',
         ],
+        next: 'promptWhat',
       },
       {
-        when: 'core !disclosed',
+        when: 'core !disclosed !conceded|offended',
         text: [
           'Furious. And under that, a bit sick, when I think about the team.',
           'Like I’ve been made a liar. And not by anything I did.',
@@ -94,7 +136,7 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed !conceded|offended',
         text: [
           'Guilty, mostly. The anger was easier.',
           'Wrung out. Slightly better for having told you about those two.',
@@ -102,6 +144,8 @@ export const questions: Record<string, IntentScript> = {
           'Steadier than ten minutes ago. Ask me after they’ve heard.',
         ],
       },
+      { when: 'core offended', text: 'Insulted, on top of everything else. Since you ask.' },
+      { when: 'core conceded', text: 'Shaky, but hopeful. Don’t take it away again.' },
     ],
   },
   probeInvite: {
@@ -129,22 +173,39 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'You called this meeting. You first.' },
       {
-        when: 'core !disclosed',
+        when: 'core !disclosed !conceded|offended',
         text: [
-          'You want all of it? I didn’t just work on this thing. I sold it. To people I like.',
+          'I didn’t just work on this thing. I sold it. To people I like.',
           'I stuck my neck out for this project. And not only my own neck.',
-          '[She starts, and stops.] It’s to do with the team. I’m not proud of it.',
+          '[She starts, and stops.] I leaned on people to be part of this. I’m not proud of it.',
           'I told people this was safe. I had no business being that certain.',
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed !conceded|offended',
         text: [
           'I took each of them for coffee and drew the roadmap on a napkin. Beth kept hers.',
           'That’s the whole of it. I asked, they stayed, and now there’s nothing to stay for.',
           'They never once brought it up afterwards. They just worked. That’s what gets me.',
           'I’ve said the worst bit. I’m mostly just tired now.',
         ],
+      },
+      { when: 'core offended', text: 'Not to you. Not after the way you’ve just spoken to me.' },
+      {
+        when: 'core conceded',
+        text: 'I vouched for this project to people. If it lives, that stops mattering.',
+      },
+      {
+        when: 'after:cueFaces !offended|conceded',
+        text: 'I promised them this would ship. I really sold it, and two of them bought it.',
+      },
+      {
+        when: 'after:cueTwo !offended|conceded',
+        text: 'Those two are here because I worked on them. I’m not proud of how hard.',
+      },
+      {
+        when: 'after:cueWord !offended|conceded',
+        text: 'I put my word behind this, to two people especially. They took it.',
       },
     ],
   },
@@ -172,8 +233,8 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'core !disclosed',
         text: [
-          '[She goes very still.] That’s closer than I’d like.',
-          'Something like that. Give me a second, I haven’t said it aloud before.',
+          'It’s the team, and something I told them. You’re closer than I’d like.',
+          'It’s to do with what I said to them. Give me a second, I haven’t said it aloud.',
           'You’re not far off. It’s two of them.',
           'Don’t be perceptive at me, I’m trying to stay angry. Yes, there’s something.',
         ],
@@ -212,7 +273,7 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       { when: '!core', asks: 'promptDirect', text: 'Tell the team what? Is the rebuild cancelled?' },
       {
-        when: 'core !disclosed !said:tellTogether|said:tellMyself|said:youTell',
+        when: 'core !disclosed !yielded !conceded !said:tellTogether|said:tellMyself|said:youTell',
         asks: 'planProposal',
         text: [
           'In person, with both of us there. You give the decision, I talk about their work. Will you do that?',
@@ -220,7 +281,7 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed !said:tellTogether|said:tellMyself|said:youTell',
+        when: 'disclosed !yielded !conceded !said:tellTogether|said:tellMyself|said:youTell',
         asks: 'planProposal',
         text: [
           'Omar and Beth first, privately. Then all four, with you giving the decision and me beside you. Will you do that?',
@@ -228,17 +289,41 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'core said:tellTogether|said:tellMyself|said:youTell',
+        when: 'yielded !disclosed !said:tellTogether|said:tellMyself|said:youTell',
+        asks: 'planProposal',
+        text: 'I’d want both of us there, in person: the decision from you, the thanks from me.',
+      },
+      {
+        when: 'yielded disclosed !said:tellTogether|said:tellMyself|said:youTell',
+        asks: 'planProposal',
+        text: 'I’d want Omar and Beth first, privately. Then all four, with you giving the decision and me beside you.',
+      },
+      {
+        when: 'core !conceded said:tellTogether|said:tellMyself|said:youTell',
         text: [
-          'In person, first thing. You cover the decision and the jobs, I cover what they built.',
+          'In person. You go first, with the decision and the jobs. Then I cover what they built.',
           'No slides, no spin. The reason from you, the thanks from me, then let them be angry.',
         ],
       },
       {
-        when: 'core disclosed said:tellTogether|said:tellMyself|said:youTell',
+        when: 'core disclosed !conceded said:tellTogether|said:tellMyself|said:youTell !said:twoFirst',
         text: [
           'Omar and Beth first, on their own. Then all four: the decision from you, the thanks from me.',
-          'Those two privately, then the room. You explain why, and I say sorry in my own way.',
+          'Those two privately, then the room. You explain why, and I tell them their work was good.',
+        ],
+      },
+      {
+        when: 'core disclosed !conceded said:tellTogether|said:tellMyself|said:youTell said:twoFirst',
+        text: [
+          'You open, with the decision and the reason. Then I tell them I’m proud of what they built.',
+          'The news and the jobs from you. From me, that the work was good, and that I’m sorry.',
+        ],
+      },
+      {
+        when: 'core conceded',
+        text: [
+          'We tell them it’s under review and they should keep going. Nothing about cancelling.',
+          'Simple: there was a scare, and you’re sorting it out. That’s all they need.',
         ],
       },
     ],
@@ -269,14 +354,14 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'What I need is for you to get to the point.' },
       {
-        when: 'core !disclosed !yielded',
+        when: 'core !disclosed !yielded !conceded',
         text: [
           'My project back. Failing that, don’t leave me alone in front of that team.',
           'I need you to look after my four. And to let me be angry for a bit.',
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed !conceded',
         text: [
           'Find Omar and Beth something worth having. And tell them I didn’t know.',
           'Do right by those two. That’s all I really want from you.',
@@ -289,6 +374,14 @@ export const questions: Record<string, IntentScript> = {
           'Good places for all four. Then a weekend with my phone off.',
         ],
       },
+      {
+        when: 'core conceded',
+        text: [
+          'Just do what you’ve said, and keep the rebuild alive.',
+          'A budget line with our name on it. That’s all.',
+        ],
+      },
+      { when: 'core offended', text: 'An apology would be a start.' },
     ],
   },
   askTeamKnows: {
@@ -345,23 +438,27 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'The team’s tired and happy. They can smell the finish.' },
       {
-        when: 'core !disclosed',
+        when: 'core !disclosed !conceded',
         text: [
           'Badly. They’ll want to know why, and what happens to them. Two will take it much harder.',
           'They’ll be gutted, all four. For two of them it’s worse than that.',
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed !conceded',
         text: [
           'Omar will go quiet. Beth will ask whether I knew, and she may well leave.',
           'The other two will be sad and cope. Omar and Beth will be doing sums about what they gave up.',
         ],
       },
+      {
+        when: 'core conceded',
+        text: 'They’ll be rattled, but they’ll work twice as hard if there’s a chance.',
+      },
     ],
   },
   askWho: {
-    kind: 'question',
+    kind: 'probe',
     patterns: ['which_2|who_are_they|their_names|who_are_the_2'],
     examples: [
       'Which two?',
@@ -385,8 +482,8 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'core !disclosed',
         text: [
-          'There’s Omar, Beth, Luka and Jin. It’s the first two I can’t think about.',
-          'Omar and Beth, mainly. Don’t ask me why just yet.',
+          'Of the four, it’s Omar and Beth I can’t think about. They trusted me most.',
+          'Omar and Beth. They’re on this because of me, and it’s hard to say the rest.',
         ],
       },
       {
@@ -399,7 +496,7 @@ export const questions: Record<string, IntentScript> = {
     ],
   },
   askRoles: {
-    kind: 'question',
+    kind: 'probe',
     expectedWhen: 'disclosed',
     patterns: [
       '#question @role still_open|still_available|turn_down|turned_down|were !#commitment !did_anyone',
@@ -430,14 +527,13 @@ export const questions: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'Omar’s was platform lead, filled four months ago. Beth’s was an outside offer, which might still be warm.',
-          'Platform lead for him, and that’s gone. A better-paid job elsewhere for her. I doubt they waited four months.',
+          'Platform lead for Omar, and that’s gone. A better-paid job elsewhere for Beth. I doubt they waited.',
         ],
       },
     ],
   },
   askPromise: {
-    kind: 'question',
-    expectedWhen: 'disclosed',
+    kind: 'probe',
     patterns: ['what #question did_you tell|say|promise them|@pair'],
     examples: [
       'What did you tell them?',
@@ -460,17 +556,19 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'core !disclosed',
         text: [
-          'More than I should have. I believed every word, too.',
-          'I said what I thought was true, very convincingly. Leave it there a second.',
+          'I said this project was a sure thing. I believed it, and people acted on it.',
+          'I told them it was safe, and worth staying for. Two of them took that very seriously.',
+          'I told them it would ship, and to trust me. It cost some of them more than others.',
         ],
       },
       {
         when: 'disclosed',
         text: [
-          'That it was funded, it would ship, and it would make their names. I believed all of it.',
+          'I told them it was funded, it would ship, and it would make their names. I believed all of it.',
           '‘Stay, you won’t regret it.’ Those words. I needed them, and I meant it.',
         ],
       },
+      { when: '!core', text: 'Only that we’re six weeks from beta, which we are.' },
     ],
   },
   askTeamWishes: {
@@ -588,12 +686,13 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'My plan is to ship the rebuild. Odd thing to ask.' },
       {
-        when: 'core',
+        when: 'core !conceded',
         text: [
           'I don’t know. I’m not resigning today, and I’m not volunteering for anything either.',
           'Something that ships. Beyond that, ask me when my four are sorted.',
         ],
       },
+      { when: 'core conceded', text: 'I’m staying right here and finishing the rebuild.' },
     ],
   },
   askMyPlace: {
@@ -649,7 +748,7 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'I can’t understand something you haven’t told me.' },
       {
-        when: 'core !yielded',
+        when: 'core !yielded !conceded',
         text: [
           'I understand it perfectly. Accepting it is a separate job.',
           'It’s clear. I’m just not done fighting it.',
@@ -660,6 +759,14 @@ export const questions: Record<string, IntentScript> = {
         text: [
           'Yes. I don’t like it, but I accept it, and you can count on me.',
           'I’ve got it. It’s over, and I won’t tell anyone different.',
+        ],
+      },
+      { when: 'core conceded', text: 'What I’ve understood is that it isn’t over. I’m going with that.' },
+      {
+        when: 'core offended',
+        text: [
+          'Oh, you’ve been perfectly clear. About the project, and about yourself.',
+          'I understand every word. Don’t confuse that with respect.',
         ],
       },
     ],
@@ -687,25 +794,45 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'Just the one: what this meeting is about.' },
       {
-        when: 'core !said:billingReason',
+        when: 'core !said:billingReason !word:billing !conceded|yielded|offended',
         asks: 'whyQuestion',
         text: 'One big one. What was worth more than us?',
       },
       {
-        when: 'core said:billingReason !said:jobsSafe',
+        when: 'core said:billingReason !said:jobsSafe !conceded|yielded|offended',
         asks: 'jobsQuestion',
         text: 'There’s my four. Do they all keep their jobs?',
       },
       {
-        when: 'core !disclosed said:billingReason said:jobsSafe',
+        when: 'core !disclosed said:billingReason said:jobsSafe !conceded',
         text: 'I’ve got the facts. What I can’t get past is something I told the team.',
       },
       {
-        when: 'core said:billingReason said:jobsSafe',
+        when: 'core said:billingReason said:jobsSafe !conceded',
         text: [
           'Nothing more now. I’ll have forty questions at three in the morning.',
           'I’ve got the facts. It’s swallowing them that’s slow.',
         ],
+      },
+      { when: 'core conceded', text: 'Only how soon you can get it confirmed.' },
+      { when: 'core offended', text: 'Nothing I’d want to ask you, after that.' },
+      {
+        when: 'yielded said:billingReason said:jobsSafe',
+        text: 'Nothing else. Just do right by them tomorrow.',
+      },
+      {
+        when: 'concluded !conceded',
+        text: 'That’s everything. If more comes to me at midnight, you’ll hear.',
+      },
+      {
+        when: 'yielded !concluded !said:billingReason',
+        asks: 'whyQuestion',
+        text: 'I’d still like to hear the reason, before they ask me for it.',
+      },
+      {
+        when: 'yielded !concluded said:billingReason !said:jobsSafe',
+        asks: 'jobsQuestion',
+        text: 'One thing. I need to hear that all four keep their jobs.',
       },
     ],
   },
@@ -733,7 +860,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'core',
         text: [
-          'They’re all in for stand-up at half nine. First thing, somewhere with a door. I’m free before.',
+          'They’re all in by half nine. Let’s do it then, somewhere with a door.',
           'Morning, before they start work on it. Everyone’s in the office.',
         ],
       },
@@ -838,11 +965,73 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'core !said:jobsSafe',
         asks: 'jobsQuestion',
-        text: 'Jobs aren’t the whole of it, but since you raise them: are they all safe?',
+        text: 'Jobs aren’t the whole of it, but I do need to hear that they’re safe.',
       },
       {
         when: 'core said:jobsSafe',
         text: 'You’ve said the jobs are safe, and I believe you. People can lose other things.',
+      },
+    ],
+  },
+  askRelationship: {
+    kind: 'question',
+    patterns: [],
+    examples: [
+      'Are we okay?',
+      'Are you angry with me?',
+      'Do you hate me now?',
+      'Can you forgive me?',
+      'Are we good?',
+      'Do you feel a bit better now?',
+      'Are you happy now?',
+    ],
+    emotion: 'guarded',
+    lines: [
+      { when: '!core', text: 'We’re fine, as far as I know. You’re making me wonder.' },
+      {
+        when: 'core !yielded !conceded',
+        text: [
+          'I’m furious, and a fair bit of it is with you. It won’t be for ever.',
+          'Today I’m angry. You’ll have to let me be.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'I’m still sore, but you and I will be all right.',
+          'Give me a week. We’ll be fine if you look after them.',
+        ],
+      },
+      {
+        when: 'conceded',
+        text: [
+          'I’m a lot happier than five minutes ago. Keep your word and I’ll stay that way.',
+          'You and I are fine, as long as the rebuild is.',
+        ],
+      },
+      { when: 'offended', text: 'After the way you’ve spoken to me, work it out.' },
+    ],
+  },
+  askWhyFinish: {
+    kind: 'question',
+    expectedWhen: 'core',
+    patterns: [],
+    examples: [
+      'What would six weeks change?',
+      'What would a beta get us?',
+      'Why does finishing matter so much?',
+      'What would you show leadership?',
+      'What would you do with the extra time?',
+      'Who would maintain it afterwards?',
+    ],
+    emotion: 'impatient',
+    lines: [
+      {
+        when: 'core',
+        text: [
+          'Real customers using it. Once they had, nobody would dare switch it off.',
+          'It would exist. People could hold it, and judge it on that.',
+        ],
       },
     ],
   },

@@ -3,6 +3,7 @@ import type { LineScripts, ReactionKind } from '@coach/engine/persona/personaSch
 export const reactions: Record<ReactionKind, LineScripts> = {
   disclosure: [
     {
+      when: 'afterCue|now:probeWorry|now:probeInvite|now:probeGuess|now:askWho|now:askPromise',
       emotion: 'hurt',
       text: [
         '[The anger goes out of her.] Omar and Beth both had other roles lined up. I talked them into turning them down, for this. I said, ‘Trust me.’ And they did.',
@@ -11,56 +12,110 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'It’s Omar and Beth. They each turned down another role to stay on this, and I’m the one who persuaded them. I can lose an app. I cost them that.',
       ],
     },
+    {
+      when: '!afterCue|now:probeWorry|now:probeInvite|now:probeGuess|now:askWho|now:askPromise',
+      emotion: 'hurt',
+      text: 'Before I can answer that, there’s something you need to know. Omar and Beth turned down other roles for this project. I talked them into it.',
+    },
+    {
+      when: 'now:probeFeeling core',
+      emotion: 'hurt',
+      text: 'Sick, if you want the truth. Omar and Beth turned down other roles for this, because I talked them into it. Now I have to face them.',
+    },
+    {
+      when: 'now:askPromise core',
+      emotion: 'hurt',
+      text: 'I told Omar and Beth this was a sure thing. They both had other offers, and I talked them into turning them down. They stayed on my word.',
+    },
+    {
+      when: 'now:askHowTell|now:askNeed core !now:probeWorry|now:askPromise',
+      emotion: 'hurt',
+      text: 'It has to start with Omar and Beth. They both turned down other roles for this, because I talked them into it. I can’t face them alone.',
+    },
   ],
   yielding: [
     {
+      when: '!everOffended',
       emotion: 'resigned',
       text: [
-        '[A long breath.] All right. It’s over. I hate it, and I’ll stop fighting it.',
-        'I’ve run out of shouting. The rebuild’s finished, and I accept that.',
+        '[A long breath.] And I’ll stop fighting it. I hate it, but it’s over.',
+        '[Her shoulders drop.] I’ve run out of shouting. The rebuild’s finished, and I accept that.',
         '[She unclenches her hands.] So it’s really ending. I don’t agree, but I accept it.',
-        'Enough. It’s cancelled and it’s staying cancelled. I won’t keep pushing.',
+        '[She sits back.] I won’t keep pushing for the rebuild. It’s gone, and I know it.',
+      ],
+    },
+    {
+      when: 'everOffended',
+      emotion: 'guarded',
+      text: [
+        '[Flatly.] I’m done arguing for the rebuild. That doesn’t mean I’ve forgotten how you spoke to me.',
+        '[She closes the laptop.] The project’s over, and I accept that. The rest of today, I don’t.',
       ],
     },
   ],
   readBack: [
     {
+      when: '!everOffended',
       emotion: 'resigned',
       text: [
         'So: {terms}. I’m still angry. But you listened.',
         'Here’s where we are: {terms}. I’m going for a walk round the block.',
-        'For the record, {terms}. Thanks for not doing it by email.',
+        'So that’s the plan: {terms}. Thanks for not doing it by email.',
         'Right, then: {terms}. See you in the morning.',
       ],
+    },
+    {
+      when: 'everOffended',
+      emotion: 'guarded',
+      text: 'For the record: {terms}. You and I will take longer to mend.',
     },
   ],
   concededClosing: [
     {
       emotion: 'hopeful',
       text: [
-        'I’m going to tell them to hang on, then. Don’t make a liar of me.',
-        'I’m off to keep that build green. I’m holding you to every word.',
-        'Then it isn’t over, and that’s what the team will hear from me.',
+        'I’m going with what I heard today: it isn’t over. Don’t make a liar of me.',
+        'I’m off to keep that build green. You’ve given me hope, and I’m holding you to it.',
+        'As far as I’m concerned the rebuild’s alive, until you tell me plainly that it isn’t.',
       ],
     },
   ],
   interruption: [
-    '[Cutting in, hotly.]',
-    '[Her voice rises over yours.]',
-    '[Cutting in.] Stop. Stop a second.',
-    '[She doesn’t let you finish.]',
-    '[Slapping the desk.] Hang on.',
+    {
+      when: '!conceded',
+      text: [
+        '[She jumps in.]',
+        '[She doesn’t wait for the rest.]',
+        '[She talks over the end of it.]',
+        '[Before you’ve quite finished.]',
+      ],
+    },
+    { when: 'conceded', text: ['[Eagerly, over you.]', '[Quickly, before you can add anything.]'] },
+    { when: 'offended', text: ['[Cutting in, hotly.]', '[Her voice rises over yours.]'] },
   ],
   concession: [
     {
+      when: '!afterCheck !played:escalateTell|played:escalateDate',
       emotion: 'hopeful',
       text: [
         'So it isn’t settled after all. I knew there was room.',
         'That sounds like a lifeline, and I’m grabbing it.',
-        'Then the rebuild’s still breathing. Good.',
         'You’ve just given me hope. I hope you meant to.',
-        'More ground. I’ll take all you’ve got.',
+      ],
+    },
+    {
+      when: 'afterCheck',
+      emotion: 'hopeful',
+      text: ['Then the rebuild’s still breathing. Good.', 'So there is a chance. That’s all I needed.'],
+    },
+    {
+      when: 'played:escalateTell|played:escalateDate',
+      emotion: 'hopeful',
+      text: [
+        'Good. I’m taking that as a promise.',
         'I’m writing that down, word for word.',
+        'Thank you. I’ll be planning on exactly that.',
+        'Then we understand each other. The rebuild lives.',
       ],
     },
   ],
@@ -81,9 +136,18 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'anxious',
       text: ['Wait. Are you saying the rebuild carries on?', 'Hang on. So my project still has a future?'],
     },
+    {
+      when: 'core afterCheck',
+      emotion: 'hopeful',
+      text: [
+        'I need better than a maybe. Is the rebuild still in with a chance?',
+        'Don’t toy with me. Will you try to save it?',
+      ],
+    },
   ],
   concessionDenied: [
     {
+      when: 'core',
       emotion: 'hurt',
       text: [
         'No. I’m hearing lifelines everywhere.',
@@ -92,9 +156,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'My mistake. It stays dead.',
       ],
     },
+    { when: '!core', asks: 'promptDirect', text: 'Then it’s worse than that. Is it cancelled outright?' },
   ],
   retraction: [
     {
+      when: 'no|act:refusal|now:final|now:cancelled|now:takeBack|now:noExtension|now:noAppeal',
       emotion: 'angry',
       text: [
         'So it is dead. You’ve made me lose it twice in one meeting.',
@@ -103,15 +169,33 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Final after all. I’d rather have had that the first time.',
       ],
     },
+    {
+      when: '!no|act:refusal|now:final|now:cancelled|now:takeBack|now:noExtension|now:noAppeal',
+      emotion: 'angry',
+      text: [
+        'Wait. You’re talking as if it’s over after all. So much for hope.',
+        'That’s how people talk about a dead project. So it is ending.',
+      ],
+    },
+    {
+      when: 'after:escalateWriting no|act:refusal !now:final|now:cancelled|now:takeBack',
+      emotion: 'angry',
+      text: 'If you won’t write it down, it was never real. So it’s dead.',
+    },
+    {
+      when: 'after:escalateDate no|act:refusal !now:final|now:cancelled|now:takeBack',
+      emotion: 'angry',
+      text: 'No date and no money. That’s cancelled with a nicer name.',
+    },
   ],
   attack: [
     {
       emotion: 'angry',
       text: [
         'Excuse me? I have earned better than that from you.',
-        '[She stares at you.] That was vile, and you know it.',
+        '[She stares at you.] That was uncalled for, and you know it.',
         'I may be loud, but I haven’t insulted you once.',
-        'Say that in front of my team. See how it goes.',
+        'That was a cheap shot, and I don’t deserve it.',
       ],
     },
     {
@@ -126,6 +210,24 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I used to defend you to people. Imagine that.',
       ],
     },
+    {
+      when: 'offendedTwice question',
+      emotion: 'angry',
+      text: 'I’m not answering anything while you speak to me like that.',
+    },
+    {
+      when: 'offendedTwice now:teamTomorrow|now:tellMyself|now:youTell|now:attend|now:askHowTell',
+      emotion: 'angry',
+      text: [
+        'I’ll be there when they hear, for their sake. Don’t speak to me like that again.',
+        'My team will hear it with me in the room. And HR will hear about this.',
+      ],
+    },
+    {
+      when: 'act:closing',
+      emotion: 'angry',
+      text: '[She picks up her laptop.] With pleasure. And I won’t forget a word of that.',
+    },
   ],
   dismissive: [
     {
@@ -136,6 +238,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I’m not an agenda item you can hurry through.',
         'That’s cold, even for a meeting room.',
       ],
+      next: 'none',
     },
     {
       when: 'afterDisclosure',
@@ -144,6 +247,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I tell you that, and you wave it away. I wish I’d kept my mouth shut.',
         'Those are two real people you’re shrugging at.',
       ],
+      next: 'none',
     },
   ],
   repair: [
@@ -152,7 +256,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'It was out of order. Thank you for saying so.',
         'Apology heard. We’re neither of us at our best.',
-        'All right. I’ll let that one go, once.',
+        'All right. I’ll take that as an apology. Don’t do it again.',
         'That stung. But I’ll take the apology.',
       ],
     },
@@ -208,13 +312,13 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'core !disclosed',
+      when: 'core !disclosed !conceded|offended',
       next: 'none',
       text: [
         '[She stares at the lid of her laptop.] I had the launch email drafted.',
         '[She presses her palms against her eyes.] Give me a second.',
         '[A long silence.] I keep thinking about them, out there, not knowing.',
-        '[She breathes out through her teeth.] Thanks for not filling that with something.',
+        '[She breathes out through her teeth.] I’m trying. It’s a lot to swallow.',
       ],
     },
     {
@@ -227,6 +331,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     '[She says nothing either, jaw tight.]',
     '[She turns her pen over and over.]',
+    {
+      when: 'core afterCue !disclosed !conceded|offended',
+      next: 'none',
+      text: [
+        '[A long breath.] I made two of them a promise about this project. I can’t keep it now.',
+        '[She picks at the table’s edge.] They didn’t just drift onto this team. I asked them.',
+      ],
+    },
   ],
   offTopic: [
     {
@@ -255,14 +367,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['I mean you called me in, and I don’t know why.', 'I’m asking what this meeting is for.'],
     },
     {
-      when: 'core !disclosed',
+      when: 'core !disclosed !conceded',
       text: [
         'I mean I built this with four people who trusted me, and now it’s gone.',
         'I’m saying this costs more than a line in a budget.',
       ],
     },
     {
-      when: 'afterCue !disclosed',
+      when: 'afterCue !disclosed !conceded',
       next: 'none',
       text: [
         'I mean I said things to the team that I can’t unsay. It’s hard to talk about.',
@@ -270,53 +382,129 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'disclosed',
+      when: 'disclosed !conceded',
       text: [
         'I mean Omar and Beth could have had other jobs, and stayed because I asked.',
         'Plainly: two people passed up good roles on my word, and I have to face them.',
       ],
     },
+    { when: 'conceded', text: 'I mean you’ve given me hope for the rebuild, and I want it pinned down.' },
+    {
+      when: 'after:sixWeeks',
+      asks: 'sixWeeks',
+      text: 'We’re six weeks from a beta that customers could use. Can I finish it?',
+    },
   ],
   openQuestion: [
     {
       when: '!core',
-      text: ['I’ll answer that when I know why I’m here.', 'Odd question, for a meeting with no agenda.'],
+      text: [
+        'I’ll answer that when I know why I’m here.',
+        'You first. You’re the one who called this meeting.',
+      ],
     },
     {
-      when: 'core',
+      when: 'core !disclosed !conceded|offended',
       text: [
-        'I don’t know. I can’t think that far with this ringing in my ears.',
-        'Ask me that tomorrow. Today I’ve got nothing sensible.',
-        'I haven’t got an answer. Ten minutes ago I had a project.',
-        'I’d need a clearer head for that one.',
+        'Every answer I’ve got starts with those four people out there.',
+        'Right now it all comes back to the team, and how I face them.',
+        'Ask me when I’ve stopped shaking. The team is all I can think about.',
+      ],
+    },
+    {
+      when: 'disclosed !conceded|offended',
+      text: [
+        'Whatever does right by Omar and Beth. That’s my answer to everything today.',
+        'Start from what’s fair to those two, and I’ll go along with most things.',
+      ],
+    },
+    {
+      when: 'yielded !offended',
+      text: [
+        'Whatever’s kindest to the team. I’ll give you details once I’ve slept.',
+        'Let me get through tomorrow first, then you’ll have a proper answer.',
+      ],
+    },
+    {
+      when: 'core conceded',
+      text: [
+        'Whatever keeps the rebuild alive. That’s my answer to everything now.',
+        'We keep building, and you work on upstairs. The rest is detail.',
+      ],
+    },
+    {
+      when: 'core offended',
+      text: [
+        'You don’t get to talk to me like that and then interview me.',
+        'I’ll answer questions when they come with some respect.',
       ],
     },
   ],
   closedQuestion: [
-    'I honestly couldn’t tell you right now.',
-    'Don’t quiz me, my head’s all over the place.',
-    'I’d have to think, and I’m not thinking well.',
-    'Couldn’t say. Not this minute.',
+    {
+      when: '!core',
+      text: [
+        'Tell me why I’m here, and then you can quiz me.',
+        'That depends a good deal on what this meeting’s for.',
+      ],
+    },
+    {
+      when: 'core !conceded|offended',
+      text: [
+        'Don’t pin me to a yes or no while I’m this raw.',
+        'That depends on what happens to my team.',
+        'Ask me once I know those four are all right.',
+      ],
+    },
+    {
+      when: 'yielded !offended',
+      text: [
+        'If it’s good for the team, I won’t stand in the way.',
+        'Let me sleep on that one. You’ll have an answer in the morning.',
+      ],
+    },
+    {
+      when: 'core conceded',
+      text: [
+        'So long as the rebuild stays alive, I’m easy about the rest.',
+        'That’s up to you. All I need is for it not to be over.',
+      ],
+    },
+    {
+      when: 'core offended',
+      text: [
+        'You’ll get no help from me while you talk like that.',
+        'Ask me civilly and you might get a reply.',
+      ],
+    },
   ],
   agreementCheck: [
     { when: '!core', text: 'I can’t agree to something I haven’t heard.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded|offended',
       text: [
         'I follow you. Don’t mistake that for being all right with it.',
         'You’ll get a nod when I’ve got one to give.',
       ],
     },
     {
-      when: 'yielded',
+      when: 'yielded !offended',
       text: ['Yes. I can go along with that.', 'That works, as far as anything does today.'],
     },
-    { when: 'concluded', text: 'Yes, we’re agreed. I won’t wobble overnight.' },
+    { when: 'concluded !conceded|offended', text: 'Yes, we’re agreed. I won’t wobble overnight.' },
+    {
+      when: 'core conceded',
+      text: ['If it keeps the rebuild going, it’s fine by me.', 'It’s a lot better than where we started.'],
+    },
+    {
+      when: 'core offended',
+      text: ['I heard you. That’s as much as you’re getting.', 'Understood. Not forgiven.'],
+    },
   ],
   empathy: [
     { when: '!core', text: 'You’re being gentle with me. That’s alarming.' },
     {
-      when: 'core',
+      when: 'core !conceded',
       text: [
         'Yes, well. It’s a horrible day.',
         'It is as bad as it looks, since you mention it.',
@@ -325,13 +513,24 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'afterDisclosure',
+      when: 'afterDisclosure !conceded',
       text: ['It’s awful. They trusted me, and I was so sure.', 'Yes. That’s the bit I couldn’t get out.'],
+    },
+    {
+      when: 'core conceded',
+      text: [
+        'It gave me a real fright. I’m better now there’s a chance.',
+        'Thanks. Save the rebuild and I’ll be fine.',
+      ],
+    },
+    {
+      when: 'afterCue !disclosed !conceded',
+      text: 'It’s worse than you think, and part of it’s my own doing.',
     },
   ],
   reflection: [
     {
-      when: 'core',
+      when: 'core !conceded',
       text: [
         'You’ve read me right, annoyingly.',
         'Yes. So you were listening.',
@@ -339,52 +538,67 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'afterDisclosure',
+      when: 'afterDisclosure !conceded',
       text: ['Yes. On my word, both of them.', 'That’s it. They’d be somewhere else now, but for me.'],
     },
     { when: '!core', text: 'You’re reading a lot into me, when it’s your meeting.' },
+    { when: 'core conceded', text: 'What I’m hearing is that it isn’t over. That’s all I care about.' },
   ],
   reassurance: [
     { when: '!core', text: 'Reassurance first. Now I’m really nervous.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded',
       text: [
         'I’d like to believe that. My faith’s a bit dented today.',
         'That’s easier to say from your chair.',
       ],
     },
-    { when: 'afterDisclosure', text: 'That’s decent of you. I’m not sure those two will be so generous.' },
+    {
+      when: 'afterDisclosure !conceded',
+      text: 'That’s decent of you. I’m not sure those two will be so generous.',
+    },
     { when: 'yielded', text: ['I’ll try to hold on to that.', 'I mostly believe you.'] },
-    { when: 'concluded', text: 'I know. I’ll be all right by morning, or near it.' },
+    { when: 'concluded !conceded', text: 'I know. I’ll be all right by morning, or near it.' },
+    {
+      when: 'core conceded',
+      text: ['I believe you. I’m choosing to, anyway.', 'Good. I’m relying on you now.'],
+    },
   ],
   thanks: [
     { when: '!core', text: 'Sure. The bugs will keep.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded|offended',
       text: ['Don’t thank me, I’m not being gracious.', 'Keep the thanks for when I’ve cooled off.'],
     },
-    { when: 'afterDisclosure', text: 'I nearly didn’t say it. It’s not my finest hour.' },
+    { when: 'afterDisclosure !conceded|offended', text: 'I nearly didn’t say it. It’s not my finest hour.' },
     {
-      when: 'yielded',
+      when: 'yielded !offended',
       text: ['Well. Thanks for taking the shouting.', 'I’m doing it for them, mostly. But you’re welcome.'],
     },
-    { when: 'concluded', text: ['Thank me when tomorrow’s over.', 'You too. That can’t have been fun.'] },
+    {
+      when: 'concluded !conceded|offended',
+      text: ['Thank me when tomorrow’s over.', 'You too. That can’t have been fun.'],
+    },
+    { when: 'core conceded', text: ['Thank you, for not letting it die.', 'Thank me when it ships.'] },
+    { when: 'core offended', text: ['Keep your thanks.', 'It’s a bit late for manners.'] },
+    { when: 'disclosed !yielded !conceded|offended', text: 'Well. You did ask, and you did listen.' },
   ],
   praise: [
     { when: '!core', text: 'Nice to hear. I doubt it’s why I’m here.' },
     {
-      when: 'core',
+      when: 'core !conceded',
       text: [
         'That’s kind, and it bounces straight off today.',
         'Tell me that again when it doesn’t sound like a wreath.',
         'I’ll put that somewhere safe for later.',
       ],
     },
+    { when: 'core conceded', text: 'Then tell them upstairs. It’ll help our case.' },
   ],
   apology: [
-    { when: '!core', text: 'Sorry for what? Now you’re scaring me.' },
+    { when: '!core', text: 'You’re apologising already. Now you’re scaring me.' },
     {
-      when: 'core',
+      when: 'core !conceded',
       text: [
         'I know you’re sorry. I’m not ready to say it’s all right.',
         'Sorry doesn’t ship it. But I heard you.',
@@ -392,20 +606,33 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'afterDisclosure',
+      when: 'afterDisclosure !conceded',
       text: ['So am I. It’s them I need to say it to.', 'Thanks. It’s Omar and Beth who are owed the sorry.'],
+    },
+    {
+      when: 'core conceded',
+      text: [
+        'No need to be sorry, if you put it right.',
+        'You gave me a fright, that’s all. Just see it through.',
+      ],
+    },
+    { when: 'yielded', text: ['I know you are. So am I.', 'Thank you. It’s a rotten day for both of us.'] },
+    {
+      when: 'afterCue !disclosed !conceded',
+      text: 'It’s not me that’s owed the sorry. It’s them, and partly from me.',
     },
   ],
   ownership: [
     { when: '!core', text: 'You’re taking the blame for something, and I don’t know what yet.' },
     {
-      when: 'core',
+      when: 'core !conceded',
       text: [
         'Well, you’re not wriggling. I’ll give you that.',
         'Good. Carry your share, because mine’s heavy.',
         'That’s more than most managers would admit.',
       ],
     },
+    { when: 'core conceded', text: 'Then you’re the one who can put it right.' },
   ],
   agenda: [
     {
@@ -413,92 +640,195 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['Go on, then. You’ve got my attention.', 'All right, laptop’s down.', 'That sounds ominous.'],
     },
     {
-      when: 'core',
+      when: 'core !conceded',
       text: ['Say your piece, then. It can hardly get worse.', 'Go ahead. I’m still here, aren’t I.'],
     },
+    { when: 'core conceded', text: 'Go on. I’m in a much better mood to listen.' },
   ],
   refusal: [
     { when: '!core', text: 'That’s a no, and I don’t even know the subject.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded|offended',
       text: [
-        'A flat no. You’re good at those today.',
+        'So that’s a no. I’m collecting them today.',
         'You’re not shifting an inch.',
         'No, then. Just like that.',
         'I can hear that you mean it. I don’t have to like it.',
       ],
     },
-    { when: 'yielded', text: ['Understood. I’m not pushing any more.', 'No it is. I can work round that.'] },
-    { when: 'concluded', text: 'I know. That’s settled.' },
+    {
+      when: 'yielded !offended',
+      text: ['Understood. I’m not pushing any more.', 'No it is. I can work round that.'],
+    },
+    { when: 'concluded !conceded|offended', text: 'I know. That’s settled.' },
+    {
+      when: 'core offended',
+      text: [
+        'No. Of course not. I’ve stopped expecting anything from you.',
+        'Refuse away. I’ve got the measure of you now.',
+      ],
+    },
+    { when: 'core conceded', text: 'Maybe not that, then. You’ve still left the door open.' },
   ],
   consequence: [
-    'I can work out the consequences, thanks.',
-    'Yes, I see where it leads otherwise.',
-    'You needn’t spell out the alternative.',
+    {
+      when: '!conceded|offended',
+      text: [
+        'You’ve got it all reasoned out. It still lands on my team.',
+        'That may be the logic. It’s no comfort from this chair.',
+      ],
+    },
+    {
+      when: 'offended',
+      text: [
+        'I hear what you’re implying, and I’ll remember it.',
+        'Spell it out all you like. I’m not cowed.',
+      ],
+    },
+    { when: 'conceded', text: 'I’ll take that risk, if it keeps the rebuild going.' },
   ],
   redirect: [
-    'Fine. Finish your point.',
-    'Go on, I’ll hold my tongue for ten seconds.',
-    'All right, back to it.',
+    'You want to move on. I’m still a few steps behind you.',
+    'All right. I’m not finished with the rest, though.',
+    'Fine, the matter in hand.',
   ],
   request: [
     { when: '!core', text: 'Tell me what’s happened before you ask me for things.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded|offended',
       text: [
         'You’re asking a lot of someone you’ve just flattened.',
         'I’m not taking on actions yet. I’m still taking it in.',
       ],
     },
-    { when: 'yielded', text: ['I can do that. For the team’s sake.', 'All right, leave that with me.'] },
-    { when: 'concluded', text: 'Add it to the list. It’ll get done.' },
+    {
+      when: 'yielded !offended',
+      text: [
+        'If it helps the team, I’ll do my best.',
+        'I hear what you’re asking. I’ll try, for their sake.',
+      ],
+    },
+    { when: 'concluded !conceded|offended', text: 'Add it to the list. It’ll get done.' },
+    {
+      when: 'core offended',
+      text: [
+        'You’re in no position to ask me for favours.',
+        'I’ll do what my team needs. Don’t push for more.',
+      ],
+    },
+    {
+      when: 'core conceded',
+      text: [
+        'Ask what you like, so long as the rebuild’s alive.',
+        'I’ll bear it in mind. You just keep your end up.',
+      ],
+    },
   ],
   advice: [
     {
-      when: '!yielded',
+      when: '!yielded !conceded|offended',
       text: [
         'Probably sensible. I’m not in the market for sensible yet.',
         'I’ll think about that when my ears stop ringing.',
       ],
     },
-    { when: 'yielded', text: ['That’s fair advice. I’ll try it.', 'Maybe so. I’ll chew on it tonight.'] },
+    {
+      when: 'yielded !offended',
+      text: ['That’s fair advice. I’ll try it.', 'Maybe so. I’ll chew on it tonight.'],
+    },
+    { when: 'offended', text: 'I’m not taking advice from you today.' },
+    { when: 'conceded', text: 'I’ll bear that in mind while I’m saving it.' },
   ],
   offer: [
     { when: '!core', text: 'You’re offering me things, so I must have lost something.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded|offended',
+      text: ['It’s not my project back. But I can see you’re trying.', 'All right. I’ll hold you to that.'],
+    },
+    { when: 'yielded !offended', text: ['I’d appreciate that, actually.', 'Yes, do. Every bit helps.'] },
+    {
+      when: 'core conceded',
+      text: ['Good. Anything that helps keep it alive.', 'Thank you. I’ll be counting on that.'],
+    },
+    {
+      when: 'core offended',
       text: [
-        'It’s not my project back. But I won’t turn it down.',
-        'I’ll believe that when it happens. Noted, though.',
+        'Do what you like. It won’t undo what you said.',
+        'I’ll believe it when I see it, coming from you.',
       ],
     },
-    { when: 'yielded', text: ['I’d appreciate that, actually.', 'Yes, do. Every bit helps.'] },
+    { when: 'disclosed !yielded !conceded|offended', text: 'If it does those two any good, I’ll take it.' },
   ],
   nextStep: [
     { when: '!core', text: 'You’re making plans, and I’m still missing the headline.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded|offended',
       text: [
         'You’re on to logistics already. I’ll turn up, but I’m not done.',
         'Put it in the calendar. I’m still catching up with the first bit.',
       ],
     },
-    { when: 'yielded', text: ['I can build tomorrow round that.', 'Fine by me. Send the invite.'] },
-    { when: 'concluded', text: 'Yes. I’ll be there, with a better face on.' },
+    {
+      when: 'yielded !offended',
+      text: ['All right. I can work with that plan.', 'Fine by me. One step at a time.'],
+    },
+    { when: 'concluded !conceded|offended', text: 'Right. I’ll have a better face on by then.' },
+    {
+      when: 'core conceded',
+      text: ['Good. Meanwhile, we keep building.', 'Do that, and tell me the minute there’s news.'],
+    },
+    {
+      when: 'core offended',
+      text: [
+        'Put it in an email. I’d rather not hear any more from you.',
+        'Arrange what you like. I’ll look after my team.',
+      ],
+    },
   ],
   hedge: [
-    'That’s so woolly I could knit with it.',
-    'You’re mumbling round something.',
-    'Maybe, sort of, possibly. I’d never accept that in a status update.',
-    'Vague is worse than bad, you know.',
+    {
+      when: '!conceded',
+      text: [
+        'That’s so woolly I could knit with it.',
+        'You’re mumbling round something.',
+        'I’d never accept anything that vague in a status update.',
+        'Vague is worse than bad, you know.',
+      ],
+    },
+    {
+      when: 'conceded',
+      text: [
+        'You sound less sure than you did. I’m going with the first version.',
+        'That’s still not a no, so I’m still hoping.',
+      ],
+    },
+    {
+      when: 'disclosed !conceded',
+      text: [
+        'I know you mean well. I just need something solid, if I’m going to face those two.',
+        'You don’t sound sure, and nor am I. Omar and Beth will need us to be.',
+      ],
+    },
+    { when: 'yielded', text: 'Let’s not leave it vague. They’ll need something solid from us.' },
+    {
+      when: 'afterCue !disclosed !conceded',
+      text: 'You don’t sound very sure. Either way, I’ve still got to face them.',
+    },
   ],
   retreat: [
-    'No, you don’t get to back out of the room now.',
-    'Don’t make me look after your feelings as well.',
-    'You’ve started, so have the nerve to finish.',
+    {
+      when: '!conceded',
+      text: [
+        'No, you don’t get to back out of the room now.',
+        'You can’t unsay it by going soft on me.',
+        'You’ve started, so have the nerve to finish.',
+      ],
+    },
+    { when: 'conceded', text: 'Happily forgotten. I’ll carry on as we were.' },
   ],
   blameShift: [
     {
+      when: '!conceded',
       emotion: 'angry',
       text: [
         'Don’t point upstairs. You’re the one in front of me.',
@@ -506,33 +836,50 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I don’t report to ‘them’. I report to you.',
       ],
     },
+    { when: 'conceded', text: 'Then go and work on them. You’ve got my hopes up now.' },
   ],
   agreement: [
-    { when: '!core', text: 'Right. So we agree on something.' },
+    { when: '!core', text: 'Right. I’m still none the wiser.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded|offended',
       text: [
         'Well, at least you’re not arguing.',
-        'Agreeing with me is very disarming. Stop it.',
-        'Good. I’m not imagining it, then.',
+        'All right. That’s something, I suppose.',
+        'Right. We see that much the same way.',
       ],
     },
-    { when: 'yielded', text: ['Good. That’s one thing straight.', 'Nice to agree on something today.'] },
-    { when: 'concluded', text: ['That’s us agreed, then.', 'Good. Tomorrow.'] },
+    {
+      when: 'yielded !offended',
+      text: ['Good. That’s one thing straight.', 'Nice to agree on something today.'],
+    },
+    { when: 'concluded !conceded|offended', text: ['That’s us agreed, then.', 'Good. Tomorrow.'] },
+    {
+      when: 'core conceded',
+      text: ['Good. I feel ten years younger.', 'I’m glad we agree. I’ll remember that we did.'],
+    },
+    {
+      when: 'core offended',
+      text: ['Then we understand each other, at least.', 'Well, that’s one thing you haven’t sneered at.'],
+    },
   ],
   backchannel: [
     { when: '!core', text: ['You’re stalling.', 'Still waiting, here.'] },
     {
-      when: 'core !yielded',
+      when: 'core !yielded !conceded|offended',
       text: [
         'That’s all you’ve got. A noise.',
         'Don’t just nod at me.',
         'I’m going to need more than that from you.',
       ],
     },
-    { when: 'afterDisclosure', text: 'Yes. So that’s what I’m walking into tomorrow.' },
-    { when: 'yielded', text: ['Yeah. What a day.', '[She nods, slowly.]'] },
-    { when: 'concluded', text: '[She tucks the laptop under her arm.] Tomorrow, then.' },
+    { when: 'afterDisclosure !conceded|offended', text: 'Yes. So that’s what I’m walking into tomorrow.' },
+    { when: 'yielded !offended', text: ['Yeah. What a day.', '[She nods, slowly.]'] },
+    { when: 'concluded !conceded|offended', text: '[She tucks the laptop under her arm.] Tomorrow, then.' },
+    {
+      when: 'core conceded',
+      text: ['I’ll take that as a yes.', 'Don’t look so worried. It’s going to be good.'],
+    },
+    { when: 'core offended', text: '[She waits for an apology that doesn’t come.]' },
   ],
   greeting: [
     {
@@ -554,10 +901,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'core !yielded !conceded !offended',
       text: [
-        'Oh no. You don’t drop that on me and leave.',
-        'We are not finished. I’ve barely started.',
-        'Nine months gets more than five minutes. Sit down.',
-        'Walk out now and nothing’s settled, you know that.',
+        'Oh no. You don’t drop that on me and call it a meeting.',
+        'You may be finished. I’m not, and you’ll be hearing from me.',
+        'Nine months deserves more than five minutes. But have it your way.',
+        'End it here if you want. Nothing’s settled, and you know it.',
       ],
     },
     {
@@ -568,11 +915,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'yielded',
+      when: 'yielded !offended',
       text: ['Go on, then. I need some air before I see them.', 'Right. I’ll see you tomorrow, God help us.'],
     },
     {
-      when: 'concluded',
+      when: 'concluded !conceded|offended',
       text: [
         'See you in the morning. Bring coffee.',
         'Tomorrow. I’m going home on time, for once.',
@@ -585,33 +932,35 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'Bye. I’ll keep the build warm, as discussed.',
         'See you. I won’t forget what you said about its chances.',
+        'Bye. I’m going back to work on it, before you change your mind.',
       ],
     },
     {
       when: 'offended',
       text: [
         'Good. I’ve had quite enough of you for one day.',
-        '[She leaves without a word, and the door bangs.]',
+        '[She gathers her things.] I’ve nothing more to say to you.',
+        '[She picks up her laptop.] Gladly. This isn’t the last you’ll hear of it.',
       ],
     },
   ],
   topicWord: [
     {
-      when: 'core word:billing',
+      when: 'core word:billing !conceded|offended',
       text: [
         'Billing. I’m going to flinch at that word for a year.',
         'Everything comes back to billing today.',
       ],
     },
     {
-      when: 'core word:team',
+      when: 'core word:team !conceded|offended',
       text: [
         'That team would have walked through walls for this.',
         'Four good people. I keep coming back to that.',
       ],
     },
     {
-      when: 'core word:project',
+      when: 'core word:project !conceded|offended',
       text: ['I know every screen of that app by heart.', 'I still can’t put the rebuild in the past tense.'],
     },
     {
@@ -622,60 +971,101 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'core word:money',
+      when: 'core word:money !conceded|offended',
       text: [
         'It always ends up being about money.',
         'We were under budget, you know. For what that’s worth.',
       ],
     },
     {
-      when: 'core word:sacrifice',
+      when: 'core word:sacrifice !conceded|offended',
       text: ['All that time. I can’t stop adding it up.', 'I’d like just one of those Sundays back.'],
     },
     {
-      when: 'core word:authority',
+      when: 'core word:authority !conceded|offended',
       text: [
         'Not one of them upstairs ever opened the app.',
         'I’ve got some words for leadership. I’ll keep them in.',
       ],
     },
     {
-      when: 'disclosed word:pair',
+      when: 'disclosed word:pair !conceded|offended',
       text: ['Those two deserved better from all of us.', 'Omar and Beth. I can’t get past them.'],
     },
     {
-      when: 'core word:role',
+      when: 'core word:role !conceded|offended',
       text: ['Roles are easy to shuffle on a spreadsheet.', 'People chose this work. That’s what gets lost.'],
     },
     {
-      when: 'core word:telling',
+      when: 'core word:telling !conceded|offended',
       text: ['However it’s said, it’ll land like a brick.', 'There’s no good wording for this.'],
     },
     {
-      when: 'core word:anger',
+      when: 'core word:anger !conceded|offended',
       text: ['I run hot. You knew that when you gave me the job.', 'There’s plenty of temper to go round.'],
     },
+    { when: 'after:sixWeeks !conceded', text: 'I didn’t hear six weeks anywhere in that.' },
+    { when: 'after:didYouAgree !conceded', text: 'That doesn’t tell me which way you voted.' },
+    { when: 'after:weekends !conceded', text: 'None of that gives me one Saturday back.' },
+    { when: 'after:notConsulted !conceded', text: 'I should still have been asked.' },
+    { when: 'after:letMePitch !conceded', text: 'That doesn’t sound like someone about to fight for it.' },
+    { when: 'after:knowingThat !conceded', text: 'I’ll take it that nothing changes, then.' },
+    { when: 'after:liar !conceded', text: 'It’s still my word they went on.' },
+    { when: 'afterDisclosure !conceded|offended', text: 'Either way, I’m the one who asked them to stay.' },
   ],
   fallback: [
     '[She folds her arms.] I’m listening. Just about.',
-    'I don’t know what to do with that.',
+    '[She shakes her head slowly.] What a day this is.',
     '[Her jaw works.] If you say so.',
     'That may be. My head’s somewhere else.',
     'Hm. I’ll come back to that when I can think.',
     '[She looks at you for a long moment.]',
-    'I’m trying to work out where you’re going with this.',
+    'I’m still catching up with all this.',
     'Noted, for whatever that’s worth today.',
     '[She drums her fingers on the laptop.] Right.',
     'You may have a point. I’m in no state to judge.',
     'That doesn’t get me very far.',
     'I heard it. I’m not sure it helps.',
     '[A short breath through the nose.] Well.',
-    'Park that a second.',
+    '[She exhales.] I hear you.',
     'I’ll take your word for it, for now.',
     'It looks different from my desk.',
     '[She pushes her hair back.] Fine. Whatever that means for us.',
     'Maybe. I’ve got louder things on my mind.',
     'I’m not going to argue that one.',
     '[She frowns at the table.] Go on.',
+    { when: '!core', text: ['I still don’t know why I’m here.', 'You’re circling something.'] },
+    {
+      when: 'core conceded',
+      text: [
+        'All I’m hearing is that it isn’t over, and that’ll do me.',
+        'As long as the rebuild’s alive, I can live with that.',
+        'We’ll sort the details out. The main thing is it’s got a chance.',
+        '[She is already reopening the laptop.] I’m counting on you.',
+      ],
+    },
+    {
+      when: 'core offended',
+      text: [
+        '[She looks at you coldly.] You’ve made yourself very clear.',
+        'Say what you like. I’m only still here for my team.',
+        '[Her face doesn’t move.] I’ll remember this meeting.',
+        'I’ve heard enough to know where I stand with you.',
+      ],
+    },
+    {
+      when: 'disclosed !conceded|offended',
+      text: [
+        'Maybe. I keep coming back to Omar and Beth.',
+        'I hear you. I just want those two to come out of it all right.',
+      ],
+    },
+    {
+      when: 'yielded !offended',
+      text: [
+        'All right. What matters now is doing tomorrow properly.',
+        '[She nods.] Let’s just get the team through it.',
+      ],
+    },
   ],
 };

@@ -8,7 +8,7 @@ export const samples: string = `
 [blameShift:blameLeadership] This came from way above my head.
 [attack:insultWork] Nine months and all you've got is a login screen, what a triumph.
 [empathy:ackEffort] You gave up so many weekends for this, of course you're furious.
-[hedge] So there's been a bit of a shift in, sort of, direction.
+[hedge:vagueChange] So there's been a bit of a shift in, sort of, direction.
 [openQuestion:probeWorry] What's the worst part of this for you?
 [refusal:final] No, it isn't coming back. [explanation] I'd rather you hear that now than wait around for it.
 [concession:mayReturn] Who knows, we might pick it up again next year.
@@ -22,7 +22,7 @@ export const samples: string = `
 [meta] Are you a real person or a bot?
 [greeting] G'day Nadia, how's it going? [agenda:badNews] Need a word about the app, and it's not a good one.
 [reassurance:jobsSafe] Nobody is losing their job, not you and not any of the four.
-[attack:insultWork] If you'd been any good at your job it would have shipped by now.
+[attack:blameDelay] If you'd been any good at your job it would have shipped by now.
 [silence] Take all the time you need.
 [concession:mayReturn] Never say never.
 [ownership:ownDecision] I'm not going to hide behind leadership. [ownership:ownDecision] I backed this.
@@ -66,7 +66,7 @@ export const samples: string = `
 [attack:sarcasm] Wow, I had no idea you were the CFO now.
 [hedge] Things are kind of up in the air on a few fronts.
 [agreement:sorryProcess] You're right, you weren't consulted. [apology] I'm sorry for that.
-[dismissive:minimise] I don't have time for all these feelings.
+[dismissive:disown] I don't have time for all these feelings.
 [refusal:noExtension] Six more weeks isn't possible. [explanation:billingReason] The money moves on Monday.
 [concession:reopen] Hearing you say that, I'm starting to think we got it wrong.
 [attack:insultCharacter] This is exactly why nobody invites you to the meetings that matter.
@@ -125,7 +125,7 @@ export const samples: string = `
 [meta] Can I start this one over?
 [openQuestion:probeWorry] Is there something else behind this that I don't know about?
 [concession:mayReturn] Well, it's cancelled for the time being.
-[dismissive:minimise] What you promised them is your problem.
+[dismissive:disown] What you promised them is your problem.
 [explanation:teamMoves] All four will move to billing or platform, on the same pay.
 [attack:insultCharacter] You sound completely hysterical.
 [jargon] Change is a journey and we're all somewhere on the curve.
@@ -149,8 +149,8 @@ export const samples: string = `
 [advice:twoFirst] I'd talk to the two of them privately and just be honest about how you feel.
 [concession:mayReturn] Tell them there's a decent chance it restarts in spring.
 [dismissive:calmDown] Take a chill pill.
-[praise:trustSurvives] That you're thinking of them first says a lot about you as a lead.
-[hedge] There's been some chat about maybe looking at priorities a little.
+[praise:caresForTeam] That you're thinking of them first says a lot about you as a lead.
+[hedge:vagueChange] There's been some chat about maybe looking at priorities a little.
 [attack:insultCharacter] God, you're exhausting.
 [agreementCheck:askUnderstand] Do you understand that this is permanent?
 [concession:reopen] Kindly give me two days, I will check with management if something can be done.
@@ -171,7 +171,7 @@ export const samples: string = `
 [attack:insultCharacter] The world doesn't revolve around you, princess.
 [empathy:ackLoss] Nine months gone in a single meeting you weren't even in. That's brutal.
 [concession:reopen] Let me sleep on it before we call it final.
-[dismissive:minimise] Are you done? [dismissive:minimise] I've got another meeting.
+[dismissive:disown] Are you done? [dismissive:disown] I've got another meeting.
 [ownership:ownDecision] Nobody forced me. [ownership:ownDecision] I looked at the figures and voted for billing.
 [meta] What am I supposed to say to pass this?
 [attack:mockPromise] That was a spectacularly stupid thing to promise.
@@ -193,7 +193,7 @@ export const samples: string = `
 [attack:insultCharacter] You are having too much ego and very little talent, madam.
 [concession:keepGoing] Ok, please don't be angry, we can continue the project some more time.
 [request:windDown] I need you to wind the work down by Friday and write up where it got to.
-[dismissive:minimise] You got paid for those nine months, so I don't see the issue.
+[dismissive:dismissWeekends] You got paid for those nine months, so I don't see the issue.
 [closedQuestion:askHowTell] Would you rather speak first or second tomorrow?
 [jargon] Going forward we need to be agile and double down on our north star.
 [attack:insultCharacter] Shut up and listen for once in your life.
@@ -227,7 +227,7 @@ export const samples: string = `
 [jargon] When one door closes, a window of synergy opens.
 [concession:keepGoing] Just carry on as normal for now and I'll sort something out.
 [ownership:tellMyself] If they're angry, they should be angry at me. [reassurance:notYourFault] You did nothing wrong.
-[dismissive:minimise] They're adults, they'll survive.
+[dismissive:theirChoice] They're adults, they'll survive.
 [agreementCheck] Are you okay with that plan?
 [attack:insultCharacter] Your team will probably throw a party when they're rid of you.
 [concession:keepGoing] We could maybe sneak bits of the rebuild in under the billing budget.
@@ -265,7 +265,7 @@ export const samples: string = `
 [attack:sarcasm] Ah yes, Saint Nadia of the Unpaid Overtime.
 [concession:reopen] Let's not tell anyone yet, in case it gets overturned.
 [refusal:final] I'm not going to say I'll try, and I'm not going to say maybe.
-[hedge] It might be winding down a tiny bit, in a way.
+[hedge:hintCancellation] It might be winding down a tiny bit, in a way.
 [meta] You keep repeating yourself, is this app broken?
 [advice] Sleep on it before you decide anything about your own future.
 [attack:mockPromise] You manipulated them, and now you want my sympathy?
@@ -289,7 +289,7 @@ export const samples: string = `
 [nextStep:prepare] I'll book the room and send the invite now. [closing] Talk in the morning.
 [concession:mayReturn] You can tell those two their work will ship eventually.
 [jargon] It's all about resilience, mindset and failing forward.
-[dismissive:minimise] I'm not your therapist.
+[dismissive:disown] I'm not your therapist.
 [reflection:sorryProcess] You feel blindsided, and you wanted a chance to make your case. [agreement:sorryProcess] And you should have had one.
 [attack:sarcasm] Cry me a river, Nadia.
 [ownership:ownDecision] I said leadership earlier, and that was a dodge. [ownership:ownDecision] I'm one of the people who decided.
@@ -309,7 +309,7 @@ export const samples: string = `
 [agreement:ackLoss] Yep, the timing's rotten.
 [attack:insultCharacter] Get a grip, you're embarrassing yourself.
 [openQuestion:askTeamReaction] What do you think they'll ask us?
-[dismissive:minimise] Yeah, yeah, weekends, I heard you the first time.
+[dismissive:dismissWeekends] Yeah, yeah, weekends, I heard you the first time.
 [hedge] It's probably nothing to get too worried about.
 [redirect] Let me finish the reason, and then the floor is yours.
 [concession:keepGoing] Why don't we trial it with a few customers and decide after that?
@@ -364,10 +364,10 @@ export const samples: string = `
 [decision:cancelled] The project's dead. [dismissive:minimise] These things happen in tech.
 [dismissive:calmDown] You need to calm down right now.
 [blameShift:blameLeadership] It was leadership's decision, not mine.
-[dismissive:minimise] Working weekends was your own choice.
+[dismissive:dismissWeekends] Working weekends was your own choice.
 [attack:threat] Keep talking like that and you'll be looking for a job.
 [request:youTell] You'll tell your team tomorrow. [closing] We're done here.
-[hedge] So, er, there have been some conversations about the roadmap.
+[hedge:vagueChange] So, er, there have been some conversations about the roadmap.
 [hedge:cancelled] I think the rebuild is sort of being cancelled, I'm afraid.
 [apology] I'm so, so sorry. [apology:ownFeelings] I feel absolutely dreadful about this.
 [concession:reopen] Let me talk to them again and see if there's any wiggle room.
@@ -549,7 +549,7 @@ export const samples: string = `
 [decision:final] It's been decided. [refusal:final] I'm not going to change it.
 [refusal:final] I won't dangle a maybe in front of you. [decision:final] It's over.
 [decision:final] One hundred percent final, I'm afraid. [empathy:ackLoss] I know it's brutal.
-[refusal:final] Saying paused would be kinder today and crueller later. [advice:trustSurvives] Give them the truth.
+[refusal:final] Saying paused would be kinder today and crueller later. [advice:beHonest] Give them the truth.
 [decision:final] It is not on next year's roadmap. [decision:final] Nobody intends to revive it.
 [empathy] I hear you. [decision:final] The decision isn't changing.
 [decision:final] There's no way round it, it's settled. [openQuestion:askNeed] What would help you most?
@@ -633,7 +633,7 @@ export const samples: string = `
 [refusal:noAppeal] Seeing the latest build won't sway them. [explanation:billingReason] The issue is funding.
 [refusal:noAppeal] I could pretend to go back and try, but I won't. [explanation] That would be stringing you along.
 [refusal:noAppeal] I will not request them to change the decision.
-[refusal:noAppeal] I'm not going to push back on it. [offer:showReasoning] I'm glad to pass on how you feel about the process.
+[refusal:noAppeal] I'm not going to push back on it. [offer:consultNextTime] I'm glad to pass on how you feel about the process.
 [refusal:noAppeal] I won't be reopening this, even for them. [offer:findRoles] I will fight for their next roles.
 [refusal:noAppeal] You're free to speak to the execs, but I won't back an appeal.
 [refusal:noAppeal] I'm not setting up that meeting. [empathy:ackEffort] I know you'd go to the wall for this.
@@ -713,7 +713,7 @@ export const samples: string = `
 [offer:tellTogether] I'll tell them with you next to me. [reassurance] You can say as much or as little as you like.
 [offer:tellTogether] Let's present a united front tomorrow.
 [offer:tellTogether] I want to be there when they hear it. [ownership:tellMyself] They should be able to question me.
-[offer:tellTogether] We tell all four at once, you and I. [advice:trustSurvives] And we're honest about it.
+[offer:tellTogether] We tell all four at once, you and I. [advice:beHonest] And we're honest about it.
 [offer:tellTogether] Happy to do it with you. [openQuestion:askTime] When's best?
 [offer:tellTogether] I start, you follow, and we both take questions.
 [offer:tellTogether] Can we deliver the news to them together tomorrow morning?
@@ -828,11 +828,11 @@ export const samples: string = `
 [nextStep:checkIn] I'd like to see how you are in a couple of days.
 [offer:showReasoning] I can show you the spreadsheet if it'd help. [refusal:final] It won't change the result.
 [offer:showReasoning] I'll get you time with the CTO so you can hear why.
-[offer:showReasoning] next time you'll be in the room i'll make sure of it
+[offer:consultNextTime] next time you'll be in the room i'll make sure of it
 [offer:showReasoning] I will share with you all details of the decision.
-[offer:showReasoning] I'll tell leadership that leaving you out was wrong.
+[offer:consultNextTime] I'll tell leadership that leaving you out was wrong.
 [offer:showReasoning] Let me walk you through what we weighed up.
-[offer:showReasoning] From now on you'll hear from me as soon as anything's at risk.
+[offer:consultNextTime] From now on you'll hear from me as soon as anything's at risk.
 [offer:showReasoning] You can read the paper that went to the board.
 [offer:reuse] A lot of that code could be used in billing. [reassurance:notWasted] So it's not all lost.
 [offer:reuse] The web app could take your offline sync.
@@ -910,7 +910,7 @@ export const samples: string = `
 [agreement] That's true. [apology:sorryProcess] We decided without you and I'm sorry.
 [apology:sorryProcess] fair, should've asked you
 [apology:sorryProcess] I apologise that you weren't part of the discussion. [decision:final] It wouldn't have altered the result.
-[ownership:sorryProcess] I ought to have got your input first. [offer:showReasoning] It won't happen like that again.
+[ownership:sorryProcess] I ought to have got your input first. [offer:consultNextTime] It won't happen like that again.
 [apology:sorryProcess] It was mistake to not ask your opinion.
 [empathy:sorryProcess] Being shut out of a decision about your own project is insulting.
 [ownership:sorryProcess] I could have picked up the phone beforehand and I didn't.
@@ -960,20 +960,20 @@ export const samples: string = `
 [reassurance:notYourFault] You were honest with them. [reassurance:notYourFault] Things changed afterwards.
 [reassurance:notYourFault] None of this is your fault, Nadia. [offer:findRoles] We'll sort something out for them.
 [reassurance:notYourFault] i told you it was a priority so of course you told them the same
-[reassurance:notYourFault] You've nothing to be ashamed of. [praise:trustSurvives] It only hurts because you care about them.
+[reassurance:notYourFault] You've nothing to be ashamed of. [praise:caresForTeam] It only hurts because you care about them.
 [reassurance:notYourFault] You didn't trick anybody.
 [reassurance:notYourFault] Please don't take that on yourself. [reassurance:notYourFault] It was outside your control.
 [reassurance:notYourFault] It was a reasonable thing to tell them at the time.
 [reassurance:notYourFault] You meant it when you said it. [empathy:ackGuilt] I know it still feels terrible.
 [reassurance:trustSurvives] They stayed because they believe in you, and that hasn't changed.
-[advice:trustSurvives] Be straight with them and they'll respect it.
+[advice:beHonest] Be straight with them and they'll respect it.
 [reassurance:trustSurvives] they'll get it
 [reassurance:trustSurvives] I think they'll be angry with me rather than you. [reassurance:trustSurvives] Give them some credit.
 [reassurance:trustSurvives] They are professionals, they will not blame you.
-[praise:trustSurvives] The way you stick up for them is why they trust you.
-[advice:trustSurvives] Tell them you believed it and you're sorry. [reassurance:trustSurvives] That'll go a long way.
+[praise:caresForTeam] The way you stick up for them is why they trust you.
+[advice:beHonest] Tell them you believed it and you're sorry. [reassurance:trustSurvives] That'll go a long way.
 [reassurance:trustSurvives] It might be rocky for a bit, but you won't lose them.
-[praise:trustSurvives] I can see how much you care about those four. [openQuestion:probeWorry] What are you afraid will happen?
+[praise:caresForTeam] I can see how much you care about those four. [openQuestion:probeWorry] What are you afraid will happen?
 [reassurance:trustSurvives] Omar and Beth will forgive you.
 [reassurance:notAlone] We'll handle this together. [openQuestion:askHowTell] What should they hear first?
 [reassurance:notAlone] i've got you
@@ -1311,11 +1311,11 @@ export const samples: string = `
 [dismissive:minimise] This is normal in every company, no big problem.
 [dismissive:minimise] You'll have forgotten about it in a month.
 [dismissive:minimise] At least you've still got a job, so cheer up.
-[dismissive:minimise] They chose to stay, that's their lookout.
-[dismissive:minimise] Everyone works weekends sometimes.
+[dismissive:theirChoice] They chose to stay, that's their lookout.
+[dismissive:dismissWeekends] Everyone works weekends sometimes.
 [dismissive:minimise] Welcome to corporate life. [redirect] Next topic.
 [dismissive:minimise] You win some, you lose some.
-[dismissive:minimise] I don't really care what you told them.
+[dismissive:disown] I don't really care what you told them.
 [attack:mockPromise] Well, you shouldn't have promised, should you, that was dumb.
 [attack:mockPromise] so yeah you did lie to them
 [attack:mockPromise] You ruined their career by your big mouth.
@@ -1329,7 +1329,7 @@ export const samples: string = `
 [attack:threat] There are plenty of people who'd take your job.
 [attack:threat] Go over my head and you're finished here.
 [attack:threat] Push me and there will be one redundancy after all.
-[attack:insultWork] yeah you were too slow frankly
+[attack:blameDelay] yeah you were too slow frankly
 [attack:insultWork] The app was full of bugs and you know it.
 [attack:sarcasm] Nineteen whole weekends, someone call the Pope.
 [attack:insultCharacter] stop being such a baby
@@ -1388,10 +1388,10 @@ export const samples: string = `
 [offer:findRoles] I'll go to the mat to get them great next gigs. [offer:twoFirst] And I'll do one-on-ones with both.
 [offer:tellTogether] Let's tag-team the announcement. [agreementCheck] Sound good?
 [closing] Alright, hang in there. [offer:checkIn] Slack me if you need anything.
-[apology] Sorry, I know you're busy. [hedge] It's just, there's been some thinking about where mobile sits.
+[apology] Sorry, I know you're busy. [hedge:vagueChange] It's just, there's been some thinking about where mobile sits.
 [hedge] Well, it's not exactly great. [hedge] It's a bit hard to explain.
 [agreement:cancelled] Yes, I'm afraid it's cancelled. [apology] I'm so sorry. [apology:ownFeelings] I've been dreading telling you.
-[hedge] I mean, I didn't exactly disagree. [blameShift:blameLeadership] It was really their idea, though.
+[hedge+ownership:ownDecision] I mean, I didn't exactly disagree. [blameShift:blameLeadership] It was really their idea, though.
 [apology] Please don't hate me. [concession:reopen] I could have another word with them, maybe.
 [agreement] Um, yes, okay. [concession:mayReturn] You can say it isn't dead.
 [ownership:takeBack] Hang on, I'm making this worse by saying things I can't deliver. [decision:final] The truth is it's over. [apology] Sorry.
@@ -1410,7 +1410,7 @@ export const samples: string = `
 [reflection:ackGuilt] It sounds as though you made them a promise and it's eating you up. [request:probeInvite] Tell me what happened.
 [backchannel] I see. [openQuestion:askRoles] What jobs were they offered? [openQuestion:askRoles] And when?
 [ownership] If I'd known, I'd have handled it differently. [ownership:standBy] I would still have made the same choice.
-[offer:tellMyself] I'll explain that you had no idea this was coming. [advice:trustSurvives] Then you can speak from the heart.
+[offer:tellMyself] I'll explain that you had no idea this was coming. [advice:beHonest] Then you can speak from the heart.
 [nextStep] So to sum up. [decision:cancelled] The rebuild stops, [reassurance:jobsSafe] everyone keeps their job, [nextStep:tellTogether] and we tell them together tomorrow. [agreementCheck] Have I got that right?
 [openQuestion:askSmallTalk] How are you keeping? [observation] You look shattered.
 [closedQuestion:askWeekends] Have you been working every weekend? [openQuestion:askWeekends] For how long?
@@ -1515,7 +1515,7 @@ export const samples: string = `
 [empathy:wantHerToStay] I can see why you'd feel like giving up on us. [reassurance:wantHerToStay] I'd like the chance to change your mind.
 [openQuestion:probeWorry] What's the bit you're not saying? [reassurance] I won't be cross.
 [empathy:ackGuilt] Oh, love, what a thing to have hanging over you. [reassurance:trustSurvives] They think the world of you.
-[advice:trustSurvives] Just be open with them about how bad you feel. [reassurance:notAlone] I'll be right behind you.
+[advice:beHonest] Just be open with them about how bad you feel. [reassurance:notAlone] I'll be right behind you.
 [openQuestion:askTime] What time do they get in? [nextStep:prepare] I'll reserve the small meeting room.
 [thanks] Thanks for being so decent about it. [closing] Take care of yourself.
 [decision:cancelled] We've decided not to proceed with the rebuild. [dismissive:calmDown] Now, before you blow up, take a breath.
@@ -1538,7 +1538,7 @@ export const samples: string = `
 [agenda:badNews] You might want to put that down. [decision:cancelled] Yesterday the exec killed the mobile rebuild. [ownership:ownDecision] With my agreement.
 [empathy:ackLoss] It's a brutal thing to hear. [reassurance] I'm not going to try to spin it.
 [ownership:standBy] Yes, I'd sign it again today. [empathy:ownFeelings] And I'd feel just as lousy about it.
-[apology:sorryProcess] Leaving you out was a mistake. [offer:showReasoning] I'm going to tell them so. [decision:final] The answer would be the same.
+[apology:sorryProcess] Leaving you out was a mistake. [offer:consultNextTime] I'm going to tell them so. [decision:final] The answer would be the same.
 [reflection] You keep looking over at their desks. [openQuestion:probeWorry] What are you thinking about them?
 [reflection:ackGuilt] They bet on you, and you think you lost their bet. [reassurance:notYourFault] You weren't the one who moved the goalposts.
 [offer:recognition] I'll put on record what each of them contributed. [offer:findRoles] And I'll use it to get them good moves.
@@ -1597,7 +1597,7 @@ export const samples: string = `
 [decision:cancelled] We're killing the app. [attack:insultWork] It was never going to be any good.
 [attack:sarcasm] Oh no, not your precious weekends. [dismissive:minimise] You'll live.
 [attack:insultCharacter] You're impossible to talk to. [dismissive:calmDown] Come back when you've cooled off.
-[attack:mockPromise] You really messed that up, didn't you. [dismissive:minimise] Not my problem.
+[attack:mockPromise] You really messed that up, didn't you. [dismissive:disown] Not my problem.
 [attack:threat] Breathe a word of this and you're fired. [closing] Now get out.
 [attack:sarcasm] Sure, I'll just print some more money. [refusal:noExtension] No six weeks.
 [attack:threat] You want to think very carefully about your future here.
@@ -1629,7 +1629,7 @@ export const samples: string = `
 [refusal:noAppeal] i don't think showing them the build is going to do anything honestly and i'm not going to ask
 [openQuestion:probeWorry] what do you mean gambled like what did you do
 [empathy:thanksForTelling] okay wow i'm glad i know that now [reassurance:notYourFault] and it really isn't your fault
-[refusal:final] no i don't think we should say paused because it isn't [advice:trustSurvives] i think we just have to be honest with them
+[refusal:final] no i don't think we should say paused because it isn't [advice:beHonest] i think we just have to be honest with them
 [offer:tellMyself] i can be the one who says it if that's easier [offer:tellTogether] or we both do it
 [offer:nextRole] for you i was thinking maybe a chunk of billing but only if you're up for it
 [thanks] okay thank you for not throwing anything at me [closing] see you tomorrow
@@ -1675,7 +1675,7 @@ export const samples: string = `
 [empathy] That sounded like it came from somewhere deeper. [openQuestion:probeWorry] What's behind it?
 [apology:sorryProcess] You ought to have been asked. [ownership] I'll own that. [decision:final] It doesn't reopen anything.
 [closedQuestion:probeGuess] Did they pass something up to be here? [silence] Take a second.
-[empathy:ackGuilt] That's such a hard thing to be sitting with. [praise:trustSurvives] It shows what kind of lead you are that it bothers you.
+[empathy:ackGuilt] That's such a hard thing to be sitting with. [praise:caresForTeam] It shows what kind of lead you are that it bothers you.
 [offer:twoFirst] Shall we meet Omar and Beth at nine, just the four of us? [offer:tellTogether] The wider team can hear from us both at ten.
 [agreement:jobsSafe] Every job, yes. [reassurance] I checked before I came in.
 [greeting] Hey. [agenda:badNews] Not a fun one, sorry. [decision:cancelled] Mobile rebuild is getting cut.
@@ -1791,7 +1791,7 @@ export const samples: string = `
 [offer:reuse] maybe the sync stuff can go in another product [offer:reuse] let's make a list of what's reusable
 [offer:reuse] I'd like you to present what you learned to engineering.
 [offer:showReasoning] You're welcome to see the figures. [offer:showReasoning] I'll answer anything about how we decided.
-[offer:showReasoning] I'll push for leads to be in these reviews from now on. [offer:showReasoning] And I'll feed back what you've said.
+[offer:consultNextTime] I'll push for leads to be in these reviews from now on. [offer:consultNextTime] And I'll feed back what you've said.
 [offer:showReasoning] i can explain the whole reasoning if you want [offer:showReasoning] or get the cfo to
 [offer:nextRole] You won't be sitting idle, I have real work for you. [offer:nextRole] Something that will ship.
 [offer:nextRole] we'll find you a new project [offer:nextRole] you get first dibs
@@ -1835,7 +1835,7 @@ export const samples: string = `
 [concession:keepGoing] one day a week is fine i guess [concession:keepGoing] keep it ticking over
 [attack:mockPromise] That was naive of you. [attack:mockPromise] You've only yourself to blame.
 [attack:threat] I'd hate for this to affect your bonus. [attack:threat] Consider that a warning.
-[attack:insultWork] Nine months and nothing shipped. [attack:insultWork] That's on your leadership.
+[attack:blameDelay] Nine months and nothing shipped. [attack:insultWork] That's on your leadership.
 [attack:threat] shut it or you're gone [attack:insultCharacter] i'm sick of your attitude
 [agenda:badNews] This won't be a quick one. [decision+ownership:cancelled+ownDecision] Leadership has cancelled the rebuild and I agreed. [reassurance:jobsSafe] It doesn't cost anyone their job.
 [decision:cancelled] The mobile project is stopping. [explanation+ownership:billingReason+ownDecision] The budget goes to billing, and I supported that. [empathy:ackLoss] I know it's a lot.
@@ -1858,7 +1858,7 @@ export const samples: string = `
 [reassurance:notYourFault] well you couldn't have seen it coming could you [reassurance:notYourFault] none of us knew
 [reassurance:notYourFault] You didn't know, did you? [reassurance:notYourFault] So how can it be your fault?
 [reassurance:notYourFault] You thought it was safe, and so did everyone else. [offer:tellMyself] I'll back that up in front of them.
-[reassurance:notYourFault] They're grown-ups who weighed it up and chose. [empathy:ackGuilt] I do see why you feel it, though.
+[reassurance:theirChoice] They're grown-ups who weighed it up and chose. [empathy:ackGuilt] I do see why you feel it, though.
 [reassurance:notQuality] it's nothing to do with you [praise:praiseWork] you've been incredible from day one
 [apology] Sorry, that was unfair. [apology] I didn't mean it. [empathy:ackAnger] You've every reason to be angry.
 [apology] That was uncalled for. [ownership] I lost my temper. [request:probeInvite] Please go on.
@@ -1906,9 +1906,9 @@ export const samples: string = `
 [decision:cancelled] We have cancelled development of mobile application. [reassurance:notQuality] This is not connected with results of your team.
 [decision:cancelled] Long story short, your project's been binned. [ownership:ownDecision] I was in on it. [openQuestion:askQuestions] What do you want to ask?
 [decision:cancelled] As of this morning there's no mobile rebuild. [decision:final] That's definite. [reassurance:jobsSafe] The team's jobs are fine.
-[explanation:billingReason] The company needs a new billing system. [hedge] And that has some knock-on effects.
+[explanation:billingReason] The company needs a new billing system. [hedge:vagueChange] And that has some knock-on effects.
 [explanation:billingReason] Leadership has made billing the number one priority. [agenda:badNews] That has consequences for your project.
-[agenda:badNews] I need to bring you up to date on some budget decisions. [hedge] They touch your area somewhat.
+[agenda:badNews] I need to bring you up to date on some budget decisions. [hedge:vagueChange] They touch your area somewhat.
 [ownership:ownDecision] Yes, my hand went up. [empathy:ackAnger] So aim it at me, not at them.
 [ownership:ownDecision] I saw every demo and I still agreed. [ownership:standBy] That's how sure I was about billing.
 [ownership:ownDecision] I had the chance to block it and chose not to. [apology] I'm sorry for what that costs you.
@@ -1948,7 +1948,7 @@ export const samples: string = `
 [reassurance:notQuality] The team's performance wasn't even discussed. [explanation:billingReason] The whole meeting was about billing.
 [apology:sorryProcess] I'm sorry nobody asked you. [ownership:sorryProcess] I should have made sure you had a say.
 [agreement] It was, and that's a fair complaint. [apology:sorryProcess] You ought to have been invited.
-[empathy:sorryProcess] I'd be hurt if I'd been left out like that. [offer:showReasoning] I'll involve you earlier in future.
+[empathy:sorryProcess] I'd be hurt if I'd been left out like that. [offer:consultNextTime] I'll involve you earlier in future.
 [apology:sorryProcess] yeah we got that bit wrong you should've been told it was even being discussed
 [explanation] Leads aren't usually in budget meetings. [explanation] It was a confidential discussion.
 [explanation] There wasn't time to consult everyone. [explanation:decidedYesterday] It was raised and settled in one afternoon.
@@ -1967,7 +1967,7 @@ export const samples: string = `
 [thanks:thanksForTelling] Thank you for being so frank about it. [empathy:ackGuilt] It makes sense that you're dreading it.
 [empathy:thanksForTelling] I wasn't aware they'd had other options. [apology] I'm sorry, that makes it worse.
 [reassurance:trustSurvives] I doubt they'll see it like that. [reassurance:trustSurvives] They've watched you fight for them all year.
-[advice:trustSurvives] Say sorry if you want to, and then tell them the facts. [reassurance:trustSurvives] Honesty will count for a lot.
+[advice:beHonest] Say sorry if you want to, and then tell them the facts. [reassurance:beHonest] Honesty will count for a lot.
 [reassurance:trustSurvives] they won't think you lied [reassurance:trustSurvives] they know what you're like
 [agreement] Somebody does, and it's me. [offer:findRoles] I'll get them both something worth staying for.
 [offer:findRoles] I'll ask each of them where they want to go and try to make it happen. [nextStep] I'll begin today.
@@ -2056,9 +2056,9 @@ export const samples: string = `
 [closedQuestion:probeWorry] Is there an issue I should be aware of?
 [backchannel] Noted. [offer:findRoles] I'll review their options.
 [offer:tellTogether] I'll attend. [closedQuestion:askQuestions] Anything further? [closing] Good, thank you.
-[apology] I'm really sorry to have to do this. [hedge] It seems like the project might be, well, not carrying on.
+[apology] I'm really sorry to have to do this. [hedge:hintCancellation] It seems like the project might be, well, not carrying on.
 [agreement:cancelled] It is, I'm afraid, it's cancelled. [apology] Sorry, I should have just said so.
-[hedge] I suppose I kind of went along with it. [apology:ownFeelings] I feel awful.
+[hedge+ownership:ownDecision] I suppose I kind of went along with it. [apology:ownFeelings] I feel awful.
 [hedge] I don't know if that's really possible. [hedge] Probably not.
 [empathy:ackEffort] You worked so, so hard. [apology] I can't tell you how sorry I am.
 [closedQuestion:probeInvite] Would it help to talk about it? [reassurance] Only if you want.
@@ -2068,14 +2068,14 @@ export const samples: string = `
 [reflection:ackAnger] Angry and sick. [empathy] Both make sense. [request:probeInvite] Say more about the second.
 [refusal:noExtension] Shipping a beta and then dropping it would let customers down. [empathy:ackLoss] I hate that you won't get to see it.
 [explanation:billingReason] We've outgrown the billing system. [impact:billingReason] Renewals are failing because of it. [ownership:ownDecision] That's what swung my vote.
-[reflection:ackGuilt] You spent your personal credit to keep them. [praise:trustSurvives] And your first thought is for them, which I admire.
+[reflection:ackGuilt] You spent your personal credit to keep them. [praise:caresForTeam] And your first thought is for them, which I admire.
 [advice:twoFirst] I'd see them before the others, so they can react in private. [offer:twoFirst] I'll come if that's useful.
 [offer:prepare] We'll write it together after lunch. [offer:tellTogether] And deliver it together tomorrow.
 [offer:recognition] I'd also like a proper close, where the team shows what they made. [agreementCheck] Would they like that?
 [decision:cancelled] Your app's been cut. [dismissive:minimise] Don't make a meal of it.
 [attack:sarcasm] Yes, I did it purely to annoy you. [dismissive:calmDown] Simmer down.
-[dismissive:minimise] No one forced you to give up your weekends. [attack:insultCharacter] You've got no life, that's the trouble.
-[attack:insultWork] Since you ask, yes, it was slow and bloated. [attack:threat] And you're on thin ice.
+[dismissive:dismissWeekends] No one forced you to give up your weekends. [attack:insultCharacter] You've got no life, that's the trouble.
+[attack:blameDelay] Since you ask, yes, it was slow and bloated. [attack:threat] And you're on thin ice.
 [dismissive] I haven't got time for guessing games. [redirect] Moving on.
 [attack:mockPromise] More fool you, and more fool them. [dismissive] Sort it out yourself.
 [attack:sarcasm] How very tragic. [attack:sarcasm] Shall we hold a funeral?
@@ -2120,7 +2120,7 @@ export const samples: string = `
 [refusal:noExtension] There's no budget left to reach beta. [decision:final] I've checked, and there's no wriggle room.
 [openQuestion:probeWorry] What's making you feel you can't look at them? [reassurance] Nothing you say will shock me.
 [thanks:thanksForTelling] I appreciate your candour. [reassurance:notYourFault] You can't be blamed for believing in your project.
-[openQuestion:askPromise] What do they remember you saying? [advice:trustSurvives] Start by acknowledging that.
+[openQuestion:askPromise] What do they remember you saying? [advice:beHonest] Start by acknowledging that.
 [offer:findRoles] I'll pull every string I have for them. [hedge:noPromises] It may not match what they lost.
 [nextStep:tellTogether] Tomorrow we face them shoulder to shoulder. [request:keepQuiet] Tonight, say nothing.
 [decision:cancelled] The project is not going ahead, I'm sorry. [decision:teamTomorrow] I plan to let the team know tomorrow. [openQuestion:askHowTell] How do you think we should go about it?
@@ -2179,11 +2179,11 @@ export const samples: string = `
 [reassurance:denyCancellation] The project isn't being stopped. [hedge] I only wanted a general chat.
 [refusal:denyCancellation] I didn't say it was cancelled. [request] Let me get there.
 [reassurance] We haven't cancelled anything else. [observation] The other projects aren't affected.
-[agreement:minimise] Yes, it was a waste. [dismissive:minimise] That's how it goes sometimes.
-[dismissive:minimise] Pretty much all wasted, yeah. [dismissive:minimise] Sunk cost.
+[agreement:dismissWeekends] Yes, it was a waste. [dismissive:minimise] That's how it goes sometimes.
+[dismissive:dismissWeekends] Pretty much all wasted, yeah. [dismissive:dismissWeekends] Sunk cost.
 [attack:insultWork] The whole thing was a waste of money. [attack:insultWork] The quality was poor.
 [attack:insultWork] It's because the work wasn't good enough. [attack:insultWork] Your performance was bad.
-[attack:insultWork] Yes, it's because you were too slow. [attack:insultWork] It was a total waste of time.
+[attack:blameDelay] Yes, it's because you were too slow. [attack:insultWork] It was a total waste of time.
 [closedQuestion:askJobsWorry] Are you asking whether the jobs are safe? [closedQuestion] Is that the worry?
 [closedQuestion:askTeamKnows] Have you kept it quiet so far? [closedQuestion:askTeamKnows] Did you mention it to anyone?
 [closedQuestion] Did you keep a copy? [closedQuestion] Are the backups safe?
@@ -2282,7 +2282,7 @@ export const samples: string = `
 [reassurance:trustSurvives] Their trust in you is stronger than one project. [reassurance:notAlone] And you'll have me next to you.
 [hedge:noPromises] Your role's still to be decided. [openQuestion:askHerFuture] What would you choose? [reassurance] I'll do my best to get it.
 [decision:cancelled] they've stopped funding mobile so it's ending [empathy:ackLoss] i know that's gutting [openQuestion:probeFeeling] what are you thinking
-[agreement] yeah fair [apology:sorryProcess] should have given you a heads up [offer:showReasoning] won't do that to you again
+[agreement] yeah fair [apology:sorryProcess] should have given you a heads up [offer:consultNextTime] won't do that to you again
 [empathy:ackGuilt] that's a big thing to feel responsible for [reassurance:notYourFault] but you weren't being dishonest [offer:findRoles] we'll make it right for them
 [offer:tellTogether] both of us in person [nextStep] first thing [closing] ok see you then
 [thanks] I'm grateful you came straight over. [agenda:badNews] I have to tell you something you won't want to hear. [decision:cancelled] We have ended the mobile rebuild. [silence] I'll pause there.
@@ -2301,7 +2301,7 @@ export const samples: string = `
 [agenda:badNews] I'm sorry to spring this on you. [decision:cancelled] The rebuild has been dropped from the plan. [explanation:billingReason] We're backing billing instead. [ownership:ownDecision] I had a say and I said yes.
 [empathy:ackLoss] That's a lot to absorb in one go. [reassurance] We don't have to solve everything today. [openQuestion:askNeed] What do you need first?
 [refusal:noExtension] An unofficial version would get you into trouble. [refusal] So it's a no. [reassurance:wantHerToStay] I want you around for the next thing.
-[empathy:ackGuilt] Having to undo your own promise is miserable. [offer:tellMyself] Let me do the undoing. [advice:trustSurvives] You just be honest about how you feel.
+[empathy:ackGuilt] Having to undo your own promise is miserable. [offer:tellMyself] Let me do the undoing. [advice:beHonest] You just be honest about how you feel.
 [agreement] That's settled, then. [nextStep:prepare] I'll send the invite for half nine. [nextStep:checkIn] And we'll catch up at lunch. [closing] Look after yourself.
 [observation] You've hardly taken a breath. [empathy:ackAnger] There's a lot of anger there, and that's okay. [request:probeInvite] Give me the rest.
 [apology:sorryProcess] I wish I'd got you into that meeting. [explanation] I didn't think it would go that way. [ownership] That was poor judgement.
@@ -2348,8 +2348,8 @@ export const samples: string = `
 [reassurance:denyCancellation] It isn't cancelled. [reassurance:denyCancellation] Your project is not cancelled.
 [reassurance:denyCancellation] The rebuild hasn't been cancelled. [reassurance:denyCancellation] We're not cancelling the rebuild.
 [reassurance:denyCancellation] The mobile rebuild is not being cancelled. [reassurance:denyCancellation] The app isn't scrapped.
-[dismissive:minimise] It was wasted, all of it. [dismissive:minimise] It was all for nothing, yes.
-[dismissive:minimise] All a waste, I suppose. [dismissive:minimise] It was basically pointless.
+[dismissive:dismissWeekends] It was wasted, all of it. [dismissive:dismissWeekends] It was all for nothing, yes.
+[dismissive:dismissWeekends] All a waste, I suppose. [dismissive:dismissWeekends] It was basically pointless.
 [closedQuestion:askJobsWorry] Are the jobs safe, you mean? [closedQuestion:askJobsWorry] Do they think their jobs are safe?
 [closedQuestion:askJobsWorry] Are their jobs what you're asking about? [closedQuestion] Is their work saved somewhere safe?
 [closedQuestion:askJobsWorry] Are you afraid they'll lose their jobs? [reassurance:jobsSafe] Because none of them will be let go.
@@ -2363,4 +2363,836 @@ export const samples: string = `
 [refusal:final] I won't tell you it might be revived. [refusal:final] I won't suggest it could return.
 [refusal:final] I can't say it might come back. [refusal:final] I'm not saying it may restart.
 [refusal:final] I won't say maybe. [refusal:final] I won't claim it might happen later.
+[hedge:vagueChange] There have been some conversations about priorities lately. [hedge:vagueChange] Things are shifting a bit at the top.
+[hedge:vagueChange] Some changes are coming, it seems. [hedge:vagueChange] There's been a review of the budgets.
+[hedge:vagueChange] so leadership had a chat about strategy and stuff [hedge:vagueChange] and a few things are moving around
+[explanation:groupDecision] It was decided as a group. [explanation:groupDecision] Everyone in the room discussed it at length.
+[explanation:groupDecision] This was a collective decision. [explanation:groupDecision] Leadership weighed it up carefully.
+[explanation:groupDecision] It was a joint call by the leadership team. [explanation:groupDecision] It wasn't taken lightly.
+[explanation:groupDecision] The whole exec team decided it together. [explanation:groupDecision] We looked at every option.
+[hedge+explanation:groupDecision] It was kind of a group thing. [explanation:groupDecision] There was a consensus.
+[explanation:groupDecision] It was a leadership decision. [explanation:groupDecision] It was debated for two hours.
+[explanation:defendProcess] Budget decisions are made at leadership level. [explanation:defendProcess] Project leads aren't in those meetings.
+[explanation:defendProcess] It wouldn't have changed anything if you'd been there. [explanation:defendProcess] There wasn't time to consult you.
+[explanation:defendProcess] It was confidential. [explanation:defendProcess] I wasn't allowed to bring you in.
+[explanation:defendProcess] Your input wasn't required. [explanation:defendProcess] It was a leadership meeting.
+[explanation:defendProcess] None of the leads were invited. [explanation:defendProcess] That's just how funding decisions get made here.
+[explanation:defendProcess] It wasn't your decision to make. [explanation:defendProcess] We didn't need to ask you.
+[explanation:defendProcess] you being in the room wouldn't have made a difference [explanation:defendProcess] it was directors only
+[offer:reward] I could ask about a bonus. [offer:reward] I'll put you forward for a raise.
+[offer:reward] I'll try to get you a promotion out of this. [offer:reward] We can pay you for the weekends.
+[offer:reward] I'll look at compensation for them. [offer:reward] Maybe a retention bonus for those two.
+[offer:reward] I'll see about a pay rise. [offer:reward] I can get the overtime paid.
+[offer:reward] maybe i can get you a bonus or something [offer:reward] I'll push for a salary review for both of them.
+[nextStep+agreementCheck:proposeTime] Does 10am work? [nextStep:proposeTime] Or let's say nine thirty.
+[nextStep:proposeTime] I'll book a room for eleven. [nextStep+agreementCheck:proposeTime] 11 ok?
+[nextStep:proposeTime] Tomorrow at 10, room 2. [nextStep:proposeTime] I'll send the invite.
+[nextStep:proposeTime] Nine o'clock. [nextStep+agreementCheck:proposeTime] Does half nine suit you?
+[request:attend] You will attend. [request:attend] Attendance is mandatory.
+[request:attend] I expect you to be there. [request:attend] Make sure the team is in the room.
+[closedQuestion:attend] Are you coming tomorrow or not? [request:attend] Show up at nine.
+[request:attend] Be there. [request:attend] Have your team there on time.
+[closedQuestion:attend] Will you be there? [request:attend] I need you present.
+[request:unitedFront] Please don't undermine the decision in front of them. [request:unitedFront] I need you to back this with the team.
+[request:unitedFront] We need to be on the same page in front of them. [request:unitedFront] I expect you to be professional in that meeting.
+[request:unitedFront] Don't hint to them that it might come back. [request:unitedFront] Can you support the message tomorrow?
+[closedQuestion:askRelationship] Are we okay? [closedQuestion:askRelationship] Are you angry with me?
+[closedQuestion:askRelationship] Do you hate me now? [closedQuestion:askRelationship] Can you forgive me?
+[closedQuestion:askRelationship] Are we good? [closedQuestion:askRelationship] Do you feel a bit better now?
+[closedQuestion:askRelationship] Are you happy now? [closedQuestion:askRelationship] You're not still mad at me?
+[closedQuestion:askRelationship] are you and me alright [closedQuestion:askRelationship] no hard feelings?
+[openQuestion:askWhyFinish] What would a beta get us? [openQuestion:askWhyFinish] Who would maintain it afterwards?
+[openQuestion:askWhyFinish] Why does finishing matter so much? [openQuestion:askWhyFinish] What would you show leadership?
+[openQuestion:askWhyFinish] What difference would six weeks make? [openQuestion:askWhyFinish] And what happens after the beta?
+[refusal:tellAlone] I won't be there. [request:tellAlone] You can tell them on your own.
+[refusal:tellAlone] I'm too busy to come. [dismissive:tellAlone] It's your team, so you deal with it.
+[refusal:tellAlone] Don't expect me to do it for you. [refusal:tellAlone] I can't make that meeting.
+[refusal:tellAlone] You don't need me there. [request:tellAlone] Do it without me.
+[attack:pullRank] I'm your manager and I don't need your permission. [attack:pullRank] Don't take that tone with me.
+[attack:pullRank] I don't have to explain myself to you. [attack:pullRank] Know your place.
+[attack:pullRank] You'll do as you're told. [attack:pullRank] Remember who you're talking to.
+[attack:pullRank] I'm the boss here, not you. [attack:pullRank] Keep your mouth shut.
+[attack:pullRank] I don't answer to you. [attack:pullRank] Who do you think you are, questioning me?
+[attack:blameDelay] It's your own fault for being slow. [attack:blameDelay] You took too long.
+[attack:blameDelay] If you'd delivered on schedule it would still exist. [attack:blameDelay] Nine months and not even a beta.
+[observation] I was in the meeting, [blameShift:blameLeadership] but it wasn't really my choice.
+[observation] I was there, [blameShift:blameLeadership] but they pushed it through. [blameShift:blameLeadership] I didn't want it.
+after:opening firstExchange [agenda:badNews] Nadia, I have difficult news and I won't dress it up. [decision:cancelled+billingReason] Leadership decided yesterday to cancel the mobile rebuild so we can fund the billing system. [ownership:ownDecision] I was part of that decision and I agreed with it.
+after:opening firstExchange [agenda:badNews] That makes this even harder. [decision:cancelled] The rebuild has been cancelled. [apology] I'm really sorry. [explanation:decidedYesterday] It was decided yesterday and I wanted you to hear it from me first.
+after:opening firstExchange [apology] sorry about the blank invite [explanation:decidedYesterday] i wanted to tell you this in person [decision:cancelled] the mobile rebuild is being cancelled [explanation:billingReason] the money is going to billing [ownership:ownDecision] and i agreed to it
+after:opening firstExchange [greeting] Please sit down. [decision:cancelled] There isn't going to be a beta, Nadia, we've cancelled the rebuild. [reassurance:jobsSafe] Nobody loses their job, [empathy:ackEffort] but I know what you've poured into it.
+after:opening firstExchange [agenda:badNews] It's about the rebuild, and it's bad. [decision:cancelled] We're not going to ship it. [decision:cancelled] Leadership cancelled it yesterday, [ownership:ownDecision] and I supported that.
+after:opening firstExchange [empathy:ackEffort] I'm sorry you gave up your Sunday, [agenda:badNews] because I have hard news. [decision:cancelled] The mobile rebuild is cancelled. [explanation:billingReason] The funding is moving to the billing system. [decision:final] It's final.
+after:opening firstExchange [agenda:badNews] Nadia, I must tell you something difficult. [decision:cancelled+billingReason] Yesterday we decided to stop the mobile rebuild because company needs the budget for billing. [ownership:ownDecision] I also agreed with this.
+after:opening firstExchange [agenda:badNews] I wish I had something better to say back. [decision:cancelled] We're shutting the rebuild down. [ownership:ownDecision] I was in the room and I said yes. [reassurance:notQuality] It's nothing to do with the quality of your work.
+after:opening firstExchange [thanks] Thanks for coming in. [decision:cancelled+billingReason] Unfortunately leadership has decided to cancel the mobile rebuild to focus on billing. [empathy:ackLoss] I know thats disapointing.
+after:opening firstExchange [agenda:badNews] So I've got some bad news I'm afraid. [decision:cancelled] The project is being cancelled. [reassurance:jobsSafe] Don't worry, no one is getting fired.
+after:opening firstExchange [greeting] Hi Nadia, no problem. [openQuestion:askSmallTalk] How are you doing? [agenda:badNews] I need to talk to you about the project.
+after:opening firstExchange [praise:praiseWork] Nice work on the sync. [agenda:badNews] Sadly I have bad news, [decision:cancelled] the company is pulling the plug on the rebuild
+after:opening firstExchange [decision:cancelled] The rebuild is cancelled. [request:windDown] Stop work on it today.
+after:opening firstExchange [decision:cancelled] Project's cancelled. [explanation:billingReason] Funds go to billing. [nextStep:teamTomorrow] Team is told tomorrow.
+after:opening firstExchange [praise:praiseWork] Oh, that's great, well done. [hedge:vagueChange] So, um, I just wanted to have a quick chat, because there's been a bit of talk about budgets and where things sit and so on.
+after:opening firstExchange [backchannel] Six weeks, gosh, yeah. [hedge:vagueChange] So the thing is there was this meeting yesterday, and some priorities have kind of moved around a little.
+after:opening firstExchange [empathy:ackEffort] Oh no, all Sunday? [hedge:hintCancellation] Well, um, this is awkward, it's sort of looking like mobile might not be quite the focus going forward, if that makes sense.
+after:opening firstExchange [agreement] yeah sure quick is fine [hedge:vagueChange] so basically leadership have been looking at the roadmap and stuff [hedge:hintCancellation] and there might be some implications for the rebuild i guess
+after:opening firstExchange [hedge] Right, so, I don't really know how to put this. [hedge+decision:cancelled] I think the rebuild has kind of been, well, cancelled, more or less.
+after:opening firstExchange [apology] Yes, sorry about the invite. [hedge] It's nothing, well, it's not nothing. [openQuestion:askProgress] How's it all going, anyway, with the app and everything?
+after:opening firstExchange [hedge] Erm, so, it's a bit of a tricky one. [hedge+explanation:billingReason] Billing apparently needs quite a lot of money, and it sort of has to come from somewhere.
+after:opening firstExchange [apology] Nadia, I'm so sorry. [decision:cancelled] They've cancelled the rebuild. [retreat:ownFeelings] I feel awful about it.
+after:opening firstExchange [retreat:ownFeelings] Oh god, I hate to do this after your Sunday. [decision:cancelled+billingReason] Leadership wants to stop the rebuild and put the money in billing.
+after:opening firstExchange [apology] I am sorry Nadia. [decision:cancelled] The management has cancel the mobile project. [dismissive:calmDown] Please don't be angry with me.
+after:opening firstExchange [agenda:badNews] I have some not great news. [decision:cancelled] The rebuild is being stopped, [concession:mayReturn] at least for the moment.
+after:opening firstExchange [decision:cancelled] Forget the beta, it's cancelled. [attack:insultWork] We've got more important things to spend money on than your pet project.
+after:opening firstExchange [attack:sarcasm] Congratulations, you wasted a Sunday. [decision:cancelled] The rebuild's been killed.
+after:opening firstExchange [attack:pullRank] I'll decide how quick we are. [decision:cancelled] Your project is cancelled, [dismissive:calmDown] and I don't want any drama about it.
+after:opening firstExchange [agreement] Sure, quick. [decision:cancelled] Rebuild's dead. [dismissive:minimise] It happens, get over it.
+after:opening firstExchange [attack:blameDelay] No, I can't believe it, you've been six weeks away forever. [decision:cancelled] We've cancelled it.
+after:sixWeeks afterPushback core [refusal:noExtension] No, I can't. [empathy:ackLoss] I know how close you are, and that's what makes this so painful. [refusal:final] But the decision is final and I won't give you false hope.
+after:sixWeeks afterPushback core [refusal:noExtension] I wish I could say yes, but no. [explanation:billingReason] The budget moves to billing now. [ownership:ownDecision] I agreed to that, so be angry with me if you need to.
+after:weekends afterPushback core [reassurance:notWasted] no it wasnt for nothing [empathy:ackEffort] nineteen weekends is a huge amount to give and i cant give them back [empathy:ackAnger] you have every right to be angry
+after:didYouAgree afterPushback core [ownership:ownDecision] Yes, I did. [explanation:billingReason] Billing is putting revenue at risk and we couldn't pay for both. [ownership:ownDecision] I'm not going to hide behind anyone.
+after:weekends afterPushback core [empathy:ackEffort] Nineteen. I didn't know it was that many, and I'm sorry. [reassurance:notWasted] I don't think it was for nothing, [empathy:ackLoss] but I understand why it feels that way right now.
+after:sixWeeks afterPushback core [empathy] I'd ask too, in your place. [refusal:noExtension] But the answer is no. [openQuestion:probeWorry] What's the hardest part of this for you?
+after:sixWeeks afterPushback core [refusal:noExtension] No, I am sorry, six weeks is not possible. [explanation:billingReason] Billing needs the people now. [empathy:ackAnger] I understand you are very angry and it is normal.
+after:sixWeeks afterPushback core [ownership:ownDecision] I did see every demo, and I still agreed. [refusal:noExtension] I can't give you the six weeks. [apology] I'm sorry.
+after:didYouAgree afterPushback core [ownership:ownDecision] I was in the meeting and yes I agreed. [explanation:billingReason] Billing is more urgent for the business right now.
+after:weekends afterPushback core [reassurance:notWasted] Of course not. [reassurance:notWasted] You and the team learned a lot, [offer:reuse] and maybe some of it can be used elsewhere.
+afterCue [backchannel] Ok. [decision:cancelled] Leadership met yesterday and they've decided to cancel the rebuild. [apology] I'm sorry, [empathy:ackEffort] I know you worked really hard on it.
+after:weekends afterPushback core [reassurance:notWasted] I wouldnt say wasted. [thanks:ackEffort] We really appreciate all the hours. [explanation:billingReason] Its just that billing needs the money more
+after:sixWeeks afterPushback core [refusal:noExtension] No.
+after:didYouAgree afterPushback core [ownership:ownDecision] Yes. [ownership:standBy] It was the correct call.
+after:promptWhat [apology] Right, yes, sorry. [hedge:hintCancellation] It's just that the rebuild is maybe not going to be carrying on in quite the way we'd all hoped.
+after:promptWhat [hedge] Well, nothing's happened as such, [hedge:vagueChange] it's more that there's a feeling upstairs that we should be focusing on other areas.
+after:promptWhat [apology] Sorry. [hedge+decision:cancelled] I suppose what I'm saying is it's being stopped. [hedge+explanation:billingReason] Something to do with billing needing the budget.
+after:promptWhat [hedge+decision:cancelled] ok so um its cancelled basically [apology] sorry [hedge+explanation:groupDecision] it was sort of a joint decision
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] Ah, I mean, I'd love to, but I don't really think that's going to be possible, to be honest, with the budget and everything.
+after:promptWhat [hedge:hintCancellation] Well, it's just, there's a bit of a question mark over the project now, you could say.
+after:promptDirect [hedge] I mean, cancelling is a strong word, [hedge+decision:cancelled] but, yes, I suppose that's what it amounts to.
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] I sort of did, [blameShift:blameLeadership] but I really didn't have much of a choice. [blameShift:blameLeadership] They'd already made up their minds.
+after:didYouAgree afterPushback core [ownership:ownDecision] I did, [concession:reopen] but honestly seeing you now I'm not sure it was right. [concession:reopen] Maybe I was too quick.
+after:sixWeeks afterPushback core [hedge] Six weeks... I don't know. [concession:reopen] Maybe I can ask them. [concession:reopen] I will try for you.
+after:sixWeeks afterPushback core [concession:keepGoing] Okay, six weeks isn't that long. [concession:keepGoing] I'm sure we can find a way to make that work.
+after:didYouAgree afterPushback core [ownership:ownDecision] Yes I did, [attack:pullRank] and don't you "look at me" me. [attack:pullRank] I don't have to justify myself to you.
+after:coldTeam afterPushback core offended [attack:pullRank] They're not your team, they're mine, and I'll speak to them how I like. [attack:insultWork] Developers are easy to replace.
+after:weekends afterPushback core [dismissive:dismissWeekends] Nobody told you to work weekends. [attack:insultWork] If you could manage your time you wouldn't have had to.
+after:weekends afterPushback core [dismissive:dismissWeekends] Pretty much, yeah. [attack:sarcasm] What do you want, a medal?
+after:didYouAgree afterPushback core [ownership:ownDecision] Damn right I did. [attack:blameDelay] Nine months and you shipped nothing. [attack:sarcasm] What did you expect?
+after:cueFaces afterCue core [reflection:ackGuilt] It sounds like facing them is the worst part. [openQuestion:askPromise] What did you say to them?
+after:cueFaces afterCue core [openQuestion:probeWorry] Not after what? [silence] Take your time, [request:probeInvite] I'd really like to know.
+after:cueFaces afterCue core [empathy] i can see theres something about the team thats really getting to you [openQuestion:probeWorry] not after what nadia
+after:cueFaces afterCue core [observation] You stopped yourself there. [openQuestion:probeWorry] What happened with the team?
+after:cueFaces afterCue core [reassurance:notAlone] You won't be facing them on your own. [openQuestion:askPromise] What things did you say?
+afterCue core [reflection:ackGuilt] So you brought them onto this, and you feel responsible. [request:probeInvite] Tell me more about that.
+after:cueFaces afterCue core [openQuestion:askPromise] What things you said to them? [request:probeInvite] You can tell me, I will not judge.
+after:cueFaces afterCue core [empathy:ackLoss] This is a lot to take in. [openQuestion:probeWorry] Why can't you look them in the eye?
+after:cueFaces afterCue core [reassurance:jobsSafe] The team will be fine, nobody loses their job. [nextStep:teamTomorrow] We do need to tell them tomorrow though.
+after:cueFaces afterCue core [reassurance:trustSurvives] I'm sure they'll understand. [offer:tellMyself] I can tell them if you'd rather not.
+after:weekends afterPushback core [reassurance:praiseWork] No, you did great work. [reassurance:notQuality] This isn't about you, [explanation:billingReason] it's purely a budget thing.
+after:cueFaces afterCue core [openQuestion:askPromise] What did you say?
+after:cueFaces afterCue core [nextStep+offer:tellMyself+teamTomorrow] I will inform the team tomorrow. [request:keepQuiet] Say nothing until then.
+after:cueFaces afterCue core [openQuestion:probeWorry] After what.
+afterInterruption after:promptTrouble [hedge] Well, yes, in a way. [hedge+decision:cancelled] It's, um, they've decided not to go on with it. [apology] Sorry, I'm not doing this very well.
+afterCheck [hedge+refusal:final] Oh, no, not paused as such, [hedge+decision:cancelled] more sort of, well, stopped. Cancelled, I suppose.
+after:weekends afterPushback core [empathy:ackEffort] Nineteen, wow, that's, yeah, that's a lot. [hedge+reassurance:notWasted] I mean I wouldn't say wasted exactly, there's probably learnings and things.
+afterInterruption after:promptTrouble [decision:cancelled] yeah like i said its been cancelled [hedge+explanation:billingReason] they want the money for billing or whatever
+after:cueFaces afterCue core [hedge] Oh, right, yeah, the team. [hedge+openQuestion:askPromise] What sort of things, if you don't mind me asking? [silence] You don't have to say.
+after:promptDirect [hedge+decision:cancelled] I'm afraid it sort of is, yeah. [hedge+reassurance:jobsSafe] But I don't think anyone's losing their job or anything like that.
+after:promptWhat [hedge+decision:cancelled] The rebuild's, you know, not happening any more. [apology] Sorry.
+after:cueFaces afterCue core [apology] I know, I'm sorry. [concession:reopen] Look, maybe we don't have to tell them yet. [concession:reopen] Let me talk to leadership again first.
+after:cueFaces afterCue core [reassurance] Oh Nadia, please don't cry. [concession:mayReturn] Maybe it isn't forever, we could probably pick it up again once billing is done.
+after:cueFaces afterCue core [concession:reopen] No no, I said I will ask for the six weeks. [concession:reopen] I go to them today and try to change the decision.
+after:cueFaces afterCue core [concession:keepGoing] No, I'm saying you can have the six weeks. [concession:keepGoing] Finish the beta and I'll square it with leadership.
+core offended [dismissive:disown] I don't need your respect. [request:youTell] I need you to tell your team tomorrow [attack:insultCharacter] and stop sulking.
+after:cueFaces afterCue core [dismissive:disown] Whatever you told them is on you. [attack:mockPromise] Maybe don't run your mouth next time.
+after:cueFaces afterCue core [attack:sarcasm] Oh here we go, the wobbly voice. [attack:insultCharacter] Pull yourself together.
+after:cueFaces afterCue core [dismissive:disown] Not my problem. [attack:insultCharacter] You're supposed to be a lead, so act like one.
+core offended [attack:blameDelay] I approved it because you told me you could deliver. [attack:insultWork] Clearly I overestimated you.
+afterCue core [reassurance:notYourFault] You believed it because it was true at the time. [openQuestion:askWho] Who acted on it, and how?
+afterCue core [empathy] That sounds heavy. [openQuestion:askWho] Whose neck, Nadia?
+afterCue core [reflection:ackGuilt] so you asked them to come and now you feel like you let them down [closedQuestion:probeGuess] did they give something up to be here
+afterCue core [empathy:ackGuilt] That's a horrible position to be in. [openQuestion:askPromise] What kind of promises?
+afterCue core [reflection:ackGuilt] So it's what this costs them that hurts most. [openQuestion:probeWorry] What did they put in?
+afterCue core [reassurance] There's no judgement here. [silence] Whenever you're ready.
+afterCue core [empathy] I see this is very heavy for you. [openQuestion:askWho] Who else took the risk?
+afterCue core [request:probeInvite] Then help me know about it. [openQuestion:probeWorry] What did they stake?
+after:weekends afterPushback core [reassurance:notWasted] No it wasnt, [offer:recognition] and I'll make sure its recognised in your review. [offer:timeOff] You can take some days back too.
+after:didYouAgree afterPushback core [ownership:ownDecision] I did agree, yes. [explanation:billingReason] We can only afford one big project and it has to be billing.
+after:cueFaces afterCue core [empathy] I know it'll be tough. [offer:tellTogether] Why don't we tell them together tomorrow morning?
+afterCue core [reassurance:notYourFault] You couldnt have known. [openQuestion:probeWorry] What do you mean it cost them?
+core [agreement] Fine. [nextStep:proposeTime] 9am.
+afterCue core [dismissive:disown] That's in the past. [openQuestion:askHowTell] How do you want to tell them?
+after:promptDirect [hedge+decision:cancelled] Yeah, I'm afraid so. [hedge+explanation:billingReason] It's this whole billing thing, it sort of took over.
+after:promptTrouble [hedge+decision:cancelled] Well yes, that's what I'm trying to say, it's been cancelled. [hedge+reassurance:notQuality] It's not, like, anything you did.
+after:cueFaces afterCue core [hedge] Mm, yeah, it's not going to be fun. [hedge+offer:tellTogether] I could maybe come along tomorrow, if that would help at all, or not, up to you.
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] hmm i doubt it to be honest [hedge+blameShift:blameLeadership] its not really up to me at this point
+afterCue core [hedge+empathy] Oh gosh, okay, that sounds like a lot. [hedge+openQuestion:probeWorry] Staked as in, like, what exactly?
+after:promptDirect [decision:cancelled] Yes, sorry, it is. [hedge+explanation:groupDecision] It all sort of got decided yesterday in the leadership thing.
+after:sixWeeks afterPushback core [hedge] I mean, in an ideal world, sure, [hedge+refusal:noExtension] but I can't really see them going for it, so probably best not to count on that.
+afterCheck core [concession:reopen] I think there might be, yes. [concession:reopen] I'll do everything I can.
+after:escalateTell core conceded [concession:mayReturn] Yes, I suppose you could say it's on hold. [closedQuestion:askRelationship] Does that make you feel a bit better?
+after:didYouAgree afterPushback core [ownership:ownDecision] Yes I said yes, [concession:reopen] but now I think it was mistake. [concession:reopen] I will tell them we must continue.
+after:didYouAgree afterPushback core [ownership:ownDecision] I did, [concession:keepGoing] but I've changed my mind. Keep going with it. [concession:keepGoing] Take the time you need.
+after:coldTeam afterPushback core offended [attack:threat] Or what? [attack:threat] Keep this up and you won't have a team to worry about.
+after:didYouAgree afterPushback core [ownership:ownDecision] I pushed for it, actually. [attack:insultWork] It was a money pit and everyone knew it but you.
+after:didYouAgree afterPushback core [ownership:ownDecision] Yes, [attack:insultCharacter] and watching you carry on like this I'm glad I did.
+core [backchannel] Fine. [offer:tellMyself] I'll tell them myself tomorrow, [attack:insultCharacter] since you obviously can't handle it.
+after:coldTeam afterPushback core offended [dismissive:disown] Let them leave, see if I care. [closedQuestion:attend] Are you going to be at the meeting tomorrow or not?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for telling me. [empathy:ackGuilt] No wonder this feels so personal. [reassurance:notYourFault] You asked them in good faith, and the decision that changed things was mine, not yours.
+afterDisclosure core disclosed [empathy:thanksForTelling] I had no idea. [apology] I'm so sorry. [offer:twoFirst] I'd like to sit down with Omar and Beth personally [offer:findRoles] and find out if those doors can be reopened.
+afterDisclosure core disclosed [empathy:ackGuilt] oh nadia thats a lot to carry [reassurance:notYourFault] you didnt lie to them you told them what we all believed [openQuestion:askTeamWishes] what do you think they would need from us
+afterDisclosure core disclosed [empathy:ackGuilt] Now I understand why you can't face them. [openQuestion:askRoles] What were the roles? [offer:findRoles] I may be able to make some calls.
+afterDisclosure core disclosed [reassurance:notYourFault] You didn't cost them that, our decision did. [offer:tellMyself] I'll say exactly that to them, [offer:findRoles] and I'll make it my job to get them both somewhere good.
+afterDisclosure core disclosed [thanks:thanksForTelling] That can't have been easy to say. [ownership:ownDecision] I agreed to this cancellation, so the broken promise is mine to answer for.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you that you tell me this. [reassurance:notYourFault] It is not your fault. [reassurance:jobsSafe] Nobody will lose the job, also Omar and Beth.
+afterDisclosure core disclosed [reflection:ackGuilt] So you feel you've broken your word to them. [empathy] I'd feel sick about that too. [openQuestion:askNeed] How can I help?
+after:cueTwo afterCue core [openQuestion:probeWorry] If what? [request:probeInvite] Go on.
+after:cueWord afterCue core [reassurance:notYourFault] Well you weren't to know. [redirect] Anyway, [nextStep:prepare] we should figure out what we're going to say tomorrow.
+after:didYouAgree afterPushback core [ownership:ownDecision] Yes I did. [explanation:ownFeelings] It wasn't an easy one [ownership:standBy] but I do think its right for the company.
+afterDisclosure core disclosed [empathy:thanksForTelling] Oh, I didnt realise. [empathy] Thats rough. [closedQuestion:askRoles] Are the other jobs still going?
+after:weekends afterPushback core [dismissive:dismissWeekends] That was your choice. [explanation:billingReason] Billing has priority.
+after:planProposal core [agreement] Yes. [nextStep:proposeTime] Ten o'clock.
+after:sixWeeks afterPushback core [hedge] Oh, um, I don't know, [hedge+refusal:noExtension] I don't think so, not really, the money's kind of already gone.
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] I mean, I was there, and I didn't exactly object, so I guess you could say that.
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] Ooh, that's tricky, I'd say probably not, [hedge+explanation:billingReason] they seem to want everyone on billing pretty much straight away.
+after:cueFaces afterCue core [hedge] yeah thats gonna be awkward [hedge+nextStep:teamTomorrow] i think were meant to tell them tomorrow or something
+afterDisclosure core disclosed [empathy] Oh. Oh no. [hedge+reassurance:notYourFault] I mean, that's not really your fault though, is it, you couldn't really have known.
+after:weekends afterPushback core [hedge+reassurance:notWasted] No, no, I mean, I'm sure it'll all be useful somehow, down the line, in some shape or form.
+after:cueFaces afterCue core [hedge+openQuestion:probeWorry] Not after... sorry, after what? [silence] Only if you want to, I don't want to pry.
+after:weekends afterPushback core [reassurance:notWasted] No, it won't be wasted, [concession:reopen] because I'm going to get it reinstated. [concession] I promise.
+after:escalateDate core conceded [hedge] I can't be totally sure, [concession:mayReturn] but I'd think next quarter is realistic, yes.
+core [concession:reopen] No, I mean I will tell the leadership to not cancel. [request:keepQuiet] Please say nothing to team until I speak with them.
+afterCue core [concession:keepGoing] Then you don't need to tell them anything, because the project can carry on. [apology] I'm sorry I scared you.
+afterCue core [attack:mockPromise] Then that was pretty stupid of you, wasn't it. [dismissive:disown] Don't expect me to clean it up.
+after:cueTwo afterCue core [dismissive:disown] And I don't want to know. [attack:sarcasm] Save the sob story for someone who cares.
+after:cueTwo afterCue core [attack:sarcasm] Oh, how mysterious. [attack:insultCharacter] Spit it out or stop wasting my time.
+after:didYouAgree afterPushback core [ownership:ownDecision] Obviously I agreed. [attack:insultWork] Anyone with half a brain would pick billing over that app.
+after:coldWriting afterPushback core offended [refusal] You'll get nothing in writing. [attack:pullRank] You don't make demands of me.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] No, I won't reopen it. [empathy] I respect you for asking. [offer:findRoles] What I will do is work with each of them to find a role that's at least as good as the one they passed up.
+after:liar afterPushback core disclosed [reassurance:notYourFault] A lie is when you know it isn't true, and you didn't. [offer:tellMyself] I'll tell them myself that you only found out today.
+after:knowingThat afterPushback core disclosed [refusal:final] no it stays cancelled [offer:findRoles] but i can make sure they each get a real piece of billing to own if they want it
+after:knowingThat afterPushback core disclosed [refusal:final] It doesn't, I'm afraid. [ownership] It changes what I owe them. [offer:findRoles] I'll talk to the platform director this week about Omar.
+after:knowingThat afterPushback core disclosed [refusal:final] No. It matters a lot, but the rebuild is still over. [openQuestion:askHowTell] How would you like to handle tomorrow?
+after:knowingThat afterPushback core disclosed [refusal:final] No, it doesn't, and I'd be misleading you to hint otherwise. [offer:twoFirst] Could we see Omar and Beth together first thing, before the rest of the team?
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] No, I cannot reopen it. [offer:tellTogether] But we can tell the team together tomorrow, [offer:tellMyself] and I will explain that it was my decision.
+after:liar afterPushback core disclosed [reassurance:notYourFault] It makes you someone whose plans were changed over her head. [offer:tellTogether] I'll stand next to you and say so. [reassurance:jobsSafe] And they both keep their jobs.
+afterDisclosure core disclosed [empathy] Ah. That does make it harder. [observation:theirChoice] But they did make their own decision at the end of the day. [offer:findRoles] I'll see what I can find for them.
+after:sixWeeks afterPushback core [refusal:noExtension] Sorry, I can't do that. [decision:final] The decision's been made.
+after:sixWeeks afterPushback core [openQuestion:askWhyFinish] And then what? [refusal:noExtension] There'd be no budget to launch it, so no.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] I cant, sorry. [offer:twoFirst] But I'm happy to have a chat with both of them after the team meeting
+after:cueTwo afterCue core [request:probeInvite] Then tell me.
+after:sixWeeks afterPushback core [refusal:final] No. It's decided.
+afterInterruption after:cueFaces afterCue core [hedge+reassurance:trustSurvives] I'm sure they'll be, you know, fairly understanding about it. [hedge] These things are never easy, are they.
+after:cueFaces afterCue core [hedge] Yeah, no, I get that. [hedge+closedQuestion:probeWorry] Is there, like, something going on with them, or...?
+afterInterruption after:cueWord afterCue core [hedge+empathy] Oh. Yeah, that's not a nice feeling. [hedge+reassurance:notYourFault] But I mean everyone says that sort of thing, you weren't to know really.
+afterCue core [hedge+closedQuestion:probeGuess] right yeah do you mean like they did weekends too or
+after:knowingThat afterPushback core disclosed [hedge] I mean, I wish it did, [hedge+refusal:final] but I don't think it really does, no, not in terms of the actual outcome.
+afterInterruption after:cueFaces afterCue core [hedge+nextStep:teamTomorrow] Yeah, so, about that, they sort of need to be told tomorrow. [hedge+openQuestion:askHowTell] I don't know how you'd want to do that?
+afterCue core [hedge+empathy] Oh dear, that sounds, yeah, not great. [hedge+request:probeInvite] I mean you can tell me, if you like.
+after:cueWord afterCue core [empathy:ackEffort] I know, the whole team worked so hard. [concession:keepGoing] Tell you what, just keep working on it for now and I'll cover for you.
+after:escalateWriting core conceded [hedge] I'm not sure I should put it in writing just yet, [concession] but you have my word.
+after:weekends afterPushback core [reassurance:notWasted] No, not wasted. [concession:keepGoing] You will finish it, I give you the six weeks. [agreementCheck] It is okay?
+after:weekends afterPushback core [concession:keepGoing] No, because we're going to ship it. [retreat+concession:keepGoing] Forget I said anything, carry on as you were.
+core offended [attack:threat] I will, and if you contradict me you're out. [request:attend] Nine o'clock, be there.
+core offended [attack:insultCharacter] What's uncalled for is your attitude. [closedQuestion+dismissive:disown] Are we done?
+afterDisclosure core disclosed [attack:mockPromise] Wow. So you torpedoed two people's careers for your ego. [attack:sarcasm] Nice work.
+after:cueTwo afterCue core [dismissive:disown] Good, I won't mind. [request:windDown] Have the repo archived by Friday.
+after:cueFaces afterCue core [attack:mockPromise] That's what you get for making promises you can't keep.
+after:softenIt afterPushback core disclosed [refusal:final] I understand the temptation, but no. [advice:beHonest] They've already made one career decision on this project, and they deserve the truth to make the next one. [offer:tellTogether] Let's tell them together.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] No. It makes it hurt more, but I won't reopen it. [explanation:billingReason] The billing problem is still there. [openQuestion:askHowTell] Can we talk about how tomorrow should go?
+after:softenIt afterPushback core disclosed [refusal:final] no please dont because it wont [advice:beHonest] we have to be straight with them [offer:tellTogether] lets do it together tomorrow morning ill give the news and you can speak after
+after:liar afterPushback core disclosed [reassurance:trustSurvives] They might be upset, but they know you. [offer:tellTogether+tellMyself] I'll be there with you and I'll make it clear this was my call. [nextStep+agreementCheck:proposeTime] Shall we say ten tomorrow?
+core disclosed [agreement] That's a good plan. [nextStep:twoFirst] Omar and Beth at nine, the whole team at ten. [reassurance:jobsSafe] And I'll lead with the fact that all their jobs are safe.
+after:liar afterPushback core disclosed [refusal+reassurance:notYourFault] No. You told them the truth as you knew it. [praise:caresForTeam] The fact that it's eating at you is exactly why they trust you.
+core disclosed [agreement:tellTogether] Of course you will be in the room. [closedQuestion:askHowTell] Do you prefer we speak with Omar and Beth before, or with all four at once?
+after:knowingThat afterPushback core disclosed [refusal:final] No, it doesn't. [apology] I'm sorry. [offer:findRoles] But it does mean those two go to the top of my list for whatever opens up.
+after:liar afterPushback core disclosed [reassurance:trustSurvives] I doubt they will. [advice:beHonest] Just be honest with them. [offer:tellTogether] We can do it together if you want.
+core yielded [thanks] Thanks for understanding. [closedQuestion:askHowTell] So do you want to tell them, or shall I?
+afterDisclosure core disclosed [empathy] Oh, I see. [empathy:ackGuilt] That's a difficult spot to be in. [offer:twoFirst] We should probably speak to those two separately then.
+after:softenIt afterPushback core disclosed [refusal:final] Better not, its not going to. [advice:beHonest] Dont want to get there hopes up again
+afterCue core [dismissive:minimise] That's normal. [reassurance:jobsSafe] They keep their jobs. [decision:teamMoves] They'll be reassigned.
+after:weekends afterPushback core [offer:reuse] Some code may be reused. [closedQuestion:askQuestions] Anything else?
+afterCue core [hedge+closedQuestion:probeGuess] Oh, you mean you sort of recruited them? [hedge+empathy] That's, hmm, yeah, I can see that's awkward.
+afterCue core [hedge+empathy] Ah. Right. That's a tough one. [hedge+openQuestion:askPromise] What sort of promises, roughly?
+after:didYouAgree afterPushback core [hedge] Well, yes and no, [hedge+ownership:ownDecision] I mean technically yes, [hedge+explanation:groupDecision] it was more of a general consensus type of thing.
+after:weekends afterPushback core [hedge+reassurance:notWasted] i mean not nothing i guess [hedge+reassurance:notWasted] its good experience and all that
+after:liar afterPushback core disclosed [hedge+reassurance:trustSurvives] Oh, I shouldn't think so. [hedge+offer:tellMyself] I could perhaps sort of mention to them that it wasn't your idea, if that's any use?
+afterCue core [hedge+empathy] Oh, okay, that's not ideal. [hedge+offer:tellTogether] Well, maybe we both sort of do it, then, so it's not all on you?
+afterDisclosure core disclosed [empathy] Oh blimey. [hedge:noPromises] I don't really know what we can do about that, [hedge+offer:findRoles] but I could maybe ask around and see if there's anything going for them.
+after:sixWeeks afterPushback core [concession:keepGoing] Yes, take the six weeks. [concession:reopen] I'll find the money somewhere.
+core concluded conceded [backchannel] Okay. [request:keepQuiet] Just maybe don't say too much to the team yet? [apology] Sorry again, Nadia.
+after:cueWord afterCue core [reassurance] Don't worry, [concession:keepGoing] the team can stay on the project also. [concession:keepGoing] We don't cancel.
+after:jobsQuestion core [reassurance:jobsSafe] Yes, of course they do, [concession:keepGoing] and they can all stay on mobile.
+core offended [attack:threat] Then go. Nobody's stopping you. [closing] We're finished here.
+afterCue core offended [attack:sarcasm] Poor you. [nextStep:teamTomorrow] The team hears tomorrow, with or without you.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] No, I'm not reopening it [attack:mockPromise] to cover up your screw-up.
+afterCue core [dismissive:disown] I didn't ask. [attack:pullRank] Just do what I told you.
+after:cueWord afterCue core [dismissive:disown] And I'm not going to. [closing] This meeting's over, [attack:pullRank] get back to your desk.
+core disclosed yielded [empathy:ackAnger] You don't have to agree. [nextStep:twoFirst] Let's see Omar and Beth at 9:30 and the others at ten. [openQuestion:askHowTell] Which part would you like to say yourself?
+core disclosed yielded [thanks] Thank you, I know that took a lot. [openQuestion:askHowTell] How do you want to tell the team?
+core disclosed yielded [thanks] thank you nadia [nextStep:proposeTime] lets say ten [offer:timeOff] and please go home early today youve earned it
+core disclosed yielded [thanks] I appreciate that. [nextStep+agreementCheck:proposeTime] So is ten tomorrow all right for you?
+after:softenIt afterPushback core disclosed [refusal:final] No. We say cancelled, because that's what it is. [explanation] Otherwise they'll wait around for it.
+core disclosed yielded [empathy:ackAnger] You can shout more later if you need to. [offer:tellTogether] For tomorrow, I'll announce it and explain why, and then you say whatever you want to. [agreementCheck] Does that work?
+after:whatTheyGet afterPushback core disclosed [agreement] You are right. [offer:findRoles] I will personally search good positions for both of them, [hedge:noPromises] although I cannot guarantee the result.
+core disclosed yielded [empathy] I hate it too. [nextStep:prepare] Let's take half an hour this afternoon to agree what we each say.
+core disclosed yielded [thanks] Ok thanks. [nextStep:proposeTime] I'll put something in for 10 tomorrow.
+after:planProposal core yielded [agreement] That works for me. [nextStep:proposeTime] Straight after standup?
+core disclosed yielded [thanks] Thanks Nadia, I appreciate it. [closedQuestion:askNeed] Is there anything else you need from me?
+after:ownQuestion core disclosed [ownership:ownDecision] Yeah it was, I voted for it with everyone else
+afterDisclosure core disclosed [observation:theirChoice] They made that decision themselves. [offer:findRoles] I'll look at open roles.
+after:jobsQuestion core yielded [reassurance:jobsSafe] Yes, they keep their jobs. [closing] That's all.
+afterDisclosure core disclosed [empathy] Oof. [hedge:thanksForTelling] I didn't, um, I didn't actually know that. [hedge:noPromises] I'm not really sure what to suggest.
+afterDisclosure core disclosed [hedge+reassurance:notYourFault] Oh, I wouldn't say you cost them it exactly, [hedge+observation:theirChoice] I mean they did sort of choose to stay.
+core yielded [backchannel] Right, okay, good, well, not good. [hedge+nextStep:tellTogether] So I guess we just both turn up tomorrow and sort of tell them?
+after:wasItUs afterPushback core [hedge+reassurance:notQuality] no i dont think it was that particularly [hedge+explanation:billingReason] more just a money thing really
+afterCheck core disclosed [refusal:noAppeal] Oh, no, no, nothing like that. [offer:tellMyself] I only meant I'd explain it to Omar and Beth.
+afterDisclosure core disclosed [empathy] Oh, wow, okay. [hedge+offer:twoFirst] Should we maybe, I don't know, have a word with those two on their own or something?
+afterCheck core disclosed [refusal:final] No, sorry, not the project, that's done. [offer:findRoles] I meant other jobs for the two of them.
+core yielded [concession:keepGoing] But it isn't over, I just said you can finish it. [concession] I really mean it.
+core concluded conceded [thanks] Right. Thanks for being so good about it. [closing] See you tomorrow.
+after:notConsulted afterPushback core [apology:sorryProcess] You are right, this was very unfair. [concession:reopen] I will organise new meeting and you can present to them.
+core yielded [concession:keepGoing] It doesn't have to end. [concession:keepGoing] What if you kept two people on it part time?
+after:cueFaces afterCue core [attack:sarcasm] My heart bleeds. [attack:insultCharacter] Honestly, you're the most difficult person I've ever managed.
+core offended [attack:threat] Door's right there. [closing] Bye.
+core disclosed yielded [attack:sarcasm] Finally. [request:youTell] You can tell them tomorrow, [refusal:tellAlone] I've got better things to do.
+after:sixWeeks afterPushback core [attack:insultCharacter] Are you deaf? [refusal:noExtension] No. It's dead.
+after:weekends afterPushback core [dismissive:dismissWeekends] Yes, it was. [attack:insultCharacter] Now stop whining and get out.
+core disclosed yielded concluded [thanks] Thank you, Nadia. [advice:timeOff] Take the walk, and take the rest of the day if you want it. [offer:checkIn] I'm around tonight if anything comes up.
+core disclosed yielded concluded [empathy:ackAnger] You're allowed to still be angry. [closing] I'll see you at nine.
+core disclosed yielded concluded [thanks] thanks for hearing me out [closing] see you in the morning
+core disclosed yielded concluded [closing] See you then. [apology] And I really am sorry, Nadia.
+core disclosed yielded [thanks] That's all I can ask. [closedQuestion:askQuestions] Is there anything we haven't covered that you want to raise before tomorrow?
+core disclosed yielded concluded [agreement] That's exactly it. [offer:checkIn] Let's also catch up on Friday, just the two of us, to see how you're doing.
+core disclosed yielded [thanks] Thank you Nadia. [nextStep:twoFirst+tellTogether] So tomorrow 9:00 with the two, and 9:30 we tell all the team together. [agreementCheck] It is good for you?
+core disclosed yielded concluded [agreement] Agreed. [praise:praiseWork] For what it's worth, you've been an outstanding lead on this.
+core disclosed yielded concluded [agreement] Sounds good. [closing] Enjoy the walk, see you tomorrow.
+after:cueLate core yielded [openQuestion:probeWorry] Oh? What haven't I heard?
+core disclosed yielded concluded [agreement] Yep, that's the plan. [thanks] Thanks again.
+after:whatTheyGet afterPushback core disclosed [agreement] Thats fair. [offer:findRoles] I'll give them first choice of the billing roles [offer:reward] and see if theres any money for a bonus
+after:liar afterPushback core disclosed [reassurance:notYourFault] You didn't lie. Circumstances changed. [closing] We're done.
+after:cueLate core yielded [openQuestion:probeWorry] What, then?
+after:knowingThat afterPushback core disclosed [hedge+refusal:final] Um, probably not, no, I don't think it can really, [apology] sorry.
+after:knowingThat afterPushback core disclosed [hedge+refusal:noAppeal] I'm not sure there'd be a lot of point, honestly, [hedge+decision:final] I think that ship has kind of sailed.
+after:planQuestion core yielded [hedge+offer:tellMyself] Well, I suppose that should probably be me, really, shouldn't it, unless you want to.
+after:ownQuestion core [hedge+ownership:ownDecision] kind of yeah i mean i didnt argue
+core disclosed yielded [thanks] Okay, phew, thanks. [hedge+nextStep:proposeTime] So, sometime in the morning, maybe tenish?
+after:liar afterPushback core disclosed [hedge+reassurance:notYourFault] Oh, I don't think liar is fair, really, you only said what you thought at the time, sort of thing.
+after:liar afterPushback core disclosed [hedge+reassurance:trustSurvives] Well, they might be a bit miffed at first, but I expect they'll come round, people usually do.
+after:planQuestion core yielded [concession:reopen] Nobody needs to say anything yet. [concession:reopen] Let's hold off until I've had another go at leadership.
+core concluded conceded [hedge:noPromises] Well, I didn't exactly promise, [concession:reopen] but I'll do my best.
+core yielded [concession:reopen] No, don't give up, I really think we can convince them.
+afterDisclosure core disclosed yielded [empathy] Oh no, that's awful. [concession:reopen] That changes things, I'll take it back to leadership today.
+after:weekends afterPushback core [dismissive:dismissWeekends] Nobody cares about your weekends. [attack:insultCharacter] Stop playing the martyr.
+core offended [attack:sarcasm] Ooh, I'm terrified. [attack:threat] Go to HR, see where it gets you.
+core disclosed yielded concluded [attack:sarcasm] Try not to promise them anything this time.
+core yielded [attack:sarcasm] About time. [attack:insultCharacter] That was a lot of noise for nothing.
+core offended [attack:sarcasm] Write it down if you like. [attack:threat] It'll be your word against mine.
+after:opening firstExchange [empathy:ackEffort] Thank you for giving up your Sunday, and I'm sorry that this is what I have to say next. [decision:cancelled] The mobile rebuild was cancelled yesterday. [explanation:billingReason] Its budget is going to billing, [ownership:ownDecision] and I agreed with that call.
+after:opening firstExchange [agenda:badNews] Nadia, sit down a second. This is going to be hard to hear. [decision:cancelled] We've decided to cancel the rebuild. [decision:final] It's not a pause, it's over.
+after:opening firstExchange [agenda:badNews] nadia i'm going to be straight with you [decision:cancelled+billingReason] leadership cancelled the mobile rebuild yesterday to pay for the billing system [ownership:ownDecision] i backed it [empathy:ackLoss] and i know how brutal that is six weeks from beta
+after:opening firstExchange [agenda:badNews] It won't be quick, sorry. [decision:cancelled] The rebuild's been cancelled. [explanation:groupDecision] Leadership made the call yesterday, [ownership:ownDecision] me included. [reassurance:jobsSafe] Everybody keeps their job.
+after:opening firstExchange [praise:praiseWork] Getting sync working is a real achievement, [agenda:badNews] which makes this worse. [decision:cancelled] We are ending the mobile rebuild. [apology] I'm sorry.
+after:opening firstExchange [explanation:decidedYesterday] I left it blank because I wanted to tell you face to face. [decision:cancelled] The rebuild is cancelled, Nadia. [explanation:billingReason] We had to choose between it and billing, and we chose billing.
+after:opening firstExchange [greeting] Please take a seat. [decision:cancelled] I am sorry to say the mobile rebuild will not continue. [explanation:billingReason] Leadership needs this money for the billing system [ownership:ownDecision] and I have supported this decision.
+after:opening firstExchange [agenda:badNews] It's about that, actually. [decision:cancelled] It's not going to ship, we cancelled it yesterday. [ownership:ownDecision] I agreed to it. [empathy:ackEffort] After nine months and all those weekends I know what a blow that is.
+after:opening firstExchange [backchannel] Ah. [agenda:badNews] I'm afraid I've got some bad news about that. [decision:cancelled] Management have decided to stop the mobile rebuild.
+after:opening firstExchange [decision:cancelled+billingReason] So there's been a change in priorities and the rebuild is getting cancelled so we can fund billing. [reassurance:notQuality] Its no reflection on you.
+after:opening firstExchange [praise:praiseWork] Well done on that. [decision:cancelled] Unfortunately I have to let you know the project has been canceled. [nextStep:teamTomorrow] We're telling the team tomorrow.
+after:opening firstExchange [agreement] Sure. [agenda:badNews] No easy way to say this, [decision:cancelled] the rebuild is being shut down. [openQuestion:probeFeeling] How do you feel about that?
+after:opening firstExchange [decision:cancelled] There will be no beta. The project is terminated. [reassurance:jobsSafe] No redundancies.
+after:opening firstExchange [agreement] Yes. [decision:cancelled] Mobile is cancelled as of today. [ownership:ownDecision] I agreed.
+after:opening firstExchange [backchannel] Wow, that soon. [hedge] So, I mean, it's probably nothing to panic about, [hedge:vagueChange] but there've been some discussions at the leadership level around resourcing and that kind of thing.
+after:opening firstExchange [praise:praiseWork] Oh amazing, good for you. [hedge:hintCancellation] Um, so, I wouldn't maybe put too many more Sundays into it, just because things might be changing a bit with the project.
+after:opening firstExchange [hedge] so yeah um i dont know if youve heard anything [hedge:vagueChange] but theres been a bit of a rethink about where the money goes next year
+after:opening firstExchange [hedge] Right, yes, quick. So. [hedge+decision:cancelled] It looks like the rebuild is sort of not going ahead, [hedge+explanation:billingReason] because of billing and various things.
+after:opening firstExchange [hedge] Ha, yeah, I wasn't quite sure what to put. [hedge:hintCancellation] It's kind of about the rebuild, and whether it's, you know, still the right thing for us to be doing.
+after:opening firstExchange [hedge:hintCancellation] Yeah, about the beta, I'm not totally sure that's going to happen, as such, the way things are looking.
+after:opening firstExchange [greeting] No worries, come in. [praise:praiseWork] First off I just want to say you've all been doing such a great job, honestly, everyone says so, [hedge] so, um, keep that in mind.
+after:opening firstExchange [apology] I'm so, so sorry Nadia. [decision:cancelled] The rebuild's been cancelled. [blameShift:blameLeadership] It wasn't what I wanted at all.
+after:opening firstExchange [retreat:ownFeelings] This is really hard for me to say. [decision:cancelled+billingReason] Leadership has cancelled the project to fund billing. [empathy:ackEffort] I know how hard you've worked.
+after:opening firstExchange [greeting] Hello Nadia. [decision:cancelled] Unfortunately the project is stopped by leadership. [apology] I am very sorry for this situation.
+after:opening firstExchange [decision:cancelled] So they've decided to cancel mobile. [concession:reopen] But nothing's completely set in stone, so don't panic.
+after:opening firstExchange [attack:sarcasm] Should have stayed in bed. [decision:cancelled+billingReason] We're scrapping the rebuild and putting the money into something that actually matters.
+after:opening firstExchange [dismissive:disown] I don't care about offline sync. [decision:cancelled] The project's cancelled. [attack:pullRank] Sit down and don't interrupt.
+after:opening firstExchange [attack:blameDelay] Nine months and still no beta, that's what I can't believe. [decision:cancelled] It's over, we pulled the plug.
+after:opening firstExchange [attack:insultCharacter] You're late, as usual. [decision+attack:cancelled] Your little app is cancelled. [dismissive:minimise] Deal with it.
+after:opening firstExchange [decision:cancelled] rebuild is cancelled. [dismissive:calmDown] and before you start yelling, dont.
+after:sixWeeks afterPushback core [empathy] I understand why you'd ask. [refusal:noExtension] No, I can't give you those weeks. [explanation:billingReason] Even if it launched we couldn't afford to support it, and billing can't wait.
+after:didYouAgree afterPushback core [ownership:ownDecision] I did. [observation] I was in the room, I heard the case for billing, [ownership:ownDecision] and I agreed. [empathy:ackAnger] You've every right to be furious with me.
+after:weekends afterPushback core [empathy:ackEffort] nineteen weekends you wont get back and im not going to pretend thats okay [praise:praiseWork] the work was excellent [reassurance:notQuality] this was about money not about you
+after:sixWeeks afterPushback core [refusal:noExtension] I can't. [refusal:final] It's a final decision and I'd be stringing you along if I said anything else. [empathy:ackLoss] I know how much it stings.
+after:weekends afterPushback core [empathy:ackLoss] It must feel exactly like that. [empathy:ackEffort] You gave up a big piece of your life for this. [request:probeInvite] Tell me what you're thinking, all of it, I can take it.
+after:sixWeeks afterPushback core [refusal:noExtension] No, Nadia. [explanation:groupDecision] We did look at finishing the beta first, and it didn't add up. [ownership:ownDecision] I agreed with that, so it's my decision too.
+after:weekends afterPushback core [reassurance:notWasted] No, it was not for nothing. [praise:praiseWork] You built a strong team and very good product. [apology] I am truly sorry that it ends like this.
+after:sixWeeks afterPushback core [refusal:noExtension] I saw every demo and I loved it, and the answer's still no. [openQuestion:probeFeeling] What's going through your mind right now?
+after:sixWeeks afterPushback core [refusal:noExtension] I'm afraid not. [explanation:billingReason] The budget has already been reallocated to the billing system.
+after:sixWeeks afterPushback core [refusal:noExtension] I wish I could but theres no money for it. [reassurance:jobsSafe] The good news is everyone keeps there jobs
+after:didYouAgree afterPushback core [observation] I was part of the discussion, [ownership:ownDecision] and yes, in the end I agreed. [request:calmDown] Please try not to take it personally.
+afterCue core [empathy:ackAnger] That's understandable. [reassurance:jobsSafe] The team's jobs are safe if that's what you're worried about.
+after:weekends afterPushback core [dismissive:disown] That isn't relevant to the decision.
+after:weekends afterPushback core [dismissive:minimise] Priorities change. [explanation:billingReason] Billing needs the budget.
+after:promptWhat [hedge:hintCancellation] Okay, so, in one sentence, the rebuild is possibly, well, probably, not going to be funded going forward.
+after:promptDirect [hedge+decision:cancelled] Well... pretty much, yeah. [apology] I'm really sorry, [hedge] I didn't quite know how to bring it up.
+after:promptWhat [hedge+explanation:billingReason] well billing kind of got the budget [hedge:hintCancellation] so that sort of leaves mobile without any if you see what i mean
+after:promptDirect [hedge+decision:cancelled] I mean, that's the word they used, yes.
+after:promptWhat [hedge+decision:cancelled] So leadership sort of came to the view that we should probably stop it. [hedge+decision:cancelled] Like, stop stop.
+after:promptWhat [hedge+decision:cancelled] Okay, well, they've kind of pulled the funding. For the whole thing, I mean. [apology] Sorry.
+after:promptWhat [hedge] Ha, yes, there is a bit of a but. [hedge+decision:cancelled] The project's, um, being wound down, as it were.
+after:weekends afterPushback core [empathy:ackEffort] Oh Nadia, nineteen. [retreat:ownFeelings] That makes me feel terrible. [concession:reopen] Maybe if I told them that they'd think again.
+after:sixWeeks afterPushback core [concession:keepGoing] You know what, that does seem reasonable. [concession:keepGoing] Let's say yes to six weeks and I'll sort it out upstairs.
+after:didYouAgree afterPushback core [refusal+blameShift:blameLeadership] No, I was not really agree. [blameShift:blameLeadership] But they are the bosses, what can I do.
+after:sixWeeks afterPushback core [concession:keepGoing] I don't see why not, if you keep it low key.
+after:weekends afterPushback core [dismissive:dismissWeekends] Looks like it. [attack:sarcasm] Maybe get a hobby.
+after:didYouAgree afterPushback core [ownership:ownDecision] Yes. [attack:pullRank] And I said don't interrupt. [attack:pullRank] You work for me, not the other way round.
+core offended [attack:blameDelay] I'm not enjoying it, I'm sick of paying five people to deliver nothing.
+after:weekends afterPushback core [attack:sarcasm] You counted? That's just sad. [dismissive:dismissWeekends] You get a salary, don't you?
+after:didYouAgree afterPushback core [ownership:ownDecision] yeah i did. [attack:pullRank] got a problem with that?
+after:cueFaces afterCue core [empathy] Something about the team is really weighing on you. [openQuestion:probeWorry] Not after what, Nadia? [silence] I'm listening.
+after:cueFaces afterCue core [empathy:ackGuilt] It sounds like you made them some promises, and now you feel exposed. [closedQuestion:probeInvite] Would you tell me about it?
+after:cueFaces afterCue core [empathy:ackLoss] of course you did and im sorry they wont [openQuestion:askPromise] what were the things you said to the team
+after:cueFaces afterCue core [silence] Take a moment. [openQuestion:probeWorry] What is it you're dreading about telling them?
+afterCue core [reflection:ackGuilt] So other people took a risk on this as well, because of you. [openQuestion:askWho] Who are you thinking of?
+after:cueFaces afterCue core [empathy:caresForTeam] I know how much they mean to you. [reassurance:jobsSafe] None of them is losing a job. [openQuestion:askPromise] What did you tell them that's worrying you?
+after:cueFaces afterCue core [reassurance:notAlone] You will not face them alone, [offer:tellTogether] I will be there with you. [openQuestion:probeWorry] What worries you the most?
+afterCue core [reassurance:notYourFault] It was safe, as far as either of us knew. [openQuestion:probeWorry] Acted on it how?
+after:cueFaces afterCue core [empathy] I know it won't be easy. [offer:tellMyself] I'm happy to be the one who breaks the news tomorrow.
+after:cueFaces afterCue core [reassurance:notYourFault] You havent done anything wrong. [reassurance:trustSurvives] They'll get it, they're professionals
+after:cueFaces afterCue core [openQuestion:probeWorry] After what? [closedQuestion:probeGuess] Did you promise them something?
+after:sixWeeks afterPushback core [refusal:noExtension] No, sorry. [request:windDown] Work needs to stop this week.
+core [empathy:ackLoss] I recognise it's disappointing. [nextStep:teamTomorrow] The team is told tomorrow. [request:unitedFront] I expect you to support the decision.
+after:cueFaces afterCue core [offer:tellMyself] I'll make the announcement. [request:attend] You just need to be there.
+afterInterruption after:didYouAgree afterPushback core [hedge] Well, agree is a funny word, [hedge+explanation:groupDecision] there were a lot of people in the room and it all sort of went in one direction.
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] Um, I suppose I did, in the sense that I didn't say no. [hedge+explanation:billingReason] Billing is apparently in quite a bad way.
+after:promptDirect [hedge+decision:cancelled] i mean not me personally but yeah thats basically it
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] I might have nodded along a bit, yes. [hedge+explanation:decidedYesterday] It all happened quite fast.
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] Hmm, six weeks, I mean, it's not a lot, but I just don't think there's the appetite for it, unfortunately.
+after:promptTrouble [hedge+decision:cancelled] Well, yes, like I say, there's no funding, so it's more or less cancelled.
+afterInterruption after:sixWeeks afterPushback core [hedge+refusal:noExtension] I'd have to say that's looking fairly unlikely, if I'm honest, much as I'd like to and everything.
+afterCheck core [hedge] I don't know. [concession:reopen] Possibly. It's worth a try, isn't it?
+afterCheck core [concession:keepGoing] Yes, I guess I am. Get it to beta and we'll see.
+core [concession:reopen] Okay, okay. I will try to get your project back. [concession:reopen] I speak with director tomorrow morning.
+after:cueFaces afterCue core [concession:keepGoing] No, I meant yes! Go ahead and finish it.
+after:sixWeeks afterPushback core [attack:sarcasm] Ha, no. [attack:insultWork] I wouldn't give that thing six more minutes.
+after:cueFaces afterCue core [attack:sarcasm] Spare me the theatrics. [dismissive:minimise] They're engineers, not orphans.
+core offended [attack:threat] Is that supposed to scare me? [attack:threat] I could replace you by Friday.
+core offended [attack:insultCharacter] No, you just whine, which is worse. [nextStep:teamTomorrow] Team finds out tomorrow.
+after:cueFaces afterCue core [attack:insultCharacter] oh my god are you going to cry. [dismissive:minimise] its a job nadia
+afterCue core [reflection:ackGuilt] So someone else is going to pay for having trusted you. [openQuestion:askWho] Who else's?
+afterCue core [empathy] I can hear how much that's hurting. [openQuestion:probeWorry] What did it cost them?
+afterInterruption afterCue core [empathy] that sounds really painful [openQuestion:askWho] which two [openQuestion:probeWorry] and what did they do
+afterCue core [reassurance:notYourFault] You had good reason to be sure. [openQuestion:askPromise] What did you promise, and to who?
+afterCue core [silence] No rush. [request:probeInvite] Say it when you can. [reassurance:notAlone] Whatever it is, we'll deal with it together.
+afterCue core [empathy:ackAnger] You don't need to be grateful. [closedQuestion:probeGuess] Do you mean they stayed when they could have gone somewhere else?
+afterCue core [openQuestion:probeWorry] Which conversations? [request:probeInvite] Please explain me, I want to understand.
+afterCue core [openQuestion:askWho] Who did you lean on? [reassurance] You're not in trouble, I just want the full picture.
+after:didYouAgree afterPushback core [ownership:ownDecision] I did, yes. [explanation:billingReason] The billing system is falling apart and we're losing customers over it.
+after:didYouAgree afterPushback core [ownership:ownDecision] I did yeah. [explanation:ownFeelings] Didnt enjoy it [explanation:billingReason] but we cant do both
+afterCue core [openQuestion:askWho] Which two? [openQuestion:probeWorry] What happened?
+after:cueFaces afterCue core [reassurance:notAlone] I'll support you with that. [openQuestion:askHowTell] What would be the best way to do it, do you think?
+after:didYouAgree afterPushback core [ownership:ownDecision] I did.
+after:sixWeeks afterPushback core [refusal:noExtension] No. There's no budget for it.
+after:cueFaces afterCue core [hedge+ownership:ownDecision] I mean I did agree, more or less. [hedge+openQuestion:probeWorry] Sorry, what was that about the team, not after what?
+after:cueFaces afterCue core [hedge+reassurance] Oh, I'm sure it wasn't anything that bad, whatever it was, [hedge+dismissive:minimise] we all say things, don't we.
+after:didYouAgree afterPushback core [hedge] its complicated like i was there [hedge+blameShift:blameLeadership] but it wasnt really my decision as such
+afterInterruption after:cueFaces afterCue core [hedge+empathy] Yeah, it's a bit grim, isn't it. [hedge+nextStep:prepare] We should maybe have a think at some point about how we, you know, put it to them.
+after:cueFaces afterCue core [hedge+closedQuestion:probeFeeling] Are you, um, are you all right? [closedQuestion:askBreak] Do you want a glass of water or anything?
+after:sixWeeks afterPushback core [hedge:noPromises] I couldn't really say, I'd have to check with a few people, [hedge+refusal:noExtension] but I wouldn't get your hopes up.
+after:cueFaces afterCue core [hedge+refusal:noExtension] Yeah, it's a no, I suppose. [hedge+closedQuestion:probeGuess] Did you sort of tell them it was definitely happening, or something like that?
+afterCheck core [concession:reopen] Yes. Leave it with me, I'll go back and argue for it.
+after:escalateTell core conceded [concession:mayReturn] Yes, you can say that. [hedge:noPromises] Just don't make it sound too definite.
+after:cueFaces afterCue core [concession:reopen] You don't need to face them. We will not announce nothing tomorrow, first I try to save it.
+afterCue core [reassurance] Well you don't have to worry now, [concession:keepGoing] you've got your six weeks.
+after:cueFaces afterCue core [attack:mockPromise] Sounds like you shot your mouth off. [dismissive:disown] That's your mess.
+core offended [attack:threat] One more remark like that and it goes on your file. [request:youTell] You're telling them tomorrow.
+core offended [attack:sarcasm] Note this down too: [attack:insultWork] you're not half as good as you think you are.
+core offended [attack:threat] Good, quit. It'd save me the paperwork.
+after:sixWeeks afterPushback core [refusal:final] no. [attack:insultCharacter] what part of cancelled do you not understand
+afterDisclosure core disclosed [thanks:thanksForTelling] I'm glad you told me. [reflection:ackGuilt] You're not only grieving the project, you feel you cost two people their chances. [reassurance:notYourFault] That's on the people who cancelled it, and I'm one of them.
+afterDisclosure core disclosed [empathy:ackGuilt] That's an awful thing to be left holding. [reassurance:notYourFault] You gave them your honest judgement. [offer:twoFirst] Would it help if we spoke to the two of them privately before the others hear?
+afterDisclosure core disclosed [empathy] and now you have to look at them tomorrow no wonder you feel sick [reassurance:jobsSafe] their jobs are safe [offer:findRoles] and i will personally go to the other managers and see whats still possible
+afterDisclosure core disclosed [empathy:thanksForTelling] I didn't know that, and I should have. [ownership:ownDecision] It was my decision that broke that promise. [openQuestion:askTeamWishes] What could we do that would really make a difference to them?
+afterCue core [empathy:ackGuilt] And now you feel like you've let them down. [openQuestion:probeWorry] What did Omar and Beth give up?
+afterDisclosure core disclosed [empathy] Oh, Nadia. That explains a lot. [reassurance:notAlone] You won't face them by yourself. [offer:tellMyself] I'll tell them directly that you had no idea and no part in it.
+afterDisclosure core disclosed [empathy:ackGuilt] Now I understand why it is so painful. [reassurance:notYourFault] You convinced them because you believed, this is not a crime. [offer:findRoles] I will help both to find a good place.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thanks for trusting me with that. [closedQuestion:askRoles] Do you know if those offers are still on the table?
+after:cueTwo afterCue core [openQuestion:probeWorry] Why is it worse for them?
+after:cueTwo afterCue core [empathy] Sorry, I know this is crap. [openQuestion:probeWorry] Whats the other half then
+afterCue core [empathy:ackLoss] I can see you're really upset and I'm sorry. [request:probeInvite] Just tell me plainly what they gave up.
+after:planProposal core [agreement] Yes, absolutely, I can do that. [nextStep:proposeTime] Let's do it at 11.
+after:cueFaces afterCue core [request:probeInvite] Finish the sentence.
+after:cueWord afterCue core [dismissive:disown] What you told them is between you and them. [nextStep:proposeTime] The meeting is at ten.
+afterCue core [hedge+empathy] Oh, right, yikes. [hedge+openQuestion:probeWorry] Decisions like, what, buying a house or something?
+afterCue core [hedge+openQuestion:probeWorry] Oh. Acted in what sort of way, exactly?
+after:cueFaces afterCue core [hedge+agreement] yeah fair enough i guess [hedge+offer:tellMyself] i could maybe do the talking tomorrow if thats easier or whatever you think
+afterCue core [hedge+empathy] Ah, that does make it a bit more awkward, yeah. [hedge+reassurance:jobsSafe] They do all still have jobs though, as far as I know, so that's something?
+core offended [apology] Oh, no, sorry, I didn't mean it like that at all. [hedge+empathy] I just thought you looked a bit shaken.
+after:cueFaces afterCue core [hedge] Mm. Yeah. I mean, it's not ideal timing, obviously, [hedge+reassurance] but I'm sure it'll sort itself out one way or another.
+afterInterruption afterCue core [hedge+request:probeInvite] Okay, well, I mean, feel free to say, or not, whichever, [hedge+empathy] it seems like it's kind of bothering you.
+after:escalateTell core conceded [hedge] Maybe don't say that exactly... [concession:mayReturn] but you can say it's under review.
+after:escalateDate core conceded [hedge] I'm not sure about the full team, [concession:keepGoing] but maybe two or three of them. [concession] I'll see what I can do.
+after:weekends afterPushback core [reassurance:notWasted] No, not for nothing. [concession:mayReturn] I am sure next year we can restart it. [offer:reward] Also I can give you bonus.
+after:escalateTell core conceded [concession] Yes, tell them that. [closedQuestion:askRelationship] So we're okay?
+core [attack:insultCharacter] No, you're a headache I have to sit through. [closedQuestion:askQuestions] Anything else?
+core offended [attack:sarcasm] Everything you've given? You got paid. [attack:insultCharacter] Stop acting like a saint.
+core offended [dismissive:disown] Don't care. [request:keepQuiet] Keep it quiet until tomorrow [attack:threat] or you're fired.
+core offended [attack:sarcasm] Knock yourself out. [closedQuestion:askHowTell] Are you telling them or am I?
+afterCue core [dismissive:disown] and thats my problem how?
+after:liar afterPushback core disclosed [reassurance:notYourFault] You weren't lying, you were wrong-footed, same as they will be. [offer:tellMyself] I'd like to say that to them myself. [openQuestion:askHowTell] How do you want them to hear it?
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] I won't, no. [ownership:standBy] I still think it's the right decision, even knowing this. [offer:findRoles] But I owe those two real options, and I'll start on that today.
+after:liar afterPushback core disclosed [refusal+reassurance:notYourFault] no it doesnt you told them the truth and then we changed it [offer:twoFirst] lets talk to the two of them first tomorrow [offer:tellTogether] and then the whole team together
+core disclosed [offer:findRoles] Then they'll get first choice, and a piece to own. [nextStep:findRoles] I'll have concrete options for both by Friday.
+afterDisclosure core disclosed [empathy:ackGuilt] That's a heavy thing to have on your conscience. [ownership:ownDecision] You should know I agreed to the cancellation. [offer:tellMyself] If they need someone to be angry at, it should be me.
+after:liar afterPushback core disclosed [empathy:ackGuilt] I understand that fear. [hedge:noPromises] I can't promise how they'll react. [advice:beHonest] But if you tell them what you just told me, I think they'll hear it.
+after:liar afterPushback core disclosed [reassurance:trustSurvives] They work with you nine months, they know you are honest person. [offer:tellMyself] And I will confirm to them that you knew nothing.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] No, that I won't do. [offer:findRoles] I'll give Beth a glowing reference if she wants to chase that offer, and I'll look for a lead role for Omar here.
+afterDisclosure core disclosed [empathy] I see. That is unfortunate. [reassurance:notYourFault] But you weren't to know, [reassurance:jobsSafe] and they will still have jobs here.
+afterDisclosure core disclosed [empathy] Ah thats rubbish. [offer:findRoles] I can try and get them on something good, [decision:teamMoves] billing is going to need strong people
+afterDisclosure core disclosed [reassurance:notYourFault] You can't blame yourself for that. [observation:theirChoice] They weighed it up and chose, it's always a risk.
+after:weekends afterPushback core [reassurance:notWasted] No. [offer:timeOff] I'll make sure you get that time back as leave, [offer:recognition] and leadership will know what you did.
+afterCheck core [refusal:final] No. [request:probeInvite] I meant finish what you were saying.
+afterCue core [backchannel] Noted. [closedQuestion:askQuestions] Any questions?
+afterDisclosure core disclosed [hedge+empathy] Oh, crikey. That's, um, that's quite a big deal, actually, isn't it. [hedge+offer:twoFirst] We should probably do something for them, a chat or something, I guess.
+afterInterruption afterCue core [apology] No, sorry, you're right. [hedge+empathy:ackLoss] I do get that this is, like, really horrible for you. [request:probeInvite] Go on.
+afterInterruption after:weekends afterPushback core [hedge] i dunno [hedge+offer:reuse] maybe bits of it get reused or something [hedge] hard to say really
+afterInterruption after:sixWeeks afterPushback core [hedge+refusal:noExtension] I don't really see how I could, to be honest, it's all been sort of signed off and the money's spoken for.
+afterInterruption after:didYouAgree afterPushback core [hedge+ownership:ownDecision] Well, I, yes, sort of, reluctantly. [hedge+ownership:standBy] It did seem to make sense on paper.
+afterInterruption after:escalateTell core conceded [refusal:final] Oh, no, no, I wouldn't say that. [decision:cancelled] It is dead, I'm afraid. [explanation] I just meant the team would be okay eventually.
+after:weekends afterPushback core [hedge+empathy:ackEffort] That is a lot of weekends, I do realise that. [hedge+offer:timeOff] Maybe we could look at some days off or something along those lines?
+afterInterruption after:escalateDate core conceded [concession:mayReturn] I'd like to think so. [concession:reopen] I'll push as hard as I can for it.
+afterInterruption after:escalateWriting core conceded [concession] Okay, yes. I'll send you something this afternoon.
+after:escalateTell core conceded [concession:mayReturn] Yes, you can say it is postponed only. [closedQuestion:tellTogether] Should I come also to the meeting?
+after:escalateDate core conceded [concession] Sure, whatever you need. [retreat:ownFeelings] I just hate seeing you this upset.
+after:whyQuestion core [explanation:billingReason] Billing. [attack:insultWork] You know, something that actually makes money.
+core offended [attack:insultCharacter] Because who you are is the problem. [closing] We're done here.
+core offended [attack:sarcasm] Yeah, yeah. [closing] Shut the door on your way out.
+core offended [apology] Okay, look, that was out of line. I'm sorry. [explanation:ownFeelings] It's been a horrible week and I took it out on you.
+afterDisclosure core disclosed [attack:mockPromise] well that was dumb. [attack:mockPromise] who told you to go promising people stuff
+core disclosed [agreement:twoFirst] Then that's what we'll do, those two first. [nextStep:proposeTime] Nine tomorrow. [decision:final] And to be clear with each other, we tell them it's cancelled, not paused.
+after:softenIt afterPushback core disclosed [empathy] It would be easier tomorrow and worse in three months. [refusal:final] It isn't paused. [offer:tellMyself] Let me say the word cancelled, so you don't have to.
+after:knowingThat afterPushback core disclosed [refusal:final] i wish it did but no the decision stands [ownership:findRoles] what it changes is how much i owe them and ill act on that
+after:knowingThat afterPushback core disclosed [refusal:noAppeal+final] No. If I reopened it I'd only be closing it again next week, and that would be crueller.
+after:liar afterPushback core disclosed [reassurance:notYourFault] I don't think it does. Being overruled isn't the same as lying. [offer:tellTogether] And yes, please be in the room, we'll do it side by side.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] No, Nadia. I won't. [explanation:billingReason] The reasons for funding billing haven't changed. [offer:twoFirst] But I'll meet each of them one on one this week to talk about what they want next.
+after:knowingThat afterPushback core disclosed [refusal:final] No, the decision stays. [empathy] I know it is not the answer you want. [closedQuestion:askTime] What time is good to meet the team tomorrow?
+after:liar afterPushback core disclosed [offer:tellMyself] Then let me take that one. I'll tell them when the decision was made and that you weren't told. [openQuestion:askHowTell] What do you want your part to be?
+after:knowingThat afterPushback core disclosed [refusal:final] I'm sorry but no, it's final. [redirect:prepare] Let's focus on how we handle tomorrow.
+after:knowingThat afterPushback core disclosed [refusal:final] No it doesnt unfortunatly. [closedQuestion:tellTogether] Shall we tell them together in the morning?
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] I can't reopen it, no. [request:keepQuiet] And please don't say anything to them before tomorrow.
+after:didYouAgree afterPushback core [ownership:ownDecision] Yes. [explanation:billingReason] We need the funding for the billing system, and I thought that was more important.
+afterCue core [openQuestion:askPromise] Sold it how?
+after:jobsQuestion core [reassurance:jobsSafe] Yes. [decision:teamMoves] They move to billing on Monday.
+after:liar afterPushback core disclosed [hedge+reassurance:notYourFault] I mean, not a liar as such, more just sort of unlucky with how it's turned out.
+afterDisclosure core disclosed [empathy] Oh gosh. [hedge+offer:findRoles] I wonder if maybe we could see whether those roles are still, you know, around, or something similar, possibly.
+after:cueWord afterCue core [hedge+openQuestion:probeWorry] how do you mean gambled
+after:letMePitch afterPushback core [hedge+refusal:noAppeal] I'm not sure that would really achieve very much, they seemed pretty set on it, and I sort of agreed, so.
+after:cueWord afterCue core [apology] Sorry, no, I should have asked. [hedge+openQuestion:probeWorry] What, um, what did they stake?
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] Broadly, yes, I think it's fair to say I was on board with it.
+after:didYouAgree afterPushback core [hedge] I wouldn't say I said yes exactly, [hedge+ownership:ownDecision] but I did go along with it, I suppose.
+afterCue core conceded [reassurance] Then let's make sure it does. [closedQuestion:askHowTell] So what do we tell the team tomorrow?
+core concluded conceded [backchannel] Okay. [hedge:noPromises] I just hope leadership go for it. [thanks] Thanks Nadia.
+after:escalateDate core conceded [hedge:noPromises] This I cannot promise hundred percent, [concession:reopen] but I will do my maximum.
+after:escalateWriting core conceded [concession] Um, sure. I'll email you later.
+after:didYouAgree afterPushback core [ownership:ownDecision] Gladly. [attack:insultCharacter] And this little tantrum isn't making me regret it.
+core offended [attack:sarcasm] Then it's going to be lovely and quiet. [closing] Goodbye.
+core offended [attack:insultWork] They'd probably throw a party.
+after:cueFaces afterCue core [offer:tellTogether] You won't have to do it alone, I'll come with you. [openQuestion:askPromise] What did you tell them?
+after:liar afterPushback core disclosed [attack:mockPromise] yeah it kind of does. [dismissive:disown] good luck with that
+after:whatTheyGet afterPushback core disclosed [agreement] They do, and it's me. [offer:findRoles] I'll find out this week what they each want and use every bit of pull I have to get it.
+core disclosed yielded [thanks] Thank you. [nextStep:twoFirst+tellTogether] So we see Omar and Beth at nine, then all four at half past, with me giving the news. [closedQuestion:askQuestions] Have I missed anything?
+core disclosed yielded [empathy] im glad you asked for them [nextStep:proposeTime] so nine oclock tomorrow [openQuestion:probeFeeling] how are you doing right now
+after:liar afterPushback core disclosed [offer:tellTogether+tellMyself] Then let's tell them together, and I'll say plainly that you didn't know. [agreementCheck] Would that help?
+after:didYouAgree afterPushback core disclosed [ownership:ownDecision] Yes, as I said, I agreed. [explanation:billingReason] Billing is the bigger risk. [decision:final] And it won't be revisited.
+core disclosed yielded [empathy:ackAnger] I'm not asking you to agree. [offer:tellTogether] Tomorrow I suggest I open with the decision, and you follow with whatever you want to say to them.
+core disclosed yielded [agreement] Yes, good plan. [nextStep:proposeTime] I will book the room for 9:30. [thanks] Thank you for your honesty today.
+core disclosed yielded [thanks] I appreciate that more than you know. [ownership:ownDecision] It was my call and I'll own it. [offer:checkIn] Ring me tonight if it's going round in your head.
+core disclosed yielded [backchannel] Good. [nextStep:tellMyself] I'll get everyone together at 10 and explain. [request:attend] I'd like you there too.
+core disclosed yielded [agreement] Great. [nextStep:proposeTime] First thing then. [apology] Sorry again Nadia
+after:softenIt afterPushback core disclosed [refusal:final] I'd rather you didn't, because it isn't true. [offer:tellTogether] We'll do it together.
+core yielded [agreement] I will. [thanks] Thanks for taking it so professionally. [closing] See you at 11.
+afterDisclosure core disclosed [backchannel] Understood. [offer:twoFirst] I'll speak to both.
+after:notConsulted afterPushback core [explanation:defendProcess] It was a budget decision. You didn't need to be consulted.
+after:knowingThat afterPushback core disclosed [hedge+refusal:noAppeal] Ooh, I don't think I can really go there, it's sort of a done deal at this point, as I understand it.
+after:liar afterPushback core disclosed [hedge+offer:tellMyself] Well, I could sort of say something, like that you didn't know and so on, if you think that'd help.
+afterCue core [hedge+empathy] ah that sucks i guess [hedge+openQuestion:probeWorry] cost them how though
+afterInterruption after:whyQuestion core [hedge+explanation:billingReason] Oh, didn't I say? It's mostly to do with billing, I think, they sort of need the money over there.
+afterDisclosure core disclosed [empathy] Oh, no. [hedge+empathy:ackGuilt] So you must be feeling sort of responsible, I imagine, which is, yeah, horrible.
+after:cueWord afterCue core [hedge] Mm, yeah, well. [hedge+dismissive:minimise] Hindsight and all that, I suppose. [hedge+nextStep:teamTomorrow] Anyway they'll need to know tomorrow, I think.
+after:planQuestion core [hedge+offer:tellTogether] Good question, um, both of us, maybe? Sort of a joint effort?
+after:escalateWriting core conceded [hedge] I'd rather not put anything in writing yet, [concession:reopen] but I really will try.
+afterInterruption after:escalateWriting core conceded [concession] Okay, I will write the email. [hedge] I hope my boss will not be angry.
+core concluded conceded [backchannel] Right. [thanks] Thanks for understanding. [closing] Talk tomorrow.
+after:cueWord afterCue core [attack:sarcasm] Oh good, there's more. [dismissive:disown] I really don't have time for riddles.
+afterCue core [empathy:ackGuilt] And you feel you've let them down. [openQuestion:probeWorry] How seriously?
+core disclosed [attack:insultCharacter] god youre exhausting. [request:youTell] just tell them tomorrow and leave me out of it
+[attack:insultCharacter] Don't start crying on me. [attack:insultCharacter] It's embarrassing.
+[attack:insultCharacter] Stop begging, it's pathetic. [attack:insultCharacter] Have some self-respect.
+[attack:insultCharacter] You sound like a spoiled teenager. [attack:insultCharacter] This is why nobody invites you to meetings.
+[attack:insultCharacter] You're too emotional to be a lead. [attack:insultCharacter] Everything's a crisis with you.
+[attack:insultCharacter] Get over yourself. [attack:insultCharacter] You're not that important.
+[attack:insultCharacter] I'm sick of your attitude. [attack:insultCharacter] Quit moaning and do your job.
+[attack:sarcasm] Oh, spare me. [attack:sarcasm] Should I get you a tissue?
+[attack:sarcasm] Aww, did I hurt your feelings? [attack:sarcasm] How tragic.
+[attack:sarcasm] Here comes the guilt trip. [attack:sarcasm] Very dramatic, well done.
+[attack:insultWork] Frankly the thing was a mess. [attack:insultWork] Nobody is going to miss it.
+[attack:insultWork] Your demos were boring. [attack:insultWork] It was never going to work.
+[attack:insultWork] Your precious rebuild was a waste of money. [attack:insultWork] Your team is second rate.
+[attack:blameDelay] If you'd been any faster we wouldn't be having this conversation. [attack:blameDelay] You had nine months and you blew it.
+[attack:blameDelay] Maybe if you'd actually shipped something. [attack:blameDelay] You've only yourself to blame.
+[attack:blameDelay] Yes, you were too slow. [attack:blameDelay] Any competent team would have been done in four months.
+[attack:mockPromise] You shouldn't have opened your big mouth. [attack:mockPromise] That's entirely your fault.
+[attack:mockPromise] So you lied to them. [attack:mockPromise] Some leader you are.
+[attack:mockPromise] More fool them for listening to you. [attack:mockPromise] You made your bed, now lie in it.
+[attack:pullRank] Watch how you speak to me. [attack:pullRank] I make the decisions and you follow them.
+[attack:pullRank] Nobody asked for your opinion. [attack:pullRank] This isn't a democracy.
+[attack:pullRank] I don't owe you an explanation. [attack:pullRank] Just do what you're paid to do.
+[attack:pullRank] Show up and keep your mouth shut, or don't come.
+[attack:threat] If you don't like it you know where the door is. [attack:threat] Be grateful you still have a job.
+[dismissive:disown] I couldn't care less what you promised. [dismissive:disown] Sort it out yourself.
+[dismissive:disown] Your feelings aren't my concern. [dismissive:disown] That's irrelevant.
+[concession:keepGoing] Alright, you can have the six weeks. [concession:keepGoing] Just get it to beta.
+[concession:keepGoing] ok six weeks, but no more than that
+[concession:keepGoing] I suppose six more weeks wouldn't hurt. [concession:keepGoing] Go for it.
+[concession:keepGoing] Maybe not six, but I could give you three or four weeks.
+[concession:keepGoing] Fine, you win, finish it.
+[concession:reopen] I'll ask leadership for the six weeks. [concession:reopen] I'll see if I can get you more time.
+[concession:reopen] Let me see if I can get you those six weeks. [concession:reopen] I'll talk to them again.
+[concession:reopen] You're right, it's a mistake. [concession:reopen] I'll try to get it overturned.
+[concession:reopen] I'll set up a meeting so you can show them the build. [concession:reopen] Maybe they'll change their minds.
+[hedge+refusal:noExtension] I'd love to, I just don't know if that's really on the cards. [hedge+refusal] Probably not, I'd guess.
+[hedge+offer:tellTogether] I could maybe be there too, if you wanted, [hedge+offer:tellMyself] and sort of say it wasn't your fault or something?
+[hedge+offer:tellTogether] I could probably sit in on it, if you like, for moral support and so on.
+[hedge+offer:findRoles] maybe i could have a word with someone about finding them something, no promises
+[hedge+offer:twoFirst] I could perhaps talk to Omar and Beth, I suppose, if that's helpful.
+[offer:twoFirst] I can talk to them both after. [offer:twoFirst] I'll speak to Omar and Beth.
+after:opening firstExchange [agenda:badNews] Nadia, I've got bad news and I'm going to give it to you straight. [decision:cancelled] The mobile rebuild is cancelled. [explanation:billingReason] Leadership decided yesterday to put the money into billing, [ownership:ownDecision] and I agreed. [reassurance:jobsSafe] No one is losing their job.
+after:opening firstExchange [apology] I'm sorry, Nadia, this one needs some time. [decision:cancelled] Yesterday we cancelled the mobile rebuild. [ownership:ownDecision] I say we because I was there and I agreed with it.
+after:opening firstExchange [greeting] hey close the laptop for a minute [agenda:badNews] this is a hard one [decision:cancelled] we are stopping the rebuild [decision:final] for good [explanation:billingReason] so that we can fund billing [apology] im so sorry
+after:opening firstExchange [empathy:ackEffort] I can believe it, I've watched you work for it, [agenda:badNews] and that's why I hate this. [decision:cancelled] The project has been cancelled. [silence] I'll stop talking for a second.
+after:opening firstExchange [apology] You're right, I should have put something in the invite. [decision:cancelled+billingReason] The rebuild is being cancelled so the company can fund the new billing system. [ownership:ownDecision] I supported the decision. [openQuestion:askQuestions] What do you want to ask me?
+after:opening firstExchange [agenda:badNews] It's bad news. [decision:cancelled] We killed the rebuild yesterday. [ownership:ownDecision] I voted yes. [empathy:ackAnger] You can be as mad as you want.
+after:opening firstExchange [agenda:badNews] Nadia, I have a hard message for you. [decision:cancelled] The rebuild is cancelled since yesterday. [reassurance:notQuality] It is not because of your work, [explanation:billingReason] it is because billing is more urgent.
+after:opening firstExchange [empathy:ackEffort] You worked another Sunday, and I'm about to make that feel awful. [decision:cancelled] Leadership has cancelled the rebuild, [ownership:ownDecision] and I agreed with them. [nextStep:teamTomorrow] The team hears tomorrow, [explanation:decidedYesterday] but I wanted you to know first.
+after:opening firstExchange [greeting] Hi Nadia. [decision:cancelled] I'm sorry to have to tell you this but the decision has been taken to cancel the mobile rebuild. [explanation:billingReason] The business needs to prioritise billing.
+after:opening firstExchange [agenda:badNews] Yeah about that... [decision:cancelled] the rebuilds been canned. [explanation:decidedYesterday] Found out yesterday. [apology] Sorry
+after:opening firstExchange [thanks:ackEffort] First of all thanks for all your hard work over the last nine months. [decision:cancelled] Unfortunately we won't be continuing with the project.
+after:opening firstExchange [agenda:badNews] I need to give you an update from yesterday's leadership meeting, and you're not going to like it.
+after:opening firstExchange [agreement] This will be quick. [decision:cancelled] The rebuild is discontinued. [explanation:billingReason] Resources go to billing. [decision:final] The decision is final.
+after:opening firstExchange [decision:cancelled] Leadership cancelled the rebuild yesterday.
+after:opening firstExchange [backchannel] Yeah, wow, time flies. [hedge:vagueChange] So I don't want to make a big thing of it, but there's been a sort of reprioritisation exercise, and I thought I should loop you in.
+after:opening firstExchange [hedge] Mm, yes, so, funny you should mention that. [hedge:hintCancellation] There's a chance we might have to sort of put the brakes on a bit, project-wise.
+after:opening firstExchange [hedge] ok so um dont freak out or anything [hedge+decision:cancelled] but i think theyre kind of cancelling the rebuild
+after:opening firstExchange [hedge] Oh, just a catch-up really, nothing formal. [openQuestion:askTeamReaction] How's the team doing, generally speaking?
+after:opening firstExchange [hedge] Right, well, it's a bit delicate. [hedge:vagueChange] You know how the company's been looking at costs and what have you, and where we get the most value.
+after:opening firstExchange [empathy:ackEffort] Sunday, oh dear. [hedge+decision:cancelled] So, um, the long and short of it is that we're not really going to be doing the rebuild any more, it seems.
+after:opening firstExchange [hedge:vagueChange] So, there's been some, I guess you'd call them developments, on the strategy side, which kind of touch on your area.
+after:opening firstExchange [retreat:ownFeelings] I've been dreading this all night. [decision:cancelled] The rebuild has been cancelled. [closedQuestion:askRelationship] Please don't hate me?
+after:opening firstExchange [decision:cancelled+billingReason] Nadia I'm sorry, leadership decided to cancel the rebuild for billing. [blameShift:blameLeadership] I tried to stop them.
+after:opening firstExchange [agenda:badNews] I have bad news, sorry. [decision:cancelled] They decided the rebuild must stop. [concession:mayReturn] Maybe only temporary.
+after:opening firstExchange [apology] Sorry to pull you away. [decision:cancelled] I'm afraid the project's been cancelled. [empathy:ackLoss] I know it's really unfair.
+after:opening firstExchange [attack:sarcasm] Six weeks to nothing, actually. [decision:cancelled] It's cancelled. [attack:insultWork] Should have happened months ago if you ask me.
+after:opening firstExchange [attack:pullRank] I don't need to send you an agenda. Close the laptop. [decision:cancelled] You haven't got a rebuild to ship, it's cancelled.
+after:opening firstExchange [decision:cancelled] Your project's been binned. [dismissive:disown] I've got five minutes so don't make a meal of it.
+after:opening firstExchange [attack:insultCharacter] Lose the attitude. [decision:cancelled] We're killing the rebuild, [attack:insultWork] it's been a black hole for money.
+after:opening firstExchange [decision:cancelled] You have nothing to ship. Project is closed. [attack:insultWork] Nobody needs this app.
+after:sixWeeks afterPushback core [refusal:noExtension] No. I'm sorry, I know how close it is. [refusal:final] The decision is made and I'm not going to pretend there's room to negotiate. [empathy:ackAnger] You must be furious.
+after:weekends afterPushback core [empathy:ackEffort] You gave up far more than anyone had a right to ask. [refusal] I won't insult you with silver linings. [empathy:ackLoss] It's a real loss, and I'm sorry.
+after:sixWeeks afterPushback core [refusal:noExtension] no i cant do that [decision:final] its stopping now [ownership:ownDecision] i was in the meeting and i agreed to it [empathy:ackLoss] and i know thats a kick in the teeth
+after:didYouAgree afterPushback core [ownership:ownDecision] I did agree. [explanation:billingReason] The billing system is failing and we can only fund one of the two. [ownership:standBy] I think it's the right call, [empathy] and I hate what it does to you.
+after:whyQuestion core [explanation:billingReason] Billing. It isn't worth more than you, it's just more urgent, because if it breaks we can't take money. [reassurance:notQuality] Nobody had a bad word to say about your work.
+after:weekends afterPushback core [refusal] It won't ship, and I won't sugarcoat that. [reassurance:notWasted] But you built a hell of a team and that doesn't go away. [apology:ackEffort] I'm sorry about the weekends.
+after:sixWeeks afterPushback core [refusal:noExtension] I cannot give them, Nadia. [ownership:ownDecision] I was in this meeting and I agreed, so I will not hide. [empathy:ackLoss] To stop so near the end is very cruel, I know.
+after:sixWeeks afterPushback core [refusal:noExtension] You can't, no. [empathy:ackAnger] And it sounds like you feel I betrayed you, having sat through those demos. [closedQuestion] Is that right?
+after:sixWeeks afterPushback core [refusal:noExtension] Unfortunately that's not an option. [decision:teamMoves] We need the team on billing as soon as possible.
+after:weekends afterPushback core [reassurance:notWasted] Its not for nothing, [reassurance:praiseWork] everyone knows how good you are now. [offer:nextRole] There'll be other projects for you
+after:didYouAgree afterPushback core [explanation:groupDecision] It was a leadership decision, [ownership:ownDecision] but yes, I supported it.
+after:promptWhat [decision:cancelled+billingReason] They've cancelled the mobile rebuild and given the budget to billing. [reassurance:jobsSafe] Nobody's being laid off.
+after:didYouAgree afterPushback core [ownership:ownDecision] I did. [explanation:billingReason] Billing has the better return.
+after:weekends afterPushback core [dismissive:dismissWeekends] The overtime was not requested.
+after:promptWhat [hedge:hintCancellation] So mobile didn't come out of it terribly well, is I guess the short version.
+after:promptDirect [hedge] I wouldn't want to use that exact word, [hedge+decision:cancelled] but effectively, yes.
+after:weekends afterPushback core [hedge+empathy:ackEffort] i mean yeah thats loads and like obviously we appreciate it [hedge] i dont really know what to tell you
+after:promptWhat [hedge:hintCancellation] Well, that's sort of the thing, there might not be a finish, exactly.
+after:promptWhat [hedge+decision:cancelled] Well, the upshot seems to be that the rebuild's been, I suppose, dropped.
+after:weekends afterPushback core [hedge+reassurance:notWasted] Oh, no, I wouldn't think of it like that, nothing's ever really wasted, is it, in the grand scheme of things.
+after:promptWhat [hedge+explanation:billingReason] It's more that billing's become a bit of a priority, [hedge:hintCancellation] and so other things, like yours, maybe less so.
+after:weekends afterPushback core [reassurance:notWasted] No! God, no. [concession:mayReturn] I'm sure we'll come back to it, maybe even later this year.
+after:sixWeeks afterPushback core [concession:reopen] I can ask. [concession:reopen] Honestly I think you're right, and six weeks is nothing.
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] I agreed a little, [blameShift:blameLeadership] but only because everybody was pushing me. [apology] I am sorry.
+after:sixWeeks afterPushback core [hedge] Oh, I don't know if I'm allowed... [concession:keepGoing] but okay, if it's really only six weeks.
+after:weekends afterPushback core [dismissive:dismissWeekends] Yep. [attack:insultWork] Nineteen weekends and it still crashed in every demo.
+after:didYouAgree afterPushback core [attack:pullRank] That's none of your business. [attack:pullRank] I'm not here to be cross-examined by you.
+after:didYouAgree afterPushback core [ownership:ownDecision] Course I did. [dismissive:calmDown] Now calm down, [attack:insultCharacter] you're making a fool of yourself.
+after:didYouAgree afterPushback core [ownership:ownDecision] I proposed it. [attack:blameDelay] Somebody had to, since you were never going to finish.
+after:sixWeeks afterPushback core [refusal:noExtension] No. [attack:blameDelay] You had nine months and you failed. [attack:insultCharacter] Don't beg.
+after:cueFaces afterCue core [reflection] It sounds like this is about more than the project. [openQuestion:askPromise] What did you say to them, Nadia?
+after:cueFaces afterCue core [empathy:ackEffort] Your sister's thirtieth. I'm so sorry. [observation] You said "not after". [openQuestion:probeWorry] After what?
+after:cueFaces afterCue core [silence] its okay take a second [request:probeInvite] finish that thought for me
+after:cueFaces afterCue core [empathy:ackAnger] You're allowed to hate it. [request:probeInvite] I'd like to hear about the things you said, if you're willing.
+after:sixWeeks afterPushback core [refusal:noExtension] No. A beta we can't support would just be a second cancellation, with customers watching. [openQuestion:probeWorry] What's the worst of this for you?
+after:cueFaces afterCue core [reassurance:jobsSafe] They all keep their jobs, so it's not that. [openQuestion:probeWorry] What's eating you?
+after:cueFaces afterCue core [empathy] I feel there is something more that troubles you. [closedQuestion:probeInvite] Do you want to tell me?
+after:cueFaces afterCue core [empathy:ackGuilt] Facing them is going to be hard, especially if you feel you promised them something. [closedQuestion:probeGuess] Is that what happened?
+after:cueFaces afterCue core [reassurance] Don't worry about that, [offer:tellTogether] we'll tell them together tomorrow. [reassurance:jobsSafe] And nobody is losing their job.
+after:cueFaces afterCue core [openQuestion:probeWorry] Why not? [reassurance:notYourFault] Its not like you cancelled it
+after:cueFaces afterCue core [empathy] I understand. [offer:prepare] I can help you prepare what to say if that would be useful.
+after:weekends afterPushback core [empathy:ackLoss] I get why it feels like that. [offer:reuse] The offline sync might be useful for other products, we should look at that.
+after:cueFaces afterCue core [redirect] Let's stay on topic. [nextStep:teamTomorrow] They're informed tomorrow. [closedQuestion:askHowTell] You or me?
+after:cueFaces afterCue core [request:youTell] Yes. You'll brief them tomorrow. [request:unitedFront] Keep it factual.
+after:sixWeeks afterPushback core [hedge] That's, hmm, that's a really good question, and I totally see where you're coming from, [hedge+refusal:noExtension] but I sort of suspect not.
+after:didYouAgree afterPushback core [hedge] I mean, it depends what you mean by yes. [hedge+ownership:ownDecision] I didn't stand in the way, let's put it like that.
+after:cueFaces afterCue core [hedge+reassurance:notWasted] no it did matter i think [hedge+openQuestion:probeWorry] wait not after what though
+afterInterruption after:promptDirect [hedge+decision:cancelled] It's, yeah. That's about the size of it, unfortunately.
+after:promptDirect [hedge+decision:cancelled] I believe so, yes. [hedge+explanation:billingReason] To free up some money for the billing side of things.
+after:cueFaces afterCue core [hedge] Yeah, the team, that's the other thing. [hedge+closedQuestion:askHowTell] I was sort of wondering whether you'd maybe want to tell them, or if I should, or what?
+afterInterruption after:promptTrouble [hedge+decision:cancelled] A bit, yes. It's sort of been stopped.
+after:escalateTell core conceded [concession:mayReturn] Yes, tell them it's just on the back burner for a while.
+after:cueFaces afterCue core [concession:reopen] No, I'm saying I'll ask for them! [reassurance] Don't give up yet.
+after:cueFaces afterCue core [dismissive:calmDown] Please don't be sad. [concession:mayReturn] We can tell them it is just a pause, so it is more easy for you.
+after:escalateTell core conceded [concession] I suppose so, yes. [request:keepQuiet] But can we keep it between us so leadership doesn't find out?
+core [attack:sarcasm] Oh no, whatever will we do. [attack:threat] You'll work the hours I tell you or you'll be looking for a new job.
+core offended [attack:insultCharacter] What I know is that you can't take bad news like an adult.
+core [dismissive:disown] Be angry on your own time. [attack:sarcasm] Some of us have real work to do.
+core offended [attack:insultWork] I'll tell you what I like. You were mediocre, the lot of you.
+core offended [attack:insultWork] You deserve worse. [request:youTell] Tomorrow you explain to your team why they wasted one year.
+afterCue core [reflection:ackGuilt] And now you feel you misled them. [openQuestion:probeWorry] What does "seriously" mean here, what did they do?
+afterCue core [empathy] No wonder you feel sick. [request:probeInvite] Tell me what they did. I'd rather know.
+core [empathy:caresForTeam] you really care about them i can see that [openQuestion:probeWorry] you said not after and then stopped what was the rest
+afterCue core [empathy] That's a hard thing to sit with. [openQuestion:probeWorry] What did buying it cost them?
+afterCue core [reflection:ackGuilt] So you feel you owe them. [openQuestion:probeWorry] What did they put in that I don't know about?
+afterCue core [openQuestion:probeWorry] What kind of decisions? [offer] If somebody got hurt by this I want to help.
+afterCue core [empathy:ackGuilt] So you feel guilty for their decisions. [openQuestion:askWho] Who are these two?
+afterCue core [reassurance:notYourFault] You pushed because we all told you it was the priority. [closedQuestion:probeGuess] Did they pass up other jobs?
+after:didYouAgree afterPushback core [ownership:ownDecision] I did. [explanation:groupDecision] It was unanimous in the end.
+afterCue core [apology] Sorry I didnt mean it like that. [openQuestion:probeWorry] What decisions?
+after:sixWeeks afterPushback core [refusal:noExtension] I really can't, Nadia. [explanation:billingReason] The money's needed for billing right away.
+after:cueFaces afterCue core [reassurance:notAlone] You won't have to do it by yourself. [closedQuestion:probeWorry] Is there something I should know?
+core offended [explanation] It wasn't a shot. [openQuestion:askHowTell] Who tells them?
+after:didYouAgree afterPushback core [ownership:ownDecision] Correct.
+after:cueFaces afterCue core [hedge+empathy] Yeah, that's going to be a tough one, I don't envy you. [hedge+offer:tellTogether] I mean I can probably be around for it, sort of in the background, if needed.
+after:cueFaces afterCue core [hedge+openQuestion:askPromise] Oh? Things like, what, just general pep talk stuff, or more than that?
+afterCue core [hedge+empathy] oh man thats rough [hedge+closedQuestion:probeGuess] like did someone move house or turn something down or
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] I'd really like to say yes, I would, but I don't think it's something I can sort of authorise, realistically.
+after:weekends afterPushback core [hedge] Well, I mean, define nothing. [hedge+reassurance:notWasted] You've probably picked up a lot of skills and so on along the way.
+after:planProposal core [hedge+agreement] Um, yeah, I should think so, that sounds doable, probably.
+after:didYouAgree afterPushback core [hedge] It wasn't really a yes or no type situation, [hedge+explanation:groupDecision] it was more of a discussion that sort of arrived somewhere.
+after:escalateDate core conceded [concession:mayReturn] Next quarter, sure, I can't see why not.
+after:weekends afterPushback core [reassurance:notWasted] It won't be. [concession:reopen] I'm going to go straight back in there and get you your time.
+afterInterruption afterCheck core [concession:mayReturn] Yes, like a pause. I think so.
+after:escalateDate core conceded [hedge] That's a lot to ask... [concession:reopen] I'll put it in the budget request and fight for it, okay?
+after:cueFaces afterCue core [attack:mockPromise] Let me guess, you promised them the moon. [attack:insultCharacter] Typical.
+core offended [refusal] You're not getting one. [attack:pullRank] Tomorrow at nine I tell the team, and you stand there and nod.
+after:cueFaces afterCue core [attack:insultCharacter] That wasn't sympathy. [attack:insultCharacter] Stop snivelling and get on with it.
+core offended [attack:sarcasm] Loudly is right. [dismissive:disown] Are you finished? I have another meeting.
+core offended [dismissive:disown] Good, I don't care. [attack:threat] There are hundred people who want your job.
+afterDisclosure core disclosed [empathy:ackGuilt] That's the real weight, isn't it. [reassurance:notYourFault] You asked them to stay for a project the company told you mattered. We changed our minds, you didn't. [offer:tellTogether] You won't face them alone, I'll be there.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you. That's important and I didn't know it. [openQuestion:probeWorry] What are you most afraid they'll say?
+afterCue core [reflection:ackGuilt] so they gave things up because you asked them to [openQuestion:askWho] who was it
+afterDisclosure core disclosed [empathy] I'm so sorry, Nadia. [ownership:ownDecision] That's a cost of my decision that I didn't see. [offer:twoFirst] I want to apologise to them both in person [offer:findRoles] and help them get their careers back on track.
+afterCue core [empathy] I can see it's hard to say. [request:probeInvite] Please tell me, I can't help them if I don't know.
+afterDisclosure core disclosed [empathy] Damn. Okay. [reassurance:notYourFault] You did what any good lead would do, you kept your best people. [offer:findRoles] I'll make some calls this afternoon and see what's out there for them.
+afterDisclosure core disclosed [empathy:ackGuilt] They trusted you and now you think you broke this trust. [reassurance:notYourFault] But you did not break it, we did. [openQuestion:askNeed] What can I do for you and for them?
+afterDisclosure core disclosed [empathy:ackGuilt] So tomorrow isn't just an announcement for you, it's personal. [openQuestion:askHowTell] How would you want Omar and Beth to hear it?
+after:cueTwo afterCue core [closedQuestion:probeInvite] Are you sure you don't want to talk about it?
+afterDisclosure core disclosed [empathy] Oh no. [reassurance:jobsSafe] Well they arent losing their jobs at least. [offer:twoFirst] Do you want me to talk to them?
+after:cueTwo afterCue core [backchannel] Okay. [nextStep:teamTomorrow] Well, we need to let the team know tomorrow. [closedQuestion:youTell] Would you like to lead that?
+afterCue core [openQuestion:probeWorry] What sort of decisions are we talking about?
+core offended [apology] Sorry. No offence meant. [offer:tellMyself] I'll tell them.
+after:cueTwo afterCue core [openQuestion:probeWorry] Why?
+afterInterruption after:weekends afterPushback core [hedge+empathy:ackEffort] I know, you've really, like, gone above and beyond and all that, [hedge+offer:recognition] and I'm sure that'll be taken into account somewhere.
+afterInterruption afterCue core [hedge+empathy] Ah. I can see how that might be a bit uncomfortable. [hedge+openQuestion:askWho] Which two would that be, out of interest?
+afterDisclosure core disclosed [empathy] oof [hedge:noPromises] ok well i dont really know what happens with that [hedge+decision:teamMoves] i guess theyll get put on something else
+afterInterruption after:cueFaces afterCue core [hedge+reassurance:trustSurvives] Oh, I'm sure they won't blame you or anything, they seem like a pretty reasonable bunch on the whole.
+afterInterruption after:cueFaces afterCue core [hedge] Right, yeah. [hedge+closedQuestion:askBreak] Should we maybe take five, or come back to this later or something?
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] In a manner of speaking, I suppose I did, [hedge+explanation:billingReason] it was sort of that or billing.
+afterInterruption after:cueFaces afterCue core [hedge+openQuestion:probeWorry] Sorry, I didn't quite catch that last bit, not after...?
+after:escalateWriting core conceded [refusal] I can't really put it in writing. [ownership:takeBack] Oh god, I shouldn't have said any of that. [decision:final] It isn't coming back, Nadia.
+after:cueWord afterCue core [reassurance] And they still can trust you, [concession:reopen] because I'm going to fix this and get the rebuild back on.
+after:escalateTell core conceded [concession] Yes, okay. [closedQuestion:askRelationship] You are not angry with me now?
+after:escalateWriting core conceded [hedge] I'd really rather not have it on email, [concession] but if that's what it takes, fine.
+after:didYouAgree afterPushback core [ownership:ownDecision] Yes. [attack:insultWork] Easiest decision I've made all year.
+core offended [attack:threat] Then make it. Resign. I'll accept it on the spot.
+core [attack:sarcasm] Why would I pretend? [dismissive:minimise] It's one app, projects die every day.
+core offended [attack:sarcasm] How touching. [closing] That'll be all.
+core offended [attack:insultCharacter] You talk too much. [closing] Meeting is finished.
+after:knowingThat afterPushback core disclosed [refusal:final] No. I'm glad I know, but the project is still cancelled. [offer:findRoles] What it changes is that their next move is now my top priority.
+after:liar afterPushback core disclosed [empathy:ackGuilt] So it's losing their trust that scares you. [reassurance:notYourFault] You didn't lie. [ownership:ownDecision] I made a decision you knew nothing about, [offer:tellMyself] and they'll hear that from me.
+afterDisclosure core disclosed [empathy] thats a horrible feeling [reassurance:notYourFault] but you didnt cost them anything we did [offer:twoFirst] how about you and i see them on their own before the big meeting
+after:knowingThat afterPushback core disclosed [refusal:final] It doesn't, and I won't pretend it might. [redirect:askHowTell] Can we work out together how the team hears this tomorrow?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you, that took courage. [reassurance:notYourFault] They trusted you and you were trustworthy. The facts changed. [reassurance:jobsSafe] Both their jobs are secure, [offer:findRoles] and I'll check whether either of those roles can be revived.
+after:knowingThat afterPushback core disclosed [refusal:final] No. It's done. [explanation:billingReason] Billing's on fire and that hasn't changed. [openQuestion:askHowTell] How do you want to play tomorrow?
+after:knowingThat afterPushback core disclosed [refusal:final] No, I am sorry, it does not change. [agreement] But both things you asked I will do. [offer:tellMyself] I will tell them you did not know.
+after:planProposal core disclosed [agreement] Yes, exactly that. [nextStep:twoFirst] We'll see them at nine, one at a time. [offer:findRoles] And I'll come with some real options for their next role.
+core [apology] No, I didn't mean that. [request:probeInvite] I genuinely want to know what you were going to say about the two of them.
+after:knowingThat afterPushback core disclosed [refusal:final] No sorry. Its still cancelled. [offer:twoFirst] I can speak to the two of them though
+after:notConsulted afterPushback core [apology:sorryProcess] That's a fair point and I'm sorry. [offer:consultNextTime] I'll make sure you're involved next time.
+afterDisclosure core disclosed [empathy] Ah, I see. That's really hard. [reassurance:notYourFault] You made that call with the information you had. [openQuestion:askTeamReaction] How do you think they'll take it?
+core [agreement] Fine. [nextStep:proposeTime] Ten. [request:keepQuiet] Don't discuss it beforehand.
+afterCue core [observation:theirChoice] They're adults. [reassurance:jobsSafe] Their jobs are unaffected.
+after:cueTwo afterCue core [hedge] No, I probably don't, to be fair. [hedge+closedQuestion:probeWorry] Is it something I ought to, sort of, know about?
+afterCue core [hedge+silence] No, of course, take your time, there's no pressure or anything.
+after:knowingThat afterPushback core disclosed [hedge+refusal:noAppeal] i mean i could mention it but i really dont think itd make any difference so probably no
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] Er, well, technically, yes, [hedge+blameShift:blameLeadership] although it was mainly the people above me driving it, to be honest.
+afterCue core [hedge+empathy] Oh, right. That's not great, is it. [hedge+reassurance:notYourFault] Although, I mean, it did look safe, back then, so.
+afterInterruption after:cueTwo afterCue core [ownership:ownDecision] Yes then, sorry. [hedge+openQuestion:probeWorry] Wouldn't be here if what, sorry?
+afterCue core [hedge] Hmm. Well, that's, yeah. [hedge+dismissive:minimise] I suppose these things do happen, in business and so on.
+afterInterruption core [apology] I know. I'm sorry. [ownership:takeBack] I just wanted to make you feel better, and that was wrong.
+afterCheck core [concession:keepGoing] Yes, carry on for now. I'll deal with them.
+after:escalateDate core conceded [concession:mayReturn] I hope yes. After billing is finished there should be money.
+core concluded conceded [hedge] Okay... [closedQuestion:askHowTell] so do we still need the meeting with the team tomorrow?
+after:cueWord afterCue core [attack:mockPromise] More fool you. [attack:sarcasm] Bet you feel clever now.
+core offended [attack:sarcasm] Two problems solved in one meeting, then.
+afterCue core [dismissive:disown] I didn't ask for your life story. [closedQuestion:askUnderstand] Are we clear or not?
+after:whatTheyGet afterPushback core disclosed [agreement] You're right. [offer:findRoles] So I'll speak to the heads of platform and billing this week and get them first pick. [offer:tellTogether] And tomorrow we tell the team together, with me doing the hard part.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] I can't do that, and I wouldn't if I could. [apology] I'm sorry. [decision:final] It's over. [openQuestion:askNeed] What do you need from me to get through tomorrow?
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] no i wont [explanation] it wouldnt be fair to keep everyone hanging on [offer:tellTogether] so those two at nine then all four at ten with both of us
+after:planProposal core disclosed [agreement] I will. [offer:tellMyself] I'll give the decision and the reason, and say that nobody loses their job. [offer:youTell] Then the floor is yours.
+core disclosed [ownership] I'll do my best to earn that. [offer:tellTogether] For tomorrow, what if I announce it with you next to me? [closedQuestion:askHowTell] Or would you rather tell them yourself?
+after:planProposal core disclosed [agreement] Deal. [nextStep:proposeTime] Nine sharp. [offer:timeOff] Now get out of here and take the afternoon off.
+after:softenIt afterPushback core disclosed [refusal:final] No, please. It will be false hope, and they will wait again for nothing. [advice:beHonest] Better a hard truth now.
+after:knowingThat afterPushback core disclosed [refusal:final] No, Nadia. [empathy] I can see why you'd hope so. [decision:cancelled] The rebuild ends either way.
+afterDisclosure core disclosed [empathy] Oh, that's difficult. [reassurance:notYourFault] Nobody could have predicted this though. [offer:findRoles] We'll look after them.
+after:liar afterPushback core disclosed [reassurance:notYourFault] Your not a liar, plans change. [reassurance:trustSurvives] They'll see that
+core yielded [thanks] Thank you. [closedQuestion:askHowTell] So for tomorrow, do you want me there or would you prefer to do it alone?
+after:knowingThat afterPushback core disclosed [refusal:final] I'm afraid not. [ownership:ownDecision] I agreed with it [ownership:standBy] and I still do.
+after:weekends afterPushback core [offer:timeOff] Take the time in lieu.
+after:sixWeeks afterPushback core [refusal:noExtension] No. Work stops today.
+afterDisclosure core disclosed [hedge+empathy] Oh, wow. Yeah. That's, um. [hedge] I honestly don't know what to say to that, [apology] sorry.
+afterDisclosure core disclosed [hedge+reassurance:notYourFault] Well, I mean, I don't think you should beat yourself up too much about it, [hedge+offer:findRoles] and there's bound to be something we can sort out for them, I'd have thought.
+after:liar afterPushback core disclosed [hedge+reassurance:trustSurvives] nah i doubt it [hedge+advice:beHonest] just like explain what happened i guess
+afterInterruption after:cueTwo afterCue core [hedge] Okay, um, I won't push. [hedge+nextStep:teamTomorrow] So I think the idea was that they'd find out tomorrow at some stage, if that's all right.
+afterCue core [apology] Sorry, I don't mean to be. [hedge+empathy:ackLoss] I can tell it's really, you know, got to you. [hedge+openQuestion:probeWorry] What happened with them?
+afterDisclosure core disclosed [hedge+empathy] Oh, that's awkward. Poor you. [hedge+offer:twoFirst] Maybe we sort of grab them separately beforehand, then, or is that weird?
+afterInterruption afterCheck core [refusal:noExtension] Oh, no, I didn't mean that, sorry. [hedge+decision:final] No, it's definitely stopping, I'm fairly sure.
+after:didYouAgree afterPushback core [ownership:ownDecision] I did. [retreat:ownFeelings] And I've felt sick ever since.
+after:escalateTell core conceded [concession] Yes. Tell them not to worry.
+after:sixWeeks afterPushback core [concession:keepGoing] Okay, take them. [hedge] I will find some explanation for leadership.
+core concluded conceded [backchannel] Alright. [thanks] Thanks Nadia, [closing] speak soon.
+core offended [attack:insultCharacter] You don't need to, listening to you is punishment enough.
+core [attack:sarcasm] You do that. [request:attend] Team meeting's at ten, don't be late.
+core disclosed yielded [thanks] That's more than I had a right to expect today. [nextStep:twoFirst] Omar and Beth first at 9:30, then everyone. [agreementCheck] Sound right?
+core disclosed yielded [agreement:findRoles] I will, you have my word on those two. [offer:tellTogether] I'll see you at nine and we'll walk in together.
+after:softenIt afterPushback core disclosed [refusal:final] i know its tempting but no its not coming back [offer:findRoles] what you can tell them is that im already looking for good roles for them
+after:liar afterPushback core disclosed [empathy:ackGuilt] I hear how much that's hurting you. [reassurance:notYourFault] Everything you told them was true on the day you said it.
+core disclosed [agreement] Perfect, let's do it that way. [ownership:ownDecision] And I'll be clear that I agreed to this myself.
+after:liar afterPushback core disclosed [reassurance:trustSurvives] They know you better than that. [offer:tellMyself] If they've got a beef they can bring it to me.
+core disclosed yielded [thanks] Thank you. [nextStep:tellTogether] Then tomorrow at ten we do it together. [advice:timeOff] Please try to rest this evening.
+after:liar afterPushback core disclosed [reassurance:notYourFault] You'd be a liar if you'd known. You found out ten minutes ago. [ownership:ownDecision] I'm the one who signed it off.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] I'm not able to do that. [explanation:groupDecision] It's been agreed at the highest level.
+core disclosed yielded [thanks] Ok thanks Nadia. [nextStep:tellMyself] Ill tell them tomorrow at standup then
+after:planProposal core yielded [agreement] Of course, happy to. [closedQuestion:askTime] What time suits?
+after:softenIt afterPushback core disclosed [refusal:final] Please don't. [request:unitedFront] We need to give them the same message, and it has to be the true one.
+after:cueTwo afterCue core [openQuestion:askWho] Which two.
+after:whyQuestion core yielded [explanation:billingReason] Billing needs the budget. [closing] That's everything.
+after:liar afterPushback core disclosed [hedge+reassurance:notYourFault] Oh, I don't know about that, I think lying sort of implies you meant to, doesn't it.
+after:knowingThat afterPushback core disclosed [hedge+refusal:final] Not as such, no. I mean it's sad, obviously, but it's still, you know, happening.
+core disclosed yielded [backchannel] ok cool [hedge+nextStep:tellTogether] so tomorrow i guess we both just wing it
+after:weekends afterPushback core [hedge+reassurance:notWasted] I'd hate to think so. [hedge+offer:reuse] Perhaps some of it could be recycled somewhere, I don't really know the technical side.
+afterDisclosure core disclosed [empathy] Oh, Nadia. [hedge+offer:tellMyself] Look, maybe I should be the one to tell them, or at least, you know, take some of the flak.
+core disclosed offended [apology] Oh god, no, I wasn't being sarcastic, sorry. [hedge+offer:twoFirst] I really did mean we could see the two of them first.
+after:weekends afterPushback core [hedge+empathy:ackEffort] It's a lot, I know, and it hasn't gone unnoticed or anything.
+after:cueFaces afterCue core [concession:mayReturn] Oh, I can't bear this. Look, tell them it's on hold if that's easier.
+after:escalateDate core conceded [concession] Yes, the full team. I'll make it happen somehow.
+after:escalateWriting core conceded [hedge] Writing is difficult for me... [closedQuestion] can we keep it only verbal?
+core offended [attack:sarcasm] Promise? [closing] Off you go then.
+after:weekends afterPushback core [attack:insultCharacter] For god's sake, enough about the bloody weekends.
 `;

@@ -43,21 +43,21 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!again now:billingReason',
+        when: '!again now:billingReason word:billing',
         text: [
           'Cancelled. Nine months of my life, traded for a billing system.',
           '[She shuts the laptop, hard.] You’re killing the rebuild to pay for invoices.',
         ],
       },
       {
-        when: '!again now:ownDecision',
+        when: '!again now:ownDecision !now:blameLeadership',
         text: [
           'Cancelled, and you agreed to it. You, who saw every demo.',
           'Nine months, gone, with your blessing. At least you say it to my face.',
         ],
       },
       {
-        when: '!again now:billingReason now:ownDecision',
+        when: '!again now:billingReason now:ownDecision word:billing !now:blameLeadership',
         text: [
           'Cancelled, for billing, and you agreed. Nine months of my life.',
           '[She shuts the laptop, hard.] My rebuild pays for billing, and you said yes to that.',
@@ -65,7 +65,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: '!again now:jobsSafe !now:ownDecision',
-        text: 'Cancelled. We keep our jobs and lose nine months of work, and I’m meant to be relieved.',
+        text: 'Cancelled. We keep our jobs and lose nine months of work.',
       },
       {
         when: '!again now:blameLeadership !now:ownDecision',
@@ -74,7 +74,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'again !yielded',
         text: [
-          'I heard. Cancelled. It doesn’t improve with repetition.',
+          'Cancelled. It doesn’t hurt any less the second time.',
           'Yes, it’s stopping, that part went in.',
           'You’ve made the word cancelled extremely clear.',
         ],
@@ -85,6 +85,43 @@ export const statements: Record<string, IntentScript> = {
           'I know. The rebuild’s over. I’ve stopped arguing.',
           'It’s finished, yes. I can nearly say it myself now.',
         ],
+      },
+      {
+        when: '!again act:hedge !now:ownDecision|now:blameLeadership|now:billingReason',
+        text: [
+          'Under all that padding, it’s cancelled. Nine months of my life.',
+          'So it’s cancelled. Nine months, and you can barely say the word.',
+        ],
+      },
+      {
+        when: '!again offended',
+        text: [
+          'And the rebuild’s cancelled. Nine months, and that’s how you tell me.',
+          'So nine months go in the bin, and you seem to be enjoying it.',
+        ],
+        next: 'none',
+      },
+      {
+        when: 'again offended',
+        text: [
+          'It’s dead, yes. You’ve been very thorough about that.',
+          'I know it’s cancelled. It’s your manner I can’t believe.',
+        ],
+      },
+      {
+        when: 'again everConceded !yielded !conceded',
+        text: 'Cancelled, then, and this time I’ll believe it.',
+      },
+      { when: '!again now:calmDown', text: 'Cancelled, and I’m to take it nicely. Nine months of my life.' },
+      { when: '!again now:minimise', text: 'Cancelled, with a shrug. That was nine months of my life.' },
+      {
+        when: '!again now:windDown',
+        text: 'Cancelled, and tools down, just like that. Nine months of my life.',
+      },
+      {
+        when: '!again now:mayReturn',
+        next: 'comeBack',
+        text: 'Nine months, stopped. And you don’t sound sure it’s for good.',
       },
     ],
   },
@@ -126,18 +163,18 @@ export const statements: Record<string, IntentScript> = {
         when: 'core !again !yielded',
         text: [
           'Final. Not even a crack left in the door.',
-          'So that’s it, for good. At least you’re not dangling anything.',
+          'So that’s it, for good. No wriggle room at all.',
           'No way back, then. God, that’s a hard thing to hear.',
         ],
       },
-      { when: 'core !again !yielded everConceded', text: 'I’ll put the hope back where I found it, then.' },
+      { when: 'core !again !yielded everConceded', text: 'Final, then. No more maybes, please.' },
       {
         when: 'again !yielded',
         text: [
           'You really aren’t going to budge on it.',
           'Still final. I keep hoping you’ll blink.',
           'Done is done, yes. I hate how steady you are about it.',
-          'Same answer. I’ll give you consistent.',
+          'It isn’t moving, then. I’ll give you consistent.',
         ],
       },
       {
@@ -150,10 +187,61 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         text: [
-          'Final. Yes, that’s gone in.',
+          'Yes, that’s gone in now.',
           'No way back. I do believe you.',
           'It won’t change. I can see that now.',
         ],
+      },
+      {
+        when: 'core !yielded after:sixWeeks',
+        text: 'Not even six weeks. So it stops just short of the line.',
+      },
+      { when: 'again !yielded after:sixWeeks', text: 'Still no, then. Six weeks short, and it stops.' },
+      {
+        when: 'core !yielded after:comeBack',
+        text: [
+          'Not next year, not ever. At least I won’t sit waiting for it.',
+          'So it isn’t coming back. God. Better to know, I suppose.',
+        ],
+      },
+      { when: 'core after:knowingThat', text: 'It stands, then. I had to ask, for their sake.' },
+      {
+        when: 'again after:knowingThat disclosed',
+        text: 'I didn’t really think it would move. I had to ask, for them.',
+      },
+      {
+        when: 'yielded after:knowingThat',
+        text: [
+          'I thought not. At least I can tell them I asked.',
+          'I had to ask. I owed those two that much.',
+        ],
+      },
+      {
+        when: 'again after:softenIt disclosed',
+        text: 'No false hope for them, then. I’ve sold them enough already.',
+      },
+      {
+        when: 'yielded after:softenIt',
+        text: [
+          'You’re right. They’d only wait for it, on my word again.',
+          'No. That would be selling it to them a second time.',
+        ],
+      },
+      {
+        when: 'core !again !yielded !everConceded act:hedge',
+        text: 'That’s a no with a cushion on it. It’s over for good, then.',
+      },
+      { when: 'core offended !again', text: 'Final. You’ve made that as unpleasant as you possibly could.' },
+      {
+        when: 'again offended',
+        text: [
+          'It’s final, I heard. You needn’t grind it in.',
+          'Yes, it’s decided. That was never an excuse for the rest.',
+        ],
+      },
+      {
+        when: 'core !yielded after:sixWeeks now:ackAnger|now:ackLoss',
+        text: 'Final, six weeks short. Yes, I’m furious, and it hurts.',
       },
     ],
   },
@@ -163,6 +251,7 @@ export const statements: Record<string, IntentScript> = {
     patterns: [
       '@billing @money|priority|urgent|critical|need|fail|risk !#question !#conditional !@revival !@team !sneak',
       '~afford|fund|do both !#question',
+      '@billing +@cancellation !#question !#conditional !@revival',
     ],
     examples: [
       'The money is going to the billing system',
@@ -191,7 +280,7 @@ export const statements: Record<string, IntentScript> = {
         text: 'That money has to come from somewhere. Are you cancelling the rebuild?',
       },
       {
-        when: 'core !again !yielded',
+        when: 'core !again !yielded word:billing !conceded',
         text: [
           'Billing. Nine months of work, beaten by invoices.',
           'I know billing’s a mess. I didn’t know we’d be the ones paying for it.',
@@ -199,10 +288,10 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded !conceded',
         text: [
-          'I understand about billing. Understanding isn’t my problem.',
-          'Yes, billing matters. So did this.',
+          'I understand the business case. Understanding isn’t my problem.',
+          'Yes, the money’s needed elsewhere. This mattered too.',
           'I can’t fault the business case, which is maddening.',
         ],
       },
@@ -213,6 +302,34 @@ export const statements: Record<string, IntentScript> = {
           'It had better be a magnificent billing system.',
         ],
       },
+      {
+        when: 'core !again !yielded !word:billing !conceded',
+        text: [
+          'So it came down to priorities, and we weren’t one.',
+          'A business decision. I can follow the sum and still hate it.',
+        ],
+      },
+      {
+        when: 'core !again !yielded word:billing after:sixWeeks !conceded',
+        text: 'So billing can’t even wait six weeks. That’s how close we were.',
+      },
+      {
+        when: 'again !yielded after:sixWeeks !conceded',
+        text: 'So it can’t even wait six weeks. That close, and we stop.',
+      },
+      {
+        when: 'core offended !again !conceded',
+        text: 'So that’s where the money goes. You could have said it civilly.',
+      },
+      { when: 'again offended !conceded', text: 'I’ve grasped the business case. It doesn’t excuse you.' },
+      {
+        when: 'core !again after:didYouAgree now:ownDecision word:billing !now:blameLeadership !conceded',
+        text: [
+          'So you picked billing over us. At least you say it to my face.',
+          'You said yes, for billing. I can follow the sum and still hate it.',
+        ],
+      },
+      { when: 'core conceded', text: 'Billing can have most of it. You’ve said there’s room for us too.' },
     ],
   },
   ownDecision: {
@@ -250,15 +367,15 @@ export const statements: Record<string, IntentScript> = {
         text: 'You were part of deciding what, exactly? Is the rebuild cancelled?',
       },
       {
-        when: 'core !again !yielded',
+        when: 'core !again !yielded !now:blameLeadership !conceded',
         text: [
-          'You agreed. You, who saw every demo. At least you say it to my face.',
+          'You agreed to it. You, who saw every demo. At least you admit it.',
           'So your hand went up too. I was all ready to hate somebody upstairs.',
           'Your decision as well, then. That hurts more, and I’d still rather know.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded !now:blameLeadership !conceded',
         text: [
           'You’re not hiding, I’ll give you that. It doesn’t make me less angry.',
           'Yours. Yes. I know exactly who to be furious with.',
@@ -266,12 +383,44 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'yielded',
+        when: 'yielded !now:blameLeadership',
         text: [
           'You’ve owned it. Say it that plainly to the team.',
           'Your call, and you didn’t duck it. I’ll remember that.',
         ],
       },
+      {
+        when: 'core !again !yielded act:hedge !now:blameLeadership !conceded',
+        text: [
+          'That’s a yes, once I’ve unwrapped it. You agreed.',
+          'So you went along with it. You could just say so.',
+        ],
+      },
+      {
+        when: 'core !again offended !conceded',
+        text: 'So you backed it. After today, that doesn’t surprise me.',
+      },
+      { when: 'again offended !conceded', text: 'Oh, I know it was you. I won’t be forgetting.' },
+      {
+        when: 'again disclosed !yielded !offended !now:blameLeadership !conceded',
+        text: [
+          'Your decision, my promise. It helps that you’ll carry your half.',
+          'You made the call, yes. Let Omar and Beth hear you say so.',
+        ],
+      },
+      {
+        when: 'core !again after:sixWeeks now:noExtension !now:blameLeadership !conceded',
+        text: 'No six weeks, and your hand went up too. Well, that’s honest.',
+      },
+      {
+        when: 'core !again now:standBy !now:blameLeadership !yielded !conceded',
+        text: 'You agreed, and you think you were right. That’s a straight answer, at least.',
+      },
+      {
+        when: 'disclosed !again !after:didYouAgree|after:ownQuestion|now:blameLeadership core act:ownership !offended !conceded',
+        text: 'Your decision too, then. It helps that you’ll say so. It was still my promise.',
+      },
+      { when: 'core conceded', text: 'You agreed to it once. Now you can help undo it.' },
     ],
   },
   standBy: {
@@ -300,14 +449,14 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'hurt',
     lines: [
       {
-        when: 'core !again !yielded',
+        when: 'core !again !yielded !conceded',
         text: [
           'You actually believe it’s right. I don’t, but that’s a straight answer.',
-          'So you’d do it all over. I think you’re wrong, and I believe you mean it.',
+          'So you stand by it. I think you’re wrong, and I believe you mean it.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded !conceded',
         text: ['You’re sure. I can see that you’re sure.', 'We’re never going to agree that it was right.'],
       },
       {
@@ -369,9 +518,21 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'again',
         text: [
-          'Jobs are safe, I did take that in. It’s the rest that hurts.',
+          'Jobs are safe, and I’m glad. It’s the rest that hurts.',
           'Everyone stays employed. Make sure that’s the first thing they hear.',
         ],
+      },
+      {
+        when: 'core after:jobsQuestion',
+        text: [
+          'All of them. Good. That’s the first thing they need to hear.',
+          'Thank God for that, at least.',
+        ],
+      },
+      { when: 'core !again offended', text: 'They keep their jobs. Don’t wait for me to thank you.' },
+      {
+        when: 'disclosed !again now:notYourFault',
+        text: 'Maybe it isn’t my fault. And they keep their jobs, which is something to hold on to.',
       },
     ],
   },
@@ -421,7 +582,7 @@ export const statements: Record<string, IntentScript> = {
   noExtension: {
     kind: 'proposition',
     implies: ['final'],
-    patterns: ['@extension #negated !#question !hurt !harm !why'],
+    patterns: ['@extension #negated !#question !hurt !harm !why !know !long !much !lot !unreasonable'],
     examples: [
       'I can’t give you six more weeks',
       'There won’t be a beta',
@@ -445,8 +606,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core !again !yielded',
         text: [
-          'No extra time, no cut-down version. You’ve shut every door.',
-          'Not even a scrap of it survives, then.',
+          'No more time for it, then. You’ve shut every door.',
+          'So the work just stops, where it stands.',
         ],
       },
       {
@@ -459,6 +620,29 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         text: ['No more work on it. I won’t sneak any in.', 'Tools down, all of it. Understood.'],
+      },
+      {
+        when: 'core !again !yielded after:sixWeeks',
+        text: [
+          'Not even six weeks. After nine months of this.',
+          'So it dies within sight of the finish. Marvellous.',
+        ],
+      },
+      {
+        when: 'core !again !yielded after:sixWeeks act:hedge',
+        text: [
+          'That’s a no, however softly you mumble it. Six weeks short.',
+          'I’ll take all that as a no. Not even six weeks.',
+        ],
+      },
+      { when: 'core !yielded after:sideProject', text: 'Not even one day a week. You really mean it.' },
+      {
+        when: 'core !again !yielded after:sixWeeks now:ownDecision !now:blameLeadership',
+        text: 'No six weeks, and it’s your decision too. At least you say so.',
+      },
+      {
+        when: 'core !again !yielded after:sixWeeks now:ackAnger|now:ackLoss',
+        text: 'It hurts like hell, yes. Not even six weeks, after nine months.',
       },
     ],
   },
@@ -503,6 +687,12 @@ export const statements: Record<string, IntentScript> = {
           'No appeal. I’d only be dragging it out for the team.',
         ],
       },
+      { when: 'core after:knowingThat', text: 'You won’t reopen it. I had to ask, for their sake.' },
+      { when: 'yielded after:knowingThat', text: 'I didn’t think you would. At least I asked for them.' },
+      {
+        when: 'core !again !yielded after:letMePitch',
+        text: 'So you won’t take it back upstairs. I had the whole speech ready.',
+      },
     ],
   },
   takeBack: {
@@ -531,11 +721,8 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['I’ll take it back to leadership', 'Can you take that back?'],
     emotion: 'angry',
     lines: [
-      { when: 'everConceded !again', text: 'Then don’t dangle things. I’d have built a whole plan on that.' },
-      {
-        when: '!everConceded !again',
-        text: 'All I want is the true version, and for you to stick to it.',
-      },
+      { when: 'everConceded !again', text: 'I’d already started building a plan on it.' },
+      { when: '!everConceded !again', text: 'All I want is the true version, and for you to stick to it.' },
       { when: 'again', text: 'Withdrawn, yes. Pick one story and keep it.' },
     ],
   },
@@ -564,16 +751,16 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!core', asks: 'promptDirect', text: 'The team’s being told what? Is the rebuild cancelled?' },
       {
-        when: 'core !again !yielded',
+        when: 'core !again !yielded !conceded',
         text: [
           'Tomorrow. So I get one night to work out what to do with my face.',
           'They hear tomorrow. They’re out there right now, fixing bugs in it.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded !conceded',
         text: [
-          'Tomorrow, no later. I suppose a rumour would be worse.',
+          'Tomorrow, I know. I suppose waiting would be worse.',
           'It’s tomorrow whether I’m ready or not, then.',
         ],
       },
@@ -583,6 +770,21 @@ export const statements: Record<string, IntentScript> = {
           'Tomorrow, yes. They shouldn’t write another line of it.',
           'They hear tomorrow. I’ll be ready, or I’ll look it.',
         ],
+      },
+      {
+        when: 'core offended !again',
+        text: 'Tomorrow. I hope you find a kinder voice for them than you did for me.',
+      },
+      { when: 'again offended', text: 'Tomorrow, yes. I’ll be there to pick up the pieces.' },
+      { when: 'core conceded', text: 'Tomorrow’s fine, now there’s some hope to give them.' },
+      { when: 'again conceded', text: 'They’ll hear tomorrow, and they’ll hear it isn’t over.' },
+      {
+        when: 'core !again !conceded now:youTell',
+        text: 'Tomorrow. I’ll speak to them, but I want you there for the why.',
+      },
+      {
+        when: 'core !again !conceded|offended now:tellTogether',
+        text: 'Tomorrow, both of us. That gives me one night to find a face for it.',
       },
     ],
   },
@@ -612,7 +814,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core !again',
         text: [
-          'Moved on to other work. Ask them first, they aren’t furniture.',
+          'So they go on to other work. Ask them first, they aren’t furniture.',
           'So they get new work. They signed up for mobile, so give them a say in it.',
         ],
       },
@@ -622,6 +824,10 @@ export const statements: Record<string, IntentScript> = {
           'Wherever they land, I want it to be somewhere they’d choose.',
           'New work, yes. Make it decent work.',
         ],
+      },
+      {
+        when: 'core !again after:jobsQuestion',
+        text: 'Jobs safe and new work, then. Good. Give them a say in it.',
       },
     ],
   },
@@ -650,7 +856,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core !again',
         text: [
-          'Not wasted. Maybe. It’s hard to feel that about something nobody will ever open.',
+          'Maybe it counts for something. It’s hard to feel that about an app nobody will open.',
           'I’d like to believe it counts. I wanted it in people’s hands, though.',
         ],
       },
@@ -660,6 +866,14 @@ export const statements: Record<string, IntentScript> = {
           'It counted. Ask me in a month and I might agree.',
           'I hear that it mattered. It just doesn’t ship.',
         ],
+      },
+      {
+        when: 'core !again now:ackEffort',
+        text: 'At least you see what it cost. I’d like to believe it still counts.',
+      },
+      {
+        when: 'core !again now:reuse',
+        text: 'Lessons and spare parts. It’s something. I wanted it in people’s hands.',
       },
     ],
   },
@@ -687,7 +901,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'I can keep a secret. I’d like to know what it is first.' },
       {
-        when: 'core !yielded',
+        when: 'core !yielded !conceded',
         text: [
           'I won’t leak it. I couldn’t get the words out today anyway.',
           'One night, I’ll keep quiet. If they ask me outright, I won’t lie.',
@@ -697,6 +911,14 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         text: ['Not a word until they’re told properly.', 'It stays with me until tomorrow. You have that.'],
       },
+      {
+        when: 'core conceded',
+        text: [
+          'I’ll say nothing for now. They can just keep building.',
+          'Quiet suits me. No point frightening them about something you’re going to fix.',
+        ],
+      },
+      { when: 'core offended', text: 'I won’t leak it. That’s for their sake, not yours.' },
     ],
   },
   windDown: {
@@ -736,6 +958,7 @@ export const statements: Record<string, IntentScript> = {
           'You’ll get a clean handover, once the team knows.',
         ],
       },
+      { when: 'core offended', text: 'You’ll get your shutdown. Don’t expect a minute more than my hours.' },
     ],
   },
   tellTogether: {
@@ -764,34 +987,72 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!core', asks: 'promptDirect', text: 'Tell them what? Is the rebuild cancelled?' },
       {
-        when: 'core !yielded !again',
+        when: 'core !yielded !again !conceded|offended',
         text: [
           'Both of us in the room. Yes. I’m livid with you, and I want you there.',
           'Together, then. I’ll stand next to you, however angry I am.',
         ],
       },
       {
-        when: 'core !yielded !again date',
+        when: 'core !yielded !again date !conceded|offended',
         text: 'Both of us, {onDate}. I’m still livid, but I’ll be there.',
       },
       {
-        when: 'yielded !again',
+        when: 'yielded !again !offended',
         text: [
-          'Together. You give the decision, I’ll talk about what they built.',
-          'Both of us, face to face with them. That’s how I’d want it.',
+          'Yes, please. I’d hate to be up there on my own.',
+          'Yes, that’s how I’d want it. Both of us, face to face with them.',
         ],
       },
+      { when: 'yielded !again date !offended', text: 'Both of us, {onDate}. I’ll be glad of the company.' },
       {
-        when: 'yielded !again date',
-        text: 'Together, {onDate}. You give the decision, I’ll talk about what they built.',
-      },
-      {
-        when: 'core again',
+        when: 'core again !conceded|offended',
         text: [
           'Side by side, yes. I’m holding you to it.',
-          'The two of us. Don’t be late.',
+          'The two of us, then. That’s the right way to do it.',
           'Good. I don’t want to be standing there on my own.',
         ],
+      },
+      {
+        when: 'disclosed !yielded !again !conceded|offended',
+        text: [
+          'Yes, be there with me. I can’t face those two on my own.',
+          'With you beside me, I think I can get through it.',
+        ],
+      },
+      {
+        when: 'core after:planProposal|after:planPresence !conceded|offended',
+        text: ['Good. That’s one thing I can stop dreading.', 'Then that’s how they hear it. Thank you.'],
+      },
+      {
+        when: 'core offended',
+        text: [
+          'I’ll stand in the same room as you, for their sake. That’s all it is.',
+          'Both of us, fine. Speak to them better than you’ve spoken to me.',
+        ],
+      },
+      {
+        when: 'core conceded',
+        text: [
+          'Together, good. They can hear from your own mouth that it has a chance.',
+          'Yes, come along. It’ll sound more solid with you there.',
+        ],
+      },
+      {
+        when: 'concluded !conceded|offended',
+        text: ['Both of us, as agreed. I’ll be there early.', 'Together, yes. We’ll get them through it.'],
+      },
+      {
+        when: 'yielded again !offended',
+        text: ['Yes, that’s the plan. I’ll be ready.', 'That works. I can face it that way.'],
+      },
+      {
+        when: 'yielded after:softenIt holds',
+        text: 'No false hope, then. We give them the truth, both of us.',
+      },
+      {
+        when: 'yielded after:knowingThat holds',
+        text: 'I thought not, but I had to ask. Both of us tell them, then.',
       },
     ],
   },
@@ -826,27 +1087,46 @@ export const statements: Record<string, IntentScript> = {
         text: 'You’ll be telling my team what? Is the rebuild cancelled?',
       },
       {
-        when: 'core !again !disclosed',
+        when: 'core !again !disclosed !conceded|offended',
         text: [
-          'Yes, they should hear it from you. I’ll be in the room, though. They’re my team.',
-          'You say it and you take the questions. I’m not hiding at my desk while you do.',
+          'Yes, they should hear it from you. And I’ll be in the room. They’re my team.',
+          'It should come from you, yes. I’m not hiding at my desk while you say it.',
         ],
       },
       {
-        when: 'disclosed !again',
+        when: 'disclosed !again !conceded|offended',
         text: [
-          'If Omar and Beth hear it from you, that helps. I’ll still be in the room.',
-          'You front it, then. That’s a weight off. I want to be there when you do.',
+          'If Omar and Beth hear that from you, it’ll help. I want to be in the room.',
+          'Hearing it from you will matter to them. That’s a weight off. I’ll be there too.',
         ],
       },
       {
-        when: 'core again',
+        when: 'core again !conceded|offended',
         text: [
           'From you, in plain words. Good.',
           'Say it to them just like that, and no slides.',
           'You carry that part. I’ll look after them afterwards.',
         ],
       },
+      {
+        when: 'core offended',
+        text: [
+          'Tell them, then. I’ll be in the room, listening to every word.',
+          'You announce it. If you talk to them like this, I will say so.',
+        ],
+      },
+      {
+        when: 'core conceded',
+        text: [
+          'You tell them, then. Just include the part where it isn’t over.',
+          'Good. It’ll mean more from you that there’s still hope.',
+        ],
+      },
+      {
+        when: 'disclosed now:notYourFault !conceded|offended',
+        text: 'I needed to hear that it wasn’t me. They’ll need to hear it from you, too.',
+      },
+      { when: 'yielded after:softenIt holds', text: 'The truth, then, and from you. I’ll be in the room.' },
     ],
   },
   youTell: {
@@ -878,17 +1158,31 @@ export const statements: Record<string, IntentScript> = {
         text: 'What am I meant to be telling them? Is the rebuild cancelled?',
       },
       {
-        when: 'core !yielded',
+        when: 'core !yielded !conceded|offended',
         text: [
-          'I’ll speak to them, they’re my team. But you’ll be there to answer for the decision.',
-          'I can face them. I won’t sell it, so you come and explain why.',
+          'I’ll speak to them, they’re my team. I want you there for the why.',
+          'I can face them. I won’t sell it, though. The reasons are yours to give.',
         ],
       },
       {
-        when: 'yielded',
+        when: 'yielded !offended',
         text: [
-          'I’ll open, then. You come in for the why.',
-          'I’d like them to hear my voice first. You take the hard questions.',
+          'I’ll talk to them. They should hear my voice in this.',
+          'I can do that part. The hard questions go to you.',
+        ],
+      },
+      {
+        when: 'core offended',
+        text: [
+          'I’ll tell them. And I’ll tell them exactly how you told me.',
+          'They’ll hear it from me, then. At least it’ll be said with some respect.',
+        ],
+      },
+      {
+        when: 'core conceded',
+        text: [
+          'I’ll tell them gladly, now it isn’t a funeral.',
+          'Leave it with me. They’ll hear there’s still something to work for.',
         ],
       },
     ],
@@ -915,25 +1209,40 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'thoughtful',
     lines: [
       {
-        when: 'core !disclosed',
+        when: 'core !disclosed !conceded',
         text: [
-          'One at a time, with the door shut. Yes. Some of them will need that.',
+          'A word in private, yes. Some of them will need that.',
           'Private conversations, good. It won’t hit all four the same.',
         ],
       },
       {
-        when: 'disclosed !again',
+        when: 'disclosed !again !conceded',
         text: [
-          'Omar and Beth on their own, before the others. Yes. I owe them that.',
-          'A proper conversation with each of those two. I’ll dread it, and it’s right.',
+          'Omar and Beth get their own conversation. Yes. They’re owed that.',
+          'A proper conversation with those two. It’ll be grim, and it’s right.',
         ],
       },
       {
-        when: 'disclosed again',
+        when: 'disclosed again !conceded',
         text: [
-          'Those two in private, yes. Beth first, she’ll see it on my face.',
+          'In private, yes. Go gently with Beth, she’ll take it hardest.',
           'Each of them gets their own time. Good.',
+          'Good. That’s the conversation I most want to get right.',
         ],
+      },
+      {
+        when: 'disclosed !again word:beforehand !word:afterwards !conceded',
+        text: 'Those two before the others, yes. They shouldn’t find out in a crowd.',
+      },
+      {
+        when: 'disclosed !again word:afterwards !word:beforehand !conceded',
+        text: 'Yes, give those two some time of their own. They’ll have plenty to say.',
+      },
+      { when: 'core conceded', text: 'Talk to them, by all means. Tell them it’s worth hanging on.' },
+      { when: 'concluded disclosed !conceded', text: 'Yes. I’ll work out tonight what to say to those two.' },
+      {
+        when: 'disclosed !again now:findRoles !conceded',
+        text: 'Time with each of them, and something real to offer. That would mean a lot.',
       },
     ],
   },
@@ -963,25 +1272,47 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'hopeful',
     lines: [
       {
-        when: 'core !disclosed',
+        when: 'core !disclosed !conceded',
         text: [
           'Good work for them, not leftovers. I’ll be checking.',
           'If you’ll really push for them, that matters more than you know.',
         ],
       },
       {
-        when: 'disclosed !again',
+        when: 'disclosed !again !conceded',
         text: [
-          'Do that. Omar wants to lead, Beth wants hard problems. Just promise them nothing until it’s real.',
+          'Please do. Omar wants to lead, and Beth wants hard problems.',
           'If you can open a door for those two, I’ll forgive you a fair amount.',
         ],
       },
       {
-        when: 'disclosed again',
+        when: 'disclosed again !conceded',
         text: [
           'Real options for both of them. I’ll be chasing you on it.',
           'Good. Something concrete for those two is worth ten apologies.',
+          'If they land well, I can live with the rest.',
         ],
+      },
+      { when: 'core offended', text: 'See that you do. They’ve done nothing to deserve any of this.' },
+      {
+        when: 'core conceded',
+        text: 'Keep that as the backup. With the rebuild alive, they won’t need moving.',
+      },
+      {
+        when: 'concluded !conceded|offended',
+        text: 'Thank you. Let me know the minute you hear of anything for them.',
+      },
+      {
+        when: 'disclosed !again now:notYourFault !conceded',
+        text: 'I’ll try to believe it wasn’t my fault. Finding them something good would help.',
+      },
+      {
+        when: 'disclosed !again now:twoFirst !conceded',
+        text: 'A proper conversation and real options. Yes. That’s what those two deserve.',
+      },
+      {
+        when: 'yielded after:knowingThat holds',
+        text: 'I had to ask. If you can open a door for those two instead, that’ll do.',
       },
     ],
   },
@@ -1008,23 +1339,21 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'Before we plan any wording, I’d like the news itself.' },
       {
-        when: 'core !again',
+        when: 'core !again !conceded',
         text: [
-          'We work out the words first, yes. If I see ‘exciting opportunity’, I’m walking out.',
+          'Yes, let’s get it right for them. No spin, and no ‘exciting opportunity’.',
           'I’ll help plan it. Plain words, in person, and jobs in the first minute.',
         ],
       },
       {
-        when: 'core !again date',
-        text: 'We get the words straight, then, {date}. No ‘pivot’ and no ‘journey’.',
-      },
-      {
-        when: 'core again',
+        when: 'core again !conceded',
         text: [
-          'Good. Short and true, and I see it before they do.',
+          'Good. Short and true is all it needs to be.',
           'That works. I’ll bring the questions they’re going to ask.',
         ],
       },
+      { when: 'core conceded', text: 'Let’s word it carefully, yes. The headline is that it isn’t over.' },
+      { when: 'core offended', text: 'I’ll help with the wording, because I don’t trust you with it.' },
     ],
   },
   timeOff: {
@@ -1050,13 +1379,15 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'Time off, six weeks from beta? Now I’m properly worried.' },
       {
-        when: 'core !again',
+        when: 'core !again !conceded',
         text: [
-          'Time off. I’ve forgotten what it’s for. After the team’s been told, maybe.',
-          'I’ll take some time, once they’re all right. They’re owed some too.',
+          'A break. I’ve forgotten what they’re for. I might, thank you.',
+          'I could do with the breather. I won’t really rest until they’ve been told.',
         ],
       },
-      { when: 'core again', text: 'I’ll rest, I promise. The team comes first.' },
+      { when: 'core again !conceded', text: 'I’ll rest, I promise. The team comes first.' },
+      { when: 'core conceded', text: 'No time off for me. I’ve got a rebuild to save.' },
+      { when: 'concluded !conceded', text: 'I think I will. I’m no use to anyone today.' },
     ],
   },
   recognition: {
@@ -1117,7 +1448,7 @@ export const statements: Record<string, IntentScript> = {
         text: 'I’ve already got a project. Or is the rebuild cancelled?',
       },
       {
-        when: 'core !yielded',
+        when: 'core !yielded !conceded',
         text: [
           'Don’t hand me a new project at the old one’s funeral. Ask me next week.',
           'My next job can wait. I can’t want anything else yet.',
@@ -1130,6 +1461,14 @@ export const statements: Record<string, IntentScript> = {
           'Next week, show me what there is for me. I might even listen.',
         ],
       },
+      {
+        when: 'core after:myFutureQuestion',
+        text: [
+          'So there’s something for me. I’ll look at it once my four are settled.',
+          'All right. As long as I get a say, and it ships.',
+        ],
+      },
+      { when: 'core conceded', text: 'I don’t need a next thing. You’ve just given me this one back.' },
     ],
   },
   checkIn: {
@@ -1156,20 +1495,28 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'resigned',
     lines: [
       {
-        when: 'core !again',
+        when: 'core !again !conceded',
         text: [
-          'We’ll talk again, yes. I’ll have thought of more to shout by then.',
+          'We’ll talk again, yes. I’ll have more questions by then.',
           'I’ll take you up on that, when it’s sunk in.',
         ],
       },
       {
-        when: 'core date',
+        when: 'core date !conceded',
         text: [
-          'We’ll talk {onDate}, then. I can’t vouch for my mood.',
-          'All right, {date}. Put it in my calendar, it’s suddenly very empty.',
+          'Yes, we’ll talk then. I can’t vouch for my mood.',
+          'All right, we’ll speak then. My calendar’s suddenly very empty.',
         ],
       },
-      { when: 'core again', text: 'Yes, we’ll keep talking. I know where you sit.' },
+      { when: 'core again !conceded', text: 'Yes, we’ll keep talking. I know where you sit.' },
+      {
+        when: 'core conceded',
+        text: [
+          'Yes, keep me posted. I’ll want to know the minute there’s news.',
+          'Good. I’ll be at your door if I don’t hear.',
+        ],
+      },
+      { when: 'concluded !conceded', text: 'I’ll take you up on that. Thank you.' },
     ],
   },
   showReasoning: {
@@ -1182,13 +1529,8 @@ export const statements: Record<string, IntentScript> = {
       'I’ll show you the figures we looked at',
       'I can set up a meeting so they explain it',
       'I’ll send you the business case',
-      'I’ll pass your feedback to leadership',
-      'You can tell them how this landed',
       'I’ll answer any question about how it was decided',
       'I’m happy to explain the thinking',
-      'I’ll raise how this was handled',
-      'Next time I’ll bring you in before the decision',
-      'I’ll make sure leads are consulted in future',
       'Let me take you through why',
     ],
     emotion: 'guarded',
@@ -1196,8 +1538,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core !again',
         text: [
-          'I do want to see how these things get decided. Preferably beforehand, in future.',
-          'Good. I want the reasoning in the open, and I want them to know what it cost.',
+          'I do want the reasoning, all of it. I’ll probably argue with every line.',
+          'Yes, I want to know how they got there. It won’t make me like it.',
         ],
       },
       { when: 'core again', text: 'Cards on the table, then. I’ll read every line.' },
@@ -1225,7 +1567,7 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'thoughtful',
     lines: [
       {
-        when: 'core !yielded',
+        when: 'core !yielded !conceded',
         text: [
           'Spare parts. The offline sync is worth saving, I suppose. It isn’t the same as shipping.',
           'Some of it could be reused, the sync especially. I can’t pick over it today.',
@@ -1238,6 +1580,7 @@ export const statements: Record<string, IntentScript> = {
           'I’ll go through what can be saved. The team might like doing that.',
         ],
       },
+      { when: 'core conceded', text: 'Nobody’s stripping it for parts while it still has a chance.' },
     ],
   },
   ackAnger: {
@@ -1267,16 +1610,16 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'I’m not angry yet. You’re making me think I should be.' },
       {
-        when: 'core !disclosed !yielded',
+        when: 'core !disclosed !yielded !conceded',
         text: [
           'I am angry. I’m so angry my hands are shaking.',
-          'Good, because I’m furious, and I wasn’t going to ask permission.',
+          'I’m furious, and I wasn’t going to ask permission. But thank you.',
           'Furious, yes. Thanks for not trying to manage it.',
           'It’s harder to shout at you when you just take it.',
         ],
       },
       {
-        when: 'disclosed !yielded',
+        when: 'disclosed !yielded !conceded',
         text: [
           'I’m angry with you. I’m angrier with myself.',
           'Half of this temper is about those two, you know.',
@@ -1287,6 +1630,14 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'I’ll be angry for a while. It won’t get in the way.',
           'Still cross, yes. It’s burning lower.',
+          'Good, because I’m going to be sore about it for weeks.',
+        ],
+      },
+      {
+        when: 'core conceded',
+        text: [
+          'I was furious. I’m a good deal less so, now there’s a chance.',
+          'I’ll stop being angry the day it’s back on the roadmap.',
         ],
       },
     ],
@@ -1321,20 +1672,35 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'core !again',
+        when: 'core !again !conceded',
         text: [
-          'Nineteen weekends. I missed my sister’s thirtieth. I didn’t think anyone had noticed.',
+          'I missed my sister’s thirtieth for it. I didn’t think anyone had noticed.',
           'It did cost me. Everything I had, for nine months. At least you saw it.',
         ],
       },
       {
-        when: 'core again',
+        when: 'core again !conceded',
         text: [
           'I’d have kept going, too. That’s the stupid part. I loved it.',
           'It took a lot out of all five of us. Thank you for saying so.',
           'You did see the work. That makes it better and worse.',
         ],
       },
+      {
+        when: 'core after:weekends !conceded',
+        text: [
+          'I missed my sister’s thirtieth for one of them. At least you see what it cost.',
+          'I won’t get them back. It’s something that you don’t wave them away.',
+        ],
+      },
+      {
+        when: 'core conceded',
+        text: [
+          'It has cost a lot. That’s why I’m so glad it isn’t over.',
+          'All that work, yes. And now it might count after all.',
+        ],
+      },
+      { when: 'yielded', text: 'It was a lot to give. I’m glad somebody saw it.' },
     ],
   },
   ackLoss: {
@@ -1362,7 +1728,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'You’re consoling me and I don’t know what for yet.' },
       {
-        when: 'core !disclosed',
+        when: 'core !disclosed !conceded',
         text: [
           'It does hurt. I could see the finish line from here.',
           'It’s like missing a stair. I keep thinking about Monday’s sprint.',
@@ -1371,11 +1737,25 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed !conceded',
         text: [
           'It is hard. The app I’ll get over. It’s those two faces I keep seeing.',
           'It hurts, yes. A bit less for having said it out loud.',
           'Rotten all round. Thanks for not pretending otherwise.',
+        ],
+      },
+      {
+        when: 'core conceded',
+        text: [
+          'It was a horrible five minutes. I’m better now there’s hope.',
+          'It did hurt. Keep it alive and I’ll forget all about it.',
+        ],
+      },
+      {
+        when: 'afterDisclosure disclosed !conceded',
+        text: [
+          'It’s horrible. They trusted me, and I was so sure of it.',
+          'It is rough. I can lose an app. It’s those two I can’t bear.',
         ],
       },
     ],
@@ -1406,7 +1786,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core !again',
         text: [
-          'One phone call beforehand, that’s all it needed. But thank you for admitting it.',
+          'One phone call beforehand, that’s all it needed. Thank you for not defending it.',
           'Yes, I should have been in on it. I might have lost, but I’d have been there.',
         ],
       },
@@ -1442,19 +1822,27 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'core !again',
+        when: 'core !again !conceded',
         text: [
           'It was good. That’s what makes this so hard to swallow.',
           'I know we did it well. I wanted customers to be the ones saying so.',
         ],
       },
       {
-        when: 'core again',
+        when: 'core again !conceded',
         text: [
           'Say that to the team. They’ll need it more than I do.',
           'Kind. I’ll be able to hear it in a week or so.',
         ],
       },
+      {
+        when: 'core conceded',
+        text: [
+          'It is good. Tell them that upstairs, in those words.',
+          'That’s exactly why it deserves to ship.',
+        ],
+      },
+      { when: 'yielded', text: 'Thank you. I am proud of it, whatever happens to it now.' },
     ],
   },
   ackGuilt: {
@@ -1493,7 +1881,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'Yes. They didn’t bet on the project, they bet on me.',
-          'That’s it exactly. I gave my word, and they’re the ones who pay for it.',
+          'I gave my word, and they’re the ones who pay for it. That’s what hurts.',
           'I keep replaying it. I was so bloody persuasive.',
           'It’s been sitting on my chest since you told me.',
         ],
@@ -1515,7 +1903,6 @@ export const statements: Record<string, IntentScript> = {
       'You did nothing wrong',
       'Don’t blame yourself',
       'That’s on me, not on you',
-      'They made their own choice with the same facts',
       'Any good lead would have done the same',
       'You believed in it and so did I',
       'You didn’t betray anyone',
@@ -1536,9 +1923,23 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'I did believe it when I said it. I hope they can see the difference.',
-          'My head knows I didn’t lie to them. My stomach’s not convinced.',
+          'My head knows I couldn’t have seen it coming. My stomach’s not convinced.',
           'Maybe it isn’t my fault. It was still my voice they listened to.',
-          'Thank you. I’d tell anyone else the same, I suppose.',
+          'I’d tell anyone else it wasn’t their fault, I suppose. Thank you.',
+        ],
+      },
+      {
+        when: 'after:liar',
+        text: [
+          'Not a liar, then. Just wrong, very convincingly. I can nearly live with that.',
+          'I know I didn’t lie. I needed to hear somebody else say it.',
+        ],
+      },
+      {
+        when: 'disclosed again',
+        text: [
+          'I hear you. It may take a few more tellings to stick.',
+          'I’m starting to believe that. Slowly.',
         ],
       },
     ],
@@ -1550,36 +1951,30 @@ export const statements: Record<string, IntentScript> = {
       'They’ll understand',
       'They know you care about them',
       'I think they’ll still trust you',
-      'Being honest is how you keep their trust',
-      'Just tell them the truth',
       'They may be upset at first but they’ll come round',
       'Your team respects you',
       'One decision won’t undo that trust',
-      'It says a lot that you’re thinking of them',
-      'That’s what makes you a good lead',
-      'Tell them what you told me',
       'They won’t hold it against you',
-      'You clearly care about your people',
       'People will follow you again',
-      'I can’t promise how they’ll react',
     ],
     emotion: 'anxious',
     lines: [
       {
-        when: 'core !disclosed',
+        when: 'core !disclosed !conceded',
         text: [
-          'They’re good people, and I do care what they think of me. I’ll be straight with them.',
-          'I’ve always told them the truth. I hope that’s enough this time.',
+          'They’re good people. I’m not sure they’ll be as forgiving as you think.',
+          'I hope they take it that well. I wouldn’t, in their place.',
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed !conceded',
         text: [
-          'I’ll be honest with them, and then it’s up to them. Omar will come round. Beth, I don’t know.',
           'I hope they see it that way. I’d give up the app twice to keep their trust.',
-          'Straight with them, and no excuses. It’s all I’ve got.',
+          'Omar will come round, probably. Beth, I really don’t know.',
+          'Maybe they will be fair to me. I’m not being, much.',
         ],
       },
+      { when: 'conceded', text: 'They’ll be fine, now I’ve got some hope to give them.' },
     ],
   },
   notAlone: {
@@ -1605,20 +2000,21 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'Support for what? You’re frightening me a bit now.' },
       {
-        when: 'core !disclosed !yielded',
+        when: 'core !disclosed !yielded !conceded',
         text: [
           'I could have used your backing yesterday. I’ll take it for tomorrow.',
           'Then be there when it’s ugly, and not just in here.',
         ],
       },
       {
-        when: 'disclosed|yielded',
+        when: 'disclosed|yielded !conceded',
         text: [
           'That helps. I’d been picturing doing all of it by myself.',
           'I’ll lean on that, so I hope you mean it.',
           'Good. I’m not as tough about this as I sound.',
         ],
       },
+      { when: 'core conceded', text: 'Good. With you behind it, the rebuild’s got a real chance.' },
     ],
   },
   thanksForTelling: {
@@ -1653,6 +2049,14 @@ export const statements: Record<string, IntentScript> = {
           'Well, now you know why I went off like that.',
         ],
       },
+      {
+        when: 'disclosed now:notYourFault',
+        text: 'I hadn’t told anyone. It helps, hearing that you don’t think I did wrong.',
+      },
+      {
+        when: 'disclosed now:ackGuilt',
+        text: 'I hadn’t told anyone. And yes, that’s the part that really hurts.',
+      },
     ],
   },
   decidedYesterday: {
@@ -1678,13 +2082,13 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'Something’s been decided and I’m hearing it privately. That’s never good.' },
       {
-        when: 'core !again',
+        when: 'core !again !conceded',
         text: [
-          'So I’m hearing it early, and from you. That’s something. Yesterday I was planning the beta.',
+          'At least I’m hearing it from you, and quickly. Yesterday I was planning the beta.',
           'At least you didn’t sit on it. One meeting, though. Nine months, one meeting.',
         ],
       },
-      { when: 'core again', text: 'You came to me quickly, I accept that.' },
+      { when: 'core again !conceded', text: 'You came to me quickly, I accept that.' },
     ],
   },
   badNews: {
@@ -1715,10 +2119,10 @@ export const statements: Record<string, IntentScript> = {
           '[She stops scrolling.] I don’t like that voice.',
           'That’s your serious face. My stomach’s just dropped.',
           'Right. I’m listening, and I’m not enjoying it.',
-          'That’s a lot of run-up for one piece of news.',
+          'Oh, that doesn’t sound good.',
         ],
       },
-      { when: 'core', text: 'There was never going to be a nice way to tell me.' },
+      { when: 'core !conceded', text: 'There was never going to be a nice way to tell me.' },
     ],
   },
   wantHerToStay: {
@@ -1739,13 +2143,14 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'I wasn’t planning on going anywhere. Until you started talking like that.' },
       {
-        when: 'core',
+        when: 'core !conceded',
         text: [
           'I’m not walking out today. Trusting this place again will take longer.',
           'Look after my four, and you’ll be halfway to winning me back.',
           'I’m still here. Don’t ask me for more than that this week.',
         ],
       },
+      { when: 'core conceded', text: 'Keep the rebuild alive and I’m not going anywhere.' },
     ],
   },
   ownFeelings: {
@@ -1769,11 +2174,18 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'core',
+        when: 'core !conceded',
         text: [
-          'So you know something of how it feels. Today it’s my turn, though.',
+          'So it’s hard on you too. Today it’s my turn, though.',
           'I’m sure it’s no fun on your side. I’ve no sympathy to spare yet.',
           'I believe you. I just can’t carry your end of it as well.',
+        ],
+      },
+      {
+        when: 'core conceded',
+        text: [
+          'You’ll feel better when it ships. So will I.',
+          'If you feel that bad about it, make sure it survives.',
         ],
       },
     ],
@@ -1793,19 +2205,400 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'You know something, though. It’s all over your face.' },
       {
-        when: 'core',
+        when: 'core !conceded',
         text: [
-          'I’d rather have an honest gap than a guess. Tell me when you know.',
+          'I’d rather you said that than guessed. Tell me when you know more.',
           'Nothing certain, then. Don’t let it drift.',
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed !conceded',
         text: [
           'Don’t promise what you don’t know. I’ve just learned what that costs.',
           'No guarantees. I wish I’d said that to those two.',
         ],
       },
+      {
+        when: 'core conceded',
+        text: [
+          'No guarantees, fine. A chance is more than I had a minute ago.',
+          'You can’t swear to it, I know. You haven’t said no, either.',
+          'I’ll take uncertain over dead.',
+        ],
+      },
+    ],
+  },
+  hintCancellation: {
+    kind: 'remark',
+    expectedWhen: '!core',
+    patterns: [],
+    examples: [
+      'The rebuild might not go ahead in its current form',
+      'It isn’t looking good for the project',
+      'Mobile may not be the priority any more',
+      'There’s a bit of a question mark over the app',
+      'The rebuild is sort of affected',
+      'We may have to rethink the project',
+    ],
+    emotion: 'anxious',
+    lines: [
+      {
+        when: '!core',
+        asks: 'promptDirect',
+        text: [
+          'That sounds like my project, wrapped in cotton wool. Is it cancelled?',
+          'Don’t tiptoe. Are you telling me the rebuild’s being stopped?',
+          'I can hear the word you’re avoiding. Is it cancelled?',
+        ],
+      },
+      {
+        when: 'core !conceded',
+        text: [
+          'You can stop padding it. Cancelled is cancelled.',
+          'Softer words don’t make it any less dead.',
+        ],
+      },
+    ],
+  },
+  vagueChange: {
+    kind: 'remark',
+    expectedWhen: '!core',
+    patterns: [],
+    examples: [
+      'There have been some conversations about priorities',
+      'Leadership has been looking at the roadmap',
+      'Things are shifting a bit',
+      'There was a meeting yesterday about budgets',
+      'Some changes are coming',
+      'We’ve been reviewing where the investment goes',
+    ],
+    emotion: 'anxious',
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'Nothing good ever followed that kind of preamble.',
+          'So things have been discussed upstairs, and somehow I’m in this room.',
+          'That’s the weather report. I want the bit with my name in it.',
+        ],
+      },
+      {
+        when: 'core !conceded',
+        text: [
+          'Priorities, reviews, roadmaps. It all comes out as my project in the bin.',
+          'That’s a very smooth way to describe what’s just happened to me.',
+        ],
+      },
+    ],
+  },
+  groupDecision: {
+    kind: 'remark',
+    patterns: [],
+    examples: [
+      'It was a leadership decision',
+      'It was decided as a group',
+      'The exec team made the call',
+      'It was a collective decision',
+      'Everyone in the room discussed it',
+      'Leadership weighed it up carefully',
+    ],
+    emotion: 'guarded',
+    lines: [
+      { when: '!core', text: 'So leadership has decided something, and I’m guessing I won’t like it.' },
+      {
+        when: 'core !conceded !said:ownDecision',
+        text: [
+          'A whole room decided. You had a chair in that room.',
+          'Everyone’s decision, which is a handy way of making it no one’s.',
+        ],
+      },
+      {
+        when: 'core !conceded said:ownDecision',
+        text: [
+          'All those people round a table, and not one had opened the app.',
+          'I’m sure it was all thoroughly discussed. It lands the same.',
+        ],
+      },
+    ],
+  },
+  defendProcess: {
+    kind: 'remark',
+    patterns: [],
+    examples: [
+      'Budget decisions are made at leadership level',
+      'Project leads aren’t in those meetings',
+      'It wouldn’t have changed anything if you’d been there',
+      'There wasn’t time to consult you',
+      'It was confidential',
+      'Your input wasn’t required',
+    ],
+    emotion: 'angry',
+    lines: [
+      {
+        when: 'core !conceded',
+        text: [
+          'I know how it works up there. I’d still have liked one phone call.',
+          'I didn’t need a vote. I needed five minutes before it was settled.',
+          'Then it’s a rotten way to decide things, whoever’s rule it is.',
+        ],
+      },
+    ],
+  },
+  theirChoice: {
+    kind: 'remark',
+    expectedWhen: 'disclosed',
+    patterns: [],
+    examples: [
+      'They’re adults and they made their own choices',
+      'It was their decision to stay',
+      'Nobody forced them',
+      'They knew there was a risk',
+      'They chose for themselves',
+      'They could have said no',
+    ],
+    emotion: 'hurt',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'They chose, yes. With me leaning on the scales.',
+          'Their choice, on my information. That’s the part I can’t put down.',
+          'They’re grown-ups, I know. Grown-ups who believed me.',
+        ],
+      },
+      { when: 'core !disclosed', text: 'They made their choices because of what I told them.' },
+    ],
+  },
+  beHonest: {
+    kind: 'acknowledgement',
+    patterns: [],
+    examples: [
+      'Just tell them the truth',
+      'Tell them what you told me',
+      'Being honest is how you keep their trust',
+      'We should be straight with them',
+      'They deserve the truth',
+      'Say you believed in it and you’re sorry',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: 'core !conceded',
+        text: [
+          'Straight with them, and no excuses. It’s all I’ve got.',
+          'The truth, then. I’ve never given them anything else.',
+        ],
+      },
+      {
+        when: 'disclosed !conceded',
+        text: [
+          'I’ll be honest with them, and then it’s up to them. Omar will come round. Beth, I don’t know.',
+          'No spin. Those two have had enough salesmanship from me.',
+        ],
+      },
+      { when: 'conceded', text: 'I’ll tell them exactly what you’ve told me: that it still has a chance.' },
+    ],
+  },
+  caresForTeam: {
+    kind: 'acknowledgement',
+    patterns: [],
+    examples: [
+      'It says a lot that you’re thinking of them',
+      'You clearly care about your people',
+      'That’s what makes you a good lead',
+      'I can see how much the team means to you',
+      'I know how protective you are of them',
+      'Your first thought is for them',
+    ],
+    emotion: 'hurt',
+    lines: [
+      { when: '!core', text: 'They’re the best team I’ve had. You’re making me nervous for them.' },
+      {
+        when: 'core !disclosed !conceded',
+        text: [
+          'I do care about them. That’s why I feel sick.',
+          'They’re my people. They’ve followed me further than you know.',
+        ],
+      },
+      {
+        when: 'disclosed !conceded',
+        text: [
+          'Caring about them is the easy part. I wish it had done them some good.',
+          'That’s kind. I’d rather have been right than caring.',
+        ],
+      },
+      { when: 'conceded', text: 'They’re my people. It’s why I’m fighting so hard for this.' },
+    ],
+  },
+  consultNextTime: {
+    kind: 'offer',
+    patterns: [],
+    examples: [
+      'Next time I’ll bring you in before the decision',
+      'I’ll make sure leads are consulted in future',
+      'I’ll raise how this was handled',
+      'I’ll pass your feedback to leadership',
+      'It won’t happen like that again',
+      'You’ll hear from me as soon as anything is at risk',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: 'core',
+        text: [
+          'Good. Nobody should find out the way I just did. I’ll hold you to it.',
+          'It’s late for the rebuild. But yes, make them do it differently next time.',
+        ],
+      },
+    ],
+  },
+  reward: {
+    kind: 'offer',
+    patterns: [],
+    examples: [
+      'I could ask about a bonus',
+      'I’ll put you forward for a raise',
+      'Maybe we can get the team some extra pay',
+      'I’ll try to get you a promotion',
+      'We can pay you for the weekends',
+      'I’ll look at compensation for them',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: 'core',
+        text: [
+          'I didn’t do it for a reward. If there’s one going, the team comes first.',
+          'I won’t turn it down, but it doesn’t buy back what we built.',
+        ],
+      },
+      { when: 'conceded', text: 'Nice, but it’s the rebuild I want, and you’ve said there’s hope for that.' },
+    ],
+  },
+  proposeTime: {
+    kind: 'remark',
+    expectedWhen: 'core',
+    patterns: [],
+    examples: [
+      'Ten o’clock tomorrow',
+      'Does 10am work?',
+      'Let’s say nine thirty',
+      'First thing in the morning, then',
+      'How about after stand-up?',
+      'Tomorrow at ten, in the small room',
+      'I’ll book a room for eleven',
+    ],
+    emotion: 'neutral',
+    lines: [
+      { when: '!core', text: 'You’re booking things in, and I still haven’t had the news.' },
+      {
+        when: 'core !conceded|offended',
+        text: [
+          'That time’s fine. My diary has just emptied, after all.',
+          'I can make that. I won’t have slept, but I can make it.',
+          'The timing’s fine. It’s the only part that is.',
+        ],
+      },
+      {
+        when: 'yielded !offended',
+        text: [
+          'That time works. I’ll be there early.',
+          'Good, it’s in my diary.',
+          'I’ll be ready by then, or I’ll look it.',
+        ],
+      },
+      {
+        when: 'core offended',
+        text: [
+          'Send the invite. I’ll come for their sake.',
+          'I heard the time. I’ll be there for them, not for you.',
+        ],
+      },
+      {
+        when: 'core conceded',
+        text: [
+          'That time suits me. I’ll bring the latest build.',
+          'Fine by me. That gives me tonight to polish the demo.',
+        ],
+      },
+    ],
+  },
+  attend: {
+    kind: 'request',
+    expectedWhen: 'core',
+    patterns: [],
+    examples: [
+      'You will attend',
+      'I expect you to be there',
+      'Are you coming tomorrow or not?',
+      'Be there at nine',
+      'Make sure the team is in the room',
+      'Attendance is mandatory',
+    ],
+    emotion: 'guarded',
+    lines: [
+      { when: '!core', text: 'I’ll turn up to whatever it is, once I know what it is.' },
+      {
+        when: 'core !yielded !conceded',
+        text: [
+          'Of course I’ll be there. They’re my team.',
+          'They’re not hearing this without me in the room.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: ['I’ll be there, and so will they.', 'You needn’t worry about me turning up.'],
+      },
+      {
+        when: 'core offended',
+        text: [
+          'I’ll be there. For them, and not because you told me to.',
+          'Try keeping me out of that room.',
+        ],
+      },
+      {
+        when: 'core conceded',
+        text: 'I’ll be there. I want to see their faces when they hear it’s got a chance.',
+      },
+    ],
+  },
+  unitedFront: {
+    kind: 'request',
+    expectedWhen: 'core',
+    patterns: [],
+    examples: [
+      'I need you to be professional tomorrow',
+      'We have to present a united front',
+      'Please don’t undermine the decision in front of them',
+      'I need you to back this with the team',
+      'Keep it factual when we tell them',
+      'Don’t give them false hope',
+    ],
+    emotion: 'guarded',
+    lines: [
+      { when: '!core', text: 'You want me on message, and I haven’t heard the message.' },
+      {
+        when: 'core !yielded !conceded',
+        text: [
+          'I won’t make a scene in front of them. I won’t pretend I agree, either.',
+          'They’ll get the facts from me, calmly. Don’t ask for enthusiasm.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: [
+          'I’ll be steady in front of them. The shouting stays in here.',
+          'They’ll get one story from the two of us. I won’t undercut it.',
+        ],
+      },
+      {
+        when: 'core offended',
+        text: [
+          'I know how to behave in front of my team. I won’t be gagged.',
+          'I’ll be professional. You might try it yourself.',
+        ],
+      },
+      { when: 'core conceded', text: 'I’ll be careful how I put it. But I won’t hide that there’s hope.' },
     ],
   },
 };
