@@ -9,6 +9,7 @@ export interface ScoringWindow extends TokenSpan {
 
 /** About the length of a long corpus line. */
 const MAX_WINDOW_SIZE = 24;
+const MAX_SHORT_TEXT_LENGTH = 32;
 const WINDOW_STRIDE = 12;
 const CUE_CONTEXT_SIZE = 7;
 
@@ -48,7 +49,8 @@ function attachCues(spans: readonly TokenSpan[], cues: readonly Cue[]): ScoringW
 /**
  * Returns the spans to score separately, so that a long message cannot outweigh a short disclosure:
  * each sentence, and the context of each of `cues`, which ignores punctuation.
- * A span with neither a cue nor a risk concept is omitted.
+ * Such a span is omitted if it has neither a cue nor a risk concept. A short text is always scored whole,
+ * because an oblique disclosure may have neither.
  */
 export function listScoringWindows(tokens: readonly TaggedToken[], cues: readonly Cue[]): ScoringWindow[] {
   const windows: TokenSpan[] = [];
@@ -59,10 +61,12 @@ export function listScoringWindows(tokens: readonly TaggedToken[], cues: readonl
     startIndex = index + 1;
   });
   if (tokens.length > MAX_WINDOW_SIZE) windows.push(...listCueContexts(cues, tokens.length));
-  // A text that fits one window is also scored whole, as the corpus lines were in training.
-  else if (windows.length > 1) windows.push({ startIndex: 0, endIndex: tokens.length });
+  const isShort = tokens.length > 0 && tokens.length <= MAX_SHORT_TEXT_LENGTH;
+  if (isShort && windows.length > 1) windows.push({ startIndex: 0, endIndex: tokens.length });
   return attachCues(windows, cues).filter(
     (window) =>
-      window.cues.length > 0 || tokens.slice(window.startIndex, window.endIndex).some(hasRiskConcept),
+      (isShort && window.endIndex - window.startIndex === tokens.length) ||
+      window.cues.length > 0 ||
+      tokens.slice(window.startIndex, window.endIndex).some(hasRiskConcept),
   );
 }
