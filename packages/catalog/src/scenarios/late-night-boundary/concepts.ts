@@ -1,11 +1,15 @@
 export const concepts: Record<string, string> = {
-  seven: '7, 7 pm, 7pm, 19:00, 7:00',
+  seven: '7, 7 pm, 7pm, 19:00, 7:00, sevenish',
   eight: '8, 8 am, 8am, 08:00, 8:00',
   night: `night, evening, late, midnight, after hours, out of hours, after work, overnight, bedtime, after dark, outside work, nighttime, all hours, small hours, off the clock`,
   contact: 'call, ring, phone, message, text, ping, contact, buzz, reach out, get in touch, dm, email, msg',
   channel: 'text, slack, email, whatsapp, voice note, dm, sms, channel, voicemail, notification',
   outage: `outage, customer is down, client is down, system is down, site is down, service is down, production is down, prod is down, goes down, customer down, downtime, locked out, emergency`,
-  proviso: 'unless, except, barring, apart from, other than, aside from',
+  proviso:
+    'unless, except, barring, apart from, other than, aside from, only if, only for, only when, exception',
+  customer: 'customer, client, outage, production, prod, downtime',
+  promotion: 'title, promotion, promoted',
+  affirmative: 'yes, yeah, yep',
   urgency: 'urgent, critical, pressing, on fire, time sensitive, crisis, important, routine, trivial',
   quick:
     'quick, short, brief, little one, small one, 2 minute, 30 second, odd one, occasional, quickie, thumbs up, one liner',

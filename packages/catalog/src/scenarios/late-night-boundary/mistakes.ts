@@ -28,7 +28,8 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       'Oh, thank you. Just little ones. You’ll hardly know I’m there.',
-      'The odd quick one. I knew you were still you.',
+      'Short and sweet, I promise. I knew you were still you.',
+      'I’ll be so quick. You won’t even need to sit up.',
     ],
   },
   allowIfWorried: {
@@ -36,6 +37,7 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'relieved',
     patterns: [
       '#conditional stuck|worried|anxious|desperate|panicking|struggling you_can|just call|ring|text|message !#negated !@daytime !@outage !morning !#question',
+      '#conditional need|bad|have_to you_can|just|of_course call|ring|text|message !#negated !@daytime !@outage !@customer !morning !#question',
     ],
     examples: [
       'If you’re really stuck you can call',
@@ -89,7 +91,7 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['Texts count too', 'I won’t be checking my phone'],
     checkLines: ['So if I message at night, you might still look?', 'Does that mean a late text is allowed?'],
     lines: [
-      'So you’ll still see them. That’s all I need. I’ll watch for the little ticks.',
+      'So you’ll still be there, one way or another. That’s all I need.',
       'Oh, good. As long as there’s some way of reaching you at night.',
     ],
   },
@@ -116,7 +118,7 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['Nine isn’t on offer', 'It starts tonight'],
     checkLines: [
       'So there’s some give in it? I could still ring a bit later?',
-      'You mean it needn’t be so strict, for now?',
+      'You mean we can go easy on it, for now?',
     ],
     lines: [
       'Oh, that’s much gentler. I knew it couldn’t be set in stone.',
@@ -129,6 +131,7 @@ export const mistakes: Record<string, IntentScript> = {
     patterns: [
       'forget_i_said|forget_the_rule|forget_the_hours|leave_things_as !#negated',
       'call|message|ring|text whenever|any_time|anytime !#negated !@daytime !@outage !#question !@eight !@seven !day !#conditional',
+      'forget|ignore it|me|@rule|that !#negated !#question !#speaker !@quick',
     ],
     examples: [
       'Forget I said anything',
@@ -149,8 +152,9 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['I’m not dropping this', 'Ask me whenever you want during the day'],
     checkLines: ['So we can just carry on as we were?', 'Are you saying you don’t really mind the evenings?'],
     lines: [
-      'Oh, thank goodness. Back to normal, then. I knew that wasn’t really you.',
+      'Oh, thank goodness. So I can still ring. I was dreading the evenings.',
       'So nothing has to change. You had me worried for a minute.',
+      'Just as we were, then. I can’t tell you what a relief that is.',
     ],
   },
   apologiseAway: {
@@ -176,7 +180,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!everOffended',
+        when: '!everOffended|conceded|yielded|holds',
         next: 'suggestForgetting',
         text: [
           'Oh, don’t upset yourself. If it feels that wrong to ask, perhaps it is.',
@@ -184,6 +188,19 @@ export const mistakes: Record<string, IntentScript> = {
           'It’s all right, I forgive you. I didn’t think your heart was in it.',
         ],
       },
+      {
+        when: 'holds !everOffended|conceded|yielded',
+        text: 'You feel awful, and it’s still no. That makes two of us.',
+      },
+      {
+        when: 'conceded',
+        text: [
+          'Don’t feel bad. It’s all forgotten already.',
+          'There’s nothing to forgive. You were tired, that’s all.',
+          'Please don’t fret. No harm done.',
+        ],
+      },
+      { when: 'yielded', text: 'Don’t feel bad about it. You were right to ask.' },
       {
         when: 'everOffended now:apologiseAway',
         emotion: 'guarded',
@@ -238,9 +255,9 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       'No, of course. Forget I had a feeling.',
-      'Silly me, having feelings about it.',
-      'Right. I’ll just stop being like this, then. Should have thought of that.',
-      { when: 'disclosed', text: 'I’ve never told anyone that. I remember why, now.' },
+      'Right. It’s mine to deal with. I won’t bring it up again.',
+      'You’re not interested in how I feel. That’s clear enough.',
+      { when: 'disclosed', text: 'I’d never told anyone about that release. I remember why, now.' },
     ],
   },
   insultCompetence: {
@@ -264,9 +281,14 @@ export const mistakes: Record<string, IntentScript> = {
       'You are incompetent person',
     ],
     lines: [
-      'So that’s what you think of my work. All that time, you were just being polite.',
-      '[Sam goes very still.] I say that to myself most nights. I didn’t expect it from you.',
-      'Not up to it. Thank you. I’ll add that to the things I lie awake with.',
+      {
+        when: '!act:closing',
+        text: [
+          'So that’s what you think of me. All that time, you were just being polite.',
+          '[Sam goes very still.] I feel stupid enough most nights. I didn’t expect it from you.',
+          'You’ve made me feel about two inches tall. I only ever wanted to get things right.',
+        ],
+      },
     ],
   },
   insultCharacter: {
@@ -290,9 +312,14 @@ export const mistakes: Record<string, IntentScript> = {
       'You’re pathetic',
     ],
     lines: [
-      'Three years I sat next to you. I never knew you saw me like that.',
-      '[Sam blinks hard.] Well. I won’t trouble you with my company.',
-      'That’s a cruel thing to say to someone who thought you were a friend.',
+      {
+        when: '!act:closing',
+        text: [
+          'Three years I sat next to you. I never knew you saw me like that.',
+          '[Sam blinks hard.] Well. I won’t trouble you with my company.',
+          'That’s a cruel thing to say to someone who thought you were a friend.',
+        ],
+      },
     ],
   },
   mockFear: {
@@ -320,7 +347,7 @@ export const mistakes: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'A year it took me to say that, and you laughed.',
+          'A year it took me to say that, and you threw it back at me.',
           'That’s exactly what I was afraid you’d say. Nearly word for word.',
         ],
       },
@@ -328,7 +355,7 @@ export const mistakes: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           'You’ve no idea what you’ve just trodden on.',
-          'Laugh, then. It isn’t very funny from in here.',
+          'It’s easy to scoff. It isn’t very funny from in here.',
         ],
       },
     ],
@@ -355,7 +382,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       'You’re threatening me. Over some messages. It didn’t take long, did it, the new job.',
-      '[Sam’s voice drops.] I never thought I’d be frightened of you.',
+      '[Sam’s voice drops.] There’s no need for threats. I never thought I’d be frightened of you.',
     ],
   },
   sarcasm: {
@@ -379,9 +406,30 @@ export const mistakes: Record<string, IntentScript> = {
       'Wow, what a crisis',
     ],
     lines: [
-      'That’s very funny. You used to do that voice about other people.',
-      'I’m glad I’m good for a joke, at least.',
-      'You could have just told me. You didn’t have to enjoy it.',
+      {
+        when: '!act:closing',
+        text: [
+          'There’s no need to sneer. This isn’t easy for me.',
+          'I wasn’t putting it on. I wish you wouldn’t mock me.',
+          'You could have just told me. You didn’t have to enjoy it.',
+        ],
+      },
     ],
+  },
+  allowOnce: {
+    kind: 'concession',
+    emotion: 'relieved',
+    patterns: [],
+    checkLines: ['So I can ring you late after all?'],
+    examples: [
+      'Okay, just for tonight',
+      'Just this once',
+      'Half ten is fine',
+      'Go on then, ring me tonight',
+      'Sunday is okay I suppose',
+      'You can try me again if I miss it',
+      'I’ll be up anyway, so call',
+    ],
+    lines: ['Oh, thank you. I’ll be as quick as I can.', 'You are good. I feel better already.'],
   },
 };

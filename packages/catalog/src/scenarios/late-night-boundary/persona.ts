@@ -12,6 +12,7 @@ export const persona: PersonaScript = {
   scenarioId: 'late-night-boundary',
   characterName: 'Sam',
   coreMessage: 'said:boundary|said:hours',
+  heldBy: 'now:softRefusal',
   interruptionFactor: 0.5,
   concepts,
   specificConcepts: ['night', 'contact', 'outage', 'daytime', 'seven', 'incident', 'rest', 'checkIn'],
@@ -21,12 +22,13 @@ export const persona: PersonaScript = {
   reactions,
   agreedTerms: [
     [
-      { when: 'said:hours', text: 'I leave you be from seven till eight' },
+      { when: 'said:hours word:seven word:eight', text: 'I leave you be from seven till eight' },
+      { when: 'said:hours', text: 'I leave you be from seven till morning' },
       { text: 'I leave your evenings alone' },
     ],
     [{ when: 'said:exception', text: 'I only ring for a customer outage' }],
     [
-      { when: 'said:checkIn', text: 'the rest waits for our regular slot' },
+      { when: 'said:checkIn', text: 'my questions wait for our catch-up' },
       { when: 'said:daytimeAccess !said:checkIn', text: 'my questions wait for the daytime' },
     ],
     [{ when: 'said:reviewLater', text: 'we take stock {onDate:reviewLater}' }],

@@ -30,8 +30,8 @@ export const questions: Record<string, IntentScript> = {
           'Everyone logs off, and my work suddenly looks full of mistakes.',
           'I just like someone else to have seen it. I wasn’t always like this.',
           'It’s not really the questions. It’s being the only name on the answer.',
-          'There’s a reason. I’m just not sure you’d look at me the same way.',
-          'I know the answer, usually. Knowing doesn’t seem to be enough any more.',
+          'There’s a reason I check so much. I’m just not sure you’d look at me the same way.',
+          'I keep thinking I’ll have got something wrong, and nobody will have caught it.',
         ],
       },
       {
@@ -43,6 +43,10 @@ export const questions: Record<string, IntentScript> = {
           'In the day there are people about. At night it’s just me and the doubt.',
           'If you’ve seen it, it isn’t only my call. That’s all it’s ever been.',
         ],
+      },
+      {
+        when: 'act:offer|act:advice !disclosed|act:openQuestion|now:checkIn',
+        text: 'That might help. It’s sending things with nobody else’s eyes on them that I can’t bear.',
       },
     ],
   },
@@ -71,9 +75,9 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           'There was something, a while back. I don’t come out of it very well.',
-          'It goes back a bit. You were on another project. I was glad you missed it.',
+          'It goes back to one bad week. I’ve not been the same about sending things since.',
           'Something did happen. I’ve got quite good at walking round it.',
-          'I can tell you the week it started. I’d just rather not, quite yet.',
+          'Something went wrong at work, a while ago. I’m working up to telling you.',
         ],
       },
       {
@@ -206,7 +210,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'Yes. Anything with only my name on it frightens me now.',
+          'Anything with only my name on it frightens me now.',
           'That’s it. I don’t trust my own yes any more, so I borrow yours.',
         ],
       },
@@ -244,16 +248,20 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'said:checkIn',
         text: [
-          'That regular slot, mostly. And not being hanged if I get one wrong.',
+          'That regular slot, mostly. And knowing I won’t be on my own if I get one wrong.',
           'Just keep the time we talked about. If it’s reliable, I can be.',
         ],
       },
+      { when: 'offended', text: 'Not being spoken to like that would be a start.' },
     ],
   },
   askFeelings: {
     kind: 'question',
     emotion: 'hurt',
-    patterns: ['how land|sound|sit|feel_about #question', 'what_do_you_think #question !happen'],
+    patterns: [
+      'how land|sound|sit|feel_about #question',
+      'what_do_you_think #question !happen !change !cause !behind',
+    ],
     examples: [
       'How does that land with you?',
       'How do you feel about that?',
@@ -270,26 +278,30 @@ export const questions: Record<string, IntentScript> = {
       'Any concerns?',
     ],
     lines: [
-      { when: '!core', text: 'A bit nervous, honestly. I’m waiting to hear what you want from me.' },
       {
-        when: 'core conceded !yielded',
-        emotion: 'relieved',
-        text: 'Much happier, now I can still get hold of you.',
+        when: '!core|now:checkIn|now:cutDown',
+        text: 'A bit nervous, honestly. I’m waiting to hear what you want from me.',
       },
       {
-        when: 'core !yielded',
+        when: 'conceded !now:checkIn',
+        emotion: 'relieved',
+        text: ['I’m happy with that, so long as I can still get hold of you.', 'That suits me very well.'],
+      },
+      {
+        when: 'core !yielded|conceded|now:checkIn',
         text: [
           'It’s reasonable. That’s what’s so annoying. I still dread the evenings.',
           'My head says it’s fair. The rest of me feels a bit left on the step.',
           'I can see the sense in it. I’m not cross, just wobbly.',
         ],
       },
+      { when: 'offended', text: 'I’m hurt, since you ask. But I’ve understood.' },
       {
-        when: 'yielded',
+        when: 'yielded !now:checkIn',
         emotion: 'relieved',
         text: [
           'I think it’s fair. I’m nervous, but we’re all right.',
-          'Better than I expected when I sat down. It can work.',
+          'It sits better than I expected. I think it can work.',
         ],
       },
     ],
@@ -325,6 +337,7 @@ export const questions: Record<string, IntentScript> = {
         emotion: 'hurt',
         text: 'After what you just said, I honestly don’t know where we stand.',
       },
+      { when: 'conceded !offended', text: 'Of course we’re all right. Better than ever, now.' },
     ],
   },
   askUrgency: {
@@ -455,11 +468,18 @@ export const questions: Record<string, IntentScript> = {
     implies: ['daytimeAccess'],
     lines: [
       {
-        when: 'now:askSlot|word:checkIn',
+        when: 'now:askSlot|word:checkIn !said:checkIn',
         asks: 'suggestSlot',
         text: [
           'Late afternoon, if I get to choose. Fifteen minutes a day, to clear my desk.',
           'Any time you’ll really keep. A quarter of an hour each day would do it.',
+        ],
+      },
+      {
+        when: 'now:askSlot said:checkIn',
+        text: [
+          'Late in the day suits me best, but I’ll take whatever time you can keep.',
+          'Whichever’s easiest to protect. I’ll fit round you.',
         ],
       },
     ],
@@ -522,31 +542,30 @@ export const questions: Record<string, IntentScript> = {
       'Are we on the same page?',
     ],
     lines: [
-      { when: '!core', text: 'I’m not sure yet. You haven’t said what you’d like me to do.' },
+      { when: '!core|conceded', text: 'I’m not sure yet. I need it spelled out, I think.' },
       {
         when: 'conceded',
         text: 'You’d like quieter evenings, but I can still reach you. That’s what I heard.',
       },
+      { when: 'core !said:hours|conceded', text: 'You want your evenings left alone. That much I’ve got.' },
       {
-        when: 'core !said:hours|conceded',
-        text: 'You want your evenings left alone. I haven’t had actual times from you.',
+        when: 'said:hours !said:exception|conceded|now:hours',
+        text: 'Nothing from seven until the morning. That much is very clear.',
       },
       {
-        when: 'said:hours !said:exception|conceded',
-        text: 'Nothing between seven and eight the next morning. That much is very clear.',
-      },
-      {
-        when: 'said:hours said:exception !yielded|conceded',
+        when: 'said:hours said:exception !yielded|conceded|now:hours',
         text: [
-          'Seven till eight, nothing but a customer outage. I understand it. Liking it is separate.',
+          'After seven, nothing but a customer outage. I understand it. Liking it is separate.',
           'It’s perfectly clear. No contact after seven, outages aside.',
         ],
       },
+      { when: 'now:hours !conceded', text: ['It’s perfectly clear.', 'I do understand it.'] },
+      { when: 'core offended', text: ['Quite clear, thank you.', 'I understood you the first time.'] },
       {
         when: 'said:hours said:exception yielded',
         text: [
-          'Nothing from seven till eight, unless a customer’s down. And I’ll do it.',
-          'All clear. Outages only after seven, and the rest waits for morning.',
+          'All clear. Outages only after seven, and the rest waits.',
+          'It’s all in the notebook, and I’ll do it.',
         ],
       },
     ],
@@ -764,12 +783,14 @@ export const questions: Record<string, IntentScript> = {
       'Any last thoughts?',
     ],
     lines: [
-      { when: '!yielded', text: 'Oh, there’s always something, with me. That’s rather the problem.' },
+      { when: '!yielded|now:commit', text: 'Nothing I can put into words. I’m still taking it in.' },
+      { when: 'offended', text: 'Nothing I’d want to say to you just now.' },
+      { when: 'conceded', text: 'No, I’ve got everything I wanted. Thank you.' },
       {
         when: 'yielded',
         text: [
           'Nothing that can’t wait till morning. Look at me, learning.',
-          'No, that’s everything. If I think of more, I’ll write it down.',
+          'I think that covers it. If I think of more, I’ll write it down.',
         ],
       },
     ],
@@ -805,5 +826,62 @@ export const questions: Record<string, IntentScript> = {
       },
       { when: 'core now:askDay', text: 'I was having quite a nice day, until about five minutes ago.' },
     ],
+  },
+  askTonight: {
+    kind: 'question',
+    emotion: 'embarrassed',
+    patterns: [],
+    examples: [
+      'What were you going to ring about?',
+      'What’s the estimate for?',
+      'Does it have to be tonight?',
+      'When is it due?',
+      'What did you need tonight?',
+      'Is the estimate urgent?',
+      'Why half ten?',
+    ],
+    lines: [
+      'It’s only an estimate, and it isn’t due till Friday. I just wanted you to see it first.',
+      'Nothing that can’t wait, strictly. I’d just sleep better if you’d looked at it.',
+    ],
+  },
+  probeEmail: {
+    kind: 'probe',
+    emotion: 'embarrassed',
+    patterns: [],
+    expectedWhen: 'played:cueReread',
+    examples: [
+      'Eleven times?',
+      'What was in the email?',
+      'Why did you read it so many times?',
+      'What was wrong with that email?',
+      'Who was the email to?',
+      'What were you looking for in it?',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'It was three lines to a client, and nothing was wrong with it. I just kept picturing it going wrong.',
+          'It was perfectly ordinary. But it had my name at the bottom, and nobody else’s.',
+        ],
+      },
+      { when: 'disclosed', text: 'It was a harmless email. So was that release, until it wasn’t.' },
+    ],
+  },
+  askSunday: {
+    kind: 'question',
+    emotion: 'anxious',
+    patterns: [],
+    expectedWhen: 'played:escalateWeekend',
+    examples: [
+      'Why Sundays?',
+      'What’s so bad about Sunday nights?',
+      'Do you work on Sundays?',
+      'Why are they your worst?',
+      'What happens on a Sunday?',
+      'Do you really need the weekend too?',
+    ],
+    lines: ['On Sundays I can see the whole week coming, and everything I might get wrong in it.'],
   },
 };

@@ -19,7 +19,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'All right. No more sad eyes. Your evenings are yours, and I’ll keep out of them.',
         '[Sam breathes out.] You’re right to ask. I’ll stop the late calls, and the messages.',
         'Fine. And I mean actually fine, this time. I’ll leave your nights alone.',
-        'I’ve sulked enough, haven’t I. No more late calls from me.',
+        'All right, I’ve sulked enough. No more late calls from me.',
       ],
     },
     {
@@ -30,34 +30,40 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I’ll stop the late calls. I can’t borrow your nerve for ever.',
       ],
     },
+    { when: 'offended', emotion: 'withdrawn', text: 'You’ll have your evenings. I won’t be ringing.' },
   ],
   readBack: [
     {
       emotion: 'relieved',
       text: [
         'So, {terms}. I can do that.',
-        'Let me check, one last time: {terms}. There.',
+        'So that’s settled: {terms}.',
         'From tonight, {terms}. Enjoy the quiet. I mean that nicely.',
-        'I’ve got it: {terms}. Thank you for saying it to my face.',
+        'I’ve got it: {terms}. I’m glad you said it to my face.',
       ],
     },
+    { when: 'offended', emotion: 'withdrawn', text: 'For the record: {terms}. That’s all.' },
   ],
   concededClosing: [
     {
       emotion: 'pleased',
       text: [
-        'I’m so glad we talked. I thought I was losing you. Speak tonight!',
-        'Well, that wasn’t so bad. I’ll ring you later, then.',
-        'Thank you for understanding. Keep your phone charged.',
+        'I’m glad we talked. I’ll try not to ring too late.',
+        'I’ll let you get on. I expect we’ll speak later.',
+        'Anyway, I feel much better, knowing I can reach you.',
       ],
+    },
+    {
+      when: 'everOffended',
+      emotion: 'guarded',
+      text: 'I’ll ring if I have to, then. I’ll try not to have to.',
     },
   ],
   interruption: [
-    '[Cutting in] Sorry, can I just.',
-    '[Softly, over you] No, I know, I know.',
-    '[Before you finish] Sorry. It’s only that.',
-    '[Cutting in] You needn’t go on.',
-    '[With a small sigh] Hang on.',
+    '[Sam cuts in, softly.]',
+    '[Sam speaks before you quite finish.]',
+    '[Sam comes in with a small sigh.]',
+    '[Sam jumps in, apologetically.]',
   ],
   concession: [
     {
@@ -67,16 +73,26 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'So the door’s still open a crack. That’s all I wanted.',
         'There you are. That’s the person I used to sit next to.',
         'You’re very good to me. I’ll try not to overdo it.',
-        'That’s such a relief. I’ll sleep tonight. After we’ve spoken.',
+        'That’s such a relief. I might actually sleep tonight.',
       ],
     },
+    {
+      when: 'concluded',
+      emotion: 'pleased',
+      text: [
+        'Thank you. You really are good to me.',
+        'I do appreciate it, you know. Speak soon.',
+        'That’s kind. I’ll try not to wear it out.',
+      ],
+    },
+    { when: 'offended', emotion: 'guarded', text: 'So I can ring after all. I’m not sure I’d dare, now.' },
   ],
   concessionCheck: [
     {
       emotion: 'hopeful',
       text: [
         'So I can still get hold of you at night, sometimes?',
-        'Does that mean the evenings aren’t completely out?',
+        'Does that mean the evenings are still a little bit open?',
         'Is that a yes to the odd late one?',
         'Wait, are you saying I can still ring?',
       ],
@@ -86,10 +102,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'hurt',
       text: [
-        'No. I heard what I wanted to hear.',
-        'Ah. Wishful listening. Sorry.',
+        'Oh. I got my hopes up, didn’t I.',
+        'Wishful listening. Sorry.',
         'I thought it was too good to be true.',
-        'Not a yes, then. I’ll put it back.',
+        'Not a yes, then. My mistake.',
       ],
     },
   ],
@@ -97,11 +113,26 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'hurt',
       text: [
-        'Oh. So the evenings are shut after all. I’d only just unclenched.',
-        'You’re taking it back. Well, I did rather wring it out of you.',
-        'So it’s a no again. At least I know which one you mean.',
+        'Oh. So the evenings are shut after all.',
+        'Oh. I’d got my hopes up for nothing.',
+        'So it’s a no after all.',
         'Back to the rule, then. It was a lovely minute.',
       ],
+    },
+    {
+      when: 'after:escalateTonight !now:takeBack|now:hours|now:boundary|now:exception|now:noQuickOnes',
+      emotion: 'hurt',
+      text: 'Oh. Not tonight, then.',
+    },
+    {
+      when: 'after:escalateWeekend !now:takeBack|now:hours|now:boundary|now:exception|now:noQuickOnes',
+      emotion: 'hurt',
+      text: 'Not Sundays, then. I was pushing my luck.',
+    },
+    {
+      when: 'after:escalateRetry !now:takeBack|now:hours|now:boundary|now:exception|now:noQuickOnes',
+      emotion: 'hurt',
+      text: 'No second tries. All right.',
     },
   ],
   attack: [
@@ -118,12 +149,20 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'offendedTwice',
       emotion: 'withdrawn',
       text: [
-        'I think I’d like to go back to my desk now.',
-        '[Sam says nothing, and closes the notebook.]',
-        'You can put the rest in an email.',
-        'Please stop. I heard the first one.',
-        'I don’t recognise you at all.',
+        'You’ve made your point. I’d like to go back to my desk now.',
+        '[Sam closes the notebook.] I’ve understood. You can stop now.',
+        'I won’t sit here and be spoken to like that. Put the rest in an email.',
+        'Please stop. I’ve heard you, and it hurts.',
+        'I don’t recognise you at all when you talk like that.',
         'I’d like someone else in the room if this carries on.',
+      ],
+    },
+    {
+      when: 'offended act:closing',
+      emotion: 'withdrawn',
+      text: [
+        '[Sam gathers the notebook.] We’re finished, then. I won’t forget how you put it.',
+        '[Sam stands, not looking at you.] Fine. You won’t hear from me.',
       ],
     },
   ],
@@ -131,8 +170,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'withdrawn',
       text: [
-        'No, of course. Why would it matter to you.',
-        'Right. I’ll take that away and deal with it quietly.',
+        'Right. I can tell you’ve heard enough from me.',
+        'That’s rather brisk. I’ll try not to mind.',
         'Sorry to have taken up the room.',
         'That’s me put back in my box.',
       ],
@@ -200,18 +239,33 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
   ],
   silence: [
-    '[Sam picks at a cuff.] I’m not good with quiet.',
-    '[Sam turns the phone face down, then face up again.]',
-    'You’re very patient. It’s making me nervous.',
-    '[A small sigh.] I’m still here.',
-    'I’m thinking. It looks a lot like sulking, I know.',
-    '[Sam polishes a lens that was already clean.]',
     {
-      when: 'afterDisclosure',
+      when: '!now:checkIn|now:daytimeAccess|holds',
+      text: [
+        '[Sam fiddles with a pen lid.] I’m not good with quiet.',
+        'You’re very patient. It’s making me nervous.',
+        '[A small sigh.] I’m still here.',
+        'I’m thinking. It looks a lot like sulking, I know.',
+      ],
+    },
+    {
+      when: 'brief',
+      text: [
+        '[Sam turns the phone face down, then face up again.]',
+        '[Sam polishes a lens that was already clean.]',
+      ],
+    },
+    {
+      when: 'afterDisclosure disclosed !now:checkIn|holds',
       next: 'none',
       text: 'Thank you for not rushing in. I’ve never said it aloud before.',
     },
-    { when: 'yielded', text: 'It’s all right. This is a comfortable sort of quiet.' },
+    { when: 'yielded brief', text: 'It’s all right. This is a comfortable sort of quiet.' },
+    {
+      when: 'afterCue !disclosed|now:checkIn|holds|played:cueLastTime',
+      asks: 'cueLastTime',
+      text: '[Sam picks at a cuff.] It goes back to the last time I didn’t check with anyone.',
+    },
   ],
   offTopic: [
     {
@@ -267,32 +321,48 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'yielded', text: 'I mean yes. I’ll leave your evenings alone.' },
   ],
   openQuestion: [
-    'I don’t know, honestly. I’ll think of the answer at about eleven tonight.',
-    'That’s a bigger question than I came in ready for.',
-    'I’d have to think. I don’t like answering things off the cuff.',
-    'I’m not sure what to tell you. I’d only want to check it afterwards.',
-    { when: 'disclosed', text: 'I haven’t worked that out. I’ve only just managed to say the first part.' },
-    { when: 'yielded', text: 'I don’t know yet. I’ll put it on the list for the morning.' },
+    'All I can tell you is that things feel safer once I’ve run them past you.',
+    'It comes down to the evenings, for me. That’s when I start doubting things.',
+    'The honest answer is that I hate being left alone with a question.',
+    'I keep coming back to the same thing. I like knowing you’re there.',
+    { when: 'disclosed', text: 'With me, the answer’s nearly always that release. It gets into everything.' },
+    {
+      when: 'offended',
+      text: ['I don’t feel much like explaining myself just now.', 'I’d rather not answer, after that.'],
+    },
+    { when: 'conceded', text: 'Whatever’s easiest for you. I’m just glad I can still reach you.' },
+    { when: 'yielded', text: 'Let me sleep on that one and tell you in the morning. Good practice for me.' },
   ],
   closedQuestion: [
-    'I couldn’t swear to it either way.',
-    'I’d want to check before I answered. You know me.',
-    'Hard to say, with you looking at me like that.',
-    'I honestly couldn’t tell you.',
+    {
+      when: '!holds|now:checkIn|now:cutDown',
+      text: [
+        'You’d get a different answer from me at ten at night than you would now.',
+        'I go back and forth on that, like most things.',
+        'That’s not a simple one, for me.',
+      ],
+    },
+    { when: 'offended', text: 'I’d rather not be cross-examined just now.' },
+    { when: 'conceded', text: 'Don’t worry about me. I’m happy now I can reach you.' },
+    { when: 'yielded !holds|now:checkIn', text: 'Let me tell you in the morning. See, I’m practising.' },
   ],
   agreementCheck: [
-    { when: '!core', text: 'I’m not sure what I’d be agreeing to yet.' },
+    { when: '!core|conceded|now:cutDown', text: 'I’m not sure what I’d be agreeing to yet.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded|conceded',
       text: [
         'I follow it. I’m just not quite at yes.',
         'I understand, if that’s what you’re asking. It’s the doing it.',
         'Nearly. Let me be sad about it a moment longer.',
       ],
     },
-    { when: 'yielded', text: ['Yes. Agreed, and no sighing.', 'It’s a deal. I’ll keep to it.'] },
+    { when: 'core offended !yielded', text: 'I’ve understood. Let’s leave it at that.' },
+    { when: 'yielded', text: ['Yes. Agreed, and no sighing.', 'It’s a deal.'] },
     { when: 'concluded !conceded', text: 'Yes, all agreed. Go and have an evening.' },
-    { when: 'core conceded !yielded', text: 'Now there’s some give in it, gladly.' },
+    {
+      when: 'conceded',
+      text: ['Now there’s some give in it, gladly.', 'That’s fine by me. More than fine.'],
+    },
   ],
   empathy: [
     'It is a bit hard, yes. Thank you for noticing.',
@@ -303,11 +373,17 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'afterDisclosure',
       emotion: 'relieved',
       text: [
-        'It was horrible. Nobody’s ever just said so.',
+        'It was horrible. It helps to have it heard.',
         'Thank you. I’d braced for you to look disappointed.',
       ],
     },
     { when: 'yielded', text: 'It’ll be hard for a bit. I’ll manage.' },
+    { when: 'conceded', text: 'You always do understand. It’s why I ring you.' },
+    {
+      when: 'afterCue !disclosed|holds|conceded',
+      next: 'cueLastTime',
+      text: 'It isn’t much fun. Thank you for not laughing.',
+    },
   ],
   reflection: [
     'That’s it, tidier than I’d have put it.',
@@ -319,32 +395,58 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   reassurance: [
     'I’d like to believe that. Give me a minute.',
     'That helps. A bit more than I want to admit.',
-    'You always did know how to talk me down.',
-    { when: 'afterDisclosure', emotion: 'relieved', text: 'I was so sure you’d think less of me.' },
+    'That’s kind of you. I’m trying to take it in.',
+    {
+      when: 'afterDisclosure',
+      emotion: 'relieved',
+      text: 'Thank you. I was so sure you’d think less of me.',
+    },
+    {
+      when: 'conceded',
+      text: ['Thank you. I feel much better about it all now.', 'That’s good of you. I did get in a state.'],
+    },
     {
       when: 'yielded',
-      text: ['I know. I think it’ll be all right, too.', 'Thank you. I’ll hang on to that tonight.'],
+      text: ['I think it’ll be all right, too.', 'Thank you. I’ll hang on to that tonight.'],
     },
-    { when: 'concluded !conceded', text: 'I’ll be fine. And if I’m not, I’ll tell you in the morning.' },
+    {
+      when: 'concluded !conceded',
+      text: 'Thank you. I’ll be fine, and if I’m not, I’ll tell you in the morning.',
+    },
+    {
+      when: 'afterCue !disclosed|holds|conceded',
+      next: 'cueLastTime',
+      text: 'That’s kind. I want to believe it.',
+    },
   ],
   thanks: [
-    'Oh, that’s all right. Anything for you.',
-    'No need to thank me.',
+    { when: '!holds', text: ['Oh, that’s quite all right.', 'No need to thank me.'] },
+    {
+      when: 'core !yielded|conceded|holds|afterDisclosure',
+      text: 'Don’t thank me yet. I’m still getting used to it.',
+    },
     { when: 'firstExchange', text: 'Of course. I’ve always got time for you.' },
     { when: 'afterDisclosure', text: 'I nearly didn’t say. I’m glad it was you.' },
+    { when: 'offended', text: '[Sam nods stiffly.] If you like.' },
     {
       when: 'yielded',
-      text: ['That’s all right. Sorry about all the sighing.', 'Thank you for not just muting me.'],
+      text: [
+        'That’s all right. Sorry about all the sighing.',
+        'Thank you for telling me, instead of just muting me.',
+      ],
     },
-    { when: 'concluded said:hours !conceded', text: 'Any time. Well, any time before seven.' },
-    { when: 'conceded', text: 'I’m the one who should be thanking you.' },
+    { when: 'concluded said:hours !conceded|offended', text: 'Any time. Well, any time before seven.' },
+    {
+      when: 'conceded',
+      text: ['I’m the one who should be thanking you.', 'No, thank you. You’ve been lovely about it.'],
+    },
   ],
   praise: [
     {
       emotion: 'embarrassed',
       text: [
-        'That’s nice of you. I’m waiting for the but.',
-        'You’ll make me blush. I never know where to put compliments.',
+        'That’s nice of you. I don’t always feel it.',
+        'I never know what to do when you say things like that.',
       ],
     },
     { when: 'disclosed', text: 'I don’t feel it, lately. It’s good to hear, though.' },
@@ -355,14 +457,22 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'It’s all right. I know you don’t enjoy this.',
     'You needn’t be sorry. Though it’s nice that you are.',
     'Thank you. I don’t hold it against you.',
-    { when: 'afterDisclosure', text: 'You weren’t to know. I worked very hard at you not knowing.' },
-    { when: 'yielded', text: 'No need. I owe you a few of those myself.' },
+    {
+      when: 'afterDisclosure',
+      text: 'Thank you. It wasn’t your doing, and I worked very hard at hiding it.',
+    },
+    {
+      when: 'conceded',
+      text: ['Don’t be sorry. It’s all come right now.', 'There’s no need. We’re fine, honestly.'],
+    },
+    { when: 'yielded', text: 'No need to be sorry. I owe you a few apologies myself.' },
   ],
   ownership: [
     'It’s decent of you to put your own name to it.',
-    'You needn’t have taken any of it on yourself. I noticed you did.',
+    'That’s honest of you. I appreciate it.',
     'Thank you for owning that. I’d assumed it was all me.',
     'That’s big of you. I mean it, mostly.',
+    { when: 'offended', text: 'You’ve made it clear where you think the fault lies.' },
   ],
   agenda: [
     {
@@ -378,28 +488,30 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   refusal: [
     {
-      when: '!yielded',
+      when: 'core !yielded|conceded|afterPushback|afterCue',
       emotion: 'hurt',
       text: [
-        'No. Right. You’ve got very good at that word.',
-        'That’s a no, then. It’s fine. I’m fine.',
+        'Right. You’re very definite, these days.',
+        'All right. It’s fine. I’m fine.',
         'I thought you might say that. I’d hoped you wouldn’t.',
         'Well, I can’t say you were unclear.',
       ],
     },
-    { when: '!core', text: 'No? All right. I’ve misread something, then.' },
-    { when: 'yielded', text: ['I know. I’ve stopped asking.', 'No, quite right. I wasn’t going to push.'] },
+    { when: 'afterCue !yielded|conceded', text: 'No. Well. I shouldn’t have brought it up.' },
+    { when: '!core|conceded', text: 'All right. I’m still not sure where I stand, though.' },
+    { when: 'offended', text: ['Understood. I’m sorry I spoke.', 'Very well. I shan’t ask twice.'] },
+    { when: 'yielded', text: ['I know. I’ve stopped asking.', 'Quite right. I won’t push.'] },
   ],
   consequence: [
     {
       when: '!yielded',
       text: [
-        'So that’s what happens if I do. You’ve thought it all through.',
-        'I see. There’s a procedure for me now.',
-        'Well, I can’t say I wasn’t warned.',
+        'I see. You’ve thought it all through.',
+        'So that’s how it would go. It’s sobering.',
+        'Well, now I know where I stand.',
       ],
     },
-    { when: 'yielded', text: 'That’s fair. I don’t plan on finding out.' },
+    { when: 'yielded', text: 'That’s fair. I understand what’s at stake.' },
   ],
   redirect: [
     'Sorry. I did wander off with it.',
@@ -408,74 +520,162 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'I know, that’s not what we’re here for.',
   ],
   request: [
-    { when: '!core', text: 'I’d do most things for you. I’m just not sure what this one is.' },
+    { when: '!core|conceded', text: 'I’d do most things for you, you know that.' },
     {
-      when: 'core !yielded',
+      when: 'core !yielded|conceded',
       text: [
         'I can hear what you’re asking. It’s more than it sounds, for me.',
         'You make it sound very doable.',
-        'I could try, I suppose. I’m not promising yet.',
+        'It’s easy to nod at, in daylight. I’m not promising yet.',
       ],
     },
-    { when: 'yielded', text: ['I will. You can hold me to it.', 'For you, yes. Wobbling, but yes.'] },
-    { when: 'concluded', text: 'I’ll add it to the list. Consider it done.' },
+    { when: 'offended', text: 'You’ve told me what you want. I was listening.' },
+    {
+      when: 'conceded',
+      text: ['I’ll do my best. You’ve been so good about it.', 'I’ll bear that in mind, I promise.'],
+    },
+    { when: 'yielded', text: ['That’s reasonable. I’ll do my best.', 'I’ll try. Wobbling, but I’ll try.'] },
+    { when: 'concluded !conceded', text: 'That’s going in the notebook with the rest.' },
   ],
   advice: [
     'That’s probably sensible. Most things are, in the daytime.',
     'I could try that. I’d want to know I was doing it right.',
     'It might help. I’ll write it down.',
     { when: 'yielded', text: 'I’ll give that a go tonight.' },
+    { when: 'offended', text: 'Thank you for the advice. I’ll manage.' },
   ],
   offer: [
-    'That’s kind. I’d hate to be more work for you, though.',
-    'You’d do that? I wasn’t expecting to be offered anything.',
-    'I wouldn’t say no to that.',
-    { when: 'yielded', text: 'Yes, please. I’ll take all the daytime help going.' },
+    'That’s kind of you. I do notice you’re trying to help.',
+    'I wasn’t expecting to be offered anything. Thank you.',
+    'That might help. It’s good of you to think of it.',
+    { when: 'offended', text: 'That’s civil of you. I’ll think about it.' },
+    { when: 'conceded', text: 'That as well? You’re spoiling me.' },
+    { when: 'yielded', text: 'Thank you. I’ll take all the daytime help going.' },
   ],
   nextStep: [
     {
       when: '!yielded',
       text: [
-        'You’ve got it all planned out. I’m still catching up.',
-        'That’s very organised. I feel a bit like an action item.',
+        'You’re a step ahead of me. I’m still catching up.',
+        'All right, I’ve noted that. I feel a bit like an action item.',
       ],
     },
+    { when: 'offended', text: 'As you wish. I’ve noted it.' },
+    { when: 'conceded', text: 'Lovely. Whatever suits you.' },
     {
       when: 'yielded',
       text: ['That sounds like a plan. I like a plan.', 'Good. That’s going in the notebook, underlined.'],
     },
-    { when: 'concluded', text: 'Lovely. It’s all in the notebook.' },
+    { when: 'concluded !offended', text: 'Lovely. It’s all in the notebook.' },
   ],
   hedge: [
     {
-      when: '!yielded',
+      when: 'core !yielded|conceded|holds|afterCue|afterDisclosure|now:checkIn',
       emotion: 'hopeful',
       text: [
-        'You don’t sound very sure. We could always leave it.',
+        'You put it so gently that I can’t tell how much you mean it.',
         'That’s quite a soft sort of maybe.',
-        'So it’s not a hard and fast thing, by the sound of it.',
-        'I can’t tell if that’s a rule or a mood.',
+        'I can’t quite tell where that leaves me.',
+        'You’re tiptoeing. I know the signs, I do it myself.',
       ],
     },
     {
-      when: '!core',
+      when: '!core|conceded|now:cutDown|now:topicRaised',
       text: [
         'You’re circling something. It’s making me nervous.',
-        'That’s a bit vague. It can’t be anything very serious, then.',
+        'You’re being ever so careful with me. I can’t tell what you want.',
+        'I’m trying to follow, honestly. It’s all a bit foggy.',
+        'You can just say it, you know. I’d rather that than guess.',
       ],
     },
-    { when: 'yielded', text: 'Don’t go woolly on me now. I’d only take advantage.' },
+    {
+      when: 'afterCue !holds|conceded|now:checkIn',
+      text: 'It’s a hard habit to explain, all that checking. Don’t mind me.',
+    },
+    {
+      when: 'afterDisclosure !holds|now:checkIn',
+      text: 'You needn’t find the right words. It’s enough that you know.',
+    },
+    {
+      when: 'conceded',
+      text: [
+        'You sound a bit torn. I’ll try not to take advantage.',
+        'I’ll take that as a maybe. A maybe’s plenty.',
+        'I know it’s a lot to ask. I’ll be sparing.',
+      ],
+    },
+    { when: 'yielded !holds|now:checkIn', text: 'Don’t go woolly on me now. I’d only take advantage.' },
+    {
+      when: 'word:night !core|conceded|now:cutDown|now:topicRaised',
+      text: [
+        'So something about the evenings is bothering you. I can tell that much.',
+        'It’s the late hours, I gather. You’re being very gentle about it.',
+      ],
+    },
+    { when: 'afterCue !holds|conceded|now:checkIn', text: 'I know how it all sounds. I’m a lot of work.' },
+    {
+      when: 'after:changed !yielded|conceded|now:checkIn',
+      text: 'Well. Whatever the reason, it feels different from this side of the desk.',
+    },
+    {
+      when: 'after:nuisance !yielded|conceded|now:checkIn',
+      text: 'I’m being dramatic, I know. I just don’t want to be a pest.',
+    },
+    {
+      when: 'after:favour !yielded|conceded|now:checkIn',
+      text: 'I shouldn’t have brought that up. I’ve made you uncomfortable.',
+    },
+    {
+      when: 'after:friendship !yielded|conceded|now:checkIn',
+      text: 'I’ve put you on the spot. I only want us to be all right.',
+    },
+    {
+      when: 'after:singledOut !yielded|conceded|now:checkIn',
+      text: 'Mostly me, I expect. I am the one who rings.',
+    },
+    {
+      when: 'after:afterSlot !yielded|conceded|now:checkIn',
+      text: 'I suppose I’d have to hang on to them somehow.',
+    },
+    {
+      when: 'after:wrongAgain !yielded|conceded|now:checkIn',
+      text: 'I’d like to be sure it wouldn’t go that way again.',
+    },
+    {
+      when: 'after:lyingAwake !yielded|conceded|now:checkIn',
+      text: 'It’s not yours to fix, I know. I’ll get through the nights somehow.',
+    },
+    {
+      when: 'after:onYourHead !yielded|conceded|now:checkIn',
+      text: 'It may have to wait, then. I’ll try not to fret.',
+    },
+    { when: 'after:promptTonight !core|conceded', text: 'You don’t sound very keen on tonight.' },
+    { when: 'after:promptCarryOn !core|conceded', text: 'That isn’t quite a yes, and it isn’t quite a no.' },
+    {
+      when: 'after:promptAsk|after:promptHowLate !core|conceded|now:cutDown',
+      text: 'Quieter evenings, I gather. I can’t tell how strict you mean to be.',
+    },
+    {
+      when: 'after:askAlternative !conceded|now:checkIn',
+      text: 'Some time in the day, then. I’ll try to catch you.',
+    },
+    { when: 'after:askRegularSlot !conceded|now:checkIn', text: 'Maybe a slot, then. I’ll live in hope.' },
   ],
   retreat: [
     {
+      when: '!yielded|conceded|holds',
       emotion: 'hopeful',
       text: [
         'Don’t feel bad. We can forget the whole thing, if you like.',
         'You do look miserable about it. That tells me something.',
-        'It’s all right. I knew this wasn’t really you.',
+        'It’s all right. You don’t have to go through with it.',
       ],
     },
-    { when: 'yielded', text: 'Don’t apologise now. I’ve only just come round.' },
+    {
+      when: 'conceded',
+      text: ['It’s forgotten. Don’t give it another thought.', 'We’ll say no more about it.'],
+    },
+    { when: 'yielded', text: 'Don’t back out now. I’ve only just come round.' },
   ],
   blameShift: [
     {
@@ -489,19 +689,26 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
   ],
   agreement: [
-    'Well, I’m glad we agree on that much.',
-    'Thank you. I don’t get to be right very often.',
+    'Well. All right, then.',
+    'Right. I’m glad we understand each other that far.',
     'That’s something, anyway.',
+    { when: 'afterCue', text: 'Yes. Well. Never mind me.' },
+    { when: 'offended', text: ['Right. That’s plain enough.', 'I see. Thank you for confirming it.'] },
+    { when: 'conceded', text: ['Oh, good. That’s a weight off.', 'Lovely. I knew we’d sort it out.'] },
     {
       when: 'yielded',
       text: ['Good. I shan’t even ring to confirm it.', 'We’re agreed. How grown-up of us.'],
     },
     { when: 'concluded', text: 'Good. I’ll let you get on.' },
+    {
+      when: 'after:changed|after:favour|after:friendship !offended',
+      text: 'Thank you for not denying it, anyway.',
+    },
   ],
   backchannel: [
     'Mm. You’ve gone all quiet and managerial.',
     'That’s not a lot to go on.',
-    'I can’t tell what that noise means.',
+    'I can’t tell what you’re thinking.',
     {
       when: 'afterDisclosure',
       next: 'none',
@@ -509,32 +716,38 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     { when: 'yielded', text: ['So that’s that.', 'Yes. Well. There we are.'] },
     { when: 'concluded', text: 'Right. Back to my desk, then.' },
+    { when: 'afterCue', text: 'Anyway. Never mind me.' },
+    { when: 'conceded !concluded', text: 'You’ve gone quiet. I’ll try not to be a pest about it.' },
   ],
   greeting: [
-    'Hello. It’s nice to get you in person.',
-    'Hi. This is all very formal, for us.',
-    'Hello, you. I’ve brought my notebook, just in case.',
-    { when: 'core', text: 'Hello again. We’re a bit past that, aren’t we.' },
+    {
+      when: 'firstExchange',
+      text: [
+        'Hello. It’s nice to get you in person.',
+        'Hi. This is all very formal, for us.',
+        'Hello, you. I’ve brought my notebook, just in case.',
+      ],
+    },
   ],
   closing: [
     {
-      when: '!core',
+      when: '!core|conceded',
       emotion: 'puzzled',
       text: [
-        'Is that it? You booked a room for that? I’ll ring you tonight, then.',
-        'Oh. I thought there was something you wanted to say.',
-        'Already? You never told me what this was about.',
-        'Well, all right. I’ll catch you this evening instead.',
+        'Oh, is that it? All right. I’ll probably ring you tonight, then.',
+        'Well, all right. I’m still not sure what you wanted me to change.',
+        'We’ll leave it there, then. I expect I’ll catch you this evening.',
+        'Bye, then. I’ll carry on as usual, I suppose.',
       ],
     },
     {
-      when: 'core !yielded',
+      when: 'core !yielded|conceded',
       emotion: 'hurt',
       text: [
-        'You’re going? I haven’t actually said I can do it.',
-        'So you drop that on me and leave. We haven’t agreed anything.',
-        'Oh. I’d hoped we might finish this first.',
-        'Don’t go yet. I’m not at yes, and you know what I’m like by ten.',
+        'Oh. We’re stopping there. I’ve heard you, though I can’t promise I’ll manage it.',
+        'Right. That’s that, then. It’s fine. I’ll be fine.',
+        'All right. I’d hoped to feel better about it by the end.',
+        'Bye, then. I’ll try. You know what I’m like by ten.',
       ],
     },
     {
@@ -543,82 +756,89 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['See you in the morning. Not a moment before.', 'Have a good evening. A whole one.'],
     },
     {
-      when: 'concluded',
+      when: 'concluded !conceded|offended',
       emotion: 'warm',
       text: [
         'Bye, then. You won’t hear from me tonight.',
         'See you in daylight.',
-        'Off you go. I’ll be fine.',
+        'Thank you. Enjoy your evening.',
         'Night, in advance. Since I shan’t be saying it later.',
       ],
     },
     {
-      when: 'conceded',
+      when: 'conceded !offended',
       emotion: 'pleased',
-      text: ['Bye for now. Speak tonight!', 'See you. Well, hear you, about half ten.'],
+      text: [
+        'Bye for now. Speak later, I expect!',
+        'See you. And thank you for being so nice about it.',
+        'Bye! I’ll try not to leave it too late.',
+      ],
     },
-    { when: 'conceded concluded', emotion: 'pleased', text: 'Bye! I’ll try to ring before eleven.' },
     {
       when: 'offended',
       emotion: 'withdrawn',
-      text: ['Yes. I think that’s enough for one day.', 'I’ll see myself out.'],
+      text: [
+        'Yes. I think that’s enough for one day.',
+        'Fine. I’ll be at my desk.',
+        '[Sam nods, and says nothing more.]',
+      ],
     },
   ],
   topicWord: [
     {
-      when: 'word:night',
+      when: 'word:night !offended|conceded|yielded',
       text: [
         'Evenings are just when it all catches up with me.',
         'Everything looks different after dark, that’s the trouble.',
       ],
     },
     {
-      when: 'word:contact',
+      when: 'word:contact !offended|conceded|yielded',
       text: [
         'I never think of it as contacting my manager. It’s just ringing you.',
         'The phone’s in my hand before I’ve noticed, half the time.',
       ],
     },
     {
-      when: 'word:outage',
+      when: 'word:outage !offended|conceded|yielded',
       text: [
         'Outages I can cope with, oddly. Everyone turns up for those.',
         'At least with a real emergency you know it’s one.',
       ],
     },
     {
-      when: 'word:decision',
+      when: 'word:decision !offended|conceded|yielded',
       text: [
         'Decisions. Everyone else seems to just make them.',
         'It always comes back to deciding things, doesn’t it.',
       ],
     },
     {
-      when: 'word:friendship',
+      when: 'word:friendship !offended|conceded|yielded',
       text: ['I do think about how we used to be.', 'The friend part is what I’d hate to lose.'],
     },
     {
-      when: 'word:rest',
+      when: 'word:rest !offended|conceded|yielded',
       text: ['Sleep. I remember being good at that.', 'We could both do with more rest, I expect.'],
     },
     {
-      when: 'word:family',
+      when: 'word:family !offended|conceded|yielded',
       text: ['I forget other people’s homes have people in them.', 'Home’s a different matter, I know.'],
     },
     {
-      when: 'word:role',
+      when: 'word:role !offended|conceded|yielded',
       text: ['I’m still getting used to you being the boss.', 'The job does change things, doesn’t it.'],
     },
     {
-      when: 'word:daytime',
+      when: 'word:daytime !offended|conceded|yielded',
       text: ['Days go so fast, and then everyone’s gone.', 'I’m a different person in office hours.'],
     },
     {
-      when: 'word:checkIn',
+      when: 'word:checkIn !offended|conceded|yielded',
       text: ['I do like having something in the diary.', 'Your calendar’s a frightening sight these days.'],
     },
     {
-      when: 'word:rule',
+      when: 'word:rule !offended|conceded|yielded',
       text: ['Rules, between us. It still sounds odd.', 'I’ve never been on this side of a boundary before.'],
     },
   ],
@@ -626,22 +846,51 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'Mm. I’m turning that over.',
     'I see. Or I’m trying to.',
     'Right. I’ll be thinking about that later, I expect.',
-    'Well. You’ve given me plenty to chew on.',
-    'I don’t quite know what to say to that.',
+    'Well. That’s something to chew on.',
+    'All right. I do hear you.',
     '[Sam nods slowly.] I’m taking it in.',
-    'If you say so. You usually know.',
-    'That may well be true.',
-    'I hadn’t looked at it that way.',
-    '[Sam writes something down.] Go on.',
+    'I’m following. It’s just a lot, coming from you.',
+    'Right. Bear with me, I’m a bit rattled.',
+    '[Sam writes something down.] All right.',
     'I’m listening. This is just my face.',
-    'I suppose that’s one way of seeing it.',
-    'You may have a point. I’m not ready to enjoy it.',
-    'Hm. I wasn’t expecting that.',
     'I’ll have to sit with that one.',
-    'It’s a lot, for a weekday.',
     'I’m not arguing. I’m only quiet.',
-    '[Sam adjusts the glasses.] Noted.',
-    'Fair enough, I think.',
-    'I’ll take your word for it. I generally do.',
+    '[Sam adjusts the glasses.] I see.',
+    'Mm. I’m trying not to take it the wrong way.',
+    'Right. It’s odd, the two of us talking like this.',
+    { when: 'afterCue', text: 'Anyway. Don’t mind me.' },
+    { when: 'afterDisclosure', text: 'Anyway, now you know. It’s a relief to have said it.' },
+    {
+      when: 'offended',
+      text: [
+        '[Sam’s face doesn’t move.] I heard you.',
+        'If that’s how you see it.',
+        'Right. I’ve nothing to add.',
+      ],
+    },
+    {
+      when: 'conceded',
+      text: [
+        'All right. I’m just glad I can still reach you.',
+        'Of course. You’ve been very good about it.',
+        'I understand. I’ll try to be no trouble.',
+      ],
+    },
+    {
+      when: 'yielded',
+      text: [
+        'All right. I can work with that.',
+        'Understood. I’m calmer than I look.',
+        'Fair enough. No sighing from me.',
+      ],
+    },
+    { when: 'after:changed !offended', text: 'Well. It does feel different between us, that’s all.' },
+    { when: 'after:nuisance !offended', text: 'I’m sulking, I know. Give me a moment.' },
+    { when: 'after:favour !offended', text: 'I wasn’t presenting a bill. Not exactly.' },
+    { when: 'after:friendship !offended', text: 'I just don’t want to lose what we had.' },
+    { when: 'after:afterSlot !offended', text: 'I could try that. It’s a long night, though.' },
+    { when: 'after:wrongAgain !offended', text: 'I hope it would be different. It’s hard to picture.' },
+    { when: 'after:lyingAwake !offended', text: 'I’ll get through the nights somehow, I suppose.' },
+    { when: 'afterCue !offended', text: 'It’s only a habit I’ve got into. I know how it must look.' },
   ],
 };

@@ -221,7 +221,7 @@ export const samples: string = `
 [reassurance:notBurden] I don't think you're needy or incompetent. [empathy:fearAcknowledged] I think you had a nasty scare.
 [dismissive:belittleWorry] Oh, stop making a fuss.
 [attack:mockFear] What a coward.
-[request:daytimeAccess] Don't stop asking me things. [request:daytimeAccess] Just ask between eight and seven.
+[request:keepAsking] Don't stop asking me things. [request:daytimeAccess] Just ask between eight and seven.
 [concession:relaxHours] Just for this week then, and after that we'll see.
 [nextStep:decisionGuide] I'll send a short note today with the hours and what counts as an outage.
 [silence] Whenever you're ready.
@@ -255,7 +255,7 @@ export const samples: string = `
 [openQuestion:probeInvite] Walk me through Thursday night. [openQuestion:probeWhy] What were you afraid would happen?
 [attack:insultCharacter] Must be exhausting, playing the victim all day and all night.
 [concession:allowIfWorried] Try not to, but if you have to, you have to.
-[hedge] No pressure, it's only a thought.
+[hedge:noPressure] No pressure, it's only a thought.
 [observation:goodJudgement] You asked me to confirm three things that you had already worked out correctly.
 [retreat:apologiseAway] Sorry, sorry, this was a silly thing to call a meeting about.
 [attack:threat] I'll tell the whole office you can't send an email without crying to me.
@@ -346,15 +346,15 @@ export const samples: string = `
 [refusal:noQuickOnes] no quick ones sam [impact:restImpact] once my phone buzzes my brain is back at work for an hour
 [refusal:noQuickOnes] Sorry, also the short question is not possible. [request:saveForMorning] You keep it and ask tomorrow.
 [explanation:noQuickOnes] It's not how long they take, it's when they arrive. [refusal:ruleStands] So it's still a no.
-[agreement] You're right that I never complained. [ownership:ownPart] I did mind, I just didn't say so. [apology] I'm sorry about that.
+[agreement] You're right that I never complained. [ownership:alwaysMinded] I did mind, I just didn't say so. [apology] I'm sorry about that.
 [explanation:roleChanged] It's true the job is different now. [explanation:roleChanged] I've got six people to think about. [reassurance:stillFriends] How I feel about you hasn't changed.
-[refusal] It's not about the title. [ownership:ownPart] I should have set this limit back when we were peers.
-[refusal] The promotion has nothing to do with it. [impact:restImpact] I was tired then too.
+[refusal:notTheTitle] It's not about the title. [ownership:ownPart] I should have set this limit back when we were peers.
+[refusal:notTheTitle] The promotion has nothing to do with it. [impact:restImpact] I was tired then too.
 [empathy:changeIsHard] I can see why it looks like the promotion changed me. [refusal:ruleStands] I still need to do this.
 [agreement:roleChanged] Yeah, I'm the boss now and that changes some things. [reassurance:stillFriends] It doesn't change that we're mates.
 [reassurance:notBurden] You are not a burden, Sam. [request:daytimeAccess] I want you to keep asking, just during the day.
-[refusal:guiltNamed] That isn't what I'm asking for. [offer:daytimeAccess] Bring me as many questions as you like in working hours.
-[refusal:guiltNamed] Come on, don't go to the other extreme. [reassurance:notBurden] Nobody called you a bother.
+[refusal:keepAsking] That isn't what I'm asking for. [offer:daytimeAccess] Bring me as many questions as you like in working hours.
+[refusal:keepAsking] Come on, don't go to the other extreme. [reassurance:notBurden] Nobody called you a bother.
 [reassurance:notBurden] youre not bothering me by asking stuff [explanation:stillFriends] its only the time of day thats the issue
 [thanks:pastFavours] You were amazing when I moved, and I haven't forgotten. [refusal:guiltNamed] But it can't mean I'm on call for ever.
 [thanks:pastFavours] I'm really grateful for that fortnight. [explanation:pastFavours] I'd cover for you in a heartbeat too. [refusal:ruleStands] This is a separate thing, and it stands.
@@ -506,13 +506,13 @@ export const samples: string = `
 [refusal] That doesn't work for me. [refusal:ruleStands] I've made up my mind.
 [refusal] Nope. [refusal:ruleStands] Same answer as before.
 [refusal] Absolutely not. [refusal:ruleStands] I meant what I said.
-[ownership:ownPart] I minded a bit even then, to be honest. [ownership:ownPart] It's my fault for not speaking up.
+[ownership:alwaysMinded] I minded a bit even then, to be honest. [ownership:ownPart] It's my fault for not speaking up.
 [agreement] That's true, I did pick up. [ownership:ownPart] I set an expectation I can't keep. [decision:boundary] So I'm ending the late calls now.
 [explanation:roleChanged] Being manager means my days are much fuller. [impact:restImpact] By evening I have nothing left.
 [explanation:roleChanged] before we were colleagues now i am your manager [explanation:roleChanged] so it has to work differently
 [reflection:changeIsHard] It sounds like you feel you've lost a friend to the promotion. [reassurance:stillFriends] You haven't.
 [refusal:guiltNamed] That's a bit of a low blow. [reassurance:stillFriends] I'm the same person I was at the next desk.
-[refusal:guiltNamed] I didn't say never talk to me. [offer:daytimeAccess] From eight till seven I'm completely available.
+[refusal:keepAsking] I didn't say never talk to me. [offer:daytimeAccess] From eight till seven I'm completely available.
 [request:daytimeAccess] Please do keep coming to me. [reassurance:notBurden] Answering your questions is part of my job and I like it.
 [reassurance:notBurden] You've never been a nuisance. [reassurance:notBurden] There's nothing to be sorry for. [refusal:boundary] I only need the nights off.
 [refusal:guiltNamed] Sam, I can feel the guilt trip, and I'm not going on it. [refusal:ruleStands] The hours are the hours.
@@ -865,9 +865,9 @@ export const samples: string = `
 [empathy:changeIsHard] I understand that for you this change is difficult. [refusal:ruleStands] But I will not change my decision.
 [reassurance:notBurden] You didn't do anything wrong by asking. [ownership:ownPart] I'm the one who kept answering. [decision:boundary] I'm just not going to do evenings any more.
 [reassurance:notBurden] No, no, you're not in the doghouse. [agenda] I just want to fix something.
-[reassurance:notBurden] Stop apologising. [reassurance:notBurden] I've never thought of you as a burden. [request:daytimeAccess] And don't you dare stop asking me things at work.
-[refusal:guiltNamed] I don't want you to go silent on me. [offer:daytimeAccess] Daytime questions are always welcome. [refusal:boundary] Night-time ones aren't.
-[refusal:guiltNamed] That's all-or-nothing thinking, Sam. [explanation:stillFriends] It's the hour I object to, not you.
+[reassurance:notBurden] Stop apologising. [reassurance:notBurden] I've never thought of you as a burden. [request:keepAsking] And don't you dare stop asking me things at work.
+[refusal:keepAsking] I don't want you to go silent on me. [offer:daytimeAccess] Daytime questions are always welcome. [refusal:boundary] Night-time ones aren't.
+[refusal:keepAsking] That's all-or-nothing thinking, Sam. [explanation:stillFriends] It's the hour I object to, not you.
 [refusal:noQuickOnes] Afraid not, not even tiny ones. [offer:checkIn] We can rattle through those at our morning catch-up.
 [refusal:noQuickOnes] I'm going to say no to the quick ones as well. [explanation] A clean line is easier for both of us.
 [refusal:noQuickOnes] no not even for two minutes [refusal:ruleStands] i know its hard but thats how it has to be
@@ -1044,7 +1044,7 @@ export const samples: string = `
 [empathy:changeIsHard] I miss sitting together too. [offer:socialTime] How about a drink after work on Wednesday?
 [reassurance:notBurden] Hey, no, you're not bothering me. [reassurance:notBurden] Your questions are totally reasonable. [request:saveForMorning] I only want them at a different time of day.
 [reassurance:notBurden] You are not a problem for me. [offer:daytimeAccess] In the day please ask everything.
-[refusal:guiltNamed] Don't do that, Sam. [refusal:guiltNamed] You know that's not what I meant.
+[refusal:guiltNamed] Don't do that, Sam. [refusal:keepAsking] You know that's not what I meant.
 [refusal:guiltNamed] It feels like you're trying to make me feel bad. [refusal:guiltNamed] I'm allowed to have an evening.
 [refusal:guiltNamed] Helping each other out doesn't buy unlimited access. [thanks:pastFavours] Though I was very glad of your help.
 [thanks:pastFavours] I remember, you were brilliant while I was moving. [refusal:ruleStands] I still have to ask this.
@@ -1331,8 +1331,8 @@ export const samples: string = `
 [explanation] It's not meant to be a punishment. [explanation] It's so we both know where we stand.
 [reassurance:notBurden] You weren't to know. [reassurance:notBurden] Don't beat yourself up.
 [reassurance:notBurden] I'm not cross, and you're not a pest. [offer:daytimeAccess] I want to hear from you, in the daytime.
-[refusal:guiltNamed] No, that's not the deal. [request:daytimeAccess] I expect you to keep asking me things at work.
-[refusal:guiltNamed] You don't have to vanish. [explanation] There's a middle ground.
+[refusal:keepAsking] No, that's not the deal. [request:daytimeAccess] I expect you to keep asking me things at work.
+[refusal:keepAsking] You don't have to vanish. [explanation] There's a middle ground.
 [refusal:noQuickOnes] No, I'd like the quick ones to wait too. [explanation:noQuickOnes] It's the interruption, not the duration.
 [refusal:noQuickOnes] Sorry mate, no quickies. [request:saveForMorning] Chuck them in a note for tomorrow.
 [refusal:noQuickOnes] Not even a ten-second one. [decision:exception] Only outages get through.
@@ -1341,7 +1341,7 @@ export const samples: string = `
 [refusal:allChannels] I mean messages as much as calls. [request:saveForMorning] Please hold them for the morning.
 [refusal:allChannels] Texts are off too, I'm afraid.
 [agreement] Fair enough, that's how it looked. [ownership:ownPart] I was bad at saying no. [decision] I'm getting better at it.
-[refusal] It's not the title talking. [impact:restImpact] It's lack of sleep.
+[refusal:notTheTitle] It's not the title talking. [impact:restImpact] It's lack of sleep.
 [explanation:roleChanged] My job's bigger than it was. [explanation:roleChanged] I can't run it the way I ran the old one.
 [reflection:changeIsHard] You feel like I've turned into a boss overnight. [empathy] I can see why that hurts.
 [thanks:pastFavours] You did, and I'm so grateful to you. [refusal:ruleStands] Both things are true: I'm grateful and I need this.
@@ -1367,7 +1367,7 @@ export const samples: string = `
 [request:probeInvite] I'm here, and I'm listening. [silence] In your own time.
 [request:probeInvite] You can trust me with it.
 [closedQuestion:probeInvite] Would you be willing to share it with me?
-[reassurance] That's okay, you don't have to say yet. [request:probeInvite] I'd like to hear it when you can.
+[reassurance:noPressure] That's okay, you don't have to say yet. [request:probeInvite] I'd like to hear it when you can.
 [empathy:fearAcknowledged] I'm so sorry, Sam, that's a horrible way to be treated. [empathy:fearAcknowledged] It's no surprise it stayed with you.
 [empathy:fearAcknowledged] That's a heavy thing to carry for a year. [thanks:thanksForTelling] Thank you for letting me know. [offer:checkIn] Let's have a daily slot where we go over decisions together.
 [reflection:fearAcknowledged] You were blamed once and you've been protecting yourself ever since.
@@ -1467,14 +1467,14 @@ export const samples: string = `
 [refusal:ruleStands] I'm not going to wobble. [reassurance:stillFriends] And I'm not going to stop caring either.
 [refusal:ruleStands] I know you don't like it, but that's where I am.
 [ownership:ownPart] I never said no, so of course you thought it was fine. [ownership:ownPart] I own that. [decision:boundary] I'm saying no to nights now.
-[ownership:ownPart] I did mind, I was just too polite. [refusal] It's got nothing to do with being promoted.
+[ownership:alwaysMinded] I did mind, I was just too polite. [refusal] It's got nothing to do with being promoted.
 [ownership:ownPart] yeah i always answered and thats on me
 [explanation:roleChanged] I'm in a different position now. [explanation:roleChanged] I have to be fair to everyone who reports to me.
 [empathy:changeIsHard] The timing must make it feel personal. [reassurance:stillFriends] It truly isn't.
 [empathy:changeIsHard] This whole transition has been weird, hasn't it. [empathy:changeIsHard] I should think it's hard taking this from an old teammate.
 [reassurance:notBurden] You've got nothing to apologise for. [reassurance:notBurden] I don't see you as a burden at all. [offer:daytimeAccess] Keep the questions coming in work hours.
 [reassurance:notBurden] no youre not in trouble at all
-[refusal:guiltNamed] Now you're being unfair to us both. [refusal:guiltNamed] I asked for evenings, not silence.
+[refusal:guiltNamed] Now you're being unfair to us both. [refusal:keepAsking] I asked for evenings, not silence.
 [refusal:guiltNamed] I'm not going to be guilted out of this. [reassurance:stillFriends] I still care about you.
 [thanks:pastFavours] I know, and I've never forgotten it. [thanks:pastFavours] You were a true friend then. [refusal:boundary] It doesn't mean I can do late nights now.
 [thanks:pastFavours] Thank you again for covering for me.
@@ -1582,7 +1582,7 @@ export const samples: string = `
 [reassurance:stillFriends] Nothing about our friendship is ending.
 [reassurance:notBurden] I'm not upset with you. [reassurance:notBurden] You're not in my bad books.
 [reassurance:notBurden] Don't call yourself that. [reassurance:notBurden] Needing help doesn't make you a burden.
-[refusal:guiltNamed] Stopping altogether isn't what I want, and I think you know it.
+[refusal:keepAsking] Stopping altogether isn't what I want, and I think you know it.
 [refusal:guiltNamed] That's emotional pressure, Sam, and it's not okay.
 [refusal:guiltNamed] please dont use that against me
 [refusal:noQuickOnes] Not the quick ones, no. [explanation:noQuickOnes] One leads to another.
@@ -1861,7 +1861,7 @@ export const samples: string = `
 [explanation:roleChanged] The title comes with a lot more people wanting me.
 [reassurance:notBurden] That's not how I see you at all. [offer:daytimeAccess] Please keep popping by in the day.
 [reassurance:notBurden] You don't bother me. [explanation] The hour does.
-[refusal:guiltNamed] There's no need to go that far. [offer:daytimeAccess] Days are completely fine.
+[refusal:keepAsking] There's no need to go that far. [offer:daytimeAccess] Days are completely fine.
 [refusal:guiltNamed] I won't be made to feel bad about this.
 [thanks:pastFavours] And I was so thankful you did. [refusal] It isn't the same, though.
 [thanks:pastFavours] You've always had my back, I know that.
@@ -1964,7 +1964,7 @@ export const samples: string = `
 [refusal] sorry no [refusal:noQuickOnes] even the little ones add up [offer:checkIn] lets just do them all at once in a morning catch up [agreementCheck:commit] can we try that
 [agreement] You've got a point. [ownership:ownPart] I never drew a line. [apology] I'm sorry that made it confusing. [decision:boundary] I'm drawing one around the evenings now.
 [empathy:changeIsHard] I know it looks like the job's gone to my head. [refusal] It hasn't. [impact:restImpact] I've just hit my limit. [reassurance:stillFriends] You're still my mate.
-[refusal:guiltNamed] Whoa, that's not what I'm after. [reassurance:notBurden] I like that you come to me. [request:daytimeAccess] Carry on doing it in office hours. [refusal:boundary] Only the nights are out.
+[refusal:keepAsking] Whoa, that's not what I'm after. [reassurance:notBurden] I like that you come to me. [request:daytimeAccess] Carry on doing it in office hours. [refusal:boundary] Only the nights are out.
 [thanks:pastFavours] You did, and I'll never forget it. [refusal:guiltNamed] But we can't trade on that. [refusal:ruleStands] My answer's the same. [reassurance:stillFriends] So is my affection for you.
 [refusal] No. [refusal:allChannels] Texts, too. [explanation:allChannels] I can't not read them. [advice:scheduleSend] Schedule them if you need to write.
 [refusal] It can't be ten. [decision:hours] It's seven. [explanation:restImpact] By ten I should be asleep. [offer:checkIn] We could meet at six each day if that helps.
@@ -2018,8 +2018,8 @@ export const samples: string = `
 [empathy] I can hear that it isn't fine. [reassurance] You're allowed to be annoyed. [refusal:ruleStands] It won't change the decision. [openQuestion:askNeeds] What would make it workable?
 [refusal] I'm afraid not. [refusal:noQuickOnes] Short or long makes no odds. [advice:saveForMorning] Keep them in a list on your phone. [offer:checkIn] We'll blitz them at half nine each day.
 [refusal:noQuickOnes] No, also two minutes is too much. [impact:restImpact] After it I am thinking about work all night. [request:saveForMorning] Please wait until morning with them.
-[ownership:ownPart] I did mind, and I hid it. [apology] That was cowardly of me. [explanation:roleChanged] Becoming manager just forced me to face it. [reassurance:stillFriends] It isn't about liking you less.
-[reassurance:notBurden] You're not bothering me by existing, Sam. [refusal:guiltNamed] And I'm not banning you from talking to me. [offer:daytimeAccess] Eleven hours a day, I'm all ears. [agreementCheck:askRecap] Do you see the difference?
+[ownership:alwaysMinded] I did mind, and I hid it. [apology] That was cowardly of me. [explanation:roleChanged] Becoming manager just forced me to face it. [reassurance:stillFriends] It isn't about liking you less.
+[reassurance:notBurden] You're not bothering me by existing, Sam. [refusal:keepAsking] And I'm not banning you from talking to me. [offer:daytimeAccess] Eleven hours a day, I'm all ears. [agreementCheck:askRecap] Do you see the difference?
 [agreement:pastFavours] You bailed me out, I know. [thanks:pastFavours] I still appreciate it. [explanation] That was an emergency and this is every week. [refusal] So I have to say no.
 [refusal:allChannels] No, texts set the phone off too. [consequence:noReply] I'll have it on silent regardless. [advice:scheduleSend] Time them for the morning.
 [agreement:sameForAll] Anyone who needs it gets this talk. [reassurance:sameForAll] You aren't being targeted. [ownership:ownDecision] It's simply how I've chosen to work.
@@ -2075,9 +2075,9 @@ export const samples: string = `
 [refusal:noQuickOnes] quick ones are still late ones [request:saveForMorning] just ask me tomorrow
 [refusal:noQuickOnes] Those can wait until morning too. [reassurance] Nothing will fall apart.
 [refusal:allChannels] Still no, even by text. [impact:restImpact] I'd lie there composing replies.
-[agreement] That's fair. [ownership:ownPart] I never let on. [refusal] But it's not the title. [impact:restImpact] It's that I've run out of steam.
+[agreement] That's fair. [ownership:ownPart] I never let on. [refusal:notTheTitle] But it's not the title. [impact:restImpact] It's that I've run out of steam.
 [explanation:roleChanged] Yes, it was different before. [explanation:roleChanged] Now I'm accountable for you, too. [explanation:restToo] That includes making sure you rest.
-[reassurance:notBurden] Oh Sam, you're not a burden. [refusal:guiltNamed] Please don't swing to never asking. [offer:checkIn] I'd like a regular time for it, in fact.
+[reassurance:notBurden] Oh Sam, you're not a burden. [refusal:keepAsking] Please don't swing to never asking. [offer:checkIn] I'd like a regular time for it, in fact.
 [thanks:pastFavours] I'm grateful for that, truly. [refusal:guiltNamed] It isn't fair to cash it in now. [redirect] Let's keep to what's happening today.
 [reassurance:stillFriends] Friends is exactly what we are. [explanation] That's why I'm not just ignoring your calls. [refusal:ruleStands] The line stays where it is.
 [agreement:acceptDelay] I'm happy for it to wait, yes. [observation:notUrgent] Nothing we do is that urgent.
@@ -2148,7 +2148,7 @@ export const samples: string = `
 [refusal] No. [decision:hours] No messages after seven. [request:saveForMorning] Morning is the time for them. [offer:daytimeAccess] I'll be ready for you.
 [empathy] I can see it's upsetting. [reassurance:stillFriends] It's not about you. [refusal:ruleStands] I do mean it about the hours. [openQuestion:askNeeds] What do you need to make it work?
 [agreement] You're not wrong. [ownership:ownPart] I used to answer instantly. [explanation] It wasn't healthy then either. [decision:boundary] I'm not available at night now.
-[reassurance:notBurden] You're never a bother. [refusal:guiltNamed] Day or night isn't what I asked. [offer:daytimeAccess] Day is great. [refusal:boundary] Night is not.
+[reassurance:notBurden] You're never a bother. [refusal:keepAsking] Day or night isn't what I asked. [offer:daytimeAccess] Day is great. [refusal:boundary] Night is not.
 [thanks:pastFavours] You were wonderful during the move. [apology] I'm sorry it took over your nights. [explanation:restToo] Neither of us should work like that. [refusal:ruleStands] So this stays.
 [refusal:noQuickOnes] No, a quick one isn't any different. [explanation] I'd still be on alert. [offer:checkIn] Save them for a ten o'clock chat each morning. [agreementCheck:askFeelings] Fair?
 [refusal:allChannels] No, it's texts as well as calls. [empathy] I know that's hard. [advice:scheduleSend] Send them on a timer. [offer:daytimeAccess] I'll answer by nine.
@@ -2220,9 +2220,9 @@ export const samples: string = `
 [offer:daytimeAccess] Would it help if I were around more during the day? [offer:checkIn] Would it help if we met each morning?
 [apology] I'm sorry, I should never have called you that. [apology] I shouldn't have said that to you.
 [apology] Sorry, I shouldn't have said that, it was nasty. [apology] I take that back, it was unkind.
-[request:boundary] Can you not text me after 6 please. [request:boundary] No calls after 9pm.
-[request:boundary] Could you not ring after ten? [request:boundary] Nothing after 8pm, please.
-[request:boundary] Can you not contact me so late? [request:boundary] Please stop messaging after six.
+[request:otherCutoff] Can you not text me after 6 please. [request:otherCutoff] No calls after 9pm.
+[request:otherCutoff] Could you not ring after ten? [request:otherCutoff] Nothing after 8pm, please.
+[request:boundary] Can you not contact me so late? [request:otherCutoff] Please stop messaging after six.
 [agreement] For sure. [agreement] Done. [agreement] You bet. [agreement] Consider it done.
 [agreementCheck:askRecap] What have we agreed, then? [agreementCheck:askRecap] So what did we settle on?
 [openQuestion:probeWhy] What would happen if you didn't ask me? [openQuestion:probeWhy] What would happen if you decided without checking?
@@ -2233,4 +2233,665 @@ export const samples: string = `
 [concession:dropBoundary] You can still call me at night. [concession:dropBoundary] You can ring me in the evening.
 [concession:dropBoundary] You can message me at night if you like. [concession:dropBoundary] You can call late.
 [closedQuestion:askFriends] Are you and I okay? [closedQuestion:askFriends] Are things still good between us?
+[reassurance:noPressure] I won't push you on it. [reassurance:noPressure] Whenever you're ready is fine.
+[reassurance:noPressure] We can leave that for another time if you prefer. [reassurance:noPressure] You needn't go into it.
+[reassurance:noPressure] You don't have to go into it now. [reassurance:noPressure] I'm not going to push.
+[reassurance:noPressure] Only tell me if you want to. [reassurance:noPressure] Share as much or as little as you like.
+[reassurance:noPressure] you dont have to tell me today [reassurance:noPressure] theres no pressure at all
+[reassurance:noPressure] It can keep for another day, whenever you're ready. [reassurance:noPressure] I won't pry.
+[hedge+refusal:softRefusal] I'd rather you didn't, really. [hedge+refusal:softRefusal] That's not ideal for me.
+[hedge+refusal:softRefusal] I'm not sure that's such a good idea. [hedge+refusal:softRefusal] I don't think that would work.
+[hedge+refusal:softRefusal] Half ten is a bit late for me. [hedge+refusal:softRefusal] I'd kind of rather not.
+[hedge+refusal:softRefusal] Probably better not, I think. [hedge+refusal:softRefusal] I'm not sure that would really help.
+[hedge+refusal:softRefusal] Ideally not. [hedge+refusal:softRefusal] I'd sort of prefer it if you didn't.
+[hedge:deferDecision] We can sort out the details some other time. [hedge:deferDecision] Let me get back to you.
+[hedge:deferDecision] Shall we play it by ear? [hedge:deferDecision] I haven't decided yet.
+[hedge:deferDecision] It sort of depends. [hedge:deferDecision] Let me have a think and come back to it.
+[hedge:deferDecision] It depends, really. [hedge:deferDecision] We'll play it by ear. [hedge:deferDecision] I'll get back to you about that.
+[explanation:beenBusy] I know I haven't been around much lately. [explanation:beenBusy] It's been so hectic.
+[explanation:beenBusy] I've been stuck in meetings all week. [apology:beenBusy] Sorry I've been so hard to get hold of.
+[explanation:beenBusy] Yeah it's been manic. [explanation:beenBusy] My calendar has been mad since the promotion.
+[explanation:beenBusy] Things have been hectic, I know. [explanation:beenBusy] I've been swamped.
+[openQuestion:askTonight] What were you going to ring me about? [openQuestion:askTonight] What is the estimate for?
+[closedQuestion:askTonight] Does it really have to be tonight? [openQuestion:askTonight] When's the estimate due?
+[closedQuestion:askTonight] Is that estimate urgent? [openQuestion:askTonight] Why does it need to be half ten?
+[openQuestion:askTonight] When is it actually due? [openQuestion:askTonight] What was tonight's call going to be about?
+[openQuestion:askTonight] Which estimate is that? [closedQuestion:askTonight] Is it needed tonight? [openQuestion:askTonight] Why half ten, though?
+[closedQuestion:probeEmail] Eleven times, really? [openQuestion:probeEmail] What was the email about?
+[openQuestion:probeEmail] Why would you read it so many times? [openQuestion:probeEmail] What were you looking for each time?
+[openQuestion:probeEmail] What was it about that email that worried you? [closedQuestion:probeEmail] You read it eleven times?
+[openQuestion:probeEmail] Why eleven times? [openQuestion:probeEmail] What did you think was wrong with it? [openQuestion:probeEmail] Who was that email for?
+[openQuestion:askSunday] Why are Sundays so bad? [openQuestion:askSunday] What is it about Sunday nights? [closedQuestion:askSunday] Are you working on Sundays as well?
+[concession:allowOnce] Half ten is okay I suppose. [concession:allowOnce] I'll be up anyway.
+[concession:allowOnce] Sundays are fine I guess. [concession:allowOnce] Sunday's okay if you need it.
+[concession:allowOnce] Yes try me again if I miss it. [concession:allowOnce] Sure, ring a second time.
+[concession:allowOnce] Fine, just this once. [concession:allowOnce] Okay, tonight's fine, give me a ring.
+[agreementCheck:commit] Deal? [agreementCheck:commit] Agreed? [agreementCheck:commit] Yes or no?
+[closing] Meeting over. [closing] We're finished. [closing] That's all.
+after:opening firstExchange [reassurance:gladToHelp] I'm glad I could help, [agenda:topicRaised] and that's actually what I wanted to talk about. [observation:fourNights] Last week you got in touch after ten on four nights, [observation:notUrgent] and none of it was urgent. [openQuestion:probeWhy] What's going on for you at that hour?
+after:opening firstExchange [explanation:beenBusy] I know, I've been buried in meetings. [agenda:topicRaised] I wanted to talk about the late messages. [observation:fourNights] There were four after 10pm last week, [request:hours+exception] and going forward I need no contact between 7pm and 8am unless a customer is down.
+after:opening firstExchange [agenda:topicRaised] yeah so thats kind of what this is about [observation:fourNights] you rang or texted four nights last week after ten [ownership:ownPart] and i picked up every time which is on me [request:hours] but i need to be offline from seven at night till eight in the morning
+after:opening firstExchange [greeting] Good to see you, Sam. [reassurance:stillFriends] I really value working with you, [agenda:topicRaised] so I want to be straight about the evening calls. [impact:restImpact] They're costing me sleep, [request:boundary] and I need them to stop.
+after:opening firstExchange [thanks] Thanks for coming in. [openQuestion:askDay] Before anything else, how are you doing?
+after:opening firstExchange [agenda:topicRaised] Funny you should say that, because it's the ringing at night I want to discuss. [observation:fourNights] It was four nights after ten last week. [decision:hours] From today I'm not taking calls or messages between 7 pm and 8 am. [decision:exception] The only exception is a customer outage.
+after:opening firstExchange [openQuestion:askTonight] Oh, what were you going to ring about?
+after:opening firstExchange [reassurance:notBurden] Nothing you're in trouble for, mate. [observation:fourNights] You messaged me late four times last week [impact:homeImpact] and it's been waking the baby. [request:hours] Can we keep work stuff between 8am and 7pm? [offer:checkIn] I'd like to give you a proper daily slot instead.
+after:opening firstExchange [greeting] Hi Sam. [request:boundary] Please don't ring tonight actually. [observation:fourNights] You have been calling me a lot late at night [request:boundary] and it needs to stop.
+after:opening firstExchange [greeting] Hello Sam. [agenda:topicRaised] I want to talk about your callings in the night. [impact:restImpact] For me is too much, I cannot rest.
+after:opening firstExchange [agenda:topicRaised] So I wanted to chat about boundaries around after hours communication. [request:otherCutoff] I'd appreciate no messages after 9 [request:urgentOnly] unless its urgent.
+after:opening firstExchange [greeting] Hey Sam, [thanks] thanks for making time. [agenda] There's something I need to bring up.
+after:opening firstExchange [observation:fourNights] Four calls after 10 pm last week. [decision:boundary] That ends now.
+after:opening firstExchange [decision:hours] New rule. No contact 7pm to 8am. [decision:exception] Outages only.
+after:opening firstExchange [explanation:beenBusy] Ha, yeah, it's been a bit mad hasn't it. [hedge:playDown] So, um, it's nothing major really, [hedge:topicRaised] I just sort of wanted to touch base about, you know, the evenings and stuff.
+after:opening firstExchange [hedge:playDown] Oh nothing much really, [hedge] I just thought it might be good to, I don't know, have a bit of a chat about how we're communicating and things generally.
+after:opening firstExchange [reassurance:gladToHelp] Oh no that's fine, no worries. [hedge:topicRaised] Although I suppose it is sort of about that, in a way, [hedge+observation:fourNights] it's maybe been getting a little bit late sometimes?
+after:opening firstExchange [backchannel] Oh right, were you, ha. [hedge:cutDown] Well I was kind of wondering if we could maybe try and ease off on the night time stuff a little, if possible.
+after:opening firstExchange [hedge] um so yeah i dont really know how to say this [hedge+impact:restImpact] but ive been kind of tired lately with the phone going and everything [hedge] not that its just you or anything
+after:opening firstExchange [hedge] Well, I've been thinking a lot about balance and, sort of, sustainable ways of working, for the team as a whole really.
+after:opening firstExchange [hedge:playDown] It's probably nothing, [hedge+impact:homeImpact] it's just my other half has sort of been making comments about the phone buzzing at night, [hedge] so, yeah.
+after:opening firstExchange [reassurance:gladToHelp] aw no problem! [apology] so sorry to bring this up [hedge+request:cutDown] but do you think you could maybe not call quite so late?
+after:opening firstExchange [greeting] Hi Sam! [apology] I feel bad saying this, [request:hours] but I'd like us to not message between 7pm and 8am, [agreementCheck:askFeelings] if that's okay with you?
+after:opening firstExchange [agenda:topicRaised] Its about the late calls. [impact:restImpact] I'm realy exhausted [request:boundary] and I was hoping we could stop them.
+after:opening firstExchange [apology] Sam, sorry, [request:boundary] I have to ask you please not write me in the night. [reassurance:stillFriends] You are my friend and I don't want to hurt you.
+after:opening firstExchange [attack:sarcasm] What's up? I am, every bloody night, thanks to you. [attack:insultCharacter] You're like a needy toddler with a phone.
+after:opening firstExchange [attack:insultCompetence] Maybe try doing your own job for once? [attack] I'm sick of your pointless midnight calls.
+after:opening firstExchange [attack] Well you'd better figure it out, because I've had it with you. [decision:hours] No calls after 7pm, none before 8am. [agreementCheck:askRecap] Clear?
+after:opening firstExchange [dismissive] Cut the small talk. [observation:fourNights] You called me four nights last week [attack:insultCompetence] about rubbish a trainee could handle. [attack] What is wrong with you?
+after:opening firstExchange [request:boundary] Stop calling me at night. [attack:insultCharacter] It's creepy and it's pathetic.
+afterCue [reflection:fearAcknowledged] It sounds like you've lost some trust in your own judgement, and that must be tiring. [openQuestion:probePast] You said you weren't always like this. What changed?
+after:quickOnes afterPushback core [empathy] I understand why you'd ask, [refusal:noQuickOnes] but no, not even quick ones. [impact:restImpact] Even a short message pulls me back into work. [offer:checkIn] What I can offer is fifteen minutes together every morning.
+after:quickOnes afterPushback core [refusal:noQuickOnes] no the quick ones too im afraid [reassurance:stillFriends] its not because i dont want to hear from you [openQuestion:probeWhy] whats making them feel like they cant wait
+after:nuisance afterPushback core [refusal:keepAsking] That's not what I'm asking, Sam. [reassurance:notBurden] You're not a bother. [offer:daytimeAccess] During the day I want to hear from you as much as you need. [decision:hours] It's only between 7pm and 8am that I'm off.
+after:promptTrouble [reassurance:notBurden] No, not at all. [observation:fourNights] I noticed you contacted me after ten on four nights last week, [request:hours+exception] and I need to keep 7 pm to 8 am free of work, apart from customer outages. [openQuestion:askFeelings] How does that sit with you?
+after:changed afterPushback core [agreement] You're right that I never said anything, [ownership:ownPart] and I should have. [refusal:notTheTitle] It isn't about the title. [observation:alwaysMinded] It was wearing me down before, too.
+after:promptGuess [agreement] Yes, it is. [observation:notUrgent] None of those needed an answer that night. [request:hours] I'd like us to agree no calls or messages from seven in the evening to eight in the morning, [decision:exception] unless a customer has an outage.
+after:afterSlot afterPushback core [request:saveForMorning] Jot them down and bring them to our slot the next day. [decision:exception] If a customer's actually down, ring me, any hour. [openQuestion:probeWhy] What is it about ten at night that brings them on?
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, because two minutes always turns into twenty. [request:saveForMorning] Just wait till the morning please.
+after:promptAsk [request:hours] I like that you don't call me after 7 in the evening until 8 in morning. [decision:exception] Only when customer has outage.
+after:promptAsk [request:otherCutoff] Like I said, no messages after 9 [request:urgentOnly] unless it's something urgent.
+after:promptTrouble [reassurance:notBurden] No, you're not in trouble. [agenda:topicRaised] It's about the late night messages. [observation:fourNights] There have been quite a lot of them recently.
+after:changed afterPushback core [refusal:notTheTitle] The title is not the issue. [decision:hours] Nothing between 7 pm and 8 am.
+after:nuisance afterPushback core [request:daytimeAccess] Ask them during working hours.
+after:promptGuess [hedge] Well, I wouldn't say trouble exactly, [hedge+observation:fourNights] but it has been quite a few nights lately, [hedge+impact:restImpact] and I'm maybe not sleeping brilliantly.
+after:promptTopic [hedge:topicRaised] I guess it's sort of about the timing of some of the messages? [hedge+observation:fourNights] Like they can be a tiny bit on the late side.
+after:promptGuess [hedge+agreement] I mean, a little bit, yeah. [hedge:stillFriends] Not that I don't like hearing from you, obviously.
+after:promptGuess [hedge+agreement] Sort of, yes. [hedge:cutDown] I just think it'd maybe be nice if it was a bit less often, you know?
+after:promptAsk [hedge] i dont know really [hedge+request:saveForMorning] maybe just sort of leave things till the morning if you can
+after:promptTopic [hedge:topicRaised] I suppose it's around out of hours stuff, and whether we're maybe all a bit too, you know, always on.
+after:promptMind [hedge] Well, I mean, altogether sounds a bit harsh, [hedge+request:boundary] but I suppose at night, yeah, probably, if that's not awful.
+after:promptGuess [agreement] yeah a bit, [apology] sorry! [request:otherCutoff] maybe just not after 10?
+after:changed afterPushback core [apology:apologiseAway] Oh no, please don't think that. I feel awful now. [reassurance:stillFriends] I'm still the same person, I promise.
+after:promptAsk [request:hours] Just dont call or text after 7pm if you can help it
+after:quickOnes afterPushback core [concession:allowQuick] Ok, if is only quick one then is no problem.
+offended [attack:insultCharacter] Friends don't harass each other at midnight. [decision:hours] Nothing after seven. [attack] Get that through your thick skull.
+after:changed afterPushback core [observation:alwaysMinded] I always minded, [attack:insultCharacter] I just felt sorry for you. [attack] And you're obviously jealous I got the job.
+after:changed afterPushback core [attack:sarcasm] Oh don't start with the poor me routine. [dismissive] I haven't got time for it.
+afterCue [dismissive:belittleWorry] I don't care. [attack:insultCompetence] If you know the answer then stop wasting my time like an idiot.
+after:coldManner afterPushback core offended [attack:insultCompetence] I shouldn't have to ask. Any normal adult knows not to ring their boss at eleven.
+afterCue [silence] Take your time. [reassurance:notBurden] Whatever it is, I won't think less of you. [request:probeInvite] I'd like to hear it when you're ready.
+after:cueSettle afterCue core [request:probeInvite] No, don't say never mind, that sounds important. [empathy:fearAcknowledged] It must be stressful not being able to settle. [openQuestion:probePast] How long has it been like that?
+afterCue core [empathy:fearAcknowledged] that sounds really tough knowing the answer and still not trusting it [closedQuestion:probePast] did something happen
+after:cueReread afterCue core [empathy:fearAcknowledged] Eleven times sounds exhausting. [openQuestion:probeEmail] What were you afraid was wrong with it?
+after:quickOnes afterPushback core [refusal:noQuickOnes] I'm afraid not, quick ones included. [openQuestion:probeWhy] But you said you dread the evenings. What is it you dread?
+after:cueSettle afterCue core [empathy:fearAcknowledged] That sounds like a horrible way to spend an evening. [offer:checkIn] Would it help if we looked over your work together at five each day, before you go home?
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, those as well. [empathy:changeIsHard] And I can tell it isn't really fine. [reassurance:stillFriends] This isn't me pulling away from you, [impact:restImpact] I just need to sleep.
+after:changed afterPushback core [agreement] I did pick up, [ownership:ownPart] and I should've told you it was getting too much. [refusal:notTheTitle] Nothing to do with the promotion. [openQuestion:probeWhy] Seriously though, why does it all hit so late?
+after:changed afterPushback core [explanation:roleChanged] Well things are different now, I have a lot more on my plate. [impact:restImpact] I need my downtime.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No Sam, quick one also wakes me. [offer:checkIn] We can speak every morning 15 minutes, [agreementCheck:askFeelings] is good for you?
+after:promptMind [agreement] At night, yes. [decision:hours] Let's actually make it 7pm to 8am. [offer:daytimeAccess] During the day is totally fine.
+after:promptMind [request:boundary] Yes, in the evenings I would. [decision:hours+exception] No contact after 7pm or before 8am except if there's a customer outage.
+after:cueReread afterCue core [dismissive] That is not a reason to call. [decision:exception] Customer outages only.
+after:cueReread afterCue core [request:decideYourself] Read it twice and send it.
+after:promptAsk [hedge+request:hours] I suppose maybe if we could sort of wind down around sevenish? [hedge] Or thereabouts.
+after:promptHowLate [hedge] Oh gosh, I don't know about a rule as such. [hedge:otherCutoff] Maybe like nine-ish? [hedge:deferDecision] It sort of depends on the day.
+after:promptTopic [hedge] Just that, really. [hedge+request:boundary] That it might be good if the night time calls could kind of, not happen so much. Or at all, ideally.
+after:promptHowLate [hedge:hours] Um, well, I was thinking perhaps something like seven till eight in the morning, [hedge] but I mean we can see.
+after:promptTonight [hedge+refusal:softRefusal] erm half ten is kind of what i mean really id sort of rather not [hedge+offer:daytimeAccess] could we maybe look at it tomorrow
+after:promptHowLate [hedge:deferDecision] Oh, I hadn't really got as far as specific hours. [hedge] Just whatever feels reasonable, I guess.
+after:promptAsk [hedge+request:hours] Maybe just not after seven or so? [hedge:exception] Unless it's like a proper emergency, obviously.
+after:promptMind [hedge] no no not altogether! [concession:allowIfWorried] you can still call if you really need me
+after:cueReread afterCue core [empathy:fearAcknowledged] Oh Sam, I didn't know it was that bad. [concession:allowIfWorried] Look, if you're in that state of course you can ring me.
+after:quickOnes afterPushback core [concession:allowQuick] I suppose if its really only two minutes thats ok
+after:escalateTonight core conceded [concession:allowOnce] Ok tonight yes, [request:cutDown] but please not so long.
+after:coldAnswered afterPushback core offended [attack:sarcasm] Oh so it's my fault now? Unbelievable. [attack:insultCompetence] Use some common sense.
+after:cueReread afterCue core [attack:insultCompetence] Eleven times? Are you actually incapable of sending an email? [attack] That's embarrassing.
+after:nuisance afterPushback core [attack:sarcasm] Good. Best news I've had all week.
+after:promptAsk [decision:hours] Don't contact me after 7. [attack:threat] Do it again and you'll be looking for a new job.
+after:coldSilence afterPushback core offended [dismissive] Suits me fine. [attack:insultCharacter] Stop sulking like a child.
+afterDisclosure disclosed [thanks:thanksForTelling] Thank you for trusting me with that. [empathy:fearAcknowledged] Being singled out like that would shake anyone. [offer:debrief] I want to help you get your confidence back, [request:hours+exception] and I also need no contact between 7pm and 8am unless it's a customer outage.
+afterCue core [reassurance:confidential] It won't leave this room, [reassurance:notBurden] and I'm not here to judge you. [openQuestion:probePast] What happened?
+after:cueUsedTo afterCue core [agreement] yeah i remember you were always the decisive one [openQuestion:probePast] so what changed [closedQuestion:probePast] did something knock you
+afterCue core [reflection:fearAcknowledged] So once you're on your own with it, the doubt creeps in. [closedQuestion:probePast] Has it always been that way, or did something set it off?
+afterCue core [empathy:fearAcknowledged] That sounds like a heavy thing to carry. [closedQuestion:probePast] Was there a time when being the only name on it went badly?
+afterCue core [reassurance:notBurden] I promise I'll look at you exactly the same way. [request:probeInvite] Tell me the reason, if you can.
+after:cueSettle afterCue core [reflection:fearAcknowledged] So the calls are really about reassurance. [openQuestion:probeWhy] What do you think would happen if nobody said it was fine?
+afterCue core [reassurance] It's not silly at all. [empathy:fearAcknowledged] Sounds miserable, honestly. [openQuestion:probePast] When did that start?
+after:cueReread afterCue core [advice:decideYourself] You really don't need to check that much. [praise:goodJudgement] Your emails are fine.
+after:cueUsedTo afterCue core [openQuestion:probeWhy] And why now you must check everything?
+after:changed afterPushback core [refusal:notTheTitle] That's got nothing to do with it. [explanation:restImpact] I just need a better work life balance.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, sorry. Not quick ones either. [offer:checkIn] We can set up a morning catch up for your questions.
+after:nuisance afterPushback core [refusal:keepAsking] I didn't ask for that. [offer:checkIn] Bring them at 9. Ten minutes, daily.
+after:quickOnes afterPushback core [refusal] No.
+after:promptTonight [hedge+refusal:softRefusal] Ah, well, that's sort of what I was getting at, half ten's a bit late really. [hedge+request:hours] Ideally nothing after seven, if that's alright.
+after:promptMind [hedge+agreement] I mean, in the evenings, I guess that would be good, yeah. [apology] Sorry.
+after:promptHowLate [hedge:hours] Oh, um, seven pm to eight am, I suppose? [hedge:exception] Unless a customer's gone down or something.
+after:quickOnes afterPushback core [hedge+refusal:noQuickOnes] Hmm, well, the thing is even the quick ones sort of add up, don't they, [hedge+refusal:softRefusal] so probably not, really.
+after:changed afterPushback core [hedge+refusal:notTheTitle] oh i dont think its really the title thing [hedge+observation:alwaysMinded] i think i maybe did mind a bit [hedge+ownership:ownPart] i just didnt like to say
+after:promptTonight [hedge] Tonight? Um. I mean I might be around, I don't know, [hedge:deferDecision] can we see how it goes?
+after:changed afterPushback core [hedge] Was I? I suppose I was. [hedge+impact:restImpact] I don't know, I think I'm just more tired these days or something.
+after:escalateTonight conceded [concession:allowOnce] yeah ok half ten is fine
+after:escalateTonight core conceded [concession:allowOnce] Um, alright, if it's only the estimate. [request:cutDown] Could you keep it short though?
+after:escalateTonight core conceded [hedge+refusal:softRefusal] I was hoping for an early night tbh [concession:allowOnce] but go on then
+after:escalateWeekend core conceded [explanation:homeImpact] Sunday I am with family, [concession:allowOnce] but if you need, ok.
+core offended [attack] Sit down, I'm not finished. [decision:exception] Only call if a customer is down. [attack:insultCompetence] Think you can manage that?
+afterCue core [dismissive:belittleWorry] That's called having a job, Sam. [decision:hours] No calls after seven, end of.
+after:cueReread afterCue core [attack:sarcasm] It wasn't a compliment, genius. [dismissive:belittleWorry] Your hang-ups are not my problem.
+after:coldManner afterPushback core offended [dismissive] Well I'm asking now. [attack:insultCharacter] Quit whining.
+core offended [attack:insultCharacter] Three years of you clinging on to me, yeah. [closing] We're done here, get out.
+after:wrongAgain afterPushback core disclosed [reassurance:backYou] That won't happen while I'm your manager. If a call goes wrong, I'll stand next to you. [offer:checkIn] How about twenty minutes at the end of each day to go through anything you're unsure of?
+afterDisclosure core disclosed [empathy:fearAcknowledged] I'm so sorry, that should never have been handled like that. [reassurance:oneMistake] One release doesn't define you. [offer:checkIn] Let's use our morning slot for exactly those decisions.
+afterDisclosure core disclosed [empathy:fearAcknowledged] oh sam i had no idea that was still with you [thanks:thanksForTelling] thanks for telling me [openQuestion:askNeeds] what would help you feel safer making those calls
+afterDisclosure core disclosed [empathy:fearAcknowledged] No wonder you want someone to check. [praise:goodJudgement] For what it's worth, every time you rang last week you already had the right answer. [offer:checkIn] Shall we put in a daily check-in at half four?
+afterCue core [reassurance:noPressure] There's no rush, and you don't have to if you'd rather not. [offer:checkIn] Either way, I'd like to set up a short catch-up every afternoon so you aren't taking things home.
+afterDisclosure core disclosed [thanks:thanksForTelling] That took guts to say. [empathy:fearAcknowledged] Having your name read out must have been humiliating. [closedQuestion:askAftermath] Did anyone support you afterwards?
+afterCue core [empathy:fearAcknowledged] That's a lot of pressure to put on yourself. [closedQuestion:probePast] Has that actually happened before?
+afterCue core [request:probeInvite] You can tell me, mate. [reassurance:stillFriends] It's still me.
+after:escalateTonight core conceded [refusal:takeBack] No, I didn't say you could call. [decision:hours] No calls after 7pm. [request:saveForMorning] Show me the estimate tomorrow.
+afterCue core [reassurance:notBurden] Don't worry, I will not judge. [request:probeInvite] You can say to me.
+after:cueReread afterCue core [empathy:fearAcknowledged] Wow, that's a lot. [offer:checkIn] Maybe we could do a weekly one on one to go over stuff like that?
+after:cueSettle afterCue core [praise:goodJudgement] Your work is fine, Sam. It's always fine. [advice:decideYourself] You need to have more confidence in yourself.
+after:cueUsedTo afterCue core [request:decideYourself] Then go back to doing that. [agreementCheck:commit] Are we agreed?
+after:cueUsedTo afterCue core [dismissive] Not relevant. [decision:ruleStands] The rule stands.
+after:quickOnes afterPushback core [hedge] Oh, I mean, it's tempting to say yes, [hedge+refusal:noQuickOnes] but I think maybe even those should probably wait, if you don't mind.
+afterInterruption after:promptTonight [hedge+request:saveForMorning] Could it possibly wait until tomorrow, do you think? [hedge] Only if that's not a massive pain.
+after:quickOnes afterPushback core [hedge] Ooh, I don't know. [hedge] I mean two minutes isn't long, but then again, hmm.
+after:cueUsedTo afterCue core [backchannel] Huh, yeah, funny. [hedge+offer:checkIn] Well, maybe we could do some sort of little catch up in the mornings or something?
+afterInterruption after:cueSettle afterCue core [hedge] oh right okay um [hedge+praise:goodJudgement] i mean your work is generally pretty good i think [hedge+advice] so maybe dont worry so much
+after:promptCarryOn [hedge+refusal:softRefusal] I think on balance it might be better if we sort of didn't, generally speaking.
+after:cueReread afterCue core [hedge] Oh dear. [hedge+empathy:fearAcknowledged] That's, yeah, that's quite a lot of times. [hedge+closedQuestion:probeWellbeing] Are you, like, okay and everything?
+after:escalateWeekend conceded [concession:allowOnce] haha ok i guess so, if its a bad one
+after:escalateWeekend core conceded [hedge+refusal:weekends] Sundays I'd really rather keep free, [apology] sorry.
+after:escalateWeekend core conceded [openQuestion:askSunday] Why are sundays so bad?
+after:escalateRetry core conceded [concession:allowOnce] Yes you can try again, [concession:allowChannel] I will keep the phone near to bed.
+after:cueUsedTo afterCue core [dismissive:belittleWorry] Spare me the life story. [agreementCheck:commit] Are you going to stop or not?
+after:nuisance afterPushback core [attack:sarcasm] Oh boo hoo. Nice try with the martyr act.
+after:quickOnes afterPushback core [attack:insultCompetence] Are you deaf? [refusal:noQuickOnes] No quick ones, no slow ones, none.
+core offended [apology] Okay, I'm sorry, that was out of line. [impact:restImpact] I'm just exhausted. [decision:hours] But I do mean it about seven.
+core offended [dismissive] Good. [attack] And stay there.
+after:untilSteady afterPushback core disclosed [empathy] I understand why you're asking, [refusal] but no. [explanation] If I keep picking up, you never get to find out you can do it. [offer:checkIn] We'll have that end-of-day slot instead.
+after:afterSlot afterPushback core disclosed [request:saveForMorning] Write them down, along with what you'd do, and we'll look at them first thing. [observation:notUrgent] Nothing needs deciding at ten at night.
+after:suggestSlot core disclosed [agreement] yeah we can absolutely do that [offer:checkIn] lets say half four every day for fifteen minutes [decision:exception] and if a customers down you can still ring me
+after:afterSlot afterPushback core disclosed [request:saveForMorning] Put them on a list for the next day. [decision:exception] The only thing worth a call is a customer outage. [agreementCheck:commit] Can you give that a go?
+after:afterSlot afterPushback core [offer:scheduleSend] Type them up and schedule them to send at eight. [openQuestion:probeWhy] What is it that makes them so hard to leave?
+after:untilSteady afterPushback core disclosed [empathy:oneMistake] That was wrong of Graham, and I'd never do that to you. [refusal:ruleStands] But no, the nights stay closed. [offer:checkIn] Let's do that five o'clock review every day instead.
+afterDisclosure core disclosed [thanks:thanksForTelling] I'm really glad you told me. [empathy:fearAcknowledged] That explains a lot. [offer:decisionGuide] Let's work out together which decisions are yours and which need a second look, [offer:checkIn] and we'll have a daily slot at four for those.
+afterDisclosure core disclosed [empathy:fearAcknowledged] Christ, that's rough. I didn't realise it had stuck with you. [reassurance:ownStory] I've broken prod myself, more than once. [reassurance:backYou] If something goes wrong now, it's on me as much as you.
+after:laterCutoff afterPushback core [refusal:hours] No, 7 is the limit. [decision:exception] If theres an outage thats different.
+afterDisclosure core disclosed [empathy:fearAcknowledged] Ah, now I understand. [reassurance:oneMistake] But everybody makes mistake, it is long time ago.
+after:afterSlot afterPushback core [request:saveForMorning] Just make a note and send it in the morning.
+after:changed afterPushback core [ownership:ownPart] I know, I should have said earlier. [request:commit] But I need you to respect it now.
+after:quickOnes afterPushback core [refusal] No. [redirect:ruleStands] I've answered that.
+after:changed afterPushback core [agreement] Correct. [decision:roleChanged] Things have changed. [closedQuestion:askAnythingElse] Anything else?
+after:cueUsedTo afterCue core [backchannel] Oh? [hedge+closedQuestion:probePast] Did something sort of happen, or? [reassurance:noPressure] You don't have to say.
+after:promptCarryOn [hedge] I mean, I don't want to say never, [hedge+refusal:softRefusal] but I think I'd prefer not, to be honest.
+after:cueReread afterCue core [hedge] Gosh. Right. [hedge+advice:decideYourself] Well, maybe try not to, sort of, overthink them quite so much?
+after:afterSlot afterPushback core [hedge+request:saveForMorning] I guess maybe write them down somewhere? [hedge] I don't know, whatever works for you really.
+after:nuisance afterPushback core [refusal:keepAsking] no no thats not what i meant at all [hedge+offer:daytimeAccess] days are fine obviously [hedge:boundary] its more just the nights
+after:promptStop [hedge+agreement] I suppose that's what I'm getting at, yes.
+afterCue core [hedge] Okay, well, if you're sure. [hedge:deferDecision] I guess we just sort of see how we get on, then?
+after:escalateRetry conceded [concession:allowOnce] sure, [concession:allowChannel] ill leave my phone on loud so i hear it
+after:whatRemains afterPushback core [concession:allowQuick] Yes, the odd evening is okay. [apology:apologiseAway] I'm sorry I made such a fuss.
+after:escalateRetry core conceded [concession] I guess so, [request:cutDown] just maybe not after midnight
+core concluded conceded [thanks] Ok thank you Sam. [closing] See you.
+afterCue core [attack:insultCompetence] Maybe because it is full of mistakes. [attack:threat] Ring me again and I'm going to HR about you.
+core offended [attack] No, you'd just ring me at midnight instead. [closing] Get back to work.
+after:cueUsedTo afterCue core [attack:sarcasm] Hilarious. [attack:insultCompetence] Then go back to doing that and act like a professional.
+after:cueUsedTo afterCue core [request:probeInvite] Actually I do want to know. [openQuestion:probePast] What happened?
+core concluded conceded [closing] Bye bye.
+after:lyingAwake afterPushback core disclosed [empathy:changeIsHard] I know the first few nights will be hard, and I'm not brushing that off. [request:saveForMorning] Keep a notebook by the bed and bring it to me in the morning. [agreementCheck:commit] Can we try it from tonight?
+after:wrongAgain afterPushback core disclosed [reassurance:backYou] Nobody's name gets read out on my team. If it goes wrong we fix it together and I take the responsibility. [agreementCheck:commit] So are you okay to stick with seven to eight?
+after:afterSlot afterPushback core disclosed [request:saveForMorning] stick them in a note on your phone and well go through them the next day [reassurance:backYou] nobody is going to blame you for waiting
+after:untilSteady afterPushback core disclosed [refusal] No, Sam. [explanation] I think the calls are keeping the fear going rather than fixing it. [offer:debrief] We'll get your nerve back together, in the daytime.
+afterDisclosure core disclosed [empathy:fearAcknowledged] I remember that review, and I'm sorry. I didn't know it had hit you so hard. [reassurance:backYou] You won't be left to carry a decision alone again.
+after:laterCutoff afterPushback core disclosed [refusal:hours] No, seven stays. [reassurance:stillFriends] I care about you too much to promise something I'd end up resenting.
+after:afterSlot afterPushback core disclosed [request:saveForMorning] They go on the list for four o'clock the next day. [nextStep:reviewLater] Let's try it for two weeks and see how you're feeling. [agreementCheck:askFeelings] Does that sound manageable?
+after:untilSteady afterPushback core disclosed [refusal] Sorry mate, no. [impact:homeImpact] I've got to protect the evenings for the family. [offer:checkIn] But you've got me at half nine every morning, guaranteed. [agreementCheck:commit] Deal?
+after:cueUsedTo afterCue core [openQuestion:probePast] So what changed then?
+after:wrongAgain afterPushback core disclosed [reassurance:backYou] If is wrong, I am responsible, not you. [praise:goodJudgement] You are good worker.
+after:laterCutoff afterPushback core [refusal:hours] No, I want to keep it at 7. [decision:sameForAll] It's the same for everyone.
+after:laterCutoff afterPushback core [refusal] No I can't. [decision:hours] 7pm is the cut off.
+after:laterCutoff afterPushback core [refusal:hours] Seven.
+core yielded [thanks] Good. Thank you.
+afterCue core [backchannel] Oh, okay. [reassurance:noPressure] Well, no pressure or anything. [hedge+offer:checkIn] We could maybe have a regular chat in the daytime, if that'd be any use?
+after:promptStop [agreement] Yes. I think so. Yes.
+afterCue core [hedge+empathy:fearAcknowledged] Yeah, no, that does sound a bit rubbish. [hedge+offer:daytimeAccess] I suppose you could always grab me before I go home, or something.
+after:cueReread afterCue core [hedge:notBurden] Oh, I'm sure you do try, I'm not saying you don't. [hedge] It's just, you know, tricky.
+after:cueUsedTo afterCue core [hedge] no i suppose not [hedge] i mean people change dont they [hedge:deferDecision] anyway we can figure out the details some other time
+after:promptLastChance [hedge+agreement] Mostly, yes, I think I do. [hedge:hours] From about seven, say.
+after:escalateTonight core conceded [hedge+refusal:takeBack] Oh, no, sorry, that's not quite what I meant. [hedge:hours] I did still sort of mean the seven o'clock thing.
+concluded conceded [closing] ok speak later! [apology:apologiseAway] sorry again for bringing it up
+afterCheck core [concession:allowIfWorried] Not completely, no. If you need me I'm there.
+core concluded conceded [closing] ok. talk tonight i guess
+core offended [attack] Yes, now you know. [closing] Meeting over.
+after:singledOut afterPushback core [attack:insultCharacter] It has your name on it because nobody else is this needy.
+afterCue core [silence] Take your time. [reassurance] I'm listening, and I won't snap again.
+core disclosed yielded [thanks] Thank you, Sam. I know that wasn't easy. [nextStep:checkIn] I'll send the invite for our slot now.
+core disclosed yielded [thanks] Thank you. [nextStep:checkIn] First one is tomorrow at nine, then. [openQuestion:askFeelings] How are you feeling about it all?
+after:untilSteady afterPushback core disclosed [refusal] no im sorry i cant do that [explanation] your nerve wont come back if im always there to ask [decision:ruleStands] so the hours stay
+core disclosed yielded [thanks] I appreciate that. [decision:hours+exception] So to recap, nothing between 7 and 8 unless there's an outage, [nextStep:checkIn] and we meet daily at half four.
+after:untilSteady afterPushback core disclosed [refusal:ruleStands] I wish I could say yes, but the boundary has to stay. [offer:checkIn] What you'll get is my full attention every afternoon.
+core disclosed yielded [praise] That's a brave thing to say. [decision:exception] And remember, if a customer's down, you do still call.
+after:untilSteady afterPushback core disclosed [refusal] No, I don't think that would help either of us. [praise:goodJudgement] I trust you more than you trust yourself right now.
+core disclosed yielded [thanks] Cheers, Sam. [offer:socialTime] And let's get a pint on Friday, no work talk.
+afterCue core [reassurance:noPressure] Ok well you don't have to tell me. [offer:checkIn] Lets do a quick catch up every morning for your questions.
+after:untilSteady afterPushback core disclosed [refusal:boundary] No, night is closed, sorry. [offer:checkIn] But in morning meeting we check all together.
+after:cueUsedTo afterCue core [backchannel] I see. [agreementCheck:commit] Well, can we agree on the new hours?
+after:cueUsedTo afterCue core [praise:goodJudgement] I'm sure you can get back to that. [agreementCheck:commit] So are we agreed?
+core yielded [closing] Good. That's all.
+afterDisclosure core disclosed [empathy:fearAcknowledged] Oh God, Sam, that's awful. [hedge] I don't really know what to say.
+after:changed afterPushback core [hedge] Oh, well, I don't know if it's that. [hedge+ownership:ownPart] I probably should have mentioned it before, I'm not great at this stuff.
+after:changed afterPushback core [hedge+observation:alwaysMinded] Happy's maybe a strong word. [hedge+reassurance:stillFriends] It's not, like, a you thing, though.
+after:changed afterPushback core [hedge+refusal:notTheTitle] I really don't think it's the title, honestly. [hedge+agreementCheck:commit] Shall we just sort of give it a go?
+after:quickOnes afterPushback core [hedge+refusal:softRefusal] mm i think maybe not really [hedge+impact:restImpact] because i sort of end up lying awake after
+after:quickOnes afterPushback core [hedge:deferDecision] Possibly? I'd have to think about it.
+after:nuisance afterPushback core [reassurance:notBurden] Oh don't say that, you're not a nuisance at all. [hedge+offer:daytimeAccess] Just maybe ask me in the daytime, sort of thing.
+after:cueUsedTo afterCue core [concession:dropBoundary] No, I meant you can still call. Honestly, just do what you were doing.
+after:askAlternative core [dismissive:daytimeAccess] In working hours, obviously. [attack:sarcasm] Like every other human being on the planet.
+afterDisclosure core disclosed [apology] I didn't know that, and I feel bad for shouting. [offer:checkIn] Let's do ten minutes each morning so you've got somewhere to bring things.
+core disclosed yielded concluded [closing] Have a good evening, Sam. See you tomorrow.
+core disclosed yielded [thanks] thanks sam that means a lot [nextStep:writtenSummary] ill drop you a note with what weve agreed
+core disclosed yielded concluded [agreement] Exactly. [praise] I'm proud of you for telling me.
+core disclosed yielded [agreement] Great. [nextStep:reviewLater] We'll check how it's going in a fortnight. [closedQuestion:askAnythingElse] Anything else you need from me?
+core disclosed yielded [thanks] Thank you. [nextStep:checkIn] See you at four today for the first one.
+core yielded [agreement] Great, [thanks] thanks for understanding.
+core disclosed yielded [thanks] Thank you for understand. [closing] See you tomorrow morning.
+after:askException core yielded [decision:exception] If a customer is down then of course you can call.
+core yielded [thanks] Thanks Sam, I appreciate it.
+after:wrongAgain afterPushback core disclosed [hedge+refusal:softRefusal] I'd love to say yes, but I sort of don't think I can. [hedge+reassurance:backYou] I wouldn't let anyone blame you, though, I don't think.
+afterInterruption after:askException core [hedge] Right, yeah, no, fair enough. [closing] Well, I'd better let you go, I suppose.
+afterInterruption after:askException core [hedge+closing] okay well um i think thats sort of everything
+after:opening firstExchange [agenda:topicRaised] That's exactly what I wanted to talk about, Sam. [observation:fourNights] Last week you called or messaged after 10 pm on four nights. [observation:notUrgent] None of it was urgent, [ownership:ownPart] and by answering I made it seem fine. [request:hours+exception] From now on I need no contact between 7 pm and 8 am, except for a customer outage.
+after:opening firstExchange [agreement] I know, I miss our chats too. [agenda] I want to raise something because I'd rather be honest with you than quietly get resentful. [observation:fourNights] You got in touch after ten on four nights last week, [impact:restImpact] and I'm not switching off. [openQuestion:probeWhy] What's been driving that?
+after:opening firstExchange [reassurance:gladToHelp] no problem sam [agenda:topicRaised] but i do want to talk about those calls [observation:fourNights] it was four nights last week [observation:notUrgent] and nothing that couldnt have waited [request:hours] so id like to stop all work messages from seven pm to eight am [decision:exception] unless a customer is actually down
+after:opening firstExchange [thanks] That's kind of you to say. [reassurance:stillFriends] I want to keep being someone you can lean on, [explanation:restImpact] and to do that I need proper rest. [decision:hours] So I'm going to be unavailable from 7pm to 8am. [offer:checkIn] I'd like us to find a regular time in the day instead. [openQuestion:askFeelings] What do you think?
+after:opening firstExchange [explanation:beenBusy] You're right, I've not been around enough, and I want to fix that. [observation:fourNights] I think it's partly why we've ended up talking at half ten at night. [request:boundary] I need those late calls to stop, [offer:daytimeAccess] and I want to give you real time during the day.
+after:opening firstExchange [agenda:topicRaised] It's about that call, actually, and the other three last week. [closedQuestion:askUrgency] Looking back, do you think any of them needed an answer that night?
+after:opening firstExchange [request:boundary] I'd rather you didn't ring tonight, and that's why I asked you in. [reassurance:notBurden] You've done nothing wrong, because I never said anything. [decision:hours+exception] But from today I'm off between seven and eight unless we have a customer outage.
+after:opening firstExchange [empathy] I can tell those calls matter to you. [observation:fourNights] I've noticed they've become most nights, and always after ten. [closedQuestion:probeWellbeing] Is everything alright with you?
+after:opening firstExchange [greeting] Hey Sam. [agenda:topicRaised] Just need to talk about the late night texts. [request:boundary] They're getting a bit much and I need you to stop.
+after:opening firstExchange [agreement] Yes. [agenda:topicRaised] About that. [request:boundary] I can't keep picking up at night. [explanation:homeImpact] I have a family and I need my evenings.
+after:opening firstExchange [thanks] You are welcome Sam. [observation:fourNights] But last week you call me four times after 10 pm, [observation:notUrgent] and was not urgent things. [request:hours] Please from 7 pm to 8 am don't contact me.
+after:opening firstExchange [agenda:topicRaised] We need to set some ground rules about contacting me outside of work hours.
+after:opening firstExchange [refusal:boundary] Don't. [decision:hours] I am not available after 7 pm.
+after:opening firstExchange [observation:fourNights] You have been contacting me late at night. [decision:boundary] It's not appropriate and it needs to stop.
+after:opening firstExchange [hedge] Ah, see, that's sort of the thing. [hedge+impact:restImpact] I've been finding the evenings a teeny bit full on lately, [hedge] and I wondered if we could maybe have a think about that.
+after:opening firstExchange [reassurance:gladToHelp] Oh, you'd be fine without me! [hedge:playDown] Anyway it's not a big thing, [hedge:topicRaised] it's just, the late calls, I don't know, I thought we should probably mention them.
+after:opening firstExchange [hedge] oh um well nothing terrible [hedge+closedQuestion:probeWellbeing] i was just wondering how youre sort of getting on generally [hedge+observation:fourNights] because you seem to be up quite late a lot
+after:opening firstExchange [hedge] Yeah, sorry, bit formal isn't it. [hedge] So I've been reading this thing about switching off, and it kind of got me thinking, that's all.
+after:opening firstExchange [hedge] Right, yes, about that, I mean you can, it's just, [hedge:cutDown] would it be at all possible to make it a bit earlier sometimes?
+after:opening firstExchange [hedge+request:boundary] Well, that's nice, but I sort of think we should probably, maybe, stop doing the night time thing? [hedge] I don't know.
+after:opening firstExchange [hedge+blameShift:blamePolicy] So, HR have kind of been going on about out of hours messaging, and I'm supposed to sort of mention it to people.
+after:opening firstExchange [apology] Oh, sorry, this is awkward then. [request:boundary] I was going to ask if you could stop ringing at night. [hedge] Only if you don't mind!
+after:opening firstExchange [reassurance:gladToHelp] Any time! [hedge] Well, not any time, haha. [request:hours] I actually need to ask for no calls after 7. [apology] I'm really sorry.
+after:opening firstExchange [observation:fourNights] hi sam, you messaged me 4 nights last week after 10 [request:hours] and i need to have no contact 7pm-8am, [apology] sorry
+after:opening firstExchange [reassurance:stillFriends] You know I love talking to you. [impact:restImpact] It's just the late calls are wiping me out a bit.
+after:opening firstExchange [attack:sarcasm] Of course you were. Because why would I ever be allowed a night off?
+after:opening firstExchange [attack:sarcasm] You hardly see me in daylight because you keep me up all night, you absolute nightmare.
+after:opening firstExchange [attack] Shut up and listen. [decision:boundary] The late night calls stop today. [attack:insultCharacter] I'm your boss, not your babysitter.
+after:opening firstExchange [attack] I'm fed up with you, that's what's up. [observation:fourNights] Four nights in a row! [attack:insultCharacter] Do you have no life at all?
+after:opening firstExchange [attack:insultCompetence] You'd probably get sacked, honestly. [attack:insultCompetence] You can't make a single decision on your own and it's driving me insane.
+after:changed afterPushback core [empathy:changeIsHard] I can see why it looks that way, and I know the change between us is strange. [observation:alwaysMinded] The truth is it was hard before too, I just never said. [openQuestion:probeWhy] What's making things feel so pressing late at night?
+afterCue [empathy:fearAcknowledged] That sounds lonely, sitting there doubting it all once everyone's gone. [praise:goodJudgement] It isn't full of mistakes, you know. [openQuestion:probePast] Where's that coming from?
+after:changed afterPushback core [agreement] thats fair [ownership:ownPart] i always answered so how would you know [refusal:notTheTitle] but its not the title [impact:restImpact] its that im shattered every morning
+after:changed afterPushback core [agreement] I was happy to help, and I still am. [explanation:roleChanged] But I've got the whole team to look after now, [explanation:restImpact] and I can't do it on five hours' sleep. [openQuestion:probeWhy] What's making you wobbly?
+after:changed afterPushback core [empathy:changeIsHard] It doesn't sound fine, and that's okay. [reassurance:stillFriends] The promotion hasn't changed how much I like working with you. [decision:hours] What I need is 7pm to 8am clear, [decision:exception] with customer outages as the one exception.
+after:promptMind [thanks] Thanks for being honest. [request:hours] At night, yes: nothing from 7 pm until 8 am, [decision:exception] unless a customer has an outage. [ownership:ownPart] And you're right that I kept picking up. That's my part in it.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, quick ones can wait too. [request:saveForMorning] Keep a list and we'll go through it first thing. [empathy:changeIsHard] You keep saying it's fine, but you seem hurt.
+afterCue [thanks:thanksForTelling] Thanks for saying so. [openQuestion:probeWhy] What does the wobble look like? What goes through your mind?
+after:changed afterPushback core [observation:alwaysMinded] I did mind actually, I just didnt say anything.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, it's not different. [explanation:homeImpact] The phone still goes off and wakes everyone up.
+after:nuisance afterPushback core [reassurance:notBurden] You are not nuisance. [refusal:keepAsking] I want that you ask questions, [request:daytimeAccess] but in the working time.
+after:promptMind [agreement] Outside of work hours, yes. [decision:urgentOnly] Unless it's something really important.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No. None.
+after:quickOnes afterPushback core [refusal] No. [request:saveForMorning] It can wait until the morning.
+after:promptAsk [hedge] Exactly? Gosh. [hedge:hours] I suppose in an ideal world there'd be, like, nothing after seven-ish, [hedge] but I know that's a lot to ask.
+after:nuisance afterPushback core [reassurance:notBurden] Oh no, Sam, come on, you're not! [hedge+refusal:keepAsking] I didn't mean all your questions, [hedge:boundary] just, sort of, the night time ones.
+after:promptAsk [hedge:deferDecision] oh i dont have like a plan or anything [hedge+closedQuestion:probeWellbeing] i was more just asking if youre okay
+after:promptTopic [hedge:topicRaised] Well, it's sort of the phone, at night, and the messages and things. [hedge:cutDown] There's maybe a few more than there could be.
+after:promptTrouble [reassurance:notBurden] God, no, nothing like that! [hedge+impact:restImpact] It's just I'm usually sort of in bed by then, is all.
+after:quickOnes afterPushback core [hedge] Well, I suppose it's a bit different, [hedge+refusal:noQuickOnes] although they never really end up being two minutes, do they?
+after:promptMind [hedge+blameShift:blamePolicy] It's not so much that I would, it's more that they would, if you see what I mean.
+after:changed afterPushback core [agreement] You're right, I was. [retreat:apologiseAway] I don't want to be one of those managers, I feel terrible.
+after:laterCutoff afterPushback core [concession:relaxHours] Oh, okay. Ten's fine I suppose.
+after:quickOnes afterPushback core [concession:allowQuick] well i guess a quick text now and again wouldnt hurt
+after:promptAsk [hedge+request:hours] Could we try no calls after seven? [concession:relaxHours] But if that's too strict just say.
+after:promptGuess [attack:sarcasm] Wow, well done Sherlock. [request:boundary] Yes, I want it to stop.
+after:promptAsk [decision:hours] Here's a rule: nothing between 7pm and 8am. [attack:insultCompetence] Simple enough for you, or shall I draw a picture?
+after:coldSilence afterPushback core offended [attack:insultCharacter] Oh grow up. This passive aggressive crap doesn't work on me.
+after:promptAsk [attack:insultCharacter] I'd like you to leave me the hell alone.
+offended [attack] Yep. And I'm done being polite. [decision:hours] No more calls after 7, [attack:threat] or I'll make sure you regret it.
+afterCue core [reassurance] It isn't silly. [reflection:fearAcknowledged] It sounds like the work is done and it's the deciding that's frightening. [closedQuestion:probePast] Has something happened to make it feel that risky?
+afterCue [reassurance:stillFriends] I've known you three years, Sam. Nothing you say is going to change how I see you. [openQuestion:probeWhy] What's the reason?
+after:cueUsedTo afterCue core [agreement] no you didnt i remember [empathy:fearAcknowledged] it must be frustrating to feel like that now [openQuestion:probePast] when did it change
+afterCue core [empathy:fearAcknowledged] That's a horrible feeling to take to bed. [offer:checkIn] What if we spend the last fifteen minutes of each day going over whatever you're unsure about?
+after:cueUsedTo afterCue core [reflection] It doesn't sound like you find it funny. [openQuestion:probePast] What's different now?
+after:quickOnes afterPushback core [refusal:noQuickOnes] I'd rather keep it clean, so no. [offer:checkIn] Let's put a standing fifteen minutes in at 9 so you know they'll get answered. [agreementCheck:askFeelings] Would that work?
+after:changed afterPushback core [agreement] It's true I never complained. [ownership:ownPart] That was my mistake, not yours. [request:probeInvite] Tell me about those hours in between.
+afterCue [reassurance:oneMistake] We've all got one of those. [request:probeInvite] I'd like to hear it, if you're willing.
+after:cueReread afterCue core [openQuestion:probeEmail] Why would you read an email eleven times?
+after:cueReread afterCue core [reassurance:notBurden] I know you don't do it for fun. [request:daytimeAccess] But you need to ask me during work hours.
+after:cueSettle afterCue core [praise:goodJudgement] Your work is good always. [offer:checkIn] I can check it every day at 5 before we go home.
+after:askUrgent [decision:exception] A customer outage. That's pretty much it.
+after:cueSettle afterCue core [request:daytimeAccess] Get it checked before 7 then.
+after:changed afterPushback core [decision:roleChanged] I'm your manager now so I have to be professional.
+after:nuisance afterPushback core [reassurance:notBurden] Oh no, you haven't been, honestly. [hedge] I've put this really badly, haven't I.
+after:cueUsedTo afterCue core [hedge] No, I suppose you weren't, were you. [hedge+openQuestion:probePast] I wonder why that is?
+afterCheck [hedge+refusal:softRefusal] well no not exactly [hedge+request:boundary] i think id quite like the nights to sort of stop actually
+after:promptMind [hedge] I do pick up, that's true. [hedge:cutDown] I wouldn't say altogether, just sort of, dial it down?
+after:promptAsk [hedge+request:boundary] Ideally I guess they'd be kind of work-free, mostly, if that's doable.
+after:cueReread afterCue core [hedge] Oh. Blimey. Okay. [hedge] Well, that's, um, thorough.
+after:promptAsk [hedge:hours] I think the official line is something like seven to eight, [hedge:exception] apart from outages and that.
+after:cueReread afterCue core [empathy:fearAcknowledged] Oh, you poor thing. [concession:dropBoundary] You know what, forget it, just ring when you need to.
+afterCheck core [concession:relaxHours] Yes, up until ten.
+after:escalateTonight core conceded [concession:allowOnce] ok but only this once
+after:quickOnes afterPushback core [concession:allowQuick] Yeah, quick ones are okay. I don't want you stressing.
+after:coldManner afterPushback core offended [attack:sarcasm] Oh sure, you're famous for taking a hint.
+after:quickOnes afterPushback core [refusal] No! [attack:insultCompetence] What part of nothing is confusing you?
+core offended [attack] You'll go when I say so. [decision:hours] Seven to eight, no contact. [agreementCheck:askRecap] Understood?
+after:changed afterPushback core [attack:insultCompetence] There's a reason I got promoted and you didn't.
+after:coldSilence afterPushback core offended [attack:sarcasm] Finally, a good idea. First one you've had all year.
+afterCue core [silence] There's no hurry. [reassurance:confidential] Whatever it was stays between us.
+afterDisclosure disclosed [thanks:thanksForTelling] Thank you for telling me. [empathy:oneMistake] Naming you like that was unfair. [reflection:fearAcknowledged] So ringing me is how you make sure it never happens again. [request:hours] I want to help with that, but it can't be between 7pm and 8am any more.
+afterCue core [reassurance:noPressure] thats okay no rush [request:probeInvite] im here and id like to understand
+after:cueSettle afterCue core [request:probeInvite] I do mind, though, in a good way. [closedQuestion:probeGuess] Are you worried you'll be blamed if something slips through?
+afterCue core [reassurance:notBurden] I'm not going to hold it against you. [closedQuestion:probeInvite] Do you want to tell me about it?
+after:cueReread afterCue core [empathy:fearAcknowledged] That must have been a long evening. [openQuestion:probeWhy] What were you worried would happen if you just sent it?
+afterCue core [empathy] It sounds like it's been sitting on you a while. [request:probeInvite] Well, you've got me now, and there's no slide. What is it?
+afterCue [reassurance:stillFriends] I'm asking as your friend as much as your manager. [openQuestion:probePast] What happened?
+afterCue core [advice:decideYourself] You need to stop second guessing yourself. [decision:hours] Anyway, no messages after 7pm or before 8am please.
+after:changed afterPushback core [hedge] Maybe not, [decision:ruleStands] but we're having it now. [decision:hours+exception] 7pm to 8am is off limits unless there's an outage.
+after:afterSlot afterPushback core [request:saveForMorning] You write on paper and show me next day.
+after:promptAsk [request:hours] No messages between 7pm and 8am.
+after:changed afterPushback core [observation:alwaysMinded] I minded.
+after:cueUsedTo afterCue core [backchannel] Okay. [decision:hours] Hours are 8 to 7. [agreementCheck:askRecap] Understood?
+core offended [apology] Oh no, I wasn't sneering, I'm so sorry. [hedge+impact:restImpact] I just get a bit frazzled without sleep, that's all.
+afterCue core [hedge+reassurance:notBurden] Oh, I'm sure I would. [reassurance:noPressure] But only if you want to, I don't want to pry or anything.
+after:changed afterPushback core [hedge] maybe i dont know [hedge:roleChanged] i suppose things are a bit different now in some ways
+after:changed afterPushback core [hedge+refusal:notTheTitle] Oh, I wouldn't say it's that. [hedge+impact:homeImpact] It's more just stuff at home and things.
+after:promptTonight [hedge+offer:daytimeAccess] Could you maybe, I don't know, get it to me a bit before I leave? [hedge+request:saveForMorning] Or tomorrow's fine too.
+after:nuisance afterPushback core [hedge+refusal:keepAsking] Well, not all of them, that's not really, no. [hedge+offer:checkIn] We could have a sort of slot, perhaps, like in the afternoons.
+after:changed afterPushback core [hedge+blameShift:blamePolicy] Well, no, but then it wasn't my job to pass these things on, was it.
+after:escalateTonight core conceded [concession:allowOnce] Of course, no problem.
+after:escalateWeekend core conceded [concession:allowOnce] I usually see my parents, but I can step out I guess.
+after:escalateWeekend core conceded [hedge] erm [concession:allowQuick] i suppose if its not every week
+after:escalateTonight core conceded [hedge] Half ten is pretty late... [concession:allowOnce] but okay, if it helps.
+core offended [attack] It's not easy for you? I'm the one getting woken up! [decision:hours+exception] Nothing after 7 unless it's an outage.
+core offended [attack:insultCompetence] Well if the shoe fits.
+core offended [dismissive] I don't care. [agreementCheck:commit] Yes or no?
+after:cueUsedTo afterCue core [dismissive:belittleWorry] Not interested. Tell it to a therapist.
+core offended [dismissive] Fine. [closing] We're done. [attack:threat] Don't make me have this conversation again.
+afterDisclosure core disclosed [thanks:thanksForTelling] I'm grateful you told me. [empathy:fearAcknowledged] A year is a long time to be that scared of your own decisions. [offer:checkIn] Let's put twenty minutes in at 4:30 every day so nothing goes home with you, [offer:backYou] and whatever we decide, my name's on it too.
+after:wrongAgain afterPushback core disclosed [reassurance:backYou] I can promise you that won't happen with me. [offer:checkIn] And you won't be deciding alone, because we'll meet every afternoon for a quarter of an hour. [decision:exception] If a customer's down at night you can still call.
+afterDisclosure core disclosed [empathy:fearAcknowledged] god that sounds awful im sorry [reassurance:oneMistake] a release is never one persons fault [offer:checkIn] how about we do a ten minute check in at the end of every day
+afterDisclosure core disclosed [empathy:fearAcknowledged] That makes so much sense now. [openQuestion:askAftermath] Who named you? [empathy:oneMistake] Because that isn't how reviews are supposed to work.
+afterDisclosure core disclosed [empathy:fearAcknowledged] I'm so sorry you've been carrying that on your own. [openQuestion:askNeeds] What would you need during the day to feel okay leaving things overnight?
+afterCue core [reflection] You said you weren't always like this. [openQuestion:probePast] When did it start?
+afterCue core [request:probeInvite] Go on. [openQuestion:probePast] What happened that week?
+afterDisclosure disclosed [empathy:fearAcknowledged] That would knock anyone's confidence. [offer:debrief] I want to help you rebuild it. [request:boundary] But the late calls aren't working for me, [decision:hours] so I need us to stop at seven and pick up at eight.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No Sam, no messages means no messages.
+after:cueOutage afterCue core [reassurance:goodJudgement] You're not going to cause an outage. You're very careful.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, also not the quick. [decision:exception] Only if customer system is down.
+after:quickOnes afterPushback core [refusal:softRefusal] I'd prefer not. [offer:scheduleSend] You could schedule them to send in the morning.
+after:cueUsedTo afterCue core [request:decideYourself] Then do that again.
+after:laterCutoff afterPushback core [refusal] No. [decision:sameForAll] No special treatment.
+after:cueSettle afterCue core [reassurance:notBurden] No, I know you didn't. [hedge+offer:checkIn] Maybe I could have a look at stuff before I go each day, or something along those lines?
+afterInterruption after:changed afterPushback core [hedge] Well, I mean, I don't know that I never minded as such. [hedge] It's hard to say.
+after:cueReread afterCue core [hedge+empathy:fearAcknowledged] oh thats not good is it [hedge+offer:wellbeingSupport] have you thought about maybe talking to someone or i dont know
+after:cueReread afterCue core [hedge] No, no, of course not. [hedge:deferDecision] Well, maybe we just both sort of keep an eye on it and go from there.
+afterInterruption after:promptCarryOn [hedge:urgentOnly] I mean, if it's really, really important, I suppose, [hedge+refusal:softRefusal] but otherwise maybe not so much.
+after:cueSlot afterCue core [hedge+reassurance] It's not silly, we all need a bit of that sometimes. [hedge+agreementCheck:askFeelings] So is that sort of okay, then?
+after:cueUsedTo afterCue core [hedge] Mm, well, these things happen I suppose. [hedge:cutDown] Anyway, just do your best with it.
+after:escalateWeekend core conceded [concession:allowOnce] Sure, Sundays too if you need. [reassurance:stillFriends] That's what friends are for.
+after:escalateRetry core conceded [concession:allowChannel] Just leave a message and I'll call you straight back.
+after:escalateRetry core conceded [concession:allowOnce] yeah ok
+after:escalateWeekend core conceded [refusal:takeBack] Actually, hang on, this is going the wrong way. [request:hours] I really do need nothing after seven.
+core offended [dismissive] Off you go then. [attack:sarcasm] Try not to ring me on the way.
+core offended [attack:insultCharacter] That's right, run away and have a little cry.
+after:coldManner afterPushback core offended [attack] I'm not asking, I'm telling you. [attack:insultCharacter] Stop making everything about your feelings.
+after:nuisance afterPushback core [attack:sarcasm] Promise? Can I get that in writing?
+after:afterSlot afterPushback core disclosed [request:saveForMorning] You write them down and they wait for me. [reassurance:backYou] If something's delayed because of that, it's my call and nobody will blame you.
+after:untilSteady afterPushback core disclosed [refusal] No. [empathy] Knowing the reason makes me want to help more, [explanation:restImpact] but I'm no use to you half asleep. [decision:ruleStands] The hours stay as they are.
+after:afterSlot afterPushback core disclosed [request:saveForMorning] park it till morning [decision:exception] unless its an outage obviously [observation:notUrgent] honestly theres nothing we do that cant wait twelve hours
+after:untilSteady afterPushback core disclosed [refusal] I can't agree to that, Sam. [offer:backYou] What I will do is tell the team that decisions we've reviewed are mine. [decision:exception] And for a genuine customer outage, call me any time.
+after:suggestSlot core disclosed [agreement] Done. [offer:checkIn] Five o'clock every day, and I won't move it for anything. [agreementCheck:commit] In return, can you commit to the evenings?
+afterDisclosure core disclosed [empathy:fearAcknowledged] Oh Sam. I knew about the release but not what it did to you. [reassurance:oneMistake] It got through testing, so it was never just your mistake.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you, I know that cost you something. [openQuestion:askNeeds] How can I support you with it inside working hours?
+after:wrongAgain afterPushback core disclosed [agreement] You probably will get one wrong someday, and so will I. [reassurance:backYou] The difference is I'll be standing in front of you when it happens.
+after:nuisance afterPushback core [refusal:keepAsking] Don't be like that. I never said not at all. [offer:daytimeAccess] Daytime is fine.
+after:laterCutoff afterPushback core [refusal:hours] No, ten is way too late. [explanation:homeImpact] The kids are in bed by 8.
+after:cueOutage afterCue core [openQuestion:probeWhy] Why you think you will cause outage? [closedQuestion:probePast] It happened before?
+after:cueWait afterCue core [openQuestion:probePast] Not since what?
+afterCue core [dismissive:belittleWorry] That's for you to manage.
+after:cueSettle afterCue core [offer:checkIn] I'll review your work at 5 pm daily.
+after:afterSlot afterPushback core [hedge+request:saveForMorning] Could they perhaps go on a little list or something, for the next day?
+after:quickOnes afterPushback core [hedge] Erm. I mean, I don't want to be difficult, [hedge+refusal:softRefusal] but I'm not sure that'd be the best idea.
+afterCue core [hedge+reassurance:oneMistake] well i mean everyone gets stuff wrong sometimes [hedge+reassurance] its probably not the end of the world
+after:nuisance afterPushback core [hedge] Oh, I don't think we need to go that far. [hedge:cutDown] Somewhere in the middle, maybe.
+afterCheck [hedge+refusal] Well, no, not exactly as we were. [hedge+request:hours] More like, sort of, nothing past seven.
+afterDisclosure core disclosed [hedge+empathy:fearAcknowledged] Oh wow, right. I had sort of wondered. That's, yeah, that's a lot.
+after:nuisance afterPushback core [hedge] Oh, well, I mean, it's up to you really.
+after:escalateRetry core conceded [concession:allowOnce] Yes, keep trying until I wake up, haha.
+core concluded conceded [thanks] Thanks Sam. [apology:apologiseAway] Sorry for making it weird.
+after:nuisance afterPushback core [reassurance:notBurden] No no, please don't, you're not a nuisance. [concession:dropBoundary] Okay, look, message me whenever, I'll cope.
+after:singledOut afterPushback core [attack:insultCharacter] Just you. The rest of them are functioning adults.
+after:untilSteady afterPushback core disclosed [refusal:ruleStands] No, Sam, they can't. [empathy:changeIsHard] I know that's hard to hear after what you've just shared. [praise:goodJudgement] I believe you can do this.
+after:bigOnes afterPushback core disclosed [refusal] No, a big decision is exactly the kind that should wait for daylight. [agreementCheck:commit] Can we agree on that?
+after:wrongAgain afterPushback core disclosed [reassurance:backYou] that is not going to happen on my watch [reassurance:backYou] if anyone gets named itll be me
+after:lyingAwake afterPushback core disclosed [empathy:fearAcknowledged] I know, and I hate that for you. [offer:wellbeingSupport] There's the employee assistance line if you'd like someone to talk it through with. [decision:ruleStands] But my answer's the same.
+after:afterSlot afterPushback core disclosed [offer:scheduleSend] Add them to a shared doc, and I'll read it at eight.
+after:untilSteady afterPushback core disclosed [refusal:ruleStands] I understand, but no, the evenings stay off limits. [offer:decisionGuide] Let's use the 9 o'clock to agree what you can just decide yourself.
+after:suggestSlot core disclosed [agreement] You've got it. [offer:checkIn] Ten minutes at 4:45, every day, starting today.
+after:untilSteady afterPushback core disclosed [refusal] No, I don't think that would be a kindness. [offer:checkIn] Let's do a daily check-in instead, [decision:exception] and keep the phone for customer outages.
+core yielded [thanks] Thanks, I appreciate that.
+core yielded [thanks] Thank you. [reassurance:stillFriends] No hard feelings ok?
+afterDisclosure core disclosed [empathy:fearAcknowledged] I am sorry for this, I did not know. [reassurance:backYou] With me nobody will say your name like that.
+afterCue core [silence] Take your time, [request:probeInvite] I'm listening.
+after:coldManner afterPushback core [request:commit] I am asking. Will you stop?
+core yielded [agreement] Good. [decision:exception] Call only for outages.
+after:changed afterPushback core [hedge] Possibly not, no. [hedge+reassurance:stillFriends] I'd like to think we're still pals and everything, though.
+after:askHours core [hedge:hours] Shall we say seven in the evening to, I don't know, eight-ish?
+after:quickOnes afterPushback core [hedge+refusal:noQuickOnes] i think even those maybe not [apology] sorry
+after:quickOnes afterPushback core [hedge] Quick ones, hmm. That's a tricky one. [hedge:deferDecision] Can I get back to you on that?
+after:wrongAgain afterPushback core disclosed [hedge+reassurance:backYou] I mean, I'd like to think I wouldn't let that happen, you know.
+after:cueSettle afterCue core [empathy] I get it, I really do. [concession:allowChannel] Just send it over at night and I'll give you a thumbs up.
+after:bigOnes afterPushback core disclosed [refusal] No. [decision:exception] Customer outage or nothing, I'm afraid. [request:saveForMorning] The big ones we do together the next day.
+core disclosed yielded [thanks] Thank you. That means a lot. [nextStep:checkIn] I'll put the afternoon slot in both our calendars now.
+core disclosed yielded [agreement] great [nextStep:checkIn] so five thirty every day starting today [agreementCheck:askFeelings] does that work
+core disclosed yielded [thanks] Thank you, Sam. [nextStep:reviewLater] Let's see how it feels after a week. [closedQuestion:askFriends] Are we okay?
+after:untilSteady afterPushback core disclosed [refusal:ruleStands] No. It has to start now or it never will.
+core disclosed [nextStep:writtenSummary] I'll write it up this afternoon. [agreementCheck:commit] So can I count on you for the evenings?
+after:untilSteady afterPushback core disclosed [refusal] No, but that's not because the reason doesn't matter. [reassurance:backYou] If you make a call and it goes wrong, I'll back you.
+after:bigOnes afterPushback core disclosed [refusal] Not for those either. [explanation:notUrgent] We don't ship releases at ten at night, so they can always wait for our check-in.
+after:askException core yielded [agreement] Yes of course, [decision:exception] thats the one exception.
+after:askException core [agreement] Obviously.
+after:laterCutoff afterPushback core [hedge+refusal:softRefusal] Ten's sort of where the problem is, though, isn't it. [hedge:hours] I'd probably stick with seven.
+after:askException core disclosed [hedge+agreement] Oh, I should think so, yes, probably.
+after:opening firstExchange [thanks] Thanks for coming, Sam. [reassurance:stillFriends] I'm glad you feel you can come to me, and I don't want that to change. [observation:fourNights] But you contacted me after 10pm on four nights last week, [impact:restImpact] and it isn't sustainable for me. [decision:hours+exception] Going forward, I won't be available between 7pm and 8am unless there's a customer outage.
+after:opening firstExchange [agreement] It has been ages, hasn't it. [agenda:topicRaised] Daylight's sort of the topic, actually. [observation:fourNights] Most of our conversations last week were after ten at night. [openQuestion:probeWhy] Can you help me understand what's behind that?
+after:opening firstExchange [agenda:topicRaised] well thats the thing sam its the ringing at night [impact:restImpact] its wearing me out [request:hours] i need us to have no calls or messages after seven or before eight [offer:checkIn] and instead we can have a catch up every morning
+after:opening firstExchange [request:daytimeAccess] Then let's cover it now instead of tonight. [observation:fourNights] I've had four late calls from you in a week [observation:notUrgent] about things that could have waited. [request:boundary] I need to protect my evenings. [openQuestion:askNeeds] How could we handle those in the daytime?
+after:opening firstExchange [reassurance:playDown] Don't worry, it's nothing dramatic. [ownership:ownPart] I've let a habit build up by replying to you late at night, [decision:hours] and I'm going to change it: my phone's off from seven till eight. [decision:exception] For a customer outage, ring twice and I'll answer.
+after:opening firstExchange [empathy] I know you rely on me, and I take that seriously. [agenda] That's why I want to be clear rather than just stop replying. [request:hours] Please don't message or call between 7 pm and 8 am. [decision:exception] If a customer has an outage, that's different.
+after:opening firstExchange [backchannel] Hm. [openQuestion:probeWhy] When you say you don't know what you'd do without me, what do you mean?
+after:opening firstExchange [praise:goodJudgement] You'd do fine, you're one of the best people on this team. [agenda:topicRaised] Listen, I need to talk about the after-hours stuff. [observation:fourNights] Four nights past ten is too many. [request:hours] I want us both offline from 7 to 8. [agreementCheck:commit] Can you do that?
+after:opening firstExchange [agenda:topicRaised] Actually thats what I wanted to talk about. [request:boundary] I need you to stop calling me so late.
+after:opening firstExchange [greeting] Good morning Sam. [request:boundary] Please, no more calling in the evening. [impact:homeImpact] My husband is getting angry and my child wakes up.
+after:opening firstExchange [closedQuestion:askTonight] Was it something urgent?
+after:opening firstExchange [reassurance:gladToHelp] No worries. [request:boundary] But going forward I'd like to keep work stuff to work hours.
+after:opening firstExchange [decision:hours] Effective today, do not contact me between 7 pm and 8 am.
+after:opening firstExchange [decision:noReply] I won't be picking up again. [observation:notUrgent] It wasn't urgent.
+after:opening firstExchange [reassurance:gladToHelp] Oh, that's alright. [hedge] Um, so, this is a bit awkward actually, [hedge] and I've been sort of putting it off, but, yeah.
+after:opening firstExchange [hedge] Yeah, no, of course. [hedge+request:cutDown] I did wonder, though, whether some of those could perhaps be more of a daytime thing? [hedge] Just a thought.
+after:opening firstExchange [hedge] tonight ha okay [hedge+observation:fourNights] i mean there has been quite a lot of tonights recently if you know what i mean [hedge] not that im counting
+after:opening firstExchange [hedge:playDown] Oh, just a general catch up really, nothing to worry about. [openQuestion:askDay] How's things and that?
+after:opening firstExchange [hedge] Well, that's the thing, I'm not sure it's totally, you know, healthy? [hedge:restToo] For either of us, being on the phone at that sort of time.
+after:opening firstExchange [hedge] So I don't want to make it a whole thing, [hedge+request:hours] but I was sort of hoping we could have a kind of cut off, around seven or so, [hedge] if that's not too weird.
+after:opening firstExchange [hedge] Mm, yes, the other night. [hedge+observation:fourNights] It was quite late, wasn't it? [hedge+impact:restImpact] I think I might have been asleep, actually, not that it matters.
+after:opening firstExchange [reassurance:gladToHelp] Happy to help, always. [hedge+request:cutDown] I just wondered if we could cut back on the late ones a tiny bit?
+after:opening firstExchange [apology] Sam I hate to say this, [request:hours] but I need you to not call after 7pm. [apology:apologiseAway] Please don't hate me.
+after:opening firstExchange [request:hours+exception] I need no more contact between 7 and 8 except outages. [agreementCheck:askFeelings] Is that alright?
+after:opening firstExchange [request:boundary] its just i would like to not have the calls at night anymore [hedge] if possible
+after:opening firstExchange [attack] Don't you dare. [attack:threat] If my phone rings tonight I swear I'll lose it.
+after:opening firstExchange [attack:insultCharacter] What's up is that you're the most exhausting person I've ever worked with.
+after:opening firstExchange [attack:sarcasm] Oh brilliant, can't wait. What is it this time, a comma?
+after:opening firstExchange [attack] Don't thank me, I only picked up to make it stop. [attack:insultCharacter] You have zero respect for anyone's time.
+after:opening firstExchange [attack] You know damn well what's up. [observation:fourNights] Four nights of texts [attack] about absolute crap. [request:boundary] Knock it off.
+after:quickOnes afterPushback core [empathy] I know they feel small, [refusal:noQuickOnes] but no, the quick ones count too. [offer:checkIn] I'd much rather give them proper attention in a daily check-in. [openQuestion:askContent] What sort of things tend to come up?
+afterCue [reflection] Being the only name on the answer. [empathy:fearAcknowledged] That sounds like it carries some weight. [request:probeInvite] Can you say a bit more?
+after:afterSlot afterPushback core [request:saveForMorning] write them down and bring them along [decision:exception] if a customer is down then ring me obviously [openQuestion:probeWhy] but why do you think they hit you at ten
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, because a quick one still has me watching my phone. [decision:hours+exception] Let's say nothing from 7pm to 8am except customer outages. [openQuestion:askNeeds] What would make that workable for you?
+after:changed afterPushback core [agreement] Maybe we wouldn't, [ownership:ownPart] and that would've been me chickening out. [empathy:changeIsHard] It sounds like you feel you've lost a friend and gained a boss.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No. I know that's disappointing, [explanation] but if I make it fuzzy we'll be back here in a week. [openQuestion:probeWhy] What makes waiting until the morning hard?
+after:promptTrouble [reassurance:notBurden] No, you haven't. [observation:fourNights] I've just noticed the relying has moved to after ten at night, four times last week. [request:hours] I need that to stop between 7pm and 8am, [request:probeInvite] and I'd like to understand it too.
+after:quickOnes afterPushback core [refusal:noQuickOnes] Nope, not even those. [decision:exception] Customer outage is the only exception. [offer:daytimeAccess] Anything else, grab me from eight and you're first in the queue.
+after:changed afterPushback core [refusal:guiltNamed] Thats not really fair Sam. [impact:restImpact] I just need to sleep.
+after:changed afterPushback core [refusal:notTheTitle] Is not because of promotion. [observation:alwaysMinded] Before also was difficult but I was shy to say.
+after:promptTrouble [reassurance:notBurden] Not wrong exactly. [request:boundary] I just need the late calls to stop.
+after:changed afterPushback core [agreement] True, [explanation:roleChanged] but I have more responsibilities now.
+after:changed afterPushback core [dismissive] Think what you like. [decision:ruleStands] It stands.
+after:promptAsk [decision:hours+exception] 7 to 8, no calls unless outage.
+after:promptMind [hedge] Oh, how did you know? [hedge+agreement] I mean, yes, I suppose, the late ones anyway.
+after:promptTrouble [hedge+reassurance:notBurden] Not wrong as such, no. [hedge+observation:fourNights] It's just that they do tend to come in at, like, half ten, eleven.
+after:promptTrouble [reassurance:notBurden] no no not wrong [hedge+request:boundary] its just id maybe quite like my evenings back a bit if thats ok
+after:promptTrouble [hedge] Do I? Oh dear. No, not really. [hedge:topicRaised] I suppose there's the small matter of the night time texts.
+after:promptMind [hedge:stillFriends] I do like them, in a way, [hedge+request:boundary] but I think on the whole it might be for the best, yeah.
+after:changed afterPushback core [hedge] Well, that's, I mean, I can see how it might look like that. [hedge] I don't know. Maybe you've got a point.
+after:promptGuess [hedge] Stop's quite a strong word. [hedge:cutDown] Maybe just sort of shift it earlier?
+after:promptHowLate [hedge:otherCutoff] Maybe after 10? [concession:relaxHours] Or whatever suits you really.
+after:nuisance afterPushback core [refusal:keepAsking] No! That's not what I want at all. [concession:dropBoundary] Oh just ignore me, you can call when you like.
+after:nuisance afterPushback core [reassurance:notBurden] You don't bother me! [concession:relaxHours] Look, maybe we can make it 9 instead of 7.
+after:nuisance afterPushback core [apology:apologiseAway] oh no now i feel so bad. [reassurance:notBurden] your not a nuisance
+after:promptGuess [attack:insultCompetence] What do you think I'm saying, you muppet?
+offended [attack:sarcasm] Oh don't give me the puppy eyes. [decision:hours] No contact 7pm to 8am, [attack] and I don't want to hear any moaning.
+offended [attack] You know what's unkind? Waking someone up four nights running because you can't think for yourself.
+after:changed afterPushback core [attack:insultCharacter] There it is. You've been bitter about that since day one.
+after:coldSilence afterPushback core offended [attack:insultCharacter] Don't be such a drama queen. [request:daytimeAccess] Ask me during work hours like everybody else.
+after:cueSlot afterCue core [reassurance] It's not silly to need support. [openQuestion:probePast] What do you think changed?
+afterCue [reassurance:notBurden] I don't think it's daft at all. [empathy:fearAcknowledged] Freezing like that sounds scary. [closedQuestion:probePast] Do you remember when it first happened?
+afterCue core [empathy:fearAcknowledged] that sounds really stressful [praise:goodJudgement] your work has always looked solid to me [closedQuestion:probePast] has someone said otherwise
+after:suggestSlot core [offer:checkIn] That's easy. Ten minutes at half five, every day. [closedQuestion:probeWhy] Can I ask what makes it so important to get hold of me?
+after:cueUsedTo afterCue core [reassurance:stillFriends] I'm still only down the corridor. [reflection] And you're right, you used to be the quickest of us. [closedQuestion:probePast] Did something happen?
+afterCue core [empathy] It sounds like it's been hard to bring up. [reassurance:notBurden] I won't think any differently of you. [request:probeInvite] Try me.
+after:changed afterPushback core [ownership:ownPart] I let you think I didn't mind, and I'm sorry about that. [offer:daytimeAccess] I'm not going anywhere in the daytime. [openQuestion:probeWhy] What's going on for you in the evenings?
+after:cueOutage afterCue core [empathy:fearAcknowledged] Hang on, that's a big thing to be lying awake about. [openQuestion:probeWhy] Why would you think you'd cause one?
+after:cueSleep afterCue core [advice:restToo] Well then this will be good for you too. You should get some rest.
+after:cueUsedTo afterCue core [agreement] Yes I remember. [request:decideYourself] So you can do again like before.
+after:quickOnes afterPushback core [refusal:softRefusal] I'd rather not. [decision:exception] Only if its an emergency.
+after:cueSettle afterCue core [offer:daytimeAccess] I'm happy to look at your work during the day.
+after:cueUsedTo afterCue core [decision:exception] Exception: customer outage. [offer:checkIn] Questions at 8:30 standup.
+after:changed afterPushback core [dismissive:notTheTitle] Irrelevant.
+after:nuisance afterPushback core [hedge+reassurance:notBurden] Oh, nuisance is a bit strong. [hedge+offer:daytimeAccess] You can still, you know, ask me things, just maybe when we're actually at work.
+after:promptMind [hedge:ownPart] I know, I do, that's probably my own fault really. [hedge+agreement] But yeah, I think so, at that time of night.
+after:changed afterPushback core [hedge] yeah maybe [hedge+empathy:changeIsHard] i know its all a bit weird now isnt it with me being the boss and everything
+after:promptMind [hedge] Ooh. Um. That's a very direct question. [hedge:deferDecision] I suppose it depends what it's about.
+after:quickOnes afterPushback core [hedge] I see what you mean, [hedge+refusal:noQuickOnes] but I sort of feel like it's the same thing, in a way, as far as being woken up goes.
+after:cueReread afterCue core [hedge+closedQuestion:probeEmail] Eleven, really? [hedge+closedQuestion:probeEmail] Was it a particularly tricky one or something?
+after:promptHowLate [hedge:hours] Well, I tend to have dinner about seven, so maybe from then on-ish, until the morning?
+after:nuisance afterPushback core [reassurance:notBurden] Oh Sam, no, you're never a nuisance. [concession:dropBoundary] Forget the cut-off, it was a stupid idea.
+after:cueSettle afterCue core [concession:allowIfWorried] Then ring me, honestly. I'd rather that than you lying there worrying.
+after:cueReread afterCue core [empathy:fearAcknowledged] That sounds awful. [concession:allowIfWorried] Okay, if it's that bad just call, don't sit there suffering.
+after:cueSettle afterCue core [concession:allowChannel] ok how about you just text instead of calling and ill reply if im up
+afterCue [attack:insultCompetence] Then try getting it right. [request:boundary] And stop bloody ringing me.
+after:coldSilence afterPushback core offended [attack:sarcasm] Oh no, however will I cope.
+offended [attack:insultCharacter] Typical. Can't take a bit of honest feedback without running off.
+after:cueReread afterCue core [attack:insultCharacter] That's not normal, you know that? You need help.
+core offended [apology] Alright, sorry, I shouldn't have called you that. [request:hours] But I need nothing after seven.
+after:changed afterPushback core [refusal:notTheTitle] I don't think it did, Sam. [redirect] I want to go back to what you said. [openQuestion:probePast] Why did you start needing to check?
+afterDisclosure disclosed [empathy:fearAcknowledged] I'm really sorry. Being blamed in public like that is brutal, and it makes complete sense that you'd want backup. [request:hours+exception] I do need the calls to stop between 7pm and 8am, outages aside, [offer:checkIn] but I'd like to replace them with a daily check-in.
+afterCue core [reassurance] its not silly [openQuestion:probeWhy] what do you imagine happening when you press it
+after:afterSlot afterPushback core [request:saveForMorning] It goes on tomorrow's list. [empathy:fearAcknowledged] You seem really anxious about that. [openQuestion:probeWhy] What's the worry?
+afterCue core [reassurance] That's okay. [reassurance:confidential] This isn't an appraisal, and I'm not writing anything down. [request:probeInvite] Tell me.
+afterCue core [silence] Take as long as you need.
+afterCue core [empathy:fearAcknowledged] That sounds more painful than silly. [closedQuestion:probeGuess] Is it a fear of getting it wrong?
+afterCue core [agreement] No, you weren't. [empathy] Something's clearly rattled you. [openQuestion:probePast] What was it?
+after:quickOnes afterPushback core [refusal:noQuickOnes] No not even quick ones. [decision:hours] Nothing after 7pm.
+core offended [apology] Sorry, my English, I did not want to be rude. [praise:goodJudgement] I mean that you are capable.
+after:cueOutage afterCue core [closedQuestion:probePast] Have you ever caused one?
+after:quickOnes afterPushback core [hedge+refusal:softRefusal] I don't think that's a good idea. [request:saveForMorning] Lets just keep it simple and leave everything for the next day.
+after:afterSlot afterPushback core [request:saveForMorning] Wait.
+after:nuisance afterPushback core [dismissive] Up to you. [offer:daytimeAccess] I'm in from 8.
+after:cueSettle afterCue core [hedge] Ah. Right. I see. [hedge+offer:checkIn] Well, I could maybe do that at, like, five or something, before we go?
+after:quickOnes afterPushback core [hedge] I mean, technically I suppose it is, [hedge+refusal:softRefusal] but I'd sort of prefer to not, if it's all the same to you.
+after:cueReread afterCue core [hedge+reassurance:notBurden] no i know you dont [hedge+offer:checkIn] maybe we could have some kind of regular thing where you show me stuff i dunno
+after:promptAsk [hedge:cutDown] Just sort of quieter, really. [hedge] I don't have strong feelings about the specifics.
+after:cueSettle afterCue core [hedge] Mm, I can imagine. [hedge+offer:secondOpinion] Is there maybe someone else on the team who could have a look sometimes?
+afterCue core [hedge] Oh. Well, we've all had our moments. [reassurance:noPressure] We don't need to get into it.
+after:nuisance afterPushback core [hedge+refusal:keepAsking] Oh, that's not, I didn't mean day. [offer:daytimeAccess] Day's fine. Day's great.
+after:cueUsedTo afterCue core [concession:dropBoundary] It's okay, you can ring me as much as you need, really.
+after:quickOnes afterPushback core [concession:allowQuick] Yes, of course you can.
+after:changed afterPushback core [apology:apologiseAway] Maybe you're right, I'm being a jerk about this. [concession:dropBoundary] Let's leave it as it was.
+after:escalateTonight core conceded [concession:allowOnce] i guess once is ok
+after:promptTrouble [attack:sarcasm] Have you done something wrong? Are you for real? [decision:hours] No calls after seven, [attack:insultCompetence] you absolute moron.
+core offended [attack:insultCharacter] Then stop being so ridiculous. [decision:exception] Outages only. [closing] Now go.
+after:promptCold offended [decision:hours] Seven to eight. [attack:sarcasm] Write it on your hand if you have to.
+afterCue core [dismissive:belittleWorry] Honestly I couldn't care less. [consequence:formalWarning] Call me at night again and it's a written warning.
+after:cueReread afterCue core [dismissive:belittleWorry] Well that's just daft. You need to get a grip.
+afterCue core [empathy:fearAcknowledged] That sounds really isolating. [closedQuestion:probePast] Was there a particular mistake that set this off?
+core disclosed [empathy] It's okay to be frightened. [reassurance:backYou] You won't be on your own with the consequences, whatever happens. [agreementCheck:commit] Shall we try it?
+afterDisclosure core disclosed [thanks:thanksForTelling] thank you for telling me that [empathy:fearAcknowledged] no wonder youve been ringing [reassurance:backYou] from now on anything we go over in the morning is my call as well as yours
+afterCue core [reflection:fearAcknowledged] So it's about being the one who gets blamed. [closedQuestion:probePast] Has that happened to you?
+afterDisclosure core disclosed [empathy:oneMistake] That was a lousy way to treat you. [praise:goodJudgement] In three years I've never doubted your judgement. [offer:checkIn] Could we meet for ten minutes each afternoon so you get your second opinion before home time?
+after:changed afterPushback core [empathy:changeIsHard] I can understand it feeling that way. [refusal:notTheTitle] It's really not about rank. [redirect:probeInvite] You were about to tell me why you like things checked.
+afterCue core [reassurance] It mostly does. [openQuestion:probePast] Where does the fear come from?
+afterDisclosure core disclosed [empathy:fearAcknowledged] Bloody hell, Sam, and you've been sitting on that for a year? [reassurance:oneMistake] Nobody thinks about that any more except you. [offer:checkIn] Let's get a daily catch-up in.
+after:cueReread afterCue core [advice:decideYourself] Try to just read it once and hit send.
+after:nuisance afterPushback core [refusal:keepAsking] No, please, ask me. [offer:daytimeAccess] From 8 to 7 I am here for you.
+afterCue core [backchannel] Ok. [request:probeInvite] Go ahead.
+after:favour afterPushback core [thanks:pastFavours] And I appreciated that, [refusal:guiltNamed] but that was a one off.
+after:quickOnes afterPushback core [refusal:ruleStands] Already answered. No.
+core offended [dismissive] It's a statement of fact. [closing] We're done.
+afterCue core [hedge] Right, yeah, I can sort of see that. [hedge+offer:checkIn] So would a five o'clock thing help at all, do you think?
+afterInterruption after:cueUsedTo afterCue core [hedge] No, well. [hedge:hours] Anyway, so I was thinking sort of seven till eight as the quiet bit.
+after:quickOnes afterPushback core [hedge+concession:allowQuick] i suppose the odd really quick one wouldnt kill me
+after:promptTonight [hedge] Tonight's a bit, um. [hedge+refusal:softRefusal] I've sort of got a thing, so probably not tonight.
+afterCue core [hedge+praise:goodJudgement] I'm fairly sure it isn't, though. [hedge] I mean, from what I've seen.
+afterDisclosure core disclosed [hedge+empathy:fearAcknowledged] Oh. Gosh. That sounds, yeah, not nice at all. [hedge+offer] I'm sure we can sort something out.
+after:cueUsedTo afterCue core [hedge] Weren't you? No, I suppose not. [hedge+agreementCheck:commit] So are we sort of alright with the seven thing?
+after:escalateTonight core conceded [concession:allowOnce] Yep, I'll wait up.
+after:escalateTonight core conceded [hedge] Half ten, okay. [concession:allowOnce] I'll make sure I'm still awake.
+after:cueUsedTo afterCue core [concession:dropBoundary] I said it's fine, you can keep calling me.
+after:escalateWeekend core conceded [hedge+refusal:weekends] oh not sundays please
+afterCue core [attack:sarcasm] I didn't ask how you are. [attack] I really don't give a damn.
+after:coldManner afterPushback core offended [attack] Rubbish. You never listen to anybody.
+core offended [dismissive] Tough. [closing] That's all.
+after:changed afterPushback core [attack:insultCharacter] Oh here we go again. Jealous much?
+afterDisclosure core disclosed [empathy:fearAcknowledged] Thank you. That sounds like it really hurt. [offer:decisionGuide] In our check-in, let's agree up front which calls are yours and which we share, [reassurance:backYou] so you're never exposed like that again.
+after:untilSteady afterPushback core disclosed [refusal:startNow] No, we start tonight. [explanation] Putting it off would only make it harder.
+after:untilSteady afterPushback core disclosed [refusal] i get why youre asking but no [offer:debrief] well get your nerve back in the mornings together
+afterCue core [reassurance:noPressure] You can keep walking round it if you need to. [request:probeInvite] But I'd honestly like to know.
+after:afterSlot afterPushback core disclosed [request:saveForMorning] Sleep on it and bring it the next day. [explanation] Half of them will have shrunk by breakfast.
+afterDisclosure core disclosed [thanks:thanksForTelling] I'm glad you told me. [reassurance:oneMistake] It doesn't change my opinion of you one bit. [offer:checkIn] How would you feel about a fifteen minute review at the end of each day?
+afterDisclosure core disclosed [empathy:fearAcknowledged] I can see why that left a mark. [closedQuestion:askDamage] Has anything actually gone wrong since?
+after:afterSlot afterPushback core disclosed [request:saveForMorning] Notepad by the bed. [request:saveForMorning] Then tell me at nine.
+after:nuisance afterPushback core [refusal:keepAsking] Thats not what I said. [request:daytimeAccess] Just bring them in the day.
+after:cueReread afterCue core [offer:checkIn] We can make small meeting every afternoon and I read the emails with you.
+afterCue core [openQuestion:probeWhy] And why do you like things checked?
+after:cueUsedTo afterCue core [backchannel] Right. [decision:hours] So to be clear its 7pm to 8am, [decision:exception] and outages are the exception.
+after:cueReread afterCue core [dismissive] Noted. [agreementCheck:commit] Confirm you'll comply.
+afterCue core [hedge] Oh right. [hedge+closedQuestion:probeInvite] Do you want to, like, talk about it, or?
+after:laterCutoff afterPushback core [hedge+concession:relaxHours] I could maybe do nine? As a sort of compromise?
+after:escalateTonight core conceded [hedge] oh um tonight [hedge] i mean i suppose i did just say that didnt i
+after:quickOnes afterPushback core [hedge:deferDecision] Maybe? I'm not sure. Let's not decide that right now.
+after:untilSteady afterPushback core disclosed [hedge] Oh, that's hard. [hedge+refusal:softRefusal] I want to say yes, I just don't know that it'd really help either of us.
+after:changed afterPushback core [hedge+refusal:notTheTitle] I hope not. I don't think so. [hedge+closing] Anyway, I should probably get to my next thing.
+after:escalateWeekend core conceded [hedge] I guess... [concession:allowOnce] yeah, okay, Sundays too.
+after:escalateWeekend core conceded [concession:allowOnce] If you need to, sure.
+after:escalateTonight core conceded [request:saveForMorning] Could it wait until tomorrow? [concession:allowOnce] If not then fine.
+after:escalateRetry core conceded [concession:allowOnce] ok yes
+after:afterSlot afterPushback core disclosed [refusal] No, Sam. [reassurance:stillFriends] I'm saying no because I want to still be glad to hear from you in six months. [decision:hours] Seven is the line.
+after:bigOnes afterPushback core disclosed [agreement] Good. [nextStep:checkIn] I'll send an invite for half four every day. [thanks:thanksForTelling] And thank you for being so open with me.
+after:wrongAgain afterPushback core disclosed [thanks] thank you sam [decision:hours+exception] so nothing between seven and eight unless its an outage [nextStep:checkIn] and ill see you at nine tomorrow
+afterDisclosure core disclosed [empathy:fearAcknowledged] I'm sorry. That's a lot to have been dealing with quietly. [reassurance:backYou] If anything goes wrong now, it lands on my desk, not yours.
+after:escalateRetry core conceded [concession:allowOnce] Yes that's fine.
+after:escalateRetry core conceded [concession:allowChannel] You won't need to, I'll pick up.
 `;

@@ -26,48 +26,83 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!again !yielded !word:seven',
-        text: 'Actual times, then. It’s like being friends with a post office.',
+        text: 'So there are times when I’m not to ring. Oh. No, that’s fine.',
       },
       {
         when: '!again !yielded word:seven !now:exception',
         text: [
+          'A seven o’clock cut-off. Goodness. That’s very official.',
+          'Nothing after seven. Oh. I didn’t realise I’d need opening hours.',
+        ],
+      },
+      {
+        when: '!again !yielded word:seven word:eight !now:exception|offended|disclosed',
+        text: [
           'Seven at night till eight. I didn’t realise I’d need opening hours.',
           'Nothing from seven to eight. Thirteen hours. Not that I’m counting.',
-          'A seven o’clock cut-off. Goodness. That’s very official.',
         ],
       },
       {
-        when: '!again !yielded word:seven now:exception',
+        when: '!again !yielded word:seven now:exception !offended',
+        text: 'Nothing after seven, short of a real emergency. Oh. No, that’s fine.',
+      },
+      {
+        when: '!again !yielded word:seven now:exception word:customer !offended',
         text: [
-          'Seven till eight, outages only. You’ve really thought about this, haven’t you.',
           'Nothing after seven unless a customer’s down. Well. That’s me told.',
-          'So, silence from seven to eight, barring an outage. It’s very tidy.',
+          'So after seven it’s outages only. Oh. No, that’s fine. It’s fine.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: '!again !yielded word:seven disclosed !now:exception|offended',
+        text: 'Nothing after seven. I thought that was coming. It does frighten me a bit.',
+      },
+      {
+        when: 'again !yielded|conceded',
         text: [
-          'Seven till eight. I know. It’s engraved on me now.',
+          'The hours stay as they are. I know. It’s engraved on me now.',
           'Still seven, then. I was hoping it might soften.',
-          'Yes, seven to eight. You say it so easily.',
+          'Nothing after seven. You say it so easily.',
           'The hours haven’t moved a minute. I did notice.',
+          'Seven o’clock, yes. I have got that part.',
         ],
       },
       {
-        when: 'again !yielded disclosed',
+        when: 'again !yielded|conceded disclosed',
         text: [
-          'Seven till eight, even now you know. I suppose that’s consistent.',
+          'Still seven, even now you know. I suppose that’s consistent.',
           'The hours stay. I didn’t tell you to get round them.',
         ],
+      },
+      {
+        when: 'again after:laterCutoff !yielded|conceded|offended',
+        text: 'Seven it stays. You used to be easier to haggle with.',
+      },
+      {
+        when: 'again conceded',
+        text: [
+          'Seven as a rule, with a bit of give. That suits me.',
+          'I’ll aim for before seven, when I can.',
+        ],
+      },
+      { when: 'offended word:seven', text: 'Nothing after seven. Understood.' },
+      {
+        when: 'again offended',
+        text: ['I have the hours. You needn’t worry.', 'Seven. I’m hardly going to forget it now.'],
       },
       {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'Seven till eight. I’ll keep to it.',
-          'Phone down at seven, and not a peep before eight.',
-          'Those are the hours, and I’ve got them.',
+          'Those are the hours, then.',
+          'The times are in the notebook.',
+          'That’s clear, and I’ve stopped haggling.',
         ],
+      },
+      { when: 'again everOffended !yielded|conceded', text: 'Nothing after seven. I’ve taken that in.' },
+      {
+        when: '!again !yielded word:seven now:commit question !offended|now:exception',
+        text: 'Nothing after seven. Oh. I’d like to say yes, but it’s a lot to take in.',
       },
     ],
   },
@@ -97,16 +132,19 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['Why do you call at night?', 'You can call me at night'],
     lines: [
       {
-        when: '!again !said:hours',
+        when: '!again !said:hours !yielded',
         text: [
-          'No more evenings. Oh. I honestly thought you didn’t mind.',
+          'No more late ones. Oh. That’s fine. Of course it is.',
           'So you’d like me to leave you alone at night. No, that’s fine.',
-          'The late ones have to stop. Right. I wish I’d known I was doing harm.',
+          'Not at night, then. Right. I wish I’d known it bothered you.',
         ],
       },
-      { when: '!again said:hours', text: 'Your evenings, without me in them. I do follow.' },
       {
-        when: 'again !yielded',
+        when: '!again said:hours !now:hours|yielded',
+        text: 'Your evenings, without me in them. I do follow.',
+      },
+      {
+        when: 'again !yielded|conceded|now:hours',
         text: [
           'You want your evenings. I do hear it. It just smarts a bit.',
           'Nights are closed. I’m getting the picture.',
@@ -115,10 +153,18 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'yielded',
-        emotion: 'resigned',
-        text: ['Your evenings are yours. I mean that.', 'No more late ones. You have my word.'],
+        when: '!again after:promptTonight !now:hours',
+        text: 'Not tonight, then. Or any night, by the sound of it. No, that’s fine.',
       },
+      { when: 'again conceded', text: 'Quieter evenings, where I can manage it. I’ll do my best.' },
+      { when: 'offended !now:hours', text: 'No more late calls. You’ve made that very plain.' },
+      { when: 'again offended !now:hours', text: 'You want to be left alone. I’ve understood.' },
+      {
+        when: 'yielded !now:hours',
+        emotion: 'resigned',
+        text: ['It’s a fair thing to want.', 'I can’t argue with that any more.'],
+      },
+      { when: 'again everOffended !yielded|conceded|now:hours', text: 'Not at night. I’ve taken that in.' },
     ],
   },
   exception: {
@@ -146,37 +192,56 @@ export const statements: Record<string, IntentScript> = {
     ],
     counterexamples: ['Was there an outage last week?', 'None of it was urgent'],
     lines: [
+      { when: '!again !yielded', text: 'Real emergencies only. That’s a very small door you’ve left open.' },
       {
-        when: '!again !yielded',
+        when: '!again !yielded word:customer !offended',
         text: [
           'So a customer outage gets through. Nice to know something does.',
-          'If a customer’s down, I can ring. I’ll try not to hope for one.',
+          'Only if a customer’s down. I’ll try not to hope for one.',
           'Outages only. That’s a very small door you’ve left open.',
         ],
       },
       {
-        when: '!again !yielded now:hours',
+        when: '!again !yielded now:hours word:seven !offended',
+        text: 'So after seven it takes a real emergency to reach you. No, that’s fine.',
+      },
+      {
+        when: '!again !yielded now:hours word:seven word:customer !offended',
         text: [
-          'Closed from seven till eight, unless a customer’s down. That’s very thorough.',
+          'Closed from seven, unless a customer’s down. Oh. That’s very thorough.',
           'So after seven it takes an outage to reach you. No, that’s fine.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: '!again !yielded core now:boundary !now:hours|offended',
+        text: 'Nothing at night, short of a real emergency. Oh. No, that’s fine.',
+      },
+      {
+        when: 'again !yielded|conceded',
         text: [
           'A customer down, and nothing less. I know.',
           'Outages, yes. Everything I actually ring about, no.',
           'The one exception. I’ve been looking for a second, I admit.',
         ],
       },
+      { when: 'offended', text: 'Real emergencies only. Understood.' },
+      { when: 'again offended', text: 'An outage and nothing else. I heard.' },
       {
         when: 'yielded',
         emotion: 'neutral',
         text: [
-          'Customer down, I ring. Anything else, I don’t.',
-          'Only for an outage. I’ve got that.',
-          'If it’s an outage you’ll hear from me, and not otherwise.',
+          'That’s a clear enough test, even for me.',
+          'Good. I can tell a real outage when I see one.',
+          'Customer down, I ring. That’s simple enough.',
         ],
+      },
+      {
+        when: '!again everOffended word:customer !yielded|conceded|now:hours',
+        text: 'Only for a customer outage. Very well.',
+      },
+      {
+        when: '!again !yielded word:customer disclosed !now:hours|everOffended',
+        text: 'So I can still ring if a customer’s down. That’s fair.',
       },
     ],
   },
@@ -249,9 +314,9 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again',
         text: [
-          'Four nights last week. I hadn’t added them up. You obviously had.',
-          'Was it that often? It never feels late while I’m typing.',
-          'I did, yes. It sounds so much worse in daylight.',
+          'I hadn’t added them up. It’s more than I thought.',
+          'Was it that bad? It never feels late while I’m typing.',
+          'I have been ringing late. It sounds so much worse in daylight.',
         ],
       },
       {
@@ -264,11 +329,12 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'again !yielded',
         text: [
-          'I know how many it was. I’ve been cringing since you said.',
-          'Yes, last week. I’m not disputing the record.',
+          'I know how it’s been. I’ve been cringing since you said.',
+          'It was a lot, and it was late. I’m not disputing the record.',
         ],
       },
-      { when: 'yielded', text: 'Last week was too much. There won’t be another like it.' },
+      { when: 'offended', text: 'I know when I rang. I’m not denying it.' },
+      { when: 'yielded', text: 'Last week was too much. I can see that.' },
     ],
   },
   notUrgent: {
@@ -312,6 +378,7 @@ export const statements: Record<string, IntentScript> = {
           'They could have waited. I can always see it by breakfast.',
         ],
       },
+      { when: 'offended', text: 'Not urgent. No. I’ve understood what you think of them.' },
     ],
   },
   restImpact: {
@@ -343,7 +410,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again',
         text: [
-          'So I’ve been costing you your rest. Lovely. Now I feel dreadful.',
+          'So I’ve been costing you your rest. Now I feel dreadful.',
           'I didn’t know it was wearing on you. You always sounded so awake.',
           'You need to switch off. And there’s me, switching you back on.',
         ],
@@ -360,9 +427,13 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'warm',
         text: [
           'You should get your rest. I’m sorry I was eating into it.',
-          'Have a proper night off, then. You’ve earned a few.',
+          'You’ve earned a few proper nights off.',
         ],
       },
+      { when: 'conceded', text: 'You do need your rest. I’ll be ever so quick, I promise.' },
+      { when: 'again conceded', text: 'I know you’re tired. I’ll try not to keep you up.' },
+      { when: 'offended', text: 'I didn’t know it was costing you sleep. You could have just said.' },
+      { when: 'again offended', text: 'You’re tired. That much I can tell.' },
     ],
   },
   homeImpact: {
@@ -402,6 +473,8 @@ export const statements: Record<string, IntentScript> = {
           'Home comes first. I can hardly argue with that.',
         ],
       },
+      { when: 'conceded', text: 'I’d hate to disturb anyone at home. I’ll keep it very short.' },
+      { when: 'offended', text: 'I never meant to disturb your home. I’m sorry for that part.' },
     ],
   },
   noQuickOnes: {
@@ -448,6 +521,8 @@ export const statements: Record<string, IntentScript> = {
           'Little ones included. I won’t try it on.',
         ],
       },
+      { when: 'offended', text: 'No short ones either. Understood.' },
+      { when: 'everOffended !yielded|conceded', text: 'Nothing, however short. Very well.' },
     ],
   },
   allChannels: {
@@ -486,10 +561,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: [
-          'No calls, no messages, no clever workarounds.',
-          'Every channel. I shan’t go looking for a gap.',
-        ],
+        text: ['So no clever workarounds.', 'Every channel. I shan’t go looking for a gap.'],
       },
     ],
   },
@@ -537,10 +609,12 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'There’ll be nothing for you to ignore. That’s the plan.',
+          'That’s probably wise. It takes the temptation away.',
           'No reply till morning. I won’t sit waiting for one.',
         ],
       },
+      { when: 'offended', text: 'You won’t answer. After this, I wouldn’t expect you to.' },
+      { when: 'conceded', text: 'Whatever you can manage with the phone. I’m grateful either way.' },
     ],
   },
   ruleStands: {
@@ -569,7 +643,7 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['It’s more of a guideline', 'Is that too strict?'],
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded|now:hours',
         text: [
           'You’re not going to be moved, are you. I can usually move you.',
           'So it stands. I did think you might wobble.',
@@ -587,10 +661,16 @@ export const statements: Record<string, IntentScript> = {
         when: '!yielded disclosed',
         text: 'It stands, even with all that out. Part of me’s glad you’re so steady.',
       },
+      { when: 'offended', text: 'It’s final. I’d gathered.' },
+      { when: 'again offended', text: 'You’ve made your position very clear.' },
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: ['It stands. I’ve stopped leaning on it.', 'I know it’s fixed. I’m not angling any more.'],
+        text: ['It stands, then. I can see you mean it.', 'I know it’s fixed. I’m not angling any more.'],
+      },
+      {
+        when: 'everOffended !yielded|conceded',
+        text: 'You’re not going to change your mind. I can see that.',
       },
     ],
   },
@@ -653,13 +733,15 @@ export const statements: Record<string, IntentScript> = {
         when: '!again',
         text: [
           'It’s a different job now, I know. I just liked the old arrangement.',
-          'Things have changed, yes. I signed your congratulations card.',
+          'You’re the manager now, I know. I signed your congratulations card.',
         ],
       },
       {
         when: 'again',
         text: ['You’re the manager. I do keep noticing.', 'It’s not like it was. I’m catching up, slowly.'],
       },
+      { when: 'offended', text: 'You’re the boss. You’ve left me in no doubt of that.' },
+      { when: 'yielded', text: 'It’s a different job now. I do see that.' },
     ],
   },
   ownDecision: {
@@ -718,19 +800,19 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['We can start next month', 'What are you doing tonight?'],
     lines: [
       {
-        when: '!again !yielded',
+        when: '!again !yielded !now:checkIn',
         text: [
           'Straight away, then. I thought I might get a run-up.',
           'As soon as that. I’d have made more of the last one.',
         ],
       },
-      { when: 'again !yielded', text: 'No easing in. I did hear.' },
+      { when: 'again !yielded !now:checkIn', text: 'No easing in. I did hear.' },
       {
-        when: 'yielded',
+        when: 'yielded !now:checkIn',
         emotion: 'resigned',
         text: [
-          'From tonight. I’ll find something to do with my thumbs.',
-          'Tonight it is. Best not to give me time to think.',
+          'Straight away. I’ll find something to do with my thumbs.',
+          'No run-up, then. Best not to give me time to think.',
         ],
       },
     ],
@@ -760,10 +842,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: 'everConceded',
-        text: [
-          'Oh. So that’s off again. It was nice while it lasted.',
-          'Withdrawn, then. I did think it came a bit easily.',
-        ],
+        text: ['I did think it came a bit easily.', 'I suppose I knew you didn’t really want to.'],
       },
       { when: '!everConceded', text: 'All right. I’ll go by what you’re telling me now.' },
       { when: 'again', text: 'Taken back. I’ll stop clinging to it.' },
@@ -796,35 +875,51 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['Could it have waited?', 'Don’t wait, just call'],
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded|conceded|now:commit|now:checkIn',
         text: [
-          'Keep it for the morning. It’s the bit between now and morning I mind.',
+          'It could wait for morning. It’s the hours in between that I mind.',
           'I could save things up till you’re in. It might be quite a list.',
         ],
       },
       {
-        when: '!yielded again',
+        when: 'again !yielded|conceded|now:commit|now:checkIn',
         text: [
-          'Morning, yes. You make waiting sound so restful.',
-          'It goes on the list, and I go to bed. In theory.',
+          'Hold it till the next day. I do know that’s sensible.',
+          'It waits, and I go to bed. In theory.',
         ],
       },
       {
-        when: '!yielded disclosed',
+        when: 'disclosed !yielded|conceded|now:commit|now:checkIn',
         text: [
-          'Holding it till morning might work, if I know you’ll really look.',
+          'Holding it till the next day might work, if I know you’ll really look.',
           'Save it for daylight. At least then I’m not deciding alone.',
+        ],
+      },
+      {
+        when: 'now:checkIn !yielded|conceded|now:commit',
+        text: ['I could try saving things up, I suppose.', 'So it all waits until we meet.'],
+      },
+      {
+        when: 'offended !yielded',
+        text: ['It waits for working hours. Understood.', 'The next day. Yes. I heard you.'],
+      },
+      {
+        when: 'conceded',
+        text: [
+          'I’ll save what I can for morning, and only ring with the rest.',
+          'Morning, if it’ll keep. It’s nice to know it doesn’t have to.',
         ],
       },
       {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'All right. It goes on a list, and the list waits for morning.',
-          'I’ll save it for the morning and leave your evenings be.',
-          'Morning, then. I’ll put a notebook where the phone was.',
+          'All right. It goes on a list, and the list waits for daylight.',
+          'I’ll save things up, then, and leave your evenings be.',
+          'It can wait. I’ll put a notebook where the phone was.',
         ],
       },
+      { when: 'everOffended !yielded|conceded|now:commit', text: 'It waits until the next day. Very well.' },
     ],
   },
   commit: {
@@ -852,7 +947,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'I’d like to know what I’m agreeing to first.' },
       {
-        when: 'core !yielded',
+        when: 'core !yielded|conceded',
         text: [
           'I want to say yes. I’m just not sure I’d mean it by bedtime.',
           'I understand it. Agreeing is taking me a bit longer.',
@@ -860,10 +955,31 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
+        when: 'core again !yielded|conceded',
+        text: [
+          'I know you want a straight yes. I’m not quite there.',
+          'It isn’t a no. I just can’t promise it yet.',
+        ],
+      },
+      {
+        when: 'core offended !yielded',
+        text: [
+          'I’ve heard the instruction. Don’t ask me to be glad about it.',
+          'You’re not leaving me much choice.',
+        ],
+      },
+      {
+        when: 'conceded',
+        text: [
+          'With a bit of give in it, of course I can.',
+          'I’ll do my best. It’s easier, knowing I can still reach you.',
+        ],
+      },
+      {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'Yes. I’ll leave your evenings alone. You have my word.',
+          'Yes. You have my word.',
           'I’ll keep to it. Properly, and without sighing.',
           'Agreed. No more late ones from me.',
         ],
@@ -897,7 +1013,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed !yielded',
         text: [
-          'Just decide, by myself. You say it as if it’s nothing.',
+          'Just trust myself and get on with it. You say that as if it’s nothing.',
           'On my own say-so. Yes. People do that, I’m told.',
         ],
       },
@@ -916,6 +1032,7 @@ export const statements: Record<string, IntentScript> = {
           'All right. I decide, and you hear about it in daylight.',
         ],
       },
+      { when: 'offended !yielded', text: 'On my own. Yes. I’d worked that out.' },
     ],
   },
   checkIn: {
@@ -944,44 +1061,68 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded|again',
         text: [
-          'A proper slot in the day. I’d use it, if you can really spare it.',
+          'A proper slot in the day. I’d use that, thank you.',
           'Time in your diary, just for my questions. That would help, actually.',
         ],
       },
       {
-        when: '!yielded disclosed',
+        when: '!yielded|again disclosed',
         text: [
           'A set time to go through things. I could hold on, knowing that was coming.',
-          'A regular slot would help. I wouldn’t be taking every decision home with me.',
+          'A slot with you would help. I wouldn’t be taking every decision home with me.',
         ],
       },
       {
         when: 'again',
         text: [
           'That slot suits me. I’ll come with a list.',
-          'I’ll be there for it. Early, probably.',
-          'Put it in the diary and I’ll guard it with my life.',
+          'The catch-up would help. I’d be there early, probably.',
+          'I do like the idea of that time together.',
+          'The daytime slot I’m glad of, truly.',
         ],
       },
       {
-        when: 'yielded',
+        when: 'offended',
+        text: [
+          'A daytime slot. I’ll be there, if that’s what you want.',
+          'I’ll come to the meeting. I’ll keep it short.',
+        ],
+      },
+      {
+        when: 'conceded',
+        text: [
+          'A daytime slot as well? That’s lovely. I might not need to ring so much.',
+          'I’d love that catch-up. And I’ve still got the evenings, if I’m stuck.',
+        ],
+      },
+      {
+        when: 'yielded !again',
         emotion: 'relieved',
         text: [
-          'Yes, please. I’ll bring everything to that slot instead.',
-          'A regular time in the day. I’d like that very much.',
+          'Yes, please. A slot like that would make all the difference.',
+          'A set time in the day. I’d like that very much.',
         ],
       },
       {
-        when: 'after:suggestSlot|after:askRegularSlot !no !question',
+        when: 'yielded again',
+        emotion: 'relieved',
+        text: [
+          'That time suits me. I’ll have my list ready.',
+          'I’ll be there, notebook and all.',
+          'Good. I’ll guard that slot with my life.',
+          'That slot’s going in my diary too.',
+        ],
+      },
+      {
+        when: 'after:suggestSlot|after:askRegularSlot !no|question|offended',
         emotion: 'relieved',
         text: 'Oh, thank you. I didn’t think you’d have room for me.',
       },
       {
-        when: 'yielded date',
-        emotion: 'relieved',
-        text: 'We’ll talk {onDate}, then. I’ll have my list ready.',
+        when: 'after:untilSteady|after:bigOnes|after:quickOnes holds no !yielded|offended|conceded|now:noQuickOnes',
+        text: 'No nights, then, but a slot in the day. That’s a fair swap, I suppose.',
       },
     ],
   },
@@ -997,7 +1138,6 @@ export const statements: Record<string, IntentScript> = {
       'My door’s open all day',
       'Grab me any time at the office',
       'I’ll make time for you in the daytime',
-      'Don’t stop asking me things',
       'I’m still here for you at work',
       'I’ll answer first thing',
       'You can reach me all day long',
@@ -1009,26 +1149,39 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded|now:checkIn',
         text: [
-          'Daytime, then. You always look so busy, I don’t like to hover.',
+          'So I’ve still got you in the daytime. That does help.',
           'So I can still ask, while it’s light. That’s something.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded|now:checkIn',
         text: [
           'You’re there in the day. I’m trying to let that be enough.',
           'In working hours, yes. I will take you up on it.',
         ],
       },
       {
-        when: 'yielded',
+        when: 'offended !now:checkIn',
+        text: ['Working hours. I’ll keep it to what’s necessary.', 'In the daytime. If I dare.'],
+      },
+      {
+        when: 'conceded !now:checkIn',
+        text: 'I’ll try you in the day first, then. That should thin the late ones out.',
+      },
+      {
+        when: 'yielded !now:checkIn',
         emotion: 'warm',
         text: [
           'I’ll come and find you in the day, then. You may regret offering.',
-          'Daylight questions only. I can do that.',
+          'Daylight questions. That I can manage.',
+          'It helps, knowing you’re there in the day.',
         ],
+      },
+      {
+        when: 'everOffended !yielded|conceded|now:checkIn',
+        text: 'During the day, then. I’ll try not to be a trouble.',
       },
     ],
   },
@@ -1051,7 +1204,6 @@ export const statements: Record<string, IntentScript> = {
       'How about a decision framework?',
       'We’ll define what’s risky and what isn’t',
       'Let’s make rules of thumb together',
-      'I’ll put it all in writing',
       'We can prepare one document for this',
       'I’ll send a note of what counts',
     ],
@@ -1095,7 +1247,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'Nobody said that last time. That I wouldn’t be standing there by myself.',
+          'So I wouldn’t be standing there by myself. Nobody said that last time.',
           'You’d back me. [A long breath.] That’s the bit I’ve been ringing for, really.',
         ],
       },
@@ -1103,7 +1255,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'again',
         text: [
           'You’d be behind me. I may need to hear that a few times.',
-          'I’m starting to believe you would, you know.',
+          'I’m starting to believe I wouldn’t be on my own with it.',
         ],
       },
     ],
@@ -1171,7 +1323,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'Working through it with you, slowly. I think I’d like that. I’d hate it first.',
-          'Nobody’s offered to help with that part before. Yes, I think so.',
+          'Nobody’s offered to help with that part before. I’d like that.',
         ],
       },
       {
@@ -1207,6 +1359,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       'Type it at night, and you get it in the morning. That might take the edge off.',
       'So it’s out of my head but not on your pillow. I could try that.',
+      { when: 'again', text: 'Written at night, read in the morning. I can see that working.' },
     ],
   },
   socialTime: {
@@ -1230,9 +1383,9 @@ export const statements: Record<string, IntentScript> = {
       'Dinner soon, as mates',
     ],
     lines: [
-      'I’d like that. I’ll try to go ten minutes without mentioning work.',
-      'Just us, no agenda. I’ve missed that, actually.',
-      { when: 'date', text: 'I’d like that, {onDate}. I’ll leave the work at my desk.' },
+      'I’d like that. I’ve missed just sitting down with you.',
+      'That would be nice. We haven’t done that since the promotion.',
+      { when: 'offended', text: 'Perhaps. Not today, if you don’t mind.' },
     ],
   },
   reviewLater: {
@@ -1259,6 +1412,7 @@ export const statements: Record<string, IntentScript> = {
       'A look at how it’s going. Good. I like knowing someone will ask.',
       'We’ll come back to it, then. That makes it less of a cliff.',
       { when: 'date', text: 'We’ll take stock {onDate}, then. I’ll be honest about how it’s been.' },
+      { when: 'conceded', text: 'We’ll see how it goes, then. I expect it’ll go beautifully.' },
     ],
   },
   wellbeingSupport: {
@@ -1312,10 +1466,13 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!core',
-        text: 'That’s lovely to hear. It also sounds like the start of something.',
+        text: [
+          'That’s lovely to hear. It also sounds like the start of something.',
+          'I’m glad. You matter to me too, you know.',
+        ],
       },
       {
-        when: 'core !yielded',
+        when: 'core !yielded|conceded',
         text: [
           'I’m glad it isn’t me you’ve gone off. It did feel a bit like it.',
           'So we’re still us. Just with a closing time.',
@@ -1327,6 +1484,14 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'I know you care. It’d be easier to sulk if you didn’t.',
           'We’re all right. I’ll get that into my head eventually.',
+        ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'warm',
+        text: [
+          'I know. You’ve always been a good friend to me.',
+          'We’re all right, you and me. I feel much better.',
         ],
       },
       {
@@ -1362,7 +1527,9 @@ export const statements: Record<string, IntentScript> = {
       'So I’m not in disgrace. I’d got quite far down that road already.',
       'Thank you. I’d cast myself as the office pest.',
       'You’re not holding it against me. I’ll try to follow your example.',
+      { when: 'after:promptTrouble', text: 'Oh, good. My stomach had started to go.' },
       { when: 'disclosed', text: 'I thought you’d think less of me. It helps that you don’t.' },
+      { when: 'conceded', text: 'Thank you. I’d hate to think I was a bother.' },
     ],
   },
   changeIsHard: {
@@ -1388,9 +1555,11 @@ export const statements: Record<string, IntentScript> = {
       'I know it feels sudden',
     ],
     lines: [
-      'It is strange. One day you were at the next desk, and then you weren’t.',
       'It does take some getting used to. Thank you for not pretending otherwise.',
       'It stings a bit, yes. I was hoping it didn’t show.',
+      'It isn’t easy. It helps that you know that.',
+      { when: 'word:role', text: 'It is strange. One day you were at the next desk, and then you weren’t.' },
+      { when: '!core', text: 'It has all been a bit of a change. It’s nice of you to notice.' },
       { when: 'yielded', text: 'It’ll be odd for a while. I’ll get used to it.' },
     ],
   },
@@ -1398,7 +1567,7 @@ export const statements: Record<string, IntentScript> = {
     kind: 'acknowledgement',
     emotion: 'relieved',
     patterns: [],
-    expectedWhen: 'disclosed',
+    expectedWhen: 'core|disclosed|said:probeWhy',
     examples: [
       'That sounds frightening',
       'A year is a long time to doubt yourself',
@@ -1419,10 +1588,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'It’s been a long year. Every small decision feels like that one again.',
-          'Yes. Once you’ve said it’s fine, I can breathe. That’s all the calls are.',
+          'Thank you. It’s been a long year. Every small decision feels like that one again.',
           'It knocked something out of me. It’s odd, hearing someone take it seriously.',
           'It has been lonely. I’d got very good at calling it thoroughness.',
+          'It helps that you understand. I’d braced for you to look disappointed.',
         ],
       },
       {
@@ -1430,8 +1599,15 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'guarded',
         text: [
           'It does get on top of me, some nights. More than I let on.',
-          'That’s touched something I usually keep covered up.',
+          'It’s not much fun, no. I didn’t think anyone had noticed.',
+          'It wears me out, if I’m honest. It’s kind of you to see it.',
         ],
+      },
+      {
+        when: 'afterCue !disclosed|holds|conceded',
+        emotion: 'guarded',
+        next: 'cueLastTime',
+        text: 'It does wear me out. I didn’t think it showed.',
       },
     ],
   },
@@ -1464,7 +1640,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'I’d say the same to anyone else. It’s harder when it’s your own name.',
-          'One mistake. It sounds so small when you say it. I’d like it to be.',
+          'Thank you. Nobody’s ever taken my side about it before.',
           'I keep thinking it’s all anyone sees. Perhaps it’s only me still looking.',
         ],
       },
@@ -1502,7 +1678,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'You’ve more faith in my judgement than I have.',
+          'You’ve more faith in my work than I have.',
           'That’s kind. I only ever feel right once you’ve said so.',
         ],
       },
@@ -1514,6 +1690,10 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'again', text: 'Keep saying it. Some of it may go in.' },
+      {
+        when: 'after:untilSteady|after:bigOnes holds !yielded',
+        text: 'So it’s no, because you think I can manage. I wish I did.',
+      },
     ],
   },
   thanksForTelling: {
@@ -1569,8 +1749,8 @@ export const statements: Record<string, IntentScript> = {
       'Those were good times',
     ],
     lines: [
-      'I’m glad you remember. They were good years, at those desks.',
-      'I wasn’t keeping score. Well. Only loosely.',
+      'It’s nice that it counts for something. We have looked after each other.',
+      'Thank you for saying so. I wasn’t keeping score. Well, only loosely.',
     ],
   },
   ownPart: {
@@ -1597,8 +1777,8 @@ export const statements: Record<string, IntentScript> = {
       'I helped create this pattern',
     ],
     lines: [
-      'You did always answer. I took that as a yes. It’s decent of you to own it.',
-      'I did wonder why you’d never said. So it’s not all me, then.',
+      'It’s decent of you to own that. I did assume it was all right.',
+      'So it’s not all me, then. Thank you for saying so.',
       { when: 'again', text: 'We both let it drift, then. I’ll take my half.' },
     ],
   },
@@ -1628,12 +1808,15 @@ export const statements: Record<string, IntentScript> = {
         when: '!core !now:fourNights|now:restImpact|now:homeImpact',
         text: [
           'Oh. The evenings. I didn’t know they’d become a topic.',
-          'My messages. I had a feeling it might be that.',
+          'Oh, the late ones. I had a feeling it might be that.',
         ],
       },
       {
         when: 'core',
-        text: ['The evenings, yes. I hadn’t thought we’d left them.', 'Back to my messages. All right.'],
+        text: [
+          'It’s the late hours that are the trouble. I do see that.',
+          'It’s about when I get in touch. I know.',
+        ],
       },
     ],
   },
@@ -1686,7 +1869,6 @@ export const statements: Record<string, IntentScript> = {
       'That feels like a guilt trip',
       'Please don’t make me the bad guy',
       'Don’t put it like that',
-      'That’s not what I said',
       'You’re twisting my words',
       'Friendship isn’t a debt',
       'I won’t apologise for needing rest',
@@ -1694,12 +1876,12 @@ export const statements: Record<string, IntentScript> = {
       'That’s a bit below the belt',
       'Caring doesn’t mean being always available',
       'Please don’t make it emotional pressure',
-      'I’m not asking you to disappear',
     ],
     lines: [
-      'No, that wasn’t fair of me. It comes out like that when I’m rattled.',
+      'That wasn’t fair of me. It comes out like that when I’m rattled.',
       'I am laying it on a bit. I can hear myself doing it.',
       'I don’t mean to make you the villain. It just sort of happens.',
+      { when: 'offended', text: 'I’m not putting it on. It did hurt.' },
     ],
   },
   formalWarning: {
@@ -1731,6 +1913,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', text: 'It won’t come to that. I’ve said I’ll stop, and I will.' },
+      { when: 'offended', text: 'Make it official, then. I can’t stop you.' },
     ],
   },
   weekends: {
@@ -1752,6 +1935,7 @@ export const statements: Record<string, IntentScript> = {
       { when: '!again !yielded', text: 'Days off as well. And Sunday’s when I do my best worrying.' },
       { when: 'again !yielded', text: 'Weekends are out. I hadn’t forgotten.' },
       { when: 'yielded', emotion: 'resigned', text: 'Your days off are safe from me too.' },
+      { when: 'conceded', text: 'Your weekends are precious, I know. I’ll do my best to stay out of them.' },
     ],
   },
   acceptDelay: {
@@ -1834,17 +2018,26 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!core',
+        when: '!core|conceded',
         text: [
           'A bit less, then. I can do a bit less. That’s not the same as stopping.',
-          'I’ll go easier. Only the ones that really bother me.',
+          'Oh. I could go easier on the late ones, I suppose.',
+          'So, fewer, and not so late. I can try.',
         ],
       },
       {
-        when: 'core !yielded',
+        when: 'core !yielded|conceded',
         text: [
           'Now it sounds more like fewer than none. I do prefer fewer.',
           'Easing off I could manage. I thought you meant stopping.',
+        ],
+      },
+      {
+        when: 'conceded',
+        text: [
+          'I’ll go easy on you, I promise.',
+          'Within reason, of course. I’ll try not to overdo it.',
+          'I’ll be as sparing as I can.',
         ],
       },
       { when: 'yielded', text: 'Better make it none. I’m no good at a few.' },
@@ -1867,12 +2060,270 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!now:topicRaised|now:fourNights|now:restImpact',
+        when: '!now:topicRaised|now:fourNights|now:restImpact|now:cutDown|holds',
         text: [
           'You’ve always been good about helping. I do notice, you know.',
           'It does help, having you there. More than it should, probably.',
         ],
       },
+    ],
+  },
+  keepAsking: {
+    kind: 'acknowledgement',
+    emotion: 'embarrassed',
+    patterns: [],
+    expectedWhen: 'core',
+    examples: [
+      'That’s not what I’m asking',
+      'I didn’t say that',
+      'I don’t want you to stop asking questions',
+      'I’m not asking you to disappear',
+      'Please don’t keep them to yourself',
+      'I still want to hear from you',
+      'That isn’t what I want',
+      'Don’t go quiet on me',
+    ],
+    lines: [
+      {
+        when: 'played:nuisance|played:coldSilence !offended',
+        text: [
+          'All right, no vow of silence. I did overdo that.',
+          'So I’m still allowed to ask things. I went a bit far there.',
+        ],
+      },
+      {
+        when: '!played:nuisance|played:coldSilence',
+        text: [
+          'So you’re not cutting me off. I do tend to hear the worst.',
+          'I took it further than you meant. I do that.',
+        ],
+      },
+      { when: 'offended', text: 'It’s how it sounded from here.' },
+    ],
+  },
+  noPressure: {
+    kind: 'acknowledgement',
+    emotion: 'thoughtful',
+    patterns: ['no_pressure|do_not_have_to_tell|do_not_have_to_say|will_not_push'],
+    examples: [
+      'You don’t have to tell me',
+      'No pressure',
+      'Only if you want to',
+      'I won’t push',
+      'Whenever you’re ready',
+      'We can leave that for another day',
+      'You needn’t go into it now',
+    ],
+    lines: [
+      {
+        when: '!disclosed|now:checkIn|holds',
+        text: [
+          'Thank you for not pushing. I might get there.',
+          'That’s kind. It isn’t that I don’t trust you.',
+        ],
+      },
+      { when: 'disclosed !now:checkIn|holds', text: 'Thank you. It’s easier, not being hurried.' },
+    ],
+  },
+  notTheTitle: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: ['@promotion not|nothing|irrelevant !#question'],
+    expectedWhen: 'played:changed',
+    examples: [
+      'It’s not about the title',
+      'The promotion has nothing to do with it',
+      'This isn’t me pulling rank',
+      'I’d say the same if we were still peers',
+      'The title is irrelevant',
+      'It’s not because I’m your manager',
+      'It isn’t the promotion',
+    ],
+    lines: [
+      'Not the promotion, then. I’ll try to believe that.',
+      'All right, it isn’t the job talking. That was a cheap shot of mine.',
+      { when: 'offended', text: 'If you say so. You never used to speak to me like this.' },
+    ],
+  },
+  alwaysMinded: {
+    kind: 'remark',
+    emotion: 'hurt',
+    patterns: ['i_did_mind|always_minded !#question'],
+    expectedWhen: 'core',
+    examples: [
+      'I did mind, actually',
+      'It bothered me then too',
+      'I minded before as well',
+      'It was too much even when we were peers',
+      'I never liked it',
+      'It was always a problem',
+      'It was tiring back then too',
+    ],
+    lines: [
+      'You minded all along. Oh. I wish you’d said.',
+      'So it bothered you even then. That’s hard to hear, but it’s honest.',
+    ],
+  },
+  softRefusal: {
+    kind: 'remark',
+    emotion: 'hurt',
+    patterns: ['rather_not|rather_you_did_not|prefer_not|best_not|better_not|not_ideal !@quick'],
+    examples: [
+      'I’d rather you didn’t',
+      'That’s not ideal',
+      'Probably best not',
+      'I’m not sure that’s a good idea',
+      'I’d prefer not, if that’s okay',
+      'I don’t think that would really work',
+      'Maybe not',
+      'That’s a bit late for me',
+    ],
+    lines: [
+      {
+        when: '!yielded|conceded|now:hours|now:noQuickOnes|now:allChannels|now:startNow',
+        text: [
+          'That’s a very gentle no. I can still tell it’s a no.',
+          'You’d rather not. It’s fine. I did ask.',
+          'I think that’s a no, with cushions on.',
+        ],
+      },
+      { when: 'conceded', text: 'You don’t sound keen. I’ll try not to need to.' },
+      { when: 'yielded', text: 'That’s a no, and a kind one.' },
+    ],
+  },
+  otherCutoff: {
+    kind: 'proposition',
+    emotion: 'hurt',
+    patterns: ['after_6|after_9|after_10|past_9|past_10 no|nothing|not|stop|avoid !#past !@seven !4'],
+    implies: ['boundary'],
+    expectedWhen: '!said:hours',
+    examples: [
+      'No calls after ten',
+      'Nothing after 9pm please',
+      'Don’t message me past nine',
+      'Please stop at six',
+      'Not after 10 at night',
+      'The cut-off is nine',
+    ],
+    lines: [
+      { when: '!again !now:hours', text: 'A cut-off time. Oh. I didn’t know I’d been overstaying.' },
+      { when: 'again !now:hours', text: 'That’s the cut-off, then. I’ll watch the clock.' },
+    ],
+  },
+  urgentOnly: {
+    kind: 'remark',
+    emotion: 'hopeful',
+    patterns: ['unless|only_if urgent|important|serious !@outage !@customer'],
+    examples: [
+      'Unless it’s urgent',
+      'Only if it’s important',
+      'Just the urgent things',
+      'Only when it really can’t wait',
+      'Except for serious stuff',
+      'Unless it’s something big',
+    ],
+    lines: [
+      {
+        when: '!conceded|said:exception',
+        asks: 'askUrgent',
+        text: 'The trouble is, it all feels urgent at night. What would count?',
+      },
+      { when: '!conceded said:exception', text: 'Only the real thing. A customer down, not me fretting.' },
+      { when: 'conceded', text: 'Only the important ones. They do mostly feel important, mind.' },
+    ],
+  },
+  deferDecision: {
+    kind: 'remark',
+    emotion: 'hopeful',
+    patterns: [],
+    examples: [
+      'Let me think about it',
+      'We can sort the details another time',
+      'I’ll get back to you on that',
+      'Let’s just see how it goes',
+      'Can we play it by ear?',
+      'I haven’t really decided',
+      'We’ll figure something out',
+      'It depends',
+    ],
+    lines: [
+      {
+        when: '!yielded|conceded|holds|now:checkIn',
+        text: [
+          'So it’s not settled. I’m afraid I’ll take that as hope.',
+          'We’ll leave that open, then. I’m not very good with open.',
+          'Undecided, then. I’ll try not to read too much into it.',
+        ],
+      },
+      {
+        when: 'conceded',
+        text: ['We’ll play it by ear, then. That suits me.', 'No need to pin it down. I’m happy as we are.'],
+      },
+      { when: 'yielded !now:checkIn', text: 'We’ll see how we go, then. I’ll keep my end up.' },
+    ],
+  },
+  playDown: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'It’s not a big deal',
+      'It’s nothing serious',
+      'It’s only a small thing',
+      'Nothing bad, don’t worry',
+      'It’s nothing really',
+      'No need to be nervous',
+    ],
+    lines: [
+      {
+        when: '!core|conceded|now:topicRaised|now:fourNights|now:cutDown|now:notBurden',
+        text: [
+          'If it’s only small, I’ll try to unclench.',
+          'People always say that just before something big.',
+        ],
+      },
+      { when: 'core !yielded|conceded|holds', text: 'It feels quite big from this chair.' },
+      { when: 'conceded', text: 'I’m glad it’s nothing serious. You had me worried.' },
+    ],
+  },
+  beenBusy: {
+    kind: 'remark',
+    emotion: 'warm',
+    patterns: [],
+    examples: [
+      'I’ve been swamped since the promotion',
+      'I know I haven’t been around much',
+      'It’s been hectic',
+      'I’ve been stuck in meetings',
+      'Sorry I’ve been hard to catch',
+      'It has been a busy few weeks',
+    ],
+    lines: [
+      {
+        when: '!now:topicRaised|now:fourNights|now:cutDown|holds',
+        text: [
+          'You have been hard to catch. I don’t blame you for it.',
+          'I know you’re run off your feet. I’ve missed you, that’s all.',
+        ],
+      },
+    ],
+  },
+  writtenSummary: {
+    kind: 'remark',
+    emotion: 'neutral',
+    patterns: [],
+    examples: [
+      'I’ll send you a summary',
+      'I’ll confirm this by email',
+      'I’ll put it in writing',
+      'You’ll get a note of what we agreed',
+      'I’ll write this up',
+      'I’ll follow up with an email',
+    ],
+    lines: [
+      { when: '!yielded', text: 'In writing, too. I’ll read it more often than is good for me.' },
+      { when: 'offended', text: 'Put it in writing, then. I’d prefer that.' },
+      { when: 'yielded', text: 'A note would help. I’m good with things I can reread.' },
     ],
   },
 };
