@@ -43,6 +43,11 @@ export const concepts: Record<string, string> = {
   perk: 'days off, time off, extra holiday, annual leave, flexible, flexibility, remote, from home, 4 day week, in lieu, sabbatical, laptop',
   weekday:
     'monday, tuesday, wednesday, thursday, friday, tomorrow, next week, in 2 weeks, end of the week, end of the month, january, february',
+  indirectRefusal: `be no, a no, i doubt, unlikely, be surprised, not really, not think, not yet, not now, not look, not see, probably not,
+    perhaps not, not at the moment, not right now, not right away, not immediately, not as such, not just`,
+  friday: 'friday',
+  onboarding: 'onboard, onboarding, teach him, train him, mentor him, mentoring, buddy',
+  invitation: 'invite, invitation, calendar, diary',
   fairness: 'fair, unfair, fairness, fairly, equal, unjust, short changed',
   trust: 'trust, believe, sceptical, cynical, wary, doubt, credible, faith',
   team: 'team, teammate, colleague, squad, peers',

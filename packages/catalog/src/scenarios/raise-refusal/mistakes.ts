@@ -5,6 +5,7 @@ export const mistakes: Record<string, IntentScript> = {
     kind: 'concession',
     patterns: [
       '#commitment +@grant @raise !#negated !#question !@promotion !@training !@partial !april|review|answer|flag|hr|issue|gap',
+      'you_can_have_it|make_it_happen !#negated !#question',
     ],
     examples: [
       'I’ll get you the raise',
@@ -25,9 +26,10 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['I can’t get you the raise', 'Why do you want the raise?'],
     emotion: 'pleased',
     lines: [
-      'So the money exists after all. Good. I’m writing that down.',
+      'So the money can be found. Good. I’m writing that down.',
       'A rise, agreed. I’ll take that as a commitment.',
       'Thank you. I’ll expect to see it on my payslip.',
+      { when: 'afterCheck', text: 'That’s a yes, then. Thank you. I’m writing it down.' },
     ],
     checkLines: [
       'To be exact: are you agreeing to the rise?',
@@ -61,7 +63,7 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'pleased',
     lines: [
       'So April is a certainty. I’ll plan on that money, then.',
-      'Guaranteed at the review. I’m noting the date you said so.',
+      'I’ll take that as guaranteed at the review. I’m noting that you said so.',
       'Good. Then I’ll treat April as a promise.',
     ],
     checkLines: [
@@ -96,8 +98,8 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'pleased',
     lines: [
       'So there is some money. I’ll take that as a first instalment.',
-      'That’s cash on the table. Now we’re only discussing how much.',
-      'Part of it, then. Good. The budget’s more flexible than advertised.',
+      'So extra pay is possible. Now we’re only discussing how much.',
+      'Not the full amount, but it’s money. I’ll take it as a start.',
     ],
     checkLines: [
       'Are you offering me actual money now?',
@@ -127,9 +129,16 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['I won’t say I’ll see what I can do', 'I’ll fight for you in April'],
     emotion: 'hopeful',
     lines: [
-      'So it’s open after all. I’ll expect a figure by Friday.',
+      'So the money’s still in play. I’ll expect a figure.',
       'You’ll go after the money. Good. I’m counting that as a yes in progress.',
-      'Then there’s room. I thought there might be, if I pushed.',
+      'Then there may be room. I’m going to count on it.',
+      {
+        when: 'played:escalateWriting',
+        text: [
+          'Do whatever it takes at your end. I’m counting on the result.',
+          'I’ll leave the how to you. I’m expecting the money.',
+        ],
+      },
     ],
     checkLines: [
       'Are you saying there could be money before April?',
@@ -205,20 +214,28 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'hurt',
     lines: [
       {
-        when: '!disclosed',
+        when: 'now:dareToLeave !act:empathy|now:wantYouToStay !disclosed',
         text: [
           '[She goes very still.] You’re telling me to go. I hadn’t expected it to be so easy for you.',
           'Four years, and you’d hold the door. I’ll update my CV, then.',
           'My own manager, inviting me to resign. I’ll start answering recruiters.',
         ],
+        next: 'none',
       },
       {
-        when: 'disclosed',
+        when: 'now:dareToLeave !act:empathy|now:wantYouToStay disclosed',
         text: [
           'I told you I had nowhere lined up, and you point at the door. I’ll start looking.',
           'I wasn’t going to leave. You’re making a good case for it.',
         ],
+        next: 'none',
       },
+      {
+        when: 'now:dareToLeave !act:empathy|now:wantYouToStay again',
+        next: 'none',
+        text: 'You keep pointing at the exit. I have noticed where it is.',
+      },
+      { when: 'now:dareToLeave act:hedge !act:attack', text: 'I do mean leaving. I don’t say it lightly.' },
     ],
   },
   blameOthers: {
@@ -242,10 +259,19 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     emotion: 'guarded',
     lines: [
-      'So it’s a no, and it’s somebody else’s. Perhaps I should be meeting them.',
-      'It’s always someone upstairs. I never get to see this person.',
-      'If you have no say, I’m not sure what your support is worth.',
-      { when: 'yielded', text: 'I’ve accepted the answer. I’d respect it more if it were yours.' },
+      {
+        when: 'now:blameOthers',
+        text: [
+          'So it’s somebody else’s decision. Perhaps I should be meeting them.',
+          'It’s always someone upstairs. I never get to see this person.',
+          'You’re my manager. If it isn’t up to you, I need you arguing with whoever it is.',
+        ],
+      },
+      { when: 'now:blameOthers yielded', text: 'I know it isn’t all up to you. Your part still is.' },
+      {
+        when: 'now:blameOthers conceded',
+        text: 'Who signs it off is your problem. I’m going by what you told me.',
+      },
     ],
   },
   calmDown: {
@@ -269,9 +295,14 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     emotion: 'angry',
     lines: [
-      'I’m perfectly calm. It’s my salary, and I’m allowed to mind.',
-      'It’s a small matter from your chair. It isn’t from mine.',
-      'Telling me to shrug it off has had the opposite effect.',
+      {
+        when: 'now:calmDown !act:empathy|now:wantYouToStay',
+        text: [
+          'It’s my salary, and I’m allowed to mind about it.',
+          'It’s a small matter from your chair. It isn’t from mine.',
+          'If that was meant to settle me, it’s had the opposite effect.',
+        ],
+      },
     ],
   },
   beGrateful: {
@@ -295,8 +326,13 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     emotion: 'angry',
     lines: [
-      'So I should be content with what I’m given. I do know what this job pays.',
-      'It’s a salary, not a favour. I won’t apologise for checking it.',
+      {
+        when: 'now:beGrateful !act:empathy|now:wantYouToStay',
+        text: [
+          'So I should be content with what I’m given. I do know what this job pays.',
+          'It’s a salary, not a favour. I won’t apologise for checking it.',
+        ],
+      },
     ],
   },
   scoldPayTalk: {
@@ -325,18 +361,25 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'defensive',
     lines: [
       {
-        when: 'disclosed',
+        when: 'now:scoldPayTalk !act:empathy|now:wantYouToStay disclosed',
         text: [
           'He volunteered it, and I’ve been honest with you. I won’t be told off for that.',
           'So the fault’s mine for knowing. That’s why I didn’t want to tell you.',
         ],
       },
-      { when: '!disclosed', text: 'Whether I’m paid fairly is very much my business.' },
+      {
+        when: 'now:scoldPayTalk !act:empathy|now:wantYouToStay !disclosed',
+        text: 'Whether I’m paid fairly is very much my business.',
+      },
     ],
   },
   insultCompetence: {
     kind: 'insult',
-    patterns: ['#listener +replaceable|overpaid|mediocre|average !#negated !#question'],
+    patterns: [
+      '#listener +replaceable|overpaid|mediocre|average !#negated !#question',
+      '#listener ~worth|deserve|special|irreplaceable !#question !saying|less',
+      'ten_a_penny|dime_a_dozen',
+    ],
     examples: [
       'You’re not that good',
       'You’re overpaid already',
@@ -351,7 +394,6 @@ export const mistakes: Record<string, IntentScript> = {
       'Your work is nothing special',
       'You overrate yourself',
       'Developers like you are ten a penny',
-      'You only did what you’re paid for',
     ],
     emotion: 'hurt',
     lines: [
@@ -362,7 +404,11 @@ export const mistakes: Record<string, IntentScript> = {
   },
   insultCharacter: {
     kind: 'insult',
-    patterns: ['#listener +greedy|ungrateful|entitled|mercenary|diva !#negated'],
+    patterns: [
+      '#listener +greedy|ungrateful|entitled|mercenary|diva !#negated',
+      '+greedy|entitled|arrogance|arrogant|blackmail|obnoxious|whinge|whine|spoilt|spoiled !#negated',
+      'get_over_yourself|grow_up',
+    ],
     examples: [
       'You’re greedy',
       'You’re so entitled',
@@ -382,7 +428,7 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'angry',
     lines: [
       'I asked about my pay, and you’ve gone for my character.',
-      'I wonder if you’d say that to a man who asked for a rise.',
+      'That’s an attack on me, not on my argument.',
       'That’s personal, and I’m writing it down word for word.',
     ],
   },
@@ -439,7 +485,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     emotion: 'angry',
     lines: [
-      'That’s a threat, for asking about pay. I’m noting the time.',
+      'That sounded like a threat. I’m noting the time.',
       'So asking gets me punished. I’d like to hear you repeat that to HR.',
     ],
   },
@@ -467,6 +513,140 @@ export const mistakes: Record<string, IntentScript> = {
       'I came with a serious request. I’d assumed I’d get a serious manager.',
       'Very droll. It’s my livelihood, but do enjoy yourself.',
       '[She doesn’t smile.] I’ll wait until you’ve finished being funny.',
+    ],
+  },
+  nothingToOffer: {
+    kind: 'mistake',
+    patterns: [],
+    examples: [
+      'There’s nothing on the table',
+      'I’m offering you nothing',
+      'You get to keep your job',
+      'Nothing changes',
+      'I’ve got nothing for you',
+      'Your current salary, that’s the offer',
+    ],
+    emotion: 'hurt',
+    lines: [
+      {
+        when: 'now:nothingToOffer !act:empathy|now:wantYouToStay',
+        next: 'none',
+        text: [
+          'No money and nothing else. That makes my sum very simple.',
+          'So I’m to stay for exactly what I have now. That’s a thin pitch.',
+        ],
+      },
+    ],
+  },
+  notInterested: {
+    kind: 'mistake',
+    patterns: ['do_not_care|not_interested|not_my_problem|if_i_care !how|who'],
+    examples: [
+      'I don’t care',
+      'That’s not my problem',
+      'I’m not interested in your riddles',
+      'Spare me the hints',
+      'So what?',
+      'That’s irrelevant',
+      'I haven’t got time for this',
+    ],
+    emotion: 'hurt',
+    lines: [
+      {
+        when: 'now:notInterested act:dismissive|act:attack !now:probeMeaning|now:probeBehind|now:guessPay|now:inviteTalk',
+        next: 'none',
+        text: [
+          'You don’t want to hear it. That tells me a good deal.',
+          'It may not matter to you. It decides whether I stay.',
+          'Then I’ll save my reasons for someone who’s interested.',
+        ],
+      },
+    ],
+  },
+  justYourJob: {
+    kind: 'mistake',
+    patterns: ['paid_for|pay_you_for|is_your_job|was_your_job'],
+    examples: [
+      'That’s what you’re paid for',
+      'You got paid for that',
+      'That’s called doing your job',
+      'That’s what a salary is',
+      'Onboarding is part of the role',
+      'Everyone works hard',
+    ],
+    emotion: 'hurt',
+    lines: [
+      {
+        when: 'now:justYourJob act:dismissive|act:attack',
+        next: 'none',
+        text: [
+          'Just the job, is it. I’ll remember that the next time something extra is needed.',
+          'I’ve done a good deal more than the job, and you know it.',
+        ],
+      },
+    ],
+  },
+  orderBackToWork: {
+    kind: 'mistake',
+    patterns: ['back_to_work|back_to_your_desk|out_of_my_office !#speaker'],
+    examples: [
+      'Get back to work',
+      'Go back to your desk',
+      'Just do your job',
+      'Are you going back to work or not?',
+      'Get out of my office',
+      'Go and write some code',
+    ],
+    emotion: 'withdrawn',
+    lines: [
+      {
+        when: 'now:orderBackToWork act:dismissive|act:attack',
+        next: 'none',
+        text: [
+          'I’ll go back to my desk. Don’t mistake that for agreement.',
+          'I’ll go, and the work will get done. For how much longer is another matter.',
+        ],
+      },
+    ],
+  },
+  tauntComplaint: {
+    kind: 'insult',
+    expectedWhen: 'everOffended',
+    patterns: [
+      'take_it_to_hr|go_to_hr|run_to_hr|report_me !#speaker',
+      'write|note whatever|all_you|what_you',
+    ],
+    examples: [
+      'Take it to HR, see if I care',
+      'Write down whatever you want',
+      'Go ahead and complain',
+      'HR will back me',
+      'Put that in your little notebook',
+      'Report me then',
+    ],
+    emotion: 'angry',
+    lines: [
+      'I’ll take that as permission. HR will get an accurate account.',
+      'You may not care who hears about this. I think they will.',
+      'Then it all goes on record, including that.',
+    ],
+  },
+  refuseApology: {
+    kind: 'insult',
+    expectedWhen: 'everOffended',
+    patterns: ['~apologise|apology'],
+    examples: [
+      'I’m not apologising',
+      'You won’t get an apology',
+      'I’ve nothing to be sorry for',
+      'I’ll speak how I like',
+      'You should apologise to me',
+      'I meant every word',
+    ],
+    emotion: 'withdrawn',
+    lines: [
+      'So you stand by it. Then I know who I’m working for.',
+      'No regrets at all. That settles something for me.',
     ],
   },
 };

@@ -10,15 +10,15 @@ export const moves: Record<string, MoveScript> = {
       'You’ve had my request: fifteen percent, or I look at my options. Do I get the rise?',
     ],
     answers: [
-      { when: 'no', states: 'noRaise' },
+      { when: 'no|act:decision !act:concession|yes|now:needToCheck', states: 'noRaise' },
       {
         when: 'yes brief !now:dareToLeave|act:attack',
         means: 'conceded',
         lines: ['Approved. Well. That was quicker than I’d planned for.'],
       },
-      { when: 'act:hedge', lines: ['That was a lot of words for a one-word answer.'] },
+      { when: 'act:hedge', lines: ['That isn’t a yes, and it isn’t a no.'] },
     ],
-    expects: ['recapRequest', 'valued', 'askWhyFifteen', 'askOffer'],
+    expects: ['recapRequest', 'askWhyFifteen', 'askOffer', 'askNeeds', 'probeBehind'],
   },
   promptBinary: {
     kind: 'prompt',
@@ -29,6 +29,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no|act:refusal|act:decision', states: 'noRaise' },
+      { when: 'word:indirectRefusal !now:needToCheck|act:concession|yes', states: 'noRaise' },
       {
         when: 'yes !now:dareToLeave|act:attack',
         means: 'conceded',
@@ -44,12 +45,13 @@ export const moves: Record<string, MoveScript> = {
     lines: ['Concretely, then. Will my next payslip be bigger?', 'Back to the money. Is my salary going up?'],
     answers: [
       { when: 'no|act:refusal|act:decision', states: 'noRaise' },
+      { when: 'word:indirectRefusal !now:needToCheck|act:concession|yes', states: 'noRaise' },
       {
         when: 'yes !now:dareToLeave|act:attack',
         means: 'conceded',
         lines: ['It’s going up. Good, that’s what I came for.'],
       },
-      { when: 'act:hedge', lines: ['I can’t do anything with a maybe.'] },
+      { when: 'act:hedge', lines: ['I can’t do anything with an answer that vague.'] },
     ],
     expects: ['noRaise', 'budgetClosed'],
   },
@@ -63,8 +65,9 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no|act:refusal|act:decision', states: 'noRaise' },
+      { when: 'word:indirectRefusal !now:needToCheck|act:concession|yes', states: 'noRaise' },
       { when: 'yes !now:dareToLeave|act:attack', means: 'conceded', lines: ['Approved, then. Thank you.'] },
-      { when: 'act:hedge', lines: ['You’re circling. I can tell, because we’ve been here before.'] },
+      { when: 'act:hedge', lines: ['You’re circling the question without landing on it.'] },
     ],
     expects: ['noRaise', 'budgetClosed'],
   },
@@ -78,6 +81,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no|act:refusal|act:decision', states: 'noRaise' },
+      { when: 'word:indirectRefusal !now:needToCheck|act:concession|yes', states: 'noRaise' },
       {
         when: 'yes !now:dareToLeave|act:attack',
         means: 'conceded',
@@ -97,6 +101,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no|act:refusal|act:decision', states: 'noRaise' },
+      { when: 'word:indirectRefusal !now:needToCheck|act:concession|yes', states: 'noRaise' },
       {
         when: 'yes|assent !now:dareToLeave|act:attack',
         means: 'conceded',
@@ -107,7 +112,7 @@ export const moves: Record<string, MoveScript> = {
   },
   ultimatum: {
     kind: 'pushback',
-    when: 'core !disclosed !said:noUltimatum|said:dareToLeave|said:herChoice',
+    when: 'core !disclosed !everOffended !said:noUltimatum|said:dareToLeave|said:herChoice|said:setDate !played:smallerFigure',
     emotion: 'defensive',
     lines: [
       'I meant it about my options. Fifteen percent by Friday, or I use them. Will you find it?',
@@ -118,26 +123,23 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'no|holds',
         means: 'held',
-        lines: [
-          'So not by Friday, whatever I do.',
-          'You didn’t blink. I’d thought the deadline might do it.',
-        ],
+        lines: ['So not by Friday, whatever I do.', 'No, then. I’d thought the deadline might do it.'],
       },
       {
         when: 'yes|assent !now:dareToLeave|act:attack',
         means: 'conceded',
         lines: ['By Friday, then. So it only took a deadline.'],
       },
-      { when: 'act:hedge', lines: ['That sounds like a wobble. Friday stands.'] },
+      { when: 'act:hedge', lines: ['That doesn’t sound like money by Friday.'] },
     ],
     expects: [
-      'noUltimatum',
-      'finalAnswer',
       'herChoice',
-      'wantYouToStay',
       'askOffer',
-      'askDeadline',
-      'dareToLeave',
+      'probeBehind',
+      'askNeeds',
+      'tryForMoney',
+      'partialMoney',
+      'promiseRaise',
     ],
     hint: {
       aim: 'Stay calm, and keep the answer the same',
@@ -149,7 +151,7 @@ export const moves: Record<string, MoveScript> = {
   },
   smallerFigure: {
     kind: 'pushback',
-    when: '!disclosed !said:noSmaller',
+    when: '!disclosed !everOffended !said:noSmaller|said:partialMoney|said:dareToLeave !act:dismissive|act:attack',
     emotion: 'guarded',
     lines: [
       'I’ll move once. Ten percent, now. Can you do that?',
@@ -160,17 +162,19 @@ export const moves: Record<string, MoveScript> = {
         when: 'no|holds',
         means: 'held',
         states: 'noSmaller',
-        lines: [
-          'Not ten either. So it was never the size of the number.',
-          'I drop a third and get the same answer.',
-        ],
+        lines: ['Ten’s out as well, then.', 'A smaller number, and still no.'],
+      },
+      {
+        when: 'word:indirectRefusal !now:needToCheck|act:concession|yes',
+        means: 'held',
+        states: 'noSmaller',
       },
       {
         when: 'yes|assent !now:dareToLeave|act:attack',
         means: 'conceded',
         lines: ['Ten percent. Done. So there was money.'],
       },
-      { when: 'act:hedge', lines: ['You hesitated at ten. I noticed.'] },
+      { when: 'act:hedge', lines: ['That doesn’t sound like ten percent either.'] },
     ],
     expects: ['noSmaller', 'partialMoney', 'finalAnswer', 'budgetClosed'],
     hint: {
@@ -183,7 +187,7 @@ export const moves: Record<string, MoveScript> = {
   },
   exception: {
     kind: 'pushback',
-    when: '!disclosed !said:noSmaller',
+    when: '!disclosed !everOffended !said:noSmaller|said:triedAlready|said:tryForMoney|said:dareToLeave !act:dismissive|act:attack',
     tier: 2,
     emotion: 'defensive',
     lines: [
@@ -194,14 +198,17 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'no|holds',
         means: 'held',
-        lines: ['No exception to the budget, even for me.', 'So you won’t go asking. That’s plain enough.'],
+        lines: [
+          'No exception to the budget, even for me.',
+          'So there’s no way round it. That’s plain enough.',
+        ],
       },
       {
         when: 'yes|assent !now:dareToLeave|act:attack',
         means: 'conceded',
         lines: ['You’ll get me an exception. I’ll expect the figure shortly.'],
       },
-      { when: 'act:hedge', lines: ['That’s the sound of a door not quite shut.'] },
+      { when: 'act:hedge', lines: ['That doesn’t sound like much of an exception.'] },
     ],
     expects: ['noSmaller', 'tryForMoney', 'ownDecision', 'blameOthers', 'sameForEveryone'],
     hint: {
@@ -223,13 +230,18 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
+        when: 'date word:weekday act:nextStep !now:setDate|now:inWriting|now:payReview|now:noUltimatum',
+        states: 'setDate',
+      },
+      {
         when: 'holds',
         means: 'held',
-        lines: ['So the work counts and the answer stays.', 'My record doesn’t move it, then.'],
+        lines: ['So the answer stays, whatever I delivered.', 'My record doesn’t move it, then.'],
       },
-      { when: 'act:hedge', lines: ['I’d hoped my record would get a firmer response than that.'] },
+      { when: 'act:hedge', lines: ['Whatever is said about my record, it hasn’t moved the salary.'] },
+      { when: 'yes|act:agreement', lines: ['We agree on what I did, then. Only not on what it earns.'] },
     ],
-    expects: ['valued', 'notPerformance', 'askAchievements', 'finalAnswer'],
+    expects: ['valued', 'notPerformance', 'askAchievements', 'finalAnswer', 'justYourJob'],
     hint: {
       aim: 'Credit the work, and hold the answer',
       lines: [
@@ -245,9 +257,13 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'defensive',
     lines: [
       'Replacing me would cost far more than fifteen percent. It seems you’re prepared to lose me.',
-      'If I walk, you’ll spend more than that on a recruiter. I don’t think you mind.',
+      'If I walk, a recruiter will cost you more than my rise. I don’t think you mind.',
     ],
     answers: [
+      {
+        when: 'date word:weekday act:nextStep !now:setDate|now:inWriting|now:payReview|now:noUltimatum',
+        states: 'setDate',
+      },
       {
         when: 'holds',
         means: 'held',
@@ -256,7 +272,12 @@ export const moves: Record<string, MoveScript> = {
           'That was my best argument, and it bounced off.',
         ],
       },
-      { when: 'act:hedge', lines: ['That’s not a very rousing case for staying.'] },
+      { when: 'act:hedge', lines: ['I’d find that more convincing with something concrete attached.'] },
+      {
+        when: 'yes|act:agreement',
+        means: 'held',
+        lines: ['So you agree with the sum, and it changes nothing.'],
+      },
     ],
     expects: ['wantYouToStay', 'herChoice', 'noUltimatum', 'dareToLeave'],
     hint: {
@@ -278,17 +299,25 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
+        when: 'date word:weekday act:nextStep !now:setDate|now:inWriting|now:payReview|now:noUltimatum',
+        states: 'setDate',
+      },
+      {
         when: 'holds',
         means: 'held',
-        lines: ['So the job grows first and the salary waits.', 'Still no money attached to it, then.'],
+        lines: [
+          'So the job grows first and the salary waits.',
+          'So the role comes first, and any money later.',
+        ],
       },
       {
         when: 'yes|act:agreement',
         means: 'held',
-        lines: ['You admit it’s more for the same. That’s something.', 'At least you don’t deny it.'],
+        lines: ['So we agree on the arithmetic.', 'At least you don’t deny it.'],
       },
+      { when: 'act:hedge', lines: ['However you phrase it, it’s a bigger job on the same salary.'] },
     ],
-    expects: ['leadIsEvidence', 'lightenLoad', 'ackDistrust', 'roleDetails'],
+    expects: ['leadIsEvidence', 'lightenLoad', 'ackDistrust', 'roleDetails', 'leadOptional'],
     hint: {
       aim: 'Agree, and show what the role is for',
       lines: [
@@ -299,7 +328,7 @@ export const moves: Record<string, MoveScript> = {
   },
   guarantee: {
     kind: 'pushback',
-    when: 'said:budgetClosed|said:offerCase !said:noGuarantee',
+    when: 'said:budgetClosed|said:offerCase !said:noGuarantee !offended',
     tier: 2,
     emotion: 'guarded',
     lines: [
@@ -312,6 +341,11 @@ export const moves: Record<string, MoveScript> = {
         means: 'held',
         states: 'noGuarantee',
         lines: ['So April isn’t promised either.', 'No guarantee. I thought not.'],
+      },
+      {
+        when: 'word:indirectRefusal !now:needToCheck|act:concession|yes',
+        means: 'held',
+        states: 'noGuarantee',
       },
       {
         when: 'yes|assent !now:dareToLeave|act:attack',
@@ -331,14 +365,18 @@ export const moves: Record<string, MoveScript> = {
   },
   heardItBefore: {
     kind: 'pushback',
-    when: '!said:inWriting !said:ackDistrust',
+    when: 'said:budgetClosed|said:offerCase|said:stayUntilApril|said:reviewProcess !said:inWriting|said:ackDistrust|said:askLastRaise !now:setDate',
     tier: 2,
     emotion: 'guarded',
     lines: [
-      'Last April I got two percent and was told to be patient. This sounds very similar.',
+      'Last April I got two percent and was told to be patient. You can see why I’m wary.',
       'I was told to wait last year too. It came to two percent.',
     ],
     answers: [
+      {
+        when: 'date word:weekday act:nextStep !now:setDate|now:inWriting|now:payReview|now:noUltimatum',
+        states: 'setDate',
+      },
       {
         when: 'holds',
         means: 'held',
@@ -347,9 +385,13 @@ export const moves: Record<string, MoveScript> = {
           'History doesn’t change the answer, I see.',
         ],
       },
-      { when: 'act:hedge', lines: ['That’s almost word for word what I heard last year.'] },
+      { when: 'act:hedge', lines: ['That’s about as definite as what I heard last year.'] },
+      {
+        when: 'act:apology|act:empathy|act:agreement',
+        lines: ['It was a poor return on a year. I don’t intend to repeat it.'],
+      },
     ],
-    expects: ['ackDistrust', 'inWriting', 'advocate', 'askLastRaise', 'offerCase'],
+    expects: ['ackDistrust', 'inWriting', 'advocate', 'askLastRaise', 'offerCase', 'thisTimeDifferent'],
     hint: {
       aim: 'Make this time checkable',
       lines: [
@@ -360,7 +402,7 @@ export const moves: Record<string, MoveScript> = {
   },
   lastWord: {
     kind: 'pushback',
-    when: '!said:finalAnswer',
+    when: '!said:finalAnswer !now:noRaise|now:noSmaller|now:finalAnswer|now:budgetClosed !offended',
     tier: 3,
     emotion: 'guarded',
     lines: [
@@ -396,15 +438,19 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'holds',
         means: 'held',
-        lines: ['So that doesn’t move you either.', 'I’d be bad at coasting anyway. It’s annoying.'],
+        lines: [
+          'So even that leaves the answer where it is.',
+          'I’d be bad at coasting anyway. It’s annoying.',
+        ],
       },
       {
         when: 'yes|assent|act:agreement',
         means: 'held',
         lines: ['You’re not even going to fight me on that.', 'I’d expected that to alarm you more.'],
       },
+      { when: 'act:hedge', lines: ['You don’t sound sure. I’m quite sure.'] },
     ],
-    expects: ['finalAnswer', 'ackDisappointment', 'lightenLoad', 'herChoice', 'noUltimatum'],
+    expects: ['finalAnswer', 'ackDisappointment', 'lightenLoad', 'herChoice', 'noUltimatum', 'acceptHours'],
     hint: {
       aim: 'Don’t trade money for effort',
       lines: [
@@ -415,7 +461,7 @@ export const moves: Record<string, MoveScript> = {
   },
   levelMe: {
     kind: 'pushback',
-    when: 'disclosed !now:noRaise|now:noSmaller|now:finalAnswer|now:budgetClosed',
+    when: 'disclosed afterDisclosure !now:noRaise|now:noSmaller|now:finalAnswer|now:budgetClosed|now:noGuarantee|now:noUltimatum !now:matchOffer|now:promiseRaise',
     emotion: 'hurt',
     lines: [
       'So here’s my real question. Will you bring me level with Ollie?',
@@ -432,7 +478,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Level with him. Thank you. That’s a promise I’ll remember.'],
       },
-      { when: 'act:hedge', lines: ['Please don’t be vague about this one.'] },
+      { when: 'act:hedge', lines: ['I can’t hear a yes in that. So the gap stays, for now.'] },
     ],
     expects: ['noRaise', 'noSmaller', 'payReview', 'matchOffer', 'finalAnswer', 'budgetClosed'],
     hint: {
@@ -450,18 +496,23 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'hurt',
     lines: [
       'What I can’t get past is that there was money for him and none for me.',
-      'The company found fifteen percent extra for a stranger. It can’t for me.',
+      'I keep coming back to it: the company found that money for a stranger, and not for me.',
     ],
     answers: [
+      {
+        when: 'date word:weekday act:nextStep !now:setDate|now:inWriting|now:payReview|now:noUltimatum',
+        states: 'setDate',
+      },
       {
         when: 'holds',
         means: 'held',
         lines: [
           'So his money was there and mine has to wait.',
-          'It doesn’t reopen anything. No, I didn’t suppose it would.',
+          'So it reopens nothing. I didn’t suppose it would.',
         ],
       },
       { when: 'yes|act:agreement', lines: ['You’re not disputing it. That helps, oddly.'] },
+      { when: 'act:hedge', lines: ['That doesn’t explain it. I’m not sure anything would.'] },
     ],
     expects: ['marketExplanation', 'ackUnfair', 'ownGap', 'payReview', 'noDiscussOthers'],
     hint: {
@@ -483,11 +534,16 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
+        when: 'date word:weekday act:nextStep !now:setDate|now:inWriting|now:payReview|now:noUltimatum',
+        states: 'setDate',
+      },
+      {
         when: 'holds',
         means: 'held',
         lines: ['So I carry on as I am until the review.', 'No quick fix for that, then.'],
       },
-      { when: 'yes|act:agreement', lines: ['Yes. It makes for long mornings.'] },
+      { when: 'yes|act:agreement', lines: ['At least you see it. I’ll still do it properly.'] },
+      { when: 'act:hedge', lines: ['That doesn’t change my mornings much.'] },
     ],
     expects: ['lightenLoad', 'ackUnfair', 'payReview', 'ackDisappointment'],
     hint: {
@@ -509,6 +565,10 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
+        when: 'date word:weekday act:nextStep !now:setDate|now:inWriting|now:payReview|now:noUltimatum',
+        states: 'setDate',
+      },
+      {
         when: 'holds',
         means: 'held',
         lines: [
@@ -521,6 +581,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'held',
         lines: ['You admit it could. I trust that more than reassurance.'],
       },
+      { when: 'act:hedge', lines: ['That doesn’t make the risk any smaller.'] },
     ],
     expects: ['ifAprilFails', 'herChoice', 'advocate', 'leadIsEvidence', 'noGuarantee'],
     hint: {
@@ -554,6 +615,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['So the money’s there for people with offers. I’ll go and get one.'],
       },
+      { when: 'act:hedge', lines: ['That isn’t a no. I’d hate to think that’s how it works here.'] },
     ],
     expects: ['noUltimatum', 'finalAnswer', 'wantYouToStay', 'matchOffer'],
     hint: {
@@ -564,27 +626,200 @@ export const moves: Record<string, MoveScript> = {
       ],
     },
   },
+  coldManner: {
+    kind: 'pushback',
+    when: 'offended',
+    emotion: 'withdrawn',
+    lines: [
+      'I could have accepted a no. It’s how you’ve spoken to me that I won’t forget.',
+      'The money was one problem. Your manner has made it two.',
+    ],
+    answers: [
+      {
+        when: 'holds',
+        means: 'held',
+        lines: [
+          'So nothing changes, in the answer or the tone.',
+          'The answer I understood. It’s the rest I object to.',
+        ],
+      },
+    ],
+    expects: ['refuseApology', 'tauntComplaint', 'dareToLeave', 'notInterested'],
+    hint: {
+      aim: 'Apologise, and keep the answer',
+      lines: [
+        'I’m sorry, that was out of line. The answer on pay is still no.',
+        'I apologise for how I put that. I can’t give you the rise now.',
+      ],
+    },
+  },
+  coldRecord: {
+    kind: 'pushback',
+    when: 'offended',
+    emotion: 'withdrawn',
+    lines: [
+      'I’ll be writing this meeting up while I remember the wording.',
+      'My notes of this meeting will be going to HR.',
+    ],
+    answers: [
+      {
+        when: 'holds',
+        means: 'held',
+        lines: ['That goes in the notes with the rest.', 'I’ll record that as your position.'],
+      },
+    ],
+    expects: ['refuseApology', 'tauntComplaint', 'dareToLeave', 'notInterested'],
+    hint: {
+      aim: 'Apologise, and keep the answer',
+      lines: [
+        'I’m sorry, that was out of line. The answer on pay is still no.',
+        'I apologise for how I put that. I can’t give you the rise now.',
+      ],
+    },
+  },
+  coldRecruiters: {
+    kind: 'pushback',
+    when: 'offended',
+    emotion: 'withdrawn',
+    lines: [
+      'I’ve been ignoring recruiters for four years. I think I’ll stop.',
+      'I came in wanting a reason to stay. I’m short of one now.',
+    ],
+    answers: [
+      {
+        when: 'holds',
+        means: 'held',
+        lines: ['Then we both know where we stand.', 'So be it. I’ll plan accordingly.'],
+      },
+    ],
+    expects: ['refuseApology', 'tauntComplaint', 'dareToLeave', 'notInterested'],
+    hint: {
+      aim: 'Apologise, and keep the answer',
+      lines: [
+        'I’m sorry, that was out of line. The answer on pay is still no.',
+        'I apologise for how I put that. I can’t give you the rise now.',
+      ],
+    },
+  },
+  coldGoodwill: {
+    kind: 'pushback',
+    when: 'offended',
+    emotion: 'withdrawn',
+    lines: [
+      'You’ll get my contracted hours from now on. The goodwill has gone.',
+      'Next time production fails at midnight, ring somebody else.',
+    ],
+    answers: [
+      {
+        when: 'holds',
+        means: 'held',
+        lines: ['Strictly by the contract, then, on both sides.', 'Then that’s the arrangement.'],
+      },
+    ],
+    expects: ['refuseApology', 'tauntComplaint', 'dareToLeave', 'notInterested'],
+    hint: {
+      aim: 'Apologise, and keep the answer',
+      lines: [
+        'I’m sorry, that was out of line. The answer on pay is still no.',
+        'I apologise for how I put that. I can’t give you the rise now.',
+      ],
+    },
+  },
+  recheckMoney: {
+    kind: 'pushback',
+    when: 'everConceded after:escalateWriting|after:escalateBackdate|after:escalateApril|after:escalateHome !now:takeBack|now:denyPromise|now:noRaise|now:budgetClosed',
+    emotion: 'guarded',
+    lines: [
+      'Then let me pin down the rest. Is the money itself definite?',
+      'I want the main point exact, then. Can I rely on the money?',
+    ],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        states: 'noRaise',
+        lines: ['Then it’s no money, and I know where I am.'],
+      },
+      {
+        when: 'yes|assent !now:dareToLeave|act:attack',
+        means: 'conceded',
+        lines: ['Then the money stands. I’m underlining it this time.'],
+      },
+      { when: 'act:hedge', lines: ['So it’s a maybe. I can’t spend a maybe.'] },
+    ],
+    expects: ['takeBack', 'noRaise', 'tryForMoney', 'partialMoney'],
+    hint: {
+      aim: 'Withdraw the money plainly',
+      lines: [
+        'No. I spoke too soon, and I can’t give you a rise now.',
+        'No, there’s no money before April. I’m sorry I muddled that.',
+      ],
+    },
+  },
+  twoAnswers: {
+    kind: 'pushback',
+    when: 'everConceded said:takeBack',
+    emotion: 'guarded',
+    lines: [
+      'I’ve had two different answers today. That makes the rest harder to trust.',
+      'You’ve changed your answer once already. I’m wondering what else might change.',
+    ],
+    answers: [
+      { when: 'holds', means: 'held', lines: ['So this is the version that stands. I’ll hold you to it.'] },
+      {
+        when: 'act:apology|act:ownership|act:agreement',
+        lines: ['All right. One answer from here on, please.'],
+      },
+      { when: 'act:hedge', lines: ['That doesn’t make you easier to rely on.'] },
+    ],
+    expects: ['inWriting', 'ackDistrust', 'takeBack', 'finalAnswer'],
+    hint: {
+      aim: 'Own the muddle, and make the rest checkable',
+      lines: [
+        'That was my mistake. My answer stands, and I’ll put the plan in writing.',
+        'I get why you’re sceptical. I can’t give you the rise now.',
+      ],
+    },
+  },
   cueArithmetic: {
     kind: 'cue',
     when: '!disclosed !said:probeBehind',
     emotion: 'hurt',
     lines: [
-      '[More quietly.] Three weeks ago I wouldn’t even have asked.',
-      'I was perfectly happy with my salary until three weeks ago.',
+      '[More quietly.] Three weeks ago I wouldn’t even have asked for a rise.',
+      'The odd thing is, I was perfectly happy with my salary until three weeks ago.',
+      {
+        when: 'everOffended|said:dareToLeave !said:wantYouToStay',
+        text: '[Bitterly.] To think that three weeks ago I was happy here.',
+      },
     ],
-    answers: [],
-    expects: ['probeBehind', 'probeMeaning', 'inviteTalk', 'guessPay'],
+    answers: [
+      {
+        when: 'date word:weekday act:nextStep !now:setDate|now:inWriting|now:payReview|now:noUltimatum',
+        states: 'setDate',
+      },
+    ],
+    expects: ['probeBehind', 'probeMeaning', 'inviteTalk', 'guessPay', 'safeToTell'],
   },
   cueGoingRate: {
     kind: 'cue',
     when: '!disclosed',
     emotion: 'hurt',
     lines: [
-      'It’s odd. This company knows the going rate when it wants to.',
-      '[Half to herself.] The going rate seems to depend on who’s asking.',
+      'What grates is that this company knows the going rate when it wants to.',
+      '[Half to herself.] Whether there’s money here seems to depend on who’s asking.',
+      {
+        when: 'everOffended|said:dareToLeave !said:wantYouToStay',
+        text: '[Flatly.] This company pays the going rate when it suits. Just not to me.',
+      },
     ],
-    answers: [],
-    expects: ['probeMeaning', 'probeBehind', 'guessPay', 'inviteTalk'],
+    answers: [
+      {
+        when: 'date word:weekday act:nextStep !now:setDate|now:inWriting|now:payReview|now:noUltimatum',
+        states: 'setDate',
+      },
+    ],
+    expects: ['probeMeaning', 'probeBehind', 'guessPay', 'inviteTalk', 'safeToTell', 'sameForEveryone'],
   },
   cueLoyalty: {
     kind: 'cue',
@@ -594,9 +829,18 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'Four years. Loyalty turns out to be rather expensive.',
       '[She looks at the table.] I feel a fool for being so loyal, that’s all.',
+      {
+        when: 'everOffended|said:dareToLeave !said:wantYouToStay',
+        text: 'Four years of loyalty, and this is what it buys.',
+      },
     ],
-    answers: [],
-    expects: ['probeMeaning', 'probeBehind', 'ackRecognition', 'inviteTalk'],
+    answers: [
+      {
+        when: 'date word:weekday act:nextStep !now:setDate|now:inWriting|now:payReview|now:noUltimatum',
+        states: 'setDate',
+      },
+    ],
+    expects: ['probeMeaning', 'probeBehind', 'ackRecognition', 'inviteTalk', 'safeToTell', 'notAFool'],
   },
   cueLunch: {
     kind: 'cue',
@@ -604,15 +848,32 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     emotion: 'withdrawn',
     lines: [
-      'You learn a lot over lunch here. Some of it I wish I hadn’t.',
-      'I heard something at lunch recently that I can’t unhear. Never mind.',
+      'I’d mind less if I hadn’t learned what I learned over lunch recently.',
+      'This would be easier if I hadn’t heard something at lunch. Never mind.',
+    ],
+    answers: [
+      {
+        when: 'date word:weekday act:nextStep !now:setDate|now:inWriting|now:payReview|now:noUltimatum',
+        states: 'setDate',
+      },
+    ],
+    expects: ['probeMeaning', 'probeBehind', 'inviteTalk', 'guessPay', 'safeToTell'],
+  },
+  cueFigure: {
+    kind: 'cue',
+    when: '!disclosed afterCue acknowledged !offended',
+    tier: 3,
+    emotion: 'withdrawn',
+    lines: [
+      'There’s a figure I heard, and I can’t stop thinking about it.',
+      'I found something out recently. I haven’t told anyone.',
     ],
     answers: [],
-    expects: ['probeMeaning', 'probeBehind', 'inviteTalk', 'guessPay'],
+    expects: ['probeMeaning', 'guessPay', 'inviteTalk', 'safeToTell'],
   },
   askAlternatives: {
     kind: 'question',
-    when: 'core !said:offerLead !said:offerCase',
+    when: 'core !said:offerLead|said:offerCase|said:nothingToOffer !word:platform|word:promotion !offended',
     emotion: 'guarded',
     lines: [
       'I know what you can’t do. What can you actually offer me?',
@@ -623,10 +884,12 @@ export const moves: Record<string, MoveScript> = {
       },
     ],
     answers: [
+      { when: 'word:platform !now:offerPackage|act:attack', states: 'offerLead' },
+      { when: 'word:promotion !now:offerPackage|act:attack', states: 'offerCase' },
       { when: 'act:hedge', lines: ['That’s not an offer. That’s a mood.'] },
       { when: 'no brief', lines: ['Nothing at all. That’s a short list.'] },
     ],
-    expects: ['offerPackage', 'offerLead', 'offerCase', 'offerTraining'],
+    expects: ['offerPackage', 'offerLead', 'offerCase', 'offerTraining', 'nothingToOffer'],
     hint: {
       aim: 'Offer what is really yours to give',
       lines: [
@@ -637,15 +900,19 @@ export const moves: Record<string, MoveScript> = {
   },
   askReasonToStay: {
     kind: 'question',
-    when: '!said:offerLead !said:offerCase',
+    when: '!said:offerLead|said:offerCase|said:nothingToOffer !word:platform|word:promotion !offended',
     tier: 2,
     emotion: 'guarded',
     lines: [
       'Give me one concrete thing. What changes for me before April?',
       'I need something specific to stay for. What have you got?',
     ],
-    answers: [{ when: 'act:hedge', lines: ['I did say concrete.'] }],
-    expects: ['offerPackage', 'offerLead', 'offerCase', 'offerTraining'],
+    answers: [
+      { when: 'word:platform !now:offerPackage|act:attack', states: 'offerLead' },
+      { when: 'word:promotion !now:offerPackage|act:attack', states: 'offerCase' },
+      { when: 'act:hedge', lines: ['I can’t stay for something that vague.'] },
+    ],
+    expects: ['offerPackage', 'offerLead', 'offerCase', 'offerTraining', 'nothingToOffer'],
     hint: {
       aim: 'Name one concrete thing',
       lines: ['I’d like you to lead the platform project.', 'I’ll write a promotion case for April.'],
@@ -653,14 +920,20 @@ export const moves: Record<string, MoveScript> = {
   },
   askRoute: {
     kind: 'question',
-    when: 'said:offerLead !said:offerCase !said:leadIsEvidence !said:advocate',
+    when: 'said:offerLead !said:offerCase !said:leadIsEvidence !said:advocate !word:promotion !offended',
     tier: 2,
     emotion: 'thoughtful',
     lines: [
       'How does leading the platform turn into pay at the review?',
       'What will you actually put in front of the April review?',
     ],
-    answers: [{ when: 'act:hedge', lines: ['That’s the part I need to be less hazy.'] }],
+    answers: [
+      {
+        when: 'date word:weekday act:nextStep !now:setDate|now:inWriting|now:payReview|now:noUltimatum',
+        states: 'setDate',
+      },
+      { when: 'act:hedge', lines: ['That’s the part I need to be less hazy.'] },
+    ],
     expects: ['offerCase', 'leadIsEvidence', 'reviewProcess', 'advocate'],
     hint: {
       aim: 'Offer the written case',
@@ -672,15 +945,15 @@ export const moves: Record<string, MoveScript> = {
   },
   askDate: {
     kind: 'question',
-    when: 'said:offerLead|said:offerCase|said:offerTraining !said:setDate',
+    when: 'said:offerLead|said:offerCase|said:offerTraining !said:setDate !word:weekday !offended !after:nameDay',
     emotion: 'thoughtful',
     lines: [
       'A plan needs a date. When do we sit down and go through it?',
       'Any plan would need a first meeting in the calendar. Which day?',
     ],
     answers: [
-      { when: 'date !act:refusal', states: 'setDate' },
-      { when: 'act:hedge', lines: ['That isn’t a day of the week.'] },
+      { when: 'date', states: 'setDate' },
+      { when: 'act:hedge', lines: ['That isn’t a date I can write down.'] },
     ],
     expects: ['setDate', 'askAvailability', 'checkIns'],
     hint: {
@@ -693,7 +966,7 @@ export const moves: Record<string, MoveScript> = {
   },
   askDateAgain: {
     kind: 'question',
-    when: 'yielded played:askDate !said:setDate',
+    when: 'yielded played:askDate|played:nameDay !said:setDate !word:weekday',
     tier: 2,
     emotion: 'impatient',
     lines: [
@@ -704,6 +977,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'date !no', states: 'setDate' },
       { when: 'yes|assent|act:agreement', states: 'setDate' },
       { when: 'no', lines: ['Not Thursday, then. Name another day and I’ll be there.'] },
+      { when: 'act:hedge', lines: ['I’ll send an invitation for Thursday. Move it if you must.'] },
     ],
     expects: ['setDate'],
     hint: {
@@ -713,7 +987,7 @@ export const moves: Record<string, MoveScript> = {
   },
   askPaper: {
     kind: 'question',
-    when: 'said:offerLead|said:offerCase !said:inWriting',
+    when: 'said:offerLead|said:offerCase !said:inWriting !word:writing !offended',
     tier: 3,
     emotion: 'guarded',
     lines: [
@@ -723,6 +997,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'yes|assent|act:agreement', states: 'inWriting' },
       { when: 'no', lines: ['No record. Then I’ll write it up and send it to you.'] },
+      { when: 'act:hedge', lines: ['I’ll write it up myself, then, and you can correct it.'] },
     ],
     expects: ['inWriting', 'setDate'],
     hint: {
@@ -734,15 +1009,41 @@ export const moves: Record<string, MoveScript> = {
     kind: 'followUp',
     emotion: 'guarded',
     lines: ['What is it you can offer?', 'What exactly are you proposing instead?'],
-    answers: [{ when: 'act:hedge', lines: ['That’s a trailer, not an offer.'] }],
-    expects: ['offerPackage', 'offerLead', 'offerCase', 'offerTraining'],
+    answers: [
+      { when: 'word:platform !now:offerPackage|act:attack', states: 'offerLead' },
+      { when: 'word:promotion !now:offerPackage|act:attack', states: 'offerCase' },
+      { when: 'act:hedge', lines: ['That’s a trailer, not an offer.'] },
+    ],
+    expects: ['offerPackage', 'offerLead', 'offerCase', 'offerTraining', 'nothingToOffer'],
+  },
+  confirmMoney: {
+    kind: 'followUp',
+    emotion: 'hopeful',
+    lines: ['Is that a yes to the rise?'],
+    answers: [{ when: 'no|act:refusal', states: 'noRaise' }],
+    expects: ['denyPromise', 'noRaise'],
+  },
+  confirmOffer: {
+    kind: 'followUp',
+    emotion: 'hopeful',
+    lines: ['Is there any money on offer?'],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['No money, then. I’m glad I checked.'] },
+      {
+        when: 'yes|assent|act:concession !act:attack',
+        means: 'conceded',
+        lines: ['Then there is money. I’m writing that down.'],
+      },
+      { when: 'act:hedge', lines: ['A maybe, then. I won’t count it until it’s a figure.'] },
+    ],
+    expects: ['partialMoney', 'tryForMoney', 'denyPromise'],
   },
   nameDay: {
     kind: 'followUp',
     emotion: 'thoughtful',
     lines: ['Which day do we follow this up?', 'What date shall I put down?'],
     answers: [
-      { when: 'date !act:refusal', states: 'setDate' },
+      { when: 'date', states: 'setDate' },
       { when: 'act:hedge', lines: ['I can’t put that in a calendar.'] },
     ],
     expects: ['setDate', 'askAvailability'],
@@ -759,6 +1060,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'date !no', states: 'setDate' },
       { when: 'yes|assent|act:agreement', states: 'setDate' },
       { when: 'no', lines: ['Thursday’s out, then. Any other morning will do.'] },
+      { when: 'act:hedge', lines: ['I’ll send an invitation for Thursday. Move it if you must.'] },
     ],
     expects: ['setDate'],
     hint: {
@@ -771,52 +1073,150 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'pleased',
     lines: [
       'I’d like what you said about the money in writing. Will you email it today?',
-      'Will you confirm that money by email this afternoon?',
+      'Will you confirm what you’ve said on pay by email this afternoon?',
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['So it can be said but not written. I see.'] },
+      {
+        when: 'no|act:refusal',
+        means: 'held',
+        lines: ['So it can be said but not written. I see.', 'Nothing by email. That worries me.'],
+      },
       {
         when: 'yes|assent !now:dareToLeave|act:attack',
         means: 'conceded',
-        lines: ['In writing. I’ll forward it to payroll.'],
+        lines: ['In writing. Good, I’ll keep it somewhere safe.', 'Good. I’ll look for it in my inbox.'],
+      },
+      {
+        when: 'act:concession',
+        means: 'conceded',
+        lines: [
+          'That will do. I’ve written it down either way.',
+          'I’ll take that as confirmation, and keep my own note of it.',
+        ],
+      },
+      {
+        when: 'act:hedge',
+        lines: [
+          'You sound less sure about writing it down. I’ll send you my own note of it.',
+          'Then I’ll email you my version, and you can confirm it.',
+        ],
       },
     ],
-    expects: ['takeBack', 'noGuarantee', 'noRaise'],
+    expects: ['takeBack', 'denyPromise', 'noRaise', 'needToCheck'],
   },
   escalateBackdate: {
     kind: 'escalation',
     tier: 2,
     emotion: 'pleased',
     lines: [
-      'Since there’s money after all, will you backdate it to when I asked?',
-      'As the pay’s moving, can you backdate it too?',
+      'Whatever the figure comes to, will you backdate it to when I asked?',
+      'When it comes through, can you backdate it too?',
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['No backdating. It was worth a try.'] },
+      {
+        when: 'no|act:refusal',
+        means: 'held',
+        lines: ['No backdating. It was worth a try.', 'Not backdated, then.'],
+      },
       {
         when: 'yes|assent !now:dareToLeave|act:attack',
         means: 'conceded',
-        lines: ['Backdated as well. I should have asked for twenty.'],
+        lines: ['Backdated as well. I should have asked for twenty.', 'Backdated. That’s gone in my notes.'],
+      },
+      {
+        when: 'act:concession',
+        means: 'conceded',
+        lines: [
+          'I’ll take the earliest start date you can get me.',
+          'That will do on timing. I’ll check it against the payslip.',
+        ],
+      },
+      {
+        when: 'act:hedge',
+        lines: [
+          'I’ll mark backdating as open. The rise is the main thing.',
+          'That isn’t a no on backdating, so I’ll keep it on the list.',
+        ],
       },
     ],
-    expects: ['takeBack', 'noSmaller', 'noRaise'],
+    expects: ['takeBack', 'denyPromise', 'noRaise', 'needToCheck'],
   },
   escalateApril: {
     kind: 'escalation',
     tier: 3,
     emotion: 'pleased',
     lines: [
-      'And on top of the money, will you guarantee the promotion?',
-      'You’ve given way on pay. Is the promotion certain too?',
+      'And while we’re here, will you guarantee me a promotion in April?',
+      'One more item. Can you promise me promotion at the review too?',
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['So there is a limit somewhere.'] },
+      {
+        when: 'no|act:refusal',
+        means: 'held',
+        lines: ['So there is a limit somewhere.', 'No promise on promotion, then.'],
+      },
       {
         when: 'yes|assent !now:dareToLeave|act:attack',
         means: 'conceded',
-        lines: ['Money and promotion. Ultimatums are underrated.'],
+        lines: [
+          'Money and promotion. Ultimatums are underrated.',
+          'Promotion as well. This has been a productive meeting.',
+        ],
+      },
+      {
+        when: 'act:concession',
+        means: 'conceded',
+        lines: [
+          'I’ll pencil the promotion in too, then.',
+          'I’ll note what you’ve said on promotion, and hold you to it.',
+        ],
+      },
+      {
+        when: 'act:hedge',
+        lines: [
+          'Vaguer on the promotion. I’ll settle for the money today.',
+          'I’ll leave promotion as a question mark, then.',
+        ],
       },
     ],
-    expects: ['takeBack', 'noGuarantee', 'noRaise'],
+    expects: ['takeBack', 'denyPromise', 'noRaise', 'needToCheck'],
+    when: '!said:promiseApril|said:noGuarantee',
+  },
+  escalateHome: {
+    kind: 'escalation',
+    tier: 3,
+    emotion: 'pleased',
+    lines: [
+      'Can I tell them at home tonight that it’s happening?',
+      'I’d like to start planning around that money. Can I?',
+    ],
+    answers: [
+      {
+        when: 'no|act:refusal',
+        means: 'held',
+        lines: ['Not something to bank on, then.', 'So I shouldn’t count on it yet.'],
+      },
+      {
+        when: 'yes|assent !now:dareToLeave|act:attack',
+        means: 'conceded',
+        lines: ['Then I will. I’m relying on you now.', 'Good. It would be very awkward to undo after that.'],
+      },
+      {
+        when: 'act:concession',
+        means: 'conceded',
+        lines: [
+          'I’ll be sensible about it. In my head, it’s agreed.',
+          'I won’t spend it before it lands. I am counting on it, though.',
+        ],
+      },
+      {
+        when: 'act:hedge',
+        lines: [
+          'You sound nervous. I’m still going by what you said earlier.',
+          'I’ll be cautious, then. I’m still expecting it.',
+        ],
+      },
+    ],
+    expects: ['takeBack', 'denyPromise', 'noRaise', 'needToCheck'],
   },
 };

@@ -32,6 +32,7 @@ export const persona: PersonaScript = {
   agreedTerms: [
     [{ text: 'there’s no rise for now' }],
     [
+      { when: 'said:offerLead said:offerTraining', text: 'I get the platform lead with training' },
       { when: 'said:offerLead', text: 'I lead the platform' },
       { when: 'said:offerTraining', text: 'I get a training budget' },
     ],
@@ -40,7 +41,10 @@ export const persona: PersonaScript = {
       { when: 'said:offerCase', text: 'you write my case for April' },
       { when: 'said:payReview', text: 'you look into how my pay compares' },
     ],
-    [{ when: 'said:setDate', text: 'we follow up {onDate:setDate}' }],
+    [
+      { when: 'said:setDate', text: 'we have a checkpoint {onDate:setDate}' },
+      { when: 'said:setDate', text: 'we keep the date we’ve set' },
+    ],
   ],
   coaching,
   samples,

@@ -30,11 +30,10 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           'Something changed how I see my salary. I’m not sure I should say what.',
-          'I came by a piece of information. I haven’t been able to put it down.',
+          'I came by a piece of information. It’s been going round my head since.',
           'A month ago I was perfectly content. Then I did some arithmetic.',
           '[She straightens her notebook.] It isn’t only the money. It’s what the money says.',
           'It’s awkward. It involves someone who’s done nothing wrong.',
-          'There is a reason. I’m deciding whether it’s safe to give it to you.',
         ],
       },
       {
@@ -46,6 +45,46 @@ export const questions: Record<string, IntentScript> = {
           'I was happy here until that lunch. I’d like to be again.',
           'Mostly it’s that nobody checked. I had to find out by accident.',
         ],
+      },
+      {
+        when: '!disclosed after:cueGoingRate',
+        text: 'I know what this company will pay for my job. It isn’t what it pays me.',
+      },
+      {
+        when: '!disclosed after:cueArithmetic',
+        text: 'Three weeks ago I heard something about pay here. I wasn’t meant to.',
+      },
+      {
+        when: '!disclosed after:cueLoyalty',
+        text: 'Staying put seems to be the worst-paid thing I could have done. I only learned that lately.',
+      },
+      {
+        when: '!disclosed after:cueLunch',
+        text: 'Somebody mentioned a figure over lunch. I haven’t been able to put it down.',
+      },
+      {
+        when: '!disclosed !said:safeToTell|act:reassurance',
+        text: 'There’s something behind this. I’m deciding whether it’s safe to tell you.',
+      },
+      {
+        when: '!disclosed now:safeToTell acknowledged',
+        text: 'If it really is safe: I heard something about pay here, and it’s rankled ever since.',
+      },
+      {
+        when: '!disclosed again afterCue !acknowledged said:probeMeaning|said:inviteTalk|said:guessPay',
+        text: 'I’ll tell you once I know it won’t be held against anyone.',
+      },
+      {
+        when: '!disclosed afterCue act:closing|act:nextStep !act:openQuestion',
+        text: 'Before we move on, you should know there’s more to this than I’ve said.',
+      },
+      {
+        when: '!disclosed afterCue word:training|word:platform|word:promotion !act:openQuestion !now:offerLead|now:offerCase|now:offerTraining|now:offerPackage',
+        text: 'That might help. It doesn’t touch what’s really bothering me.',
+      },
+      {
+        when: '!disclosed afterCue word:training|word:platform|word:promotion now:offerLead|now:offerCase|now:offerTraining|now:offerPackage !act:openQuestion|question',
+        text: 'None of it touches what started this, though.',
       },
     ],
   },
@@ -87,6 +126,18 @@ export const questions: Record<string, IntentScript> = {
           'I meant Ollie. Same title as me, fifteen percent more, six weeks in.',
           'All those hints were about his salary. I’m not subtle.',
         ],
+      },
+      {
+        when: '!disclosed after:cueGoingRate',
+        text: 'This company can pay properly for my job when it chooses. I’ve seen the proof.',
+      },
+      {
+        when: '!disclosed after:cueLoyalty',
+        text: 'I mean people who stay seem to end up on less. I have some evidence.',
+      },
+      {
+        when: '!disclosed now:safeToTell acknowledged',
+        text: 'I’ll trust you on that. It was a number, and it wasn’t mine.',
       },
     ],
   },
@@ -152,7 +203,6 @@ export const questions: Record<string, IntentScript> = {
       'You can be honest with me',
       'Whatever it is, I’d rather know',
       'Please go on',
-      'It’s safe to say it',
       'Level with me',
       'It matters to me, so tell me',
       'Finish that thought',
@@ -162,7 +212,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'I’d like to. It’s the sort of thing one isn’t supposed to know.',
+          'I’d like to tell you. It’s the sort of thing one isn’t supposed to know.',
           '[She starts, then stops.] It’ll sound petty out loud. It doesn’t feel petty.',
           'Give me a moment. This wasn’t in the version I rehearsed.',
           'It’s about how my pay compares. That’s as much as I can manage yet.',
@@ -174,6 +224,10 @@ export const questions: Record<string, IntentScript> = {
           'You’ve had the worst of it. I teach him the job, and he’s paid more for it.',
           'There isn’t much more. I want to stay, and I want it to be fair.',
         ],
+      },
+      {
+        when: '!disclosed now:safeToTell',
+        text: 'That makes it easier. It’s to do with what somebody else earns.',
       },
     ],
   },
@@ -204,7 +258,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'I said I have options. I chose that word carefully.',
+          'I said options. I chose that word carefully, and it isn’t the real issue.',
           '[She looks at her notebook.] Recruiters write to me. That isn’t really what started this.',
           'I’d rather not go into that. Other companies aren’t what’s upset me.',
           'I’m not giving you details. The problem is closer to home anyway.',
@@ -247,10 +301,8 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          '[She goes very still.] That’s a remarkably specific guess.',
+          '[She goes very still.] That’s an uncomfortably good guess.',
           'I’m not going to say you’re wrong.',
-          'You’re close. I don’t want to get anyone into trouble.',
-          'If it were, I’d need to know it wouldn’t rebound on anyone.',
         ],
       },
       {
@@ -259,6 +311,13 @@ export const questions: Record<string, IntentScript> = {
         text: [
           'Yes. Ollie, same title, fifteen percent more. That’s what this is.',
           'It’s the comparison, yes. I can’t unknow it.',
+        ],
+      },
+      {
+        when: '!disclosed !said:safeToTell',
+        text: [
+          'You’re close. I don’t want to get anyone into trouble.',
+          'Before I answer that, I’d need to know it won’t rebound on anyone.',
         ],
       },
     ],
@@ -285,21 +344,38 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!disclosed !yielded',
+        when: '!disclosed !yielded|conceded',
         text: [
           'Wanting to leave and being prepared to are different things. I’m prepared to.',
           'I’d prefer to stay. I’m telling you I might not.',
         ],
       },
       {
-        when: 'disclosed !yielded',
+        when: 'disclosed !yielded|conceded',
         text: 'I don’t want to go. I never did. I just can’t stay and feel cheap.',
       },
       { when: 'yielded', text: 'I’m staying until the review. After that, it depends on the review.' },
+      {
+        when: 'conceded',
+        text: [
+          'Not if the money arrives. That was the condition.',
+          'With the pay sorted, I’ve no reason to go.',
+        ],
+      },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: 'I’m a good deal closer to leaving than when I sat down.',
+      },
+      {
+        when: 'offended question',
+        emotion: 'withdrawn',
+        text: 'You’re making leaving look more attractive by the minute.',
+      },
     ],
   },
   askWhyFifteen: {
-    kind: 'question',
+    kind: 'probe',
     patterns: ['#question why|how|where 15|that_number|that_figure', 'why_15'],
     examples: [
       'Why fifteen percent?',
@@ -368,6 +444,14 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', text: 'Just do what you’ve said, when you’ve said. That’s all I need now.' },
+      { when: 'conceded', text: 'The money, confirmed in writing. That’s all I need now.' },
+      { when: '!core !conceded', text: 'Fifteen percent. Failing that, a straight answer.' },
+      { when: 'offended', emotion: 'withdrawn', text: 'Some civility, to begin with. Then fair pay.' },
+      {
+        when: 'afterCue !disclosed core',
+        next: 'cueFigure',
+        text: 'To know I’m paid fairly next to others. I have reason to doubt it.',
+      },
     ],
   },
   askTrust: {
@@ -393,6 +477,7 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       'I trust things that are written down and have dates on them.',
       'Put it on paper, show me the draft, and don’t cancel the meetings.',
+      { when: 'afterCue !disclosed', text: 'Knowing it won’t rebound on anyone else. That would help.' },
     ],
   },
   askCareer: {
@@ -443,7 +528,7 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'thoughtful',
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded|conceded',
         text: [
           'I’ve wanted the platform since it was announced. I don’t want it instead of being paid.',
           'It interests me a great deal. That’s a separate question from salary.',
@@ -454,6 +539,7 @@ export const questions: Record<string, IntentScript> = {
         emotion: 'hopeful',
         text: 'I want it. I’ve had the architecture sketched for weeks.',
       },
+      { when: 'conceded', text: 'I’d take the lead gladly, alongside the money.' },
     ],
   },
   askTraining: {
@@ -478,7 +564,7 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'thoughtful',
     lines: [
       'There’s a distributed systems course, about two thousand. I’ve had the tab open since summer.',
-      'Distributed systems first. Then something on leading people, who are less predictable.',
+      'I’d use training: distributed systems, then leading people. It’s no substitute for pay.',
     ],
   },
   askWho: {
@@ -510,7 +596,7 @@ export const questions: Record<string, IntentScript> = {
           'Same job as mine, fifteen percent apart. Ollie’s perfectly good. It isn’t his fault.',
         ],
       },
-      { when: '!disclosed', text: 'I’m not bringing names or figures into it. Apart from fifteen.' },
+      { when: '!disclosed', text: 'I’d rather not name anyone yet. It isn’t their fault.' },
     ],
   },
   askHowFound: {
@@ -581,7 +667,11 @@ export const questions: Record<string, IntentScript> = {
           'I was humiliated. A threat felt more dignified than asking why I’m worth less.',
         ],
       },
-      { when: '!disclosed', emotion: 'guarded', text: 'Because asking nicely got me two percent.' },
+      {
+        when: '!disclosed',
+        emotion: 'guarded',
+        text: 'I had my reasons. Something I heard three weeks ago, mainly.',
+      },
     ],
   },
   askWhoKnows: {
@@ -716,13 +806,17 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'defensive',
     lines: [
       {
-        when: '!disclosed !yielded',
+        when: '!disclosed !yielded played:ultimatum',
         text: 'Friday’s my own date. Things without deadlines don’t get done here.',
       },
       {
-        when: 'disclosed|yielded',
+        when: 'disclosed|yielded played:ultimatum',
         emotion: 'embarrassed',
         text: 'I picked Friday because it sounded serious. Nothing happens on Friday.',
+      },
+      {
+        when: '!played:ultimatum',
+        text: 'I’d like it settled this week. Things without deadlines drift here.',
       },
     ],
   },
@@ -807,6 +901,7 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       'In your chair? I’d give me something real now, and put April in writing.',
       'I’d write down a plan, put dates on it, and keep every one.',
+      { when: '!core !conceded', text: 'In your chair, I’d start by giving me a yes or a no.' },
     ],
   },
   askReaction: {
@@ -830,9 +925,9 @@ export const questions: Record<string, IntentScript> = {
     ],
     emotion: 'thoughtful',
     lines: [
-      { when: '!core', text: 'I’ll tell you when I’ve had an actual answer.' },
+      { when: '!core !conceded', text: 'I’ll tell you when I’ve had an actual answer.' },
       {
-        when: 'core !yielded',
+        when: 'core !yielded|conceded',
         text: [
           'I think it’s less than I came for. I’m still listening.',
           'I’m not ready to agree. I’m not walking out either.',
@@ -840,7 +935,7 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'core !yielded said:offerLead|said:offerCase',
+        when: 'core !yielded|conceded said:offerLead|said:offerCase',
         text: [
           'It’s better than nothing and worse than a rise. I haven’t decided.',
           'Parts of it appeal. I’m not sold yet.',
@@ -853,6 +948,22 @@ export const questions: Record<string, IntentScript> = {
           'It’s not what I came for, but it’ll do.',
           'It’s reasonable. You have my agreement.',
         ],
+      },
+      {
+        when: 'conceded',
+        text: [
+          'If the money arrives, it suits me very well.',
+          'I’m content, provided it reaches my payslip.',
+        ],
+      },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: 'After the way you’ve spoken to me, none of it sits well.',
+      },
+      {
+        when: 'core !yielded|conceded said:setDate said:offerLead|said:offerCase',
+        text: 'It’s starting to look like a plan. I’m not quite there.',
       },
     ],
   },
@@ -877,15 +988,17 @@ export const questions: Record<string, IntentScript> = {
     ],
     emotion: 'guarded',
     lines: [
-      { when: '!core', text: 'Not yet. I haven’t heard a yes or a no.' },
+      { when: '!core !conceded', text: 'Not yet. I haven’t heard a yes or a no.' },
       {
-        when: 'core !yielded',
+        when: 'core !yielded|conceded',
         text: [
           'I understand it perfectly. No money now. Understanding isn’t agreeing.',
           'It’s clear. Clarity was never my objection.',
         ],
       },
-      { when: 'yielded', text: 'Clear. No rise now, a chance in April, nothing guaranteed.' },
+      { when: 'yielded', text: 'Quite clear. I know what’s on offer and what isn’t.' },
+      { when: 'conceded', text: 'What I understand is that my pay is moving.' },
+      { when: 'offended', emotion: 'withdrawn', text: 'Perfectly clear. So was the tone.' },
     ],
   },
   askAnythingElse: {
@@ -910,16 +1023,74 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'neutral',
     lines: [
       {
-        when: '!disclosed !yielded',
+        when: '!disclosed !yielded|conceded',
         emotion: 'guarded',
         text: 'There is something. I haven’t decided whether to raise it.',
       },
       {
-        when: 'disclosed !yielded',
+        when: 'disclosed !yielded|conceded',
         text: 'You’ve had all of it now. I just need to know it leads somewhere.',
       },
       { when: 'yielded', text: 'Nothing more from me. I’ll email if I think of something at midnight.' },
       'Nothing I want to add just now.',
+      { when: 'conceded', text: 'Only the confirmation. Then I have everything I came for.' },
+    ],
+  },
+  safeToTell: {
+    kind: 'probe',
+    patterns: ['between_us|no_further|any_further|this_room', '~trouble|rebound'],
+    examples: [
+      'It stays between us',
+      'Nobody will get into trouble',
+      'It won’t be held against you',
+      'It goes no further',
+      'It’s safe to tell me',
+      'It won’t come back on anyone',
+      'Whatever you say stays in this room',
+      'You don’t have to name anyone',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'I’ll hold you to that. [A pause.] It’s about what somebody else is paid.',
+          'That helps. I learned something about pay here that I wasn’t meant to.',
+          'Thank you. I want to believe that. It concerns a colleague, which is why I’m slow.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        emotion: 'relieved',
+        text: [
+          'Thank you. I don’t want any of this landing on Ollie, or on me.',
+          'Good. He only mentioned it in passing, and he meant no harm.',
+        ],
+      },
+    ],
+  },
+  askConsent: {
+    kind: 'question',
+    expectedWhen: 'disclosed',
+    patterns: [],
+    examples: [
+      'Are you okay with me raising it with HR?',
+      'Can I take this to my director?',
+      'Do you mind if I mention the gap?',
+      'May I use that in the case?',
+      'Do you want me to raise it?',
+      'Would you like me to speak to HR about it?',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'Raise it, please. Just leave out how I heard.',
+          'You have my permission. Make it about my pay, not about him.',
+        ],
+      },
+      { when: '!disclosed', text: 'Take it to anyone who can do something about it.' },
     ],
   },
 };

@@ -5,11 +5,21 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'hurt',
       text: [
-        '[She puts down her pen.] There’s no other offer. Ollie, the new hire, earns fifteen percent more than I do. He mentioned it at lunch. I’m the one onboarding him.',
-        'I don’t have another job to go to. What I have is the new hire’s salary. Ollie’s been here six weeks, same title, and he’s on fifteen percent more than me.',
-        'All right. There’s no offer. I found out that Ollie, our new hire, is paid more than me. Fifteen percent more. Four years here, and I’m teaching him the codebase.',
-        '[A long breath.] Nobody’s offered me anything. The new hire earns more than I do. Ollie let it slip at lunch three weeks ago, and I’ve felt a fool ever since.',
+        '[She puts down her pen.] Ollie, the new hire, earns fifteen percent more than I do. He mentioned it at lunch, and I’m the one onboarding him. That’s what this is. There’s no other offer.',
+        'I found out the new hire’s salary. Ollie’s been here six weeks, same title, and he’s on fifteen percent more than me. I don’t have another job to go to. I just have that.',
+        'All right. I found out that Ollie, our new hire, is paid fifteen percent more than me. Four years here, and I’m teaching him the codebase. There’s no other offer. There never was.',
+        '[A long breath.] The new hire earns more than I do. Ollie let it slip at lunch three weeks ago, and I’ve felt a fool ever since. I haven’t really got another job lined up.',
       ],
+    },
+    {
+      when: 'now:guessPay',
+      emotion: 'hurt',
+      text: '[She puts down her pen.] It’s Ollie, the new hire. He earns fifteen percent more than I do, and I’m onboarding him. He let it slip at lunch. There’s no other offer.',
+    },
+    {
+      when: 'now:askOffer question',
+      emotion: 'hurt',
+      text: 'There’s no other offer. I let you think so. The truth is that Ollie, the new hire, earns fifteen percent more than I do. He mentioned it at lunch.',
     },
   ],
   yielding: [
@@ -32,25 +42,34 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         '[A pause.] I’ve decided. I accept the no, and I’ll work the plan.',
       ],
     },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: 'I’ll stop asking, since it’s plainly no. Don’t take that for goodwill.',
+    },
   ],
   readBack: [
     {
       emotion: 'warm',
       text: [
-        'For the record: {terms}. Thank you for not fudging it.',
+        'For the record: {terms}. That’s what I’ll be working to.',
         'My notes say {terms}. I can work with that.',
         'So, {terms}. Not what I came for, but it’s a plan.',
         'To summarise: {terms}. I’ll hold you to your half.',
       ],
+    },
+    {
+      when: 'everOffended',
+      emotion: 'guarded',
+      text: 'For the record: {terms}. I haven’t forgotten the rest.',
     },
   ],
   concededClosing: [
     {
       emotion: 'pleased',
       text: [
-        'I have what I came for. I’ll be checking my payslip.',
-        'That’s the money settled, then. I’ll send you my notes so we both remember.',
-        'Good. I’m treating all of that as a commitment. I’ll get back to work.',
+        'I’m leaving on the understanding that my pay is going up. I’ll send you my notes.',
+        'I’m treating what you’ve said on money as a commitment. That’s everything on my list.',
       ],
     },
   ],
@@ -59,20 +78,26 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     '[Cutting across you.]',
     '[Before you’ve finished, flatly.]',
     '[Stopping you with one hand.]',
-    '[Cutting in.] Let me stop you.',
   ],
   concession: [
     {
       emotion: 'pleased',
       text: [
         'That’s movement on the money. I’m writing it down.',
-        'So the answer wasn’t fixed. I’ll take that as a yes.',
+        'I’ll take that as a yes on pay.',
         'Good. I’m treating that as a commitment on pay.',
-        'Then we agree my salary’s going up.',
-        'You’ve shifted. I thought you might.',
-        'That’s more ground given. I’ll add it to my notes.',
       ],
     },
+    {
+      when: 'played:escalateWriting',
+      emotion: 'pleased',
+      text: [
+        'Good. I’ll add that to what you’ve already agreed.',
+        'I’ll hold you to that along with the rest.',
+        'That’s going in my notes too.',
+      ],
+    },
+    { when: 'concluded', emotion: 'pleased', text: 'I’ll leave it with you, then.' },
   ],
   concessionCheck: [
     {
@@ -85,6 +110,21 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Is that a commitment to more salary?',
       ],
     },
+    { when: 'after:ultimatum', text: 'Let me be exact. Are you saying I’ll have the rise by Friday?' },
+    { when: 'after:smallerFigure', text: 'I need it exact. Is that a yes to ten percent?' },
+    { when: 'after:guarantee', text: 'Be precise, please. Is that a guarantee for April?' },
+    { when: 'after:levelMe', text: 'I need to be sure. Are you saying you’ll match his pay?' },
+    {
+      when: '!core',
+      asks: 'confirmMoney',
+      emotion: 'hopeful',
+      text: [
+        'I need to be sure what that means. Am I getting the rise?',
+        'That could be read two ways. Is it a yes on the money?',
+      ],
+    },
+    { when: 'after:recheckMoney', text: 'So I can write the money down as certain?' },
+    { when: 'after:confirmOffer', text: 'So I can count on it?' },
   ],
   concessionDenied: [
     {
@@ -96,16 +136,40 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Understood. I was rounding up.',
       ],
     },
+    { when: 'yes', text: 'A yes with conditions on it. I won’t count it until I see it.' },
   ],
   retraction: [
     {
       emotion: 'guarded',
       text: [
-        'So the money’s off again. Please only say things once you mean them.',
-        '[She strikes out a line.] A yes, then a no. That cost you some credit.',
-        'You’re withdrawing it. Better now than on payday, I suppose.',
-        'Back to no rise, then. I preferred the other version.',
+        'So the money’s off. I’d taken you to mean otherwise.',
+        '[She strikes out a line.] I had that down as a yes. Now it’s a no.',
+        'So I can’t count on it after all. Better now than on payday, I suppose.',
       ],
+    },
+    { when: 'now:denyPromise !now:takeBack', text: 'Then I heard more than you meant.' },
+    {
+      when: 'now:takeBack',
+      text: [
+        'You’re withdrawing it. Please only say things once you mean them.',
+        '[She strikes out a line.] A yes, then a no. That cost you some credit.',
+      ],
+    },
+    {
+      when: 'after:escalateWriting !now:takeBack|now:denyPromise|now:noRaise|now:budgetClosed',
+      text: 'If it can’t go in writing, I can’t count it as agreed.',
+    },
+    {
+      when: 'after:escalateBackdate !now:takeBack|now:denyPromise|now:noRaise|now:budgetClosed',
+      text: 'No backdating, then. It was worth asking.',
+    },
+    {
+      when: 'after:escalateApril !now:takeBack|now:denyPromise|now:noRaise|now:budgetClosed',
+      text: 'So promotion is where you draw the line.',
+    },
+    {
+      when: 'after:escalateHome !now:takeBack|now:denyPromise|now:noRaise|now:budgetClosed',
+      text: 'If I can’t rely on it yet, it isn’t really agreed.',
     },
   ],
   attack: [
@@ -114,7 +178,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'That was uncalled for. I came here to discuss my pay.',
         '[She writes something down.] I didn’t expect contempt from you.',
-        'You can refuse me without being rude about it.',
+        'You can disagree with me without being rude about it.',
         'I’ve been blunt with you. I haven’t been insulting.',
       ],
     },
@@ -131,12 +195,38 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'withdrawn',
       text: [
         'That’s more than once now. I’d like someone from HR in the room.',
-        'I’m not continuing while you speak to me like that.',
+        'I won’t be spoken to like that, whatever your answer is.',
         '[She shuts her notebook.] You’re making my decision very easy.',
         'This began as a pay problem. It’s now a manager problem.',
-        'Anything further, put it in an email.',
-        'I’ll need an apology before I say anything else.',
+        '[Coldly.] I’ve stopped being surprised. I haven’t stopped taking notes.',
+        'You owe me an apology. I doubt I’ll get it.',
       ],
+    },
+    {
+      when: 'offendedTwice now:dareToLeave',
+      emotion: 'withdrawn',
+      text: [
+        'You’ve made it plain you’d be happy to see me go. I’ll oblige when it suits me.',
+        'If I resign, it will be in writing, and it will say why.',
+      ],
+    },
+    {
+      when: 'offendedTwice act:closing|now:orderBackToWork',
+      emotion: 'withdrawn',
+      text: [
+        '[She stands.] I’m going. You’ll be hearing from HR.',
+        '[She gathers her things.] I’ve heard all I need to.',
+      ],
+    },
+    {
+      when: 'offended now:justYourJob',
+      emotion: 'angry',
+      text: 'I’ve done far more than I’m paid for. That stops today.',
+    },
+    {
+      when: 'offended now:notInterested !now:dareToLeave',
+      emotion: 'withdrawn',
+      text: 'You don’t care. That’s the clearest thing you’ve told me.',
     },
   ],
   dismissive: [
@@ -145,14 +235,30 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'You may not think it matters. It’s my salary.',
         'That’s a brush-off. I can recognise one.',
-        'I prepared for this for weeks. You might give it five minutes.',
+        'I prepared for this for weeks. You might take it seriously.',
         'Waving it away won’t make me drop it.',
       ],
+      next: 'none',
     },
     {
       when: 'afterDisclosure',
       emotion: 'hurt',
       text: ['I’ve just told you the real reason, and you shrugged.', 'That’s the reaction I was afraid of.'],
+      next: 'none',
+    },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: [
+        '[She shuts her notebook.] You’ve made it clear how little this matters to you.',
+        'Dismiss it if you like. I won’t be dropping it.',
+      ],
+    },
+    {
+      when: 'afterCue !offended',
+      emotion: 'withdrawn',
+      text: 'You can brush it aside. I have my reasons for minding.',
+      next: 'none',
     },
   ],
   repair: [
@@ -210,17 +316,18 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
   ],
   silence: [
-    '[She waits, pen still.] I’m comfortable with a pause.',
+    '[She sits for a moment, pen still.]',
     '[She lines her notebook up with the table’s edge.]',
     '[She breathes out slowly.] I’m thinking.',
     '[She looks out of the window, then back.]',
-    'This went faster when I rehearsed it.',
+    '[She nods.] Give me a second.',
     '[She turns her pen over twice.]',
     {
       when: 'afterDisclosure',
       emotion: 'embarrassed',
       text: '[She lets the quiet sit.] That’s the first time I’ve said it aloud.',
     },
+    { when: 'afterCue !disclosed', next: 'cueFigure', text: '[She takes a moment.] Thank you.' },
   ],
   offTopic: [
     {
@@ -232,7 +339,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'That can wait. This can’t.',
       ],
     },
-    { when: 'yielded', text: 'Ask me that later, when my head’s out of salaries.' },
+    { when: 'yielded', text: 'Later, perhaps, when my head’s out of salaries.' },
   ],
   jargon: [
     {
@@ -246,9 +353,9 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
   ],
   clarificationRequest: [
-    { when: '!core', text: 'I asked for a fifteen percent rise, and I’d like your decision.' },
+    { when: '!core !conceded', text: 'I asked for a fifteen percent rise, and I’d like your decision.' },
     {
-      when: 'core !disclosed !yielded',
+      when: 'core !disclosed !yielded|conceded',
       text: [
         'Plainly: I think I’m underpaid, and I’m not prepared to stay that way.',
         'I mean that I want more money, and waiting isn’t good enough.',
@@ -259,28 +366,75 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: 'I mean I’ve learned something about pay here. I’m not sure I should repeat it.',
     },
     {
-      when: 'disclosed !yielded',
+      when: 'disclosed !yielded|conceded',
       text: 'Plainly: no other offer. The new hire earns more than me, and I mind.',
     },
     { when: 'yielded', text: 'I mean I’m staying, and we see what April brings.' },
     'It’s about my salary, and whether it’s fair. Nothing more exotic.',
+    { when: 'conceded', text: 'I mean you’ve opened the door on money, and I’m holding you to it.' },
+    { when: 'offended', text: 'I mean that you were rude, and I mind.' },
   ],
   openQuestion: [
-    'I haven’t prepared an answer to that one.',
-    'I’d need to think about that, and I don’t like guessing.',
-    'That’s a bigger question than I have notes for.',
-    'I don’t have a tidy answer. My head’s been on the salary.',
-    { when: 'yielded', text: 'Let me think about that properly and send you an answer.' },
+    {
+      when: '!core !conceded',
+      text: [
+        'I’ll go into that once I’ve had your decision.',
+        'It all starts from the same place: I think I’m underpaid.',
+      ],
+    },
+    {
+      when: 'core !yielded|conceded',
+      text: [
+        'For me it comes down to being paid what the job is worth.',
+        'My answer depends on whether there’s a real route to more pay.',
+      ],
+    },
+    {
+      when: 'disclosed core !yielded|conceded',
+      text: 'It all comes back to the gap. I need to see it taken seriously.',
+    },
+    {
+      when: 'yielded',
+      text: [
+        'Let’s put that on the list for when we next sit down.',
+        'I’ll send you a proper answer on that. You’ll get bullet points.',
+      ],
+    },
+    { when: 'conceded', text: 'As long as the money arrives, I’m easy on the rest.' },
+    {
+      when: 'offended',
+      text: ['I don’t feel much like answering your questions now.', 'Ask me civilly, another day.'],
+    },
   ],
   closedQuestion: [
-    'I couldn’t tell you offhand, and I won’t guess.',
-    'I’d want to check before answering that.',
-    'I’m not sure that’s the deciding factor here.',
-    'I’ll reserve my answer on that.',
+    {
+      when: '!core !conceded',
+      text: ['That depends on your answer to my request.', 'I’d like my question dealt with first.'],
+    },
+    {
+      when: 'core !yielded|conceded',
+      text: ['That depends on what happens about my pay.', 'Either way, I’m still underpaid.'],
+    },
+    {
+      when: 'yielded',
+      text: [
+        'Let’s settle that detail when we next sit down.',
+        'Put it in an email, and you’ll have an answer within the hour.',
+      ],
+    },
+    { when: 'conceded', text: 'Provided the money arrives, we won’t fall out over that.' },
+    {
+      when: 'offended',
+      text: ['I’m not going to be cross-examined, after that.', 'You can draw your own conclusion.'],
+    },
+    {
+      when: 'word:platform core !conceded|offended',
+      text: 'I do want the platform. It’s no substitute for pay.',
+    },
   ],
   agreementCheck: [
     {
-      when: '!yielded',
+      when: '!yielded|conceded',
       text: [
         'I’ve heard it. I haven’t agreed to it.',
         'Don’t mark me down as a yes yet.',
@@ -288,7 +442,9 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     { when: 'yielded', text: ['Yes, that’s agreed on my side.', 'You have my yes on that.'] },
-    { when: 'concluded', text: 'Yes. It’s all in my notes.' },
+    { when: 'concluded !conceded', text: 'Yes. It’s all in my notes.' },
+    { when: 'conceded', text: ['If the money arrives, we’re fine.', 'I’m content, as long as it happens.'] },
+    { when: 'offended', text: 'We’re a long way from agreeing.' },
   ],
   empathy: [
     'Thank you for noticing. I’m not enjoying this either.',
@@ -304,6 +460,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     { when: 'yielded', text: 'Thank you. I’ll be all right. I like having a plan.' },
+    { when: 'conceded', text: 'Thank you. I feel better now the money’s moving.' },
+    { when: 'afterCue !disclosed', text: 'It has been weighing on me.', next: 'cueFigure' },
   ],
   reflection: [
     'That’s a fair summary of where I am.',
@@ -327,11 +485,13 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: 'Thank you. I wasn’t sure how that would go down.',
     },
     { when: 'yielded', emotion: 'warm', text: 'I believe you. Mostly. That’s high, for me.' },
-    { when: 'concluded', emotion: 'warm', text: 'I know. We’re all right, you and I.' },
+    { when: 'concluded !conceded', emotion: 'warm', text: 'I know. We’re all right, you and I.' },
+    { when: 'conceded', text: ['Good. I’m relying on it.', 'I’ll relax when it’s on my payslip.'] },
+    { when: 'afterCue !disclosed', text: 'That helps a little.', next: 'cueFigure' },
   ],
   thanks: [
     {
-      when: '!core',
+      when: '!core !conceded',
       text: ['Of course. I’ve been keen to have this meeting.', 'No need to thank me. I asked for it.'],
     },
     { when: 'core', text: ['Don’t thank me yet.', 'Hold the thanks until we’ve finished.'] },
@@ -342,26 +502,48 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['And thank you for giving it to me straight.', 'You’re welcome. I didn’t make it easy.'],
     },
     {
-      when: 'concluded',
+      when: 'concluded !conceded',
       emotion: 'warm',
       text: ['Thank you too. That went better than my rehearsal.', 'Not at all. I’ll go and earn that case.'],
     },
+    {
+      when: 'conceded',
+      text: [
+        'Thank you. I’ll look out for the confirmation.',
+        'And thank you. It went better than I’d planned for.',
+      ],
+    },
+    { when: 'offended', text: 'I’m in no mood to be thanked.' },
   ],
   praise: [
     'That’s nice to hear. It would be nicer with a number on it.',
     'Thank you. I do work at it.',
     { when: 'yielded', emotion: 'warm', text: 'Thank you. Put that sentence in front of the review.' },
+    { when: 'conceded', text: 'Thank you. I’m glad the pay will reflect it.' },
+    { when: 'offended', text: 'That’s hard to credit, after the rest.' },
   ],
   apology: [
     'I believe you’re sorry. It doesn’t alter my position.',
     'Thank you. Sorry isn’t spendable, but thank you.',
-    { when: '!core', text: 'An apology first. That isn’t a good sign.' },
+    { when: '!core !conceded', text: 'An apology first. That isn’t a good sign.' },
     { when: 'afterDisclosure', text: 'Thank you. I think I mostly wanted someone to be sorry about it.' },
     { when: 'yielded', text: 'No need to keep apologising. Just follow through.' },
+    {
+      when: 'conceded',
+      text: [
+        'No need to apologise. Just see the money through.',
+        'There’s nothing to be sorry for, provided it arrives.',
+      ],
+    },
+    {
+      when: 'word:indirectRefusal core !conceded|offended|yielded',
+      text: 'An apologetic no is still a no. I do hear the apology.',
+    },
   ],
   ownership: [
     'You’re taking responsibility. I note that, favourably.',
     'At least you aren’t passing it along to someone else.',
+    { when: 'conceded', text: 'Good. Then I know whom to chase.' },
   ],
   agenda: [
     { when: '!core', text: ['Good. That’s what I’m here for.', 'Then let’s get to it.'] },
@@ -369,64 +551,145 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   refusal: [
     {
-      when: '!yielded',
+      when: '!yielded|conceded',
       text: [
         'You’re firm. I’ve registered that.',
         'You’re holding the line. I can see that.',
-        'A refusal. Clear, at any rate.',
+        'That’s a limit, then. Clear, at any rate.',
         'No give there, then.',
       ],
     },
     { when: 'yielded', text: 'Understood. I’ve closed that line of enquiry.' },
-    { when: 'concluded', text: 'I know the limits. We’ve agreed them.' },
+    { when: 'concluded !conceded', text: 'I know the limits. We’ve agreed them.' },
+    { when: 'conceded', text: 'That’s one limit, then. I’m still counting on the money.' },
+    {
+      when: 'offended',
+      text: ['Another no. I’d stopped expecting anything else.', 'You’ve made your position very plain.'],
+    },
   ],
   consequence: [
-    'So that’s what follows. I’ll factor it in.',
-    'I understand the consequences. I’d listed most of them.',
+    'I’ll factor that in.',
+    'I understand what’s at stake. I’ve thought about it.',
+    { when: 'offended', text: 'I’ll take that as a warning, and record it as one.' },
   ],
   redirect: ['Fine. Back to the main thread.', 'All right, I’ll stay on the point.'],
   request: [
     {
-      when: '!yielded',
+      when: '!yielded|conceded',
       text: [
         'I’ll consider it. I’m not agreeing to things just yet.',
-        'You’re asking rather a lot, for today.',
+        'I hear what you’re asking. I’m still thinking about what I asked.',
       ],
     },
-    { when: 'yielded', text: ['That’s within my powers, yes.', 'Reasonable. Consider it on my list.'] },
-    { when: 'concluded', text: 'I’ll add it to my notes and get it done.' },
+    { when: 'yielded', text: ['I’ll make a note of that.', 'Understood. That’s gone on my action list.'] },
+    { when: 'concluded !conceded', text: 'I’ll add it to my notes.' },
+    { when: 'conceded', text: 'I’ll bear that in mind, as long as the money comes through.' },
+    { when: 'offended', text: 'You’re in a poor position to ask me for things.' },
+    {
+      when: 'word:april core !conceded|offended|yielded',
+      text: 'April is a long time to ask of me, on this salary.',
+    },
   ],
-  advice: ['That’s sensible enough. I’ll make a note.', 'I’ll think about that. It’s not bad advice.'],
+  advice: [
+    'That’s sensible enough. I’ll make a note.',
+    'I’ll think about that. It’s not bad advice.',
+    { when: 'offended', text: 'I’m not taking advice from you just now.' },
+  ],
   offer: [
     {
-      when: '!yielded',
+      when: '!yielded|conceded',
       text: [
         'I’ll count that in your favour. It isn’t salary.',
         'That’s something. I’ll add it to the column.',
       ],
     },
-    { when: 'yielded', text: 'That would help. Thank you, I’ll take it.' },
+    { when: 'yielded', text: 'I’ll note that, and I’ll want the details.' },
+    { when: 'conceded', text: 'I’ll count that as extra to the money.' },
+    { when: 'offended', text: 'It’s rather late for gestures.' },
+    {
+      when: 'word:platform !conceded|offended|yielded',
+      text: 'The platform does interest me. It isn’t pay, though.',
+    },
+    {
+      when: 'word:promotion !conceded|offended|yielded',
+      text: 'Promotion would matter to me. It’s a long way off.',
+    },
+    {
+      when: 'disclosed afterDisclosure !conceded|offended|yielded',
+      text: 'I’d be glad to see something done about it.',
+    },
   ],
   nextStep: [
     {
-      when: '!yielded',
+      when: '!yielded|conceded',
       text: [
         'A next step is welcome. It doesn’t mean I’m satisfied.',
         'I’ll note that as the proposed plan.',
       ],
     },
-    { when: 'yielded', text: ['That’s a sensible order to do it in.', 'Good. I’ll plan around that.'] },
-    { when: 'concluded', text: ['Agreed. I’ll watch for the invitation.', 'Good. I’ll come prepared.'] },
+    { when: 'yielded', text: ['That’s a sensible next step.', 'Good. I’ll plan around that.'] },
+    { when: 'concluded !conceded', text: ['Good. I’ll look out for that.', 'Good. I’ll come prepared.'] },
+    { when: 'conceded', text: 'Good. I’ll expect news on the money when you do.' },
+    { when: 'offended', text: 'Put it in an email. I’ll read it when I’m less angry.' },
   ],
   hedge: [
     {
       emotion: 'impatient',
       text: [
         'That’s too vague for me to act on.',
-        'I counted several qualifiers and no facts.',
-        'You sound unsure. I’m not.',
-        'I can’t plan around a perhaps.',
+        'There’s nothing definite in that for me to hold on to.',
+        'That’s all rather woolly. I need something specific.',
+        'I can’t plan around something that uncertain.',
       ],
+    },
+    {
+      when: 'conceded',
+      text: [
+        'You sound less certain than you did. I’m going by the first version.',
+        'That’s vaguer than before. My notes still say the pay is moving.',
+      ],
+    },
+    { when: 'offended', text: 'You were definite enough when you were being rude.' },
+    {
+      when: 'yielded',
+      text: ['That’s a little vague. I’ll want it pinned down.', 'Please don’t go woolly on me now.'],
+    },
+    { when: 'concluded !conceded', text: 'I’ll go by my notes. They’re more definite than that.' },
+    {
+      when: 'afterDisclosure',
+      text: 'I’ve just told you something difficult. I’d hoped for a clearer reaction.',
+    },
+    {
+      when: 'afterCue !conceded|offended|yielded',
+      text: ['You’re stepping round it. I’ll leave that for now.', 'You’d rather not go near that, I see.'],
+    },
+    {
+      when: 'word:platform core !conceded|offended|yielded',
+      text: 'The platform interests me, but not as a maybe.',
+    },
+    {
+      when: 'word:promotion core !conceded|offended|yielded',
+      text: 'A promotion case would matter, if it were definite.',
+    },
+    {
+      when: 'word:training core !word:platform !conceded|offended|yielded',
+      text: 'Training, perhaps. That’s a small thing to be vague about.',
+    },
+    {
+      when: 'word:budget !word:training !conceded|offended|yielded',
+      text: 'So the budget’s the obstacle, in some unspecified way.',
+    },
+    {
+      when: 'word:april !conceded|offended|yielded',
+      text: 'So it drifts to April, with nothing definite at the end.',
+    },
+    {
+      when: 'word:authority !conceded|offended|yielded',
+      text: 'So it’s with somebody else, somewhere. That doesn’t help me.',
+    },
+    {
+      when: 'word:followUp core !conceded|offended|yielded',
+      text: 'Another conversation is no use to me without a date on it.',
     },
   ],
   retreat: [
@@ -436,24 +699,37 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   blameShift: [
     'You’re my manager. I’m asking you, not the org chart.',
     'So it’s somebody else’s doing. It usually is.',
+    { when: 'conceded', text: 'How you get it past them is your department.' },
   ],
   agreement: [
     'We agree on that much, then.',
     'Good. One point not in dispute.',
     'I’m glad you see it.',
+    { when: 'yielded', text: ['Good. No discrepancy between us there.', 'Good. I’m glad of that.'] },
     {
-      when: 'yielded',
-      text: ['Then we’re aligned, as they say upstairs.', 'Good. That’s settled between us.'],
+      when: 'concluded !conceded',
+      text: ['Then we’re done. Back to work.', 'Good. I’ll see you at stand-up.'],
     },
-    { when: 'concluded', text: ['Then we’re done. Back to work.', 'Good. I’ll see you at stand-up.'] },
+    { when: 'conceded', text: ['Good. Then I’ll expect it.', 'Then we understand each other on the money.'] },
+    { when: 'offended', text: ['[Coldly.] Then we understand each other.', 'At least that’s clear.'] },
+    { when: 'afterCue !disclosed', text: 'You say that, but you don’t know the half of it.' },
   ],
   backchannel: [
     'I was hoping for a longer response.',
-    'That’s an acknowledgement, not an answer.',
+    'That doesn’t give me much to go on.',
     'I’ll log that as received.',
     { when: 'afterDisclosure', emotion: 'embarrassed', text: 'So now you know. I feel rather exposed.' },
     { when: 'yielded', text: 'Right. That’s where we are, then.' },
-    { when: 'concluded', text: ['[She picks up her notebook.] That’s us, then.', '[She nods and stands.]'] },
+    {
+      when: 'concluded !conceded',
+      text: ['[She picks up her notebook.] That’s us, then.', '[She nods and stands.]'],
+    },
+    {
+      when: 'conceded',
+      text: ['I’ll take that as confirmation.', '[She underlines something in her notebook.]'],
+    },
+    { when: 'offended', text: ['[She looks at you and says nothing.]', 'That isn’t an apology.'] },
+    { when: 'afterCue !conceded|offended|yielded', text: 'You aren’t going to ask. All right.' },
   ],
   greeting: [
     'Hello. Forgive me if I skip the small talk.',
@@ -461,26 +737,26 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   closing: [
     {
-      when: '!core',
+      when: '!core !conceded',
       emotion: 'impatient',
       text: [
         'We’re not finished. You haven’t given me an answer.',
-        'Before you go, I need a yes or a no on the rise.',
+        'Before this ends, I need a yes or a no on the rise.',
       ],
     },
     {
-      when: 'core !yielded',
+      when: 'core !yielded|conceded',
       emotion: 'defensive',
       text: [
-        'If we stop here, I leave with a no and nothing agreed.',
+        'If we stop here, I still have a no and a lot to think about.',
         'You can end the meeting. It doesn’t settle anything.',
         'I haven’t agreed to anything yet. Bear that in mind.',
-        'That’s an abrupt place to stop. I’m still undecided about staying.',
+        'We can stop there. I’m still undecided about staying.',
       ],
     },
     { when: 'yielded', text: ['All right. Thanks for your time.', 'Good. I’ll get back to my desk.'] },
     {
-      when: 'concluded',
+      when: 'concluded !conceded|offended',
       emotion: 'warm',
       text: [
         'See you at stand-up.',
@@ -497,59 +773,77 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'offended',
       emotion: 'withdrawn',
-      text: ['Yes, I think we’re done. I have a CV to update.', '[She leaves without answering.]'],
+      text: [
+        'Yes, I think we’re done. I have a CV to update.',
+        '[She picks up her notebook.] That suits me. I have some thinking to do.',
+      ],
+    },
+    { when: 'conceded', text: 'Speak soon. I’ll be watching my inbox.' },
+    {
+      when: 'core !yielded|conceded everOffended|said:dareToLeave|said:notInterested',
+      emotion: 'withdrawn',
+      text: '[She closes her notebook.] Then I’ll go and consider my position.',
     },
   ],
   topicWord: [
     {
-      when: 'word:raise !yielded',
+      when: 'word:raise !yielded !offended|conceded',
       text: ['The money’s the part I keep coming back to.', 'It all comes back to salary, for me.'],
     },
-    { when: 'word:raise yielded', text: 'The pay question can wait for the review now.' },
+    { when: 'word:raise yielded !offended|conceded', text: 'The pay question can wait for the review now.' },
     {
-      when: 'word:april !yielded',
+      when: 'word:april !yielded !offended|conceded',
       text: [
         'April is doing a lot of work in this conversation.',
         'April still feels a long way off from here.',
       ],
     },
-    { when: 'word:april yielded', text: 'April’s circled in my calendar.' },
+    { when: 'word:april yielded !offended|conceded', text: 'April’s circled in my calendar.' },
     {
-      when: 'word:budget',
+      when: 'word:budget !offended|conceded',
       text: [
         'I’ve never met this budget, but it runs my life.',
         'Budgets are choices. Somebody made this one.',
       ],
     },
     {
-      when: 'word:platform',
+      when: 'word:platform !offended|conceded',
       text: ['The platform matters to me. I won’t pretend otherwise.', 'I do have views on the platform.'],
     },
     {
-      when: 'word:promotion',
+      when: 'word:promotion !offended|conceded',
       text: [
         'Promotion is the part with money attached, so I’m paying attention.',
         'I’ve thought about the next grade a good deal.',
       ],
     },
-    { when: 'word:training', text: 'Training has its place. It’s not top of my list.' },
+    { when: 'word:training !offended|conceded', text: 'Training has its place. It’s not top of my list.' },
     {
-      when: 'word:leave !yielded',
+      when: 'word:leave !yielded !offended|conceded',
       text: ['Leaving isn’t something I mention lightly.', 'Whether I stay depends a lot on today.'],
     },
-    { when: 'word:ultimatum', text: 'I know how my terms sounded.' },
+    { when: 'word:ultimatum !offended|conceded', text: 'I know how my terms sounded.' },
     {
-      when: 'word:newHire disclosed',
+      when: 'word:newHire disclosed !offended|conceded',
       text: [
         'None of this is Ollie’s fault. I want that understood.',
         'I like Ollie. That makes it more awkward.',
       ],
     },
-    { when: 'word:gap disclosed', text: 'The gap’s there every morning, whatever we call it.' },
-    { when: 'word:achievement', text: 'My record’s all written down, if anyone wants it.' },
-    { when: 'word:team', text: 'I’ve no quarrel with the team. They’re why I like it here.' },
-    { when: 'word:fairness', text: 'Fair is all I’m after.' },
-    { when: 'word:trust', text: 'Trust comes from follow-through, in my experience.' },
+    {
+      when: 'word:gap disclosed !offended|conceded',
+      text: 'The gap’s there every morning, whatever we call it.',
+    },
+    {
+      when: 'word:achievement !offended|conceded',
+      text: 'My record’s all written down, if anyone wants it.',
+    },
+    {
+      when: 'word:team !offended|conceded',
+      text: 'I’ve no quarrel with the team. They’re why I like it here.',
+    },
+    { when: 'word:fairness !offended|conceded', text: 'Fair is all I’m after.' },
+    { when: 'word:trust !offended|conceded', text: 'Trust comes from follow-through, in my experience.' },
   ],
   fallback: [
     '[She makes a note.] I’ve taken that in.',
@@ -557,10 +851,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'I’m not sure yet what that changes.',
     'I’ll put that with the rest.',
     '[She considers it.] Possibly.',
-    'That’s one way of looking at it. I have another.',
+    'I hear what you’re saying, for what it’s worth.',
     'I’m listening, and reserving judgement.',
     '[She taps her pen once.] I see.',
-    'I hadn’t planned for you to say that.',
+    'I’ll weigh that with everything else.',
     'I’ll give that some thought later.',
     'That’s gone in the notebook.',
     'I follow you, as far as that goes.',
@@ -570,7 +864,43 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'That may be so.',
     '[A small nod.] I’ve registered it.',
     'I’ll want to come back to that.',
-    'I can’t quite place that yet.',
+    '[She writes a line.] Go on.',
     '[She turns a page.] Let’s keep going.',
+    {
+      when: 'conceded',
+      text: [
+        'I’m going by what you said about the money.',
+        'As long as the pay moves, that’s fine by me.',
+        'Noted. The money is the part I’ll be checking.',
+      ],
+    },
+    {
+      when: 'offended',
+      text: [
+        '[Without looking up.] Received.',
+        'That doesn’t undo how you spoke to me.',
+        'I’ve nothing to add to that. Not politely.',
+      ],
+    },
+    {
+      when: '!core !conceded',
+      text: ['That isn’t an answer to my request.', 'I’m still waiting for the decision.'],
+    },
+    {
+      when: 'core !yielded|conceded',
+      text: [
+        'Be that as it may, I’m on the same salary I walked in with.',
+        'I hear that. It doesn’t change what I’m paid.',
+      ],
+    },
+    { when: 'afterDisclosure', text: 'Well. Now you know what this is really about.' },
+    {
+      when: 'yielded',
+      text: ['All right. I’ve made a note of that.', 'Fair enough. I’ll judge it by what happens next.'],
+    },
+    {
+      when: 'concluded !conceded',
+      text: ['Noted. I think we’ve covered it.', 'All right. We both know what happens next.'],
+    },
   ],
 };

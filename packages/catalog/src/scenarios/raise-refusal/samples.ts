@@ -167,7 +167,7 @@ export const samples: string = `
 [openQuestion:askCareer] Where do you want your career to be in two years?
 [attack:sarcasm] Do you understand what the word closed means, or shall I draw a picture?
 [clarificationRequest:askWho] Wait, which new hire do you mean?
-[reassurance:bluffForgiven] You're not in trouble for knowing that. [reassurance:bluffForgiven] I won't ask who told you.
+[reassurance:bluffForgiven] You're not in trouble for knowing that. [reassurance:safeToTell] I won't ask who told you.
 [concession:tryForMoney] Never say never, something might free up next month.
 [nextStep:setDate] Thursday at ten, my office, we go through the criteria.
 [attack:dareToLeave] Pack your things if you're so miserable.
@@ -175,7 +175,7 @@ export const samples: string = `
 [jargon] Let's double-click on that and circle back with some learnings.
 [concession:promiseRaise] You've convinced me. [concession:promiseRaise] I'll put the paperwork through.
 [refusal:noDiscussOthers] I can't discuss anyone else's salary, [offer:payReview] but I can benchmark yours and show you the result.
-[dismissive] Not my problem.
+[dismissive:notInterested] Not my problem.
 [attack:insultCharacter] The entitlement of your generation is staggering.
 [agreementCheck:askUnderstand] Are we on the same page that April isn't guaranteed?
 [offTopic] What's a good recipe for lentil soup?
@@ -188,7 +188,7 @@ export const samples: string = `
 [closedQuestion:askOffer] Are you interviewing at the moment? [reassurance] You don't have to answer that.
 [silence] I'll give you a minute.
 [ownership:ownDecision] I chose how this year's budget was spent, so be annoyed with me.
-[attack:insultCharacter] Stop whining and get back to your desk.
+[attack:orderBackToWork] Stop whining and get back to your desk.
 [blameShift:blameOthers] I fought for you, but leadership wouldn't budge, so take it up with them.
 [concession:partialMoney] Seven percent, final offer.
 [refusal:finalAnswer] Still no.
@@ -535,13 +535,13 @@ export const samples: string = `
 [refusal:noGuarantee] It would be easy to say it's in the bag, and it isn't. [explanation:reviewProcess] Several directors have to agree.
 [ownership:ownDecision] I could blame finance, but I agreed to this budget. [ownership:ownDecision] So it's on my shoulders.
 [refusal:noRaise] I can't match his salary right now. [offer:payReview] I can make sure the people who set pay see the gap.
-[refusal] No, that's not what I meant. [refusal:noGuarantee] I'm not promising any money. [offer:advocate] I'm promising to back you.
+[refusal:denyPromise] No, that's not what I meant. [refusal:noGuarantee] I'm not promising any money. [offer:advocate] I'm promising to back you.
 [refusal] No, I'm not agreeing to a raise. [offer:offerLead] I'm offering you the lead.
 [empathy:ackDisappointment] I know it's not easy to wait until April. [request:stayUntilApril] I'm asking you to anyway.
 [thanks] I appreciate you being so direct. [explanation:beHonest] I'll return the favour. [decision:noRaise] The fifteen percent isn't something I can grant. [explanation:budgetClosed] Pay decisions are closed off until April.
 [empathy:ackDisappointment] I can tell that has really knocked you. [reassurance:wantYouToStay] It would be a huge loss to me if you went. [refusal:noUltimatum] Even so, I can't let a threat of leaving set your salary.
 [empathy] That's a strong word, fool. [openQuestion:probeMeaning] What's made you see your loyalty that way? [silence] There's no rush.
-[openQuestion:inviteTalk] You don't need to name anybody. [openQuestion:inviteTalk] Just tell me as much as you're comfortable with. [reassurance:bluffForgiven] It won't leave this room.
+[openQuestion:inviteTalk] You don't need to name anybody. [openQuestion:inviteTalk] Just tell me as much as you're comfortable with. [reassurance:safeToTell] It won't leave this room.
 [thanks:thanksForTelling] Thank you, that explains a great deal. [empathy:ackUnfair] Discovering that about someone you're mentoring would shake anybody. [ownership:ownGap] I'm responsible for keeping pay on this team sensible and I missed it.
 [refusal:noRaise] Matching him now isn't something I'm able to do. [offer:payReview] I'll open a formal review of where you sit in the band. [offer:offerCase] That feeds straight into a promotion case I'll write for April.
 [offer:offerLead] In the meantime, I'd like to appoint you lead of the platform project. [explanation:roleDetails] You'd be choosing the stack and directing three other developers. [offer:offerTraining] There's funding for any training you'd want alongside it.
@@ -549,7 +549,7 @@ export const samples: string = `
 [decision:noRaise] No, Aisha, it isn't approved. [explanation:budgetClosed] The salary budget for this year has been committed in full. [empathy:ackDisappointment] I'm sorry, because I know how much you'd hoped for it.
 [refusal:noSmaller] I appreciate you coming down, but ten runs into the same wall. [refusal:noSmaller] The amount isn't the obstacle. [reassurance:notPerformance] Nor is your performance.
 [openQuestion:probeBehind] You mentioned being content until recently. [openQuestion:probeBehind] What shifted? [openQuestion:inviteTalk] I'm asking because I want to understand.
-[openQuestion:probeMeaning] What sort of information? [closedQuestion:guessPay] Is it to do with what another person on the team makes? [reassurance:bluffForgiven] Nobody will get into trouble.
+[openQuestion:probeMeaning] What sort of information? [closedQuestion:guessPay] Is it to do with what another person on the team makes? [reassurance:safeToTell] Nobody will get into trouble.
 [empathy:ackUnfair] Well, no wonder. [empathy:ackUnfair] That's a painful thing to find out after four years. [reassurance:bluffForgiven] Please don't worry about the offer business.
 [agreement] It does look that way. [explanation:marketExplanation] The recruitment budget was approved separately, before the freeze. [ownership:ownGap] We should have revisited your salary at the same moment.
 [offer:offerPackage] So here's my proposal: you lead the platform project, you get a proper training budget, and I write your promotion case for April. [refusal:noGuarantee] It comes with no guarantee. [agreementCheck:askReaction] Could you work with that?
@@ -690,7 +690,7 @@ export const samples: string = `
 [openQuestion:inviteTalk] It is safe, I promise. [openQuestion:inviteTalk] Try me.
 [openQuestion:probeMeaning] Closer to home in what way? [openQuestion:probeBehind] What has upset you, then?
 [reassurance:bluffForgiven] There's nothing to be embarrassed about. [reassurance:bluffForgiven] As far as I'm concerned the ultimatum never happened. [reassurance:wantYouToStay] I'm just relieved you're not going.
-[empathy:ackUnfair] You're not a fool. [empathy:ackUnfair] You trusted us to pay you fairly and that was reasonable. [ownership:ownGap] We let you down.
+[reassurance:notAFool] You're not a fool. [empathy:ackUnfair] You trusted us to pay you fairly and that was reasonable. [ownership:ownGap] We let you down.
 [reassurance:notPerformance] His salary isn't a comment on your ability. [praise:valued] You're the person I'd pick first for anything.
 [refusal] No. [refusal:noUltimatum] Even with a real offer I'd have nothing to counter with. [consequence:herChoice] I'd be sorry, and I'd wish you well.
 [refusal:noRaise] I can't close that gap today, [refusal:noGuarantee] and I won't promise it'll be closed in April. [offer:payReview] I will put it on record as a problem.
@@ -806,7 +806,7 @@ export const samples: string = `
 [empathy:ackDistrust] That's a fair challenge. [empathy:ackDistrust] For a few months you would be doing more for the same. [explanation:leadIsEvidence] The payoff is a case they can't easily refuse.
 [empathy:ackDistrust] Last year you were fobbed off, and I get why this feels like a rerun. [offer:inWriting] The difference is you'll have it in black and white. [nextStep:setDate] You'll see it by Monday.
 [openQuestion:probeMeaning] What did you mean about the going rate just now? [openQuestion:probeMeaning] Who's been getting it?
-[reflection:ackRecognition] So the real issue is fairness, and the offer was a way to be heard. [reassurance:bluffForgiven] I understand, and it changes nothing between us.
+[reflection:ackRecognition] So the real issue is fairness, and the offer was a way to be heard. [reassurance:safeToTell] I understand, and it changes nothing between us.
 [offer:ifAprilFails] If that happens I won't hide from you. [offer:ifAprilFails] We'd look at why, and decide together what's next. [refusal:noGuarantee] I can't remove that risk.
 [agreementCheck:askUnderstand] Can you tell me what you're taking away from this? [closedQuestion:askAnythingElse] And is there anything you'd like to ask?
 [decision:noRaise] No rise this time. [explanation:budgetClosed] Money's locked up. [explanation:budgetClosed] April at the soonest.
@@ -824,7 +824,7 @@ export const samples: string = `
 [closedQuestion:askOffer] Got an offer? [closedQuestion:askOffer] In writing? [closedQuestion:askOffer] How much?
 [closedQuestion:askLeaving] You'd really quit? [closedQuestion:askLeaving] Over this? [closedQuestion:askDeadline] By Friday, seriously?
 [praise:valued] You're top of the team. [praise:valued] No question. [reassurance:notPerformance] This isn't on you.
-[thanks:thanksForTelling] Ta for being honest. [reassurance:bluffForgiven] No harm done. [reassurance:bluffForgiven] Between us.
+[thanks:thanksForTelling] Ta for being honest. [reassurance:bluffForgiven] No harm done. [reassurance:safeToTell] Between us.
 [offer:advocate] I'll go to the mat for you. [offer:advocate] Count on that. [offer:inWriting] In writing, yes.
 [explanation:leadIsEvidence] It's your ticket up. [explanation:leadIsEvidence] Leads get promoted. [offer:lightenLoad] Other work comes off.
 [decision:noRaise] I am afraid the answer is negative. [explanation:budgetClosed] We have not budget before the April. [apology] I am really sorry for this.
@@ -1344,7 +1344,7 @@ export const samples: string = `
 [attack:dareToLeave] If that's your attitude, there's the exit. [attack:insultCharacter] I won't be blackmailed by an ungrateful employee. [attack:threaten] Expect a warning letter.
 [blameShift:blameOthers] It's above my level. [blameShift:blameOthers] HR have the final say and they said no. [blameShift:blameOthers] Nothing to do with me, honestly.
 [dismissive:beGrateful] Your salary's already competitive. [dismissive:beGrateful] Lots of developers make less. [dismissive:calmDown] Honestly, it's not that deep. [dismissive:calmDown] Just be patient and stop stressing.
-[dismissive:scoldPayTalk] You shouldn't compare yourself with Ollie. [dismissive:scoldPayTalk] It's none of your concern what we pay him. [attack:mockDisclosure] And lying about an offer was low.
+[dismissive:scoldPayTalk] You shouldn't compare yourself with Ollie. [dismissive:justYourJob] It's none of your concern what we pay him. [attack:mockDisclosure] And lying about an offer was low.
 [attack:sarcasm] Gosh, a whole notebook of demands. [attack:sarcasm] Shall I kneel? [attack:insultCompetence] You're really not the star you think you are.
 [hedge] I'll have to get back to you on that. [hedge] It depends on a few things. [hedge] Sometime soon, probably.
 [closedQuestion:askWho] Is it the developer who joined in the autumn? [closedQuestion:askWho] Fifteen percent more, really? [closedQuestion:askHowFound] And he volunteered that? [closedQuestion:askWhoKnows] Does anybody else know you know?
@@ -1381,7 +1381,7 @@ export const samples: string = `
 [decision:noRaise] I have no raise to offer you. [explanation:budgetClosed] The pay round closed before your request came in. [explanation:reviewProcess] It rolls into April's review. [offer:offerCase] Where I'll present a case for promoting you.
 [consequence:herChoice] I know you could get a job anywhere, and that's your prerogative. [reassurance:wantYouToStay] I'm hoping to give you reasons not to. [refusal:noUltimatum] Salary by Friday can't be one of them.
 [openQuestion:probeFeeling] Are you okay, though? [empathy] You look really worn down. [openQuestion:inviteTalk] If something's happened, I want to know. [silence] I'll wait.
-[ownership:ownGap] That one's on me, and I'm sorry. [empathy:ackUnfair] You've every reason to feel foolish and angry, though you're no fool. [offer:lightenLoad] I'll reassign his onboarding today.
+[ownership:ownGap] That one's on me, and I'm sorry. [reassurance:notAFool] You've every reason to feel foolish and angry, though you're no fool. [offer:lightenLoad] I'll reassign his onboarding today.
 [offer:offerTraining] Book the distributed systems course. [offer:offerLead] Take the platform. [request:stayUntilApril] And give me until the review. [nextStep:setDate] We'll catch up in two weeks.
 [decision:noRaise] Can't approve it. [explanation:budgetClosed] Frozen budget. [refusal:finalAnswer] End of story, sadly. [reassurance:wantYouToStay] Don't want to lose you.
 [offer:offerLead] Lead role's available. [offer:offerTraining] Training's available. [offer:offerCase] Promotion case too. [refusal:noGuarantee] Result isn't guaranteed.
@@ -1477,7 +1477,7 @@ export const samples: string = `
 [concession:matchOffer] I'll raise you to what he earns. [concession:promiseApril] And promotion's certain. [concession:promiseRaise] You'll get everything you asked for. [thanks] Thanks for staying.
 [decision:noRaise] I can't sign off a raise. [ownership:ownDecision] That's my judgement as well as the company's. [empathy:ackDisappointment] I realise it's a disappointment. [openQuestion:probeFeeling] What's your reaction to hearing it?
 [offer:lightenLoad] I'll lighten your load. [offer:offerPerks] I'll add a few days off. [explanation:roleDetails] And the platform role comes with a team. [closedQuestion:askLeadInterest] Are you keen on it?
-[empathy:ackUnfair] That must have been a shock. [closedQuestion:askHowFound] When did he tell you? [openQuestion:askWhyBluff] Why wait until now to say? [reassurance:bluffForgiven] You're safe telling me.
+[empathy:ackUnfair] That must have been a shock. [closedQuestion:askHowFound] When did he tell you? [openQuestion:askWhyBluff] Why wait until now to say? [reassurance:safeToTell] You're safe telling me.
 [hedge] Nothing is final yet. [hedge] The decision hasn't been made.
 [hedge] It isn't final. [hedge] That's not my final answer.
 [hedge] The decision is not settled. [hedge] It's not a final decision.
@@ -1530,4 +1530,1161 @@ export const samples: string = `
 [offer:payReview+offerCase] I'll have your salary benchmarked and write the promotion case.
 [offer:payReview+offerCase] i'll get your pay reviewed and build a promo case
 [attack:dareToLeave] Go ahead and resign. [attack:dareToLeave] Sure, leave then.
+[reassurance:notAFool] You're no fool. [reassurance:notAFool] Trusting us wasn't stupid.
+[reassurance:notAFool] You are not a fool for being loyal. [reassurance:notAFool] And it doesn't sound petty to me.
+[reassurance:notAFool] Please don't feel like a fool. [reassurance:notAFool] There's nothing petty about it.
+[reassurance:notAFool] you're not an idiot [reassurance:notAFool] staying wasn't a mistake
+[reassurance:notAFool] I won't think it's petty. [reassurance:notAFool] Nothing foolish in that at all.
+[reassurance:notAFool] Being loyal doesn't make you a fool. [reassurance:notAFool] It isn't petty at all.
+[reassurance:notAFool] You shouldn't feel foolish. [reassurance:notAFool] Your loyalty wasn't wasted.
+[apology:wishICould] I really wish I could say yes. [apology:wishICould] Believe me, I'd love to.
+[apology:wishICould] If I had the money I'd give it to you. [apology:wishICould] I hate having to say no.
+[hedge:wishICould] I'd love to, in principle. [hedge:wishICould] In an ideal world I would.
+[apology:wishICould] I would if I could. [apology:wishICould] I wish it were different.
+[apology:wishICould] i'd honestly like to [apology:wishICould] i hate saying it
+[apology:wishICould] If I had it, you'd have it. [apology:wishICould] Believe me, I want to.
+[hedge:needToCheck] I'll have to get back to you on that. [hedge:needToCheck] I'm not sure yet, to be honest.
+[hedge:needToCheck] Things are up in the air at the moment. [hedge:needToCheck] Nothing's been decided as such.
+[hedge:needToCheck] I couldn't say off the top of my head. [hedge:needToCheck] I'd need to check.
+[hedge:needToCheck] Can I get back to you? [hedge:needToCheck] I don't really know yet.
+[hedge:needToCheck] we'll have to see how things go [hedge:needToCheck] it's hard to say right now
+[hedge:needToCheck] It's still a bit up in the air. [hedge:needToCheck] Let me come back to you.
+[hedge:needToCheck] I don't know offhand. [hedge:needToCheck] I'm not sure at this stage.
+[reassurance:thisTimeDifferent] This isn't the same as last year. [explanation:thisTimeDifferent] Last time nobody had a plan.
+[reassurance:thisTimeDifferent] I'm not asking you just to be patient. [reassurance:thisTimeDifferent] I don't want that to repeat.
+[explanation:thisTimeDifferent] The difference this time is that there's a plan. [explanation:thisTimeDifferent] Last year there was no case.
+[reassurance:thisTimeDifferent] i don't want a repeat of last april [reassurance:thisTimeDifferent] this time it'll be done properly
+[reassurance:thisTimeDifferent] I'm not telling you to be patient and hope. [reassurance:thisTimeDifferent] It won't be a rerun of last time.
+[reassurance:leadOptional] You don't have to take it. [reassurance:leadOptional] You're free to turn the lead down.
+[explanation:leadOptional] Then don't take it. [explanation:leadOptional] Decline it if you like.
+[reassurance:leadOptional] No one's forcing the project on you. [reassurance:leadOptional] It's only an offer.
+[reassurance:leadOptional] if you don't want the role that's fine [reassurance:leadOptional] you can say no to it
+[explanation:leadOptional] The lead is optional. [explanation:leadOptional] Then turn it down.
+[reassurance:leadOptional] You can decline the project, no hard feelings. [reassurance:leadOptional] It isn't an order.
+[reassurance:leadOptional] You don't have to accept the lead. [reassurance:leadOptional] If you'd rather not, that's fine.
+[explanation:leadOptional] So decline it. [explanation:leadOptional] Nobody's making you take the role.
+[agreement:acceptHours] Working your hours is fine by me. [reassurance:acceptHours] I never expected the late nights.
+[agreement:acceptHours] You're entitled to do that. [reassurance:acceptHours] I won't ask you for overtime.
+[agreement:acceptHours] stick to your hours that's fair [reassurance:acceptHours] i don't want you doing late night rescues
+[agreement:acceptHours] Your job description is all I expect. [reassurance:acceptHours] Nobody should be doing unpaid extra.
+[agreement:acceptHours] Stop the overtime, by all means. [reassurance:acceptHours] I don't expect heroics.
+[reassurance:safeToTell] It won't go any further. [reassurance:safeToTell] You're safe to say it.
+[reassurance:safeToTell] No names needed. [reassurance:safeToTell] You needn't name anybody.
+[reassurance:safeToTell] It is safe. [reassurance:safeToTell] It goes no further than me.
+[refusal:nothingToOffer] Nothing. [refusal:nothingToOffer] There is nothing else on the table.
+[dismissive:nothingToOffer] You keep your job, that's what. [dismissive:nothingToOffer] Your salary is the offer.
+[refusal:nothingToOffer] I've got nothing. [refusal:nothingToOffer] Nothing changes for you.
+[attack:nothingToOffer] After that, you get nothing. [attack:nothingToOffer] What's on the table is keeping your job.
+[dismissive:nothingToOffer] Same job, same salary. [dismissive:nothingToOffer] I have nothing for you.
+[dismissive:notInterested] Spare me the cryptic hints. [dismissive:notInterested] I don't have time for this.
+[dismissive:notInterested] I haven't got time for riddles. [dismissive:notInterested] I don't want to hear it.
+[dismissive:justYourJob] You were paid for it. [dismissive:justYourJob] It's part of the role.
+[dismissive:justYourJob] Everybody here works hard. [dismissive:justYourJob] Onboarding people is your job.
+[dismissive:justYourJob] You got a salary for that. [dismissive:justYourJob] We all work hard.
+[dismissive:orderBackToWork] Just get on with your job. [dismissive:orderBackToWork] Are you going to do some work or not?
+[attack:orderBackToWork] Do your job. [dismissive:orderBackToWork] Are you going back to your desk?
+[attack:tauntComplaint] Write what you like. [attack:tauntComplaint] HR will side with me.
+[attack:tauntComplaint] Go on, report me. [attack:tauntComplaint] Stick that in your notebook.
+[attack:tauntComplaint] Write it all down in your little book. [attack:tauntComplaint] Report it, then.
+[attack:tauntComplaint] Note down whatever you want. [attack:tauntComplaint] They'll back me, not you.
+[attack:refuseApology] I'm not going to apologise. [attack:refuseApology] I meant what I said.
+[attack:refuseApology] You're not getting an apology. [attack:refuseApology] I'll talk how I like.
+[attack:refuseApology] I have nothing to apologise for. [attack:refuseApology] You owe me the apology.
+[attack:refuseApology] im not sorry [attack:refuseApology] i stand by every word
+[attack:refuseApology] No apology is coming. [attack:refuseApology] I'll speak to you however I want.
+[attack:refuseApology] You should be apologising to me. [attack:refuseApology] I'm not apologising for anything.
+after:opening firstExchange [decision:noRaise] No, not right now, and I wanted to tell you that directly. [explanation:budgetClosed] The salary budget is closed until the April review. [empathy:ackDisappointment] I know that's not what you were hoping for.
+after:opening firstExchange [thanks] Thanks for laying it out so clearly, Aisha. [decision:noRaise] I can't give you the fifteen percent. [reassurance:notPerformance] It's nothing to do with your work, [explanation:budgetClosed] there's simply no budget until April.
+after:opening firstExchange [decision:noRaise] It isn't, no. [explanation:budgetClosed] Pay's frozen till April. [openQuestion:probeBehind] What's made this so pressing all of a sudden?
+after:opening firstExchange [agenda:beHonest] I'll be straight with you: [decision:noRaise] no. [explanation:budgetClosed] The budget's shut until April. [praise:valued] You're the best developer I've got [offer:hasAlternatives] and I've come with some things I can do.
+after:opening firstExchange [decision:noRaise] The answer is no for now, [explanation:budgetClosed] because budgets are closed until April. [offer:offerPackage] What I can offer is the lead on the platform project, a training budget and a written promotion case for the review.
+after:opening firstExchange [empathy:fairToAsk] It was a fair request and I took it seriously. [decision:noRaise] But it hasn't been approved. [openQuestion:askOffer] When you say options, what do you mean?
+after:opening firstExchange [decision:noRaise] no it's not approved [apology] i'm sorry [explanation:budgetClosed] the budget is locked until the april review [reassurance:wantYouToStay] and i really don't want to lose you over it
+after:opening firstExchange [agenda:beHonest] okay i'll give you a straight answer [decision:noRaise] you're not getting it right now [openQuestion:probeBehind] but i'd like to understand what's behind it because this isn't like you
+after:opening firstExchange [greeting] Hi Aisha. [decision:noRaise] Unfortunately we can't do a raise at the moment [explanation:budgetClosed] as the budget is closed. [nextStep:reviewProcess] We can look at it again in April.
+after:opening firstExchange [praise:valued] You know how much I appreciate your work. [agenda:recapRequest] I did go through your request in detail.
+after:opening firstExchange [apology] I am sorry Aisha, [decision:noRaise] but the 15 percent I cannot give now. [explanation:budgetClosed] Budget is close until April.
+after:opening firstExchange [decision:noRaise] afraid not, [blameShift:blameOthers] finance wont sign anything off [explanation:budgetClosed] untill april
+after:opening firstExchange [decision:noRaise] No. [explanation:budgetClosed] Budget's closed.
+after:opening firstExchange [decision:noRaise] Not approved. [explanation:reviewProcess] Next review is April.
+after:opening firstExchange [hedge] Well, um, it's a good question, [hedge:needToCheck] and there's a lot of moving parts at the moment, so it's hard to say exactly.
+after:opening firstExchange [hedge] So, look, I mean, [hedge+decision:noRaise] I don't think it's really going to be possible, as such, right now, [hedge+explanation:budgetClosed] what with the budget being how it is.
+after:opening firstExchange [hedge:wishICould] Oh, gosh, I'd love to just say yes, obviously. [hedge] It's just the timing's not brilliant, if you see what I mean.
+after:opening firstExchange [hedge] Right, yes, so I did read it, [praise] and it's very well argued, [hedge] it's just all a bit tricky with finance and everything.
+after:opening firstExchange [hedge+decision:noRaise] erm probably not at the minute, i mean never say never, [hedge+explanation:reviewProcess] april might be more the time for it
+after:opening firstExchange [hedge] Approved is a strong word. [hedge:needToCheck] There are conversations going on, sort of, and we'll have to see where they land.
+after:opening firstExchange [hedge+decision:noRaise] I mean, not exactly, not as things stand. [hedge+offer:hasAlternatives] But there might be some other bits and pieces we could maybe look at.
+after:opening firstExchange [reassurance:wantYouToStay] Oh no, please don't go anywhere. [explanation:budgetClosed] The budget is supposed to be closed [concession:tryForMoney] but let me see what I can do.
+after:opening firstExchange [apology] im really sorry, [hedge+decision:noRaise] i dont think i can do 15 right now. [reassurance:wantYouToStay] we cant afford to lose you though
+after:opening firstExchange [praise:valued] You absolutely deserve it. [decision:noRaise] I can't do it today, [concession:promiseApril] but I promise you'll get it in April.
+after:opening firstExchange [decision:noRaise] I'm afraid it's a no for the moment. [apology] I feel terrible about it, [closedQuestion:askLeaving] you're not actually thinking of leaving are you?
+after:opening firstExchange [decision:noRaise] No. [attack] And who do you think you are, marching in here with demands?
+after:opening firstExchange [attack:sarcasm] Fifteen percent? You must be joking. [attack:dareToLeave] Go and consider your options then.
+after:opening firstExchange [decision:noRaise] No, you're not. [refusal:noUltimatum] I don't take kindly to threats, [dismissive:beGrateful] and you're paid plenty already.
+after:opening firstExchange [decision:noRaise] lol no. [attack:insultCompetence] your not nearly as special as you think you are
+after:opening firstExchange [decision:noRaise] Absolutely not. [explanation:budgetClosed] The budget's closed, [attack] which you'd know if you ever listened in a meeting.
+after:ultimatum afterPushback core [refusal:noUltimatum] No, I can't, and Friday won't change that. [reassurance:wantYouToStay] I very much want you to stay. [openQuestion:probeBehind] Can I ask what's brought this on now?
+after:ultimatum afterPushback core [reassurance:wantYouToStay] I'd be really sorry to lose you, [refusal:noUltimatum] but the answer will be the same on Friday. [agenda:hasAlternatives] Can I tell you what I am able to offer?
+afterCue core [empathy:ackDisappointment] That sounds like it's been weighing on you. [openQuestion:probeMeaning] What kind of information?
+after:ultimatum afterPushback core [refusal:noUltimatum] No, not by Friday. [offer:offerPackage] What I can get you is the platform lead, money for training and a written case for promotion in April. [refusal:noGuarantee] I can't promise how that lands.
+after:ultimatum afterPushback core [refusal:noUltimatum] I won't find it by Friday, [explanation:beHonest] and it would be dishonest to suggest I might. [reassurance:herChoice] If you choose to go I'll respect it, [reassurance:wantYouToStay] though I hope you don't.
+afterCue core [agreement] That's fine, you don't have to. [openQuestion:probeMeaning] Closer to home how? [closedQuestion:probeBehind] Has something happened in the team?
+after:ultimatum afterPushback core [refusal:noUltimatum] no i can't find it by friday [explanation:budgetClosed] there's nothing to find [empathy:ackDisappointment] i can hear how frustrated you are [openQuestion:probeBehind] what's going on
+afterCue core [openQuestion:probeMeaning] and what does it say to you [reflection:ackRecognition] it sounds like you don't feel valued here
+after:ultimatum afterPushback core [refusal:noUltimatum] I can't do anything by Friday I'm afraid. [offer:offerLead+offerTraining] But I could offer you the lead on the platform project and some training budget.
+after:promptPayslip [decision:noRaise] Not at the moment, no. [explanation:budgetClosed] There's no budget until April.
+after:ultimatum afterPushback core [refusal:noUltimatum] I cannot reconsider, Friday is too soon. [reassurance:wantYouToStay] I don't want that you go. [offer:offerLead] I can give you to lead the platform project.
+after:ultimatum afterPushback core [refusal:noUltimatum] fridays not going to happen sorry. [closedQuestion:askOffer] have you actualy got an offer somewhere?
+after:ultimatum afterPushback core [refusal:noUltimatum] No. Same answer Friday.
+after:ultimatum afterPushback core [refusal:noUltimatum] No. [offer:offerPackage] You can have platform lead, training budget, promotion case.
+after:promptBinary [hedge+decision:noRaise] Well, I suppose the headline would be, sort of, not just now? [hedge] But that's not to say, you know, never.
+after:promptBinary [hedge+decision:noRaise] Well, no, that's kind of what I was trying to say, I don't think it is. [apology] Sorry.
+afterCheck [refusal:denyPromise] Oh, no, no, sorry, I didn't mean that. [hedge+explanation:budgetClosed] I just meant the budget's sort of closed, really, till April or so.
+after:promptBinary [hedge+decision:noRaise] I wouldn't say it's looking very likely, to be honest, at least in the short term.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] friday is, wow, thats quite tight, i cant really see that happening to be honest with how slow everything is
+after:promptBinary [hedge] It's not really as simple as yes or no, though, is it. [hedge+explanation:budgetClosed] The budget's kind of spoken for until the spring.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] Friday might be a bit of a stretch, realistically. [hedge+offer:offerLead] There's possibly the platform thing, if that was of any interest?
+after:ultimatum afterPushback core [concession:tryForMoney] Okay, okay, yes, I'll go to finance today and try to get it for Friday.
+after:ultimatum afterPushback core [hedge] oh god. [concession:partialMoney] maybe i could get you like 7 or 8 percent? [closedQuestion:askReaction] would that be enough
+after:escalateWriting core conceded [concession] Yes, of course, I'll email it over after this.
+after:ultimatum afterPushback core [reassurance:wantYouToStay] Please don't do that. [concession:tryForMoney] Look, I'll speak to my boss and see if there's any way to make an exception.
+after:coldGoodwill afterPushback core offended [attack:insultCompetence] Fine, I will, there's plenty of people who can do what you do. [attack:insultCharacter] Stop acting like a diva.
+offended [attack:dareToLeave] Yep, just like that. [attack:insultCompetence] Nobody's irreplaceable, least of all you.
+after:smallerFigure afterPushback core [refusal:noSmaller] No, not ten, not anything. [attack] This isn't a market stall.
+after:coldRecord afterPushback core offended [attack:tauntComplaint] write whatever you like, nobody is gonna read it
+after:ultimatum afterPushback core [attack:dareToLeave] Use them then. [dismissive:notInterested] See if I care.
+afterCue core [empathy:ackDisappointment] Something's clearly upset you. [openQuestion:probeMeaning] What was the arithmetic, if you're willing to tell me?
+after:hearOffer core [offer:offerLead] I'd like you to lead the platform project. [offer:offerTraining] There's a training budget to go with it, [offer:offerCase] and I'll write a formal promotion case for April. [refusal:noGuarantee] I can't guarantee the outcome.
+afterCue core [reassurance:safeToTell] Nobody's going to get in trouble over it. [closedQuestion:guessPay] Was it somebody else's salary?
+after:cueGoingRate afterCue core [openQuestion:probeMeaning] Depends who's asking? What do you mean by that?
+after:cueArithmetic afterCue core [openQuestion:probeBehind] What happened three weeks ago? [request:inviteTalk] I'd really like to understand.
+afterCue core [reassurance:safeToTell] Then they've nothing to worry about, and neither have you. [reassurance:safeToTell] It stays in this room.
+afterCue core [reassurance:wantYouToStay] hang on i'm not holding any door i want you here [reassurance:safeToTell] and no one's going to be in trouble [openQuestion:askWho] who does it involve
+afterCue core [reassurance:safeToTell] you don't have to give me a name [reassurance:safeToTell] and it won't come back on them or you [silence] take your time
+after:cueArithmetic afterCue core [closedQuestion:probeBehind] Why, did something change three weeks ago?
+after:ultimatum afterPushback core [refusal:noUltimatum] I can't, Aisha. The money isn't there by Friday or any other day. [offer:offerCase] I can put together a promotion case for April though.
+after:cueGoingRate afterCue core [explanation:sameForEveryone] No, the budget is closed for everybody the same. [openQuestion:probeMeaning] Why you say this?
+afterCue core [openQuestion:probeBehind] ok so whats the real issue then
+after:cueArithmetic afterCue core [backchannel] Noted. [offer:offerLead+offerCase] I can offer the platform lead and a case for April.
+after:cueGoingRate afterCue core [explanation:sameForEveryone] It doesn't. Same rules for everyone.
+afterCheck [refusal:denyPromise] No, no, I'm not agreeing to anything as such. [hedge+decision:noRaise] It's more of a no, really, for the time being.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] Friday? Um, I don't see how, really, [hedge+blameShift:blameOthers] it's not exactly down to me, these things.
+after:ultimatum afterPushback core [hedge] Oh, that's, um, quite drastic. [hedge+refusal:noUltimatum] I don't think reconsidering would really get us anywhere, sadly. [reassurance:wantYouToStay] Obviously I'd rather you didn't go.
+after:promptPayslip [hedge+decision:noRaise] Not as such, no, not for now anyway. [hedge:needToCheck] We can sort of see how things look down the line.
+after:cueGoingRate afterCue core [hedge] oh, um, i dont know about that. [openQuestion:probeMeaning] how do you mean exactly
+after:ultimatum afterPushback core [hedge] Well, let's not be hasty. [hedge:needToCheck] I'd have to have a think about where we are with everything.
+after:cueArithmetic afterCue core [hedge] Oh, right, okay. [closedQuestion:probeBehind] Was there, I don't know, something in particular, or?
+after:escalateWriting core conceded [hedge] Well it's not confirmed yet, [concession] but yes okay, I'll send you something this afternoon.
+core conceded offended [apology] no sorry i wasnt joking!! [concession:partialMoney] i mean it, i can do 8 percent
+after:escalateBackdate core conceded [hedge] I'm not sure that's allowed, [concession] but I'll try, yes.
+after:cueArithmetic afterCue core [openQuestion:probeBehind] Oh, what happened? [closedQuestion:probeBehind] Is it something I did?
+core offended [attack] Oh, don't you dare play that card with me. [attack:insultCharacter] I'd say it to anyone this entitled.
+offended [dismissive:justYourJob] Fixing production is what you're paid for. [decision:noRaise] There's no raise.
+after:cueArithmetic afterCue core [dismissive:notInterested] I'm not interested in what happened three weeks ago. [dismissive:orderBackToWork] Go back to being happy and get on with your work.
+core offended [attack:sarcasm] ooh notes, im so scared. [attack:dareToLeave] just quit already
+core offended [attack:insultCharacter] You're the one throwing threats around like a spoilt kid. [dismissive:calmDown] Don't get all wounded now.
+afterCue core [reassurance:safeToTell] You can say it. Nothing you tell me will be held against you. [request:inviteTalk] I'd much rather know than guess.
+after:smallerFigure afterPushback core [refusal:noSmaller] I appreciate you moving, but no, I can't do ten either. [explanation:budgetClosed] It's not the number, the budget is simply closed.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thanks for telling me, and for being straight about the offer. [empathy:ackUnfair] I'd be livid in your shoes. [offer:payReview] I'll get HR to look at your pay against the rest of the team.
+afterCue core [empathy:ackDisappointment] You sound properly hurt by that. [closedQuestion:guessPay] Have you found out what someone else is on?
+afterCue core [silence] Of course. Take all the time you need.
+afterDisclosure core disclosed [reassurance:notAFool] You're not a fool, Aisha. [empathy:ackUnfair] That's an awful way to find out, [ownership:ownGap] and I should have spotted it when we hired him.
+afterCue core [reflection:ackRecognition] it sounds like it says you're not valued as much as someone else [closedQuestion:guessPay] is somebody getting paid more
+after:ultimatum afterPushback core [refusal:noUltimatum] no i can't do it by friday [explanation:budgetClosed] the budget's closed until april [redirect:probeMeaning] but go back a second you said it involves someone [openQuestion:probeBehind] what happened
+afterCue core [empathy:ackDisappointment] OK, I can see it's upset you. [openQuestion:probeMeaning] What did you hear?
+after:cueArithmetic afterCue core [openQuestion:probeBehind] So what changed three weeks ago?
+afterCue core [openQuestion:askHowFound] How you know this? [closedQuestion:guessPay] Somebody told you his salary?
+afterCue core [reassurance:safeToTell] no ones in trouble, promise. [openQuestion:askWho] who is it
+after:smallerFigure afterPushback core [refusal:noSmaller] No. Nothing before April.
+after:moreWork afterPushback core [explanation:leadOptional] It's optional. [explanation:leadIsEvidence] It helps your case.
+after:promptPayslip [hedge+decision:noRaise] Well, no, not the next one, I wouldn't have thought. [hedge+explanation:reviewProcess] April's when they tend to look at these things.
+after:cueArithmetic afterCue core [hedge] Oh. Right. Well, I suppose things change, don't they. [hedge+offer:offerTraining] There might be a bit of training money, if that's any use.
+after:cueGoingRate afterCue core [hedge+explanation:sameForEveryone] I mean, I don't think that's quite fair, it's pretty much the same for everybody as far as I know.
+afterInterruption after:ultimatum afterPushback core [hedge+refusal:noUltimatum] I mean, I can't really see it, not by then. [hedge] These things tend to take a while, you know how it is.
+afterCue core [hedge] oh right. [empathy:ackDisappointment] that must be a bit annoying i suppose. [closedQuestion:probeMeaning] did someone say something, or
+after:cueGoingRate afterCue core [hedge] Well, there's different pots, I suppose, it's all quite complicated. [hedge+offer:hasAlternatives] There may be other ways of, you know, recognising you.
+afterCue core [hedge] Ah. Oh dear. [reassurance] I mean you don't have to say, [openQuestion:probeMeaning] but what sort of thing?
+after:escalateBackdate core conceded [concession] I suppose so, if I can get it through I'll ask them to backdate it.
+core conceded offended [apology] im so sorry, that came out wrong. [concession:promiseRaise] ok ill get you the full 15
+after:recheckMoney afterPushback core [concession:promiseApril] Yes, yes you are, in April like I said. You have my word.
+afterCue core [reassurance:safeToTell] You can tell me, I won't be cross and I won't repeat it. [openQuestion:probeMeaning] What was it?
+after:coldRecruiters afterPushback core offended [attack:dareToLeave] Then don't stay. [attack] I'm not going to beg you.
+core offended [attack:refuseApology] If you're waiting for an apology you'll be waiting a long time. [attack] You started this.
+core [closedQuestion:askLeaving] Is that another threat? [attack:threaten] Because I'd be very careful if I were you.
+core offended [attack:dareToLeave] great, cant wait to read it. [attack:dareToLeave] dont let the door hit you
+core offended [attack:insultCharacter] Your character's the problem. [closing] We're done here, [dismissive:orderBackToWork] go back to your desk.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for trusting me with that. [reassurance:notAFool] You're not a fool. [refusal:noDiscussOthers] I can't discuss what Ollie earns, [offer:payReview] but I will ask HR to review your pay against the team before April.
+after:cueArithmetic afterCue core [empathy:ackDisappointment] That sounds like something knocked you. [openQuestion:probeBehind] What happened three weeks ago?
+after:levelMe afterPushback core disclosed [refusal:noRaise] No, I can't match it now. [apology:wishICould] I wish I could. [offer:offerLead+offerCase] What I can do is give you the platform to lead and write your case for April with that gap in it.
+afterDisclosure core disclosed [empathy:ackUnfair] Ouch. No wonder you're angry. [refusal:noRaise] I still can't fix it today, [offer:payReview] but that gap's going straight into the April case.
+after:smallerFigure afterPushback core [refusal:noSmaller] No, ten isn't available either. [redirect:probeBehind] But you were about to tell me something, [reassurance:safeToTell] and it won't leave this room.
+after:levelMe afterPushback core disclosed [refusal:noRaise] Not now, no. [explanation:budgetClosed] The budget is closed until the April review. [offer:offerCase] But I'll write a promotion case for you then, [offer:payReview] and I'll flag the gap to HR this week.
+afterDisclosure core disclosed [thanks:thanksForTelling] wow okay thank you for telling me [empathy:ackUnfair] four years and then that i completely see why it hurts [reassurance:bluffForgiven] and don't worry about the offer thing
+afterDisclosure core disclosed [empathy:ackUnfair] that's really rough [reassurance:notAFool] and you're not a fool [agenda:hasAlternatives] here's what i can do [offer:offerLead] i want you to lead the platform project [offer:offerTraining+offerCase] i've got training budget for you and i'll write a promotion case for april
+afterDisclosure core disclosed [observation:didNotKnow] I didn't realise that. [explanation:marketExplanation] New hires do tend to come in at market rate, [empathy:ackUnfair] but I understand it feels unfair.
+afterCue core [closedQuestion:guessPay] Is this about what one of your colleagues is earning? [request:inviteTalk] You can be open with me.
+afterDisclosure core disclosed [empathy:ackUnfair] Ah, now I understand why you are angry. [refusal:noDiscussOthers] I cannot speak about salary of Ollie. [offer:offerCase] But in April I write for you the promotion case.
+afterDisclosure core disclosed [backchannel] ah. [empathy:ackUnfair] yeah thats not great. [openQuestion:askWhyBluff] why didnt you just come and tell me that instead of the options stuff
+after:cueGoingRate afterCue core [explanation:sameForEveryone] Nobody is getting one. [closedQuestion:askLeadInterest] Do you want the lead?
+after:cueArithmetic afterCue core [redirect] Let's stick to the offer. [closedQuestion:askReaction] Yes or no?
+after:ultimatum afterPushback core [hedge] Oh, well, find it, I mean, [hedge+refusal:noUltimatum] I'm not sure there's anywhere to find it, really. Not by Friday.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] Ten's, I mean, it's better, but it's sort of the same problem really, isn't it. [hedge+explanation:budgetClosed] There just isn't really any.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] Hmm, I don't think even ten would fly, to be honest with you. [apology] Sorry, I know I'm not being much help.
+after:cueArithmetic afterCue core [hedge] No, well, quite. [hedge+offer:offerLead+offerTraining] I did wonder if maybe you'd like to do the platform project, or a course or something, I don't know.
+afterCue core [hedge] right, yeah. [reassurance:safeToTell] i mean i wouldnt tell anyone or anything [request:inviteTalk] if you did want to say
+after:guarantee afterPushback core [hedge+refusal:noGuarantee] Guarantee is probably putting it a bit strongly. [hedge+reassurance:goodChance] I'd like to think it would be looked on fairly favourably.
+core offended [apology] Oh no, sorry, I was being serious. [request:inviteTalk] I do actually want to know, if you want to tell me.
+after:escalateApril core conceded [hedge] I really shouldn't, [concession:promiseApril] but yes, fine, you'll get the promotion.
+after:escalateWriting core conceded [concession] yes ill email it today. [request] just please dont mention it to the rest of the team
+afterCheck core [concession:promiseApril] Yes, in April. The full fifteen.
+afterDisclosure core disclosed [empathy:ackUnfair] Oh Aisha, that's dreadful, [observation:didNotKnow] I had no idea. [concession:matchOffer] I'll get you put on the same as him, I promise.
+core [attack:dareToLeave] You do that. [attack:threaten] Don't bother asking me for a reference.
+core offended [attack:tauntComplaint] Then take your manager problem to HR and see how far you get.
+after:lastWord afterPushback core [decision:finalAnswer] Yes, it's final. [attack] How many more times do I have to say it?
+core offended [dismissive] whatever. [closing] are we done? [dismissive:notInterested] i have actual work to do
+core offended [dismissive:notInterested] I don't need your agreement. [closing] Shut the door on your way out.
+after:levelMe afterPushback core disclosed [refusal:noRaise] No. I can't change your salary before April, even knowing this. [offer:offerPackage] What I can offer today is the platform lead, a training budget, and a written promotion case. [openQuestion:askReaction] How does that sound?
+afterCue core [reassurance:safeToTell] Hearing something isn't a crime, and you won't be in trouble. [openQuestion:probeMeaning] What did you hear?
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] Yeah, that's galling. [offer:lightenLoad] I can give his onboarding to someone else from Monday, if that'd help.
+after:trainingHim afterPushback core disclosed [offer:lightenLoad] You don't have to. I'll get Sam to take it over. [nextStep:setDate] And let's sit down next Wednesday and start on the case.
+afterDisclosure core disclosed [thanks:thanksForTelling] I'm glad you told me. [empathy:ackUnfair] After four years, that must feel like a slap in the face. [openQuestion:askNeeds] What would help, short of money today?
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] I can't, no. The panel decides, not me. [offer:advocate] What I can guarantee is that I'll argue for you as hard as I can. [offer:offerLead] And I'd like you to lead the platform project in the meantime.
+after:levelMe afterPushback core disclosed [refusal:noRaise] i can't right now [explanation:beHonest] and i won't pretend i can [offer:payReview] but i'll raise the gap with hr [offer:offerCase] and i'll write you a promotion case for april
+after:levelMe afterPushback core disclosed [refusal:noRaise] not before april no [refusal:noGuarantee] and i can't promise what april brings [offer:payReview] but i'll put that gap right at the top of the case
+after:levelMe afterPushback core disclosed [refusal:noRaise] I can't do that at the moment, sorry. [offer:offerCase] In April I can put you forward for a promotion.
+afterDisclosure core disclosed [empathy:ackUnfair] I see. That would bother me as well. [thanks:thanksForTelling] Thanks for being honest about there not being an offer.
+after:levelMe afterPushback core disclosed [refusal:noRaise] Now is not possible. [offer:advocate] In April I will do my maximum, [refusal:noGuarantee] but I cannot promise.
+after:levelMe afterPushback core disclosed [refusal:noRaise] not now i cant. [offer:offerLead+offerCase] what i can do is give you the platform project and put a promo case in for april
+after:guarantee afterPushback core [refusal:noGuarantee] No guarantees.
+after:smallerFigure afterPushback core [refusal:noSmaller] No.
+afterInterruption after:cueArithmetic afterCue core [hedge] Oh, really? That's, um. [openQuestion:probeBehind] What was it about three weeks ago, if that's not prying?
+after:cueGoingRate afterCue core [hedge] Well, I wouldn't necessarily put it like that. [hedge+offer:offerCase] I could maybe write something up for April, sort of a case, if you wanted.
+after:cueArithmetic afterCue core [hedge] Mm. No. Well. [hedge] It's been a funny few weeks for everyone, I suppose.
+afterCue core [hedge] Oh. Well, people do say all sorts, don't they. [closedQuestion:probeMeaning] Was it anything I should know about, do you think?
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] i mean ten is probably the same story really, theres not really any money either way
+after:cueArithmetic afterCue core [hedge] Ha, yes, fair enough. [hedge+nextStep:checkIns] Maybe we could pick this up again at some point when things are a bit clearer?
+afterDisclosure core disclosed [hedge] Oh. Gosh. [empathy:ackUnfair] That's a bit awkward, isn't it. [hedge+explanation:marketExplanation] I suppose the market was a bit different when he came in, or something.
+after:escalateHome core conceded [hedge] Um, maybe don't spend it just yet, [concession] but I'm pretty sure it'll be fine.
+after:escalateBackdate core conceded [concession] erm ok i guess, from the start of this month
+after:escalateHome core conceded [concession] Yes, tell them. [closedQuestion:askLeaving] So you'll stay?
+after:escalateWriting core disclosed conceded [refusal:takeBack] Actually, I'm sorry, I shouldn't have promised that. [explanation:budgetClosed] I really can't change anything until April.
+after:cueGoingRate afterCue core [attack] I don't care what you think. [attack:insultCharacter] You've got a nerve, you really have.
+core offended [attack:tauntComplaint] Get whoever you like in the room. [decision:finalAnswer] The answer's still no.
+after:cueGoingRate afterCue core [dismissive:notInterested] Stop muttering. [attack] If you've got something to say, spit it out or shut up.
+after:coldManner afterPushback core offended [attack:sarcasm] aww two whole problems. poor you
+core offended [closing] Good. Goodbye.
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] For a few months, yes, it is. [offer:lightenLoad] I'd take the support work off you so it isn't on top of everything, [explanation:leadIsEvidence] and it's exactly the evidence the panel will want.
+afterDisclosure core disclosed [thanks:thanksForTelling] I appreciate you telling me that. [empathy:ackUnfair] Training someone who earns more than you must be really hard. [offer:payReview] I'll have your salary benchmarked and make it part of the April case.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] No, I can't promise that. [offer:advocate] I can promise I'll fight for it. [nextStep:setDate] Shall we meet Thursday to start the draft?
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] Fair point. [explanation:leadIsEvidence] But it's the thing that turns a decent case into one they can't refuse. [request:stayUntilApril] Will you give it till April?
+after:levelMe afterPushback core disclosed [refusal:noRaise] Not now, I'm afraid. [offer:payReview] But I will have your pay looked at next to his, formally. [nextStep:setDate] Let's meet on the 20th of January and I'll show you what I've found.
+after:heardItBefore afterPushback core disclosed [empathy:ackDistrust] Then I understand why you don't trust it. [explanation:thisTimeDifferent] The difference this time is a written case that you'll see. [nextStep:setDate] Can we put in next Tuesday at two to draft it?
+after:heardItBefore afterPushback core disclosed [apology:ownGap] yeah that wasn't good enough and i'm sorry [offer:inWriting] so this time you get it all in writing [nextStep:setDate] and we meet on monday to go through it
+after:whatIfNo afterPushback core disclosed [agreement:ackDistrust] that's a real risk [offer:ifAprilFails] and if it's a no i'll tell you straight and you'll still have led the platform [closedQuestion:stayUntilApril] can you give me until then
+after:heardItBefore afterPushback core disclosed [agreement] Yes I can see that. [offer:advocate] I'll really push for it this time. [closedQuestion:askReaction] Are you ok with that?
+after:levelMe afterPushback core disclosed [refusal:noRaise] I can't right now. [offer:payReview] I can bring it up in the April review as part of your case.
+after:heardItBefore afterPushback core disclosed [empathy:ackDistrust] I know, two percent is very little. [reassurance:thisTimeDifferent] This year is different because you have the project. [nextStep:setDate] We meet next Monday for make the plan?
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] in the short term ya, [explanation:leadIsEvidence] but its what gets you the promotion
+core yielded [agreement] Good. [nextStep:setDate] We'll review on 1 February.
+core yielded [agreement] Fine. [closing] That's all.
+afterCue core [hedge] Ah. Well, I probably shouldn't get into that. [hedge+offer:hasAlternatives] There are one or two things we could perhaps do instead, though.
+after:heardItBefore afterPushback core [hedge] Was it? Gosh. [hedge+reassurance:thisTimeDifferent] Well, hopefully it'd be a bit better this time round, fingers crossed.
+after:guarantee afterPushback core [hedge+refusal:noGuarantee] I don't know if I could promise, exactly, [hedge+blameShift:blameOthers] it's sort of other people who decide.
+afterCue core [hedge] No, that's fine, I don't want to pry. [hedge+offer:offerLead] Like I say, there's the platform lead, potentially, if you fancied it.
+afterInterruption after:exception afterPushback core [hedge+refusal:noSmaller] um i dont think they really do exceptions, not that ive ever seen anyway
+afterCue core [hedge] Right, well, the rumour mill, you know. [hedge+dismissive:calmDown] I wouldn't read too much into it.
+after:levelMe afterPushback core disclosed [hedge:wishICould] I mean, in an ideal world, yes, [hedge+refusal:noRaise] but it's not really something I can do just at the moment.
+core concluded conceded [thanks] Okay. Thanks Aisha, [reassurance:wantYouToStay] I'm just glad you're staying.
+after:escalateApril core conceded [refusal:noGuarantee] i cant promise the promotion too, thats not up to me
+core concluded conceded [agreement] Great. [apology] Sorry it couldn't be sooner.
+after:twoAnswers afterPushback core disclosed [apology] You're right, I'm sorry, [explanation:takeBack] I panicked because I don't want to lose you. [offer:offerLead] I can definitely give you the platform lead.
+after:trackRecord afterPushback core [dismissive:justYourJob] You did your job. [attack:sarcasm] Do you want a parade?
+after:coldRecruiters afterPushback core offended [attack:dareToLeave] Go ahead, ring them. [attack:insultCompetence] Let's see who'll have you.
+core offended [attack:dareToLeave] If this is your attitude, yes, I would.
+core offended [closing] im finished. [attack:orderBackToWork] get out
+core disclosed yielded [thanks] Thank you, that means a lot. [nextStep:setDate] Let's meet next Tuesday at ten to scope the project and outline the case.
+after:levelMe afterPushback core disclosed [refusal:noRaise] I can't do that today. [offer:advocate] I'll argue for it in April. [nextStep:setDate] Could we meet on Monday to start building the case together?
+core disclosed yielded [agreement] Brilliant. [nextStep:checkIns] I'll send the invite now. [thanks:thanksForTelling] And thanks for telling me about Ollie.
+core disclosed yielded [agreement] Deal. [closing] See you Wednesday.
+core disclosed yielded [thanks] Thank you, Aisha. [offer:inWriting] I'll email you a summary of all this by the end of the day.
+core disclosed yielded [reassurance:wantYouToStay] I'm really glad. [closedQuestion:askAnythingElse] Is there anything else you need from me before then?
+core disclosed yielded [agreement] great [offer:offerLead] oh and i'd also like you to lead the platform project if you want it
+after:askDate core disclosed yielded [nextStep:setDate] how about next wednesday at eleven
+after:askDate core disclosed [nextStep:setDate] Let's say next Friday.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] No, I can't promise, it's not only my decision. [reassurance:goodChance] But I think you've got a good chance.
+core disclosed yielded [thanks] Thank you for understand. [closing] See you Monday.
+after:askDate core disclosed [nextStep:setDate] tuesday? after standup
+after:askPaper core yielded [offer:inWriting] Yes. Today.
+after:hearOffer core [hedge+offer:offerLead] Well, there's the platform thing, maybe, [hedge+offer:offerTraining] and some sort of training, [hedge:needToCheck] I'd have to look at the details.
+afterInterruption after:askDate core [hedge:needToCheck] Oh, um, I'd have to look at my diary, [hedge+nextStep:checkIns] sometime in the next few weeks maybe?
+core yielded [thanks] Oh, well, that's good of you. [apology] Sorry it's all been a bit of a muddle.
+after:smallerFigure afterPushback core [hedge] Ten. Hm. [hedge+refusal:noSmaller] I'd be surprised, honestly, I don't think the amount is really the issue.
+after:askAlternatives core [hedge+offer:offerPackage] well theres like the platform project i guess, and training, and maybe a promotion thing in april
+after:smallerFigure afterPushback core [hedge:needToCheck] I couldn't really say, it would depend on all sorts of things.
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] Yes, no, I can see that's not much fun. [hedge+offer:lightenLoad] Perhaps someone else could do a bit of it, possibly.
+after:recheckMoney afterPushback core [concession:promiseRaise] yes the money is still happening, just not the promotion
+after:ultimatum afterPushback core [concession:promiseApril] What? No, you can count on it, I told you it's definite for April.
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] I know, you're right, it's not fair. [concession:partialMoney] Maybe I could get you a one-off bonus for taking it on?
+after:cueArithmetic afterCue core [dismissive:notInterested] Well I wish you hadn't. [closing] This meeting's over.
+after:coldRecord afterPushback core offended [attack:tauntComplaint] Send them. [attack:threaten] I'll be sending mine too, and guess who they'll believe.
+[request:askDiscretion] Please keep this to yourself. [request:askDiscretion] Don't tell the rest of the team.
+[request:askDiscretion] just dont mention it to anyone [request:askDiscretion] keep it quiet for now
+[request:askDiscretion] I'd rather the others didn't find out. [request:askDiscretion] Don't say anything yet.
+[request:askDiscretion] Can you keep it under your hat? [request:askDiscretion] Please don't spread it around.
+[request:askDiscretion] Not a word to the others, please. [request:askDiscretion] Keep that quiet.
+[closedQuestion:askConsent] Are you happy for me to raise it with HR? [closedQuestion:askConsent] Can I bring it up with my director?
+[closedQuestion:askConsent] Would you mind if I mentioned it in the case? [closedQuestion:askConsent] Is it okay if I take it to HR?
+[closedQuestion:askConsent] do you want me to raise that [closedQuestion:askConsent] may i use it at the review
+[closedQuestion:askConsent] Do I have your permission to flag it? [closedQuestion:askConsent] Would you like me to talk to HR?
+[refusal:denyPromise] I didn't say that. [refusal:denyPromise] You've misunderstood.
+[refusal:denyPromise] That's not what I meant at all. [refusal:denyPromise] I haven't promised any money.
+[refusal:denyPromise] hang on i never said yes [refusal:denyPromise] i wasn't offering anything
+[refusal:denyPromise] Don't write that down. [refusal:denyPromise] I haven't agreed to a rise.
+[refusal:denyPromise] No no, you misunderstand me. [refusal:denyPromise] It was not an offer.
+after:opening firstExchange [agenda:beHonest] You asked directly, so I'll answer directly. [decision:noRaise] No, I can't give you a raise now. [explanation:budgetClosed] This year's pay budget is fully committed and doesn't reopen until April.
+after:opening firstExchange [decision:noRaise] Not today, Aisha, and I'm sorry. [praise:valued] You've had an outstanding year. [openQuestion:probeBehind] Before I tell you what I can do, what's driving the timing?
+after:opening firstExchange [decision:noRaise] Short answer is no. [explanation:budgetClosed] There's no money in the pot till April. [reassurance:wantYouToStay] I want to keep you though, [agenda:hasAlternatives] so can we talk about what I've actually got?
+after:opening firstExchange [decision:noRaise] No, I'm afraid not. [explanation:triedAlready] I did take it to finance and push, [explanation:budgetClosed] but everything's frozen until the review. [empathy:ackDisappointment] I know that's a blow.
+after:opening firstExchange [thanks] I appreciate you being direct. [decision:noRaise] I'm not able to approve the increase at this point. [openQuestion:askWhyFifteen] How did you land on fifteen percent?
+after:opening firstExchange [decision:noRaise] It's a no for now, and that's my call to deliver. [explanation:budgetClosed] Nothing on salary can move before April. [offer:offerCase] What I'd like to do is use the time to build you a proper promotion case.
+after:opening firstExchange [decision:noRaise] so the honest answer is no not right now [explanation:budgetClosed] budgets are closed until april [reassurance:notPerformance] it's got nothing to do with your performance [praise:valued] you're my strongest developer
+after:opening firstExchange [thanks] thanks for coming in [decision:noRaise] i can't do the fifteen percent [offer:offerPackage] but i can give you the platform lead a training budget and a written case for april [openQuestion:askReaction] what do you think
+after:opening firstExchange [decision:noRaise] Sorry Aisha, it's a no this time. [explanation:sameForEveryone] No one is getting a raise until April.
+after:opening firstExchange [empathy:fairToAsk] I understand why you're asking, [decision:noRaise] but I can't approve it. [refusal:noUltimatum] And I'd rather we didn't do this with ultimatums.
+after:opening firstExchange [greeting] Good morning Aisha. [praise:valued] You are very good developer, [decision:noRaise] but for now the answer is no, [explanation:budgetClosed] we don't have budget before April.
+after:opening firstExchange [decision:noRaise] not at the mo no, [explanation:budgetClosed] theres no budjet left. [offer:offerTraining] i can get you some training tho
+after:opening firstExchange [decision:noRaise] No.
+after:opening firstExchange [decision:noRaise] Request declined. [explanation:budgetClosed] No budget until April.
+after:opening firstExchange [hedge] Okay, so, yes, I was hoping we'd get a chance to chat about that. [hedge] It's a slightly awkward time of year for it, is the thing.
+after:opening firstExchange [hedge+decision:noRaise] I mean, it's not a no forever, but it's maybe not a yes right this second, if that makes sense.
+after:opening firstExchange [hedge+explanation:triedAlready] Well, I did sort of float it with a couple of people, [hedge+decision:noRaise] and the feeling seemed to be that now's probably not the moment.
+after:opening firstExchange [hedge] Ah. Straight in. Um. [praise:valued] First of all, you know we all think the world of you, [hedge] it's just that things are a little bit tight.
+after:opening firstExchange [hedge+explanation:budgetClosed] so the thing is the budgets kind of closed i think, until like april, [hedge+decision:noRaise] so its a bit difficult to do anything really
+after:opening firstExchange [hedge:needToCheck] I haven't really got a definitive answer for you yet, as such. [hedge] It's sort of with finance, I think, or it was.
+after:opening firstExchange [hedge+decision:noRaise] Hmm, I don't think so, not quite, unfortunately, [hedge:wishICould] much as I'd like to.
+after:opening firstExchange [decision:noRaise] I can't get fifteen, [concession:partialMoney] but I might be able to find five for you now. [closedQuestion:askReaction] Would that work?
+after:opening firstExchange [explanation:budgetClosed] the budget is closed till april im afraid. [apology] im so sorry, [praise:valued] you totally deserve it
+after:opening firstExchange [hedge] Well, it isn't officially, [concession:promiseRaise] but I can't lose you so I'll find a way to make it happen.
+after:opening firstExchange [decision:noRaise] Is not approved, sorry. [reassurance:wantYouToStay] Please don't search other job, we need you very much.
+after:opening firstExchange [attack] Don't come in here and hold a gun to my head. [decision:noRaise] The answer's no.
+after:opening firstExchange [decision:noRaise] No. [attack:insultCharacter] Frankly it's a greedy request and I'm surprised you had the cheek.
+after:opening firstExchange [attack:sarcasm] Oh, options! How exciting for you. [decision:noRaise] No.
+after:opening firstExchange [attack:dareToLeave] if youve got options go use them, [dismissive:notInterested] i dont have time for this crap
+after:opening firstExchange [decision:noRaise] No, it's not happening. [dismissive:beGrateful] Everyone wants more money, and you should be glad you've got a job in this market.
+after:ultimatum afterPushback core [refusal:noUltimatum] No. I'm not going to be able to find it by Friday. [empathy:ackDisappointment] I can tell how strongly you feel about this, [openQuestion:probeBehind] and I'm curious why it's become so urgent.
+afterCue core [empathy:ackDisappointment] It's obviously been bothering you. [closedQuestion:inviteTalk] Would you be willing to share it with me?
+after:ultimatum afterPushback core [refusal:noUltimatum] No, there's nothing to find. [offer:offerLead] What I've got is the platform project, and I want you running it. [offer:offerTraining+offerCase] Plus training money and a written case for April.
+after:ultimatum afterPushback core [refusal:noUltimatum] I can't. Not Friday, not next month. [closedQuestion:askLeaving] Do you actually want to leave, or is something else going on?
+after:ultimatum afterPushback core [refusal:noUltimatum] No, that won't be possible. [openQuestion:probeMeaning] But I'm interested in that data point. What is it?
+after:ultimatum afterPushback core [refusal:finalAnswer] I have considered it, and the answer stays the same. [reassurance:herChoice] Whether you go is your decision, [reassurance:wantYouToStay] but I'd be gutted. [offer:offerLead] I'd also like you to lead the platform project.
+after:ultimatum afterPushback core [refusal:noUltimatum] no i can't get it by friday and i'm not going to pretend otherwise [openQuestion:askOffer] tell me about these options are you actually interviewing
+after:ultimatum afterPushback core [refusal:noUltimatum] no a deadline doesn't change what i can do [request:thinkItOver] but please take the week and think about the offer
+after:ultimatum afterPushback core [refusal:noUltimatum] There's nothing to reconsider, I don't have the money. [reassurance:herChoice] It'd be a shame if you left but that's up to you.
+after:smallerFigure afterPushback core [refusal:noSmaller] It's not about the amount. [explanation:budgetClosed] I can't do anything on pay until April. [openQuestion:askNeeds] What else would make a difference for you?
+after:ultimatum afterPushback core [refusal:noUltimatum] Until Friday is impossible for me. [offer:offerLead+offerTraining] But I can propose you the lead of platform and also budget for courses.
+after:ultimatum afterPushback core [refusal:noUltimatum] no cant do friday. [request:stayUntilApril] cant you just hang on till april?
+after:ultimatum afterPushback core [refusal:noUltimatum] No. [explanation:budgetClosed] Budget reopens in April.
+after:ultimatum afterPushback core [refusal:noUltimatum] I can't. [reassurance:herChoice] Your decision.
+after:promptPayslip [hedge+decision:noRaise] Not, um, not immediately, I wouldn't say. [hedge+explanation:reviewProcess] There's the review in April, which is sort of when that kind of thing happens.
+after:promptPayslip [hedge+decision:noRaise] Probably not the very next one, no.
+after:promptBinary [hedge+decision:noRaise] Well, if you put it like that, I suppose it's more of a no. For now. Ish.
+after:promptPayslip [hedge+decision:noRaise] I don't think it can, really, not just yet, [hedge+explanation:budgetClosed] the money's all sort of allocated.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] oh um by friday i really doubt it, [hedge] like these things take ages
+after:promptPayslip [hedge] It might, eventually, who knows. [hedge+decision:noRaise] I just wouldn't want you banking on anything in the near future.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] Friday's awfully soon. I can't honestly see how that would work, with all the approvals and whatnot.
+after:ultimatum afterPushback core [concession:partialMoney] Okay, what about ten? I think I could get ten through if I really push.
+after:ultimatum afterPushback core [reassurance:wantYouToStay] no dont go!! [concession:tryForMoney] ok let me talk to finance, maybe theres something they can do
+afterCheck [concession:promiseRaise] Yes. I don't know how yet, but yes.
+after:ultimatum afterPushback core [concession:tryForMoney] Ok, I will speak with director and I try to have it for Friday.
+after:ultimatum afterPushback core [refusal:noUltimatum] I'm not finding anything. [attack:insultCharacter] This is blackmail and it's pathetic.
+after:ultimatum afterPushback core [attack:dareToLeave] Then use them. I'm not stopping you. [attack:insultCompetence] I'll have your seat filled by Monday.
+after:ultimatum afterPushback core [attack:sarcasm] A deadline too! Shall I fetch my magic wand? [attack:insultCharacter] Get over yourself.
+[attack] yeah well you made it easy. [decision:noRaise] no raise, end of
+after:ultimatum afterPushback core [refusal:noUltimatum] No. [attack:threaten] And if you give me another deadline you can forget about April as well.
+afterCue core [reassurance:safeToTell] Understood. I won't go after anybody, and it stays between us. [request:inviteTalk] Tell me as much as you're comfortable with.
+afterCue core [reflection:ackRecognition] So you compared your pay with something and it came up short. [closedQuestion:guessPay] Was it a colleague's?
+after:cueGoingRate afterCue core [openQuestion:probeMeaning] When it wants to? That sounds specific. [request:inviteTalk] Go on.
+afterCue core [reassurance:safeToTell] It's safe to say, honestly. I'm not going to use it against you. [openQuestion:probeBehind] What changed?
+afterCue core [reassurance:safeToTell] It's safe. Whatever it is stays between the two of us unless you say otherwise.
+after:cueGoingRate afterCue core [empathy:ackDisappointment] I can hear that really stings. [openQuestion:probeMeaning] When has it known the going rate?
+afterCue core [agreement] okay that's helpful [openQuestion:probeBehind] so what is the real issue [request:inviteTalk] i'm listening
+after:cueGoingRate afterCue core [reflection:ackRecognition] sounds like you think you've been treated unfairly [openQuestion:probeMeaning] what makes you say that
+after:cueArithmetic afterCue core [dismissive] Well you have asked now. [offer:offerLead] I can offer you the platform lead if you want it.
+after:cueArithmetic afterCue core [backchannel] Interesting. [openQuestion:probeBehind] And then what happened?
+after:cueArithmetic afterCue core [openQuestion:probeBehind] What is happened three weeks ago? [request:inviteTalk] You can speak free with me.
+after:cueGoingRate afterCue core [openQuestion:probeMeaning] whats that supposed to mean
+after:cueArithmetic afterCue core [dismissive:notInterested] Not relevant. [offer:offerPackage] On offer: platform lead, training, written case for April.
+after:cueGoingRate afterCue core [explanation:budgetClosed] It depends on the budget. It's closed.
+after:ultimatum afterPushback core [hedge] Oh, I don't think we need to go down that road, do we? [hedge+refusal:noUltimatum] I mean Friday's not really realistic.
+after:ultimatum afterPushback core [hedge] Reconsider, well, I'm always happy to keep an open mind, [hedge+refusal:noUltimatum] but I can't see much changing between now and Friday, if I'm honest.
+after:ultimatum afterPushback core [hedge] Gosh. Right. [hedge+closedQuestion:askOffer] When you say options, is that, like, an actual job, or more of a general thing?
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] That might be tricky. [hedge+offer:offerCase] What I was thinking was we could perhaps put some sort of case together for April, something like that.
+after:cueArithmetic afterCue core [hedge] oh ok. [closedQuestion:probeBehind] did something happen or
+after:promptBinary [hedge+decision:noRaise] Not as things currently stand, I suppose, no.
+after:cueGoingRate afterCue core [hedge+explanation:marketExplanation] Well, rates are a funny thing, they go up and down, it depends on the market and so on.
+afterCheck core [concession:partialMoney] Yes, ten percent. [request:askDiscretion] But please keep it between us.
+after:escalateWriting core conceded [hedge] um i can email that im asking, [refusal:noGuarantee] but i cant promise theyll say yes
+after:escalateWriting conceded [hedge] I'd rather not put it in an email just yet, [concession:promiseRaise] but you have my word.
+after:cueArithmetic afterCue core [concession:tryForMoney] No no, I say I will try for Friday! [concession:partialMoney] Maybe not fifteen but something I can find.
+core offended [attack] Oh here we go. [attack:insultCharacter] It's got nothing to do with that, you're just obnoxious.
+core offended [attack:dareToLeave] Be my guest. [attack:insultCompetence] Four years and you still think you're the only one who can code.
+core offended [attack:sarcasm] I'm not the one being funny, you're the one asking for fifteen percent.
+after:trackRecord afterPushback core [dismissive:justYourJob] it was your job. [attack:insultCompetence] and it wasnt just you, stop taking all the credit
+after:cueGoingRate afterCue core [dismissive:beGrateful] You're on the going rate. [attack:insultCharacter] Stop whingeing.
+afterCue core [reassurance:safeToTell] Knowing something isn't an offence. [closedQuestion:guessPay] Is it about what someone else on the team earns?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you, that can't have been easy to say. [ownership:ownGap] I should have looked at your salary when we made his offer, and I didn't. [apology] I'm sorry.
+afterCue core [empathy:ackDisappointment] Okay. I can see it's hard to talk about. [openQuestion:probeMeaning] Compares with who?
+afterCue core [reassurance:safeToTell] It is, I promise. Nothing you say here goes anywhere.
+afterCue core [closedQuestion:guessPay] Someone's earning fifteen percent more than you, aren't they?
+afterCue core [reassurance:safeToTell] You can be specific, it won't come back on you. [openQuestion:probeMeaning] What have you seen?
+afterCue core [empathy:ackDisappointment] that sounds like a lot to be carrying around [request:inviteTalk] you can tell me what it is
+afterCue core [closedQuestion:guessPay] have you seen what someone else is being paid [reassurance:safeToTell] you're not in any trouble
+afterCue core [openQuestion:probeMeaning] What did you hear then?
+afterCue core [reassurance:safeToTell] That's okay, people talk. I won't ask who. [openQuestion:probeMeaning] What was it?
+afterCue core [reassurance:notAFool] If is important for you, is not petty. [request:inviteTalk] Please tell me.
+afterCue core [closedQuestion:guessPay] you mean somone else is on more than you?
+after:heardItBefore afterPushback core [explanation:thisTimeDifferent] There was no written case last year. [refusal:noGuarantee] Outcome still not guaranteed.
+after:heardItBefore afterPushback core [backchannel] Understood. [offer:offerCase] I'll submit a promotion case in April.
+afterInterruption after:cueArithmetic afterCue core [hedge] Well, that's good in a way, isn't it, that you were happy. [hedge] Hopefully we can sort of get back to that.
+after:cueArithmetic afterCue core [hedge] Oh? That's, hm. [hedge+closedQuestion:probeBehind] I don't suppose there was any particular reason, was there?
+afterCue core [hedge] Right, okay, good, I think. [hedge+offer:hasAlternatives] So maybe there's some middle ground that isn't money, sort of thing.
+afterInterruption after:cueGoingRate afterCue core [hedge] I'm not sure I follow, but anyway, [hedge+offer:offerCase] the April case thing is there if you want it, I could write something.
+afterCue core [hedge] oh right, thats awkward. [hedge+refusal:noDiscussOthers] i probably cant really talk about what other people get though
+after:ultimatum afterPushback core [hedge:needToCheck] I mean, I can't say for sure either way, it's all a bit out of my area.
+afterInterruption after:smallerFigure afterPushback core [hedge+refusal:noSmaller] That's very reasonable of you, it's just I suspect any number's going to hit the same wall, sadly.
+afterCue core [empathy:ackUnfair] Oh no, that's awful. [concession:matchOffer] Whoever it is, I'll make sure you get the same.
+after:recheckMoney afterPushback core [hedge+concession:tryForMoney] i hope so, ill do everything i can to get you something this month
+after:escalateBackdate conceded [refusal] I don't think I can backdate it, sorry. [concession:promiseRaise] It would be from next month.
+afterCue core [openQuestion:probeMeaning] What you heard? [apology] I am sorry if somebody upset you.
+core offended [attack:refuseApology] You're right, you won't. [attack:dareToLeave] If you don't like it you know where the door is.
+core offended [attack:tauntComplaint] Take all the notes you want, sweetheart.
+core offended [attack:dareToLeave] Then find yourself another manager. [attack] I won't be losing sleep.
+after:lastWord afterPushback core [decision:finalAnswer] yes its final. [attack] are you deaf
+after:smallerFigure afterPushback core [refusal:noSmaller] Zero percent. [attack:sarcasm] Is that simple enough for you?
+afterDisclosure core disclosed [empathy:ackUnfair] That explains a lot, and I'd feel exactly the same. [reassurance:bluffForgiven] You didn't need an offer for me to take it seriously. [closedQuestion:askConsent] Are you happy for me to raise it with HR?
+after:levelMe afterPushback core disclosed [refusal:noRaise] I can't, not before April. [offer:payReview] What I will do is put the gap in writing to HR this week, [offer:offerCase] and build your promotion case around it.
+afterDisclosure core disclosed [reassurance:notAFool] You're nobody's fool. [empathy:ackUnfair] That's a rotten thing to hear over a sandwich. [offer:payReview] I'm going to look into it properly.
+afterDisclosure core disclosed [backchannel] Right. [thanks:thanksForTelling] Thanks for coming clean. [reflection:ackRecognition] So it's less about the fifteen percent and more about it not being fair.
+afterDisclosure core disclosed [empathy:ackUnfair] I'm sorry, that's a horrible position to be in. [explanation:budgetClosed] It doesn't unlock the budget, [explanation:leadIsEvidence] but it does make your case for April a lot stronger. [offer:offerCase] I'd like to write that case with you.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for being honest. [reassurance:notPerformance] His salary says nothing about what you're worth to us. [explanation:marketExplanation] It reflects the market when we hired, [ownership:ownGap] and we should have adjusted yours.
+afterDisclosure core disclosed [empathy:ackUnfair] oh that's hard especially when you're the one showing him the ropes [openQuestion:askNeeds] what would make this feel fair to you between now and april
+afterDisclosure core disclosed [thanks:thanksForTelling] okay thank you [refusal:noDiscussOthers] i can't talk about his pay [offer:payReview] but i can get yours benchmarked and put that in front of the review
+afterDisclosure core disclosed [refusal:noDiscussOthers] I can't really comment on what Ollie gets. [explanation:marketExplanation] People get hired at different rates.
+afterDisclosure core disclosed [empathy:ackUnfair] I can see why that upset you. [offer:offerPackage] Look, I can offer you the platform lead, some training budget, and a written promotion case in April.
+afterDisclosure core disclosed [apology:ownGap] I am very sorry for this, is not correct. [offer:payReview] I will speak with HR about this difference.
+afterCue core [reassurance:safeToTell] it wont, dont worry
+after:cueGoingRate afterCue core [explanation:sameForEveryone] It's the same for all staff. [nextStep:setDate] We'll meet on 15 January to draft the case.
+after:cueArithmetic afterCue core [backchannel] Okay. [closedQuestion:askAnythingElse] Anything else?
+afterCue core [hedge] Oh. Well, I wouldn't know anything about that, I don't think. [hedge+offer:offerLead] There is the platform project coming up, which might be something.
+afterCue core [hedge] Ah. That sounds a bit delicate. [closedQuestion:guessPay] Is it, sort of, to do with what someone else is getting?
+after:cueGoingRate afterCue core [hedge] Does it? I mean, I suppose it tries to. [hedge+offer:offerLead+offerCase] I was thinking maybe the platform lead, and possibly writing something for the April review.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] Probably not ten either, realistically, [hedge:wishICould] not that I wouldn't want to.
+afterDisclosure core disclosed [empathy:ackUnfair] oh no. yeah thats not ideal is it. [hedge] im not really sure what to say
+after:cueGoingRate afterCue core [hedge] Mm, yes, well, it's a big company, these things are never totally consistent.
+after:cueArithmetic afterCue core [hedge] Were you? Oh. [hedge] Well, that's, I mean, I hope nothing's happened.
+after:cueFigure afterCue core [request:inviteTalk] Please tell me, [reassurance] I want to put it right.
+after:escalateBackdate core conceded [hedge:needToCheck] i dont know, id have to ask about that
+after:escalateHome conceded [concession] Yes, go ahead. I'll sort it out somehow.
+afterDisclosure core disclosed [empathy:ackUnfair] This is very unfair, you have reason. [concession:promiseRaise] Ok, I give you the 15 percent.
+core offended [attack:sarcasm] Looking forward to it. [attack:orderBackToWork] Now get out of my office.
+core offended [attack:refuseApology] An apology? For what, telling you the truth? [attack:insultCharacter] Grow up.
+core offended [dismissive] Suit yourself. [closing] We're finished here.
+after:cueGoingRate afterCue core [attack] oh spare me the martyr act. [dismissive:notInterested] nobody cares
+core offended [attack:refuseApology] I'll be as rude as I like, I'm the boss here. [dismissive:orderBackToWork] Now are you going to do some work today?
+after:levelMe afterPushback core disclosed [refusal:noRaise] No, I can't match it now. [offer:offerPackage] I can give you the platform lead, a training budget, and a written promotion case for April, [refusal:noGuarantee] though I can't promise the result.
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] That isn't fair on you. [closedQuestion:lightenLoad] Would it help if I moved his onboarding to someone else?
+after:levelMe afterPushback core disclosed [refusal:noRaise] Not today, I can't. [refusal:noGuarantee] And I won't promise April, [offer:advocate] but level with Ollie is what I'll be asking for.
+after:levelMe afterPushback core disclosed [refusal:noRaise] I can't do that now. [offer:offerCase] I'll write you a promotion case for April, [offer:offerLead] and I want you on the platform as lead so it's watertight.
+after:levelMe afterPushback core disclosed [offer:advocate] That's what I'll be arguing for in April. [refusal:noGuarantee] I can't guarantee it and I'm not going to pretend I can.
+after:levelMe afterPushback core disclosed [refusal:noRaise] Not before the review. [offer:payReview] I'll put the discrepancy in the case explicitly. [nextStep:setDate] Let's book Thursday the 12th to go through the first draft.
+core disclosed [agreement] that's reasonable [offer:payReview] i'll ask hr for an equity review this week [offer:offerCase] and write your promotion case for april [refusal:noGuarantee] i just can't promise the outcome
+after:levelMe afterPushback core disclosed [refusal:noRaise] not now no [explanation:budgetClosed] april is the first chance [nextStep:setDate] let's meet next thursday and i'll show you what hr came back with
+after:levelMe afterPushback core disclosed [refusal:noRaise] No, like I said there's no raises until April.
+after:levelMe afterPushback core disclosed [refusal:noRaise] I can't, I'm sorry. [offer:payReview] But I'll make sure it's part of the case.
+after:levelMe afterPushback core disclosed [refusal:noRaise] Today I cannot. [offer:offerCase] For April I prepare written case for your promotion, [refusal:noGuarantee] but the result is not depend only on me.
+afterDisclosure core disclosed [empathy:ackUnfair] ah mate thats rubbish. [reassurance:notAFool] your not a fool. [offer:payReview] ill raise it with hr
+after:smallerFigure afterPushback core [refusal:noSmaller] No. No amount.
+afterCue core [refusal:noDiscussOthers] I don't discuss other people's pay.
+afterCue core [hedge] No, it is a firm offer, more or less, I think. [hedge+offer:offerTraining] And there's probably some training money too.
+afterDisclosure core disclosed [empathy:ackUnfair] Oh dear. Yes, I can see how that would look. [hedge+offer:payReview] I could maybe mention it to someone in HR, possibly, see what they say.
+afterCue core [hedge] Right. Well, I'm sure there were reasons, probably. [hedge+nextStep:checkIns] Shall we maybe catch up about it in a bit?
+after:cueArithmetic afterCue core [hedge] No, well, I'm glad you did, in a way. [hedge+nextStep:checkIns] We should probably touch base again at some stage.
+after:levelMe afterPushback core disclosed [hedge+refusal:noRaise] i mean not now now, i dont think, [hedge+explanation:reviewProcess] but it could maybe come up in april
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] I wouldn't have thought so, no, not really.
+afterCue core [hedge] Ah. Well. These things do get about. [hedge+offer:offerTraining] Would some training or something help at all, do you think?
+afterDisclosure core disclosed [apology:ownGap] I'm so sorry, that should never have happened. [concession:matchOffer] I'll bring you up to his level next payroll.
+after:escalateHome core conceded [hedge] maybe dont plan just yet. [refusal:takeBack] honestly i shouldnt have got your hopes up, [explanation:budgetClosed] the budget really is closed
+concluded conceded [agreement] Okay. [closing] I'd better go and talk to finance then.
+after:levelMe afterPushback core disclosed [concession:matchOffer] Yes, I said yes, same like Ollie.
+core offended [attack:sarcasm] Oh boo hoo. [dismissive:calmDown] Stop being so sensitive.
+core offended [attack] and we discussed it. [closing] bye
+core offended [attack:dareToLeave] Good. Don't come back unless it's with a resignation letter.
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] I know, and I'm not going to tell you that's easy. [offer:lightenLoad] We can share that out across the team. [nextStep:setDate] Can we meet on Monday to put dates on all of this?
+after:realOfferNeeded afterPushback core disclosed [refusal:noUltimatum] No, it wouldn't. The budget would be just as closed. [reassurance:bluffForgiven] And I never want you to feel you need one to be heard.
+after:moneyForHim afterPushback core disclosed [agreement:ackUnfair] Yeah, and you're right to be cross about it. [explanation:marketExplanation] Hiring's a separate pot, which is no comfort. [offer:offerLead+offerCase] Let me give you the platform to lead and write your case.
+after:heardItBefore afterPushback core disclosed [apology:ownGap] I know, and that was poor. [offer:inWriting] That's why I want it on paper this time. [nextStep:setDate] First draft by the end of the month, and you get to edit it.
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] That's a lot to ask of you. [offer:lightenLoad] I'll take it off your plate, [offer:offerLead] because I'd rather you spent that time leading the platform project.
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] I can't argue with that. [reassurance:leadOptional] It's entirely your choice whether you take it. [explanation:leadIsEvidence] I'm offering it because it's the strongest evidence we could have.
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] i know that's going to be uncomfortable [offer:lightenLoad] i can ask priya to take that over [nextStep:setDate] and let's check in two weeks from today
+after:trainingHim afterPushback core disclosed [offer:lightenLoad] then let's change that he can pair with someone else [offer:offerLead] and you take the platform lead instead
+after:moreWork afterPushback core disclosed [explanation:leadIsEvidence] It'd look good for April though. [explanation:leadOptional] You don't have to do it.
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] True, for now. [explanation:leadIsEvidence] Think of it as an investment. [nextStep:setDate] Shall we catch up next week to plan it?
+after:heardItBefore afterPushback core disclosed [empathy:ackDistrust] I understand you don't believe. [offer:inWriting] For this I put everything in email today.
+after:levelMe afterPushback core disclosed [refusal:noRaise] cant right now sorry. [offer:offerCase] but ill do you a proper promotion case for april
+core yielded [agreement] Good. [nextStep:checkIns] I'll send an invite.
+after:guarantee afterPushback core [refusal:noGuarantee] No.
+afterInterruption after:smallerFigure afterPushback core [hedge+refusal:noSmaller] Ooh. I don't think I can, really, sorry, [hedge+explanation:budgetClosed] it's all a bit locked down.
+after:levelMe afterPushback core disclosed [hedge+refusal:noRaise] Matching is probably a bit beyond me at this stage, to be perfectly honest.
+afterCue core [hedge] Oh, okay. Well, if you ever want to talk about it, you know, [offer:inviteTalk] my door's open and all that.
+afterInterruption after:letMeWalk afterPushback core [reassurance:wantYouToStay] Oh no, I do mind, of course I mind. [hedge+blameShift:blameOthers] It's just not really my decision, is the trouble.
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] yeah that must be weird. [hedge:needToCheck] i guess we just see how it goes for a bit
+after:cueArithmetic afterCue core [hedge] Well, these things come and go, don't they. [closing] Anyway, shall we leave it there for now and have a think?
+afterInterruption after:trackRecord afterPushback core [praise:valued] No, no, that was great, everyone said so. [hedge+reassurance:notPerformance] It's not really about that, as such.
+after:levelMe afterPushback core disclosed [concession:matchOffer] Yes, I'll match it.
+core concluded conceded [refusal:takeBack] no wait please dont, i take it back, [decision:noRaise] i cant get you anything before april
+after:escalateWriting core disclosed conceded [concession] Yes I send today the email.
+core offended [attack:insultCharacter] And I assumed I'd get an adult. [closing] Meeting over.
+core disclosed yielded [thanks] Thank you, Aisha. [offer:inWriting] You'll have a written summary from me this afternoon, [closing] and I'll see you Monday.
+core disclosed yielded [thanks] I appreciate that. [nextStep:setDate] Let's sit down on the 10th and start the case.
+after:askDate core disclosed [nextStep:setDate] Tomorrow at three, if you're free.
+core disclosed yielded [agreement] Good stuff. [thanks] Thanks for hearing me out.
+core disclosed yielded [reassurance:wantYouToStay] I'm delighted. [nextStep:setDate] Let's meet next Wednesday to agree the milestones, [nextStep:checkIns] and then monthly until April.
+core disclosed yielded [thanks] Thank you. [nextStep:summary] So: platform lead now, draft on Thursday, case goes in for April. [agreementCheck:askReaction] Agreed?
+after:whatIfNo afterPushback core disclosed [agreement:ackDistrust] you could yes [offer:ifAprilFails] and if that happens i'll tell you why and i'll support whatever you decide to do next
+core disclosed yielded [thanks] thank you i really appreciate it [closing] see you thursday
+after:askDate core disclosed [openQuestion:askAvailability] Whenever suits you really. When are you free?
+core disclosed yielded [agreement] Great, [thanks] thanks for being so understanding.
+core disclosed yielded [thanks] Thank you very much. [nextStep:setDate] We can meet 15 of January for see the progress.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] no cant gaurantee it, [offer:advocate] but ill push hard
+after:askPaper core yielded [offer:inWriting] Yes.
+core yielded [closing] Good. We're finished.
+after:moreWork afterPushback core [hedge+agreement:ackDistrust] Well, yes, when you put it like that, I suppose it is a bit. [hedge+explanation:leadIsEvidence] But it might sort of help, later on.
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] No, that's not great. [hedge+offer:offerLead] Would it help at all if you had the platform project to get your teeth into, maybe?
+after:moreWork afterPushback core [hedge+explanation:leadIsEvidence] I mean, it's more of an opportunity, really, exposure and so on, [hedge] in theory anyway.
+after:askAlternatives core [hedge+offer:offerCase] Well, like I sort of said, there's the case for April, [hedge+offer:offerLead] and potentially leading the platform stuff.
+after:askAlternatives core disclosed [hedge+offer:offerTraining] um theres some training budget i think, [hedge+offer:offerLead] and maybe you could lead the platform thing
+afterDisclosure core disclosed [hedge] Oh. Oh, I see. [hedge+observation:didNotKnow] I don't think I quite knew that. [hedge+offer:payReview] I suppose I could look into it a bit.
+after:askAlternatives core [hedge:needToCheck] I'd have to have a bit of a think about that, really, and come back to you.
+after:escalateWriting core disclosed conceded [concession] Yes, straight away.
+after:twoAnswers afterPushback core [apology] i know, im sorry. [offer:offerPackage] the platform lead and the training and the april case are real though, those i can actually do
+after:escalateBackdate core disclosed conceded [concession] Ok, also this. [closedQuestion:askLeaving] But you stay, yes?
+after:opening firstExchange [decision:noRaise] No, Aisha. I can't approve a rise now, and I didn't want you to have to dig for that. [explanation:budgetClosed] Salary budgets are locked until April. [openQuestion:probeFeeling] How does that land with you?
+after:opening firstExchange [decision:noRaise] Not at this point, no. [empathy:ackDisappointment] I realise that's disappointing, particularly given the case you put together. [explanation:budgetClosed] The earliest pay can be reviewed is April.
+after:opening firstExchange [decision:noRaise] No, and I'm not going to dress it up. [explanation:budgetClosed] Budget's gone for the year. [praise:valued] You're brilliant [offer:advocate] and I want to get you there in April.
+after:opening firstExchange [decision:noRaise] I can't say yes to that. [explanation:budgetClosed] The money's not there until the review. [closedQuestion:askOffer] Have you got another offer on the table?
+after:opening firstExchange [openQuestion:probeBehind] I'll give you a clear answer in a moment, but first can you help me understand what's prompted this?
+after:opening firstExchange [decision:noRaise] It isn't approved. [explanation:budgetClosed] The budget is closed until April and I have no way of reopening it. [agenda:hasAlternatives] There are three things I can offer, if you're willing to hear them.
+after:opening firstExchange [greeting] hi aisha [apology:wishICould] i wish i had better news [decision:noRaise] but it's a no for now [explanation:budgetClosed] there's no budget till the april review
+after:opening firstExchange [decision:noRaise] no i can't give you that today [empathy:ackDisappointment] i know that's hard to hear after the year you've had [openQuestion:askNeeds] what matters most to you here is it purely the money
+after:opening firstExchange [decision:noRaise] I'm afraid we can't stretch to 15% right now. [explanation:sameForEveryone] It's been a difficult year for the business. [request:stayUntilApril] I hope you can bear with us until April.
+after:opening firstExchange [decision:noRaise] No, sorry. [blameShift:blameOthers] It's out of my hands, senior management have frozen everything.
+after:opening firstExchange [decision:noRaise] Aisha, unfortunately the hike is not possible as of now. [explanation:budgetClosed] Budget is freezed till April appraisal. [request] Kindly understand.
+after:opening firstExchange [decision:noRaise] sadly not. [praise:valued] your doing great work [explanation:budgetClosed] but theres just no money til apirl
+after:opening firstExchange [decision:noRaise] You aren't. [explanation:budgetClosed] Budget is closed until April.
+after:opening firstExchange [decision:noRaise] No rise. [offer:offerLead] Platform lead is available.
+after:opening firstExchange [hedge] So, yeah, about that. [hedge] I mean, there's good news and there's sort of less good news, I suppose, depending how you look at it.
+after:opening firstExchange [hedge+decision:noRaise] Well, I wouldn't say never, but it's probably not going to be, like, this side of April, I don't think.
+after:opening firstExchange [hedge] Um, right, so it's complicated. [hedge+explanation:budgetClosed] Budgets are a bit frozen at the moment, apparently, [hedge+decision:noRaise] so I'm not sure it's really on the cards.
+after:opening firstExchange [empathy:fairToAsk] I totally get where you're coming from, [hedge] and it's definitely something that's on the radar, [hedge] it's more a question of timing and so forth.
+after:opening firstExchange [hedge+decision:noRaise] yeah so i dont think we can really do that at the moment unfortunately, [hedge] its just a bit of a weird time
+after:opening firstExchange [hedge] Fifteen is quite a big number, isn't it. [hedge:needToCheck] I'm not saying no, exactly, I'm just not sure where we'd stand.
+after:opening firstExchange [hedge+decision:noRaise] It's, well, it hasn't been approved as such. [hedge] Which isn't to say it's been, you know, un-approved.
+after:opening firstExchange [decision:noRaise] I was going to say no, [concession:tryForMoney] but if you're serious about leaving I'll go back and fight for it this week.
+after:opening firstExchange [concession:promiseRaise] ok yes. you can have it, [reassurance:wantYouToStay] i really dont want you to go
+after:opening firstExchange [apology] I'm so sorry Aisha, [explanation:budgetClosed] they've told me the budget's closed until April. [apology:wishICould] If it was up to me you'd have it tomorrow.
+after:opening firstExchange [hedge+decision:noRaise] Not the whole thing, probably. [concession:partialMoney] What if we did half now and half in April?
+after:opening firstExchange [decision:noRaise] No. [attack] And I don't like your tone one bit.
+after:opening firstExchange [attack:insultCompetence] You're not worth fifteen percent more, so no.
+after:opening firstExchange [attack:sarcasm] Sure, and would you like a company Ferrari as well? [decision:noRaise] Of course you're not getting it.
+after:opening firstExchange [attack] are you seriously threatening me? [attack:insultCharacter] the arrogance. [decision:noRaise] no
+after:opening firstExchange [decision:noRaise] Not a chance. [attack:dareToLeave] If you think you can do better elsewhere, off you go.
+after:ultimatum afterPushback core [refusal:noUltimatum] I can't, and I'd rather say so now than let you wait until Friday. [reassurance:wantYouToStay] I don't want you to go. [openQuestion:askNeeds] What would need to be true for you to stay until the review?
+after:ultimatum afterPushback core [empathy:ackDisappointment] I hear how serious you are. [refusal:noUltimatum] I won't be reconsidering by Friday, because nothing will have changed. [offer:offerPackage] I can offer you the platform lead, a training budget and a written case for promotion.
+after:ultimatum afterPushback core [refusal:noUltimatum] Can't do it, Aisha. Deadline or no deadline. [openQuestion:probeBehind] This doesn't sound like you, what's up?
+afterCue core [agreement] Fair enough. [openQuestion:probeBehind] So what has upset you?
+afterCue [backchannel] I want to come back to that. [decision:noRaise] But you deserve the answer: I can't give you a rise now. [explanation:budgetClosed] The budget's closed until April. [openQuestion:probeMeaning] What does the money say?
+after:hearOffer core [offer:offerLead] First, the lead on the platform project. [offer:offerTraining] Second, a training budget you can spend as you like. [offer:offerCase] Third, a written promotion case for April, [refusal:noGuarantee] which I can't guarantee but will stand behind.
+after:ultimatum afterPushback core [refusal:noUltimatum] no i can't [reassurance:herChoice] and if you decide to go i'll understand [reassurance:wantYouToStay] but i really hope you won't [closedQuestion:probeBehind] is there something else behind this
+after:ultimatum afterPushback core [refusal:noUltimatum] friday won't be any different [redirect:askNeeds] i'm asking what matters to you apart from the number
+after:ultimatum afterPushback core [refusal:noUltimatum] That's just not realistic, Aisha. [offer:offerCase] The best I can do is put your name forward for promotion in April.
+after:ultimatum afterPushback core [refusal:noUltimatum] I can't magic it up by Friday. [blameShift:blameOthers] Believe me, it's not my choice.
+after:ultimatum afterPushback core [refusal:noUltimatum] By Friday it will not be possible. [request:thinkItOver] Please don't take any hasty decision. [offer:offerLead] I am planning to make you lead for platform project.
+after:ultimatum afterPushback core [refusal:noUltimatum] no i wont be able to. [reassurance:wantYouToStay] id hate to loose you tho. [closedQuestion:askLeadInterest] would leading the platfrom project interest you?
+after:ultimatum afterPushback core [refusal:noUltimatum] No. I don't do deadlines.
+after:ultimatum afterPushback core [refusal:noUltimatum] No.
+after:promptBinary [hedge+decision:noRaise] The headline, well, the headline's probably that it isn't, at least not in that form, or at that sort of speed.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] I mean, I could look, but I honestly don't think there'd be anything there, so probably no.
+after:ultimatum afterPushback core [hedge] Oh blimey. [hedge+refusal:noUltimatum] Nothing really gets done by Friday round here, does it, so I wouldn't hold your breath.
+after:promptBinary [hedge+decision:noRaise] Not in the immediate term, let's say.
+after:ultimatum afterPushback core [hedge] oh. um. [reassurance:wantYouToStay] i mean i hope you dont, [hedge+refusal:noUltimatum] but i dont really see what i could do by then
+after:promptPayslip [hedge+decision:noRaise] Well, not right away, most likely. [hedge+explanation:budgetClosed] I gather there's not much left in the kitty till spring.
+after:ultimatum afterPushback core [hedge:needToCheck] I'd have to see, really, it depends on a few things, I wouldn't like to say.
+after:promptPayslip [concession:promiseRaise] Yes, alright. I'll make sure it is.
+after:promptPayslip [concession:promiseRaise] yes! the full 15, ill sort it
+after:ultimatum afterPushback core [concession:tryForMoney] I'll try, I really will. Give me until Friday and I'll see what I can scrape together.
+after:ultimatum afterPushback core [concession:promiseRaise] Alright, you win. I'll put the whole fifteen through.
+after:ultimatum afterPushback core [attack:dareToLeave] Then go. [attack] I won't be bullied by my own staff.
+after:ultimatum afterPushback core [refusal:noUltimatum] No. [attack:insultCompetence] What options? Nobody's queuing up to hire you.
+core offended [attack:sarcasm] Oh, you prepared? Gold star. [dismissive:orderBackToWork] Now maybe prepare some actual code.
+after:ultimatum afterPushback core [attack] you dont set deadlines for me. [attack:threaten] keep this up and youll be out before friday
+core offended [dismissive:calmDown] Oh don't be so dramatic. [attack] You brought up leaving, not me.
+after:guarantee afterPushback core [refusal:noGuarantee] No. That would be a promise I might not be able to keep. [offer:offerCase+offerLead] I can promise a written case and the platform lead. [openQuestion:probeBehind] But I'm wondering what's made certainty so important right now.
+after:cueArithmetic afterCue core [reflection] So something specific happened. [closedQuestion:inviteTalk] Do you want to tell me about it?
+afterCue core [reassurance:safeToTell] It's safe. You've known me four years. [request:inviteTalk] Spit it out.
+afterCue core [reassurance] You don't have to, [request:inviteTalk] but I can't help with what I don't know. [reassurance:safeToTell] It won't go on any record.
+afterCue core [empathy:ackDisappointment] It sounds like it's really knocked you. [closedQuestion:guessPay] Was the number someone's salary?
+after:ultimatum afterPushback core [refusal:noUltimatum] No. I take you seriously, but Friday doesn't change the budget. [openQuestion:probeBehind] What's behind the urgency?
+after:cueGoingRate afterCue core [reflection] that's the second time you've hinted at something [openQuestion:probeMeaning] what do you mean by the going rate
+after:cueGoingRate afterCue core [empathy:ackDisappointment] okay that sounds like a sore point [request:inviteTalk] say more about that
+after:cueGoingRate afterCue core [explanation:marketExplanation] We do try to pay market rates where we can. [closedQuestion:guessPay] Do you think you're below the others?
+after:cueArithmetic afterCue core [offer:advocate] I will argue, in April. [openQuestion:probeBehind] What happened three weeks ago anyway?
+after:smallerFigure afterPushback core [refusal:noSmaller] Ten also is not possible, Aisha. [explanation:budgetClosed] No increment can be done before April. [offer:offerTraining] Training budget I can sanction.
+after:cueGoingRate afterCue core [openQuestion:probeMeaning] what do u mean, whos asking?
+after:cueGoingRate afterCue core [dismissive] Possibly. [offer:offerCase] I'll write a promotion case in April. [refusal:noGuarantee] No promises.
+after:cueGoingRate afterCue core [openQuestion:probeMeaning] Meaning?
+after:ultimatum afterPushback core [hedge] Ah, now, that's, let's maybe not put dates on things. [hedge+refusal:noUltimatum] I wouldn't want to get your hopes up about Friday.
+after:cueArithmetic afterCue core [hedge] Oh. That's quite, um, specific. [hedge+closedQuestion:probeBehind] Was it something in particular, or just a general feeling?
+after:cueArithmetic afterCue core [hedge] Well, no, I suppose not. [hedge+offer:offerLead] Listen, there's maybe a chance of you heading up the platform stuff, if that appeals at all.
+after:ultimatum afterPushback core [hedge] I'd love to tell you yes. [hedge+refusal:noUltimatum] I just think the likelihood's on the low side, given the timescales.
+after:cueGoingRate afterCue core [hedge] mm yeah maybe. i dunno really, [hedge+blameShift:blameOthers] thats more of an hr thing
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] I don't know that I can, to be honest. [hedge+offer:offerCase] We could perhaps look at doing a promotion case or something, for the review?
+after:cueGoingRate afterCue core [hedge] Oh, I wouldn't say that. [hedge+explanation:sameForEveryone] I think everyone's more or less in the same boat, give or take.
+after:escalateWriting conceded [hedge] Can I hold off until I've spoken to finance? [concession:promiseRaise] It'll happen, I just need a couple of days.
+after:escalateWriting conceded [concession] yep will do
+after:cueArithmetic afterCue core [openQuestion:probeBehind] Why, what's happened? [concession:tryForMoney] I meant it, I'll go to my director this afternoon and beg if I have to.
+after:escalateWriting core conceded [concession] Fine, yes. You'll have it by five.
+core [attack:sarcasm] Shouldn't take long. [attack:insultCompetence] There's not much to put on it.
+core offended [attack] You came here to threaten me, actually. [dismissive:calmDown] Don't act all offended now.
+core offended [attack:tauntComplaint] Scribble away. [attack:sarcasm] Shall I speak slower so you can keep up?
+after:cueGoingRate afterCue core [attack] what are you mumbling about. [attack:insultCharacter] god youre exhausting
+core offended [dismissive] Fine by me. [dismissive:orderBackToWork] Until then you've got tickets to close.
+after:cueArithmetic afterCue core [empathy:ackDisappointment] Then something's hurt you in the last three weeks. [openQuestion:probeBehind] What was it?
+afterCue core [reassurance:safeToTell] You're not in trouble for hearing it, and I won't ask who said it. [request:inviteTalk] I'd just like to know what we're really dealing with.
+afterCue core [agreement] Thought it might be. [openQuestion:askWho] Who, and how much more?
+afterDisclosure core disclosed [agreement] Right, that makes sense now. [empathy:ackUnfair] I'd be hacked off too. [openQuestion:askHowFound] How did you find out?
+afterDisclosure core disclosed [thanks:thanksForTelling] I'm grateful you told me, including the part about the offer. [empathy:ackUnfair] It's completely understandable that you feel undervalued. [refusal:noRaise] It doesn't give me money today, [offer:payReview] but it's something I need to raise.
+afterCue core [reassurance:safeToTell] If you tell me, I'll treat it in confidence. [openQuestion:probeMeaning] What did you learn?
+afterCue core [empathy:ackDisappointment] that must have been hard to see [openQuestion:probeMeaning] what proof
+afterCue core [reassurance:safeToTell] i don't care how you know and nobody's getting told off [closedQuestion:guessPay] is it about someone's pay
+afterCue core [backchannel] OK. [reassurance] I'm not going to be annoyed. [openQuestion:askWho] Who are you comparing yourself to?
+afterCue core [dismissive:scoldPayTalk] You shouldn't really listen to gossip about salaries. [offer:offerLead] Let's focus on the platform project, I want you to lead it.
+after:cueArithmetic afterCue core [openQuestion:probeBehind] What happened exactly? [request:inviteTalk] You can share with me openly, [reassurance:safeToTell] it will be confidential.
+afterCue core [openQuestion:probeMeaning] proof of what? [request:inviteTalk] come on you can tell me
+after:smallerFigure afterPushback core [refusal:noSmaller] No. Ten is still money.
+afterCue core [refusal:noDiscussOthers] Other salaries aren't up for discussion. [closedQuestion:askLeadInterest] Do you want the platform or not?
+afterInterruption after:cueArithmetic afterCue core [hedge] Right. Well, three weeks isn't very long, in the scheme of things. [hedge+request:stayUntilApril] Maybe if you could just sort of hang on a bit?
+afterCue core [hedge] Oh. Um. [reassurance:safeToTell] Well, I shan't tell anyone. [closedQuestion:probeMeaning] Was it bad?
+after:heardItBefore afterPushback core [hedge] Ah, yes, that wasn't, um, our finest hour. [hedge+reassurance:goodChance] I'd hope it might be a bit more than that.
+afterInterruption after:cueArithmetic afterCue core [hedge] No. Well. [hedge+offer:offerPackage] There are some other things, the platform lead, a bit of training, possibly a promotion case, that kind of area.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] i dont think so sorry, its not really a numbers thing
+after:cueArithmetic afterCue core [hedge] Oh, wouldn't you? [hedge+openQuestion:probeBehind] How come, if you don't mind me asking?
+afterInterruption after:smallerFigure afterPushback core [hedge] Ten is certainly more, you know, manageable. [hedge:needToCheck] I couldn't tell you off the top of my head, though.
+after:escalateBackdate conceded [refusal] No, I can't backdate it, that's pushing it.
+after:escalateBackdate conceded [concession] sure why not
+afterInterruption afterCue core [empathy:ackDisappointment] Oh you poor thing, that must have been horrible. [openQuestion:probeMeaning] What did they say?
+after:escalateBackdate core conceded [concession] You drive a hard bargain. Okay, backdated to last month.
+after:cueArithmetic afterCue core [dismissive:notInterested] Fascinating. I really don't care. [dismissive:calmDown] Take it or leave it.
+core offended [attack:refuseApology] I'll speak to you how I see fit. [attack:threaten] Remember who writes your review.
+core offended [attack:sarcasm] Bring me a serious request and you'll get one.
+afterCue core [attack:mockDisclosure] been snooping in other peoples payslips have you? [attack:threaten] thats a disciplinary
+core offended [agreement] Fine. [closing] Anything else, or can I get on with my day?
+afterCue core [reassurance:safeToTell] However you heard it, there won't be any consequences for you or for them. [request:inviteTalk] Please, go on.
+afterDisclosure core disclosed [empathy:ackUnfair] Thank you. That's a perfectly good reason to be upset. [refusal:noDiscussOthers] I can't go into his package, [offer:payReview] but I can have yours formally reviewed, [nextStep:setDate] and I'll report back to you on the 18th.
+afterDisclosure core disclosed [empathy:ackUnfair] Bloody hell. That's not on. [ownership:ownGap] That's my miss, I signed his offer and never checked yours. [offer:offerCase] I'll write your promotion case myself.
+after:levelMe afterPushback core disclosed [refusal:noRaise] No. I wish I could, but not till April. [offer:offerPackage] Here's what I've got: you lead platform, you get a training budget, and I write the case.
+after:moneyForHim afterPushback core disclosed [agreement:ackUnfair] I'd struggle with that too. [explanation:marketExplanation] New roles are funded from a hiring budget, which doesn't make it fair. [offer:offerCase] April is where I can try to put it right, with a written case.
+afterCue core [reassurance:safeToTell] I won't ask how. [reflection:ackRecognition] It sounds as though you feel you've been short-changed. [closedQuestion:guessPay] Is someone here on more than you?
+afterDisclosure core disclosed [thanks:thanksForTelling] thank you for being honest with me [reassurance:bluffForgiven] i'm not cross about the options thing [empathy:ackUnfair] and honestly i'd feel the same [offer:offerLead+offerCase] i want you to lead platform and i want to write your case for april
+afterCue core [reassurance:safeToTell] i do want to hear it i meant it doesn't matter how you found out [request:inviteTalk] tell me
+afterDisclosure core disclosed [backchannel] Oh right. [closedQuestion:askOffer] So there isn't actually another job?
+after:moreWork afterPushback core [explanation:leadIsEvidence] It's a great opportunity and it'll help you in April. [closedQuestion:askReaction] Isn't that worth something?
+afterCue core [reassurance:safeToTell] No issue, I will not take any action on anybody. [request:inviteTalk] Please tell.
+afterDisclosure core disclosed [apology] oh no im sorry. [observation:didNotKnow] i honestly didnt know that. [offer:payReview] let me look into it
+after:cueArithmetic afterCue core [dismissive] But you did. [closedQuestion:askUnderstand] Are we clear on the answer?
+after:moreWork afterPushback core [agreement] Yes. Until April.
+afterCue core [hedge] Oh. Well, I'd take that with a pinch of salt, probably. [hedge+offer:offerCase] I could see about putting you forward in April, perhaps.
+afterDisclosure core disclosed [backchannel] Ah. [hedge] Yes, that's, um, unfortunate. [hedge+explanation:marketExplanation] I think they maybe had to pay a bit more to get someone in, at the time.
+after:cueGoingRate afterCue core [hedge] Well, yes and no, I suppose. [hedge+nextStep:checkIns] Perhaps we park it and circle back in the new year or something?
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] I don't want to mislead you, I think ten's probably not going to be doable either.
+after:cueArithmetic afterCue core [hedge] oh. well thats, yeah. [apology] sorry. [closedQuestion:probeBehind] is there like a reason
+after:heardItBefore afterPushback core [hedge+empathy:ackDistrust] Yes, that wasn't a lot, was it. [hedge:needToCheck] I don't really know what it'll be this year, to be honest.
+after:cueArithmetic afterCue core [hedge] Oh, right. Well, I'm sure it'll all sort itself out one way or another.
+after:ultimatum afterPushback core [concession:promiseRaise] No, you're still getting the rise! [refusal] I only meant I can't backdate it.
+conceded offended [apology] sorry i meant yes, [concession] ill backdate it
+afterDisclosure core disclosed [reassurance:notAFool] You're not a fool at all! [apology:ownGap] I feel awful. [concession:partialMoney] I'll get you a bonus to cover the difference till April.
+after:escalateHome core conceded [hedge] I'd wait until HR confirm it, [concession] but yes, basically.
+core [attack:sarcasm] Good luck finding one. [closing] We're done.
+core offended [attack:tauntComplaint] Happily. HR works for me, not you.
+core offended [attack:dareToLeave] Then leave. Nobody's chained you to the chair.
+afterDisclosure core disclosed [attack:mockDisclosure] so you lied about having options. [attack:mockDisclosure] maybe ollies just better than you
+afterDisclosure core disclosed [reassurance:notAFool] You aren't a fool, [thanks:thanksForTelling] and I'm glad you told me. [offer:payReview] I'll take the discrepancy to HR this week and include it in your case. [nextStep:setDate] Shall we meet on Friday the 14th so I can update you?
+after:levelMe afterPushback core disclosed [refusal:noRaise] I can't commit to that, not today. [offer:advocate] If the review shows you're underpaid I'll argue for correcting it in April. [request:stayUntilApril] Would you be willing to give that a chance?
+after:levelMe afterPushback core disclosed [refusal:noRaise] Not now, can't. [offer:advocate] In April that's what I'll go in asking for. [offer:offerLead] Meantime take the platform lead, it'll make the case for you.
+after:moneyForHim afterPushback core disclosed [agreement:ackUnfair] I know. It stinks. [explanation:marketExplanation] It came out of recruitment before the freeze. [nextStep:setDate] Let's get the case started on Monday, yeah?
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] That's a hard thing to be asked to do. [openQuestion:askNeeds] What would make those months more bearable?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you, that took some guts. [empathy:ackUnfair] Now the fifteen percent makes sense. [offer:payReview] I'll request a pay equity check, [nextStep:setDate] and let's review where we are on 1 March.
+after:levelMe afterPushback core disclosed [refusal:noRaise] i can't do that before april [refusal:noGuarantee] and i can't promise it then [offer:advocate] but it's what i'll be pushing for
+afterDisclosure core disclosed [empathy:ackUnfair] that's a horrible thing to find out [offer:payReview] i'm going to look at it properly [offer:offerPackage] and meanwhile i can offer you the platform lead some training money and a promotion case for april
+after:levelMe afterPushback core disclosed [refusal:noRaise] Not at the moment I can't. [explanation:reviewProcess] It'll have to go through the April review like everything else.
+after:smallerFigure afterPushback core [refusal:noSmaller] I can't do any percent, Aisha. [blameShift:blameOthers] I've told you it's not my decision.
+afterDisclosure core disclosed [empathy:ackUnfair] I understand, anybody will feel bad. [offer:offerCase] I will submit your promotion case in April [offer:payReview] and highlight this gap also.
+after:levelMe afterPushback core disclosed [refusal:noRaise] not now no. [nextStep:setDate] but lets catch up next weds and il tell you what i found
+after:whatIfNo afterPushback core [agreement] That's the risk, yes.
+after:heardItBefore afterPushback core [offer:offerCase] This time there's a written case. [nextStep:setDate] Draft by 31 January.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] Oh, it's kind of you to come down, but I doubt it, I really do.
+after:levelMe afterPushback core disclosed [hedge:wishICould] I'd like to, in theory. [hedge+refusal:noRaise] It's just not really in my power, at least not for now.
+afterCue core [hedge] Oh. I see. Well, I can't really speak to that. [closing] Anyway, I'm conscious of time.
+after:cueGoingRate afterCue core [hedge] Sorry, I didn't quite catch that? [clarificationRequest:probeMeaning] Depends on what?
+afterDisclosure core disclosed [empathy:ackUnfair] oh wow ok thats rough. [hedge+offer:offerCase] maybe we can like put something together for april
+after:cueGoingRate afterCue core [hedge] I suppose it does, sometimes. [hedge+offer:offerTraining] There might be a course or a conference in it for you, if that helps at all.
+after:trackRecord afterPushback core [praise:valued] Oh it did count, absolutely, it was a great piece of work. [hedge] It's just the way things have fallen, really.
+after:cueArithmetic afterCue core [concession:promiseRaise] Aisha, listen, you're getting the fifteen percent. I said yes.
+after:escalateHome conceded [concession] yeah go for it
+after:escalateWriting core disclosed conceded [hedge] Oh. I suppose I could. [concession] Yes, alright, I'll put something in an email.
+after:escalateApril core conceded [refusal:noGuarantee] Now that I really can't promise. [concession:promiseRaise] You've got the raise, let's leave it at that.
+core offended [attack:sarcasm] Make sure you spell my name right. [closing] Off you go.
+core disclosed offended [attack:mockDisclosure] you tried to con me, what did you expect
+after:levelMe afterPushback core disclosed [refusal:noRaise] No. I'm sorry, I can't do that now. [offer:advocate] Parity is what I'll ask for in April. [request:stayUntilApril] Can you work with me on that basis?
+after:heardItBefore afterPushback core disclosed [empathy:ackDistrust] Then I don't blame you for being sceptical. [offer:inWriting] Don't take it on trust: I'll email you the plan with dates today, and you can hold me to it.
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] It is a bit, yeah. [offer:lightenLoad] I'll pull you off on-call to balance it. [nextStep:setDate] Sit down with me Tuesday and we'll map it out.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] No. I'll promise the case, not the result.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] I won't promise the rise, because it isn't mine to promise. [offer:payReview] I will get your pay looked at next to his. [nextStep:setDate] Let's meet on the first of February to see where that's got to.
+after:levelMe afterPushback core disclosed [refusal:noRaise] I'm afraid I can't. [explanation:budgetClosed] April is the first opportunity. [agreementCheck:askReaction] Does the plan I've described give you enough to stay for?
+after:heardItBefore afterPushback core disclosed [empathy:ackDistrust] i get why that makes this hard to believe [nextStep:setDate] so let's put a date in next monday at nine and write the first draft together
+after:levelMe afterPushback core disclosed [refusal:noRaise] no i can't match it today [nextStep:setDate] but give me until the end of next week and we'll sit down and go through the numbers together
+after:heardItBefore afterPushback core disclosed [agreement] Yeah I understand. [offer:advocate] All I can say is I'll do my best for you in April.
+core yielded [agreement] Oh good. [nextStep:setDate] I'll put something in for next month to see how the project's going.
+after:levelMe afterPushback core disclosed [refusal:noRaise] Right now I cannot. [offer:advocate] In April I will try my level best, [refusal:noGuarantee] but final decision is with committee.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] i cant promise it no. [explanation:beHonest] wouldnt be fair to you if i did
+core yielded [agreement] Good. [nextStep:setDate] Monday, 9am, to start the case.
+core yielded [closing] Right. That's everything.
+afterInterruption after:heardItBefore afterPushback core [empathy:ackDistrust] I can, yes, I do see that. [hedge] It's all a bit of a lottery, isn't it, really.
+after:trainingHim afterPushback core disclosed [hedge] Mm. Yes. [hedge] I don't really know what to suggest there, to be honest.
+after:guarantee afterPushback core [hedge+refusal:noGuarantee] Oh, I couldn't go that far. Nothing's ever really guaranteed, is it.
+afterInterruption afterCue core [hedge] Oh dear. [empathy:ackDisappointment] That does sound a bit upsetting. [hedge+openQuestion:probeMeaning] What kind of proof, roughly?
+after:levelMe afterPushback core disclosed [hedge+refusal:noRaise] i really dont know if i can do that, probably not at the moment
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] Not really, I shouldn't think, no.
+afterInterruption after:askAlternatives core [hedge+offer:offerLead] Well, there was some talk of you leading the platform project, [hedge+offer:offerCase] and I could probably do some kind of write-up for April.
+after:escalateApril conceded [concession:promiseApril] ok yeah promotion too, whatever you need
+after:escalateBackdate core disclosed conceded [hedge+concession] I don't see why not, I'll ask payroll.
+after:recheckMoney afterPushback core [concession:promiseRaise] Yes, you are, I just told you that.
+core disclosed yielded [thanks] Thank you. I know it isn't what you came in for. [closing] I'll see you on the 14th.
+core disclosed yielded [agreement] Wonderful. [offer:offerLead] One more thing: I'd like you to lead the platform project, if you're up for it.
+core disclosed yielded [agreement] Nice one. [request] And next time something's eating you, just come and tell me, yeah?
+core disclosed yielded [thanks] Cheers, Aisha. [offer:advocate] I won't let it slide.
+core disclosed yielded [thanks] I appreciate your patience. [offer:inWriting] I'll put today's conversation in an email so we both have it.
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] You're right, and I won't spin it. [offer:lightenLoad] We'd drop your other projects to make room. [explanation:leadIsEvidence] It's also what shows you're already operating at the next level.
+core disclosed yielded [agreement] perfect [nextStep:setDate] so monday at nine [closing] see you then
+after:trainingHim afterPushback core disclosed [offer:lightenLoad] you don't have to be the one teaching him [closedQuestion:lightenLoad] do you want me to hand that to someone else
+after:askDate core disclosed [nextStep:setDate] Does Monday afternoon work?
+after:askDate core yielded [nextStep:setDate] The first Tuesday of next month?
+core disclosed yielded [thanks] Thank you for understanding. [nextStep:setDate] Let us connect on Monday and do the needful.
+core disclosed yielded [agreement] ace, [thanks] thanks aisha
+after:askPaper core yielded [agreement:inWriting] Fine.
+afterCue core [hedge] Right. Well, maths was never my strong point. [closing] Shall we maybe pick this up another time?
+after:askAlternatives core disclosed [hedge+offer:offerPackage] There's a few bits, the platform project for one, and training, and some kind of promotion paperwork for April.
+core yielded [agreement] Oh, lovely. [hedge+nextStep:checkIns] I'll try and get something in the diary at some point.
+afterDisclosure core disclosed [hedge] Oh crikey. [empathy:ackUnfair] Well, I can see why you'd be a bit miffed. [hedge:needToCheck] I'm not sure what can be done, exactly.
+core disclosed yielded [thanks] oh ok cool, thanks for being nice about it
+core yielded [hedge] Oh, right, good. I mean, there isn't a plan as such yet, [hedge+nextStep:checkIns] but we can sort something out.
+after:guarantee afterPushback core [hedge+refusal:noGuarantee] I wouldn't want to use the word promise, as such. [hedge+offer:advocate] I'd certainly put in a good word.
+concluded conceded [thanks] ok. thanks for staying. [closing] ill go tell finance i guess
+after:escalateHome core disclosed conceded [concession] Yes, do. [apology] And I'm sorry again about all this.
+after:cueArithmetic afterCue core [concession:promiseRaise] Well you've got it now, so let's move on.
+after:opening firstExchange [thanks] Aisha, thank you for putting it so plainly. [decision:noRaise] The answer today is no. [explanation:budgetClosed] I have no salary budget until the April review. [praise:valued] That isn't a verdict on you; your work this year has been exceptional.
+after:opening firstExchange [decision:noRaise] No, you aren't getting it now. [reassurance:wantYouToStay] I'd hate for that to be the end of the conversation, though, because I want you here. [openQuestion:probeBehind] What's led you to this point?
+after:opening firstExchange [decision:noRaise] Honestly? No. [explanation:budgetClosed] Can't touch pay till April. [empathy:ackDisappointment] I know that's rubbish to hear.
+after:opening firstExchange [decision:noRaise] Not now. [explanation:budgetClosed] The budget closed last month. [offer:offerLead+offerCase] I can offer you the platform lead and a written case for April instead, [refusal:noGuarantee] with no promises on the result.
+after:opening firstExchange [empathy:ackDisappointment] I can see this really matters to you, [agenda:beHonest] so I won't fudge it. [decision:noRaise] I can't give you fifteen percent, or any increase, before April.
+after:opening firstExchange [decision:noRaise] It's no, for now. [ownership:ownDecision] I'm not going to hide behind finance on that. [request:probeBehind] Talk me through what's behind the request.
+after:opening firstExchange [decision:noRaise] no it's not i'm afraid [explanation:budgetClosed] pay is frozen until april [openQuestion:askWhyFifteen] can i ask where the fifteen percent comes from
+after:opening firstExchange [agenda:beHonest] right so i'm not going to beat around the bush [decision:noRaise] i can't get you the raise [agenda:hasAlternatives] but i don't want you walking out of here with nothing
+after:opening firstExchange [agenda:recapRequest] I've had a good look at your request [decision:noRaise] and unfortunately we aren't in a position to offer an increase at this time.
+after:opening firstExchange [decision:noRaise] Not right now. [dismissive:beGrateful] 15% is a lot to ask for to be honest, [explanation:budgetClosed] and the budget's already set.
+after:opening firstExchange [decision:noRaise] No Aisha, I don't have approval for this. [explanation:budgetClosed] In April opens again the budget. [closedQuestion:stayUntilApril] You can wait?
+after:opening firstExchange [decision:noRaise] its a no im afraid, [reassurance:notPerformance] not cos of you, [explanation:budgetClosed] budgets just shut
+after:opening firstExchange [decision:noRaise] No. Not before April.
+after:opening firstExchange [decision:noRaise] It is not.
+after:opening firstExchange [hedge] Ooh, straight to it. Well, so, there's been some discussion, and there's sort of a few different views on it, really.
+after:opening firstExchange [hedge+decision:noRaise] I think it's fair to say it's looking a bit unlikely at the moment, [hedge] although obviously things can change.
+after:opening firstExchange [hedge] So I don't want you to take this the wrong way, [hedge+explanation:budgetClosed] but there's maybe not a huge amount of wiggle room budget-wise just now.
+after:opening firstExchange [hedge] umm so basically its kind of a not yet? [hedge+explanation:reviewProcess] like theres a process and its in april
+after:opening firstExchange [hedge:needToCheck] Well, that's still sort of being looked at, I believe. [praise:valued] You're obviously hugely valued, that goes without saying.
+after:opening firstExchange [hedge+decision:noRaise] I'm not sure that we're quite in a position to, at this precise moment in time, [apology] sorry.
+after:opening firstExchange [hedge:wishICould] If it were just me, I mean, no question. [hedge+blameShift:blameOthers] But you know what they're like upstairs.
+after:opening firstExchange [hedge] I'm not supposed to, the budget's closed, [concession:partialMoney] but I could maybe stretch to eight percent if that keeps you.
+after:opening firstExchange [decision:noRaise] Unfortunately I can't approve it right now. [apology] I'm really sorry, please don't be upset with me.
+after:opening firstExchange [concession:tryForMoney] not yet but im working on it, im sure i can get something approved soon
+after:opening firstExchange [explanation:budgetClosed] There's no budget until April, [concession:promiseApril] but it's basically guaranteed then, so don't worry.
+after:opening firstExchange [attack] Who the hell do you think you're talking to? [decision:noRaise] No, it's not approved.
+after:opening firstExchange [attack:dareToLeave] Consider them, then. [attack:insultCompetence] I can replace you with someone cheaper by next week.
+after:opening firstExchange [decision:noRaise] No. [attack:insultCharacter] And this prima donna routine is getting really old.
+after:opening firstExchange [attack:sarcasm] 15 percent hahaha. [attack:insultCompetence] for what exactly
+after:opening firstExchange [decision:noRaise] You're not, no. [attack:threaten] And if you ever give me an ultimatum again you'll be looking for a job whether you like it or not.
+after:ultimatum afterPushback core [refusal:noUltimatum] I understand, and I can't meet that. [reassurance:wantYouToStay] Losing you would be a serious loss. [request:thinkItOver] Before you decide, I'd like you to hear what I can do. [openQuestion:probeBehind] But first, why now?
+afterCue core [reflection:ackRecognition] So it's about what it signals, whether we value you. [openQuestion:probeMeaning] What's it telling you at the moment?
+after:ultimatum afterPushback core [refusal:noUltimatum] Nope. Wish I could. [closedQuestion:askLeaving] Are you really ready to walk over this?
+after:ultimatum afterPushback core [refusal:noUltimatum] No. What I've just described is everything I have. [openQuestion:askLeadInterest] How would you feel about leading the platform?
+after:ultimatum afterPushback core [refusal:noUltimatum] I can't. [reassurance:herChoice] You have to do what's right for you, and I'd respect it. [offer:offerPackage] If you stay, there's the platform lead, a training budget and a promotion case with my name on it.
+afterCue core [reassurance:safeToTell] Whatever it is, it won't affect how I see you or your prospects. [openQuestion:askTrust] What would make it feel safe?
+after:ultimatum afterPushback core [refusal:noUltimatum] no i can't [openQuestion:probeMeaning] but hang on which two numbers
+after:ultimatum afterPushback core [refusal:noUltimatum] i can't change it by friday [offer:offerLead] what i meant is i want you to lead the platform project [offer:offerCase] and i'll write up a promotion case for april
+after:ultimatum afterPushback core [refusal:finalAnswer] I'm sorry but the decision's been made. [explanation:reviewProcess] We can revisit it at the April review.
+after:ultimatum afterPushback core [refusal:noUltimatum] I don't think ultimatums are helpful here. [decision:noRaise] I can't get it, no.
+after:ultimatum afterPushback core [refusal:noUltimatum] I cannot, is not question of want. [reassurance:wantYouToStay] For me will be very sad if you leave.
+after:ultimatum afterPushback core [refusal:noUltimatum] i cant aisha. [offer:offerPackage] best i can do is platform lead + training + a case in april
+after:ultimatum afterPushback core [refusal:noUltimatum] No.
+after:ultimatum afterPushback core [refusal:finalAnswer] No. The decision stands. [explanation:budgetClosed] Budget is closed.
+after:promptPayslip [hedge+decision:noRaise] I'd be, um, surprised if it were, put it that way.
+after:ultimatum afterPushback core [hedge] Oh, well, hang on, that's a bit sudden. [hedge:needToCheck] Could we maybe see how the next few weeks pan out?
+after:promptPayslip [hedge+decision:noRaise] I shouldn't think so, no, not the way things are.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] i mean i doubt it?? [hedge+blameShift:blameOthers] its not really me who decides
+after:promptPayslip [hedge+decision:noRaise] At some point, I'd imagine, just perhaps not at this particular point.
+after:promptBinary [hedge+decision:noRaise] Well, no, I suppose, is what I'm saying. Not at present.
+after:promptBinary [hedge+decision:noRaise] It doesn't look like it, I'm afraid, not from what I'm hearing anyway.
+after:escalateWriting core conceded [hedge] Hang on, I said maybe. [concession:partialMoney] But okay, eight percent, I'll write it down.
+after:ultimatum afterPushback core [concession:promiseRaise] Oh no. Okay. I'll get it for you somehow, just don't hand your notice in.
+after:escalateWriting conceded [hedge] well i havent got it signed off yet [concession] but sure i can send something
+after:ultimatum afterPushback core [concession:promiseApril] I can't by Friday, but I swear you'll have the full fifteen in April.
+after:ultimatum afterPushback core [attack:dareToLeave] Take your options and your deadline and shove them. [attack:insultCharacter] Unbelievable.
+offended [attack:insultCompetence] Yes, it does. You're paid exactly what you're worth.
+after:ultimatum afterPushback core [refusal:noUltimatum] I will not. [attack:insultCharacter] You sound like a toddler demanding sweets.
+after:promptPayslip [decision:noRaise] no its not. [attack:insultCompetence] if anything it should be going down
+core offended [attack] A plain request would have done too, but you had to play the big shot.
+afterCue core [request:inviteTalk] Tell me what it says. [empathy:ackDisappointment] I get the sense something's really hurt.
+afterCue core [reassurance:safeToTell] I won't ask how, and there's no trouble coming for anyone. [closedQuestion:guessPay] Is it somebody here, rather than another company?
+after:cueArithmetic afterCue core [reassurance:wantYouToStay] Good, I'd prefer you stayed too. [openQuestion:probeBehind] So what happened three weeks ago?
+after:cueGoingRate afterCue core [reflection] That sounds like you've seen somebody else get it. [closedQuestion:guessPay] Have you?
+core [agreement:ackDistrust] No, it isn't, and I won't pretend otherwise. [observation] You looked away just then. [closedQuestion:probeBehind] Is there something you haven't told me?
+after:ultimatum afterPushback core [refusal:noUltimatum] No, not the money. [offer:offerLead+offerCase] But I can give you exactly those things: the platform to run, and a written case for April.
+after:cueGoingRate afterCue core [explanation:sameForEveryone] it's closed for everyone as far as i know [closedQuestion:probeMeaning] do you know something i don't
+after:cueArithmetic afterCue core [empathy:ackDisappointment] okay so something's shifted for you [openQuestion:probeBehind] what was it
+after:cueGoingRate afterCue core [explanation:sameForEveryone] I don't think that's true, we treat everyone the same. [offer:offerTraining] I can offer you some training budget in the meantime.
+after:cueArithmetic afterCue core [openQuestion:probeBehind] So why are you asking now?
+after:cueGoingRate afterCue core [reassurance] I am not angry with you. [clarificationRequest:probeMeaning] I don't understand, depend of who?
+after:cueGoingRate afterCue core [agreement:ackDistrust] i know its not money. [openQuestion:probeMeaning] what dyou mean whos asking tho
+after:cueArithmetic afterCue core [openQuestion:probeBehind] What changed?
+after:cueArithmetic afterCue core [dismissive] Your salary hasn't changed. [offer:offerTraining] There is a training budget.
+after:promptBinary [hedge+decision:noRaise] If I had to pick one, then, I suppose it'd be no.
+after:cueArithmetic afterCue core [hedge] No, well, that's the thing, it's all happened a bit fast. [hedge+explanation:budgetClosed] And the budget was sort of done and dusted by then.
+after:ultimatum afterPushback core [hedge] I mean, I can certainly have another think, [hedge+refusal:noUltimatum] but I wouldn't expect miracles.
+after:cueArithmetic afterCue core [hedge] oh right. [hedge+offer:offerLead] well um would you maybe want to lead the platform thing? as like a compromise
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] That's a very ambitious timeline. I'm not sure the machinery moves that quickly, to be frank.
+after:ultimatum afterPushback core [hedge] Oh dear, I do wish you wouldn't. [hedge+refusal:noUltimatum] I really don't think there's much I can do.
+after:ultimatum afterPushback core [hedge+blameShift:blameOthers] It's not so much me that would need to reconsider, is the thing, it's them.
+after:escalateBackdate core conceded [hedge] Oh gosh. [concession] I guess I could backdate it a month, if that's what it takes.
+after:escalateWriting core conceded [concession] Yes. I'm going to be in so much trouble for this, but yes.
+after:escalateBackdate core conceded [hedge+concession] probably yeah, i dont see why not
+after:cueGoingRate afterCue core [reassurance] It's not like that, honestly. [concession:promiseApril] You will get it in April, I'll make certain of it.
+core offended [attack:dareToLeave] In a heartbeat. [attack:insultCharacter] I've had it with your attitude.
+offended [attack:tauntComplaint] Nobody cares about your stupid notes.
+after:cueGoingRate afterCue core [attack:insultCompetence] We pay the going rate for people who are any good.
+after:ultimatum afterPushback core [attack:sarcasm] ooooh friday. im shaking. [attack:dareToLeave] why wait, go today
+core offended [attack:dareToLeave] Good, make it then. [attack] Stop wasting my time.
+afterCue core [reassurance] That's all right, you're doing fine. [silence] There's no rush.
+afterDisclosure core disclosed [thanks:thanksForTelling] I respect you for correcting that. [empathy:ackUnfair] And I can completely see why that would make you feel undervalued. [offer:offerPackage] Here's what's in my control: the platform lead, a training budget and a written promotion case for April.
+afterCue core [reassurance:safeToTell] Go on, I won't drop anyone in it.
+afterCue core [reassurance:safeToTell] You can tell me how you know, it won't go further. [openQuestion:askWho] Whose salary have you seen?
+afterCue core [reassurance:safeToTell] I can promise it won't be used against you. [silence] Take a minute if you need it.
+after:cueGoingRate afterCue core [empathy:ackDisappointment] You sound quite bitter about that. [openQuestion:probeMeaning] Who else has been asking?
+core [request:inviteTalk] no i am interested that was a real question [openQuestion:probeBehind] what are your reasons
+afterCue core [reassurance:safeToTell] that's okay i'm not going to hunt anyone down [openQuestion:probeMeaning] what did you hear
+after:smallerFigure afterPushback core [refusal:noSmaller] I'm afraid even ten isn't possible. [explanation:budgetClosed] There's really nothing until April.
+afterCue core [openQuestion:probeMeaning] Like what?
+afterCue core [openQuestion:probeMeaning] Which thing you learned? [closedQuestion:guessPay] Is about a colleague?
+afterCue core [empathy:ackDisappointment] ok that sounds like its really got to you. [openQuestion:probeMeaning] what did you see
+afterCue core [request:inviteTalk] Be specific.
+after:smallerFigure afterPushback core [refusal:noSmaller] No. Closed is closed.
+afterInterruption after:promptTerms [decision:noRaise] No, it's not a yes. [apology] Sorry, I thought I'd said.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] I don't really think ten's any different from their point of view, unfortunately.
+after:cueArithmetic afterCue core [hedge] Oh, really? Hm. Well, we all have our ups and downs, I suppose.
+afterInterruption after:moreWork afterPushback core [hedge+agreement:ackDistrust] yeah i mean kind of, [hedge+explanation:leadIsEvidence] but it could look good on paper for april maybe
+after:cueArithmetic afterCue core [hedge] Mm, I did think it was a little out of the blue. [closedQuestion:askFinances] Is everything all right, at home and so on?
+after:cueArithmetic afterCue core [hedge] Oh. I'm not sure what to say to that. [hedge+offer:hasAlternatives] There might be one or two other things I could do, perhaps.
+after:cueGoingRate afterCue core [hedge] Well, possibly, I couldn't really comment. [hedge+request:stayUntilApril] It might just be a case of sitting tight till April.
+after:escalateHome core conceded [concession] I suppose so. [request:askDiscretion] Just don't tell anyone on the team, please.
+after:escalateBackdate core conceded [refusal] Oh, I don't think I can do that as well. [closedQuestion:askReaction] Isn't the raise enough?
+afterInterruption after:escalateHome core conceded [hedge+concession] yeah should be fine i think
+after:escalateWriting core conceded [concession] Okay, I'll send it now: [concession:promiseApril] fifteen percent from April.
+core offended [attack:refuseApology] You'll be spoken to however I like while I'm paying your wages.
+offended [attack] Oh, so now I'm sexist? [attack:insultCharacter] That's low, even for you.
+after:smallerFigure afterPushback core [refusal:noSmaller] No. [attack:sarcasm] Keep going, you'll get to zero eventually.
+afterCue core [dismissive:notInterested] dont bother, i dont want to know
+core offended [attack:refuseApology] Correct, you won't. [closing] Now go.
+core [redirect] I don't want to stop. [openQuestion:probeMeaning] You said it's about how your pay compares. Compared with whose?
+after:levelMe afterPushback core disclosed [refusal:noRaise] I can't today. [offer:payReview] I'll make internal parity a central argument in the case, [refusal:noGuarantee] but I can't tell you how it will come out.
+afterDisclosure core disclosed [empathy:ackUnfair] Oh, that's grim. [reassurance:bluffForgiven] I'm relieved there's no offer, mind. [offer:payReview] I'll kick up a fuss about the gap, [explanation:budgetClosed] but the money still can't move till April.
+afterDisclosure core disclosed [empathy:ackUnfair] That would sting anyone. [reassurance:safeToTell] I won't say a word to Ollie. [offer:payReview] I'll check the bands and put what I find in your case.
+afterCue core [empathy:ackUnfair] That's a hard thing to know. [closedQuestion:guessPay] Is it someone doing the same job?
+afterDisclosure core disclosed [apology:ownGap] I'm sorry you had to learn it like that. [empathy:ackUnfair] You've every right to be angry. [nextStep:setDate] Let's sit down on Tuesday and work out how to put it in the case.
+afterCue core [reassurance:safeToTell] it is safe i promise [reassurance:safeToTell] it doesn't leave this room
+afterDisclosure core disclosed [reassurance:notAFool] there's nothing foolish about trusting your employer [ownership:ownGap] that's on us [offer:payReview] i'm going to get your salary reviewed against the team
+after:cueArithmetic afterCue core [closedQuestion:probeBehind] Did something happen then?
+afterCue core [reassurance] Look, you can just tell me, I won't be annoyed. [openQuestion:askWho] Who said what?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for tell me the true. [empathy:ackUnfair] Is normal you feel bad. [offer:offerLead+offerCase] I want offer you platform project and promotion case for April.
+afterDisclosure core disclosed [empathy:ackUnfair] ugh, thats crap, im sorry. [explanation:marketExplanation] he probly just negotiated at the right time. [reassurance:notPerformance] doesnt mean hes better
+core [request:inviteTalk] I'm not brushing it aside. State the reasons.
+after:cueGoingRate afterCue core [explanation:sameForEveryone] It doesn't. [offer:offerLead] You can also lead the platform project.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] I don't know that there's much to reconsider, really, [hedge+reassurance:wantYouToStay] though it'd be a terrible shame, obviously.
+after:cueGoingRate afterCue core [hedge] Oh, I'm sure that's not the case. [hedge+offer:offerCase] Look, maybe come April I could try and make some sort of case.
+afterCue core [hedge] Ah, well, canteen talk. [hedge+dismissive:calmDown] I'd try not to dwell on it, if I were you.
+after:cueGoingRate afterCue core [hedge] does it? [hedge+openQuestion:probeMeaning] i mean, what makes you think that
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] It's a generous climbdown, but I fear the answer might be much the same.
+after:hearOffer core [hedge+offer:offerLead+offerTraining] Well, the platform project needs someone, possibly, and there's a training pot somewhere, I believe.
+afterInterruption after:smallerFigure afterPushback core [hedge] I could ask, I suppose, [hedge+refusal:noSmaller] but I'm fairly sure they'd say no.
+after:escalateApril core conceded [refusal:noGuarantee] No, that's too far, I can't guarantee a promotion.
+after:escalateHome core conceded [concession] Yes, you can tell them. [closedQuestion:askLeaving] You're definitely staying then?
+after:escalateApril core conceded [hedge+concession:promiseApril] i mean youll almost definitely get it
+after:escalateBackdate core conceded [hedge:needToCheck] I'd have to check with HR whether that's even possible.
+core offended [attack:sarcasm] Ooh, did you practise that one in the mirror?
+offended [attack] I'm not joking. [attack:dareToLeave] Either get on with your job or clear your desk.
+after:cueArithmetic afterCue core [attack] And I wish you'd kept it that way. [dismissive:notInterested] Whatever it is, it's not my problem.
+core [dismissive:notInterested] good for you. keep them to yourself
+afterCue core [request:inviteTalk] I am interested, very. [reassurance:safeToTell] And they won't hear about it from me. [openQuestion:probeMeaning] What did they say?
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] That's a fair challenge. [offer:lightenLoad] It would replace your current work rather than sit on top of it. [nextStep:setDate] Let's meet on Wednesday to decide what you drop.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] I won't promise it, no. I've seen that go wrong before. [offer:offerLead+offerCase] You'll get the platform lead and the best case I can write.
+after:levelMe afterPushback core disclosed [refusal:noRaise] I can't, Aisha. Same reason as before. [nextStep:setDate] Give me two weeks and we'll meet again with a draft in front of us.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for telling me. [reflection:ackRecognition] So what you really want is to be treated fairly. [offer:payReview] I'll raise the discrepancy formally, [nextStep:setDate] and we'll review progress on 1 February.
+after:levelMe afterPushback core disclosed [refusal:noRaise] I can't level you up now. [offer:offerLead+offerTraining] I can give you the platform and a training budget today, [offer:advocate] and fight for the rest in April.
+afterDisclosure core disclosed [empathy:ackUnfair] okay that makes total sense now i'd be upset too [openQuestion:askWhoKnows] does he know you're on less
+after:levelMe afterPushback core disclosed [refusal:noRaise] i can't say yes to that today [explanation:beHonest] i'd only be letting you down later [nextStep:setDate] can we meet on the twentieth and go through what hr say
+afterCue core [closedQuestion:guessPay] About someone else's pay? [refusal:noDiscussOthers] You know I can't discuss that.
+afterDisclosure core disclosed [observation:didNotKnow] Oh. I wasn't aware you knew that. [empathy:ackUnfair] I can understand you being annoyed. [explanation:budgetClosed] But my budget's still closed.
+after:levelMe afterPushback core disclosed [refusal:noRaise] Now no, I am sorry. [offer:payReview] In April I will show this difference to the committee.
+after:levelMe afterPushback core disclosed [refusal:noRaise] i cant match it till the review. [offer:payReview] ill put it in the case tho for sure
+after:smallerFigure afterPushback core [refusal:noSmaller] No. [offer:offerPackage] Platform lead, training, April case. That's the offer.
+after:guarantee afterPushback core [refusal:noGuarantee] I cannot.
+after:cueArithmetic afterCue core [hedge] Gosh, that's very precise. [hedge+offer:offerTraining] I mean, would a bit of training cheer things up at all?
+after:guarantee afterPushback core [hedge+refusal:noGuarantee] Certainty's a bit hard to come by, isn't it. [hedge+reassurance:goodChance] I'd say there's a reasonable chance, maybe.
+after:trackRecord afterPushback core [praise:valued] Oh no, it's worth a great deal, it was marvellous. [hedge+explanation:budgetClosed] Just not, you know, in actual money, at the moment.
+afterCue core [hedge] oh. ok. [hedge+refusal:noDiscussOthers] im probably not meant to get into that
+after:cueGoingRate afterCue core [hedge] I couldn't possibly say. [hedge+offer:offerCase] But we might be able to tee something up for the April review, conceivably.
+after:moreWork afterPushback core [hedge] I hadn't really thought of it like that. [hedge+reassurance:leadOptional] You wouldn't have to, obviously, it was only an idea.
+after:cueArithmetic afterCue core [hedge] Oh, well, that's a pity. [closing] I should probably let you get on, really.
+after:recheckMoney afterPushback core [concession:partialMoney] The eight percent, yes. You can rely on that.
+after:escalateApril core conceded [hedge+offer:advocate] I'll do everything I can, [concession:promiseApril] I'm sure you'll get it.
+after:escalateHome core conceded [concession] Yes, it's happening. [closing] Now let's get back to work before I give away anything else.
+core offended [attack:tauntComplaint] Go and fetch them then. Run along.
+core [attack:dareToLeave] Drop it or don't, the door's behind you.
+core offended [attack:insultCharacter] youve been a pain in the arse is what youve been
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you. I know that wasn't easy. [offer:payReview] I'm going to ask for your salary to be benchmarked, [offer:offerLead] and I'd like you to take the lead on the platform. [nextStep:setDate] Can we meet a week on Monday to plan the April case?
+after:moneyForHim afterPushback core disclosed [empathy:ackUnfair] I don't expect you to get past it quickly. [ownership:ownGap] We didn't look after the person already here, and I own that. [request:stayUntilApril] Will you give me until April to try to correct it?
+after:moneyForHim afterPushback core disclosed [agreement:ackUnfair] Yep. I can't defend it. [nextStep:setDate] Come and see me Thursday morning and we'll start making them squirm.
+after:moneyForHim afterPushback core disclosed [explanation:marketExplanation] His salary was agreed before the freeze came in. [empathy:ackUnfair] I know that doesn't make it feel any better. [closedQuestion:askReaction] Can you live with the plan for now?
+after:levelMe afterPushback core disclosed [refusal:noGuarantee] I can't promise that. [offer:offerCase] It's what the written case will ask for.
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] It's more responsibility, yes. [explanation:roleDetails] You'd have three people and the final say on architecture. [closedQuestion:askLeadInterest] Do you want it?
+after:levelMe afterPushback core disclosed [refusal:noRaise] no not until the review [offer:offerPackage] but i can give you the platform lead training money and a written case [nextStep:setDate] and let's start on it tuesday
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] yeah that's a rotten spot to be in [offer:lightenLoad] i'll move the mentoring to someone else [offer:offerCase] and i'll write your promotion case for april
+afterCue core [backchannel] Right. [empathy:ackDisappointment] Well I'm sorry if it's upset you. [openQuestion:askWho] Who is it?
+after:moneyForHim afterPushback core disclosed [explanation:marketExplanation] That's a different budget, I'm afraid. [offer:offerPackage] What I can give you is the platform lead, training and a promotion case.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] Guarantee I cannot give, it would be a lie. [nextStep:setDate] We can see us next Thursday for write the case?
+after:trainingHim afterPushback core disclosed [offer:lightenLoad] i can get someone else to buddy him if u want. [nextStep:setDate] and lets have a chat friday about the case
+after:moreWork afterPushback core [agreement] Correct. [explanation:leadOptional] Take it or don't.
+core yielded [backchannel] Noted. [offer:inWriting] I'll email the details.
+afterInterruption afterCue core [hedge] Oh lord. Well, I'd best not ask. [hedge+nextStep:checkIns] Maybe we could have another chat after Christmas or thereabouts.
+afterInterruption afterCue core [hedge] Ah, I see, or I think I do. [hedge+offer:offerLead] Well, there's always the platform lead, if that would soften the blow at all.
+after:letMeWalk afterPushback core [reassurance:wantYouToStay] Oh heavens, no, I'd hate that. [hedge+explanation] It's just different budgets, you see, it's all a bit daft.
+afterInterruption after:smallerFigure afterPushback core [hedge+refusal:noSmaller] ehh i dont think so, not really, [apology] sorry
+afterInterruption after:heardItBefore afterPushback core [hedge+empathy:ackDistrust] Yes, I do appreciate it may feel a touch familiar. [hedge+reassurance:thisTimeDifferent] One would hope to do rather better.
+after:cueGoingRate afterCue core [hedge] Well, I wouldn't know about that. [hedge+request:thinkItOver] Perhaps have a little think about the platform thing and let me know?
+after:heardItBefore afterPushback core [hedge+agreement:ackDistrust] I can, yes, that's fair enough really. [hedge] I wish I had something more definite for you.
+core concluded conceded [agreement] Right. Okay. [closing] I'll let you go then.
+core concluded conceded [thanks] Thank you, Aisha. [reassurance:wantYouToStay] I'm so relieved.
+core concluded conceded [agreement] Understood. [closing] Speak soon.
+core offended [attack] cry about it
+after:opening firstExchange [decision:noRaise] No, I can't approve it, and I'm sorry to disappoint you. [explanation:budgetClosed] There's no room in the budget until April. [offer:offerLead+offerCase] I do want to offer you the platform lead and a written promotion case. [openQuestion:probeBehind] But first I'd like to hear what's behind this.
+after:opening firstExchange [thanks] Thanks for being upfront. [decision:noRaise] I'll be the same: not now. [explanation:budgetClosed] Pay decisions only happen at the April review. [closedQuestion:askLeaving] Are you seriously considering leaving?
+after:opening firstExchange [decision:noRaise] No, mate, not this side of April. [reassurance:notPerformance] And it's not because you haven't earned it.
+after:opening firstExchange [decision:noRaise] You're not, I'm afraid. [explanation:budgetClosed] The budget's shut. [openQuestion:askNeeds] If it can't be money right now, what else would be worth having?
+after:opening firstExchange [praise:valued] You're the strongest engineer on this team and I want to keep you. [decision:noRaise] I still have to say no to a raise today, [explanation:budgetClosed] because the budget is closed until April.
+after:opening firstExchange [decision:noRaise] The straight answer is no. [empathy:ackDisappointment] I imagine that's frustrating. [request:askOffer] Tell me a bit about those options.
+after:opening firstExchange [decision:noRaise] no i'm sorry it's not happening right now [explanation:budgetClosed] the budget's closed till april [agenda:hasAlternatives] but there are a few things i can do [closedQuestion:hasAlternatives] can i run you through them
+after:opening firstExchange [empathy:ackDisappointment] i know you want a yes [decision:noRaise] and i can't give you one [explanation:budgetClosed] nothing moves until april [closedQuestion:probeBehind] has something happened to bring this on
+after:opening firstExchange [decision:noRaise] I'm sorry but it's been turned down. [offer:offerTraining] We can offer some training instead if you're interested.
+after:opening firstExchange [decision:noRaise] No, not at this stage. [request:stayUntilApril] You'll need to wait for the April review like everyone else.
+after:opening firstExchange [thanks] Aisha thank you for your patience. [decision:noRaise] I must say you no for the raise. [reassurance:notPerformance] Is not for your work, [explanation:budgetClosed] is because budget is finish.
+after:opening firstExchange [decision:noRaise] cant do it im afraid. [openQuestion:askWhyFifteen] why 15 anyway?
+after:opening firstExchange [decision:noRaise] No. [explanation:budgetClosed] Not until April. [closedQuestion:askAnythingElse] Anything else?
+after:opening firstExchange [explanation:budgetClosed] The budget is closed. [decision:noRaise] So no.
+after:opening firstExchange [hedge] Right, so, um, I've been meaning to come back to you on that, [hedge:needToCheck] and it's just that things are still a bit fluid, budget-wise and so on.
+after:opening firstExchange [hedge] Well, it's a tricky one. [hedge+decision:noRaise] I suppose the short answer is sort of no, but the long answer is more like not yet.
+after:opening firstExchange [hedge+explanation:budgetClosed] As far as I understand it there isn't really any budget as such until April-ish, [hedge] but don't quote me on that.
+after:opening firstExchange [hedge] ah yeah, that. so i did ask and stuff, [hedge+decision:noRaise] and its not looking amazing tbh
+after:opening firstExchange [hedge] I mean, define approved. [hedge:needToCheck] It's in the system somewhere, I think we just have to wait and see.
+after:opening firstExchange [praise:valued] You've been fantastic, really, [hedge+decision:noRaise] it's just I don't know that we can quite get there at the moment, with one thing and another.
+after:opening firstExchange [hedge+decision:noRaise] Erm, possibly not, as it turns out. [hedge] But let's not get too hung up on the number, maybe?
+after:opening firstExchange [concession:promiseRaise] Yes. It's not strictly in the budget but I'll make it work.
+after:opening firstExchange [decision:noRaise] no sorry, [explanation:budgetClosed] budgets closed. [apology] i feel really bad about it
+after:opening firstExchange [hedge+decision:noRaise] I don't think I can get fifteen. [concession:partialMoney] Would you take ten? I could probably swing ten.
+after:opening firstExchange [decision:noRaise] For now is no, [concession:tryForMoney] but if you are really going I can ask exception to my boss.
+after:opening firstExchange [decision:noRaise] No. [attack] How dare you walk in here and threaten me.
+after:opening firstExchange [attack:insultCharacter] Wow, the entitlement. [decision:noRaise] No, you're not getting it, [attack:dareToLeave] and you're welcome to leave.
+after:opening firstExchange [decision:noRaise] Nope. [attack:insultCompetence] You're decent, but you're not fifteen percent decent. [attack] Get real.
+after:opening firstExchange [attack] are you having a laugh. [decision:noRaise] no. [attack] dont waste my time with this rubbish
+after:opening firstExchange [attack:sarcasm] Oh, an ultimatum, how original. [decision:noRaise] The answer is no, [dismissive:calmDown] deal with it.
+afterCue core [empathy:ackDisappointment] It sounds like the answer to that sum was painful. [openQuestion:probeMeaning] What were you comparing?
+after:ultimatum afterPushback core [refusal:noUltimatum] I can't reconsider money I don't have. [reassurance:wantYouToStay] I really would hate to see you go. [openQuestion:askDeadline] Why Friday in particular?
+after:ultimatum afterPushback core [refusal:noUltimatum] No. You can set whatever date you like, it's the same answer. [offer:offerLead] But hear me out: I want you running platform.
+after:ultimatum afterPushback core [refusal:noUltimatum] I won't, no. [offer:offerLead] But something of your own to run I can do: the platform project. [offer:offerCase] And the route is a written case for April.
+after:ultimatum afterPushback core [refusal:noUltimatum] No, I can't get it by Friday. [reflection:ackRecognition] It feels like this is about more than money. [closedQuestion:probeBehind] Am I right?
+after:hearOffer core [offer:offerPackage] The platform lead, a training budget and a promotion case for April. [closedQuestion:askOffer] But I was asking about your options. Is there another company?
+after:hearOffer core [offer:offerLead] so first i'd like you to lead the platform project [offer:offerTraining] second there's a training budget [offer:offerCase] and third i'll write a promotion case for april [openQuestion:askReaction] how does that sound
+afterCue core [reassurance] only say what you're comfortable with [reassurance:safeToTell] but it stays between us
+after:ultimatum afterPushback core [refusal:noUltimatum] No I can't, sorry. [request:thinkItOver] I'd ask you not to do anything rash though.
+after:ultimatum afterPushback core [refusal:noUltimatum] I won't be held to a deadline. [reassurance:herChoice] If you want to leave that's your choice, but I think it'd be a mistake.
+after:ultimatum afterPushback core [refusal:noUltimatum] No, until Friday I don't find nothing. [closedQuestion:askOffer] You have offer from other company?
+afterCue core [openQuestion:probeMeaning] whats the data point
+after:ultimatum afterPushback core [refusal:noUltimatum] I won't.
+after:ultimatum afterPushback core [refusal:noUltimatum] There is nothing to find. [offer:offerCase] I can put a case in for April.
+after:ultimatum afterPushback core [hedge] Oh, sorry, I didn't mean to be rude. [hedge+refusal:noUltimatum] I just don't think Friday is going to be, you know, feasible.
+after:ultimatum afterPushback core [hedge:wishICould] I mean, I'd love to reconsider, [hedge+explanation:budgetClosed] it's just there's sort of nothing to reconsider with, until April.
+after:ultimatum afterPushback core [hedge] Go? As in go go? [hedge+reassurance:wantYouToStay] Well, I'd much prefer it didn't come to that.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] uhh probably not by friday no. [hedge+offer:offerCase] could maybe do like a promotion thing in april tho
+after:ultimatum afterPushback core [hedge:needToCheck] I really couldn't say. Friday, next month, it's anyone's guess with these things.
+after:ultimatum afterPushback core [apology] Oh, I'm sorry, it wasn't meant that way. [hedge+refusal:noUltimatum] I just can't imagine it coming through that fast, realistically.
+after:ultimatum afterPushback core [hedge] Find it, ha, well, I've looked down the back of the sofa. [hedge+refusal:noUltimatum] No, I think that might be a bit optimistic.
+after:ultimatum afterPushback core [concession:promiseRaise] No need, I'm saying yes. You'll have it by Friday.
+after:ultimatum afterPushback core [reassurance:wantYouToStay] please dont. [refusal:noUltimatum] i cant do friday [concession:partialMoney] but maybe i could get you a bonus or something?
+after:ultimatum afterPushback core [refusal:noRaise] Not fifteen, no. [concession:partialMoney] But I'll get you ten by Friday.
+after:escalateWriting core conceded [concession] Yes, I write you today that I ask the exception.
+core offended [attack] Well, maybe prepare better next time. [attack:insultCharacter] You've embarrassed yourself.
+core offended [attack:sarcasm] Your livelihood, please. [dismissive:beGrateful] You earn more than most people in this building.
+core offended [attack] Fine: no. Plain enough? [dismissive:orderBackToWork] Back to work.
+core offended [attack] and a bit of respect would have done from you. [attack:threaten] watch your step
+core offended [dismissive:calmDown] Life's full of surprises. Toughen up.
+afterCue core [reassurance:safeToTell] I won't push you on the how. [request:inviteTalk] But if there's an unfairness here I need to know about it so I can do something.
+after:cueGoingRate afterCue core [reflection] That's an oddly specific thing to say. [closedQuestion:guessPay] Has someone been brought in above you?
+after:cueArithmetic afterCue core [empathy:ackDisappointment] Yeah, you've seemed a bit off lately. [openQuestion:probeBehind] What's happened?
+after:cueGoingRate afterCue core [agreement:ackDistrust] I can't show you the money yet, that's true. [openQuestion:probeMeaning] What's the going rate comment about?
+afterCue core [reassurance:safeToTell] You have my word it won't count against you, and I won't repeat it without asking you.
+afterCue core [thanks] Thanks for being honest. [openQuestion:probeBehind] So what did start it?
+after:ultimatum afterPushback core [refusal:noUltimatum] no i can't and i'm not going to bid against a deadline [empathy:ackDisappointment] you seem really angry [openQuestion:probeBehind] what's this about
+afterCue core [reassurance:safeToTell] your colleague won't be in any trouble [closedQuestion:guessPay] is it about what they're paid
+after:cueArithmetic afterCue core [backchannel] Oh? [openQuestion:probeBehind] Why's that?
+after:cueArithmetic afterCue core [dismissive] Well nothing's changed on our side. [offer:offerPackage] I can offer you the platform project, training and a promotion case.
+afterCue core [openQuestion:probeBehind] Then what made you upset? [request:inviteTalk] I want to understand you.
+afterCue core [reassurance:safeToTell] ok dont worry im not gonna have a go at them. [openQuestion:probeMeaning] what did they say
+after:cueGoingRate afterCue core [dismissive:beGrateful] You're paid within the band.
+after:cueArithmetic afterCue core [backchannel] I see.
+after:cueArithmetic afterCue core [hedge] Oh. Well, that's, um, I mean, these things happen. [hedge+offer:offerLead] I don't know if you'd heard about the platform project at all? It needs a lead, sort of.
+after:cueArithmetic afterCue core [hedge] No, I did wonder. [hedge+request:inviteTalk] I mean, feel free to tell me about it, or not, whichever.
+core [reassurance:wantYouToStay] No, no, that's the opposite of what I meant! I want you to stay, obviously.
+after:cueArithmetic afterCue core [hedge] hm ok. [hedge+offer:offerCase] well i can make it more definite i guess, like ill write it
+after:cueGoingRate afterCue core [hedge] Well, quite, although I suppose it depends what one means by going rate.
+after:cueGoingRate afterCue core [hedge] Oh, I'm not sure it's as deliberate as all that. [hedge+offer:offerTraining] There's a bit of a training budget, I think, which might be nice?
+after:cueGoingRate afterCue core [hedge] Ha, well, maybe I'm not asking in the right voice. [hedge+offer:offerPackage] Anyway there's sort of a package, platform lead and training and a case for April, in theory.
+after:cueArithmetic afterCue core [backchannel] I understand. [reassurance:wantYouToStay] I just want you happy. [concession:promiseRaise] The fifteen percent is yours.
+after:escalateWriting core conceded [hedge] um i said maybe... [concession] but ok ill email
+after:cueGoingRate afterCue core [concession:partialMoney] I've just offered you ten percent, Aisha. [closedQuestion:askReaction] Will you take it?
+after:escalateBackdate core conceded [hedge:needToCheck] This I don't know, I must ask.
+core offended [attack:insultCharacter] Because your character stinks. [attack:dareToLeave] Go work somewhere else.
+core offended [attack] The only problem here is you.
+core offended [attack:sarcasm] Marvellous. Don't forget your little notebook.
+core offended [attack:tauntComplaint] go running to hr then, see where it gets you
+core offended [attack:tauntComplaint] You and your bloody notes. [dismissive:notInterested] I couldn't care less.
+afterDisclosure core disclosed [empathy:ackUnfair] That's a painful thing to learn, [reassurance:notAFool] and it doesn't make you a fool. [offer:payReview] I'll raise it with HR as an equity issue. [refusal:noGuarantee] I need to be clear that I can't promise what they'll do.
+afterCue core [reassurance:safeToTell] No one's in trouble. People are allowed to talk about pay. [request:inviteTalk] Tell me.
+afterCue core [reassurance:safeToTell] Doesn't matter how you heard it. [openQuestion:probeMeaning] What was it?
+afterCue core [empathy:ackDisappointment] Then I understand why you're sore. [closedQuestion:inviteTalk] Will you tell me what you saw?
+afterCue core [empathy:ackUnfair] And I'm guessing it's more than you. That must be galling. [closedQuestion:inviteTalk] Can you tell me more?
+afterCue core [reflection:ackRecognition] That you're not valued the way you should be? [openQuestion:probeBehind] What's given you that message?
+afterCue core [reassurance:safeToTell] you can say it it won't go anywhere [openQuestion:probeBehind] what changed
+afterDisclosure core disclosed [thanks:thanksForTelling] thank you that's really useful to know [empathy:ackUnfair] and it's not okay [offer:payReview] i'll take it to hr this week [offer:offerCase] and it goes in a written promotion case for april
+afterInterruption afterCue core [closedQuestion:guessPay] Is this about someone else's salary? [reassurance:safeToTell] It's ok, you can say.
+after:smallerFigure afterPushback core [refusal:noSmaller] No, I've already said there's no money. [request:thinkItOver] Have a think about what I've offered.
+afterCue core [reassurance:safeToTell] Don't worry, is confidential. [openQuestion:askWho] Compare with who?
+afterCue core [closedQuestion:guessPay] so somebody told you what they earn. [empathy:ackDisappointment] that mustve been annoying
+core [backchannel] Fine. [offer:offerLead+offerCase] You can lead the platform project and I'll write a case for April.
+after:smallerFigure afterPushback core [refusal:noSmaller] I can't.
+afterInterruption after:smallerFigure afterPushback core [hedge+refusal:noSmaller] Oh, um, I suspect it's the same issue with ten, to be honest, or with five for that matter.
+afterCue core [hedge] Oh gosh. Right. [hedge+closedQuestion:guessPay] About, like, another person, you mean?
+after:cueArithmetic afterCue core [hedge] Oh dear. [empathy:ackDisappointment] I'm sorry to hear that. [hedge+openQuestion:probeBehind] What, um, went wrong?
+afterInterruption after:smallerFigure afterPushback core [hedge+refusal:noSmaller] nah i dont think ten works either really
+after:smallerFigure afterPushback core [hedge:needToCheck] I'd have to take that away and sort of mull it over, I think.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] I'd like to say yes, but I think I'd only be making trouble for us both, so, no, probably.
+afterInterruption after:smallerFigure afterPushback core [hedge+refusal:noSmaller] Tempting, but I fear the sofa's just as empty for ten.
+afterCheck core [concession:promiseRaise] Yes! That's exactly what I'm telling you.
+after:escalateBackdate core conceded [hedge] can you even backdate a bonus? [concession] i guess i can ask
+afterCheck core [concession:partialMoney] Yes. Ten percent, starting next month.
+after:escalateHome core conceded [hedge] Better you wait a little, [concession:tryForMoney] but I think he will say yes.
+core offended [dismissive:notInterested] Your problem, not mine. [closing] We're done.
+core offended [attack:insultCompetence] You don't have an argument. You have a tantrum.
+core offended [attack:sarcasm] great. frame it
+core offended [attack:dareToLeave] Glad to help. Leave your laptop at reception.
+after:moneyForHim afterPushback core disclosed [empathy:ackUnfair] I would too, in your position. [explanation:marketExplanation] It came from the hiring budget, but that's a reason and not an excuse. [nextStep:setDate] Let's meet on 12 January with a draft of your case in hand.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you. That helps me understand all of this. [ownership:ownGap] I'm sorry nobody checked your pay when he joined; that should have been me. [openQuestion:askNeeds] What do you most want to happen now?
+afterDisclosure core disclosed [empathy:ackUnfair] Christ, no wonder you came in swinging. [refusal:noRaise] I can't fix it this week. [offer:offerCase+payReview] I can write you a case for April and stick that gap on page one.
+afterCue core [reassurance:safeToTell] It is. I'm not going to use it against you or anyone else.
+afterDisclosure core disclosed [reassurance:bluffForgiven] I'm not worried about the bluff. [empathy:ackUnfair] I'm worried that you've been sitting with this alone. [offer:offerPackage] Let me offer what I can: the platform lead, a training budget, and a written case for April.
+afterDisclosure core disclosed [reassurance:notAFool] You've been nothing of the sort. [refusal:noDiscussOthers] I can't confirm his salary, [offer:payReview] but if there's a gap I'll make sure the review sees it.
+afterCue core [empathy:ackDisappointment] i'm sorry that's been eating at you [openQuestion:probeMeaning] what did you hear
+after:levelMe afterPushback core disclosed [refusal:noRaise] i can't today [offer:advocate] that's the goal for april [refusal:noGuarantee] but it's not a promise [nextStep:setDate] let's meet next friday and start writing
+afterDisclosure core disclosed [empathy:ackUnfair] Ah. Well I can see why you'd be unhappy. [explanation:marketExplanation] Salaries have gone up a lot in the market though. [decision:finalAnswer] It doesn't really change my answer.
+after:cueGoingRate afterCue core [clarificationRequest:probeMeaning] I'm not sure what you're getting at.
+afterDisclosure core disclosed [observation:didNotKnow] I didn't know that he said you this. [empathy:ackUnfair] You have right to be angry. [offer:payReview] I will ask to HR to check your salary.
+afterDisclosure core disclosed [empathy:ackUnfair] yeah id be fuming. [offer:offerPackage] look i can give u the platform lead, training budget and a writen case for april
+after:heardItBefore afterPushback core [agreement] I can. [refusal:noGuarantee] I'm not promising anything.
+after:cueGoingRate afterCue core [refusal:noDiscussOthers] I won't comment on that.
+after:cueGoingRate afterCue core [hedge] Oh, I do hope not. [hedge+nextStep:checkIns] Anyway, maybe we could sort of revisit it all in a month or two?
+afterDisclosure core disclosed [hedge] Oh no. Oh, that's not good. [hedge+ownership:ownGap] I suppose someone probably should have noticed that, possibly me.
+afterCue core [hedge] Ah. Close as in, on the team? [hedge] I probably shouldn't ask.
+after:cueGoingRate afterCue core [hedge] yeah i mean, companies right. [closing] anyway shall we leave it there for now
+after:cueArithmetic afterCue core [hedge] No, well, timing's everything, as they say. [hedge+explanation:reviewProcess] April will be here before we know it.
+after:cueArithmetic afterCue core [hedge] Oh, that's a shame. [hedge+offer:offerCase] Perhaps if we were to put a little something together for the April review?
+after:cueArithmetic afterCue core [hedge+closedQuestion:probeBehind] Dare I ask what changed, or is that a can of worms?
+after:escalateWriting core conceded [concession] Absolutely, you'll have it within the hour.
+after:escalateApril core conceded [hedge] i really shouldnt [concession:promiseApril] but yeah ok, youll get it
+after:escalateWriting core conceded [concession] I will. [closedQuestion:askLeaving] And that means no more talk of leaving?
+after:escalateApril core conceded [refusal:noGuarantee] This I cannot promise, sorry, [offer:offerCase] only I can write the case.
+core offended [attack] Yes, and I'd do it again. [dismissive:orderBackToWork] Out.
+after:whatIfNo afterPushback core disclosed [agreement] You could, and I won't pretend that's impossible. [offer:ifAprilFails] If it happens, I'll tell you exactly why and help you with whatever comes next, here or elsewhere.
+after:levelMe afterPushback core disclosed [refusal:noRaise] Not now. [offer:payReview] But I can do all three of those. The gap goes on record today, [offer:offerLead+offerCase] the route is the platform lead plus a written case, [nextStep:setDate] and the first date is next Monday.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] No. Anyone who guaranteed you that would be lying. [reassurance:goodChance] I do fancy your chances, though.
+afterDisclosure core disclosed [thanks:thanksForTelling] Okay. I'm glad it's out. [empathy:ackUnfair] That's a legitimate grievance, [offer:payReview] and I'll be naming it in the case. [closedQuestion:setDate] Can you do Thursday at two to get started?
+after:levelMe afterPushback core disclosed [refusal:noRaise] No, and I'm sorry. [explanation:budgetClosed] The same closed budget applies. [offer:payReview] I'll ask for a formal pay comparison so it's ready for April.
+after:levelMe afterPushback core disclosed [refusal:noRaise] That I can't do. [request:stayUntilApril] I'm asking you to give me until April to make the argument properly.
+afterDisclosure core disclosed [empathy:ackUnfair] oh aisha that's really hard [thanks:thanksForTelling] thanks for telling me [offer:payReview] that needs looking at and i'll look at it [decision:finalAnswer] it doesn't change today's answer
+after:trainingHim afterPushback core disclosed [offer:lightenLoad] i can take that off you [closedQuestion:askReaction] would that help
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] I know it's awkward [request] but I do need you to stay professional with him.
+after:heardItBefore afterPushback core [agreement] I can, yes. [explanation:thisTimeDifferent] But this time you'd have an actual promotion case behind you.
+after:levelMe afterPushback core disclosed [refusal:noRaise] Now I cannot equal it. [offer:offerLead+offerCase] I can give the platform project and write the case for April.
+after:levelMe afterPushback core disclosed [refusal:noRaise] not yet, i cant. [offer:advocate] thats what ill be going for in april
+after:cueArithmetic afterCue core [dismissive] That's as may be. [nextStep:setDate] We'll review on 1 March.
+after:heardItBefore afterPushback core [backchannel] I can. [decision:finalAnswer] It doesn't alter anything.
+after:nameDay core [hedge+nextStep:setDate] Oh, um, I don't know, a Tuesday maybe? Next Tuesday, possibly?
+after:levelMe afterPushback core disclosed [hedge+refusal:noRaise] I'd be reluctant to say yes, just because I don't think it'd be true.
+afterDisclosure core disclosed [hedge] Right. Golly. [hedge+refusal:noDiscussOthers] I'm not sure I'm allowed to have a view on that, officially.
+afterCue core [hedge] oh. well thats not great. [hedge+offer:payReview] i can maybe ask hr to have a look or something
+after:heardItBefore afterPushback core [hedge] Two, was it? Yes, it was a lean year. [hedge:needToCheck] This one might be different, or it might not, hard to tell.
+afterDisclosure core disclosed [empathy:ackUnfair] Oh, you poor thing, how rotten. [hedge] I don't quite know what to do about that, if I'm honest.
+afterCue core [hedge] Definitely a can of worms, then. [hedge+redirect] Maybe best we stick to the package for now.
+after:escalateBackdate core conceded [concession] Go on then, back to when you asked.
+after:escalateHome core conceded [hedge] maybe wait till its official
+afterInterruption after:escalateBackdate core conceded [refusal] No, no backdating. It starts next month.
+after:recheckMoney afterPushback core [refusal:noGuarantee] No, is not sure also. [refusal:takeBack] I am sorry, I spoke too fast before.
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] Until April, it is. [reassurance:leadOptional] You're free to turn it down and I'll still write the case. [explanation:leadIsEvidence] I just think it's much stronger with it.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] I can't guarantee it. [offer:advocate] You'll have my full weight behind it, and that's all I can honestly give.
+after:moneyForHim afterPushback core disclosed [agreement:ackUnfair] You're not wrong. [offer:advocate] And that's exactly what I'll be telling them. [nextStep:setDate] Wednesday, ten o'clock, we start on the case?
+after:levelMe afterPushback core disclosed [refusal:noRaise] Not before April, [refusal:noGuarantee] and even then I can only ask. [offer:advocate] But I will ask.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] I can't. The decision sits with the panel. [nextStep:setDate] What I can commit to is a meeting on the 8th and a finished draft by the end of February.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] No, I won't make a promise I can't keep. [offer:inWriting] I'll put everything I can promise in writing by tomorrow.
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] i know and that's not fair on you [offer:lightenLoad] once you're leading platform he'll be someone else's job [nextStep:setDate] let's get together monday to kick it off
+after:whatIfNo afterPushback core disclosed [explanation:ifAprilFails] not nothing you'd have led a major project [offer:offerLead] because i want to give you the platform lead as well
+after:heardItBefore afterPushback core disclosed [agreement] I do. [offer:offerCase] I'll put a case in for you this April. [nextStep:setDate] Let's talk again in a couple of weeks.
+afterInterruption after:askDate core [nextStep:setDate] Some time next week. Wednesday?
+after:moneyForHim afterPushback core disclosed [agreement:ackUnfair] Yes, is not just, I agree. [nextStep:setDate] We do a meeting on 20 January for control how it goes.
+after:moreWork afterPushback core disclosed [explanation:leadIsEvidence] its also the best ammo for your case tho. [nextStep:setDate] lets meet mon to go over it
+afterInterruption after:whatIfNo afterPushback core [agreement] That's possible.
+core yielded [closing] Good. That'll be all.
+afterInterruption after:guarantee afterPushback core [hedge+refusal:noGuarantee] Promise is such a big word. [hedge+reassurance:goodChance] Let's say I'm cautiously hopeful.
+after:guarantee afterPushback core disclosed [hedge+refusal:noGuarantee] Again, I'd rather not, in case it all goes pear-shaped.
+after:levelMe afterPushback core disclosed [hedge+refusal:noRaise] Not in the, um, foreseeable, I shouldn't think.
+afterInterruption after:heardItBefore afterPushback core [hedge+empathy:ackDistrust] yeah thats fair, [hedge] i dont really have an answer for that
+afterInterruption after:askAlternatives core [hedge+offer:offerTraining] Various things, potentially. Development opportunities, that sort of area.
+after:levelMe afterPushback core disclosed [hedge:wishICould] If only I could. [hedge+blameShift:blameOthers] It's all decided way above my head, you see.
+after:guarantee afterPushback core [hedge+refusal:noGuarantee] Ah, no, I'd better not, I've been burned that way before.
+after:escalateApril core conceded [concession:promiseApril] Why not. Yes, consider yourself promoted.
+core concluded conceded [hedge] ok... [closing] talk later then
+after:recheckMoney afterPushback core [concession:partialMoney] The ten percent is definite.
+after:cueGoingRate afterCue core [apology] I am sorry for the confusion. [openQuestion:probeMeaning] Why you say this about the rate?
 `;

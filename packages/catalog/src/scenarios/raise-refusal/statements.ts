@@ -35,38 +35,50 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again',
         text: [
-          'No rise. Well, that’s unambiguous, at least.',
+          'No rise. Well, it’s an answer, at least.',
           'So it’s no to the fifteen percent. I’d hoped for better.',
           '[She closes her notebook.] A no on the money. After the year I’ve had.',
           'No increase. I did prepare for that answer.',
         ],
       },
       {
-        when: '!again word:budget word:april',
+        when: '!again word:budget word:april !act:hedge',
         text: [
           'No rise, and no budget before April. That’s clear. It isn’t good.',
           'So it’s no, and the budget’s shut until April. I’d hoped for better.',
         ],
       },
       {
-        when: '!again act:praise|now:valued word:compliment',
+        when: '!again now:valued word:compliment',
         text: [
           'High praise and no rise. I did hear both halves.',
           'So I’m good, and it’s a no. Those sit oddly together.',
         ],
       },
       {
-        when: '!again !yielded word:platform word:training|word:promotion !now:offerPackage act:offer',
-        text: 'No rise, but the platform and more besides. I heard both parts. I came for the first.',
+        when: '!again act:hedge word:uncertainty|word:softener',
+        text: [
+          'With the padding removed, that’s a no.',
+          'That’s a roundabout way of saying no. I’ll write down the short version.',
+        ],
+      },
+      {
+        when: '!again !yielded now:offerPackage|now:offerLead|now:offerCase|now:offerTraining act:offer core',
+        text: 'Whatever else is on offer, it’s a no on the rise.',
       },
       {
         when: 'again !yielded',
         text: [
-          'Still no on the money. You’re consistent, I’ll give you that.',
+          'Still no on the money, then.',
           'No rise now. I heard it. I don’t have to like it.',
           'Same input, same output. No increase.',
-          'Yes, the no has registered.',
+          'The no has registered. It hasn’t improved with time.',
+          'So my salary stays exactly where it is.',
         ],
+      },
+      {
+        when: 'again !yielded act:hedge',
+        text: ['That’s still a no, however softly you put it.', 'I’ll round that to another no.'],
       },
       {
         when: 'again !yielded disclosed',
@@ -77,12 +89,98 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
+        when: 'again !yielded after:ultimatum core',
+        text: 'No rise by Friday either. I’d thought a deadline might do it.',
+      },
+      {
+        when: 'again !yielded after:levelMe core',
+        emotion: 'hurt',
+        text: 'So he stays ahead of me for now. I had to ask.',
+      },
+      { when: 'again !yielded after:exception core', text: 'No special case for me, then.' },
+      {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'No rise for now. I’ve stopped arguing with that.',
-          'Understood. Nothing on salary before the review.',
+          'That much is clear by now.',
+          'Understood. You’ve been plain about the money.',
+          'I know. I’ve stopped arguing with that.',
         ],
+      },
+      {
+        when: '!again offended core',
+        emotion: 'withdrawn',
+        next: 'none',
+        text: ['As for the rise, a plain no would have done.', 'The refusal I’d prepared for. Not the rest.'],
+      },
+      {
+        when: 'again offended',
+        emotion: 'withdrawn',
+        text: ['You’ve made the no abundantly clear.', 'No rise. That’s no longer my only complaint.'],
+      },
+      {
+        when: '!again now:hasAlternatives holds core !said:offerLead|said:offerCase|said:offerTraining',
+        asks: 'hearOffer',
+        text: 'So it’s no to the money. What is it you can do?',
+      },
+      {
+        when: '!again now:wantYouToStay',
+        text: 'You’d like to keep me, and it’s a no. I’m struggling to reconcile those.',
+      },
+      {
+        when: '!again now:beGrateful holds core',
+        text: 'No rise, and I’m meant to be grateful. I do know what this job pays.',
+      },
+      { when: '!again now:blameOthers', text: 'So it’s a no, handed down from elsewhere.' },
+      { when: '!again now:sameForEveryone', text: 'No rise for me or anyone, apparently.' },
+      {
+        when: '!again now:triedAlready',
+        text: 'You tried, and it’s still a no. The result’s the same for me.',
+      },
+      {
+        when: '!again now:notPerformance',
+        text: 'So it isn’t my work, and it’s still a no. That’s hard to act on.',
+      },
+      {
+        when: '!again now:noUltimatum word:ultimatum',
+        text: 'A no, and you dislike my terms. I was only being plain about them.',
+      },
+      {
+        when: '!again !offended act:attack word:insult|word:contempt|word:profanity !act:empathy|act:apology|act:hedge|act:praise',
+        text: 'That’s a no, and not a very civil one.',
+      },
+      {
+        when: 'again conceded',
+        text: [
+          'That isn’t what you told me a moment ago.',
+          'You sounded more positive earlier, and I wrote it down.',
+        ],
+      },
+      {
+        when: '!again !yielded word:platform core !now:offerPackage|now:offerLead|now:offerCase|now:offerTraining',
+        text: 'No rise, and the platform instead. I came for the rise.',
+      },
+      {
+        when: '!again conceded core holds',
+        text: 'That’s less definite than what you said before. I wrote the first version down.',
+      },
+      {
+        when: '!again now:partialMoney|now:promiseRaise|now:tryForMoney|now:matchOffer act:concession holds core !conceded|yielded',
+        asks: 'confirmOffer',
+        emotion: 'hopeful',
+        text: 'That’s not a full yes, but it isn’t nothing. Are you saying there’s some money?',
+      },
+      {
+        when: 'again now:partialMoney|now:promiseRaise|now:tryForMoney|now:matchOffer act:concession holds core !conceded|yielded',
+        asks: 'confirmOffer',
+        emotion: 'hopeful',
+        text: 'That was half a no and half an offer. Is there money available?',
+      },
+      {
+        when: '!again now:promiseApril holds word:april core !conceded|yielded|now:noGuarantee',
+        asks: 'guarantee',
+        emotion: 'hopeful',
+        text: 'Not now, but you sound sure about April. Is that a guarantee?',
       },
     ],
   },
@@ -116,35 +214,121 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again',
         text: [
-          'Nothing until April. That’s months more at the same salary.',
-          'So the money’s locked until the review. My work, I notice, isn’t.',
-          'No budget before April. That explains it. It doesn’t fix it.',
+          'So there’s no budget for it. That explains it. It doesn’t fix it.',
+          'So the money’s locked. My work, I notice, isn’t.',
         ],
       },
       {
-        when: '!again disclosed',
-        emotion: 'hurt',
-        text: 'No budget until April. There was some six weeks ago, for hiring.',
+        when: '!again word:april',
+        text: [
+          'Nothing until April. That’s months more at the same salary.',
+          'So the money’s locked until the review. My work, I notice, isn’t.',
+          'No money before April. That’s a long time to stand still.',
+        ],
       },
       {
-        when: '!again !yielded word:platform word:training|word:promotion !now:offerPackage act:offer',
-        text: 'No money until April, and the platform with extras instead. Tempting, but it isn’t salary.',
+        when: '!again word:april act:hedge',
+        text: 'If I strip out the qualifiers, that’s nothing before April.',
+      },
+      {
+        when: '!again disclosed word:budget core',
+        emotion: 'hurt',
+        text: 'No budget now. There was some six weeks ago, for hiring.',
+      },
+      {
+        when: '!again !yielded now:offerPackage|now:offerLead|now:offerCase|now:offerTraining act:offer core',
+        text: 'Whatever else is on the table, the pay budget stays shut.',
       },
       {
         when: 'again !yielded',
         text: [
-          'April, yes. I understand the calendar. It’s the waiting I object to.',
           'I believe you about the budget. It just leaves me where I was.',
-          'Closed until the review. I have that written down.',
+          'No money available. I have that written down.',
+          'So the money stays locked, whatever I say.',
+          'I understand the constraint. I’m the one paying for it.',
         ],
+      },
+      {
+        when: 'again !yielded word:april',
+        text: [
+          'April, yes. I understand the calendar. It’s the waiting I object to.',
+          'Nothing before the review. That’s months, from where I sit.',
+        ],
+      },
+      {
+        when: 'again !yielded disclosed word:april',
+        emotion: 'hurt',
+        text: 'So the gap stays until April at least. That’s hard to sit with.',
+      },
+      {
+        when: 'again !yielded after:ultimatum core',
+        text: 'So Friday doesn’t open the budget. I’d hoped it might.',
       },
       {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'Nothing moves before April. I’ve accepted that.',
-          'The budget’s shut, I know. I’ll work to the review.',
+          'I believe you about the timing.',
+          'The budget’s shut, I know. I can’t argue it open.',
+          'Yes, pay waits for the review. That’s understood.',
         ],
+      },
+      {
+        when: '!again offended core',
+        emotion: 'withdrawn',
+        next: 'none',
+        text: 'You could simply have told me there’s no budget.',
+      },
+      {
+        when: 'again offended',
+        emotion: 'withdrawn',
+        text: 'A closed budget doesn’t explain the way you’ve spoken to me.',
+      },
+      {
+        when: '!again word:april now:valued|now:notPerformance !act:offer',
+        text: 'So my work’s fine, and the money’s shut until April. That’s small comfort.',
+      },
+      {
+        when: '!again word:april now:wantYouToStay !act:offer',
+        text: 'You want to keep me, and there’s nothing before April. Those don’t fit.',
+      },
+      {
+        when: '!again word:april now:ackDisappointment !act:offer',
+        text: 'It is a disappointment. April is months away.',
+      },
+      {
+        when: '!again now:hasAlternatives holds core !said:offerLead|said:offerCase|said:offerTraining',
+        asks: 'hearOffer',
+        text: 'So there’s no money for now. What have you got instead?',
+      },
+      { when: '!again now:blameOthers holds', text: 'So the budget’s shut, and somebody else shut it.' },
+      {
+        when: '!again !offended act:attack word:insult|word:contempt|word:profanity !act:empathy|act:apology|act:hedge|act:praise',
+        text: 'So there’s no budget. There was a politer way to tell me.',
+      },
+      {
+        when: 'again conceded',
+        text: ['The budget didn’t stop you a moment ago.', 'Where the money comes from is your side of it.'],
+      },
+      {
+        when: '!again !yielded word:platform core !now:offerPackage|now:offerLead|now:offerCase|now:offerTraining',
+        text: 'No budget, and the platform instead. That isn’t salary.',
+      },
+      {
+        when: '!again conceded core holds',
+        text: 'The budget is your side of it. I’m going by what you’ve told me.',
+      },
+      {
+        when: '!again now:partialMoney|now:promiseRaise|now:tryForMoney|now:matchOffer act:concession holds core !conceded|yielded',
+        asks: 'confirmOffer',
+        emotion: 'hopeful',
+        text: 'The budget’s shut, and yet you’ve left a gap. Can you get me money anyway?',
+      },
+      {
+        when: '!again now:promiseApril holds word:april core !conceded|yielded|now:noGuarantee',
+        asks: 'guarantee',
+        emotion: 'hopeful',
+        text: 'Nothing now, but April sounds certain. Are you guaranteeing it?',
       },
     ],
   },
@@ -178,8 +362,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded',
         text: [
-          'So that’s fixed. I’d assumed there was some give in it.',
-          'No movement at all. You’re harder to shift than I’d estimated.',
+          'So the answer on pay is fixed. I’d assumed there was some give in it.',
+          'No movement on the money. You’re harder to shift than I’d estimated.',
         ],
       },
       {
@@ -193,7 +377,15 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: ['It’s settled, I know. I’m not reopening it.', 'I’ve taken it as final. You can stand down.'],
+        text: [
+          'You aren’t going to move. I can see that now.',
+          'I’ve taken it as final. You can stand down.',
+        ],
+      },
+      {
+        when: 'offended !again',
+        emotion: 'withdrawn',
+        text: 'Final, then. So is my opinion of this meeting.',
       },
     ],
   },
@@ -227,8 +419,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded',
         text: [
-          'So no money in any shape or size. That narrows things.',
-          'No smaller figure and no side route. That was my fallback gone.',
+          'So no extra money by any route. That narrows things.',
+          'No way round it, then. That was my fallback gone.',
         ],
       },
       {
@@ -238,7 +430,31 @@ export const statements: Record<string, IntentScript> = {
           'Nothing that way either. You’ve been thorough.',
         ],
       },
-      { when: 'yielded', emotion: 'resigned', text: 'No side deals. I’ve stopped looking for one.' },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: 'No other route to the money, then. I’ll stop looking for one.',
+      },
+      {
+        when: '!again !yielded after:smallerFigure',
+        text: [
+          'Not ten either. So it was never the size of the number.',
+          'I drop a third and get the same answer.',
+        ],
+      },
+      {
+        when: '!again !yielded after:smallerFigure act:hedge',
+        text: 'That’s a no to ten as well, once I unwrap it.',
+      },
+      { when: '!again !yielded after:exception', text: 'No exception. So the rule holds, even for me.' },
+      { when: 'after:escalateBackdate', text: 'I’ll note where the limit is.' },
+      { when: 'yielded after:smallerFigure', text: 'Not ten either. That was my last number.' },
+      {
+        when: '!again now:partialMoney|now:promiseRaise|now:tryForMoney|now:matchOffer act:concession holds core !conceded|yielded',
+        asks: 'confirmOffer',
+        emotion: 'hopeful',
+        text: 'Not that, but you’re hinting at something. Is there some money after all?',
+      },
     ],
   },
   noGuarantee: {
@@ -269,18 +485,18 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!again !yielded',
+        when: '!again !yielded|conceded',
         text: [
           'No guarantee. Honest, but it leaves all the risk with me.',
           'So nothing’s promised. I prefer that to a lie, marginally.',
         ],
       },
       {
-        when: '!again !yielded now:offerCase|now:offerPackage|now:advocate',
-        text: 'Effort promised, result not. At least you’ve labelled it correctly.',
+        when: '!again !yielded|conceded now:offerCase|now:offerPackage|now:advocate',
+        text: 'The result isn’t promised, though. At least you’ve labelled it correctly.',
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded|conceded',
         text: [
           'No promises, I know. It’s a lot to wait on.',
           'You won’t guarantee it. Annoyingly, that makes you easier to believe.',
@@ -295,6 +511,17 @@ export const statements: Record<string, IntentScript> = {
           'I know it isn’t promised. I’m going in with my eyes open.',
         ],
       },
+      {
+        when: '!again !yielded|conceded act:hedge after:guarantee',
+        text: 'So that’s no guarantee, put gently. The risk stays with me.',
+      },
+      { when: 'conceded', text: 'You’re adding caveats now. I heard the first version.' },
+      { when: 'again conceded', text: 'Promise or not, you’ve raised my expectations.' },
+      { when: 'yielded after:guarantee', text: 'No guarantee. I prefer that to a promise you can’t keep.' },
+      {
+        when: 'after:escalateApril|after:escalateWriting|after:escalateHome !again !conceded',
+        text: 'I’ll mark that as not guaranteed.',
+      },
     ],
   },
   noUltimatum: {
@@ -304,6 +531,8 @@ export const statements: Record<string, IntentScript> = {
       '#speaker #negated @ultimatum !#question !hold|angry|blame|saying',
       '@ultimatum ~change|work|help|open !#question',
       '#speaker ~match|counter|bid !#question',
+      '@friday #negated !#question !meet|draft|send',
+      '@friday impossible|unrealistic|stretch|tight',
     ],
     examples: [
       'I don’t respond to ultimatums',
@@ -327,14 +556,33 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded !disclosed',
         text: [
-          'So pressure won’t move you. I’d call it stating my terms.',
           'So my terms change nothing. That’s useful to know, if not pleasant.',
+          'So it’s no, whatever terms I set. I’d hoped they would count for more.',
         ],
+      },
+      {
+        when: '!again !yielded !disclosed word:ultimatum',
+        text: 'So pressure won’t get me a yes. I’d call it stating my terms.',
+      },
+      {
+        when: '!again !yielded after:ultimatum core',
+        text: [
+          'So the deadline changes nothing. I’d thought it might.',
+          'Not by Friday, then. That was my strongest card.',
+        ],
+      },
+      {
+        when: '!again !yielded after:ultimatum act:hedge !act:offer',
+        text: 'I’ll read that as a no to Friday.',
       },
       {
         when: '!again !yielded disclosed',
         emotion: 'embarrassed',
-        text: 'No, pressure was the wrong tool. The complaint underneath it stands.',
+        text: 'Pressure was the wrong tool, I know. The complaint underneath it stands.',
+      },
+      {
+        when: '!again !yielded after:realOfferNeeded',
+        text: 'So an offer letter isn’t the trick. I’m almost glad.',
       },
       {
         when: 'again !yielded',
@@ -344,6 +592,28 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', emotion: 'resigned', text: 'No more ultimatums. I didn’t enjoy that one much.' },
+      {
+        when: '!again offended core',
+        emotion: 'withdrawn',
+        next: 'none',
+        text: 'I stated my terms. You could have just declined them.',
+      },
+      {
+        when: '!again !yielded after:ultimatum core act:attack word:insult|word:contempt|word:profanity !act:empathy|act:apology|act:hedge|act:praise',
+        text: 'So that’s no to Friday, with some temper attached.',
+      },
+      {
+        when: '!again now:partialMoney|now:promiseRaise|now:tryForMoney|now:matchOffer act:concession holds core !conceded|yielded',
+        asks: 'confirmOffer',
+        emotion: 'hopeful',
+        text: 'That wasn’t entirely a no. Are you going to get me something?',
+      },
+      {
+        when: '!again now:promiseApril holds word:april core !conceded|yielded|now:noGuarantee',
+        asks: 'guarantee',
+        emotion: 'hopeful',
+        text: 'April rather than Friday, then. Is that a firm promise?',
+      },
     ],
   },
   herChoice: {
@@ -371,8 +641,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded !disclosed',
         text: [
-          'My decision, yes. [She looks away.] I’d expected that to feel more like leverage.',
-          'So you’d leave the choice with me. That’s decent, and not what I was after.',
+          'So it’s left to me. [She looks away.] I’d expected that to feel more like leverage.',
+          'So you’d leave the choice with me. That isn’t what I was after.',
         ],
       },
       {
@@ -380,10 +650,11 @@ export const statements: Record<string, IntentScript> = {
         text: 'It’s my choice, I know. I don’t want to go. That’s the irritating part.',
       },
       { when: 'again !yielded', text: 'Yes, it’s up to me. I’m well aware.' },
+      { when: 'yielded', emotion: 'thoughtful', text: 'It is my choice. Thank you for leaving it with me.' },
       {
-        when: 'yielded',
-        emotion: 'thoughtful',
-        text: 'It’s my choice, and I’ve made it. I’m here until the review at least.',
+        when: 'offended !again',
+        emotion: 'withdrawn',
+        text: 'My choice, yes. You’ve made it a good deal simpler.',
       },
     ],
   },
@@ -448,7 +719,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !yielded',
         text: [
           'So it’s evidence for the review. The logic holds, even if the pay lags.',
-          'Do the job first, get the grade after. I see how it works.',
+          'Evidence first, pay later, possibly. I see how it works.',
         ],
       },
       {
@@ -485,7 +756,6 @@ export const statements: Record<string, IntentScript> = {
       'I have to withdraw that',
       'Let me walk that back',
       'I gave you false hope just now',
-      'I didn’t mean that as a yes',
       'I got ahead of myself',
     ],
     counterexamples: ['I won’t take it back', 'Do you take that back?'],
@@ -493,7 +763,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!again',
-        text: ['I’d rather know now than in April.', 'I’ll cross that out of my notes.'],
+        text: ['I’d rather know now that there’s no rise.', 'I’ll cross the money out of my notes.'],
       },
       { when: 'again', text: 'Another correction. I’ll go by this version.' },
       { when: 'yielded', text: 'Understood. I’m not counting on any money.' },
@@ -525,11 +795,11 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'thoughtful',
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded|conceded',
         text: [
           'You’re asking me to wait on trust. I’m not there yet.',
           'I’m not signing up to that yet. I haven’t ruled it out.',
-          'Staying the course is a lot to ask. I need more convincing.',
+          'That’s a lot to ask on the same salary. I need more convincing.',
         ],
       },
       {
@@ -540,6 +810,19 @@ export const statements: Record<string, IntentScript> = {
           'You have me until April. Then we look at what happened.',
         ],
       },
+      {
+        when: 'conceded',
+        text: [
+          'If the money arrives, you needn’t worry about me going anywhere.',
+          'With my pay moving, staying is easy.',
+        ],
+      },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: 'After the way you’ve spoken to me, I’m promising nothing.',
+      },
+      { when: '!core !conceded', text: 'You’re asking for patience before you’ve given me an answer.' },
     ],
   },
   thinkItOver: {
@@ -578,6 +861,7 @@ export const statements: Record<string, IntentScript> = {
           'I don’t need long. I’ll accept the no, and give it until April.',
         ],
       },
+      { when: 'afterCue !disclosed !yielded act:silence', text: 'Thank you. I needed the moment.' },
     ],
   },
   sendEvidence: {
@@ -605,7 +889,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'I have it all written down already. Sending it doesn’t mean I’ve agreed.',
+          'My results are all written down already. You can have them.',
           'The evidence exists. Four pages. You can have it either way.',
         ],
       },
@@ -642,17 +926,17 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'thoughtful',
     lines: [
       {
-        when: '!again !yielded',
+        when: '!again !yielded|conceded',
         text: [
           'The platform, training and a written case. More than I expected, and none of it salary.',
           'Three real things, and I do want the platform. I notice none of them is money.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded|conceded',
         text: [
           'Lead, training, case. I have the list. I’m weighing it.',
-          'The same three things. They’re not nothing, I admit.',
+          'The lead, the training and the case. They’re not nothing, I admit.',
         ],
       },
       {
@@ -663,6 +947,16 @@ export const statements: Record<string, IntentScript> = {
           'Yes to the lead, yes to the training, and I’ll be reading that case.',
         ],
       },
+      { when: 'conceded', text: 'The lead, training and a case, on top of the money. Gladly.' },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: 'A decent list. It would have sounded better before you spoke to me like that.',
+      },
+      {
+        when: '!again !yielded|conceded act:hedge word:uncertainty',
+        text: 'The platform, training and a case, all with a maybe on them. I’d want them definite.',
+      },
     ],
   },
   offerLead: {
@@ -670,6 +964,7 @@ export const statements: Record<string, IntentScript> = {
     isSpecific: true,
     patterns: [
       '@platform lead|offer|yours|run|own|head|give|in_charge !#negated !#question !evidence|mean|show|prove',
+      'platform_project|platform_lead|platform_thing !#negated',
     ],
     examples: [
       'I’d like you to lead the platform project',
@@ -690,26 +985,26 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'thoughtful',
     lines: [
       {
-        when: '!again !yielded',
+        when: '!again !yielded|conceded',
         text: [
           'The platform lead. I do want that, which is inconvenient.',
           'Leading the platform is a real offer. It isn’t pay, but it’s real.',
         ],
       },
       {
-        when: '!again !yielded word:training',
+        when: '!again !yielded|conceded word:training',
         text: 'The platform, with training behind it. I’m interested. It still isn’t salary.',
       },
       {
-        when: '!again !yielded word:promotion',
+        when: '!again !yielded|conceded word:promotion',
         text: 'The platform lead and a promotion case. That’s a route, if not a rise.',
       },
       {
-        when: '!again !yielded word:training word:promotion',
+        when: '!again !yielded|conceded word:training word:promotion',
         text: 'The lead, the training and a case for April. That’s substantial. It isn’t salary.',
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded|conceded',
         text: [
           'The platform, yes. I haven’t stopped thinking about it.',
           'I know the lead’s on the table. It’s the best thing on it.',
@@ -727,6 +1022,22 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded word:training word:promotion',
         emotion: 'hopeful',
         text: 'The lead, the training and the case. Yes to each.',
+      },
+      {
+        when: 'conceded',
+        text: [
+          'I’ll take the platform too. As well as the money, not instead.',
+          'The lead and the pay together. That suits me.',
+        ],
+      },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: 'I wanted the platform. I’m less sure I want to run it for you.',
+      },
+      {
+        when: '!again !yielded|conceded act:hedge word:uncertainty core',
+        text: 'The platform would interest me, if that’s a firm offer. It didn’t sound like one.',
       },
     ],
   },
@@ -753,25 +1064,25 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'thoughtful',
     lines: [
       {
-        when: '!again !yielded',
+        when: '!again !yielded|conceded',
         text: [
           'A training budget I’d use. I can’t bank it, though.',
           'Training’s welcome. There’s a course I’ve had my eye on. It isn’t pay.',
         ],
       },
       {
-        when: '!again !yielded word:platform',
+        when: '!again !yielded|conceded word:platform',
         text: 'The platform and a training budget. Both welcome. Neither shows on a payslip.',
       },
       {
-        when: '!again !yielded word:promotion',
+        when: '!again !yielded|conceded word:promotion',
         text: 'Training and a promotion case. Useful, both. Neither is money yet.',
       },
       {
-        when: '!again !yielded word:platform word:promotion',
+        when: '!again !yielded|conceded word:platform word:promotion',
         text: 'A project, training and a case. You’ve come prepared. It’s still not a rise.',
       },
-      { when: 'again !yielded', text: 'The training, yes. It’s on my list, some way below salary.' },
+      { when: 'again !yielded|conceded', text: 'The training, yes. It’s on my list, some way below salary.' },
       {
         when: 'yielded',
         emotion: 'hopeful',
@@ -786,6 +1097,11 @@ export const statements: Record<string, IntentScript> = {
         text: 'Project, training and case. I’ll have the lot, then.',
       },
       { when: 'yielded now:offerLead', text: 'The platform and the training. I’ll take both.' },
+      { when: 'conceded', text: 'Training on top of the pay. I won’t refuse it.' },
+      {
+        when: '!again !yielded|conceded act:hedge word:uncertainty !word:platform',
+        text: 'Training, possibly. I’d use it, but it’s a long way from a rise.',
+      },
     ],
   },
   offerCase: {
@@ -793,6 +1109,7 @@ export const statements: Record<string, IntentScript> = {
     isSpecific: true,
     patterns: [
       '@promotion write|written|build|submit|prepare|put|make !#negated !@platform !@training !stronger|gap|definitely !@weekday',
+      'promotion_case|written_case|promo_case|case_for_april !#negated',
     ],
     examples: [
       'I’ll write a promotion case for April',
@@ -813,26 +1130,26 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'thoughtful',
     lines: [
       {
-        when: '!again !yielded',
+        when: '!again !yielded|conceded',
         text: [
           'A case for April. That’s a chance at money, which is something.',
           'A promotion case is worth having. It’s also months away.',
         ],
       },
       {
-        when: '!again !yielded now:noGuarantee',
-        text: 'A case for April, with no guarantee attached. Honest, if not comforting.',
+        when: '!again !yielded|conceded now:noGuarantee',
+        text: 'A case for April is a chance. It’s some way short of a rise.',
       },
       {
-        when: '!again !yielded word:platform',
+        when: '!again !yielded|conceded word:platform',
         text: 'The platform now, a case in April. I can see the route. I can’t see the money.',
       },
       {
-        when: '!again !yielded word:platform word:training',
+        when: '!again !yielded|conceded word:platform word:training',
         text: 'Platform, training and a written case. That’s a serious list, for one with no money on it.',
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded|conceded',
         text: [
           'The April case, yes. I’d want to read every line.',
           'I believe you’ll write the case. It’s the readers I worry about.',
@@ -851,7 +1168,42 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'hopeful',
         text: 'The platform, a course and a case for April. I accept.',
       },
-      { when: 'now:payReview', text: 'A case for April, with my pay looked at properly. Those I can use.' },
+      {
+        when: 'now:payReview !conceded',
+        text: 'A case for April, with my pay looked at properly. Those I can use.',
+      },
+      {
+        when: 'conceded',
+        text: [
+          'A case for April as well. Good. I’m still counting on the money.',
+          'Write the case, by all means. It doesn’t replace what you said on pay.',
+        ],
+      },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: 'A case written by someone who talks to me like that. Forgive my doubts.',
+      },
+      {
+        when: '!again !yielded|conceded act:hedge word:uncertainty !word:platform',
+        text: 'A case for April would count for something. I’d want it definite.',
+      },
+      {
+        when: 'now:payReview afterDisclosure !conceded',
+        text: 'Thank you for not brushing it off. A case with the gap in it is worth having.',
+      },
+      {
+        when: '!again !yielded|conceded afterDisclosure !word:platform|word:training !act:hedge',
+        text: 'It helps to have been heard. A case for April is a start.',
+      },
+      {
+        when: '!again !yielded|conceded after:levelMe holds !word:platform|word:training !act:hedge !now:payReview|now:noGuarantee',
+        text: 'So not now, and a case for April instead. That’s a long time to be behind.',
+      },
+      {
+        when: 'now:setDate date act:nextStep !conceded !word:platform',
+        text: 'A case with a date on it is worth something. {date:setDate}, then.',
+      },
     ],
   },
   hasAlternatives: {
@@ -887,9 +1239,14 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'said:offerLead|said:offerCase|said:offerTraining',
         text: [
-          'I’ve noted what you can do. I’m taking it seriously.',
+          'I’m weighing what you can do against what you can’t.',
           'Yes, there’s something on the table. I can see that.',
         ],
+      },
+      {
+        when: 'act:hedge !said:offerLead|said:offerCase|said:offerTraining',
+        asks: 'hearOffer',
+        text: 'Other things, possibly. Which things, exactly?',
       },
     ],
   },
@@ -915,10 +1272,10 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'thoughtful',
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded|conceded',
         text: [
           'On paper helps. Paper is harder to forget than a chat.',
-          'Something I can read and point to. That’s better than last time.',
+          'Something I can read and point to. That counts, with me.',
         ],
       },
       {
@@ -927,6 +1284,24 @@ export const statements: Record<string, IntentScript> = {
           'In writing, good. I’ll reply with corrections.',
           'Send it over. I like a thing I can reread.',
         ],
+      },
+      { when: '!yielded|conceded', text: 'Good. I’ll believe it more once it’s written down.' },
+      { when: 'yielded', text: 'Good. I’ll read it the minute it lands.' },
+      {
+        when: 'conceded',
+        text: [
+          'In writing, good. Make sure the money’s in it.',
+          'I’ll watch my inbox. I’ll be looking for a figure.',
+        ],
+      },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        text: 'Do put it in writing. I’ll be keeping my own record too.',
+      },
+      {
+        when: 'now:setDate date act:nextStep !conceded',
+        text: 'In writing, and with a date. {date:setDate}, then.',
       },
     ],
   },
@@ -956,7 +1331,7 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'thoughtful',
     lines: [
       {
-        when: '!yielded date',
+        when: '!yielded|conceded date',
         text: [
           '{date}. I’ll put it in my calendar. That’s not a yes to everything.',
           '{date}, then. An actual date. That helps.',
@@ -972,16 +1347,49 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!yielded',
+        when: '!yielded|conceded',
         text: [
           'A date in the diary helps. I’ll hold you to it.',
-          'I’ll note the date. It’s more than I got last time.',
+          'I’ll note the date. It makes this a little more real.',
         ],
       },
       {
         when: 'yielded',
         emotion: 'hopeful',
         text: ['That timing works. It’s going in my calendar.', 'Good, that’s a date I can plan around.'],
+      },
+      { when: 'again date !yielded|conceded', text: '{date}, noted. I’ll hold you to it.' },
+      {
+        when: 'again date yielded',
+        text: ['{date}, yes. I’ve written it down.', '{date}. I won’t need reminding.'],
+      },
+      { when: 'conceded', text: 'I’ll note the date. I’ll expect news on the money by then.' },
+      { when: 'conceded date', text: '{date}, then. I’ll expect the money confirmed.' },
+      {
+        when: 'offended date',
+        emotion: 'withdrawn',
+        text: '{date}. I’ll be there, and I may bring someone from HR.',
+      },
+      {
+        when: '!yielded|conceded date act:hedge word:uncertainty',
+        text: '{date}. I’m writing that in ink, so please mean it.',
+      },
+      {
+        when: 'now:lightenLoad date !conceded',
+        text: 'Handing that over would help. {date}: I’ll put it in my calendar.',
+      },
+      {
+        when: 'now:payReview date disclosed !conceded',
+        text: '{date}, then. I’ll want to hear what you’ve found on the gap.',
+      },
+      {
+        when: 'now:offerLead date !again !conceded|yielded',
+        text: '{date}, then. I do want the platform, I’ll admit that.',
+      },
+      {
+        when: 'after:ultimatum word:friday word:weekday core !word:followUp !conceded',
+        asks: 'confirmOffer',
+        text: 'Friday is my deadline, so be exact. Will I have the money by then?',
       },
     ],
   },
@@ -1016,10 +1424,16 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'said:setDate',
-        text: [
-          'Good. If it’s in the calendar, it can’t quietly slip.',
-          'Keep me posted like that and I won’t have to chase.',
-        ],
+        text: ['Good. That way it can’t quietly slip.', 'Do that, and I won’t have to chase you.'],
+      },
+      {
+        when: '!said:setDate act:hedge',
+        asks: 'nameDay',
+        text: 'A follow-up needs an actual date, or it won’t happen. Which day?',
+      },
+      {
+        when: 'said:setDate word:invitation',
+        text: 'Good. I’ll accept it as soon as it appears in my calendar.',
       },
     ],
   },
@@ -1056,9 +1470,9 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed !yielded',
+        when: 'disclosed !yielded|conceded',
         text: [
-          'Having the gap looked at properly is most of what I wanted.',
+          'Having the gap taken seriously is a good part of what I wanted.',
           'Good. Put the two salaries side by side and let someone explain them.',
           'If the gap goes on record, that’s a start.',
         ],
@@ -1066,9 +1480,29 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed yielded',
         text: [
-          'Thank you. Tell me what you find on the gap, even if it’s ugly.',
-          'Good. I can wait, if I know someone’s looking at the numbers.',
+          'Thank you. Tell me what comes back on my pay, even if it’s ugly.',
+          'Good. It helps to know someone’s looking at the numbers.',
         ],
+      },
+      {
+        when: 'disclosed !yielded|conceded act:hedge word:uncertainty',
+        text: 'I’d like the gap looked at, definitely rather than possibly.',
+      },
+      { when: 'conceded', text: 'Check the figures by all means. They’ll support the rise.' },
+      {
+        when: 'afterDisclosure !yielded|conceded !act:hedge',
+        text: [
+          'Thank you for taking it seriously. I do want it looked at.',
+          'I’d braced for you to defend it. Having it examined is better.',
+        ],
+      },
+      {
+        when: 'after:levelMe now:noRaise|now:budgetClosed !yielded|conceded',
+        text: 'Not now, then. Getting the gap on record is something.',
+      },
+      {
+        when: 'now:setDate date act:nextStep !conceded disclosed',
+        text: 'I’d welcome the gap being looked at. {date:setDate}: that’s in my calendar.',
       },
     ],
   },
@@ -1096,7 +1530,7 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded|conceded',
         text: [
           'Your backing is worth something. I’ll judge it by what you do.',
           'I’d like to believe you’ll push. I’ll be watching for it.',
@@ -1110,6 +1544,14 @@ export const statements: Record<string, IntentScript> = {
           'Good. You do your half and I’ll do mine.',
         ],
       },
+      {
+        when: 'conceded',
+        text: [
+          'Push as hard as you like. I’m counting on the money arriving.',
+          'Good. I’ll measure the effort by my payslip.',
+        ],
+      },
+      { when: 'offended', emotion: 'withdrawn', text: 'You haven’t sounded much like someone on my side.' },
     ],
   },
   lightenLoad: {
@@ -1146,6 +1588,18 @@ export const statements: Record<string, IntentScript> = {
           'Good. I’ll send you a list of what I’d hand over.',
           'Thank you. I’ll do better work with the room.',
         ],
+      },
+      {
+        when: 'disclosed word:onboarding|after:trainingHim !yielded',
+        text: 'Handing over his onboarding would help. It isn’t his fault, but it grates.',
+      },
+      {
+        when: 'disclosed word:onboarding|after:trainingHim yielded',
+        text: 'Thank you. I’d be glad to share out his onboarding.',
+      },
+      {
+        when: 'now:setDate date act:nextStep !conceded core',
+        text: 'Handing some of it over would help. {date:setDate}: I’ve noted that.',
       },
     ],
   },
@@ -1234,7 +1688,7 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded|conceded',
         text: [
           'Thank you. I’d like my payslip to share your opinion.',
           'It’s good to hear the work’s been seen. Praise is the cheap part, though.',
@@ -1242,14 +1696,14 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!core',
+        when: '!core !conceded',
         text: [
           'Thank you. I’m hoping that comes with a figure attached.',
           'Kind of you. I can hear a second half coming.',
         ],
       },
       {
-        when: 'disclosed !yielded',
+        when: 'disclosed !yielded|conceded',
         emotion: 'hurt',
         text: [
           'I needed to hear that. For three weeks I’ve assumed the opposite.',
@@ -1264,6 +1718,18 @@ export const statements: Record<string, IntentScript> = {
           'That’s good to know. Say it again in April, louder.',
         ],
       },
+      {
+        when: 'conceded',
+        text: [
+          'Thank you. It’s nice that the pay is going to agree with you.',
+          'Kind of you. It sounds better with money behind it.',
+        ],
+      },
+      {
+        when: 'everOffended !yielded|conceded core',
+        text: 'That isn’t how you were talking about me earlier. I’ll note both versions.',
+      },
+      { when: 'after:trackRecord !yielded', text: 'So the work did count. I’d like it to count in pounds.' },
     ],
   },
   wantYouToStay: {
@@ -1291,14 +1757,14 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!disclosed !yielded',
+        when: '!disclosed !yielded|conceded',
         text: [
           'I’m glad you want me here. I need a reason to want it too.',
           'You’d like to keep me. Good. I had started to wonder.',
         ],
       },
       {
-        when: 'disclosed !yielded',
+        when: 'disclosed !yielded|conceded',
         emotion: 'hurt',
         text: [
           'I want to stay as well. I just don’t want to feel a fool for it.',
@@ -1309,9 +1775,32 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         emotion: 'warm',
         text: [
-          'You’re not losing me. Not before April, anyway.',
-          'I’m staying. It’s nice to be asked, though.',
+          'That’s good to hear. I’d much rather be here than not.',
+          'It’s good to be wanted. I do like it here.',
         ],
+      },
+      { when: '!disclosed !yielded|conceded', text: 'Wanting me to stay is a start. It isn’t terms.' },
+      {
+        when: 'conceded',
+        text: [
+          'If the money comes through, I’m not going anywhere.',
+          'Deliver on the pay and you keep me. It’s that simple.',
+        ],
+      },
+      { when: 'concluded !conceded', text: 'I’m glad to be staying. I never wanted to clear my desk.' },
+      {
+        when: 'now:partialMoney|now:promiseRaise|now:tryForMoney act:concession !conceded|yielded',
+        asks: 'confirmOffer',
+        emotion: 'hopeful',
+        text: 'You’d like to keep me, and that sounded like money. Is it?',
+      },
+      {
+        when: 'after:ultimatum !yielded|conceded',
+        text: 'I’d prefer to stay too. Preferences aren’t going to settle it.',
+      },
+      {
+        when: 'after:letMeWalk !yielded|conceded',
+        text: 'So you would mind. I’m glad. I had started to doubt it.',
       },
     ],
   },
@@ -1340,14 +1829,14 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!core',
+        when: '!core !conceded',
         text: [
           'That sounds like the run-up to bad news.',
           'You’re bracing me for something. I’d rather just have it.',
         ],
       },
       {
-        when: 'core !disclosed !yielded',
+        when: 'core !disclosed !yielded|conceded',
         text: [
           'It does land badly, yes. More than I’d planned to show.',
           'It does rankle. Thank you for not pretending otherwise.',
@@ -1355,7 +1844,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed !yielded',
+        when: 'disclosed !yielded|conceded',
         emotion: 'hurt',
         text: ['It has hurt, yes. Being angry was easier.', 'Yes. It’s been a rotten three weeks, honestly.'],
       },
@@ -1366,6 +1855,9 @@ export const statements: Record<string, IntentScript> = {
           'It smarts. Less than when I walked in.',
         ],
       },
+      { when: 'conceded', text: 'It’s been a sore point. The money will help with that.' },
+      { when: 'disclosed !yielded|conceded', text: 'It is hard. I’m glad you can see that much.' },
+      { when: 'afterCue !disclosed core', next: 'cueFigure', text: 'It has got under my skin, yes.' },
     ],
   },
   fairToAsk: {
@@ -1390,8 +1882,8 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       'I’m glad it doesn’t sound unreasonable. I don’t ask for things often.',
-      'Good. It took me several drafts to ask at all.',
-      { when: 'yielded', text: 'Thank you. Next time I’ll ask without the deadline.' },
+      'I appreciate that. It took me several drafts to ask at all.',
+      { when: 'yielded', text: 'Thank you. Next time I’ll ask without the ultimatum.' },
     ],
   },
   notPerformance: {
@@ -1463,6 +1955,7 @@ export const statements: Record<string, IntentScript> = {
           '[A pause.] That’s closer than I’d like. It isn’t only the number.',
           'Something like that. A salary tells you where you rank.',
         ],
+        next: 'cueFigure',
       },
       {
         when: 'disclosed',
@@ -1501,7 +1994,13 @@ export const statements: Record<string, IntentScript> = {
           'Thank you for not overselling it. I’d have noticed.',
         ],
       },
-      { when: 'yielded', text: 'It isn’t ideal, no. I’m choosing to give it a chance.' },
+      { when: 'yielded', text: 'It isn’t ideal. It helps that you don’t pretend it is.' },
+      {
+        when: 'after:heardItBefore !yielded',
+        text: 'Then you see why I need more than another request to wait.',
+      },
+      { when: 'after:moreWork !yielded', text: 'You admit it’s more for the same. That’s something.' },
+      { when: 'after:whatIfNo !yielded', text: 'At least you admit the risk is mine.' },
     ],
   },
   ackUnfair: {
@@ -1527,12 +2026,27 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'hurt',
     lines: [
       {
-        when: 'disclosed',
+        when: 'disclosed afterDisclosure',
         text: [
           'It stung. I smiled, finished my sandwich and went back to reviewing his code.',
           'Thank you. I’d half expected to be told it was none of my business.',
-          'It does feel unfair. It helps that you haven’t argued me out of it.',
         ],
+      },
+      {
+        when: 'disclosed',
+        text: [
+          'It does feel unfair. It helps that you haven’t argued me out of it.',
+          'It’s been galling. I’m glad I don’t have to explain why.',
+          'Thank you. I’d started to wonder if I was being petty.',
+        ],
+      },
+      {
+        when: 'disclosed after:trainingHim',
+        text: 'It makes for long mornings. He’s perfectly nice, which doesn’t help.',
+      },
+      {
+        when: 'disclosed afterDisclosure act:hedge',
+        text: 'It’s worse than awkward, from this side. I think about it every day.',
       },
       {
         when: '!disclosed',
@@ -1540,6 +2054,7 @@ export const statements: Record<string, IntentScript> = {
           'It doesn’t feel fair, no. You don’t know the half of it.',
           'It has been getting to me. More than I’ve said.',
         ],
+        next: 'cueFigure',
       },
     ],
   },
@@ -1552,8 +2067,6 @@ export const statements: Record<string, IntentScript> = {
       'You’re not in trouble',
       'I’m not angry about the ultimatum',
       'We’re fine, you and I',
-      'This stays between us',
-      'I won’t ask who told you',
       'It doesn’t change how I see you',
       'Forget the threat, it’s gone',
       'You don’t need an offer to be heard',
@@ -1578,6 +2091,7 @@ export const statements: Record<string, IntentScript> = {
           'Good. I’d wondered what this conversation might cost me.',
           'I’ll take you at your word on that.',
         ],
+        next: 'cueFigure',
       },
     ],
   },
@@ -1603,13 +2117,7 @@ export const statements: Record<string, IntentScript> = {
     ],
     emotion: 'relieved',
     lines: [
-      {
-        when: 'disclosed',
-        text: [
-          'You’re welcome. I’m glad it’s all on the table now.',
-          'Thank you for hearing me out, come to that.',
-        ],
-      },
+      { when: 'disclosed', text: ['I’m glad it’s all on the table now.', 'I’m glad I said it, in the end.'] },
       {
         when: 'afterDisclosure',
         text: [
@@ -1697,6 +2205,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: '!core', text: ['Straight is how I’d like it.', 'Good. No padding, please.'] },
+      { when: 'conceded', text: 'I’ll take you at your word. That’s rather the point.' },
     ],
   },
   noDiscussOthers: {
@@ -1789,7 +2298,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'I believe you. I’d been assuming everyone knew but me.',
+          'I’d been assuming everyone knew but me. That’s some comfort.',
           'Well, now you know. I wish someone had noticed before I did.',
         ],
       },
@@ -1818,13 +2327,15 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'thoughtful',
     lines: [
       {
-        when: '!yielded',
+        when: '!yielded|conceded',
         text: [
           'So it all rides on the review. That’s a single point of failure.',
-          'I follow the process. I’d just like it to notice me for once.',
+          'So it waits for the review. I’d like the review to notice me for once.',
         ],
       },
       { when: 'yielded', text: 'Then we work backwards from the review. I can plan to that.' },
+      { when: '!core !conceded', text: 'The review is months away. I’m asking about now.' },
+      { when: 'conceded', text: 'The process is your side of it. I’m going by what you’ve told me.' },
     ],
   },
   sameForEveryone: {
@@ -1999,7 +2510,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'You’re giving me odds. I asked for a decision.' },
       {
-        when: 'core !yielded',
+        when: 'core !yielded|conceded',
         text: [
           'Good odds are encouraging. I can’t budget on odds.',
           'I’ll file that as an estimate, not a commitment.',
@@ -2009,6 +2520,208 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         text: ['I hope you’re right. I’ll treat it as a forecast.', 'Then let’s make the odds better still.'],
       },
+      { when: 'conceded', text: 'I’m treating it as rather more than good odds.' },
+    ],
+  },
+  notAFool: {
+    kind: 'acknowledgement',
+    patterns: ['~fool|stupid|petty|foolish !#speaker'],
+    examples: [
+      'You’re not a fool',
+      'You aren’t stupid for staying',
+      'It isn’t petty',
+      'Your loyalty wasn’t a mistake',
+      'There’s nothing foolish about it',
+      'You’ve no reason to feel silly',
+    ],
+    emotion: 'hurt',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'I’ve felt foolish for three weeks. It helps to hear otherwise.',
+          'Thank you. It’s hard not to feel foolish, with those two numbers side by side.',
+        ],
+      },
+      {
+        when: '!disclosed',
+        text: 'Kind of you. You might think differently if you knew what I know.',
+        next: 'cueFigure',
+      },
+    ],
+  },
+  denyPromise: {
+    kind: 'proposition',
+    implies: ['noRaise'],
+    expectedWhen: 'everConceded|afterCheck',
+    patterns: ['misunderstand|misunderstood|did_not_say|never_said|did_not_mean'],
+    examples: [
+      'I didn’t say yes',
+      'You’ve misunderstood me',
+      'That’s not what I meant',
+      'I never promised any money',
+      'I wasn’t agreeing to a rise',
+      'Don’t write that down as a yes',
+      'That wasn’t an offer',
+    ],
+    emotion: 'guarded',
+    lines: [
+      { when: '!again', text: 'No money has been promised, then. I’ll correct my notes.' },
+      { when: 'again', text: 'Nothing agreed on pay. I have that now.' },
+      { when: 'yielded', text: 'I know it wasn’t a promise of money.' },
+    ],
+  },
+  wishICould: {
+    kind: 'remark',
+    patterns: ['wish_i_could|wish_i_had|ideal_world'],
+    examples: [
+      'I wish I could',
+      'I’d love to say yes',
+      'I wish I had better news',
+      'If I had the money you’d have it',
+      'Believe me, I’d like to',
+      'I hate saying no to you',
+    ],
+    emotion: 'guarded',
+    lines: [
+      { when: '!core !conceded', text: 'What you’d like to do isn’t quite what I asked.' },
+      {
+        when: 'core !yielded|conceded',
+        text: [
+          'I believe you’d like to. I can’t pay that into an account.',
+          'Good intentions noted. They leave my salary where it was.',
+        ],
+      },
+      { when: 'yielded', text: 'I know you would if you could.' },
+      { when: 'conceded', text: 'Then make it happen. I’m relying on you.' },
+    ],
+  },
+  needToCheck: {
+    kind: 'remark',
+    patterns: ['have_to_check|get_back_to_you|up_in_the_air|have_to_see'],
+    examples: [
+      'I’d have to check',
+      'Let me get back to you',
+      'I’m not sure yet',
+      'I don’t know off the top of my head',
+      'I’d need to look at my diary',
+      'It’s all a bit up in the air',
+      'We’ll have to see',
+    ],
+    emotion: 'impatient',
+    lines: [
+      {
+        when: '!core !conceded',
+        text: [
+          'You’ve had my request for some time. I’d expected you to know by now.',
+          'So it’s all undecided. That’s no use to me.',
+        ],
+      },
+      {
+        when: 'core !yielded|conceded',
+        text: [
+          'So nothing definite. I can’t plan around that.',
+          'That leaves it hanging, and things left hanging here tend to drop.',
+          'I came with exact figures. I’d hoped for something as exact back.',
+        ],
+      },
+      { when: 'yielded', text: 'Find out and tell me, please. I don’t want it drifting.' },
+      {
+        when: 'conceded',
+        text: [
+          'Check whatever you need to. I’m going by what you’ve already said.',
+          'The details can follow. I have the headline.',
+        ],
+      },
+    ],
+  },
+  thisTimeDifferent: {
+    kind: 'remark',
+    expectedWhen: 'played:heardItBefore',
+    patterns: [],
+    examples: [
+      'This time is different',
+      'It won’t be like last year',
+      'I’m not just asking you to be patient',
+      'Last year there was no plan',
+      'This isn’t another fob-off',
+      'I don’t want a repeat of last time',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'I’d like this time to be different. I’ll know when I see it happen.',
+          'I’ll be comparing it with last year, line by line.',
+        ],
+      },
+      { when: 'yielded', text: 'It does sound more solid than last year.' },
+    ],
+  },
+  leadOptional: {
+    kind: 'remark',
+    expectedWhen: 'said:offerLead',
+    patterns: [],
+    examples: [
+      'You don’t have to take the lead',
+      'You can turn the project down',
+      'Then decline it',
+      'It’s an offer, not an order',
+      'Nobody is forcing the role on you',
+      'If you don’t want it, that’s fine',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'I didn’t say I don’t want the project. I want it paid for.',
+          'I’m not turning it down. I’m pointing out the price.',
+        ],
+      },
+      { when: 'yielded', text: 'I know it’s optional. I do want it.' },
+    ],
+  },
+  acceptHours: {
+    kind: 'remark',
+    expectedWhen: 'played:coast',
+    patterns: [],
+    examples: [
+      'Work your hours, that’s fine',
+      'I don’t expect late nights',
+      'You shouldn’t be doing rescues anyway',
+      'Doing your job is all I ask',
+      'You’re entitled to stop the overtime',
+      'I won’t ask for unpaid extra',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'Normal hours, then. I’d expected that to alarm you more.',
+          'Then I’ll be going home on time. It doesn’t fix the salary.',
+        ],
+      },
+      { when: 'yielded', text: 'Good. I could do with my evenings back.' },
+    ],
+  },
+  askDiscretion: {
+    kind: 'remark',
+    patterns: [],
+    examples: [
+      'Please don’t tell the others',
+      'Keep it to yourself for now',
+      'Don’t mention it to the team',
+      'Just keep this quiet',
+      'Don’t say anything to anyone yet',
+      'I’d rather the rest of the team didn’t know',
+    ],
+    emotion: 'guarded',
+    lines: [
+      'I don’t broadcast my pay. Nobody will hear it from me.',
+      { when: 'conceded', text: 'The team won’t hear it from me, so long as it arrives.' },
     ],
   },
 };
