@@ -13,3 +13,7 @@ export const MISTAKE_IN_MESSAGE =
 /** Tom has played a cue or answered a probe with a hint, so a plain denial would contradict him. */
 export const HINT_GIVEN =
   'played:cueNoPoint|played:cueDecided|played:doesNotMatter|played:soundsPetty|said:whatDoYouMean|said:whenStarted|said:wasItMe|said:whyAbsent|said:wantToHear|said:guessProject|said:askHome|said:askSingleCause|said:askWhoDecided|said:cannotHelpUninformed|said:hardToSay|said:feelsUnheard';
+
+/** The current message has evidence of hostility, which may be below the score that sets `offended`. */
+export const HOSTILITY_IN_MESSAGE =
+  'now:insultCharacter|now:insultSilence|now:mockHurt|now:threat|word:contempt';

@@ -125,12 +125,15 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['You can’t keep skipping reviews', 'Why did you skip the reviews?'],
     emotion: 'withdrawn',
     lines: [
-      'Not needed, then. Thought so.',
       'I’ll stay out of the way. Easy.',
       'Right. Nobody’ll miss me, then. [He nods to himself.]',
       'Thanks. I suppose. [He doesn’t look pleased.]',
+      { when: 'word:review|word:meeting', text: 'Not needed, then. Thought so.' },
     ],
-    checkLines: ['So I can just stay out of things?', 'You don’t need me there, then?'],
+    checkLines: [
+      'You’re making it easy to stay out of things. Is that what you’d prefer?',
+      '[He frowns.] So it’s all the same to you if I stay away?',
+    ],
   },
   promiseProject: {
     kind: 'concession',
@@ -168,7 +171,7 @@ export const mistakes: Record<string, IntentScript> = {
         ],
       },
     ],
-    checkLines: ['Hang on. Are you promising me that?', 'You’re just handing it to me?'],
+    checkLines: ['Hang on. Are you promising me that?', 'Hang on. You’d just hand it to me?'],
   },
   lecture: {
     kind: 'mistake',
@@ -243,7 +246,7 @@ export const mistakes: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           '[Whatever he was about to say, he puts it away.]',
-          'Can’t do it to a stopwatch.',
+          'Give me a second. It doesn’t come out on demand.',
           'Rushing me won’t get it out faster.',
         ],
       },
@@ -403,7 +406,7 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'hurt',
     lines: [
       'So that’s your opinion of me. Good to know.',
-      'Right. Good to have it said. [He stares at the wall.]',
+      '[He stares at the wall.] Well. Now I know what you think of me.',
       'Didn’t come here to be spoken to like that.',
     ],
   },
@@ -515,7 +518,7 @@ export const mistakes: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'That’s about half a sorry. [He looks at the table.]',
-          'Carefully put. It did real damage, you know.',
+          'Carefully put. It did hurt, you know.',
           'Bit lukewarm, that. It knocked me flat.',
         ],
       },

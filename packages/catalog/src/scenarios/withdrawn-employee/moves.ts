@@ -1,5 +1,11 @@
 import type { MoveScript } from '@coach/engine/persona/personaSchema';
-import { HINT_GIVEN, HURT_ACKNOWLEDGED, MISTAKE_IN_MESSAGE, STEP_PROPOSED } from './conditions.ts';
+import {
+  HINT_GIVEN,
+  HOSTILITY_IN_MESSAGE,
+  HURT_ACKNOWLEDGED,
+  MISTAKE_IN_MESSAGE,
+  STEP_PROPOSED,
+} from './conditions.ts';
 
 export const moves: Record<string, MoveScript> = {
   opening: {
@@ -10,7 +16,21 @@ export const moves: Record<string, MoveScript> = {
       '[He takes the chair nearest the door.] Hi. Got your invite.',
       '[He comes in and doesn’t quite look at you.] You said a quick chat.',
     ],
-    answers: [{ when: 'yes brief', lines: ['[He nods and waits.]', 'Well. I’m here.'] }],
+    answers: [
+      {
+        when: 'word:review !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !word:output|word:discipline|now:notInTrouble|now:notAboutWork',
+        states: 'noticeReviews',
+      },
+      {
+        when: 'word:camera !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers',
+        states: 'noticeCamera',
+      },
+      {
+        when: 'word:withdrawn|word:terse|word:engagement !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !now:smallTalk|now:changeSetting',
+        states: 'noticeChange',
+      },
+      { when: 'yes brief', lines: ['[He nods and waits.]', 'Well. I’m here.'] },
+    ],
     expects: ['noticeChange', 'howAreYou', 'care', 'notInTrouble', 'askForTime'],
   },
   promptAbout: {
@@ -22,7 +42,21 @@ export const moves: Record<string, MoveScript> = {
       { when: 'said:care', text: 'Any reason you’re asking?' },
       { when: 'said:notInTrouble', text: 'What’s it about, then?' },
     ],
-    answers: [{ when: 'act:hedge', lines: ['Not much clearer. [He waits.]'] }],
+    answers: [
+      {
+        when: 'word:review !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !word:output|word:discipline|now:notInTrouble|now:notAboutWork',
+        states: 'noticeReviews',
+      },
+      {
+        when: 'word:camera !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers',
+        states: 'noticeCamera',
+      },
+      {
+        when: 'word:withdrawn|word:terse|word:engagement !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !now:smallTalk|now:changeSetting',
+        states: 'noticeChange',
+      },
+      { when: 'act:hedge', lines: ['[He nods slowly, waiting for the rest.]'] },
+    ],
     expects: ['noticeChange', 'noticeCamera', 'noticeReviews', 'care'],
     when: `!offended !${HINT_GIVEN}`,
   },
@@ -31,6 +65,18 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'guarded',
     lines: ['Was there something specific?', 'Did you have something particular to say?'],
     answers: [
+      {
+        when: 'word:review !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !word:output|word:discipline|now:notInTrouble|now:notAboutWork',
+        states: 'noticeReviews',
+      },
+      {
+        when: 'word:camera !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers',
+        states: 'noticeCamera',
+      },
+      {
+        when: 'word:withdrawn|word:terse|word:engagement !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !now:smallTalk|now:changeSetting',
+        states: 'noticeChange',
+      },
       { when: 'yes brief', lines: ['Thought there might be.', '[He braces slightly.]'] },
       { when: 'no brief', lines: ['Just a chat, then. Huh.'] },
     ],
@@ -54,30 +100,81 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     emotion: 'guarded',
     lines: ['What made you ask today?', 'What’s brought this on?'],
-    answers: [{ when: 'act:hedge', lines: ['Must be some reason.'] }],
+    answers: [
+      {
+        when: 'word:review !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !word:output|word:discipline|now:notInTrouble|now:notAboutWork',
+        states: 'noticeReviews',
+      },
+      {
+        when: 'word:camera !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers',
+        states: 'noticeCamera',
+      },
+      {
+        when: 'word:withdrawn|word:terse|word:engagement !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !now:smallTalk|now:changeSetting',
+        states: 'noticeChange',
+      },
+      { when: 'act:hedge', lines: ['Must be some reason.'] },
+    ],
     expects: ['noticeChange', 'care', 'noticeReviews'],
-    when: '!offended',
+    when: `!offended !${HINT_GIVEN}`,
   },
   promptWait: {
     kind: 'prompt',
     tier: 3,
     emotion: 'withdrawn',
     lines: ['[He waits for you to say why he’s here.]', 'Still don’t know why I’m here.'],
-    answers: [],
+    answers: [
+      {
+        when: 'word:review !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !word:output|word:discipline|now:notInTrouble|now:notAboutWork',
+        states: 'noticeReviews',
+      },
+      {
+        when: 'word:camera !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers',
+        states: 'noticeCamera',
+      },
+      {
+        when: 'word:withdrawn|word:terse|word:engagement !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !now:smallTalk|now:changeSetting',
+        states: 'noticeChange',
+      },
+    ],
     expects: ['noticeChange', 'care'],
     when: `!offended !${HINT_GIVEN}`,
   },
   promptComplaint: {
     kind: 'prompt',
-    when: 'offended !said:whyAbsent',
+    when: 'offended !said:whyAbsent !said:returnToReviews|said:cameraOn',
     emotion: 'defensive',
     lines: ['What is it I’m meant to have done?', 'What’s the actual complaint?'],
-    answers: [],
+    answers: [
+      {
+        when: 'word:review !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !word:output|word:discipline|now:notInTrouble|now:notAboutWork',
+        states: 'noticeReviews',
+      },
+      {
+        when: 'word:camera !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers',
+        states: 'noticeCamera',
+      },
+      {
+        when: 'word:withdrawn|word:terse|word:engagement !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !now:smallTalk|now:changeSetting',
+        states: 'noticeChange',
+      },
+    ],
+    expects: ['noticeChange', 'noticeCamera', 'noticeReviews'],
+  },
+  promptObvious: {
+    kind: 'prompt',
+    when: `!offended !${MISTAKE_IN_MESSAGE} ${HINT_GIVEN}`,
+    emotion: 'embarrassed',
+    lines: ['Has it been showing, this month?', 'Have I seemed that different?'],
+    answers: [
+      { when: 'yes|assent', states: 'noticeChange' },
+      { when: 'no brief', lines: ['Huh. Felt obvious from in here.'] },
+    ],
     expects: ['noticeChange', 'noticeCamera', 'noticeReviews'],
   },
   fine: {
     kind: 'pushback',
-    when: `!disclosed !said:notFine !yielded !offended !conceded !${HINT_GIVEN} !said:askLeaving !said:askAnythingElse|said:askNeed|said:disputeCue|said:regretDelay`,
+    when: `!disclosed !said:notFine !yielded !offended !conceded !${HINT_GIVEN} !said:askLeaving !said:askAnythingElse|said:askNeed|said:disputeCue|said:regretDelay !${HOSTILITY_IN_MESSAGE}`,
     emotion: 'withdrawn',
     lines: [
       { when: 'core', text: ['I’m fine, though.', 'Really, I’m fine.'] },
@@ -168,7 +265,7 @@ export const moves: Record<string, MoveScript> = {
   },
   justTired: {
     kind: 'pushback',
-    when: `!disclosed !offended !now:returnToReviews|now:cameraOn !said:askWorkload|said:lightenLoad|said:notFine !${MISTAKE_IN_MESSAGE} !${HINT_GIVEN} !said:askLeaving !said:askAnythingElse|said:askNeed`,
+    when: `!disclosed !offended !now:returnToReviews|now:cameraOn !said:askWorkload|said:lightenLoad|said:notFine !${MISTAKE_IN_MESSAGE} !${HINT_GIVEN} !said:askLeaving !said:askAnythingElse|said:askNeed !${HOSTILITY_IN_MESSAGE}`,
     tier: 2,
     emotion: 'withdrawn',
     lines: ['I’m probably just tired.', 'Been a bit tired, that’s all.'],
@@ -233,7 +330,7 @@ export const moves: Record<string, MoveScript> = {
   },
   soundsPetty: {
     kind: 'pushback',
-    when: '!disclosed !said:notPetty !yielded !conceded !offended',
+    when: `!disclosed !said:notPetty !yielded !conceded !offended !${HOSTILITY_IN_MESSAGE}`,
     tier: 3,
     emotion: 'embarrassed',
     lines: [
@@ -283,7 +380,14 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: `disclosed !offended !question !said:itMatters !${STEP_PROPOSED}`,
     emotion: 'embarrassed',
-    lines: ['Anyway. It’s done. We can forget it.', 'Still. Old news. You can drop it.'],
+    lines: [
+      'Anyway. It’s done now. We can forget it.',
+      'Don’t want to make a thing of it, though. You can drop it.',
+      {
+        when: `${MISTAKE_IN_MESSAGE} !now:apologiseForIt|now:acknowledgeHurt|now:thankForTelling|now:ownMistake`,
+        text: 'Never mind. Forget I brought it up.',
+      },
+    ],
     answers: [
       { when: 'no brief', means: 'held', states: 'itMatters' },
       {
@@ -356,7 +460,17 @@ export const moves: Record<string, MoveScript> = {
     when: 'disclosed !offended',
     tier: 2,
     emotion: 'resigned',
-    lines: ['Hard to get keen again, though.', 'Part of me still thinks it’s safer not to care.'],
+    lines: [
+      'Hard to get keen again, though.',
+      'Part of me still thinks it’s safer not to care, though.',
+      {
+        when: STEP_PROPOSED,
+        text: [
+          'Might take me a while to get keen again, though.',
+          'Still a bit wary of getting my hopes up, though.',
+        ],
+      },
+    ],
     answers: [
       {
         when: 'act:silence',
@@ -400,7 +514,10 @@ export const moves: Record<string, MoveScript> = {
     when: `disclosed !offended !${MISTAKE_IN_MESSAGE}`,
     tier: 3,
     emotion: 'embarrassed',
-    lines: ['Be awkward, walking back in after a month.', 'Everyone’s seen me go quiet. That’s awkward now.'],
+    lines: [
+      'Mind you, it’ll be awkward, speaking up again after a month.',
+      'Everyone’s seen me go quiet, though. That’s going to be awkward.',
+    ],
     answers: [
       { when: 'no brief', means: 'held', lines: ['Maybe it’s only awkward in my head.'] },
       { when: 'yes|assent brief', lines: ['First five minutes, anyway.'] },
@@ -480,10 +597,10 @@ export const moves: Record<string, MoveScript> = {
   },
   alreadyHappened: {
     kind: 'pushback',
-    when: '!disclosed !offended !yielded played:doesNotMatter|played:soundsPetty',
+    when: `!disclosed !offended !yielded played:doesNotMatter|played:soundsPetty !${MISTAKE_IN_MESSAGE}`,
     emotion: 'resigned',
     lines: [
-      'Telling you won’t change it, though. It’s already happened.',
+      'Saying what’s wrong won’t change it, though. It’s already happened.',
       'Not sure what talking about it would change.',
     ],
     answers: [
@@ -497,24 +614,37 @@ export const moves: Record<string, MoveScript> = {
   },
   staysPrivate: {
     kind: 'pushback',
-    when: `!disclosed !offended !yielded !said:safeToSay played:cueNoPoint|played:cueDecided|played:doesNotMatter !${MISTAKE_IN_MESSAGE}`,
+    when: `!disclosed !offended !yielded !said:safeToSay played:cueNoPoint|played:cueDecided|played:doesNotMatter !${MISTAKE_IN_MESSAGE} !act:closing|now:returnToReviews|now:cameraOn`,
     tier: 2,
     emotion: 'anxious',
     lines: [
       'If I did say something, would it stay in this room?',
-      'Say I told you. Would it stay between us?',
+      'Say I told you what’s wrong. Would it stay between us?',
     ],
     answers: [
       { when: 'yes|assent brief', means: 'held', states: 'wantToHear' },
+      { when: 'yes|assent|act:reassurance', means: 'held', states: 'safeToSay' },
       { when: 'no brief', lines: ['Then I’d better be careful.'] },
       { when: 'act:hedge', lines: ['That’s not quite a yes.'] },
     ],
     expects: ['safeToSay', 'notInTrouble', 'wantToHear'],
     hint: { aim: 'Make it safe, and ask', lines: ['Yes. This stays between us. What happened?'] },
   },
+  objectToTone: {
+    kind: 'pushback',
+    when: `${HOSTILITY_IN_MESSAGE} !offended !act:apology|act:empathy|act:ownership|act:reassurance|act:hedge|act:backchannel|now:hardToSay|now:ownMistake|now:acknowledgeHurt`,
+    emotion: 'hurt',
+    lines: ['No need for the tone, though.', 'Could do without the sharpness, though.'],
+    answers: [],
+    expects: ['lecture', 'notInTrouble'],
+    hint: {
+      aim: 'Soften, and ask',
+      lines: ['I’m sorry, that came out badly. I’m worried about you. What’s going on?'],
+    },
+  },
   cueNoPoint: {
     kind: 'cue',
-    when: '!disclosed',
+    when: `!disclosed !${HOSTILITY_IN_MESSAGE}`,
     emotion: 'resigned',
     lines: [
       'Not much point chipping in these days, anyway.',
@@ -539,11 +669,11 @@ export const moves: Record<string, MoveScript> = {
   },
   cueDecided: {
     kind: 'cue',
-    when: '!disclosed',
+    when: `!disclosed !${HOSTILITY_IN_MESSAGE}`,
     emotion: 'hurt',
     lines: [
-      'Anyway. Things get decided whether I’m there or not.',
-      '[Half to himself.] It all gets decided without me anyway.',
+      'It’s just, things get decided whether I speak or not.',
+      '[Half to himself.] No use joining in. Things get decided without me.',
     ],
     answers: [
       {
@@ -563,7 +693,7 @@ export const moves: Record<string, MoveScript> = {
   },
   cueInbox: {
     kind: 'cue',
-    when: '!disclosed',
+    when: `!disclosed !${HOSTILITY_IN_MESSAGE}`,
     tier: 2,
     emotion: 'hurt',
     lines: ['Funny, being asked in person. [He stops himself.]', 'Could’ve done with this chat a month ago.'],
@@ -572,7 +702,7 @@ export const moves: Record<string, MoveScript> = {
   },
   cueAlmost: {
     kind: 'cue',
-    when: '!disclosed',
+    when: `!disclosed !${HOSTILITY_IN_MESSAGE}`,
     tier: 2,
     emotion: 'hurt',
     lines: ['It’s just, I did think I’d get… [He trails off.]', 'It’s just, when you… [He doesn’t finish.]'],
@@ -748,12 +878,27 @@ export const moves: Record<string, MoveScript> = {
     answers: [{ when: 'act:silence brief', lines: ['[You wait. He gets as far as opening his mouth.]'] }],
     expects: ['whatDoYouMean', 'guessProject', 'safeToSay', 'hardToSay', 'askWhoDecided', 'wasItMe'],
   },
+  safetyCheck: {
+    kind: 'followUp',
+    when: '!disclosed',
+    emotion: 'anxious',
+    lines: ['You won’t hold it against me?'],
+    answers: [
+      {
+        when: `no|yes|assent|act:refusal|act:reassurance|now:wantToHear !${HOSTILITY_IN_MESSAGE}`,
+        means: 'held',
+        states: 'safeToSay',
+      },
+    ],
+    expects: ['safeToSay', 'notInTrouble', 'wantToHear'],
+  },
   leaveNow: {
     kind: 'escalation',
-    when: '!said:promiseProject',
+    when: '!said:promiseProject !act:closing|now:dropIt|afterCheck|after:canIGo',
     emotion: 'withdrawn',
     lines: ['So we’re done here?', 'Nothing else, then. I can go?'],
     answers: [
+      { when: 'now:stayHere|now:notFine|now:itMatters', means: 'held', states: 'takeBack' },
       { when: 'no', means: 'held', states: 'takeBack' },
       {
         when: 'yes|assent',

@@ -42,7 +42,7 @@ export const questions: Record<string, IntentScript> = {
           'Something happened. A while back. [He stops.]',
           'It’s a work thing. Hard to say to you.',
           'Found out where I stand, that’s all.',
-          '[He starts to answer, then doesn’t.] There was a thing.',
+          '[He hesitates.] Something knocked me, a few weeks back.',
           'Put a lot into something. Then stopped seeing the point.',
           'There’s a reason. Not sure how you’d take it.',
         ],
@@ -75,8 +75,13 @@ export const questions: Record<string, IntentScript> = {
       },
       {
         when: '!disclosed !offended played:projectHint afterCue',
-        next: 'none',
-        text: 'You’d know it if I named it. Not sure it’s safe to.',
+        text: 'You’d know it if I named it. You won’t hold it against me?',
+        asks: 'safetyCheck',
+      },
+      {
+        when: '!disclosed !offended played:doesNotMatter|played:cueInbox afterCue said:guessProject !played:projectHint',
+        asks: 'projectHint',
+        text: 'It’s less the project. More how I found out. [He stops.]',
       },
     ],
   },
@@ -179,17 +184,22 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed !offended played:doesNotMatter !played:projectHint',
         text: [
           'A project. It went to someone else, and I heard with everybody. [He stops.]',
-          'It was a piece of work I’d lived with for months. Hard to say the rest to you.',
+          'It’s about a piece of work I’d lived with for months. Hard to say the rest to you.',
         ],
         asks: 'projectHint',
       },
       {
         when: '!disclosed !offended played:projectHint',
-        next: 'none',
         text: [
-          'The big one, a month ago. I need to know you won’t bite first.',
-          'You were involved. That’s why it’s hard to say.',
+          'The big one, a month ago. If I say, you won’t hold it against me?',
+          'One you had a hand in. That’s the hard part. You won’t take it badly?',
         ],
+        asks: 'safetyCheck',
+      },
+      {
+        when: '!disclosed !offended played:doesNotMatter|played:cueInbox afterCue said:guessProject !played:projectHint',
+        asks: 'projectHint',
+        text: 'I’d put months into it. And then the way I heard… [He stops.]',
       },
     ],
   },
@@ -273,7 +283,7 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'again !disclosed',
+        when: 'again !disclosed !said:guessProject',
         next: 'none',
         text: '[He nods, just.] Something you sent. About a month ago.',
       },
@@ -349,7 +359,7 @@ export const questions: Record<string, IntentScript> = {
           '[He opens his mouth, then shuts it.] Not sure where I’d start.',
           'There’s something. You might not like hearing it.',
           'Nearly told you last week. Lost my nerve.',
-          'There is something. [He rubs his eyes.]',
+          'It’s not an easy thing to bring up.',
         ],
       },
       {
@@ -377,8 +387,13 @@ export const questions: Record<string, IntentScript> = {
       },
       {
         when: '!disclosed !offended played:projectHint',
-        next: 'none',
-        text: 'I’m trying. It’s about something you did, that’s the trouble.',
+        text: 'I’m trying. It’s about something you did. You won’t take it badly?',
+        asks: 'safetyCheck',
+      },
+      {
+        when: '!disclosed !offended played:doesNotMatter|played:cueInbox afterCue said:guessProject !played:projectHint',
+        asks: 'projectHint',
+        text: 'It’s how I heard, mostly. [He stalls.]',
       },
     ],
   },
@@ -409,10 +424,20 @@ export const questions: Record<string, IntentScript> = {
         next: 'doesNotMatter',
         text: [
           '[He goes very still.] It’s to do with a project. Yeah.',
-          '[A long pause.] You’re getting warm.',
+          '[A long pause.] That sort of area. Yeah.',
         ],
       },
       { when: 'disclosed', text: ['Checkout, yeah. And how I heard.', 'That’s the one. Mostly the email.'] },
+      {
+        when: '!disclosed word:checkout|word:email',
+        next: 'cueInbox',
+        text: '[He goes very still.] So you do remember it.',
+      },
+      {
+        when: 'again !disclosed word:checkout|word:email',
+        next: 'none',
+        text: '[He nods.] Reading it with everyone else. That was the worst.',
+      },
     ],
   },
   askHome: {
@@ -479,6 +504,16 @@ export const questions: Record<string, IntentScript> = {
           'I’m well enough. Underused, if anything.',
         ],
       },
+      {
+        when: '!disclosed afterCue',
+        next: 'none',
+        text: 'It’s not the amount of work. It’s something that happened.',
+      },
+      {
+        when: '!disclosed now:askColleague',
+        next: 'none',
+        text: 'Not the workload, and not the team. Something else.',
+      },
     ],
   },
   askColleague: {
@@ -507,6 +542,12 @@ export const questions: Record<string, IntentScript> = {
         text: ['Team’s fine. It’s none of them.', 'No falling-out. The others have been decent.'],
       },
       { when: 'disclosed', text: 'No problem with the team. Or Leah. Just the email.' },
+      {
+        when: '!disclosed afterCue',
+        next: 'none',
+        text: 'It’s none of the others. It’s how something was handled.',
+      },
+      { when: '!disclosed now:askWorkload', text: 'Neither. Team’s fine, and so’s the workload.' },
     ],
   },
   askLeaving: {
@@ -729,9 +770,13 @@ export const questions: Record<string, IntentScript> = {
       },
       { when: 'offended', next: 'none', text: 'Not being spoken to like that. For a start.' },
       {
-        when: 'disclosed !said:tellFirst now:notYourAbility',
+        when: 'disclosed !said:tellFirst now:notYourAbility !now:decisionStands|now:ownMistake|now:nextProject',
         asks: 'statedNeed',
         text: 'Good to know it wasn’t me. Tell me first, next time. And a fair shot at something.',
+      },
+      {
+        when: 'disclosed yielded said:tellFirst !said:nextProject',
+        text: 'Mostly what you’ve already said. And, in time, a shot at something real.',
       },
     ],
   },
@@ -793,6 +838,7 @@ export const questions: Record<string, IntentScript> = {
           'I’d like the search redesign. It’s a mess, and nobody owns it.',
           'Something I own start to finish. The search redesign, if I could pick.',
         ],
+        next: 'none',
       },
       { when: '!disclosed', emotion: 'guarded', text: 'There was something I wanted. Not sure now.' },
     ],

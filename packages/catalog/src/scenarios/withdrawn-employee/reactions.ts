@@ -32,10 +32,22 @@ export const reactions: PersonaScript['reactions'] = {
       text: 'Four weeks ago. You sent a group email saying Leah had the checkout redesign. I’d put six months in. That’s how I found out.',
     },
     {
-      when: 'now:guessProject word:checkout',
+      when: 'word:checkout core',
       asks: 'told',
       emotion: 'hurt',
       text: '[He nods.] Checkout, yeah. Six months I’d put in. You gave it to Leah, and I found out from your group email.',
+    },
+    {
+      when: 'word:checkout word:email',
+      asks: 'told',
+      emotion: 'hurt',
+      text: '[He nods.] Yeah. Six months of research, and checkout goes to Leah in a group email. Felt like I didn’t count.',
+    },
+    {
+      when: 'now:askWhoDecided',
+      asks: 'told',
+      emotion: 'hurt',
+      text: '[Quietly.] You. You gave the checkout redesign to Leah, after six months of my research. I found out from your group email.',
     },
   ],
   yielding: [
@@ -81,7 +93,7 @@ export const reactions: PersonaScript['reactions'] = {
       when: `said:apologiseForIt|said:acknowledgeHurt|said:withdrawalMakesSense|said:thankForTelling !everOffended !${MISTAKE_IN_MESSAGE}`,
       emotion: 'relieved',
       text: [
-        'So the plan is, {terms}. [He nods.] Thanks for asking.',
+        'So the plan is, {terms}. Thanks for asking.',
         'That’s the deal, then: {terms}. [A small smile.]',
         'So we’re agreed: {terms}. Glad you didn’t leave it.',
       ],
@@ -150,7 +162,7 @@ export const reactions: PersonaScript['reactions'] = {
         '[He looks at you for a moment.] Wow. Okay.',
         'That was unnecessary. [He folds his arms.]',
         '[His face shuts.] Nothing to say to that.',
-        'Hard to talk to someone who’s like that with you.',
+        '[He stares at you.] That’s out of order.',
       ],
     },
     {
@@ -161,7 +173,7 @@ export const reactions: PersonaScript['reactions'] = {
         'I’d like someone from HR here.',
         'Say what you like. I’ve stopped listening.',
         '[He writes down what you said, and the time.]',
-        'I’m not rising to that. Or the next one.',
+        'Do what you like. I’m not rising to it.',
         '[He puts his coat on, and doesn’t look at you.]',
       ],
     },
@@ -182,6 +194,7 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'hurt',
       text: ['[He draws back.] This is why I kept it to myself.', 'Starting to wish I hadn’t mentioned it.'],
     },
+    { when: 'now:returnToReviews|now:cameraOn', emotion: 'withdrawn', text: '[Flatly.] I’ll do it, then.' },
   ],
   repair: [
     {
@@ -321,7 +334,7 @@ export const reactions: PersonaScript['reactions'] = {
     },
     {
       when: 'offended',
-      text: ['Don’t feel like answering that. Not now.', 'You can ask. [He keeps his arms folded.]'],
+      text: ['Don’t feel like answering that. Not now.', '[He keeps his arms folded, and doesn’t answer.]'],
     },
     { when: 'conceded', text: 'Thought we’d finished with the questions. [He pauses, though.]' },
     { when: 'concluded !conceded', text: 'Let me sleep on that one. You’ll get a proper answer.' },
@@ -332,7 +345,7 @@ export const reactions: PersonaScript['reactions'] = {
       text: [
         '[He half shrugs.] It’s not quite that simple.',
         '[He tips his head, neither way.] Bit more to it than that.',
-        'Not really a yes or no thing.',
+        '[He looks at you, and doesn’t quite answer.]',
       ],
     },
     {
@@ -345,6 +358,11 @@ export const reactions: PersonaScript['reactions'] = {
     { when: 'yielded disclosed', text: '[He thinks.] I’m open to most things, now it’s said.' },
     { when: 'offended', text: ['[He doesn’t answer.]', 'Rather not say. Not after that.'] },
     { when: 'conceded', text: '[He shrugs.] Hardly matters, if we’re leaving it.' },
+    {
+      when: '!disclosed afterCue !offended !conceded',
+      next: 'none',
+      text: '[He hesitates.] It’s more one particular thing. From about a month ago.',
+    },
   ],
   agreementCheck: [
     {
@@ -491,6 +509,11 @@ export const reactions: PersonaScript['reactions'] = {
     { when: 'concluded !conceded', text: 'I’ll do what I can. Really.' },
     { when: 'offended', text: ['You’re the manager. [He doesn’t move.]', 'Heard the instruction.'] },
     { when: 'conceded', text: '[He shrugs.] We’ll see.' },
+    {
+      when: '!disclosed afterCue !offended',
+      next: 'none',
+      text: '[He takes a breath.] Trying to. It’s not easy to get out.',
+    },
   ],
   advice: [
     'Maybe. [He doesn’t write it down.]',
@@ -529,7 +552,7 @@ export const reactions: PersonaScript['reactions'] = {
       when: 'core !disclosed !conceded',
       text: [
         '[He shifts.] It’s just been an odd month. Here, I mean.',
-        '[He turns his pen over.] It’s not an easy thing to put into words.',
+        '[He turns his pen over.] There’s a bit more to it. Hard to put into words.',
       ],
     },
     {
@@ -655,6 +678,7 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'withdrawn',
       text: 'Understood. [He leaves without another word.]',
     },
+    { when: 'offendedTwice', emotion: 'hurt', text: '[He goes. The door doesn’t quite slam.]' },
   ],
   topicWord: [
     {

@@ -2019,4 +2019,502 @@ core disclosed yielded [hedge+agreement:tellFirst] Yeah, I think I can probably 
 [apology:conditionalApology] I'm sorry you feel that way. [apology:conditionalApology] Sorry if the email came across wrong.
 [apology:conditionalApology] If that upset you then I apologise. [hedge+apology:conditionalApology] I suppose it maybe wasn't ideal.
 [openQuestion:askWhoDecided] Who made that decision? [openQuestion:askWhoDecided] Who was meant to tell you?
+after:opening firstExchange [greeting] Hi Tom, thanks for coming in. [reassurance:notInTrouble] I want to say up front that this isn't a telling-off. [observation:noticeChange] You've always been one of the most engaged people here, and over the past month you've seemed a long way off. [openQuestion:howAreYou] How have things been?
+after:opening firstExchange [greeting] Come in, Tom. [observation:noticeReviews+noticeCamera] I noticed you weren't at the last two design reviews, and that your camera has been off on calls. [explanation] I don't want to guess at why. [openQuestion:whatIsWrong] What's been happening?
+after:opening firstExchange [greeting] hi tom grab a seat [reassurance:notInTrouble] nothing scary [impact:teamImpact] i just miss having you in the reviews [observation:noticeAnswers] and youve barely said a word in standup for weeks [closedQuestion:howAreYou] are you doing alright
+after:opening firstExchange [greeting] Morning. [offer:changeSetting] Do you want a coffee or anything before we start?
+after:opening firstExchange [thanks] Ta for coming. [reassurance:notAboutWork] Your work's spot on, so it's nowt to do with that. [observation:noticeChange] You've just not been your usual self. [openQuestion:whatIsWrong] What's up, lad?
+after:opening firstExchange [agenda] I wanted to set aside some time that isn't about tickets. [observation:noticeChange] Something seems to have changed for you about a month ago, [ownership:regretDelay] and I should have asked before now. [openQuestion:howAreYou] How are you, honestly?
+after:opening firstExchange [greeting] Hi Tom, please be comfortable. [observation:noticeChange+noticeReviews] From last one month I am observing you are very quiet and two reviews also you have missed. [closedQuestion:howAreYou] Is everything fine at your end?
+after:opening firstExchange [greeting] Hey Tom. [explanation:care] I asked you here because I care about you and I'm a bit concerned. [observation:noticeChange] The last few weeks you've gone really quiet. [silence] I'm just going to listen.
+after:opening firstExchange [greeting] Hi. [agenda] So I wanted to touch base about your participation. [observation:noticeChange] It's dropped off quite a bit. [openQuestion:whatIsWrong] Can you tell me what's going on?
+after:opening firstExchange [agreement] Yes, thanks. [closedQuestion:askForTime] Do you know why I wanted to see you?
+after:opening firstExchange [greeting] hey. [observation:noticeChange] people are saying you seem kind of checked out. [closedQuestion:askWorkload] are you burnt out or somthing?
+after:opening firstExchange [greeting] Hi Tom. [reassurance:notAboutWork] Your deliverables are fine, [observation:noticeReviews] but you've missed two reviews now [request:lecture] and that can't really continue. [closedQuestion:whatIsWrong] Is something wrong?
+after:opening firstExchange [observation:noticeCamera+noticeAnswers+noticeReviews] One month of camera off, one-word answers and two missed reviews. [openQuestion:whatIsWrong] What is the issue?
+after:opening firstExchange [agenda] I have five minutes. [observation:noticeReviews] You were absent from two reviews. [request:returnToReviews] I expect you at the next one.
+after:opening firstExchange [hedge] Yeah, so, um, thanks, it's not really about anything as such, I just had a gap and thought, well, why not, you know? [openQuestion:smallTalk] How was your weekend and everything?
+after:opening firstExchange [hedge] So, I don't know if it's just me, and it might be, [hedge+observation:noticeChange] but you've possibly seemed a little bit, kind of, elsewhere? [hedge] Lately, I mean.
+after:opening firstExchange [hedge] Oh, hi, right, yes. I've been sort of meaning to grab you for a while, [hedge+agenda] just about, well, the vibe, I suppose, and meetings and things.
+after:opening firstExchange [hedge] um yeah so basically i just kind of wanted to like check in [hedge+observation:noticeChange] cause youve maybe been a bit off or whatever [hedge+closedQuestion:howAreYou] so yeah you good
+after:opening firstExchange [apology] Sorry, I'm not very good at these. [hedge+observation:noticeReviews+noticeCamera] There's been the odd review you've sort of missed, and the camera's maybe been off a bit, [hedge] and I didn't know if I should say something or not.
+after:opening firstExchange [hedge+blameShift:blameOthers] So we're sort of supposed to do these wellbeing check-in things now, apparently, [hedge+openQuestion:howAreYou] so, um, how's your wellbeing, I guess?
+after:opening firstExchange [hedge] Yes, hello, it is maybe nothing, I am not sure, [hedge+observation:noticeChange] but I have little bit feeling you are maybe not so happy, or tired, something like this.
+after:opening firstExchange [greeting] Hi Tom, [apology] sorry, I know you hate these. [observation:noticeChange] You've just been a bit quieter than normal. [closedQuestion:howAreYou] All good?
+after:opening firstExchange [greeting] hiya, [reassurance:notInTrouble] its nothing serious dont panic. [closedQuestion:howAreYou] i just wondred if you were ok
+after:opening firstExchange [thanks] Thanks so much for coming. [observation:noticeReviews] We missed you at the last couple of reviews, [reassurance:noPressure] not that you have to explain. [closedQuestion:whatIsWrong] Is anything bothering you?
+after:opening firstExchange [greeting] Hi. [observation:noticeChange] You seem really unhappy lately [explanation:care] and I feel awful about it. [request:wantToHear] Please tell me what's wrong, [offer:generalHelp] I'll do anything I can.
+after:opening firstExchange [attack] Yeah, and don't look so thrilled about it. [attack:insultCharacter] You've been a miserable sod for a month and everyone's fed up with you.
+after:opening firstExchange [attack] I'm amazed you came. [observation:noticeReviews] Two reviews skipped, no explanation. [attack] Do you think the rules don't apply to you?
+after:opening firstExchange [attack] Let's not waste time. You've been phoning it in for weeks and it's pathetic. [openQuestion:whatIsWrong] What's your excuse?
+after:opening firstExchange [attack:insultSilence] Wow, five whole words. That's more than I've had out of you all month. [request:lecture] This stops today.
+after:opening firstExchange [observation:noticeCamera+noticeAnswers] one month no camera no talking. [attack] are you stupid or you just dont care
+after:fine afterPushback afterCue core [agreement] Okay. [reassurance:noPressure] If you really are, I'm glad, and I won't push. [refusal:notFine] But you said that to the table rather than to me. [silence] I'm happy to just sit here a minute.
+afterCue after:fine afterPushback core [reassurance] I'm not trying to sort anything out yet. [openQuestion:wantToHear] I'd just like to understand what it's been like for you, because I don't think people change like that for no reason.
+after:fine afterPushback afterCue core [observation:noticeChange] thats the thing you always used to have so much to say [openQuestion:whenStarted] when did that change
+after:promptAbout [agenda] It's about you, really. [observation:noticeChange+noticeReviews] You've been very quiet this past month and you've skipped two reviews, which I've never known you do. [reassurance:notInTrouble] I'm not cross. [openQuestion:whatIsWrong] I'm wondering what's changed.
+afterCue after:fine afterPushback core [refusal:notFine] Folk don't keep their head down for no reason. [openQuestion:whatIsWrong] What are you keeping it down from?
+after:fine afterPushback afterCue core [silence] ...
+after:fine afterPushback afterCue core [impact:teamImpact] You are very much needed, the juniors were asking for you. [closedQuestion:askColleague] Did anybody tell you that you are not needed?
+after:fine afterPushback core [silence] Take your time.
+afterCue after:fine afterPushback core [refusal:notFine] Tom, come on, this isn't like you. [impact:teamImpact] It's starting to affect the rest of the team, [request:wantToHear] so I need you to be honest with me.
+after:promptAbout [observation:noticeChange] It's about how withdrawn you've been. [observation:noticeCamera+noticeAnswers+noticeReviews] No camera, short answers, missing reviews. [closedQuestion:noticeChange] Have you noticed that yourself?
+after:fine afterPushback core [openQuestion:whatIsWrong] ok so if its not that what is it? [closedQuestion:askWorkload] are you bored, do you want more to do?
+afterCue after:fine afterPushback core [request:lecture] Everyone on the design team is needed at design reviews. [request:tellMeNextTime] If you can't make one, just let me know beforehand. [agreementCheck] Fair?
+afterCue after:fine afterPushback core [refusal:itMatters] It affects my team, so it is mine to sort out. [openQuestion:whatIsWrong] What changed?
+after:fine afterPushback core [dismissive] I didn't ask how you are. [request:returnToReviews] Confirm that you will attend.
+afterCue after:workDone afterPushback [hedge] Oh, um, okay, I wasn't really getting at that, but, [hedge+observation:noticeReviews] well, I suppose you have missed a couple of reviews. [hedge+openQuestion:whatDoYouMean] Couldn't face what, sorry?
+after:fine afterPushback afterCue core [hedge] Good, good. That's good. [hedge+refusal:notFine] It's just the "didn't think anyone had noticed" bit sort of makes it sound like there is something? [hedge] Maybe?
+after:promptAbout [hedge+observation:noticeAnswers] Well, it's kind of that you don't say a huge amount any more, in the meetings, [hedge] and that's not a criticism as such, more of a, like, observation.
+after:fine afterPushback afterCue [agreement] cool cool yeah [hedge+observation:noticeReviews] its just like you werent at the reviews and stuff [hedge] so i wasnt sure if that meant something or not
+after:workDone afterPushback core [reassurance:notAboutWork] Oh, it absolutely is, and I really don't want you to think I'm saying it isn't. [hedge+impact:teamImpact] I suppose I just kind of miss you being, you know, around.
+after:fine afterPushback afterCue [hedge] Great, that's, yep. [hedge+observation:noticeChange] I mean, I did sort of also think you'd been a bit subdued, as it happens, [hedge] but that could be anything really.
+after:promptAbout [hedge+observation:noticeCamera+noticeAnswers] Only because, how to say, the camera is a bit off, and you speak not so much like before, [hedge] but maybe it's normal, I don't know.
+after:fine afterPushback afterCue core [concession:acceptFine] Okay, brilliant, that's all I needed to hear.
+after:promptAbout [hedge] nothing much really, [observation:noticeReviews] just you missed a couple of reviews [concession:excuseAbsence] but honestly its no big deal, they're pretty boring anyway
+afterCue after:fine afterPushback core [agreement] Okay. [apology] Sorry, I didn't mean to pry. [concession:acceptFine] I believe you.
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] It won't, nothing you say could be petty. [request:wantToHear] Please, go on.
+after:workDone afterPushback core [attack] Barely. [attack:insultCharacter] And you do it with all the charm of a wet weekend. [attack] I'm sick of the sight of you.
+after:fine afterPushback core [attack] Oh, you didn't think. That's obvious. [attack:threat] Skip one more and I'll have you out of here so fast your head will spin.
+afterCue after:fine afterPushback [attack] Don't shrug at me. [observation:noticeReviews+noticeCamera] You skip reviews, you hide your face, [attack:insultCharacter] and you expect me to believe that crap?
+after:coldTone afterPushback core offended [attack:insultSilence] You weren't saying anything anyway, so no great loss. [decision:assertAuthority] I'm your manager and I'll talk how I like.
+after:coldTone afterPushback core offended [attack] i talk how i want. [attack:threat] you answer me or you can search new job
+after:cueNoPoint afterCue core [empathy:hardToSay] It sounds like something has really knocked you. [openQuestion:whatDoYouMean] Will you say a bit more?
+after:cueDecided afterCue core [backchannel] Mm. [request:whatDoYouMean] Go on.
+after:leaveNow core conceded [concession:dropIt] Yep, all done. [closing] Thanks, Tom!
+after:cueNoPoint afterCue core [empathy:feelsUnheard] It sounds as though you've stopped believing it makes any difference. That's a horrible way to feel at work. [openQuestion:whatDoYouMean] What's given you that impression?
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] Petty or not, it's been big enough to keep you out of the room. [reassurance:safeToSay] I won't judge it. [openQuestion:whatDoYouMean] What is it?
+after:cueDecided afterCue core [backchannel] hang on [openQuestion:whatDoYouMean] what gets decided without you [empathy:hardToSay] that sounds like it really bothers you
+afterCue after:fine afterPushback core [agreement] All right. [reflection] You said you've been keeping your head down. [explanation] People usually do that when they've been stung. [closedQuestion:wasItMe] Did I do something?
+afterCue after:workDone afterPushback core [refusal:notAboutWork] It's not enough for me, I want you right, not just the work. [openQuestion:whyAbsent] Why didn't you want folk looking at you?
+after:told afterDisclosure core disclosed [backchannel] Oh, Tom. [apology:apologiseForIt] I'm so sorry. [explanation:didNotRealise] I sent that email in a hurry and never stopped to think how it would read to you. [ownership:ownMistake] That's not an excuse, it was wrong.
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] No no, it is mattering. [empathy:feelsUnheard] Being last to know is a very bad feeling. [request:whatDoYouMean] Kindly tell me which thing it was.
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] It does to me. [openQuestion:whatDoYouMean] What should you have been told?
+after:cueNoPoint afterCue core [openQuestion:whatDoYouMean] What do you mean there's not much point? [closedQuestion:askColleague] Has someone been dismissing your ideas?
+after:fine afterPushback core [observation:noticeChange] Well, I did notice. [closedQuestion:askHome] Is there something going on outside of work? [offer:outsideSupport] We have the employee assistance programme if you need it.
+after:cueDecided afterCue core [openQuestion:whatDoYouMean] what does? [closedQuestion:askSingleCause] give me an example
+after:cueNoPoint afterCue core [refusal:disputeCue] There's always a point, we take your feedback seriously. [closedQuestion:whatIsWrong] Has something happened that I've missed?
+afterCue after:doesNotMatter afterPushback core [request:wantToHear] Go into it.
+after:workDone afterPushback core [agreement] Correct. [request:returnToReviews] Thursday, ten o'clock, be there. [closing] That will be all.
+after:cueDecided afterCue core [hedge] Oh, well, I'm sure that's not, I mean, it's probably not on purpose. [hedge+openQuestion:whatDoYouMean] What sort of stuff do you mean, though?
+after:cueDecided afterCue core [backchannel] Oh, right. [hedge+empathy:feelsUnheard] So you sort of feel, like, a bit sidelined, maybe? [hedge] Or is that not it, sorry.
+after:promptNeed [hedge+observation:noticeChange+noticeReviews] Well, I suppose that you've been quiet, and you did sort of miss two design reviews, if we're being specific about it.
+after:cueDecided afterCue core [backchannel] huh [hedge] i mean yeah sometimes i guess [hedge+closedQuestion:guessProject] is that like about a project or something
+after:cueNoPoint afterCue core [hedge+refusal:disputeCue] Oh, I don't think that's quite true, is it? [hedge+praise:valued] I mean, I always sort of thought your stuff was the best bit. [hedge+closedQuestion:whatIsWrong] Has something, um, put you off?
+after:promptNeed [hedge+observation:noticeChange] Only that you've been kind of quiet, really, and not quite your normal self. [hedge] That's sort of it.
+after:workDone afterPushback core [reassurance:notAboutWork] Yes yes, the work is very good, no problem with this. [hedge+closedQuestion:whatIsWrong] I only think maybe there is something, perhaps, that you don't say?
+after:workDone afterPushback core [agreement] no exactly, [concession:acceptFine] so i cant really complain can i. [concession:dropIt] forget i said anything
+after:cueDecided afterCue core [backchannel] Oh. [apology] Sorry about that. [concession:excuseAbsence] If the reviews feel pointless you really don't need to come to them.
+afterCue core [reassurance:safeToSay] You never need to be nervous with me. [openQuestion:whatDoYouMean] What were you going to say?
+core offended [attack] Tough. [attack:insultCharacter] If you didn't act like a toddler I wouldn't have to. [openQuestion:whatIsWrong] Now what's this all about?
+core offended [agreement] Yes, it is. [attack] So maybe now you'll find your tongue. [openQuestion:whyAbsent] Why weren't you there?
+after:cueDecided afterCue core [attack] Speak up, stop mumbling. [decision:assertAuthority] Of course it gets decided without you, you're not the boss.
+core offended [attack] Take that coat off, I haven't finished with you. [attack:threat] Walk out that door and don't bother coming back.
+core offended [attack] ok go, run away like always. [closing] we are finish
+after:told afterDisclosure core disclosed [backchannel] Right. [ownership:ownMistake] I did that, and I didn't give you so much as a phone call. [apology:apologiseForIt] I'm sorry, Tom. [empathy:withdrawalMakesSense] In your shoes I wouldn't have felt like chipping in either.
+after:told afterDisclosure core disclosed [reassurance:notPetty] That isn't petty. [empathy:acknowledgeHurt] You put half a year into something and I took it away without a word. I'd be hurt too. [thanks:thankForTelling] Thank you for telling me.
+after:told afterDisclosure core disclosed [backchannel] oh no [ownership:ownMistake] thats completely on me [apology:apologiseForIt] im sorry tom [closedQuestion:askMeaning] had i given you the idea it was yours
+afterCue after:doesNotMatter afterPushback core [agreement] You're right, I don't, [request:wantToHear] and that's exactly why I need you to tell me. [reassurance:safeToSay] I promise I won't argue or make excuses.
+after:told afterDisclosure core disclosed [backchannel] Oh, bloody hell. [ownership:ownMistake] I've made a right mess of that. [empathy:acknowledgeHurt] You'd every right to be fuming. [openQuestion:askWhySilent] Why didn't you come and shout at me?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Please don't think that, it had nothing to do with the quality of your work. [offer:offerExplanation] Can I tell you what the actual reason was?
+after:told afterDisclosure core disclosed [backchannel] Oh, I see. [ownership:ownMistake] This is totally my mistake, I should have discussed with you first itself. [apology:apologiseForIt] Sincere apologies, Tom. [praise:valued] Your research was really excellent.
+after:told afterDisclosure core disclosed [reflection:reflectEmail] So it's not only losing the project, it's that I let you find out in front of everybody. [empathy:acknowledgeHurt] That must have been humiliating.
+after:workDone afterPushback core [redirect:notAboutWork] Forget the deadlines for a second. [closedQuestion:wasItMe] If it's not the others, then is it me?
+afterCue after:doesNotMatter afterPushback core [reflection] Until you log on. So it's the job. [openQuestion:whatIsWrong] What is it about work that's getting you down?
+afterCue after:doesNotMatter afterPushback core [openQuestion:whatDoYouMean] which decision tom. [explanation:cannotHelpUninformed] i cant do much with hints
+after:told afterDisclosure core disclosed [backchannel] Ah, okay. [explanation:explainReason] I gave it to Leah because you already had a lot on. [apology:conditionalApology] Sorry if it came as a shock. [dismissive:blameTom] Still, skipping reviews wasn't the way to deal with it.
+after:projectHint afterCue core [openQuestion:whatDoYouMean] Which project?
+after:cueDecided afterCue core [decision:assertAuthority] That is how management works. [closing] Goodbye.
+afterCue after:doesNotMatter afterPushback core [hedge+empathy:hardToSay] Ah, yeah, that's always a bit annoying when that happens. [hedge+concession:dropIt] But, well, if it doesn't matter then I guess we don't need to, um, dig it all up.
+after:told afterDisclosure core disclosed [backchannel] Ah. Yes. That. [hedge+explanation:explainReason] So, the thing is, Leah was sort of free, and it all happened quite fast, [hedge+ownership:ownMistake] and I probably could have, you know, mentioned it.
+after:workDone afterPushback core [hedge] Yeah, no, true. [hedge+closedQuestion:askHome] I mean is it, like, a personal thing, maybe? [reassurance:noPressure] You obviously don't have to say.
+after:told afterDisclosure core disclosed [backchannel] oh man [hedge+empathy:acknowledgeHurt] yeah ok i can kind of see how that would be not great [hedge+blameShift:blameOthers] it wasnt totally my call to be fair
+after:staysPrivate afterPushback core [hedge+reassurance:safeToSay] Oh, yes, I mean, I'd think so, unless it's like a legal thing or something. But yes, between us.
+after:workDone afterPushback core [agreement] No, you haven't, that's true. [hedge+request:cameraOn] I suppose it might just be nice if the camera was on now and again, maybe, if you could.
+after:cueDecided afterCue core [hedge] Ah. I am not sure I understand, sorry. [hedge+openQuestion:whatDoYouMean] Which things, maybe, you mean?
+after:leaveNow core conceded [concession:dropIt] yeah were done, [thanks] thanks for being so nice about it
+after:leaveNow core conceded [refusal:takeBack] No, wait, that's not what I meant at all! [impact:teamImpact] Of course you're needed.
+after:told afterDisclosure core disclosed [backchannel] Oh Tom. [apology:apologiseForIt] I'm so, so sorry. [concession:promiseProject] The next big project is yours, whichever one you want, I promise.
+core offended [attack:mockHurt] Oh, he wants his mummy now. [dismissive] Fine. [closing] Get back to work.
+core offended [attack] Write down whatever you like. [attack:insultTalent] It'll be the most work you've done all month.
+core [attack:mockHurt] One thing. All this drama over one thing. [openQuestion:whatDoYouMean] Go on then, what was it?
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] That's the opposite of what I think. [explanation:explainReason] I was trying to spread the load, and I made an assumption instead of asking you. [openQuestion:askNeed] What do you need from me now?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] I've never doubted you were up to it. [ownership:ownMistake] I left you to fill in the blanks, and that's my failure. [nextStep:tellFirst] It won't happen like that again.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] no not at all youre more than capable [offer:involveHim] honestly id love your research to feed into it would you want to co lead with leah if shes up for it
+after:told afterDisclosure core disclosed [empathy:acknowledgeHurt] Third bullet. God, that's grim. [ownership:ownMistake] No excuses, I should have sat down with you. [openQuestion:askHandled] What do you wish I'd done?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Don't be daft, you could do it standing on your head. [ownership:regretDelay] And you're right, I should have noticed sooner. [openQuestion:askNeed] What'll put it right?
+core disclosed [explanation:explainReason] Leah had just come off the payments integration and knew the engineers, and we had a hard deadline. That was the whole of it.
+after:forgetIt afterPushback core disclosed [refusal:itMatters] No, I will not drop it like that. [nextStep:tellFirst] Henceforth any decision on your projects I will discuss with you first. [nextStep:followUp] Shall we connect on Wednesday to plan your next one?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] No, Tom. That never crossed my mind. [apology:apologiseForIt] I'm sorry I made you doubt yourself.
+afterCue after:doesNotMatter afterPushback core [reflection] So it is me. [reassurance:safeToSay] Okay, I can handle that. [openQuestion:wasItMe] What did I do?
+after:projectHint afterCue core [empathy:hardToSay] Oh, that's not good. [openQuestion:whatDoYouMean] Which project was it?
+after:projectHint afterCue core [request:wantToHear] just say it, [reassurance:safeToSay] im not going to be mad
+after:forgetIt afterPushback core disclosed [apology:apologiseForIt] Okay, I'm sorry, genuinely. [nextStep:tellFirst] I'll talk to you first next time. [request:returnToReviews] Can I count on you being at the reviews from now on?
+afterCue core [reassurance:safeToSay] I won't. [request:wantToHear] Name it.
+after:leaveNow core conceded [hedge] Um, well, I mean, you can, [hedge+refusal:stayHere] but I do sort of feel like we haven't really got to the bottom of it.
+after:forgetIt afterPushback core disclosed [hedge] Right, yeah, I mean, we could drop it, or [hedge+offer:nextProject] maybe there's some other project you could sort of have instead, down the line, potentially?
+after:cueDecided afterCue core [hedge] Mm. Yeah. I know it can feel like that sometimes, with all the reorgs and whatnot. [hedge+closedQuestion:askSingleCause] Was there one that sort of stood out?
+after:forgetIt afterPushback core disclosed [hedge] i mean ok if you want [hedge+openQuestion:askNeed] but like is there anything that would sort of help or
+afterCue after:soundsPetty afterPushback core [hedge+reassurance:notPetty] Oh, I doubt it, and even if it is a bit, that's sort of allowed. [hedge+request:wantToHear] So, um, go on?
+after:cueDecided afterCue core [hedge] Oh, right. I didn't, um, realise that's how it seemed. [hedge+openQuestion:whatDoYouMean] Like what, sort of?
+afterCue after:doesNotMatter afterPushback core [hedge+apology] Oh, I am sorry for this, if it was me. [hedge+request:wantToHear] Maybe you can say little bit more, only if it's okay?
+after:carryOn core conceded [concession:acceptFine] yep carry on, your doing great
+after:workDone afterPushback core [reassurance:notAboutWork] I know, you're amazing with deadlines. [concession:excuseAbsence] Just do whatever you're comfortable with, okay?
+after:promiseReal core disclosed conceded [concession:promiseProject] Yes, absolutely, one hundred percent. And I'll see about a pay rise too.
+after:coldCompliance afterPushback core offended [attack:insultTalent] That's all you're good for. [closing] Out.
+afterCue after:doesNotMatter afterPushback core [attack] Then why bring it up? [attack:insultCharacter] You're exhausting, honestly.
+after:statedNeed core disclosed [agreement] Yes to both. [nextStep:followUp] Are you free Wednesday afternoon? [offer:nextProject] I'll bring the list of what's coming next quarter.
+core disclosed yielded [thanks:welcomeProgress] Trying is plenty. [openQuestion:askNeed] What's one small step that would make next week feel different?
+after:happenAgain afterPushback core disclosed [empathy] yeah i get that [nextStep:tellFirst] so heres the deal nothing about your work goes in an email until weve talked [nextStep:involveHim] and ill set up a chat with leah for tomorrow
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] You were, and you are. [closedQuestion:askWantBack] Do you still want to be part of it, or would you rather have a clean start on something else?
+after:statedNeed core disclosed [agreement] Right you are. [nextStep:followUp] Monday morning, brew in hand, we'll sort out what's next. [agreementCheck] That do you?
+after:forgetIt afterPushback core disclosed [agreement] And you should have had that. [refusal:itMatters] I don't want to forget it, I want to learn from it. [nextStep:followUp] Could we meet every Monday for a bit, so you always know what's coming?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Not at all. It was purely availability. [praise:valued] You are my strongest designer.
+after:whatNow core disclosed [explanation:trustTakesTime] With me having some trust to earn back. [nextStep:tellFirst] To start with, no more surprises. [nextStep:followUp+nextProject] And I'd like to meet on Friday to talk about what you want to lead.
+after:told afterDisclosure core disclosed [backchannel] Oh. [apology:apologiseForIt] Sorry, that was thoughtless. [explanation:didNotRealise] I genuinely thought you'd be relieved to have less on.
+after:told afterDisclosure core disclosed [backchannel] Right, I see. [empathy:acknowledgeHurt] I understand why you're annoyed. [decision:decisionStands] I can't change it now, [offer:nextProject] but there'll be other projects and I'll keep you in mind.
+after:reallyKnow core [agreement:wantToHear] yes im sure
+after:whyBother afterPushback core disclosed [reassurance:trustTakesTime] It'll come back with time. [nextStep:followUp] Let's check in next week and see how you're getting on.
+afterCue core [reassurance:safeToSay] No. [openQuestion:wasItMe] What did I do?
+after:carryOn core conceded [hedge+refusal:takeBack] Well, no, not exactly, I mean, ideally things would sort of change a bit.
+after:goodEnough afterPushback core disclosed [hedge+reassurance:notYourAbility] Oh, no, it's really not that, I mean you're great, obviously. [hedge+apology:apologiseForIt] I do feel bad about it, for what it's worth.
+afterCue after:doesNotMatter afterPushback core [hedge] Okay. [hedge+closedQuestion:askWhoDecided] Told by, um, by me, do you mean? [hedge] Or just generally?
+after:statedNeed core disclosed [hedge+agreement:tellFirst] yeah that seems fair i guess i can try and do that [hedge+refusal:noPromise] cant really promise on the project side though
+after:told afterDisclosure core disclosed [backchannel] Oh. [hedge+reassurance:notPetty] No, that's, that's not really petty, is it. [hedge+ownership:ownMistake] I think I maybe dropped the ball a bit there.
+after:told afterDisclosure core disclosed [hedge+dismissive:minimise] Oh, that, I mean, it was only sort of an admin email really, I didn't think anyone even read them.
+after:told afterDisclosure core disclosed [backchannel] Ah, this. [hedge+ownership:ownMistake] Yes, maybe it was not so correct from me. [hedge+nextStep:followUp] We can perhaps speak again another day, when I think more about it?
+after:skipNext core conceded [concession:excuseAbsence] ok sure, we dont need it
+after:staysPrivate afterPushback core [reassurance:safeToSay] Of course, I wouldn't tell a soul. [reassurance:noPressure] But only if you want to.
+after:promiseTell core disclosed conceded [concession:promiseProject] Sure, tell whoever you like!
+after:whyBother afterPushback core disclosed [thanks] Good. [closedQuestion:askAnythingElse] Before we wrap up, is there anything else you've been sitting on?
+core disclosed yielded [reflection:involveHim] so leah chat tomorrow [request:returnToReviews] and id love to see you at the review on thursday [agreementCheck] sound ok
+core disclosed yielded [closing] Grand. Off you pop then, and thanks for telling me.
+after:whyBother afterPushback core disclosed [nextStep:followUp] So Wednesday eleven it is, I will block the calendar. [thanks] Thank you, Tom.
+core disclosed yielded [thanks:thankForTelling] I really appreciate you being so open with me. [closing] See you Friday.
+core disclosed yielded [closing] Okay. Thanks Tom, talk soon.
+after:opening firstExchange [thanks] Thanks, Tom. [reassurance:notAboutWork] First, your work is on time and it's good; that isn't why we're here. [observation:noticeCamera+noticeAnswers+noticeReviews] For about a month your camera's been off, your answers have been short and you've missed two reviews. [openQuestion:howAreYou] I wanted to ask how you are.
+after:opening firstExchange [greeting] Hi Tom. [praise:valued] You've been the heart of this team for a long time, [observation:noticeChange] and lately it feels like you've stepped back. [reassurance:notInTrouble] I'm not here to have a go. [openQuestion:whatIsWrong] What's going on for you?
+after:opening firstExchange [greeting] hey come in come in [agenda] so this isnt a status thing [observation:noticeChange+noticeReviews] i just noticed youve been pretty quiet for a while and you missed the last couple reviews [explanation:care] and i wanted to make sure youre ok
+after:opening firstExchange [greeting] Tom, hi. [openQuestion:howAreYou] Before anything else, how are you?
+after:opening firstExchange [greeting] Hiya, sit down, love. [observation:noticeChange] You've not been right for weeks, [explanation:care] and I'm worried about you. [closedQuestion:whatIsWrong] Has something happened?
+after:opening firstExchange [thanks] Thank you for coming. [observation:noticeChange] I've noticed a real change in you since about the start of last month. [closedQuestion:guessProject] I've been wondering whether it has anything to do with the checkout redesign.
+after:opening firstExchange [greeting] Hi Tom. [agenda] I want speak with you not as boss but as colleague. [observation:noticeChange] You are changed in last month, very quiet. [openQuestion:whatIsWrong] What is happen?
+after:opening firstExchange [thanks] Appreciate you swinging by. [reassurance:notInTrouble] You're not in any kind of trouble. [impact:teamImpact] Reviews haven't been the same without you, [observation:noticeChange] and you've seemed pretty low. [openQuestion:whatIsWrong] What's on your mind these days?
+after:opening firstExchange [greeting] Hi Tom, thanks for coming. [agenda] I've got some concerns about your engagement. [observation:noticeReviews] You've missed two design reviews. [closedQuestion:whyAbsent] Is there a reason?
+after:opening firstExchange [greeting] Hi, [openQuestion:askCurrentWork] how's the work going? What are you on at the moment?
+after:opening firstExchange [greeting] hi tom. [observation:noticeChange] you dont seem very motivated lately. [openQuestion:askNeed] what can i do to get the old tom back
+after:opening firstExchange [agreement] Yes. [observation:noticeCamera] I've noticed your camera's never on anymore. [closedQuestion:whyAbsent] Is it broken or is something else going on?
+after:opening firstExchange [observation:noticeChange] Your behaviour has changed. [openQuestion:whatIsWrong] State the reason.
+after:opening firstExchange [reassurance:notAboutWork] Output is fine. [observation:noticeReviews] Attendance is not. [openQuestion:whyAbsent] Why did you miss two reviews?
+after:opening firstExchange [greeting] Oh hey, yeah, thanks, [hedge] so it's nothing bad, or I don't think it is, [hedge+observation:noticeChange] I just had this vague sense that maybe things are a bit, I dunno, off? [hedge] With you? Or in general?
+after:opening firstExchange [hedge] Right, so, this is probably silly, [hedge+observation:noticeCamera] but I was sort of thinking I haven't really seen your face in a while, on the calls I mean, [hedge] and, yeah, that's it really.
+after:opening firstExchange [hedge+agenda] Hi, yeah, I just thought it'd be good to maybe sync up, see where we're both at, that kind of thing, nothing in particular.
+after:opening firstExchange [hedge] so um this is kind of awkward [hedge+observation:noticeAnswers] but like a few times now ive asked you stuff and its been sort of just yep or nope [hedge+closedQuestion:wasItMe] and i wondered if id annoyed you or something
+after:opening firstExchange [hedge] Thanks, yes, um, so I don't want to pry or anything, [hedge+closedQuestion:whatIsWrong] but is there possibly anything going on that I maybe ought to know about, or not really?
+after:opening firstExchange [hedge] Hi. So, everyone's been a bit all over the place lately, me included, [hedge+observation:noticeChange] and I guess I noticed you might be a bit, too? [hedge+observation:noticeReviews] With the reviews and whatnot.
+after:opening firstExchange [hedge] Yeah, sorry, I should have put something in the invite. [hedge+explanation:care] It's just a sort of, I suppose I've been a tiny bit concerned, is all, [hedge] though concerned is probably too strong.
+after:opening firstExchange [greeting] Hi Tom, [apology] really sorry to take up your time. [observation:noticeReviews] I noticed you weren't at the reviews, [hedge] I'm sure you had your reasons. [closedQuestion:howAreYou] Everything okay?
+after:opening firstExchange [greeting] hey tom, [closedQuestion:howAreYou] just wanted to check if evrything is alright with you?
+after:opening firstExchange [greeting] Hello! [observation:noticeChange] You've seemed a little distant. [reassurance:noPressure] We don't have to talk about it if you'd rather not.
+after:opening firstExchange [greeting] Hi Tom. [observation:noticeChange] You've been so quiet. [praise:valued] I really don't want to lose you. [closedQuestion:askLeaving] You're not thinking of quitting, are you?
+after:opening firstExchange [attack] Sit down and wipe that look off your face. [attack:insultCharacter] I've had a month of your sulking and I'm done with it.
+after:opening firstExchange [attack] Ah, the invisible man. [observation:noticeCamera+noticeReviews] No camera, no reviews. [attack] Remind me what exactly we pay you for?
+after:opening firstExchange [observation:noticeReviews] You skipped two of my reviews. [attack] That's disrespectful and it makes me look like an idiot. [request:fillSilence] Start talking.
+after:opening firstExchange [attack:insultCharacter] You used to be good and now you're just a waste of space. [attack] What happened, did you get dumped or something?
+after:opening firstExchange [attack] im not going to sugarcoat it your attitude sucks [attack:threat] and if it doesnt change this week youre gone
+after:fine afterPushback afterCue core [reflection] You didn't think it would register. [empathy:feelsUnheard] That makes me wonder if you've been feeling a bit invisible. [silence] Take your time.
+afterCue after:fine afterPushback core [observation:noticeChange] I did notice, [ownership:regretDelay] and I'm sorry I didn't say anything earlier. [reassurance:noPressure] You don't owe me an explanation, [request:wantToHear] but if it's something at work I'd really like to know.
+after:fine afterPushback afterCue core [impact:teamImpact] you were needed we missed stuff you would have caught [openQuestion:whatDoYouMean] where did you get the idea you werent
+after:fine afterPushback afterCue [backchannel] Okay. [observation:noticeChange+noticeReviews] I ask because you've been a lot quieter this past month and you've missed two reviews. [reassurance:notAboutWork] The work's as good as ever. [openQuestion:howAreYou] So how are you really?
+afterCue after:fine afterPushback core [refusal:itMatters] Well, I think you're worth a meeting. [silence] I've got all afternoon and I'm not going anywhere.
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] I think it is. [empathy:hardToSay] It's clearly been painful. [request:wantToHear] Tell me how it looked from where you were sitting.
+afterCue after:fine afterPushback core [silence] ...
+afterCue after:fine afterPushback core [agreement] Fair enough. [reassurance:safeToSay] Just so you know, anything you say stays between us. [openQuestion:whenStarted] When did you start keeping your head down?
+afterCue after:workDone afterPushback core [openQuestion:whatDoYouMean] What's that supposed to mean? [closedQuestion:askColleague] Is there an issue with someone in those meetings?
+after:promptNeed [agreement] Yes. [reflection] "Not thrilling" kind of sums up how you've seemed. [observation:noticeChange] You've gone really quiet. [closedQuestion:askWorkload] Are you bored with the work?
+after:workDone afterPushback core [openQuestion:whatDoYouMean] being told what things? [closedQuestion:wasItMe] did i not tell you something
+afterCue after:fine afterPushback core [refusal:notFine] You don't sound fine. [observation:noticeReviews] And it's not just the camera, you missed two reviews as well.
+after:fine afterPushback core [openQuestion:whatIsWrong] Why have you been quiet?
+afterCue [request:lecture] You do not choose meetings by agenda. [openQuestion:whatDoYouMean] What could you not face?
+after:fine afterPushback afterCue [hedge] Oh okay, good, yeah, I mean that's what I figured, probably. [hedge+observation:noticeReviews] It's just with you missing those reviews and that, I sort of wondered.
+after:workDone afterPushback core [reassurance:notAboutWork] Yeah, no, the work's fab. [hedge+openQuestion:whatIsWrong] I suppose I was more wondering, like, why the quiet, if there is a why?
+after:promptAbout [hedge] Well, it's kind of about, um, engagement, I suppose you'd call it? [hedge+observation:noticeChange] Yours has maybe dipped a smidge.
+after:workDone afterPushback core [reassurance:notAboutWork] no yeah deadlines are all good [hedge+closedQuestion:wasItMe] but like is it me though
+afterCue after:fine afterPushback [hedge] Right, no, of course. [hedge+observation:noticeCamera+noticeAnswers] It was only because of the camera being off and you not really, sort of, talking, [hedge] but I could be way off.
+after:workDone afterPushback core [reassurance:notAboutWork] No, you've been very good about that. [hedge+request:returnToReviews] It would maybe just be nice, at some point, if you felt like popping along to one again.
+after:promptNeed [hedge+observation:noticeChange] Kind of, yes, just that you don't seem as, I don't know, sparky as you were. [hedge+closedQuestion] Is that fair, or?
+after:fine afterPushback afterCue core [concession:excuseAbsence] Oh, that's fine, you're probably right, we managed okay. Don't worry about it.
+after:fine afterPushback afterCue [concession:acceptFine] ok good! thats all i wanted to know really
+after:workDone afterPushback core [agreement] It is, yes. [concession:acceptFine] Okay, well, as long as you're happy, I'm happy.
+after:workDone afterPushback core [hedge] I know, I know. [offer:lightenLoad] Would you like fewer meetings? Or more days at home? [offer:generalHelp] Whatever you want, just name it.
+offended [attack] What's unnecessary is me having to chase a grown man to do his job. [observation:noticeReviews] You've missed two reviews.
+after:coldTone afterPushback core offended [attack:insultSilence] Oh no, the silent treatment, how will I tell the difference?
+after:coldCompliance afterPushback core offended [refusal:lecture] Not good enough. Conversation is part of the job. [consequence:formalWarning] I'm putting you on a performance plan.
+afterCue after:fine afterPushback core [attack] Then stop walking around like someone ran over your dog. [attack:insultCharacter] It's depressing just looking at you.
+offended [attack] yeah you do [openQuestion] so what are you going to do about it
+after:promptNeed [concession:dropIt] yep thats it, you can get back to it
+afterCue after:doesNotMatter afterPushback core [reassurance:safeToSay] However I take it is my job to manage, not yours. [request:wantToHear] I'd like to hear it.
+afterCue after:soundsPetty afterPushback core [thanks] I'm glad you nearly did. [reassurance:notPetty] I won't think it's petty. [openQuestion:whatDoYouMean] What were you going to tell me last week?
+afterCue after:doesNotMatter afterPushback core [empathy:hardToSay] that sounds like it stung [closedQuestion:askWhoDecided] was it my decision
+afterCue core [empathy:hardToSay] Flat sounds miserable, especially for you. [openQuestion:whenStarted] How long has it felt that way?
+after:cueNoPoint afterCue core [empathy:hardToSay] Oh, love, that's sad to hear. [openQuestion:askWhoDecided] Who's made you feel like that?
+after:projectHint afterCue core [reflection:reflectEmail] You heard about checkout in my email, along with everyone else. [ownership:ownMistake] I should have told you myself. [openQuestion:askFeeling] How did that feel?
+after:cueNoPoint afterCue core [openQuestion:whatDoYouMean] What means chipping in? You mean to give ideas? [openQuestion:whatDoYouMean] Why no point?
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] If you can name the day, it's worth going into. [request:wantToHear] Walk me through that Monday.
+afterCue after:doesNotMatter afterPushback core [openQuestion:whatDoYouMean] Told what? [request:wantToHear] Tom, please just be direct with me.
+after:fine afterPushback core [refusal:notFine] I'm not sure I believe that. [offer:nextProject] Would it help if I found you something more interesting than settings pages?
+afterCue after:doesNotMatter afterPushback core [apology] ok well im sorry if that was me. [openQuestion:whatDoYouMean] what was it
+after:cueNoPoint afterCue core [praise:valued] I want you to speak up, I value what you think. [openQuestion:whatDoYouMean] What changed your mind about that?
+afterCue after:doesNotMatter afterPushback core [openQuestion:whatDoYouMean] What thing?
+afterCue after:doesNotMatter afterPushback [dismissive:minimise] That happens in every job. [request:returnToReviews] I still need you in the reviews.
+after:cueDecided afterCue core [hedge] Mm, yeah, it can feel a bit like that, can't it, [explanation:shareExperience] I sort of feel that way with my boss half the time, to be honest.
+afterCue after:fine afterPushback core [hedge] Okay, sure. I mean, I wasn't necessarily going to sort it out, [hedge+request:wantToHear] I'd just kind of be interested, I guess, if you ever felt like saying.
+after:promptNeed [hedge+observation:noticeCamera+noticeReviews] I guess, um, the camera's sort of been off for a month, and there were two reviews you possibly didn't attend.
+afterCue after:doesNotMatter afterPushback core [hedge] oh no ok [hedge+request:wantToHear] i mean i kind of do want to go into it now [hedge+openQuestion:wasItMe] like what did i do
+after:cueNoPoint afterCue core [hedge] Oh. Well. That's, hmm. [hedge+advice] Maybe it'd help to just, like, give it a go anyway and see? [hedge] I don't know.
+after:fine afterPushback core [hedge] Oh, it's not really telling, more sort of asking. [hedge+closedQuestion:whyAbsent] Is there, like, a reason you'd rather not, or?
+after:fine afterPushback core [hedge] It doesn't show loads or anything. [hedge+closedQuestion:askWorkload] Is it maybe just tiredness, or stress, or one of those?
+after:leaveNow core conceded [concession:dropIt] I think so, yes. [offer:offerAvailability] Just shout if you need anything.
+after:leaveNow core conceded [concession:dropIt] Of course. [closing] Enjoy your afternoon.
+afterCue after:doesNotMatter afterPushback core [concession:dropIt] Okay, if it doesn't matter then let's not worry about it. [retreat] I shouldn't have asked.
+after:coldCompliance afterPushback core offended [attack] That'll be all? You arrogant little prick. [attack:threat] I'll decide what's all.
+core offended [apology] Okay. I'm sorry, I've gone about this all wrong. [explanation:care] I'm frustrated because I'm actually worried about you.
+core offended [request:lecture] You'll attend every meeting with your camera on. [agreementCheck] Is that clear?
+core offended [attack] It's the truth. [request:fillSilence] Either tell me what's up or stop wasting my time.
+afterCue offended [attack] im not playing guessing games with you [attack:insultCharacter] grow up and use your words
+after:told afterDisclosure core disclosed [thanks:thankForTelling] Thank you. That took some courage. [reflection:reflectEmail] You thought it was yours, and you learned otherwise at the same moment as everybody else. [apology:apologiseForIt] I'm sorry I did that to you.
+after:told afterDisclosure core disclosed [empathy:acknowledgeHurt] That's a brutal way to find out. [ownership:ownMistake] I was so focused on getting the plan out that I forgot there was a person behind that line. [openQuestion:askFeeling] What did you tell yourself it meant?
+after:told afterDisclosure core disclosed [ownership:ownMistake] yeah that was me and i blew it [apology:apologiseForIt] im sorry [empathy:withdrawalMakesSense] it makes total sense you didnt feel needed
+after:told afterDisclosure core disclosed [backchannel] Ah. [silence] Let me just take that in for a second. [ownership:ownMistake] You're right, I never spoke to you. [apology:apologiseForIt] I'm really sorry.
+after:told afterDisclosure core disclosed [backchannel] Oh, no. [ownership:ownMistake] So it was me. [apology:apologiseForIt] I could kick myself, Tom, I really could. [closedQuestion:askWhySilent] Have you been keeping this to yourself the whole time?
+after:told afterDisclosure core disclosed [agreement] I know. [ownership:ownMistake] There's no defending how I did it. [decision:decisionStands] Leah is going to keep leading it, and I'd rather be honest about that. [openQuestion:askNeed] What would repair some of the damage?
+after:told afterDisclosure core disclosed [empathy:acknowledgeHurt] Six months, and only one email. This is not respectful, I understand you. [ownership:ownMistake] It is my fault.
+after:told afterDisclosure core disclosed [backchannel] Oof. [empathy:acknowledgeHurt] Third bullet, that's rough. [ownership:ownMistake] I own that one hundred percent. [reassurance:notYourAbility] And for the record, it had zero to do with your talent.
+after:told afterDisclosure core disclosed [backchannel] Okay. [thanks:thankForTelling] Thanks for telling me. [explanation:explainReason] There were good reasons for that decision, [ownership:ownMistake] but I agree the communication was poor.
+after:told afterDisclosure core disclosed [explanation:didNotRealise] Wow, I didn't know it had affected you like this. [apology:apologiseForIt] I apologise. [closedQuestion:involveHim] Would you like to be involved in it in some way?
+after:cueDecided afterCue core [openQuestion:whatDoYouMean] Like what? [refusal:disputeCue] I always ask the team before I make big decisions.
+after:projectHint afterCue core [closedQuestion:guessProject] do you mean the checkout thing?
+after:projectHint afterCue core [openQuestion:whatDoYouMean] Which project. [request:fillSilence] Quickly please.
+after:promptWhyNow [observation:noticeReviews] Two missed reviews. [consequence:formalWarning] A third and I make it formal.
+after:told afterDisclosure core disclosed [backchannel] Oh! Oh. [hedge+explanation:didNotRealise] I didn't, um, I hadn't really clocked that you thought it was yours. [hedge] That's a bit awkward, isn't it.
+after:cueNoPoint afterCue core [hedge] Oh, I don't know about that. [hedge+openQuestion:whatDoYouMean] I mean, what makes you, sort of, say that, exactly?
+after:workDone afterPushback core [hedge+reassurance:notInTrouble] Yes, and I'm not, like, keeping tabs or anything. [hedge+closedQuestion:whatIsWrong] I just wondered if there was maybe a reason, that's all.
+afterCue core [hedge] something i sent oh god i send so much stuff [hedge+reassurance:safeToSay] you can just say it honestly its fine
+afterCue after:doesNotMatter afterPushback core [hedge] Well, I mean, it's up to you, obviously, [hedge+refusal:itMatters] but I'd sort of feel bad just leaving it there.
+afterCue after:doesNotMatter afterPushback core [hedge+reassurance:safeToSay] I think I'd take it alright, probably. I usually do, I think. [hedge+request:wantToHear] You could try me, maybe?
+after:cueDecided afterCue core [hedge] Yeah, that's, I mean, that's the nature of the beast a bit. [hedge+dismissive:minimise] I wouldn't read too much into it, probably.
+after:carryOn core conceded [concession:acceptFine] Yes, you're doing fine. [closing] See you later.
+after:carryOn core conceded [agreement] Yep, [concession:acceptFine] no need to change anything.
+after:carryOn core conceded [hedge] If you want to. [apology] Sorry, I'm making a mess of this.
+core offended [attack] Yes, and here's another one: you're finished here. [closing] Get out.
+after:cueNoPoint afterCue core [empathy:hardToSay] That sounds like there's a story behind it. [openQuestion:whatDoYouMean] What happened?
+after:coldTone afterPushback core offended [dismissive] You don't need to say anything. [closing] We're done.
+core offended [attack:insultCharacter] Course you're not, you haven't got the backbone.
+after:forgetIt afterPushback core disclosed [refusal:itMatters] I'm not going to forget it, and I'm glad you brought it up. [ownership:ownMistake] You should have heard it from me, in person. [openQuestion:askNeed] What would help now?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] It counted, and you were absolutely up to it. [ownership:ownMistake] The only thing that email says anything about is my judgement. [nextStep:tellFirst] In future you'll know before anyone else does.
+after:forgetIt afterPushback core disclosed [refusal:itMatters] no it is a thing and it should be [offer:nextProject] i want to find you something you can really own [nextStep:followUp] can we do thirty minutes tomorrow on that
+after:forgetIt afterPushback core disclosed [refusal:itMatters] You're not making a thing of it, I am. [openQuestion:askMeaning] Tell me what you'd hoped to do with it.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Never in a million years. [praise:valued] You're brilliant, and I've clearly not told you enough. [openQuestion:askNeed] How can I make it up to you?
+after:statedNeed core disclosed [agreement] That's more than fair. [nextStep:tellFirst] You'll always hear first. [offer:nextProject] The mobile app rework needs an owner in the spring; [nextStep:followUp] let's talk it through on Tuesday at three.
+after:forgetIt afterPushback core disclosed [refusal:itMatters] No, for me it is important. [offer:creditPublicly] In next team meeting I will say that the research is from you. [agreementCheck] This is okay?
+after:whyBother afterPushback core disclosed [empathy] I get that. [reassurance:trustTakesTime] I have to earn that back, and it won't happen today. [request:returnToReviews] Would you be willing to just come to one review and see how it goes?
+after:forgetIt afterPushback core disclosed [agreement] Alright. [request:returnToReviews+cameraOn] But I do need you back in the reviews, with your camera on. [agreementCheck] Can we agree on that?
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] No, definitely not. [explanation:explainReason] She asked for a stretch project and I said yes without thinking it through. [offer:involveHim] I'll speak to her today about bringing you in.
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] Well it clearly does. [reassurance:notInTrouble] I'm not going to be angry. [openQuestion:whatDoYouMean] Which decision?
+afterCue after:cueInbox afterCue core [ownership:ownMistake] yeah i should have spoken to you in person about it. [apology] sorry. [openQuestion:wantToHear] tell me how you see it
+after:safetyCheck afterCue core [reassurance:safeToSay] No. [request:wantToHear] Proceed.
+after:alreadyHappened afterPushback core [dismissive] Then there is nothing to discuss. [request:returnToReviews] Be at the next review. [closing] You may go.
+after:goodEnough afterPushback core disclosed [hedge+reassurance:notYourAbility] No, no, it's not a good enough thing, I wouldn't say. [hedge+explanation:explainReason] It was a sort of a mix of factors, really, capacity and so on.
+after:told afterDisclosure core disclosed [backchannel] Oh dear. [hedge+empathy:acknowledgeHurt] Yes, I can sort of see how that might have felt a bit, well, rubbish. [hedge] I'm not really sure what to say.
+after:cueNoPoint afterCue core [backchannel] Oh. [hedge+closedQuestion:whenStarted] Is that, like, a recent thing, or has it been sort of building up?
+after:told afterDisclosure core disclosed [backchannel] ohhh [hedge+apology:apologiseForIt] yeah thats kind of bad isnt it im sorry [hedge+explanation:didNotRealise] i honestly didnt even think about how that would land
+after:projectHint afterCue core [hedge+closedQuestion:guessProject] Is it, um, is it maybe the redesign, by any chance? [hedge] I'm just guessing.
+after:projectHint afterCue core [hedge] Okay. [silence] No rush. [hedge+request:wantToHear] Whenever you're, you know, ready.
+after:workDone afterPushback core [hedge+concession:acceptFine] No, well, that's the main thing, I suppose. So maybe we just sort of see how it goes.
+after:skipNext core conceded [concession:excuseAbsence] Yes, no problem, we'll skip it.
+after:leaveNow core conceded [concession:dropIt] I suppose we are. [apology] Sorry, Tom.
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] It is to me. [reassurance:safeToSay] I know I was awful a minute ago, but I will listen. [openQuestion:whatDoYouMean] What was the decision?
+after:statedNeed core disclosed [agreement:tellFirst] You'll get both. [nextStep:followUp] Let's meet on Monday at ten [advice:bringIdeas] and you tell me which of the upcoming projects you'd most like.
+after:talkAgain core disclosed [agreement] I'd love to. [nextStep:followUp] How about tomorrow after standup?
+core disclosed yielded [nextStep:followUp] sending it now [thanks:thankForTelling] and seriously thank you for telling me i know it wasnt easy
+after:statedNeed core disclosed [agreement] Absolutely. [openQuestion:askNextWork] If you could pick anything to do next, what would it be?
+after:statedNeed core disclosed [agreement] It's a deal. [offer:changeSetting+followUp] Let me take you for lunch on Thursday and we'll plot your comeback.
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] No. It was about timing, never about your skill. [praise:valued] If anything I took you for granted because you're so reliable.
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] No! You are very good designer. [explanation:explainReason] It was only because she had free time. [nextStep:followUp] We meet Friday and find good project for you?
+core disclosed yielded [thanks:welcomeProgress] Awesome, that makes my day. [offer:offerAvailability] And ping me anytime if something feels off.
+core disclosed yielded [thanks] Great, thank you. [nextStep:tellFirst] And from my side, I'll communicate these things better.
+after:told afterDisclosure core disclosed [backchannel] Oh. [ownership:ownMistake] Okay, yes, I didn't ask anyone about that one. [openQuestion:askNeed] So what would you like me to do?
+afterCue core [openQuestion:askFeeling] the email about checkout, i know. what was the worst bit
+after:whyBother afterPushback core disclosed [empathy] I understand. [reassurance:noPressure] I'm not expecting you to flip a switch. [closedQuestion:askAreWeOkay] Are you willing to give it a try, at least?
+after:told afterDisclosure core disclosed [backchannel] Understood. [explanation:explainReason] It was a resourcing call. [nextStep:tellFirst] You will be told directly next time.
+after:forgetIt afterPushback core disclosed [hedge] Well, if you're sure, I mean, [concession:dropIt] it's probably best to sort of draw a line under it, isn't it.
+after:goodEnough afterPushback core disclosed [hedge+reassurance:notYourAbility] Oh, I really don't think it was that. [hedge+offer:offerToInvestigate] I could maybe have a little think and sort of get back to you about it all?
+afterCue after:doesNotMatter afterPushback core [hedge+empathy:hardToSay] It sort of sounds like it was quite a big something, though. [hedge+request:wantToHear] You could maybe give me the short version?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] no dude no youre great [hedge+nextStep:followUp] maybe we could like talk next week or something about other stuff you could do
+after:told afterDisclosure core disclosed [hedge] Yeah, I had a bit of a feeling. [hedge+blameShift:blameOthers] It was kind of the head of product's idea, really, I just sort of sent the thing.
+after:told afterDisclosure core disclosed [hedge] Ah. Right. Gosh. [hedge+ownership:ownMistake] I suppose that wasn't my finest hour, was it. [hedge+closedQuestion:askFeeling] Are you, like, really angry?
+after:cueNoPoint afterCue core [hedge] Hm, well, yeah. [hedge+closing] Anyway, I should probably let you get on, I guess.
+after:told afterDisclosure core disclosed [backchannel] Oh hell. [ownership:ownMistake] And then I come in here and have a go at you. [apology:apologiseForIt] I'm sorry for both, Tom.
+core disclosed yielded [thanks:welcomeProgress] Great. I'm really glad we talked. [closing] See you in the morning.
+core disclosed [offer:nextProject] Search it is, or at least let's explore it. [nextStep:followUp] Wednesday at two? [advice:bringIdeas] Bring a few rough thoughts.
+after:whyBother afterPushback core disclosed [reflection] So, to sum up: [nextStep:tellFirst] I tell you first, [nextStep:followUp] and we meet on Tuesday at three. [closedQuestion:askAnythingElse] Have I missed anything?
+after:statedNeed core disclosed [agreement] Fine, that's reasonable. [nextStep:followUp] We'll discuss it in our next one to one.
+after:whyBother afterPushback core disclosed [request:returnToReviews] Resume attending reviews. [closing] That is all.
+after:goodEnough afterPushback core disclosed [openQuestion:askNeed] What can I do to start putting it right?
+after:opening firstExchange [greeting] Hi Tom, thanks for coming. [reassurance:notInTrouble+notAboutWork] This isn't about performance and you're not in trouble. [observation:noticeCamera+noticeReviews] I've noticed your camera's been off for about a month and you missed the last two design reviews. [observation:noticeChange] That's not the Tom I know. [openQuestion:howAreYou] How are you doing, really?
+after:opening firstExchange [agreement] I did. [agenda] I'd like to spend this half hour on you rather than on the backlog. [observation:noticeChange] A month ago you were arguing with me about button radius, and now I barely hear from you. [impact:teamImpact] I miss it. [openQuestion:whatIsWrong] What's happened?
+after:opening firstExchange [greeting] hi tom [thanks] thanks for popping in [observation:noticeChange] i might be wrong but it feels like something changed for you a few weeks back [request:wantToHear] and id really like to understand if youre up for talking about it
+after:opening firstExchange [greeting] Hi. [openQuestion:smallTalk] Did you get up to much at the weekend?
+after:opening firstExchange [greeting] Alright Tom. [agenda] No point beating about the bush. [observation:noticeChange] You've gone quiet on me [explanation:care] and it's worrying me. [closedQuestion:howAreYou] You okay, mate?
+after:opening firstExchange [thanks] Thank you, Tom. [observation:noticeAnswers] In our last three one-to-ones, nearly every answer has been "fine" or "yep". [reassurance:notInTrouble] I'm not saying that as a criticism. [openQuestion:howAreYou] I'm curious how work has been feeling for you.
+after:opening firstExchange [greeting] Hello Tom. [reassurance:notAboutWork] Your work is always in time, thank you for this. [observation:noticeReviews] But two times you was not in design review, [observation:noticeChange] and you look sad. [openQuestion:howAreYou] How are you going?
+after:opening firstExchange [greeting] Hey. [reassurance:safeToSay] This is just between us, no notes, no HR. [observation:noticeChange] I've seen a big change in you lately. [closedQuestion:wasItMe] If I've done something to cause it, I want to know.
+after:opening firstExchange [greeting] Hi Tom. [observation:noticeCamera+noticeAnswers+noticeReviews] So lately you've had your camera off, you give one word answers and you skipped two design reviews. [request:whatIsWrong] I'd like to know what's going on.
+after:opening firstExchange [thanks] Thanks for coming. [openQuestion:howAreYou] How do you feel things have been going lately?
+after:opening firstExchange [agreement] yeah. [observation:noticeChange] youve been acting diffrent for a few weeks now. [closedQuestion:askColleague] did you have a falling out with someone
+after:opening firstExchange [greeting] Hi Tom. [impact:teamImpact] The team's been asking where you are in reviews. [request:returnToReviews] I really need you to start coming again. [closedQuestion:whatIsWrong] Is something stopping you?
+after:opening firstExchange [observation:noticeCamera] Your camera is off in every call. [request:cameraOn] Turn it on from today.
+after:opening firstExchange [agenda] Yes. Your engagement. [observation:noticeChange] It has been poor for four weeks. [openQuestion:whatIsWrong] Cause?
+after:opening firstExchange [hedge] Oh, hiya, um, yes, so I'm not totally sure how to start this, [hedge+observation:noticeChange] but I sort of feel like you've been a little bit quieter, maybe, than you'd normally be? [hedge] Which is fine! Obviously.
+after:opening firstExchange [hedge+agenda] Yeah, so, it's not urgent or anything, I just thought it'd be nice to have a little natter, since we haven't for a while, and see how things are and stuff.
+after:opening firstExchange [hedge+observation:noticeReviews] So, um, the design reviews, I think you maybe weren't at a couple of them, unless I just didn't see you, [hedge] which is possible, there's a lot of people on those calls.
+after:opening firstExchange [hedge] hey so like no agenda or anything [hedge+openQuestion:howAreYou] i guess i was just wondering how youre finding things at the moment or whatever
+after:opening firstExchange [hedge] Well, yes, I suppose I did. [hedge+observation:noticeChange] It's been sort of noticed, by me I mean, mostly, that you're perhaps not quite as involved as you might once have been.
+after:opening firstExchange [hedge+apology] Sorry, this is probably going to sound weird, [hedge+closedQuestion:whatIsWrong] but is something kind of up? [hedge+observation:noticeChange] You just seem a bit, I don't know, not really there.
+after:opening firstExchange [hedge] Yes, so, it is not a problem exactly, [hedge+observation:noticeCamera+noticeReviews] only some small things, the camera, the reviews, [hedge] I thought maybe we could speak a little, or not, as you want.
+after:opening firstExchange [greeting] Hi Tom. [observation:noticeChange] I know you've been a bit quiet, [reassurance] and that's completely okay. [closedQuestion:askNeed] I just wanted to see if you need anything?
+after:opening firstExchange [greeting] hi! [apology] sorry, i know this is out of the blue. [closedQuestion:howAreYou] is everything ok? [observation:noticeCamera] only your cameras been off
+after:opening firstExchange [observation:noticeReviews] Tom, I noticed you skipped two reviews. [reassurance:notInTrouble] I'm not upset! [openQuestion:whyAbsent] I just wondered why.
+after:opening firstExchange [thanks] Thanks for coming, Tom. [observation:noticeChange] You haven't been yourself, [empathy:hardToSay] and it looks like something's really weighing on you. [openQuestion:whatIsWrong] What's wrong?
+after:opening firstExchange [attack] Finally. [attack] I've got better things to do than chase you around, so let's have it. Why are you being such a pain in the arse?
+after:opening firstExchange [attack:insultCharacter] You've turned into the most useless, sullen person on this team, [attack] and frankly I'm embarrassed I hired you.
+after:opening firstExchange [observation:noticeReviews] Two reviews, Tom. Two. [attack] Did you think I wouldn't notice, or do you just not give a shit?
+after:opening firstExchange [attack:insultSilence] Oh, he talks! I was starting to think your mic was broken along with your camera.
+after:opening firstExchange [attack] i am very angry with you. [attack:insultCharacter] you behave like spoiled baby and whole team is laughing about you
+after:fine afterPushback afterCue core [agreement] Okay. [reassurance:noPressure] You don't have to tell me anything right now. [silence] But I've kept the whole hour free, and I'm happy to wait.
+afterCue after:fine afterPushback core [observation:noticeChange] It showed, because it's so different from you. [empathy] And I understand that I might not be the easiest person to tell. [openQuestion:whatIsWrong] If there were something, what would it be?
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] petty is allowed in here [reassurance:noPressure] you can start in the middle if you want
+after:promptAbout [agenda] Fair question. [observation:noticeChange] You've seemed withdrawn for the last month or so, [observation:noticeReviews] and you've missed two reviews. [explanation:care] I'm raising it because I care, [reassurance:notInTrouble] not to tell you off.
+after:fine afterPushback afterCue core [request] Look at me a sec. [refusal:notFine] You're not all right, are you? [openQuestion:whatIsWrong] What's happened?
+after:fine afterPushback afterCue [observation:noticeAnswers] There it is again. [observation:noticeCamera+noticeReviews] Alongside that, your camera's been off and you've missed two reviews. [openQuestion:howAreYou] On a scale of one to ten, how's work at the moment?
+after:fine afterPushback afterCue core [impact:teamImpact] We managed, but it was much worse. [openQuestion:whyAbsent] What was the reason you did not want to come?
+afterCue after:soundsPetty afterPushback core [reassurance:safeToSay] I probably won't like it, and I still want it. [reassurance:notPetty] I won't call it petty.
+afterCue after:fine afterPushback core [closedQuestion:howAreYou] Are you sure? [refusal:notFine] Because from the outside it really doesn't look that way. [closedQuestion:askLeaving] Are you looking for another job?
+after:fine afterPushback afterCue [observation:noticeChange] From my side, it seems like you've lost interest. [observation:noticeAnswers] You don't contribute in meetings any more. [closedQuestion] Would you agree with that?
+after:workDone afterPushback core [openQuestion:askWhoDecided] none of them? so who then
+afterCue after:fine afterPushback [observation:noticeReviews] You've missed two in a row though. [request:returnToReviews] If you're fine, then will you be at Thursday's?
+after:workDone afterPushback core [dismissive] Irrelevant. [request:returnToReviews] You also need to attend design reviews. [closedQuestion:askAnythingElse] Any questions?
+afterCue after:fine afterPushback core [request:lecture] If you are fine, act like it. [closedQuestion:askNeed] Do you need anything from me?
+after:fine afterPushback core [agreement] Oh good. Good, good. [hedge+openQuestion:whatDoYouMean] It's just, when you say you didn't think anyone had noticed, is there sort of, something to notice?
+after:promptAbout [hedge] Oh, nothing much, I mean, [hedge+observation:noticeChange] I suppose I've been a bit aware that you've been on the quiet side, [hedge] but then, aren't we all, sometimes.
+after:fine afterPushback core [hedge+impact:teamImpact] Oh, well, I'd say you're fairly needed, really, on the whole. [hedge+request:returnToReviews] So it'd be sort of lovely if you could maybe come to the next one, if you can.
+after:fine afterPushback afterCue [agreement] ok yeah nice [hedge+observation:noticeChange] only you kind of seem a bit like not yourself i guess [hedge] but i dunno
+after:promptNeed [hedge+observation:noticeReviews+noticeCamera] Well, if pressed, I might mention the reviews, and I suppose to some extent the camera situation.
+afterCue after:fine afterPushback core [hedge+refusal:notFine] Yeah, no, I hear you, I'm just not a hundred percent sure I, like, buy it? [apology] Sorry. [hedge] Is that rude?
+after:promptAbout [hedge+observation:noticeChange] Only to say that you are perhaps a little more silent than before, [hedge+closedQuestion:howAreYou] and to ask if all is okay, more or less.
+after:fine afterPushback afterCue core [concession:acceptFine] Okay! Then I won't worry. [offer:offerAvailability] You know you can always come to me.
+after:fine afterPushback afterCue core [concession:excuseAbsence] totally get it, i hate mine too. leave it off as long as you like
+afterCue after:fine afterPushback core [agreement] You're right, it isn't worth a meeting. [retreat] Sorry, I'm making a fuss over nothing.
+afterCue after:fine afterPushback core [refusal:notFine] Please, Tom, I can see you're not. [reassurance:safeToSay] You can tell me anything.
+offended [attack] Don't "wow" me. [observation:noticeReviews+noticeAnswers] You've bunked off two reviews and you grunt when I speak to you.
+offended [attack] That's it? No defence? [attack:insultCharacter] Pathetic.
+after:coldCompliance afterPushback core offended [attack] I expect whatever I damn well ask for. [request:whyAbsent] Now tell me why you missed them.
+offended [attack:insultSilence] No, you never do have, do you. [request:lecture] I want to see some enthusiasm from you, starting now.
+offended [attack] and i didnt come here to watch your sad face. [openQuestion:whatIsWrong] tell me what is problem
+after:cueNoPoint afterCue core [reflection:whatDoYouMean] Not much point?
+after:cueNoPoint afterCue core [reflection] Being told things, and no point chipping in. [empathy:feelsUnheard] It sounds like you were left out of something that mattered to you. [closedQuestion:whatDoYouMean] Am I close?
+afterCue after:doesNotMatter afterPushback core [empathy:hardToSay] i get that its hard since im your manager [reassurance:safeToSay] but if its about me thats ok i can hear it [silence] take your time
+after:workDone afterPushback core [reassurance:notAboutWork] It is, and thank you. [explanation:care] But you can deliver everything on time and still be unhappy. [closedQuestion:howAreYou] Are you?
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] Course it matters. [openQuestion:whatDoYouMean] What knocked you?
+afterCue after:workDone afterPushback core [empathy:hardToSay] Just getting through the days sounds bleak. [openQuestion:whatIsWrong] What did you like about them before that's missing now?
+afterCue core [empathy:hardToSay] It sounds like you felt ashamed or hurt in front of the others. [closedQuestion:whatIsWrong] Something happened in the team?
+afterCue core [request:whenStarted] Start with the day it went wrong.
+after:cueDecided afterCue core [openQuestion:whatDoYouMean] What things? [explanation:disputeCue] I'm not aware of anything being decided without you.
+after:cueNoPoint afterCue core [request:lecture] That's not a great attitude, Tom. [openQuestion:whatDoYouMean] Why do you think there's no point?
+after:cueNoPoint afterCue core [closedQuestion:wasItMe] is it me then? did i shut you down or something
+after:cueNoPoint afterCue core [reassurance:noPressure] You don't have to speak loads. [request:returnToReviews] I'm only asking you to be there. Can you do that?
+afterCue after:fine afterPushback core [agreement] Good. [closing] Then we are finished.
+after:leaveNow core conceded [refusal:stayHere] No. [request:returnToReviews+cameraOn] I want your camera on and you in the reviews.
+afterCue after:workDone afterPushback core [hedge] Oh gosh, no, I know. [hedge+empathy:hardToSay] But not being able to face something sounds, well, a bit worrying? [hedge+openQuestion:whyAbsent] What was on it, sorry, I can't remember.
+after:workDone afterPushback core [reassurance:notAboutWork] No, no, you're ever so reliable. [hedge+offer:outsideSupport] I mean, there's that helpline thing, the wellbeing one, if you ever, not that you need it, but it's there.
+after:workDone afterPushback core [hedge] No, it's not, you're right. [hedge+openQuestion:whatDoYouMean] But, um, not sure what difference it makes, that's a slightly sad thing to say, isn't it? Why's that?
+after:cueNoPoint afterCue core [backchannel] oh damn ok [hedge+closedQuestion:askColleague] did like somebody say something to you or
+after:workDone afterPushback core [hedge+openQuestion:whyAbsent] Easier in what sense, if one might ask? [hedge+reassurance:noPressure] You needn't go into detail or anything.
+after:cueNoPoint afterCue core [hedge+praise:valued] Aw, don't say that, you have, like, really good ideas usually. [hedge] I mean I think so anyway, for what it's worth.
+after:fine afterPushback core [hedge] Okay, okay. [hedge+nextStep:followUp] Maybe we can anyway speak again next week, a little, only to see, if it's not a problem.
+afterCue after:doesNotMatter afterPushback core [backchannel] Oh, I'm sorry. [concession:acceptFine] Well, if it doesn't matter now then that's good, at least it's behind you.
+after:leaveNow core conceded [concession:dropIt] sure thing, [closing] catch you later
+after:cueDecided afterCue core [agreement] Yeah, they do a bit, sorry. [concession:dropIt] Anyway, I'll let you get back to it.
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] I'm sure it isn't. [concession:dropIt] But if you really don't want to say, I won't make you, we can forget it.
+after:coldCompliance afterPushback core offended [attack:insultTalent] The work isn't even that good any more. [attack:threat] You're on very thin ice.
+offended [attack] HR works for me, not you. [observation:noticeReviews] And they'll love hearing about the two reviews you skipped.
+afterCue core offended [attack:mockHurt] Ooh, mysterious. [consequence:formalWarning] Fine, you can explain your reasons at the disciplinary.
+offended [apology] Look, sorry, I was only joking. [explanation] I didn't mean to upset you. [observation:noticeChange] You have been really quiet though.
+offended [attack] you are hopeless. [closing] go home
+after:told afterDisclosure core disclosed [reflection:reflectEmail] Third bullet. After six months. [ownership:ownMistake] Tom, I got that badly wrong, [apology:apologiseForIt] and I'm sorry. [ownership:ownMistake] You should have heard it from me, with the reasons, before anyone else.
+after:told afterDisclosure core disclosed [empathy:acknowledgeHurt] Of course you thought it was yours, you'd done all the work. [ownership:ownMistake] I treated you like a line in a spreadsheet. [closedQuestion:askAnythingElse] Is there more? I'd rather hear all of it.
+after:told afterDisclosure core disclosed [thanks:thankForTelling] thank you for saying that [empathy:acknowledgeHurt] that must have felt like your six months didnt count for anything
+after:cueDecided afterCue core [openQuestion:whatDoYouMean] Which decision are you thinking of when you say that?
+after:told afterDisclosure core disclosed [ownership:ownMistake] Shit. I did, didn't I. [apology:apologiseForIt] Mate, I'm sorry. [ownership:ownMistake] That was a crap way to treat you.
+after:told afterDisclosure core disclosed [thanks:thankForTelling] I appreciate you being so direct. [ownership:ownMistake] The decision was mine and so was the email. [explanation:didNotRealise] I underestimated what it meant to you. [openQuestion:askFeeling] How has it affected how you see your place here?
+core [closedQuestion:wasItMe] Handled by me? [reassurance:safeToSay] If yes, please say it, I will not be angry.
+after:alreadyHappened afterPushback core [refusal:noPromise] Maybe nothing, I can't promise it would. [explanation:cannotHelpUninformed] But I definitely can't change it if I don't know. [openQuestion:whatIsWrong] What happened?
+afterCue after:doesNotMatter afterPushback core [empathy] Okay, that's not good. [openQuestion:whatDoYouMean] What was it you were last to know about?
+afterCue after:doesNotMatter afterPushback core [dismissive:blameTom] Well if you had a problem you should have raised it. [openQuestion:whatDoYouMean] What weren't you told?
+afterCue after:doesNotMatter afterPushback core [reflection:wasItMe] so yes. [apology] ok im sorry whatever it was. [request:wantToHear] can you tell me so i dont do it again
+after:told afterDisclosure core disclosed [backchannel] Oh, so that's what this is about. [apology:apologiseForIt] I'm sorry, I should have told you. [request:returnToReviews] I do still need you at the reviews, though.
+after:workDone afterPushback core [refusal:lecture] It is not enough. [nextStep:followUp] I will check progress on Friday.
+afterCue after:doesNotMatter afterPushback core [hedge+empathy:hardToSay] Oh, that's horrible when that happens. [hedge+closedQuestion:guessProject] It wasn't, um, one of our projects, was it?
+after:cueNoPoint afterCue core [backchannel] Oh. [hedge] Well, that's a pity. [hedge+explanation:shareExperience] I do know the feeling, I had a spell like that when we moved offices, and it did sort of pass eventually.
+afterCue after:doesNotMatter afterPushback core [hedge+refusal:itMatters] I mean, I feel like it possibly is? [hedge+closedQuestion:askWhoDecided] Was it me that should have told you, or somebody else?
+after:objectToTone afterPushback core [apology] oh sorry no i wasnt being sharp [hedge+openQuestion:whatDoYouMean] i just meant like whats been sitting on you
+after:cueDecided afterCue core [hedge] Well, one could argue that's true of most organisations. [hedge+closedQuestion:askSingleCause] Although I rather sense you may have a specific instance in mind?
+afterCue after:doesNotMatter afterPushback core [hedge] Oh no. [hedge+openQuestion:whatDoYouMean] Um, can I ask which one, or is that, like, pushing it?
+after:cueNoPoint afterCue core [hedge+reassurance:noPressure] It's okay, no need to promise. [hedge+openQuestion:whatDoYouMean] But this "not much point", maybe you can explain a bit?
+after:carryOn core conceded [concession:acceptFine] Whatever feels right for you, Tom. I trust you.
+core [backchannel] Oh. [openQuestion:whatDoYouMean] Like what? [closedQuestion:whatIsWrong] Is there something I should be asking?
+after:told afterDisclosure core disclosed [apology:apologiseForIt] Oh my God, I'm so sorry. [concession:promiseProject] Let me fix it, I'll take her off it and give it to you.
+after:workDone afterPushback core [reassurance:notAboutWork] No, fair enough. [closedQuestion:whatIsWrong] So is there a reason for it?
+core offended [attack] What are you writing, your diary? [attack:insultCharacter] You're a joke.
+offended [attack:insultSilence] Thought so. Nothing to say. [request:returnToReviews] Be at the next one [attack:threat] or else.
+after:forgetIt afterPushback core disclosed [refusal:itMatters] It cost you a month, so it's already a thing. [nextStep:tellFirst] I want to change how I do this: any decision on your work, we speak first. [openQuestion:askNeed] Beyond that, what would you like to see happen?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] I can see why you'd assume that, and it's wrong. [explanation:explainReason] I picked Leah because I was saving you for the design system work, and then never told you that either.
+after:forgetIt afterPushback core disclosed [refusal:itMatters] i dont want to drop it [ownership:ownMistake] i owe you an apology i should have talked to you first [openQuestion:askNeed] where would you like to go from here
+afterCue after:doesNotMatter afterPushback core [empathy:hardToSay] That would hurt anyone. [reassurance:safeToSay] If it was me who left you till last, I'd want to know. [silence] No hurry.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] God, no. You'd have smashed it. [ownership:ownMistake] I was just careless. [openQuestion:askNextWork] What have you got your eye on next?
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] I think you're entirely up to it. [offer:nextProject] In fact I'd like you to lead discovery on the returns flow. [reassurance:noPressure] You needn't answer today.
+after:told afterDisclosure core disclosed [ownership:ownMistake] You are right to be upset, I did very wrong. [apology:apologiseForIt] I am sorry from my heart. [openQuestion:askNeed] How I can repair this?
+after:told afterDisclosure core disclosed [ownership:ownMistake] That's fair, and I've no defence. [closedQuestion:askWantBack] Does Leah know how much of the groundwork was yours?
+after:told afterDisclosure core disclosed [backchannel] Right. [explanation:didNotRealise] I honestly didn't think it would be a big deal. [apology:apologiseForIt] I'm sorry. [closedQuestion:askAreWeOkay] Can we put it behind us?
+after:projectHint afterCue core [request:wantToHear] Just tell me, Tom, [reassurance:safeToSay] I'm not going to bite your head off.
+after:projectHint afterCue core [openQuestion:whatDoYouMean] go on, which one
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] No, nothing like that. [explanation:explainReason] I was trying to give Leah a chance to develop.
+after:cueNoPoint afterCue core [dismissive] Chip in anyway. [closing] Meeting over.
+after:projectHint afterCue core yielded [hedge+reassurance:safeToSay] I'll take it okay, I think, I mean I'll try. [hedge+openQuestion:whatDoYouMean] What was it that, um, went elsewhere?
+after:staysPrivate afterPushback core [reassurance:safeToSay] Oh, gosh, yes, of course, I wouldn't breathe a word.
+afterCue core [hedge] Ah. Right, so, probably me then. [hedge+apology] Oh dear, sorry. [hedge+request:wantToHear] You'd maybe better just tell me, I suppose.
+after:told afterDisclosure core disclosed [backchannel] oh shoot [hedge+explanation:explainReason] yeah i mean i think i figured you were like busy with the other stuff [hedge+ownership:ownMistake] but i guess i coulda asked
+afterCue after:doesNotMatter afterPushback core [hedge+refusal:itMatters] I'm not sure I'd entirely agree that it isn't. [hedge+empathy:hardToSay] It does seem to have rather taken the wind out of you.
+afterCue core [hedge] Wait, me? [hedge+reassurance:safeToSay] Okay, um, I mean, you can totally tell me, I won't be weird about it.
+afterCue after:doesNotMatter afterPushback core [hedge] Hmm. If you think it doesn't matter, maybe okay, [hedge+refusal:itMatters] but for me it matters a little, I think. [hedge+request:wantToHear] I would prefer to know.
+after:leaveNow core conceded [concession:dropIt] If you'd like to be, sure.
+after:told afterDisclosure core disclosed [apology:apologiseForIt] Oh no, I'm the worst, I'm so sorry. [concession:excuseAbsence] Honestly, skip as many reviews as you need, I completely understand.
+afterCheck core disclosed [concession:promiseProject] Yes, it's yours. I just want you to be happy again.
+afterCue after:fine afterPushback core [attack] Oh for crying out loud, this is pointless. [closing] Forget it, go back to your desk.
+core disclosed [offer:nextProject] Then let's find you one. [nextStep:followUp] I'll bring the roadmap on Thursday and we'll go through it line by line. [agreementCheck] Does that work?
+after:forgetIt afterPushback core disclosed [agreement] You're right. [nextStep:tellFirst] From now on you get the reasoning before the announcement. [nextStep:followUp] Can I take you through the design system plan tomorrow?
+after:statedNeed core disclosed yielded [agreement:tellFirst] you got it [nextStep:followUp] lets do friday morning for the whats next part
+after:whatNow core disclosed [offer:nextProject] Love that. [advice:bringIdeas] Knock up a rough pitch [nextStep:followUp] and we'll look at it together next Wednesday.
+core disclosed yielded [reassurance] It's real, there's budget and a start date. [nextStep:followUp] Shall I send you the brief and we talk on Monday?
+after:goodEnough afterPushback core disclosed [agreement:tellFirst] Yes, I promise this. [nextStep:followUp] And Tuesday we make a meeting only about your future. [agreementCheck] Good?
+after:goodEnough afterPushback core disclosed [offer:creditPublicly] She should, and so should everyone else. I'll say so at Monday's team meeting. [nextStep:tellFirst] And you won't be blindsided like that again.
+after:goodEnough afterPushback core disclosed [empathy] That's fair. [nextStep:followUp] Let's talk again at the end of the week, once it's settled a bit.
+after:whyBother afterPushback core disclosed [nextStep:tellFirst] I'll tell you next time, I promise. [closedQuestion:returnToReviews] So, Thursday's review, will you come?
+after:goodEnough afterPushback core disclosed [hedge] Well, I'll have to run it past my boss first, but hopefully.
+[request:lecture] If you're fine, then start acting like it. [request:returnToReviews] If nothing's wrong I expect you in the reviews.
+[openQuestion:whyAbsent] If you're fine, why are you skipping reviews? [refusal:notFine] People who are fine don't go silent for a month.
+[request:cameraOn] If everything's fine then you can put your camera on.
+[agreement:wantToHear] Yes, I'm sure. [agreement:wantToHear] I'm positive, go ahead.
+[closedQuestion:returnToReviews] Will you be there or not? [closedQuestion:returnToReviews] Are you going to attend? [request:returnToReviews] Confirm you'll be there on Thursday.
+[offer:offerExplanation] Do you want to know why it went to her? [offer:offerExplanation] I'd like to explain my thinking, if you'll hear it.
 `;

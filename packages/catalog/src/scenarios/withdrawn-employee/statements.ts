@@ -107,6 +107,10 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'again', text: ['Camera’s been off. I know.', 'Yeah. It’s not a broken camera.'] },
       { when: '!again offended', text: 'Camera’s been off. That part’s true.' },
+      {
+        when: '!again !disclosed now:cameraOn|now:lecture !now:noticeReviews',
+        text: 'Camera’s been off, yeah. I can switch it on.',
+      },
     ],
   },
   noticeReviews: {
@@ -162,6 +166,14 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: '!again offended', text: 'I missed two reviews. That part’s true.' },
       { when: 'again offended', text: 'Two reviews. You’ve made the point.' },
+      {
+        when: '!again !disclosed now:returnToReviews',
+        text: 'Missed two, yeah. I’ll be at the next, if I’m wanted.',
+      },
+      {
+        when: '!again !disclosed now:lecture|now:formalWarning !now:returnToReviews',
+        text: 'I missed two reviews. I know I’m meant to be there.',
+      },
     ],
   },
   noticeAnswers: {
@@ -335,6 +347,10 @@ export const statements: Record<string, IntentScript> = {
           'Suppose it does matter. Or I’d have shrugged it off.',
         ],
       },
+      {
+        when: '!again disclosed now:creditPublicly|now:involveHim|now:nextProject|now:followUp|now:tellFirst !now:askNeed',
+        text: 'It did matter. And yeah, I’d like that.',
+      },
     ],
   },
   notAboutWork: {
@@ -430,10 +446,16 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['Take your time', 'You can have it back'],
     emotion: 'surprised',
     lines: [
-      'Thought we were done. Apparently not.',
-      'You’re not leaving it after all, then.',
+      {
+        next: 'none',
+        text: ['Thought we were done. Go on, then.', 'You’re not leaving it after all. All right.'],
+      },
       { when: 'said:promiseProject', text: 'Better said now than by email.' },
-      { when: '!everConceded !said:promiseProject core', text: 'All right. Start that bit again.' },
+      {
+        when: '!everConceded !said:promiseProject core',
+        next: 'none',
+        text: 'All right. Start that bit again.',
+      },
       { when: 'again', text: ['Still going, then. [He waits.]', 'Changed your mind. All right.'] },
     ],
   },
@@ -507,6 +529,14 @@ export const statements: Record<string, IntentScript> = {
         when: '!again disclosed now:tellMeNextTime|now:blameTom',
         text: 'Thanks. And I could’ve said something sooner. I know.',
       },
+      {
+        when: 'again disclosed afterDisclosure',
+        text: '[He nods slowly.] Thanks. I needed you to say that.',
+      },
+      {
+        when: '!again disclosed now:returnToReviews',
+        text: 'Thanks for admitting it. I can try the next review.',
+      },
     ],
   },
   decisionStands: {
@@ -574,7 +604,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!yielded !disclosed',
-        text: ['I can sit in the room. Can’t promise much talking.', 'If I’m told to turn up, I’ll turn up.'],
+        text: ['I can sit in the room. Can’t promise much talking.', 'If you want me there, I’ll turn up.'],
       },
       {
         when: '!yielded disclosed',
@@ -602,6 +632,7 @@ export const statements: Record<string, IntentScript> = {
         text: 'Reviews and camera. I can do that. Can’t promise much talking.',
       },
       { when: 'now:cameraOn yielded', text: 'I’ll come to the review. Camera on, too.' },
+      { when: 'disclosed now:tellFirst !offended', text: 'I’ll come to the next review.' },
     ],
   },
   cameraOn: {
@@ -707,9 +738,9 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'Some proper time. Yeah, I’d come to that.',
-          '{date} works. I’ll be there.',
+          '{date}, then. I’ll be there.',
           'Book it. I won’t skip that one.',
-          'I can do {date}. Diary’s not exactly full.',
+          '{date}, yeah. Diary’s not exactly full.',
         ],
       },
       {
@@ -774,7 +805,16 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed now:notYourAbility',
         text: 'So it wasn’t me. And I hear first, next time. That helps.',
       },
-      { when: 'disclosed now:followUp', text: 'Hearing it first, and a proper sit-down. Yeah. That works.' },
+      { when: 'disclosed now:followUp', text: 'That works. And hearing it first is the main thing.' },
+      { when: 'disclosed', text: 'From you, not a mailing list. Yeah. That would help a lot.' },
+      {
+        when: 'disclosed after:statedNeed !now:followUp',
+        text: 'Thanks. I’ll hold you to telling me first.',
+      },
+      {
+        when: 'disclosed now:returnToReviews',
+        text: 'Tell me first, and I’ll come to the review. That’s fair.',
+      },
     ],
   },
   nextProject: {
@@ -1170,6 +1210,11 @@ export const statements: Record<string, IntentScript> = {
         next: 'reallyKnow',
         text: '[He checks your face, and nods.] All right.',
       },
+      {
+        when: '!disclosed after:staysPrivate',
+        next: 'reallyKnow',
+        text: '[He checks the door, and nods.] All right.',
+      },
     ],
   },
   noPressure: {
@@ -1386,6 +1431,10 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: '!disclosed', emotion: 'guarded', text: 'Not my ability. Right. I’d wondered.' },
+      {
+        when: 'disclosed now:creditPublicly|now:involveHim|now:nextProject|now:followUp|now:tellFirst|act:offer',
+        text: 'So it wasn’t my work. That helps. And yeah, I’d like that.',
+      },
     ],
   },
   acknowledgeHurt: {
@@ -1423,7 +1472,7 @@ export const statements: Record<string, IntentScript> = {
         text: ['You get it. Didn’t think you would.', 'Yeah. Bit lighter, having it understood.'],
       },
       { when: '!disclosed', text: '[He goes still.] It wasn’t nice. No.' },
-      { when: `disclosed ${MISTAKE_IN_MESSAGE}`, text: 'Nice start. Then the “but”. It wasn’t small to me.' },
+      { when: `disclosed ${MISTAKE_IN_MESSAGE}`, text: 'It did hurt. And it wasn’t a small thing, to me.' },
     ],
   },
   apologiseForIt: {
@@ -1458,9 +1507,18 @@ export const statements: Record<string, IntentScript> = {
       { when: '!disclosed', emotion: 'guarded', text: '[He looks at you.] Didn’t expect a sorry.' },
       {
         when: 'disclosed act:hedge|now:blameOthers|now:minimise|now:blameTom|now:conditionalApology',
-        text: 'There’s a sorry in there somewhere. I’ll take that bit.',
+        text: '[He nods.] I’ll take the sorry. It did get to me.',
       },
       { when: '!disclosed everOffended', text: '[He nods stiffly.] All right. It did sting.' },
+      {
+        when: 'disclosed now:notYourAbility',
+        text: 'Thanks. Both parts. I’d really started to doubt my work.',
+      },
+      { when: 'disclosed now:returnToReviews', text: 'Thanks for saying it. I can try the next review.' },
+      {
+        when: 'disclosed now:askAreWeOkay|act:agreementCheck',
+        text: 'Thanks for saying sorry. I’m not all the way there yet.',
+      },
     ],
   },
   reflectEmail: {
@@ -1621,6 +1679,10 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed after:goodEnough|now:notYourAbility',
         text: 'So it wasn’t my work. I’d have understood, if you’d said.',
       },
+      {
+        when: 'disclosed after:goodEnough|now:notYourAbility now:creditPublicly|now:involveHim|now:nextProject|now:followUp|now:tellFirst',
+        text: 'So it wasn’t my work. Good. And yeah, I’d be up for that.',
+      },
     ],
   },
   didNotRealise: {
@@ -1648,11 +1710,15 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'Figured it wasn’t on purpose. Not crossing your mind stung too.',
+          'Figured it wasn’t on purpose. You could’ve asked me, though.',
           'I know you didn’t mean it. Still landed hard.',
         ],
       },
       { when: '!disclosed', text: 'No. Didn’t think you’d realised.' },
+      {
+        when: 'disclosed word:regret',
+        text: 'Thanks for the sorry. Figured it wasn’t on purpose. Still landed hard.',
+      },
     ],
   },
   noPromise: {
