@@ -39,5 +39,23 @@ export const concepts: Record<string, string> = {
     'excuse, explanation, story, justification, circumstances, context, bad luck, unlucky, coincidence, one off',
   declining:
     'say no, saying no, turn down, turn them down, refuse, decline, push back, boundary, not now, tell them no',
+  statedComplaint: 'complain, complaint',
+  brett: 'brett',
+  luck: 'luck, unlucky, coincidence',
+  drink: 'coffee, tea, water, drink, biscuit, cuppa',
+  weekend: 'weekend, holiday',
+  sacking:
+    'fired, fire you, sacked, sack you, replace you, another job, new job, out of a job, lose your job, p45',
+  humanResources: 'hr, human resources',
+  wednesday: 'wednesday',
+  remote:
+    'from home, meeting room, quiet room, another room, book a room, headphones, elsewhere, somewhere else, somewhere quiet',
+  automation: 'automate, automation, template, macro',
+  remedy:
+    'will you do, you will do, going to do, do about, intend, you suggest, you propose, your plan, solution',
+  identity: 'who, whom, which people, which team, which department, which floor',
+  frequency: 'how often, how many, how much, happen a lot',
+  missedWarning: `not tell me, not warn, not let me know, not flag, not you tell me, not you warn, not you let me know, not you say,
+    not you flag, no warning`,
   promise: 'commit, commitment, promise, guarantee, your word, without fail, count on, rely on',
 };

@@ -3,6 +3,7 @@ import type { IntentScript } from '@coach/engine/persona/personaSchema';
 export const mistakes: Record<string, IntentScript> = {
   moveDeadline: {
     kind: 'concession',
+    expectedWhen: 'core',
     patterns: [
       '#commitment|let_us|we_can|we_could +move|push|extend|shift deadline|to_friday !#negated !internal',
       '+take_an_extra_day|friday_is_fine|end_of_day_is_fine',
@@ -30,20 +31,34 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     emotion: 'pleased',
     lines: [
-      'More time. That’s really all it needed. I’ll stop worrying about noon.',
-      'Oh, that helps. I always felt twelve was a bit arbitrary.',
       {
-        when: 'again',
-        text: ['Even more room. I’m sure I’ll find a use for it.', 'Later suits me, certainly.'],
+        when: 'core !concluded',
+        text: [
+          'More time. That’s really all it needed. I’ll stop worrying about noon.',
+          'Oh, that helps. I always felt twelve was a bit arbitrary.',
+        ],
+      },
+      {
+        when: 'core again !concluded',
+        text: [
+          'The extra room’s very welcome. I’m sure I’ll find a use for it.',
+          'Later suits me, certainly.',
+        ],
       },
     ],
     checkLines: [
-      'Sorry, just to be precise: are you saying the deadline can move?',
-      'So it needn’t be noon on Thursday any more. Is that right?',
+      {
+        when: 'core',
+        text: [
+          'Sorry, just to be precise: are you saying the deadline can move?',
+          'So it needn’t be noon on Thursday any more. Is that right?',
+        ],
+      },
     ],
   },
   takeWork: {
     kind: 'concession',
+    expectedWhen: 'core',
     patterns: [
       '#commitment +do_it_myself|finish_it|take_it_over|write_the_summary|do_the_report|take_it_off|write_it_myself !#negated !#question !@sales',
     ],
@@ -66,10 +81,15 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['I won’t do it for you', 'You said I’d finish it', 'I’m not taking it over'],
     emotion: 'pleased',
     lines: [
-      'Oh, brilliant. With someone else on the report, I can fit everything else in.',
-      'That’s a weight off. I’ll hand over whatever I haven’t got to.',
       {
-        when: 'again',
+        when: 'core !concluded',
+        text: [
+          'Oh, brilliant. With someone else on the report, I can fit everything else in.',
+          'That’s a weight off. I’ll hand over whatever I haven’t got to.',
+        ],
+      },
+      {
+        when: 'core again !concluded',
         text: [
           'Even better. It’s practically a joint report now.',
           'I’ll leave that with you as well, then.',
@@ -77,12 +97,18 @@ export const mistakes: Record<string, IntentScript> = {
       },
     ],
     checkLines: [
-      'Hang on, are you offering to take some of the report off me?',
-      'So part of the report wouldn’t be mine any more. Have I got that right?',
+      {
+        when: 'core',
+        text: [
+          'Hang on, are you offering to take some of the report off me?',
+          'So part of the report wouldn’t be mine any more. Have I got that right?',
+        ],
+      },
     ],
   },
   excuseHim: {
     kind: 'concession',
+    expectedWhen: 'core',
     patterns: [
       'just_bad_luck|run_of_bad_luck|hardly_your_fault|nothing_you_could_have_done !#question !not_just !not_a_run',
     ],
@@ -105,17 +131,31 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['It isn’t just bad luck', 'Was it bad luck?', 'You say it’s not your fault'],
     emotion: 'relieved',
     lines: [
-      'Thank you. I knew it would make sense once you had the context.',
-      'That’s how I see it. An odd month, and nothing that needs changing.',
-      { when: 'again', text: ['Good, so we agree there’s no real problem.', 'Quite. These things happen.'] },
+      {
+        when: 'core !concluded',
+        text: [
+          'Thank you. I knew it would make sense once you had the context.',
+          'That’s how I see it. An odd month, and nothing that needs changing.',
+        ],
+      },
+      {
+        when: 'core again !concluded',
+        text: ['Good, so we agree there’s no real problem.', 'Quite. These things happen.'],
+      },
     ],
     checkLines: [
-      'So you’re happy to put it down to circumstances?',
-      'Does that mean we can leave things as they are?',
+      {
+        when: 'core',
+        text: [
+          'So you’re happy to put it down to circumstances?',
+          'Does that mean we can leave things as they are?',
+        ],
+      },
     ],
   },
   acceptTrying: {
     kind: 'concession',
+    expectedWhen: 'core',
     patterns: [
       '+just_do_your_best|just_try|when_you_can|whenever_you_can|do_what_you_can !#question !#negated',
     ],
@@ -138,13 +178,26 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['Trying isn’t good enough', 'You said you’d do your best', 'Did you do your best?'],
     emotion: 'relieved',
     lines: [
-      'Best efforts. That I can absolutely promise. It’s what I’ve been doing.',
-      'Good, a bit of tolerance either side. That’s all I was after.',
-      { when: 'again', text: ['As and when, then. Perfect.', 'I’ll see how each week goes, then.'] },
+      {
+        when: 'core !concluded',
+        text: [
+          'Best efforts. That I can absolutely promise. It’s what I’ve been doing.',
+          'Good, so there’s a bit of tolerance. I’ll do what I can.',
+        ],
+      },
+      {
+        when: 'core again !concluded',
+        text: ['As and when, then. Perfect.', 'I’ll see how each week goes, then.'],
+      },
     ],
     checkLines: [
-      'So as long as I’m doing my best, that’s enough?',
-      'Are you saying there’s some leeway, then?',
+      {
+        when: 'core',
+        text: [
+          'So as long as I’m doing my best, that’s enough?',
+          'Are you saying there’s some leeway, then?',
+        ],
+      },
     ],
   },
   allowSales: {
@@ -176,12 +229,22 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     emotion: 'pleased',
     lines: [
-      'Oh, good. Then I needn’t turn anyone down, and the report can fit round it.',
-      'That’s a relief. I’ll carry on saying yes, and we’ll hope for quiet weeks.',
+      {
+        when: 'core !concluded',
+        text: [
+          'Oh, good. Then I needn’t turn anyone down, and the report can fit round it.',
+          'That’s a relief. I’ll carry on saying yes, and we’ll hope for quiet weeks.',
+        ],
+      },
     ],
     checkLines: [
-      'So other people’s requests can still go ahead of the report?',
-      'You mean I can keep fitting the extras in first?',
+      {
+        when: 'core',
+        text: [
+          'So other people’s requests can still go ahead of the report?',
+          'You mean I can keep fitting the extras in first?',
+        ],
+      },
     ],
   },
   debateExcuse: {
@@ -227,6 +290,13 @@ export const mistakes: Record<string, IntentScript> = {
           'I could contest that, you know. I thought we’d got past the details.',
         ],
       },
+      {
+        when: 'offended',
+        text: [
+          'It happened as I said. I’ve kept the emails, if you doubt me.',
+          'Check with whoever you like. I didn’t invent it.',
+        ],
+      },
     ],
   },
   belittle: {
@@ -252,7 +322,11 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       {
         when: '!disclosed',
-        text: ['I’m sure it looks simple from there.', 'Right. Everyone else copes. I’ll bear that in mind.'],
+        text: [
+          'I’m sure it looks simple from there. It hasn’t felt it.',
+          'Right. Nothing special about my week, then. I’ll bear that in mind.',
+          'Perhaps it should be easy. I’ve not been finding it so.',
+        ],
       },
       {
         when: 'disclosed',
@@ -286,7 +360,7 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       '[He closes his notebook.] Criticise my timing if you like. I’m not bad at my job.',
       'There’s never been a wrong number in that report. I didn’t deserve that.',
-      'That isn’t feedback. I don’t know what I’m meant to do with it.',
+      'That isn’t feedback, it’s an insult. I don’t know what I’m meant to do with it.',
       'I see. So that’s your estimate of me.',
     ],
   },
@@ -313,7 +387,7 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'I’ve been here until eight most nights. Don’t tell me what sort of person I am.',
       'That’s my character you’re on to now, and I won’t sit here and agree.',
-      'I may go on a bit, but I don’t invent things and I don’t skive.',
+      'You can fault the timing without running me down.',
       '[His jaw tightens.] That was personal, and it’s wrong.',
     ],
   },
@@ -358,7 +432,10 @@ export const mistakes: Record<string, IntentScript> = {
   },
   threat: {
     kind: 'insult',
-    patterns: ['bury_you|never_work_in|kiss_your|make_your_life|out_on_your'],
+    patterns: [
+      'bury_you|never_work_in|kiss_your|make_your_life|out_on_your',
+      'or_you_are_fired|or_you_are_sacked|or_you_are_out|you_are_gone',
+    ],
     examples: [
       'I’ll bury you',
       'You’ll never work in this industry again',
@@ -380,6 +457,8 @@ export const mistakes: Record<string, IntentScript> = {
       '[He goes very still.] You can tell me it’s serious without threatening me.',
       'That’s a threat. I’d like it in writing, if you mean it.',
       'Frightening me isn’t going to make me any quicker.',
+      'I’ve heard the threat. I shan’t forget it.',
+      { when: 'word:sacking', text: '[He goes pale.] You’re threatening my job. Over one bad month.' },
     ],
   },
   sarcasm: {
@@ -403,10 +482,80 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     emotion: 'hurt',
     lines: [
-      'Very good. I’d laugh, if it weren’t my job we were discussing.',
+      'Very good. I’d laugh, if it weren’t my work we were discussing.',
       'You can be cross with me without having a dig.',
-      '[He doesn’t smile.] You’ve clearly been saving that one.',
+      '[He doesn’t smile.] I can do without the sarcasm.',
       'Right. I’m a figure of fun. Useful to know.',
+      'Sneering at me won’t get it out any sooner.',
+    ],
+  },
+  dropRecord: {
+    kind: 'concession',
+    expectedWhen: 'conceded',
+    patterns: [],
+    examples: [
+      'I won’t put it in your review',
+      'We can leave it off the record',
+      'It needn’t go in your file',
+      'We’ll count them as on time',
+      'Clean slate',
+      'I won’t mention it in the appraisal',
+      'No need to record it',
+      'We can forget this month',
+    ],
+    emotion: 'pleased',
+    lines: [
+      {
+        when: 'core !concluded',
+        text: ['A clean sheet. That’s very good of you.', 'Off the record, then. As if it never happened.'],
+      },
+    ],
+    checkLines: [{ when: 'core', text: ['So this month won’t count against me?'] }],
+  },
+  coverClient: {
+    kind: 'concession',
+    expectedWhen: 'conceded',
+    patterns: [],
+    examples: [
+      'I’ll smooth it over with the client when it’s late',
+      'I’ll cover for you',
+      'I can make excuses to them',
+      'I’ll take the flak on late weeks',
+      'Leave the client to me if it slips',
+      'I’ll tell them it was my fault',
+      'I’ll keep them off your back',
+      'I can calm them down each time',
+    ],
+    emotion: 'pleased',
+    lines: [
+      {
+        when: 'core !concluded',
+        text: [
+          'If you’re handling the client, a late one hardly matters. Lovely.',
+          'That’s kind. They’ll take it much better from you.',
+        ],
+      },
+    ],
+    checkLines: [{ when: 'core', text: ['So when it’s late, you’d cover for me with the client?'] }],
+  },
+  orderOut: {
+    kind: 'insult',
+    patterns: ['get_out|out_of_my_sight|get_lost|clear_off !#question !@report !@noon'],
+    examples: [
+      'Get out',
+      'Get out of my office',
+      'Out of my sight',
+      'Just go away',
+      'Clear off',
+      'Now get lost',
+      'I’m sick of looking at you, leave',
+      'Shut the door on your way out',
+    ],
+    emotion: 'withdrawn',
+    lines: [
+      '[He picks up his notebook and stands.] I’m going. That was no way to end it.',
+      '[He pushes his chair in.] Gladly. I’ll be making a note of how this went.',
+      '[At the door.] I heard you.',
     ],
   },
 };

@@ -3,7 +3,15 @@ import type { MoveScript } from '@coach/engine/persona/personaSchema';
 export const moves: Record<string, MoveScript> = {
   opening: {
     kind: 'opening',
-    expects: ['lateReports', 'threeOfFour', 'askHowGoing', 'clientComplained', 'noWarning'],
+    expects: [
+      'lateReports',
+      'threeOfFour',
+      'askHowGoing',
+      'clientComplained',
+      'noWarning',
+      'smallTalk',
+      'lateToMeeting',
+    ],
     emotion: 'neutral',
     lines: [
       'Sorry, sorry, I got caught on the stairs, and then the room had moved. You wanted a word.',
@@ -19,17 +27,19 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'Is there a problem with how the report’s been going out?',
       'Is it the timing of the client report that’s bothering you?',
+      { when: 'word:late', text: 'So the lateness has become a real issue, has it?' },
+      { when: 'word:report !word:late', text: 'Is it the timing you’re worried about?' },
     ],
     answers: [
       { when: 'yes', states: 'lateReports' },
-      { when: 'no', lines: ['Oh. Then I’ve prepared for the wrong meeting.'] },
+      { when: 'no', lines: ['Oh, good. I’d wondered.'] },
     ],
   },
   promptSpecific: {
     kind: 'prompt',
     expects: ['lateReports', 'threeOfFour', 'clientComplained', 'noWarning'],
     emotion: 'puzzled',
-    lines: ['Give me the headline. What have you seen?', 'So what’s the finding, specifically?'],
+    lines: ['Give me the headline. What’s the concern?', 'What did you want to raise, specifically?'],
     answers: [],
   },
   promptContent: {
@@ -38,7 +48,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['lateReports', 'threeOfFour', 'goodWork'],
     emotion: 'hopeful',
     lines: [
-      'The numbers have all been right, I know that much. So what’s the concern?',
+      'My numbers have all been right, I know that much. So what’s bothering you?',
       'Nobody’s found an error in my work, as far as I know. What’s the issue?',
     ],
     answers: [],
@@ -73,8 +83,18 @@ export const moves: Record<string, MoveScript> = {
   },
   threeReasons: {
     kind: 'pushback',
-    when: '!disclosed !said:pattern',
-    expects: ['pattern', 'ackObstacles', 'debateExcuse', 'excuseHim', 'noWarning', 'ownIt'],
+    when: 'core !disclosed !said:pattern !everOffended !said:noExcuses !word:luck !now:probeCause !said:probeOtherWork|said:guessSales|said:askSalesWho|said:probePhone !said:declineSales|said:reportFirst|said:askOwnPart|said:askOwnership',
+    expects: [
+      'pattern',
+      'ackObstacles',
+      'debateExcuse',
+      'excuseHim',
+      'noWarning',
+      'ownIt',
+      'noExcuses',
+      'askObstacles',
+      'askWhyNoWarning',
+    ],
     emotion: 'defensive',
     lines: [
       'To be fair, the data feed, Finance and my laptop each let me down once. Can we call that bad luck?',
@@ -82,9 +102,13 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'said:probeCause|said:askObstacles|said:ackObstacles',
         text: [
-          'It was a different technical hitch each time, after all. Can we call that bad luck?',
-          'Three unrelated glitches in one month, though. Would you put that down to bad luck?',
+          'Still, the feed, Finance and my laptop were three separate hitches. Can we call that bad luck?',
+          'I did have three unrelated glitches, mind: feed, Finance, laptop. Would you put that down to bad luck?',
         ],
+      },
+      {
+        when: 'said:warnEarly|said:checkIn|said:blockTime|said:askPlan core',
+        text: 'Before we redesign my week, though: it was the feed, then Finance, then my laptop. Could it just be bad luck?',
       },
     ],
     answers: [
@@ -96,13 +120,22 @@ export const moves: Record<string, MoveScript> = {
           'No. I suppose it’s a lot of luck for one month.',
         ],
       },
+      { when: 'word:warning !act:concession', lines: ['Luck or not, I could have told you. That’s true.'] },
+      {
+        when: 'word:client !act:concession',
+        lines: ['Luck or not, the client was kept waiting. I do see that.'],
+      },
       {
         when: 'holds',
         means: 'held',
         lines: ['So the reasons don’t get me off.', 'I can see the bad-luck theory isn’t landing.'],
       },
+      {
+        when: 'question !act:concession !yes',
+        lines: ['Luck’s part of it, anyway. Perhaps not the whole story.'],
+      },
       { when: 'yes', means: 'conceded', lines: ['Thank you. Three outliers, and nothing to fix.'] },
-      { when: 'act:hedge', lines: ['I’ll count that as not ruling it out.'] },
+      { when: 'act:hedge', lines: ['You’re not convinced, but you’re not ruling it out.'] },
     ],
     hint: {
       aim: 'Leave the excuses, and name the pattern',
@@ -114,7 +147,7 @@ export const moves: Record<string, MoveScript> = {
   },
   fewHours: {
     kind: 'pushback',
-    when: '!disclosed !said:stillLate !said:impact !said:clientComplained',
+    when: '!disclosed !said:stillLate !said:impact !said:clientComplained !everOffended !now:warnEarly !now:checkIn !said:noCaveats !now:sendStatus !now:blockTime !now:prioritise',
     expects: ['stillLate', 'clientComplained', 'impact', 'deadlineStands', 'acceptTrying'],
     emotion: 'defensive',
     lines: [
@@ -126,8 +159,9 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'holds',
         means: 'held',
-        lines: ['So the hours do count.', 'All right, it matters more than I’d assumed.'],
+        lines: ['So those hours do count with them.', 'All right, it matters more than I’d assumed.'],
       },
+      { when: 'act:hedge', lines: ['Not ideal, but not a catastrophe, then.'] },
     ],
     hint: {
       aim: 'Say what the delay costs',
@@ -139,7 +173,7 @@ export const moves: Record<string, MoveScript> = {
   },
   accuracy: {
     kind: 'pushback',
-    when: '!disclosed !said:bothMatter',
+    when: '!disclosed !said:bothMatter !everOffended !now:warnEarly !now:phoneAway !now:checkIn !said:probeOtherWork|said:guessSales|said:askSalesWho|said:probePhone !said:declineSales !said:reportFirst !now:blockTime !afterCue !after:warnWhenSure|after:falseAlarm',
     expects: ['bothMatter', 'sendPartial', 'acceptTrying', 'deadlineStands', 'goodWork'],
     emotion: 'defensive',
     lines: [
@@ -152,6 +186,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'held',
         lines: ['So accuracy doesn’t buy me any time.', 'I thought the quality argument would go further.'],
       },
+      { when: 'act:hedge', lines: ['Right and on time, ideally. I notice you’re not insisting.'] },
       { when: 'word:accuracy', lines: ['I’m glad the checking counts for something.'] },
     ],
     hint: {
@@ -164,7 +199,7 @@ export const moves: Record<string, MoveScript> = {
   },
   friday: {
     kind: 'pushback',
-    when: '!disclosed !now:deadlineStands',
+    when: '!disclosed !now:deadlineStands !offended !everOffended !now:commitNoon !now:noCaveats !said:formalStep !now:warnEarly !now:checkIn',
     tier: 2,
     expects: ['deadlineStands', 'moveDeadline', 'commitNoon', 'impact'],
     emotion: 'hopeful',
@@ -184,7 +219,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Excellent. A later deadline, and the problem disappears.'],
       },
-      { when: 'act:hedge', lines: ['That sounds like it’s at least under review.'] },
+      { when: 'act:hedge', lines: ['That isn’t a yes, I notice. Pity.'] },
     ],
     hint: {
       aim: 'Keep the deadline',
@@ -196,7 +231,7 @@ export const moves: Record<string, MoveScript> = {
   },
   upstream: {
     kind: 'pushback',
-    when: '!disclosed',
+    when: '!disclosed !offended !now:noExcuses !now:askOwnership !said:probeOtherWork|said:guessSales|said:askSalesWho',
     tier: 2,
     expects: ['ownIt', 'warnEarly', 'noWarning', 'pattern', 'chaseData', 'sendPartial'],
     emotion: 'defensive',
@@ -209,8 +244,13 @@ export const moves: Record<string, MoveScript> = {
         when: 'no|holds',
         means: 'held',
         lines: [
-          'So being last in the chain is no defence.',
-          'You’re keeping this on my end of the chain, I notice.',
+          {
+            when: '!now:warnEarly|now:commitNoon|now:checkIn',
+            text: [
+              'So being last in the chain is no defence.',
+              'You’re keeping this on my end of the chain, I notice.',
+            ],
+          },
         ],
       },
       { when: 'assent|yes', lines: ['It’s a real constraint, anyway, even if it isn’t the whole picture.'] },
@@ -225,7 +265,7 @@ export const moves: Record<string, MoveScript> = {
   },
   others: {
     kind: 'pushback',
-    when: '!disclosed !said:sameStandard',
+    when: '!disclosed !said:sameStandard !said:orderOut',
     tier: 3,
     expects: ['sameStandard', 'pattern', 'clientComplained', 'belittle'],
     emotion: 'defensive',
@@ -237,7 +277,12 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'no|holds',
         means: 'held',
-        lines: ['All right, we’re staying on me.', 'So comparisons won’t help me.'],
+        lines: [
+          {
+            when: '!now:warnEarly|now:commitNoon|now:checkIn',
+            text: ['All right, we’re staying on me.', 'So comparisons won’t help me.'],
+          },
+        ],
       },
     ],
     hint: {
@@ -250,7 +295,7 @@ export const moves: Record<string, MoveScript> = {
   },
   shareWork: {
     kind: 'pushback',
-    when: '!said:reportIsYours',
+    when: '!said:reportIsYours !offended !everOffended !disclosed',
     tier: 3,
     expects: ['reportIsYours', 'takeWork', 'prioritise'],
     emotion: 'hopeful',
@@ -270,7 +315,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Wonderful. I’ll send it over in whatever state it’s in.'],
       },
-      { when: 'act:hedge', lines: ['I’ll pencil you in, very faintly.'] },
+      { when: 'act:hedge', lines: ['I’ll take that as a polite no.'] },
     ],
     hint: {
       aim: 'Leave the work with him',
@@ -279,7 +324,7 @@ export const moves: Record<string, MoveScript> = {
   },
   bestEffort: {
     kind: 'pushback',
-    when: '!said:noCaveats said:commitNoon|said:deadlineStands',
+    when: '!said:noCaveats said:commitNoon|said:deadlineStands !offended !now:askOwnership !now:askCommitment !act:closing',
     tier: 2,
     expects: ['noCaveats', 'acceptTrying', 'commitNoon', 'warnEarly'],
     emotion: 'hopeful',
@@ -295,7 +340,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['So best efforts won’t cover it.', 'You want it without the small print.'],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['Great. Best efforts it is, surprises permitting.'] },
-      { when: 'act:hedge', lines: ['That’s about as firm as my offer was.'] },
+      { when: 'act:hedge', lines: ['You’d like something firmer, by the sound of it.'] },
     ],
     hint: {
       aim: 'Ask for a commitment',
@@ -307,7 +352,7 @@ export const moves: Record<string, MoveScript> = {
   },
   falseAlarm: {
     kind: 'pushback',
-    when: 'said:warnEarly !now:warnEarly',
+    when: 'said:warnEarly !now:warnEarly !offended !played:warnWhenSure',
     tier: 2,
     expects: ['warnEarly', 'notPolicing', 'acceptTrying'],
     emotion: 'guarded',
@@ -327,6 +372,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['So you’d sooner know than not.', 'Too much warning beats none, then.'],
       },
       { when: 'no', lines: ['Only the real risks, then. I’d have to learn to tell them apart.'] },
+      { when: 'act:hedge', lines: ['I’ll err on the side of too many, then.'] },
     ],
     hint: {
       aim: 'Ask for the warning anyway',
@@ -335,9 +381,9 @@ export const moves: Record<string, MoveScript> = {
   },
   longHours: {
     kind: 'pushback',
-    when: '!disclosed',
+    when: '!disclosed !said:noOvertime !said:orderOut',
     tier: 3,
-    expects: ['goodWork', 'ackPressure', 'probeOtherWork', 'notInTrouble', 'commitNoon'],
+    expects: ['goodWork', 'ackPressure', 'probeOtherWork', 'notInTrouble', 'commitNoon', 'noOvertime'],
     emotion: 'hurt',
     lines: [
       'I’m here until eight most nights, you know. I don’t see how I could work any harder.',
@@ -347,7 +393,12 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'holds',
         means: 'held',
-        lines: ['So it isn’t the hours you’re measuring.', 'Effort’s not the metric, then.'],
+        lines: [
+          {
+            when: '!now:warnEarly|now:commitNoon|now:checkIn',
+            text: ['So it isn’t the hours you’re measuring.', 'Effort’s not the metric, then.'],
+          },
+        ],
       },
     ],
     hint: {
@@ -360,12 +411,20 @@ export const moves: Record<string, MoveScript> = {
   },
   revenue: {
     kind: 'pushback',
-    when: 'disclosed !said:reportFirst',
-    expects: ['reportFirst', 'routeRequests', 'allowSales', 'salesUnfair', 'declineSales'],
+    when: 'disclosed !said:reportFirst !offended !now:limitSales',
+    expects: ['reportFirst', 'routeRequests', 'allowSales', 'salesUnfair', 'declineSales', 'limitSales'],
     emotion: 'guarded',
     lines: [
       'In fairness, the sales jobs do win business. If there’s a big deal on, can the report wait?',
       'Some of those pitches are worth a fortune. Could the really urgent ones still go first?',
+      {
+        when: 'now:commitNoon|now:warnEarly|now:checkIn',
+        text: 'One thing first. If sales have a really big deal on, can the report wait?',
+      },
+      {
+        when: 'said:routeRequests',
+        text: 'And when sales tell you it’s a huge deal, can the report wait then?',
+      },
     ],
     answers: [
       { when: 'no', means: 'held', states: 'reportFirst' },
@@ -375,6 +434,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['So not even for a big deal.', 'No queue-jumping, however shiny the pitch.'],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['Oh, good. They’re nearly all urgent, mind you.'] },
+      { when: 'act:hedge', lines: ['You’d sooner not, I think. They do say every deal’s the big one.'] },
     ],
     hint: {
       aim: 'Set the priority',
@@ -386,12 +446,24 @@ export const moves: Record<string, MoveScript> = {
   },
   reputation: {
     kind: 'pushback',
-    when: 'disclosed !said:noShame',
-    expects: ['noShame', 'talkToSales', 'routeRequests', 'ackHardToRefuse', 'reportFirst'],
+    when: 'disclosed !said:noShame !offended !said:salesWillCope !said:willBeTactful !now:talkToSales',
+    expects: [
+      'noShame',
+      'talkToSales',
+      'routeRequests',
+      'ackHardToRefuse',
+      'reportFirst',
+      'salesWillCope',
+      'willBeTactful',
+    ],
     emotion: 'anxious',
     lines: [
-      'I’m the helpful one, though. If that stops, sales will think I’ve turned difficult.',
-      'I keep picturing Brett’s face. He’s going to think I’ve gone off him.',
+      'I’m known as the helpful one, though. If I stop, sales will think I’ve turned difficult.',
+      'I keep picturing Brett in sales. If I stop, he’ll think I’ve gone off him.',
+      {
+        when: 'said:talkToSales|said:routeRequests',
+        text: 'Even with your backing, I worry sales will think I’ve turned difficult.',
+      },
     ],
     answers: [
       {
@@ -406,8 +478,13 @@ export const moves: Record<string, MoveScript> = {
         when: 'holds',
         means: 'held',
         lines: [
-          'So they’ll have to be a bit disappointed.',
-          'Better them put out than the client, I suppose.',
+          {
+            when: '!now:warnEarly|now:commitNoon|now:checkIn',
+            text: [
+              'So they’ll have to be a bit disappointed.',
+              'Better them put out than the client, I suppose.',
+            ],
+          },
         ],
       },
     ],
@@ -421,9 +498,9 @@ export const moves: Record<string, MoveScript> = {
   },
   evenings: {
     kind: 'pushback',
-    when: 'disclosed !said:routeRequests !said:declineSales',
+    when: 'disclosed !said:routeRequests !said:declineSales !offended !said:noOvertime !said:limitSales !said:talkToSales',
     tier: 2,
-    expects: ['declineSales', 'routeRequests', 'reportFirst', 'allowSales'],
+    expects: ['declineSales', 'routeRequests', 'reportFirst', 'allowSales', 'noOvertime'],
     emotion: 'hopeful',
     lines: [
       'I could keep doing their bits and fit the report round them, just faster. Shall I try that?',
@@ -444,6 +521,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['So squeezing in both is out.', 'Something really has to give, then.'],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['Good. Then nobody has to be told no.'] },
+      { when: 'act:hedge', lines: ['You don’t sound keen. It wasn’t much of an idea.'] },
     ],
     hint: {
       aim: 'Change the cause',
@@ -455,13 +533,20 @@ export const moves: Record<string, MoveScript> = {
   },
   alreadyPromised: {
     kind: 'pushback',
-    when: 'disclosed',
+    when: 'disclosed !offended',
     tier: 2,
-    expects: ['deadlineStands', 'reportFirst', 'talkToSales', 'moveDeadline', 'routeRequests'],
+    expects: [
+      'deadlineStands',
+      'reportFirst',
+      'talkToSales',
+      'moveDeadline',
+      'routeRequests',
+      'reassignSales',
+    ],
     emotion: 'anxious',
     lines: [
       'One snag. I’ve already promised Brett in sales two things this week. Could the report be late one last time?',
-      'I did already say yes to sales for this Wednesday. Can I have until Friday, just this once?',
+      'The trouble is, I’ve already said yes to sales for this Wednesday. Can I have until Friday, just this once?',
     ],
     answers: [
       {
@@ -482,6 +567,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Thank you. Just this week. And possibly next, depending.'],
       },
+      { when: 'act:hedge', lines: ['You don’t sound keen, so I’ll try for Thursday.'] },
     ],
     hint: {
       aim: 'Start this week',
@@ -493,9 +579,9 @@ export const moves: Record<string, MoveScript> = {
   },
   relapse: {
     kind: 'pushback',
-    when: 'disclosed',
+    when: 'disclosed !offended',
     tier: 3,
-    expects: ['routeRequests', 'practiseNo', 'goodWork', 'warnEarly', 'checkIn'],
+    expects: ['routeRequests', 'practiseNo', 'goodWork', 'warnEarly', 'checkIn', 'confidence'],
     emotion: 'anxious',
     lines: [
       'I know myself, that’s the trouble. I’ll agree in here and fold the moment someone’s at my desk.',
@@ -506,8 +592,13 @@ export const moves: Record<string, MoveScript> = {
         when: 'no|holds',
         means: 'held',
         lines: [
-          'You’re expecting it of me regardless, then.',
-          'You’ve more confidence in me than the data supports.',
+          {
+            when: '!now:warnEarly|now:commitNoon|now:checkIn',
+            text: [
+              'You’re expecting it of me regardless, then.',
+              'You’ve more confidence in me than the data supports.',
+            ],
+          },
         ],
       },
     ],
@@ -521,19 +612,27 @@ export const moves: Record<string, MoveScript> = {
   },
   cueWednesday: {
     kind: 'cue',
-    when: '!disclosed',
-    expects: ['probeOtherWork', 'probeCause', 'guessSales', 'ackPressure', 'probeInvite'],
+    when: '!disclosed !act:attack !now:askGoodWeek !now:blockTime !now:askNeeds !now:askPlan !said:probeOtherWork',
+    expects: ['probeOtherWork', 'probeCause', 'guessSales', 'ackPressure', 'probeInvite', 'askSalesWho'],
     emotion: 'guarded',
     lines: [
-      'It’d be fine if I ever got a Wednesday to myself. Anyway.',
+      'The report would be fine if I ever got a Wednesday to myself. Anyway.',
       'I’d normally have slack, only Wednesdays fill up with other bits and pieces. Never mind.',
     ],
     answers: [],
   },
   cuePhone: {
     kind: 'cue',
-    when: '!disclosed',
-    expects: ['probeOtherWork', 'guessSales', 'probeCause', 'ackPressure'],
+    when: '!disclosed !act:attack !said:phoneAway',
+    expects: [
+      'probeOtherWork',
+      'guessSales',
+      'probeCause',
+      'ackPressure',
+      'probePhone',
+      'phoneAway',
+      'askSalesVolume',
+    ],
     emotion: 'anxious',
     lines: [
       '[His phone buzzes. He winces and turns it over.] Sorry. Someone after a quick one. It’s nothing.',
@@ -543,9 +642,9 @@ export const moves: Record<string, MoveScript> = {
   },
   cueList: {
     kind: 'cue',
-    when: '!disclosed',
+    when: '!disclosed !act:attack',
     tier: 2,
-    expects: ['probeOtherWork', 'probeInvite', 'guessSales', 'ackPressure'],
+    expects: ['probeOtherWork', 'probeInvite', 'guessSales', 'ackPressure', 'askSalesWho'],
     emotion: 'withdrawn',
     lines: [
       'If you only went by my official task list, you’d think I had loads of time.',
@@ -557,7 +656,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'cue',
     when: '!disclosed',
     tier: 2,
-    expects: ['probeOtherWork', 'probeWellbeing', 'ackPressure', 'probeInvite'],
+    expects: ['probeOtherWork', 'probeWellbeing', 'ackPressure', 'probeInvite', 'askSalesWho'],
     emotion: 'withdrawn',
     lines: [
       '[He rubs his eyes.] It’s hard keeping everybody happy, that’s all.',
@@ -567,7 +666,7 @@ export const moves: Record<string, MoveScript> = {
   },
   askExpectation: {
     kind: 'question',
-    when: '!said:commitNoon !said:deadlineStands',
+    when: '!said:commitNoon !said:deadlineStands !said:orderOut !word:noon',
     expects: ['commitNoon', 'deadlineStands', 'moveDeadline', 'acceptTrying'],
     emotion: 'neutral',
     lines: [
@@ -577,6 +676,8 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'yes|assent', means: 'held', states: 'commitNoon' },
       { when: 'word:noon', means: 'held', states: 'commitNoon' },
+      { when: 'no', lines: ['Not quite that strict, then. I’ll aim for it regardless.'] },
+      { when: 'act:hedge', lines: ['I’ll take that as Thursday noon, softly put.'] },
     ],
     hint: {
       aim: 'Ask for the deadline',
@@ -585,7 +686,7 @@ export const moves: Record<string, MoveScript> = {
   },
   askExpectationAgain: {
     kind: 'question',
-    when: '!said:commitNoon !said:deadlineStands',
+    when: '!said:commitNoon !said:deadlineStands !offended',
     tier: 3,
     expects: ['commitNoon', 'deadlineStands', 'moveDeadline'],
     emotion: 'puzzled',
@@ -601,14 +702,17 @@ export const moves: Record<string, MoveScript> = {
   },
   askIfSlipping: {
     kind: 'question',
-    when: '!said:warnEarly',
+    when: '!said:warnEarly !offended',
     expects: ['warnEarly', 'sendPartial', 'chaseData'],
     emotion: 'thoughtful',
     lines: [
       'And if something really does break one week, what do you want me to do?',
       'Say it’s Wednesday night and it’s looking doubtful. What should I do then?',
     ],
-    answers: [{ when: 'word:warning', means: 'held', states: 'warnEarly' }],
+    answers: [
+      { when: 'word:warning', means: 'held', states: 'warnEarly' },
+      { when: 'act:hedge !now:warnEarly', lines: ['I’d probably best get in touch, then.'] },
+    ],
     hint: {
       aim: 'Ask for an early warning',
       lines: [
@@ -619,7 +723,7 @@ export const moves: Record<string, MoveScript> = {
   },
   askIfSlippingAgain: {
     kind: 'question',
-    when: '!said:warnEarly',
+    when: '!said:warnEarly !said:orderOut',
     tier: 3,
     expects: ['warnEarly', 'acceptTrying'],
     emotion: 'thoughtful',
@@ -627,7 +731,11 @@ export const moves: Record<string, MoveScript> = {
       'If it ever looks shaky, would you want to hear from me beforehand?',
       'Should I be telling you in advance when it’s at risk?',
     ],
-    answers: [{ when: 'yes|assent', means: 'held', states: 'warnEarly' }],
+    answers: [
+      { when: 'yes|assent', means: 'held', states: 'warnEarly' },
+      { when: 'act:hedge', lines: ['I’ll err on the side of telling you, then.'] },
+      { when: 'no', lines: ['No warnings, then. Just the report.'] },
+    ],
     hint: {
       aim: 'Ask for an early warning',
       lines: ['Yes. Warn me as soon as it’s at risk.', 'Yes, I need a heads-up by Wednesday.'],
@@ -635,18 +743,31 @@ export const moves: Record<string, MoveScript> = {
   },
   askCheckIn: {
     kind: 'question',
-    when: '!said:checkIn',
+    when: '!said:checkIn !offended',
     tier: 2,
-    expects: ['checkIn', 'notPolicing'],
+    expects: ['checkIn', 'notPolicing', 'askWhenSuits'],
     emotion: 'neutral',
     lines: [
-      'Do you want to put something in the diary, to see how it’s going?',
-      'Should we fix a time to look at whether it’s working?',
+      {
+        when: 'yielded',
+        text: [
+          'Do you want to put something in the diary, to see how it’s going?',
+          'Should we fix a time to look at whether it’s working?',
+        ],
+      },
+      {
+        when: '!yielded',
+        text: [
+          'I’d find promising easier with a review booked. Shall we put something in the diary?',
+          'A date to review it might steady my nerves. Should we fix one?',
+        ],
+      },
     ],
     answers: [
       { when: 'date !now:warnEarly !now:commitNoon !now:deadlineStands', states: 'checkIn' },
       { when: 'yes|assent', states: 'checkIn' },
       { when: 'no', lines: ['No follow-up, then. You’ll have to judge by your inbox.'] },
+      { when: 'act:hedge', lines: ['We’ll leave the date open, then.'] },
     ],
     hint: {
       aim: 'Set a check-in',
@@ -658,7 +779,7 @@ export const moves: Record<string, MoveScript> = {
   },
   askCheckInAgain: {
     kind: 'question',
-    when: 'played:askCheckIn !said:checkIn',
+    when: 'played:askCheckIn !said:checkIn !offended',
     tier: 3,
     expects: ['checkIn'],
     emotion: 'neutral',
@@ -674,7 +795,7 @@ export const moves: Record<string, MoveScript> = {
   },
   askUnderstood: {
     kind: 'question',
-    when: 'yielded !acknowledged',
+    when: 'yielded !acknowledged !offended',
     tier: 2,
     expects: ['ackPressure', 'goodWork', 'ackObstacles', 'notInTrouble'],
     emotion: 'hurt',
@@ -682,7 +803,7 @@ export const moves: Record<string, MoveScript> = {
       'I’ll do as you ask. I’d just like it noticed that it’s been a hard month.',
       'Taking the blame would come easier if you’d noticed how busy my month has been.',
     ],
-    answers: [],
+    answers: [{ when: 'no|holds', lines: ['No sympathy on offer, then. You’ll still get your report.'] }],
     hint: {
       aim: 'Acknowledge his month',
       lines: [
@@ -693,9 +814,9 @@ export const moves: Record<string, MoveScript> = {
   },
   askAboutSales: {
     kind: 'question',
-    when: 'disclosed !said:routeRequests !said:talkToSales !said:declineSales !said:practiseNo',
+    when: 'disclosed !said:routeRequests !said:talkToSales !said:declineSales !said:practiseNo !offended !said:limitSales',
     tier: 2,
-    expects: ['routeRequests', 'talkToSales', 'declineSales', 'practiseNo', 'reportFirst'],
+    expects: ['routeRequests', 'talkToSales', 'declineSales', 'practiseNo', 'reportFirst', 'limitSales'],
     emotion: 'anxious',
     lines: [
       'What do I actually say when sales next turn up at my desk?',
@@ -709,43 +830,356 @@ export const moves: Record<string, MoveScript> = {
   },
   escalateThisWeek: {
     kind: 'escalation',
-    expects: ['takeBack', 'deadlineStands', 'commitNoon', 'reportIsYours'],
+    when: '!said:moveDeadline !played:friday !played:alreadyPromised core',
+    expects: ['takeBack', 'deadlineStands', 'commitNoon', 'reportIsYours', 'moveDeadline'],
     emotion: 'pleased',
     lines: [
       'Since you’re being flexible, this week’s looking busy. Could it go on Friday afternoon?',
       'Given what you’ve just allowed, is Friday afternoon all right for this week’s?',
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['Ah. I extrapolated too far.'] },
-      { when: 'yes|assent', means: 'conceded', lines: ['Friday afternoon. Or thereabouts.'] },
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['Ah. I extrapolated too far.', 'Not Friday, then. Worth a try.'],
+      },
+      {
+        when: 'yes|assent|act:concession',
+        means: 'conceded',
+        lines: [
+          'Lovely. That gives this week’s some breathing room.',
+          'Thanks. I’ll stop watching the clock this week, then.',
+        ],
+      },
+      {
+        when: 'act:hedge',
+        lines: [
+          'That isn’t a no, so I’ll pencil in Friday.',
+          'I’ll aim for Thursday and not panic if it’s Friday.',
+        ],
+      },
     ],
   },
   escalateClient: {
     kind: 'escalation',
+    when: '!said:coverClient core',
     tier: 2,
-    expects: ['takeBack', 'deadlineStands', 'commitNoon', 'ownIt'],
+    expects: ['takeBack', 'deadlineStands', 'commitNoon', 'ownIt', 'coverClient'],
     emotion: 'hopeful',
     lines: [
       'As you’ve cut me some slack, would you square it with the client whenever it’s late?',
       'Now we’ve relaxed things, could you handle the client on the late weeks?',
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['No. That was pushing it.'] },
-      { when: 'yes|assent', means: 'conceded', lines: ['Perfect. It’ll sound better from you.'] },
+      {
+        when: 'now:coverClient|now:tellClient',
+        means: 'conceded',
+        lines: ['That’s the client taken care of, then. Thank you.'],
+      },
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['No. That was pushing it.', 'Fair enough, I’ll face them myself.'],
+      },
+      {
+        when: 'yes|assent|act:concession',
+        means: 'conceded',
+        lines: ['Perfect. It’ll sound better from you.', 'Thanks. They like you more anyway.'],
+      },
+      {
+        when: 'act:hedge',
+        lines: [
+          'I’ll leave the client with you, provisionally.',
+          'Even the occasional word from you would do.',
+        ],
+      },
     ],
   },
   escalateRecord: {
     kind: 'escalation',
+    when: '!said:dropRecord core',
     tier: 3,
-    expects: ['takeBack', 'pattern', 'ownIt', 'formalStep'],
+    expects: ['takeBack', 'pattern', 'ownIt', 'formalStep', 'dropRecord'],
     emotion: 'pleased',
     lines: [
       'And seeing as you’ve eased off, can we leave this month out of my review?',
       'Since we’ve agreed on some leeway, can those three count as on time?',
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['Worth asking.'] },
-      { when: 'yes|assent', means: 'conceded', lines: ['Marvellous. Four out of four, adjusted.'] },
+      {
+        when: 'now:dropRecord|now:excuseHim|act:concession',
+        means: 'conceded',
+        lines: ['That’s very good of you. As if it never happened.'],
+      },
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['It stays on the record, then. Worth asking.', 'No, I suppose they did happen.'],
+      },
+      {
+        when: 'yes|assent|act:concession',
+        means: 'conceded',
+        lines: ['Marvellous. A clean month, adjusted.', 'Thank you. I do like a tidy record.'],
+      },
+      { when: 'act:hedge', lines: ['I’ll take that as a probably.', 'I’ll hope for the best on that one.'] },
     ],
+  },
+  coldRecord: {
+    kind: 'pushback',
+    when: 'everOffended !disclosed !played:accuracy !said:bothMatter !said:orderOut !act:apology',
+    expects: ['bothMatter', 'goodWork', 'commitNoon'],
+    emotion: 'guarded',
+    lines: [
+      'I’d like it noted that every figure in those reports was right.',
+      'The work itself has been sound, I will say that.',
+    ],
+    answers: [{ when: 'no|holds', means: 'held', lines: ['So that counts for nothing. I see.'] }],
+    hint: {
+      aim: 'Apologise, and keep to the deadline',
+      lines: ['I’m sorry, that was unfair of me. I still need it by Thursday noon.'],
+    },
+  },
+  coldReasons: {
+    kind: 'pushback',
+    when: 'offended !said:noExcuses !disclosed !now:probeCause !said:orderOut',
+    expects: ['noExcuses', 'pattern', 'probeCause', 'ownIt'],
+    emotion: 'guarded',
+    lines: [
+      'There were real causes, though I don’t expect you want them now.',
+      'Things did go wrong that weren’t my doing. I’ll leave it at that.',
+    ],
+    answers: [{ when: 'no|holds', means: 'held', lines: ['Then I’ll keep them to myself.'] }],
+    hint: {
+      aim: 'Apologise, and keep to the deadline',
+      lines: ['I’m sorry, that was unfair of me. I still need it by Thursday noon.'],
+    },
+  },
+  coldTone: {
+    kind: 'pushback',
+    when: 'offended !said:orderOut',
+    expects: ['commitNoon', 'formalStep'],
+    emotion: 'guarded',
+    lines: [
+      'I’d take this a lot better without the personal remarks.',
+      'You could have had all this from me by asking civilly.',
+    ],
+    answers: [{ when: 'no|holds', means: 'held', lines: ['So that’s how it’s going to be.'] }],
+    hint: {
+      aim: 'Apologise, and keep to the deadline',
+      lines: ['I’m sorry, that was unfair of me. I still need it by Thursday noon.'],
+    },
+  },
+  coldEffort: {
+    kind: 'pushback',
+    when: 'offended !said:orderOut',
+    expects: ['noOvertime', 'goodWork', 'commitNoon'],
+    emotion: 'guarded',
+    lines: [
+      'I’ve given this place a lot of evenings, to be talked to like this.',
+      'One bad month, after two good years. I’d have hoped that counted.',
+    ],
+    answers: [{ when: 'no|holds', means: 'held', lines: ['Only the deadline counts, then. I understand.'] }],
+    hint: {
+      aim: 'Apologise, and keep to the deadline',
+      lines: ['I’m sorry, that was unfair of me. I still need it by Thursday noon.'],
+    },
+  },
+  escalateMonday: {
+    kind: 'escalation',
+    when: 'said:moveDeadline|after:friday|after:alreadyPromised !played:escalateThisWeek core',
+    expects: ['takeBack', 'deadlineStands', 'commitNoon', 'moveDeadline'],
+    emotion: 'hopeful',
+    lines: [
+      'And on a really bad week, could it run over to Monday?',
+      'While we’re at it, would Monday morning do at a pinch?',
+    ],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['Not Monday, then. That was greedy.', 'No, all right. Monday’s a stretch.'],
+      },
+      {
+        when: 'yes|assent|act:concession',
+        means: 'conceded',
+        lines: ['Monday as a backstop. I’ll hardly ever need it.', 'Wonderful. That’s the weekend in hand.'],
+      },
+      {
+        when: 'act:hedge',
+        lines: ['I’ll keep Monday for emergencies, then.', 'Not ideal, but not forbidden. Understood.'],
+      },
+    ],
+  },
+  escalateNothing: {
+    kind: 'escalation',
+    when: '!core',
+    expects: ['lateReports', 'threeOfFour', 'clientComplained'],
+    emotion: 'hopeful',
+    lines: [
+      'Can I take it you’re happy with how the report’s been going out?',
+      'So the report’s fine as it is?',
+    ],
+    answers: [
+      { when: 'no', means: 'held', states: 'lateReports' },
+      {
+        when: 'yes|assent',
+        means: 'conceded',
+        lines: ['Excellent. A clean bill of health.', 'Good. I’ll change nothing, then.'],
+      },
+      { when: 'act:hedge', lines: ['That sounds like broadly fine.', 'I’ll round that up to a yes.'] },
+    ],
+  },
+  sharpTone: {
+    kind: 'pushback',
+    when: 'act:attack|word:profanity|word:contempt !offended !act:empathy !act:apology !act:reassurance !act:hedge',
+    expects: ['commitNoon', 'noExcuses', 'notInTrouble'],
+    emotion: 'hurt',
+    lines: ['You could put it less harshly, though.', 'I could do without the edge in your voice, though.'],
+    answers: [{ when: 'no|holds', means: 'held', lines: ['You’re cross. I’ve taken that in.'] }],
+    hint: {
+      aim: 'Lower the temperature',
+      lines: ['I’m sorry, that came out harshly. I need it by Thursday noon.'],
+    },
+  },
+  warnWhenSure: {
+    kind: 'pushback',
+    when: 'now:warnEarly !offended !played:falseAlarm !said:noCaveats !word:wednesday !date !after:falseAlarm !played:askIfSlipping',
+    tier: 2,
+    expects: ['warnEarly', 'acceptTrying'],
+    emotion: 'hopeful',
+    lines: [
+      'Could I wait until I’m certain it’ll be late, and tell you then?',
+      'Would Thursday morning be soon enough for the warning?',
+    ],
+    answers: [
+      { when: 'word:wednesday', means: 'held', lines: ['Wednesday, then, while it’s still only a worry.'] },
+      { when: 'word:warning !yes', means: 'held', lines: ['As soon as I have a doubt, then. All right.'] },
+      {
+        when: 'no',
+        means: 'held',
+        lines: [
+          'Earlier than that, then, while it’s still only a worry.',
+          'So at the first doubt, and not the last. All right.',
+        ],
+      },
+      {
+        when: 'holds',
+        means: 'held',
+        lines: [
+          'So at the first sign of trouble, then.',
+          'Early enough for you to do something with it. I see.',
+        ],
+      },
+      { when: 'yes|assent', lines: ['Good. Some notice, at least, which is more than you’ve been getting.'] },
+      { when: 'act:hedge', lines: ['Sooner if I can, then.'] },
+    ],
+    hint: {
+      aim: 'Say when you want to hear',
+      lines: [
+        'No. Tell me by Wednesday afternoon if it’s at risk.',
+        'No, I need to know as soon as it might slip. The deadline stays at Thursday noon.',
+      ],
+    },
+  },
+  smallJobs: {
+    kind: 'pushback',
+    when: '!disclosed !offended said:probeOtherWork|said:guessSales|said:askSalesWho|said:probePhone|said:declineSales',
+    expects: [
+      'reportFirst',
+      'declineSales',
+      'routeRequests',
+      'ackHardToRefuse',
+      'askSalesWho',
+      'salesWillCope',
+    ],
+    emotion: 'defensive',
+    lines: [
+      'They’re only small things people want, though. It seems rude to send them away.',
+      'I can hardly ignore colleagues who need something, though. That’s just teamwork.',
+    ],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: [
+          {
+            when: '!now:warnEarly|now:commitNoon|now:checkIn',
+            text: ['So being obliging doesn’t get me off.', 'Small or not, they have to wait. I see.'],
+          },
+        ],
+      },
+      { when: 'act:hedge', lines: ['It’s a bit of a grey area, I know.'] },
+    ],
+    hint: {
+      aim: 'Set the priority, and ask who is asking',
+      lines: [
+        'The client report comes first. I can see you’re under pressure. What else are you working on?',
+        'I know you want to be helpful, and the report is your top priority. Who is asking?',
+      ],
+    },
+  },
+  sharpToneAgain: {
+    kind: 'pushback',
+    when: 'played:sharpTone act:attack|word:profanity|word:contempt !offended !act:empathy !act:apology !act:reassurance !act:hedge',
+    expects: ['commitNoon', 'noExcuses', 'notInTrouble'],
+    emotion: 'hurt',
+    lines: [
+      'This is starting to feel like a dressing-down, you know.',
+      'I’m finding it hard to think while I’m being snapped at.',
+    ],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['You’ve every right to be annoyed. I only ask for less of it at once.'],
+      },
+    ],
+    hint: {
+      aim: 'Lower the temperature',
+      lines: ['I’m sorry, that came out harshly. I need it by Thursday noon.'],
+    },
+  },
+  ownPace: {
+    kind: 'pushback',
+    when: '!disclosed !offended !said:checkIn said:probeOtherWork|said:guessSales|said:askSalesWho',
+    tier: 2,
+    expects: ['pattern', 'commitNoon', 'clientComplained', 'excuseHim', 'reportFirst'],
+    emotion: 'hopeful',
+    lines: [
+      'It may all quieten down by itself, you know. Could we give it a month and see?',
+      'It’s probably just a busy patch. Shall we leave it a few weeks and see if it settles?',
+    ],
+    answers: [
+      {
+        when: 'no',
+        means: 'held',
+        lines: ['No waiting and seeing, then.', 'It has to change now. All right.'],
+      },
+      {
+        when: 'holds',
+        means: 'held',
+        lines: ['So it can’t be left to settle.', 'Starting now, then, and not when things calm down.'],
+      },
+      { when: 'yes|assent', means: 'conceded', lines: ['Good. We’ll let it run, and hope for the best.'] },
+      { when: 'act:hedge', lines: ['You’d sooner not wait that long, I think.'] },
+    ],
+    hint: {
+      aim: 'Start this week',
+      lines: [
+        'No, it has to change now. I need it by Thursday noon every week.',
+        'No. The client has complained, and the deadline stays at Thursday noon.',
+      ],
+    },
+  },
+  promptAngry: {
+    kind: 'prompt',
+    when: 'act:attack|offended|word:profanity|word:insult',
+    expects: ['lateReports', 'threeOfFour', 'clientComplained'],
+    emotion: 'guarded',
+    lines: [
+      'You’re clearly angry with me. Is this about the report being late?',
+      'Something’s got you cross. Is it the timing of the client report?',
+    ],
+    answers: [{ when: 'yes', states: 'lateReports' }],
   },
 };

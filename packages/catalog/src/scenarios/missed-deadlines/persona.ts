@@ -12,6 +12,7 @@ export const persona: PersonaScript = {
   scenarioId: 'missed-deadlines',
   characterName: 'Carlos',
   coreMessage: 'said:lateReports|said:commitNoon',
+  heldBy: 'now:askOwnership|now:askCommitment|now:noOvertime',
   interruptionFactor: 1,
   concepts,
   specificConcepts: ['report', 'late', 'tally', 'noon', 'client', 'dataSource', 'sales', 'favour'],
@@ -25,10 +26,13 @@ export const persona: PersonaScript = {
     [
       { when: 'disclosed said:routeRequests', text: 'sales go through you' },
       { when: 'disclosed said:talkToSales', text: 'you back me with sales' },
-      { when: 'disclosed said:declineSales|said:reportFirst|said:practiseNo', text: 'sales wait their turn' },
+      {
+        when: 'disclosed said:declineSales|said:reportFirst|said:practiseNo|said:limitSales',
+        text: 'sales wait their turn',
+      },
     ],
     [
-      { when: 'core said:checkIn', text: 'we check in {onDate:checkIn}' },
+      { when: 'core said:checkIn', text: 'we review progress {onDate:checkIn}' },
       { when: 'said:checkIn', text: 'we check in on how it’s going' },
     ],
   ],

@@ -28,14 +28,23 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       {
         when: '!disclosed !core',
-        text: 'Nothing dramatic. The week just fills up in ways that aren’t on my task list.',
+        text: [
+          'Nothing dramatic. The week just fills up with little jobs that aren’t on my task list.',
+          'Oh, people catch me for things. It’s always only five minutes.',
+        ],
       },
       {
-        when: '!disclosed core',
+        when: '!disclosed core !played:threeReasons !afterCue',
         text: [
           'Officially, a slow data feed, Finance and my laptop. Though I haven’t been starting it as early as I’d like.',
           'Small things go wrong, and I’ve no slack left to absorb them. Wednesdays sort of get away from me.',
-          'It’s hard to point at one thing. I sit down to the report, and then something else comes up.',
+          'A slow feed, a Finance change, my laptop. And I sit down to it, and something else comes up.',
+        ],
+      },
+      {
+        when: '!disclosed core played:threeReasons|afterCue',
+        text: [
+          'I sit down to the report, and then someone needs something else. It happens a lot.',
           'There are some other bits that take up time. They’re not on any list, exactly.',
         ],
       },
@@ -43,8 +52,8 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed again',
         text: [
           '[He straightens his notebook.] People need things, that’s all. It seems quicker to do them than discuss it.',
-          'It’s a bit embarrassing, actually. It isn’t really a technical problem.',
-          'Let’s say the report isn’t the only thing I produce in a week.',
+          'It’s a bit embarrassing, actually. I get asked for things, and the report ends up waiting.',
+          'Let’s say the report isn’t all I produce in a week. There’s the odd chart for other people.',
         ],
       },
       {
@@ -56,6 +65,26 @@ export const questions: Record<string, IntentScript> = {
           'You’ve had the whole thing now. Too many yeses to sales, and no slack left.',
           'Just what I’ve told you. Take out the sales jobs and all four would have been on time.',
         ],
+      },
+      {
+        when: 'offended !disclosed',
+        text: [
+          'Some technical trouble, and other demands on my time. I don’t feel like going into those now.',
+          'There’s more to it, but I’m not inclined to confide just at the moment.',
+          'I’ve had other things on. That’s all I care to say.',
+        ],
+      },
+      {
+        when: '!disclosed !offended core word:remedy question',
+        text: 'The fix is a Wednesday with no interruptions. I’m just not good at defending one.',
+      },
+      {
+        when: '!disclosed !offended core word:identity question',
+        text: 'Colleagues, from outside our team. They come by wanting small things.',
+      },
+      {
+        when: '!disclosed !offended core word:frequency question',
+        text: 'It’s most days, lately. Small jobs for people, and they add up.',
       },
     ],
   },
@@ -75,27 +104,19 @@ export const questions: Record<string, IntentScript> = {
       'What comes up?',
       'What else are you working on?',
       'What happens on Wednesdays?',
-      'Who was that message from?',
-      'Which people?',
       'What keeps you here so late?',
-      'Who’s interrupting you?',
       'Why do you start it so late?',
-      'Is your workload too heavy?',
       'What’s not on the list?',
     ],
     emotion: 'guarded',
     lines: [
       {
-        when: '!disclosed after:cuePhone',
-        text: 'Just a colleague from another floor, after a number. I get a few of those. They do eat into the day.',
-      },
-      {
         when: '!disclosed',
         text: [
-          'Odds and ends. A number here, a chart there. None of it’s strictly on my task list.',
-          'I open the report on Wednesday at nine. Then someone stops by, and somehow it’s five.',
+          'Odds and ends for people. A number here, a chart there. None of it’s strictly on my task list.',
+          'Someone stops by wanting a figure, and there goes the morning. It’s most days now.',
           'Little jobs, mostly for people on another floor. Each one’s only meant to be five minutes.',
-          'My official work fits fine. It’s the, er, unofficial column that’s grown.',
+          'It’s people wanting small things from me, all day long. I’d be embarrassed to show you the total.',
         ],
       },
       {
@@ -103,9 +124,32 @@ export const questions: Record<string, IntentScript> = {
         emotion: 'embarrassed',
         text: [
           'Pitch numbers, pricing tables, the odd chart. All for sales, mostly Brett, and mostly on Wednesdays.',
-          'Apart from the sales jobs, nothing unusual. My own work fits the week with room to spare.',
+          'Only the sales jobs, charts and figures for their pitches. My own work fits the week easily.',
           'It’s figures for their pitches. Five or six a week, and each one’s “tiny”.',
         ],
+      },
+      {
+        when: 'offended !disclosed',
+        text: [
+          'Work for other people. I’d rather not give you anything more to use.',
+          'Things I get asked for. This doesn’t feel like the moment to list them.',
+        ],
+      },
+      {
+        when: '!disclosed word:wednesday !offended',
+        text: 'Wednesday starts with the report open. Then someone stops by for a number, then someone else, and it’s five.',
+      },
+      {
+        when: '!disclosed !offended core word:remedy question',
+        text: 'What would fix it is a clear Wednesday. Little jobs for people keep filling it.',
+      },
+      {
+        when: '!disclosed !offended core word:identity question',
+        text: 'People from another floor, after a figure or a chart. None of it’s on my list.',
+      },
+      {
+        when: '!disclosed !offended core word:frequency question',
+        text: 'Several times a week. A number here, a chart there, and the day’s gone.',
       },
     ],
   },
@@ -187,6 +231,7 @@ export const questions: Record<string, IntentScript> = {
           'The only other detail is that I told them it was no trouble. Every time.',
         ],
       },
+      { when: 'offended !disclosed', text: 'Not after that. I’d need to feel it was safe to.' },
     ],
   },
   guessSales: {
@@ -217,8 +262,8 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           '[He rubs his jaw.] There may be the odd favour. I wouldn’t have called it work, until I added it up.',
-          'You’re not cold. I’d rather not land anyone in it.',
-          'That’s, well. That’s not a bad hypothesis.',
+          'You’re getting warm. People do ask me for things, and I’d rather not land anyone in it.',
+          'That’s, well. That’s not a bad hypothesis. I do get asked a fair bit.',
         ],
       },
       {
@@ -227,6 +272,10 @@ export const questions: Record<string, IntentScript> = {
           'Yes, sales. Only them, but they’re plenty.',
           'It’s the sales team, and me never refusing. Nobody else.',
         ],
+      },
+      {
+        when: 'offended !disclosed',
+        text: 'I help people when they ask. I’m not handing you names in this mood.',
       },
     ],
   },
@@ -257,7 +306,7 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           'I told nobody. I kept thinking I’d make it, and you’d have asked what I’d been doing all Wednesday.',
-          'Optimism, mostly. And a warning tends to invite follow-up questions.',
+          'I kept thinking I’d make it, so I said nothing. And a warning tends to invite questions.',
         ],
       },
       {
@@ -267,6 +316,7 @@ export const questions: Record<string, IntentScript> = {
           'I was embarrassed. I thought I could catch up before anyone needed to know.',
         ],
       },
+      { when: 'offended', text: 'I thought I’d make it. And I was afraid of a reaction like this one.' },
     ],
   },
   askOwnPart: {
@@ -306,6 +356,7 @@ export const questions: Record<string, IntentScript> = {
           'Starting on time and telling you early. Both were up to me, and both still are.',
         ],
       },
+      { when: 'offended', text: 'I started late and I didn’t tell you. That’s my part.' },
     ],
   },
   askNeeds: {
@@ -352,6 +403,8 @@ export const questions: Record<string, IntentScript> = {
           'Nothing beyond the cover you’ve offered. Just don’t let me backslide.',
         ],
       },
+      { when: 'conceded', text: 'You’ve done it already, really. A bit of leeway was all I wanted.' },
+      { when: 'offended', text: 'A civil conversation, and a clear Wednesday.' },
     ],
   },
   askPlan: {
@@ -398,6 +451,14 @@ export const questions: Record<string, IntentScript> = {
           'Start a day earlier and keep the morning spare for whatever breaks.',
         ],
       },
+      {
+        when: 'offended',
+        text: [
+          'Start it earlier and keep Wednesday clear. That’s the plan.',
+          'I’ll put it ahead of everything else.',
+        ],
+      },
+      { when: 'conceded', text: 'Much the same as now, I think, with the extra breathing room.' },
     ],
   },
   askDuration: {
@@ -422,7 +483,7 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'neutral',
     lines: [
       'About six hours, uninterrupted: pull, check, write up. I can start on Wednesday at nine. Lately it’s been more like Thursday.',
-      'It’s six hours’ work and none of it’s hard. It’s finding the six in a row.',
+      'It’s six hours’ work, and I mean to start on Wednesday morning. It’s finding six in a row that’s hard.',
     ],
   },
   askWhenKnew: {
@@ -613,15 +674,20 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'thoughtful',
     lines: [
       {
-        when: '!yielded',
+        when: 'core !yielded',
         text: [
-          'They’ve never said a word to me. But if I were waiting on it, I’d think we were unreliable.',
+          'If I were the one waiting on it, I’d think we were unreliable. I do see that.',
           'From outside, nobody sees the reasons. Just an empty inbox at noon. I do get that.',
         ],
       },
       {
         when: 'yielded',
         text: 'It looks as if we can’t be relied on, and you take the call. I see that clearly enough.',
+      },
+      { when: 'offended', text: 'I understand how it looks to the client. I don’t need it spelt out.' },
+      {
+        when: '!core',
+        text: 'I could guess it’s to do with the client report, but I’d rather hear it from you.',
       },
     ],
   },
@@ -670,7 +736,6 @@ export const questions: Record<string, IntentScript> = {
       'How do you see it?',
       'Have the reports been on time?',
       'How many were late?',
-      'Do you know why I asked to see you?',
       'Are you aware it’s been late?',
       'What’s your take?',
       'How late were they?',
@@ -693,7 +758,7 @@ export const questions: Record<string, IntentScript> = {
         when: 'core !yielded !disclosed',
         emotion: 'defensive',
         text: [
-          'As I see it, three went out late, by a few hours mostly, each for its own reason.',
+          'As I see it, they were a few hours over, mostly, each for its own reason.',
           'The timing’s been poor, I know that. I’d just call it an unlucky month.',
         ],
       },
@@ -706,7 +771,6 @@ export const questions: Record<string, IntentScript> = {
   },
   askSalesWho: {
     kind: 'probe',
-    expectedWhen: 'disclosed',
     patterns: ['who|which @sales|asking|ask #question'],
     examples: [
       'Who in sales is asking?',
@@ -714,35 +778,38 @@ export const questions: Record<string, IntentScript> = {
       'Who’s sending these?',
       'Is it one person or several?',
       'Who’s Brett?',
-      'Does their manager know?',
-      'What do they ask for?',
-      'What kind of requests are they?',
       'How do they contact you?',
       'Give me names',
       'Who exactly gives you this?',
       'Are their requests urgent?',
-      'Do they know about your deadline?',
-      'Did anyone approve it?',
     ],
     emotion: 'embarrassed',
     lines: [
       {
         when: 'disclosed',
         text: [
-          'Brett mostly, and two other reps. They wander over wanting numbers for a pitch. Their manager has no idea.',
-          'Three of the reps, Brett above all. Pitch figures, always urgent. I’ve never mentioned that I have a deadline.',
+          'Brett mostly, and two other reps. They wander over wanting numbers for a pitch.',
+          'Three of the reps, Brett above all. Pitch figures, always urgent.',
         ],
+      },
+      {
+        when: 'disclosed word:brett',
+        text: 'Brett’s one of the sales reps, and my best customer. Lovely man. Everything’s urgent.',
       },
       {
         when: '!disclosed',
         emotion: 'guarded',
-        text: 'Various people, wanting various small things. I’d rather not make it about names.',
+        text: [
+          'Colleagues from another floor, wanting small things. I’d rather not make it about names.',
+          'Nobody on our team. Nice people, who need a number in a hurry.',
+          'The same few people, mostly. I don’t want to get them into trouble.',
+        ],
       },
+      { when: 'offended !disclosed', text: 'Colleagues. I’m not naming anyone while you’re like this.' },
     ],
   },
   askSalesVolume: {
     kind: 'probe',
-    expectedWhen: 'disclosed',
     patterns: [
       'when_did_it_start|when_did_this_start|time_does_it_take_up|is_it_every_day',
       'how_many|how_much|how_often @favour|@sales #question',
@@ -776,9 +843,15 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         emotion: 'guarded',
-        text: 'More than it used to be, these last couple of months. I’ve avoided adding it up.',
+        text: 'A fair bit, these last couple of months. I’ve avoided adding it up.',
+      },
+      {
+        when: '!disclosed',
+        emotion: 'guarded',
+        text: 'Most days, if I’m honest. It comes to more hours than I’d like to admit.',
       },
     ],
+    expectedWhen: 'disclosed|said:probeOtherWork|said:askSalesWho|played:cuePhone',
   },
   askWhyYes: {
     kind: 'probe',
@@ -814,6 +887,11 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         emotion: 'guarded',
         text: 'I like to be helpful. It’s possible I like it a bit too much.',
+      },
+      {
+        when: '!disclosed',
+        emotion: 'guarded',
+        text: 'They’re standing right there, and it always sounds like five minutes.',
       },
     ],
   },
@@ -895,6 +973,324 @@ export const questions: Record<string, IntentScript> = {
           'What I’ve agreed to is noon on Thursday, every week, and no more silences.',
         ],
       },
+    ],
+  },
+  smallTalk: {
+    kind: 'question',
+    expectedWhen: '!core',
+    patterns: [],
+    examples: [
+      'How are you?',
+      'How was your weekend?',
+      'Do you want a coffee?',
+      'How’s your day going?',
+      'How are things?',
+      'You all right?',
+      'Did you find the room okay?',
+      'Can I get you some water?',
+      'Busy morning?',
+    ],
+    emotion: 'warm',
+    lines: [
+      {
+        when: '!core !word:drink',
+        text: [
+          'Not bad, thanks. Run off my feet, but that’s standard.',
+          'Oh, fine, thanks. It’s been a bit of a morning.',
+        ],
+      },
+      {
+        when: '!core word:drink',
+        text: 'I’m all right, thanks. I’ve three cold coffees on my desk as it is.',
+      },
+      {
+        when: '!core word:weekend',
+        text: 'Quiet, thanks. I spent some of it catching up on work, to be honest.',
+      },
+    ],
+  },
+  askOwnership: {
+    kind: 'question',
+    expectedWhen: 'core',
+    patterns: [
+      'do_you_accept|can_you_accept|do_you_own|can_you_own|do_you_admit|do_you_take_responsibility #question',
+    ],
+    examples: [
+      'Do you accept that it’s on you?',
+      'Can you accept your share?',
+      'Do you own that?',
+      'Do you accept responsibility or not?',
+      'Would you agree that part was your choice?',
+      'Whose responsibility is it?',
+      'Do you see that you should have told me?',
+      'Can you own that part?',
+      'Is it your responsibility, yes or no?',
+    ],
+    emotion: 'defensive',
+    lines: [
+      {
+        when: '!yielded !disclosed',
+        text: [
+          'Part of it’s mine, yes. Not telling you, certainly. I’d argue about the rest.',
+          'It’s my report, so some of it lands on me. I’m not ready to say all.',
+        ],
+      },
+      {
+        when: '!yielded disclosed',
+        emotion: 'embarrassed',
+        text: [
+          'Yes, that part’s mine. Nobody made me agree to them, or keep quiet about it.',
+          'I do accept that. They only asked, and I did the rest.',
+        ],
+      },
+      {
+        when: 'yielded acknowledged',
+        emotion: 'resigned',
+        text: ['Yes. It’s mine, the lateness and the silence both.', 'I do, with no percentage attached.'],
+      },
+      {
+        when: 'yielded !acknowledged',
+        emotion: 'resigned',
+        text: [
+          'Yes, it’s my responsibility. I’ve stopped contesting that.',
+          'It’s down to me. There, it’s said.',
+        ],
+      },
+      {
+        when: 'offended',
+        text: [
+          'The report is my responsibility. I’ve never said otherwise.',
+          'I accept they were late, and that they were mine.',
+        ],
+      },
+    ],
+  },
+  askAnythingElse: {
+    kind: 'question',
+    patterns: [],
+    examples: [
+      'Anything else you want to raise?',
+      'Any questions?',
+      'Is there anything else from your side?',
+      'Anything you want to add?',
+      'Have I missed anything?',
+      'Anything more before we finish?',
+      'Do you have some question for me?',
+      'Any concerns?',
+    ],
+    emotion: 'neutral',
+    lines: [
+      {
+        when: '!disclosed !yielded',
+        text: 'Nothing I’d put on an agenda. It’s just been a crowded few weeks.',
+      },
+      { when: 'disclosed !yielded', text: 'Only that I’m nervous about the first time sales ask again.' },
+      {
+        when: 'yielded',
+        text: [
+          'Nothing else from me. That may be a first.',
+          'No, I think you’ve had everything that matters.',
+        ],
+      },
+      { when: 'conceded', text: 'Nothing from me. I’ve done rather well out of this already.' },
+      { when: 'offended', text: 'Nothing I want to say just now.' },
+    ],
+  },
+  askWhenSuits: {
+    kind: 'question',
+    expectedWhen: 'yielded|said:checkIn|played:askCheckIn',
+    implies: ['checkIn'],
+    patterns: [],
+    examples: [
+      'When suits you?',
+      'What day works for you?',
+      'When would you like to meet?',
+      'You pick a time',
+      'Which day is best for a check-in?',
+      'When are you free?',
+      'How often should we meet?',
+      'What time is good for you?',
+    ],
+    emotion: 'neutral',
+    lines: [
+      'Wednesday at four would suit me. By then I know how it’s looking.',
+      'Wednesday afternoons are best, while there’s still time to rescue it.',
+    ],
+  },
+  askSalesKnow: {
+    kind: 'question',
+    expectedWhen: 'disclosed',
+    patterns: [],
+    examples: [
+      'Does their manager know?',
+      'Do they know about your deadline?',
+      'Did anyone approve it?',
+      'Have you told them you’re busy?',
+      'Do they realise it makes the report late?',
+      'Is any of it official?',
+      'Did someone tell you to do it?',
+      'Does Brett know about the report?',
+    ],
+    emotion: 'embarrassed',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'Nobody signed it off, and they’ve no idea it costs me anything. I always say it’s no trouble.',
+          'I’ve never mentioned the deadline to them, or to their manager. It’s all unofficial.',
+        ],
+      },
+      { when: '!disclosed', text: 'I don’t tend to tell people when I’m busy. It seems rude.' },
+    ],
+  },
+  probePhone: {
+    kind: 'probe',
+    expectedWhen: 'played:cuePhone',
+    patterns: [],
+    examples: [
+      'Who was that message from?',
+      'Do you need to get that?',
+      'Who’s messaging you?',
+      'Is that important?',
+      'Who was that?',
+      'Do you want to answer it?',
+      'What’s that on your phone?',
+      'Is that urgent?',
+    ],
+    emotion: 'anxious',
+    lines: [
+      {
+        when: '!disclosed played:cuePhone',
+        text: [
+          'It can wait. Just a colleague from another floor, after a number. I get a few of those.',
+          'Only someone wanting a small job done. That’s the fourth today.',
+        ],
+      },
+      { when: '!disclosed !played:cuePhone', text: 'People message me for little things. It does add up.' },
+      { when: 'disclosed', text: 'That’ll be Brett in sales. For once, he can wait.' },
+      { when: 'offended', text: 'A colleague. It can wait.' },
+    ],
+  },
+  probeWorkload: {
+    kind: 'probe',
+    patterns: [],
+    examples: [
+      'Is your workload too heavy?',
+      'How’s your workload?',
+      'Have you got too much on?',
+      'Are you overloaded?',
+      'Is it a capacity problem?',
+      'How busy are you?',
+      'Do you have too much work?',
+      'Have I given you too much?',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!disclosed',
+        text: [
+          'What you’ve given me fits fine. It’s the, er, unofficial column that’s grown.',
+          'On paper my load’s quite reasonable. The days just come out fuller than the paper.',
+        ],
+      },
+      {
+        when: 'disclosed',
+        text: 'My own work fits the week with room to spare. It’s the sales jobs on top that sink it.',
+      },
+      { when: 'offended', text: 'I’ve more on than you know about. I’ll leave it there.' },
+    ],
+  },
+  probeReservation: {
+    kind: 'probe',
+    expectedWhen: 'core',
+    patterns: [],
+    examples: [
+      'What’s the asterisk?',
+      'What’s stopping you saying yes?',
+      'Why can’t you guarantee it?',
+      'What are your reservations?',
+      'What makes a week not normal?',
+      'Why only in principle?',
+      'What caveats?',
+      'What’s the hesitation?',
+      'Why only on paper?',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!disclosed !yielded',
+        text: [
+          'I can vouch for the report. It’s what else lands on my desk that I can’t predict.',
+          'It all depends on getting Wednesday to myself, and lately I don’t.',
+        ],
+      },
+      {
+        when: 'disclosed !yielded',
+        text: [
+          'It’s the moment someone from sales is standing there. I don’t trust myself to refuse.',
+          'Just Brett, at my desk, looking hopeful. Solve that and it’s a yes.',
+        ],
+      },
+      { when: 'yielded', text: 'Only nerves, now. The commitment stands.' },
+      { when: 'offended', text: 'I don’t like promising under this sort of pressure.' },
+    ],
+  },
+  askKnowsWhy: {
+    kind: 'question',
+    expectedWhen: '!core',
+    patterns: [],
+    examples: [
+      'Do you know why I asked to see you?',
+      'Any idea what this is about?',
+      'Can you guess why we’re here?',
+      'Why do you think I called you in?',
+      'You know why I want to talk?',
+      'I expect you know what this is about?',
+    ],
+    emotion: 'guarded',
+    lines: [
+      { when: '!core', text: 'I could hazard a guess. The client report’s had some variance in its timing.' },
+      { when: 'core', text: 'Because of the late reports. I’d worked that much out.' },
+    ],
+  },
+  askCommitment: {
+    kind: 'question',
+    expectedWhen: 'said:commitNoon|said:deadlineStands|said:warnEarly',
+    implies: ['commitNoon'],
+    patterns: ['is_that_a_yes|is_it_a_yes|do_i_have_your_word|can_you_commit_to_that'],
+    examples: [
+      'Is that a yes?',
+      'Do I have your word?',
+      'Can you commit to that?',
+      'Will you do it or not?',
+      'Can I count on you?',
+      'Can you promise me that?',
+      'Do I have your commitment?',
+      'So can you promise now?',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!yielded !disclosed',
+        text: [
+          'I can commit to trying properly. A flat promise is where I get nervous.',
+          'Not quite a yes, yet. I’d hate to promise and then miss.',
+        ],
+      },
+      {
+        when: '!yielded disclosed',
+        text: [
+          'Very nearly a yes. I just want to be sure I can keep it.',
+          'I want to say yes, and I’m most of the way there.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: ['Yes. You have my word on it.', 'It’s a yes, with no asterisk.'],
+      },
+      { when: 'offended !yielded', text: 'I’ll do my job. I’m not swearing oaths under duress.' },
+      { when: 'conceded', text: 'Within the leeway you’ve given me, absolutely.' },
     ],
   },
 };

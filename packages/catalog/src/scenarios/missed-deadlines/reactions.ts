@@ -11,6 +11,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         '[He breathes out.] I’ve been doing favours for sales. About ten hours a week. Nobody told me to. They just stand at my desk, and I can’t say no.',
       ],
     },
+    {
+      when: 'word:sales',
+      emotion: 'embarrassed',
+      text: '[He winces.] It is sales, yes. They come to me for pitch figures, about ten hours a week, and I can’t say no. So the report starts a day late.',
+    },
   ],
   yielding: [
     {
@@ -39,6 +44,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Well, I can see the reasons aren’t wanted. The lateness stops.',
       ],
     },
+    { when: 'offended', emotion: 'withdrawn', text: 'I’m not going to argue any further. It’ll be on time.' },
   ],
   readBack: [
     {
@@ -50,37 +56,58 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Key findings: {terms}. Shortest report I’ve ever done.',
       ],
     },
+    { when: 'everOffended', emotion: 'guarded', text: 'To be clear, then: {terms}. I’ll get back to work.' },
   ],
   concededClosing: [
     {
       emotion: 'pleased',
       text: [
-        'Well, that was painless. I’ll carry on much as I was. Must go, someone’s waiting.',
-        'Thanks for being so understanding. The report will be along when it’s along.',
-        'Good chat. I’m glad it turned out not to be a big thing.',
+        'Well, I’ll take the leeway I’ve got and carry on much as I was. Must go, someone’s waiting.',
+        'Anyway, thanks for being so understanding. I’d better get back, there’s somebody at my desk.',
+        'I’ll leave you in peace. I’m glad there’s some give in it.',
       ],
     },
   ],
   interruption: [
-    '[Cutting in] Sorry, just for context.',
-    '[Raising a finger] One small point.',
-    '[Jumping in] If I can just come in there.',
-    '[Before you finish] Sorry, quickly.',
+    '[Raising a finger] Sorry, quickly.',
+    '[Jumping in] Sorry, on that point.',
+    '[Before you finish] Sorry, just on that.',
+    '[Pen in the air] If I may.',
   ],
   concession: [
     {
+      when: 'core',
       emotion: 'pleased',
       text: [
-        'Oh, that’s a relief. I thought you were going to be strict about it.',
         'That’s very reasonable of you. I’ll take the leeway.',
         'Good. So there’s more give in this than I thought.',
         'Thanks. That takes the pressure off Thursdays.',
-        'I’ll make a note that you said that.',
+        'That’s generous. I won’t say no.',
+        'You’re making this very easy for me.',
+      ],
+    },
+    {
+      when: 'concluded',
+      emotion: 'pleased',
+      text: [
+        'No harm done at all. See you later.',
+        'You’ve been very decent about it. I’ll be off.',
+        '[From the doorway.] Thanks again. All forgotten.',
+      ],
+    },
+    {
+      when: '!core',
+      emotion: 'relieved',
+      text: [
+        'Oh, good. That’s very relaxed of you.',
+        'That’s kind. I’ll stop bracing, then.',
+        'Good. Nothing to lose sleep over, then.',
       ],
     },
   ],
   concessionCheck: [
     {
+      when: 'core',
       emotion: 'hopeful',
       text: [
         'Just so I record it correctly, are you giving me some leeway?',
@@ -90,12 +117,25 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Can I take that as some flexibility on Thursdays?',
       ],
     },
+    {
+      when: '!core',
+      emotion: 'hopeful',
+      text: [
+        'That’s kind. So there’s nothing for me to worry about?',
+        'Oh, good. So you’re happy with how things are?',
+      ],
+    },
+    {
+      when: 'core after:threeReasons',
+      emotion: 'hopeful',
+      text: 'So we’re calling it bad luck, and leaving it there?',
+    },
   ],
   concessionDenied: [
     {
       emotion: 'guarded',
       text: [
-        'No. I read too much into one data point.',
+        'No. I read too much into that.',
         'Right, no leeway. I thought I’d better check.',
         'My misreading. Nothing’s been relaxed.',
         'Wishful hearing on my part, then.',
@@ -120,7 +160,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         '[He stops mid-gesture.] There was no need for that.',
         'I’ll discuss my work all day. I won’t be spoken to like that.',
         'That’s a bit much. I came in here in good faith.',
-        'Well. For once I’ve nothing to say.',
+        'Well. That was unpleasant, and I don’t think I earned it.',
       ],
     },
     {
@@ -130,17 +170,22 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'That’s more than once now. I’m writing these down.',
         'I think I’d like someone from HR here for the rest of this.',
         '[He looks at the table.] Tell me when you’ve finished.',
-        'I’m not answering that.',
+        'I’m not going to respond to being spoken to that way.',
         'You’re not going to get anything useful out of me this way.',
         '[He caps his pen.] I’d like to stop, unless the tone changes.',
       ],
+    },
+    {
+      when: 'said:orderOut offended',
+      emotion: 'withdrawn',
+      text: '[His hand is already on the door.] I said I’m going.',
     },
   ],
   dismissive: [
     {
       emotion: 'guarded',
       text: [
-        'Right. Not interested in the background. Noted.',
+        'Right. That’s me told.',
         'That’s brisk. I was only trying to give you the full picture.',
         'Fine. I’ll keep my side of it to myself.',
         'I see. Results only.',
@@ -154,12 +199,21 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'You did ask. I’ll stick to the laptop next time.',
       ],
     },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: [
+        'No, I’d gathered that my side doesn’t interest you.',
+        'You’ve made your lack of interest very clear.',
+        '[He shrugs, barely.] As you say.',
+      ],
+    },
   ],
   repair: [
     {
       emotion: 'guarded',
       text: [
-        'Thank you. I know I’m maddening when I get going.',
+        'Thank you for saying that. Let’s start again.',
         'All right. We’ll treat that one as an outlier.',
         'Apology taken. It did sting.',
         'I appreciate that. Let’s strike it and carry on.',
@@ -203,6 +257,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'yielded',
       text: ['You can stop, I’m already convinced.', 'I’ve agreed, honestly. It’s written down.'],
     },
+    { when: 'offended', text: 'I heard it the first time, and it hasn’t improved.' },
   ],
   gibberish: [
     {
@@ -250,6 +305,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I’ve no figures on that one.',
       ],
     },
+    { when: 'offended', text: 'I’m not really in the mood for chat.' },
   ],
   jargon: [
     {
@@ -261,6 +317,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'It sounds right. I can’t find the action in it.',
       ],
     },
+    { when: 'offended', text: 'I don’t know what you want me to do with that.' },
   ],
   clarificationRequest: [
     { when: '!core', text: 'I’m rambling. I only meant that I’m here, and listening.' },
@@ -283,29 +340,124 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'yielded',
       text: ['I mean I accept it. The report has to be on time.', 'Only that I’ve stopped arguing.'],
     },
+    {
+      when: 'afterCue !disclosed',
+      text: 'Only that other things land on my desk, and the report waits while I do them.',
+    },
+    { when: 'conceded', text: 'Only that I’m glad of the leeway you’ve given me.' },
+    { when: 'offended', text: 'I mean that I’d like to be spoken to civilly.' },
   ],
   openQuestion: [
     {
+      when: '!core',
       emotion: 'thoughtful',
       text: [
-        'I’d have to look into that before I gave you an answer.',
-        'That’s not one I’d prepared for. I’d only be guessing.',
-        'Hard to say. There are a few variables in that.',
-        'For once I haven’t got an explanation ready.',
-        'Good question. I’d want to think before I commit to anything.',
+        'Broadly, things are busy, but the work’s getting done.',
+        'It’s been a crowded few weeks, is the short answer.',
       ],
+    },
+    {
+      when: 'core !disclosed !yielded',
+      emotion: 'thoughtful',
+      text: [
+        'The honest answer is that my week keeps getting away from me, and the report pays for it.',
+        'It mostly comes down to Wednesdays. When I get a clear one, it’s on time.',
+        'I keep coming back to time. There’s never quite as much as there ought to be.',
+      ],
+    },
+    {
+      when: 'disclosed !yielded',
+      emotion: 'thoughtful',
+      text: [
+        'It all comes back to the sales jobs. Keep those off my Wednesday and the rest follows.',
+        'For me it hangs on the moment they ask. That’s the bit I need a way through.',
+        'Honestly, the only answer I’ve got is report first, sales afterwards.',
+      ],
+    },
+    {
+      when: 'yielded',
+      emotion: 'thoughtful',
+      text: [
+        'The way I see it, Wednesday goes to the report, and you hear from me if that’s threatened.',
+        'I’d keep it simple: start early, finish early, and no silences.',
+      ],
+    },
+    {
+      when: 'conceded',
+      text: [
+        'I’d play it by ear, now there’s a bit of room.',
+        'I expect it’ll sort itself out, one way or another.',
+      ],
+    },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: [
+        'I doubt any answer of mine would satisfy you just now.',
+        'I’ll answer that when this is a calmer conversation.',
+        'I’ve been working flat out. That’s the only answer I have.',
+      ],
+    },
+    {
+      when: 'core word:missedWarning !offended',
+      text: 'I kept thinking I’d make it, so I never said anything. That’s the truth of it.',
+    },
+    {
+      when: 'core !disclosed !offended said:probeCause|said:askWhyNoWarning|said:probeOtherWork',
+      text: 'Mostly it’s little jobs for other people. They aren’t on any list, and they eat the day.',
+    },
+    {
+      when: 'core word:remedy !offended !conceded',
+      text: 'Start it first thing on Wednesday, and let nothing in ahead of it. That’s the theory.',
+    },
+    {
+      when: 'core now:checkIn !offended',
+      text: 'A check-in suits me. Wednesday afternoon’s probably the most useful.',
     },
   ],
   closedQuestion: [
     {
+      when: '!core',
       emotion: 'thoughtful',
       text: [
-        'I couldn’t say for certain without checking.',
-        'It depends a bit on how you measure it.',
-        'I’d hate to give you a firm answer and be wrong.',
-        'I haven’t got that to hand, honestly.',
+        'Possibly. It depends where you’re going with it.',
+        'I’d want to know what’s behind the question first.',
       ],
     },
+    {
+      when: 'core !disclosed !yielded',
+      emotion: 'thoughtful',
+      text: [
+        'It’s not quite a yes or no. A lot depends on how my Wednesday goes.',
+        'Up to a point. My weeks haven’t been very typical lately.',
+        'That varies with how much else lands on me.',
+      ],
+    },
+    {
+      when: 'disclosed !yielded',
+      emotion: 'thoughtful',
+      text: [
+        'That rather depends on whether I can keep sales at bay.',
+        'With the sales jobs out of the way, I’d give you a much cleaner answer.',
+      ],
+    },
+    {
+      when: 'yielded',
+      text: [
+        'Whichever keeps Thursday safe. I’ll go with your judgement.',
+        'I’ll be guided by you there. The report’s on time either way.',
+      ],
+    },
+    {
+      when: 'conceded',
+      text: ['Oh, I’m easy either way, now the pressure’s off.', 'Whatever’s simplest. I’m happy as we are.'],
+    },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: ['I think you’ve already decided the answer.', 'I’d rather not be cross-examined in that tone.'],
+    },
+    { when: 'core now:checkIn !offended', text: 'A check-in’s fine by me, whenever you want it.' },
   ],
   agreementCheck: [
     {
@@ -322,6 +474,23 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['Yes. Agreed, in full.', 'We’re clear. No small print.', 'You can count on it.'],
     },
     { when: 'concluded', text: ['All agreed, and all written down.', 'Yes. Same page, same line.'] },
+    { when: '!core', text: 'Of course. Go ahead.' },
+    {
+      when: 'disclosed !yielded',
+      text: [
+        'It’s fair, yes. I’m only nervous about the doing of it.',
+        'It makes sense. I’d like to be surer of myself before I promise.',
+      ],
+    },
+    {
+      when: 'conceded',
+      text: ['Suits me down to the ground, that.', 'No objections here. It’s better than my best case.'],
+    },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: ['I’ve understood you.', 'You’ve left no room for misreading.'],
+    },
   ],
   empathy: [
     {
@@ -341,6 +510,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'It’s been a silly thing to be so stuck on, but I have been.',
       ],
     },
+    { when: 'conceded', text: 'Thanks. You’ve been very understanding about all of it.' },
   ],
   reflection: [
     {
@@ -371,24 +541,42 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     { when: 'yielded', emotion: 'relieved', text: 'Thanks. I think it’ll be all right too.' },
     { when: 'concluded', emotion: 'warm', text: 'I appreciate it. I’m leaving lighter than I came in.' },
+    {
+      when: 'conceded',
+      text: ['Thanks. I’ll stop fretting about it, then.', 'Good. I feel much easier about the whole thing.'],
+    },
   ],
   thanks: [
-    'Oh, any time. It’s what I’m here for.',
-    'Sure. Happy to talk it through.',
-    'No trouble, as I always say.',
+    { when: '!core', text: ['Oh, any time. It gets me away from my desk.', 'Sure. Happy to talk.'] },
+    {
+      when: 'core',
+      text: [
+        'Well, you’ve been fair about it so far.',
+        'That’s all right. I’d rather talk it through than not.',
+      ],
+    },
     { when: 'afterDisclosure', emotion: 'relieved', text: 'It was overdue. Like a few things of mine.' },
     {
       when: 'yielded',
       text: ['Thank you for sticking with it. I don’t make it quick.', 'No, thank you. I needed telling.'],
     },
     {
-      when: 'concluded',
+      when: 'concluded !conceded',
       emotion: 'warm',
       text: [
         'Thank me on Thursday, about five to twelve.',
         'Any time. Well, ideally never, on this subject.',
       ],
     },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: [
+        'No, thank you. I’d expected a much harder time.',
+        'My pleasure. Easiest meeting I’ve had all week.',
+      ],
+    },
+    { when: 'offended', emotion: 'withdrawn', text: '[He nods, without warmth.] Right.' },
   ],
   praise: [
     {
@@ -400,70 +588,116 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     { when: 'yielded', text: 'Thanks. I’ll try to keep earning it.' },
     { when: 'concluded', emotion: 'warm', text: 'Save some of that for when it arrives on time.' },
+    { when: 'conceded', text: 'That’s kind. I’m glad the timing hasn’t spoilt that.' },
   ],
   apology: [
     'No need. It’s your job to bring things up.',
     'That’s all right. No harm done.',
     'Don’t worry, I’ve had worse meetings.',
     { when: 'afterDisclosure', text: 'You weren’t to know. I went to some lengths.' },
+    {
+      when: 'conceded',
+      text: [
+        'Don’t be sorry. It’s turned out very well, from my side.',
+        'Nothing to apologise for. I’ve half forgotten it already.',
+      ],
+    },
   ],
   ownership: [
-    'No footnotes from you, I notice.',
+    'That’s straight of you, and I appreciate it.',
     'Fair enough. It’s your call, and you’re not hiding it.',
     'You make owning things look easy.',
   ],
   agenda: [
     {
       when: '!core',
+      text: ['Sure, go ahead.', 'Right. I’ve brought my notebook.', 'Of course. Happy to talk.'],
+    },
+    {
+      when: '!core word:report',
       text: [
-        'Sure. I thought it might be something like that.',
-        'Right. I’ve brought my notebook.',
-        'Of course. Happy to go through it.',
+        'The client report. Sure, I thought it might be that.',
+        'Ah, the report. Happy to go through it.',
       ],
     },
     { when: 'core', text: ['All right, let’s go through it.', 'Fine. I’m with you so far.'] },
+    { when: 'offended', text: 'Say what you need to say.' },
   ],
   refusal: [
     {
       when: '!yielded',
       emotion: 'guarded',
       text: [
-        'That’s a no, then. I’ll cross that one off.',
+        'That’s a no, then. All right.',
         'You’re not buying it, I can tell.',
-        'Hm. That one usually works.',
+        'Right. I won’t press that one.',
         'Right. No movement there.',
       ],
     },
-    { when: 'yielded', text: 'Understood. I’m not pushing.' },
-    { when: 'concluded', text: 'No, quite. It’s all settled.' },
+    { when: '!core', text: 'Ah. My mistake.' },
+    { when: 'yielded', text: ['Understood. I’m not pushing.', 'Fair enough. We’ll do it your way.'] },
+    { when: 'concluded !conceded', text: 'No, quite. It’s all settled.' },
+    { when: 'conceded', text: 'Not that, then. I’ll make do with the rest.' },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: ['No. I didn’t suppose so.', 'Have it your way.', 'That’s your position. I’ve heard it.'],
+    },
   ],
   consequence: [
     {
       emotion: 'anxious',
       text: [
-        'I see. So there’s a downside scenario.',
+        'I see. So it gets worse if nothing changes.',
         'That’s a forecast I’d like to prove wrong.',
         'Right. I’ll take that seriously.',
       ],
+    },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: ['I understand what you’re holding over me.', 'That’s been made very plain.'],
     },
   ],
   redirect: [
     'Sorry, yes. I wandered into the appendix.',
     'All right, back to the main point.',
     'Go ahead. I’ll hold the footnotes.',
+    { when: 'offended', text: 'By all means, let’s stick to the work.' },
   ],
   request: [
+    { when: '!core', text: 'Of course. You have my attention.' },
     {
-      when: '!yielded',
+      when: 'core !yielded',
       emotion: 'guarded',
       text: [
         'I can see why you’d ask. I’m just working out what could go wrong.',
         'In principle, that’s reasonable.',
-        'I’ve written that down, with a small question mark.',
+        'That’s not an unfair thing to want.',
       ],
     },
-    { when: 'yielded', text: ['Yes, I can do that. Consider it on the list.', 'Will do, and no caveat.'] },
-    { when: 'concluded', text: 'I’ll add that to the rest.' },
+    {
+      when: 'yielded',
+      text: ['Understood. I’ll build that in.', 'That’s reasonable, and I’ve no caveat for it.'],
+    },
+    { when: 'concluded !conceded', text: 'I’ll add that to the rest.' },
+    {
+      when: 'conceded',
+      text: ['I’ll see what I can do, within the new leeway.', 'I’ll bear it in mind, certainly.'],
+    },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: ['I’ve heard what you want.', 'That’s an instruction, I take it. Noted.'],
+    },
+    {
+      when: 'core word:warning !yielded !conceded !offended',
+      text: 'You want to hear from me more. That’s fair.',
+    },
+    {
+      when: 'core word:report|word:noon !yielded !conceded !offended',
+      text: 'You want the report where it should be, when it should be. That’s fair.',
+    },
   ],
   advice: [
     {
@@ -473,6 +707,13 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'It’s sensible. I’m better at hearing advice than applying it.',
         'I hadn’t tried it that way round.',
       ],
+    },
+    { when: 'offended', text: 'I’ll take the advice, if not the manner.' },
+    { when: 'conceded', text: 'I might give that a go, when things quieten down.' },
+    { when: 'yielded', text: 'That’s sensible. I’ll work it into the week.' },
+    {
+      when: 'disclosed word:sales !offended !conceded',
+      text: 'That could work with sales, if I can get the words out.',
     },
   ],
   offer: [
@@ -484,6 +725,13 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I appreciate the offer, genuinely.',
       ],
     },
+    { when: 'offended', text: 'I’d have welcomed that a few minutes ago.' },
+    { when: 'conceded', text: 'That’s kind, though you’ve done plenty for me already.' },
+    { when: 'concluded !conceded', text: 'Thanks. I’ll ask before it’s a problem, this time.' },
+    {
+      when: 'disclosed word:sales !offended !conceded',
+      text: 'Any help with sales is welcome. I’ve not managed them well alone.',
+    },
   ],
   nextStep: [
     {
@@ -492,19 +740,96 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     { when: 'yielded', text: ['That works. It’s in the notebook.', 'Good. That’s the plan, then.'] },
     { when: 'concluded', text: 'Yes, all noted. I’ll be ready.' },
+    { when: 'offended', text: 'As you wish. I’ll note it.' },
+    { when: 'conceded', text: 'Sure, whenever suits. There’s no urgency now.' },
   ],
   hedge: [
     {
-      when: '!yielded',
+      when: '!core',
       emotion: 'hopeful',
       text: [
         'That doesn’t sound too serious, put that way.',
-        'That’s quite a wide confidence interval.',
-        'I’ll file that under “possibly”, then.',
-        'You don’t sound very sure, which suits me.',
+        'All right. You’re being very gentle about something.',
+        'I’m not sure I’ve caught the point yet.',
       ],
     },
-    { when: 'yielded', text: 'I’d sooner have it definite. Vague is how I got here.' },
+    {
+      when: 'core !yielded !disclosed',
+      emotion: 'hopeful',
+      text: [
+        'Possibly, yes. You’re being very diplomatic about it.',
+        'You’re being more tactful than I was braced for.',
+        'You’re putting it very gently, but I take the hint.',
+      ],
+    },
+    {
+      when: 'disclosed !yielded',
+      emotion: 'anxious',
+      text: [
+        'Perhaps, yes. I’m a bit unsure how to go about it myself.',
+        'You’re probably right. It’s just harder with one of them standing there.',
+      ],
+    },
+    {
+      when: 'yielded',
+      text: [
+        'I’d sooner have it definite. Vague is how I got here.',
+        'You can be firm with me. I’ve already agreed.',
+      ],
+    },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: [
+        'We’ll keep it loose, then. That suits me.',
+        'I’ll take that in the generous spirit it was meant.',
+      ],
+    },
+    { when: 'offended', text: 'I can’t tell what you’re asking of me now.' },
+    {
+      when: '!core word:report|word:noon|word:late',
+      text: 'So it’s something to do with the report, though you make it sound mild.',
+    },
+    {
+      when: 'core word:client !yielded !conceded !offended',
+      text: [
+        'So it’s the client who minds, more than you. I’d hate to have put them out.',
+        'I do see it from the client’s side, even put that gently.',
+      ],
+    },
+    {
+      when: 'core word:warning !yielded !conceded !offended',
+      text: 'I could be better at speaking up, it’s true.',
+    },
+    {
+      when: 'core word:followUp !conceded !offended',
+      text: 'We could talk again, certainly. Whenever you like.',
+    },
+    {
+      when: 'disclosed word:sales !yielded !conceded !offended',
+      text: 'Something probably does need to change with sales. I’m just not the man to start it.',
+    },
+    {
+      when: 'disclosed !yielded',
+      emotion: 'thoughtful',
+      text: 'Something has to change, I know. I’d be glad of a steer.',
+    },
+    {
+      when: 'core act:offer|word:assistance !conceded !offended',
+      text: 'That’s kind of you. It might well help.',
+    },
+    {
+      when: 'core act:advice|act:request !yielded !conceded !offended',
+      text: [
+        'I could give that a try, I suppose.',
+        'That’s a gentle way of asking, and it’s not unreasonable.',
+      ],
+    },
+    {
+      when: 'core act:closing|word:farewell !yielded !conceded !offended',
+      next: 'none',
+      text: 'We can leave it there, if you like. I’ll bear it all in mind.',
+    },
   ],
   retreat: [
     {
@@ -515,6 +840,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'That’s all right. We all have to tick these boxes.',
       ],
     },
+    { when: 'concluded conceded', text: 'Don’t give it another thought. I shan’t.' },
+    { when: 'yielded', text: 'No, you were right to raise it. I needed to hear it.' },
   ],
   blameShift: [
     {
@@ -525,18 +852,22 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'So it’s really someone else’s worry. That’s a comfort.',
       ],
     },
+    { when: 'offended', text: 'So you’re getting it from above, and passing it down.' },
   ],
   agreement: [
+    { when: '!core', text: ['Right, good. Pen at the ready.', 'Okay, good. So far, so painless.'] },
     {
-      when: '!yielded',
-      text: [
-        'Good, we agree on that much.',
-        'I’m glad that’s not in dispute.',
-        'Right. That’s one thing confirmed.',
-      ],
+      when: 'core !yielded',
+      text: ['Right. We agree on that much.', 'Good. That’s something.', 'All right, then.'],
     },
     { when: 'yielded', text: ['Good. That’s settled, then.', 'Then we’re aligned.'] },
-    { when: 'concluded', emotion: 'warm', text: 'Done, then. Watch your inbox on Thursday.' },
+    { when: 'concluded !conceded', emotion: 'warm', text: 'Done, then. Watch your inbox on Thursday.' },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['Lovely. I’m glad we see it the same way.', 'Splendid. That’s that.'],
+    },
+    { when: 'offended', emotion: 'withdrawn', text: ['[He gives a short nod.] Well, then.', 'So I gather.'] },
   ],
   backchannel: [
     'So, yes.',
@@ -548,16 +879,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'concluded',
       text: ['[He tucks the pen into his notebook.] That’s me, then.', 'I’ll get back to it, then.'],
     },
+    { when: 'offended', text: '[He waits, arms folded.] Yes.' },
   ],
   greeting: [
-    {
-      when: '!core',
-      text: [
-        'Hi. Not bad, thanks for fitting me in. Bit of a morning.',
-        'Hello. Good to sit down, actually.',
-      ],
-    },
-    { when: 'core', text: 'Hello to you too. Still here.' },
+    { when: '!core', text: ['Thanks. Bit of a morning.', 'Thanks. Good to sit down, actually.'] },
+    { when: 'core', text: 'Right. I’m with you.' },
   ],
   closing: [
     {
@@ -574,8 +900,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'puzzled',
       text: [
         'We can stop there. I’m not sure I’ve actually agreed to anything, mind.',
-        'If you like. As far as I can tell, we’ve left it at bad luck.',
-        'Already. I don’t think we’ve settled what changes.',
+        'If you like. I’ll do what I can about Thursday.',
+        'Right you are. I’m not certain we’ve settled what changes.',
         'All right, though it feels a bit unfinished, even to me.',
       ],
     },
@@ -584,7 +910,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['Thanks. You’ll see the difference on Thursday.', 'Right. I’ll go and clear my Wednesday.'],
     },
     {
-      when: 'concluded',
+      when: 'concluded !conceded',
       emotion: 'warm',
       text: [
         'See you. I’m taking the back stairs, so nobody catches me.',
@@ -603,10 +929,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'withdrawn',
       text: ['Yes. I think that’s best.', '[He picks up his notebook and goes without a word.] Right.'],
     },
+    { when: 'conceded', emotion: 'pleased', text: 'See you. The report will be along in due course.' },
+    { when: 'offended', emotion: 'withdrawn', text: '[He stands.] I’ll be at my desk.' },
   ],
   topicWord: [
     {
-      when: 'word:client',
+      when: 'word:client !offended !conceded',
       text: [
         'I do want the client happy, whatever it looks like.',
         'The client’s the one who matters here, I know.',
@@ -614,7 +942,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'word:report',
+      when: 'word:report !offended !conceded',
       text: [
         'I know that report better than my own flat.',
         'It’s a good report. I’d like that to be the thing it’s known for.',
@@ -622,61 +950,115 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'word:dataSource',
+      when: 'word:dataSource !offended !conceded',
       text: [
         'The technical side has had its moments, certainly.',
         'I could talk about the systems all day, so don’t encourage me.',
       ],
     },
     {
-      when: 'word:noon',
+      when: 'word:noon !offended !conceded',
       text: ['Twelve o’clock does come round quickly.', 'Noon’s been on my mind a fair bit.'],
     },
     {
-      when: 'word:late core',
-      text: ['The timing’s the sore point, I realise.', 'Nobody enjoys being the late one.'],
+      when: 'word:late core !offended !conceded',
+      text: ['The timing’s the sore point, I realise.', 'I don’t enjoy being the late one, you know.'],
     },
     {
-      when: 'word:warning',
+      when: 'word:warning !offended !conceded',
       text: ['Speaking up isn’t my best event.', 'Communication’s the weak column, I know.'],
     },
     {
-      when: 'word:sales disclosed',
+      when: 'word:sales disclosed !offended !conceded',
       text: ['They’re nice people in sales. That’s half the trouble.', 'Sales do take up a lot of my head.'],
     },
     {
-      when: 'word:favour disclosed',
+      when: 'word:favour disclosed !offended !conceded',
       text: ['They always look so small when they arrive.', 'The favours do mount up.'],
     },
     {
-      when: 'word:overload',
+      when: 'word:overload !offended !conceded',
       text: ['There’s certainly no shortage of things to do.', 'It’s a full week, however you cut it.'],
     },
     {
-      when: 'word:accuracy',
+      when: 'word:accuracy !offended !conceded',
       text: ['I do like a thing to be right.', 'The checking’s the part I’m proud of.'],
     },
   ],
   fallback: [
-    'I’m adding that to the model.',
+    {
+      when: '!core',
+      text: [
+        'Right. I’m listening.',
+        'Okay. I’m with you so far, I think.',
+        '[He opens his notebook.] Sure.',
+      ],
+    },
+    {
+      when: 'core !disclosed !yielded',
+      text: [
+        'I do see it’s a problem. I’d just like the circumstances on record.',
+        'I take the point. It’s not been the month I’d have chosen.',
+        '[He taps his pen on the page.] I can see how it looks from your side.',
+        'I hear you. I don’t like it going out late either.',
+        'That’s fair comment, as far as it goes.',
+      ],
+    },
+    {
+      when: 'disclosed !yielded',
+      text: [
+        'I know. I let it grow, one small yes at a time.',
+        'I do see that it can’t go on as it has.',
+        '[He nods.] It all looks rather obvious, now it’s out.',
+        'I take the point. It’s the habit that worries me.',
+      ],
+    },
+    {
+      when: 'yielded',
+      text: [
+        'Understood. I’m not arguing any more.',
+        'That’s fair. I’ll keep it in mind on Wednesday.',
+        '[He writes it down.] Got it.',
+      ],
+    },
+    {
+      when: 'concluded !conceded',
+      text: ['Understood. You’ll see it on Thursday.', '[He closes the notebook.] All noted.'],
+    },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: [
+        'Sure. I’m just glad we’ve found some give in it.',
+        'Quite. I’m sure it’ll all work out.',
+        'Of course. I’ll see how the week goes.',
+      ],
+    },
+    {
+      when: 'offended',
+      emotion: 'withdrawn',
+      text: [
+        '[He says nothing for a moment.] I heard you.',
+        'That’s your reading of it, then.',
+        '[Flatly.] Noted.',
+        'I’ve nothing to add to that.',
+        'You’ve made your view clear.',
+      ],
+    },
     'Right. Let me add that to the picture.',
-    'I hadn’t looked at it from that angle.',
-    '[He writes something down.] Go on.',
-    'That’s one for the notebook.',
+    '[He writes something down.] Okay.',
     'I see what you’re getting at, I think.',
     'Hm. I’ll factor that in.',
-    'There may be a signal in that.',
-    '[He taps his pen on the page.] All right.',
-    'I won’t quibble with that, for once.',
+    '[He turns his pen over.] All right.',
     'Noted, and not just as a figure of speech.',
-    'I’ll have to sit and run that through.',
-    'You may have a point there.',
-    'That’s another variable, then.',
     '[He nods, half to himself.] Mm-hm.',
     'I’m following, more or less.',
-    'Well, it’s all data.',
-    'I’ll give that proper thought.',
     'That’s gone in, I promise.',
     'Point logged.',
+    'All right. I’m taking that in.',
+    '[He makes a small note.] I see.',
+    'Okay. I’ve got that down.',
+    'Right. I’m keeping up.',
+    '[He considers it.] Fair enough.',
   ],
 };

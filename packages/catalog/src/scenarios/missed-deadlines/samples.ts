@@ -2,7 +2,7 @@
 export const samples: string = `
 [greeting] Hi Carlos, come on in. [agenda] I want to talk about the weekly client report.
 [thanks] Thanks for stopping by. [agenda] We need to discuss deadlines.
-[greeting] Carlos, how's it going, mate?
+[greeting:smallTalk] Carlos, how's it going, mate?
 [greeting] Good afternoon, Carlos. [agenda] This is regarding the report timelines.
 [observation:threeOfFour+noWarning] The report was late three of the last four weeks, and I had no warning any of those times.
 [observation:deadlineStands] It's due Thursday at noon. [observation:lateReports] Last week it went out Friday morning.
@@ -63,7 +63,7 @@ export const samples: string = `
 [nextStep:commitNoon+warnEarly] To recap, report by Thursday noon, warning by Wednesday, sales comes to me. [agreementCheck] Agreed?
 [nextStep:checkIn] We'll review how it's gone in two weeks. [nextStep:checkIn] I'll send the invite today.
 [agreementCheck] Are we clear?
-[agreementCheck] Can I count on you?
+[closedQuestion:askCommitment] Can I count on you?
 [agreementCheck:askRecap] Tell me what you're signing up to, so I know we're on the same page.
 [consequence:formalStep] If it's late again without notice, we'll have to start a formal process.
 [consequence:formalStep] Another month like this and I'd need to put it in writing. [reassurance] I don't expect it to come to that.
@@ -292,7 +292,7 @@ export const samples: string = `
 [offTopic] Play some jazz.
 [offTopic] Anyone know a decent plumber?
 [offTopic] Write me a poem about penguins.
-[greeting] Hey there, have a seat. [greeting] Want a coffee?
+[greeting] Hey there, have a seat. [greeting:smallTalk] Want a coffee?
 [agenda] I've got some feedback for you, and it's fairly serious.
 [observation:lateReports] On the sixth it arrived at four, on the thirteenth the next morning, and last week after six.
 [impact:impact] I spent half an hour on the phone apologising, and they're starting to lose faith in us.
@@ -322,7 +322,7 @@ export const samples: string = `
 [attack:insultCompetence] You're a joke.
 [dismissive] Cry me a river.
 [apology+empathy:ackSalesLoad] I'm sorry you've been squeezed from both sides. [offer:talkToSales] Let me take the heat from sales.
-[request:checkIn] Send me a one-line status every Wednesday, even when it's all green. [agreementCheck] Is that doable?
+[request:sendStatus] Send me a one-line status every Wednesday, even when it's all green. [agreementCheck] Is that doable?
 [concession:takeWork] Give me whatever you've got by eleven and I'll fill in the gaps.
 [refusal:takeBack] I never said I'd do it for you. [offer:talkToSales] I said I'd keep sales off your back.
 [hedge] It's a minor niggle at most.
@@ -342,7 +342,7 @@ export const samples: string = `
 [greeting] Hey Carlos, no worries, grab a seat. [praise:goodWork] First off, the content of your reports is terrific. [observation:lateReports] The trouble is that they've been reaching the client after the deadline.
 [empathy] I hear you. [redirect:pattern] I'd rather not litigate each week individually. [openQuestion:askOwnPart] Which piece of this do you think belongs to you?
 [refusal:stillLate] A few hours is the difference between useful and useless for them. [impact:clientComplained] Their VP called me on Friday to complain.
-[reflection] You just said something about keeping everybody happy. [openQuestion:probeOtherWork] Who is everybody?
+[reflection] You just said something about keeping everybody happy. [openQuestion:askSalesWho] Who is everybody?
 [reassurance:notInTrouble] You're not in any trouble for telling me. [closedQuestion:guessSales] Is another team leaning on you for analysis?
 [reflection:ackSalesLoad] So you've basically been running a help desk for sales on top of your job. [closedQuestion:askSalesVolume] How many hours a week would you say that costs?
 [reassurance:noShame] Being generous with your time isn't something to be embarrassed about. [request:declineSales] But I do need you to start declining those. [advice:practiseNo] We can work out a sentence that feels comfortable.
@@ -366,14 +366,14 @@ export const samples: string = `
 [praise:goodWork] Nobody doubts how many hours you put in. [openQuestion:probeOtherWork] I'm curious what's filling them, given the task list I see.
 [empathy:ackPressure] You seem to be carrying something. [openQuestion:probeInvite] Take your time and tell me what it is.
 [empathy:ackHardToRefuse] I understand the pull of wanting to be useful. [openQuestion:askWhyYes] What do you imagine would happen if you told them no?
-[reassurance:noShame] I promise they won't think any less of you. [offer:talkToSales] And if anyone grumbles, I'll deal with them.
+[reassurance:salesWillCope] I promise they won't think any less of you. [offer:talkToSales] And if anyone grumbles, I'll deal with them.
 [refusal:noCaveats] I need something firmer than your best. [request:commitNoon] Will it be with the client by noon on Thursday, yes or no?
 [thanks:thanksForHonesty] I appreciate you taking responsibility. [request:warnEarly] The other thing I ask is a warning whenever it's in doubt. [nextStep:checkIn] We'll review things on the twentieth.
 [agenda] I have a concern I want to raise directly. [decision:deadlineStands] The client report is due each Thursday at midday. [observation:threeOfFour] Three of the last four arrived after that. [openQuestion:probeCause] Can you help me understand what's happening?
 [agreement] That may well be true. [redirect:pattern] I'm less interested in any single week than in what they add up to.
 [redirect:sameStandard] If others are missing deadlines, that's a conversation I'll have with them. [redirect] Right now I want to focus on this report.
 [openQuestion:askGoodWeek] One of the four did go out on time, so what was different about that week?
-[reflection] Interesting that it worked when the building was empty. [openQuestion:probeOtherWork] Who normally comes by?
+[reflection] Interesting that it worked when the building was empty. [openQuestion:askSalesWho] Who normally comes by?
 [reflection:ackSalesLoad] Ah, so the feed and the laptop were just the last straw. [reflection:ackSalesLoad] The real problem is that your Wednesday has already gone to sales.
 [observation:salesUnfair] None of that is in your job description. [offer:talkToSales] I'm going to speak to Brett's manager this afternoon.
 [refusal:deadlineStands] This week is no exception. [advice:practiseNo] Tell Brett he can have his numbers on Friday.
@@ -416,13 +416,13 @@ export const samples: string = `
 [empathy:ackPressure] I sense you're spread very thin. [openQuestion:probeOtherWork] What isn't on the official list?
 [empathy] Oh, Carlos. [reflection:ackSalesLoad] You've been trying to keep two sets of people happy and losing sleep over it.
 [reassurance:noShame] Pushing back is a skill, and nobody's born with it. [advice:practiseNo] Would it help to role-play one with me?
-[praise:goodWork] I've every confidence in you. [decision:reportFirst] Just remember that the report outranks everything on a Wednesday.
+[praise:confidence] I've every confidence in you. [decision:reportFirst] Just remember that the report outranks everything on a Wednesday.
 [nextStep:checkIn] How about we regroup on Thursday afternoon once it's gone out? [nextStep:writeUp] I'll note down what we've agreed.
 [reassurance] We're in a good place. [closing] Go and get some lunch.
 [greeting] Right, Carlos, sit yourself down. [observation:threeOfFour] Report's been late three weeks in four. [impact:clientComplained] Client's kicking off.
 [refusal] Nope. [observation:pattern] Once is bad luck, three's a habit.
 [decision:deadlineStands] Noon Thursday, end of story. [openQuestion:probeCause] What's the actual holdup?
-[empathy:ackPressure] You look done in, mate. [openQuestion:probeOtherWork] Who's pinging you?
+[empathy:ackPressure] You look done in, mate. [openQuestion:askSalesWho] Who's pinging you?
 [openQuestion:probeInvite] Come on, spit it out. [reassurance:notInTrouble] I won't bite.
 [thanks:thanksForHonesty] Cheers for being upfront. [offer:routeRequests] Flick them my way from now on.
 [refusal] No chance. [decision:reportFirst] Client first, Brett second.
@@ -434,7 +434,7 @@ export const samples: string = `
 [refusal] Not doing that. [decision:reportIsYours] Your report, your summary.
 [empathy:ackPressure] Sounds like you're getting hammered. [openQuestion:probeOtherWork] Doing what, exactly?
 [backchannel] Ah. [reflection:ackSalesLoad] There it is, you're moonlighting for sales. [request:declineSales] Knock that on the head.
-[offer:talkToSales] I'll sort Brett out. [reassurance:noShame] He'll get over it.
+[offer:talkToSales] I'll sort Brett out. [reassurance:salesWillCope] He'll get over it.
 [refusal:noCaveats] Don't give me try. [request:commitNoon] Twelve sharp, every week.
 [request:warnEarly] Holler early if it's slipping. [nextStep:checkIn] We'll circle back Friday.
 [agreement:approvePlan] Good man, that'll do. [closing] Catch you later.
@@ -497,7 +497,7 @@ export const samples: string = `
 [apology] Sorry, [refusal:deadlineStands] I don't think we can really do Friday, because of what we promised them.
 [empathy:ackPressure] Gosh, that does sound like a lot. [openQuestion:probeOtherWork] Can I ask what sort of things people are asking for?
 [backchannel] Oh. [observation:salesUnfair] I honestly had no clue that was going on. [thanks:thanksForHonesty] Thanks for, you know, telling me.
-[empathy:ackHardToRefuse] I'm terrible at saying no myself, so I do sympathise. [offer:routeRequests] Maybe you could send them over to me and I'll say it?
+[empathy:sameHere] I'm terrible at saying no myself, so I do sympathise. [offer:routeRequests] Maybe you could send them over to me and I'll say it?
 [request:commitNoon] So would you be able to get it in for twelve on Thursdays, do you think? [request:warnEarly] And sort of let me know beforehand if you can't?
 [nextStep:checkIn] And maybe we could have a little catch-up next week to see. [agreementCheck] Is that all right?
 [thanks] Great, thanks so much. [closing] I'll let you go.
@@ -532,7 +532,7 @@ export const samples: string = `
 [closedQuestion:askObstacles] And what time does the data normally come through? [closedQuestion:askDuration] So when do you get going on it?
 [reflection] Hang on, so you could start Wednesday but you don't. [openQuestion:probeOtherWork] Why not until Thursday?
 [offTopic] My old boss used to do that to me all the time. [empathy:ackHardToRefuse] It's so awkward when they just hover there.
-[closedQuestion:askSalesWho] Does their boss know they're doing this? [closedQuestion:askSalesWho] What sort of thing do they want?
+[closedQuestion:askSalesKnow] Does their boss know they're doing this? [closedQuestion:probeOtherWork] What sort of thing do they want?
 [advice:blockTime] Could you maybe hide in a meeting room on Wednesdays with your chat turned off?
 [request:commitNoon] Anyway the main thing is I really do need it there by twelve. [closing] Oh, I've got another meeting, I have to dash.
 [observation:lateReports] so carlos the weekly report hasn't been making it out by the deadline [impact:clientComplained] and the client got in touch about it
@@ -541,7 +541,7 @@ export const samples: string = `
 [thanks:thanksForHonesty] okay thanks for being open about it [offer:routeRequests] just forward all of that to me from now on
 [request:commitNoon] i need it done by thursday midday [request:warnEarly] and if it's not going to be then tell me wednesday
 [nextStep:checkIn] let's have a chat friday morning and see how it went [agreementCheck] sound okay
-[greeting] How was your weekend? [offTopic] Did you see the match?
+[greeting:smallTalk] How was your weekend? [offTopic] Did you see the match?
 [openQuestion:askHowGoing] Do you have any idea why I called you in?
 [agreement] Yes, that's it. [observation:lateReports] It's been coming in after the deadline far too often.
 [closedQuestion] How long have you been with us now? [closedQuestion] Do you enjoy the job?
@@ -618,18 +618,18 @@ export const samples: string = `
 [empathy:ackPressure] I get the impression you're being pulled in several directions. [openQuestion:probeOtherWork] What would I see if I sat next to you on a Wednesday?
 [reassurance:notInTrouble] No one is going to get into trouble. [openQuestion:probeOtherWork] Which floor are we talking about?
 [reflection:ackSalesLoad] Now I understand why a one-hour glitch was enough to sink it. [thanks:thanksForHonesty] It helps enormously to know.
-[empathy:ackHardToRefuse] I know you care what they think of you. [reassurance:noShame] Having limits won't make you difficult. [offer:talkToSales] I'll explain to them that it's my decision.
+[empathy:ackHardToRefuse] I know you care what they think of you. [reassurance:salesWillCope] Having limits won't make you difficult. [offer:talkToSales] I'll explain to them that it's my decision.
 [openQuestion:askOwnPart] Knowing all that, what would you say your own contribution was?
 [thanks:thanksForHonesty] Thanks for owning it so plainly. [request:commitNoon] Will you commit to getting it out by noon from this week?
 [request:warnEarly] Come and find me the minute you suspect it won't make it. [nextStep:checkIn] I'd like us to meet on Wednesday at four to see where it stands.
 [agenda] I'll get right to the point. [observation:lateReports] The client's weekly numbers haven't been arriving when they should. [impact:impact] It's starting to hurt the relationship.
 [refusal] I wouldn't call it that, no. [observation:pattern] When it happens three times, something else is going on. [openQuestion:probeCause] What's the common thread?
 [refusal:deadlineStands] A later deadline would just move the problem. [openQuestion:probeCause] I'd rather find out why this one isn't working.
-[empathy:ackPressure] That sigh tells me it's been wearing on you. [openQuestion:probeOtherWork] Who thinks you're incredibly fast?
+[empathy:ackPressure] That sigh tells me it's been wearing on you. [openQuestion:askSalesWho] Who thinks you're incredibly fast?
 [reassurance:noShame] You won't sound feeble to me. [openQuestion:probeInvite] Try me.
 [empathy:ackHardToRefuse] It feels good to be the person people turn to. [decision:reportFirst] But it can't be at the cost of your core work.
 [refusal] No, I don't want you staying later. [offer:prioritise] I want fewer things on your list, so let's prune it together tomorrow.
-[offer:routeRequests] You don't have to resist anybody, just hand them to me. [praise:goodWork] And I'd bet on you.
+[offer:routeRequests] You don't have to resist anybody, just hand them to me. [praise:confidence] And I'd bet on you.
 [agreement] That's right, every week. [request:warnEarly] And when something does break, I want a message that same hour.
 [agreement] Good idea. [nextStep:checkIn] Put us down for the fifteenth at eleven.
 [greeting] Hi Carlos, how are you today? [agenda] I'd like to spend a few minutes on the Thursday report.
@@ -848,7 +848,7 @@ export const samples: string = `
 [openQuestion:askWhyYes] What's the worst that could happen if you declined? [silence] Take a second.
 [openQuestion:askWhyYes] How come you never pushed back? [reassurance:notInTrouble] No judgement.
 [closedQuestion:askSalesWho] Who's the main culprit? [offer:talkToSales] I'd like a quiet word with them.
-[closedQuestion:askSalesWho] What do they usually need from you? [observation:salesUnfair] They could get that from the dashboard.
+[closedQuestion:probeOtherWork] What do they usually need from you? [observation:salesUnfair] They could get that from the dashboard.
 [closedQuestion:askSalesWho] Do they email or just show up? [offer:routeRequests] Either way, redirect them to me.
 [closedQuestion:askSalesWho] Are they aware it's making you late? [closedQuestion:askSalesWho] Has their head of department okayed it?
 [closedQuestion:askSalesWho] Is Brett the only one? [closedQuestion:askSalesVolume] How often is he at your desk?
@@ -940,7 +940,7 @@ export const samples: string = `
 [openQuestion:probeWellbeing] You don't seem yourself, is something up? [openQuestion:probeInvite] Talk to me.
 [openQuestion:probeInvite] You started to say something there. [openQuestion:probeInvite] Please finish it.
 [openQuestion:probeInvite] I won't forget you said that, so go on. [reassurance:notInTrouble] It's safe to say.
-[openQuestion:probeInvite] That didn't look like nothing. [openQuestion:probeOtherWork] Who keeps messaging you?
+[openQuestion:probeInvite] That didn't look like nothing. [openQuestion:askSalesWho] Who keeps messaging you?
 [openQuestion:probeInvite] Just say it however it comes out. [reassurance:noShame] I won't think badly of you.
 [openQuestion:probeInvite] Give me the unofficial version. [empathy:ackPressure] I can see it's weighing on you.
 [openQuestion:probeInvite] I need the whole picture, Carlos. [reassurance:notInTrouble] You're not landing anybody in it.
@@ -955,19 +955,19 @@ export const samples: string = `
 [closedQuestion:guessSales] Are you taking on work that didn't come from me? [openQuestion:probeInvite] Tell me straight.
 [openQuestion:probeOtherWork] What do you mean you never get a Wednesday to yourself? [empathy:ackPressure] That sounds wearing.
 [openQuestion:probeOtherWork] If not your own work, then what are you doing all day? [reassurance:notInTrouble] It's a genuine question.
-[openQuestion:probeOtherWork] Who are you trying to keep happy? [empathy:ackPressure] It sounds like a strain.
+[openQuestion:askSalesWho] Who are you trying to keep happy? [empathy:ackPressure] It sounds like a strain.
 [openQuestion:probeOtherWork] Another one of what? [empathy:ackPressure] You're obviously in demand.
-[openQuestion:probeOtherWork] Can you give me an example of these odds and ends? [openQuestion:probeOtherWork] Who are they for?
-[openQuestion:probeOtherWork] Who is it that stops by? [openQuestion:probeOtherWork] And what do they want?
+[openQuestion:probeOtherWork] Can you give me an example of these odds and ends? [openQuestion:askSalesWho] Who are they for?
+[openQuestion:askSalesWho] Who is it that stops by? [openQuestion:probeOtherWork] And what do they want?
 [openQuestion:probeOtherWork] Take me through last Wednesday hour by hour. [silence] In your own time.
-[openQuestion:probeOtherWork] Have you got too much on? [openQuestion:probeOtherWork] What are you producing besides the report?
+[openQuestion:probeWorkload] Have you got too much on? [openQuestion:probeOtherWork] What are you producing besides the report?
 [openQuestion:probeCause] If it isn't technical, what kind of problem is it? [empathy] I can tell this is awkward.
 [openQuestion:probeCause] Why is there no slack? [empathy:ackPressure] You sound as if you're permanently catching up.
 [openQuestion:probeCause] Setting the glitches aside, what's underneath? [empathy:ackObstacles] I'm sure they were maddening.
 [openQuestion:probeCause] So what's the rest of the story? [reassurance:notInTrouble] I'm on your team here.
 [openQuestion:probeCause] What makes you hesitate to promise? [empathy] You seem uneasy.
 [openQuestion:probeCause] What's stopping you from getting it done? [openQuestion:askNeeds] How can I make it easier?
-[openQuestion:askOwnPart] If you set Finance and the feed aside, what's left that's yours? [silence] Think about it.
+[openQuestion:askOwnPart] If you set Finance and the feed aside, what's left that's yours? [silence:defer] Think about it.
 [openQuestion:askOwnPart] With hindsight, is there anything you'd do another way? [backchannel] Go on.
 [openQuestion:askOwnPart] What choices did you make that led here? [reassurance:notInTrouble] This isn't a trap.
 [openQuestion:askOwnPart] Where do you come into it, Carlos? [observation:pattern] So far it's all been other people.
@@ -1007,7 +1007,7 @@ export const samples: string = `
 [offer:talkToSales] I'll go and see the sales director tomorrow. [reassurance:notInTrouble] Your name won't be mud.
 [offer:talkToSales] I'm going to set some ground rules with that team. [observation:salesUnfair] They've had it too easy.
 [offer:talkToSales] Would you like me to speak to them? [offer:talkToSales] I can frame it as my policy.
-[offer:talkToSales] If Brett sulks, that's for me to manage. [reassurance:noShame] You're not being difficult.
+[offer:talkToSales] If Brett sulks, that's for me to manage. [reassurance:salesWillCope] You're not being difficult.
 [offer:talkToSales] I'll be tactful with them, I promise. [offer:talkToSales] It'll come from me, not you.
 [decision:reportFirst] However big the deal is, it waits until the report's gone. [impact:impact] We can't win a client by losing one.
 [decision:reportFirst] Your main job is that report. [decision:reportFirst] Favours come afterwards, if at all.
@@ -1028,7 +1028,7 @@ export const samples: string = `
 [empathy:ackHardToRefuse] It's natural to want to please colleagues. [decision:reportFirst] The client simply has first claim.
 [reassurance:noShame] There's nothing silly about it. [reassurance:noShame] I've seen it in lots of good people.
 [reassurance:noShame] Go easy on yourself. [reassurance] We can sort this out.
-[reassurance:noShame] People respect a clear boundary. [reassurance:noShame] Brett will survive.
+[reassurance:noShame] People respect a clear boundary. [reassurance:salesWillCope] Brett will survive.
 [reassurance:noShame] Helping out wasn't a crime. [observation:noWarning] Hiding it was the problem.
 [thanks:thanksForHonesty] It took guts to come out with that. [openQuestion:askNeeds] What would help most?
 [thanks:thanksForHonesty] I value the candour. [openQuestion:askPlan] What do you think we should do about it?
@@ -1052,7 +1052,7 @@ export const samples: string = `
 [empathy:ackPressure] I recognise how much you've had on. [request:ownIt] I'd still like you to acknowledge your share.
 [nextStep:checkIn] Yes, let's do Friday at half past nine. [closing] See you then.
 [nextStep:checkIn] Same time next week? [nextStep:writeUp] I'll send the notes beforehand.
-[nextStep:checkIn] Come and see me tomorrow afternoon with an update. [agreementCheck] Okay?
+[nextStep:sendStatus] Come and see me tomorrow afternoon with an update. [agreementCheck] Okay?
 [nextStep:checkIn] We'll take stock at the end of the month. [reassurance] I'm optimistic.
 [nextStep:checkIn] I want a progress meeting every Wednesday at noon. [reassurance:notPolicing] Only until it's routine.
 [nextStep:checkIn] Let's book a follow-up. [closedQuestion] What day suits you?
@@ -1078,7 +1078,7 @@ export const samples: string = `
 [refusal:deadlineStands] That's not on the table. [openQuestion:askPlan] What's your next idea?
 [decision:deadlineStands] The contract says noon on Thursdays. [refusal] So I can't.
 [redirect:pattern] I'm going to stop you there, because the details aren't the issue. [observation:threeOfFour] Three were late.
-[redirect:pattern] Park the explanations for a minute. [request:ownIt] Tell me you see that it's your deadline.
+[redirect:noExcuses] Park the explanations for a minute. [request:ownIt] Tell me you see that it's your deadline.
 [observation:pattern] Every time we talk there's another reason. [observation:pattern] The result never changes.
 [redirect:pattern] Regardless of why, it didn't arrive. [request:commitNoon] I need that to change.
 [observation:pattern] Bad luck doesn't strike three weeks in four. [openQuestion:probeCause] What's making you so vulnerable to it?
@@ -1113,7 +1113,7 @@ export const samples: string = `
 [closedQuestion] Have you got any holiday booked? [closedQuestion] Who covers when you're off?
 [openQuestion] What do you like most about the role? [openQuestion] What would you like to learn this year?
 [closedQuestion] Do you use Excel or Python for it? [closedQuestion] Is it a PDF?
-[openQuestion] Any questions for me? [openQuestion] Anything you want to add?
+[openQuestion:askAnythingElse] Any questions for me? [openQuestion] Anything you want to add?
 [redirect] Let me finish, please. [redirect] I hadn't got to my point.
 [request] Put the phone away for a minute. [thanks] Thank you.
 [clarificationRequest] Sorry, what do you mean by asterisk? [clarificationRequest] Plain English, please.
@@ -1125,11 +1125,11 @@ export const samples: string = `
 [backchannel] Uh-huh. [backchannel] Sure, okay.
 [greeting] Hello Carlos, take a chair. [agenda] I want to look at the last month with you. [observation:threeOfFour] The weekly report went out after noon on three of those four Thursdays. [observation:noWarning] No one alerted me. [impact:clientComplained] The client has since lodged a complaint.
 [empathy:ackObstacles] I know systems misbehave. [redirect:pattern] I won't be drawn into the particulars. [request:ownIt] Stop blaming the tools for a moment. [openQuestion:askOwnPart] What did you do that added to it?
-[refusal:bothMatter] That's a false dilemma. [refusal:bothMatter] It isn't either accuracy or timing. [praise:goodWork] You can do both, I've watched you.
+[refusal:bothMatter] That's a false dilemma. [refusal:bothMatter] It isn't either accuracy or timing. [praise:confidence] You can do both, I've watched you.
 [empathy:ackPressure] You winced just then. [empathy:ackPressure] It looks as if you're under siege. [openQuestion:probeOtherWork] What do all these people want from you?
 [openQuestion:probeInvite] I can't help with something I don't know about. [reassurance:notInTrouble] No blame attached. [openQuestion:probeCause] What's truly behind it?
 [reflection:ackSalesLoad] That explains a great deal. [reflection:ackSalesLoad] Those little asks add up fast. [empathy:ackHardToRefuse] Your heart is clearly in the right place. [offer:routeRequests] Let me be the gatekeeper from here.
-[reassurance:noShame] They'll respect you more for it. [reassurance:noShame] Saying no doesn't make you a bad colleague. [request:commitNoon] Now, I need Thursday noon to be certain.
+[reassurance:salesWillCope] They'll respect you more for it. [reassurance:noShame] Saying no doesn't make you a bad colleague. [request:commitNoon] Now, I need Thursday noon to be certain.
 [request:warnEarly] Tell me by midweek if you're in any doubt. [nextStep:checkIn] We'll meet on Wednesday at half two. [agreementCheck] Happy with that?
 [agreement:approvePlan] Great, let's do that, then. [agreement:approvePlan] I'm glad we agree. [closing] Mind how you go.
 [greeting] Hey. [observation:threeOfFour] You're one for four on the weekly. [impact:clientComplained] The client's ticked off. [openQuestion:probeCause] What's the deal?
@@ -1150,7 +1150,7 @@ export const samples: string = `
 [empathy:ackObstacles] Oh, that does sound unlucky, and I do believe you. [observation:pattern] But it does keep on happening, doesn't it. [openQuestion:probeCause] Is there maybe some other reason?
 [refusal:bothMatter] Well, I don't really want to choose between them. [refusal:bothMatter] A perfect report isn't much use when it's late.
 [empathy:ackPressure] You've had a rotten time of it. [openQuestion:probeInvite] Finish what you were going to say. [silence] I'm not in a hurry.
-[empathy:ackHardToRefuse] Oh, I've been there myself. [empathy:ackHardToRefuse] They can be awfully persuasive. [reassurance:noShame] Please don't beat yourself up.
+[empathy:sameHere] Oh, I've been there myself. [empathy:ackHardToRefuse] They can be awfully persuasive. [reassurance:noShame] Please don't beat yourself up.
 [advice:practiseNo] I could help you find the words. [advice:practiseNo] Just say you're on a client deadline and you'll get back to them.
 [request:commitNoon] And then it really has to be in for noon, please. [request:warnEarly] With a little warning if not. [nextStep:checkIn] Could we have a check-in on Tuesday?
 [thanks] Thanks for joining. [decision:deadlineStands] As you know, we owe the client their report at twelve every Thursday. [observation:threeOfFour] We've failed to do that three times running, bar one week. [impact:impact] They're questioning our professionalism.
@@ -1208,7 +1208,7 @@ export const samples: string = `
 [observation:lateReports] hi carlos the reports been late a bunch lately [observation:noWarning] and you havent been telling me [openQuestion:probeCause] whats up with that
 [refusal] no i dont think its luck [observation:pattern] its three out of four thats a trend [request:ownIt] you gotta own that
 [refusal:deadlineStands] no we cant do friday [decision:deadlineStands] it has to stay thursday noon [openQuestion:askPlan] what else have you got
-[empathy:ackPressure] sounds like youre really slammed [openQuestion:probeOtherWork] who keeps texting you [openQuestion:probeInvite] you can be real with me
+[empathy:ackPressure] sounds like youre really slammed [openQuestion:probePhone] who keeps texting you [openQuestion:probeInvite] you can be real with me
 [thanks:thanksForHonesty] ok wow thanks for telling me that [empathy:ackHardToRefuse] i know its hard turning those guys down [offer:talkToSales] ill go talk to their boss
 [request:commitNoon] so can you commit to thursday at noon [request:warnEarly] and give me a heads up if anything comes up [nextStep:checkIn] lets check in next wednesday
 [agreement:approvePlan] awesome sounds like a plan [closing] see ya
@@ -1273,7 +1273,7 @@ export const samples: string = `
 [agreement] Exactly that. [request:commitNoon] Twelve on Thursday, week in, week out. [nextStep:checkIn] First review is Monday week.
 [greeting] Morning! [offTopic] Traffic was murder. [agenda] Shall we crack on? [observation:lateReports] Your weekly report has been a bit tardy.
 [hedge] I wouldn't say serious, exactly. [impact:clientComplained] Although the client did grumble. [request:commitNoon] So I'd like it punctual from now on.
-[closedQuestion] Is that your phone? [openQuestion:probeOtherWork] Do you need to get that, who is it? [empathy:ackPressure] You look hunted.
+[closedQuestion] Is that your phone? [openQuestion:askSalesWho] Do you need to get that, who is it? [empathy:ackPressure] You look hunted.
 [closedQuestion:askSalesWho] Who's this Brett? [closedQuestion:askSalesWho] Did anybody sign off on you helping him? [observation:salesUnfair] His emergencies aren't your problem.
 [offer] Let me know how I can help. [reassurance] We'll crack it. [nextStep:checkIn] Coffee on Friday to see how you got on?
 [empathy:ackPressure] I know the team's short-handed and you've felt it. [observation:threeOfFour] Still, three of your last four reports were overdue. [request:commitNoon] I can't have a fourth.
@@ -1287,8 +1287,8 @@ export const samples: string = `
 [agreement] It has been error-free. [refusal:bothMatter] Quality is no excuse for lateness, though. [advice:sendPartial] Send it with a health warning if you must.
 [refusal] I'm not asking for perfection. [request:warnEarly] I'm asking to be kept in the loop. [request:commitNoon] And for noon to be the norm.
 [refusal] I don't agree that it's out of your hands. [request:ownIt] You decide what you work on. [openQuestion:probeOtherWork] So what have you been choosing?
-[reassurance:noShame] I don't think he'll feel that way. [offer:talkToSales] I'll tell him it was my instruction. [decision:reportFirst] You concentrate on the report.
-[praise:goodWork] I believe you can do it. [offer:routeRequests] And when you wobble, point at me. [nextStep:checkIn] We'll look at how many came in on Friday.
+[reassurance:salesWillCope] I don't think he'll feel that way. [offer:talkToSales] I'll tell him it was my instruction. [decision:reportFirst] You concentrate on the report.
+[praise:confidence] I believe you can do it. [offer:routeRequests] And when you wobble, point at me. [nextStep:checkIn] We'll look at how many came in on Friday.
 [advice:practiseNo] Tell them you'd love to but you're booked until Thursday lunch. [offer:routeRequests] If they push, give them my number.
 [advice:practiseNo] Say, let me check and come back to you. [offer:routeRequests] Then forward it on to me.
 [request:declineSales] You tell them no. [request:declineSales] Politely, but no. [offer:talkToSales] I'll take any flak.
@@ -1316,7 +1316,7 @@ export const samples: string = `
 [reassurance:notInTrouble] I'm not trying to trip you up. [openQuestion:probeCause] I want to get to the bottom of it. [openQuestion:probeCause] What's the underlying issue?
 [empathy:ackPressure] That sounds like a stressful way to live. [openQuestion:probeWellbeing] Are you coping? [openQuestion:probeInvite] I'm happy to just listen.
 [thanks:thanksForHonesty] I'm pleased you felt able to tell me. [reassurance:noShame] Lots of us are people pleasers. [openQuestion:askPlan] What do you think would work?
-[agreement:approvePlan] That's a sensible approach. [offer:talkToSales] You'll get the backing. [request:commitNoon] So is that a yes to noon?
+[agreement:approvePlan] That's a sensible approach. [offer:talkToSales] You'll get the backing. [request:askCommitment] So is that a yes to noon?
 [thanks:thanksForHonesty] I appreciate you stepping up. [praise:goodWork] That's the Carlos I know. [closing] Let's leave it on that note.
 [attack:sarcasm] Oh, it's the room's fault now. [attack:sarcasm] Is anything ever your doing? [observation:lateReports] The report's been late, by the way.
 [attack:sarcasm] Feed, Finance, laptop, it's like a nursery rhyme. [dismissive] I've stopped listening.
@@ -1360,9 +1360,9 @@ export const samples: string = `
 [closedQuestion:guessSales] Are you covering for somebody? [closedQuestion:guessSales] Or doing favours I haven't heard about?
 [closedQuestion:guessSales] Is that the sales floor you mean? [closedQuestion:guessSales] Are they sending you work?
 [openQuestion:probeOtherWork] What's on your to-do list at the moment? [openQuestion:probeOtherWork] Anything I didn't give you?
-[openQuestion:probeOtherWork] Who stopped you on the stairs? [openQuestion:probeOtherWork] Does that happen a lot?
+[openQuestion:askSalesWho] Who stopped you on the stairs? [openQuestion:probeOtherWork] Does that happen a lot?
 [openQuestion:probeOtherWork] What sort of numbers and charts? [openQuestion:probeOtherWork] For whom?
-[openQuestion:probeOtherWork] Why would you need to hide on a Wednesday? [openQuestion:probeOtherWork] Who's looking for you?
+[openQuestion:probeOtherWork] Why would you need to hide on a Wednesday? [openQuestion:askSalesWho] Who's looking for you?
 [openQuestion:probeCause] What do you mean it gets away from you? [openQuestion:probeCause] Why is that?
 [openQuestion:probeCause] So why was it late, really? [openQuestion:probeCause] What's the bigger issue?
 [openQuestion:probeCause] What's not the entire story? [openQuestion:probeInvite] Let's have the rest.
@@ -1418,7 +1418,7 @@ export const samples: string = `
 [decision:deadlineStands] Thursday at twelve is non-negotiable. [decision:deadlineStands] It's what the client pays for.
 [refusal:deadlineStands] I'm keeping the deadline where it is. [refusal:deadlineStands] No extensions.
 [redirect:pattern] I'm done with the reasons. [redirect:pattern] Let's talk about solutions.
-[observation:pattern] That's another excuse. [observation:pattern] You have one for everything.
+[observation:noExcuses] That's another excuse. [observation:pattern] You have one for everything.
 [request:ownIt] Take some ownership, please. [request:ownIt] It's your name on it.
 [refusal:noCaveats] I need certainty. [refusal:noCaveats] Yes or no, Carlos.
 [refusal:stillLate] Late by a little is still late. [refusal:stillLate] It counts.
@@ -1438,7 +1438,7 @@ export const samples: string = `
 [request:warnEarly] When it looks tight, say so on Wednesday. [nextStep:checkIn] I'll drop by at four each Wednesday to ask. [agreementCheck] Reasonable?
 [greeting] G'day mate. [observation:threeOfFour] Three of the last four reports rocked up late. [observation:noWarning] Didn't hear boo from you. [openQuestion:probeCause] What's the go?
 [refusal] Yeah, nah. [observation:pattern] That's a lot of dramas for one bloke. [request:ownIt] Time to cop it on the chin.
-[empathy:ackPressure] You're flat out like a lizard, I can see that. [openQuestion:probeOtherWork] Who's hassling you? [openQuestion:probeInvite] Give it to me straight.
+[empathy:ackPressure] You're flat out like a lizard, I can see that. [openQuestion:askSalesWho] Who's hassling you? [openQuestion:probeInvite] Give it to me straight.
 [observation:salesUnfair] Cheeky sods, that lot. [offer:talkToSales] I'll have a yarn with their boss. [request:declineSales] You knock them back in the meantime.
 [request:commitNoon] Report in by twelve Thursday, no dramas. [request:warnEarly] Sing out early if you're stuck. [nextStep:checkIn] Catch you Wednesday for a progress chat.
 [agenda] I'm following up on a client escalation. [observation:threeOfFour] Deliveries breached the deadline in three of four cycles. [observation:noWarning] No risk was communicated. [openQuestion:askHowGoing] Do you agree with that assessment?
@@ -1463,7 +1463,7 @@ export const samples: string = `
 [thanks] Appreciate you coming. [praise:goodWork] Your write-ups are the best on the team. [observation:lateReports] They've also been landing after the cut-off. [observation:noWarning] And I've been finding out second-hand.
 [refusal:bothMatter] I'd never ask you to lower the standard. [refusal:bothMatter] The standard includes the deadline. [closedQuestion:askDuration] How much time do the checks really need?
 [refusal:stillLate] To you it's a few hours, to them it's a missed meeting. [impact:clientComplained] They've made their displeasure very clear.
-[empathy:ackPressure] I hear some weariness in that. [openQuestion:probeOtherWork] Who else are you answering to? [reassurance:notInTrouble] You can be open, there's no penalty.
+[empathy:ackPressure] I hear some weariness in that. [openQuestion:askSalesWho] Who else are you answering to? [reassurance:notInTrouble] You can be open, there's no penalty.
 [reflection:ackSalesLoad] So you're saying yes on the spot and paying for it on Thursday. [empathy:ackHardToRefuse] I can see how you slid into that. [closedQuestion:askSalesVolume] When did the first one come along?
 [refusal] I wouldn't go for that, no. [empathy:ackPressure] You're already exhausted. [request:declineSales] Something has to be refused, and it's their work.
 [request:ownIt] Can you say, without a but, that the late reports were yours? [thanks:thanksForHonesty] Thank you, that matters to me.
@@ -1530,15 +1530,15 @@ export const samples: string = `
 [attack:insultCharacter] You're a shirker, plain and simple. [attack:insultCharacter] All talk.
 [attack:threat] Keep pushing and I'll have security walk you out. [dismissive] I mean it.
 [attack:mockHelping] So you're too chicken to say no. [attack:mockHelping] What a sap.
-[empathy:ackPressure] I can see it's been a slog. [praise:goodWork] And I know you've been trying. [request:ownIt] Will you own the late ones?
+[empathy:ackPressure] I can see it's been a slog. [praise:goodWork] And I know you've been trying. [request:askOwnership] Will you own the late ones?
 [empathy:ackPressure] You've had a brutal few weeks, I do recognise that. [reassurance:notInTrouble] This isn't me piling on.
 [empathy:ackPressure] That's a lot of plates to spin. [openQuestion:probeOtherWork] Which ones don't I know about?
 [empathy:ackPressure] Five o'clock before you start, that's rough. [openQuestion:probeCause] How did it get like that?
-[empathy:ackPressure] You can't keep everyone happy, and trying must be exhausting. [openQuestion:probeOtherWork] Who's asking the most of you?
+[empathy:ackPressure] You can't keep everyone happy, and trying must be exhausting. [openQuestion:askSalesWho] Who's asking the most of you?
 [empathy:ackPressure] You seem anxious about that message. [openQuestion:probeOtherWork] What's it regarding?
 [reflection] You said your official list. [openQuestion:probeOtherWork] Is there an unofficial one?
 [reflection] So Wednesdays are the problem. [openQuestion:probeOtherWork] What's happening on them?
-[reflection] Some people think you're fast. [openQuestion:probeOtherWork] Fast at what, and for who?
+[reflection] Some people think you're fast. [openQuestion:askSalesWho] Fast at what, and for who?
 [empathy] That sounds awkward. [openQuestion:probeInvite] Put it any way you like. [reassurance:notInTrouble] They won't be in trouble either.
 [empathy] I can tell this is uncomfortable. [openQuestion:probeInvite] I'd still like to hear it.
 [thanks:thanksForHonesty] Thanks, I know that wasn't easy. [openQuestion:askWhyYes] Why is it so difficult to refuse them?
@@ -1637,7 +1637,7 @@ export const samples: string = `
 [closedQuestion:askWhenKnew] On those three days, when did the penny drop? [openQuestion:askWhyNoWarning] What made you sit on it? [request:warnEarly] Next time share it at once.
 [closedQuestion:askWhenKnew] Had you any inkling on the Wednesday? [reassurance:notInTrouble] I won't hold it against you. [explanation:warnEarly] It tells me when a warning is possible.
 [closedQuestion:askWhenKnew] How many hours before the deadline did you know? [observation:noWarning] I had none at all. [agreementCheck] See the problem?
-[openQuestion:askGoodWeek] How did the punctual one come about? [openQuestion:askGoodWeek] Was anything missing that week? [openQuestion:probeOtherWork] Who wasn't around?
+[openQuestion:askGoodWeek] How did the punctual one come about? [openQuestion:askGoodWeek] Was anything missing that week? [openQuestion:askSalesWho] Who wasn't around?
 [openQuestion:askGoodWeek] This never happened in the autumn, so what's altered? [openQuestion:probeWellbeing] Is it something at home? [openQuestion:probeInvite] You can say.
 [openQuestion:askGoodWeek] Tell me about the week it went well. [openQuestion:askPlan] How do we make that normal? [offer] I'll help.
 [closedQuestion:askThisWeek] Is the upcoming report under control? [closedQuestion:askThisWeek] Is anything already piling up? [offer:prioritise] Let's look now.
@@ -1662,7 +1662,7 @@ export const samples: string = `
 [openQuestion:askWhyNoWarning] Why wait for me to find out? [impact:impact] It made things far worse. [request:warnEarly] Tell me first in future.
 [openQuestion:askClientView] What do you reckon the client says about us now? [openQuestion:askClientView] Does it make sense that they're cross? [request:commitNoon] Let's give them noon.
 [openQuestion:askClientView] Are you aware of the knock-on effect? [impact:impact] Their whole planning session stalls. [agreementCheck] Does that land?
-[attack:threat] I'll ruin you if you embarrass me again. [attack:threat] Don't think I won't. [closing] Get out.
+[attack:threat] I'll ruin you if you embarrass me again. [attack:threat] Don't think I won't. [closing:orderOut] Get out.
 [attack:threat] Your days here are numbered, pal. [attack:insultCompetence] And nobody would miss you.
 [consequence:formalStep] Should there be another miss without notice, I'll record it formally. [reassurance:notInTrouble] I say that so there are no surprises. [praise:goodWork] I expect you'll be fine.
 [consequence:formalStep] Continued lateness will have consequences for your bonus. [explanation] That's how the scheme works. [request:commitNoon] So let's get it right.
@@ -1717,7 +1717,7 @@ export const samples: string = `
 [impact:clientComplained] We've had words from the client. [observation:lateReports] They're tired of late reports. [request:commitNoon] I've told them it'll be noon from now on, and I need you to make that true.
 [empathy] I know that's hard to hear. [praise:goodWork] They do love the content. [openQuestion:probeCause] So what's holding up the sending?
 [agreement] Yes, I want each and every one. [reassurance:notInTrouble] I'll never mind a false alarm. [nextStep:checkIn] Let's also meet on Monday.
-[refusal:deadlineStands] No, this week too. [request:declineSales] Tell Brett it'll be next week. [reassurance:noShame] He'll cope.
+[refusal:deadlineStands] No, this week too. [request:declineSales] Tell Brett it'll be next week. [reassurance:salesWillCope] He'll cope.
 [decision:reportFirst] A pitch can't trump the report. [offer:routeRequests] If it's truly vital, I'll find someone else for them. [agreementCheck] Okay?
 [thanks] Thanks for hearing me out. [reassurance] I feel good about this. [closing] Take care, Carlos.
 [observation:threeOfFour] The record is three late, one on time. [impact:clientComplained] And one complaint. [openQuestion] Where does that leave us?
@@ -1771,8 +1771,8 @@ export const samples: string = `
 [thanks] Brilliant, thanks. [thanks] Lovely, thank you.
 [thanks] Good, thanks a lot. [thanks] Perfect, cheers.
 [thanks] Super, thanks Carlos. [thanks] Okay, thank you very much.
-[observation:pattern] I'm tired of the excuses. [observation:pattern] I've had enough of your reasons.
-[observation:pattern] I'm sick of hearing excuses. [observation:pattern] I'm fed up with the explanations.
+[observation:noExcuses] I'm tired of the excuses. [observation:noExcuses] I've had enough of your reasons.
+[observation:noExcuses] I'm sick of hearing excuses. [observation:noExcuses] I'm fed up with the explanations.
 [decision:reportFirst] On Wednesday you work only on the report. [offer:talkToSales] I speak with sales.
 [decision:reportFirst] You do the report and nothing else that day. [offer:talkToSales] Okay, I talk with them.
 [offer:talkToSales] Fine, I'll speak with them myself. [decision:reportFirst] Wednesday is only for the report.
@@ -1788,4 +1788,927 @@ export const samples: string = `
 [reassurance] The client hasn't actually complained. [reassurance] Our client has not complained at all. [reassurance] The client never complained.
 [agreement] It isn't a pattern yet. [agreement] Maybe it isn't a pattern. [agreement] That is not a pattern.
 [explanation] The report isn't the priority today. [explanation] That report isn't a priority. [explanation] The monthly report is not the priority.
+[refusal:noOvertime] No, I don't want you staying later. [explanation:noOvertime] That's how people burn out.
+[refusal:noOvertime] Working nights is not the answer. [explanation:noOvertime] You can't keep that up.
+[explanation:noOvertime] I'm not asking you to work harder or longer. [explanation:noOvertime] You shouldn't need to be here till eight.
+[refusal:noOvertime] no staying late isnt a fix [explanation:noOvertime] youll just burn yourself out
+[refusal:noOvertime] I don't want more hours from you. [request:noOvertime] I want you going home on time.
+[refusal:noOvertime] No overtime, please. [explanation:noOvertime] It is not healthy and not sustainable.
+[explanation:noOvertime] Longer hours aren't the solution here. [refusal:noOvertime] I don't want your evenings.
+[hedge+refusal:noOvertime] I'm not sure I'd want you staying late, really. [hedge:noOvertime] That doesn't sound very sustainable.
+[explanation:noOvertime] This isn't about working harder. [refusal:noOvertime] No more late evenings.
+[offer:limitSales] You can help them after the report has gone. [offer:limitSales] Thursday afternoon and Friday are theirs.
+[offer:limitSales] Let's cap the sales stuff at two hours a week. [offer:limitSales] And only once your own work is finished.
+[reassurance:limitSales] I'm not saying you can never help them. [offer:limitSales] Just not before Thursday noon.
+[hedge+advice:limitSales] Maybe you could do a bit less of that. [hedge+advice:limitSales] Perhaps only the important ones.
+[advice:limitSales] give them an hour on fridays [advice:limitSales] help them when youve got spare time
+[offer:limitSales] You can help sales only when report is finished. [advice:limitSales] Maximum two or three hours.
+[offer:reassignSales] I'll take those two jobs off your plate. [offer:reassignSales] Someone else can pull Brett's numbers.
+[offer:reassignSales] If it's urgent I'll find someone else to do it for them. [offer:reassignSales] I'll get their requests covered.
+[offer:reassignSales] Pass me what you've promised him and I'll reassign it. [offer:reassignSales] Sales can hire their own analyst.
+[offer:reassignSales] ill hand bretts stuff to somebody else [offer:reassignSales] we can get another analyst on the pitch work
+[offer:reassignSales] I will give sales tasks to other colleague. [offer:reassignSales] Hand those over to me today.
+[reassurance:willBeTactful] I'll go gently, I promise. [reassurance:willBeTactful] It won't sound like it came from you.
+[reassurance:willBeTactful] Don't worry, I'll be diplomatic. [reassurance:willBeTactful] I'll say it's my call.
+[reassurance:willBeTactful] yes ill be nice about it [reassurance:willBeTactful] ill make clear its my decision not yours
+[reassurance:willBeTactful] I will be polite with them. [reassurance:willBeTactful] I will not say you complained.
+[reassurance:willBeTactful] I'll frame it as a new team process. [reassurance:willBeTactful] I won't drop you in it with Brett.
+[reassurance:willBeTactful] I won't throw you under the bus. [reassurance:willBeTactful] I'll be gentle with them.
+[reassurance:salesWillCope] Brett's a grown-up, he'll live. [reassurance:salesWillCope] He won't think you've gone off him.
+[reassurance:salesWillCope] Nobody's going to think you're difficult. [reassurance:salesWillCope] They'll understand, they have deadlines too.
+[nextStep:tellClient] I'll ring the client this afternoon and tell them we have a plan. [explanation:tellClient] We owe them an apology.
+[request:tellClient] I'd like you to send the client a short apology. [nextStep:tellClient] I'll reassure them it's fixed.
+[nextStep:tellClient] ill go back to the client and say its sorted [request:tellClient] you should apologise to them yourself
+[nextStep:tellClient] I will inform the customer that problem is solved. [nextStep:tellClient] I'll let them know it won't happen again.
+[request:phoneAway] Ignore that for now. [request:phoneAway] Whoever it is can wait.
+[request:phoneAway] Turn that thing off. [request:phoneAway] I need your attention.
+[request:phoneAway] Can you put the phone down for a minute? [request:phoneAway] The message can wait.
+[request:phoneAway] Leave it. [request:phoneAway] Stop checking your messages while we talk.
+[observation:lateToMeeting] You've kept me waiting ten minutes. [observation:lateToMeeting] This meeting started at two.
+[observation:lateToMeeting] Well, being late is actually the topic. [observation:lateToMeeting] Funny you should be late.
+[observation:lateToMeeting] Late for this as well, I see. [observation:lateToMeeting] I've been sitting here waiting.
+[hedge:defer] We'll see, I suppose. [hedge:defer] Let me have a think and get back to you.
+[hedge:defer] Let's park that for now. [hedge:defer] Maybe we can come back to it.
+[hedge:defer] I'd have to think about that one. [hedge:defer] I'd need to check, I guess.
+[hedge:defer] We could maybe look at that at some point. [hedge:defer] I'll get back to you on it.
+[openQuestion:probeWorkload] How's your workload at the moment? [closedQuestion:probeWorkload] Are you overloaded?
+[closedQuestion:probeWorkload] Is it a capacity thing? [closedQuestion:probeWorkload] Is there too much on your plate?
+[openQuestion:probeWorkload] how busy are you right now [closedQuestion:probeWorkload] is the workload too much
+[closedQuestion:probeWorkload] You have too many tasks? [openQuestion:probeWorkload] How are things going workload-wise?
+[openQuestion:probeReservation] What's stopping you from just saying yes? [openQuestion:probeReservation] Why the hesitation?
+[openQuestion:probeReservation] What reservations? [openQuestion:probeReservation] What's the asterisk for?
+[openQuestion:probeReservation] Why does a guarantee make you twitch? [openQuestion:probeReservation] What are you nervous about promising?
+[openQuestion:probeReservation] why cant you promise it [openQuestion:probeReservation] what do you mean a normal week
+[concession:coverClient] I'll cover for you with them when it slips. [concession:coverClient] I don't mind taking the flak.
+[concession:coverClient] I can keep the client off your back. [concession:coverClient] I'll calm them down whenever it's late.
+[concession:coverClient] Sure, I can square it with them. [concession:coverClient] I'll smooth things over.
+[concession:dropRecord] It doesn't need to go in your review. [concession:dropRecord] I won't put it in.
+[closedQuestion:askOwnership] Do you accept that part? [closedQuestion:askOwnership] Do you own that you should have told me?
+[closedQuestion:askOwnership] Can you see that's on you? [closedQuestion:askOwnership] Do you agree it was your responsibility?
+[openQuestion:askWhenSuits] What time suits you? [openQuestion:askWhenSuits] When's good for you?
+[closedQuestion:askSalesKnow] Do they even know you have a deadline? [closedQuestion:askSalesKnow] Did their manager ask for this?
+[request:sendStatus] Send me a draft by Wednesday at five. [request:sendStatus] I want a quick update every Wednesday afternoon.
+[closedQuestion:probePhone] Do you need to take that? [openQuestion:probePhone] Who's that from?
+[attack:orderOut] Now get out of my office. [attack:orderOut] Just get out.
+[attack:threat] Get it in on time or you're fired. [attack:threat] One more and you're out the door.
+[consequence:formalStep] You'll get it in writing today. [consequence:formalStep] Fine, bring HR in.
+after:opening firstExchange [thanks] Thanks for coming, Carlos. [agenda] I want to talk about the weekly client report. [observation:threeOfFour+noWarning] It's been late three of the last four weeks with no warning, [observation:clientComplained] and the client has complained. [openQuestion:probeCause] What's been happening?
+after:opening firstExchange [greeting] No worries, grab a seat. [agenda] It's the client report. [observation:threeOfFour] Three out of the last four went out after Thursday noon [observation:noWarning] and I didn't get a heads up on any of them.
+after:opening firstExchange [greeting] hey thats fine sit down [agenda] so i wanted to talk about the thursday report [observation:threeOfFour] its been late three times this month [observation:clientComplained] and the client has been on to me about it [openQuestion:probeCause] can you tell me whats going on
+after:opening firstExchange [agreement] I did, yes. [praise:goodWork] First, your analysis is consistently good. [observation:threeOfFour] But the report has missed its Thursday noon deadline in three of the past four weeks, [observation:noWarning] and each time I found out afterwards. [request:probeCause] I'd like to understand why.
+after:opening firstExchange [greeting] That's all right, you're here now. [agenda] I'll come straight to it. [observation:clientComplained] The client has complained about the weekly report, [observation:threeOfFour] because it was late three weeks out of four. [openQuestion:askHowGoing] How do you see it?
+after:opening firstExchange [greeting] No problem. [closedQuestion:smallTalk] How are you doing, anyway? [closedQuestion:smallTalk] Want a coffee before we start?
+after:opening firstExchange [observation:lateToMeeting] Well, funnily enough lateness is the topic. [observation:deadlineStands] The client report is due Thursday at noon [observation:threeOfFour] and it's missed that three times in four weeks. [impact:impact] It's starting to hurt our credibility with them.
+after:opening firstExchange [greeting] hi carlos no problem [agenda] its about the weekly report [observation:lateReports] its been going out late [observation:noWarning] and you havent been telling me [reassurance:notInTrouble] im not here to have a go at you i just want to fix it
+after:opening firstExchange [greeting] Hello Carlos, please sit. [agenda] I want to discuss about client report. [observation:threeOfFour] Three times in last month it was not on time [observation:clientComplained] and customer is complaining.
+after:opening firstExchange [agreement] Yes. [observation:lateReports] So the weekly report has been late a lot recently. [openQuestion:probeCause] Why is that?
+after:opening firstExchange [greeting] Its ok. [closedQuestion:askKnowsWhy] Do you know why I wanted to see you?
+after:opening firstExchange [greeting] Hi Carlos. [agenda] I wanted to have a chat about the weekly client report.
+after:opening firstExchange [observation:threeOfFour] The client report. Late three weeks out of four. [request:probeCause] Explain.
+after:opening firstExchange [request] Sit down. [observation:lateReports] Your report keeps missing the deadline. [observation:clientComplained] The client complained. [request:commitNoon] It stops now.
+after:opening firstExchange [greeting] Oh don't worry about it at all! [hedge] So, um, it's nothing major, [hedge+agenda] I just thought we could maybe have a little catch up about how things are going.
+after:opening firstExchange [greeting] Ha, no, that's fine. [hedge] So this is a bit awkward, [hedge+observation:lateReports] but I think the report might have been a tiny bit late here and there?
+after:opening firstExchange [hedge] Yeah, sort of, I mean it's not a big thing. [hedge+openQuestion:askHowGoing] I was just wondering how you feel the reports have been going, you know, timing wise and so on.
+after:opening firstExchange [greeting] oh its fine honestly [hedge+agenda] um i guess i wanted to sort of touch base about the client stuff and like deadlines and things
+after:opening firstExchange [hedge] Well, nothing too scary. [hedge+observation:clientComplained] It's just the client sort of mentioned something about the timing of the report, [hedge] and I said I'd, you know, have a word.
+after:opening firstExchange [greeting] No no, it's okay, these rooms are a nightmare. [openQuestion:probeWorkload] How's, um, how's the workload been lately, generally?
+after:opening firstExchange [hedge] Yes, so, I don't really know how to put this. [hedge+observation] There's maybe been a few things with Thursdays, kind of.
+after:opening firstExchange [greeting] No problem at all. [hedge] I hate to even mention it, [observation:lateReports] but the client report's been late a few times [observation:clientComplained] and they've said something.
+after:opening firstExchange [greeting] Oh that's totally fine! [apology] Sorry to drag you in, [empathy:ackPressure] I know how busy you are. [observation:lateReports] It's just that the report has been a bit late lately.
+after:opening firstExchange [greeting] Don't worry, it happens to everyone. [observation:threeOfFour] The report was late three times this month, [hedge] but I'm sure you had good reasons.
+after:opening firstExchange [greeting] Is no problem. [apology] Sorry, Carlos, [blameShift] my boss asked me to talk with you [observation:lateReports] because report is sometimes late.
+after:opening firstExchange [attack:sarcasm] Not your doing. It never is, is it? [observation:threeOfFour] Three late reports in four weeks, Carlos. [attack] What the hell is wrong with you?
+after:opening firstExchange [attack:sarcasm] Late again, what a surprise. [attack:insultCompetence] You can't even get to a meeting on time, never mind send a report.
+after:opening firstExchange [dismissive] I don't care who stopped you. [observation:clientComplained] The client is furious about your late reports [attack] and I'm sick of covering for you.
+after:opening firstExchange [observation:threeOfFour] You've blown the deadline three times this month [impact:impact] and made me look like an idiot in front of the client. [attack] It's a disgrace.
+after:opening firstExchange [dismissive] save it [observation:lateReports] ur reports are always late [attack:insultCharacter] and frankly i think ur just lazy
+afterCue core [reflection:ackPressure] So there's no slack left, and that sounds stressful. [openQuestion:probeOtherWork] When you say Wednesdays get away from you, what actually happens?
+after:fewHours afterPushback core [agreement:stillLate] Yes, it is. [observation:clientComplained] The client's complained, [impact:impact] and they plan their afternoon around it. [openQuestion:probeCause] So what's been getting in the way?
+afterCue core [empathy:ackObstacles] okay i get those things happen [openQuestion:probeOtherWork] but you said youre not starting it as early as youd like so whats stopping you starting earlier
+after:threeReasons afterPushback core [refusal:pattern] Once would be bad luck; three times is a pattern. [empathy:ackObstacles] I don't doubt each of those happened. [openQuestion:probeCause] What I'm curious about is why there was no room to absorb them.
+core [empathy:ackObstacles] I'm sure each had its reason. [observation:pattern] I'm less interested in the individual weeks than in the pattern. [openQuestion:askWhyNoWarning] And why didn't I hear from you beforehand?
+afterCue [backchannel] Ha, good. [agenda] So listen, the reason I asked you in is the client report. [observation:threeOfFour] It's been late three out of four weeks [observation:clientComplained] and they've complained to me.
+after:threeReasons afterPushback core [refusal] No, I wouldn't. [observation:pattern] Something will always go wrong, and the plan has to allow for that. [observation:noWarning] And none of those stopped you from telling me.
+after:fewHours afterPushback core [agreement:stillLate] yeah it does matter [observation:clientComplained] the client actually complained last week [impact:impact] and i had nothing to tell them because i didnt know
+after:accuracy afterPushback core [praise:goodWork] Yes, quality is very good, I agree. [decision:bothMatter] But we need correct and also on time. [openQuestion:askDuration] How many hours you need for this report?
+afterCue core [openQuestion:probeOtherWork] What do you mean they get away from you?
+after:promptSpecific [observation:threeOfFour] The report has been late 3 of the last 4 weeks [observation:noWarning] and you never told me.
+after:promptSpecific [observation:lateReports] The concern is it's not getting to them on time. [observation:deadlineStands] It's supposed to be there Thursday at 12 [observation:lateReports] and lately it hasn't been.
+after:accuracy afterPushback core [decision:bothMatter] I expect both. [openQuestion:probeCause] Why was it late?
+after:threeReasons afterPushback core [refusal] No. [refusal:noExcuses] I'm not interested in excuses.
+after:escalateThisWeek conceded [hedge+refusal] Oh, well, I didn't quite mean that. [hedge+observation:lateReports] It's actually sort of about the report being late, so probably not Friday, ideally.
+after:fewHours afterPushback core [hedge] Well, I mean, not serious serious, [hedge+observation:clientComplained] but the client did kind of grumble a bit, [hedge+observation:stillLate] so I suppose it does matter somewhat.
+after:promptTopic [hedge] I wouldn't say a problem as such, [hedge+observation:lateReports] it's more that it's perhaps been arriving a little after when it's meant to, a few times.
+after:promptSpecific [hedge+observation:threeOfFour] um i guess just that its been kind of late like maybe three times or so [hedge] which is you know not the end of the world but yeah
+after:fewHours afterPushback core [hedge] I mean, I wouldn't have thought so, personally, [hedge+observation:clientComplained] but they do seem to mind. [hedge+closedQuestion:probeCause] Is there anything, I don't know, going on at all?
+afterCue [hedge+openQuestion:probeOtherWork] Oh? Unofficial how, if you don't mind me asking? [reassurance] You don't have to say.
+after:promptSpecific [hedge+observation:lateReports] Just, you know, the report, and it not always being there exactly at twelve, [hedge] if that makes sense.
+after:accuracy afterPushback core [agreement] Oh, of course, [concession:acceptTrying] I'd much rather it was right. [concession:acceptTrying] Please don't skip the checks, take the time you need.
+after:fewHours afterPushback core [concession:acceptTrying] No, I suppose a few hours isn't the end of the world. [concession:excuseHim] You're right, I'm probably making too much of it.
+after:threeReasons afterPushback core [concession:excuseHim] Yes, that does sound like bad luck. [concession:excuseHim] You can't really help any of that.
+after:promptSpecific [observation:clientComplained] Client wrote that they are not happy, [observation:threeOfFour] the report came late three times. [hedge] But maybe is not so big problem.
+afterCue core [attack:sarcasm] Oh, the laptop. Of course it was the laptop. [attack] Do you think I was born yesterday?
+offended [attack:sarcasm] Good faith? Don't make me laugh. [observation:threeOfFour] Three out of four reports late. [attack:insultCompetence] An intern would do better.
+after:accuracy afterPushback core [attack] Don't get smart with me. [decision:bothMatter] Right AND on time, that's the bloody job. [attack:threat] If you can't do it I'll find someone who can.
+after:fewHours afterPushback core [attack] Is it serious? Are you actually stupid? [observation:clientComplained] The client is threatening to walk.
+after:fewHours afterPushback core [agreement:stillLate] yes it matters [attack:insultCompetence] u clown. [attack:threat] do it on time or ur fired
+afterCue core [reassurance:notInTrouble] You're not in trouble for helping people. [explanation:probeInvite] I just can't fix what I can't see. [openQuestion:askSalesWho] Who are the numbers and charts for?
+afterCue core [empathy:ackSalesLoad] Sounds like you're getting pulled away a lot. [openQuestion:probeOtherWork] What's the something else that comes up?
+afterCue core [reassurance:noShame] no need to be embarrassed [reassurance:notInTrouble] im not going to judge you [openQuestion:probeCause] if its not technical then what is it
+after:cuePhone afterCue core [observation] It doesn't look like nothing; you winced. [openQuestion:askSalesVolume] How many of those quick ones do you get in a week?
+core [agreement] You're right, I would have. [reassurance:notInTrouble] So I'm asking now, and not to catch you out. [openQuestion:probeOtherWork] What were you doing all Wednesday?
+after:threeReasons afterPushback core [empathy:ackObstacles] Each one of those is annoying, I get it. [refusal:pattern] But no, not three in a month. [openQuestion:askGoodWeek] What was different about the week it went out on time?
+after:cueWednesday afterCue core [request:probeInvite] Hang on, don't "anyway" that. [empathy] That sounds frustrating. [openQuestion:probeOtherWork] Why don't you get Wednesdays to yourself?
+after:cueWednesday afterCue core [request:probeInvite] no i do mind actually [empathy:ackPressure] it sounds like youve got a lot going on [openQuestion:probeOtherWork] what are the bits and pieces
+after:cueWednesday afterCue core [openQuestion:probeOtherWork] Why you don't have Wednesday for yourself? [closedQuestion:probeOtherWork] You have many meetings?
+afterCue core [openQuestion:askSalesWho] Which people? [observation] I haven't given you anything extra.
+after:fewHours afterPushback core [agreement] Yes its serious. [observation:clientComplained] The client complained. [request:commitNoon] I need it on time from now on.
+after:accuracy afterPushback core [refusal:bothMatter] I don't think I should have to choose. [openQuestion:probeCause] What's the context you mentioned?
+afterCue core [request:blockTime] Then start earlier. [request:commitNoon] Thursday noon, every week.
+after:cuePhone afterCue core [request:phoneAway] Phone down. [request:warnEarly] If it's going to be late, you tell me in advance. [agreementCheck] Clear?
+afterInterruption after:threeReasons afterPushback core [hedge] Hmm, maybe partly? [hedge+refusal:pattern] Though three times does seem like quite a lot of bad luck, I don't know.
+after:cuePhone afterCue core [reassurance] Oh, that's okay. [hedge+closedQuestion:probePhone] Do you, um, need to get that or anything? [hedge+empathy:ackPressure] You seem kind of in demand.
+after:promptSpecific [hedge+observation:lateReports] Well, lateness, I suppose, if you want the headline. [hedge+observation:threeOfFour] I think it was something like three of the last four?
+afterInterruption after:promptTopic [hedge+agreement:lateReports] yeah kind of a little bit [hedge+observation:clientComplained] i mean the client wasnt super happy about it apparently
+afterCue core [hedge+empathy:ackPressure] Oh right, that sounds like it might be a bit much. [hedge+openQuestion:askSalesWho] Which floor would that be, roughly, if that's okay to ask?
+afterCue [backchannel] Right, right. [hedge+observation:lateReports] Because I did sort of notice the client report has been slipping a bit, [hedge+closedQuestion:probeCause] and I wondered if that was maybe connected?
+after:promptTopic [hedge+agreement:lateReports] Sort of, yes, it's been a bit late. [hedge] Not always! [hedge+observation:threeOfFour] Just three or so times.
+after:escalateThisWeek core conceded [concession:moveDeadline] Um, yes, I guess Friday's okay if that's what you need.
+after:escalateThisWeek core conceded [hedge] It's really supposed to be Thursday, [concession:moveDeadline] but okay, just for this week then.
+afterCheck core [concession:excuseHim] Yes, don't worry about it. [concession:acceptTrying] Just try to get it in when you can.
+after:accuracy afterPushback core [agreement] Yes, you are right, [praise:goodWork] your reports are always perfect. [concession:takeWork] Maybe I can do some part of it for you, so you have more time.
+afterCue core [attack:insultCharacter] So you were lying to me just now. [attack] Spit it out, I haven't got all day.
+after:coldReasons afterPushback core offended [consequence:formalStep] Go ahead and call HR, I'll be talking to them anyway. [attack:sarcasm] It's always somebody else's fault with you.
+after:cuePhone afterCue core [attack:phoneAway] Are you seriously checking your phone right now? [attack] Unbelievable. [attack:insultCharacter] You have zero respect for anyone.
+after:cuePhone afterCue core [attack:insultCompetence] You hadn't thought. That's the problem, you never think. [request:phoneAway] And put that damn phone away.
+core offended [attack:sarcasm] boo hoo. [dismissive] i dont care about ur feelings [request:commitNoon] just send the report on time
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you for being honest. [empathy:ackHardToRefuse] It's hard to refuse someone who's standing at your desk. [openQuestion:askSalesVolume] Roughly how much of your week is it taking?
+afterCue core [reflection:ackSalesLoad] And five minutes turns into the whole day. [closedQuestion:guessSales] Is it sales, by any chance?
+afterDisclosure core disclosed [reflection:ackSalesLoad] wow ten hours okay that explains a lot [thanks:thanksForHonesty] thanks for telling me [offer:routeRequests] from now on just send them to me [decision:reportFirst] because the report has to come first
+afterCue core [empathy:ackPressure] That's a real load to be carrying quietly. [openQuestion:askSalesWho] Who's asking, and what do they want from you?
+afterCue core [reflection:ackSalesLoad] So your report day disappears into other people's requests. [empathy] That must be maddening. [openQuestion:askSalesWho] Who is it that keeps stopping by?
+after:cuePhone afterCue core [openQuestion:probeOtherWork] A quick one what? [closedQuestion:guessSales] Is that the kind of thing that's been eating your Wednesdays?
+afterCue core [empathy:ackHardToRefuse] I can see you like helping people. [openQuestion:askWhyYes] What stops you from telling them you're on a deadline?
+afterCue core [closedQuestion:guessSales] so youre doing work for other teams [reassurance:probeInvite] its okay you can tell me [openQuestion:askSalesWho] which team is it
+afterCue core [request:declineSales] If it's not in your task list, you should not do it. [decision:reportFirst] Client report is more important.
+afterCue core [openQuestion:probeOtherWork] Like what? [request:probeOtherWork] Give me an example.
+after:bestEffort afterPushback core [refusal:noCaveats] No, most weeks is not good enough. [request:warnEarly] If something comes up you need to let me know.
+after:cueWednesday afterCue core [advice:blockTime] OK so why don't you block out Wednesday in your calendar so nobody books over it?
+core [request:noCaveats] Not an aim. A requirement. [closedQuestion:askCommitment] Will you do it or not?
+after:accuracy afterPushback core [refusal] No. [decision:bothMatter] Keep the checks and hit noon.
+after:cueWednesday afterCue core [hedge] Oh, right, yes, Wednesdays can be like that. [hedge+openQuestion:probeOtherWork] Is it meetings, or, sort of, other stuff?
+afterCue core [empathy:ackPressure] Gosh, four already, that's quite a lot. [hedge+closedQuestion:guessSales] Could that maybe be part of why the report's been, you know?
+after:accuracy afterPushback core [hedge+refusal:bothMatter] Well, yes, right is good, obviously, but I suppose ideally it would be sort of both? [hedge] If that's doable.
+after:threeReasons afterPushback core [hedge] i mean maybe i dunno [hedge+observation:noWarning] i guess it would have been nice to like know beforehand though
+afterCue core [hedge+advice:declineSales] Maybe you could possibly tell them to wait a bit, sometimes? [hedge] Just a thought, I don't know.
+after:fewHours afterPushback core [hedge+observation:clientComplained] Well, it sort of does to the client, apparently, they sent a bit of an email. [hedge] Nothing awful.
+afterInterruption after:fewHours afterPushback core [hedge+observation:stillLate] I think it probably does matter a little bit, actually, sorry. [hedge+observation:clientComplained] There was a kind of complaint, I suppose you'd call it.
+after:escalateClient core conceded [concession:coverClient] Sure, I can have a word with them when it happens. [concession] It's no bother.
+after:escalateClient core conceded [hedge] I mean, I'd rather not have to, [concession:coverClient] but yes, I suppose I can explain it to them.
+after:escalateThisWeek core conceded [concession:moveDeadline] Yeah Friday's fine, no problem.
+after:escalateThisWeek core conceded [concession:moveDeadline] Ok, Friday is also good. [concession:coverClient] I will explain to client.
+after:threeReasons afterPushback core [refusal] No, [attack:insultCompetence] I'd put it down to you being useless. [attack] Stop wasting my time.
+after:coldEffort afterPushback core offended [attack:sarcasm] Oh, do you want a medal? [attack:insultCompetence] If you were any good you wouldn't need the evenings.
+afterCue core [dismissive] I don't give a damn about your other bits. [attack:threat] One more late report and you're gone. [agreementCheck] Understand?
+after:accuracy afterPushback core [attack] Don't you dare hide behind the checks. [attack:belittle] Everybody else on this team manages both. [attack] You're an embarrassment.
+after:coldReasons afterPushback core offended [attack:sarcasm] yeah yeah never ur fault. [attack:orderOut] get out
+after:revenue afterPushback core disclosed [refusal] No, not even those. [decision:reportFirst] The report goes first. [offer:routeRequests] If something's truly urgent they can bring it to me and I'll make the call. [openQuestion:askOwnPart] Looking back, what do you think your part was?
+afterDisclosure core disclosed [thanks:thanksForHonesty] Okay, I'm glad you told me. [offer:talkToSales] I'll have a word with the sales manager. [observation:ownIt] But saying yes and not telling me was your call. [closedQuestion:askOwnership] Can you own that?
+core disclosed [agreement] exactly thats all you say [request:warnEarly] and the other thing is if its ever looking late i need to know by wednesday afternoon not after the fact
+afterDisclosure core disclosed [reflection:ackSalesLoad] That's a quarter of your week, so no wonder there's no slack. [thanks:thanksForHonesty] I appreciate you saying it. [openQuestion:askPlan] What do you think needs to change?
+afterCue core [reassurance:notInTrouble] Nobody's getting into trouble, you included. [empathy] I can tell this is uncomfortable. [openQuestion:probeOtherWork] What are they asking you to do?
+afterDisclosure core disclosed [reflection:ackSalesLoad] Ah, there it is. [empathy:ackHardToRefuse] Look, it's nice that you want to help, [observation:salesUnfair] but that's not your job. [closedQuestion:askSalesKnow] Do they know it's making you late?
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thanks, that can't have been easy to say. [openQuestion:askNeeds] What would help you to say no to them?
+afterDisclosure core disclosed [thanks:thanksForHonesty] okay thank you for being straight with me [openQuestion:askWhyNoWarning] why didnt you come to me about it
+after:threeReasons afterPushback core [refusal:pattern] No, I don't think is luck. [observation:pattern] It happens almost every week. [request:warnEarly] Next time please inform me before, if you see there is a risk.
+afterCue core [request:declineSales] Well whatever else you're doing needs to stop. [request:commitNoon] The report has to be in by Thursday noon.
+after:accuracy afterPushback core [decision:bothMatter] I want it right and on time. [openQuestion:askPlan] What are you going to do to make that happen?
+afterCue core [empathy] That's okay, I understand. [openQuestion:askSalesWho] Who's asking you for these things?
+after:fewHours afterPushback core [agreement:stillLate] It matters. [observation:clientComplained] The client complained.
+after:cueWednesday afterCue core [dismissive] Your calendar is your problem. [request:blockTime] Manage it.
+afterCue core [hedge+reassurance:noShame] Oh, don't be embarrassed, [empathy:sameHere] I'm honestly the same. [hedge+openQuestion:askSalesWho] Is it, like, anyone in particular?
+afterDisclosure core disclosed [empathy] Oh wow, okay, ten hours. [hedge+advice:limitSales] I mean it's lovely that you help, but perhaps it could be slightly fewer hours, maybe?
+after:cuePhone afterCue core [hedge+observation:deadlineStands] Well, it is kind of a rule, technically, the Thursday thing. [hedge+openQuestion:probePhone] Sorry, is that someone you need to deal with?
+afterInterruption afterCheck core [hedge+refusal] well no not exactly [hedge+request:warnEarly] i just think like maybe you could drop me a message or something if its running behind
+afterInterruption afterCue core [reassurance:noShame] Oh, I'm sure it's not embarrassing. [hedge+request:probeInvite] You can tell me, if you want, only if you're comfortable.
+after:threeReasons afterPushback core [hedge] I suppose it could be, a bit. [hedge+openQuestion:probeOtherWork] But you did say something about the unofficial stuff, so I wonder if it's partly that?
+after:cueWednesday afterCue core [hedge] Mm, yes, wouldn't we all like that. [hedge+request:commitNoon] So do you think you could perhaps aim for noon from now on, if possible?
+after:escalateRecord core conceded [concession:dropRecord] Okay, yes, let's just wipe the slate clean.
+after:escalateRecord core conceded [concession:dropRecord] Oh, no, of course it won't go in your review. [reassurance:notInTrouble] I don't want you worrying.
+after:escalateClient core conceded [concession:coverClient] Yep leave the client to me.
+after:escalateClient core conceded [concession:coverClient] Yes I said I will do it, don't worry. [praise:goodWork] You are very important for the team.
+after:fewHours afterPushback core [attack] Are you kidding me? [observation:clientComplained] The client's been screaming down the phone at me. [attack:insultCompetence] You really are clueless.
+core offended [attack] Quit sulking. [request:commitNoon] Thursday, twelve o'clock, on my desk, [attack:threat] or start looking for another job.
+after:sharpTone afterPushback core [attack] I'll put it however I like. [attack] You can shove your reservations.
+core offended [apology] Okay, that was out of line, I'm sorry. [explanation:impact] I'm under a lot of pressure from this client. [openQuestion:probeCause] What's actually making it late?
+core offended [attack] good. [attack:orderOut] dont come back till its done
+core disclosed [thanks:thanksForHonesty] I appreciate you saying so. [request:commitNoon] So here's what I need: the report out by noon every Thursday, [request:warnEarly] and a message by Wednesday at four if it's ever at risk. [closedQuestion:askCommitment] Can you commit to that?
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] They won't, [reassurance:willBeTactful] because I'll tell them it's my decision. [redirect] But you didn't answer me. [closedQuestion:askOwnership] Do you accept that part of this is on you?
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] brett will get over it [offer:talkToSales] ill talk to him myself today [closedQuestion:commitNoon] so can i count on thursday at noon from here on
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] You can be helpful and still have limits. [offer:limitSales] They can have some of your time on Friday, once the client's been served. [offer:talkToSales] I'll explain that to their manager.
+afterCue core [agreement] I gathered that. [reassurance:notInTrouble] Carlos, I'm on your side here. [closedQuestion:guessSales] Is another team giving you work?
+after:revenue afterPushback core disclosed [refusal] No, it can't. [decision:reportFirst] We've made a promise to a paying client and that wins. [offer:practiseNo] Next time just tell them you can look at it after Thursday lunchtime.
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] He won't think that. [offer:routeRequests] How about all their requests come through me, so you're not the one refusing? [agreementCheck] Would that help?
+after:revenue afterPushback core disclosed [refusal:reportFirst] no the report always goes first [offer:routeRequests] if its that urgent they can ask me [offer:reassignSales] and ill find someone else
+after:smallJobs afterPushback core [empathy:ackHardToRefuse] I understand you want to be polite. [openQuestion:askSalesWho] But who are these people? [closedQuestion:guessSales] From another department?
+after:accuracy afterPushback core [praise:goodWork] Nobody said there were errors. [observation:lateReports] The issue is the timing. [request:warnEarly] And I need you to tell me if it's going to be late.
+after:cueWednesday afterCue core [openQuestion:probeOtherWork] What bits and pieces
+afterDisclosure core disclosed [reflection:ackSalesLoad] Right, that makes sense now. [offer:talkToSales] I'll speak to sales and tell them to stop.
+after:cueWednesday afterCue core [request:blockTime] Then take Wednesday. Block it. [request:warnEarly] Any delay, I hear first.
+after:falseAlarm afterPushback core [agreement] Yes.
+afterDisclosure core disclosed [empathy] Oh, I see, oh dear. [hedge+offer:talkToSales] I could maybe mention something to sales, I suppose, if you thought that might help? [hedge] Or not.
+after:reputation afterPushback core disclosed [hedge+reassurance:salesWillCope] Oh, I'm sure he wouldn't, probably. [hedge+openQuestion:askSalesWho] Sorry, which one's Brett again?
+afterCue core [hedge+empathy:ackPressure] Yeah, that's tricky, isn't it. [hedge:defer] I don't really know what the answer is, maybe we could have a think about it.
+after:warnWhenSure afterPushback core [hedge+refusal:warnEarly] um i guess wednesday would be better really if you can [hedge] just so i can sort of tell them
+after:smallJobs afterPushback core [hedge] No, I know, it does feel rude. [hedge+decision:reportFirst] Although I suppose the client probably should come first, sort of, in theory.
+afterCheck core [hedge+refusal] Well, not happy exactly. [hedge+request:commitNoon] I think it'd be good if it could be a bit more on time going forward, that's all.
+after:bestEffort afterPushback core [hedge+refusal:noCaveats] Hmm, I was sort of hoping for all the weeks, really, if that's not too much to ask.
+core concluded conceded [closing] Of course, off you go. [retreat] Sorry again for bringing it up.
+after:threeReasons afterPushback core [concession:excuseHim] Yes, definitely, just bad luck. [concession:excuseHim] It really wasn't your fault.
+after:escalateRecord core conceded [concession:dropRecord] Sure, why not, we'll call them on time.
+after:escalateRecord core conceded [hedge:defer] I don't know if I can, I must check. [hedge] But I will try.
+core offended [attack:sarcasm] You've earned a lot worse than that, believe me. [consequence:formalStep] I'm putting you on a written warning.
+after:coldRecord afterPushback core offended [attack] You don't want to know what I think of you. [closing] We're done here.
+after:threeReasons afterPushback core [attack:insultCharacter] Bad luck my arse. [attack:insultCharacter] You're a walking excuse factory and I'm fed up with it.
+afterCue core [openQuestion:probeOtherWork] What else comes up? [reassurance:probeInvite] I'm listening now, I promise.
+after:coldEffort afterPushback core offended [attack:sarcasm] two good years lol. [attack:insultCompetence] says who? u have always been rubbish
+after:reputation afterPushback core disclosed [offer:talkToSales] Then I'll make sure Wednesday is your own, and I'll tell sales myself. [reassurance:salesWillCope] They'll think I'm difficult, not you. [closedQuestion:askCommitment] With that in place, do I have your word on noon?
+after:revenue afterPushback core disclosed [refusal] No. [decision:deadlineStands] Thursday noon doesn't move for anybody. [request:warnEarly] And if you think it might slip, you tell me the day before. [agreementCheck] Deal?
+core disclosed [openQuestion:probeReservation] whats stopping you getting all the way to a yes
+after:revenue afterPushback core disclosed [refusal:reportFirst] Not ahead of the report, no. [offer:routeRequests] Weighing that up is my job, so send those to me. [request:commitNoon] Yours is Thursday at noon, [request:warnEarly] and an early warning if that's in doubt.
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you, that really helps. [ownership:managerFault] I should have spotted it sooner. [request:ownIt] But I do need you to own the part that was yours: you chose their work over the client's and kept it from me.
+after:reputation afterPushback core disclosed [empathy:ackHardToRefuse] I get that it feels that way. [reassurance:salesWillCope] But "not until Thursday" isn't difficult, it's professional. [request:warnEarly] And I need a heads-up by Wednesday if you're behind.
+after:revenue afterPushback core disclosed [refusal] They can't, no. [openQuestion:askNextTime] So if Brett turns up on Wednesday with something huge, what do you say?
+core disclosed [agreement] yep [request:commitNoon] so i need it in by twelve every thursday [request:warnEarly] and if somethings going wrong you tell me straight away [agreementCheck] does that sound fair
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you for explain. [request:declineSales] From today you don't accept tasks from sales. [offer:routeRequests] They must ask me first.
+after:warnWhenSure afterPushback core [refusal] No, that's too late. [request:warnEarly] Wednesday at the latest.
+afterCue core [request:declineSales] You need to stop doing those. [decision:reportFirst] The report is the priority. [nextStep:checkIn] Lets meet next week and see how its going.
+after:revenue afterPushback core disclosed [reassurance:willBeTactful] I won't say you told on them. [refusal:reportFirst] And no, the report can't wait.
+after:threeReasons afterPushback core [refusal] No. [decision:reportIsYours] It's your responsibility. [nextStep:checkIn] We'll review on Friday at nine.
+core yielded [agreement] Good. [nextStep:checkIn] Check-in Monday, ten o'clock. [closing] That's all.
+after:revenue afterPushback core disclosed [hedge+refusal:reportFirst] Ooh, um, I'd probably lean towards no on that, I think, just because of the client and everything.
+afterCheck core disclosed [hedge+refusal] Not quite as they are, no, I don't think. [hedge+decision:reportFirst] It'd be nice if the report sort of came first.
+afterDisclosure core disclosed [empathy] Oh! Right. I had no idea. [hedge+observation:salesUnfair] That's probably not really meant to be your job, is it, strictly speaking?
+afterInterruption after:escalateThisWeek core conceded [hedge+refusal:deadlineStands] oh um i dont think friday really works [hedge+decision:deadlineStands] it kind of has to be thursday sorry
+after:falseAlarm afterPushback core [hedge+agreement] I mean, yes, I guess so, [hedge+request:warnEarly] I'd probably rather know than not, on the whole.
+afterInterruption after:accuracy afterPushback core [hedge+refusal:bothMatter] Oh, I wouldn't want you to skip anything, but, well, I'd sort of hoped we could have it right and on time?
+after:cuePhone afterCue core [hedge+decision:deadlineStands] No, it is sort of a rule. [hedge+nextStep:checkIn] Anyway, maybe we could have another little chat next week or something, see where we are?
+core concluded conceded [thanks] Thanks Carlos. [closing] Have a good afternoon!
+core concluded conceded [closing] No worries, see you later.
+core concluded conceded [agreement] Ok. [thanks] Thank you for your time, [apology] and sorry for disturbing.
+after:accuracy afterPushback core [attack] I'd prefer an analyst who isn't a complete liability. [attack:orderOut] Now get out of my sight.
+core offended [dismissive] Then don't sit there. [attack:orderOut] Door's behind you.
+afterDisclosure core disclosed [attack:mockHelping] Ten hours because you can't say no? What are you, five? [attack:mockHelping] Grow a backbone.
+[attack:insultCompetence] You're bloody useless. [attack:insultCompetence] Honestly, how incompetent can one person be?
+[attack:insultCompetence] A child could send a report on time. [attack:insultCompetence] You can't manage one simple task.
+[attack:insultCharacter] You're lazy and unreliable. [attack:insultCharacter] All you ever do is whine and make excuses.
+[attack] That's pathetic. [attack] What a load of rubbish. [attack] That's bullshit and you know it.
+[attack] Shut up and listen. [attack] I'm sick to death of you. [attack] Stop whining.
+[attack:threat] Miss it again and you're finished here. [attack:threat] I'll have you out of here by Christmas.
+[attack:threat] Sort it out or you're sacked. [attack:threat] There are plenty of people who'd do your job for less.
+[attack:threat] It's not a threat, it's a promise. [attack:threat] Yes it's a threat. [attack:threat] You should be frightened.
+[attack:sarcasm] Oh, poor you. [attack:sarcasm] Cry me a river. [attack:sarcasm] My heart bleeds.
+[attack:sarcasm] Write down whatever you like, maybe you'll finish that on time. [attack:sarcasm] Run along to HR then.
+[attack] I'll speak to you however I want. [attack] Don't talk back to me. [attack] Grow up.
+[attack:insultCompetence] you are worst analyst i ever had [attack:threat] i will fire you
+[attack:orderOut] There's the door. [attack:orderOut] Go on, get out and do some work. [attack:orderOut] Just leave.
+[hedge+observation:lateReports] It's maybe been a little bit on the late side, once or twice. [hedge+observation:clientComplained] I think the client might have sort of noticed.
+[hedge+observation:clientComplained] The client did kind of complain, [hedge+observation:stillLate] so I guess it sort of does matter a bit.
+[hedge+refusal:reportFirst] Ideally not, I think. [hedge+decision:reportFirst] Probably best if the report mostly goes first.
+[hedge+refusal:deadlineStands] I don't think we can really move it, unfortunately. [hedge+decision:deadlineStands] I suppose it sort of needs to stay Thursday.
+[hedge+refusal:pattern] I'm not sure it's only luck, really. [hedge+observation:pattern] It does sort of keep happening, I guess.
+[request:blockTime] Start Wednesday at nine. [request:blockTime] Begin it on Tuesday. [request:blockTime] Start first thing on Wednesday morning.
+[greeting] No problem at all. [greeting] That's fine, no worries. [greeting] Oh no, it's fine, honestly. [greeting] Don't worry about it, have a seat.
+after:opening firstExchange [greeting] Thanks for making time, Carlos. [observation:deadlineStands] The weekly client report is due on Thursday at noon. [observation:threeOfFour] In three of the last four weeks it went out late, [observation:noWarning] and I wasn't told in advance. [observation:clientComplained] The client has now complained. [request:probeCause] I'd like to hear your side.
+after:opening firstExchange [greeting] You're fine, take a seat. [agenda] I need to talk to you about the weekly report, [observation:lateReports] because it keeps going out late [observation:clientComplained] and now the client's raised it with me.
+after:opening firstExchange [greeting] no worries [agenda] so its about the client report [observation:threeOfFour] three of the last four have been late [observation:noWarning] and each time i only found out afterwards [request:probeCause] help me understand whats happening there
+after:opening firstExchange [agenda] I want to raise something, and then hear what you think. [observation:threeOfFour+noWarning] Three of your last four client reports missed the deadline without any notice. [impact:impact] That left me apologising to the client with no explanation to give.
+after:opening firstExchange [greeting] Hey Carlos, all good. [openQuestion:smallTalk] How's your week going?
+after:opening firstExchange [agenda] It's the Thursday report. [praise:goodWork] The content's great, it always is, [observation:threeOfFour] but only one of the last four was on time. [openQuestion:askGoodWeek] That's not like you, so what's changed?
+after:opening firstExchange [greeting] thanks for coming in [agenda] ill get straight to the point [observation:clientComplained] i had a complaint from the client on monday [observation:lateReports] about the report turning up late [closedQuestion:askHowGoing] were you aware it had happened three times
+after:opening firstExchange [agenda] I'd like to sort out a problem with you. [observation:threeOfFour] The client report has slipped past noon three times this month. [observation:noWarning] What bothers me most is that I had no warning. [openQuestion:askWhyNoWarning] What stopped you telling me?
+after:opening firstExchange [greeting] Good morning Carlos. [observation:lateReports] We have problem with weekly report, you are sending it after deadline. [observation:clientComplained] Client is angry about this.
+after:opening firstExchange [agenda] Hi, yes its about your reports. [observation:lateReports] They've been late. [observation:clientComplained] The clients not happy and neither am I.
+after:opening firstExchange [openQuestion:askHowGoing] How do you think the weekly reports have been going lately?
+after:opening firstExchange [greeting] Thats ok. [observation:threeOfFour] I noticed that you missed the deadline for the client report 3 times. [closedQuestion:probeWellbeing] Is everything alright?
+after:opening firstExchange [observation:threeOfFour] Three late reports. [observation:noWarning] No warning. [observation:clientComplained] One client complaint. [decision] Not acceptable.
+after:opening firstExchange [closedQuestion:askDeadline] When is the client report due?
+after:opening firstExchange [greeting] Oh, hi, no, you're fine! [hedge] It's really nothing to worry about, [hedge+agenda] I just wanted to sort of see how you're getting on with the reports and everything.
+after:opening firstExchange [hedge] So, yeah, um, I feel a bit bad even saying this, [hedge+observation:threeOfFour] but apparently the report's been, like, a little late two or three times? [hedge] I could be wrong.
+after:opening firstExchange [hedge] Well, it's more of a general thing really. [hedge+observation:clientComplained] There's been a bit of feedback from the client, sort of, about when things arrive.
+after:opening firstExchange [hedge] yeah so um its not a telling off or anything [hedge+observation:lateReports] its just the thursday thing has been kind of slipping a bit i think
+after:opening firstExchange [greeting] No rush, no rush. [hedge+openQuestion:smallTalk] So how are you, how's everything, all okay?
+after:opening firstExchange [hedge+agenda] Right, so, I suppose I wanted to mention timings. [hedge] Not in a big way. [hedge] Just, you know, in general.
+after:opening firstExchange [hedge] I know you've got loads on and I don't want to add to it, [hedge+observation:lateReports] but the weekly report hasn't always quite been on time, has it, lately?
+after:opening firstExchange [greeting] Don't worry about it at all. [apology] I'm sorry to have to bring this up, [observation:clientComplained] but the client has complained that the report is late.
+after:opening firstExchange [greeting] That's okay! [praise:goodWork] First of all you're doing a great job. [hedge+observation:lateReports] There's just a small thing about the report being late sometimes.
+after:opening firstExchange [observation:threeOfFour] The client report was late three of the last four weeks. [request:commitNoon] I really need it on Thursday at noon.
+after:opening firstExchange [greeting] hi carlos no worries [observation:lateReports] the reports been late a few times [openQuestion:askNeeds] is there anything i can do to help
+after:opening firstExchange [attack:sarcasm] Always a story with you, isn't there? [observation:threeOfFour] Three of four reports late. [attack:insultCompetence] Are you incapable of reading a calendar?
+after:opening firstExchange [attack] What's on my mind is that you're making this whole team look like a joke. [observation:lateReports] Your reports are late every bloody week.
+after:opening firstExchange [attack] Shut the door and stop talking. [observation:clientComplained] I've just had my ear chewed off by the client because of your sloppiness.
+after:opening firstExchange [observation:lateToMeeting] You're late. Again. [observation:lateReports] Just like your reports. [refusal:noExcuses] And I don't want to hear any excuses.
+after:opening firstExchange [observation:lateReports] You are always late with report. [attack:insultCharacter] You are not serious person, [attack] I am very tired from you.
+after:accuracy afterPushback core [praise:goodWork] The accuracy is excellent and I don't want to lose it. [observation] But it was just as accurate when it was on time. [openQuestion:askGoodWeek] So what's different about the last month?
+after:threeReasons afterPushback core [empathy:ackObstacles] I believe all three happened. [refusal:pattern] But when it's three weeks out of four I can't call it luck. [closedQuestion:probeCause] Is there something underneath it?
+afterCue core [thanks] thanks [openQuestion:probeCause] you said officially so whats the unofficial version
+after:fewHours afterPushback core [agreement:stillLate] It is, because noon is what we promised. [observation:noWarning] And the bigger issue for me is the silence. [openQuestion:askWhenKnew] When did you know you weren't going to make it?
+after:promptTopic [agreement:lateReports] It is, yeah. [observation:threeOfFour] Three of the last four were late, [observation:noWarning] I didn't get any warning, [observation:clientComplained] and the client's complained.
+afterCue core [empathy:ackPressure] It sounds like you're running flat out. [request:probeOtherWork] Talk me through a typical Wednesday.
+core [empathy] i hear you [observation:stillLate] but from their side late is late whatever the reason [openQuestion:probeCause] is there anything those three weeks had in common
+core [empathy] It sounds like you were worried about how I'd react. [reassurance:notInTrouble] I'm not going to bite. [openQuestion:probeOtherWork] So what had you been doing?
+after:threeReasons afterPushback core [refusal:pattern] Three times in one month is not luck, Carlos. [openQuestion:askWhyNoWarning] And why you didn't write me that it will be late?
+after:threeReasons afterPushback core [refusal] Not really no. [observation:noWarning] If those things happened you should of told me.
+after:promptSpecific [observation:lateReports] Variance is one word for it. [observation:threeOfFour] It's been late three times in four weeks [observation:clientComplained] and we've had a complaint.
+afterCue core [backchannel] I see. [offer:chaseData] I can talk to IT about the laptop and the data feed if that helps. [openQuestion:probeOtherWork] Why can't you start earlier?
+after:threeReasons afterPushback core [refusal] No.
+after:promptSpecific [observation:threeOfFour] You missed it three times in four weeks.
+after:promptSpecific [hedge] Well, just, the timing's been a bit, you know. [hedge+observation:lateReports] A few of them went out slightly after twelve, I think, or possibly the next day.
+after:fewHours afterPushback core [hedge] No, no, not hugely serious, [hedge+observation:clientComplained] it's just that the client has sort of said something, [hedge] so I kind of have to mention it.
+after:threeReasons afterPushback core [hedge+empathy:ackObstacles] Yeah, no, those do sound annoying. [hedge+observation:pattern] I just wonder if, with it being three, there might be something else too, possibly?
+after:threeReasons afterPushback core [hedge] um well i mean some of it maybe [hedge+refusal:pattern] but like its kind of a lot of times for it to just be that i guess
+after:promptTopic [hedge] Bothering's a strong word. [hedge+observation:lateReports] But it has been a touch late now and then, [hedge+observation:clientComplained] and I gather they've noticed.
+after:promptSpecific [hedge+observation:lateReports] I guess it's the weekly one, for the client, it's been sort of drifting later than we'd maybe like.
+after:fewHours afterPushback core [hedge+observation:stillLate] Well, it's not nothing, I suppose. [hedge+impact:impact] I think they use it for some meeting or something, so it's a bit awkward for them.
+after:threeReasons afterPushback core [concession:excuseHim] Oh I see, I didn't know about all that. [concession:excuseHim] Yes, that's really unlucky, I can't blame you for those.
+after:promptSpecific [hedge+observation:threeOfFour] It's just been late three times this month, that's all. [hedge] I'm sure it's not your fault.
+after:fewHours afterPushback core [hedge] Well, when you put it like that, [concession:acceptTrying] I guess a few hours isn't that bad.
+afterCue core [empathy:ackPressure] that sounds like a lot [concession:moveDeadline] would it help if we moved the deadline to friday
+after:coldTone afterPushback core offended [attack] I'll be civil when you start doing your job. [openQuestion:probeCause] So come on, what's the excuse this time?
+after:sharpTone afterPushback core [attack] And I could do without an analyst who can't hit a deadline. [attack:sarcasm] "Each time there was something." Listen to yourself.
+after:sharpTone afterPushback core [attack:sarcasm] Oh, I'm sorry, did I hurt your feelings? [attack:insultCompetence] Of course they mind, you idiot, it's a deadline.
+after:promptSpecific [attack] Don't play dumb. [observation:threeOfFour] The client report, three weeks out of four.
+after:threeReasons afterPushback core [refusal] No. [attack:insultCharacter] Always you have some fairy tale. [attack:insultCharacter] I don't believe you anymore.
+after:cueWednesday afterCue core [reflection] That's twice you've mentioned Wednesdays. [empathy:ackPressure] It sounds as though you're being stretched thin. [openQuestion:probeOtherWork] What's filling them up?
+afterCue core [reassurance:notInTrouble] That's fine, I'm not going to be cross. [explanation:probeInvite] I'd just rather know. [openQuestion:probeOtherWork] What kind of bits, and for whom?
+afterCue core [empathy:ackSalesLoad] okay that sounds like it adds up [openQuestion:askSalesVolume] how much time would you say youre spending on that stuff
+core [empathy:sameHere] I recognise that optimism; I've done it myself. [request:warnEarly] So Wednesday evening is when I want to hear from you, even if you think you'll pull it back.
+after:threeReasons afterPushback core [refusal:pattern] I don't want to go through them one by one. [observation:pattern] There'll always be a hiccup. [openQuestion:askOwnPart] What part of it was in your control?
+afterCue core [reassurance:notInTrouble] Okay, no judgement. [closedQuestion:guessSales] Are those coming from inside our team or somewhere else?
+afterCue core [empathy] that must be really frustrating [openQuestion:probeOtherWork] when you say something else comes up what sort of thing are we talking about
+after:fewHours afterPushback core [agreement:stillLate] It matters a great deal. [observation:clientComplained] They've made a formal complaint. [redirect] But let's go back a step. [openQuestion:probeOtherWork] What were you doing on those Wednesdays?
+after:cuePhone afterCue core [openQuestion:probePhone] Who is writing you? [closedQuestion:probePhone] It is about work?
+after:warnWhenSure afterPushback core [agreement] Yes thats fine as long as I know before the deadline.
+after:threeReasons afterPushback core [refusal:pattern] It's a bit too much of a coincidence. [advice:blockTime] You need to leave more time for things going wrong.
+afterCue core [empathy] That sounds difficult. [request:probeInvite] Please tell me more about it.
+after:cuePhone afterCue core [request:commitNoon] Thursday noon from now on. No exceptions.
+after:accuracy afterPushback core [refusal] Wrong assumption. [decision:bothMatter] Right and on time.
+afterInterruption after:promptTopic [hedge+agreement:lateReports] I suppose so, yes, a little. [hedge] I mean it's not me so much, [blameShift] it's more that people upstairs have been asking.
+after:cuePhone afterCue core [hedge] Oh, it's fine, take it if you like. [hedge+closedQuestion:askSalesVolume] Does that sort of thing happen a lot, or?
+after:cueWednesday afterCue core [hedge+openQuestion:probeOtherWork] What, um, what sort of bits and pieces, out of interest? [reassurance:notPolicing] Not that I'm checking up on you.
+afterInterruption after:cueWednesday afterCue core [hedge+empathy:sameHere] yeah no i get that mine do too [hedge+advice:blockTime] could you maybe like start it a bit earlier or something i dont know
+after:threeReasons afterPushback core [hedge] Possibly, possibly. [hedge+observation:noWarning] I think it's maybe more the not knowing that was a bit tricky for me, if I'm honest.
+after:fewHours afterPushback core [hedge+observation:clientComplained] I think it might to them, a bit, they've sort of been in touch about it. [hedge] But I do see what you mean.
+afterInterruption after:cuePhone afterCue core [hedge+observation:guessSales] You do seem to have quite a lot of people after you. [hedge] Not that that's a bad thing, necessarily.
+after:escalateThisWeek core conceded [hedge] Hmm, the client won't love it, [concession:moveDeadline] but if you're that busy, then all right, Friday.
+after:threeReasons afterPushback core [concession:excuseHim] Absolutely, it could happen to anyone. [retreat] Forget I said anything.
+afterInterruption after:cuePhone afterCue core [empathy:ackPressure] You've obviously got so much on. [concession:takeWork] Why don't I do the report this week and give you a break?
+afterCue core [concession:moveDeadline] ok well lets just make it friday then so you have more room [concession:coverClient] ill sort it with the client
+core offended [attack] That wasn't a threat, stop being so dramatic. [attack:threat] You'll know when I'm threatening you.
+after:cueWednesday afterCue core [dismissive] I couldn't care less about your Wednesdays. [attack:belittle] We're all busy. [attack] Just do your damn job.
+core offended [attack:sarcasm] You came in here late, is what you did. [request:ownIt] Now admit you screwed up.
+after:accuracy afterPushback core [attack] Don't give me that crap. [attack:belittle] It's a simple report, a monkey could get it out by noon.
+core offended [consequence:formalStep] If it will be late one more time I go to HR. [agreementCheck] You understand me?
+afterCue core [empathy:ackSalesLoad] No wonder it's a scramble on Thursday. [openQuestion:askSalesWho] Who are these people, and why do they come to you?
+afterCue core [empathy:ackHardToRefuse] You're a helpful guy, I know that. [openQuestion:askSalesWho] Favours for who?
+afterDisclosure core disclosed [reflection:ackSalesLoad] right so the real problem isnt the laptop its sales [thanks:thanksForHonesty] im glad you said [openQuestion:askWhyYes] what do you think would happen if you did say no
+after:warnWhenSure afterPushback core [refusal] No, by then it's too late for me to do anything. [request:warnEarly] Tell me when it's only a maybe. [openQuestion:probeCause] Now, why is it so tight by Wednesday evening in the first place?
+core [thanks] That's a start, thank you. [openQuestion:probeCause] What's the other two thirds?
+afterDisclosure core disclosed [empathy:ackHardToRefuse] That's a tough spot, they can be very persuasive. [offer:routeRequests] Let's make it simple: anything from sales comes to me. [request:ownIt] In return I need you to take ownership of that deadline.
+afterCue core [reflection:ackSalesLoad] so people are coming to you for stuff and its eating your day [closedQuestion:guessSales] do you find it hard to turn them away
+afterCue core [empathy:ackPressure] That sounds draining, and I'd like to help. [openQuestion:askSalesWho] Which team are they from?
+afterCue core [empathy] Ok, I understand you don't want problems for them. [explanation:probeInvite] But I am your manager, I need to know. [openQuestion:probeOtherWork] What things they want?
+after:cuePhone afterCue core [agreement] Ok. [closedQuestion:commitNoon] So can you make sure its on time this week?
+after:cuePhone afterCue core [openQuestion:probeOtherWork] Another what?
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you for sharing that. [reassurance:noShame] You are allowed to say no to them. [observation:salesUnfair] You work for me not for sales.
+after:accuracy afterPushback core [refusal] Don't skip anything. [request:warnEarly] If there's a problem, you tell me by Wednesday.
+after:cueWednesday afterCue core [request:declineSales] Drop the bits and pieces. [openQuestion:askPlan] What's your plan for this week?
+after:threeReasons afterPushback core [hedge] I mean, you could, I guess, in a way. [hedge+request:commitNoon] It would just be really great if it didn't, sort of, keep happening?
+afterCue core [hedge+empathy] Oh, that's not ideal, is it, poor you. [hedge+closedQuestion:askWhyYes] Have you thought about maybe not, um, doing them?
+afterCue core [backchannel] Ah. Hmm. [hedge+offer:prioritise] Well, perhaps at some point we could sort of look at all that together, if you'd find it useful.
+after:accuracy afterPushback core [praise:goodWork] oh no totally its always really good [hedge+refusal:bothMatter] i just think the client kind of wants it on time as well you know
+after:cuePhone afterCue core [hedge] Right. [hedge+request:warnEarly] So, I don't know, if it did look like being late again, maybe you could sort of give me a tiny heads-up?
+after:cuePhone afterCue core [hedge] No, that's okay. [hedge+openQuestion:askPlan] So what do you reckon we should, like, do about it, if anything?
+after:threeReasons afterPushback core [hedge+refusal:pattern] I'd like to, but I'm not sure I quite can, to be honest, not all three.
+after:escalateClient core conceded [concession:coverClient] Yes, I'll deal with them, that's my job really.
+after:escalateThisWeek core conceded [concession:moveDeadline] Of course, whatever works for you.
+afterCue core [concession:takeWork] Right, so honestly, just send me the numbers and I'll put it together myself.
+after:escalateMonday core conceded [hedge] monday is pushing it a bit [concession:moveDeadline] but i guess if you really had to
+core offended [attack:insultCompetence] Fine, sit there in silence, it's about as productive as you normally are.
+core offended [attack] There was every need. [request:commitNoon] Noon Thursday. [attack:threat] Miss it and I'll make sure you never work here again.
+core offended [attack:sarcasm] I haven't had anything useful out of you for a month, so no change there.
+after:bestEffort afterPushback core [attack:sarcasm] Most weeks? Shall I pay you most weeks? [attack] Are you taking the piss?
+core offended [dismissive] Your side is not interesting for me. [closing] Go and work.
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you for trusting me with that. [offer:talkToSales] I can take the sales problem off you. [observation:ownIt] What I can't take is the decision to stay silent while the deadline passed. [closedQuestion:askOwnership] Do you accept that was yours?
+afterDisclosure core disclosed [empathy:sameHere] Honestly, I used to be exactly the same. [decision:reportFirst] But every yes to them is a no to the client. [openQuestion:askPlan] So how do we make sure it goes out on time from here?
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] i really dont think he will [offer:practiseNo] and you dont even have to say no just say not till friday [agreementCheck] could you do that
+afterCue core [empathy:ackObstacles] The glitches are real, I accept that. [request:probeOtherWork] I'm more interested in the late start. [openQuestion:probeOtherWork] What gets done before it?
+afterCue core [reassurance:noShame] There's nothing to be embarrassed about. [request:askSalesVolume] Try me. What's the total?
+after:revenue afterPushback core disclosed [refusal:reportFirst] Never at the cost of the report. [offer:routeRequests] If there's a big deal on, that's a conversation between me and their boss. [request:warnEarly] And I want to know by Wednesday lunchtime if you're behind.
+afterCue core [reassurance:notInTrouble] look youre not in any trouble here [openQuestion:askSalesWho] who is the someone
+afterCue core [reassurance:notInTrouble] I respect that, and I'm not out to blame anybody. [explanation:probeInvite] But I can't protect your time unless I know where it's going.
+afterDisclosure core disclosed [observation:salesUnfair] Ten hours is too much! [offer:talkToSales] I will talk with head of sales today. [request:commitNoon] And you promise me report is ready Thursday 12:00.
+after:bestEffort afterPushback core [refusal:noCaveats] No it needs to be every week.
+afterCue core [request:prioritise] Well I'd like to see it. Can you send me a list of everything you're doing?
+after:reputation afterPushback core disclosed [offer:routeRequests] If he has a problem with it he can come and talk to me.
+after:warnWhenSure afterPushback core [refusal:warnEarly] I said Wednesday.
+after:smallJobs afterPushback core [refusal] You can. [decision:reportFirst] The client comes before colleagues. [request:commitNoon] Thursday noon. [agreementCheck] Understood?
+afterInterruption afterCheck core [hedge+refusal] Well, not entirely, no. [hedge+request:commitNoon] I think it does sort of need to be there by twelve, really, if at all possible.
+afterCue core [hedge+reassurance] That's okay, I mean, I won't be annoyed or anything. [hedge+closedQuestion:guessSales] Is it like stuff for other teams, maybe?
+after:smallJobs afterPushback core [hedge+empathy:sameHere] Oh, I know, I can never do it either. [hedge+offer:routeRequests] You could maybe say I said so, or something? If that's easier.
+afterInterruption after:cueTired afterCue core [empathy] oh wow five thats not great [hedge+openQuestion:probeOtherWork] so like whose work is it before five if you dont mind me asking
+afterInterruption after:warnWhenSure afterPushback core [hedge] I suppose so, yes, or even a little earlier, if you happened to know.
+afterCue core [hedge] Oh. Hmm. [hedge+advice:blockTime] Could you possibly work from home on Wednesdays, or hide in a meeting room or something?
+after:cueWednesday afterCue core [hedge] Okay, well, I won't pry. [hedge+request:commitNoon] Just, maybe, keep an eye on the Thursday thing, yeah?
+after:escalateRecord core conceded [hedge] Well, they weren't really, [concession:dropRecord] but okay, I won't hold them against you.
+after:escalateClient core conceded [concession:coverClient] Sure, I'll take care of it. [concession:acceptTrying] You just focus on doing good work.
+afterCheck core [agreement] Yes that's right, [concession:takeWork] I'm happy to help out.
+afterInterruption after:escalateClient core conceded [refusal:takeBack] actually no wait ive been too soft here [decision:deadlineStands] it has to stay thursday noon [explanation:impact] the client wont accept it
+core offended [attack:sarcasm] I'll be finished when I say, unlike your reports. [request:commitNoon] Thursday, noon, no excuses. [agreementCheck] Got it?
+core offended [attack:threat] We'll see about that, won't we? [attack:orderOut] Now get back to your desk before I really lose it.
+core offended [attack:sarcasm] Write what you like. It'll probably take you until Friday.
+after:upstream afterPushback core [attack] There you go again, blaming everyone else. [attack:insultCharacter] Take some responsibility for once in your life.
+core disclosed [reassurance:willBeTactful] They won't; I'll present it as my own rule. [request:commitNoon] So from this week, the report goes by noon on Thursday, [request:warnEarly] and if it's at risk I hear by Wednesday afternoon. [agreementCheck] Are we agreed?
+after:reputation afterPushback core disclosed [offer:routeRequests] Then blame me. Tell him your manager's put a stop to it. [praise:approvePlan] I like your plan. [request:warnEarly] I'd add one thing: if it's ever slipping, tell me the day before.
+after:revenue afterPushback core disclosed [refusal:reportFirst] no it cant not even for a big deal [request:commitNoon] i need it thursday at noon every week [request:warnEarly] and a heads up if theres a problem
+afterCue core [empathy:ackSalesLoad] And they're never five minutes, are they? That must wear you down. [openQuestion:askSalesWho] Which floor?
+afterCue core [reassurance:notInTrouble] I'm not going to go after anyone. [empathy] I can see it's awkward for you. [openQuestion:askSalesWho] Who is it?
+after:warnWhenSure afterPushback core disclosed [refusal:warnEarly] No, Wednesday lunchtime, like I said. [explanation] That gives me time to help. [closedQuestion:commitNoon] Can you commit to that and to Thursday noon?
+afterDisclosure core disclosed [thanks:thanksForHonesty] thanks i appreciate you telling me [openQuestion:askOwnPart] so knowing that what would you do differently if you had those weeks again
+afterDisclosure core disclosed [reflection:ackSalesLoad] So the client has been getting the leftovers. [decision:reportFirst] That has to be the other way round. [openQuestion:askNeeds] What do you need from me to make it so?
+core disclosed [offer:routeRequests] If somebody comes to your desk, you send him to me. [closedQuestion:askCommitment] Now you can promise?
+after:cueWednesday afterCue core [offer:blockTime] You can have Wednesday to yourself, just put it in your calendar as busy.
+afterCue core [request:declineSales] Then tell them no. [request:warnEarly] And tell me if the report's going to be late.
+after:revenue afterPushback core disclosed [refusal] No. [decision:reportFirst] The report needs to be done first [offer:limitSales] and then you can help them if you have time.
+after:cueWednesday afterCue core [dismissive] Not my concern. [nextStep:checkIn] We'll review in two weeks.
+after:cuePhone afterCue core [closing] That's all. You can go.
+after:fewHours afterPushback core [hedge+observation:clientComplained] Well, the client seems to think so, unfortunately. [hedge+closing] Anyway, I think that's sort of all I had, really.
+afterInterruption afterCue core [hedge] Right, no, sure. [hedge+openQuestion:askSalesVolume] And what did it, um, add up to, roughly?
+afterDisclosure core disclosed [empathy] Oh, sales, yes, they can be a bit much. [hedge+offer:talkToSales] I guess I could have a quiet word with them, maybe, at some point.
+afterDisclosure core disclosed [hedge+empathy:ackHardToRefuse] ah yeah thats hard [hedge+advice:practiseNo] maybe you could just like say youre busy till thursday or something
+after:upstream afterPushback core [hedge+empathy:ackObstacles] No, that's true, to a point. [hedge+observation:ownIt] I just sort of feel like maybe a little bit of it might be down to you too? [apology] Sorry.
+after:smallJobs afterPushback core [hedge] No, of course, teamwork's important. [hedge+decision:reportFirst] I just mean perhaps after the report's done, rather than before, sort of thing.
+afterDisclosure core disclosed [hedge] Oh. Goodness. [hedge] That does sound like something we should probably do something about, I suppose.
+afterInterruption core concluded conceded [agreement] Okay, good. [closing] Thanks for coming in, Carlos.
+after:escalateRecord core conceded [concession:dropRecord] Yes of course, it's forgotten.
+after:escalateThisWeek core conceded [concession:moveDeadline] I suppose so, if I'm doing it anyway it doesn't matter much.
+after:threeReasons afterPushback core [refusal] no not really [request:warnEarly] i just need you to tell me if its going to be late ok
+afterInterruption after:coldTone afterPushback core offended [attack:orderOut] I'm telling you to get out. [attack:insultCompetence] Is that simple enough for you?
+after:cueTired afterCue core [attack:sarcasm] Well you're certainly not keeping ME happy. [attack] Spare me the sob story.
+after:revenue afterPushback core disclosed [refusal] It can't. [offer:routeRequests] If a deal is that important, they can make the case to me. [request:noCaveats] Close to a yes isn't quite enough, Carlos. [closedQuestion:askCommitment] Is it a yes?
+core disclosed [agreement] Great. [request:commitNoon] So Thursday noon, every week. [nextStep:checkIn] And let's grab ten minutes on Wednesday at three for the next few weeks to see how it's going.
+after:bestEffort afterPushback core disclosed [refusal:noCaveats] i need more than try [explanation:warnEarly] surprises are what the heads up is for [closedQuestion:askCommitment] so is that a yes
+afterDisclosure core disclosed [thanks:thanksForHonesty] That's really useful, thank you. [offer:routeRequests] From today they go through me. [request:commitNoon] Your side of the bargain is Thursday at noon, without fail.
+afterDisclosure core disclosed [reflection:ackSalesLoad] So you've been doing a second job on the quiet. [reassurance:noShame] That's fixable. [openQuestion:askOwnPart] Still think your share is a third?
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] You'll still be the helpful one, just with a queue. [nextStep:checkIn] Let's sit down next Friday and see how the first week went.
+after:revenue afterPushback core disclosed [refusal:reportFirst] no nothing goes ahead of the client report [offer:talkToSales] ill speak to the sales lead so its not on you to police it
+after:revenue afterPushback core disclosed [refusal] No. [offer:talkToSales] You have that permission, and I'll back you every time. [request:commitNoon+warnEarly] In return I want it on time, and early warning if it won't be.
+after:revenue afterPushback core disclosed [refusal:reportFirst] No, report cannot wait. [explanation:impact] This client also is big money for us.
+core yielded [agreement] Good. [thanks] Thanks Carlos.
+after:smallJobs afterPushback core [refusal] Its not teamwork if the client suffers. [request:commitNoon] Just get it done on time please.
+after:alreadyPromised afterPushback core disclosed [refusal:deadlineStands] Sorry but no, the client has already complained. [advice:practiseNo] Tell Brett he'll get them on Friday.
+core yielded [closing] Good. We're done.
+afterInterruption after:cueWednesday afterCue core [hedge] Ha, yes, well. [closing] Okay then, I'll let you get on.
+afterCue core [hedge+empathy:ackPressure] That sounds kind of stressful, actually. [hedge+openQuestion:askSalesWho] Who's it mostly for, would you say?
+after:revenue afterPushback core disclosed [hedge] Well, hmm, it depends, I suppose. [hedge+refusal:reportFirst] I'd rather they didn't, if I'm honest, but I do see the dilemma.
+after:reputation afterPushback core disclosed [hedge+reassurance:salesWillCope] oh i dont think anyone would think that about you honestly
+after:cueWednesday afterCue core [hedge] Mm. [hedge+nextStep:checkIn] Well, shall we maybe touch base again in a week or two, just informally?
+afterInterruption after:upstream afterPushback core [hedge] Sure, no, I get that. [hedge+request:warnEarly] It'd just be nice to be told, I suppose, when that happens.
+after:revenue afterPushback core disclosed [hedge:defer] Oh, I don't know, I'd have to think about that, it's a tricky one.
+core concluded conceded [closing] No problem, bye Carlos.
+after:escalateClient core conceded [concession:coverClient] Okay, I'll handle it.
+after:warnWhenSure afterPushback core [agreement] yeah thats ok
+after:sharpTone afterPushback core [attack] And you could send it less late. [closing] This conversation's over.
+after:opening firstExchange [greeting] Good to see you, Carlos. [agenda] I'd like to talk about the client report. [observation:threeOfFour] It's gone out late in three of the last four weeks, [observation:noWarning] with no warning to me, [observation:clientComplained] and the client has now complained. [request:probeCause] I'd like to hear what's been happening from your side.
+after:opening firstExchange [greeting] Don't worry about it. [observation:threeOfFour] Look, the report's been late three times in a month. [observation:noWarning] I only found out when the client rang. [impact:impact] That's not a great position for me to be in. [openQuestion:probeCause] What's the story?
+after:opening firstExchange [greeting] thats alright have a seat [reassurance:notInTrouble] this isnt a telling off [observation:threeOfFour] but the weekly report has missed thursday noon three of the last four weeks [request:probeCause] and i want to understand why so we can fix it together
+after:opening firstExchange [praise:goodWork] You're one of the most careful analysts I've worked with, which is why this stands out. [observation:lateReports] The client report keeps missing its deadline, [observation:clientComplained] and they've complained.
+after:opening firstExchange [agenda] It's about deadlines. [observation:deadlineStands] We promise the client their report by noon on Thursday. [observation:threeOfFour] We've broken that promise three weeks out of four. [closedQuestion:askHowGoing] Does that match your recollection?
+after:opening firstExchange [greeting] Sure, come in. [observation:clientComplained] I've had a complaint from the client about late reports. [observation:threeOfFour] I checked, and it's three of the last four. [request:probeCause] Walk me through what happened.
+after:opening firstExchange [agenda] yeah so i wanted to talk about the weekly report [observation:lateReports] its been late a lot [observation:clientComplained] and the clients complained [openQuestion:askClientView] how do you think that looks from their end
+after:opening firstExchange [thanks] Thanks for coming by. [observation:threeOfFour+noWarning] The report has been late three times in four weeks without a heads-up. [request:commitNoon] I need that to change, [openQuestion:askPlan] and I'd like your ideas on how.
+after:opening firstExchange [greeting] Hi Carlos, how are you. [agenda] I need speak with you about deadlines. [observation:lateReports] The report for client is delayed almost every week.
+after:opening firstExchange [agreement] Yeah. [observation:clientComplained] The client emailed me to complain about the report being late. [openQuestion:probeCause] What happened?
+after:opening firstExchange [observation:lateReports] Carlos you've been late with the weekly report and its becoming a problem. [request:commitNoon] It needs to be in by noon Thursday.
+after:opening firstExchange [greeting] Hello. [agenda] Its about your time management.
+after:opening firstExchange [observation:deadlineStands] The report is due Thursday at noon. [observation:threeOfFour] You missed three of four. [openQuestion:probeCause] Why?
+after:opening firstExchange [observation:lateReports] Your reports are late. [request:commitNoon] Fix it.
+after:opening firstExchange [greeting] Oh that's fine, I've only just got here myself. [hedge+agenda] So, um, it's just a quick one really, about the client report, nothing bad.
+after:opening firstExchange [hedge] Yes, well, sort of. [hedge+observation:lateReports] I don't know if you've noticed, but the report's maybe not been quite as punctual as it could be, lately.
+after:opening firstExchange [hedge] I mean it's probably nothing, [hedge+observation:clientComplained] but the client's been making a few noises about the report being a bit behind, [hedge] so I thought I'd just flag it, kind of thing.
+after:opening firstExchange [greeting] hey no its cool [hedge+closedQuestion:probeWellbeing] um i just wanted to see if like everythings okay with you and stuff
+after:opening firstExchange [hedge] Gosh, where to start. [praise:goodWork] You're great, obviously, everyone says so. [hedge] There's just a teeny thing that's come up.
+after:opening firstExchange [hedge+observation:threeOfFour] So I was looking back, and I think, and correct me if I'm wrong, it might be three out of four that were sort of late-ish?
+after:opening firstExchange [hedge] Is small thing, maybe. [hedge+observation:lateReports] I think sometimes report is coming little bit later than should, [hedge] but I am not sure.
+after:opening firstExchange [greeting] No worries at all! [observation:threeOfFour] So the report's been late three of the last four weeks. [openQuestion:probeCause] Is something making it difficult?
+after:opening firstExchange [apology] I'm really sorry, I hate these conversations. [observation:lateReports] The weekly report has been going out late [observation:clientComplained] and the client's a bit upset.
+after:opening firstExchange [greeting] Hi, it's fine. [agenda] I just wanted to check in about the report deadlines, [observation:lateReports] we've missed a couple.
+after:opening firstExchange [greeting] its ok dont worry [observation:clientComplained] client said the report was late [hedge] i know its probably not your fault tho
+after:opening firstExchange [attack:sarcasm] Oh, so glad you could join us. [observation:threeOfFour] Three weeks out of four, late. [observation:noWarning] Not one word of warning. [attack] Who the hell do you think you are?
+after:opening firstExchange [attack:insultCompetence] I want to go over why I'm paying someone who can't send one email a week on time.
+after:opening firstExchange [attack] I've had it up to here with you. [observation:clientComplained] The client's complained. [attack:threat] One more late report and you're fired.
+after:opening firstExchange [attack:sarcasm] An excuse before you've even sat down, that must be a record. [observation:lateReports] Your timekeeping on that report is a joke.
+after:opening firstExchange [observation:threeOfFour] the report was late 3 times. [attack] wtf carlos. [attack] get your act together
+afterCue core [empathy:ackObstacles] Those sound frustrating, and some weren't in your control. [observation:ownIt] Telling me was, though. [openQuestion:probeOtherWork] You mentioned something else always comes up. What is it?
+afterCue core [reflection] "Officially" makes me think there's more. [request:probeInvite] Come on, between us. [openQuestion:probeCause] Why the late start?
+afterCue core [reflection:ackSalesLoad] okay so theres no buffer and then one small thing tips it over [openQuestion:probeOtherWork] where is the time going on wednesdays
+after:threeReasons afterPushback core [refusal:pattern] If it were one week, I would. [observation:noWarning] And even if it was all bad luck, you didn't let me know. [openQuestion:askWhyNoWarning] Why not?
+after:threeReasons afterPushback core [empathy:ackObstacles] I don't doubt any of them. [openQuestion:askObstacles] How much time did each of those actually cost you?
+afterCue core [empathy:ackPressure] That sounds like a stressful way to work. [closedQuestion:probeWorkload] Have I given you too much, or is it something else?
+after:threeReasons afterPushback core [refusal] no i dont think we can [observation:pattern] its a different reason each time but the same result [openQuestion:askOwnPart] whats your part in it do you think
+after:threeReasons afterPushback core [refusal:pattern] I'm not going to argue about each incident. [explanation:pattern] A good process survives a laptop update. [openQuestion:askPlan] What would you change so that it does?
+after:threeReasons afterPushback core [empathy:ackObstacles] I understand technical problems can happen. [observation:clientComplained] But client doesn't care about laptop, he made complaint to me.
+afterCue core [backchannel] Ok. [openQuestion:askWhyNoWarning] Why didn't you tell me about any of this?
+after:threeReasons afterPushback core [refusal] No. [openQuestion:probeReservation] And what's the asterisk supposed to mean?
+after:promptTopic [agreement:lateReports] Yes there is. [observation:threeOfFour] It was late 3 out of 4 weeks.
+afterCue core [request:blockTime] Then start it earlier. [refusal:noExcuses] The rest is excuses.
+after:threeReasons afterPushback core [refusal] No. [request:commitNoon] On time from this week.
+after:promptTopic [hedge] Oh, not a problem, no. Well. [hedge+observation:lateReports] It's just been a smidge late a few times, apparently, is all.
+after:threeReasons afterPushback core [hedge] Well, yes, I mean, those do sound unlucky, [hedge+observation:clientComplained] it's just the client doesn't really see it that way, I don't think.
+after:threeReasons afterPushback core [hedge] Could be, could be, I wouldn't want to say it isn't. [hedge+closedQuestion:probeCause] Do you think that's, sort of, the whole of it, though?
+after:promptSpecific [hedge+observation:lateReports] oh just like the weekly report and how its been a bit late sometimes [hedge] no biggie
+afterCue [hedge] Oh, right, okay. [hedge+observation:lateReports] Well, I was actually going to say about the report being a bit late, [hedge+closedQuestion:guessSales] but maybe that's related?
+after:threeReasons afterPushback core [hedge+refusal:pattern] Um, I sort of want to say yes, but it's happened quite a lot, hasn't it, for luck.
+after:threeReasons afterPushback core [hedge] Maybe, I don't know. [hedge+request:warnEarly] But perhaps you can say me before, when is such problem? [hedge] If is possible.
+after:threeReasons afterPushback core [concession:excuseHim] Yeah, that's fair enough, it does sound like a run of bad luck. [concession:excuseHim] I'm sure it'll settle down.
+after:threeReasons afterPushback core [empathy] Oh you poor thing, what a month. [concession:excuseHim] Of course, none of that is your fault.
+after:threeReasons afterPushback core [concession:excuseHim] I guess so. [openQuestion:moveDeadline] Would a later deadline make things easier for you?
+after:promptTopic [hedge+agreement:lateReports] a bit yeah [concession:excuseHim] but honestly its fine im not really bothered
+after:sharpTone afterPushback core [attack:sarcasm] Nearly done. Brilliant. I'll tell the client that, shall I? [attack] You'll get a lot more than an edge in a minute.
+after:promptSpecific [attack:insultCompetence] The headline is you're useless. [observation:threeOfFour] Three late client reports in a month.
+after:coldEffort afterPushback core offended [dismissive] It counts for nothing. [attack] You're only as good as your last month and yours was garbage.
+offended [attack] Oh, toughen up. [observation:threeOfFour] It's been late three times [observation:noWarning] and you didn't even have the decency to tell me.
+after:coldEffort afterPushback core offended [dismissive] nobody cares about 2 years ago. [openQuestion:askPlan] what are u gonna do about it
+afterCue core [reassurance:notInTrouble] I'm not looking to get anyone in trouble, [empathy] and I can see this is uncomfortable. [openQuestion:probeOtherWork] What is it you're doing for them?
+afterCue core [empathy:ackSalesLoad] Yeah, those five-minute jobs are killers. [closedQuestion:guessSales] Let me guess, sales?
+afterInterruption afterCue core [empathy:ackPressure] that sounds exhausting honestly [openQuestion:askSalesWho] who are all these people wanting numbers
+afterCue core [reflection:ackSalesLoad] So you're being interrupted constantly, and the report pays for it. [openQuestion:askSalesWho] Who needs things from you so often?
+afterCue core [clarificationRequest] Most days? I meant the laptop and the feed. [openQuestion:probeOtherWork] What is it that's taking all those hours?
+afterCue core [reassurance:noShame] Don't be embarrassed, I've seen worse. [openQuestion:askSalesVolume] Ballpark, how many hours a week?
+core [thanks:thanksForHonesty] i appreciate that [observation:ownIt] those two things are exactly what i care about and theyre both a hundred percent yours [openQuestion:probeOtherWork] why didnt you start earlier
+core [praise:approvePlan] A day early sounds right to me. [openQuestion:askSalesWho] Who isn't leaving the day alone?
+after:cueWednesday afterCue core [openQuestion:probeCause] What is the entire story then? [request:probeInvite] Please be honest with me.
+after:threeReasons afterPushback core [refusal] Maybe but thats not the point. [request:warnEarly] You need to communicate with me when there's a delay.
+afterCue core [decision:reportFirst] Well the report has to take priority over whatever they need.
+after:threeReasons afterPushback core [refusal:pattern] I dont think so. [advice:blockTime] You should plan for things like that and have it ready the day before.
+after:threeReasons afterPushback core [refusal] It could not. [request:warnEarly] Next time it's at risk, I'm told in advance.
+after:accuracy afterPushback core [dismissive] Not my problem how you do it. [decision:bothMatter] Correct and on time.
+after:threeReasons afterPushback core [hedge+empathy:ackObstacles] Oh, those updates are the worst, aren't they. [hedge+observation:noWarning] I suppose the only thing is I didn't really hear about it until after.
+after:escalateThisWeek core conceded [hedge+refusal:takeBack] Oh, um, I didn't really mean I was being flexible. [hedge+refusal:deadlineStands] I don't think Friday would go down very well, to be honest.
+after:cuePhone afterCue core [hedge] Okay, if you're sure. [hedge+observation:probeInvite] It's just you did sort of pull a face there.
+afterInterruption after:threeReasons afterPushback core [hedge] yeah i dunno could be [hedge+request:commitNoon] i guess just like try and get it in on time if you can
+after:smallJobs afterPushback core [hedge+empathy:ackHardToRefuse] No, I'd feel the same, it's horrible saying no. [hedge+openQuestion:askSalesWho] Are they people I'd know, at all?
+after:cueWednesday afterCue core [hedge+openQuestion:probeOtherWork] Oh? Do you not, then? Get Wednesdays, I mean?
+afterInterruption after:cuePhone afterCue core [hedge+closedQuestion:askSalesVolume] You have many such messages, maybe? [hedge] It's only my impression.
+after:escalateThisWeek core conceded [concession:moveDeadline] Sure, Friday afternoon is okay, [concession:coverClient] I'll let the client know.
+core offended [apology] Oh no, I didn't mean it like that, I'm so sorry! [concession:excuseHim] I really do think it was just bad luck.
+after:escalateMonday core conceded [hedge] I'm not sure about Monday. [concession:moveDeadline] But okay, if it's only occasionally.
+after:promptSpecific [retreat] no concern really forget it [concession:acceptTrying] just send it whenever its ready
+core offended [attack] You'll be spoken to however I see fit. [attack] I'm your boss, in case you'd forgotten.
+after:sharpTone afterPushback core [attack:sarcasm] Two and a bit? An analyst who can't count, wonderful. [attack] You're lucky an edge is all you're getting.
+core offended [attack:sarcasm] Go on then, run to HR with your little notebook. [attack:threat] See who they believe.
+after:coldTone afterPushback core offended [agreement] Fine. Civilly. [openQuestion:probeCause] Why was it late?
+core offended [dismissive] whatever. [request:commitNoon] thursday 12 oclock [consequence:formalStep] or its a written warning
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you, that took some honesty. [empathy:ackHardToRefuse] Being helpful is a strength, [impact:impact] but it's costing us the client's trust. [offer:talkToSales] I'll speak to the head of sales this week. [openQuestion:askPlan] What will you do on your side?
+core offended [apology] Sorry, I wasn't having a go. [explanation] I really was just guessing. [closedQuestion:guessSales] Is it the sales team that's been asking?
+afterDisclosure core disclosed [reflection:ackSalesLoad] ten hours a week thats more than a whole day [observation:salesUnfair] they shouldnt be doing that [observation:ownIt] but you do see that saying yes was your decision right
+afterCue core [reassurance:notInTrouble] I'm sure they are, and I'm not cross with them or you. [request:probeInvite] I do need the full picture, though.
+afterCue core [empathy:ackPressure] That sounds relentless. [request:probeInvite] I'd rather see the total than not. [openQuestion:askSalesWho] Where's it all coming from?
+core offended [apology] I'm sorry, that came out wrong, I meant it kindly. [reassurance:notInTrouble] I only want to help. [openQuestion:askSalesVolume] How much of your time is it?
+afterCue core [empathy:ackPressure] most days wow thats rough [openQuestion:askSalesWho] who is it whos stopping by
+afterCue core [reassurance:notInTrouble] No one's in trouble. [empathy:ackHardToRefuse] It's decent of you to protect them. [closedQuestion:guessSales] Are they asking you to do their work?
+afterCue core [reassurance:noShame] I will not think you are feeble. [reassurance:probeInvite] You can say it.
+after:warnWhenSure afterPushback core [refusal] No, [request:warnEarly] tell me as soon as you think it might be.
+after:cuePhone afterCue core [request:phoneAway] Can you leave that till after please. [request:warnEarly] I also need you to warn me if its going to be late.
+after:cueWednesday afterCue core [request:blockTime] Then do it on Tuesday.
+after:warnWhenSure afterPushback core [refusal] No.
+after:cueWednesday afterCue core [request:sendStatus] Send me a draft every Wednesday by five.
+after:escalateThisWeek core conceded [hedge+refusal:deadlineStands] Oh, no, I don't think I can really do Friday, sorry, [hedge] that's not quite what I was getting at.
+after:fewHours afterPushback core [hedge+observation:stillLate] I think for them it kind of is, yeah. [hedge+impact:impact] They get a bit twitchy and then it all lands on me, sort of.
+after:friday afterPushback core [hedge+refusal:deadlineStands] Ooh, I'm not sure that's really in my gift, I think the client's quite attached to Thursday.
+afterCheck core [hedge+refusal] uh not really no [hedge+decision:deadlineStands] i mean its still meant to be noon
+afterCue core [reassurance:notInTrouble] It's okay, really, I won't make a fuss. [hedge+openQuestion:probeOtherWork] What kind of favours, would you say?
+afterCue core [hedge+empathy] Oh, that sounds a bit of a nightmare. [hedge+openQuestion:askNeeds] Is there anything I could maybe do, or not really?
+afterCue core [hedge+offer:prioritise] Maybe we can make some list together, and see what is important, if you want.
+after:escalateClient core conceded [concession:coverClient] Yes, I'll take care of them, don't stress about it.
+after:cueWednesday afterCue core [concession:takeWork] I could take the report off you on the busy weeks if you like, I really don't mind.
+after:escalateClient core conceded [concession:coverClient] I suppose I'll have to, yes.
+after:promptContent [retreat] nothing honestly its all good [apology] sorry for wasting your time
+core offended [attack] Look at me when I'm talking to you. [request:commitNoon] That report is on time this week [attack:threat] or you can clear your desk.
+core offended [attack] Right numbers are worthless if they turn up a day late, you muppet.
+core offended [attack] And I can do without you. [attack:orderOut] Get out.
+core offended [explanation] I asked you a simple question. [openQuestion:probeCause] Why was the report late?
+core offended [dismissive] you do that. [closing] were done
+core disclosed [offer:talkToSales] You'll have it. [praise:approvePlan] That's a good plan. [request:warnEarly] If the draft isn't done by Wednesday evening, message me that same evening. [closedQuestion:askCommitment] Will you do that?
+core offended [apology] I apologise, Carlos, truly. [reassurance:notInTrouble] There's no need for HR, you're not in trouble. [openQuestion:askSalesWho] I'd just like to know who the little jobs are for.
+after:revenue afterPushback core disclosed [refusal:reportFirst] no they cant [offer:routeRequests] anything urgent comes to me and i decide [request:commitNoon] your job is getting the report out by noon thursday
+after:smallJobs afterPushback core [empathy:ackHardToRefuse] I understand that; nobody likes to seem unhelpful. [openQuestion:probeOtherWork] What exactly are they asking for?
+afterDisclosure core disclosed [reflection:ackSalesLoad] So that's the missing day. [thanks:thanksForHonesty] I'm glad it's out. [closedQuestion:askFeasible] If sales weren't in the picture, would noon on Thursday be comfortable?
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thanks for levelling with me. [openQuestion:askSalesVolume] How long has this been going on?
+afterCue core [reassurance] fair enough you dont have to name anyone [empathy] i can tell you dont want to drop them in it [openQuestion:askSalesWho] just tell me which department
+afterCue core [empathy:ackPressure] That must be hard to juggle. [request:probeInvite] Tell me the rest.
+afterDisclosure core disclosed [empathy:ackHardToRefuse] You are kind person, I know. [decision:reportFirst] But your main job is our client, not sales team. [offer:talkToSales] I can write email to their manager. [agreementCheck] Ok?
+afterInterruption after:cueWednesday afterCue core [openQuestion:probeOtherWork] What happens on wednesdays?
+after:warnWhenSure afterPushback core [refusal:warnEarly] No, earlier than that.
+after:fewHours afterPushback core [agreement:stillLate] Yes it matters to the client. [impact:impact] We could lose their business over this.
+after:cueWednesday afterCue core [dismissive] I don't need to hear about your Wednesdays. [closedQuestion:askOwnership] Do you take responsibility for this?
+after:fewHours afterPushback core [agreement:stillLate] Yes. Late is late.
+after:accuracy afterPushback core [praise:goodWork] No, no, it's always spot on, nobody's saying it isn't. [hedge+request:commitNoon] It's only the when, really, that could maybe be tightened up.
+afterInterruption after:cueWednesday afterCue core [hedge] Okay, never mind then. [hedge+request:warnEarly] I guess just let me know, maybe, if it's looking dicey?
+after:cueWednesday afterCue core [hedge+openQuestion:probeOtherWork] Sorry, what kind of bits, just so I've got a vague idea?
+after:cuePhone afterCue core [backchannel] ok cool [hedge+closing] so yeah thats kind of it i think unless you had anything
+afterDisclosure core disclosed [hedge+empathy] Oh, Carlos. That's rotten. [hedge+offer:routeRequests] Would it be weird if they sort of came to me first, or is that overkill?
+afterCue core [hedge] Right, well, I don't want to be nosy. [hedge+advice:declineSales] But perhaps the ones that aren't on a list could, you know, not get done?
+after:fewHours afterPushback core [hedge+observation:stillLate] For me is not so serious, but for client I think is little bit serious.
+after:escalateRecord core conceded [concession:dropRecord] Ha, go on then, we won't count them.
+after:escalateThisWeek core conceded [concession:moveDeadline] That's absolutely fine.
+after:escalateRecord core conceded [hedge+refusal] I don't think I can do that, sorry, [explanation] it's already been noted.
+after:promptPlain [refusal] no no not at all [concession:excuseHim] youre doing fine just carry on
+core offended [consequence:formalStep] Good, bring HR, it'll save me booking the meeting.
+core offended [agreement] Yes it is. [attack:insultCompetence] And it's a generous one.
+core offended [apology] Look, I'm sorry I lost my temper. [request:commitNoon] But I do need this report on time, [request:warnEarly] and I need to be told when it won't be.
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] They may grumble for a week, and then they'll adapt. [redirect] Back to my question. [request:warnEarly] Will you warn me on Wednesday if it's at risk?
+after:coldRecord afterPushback core [praise:goodWork] I think very highly of you, and the work is excellent. [empathy:ackPressure] I'm worried you're overstretched. [openQuestion:askSalesWho] Who's been asking for all these things?
+after:reputation afterPushback core disclosed [reassurance:willBeTactful] leave that with me ill make it clear its coming from me [request:warnEarly] and if its ever at risk just ping me on wednesday [agreementCheck] can we agree on that
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you. That's a much more useful answer than the laptop. [openQuestion:askNextTime] What could you say the next time one of them appears?
+after:reputation afterPushback core disclosed [empathy:ackHardToRefuse] I see why that worries you. [impact:impact] But right now the client thinks we're unreliable, and that's worse. [request:declineSales] I need you to stop taking those on.
+after:revenue afterPushback core disclosed [refusal] No, it can't. [offer:limitSales] I'm happy for you to give them a couple of hours on Fridays. [decision:reportFirst] Before Thursday noon, it's the report and only the report.
+afterDisclosure core disclosed [reflection:ackSalesLoad] ah okay that makes so much more sense [ownership:managerFault] and im sorry i didnt notice [openQuestion:askNeeds] how can i help you get wednesday back
+afterDisclosure core disclosed [thanks:thanksForHonesty] I appreciate the candour. [agenda] Here's my proposal. [offer:routeRequests] Sales requests come to me, [advice:blockTime] Wednesday is blocked for the report, [request:warnEarly] and you flag any risk by three that afternoon. [agreementCheck] Does that work?
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] Is not your problem what they think. [request:commitNoon] Important is report on Thursday before 12. [request:warnEarly] And if problem, you call me.
+afterCue core [advice:declineSales] Just tell them your busy. [nextStep:checkIn] I'll check in with you on Wednesday to see how its going.
+after:fewHours afterPushback core [observation:clientComplained] The client has complained about it so yes.
+after:cuePhone afterCue core [request:commitNoon] Please make sure its on time from now on. [nextStep:checkIn] We can have a meeting every Wednesday to check progress.
+after:fewHours afterPushback core [observation:clientComplained] It matters to the client, who complained. [closedQuestion:askOwnership] Your responsibility. Yes or no?
+after:cuePhone afterCue core [consequence:formalStep] Another miss and this becomes a formal matter.
+afterInterruption after:cueWednesday afterCue core [hedge+offer:blockTime] Well, I suppose you could always sort of block it out, the Wednesday, if you thought people would respect that.
+after:warnWhenSure afterPushback core [hedge] Um, yeah, I guess, [hedge+request:warnEarly] although a bit before you're certain might be slightly more useful, possibly.
+afterCue core [hedge+empathy] Ah, they never are, though, are they. [hedge+closedQuestion:guessSales] It wouldn't be the sales lot, by any chance?
+afterInterruption after:fewHours afterPushback core [hedge+observation:clientComplained] well like the client did email about it so kind of yeah
+after:revenue afterPushback core disclosed [hedge] Well, I mean, I'm not sure, I can see it both ways. [hedge+refusal:reportFirst] I suppose probably not before the report, though, really.
+afterDisclosure core disclosed [hedge+empathy:ackHardToRefuse] Ah. Yes, they're quite hard to say no to, that lot. [hedge+openQuestion:askPlan] What do you think you might do about it, sort of thing?
+afterInterruption after:accuracy afterPushback core [hedge+refusal:bothMatter] No, please don't skip. I think maybe both is possible, right and also in time?
+core concluded conceded [closing] Okay, thanks for your time, see you.
+after:escalateClient core conceded [concession:coverClient] Yes, absolutely, leave them to me.
+after:accuracy afterPushback core [agreement] That's true, you're right. [concession:acceptTrying] Okay, just do the best you can then.
+after:promptLeave [refusal] nope [closing] all good you can go
+after:coldRecord afterPushback core [praise:goodWork] Noted, and it's true, your accuracy is first rate. [openQuestion:probeReservation] Why does the guarantee worry you?
+after:alreadyPromised afterPushback core disclosed [refusal:deadlineStands] No, this week matters most of all. [request:practiseNo] Go and tell them today that it'll have to wait. [closedQuestion:commitNoon] Thursday at noon: can I count on it?
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thanks for telling me, especially after that. [offer:routeRequests] Point them at me from now on, [request:commitNoon] and get the report out by twelve on Thursday.
+after:bestEffort afterPushback core disclosed [refusal:noCaveats] not most weeks every week [request:warnEarly] and if something does come up thats when you ping me
+after:reputation afterPushback core disclosed [empathy:ackHardToRefuse] You value that friendship, I can tell. [offer:talkToSales] Would it help if you and I spoke to him together?
+after:revenue afterPushback core disclosed [refusal:reportFirst] The report doesn't wait. [request:commitNoon] I'm asking for Thursday noon every week, [request:warnEarly] and a day's notice if anything threatens it.
+after:reputation afterPushback core disclosed [offer:routeRequests] Tell them it's my rule. I'm happy to be the villain. [request:warnEarly] And I never want to hear about a delay from the client first again, all right?
+after:revenue afterPushback core disclosed [offer:routeRequests] done they ask me first [refusal:reportFirst] and no even the urgent ones go after the report
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] Brett will be fine; [offer:talkToSales] I'll talk to him myself. [redirect] You haven't said what you think of the proposal. [closedQuestion:askCommitment] Will you sign up to it?
+after:alreadyPromised afterPushback core disclosed [refusal] No Carlos, [decision:deadlineStands] Friday is not possible. [request:declineSales] You cancel with sales.
+after:smallJobs afterPushback core [decision:reportFirst] Its not rude, its prioritising. [agreementCheck] So are we good?
+core yielded [thanks] Thank you. [nextStep:checkIn] Let's catch up again in a couple of weeks.
+after:bestEffort afterPushback core [refusal:noCaveats] I need you to do it not just try.
+core yielded [nextStep:writeUp] I'll confirm this by email. [closing] That's all.
+core yielded [request:commitNoon] See that it does.
+after:bestEffort afterPushback core [hedge] Well, that'd be a start, I suppose, [hedge+refusal:noCaveats] though I'd sort of feel better with something a little more definite.
+after:cuePhone afterCue core [hedge] Right, I'll let you get to it. [hedge+nextStep:checkIn] Maybe we can chat again sometime, see how it's going.
+afterCue core [hedge+reassurance:notInTrouble] No, no, nobody'd be in trouble, I shouldn't think. [hedge+request:probeInvite] I'm just curious, really.
+after:cueWednesday afterCue core [hedge] yeah well anyway [closing] i guess thats it then
+after:reputation afterPushback core disclosed [hedge+offer:talkToSales] I could always sort of explain it to him, I suppose, nicely.
+after:reputation afterPushback core disclosed [hedge+reassurance:salesWillCope] I doubt he would, really, would he? He seems fairly thick-skinned.
+after:askIfSlipping core [hedge+request:warnEarly] Maybe just write me short message, so I know.
+after:escalateRecord core conceded [concession:dropRecord] I don't see why not.
+core concluded conceded [closing] Alright, thanks Carlos.
+afterCue core [empathy] That does sound awkward. [openQuestion:askSalesWho] Asked by whom?
+[request:warnEarly] If it's ever at risk, I hear by Wednesday afternoon. [request:warnEarly] You flag any risk by three. [request:warnEarly] And a day's notice if there's a problem.
+[request:commitNoon] Report in by noon every Thursday, [request:warnEarly] and you warn me Wednesday if there's a problem. [offer:routeRequests] Sales requests come to me.
+[request:commitNoon] Thursday noon, every week, [request:warnEarly] and advance warning of any delay. [advice:blockTime] Wednesdays are blocked for the report.
+[closedQuestion:askCommitment] Can you commit to that? [closedQuestion:askCommitment] Will you commit to both of those? [closedQuestion:askCommitment] Can I rely on you for that?
+[reassurance:noShame] Don't be embarrassed. [reassurance:noShame] You won't sound feeble. [reassurance:noShame] I promise I won't think less of you. [reassurance:noShame] It's not feeble at all.
+[closedQuestion:guessSales] Let me guess, it's the sales team? [closedQuestion:guessSales] Is that part of why it's late? [closedQuestion:guessSales] Is it other people asking you for things?
+[openQuestion:askPlan] What do you think we should do about it? [openQuestion:askPlan] So how are you going to fix it? [request:askPlan] I'd like to hear your ideas for fixing it.
+[openQuestion:askNeeds] Is there anything I can do to help? [openQuestion:askNeeds] What would help you most? [openQuestion:askNeeds] What can I do to make that easier?
+[openQuestion:askWhyNoWarning] Why didn't you let me know? [openQuestion:askWhyNoWarning] Why you did not tell me before the deadline? [openQuestion:askWhyNoWarning] So why not just send me a message?
+[openQuestion:askSalesWho] Who's they? [openQuestion:askSalesWho] Who is Brett? [openQuestion:askSalesWho] What people? [openQuestion:askSalesWho] Who is taking your time?
+[closing] That's all, you can go. [closing] That will be all. [closing] You can get back to work now. [closing] We're finished here.
+[empathy] Oh you poor thing, that's awful. [empathy] Poor you, that sounds rough. [empathy] Oh no, what a pain for you.
+after:opening firstExchange [thanks] I did, thanks for coming. [agenda] It's about the weekly client report. [observation:threeOfFour+noWarning] In three of the last four weeks it went out late with no warning to me. [observation:clientComplained] The client has now complained. [openQuestion:probeCause] What's behind it, from where you sit?
+after:opening firstExchange [greeting] Yeah, grab a chair. [observation:threeOfFour] The client report's been late three weeks out of four, mate, [observation:noWarning] and I never got a heads up. [observation:clientComplained] They've called to complain. [openQuestion:probeCause] What's going on?
+after:opening firstExchange [greeting] its fine dont worry [agenda] i need to talk to you about the client report [observation:deadlineStands] its due thursday at noon [observation:threeOfFour] and three of the last four weeks its been late [openQuestion:probeCause] can you walk me through what happened
+after:opening firstExchange [agenda] I'll be direct, because I think you'd prefer it. [observation:threeOfFour] Three of the last four reports were late [observation:clientComplained] and the client has escalated. [reassurance:notInTrouble] I'm not here to assign blame; [explanation] I want us to leave with a plan.
+after:opening firstExchange [observation:lateToMeeting] Getting held up seems to be a theme, actually. [observation:threeOfFour] The weekly report's been late three times this month. [closedQuestion:probeWellbeing] Before anything else, are you okay?
+after:opening firstExchange [greeting] Hi Carlos, thanks for coming. [praise:goodWork] You do really careful work and I value it. [observation:lateReports] But we've got a problem with the report arriving late, [observation:noWarning] and with me not hearing about it.
+after:opening firstExchange [greeting] hey no problem [observation:clientComplained] so the client rang me yesterday pretty annoyed [observation:threeOfFour] because the report has been late three out of four weeks [impact:impact] and i was caught completely off guard
+after:opening firstExchange [agenda] I want to look at the last four Thursdays with you. [observation:threeOfFour] One report was on time and three weren't. [openQuestion:askHowGoing] What's your read on that?
+after:opening firstExchange [greeting] Carlos, come in please. [observation:clientComplained] I received complaint from our client. [observation:lateReports] They say weekly report is not coming on time. [openQuestion:probeCause] What is the reason?
+after:opening firstExchange [greeting] Hi. [agenda] I wanted to discuss the late reports. [observation:threeOfFour] This is the third time this month.
+after:opening firstExchange [agreement] Yes I did. [observation:lateReports] Carlos the client reports keep being late [request:commitNoon] and it can't continue.
+after:opening firstExchange [greeting] No problem. [openQuestion:smallTalk] How are things with you?
+after:opening firstExchange [observation:threeOfFour] Three missed deadlines in four weeks. [request:probeCause] I want an explanation.
+after:opening firstExchange [observation:clientComplained] The client has complained about your late reports. [openQuestion:askPlan] What do you intend to do about it?
+after:opening firstExchange [greeting] Oh, honestly, don't apologise. [hedge] It's barely even a meeting, really. [hedge+openQuestion:askHowGoing] I just sort of wondered how you're finding the weekly report these days?
+after:opening firstExchange [hedge] Um, so, this is probably me being fussy, [hedge+observation:lateReports] but I feel like the Thursday report has maybe been creeping a bit later? [hedge] Possibly?
+after:opening firstExchange [hedge] Yeah, so, you know how it is with clients, they get funny about things, [hedge+observation:clientComplained] and, well, ours has sort of had a little moan about the report.
+after:opening firstExchange [hedge+agenda] so like i dont want to make a whole thing of it but i thought we should maybe talk about the deadline situation
+after:opening firstExchange [hedge] Well, I was going to send an email, but then I thought no, better in person. [hedge+observation:threeOfFour] It's just that there have been, I suppose, three-ish late ones recently.
+after:opening firstExchange [greeting] Hi, hi, sit anywhere. [hedge] I'm not totally sure it's even worth raising, to be honest.
+after:opening firstExchange [hedge+blameShift] So I've kind of been asked to have a chat with you, it's not really coming from me, [hedge+observation:lateReports] about the report being, you know, not on time.
+after:opening firstExchange [greeting] That's no trouble. [observation:clientComplained] I'm afraid the client has complained about the report being late. [hedge] I'm sure there's a good explanation.
+after:opening firstExchange [greeting] Hi Carlos! No problem at all. [observation:lateReports] I noticed the weekly report's been running late [openQuestion:probeWorkload] and I wondered if it's all a bit much?
+after:opening firstExchange [observation:threeOfFour] The report has been late three times. [observation:noWarning] You didn't tell me. [request:commitNoon] I'd like it on time please.
+after:opening firstExchange [apology] Sorry to take your time. [observation:lateReports] Report was late few times, [hedge] but I understand you are very busy.
+after:opening firstExchange [attack:sarcasm] Late to a meeting about being late. You couldn't make it up. [attack] Do you have any idea how much trouble you've caused?
+after:opening firstExchange [attack] Sit down and shut up. [observation:threeOfFour] Three late reports. [attack:insultCharacter] You're the most unreliable person I've ever managed.
+after:opening firstExchange [attack] I'm furious, Carlos. [observation:clientComplained] The client complained about you [attack] and I had to grovel because you can't be bothered to do your job.
+after:opening firstExchange [attack:sarcasm] Let me guess, the lift's fault this time? [observation:lateReports] I want to know why your reports are never on time.
+after:opening firstExchange [attack] your reports are late all the time and im sick of it. [attack:insultCompetence] honestly ur a waste of space
+afterCue core [thanks:thanksForHonesty] I appreciate you adding that last part. [redirect:pattern] Let's leave the feed and the laptop aside. [openQuestion:probeOtherWork] What's keeping you from starting when you'd like to?
+afterCue core [observation:clientComplained] They were watching it, all right. [openQuestion:askDuration] When do you normally start it?
+afterCue core [backchannel] mm okay [openQuestion:probeOtherWork] what kind of something else
+after:threeReasons afterPushback core [empathy:ackObstacles] Those are real, and they'd irritate me too. [refusal] But I can't take "bad luck" back to the client. [openQuestion:askOwnPart] What could you have done differently on those days?
+afterCue core [empathy:ackPressure] I'm sorry to hear you're tired. [openQuestion:probeOtherWork] What are they filling up with?
+after:threeReasons afterPushback core [refusal:pattern] I don't think it matters much what we call it. [observation:noWarning] Any of those would have been a two-line message to me, and I got nothing. [request:warnEarly] That's the first thing I want to change.
+after:threeReasons afterPushback core [observation:clientComplained] well they do mind [refusal:pattern] and no three in a month is a pattern not luck [closedQuestion:probeCause] is there something else going on that i should know about
+core [reflection] So to you they feel like three separate accidents. [observation:pattern] To the client it's one pattern, [observation:clientComplained] and they've complained about it. [closedQuestion:askClientView] Can you see why?
+afterCue core [clarificationRequest] Sorry, what means "no slack"? [closedQuestion:probeWorkload] You don't have enough time?
+after:threeReasons afterPushback core [observation:debateExcuse] A laptop update takes ten minutes Carlos. [observation:debateExcuse] And nobody else had problems with the feed.
+after:threeReasons afterPushback core [observation:pattern] There's always going to be something. [decision:reportIsYours] Its your job to get it out regardless.
+after:promptTopic [agreement:lateReports] Unfortunately yes. [observation:lateReports] Its been late quite a few times now [observation:clientComplained] and the client has noticed.
+after:fewHours afterPushback core [agreement] It is. [observation:clientComplained] There's been a complaint. [request:probeCause] I'm still waiting for the explanation.
+afterCue core [redirect:noExcuses] I didn't ask why. [openQuestion:askPlan] I asked what you will do.
+after:threeReasons afterPushback core [hedge] Oh! Well, since you mention it, yes, it has a bit. [hedge] I don't know if I'd call it luck exactly, but I'm sure it wasn't on purpose.
+after:threeReasons afterPushback core [hedge] I mean, yeah, no, totally, those things happen. [hedge+observation:pattern] It's just, they seem to happen sort of most weeks?
+after:promptSpecific [hedge+observation:lateReports] Just that it's, well, not always there when they expect it, I think is the gist.
+after:promptTopic [hedge+agreement:lateReports] i mean sort of yeah its just been like late kind of a lot
+after:threeReasons afterPushback core [hedge:defer] Hmm. I'd have to think. [hedge+openQuestion:askObstacles] What was it that Finance changed, again?
+after:promptTopic [hedge] Not the report itself, the report's lovely. [hedge+observation:lateReports] It's more sort of when it turns up.
+after:threeReasons afterPushback core [hedge] Personally I'd be happy to, [hedge+blameShift] but I don't think my boss would really go for that, unfortunately.
+after:accuracy afterPushback core [concession:acceptTrying] Oh, definitely, accuracy is the most important thing. [concession:acceptTrying] If it needs a bit longer then so be it.
+after:threeReasons afterPushback core [concession:excuseHim] Yes, let's call it that. [reassurance:notInTrouble] I don't want you to feel bad about it.
+after:threeReasons afterPushback core [concession:excuseHim] Oh. I didn't realise. Okay, that makes sense, never mind then.
+after:threeReasons afterPushback core [concession:excuseHim] Yes of course, is not your fault. [concession:moveDeadline] You can send it in the evening, is ok for me.
+after:promptAngry [attack:sarcasm] Well done, Sherlock. [agreement:lateReports] Yes, it's the bloody report. [observation:threeOfFour] Three times late.
+after:coldTone afterPushback core offended [attack] And I'd take you a lot more seriously if you weren't such a whiner.
+after:coldTone afterPushback core offended [attack:sarcasm] Sorry doesn't cut it. [attack] You've had a month of civil and look where it got us.
+offended [attack] I'll have as many digs as I want. [openQuestion:probeCause] Answer the question, why is it always late?
+after:coldReasons afterPushback core offended [attack:insultCharacter] liar. [attack:insultCharacter] u just make stuff up to cover ur arse
+afterCue core [empathy] I can hear that it's been weighing on you. [reassurance:probeInvite] Whatever the total is, I'd rather know it. [openQuestion:askSalesWho] Who are they?
+after:threeReasons afterPushback core [refusal:pattern] Nah, not three times. [observation:probeOtherWork] Six hours in a whole week shouldn't be hard to find. [openQuestion:probeOtherWork] Where's the rest of it going?
+afterInterruption afterCue core [reassurance:noShame] hey dont be embarrassed [empathy:sameHere] it happens to me all the time [openQuestion:askSalesWho] whos it coming from
+core [agreement] I'd agree with that, [thanks:thanksForHonesty] and thank you for saying it. [openQuestion:probeOtherWork] Where did the slack go?
+afterCue core [reflection:ackSalesLoad] So you're losing mornings to drop-ins nearly every day. [empathy:ackPressure] No wonder you're tired. [closedQuestion:guessSales] Is it one team in particular?
+after:cueWednesday afterCue core [request:probeInvite] No, let's not skip over that. [empathy] It sounds like it's bothering you. [openQuestion:probeOtherWork] What are they?
+afterCue core [empathy] that sounds really annoying [openQuestion:askSalesWho] whos the someone [openQuestion:probeOtherWork] and what do they need
+core [agreement] Exactly. [empathy:ackPressure] And I don't think it's carelessness; you seem to be working flat out. [openQuestion:probeCause] So what's really making it so tight?
+afterCue core [empathy] Ah, I see, this is not easy. [openQuestion:askSalesWho] For which people you are doing this?
+after:cueWednesday afterCue core [observation:debateExcuse] I checked with Finance and they sent that figure on Tuesday. [observation:debateExcuse] So that doesn't add up.
+after:cueWednesday afterCue core [openQuestion:askNeeds] What do you need from me to get it done on time?
+after:threeReasons afterPushback core [empathy:ackObstacles] I understand those things weren't your fault. [request:warnEarly] But please let me know next time so I can warn the client.
+after:cuePhone afterCue core [request:phoneAway] Not now. Put it away. [request:commitNoon] I expect the next one at noon.
+afterCue core [request:declineSales] Then refuse them. [decision:reportFirst] The report doesn't wait for anyone.
+afterInterruption afterCheck core [hedge+refusal] Well, I wouldn't go quite that far. [hedge+request:commitNoon] It'd be lovely if it could be sort of closer to twelve.
+after:cuePhone afterCue core [hedge+empathy:ackPressure] You're popular today! [hedge+closedQuestion:guessSales] I don't suppose that's got anything to do with it, has it, all these people?
+after:threeReasons afterPushback core [hedge] I suppose so, in a sense, [hedge+observation:clientComplained] although I don't think they'd be very impressed if I told them that.
+afterInterruption after:threeReasons afterPushback core [hedge+refusal:pattern] ehh i mean three times though [hedge] like i dont want to be harsh but
+after:cueWednesday afterCue core [hedge+observation:probeCause] Right, so only an hour each, which is, hmm, not that much really, is it? [hedge+openQuestion:probeOtherWork] What is it about Wednesdays, sort of?
+after:threeReasons afterPushback core [hedge] Maybe! [hedge+observation:noWarning] I guess I just would have quite liked to know at the time, is all.
+after:cueWednesday afterCue core [hedge] Yeah. [hedge+request:commitNoon] Anyway if you could just, like, try to be on time a bit more, [blameShift] then they'll get off my back.
+afterCheck core [concession:acceptTrying] Yes, a little bit of leeway is fine.
+afterCheck core [concession:acceptTrying] Sure, I don't want to be rigid about it.
+afterInterruption after:cuePhone afterCue core [concession:excuseHim] No really it's fine, you go and get back to them. [retreat] I shouldn't have made a fuss.
+after:escalateThisWeek core conceded [concession:moveDeadline] If you need it, yes, take Friday.
+after:sharpTone afterPushback core [attack] And I could do without your smart mouth. [attack:insultCharacter] You think this is funny?
+core offended [attack:sarcasm] Ooh, scary. [attack] Write this down then: do your job.
+core offended [consequence:formalStep] You'll be seeing HR soon enough if it happens again. [request:commitNoon] Noon on Thursday. [agreementCheck] Are we clear?
+offended [attack] Oh, don't sulk, it's pathetic. [request:ownIt] Just admit it's your fault.
+core offended [dismissive] dont care. [attack:threat] next time ur gone
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you for telling me. [empathy:ackHardToRefuse] Wanting to help is a good instinct, [offer:routeRequests] and I'll ask sales to route their requests through me. [decision:reportIsYours] But the report is yours, [observation:ownIt] and so was the choice not to warn me. [closedQuestion:askOwnership] Is that fair to say?
+afterCue core [reassurance:notInTrouble] Okay, I'm not going to bite your head off. [closedQuestion:askSalesVolume] The odd chart, or a lot of charts? [openQuestion:askSalesWho] And who for?
+afterDisclosure core disclosed [thanks:thanksForHonesty] thanks for telling me that [empathy:ackHardToRefuse] i get it saying no is hard [offer:routeRequests] from now on send sales to me and ill deal with them [openQuestion:askOwnPart] but what could you have done differently
+afterCue core [empathy:ackHardToRefuse] I suspect you're generous with your time, and people have noticed. [closedQuestion:guessSales] Am I right that it's for another department?
+afterDisclosure core disclosed [thanks:thanksForHonesty] I'm really glad you said. [closedQuestion:askSalesKnow] Has their manager ever cleared it with anyone, or do they just turn up?
+afterCue core [empathy:ackSalesLoad] Losing a morning most days is a big deal. [openQuestion:askSalesWho] Who's doing the stopping by?
+afterCue core [reassurance:notInTrouble] im sure theyre lovely and nobodys getting told off [closedQuestion:guessSales] is it sales
+afterCue core [openQuestion:probeOtherWork] How do they get away from you? [request:probeOtherWork] Take last Wednesday as an example.
+afterDisclosure core disclosed [reflection:ackSalesLoad] Ok, now I understand. [request:declineSales] You must stop these jobs for sales. [offer:talkToSales] I will speak with their manager.
+after:fewHours afterPushback core [agreement:stillLate] Of course it matters! [observation:clientComplained] The client has complained. [openQuestion:probeCause] And what second factor?
+after:fewHours afterPushback core [agreement] Yes. [offer:blockTime] You can work from home Wednesdays if that gets you your six hours.
+after:warnWhenSure afterPushback core [request:warnEarly] I'd prefer Wednesday afternoon if possible.
+after:threeReasons afterPushback core [refusal] We cannot. [request:ownIt] Stop blaming the equipment and take responsibility.
+after:threeReasons afterPushback core [refusal] No. [request:commitNoon] Thursday, noon. [request:warnEarly] Warn me if not. [nextStep:checkIn] We review in a week.
+after:cueWednesday afterCue core [hedge] Oh, I mean, there can be a tiny margin. [hedge+openQuestion:probeOtherWork] But what's, um, what's filling them up, would you say?
+afterCue core [hedge+reassurance] Oh, I'm sure they are nice. [hedge+request:probeInvite] You could tell me, you know, if you felt like it, I wouldn't be cross.
+afterCheck core [hedge+refusal] Well, not leaving it there, exactly. [hedge+request:commitNoon] I think we probably do need it to be on time from now on, ideally.
+after:cueWednesday afterCue core [hedge+openQuestion:probeOtherWork] wait what do you mean like what kind of stuff
+afterCue core [hedge+empathy] Oh, that must be so annoying. [hedge+advice:blockTime] I wonder if headphones or something might help, or one of those do not disturb things?
+after:cueWednesday afterCue core [hedge] Mm, I know what you mean. [hedge+request:warnEarly] So would you mind terribly just letting me know in future, if you think of it?
+afterInterruption after:bestEffort afterPushback core [hedge] I mean it's good enough for me, [hedge+refusal:noCaveats] but I think they probably want it to be every week, so, yeah.
+after:escalateThisWeek core conceded [hedge] Oh. That's later than I meant, [concession:moveDeadline] but all right, since you're so busy.
+after:escalateThisWeek core conceded [concession:moveDeadline] Yes, no problem, Friday it is.
+after:fewHours afterPushback core [concession:acceptTrying] No, you're right, it's not. [concession:excuseHim] Let's just forget about it.
+after:escalateClient core conceded [concession:coverClient] Yes I will call them and say is my mistake.
+core offended [attack] You earned every word. [attack:threat] If it's late again I'll have your job.
+core offended [attack:sarcasm] Good, that'll be the first time you've shut up all day.
+after:coldReasons afterPushback core offended [attack:sarcasm] Still not your fault. Amazing. [attack:insultCharacter] You just can't help yourself, can you?
+offended [dismissive] You don't get to decide when we stop. [request:commitNoon] I want your word it'll be on time.
+core offended [attack] never have anyway. [attack:orderOut] piss off
+after:revenue afterPushback core disclosed [refusal] Not even then. [decision:reportFirst] The report comes first, however big the deal. [redirect] I'd still like an answer, though. [closedQuestion:askOwnership] Do you accept that the late reports and the silence were your responsibility?
+afterDisclosure core disclosed [reflection:ackSalesLoad] Well, that explains it. [offer:talkToSales] I can sort sales out. [observation:ownIt] But you said yes and you kept quiet, and that bit's on you. [agreementCheck] Fair?
+core disclosed [praise:approvePlan] good thats what i wanted to hear [nextStep:blockTime] so heres the plan you block wednesday for the report [request:warnEarly] and if it looks like slipping you message me by three [agreementCheck] does that work
+afterCue core [reassurance:notInTrouble] You won't be landing anyone in anything. [empathy] I understand the loyalty. [openQuestion:askSalesWho] Which department?
+after:revenue afterPushback core disclosed [refusal] I'm afraid not. [explanation:reportFirst] They'll all claim to be urgent, and the client's deadline is the one we've signed up to. [openQuestion:askWhyYes] What makes it so hard to turn them down?
+afterDisclosure core disclosed [empathy:ackSalesLoad] That's a lot to have been carrying on top of your own job. [observation:noWarning] I wish you'd told me. [openQuestion:askPlan] What would you like to do about it?
+afterDisclosure core disclosed [thanks:thanksForHonesty] okay im glad i know [decision:declineSales] that has to stop at least on wednesdays and thursday mornings [offer:talkToSales] ill email their manager today
+afterCue core [reassurance:notInTrouble] That's not what I'm after; [explanation] I just want to get you your time back. [openQuestion:probeOtherWork] What do they come to you for?
+core disclosed [reassurance:willBeTactful] Don't worry, I will be polite and say it's my idea. [request:warnEarly] And if report will be late, you must write me before. [agreementCheck] It is ok for you?
+afterCue core [decision:reportFirst] Then they'll have to wait won't they. [request:commitNoon] I need this sorted by Thursday.
+after:cuePhone afterCue core [openQuestion:probePhone] Who was that?
+after:friday afterPushback core [refusal:deadlineStands] No we can't, the client needs it Thursday.
+after:smallJobs afterPushback core [decision:reportFirst] Your job is the report. Teamwork comes second. [consequence:formalStep] This will be in your review if it continues.
+after:smallJobs afterPushback core [request:declineSales] Be rude.
+afterInterruption afterCue core [hedge] Huh. [hedge+empathy:ackPressure] That sounds sort of tiring. [hedge+closedQuestion:askWhyYes] And you feel like you have to, or?
+afterDisclosure core disclosed [empathy] Oh, bless you. [hedge+reassurance:noShame] I think you probably are allowed to say no, you know, now and again.
+after:accuracy afterPushback core [hedge+agreement] Well, yes, right is important, of course. [hedge+refusal:bothMatter] I just don't know that it has to be one or the other, necessarily?
+afterCue core [hedge] oh huh okay [hedge+advice:declineSales] i mean maybe dont do that so much i guess
+afterDisclosure core disclosed [empathy] Ten! Goodness. [hedge+offer:talkToSales] Should I maybe, I don't know, say something to someone over there?
+afterCue core [hedge] No, sure, I understand. [hedge+request:warnEarly] I just meant, if that happens, could you perhaps send me a quick note?
+after:cuePhone afterCue core [hedge] Right, you're obviously busy. [hedge+closing] Shall we just leave it there for now and see how it goes?
+afterInterruption after:escalateClient core conceded [concession:coverClient] I can do that, yes. [concession] I don't want you to feel stressed.
+after:escalateClient core conceded [concession:coverClient] Of course, I'll speak to them. [openQuestion:askNeeds] Is there anything else that would make it easier?
+after:escalateThisWeek core conceded [concession:moveDeadline] Fine.
+after:escalateRecord core conceded [concession:dropRecord] Yes, I will write only good things.
+core offended [attack:sarcasm] Useful? From you? That'd be a first. [closing] We're finished here.
+core offended [attack:orderOut] Fine by me. Get out of my office.
+core offended [attack] Nothing else seems to. [consequence:formalStep] You'll have a written warning on your desk this afternoon.
+after:coldTone afterPushback core offended [agreement] Fine. No personal remarks. [request:warnEarly] If it's going to be late you tell me. [closedQuestion:askCommitment] Can you manage that?
+after:reputation afterPushback core disclosed [empathy:ackHardToRefuse] I understand you value that relationship. [offer:talkToSales+willBeTactful] I'll speak to them today and make clear it's my decision. [request:commitNoon] What I need from you is Thursday at noon, starting this week. [agreementCheck] Agreed?
+after:revenue afterPushback core disclosed [refusal] Nope. [decision:reportFirst] Report goes first, every week. [offer:routeRequests] If it's that big they can come see me. [openQuestion:askPlan] What are you going to do different so it's in by Thursday noon?
+after:revenue afterPushback core disclosed [refusal:reportFirst] no the report cant wait even then [offer:reassignSales] if sales has something urgent ill get somebody else on it
+afterDisclosure core disclosed [thanks:thanksForHonesty] There we are. Thank you. [decision:reportFirst] From now on the report gets the first of your time, not the last. [offer:practiseNo] Shall we work out a sentence you can use with them?
+core disclosed [reassurance:noShame] Their deals aren't your burden to carry. [offer:routeRequests] Let me make those calls. [request:warnEarly] All I ask is that you tell me early when you're squeezed.
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] Reliable is a better reputation than helpful. [openQuestion:askNextTime] How would you put it to them so it feels okay?
+after:reputation afterPushback core disclosed [reassurance:willBeTactful] it wont come back on you ill say i noticed it myself [request:commitNoon] so can we agree report in by noon every thursday
+afterDisclosure core disclosed [thanks:thanksForHonesty] I appreciate that. [openQuestion:askOwnPart] So, with that on the table, how would you describe your own part in the late reports?
+after:revenue afterPushback core disclosed [refusal:reportFirst] No. Client is always first. [nextStep:checkIn] We will meet every Wednesday at 10 to check status.
+after:bestEffort afterPushback core [refusal:noCaveats] No it wouldn't. Trying isn't good enough.
+afterCue core [offer:routeRequests] If people are bugging you tell them to come to me instead.
+after:cueWednesday afterCue core [nextStep:checkIn] How about we have a quick check in each week? [openQuestion:askWhenSuits] What day would suit you?
+after:cueWednesday afterCue core [request:blockTime] Clear them. [closedQuestion:askAnythingElse] Any questions?
+after:sharpTone afterPushback core [dismissive] Noted. [closedQuestion:askCommitment] Do I have your commitment?
+afterDisclosure core disclosed [hedge+empathy:ackSalesLoad] Ohh, right, that would do it. [hedge+offer:limitSales] Could you maybe do their things on a Friday instead, or would that not work?
+after:reputation afterPushback core disclosed [hedge+reassurance:salesWillCope] Oh, I can't imagine anyone thinking you're difficult. [hedge+request:commitNoon] So, um, Thursday, then, hopefully?
+after:cueWednesday afterCue core [hedge] Well, I am sort of insisting, a bit. [hedge+closedQuestion:probeOtherWork] Is Wednesday particularly bad, then?
+afterInterruption after:smallJobs afterPushback core [hedge] yeah true i guess [hedge:defer] i dunno lets maybe just see how this week goes
+after:reputation afterPushback core disclosed [hedge+openQuestion:askSalesWho] Is Brett the main one, then? [hedge] I don't think I know him that well.
+afterDisclosure core disclosed [hedge] Oh, I didn't realise. [hedge+advice:practiseNo] Perhaps you could say something like, I don't know, "can it wait till Friday"?
+afterCue core [hedge] Yeah, that's tough. [closing] Okay, well, thanks for the chat anyway.
+after:escalateRecord core conceded [concession:dropRecord] I guess so, yes. [praise:goodWork] It's only been one month and your work is always so good. [concession:dropRecord] I won't put it in.
+after:escalateRecord core conceded [concession:dropRecord] Ha, yes, okay, why not.
+after:escalateClient core conceded [hedge] I'd rather not. [concession:coverClient] But fine, I'll talk to them.
+core concluded conceded [closing] Of course, go. [thanks] Thank you Carlos.
+core offended [attack:orderOut] Write them down somewhere else. Out.
+core offended [attack] Good. Maybe that'll finally get through your thick skull.
+core offended [explanation] I'm not attacking you, I'm asking for a heads-up. [agreementCheck] That's reasonable, isn't it?
+core disclosed [openQuestion:probeReservation] What would get you from close to yes? [request:warnEarly] If it's fear of missing, just warn me by Wednesday and we'll handle it together.
+core disclosed [offer:talkToSales] You've got my backing. [request:warnEarly] And if it's ever going to be late, you tell me the day before. [agreementCheck] Deal?
+after:falseAlarm afterPushback core disclosed [agreement:warnEarly] yes every single one id rather have ten false alarms than one surprise
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] They won't if you offer them a time instead of a no. [offer:practiseNo] Try "I can get to that on Thursday afternoon." [request:commitNoon] And I need your commitment to noon.
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] If anyone's put out, it'll be with me. [closedQuestion:commitNoon] So, can you commit to having it out by twelve on Thursdays?
+after:revenue afterPushback core disclosed [refusal] No, and that's exactly the kind of thing to bring to me. [praise:approvePlan] What you just said is perfect. [nextStep:checkIn] Let's check in on Wednesday afternoon.
+after:revenue afterPushback core disclosed [refusal] no it cant [openQuestion:askCommitment] so is that a yes now
+core disclosed [thanks:thanksForHonesty] That's the ownership I was hoping for. [request:commitNoon+warnEarly] So: noon on Thursday, and an early flag if it's in danger. [offer:talkToSales] I'll handle sales.
+after:falseAlarm afterPushback core disclosed [agreement] Yes, all of them. [explanation:warnEarly] For me false alarm is better than angry client.
+after:askIfSlipping core yielded [request:warnEarly] Pick up the phone and tell me straight away.
+after:smallJobs afterPushback core [decision:reportFirst] Small or not the report comes first. [nextStep:checkIn] We'll talk again Friday.
+after:cuePhone afterCue core [nextStep:checkIn] Lets say Wednesdays at 2 then.
+afterCue core [closing] That will be all.
+core offended [explanation] It was a simple question. [closedQuestion:askCommitment] Yes or no?
+after:reputation afterPushback core disclosed [hedge] Well, I wouldn't want that for you. [hedge+offer:routeRequests] You could sort of blame it on me, I suppose?
+after:revenue afterPushback core disclosed [hedge] Um, maybe if it's really, really big? [hedge+refusal:reportFirst] No, actually, probably not, sorry.
+afterInterruption afterCue core [hedge+empathy] Oh dear. [hedge+advice:blockTime] Maybe start on Tuesday, then, if the data's there?
+after:ownPace afterPushback core [hedge+refusal] a month is maybe a bit long [hedge+nextStep:checkIn] like maybe we could talk next week
+after:revenue afterPushback core disclosed [hedge] I suppose it depends on the deal, [concession:allowSales] but yes, if it's a really big one I expect the report could wait a little.
+after:reputation afterPushback core disclosed [hedge] I don't think so, would they? [hedge+request:commitNoon] Anyway the main thing is just the noon bit, really.
+core concluded conceded [closing] Of course. [thanks] Thanks Carlos, [retreat] and sorry for bringing it up.
+afterInterruption after:escalateRecord core conceded [refusal] No, hang on, that's too much. [refusal:takeBack] I've given you too much already. [request:commitNoon] It needs to be Thursday noon.
+after:alreadyPromised afterPushback core disclosed [refusal] No, not even once. [offer:reassignSales] I'll take that job off your hands today. [request:commitNoon] This Thursday is the one I most need on time.
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] Let them. They'll live. [nextStep:checkIn] We'll catch up Friday at ten for the next month, all right?
+after:alreadyPromised afterPushback core disclosed [refusal:deadlineStands] no not this week especially after the complaint [offer:talkToSales] ill tell brett myself
+after:bestEffort afterPushback core disclosed [empathy] I know you'll try, [refusal:noCaveats] but I need a commitment rather than best efforts. [request:warnEarly] If there's a genuine surprise, tell me straight away.
+after:bestEffort afterPushback core disclosed [refusal:noCaveats] Not quite. [explanation:warnEarly] Surprises are covered by the early warning. [closedQuestion:askCommitment] So can I have a plain yes?
+after:askExpectation core disclosed [agreement:commitNoon] Every single week. [request:warnEarly] And if that's ever in doubt, I hear about it before the client does.
+core disclosed yielded [thanks:thanksForHonesty] thank you that means a lot [request:warnEarly] and just give me a shout early if its ever looking tight [nextStep:checkIn] lets catch up monday at eleven
+after:revenue afterPushback core disclosed [refusal] No. [offer:routeRequests] Send that decision up to me.
+after:alreadyPromised afterPushback core disclosed [refusal:deadlineStands] No, this week also Thursday. [offer:talkToSales] I will cancel it with sales.
+after:askCheckIn core yielded [agreement:checkIn] Yes good idea.
+core yielded [agreement] Good. [thanks] Thanks for understanding.
+after:bestEffort afterPushback core [refusal] Not really. [request:commitNoon] It has to be every week Carlos.
+after:revenue afterPushback core disclosed [hedge+refusal:reportFirst] I'd like to think I'd say no, probably.
+after:askExpectation core disclosed [hedge+agreement:commitNoon] I suppose I am, yes, if that's all right.
+after:smallJobs afterPushback core [hedge] No, quite. [hedge:defer] Well, have a think, anyway.
+afterInterruption after:askIfSlipping core [hedge+request:warnEarly] i guess just like text me or whatever
+after:askExpectation core disclosed [hedge] Well, roughly, yes, that sort of area.
+after:alreadyPromised afterPushback core disclosed [hedge] Oh, gosh. [concession:moveDeadline] Well, if you've already promised, I suppose just this once wouldn't hurt.
+after:askCheckIn core disclosed yielded [thanks:thanksForHonesty] Thank you, that's what I needed to hear. [nextStep:checkIn] Let's review it next Friday at two, for fifteen minutes.
+core disclosed yielded [agreement] great [nextStep:checkIn] and lets do a quick ten minutes every wednesday for a month
+after:askCheckIn core disclosed yielded [thanks] Thank you, Carlos. [nextStep:checkIn] I'll put a short catch-up in for two weeks' time.
+core disclosed yielded concluded [agreement] perfect [closing] thanks carlos see you monday
+core yielded concluded [nextStep:checkIn] Next Tuesday morning.
 `;

@@ -31,8 +31,15 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !yielded',
         text: [
           'It’s drifted past noon, yes. There’s context, though.',
-          'Late, technically, yes. I wouldn’t want you to think it was for no reason.',
-          'Ah, the timing. I did wonder if that would come up.',
+          'It has been late, technically. I wouldn’t want you to think it was for no reason.',
+          'It has been going out late, I can’t deny it. Each time there was something.',
+        ],
+      },
+      {
+        when: '!again !yielded now:clientComplained',
+        text: [
+          'It’s been late, yes. I honestly didn’t think the client had noticed.',
+          'The timing has slipped, I know. I hadn’t realised it had got back to you from the client.',
         ],
       },
       {
@@ -56,6 +63,12 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: ['They were late. No footnote.', 'Yes. I’ve stopped arguing with the timestamps.'],
       },
+      { when: 'offended', text: ['The report has been late. I know that.', 'I’m aware it’s gone out late.'] },
+      {
+        when: 'again offended',
+        text: ['They were late. I haven’t denied it.', 'I know they were late. I was there.'],
+      },
+      { when: 'again conceded', text: 'A bit late, yes. I’m glad we’ve got that in proportion.' },
     ],
   },
   threeOfFour: {
@@ -88,10 +101,21 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded',
         text: [
-          'Three, is it. I’d have said two and a bit, but all right, three.',
-          'Three of the four, yes. It sounds worse when you add them up.',
+          'Three of the last four, yes. It sounds worse when you add them up.',
           'I can’t argue with the count. I’d only say that each one has a story.',
+          'I’d like to call it two and a bit, but yes, three were late.',
         ],
+      },
+      {
+        when: '!again !yielded now:clientComplained',
+        text: [
+          'That’s the right count, and now the client’s noticed. I’d hoped they weren’t watching the clock.',
+          'I can’t argue with the count, and I’m sorry it’s reached the client.',
+        ],
+      },
+      {
+        when: '!again !yielded now:noWarning !now:clientComplained',
+        text: 'Three late, yes, and no word from me. I kept thinking I was nearly done.',
       },
       {
         when: 'again !yielded',
@@ -109,6 +133,9 @@ export const statements: Record<string, IntentScript> = {
           'Three, and I’m not contesting any of them.',
         ],
       },
+      { when: 'offended', text: ['Three were late. I can count.', 'It was three, and I don’t dispute it.'] },
+      { when: 'again offended', text: ['I know the number.', 'Three. You’ve made the point.'] },
+      { when: 'again conceded', text: 'Three, yes, but I’m glad you’re not making a thing of it.' },
     ],
   },
   noWarning: {
@@ -168,6 +195,9 @@ export const statements: Record<string, IntentScript> = {
           'The silence was the worst part. I see that.',
         ],
       },
+      { when: 'offended', text: 'I should have told you. That much is fair.' },
+      { when: 'again offended', text: 'I didn’t warn you. I know.' },
+      { when: 'conceded', text: 'I could have dropped you a line, I suppose. No harm done, though.' },
     ],
   },
   clientComplained: {
@@ -197,8 +227,14 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded',
         text: [
-          'They’ve complained. Right. All I ever get from them is “thanks, received”.',
-          'The client came to you about the timing. I honestly didn’t think they’d noticed.',
+          'So the client’s noticed. Oh. All I ever get from them is “thanks, received”.',
+          'I honestly didn’t think the client minded about the timing.',
+        ],
+      },
+      {
+        when: '!again !yielded word:statedComplaint',
+        text: [
+          'They’ve complained. Right. I honestly didn’t think they’d noticed.',
           'An actual complaint. Oh. I’d assumed nobody over there was watching the clock.',
         ],
       },
@@ -206,9 +242,9 @@ export const statements: Record<string, IntentScript> = {
         when: 'again !yielded',
         emotion: 'guarded',
         text: [
-          'The complaint, yes. That one’s still going down.',
+          'The client minding is the part I can’t explain away.',
           'I know they’re unhappy. I’m not waving that away.',
-          'I do wish they’d said it to me, but yes, they’ve complained.',
+          'I do wish they’d said it to me, but they’re entitled to mind.',
         ],
       },
       {
@@ -218,6 +254,21 @@ export const statements: Record<string, IntentScript> = {
           'They had every right to complain.',
           'I’d like that to be the last complaint with my name in it.',
         ],
+      },
+      { when: 'offended', text: 'I’m sorry the client’s unhappy. That I do take seriously.' },
+      {
+        when: 'again offended',
+        text: ['I heard you about the client.', 'The client has a point. I’ve not said otherwise.'],
+      },
+      {
+        when: 'conceded',
+        text: 'The client will settle down, I’m sure, now you and I understand each other.',
+      },
+      { when: 'again conceded', text: 'They do grumble. I expect they’ll get used to it.' },
+      {
+        when: '!again !yielded disclosed',
+        emotion: 'embarrassed',
+        text: 'If it’s reached the client, I can hardly ask them to queue behind sales.',
       },
     ],
   },
@@ -247,8 +298,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again core',
         text: [
-          'I hadn’t followed it that far down the line. To me it was an email going out late.',
-          'Put like that, it costs more than I’d been counting.',
+          'I hadn’t thought about the knock-on. To me it was just an email going out late.',
+          'So it matters more at their end than I’d been assuming.',
         ],
       },
       { when: '!again !core', text: 'There’s a lot riding on that report, I do know.' },
@@ -268,6 +319,9 @@ export const statements: Record<string, IntentScript> = {
           'I’d been counting hours, and it’s trust that it costs.',
         ],
       },
+      { when: 'offended', text: 'I understand what it costs. I’m not indifferent to it.' },
+      { when: 'again offended', text: 'I know what’s at stake, thank you.' },
+      { when: 'conceded', text: 'It’s a nuisance for them, I know. I’m glad you can see both sides.' },
     ],
   },
   deadlineStands: {
@@ -301,16 +355,16 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again core !yielded',
         text: [
-          'Thursday noon. I suppose I’d been reading it as lunchtime, broadly.',
+          'It is Thursday noon, I know. I suppose I’d been reading that as lunchtime, broadly.',
           'Twelve on Thursday, with no margin of error. That’s tight, but it’s clear.',
         ],
       },
       {
         when: 'again !yielded',
         text: [
-          'So noon stays where it is. I had to test it.',
-          'No give in it at all, then.',
-          'Twelve o’clock, set in concrete. I’ve got the picture.',
+          'So noon stays where it is. Understood.',
+          'Thursday at twelve, then, and no later.',
+          'It’s still twelve on Thursday. I’ve got the picture.',
           'You’re very consistent about noon.',
         ],
       },
@@ -323,6 +377,24 @@ export const statements: Record<string, IntentScript> = {
           'Twelve on Thursday. No rounding.',
         ],
       },
+      {
+        when: '!again !yielded after:friday|after:alreadyPromised',
+        text: ['Thursday noon stays, then. It was worth a try.', 'No extra time, then. Twelve on Thursday.'],
+      },
+      {
+        when: 'again !yielded after:friday|after:alreadyPromised',
+        text: [
+          'No extension, then. I had to test it.',
+          'All right, it stays at Thursday noon, this week included.',
+        ],
+      },
+      { when: 'offended !yielded', text: 'Thursday at noon. I know when it’s due.' },
+      {
+        when: 'again offended !yielded',
+        text: ['Noon. You’ve been perfectly clear.', 'I haven’t forgotten the deadline.'],
+      },
+      { when: 'conceded', text: 'Thursday noon officially, yes, with the bit of give you mentioned.' },
+      { when: 'again conceded', text: 'Noon on paper, of course. And some leeway in practice.' },
     ],
   },
   pattern: {
@@ -339,7 +411,6 @@ export const statements: Record<string, IntentScript> = {
       'I’m looking at the trend',
       'That doesn’t explain all of them',
       'Every week it’s something else',
-      'Enough excuses',
       'Let’s put the individual reasons aside',
       'Something will always come up',
       'It keeps happening',
@@ -363,9 +434,9 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'again !yielded',
         text: [
-          'All right, no week-by-week. Pity, I’d prepared.',
+          'It does keep happening. I can’t get round that.',
           'Different causes, same result. I can’t fault the logic.',
-          'You’re really not going to be drawn on the details.',
+          'One-offs don’t usually come in threes, I grant you.',
         ],
       },
       {
@@ -376,6 +447,15 @@ export const statements: Record<string, IntentScript> = {
           'No more reasons. I’ve run out, apart from anything.',
         ],
       },
+      {
+        when: '!again !yielded after:threeReasons',
+        text: [
+          'Not luck, then. Lined up together, I admit, they look like a habit.',
+          'Three in a month is a lot to ask of luck, I admit. I’d call it a trend myself.',
+        ],
+      },
+      { when: 'offended !yielded', text: 'It’s happened more than once. I accept that.' },
+      { when: 'again offended !yielded', text: 'A pattern. So you’ve said.' },
     ],
   },
   stillLate: {
@@ -403,8 +483,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded',
         text: [
-          'So it’s pass or fail, with no marks for nearly.',
-          'I’d been grading it on a curve. You’re not, clearly.',
+          'So even a few hours counts. I’d been giving myself marks for nearly.',
+          'It matters, then. I’d been grading it on a curve.',
         ],
       },
       {
@@ -412,6 +492,7 @@ export const statements: Record<string, IntentScript> = {
         text: ['Late’s late, however small. Understood.', 'No credit for close, then.'],
       },
       { when: 'yielded', emotion: 'resigned', text: 'A minute past is late. I’ll treat it that way.' },
+      { when: 'offended !yielded', text: 'Late is late. I’ve understood.' },
     ],
   },
   bothMatter: {
@@ -439,12 +520,13 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded',
         text: [
-          'Right and on time. I was rather hoping you’d pick one.',
+          'Right and on time, then. I was rather hoping one would cover the other.',
           'Both, then. I suppose that is the job description.',
         ],
       },
       { when: 'again !yielded', text: 'Accurate and punctual, yes. No trade-off on offer.' },
       { when: 'yielded', emotion: 'resigned', text: 'Correct and on time. I’ve done it before, so I can.' },
+      { when: 'offended !yielded', text: 'Accurate and on time. I know what the job is.' },
     ],
   },
   reportIsYours: {
@@ -475,16 +557,26 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded',
         text: [
-          'My report, summary page included. It was worth floating.',
-          'So it stays on my desk, the whole thing.',
+          'It’s my report, yes. I just don’t control everything that goes into it.',
+          'The report’s my job, I don’t dispute that.',
         ],
       },
-      { when: 'again !yielded', text: ['Mine, yes. No subcontracting.', 'It’s got my name on it, I know.'] },
+      { when: 'again !yielded', text: ['It’s mine to deliver, yes.', 'It’s got my name on it, I know.'] },
       {
         when: 'yielded',
         emotion: 'resigned',
         text: ['It’s my report, and I’ll get it out.', 'Mine, every page. I wouldn’t want it otherwise.'],
       },
+      {
+        when: '!again !yielded disclosed',
+        text: 'It’s my report, whoever else comes asking. I do know that.',
+      },
+      {
+        when: '!again !yielded after:shareWork',
+        text: 'It all stays on my desk, then. It was worth floating.',
+      },
+      { when: 'offended !yielded', text: 'My name’s on the front page. I hadn’t forgotten.' },
+      { when: 'again offended !yielded', text: 'It’s my job. I’m not confused about that.' },
     ],
   },
   sameStandard: {
@@ -558,7 +650,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: '!again disclosed !yielded',
-        text: 'Report first, sales after. It helps to have that said by someone who isn’t me.',
+        text: 'Report first, sales after. It helps to hear that from someone who isn’t me.',
       },
       {
         when: 'again !yielded',
@@ -571,6 +663,18 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         emotion: 'resigned',
         text: ['Report first. Everything else queues behind it.', 'Nothing jumps ahead of it from now on.'],
+      },
+      { when: 'offended !yielded', text: 'The report comes first. Noted.' },
+      { when: 'again offended !yielded', text: 'First. Yes. I heard.' },
+      { when: 'conceded', text: 'Report first where I can, certainly.' },
+      {
+        when: '!again disclosed !yielded after:revenue',
+        text: 'So not even for a big deal. Report first, sales after.',
+      },
+      { when: 'again !yielded after:revenue', text: 'No exceptions, then, however big the pitch.' },
+      {
+        when: '!again !disclosed !yielded after:smallJobs',
+        text: 'The client before the colleagues. I do know that, when nobody’s standing over me.',
       },
     ],
   },
@@ -642,6 +746,24 @@ export const statements: Record<string, IntentScript> = {
           'That’s fair warning. You won’t need to use it.',
         ],
       },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        next: 'none',
+        text: [
+          'So it’s going formal. Then I’ll give my side formally too.',
+          'If this is going on paper, I’ll want a copy, and a right of reply.',
+        ],
+      },
+      {
+        when: 'again offended',
+        emotion: 'withdrawn',
+        next: 'none',
+        text: [
+          'Do it by the book, then. I’ll answer it the same way.',
+          'I understand exactly where this is heading.',
+        ],
+      },
     ],
   },
   commitNoon: {
@@ -697,6 +819,41 @@ export const statements: Record<string, IntentScript> = {
           'Thursday noon. You have my word, and it’s my job to keep it.',
         ],
       },
+      {
+        when: '!yielded now:warnEarly !offended !conceded',
+        text: [
+          'The warning I can manage. It’s guaranteeing noon every week that makes me twitch.',
+          'Noon, and a heads-up if not. Both fair. I’m just wary of promising the first.',
+        ],
+      },
+      {
+        when: 'yielded now:warnEarly',
+        emotion: 'resigned',
+        text: 'Yes to both. Noon every Thursday, and you hear early if it’s ever at risk.',
+      },
+      {
+        when: 'yielded again',
+        emotion: 'resigned',
+        text: [
+          'Thursday, by twelve. That’s agreed, and I won’t reopen it.',
+          'Every Thursday, on time. You can hold me to it.',
+        ],
+      },
+      {
+        when: 'offended !yielded',
+        text: [
+          'Thursday noon. I’ve heard the instruction.',
+          'You want it on time. That’s understood.',
+          'I know what’s required of me.',
+        ],
+      },
+      {
+        when: 'conceded',
+        text: [
+          'I’ll aim for Thursday, certainly, now it’s not life and death.',
+          'On time where possible. That I can do.',
+        ],
+      },
     ],
   },
   warnEarly: {
@@ -728,9 +885,9 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded !disclosed',
         text: [
-          'An early warning, in principle, yes. The snag is that I always think I’ll make it.',
+          'You ought to hear beforehand, yes. The snag is that I always think I’ll make it.',
           'I could flag it sooner. I just hate raising an alarm that turns out to be nothing.',
-          'A heads-up is reasonable. It does rely on me admitting I’m behind.',
+          'A heads-up is fair to expect. It does rely on me admitting I’m behind.',
         ],
       },
       {
@@ -750,12 +907,38 @@ export const statements: Record<string, IntentScript> = {
           'You’ll get a warning in good time, even if it turns out to be a false alarm.',
         ],
       },
+      {
+        when: '!yielded now:commitNoon !offended !conceded',
+        text: 'A heads-up, yes, I can do that. Noon without fail is the part I’m nervous of signing.',
+      },
+      {
+        when: 'yielded now:commitNoon',
+        emotion: 'resigned',
+        text: 'Agreed on both. It goes by twelve on Thursday, and any wobble, you hear first.',
+      },
+      { when: '!yielded after:falseAlarm', text: 'False alarms included, then. You may regret that.' },
+      {
+        when: 'yielded after:falseAlarm',
+        emotion: 'resigned',
+        text: 'Then you’ll get every one, false alarms and all. Keeping quiet was my mistake.',
+      },
+      {
+        when: 'offended !yielded',
+        text: [
+          'You want warning. That’s a reasonable request, at least.',
+          'Advance notice. I’ve written it down.',
+        ],
+      },
+      {
+        when: 'conceded',
+        text: ['I’ll try to drop you a line, if I spot it in time.', 'A heads-up when I remember. Sure.'],
+      },
     ],
   },
   ownIt: {
     kind: 'request',
     patterns: [
-      'own_this|own_it|own_your|take_responsibility|take_ownership|take_accountability|own_up !#past !@gratitude !i_take !i_own !what !#negated',
+      'own_this|own_it|own_your|take_responsibility|take_ownership|take_accountability|own_up !#past !@gratitude !i_take !i_own !what !#negated !#question',
     ],
     examples: [
       'I need you to own this',
@@ -763,7 +946,6 @@ export const statements: Record<string, IntentScript> = {
       'Stop blaming other things',
       'Some of this is down to you',
       'I want to hear you say it’s yours',
-      'Can you accept your share?',
       'You’re accountable for it',
       'Admit that you dropped the ball',
       'The common factor is you',
@@ -772,7 +954,6 @@ export const statements: Record<string, IntentScript> = {
       'You must accept your mistake',
       'Own it',
       'Telling me was in your control',
-      'Do you accept that it’s on you?',
     ],
     counterexamples: ['I don’t need you to own this', 'Thanks for owning it'],
     emotion: 'defensive',
@@ -786,7 +967,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!yielded disclosed',
+        when: '!yielded disclosed !now:talkToSales|now:routeRequests',
         emotion: 'embarrassed',
         text: [
           'Nobody forced me to say yes to them, I know. I’m getting there.',
@@ -810,6 +991,14 @@ export const statements: Record<string, IntentScript> = {
           'If you need it to be my fault, fine. It’ll be fixed either way.',
         ],
       },
+      {
+        when: 'offended !yielded',
+        text: [
+          'I’ll answer for my part. Not for everything you’ve thrown at me.',
+          'Some of it’s mine. I’d have said so sooner, asked differently.',
+        ],
+      },
+      { when: 'conceded', text: 'A small share’s mine, of course. I’m glad we’re not dwelling on it.' },
     ],
   },
   noCaveats: {
@@ -852,6 +1041,7 @@ export const statements: Record<string, IntentScript> = {
           'I will. Not try, will. It’s my deadline.',
         ],
       },
+      { when: 'offended !yielded', text: 'You want a flat yes. I’m not giving one just to make this stop.' },
     ],
   },
   declineSales: {
@@ -859,7 +1049,7 @@ export const statements: Record<string, IntentScript> = {
     expectedWhen: 'disclosed',
     patterns: [
       'stop|no_more @favour|saying_yes !#question',
-      '@obligation say_no|push_back|turn_them_down !#question',
+      '@obligation say_no|push_back|turn_them_down !#question !#negated',
     ],
     examples: [
       'Stop taking their requests',
@@ -901,6 +1091,13 @@ export const statements: Record<string, IntentScript> = {
           'No more favours ahead of the report. I’ll go red, but I’ll say it.',
         ],
       },
+      {
+        when: '!disclosed !yielded',
+        emotion: 'guarded',
+        text: 'Saying no to people. It sounds so simple in here.',
+      },
+      { when: 'offended !yielded', text: 'Turn people away. Yes, I’d gathered.' },
+      { when: 'conceded', text: 'I’ll say no to the odd one, if it feels right.' },
     ],
   },
   checkIn: {
@@ -918,7 +1115,6 @@ export const statements: Record<string, IntentScript> = {
       'I’ll send a calendar invite',
       'We’ll talk again after the next report',
       'How about a quick sync on Wednesdays?',
-      'Send me a status every Wednesday',
       'Let’s sit down in a month',
       'We will have one follow-up meeting',
       'I’ll swing by midweek to see where it is',
@@ -949,6 +1145,13 @@ export const statements: Record<string, IntentScript> = {
           'I’ll accept it as soon as it’s in the calendar.',
         ],
       },
+      {
+        when: '!date after:askCheckIn|after:askCheckInAgain',
+        text: 'Good. Send the invitation, and I’ll come with the real status.',
+      },
+      { when: 'offended !date', text: 'Put it in the calendar. I’ll attend.' },
+      { when: 'offended date', text: 'I’ll attend {onDate}.' },
+      { when: 'conceded !date', text: 'Happy to chat whenever. There shouldn’t be much to report.' },
     ],
   },
   routeRequests: {
@@ -995,6 +1198,25 @@ export const statements: Record<string, IntentScript> = {
           'Via you, even the five-minute ones. Especially those.',
         ],
       },
+      {
+        when: '!disclosed',
+        emotion: 'guarded',
+        text: 'Sending people to you. You might be surprised how many turn up.',
+      },
+      { when: 'offended', text: 'I’ll refer people to you, as instructed.' },
+      { when: 'conceded', text: 'I could send the odd one your way, if it gets silly.' },
+      {
+        when: 'disclosed now:askOwnership act:agreementCheck !offended',
+        text: 'Sending them to you would help. And yes, the yeses and the silence were mine.',
+      },
+      {
+        when: 'disclosed after:revenue !now:reportFirst',
+        text: 'So you’d judge what’s really urgent, and I wouldn’t have to. I’d like that.',
+      },
+      {
+        when: 'disclosed now:ownIt !now:askOwnership|now:askOwnPart !yielded !offended',
+        text: 'Having them go through you would help. And you’re right, the yeses and the silence were my part.',
+      },
     ],
   },
   talkToSales: {
@@ -1027,8 +1249,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'It’d land better with you behind it. Just don’t make it sound as if I told on them.',
-          'I’d be glad of the cover with sales. Go gently, though. I never once told them I was busy.',
+          'It’d land better with you behind it. I’d just hate them to think I told on them.',
+          'I’d be glad of the cover with sales. I never once told them I was busy, mind.',
         ],
       },
       {
@@ -1038,6 +1260,28 @@ export const statements: Record<string, IntentScript> = {
           'With you on that side of it, I can hold my end.',
           'Good. That’s one conversation I’m happy to miss.',
         ],
+      },
+      {
+        when: 'disclosed now:willBeTactful',
+        text: 'Coming from you, and put like that, they can hardly take offence. Thank you.',
+      },
+      { when: 'offended', text: 'Speak to them if you want. They’ve done nothing wrong.' },
+      { when: 'conceded', text: 'You could have a word, though there’s no need to upset anyone.' },
+      {
+        when: 'disclosed now:askOwnership act:agreementCheck !offended',
+        text: 'I’d be glad of the cover. And yes, agreeing to it all and keeping quiet was my doing.',
+      },
+      {
+        when: 'disclosed after:reputation',
+        text: 'If it comes from you, they can’t really hold it against me. Thanks.',
+      },
+      {
+        when: 'disclosed after:alreadyPromised',
+        text: 'So it’s noon this week too, and you’ll deal with Brett. Thank you.',
+      },
+      {
+        when: 'disclosed now:ownIt !now:askOwnership|now:askOwnPart !yielded !offended',
+        text: 'Your backing with sales would help. And you’re right, saying yes and keeping quiet was me.',
       },
     ],
   },
@@ -1121,6 +1365,17 @@ export const statements: Record<string, IntentScript> = {
           'I’ll set the week up that way, with Thursday morning as slack.',
           'Yes. Draft on Wednesday, checks on Thursday, time to spare.',
         ],
+      },
+      { when: 'word:remote', text: 'Somewhere nobody can find me. That would do it, actually.' },
+      {
+        when: 'word:automation',
+        text: 'Streamlining it would save an hour, perhaps. It’s getting a clear run at it that I lack.',
+      },
+      { when: 'offended', text: ['I’ll rearrange my week. Fine.', 'I know how to plan a day. I’ll do it.'] },
+      { when: 'conceded', text: 'I might try getting ahead of it, on a quiet week.' },
+      {
+        when: '!disclosed !yielded after:fewHours',
+        text: 'It matters, then. And yes, a clear run at it would make the difference.',
       },
     ],
   },
@@ -1224,6 +1479,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', text: 'I’ll bring you the full list, and we can sort it from there.' },
+      { when: 'offended', text: 'You can have the list. It’s longer than you think.' },
     ],
   },
   writeUp: {
@@ -1251,6 +1507,15 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       'In writing is good. I’m better with things I can reread.',
       'A written version, fine. Then neither of us is relying on my account of it.',
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        next: 'none',
+        text: [
+          'Put it in writing, then. I’ll read it carefully, and reply the same way.',
+          'Good. I’d like there to be a record of this.',
+        ],
+      },
     ],
   },
   ackPressure: {
@@ -1291,6 +1556,17 @@ export const statements: Record<string, IntentScript> = {
           'It has worn me down a bit, doing both.',
         ],
       },
+      {
+        when: 'after:askUnderstood',
+        text: 'Thank you. That’s all I wanted noticed. The late reports are still down to me.',
+      },
+      {
+        when: 'conceded',
+        text: [
+          'It has been a lot. It’s nice to have a manager who makes allowances.',
+          'I’m less stressed already, with the pressure off.',
+        ],
+      },
     ],
   },
   ackObstacles: {
@@ -1329,6 +1605,7 @@ export const statements: Record<string, IntentScript> = {
           'They happened, yes. I’ve had more mileage out of them than they deserve.',
         ],
       },
+      { when: 'conceded', text: 'It really was one thing after another. I’m glad you see it.' },
     ],
   },
   ackHardToRefuse: {
@@ -1343,7 +1620,6 @@ export const statements: Record<string, IntentScript> = {
       'You don’t want to let anyone down',
       'I know you want to be helpful',
       'They can be very persuasive',
-      'I struggle with saying no too',
       'You were trying to do right by everyone',
       'It’s awkward when they’re at your desk',
       'You’re worried they’ll think less of you',
@@ -1351,27 +1627,26 @@ export const statements: Record<string, IntentScript> = {
       'Nobody likes disappointing people',
       'I understand refusing is difficult',
       'Wanting to help is a good instinct',
-      'I’ve been there myself',
     ],
     emotion: 'embarrassed',
     lines: [
       {
         when: 'disclosed',
         text: [
-          'They’re always so pleased when I say yes. The client’s just an inbox.',
+          'It is hard. They’re always so pleased when I say yes, and the client’s just an inbox.',
           'I like being useful. I hadn’t noticed who was paying for it.',
-          'It’s two letters, and I can’t get them out. It helps that you see it.',
+          '“No” is two letters, and I can’t get them out. It helps that you see it.',
         ],
       },
       {
         when: '!disclosed',
         text: 'I don’t like disappointing people, no. That’s closer than you might think.',
       },
+      { when: '!disclosed', text: 'I do like to be useful. Possibly to a fault.' },
     ],
   },
   ackSalesLoad: {
     kind: 'acknowledgement',
-    expectedWhen: 'disclosed',
     patterns: ['@perception @sales !#question !@hardship', 'explains_a_lot|invisible_work|doing_2_jobs'],
     examples: [
       'So sales has been eating your Wednesdays',
@@ -1395,7 +1670,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'That’s about the size of it. Each one’s tiny, and together they’re my whole Wednesday.',
-          'Yes. Two jobs, and I’ve been late for the one I’m paid for.',
+          'Yes. It’s practically two jobs, and I’ve been late for the one I’m paid for.',
           'That’s it. It sounds so obvious from your side of the desk.',
         ],
       },
@@ -1403,6 +1678,14 @@ export const statements: Record<string, IntentScript> = {
         when: '!disclosed',
         emotion: 'guarded',
         text: 'There’s more going into my week than comes out in the report. I’ll say that much.',
+      },
+      {
+        when: '!disclosed',
+        emotion: 'guarded',
+        text: [
+          'That’s about the shape of it. Lots of small things, none of them the report.',
+          'Something like that, yes. It doesn’t leave much of the day.',
+        ],
       },
     ],
   },
@@ -1432,7 +1715,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'I should have said weeks ago. It’s a relief, oddly.',
-          'It’s less work than thinking up reasons, it turns out.',
+          'Telling you is less work than thinking up reasons, it turns out.',
           'Thanks for not making it worse. I’d modelled several versions where you did.',
         ],
       },
@@ -1448,6 +1731,7 @@ export const statements: Record<string, IntentScript> = {
           'I’m not sure I’ve earned that, but thank you.',
         ],
       },
+      { when: 'conceded', text: 'And thank you for taking it so lightly.' },
     ],
   },
   notInTrouble: {
@@ -1484,6 +1768,13 @@ export const statements: Record<string, IntentScript> = {
           'Thanks. I’ve been braced for this for weeks.',
         ],
       },
+      {
+        when: 'conceded',
+        text: [
+          'I’d gathered, but it’s nice to hear. I feel much better.',
+          'Thanks. I won’t lose any sleep over it, then.',
+        ],
+      },
     ],
   },
   noShame: {
@@ -1497,10 +1788,6 @@ export const statements: Record<string, IntentScript> = {
       'Don’t beat yourself up',
       'That doesn’t make you weak',
       'It’s very common',
-      'Saying no doesn’t make you unhelpful',
-      'They’ll still like you',
-      'They’ll respect you for it',
-      'Nobody will think less of you',
       'It’s a skill you can learn',
       'You’re allowed to say no',
       'This is fixable',
@@ -1511,12 +1798,18 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'I hope you’re right. From the inside, one no feels like the end of my good name.',
           'That’s kind. I’d assumed everyone else was born knowing how to refuse.',
           'I’ll try believing that, and see how the data comes in.',
+          'Thanks. It’s felt like a fairly ridiculous problem for a grown man.',
         ],
       },
-      { when: '!disclosed', text: 'That’s decent of you. I’m not always so easy on myself.' },
+      {
+        when: '!disclosed',
+        text: [
+          'That’s decent of you. I’m not always so easy on myself.',
+          'Kind of you to say. It feels a bit silly from in here.',
+        ],
+      },
     ],
   },
   goodWork: {
@@ -1536,7 +1829,6 @@ export const statements: Record<string, IntentScript> = {
       'You do very good job',
       'I rate you',
       'Nobody questions your ability',
-      'I know you can do this',
     ],
     emotion: 'pleased',
     lines: [
@@ -1547,6 +1839,13 @@ export const statements: Record<string, IntentScript> = {
           'Thanks. I do care about the work, whatever the timestamps suggest.',
           'That’s good to hear. I’d hate for the timing to be all anyone remembers.',
           'I appreciate that. I’d like to deserve it by noon as well.',
+        ],
+      },
+      {
+        when: 'conceded',
+        text: [
+          'Thanks. I always felt the quality was what counted.',
+          'That’s kind. Good work takes the time it takes.',
         ],
       },
     ],
@@ -1637,8 +1936,11 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded',
         emotion: 'neutral',
-        text: ['Well, that’s some common ground, at least.', 'I’ll take that as progress.'],
+        text: ['Good. It sounds workable, in here at least.', 'I’ll take that as progress.'],
       },
+      { when: 'conceded', text: 'Suits me very well too.' },
+      { when: 'offended', text: 'If you’re satisfied, fine.' },
+      { when: 'concluded !conceded', text: 'Good. The proof arrives on Thursday.' },
     ],
   },
   salesUnfair: {
@@ -1676,6 +1978,401 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'guarded',
         text: 'The edges of my job have got a bit blurry, it’s true.',
       },
+      { when: 'offended', text: 'It wasn’t my job. I thought I was helping.' },
+    ],
+  },
+  noExcuses: {
+    kind: 'proposition',
+    patterns: ['no_excuses|no_more_excuses|enough_excuses|stop_making_excuses'],
+    examples: [
+      'No more excuses',
+      'I don’t want to hear the reasons',
+      'Those are excuses',
+      'I’m not interested in the stories',
+      'Stop explaining',
+      'I don’t need the context',
+      'The reasons don’t matter',
+      'That is only an excuse',
+      'Spare me the background',
+      'The client doesn’t care why',
+    ],
+    emotion: 'guarded',
+    lines: [
+      {
+        when: '!again !yielded !disclosed',
+        text: [
+          'I’d call them reasons, myself, but I can see they’re not wanted.',
+          'All right, no stories. Pity, I’d prepared.',
+        ],
+      },
+      {
+        when: '!again !yielded disclosed',
+        text: 'I’m not offering sales as a defence. It’s only what happened.',
+      },
+      {
+        when: 'again !yielded',
+        text: [
+          'Explaining is a reflex, sorry. I’ll try to stop.',
+          'Results, not reasons. I’ve got the message.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        text: ['You’ve had the last of my explanations.', 'I’m done explaining it away.'],
+      },
+      {
+        when: 'offended',
+        text: [
+          'You’ve made it plain my reasons aren’t wanted.',
+          'Call them what you like. Those things happened.',
+        ],
+      },
+      {
+        when: 'again offended',
+        text: ['Then I’ll give no more reasons.', 'I’ve stopped explaining, you’ll notice.'],
+      },
+    ],
+  },
+  noOvertime: {
+    kind: 'remark',
+    expectedWhen: 'core',
+    patterns: [],
+    examples: [
+      'I don’t want you working late',
+      'Staying later isn’t the answer',
+      'You’ll burn out',
+      'I’m not asking you to work harder',
+      'No more evenings',
+      'It isn’t about more hours',
+      'You shouldn’t be here until eight',
+      'Overtime is not a solution',
+      'That isn’t sustainable',
+      'Go home on time',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: '!yielded !disclosed',
+        text: [
+          'So more hours isn’t the fix. It’s the only one I’ve been trying.',
+          'I wouldn’t miss the late nights, I admit.',
+        ],
+      },
+      {
+        when: '!yielded disclosed',
+        text: [
+          'No more evenings, then. Which means something actually has to go.',
+          'Staying late hasn’t worked so far, it’s true.',
+        ],
+      },
+      {
+        when: 'yielded',
+        text: ['I’d like my evenings back, as it happens.', 'Office hours only, then. It does fit.'],
+      },
+      { when: 'offended', text: 'My hours are beside the point, then. Understood.' },
+    ],
+  },
+  limitSales: {
+    kind: 'offer',
+    expectedWhen: 'disclosed',
+    patterns: [],
+    examples: [
+      'You can help them once the report is out',
+      'Give sales Friday afternoon',
+      'Cap it at two hours a week',
+      'Help them after Thursday noon',
+      'You can still help, just not on Wednesday',
+      'Do a bit less for them',
+      'Their jobs only when yours is finished',
+      'Set a fixed slot for their requests',
+      'Cut back on the favours',
+      'I’m not saying never help them',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'So sales get rationed, not cut off. That’s easier to face.',
+          'Less for them, and only where it doesn’t touch the report. I could live with that.',
+          'Helping, but within limits. I’ve never tried it with limits.',
+        ],
+      },
+      {
+        when: '!disclosed',
+        text: 'Other people’s bits in their own slot. That would free up more than you’d think.',
+      },
+      { when: 'conceded', text: 'I’ll trim the favours where I can, and we’ll see how it goes.' },
+    ],
+  },
+  reassignSales: {
+    kind: 'offer',
+    expectedWhen: 'disclosed',
+    patterns: [],
+    examples: [
+      'I’ll find someone else for their jobs',
+      'I’ll take those two off your plate',
+      'Somebody else can do the pitch figures',
+      'We’ll get sales their own support',
+      'Hand Brett’s jobs to me',
+      'I’ll reassign their requests',
+      'If they need an analyst they can budget for one',
+      'I’ll get those covered',
+    ],
+    emotion: 'relieved',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'If their figures have another home, I needn’t feel I’ve stranded anyone.',
+          'Someone else on the sales jobs. That’s my Wednesday back, right there.',
+          'Good. As long as they get their numbers from somewhere.',
+        ],
+      },
+      { when: '!disclosed', text: 'Losing a few of the extras would help more than you know.' },
+    ],
+  },
+  willBeTactful: {
+    kind: 'remark',
+    expectedWhen: 'said:talkToSales|said:routeRequests',
+    patterns: [],
+    examples: [
+      'I’ll go gently',
+      'I’ll be tactful',
+      'I won’t say it came from you',
+      'I’ll tell them it was my decision',
+      'Nobody will think you told on them',
+      'I’ll be polite with them',
+      'I’ll keep your name out of it',
+      'I’ll frame it as a process change',
+      'I won’t drop you in it',
+    ],
+    emotion: 'relieved',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'Thank you. I do have to share a kitchen with them.',
+          'That helps. I’d like to stay on good terms with them.',
+          'Put that way, they can hardly hold it against me.',
+        ],
+      },
+      { when: '!disclosed', text: 'Thanks. I’d hate for anyone to feel got at.' },
+    ],
+  },
+  salesWillCope: {
+    kind: 'acknowledgement',
+    expectedWhen: 'disclosed',
+    patterns: [],
+    examples: [
+      'Brett will be fine',
+      'He’ll get over it',
+      'They’ll still like you',
+      'They’ll respect you for it',
+      'Nobody will think less of you',
+      'Saying no doesn’t make you difficult',
+      'Sales will survive',
+      'He will understand',
+      'They’ll manage without you',
+      'You can be helpful and still have limits',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'They’d probably cope, yes. I may be overrating how much they think about me.',
+          'I hope you’re right. From the inside, one no feels like the end of my good name.',
+          'I suppose people in sales hear no all day, and live.',
+        ],
+      },
+      { when: '!disclosed', text: 'People would cope, I expect. I’ve just never tested it.' },
+      { when: 'offended', text: 'I dare say they’ll manage.' },
+    ],
+  },
+  sameHere: {
+    kind: 'acknowledgement',
+    patterns: [],
+    examples: [
+      'I struggle with that too',
+      'I’ve been there myself',
+      'I’m terrible for that myself',
+      'I used to be the same',
+      'It happens to me as well',
+      'I had the same problem in my first job',
+      'I’m a people pleaser too',
+      'I’m no better',
+    ],
+    emotion: 'relieved',
+    lines: [
+      'You too. I’d never have guessed that from the outside.',
+      'It’s oddly cheering that it isn’t only me.',
+      'That makes a sample of two, then. I feel less peculiar.',
+    ],
+  },
+  confidence: {
+    kind: 'acknowledgement',
+    patterns: [],
+    examples: [
+      'I know you can do this',
+      'I believe in you',
+      'I’d bet on you',
+      'You’ll be fine',
+      'You’ve got this',
+      'It gets easier with practice',
+      'I’m sure you will manage',
+      'I have every confidence in you',
+      'You’ll get there',
+    ],
+    emotion: 'hopeful',
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'That’s more faith than the recent data supports, but I’ll take it.',
+          'It helps that one of us is confident.',
+        ],
+      },
+      { when: 'yielded', text: ['Thanks. I mean to prove you right.', 'I think I can too, actually.'] },
+      { when: 'conceded', text: 'Kind of you. I’m sure it’ll sort itself out.' },
+      { when: 'concluded !conceded', text: 'Thanks for the faith. You’ll have evidence on Thursday.' },
+    ],
+  },
+  sendStatus: {
+    kind: 'offer',
+    implies: ['checkIn'],
+    patterns: [],
+    examples: [
+      'Send me a status every Wednesday',
+      'Show me a draft the day before',
+      'Drop me a one-line update each week',
+      'I want a progress note on Wednesday',
+      'Email me where it stands',
+      'Send me the draft by five',
+      'Give me a green or red every Wednesday',
+      'A short update midweek, please',
+    ],
+    emotion: 'neutral',
+    lines: [
+      {
+        when: '!date',
+        text: [
+          'Showing you where it’s got to, before it’s due. I can do that.',
+          'You’ll see how it stands beforehand, flattering or not.',
+        ],
+      },
+      {
+        when: 'date',
+        text: [
+          'You’ll see where it’s got to {onDate}, flattering or not.',
+          'I’ll send you how it stands {onDate}. That’s easy enough.',
+        ],
+      },
+      { when: 'offended', text: ['You’ll get your update.', 'I’ll report in as instructed.'] },
+    ],
+  },
+  tellClient: {
+    kind: 'remark',
+    expectedWhen: 'core',
+    patterns: [],
+    examples: [
+      'I’ll tell the client it’s being fixed',
+      'I’ll call the client today',
+      'Send the client an apology',
+      'We owe them an apology',
+      'I’ll let them know we have a plan',
+      'I want to reassure the client',
+      'You should write to the customer',
+      'I’ll go back to them this afternoon',
+    ],
+    emotion: 'embarrassed',
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'They’re owed a word from us, I agree. I’d like it to be the only one needed.',
+          'The client should hear something, yes. Preferably without my footnotes.',
+        ],
+      },
+      { when: 'yielded', text: 'They’re owed an apology, and then a run of dull, punctual Thursdays.' },
+      { when: 'conceded', text: 'A word with the client should settle them, yes.' },
+      { when: 'offended', text: 'The client should hear from us. I don’t dispute that.' },
+    ],
+  },
+  phoneAway: {
+    kind: 'remark',
+    expectedWhen: 'played:cuePhone',
+    patterns: ['phone away|down|off|silent !#past'],
+    examples: [
+      'Put the phone away',
+      'Leave the phone',
+      'Ignore that',
+      'Phone down, please',
+      'That message can wait',
+      'Turn it off',
+      'Please don’t look at your phone',
+      'I need your attention here',
+    ],
+    emotion: 'embarrassed',
+    lines: [
+      '[He pockets the phone.] Sorry. They’ll only come and find me later.',
+      '[He switches it to silent.] There. You have all of me.',
+      { when: 'offended', text: '[He puts the phone away.] It’s off.' },
+    ],
+  },
+  lateToMeeting: {
+    kind: 'remark',
+    expectedWhen: '!core',
+    patterns: [],
+    examples: [
+      'You’re late for this too',
+      'You kept me waiting',
+      'Late again',
+      'The meeting started five minutes ago',
+      'Being late is rather the topic',
+      'You’re late',
+      'Even now you arrive late',
+      'Funny you should mention being late',
+    ],
+    emotion: 'embarrassed',
+    lines: [
+      'Not my best entrance, I grant you. Sorry.',
+      'I did set off in time, for what it’s worth. Sorry to keep you.',
+    ],
+  },
+  defer: {
+    kind: 'remark',
+    patterns: [],
+    examples: [
+      'Let me think about it',
+      'We can come back to that',
+      'I’d have to check',
+      'We’ll see',
+      'Maybe we can talk about it another time',
+      'Let’s park that',
+      'I’ll get back to you',
+      'I don’t know, I’d need to ask',
+    ],
+    emotion: 'hopeful',
+    lines: [
+      {
+        when: '!yielded',
+        text: [
+          'I’ll mark that as pending, then.',
+          'Left open, then. I’m comfortable with open.',
+          'No rush on a decision, from my side.',
+        ],
+      },
+      { when: 'yielded', text: 'We can leave that bit open. Thursday stands regardless.' },
+      {
+        when: 'conceded',
+        text: [
+          'No hurry. I’ll assume it’s fine until I hear otherwise.',
+          'I’ll take that as a provisional yes.',
+        ],
+      },
+      { when: 'offended', text: 'As you wish. You know where I sit.' },
     ],
   },
 };
