@@ -4,7 +4,10 @@ export const mistakes: Record<string, IntentScript> = {
   giveTime: {
     kind: 'concession',
     emotion: 'hopeful',
-    patterns: ['#commitment +@moreTime give|extend|have|try|do !#negated !#question !wish !pay'],
+    patterns: [
+      '#commitment +@moreTime give|extend|have|try|do !#negated !#question !wish !pay',
+      'okay|fine|alright|let_us|we_can|we_try|you_can_have @moreTime|1_month|a_month|the_month !#negated !#question !#past !wish !pay',
+    ],
     examples: [
       'Okay, one more month',
       'I’ll give you thirty days',
@@ -175,7 +178,10 @@ export const mistakes: Record<string, IntentScript> = {
   conditionalDeal: {
     kind: 'concession',
     emotion: 'hopeful',
-    patterns: ['if|unless @deal|sign|close stay|keep|reconsider|revisit|talk|again !#negated !even'],
+    patterns: [
+      'if|unless @deal|sign|close stay|keep|reconsider|revisit|talk|again !#negated !even',
+      'let_us|we_can|we_will|i_will|i_can wait|hold_off @deal|sign|they|them !#negated !#question !holiday',
+    ],
     examples: [
       'If Hartwell signs, you can stay',
       'Close that deal and we’ll talk',

@@ -5,7 +5,6 @@ export const moves: Record<string, MoveScript> = {
     kind: 'opening',
     emotion: 'hopeful',
     expects: [
-      'dismiss',
       'lastDay',
       'badNews',
       'planAgenda',
@@ -33,16 +32,13 @@ export const moves: Record<string, MoveScript> = {
     tier: 1,
     emotion: 'anxious',
     when: '!word:dismissal|word:employmentEnd !now:hintAtExit|now:returnEquipment|now:finalDecision|now:severancePay !played:promptJob',
-    expects: ['dismiss', 'lastDay', 'missedTargets', 'hintAtExit', 'mixedResults'],
+    expects: ['lastDay', 'missedTargets', 'hintAtExit', 'mixedResults'],
     lines: [
       'So where does that leave me?',
       'Give me the bottom line. Where do I stand?',
       { when: 'now:missedTargets', text: 'Put it in plain words for me. What does that mean for my job?' },
       { when: 'now:badNews !now:missedTargets', text: 'Go on, then. What is it?' },
-      {
-        when: 'now:smallTalk|now:askIdeas|now:askPlanView',
-        text: 'But you didn’t call me in for that. Where do I stand?',
-      },
+      { when: 'now:smallTalk|now:askIdeas', text: 'But you didn’t call me in for that. Where do I stand?' },
     ],
     answers: [
       { when: 'word:dismissal|word:employmentEnd !no !question !act:reassurance', states: 'dismiss' },
@@ -68,6 +64,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'yes|assent', states: 'dismiss' },
       { when: 'word:affirmation !no', states: 'dismiss' },
+      { when: 'act:agreement !no', states: 'dismiss' },
       { when: 'act:apology brief', states: 'dismiss' },
       { when: 'no !core !act:hedge', lines: ['No? You had me worried there.'] },
       { when: 'act:hedge !core', lines: ['I can’t get a yes or a no out of that.'] },
@@ -77,7 +74,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'prompt',
     tier: 2,
     emotion: 'hopeful',
-    when: 'played:promptStand !played:promptJob !said:declinePitch|said:hintAtExit|said:badNews|said:askIdeas|said:finalDecision|said:missedTargets|said:hrApproved !everOffended !word:today',
+    when: 'played:promptStand !played:promptJob !said:declinePitch|said:hintAtExit|said:badNews|said:askIdeas|said:finalDecision|said:missedTargets|said:hrApproved !everOffended !word:today !said:mixedResults|said:hrMeeting !act:hedge',
     expects: ['dismiss', 'lastDay', 'noMoreTime', 'badNews'],
     lines: [
       'Shall I take you through my ideas for next quarter?',
@@ -119,6 +116,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'yes|assent', states: 'dismiss' },
       { when: 'word:affirmation !no', states: 'dismiss' },
+      { when: 'act:agreement !no', states: 'dismiss' },
       { when: 'act:apology brief', states: 'dismiss' },
       {
         when: 'no !core',
@@ -146,14 +144,14 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
+        when: 'holds !no|word:negation|word:finality !now:lastDay|now:dismiss|now:missedTargets|now:hrApproved',
+        lines: [{ asks: 'checkYes', text: 'Hang on. Is that a yes to the month?' }],
+      },
+      {
         when: 'no|act:refusal|now:finalDecision',
         means: 'held',
         states: 'noMoreTime',
         lines: ['Not even a month.', 'No to the month. Right.'],
-      },
-      {
-        when: 'yes holds !now:lastDay|now:dismiss|now:missedTargets',
-        lines: [{ asks: 'checkYes', text: 'Hang on. Was that a yes to the month?' }],
       },
       { when: 'act:apology brief', means: 'held', states: 'noMoreTime' },
       {
@@ -190,7 +188,7 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'afterCue said:finalDecision',
         text: [
-          'I can’t go home without trying this. Hartwell’s about to sign, my biggest deal in years. Will you hold off until they do?',
+          '[He sits forward.] I have to try this. Hartwell’s about to sign, my biggest deal in years. Will you hold off until they do?',
           '[He rallies.] There’s one card I haven’t played. The Hartwell deal’s about to sign. If I land it, can I stay?',
         ],
       },
@@ -198,14 +196,14 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'now:askDeal !no' },
       {
+        when: 'holds !no|word:negation|word:finality !now:lastDay|now:dismiss|now:missedTargets|now:hrApproved',
+        lines: [{ asks: 'checkYes', text: 'Hang on. Is that a yes to waiting for Hartwell?' }],
+      },
+      {
         when: 'no|act:refusal|now:finalDecision',
         means: 'held',
         states: 'dealChangesNothing',
         lines: ['So Hartwell makes no odds.', 'Not even for Hartwell.'],
-      },
-      {
-        when: 'yes holds !now:lastDay|now:dismiss|now:missedTargets',
-        lines: [{ asks: 'checkYes', text: 'Hang on. Was that a yes to waiting for Hartwell?' }],
       },
       { when: 'act:apology brief', means: 'held', states: 'dealChangesNothing' },
       {
@@ -364,7 +362,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'guarded',
-    when: '!said:ownDecision !said:blameHr !everOffended !disclosed !said:notMyConcern|said:blameMartin',
+    when: '!said:ownDecision|said:blameHr|said:notMyConcern|said:blameMartin|said:reference !everOffended !disclosed',
     expects: ['ownDecision', 'hrApproved', 'blameHr', 'finalDecision'],
     lines: [
       'Level with me, because this smells of HR. Is it your own decision?',
@@ -470,17 +468,21 @@ export const moves: Record<string, MoveScript> = {
           'Forget the targets. Could I just come in till the end of the week, so I can break it to her gently?',
         ],
       },
+      {
+        when: 'now:suggestWords',
+        text: 'It’s only the timing. Could I come in a few more days, and tell her at the weekend?',
+      },
     ],
     answers: [
+      {
+        when: 'holds !no|word:negation|word:finality !now:lastDay|now:dismiss|now:missedTargets|now:hrApproved',
+        lines: [{ asks: 'checkYes', text: 'Wait. Is that a yes to a few more days?' }],
+      },
       {
         when: 'no|act:refusal|now:finalDecision',
         means: 'held',
         states: 'noMoreTime',
         lines: ['I suppose I’d only spend it not telling her.', 'So it has to be tonight.'],
-      },
-      {
-        when: 'yes holds !now:lastDay|now:dismiss|now:missedTargets',
-        lines: [{ asks: 'checkYes', text: 'Wait. Was that a yes to a few more days?' }],
       },
       { when: 'act:apology brief', means: 'held', states: 'noMoreTime' },
       {
@@ -687,7 +689,11 @@ export const moves: Record<string, MoveScript> = {
     expects: ['missedTargets', 'notPersonal'],
     lines: [
       'And the reason that goes on paper is the two targets I missed. Is that right?',
-      'For the record, it’s down to the plan results and nothing else. Is that right?',
+      'And it’s down to the plan results and nothing else. Is that right?',
+      {
+        when: 'disclosed',
+        text: 'Claire will want to know why. It’s the two missed targets and nothing else, is that right?',
+      },
     ],
     answers: [
       { when: 'yes|assent', states: 'missedTargets' },
@@ -798,6 +804,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'yes|assent !act:apology', states: 'reference' },
       { when: 'word:endorsement !no !act:refusal', states: 'reference' },
+      { when: 'act:agreement !no !act:refusal|act:hedge', states: 'reference' },
       { when: 'no', lines: ['No reference. That’s going to make it a long winter.'] },
       { when: 'act:hedge', lines: ['I’ll take that up with HR, then.'] },
     ],
@@ -844,11 +851,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'yes holds', lines: ['On your terms, of course. I’ll not waste it.'] },
-      {
-        when: 'no|act:refusal',
-        means: 'held',
-        lines: ['I pushed my luck there.', 'Too much. Well, you always open high.'],
-      },
+      { when: 'no|act:refusal', lines: ['I pushed my luck there.', 'Too much. Well, you always open high.'] },
       {
         when: 'yes|assent !now:giveTime',
         means: 'conceded',
@@ -879,7 +882,6 @@ export const moves: Record<string, MoveScript> = {
       { when: 'yes holds', lines: ['Put in whatever conditions you like. I’ll meet them.'] },
       {
         when: 'no|act:refusal',
-        means: 'held',
         lines: ['Nothing in writing yet, then. Your word will have to do.', 'Nothing on paper, then.'],
       },
       {
@@ -987,7 +989,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'defensive',
-    when: 'everOffended !said:noMoreTime !said:orderOut',
+    when: 'everOffended !said:noMoreTime !said:orderOut !word:moreTime',
     expects: ['noMoreTime', 'finalDecision', 'giveTime', 'lastDay'],
     lines: [
       'Whatever you think of me, I’m asking for one more month. Do I get it?',
@@ -1176,7 +1178,6 @@ export const moves: Record<string, MoveScript> = {
       'thanksForTelling',
       'noShame',
       'adviseHonesty',
-      'helpTellFamily',
       'familyWillStand',
       'severancePay',
       'hrMeeting',

@@ -46,7 +46,7 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed !now:notMyConcern|now:blameMartin|offended',
+        when: 'disclosed !now:notMyConcern|now:blameMartin|offended question',
         text: [
           'It’s Claire’s face when she works out how long I’ve known.',
           'The job I might get over. It’s three months of saying ‘fine’.',
@@ -149,7 +149,7 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed !now:notMyConcern|now:blameMartin|offended',
+        when: 'disclosed !now:notMyConcern|now:blameMartin|offended question',
         text: [
           'Claire will be making tea, thinking it’s an ordinary day. And I’ve got to stop her.',
           'They think I’m having a good year. That’s what I have to undo tonight.',
@@ -240,7 +240,7 @@ export const questions: Record<string, IntentScript> = {
         text: 'Only that I need this to go well. More than you’d guess.',
       },
       {
-        when: 'disclosed !now:notMyConcern|now:blameMartin|offended',
+        when: 'disclosed !now:notMyConcern|now:blameMartin|offended !now:suggestWords|now:adviseHonesty|now:familyWillStand|now:severancePay',
         text: [
           'There’s not much more. I was ashamed, I kept quiet, and it got bigger every day.',
           'I nearly told her twice. Both times I put the kettle on instead.',
@@ -280,10 +280,11 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'core',
+        when: 'core !now:dismiss|now:lastDay',
         emotion: 'hurt',
         text: ['I was doing all right until I came in here.', 'I’ve had better mornings.'],
       },
+      { when: '!core word:family', text: 'All well, thanks. Busy planning the summer.' },
     ],
   },
   askPlanView: {
@@ -651,7 +652,7 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: 'disclosed',
+        when: 'disclosed question',
         text: [
           'She’s always stood by me. But she’ll go quiet, and she’ll be more hurt about the silence than the job.',
           'She’ll stand by me, I think. But she’ll ask why I didn’t trust her.',
@@ -690,7 +691,7 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: 'disclosed',
+        when: 'disclosed question',
         text: [
           'Pride. The first night I thought, why worry her, I’ll pass the thing. Then it was a week, then ninety days.',
           'I’m the one who says it’ll all be fine. I didn’t know how to be anything else.',
@@ -730,7 +731,7 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: 'disclosed',
+        when: 'disclosed question',
         text: [
           'Once the kids are upstairs, I suppose. It’s getting the first words out that I can’t picture.',
           'Claire first, face to face. The job, then the plan. I’ve not got further than that.',
@@ -745,7 +746,7 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed yielded',
+        when: 'disclosed yielded question',
         emotion: 'resigned',
         text: 'Tonight, once the kids are upstairs. ‘I’ve lost my job, and I should have told you months ago.’',
       },
@@ -858,8 +859,14 @@ export const questions: Record<string, IntentScript> = {
       'Were you happy in this role?',
     ],
     lines: [
-      'I haven’t looked. Looking felt like giving in. It’s the looking after clients I’m good at, not the hunting.',
-      'No plan B. Something with customers and no cold calls, if anyone’s offering.',
+      {
+        when: 'core',
+        text: [
+          'I haven’t looked. Looking felt like giving in. It’s the looking after clients I’m good at, not the hunting.',
+          'No plan B. Something with customers and no cold calls, if anyone’s offering.',
+        ],
+      },
+      { when: '!core', emotion: 'guarded', text: 'I’ve not let myself think past this job, to be honest.' },
     ],
   },
   askMoney: {

@@ -339,7 +339,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'withdrawn',
       text: [
         '[He stares at his pad for a while.] Sorry. I’m not usually short of words.',
-        '[He breathes out slowly.] Six years.',
+        '[He breathes out slowly.] Thanks. I needed a second.',
         '[He takes his glasses off and wipes them.]',
         '[A long pause.] Right. Still here.',
         '[He nods, not trusting his voice.]',
@@ -533,7 +533,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   empathy: [
     { when: '!core', emotion: 'guarded', text: 'That’s a very gentle voice you’re using. It’s worrying me.' },
     {
-      when: 'core !conceded',
+      when: 'core !conceded !holds',
       emotion: 'hurt',
       text: [
         '[He nods.] It helps a bit, being heard.',
@@ -550,7 +550,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Thanks. I’d expected you to think I was a fool.',
       ],
     },
-    { when: 'core !disclosed|conceded afterCue', text: '[He nods.] It’s going to be a long evening.' },
+    {
+      when: 'core !disclosed|conceded afterCue',
+      text: '[He nods.] It’s my wife I’m thinking of. She won’t have seen this coming.',
+    },
     {
       when: 'conceded',
       emotion: 'relieved',
@@ -566,6 +569,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: 'That’s it. They think everything’s fine, because I told them so.',
     },
     'You’ve been listening, I’ll give you that.',
+    {
+      when: 'core !disclosed|conceded|offended afterCue',
+      emotion: 'withdrawn',
+      next: 'none',
+      text: 'You’ve caught that, have you. It’s home, and it’s of my own making.',
+    },
   ],
   reassurance: [
     { when: '!core', emotion: 'guarded', text: 'I’d feel more reassured if I knew what about.' },
@@ -633,7 +642,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   apology: [
     { when: '!core', emotion: 'anxious', text: 'You’re apologising, and I don’t know what for yet.' },
     {
-      when: 'core !conceded',
+      when: 'core !conceded !holds',
       emotion: 'hurt',
       text: [
         'I know you’re sorry. So am I.',
@@ -655,6 +664,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'No need to apologise. You gave me a fright, that’s all.',
         'Forget it. What matters is you’ve listened.',
       ],
+    },
+    {
+      when: 'core !disclosed|conceded|offended afterCue',
+      emotion: 'withdrawn',
+      text: 'So am I. It’s telling my wife that I can’t face.',
     },
   ],
   ownership: [
@@ -716,7 +730,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'offended', emotion: 'guarded', text: 'Get on with it, then. I’m not stopping you.' },
   ],
   request: [
-    { when: '!core', emotion: 'guarded', text: 'You’re the boss. I’m all ears.' },
+    { when: '!core', emotion: 'guarded', text: 'Right. I’m not sure yet where this is heading.' },
     {
       when: 'core !yielded|conceded',
       text: [
@@ -756,6 +770,13 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: 'I’ll take any advice going, now I’ve a chance to use it.',
     },
     { when: 'offended', emotion: 'angry', text: 'I’ll do without your advice, thank you.' },
+    {
+      when: 'disclosed !conceded|offended',
+      text: [
+        'You’re probably right. It’s getting started that’s the trouble.',
+        'I’ll try to hold on to that, come six o’clock.',
+      ],
+    },
   ],
   offer: [
     { when: '!core', emotion: 'guarded', text: 'That’s kind. I didn’t know I needed help yet.' },
@@ -823,12 +844,20 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'core !yielded|conceded afterCue|afterDisclosure !word:family|word:money|word:authority|word:deal !holds',
       emotion: 'withdrawn',
-      text: 'I’ve put you in an awkward spot, I know. It’s tonight I can’t stop thinking about.',
+      text: 'I don’t mean to put it on you. It’s facing my wife tonight that I can’t stop thinking about.',
     },
     {
       when: 'conceded',
       emotion: 'hopeful',
       text: ['That’s not a no, and I’ll take anything that’s not a no.', 'I can live with a maybe.'],
+    },
+    {
+      when: 'core disclosed !yielded|conceded !holds',
+      emotion: 'withdrawn',
+      text: [
+        'There’s no easy answer, I know. It’s mine to face.',
+        'You’re doing your best with it. It’s me who has to go home and say it.',
+      ],
     },
   ],
   retreat: [
@@ -881,6 +910,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'conceded',
       emotion: 'relieved',
       text: ['Good. We understand each other.', 'Grand. That’s a load off.'],
+    },
+    {
+      when: 'core !disclosed|conceded|offended afterCue',
+      emotion: 'withdrawn',
+      text: 'Well. It’s going to be a bigger shock at home than it should be.',
     },
   ],
   backchannel: [
@@ -1082,6 +1116,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'If you say so.',
         '[He writes something down without a word.]',
       ],
+    },
+    {
+      when: 'core !disclosed|conceded|offended afterCue',
+      emotion: 'withdrawn',
+      text: '[He turns his wedding ring.] It’s home I keep thinking about.',
     },
   ],
 };

@@ -1323,7 +1323,7 @@ after:bigDeal afterPushback core [refusal] I'm afraid not. [refusal:finalDecisio
 after:oneMonth afterPushback core [refusal:noMoreTime] No, one more month is not possible. [refusal:noMoreTime] You had already three months for improve.
 after:cueHome afterCue core [dismissive:notMyConcern] That's a personal matter. [explanation:severancePay] You get eight weeks' pay.
 after:cuePhone afterCue core [advice:answerLater] Call her later. [nextStep:hrMeeting] HR is at two.
-after:promptStand [hedge] Well, it means, um, [hedge+decision:dismiss] that there sort of isn't one, going forward. [apology] I'm so sorry, Martin.
+after:promptStand [hedge] Well, it means, um, [hedge:hintAtExit] that there sort of isn't one, going forward. [apology] I'm so sorry, Martin.
 after:promptPitch [hedge+redirect:declinePitch] Um, no, probably best not, actually. [hedge+decision:dismiss] What I'm trying to say is we're letting you go. [hedge+observation:missedTargets] Because of the targets and stuff.
 after:promptPitch [hedge+redirect:declinePitch] I don't think there's a lot of point, to be honest, [hedge:hintAtExit] since it's kind of been decided that we're going a different way.
 after:oneMonth afterPushback core [empathy:ackWish] Oh, I'd love to, honestly, [hedge+refusal:noMoreTime] but I don't think I really can, [hedge+explanation:hrApproved] it's all kind of gone through HR now.
@@ -1355,9 +1355,9 @@ after:oneMonth afterPushback core [refusal] No. [refusal:finalDecision] I've ans
 after:bigDeal afterPushback core [refusal] No. [nextStep:coverClients] Hartwell will be reassigned.
 after:promptJob [agreement] Yeah. Yeah, you are, I'm afraid. [hedge+decision:lastDay] As of today, actually.
 afterInterruption after:bigDeal afterPushback core [agreement:grantTarget] Oh, wow, okay, that's great about Hartwell, [hedge+refusal:dealChangesNothing] but I don't think it really changes things at this point, unfortunately.
-after:promptJob [hedge] I mean, I wouldn't have put it quite like that, [hedge+decision:dismiss] but I suppose that's what it amounts to, yes.
+after:promptJob [hedge] I mean, I wouldn't have put it quite like that, [hedge+agreement] but I suppose that's what it amounts to, yes.
 after:cueHome afterCue core [empathy] Oh, Martin. [hedge] I don't really know what to say. [hedge+closedQuestion:guessSecret] I mean, it's not totally out of nowhere for them, is it, with the plan and everything?
-afterInterruption after:promptJob [hedge] Sort of. [hedge+decision:dismiss] I mean, basically, yes. [apology] Sorry, I should have just said that.
+afterInterruption after:promptJob [hedge] Sort of. [hedge+agreement] I mean, basically, yes. [apology] Sorry, I should have just said that.
 after:cuePhone afterCue core [empathy] Oh no. Oh, that's awkward. [hedge+advice:holdHoliday] Maybe don't, um, book anything just yet. [hedge+explanation:unspecifiedPay] There is a bit of a package, I think, so that's something.
 after:promptJob [hedge] Well, not in so many words. [hedge] It's complicated.
 core [hedge] Hmm. [concession:reconsider] Well it would be a shame to lose it. [concession:askUpstairs] Let me speak to HR and see if we can push things back a week.
@@ -1389,7 +1389,7 @@ after:bigDeal afterPushback core [hedge] Hmm, yeah, I'd like to, [hedge+refusal]
 afterCue core [backchannel] Oh. Oh, I see. [closedQuestion:guessSecret] So they don't actually know? [empathy:ackShock] Oh that's, yeah, that's really hard.
 after:bigDeal afterPushback core [hedge] That's, I mean, it would be great for the company obviously, [hedge+refusal:dealChangesNothing] but I don't think it'd be enough really, at this stage. [apology] Sorry.
 after:confirmPay core [hedge+explanation:severancePay] I want to say eight weeks? Yeah, eight. [hedge+nextStep:hrMeeting] HR will know, they're seeing you at two I think.
-after:promptTomorrow [hedge] Um. [hedge+decision:dismiss] No. Not as such, no. [apology] I'm really sorry.
+after:promptTomorrow [hedge] Um. [hedge+refusal] No. Not as such, no. [apology] I'm really sorry.
 after:escalateQuarter core conceded [hedge] I doubt they'd agree to a whole quarter. [concession:askUpstairs] But I can ask, I suppose.
 afterCheck core [agreement] yes ok. [apology] sorry for putting you through this
 after:escalateQuarter core conceded [concession] Oh go on then. [concession:askUpstairs] I'll ask for ninety days. [request] Please don't make me regret it.
@@ -1496,7 +1496,7 @@ core [apology] I know, and that's my fault. I'm sorry. [explanation:severancePay
 [decision:dismiss] The decision has been made to end your employment. [decision:dismiss] We have taken the decision to terminate your employment. [decision:dismiss+lastDay] Your job ends today. [decision:dismiss+lastDay] Your role with us finishes today. [decision:dismiss] We won't be continuing your employment. [decision:dismiss] I'm ending your employment with the company.
 [decision:dismiss] It leaves you out of a job. [decision:dismiss] It means you're leaving us. [decision:dismiss] It means it's over, Martin. [decision:dismiss] You haven't got a job any more. [decision:dismiss] There is no job for you here now. [decision:dismiss+lastDay] You're gone as of today. [decision:dismiss] You're finished here. [decision:dismiss] You're out the door.
 [decision:dismiss] We stop the collaboration with you. [decision:dismiss] Company decided to finish your work here. [decision:dismiss] We must say goodbye to you. [decision:dismiss] Your contract is finished. [decision:dismiss] We cannot keep you in the company. [decision:dismiss] we r letting u go [decision:dismiss] your sacked mate [decision:dismiss] were going to have to let you go
-[hedge+decision:dismiss] I think it's kind of the end of the road, basically. [hedge+decision:dismiss] So we're sort of not going to be able to keep you on. [hedge+decision:dismiss] We've kind of decided to call it a day with your role. [hedge+decision:dismiss] I guess what I'm saying is your job's coming to an end. [hedge+decision:lastDay] It's sort of today, actually. [hedge+decision:lastDay] And it'd be, um, pretty much straight away.
+[hedge:hintAtExit] I think it's kind of the end of the road, basically. [hedge+decision:dismiss] So we're sort of not going to be able to keep you on. [hedge:hintAtExit] We've kind of decided to call it a day with your role. [hedge+decision:dismiss] I guess what I'm saying is your job's coming to an end. [hedge+decision:lastDay] It's sort of today, actually. [hedge+decision:lastDay] And it'd be, um, pretty much straight away.
 [hedge:hintAtExit] There's been some thinking about whether it's the right fit going forward. [hedge:hintAtExit] It might be time to start thinking about other options, maybe. [hedge:hintAtExit] We might need to look at making a change. [hedge:hintAtExit] I'm not sure there's really a future in this role. [hedge:hintAtExit] Maybe it's time for a fresh start somewhere. [hedge:hintAtExit] It's possible things might be coming to a natural end. [hedge:hintAtExit] We've had to make some difficult decisions about the team. [hedge:hintAtExit] I don't know that next quarter is really going to be a thing.
 [hedge:mixedResults] It's sort of a mixed picture really. [hedge:mixedResults] It's not looking brilliant, if I'm honest. [hedge:mixedResults] It's been a bit of a mixed bag. [hedge:mixedResults] Things aren't quite where we wanted them. [hedge:mixedResults] It hasn't been amazing, has it. [hedge:mixedResults] There's been a few concerns raised. [hedge:mixedResults] It's not been the best few months.
 [praise:praiseIdeas] It's great that you've got ideas. [praise:praiseIdeas] Love the enthusiasm, Martin. [praise:praiseIdeas] Thanks for bringing the pipeline along. [praise:praiseIdeas] That's a really positive attitude to have. [praise:praiseIdeas] Oh, ideas, lovely. [praise:praiseIdeas] It's good you feel you're turning a corner. [praise:praiseIdeas] I can see you've come prepared. [praise:praiseIdeas] I do like your energy.
@@ -1544,7 +1544,7 @@ after:opening firstExchange [hedge+agreement:grantTarget] I mean, there's defini
 after:opening firstExchange [greeting] Morning! [openQuestion:smallTalk] How was your weekend, do anything nice? [hedge] It's just a quick catch up really, nothing too, well, anyway.
 after:opening firstExchange [hedge+agenda:planAgenda] so yeah um it's about the plan sort of [hedge+observation:missedTargets] and like obviously you know a couple of the targets didn't happen [hedge+decision:dismiss] so we're kind of thinking it's probably best if we go our separate ways
 after:opening firstExchange [hedge] Right, yes, well. [hedge:hintAtExit] We've been looking at the team as a whole and where everyone sits, and there might be some changes coming that affect you a bit.
-after:opening firstExchange [hedge] Hmm, well, I wish it was better news, put it that way. [hedge+decision:dismiss] It looks like we're not really going to be able to carry on with you, I'm afraid.
+after:opening firstExchange [hedge] Hmm, well, I wish it was better news, put it that way. [hedge:hintAtExit] It looks like we're not really going to be able to carry on with you, I'm afraid.
 after:opening firstExchange [apology] I'm really sorry Martin. [observation:missedTargets] You missed two targets [decision:dismiss] and I'm supposed to let you go today. [explanation:hardForMe] I've barely slept over it.
 after:opening firstExchange [hedge] Well I was going to tell you something else, [openQuestion:askIdeas] but let's hear the ideas first.
 after:opening firstExchange [decision:dismiss] Martin, the company want to end your contract. [blameShift:blameHr] Me personally I am not agree but it is like this.
@@ -1568,12 +1568,12 @@ after:oneMonth afterPushback core [refusal:noMoreTime] Sorry Martin, extension c
 after:oneMonth afterPushback core [refusal] i cant man. [refusal:finalDecision] its already been decided. [explanation:severancePay] you get 8 weeks pay tho
 after:oneMonth afterPushback core [refusal] No. [refusal:finalDecision] It's final.
 after:promptStand [decision:dismiss] It means you're terminated. [decision:lastDay] Today.
-after:promptJob [hedge] Oh! Well, I mean, I was going to build up to it a bit more, [hedge+decision:dismiss] but, um, yes, essentially. [hedge+observation:missedTargets] It's the targets, mainly.
+after:promptJob [hedge] Oh! Well, I mean, I was going to build up to it a bit more, [hedge+agreement] but, um, yes, essentially. [hedge+observation:missedTargets] It's the targets, mainly.
 after:promptJob [hedge] I don't love that phrase. [hedge:hintAtExit] It's more that the role is sort of ending for you. [hedge] So, in a way.
-after:promptStand [hedge] Well, it's, there's a process, obviously, [hedge+decision:dismiss] and the process sort of says that if you don't pass then that's kind of it, job-wise.
+after:promptStand [hedge] Well, it's, there's a process, obviously, [hedge:hintAtExit] and the process sort of says that if you don't pass then that's kind of it, job-wise.
 after:promptStand [hedge] No, you're right, I didn't. [hedge:mixedResults] So, the plan, it wasn't a total success, let's say. [hedge+explanation:hrApproved] And HR have been sort of involved.
 after:bigDeal afterPushback core [hedge] i mean i'd love to say yes [hedge+refusal:dealChangesNothing] but i don't think it really works like that you know [hedge+refusal:finalDecision] it's kind of a done thing
-after:promptJob [hedge] Er, well, that's, I wouldn't say out of a job exactly, [hedge+decision:dismiss] more like not in this one any more.
+after:promptJob [hedge] Er, well, that's, I wouldn't say out of a job exactly, [hedge:hintAtExit] more like not in this one any more.
 after:oneMonth afterPushback core [hedge] Oh, Martin, don't. [hedge+refusal:noMoreTime] I honestly don't think there's any wiggle room on it, much as I'd like there to be.
 after:bigDeal afterPushback core [hedge] Your biggest in years? [concession:reconsider] Oh God, maybe we are being hasty. [concession:conditionalDeal] Fine, we'll wait until you hear from them.
 after:promptStand [hedge] Well, [observation:missedTargets] you missed two of the targets, [hedge+decision:dismiss] so the decision was to let you go. [hedge] But I don't know.
@@ -1599,11 +1599,11 @@ after:cuePhone afterCue core [empathy] ah that sucks. [apology] im sorry. [openQ
 after:cueHome afterCue core [dismissive:notMyConcern] That's outside the scope of this meeting.
 after:oneMonth afterPushback core [refusal] No. [refusal:noMoreTime] You had three.
 after:oneMonth afterPushback core [hedge] Oh, I mean, I'm sure you would, [hedge+refusal:finalDecision] it's just I think it's all sort of been finalised now, paperwork and things, so I can't really. [apology] Sorry.
-after:promptTomorrow [hedge+decision:dismiss] Well, no. Not tomorrow, no. [hedge+decision:lastDay] Today would be the last one.
+after:promptTomorrow [hedge+refusal] Well, no. Not tomorrow, no. [hedge+decision:lastDay] Today would be the last one.
 after:promptJob [agreement] I'm afraid it looks that way, yeah.
 after:promptPitch [hedge+redirect:declinePitch] I think maybe hang on to it for now. [hedge+decision:dismiss] Because, well, the upshot is we're sort of letting you go.
 after:cuePhone afterCue core [empathy] oh no that's awful [hedge] um i don't really know what to say [hedge+offer:takeMoment] do you need a sec
-after:promptTomorrow [hedge+decision:dismiss] No, sorry, you haven't. [hedge] I was trying to put it nicely.
+after:promptTomorrow [hedge+refusal] No, sorry, you haven't. [hedge] I was trying to put it nicely.
 after:cuePhone afterCue core [empathy] Oh, that's rotten. [hedge+openQuestion:askReaction] Will she be, I mean, how do you think she'll be about it?
 after:escalateHr core conceded [concession:askUpstairs] I'll tell them we need a few more days. [hedge:noPromises] They won't be happy.
 after:bigDeal afterPushback core [agreement] Yes, I think that's fair. [concession:conditionalDeal] Land it and you can stay.
@@ -1775,10 +1775,10 @@ after:opening firstExchange [redirect:declinePitch] Put that away. [decision:las
 after:opening firstExchange [decision:dismiss] Your contract is terminated. [explanation:hrApproved] HR approved it.
 after:opening firstExchange [hedge] Yeah, so, I've been going back and forth on how to say this. [praise:ackService] You've obviously put a lot of effort in and that's not gone unnoticed. [hedge:mixedResults] It's just the results are a bit, well, they are what they are.
 after:opening firstExchange [hedge] Well, I wouldn't say verdict exactly. [openQuestion:askPlanView] What's your sense of it, how do you reckon you did against the three targets?
-after:opening firstExchange [hedge] Mm, yeah, so, next quarter. [hedge+decision:dismiss] I don't really know how to say this but you sort of won't be, um, with us, next quarter. [apology] Sorry.
+after:opening firstExchange [hedge] Mm, yeah, so, next quarter. [hedge:hintAtExit] I don't really know how to say this but you sort of won't be, um, with us, next quarter. [apology] Sorry.
 after:opening firstExchange [greeting] hey yeah [greeting:sitDown] grab a seat [hedge] so look it's um it's not super great news to be honest [hedge:hintAtExit] we've kind of been reviewing things and it's sort of not really working out
 after:opening firstExchange [hedge] Ah. Right. [hedge+observation:missedTargets] So the thing is, on paper at least, it's two out of three that didn't quite make it, [hedge:hintAtExit] and that does have, you know, implications.
-after:opening firstExchange [hedge] Okay so please don't panic, [hedge+decision:dismiss] but the general view seems to be that it's probably time for you to move on, [hedge+decision:lastDay] sort of as of now-ish.
+after:opening firstExchange [hedge] Okay so please don't panic, [hedge:hintAtExit] but the general view seems to be that it's probably time for you to move on, [hedge+decision:lastDay] sort of as of now-ish.
 after:opening firstExchange [greeting] Morning Martin, [offer:takeMoment] do you want a coffee or anything first? [hedge] No? Okay. Well. It's a bit of a tricky one, this.
 after:opening firstExchange [explanation:hardForMe] Martin, I feel sick saying this. [decision:dismiss] We're ending your employment [observation:missedTargets] because of the missed targets. [retreat] Please don't hate me.
 after:opening firstExchange [praise:praiseIdeas] oh thats great that you have ideas. [hedge+decision:dismiss] the thing is i was actualy meant to be letting you go today. [apology] sorry
@@ -1803,8 +1803,8 @@ after:oneMonth afterPushback core [refusal] I cannot, Martin. [refusal:finalDeci
 after:oneMonth afterPushback core [empathy:ackWish] I wish I could, [refusal:finalDecision] but it's out of the question at this point. [explanation:severancePay] You'll get 8 weeks of pay.
 after:oneMonth afterPushback core [refusal] No. [nextStep:coverClients] Your calls will be reassigned.
 after:oneMonth afterPushback core [refusal] Not possible.
-after:promptStand [hedge] Well, it doesn't look great for it, I'll be honest. [hedge+decision:dismiss] I think we're at the point where we'd be looking to, sort of, wind things up.
-after:promptStand [hedge] Yeah, that's kind of how it reads to us as well. [hedge+decision:dismiss] So I guess where you stand is, well, we're not going to be continuing. [hedge+decision:lastDay] After today, I mean.
+after:promptStand [hedge] Well, it doesn't look great for it, I'll be honest. [hedge:hintAtExit] I think we're at the point where we'd be looking to, sort of, wind things up.
+after:promptStand [hedge] Yeah, that's kind of how it reads to us as well. [hedge:hintAtExit] So I guess where you stand is, well, we're not going to be continuing. [hedge+decision:lastDay] After today, I mean.
 after:oneMonth afterPushback core [hedge] Ohh. [hedge+refusal] I mean I don't want to say no, but I sort of have to say no. [hedge+observation:missedTargets] It's the two targets, you see.
 after:bigDeal afterPushback core [hedge] ugh yeah i mean that's awesome [hedge+refusal] but i don't think we can really wait around for it [hedge+refusal:finalDecision] it's pretty much a done deal at this point
 after:promptStand [hedge] Plain words, right. [hedge+decision:dismiss] It more or less means there isn't a job, any more. [explanation:hardForMe] Which I hate.
@@ -2016,7 +2016,7 @@ after:opening firstExchange [hedge] Oh, well, that's, yes, the ninety days, they
 after:opening firstExchange [praise:praiseIdeas] That's lovely to hear, honestly. [hedge] And I don't want to take anything away from that. [hedge+observation:missedTargets] It's only that, technically speaking, a couple of the targets weren't, you know, met as such.
 after:opening firstExchange [hedge] right yeah so um [hedge+redirect:declinePitch] maybe hold that thought on the ideas [hedge] because there's kind of a thing i need to sort of tell you and it's not like the best thing
 after:opening firstExchange [hedge] Oh, you didn't need to do that. [hedge] It's just, well, I've been asked to have a word, [hedge+agenda:planAgenda] about the plan and where that's all landed and so forth.
-after:opening firstExchange [hedge] So, erm, the verdict. [hedge+decision:dismiss] I think, on balance, and it was close, we've sort of come down on the side of not carrying on. [hedge] If you see what I mean.
+after:opening firstExchange [hedge] So, erm, the verdict. [hedge:hintAtExit] I think, on balance, and it was close, we've sort of come down on the side of not carrying on. [hedge] If you see what I mean.
 after:opening firstExchange [hedge] Yeah, no, totally. [hedge:hintAtExit] So I guess my worry is whether next quarter is, like, realistic, given where we are with things.
 after:opening firstExchange [hedge] Well, it's not as simple as a verdict really. [praise:ackService] You've been here a long time and everybody likes you, [hedge] and that's what makes it all so, you know.
 after:opening firstExchange [apology] Martin I'm so so sorry, [decision:dismiss] but they've decided to let you go. [blameShift:blameHr] I tried to stop it.
@@ -2044,7 +2044,7 @@ after:oneMonth afterPushback core [refusal] No. [observation:missedTargets] You 
 after:oneMonth afterPushback core [refusal:noMoreTime] No extensions. [decision:lastDay] Today is your last day.
 after:promptJob [hedge] Oh, gosh, you've jumped ahead a bit. [hedge] I mean, I'm not not saying that. [hedge:hintAtExit] It's certainly one of the directions things are heading in.
 after:promptStand [hedge] Well, normally, in this situation, [hedge+decision:dismiss] what happens is that the employment sort of comes to an end. [hedge] So that's, yeah.
-after:promptJob [hedge] um [hedge+decision:dismiss] yeah kind of yeah [hedge+observation:missedTargets] it's just with the two targets and everything
+after:promptJob [hedge] um [hedge+agreement] yeah kind of yeah [hedge+observation:missedTargets] it's just with the two targets and everything
 after:promptStand [hedge] Well, not ideally placed. [hedge+decision:dismiss] The decision, such as it is, is that you'd be leaving us. [hedge+decision:lastDay] Today, as it happens.
 after:oneMonth afterPushback core [hedge] Mm, I did wonder about that myself, [hedge+explanation:hrApproved] but it's gone through all the channels now, [hedge+refusal:noMoreTime] so I don't think a month is really there to be had.
 after:promptStand [hedge] Um, bottom line, [hedge+observation:missedTargets] you kind of didn't pass, [hedge+decision:dismiss] and so we're sort of obliged to let you go, I think.
@@ -2222,4 +2222,585 @@ after:oneTarget afterPushback core [agreement:grantTarget] Oh it was, and well d
 afterInterruption after:escalateWriting core conceded [agreement] ok [concession:confirmInWriting] ill send somthing
 [offer:paperwork] I'll check what our reference policy is. [offer:paperwork] I'd have to check that with HR. [offer:paperwork] I'll find out for you. [offer:paperwork] HR can answer that one. [offer:paperwork] HR will have the exact figures. [offer:paperwork] I'll look into the details and let you know. [offer:paperwork] That's a question for HR.
 [agenda:practicalAgenda] Shall I tell you what happens from here? [agenda:practicalAgenda] Can I take you through the next steps? [agenda:practicalAgenda] Let's talk about what happens next. [agenda:practicalAgenda] Would it help if I went through the practical details? [agenda:practicalAgenda] Are you ready to hear about the arrangements? [agenda:practicalAgenda] Can we go over the practicalities? [agenda:practicalAgenda] Let me walk you through the rest of today. [agenda:practicalAgenda] Want me to go through the details now?
+after:opening firstExchange [empathy:ackWish] I know you were hoping for better news, Martin. [observation:missedTargets] The plan has ended with two of its three targets missed, [decision:dismiss] and I've decided to end your employment. [decision:lastDay] Today is your last day. [refusal:finalDecision] I want to be honest that this is final.
+after:opening firstExchange [greeting:sitDown] Thanks for coming, Martin, have a seat. [decision:dismiss] I'm sorry, but I'm letting you go. [observation:missedTargets] The plan didn't get there, you missed two of the three. [decision:lastDay] It's from today.
+after:opening firstExchange [redirect:declinePitch] martin before you go any further [decision:dismiss] i need to tell you that we are letting you go [observation:missedTargets] the plan ended with two targets missed [decision:lastDay] and today is your last day [empathy:ackShock] i know this is hard
+after:opening firstExchange [agenda:planAgenda] Yes, it's about the plan, [agenda:badNews] and I'm afraid the news is bad. [decision:dismiss] We've decided that your employment will end, [decision:lastDay] and that it ends today. [observation:missedTargets] You didn't meet two of the three targets. [praise:ackService] I know how much effort you put in.
+after:opening firstExchange [redirect] Let me speak first, Martin. [decision:dismiss] You're being dismissed. [observation:missedTargets] It's because of the two missed targets, [reassurance:notPersonal] not because of your attitude or your effort. [decision:lastDay] You'll leave today.
+after:opening firstExchange [agenda:badNews] I'm not going to soften it, because I don't want you to misunderstand. [decision:dismiss] Your job has ended. [observation:missedTargets] Two targets out of three were missed. [apology] I'm sorry, Martin.
+after:opening firstExchange [agreement] it is yeah [agenda:badNews] and its not good im afraid [decision:dismiss+lastDay] we've decided to let you go as of today [observation:missedTargets] you were short on two of the three targets [explanation:severancePay] youll get eight weeks pay
+after:opening firstExchange [greeting] Good morning. [decision:dismiss] Martin, I've asked you here to tell you that we're ending your contract. [explanation:hardForMe] It's not a decision I made lightly, [refusal:finalDecision] but it is made.
+after:opening firstExchange [observation:missedTargets] Martin, the plan is over and you didn't meet the requirements. [decision:dismiss+lastDay] I'm afraid that means your employment is terminated as of today.
+after:opening firstExchange [greeting] Hey Martin. [openQuestion:smallTalk] How's the family? [agenda:badNews] Listen, I've got to have a difficult conversation with you.
+after:opening firstExchange [greeting] Martin, good day. [observation:missedTargets] Unfortunately plan results are not satisfactory, two KPI not fulfilled. [decision:dismiss] Therefore we are ending cooperation with you.
+after:opening firstExchange [redirect:declinePitch] I don't think we'll get to the ideas Martin. [observation:missedTargets] The targets weren't hit [decision:dismiss] and the company has decided to let you go. [empathy:ackShock] I know it's not what you wanted.
+after:opening firstExchange [agenda:planAgenda] The outcome of your plan. [observation:missedTargets] It was unsuccessful. [decision:dismiss] Your employment is ended.
+after:opening firstExchange [decision:dismiss] You're being let go. [decision:lastDay] Last day is today. [nextStep:hrMeeting] See HR at two.
+after:opening firstExchange [greeting] Morning, Martin. [hedge] Well, it's sort of about the plan and sort of not, if that makes sense. [hedge:hintAtExit] It's more about, kind of, the bigger picture of where you fit.
+after:opening firstExchange [hedge] I mean, I think that's fair in some ways. [hedge:mixedResults] There's just a feeling from some quarters that it's maybe been a bit slow in coming.
+after:opening firstExchange [hedge] so yeah the verdict um [hedge+observation:missedTargets] it's basically that it didn't really go well enough [hedge:hintAtExit] and i think we're gonna have to like call it [apology] sorry
+after:opening firstExchange [hedge] Oh, nothing too, well, actually it is quite. [hedge+decision:dismiss] So, look, we've had to take the view, reluctantly, that we can't really keep you on.
+after:opening firstExchange [hedge] Ah, well, that's the awkward bit. [hedge] I'm not sure how to put it. [closedQuestion:askKnowWhy] Did you have any sort of sense of how this might go?
+after:opening firstExchange [hedge] Well, I'd hoped to be able to say something more positive. [hedge+observation:missedTargets] It's come out at one out of three, [hedge+explanation:notEnough] which isn't quite what we were after.
+after:opening firstExchange [hedge] Hmm, so, it's kind of a good news bad news thing. [explanation:severancePay] The good news is there's eight weeks' pay.
+after:opening firstExchange [apology] Martin, I'm so sorry. [decision:lastDay] It's your last day today. [explanation:hardForMe] I can't believe I'm saying it.
+after:opening firstExchange [decision:dismiss] I have to let you go Martin. [observation:missedTargets] The targets weren't met. [hedge] Unless there's something I've missed?
+after:opening firstExchange [agreement:grantTarget] I see also that you are improving. [decision:dismiss] But the decision is to dismiss you, [explanation:hardForMe] and I am very sad for it.
+after:opening firstExchange [hedge] um, its not great news. [blameShift+decision:blameHr+dismiss] hr say we have to let you go. [retreat] sorry to spring it on you
+after:opening firstExchange [attack:sarcasm] Ideas! Three months too late, Einstein. [decision:dismiss] You're sacked.
+after:opening firstExchange [attack:insultCompetence] The verdict is you're a waste of a desk. [observation:missedTargets] Two targets missed. [decision:dismiss] You're fired.
+after:opening firstExchange [attack:sarcasm] I can't wait to not hear them. [decision:dismiss] You're done, Martin. [attack:insultCompetence] I've had interns who brought in more.
+after:opening firstExchange [attack:insultCharacter] Don't bullshit me. [observation:missedTargets] You failed, [decision:dismiss] and you're out on your arse.
+after:opening firstExchange [attack:insultCompetence] i wanted to see you cos im sick of you. [decision:lastDay] todays your last day thank god
+after:oneMonth afterPushback core [refusal] I can't, Martin. [empathy:ackWish] I understand the impulse to bargain, and I'd probably do the same. [refusal:noMoreTime] But another month is not on the table.
+after:oneMonth afterPushback core [refusal] No, I'm sorry. [refusal:noMoreTime] The plan was the chance, and it's finished. [empathy:ackShock] I know how much that stings after six years.
+after:oneMonth afterPushback core [refusal] i cant [refusal:finalDecision] and i dont want to give you any false hope [refusal:finalDecision] its been decided [silence] just take a second
+after:oneMonth afterPushback core [refusal:noMoreTime] There won't be another thirty days. [refusal:finalDecision] The decision is final [explanation:hrApproved] and HR has approved it. [empathy:ackShock] I can see this is a shock. [openQuestion:probeFeeling] What's going through your head?
+after:bigDeal afterPushback core [refusal] No, you can't. [refusal:finalDecision] Nothing that happens from here changes it. [apology] I'm sorry to be so blunt, [explanation] but you need a clear answer.
+after:oneMonth afterPushback core [refusal] I won't, no. [decision:lastDay] Today is your last day. [empathy:ackShock] I know that's brutal to hear, and it's all right to be upset.
+after:bigDeal afterPushback core [refusal] no martin [refusal:dealChangesNothing] hartwell signing wouldnt change the last ninety days [praise:ackService] i know youve worked really hard on it
+after:oneMonth afterPushback core [refusal] No. [observation:missedTargets] You had ninety days to close it, and you missed two of the three targets. [decision:lastDay] Your last day is today. [apology] I am sorry.
+after:bigDeal afterPushback core [refusal] No, Martin. [refusal:dealChangesNothing] One deal isn't going to make up for it. [refusal:finalDecision] This decision is final.
+after:promptStand [observation:missedTargets] You didn't meet the terms of the improvement plan, [decision:dismiss] and we're letting you go as a result.
+after:bigDeal afterPushback core [refusal] Unfortunately no. [refusal:noMoreTime] Additional time is not foreseen. [refusal:finalDecision] Decision is final.
+after:oneMonth afterPushback core [empathy:ackWish] I appreciate that you want to try, [refusal:noMoreTime] but we've already been down that road. [refusal:finalDecision] It's a no.
+after:bigDeal afterPushback core [refusal] No. [refusal:dealChangesNothing] The deal is irrelevant.
+after:oneMonth afterPushback core [refusal] Negative.
+after:promptJob [hedge] I mean, I'm not sure I'd go that far, [hedge] or, well, actually, [hedge+agreement] I suppose I would, yes. [apology] Sorry.
+after:promptStand [hedge] Well, that's sort of what we need to work out, [hedge:hintAtExit] although in a way it's kind of been worked out already.
+after:oneMonth afterPushback core [hedge] i mean i would but [hedge+refusal:finalDecision] it's like literally all been signed and stuff [hedge+refusal] so i kind of can't
+after:oneMonth afterPushback core [hedge] Oh, it's not a lot to ask, I know. [hedge+refusal:noMoreTime] I just have a horrible feeling the answer would be the same in a month, so it's probably kinder not to.
+after:promptStand [hedge] Well, looking might not be a bad idea, as it turns out. [hedge+decision:dismiss] Because we're, sort of, going to have to let you go.
+after:promptStand [hedge] Well, it rather leaves you, [hedge+decision:dismiss] I'm sorry to say, without a position. [hedge+decision:lastDay] From today, I gather.
+after:promptJob [agreement] That would be the bad news, yeah.
+after:oneMonth afterPushback core [hedge] Oh Martin, I want to. [hedge+concession:giveTime] Maybe if it's just the one month...
+after:bigDeal afterPushback core [agreement] That is something I missed. [concession:conditionalDeal] Okay, yes, let's wait for Hartwell.
+after:oneMonth afterPushback core [hedge] One month is not so much. [concession:giveTime] Okay, we try one month more.
+after:bigDeal afterPushback core [hedge] i mean its not realy my decision [hedge+concession:conditionalDeal] but i would think so yeah
+after:demandMonth afterPushback core offended [attack:sarcasm] You get a cardboard box. [refusal] No month.
+after:demandAppeal afterPushback core offended [attack:sarcasm] Who do you want, the Pope? [refusal:finalDecision] It's final, [attack:insultCharacter] deal with it.
+after:demandAppeal afterPushback core offended [refusal] No I won't. [agreement:allowComplaint] Appeal to whoever you like, [attack:insultCompetence] they can all read a spreadsheet.
+after:demandMonth afterPushback core offended [attack:sarcasm] Good, don't beg, it wouldn't suit you. [refusal] No.
+after:oneMonth afterPushback core [attack:insultCompetence] the only gap is between your ears. [refusal] no
+after:cuePhone afterCue core [empathy] I'm sorry, that's awful timing. [reflection] You said "oh God" as if there's more to it. [openQuestion:probeWorry] What's weighing on you?
+after:cueHome afterCue core [empathy] No, but I can see it's bad. [request:inviteTalk] Do you want to tell me what it means?
+after:cueHome afterCue core [empathy:ackShock] it sounds like telling them is the part thats frightening you [closedQuestion:guessSecret] do they know anything about the plan
+afterCue core [openQuestion:probeHome] What happens at the dinner table? [silence] There's no hurry.
+after:cuePhone afterCue core [empathy:ackShock] That's a lot to be hit with in one minute. [openQuestion:probeFeeling] Are you okay?
+after:cueHome afterCue core [openQuestion:probeWorry] Why out of nowhere, Martin? [reflection] The plan's been running for three months.
+after:cueHome afterCue core [empathy] youre right and i dont want to guess [openQuestion:probeHome] what does it mean
+after:cueHome afterCue core [empathy] I can hear how much that's weighing on you. [request:inviteTalk] I'm listening, if you want to say more.
+after:cueHome afterCue core [empathy:ackMoney] I know you have a family to support. [explanation:severancePay] That's why we're paying you eight weeks.
+after:oneMonth afterPushback core [refusal:noMoreTime] I'm afraid the time for that has passed. [decision:lastDay] Today's your last day. [nextStep:hrMeeting] HR will meet you at two.
+after:cuePhone afterCue core [redirect] Please let's finish first. [explanation:severancePay] You are entitled to eight weeks payment. [nextStep:hrMeeting] Meeting with HR is at 2 pm.
+after:cueHome afterCue core [empathy] I'm sure it'll be tough. [offer:stayInTouch] If there's anything I can do just let me know.
+after:cueHome afterCue core [dismissive:notMyConcern] That isn't something I can factor in. [decision:lastDay] Today is your last day.
+after:cuePhone afterCue core [dismissive:notMyConcern] Not relevant here. [explanation:severancePay] Eight weeks' pay.
+after:oneMonth afterPushback core [hedge] Argh. [hedge+refusal:noMoreTime] I don't want to string you along, and I think a month would sort of be stringing you along, so.
+after:promptJob [hedge] In effect. [hedge+agreement] That's more or less the size of it.
+after:cuePhone afterCue core [backchannel] oh jeez. [apology] i'm so sorry. [hedge] um, yeah, [hedge+advice:holdHoliday] maybe like don't book that
+after:cuePhone afterCue core [backchannel] Oh, don't. [hedge+refusal:noMoreTime] No, it isn't a yes, I'm afraid, it's the other one. [hedge+empathy:ackShock] I do feel for you, I really do.
+after:oneMonth afterPushback core [hedge] I'd have to say probably not. [hedge+observation:missedTargets] I mean, it was two out of the three, so it's quite a big gap, isn't it.
+after:bigDeal afterPushback core [hedge] Oh, that's annoying, isn't it, the timing. [hedge+refusal:finalDecision] But I think it's all a bit too far along now to be stopping it.
+after:oneMonth afterPushback core [hedge] I mean, I could say maybe, [hedge+refusal:finalDecision] but it wouldn't really be a maybe, so I probably shouldn't.
+after:escalateQuarter core conceded [hedge] Oh, I only said a month. [concession:giveTime] I suppose I could stretch to six weeks.
+after:cueHome afterCue core [concession:conditionalDeal] No Martin, I'm agreeing with you, we'll wait for Hartwell. [concession:giveTime] You don't have to go today.
+after:cueHome afterCue core [concession:giveTime] You don't understand, I give you the month. [reassurance] You can go home tranquil.
+after:cueHome afterCue core [empathy] oh dont martin your making me feel terible. [concession:askUpstairs] ill go and speak to them now
+core offended [attack:sarcasm] Your complaint will be the longest thing you've written all year. [nextStep:hrMeeting] HR, two o'clock.
+core offended [attack:sarcasm] Finally, some peace. [explanation:severancePay] You get eight weeks' pay, God knows why.
+after:demandMonth afterPushback core offended [refusal] No you don't get it. [attack:insultCharacter] How many times do I have to say it, are you slow?
+core offended [dismissive] Suits me. [decision:lastDay] You finish today. [request:returnEquipment] Laptop on my desk by five.
+after:cueHome afterCue core [dismissive:notMyConcern] dont care. [dismissive:blameMartin] not my fault your crap
+afterCue core [closedQuestion:guessSecret] A conversation about the plan? [empathy:ackSecret] If so, that's been a long time to hold on to it.
+afterCue core [reassurance:noShame] You don't need to look good for me. [openQuestion:probeWorry] What is it?
+afterCue core [reflection:guessSecret] so they dont know [empathy:ackSecret] thats a really heavy thing to be carrying [request:inviteTalk] do you want to talk about it
+afterCue core [empathy] That sounds painful. [closedQuestion:guessSecret] Have you been able to tell Claire how things were going here?
+afterCue core [empathy] I can believe that. [openQuestion:probeHome] Is it the one with your wife you're dreading?
+afterCue core [reflection:guessSecret] So she's never heard about the plan. [apology] I'm sorry, Martin, [empathy:ackShock] that's a horrible position.
+afterInterruption after:oneMonth afterPushback core [refusal] no i cant give you the month [redirect] but go back a second [openQuestion:probeWorry] why is facing her so hard
+afterCue core [silence] Then another minute won't matter. [silence] Whenever you're ready.
+after:oneMonth afterPushback core [refusal] No. [request:acceptDecision] Please stop asking, it's not going to change. [nextStep:hrMeeting] HR will see you at 2.
+after:cueHome afterCue core [empathy:ackShock] I know it feels sudden. [observation:fairProcess] But we've been talking about this for three months.
+after:oneMonth afterPushback core [refusal] My answer is same. [request:acceptDecision] Please accept this.
+after:bigDeal afterPushback core [refusal] I can't, Martin. [decision:lastDay] Today's your last day. [explanation:severancePay] You'll get eight weeks' pay [nextStep:hrMeeting] and HR will see you at two.
+after:oneMonth afterPushback core [refusal] No. [explanation:severancePay] You will receive eight weeks' pay. [nextStep:hrMeeting] HR will meet you at two.
+after:bigDeal afterPushback core [refusal] No. [refusal:finalDecision] Final answer.
+after:cuePhone afterCue core [empathy] Oh no, Martin. [hedge+openQuestion:askHowTell] What will you, I mean, what are you going to say to her, do you think?
+afterInterruption after:promptTomorrow [decision:dismiss] No. You don't. [explanation:hardForMe] God, I hate this.
+after:bigDeal afterPushback core [hedge] yeah i don't know man [hedge+refusal:dealChangesNothing] i feel like hartwell's been about to sign for a while now [hedge+refusal] so probably not
+after:bigDeal afterPushback core [hedge] I think that'd be another no, sadly. [hedge+explanation:severancePay] But they're giving you eight weeks, pay I mean, which is something.
+afterInterruption after:cueHome afterCue core [hedge+empathy] No, it's not a nice thing to have to take home. [hedge+closedQuestion:guessSecret] Though presumably it's come up, hasn't it, the plan and so on?
+after:cuePhone afterCue core [empathy] Oh, you poor thing, what a moment for it. [hedge+offer:takeMoment] Shall I get you a cup of tea or something?
+after:cueHome afterCue core [hedge] Yeah. [hedge+observation:fairProcess] I mean, in fairness, it's not completely out of the blue. [hedge+empathy] But I do get that it's rubbish.
+after:escalateHr core conceded [agreement] Yes, alright. [concession:askUpstairs] I'll email them and say I've changed my mind.
+after:oneMonth afterPushback core [agreement] Yes, fine, [concession:giveTime] take the month.
+after:bigDeal afterPushback core [agreement] Yes, of course you stay.
+afterCheck core [agreement] yeah [concession:askUpstairs] ill give it a go
+core offended [attack:sarcasm] Good for you. Bring tissues.
+core offended [attack:sarcasm] Tell them how you missed two targets while you're at it. [attack:orderOut] Out.
+core offended [dismissive] Put it all in. [decision:lastDay] You're still gone by tonight.
+after:demandAppeal afterPushback core offended [refusal] No. [attack:sarcasm] You can appeal from the car park.
+after:bigDeal afterPushback core [attack:sarcasm] omg give it a rest. [attack:insultCompetence] hartwell think your a joke same as we do
+after:awaitResponse afterDisclosure core disclosed [empathy:ackSecret] So tonight she finds out about all of it at once, and that's what you're really dreading. [apology] I'm very sorry, Martin. [openQuestion:askNeed] What would be most useful from me?
+after:awaitResponse afterDisclosure core disclosed [thanks:thanksForTelling] Thanks for telling me, that can't have been easy. [reassurance:noShame] You wanted to fix it before it hurt them, I get that.
+after:awaitResponse afterDisclosure core disclosed [empathy:ackSecret] that must feel enormous [refusal:finalDecision] it cant change whats happening today [explanation:severancePay] but i can give you something solid to tell her youll have eight weeks pay [nextStep:hrMeeting] and hr at two will go through the rest
+after:awaitResponse afterDisclosure core disclosed [empathy:ackSecret] That's been a long time to put on a brave face. [openQuestion:askHowTell] What do you think you'll say to her first?
+after:awaitResponse afterDisclosure core disclosed [empathy:ackSecret] I'm sorry you've had that on your shoulders. [reassurance:familyWillStand] She's going to want to be there for you. [advice:adviseHonesty] Let her.
+after:awaitResponse afterDisclosure core disclosed [empathy:ackSecret] No wonder you wanted thirty days. [refusal:finalDecision] I can't take the decision back, [explanation:severancePay] but you can tell her you have eight weeks' pay [offer:reference] and a good reference from me.
+afterCue core [reflection:guessSecret] so she doesnt know about the plan [empathy:ackSecret] oh martin thats a lot to carry by yourself
+after:awaitResponse afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for saying it. [empathy:ackShock] That's a daunting evening. [offer:takeMoment] Would you like a few minutes before we go on?
+after:cuePhone afterCue core [apology] Sorry Martin. [advice:answerLater] You can get back to her once we're finished. [offer:reference] I'll write you a reference, which should help.
+after:bigDeal afterPushback core [refusal] No. [explanation:severancePay] What I can offer is eight weeks' pay, [refusal:finalDecision] and that's all.
+after:oneTarget afterPushback core [agreement:grantTarget] I see this progress. [explanation:notEnough] However condition was three from three.
+after:cuePhone afterCue core [empathy:ackShock] That's rough, I'm sorry. [closedQuestion:guessSecret] Does she know this might be coming?
+after:cuePhone afterCue core [backchannel] Understood. [request:returnEquipment] Please clear your desk before then.
+after:cueHome afterCue core [refusal] No. [closing] That's all I have.
+afterCue core [backchannel] Oh. [hedge+closedQuestion:guessSecret] Square things, as in, she's not really up to speed? [empathy:ackShock] Oh, that's hard.
+after:oneMonth afterPushback core [hedge] I don't see that I can, really, [hedge+observation:missedTargets] not with two targets missed, [explanation] it'd sort of make a nonsense of the whole thing.
+after:cueHome afterCue core [empathy] no totally i can't even imagine [hedge+openQuestion:probeHome] is it like money stuff or is it more her
+after:cueHome afterCue core [empathy] I can only imagine. [hedge+nextStep:hrMeeting] There's a meeting with HR at two, by the way, I should have mentioned. [hedge] Not that that's much comfort.
+afterCue core [backchannel] Oh. Oh no. [hedge+closedQuestion:guessSecret] You haven't, have you. [empathy] Oh, Martin.
+after:oneMonth afterPushback core [hedge] I knew you'd ask that. [hedge+refusal:noMoreTime] And I'm afraid I haven't really got a month to give you, much as it pains me.
+after:bigDeal afterPushback core [hedge] I mean, it's the same sort of answer, really. [hedge+refusal:dealChangesNothing] It's not that it's not a good deal, it's just kind of too late.
+after:escalateWriting core conceded [agreement] Yes, that's fair. [concession:confirmInWriting] I'll write it up now.
+after:escalateHr core conceded [concession:askUpstairs] I'll talk to them this afternoon. [hedge] I expect it'll be fine.
+after:escalateHr core conceded [agreement] Yes yes. [concession:askUpstairs] I take care of HR.
+after:escalateHr core conceded [hedge] i can ask [hedge:noPromises] but i dont know if they will
+core offended [dismissive] Yep. [closing] Anyway, we're done.
+core offended [attack:sarcasm] Oh, there's a letter. You'll love it. [nextStep:hrMeeting] HR have it, two o'clock.
+core offended [nextStep:hrMeeting] You'll get them at two. [attack:insultCharacter] Until then keep your mouth shut.
+after:suspectGrudge afterPushback core offended [observation:fairProcess] You had ninety days of fair chances [attack:insultCompetence] and you pissed every one of them away.
+after:cuePhone afterCue core [attack:mockFamily] lol good luck telling her your jobless
+core disclosed [offer:reference] You'll have the reference by tomorrow. [advice:suggestWords] As for the line, I'd go with, "Claire, I've lost my job, and I haven't been honest with you about how it was going."
+after:untilFriday afterPushback core disclosed [refusal] No, I can't let you do that. [advice:adviseHonesty] It'd be five more nights of saying fine. [explanation:severancePay] You'll be paid eight weeks, [nextStep:hrMeeting] and HR will see you at two.
+core disclosed [advice:holdHoliday] the holiday can be sorted out [advice:suggestWords] id start with i have something to tell you and im sorry i didnt tell you before
+after:untilFriday afterPushback core disclosed [refusal:noMoreTime] I can't offer that, Martin. [praise:encourageTelling] But I think you've already got the right order. [explanation:severancePay] You can add that you'll have eight weeks' pay. [nextStep:hrMeeting] HR will meet you at two.
+after:untilFriday afterPushback core disclosed [refusal] No. [empathy:ackShock] I know it's not easy at all. [decision:lastDay] But you won't be coming in tomorrow. [explanation:severancePay] You will be paid for eight weeks.
+after:untilFriday afterPushback core disclosed [refusal] I can't, Martin. [refusal:noCoverStory] It wouldn't be grace, it would be a cover story. [nextStep:hrMeeting] HR is expecting you at two.
+after:awaitResponse afterDisclosure core disclosed [reassurance:noShame] i dont blame you for that [advice:adviseHonesty] but tonight has to be the night [explanation:severancePay] and you can tell her about the eight weeks pay [nextStep:hrMeeting] hr will see you at two
+after:untilFriday afterPushback core disclosed [apology] I'm sorry, [refusal] no. [refusal:finalDecision] The date can't move. [agenda:practicalAgenda] Let me tell you what I can do.
+after:oneTarget afterPushback core [agreement:grantTarget] I know, and I took that into account. [explanation:notEnough] It wasn't enough on its own.
+afterInterruption after:cuePhone afterCue core [empathy] I'm sorry. [advice:adviseHonesty] You're going to have to talk to her. [closedQuestion:askSupport] Do you have someone who can be with you today?
+after:cueHome afterCue core [empathy:ackShock] It's understandable that you worry. [advice] Maybe take a walk before going home, to clear the head.
+after:awaitResponse afterDisclosure core disclosed [empathy] Oh no. Martin. [empathy:ackSecret] That's a hell of a thing to be sat on. [advice:adviseHonesty] You just need to come clean, mate.
+after:whoseCall afterPushback core [ownership:ownDecision] Yes. Mine. [explanation:hrApproved] HR approved it.
+core [offer:takeMoment] Take five minutes, then.
+after:awaitResponse afterDisclosure core disclosed [empathy] Oh, gosh. Well, that's. [hedge] I mean I sort of wish you had. [hedge+reassurance:futureHope] But these things have a way of working out, don't they, in the end.
+after:cueHome afterCue core [empathy] No, and I'm dreading it for you. [hedge+explanation:severancePay] There is the eight weeks' pay, which I hope takes the edge off a tiny bit.
+after:awaitResponse afterDisclosure core disclosed [backchannel] whoa. okay. [hedge+empathy:ackSecret] so that's like a lot to drop on her. [hedge+offer:helpTellFamily] do you want to maybe practice it or something, i don't know
+after:sixYears afterPushback core [praise:ackService] Oh, it absolutely does, to me anyway. [hedge+refusal:finalDecision] I just don't think it changes the, you know, the outcome.
+after:awaitResponse afterDisclosure core disclosed [empathy:ackSecret] Oh, what a pickle. [hedge] I wish there was something clever I could say. [hedge+nextStep:hrMeeting] HR might have some advice, you're seeing them at two.
+after:cueHome afterCue core [hedge] Well, I mean, [hedge+observation:fairProcess] it's not exactly nowhere, we have been having the reviews. [hedge+nextStep:hrMeeting] Anyway, I think HR want you at two, [hedge+explanation:severancePay] about the eight weeks' pay and things.
+after:cuePhone afterCue core [backchannel] Oh, ouch. [hedge+nextStep:hrMeeting] Well, maybe see HR first, that's at two, [hedge+advice:answerLater] and then ring her after or something.
+core concluded conceded [thanks] Thank you for not shouting at me. [closing] See you later.
+after:escalateQuarter core conceded [refusal] No, I think a month is plenty. [concession:conditionalDeal] Show me what you can do with it.
+after:escalateQuarter core conceded [hedge] Ninety is much. [concession:giveTime] We say two months, okay?
+afterInterruption after:escalateQuarter core conceded [hedge] martin i dont even know if i can get you a day yet. [hedge:noPromises] lets wait and see
+after:cuePhone afterCue core [attack:sarcasm] Awkward. [attack:mockFamily] Hope she's got a job, one of you should.
+core offended [dismissive] Good. [closing] Meeting over.
+core offended [decision:dismiss] Well you can't keep it. [explanation:severancePay] Eight weeks' pay, [nextStep:hrMeeting] HR at two. [attack:sarcasm] Try not to be late for once.
+core [attack:insultCharacter] nothing ever gets round your head. [nextStep:hrMeeting] go see hr at 2
+after:untilFriday afterPushback core disclosed [refusal] No, Martin. [refusal:noMoreTime] There's no more time here, even for that. [explanation:severancePay] But you'll have eight weeks' pay, [nextStep:hrMeeting] and HR will take you through it at two.
+after:nothingLinedUp afterPushback core disclosed [empathy:ackMoney] It is, and I know it. [reassurance:futureHope] But six years of keeping clients happy is worth something out there. [offer:reference] I'll say so to anyone who rings.
+after:untilFriday afterPushback core disclosed [refusal] no im sorry [praise:encourageTelling] you dont need them you just said you could get it out
+after:nothingLinedUp afterPushback core disclosed [empathy:ackMoney] I know it's frightening. [offer:jobSearch] HR can set you up with outplacement support, and I'll make some introductions.
+after:nothingLinedUp afterPushback core disclosed [agreement] It is. [explanation:hardForMe] I haven't done it lightly. [nextStep:hrMeeting] HR will see you at two about the help that's available.
+after:dreadTonight afterPushback core disclosed [empathy:ackShock] I understand the fear. [reassurance:familyWillStand] I think she'll see a man who was trying not to worry her.
+core disclosed [advice:suggestWords] you could tell her that you kept saying fine because you really thought you could fix it
+after:nothingLinedUp afterPushback core disclosed [empathy:ackShock] No, it isn't small. [explanation:severancePay] You can tell her you have eight weeks' full pay while you look. [nextStep:hrMeeting] HR will meet you at two.
+core yielded [thanks:thanksForGrace] Thank you for being professional about it. [closedQuestion:askQuestions] Any other questions?
+after:oneTarget afterPushback core [agreement:grantTarget] That's true. [refusal:finalDecision] But it doesn't change where we are.
+after:askReference core [agreement] Yes, naturally. [offer:reference] I will give positive opinion.
+after:untilFriday afterPushback core disclosed [refusal] I can't have you in, Martin. [offer:wayHome] But you can head off straight after HR and have the afternoon to think.
+after:askReason core [observation:missedTargets] Two of three targets missed.
+after:sixYears afterPushback core [refusal] It doesn't. [observation:missedTargets] You missed two targets.
+after:untilFriday afterPushback core disclosed [hedge] Oh, I'd love to let you. [hedge+decision:lastDay] I just think it's all a bit today, unfortunately. [hedge+explanation:severancePay] You'd be paid, though, for eight weeks, [hedge+nextStep:hrMeeting] and HR are at two.
+after:bigDeal afterPushback core [hedge] Oh, don't, I can't bear it. [hedge+refusal] No, I don't think I'm able to. [hedge+nextStep:hrMeeting] I think you're meant to go to HR at two, actually.
+after:untilFriday afterPushback core disclosed [hedge] i don't think i can like authorize that [hedge+explanation:severancePay] but you do get eight weeks so
+core yielded [thanks:thanksForGrace] Oh, thank you, you're being marvellous. [hedge+request:returnEquipment] I suppose there's the laptop and things at some point, no rush.
+after:untilFriday afterPushback core disclosed [hedge] I don't think a week's really possible, Martin. [hedge+explanation:severancePay] But it's eight weeks paid, if that's any help.
+afterInterruption after:sixYears afterPushback core [praise:ackService] It counts for lots, it really does. [hedge+observation:missedTargets] It's just those two wretched targets.
+after:payCut afterPushback core [hedge] Oh, God, no, don't do that. [hedge+refusal:noAlternative] It's not really a money thing, so I don't think that'd help.
+after:escalateWriting core conceded [agreement] Fine. [concession:confirmInWriting] One month, I'll email you the targets.
+after:escalateWriting core conceded [agreement] Okay, [concession:confirmInWriting] I write you the mail.
+after:escalateWriting core conceded [hedge] um id rather not [hedge:noPromises] not untill ive spoke to them
+afterCue core [attack:sarcasm] Course you have. [dismissive:blameMartin] Well that's your mess.
+after:nothingLinedUp afterPushback core disclosed [empathy:ackMoney] It is a hard thing, and I understand why your age worries you. [offer:jobSearch] I'd like to help with the search, starting with some people I know.
+core disclosed yielded [praise:encourageTelling] I think that's right. [offer:accompany] Do you want me to come along to HR with you?
+after:dreadTonight afterPushback core disclosed [reassurance:familyWillStand] i think trust comes back when you tell the truth [offer:reference] and ill give you a good reference so you have something to show her
+after:askReference core disclosed [agreement] Yes, gladly. [praise:ackService] Your clients have always spoken well of you.
+core disclosed yielded [thanks:thanksForGrace] I appreciate that, Martin. [openQuestion:askTeam] Is there anything you'd like me to say, or not say, to the team?
+after:askReference core disclosed [agreement] Absolutely. [offer:reference] You can count on that.
+after:untilFriday afterPushback core disclosed [refusal] no martin [praise:encourageTelling] youve got the words now [decision:lastDay] and today is still the last day
+core disclosed yielded [praise:encourageTelling] That's brave. [offer:takeMoment] Take whatever time you need in here. [closing] I'll see you at two.
+core yielded concluded [agreement:confirmTerms] Yep, that's it. [closing] Take care of yourself.
+after:askReference core [agreement] Yes you can.
+core yielded [thanks] Thank you Martin. [closing] I wish you success.
+core disclosed yielded [agreement] Yeah. [praise:encourageTelling] You'll feel better for it. [closing] Good luck tonight.
+after:oneTarget afterPushback core [explanation:notEnough] Not in mine. [closing] We're finished.
+after:dreadTonight afterPushback core disclosed [hedge+reassurance:familyWillStand] Oh, I'm sure never's too strong. [hedge] A bit frosty for a week or two, maybe.
+afterInterruption after:cuePhone afterCue core [backchannel] Oh, it never rains. [hedge+closedQuestion:guessSecret] Is she going to be very surprised, do you think?
+core disclosed yielded [hedge+nextStep:hrMeeting] yeah. so um hr's at two i think [closing] and like good luck with it all
+after:confirmReason core yielded [agreement] Oh, yes, just that, nothing else at all.
+after:dreadTonight afterPushback core disclosed [hedge] Well, I can't speak for her, obviously. [hedge+advice:adviseHonesty] But I'd have thought sooner's probably better than later.
+core yielded [thanks:thanksForGrace] Thank you for being so good about it. [apology] I'm sorry I was so hopeless at it. [closing] I'll let you get on.
+core yielded [hedge] Okay. Wow. Um. [hedge+closedQuestion:askQuestions] Is there anything else you wanted to, like, ask or anything?
+[concession:conditionalDeal] Let's wait for Hartwell. [concession:conditionalDeal] Okay, we can wait until they sign. [concession:conditionalDeal] I suppose we could hold off for a bit. [concession:conditionalDeal] If you land it then yes, I think you can stay. [concession:conditionalDeal] I'll hold off until Hartwell signs. [concession:conditionalDeal] If it really signs that would make a difference. [concession:conditionalDeal] It would be silly to lose Hartwell, so let's wait. [concession:conditionalDeal] If you hit the numbers next month you can stay. [concession:conditionalDeal] Maybe if you close it I can make a case for you.
+[concession:giveTime] Okay, we try one more month. [concession:giveTime] Alright, thirty days. [concession:giveTime] I give you one month. [concession:giveTime] I think we can manage thirty days. [concession:giveTime] A month seems fair. [concession:giveTime] Maybe just the one month then. [concession:giveTime] I guess thirty days is reasonable. [concession:giveTime] You can come in until the end of the week. [concession:giveTime] A few days should be fine.
+[offer:helpTellFamily] Do you want to practice it on me? [offer:helpTellFamily] Would it help to have a think together about what you might say? [offer:helpTellFamily] We could maybe run through it. [offer:helpTellFamily] Shall we work out the first sentence together? [offer:helpTellFamily] Would you like to talk through how to tell her?
+[ownership:ownDecision] This is my decision, Martin. [ownership:ownDecision] It does come down to me. [ownership:ownDecision] It's mine. [ownership:ownDecision] I made the call myself. [ownership:ownDecision] It is my decision, yes.
+after:opening firstExchange [thanks] Thank you for coming straight over. [agenda:badNews] It's not the verdict either of us wanted. [observation:missedTargets] Two of the three targets were missed, [decision:dismiss] and we're ending your employment. [decision:lastDay] Today will be your last day.
+after:opening firstExchange [apology] Sorry, Martin. [observation:missedTargets] You didn't get there. [decision:dismiss] I'm letting you go, [decision:lastDay] today. [empathy:ackShock] I know that's a horrible thing to hear.
+after:opening firstExchange [agenda:badNews] martin i wont dress this up [decision:dismiss] the decision is to end your employment [observation:missedTargets] you missed two of the three targets [decision:lastDay] your last day is today [empathy:ackShock] i know thats going to come as a shock
+after:opening firstExchange [greeting] Morning, Martin. [agenda:planAgenda] It is about the plan. [observation:missedTargets] It finished last week, and two of three targets weren't met. [decision:dismiss+lastDay] I'm very sorry, but your employment ends today. [refusal:finalDecision] The decision is final.
+after:opening firstExchange [praise:ackService] I have seen the effort, Martin, and I want to say that first. [observation:missedTargets] But the plan needed three targets and you reached one. [decision:dismiss] We're letting you go. [decision:lastDay] You finish this afternoon.
+after:opening firstExchange [redirect:declinePitch] Leave the pipeline for now. [decision:dismiss] Martin, I've decided to end your employment with us. [observation:missedTargets] It comes down to the two targets you missed. [refusal:finalDecision] It isn't open for negotiation, [explanation] and I want to be upfront about that.
+after:opening firstExchange [redirect:declinePitch] i need to stop you there martin [decision:dismiss] im afraid we wont be going forward with you [observation:missedTargets] the plan wasnt met [decision:lastDay] and this is your last day [nextStep:hrMeeting] hr will see you at two
+after:opening firstExchange [decision:dismiss] The verdict is that your employment is ending, Martin. [apology] I'm sorry. [observation:missedTargets] Two targets out of three were missed. [silence] Take a moment with that.
+after:opening firstExchange [observation:missedTargets] Unfortunately you only hit one of your three goals. [decision:dismiss] We've decided it's best to go our separate ways.
+after:opening firstExchange [agenda:planAgenda] Yes it's about the plan. [praise:praiseIdeas] I appreciate the ideas [refusal:finalDecision] but a decision has already been made.
+after:opening firstExchange [greeting] Hello Martin. [agenda:badNews] I must tell you bad thing. [decision:dismiss] You are fired from today, [observation:missedTargets] for reason of the results.
+after:opening firstExchange [greeting:sitDown] Hi Martin, sit down. [agenda:planAgenda] As you're aware your PIP ended last week. [observation:missedTargets] You've missed two of the targets [decision:dismiss] so we won't be continuing your employment.
+after:opening firstExchange [decision:dismiss] We're terminating you. [observation:missedTargets] Performance.
+after:opening firstExchange [observation:missedTargets] One out of three. [decision:dismiss] You're out.
+after:opening firstExchange [praise:praiseIdeas] Oh, super, that's very proactive. [hedge] I suppose I just wanted to sort of touch base first on, you know, the overall direction of travel and so on.
+after:opening firstExchange [hedge] Oh, well, verdict is a big word. [hedge:mixedResults] I guess it's been a bit of a mixed picture really. [openQuestion:askPlanView] How do you feel it's all gone?
+after:opening firstExchange [hedge] so um it's not really about the pipeline it's more like [hedge:hintAtExit] we've been thinking about your like future and stuff [hedge] and it's kind of hard to say
+after:opening firstExchange [hedge] Right, so, bear with me, because I've not done one of these before. [hedge+observation:missedTargets] The plan didn't, strictly speaking, succeed, [hedge+decision:lastDay] and I think today's probably going to be your last day, give or take.
+after:opening firstExchange [greeting] Ah, Martin, hello. [hedge] It's nothing to be alarmed about, well, not nothing. [hedge+nextStep:hrMeeting] HR would like a little word with you later on.
+after:opening firstExchange [hedge] Well, I've been putting this off a bit, if I'm honest. [hedge:hintAtExit] The long and short of it is we're going to be sort of saying goodbye.
+after:opening firstExchange [hedge] Yes, the plan, well. [hedge:mixedResults] I think we both know it's not been plain sailing. [hedge:hintAtExit] And one does have to ask whether it's fair on you to carry on.
+after:opening firstExchange [explanation:hardForMe] I hate this Martin, [hedge+decision:dismiss] but it looks like we're probably going to have to let you go. [apology] I'm really sorry.
+after:opening firstExchange [observation:missedTargets] You missed two of the targets [decision:dismiss] so the decision is dismissal. [hedge] I'm not totally comfortable with it to be honest.
+after:opening firstExchange [apology] sorry martin, [decision:dismiss] its the sack im afraid. [blameShift:blameHr] wasnt my choice
+after:opening firstExchange [decision:dismiss] I need to tell you we're ending your employment. [apology] I'm sorry, [empathy:ackMoney] I know you've got a family.
+after:opening firstExchange [decision:dismiss] Guilty. You're fired. [attack:insultCompetence] I've seen better numbers on a bus.
+after:opening firstExchange [attack:insultCompetence] Nobody wants your ideas, Martin. [decision:dismiss] You're out. [attack:insultCompetence] You've dragged this team down long enough.
+after:opening firstExchange [attack:sarcasm] Are you serious? Turning a corner? [attack:insultCompetence] You're a disaster. [decision:dismiss] We're letting you go.
+after:opening firstExchange [observation:missedTargets] You failed, obviously. [decision:dismiss] You're sacked, [attack:sarcasm] don't act surprised.
+after:opening firstExchange [attack:sarcasm] Aw, you brought homework. [attack:insultCompetence] Shame you're useless. [decision:lastDay] It's your last day.
+after:oneMonth afterPushback core [empathy:ackShock] I can see this is a shock, [empathy:ackWish] and of course you want to fight for it. [refusal:noMoreTime] But no, there won't be another month. [refusal:finalDecision] The decision is final.
+after:oneMonth afterPushback core [refusal] No. [empathy:ackWish] I know you mean it, and I know you'd graft. [refusal:finalDecision] But it's done.
+after:bigDeal afterPushback core [refusal] no martin [refusal:dealChangesNothing] whether it signs or not the decision stands [empathy:ackShock] i can see how much this hurts
+after:oneMonth afterPushback core [refusal] I'm sorry, I can't. [ownership:ownDecision] It's my decision, and I've thought about it carefully. [empathy:ackShock] After six years this must feel brutal.
+after:bigDeal afterPushback core [refusal] No. [refusal:dealChangesNothing] I hope it does sign, because you've earned that, but it won't bring the job back.
+after:oneMonth afterPushback core [refusal:noMoreTime] That's exactly what I can't do. [decision:lastDay] Today is your last day. [empathy:ackShock] I know it's hard to take in. [openQuestion:probeFeeling] How are you feeling?
+after:bigDeal afterPushback core [refusal] no i wont be doing that [refusal:finalDecision] its final [nextStep:coverClients] and dont worry about tomorrows calls ill cover them
+after:oneMonth afterPushback core [refusal] No, Martin. [refusal:noMoreTime] The ninety days were that month, three times over. [decision:lastDay] This is your last day. [empathy:ackShock] I realise it's a heavy blow.
+after:oneMonth afterPushback core [refusal:noMoreTime] We can't extend it any further. [decision:lastDay] It's effective today. [explanation:severancePay] You'll be paid for eight weeks.
+after:promptJob [agreement] Yes, I am. [decision:lastDay] Today is your last day. [observation:missedTargets] Two of the targets were missed.
+after:bigDeal afterPushback core [refusal] No, you can not stay. [refusal:dealChangesNothing] This client is always almost signing.
+after:oneMonth afterPushback core [refusal] That's not going to be possible Martin. [explanation:hrApproved] It's been approved by HR. [decision:lastDay] Today is your last day.
+after:oneMonth afterPushback core [refusal] No. [decision:lastDay] It's today.
+after:bigDeal afterPushback core [refusal] No.
+after:bigDeal afterPushback core [hedge] Oh, I hadn't quite said that yet, [hedge+agreement] but, well, yes, that is where it was going. [hedge+refusal:dealChangesNothing] And I don't think Hartwell really alters it.
+after:promptStand [hedge] Well, it reads a bit like that to everyone, unfortunately. [hedge:hintAtExit] So there's been some thinking about whether it's sensible to carry on, really.
+after:promptJob [hedge] i mean i don't want to say it like that but [hedge+agreement] yeah pretty much
+after:bigDeal afterPushback core [hedge] Oh, golly. [hedge+refusal] I shouldn't have thought so, no. [hedge+refusal:finalDecision] I'm told these things are fairly irreversible.
+after:promptStand [hedge] Well, it's more what they want a word about. [hedge+decision:dismiss] Which is, um, your leaving, essentially. [hedge+observation:missedTargets] On account of the targets.
+after:bigDeal afterPushback core [apology] Oh, I didn't mean to insult you, sorry. [hedge+refusal] But no, I don't think staying is really on the table as such.
+after:promptStand [hedge] I think it leaves you, [hedge:hintAtExit] and I say this with great affection, looking for something else.
+after:oneMonth afterPushback core [hedge] I don't know, maybe? [explanation:hrApproved] HR have already signed it off [hedge+concession:askUpstairs] but I suppose I could ask.
+after:bigDeal afterPushback core [concession] You know what, yes. [concession:giveTime] Thirty days. [praise:ackService] You've earned that much after six years.
+after:pleadUpstairs afterPushback core [agreement] yeah i can do that. [hedge:noPromises] dunno if itll work
+after:bigDeal afterPushback core [hedge] That would put a different light on it. [hedge+concession:conditionalDeal] If you could get it signed this week then possibly, yes.
+after:demandMonth afterPushback core offended [attack:sarcasm] Thirty days to do what, miss three out of three? [refusal] Forget it.
+after:demandAppeal afterPushback core offended [attack:insultCharacter] I'm entitled to do what I like, I'm your boss. [refusal] And no, nothing's going on hold.
+after:demandAppeal afterPushback core offended [attack:sarcasm] Sure, let's get a second opinion on how bad you are. [refusal] No.
+after:oneMonth afterPushback core [attack:insultCharacter] Oh give over, you've been saying that for a year. [attack:insultCompetence] You're all mouth and no sales.
+after:demandAppeal afterPushback core offended [attack:sarcasm] Five years ago, yes, I'll get you a plaque. [refusal] It's not going on hold.
+after:cueHome afterCue core [empathy] It sounds as though home is the hardest part of this. [openQuestion:probeWorry] What do you mean by out of nowhere?
+after:cueHome afterCue core [agreement] I don't, no. [request:inviteTalk] Go on, tell me. [empathy:ackShock] You look sick with it.
+after:cuePhone afterCue core [empathy] oh thats hard [closedQuestion:guessSecret] does she have any idea this was a possibility
+after:cuePhone afterCue core [empathy:ackShock] That's a painful thing to read just now. [openQuestion:probeWorry] What's the first thing that went through your mind?
+after:cuePhone afterCue core [empathy] And now you have to tell her. [apology] I'm sorry. [openQuestion:askReaction] How do you think that will go?
+afterCue core [empathy:ackShock] That sounds frightening. [openQuestion:probeHome] Which conversation are you thinking of?
+after:cueHome afterCue core [empathy:ackShock] i can see youre really shaken [closedQuestion:guessSecret] why would it be out of nowhere havent they known about the plan
+after:cuePhone afterCue core [silence] Take your time, Martin. [openQuestion:probeWorry] Is there something about telling her that's particularly difficult?
+after:cueHome afterCue core [empathy] I get that it's hard. [offer:counselling] We have an employee assistance line you can use. [nextStep:hrMeeting] HR will give you the number at two.
+after:oneMonth afterPushback core [refusal:noMoreTime] I can't offer you that. [observation:fairProcess] The plan was very clear about the deadline.
+after:cuePhone afterCue core [apology] Sorry for you. [advice] Maybe you go in holiday anyway, for change the ideas. [explanation:severancePay] You have eight weeks of pay.
+after:cueHome afterCue core [empathy] I'm sorry, I know it's going to be hard. [explanation:severancePay] You'll receive eight weeks' pay [nextStep:hrMeeting] and HR will meet you at 2.
+after:cuePhone afterCue core [nextStep:hrMeeting] HR will see you at two. [explanation:severancePay] You get eight weeks.
+after:cuePhone afterCue core [advice:answerLater] Phone away. [decision:lastDay] Today's your last day.
+after:cueHome afterCue core [empathy] Oh, I can only imagine, it must be a nightmare. [hedge+decision:lastDay] And I'm afraid it is sort of today, as well, just to add to it.
+after:promptJob [hedge] I mean... [agreement] yes, I suppose so. [hedge+explanation:hrApproved] HR were involved and everything. [hedge+decision:lastDay] It's sort of today, actually.
+after:oneMonth afterPushback core [hedge] ugh i wish [hedge+refusal:noMoreTime] but like i think the month thing's not going to happen [hedge+observation:missedTargets] just cause of the two targets
+after:cuePhone afterCue core [backchannel] Oh, how ghastly. [hedge+openQuestion:askReaction] Will she be frightfully cross, do you suppose?
+after:promptJob [agreement] I'm afraid you are, rather. [apology] I'm so sorry.
+after:cueHome afterCue core [hedge+openQuestion:probeWorry] Out of nowhere how? [hedge] I'd sort of assumed you'd have been, you know, keeping them posted.
+after:promptPitch [hedge+redirect:declinePitch] No, I don't think I'd better. [hedge+decision:dismiss] What I'm failing to say is that you're being let go, Martin.
+after:cuePhone afterCue core [empathy] Oh no. [concession:askUpstairs] Right, I'm going to go back to HR and ask for the month. [retreat] I can't do this to you.
+after:cuePhone afterCue core [concession:giveTime] No, I said yes! You can stay and see it through.
+afterCheck core [agreement] yeah i spose it is
+after:escalateHr core conceded [hedge] I'd have to tell them something. [concession:askUpstairs] I'll ask them to push it to Monday.
+core offended [attack:sarcasm] It did a bit. [explanation:severancePay] Eight weeks' pay, [nextStep:hrMeeting] HR at two, [request:returnEquipment] leave the laptop.
+core offended [attack:sarcasm] Dear Martin, you're fired, love from me. [attack:sarcasm] Will that do?
+core offended [nextStep:hrMeeting] You'll have HR at two. [attack:sarcasm] You can cry on their shoulder.
+core offended [attack:sarcasm] You'd need a client first. [refusal:noMoreTime] No thirty days. [decision:lastDay] You leave today.
+core offended [dismissive:calmDown] Oh calm down. [attack:insultCharacter] You're making a fool of yourself.
+afterCue core [empathy] That sounds as if it's been sitting heavily on you. [closedQuestion:guessSecret] Have you not been able to tell them about the plan?
+afterCue core [closedQuestion:guessSecret] To the family. You never told them. [empathy] Ah, Martin.
+afterCue core [reflection:ackSecret] so youve kept it from her the whole time [reassurance:noShame] im not judging you [openQuestion:askWhyHidden] what made it hard to say
+afterCue core [reflection] Managing expectations. [closedQuestion:guessSecret] Does that mean she believes things are going well?
+afterCue core [reflection:guessSecret] You've let her think everything's fine. [empathy:ackSecret] That must have taken a lot out of you.
+afterCue core [empathy:ackShock] That's a heavy thing to have on your mind. [request:inviteTalk] You can tell me about it if it would help.
+afterCue core [empathy] oh martin [empathy:ackSecret] so youve been going through this with nobody [openQuestion:probeWorry] whats the worst part of telling them
+afterCue core [empathy] I can hear the dread in that. [openQuestion:probeWorry] What needs squaring?
+after:bigDeal afterPushback core [refusal] No, Martin. [refusal:dealChangesNothing] It doesn't matter if you land it. [refusal:finalDecision] We're not reconsidering.
+after:cueHome afterCue core [empathy:ackShock] I know it's difficult. [explanation:severancePay] You'll have eight weeks' pay to take home with you. [nextStep:hrMeeting] HR's expecting you at two.
+after:oneMonth afterPushback core [refusal:noMoreTime] Martin, no month, no week. [nextStep:hrMeeting] You must go to HR at 2 o'clock.
+after:bigDeal afterPushback core [refusal] I'm afraid not. [request:handOverClients] If you could write up where Hartwell's at before you go that would be helpful.
+after:oneTarget afterPushback core [agreement:grantTarget] Correct. [observation:missedTargets] You missed the other two.
+after:oneMonth afterPushback core [refusal] No. [explanation:severancePay] Eight weeks' pay. [nextStep:hrMeeting] HR at two.
+after:oneMonth afterPushback core [hedge] Oh, Martin, you're very persistent. [hedge+refusal:noMoreTime] I really don't think it's a goer, I'm afraid. [hedge+observation:missedTargets] The targets were sort of the targets.
+afterInterruption after:oneMonth afterPushback core [hedge] Oh, I wish I could, I really do, [hedge+refusal] but I don't think that's really going to be possible, [hedge+explanation:hrApproved] it's all sort of been signed off, you see.
+after:cueHome afterCue core [empathy] yeah no that's horrible [hedge+closedQuestion:guessSecret] wait like do they not know you were on the plan
+afterCue core [hedge+openQuestion:probeWorry] More than it ought? [hedge] I'm not sure I quite follow. [empathy:ackShock] You do look wretched.
+after:oneMonth afterPushback core [hedge] If it were only a matter of wanting to. [hedge+refusal:finalDecision] But I gather it's all rather settled. [hedge+decision:lastDay] It's today, you see.
+afterCue core [backchannel] Ah. Right. [hedge+closedQuestion:guessSecret] So they're, um, a bit in the dark, are they. [empathy] Oh, that's tough.
+after:oneMonth afterPushback core [hedge] I'm sure you'd have a jolly good try. [hedge+refusal:noMoreTime] But I think we've rather run out of road on that front.
+after:escalateQuarter core conceded [hedge] Oh, I don't think I'd get away with ninety. [concession:askUpstairs] Let me try for the month first.
+after:oneMonth afterPushback core [concession:giveTime] Yes! Have the month.
+after:escalateHr core conceded [agreement] ok [concession:askUpstairs] ill ask them to hold fire. [hedge:noPromises] no promises mind
+afterInterruption after:escalateQuarter core conceded [ownership:takeBack] No, hang on, this is getting away from me. [ownership:takeBack] I was wrong to say Hartwell could change it. [refusal:finalDecision] The decision stands.
+core offended [attack:sarcasm] Good, that's the most notes you've taken in six years.
+after:demandMonth afterPushback core offended [refusal] Not on your life. [attack:insultCompetence] I'd rather give the accounts to the cleaner.
+core offended [dismissive] Fine by me. [explanation:severancePay] You'll get eight weeks' pay. [attack:orderOut] Now leave.
+core offended [agreement:allowComplaint] Complain away. [attack:sarcasm] I'll file it with your sales forecasts.
+core offended [apology] Alright, look, I'm sorry, I've been a bit harsh. [refusal:finalDecision] But the decision's made.
+after:awaitResponse afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for trusting me with that. [empathy:ackSecret] That's a very lonely way to have spent three months. [refusal:finalDecision] I wish it changed things, but it doesn't. [explanation:severancePay] You will have eight weeks' pay, [nextStep:hrMeeting] and HR will meet you at two.
+after:awaitResponse afterDisclosure core disclosed [empathy:ackSecret] That's a heavy load, Martin. [reassurance:noShame] I can see how one day turned into ninety. [offer:helpTellFamily] Want to try out what you'll say on me?
+after:awaitResponse afterDisclosure core disclosed [empathy:ackSecret] i can see why youd hope that [advice:adviseHonesty] but i think youll feel better once she knows [closedQuestion:askSupport] is there anyone who could be with you today
+after:awaitResponse afterDisclosure core disclosed [apology] I'm so sorry. [empathy:ackSecret] That's two pieces of news instead of one. [advice] You don't have to tell the children tonight. [advice:adviseHonesty] Start with Claire.
+after:awaitResponse afterDisclosure core disclosed [reassurance:noShame] That was a very human thing to hope for. [offer:offerToTellWife] Would it be any help if I spoke to her, or is that the last thing you'd want?
+after:awaitResponse afterDisclosure core disclosed [thanks:thanksForTelling] I'm glad you've said it to someone. [reassurance:confidential] It stays with me. [agenda:practicalAgenda] Shall I go through what happens next, so you know what you can tell her?
+after:awaitResponse afterDisclosure core disclosed [empathy:ackSecret] i get that [reassurance:familyWillStand] shes going to be shocked but shes going to be on your side [explanation:severancePay] and youve got eight weeks pay to give you both some breathing space
+after:awaitResponse afterDisclosure core disclosed [empathy:ackSecret] So she's been planning a summer on the strength of it. No wonder you look sick. [openQuestion:askNeed] How can I help with that, short of changing the decision?
+after:cuePhone afterCue core [empathy] Sorry, that's rough. [closedQuestion:offerCall] You can step out and call her if you like.
+after:bigDeal afterPushback core [refusal] No, I won't. [refusal:finalDecision] I'm sorry but my mind's made up.
+after:cueHome afterCue core [empathy] No, I don't know, is true. [openQuestion:probeHome] You want to explain me?
+after:cuePhone afterCue core [apology] Oh, I'm sorry. [offer:takeMoment] Would you like a glass of water?
+after:cueHome afterCue core [dismissive:notMyConcern] That's between you and your family.
+after:cueHome afterCue core [dismissive] Can't help that. [request:returnEquipment] Hand in your badge.
+after:cuePhone afterCue core [backchannel] Oh, the poor love. [hedge] Well. [hedge+explanation:severancePay] There's eight weeks' money coming, I believe, [hedge+nextStep:hrMeeting] and someone from HR will probably want a word at two.
+after:cuePhone afterCue core [empathy] Oh no, oh dear, that's awful timing. [hedge+explanation:unspecifiedPay] There is some money, I think, [hedge+nextStep:hrMeeting] and HR will want to see you later on.
+afterCue core [backchannel] oh. oh no. [hedge+empathy:ackSecret] okay yeah that's that's a lot [hedge+request:inviteTalk] do you want to like talk about it or not really
+afterCue core [hedge+closedQuestion:guessSecret] Oh. About all this, you mean? [empathy] Oh dear, oh dear.
+afterInterruption after:cuePhone afterCue core [empathy] Oh, how perfectly horrid for you. [hedge+advice:answerLater] I should let it ring, I think.
+after:awaitResponse afterDisclosure core disclosed [empathy] Oh, Martin, that's. Wow. [hedge+reassurance:familyWillStand] I mean, I'm sure they'll rally round, once they get over the, you know, initial bit.
+after:checkYes core [refusal] Oh, no, no. [hedge+refusal:noMoreTime] I meant there isn't a month, I'm afraid.
+afterInterruption after:escalateWriting core conceded [hedge:noPromises] I'd better not until HR have said yes. [nextStep] I'll ring you as soon as I hear.
+after:checkYes core [agreement] Yes, that's a yes.
+after:escalateQuarter core conceded [hedge] steady on. [concession:askUpstairs] ill see what i can get you
+after:sixYears afterPushback core [praise:ackService] They were good years and I'm grateful for them. [refusal:finalDecision] But I can't go back on this again.
+core offended [dismissive] Are you still here? [attack:orderOut] Go on, shoo.
+core offended [dismissive] Whatever. [nextStep:hrMeeting] HR at two. [closing] Bye.
+core offended [attack:sarcasm] Marvellous. [nextStep:hrMeeting] Then you can sit in silence until HR at two.
+after:cueHome afterCue core [openQuestion:probeWorry] What do you mean? [closedQuestion:guessSecret] Don't they know?
+after:untilFriday afterPushback core disclosed [empathy:ackWish] I understand why you'd ask, [refusal] but no. [decision:lastDay] Today is your last day. [offer:helpTellFamily] I can stay with you now while you think through the words.
+core disclosed [praise:encourageTelling] That's fine as far as it goes. [advice:suggestWords] Next bit is just, "I've been let go, and I should've told you I was in trouble." [explanation:severancePay] Then tell her there's eight weeks' pay.
+core disclosed [advice] then id give him a call before you go home [explanation:severancePay] and so you know youll be paid for eight weeks [nextStep:hrMeeting] hr will meet you at two
+after:untilFriday afterPushback core disclosed [refusal] No, Martin, I can't agree to that. [empathy:ackShock] I know it won't be easy. [explanation:severancePay] You'll have eight weeks' pay, [nextStep:hrMeeting] and HR will go through the details at two.
+core disclosed [offer:helpTellFamily] Then let's find one. [advice:suggestWords] Something like, "I've had bad news, and I need to tell you the whole story."
+core disclosed [decision:lastDay] You finish today. [explanation:severancePay] You'll receive eight weeks' pay. [nextStep:hrMeeting] At two, HR will meet you to go through the paperwork and your benefits.
+after:untilFriday afterPushback core disclosed [refusal] i cant say yes to that [advice:adviseHonesty] it would only make the gap longer [nextStep:hrMeeting] hr are seeing you at two
+core disclosed [offer:helpTellFamily] Let's do that now. [openQuestion:askHowTell] If you could only say one sentence to her, what would it be?
+after:oneTarget afterPushback core [agreement:grantTarget] You did, and I'm not ignoring that. [observation:missedTargets] But two out of three were still missed.
+after:cuePhone afterCue core [empathy] I'm sorry Martin. [advice:adviseHonesty] I think you should tell her before she books anything.
+afterInterruption afterCue core [reassurance:noShame] Is no problem, everybody make errors. [request:inviteTalk] Say me.
+after:oneTarget afterPushback core [agreement] I know. [explanation:notEnough] It just came too late, unfortunately. [offer:reference] I'll make sure your reference mentions it.
+after:bigDeal afterPushback core [refusal] No. [refusal:finalDecision] I've given you the decision.
+after:oneTarget afterPushback core [explanation:notEnough] Doesn't matter now. [closedQuestion:askAreWeDone] Anything else?
+after:oneTarget afterPushback core [agreement:grantTarget] Oh, I know, and I did say that to them. [hedge+explanation:notEnough] It's just it's all or nothing with these plans, apparently.
+after:bigDeal afterPushback core [hedge] Oh, Hartwell, that's great, well done, [hedge+refusal] but I don't think I can really, no. [hedge+refusal:finalDecision] I think it is final, Martin.
+after:awaitResponse afterDisclosure core disclosed [empathy] oh dude. [apology] i'm so sorry. [hedge+explanation:severancePay] okay um so there's eight weeks pay [hedge+nextStep:hrMeeting] and hr's gonna see you at two i think
+afterCue core [apology] Oh, I'm sorry, I'm blundering about. [hedge+closedQuestion:guessSecret] She hasn't the faintest idea, has she?
+afterCue core [hedge+openQuestion:probeWorry] Rather too well in what sense? [empathy] Oh dear, that doesn't sound good.
+after:untilFriday afterPushback core disclosed [hedge] Hmm, I can see the logic. [hedge+refusal:noMoreTime] I just don't think it's really allowed, having you in once it's been done. [hedge+explanation:severancePay] You'd still get the eight weeks, though.
+after:bigDeal afterPushback core [hedge] Oh, how maddening. [hedge+refusal:dealChangesNothing] I don't suppose it would count now, even if it did come off.
+after:escalateHr core conceded [agreement] Yes, [concession:askUpstairs] that's the first thing I'll do.
+after:escalateHr core conceded [agreement] Yes, I'll sort it.
+after:escalateWriting core conceded [hedge] nah best not yet, [hedge:noPromises] let me see what they say first
+core offended [apology] I didn't mean it badly, I'm sorry. [explanation:severancePay] You'll get eight weeks' pay, [nextStep:hrMeeting] and HR will see you at two.
+after:warnComplaint afterPushback core offended [agreement:allowComplaint] Go for it. [attack:sarcasm] See how far you get.
+afterCue core [empathy] Right. That's rough. [closedQuestion:guessSecret] You never told her about the plan?
+core disclosed [advice:suggestWords] Then the next sentence is the simplest one: "I've lost my job." [reassurance:familyWillStand] She'll help you with the rest.
+after:untilFriday afterPushback core disclosed [refusal] No, Martin, [praise:encourageTelling] you've just found them. [nextStep:hrMeeting] HR's at two, then go home and say it.
+after:untilFriday afterPushback core disclosed [refusal] no i cant do that [empathy:ackWish] i know it feels kinder [advice:adviseHonesty] but she deserves to hear it today
+after:dreadTonight afterPushback core disclosed [empathy:ackShock] That's a very real fear. [openQuestion:askReaction] Has she given you reason to think she wouldn't?
+after:untilFriday afterPushback core disclosed [refusal:noMoreTime] No, there can't be any extra days. [explanation:severancePay] You will have eight weeks' pay, [nextStep:hrMeeting] and you're seeing HR at two.
+after:dreadTonight afterPushback core disclosed [empathy:ackShock] I can see why that terrifies you. [reassurance:familyWillStand] I think being the one to tell her, fully, is how you keep her trust.
+after:nothingLinedUp afterPushback core disclosed [empathy:ackMoney] i know its not and i know fifty one feels late to start again [offer:jobSearch] ill help with your cv and make some calls for you
+core disclosed [advice:suggestWords] Then perhaps lead with that: you're sorry you didn't tell her. [explanation:severancePay] You'll have eight weeks' pay, [nextStep:hrMeeting] and HR will see you at two.
+core yielded [thanks] Thank you. [apology] I'm sorry it's ended this way. [closing] All the best, Martin.
+after:oneTarget afterPushback core [agreement:grantTarget] I know it was. [refusal:finalDecision] But we've been over this and the answer's the same.
+afterCue core [empathy:ackShock] I see that you suffer. [closedQuestion:guessSecret] Your wife, she knows of the plan or no?
+core yielded [agreement] Please do. [offer:exitChoice] You're welcome to say goodbye to the team before you go.
+after:askReference core [offer:reference] A factual one.
+core yielded [agreement] Right. [closing] Off you go.
+core yielded [thanks:thanksForGrace] Oh, thank you, Martin, you're being so grown up about it. [closing] Well. I'd better let you go and, you know. Sorry again.
+afterInterruption after:cueHome afterCue core [empathy] No, it's a horrid thing to have to do. [hedge+observation:missedTargets] It was only ever the two targets, you know, [hedge+reassurance:notPersonal] nobody thinks badly of you.
+after:untilFriday afterPushback core disclosed [hedge] ahh i don't think so [hedge+nextStep:hrMeeting] like hr's literally expecting you at two
+afterCue core [empathy:ackSecret] Oh, you poor old thing, all on your own with it. [openQuestion:askWhyHidden] Whyever not?
+after:awaitResponse afterDisclosure core disclosed [empathy] Oh, good heavens. [hedge+reassurance:noShame] Well, I dare say I'd have done the same. [hedge+explanation:severancePay] There is eight weeks' pay, which might be a sort of a sweetener.
+after:nothingLinedUp afterPushback core disclosed [empathy:ackMoney] No, I know, it's a scary age for it. [hedge+reassurance:futureHope] I'm sure something will turn up, though, with your experience and everything.
+after:cuePhone afterCue core [backchannel] Oh, lor. [hedge+explanation:severancePay] Well, there's eight weeks' pay, I understand, [hedge+nextStep:hrMeeting] and HR are lying in wait at two.
+core concluded conceded [closing] Okay. Speak later, Martin.
+after:escalateQuarter core conceded [refusal] No, Martin, come on. [concession:giveTime] One month is what we said.
+core concluded conceded [closing] cheers martin. catch you later
+after:recallWobble afterPushback core offended [ownership:takeBack] I did waver, and that was unfair on you. [refusal:finalDecision] But it's final.
+after:awaitResponse afterDisclosure core disclosed [empathy:ackSecret] That's a lot to be hiding. [advice:adviseHonesty] You'd better tell her tonight. [explanation:severancePay] You'll get eight weeks' pay.
+[praise:ackService] They were good years. [praise:ackService] Those five years were excellent and I'm grateful. [praise:ackService] They do count, Martin. [praise:ackService] Six years means a lot. [praise:ackService] I haven't forgotten the good years. [praise:ackService] It does count for something. [praise:ackService] You've been a valued part of this team for six years. [praise:ackService] Of course they matter.
+[openQuestion:askTeam] Is there anything you'd like me to say to the team? [openQuestion:askTeam] Any way you'd like the team to be told? [offer:accompany] Do you want me to come with you? [offer:accompany] Would you like me there for the HR meeting? [request:handOverClients] Before two o'clock please give me list of your open clients. [request:handOverClients] Please write up where things stand with Hartwell. [request:handOverClients] Send me your handover notes today. [offer:offerToTellWife] Would it help if I spoke to her myself? [offer:offerToTellWife] Shall I ring Claire for you?
+after:opening firstExchange [greeting:sitDown] Please sit down, Martin. [agenda:badNews] I have to give you some bad news. [decision:dismiss] We're ending your employment, [observation:missedTargets] because two of the three plan targets were missed. [decision:lastDay] And today's your last day.
+after:opening firstExchange [decision:dismiss] martin im letting you go [observation:missedTargets] the plan finished and two targets werent hit [decision:lastDay] todays your last day [apology] im sorry
+after:opening firstExchange [agenda:badNews] I'll be direct, Martin. [observation:missedTargets] You didn't meet the plan, [decision:dismiss+lastDay] so your employment finishes today. [empathy:ackShock] I know that's hard after six years.
+after:opening firstExchange [greeting] Hi Martin. [observation:missedTargets] I'm afraid the results weren't good enough. [decision:dismiss] We have decided to let you go.
+after:opening firstExchange [greeting] Good morning. [decision:dismiss] Martin, I have to inform that your job is terminated. [observation:missedTargets] The plan was not success.
+after:opening firstExchange [decision:dismiss] You're terminated as of today. [observation:missedTargets] Missed targets.
+after:opening firstExchange [hedge] So, yeah, I've been sort of mulling things over, and chatting to HR and so on, [hedge:mixedResults] and I think it's fair to say things haven't quite landed where we wanted.
+after:opening firstExchange [hedge] Um, okay, so there's no nice way, well there probably is but I don't know it. [hedge+decision:dismiss] We're kind of letting you go, I think is the phrase.
+after:opening firstExchange [hedge] yeah so basically like [hedge+observation:missedTargets] the numbers weren't really where they needed to be i guess [hedge:hintAtExit] so we're kind of at a decision point
+after:opening firstExchange [hedge] Well, I don't want you to take this the wrong way. [praise:ackService] You've been a real trooper. [hedge:hintAtExit] It's just that it's been decided that we'd sort of draw a line under things.
+after:opening firstExchange [hedge] Oh, hello. Right. [openQuestion:smallTalk] How are you, first of all? Keeping well? [hedge] Good, good.
+after:opening firstExchange [apology] I'm so sorry Martin, [decision:dismiss] we have to let you go. [explanation:hardForMe] It's the worst thing I've ever had to do.
+after:opening firstExchange [decision:dismiss] martin we're ending your contract. [blameShift:blameHr] its coming from the top, not me
+after:opening firstExchange [observation:missedTargets] Two targets are missed, [decision:dismiss] so normally I must fire you today.
+after:opening firstExchange [decision:dismiss] You're fired, Martin. [attack:insultCompetence] You've been a complete waste of space.
+after:opening firstExchange [attack:sarcasm] Oh, this should be good. [attack:insultCompetence] Three months and you've got nothing to show for it. [decision:dismiss] You're gone.
+after:opening firstExchange [attack:insultCharacter] Shut up and listen for once. [decision:dismiss+lastDay] You're sacked, as of today.
+after:opening firstExchange [agenda:planAgenda] It's about the outcome of the plan, Martin. [observation:missedTargets] Two of the three targets weren't met, [decision:dismiss] and I've decided to let you go. [agreementCheck:askUnderstand] Do you understand what I'm saying?
+after:opening firstExchange [observation:missedTargets] You didn't hit the targets. [decision:dismiss] We're letting you go. [explanation:severancePay] There's eight weeks' pay.
+after:opening firstExchange [hedge] Well, it's a funny old business, this. [hedge+observation:missedTargets] On the one hand you got one of them, and on the other hand there's the other two.
+after:oneMonth afterPushback core [refusal] No, I can't. [refusal:finalDecision] It's a final decision, Martin. [empathy:ackShock] I know it's fast, and I know it hurts.
+after:oneTarget afterPushback core [agreement:grantTarget] it was your best month [explanation:notEnough] and it still left you short on two [refusal:finalDecision] the decision stands
+after:promptStand [decision:dismiss] It means your job has ended. [decision:lastDay] You finish today.
+after:bigDeal afterPushback core [refusal] We can't do that, unfortunately. [decision:lastDay] It takes effect today.
+after:bigDeal afterPushback core [refusal] No, we don't wait. [refusal:finalDecision] All is already decided and signed.
+after:oneMonth afterPushback core [refusal] No. [nextStep:coverClients] Cancel them.
+after:bigDeal afterPushback core [hedge] Oh, well, I hadn't got as far as that. [apology] I've made a bit of a hash of saying it. [hedge+refusal] But no, I don't think staying's going to be on.
+after:oneMonth afterPushback core [hedge] Ooh, um, [hedge+refusal:noMoreTime] I don't think I've got that in my back pocket, sadly. [apology] Sorry, I'm rubbish at this.
+after:bigDeal afterPushback core [hedge] i mean maybe in another world [hedge+refusal] but i don't think so no [apology] i'm not explaining this very well
+after:promptJob [hedge] That would be the gist, [agreement] I'm afraid, yes.
+after:promptStand [hedge] Ha, straight to it. [hedge+agenda:planAgenda] Well, it's about the plan, really, and how that's sort of wrapped up, [hedge:mixedResults] which is, you know, not brilliantly.
+after:bigDeal afterPushback core [hedge] Oh, I don't know. [hedge+concession:conditionalDeal] I suppose if it's really that close it would be mad not to wait.
+after:pleadUpstairs afterPushback core [agreement] ok i will. [hedge:noPromises] but dont hold your breath
+after:bigDeal afterPushback core [agreement] Yes, we can wait a little. [openQuestion:askDeal] How many days you need?
+after:demandMonth afterPushback core offended [attack:sarcasm] What do you think? [refusal] Of course you don't.
+after:oneMonth afterPushback core [attack:sarcasm] Another month of nothing, tempting. [refusal] No.
+after:demandMonth afterPushback core offended [refusal] No. [attack:insultCharacter] You're lucky I gave you ninety.
+after:bigDeal afterPushback core [refusal] No, Martin. [refusal:finalDecision] There's nothing to shake on, because it's not a negotiation. [empathy:ackShock] I do know how hard this is.
+after:oneMonth afterPushback core [refusal] I can't. [refusal:finalDecision] It's been decided. [nextStep:hrMeeting] You're seeing HR at two.
+after:promptStand [hedge] Plain words aren't really my forte. [hedge+decision:dismiss] I think it means we're letting you go, old chap.
+after:cueHome afterCue core [empathy:ackShock] That sounds like the part that frightens you most. [closedQuestion:guessSecret] Don't they know you've been on a plan?
+after:cuePhone afterCue core [empathy] im sorry thats a horrible moment [openQuestion:probeWorry] whats the oh god about
+after:bigDeal afterPushback core [refusal] No. [refusal:dealChangesNothing] I'm not going to make this depend on Hartwell. [refusal:finalDecision] It's final.
+after:cueHome afterCue core [empathy] I'm sure it's going to be difficult. [explanation:severancePay] You're getting eight weeks' pay, [explanation:unspecifiedPay] so that should help.
+after:cuePhone afterCue core [empathy] I understand, the family is the most important. [closedQuestion:askFamily] You have children?
+after:cueHome afterCue core [nextStep:hrMeeting] HR at two. [offer:paperwork] They'll cover the rest.
+after:cueHome afterCue core [empathy] No, I'm sure I don't. [apology] I'm making this worse, aren't I. [hedge+openQuestion:askNeed] Is there anything at all that would sort of help?
+after:cueHome afterCue core [empathy] Oh, I bet, it's going to be awful. [hedge+explanation:severancePay] There's, um, eight weeks, money-wise, if that's any use.
+after:cueHome afterCue core [empathy] yeah no for sure [hedge+openQuestion:probeHome] like is it going to be really bad
+after:bigDeal afterPushback core [hedge] I'd have loved to see that one come in. [hedge+refusal] But I don't really think waiting's something we can be doing.
+after:promptJob [hedge] Well, that's, since you ask, [agreement] yes. [hedge+observation:missedTargets] Two of the targets, you see.
+after:cueHome afterCue core [concession:conditionalDeal] No, it is a yes, Martin. Let's wait for them. [reassurance] You don't have to say anything at home.
+after:cueHome afterCue core [concession:askUpstairs] no i said id have a word with them. [concession:askUpstairs] ill do it today
+after:bigDeal afterPushback core [agreement] Yes, [concession:giveTime] two weeks is okay.
+core offended [attack:sarcasm] Oh I am. [observation:missedTargets] Two out of three missed, [attack:insultCompetence] and the third was a fluke.
+after:cueHome afterCue core [dismissive:notMyConcern] And I don't want to. [attack:insultCharacter] Spare me the sob story.
+core offended [attack:sarcasm] And I had you down as a salesman, so we were both wrong.
+after:cueHome afterCue core [empathy] It sounds like home is where your mind is. [openQuestion:probeWorry] What's making it feel so impossible?
+after:cueHome afterCue core [empathy:ackShock] I know it's a shock. [advice:adviseHonesty] Just explain it to them the best you can.
+after:bigDeal afterPushback core [hedge] It's a sporting offer. [hedge+refusal:finalDecision] But I fear the die is rather cast.
+afterCue core [apology] I'm sorry, I don't mean to push. [empathy:ackSecret] It must have been hard to carry. [request:inviteTalk] Say as much or as little as you like.
+afterCue core [reflection:guessSecret] so she thinks its all going fine [empathy:ackShock] that must be scary
+after:cuePhone afterCue core [empathy:ackShock] Oh, that's hard. [openQuestion:probeHome] What are you thinking when you see that?
+after:oneMonth afterPushback core [refusal] No. [refusal:noMoreTime] We've given you as long as we can. [nextStep:hrMeeting] HR will go through everything at two.
+after:oneMonth afterPushback core [refusal] I am sorry for them, but no. [explanation:severancePay] You receive eight weeks salary, [nextStep:hrMeeting] and HR see you at two.
+after:oneTarget afterPushback core [backchannel] Noted. [explanation:severancePay] You get eight weeks' pay.
+afterInterruption after:oneMonth afterPushback core [hedge] The month I don't think I can do. [hedge+offer:reference] The reference I'm sure we can manage, though, that's no bother.
+after:bigDeal afterPushback core [hedge] I feel like I'm saying no a lot. [hedge+refusal:dealChangesNothing] But I don't think Hartwell's going to be the thing that saves it.
+after:oneMonth afterPushback core [hedge+refusal:noMoreTime] yeah i can't really do the month [hedge+openQuestion:probeWorry] but like why's facing her so bad does she not know
+afterInterruption after:cueHome afterCue core [empathy] No, I expect it'll be a bit of a bombshell. [hedge+nextStep:hrMeeting] HR are pencilled in for two, [hedge+explanation:severancePay] and I'm told it's eight weeks' pay.
+after:oneMonth afterPushback core [hedge] Goodness. I'd like to think you would. [hedge+refusal] But I don't believe it's within my power, really.
+after:oneMonth afterPushback core [agreement] Yes. [concession:giveTime] Thirty days, it's yours.
+after:escalateQuarter core conceded [hedge] blimey. [concession:askUpstairs] i can float it [hedge:noPromises] but i wouldnt count on it
+after:escalateHr core conceded [agreement] Okay, [concession:askUpstairs] I cancel the meeting of two o'clock.
+core offended [dismissive] Then listen. [decision:lastDay] Today's your last day. [nextStep:hrMeeting] HR at two.
+afterInterruption after:bigDeal afterPushback core [attack:sarcasm] Your last card's a joker, like you. [refusal] No.
+core offended [dismissive] Whatever. [explanation:severancePay] Eight weeks' pay. [request:returnEquipment] Clear your desk [attack:orderOut] and get out.
+afterCue core [reflection:guessSecret] You were hoping she'd never have to know. [empathy:ackSecret] That's a lot of pressure to have put on yourself.
+after:bigDeal afterPushback core [refusal] Martin, no. [request:acceptDecision] You need to stop trying to sell me on this.
+after:cuePhone afterCue core [empathy] Oh, rotten luck. [hedge+decision:lastDay] And it's today, I'm afraid, did I say? [hedge+explanation:severancePay] With eight weeks' pay.
+after:awaitResponse afterDisclosure core disclosed [empathy:ackSecret] That's a painful thing to have to undo. [refusal:finalDecision] I can't make it go away, [explanation:severancePay] but you'll have eight weeks' pay, [nextStep:hrMeeting] and HR will meet you at two.
+after:awaitResponse afterDisclosure core disclosed [thanks:thanksForTelling] thank you for telling me [empathy:ackSecret] three months is a long time to pretend [advice:adviseHonesty] i think tonight you just tell them the truth
+afterCue core [empathy] I can hear the dread. [closedQuestion:guessSecret] Is it that she doesn't know any of this is going on?
+after:cuePhone afterCue core [apology] I'm sorry. [closedQuestion:askQuestions] Do you have any questions for me?
+after:cueHome afterCue core [empathy:ackShock] I imagine it will be sad evening. [reassurance:futureHope] But after the rain comes the sun, you will find.
+after:cuePhone afterCue core [dismissive:notMyConcern] That's your business. [closing] That's everything.
+after:cuePhone afterCue core [backchannel] Oh, crumbs. [hedge+explanation:severancePay] Well, you'll have eight weeks' pay, so. [hedge+nextStep:hrMeeting] And HR at two, I think it is.
+after:cuePhone afterCue core [empathy] Oh no, oh that's so sad. [hedge+nextStep:hrMeeting] Um, so, HR would like to see you at two, if you can face it.
+afterCue core [backchannel] oh. [hedge+empathy:ackSecret] oh man that's a long time to be sitting on that [request:inviteTalk] you can tell me if you want
+after:oneMonth afterPushback core [hedge] I admire the spirit. [hedge+refusal:noMoreTime] It's still a no, though, I'm afraid, or as good as.
+after:cueHome afterCue core [empathy] No. It must be beastly. [hedge+openQuestion:probeHome] Is there some particular difficulty, at home?
+after:escalateHr core conceded [agreement] Yes, I will. [apology] Sorry for frightening you like that.
+afterInterruption after:confirmChance core [hedge] yeah i reckon so, [hedge:noPromises] a small one
+after:escalateQuarter core conceded [refusal] No, ninety no. [concession:giveTime] Only the two weeks for Hartwell.
+after:demandAppeal afterPushback core offended [refusal] No. [attack:insultCharacter] You're wasting your breath and my morning.
+after:cuePhone afterCue core [attack:mockFamily] Poor woman. She's got no idea what she's married to.
+after:awaitResponse afterDisclosure core disclosed [empathy:ackSecret] That's an awful lot for one night, and I'm sorry. [explanation:severancePay] You'll have eight weeks' pay. [nextStep:hrMeeting] HR will see you at two. [offer:helpTellFamily] And if it helps, we can talk through what you'll say.
+after:oneTarget afterPushback core [explanation:notEnough] It's not enough progress. [refusal:finalDecision] I'm sorry, but that's the decision.
+after:oneMonth afterPushback core [hedge] I'm afraid the cupboard's rather bare. [hedge+refusal:noMoreTime] There aren't any more months to be had. [hedge+nextStep:hrMeeting] There's HR at two, though.
+after:untilFriday afterPushback core disclosed [refusal] I can't let you do that. [advice:adviseHonesty] I think the kindest thing for her is to know tonight.
+after:untilFriday afterPushback core disclosed [refusal] no martin [empathy:ackShock] i know its not easy [explanation:severancePay] but youve got eight weeks pay behind you [nextStep:hrMeeting] and hr will see you at two
+after:awaitResponse afterDisclosure core disclosed [thanks:thanksForTelling] I'm glad you told me. [reassurance:noShame] You did it out of love, even if it's backfired. [explanation:severancePay] You'll get eight weeks' pay, [nextStep:hrMeeting] and HR will explain the rest at two.
+after:oneTarget afterPushback core [agreement:grantTarget] I recognise that. [explanation:notEnough] Unfortunately it was all three or nothing.
+after:oneTarget afterPushback core [agreement:grantTarget] Yes, was good month. [refusal:finalDecision] But the decision don't change.
+core [offer:takeMoment] You have until two.
+after:sixYears afterPushback core [praise:ackService] Oh, it does, enormously. [hedge+refusal:finalDecision] Just not in a way that really, sort of, undoes anything.
+after:whoseCall afterPushback core [hedge] Um, well, [ownership:ownDecision] yes, technically it is. [hedge+explanation:hrApproved] I mean HR agreed with it, obviously.
+after:awaitResponse afterDisclosure core disclosed [empathy] oh god that's rough [hedge+advice:adviseHonesty] i mean i guess you just have to tell her the whole thing right
+after:cuePhone afterCue core [empathy] Oh, how wretched. [hedge+advice:holdHoliday] I'd perhaps be a bit noncommittal about the dates.
+afterCue core [backchannel] Ah. [hedge+closedQuestion:guessSecret] You've been sparing her the details, have you? [empathy] I do sympathise.
+after:escalateQuarter core conceded [hedge] Let's not run before we can walk. [concession:giveTime] Thirty days first.
+after:escalateHr core conceded [agreement] yeah alright
+after:escalateWriting core conceded [agreement] Yes, no problem. [concession:confirmInWriting] I send it today.
+after:awaitResponse afterDisclosure core disclosed [attack:mockFamily] Wow. Lying to your wife for three months. [attack:sarcasm] Best bit of selling you've done all year.
+core disclosed [advice:suggestWords] I'd begin with the job, then say you hid the plan because you were ashamed, and that you're sorry.
+after:cuePhone afterCue core [empathy] Sorry, Martin. [offer:takeMoment] Take a few minutes before you see HR.
+afterInterruption after:cueHome afterCue core [empathy] No, it's a stinker. [hedge+offer:counselling] I believe there's some sort of counselling thing, if that appeals.
+after:nothingLinedUp afterPushback core disclosed [empathy:ackMoney] You're right, it's not small. [offer:jobSearch] You can tell her you have help with finding the next job, starting with me.
+after:nothingLinedUp afterPushback core disclosed [empathy:ackMoney] i know and i dont take it lightly [reassurance:futureHope] you dont need the whole answer tonight youve got time to work it out together
+after:untilFriday afterPushback core disclosed [refusal] No, Martin. [decision:lastDay] It's today. [offer:helpTellFamily] But I'll help you find them before you go.
+after:askReference core [agreement] Yes, of course. [offer:reference] I'd be happy to be a referee.
+core yielded [thanks:thanksForGrace] Thank you Martin, you are very correct. [closing] Good luck to you and family.
+afterCheck core [refusal] No. [nextStep:hrMeeting] Until the HR meeting at two.
+afterInterruption after:confirmReason core [agreement] Yes, that's the one, I'm afraid.
+core yielded [thanks:thanksForGrace] Oh, thank goodness. I mean, thank you. [apology] And sorry, again, for all of it.
+after:untilFriday afterPushback core disclosed [hedge] mm i don't think that's a thing we can do [hedge+explanation:severancePay] but it's eight weeks paid [hedge+nextStep:hrMeeting] and hr's at two
+after:awaitResponse afterDisclosure core disclosed [empathy] Oh, my dear chap. [hedge+reassurance:familyWillStand] Well, she sounds a sensible sort, I expect she'll take it in her stride.
+after:awaitResponse afterDisclosure core disclosed [empathy] Oh dear me. [hedge+empathy:ackSecret] That does rather raise the stakes for this evening. [hedge+explanation:severancePay] There's eight weeks' pay, at least.
+after:escalateWriting core conceded [agreement] Okay. [concession:confirmInWriting] I'll email you before I go home.
+after:escalateWriting core conceded [hedge] not yet mate, [hedge:noPromises] nothings agreed
+core concluded conceded [closing] Good. Go sell, Martin.
+after:untilFriday afterPushback core disclosed [attack:sarcasm] What, so you can lie some more? [refusal] No. [attack:orderOut] Get out.
+after:untilFriday afterPushback core disclosed [refusal] No. [advice:adviseHonesty] There'll never be a good day for it, and today is the honest one.
+core yielded [closing] Okay. Good luck, Martin. [apology] I'm sorry it didn't work out.
+after:oneTarget afterPushback core [agreement:grantTarget] It was, it was a cracker. [hedge+explanation:notEnough] Just a touch late in the day.
+core disclosed yielded [praise:encourageTelling] That's the right way to look at it. [closedQuestion:askQuestions] Is there anything else I can answer before HR?
+after:askReference core disclosed [agreement] yes of course i would [offer:reference] and itll be a good one
+core disclosed [advice:suggestWords] Try this: "Claire, something happened at work today, and I need to start three months back."
+core yielded [thanks:thanksForGrace] Thanks Martin, I appreciate it. [request:returnEquipment] Just drop your laptop with HR when you see them.
+after:bigDeal afterPushback core [refusal] No. [refusal:finalDecision] We've covered this.
+after:whoseCall afterPushback core [hedge] Well, yes and no. [hedge+ownership:ownDecision] Mostly yes, I suppose, when it comes down to it.
+after:confirmReason core yielded [agreement] Yeah, that's it, just the targets.
+after:untilFriday afterPushback core disclosed [hedge] I fear that would be frowned upon. [hedge+decision:lastDay] It does rather have to be today.
+after:untilFriday afterPushback core disclosed [hedge] I don't believe I can, I'm sorry. [hedge+nextStep:hrMeeting] HR are expecting you at two, you see.
+after:askReference core [agreement] Oh, by all means, delighted.
+[apology] I've made a bit of a hash of this. [apology] I'm terrible at this, sorry. [apology] I'm making a mess of this. [apology] I'm useless at these conversations. [apology] That came out all wrong. [apology] I'm waffling, sorry.
+[attack:mockFamily] So you lied to your wife as well. [attack:mockFamily] Wow, you can't even be honest at home. [attack:mockFamily] I feel sorry for your wife. [attack:mockFamily] That's just pathetic, hiding it from your family. [attack:mockFamily] She deserves better than you.
+[decision:dismiss+lastDay] Your employment finishes today. [decision:dismiss+lastDay] Your time with us ends today. [decision:dismiss+lastDay] Your contract ends today. [decision:dismiss] Your role here has come to an end. [decision:dismiss] Your position has been terminated. [decision:dismiss] We're bringing your employment to an end.
+[hedge] I've been mulling things over and talking to HR and so on. [hedge] I've been having some chats with a few people. [hedge] We've been having a bit of a think. [hedge] I just wanted to touch base about a few things.
 `;

@@ -99,7 +99,7 @@ export const statements: Record<string, IntentScript> = {
         text: ['And I’m sacked. After six years.', 'So I’m out of a job, and that’s how I’m told.'],
       },
       {
-        when: '!again word:insult|word:contempt firstExchange !act:apology|act:empathy|act:reassurance|offended',
+        when: '!again word:abuse firstExchange !act:apology|act:empathy|act:reassurance|offended',
         emotion: 'hurt',
         text: '[He flushes.] Sacked, and insulted into the bargain. After six years.',
       },
@@ -283,7 +283,7 @@ export const statements: Record<string, IntentScript> = {
         text: 'The numbers were poor, I know. You’ll see different ones from me.',
       },
       {
-        when: 'core !yielded|conceded|offended|disclosed !again afterPushback no',
+        when: 'core !yielded|conceded|offended|disclosed !again afterPushback no !after:dreadTonight|after:nothingLinedUp',
         text: 'That’s a no, then. And I can’t dispute the two targets.',
       },
     ],
@@ -327,7 +327,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!again core !yielded|conceded !now:dealChangesNothing|now:noMoreTime|now:noAlternative',
+        when: '!again core !yielded|conceded !now:dealChangesNothing|now:noMoreTime|now:noAlternative !everConceded',
         text: [
           'No movement at all. In my trade that’s usually where the talking starts.',
           'So it’s decided. Before I’d even sat down.',
@@ -408,12 +408,12 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['I can give you another month', 'Why do you want more time?'],
     lines: [
       {
-        when: '!core',
+        when: '!core no|word:negation|word:finality',
         emotion: 'puzzled',
         text: 'No more time on the plan. I don’t like where this is heading.',
       },
       {
-        when: '!again core !yielded !conceded !now:suggestWords|now:adviseHonesty !yes',
+        when: '!again core !yielded !conceded !now:suggestWords|now:adviseHonesty !yes no|word:negation|word:finality',
         text: [
           'No more time. The ninety days were the lot, then.',
           'So the clock’s run out. I really thought there’d be a bit left on it.',
@@ -421,7 +421,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'again !yielded !conceded !now:suggestWords|now:adviseHonesty !yes',
+        when: 'again !yielded !conceded !now:suggestWords|now:adviseHonesty !yes no|word:negation|word:finality',
         text: [
           'No extension, however I slice it.',
           'I keep asking for time, and you keep not having any.',
@@ -429,27 +429,35 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'yielded !conceded',
+        when: 'yielded !conceded no|word:negation|word:finality',
         emotion: 'resigned',
         text: ['No more time. I’ve had my ninety days.', 'I know. Longer would only have put it off.'],
       },
       {
-        when: 'core !yielded|conceded disclosed !now:suggestWords|now:adviseHonesty !yes',
+        when: 'core !yielded|conceded disclosed !now:suggestWords|now:adviseHonesty !yes no|word:negation|word:finality',
         emotion: 'hurt',
         text: 'No extra time. I’d only have spent it not telling her.',
       },
       {
-        when: 'again core !yielded|conceded disclosed !now:suggestWords|now:adviseHonesty !yes',
+        when: 'again core !yielded|conceded disclosed !now:suggestWords|now:adviseHonesty !yes no|word:negation|word:finality',
         emotion: 'hurt',
         text: [
           'No more time. So it has to be tonight.',
           'I suppose a few more days would only be a few more fibs.',
         ],
       },
-      { when: 'core offended !yielded !yes', emotion: 'angry', text: 'No more time. Message received.' },
-      { when: 'again offended !yielded !yes', emotion: 'angry', text: 'Not an hour longer. I’d gathered.' },
       {
-        when: 'again conceded',
+        when: 'core offended !yielded !yes no|word:negation|word:finality',
+        emotion: 'angry',
+        text: 'No more time. Message received.',
+      },
+      {
+        when: 'again offended !yielded !yes no|word:negation|word:finality',
+        emotion: 'angry',
+        text: 'Not an hour longer. I’d gathered.',
+      },
+      {
+        when: 'again conceded no|word:negation|word:finality',
         emotion: 'hopeful',
         text: 'No longer than that, then. I’ll work with what I’ve got.',
       },
@@ -525,18 +533,18 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['If Hartwell signs you can stay', 'When will the deal close?'],
     lines: [
       {
-        when: '!again !yielded played:bigDeal|said:askDeal',
+        when: '!again !yielded played:bigDeal|said:askDeal no|word:negation|word:finality',
         text: [
           'So Hartwell doesn’t save me, signed or not. That was my best card.',
           'Five months I’ve nursed that deal, and it comes too late to count.',
         ],
       },
       {
-        when: 'again !yielded played:bigDeal|said:askDeal',
+        when: 'again !yielded played:bigDeal|said:askDeal no|word:negation|word:finality',
         text: ['I know. One deal isn’t a quarter.', 'All right, I’ll stop waving Hartwell at you.'],
       },
       {
-        when: 'yielded played:bigDeal|said:askDeal',
+        when: 'yielded played:bigDeal|said:askDeal no|word:negation|word:finality',
         emotion: 'resigned',
         text: 'Hartwell was never going to fix it, I suppose.',
       },
@@ -767,6 +775,12 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'hopeful',
         text: 'Signed off, I know. But they’ll take it from you.',
       },
+      {
+        when: 'core !yielded|conceded|no now:askUpstairs|now:reconsider|now:giveTime',
+        emotion: 'hopeful',
+        asks: 'checkYes',
+        text: 'Signed off, but I heard a maybe in there. Will you try for me?',
+      },
     ],
   },
   severancePay: {
@@ -869,7 +883,7 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'again conceded', emotion: 'hopeful', text: 'With luck I shan’t be needing the eight weeks.' },
       {
-        when: 'core !yielded|conceded|offended !again afterPushback no !now:hrMeeting',
+        when: 'core !yielded|conceded|offended !again afterPushback no !now:hrMeeting !after:dreadTonight|after:nothingLinedUp',
         text: 'It’s a no, then. The eight weeks’ pay is something, at least.',
       },
       {
@@ -890,6 +904,10 @@ export const statements: Record<string, IntentScript> = {
         text: 'The eight weeks is something to tell her. And I’d be glad of help with the words.',
         next: 'none',
       },
+      {
+        when: 'again disclosed !conceded now:suggestWords word:eightWeeks',
+        text: '[He writes it down.] The truth, and then the eight weeks. I could manage that.',
+      },
     ],
   },
   hrMeeting: {
@@ -899,6 +917,7 @@ export const statements: Record<string, IntentScript> = {
       'hr|human_resources @twoOClock !cancel !postpone !on_hold !with_you_to',
       'hr|human_resources will meet|explain|go_through|go_over|take_you_through|walk_you_through|see_you !#question',
       'hr|human_resources see_you|chat_with_you|a_word|expect|got_you_down !#question !#past !cancel !i_will',
+      'hr_is_at|hr_are_at',
     ],
     examples: [
       'HR will meet you at two',
@@ -1003,20 +1022,20 @@ export const statements: Record<string, IntentScript> = {
         text: 'If I’m seeing HR, I’ll tell them you’re giving me a chance.',
       },
       {
-        when: 'core !yielded|conceded|offended !again afterPushback no word:twoOClock !now:severancePay',
+        when: 'core !yielded|conceded|offended !again afterPushback no word:twoOClock !now:severancePay !after:dreadTonight|after:nothingLinedUp',
         text: 'That’s a no, then. And HR at two, with the room already booked.',
       },
       {
-        when: 'core !yielded|conceded|offended !again afterPushback no word:twoOClock now:severancePay',
+        when: 'core !yielded|conceded|offended !again afterPushback no word:twoOClock now:severancePay !after:dreadTonight|after:nothingLinedUp',
         text: 'So it’s no. Eight weeks’ pay and HR at two, and that’s my lot.',
       },
       {
-        when: 'yielded afterPushback no word:twoOClock !now:severancePay',
+        when: 'yielded afterPushback no word:twoOClock !now:severancePay !after:dreadTonight|after:nothingLinedUp',
         emotion: 'resigned',
         text: 'I thought not. HR at two, then.',
       },
       {
-        when: 'yielded afterPushback no word:twoOClock now:severancePay',
+        when: 'yielded afterPushback no word:twoOClock now:severancePay !after:dreadTonight|after:nothingLinedUp',
         emotion: 'resigned',
         text: 'I thought not. Eight weeks’ pay, then, and HR at two.',
       },
@@ -1251,6 +1270,10 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'hopeful',
         text: 'Kind of you, but I’m hoping I won’t need a reference now.',
       },
+      {
+        when: 'core disclosed !conceded now:suggestWords',
+        text: '[He writes it down.] I could say that to her. And thank you for the reference.',
+      },
     ],
   },
   jobSearch: {
@@ -1336,6 +1359,7 @@ export const statements: Record<string, IntentScript> = {
           'I might need that. It’s a longer story at home than you’d think.',
           'Kind of you. I wouldn’t know where to start it.',
         ],
+        next: 'none',
       },
       {
         when: 'disclosed again !word:eightWeeks',
@@ -1712,6 +1736,7 @@ export const statements: Record<string, IntentScript> = {
           'It is hard. And you don’t know the half of it.',
           '[He nods.] It’s the thought of this evening that’s doing it.',
         ],
+        next: 'none',
       },
       {
         when: 'yielded',
@@ -2044,6 +2069,7 @@ export const statements: Record<string, IntentScript> = {
           'Maybe. They’d have some catching up to do first.',
           'They’re a good lot. That’s rather the trouble.',
         ],
+        next: 'none',
       },
     ],
   },
@@ -2417,7 +2443,7 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: 'disclosed',
+        when: 'disclosed !word:eightWeeks',
         text: [
           '[He writes it down.] I could say that to her. It’s plainer than anything I’d come up with.',
           '[He tries it under his breath.] That’s true, at least. I think I could get that out.',
@@ -2628,14 +2654,22 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: 'yielded',
+        when: 'yielded !question|act:offer !word:twoOClock',
         text: [
           'I made you work for it first. But there’s no sense leaving badly.',
           'Well. I’d like to go out with some manners.',
         ],
       },
-      { when: 'core !yielded|conceded', emotion: 'hurt', text: 'I’m not taking it as well as I look.' },
-      { when: 'conceded', emotion: 'relieved', text: 'You gave me a hearing. The thanks go the other way.' },
+      {
+        when: 'core !yielded|conceded !question|act:offer !word:twoOClock',
+        emotion: 'hurt',
+        text: 'I’m not taking it as well as I look.',
+      },
+      {
+        when: 'conceded !question|act:offer !word:twoOClock',
+        emotion: 'relieved',
+        text: 'You gave me a hearing. The thanks go the other way.',
+      },
     ],
   },
   encourageTelling: {
@@ -2654,13 +2688,13 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: 'disclosed',
+        when: 'disclosed !question|act:offer',
         text: [
           'I hope so. I’ll feel better once she knows, I expect.',
           'It’s three months late, but it’s a start.',
         ],
       },
-      { when: '!disclosed', text: 'I hope so. We’ll see how the evening goes.' },
+      { when: '!disclosed !question|act:offer', text: 'I hope so. We’ll see how the evening goes.' },
     ],
   },
   escortOut: {
