@@ -12,7 +12,7 @@ export const SHARED_CONCEPTS: Readonly<Record<string, string>> = {
   perception: 'sound, seem, must be, must have, must feel, you feel, you look, i bet, so you',
   insult: `idiot, stupid, moron, dumb, thick, fool, clown, joke, pathetic, useless, hopeless, worthless, incompetent, clueless, lazy, loser,
     liar, thief, fraud, snake, leech, parasite, freeloader, coward, baby, child, childish, toddler, brat, diva, princess, dinosaur, fossil,
-    relic, has been, dead weight, selfish, arrogant, entitled, manipulative, needy, clingy, bitter, jealous, delusional, insufferable,
+    relic, dead weight, selfish, arrogant, entitled, manipulative, needy, clingy, bitter, jealous, delusional, insufferable,
     obnoxious, unbearable, ridiculous, disgrace, liability, waste of, prick, dick, arse, arsehole, asshole, bitch, bastard, wanker, twat,
     cow, jerk, muppet, ego, hysterical, spineless, weasel, loudmouth, smug, amateur, mediocre, slacker, scrounger`,
   contempt: `shut up, grow up, get a grip, get lost, get out, piss off, fuck off, fuck you, screw you, sod off, spare me, boo hoo, diddums,

@@ -50,7 +50,10 @@ function applyHostility(state: DialogueState, reading: Reading, events: Set<Dial
     if (reading.hostility.score >= CONFIDENCE.explicit) events.add('hostility');
   } else if (hasFlag(state, 'offended')) {
     if (reading.flags.has('act:apology')) events.add('repair');
-    if (events.has('repair') || selectFindings(reading, ACKNOWLEDGEMENT_QUERY).length > 0)
+    if (
+      events.has('repair') ||
+      selectFindings(reading, { ...ACKNOWLEDGEMENT_QUERY, minScore: CONFIDENCE.explicit }).length > 0
+    )
       clearFlags(state, 'offended', 'offendedTwice');
   }
 }

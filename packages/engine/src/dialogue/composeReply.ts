@@ -97,7 +97,12 @@ function selectReactions(builder: ReplyBuilder, exchange: Exchange): SelectedRea
 
   const main = selectReaction(
     builder,
-    [...urgentReactions, ...coreReactions, ...statementReactions],
+    [
+      ...urgentReactions,
+      ...coreReactions,
+      ...(statementReactions[0]?.source === 'closing' ? notableReactions : []),
+      ...statementReactions,
+    ],
     (line) => !(events.has('yielding') && line.asks),
   );
   if (!main) return [];
