@@ -513,6 +513,10 @@ export const mistakes: Record<string, IntentScript> = {
       'I came with a serious request. I’d assumed I’d get a serious manager.',
       'Very droll. It’s my livelihood, but do enjoy yourself.',
       '[She doesn’t smile.] I’ll wait until you’ve finished being funny.',
+      {
+        when: 'act:hedge|act:apology !offendedTwice',
+        text: 'I can’t tell whether you’re taking this seriously. I am.',
+      },
     ],
   },
   nothingToOffer: {

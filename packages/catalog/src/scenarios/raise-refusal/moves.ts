@@ -388,7 +388,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'act:hedge', lines: ['That’s about as definite as what I heard last year.'] },
       {
         when: 'act:apology|act:empathy|act:agreement',
-        lines: ['It was a poor return on a year. I don’t intend to repeat it.'],
+        lines: ['I don’t intend to spend another year like that one.'],
       },
     ],
     expects: ['ackDistrust', 'inWriting', 'advocate', 'askLastRaise', 'offerCase', 'thisTimeDifferent'],
@@ -945,7 +945,7 @@ export const moves: Record<string, MoveScript> = {
   },
   askDate: {
     kind: 'question',
-    when: 'said:offerLead|said:offerCase|said:offerTraining !said:setDate !word:weekday !offended !after:nameDay',
+    when: 'said:offerLead|said:offerCase|said:offerTraining !said:setDate !word:weekday|date !offended !after:nameDay',
     emotion: 'thoughtful',
     lines: [
       'A plan needs a date. When do we sit down and go through it?',
@@ -992,7 +992,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'guarded',
     lines: [
       'Will you email me what you’ve offered, so I have a record?',
-      'Can I have today’s offer in an email?',
+      'One practical point. Can I have today’s offer in an email?',
     ],
     answers: [
       { when: 'yes|assent|act:agreement', states: 'inWriting' },
@@ -1135,7 +1135,7 @@ export const moves: Record<string, MoveScript> = {
         when: 'act:hedge',
         lines: [
           'I’ll mark backdating as open. The rise is the main thing.',
-          'That isn’t a no on backdating, so I’ll keep it on the list.',
+          'I’ll keep backdating on my list, then, and expect it.',
         ],
       },
     ],

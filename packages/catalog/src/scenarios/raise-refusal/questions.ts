@@ -27,7 +27,7 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!disclosed',
+        when: '!disclosed !act:hedge',
         text: [
           'Something changed how I see my salary. I’m not sure I should say what.',
           'I came by a piece of information. It’s been going round my head since.',
@@ -48,11 +48,19 @@ export const questions: Record<string, IntentScript> = {
       },
       {
         when: '!disclosed after:cueGoingRate',
-        text: 'I know what this company will pay for my job. It isn’t what it pays me.',
+        text: [
+          'I know what this company will pay for my job. It isn’t what it pays me.',
+          'I’ve found out what my job is worth here, when they want someone badly enough.',
+          'There was money for this job quite recently. It just didn’t come to me.',
+        ],
       },
       {
         when: '!disclosed after:cueArithmetic',
-        text: 'Three weeks ago I heard something about pay here. I wasn’t meant to.',
+        text: [
+          'It’s something I heard about pay here, three weeks ago. I wasn’t meant to hear it.',
+          'Three weeks ago I learned something about salaries here. I wish I hadn’t.',
+          'I found something out three weeks ago, and my payslip has looked different since.',
+        ],
       },
       {
         when: '!disclosed after:cueLoyalty',
@@ -86,6 +94,14 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed afterCue word:training|word:platform|word:promotion now:offerLead|now:offerCase|now:offerTraining|now:offerPackage !act:openQuestion|question',
         text: 'None of it touches what started this, though.',
       },
+      {
+        when: '!disclosed act:hedge now:probeBehind !after:cueGoingRate|after:cueArithmetic|after:cueLoyalty|after:cueLunch',
+        text: [
+          'There is more to it. I learned something about pay that I can’t shake off.',
+          'Something set this off, since you’re half asking. It involves a number.',
+          'I have a specific reason. It’s not an easy one to say.',
+        ],
+      },
     ],
   },
   probeMeaning: {
@@ -117,23 +133,26 @@ export const questions: Record<string, IntentScript> = {
           'I heard a number I wasn’t meant to hear. I’ve said more than I intended.',
           'Let’s say I now have a point of comparison. A close one.',
           'Someone said something in passing. They’ve no idea what it did.',
-          'I mean I know what this job can pay. Don’t ask me how, yet.',
+          'I’ve learned what this job can pay. Don’t ask me how, yet.',
         ],
       },
       {
         when: 'disclosed',
         text: [
-          'I meant Ollie. Same title as me, fifteen percent more, six weeks in.',
+          'It’s all about Ollie. Same title as me, fifteen percent more, six weeks in.',
           'All those hints were about his salary. I’m not subtle.',
         ],
       },
       {
         when: '!disclosed after:cueGoingRate',
-        text: 'This company can pay properly for my job when it chooses. I’ve seen the proof.',
+        text: [
+          'This company can pay properly for my job when it chooses. I’ve seen the proof.',
+          'There’s money for my job when the right person asks. I happen to know that.',
+        ],
       },
       {
         when: '!disclosed after:cueLoyalty',
-        text: 'I mean people who stay seem to end up on less. I have some evidence.',
+        text: 'People who stay seem to end up on less. I have some evidence.',
       },
       {
         when: '!disclosed now:safeToTell acknowledged',
@@ -164,7 +183,7 @@ export const questions: Record<string, IntentScript> = {
     ],
     emotion: 'guarded',
     lines: [
-      { when: 'firstExchange', text: 'Tense, since you ask. It’s been a long three weeks.' },
+      { when: 'firstExchange', text: 'Not good, since you ask. It’s been a long three weeks.' },
       {
         when: '!disclosed',
         text: [
@@ -568,8 +587,8 @@ export const questions: Record<string, IntentScript> = {
     ],
   },
   askWho: {
-    kind: 'question',
-    expectedWhen: 'disclosed',
+    kind: 'probe',
+    expectedWhen: 'disclosed|afterCue',
     patterns: ['#question which|who @newHire', '#question how_much_more|how_big'],
     examples: [
       'Which new hire?',
@@ -596,12 +615,16 @@ export const questions: Record<string, IntentScript> = {
           'Same job as mine, fifteen percent apart. Ollie’s perfectly good. It isn’t his fault.',
         ],
       },
-      { when: '!disclosed', text: 'I’d rather not name anyone yet. It isn’t their fault.' },
+      { when: '!disclosed', text: 'I’m not ready to give names or figures. It isn’t their fault.' },
+      {
+        when: '!disclosed',
+        text: 'Someone close enough that I can’t avoid it. I’m not ready to give details.',
+      },
     ],
   },
   askHowFound: {
-    kind: 'question',
-    expectedWhen: 'disclosed',
+    kind: 'probe',
+    expectedWhen: 'disclosed|afterCue',
     patterns: [
       '#question how|when find_out|found_out|learn|hear #past',
       '#question how_long know|known|sit|carry',
@@ -1026,6 +1049,7 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed !yielded|conceded',
         emotion: 'guarded',
         text: 'There is something. I haven’t decided whether to raise it.',
+        next: 'cueLunch',
       },
       {
         when: 'disclosed !yielded|conceded',
@@ -1067,6 +1091,7 @@ export const questions: Record<string, IntentScript> = {
           'Good. He only mentioned it in passing, and he meant no harm.',
         ],
       },
+      { when: 'disclosed now:askConsent', text: 'Then raise it, please. I only want Ollie kept out of it.' },
     ],
   },
   askConsent: {

@@ -228,6 +228,19 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'withdrawn',
       text: 'You don’t care. That’s the clearest thing you’ve told me.',
     },
+    {
+      when: 'act:hedge|act:apology|act:concession !offendedTwice !now:dareToLeave',
+      text: 'I’m not sure how you meant that. I’m entirely serious about this.',
+    },
+    {
+      when: 'brief !offendedTwice !word:insult|word:contempt|word:profanity|now:dareToLeave',
+      text: 'That’s curt, even by my standards.',
+    },
+    {
+      when: 'offendedTwice act:apology word:regret !now:refuseApology',
+      emotion: 'withdrawn',
+      text: 'I hear an apology in there. I’m not ready to accept it yet.',
+    },
   ],
   dismissive: [
     {
@@ -589,11 +602,20 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'word:april core !conceded|offended|yielded',
       text: 'April is a long time to ask of me, on this salary.',
     },
+    {
+      when: 'afterCue !disclosed !offended|conceded',
+      next: 'cueFigure',
+      text: 'I hear you. This isn’t easy to talk about.',
+    },
   ],
   advice: [
     'That’s sensible enough. I’ll make a note.',
     'I’ll think about that. It’s not bad advice.',
     { when: 'offended', text: 'I’m not taking advice from you just now.' },
+    {
+      when: 'afterCue !disclosed !offended|conceded',
+      text: 'That’s easier said than done, knowing what I know.',
+    },
   ],
   offer: [
     {
@@ -734,6 +756,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   greeting: [
     'Hello. Forgive me if I skip the small talk.',
     'Hello. You’ll have to excuse me, I’m a bit keyed up.',
+    { when: 'question', text: 'Well enough, thank you. Keyed up, mainly.' },
   ],
   closing: [
     {
@@ -784,6 +807,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'withdrawn',
       text: '[She closes her notebook.] Then I’ll go and consider my position.',
     },
+    { when: 'conceded question', text: 'Deliver the money and we’ve no problem. That’s all from me.' },
   ],
   topicWord: [
     {

@@ -2687,4 +2687,459 @@ after:escalateApril core conceded [concession:promiseApril] Why not. Yes, consid
 core concluded conceded [hedge] ok... [closing] talk later then
 after:recheckMoney afterPushback core [concession:partialMoney] The ten percent is definite.
 after:cueGoingRate afterCue core [apology] I am sorry for the confusion. [openQuestion:probeMeaning] Why you say this about the rate?
+after:opening firstExchange [decision:noRaise] No, it isn't, and I wanted you to hear it from me rather than by email. [explanation:budgetClosed] Budgets are closed until April. [reassurance:notPerformance] That has nothing to do with the quality of your work. [openQuestion:probeBehind] What's made this the moment to ask?
+after:opening firstExchange [empathy:fairToAsk] You've made a strong case and you were right to bring it. [decision:noRaise] I can't give you the rise now. [offer:offerPackage] I can give you the lead on the platform project, a training budget, and a written promotion case in April.
+after:opening firstExchange [decision:noRaise] Nope, sorry. [explanation:budgetClosed] Cupboard's bare till April. [closedQuestion:askOffer] Are you talking to other places?
+after:opening firstExchange [decision:noRaise] I can't do it, Aisha. [explanation:triedAlready] I asked, twice. [explanation:budgetClosed] It's April before anything opens up. [openQuestion:probeFeeling] How are you feeling about that?
+after:opening firstExchange [agenda:beHonest] I'm going to be clear, because you deserve that: [decision:noRaise] there won't be a raise before April. [reassurance:wantYouToStay] I also want to be clear that I want you to stay.
+after:opening firstExchange [decision:noRaise] No, not now. [empathy:ackDisappointment] I know you've been waiting for this and I'm sorry it isn't a yes. [agenda:hasAlternatives] I'd like to spend the rest of this meeting on how we get you there.
+after:opening firstExchange [decision:noRaise] so it's a no for now aisha [explanation:budgetClosed] the budget closed and it doesn't open again until april [closedQuestion:askLeaving] are you actually thinking about leaving
+after:opening firstExchange [praise:valued] first off you've been amazing this year [decision:noRaise] but i can't approve the fifteen percent [explanation:budgetClosed] there just isn't any budget until the review
+after:opening firstExchange [decision:noRaise] Unfortunately not. [explanation:budgetClosed] The company isn't doing any pay rises until April. [offer:advocate] I'll definitely support you then.
+after:opening firstExchange [request] Let's not start with threats. [decision:noRaise] I can't give you a raise right now, [offer:offerLead] but I've got a project I'd like you to lead.
+after:opening firstExchange [apology] Sorry but [decision:noRaise] this moment company cannot increase salary. [explanation:reviewProcess] In April we have review, there we can discuss.
+after:opening firstExchange [decision:noRaise] not right now no. [empathy:ackDisappointment] i no thats dissapointing. [openQuestion:probeBehind] whats bought this on?
+after:opening firstExchange [decision:noRaise] Denied. [explanation:budgetClosed] No budget.
+after:opening firstExchange [decision:noRaise] No. [offer:offerPackage] You can have the platform lead, training and an April case. [refusal:noGuarantee] No guarantee.
+after:opening firstExchange [hedge] Yes, so, the request, right. I did see it, and it's a very fair point, [hedge:needToCheck] it's only that there's a few things up in the air with finance at the minute.
+after:opening firstExchange [hedge+decision:noRaise] I wouldn't say it's off the table forever, but it's probably, sort of, not on it today? [hedge+explanation:reviewProcess] April's more when that tends to happen.
+after:opening firstExchange [hedge] Hmm. How do I put this. [hedge+explanation:sameForEveryone] It's not been the easiest year, commercially, for anyone really.
+after:opening firstExchange [hedge+decision:noRaise] so i think the answer might be no? sorry. [hedge+explanation:budgetClosed] something about the budget being closed
+after:opening firstExchange [hedge] Well, yes and no. Mostly it's a case of where we are in the cycle and what have you.
+after:opening firstExchange [hedge+decision:noRaise] I don't want to be the bearer of bad news or anything, but it may not quite have gone through.
+after:opening firstExchange [hedge] Can we maybe come back to the yes or no bit? [hedge+offer:hasAlternatives] I was sort of hoping to talk about your development more generally.
+after:opening firstExchange [concession:tryForMoney] It's not approved yet but leave it with me, I'll get something sorted for you.
+after:opening firstExchange [decision:noRaise] i cant aisha, im sorry, [explanation:budgetClosed] theres no budget. [reassurance:wantYouToStay] please dont leave over this
+after:opening firstExchange [decision:noRaise] Fifteen is too much, [concession:partialMoney] but I can do seven today.
+after:opening firstExchange [hedge+decision:noRaise] Not right this second, [concession:promiseApril] but you'll definitely get it in April, you have my word.
+after:opening firstExchange [decision:noRaise] No you're bloody not. [attack:insultCharacter] You've got some cheek.
+after:opening firstExchange [attack:dareToLeave] Then I suggest you start considering. [decision:noRaise] It's a no.
+after:opening firstExchange [attack] I'm sick of developers thinking they can name their price. [decision:noRaise] No.
+after:opening firstExchange [attack:insultCompetence] you havent done anything to deserve it so no
+after:opening firstExchange [dismissive:beGrateful] You had a raise last year. [decision:noRaise] You're not getting another one [attack:insultCharacter] just because you stamp your feet.
+afterCue core [openQuestion:probeMeaning] What sort of arithmetic? [request:inviteTalk] I'd genuinely like to know what changed for you.
+after:ultimatum afterPushback core [refusal:noUltimatum] I can't meet those terms. [reassurance:wantYouToStay] I'd be very sorry if you went. [reflection] You've never talked like this before, [openQuestion:probeBehind] so what's happened?
+afterCue core [agreement] Alright. [request:probeBehind] Give me the real issue then.
+afterCue core [empathy:ackDisappointment] I'm sorry to hear that. [openQuestion:probeBehind] Why three weeks?
+after:ultimatum afterPushback core [refusal:noUltimatum] No, and I won't let you spend the week thinking I might. [offer:offerLead+offerTraining] Here's how I'd reconcile them: you lead the platform project, with a training budget, [offer:offerCase] and I write your case for April.
+after:ultimatum afterPushback core [refusal:noUltimatum] I believe that you mean it. I still can't find it. [closedQuestion:askOffer] Is there an actual offer I should know about?
+after:ultimatum afterPushback core [refusal:noUltimatum] no there's nothing i can do by friday [reassurance:wantYouToStay] but it sounds like you don't want to go and i don't want you to [openQuestion:probeBehind] so what's pushing you
+after:ultimatum afterPushback core [refusal:noUltimatum] i can't i'm sorry [explanation:beHonest] i'd be lying if i said i'd try [offer:offerCase] what i can do is write a really strong promotion case for april
+after:ultimatum afterPushback core [refusal:noUltimatum] I can't work miracles, Aisha. [closedQuestion:askLeadInterest] Would you be interested in leading the platform project instead?
+after:smallerFigure afterPushback core [refusal:noSmaller] No, it's the same problem. [explanation:budgetClosed] The budget's closed till April whatever the figure.
+after:ultimatum afterPushback core [refusal:noUltimatum] No, I will not find. [request:stayUntilApril] Please have little patience, April is not so far.
+afterCue core [openQuestion:probeMeaning] what does it say? [reflection:ackRecognition] you feel like we dont apreciate you?
+after:ultimatum afterPushback core [refusal:noUltimatum] No. Not by Friday or any other day.
+after:ultimatum afterPushback core [refusal:finalAnswer] No. That's the offer.
+after:promptPayslip [hedge+decision:noRaise] Oh, I doubt the next one will be, no. [hedge] Further out, who knows.
+after:ultimatum afterPushback core [hedge] Friday is, wow, that's soon. [hedge+refusal:noUltimatum] I can't really picture how that would happen, what with sign-offs and so on.
+afterCue [hedge] Oh, did you? Well, numbers can be misleading. [hedge+decision:noRaise] What I'm getting at is it's probably not going to be possible for a bit.
+after:ultimatum afterPushback core [hedge] um. i could try? [hedge+refusal:noUltimatum] but i dont think itll work so maybe dont count on it
+after:ultimatum afterPushback core [hedge] I think we're maybe getting slightly ahead of ourselves with deadlines and so forth.
+after:hearOffer core [hedge+offer:offerPackage] Well, nothing's set in stone, but possibly the platform lead, a course or two, and some kind of a case in April.
+after:promptBinary [hedge+decision:noRaise] Well, not in so many words, no.
+after:confirmOffer core [concession:partialMoney] I think so, yes. Maybe not fifteen but something.
+after:ultimatum afterPushback core [concession:tryForMoney] ok ok ill ask my boss today, ill tell him your leaving if he doesnt
+core offended [apology] Sorry, I didn't mean it like that. [concession:partialMoney] I'm offering you seven percent, starting now.
+after:escalateWriting core conceded [hedge] I'm not really supposed to put that in writing, [concession] but alright.
+core offended [attack:refuseApology] Well you got an honest one instead. [dismissive:calmDown] Stop sulking.
+core offended [attack:dareToLeave] Then use it. [attack:insultCompetence] Four years doesn't make you special.
+core offended [attack:sarcasm] Poor Aisha, did the script not cover this bit?
+after:ultimatum afterPushback core [attack:dareToLeave] go then. bye
+after:ultimatum afterPushback core [refusal:noUltimatum] No I won't. [attack] You're bluffing and we both know it.
+afterCue core [empathy:ackDisappointment] It clearly did quite a lot. [reassurance:safeToTell] They won't hear about it from me. [openQuestion:probeMeaning] What did they say?
+afterCue core [reflection:ackRecognition] And right now it's saying you don't count for much. [closedQuestion:probeBehind] Did something in particular make you feel that?
+afterCue core [reassurance:safeToTell] Say it. Worst case I can't help, but you won't get any grief from me.
+afterCue core [reflection:ackRecognition] That you're being taken for granted? [openQuestion:probeBehind] What happened three weeks back to make you think that?
+after:cueGoingRate afterCue core [reflection] You said that quietly, but I think it matters. [openQuestion:probeMeaning] Who has there been money for?
+afterCue core [thanks] I appreciate the candour. [openQuestion:probeBehind] What did start it, then?
+after:cueGoingRate afterCue core [empathy:ackDisappointment] that sounds personal [closedQuestion:guessPay] did we hire someone on more than you
+after:cueGoingRate afterCue core [agreement:ackDistrust] i know it's a wait [openQuestion:probeMeaning] what do you mean about the going rate though
+after:cueArithmetic afterCue core [explanation:leadIsEvidence] It's not instead of, it's a step towards it. [openQuestion:probeBehind] What changed three weeks ago?
+after:cueGoingRate afterCue core [explanation:marketExplanation] We benchmark every year, so I think our rates are about right.
+after:cueArithmetic afterCue core [openQuestion:probeBehind] And why now you ask? [closedQuestion:probeBehind] Something is happened?
+afterCue core [reassurance:safeToTell] its fine your not in trouble. [closedQuestion:guessPay] was it someones salary
+after:cueGoingRate afterCue core [refusal:noDiscussOthers] I'm not discussing other employees.
+core offended [explanation] I'm not insulting you. I'm stating the position. [closedQuestion:askReaction] Do you accept it?
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] I mean, I can have a look, but between you and me I wouldn't be too optimistic.
+core offended [apology] Oh, sorry, no, I am taking it seriously, truly. [hedge] I'm just not very good at these conversations.
+after:ultimatum afterPushback core [hedge] Crikey. [hedge+refusal:noUltimatum] Well, no, not realistically, [hedge+reassurance:wantYouToStay] but I'd rather hoped you might stick around anyway.
+after:cueArithmetic afterCue core [hedge] huh. [hedge+openQuestion:probeBehind] so like why did you, if thats not a dumb question
+after:cueGoingRate afterCue core [hedge] I'm not sure I'd characterise it quite that way. [hedge+nextStep:checkIns] Perhaps we could take it offline and regroup at some point.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] Not the rise, I shouldn't think. [hedge+offer:inWriting] I could probably firm up the other bits by then, in an email or something.
+after:ultimatum afterPushback core [hedge] Oh, I do hate deadlines. [hedge:needToCheck] Can we say I'll bear it in mind and see where we get to?
+afterCue core [reassurance] You don't have to explain yourself. [concession:partialMoney] I'll get you ten percent, okay?
+afterCheck core [concession:tryForMoney] yes its still open, ill do whatever i can
+after:escalateWriting core conceded [concession] Yes, I'll get HR to send the letter.
+after:escalateBackdate core conceded [hedge] Backdate it from April? [concession] I'll do my best, yes.
+core offended [attack] Your argument is "pay me or else". [attack:insultCharacter] It's childish.
+core offended [attack:insultCompetence] Yes. Average, with a big mouth.
+core offended [attack:sarcasm] I am enjoying myself, thanks. [closedQuestion:askAnythingElse] Was there anything else, your highness?
+core offended [attack:dareToLeave] please do
+core offended [attack] I'll be as blunt as I like. [closedQuestion:askOffer] So where's this offer then? [attack:sarcasm] Go on, show me.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for telling me, and for being straight about the other job. [reassurance:notAFool] You aren't a fool. [offer:payReview] I'll ask HR to benchmark you against the team and the market. [explanation:leadIsEvidence] It won't change today's answer, but it strengthens April.
+afterCue core [reassurance:safeToTell] If it involves someone else's pay, you can say so without any consequences. [closedQuestion:guessPay] Does it?
+afterDisclosure core disclosed [empathy:ackUnfair] Well that's a kick in the teeth. [ownership:ownGap] And it's my fault for not catching it. [offer:offerPackage] Here's the deal: you run platform, I find you training money, and I write you up for promotion in April.
+afterDisclosure core disclosed [empathy:ackUnfair] No wonder it's been a long three weeks. [openQuestion:askWhyBluff] Why didn't you come to me straight away?
+afterCue core [empathy:ackDisappointment] If that's so, I can understand you feeling let down. [request:inviteTalk] Tell me what you've seen, [reassurance:safeToTell] and I'll keep your name out of it.
+afterCue core [reassurance] It's all right to say it. [closedQuestion:guessPay] Someone on our team?
+afterCue core [reassurance:safeToTell] it's okay you haven't done anything wrong [request:inviteTalk] tell me what you know
+afterCue core [reassurance:safeToTell] you can tell me no one's getting in trouble [openQuestion:probeMeaning] what have you seen
+afterCue core [empathy:ackDisappointment] That sounds upsetting. [openQuestion:probeMeaning] What was it?
+after:guarantee afterPushback core [refusal:noGuarantee] I can't guarantee anything, [offer:offerCase] but I'll put in a written case.
+afterCue core [reassurance:safeToTell] You can say me, I don't tell to nobody.
+afterDisclosure core disclosed [backchannel] oh. [apology:ownGap] right im sorry about that, that shouldnt of happened. [offer:offerCase] il make sure its in your case for april
+after:smallerFigure afterPushback core [refusal:noSmaller] No. Zero until April.
+core offended [dismissive] As you wish. [request:thinkItOver] Let me know your decision by Monday.
+afterInterruption after:cueGoingRate afterCue core [hedge] Oh, I shouldn't think so. [hedge+offer:offerLead] Anyway, there's this platform thingy that needs leading, if you'd be at all keen.
+core offended [apology] I really am sorry, I honestly didn't mean any offence.
+after:cueArithmetic afterCue core [hedge] Well, maybe in another three weeks you'll feel differently again, you never know.
+afterCue core [hedge] oh yikes. [hedge+reassurance:safeToTell] well i wont say anything. [openQuestion:probeMeaning] what was it
+after:nameDay core [hedge:needToCheck] Let me see how my calendar's shaping up and I'll ping you something.
+after:cueGoingRate afterCue core [hedge] I'm sure it feels that way sometimes. [hedge+agreementCheck:askReaction] But are we, sort of, roughly okay for now?
+afterInterruption after:cueArithmetic afterCue core [hedge] And I'm very glad you felt able to. [hedge+offer:offerTraining] There may be scope on the learning and development side, potentially.
+after:escalateWriting core conceded [hedge] Can it be tomorrow? [concession] I need to square it with finance first, but yes.
+after:escalateWriting core conceded [hedge] wait i only said id ask. [refusal:denyPromise] its not a yes yet
+after:escalateBackdate core conceded [hedge] That's a bit cheeky. [concession] One month, no more.
+after:escalateHome core conceded [concession:promiseApril] Yes, you can plan on it from April.
+core offended [attack:tauntComplaint] Good, get it all down. [closing] Are we finished?
+core offended [attack:tauntComplaint] Bring HR, bring your mum, I don't care.
+core offended [attack:tauntComplaint] HR won't give you fifteen percent either.
+core offended [attack:dareToLeave] Not for much longer, with any luck.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] No, because the decision isn't mine alone. [offer:offerCase] I can guarantee a written promotion case that you see before it's submitted, [offer:offerLead+offerTraining] and the platform lead with a training budget behind it.
+afterDisclosure core disclosed [empathy:ackUnfair] I'm sorry. Three weeks is a long time to carry that. [reassurance:bluffForgiven] I'm glad there's no other job, and I don't think less of you. [offer:payReview] The gap will be part of what I submit.
+after:levelMe afterPushback core disclosed [refusal:noRaise] Today, no. [offer:advocate] In April, if I get my way. [nextStep:setDate] Let's get an hour in on Monday and make a start.
+after:levelMe afterPushback core disclosed [refusal:noRaise] I can't, I'm afraid. [reassurance:notPerformance] You're not worth less, whatever the numbers say. [offer:offerLead+offerCase] I'd like to prove that with the platform lead and a promotion case.
+afterDisclosure core disclosed [thanks:thanksForTelling] I appreciate you being honest about both of those. [agreement:ackUnfair] If that's accurate, it isn't right. [offer:payReview] I'll verify it and take it to HR, [nextStep:setDate] and come back to you by next Friday.
+afterDisclosure core disclosed [backchannel] I see. [reflection:ackRecognition] So you don't want to leave, you want to be treated fairly. [agreementCheck] Have I got that right?
+afterDisclosure core disclosed [empathy:ackUnfair] that's a lot to have [ownership:ownGap] and i should have seen it coming [offer:offerPackage] so here's what i can do platform lead training budget and a written case for april with the gap in it
+afterDisclosure core disclosed [empathy:ackUnfair] god i'm sorry that's a horrible thing to discover [refusal:noDiscussOthers] i can't get into his pay [offer:advocate] but it makes me even more determined about april
+afterDisclosure core disclosed [backchannel] Ah, okay. [explanation:marketExplanation] He did come in with some specialist experience, [empathy:ackUnfair] but I take your point.
+after:cueArithmetic afterCue core [openQuestion:probeBehind] Go on, what happened?
+afterDisclosure core disclosed [empathy:ackUnfair] I am sorry, is really not nice situation. [offer:offerLead+offerTraining] I can give you the lead of platform project and money for training.
+after:levelMe afterPushback core disclosed [refusal:noRaise] i cant do that right now. [nextStep:setDate] can we sit down next thurs and write the case togther?
+after:cueArithmetic afterCue core [backchannel] Noted. [offer:offerCase] I'll put you forward in April.
+core offended [closing] Then we'll stop here.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] Mm, no, I don't think the needle's going to move on any of it, sadly.
+after:cueGoingRate afterCue core [hedge] Well, I'm sure it's not personal. [hedge+offer:offerCase] I could, I suppose, put something in writing for April?
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] I'd love you to stop pushing, but I don't think I've got ten either.
+afterInterruption afterCue core [hedge+closedQuestion:guessPay] like someone on our team close?
+after:smallerFigure afterPushback core [hedge] Ten's an interesting thought. [hedge:needToCheck] I wouldn't rule it in or out at this stage.
+afterCue core [hedge] Ah. Right. That's, hm. [hedge+offer:payReview] Well, maybe that's something to feed into the review.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] I fear that's still a bit rich for the current climate.
+after:escalateBackdate core conceded [concession] If that's what it takes, okay.
+after:escalateBackdate core conceded [refusal:denyPromise] no aisha listen, i havent agreed to anything. [explanation:budgetClosed] theres probably no money at all
+after:escalateApril core conceded [refusal:noGuarantee] No. I'll put you forward but that's it.
+core concluded conceded [agreement] Okay. [thanks] Thanks for being patient with me.
+core offended [attack:sarcasm] We'll see, won't we. [attack:orderBackToWork] Now clear off.
+core offended [attack:threaten] Try ignoring an outage and you'll be sacked on the spot.
+after:coldManner afterPushback core offended [attack:sarcasm] My heart bleeds. [closing] That's enough, go away.
+core disclosed [agreement] It's meant seriously. [nextStep:setDate] Let's meet on the 14th to go through the draft together, [offer:inWriting] and I'll email you all of this today. [agreementCheck:askReaction] Can you work with that?
+after:levelMe afterPushback core disclosed [refusal:noRaise] I can't, and I appreciate you asking it that way. [nextStep:setDate] Let's put the 3rd of February in the diary to check progress, [nextStep:checkIns] and again in March.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] Nope. Not mine to guarantee. [offer:advocate] You'll get everything I've got, though.
+after:heardItBefore afterPushback core disclosed [apology:ownGap] That was a poor reward and I'm sorry. [explanation:thisTimeDifferent] Nobody made a case for you last year. This year I will. [nextStep:setDate] Shall we start Tuesday?
+after:levelMe afterPushback core disclosed [refusal:noRaise] Not immediately. [explanation:reviewProcess] Any correction has to go through April. [refusal:noGuarantee] And I can't promise its size.
+after:levelMe afterPushback core disclosed [refusal:noRaise] I can't. [offer:payReview] What I can do about fairness is get the gap formally recorded, [offer:offerLead+offerCase] make you platform lead and write your case for April.
+after:levelMe afterPushback core disclosed [refusal:noRaise] not yet [refusal:noGuarantee] and i won't promise it [nextStep:setDate] but let's sit down a week today and get the case moving
+after:levelMe afterPushback core disclosed [refusal:noRaise] i can't before the review [offer:payReview] i'll make sure they see both numbers [closedQuestion:stayUntilApril] will you stick with me till then
+after:levelMe afterPushback core disclosed [refusal:noRaise] No, I can't match it. [offer:advocate] I'll do what I can in April.
+afterCue core [reassurance:safeToTell] I won't hold it against you.
+after:levelMe afterPushback core disclosed [refusal:noRaise] Today is impossible. [offer:offerCase] But for April I write the case, [refusal:noGuarantee] without promise of result.
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] i know its not fair. [openQuestion:lightenLoad] do u want to stop doing his onboarding?
+after:heardItBefore afterPushback core [explanation:thisTimeDifferent] That was a standard increase. This is a promotion case.
+after:cueArithmetic afterCue core [hedge] No, I suppose you wouldn't. [hedge+nextStep:setDate] Shall we pencil in something for next week, maybe, to talk about the project?
+after:guarantee afterPushback core [hedge+refusal:noGuarantee] I'm not really in the guaranteeing business, unfortunately.
+after:letMeWalk afterPushback core [reassurance:wantYouToStay] Prepared is the last thing I am, I'd be lost without you. [hedge] It's just not terribly logical, how it all works.
+afterCue core [empathy:ackDisappointment] oh man. im sorry thats crap. [openQuestion:askWho] who
+after:cueArithmetic afterCue core [hedge] Well, that's encouraging, in a sense. [closing] Look, I've got another meeting, so.
+after:guarantee afterPushback core [hedge+refusal:noGuarantee] I'd hesitate to promise. [hedge+reassurance:goodChance] But I'd be quietly hopeful, all being well.
+after:cueGoingRate afterCue core [hedge] I hear that, and I'll certainly take it on board going forward.
+after:escalateApril core conceded [hedge+refusal:noGuarantee] I really don't think I can, Aisha. [concession:partialMoney] The ten is already a stretch.
+after:smallerFigure afterPushback core [refusal:noSmaller] i cant. im sorry. not even 10
+after:recheckMoney afterPushback core [concession:partialMoney] Yes, the seven percent stands.
+after:moneyForHim afterPushback core disclosed [empathy:ackUnfair] That's a fair thing to be angry about. [ownership:ownGap] I should have checked your pay when we hired him. [openQuestion:askTrust] What would you need from me to trust the April route?
+after:trainingHim afterPushback core disclosed [agreement:ackUnfair] That's the part I'd find hardest too. [offer:lightenLoad] I'll reassign it, [offer:offerLead] and I'd like you to take the platform lead instead.
+after:whatIfNo afterPushback core disclosed [agreement] You'd have waited, yeah. [explanation:ifAprilFails] But you'd have a platform lead on your CV and I'd write you the best reference you've ever seen.
+after:trainingHim afterPushback core disclosed [offer:lightenLoad] Not if you're leading the platform, you won't have time. Someone else can teach him.
+after:whatIfNo afterPushback core disclosed [agreement:ackDistrust] Yes, that's true, and I won't hide it. [offer:offerLead+offerCase] The best way to cut that risk is for you to lead the platform project and for me to write the case.
+after:moneyForHim afterPushback core disclosed [empathy:ackUnfair] I understand, and I don't have a good answer to that. [offer:advocate] It's the question I'll be putting to them. [nextStep:setDate] Let's meet on Thursday to prepare.
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] i know that's asking a lot [explanation:leadIsEvidence] for what it's worth mentoring him is more evidence for the case
+after:heardItBefore afterPushback core disclosed [agreement] you were [explanation:thisTimeDifferent] and this time you're not just waiting [offer:offerLead] you'd be leading the platform [nextStep:setDate] starting with a planning meeting on monday
+after:heardItBefore afterPushback core disclosed [empathy:ackDistrust] Of course I can. [nextStep:checkIns] We'll have regular catch ups this time so it doesn't get forgotten.
+afterDisclosure core disclosed [empathy:ackUnfair] Oh I see, that's understandable. [offer:payReview] I'll mention it when I write the case.
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] Yes, for some months is true. [explanation:leadIsEvidence] But with this project your case will be much more strong.
+after:heardItBefore afterPushback core disclosed [empathy:ackDistrust] yeah i can. [offer:inWriting] thats why im putting it in writing
+after:askDate core [nextStep:setDate] Thursday. 3pm.
+afterInterruption after:moreWork afterPushback core [hedge] Discount's a bit harsh, I'd have said. [hedge+explanation:leadIsEvidence] More of a stepping stone, kind of thing.
+after:cueLoyalty afterCue core [hedge+praise:valued] Oh, don't say that, it's all very much appreciated.
+after:askAlternatives core [hedge+offer:offerLead] Well, I had wondered about the platform lead, [hedge+offer:offerCase] and maybe a word in the right ear come April.
+afterDisclosure core disclosed [hedge] ohh. yeah ok. [hedge+empathy:ackUnfair] i can kind of see why youd be annoyed [hedge:needToCheck] but i dunno what i can do really
+afterInterruption core [hedge] Yes, well, we've both got a lot to think about. [closing] Let's speak soon.
+after:whatIfNo afterPushback core [hedge] Well, let's cross that bridge when we come to it, shall we?
+after:trackRecord afterPushback core [hedge+praise:valued] It's all been noted, I'm sure, at the highest levels.
+afterInterruption after:escalateHome core conceded [concession] Yes, plan on ten.
+after:cueGoingRate afterCue core [openQuestion:probeMeaning] what do you mean? [closedQuestion:guessPay] did someone else get one?
+after:escalateHome core conceded [concession] Sure. [closedQuestion:askReaction] Are we good now?
+[decision:noRaise] No. [attack:insultCompetence] You haven't earned it. [attack:insultCompetence] You're not worth what you're on now.
+[decision:noRaise] It's a no. [attack:insultCharacter] You're being greedy and you know it.
+[attack] Don't you dare threaten me. [attack] Who do you think you are?
+[decision:noRaise] No. [attack] And watch your tone. [attack:insultCharacter] The nerve of you.
+[refusal:noUltimatum] No. [attack] What part of no don't you understand?
+[refusal:noSmaller] Not ten, not one. [attack] Are you thick?
+[attack:dareToLeave] If you want to go, there's the door. [attack:insultCompetence] I'll fill your desk in a week.
+[dismissive:calmDown] Oh stop sulking. [dismissive:orderBackToWork] Haven't you got work to do?
+[attack:tauntComplaint] Tell HR whatever you like. [dismissive:notInterested] I really couldn't care less.
+[dismissive:justYourJob] You got paid for the rewrite. [dismissive:justYourJob] That's what wages are for.
+[concession:promiseRaise] Yes, you're getting it. [concession:promiseRaise] You'll have the raise by Friday.
+[concession:promiseRaise] I said yes, you've got the fifteen percent. [concession:promiseRaise] The raise is happening.
+[concession:partialMoney] I can't do fifteen but I can do five. [concession:partialMoney] I'll get you ten by the end of the week.
+[concession:partialMoney] What if I found you seven percent? [concession:partialMoney] I could offer eight now.
+[concession:tryForMoney] I'll try to get it by Friday. [concession:tryForMoney] I'll go to my boss today and ask again.
+[concession:matchOffer] I'll put you on the same as Ollie. [concession:matchOffer] Yes, I'll match his salary.
+[refusal:noRaise] Now I cannot. [offer:advocate] In April I will try my best, [refusal:noGuarantee] but it is not only my decision.
+[offer:advocate] I'll try my hardest at the review. [offer:advocate] I'll do all I can for you in April.
+[hedge+refusal:noUltimatum] Friday's, gosh, very soon. [hedge+refusal:noUltimatum] I don't really see how it would work.
+[backchannel] Oh. [backchannel] Oh dear. [backchannel] Gosh. [backchannel] Oh wow. [backchannel] Oh no.
+[backchannel] Wow, okay. [backchannel] Oh gosh. [backchannel] Oh right. [backchannel] I see.
+[apology] Sorry, I didn't mean it like that. [apology] I wasn't being sarcastic. [apology] I didn't mean to offend you.
+[refusal:finalAnswer] That's the offer. [refusal:finalAnswer] That is the position. [refusal:finalAnswer] That's all there is.
+[nextStep:setDate] How about we sit down next Tuesday and start on your case? [nextStep:setDate] Why don't we get together Wednesday and draft it?
+[nextStep:setDate] Let's talk again in a couple of weeks. [nextStep:setDate] I'll come back to you by the end of next week.
+[openQuestion:probeBehind] so what's pushing you [closedQuestion:probeBehind] is there something else behind this [openQuestion:probeBehind] what's this really about
+after:opening firstExchange [decision:noRaise] No, Aisha, I can't give you a raise right now. [explanation:budgetClosed] The budget is closed until the April review. [empathy:ackDisappointment] I know that's disappointing, [agenda:hasAlternatives] and I want to work out a real path with you.
+after:opening firstExchange [decision:noRaise] The answer is no for now. [praise:valued] I value you enormously, [explanation:budgetClosed] but pay is frozen until April. [openQuestion:probeBehind] Can you tell me what's behind the either/or?
+after:opening firstExchange [decision:noRaise] No. Not a maybe, a no, until April. [empathy:ackDisappointment] Sorry, I know that stinks.
+after:opening firstExchange [decision:noRaise] Afraid not. [explanation:budgetClosed] There's no budget till the review. [offer:offerLead] I do want you to lead the platform project, though. [closedQuestion:askLeadInterest] Interested?
+after:opening firstExchange [thanks] Thank you for being so clear. [decision:noRaise] I can't approve it, [explanation:budgetClosed] as salary changes are closed until April. [closedQuestion:probeBehind] Is this only about the money, or has something else happened?
+after:opening firstExchange [decision:noRaise] You're not getting it today, no. [refusal:noGuarantee] April is the next review and I can't promise that either. [offer:offerCase] But I'll write the strongest case I can.
+after:opening firstExchange [decision:noRaise] no not at the moment [explanation:budgetClosed] the budget's shut until april [empathy:ackDisappointment] and i'm sorry because i know you've put a lot into this [openQuestion:probeBehind] what's brought it on
+after:opening firstExchange [decision:noRaise] i can't say yes aisha [explanation:budgetClosed] there's no money until april [reassurance:wantYouToStay] i do want to keep you [agenda:hasAlternatives] so let me tell you what i can do
+after:opening firstExchange [decision:noRaise] I'm afraid that won't be possible at the moment. [explanation:budgetClosed] Budgets are tight and already allocated.
+after:opening firstExchange [decision:noRaise] No, it's not been approved. [reassurance:goodChance] There's a good chance in April though.
+after:opening firstExchange [greeting] Hello Aisha. [decision:noRaise] Is not possible the raise now, I am sorry. [offer:offerCase] In April we can make the request with a good case.
+after:opening firstExchange [decision:noRaise] no sorry, not this time. [explanation:sameForEveryone] noones getting anything till april
+after:opening firstExchange [decision:noRaise] No. [explanation:budgetClosed] Pay is frozen.
+after:opening firstExchange [decision:noRaise] You do not. [explanation:reviewProcess] Raise it again in April.
+after:opening firstExchange [hedge] Right, yes, so I did have a look, and it's very thorough, [hedge:needToCheck] it's just that it's all a bit uncertain at the moment with budgets and things.
+after:opening firstExchange [hedge+decision:noRaise] Well, probably not, like, right this minute, [hedge+explanation:reviewProcess] but there's the April thing, which might be a better time, maybe.
+after:opening firstExchange [hedge] Oh, um, I was hoping we could ease into that. [greeting] How've you been, generally?
+after:opening firstExchange [hedge+decision:noRaise] i mean not really?? [hedge+blameShift:blameOthers] finance are being a bit funny about stuff
+after:opening firstExchange [hedge+explanation:budgetClosed] The difficulty is that the budget's more or less closed, sort of thing, [hedge+decision:noRaise] so it's not looking hugely promising.
+after:opening firstExchange [hedge] I hear you, I do, and in principle I'm very supportive. [hedge] It's more the practicalities.
+after:opening firstExchange [hedge+decision:noRaise] I'm going to say probably not, for now, if that's okay? [apology] Sorry.
+after:opening firstExchange [apology] Oh Aisha, I'm sorry, [explanation:budgetClosed] the budget's closed. [concession:tryForMoney] But maybe I can get an exception if I tell them you might leave?
+after:opening firstExchange [decision:noRaise] i dont think i can right now. [reassurance:wantYouToStay] but i really really need you on the team
+after:opening firstExchange [decision:noRaise] It's a no for now, I'm afraid. [explanation:budgetClosed] The budget's closed until April.
+after:opening firstExchange [concession:partialMoney] I can give you maybe 8 percent now and the rest in April, [closedQuestion:askReaction] is ok?
+after:opening firstExchange [decision:noRaise] No. [attack:insultCharacter] And frankly I find the ultimatum arrogant and unprofessional.
+after:opening firstExchange [attack:sarcasm] Other options, is it? Lucky you. [attack:dareToLeave] Don't let me keep you.
+after:opening firstExchange [decision:noRaise] No, you aren't. [attack] And I don't appreciate being blackmailed in my own office.
+after:opening firstExchange [decision:noRaise] hell no. [attack:insultCharacter] get over yourself
+after:opening firstExchange [decision:noRaise] No. [dismissive:notInterested] I've got bigger problems than your payslip today.
+after:ultimatum afterPushback core [refusal:noUltimatum] No, I can't, and I don't want to give you false hope about Friday. [offer:offerPackage] What I can offer is the lead of the platform project, a training budget and a written promotion case for April. [openQuestion:probeBehind] What's driving the urgency for you?
+afterCue core [reassurance] You don't have to, but I'd rather know. [reassurance:safeToTell] It won't be held against you. [openQuestion:probeBehind] What changed?
+after:ultimatum afterPushback core [refusal:noUltimatum] No. I'd love to keep you but I can't conjure it up by Friday. [openQuestion:probeBehind] Where's all this coming from?
+after:ultimatum afterPushback core [refusal:noUltimatum] No, I won't. [reassurance:herChoice] If there's a better offer out there I wouldn't blame you for looking at it. [reassurance:wantYouToStay] I just hope you'll stay.
+afterCue core [agreement] Then let's leave their name out of it. [closedQuestion:guessPay] Did you learn something about what they're paid?
+after:ultimatum afterPushback core [refusal:noUltimatum] I won't be able to. [empathy:ackDisappointment] I can see you're angry, and I'd like to understand why. [openQuestion:probeBehind] What am I missing?
+afterCue core [reassurance:safeToTell] okay nobody's going to get in trouble [request:inviteTalk] just tell me what happened
+after:hearOffer core [offer:offerPackage] the platform project as lead a training budget and a written promotion case for april [refusal:noGuarantee] i can't promise it goes through but [offer:advocate] i'll back it all the way
+after:ultimatum afterPushback core [refusal:noUltimatum] I'm sorry, I can't. [offer:offerPerks] Would some extra holiday or more remote days help?
+after:ultimatum afterPushback core [refusal:finalAnswer] I can't reconsider, no. [dismissive:calmDown] Let's not get carried away, it's only a few months.
+after:ultimatum afterPushback core [refusal:noUltimatum] I cannot find, really. [reassurance:wantYouToStay] You are very important for the team, I don't want lose you.
+after:ultimatum afterPushback core [refusal:noUltimatum] theres no way by friday. [openQuestion:askOffer] what options are we talking about?
+after:ultimatum afterPushback core [refusal:noUltimatum] No.
+after:ultimatum afterPushback core [refusal:noUltimatum] No. [reassurance:herChoice] That is your call.
+after:ultimatum afterPushback core [hedge] Oh, I don't think I've really considered it the first time yet, as such. [hedge+refusal:noUltimatum] But Friday does seem unlikely.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] Friday, ooh, I don't know about Friday. It'd be very tight with the sign-offs.
+after:promptBinary [hedge+decision:noRaise] Happening is perhaps overstating it, for the time being anyway.
+after:ultimatum afterPushback core [hedge] i mean i can mention it again [hedge+refusal:noUltimatum] but theyll just say the same thing probably
+after:ultimatum afterPushback core [hedge] I do take that on board. [hedge+offer:hasAlternatives] I just wonder whether there's some other way we could, you know, square the circle.
+after:promptBinary [hedge+decision:noRaise] It's looking less likely than I'd ideally like, shall we say.
+after:ultimatum afterPushback core [hedge] Oh, please don't put me on the spot. [hedge+refusal:noUltimatum] I don't think I can, really.
+after:escalateWriting conceded [hedge] I can only say I'll ask. [concession] But okay, I'll email you to say I'm asking for it.
+after:ultimatum afterPushback core [concession:promiseRaise] yes ok. ill get it by friday somehow
+after:ultimatum afterPushback core [hedge] Oh. Um. [concession:partialMoney] I might be able to scrape together five percent by then, would that do?
+after:escalateWriting conceded [concession] Ok, I send you after the meeting.
+core offended [apology] You're right, that was out of order and I apologise. [explanation:budgetClosed] The budget's closed until April, that's all.
+offended [attack] You showed yourself the door with that little speech.
+after:ultimatum afterPushback core [refusal:noUltimatum] No. [attack] Did you not hear me the first time? [attack:dareToLeave] Use your precious options.
+core offended [attack:sarcasm] aww did i hurt your feelings
+after:ultimatum afterPushback core [attack:insultCharacter] No, and stop behaving like a spoiled child.
+afterCue core [empathy:ackDisappointment] That sounds uncomfortable. [request:inviteTalk] If you're willing to share it, I'm listening, [reassurance:safeToTell] and it stays with me.
+afterCue core [thanks] Thank you. [openQuestion:probeMeaning] What was it you heard?
+afterCue core [reassurance:safeToTell] Then nobody's getting a telling-off. [openQuestion:askWho] Who is it, and what did they do?
+after:cueArithmetic afterCue core [empathy:ackDisappointment] Sounds like something's really soured it. [openQuestion:probeBehind] What was it?
+afterCue core [empathy:ackUnfair] Then I can see why you feel undervalued. [openQuestion:askWho] How big is the difference?
+afterCue core [reassurance:safeToTell] It's safe. I'd much rather hear the real reason than negotiate around it.
+afterCue core [closedQuestion:guessPay] someone's earning more than you [openQuestion:askWho] is it one of the new starters
+after:ultimatum afterPushback core [refusal:noUltimatum] no i can't get it by friday [openQuestion:probeBehind] but tell me why it's suddenly so urgent
+after:cueArithmetic afterCue core [openQuestion:probeBehind] So what's different now?
+after:cueArithmetic afterCue core [dismissive] Well then I'm sure you can be happy with it again. [offer:offerCase] I'll put a case in for April.
+after:cueGoingRate afterCue core [clarificationRequest:probeMeaning] Sorry, what means going rate here? [closedQuestion:guessPay] You think others gain more?
+afterCue core [openQuestion:probeMeaning] closer to home how? [closedQuestion:probeBehind] is it me?
+after:cueArithmetic afterCue core [dismissive] Irrelevant. [offer:offerLead] You may have the platform lead.
+after:cueArithmetic afterCue core [openQuestion:probeBehind] Why not?
+after:cueGoingRate afterCue core [hedge] Well, it tries to keep an eye on these things, I think, broadly speaking.
+after:cueGoingRate afterCue core [hedge] Oh, I don't think it's like that, is it? [hedge+offer:offerLead+offerTraining] There might be the platform thing though, or a course, I'd have to check.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] I think finding it might be beyond my powers, slightly.
+after:cueGoingRate afterCue core [hedge] erm. not sure what you mean but ok. [hedge+offer:offerCase] we could do like a case for april maybe
+after:cueArithmetic afterCue core [hedge] No, it did rather come out of nowhere. [hedge+closedQuestion:probeBehind] I don't suppose anything's, um, occurred?
+after:promptPayslip [hedge+decision:noRaise] Not in the short term, I don't believe, no.
+after:cueArithmetic afterCue core [hedge] Oh. Sorry. [hedge+closedQuestion:probeBehind] Did I do something?
+after:escalateBackdate conceded [hedge] Let's not get ahead of ourselves, [concession] but I can ask for that too.
+after:escalateWriting core conceded [concession] yes this afternoon
+after:escalateWriting core conceded [concession:partialMoney] Okay. Five percent, I'll email it.
+after:escalateBackdate conceded [hedge] Mmm this is difficult, [concession] but ok, from last month.
+core offended [apology] Please sit down, I'm genuinely sorry. [apology] I shouldn't have called you arrogant.
+offended [attack:dareToLeave] Sooner the better. [attack:insultCompetence] The team will manage fine.
+core offended [apology] Look, I'm sorry, I lost my temper. [reassurance:wantYouToStay] I don't actually want you to go.
+core offended [attack:refuseApology] damn right you wont
+core offended [attack:tauntComplaint] Write it in capitals if you like. [decision:finalAnswer] Still no raise.
+afterCue core [reassurance:notAFool] If it's affected you this much, it isn't petty. [request:inviteTalk] Try me.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for being honest with me. [empathy:ackUnfair] I understand why that feels unfair, particularly when you're training him. [refusal:noDiscussOthers] I can't discuss his pay, [offer:payReview] but I will raise yours as an equity issue for April.
+afterCue core [closedQuestion:guessPay] And it was bigger than yours. [openQuestion:askWho] Whose?
+afterCue core [reassurance:safeToTell] You won't get in trouble for hearing things. [request:inviteTalk] Tell me.
+after:ultimatum afterPushback core [refusal:noUltimatum] No, I can't. [redirect:askWho] I'd still like to know the size of the gap, though, [offer:payReview] because I can use it in April.
+afterCue core [empathy:ackUnfair] That's always painful to find out. [openQuestion:askWho] Whose salary is it?
+afterDisclosure core disclosed [empathy:ackUnfair] right well that's not fair and i'm not going to defend it [offer:offerPackage] i can offer you the platform lead a training budget and a written promotion case [offer:payReview] and i'll put that gap in it
+afterCue core [empathy:ackDisappointment] sounds like you didn't like the result [openQuestion:probeMeaning] what was the sum
+afterCue core [reassurance] That's okay. [openQuestion:probeMeaning] What was it?
+after:smallerFigure afterPushback core [refusal:noSmaller] Nope, can't do 10 either.
+afterCue core [empathy:ackDisappointment] I see you are hurt. [openQuestion:probeMeaning] Which proof?
+afterCue core [reassurance:safeToTell] u can tell me, wont go further
+after:moreWork afterPushback core [explanation:leadOptional] Then don't take it.
+afterCue core [refusal:noDiscussOthers] I don't comment on rumours. [offer:offerCase] A case will go in for April.
+afterInterruption after:smallerFigure afterPushback core [hedge+refusal:noSmaller] I mean, ten, fifteen, it's all a bit academic when there's no budget, isn't it.
+after:smallerFigure afterPushback core [hedge] Oh, you are persistent. [hedge+refusal:noSmaller] I don't think so, no, sorry, not really.
+after:cueGoingRate afterCue core [hedge] Hm, yes, that's a whole other conversation, probably.
+afterInterruption after:smallerFigure afterPushback core [hedge+refusal:noSmaller] probably not sorry
+afterCue core [hedge] Oh dear. [openQuestion:probeMeaning] What sort of something, if you don't mind my asking?
+after:ultimatum afterPushback core [hedge] I'm always reconsidering, in a sense. [hedge+refusal:noUltimatum] I just wouldn't expect a different outcome.
+afterCue core [hedge] Oh, phew. I mean, not phew. [reassurance] You don't have to tell me.
+after:escalateApril conceded [hedge] You're killing me here. [offer:offerCase] I'll recommend you, [concession:promiseApril] and I'm sure it'll go through.
+after:escalateBackdate core conceded [concession] ok fine
+after:escalateBackdate core conceded [hedge] I really don't know... [concession] I suppose a month wouldn't hurt.
+after:escalateHome conceded [concession] Yes you can.
+after:guarantee afterPushback core [refusal:noGuarantee] I can't promise it. [offer:offerLead+offerCase] I'll write a case, and you can lead the platform project.
+offended [dismissive:notInterested] Say what you like in it. [closing] We're done.
+after:cueGoingRate afterCue core [openQuestion:probeMeaning] What's that mean?
+core offended [attack:dareToLeave] good, hurry up and make it
+core offended [attack:refuseApology] I owe you nothing.
+afterDisclosure core disclosed [empathy:ackUnfair] That isn't petty in the slightest; I'd be hurt too. [offer:payReview] I'll ask for a review of your pay against the team, and include it in the case. [nextStep:setDate] Can we meet next Wednesday to go through the first draft?
+after:levelMe afterPushback core disclosed [refusal:noRaise] No, not now, and I won't pretend I can. [offer:offerPackage] I can give you the platform lead, a training budget and a written case for April. [openQuestion:askReaction] What do you think?
+afterDisclosure core disclosed [reassurance:notAFool] You're not the fool here. [ownership:ownGap] We are, for letting that happen. [offer:offerCase] I'm writing you a case for April and that's going in it.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thanks for levelling with me. [empathy:ackUnfair] That's a rotten feeling. [explanation:budgetClosed] I still can't move pay before April, [offer:offerCase] but I'll build the case now so it's ready.
+after:smallerFigure afterPushback core [refusal:noSmaller] No, not ten either. [redirect:inviteTalk] Aisha, I think there's something you haven't said yet, and I'd like to hear it.
+afterDisclosure core disclosed [empathy:ackUnfair] I'm sorry, that's a miserable way to learn it. [reassurance:notPerformance] It's not a measure of you. [offer:offerLead] I want you leading the platform, [nextStep:setDate] and let's meet on the 9th to plan the case.
+after:levelMe afterPushback core disclosed [refusal:noRaise] i can't do it now [refusal:noGuarantee] and april isn't guaranteed [nextStep:setDate] but let's meet monday and make it as hard to refuse as we can
+afterCue core [reassurance:safeToTell] i won't tell them [closedQuestion:guessPay] was it their salary
+afterCue core [request:inviteTalk] Alright, but I can't do much unless you tell me.
+after:cueGoingRate afterCue core [explanation] I'm not going to argue about rates. [nextStep:setDate] Let's meet in January and prep for the review.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for your sincerity. [empathy:ackUnfair] Also I would be angry. [offer:payReview] I will put this in the case for April.
+afterDisclosure core disclosed [empathy:ackUnfair] oof. yeah i get it now. [offer:offerLead+offerCase] ok so how about you lead platform and i write u a proper case for april
+after:cueGoingRate afterCue core [dismissive] If you say so. [offer:offerCase] There will be a case in April.
+after:smallerFigure afterPushback core [refusal:noSmaller] No.
+afterCue core [hedge] Oh, right. Well, try not to let it get to you. [hedge+offer:offerLead] There's possibly a lead role going, as a sort of consolation.
+after:cueArithmetic afterCue core [hedge] Well, no. [hedge+nextStep:checkIns] Maybe we could put something in the diary at some point and see how things are?
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] I'd be stringing you along a bit if I said yes, I think.
+after:cueArithmetic afterCue core [hedge] ah. ok. [hedge+openQuestion:probeBehind] what happened or is it private
+afterCue core [hedge+empathy:ackDisappointment] That does sound trying. [hedge+closedQuestion:guessPay] Not about a colleague, by any chance?
+after:cueArithmetic afterCue core [hedge] Mm. Funny how things turn out.
+afterDisclosure core disclosed [hedge] Oh no. [reassurance:notAFool] You're not a fool. [hedge+offer:payReview] I can, um, maybe flag it to somebody.
+after:escalateHome conceded [hedge] Please don't, not yet. [refusal:denyPromise] Nothing's actually been approved.
+after:escalateHome core conceded [concession] yeah tell them
+afterInterruption after:escalateApril core conceded [concession:promiseApril] Oh, alright. Yes.
+after:escalateApril conceded [concession:promiseApril] Yes, also the promotion, I promise.
+after:cueArithmetic afterCue core [empathy:ackDisappointment] I'd like you to be again. [openQuestion:probeBehind] What happened?
+afterCue core [reassurance] Okay, I'm listening properly now. [openQuestion:probeMeaning] What proof?
+core offended [attack:sarcasm] very poetic. [closing] bye now
+after:levelMe afterPushback core disclosed [refusal:noRaise] I can't. [explanation:budgetClosed] Nothing can change until April, [refusal:noGuarantee] and I can't promise the result then. [offer:advocate] I can promise you'll have my full support.
+after:moneyForHim afterPushback core disclosed [agreement:ackUnfair] That's entirely reasonable. [explanation:marketExplanation] Hiring and raises come out of separate budgets, and that's how these gaps appear. [nextStep:setDate] Let's meet on Tuesday and start closing it properly.
+after:levelMe afterPushback core disclosed [refusal:noRaise] No can do. [offer:offerLead+offerTraining] Platform lead and a training budget, those I can do today. [nextStep:setDate] Friday morning to sort the details?
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] That can't be fun. [offer:lightenLoad] Say the word and I'll hand him to Tom.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you. That's what I needed to know. [offer:offerPackage] I'd like to offer you the platform lead, a training budget and a written promotion case, [nextStep:setDate] with a first draft by the 30th.
+after:levelMe afterPushback core disclosed [refusal:noRaise] Not before April. [offer:advocate] It's what I'll recommend.
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] for now it is [offer:lightenLoad] so i'll take the support rota off you [nextStep:setDate] we can go through it all on monday
+afterDisclosure core disclosed [empathy:ackUnfair] ah no wonder [offer:payReview] i'll raise that with hr tomorrow [nextStep:setDate] and let's catch up on the fifteenth
+after:guarantee afterPushback core [refusal:noGuarantee] No, I can't guarantee that. [offer:offerCase] I'll put you forward though.
+after:guarantee afterPushback core [refusal:noGuarantee] You know I can't promise that.
+after:levelMe afterPushback core disclosed [refusal:noRaise] Not now, Aisha. [nextStep:setDate] We can meet the 10 January for prepare together the case?
+after:levelMe afterPushback core disclosed [refusal:noRaise] cant till april. [offer:payReview] ill make sure they know about it tho
+after:smallerFigure afterPushback core [refusal:noSmaller] No. Same answer.
+after:guarantee afterPushback core [refusal:noGuarantee] I will not.
+after:guarantee afterPushback core [hedge+refusal:noGuarantee] Guarantee, no, I wouldn't go quite that far.
+after:nameDay core [hedge:needToCheck] Oh, I haven't got my calendar on me, can I let you know?
+after:cueArithmetic afterCue core [hedge] Oh well, that's something, I suppose. [hedge+offer:offerTraining] We could look at a conference or something, maybe.
+afterCue core [hedge] oh right. [reassurance:safeToTell] well your not in trouble or anything
+afterDisclosure core disclosed [hedge] Oh dear, oh dear. [empathy:ackUnfair] No, that's not nice at all. [hedge+offer:payReview] Perhaps I ought to have a quiet word with HR.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] It's a kind thought, but I rather doubt it.
+after:levelMe afterPushback core disclosed [hedge+refusal:noRaise] I don't think I'm allowed to, not till April anyway.
+after:promptPayslip [decision:noRaise] Honestly, no, probably not. [apology:takeBack] I shouldn't have let you think it was.
+after:escalateApril core conceded [concession:promiseApril] yes that too
+after:escalateHome core conceded [concession] Yes. [closing] I'd better go and break it to finance.
+concluded conceded [agreement] Ok Aisha. [thanks] Thank you for stay with us.
+afterCue core [reassurance:safeToTell] You can tell me. I promise I won't bite your head off this time.
+afterDisclosure core disclosed [empathy:ackUnfair] Right. Well, that explains the mood. [offer:payReview] I'll look into it.
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] In the short term, it is, and I won't deny that. [explanation:leadIsEvidence] It's also the clearest proof that you're working at the next level. [request:stayUntilApril] Will you give it a try until April?
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] That's a lot to swallow every day. [offer:lightenLoad] I can move it to someone else as you take on the platform.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] Can't. [offer:advocate] I'll guarantee you a proper fight, that's it.
+after:moneyForHim afterPushback core disclosed [agreement:ackUnfair] I know. I'd be stuck on that as well. [nextStep:setDate] Let's sit down Monday and turn it into an argument.
+after:levelMe afterPushback core disclosed [refusal:noRaise] I'm not able to, no. [offer:payReview] I will make the comparison part of the case. [nextStep:setDate] We'll go over it together on the 30th.
+after:heardItBefore afterPushback core disclosed [empathy:ackDistrust] I can, completely. [offer:inWriting] So you'll get this in an email today, with dates, [nextStep:checkIns] and we'll check in every fortnight.
+after:whatIfNo afterPushback core disclosed [agreement] that's possible [offer:ifAprilFails] and if it happens i'll be honest with you and we'll work out what's next together
+after:levelMe afterPushback core disclosed [refusal:noRaise] not today i can't [offer:offerCase] but it's what the april case will be for
+after:smallerFigure afterPushback core [refusal:noSmaller] No, I can't do ten. [nextStep:setDate] Let's meet next week and start on the case.
+core yielded [agreement] Great. [closing] See you in January then.
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] I know is difficult. [offer:lightenLoad] Another colleague can teach him, if you prefer.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] no i cant guarentee that. [nextStep:setDate] lets meet tues and get cracking on the case tho
+core yielded [closing] Good. That's all.
+core yielded [agreement] Fine. [nextStep:setDate] 3 March, to review the draft.
+after:askDate core [hedge+nextStep:checkIns] Oh, fairly soon, I should think. New year, perhaps?
+core offended [apology] Oh gosh, was that rude? I'm so sorry. [hedge+nextStep:setDate] Shall we say Thursday, maybe?
+after:nameDay core [hedge:needToCheck] I couldn't tell you just now, things are rather hectic.
+afterDisclosure core disclosed [empathy:ackUnfair] oh. yeah that sucks. [hedge] hopefully it kind of evens out in april
+after:levelMe afterPushback core disclosed [hedge+refusal:noRaise] Ah, well, that's where it gets sticky, I don't think that's on the cards just yet.
+after:cueGoingRate afterCue core [hedge] Oh, I wouldn't read anything into it. [closing] Anyway, I mustn't keep you.
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] I know, I'm sorry, it's a bit rubbish.
+after:ultimatum afterPushback core [concession:tryForMoney] I'll try. I'll go and see the director right now.
+core concluded conceded [thanks] ok thanks aisha. [closedQuestion:askLeaving] so your staying right
+core concluded conceded [closing] Okay, bye for now.
+afterDisclosure core disclosed [apology:ownGap] Then I owe you a second apology. [offer:payReview] I'll take it to HR, [nextStep:setDate] and we'll talk again on Monday.
+after:levelMe afterPushback core disclosed [refusal:noRaise] No. [explanation:budgetClosed] April's the earliest.
+[apology] You're right, that was out of line. [apology] I apologise. [apology] That was uncalled for, I'm sorry.
+[apology] I'm sorry, that was rude of me. [apology] I shouldn't have snapped. [apology] That came out badly.
+[closedQuestion:askLeaving] So you'll stay? [closedQuestion:askLeaving] You're staying, right? [closedQuestion:askLeaving] Does that mean you won't leave?
+[hedge:needToCheck] Can I let you know? [hedge:needToCheck] I couldn't tell you right now. [hedge:needToCheck] I haven't got my diary with me.
+[closing] Anyway, shall we leave it there? [closing] I mustn't keep you. [closing] That'll be all. [closing] I'll let you get on.
+[nextStep:setDate] Let's catch up on the twelfth. [nextStep:setDate] and let's start on it Tuesday [nextStep:setDate] but let's meet Monday and get it moving
+after:opening firstExchange [decision:noRaise] No. [attack] And spare me the theatrics with the notebook.
+after:opening firstExchange [decision:noRaise] Not right now, I'm afraid. [explanation:budgetClosed] Our budget doesn't open until April. [openQuestion:askCareer] Can I ask where you want to be in a year or two?
+after:opening firstExchange [hedge] It's, um, not really been decided in your favour, as such. [apology] I'm really sorry.
+after:opening firstExchange [decision:noRaise] no it isn't [explanation:budgetClosed] there's no budget before april [offer:offerPackage] but i can offer the platform lead training and a written case [refusal:noGuarantee] no promises on the outcome
+core offended [apology] Fair enough, that was a cheap shot and I'm sorry. [explanation:budgetClosed] The budget's closed until April.
+afterCue core [empathy:ackDisappointment] That doesn't sound good. [openQuestion:probeMeaning] What were you adding up?
+after:promptBinary [hedge+decision:noRaise] No, I don't think so. [apology:wishICould] I wish it was.
+after:ultimatum afterPushback core [refusal:noUltimatum] no i can't [reassurance:herChoice] and if that means you go i'll be sorry but i'll understand
+after:opening firstExchange [decision:noRaise] You don't, no. [explanation:budgetClosed] Everything's on hold until the April review. [openQuestion:askAchievements] What would you want me to highlight when I make your case?
+after:guarantee afterPushback core [refusal:noGuarantee] No, nobody can. [offer:offerCase] I can guarantee you a written case.
+afterCue core [reassurance:safeToTell] You can name them or not, there'll be no fallout. [closedQuestion:guessPay] Is it someone we hired recently?
+after:ultimatum afterPushback core [refusal:noUltimatum] I can't, truly. [reassurance:wantYouToStay] Please don't go, though.
+after:cueArithmetic afterCue core [openQuestion:probeBehind] so what's happened since then
+after:ultimatum afterPushback core [refusal:noUltimatum] No. [praise:valued] Both of those are exactly what the panel should hear about, [offer:offerCase] and I'll write them up for April.
+after:cueGoingRate afterCue core [openQuestion:probeMeaning] To whom, then?
+afterDisclosure core disclosed [empathy:ackUnfair] That would upset anyone. [closedQuestion:askConsent] Do you mind if I take that to HR? [reassurance:safeToTell] I won't say how you found out.
+after:cueArithmetic afterCue core [hedge] Oh no, really? [openQuestion:probeBehind] What's gone wrong?
+afterCue core [reassurance:safeToTell] that's fine i'm not going to make a thing of it [openQuestion:probeMeaning] what was it
+after:cueArithmetic afterCue core [empathy:ackDisappointment] You sound more hurt than angry. [openQuestion:probeBehind] What happened?
+afterCue core [empathy:ackDisappointment] I can see why that would rankle. [openQuestion:askHowFound] How do you know?
+after:levelMe afterPushback core disclosed [refusal:noRaise] Not until the review. [offer:offerLead+offerCase] Until then, lead the platform and let me write your case.
+afterCue core [apology] I'm so sorry. [concession:tryForMoney] Look, let me go back to finance and ask for something now.
+afterDisclosure core disclosed [empathy:ackUnfair] okay i'd be upset too [offer:payReview] i'll add it to the case [nextStep:setDate] can we meet thursday
+afterCue core [reassurance:safeToTell] That isn't your fault, and it won't go beyond us. [openQuestion:probeMeaning] What did you hear?
+afterDisclosure core disclosed [reassurance:notAFool] You're not one. [offer:payReview] That goes in the case, [nextStep:setDate] and we'll start it on Wednesday.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] I can't guarantee it, no. [nextStep:setDate] Let's meet on the 16th and give it the best chance we can.
+after:smallerFigure afterPushback core [concession:partialMoney] Yes, okay, ten. I'll get it done.
+after:levelMe afterPushback core disclosed [refusal:noRaise] not right now no [offer:advocate] i'll argue for it in april
+afterDisclosure core disclosed [empathy:ackUnfair] That's a rough thing to learn. [thanks:thanksForTelling] I'm glad you said.
 `;

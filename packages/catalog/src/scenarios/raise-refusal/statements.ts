@@ -330,6 +330,22 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'hopeful',
         text: 'Nothing now, but April sounds certain. Are you guaranteeing it?',
       },
+      {
+        when: '!again after:smallerFigure holds core !conceded',
+        text: 'So not ten either, while the budget’s shut. It was never the number.',
+      },
+      {
+        when: '!again after:ultimatum holds word:april !conceded|act:offer',
+        text: 'Not Friday, then, but April at the earliest. That’s months.',
+      },
+      {
+        when: '!again after:levelMe holds word:april !conceded|act:offer',
+        text: 'So he stays ahead of me until April at least.',
+      },
+      {
+        when: '!again act:hedge !word:april',
+        text: 'Reading between the qualifiers, there’s no budget for it.',
+      },
     ],
   },
   finalAnswer: {
@@ -493,7 +509,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: '!again !yielded|conceded now:offerCase|now:offerPackage|now:advocate',
-        text: 'The result isn’t promised, though. At least you’ve labelled it correctly.',
+        text: 'No promise on the result. At least you’ve labelled it correctly.',
       },
       {
         when: 'again !yielded|conceded',
@@ -521,6 +537,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'after:escalateApril|after:escalateWriting|after:escalateHome !again !conceded',
         text: 'I’ll mark that as not guaranteed.',
+      },
+      {
+        when: '!again !yielded|conceded now:offerPackage word:platform',
+        text: 'An offer, then, with no promise on the result. That’s honestly labelled.',
       },
     ],
   },
@@ -1016,6 +1036,7 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'I’ll take the platform. I already have opinions about it.',
           'Yes to the lead. I’ve wanted that project for months.',
+          'The platform’s mine, then. I’ve been sketching it in my head for weeks.',
         ],
       },
       {
@@ -1204,6 +1225,14 @@ export const statements: Record<string, IntentScript> = {
         when: 'now:setDate date act:nextStep !conceded !word:platform',
         text: 'A case with a date on it is worth something. {date:setDate}, then.',
       },
+      {
+        when: 'again !yielded|conceded after:heardItBefore',
+        text: 'A written case is more than I had last year, I’ll grant you.',
+      },
+      {
+        when: '!again !yielded|conceded after:heardItBefore !word:platform',
+        text: 'A case would be more than I had last year. That’s true.',
+      },
     ],
   },
   hasAlternatives: {
@@ -1391,6 +1420,22 @@ export const statements: Record<string, IntentScript> = {
         asks: 'confirmOffer',
         text: 'Friday is my deadline, so be exact. Will I have the money by then?',
       },
+      {
+        when: '!yielded|conceded date after:levelMe holds !again !now:payReview',
+        text: 'No match for now, then. {date}: I’ll be there.',
+      },
+      {
+        when: '!yielded|conceded|offended date now:askReaction|act:agreementCheck',
+        text: '{date} I can do. On the rest, I’m not quite a yes.',
+      },
+      {
+        when: '!yielded|conceded date after:heardItBefore !again',
+        text: '{date}. That’s one more date than I was given last year.',
+      },
+      {
+        when: 'now:offerPackage date !again !yielded|conceded|offended',
+        text: 'A serious offer, if not a rise. {date}: I’ll put it in my calendar.',
+      },
     ],
   },
   checkIns: {
@@ -1415,7 +1460,7 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'thoughtful',
     lines: [
       {
-        when: '!said:setDate',
+        when: '!said:setDate core',
         asks: 'nameDay',
         text: [
           'I’d want that in the calendar. Which day do we start?',
@@ -1435,6 +1480,12 @@ export const statements: Record<string, IntentScript> = {
         when: 'said:setDate word:invitation',
         text: 'Good. I’ll accept it as soon as it appears in my calendar.',
       },
+      {
+        when: '!said:setDate date act:nextStep !word:weekday',
+        asks: 'nameDay',
+        text: 'That timing would do. Which day exactly shall I put down?',
+      },
+      { when: '!said:setDate !conceded', text: 'Following it up would help, with dates attached.' },
     ],
   },
   payReview: {
@@ -1493,7 +1544,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'afterDisclosure !yielded|conceded !act:hedge',
         text: [
           'Thank you for taking it seriously. I do want it looked at.',
-          'I’d braced for you to defend it. Having it examined is better.',
+          'I’d like the figures examined. That’s all I’ve really wanted.',
         ],
       },
       {
@@ -1503,6 +1554,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'now:setDate date act:nextStep !conceded disclosed',
         text: 'I’d welcome the gap being looked at. {date:setDate}: that’s in my calendar.',
+      },
+      {
+        when: 'now:offerPackage|now:offerLead disclosed !yielded|conceded',
+        text: 'The platform, and the gap looked at. I want both, the second most.',
       },
     ],
   },
@@ -1552,6 +1607,18 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'offended', emotion: 'withdrawn', text: 'You haven’t sounded much like someone on my side.' },
+      {
+        when: 'now:offerPackage|now:offerLead !yielded|conceded|offended',
+        text: 'The platform, and your backing for April. That’s real, though it isn’t pay.',
+      },
+      {
+        when: 'now:offerCase !now:offerPackage|now:offerLead !yielded|conceded|offended',
+        text: 'A case, and you behind it. I’ll judge that by what you do.',
+      },
+      {
+        when: 'after:levelMe holds !yielded|conceded|offended !now:noGuarantee',
+        text: 'So not now, but you’ll push for it. I’ll be watching for that.',
+      },
     ],
   },
   lightenLoad: {
@@ -1600,6 +1667,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'now:setDate date act:nextStep !conceded core',
         text: 'Handing some of it over would help. {date:setDate}: I’ve noted that.',
+      },
+      {
+        when: 'now:offerLead !yielded|conceded !now:setDate',
+        text: 'The platform, with something taken off me for it. That changes the sum.',
       },
     ],
   },
@@ -2030,6 +2101,7 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'It stung. I smiled, finished my sandwich and went back to reviewing his code.',
           'Thank you. I’d half expected to be told it was none of my business.',
+          'It was a bad afternoon. It helps that you can see why.',
         ],
       },
       {
@@ -2055,6 +2127,14 @@ export const statements: Record<string, IntentScript> = {
           'It has been getting to me. More than I’ve said.',
         ],
         next: 'cueFigure',
+      },
+      {
+        when: 'disclosed afterDisclosure now:payReview !act:hedge',
+        text: 'It did sting. I’m glad you mean to do something about it.',
+      },
+      {
+        when: 'disclosed afterDisclosure now:noRaise|now:finalAnswer|now:budgetClosed !act:hedge',
+        text: 'So you see it, and the answer stays. Half of that helps.',
       },
     ],
   },
@@ -2133,6 +2213,11 @@ export const statements: Record<string, IntentScript> = {
           'You’re welcome. I try to be direct. It saves time.',
         ],
       },
+      {
+        when: 'afterDisclosure now:payReview',
+        text: 'It’s a relief to have said it. I’m glad it’ll be looked into.',
+      },
+      { when: 'concluded !conceded', text: 'And thank you for listening. I’ll get back to it.' },
     ],
   },
   ownGap: {
@@ -2171,6 +2256,7 @@ export const statements: Record<string, IntentScript> = {
           'I appreciate you owning it. I do keep track of who does.',
         ],
       },
+      { when: 'disclosed now:payReview', text: 'Thank you for owning it. I do want it followed up.' },
     ],
   },
   beHonest: {
