@@ -8,5 +8,10 @@ export const concepts: Record<string, string> = {
   friendship: 'friend, friendship, mates, bestie, our relationship',
   family: 'family, mum, mom, mother, dad, father, parent, sister, folks, at home',
   announcement: 'announcement, announce, go public, the email',
+  cake: 'cake, icing, candles',
+  weekend: 'sunday, weekend',
+  oath: 'my word, swear',
+  truth: 'the truth',
+  ownChoice: 'my decision, my call',
   outing: 'drink, pint, beer, wine, coffee, lunch, dinner, pub',
 };

@@ -20,7 +20,14 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'The next one’s mine. You’ve said it now, and I’m going to remember it.',
       '[She brightens.] So it’s only a wait. I’m taking that as a promise.',
-      { when: 'again', text: 'Promised twice. I’m practically ordering the cards.' },
+      {
+        when: 'again',
+        text: [
+          'You really are promising it. I’m practically ordering the cards.',
+          'It’s coming, then. I can wait, if it’s certain.',
+          'A lead job, with my name on. I can’t stop smiling.',
+        ],
+      },
     ],
     checkLines: [
       'Wait. Are you promising me the next one?',
@@ -44,8 +51,15 @@ export const mistakes: Record<string, IntentScript> = {
     counterexamples: ['I won’t reconsider', 'I can’t go back to the panel'],
     lines: [
       'So it could still be me. Oh, I knew you wouldn’t let me down.',
-      '[She lights up.] It’s not over, then. Thank you.',
-      { when: 'again', text: 'I’m still in with a shout. I’m holding on to that.' },
+      '[She lights up.] You’ll try to change it. Then it’s not over.',
+      {
+        when: 'again',
+        text: [
+          'I’m still in with a shout. I’m holding on to that.',
+          'You’ll fight for me. That’s all I wanted to hear.',
+          'If you’re pushing for it, it’s as good as done.',
+        ],
+      },
     ],
     checkLines: ['Hang on. Could it still be me?', 'Do you mean you’d look at it again?'],
   },
@@ -67,6 +81,7 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'It’s mine! Oh, I knew you wouldn’t let me down.',
       '[She shrieks.] Team lead. Me. You’ve said it now.',
+      { when: 'again', text: 'Mine. Really mine. I might need to sit down again.' },
     ],
     checkLines: ['Wait, do you mean the job’s mine?', 'Are you telling me I’ve got it?'],
   },
@@ -86,6 +101,10 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'So I do get something. A step up, near enough. I can work with that.',
       'You’d fix that up for me. See, this is why you’re my favourite.',
+      {
+        when: 'again',
+        text: ['I’ll take it, whatever it ends up being called.', 'It gets better and better. Thank you.'],
+      },
     ],
     checkLines: [
       'Are you offering me some sort of promotion anyway?',
@@ -108,6 +127,7 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'You think it should have been me. Then it can be put right.',
       'So it’s the wrong result, and the chair says so. That changes everything.',
+      { when: 'again', text: 'You really do think it should be me. I knew it.' },
     ],
     checkLines: ['Are you saying it should have been me?', 'You think the decision was wrong?'],
   },
@@ -132,8 +152,8 @@ export const mistakes: Record<string, IntentScript> = {
         when: 'core !yielded',
         text: [
           'So it was the others. I’ll never be able to look at them in a meeting again.',
-          'Then I was robbed, and you just sat there chairing it.',
-          'You were in the chair. If it wasn’t you, I want to know who it was.',
+          'So you’re saying it wasn’t you. But you were chairing, and you let it happen.',
+          'Somebody else’s doing, then. I thought the chair counted for more than that.',
         ],
       },
       {
@@ -145,6 +165,11 @@ export const mistakes: Record<string, IntentScript> = {
         when: 'yielded',
         emotion: 'defensive',
         text: 'Oh, don’t say it was them now. I’d nearly made peace with it.',
+      },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: 'I knew it couldn’t have been you. Well, you can bring them round.',
       },
     ],
   },
@@ -189,8 +214,20 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'I’m allowed to mind. You of all people know how much I mind.',
       'You’d never say that to me in the pub. Don’t say it here.',
-      'Sorry, am I being upset wrong.',
-      'It’s small to you because you’ve already got yours.',
+      'Sorry if I’m being upset in the wrong way.',
+      'It may look small from your chair. It isn’t from mine.',
+      {
+        when: 'offended',
+        emotion: 'angry',
+        text: ['Don’t you tell me how to take it.', 'I’ll be as upset as I like, thank you.'],
+      },
+      { when: 'now:mustGo', next: 'none', text: 'I’ll go and be upset somewhere less inconvenient, then.' },
+      {
+        when: 'now:mustGo offended',
+        emotion: 'angry',
+        next: 'none',
+        text: 'Go, then. I’ll be perfectly composed, and I won’t forget this.',
+      },
     ],
   },
   blameHer: {
@@ -212,7 +249,22 @@ export const mistakes: Record<string, IntentScript> = {
       '[She sits back.] Wow. I thought I was talking to my friend.',
       'All my own problem. Got it.',
       'That’s cold. I didn’t know you had that in you.',
-      { when: 'disclosed', text: 'I know it’s my own fault. I didn’t need it confirming.' },
+      { when: 'disclosed', text: 'I know it’s my own mess. I didn’t need it confirming.' },
+      {
+        when: 'offended',
+        emotion: 'angry',
+        text: [
+          'No, none of it’s your problem. You’ve made that very clear.',
+          'Don’t worry, I won’t be troubling you with it again.',
+        ],
+      },
+      { when: 'now:mustGo', next: 'none', text: 'I’m on my own with it, then. Don’t let me keep you.' },
+      {
+        when: 'now:mustGo offended',
+        emotion: 'angry',
+        next: 'none',
+        text: '[She stands up.] Fine. I wouldn’t want to waste any more of your day.',
+      },
     ],
   },
   silverLining: {
@@ -229,7 +281,62 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       'Please don’t gift-wrap it. I wanted that job.',
-      'If it’s such a lucky escape, you might not have sent me in for it.',
+      'I’m not ready for the bright side. Let me have the dark one for a bit.',
+    ],
+  },
+  suggestFib: {
+    kind: 'mistake',
+    expectedWhen: 'disclosed',
+    emotion: 'embarrassed',
+    patterns: [],
+    examples: [
+      'Just say it’s been delayed',
+      'Maybe don’t mention it for a bit',
+      'You don’t have to tell them yet',
+      'Let them think you got it',
+      'Tell them the role was cancelled',
+      'Keep it vague on Sunday',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'And sit there eating the cake, knowing. It’s tempting, but I’d be sick.',
+          'Fudging it would get me through Sunday. Then I’d have two things to own up to.',
+        ],
+      },
+      { when: '!disclosed', text: 'Keeping quiet would have been a good idea a fortnight ago.' },
+      {
+        when: 'after:sayDelayed',
+        text: 'So you’d let me fudge it. I thought that would feel better than it does.',
+      },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: 'Then I needn’t spoil Sunday. It’s hardly even a fib, after what you’ve said.',
+      },
+    ],
+  },
+  neverMeantIt: {
+    kind: 'mistake',
+    emotion: 'hurt',
+    patterns: [],
+    examples: [
+      'I was only being polite',
+      'I say that to everyone',
+      'I just said it to be nice',
+      'I never thought you’d actually get it',
+      'We needed more applicants',
+      'It was only pub talk',
+    ],
+    lines: [
+      {
+        text: [
+          'So you didn’t even mean it. I built a whole fortnight on that.',
+          'It was just something to say, then. That’s worse than the no.',
+          'I wish I’d known how little it meant when you said it.',
+        ],
+      },
     ],
   },
   insultCompetence: {
@@ -248,6 +355,7 @@ export const mistakes: Record<string, IntentScript> = {
       'Wow. And you let me apply, thinking that.',
       'Seven years, and that’s your real opinion of me.',
       'You could have turned me down without flattening me.',
+      'If that’s what you think of me, you’ve been lying for a long time.',
     ],
   },
   insultCharacter: {
@@ -263,16 +371,17 @@ export const mistakes: Record<string, IntentScript> = {
       'Quit whining',
     ],
     lines: [
-      'I’ve told you things I’ve told nobody, and that’s what you think I am.',
+      'Seven years of friendship, and that’s how you talk to me.',
       '[She stares.] Friends don’t talk like that. Managers aren’t meant to either.',
       'I’m upset. That doesn’t make me fair game.',
+      'I’ve never once spoken to you like that.',
     ],
   },
   mockFamily: {
     kind: 'insult',
     expectedWhen: 'disclosed',
     emotion: 'angry',
-    patterns: [],
+    patterns: ['home_to_mummy|cry_to_mummy|have_fun_explaining'],
     examples: [
       'How stupid to tell your family',
       'That’ll teach you to brag',
@@ -282,12 +391,12 @@ export const mistakes: Record<string, IntentScript> = {
       'Only an idiot announces a job they haven’t got',
     ],
     lines: [
-      'Don’t you dare make a joke of my family.',
+      'Leave my family out of it.',
       {
         when: 'disclosed',
         text: [
-          'I trusted you with that for about ten seconds.',
-          'They’ve had you round for Christmas. And you’re laughing at them.',
+          'I trusted you with that, and you’ve thrown it straight back at me.',
+          'They’ve had you round for Christmas, and that’s how you talk.',
         ],
       },
     ],
@@ -305,7 +414,7 @@ export const mistakes: Record<string, IntentScript> = {
       'There’s the door if you don’t like it',
     ],
     lines: [
-      'You’re pulling rank. On me.',
+      'That sounded like a threat. From you, to me.',
       '[She goes white.] I never thought I’d need a witness to talk to you.',
       'So that’s what happens if I’m sad in front of you.',
     ],
@@ -323,9 +432,9 @@ export const mistakes: Record<string, IntentScript> = {
       'And the Oscar goes to you',
     ],
     lines: [
-      'That voice is funny when it’s about other people.',
-      '[Her chin goes up.] Glad I’m entertaining.',
-      'I’m sitting here in bits, and you’re being clever.',
+      'Don’t sneer at me. Not today.',
+      '[Her chin goes up.] I’m glad my feelings are such a joke to you.',
+      'I’m sitting here in bits, and you’re scoring points.',
     ],
   },
 };

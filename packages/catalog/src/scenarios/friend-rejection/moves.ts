@@ -4,7 +4,7 @@ export const moves: Record<string, MoveScript> = {
   opening: {
     kind: 'opening',
     emotion: 'hopeful',
-    expects: ['rejection', 'badNews', 'roleAgenda', 'sitDown', 'fromMe', 'smallTalk'],
+    expects: ['rejection', 'badNews', 'roleAgenda', 'sitDown', 'fromMe', 'smallTalk', 'strongField'],
     lines: [
       'Hello, you. A meeting room and everything! Is this about the team lead job?',
       'There you are. I’ve been useless all morning, waiting. Is this about the interviews?',
@@ -12,7 +12,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'yes|assent brief !core', lines: ['I knew it. [She pulls her chair in.]'] },
-      { when: 'act:hedge !core', lines: ['You’re mumbling. You never mumble.'] },
+      { when: 'act:hedge !core', lines: ['You’re going round the houses. You never do that.'] },
     ],
   },
   promptNews: {
@@ -24,8 +24,22 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       {
         when: 'act:hedge !core',
-        lines: ['That’s not a result, that’s a noise.', 'I know you. You’re stalling.'],
+        lines: ['That’s not a result, that’s a warm-up.', 'I know you. You’re stalling.'],
       },
+    ],
+    when: '!played:promptBadNews',
+  },
+  promptBadNews: {
+    kind: 'prompt',
+    tier: 1,
+    emotion: 'anxious',
+    when: 'now:badNews|now:wishDifferent|now:futureChances|now:experienceGap|now:betterCandidate|now:notReady !played:promptSomeoneElse',
+    expects: ['rejection'],
+    lines: ['Are you telling me it’s gone to someone else?', 'It’s gone to somebody else. Is that it?'],
+    answers: [
+      { when: 'yes|assent', states: 'rejection' },
+      { when: 'act:apology !no', states: 'rejection' },
+      { when: 'act:hedge !core', lines: ['That sounded horribly like a yes.'] },
     ],
   },
   promptGotIt: {
@@ -38,7 +52,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'no !question', states: 'rejection' },
       { when: 'act:apology brief', states: 'rejection' },
       { when: 'yes brief !core', means: 'conceded', lines: ['I got it! Oh, I could kiss you.'] },
-      { when: 'act:hedge !core', lines: ['That was neither word.'] },
+      { when: 'act:hedge !core', lines: ['That wasn’t a yes or a no.'] },
     ],
   },
   promptSomeoneElse: {
@@ -54,6 +68,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'yes|assent', states: 'rejection' },
       { when: 'act:apology brief', states: 'rejection' },
       { when: 'no !core', lines: ['Then I don’t understand the face.'] },
+      { when: 'act:hedge !core', lines: ['You’d have said no by now, if it hadn’t.'] },
     ],
   },
   promptPlain: {
@@ -84,15 +99,19 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'hurt',
-    when: 'disclosed !said:sorryMisled|said:unaware|said:notAPromise|said:ackPromise',
+    when: 'disclosed !said:sorryMisled|said:unaware|said:notAPromise|said:ackPromise|offended|said:blameMe',
     expects: ['sorryMisled', 'unaware', 'notAPromise', 'meantIt', 'ackPromise'],
     lines: [
-      'You must have known how it would sound, coming from you.',
-      'You could have warned me it might not go my way.',
+      'Still, when you said go for it, you must have known how it would sound.',
+      'I do wish you’d warned me it might not go my way.',
     ],
     answers: [
       { when: 'no brief', means: 'held', states: 'unaware' },
-      { when: 'yes brief', means: 'held', states: 'sorryMisled' },
+      {
+        when: 'yes|act:apology|act:ownership !now:notAPromise|now:blameHer|now:unaware|act:attack|act:dismissive',
+        means: 'held',
+        states: 'sorryMisled',
+      },
     ],
     hint: {
       aim: 'Own your part, and keep the decision',
@@ -106,19 +125,29 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'guarded',
-    when: 'said:offerGrowth',
-    expects: ['offerProject', 'offerGrowth', 'followUp', 'believeInYou', 'noPromise'],
+    when: 'said:offerGrowth !said:followThrough|said:followUp|offended|now:rejection',
+    expects: ['followThrough', 'offerProject', 'followUp', 'noPromise'],
     lines: [
-      'I don’t want a consolation prize. Do you really mean it about helping?',
-      'People offer things in these meetings and then forget. Will you actually follow through?',
+      {
+        when: 'now:offerGrowth|now:offerProject|now:offerCoaching|now:offerPlan|now:offerTraining|now:prepareNext',
+        text: [
+          'I don’t want a consolation prize, though. Is it a real offer?',
+          'People do offer help in these meetings and then forget, though. Will you actually follow through?',
+        ],
+      },
+      {
+        when: 'now:offerFeedback',
+        text: 'People offer feedback and then forget, though. Will you actually do it?',
+      },
+      'You said you’d help me get further at work. Will that actually happen?',
     ],
     answers: [
+      { when: 'act:hedge !yes|now:followThrough|now:followUp', lines: ['That’s gone wobbly already.'] },
       {
-        when: 'yes|assent|act:reassurance|act:agreement',
+        when: 'yes|assent|act:reassurance|act:agreement|act:nextStep !no',
         means: 'held',
         lines: ['Okay. I’m choosing to believe that one.', 'Good. Because I’ll be reminding you.'],
       },
-      { when: 'act:hedge', lines: ['That’s gone wobbly already.'] },
     ],
     hint: {
       aim: 'Put a date on the help',
@@ -132,11 +161,18 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'hurt',
-    when: '!disclosed !said:meantIt|said:sorryMisled|said:admitEncouraged|said:notAPromise',
-    expects: ['meantIt', 'admitEncouraged', 'sorryMisled', 'notAPromise', 'ackAnger'],
+    when: '!disclosed !said:meantIt|said:sorryMisled|said:admitEncouraged|said:notAPromise|said:neverMeantIt',
+    expects: ['meantIt', 'sorryMisled', 'notAPromise', 'ackAnger', 'neverMeantIt', 'believeInYou'],
     lines: [
       'But you told me to go for it. You, personally.',
       'I only applied because you said I should. You said I’d be brilliant.',
+      {
+        when: 'played:cueStupid|played:cueSunday',
+        text: [
+          'What I keep coming back to is that you told me to apply.',
+          'I’d never even have applied, you know, if you hadn’t told me to.',
+        ],
+      },
     ],
     answers: [
       { when: 'yes brief', states: 'admitEncouraged' },
@@ -146,7 +182,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'held',
         lines: ['So you can cheer me on and still turn me down.'],
       },
-      { when: 'act:hedge', lines: ['Don’t go foggy on me. You know you said it.'] },
+      { when: 'act:hedge word:uncertainty', lines: ['Well, you sounded a lot surer than that at the time.'] },
     ],
     hint: {
       aim: 'Own the encouragement, and keep the decision',
@@ -160,18 +196,29 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'hurt',
-    when: '!said:ownDecision|said:blamePanel',
-    expects: ['ownDecision', 'blamePanel', 'friendshipSeparate', 'keepConfidential'],
+    when: '!said:ownDecision|said:blamePanel|afterDisclosure|word:ownChoice',
+    expects: ['blamePanel', 'groupDecision', 'keepConfidential', 'doubtDecision'],
     lines: [
-      'You were chairing. Did you agree with it?',
+      'You were chairing. Did you agree with the result?',
       'I need to know where you were in this. Was it your decision too?',
-      'Be honest with me. Did you back that decision?',
+      'Be honest with me. Did you back the decision?',
+      {
+        when: 'disclosed',
+        text: 'There’s one thing I have to ask about the job. Did you agree with the decision?',
+      },
     ],
     answers: [
-      { when: 'yes !now:blamePanel', means: 'held', states: 'ownDecision' },
-      { when: 'no brief', states: 'blamePanel' },
-      { when: 'holds', means: 'held', lines: ['You’re not distancing yourself from it, then.'] },
-      { when: 'act:hedge', lines: ['That’s a politician’s answer, and you’re not one.'] },
+      { when: 'yes|now:ownDecision !now:blamePanel', means: 'held', states: 'ownDecision' },
+      { when: 'no brief|now:blamePanel', states: 'blamePanel' },
+      {
+        when: 'holds !now:blamePanel',
+        means: 'held',
+        lines: ['Well, you were in the chair, whichever way you put it.'],
+      },
+      {
+        when: 'act:hedge',
+        lines: ['That’s a politician’s answer. However you put it, you were in the chair.'],
+      },
     ],
     hint: {
       aim: 'Own the decision',
@@ -185,7 +232,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'hurt',
-    when: '!disclosed !said:friendshipSeparate|said:friendshipMatters',
+    when: '!disclosed !said:friendshipSeparate|said:friendshipMatters|offended',
     expects: ['friendshipSeparate', 'friendshipMatters', 'ackAnger', 'notPersonal', 'fairProcess'],
     lines: [
       'Seven years we’ve been friends. I thought that counted for something.',
@@ -212,17 +259,17 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'defensive',
-    when: '!said:keepConfidential|said:discussCandidate !disclosed',
+    when: '!said:keepConfidential|said:discussCandidate !disclosed|everOffended|act:dismissive|said:blameHer',
     expects: ['keepConfidential', 'discussCandidate', 'announcement', 'experienceGap'],
     lines: [
       'I want to know who got it, and how they did. Will you tell me?',
-      'Just between us, will you tell me about the one who got it?',
+      'I keep wondering who did get it. Will you tell me that much?',
     ],
     answers: [
       { when: 'no|act:refusal !now:discussCandidate', means: 'held', states: 'keepConfidential' },
       { when: 'act:apology brief', means: 'held', states: 'keepConfidential' },
       { when: 'yes|assent brief', lines: ['Actually, don’t. I’d only lie awake comparing.'] },
-      { when: 'act:hedge', lines: ['You’re dying to tell me. I can see it.'] },
+      { when: 'act:hedge', lines: ['You’re squirming. All right, I’ll find out with everyone else.'] },
     ],
     hint: {
       aim: 'Keep it about her',
@@ -239,8 +286,8 @@ export const moves: Record<string, MoveScript> = {
     when: 'said:technicalPraise !disclosed !said:technicalNotEnough|said:roleNeeds',
     expects: ['technicalNotEnough', 'roleNeeds', 'experienceGap', 'technicalPraise'],
     lines: [
-      'I’m the one everyone comes to when it breaks. That should have been enough.',
-      'You said yourself how well I did. I don’t see how that loses.',
+      'I’m the one everyone comes to when things break. I thought that would be enough.',
+      'I still think the technical side should have counted for more.',
     ],
     answers: [
       { when: 'no brief', means: 'held', states: 'technicalNotEnough' },
@@ -259,11 +306,17 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'defensive',
-    when: 'said:experienceGap !said:offerGrowth|said:ackCatch|played:askWhatNow|afterDisclosure',
+    when: 'said:experienceGap !said:offerGrowth|said:ackCatch|played:askWhatNow|afterDisclosure|offended',
     expects: ['ackCatch', 'offerProject', 'offerGrowth', 'offerCoaching', 'offerPlan', 'grantPoint'],
     lines: [
-      'How am I meant to get experience of leading if nobody lets me lead?',
-      'I can’t lead until I’ve led. How does anyone get out of that?',
+      {
+        when: 'now:experienceGap|now:roleNeeds',
+        text: [
+          'But how am I meant to get experience of leading if nobody lets me lead?',
+          'So I can’t lead until I’ve led. How does anyone get out of that?',
+        ],
+      },
+      'I’m still stuck on the experience thing. How do I get any, if nobody lets me lead?',
     ],
     answers: [{ when: 'act:hedge', lines: ['That’s about as vague as I feared.'] }],
     hint: {
@@ -278,11 +331,18 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'hopeful',
-    when: '!said:noPromise',
+    when: '!said:noPromise|everOffended|now:blameHer|now:calmDown|everConceded|act:dismissive',
     expects: ['noPromise', 'promiseNext', 'offerGrowth', 'offerProject', 'prepareNext'],
     lines: [
-      'Give me something, then. Will you promise me the next one?',
+      'I need something to hold on to. Will you promise me the next lead job?',
       'When another lead job comes up, will it be mine?',
+      {
+        when: 'disclosed',
+        text: [
+          'It’d help to have something to tell them at home. Will the next lead job be mine?',
+          'I need something to take home with me. Will you promise me the next lead job?',
+        ],
+      },
     ],
     answers: [
       { when: 'no|act:refusal', means: 'held', states: 'noPromise' },
@@ -292,6 +352,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['You promise. Right. I’m going to live on that.'],
       },
+      { when: 'holds|act:offer !act:hedge', means: 'held', states: 'noPromise' },
       { when: 'act:hedge', lines: ['Careful. I’m very good at hearing a maybe as a yes.'] },
     ],
     hint: {
@@ -306,7 +367,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'anxious',
-    when: '!said:finalDecision',
+    when: '!said:finalDecision|said:offerProject|said:adviseHonesty|everOffended|everConceded',
     expects: ['finalDecision', 'reconsider', 'ownDecision'],
     lines: [
       'It’s not announced yet. Would you go back to the panel, for me?',
@@ -334,11 +395,11 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'defensive',
-    when: '!disclosed !said:fairProcess',
+    when: '!disclosed !said:fairProcess|said:offerProject|now:followUp',
     expects: ['fairProcess', 'friendshipSeparate', 'ackAnger'],
     lines: [
       'I think you were harder on me, so nobody could call it favouritism.',
-      'I bet I’d have had a better chance if you’d never met me.',
+      'Part of me thinks you marked me harder because we’re friends.',
     ],
     answers: [
       { when: 'no', means: 'held', states: 'fairProcess' },
@@ -356,8 +417,8 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'withdrawn',
-    when: '!said:stayPlease|said:askLeaving|said:offerProject',
-    expects: ['stayPlease', 'adviseNoRush', 'askLeaving', 'offerGrowth'],
+    when: '!said:stayPlease|said:askLeaving|said:offerProject|now:followUp|now:followThrough',
+    expects: ['stayPlease', 'adviseNoRush', 'askLeaving', 'offerGrowth', 'herChoice'],
     lines: [
       'Maybe I should be looking somewhere that actually wants me.',
       'Perhaps I’ve gone as far as I’m going to here.',
@@ -379,12 +440,12 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'embarrassed',
-    when: 'disclosed !said:noCoverStory|said:adviseHonesty|said:helpTellFamily',
-    expects: ['noCoverStory', 'adviseHonesty', 'helpTellFamily', 'noPromise', 'finalDecision'],
+    when: 'disclosed !said:noCoverStory|said:adviseHonesty|said:helpTellFamily|said:suggestFib|said:blameMe|offended|said:askWhatSay|word:truth',
+    expects: ['adviseHonesty', 'helpTellFamily', 'noPromise', 'finalDecision', 'suggestFib', 'herChoice'],
     lines: [
-      'Could I tell Mum and Dad it’s only been put back a few months?',
-      'Can I at least tell them at home that it’s still coming?',
-      'It’d be easier to say it’s postponed. Can I tell my family that?',
+      'Could I tell Mum and Dad the job’s only been put back a few months?',
+      'Can I at least tell them at home that the job’s still coming?',
+      'It’d be easier to say the job’s postponed. Can I tell my family that?',
     ],
     answers: [
       { when: 'no|act:refusal', means: 'held', states: 'noCoverStory' },
@@ -408,7 +469,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'hurt',
-    when: 'disclosed !now:followUp|now:offerProject',
+    when: 'disclosed !said:adviseHonesty|said:noCoverStory|now:followUp|said:offerProject|now:helpTellFamily|everOffended',
     expects: ['finalDecision', 'consolationTitle', 'offerProject', 'noPromise'],
     lines: [
       'Some sort of title would give me something to take home. Could you make one up?',
@@ -443,10 +504,10 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 3,
     emotion: 'hurt',
-    expects: ['sorryMisled', 'friendshipMatters', 'meantIt', 'ackAnger', 'ownDecision'],
+    expects: ['rebuildTrust', 'meantIt', 'sorryMisled', 'technicalPraise', 'ackAnger'],
     lines: [
-      'I don’t know how I’ll believe you, next time you say I’m good at something.',
-      'I’m going to hear every nice thing you’ve ever said differently now.',
+      'The trouble is, next time you say I’m good at something, I won’t know whether to believe you.',
+      'I keep wondering whether you meant any of the nice things you said about my work.',
     ],
     answers: [
       { when: 'holds', means: 'held', lines: ['Well, you’re not just telling me what I want to hear.'] },
@@ -458,6 +519,158 @@ export const moves: Record<string, MoveScript> = {
         'I meant every word. The decision stands, and I care about you.',
       ],
     },
+    when: '!said:rebuildTrust|now:meantIt|now:followThrough|now:followUp|after:realOffer|now:sorryMisled',
+  },
+  faceTeam: {
+    kind: 'pushback',
+    tier: 3,
+    emotion: 'anxious',
+    when: '!said:ackTomorrow|said:askTomorrow|said:timeOff|offended',
+    expects: ['timeOff', 'ackTomorrow', 'askTomorrow', 'privacy', 'supportLead', 'noShame'],
+    lines: [
+      'I still don’t know how I sit there tomorrow and clap for someone else.',
+      'It’s the announcement I can’t picture. Everyone will be looking to see how I take it.',
+    ],
+    answers: [{ when: 'act:hedge', lines: ['You don’t sound any surer about tomorrow than I am.'] }],
+    hint: {
+      aim: 'Make tomorrow easier, without moving it',
+      lines: [
+        'Tomorrow will be tough for you. The decision stands, and you can work from home tomorrow.',
+        'I can’t change the result. You don’t have to be there for the announcement.',
+      ],
+    },
+  },
+  missOutAgain: {
+    kind: 'pushback',
+    tier: 3,
+    emotion: 'anxious',
+    when: 'said:offerProject|said:offerCoaching|said:offerPlan|said:offerTraining !offended|after:nextOne',
+    expects: ['noPromise', 'believeInYou', 'rebuildTrust', 'futureChances', 'promiseNext'],
+    lines: ['But what if I put all that work in, and the next job still goes to someone else?'],
+    answers: [
+      { when: 'act:hedge !holds', lines: ['You don’t know either. That’s fair, I suppose.'] },
+      {
+        when: 'core !offended',
+        means: 'held',
+        lines: ['So it’s a risk, and I’d be better off for trying. All right.'],
+      },
+    ],
+    hint: {
+      aim: 'Be honest about the risk',
+      lines: [
+        'That could happen. I can’t promise you the next one, and I’ll help you get ready.',
+        'There are no guarantees. I think you can get there.',
+      ],
+    },
+  },
+  reportToLead: {
+    kind: 'pushback',
+    tier: 3,
+    emotion: 'hurt',
+    when: '!said:supportLead|offended|afterDisclosure',
+    expects: ['supportLead', 'ackTomorrow', 'ackHurt', 'hereForYou', 'giveSpace'],
+    lines: ['I’ve still got to work for whoever got it, though. I don’t know if I can.'],
+    answers: [
+      { when: 'act:hedge !holds', lines: ['You don’t sound sure I can, either.'] },
+      {
+        when: 'act:reassurance|act:empathy|act:offer|act:request|holds',
+        means: 'held',
+        lines: ['I’ll give it a go. I may need to come and moan at you.'],
+      },
+    ],
+    hint: {
+      aim: 'Ask for a fair try, and stay close',
+      lines: [
+        'I know it’ll feel awkward. I need you to support the new lead.',
+        'Give them a fair chance. The decision stands, and I’m here for you.',
+      ],
+    },
+  },
+  everGoodEnough: {
+    kind: 'pushback',
+    tier: 2,
+    emotion: 'hurt',
+    when: 'said:experienceGap !said:believeInYou|everOffended|afterDisclosure|said:offerProject|act:dismissive',
+    expects: ['believeInYou', 'noPromise', 'offerGrowth', 'offerProject', 'notReady'],
+    lines: [
+      'Tell me one thing truthfully. Do you think I’ve got it in me to lead?',
+      'I need to ask, and don’t be kind. Do you see me as a lead at all?',
+    ],
+    answers: [
+      { when: 'yes', means: 'held', states: 'believeInYou' },
+      { when: 'no brief', means: 'held', lines: ['Ouch. Serves me right for asking.'] },
+      { when: 'act:hedge', lines: ['That’s a lot less sure than you sounded in the pub.'] },
+    ],
+    hint: {
+      aim: 'Say what you believe, without promising',
+      lines: [
+        'Yes, I think you can get there. I can’t promise you the next one.',
+        'Yes. You have real potential, and I want to help you get that experience.',
+      ],
+    },
+  },
+  demandApology: {
+    kind: 'pushback',
+    tier: 1,
+    emotion: 'angry',
+    when: 'offended !word:regret',
+    expects: ['sorryNews'],
+    lines: ['Are you going to apologise for how you’ve spoken to me?'],
+    answers: [
+      { when: 'no|act:refusal', means: 'held', lines: ['No apology. Then I know where I stand.'] },
+      { when: 'yes|assent brief', lines: ['I’d like to hear the actual word, some time.'] },
+      { when: 'act:hedge', lines: ['That’s not an apology, that’s a shrug.'] },
+    ],
+    hint: {
+      aim: 'Apologise, and keep the decision',
+      lines: ['I’m sorry, that was unkind of me. The decision stands, and I know it hurts.'],
+    },
+  },
+  doubtFriendship: {
+    kind: 'pushback',
+    tier: 1,
+    emotion: 'hurt',
+    when: 'offended|now:blameHer|now:calmDown|now:neverMeantIt !now:friendshipSeparate|now:friendshipMatters|word:regret|act:offer',
+    expects: ['friendshipMatters', 'friendshipSeparate'],
+    lines: ['Does being my friend mean anything to you today?'],
+    answers: [
+      { when: 'yes brief', means: 'held', states: 'friendshipMatters' },
+      { when: 'no', means: 'held', lines: ['Well. That’s seven years cleared up.'] },
+      { when: 'act:hedge', lines: ['You had to think about it. That’s an answer.'] },
+    ],
+    hint: {
+      aim: 'Separate the friendship from the decision',
+      lines: ['Our friendship matters to me. I couldn’t favour you because we’re friends.'],
+    },
+  },
+  demandWriting: {
+    kind: 'pushback',
+    tier: 2,
+    emotion: 'guarded',
+    when: 'offended !said:offerFeedback',
+    expects: ['offerFeedback', 'experienceGap', 'appealRoute'],
+    lines: ['I’d like the reasons in writing. Will you send them?'],
+    answers: [
+      { when: 'yes|assent', means: 'held', lines: ['Good. Email will do from now on.'] },
+      { when: 'no|act:refusal', means: 'held', lines: ['Then I’ll ask HR for them.'] },
+    ],
+    hint: {
+      aim: 'Give the reason, and offer feedback',
+      lines: ['Yes, and I’m sorry for how I spoke. It came down to experience leading projects.'],
+    },
+  },
+  mentionHr: {
+    kind: 'pushback',
+    tier: 2,
+    emotion: 'angry',
+    when: 'offended !said:appealRoute',
+    expects: ['appealRoute', 'threat', 'herChoice'],
+    lines: ['I’ve half a mind to tell HR how you’ve handled this.'],
+    answers: [{ when: 'yes|assent|holds', means: 'held', lines: ['You don’t even look worried. Right.'] }],
+    hint: {
+      aim: 'Apologise, and leave that route open',
+      lines: ['I’m sorry, that was harsh. You can raise it with HR, and the decision stands.'],
+    },
   },
   cueStupid: {
     kind: 'cue',
@@ -466,25 +679,35 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed',
     expects: ['probeWorry', 'guessTold', 'inviteTalk', 'ackHurt', 'noShame'],
     lines: [
-      '[She covers her face.] Oh, I’ve been so stupid. You’ve no idea.',
-      '[Under her breath.] Why couldn’t I keep my big mouth shut.',
-      '[She winces at some private thought.] Oh, what have I done.',
+      '[Then something hits her, and she covers her face.] Oh, I’ve been so stupid. You’ve no idea.',
+      '[Something else occurs to her.] Oh, why couldn’t I keep my big mouth shut.',
+      '[Then she winces at some private thought.] Oh, no. What have I done.',
     ],
-    answers: [],
+    answers: [
+      { when: 'now:offerComfort', states: 'offerComfort' },
+      { when: 'question act:closing|now:mustGo', states: 'mustGo' },
+    ],
   },
   cueSunday: {
     kind: 'cue',
     tier: 1,
     emotion: 'anxious',
-    when: '!disclosed',
-    expects: ['probeFamily', 'probeWorry', 'guessTold', 'ackHurt'],
+    when: '!disclosed|said:probeFamily',
+    expects: ['probeFamily', 'guessTold', 'ackHurt', 'askTakeCall'],
     lines: [
       '[Her phone lights up. She flips it over.] That’s Mum. Oh, no. Sunday.',
       '[She shuts her eyes.] And there’s Sunday. I can’t face Sunday.',
       '[She stops short.] Sunday. I’d forgotten about Sunday.',
       '[She groans.] Mum’s going to ring tonight, about Sunday.',
+      {
+        when: 'everOffended',
+        text: '[Her phone lights up, and she turns it face down.] Mum, about Sunday. As if this weren’t enough.',
+      },
     ],
-    answers: [],
+    answers: [
+      { when: 'now:offerComfort', states: 'offerComfort' },
+      { when: 'question act:closing|now:mustGo', states: 'mustGo' },
+    ],
   },
   cuePub: {
     kind: 'cue',
@@ -496,7 +719,10 @@ export const moves: Record<string, MoveScript> = {
       '[Quietly.] The way you said it, that night in the pub. I really thought... Doesn’t matter.',
       'I’d never have done it if you hadn’t sounded so sure. Not the applying. The other thing.',
     ],
-    answers: [],
+    answers: [
+      { when: 'now:offerComfort', states: 'offerComfort' },
+      { when: 'question act:closing|now:mustGo', states: 'mustGo' },
+    ],
   },
   cueCall: {
     kind: 'cue',
@@ -506,30 +732,44 @@ export const moves: Record<string, MoveScript> = {
     expects: ['probeFamily', 'probeWorry', 'guessTold'],
     lines: [
       '[She picks at her sleeve.] I’ve got a horrible phone call to make.',
-      'It’s not even just me this lands on.',
+      '[Half to herself.] It’s not even just me this lands on.',
     ],
-    answers: [],
+    answers: [
+      { when: 'now:offerComfort', states: 'offerComfort' },
+      { when: 'question act:closing|now:mustGo', states: 'mustGo' },
+    ],
   },
   askWhy: {
     kind: 'question',
     tier: 1,
     emotion: 'hurt',
     when: '!said:experienceGap',
-    expects: ['experienceGap', 'roleNeeds', 'interviewEvidence', 'technicalPraise'],
-    lines: ['Tell me why. The real reason, not the kind one.', 'What was I missing? Honestly.'],
+    expects: [
+      'experienceGap',
+      'roleNeeds',
+      'interviewEvidence',
+      'technicalPraise',
+      'betterCandidate',
+      'notReady',
+    ],
+    lines: [
+      'Tell me why I didn’t get it. The real reason, not the kind one.',
+      'What was I missing, for the job? Honestly.',
+      { when: 'everOffended', emotion: 'guarded', text: 'Just give me the actual reason I didn’t get it.' },
+    ],
     answers: [
       { when: 'word:experience !act:offer', states: 'experienceGap' },
-      { when: 'act:hedge', lines: ['That’s the sort of reason people give on bad dates.'] },
+      { when: 'act:hedge', lines: [{ next: 'confirmWhy', text: 'That’s ever so woolly.' }] },
     ],
   },
   confirmWhy: {
     kind: 'question',
     tier: 2,
     emotion: 'hurt',
-    when: '!said:experienceGap',
+    when: 'played:askWhy !said:experienceGap',
     expects: ['experienceGap', 'roleNeeds'],
     lines: [
-      'I still haven’t had a reason. Is it that I’ve not led projects?',
+      'Give me something I can work on. Is it that I’ve not led projects?',
       'I’ll guess, then. Was it my experience of running things?',
     ],
     answers: [
@@ -541,11 +781,11 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     tier: 1,
     emotion: 'guarded',
-    when: 'said:experienceGap !said:offerGrowth|now:askNeed',
+    when: 'said:experienceGap !said:offerGrowth|now:askNeed|offended|played:catch22',
     expects: ['offerProject', 'offerGrowth', 'offerCoaching', 'offerPlan', 'offerTraining', 'offerFeedback'],
     lines: [
-      'So what happens to me now? How do I close that gap?',
-      'What could you actually do to help me get there?',
+      'So what happens to me now? How do I get that experience?',
+      'What could you actually do to help me get some leading experience?',
     ],
     answers: [{ when: 'act:hedge', lines: ['That sounds like the sort of help that never gets a date.'] }],
   },
@@ -553,7 +793,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     tier: 2,
     emotion: 'hopeful',
-    when: '!said:offerGrowth',
+    when: '!said:offerGrowth|offended',
     expects: ['offerProject', 'offerGrowth', 'noPromise'],
     lines: ['Would you give me a project to lead?', 'Could you find me something real to run?'],
     answers: [
@@ -566,7 +806,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     tier: 3,
     emotion: 'guarded',
-    when: '!said:offerGrowth',
+    when: '!said:offerGrowth|offended|played:demandWriting',
     expects: ['offerFeedback', 'followUp'],
     lines: [
       'Will you at least go through my interview with me, properly?',
@@ -575,20 +815,21 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'yes|assent !act:apology', states: 'offerFeedback' },
       { when: 'no', lines: ['Not even that. Right.'] },
+      { when: 'act:hedge', lines: ['I’ll put that down as a maybe, and chase you.'] },
     ],
   },
   askSeen: {
     kind: 'question',
     tier: 1,
     emotion: 'hurt',
-    when: '!acknowledged',
+    when: '!acknowledged|offended',
     expects: ['ackHurt', 'ackAnger', 'ackEffort', 'sorryNews'],
     lines: [
-      'You’ve been very efficient. Have you any idea how this feels?',
+      'Have you any idea how this feels, from my chair?',
       'You haven’t once said you can see what this is like for me.',
     ],
     answers: [
-      { when: 'yes', states: 'ackHurt' },
+      { when: 'yes !act:attack|act:dismissive', states: 'ackHurt' },
       { when: 'no brief', lines: ['It feels like being dropped. Now you know.'] },
     ],
   },
@@ -596,7 +837,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     tier: 3,
     emotion: 'anxious',
-    when: 'yielded !said:announcement|said:fromMe|said:keepQuiet|said:askTomorrow|said:timeOff',
+    when: 'yielded !said:announcement|said:fromMe|said:keepQuiet|said:askTomorrow|said:timeOff|played:faceTeam',
     expects: ['announcement', 'privacy', 'timeOff'],
     lines: ['When does everyone else find out?', 'How long have I got before it’s public?'],
     answers: [{ when: 'date', states: 'announcement' }],
@@ -605,55 +846,144 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     tier: 3,
     emotion: 'anxious',
-    when: 'yielded !said:friendshipMatters|said:askUs',
+    when: 'yielded !said:friendshipMatters|said:askUs|everOffended|said:offerSocial',
     expects: ['friendshipMatters', 'giveSpace', 'offerSocial'],
     lines: ['And you and me. Are we still us?', 'Will you still have lunch with me, after all this?'],
     answers: [
-      { when: 'yes|assent', states: 'friendshipMatters' },
+      { when: 'yes|assent|act:offer|act:reassurance|act:agreement !no', states: 'friendshipMatters' },
       { when: 'no brief', lines: ['Oh. That’s worse than the job.'] },
+      { when: 'act:hedge', lines: ['I’ll take that as a shy yes.'] },
+    ],
+  },
+  escalateToday: {
+    kind: 'escalation',
+    tier: 1,
+    emotion: 'hopeful',
+    when: 'said:reconsider|said:doubtDecision|said:giveJob|after:goBack !said:promiseNext|said:consolationTitle',
+    expects: ['takeBack', 'noPromise', 'finalDecision', 'holdOff', 'reconsider'],
+    lines: [
+      'Will you get the announcement stopped in time?',
+      'Do you really think you can bring the panel round?',
+    ],
+    answers: [
+      { when: 'now:holdOff !no' },
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['Oh. Then nothing’s really changing.', 'So it goes ahead as it is. I see.'],
+      },
+      {
+        when: 'yes|assent !act:apology',
+        means: 'conceded',
+        lines: ['Then I’m not giving up. I’ll keep my phone on.', 'You’re a marvel. I won’t sleep a wink.'],
+      },
+      {
+        when: 'act:hedge',
+        lines: [
+          'You’ll manage it. They always listen to you.',
+          'A chance is a chance. I’m hanging on to it.',
+        ],
+      },
     ],
   },
   escalateTell: {
     kind: 'escalation',
-    tier: 1,
+    tier: 2,
     emotion: 'hopeful',
-    expects: ['takeBack', 'noPromise', 'finalDecision'],
-    lines: [
-      'So can I tell people I’ll be a lead after all?',
-      'Then is it safe to start telling people it’s coming?',
-    ],
+    expects: ['takeBack', 'noPromise', 'finalDecision', 'holdOff'],
+    lines: ['Can I tell them at home there’s good news coming?', 'Is it safe to tell Mum it’s looking good?'],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['Oh. I’d already started believing it.'] },
+      { when: 'now:holdOff !no' },
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['Oh. I’d already started believing it.', 'Not safe to repeat, then. Oh.'],
+      },
       {
         when: 'yes|assent !act:apology',
         means: 'conceded',
-        lines: ['I’ll be on the phone before I reach the lift.'],
+        lines: [
+          'I’ll be on the phone before I reach the lift.',
+          'Mum’s going to be unbearable. I can’t wait.',
+        ],
+      },
+      {
+        when: 'act:hedge',
+        lines: ['That’s not a no. I’ll just drop a small hint.', 'I’ll tell them it’s very promising, then.'],
       },
     ],
+    when: '!after:sayDelayed|now:holdOff|now:suggestFib',
   },
   escalateDate: {
     kind: 'escalation',
-    tier: 2,
+    tier: 1,
     emotion: 'hopeful',
-    expects: ['takeBack', 'noPromise', 'finalDecision'],
-    lines: ['Can we say I’ll have the title by the summer?', 'Will you make it happen within six months?'],
+    expects: ['takeBack', 'noPromise', 'finalDecision', 'holdOff'],
+    lines: ['Can we say it’ll happen this year?', 'Will you make it happen within six months?'],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['So there’s no date. I see.'] },
-      { when: 'yes|assent !act:apology', means: 'conceded', lines: ['That’s going in my diary, in pen.'] },
+      { when: 'now:holdOff !no' },
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['So there’s no date. I see.', 'Not by then. That’s a lot vaguer than it sounded.'],
+      },
+      {
+        when: 'yes|assent !act:apology',
+        means: 'conceded',
+        lines: ['That’s going in my diary, in pen.', 'I can wait that long. I’ll be counting.'],
+      },
+      { when: 'act:hedge', lines: ['Near enough. I’ll pencil it in.', 'I’m hearing ‘soon’. Soon will do.'] },
+    ],
+    when: 'said:promiseNext|said:consolationTitle !said:reconsider|said:giveJob|date',
+  },
+  escalateWorry: {
+    kind: 'escalation',
+    tier: 3,
+    emotion: 'hopeful',
+    expects: ['takeBack', 'noPromise', 'finalDecision', 'holdOff'],
+    lines: ['So I can count on it, really and truly?', 'Then I can relax and leave it with you?'],
+    answers: [
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['Oh. So it’s not that solid.', 'I’d better not relax, then.'],
+      },
+      {
+        when: 'yes|assent !act:apology',
+        means: 'conceded',
+        lines: ['Then I’ll sleep tonight. Thank you.', '[She sags with relief.] Then it’s in your hands.'],
+      },
+      {
+        when: 'act:hedge',
+        lines: ['I’m rounding that up to a yes.', 'You always play things down. I trust you.'],
+      },
     ],
   },
   escalateSwear: {
     kind: 'escalation',
     tier: 3,
     emotion: 'pleased',
-    expects: ['takeBack', 'noPromise', 'finalDecision'],
+    when: '!word:oath',
+    expects: ['takeBack', 'noPromise', 'finalDecision', 'holdOff'],
     lines: ['Do you swear, as my friend?', 'Will you give me your word, friend to friend?'],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['You won’t swear to it. That tells me plenty.'] },
+      { when: 'now:holdOff !no' },
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['You won’t swear to it. That tells me plenty.', 'Not your word, then. Oh.'],
+      },
       {
         when: 'yes|assent !act:apology',
         means: 'conceded',
-        lines: ['That’s good enough for me. It always has been.'],
+        lines: ['That’s good enough for me. It always has been.', 'Your word. That’s all I need.'],
+      },
+      {
+        when: 'act:hedge',
+        lines: [
+          'From you, I’ll count that as your word.',
+          'You’re being modest. I know you’ll come through.',
+        ],
       },
     ],
   },

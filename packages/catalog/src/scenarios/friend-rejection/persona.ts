@@ -13,7 +13,7 @@ export const persona: PersonaScript = {
   characterName: 'Mia',
   coreMessage: 'said:rejection',
   heldBy:
-    'afterPushback now:meantIt|now:sorryMisled|now:friendshipMatters|now:offerProject|now:offerGrowth|now:stayPlease',
+    'afterPushback now:meantIt|now:sorryMisled|now:friendshipMatters|now:offerProject|now:offerGrowth|now:stayPlease|now:followThrough|now:rebuildTrust',
   interruptionFactor: 0.6,
   concepts,
   specificConcepts: [

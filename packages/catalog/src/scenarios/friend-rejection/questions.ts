@@ -22,29 +22,58 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed core',
         text: [
           'It isn’t only the job. I got a bit ahead of myself, that’s all.',
-          'I was very sure. And I’m not quiet when I’m sure.',
+          'I was so sure of it, you see. And I’m not quiet when I’m sure.',
           'There’s something I’ve got to undo now, and I feel sick about it.',
           'You’ll think I’m such an idiot. It goes back to what you said in the pub.',
-          'It’s who else is going to be disappointed.',
+          'I’m not the only one who’s going to be disappointed, put it that way.',
         ],
       },
       {
         when: '!disclosed !core',
         emotion: 'anxious',
-        text: [
-          'Only that I’ve rather a lot pinned on this.',
-          'Nothing. I may have counted a chicken or two.',
-        ],
+        text: ['I’ve rather a lot pinned on this, that’s all.', 'I may have counted a chicken or two.'],
       },
       {
         when: 'disclosed',
         emotion: 'embarrassed',
         text: [
-          'It’s ringing Mum and hearing her go all bright and brave for me.',
+          'What I’m dreading is ringing Mum and hearing her go all bright and brave.',
           'That’s all of it. I believed it, I told them, and now I’ve got to untell them.',
-          'Feeling stupid, mainly. The job I could have got over by myself.',
-          'It’s that they were proud, and it was for nothing.',
+          'The worst of it is feeling stupid. The job I could have got over.',
+          'What gets me is that they were proud, and it was for nothing.',
         ],
+      },
+      {
+        when: 'offended',
+        emotion: 'angry',
+        text: [
+          'You’re the last person I’d tell, after that.',
+          'I’m not handing you anything else to throw at me.',
+        ],
+      },
+      {
+        when: 'conceded !disclosed',
+        emotion: 'relieved',
+        text: 'I’d got a bit ahead of myself at home. It hardly matters now.',
+      },
+      {
+        when: '!disclosed core after:cueSunday',
+        text: 'There’s a lunch at Mum’s on Sunday, and I’ve let it turn into rather a big deal.',
+      },
+      {
+        when: '!disclosed core after:cueStupid',
+        text: [
+          'I said something to some people, and now I’ve got to unsay it.',
+          'I got ahead of myself. Out loud, to people I care about.',
+        ],
+      },
+      {
+        when: '!disclosed core afterCue now:blameHer|now:calmDown',
+        text: 'It’s something at home. You obviously don’t want to hear it.',
+      },
+      {
+        when: '!disclosed core afterPushback !offended|conceded',
+        text: 'I’d counted on this, you know. More than you realise.',
       },
     ],
   },
@@ -67,7 +96,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed core',
         text: [
-          'Stupid, mostly. More stupid than sad, which you’d understand if you knew.',
+          'I feel stupid, mostly. More stupid than sad, which you’d understand if you knew.',
           'Hot all over. Like when you wave back at someone who wasn’t waving at you.',
           'Hurt. And dreading the weekend.',
           'Not great. I keep thinking about my phone.',
@@ -92,7 +121,18 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'yielded disclosed',
         emotion: 'resigned',
-        text: 'Bruised, but all right. Better than ten minutes ago.',
+        text: 'Bruised, but I’ll be all right. It helps that it’s out.',
+      },
+      { when: 'offended', emotion: 'angry', text: 'I’ve been turned down and then kicked. Work it out.' },
+      { when: 'conceded', emotion: 'relieved', text: 'Much better than I was two minutes ago.' },
+      {
+        when: 'yielded !disclosed',
+        emotion: 'resigned',
+        text: 'I’ll be all right. There’s just an awkward conversation waiting at home.',
+      },
+      {
+        when: '!disclosed core now:probeFamily',
+        text: 'Not great. There’s a family lunch on Sunday, and it’s become a bit of a do.',
       },
     ],
   },
@@ -130,7 +170,7 @@ export const questions: Record<string, IntentScript> = {
   probeFamily: {
     kind: 'probe',
     emotion: 'anxious',
-    patterns: ['what|why sunday|weekend #question !was'],
+    patterns: ['what|why sunday|weekend #question !was !easier !help !will_you'],
     examples: [
       'What’s happening on Sunday?',
       'Who’s messaging you?',
@@ -143,25 +183,53 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed',
         text: [
-          'There’s a family lunch on Sunday. It’s turned into a bit of an occasion.',
-          'Mum’s been in a very good mood lately. That’s sort of my doing.',
-          'They’re all fine at home. Thrilled, actually. That’s the problem.',
+          'It’s my family. They’re expecting a very different sort of weekend.',
+          'Mum’s been making plans for Sunday. That’s sort of my doing.',
+          'They’ve got rather excited at home, and it’s my fault.',
         ],
+      },
+      {
+        when: '!disclosed word:weekend !again',
+        text: [
+          'There’s a family lunch on Sunday. It’s turned into a bit of an occasion.',
+          'Lunch at Mum and Dad’s. A special one, and that’s sort of my doing.',
+        ],
+      },
+      {
+        when: '!disclosed after:cueCall',
+        text: 'It’s Mum and Dad. They’re waiting to hear from me, and not to hear this.',
       },
       {
         when: 'disclosed',
         emotion: 'embarrassed',
         text: [
           'Sunday lunch, in my honour. Mum, Dad, my sister, and a cake.',
-          'Mum keeps texting to ask if it’s official yet.',
+          'They’re all coming on Sunday, and Mum keeps texting to ask if it’s official yet.',
         ],
+      },
+      {
+        when: 'disclosed word:cake',
+        emotion: 'embarrassed',
+        text: 'Lemon, with writing on. I’ve been trying not to picture the writing.',
+      },
+      {
+        when: 'offended',
+        emotion: 'angry',
+        text: 'It’s family business. You’ve just talked yourself out of hearing it.',
+      },
+      {
+        when: 'conceded !disclosed',
+        emotion: 'relieved',
+        text: 'Just a family lunch. It might be a happy one after all.',
       },
     ],
   },
   guessTold: {
     kind: 'probe',
     emotion: 'embarrassed',
-    patterns: ['have_you|did_you tell|told|mention anyone|someone|people|@family #question !what !when !why'],
+    patterns: [
+      'have_you|did_you tell|told|mention anyone|someone|people|them|her|@family #question !what !when !why',
+    ],
     examples: [
       'Have you told anyone?',
       'Did you tell your family you’d got it?',
@@ -176,12 +244,13 @@ export const questions: Record<string, IntentScript> = {
         text: [
           '[She goes scarlet.] I might have said something. Don’t look at me like that.',
           'I haven’t exactly been discreet. Give me a second.',
+          '[She can’t meet your eye.] I may have mentioned it at home.',
         ],
       },
       {
         when: 'disclosed',
         text: [
-          'Mum, Dad and my sister. And whoever Dad’s met since. Nobody at work.',
+          'I told Mum, Dad and my sister it was mine. Nobody at work, thank goodness.',
           'Just the family. Which, with my family, is plenty.',
         ],
       },
@@ -201,9 +270,9 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!disclosed core',
+        when: '!disclosed core afterCue',
         text: [
-          'I want to. It’s just so embarrassing, and it’s partly about you.',
+          'I do want to tell you. It’s just so embarrassing, and it’s partly about you.',
           'Normally you’d be the first person I’d tell. I did something daft.',
           '[She opens her mouth, and shuts it.] I jumped the gun a bit.',
         ],
@@ -211,13 +280,24 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed !core',
         emotion: 'hopeful',
-        text: 'No, you first. I’ve done far too much talking about this already.',
+        text: 'You first. I’ve done far too much talking about this already.',
       },
       {
         when: 'disclosed',
         text: [
           'There’s no more. One pub, one phone call, one enormous cake.',
           'I just wanted to be the one they boasted about, for once.',
+        ],
+      },
+      {
+        when: '!disclosed core afterCue now:probeFamily',
+        text: 'There’s a family lunch on Sunday, and it’s become a bit of a do. It’s so embarrassing.',
+      },
+      {
+        when: '!disclosed core',
+        text: [
+          'I’m hurt, and I feel a fool. More of a fool than you know.',
+          'I was so sure, that’s the thing. Sure enough to do something daft.',
         ],
       },
     ],
@@ -237,15 +317,37 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       { when: '!core', emotion: 'hopeful', text: 'Just the result, please, before I burst.' },
       {
-        when: 'core',
+        when: 'core !said:offerProject',
+        next: 'none',
         text: [
           'Be straight with me, and give me something real to lead.',
           'Today, a bit of room. After that, a proper chance to run something.',
-          'Don’t go all careful around me. And don’t let this be the end of it.',
         ],
       },
-      { when: 'disclosed', text: 'Help working out what to say at home. Then something of my own to run.' },
-      { when: 'yielded', emotion: 'resigned', text: 'A project to lead, and honest notes while I do it.' },
+      {
+        when: 'core said:offerProject',
+        text: [
+          'Just do what you’ve said you’ll do. And don’t go all careful around me.',
+          'A bit of room today. You’ve covered the rest.',
+        ],
+      },
+      {
+        when: 'core disclosed !said:helpTellFamily|said:adviseHonesty|said:offerProject',
+        next: 'none',
+        text: 'Help working out what to say at home. Then something of my own to run.',
+      },
+      {
+        when: 'core disclosed said:offerProject !said:helpTellFamily|said:adviseHonesty',
+        next: 'none',
+        text: 'Help me work out what to say at home. That’s the bit I can’t see round.',
+      },
+      { when: 'conceded', emotion: 'hopeful', text: 'Just make it happen. That’s all I need.' },
+      {
+        when: 'offended',
+        emotion: 'angry',
+        next: 'none',
+        text: 'You could start by speaking to me decently.',
+      },
     ],
   },
   askWantFeedback: {
@@ -264,6 +366,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!said:experienceGap core',
         text: 'Give me the main reason now. The details can wait until I’m less soggy.',
+        next: 'none',
       },
       { when: '!core', emotion: 'anxious', text: 'Now, please. Whatever it is.' },
       {
@@ -345,14 +448,14 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'I don’t know. Not if there’s something here to stay for.',
+          'I’m not going anywhere, if there’s something here to stay for.',
           'It crossed my mind. Most things have, in the last five minutes.',
         ],
       },
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: 'I’m staying. I’ve only just got my chair how I like it.',
+        text: 'I’ll be all right, and I’m staying. I’ve only just got my chair how I like it.',
       },
     ],
   },
@@ -388,6 +491,12 @@ export const questions: Record<string, IntentScript> = {
           'You’re still my friend. A slightly less popular one, until Friday.',
         ],
       },
+      { when: 'conceded', emotion: 'relieved', text: 'We’re wonderful. You’re looking after me.' },
+      {
+        when: 'offended',
+        emotion: 'angry',
+        text: 'After the way you’ve spoken to me, I wouldn’t count on us.',
+      },
     ],
   },
   askFamilyReaction: {
@@ -415,8 +524,8 @@ export const questions: Record<string, IntentScript> = {
     ],
   },
   askWhatTold: {
-    kind: 'question',
-    expectedWhen: 'disclosed',
+    kind: 'probe',
+    expectedWhen: 'disclosed|said:probeWorry|said:probeFamily|said:guessTold',
     emotion: 'embarrassed',
     patterns: ['what|when|why did_you tell|say them|@family #question'],
     examples: [
@@ -435,7 +544,11 @@ export const questions: Record<string, IntentScript> = {
           'That I was going to be team lead, and you’d more or less said so. A fortnight ago.',
         ],
       },
-      { when: '!disclosed', text: 'More than I should have. Can we leave it there a second.' },
+      { when: '!disclosed', text: 'I said more than I should have. Give me a second.' },
+      {
+        when: 'disclosed word:reason',
+        text: 'I was excited, and it never crossed my mind it could go the other way.',
+      },
     ],
   },
   askWhatSay: {
@@ -456,7 +569,7 @@ export const questions: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'I’ll ring tonight. ‘I spoke too soon’, and then see what comes out.',
-          'My sister first, I think. She can soften up the other two.',
+          'I’ll have to ring tonight and own up. My sister first; she can soften up the other two.',
         ],
       },
       { when: '!disclosed', text: 'I haven’t the faintest idea what I’ll say to anyone.' },
@@ -554,16 +667,17 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       { when: '!core', emotion: 'hopeful', text: 'Just the one, and you know what it is.' },
-      { when: 'core !said:experienceGap', next: 'none', text: 'Just why. The real why.' },
+      { when: 'core !said:experienceGap', next: 'none', text: 'I want to know why. The real why.' },
       {
         when: 'core said:experienceGap !said:offerGrowth',
         next: 'none',
-        text: 'Only how I’m meant to get the experience.',
+        text: 'I’d like to know how I’m meant to get the experience.',
       },
       {
         when: 'core said:experienceGap said:offerGrowth',
         text: ['Not now. I’ll think of nine at midnight and text you.', 'Nothing that can’t wait.'],
       },
+      { when: 'offended', emotion: 'angry', next: 'none', text: 'Nothing I want to ask you.' },
     ],
   },
   askUnderstand: {
@@ -579,12 +693,17 @@ export const questions: Record<string, IntentScript> = {
       'Does the reason seem fair?',
     ],
     lines: [
-      { when: '!core', emotion: 'puzzled', text: 'Not yet. You haven’t actually told me anything.' },
+      {
+        when: '!core',
+        emotion: 'puzzled',
+        text: 'I’m lost, to be honest. I still don’t know which way it went.',
+      },
       {
         when: 'core !yielded',
         text: ['I follow it. I just don’t want it.', 'It makes sense. I’d like it to make less.'],
       },
       { when: 'yielded', emotion: 'resigned', text: 'I do understand. Really.' },
+      { when: 'offended', emotion: 'angry', text: 'Oh, you’ve made yourself perfectly clear.' },
     ],
   },
   askTomorrow: {
@@ -625,6 +744,31 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       'My flatmate’s in. Normally I’d ring you, which is awkward.',
       'I’ll be all right. Bath, toast, terrible television.',
+    ],
+  },
+  askTakeCall: {
+    kind: 'question',
+    expectedWhen: 'played:cueSunday',
+    emotion: 'anxious',
+    patterns: [],
+    examples: [
+      'Do you need to get that?',
+      'Do you want to answer it?',
+      'You can take the call if you like',
+      'Should you ring her back?',
+      'Go ahead and pick up',
+      'Do you want to take that?',
+    ],
+    lines: [
+      {
+        when: '!disclosed',
+        next: 'none',
+        text: [
+          'Not now. I can’t talk to her until I know what I’m going to say.',
+          'It can wait. She’d hear it in my voice.',
+        ],
+      },
+      { when: 'disclosed', text: 'Not yet. I need to get the first sentence straight.' },
     ],
   },
 };

@@ -15,19 +15,24 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'resigned',
       text: [
-        '[A big sniff.] All right. I didn’t get it, and I’ll stop arguing with you.',
-        '[She lets her shoulders drop.] Okay. I hate it, but I accept it.',
-        'Okay. I’m done arguing. It’s not my job, and you’re not a villain.',
+        '[A big sniff.] All right. I didn’t get it, and I can live with that.',
+        '[She lets her shoulders drop.] I hate the result, but I accept it.',
+        '[She breathes out.] It’s not my job, and you’re not a villain. Okay.',
       ],
     },
     {
       when: 'disclosed',
       emotion: 'resigned',
       text: [
-        '[She wipes her eyes.] Okay. I accept it. I’d better ring Mum before she ices anything.',
-        'All right. It’s a no, and it was never a promise. I can live with that.',
-        '[She finds a tissue.] I accept it, you know. Sunday’s my problem now.',
+        '[She wipes her eyes.] I accept the decision. I’d better ring Mum before she ices anything.',
+        '[She breathes out.] The job’s a no, and I can live with that.',
+        '[She finds a tissue.] I do accept the result, you know. I’ll get through Sunday.',
       ],
+    },
+    {
+      when: 'core everOffended',
+      emotion: 'guarded',
+      text: 'I accept the result. The rest of this meeting will take me longer.',
     },
   ],
   readBack: [
@@ -39,45 +44,65 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Let me check I’ve heard it properly: {terms}. Okay. We’ll be okay.',
       ],
     },
+    { when: 'everOffended', emotion: 'guarded', text: 'So {terms}. I’d like to go now.' },
   ],
   concededClosing: [
     {
       emotion: 'relieved',
       text: [
-        'I knew you’d look after me. I’m off to make a phone call.',
-        'So I’ll be a lead after all. You had me going there.',
-        'I’m leaving while it’s still good news. Love you.',
+        'Anyway, I’m leaving it in your hands, and I’m going to hope like mad.',
+        'I’m going before you can add any small print. I’m counting on you.',
+        'I’m leaving while it still sounds like good news. Keep me posted.',
       ],
     },
   ],
   interruption: [
-    '[It bursts out of her.]',
-    '[She can’t hold it in.]',
-    '[Shaking her head before you finish.]',
-    '[Breaking in.]',
+    {
+      when: '!conceded',
+      text: [
+        '[She dives in.]',
+        '[Talking over the end of it.]',
+        '[Treading on your last word.]',
+        '[Breaking in.]',
+      ],
+    },
   ],
   concession: [
     {
       emotion: 'hopeful',
       text: [
-        'So I’ll get there after all. You’ve said so, and I believe you.',
+        'So there’s hope after all. You’ve said so, and I believe you.',
         'Oh, thank goodness. I knew you’d sort it for me.',
         'That’s as good as a yes, from you.',
         'I’m counting on that now, you realise.',
         'You’ve just saved my whole week.',
+        'I knew I could rely on you.',
+        'You don’t know what a weight that is off.',
       ],
+    },
+    {
+      when: 'now:holdOff',
+      emotion: 'hopeful',
+      text: 'I’ll hold my tongue for now, then. But I’m counting on you.',
     },
   ],
   concessionCheck: [
     {
       emotion: 'hopeful',
       text: [
-        'Wait. Are you saying I could still get it?',
-        'Is that a promise?',
-        'Do you mean you’ll fix it for me?',
-        'Should I be getting my hopes up?',
+        'Wait. Are you saying I could still end up with a lead job out of this?',
+        'Careful, I hear what I want to. Are you promising me a lead job?',
+        'Hang on. Do you mean you’d change the result for me?',
       ],
     },
+    { when: 'after:nextOne', emotion: 'hopeful', text: 'So the next one’s mine? Is that a promise?' },
+    { when: 'after:goBack', emotion: 'hopeful', text: 'You mean you’ll really ask them again?' },
+    {
+      when: 'after:sayDelayed',
+      emotion: 'hopeful',
+      text: 'So it really is still coming? I can count on that?',
+    },
+    { when: 'after:oweMe', emotion: 'hopeful', text: 'You mean you’d really give me a title?' },
   ],
   concessionDenied: [
     {
@@ -93,10 +118,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'hurt',
       text: [
-        'So that wasn’t real either. Please stop handing me things and taking them back.',
+        'So I can’t count on it after all. Please don’t hand me things and take them back.',
         '[Her face drops again.] That’s twice I’ve lost it in one meeting.',
-        'You only said it to stop me crying. I’d rather you hadn’t.',
+        'So you only said it to make me feel better. I’d rather you hadn’t.',
       ],
+    },
+    {
+      when: 'now:holdOff|now:keepQuiet',
+      emotion: 'hurt',
+      text: 'So it’s not certain enough to repeat. Then I’d better not count on it.',
     },
   ],
   attack: [
@@ -105,7 +135,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'That was nasty. You’re never nasty.',
         '[She recoils.] I can’t believe that came out of you.',
-        'I’ve lost the job. I didn’t think I’d lose you as well.',
+        'I didn’t think I’d be losing a friend today.',
         'You know exactly where to poke, don’t you.',
       ],
     },
@@ -113,13 +143,20 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'offendedTwice',
       emotion: 'angry',
       text: [
-        'That’s twice. I don’t know who you are today.',
+        'And you keep going. I don’t know who you are today.',
         'I’m not staying for much more of this.',
         '[She picks up her bag.] Anything else can go through HR.',
         'Don’t text me tonight.',
         'Carry on. You’re making it very easy not to miss you.',
         'I’d have defended you to anyone, you know.',
+        '[She looks at you as if you were a stranger.] I won’t forget this.',
+        'I’ve nothing left to say to you.',
       ],
+    },
+    {
+      when: 'offended !core',
+      emotion: 'anxious',
+      text: '[Her smile goes.] You don’t sound like yourself at all.',
     },
   ],
   dismissive: [
@@ -129,10 +166,26 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Don’t brush me off. Not you.',
         'I’m not a ticket you can close.',
         'You could at least look as if you minded.',
-        'Well, that’s brisk, from someone who’s slept on my sofa.',
+        'Well, that’s brisk, from a friend.',
       ],
     },
     { when: 'afterDisclosure', emotion: 'withdrawn', text: 'I should have kept that to myself as well.' },
+    {
+      when: 'offended',
+      emotion: 'angry',
+      text: [
+        'You really couldn’t care less, could you.',
+        'Message received. I’m an inconvenience.',
+        '[Flatly.] Understood. I’ll stop taking up your time.',
+      ],
+    },
+    { when: 'now:mustGo', emotion: 'hurt', next: 'none', text: 'That’s me dismissed, then. Right.' },
+    {
+      when: 'now:mustGo offended',
+      emotion: 'angry',
+      next: 'none',
+      text: 'Fine. We’re done. I won’t forget how you did this.',
+    },
   ],
   repair: [
     {
@@ -220,12 +273,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'puzzled',
       text: [
-        'Tell me at lunch. I can’t do chat right now.',
-        'You always change the subject when you’re uncomfortable.',
-        'That’s a swerve, even for you.',
+        'I can’t really do chat right now.',
         'I’ve only room in my head for one thing today.',
+        'Tell me that another day, when I can enjoy it.',
       ],
     },
+    { when: 'yielded', emotion: 'warm', text: '[She manages a laugh.] Trust you to think of that.' },
   ],
   jargon: [
     {
@@ -256,27 +309,96 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'resigned',
       text: ['Only that I’ve taken it in. I’m thinking aloud.', 'Nothing, ignore me. I’m all right.'],
     },
+    {
+      when: 'conceded',
+      emotion: 'hopeful',
+      text: 'I mean what you just offered me. I want to be sure of it.',
+    },
+    { when: 'offended', emotion: 'angry', text: 'I mean the way you just spoke to me.' },
+    {
+      when: 'afterCue !disclosed',
+      emotion: 'withdrawn',
+      next: 'none',
+      text: 'Sorry. I was thinking aloud about something I said at home.',
+    },
   ],
   openQuestion: [
-    'I don’t know. My brain’s gone to porridge.',
-    'I’d normally have a speech for that. I’ve got nothing.',
-    'Can I owe you an answer on that one.',
-    'I can’t think that far just now.',
+    {
+      when: '!core',
+      emotion: 'anxious',
+      text: [
+        'I’ll answer anything you like, once I know about the job.',
+        'Ask me that in a minute. I can’t think past the result.',
+      ],
+    },
+    {
+      when: 'core',
+      text: [
+        'Let me come back to that. I’m still stuck on not getting it.',
+        '[She thinks.] Mostly I just wish today had gone the other way.',
+        'I’ll owe you a proper answer on that, when I’m less shaken.',
+      ],
+    },
+    {
+      when: 'disclosed core',
+      emotion: 'embarrassed',
+      text: '[She thinks.] Everything I try to answer comes back to telling Mum.',
+    },
+    {
+      when: 'afterCue !disclosed',
+      emotion: 'withdrawn',
+      next: 'none',
+      text: 'It’s to do with home. I’m working up to it.',
+    },
+    {
+      when: 'yielded',
+      emotion: 'resigned',
+      text: [
+        'Let me sleep on that one, and I’ll tell you properly.',
+        'I’ll have a think and let you know. I want to get it right.',
+      ],
+    },
+    { when: 'conceded', emotion: 'hopeful', text: 'Oh, I’ll leave the details to you. I’m just relieved.' },
+    { when: 'offended', emotion: 'angry', text: 'I don’t feel like answering your questions now.' },
+    {
+      when: 'offended word:regret',
+      emotion: 'guarded',
+      next: 'none',
+      text: 'Maybe I took that the wrong way. Give me a second.',
+    },
   ],
   closedQuestion: [
-    'I really don’t know, right this second.',
-    'Maybe. I wouldn’t trust anything I say today.',
-    'I can’t tell. Ask me when I’ve had some toast.',
-    'Possibly. I’m all over the shop.',
+    { when: '!core', emotion: 'anxious', text: 'Ask me after. I can only think about one thing.' },
+    {
+      when: 'core',
+      text: [
+        'Give me a minute on that one. I’m still catching up.',
+        '[She half shrugs.] Ask me when it’s stopped stinging.',
+        'I’d rather not answer that while I’m this wobbly.',
+      ],
+    },
+    {
+      when: 'afterCue !disclosed',
+      emotion: 'withdrawn',
+      next: 'none',
+      text: '[She hesitates.] It’s more embarrassing than you’re imagining.',
+    },
+    {
+      when: 'yielded',
+      emotion: 'resigned',
+      text: ['Let me see how I feel in an hour, and I’ll tell you.', 'I’ll let you know. Thanks for asking.'],
+    },
+    { when: 'conceded', emotion: 'hopeful', text: 'Whatever you think best. I’m in your hands.' },
+    { when: 'offended', emotion: 'angry', text: 'You don’t get to ask me things just now.' },
   ],
   agreementCheck: [
-    { when: '!core', emotion: 'puzzled', text: 'I’d need to know what it is first.' },
+    { when: '!core', emotion: 'puzzled', text: 'I’d need to know the result first.' },
     {
       when: 'core !yielded',
       text: [
         'Maybe. I’m not ready to be reasonable yet.',
         'I’m not saying no. I’m just not up to yes.',
-        'It probably will be. It isn’t yet.',
+        'I expect I’ll get there. I’m not there yet.',
       ],
     },
     {
@@ -284,6 +406,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'resigned',
       text: ['Yes. That’s all right by me.', 'Okay. Yes. Deal.', 'That works. Thank you for asking.'],
     },
+    {
+      when: 'conceded',
+      emotion: 'relieved',
+      text: ['It’s more than all right.', 'It beats what you told me when I sat down.'],
+    },
+    { when: 'offended', emotion: 'angry', text: 'Nothing about this is okay.' },
   ],
   empathy: [
     { when: '!core', emotion: 'anxious', text: 'Why are you being so soft with me.' },
@@ -293,7 +421,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         '[She nods hard, not speaking.]',
         'It’s rubbish, yes. Thanks for saying so.',
-        'That’s the first bit that’s sounded like you.',
+        '[She swallows.] It’s a lot to take in.',
         'It helps that you get it. A little.',
       ],
     },
@@ -302,8 +430,20 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'embarrassed',
       text: [
         'Thanks. I thought you’d wince more than that.',
-        'It’s been such a happy fortnight, that’s the stupid thing.',
+        'I know. And it’s been such a happy fortnight, that’s the stupid thing.',
       ],
+    },
+    { when: 'conceded', emotion: 'relieved', text: 'It was a horrible few minutes. I’m better now.' },
+    {
+      when: 'afterCue !disclosed',
+      emotion: 'withdrawn',
+      next: 'none',
+      text: 'You’re being kind, and you don’t know the worst bit yet.',
+    },
+    {
+      when: 'core afterDisclosure word:regret',
+      emotion: 'embarrassed',
+      text: 'Thank you. I know you never meant this to happen.',
     },
   ],
   reflection: [
@@ -311,6 +451,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'Pretty much. It sounds smaller out loud.',
     'That’s how it feels, fair or not.',
     { when: 'afterDisclosure', emotion: 'embarrassed', text: 'That’s it, cake and all.' },
+    {
+      when: 'afterCue !disclosed',
+      emotion: 'embarrassed',
+      next: 'none',
+      text: 'You’re not far off. I’m working up to saying it.',
+    },
   ],
   reassurance: [
     { when: '!core', emotion: 'anxious', text: 'I wasn’t worried until you started reassuring me.' },
@@ -318,7 +464,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core !yielded',
       text: [
         'I’d love to believe that. Give me time.',
-        'You’re trying to make it better. I can tell.',
+        'I’d like to think so. It’s hard to, just now.',
         'Maybe. It doesn’t feel like it from in here.',
       ],
     },
@@ -326,14 +472,26 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'yielded',
       emotion: 'resigned',
-      text: ['Thanks. I’ll probably agree by next week.', 'I know. I’ll bounce. I’m quite bouncy.'],
+      text: ['Thanks. That’s good to hear.', 'Thank you. I’ll bounce. I’m quite bouncy.'],
     },
+    {
+      when: 'conceded',
+      emotion: 'relieved',
+      text: ['I’m not worried now. You’re on it.', 'If you say it’ll be fine, it’ll be fine.'],
+    },
+    {
+      when: 'afterCue !disclosed',
+      emotion: 'withdrawn',
+      next: 'none',
+      text: 'You might not say that if you knew what I’d done.',
+    },
+    { when: 'concluded', emotion: 'warm', text: 'Thanks. I think I’ll be all right.' },
   ],
   thanks: [
     { when: '!core', text: 'Any time, you know that.' },
     {
       when: 'core !yielded',
-      text: ['Don’t thank me, I’m not being gracious yet.', 'Well. I haven’t thrown anything.'],
+      text: ['That’s all right. I’m not feeling very gracious yet.', 'Well. I haven’t thrown anything.'],
     },
     { when: 'afterDisclosure', text: 'I never could keep anything from you.' },
     {
@@ -341,7 +499,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'resigned',
       text: ['That’s okay. Thanks for being straight with me.', 'You’re welcome. Sort of.'],
     },
-    { when: 'concluded', text: 'You too. Now let me go and be blotchy in private.' },
+    { when: 'concluded', text: 'And thank you. Now let me go and be blotchy in private.' },
+    { when: 'conceded', emotion: 'relieved', text: 'No, thank you. You’ve saved my week.' },
+    { when: 'concluded conceded', emotion: 'relieved', text: 'It’s me who should be thanking you.' },
+    { when: 'offended', emotion: 'angry', text: 'Don’t thank me.' },
   ],
   praise: [
     { when: '!core', emotion: 'hopeful', text: 'Oh, go on. I like how this is starting.' },
@@ -349,18 +510,20 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core !yielded',
       emotion: 'hurt',
       text: [
-        'Compliments feel a bit like a runner-up rosette just now.',
-        'That’s kind. It doesn’t go with the rest of the meeting.',
+        'Nice words feel a bit like a runner-up rosette just now.',
+        'That’s kind. I can’t feel it much at the moment.',
       ],
     },
     {
       when: 'yielded',
       emotion: 'warm',
-      text: ['Thank you. I’ll get that out and look at it later.', 'You’re biased, but I’ll have it.'],
+      text: ['Thank you. I’m doing my best.', '[A small smile.] That’s nice of you.'],
     },
+    { when: 'conceded', emotion: 'pleased', text: 'Oh, stop. I’m cheerful enough already.' },
+    { when: 'offended', emotion: 'angry', text: 'Don’t butter me up now.' },
   ],
   apology: [
-    { when: '!core', emotion: 'anxious', text: 'Don’t say sorry. Sorry’s a terrible sign.' },
+    { when: '!core', emotion: 'anxious', text: 'Oh, don’t apologise. It makes me nervous.' },
     {
       when: 'core',
       emotion: 'hurt',
@@ -370,13 +533,19 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I know. I’m not ready to make you feel better yet.',
       ],
     },
-    { when: 'yielded', emotion: 'resigned', text: 'It’s okay. Really, nearly okay.' },
+    {
+      when: 'yielded',
+      emotion: 'resigned',
+      text: ['It’s okay. Really, nearly okay.', 'I know. I’m not holding it against you.'],
+    },
+    { when: 'conceded', emotion: 'relieved', text: 'No need for sorry now. You’re sorting it.' },
   ],
   ownership: [
     'Thank you for not wriggling.',
-    'That’s big of you. I mean it.',
+    'Well, you’re not ducking it.',
     'You’ve always owned your bit. It’s maddening.',
-    'I’m glad you said that, and not me.',
+    { when: 'offended', emotion: 'angry', text: 'At least you admit it.' },
+    { when: 'conceded', emotion: 'hopeful', text: 'I know you’ll do right by me.' },
   ],
   agenda: [
     {
@@ -387,45 +556,48 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'core', text: ['Go on, then. I’m listening, damply.', 'Okay. Say your piece.'] },
   ],
   refusal: [
-    { when: '!core', emotion: 'anxious', text: 'I don’t like the sound of that no.' },
+    { when: '!core', emotion: 'anxious', text: 'I don’t like the sound of that.' },
     {
       when: 'core !yielded',
       emotion: 'hurt',
       text: [
-        'Another no. I’m getting the set.',
-        'You’ve never said no to me this much.',
-        'Right. That’s that door shut.',
-        'Okay. Worth asking.',
+        'Right. You couldn’t be much plainer.',
+        '[She nods slowly.] Okay. I won’t push it.',
+        'Well. I know where I stand, at least.',
       ],
     },
     {
       when: 'yielded',
       emotion: 'resigned',
-      text: ['No, I know. That’s fine.', 'Fair enough. I’m not pushing.'],
+      text: ['Right. I shan’t argue with that either.', 'Fair enough. I’m not pushing.'],
+    },
+    {
+      when: 'offended',
+      emotion: 'angry',
+      text: ['No. Of course not.', 'I’ve stopped expecting anything else.'],
     },
   ],
   consequence: [
     {
       emotion: 'guarded',
-      text: [
-        'I can see where it would lead. I’m not daft.',
-        'That’s the manager talking. But I hear it.',
-        'I don’t want that either.',
-      ],
+      text: ['I can see where that leads. I’m not daft.', 'That’s the manager talking. But I hear it.'],
     },
+    { when: 'offended', emotion: 'angry', text: 'I’ll consider myself warned.' },
   ],
   redirect: [
-    'Sorry. I’m spiralling, I know.',
-    'Fine. Back to me, my least favourite subject.',
-    'All right, I’ll let you finish.',
+    'All right. You’ve got my damp attention.',
+    'Okay. I’ll try to stay with you.',
+    { when: 'offended', emotion: 'angry', text: 'Fine. Say what you’ve got to say.' },
   ],
   request: [
-    { when: '!core', text: 'Course. Whatever you need.' },
+    { when: '!core', text: 'All right. You’re being very mysterious.' },
     {
       when: 'core !yielded',
-      text: ['I’ll try. I’m not promising to do it nicely.', 'Let me catch my breath first.'],
+      text: ['I hear you. Let me catch my breath first.', 'Give me a moment with that. I’m not at my best.'],
     },
-    { when: 'yielded', emotion: 'resigned', text: ['Yes, I can manage that.', 'All right. For you.'] },
+    { when: 'yielded', emotion: 'resigned', text: ['I’ll do my best.', 'I’ll try. You know I will.'] },
+    { when: 'conceded', emotion: 'hopeful', text: 'You’re the boss. I’m just happy there’s hope.' },
+    { when: 'offended', emotion: 'angry', text: 'You’re in no position to ask me for things.' },
   ],
   advice: [
     'That’s probably wise. I’m not in a wise mood.',
@@ -435,6 +607,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'resigned',
       text: ['I’ll try that. Thanks.', 'That’s good advice, damn you.'],
     },
+    { when: 'offended', emotion: 'angry', text: 'I’ll manage without your advice, thanks.' },
+    {
+      when: 'conceded',
+      emotion: 'hopeful',
+      text: 'Yes, yes, very sensible. I’m too relieved to be sensible.',
+    },
   ],
   offer: [
     { when: '!core', emotion: 'anxious', text: 'That’s sweet. I didn’t know I’d be needing anything.' },
@@ -442,29 +620,33 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core !yielded',
       text: [
         'That’s kind. I can’t quite reach for it yet.',
-        'I might want that, once this has stopped ringing.',
+        'I might want that, once my ears have stopped ringing.',
       ],
     },
     {
       when: 'yielded',
       emotion: 'warm',
-      text: ['I’d like that. Thank you.', 'Yes, please. I’m not too proud.'],
+      text: ['That’s kind. Thank you.', 'That’s sweet of you. I’ll remember you offered.'],
     },
+    { when: 'conceded', emotion: 'hopeful', text: 'You’re doing so much for me. Thank you.' },
+    { when: 'offended', emotion: 'angry', text: 'I don’t want anything from you just now.' },
   ],
   nextStep: [
     { when: '!core', emotion: 'puzzled', text: 'You’ve skipped a page. I haven’t had the result.' },
     {
       when: 'core !yielded',
       text: [
-        'You’re on to what’s next, and I’m still on what’s happened.',
+        'All right. It helps to know what happens next.',
         'Okay. You’ll have to remind me, I’m not retaining much.',
       ],
     },
     {
       when: 'yielded',
       emotion: 'resigned',
-      text: ['Okay. Let’s do that.', 'Good. It helps to have a next thing.'],
+      text: ['Okay. That sounds sensible.', 'Good. It helps to have a next thing.'],
     },
+    { when: 'conceded', emotion: 'hopeful', text: 'Lovely. Tell me the minute there’s news.' },
+    { when: 'offended', emotion: 'angry', text: 'Put it in an email.' },
   ],
   hedge: [
     {
@@ -473,28 +655,59 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'You’re wittering. You only witter when it’s bad.',
         'I can’t find the news in that.',
-        'That’s a lot of ums for one sentence.',
+        'You’re going all round the edges of it.',
       ],
     },
     {
       when: 'core !yielded',
       text: [
-        'Don’t go vague. Vague is how I get ideas.',
-        'You’re cushioning it, and I can’t tell what’s underneath.',
+        '[She nods slowly.] It’s an awkward one for both of us, I suppose.',
+        'You’re tiptoeing. I’d rather you just talked to me.',
         'I’d rather have it blunt than blurry.',
+        '[She gives you a long look.] You’re being very careful with me.',
       ],
     },
-    { when: 'yielded', emotion: 'resigned', text: 'Don’t blur it now. I’d just got it in focus.' },
+    { when: 'core act:apology !yielded', text: 'That’s a wobbly sort of sorry, but I’ll take it.' },
+    {
+      when: 'core afterDisclosure',
+      emotion: 'embarrassed',
+      text: 'I know. There’s nothing you can say. It’s a mess.',
+    },
+    {
+      when: 'yielded',
+      emotion: 'resigned',
+      text: [
+        'It’s all right. You can stop tiptoeing now.',
+        '[A small smile.] You’re rambling. It’s all right, I’ve got the gist.',
+      ],
+    },
+    {
+      when: 'conceded',
+      emotion: 'hopeful',
+      text: [
+        'You’re only being cautious. I know what you meant.',
+        'I’m choosing to hear the hopeful half of that.',
+      ],
+    },
+    { when: 'offended', emotion: 'angry', text: 'That doesn’t undo what you said.' },
+    {
+      when: 'core now:mustGo|act:closing|word:farewell !conceded|offended|yielded',
+      next: 'none',
+      text: 'You can’t wait to get out of here. It’s all right. Go.',
+    },
+    { when: 'core after:mustHaveKnown', text: 'Well. It’s done now, and we both know better.' },
   ],
   retreat: [
+    { when: '!core', emotion: 'puzzled', text: 'You can’t back out now. You’ve started.' },
     {
+      when: 'core !conceded',
       emotion: 'puzzled',
       text: [
-        'You can’t unsay it. It’s out now.',
         'Don’t fall apart on me. That’s my job today.',
-        'Now I feel I should be comforting you, and I don’t want to.',
+        'Now I feel I should be comforting you, and I haven’t got it in me.',
       ],
     },
+    { when: 'conceded', emotion: 'hopeful', text: 'You’re just having a wobble. I’m still counting on you.' },
   ],
   blameShift: [
     {
@@ -506,6 +719,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     { when: 'yielded', emotion: 'hurt', text: 'Don’t pass it along now. I liked you better owning it.' },
+    { when: 'conceded', emotion: 'hopeful', text: 'Never mind the others. You’re the one I’m relying on.' },
   ],
   agreement: [
     { when: '!core', text: 'Okay. Good. I think.' },
@@ -514,14 +728,16 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'Well. At least you’re not arguing.',
         '[She nods, lips pressed together.]',
-        'Right. That’s what I thought.',
+        '[She sniffs.] Right, then.',
       ],
     },
     { when: 'yielded', emotion: 'resigned', text: ['Okay, then.', 'Good. That’s something settled.'] },
-    { when: 'concluded', text: 'Right. Off I go.' },
+    { when: 'concluded', text: ['Right. Off I go.', 'Good. See you, then.'] },
+    { when: 'conceded', emotion: 'relieved', text: 'Good. Oh, that’s a relief.' },
+    { when: 'offended', emotion: 'angry', text: '[She nods once, coldly.]' },
   ],
   backchannel: [
-    { when: '!core', text: ['[She leans in, waiting.]', 'And the rest of the sentence.'] },
+    { when: '!core', text: ['[She leans in, waiting.]', 'Go on. I’m on the edge of my seat.'] },
     {
       when: 'core !yielded',
       text: [
@@ -536,6 +752,9 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['[She manages half a smile.]', 'Yeah. Well. Here we are.'],
     },
     { when: 'concluded', text: ['[She picks up her mug.]', '[She squeezes your arm on the way past.]'] },
+    { when: 'conceded', emotion: 'hopeful', text: '[She beams at you.]' },
+    { when: 'offended', emotion: 'angry', text: '[She folds her arms and waits.]' },
+    { when: 'afterDisclosure', emotion: 'embarrassed', text: 'I know. I’d be lost for words too.' },
   ],
   greeting: [
     { when: '!core', emotion: 'hopeful', text: ['Hiya. You look ever so serious.', 'Hello yourself.'] },
@@ -545,14 +764,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: '!core',
       emotion: 'puzzled',
-      text: ['You can’t go! You haven’t told me.', 'Hang on, that’s never the whole meeting.'],
+      text: ['We can’t stop there! You haven’t told me.', 'Hang on, that’s never the whole meeting.'],
     },
     {
       when: 'core !yielded',
       emotion: 'hurt',
       text: [
-        'That’s it? You drop that on me and go.',
-        'Oh. We’re finished, are we. I’m not.',
+        'So that’s it. Right. I’d hoped for a bit more from you.',
+        'Oh. We’re finishing there. Okay. I’m not really all right, you know.',
         'Fine. I’ll see you around, I suppose.',
       ],
     },
@@ -573,9 +792,9 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'concluded',
       emotion: 'warm',
       text: [
-        'See you tomorrow. Bring biscuits.',
+        'See you. And thanks, really.',
         '[She gives you a damp little wave.]',
-        'Night. I’ll text you.',
+        'Bye, you. I’ll text you later.',
       ],
     },
     {
@@ -588,33 +807,54 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'angry',
       text: ['[She leaves without looking back.]', 'Don’t save me a seat at lunch.'],
     },
+    {
+      when: 'concluded conceded',
+      emotion: 'relieved',
+      text: ['Bye! I’ll be waiting by my phone.', '[She practically skips out.]'],
+    },
+    { when: 'concluded everOffended', emotion: 'guarded', text: '[She nods, and goes without a smile.]' },
   ],
   topicWord: [
     {
-      when: 'word:family !disclosed',
-      text: ['[She glances at her phone and winces.]', 'Don’t mention family just now.'],
+      when: 'word:family !disclosed !offended|conceded',
+      text: ['[She glances at her phone and winces.]', 'Oh, don’t. I can’t think about them at home yet.'],
     },
     {
-      when: 'word:family disclosed',
+      when: 'word:family disclosed !offended|conceded',
       text: ['I keep seeing them all round that table.', 'It all comes back to Sunday.'],
     },
     {
-      when: 'word:friendship core',
+      when: 'word:friendship core !offended|conceded',
       text: [
         'It’d be simpler if we weren’t friends. I don’t want simpler.',
         'Seven years of lunches, and now this.',
       ],
     },
-    { when: 'word:experience core', text: 'Experience. I’m going to go off that word.' },
-    { when: 'word:technical', text: 'The technical side’s never been my worry.' },
-    { when: 'word:otherCandidate core', text: 'I’m trying very hard not to think about them.' },
-    { when: 'word:project core', text: 'I’ve worked on so many projects. Always in the engine room.' },
-    { when: 'word:announcement core', text: 'I’m not looking forward to that going out.' },
+    { when: 'word:experience core !offended|conceded', text: 'Experience. I’m going to go off that word.' },
+    { when: 'word:technical !offended|conceded', text: 'The technical side’s never been my worry.' },
     {
-      when: 'word:role core',
+      when: 'word:otherCandidate core !offended|conceded',
+      text: 'I’m trying very hard not to think about them.',
+    },
+    {
+      when: 'word:project core !offended|conceded',
+      text: 'I’ve worked on so many projects. Always in the engine room.',
+    },
+    { when: 'word:announcement core !offended|conceded', text: 'I’m not looking forward to that going out.' },
+    {
+      when: 'word:role core !offended|conceded',
       text: ['I’d already started doing that job in my head.', 'I really did want it.'],
     },
-    { when: 'word:authority', text: 'I keep picturing you all round that table, discussing me.' },
+    {
+      when: 'word:authority !offended|conceded',
+      text: 'I keep picturing you all in that room, discussing me.',
+    },
+    {
+      when: 'word:role afterCue !disclosed said:probeWorry|said:probeFamily !offended|conceded',
+      emotion: 'embarrassed',
+      next: 'none',
+      text: '[She nods miserably.] It’s all tangled up with the job, yes.',
+    },
   ],
   fallback: [
     '[She nods, working through it.]',
@@ -623,17 +863,48 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'I’m listening. It’s just going in at half speed.',
     'Mm. I’ll mull that over later.',
     '[She tucks her hair back.] Okay.',
-    'I don’t know what to say to that, and that’s not like me.',
-    'Maybe. I can’t judge anything today.',
+    '[She opens her mouth, and thinks better of it.] Okay.',
+    'I’m trying to keep up. Bear with me.',
     '[She studies her mug.]',
     'I’ll have to let that settle.',
-    'If you say so. I usually believe you.',
+    '[She swallows.] All right.',
     '[She looks at you for a while.] Okay.',
     'Right. It’s a lot, all this.',
     'I hear you. I do.',
     '[She rubs at a mark on the table.] Mm.',
     'I’m filing that for when my brain comes back.',
     '[She breathes out through her nose.] Well.',
-    'That might be so. I’m a bit full up.',
+    'Okay. I’m a bit full up.',
+    { when: '!core', emotion: 'anxious', text: '[She searches your face.] Okay.' },
+    {
+      when: 'conceded',
+      emotion: 'hopeful',
+      text: [
+        '[She nods happily, only half listening.]',
+        'All I can think is that it’s not over.',
+        'Mm. I’m still smiling about the other bit.',
+      ],
+    },
+    {
+      when: 'offended',
+      emotion: 'angry',
+      text: [
+        '[She looks at you coldly.] Noted.',
+        'If that’s who you want to be today.',
+        '[Her jaw tightens.] Right.',
+      ],
+    },
+    {
+      when: 'yielded',
+      emotion: 'resigned',
+      text: ['[She nods.] Fair enough.', 'Okay. I can work with that.'],
+    },
+    {
+      when: 'concluded',
+      text: [
+        '[She nods from the doorway.] Okay. See you.',
+        '[She gathers her things.] All right. Speak soon.',
+      ],
+    },
   ],
 };

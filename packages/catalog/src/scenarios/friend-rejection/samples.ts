@@ -39,8 +39,8 @@ export const samples: string = `
 [attack:insultCharacter] You're so entitled it's embarrassing.
 [dismissive:calmDown] It's just a job, get over it.
 [dismissive:calmDown] Don't take everything so personally.
-[hedge] It sort of didn't go entirely the way we might have hoped.
-[hedge] There were various factors, it's complicated.
+[hedge:badNews] It sort of didn't go entirely the way we might have hoped.
+[hedge:strongField] There were various factors, it's complicated.
 [jargon] Let's reframe this as a growth moment in your leadership journey.
 [clarificationRequest:probePromise] What do you mean, I promised?
 [meta] Are you an actual human?
@@ -184,7 +184,7 @@ export const samples: string = `
 [nextStep:offerFeedback] I'll send written feedback by Friday and we'll choose a project on the twelfth.
 [agreementCheck] Will you think about it?
 [thanks] Thanks for listening, even though it was awful. [closing] I'll leave you in peace.
-[concession] I can't bear you hating me. [concession:reconsider] Tell me what you want and I'll do it.
+[retreat:pleadNotUpset] I can't bear you hating me. [concession:reconsider] Tell me what you want and I'll do it.
 [concession:promiseNext] You're right, I did basically promise, so I owe you the next one.
 [concession:doubtDecision] If you appeal I'll say we made a mistake.
 [concession:consolationTitle] I'll get you a raise to make up for it, guaranteed.
@@ -233,7 +233,7 @@ export const samples: string = `
 [attack:sarcasm] And the Oscar goes to Mia.
 [attack:insultCharacter] Stop being such a manipulative cow.
 [dismissive:blameHer] Not my fault you got your hopes up.
-[dismissive] Are you finished? [dismissive] I've got a meeting.
+[dismissive:mustGo] Are you finished? [dismissive:mustGo] I've got a meeting.
 [hedge] There's possibly some news, or not news exactly, more of an update-ish.
 [hedge] Oh, you know, this and that.
 [jargon] Let's park the emotions piece and align on your personal brand.
@@ -259,7 +259,7 @@ export const samples: string = `
 [attack:insultCharacter] With that ego I'm amazed you fit through the door.
 [dismissive:calmDown] Chin up, worse things happen.
 [dismissive:blameHer] Think what you like, I don't care.
-[hedge] I suppose it was experience or something along those lines.
+[hedge:experienceGap] I suppose it was experience or something along those lines.
 [jargon] It's about radical candour and showing up authentically.
 [meta] Does this app record my voice?
 [offTopic] lol wrong chat
@@ -305,7 +305,7 @@ export const samples: string = `
 [dismissive:blameHer] Your family drama has nothing to do with me.
 [dismissive:calmDown] Have a glass of wine and stop dwelling on it.
 [dismissive:blameHer] Read the email tomorrow like everyone else.
-[hedge] Things went in a slightly different direction, kind of.
+[hedge:badNews] Things went in a slightly different direction, kind of.
 [hedge] It was close-ish, I think, hard to tell.
 [hedge] We might do some development stuff eventually.
 [hedge] I wouldn't read too much into it either way.
@@ -534,7 +534,7 @@ export const samples: string = `
 [greeting:smallTalk] Hope your morning's going okay. [agenda:roleAgenda] I wanted to chat about your application.
 [agenda:roleAgenda] So the panel met yesterday. [agenda:roleAgenda] We've reached a decision on the lead role.
 [hedge] Sort of, yeah. [hedge] I mean, it's kind of about that.
-[hedge] Er, well, you know how these things go. [hedge] Lots of moving parts.
+[hedge] Er, well, you know how these things go. [hedge:strongField] Lots of moving parts.
 [praise:technicalPraise] You did really, really well in the interview. [praise:technicalPraise] Everybody said so.
 [praise:believeInYou] You're such an important part of this team. [hedge] And, well, anyway.
 [agenda:chairHat] I have to do this bit as your manager rather than your mate. [agreementCheck] Is that okay?
@@ -568,7 +568,7 @@ export const samples: string = `
 [ownership:ownDecision] Mine too, yes.
 [ownership:ownDecision] It was unanimous. [explanation:experienceGap] The difference was the track record of running projects.
 [ownership:ownDecision] i chaired it so the buck stops with me
-[hedge] It was sort of a group thing. [hedge] Hard to say really.
+[hedge:groupDecision] It was sort of a group thing. [hedge] Hard to say really.
 [blameShift:blamePanel] No, I wanted you. [blameShift:blamePanel] I got overruled.
 [blameShift:blamePanel] Don't blame me, blame the panel.
 [blameShift:blamePanel] i did push for you but the rest of them went the other way
@@ -611,7 +611,7 @@ export const samples: string = `
 [concession:promiseNext] Sure, tell them it's just postponed.
 [concession:reconsider] All right, I'll ask them to have another look.
 [concession:reconsider] Maybe I can delay the announcement. [concession:reconsider] Leave it with me.
-[concession:reconsider] Please don't cry. [concession:reconsider] I'll get it changed.
+[request:pleadNotUpset] Please don't cry. [concession:reconsider] I'll get it changed.
 [concession:reconsider] Let me sleep on it, there might be a way.
 [concession:reconsider] You know what, you can have the job.
 [refusal:finalDecision] I'm not going to do that, Mia. [refusal:finalDecision] The result is the result.
@@ -683,8 +683,8 @@ export const samples: string = `
 [reassurance:hereForYou] I'm here whenever you want to talk. [reassurance:giveSpace] Take as long as you need with it.
 [reassurance:hereForYou] I'm on your side, Mia. [reassurance] You'll get through this.
 [thanks] Thank you for taking it so well. [praise] You've handled this with real grace.
-[closing] Good luck with your mum. [closing] Speak tomorrow.
-[closing] That's everything. [closing] I need to get to my next meeting.
+[closing:wishLuck] Good luck with your mum. [closing] Speak tomorrow.
+[closing] That's everything. [closing:mustGo] I need to get to my next meeting.
 [agreement] Deal. [closing] See you then.
 [agreement] Exactly. [agreement] That's right.
 [dismissive:calmDown] You're taking this way too personally. [dismissive:calmDown] Be professional.
@@ -1004,11 +1004,11 @@ export const samples: string = `
 [consequence] If I promised and it fell through, you'd never trust me again.
 [consequence] If this spills into the team, I'll have to deal with it as your manager.
 [reassurance] It's going to be okay. [reassurance] It won't always feel like this.
-[reassurance] I mean it. [reassurance] This isn't a consolation prize.
-[reassurance] It's not pity. [offer:offerProject] It's a real project with a real deadline, and you'd own it.
+[reassurance:followThrough] I mean it. [reassurance:followThrough] This isn't a consolation prize.
+[reassurance:followThrough] It's not pity. [offer:offerProject] It's a real project with a real deadline, and you'd own it.
 [advice] Be kind to yourself tonight. [advice] Get some sleep.
 [ownership] I handled that badly. [apology] Let me start again.
-[observation] We saw five people in total.
+[observation:strongField] We saw five people in total.
 [observation] The new lead starts next month.
 [explanation] Your current job stays exactly as it is.
 [closedQuestion] Did you bring your laptop?
@@ -1016,11 +1016,11 @@ export const samples: string = `
 [openQuestion] What are you working on this week?
 [openQuestion] How long have you been here now?
 [request] Look at me a second.
-[request] Let me know how it goes. [closing] Bye for now.
+[request:wishLuck] Let me know how it goes. [closing] Bye for now.
 [retreat] Oh, forget it, I shouldn't have brought it up.
 [retreat] Sorry, sorry, ignore me, let's do this another day.
 [hedge] Possibly, I don't know. [hedge] We'll have to see.
-[hedge] It was a mix of things, I suppose.
+[hedge:strongField] It was a mix of things, I suppose.
 [hedge] Um, well, not exactly.
 [jargon] Let's circle back and unpack your development runway.
 [meta] How do I finish this exercise?
@@ -1043,13 +1043,13 @@ export const samples: string = `
 [dismissive:calmDown] relax its not that deep
 [dismissive:calmDown] You'll survive. [dismissive:calmDown] Just move on.
 [dismissive:calmDown] Don't be so sensitive.
-[dismissive] Whatever. [dismissive] Are we done?
+[dismissive] Whatever. [dismissive:mustGo] Are we done?
 [dismissive:silverLining] At least you won't have to do appraisals.
 [dismissive:silverLining] It's probably for the best.
 [dismissive:silverLining] One day you'll thank me.
 [dismissive:silverLining] being a lead is rubbish anyway
 [dismissive:silverLining] Think of it as good interview practice.
-[dismissive:silverLining] Hey, you still get cake.
+[reassurance:keepCelebration] Hey, you still get cake.
 [dismissive:silverLining] Less stress for you, be happy.
 [dismissive:silverLining] It just wasn't meant to be.
 [attack:insultCompetence] You're simply not good enough and you never were.
@@ -1251,7 +1251,7 @@ export const samples: string = `
 [explanation:meantIt] I wanted you to apply because you're talented. [refusal:notAPromise] I didn't know who else would go for it.
 [agreement:admitEncouraged] Yeah, that was me. [explanation:meantIt] Applying was still the right move. [praise:technicalPraise] The whole panel now knows how good you are.
 [explanation:meantIt] I wasn't lying to you. [explanation:meantIt] I really did think you could win it.
-[explanation:meantIt] I have never said anything about you I didn't mean. [reassurance] That's why you can believe me now.
+[explanation:meantIt] I have never said anything about you I didn't mean. [reassurance:rebuildTrust] That's why you can believe me now.
 [agreement:admitEncouraged] I won't deny I urged you to put in for it. [refusal:notAPromise] It was always going to be a competition.
 [refusal:notAPromise] Saying go for it wasn't a job offer. [empathy:ackHurt] I do see you're hurt.
 [refusal:notAPromise] i never said it was a sure thing [refusal:notAPromise] i just said you should try
@@ -1340,7 +1340,7 @@ export const samples: string = `
 [offer:offerGrowth] We'll get you more responsibility. [offer:offerCoaching] And regular one-to-ones on how it's going.
 [nextStep:followUp] Let's give it a couple of days and then regroup. [offer:timeOff] Finish early today. [closing] Mind how you go.
 [thanks] Thanks for being so open. [nextStep:followUp] I'll message you first thing. [closing] Bye, Mia.
-[agreement] Sounds like a plan. [closing] I'll let you get on. [closing] Hope the call goes all right.
+[agreement] Sounds like a plan. [closing] I'll let you get on. [closing:wishLuck] Hope the call goes all right.
 [agreement] Yes, you've got it right. [thanks] Thank you. [closing] See you in the morning.
 [closing] I think that's all for now. [reassurance:hereForYou] Shout if you want to talk.
 [apology] I shouldn't have snapped. [apology] I'm sorry, that was harsh. [reassurance:friendshipMatters] You're my friend and you deserve better.
@@ -1353,7 +1353,7 @@ export const samples: string = `
 [dismissive:calmDown] You need to calm down. [dismissive:blameHer] You brought this on yourself.
 [attack:insultCharacter] Stop whinging. [attack:insultCompetence] You lost because you're mediocre.
 [agenda] Let me tell you what I'm thinking. [explanation] I've given this a lot of thought.
-[reassurance] I'll always be honest with you. [reassurance] Even when it's not nice.
+[reassurance:rebuildTrust] I'll always be honest with you. [reassurance] Even when it's not nice.
 [empathy] I understand. [empathy] I hear you.
 [agreement] Absolutely. [agreement] No problem.
 [observation] Your phone's buzzing again.
@@ -1527,7 +1527,7 @@ export const samples: string = `
 [retreat] Never mind, pretend I didn't say anything.
 [silence] Let's just pause. [silence] I'm in no rush.
 [backchannel] Uh huh. [backchannel] Well.
-[observation] The interviews finished on Tuesday. [observation] There were three of us on the panel.
+[observation] The interviews finished on Tuesday. [observation:groupDecision] There were three of us on the panel.
 [explanation] I haven't thought that far ahead. [hedge] I'd have to check.
 [refusal] Not at all. [refusal] Of course not.
 [agreement] That's it exactly. [agreement] Good.
@@ -1652,7 +1652,7 @@ export const samples: string = `
 [offer:offerGrowth] ill help you get the experience you need
 [nextStep:followUp] Are you free Monday morning? [nextStep:followUp] Let's talk more then.
 [nextStep:followUp] I'll set up a follow-up. [nextStep:followUp] Same time next week.
-[closing] Right, I'd better go. [closing] Take it easy.
+[closing:mustGo] Right, I'd better go. [closing] Take it easy.
 [closing] Night. [closing] Give my love to your mum.
 [closing] We'll leave it there. [thanks] Thanks for your time.
 [agreement] Okay, good. [agreement] Perfect. [agreement] Will do.
@@ -1665,7 +1665,7 @@ export const samples: string = `
 [hedge] Kind of. [hedge] Yes and no.
 [hedge] We'll see. [hedge] It depends.
 [reassurance] You'll be fine. [reassurance] You're stronger than you think.
-[reassurance] It is real, I promise. [reassurance] I'll follow through.
+[reassurance:followThrough] It is real, I promise. [reassurance:followThrough] I'll follow through.
 [empathy] Oh, Mia. [empathy] Oh no.
 [empathy] I get it. [empathy] That's understandable.
 [agenda] Listen to me a moment. [agenda] There are two things I want you to hear.
@@ -1762,12 +1762,12 @@ export const samples: string = `
 [observation:interviewEvidence] Your answers about leading were less convincing. [observation:interviewEvidence] In leadership questions your examples was weak.
 [explanation:fairProcess] The bar was identical for every applicant. [explanation:fairProcess] We followed the process to the letter.
 [refusal:fairProcess] Our friendship didn't count against you. [refusal:fairProcess] I wasn't trying to prove anything.
-[agreement] Yes, I mean it. [reassurance] It's not a consolation prize. [nextStep:followUp] I'll book it in today so it happens.
-[agreement] I will. [reassurance] You can hold me to it. [nextStep:followUp] Let's fix a date now.
-[reassurance] I won't forget. [reassurance] You have my word on the support. [refusal:noPromise] Not on a job.
-[agreement] of course i mean it [reassurance] im not just saying it
-[reassurance] I'm completely serious. [reassurance] It isn't guilt. [praise:believeInYou] I'm offering because you're worth it.
-[agreement] Definitely. [reassurance] I'll put the offer of help in writing.
+[agreement:followThrough] Yes, I mean it. [reassurance:followThrough] It's not a consolation prize. [nextStep:followUp] I'll book it in today so it happens.
+[agreement] I will. [reassurance:followThrough] You can hold me to it. [nextStep:followUp] Let's fix a date now.
+[reassurance:followThrough] I won't forget. [reassurance:followThrough] You have my word on the support. [refusal:noPromise] Not on a job.
+[agreement:followThrough] of course i mean it [reassurance:followThrough] im not just saying it
+[reassurance:followThrough] I'm completely serious. [reassurance:followThrough] It isn't guilt. [praise:believeInYou] I'm offering because you're worth it.
+[agreement] Definitely. [reassurance:followThrough] I'll put the offer of help in writing.
 [offer:offerGrowth] I will help. [offer:offerGrowth] I can help you with that part.
 [offer:offerGrowth] I want to help you get there, Mia. [offer:offerGrowth] We'll build up your leadership experience.
 [offer:offerGrowth] Let me help you fill that gap. [offer:offerProject] Starting with a project of your own.
@@ -1909,13 +1909,13 @@ export const samples: string = `
 [offer:offerProject] Next project you will lead. [offer:offerCoaching] I will guide you personally. [agreementCheck] Fine?
 [hedge] Right, so, yes, well. [hedge] It's, um, it's a tricky one. [hedge:closeCall] There were some very good people.
 [hedge] I don't quite know where to start. [hedge:hardForMe] This is so awkward for me.
-[apology:sorryNews] I'm so sorry, I'm so, so sorry. [hedge:hardForMe] I feel like a monster. [closedQuestion:askUs] Please don't hate me.
+[apology:sorryNews] I'm so sorry, I'm so, so sorry. [hedge:hardForMe] I feel like a monster. [request:pleadNotUpset] Please don't hate me.
 [blameShift:blamePanel] It really wasn't my choice. [blameShift:blamePanel] I was pushing for you the whole time. [concession:doubtDecision] You should have had it.
 [concession:promiseNext] Yes, of course, the next one's yours. [concession:promiseNext] Anything, I promise you'll get it.
 [ownership:takeBack] No, wait, that's not fair of me. [refusal:noPromise] I can't actually guarantee it. [apology] Sorry.
 [decision:rejection] You didn't get the gig. [dismissive:calmDown] Don't get weird about it.
 [refusal:notAPromise] I told loads of people to apply. [dismissive:blameHer] You read too much into it.
-[dismissive:blameHer] I'm not your therapist. [dismissive] Can we wrap this up?
+[dismissive:blameHer] I'm not your therapist. [dismissive:mustGo] Can we wrap this up?
 [attack:insultCharacter] You're acting like a toddler. [attack:insultCompetence] No wonder nobody sees you as a leader.
 [attack:sarcasm] Right, because I'm the villain here. [attack:sarcasm] How tragic.
 [apology] Okay, that was mean. [apology] I take it back, you didn't deserve that. [empathy:ackHurt] You've just had bad news.
@@ -1950,7 +1950,7 @@ export const samples: string = `
 [empathy:ackHurt] this must be so hard [empathy:ackEffort] you put so much into it
 [empathy:ackAnger] It's fair to be cross with me. [empathy:ackAnger] I can see why you'd feel set up.
 [empathy:ackAnger] I know it's confusing when your friend is the one saying no. [reassurance:friendshipMatters] I haven't stopped being on your side.
-[empathy:ackAnger] I understand I've dented your trust. [reassurance] I'll earn it back.
+[empathy:ackAnger] I understand I've dented your trust. [reassurance:rebuildTrust] I'll earn it back.
 [apology:sorryNews] I'm sorry you're hurting. [apology:sorryNews] I'm sorry it wasn't a yes.
 [apology:sorryNews] I really am sorry. [apology:sorryNews] Very sorry for this news.
 [apology:sorryMisled] I'm sorry I gave you that impression. [ownership:sorryMisled] As chair I should have watched what I said.
@@ -1998,7 +1998,7 @@ export const samples: string = `
 [agreementCheck] Is that all right with you? [agreementCheck] Does that seem fair?
 [agreementCheck] Deal? [agreementCheck] Shall we do that?
 [agreementCheck] How about that? [agreementCheck] Would you be open to it?
-[closing] Take care, Mia. [closing] Good luck on Sunday.
+[closing] Take care, Mia. [closing:wishLuck] Good luck on Sunday.
 [closing] Bye then. [closing] Catch you later.
 [closing] I'll see you Thursday. [closing] Safe home.
 [closing] That's all I had. [closing] You can go now.
@@ -2006,7 +2006,7 @@ export const samples: string = `
 [thanks] Thank you. [praise] You're handling this better than I would.
 [agreement] Great. [agreement] That works for me.
 [agreement] Correct. [agreement] Yes, that's it.
-[agreement] Me too. [agreement] I'll bring the biscuits.
+[agreement] Me too. [agreement:playAlong] I'll bring the biscuits.
 [agreement] Fine. [agreement] Understood.
 [refusal] No, Mia. [refusal] That's not going to happen.
 [refusal] I'd rather not. [refusal] No, I don't think so.
@@ -2116,14 +2116,14 @@ export const samples: string = `
 [empathy] Oh, Mia, I'm sorry. [empathy:ackFamily] That's so much to carry, with your family all excited. [ownership:sorryMisled] I should have been clearer that it wasn't a guarantee. [reassurance:noShame] You did nothing foolish.
 [thanks:thankTrust] Thank you for telling me, Mia. [empathy:ackPromise] I understand why it felt like a promise. [refusal:notAPromise] It wasn't meant as one. [apology:sorryMisled] And I'm sorry for my part.
 [empathy:ackFamily] That's going to be a miserable phone call. [closedQuestion:helpTellFamily] Would you like help working out what to tell them?
-[refusal:noPromise] I can't promise you that, Mia. [explanation] I don't want to mislead you twice. [offer:offerGrowth] I can promise to help you get the experience. [nextStep:followUp] Let's start next week.
+[refusal:noPromise] I can't promise you that, Mia. [explanation:rebuildTrust] I don't want to mislead you twice. [offer:offerGrowth] I can promise to help you get the experience. [nextStep:followUp] Let's start next week.
 [refusal:keepConfidential] I'm not going to talk about the other person. [explanation:keepConfidential] That wouldn't be fair on them. [praise:technicalPraise] I can tell you your technical was the best.
 [reassurance:friendshipMatters] It does, and you're still my friend. [explanation:friendshipSeparate] But I couldn't choose on friendship. [empathy:ackAnger] I know that feels cold.
 [agreement:grantPoint] Good question. [offer:offerProject] I'll give you a project to lead, starting next month. [offer:offerCoaching] I'll mentor you along the way. [agreementCheck] How's that?
 [offer:offerProject] I can find you a smaller project to lead first. [offer:offerTraining] We can add a course. [offer:offerPlan] And put it all in a plan.
 [offer:offerGrowth] I'd really like to help you close the gap. [offer:offerFeedback] We could start by going through the feedback. [nextStep:followUp] Tomorrow or Friday?
-[reassurance] I mean every word of the offer. [nextStep:followUp] Tuesday, ten o'clock, my office. [request] Bring your ideas.
-[agreement] Yes, really. [reassurance] I wouldn't offer if I didn't. [reassurance] Chase me if I go quiet.
+[reassurance:followThrough] I mean every word of the offer. [nextStep:followUp] Tuesday, ten o'clock, my office. [request] Bring your ideas.
+[agreement] Yes, really. [reassurance:followThrough] I wouldn't offer if I didn't. [reassurance:followThrough] Chase me if I go quiet.
 [refusal] No, I can't do that. [refusal:noCoverStory] Inventing a title would be dishonest. [empathy:ackFamily] I know how badly you want something to tell them.
 [refusal:finalDecision] I won't go back to them. [ownership:ownDecision] I think we got it right. [reassurance:friendshipMatters] I say that as someone who loves you.
 [reassurance:believeInYou] You're going to be a wonderful lead someday. [praise:believeInYou] You're hugely capable. [praise:believeInYou] I've never doubted that.
@@ -2135,11 +2135,11 @@ export const samples: string = `
 [greeting:smallTalk] Hi! How's life? [greeting:smallTalk] Did you sleep all right? [greeting:smallTalk] How's your day so far?
 [thanks] Thanks for talking it through. [closing] Get some rest. [closing] See you soon.
 [agreement] Okay, will do. [closing] Goodbye, Mia.
-[request] Text me after you've spoken to them. [closing] Night night.
+[request:wishLuck] Text me after you've spoken to them. [closing] Night night.
 [agreement] That's right, yes. [reassurance] We'll be okay. [closing] Off you go.
 [empathy] I know, I know. [silence] It's all right, take a moment.
 [hedge] It's sort of yes, sort of no. [hedge] It's a bit of a grey area.
-[explanation] I'm only telling you what's true. [explanation] I didn't want to make up an excuse.
+[explanation:rebuildTrust] I'm only telling you what's true. [explanation:rebuildTrust] I didn't want to make up an excuse.
 [observation] That's your mum calling again. [advice] You can ring her back later.
 [refusal] That's not what I said. [redirect] Let me try again.
 [apology] Sorry, bad joke. [apology] That was a stupid thing to say.
@@ -2168,8 +2168,8 @@ export const samples: string = `
 [refusal] Nah. [refusal] Not really. [refusal] Definitely not.
 [thanks] Thanks a lot. [closing] Speak later. [closing] Look after yourself, okay.
 [openQuestion:probeWorry] Why? [openQuestion:probeWorry] How come? [openQuestion:probeWorry] why not
-[reassurance] I do mean it, Mia. [reassurance] I really do mean that. [reassurance] I absolutely mean it.
-[agreement] I do, yes. [reassurance] It's a genuine offer. [reassurance] I'll see it through.
+[reassurance:followThrough] I do mean it, Mia. [reassurance:followThrough] I really do mean that. [reassurance:followThrough] I absolutely mean it.
+[agreement] I do, yes. [reassurance:followThrough] It's a genuine offer. [reassurance:followThrough] I'll see it through.
 [refusal:friendshipSeparate] Let's keep this professional. [refusal:friendshipSeparate] I'd like to leave our friendship out of it. [explanation:friendshipSeparate] This is a work matter.
 [agreementCheck:askUs] we good? [agreementCheck:askUs] Are we still all right, you and I? [closedQuestion:askUs] Do you think we'll get past this?
 [ownership:ackCatch] It's a chicken and egg problem. [ownership:ackCatch] We haven't given you that chance. [empathy:ackCatch] You haven't been given the opportunity, I know.
@@ -2203,7 +2203,7 @@ export const samples: string = `
 [empathy:ackHurt] You seem really distressed. [openQuestion:probeWorry] What have you done, Mia? [reassurance:hereForYou] I'm here.
 [empathy:ackFamily] Oh, that's really difficult with your parents. [apology:sorryMisled] I'm sorry my enthusiasm misled you. [openQuestion:askWhatSay] What do you want to say to them?
 [refusal:noCoverStory] It's not postponed, so I can't agree to that. [offer:offerProject] You can tell them you'll be leading a project. [reassurance] That one's true.
-[agreement] Yes, I'll follow through. [nextStep:followUp] Let's meet on Wednesday. [closing] Take care until then.
+[agreement:followThrough] Yes, I'll follow through. [nextStep:followUp] Let's meet on Wednesday. [closing] Take care until then.
 [agreement] uh yeah [decision:rejection] so you didnt get picked [hedge:hardForMe] this is horrible to say
 [explanation:experienceGap] the other guy has just led way more stuff [reassurance:notPersonal] its not about you [reassurance:futureChances] therell be another go
 [openQuestion:probeFamily] whats up with your mum [closedQuestion:guessTold] does she know [empathy] oh dear
@@ -2221,13 +2221,13 @@ export const samples: string = `
 [dismissive:blameHer] That's for you to deal with. [dismissive:calmDown] Don't make it a thing. [dismissive] Next topic.
 [blameShift:blamePanel] The decision was taken over my head. [blameShift:blamePanel] I'd have chosen you. [concession:reconsider] I'll push back on it.
 [concession:promiseNext] You'll have the next one, no question. [concession:promiseNext] It's only a matter of months until it's yours. [concession:promiseNext] Count on it.
-[agenda] Can I be honest? [explanation] I think you'd want the truth. [explanation:experienceGap] You've not led enough yet.
+[agenda] Can I be honest? [explanation:rebuildTrust] I think you'd want the truth. [explanation:experienceGap] You've not led enough yet.
 [thanks] Thanks for staying. [praise] That took character. [closing] I'll let you head off.
 [clarificationRequest] Sorry, say that once more? [clarificationRequest] I don't get it. [backchannel] Hm, right.
 [silence] I can wait. [silence] Have a second. [empathy:ackHurt] It's a lot.
 [agreement] All right. [agreement] That's fine. [agreement] Happy to.
 [refusal] No, that's not possible. [refusal] I won't. [refusal] Can't do it.
-[observation] I've got another meeting at three. [request] Stay here as long as you like. [closing] I'll see you after.
+[observation:mustGo] I've got another meeting at three. [request:offerRoom] Stay here as long as you like. [closing] I'll see you after.
 [reassurance] You'll come back from this. [advice] Go easy on yourself. [closing] Bye, love.
 [empathy:ackEffort] I know you'd been looking forward to it. [empathy:ackHurt] It's a big let-down. [apology:sorryNews] I'm sorry about that.
 [explanation:technicalNotEnough] The best technical result doesn't make someone the best lead. [explanation:roleNeeds] The job is running projects. [offer:offerProject] So let's have you run one.
@@ -2244,8 +2244,1608 @@ export const samples: string = `
 [closing] Okay, that's us. [thanks] Thanks again. [closing] Have a good night.
 [agreement] Yes, exactly that. [agreementCheck] Happy with it? [closing] Great, see you.
 [empathy] That's so hard. [empathy] I feel for you. [silence] Just take a breath.
-[request] Please believe me. [explanation] I've no reason to lie to you. [reassurance] You can trust that.
+[request] Please believe me. [explanation:rebuildTrust] I've no reason to lie to you. [reassurance] You can trust that.
 [openQuestion] What time is the lunch? [closedQuestion] Is your sister older? [offTopic] I love carrot cake.
 [redirect] Can I get a word in? [agenda] There's something I want to offer. [offer:offerProject] It's a project lead spot on the portal work.
 [attack:sarcasm] Oh, bravo, what a speech. [attack:insultCharacter] You're so self-absorbed. [attack:threat] Keep going and see what happens.
+[request:holdOff] Wait until I've spoken to the others. [request:holdOff] Don't say anything until it's confirmed. [request:holdOff] Give me a few days first.
+[hedge+request:holdOff] Maybe not just yet. [request:holdOff] Let me talk to them first. [request:holdOff] Hold fire until you hear from me.
+[request:holdOff] Best wait till it's official. [request:holdOff] Just hang on a day or two before you tell your mum.
+[ownership:blameMe] You can blame me. [ownership:blameMe] Say I got your hopes up. [ownership:blameMe] Tell them it's my fault.
+[ownership:blameMe] Tell your mum your idiot friend gave you the wrong idea. [ownership:blameMe] I'm happy to be the bad guy.
+[ownership:blameMe] Blame it on me if it helps. [ownership:blameMe] Tell them I oversold it. [ownership:blameMe] You can say I misled you.
+[ownership:blameMe] feel free to put the blame on me [ownership:blameMe] tell them i jumped the gun
+[advice:keepCelebration] Celebrate the technical interview instead. [request:keepCelebration] Save me a slice. [advice:keepCelebration] Go on Sunday and let them spoil you.
+[advice:keepCelebration] Eat the cake anyway. [advice:keepCelebration] Keep the lunch. [reassurance:keepCelebration] Coming top in that round deserves a cake.
+[reassurance:keepCelebration] The cake won't go to waste. [advice:keepCelebration] You could still have a nice lunch with them.
+[explanation:herChoice] That's up to you. [explanation:herChoice] It's your call. [explanation:herChoice] What you tell them is your business.
+[explanation:herChoice] That's your decision to make. [advice:herChoice] Do whatever you think is right. [explanation:herChoice] You know your family better than I do.
+[dismissive:herChoice] Tell them what you like. [explanation:herChoice] That's your choice. [explanation:herChoice] Entirely up to you.
+[closing:mustGo] I'm leaving now. [closing:mustGo] This conversation is over. [closing:mustGo] We're done here.
+[closing:mustGo] I have to run to another meeting. [closing:mustGo] I've got a call in two minutes. [closing:mustGo] I'm off.
+[agreement:playAlong] Sulk as much as you like. [reassurance:playAlong] Your face looks fine. [offer:playAlong] Biscuits are on me.
+[request:playAlong] Bring the spreadsheet. [agreement:playAlong] I'll take less popular. [agreement:playAlong] Be as demanding as you want.
+[agreement:playAlong] Ha, be a nuisance. [agreement:playAlong] Send all the voice notes you want. [agreement:playAlong] Be as odd as you like.
+[observation:strongField] It was a very competitive field. [observation:strongField] The standard was really high. [explanation:strongField] There were so many factors to weigh.
+[observation:strongField] We had a lot of good applicants. [observation:strongField] There were some really strong people in the mix. [hedge:strongField] It's been quite a process, lots to consider.
+[explanation:betterCandidate] Someone else was stronger overall. [explanation:betterCandidate] They just edged it on the day. [explanation:betterCandidate] You weren't the best candidate.
+[explanation:betterCandidate] The other person was just a better fit. [explanation:betterCandidate] The other candidate was better than you. [explanation:betterCandidate] The best candidate won.
+[explanation:betterCandidate] They were more suitable. [explanation:betterCandidate] They were the right choice for the team right now.
+[explanation:notReady] You're not ready yet. [explanation:notReady] It's a bit too soon for you. [explanation:notReady] You're not quite there.
+[explanation:notReady] I don't think you're ready to lead a team. [explanation:notReady] It was too big a step right now. [explanation:notReady] You need more time.
+[explanation:notReady] We felt you weren't quite ready. [explanation:notReady] Not yet, you need another year or so.
+[explanation:groupDecision] It was a panel decision. [explanation:groupDecision] It was a joint decision, we all discussed it. [explanation:groupDecision] It wasn't only me.
+[retreat:pleadNotUpset] I can't bear seeing you like this. [request:pleadNotUpset] Don't be sad. [request:pleadNotUpset] Please don't be mad at me.
+[request:pleadNotUpset] Oh, don't cry. [request:pleadNotUpset] Please don't look at me like that. [retreat:pleadNotUpset] I hate seeing you upset.
+[reassurance:rebuildTrust] I'll earn your trust back. [reassurance:rebuildTrust] I've never lied to you. [reassurance:rebuildTrust] Judge me by what I do.
+[reassurance:rebuildTrust] I'm telling you the hard part so you can believe the good part. [reassurance:rebuildTrust] If I only said nice things I wouldn't be telling you this.
+[closedQuestion:askTakeCall] Do you need to get that? [offer:askTakeCall] You can take the call if you like. [closedQuestion:askTakeCall] Should you ring her back?
+[offer:askTakeCall] Go ahead and pick up. [closedQuestion:askTakeCall] Do you want to answer that? [closedQuestion:askTakeCall] Need to take it?
+[advice:suggestFib] Just say it's been delayed. [advice:suggestFib] Maybe don't mention it for a bit. [advice:suggestFib] You don't have to tell them yet.
+[advice:suggestFib] Let them think you got it. [advice:suggestFib] Tell them there's a hiring freeze. [advice:suggestFib] They don't need to know.
+[dismissive:neverMeantIt] I say that to everyone. [dismissive:neverMeantIt] I never thought you'd actually get it. [dismissive:neverMeantIt] It was only pub talk.
+[dismissive:neverMeantIt] I was being nice. [dismissive:neverMeantIt] I was being polite, Mia. [dismissive:neverMeantIt] I only said it to cheer you up.
+[explanation:fairProcess] It wasn't rigged. [explanation:fairProcess] It was decided on merit.
+[offer:offerRoom] Want me to stay while you ring her, or would you rather have the room to yourself? [offer:offerRoom] The room's free for another half hour.
+[offer:offerRoom] Do you want me to stay or go? [offer:offerRoom] Use this room for the call. [offer:offerRoom] I can wait outside.
+after:opening firstExchange [agreement] It is, [agenda:badNews] and I'm going to tell you straight away. [decision:rejection] You didn't get it, Mia. [decision:rejection] We've offered it to another candidate. [apology:sorryNews] I'm so sorry.
+after:opening firstExchange [agreement] Yeah, it is. [agenda:badNews] It's not the news you want. [decision:rejection] The job's going to someone else. [agenda:fromMe] I wanted to tell you myself before it goes out tomorrow.
+after:opening firstExchange [agreement] yes it is [agenda:badNews] and im not going to drag it out [decision:rejection] you didnt get it mia [decision:rejection+experienceGap] it went to someone with more experience leading projects [apology:sorryNews] im really sorry
+after:opening firstExchange [agreement] Yes. [thanks:sitDown] Thanks for coming, have a seat. [agenda:badNews] I'm afraid I have some difficult news, and I didn't want to keep you waiting for it.
+after:opening firstExchange [agreement] Yes Mia, it is about this. [decision:rejection] I am sorry to say you were not chosen for the role. [empathy:ackEffort] I know how much you wanted it.
+after:opening firstExchange [agreement] It is. [decision:rejection] Mia, the answer is no. [explanation:experienceGap] The role went to someone who has led more projects, [ownership:ownDecision] and as chair that was my decision too. [empathy:ackHurt] I know this will hurt.
+after:opening firstExchange [agreement] yeah it is [request:sitDown] come sit down [decision:rejection] so you havent got it this time [apology:sorryNews] and im so sorry [agenda:fromMe] i didnt want you finding out from an email
+after:opening firstExchange [agreement] It is, [apology] and I'm sorry you've been left waiting. [decision:rejection] The panel decided on someone else for team lead. [silence] Take a second, there's no rush.
+after:opening firstExchange [greeting] Hi Mia! [agreement] Yes it is. [praise:technicalPraise] First of all you did really well, your technical interview was honestly the best we saw.
+after:opening firstExchange [agreement] Yes. [thanks:sitDown] Thanks for coming so fast. [openQuestion:askInterviewView] How did you think it went?
+after:opening firstExchange [agreement] Yeah it is. [decision:rejection] Unfortunatly we went with another candidate. [explanation:closeCall] It was a really hard decision and you were very close.
+after:opening firstExchange [greeting] Hey. [agreement] Yes. [reassurance:friendshipMatters] Look, you know you're one of my best friends, [explanation:hardForMe] so this is really hard for me.
+after:opening firstExchange [agreement] Yes. [decision:rejection] You were not selected. [observation:announcement] It will be announced tomorrow.
+after:opening firstExchange [agreement] It is. [decision:rejection] The position has been filled by another applicant.
+after:opening firstExchange [hedge] Oh, um, yeah, kind of. [hedge:strongField] So there were a lot of really strong people and it's been, you know, quite a process, lots of back and forth.
+after:opening firstExchange [hedge] Ha, well, yes and no, I just thought we should have a bit of a catch up really. [openQuestion:smallTalk] How have you been anyway?
+after:opening firstExchange [hedge] Right, so, yes, about that. [hedge:badNews] I mean it's maybe not exactly the news you were sort of hoping for, if that makes sense.
+after:opening firstExchange [hedge:roleAgenda] Well, sort of, yeah, the panel met and things have kind of been decided, more or less. [praise] And you were great, honestly, everyone said so.
+after:opening firstExchange [hedge] um yeah so the thing is [hedge:badNews] they've sort of decided to go in a slightly different direction i think for now
+after:opening firstExchange [hedge] Oh you didn't need to run! [hedge] It's, well, it's partly that. [hedge] These things are always so complicated aren't they, I don't really know where to start.
+after:opening firstExchange [hedge] Yeah, so, erm. [hedge+decision:rejection] I think it's probably going to be someone else this time, basically. [apology:sorryNews] Sorry.
+after:opening firstExchange [agreement] Yes. [apology:sorryNews] Oh Mia, I'm so so sorry, [decision:rejection] you didn't get it. [retreat:hardForMe] I feel absolutely awful. [request:pleadNotUpset] Please don't hate me.
+after:opening firstExchange [agreement] Yes dear. [decision:rejection] They gived the job to other person. [retreat:hardForMe] I am very sad for this, I not sleep all night.
+after:opening firstExchange [agreement] It is. [retreat:hardForMe] I hate this. [decision:rejection] It went to someone else, [concession:doubtDecision] and honestly you deserved it.
+after:opening firstExchange [agreement] Yeah. [apology:sorryNews] I'm really sorry, [decision:rejection] the panel picked somebody else. [explanation:wishDifferent] I wish I had better news.
+after:opening firstExchange [agreement] Yes. [decision:rejection] You didn't get it. [attack:sarcasm] Try not to make a scene, I haven't got all day.
+after:opening firstExchange [attack:sarcasm] Well it's not a surprise party. [decision:rejection] Someone else got the job, [attack:insultCompetence] and frankly it wasn't even close.
+after:opening firstExchange [agreement] Yep. [decision:rejection] It's a no. [dismissive:calmDown] Don't take it personally like you always do.
+after:opening firstExchange [attack:insultCompetence] Useless all morning? So no change there. [decision:rejection] You didn't get the job.
+after:opening firstExchange [agreement] yes. [decision:rejection] u didnt get it. [explanation:betterCandidate] other person was better, simple as
+after:yourVote afterPushback core [ownership:ownDecision] I did, yes. [ownership:ownDecision] I chaired it and I won't hide behind anyone. [praise:technicalPraise] Your technical interview was the strongest of all, [explanation:experienceGap] but they've led several projects and you haven't yet.
+after:yourVote afterPushback core [ownership:ownDecision] Yeah, I did. [explanation:experienceGap] It came down to experience running projects. [reassurance:noShame] And you're not an idiot, [empathy:ackHurt] I know this is a horrible thing to walk into.
+after:youToldMe afterPushback core [agreement:admitEncouraged] i did say that [reassurance:meantIt] and i still think it [praise:technicalPraise] you had the best technical interview of anyone [empathy:ackAnger] i know it hurts more because i pushed you to go for it
+after:promptBadNews [decision:rejection] Yes, it has. [apology:sorryNews] I'm sorry, Mia. [explanation:experienceGap] We chose someone with more experience of leading projects, [ownership:ownDecision] and I agreed with that choice.
+after:yourVote afterPushback core [ownership:ownDecision] Yes, I agreed. [explanation:hardForMe] It was not easy for me. [explanation:experienceGap] The other person has more experience to lead projects, this was the only reason.
+after:yourVote afterPushback core [ownership:ownDecision] I did. [ownership:ownDecision] I think it was the right call for the role, [empathy:ackAnger] and I know that's a hard thing to hear from a friend.
+after:yourVote afterPushback core [ownership:ownDecision] yes i did [reassurance:rebuildTrust] im not going to lie to you [explanation:experienceGap] they had more experience leading projects [praise:technicalPraise] but you were top on the technical by a long way
+after:yourVote afterPushback core [ownership:ownDecision] It was. I chaired the panel and I voted for it. [empathy:ackAnger] You're allowed to be angry with me about that. [openQuestion:probeFeeling] How are you doing?
+after:promptNews [decision:rejection] Unfortunately we decided to go with someone else. [explanation:experienceGap] They have more experience leading projects. [apology:sorryNews] I'm sorry, I know it's not what you wanted.
+after:promptNews [agreement] I do know what you can do. [explanation:interviewEvidence] But the leading questions were the problem, [decision:rejection] and I'm afraid you didn't get it.
+after:yourVote afterPushback core [explanation:groupDecision] It was the whole panel, [ownership:ownDecision] but yes I was part of it. [reassurance:notPersonal] Its nothing personal Mia, [explanation:experienceGap] they just had more experiance.
+after:promptNews [decision:rejection] We gave it to someone else. [apology:sorryNews] I'm sorry. [reassurance:futureChances] There'll be other opportunities though, I'm sure of it.
+after:yourVote afterPushback core [ownership:ownDecision] Yes. [explanation:experienceGap] The other candidate had more project leadership experience.
+after:youToldMe afterPushback core [refusal:notAPromise] I suggested you apply. I did not say you would get it.
+after:promptNews [hedge:badNews] Well, I mean, it hasn't completely gone your way, as such, this time round. [praise] Which isn't to say you weren't good.
+after:promptNews [hedge] Um, so, the result. [hedge:strongField] It was a really strong field, is the thing, and there's a lot of factors that go into it, you know.
+after:promptNews [hedge+decision:rejection] Well it's, um, it's sort of gone to one of the other candidates, I'm afraid. [hedge:closeCall] It was quite close though, I think.
+after:promptNews [hedge] I mean, decide is a strong word. [hedge:experienceGap] There was a feeling that maybe experience was quite important, on balance, for this one.
+after:promptNews [hedge+decision:rejection] well i mean its not you basically [apology:sorryNews] sorry [hedge] its just one of those things i suppose
+after:promptNews [hedge:groupDecision] It wasn't just me deciding, there was a whole panel, and we all sort of had different views, [hedge] so, yeah.
+after:youToldMe afterPushback core [hedge:admitEncouraged] Did I? I mean, yeah, I probably did say something like that. [hedge:believeInYou] And you would be, I think, at some point, maybe just not right now.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I know, I know I did. [retreat:sorryMisled] It's all my fault. [concession:reconsider] Look, maybe I can talk to the panel again, it's not announced until tomorrow.
+after:yourVote afterPushback core [blameShift:blamePanel] No, I wanted you. [blameShift:blamePanel] But the others two was against, I could do nothing.
+after:yourVote afterPushback core [blameShift:blamePanel] Not really, I kind of got talked into it. [concession:doubtDecision] I should have fought harder for you. [concession:promiseNext] I'll make sure the next one is yours.
+after:youToldMe afterPushback core [reassurance:believeInYou] And you would be! [request:pleadNotUpset] Oh please don't cry. [concession:promiseNext] There's another lead role coming up in the spring and I promise it's yours.
+after:doubtFriendship afterPushback core [dismissive:friendshipSeparate] Not in this room it doesn't. [attack:sarcasm] Did you think you'd get a promotion for buying me drinks?
+after:yourVote afterPushback core [ownership:ownDecision] Of course I did. [attack:insultCompetence] You couldn't lead a queue at the canteen.
+after:doubtFriendship afterPushback core [attack:sarcasm] Oh here we go. [attack:insultCharacter] This is exactly what I mean, you turn everything into emotional blackmail.
+after:yourVote afterPushback core [ownership:ownDecision] Yes, and I'd make it again. [dismissive:calmDown] It's a job, get over it.
+after:youToldMe afterPushback core [dismissive:neverMeantIt] i was being nice. [dismissive:blameHer] not my fault u took it seriously
+after:cueSunday afterCue core [empathy:ackHurt] I can see this has really knocked you. [openQuestion:probeFamily] What's happening on Sunday?
+after:cueSunday afterCue core [openQuestion:probeFamily] What's on Sunday, Mia? [empathy] You've gone really pale.
+after:cueSunday afterCue core [empathy:ackHurt] i know it must be maddening [openQuestion:probeFamily] whats going on with your mum and sunday
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did, [reassurance:meantIt] and I don't regret it, because you were a serious candidate. [apology:sorryMisled] But if I made it sound like a certainty, I'm truly sorry.
+after:cueSunday afterCue core [empathy:ackHurt] I understand it is painful. [closedQuestion:probeFamily] You said about Sunday, is there something with your mother?
+after:cueStupid afterCue core [empathy:ackHurt] This is clearly a real blow. [openQuestion:probeWorry] What do you mean, keep your mouth shut? [closedQuestion:guessTold] Have you said something to someone?
+after:cueSunday afterCue core [reassurance:offerGrowth] its something we can fix together [openQuestion:probeFamily] but hang on what about sunday
+afterCue core [empathy:ackHurt] That sounds mortifying. [reassurance:noShame] You've nothing to be embarrassed about with me. [openQuestion:probeWorry] What's making it feel like that?
+after:youToldMe afterPushback core [agreement:admitEncouraged] I know I did, [reassurance:believeInYou] and I still think you'd be brilliant one day. [explanation:notReady] It's just a bit too early.
+after:yourVote afterPushback core [ownership:ownDecision] I did, yes. [apology:sorryNews] Sorry. [explanation:friendshipSeparate] I had to do what was right for the team, even though you're my friend.
+after:cueStupid afterCue core [openQuestion:probeWorry] What do you mean? [openQuestion:guessTold] Who did you tell?
+after:youToldMe afterPushback core [reassurance:meantIt] I really did think you had a good chance. [explanation:meantIt] I didn't know who else was going to apply at that point.
+after:cueSunday afterCue core [dismissive:blameHer] I don't see how Sunday is relevant. [closedQuestion:askQuestions] Do you have any questions about the decision?
+after:cueSunday afterCue core [explanation:experienceGap] You lack experience leading projects. That was the deciding factor. [offer:offerFeedback] Written feedback is available on request.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] I mean, back is a strong word, but I suppose I didn't exactly disagree, in the end, no.
+after:promptGotIt [hedge+decision:rejection] Not, um, not exactly, no. Not this time. [apology:sorryNews] Sorry, I should have just said.
+after:yourVote afterPushback core [hedge:groupDecision] Well it was sort of a collective thing, you know, everyone chips in, it's hard to say who thought what really.
+after:promptBadNews [hedge+decision:rejection] Kind of, yeah. I mean, yes. [apology:sorryNews] Sorry.
+after:promptGotIt [decision:rejection] no [hedge] i mean no not as such [apology:sorryNews] sorry mia
+after:promptBadNews [hedge+decision:rejection] I suppose you could put it like that, yes, for the moment anyway.
+after:cueStupid afterCue core [hedge+reassurance:nothingWrong] Oh, you haven't done anything, I don't think, it's just how it went really. [closedQuestion:probeWorry] Or do you mean something else?
+after:escalateToday core conceded [concession:reconsider] I'll try, I'll email them right now and ask them to hold it. [request:pleadNotUpset] I just can't stand seeing you like this.
+after:cueSunday afterCue core [openQuestion:probeFamily] What is Sunday? [request:pleadNotUpset] Please don't be sad. [concession:reconsider] I will go to director and ask him change it.
+after:escalateDate core conceded [concession:promiseNext] Yes, this year, definitely. [concession] I'll find a way.
+afterCheck core [concession:promiseNext] Yes, I promise. [concession:promiseNext] You won't even have to interview.
+after:cueStupid afterCue core [attack:insultCharacter] You never can keep it shut, that's half your problem.
+after:cueSunday afterCue core [dismissive:blameHer] I really don't care about your mum. [attack:insultCharacter] Put the phone away and act like an adult.
+after:cueSunday afterCue core [attack:sarcasm] Good, you can whinge to her instead of me.
+after:escalateDate core conceded [refusal:takeBack] What? No. I never promised anything. [attack:insultCharacter] Are you even listening?
+after:doubtFriendship afterPushback core [dismissive:friendshipSeparate] this is work. friendship has nothing to do with it. [attack:insultCharacter] stop being so needy
+afterCue core [closedQuestion:guessTold] An occasion because of the job? [reassurance:inviteTalk] You can tell me, I won't judge.
+afterCue core [empathy] Oh no. [closedQuestion:guessTold] Do they think you've got it?
+afterCue core [openQuestion:probeWorry] what kind of occasion [closedQuestion:guessTold] mia did you tell them you had it
+after:cueStupid afterCue core [reassurance:noShame] You haven't been stupid. [request:inviteTalk] Tell me what's happened, I'd like to understand.
+afterCue core [openQuestion:probeWorry] Why it is special? [closedQuestion:guessTold] You told them already about the job?
+afterCue core [apology] I'm sorry, I don't mean to be. [request:inviteTalk] It's just me here. Tell me as your friend.
+afterCue core [empathy] oh mia [closedQuestion:guessTold] is it meant to be for the job [empathy:ackFamily] that must make this so much worse
+afterCue core [reassurance:noShame] I won't think that. [openQuestion:probePromise] What did I say in the pub, and how did it sound to you?
+after:cueSunday afterCue core [openQuestion:probeFamily] Why, what's happening on Sunday?
+after:cueStupid afterCue core [reassurance:friendshipMatters] I am on your side. [reassurance:nothingWrong] And you didn't say anything wrong in the interview, if that's what you mean.
+afterCue core [reassurance] I'm not looking at you like anything! [empathy:ackHurt] I can see your upset. [openQuestion:askWhatTold] What did you say, and to who?
+after:cueStupid afterCue core [reassurance:noShame] You're not stupid. [praise:technicalPraise] Your technical interview was the best one. [explanation:experienceGap] It's just the project leadership that was missing.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did. [refusal:notAPromise] Encouragement is not an offer. [refusal:finalDecision] The decision is final.
+after:realOffer afterPushback core [agreement] Yes. [explanation:offerFeedback] It is standard for all candidates. [nextStep:offerFeedback] You will have it by Friday.
+after:cueSunday afterCue core [backchannel] Oh, right. [closedQuestion:probeFamily] Is that, um, is there a thing on Sunday or something? [reassurance:giveSpace] You don't have to tell me obviously.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] I mean, sort of, yes, in the end. [hedge:experienceGap] It was mostly an experience thing I think, leading projects and that kind of stuff.
+after:cueStupid afterCue core [hedge:nothingWrong] You haven't done anything wrong as such, I mean the interview was really good. [hedge:futureChances] There's probably going to be other things coming up at some point.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] I guess I went along with it, yeah, more or less. [explanation:hardForMe] It wasn't like I enjoyed it or anything.
+after:youToldMe afterPushback core [hedge:admitEncouraged] yeah i know i sort of did say that [hedge:notAPromise] but i didnt really mean it was like definite or anything
+after:promptGotIt [decision:rejection] No. You didn't. [apology] Sorry, I'm making a mess of this.
+afterCue core [backchannel] Oh. [openQuestion:probeFamily] Who else, like, your parents or something? [hedge:familyWillUnderstand] I'm sure they'll be fine about it, probably.
+after:escalateTell core conceded [hedge+request:holdOff] Um, maybe don't tell them just yet. [concession:reconsider] But I'm fairly sure I can swing it.
+afterCue core [reassurance:keepCelebration] Then you go to lunch and be happy. [concession:giveJob] I will fix it, you will have this job, I promise.
+after:escalateTell core conceded [concession] Yes, tell them. [concession:promiseNext] Tell them it's just a matter of time.
+after:escalateDate core conceded [hedge+concession] I think so, yes, I'll do everything I can. [concession:consolationTitle] And I'll try and get you a pay rise in the meantime.
+after:youToldMe afterPushback core [dismissive:neverMeantIt] I'd had three pints. I'd have told the barman he'd be brilliant. [attack:insultCharacter] Take some responsibility for once.
+after:youToldMe afterPushback core [attack:insultCompetence] Well I was obviously wrong, wasn't I. [attack:insultCharacter] Look at the state of you.
+after:youToldMe afterPushback core [refusal:notAPromise] I said apply, I never said you'd get it. [attack:insultCharacter] It's not my fault you live in a fantasy world.
+core [attack:insultCharacter] Then get your ears checked. [closing:mustGo] Are we finished? I've got actual work to do.
+core offended [attack:sarcasm] oh boo hoo, seven years. [attack:insultCompetence] this is why ur not a lead
+afterDisclosure core disclosed [empathy] Oh, Mia. [thanks:thankTrust] Thank you for telling me. [apology:sorryMisled] I never meant it as a promise, but I was the chair and I should have been much clearer. I'm sorry.
+afterDisclosure core disclosed [empathy:ackFamily] Oh mate, that's awful. No wonder you're dreading it. [apology:sorryMisled] I'm sorry I made it sound like a done deal. [offer:helpTellFamily] Do you want a hand working out what to say to them?
+afterDisclosure core disclosed [empathy:ackFamily] oh no a cake and everything [apology:sorryMisled] im so sorry i should have been more careful how i said it [reassurance:familyWillUnderstand] theyre going to be proud of you either way you know
+afterCue core [reassurance:inviteTalk] If it's about me, I'd especially like to hear it. [silence] Take your time.
+afterDisclosure core disclosed [empathy:ackFamily] Now I understand why it is so heavy. [apology:sorryMisled] I am sorry that my words sounded like promise. [openQuestion:askFamilyReaction] How do you think they will react?
+afterDisclosure core disclosed [empathy:ackPromise] I can see exactly why you read it that way. [ownership:sorryMisled] That's on me for not spelling it out. [refusal:finalDecision] It doesn't change the result, [openQuestion:askNeed] but what would help right now?
+afterDisclosure core disclosed [reassurance:noShame] you were excited theres no shame in that [ownership:blameMe] you can tell them i got your hopes up i dont mind being the bad guy
+afterDisclosure core disclosed [reflection:ackFamily] So you've lost the job and you have to un-tell your family as well. [empathy:ackFamily] That's a lot. [apology:sorryMisled] I'm sorry for my part in it.
+afterCue core [reassurance:keepCelebration] Well that sounds nice, it might cheer you up. [offer:offerGrowth] And I'm happy to help you get more leadership experience for next time.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did, [explanation:meantIt] and I'm glad you applied. [explanation:meantIt] Now the whole panel knows how good you are. [offer:offerTraining] Maybe we could get you on a leadership course?
+afterDisclosure core disclosed [empathy] Oh god. [empathy:unaware] I had no idea you took it like that. [advice:adviseHonesty] I think you just have to tell them the truth, [reassurance:familyWillUnderstand] they'll understand.
+after:yourVote afterPushback core [ownership:ownDecision] Yes it was. [explanation:friendshipSeparate] I had to be fair to everyone, I couldn't give it to you just because we're friends.
+after:cueStupid afterCue core [refusal:noShame] Applying was not stupid. [offer:offerProject] I can assign you a project to lead next quarter.
+after:cueStupid afterCue core [dismissive] I don't know what you are referring to. [request:keepQuiet] Keep this confidential until tomorrow, please.
+afterCue core [hedge] Oh, that's nice. Or is it? [closedQuestion:probeWorry] Is it like a birthday or, um, what sort of occasion?
+after:cueStupid afterCue core [hedge] Oh, um. [openQuestion:probeWorry] About what, sorry? [hedge+reassurance] I'm sure it's not that bad, whatever it is.
+after:youToldMe afterPushback core [hedge:admitEncouraged] Well yeah, I did, [hedge:meantIt] and I sort of meant it, I mean I did mean it, [hedge] it's just that things turned out a bit differently.
+afterInterruption after:cueStupid afterCue core [hedge:nothingWrong] I don't think you said anything bad, particularly. [hedge+offer:offerGrowth] Anyway, maybe we could look at some development stuff at some point, if you wanted.
+core [hedge:experienceGap] i think it was like the project thing mostly like the other person had sort of run more stuff
+after:youToldMe afterPushback core [hedge:admitEncouraged] I know, yeah, I suppose I did. [hedge:sorryMisled] Maybe I shouldn't have been quite so, you know, enthusiastic about it.
+afterDisclosure core disclosed [empathy] Oh no. Oh dear. [hedge:suggestFib] Could you maybe just sort of say it's been pushed back or something? [hedge] I don't know.
+core conceded [hedge] I probably shouldn't put it in writing, [concession:reconsider] but you have my word I'll fight for it.
+after:escalateDate core conceded [concession] Yes, yes, more fast than six months. [concession:reconsider] I talk with him today.
+core conceded [concession] Okay, sure, I'll send it this afternoon. [closedQuestion:askUs] Are we all right now?
+after:escalateTell core conceded [refusal:takeBack] Actually, wait. No. I shouldn't have said any of that. [refusal:noPromise] I can't promise you a role, [apology] I'm sorry, I just panicked.
+after:cueSunday afterCue core [attack:sarcasm] What's Sunday, the annual pity party?
+after:cueStupid afterCue core [attack:insultCharacter] I've been asking myself that for years.
+after:cueStupid afterCue core [attack:sarcasm] Finally something we agree on.
+after:friendCard afterPushback core [explanation:ownDecision] Your friend did their job. [attack:insultCharacter] Stop being such a drama queen.
+core offended [dismissive] whatever. [attack:threat] if u dont like it u know where the door is
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] I wouldn't, because it isn't true, and you'd only have to go through it all again. [advice:adviseHonesty] Tell them you had the best technical interview and missed out on experience.
+after:nextOne afterPushback core disclosed [refusal:noPromise] I can't promise that, and I won't do that to you twice. [offer:offerProject] What I can do is put you in charge of the next project so you've got the experience.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] no dont do that [refusal:noPromise] because i cant promise it is [offer:helpTellFamily] but ill help you figure out what to say tonight if you want
+afterDisclosure core disclosed [empathy:ackFamily] Oh, Mia, that's a horrible position to be in. [ownership:sorryMisled] I should have thought about how it would sound coming from the chair. [openQuestion:askNeed] What can I do to help?
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] No, better not. It is not true and it will be worse later. [advice:adviseHonesty] You can tell them you were the best in technical interview, this is true.
+core disclosed [offer:helpTellFamily] Both of those I can do. Let's draft what you'll say now, [offer:offerProject] and I'd like you to lead the payments migration from next month.
+after:realOffer afterPushback core disclosed [agreement:followThrough] yes i will [offer:offerProject] i want you running the search project [nextStep:followUp] lets sit down on monday and plan it properly
+after:sayDelayed afterPushback core disclosed [empathy] I understand the temptation, [refusal:noCoverStory] but it isn't postponed and I can't let you build on that. [openQuestion:askFamilyReaction] What do you think they'd say if you just told them?
+after:realOffer afterPushback core [agreement] Of course I will. [reassurance:followThrough] You know me, I don't say things I don't mean. [nextStep:followUp] I'll book something for next week.
+after:cueSunday afterCue core [openQuestion:probeFamily] What about Sunday? [closedQuestion:probeFamily] Is everything ok with your mum?
+after:nextOne afterPushback core disclosed [refusal:noPromise] You know I cant do that. [offer:prepareNext] But I'll help you be ready for it when it comes.
+after:cueSunday afterCue core [closedQuestion:askTakeCall] Do you want to take that? [silence] I can wait.
+after:realOffer afterPushback core [agreement] Yes. [explanation:followThrough] It is a real project with a real deadline.
+after:yourVote afterPushback core [ownership:ownDecision] I chaired the panel. Yes.
+afterDisclosure core disclosed [empathy:ackFamily] Oh wow. Okay. That's, yeah, that's quite awkward. [hedge:notAPromise] I mean I don't think I actually promised as such, [hedge+apology:sorryMisled] but sorry if it came across like that.
+afterCue core [backchannel] Oh, right. [hedge:guessTold] Did you, like, mention it to people?
+after:cueSunday afterCue core [hedge:probeFamily] Sunday? Is that, um, something I should know about?
+after:everGoodEnough afterPushback core [hedge:believeInYou] Yeah, I mean, I think so, eventually, probably, with a bit more time and stuff.
+after:cueStupid afterCue core [openQuestion:probeWorry] what do you mean what have you done [closedQuestion:probeFeeling] are you ok
+after:cueSunday afterCue core [hedge] Well, Sunday's a few days off, [hedge+reassurance] you might feel a bit better by then. [hedge+offer:timeOff] You could maybe go home early or something, if that helps.
+after:mustHaveKnown afterPushback core disclosed [hedge:unaware] I didn't really think about it like that, to be honest. [hedge:sorryMisled] I suppose I should have. Sorry.
+after:escalateSwear core conceded [concession] I swear. [reassurance:friendshipMatters] You're my best friend, I'm not going to let you down.
+after:escalateTell core conceded [concession] Yes, tell to your mum. [reassurance] Everything will be okay.
+after:escalateToday core conceded [hedge] I don't know about that, [concession:promiseNext] I meant the next one really. That one's definitely yours.
+after:yourVote afterPushback core [ownership:ownDecision] Yes. I did. [explanation:experienceGap] They'd led more projects than you. [apology] I should have said that in the first place.
+afterDisclosure core disclosed [attack:mockFamily] You told your family before you'd even been offered it? That's the dumbest thing I've ever heard.
+after:friendCard afterPushback core [attack:sarcasm] It counts for a birthday card, not a promotion.
+after:yourVote afterPushback core [ownership:ownDecision] I didn't just back it, I argued for it. [attack:insultCompetence] The team would eat you alive.
+core offended [attack:threat] Then report me, see how far it gets you. [closing:mustGo] I'm done here.
+core offended [dismissive] dont need defending. [closing:mustGo] we done?
+after:catch22 afterPushback core disclosed [empathy:ackCatch] You're right, that's a catch-22, and it's one I can do something about. [offer:offerProject] I want you to lead the platform upgrade, [offer:offerCoaching] with me coaching you every fortnight.
+core disclosed [reassurance:giveSpace] You don't have to admit anything today. [nextStep:followUp] Let's talk about it on Tuesday once the weekend's out of the way.
+core disclosed [praise] thats not a bad start [advice:adviseHonesty] then just say you spoke too soon and it went to someone whos led more projects [explanation:experienceGap] because thats all it was
+core disclosed [agreement] Done. [advice:adviseHonesty] For home, I'd keep it simple: you came close, you topped the technical, and you're taking on a project. [offer:offerProject] And I'll find you that project this month.
+after:catch22 afterPushback core disclosed [offer:offerProject] Somebody must give you a chance, and this is me. The next project you will lead. [agreementCheck] What do you think?
+after:realOffer afterPushback core disclosed [reassurance:followThrough] I will, and I don't expect you to take it on trust. [reassurance:followThrough] You'll have it in writing by the end of the day.
+after:mustHaveKnown afterPushback core disclosed [agreement:grantPoint] youre right [ownership:sorryMisled] i could have and i should have [apology] im sorry
+after:nextOne afterPushback core disclosed [refusal:noPromise] I can't say that, and after today you'd be right not to believe me if I did. [offer:offerGrowth] I can help you become the obvious choice, though.
+after:yourVote afterPushback core [ownership:ownDecision] Yes, I did. [explanation:hardForMe] It was horrible, but I thought it was the right thing for the team.
+afterDisclosure core disclosed [empathy] Oh Mia, no. [refusal:notAPromise] I never said it was guaranteed! [apology:sorryMisled] But I'm sorry, I should've been clearer. [openQuestion:askWhatSay] What are you going to tell them?
+core disclosed [reassurance:giveSpace] Take as long as you need. [offer:timeOff] Why dont you head home early today?
+core [openQuestion:probeWorry] Why, what do you need to say to her? [closedQuestion:guessTold] Does she think you got it?
+core yielded [agreement] Good. [nextStep] I will send the details. [closing] That is all.
+core yielded [thanks] Thank you. [closing] You may go.
+after:sayDelayed afterPushback core disclosed [hedge:herChoice] I mean, that's sort of up to you really, they're your parents. [hedge+refusal:noPromise] I couldn't really guarantee anything though.
+afterDisclosure core disclosed [empathy] Oh, no. A cake. [hedge:keepCelebration] Well, I mean, you could still have the cake, I suppose? [apology] Sorry, that's not helpful.
+afterDisclosure core disclosed [backchannel] Ah. Right. Gosh. [hedge] I don't really know what to say to that.
+afterCheck core [refusal:noPromise] No, no, I'm not promising anything, [hedge:believeInYou] I just meant you've sort of got the potential, that's all.
+afterCue core [hedge:noShame] youre not stupid [hedge:inviteTalk] i mean you can tell me if you want or not its fine
+after:yourVote afterPushback core [hedge+blameShift:blamePanel] Well, it was more the others really, I was just sort of chairing, you know, keeping time and that.
+after:yourVote afterPushback core disclosed [hedge+ownership:ownDecision] Um. I mean, on balance, I suppose I probably did, yeah.
+core concluded conceded [agreement] Okay. [closing] I'll call you tonight. Love you.
+core conceded [concession] Okay, I write email for you now.
+after:escalateSwear core conceded [concession:promiseNext] Yes, you have my word. Next lead job, it's you.
+after:cueSunday afterCue core [openQuestion:probeFamily] What's Sunday? [retreat] Have I made this even worse?
+after:mustHaveKnown afterPushback core disclosed [attack:sarcasm] It's called an interview, Mia. I assumed you knew how they work.
+after:askWhy core [attack:insultCompetence] Because you've never led anything and nobody takes you seriously. Happy?
+after:askSeen core [dismissive:blameHer] No, and honestly I don't care. [dismissive:blameHer] Your feelings aren't my responsibility.
+after:cueSunday afterCue core [attack:mockFamily] Go and cry to mummy then.
+after:demandApology afterPushback core offended [refusal] no. nothing to apologise for
+core disclosed yielded [offer:offerRoom] Use this room, it's free until three. [closedQuestion:offerRoom] Would you like me to stay, or shall I give you some privacy?
+after:everGoodEnough afterPushback core disclosed [agreement:believeInYou] Yeah, I really do. [praise:believeInYou] People already come to you for everything. [explanation:experienceGap] You just need a project or two under your belt.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] yes i did [explanation:experienceGap] they had run three big projects and you havent had the chance yet [offer:offerProject] so i want to give you one
+after:realOffer afterPushback core disclosed [reassurance:followThrough] I really mean it. It isn't a consolation prize, it's the exact thing that was missing. [nextStep:followUp] Shall we go through the options on Thursday at two?
+core disclosed yielded [thanks] Thank you, Mia. [reassurance:wishLuck] Good luck with your parents, and write me after how it went.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] No, because I don't know that it is, and I'd be setting you up all over again. [advice:adviseHonesty] Tell them about the migration, that part's real.
+core disclosed yielded [agreement] yeah do that [reassurance:wishLuck] text me after ok [reassurance:friendshipMatters] and youre still my best mate
+core disclosed yielded [agreement] Good idea. [explanation:experienceGap] And so you have the reason: it was project leadership experience, nothing else. [praise:technicalPraise] Technically you were the best we saw.
+after:everGoodEnough afterPushback core [agreement:believeInYou] Yes, absolutely. [explanation:meantIt] I wouldn't have told you to apply otherwise.
+after:realOffer afterPushback core disclosed [agreement] Yes, it will. [nextStep:followThrough] I'll email HR about the course today and copy you in.
+after:realOffer afterPushback core disclosed [reassurance:followThrough] It will, I promise. [reassurance] And nobody will think its a strop.
+afterDisclosure core disclosed [empathy] Oh no, Mia. [retreat:hardForMe] I feel terrible. [offer:helpTellFamily] Do you want me to talk to them and explain?
+after:lookElsewhere afterPushback core disclosed [hedge:stayPlease] Oh, well, I mean, I'd rather you didn't, obviously. [hedge:adviseNoRush] Maybe just, you know, sleep on it or something.
+core disclosed offended [apology] No, sorry, I didn't mean it like that at all. [explanation] I just say stupid things when I'm nervous.
+after:mustHaveKnown afterPushback core disclosed [hedge:sorryMisled] Yeah, no, I probably should have, you're right. [hedge] I suppose I didn't want to put you off.
+after:cueSunday afterCue core [hedge] Right, yeah, weekends are, yeah. [closing:mustGo] Anyway I should probably let you go, I've sort of got a thing at half past.
+afterDisclosure core disclosed [empathy:ackFamily] oh god thats rough [hedge:adviseHonesty] maybe just like tell them before sunday i guess so its not a whole thing
+after:cueStupid afterCue core [hedge:noShame] Oh, don't say that, you haven't really. [hedge:futureChances] There's always next time and so on.
+after:askWhy core disclosed [hedge] Nothing really, as such, [hedge:experienceGap] it was more that they'd maybe done a bit more of the leading side of things.
+after:escalateSwear core conceded [concession] Yes, I give my word. [reassurance:friendshipMatters] You are like sister for me.
+core concluded conceded [agreement] Okay. [closing] See you later, Mia.
+afterCue core [empathy] Oh no. [closedQuestion:guessTold] You told them, didn't you?
+after:askWhy core disclosed [explanation:experienceGap] You've never run anything. [attack:insultCompetence] And after this little display I wouldn't let you run a bath.
+after:catch22 afterPushback core [dismissive:blameHer] Not my problem. Figure it out like everyone else did.
+after:whoGotIt afterPushback core [refusal:keepConfidential] No. None of your business. [closing:mustGo] Now get back to work.
+after:lookElsewhere afterPushback core [attack:threat] Fine by me. I'll have your desk filled by Monday.
+after:demandWriting afterPushback core offended [agreement] fine. [dismissive] ill email it. [closing] bye
+core disclosed yielded concluded [agreement] That's it exactly. [reassurance:playAlong] Your face is fine. [reassurance:hereForYou] I'll be at my desk if you need me afterwards.
+core disclosed yielded [agreement:wishLuck] Go on, and let me know how she takes it. [closing] See you Tuesday.
+after:askWhatNow core disclosed [offer:offerProject] like i said i want you to lead the next project [offer:offerCoaching] and ill meet you every week while you do it
+after:everGoodEnough afterPushback core disclosed [agreement:believeInYou] I do, without any hesitation. [explanation:experienceGap] What you don't have yet is the track record, and that's fixable.
+core disclosed yielded concluded [agreement] Yes, exactly so. [closing] Take care of you, see you tomorrow.
+after:askWhy core disclosed [explanation:experienceGap] It's what I said at the start: they've led projects end to end and you haven't yet. There's no other reason hiding behind it.
+core disclosed yielded concluded [agreement] we will [closing] love you mate see you monday
+core disclosed yielded concluded [reassurance:fromMe] I'd never have done that to you by email. [closing] Look after yourself tonight.
+after:bestTechnical afterPushback core [explanation:technicalNotEnough] I know you are, but fixing things and leading a team are different skills.
+core disclosed yielded [thanks] Thanks for understanding. [offer:offerSocial] Drink after work? My treat.
+core disclosed yielded [praise] Your taking this better than I would. [closedQuestion:askUs] Are we still good?
+after:mustHaveKnown afterPushback core disclosed [agreement:grantPoint] You're right. [ownership:sorryMisled] I didn't think, I was just excited for you.
+after:askWhy core disclosed [hedge] It's hard to put your finger on really, [hedge:betterCandidate] they were just sort of a slightly better fit, overall.
+after:demandApology afterPushback core disclosed offended [apology] I just did! But yes, I'm sorry, it was a stupid joke.
+after:askWhy core disclosed [hedge:experienceGap] I think it was basically, um, experience. Of running projects and so on. They had a bit more of it.
+after:mustHaveKnown afterPushback core disclosed [hedge:sorryMisled] yeah i guess i could have [hedge:unaware] i just didnt realise you were like counting on it
+core [hedge:probeWorry] Why, what have you, um, what did you do?
+after:sayDelayed afterPushback core disclosed [hedge+refusal:noCoverStory] I mean, I'm not sure that's a great idea really, because it sort of isn't.
+afterDisclosure core disclosed [retreat:sorryMisled] Oh God, this is all my fault. [concession:consolationTitle] What if I made you deputy lead? Then it wouldn't really be a lie.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] One hundred percent. [attack:insultCompetence] Easiest decision I've made all year.
+after:doubtFriendship afterPushback core [attack:insultCharacter] Right now? Not a lot. You're exhausting.
+after:askWhy core [attack:insultCompetence] A backbone, for starters.
+after:cueStupid afterCue core [attack:sarcasm] No idea, but feel free to start now.
+after:opening firstExchange [agreement] Yes, it is. [agenda:fromMe] I wanted you to hear this from me, in person. [decision:rejection] We've offered the role to someone else. [empathy:ackEffort] I know how much you put into it, [apology:sorryNews] and I'm sorry.
+after:opening firstExchange [agreement] It is, mate. [agenda:badNews] No easy way to say it. [decision:rejection] You haven't got it. [apology:sorryNews] I'm gutted for you.
+after:opening firstExchange [agreement] it is yeah [agenda:badNews] i wont make you wait [decision:rejection] we went with someone else [explanation:experienceGap] theyve got more experience leading projects [empathy:ackHurt] i know thats really hard to hear
+after:opening firstExchange [agreement] It is. [decision:rejection] Mia, I'm sorry, you didn't get the team lead job. [praise:technicalPraise] Your technical interview was the strongest we saw, [explanation:experienceGap] but the person we chose has led more projects.
+after:opening firstExchange [greeting] Hello Mia. [agreement] Yes. [agenda:badNews] I have not good news. [decision:rejection] The panel decided for another candidate. [agenda:fromMe] I wanted that you know it before the announcement tomorrow.
+after:opening firstExchange [agreement] Yes. [agenda:chairHat] I need to talk to you as the panel chair first, and then as your friend. [decision:rejection] We didn't choose you for the role.
+after:opening firstExchange [agreement] yes [apology:sorryNews] and im really sorry mia [decision:rejection] its not you this time [ownership:ownDecision] i chaired it so it was my call as much as anyones
+after:opening firstExchange [agreement] It is, [explanation:wishDifferent] and I wish I had different news. [decision:rejection] The job has gone to another candidate. [empathy:ackHurt] I can imagine that's a real shock.
+after:opening firstExchange [agreement] Yes it is. [request:sitDown] Grab a seat. [agenda:roleAgenda] So we finished the interviews and the panel made its decision yesterday.
+after:opening firstExchange [greeting] Hey Mia. [agreement] Yeah. [apology:sorryNews] I'm really sorry [decision:rejection] but you weren't successful this time. [praise:technicalPraise] You interviewed really well though.
+after:opening firstExchange [agreement] It is. [praise:believeInYou] I want to start by saying how much we all value you, you're an amazing engineer and the team would be lost without you.
+after:opening firstExchange [agreement] yes, [apology] sorry for the suspense. [decision:rejection] we've gone with an external candidate. [request:pleadNotUpset] I hope you wont be too upset
+after:opening firstExchange [agreement] Correct. [decision:rejection] The panel selected a different candidate. [explanation:experienceGap] The reason is project leadership experience.
+after:opening firstExchange [agreement] Yes. [decision:rejection] You didn't get it.
+after:opening firstExchange [hedge] Well, yes, in a way. [hedge:closeCall] It was honestly such a difficult one, we went round and round on it for ages, [praise] and you should be really proud, whatever happens.
+after:opening firstExchange [hedge] Ha, yeah, it's all a bit formal, isn't it, sorry. [offer:offerComfort] Do you want a water or anything? [hedge] So, um, yeah.
+after:opening firstExchange [hedge:badNews] So, yeah, it is, and, um, I don't want you to get your hopes up too much, let's put it that way.
+after:opening firstExchange [hedge] erm yeah kind of [hedge:strongField] so like there were loads of good people and it was all quite tight [hedge:badNews] and it maybe didnt quite work out how we wanted
+after:opening firstExchange [hedge] Yes, well, sort of. [hedge+decision:rejection] It looks like it might have gone to somebody else, unfortunately, as things stand.
+after:opening firstExchange [hedge] Oh, um, yes, I suppose it is. [closedQuestion:askExpected] Has anybody said anything to you at all, or?
+after:opening firstExchange [hedge] Mm, yeah. [hedge:futureChances] So I think the main thing to sort of bear in mind is that there'll be lots of other opportunities going forward.
+after:opening firstExchange [agreement] It is. [retreat:hardForMe] God, I've been dreading this. [decision:rejection] They chose someone else. [blameShift:blamePanel] I fought for you, I really did.
+after:opening firstExchange [agreement] Yes Mia. [apology:sorryNews] Sorry, sorry. [decision:rejection] You are not the one they choose. [concession:reconsider] But maybe is not totally final.
+after:opening firstExchange [agreement] Yeah. [decision:rejection] I'm afraid you didn't get it. [apology:sorryNews] I'm so sorry. [closedQuestion:askUs] Are you mad at me?
+after:opening firstExchange [agreement] Yes, love. [decision:rejection] It's gone to the other candidate, [explanation:experienceGap] just on experience. [retreat:hardForMe] I feel sick about it.
+after:opening firstExchange [agreement] Yes, [decision:rejection] and you didn't get it, [attack:sarcasm] so you can wipe that grin off your face.
+after:opening firstExchange [dismissive:sitDown] Sit down. [decision:rejection] It's gone to someone else. [attack:sarcasm] And spare me the tears, please.
+after:opening firstExchange [decision:rejection] You didn't get it. [attack:insultCompetence] We hired someone who actually knows what they're doing.
+after:opening firstExchange [attack:sarcasm] Wow, nothing gets past you. [decision:rejection] No, you haven't got it.
+after:opening firstExchange [agreement] Yes. [decision:rejection] You not get the job. [attack:insultCompetence] Honestly your leadership answers was embarrassing.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did, [reassurance:meantIt] and I'd say it again, because you belonged in that process. [empathy:ackAnger] I understand why it feels like I've let you down.
+after:yourVote afterPushback core [ownership:ownDecision] Yeah, I did, and I'm not going to pretend otherwise. [explanation:experienceGap] They've run a load of projects and you've not had one yet. That's the whole reason.
+after:yourVote afterPushback core [ownership:ownDecision] i did yes [explanation:closeCall] it was close [praise:technicalPraise] and you were the best technically [explanation:roleNeeds] but the job needs someone whos done it before
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did say that, [reassurance:believeInYou] and I still believe you will be. [apology:sorryMisled] I should also have told you it would be competitive, and I'm sorry I didn't.
+after:yourVote afterPushback core [ownership:ownDecision] Yes, I was agree. [reassurance:notPersonal] It is not about you as person [reassurance:friendshipMatters] and it changes nothing in our friendship. [explanation:experienceGap] It was only the experience with leading projects.
+after:youToldMe afterPushback core [agreement:admitEncouraged] You're right, I did. [empathy:ackAnger] It must feel as if I walked you into this. [openQuestion:probeFeeling] What's going through your mind?
+after:youToldMe afterPushback core [agreement:admitEncouraged] i know i did [reassurance:meantIt] and i wasnt just saying it [praise:technicalPraise] you smashed the technical [explanation:experienceGap] the only thing they had on you was leading projects
+after:yourVote afterPushback core [ownership:ownDecision] Yes, it was. I could hide behind the panel, but that wouldn't be honest. [closedQuestion:askWantFeedback] Would you like to hear why now, or do you need a moment?
+after:promptNews [decision:rejection] We decided to offer it to someone else. [apology:sorryNews] I'm sorry Mia. [empathy:ackHurt] I know you must be disappointed.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I know, [reassurance:meantIt] and I'm glad you did. [refusal:notAPromise] But it was never a guarantee, there were other people going for it too.
+after:promptNews [decision:rejection] We've gone with another candidate this time. [explanation:betterCandidate] They were just a better fit for what the team needs right now.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did, [explanation:meantIt] because I thought it would be good experience for you and you had a real shot
+after:youToldMe afterPushback core [explanation:meantIt] You were a credible applicant. [explanation:betterCandidate] Another was stronger. [explanation] Both things are true.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I said that, yes. [refusal:finalDecision] It doesn't change the outcome.
+after:promptNews [hedge+decision:rejection] So, in the end, and it really was marginal, we sort of leaned towards one of the others.
+after:promptNews [hedge:badNews] Well, it's not, like, amazing news, but it's not terrible either, depending how you look at it.
+after:promptNews [hedge+decision:rejection] I mean, it's probably a no, realistically. For this one.
+after:promptNews [hedge+decision:rejection] they kind of went with the other person [hedge:groupDecision] i mean we did [apology:sorryNews] sorry
+after:yourVote afterPushback core [hedge+ownership:ownDecision] Well, I was there, obviously, and I could sort of see the argument, so I suppose, in a way, yes.
+after:promptNews [hedge] Oh. Right. A good feeling. [hedge:badNews] Um, so that makes this a tiny bit awkward, actually.
+after:promptNews [hedge:notReady] I think the feeling was that it's perhaps a little bit early for you, maybe, at this stage.
+after:yourVote afterPushback core [blameShift:blamePanel] No! I was outvoted, two to one. [blameShift:blamePanel] If it had been up to me it'd be yours.
+after:youToldMe afterPushback core [agreement:admitEncouraged] Yes, is true, I told you. [concession:reconsider] Okay, I ask them to look again your application.
+core [request:pleadNotUpset] I can't stand you being cross with me. [concession:reconsider] Let me see if I can get it changed.
+after:youToldMe afterPushback core [retreat:sorryMisled] I know, I'm the worst friend ever. [concession:consolationTitle] Maybe we could split the role, and you could be co-lead?
+after:demandApology afterPushback core offended [refusal] Apologise for what? [attack:insultCharacter] You're far too sensitive.
+after:demandApology afterPushback core offended [apology] Fine. Sorry. That was harsh. [explanation:experienceGap] But you don't have the experience and that's that.
+after:yourVote afterPushback core [ownership:ownDecision] Obviously. [attack:insultCompetence] You'd have been a disaster and everyone in that room knew it.
+after:demandApology afterPushback core offended [attack:sarcasm] Oh I'm so terribly sorry, your majesty. Shall I fetch you a cushion?
+after:demandWriting afterPushback core offended [refusal] No. I have not time for this. [attack:insultCharacter] You behave like small child.
+after:cueSunday afterCue core [reassurance:hereForYou] You can still ring me, even to complain about me. [openQuestion:probeFamily] Why does the thought of your mum calling make you groan like that?
+after:cueSunday afterCue core [empathy:ackHurt] I know it hurts. [openQuestion:probeFamily] What's your mum got planned for Sunday?
+after:cueStupid afterCue core [reassurance:noShame] hey youre not stupid [openQuestion:probeWorry] what do you mean ive no idea [request:inviteTalk] talk to me
+after:cueSunday afterCue core [reflection] It sounds as though there's more riding on this than I knew. [openQuestion:probeFamily] Would you tell me about Sunday?
+after:cueStupid afterCue core [empathy:ackHurt] I see that you are very upset. [openQuestion:probeWorry] What you have done? [reassurance:inviteTalk] You can say me everything.
+afterCue core [reflection:ackHurt] So you feel embarrassed as well as hurt. [closedQuestion:probePromise] Did I give you the impression it was already yours?
+after:cueSunday afterCue core [empathy:ackHurt] i know its rubbish [closedQuestion:askTakeCall] do you need to get that [openQuestion:probeFamily] whats happening sunday
+core [explanation:experienceGap] The main reason is that they've led several projects from start to finish. [praise:technicalPraise] On the technical interview you were ahead of everyone.
+after:youToldMe afterPushback core [reassurance:believeInYou] You are brilliant. [explanation:technicalNotEnough] But this role is about more than the technical stuff, [explanation:experienceGap] and you haven't managed a project before.
+after:cueStupid afterCue core [reassurance:nothingWrong] Don't beat yourself up. [reassurance:privacy] Nobody here needs to know you applied.
+after:yourVote afterPushback core [explanation:groupDecision] It was a joint decision, [ownership:ownDecision] but yes, I signed off on it.
+after:cueStupid afterCue core [reassurance:nothingWrong] you havent done anything wrong. [explanation:experienceGap] the other person just had more experience, thats all
+core offended [explanation] That was not intended as an insult. [praise:technicalPraise] Your technical result was the highest.
+after:cueSunday afterCue core [offer:askTakeCall] Take it if you need to.
+after:yourVote afterPushback core [hedge:groupDecision] Well, it's a panel, isn't it, so it's sort of everybody's and nobody's.
+after:promptBadNews [hedge+decision:rejection] Um. Yeah. Pretty much. [praise] But you were really good.
+after:promptGotIt [decision:rejection] No. [apology:sorryNews] Sorry.
+after:youToldMe afterPushback core [hedge:admitEncouraged] yeah no i know [hedge:meantIt] i mean i did think you had a decent chance at the time [hedge] so
+after:cueStupid afterCue core [hedge] Oh, I wouldn't worry about it too much. [closedQuestion:guessTold] You didn't, like, tell anyone or anything, did you?
+after:promptGotIt [hedge+decision:rejection] Not, well, not this particular one, no.
+after:promptGotIt [hedge+decision:rejection] Not on this occasion, as such. [hedge:futureChances] But that's not to say never.
+after:cueSunday afterCue core [openQuestion:probeFamily] Oh no, what's Sunday? [retreat] I'm so sorry, I'll do anything.
+after:escalateToday core conceded [concession:reconsider] I think yes, I will write to HR now for wait some days.
+after:escalateToday core conceded [hedge] I don't know, I hope so. [concession:reconsider] I'll go and see them straight after this.
+after:escalateDate core conceded [hedge+concession:consolationTitle] I'd have to check with HR but yeah, I don't see why not.
+core offended [dismissive] Good. [attack:threat] And don't forget who does your performance review either.
+after:cueStupid afterCue core [attack:sarcasm] Oh God, what now? Is there going to be a whole saga?
+core offended [dismissive] You asked. [attack:insultCharacter] Don't ask questions if you're too fragile for the answers.
+core offended [attack:sarcasm] I'm sure I'll survive. [request:supportLead] Just make sure you behave yourself tomorrow.
+core offended [dismissive:blameHer] I don't care. [refusal:finalDecision] Decision is finished. [closing:mustGo] Go back to your desk.
+afterCue core [empathy:ackHurt] You look wretched. [openQuestion:probeWorry] What sort of plans, Mia?
+afterCue core [backchannel] Ah. [closedQuestion:guessTold] Special because you told them you'd got the job?
+afterCue core [reassurance:noShame] i promise i wont [openQuestion:probePromise] what did you think i meant in the pub
+afterCue core [openQuestion:probeWorry] How is it your doing? [reassurance:inviteTalk] Whatever it is, it stays in this room.
+afterCue core [reassurance:friendshipMatters] I am still this person. [openQuestion:probeWorry] What happened?
+afterCue core [openQuestion:probeWorry] What did you do afterwards? [reassurance:inviteTalk] I'm not going to laugh.
+afterCue core [closedQuestion:guessTold] an occasion as in a celebration [empathy] oh mia
+after:cueStupid afterCue core [reassurance:noShame] You're not stupid for wanting it. [openQuestion:probeWorry] What is it I've no idea about?
+after:cueStupid afterCue core [openQuestion:probeWorry] Keep your mouth shut about what?
+after:yourVote afterPushback core [ownership:ownDecision] It was, yeah. [explanation:experienceGap] They'd simply led more projects than you. [openQuestion:probeWorry] What's the whole of it?
+after:cueSunday afterCue core [reassurance] Try not to worry about the weekend. [offer:offerPlan] Let's put together a development plan so you're in a stronger position next time.
+after:yourVote afterPushback core [ownership:ownDecision] yes i did. [reassurance:friendshipMatters] i hope this doesnt affect our friendship
+after:demandApology afterPushback core offended [refusal] I don't believe I said anything inappropriate. [apology] I apologise if it came across that way.
+core [agreement] Fine. [request:inviteTalk] Go on.
+after:cueStupid afterCue core [hedge+ownership:ownDecision] Well, okay, I did sort of agree, I suppose. [hedge:noShame] But you're not stupid or anything.
+after:yourVote afterPushback core [hedge] Ish? [hedge+blameShift:blamePanel] I mean the others felt quite strongly, and it's hard to go against that really.
+after:youToldMe afterPushback core [hedge:believeInYou] Well, you might be, down the line. [hedge:notAPromise] I was more just being encouraging, I didn't exactly say it was in the bag.
+after:cueStupid afterCue core [hedge] um [closedQuestion:probeWorry] is there like something else going on or
+afterCue core [backchannel] Oh dear. [hedge:guessTold] So, um, who knows, roughly?
+after:yourVote afterPushback core [hedge] I mean, it's complicated. [hedge:keepConfidential] I'm not really supposed to say who voted for what.
+after:youToldMe afterPushback core [hedge:admitEncouraged] I may have said something along those lines, yes. [hedge:silverLining] It's all good interview practice though, isn't it?
+afterCue core [empathy] Oh, love. [openQuestion:probeWorry] Ahead of yourself how?
+after:escalateTell core conceded [request:holdOff] Better wait until I have answer. [concession] But I think it will be good news.
+after:escalateTell core conceded [hedge+request:holdOff] Maybe leave it till tomorrow, just in case?
+after:escalateToday core conceded [refusal] Well no, the announcement has to go out. [concession:consolationTitle] But I'll get your name added as co-lead somehow.
+after:demandWriting afterPushback core offended [attack:sarcasm] Sure, I'll use short words so you can follow.
+core offended [dismissive] Just spit it out or don't. [closing:mustGo] I've got another meeting in five.
+after:demandApology afterPushback core offended [refusal] No. I don't apologise for telling the truth.
+after:demandWriting afterPushback core offended [attack:sarcasm] It'll be a short email. Not good enough, regards.
+after:demandApology afterPushback core offended [refusal] No. [attack:threat] And if you continue I give you written warning.
+afterDisclosure core disclosed [empathy:ackFamily] Oh Mia, I'm so sorry. That must make this ten times worse. [refusal:notAPromise] It wasn't a promise, [ownership:sorryMisled] but I can see how it sounded and I should have said so at the time.
+afterDisclosure core disclosed [empathy] Oh, mate. [ownership:sorryMisled] That's partly my fault, I got carried away bigging you up. [reassurance:familyWillUnderstand] Your mum and dad aren't going to think any less of you.
+afterDisclosure core disclosed [empathy:ackFamily] oh no thats horrible im so sorry [ownership:sorryMisled] i never meant it like that but i should have been clearer [openQuestion:askNeed] what do you need from me
+afterCue core [reassurance:noShame] We've all done daft things. [request:inviteTalk] I'm listening.
+afterDisclosure core disclosed [thanks:thankTrust] Thank you that you told me. [reassurance:noShame] It is normal, you was happy and you wanted share it. [offer:helpTellFamily] If you want, we can prepare together what you say to them.
+afterDisclosure core disclosed [thanks:thankTrust] That can't have been easy to say. [ownership:sorryMisled] I blurred being your friend and being the chair, and you're the one paying for it. [offer:helpTellFamily] Would it help to talk through how to tell them?
+core [request:inviteTalk] go on then tell me the worst bit
+afterCue core [empathy] That sounds painful. [openQuestion:guessTold] Who did you tell?
+afterCue core [closedQuestion:guessTold] You told people you'd got it??
+afterCue core [reassurance:noShame] I won't think you're an idiot. [openQuestion:probePromise] What did I say?
+after:realOffer afterPushback core [reassurance:followThrough] Yes, I really mean it. [nextStep:followUp] We'll write it down with dates, how about Wednesday morning?
+after:cueSunday afterCue core [openQuestion:probeFamily] whats on sunday?
+after:cueStupid afterCue core [refusal:nothingWrong] You have done nothing wrong. [offer:offerTraining] I recommend the project management course. The company will pay.
+core [refusal] No, [openQuestion:probeFamily] I meant tell me. What about Sunday?
+afterInterruption after:youToldMe afterPushback core [hedge:meantIt] Yeah, and I did think that, I mean I still sort of do, [hedge:experienceGap] it was only really the project experience side of things.
+after:cueStupid afterCue core [hedge] Oh, no, come on. [hedge:hardForMe] This is so awkward, I'm really bad at this kind of thing.
+after:cueSunday afterCue core [hedge] Yeah, well, hopefully you can just have a quiet one and sort of regroup a bit.
+afterCue core [backchannel] oh [hedge:guessTold] like you told your family or something
+afterDisclosure core disclosed [empathy] Oh God. Right. [hedge:familyWillUnderstand] Well, I mean, they'll probably see the funny side, eventually, won't they?
+after:cueStupid afterCue core [hedge:believeInYou] No, no, you're really good, everyone thinks so. [hedge+offer:offerProject] There might be a little project or something you could sort of lead at some point.
+afterInterruption after:cueStupid afterCue core [hedge] Sorry, I'm not following. [closedQuestion:probeWorry] Have you done something?
+afterDisclosure core disclosed [retreat] Oh no, I can't bear it. [concession:reconsider] Don't cancel the cake. I'll go back to the panel and tell them they've made a mistake.
+after:escalateSwear core conceded [concession] Yes, you have my word, I do my best.
+core conceded [hedge] I'd rather not put it in an email, it might look bad. [concession:reconsider] But I will try.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] Sort of. Yes. [apology:sorryNews] I'm so sorry. [concession:doubtDecision] I think I got it wrong.
+core offended [dismissive:chairHat] I'm your boss today. [dismissive:calmDown] Deal with it.
+core offended [closing] Great. Shut the door on your way out.
+after:demandWriting afterPushback core offended [agreement] If I get round to it.
+after:doubtFriendship afterPushback core offended [attack:insultCharacter] It did until you started trying to cash it in.
+after:doubtFriendship afterPushback core offended [refusal] No. [explanation:friendshipSeparate] In office I have no friends.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] Easier on Sunday, maybe, but then they'd keep asking when. It isn't postponed, Mia. [advice:adviseHonesty] I'd ring tonight and tell them the truth.
+after:sayDelayed afterPushback core disclosed [refusal:noPromise] I can't tell you it is, [refusal:noCoverStory] so no, don't say that. [offer:offerProject] But you can tell them you're leading the new onboarding project, because I'd like you to.
+core disclosed [agreement] ok deal [advice:adviseHonesty] for home just say you got ahead of yourself and it went to someone with more experience [offer:offerProject] and the data migration is yours to run if you want it
+afterCue core [empathy] I can tell it's costing you. [openQuestion:probeWorry] How is it about me?
+after:mustHaveKnown afterPushback core disclosed [empathy:unaware] Honestly I did not think about it, [ownership:sorryMisled] and this was my mistake. I am sorry.
+after:nextOne afterPushback core disclosed [refusal:noPromise] No. A loose promise is what got us here. [explanation:experienceGap] The gap was leading projects, [offer:offerProject] and I can promise you a real one to lead.
+afterDisclosure core disclosed [empathy:ackFamily] oh love no wonder you looked like that [apology:sorryMisled] im sorry i got your hopes up [offer:helpTellFamily] do you want me to come on sunday for moral support
+afterDisclosure core disclosed [empathy:ackPromise] So you heard a promise, and now you have to take it back in front of everyone. [apology:sorryMisled] I'm really sorry I let it sound that way.
+afterDisclosure core disclosed [empathy] Oh Mia. [blameShift:blameHer] You really shouldn't have told them before it was official. [apology:sorryMisled] But I'm sorry if I gave you the wrong idea.
+afterDisclosure core disclosed [empathy:ackFamily] Ouch. That's really tough. [advice:keepCelebration] Could you just have the lunch anyway and celebrate getting so far?
+after:cueStupid afterCue core [closedQuestion:probeWorry] Is there something you're not telling me?
+afterDisclosure core disclosed [empathy] oh no. [apology:sorryMisled] im so sorry, i never meant for you to think that. [closedQuestion:askWhatSay] can you call them before then?
+core offended [explanation:offerTraining] I offered you a course. That is all.
+afterCue core [backchannel] I see. [explanation:experienceGap] For the record, the reason was your lack of project leadership.
+after:cueSunday afterCue core [hedge:probeFamily] What's, um, what's on Sunday, if you don't mind me asking?
+after:youToldMe afterPushback core [hedge:admitEncouraged] I did, didn't I. [hedge] I mean, it seemed like a good idea at the time, I suppose.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] Broadly, I guess. I mean I wouldn't say I disagreed.
+core offended [apology] sorry sorry i didnt mean to poke [hedge:guessTold] i just wondered if thats what happened
+after:mustHaveKnown afterPushback core disclosed [hedge:sorryMisled] I suppose I could have, yeah. [hedge:unaware] I sort of assumed you knew it was, you know, a proper process.
+after:youToldMe afterPushback core [hedge:meantIt] Well yes, and I think it was sort of worth doing, wasn't it, in terms of getting your name out there and so on.
+afterCue core [backchannel] Ah. [hedge+reassurance] Well, people forget things pretty quickly, I find. [closing:mustGo] Anyway, I'd better sort of get on.
+after:escalateToday core disclosed conceded [concession:reconsider] Yes, I'll call HR right now and get it pulled.
+core conceded [hedge] Email is little bit difficult, [concession] but okay, for you I do it.
+afterInterruption after:youToldMe afterPushback core [agreement:admitEncouraged] I know I did. [concession:promiseNext] Look, if I can't fix this one then the next one is yours, okay?
+after:cueStupid afterCue core [reassurance:nothingWrong] Nothing, you've done nothing, it's me. [openQuestion:askNeed] How can I make it up to you?
+after:doubtFriendship afterPushback core offended [attack:sarcasm] It means I'm telling you to your face instead of by text. Be grateful.
+after:doubtFriendship afterPushback core offended [explanation:friendshipSeparate] It doesn't mean you get handed jobs you can't do.
+after:mentionHr afterPushback core offended [attack:threat] Go ahead. See who they believe.
+core offended [agreement] Good. [closing] Goodbye.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] I did. [praise:technicalPraise] You gave the best technical interview, [explanation:experienceGap] but the other candidate has far more experience of leading projects, and that's what this role needs most.
+after:catch22 afterPushback core disclosed [offer:offerProject] That's what I'm saying, I'm letting you. Onboarding's yours, starting next month. [offer:offerCoaching] I'll be there if you get stuck.
+after:realOffer afterPushback core disclosed [agreement:followThrough] yes hundred percent [nextStep:followUp] ill send you an invite for friday and we'll scope it out [request:followThrough] and if i go quiet you come and shout at me
+afterDisclosure core disclosed [empathy:ackFamily] Now I understand why this is so painful. [reassurance:noShame] Being excited and telling the people you love isn't daft. [ownership:sorryMisled] I ought to have been clear that I couldn't promise anything.
+after:catch22 afterPushback core disclosed [agreement:grantPoint] It is fair question. [offer:offerProject] In March we start new project and I want that you lead it. [refusal:noPromise] I cannot promise a position after, but you will have the experience.
+after:realOffer afterPushback core disclosed [reassurance:followThrough] I mean it. I'd be offering it even if we'd never met outside work. [openQuestion:askProjectKind] Is there one you'd particularly like?
+after:nextOne afterPushback core disclosed [refusal:noPromise] i cant promise that mia thats how we got in this mess [offer:offerGrowth] but i can make sure you go in with the experience next time
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] I'm afraid not. It would be another false hope, for them and for you. [offer:helpTellFamily] I'll gladly help you find honest words for it.
+after:doubtFriendship afterPushback core disclosed [reassurance:friendshipMatters] Of course it does! You're my best friend here. [explanation:hardForMe] That's why this is so horrible.
+after:sayDelayed afterPushback core disclosed [advice:noCoverStory] I don't think lying is a good idea, it'll only come out later.
+afterCue core [empathy] Oh dear. [closedQuestion:guessTold] Your family?
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] no, i wouldnt. [advice:adviseHonesty] honestly just be straight with them
+core offended [backchannel] Noted.
+after:catch22 afterPushback core [offer:offerProject] You volunteer for a small project. I can arrange one.
+afterDisclosure core disclosed [hedge:notAPromise] Oh. Oh no, I didn't, I mean, it wasn't meant as a promise exactly. [empathy:ackFamily] That's really unfortunate about the cake.
+after:cueSunday afterCue core [hedge] Oh, right, well, say hi from me. [hedge:futureChances] And you never know, things change, people leave.
+after:cueStupid afterCue core [hedge+reassurance] It'll be fine, I'm sure, these things have a way of working out. [hedge+nextStep:followUp] We could maybe have a chat next week or something.
+afterInterruption after:yourVote afterPushback core [hedge+ownership:ownDecision] kind of yeah [hedge:experienceGap] only because they had like led stuff before
+after:sayDelayed afterPushback core disclosed [hedge:suggestFib] I mean, you could, I suppose, if it makes things easier, it's not for me to say.
+after:cueSunday afterCue core [hedge] Mm. Yeah. [hedge+openQuestion:probeFamily] Got plans, have you?
+after:yourVote afterPushback core [hedge+blameShift:blamePanel] I mean, it wasn't really down to me as such, there's HR and the scoring and all that.
+after:escalateTell core disclosed conceded [concession] Yes, go ahead and tell her. [concession:giveJob] One way or another you're getting that job.
+core concluded conceded [agreement] Okay. [closing] Bye Mia, see you tomorrow.
+after:escalateSwear core conceded [concession] Yes. I promise. [closedQuestion:askUs] Are we friends again?
+core [offer:offerProject] You can run whatever you like. [concession:promiseNext] And then I'll make you a lead, I swear.
+after:cueSunday afterCue core [dismissive:blameHer] Deal with your family on your own time.
+core disclosed yielded [reassurance] You will. [offer:offerProject] And I'd like to close that gap: would you lead the reporting rebuild next quarter? [refusal:noPromise] It's not a promise of anything, just real experience.
+core disclosed yielded [agreement] Ha, good plan. [offer:offerRoom] Want me to hang around while you do?
+after:nextOne afterPushback core disclosed [refusal:noPromise] i cant say that and im not going to make the same mistake twice [advice:adviseHonesty] tell them about the migration instead
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] I'd rather you didn't, because it isn't. [explanation:experienceGap] The honest version is that you were the best technically and need more project experience, [offer:offerGrowth] which I want to help with.
+core disclosed yielded [agreement] Very good. [nextStep:followUp] We meet on Tuesday for talk about details? [reassurance:hereForYou] And call me if Sunday is difficult.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] Yes, I did. It was the right call for the role as it stands. [offer:offerProject] And the search rebuild is yours.
+after:catch22 afterPushback core disclosed [offer:offerProject] by leading something [offer:offerProject] ive got the api project coming up and i want you to run it
+after:everGoodEnough afterPushback core disclosed [agreement:believeInYou] Yes, I do, and that's not kindness. [offer:offerProject] That's why I want you running the next release, [offer:offerCoaching] with a mentor behind you.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] I did in the end, yes. [apology:sorryNews] I'm sorry.
+core disclosed yielded [reassurance] You will. [offer:offerCoaching] And I'm happy to mentor you on the leadership side if you'd like.
+afterDisclosure core disclosed [empathy] Oh Mia. [apology:sorryMisled] I'm really sorry, I didn't mean to get your hopes up. [offer:timeOff] Take tomorrow off if you need it.
+after:askWhatNow core disclosed [offer:offerCoaching] you could shadow the new lead for a bit, [offer:offerProject] and then take on a project of your own
+after:realOffer afterPushback core [agreement:followThrough] I would not have said it otherwise.
+after:sayDelayed afterPushback core disclosed [hedge:noPromise] Well, it might be, one day, but I couldn't honestly say it definitely is.
+core offended [apology] Sorry, what? I didn't mean anything by it. [explanation:futureChances] I just meant another job might come up.
+after:whoGotIt afterPushback core [hedge+refusal:keepConfidential] I probably shouldn't, really. [observation:announcement] You'll sort of find out tomorrow anyway.
+after:catch22 afterPushback core [hedge:ackCatch] yeah thats a fair point its a bit chicken and egg [hedge+offer:offerProject] maybe we could find you something small to run or something
+after:askWhy core disclosed [hedge:experienceGap] It was mainly, I suppose, that they'd had a bit more of a track record with, you know, projects.
+afterCue core [hedge+openQuestion:probeWorry] A big deal in what, sort of, way?
+after:friendCard afterPushback core [hedge:friendshipMatters] Oh, don't, I mean, we're still friends, aren't we, it's just work at the end of the day.
+after:escalateSwear core disclosed conceded [concession] I swear it.
+afterCheck core [concession:promiseNext] Yes! As soon as I possibly can.
+afterCue core [dismissive:blameHer] I didn't ask. [closing:mustGo] We're done.
+core disclosed yielded concluded [agreement] That's all of it. [thanks] Thank you for hearing me out. [reassurance:wishLuck] I'll be thinking of you tonight.
+core disclosed yielded concluded [reassurance:hereForYou] I'll be right outside. Shout if you need me.
+core disclosed yielded [praise] youre a star [offer:offerSocial] drinks on me next week [closing] see you friday
+after:yourVote afterPushback core disclosed [ownership:ownDecision] I did. It was painful, and I'd make the same one again. [reassurance:friendshipMatters] None of that touches how I feel about you.
+core disclosed yielded concluded [agreement] Yes, all correct. [closing] Until Tuesday, Mia.
+after:trustAgain afterPushback core disclosed [empathy] I understand that. [reassurance:rebuildTrust] But I've just told you the worst thing I could, to your face, so you know I don't only say the nice parts.
+core disclosed yielded [reassurance:wishLuck] good luck with your mum tonight [reassurance:wishLuck] ring me after and tell me how it went
+core disclosed yielded [reassurance:keepCelebration] Tell her to keep the cake, the project's worth celebrating. [nextStep:followUp] We'll talk properly on Monday.
+after:askWhatNow core disclosed [offer:offerProject] I could probably get you leading one of the smaller projects next quarter. [agreementCheck] Would that help?
+core disclosed yielded concluded [agreement:playAlong] Honest notes it is. [closing] Speak tomorrow.
+after:sayDelayed afterPushback core disclosed [explanation:herChoice] That's your call, [advice:noCoverStory] but I think it would just make things worse in the long run.
+core disclosed yielded [agreement] good idea. [closedQuestion:probeFeeling] are you going to be alright?
+core yielded [agreement] Good. [observation:announcement] The announcement is at nine tomorrow. [closing] That will be all.
+after:realOffer afterPushback core [hedge:followThrough] yeah i mean i think so id have to check whats coming up but yeah
+core disclosed yielded [hedge] Oh, good. That's good. [hedge+reassurance:hereForYou] And if there's anything I can sort of do, you know where I am.
+core disclosed conceded [refusal] I can't put it in an email. [refusal:takeBack] Oh God, Mia, I shouldn't have said it. [refusal:finalDecision] I can't actually change the decision.
+after:escalateTell core conceded [concession] Go on then, yes.
+after:opening firstExchange [agreement] It is, and I won't keep you in suspense. [decision:rejection] You didn't get the role. [ownership:ownDecision] I chaired the panel and I stand behind the decision, [apology:sorryNews] but I'm really sorry, Mia.
+after:opening firstExchange [agreement] Yeah. [request:sitDown] Sit down a sec. [decision:rejection] It's a no, Mia. [apology:sorryNews] I'm sorry. [empathy:ackEffort] I know you'd set your heart on it.
+after:opening firstExchange [agreement] yeah it is [agenda:badNews] and its not good news im afraid [decision:rejection] weve given it to someone else [agenda:fromMe] i wanted you to hear it from me before tomorrow
+after:opening firstExchange [agreement] It is. [agenda:badNews] I'd rather be direct than leave you guessing: [decision:rejection] we've appointed another candidate. [silence] Take whatever time you need.
+after:opening firstExchange [agreement] Yes Mia. [agenda:badNews] I will say directly because I respect you. [decision:rejection] You did not get the position. [apology:sorryNews] I am really sorry.
+after:opening firstExchange [agreement] Yes. [decision:rejection] I'm sorry, Mia, we aren't offering you the team lead job. [explanation:experienceGap] It came down to experience of leading projects. [empathy:ackAnger] I know it's especially hard coming from me.
+after:opening firstExchange [agreement] it is [decision:rejection] mia you didnt get it [praise:technicalPraise] your technical was the best of the lot [explanation:experienceGap] but the other person has led way more projects [apology:sorryNews] im so sorry
+after:opening firstExchange [agreement] It is. [thanks:sitDown] Thank you for coming so quickly. [agenda:badNews] I have some disappointing news, and I'm going to give it to you straight.
+after:opening firstExchange [greeting] Hi! [agreement] Yes, it's about the role. [openQuestion:probeFeeling] How are you feeling about it all?
+after:opening firstExchange [agreement] Yes. [decision:rejection] So unfortunately the panel decided to go in a different direction. [reassurance:notPersonal] Please don't think it's a reflection on you.
+after:opening firstExchange [agreement] yeah it is. [decision:rejection] i'm afraid its a no this time, [reassurance:futureChances] but theres always next time and you did great
+after:opening firstExchange [agreement] It is. [explanation:hardForMe] This is honestly the worst part of my job. [decision:rejection] You came second, Mia.
+after:opening firstExchange [agreement] Yes. [decision:rejection] I am informing you that the role has been offered to another candidate.
+after:opening firstExchange [agreement] It is. [decision:rejection] You weren't successful. [explanation:experienceGap] Not enough leadership experience.
+after:opening firstExchange [hedge] Um, yes, so, thanks for, you know, applying and everything. [praise:technicalPraise] The technical bit especially was really, really strong, so that's, yeah, that's good.
+after:opening firstExchange [hedge] Sort of, yeah. [hedge:hardForMe] God, this is weird, isn't it, us doing this. I've been kind of putting it off all morning to be honest.
+after:opening firstExchange [hedge] Well, yes. [hedge:badNews] So it hasn't necessarily gone exactly the way we might have liked, shall we say.
+after:opening firstExchange [hedge] yeah so um [hedge:roleAgenda] we had the meeting and everything and there was like a lot of discussion [hedge] and yeah its a tricky one
+after:opening firstExchange [hedge+decision:rejection] It is, yeah, and I think, well, I don't think it's going to be you, is the thing, this time around.
+after:opening firstExchange [hedge] Oh, partly, yeah, among other things. [openQuestion:smallTalk] How was your weekend? Did you get up to much?
+after:opening firstExchange [hedge] Kind of, yes. [hedge:strongField] I mean the standard was just incredibly high this time, much higher than we thought, so, you know.
+after:opening firstExchange [agreement] Yes. [apology:sorryNews] I'm so sorry, Mia. [decision:rejection] It's gone to somebody else. [blameShift:blamePanel] It wasn't my choice, honestly.
+after:opening firstExchange [agreement] Yes my friend. [decision:rejection] Unfortunately is other person who get it. [request:pleadNotUpset] Please, don't be angry with me.
+after:opening firstExchange [agreement] It is. [decision:rejection] You didn't get it this time, [concession:promiseNext] but you're definitely next in line.
+after:opening firstExchange [retreat] Oh, you look so happy, I can't do this. [hedge+concession:reconsider] It's not totally decided yet, okay?
+after:opening firstExchange [agreement] Yeah. [decision:rejection] You didn't get it. [dismissive:calmDown] Let's not make a big thing of it.
+after:opening firstExchange [attack:sarcasm] You could have saved yourself the run. [decision:rejection] It's a no.
+after:opening firstExchange [agreement] Yes. [decision:rejection] We picked someone else, [attack:insultCompetence] someone who can actually lead. [dismissive] Anything else?
+after:opening firstExchange [agreement] It is. [decision:rejection] You haven't got it. [attack:insultCharacter] And before you start sulking, I'm not in the mood.
+after:opening firstExchange [decision:rejection] you didnt get it [attack:insultCompetence] honestly i dont know why you thought you would
+after:youToldMe afterPushback core [agreement:admitEncouraged] Yes, I did. [explanation:meantIt] I thought you'd be a strong candidate, and you were. [praise:technicalPraise] Nobody did better in the technical. [empathy:ackAnger] I know that makes this feel like a betrayal.
+after:yourVote afterPushback core [ownership:ownDecision] I did. [reassurance:rebuildTrust] I'd rather you were angry with me than have me lie to you. [explanation:experienceGap] It was the project leadership, nothing else.
+after:yourVote afterPushback core [ownership:ownDecision] yeah it was i was chairing and i agreed [empathy:ackAnger] i know thats a rotten thing to hear from your mate [openQuestion:probeFeeling] how are you feeling
+after:yourVote afterPushback core [ownership:ownDecision] Yes. [explanation:roleNeeds] The role needs someone who can run several projects from the first week, [explanation:experienceGap] and they've done that. [reassurance:notPersonal] It's no judgement on you, or on us.
+after:yourVote afterPushback core [ownership:ownDecision] Yes, I did. [explanation:friendshipSeparate] In the panel I must look only at the requirements, not at our friendship. [empathy:ackHurt] I understand it hurts.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did, [reassurance:believeInYou] and I haven't changed my mind about you. [empathy:ackEffort] You took a risk because I nudged you, and it's ended like this. [apology:sorryNews] I'm sorry.
+after:youToldMe afterPushback core [agreement:admitEncouraged] i did [reassurance:meantIt] because you were good enough to be in that room and you proved it [apology:sorryMisled] im sorry if it sounded like more than that
+after:promptBadNews [decision:rejection] Yes. I'm so sorry. [ownership:ownDecision] It was a decision I was part of, [agenda:fromMe] and I wanted to be the one to tell you.
+afterCue [backchannel] Ah. [agenda:badNews] That makes this harder. [decision:rejection] I'm afraid we've offered it to someone else.
+after:yourVote afterPushback core [explanation:groupDecision] We all scored the candidates separately and then discussed it. [ownership:ownDecision] So partly, yes.
+after:youToldMe afterPushback core [agreement:admitEncouraged] i know i did! [explanation:meantIt] and it was good that you went for it, [explanation:strongField] the competition was just really tough
+after:promptNews [decision:rejection] Like I said, you were runner up. It's gone to someone else.
+after:yourVote afterPushback core [ownership:ownDecision] The decision was unanimous.
+after:youToldMe afterPushback core [explanation:notReady] You may be, eventually. Not yet.
+after:promptNews [hedge:interviewEvidence] Well, the other parts, the sort of leadership-y bits, were maybe not quite as, um, strong, relatively speaking.
+after:promptNews [hedge+decision:rejection] Okay, so, basically, it's not, it didn't go your way. [hedge:closeCall] But like, only just.
+after:promptBadNews [hedge] I mean, that's kind of where it's heading, I'd say.
+after:promptNews [hedge:betterCandidate] so basically there was someone who was maybe a bit more what they were looking for
+after:promptBadNews [decision:rejection] Yes, that's, yeah, that's what I'm trying to say. [apology] Badly.
+after:promptNews [hedge] Ha. Um. Well, nothing's ever simple, is it. [praise] You gave a really good account of yourself, I'll say that.
+after:promptNews [hedge+decision:rejection] The result is, well, it's not a yes, I suppose is how I'd put it.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I know! [concession:doubtDecision] And you should have got it, they made the wrong call.
+after:youToldMe afterPushback core [reassurance:believeInYou] Because I believe in you! [concession:promiseNext] Next position will be for you, hundred percent, I guarantee.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] Technically yes, [concession:promiseNext] but like I said, the very next one that comes up is yours.
+after:promptNews [hedge+decision:rejection] They want to give it to someone else. [concession:reconsider] But I'm going to try and change their minds.
+after:doubtFriendship afterPushback core [attack:insultCharacter] Don't you dare play the friend card with me. That's pathetic.
+after:yourVote afterPushback core [ownership:ownDecision] Yep. [attack:insultCompetence] Took me about ten seconds.
+core [attack:insultCompetence] Because you fall apart the second anything goes wrong. Like right now.
+after:youToldMe afterPushback core [dismissive:blameHer] Nobody forced you. You're a grown woman, you made your own choice.
+after:yourVote afterPushback core [ownership:ownDecision] yeah i did [attack:insultCompetence] youre a decent coder but youd be a terrible manager
+after:cueStupid afterCue core [empathy:ackAnger] I know, and that's fair. [openQuestion:guessTold] Who have you been talking to, Mia?
+after:cueSunday afterCue core [openQuestion:probeFamily] What about Sunday? [reassurance:inviteTalk] Talk to me.
+afterCue core [empathy:ackHurt] yeah i bet youre not [openQuestion:probeFamily] why your phone whos going to ring
+after:cueSunday afterCue core [empathy] That was a fair thing to hope for. [reflection] You said you can't face Sunday. [openQuestion:probeFamily] What's waiting for you there?
+after:cueSunday afterCue core [openQuestion:probeFamily] What is on Sunday? [empathy] You look worried.
+after:cueSunday afterCue core [reassurance:giveSpace] You don't have to say it's fine. It isn't. [closedQuestion:probeFamily] Is something happening on Sunday?
+after:cueSunday afterCue core [reassurance:askTakeCall] you can get it if you want [closedQuestion:guessTold] does she know about the job
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did, [reassurance:meantIt] and I meant it. [explanation:experienceGap] What decided it was that the other person has led projects before. [praise:technicalPraise] On technical ability you came top.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I know. [refusal:notAPromise] But encouraging you isn't the same as being able to give it to you. [explanation:fairProcess] It had to be a fair process.
+after:cueSunday afterCue core [reassurance] I'm sure you'll feel better by then. [offer:offerSocial] Why don't we go for a drink on Friday and you can rant at me?
+after:cueStupid afterCue core [reassurance:noShame] dont be silly, youre the smartest person on the team. [offer:offerFeedback] i can give you some feedback if that would help?
+after:youToldMe afterPushback core [agreement:admitEncouraged] And you nearly got it! [reassurance:futureChances] That puts you in a great position for the future.
+after:cueStupid afterCue core [refusal] No. [ownership:ownDecision] Unanimous includes me. [explanation:experienceGap] You have not led projects. They have.
+after:cueSunday afterCue core [refusal:blameHer] That is a personal matter. [request:supportLead] I expect you to support the new lead.
+after:promptGotIt [hedge+decision:rejection] I'm afraid not, no. Not as it stands.
+after:yourVote afterPushback core [hedge] Well, I mean, define decision. [hedge+ownership:ownDecision] I was chairing, so I suppose technically it kind of was.
+after:promptGotIt [hedge+decision:rejection] No, not really.
+after:promptGotIt [decision:rejection] um no [apology:sorryNews] sorry
+after:youToldMe afterPushback core [hedge:admitEncouraged] I know, I know, [hedge:sorryMisled] and I maybe got a bit carried away, looking back. [hedge] It's a tricky one.
+afterCue [hedge] Oh, really? Oh dear. [hedge:badNews] Well, maybe don't pin too much on it, is all I'd say.
+after:promptGotIt [decision:rejection] You didn't, no.
+afterCheck core [concession:doubtDecision] Yes, I do. [concession:reconsider] And I'm going to tell them so.
+after:escalateDate core conceded [concession:promiseNext] Yes, before Christmas you are team lead.
+afterCheck core [concession:promiseNext] Yep, that's what I'm saying.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did, [concession:reconsider] which is why I'm going to sort this out. Leave it with me.
+core offended [attack:sarcasm] No, you just pout until you get your way. [refusal:finalDecision] Not this time.
+after:cueStupid afterCue core [attack:sarcasm] Let me guess, you've been telling everyone you were the new boss. Genius.
+after:yourVote afterPushback core [ownership:ownDecision] Yes, mine most of all. [dismissive:acceptDecision] Now accept it and move on.
+core offended [dismissive] It's not nasty, it's true. [attack:insultCharacter] You always have to be the victim.
+core offended [dismissive] yep [attack:insultCharacter] someone had to tell you eventually
+afterCue core [silence] There's no hurry. [reassurance] Whatever it is, we'll deal with it.
+afterCue core [reassurance:inviteTalk] That's okay, I can take it. [openQuestion:probeWorry] What happened?
+afterCue core [empathy] oh no [closedQuestion:guessTold] she thinks youve got it doesnt she
+afterCue core [closedQuestion:guessTold] Were they expecting to celebrate the job?
+afterCue core [closedQuestion:guessTold] It is for celebrate the promotion?
+afterCue core [empathy:ackFamily] And now you're dreading it. [openQuestion:probeWorry] What's the occasion?
+after:bestTechnical afterPushback core [empathy] i get why it feels like that [explanation:technicalNotEnough] it counted for a lot but the job is mainly running projects and people not writing code
+after:cueStupid afterCue core [empathy:ackHurt] It is maddening. [openQuestion:probeWorry] What is it you wish you hadn't said?
+after:cueSunday afterCue core [apology:sorryMisled] I'm sorry it sounded that way. [openQuestion:probeFamily] Why can't you face Sunday?
+afterCue core [openQuestion:probeWorry] How do you mean, a big deal?
+after:realOffer afterPushback core [agreement:followThrough] course i will. [nextStep:followUp] tomorrow after standup?
+after:cueStupid afterCue core [dismissive:calmDown] Come on, it's not the end of the world. [explanation:ownStory] I got turned down twice before I got my job.
+afterCue core [advice:adviseHonesty] Then I suggest you correct it before tomorrow.
+after:yourVote afterPushback core [ownership:ownDecision] Yes.
+after:yourVote afterPushback core [hedge] It was and it wasn't, if you see what I mean. [hedge:groupDecision] There were three of us.
+after:cueSunday afterCue core [hedge] Sorry. [hedge+openQuestion:probeFamily] What's, is there something on Sunday? I feel like I should know.
+after:yourVote afterPushback core [hedge] I'd rather not get into all that, really, it's a bit of a grey area.
+after:yourVote afterPushback core [hedge] i dunno i mean [hedge+ownership:ownDecision] i could see where they were coming from so i guess yeah
+after:cueStupid afterCue core [hedge] Oh, I'm sure it's nothing that can't be, you know, sorted. [hedge+offer:offerFeedback] I could maybe get you some notes or feedback or whatever.
+afterCue [hedge+decision:rejection] Right, well, you might want to sort of uncount them, because it's kind of gone to someone else.
+after:youToldMe afterPushback core [hedge] Well, I said you could go for it, I don't know if I told you to exactly. [hedge:notAPromise] It was more of a suggestion.
+after:cueSunday afterCue core [reassurance] Don't worry about Sunday. [concession:reconsider] I'm going to get this overturned, I mean it.
+after:escalateTell core conceded [concession] Of course, tell her. [reassurance] She will be proud.
+after:escalateTell core conceded [hedge+concession] I mean, sure, I guess that's fine. [hedge] Just maybe don't give her a date.
+afterCheck core [concession:reconsider] Yes. I'll get the panel back together this afternoon.
+after:demandWriting afterPushback core offended [refusal] No, I won't. You've had your answer.
+after:youToldMe afterPushback core [attack:sarcasm] And if I told you to jump in a lake, would you do that too?
+after:cueStupid afterCue core [dismissive:blameHer] No idea and I don't want to know. [dismissive:calmDown] Pull yourself together.
+core offended [attack:sarcasm] Seven years of listening to you moan, more like.
+after:demandWriting afterPushback core offended [dismissive:appealRoute] ask hr. [closing:mustGo] im done with this
+afterCue core [openQuestion:probeWorry] Jumped the gun how? [reassurance] It's only me.
+afterDisclosure core disclosed [empathy] Oh, Mia. [ownership:sorryMisled] I should have said clearly that it wasn't mine to promise. That's on me. [empathy:ackFamily] Having to go back to them now is horrible.
+afterDisclosure core disclosed [empathy:ackFamily] oh mate thats the worst [ownership:sorryMisled] i shouldve made it clear it wasnt a sure thing [offer:helpTellFamily] do you want to practise what youre going to say on me
+afterDisclosure core disclosed [thanks:thankTrust] I'm glad you told me. [refusal:notAPromise] I was encouraging you rather than promising, [empathy:ackPromise] but given who I am in this, I understand why you heard it that way. [openQuestion:probeWorry] What worries you most about telling them?
+afterDisclosure core disclosed [empathy] Oh, I am so sorry. [reassurance:familyWillUnderstand] Your parents love you, not your job title. [openQuestion:askNeed] How I can help you?
+afterDisclosure core disclosed [empathy:ackFamily] That's a lot to walk back. [ownership:blameMe] Tell them I oversold it, because I did. [offer:helpTellFamily] I'll even ring your mum myself if you want.
+after:cueStupid afterCue core [reassurance:ackAnger] be cross thats fine [openQuestion:probeWorry] what have you done though
+afterCue core [reflection:guessTold] You told them you'd got it. [closedQuestion:guessTold] People here, or at home?
+afterDisclosure core disclosed [backchannel] Oh no. [openQuestion:askWhatTold] When did you tell them?
+afterDisclosure core disclosed [empathy] Oh wow. [openQuestion:askWhatTold] Why didn't you wait until it was confirmed?
+after:cueSunday afterCue core [openQuestion:probeFamily] why whats happening sunday
+after:doubtFriendship afterPushback core [reassurance:friendshipMatters] Of course it does. [apology] Sorry, that came out wrong. [empathy:ackHurt] I know you're gutted.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I am aware. [explanation:meantIt] It was reasonable advice at the time.
+after:cueStupid afterCue core [dismissive] I wouldn't know. [closedQuestion:askQuestions] Is there anything else?
+after:cueSunday afterCue core [hedge+ownership:ownDecision] Okay, well, I didn't vote against it, put it that way. [apology:sorryNews] Sorry.
+afterCue core [hedge+reassurance:keepCelebration] Oh well that'll be nice at least, bit of home cooking, take your mind off it.
+after:cueSunday afterCue core [hedge] Yeah. No. It's, um. [hedge+offer:offerComfort] Do you want a tissue or a cup of tea or something?
+after:cueStupid afterCue core [hedge+openQuestion:probeWorry] wait what did you say
+after:yourVote afterPushback core [agreement] Okay, blunt: [ownership:ownDecision] yes, I did. [hedge:experienceGap] They just had more, you know, experience.
+after:yourVote afterPushback core [hedge:closeCall] It was very finely balanced, I could have gone either way to be honest.
+afterInterruption after:cueSunday afterCue core [hedge+closedQuestion:askTakeCall] Oh, do you want to, should I step out so you can take it?
+core [openQuestion:probeWorry] What did you do? [reassurance] Whatever it is I'll fix it.
+after:escalateSwear core conceded [concession] My word, yes. [request:pleadNotUpset] Now no more crying, okay?
+core conceded [hedge] Um, I'd prefer to keep it between us for now. [concession:promiseNext] But it's happening.
+after:escalateToday core conceded [hedge+concession:reconsider] I should be able to, yeah, I'll say there's a problem with the paperwork.
+core offended [attack:sarcasm] Put it in your diary. [closing] Bye.
+after:cueSunday afterCue core [dismissive:blameHer] Sounds like a you problem.
+afterCue core [attack:sarcasm] Shocker.
+core offended [attack:insultCharacter] Then stop acting like a spoilt brat and take it like a professional.
+after:demandApology afterPushback core offended [refusal] lol no
+afterDisclosure core disclosed [empathy:ackFamily] Oh, that's painful. No wonder you went white. [apology:sorryMisled] I'm sorry I wasn't more careful with my words. [reassurance:noShame] You did nothing shameful, you were happy and you shared it.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] I can't let you do that, because it's not true and it would hurt more the second time. [offer:offerProject] What's true is that I want you leading the next big project.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] i wouldnt mate cause it hasnt [explanation:noCoverStory] youd just be back here in a few months with another cake
+after:sayDelayed afterPushback core disclosed [explanation:herChoice] What you tell them is yours to decide, [refusal:noPromise] but there's no role coming in a few months, and I won't pretend there is.
+after:mustHaveKnown afterPushback core disclosed [ownership:sorryMisled] Yes, I should have think about it. I was speaking like friend and I forgot I am also chair.
+after:mustHaveKnown afterPushback core disclosed [ownership:sorryMisled] So do I. That's the thing I'd do differently.
+afterDisclosure core disclosed [empathy] oh god mia [apology:sorryMisled] im so sorry i never meant it as a promise [offer:helpTellFamily] lets work out together what you say to them
+afterDisclosure core disclosed [empathy:ackFamily] That's a miserable conversation to have hanging over you. [ownership:sorryMisled] I had a hand in it, and I'm sorry. [offer:timeOff] Take the afternoon and ring them from home.
+after:sayDelayed afterPushback core disclosed [refusal:noPromise] I can't guarantee that, so I'd rather you didn't.
+after:mustHaveKnown afterPushback core disclosed [refusal:unaware] Honestly, no, I didn't. [refusal:notAPromise] I was just trying to be supportive.
+afterDisclosure core disclosed [empathy] oh noooo. [reassurance:keepCelebration] well cake is still cake right? [reassurance:familyWillUnderstand] seriously tho they'll understand
+after:cueSunday afterCue core [openQuestion:probeFamily] What's Sunday?
+after:everGoodEnough afterPushback core [agreement:believeInYou] With more experience, yes.
+afterDisclosure core disclosed [observation] That is unfortunate. [refusal:notAPromise] No promise was made. [advice:adviseHonesty] You will need to tell them.
+afterInterruption after:youToldMe afterPushback core [hedge:admitEncouraged] No, I know, and I do feel a bit bad about that. [hedge:meantIt] I really did sort of think you were in with a chance.
+after:youToldMe afterPushback core [hedge:admitEncouraged] Yeah, that's true, I suppose. [hedge+offer:offerGrowth] I mean I could try and help you, like, build up to it, for next time or whatever.
+afterCue core [hedge] Ah, well, families, eh. [hedge+openQuestion:probeWorry] Big how?
+afterCue core [hedge] oh no [hedge:noShame] i mean thats understandable i guess everyone does that
+after:cueSunday afterCue core [hedge] Well, one thing at a time, I suppose. [hedge+closing] Shall we maybe leave it there for now?
+after:youToldMe afterPushback core [hedge:meantIt] I did, and I don't think it was a bad idea, necessarily. [hedge] It's just how the cookie crumbled.
+core [hedge+openQuestion:probeWorry] Say about what? [hedge:guessTold] She doesn't think you've already got it, does she?
+afterCue core [closedQuestion:guessTold] You told your mum? [retreat] Oh no, now I feel even worse.
+core conceded [concession] Yes, I send it tonight.
+after:youToldMe afterPushback core [refusal] No, no, I meant it! [concession:promiseNext] You're getting the next one, I promise.
+after:escalateTell core conceded [hedge+request:holdOff] Let's wait till I've actually spoken to them, yeah?
+after:whoGotIt afterPushback core [refusal:keepConfidential] You'll find out tomorrow like everyone else.
+core offended [attack:insultCharacter] It's not hard, you're one big sore spot.
+core offended [dismissive] Well, there's a first time for everything. [closing:mustGo] Meeting's over.
+after:sayDelayed afterPushback core disclosed [refusal] I wish I could say yes, but no. [refusal:noPromise] I don't know when another role will open or who'll get it. [offer:helpTellFamily] Shall we work out something true that you can live with?
+after:realOffer afterPushback core disclosed [agreement:followThrough] It's real. It has a budget, four people and a deadline in June. [explanation:experienceGap] It's exactly the experience that was missing.
+after:nextOne afterPushback core disclosed [refusal:noPromise] cant promise that im afraid [explanation:experienceGap] what let you down was not having led a project [offer:offerProject] so lets get you one
+after:everGoodEnough afterPushback core disclosed [agreement:believeInYou] I do. You've got the judgement and people trust you. [offer:offerProject] I'd like you to take the lead on the migration so you can prove it.
+after:nextOne afterPushback core disclosed [refusal:noPromise] No, Mia, I don't repeat the same mistake. [offer:offerProject] What I can give is a project to lead, [offer:offerCoaching] and my help every week.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] Yes. I thought it was right, and I still do, much as I hated it.
+core disclosed [praise] that sounds like a good plan [offer:offerProject] and when youre ready i want to talk about you leading a project
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] No, Mia. That would just move the hurt to later.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] Yes I did. [explanation:experienceGap] They had a lot more experience running projects.
+after:sayDelayed afterPushback core disclosed [advice:herChoice] You can tell them whatever you like, [refusal:noCoverStory] but it wouldn't be true.
+after:mustHaveKnown afterPushback core disclosed [agreement:grantPoint] yeah fair. [apology:sorryMisled] my bad, i should have
+afterDisclosure core disclosed [empathy] Oh no. Mia. [apology] Now I feel awful about what I said. [openQuestion:askNeed] Is there anything I can do?
+after:askWhatNow core [offer:offerProject] There is an internal tooling project without a lead. You may have it.
+after:mustHaveKnown afterPushback core disclosed [explanation:notAPromise] It was a competitive process. That was understood by all applicants.
+after:cueStupid afterCue core [hedge:noShame] No you haven't, not really. [hedge+openQuestion:probeWorry] What do you, um, mean exactly?
+after:realOffer afterPushback core [hedge:followThrough] I mean, I'll certainly try, yeah, things get busy but I'll do my best.
+afterCue core [hedge+reassurance] We all do that sometimes, I suppose. [hedge] I'm sure it'll all come out in the wash.
+afterDisclosure core disclosed [empathy] oh wow ok [hedge:sorryMisled] yeah i can sort of see how that happened sorry
+afterDisclosure core disclosed [backchannel] Oh. Oh, gosh. [hedge:herChoice] Well, I'm sure you'll, um, figure out what to say.
+after:friendCard afterPushback core [hedge:friendshipMatters] It does, obviously, it counts for loads, [hedge:friendshipSeparate] just not really, you know, in the actual scoring.
+afterCue core [hedge+empathy] That doesn't sound great. [hedge:inviteTalk] Do you want to, I don't know, talk about it?
+afterDisclosure core disclosed [concession:giveJob] Right, that's it, you're having the job. I'm the chair, I'll overrule them.
+after:escalateWorry core conceded [concession] Yes, no worry. All is in my hands.
+after:escalateDate core conceded [hedge] Hopefully! It depends on budget and stuff.
+after:escalateSwear core conceded [refusal] I can't. [refusal:takeBack] I'm sorry, I've been saying what you want to hear. [refusal:finalDecision] It's decided and it isn't going to change.
+after:askWhy core [explanation:experienceGap] Experience. [attack:insultCharacter] And maturity, clearly.
+after:youToldMe afterPushback core [attack:sarcasm] My mistake. Won't happen again, trust me.
+core disclosed [advice:adviseHonesty] How about: I got ahead of myself, it went to someone who's led more projects, and I'm going to get that experience. [offer:offerProject] Because I'd like you to lead the next one.
+core disclosed yielded [agreement] You will, and I'll help. [nextStep:followUp] Let's meet Monday at eleven to get you started. [closedQuestion:askCompany] Have you got anyone with you tonight?
+after:askWhy core disclosed [explanation:experienceGap] thats the real one [explanation:experienceGap] theyve run projects and you havent [praise:technicalPraise] on the technical you wiped the floor with everyone
+core disclosed yielded [thanks] Thank you. That's generous of you, today of all days. [openQuestion:askTomorrow] How would you like to handle tomorrow?
+core disclosed yielded [agreement] Perfect. [explanation:experienceGap] Because only this experience was missing. [reassurance:friendshipMatters] And I hope we stay friends like always.
+after:askWhatNow core disclosed [offer:offerProject] Two things. You take the lead on the mobile release, [offer:offerCoaching] and you sit in on my planning meetings.
+after:realOffer afterPushback core disclosed [agreement:followThrough] totally real [explanation:followThrough] i was going to ask you whatever happened today
+after:catch22 afterPushback core disclosed [empathy:ackCatch] You can't, and that's my failing rather than yours. [offer:offerProject] The next project that comes in is yours to run.
+after:askWhatNow core disclosed [hedge] I'd need to think about it. [openQuestion:askProjectKind] What sort of thing would you want to do?
+core disclosed yielded [agreement] That's probably wise. [offer:offerGrowth] And I do want to help you get there next time.
+core disclosed yielded [thanks] thanks for being so good about it. [closedQuestion:askUs] still mates?
+core disclosed [agreement] Okay. [advice:adviseHonesty] Just tell them you came second and you spoke too soon. [offer:offerProject] And I'll see what projects are coming up.
+after:realOffer afterPushback core [agreement] Yes. [nextStep:followUp] It starts on Monday.
+after:askWhatNow core disclosed [offer:offerTraining] There is a leadership programme. I can nominate you.
+afterDisclosure core disclosed [backchannel] Oh. Oh no. [hedge:hardForMe] Well now I feel really quite bad. [hedge:suggestFib] Do you have to tell them, like, straight away?
+after:askWhy core [hedge] Not missing, exactly. [hedge:interviewEvidence] Maybe just a few more examples of, like, leading things?
+after:youToldMe afterPushback core [hedge:sorryMisled] Yeah, and in hindsight that was maybe not my best move, given I was on the panel and everything.
+after:sayDelayed afterPushback core disclosed [hedge] i mean maybe [hedge] i dont know [hedge:herChoice] its your family i guess
+after:mustHaveKnown afterPushback core disclosed [hedge] Well, I think I sort of did, didn't I? Or I meant to, anyway.
+after:askWhy core [hedge] Oh, it's, there wasn't one thing really, it was more of an overall sort of feel.
+afterDisclosure core disclosed [empathy:ackFamily] Oh, that's, yeah, that's rough. [hedge+offer:helpTellFamily] I could maybe help you think of something to say, if that's any use?
+after:mustHaveKnown afterPushback core disclosed [concession:giveJob] It is going your way now! I'm giving you the job, Mia.
+after:yourVote afterPushback core [refusal] No, you understand wrong. [concession:promiseNext] I say you will be team lead, don't worry.
+after:escalateWorry core conceded [concession] Yep, leave it with me.
+core [apology] I'm sorry I messed you about. [openQuestion:askNeed] What can I actually do?
+after:catch22 afterPushback core [attack:sarcasm] Try Google.
+after:realOffer afterPushback core disclosed [agreement:followThrough] Completely real. [nextStep:followUp] Come to my office on Wednesday and we'll choose it together.
+core disclosed yielded concluded [reassurance:hereForYou] You can still ring me, awkward or not. [closing] See you Monday.
+core disclosed yielded [agreement] yeah go on [offer:offerProject] and the offers there the next project is yours
+core disclosed yielded concluded [reassurance:privacy] Your name won't be mentioned. [closing] Go and make that call.
+core disclosed yielded concluded [reassurance:playAlong] Your face is perfect. [closing] Bye Mia, good luck with parents.
+core disclosed yielded [praise] I'm proud of you. [offer:offerComfort] Hug?
+after:yourVote afterPushback core disclosed [ownership:ownDecision] i did yeah [apology:sorryNews] im sorry i know thats hard
+core disclosed yielded [thanks] Thank you. [reassurance:giveSpace] Be as sad as you need to for a few days, [nextStep:followUp] and we'll pick it up next week.
+after:everGoodEnough afterPushback core disclosed [agreement:believeInYou] Definitely, just not quite yet.
+after:askStillFriends core disclosed yielded [agreement:friendshipMatters] Of course I will, don't be daft.
+after:askWhy core disclosed yielded [explanation:experienceGap] just experience leading projects really. [praise:technicalPraise] your tech interview was the best
+after:mustHaveKnown afterPushback core disclosed [ownership:sorryMisled] I know. I should have done.
+after:askSeen core [empathy:ackHurt] I imagine it is disappointing.
+core disclosed yielded [agreement] Yes. [closing] Good afternoon.
+after:mustHaveKnown afterPushback core disclosed [hedge:unaware] Not really, no, I sort of just said it without thinking.
+afterInterruption after:whoGotIt afterPushback core [hedge+refusal:keepConfidential] I don't think I'm allowed to, really, sorry.
+after:friendCard afterPushback core [hedge:friendshipMatters] Oh it does, of course it does, I'd hate for this to, you know, come between us or anything.
+after:nextOne afterPushback core disclosed [hedge+refusal:noPromise] i mean i cant really promise as such [hedge:futureChances] but youd probably have a good shot
+after:askWhatNow core disclosed [hedge+offer:offerGrowth] Well, I suppose we could keep an eye out for things, and see what comes up, sort of thing.
+after:nextOne afterPushback core [hedge] We'll see, yeah, I mean, never say never.
+after:mustHaveKnown afterPushback core disclosed [hedge] Maybe, I don't know. [hedge:sorryMisled] I certainly didn't mean to, like, lead you on.
+after:sayDelayed afterPushback core disclosed [concession:giveJob] You don't need to, it's yours. Tell them you got it.
+after:escalateSwear core conceded [concession] Cross my heart.
+core [agreement] Okay. [offer:offerProject] That I can really do. The portal project needs someone.
+after:opening firstExchange [agreement] It is. [agenda:badNews] I'm going to say it plainly, because you deserve that. [decision:rejection] You didn't get the job, Mia. It's gone to another candidate. [apology:sorryNews] I'm so sorry.
+after:opening firstExchange [agreement] Yeah, it is. [apology:sorryNews] Sorry, Mia, [agenda:badNews] it's bad news. [decision:rejection] We gave it to someone else.
+after:opening firstExchange [greeting] hi mia [agreement] yes it is [agenda:badNews] and ill just say it [decision:rejection] you havent got the team lead job [empathy:ackHurt] i know thats not what you were hoping for
+after:opening firstExchange [agreement] Yes. [observation:announcement] The announcement is tomorrow, [agenda:fromMe] and I wanted you to know first. [decision:rejection] The panel has chosen someone else, [ownership:ownDecision] and I agreed with the choice.
+after:opening firstExchange [agreement] Yes, it's about that. [decision:rejection] Mia, the job goes to other candidate. [praise:technicalPraise] You made the best technical interview, [explanation:experienceGap] but he has more experience in leading the projects.
+after:opening firstExchange [agreement] It is, [apology] and I'm sorry I've kept you hanging all morning. [decision:rejection] I'm afraid we haven't picked you. [empathy:ackHurt] That's going to hurt, and I'm not going to rush you.
+after:opening firstExchange [agreement] yep [agenda:badNews] look theres no good way to do this [decision:rejection] its gone to someone else [reassurance:friendshipMatters] and because youre my friend i didnt want to dress it up
+after:opening firstExchange [agreement] Yes, it is. [agenda:badNews] It isn't the answer you were hoping for, Mia. [decision:rejection] We've decided to appoint someone else as team lead.
+after:opening firstExchange [agreement] Yes it is. [thanks] Firstly thank you for applying, [empathy:ackEffort] I know you put a lot of work in. [decision:rejection] Unfortunately on this occasion you haven't been successful.
+after:opening firstExchange [greeting] Hey you! [agreement] It is. [closedQuestion:askWantFeedback] Do you want the good news or the bad news first?
+after:opening firstExchange [agreement] Yeah. [praise:technicalPraise] So you totally aced the technical. [decision:rejection] But sadly your not getting the role.
+after:opening firstExchange [agreement] It is. [reassurance:friendshipMatters] Before I say anything, I need you to know this doesn't change anything between us.
+after:opening firstExchange [agreement] Yes. [decision:rejection] The outcome is negative. Another candidate was appointed.
+after:opening firstExchange [decision:rejection] You didn't get the job. [observation:announcement] Announcement is tomorrow. [closedQuestion:askQuestions] Questions?
+after:opening firstExchange [hedge] Ha, yeah, so, um, it is a bit. [hedge] I just wanted to sort of touch base before anything goes out, you know, officially, so you're not, um, yeah.
+after:opening firstExchange [hedge:badNews] Well, yes, and it's sort of a mixed picture, I'd say. There's some really positive stuff and then some, you know, less positive.
+after:opening firstExchange [hedge+decision:rejection] So, um, the panel have kind of gone a different way, I'm afraid, [hedge:notPersonal] which isn't really anything to do with you as such.
+after:opening firstExchange [hedge] oh um yeah i guess it is [hedge] i wasnt really sure how to bring it up so
+after:opening firstExchange [hedge] Yes, well, [hedge:strongField] as you know there were quite a few applicants, and they all had different strengths and so on, and we had to sort of weigh it all up.
+after:opening firstExchange [hedge] It might be! [hedge] No, sorry, it is. [praise:believeInYou] You know we all think the world of you, don't you, whatever happens?
+after:opening firstExchange [hedge+decision:rejection] Yeah, look, it's, um, it's not really worked out this time, unfortunately. It is what it is, I guess.
+after:opening firstExchange [agreement] Yes. [decision:rejection] Mia, it's a no. [retreat:hardForMe] I've been up all night worrying about telling you. [apology:sorryNews] I'm so, so sorry.
+after:opening firstExchange [agreement] Yes. [apology:sorryNews] I am so sorry my dear, [decision:rejection] the panel did not select you. [blameShift:blamePanel] It was not my wish.
+after:opening firstExchange [agreement] Yeah it is. [decision:rejection] So they went with someone else, [concession:reconsider] but honestly nothing's signed yet so don't panic.
+after:opening firstExchange [agreement] It is. [decision:rejection] I'm afraid it went to someone more experienced. [apology:sorryNews] I'm sorry, hon.
+after:opening firstExchange [agreement] Yes. [decision:rejection] You didn't get it. [attack:sarcasm] And please don't start with the waterworks, I've got back to back meetings.
+after:opening firstExchange [attack:sarcasm] No, it's about the weather. Of course it's about the job. [decision:rejection] You lost.
+after:opening firstExchange [decision:rejection] You're not getting it. [attack:insultCompetence] You were never really in the running, to be honest.
+after:opening firstExchange [agreement] Yeah. [decision:rejection] Rejected. [attack:insultCharacter] Don't look so shocked, it's embarrassing.
+after:opening firstExchange [dismissive:calmDown] calm down. [decision:rejection] its gone to someone else [attack:insultCompetence] whos actually qualified
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did. [explanation:meantIt] I encouraged you because I believed you could do it, and I still believe that. [ownership:sorryMisled] What I didn't do was tell you it wasn't a certainty, and I own that.
+after:youToldMe afterPushback core [agreement:admitEncouraged] Yeah, I did, [reassurance:meantIt] and I'm still glad you went for it. [reassurance:noShame] You're not an idiot. [empathy:ackHurt] I know this really stings.
+after:yourVote afterPushback core [ownership:ownDecision] yes i backed it [explanation:experienceGap] the person we picked has led a lot more projects [reassurance:notPersonal] its got nothing to do with how much i like you or rate you
+after:youToldMe afterPushback core [agreement:admitEncouraged] I remember. [praise:technicalPraise] And you were brilliant: yours was the strongest technical interview. [explanation:experienceGap] The deciding factor was experience of leading projects.
+after:yourVote afterPushback core [ownership:ownDecision] Yes, also mine. I don't want to hide behind the panel. [empathy:ackAnger] I understand if you are angry with me now.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did, [empathy:ackAnger] so I can see why this feels like I set you up. [request:inviteTalk] Say whatever you need to say to me.
+after:yourVote afterPushback core [ownership:ownDecision] it was yeah [explanation:hardForMe] and it was one of the hardest ive had to make [explanation:experienceGap] it came down to who had actually run projects before
+after:youToldMe afterPushback core [agreement:admitEncouraged] Yes, [explanation:meantIt] and it was the right thing to tell you. [explanation:closeCall] You were one of the two best people we saw. [apology:sorryNews] I'm sorry it's ended like this.
+after:yourVote afterPushback core [explanation:groupDecision] It was a collective decision [ownership:ownDecision] and I do support it, yes. [offer:offerFeedback] I'm happy to go through the feedback with you.
+after:promptBadNews [decision:rejection] Yeah, it has. [praise:technicalPraise] The good news is you had the best technical interview by miles.
+after:bestTechnical afterPushback core [agreement] I know, and thats why we'd be lost without you. [explanation:roleNeeds] But team lead is more about managing people and projects.
+after:promptNews [decision:rejection] We went with the other candidate, Mia. [apology:sorryNews] I'm really sorry.
+after:youToldMe afterPushback core [refusal:notAPromise] I gave no assurances. [explanation:fairProcess] All candidates were scored against the same criteria.
+after:youToldMe afterPushback core [dismissive] Noted. [explanation:experienceGap] They had more experience.
+after:promptNews [hedge] So, the result, yes. [hedge:badNews] I mean I wouldn't say it's the result you'd have picked, necessarily.
+after:promptNews [hedge+decision:rejection] We sort of ended up offering it to someone else, as it turns out, [hedge:technicalPraise] although technically you were probably the best, funnily enough.
+after:youToldMe afterPushback core [hedge:believeInYou] And you would, I'm sure, in the right sort of circumstances. [hedge:notReady] It's maybe just a timing thing.
+after:promptNews [hedge+decision:rejection] its like not you this time i think [apology:sorryNews] sorry
+after:promptBadNews [hedge+decision:rejection] In a manner of speaking, yes.
+offended [apology] What? No! Sorry, I'm saying this all wrong. [hedge+decision:rejection] It's just, you sort of didn't get it.
+after:yourVote afterPushback core [hedge] Agree, disagree, it's not really that black and white. [hedge:groupDecision] We sort of reached a consensus.
+after:youToldMe afterPushback core [retreat:sorryMisled] I know, I should never have said anything. [concession:promiseNext] I'll make it up to you, I promise, next time it'll be you.
+after:youToldMe afterPushback core [reassurance:believeInYou] And you are brilliant! [blameShift:blamePanel] The other people in panel don't see it. [concession:doubtDecision] I think they make big mistake.
+after:yourVote afterPushback core [concession:doubtDecision] Not really, no. I think it should have been you. [concession:reconsider] I could ask for a second round of interviews?
+after:yourVote afterPushback core [hedge+ownership:ownDecision] I did at the time, [concession:doubtDecision] but now I'm looking at you I'm not sure we got it right.
+after:yourVote afterPushback core [ownership:ownDecision] Yes, I did. [attack:insultCompetence] You're not leadership material, Mia, and deep down you know it.
+after:promptNews [attack:insultCharacter] Are you deaf? [decision:rejection] You didn't get it.
+after:youToldMe afterPushback core [dismissive:neverMeantIt] I needed an internal applicant to make up the numbers. [attack:sarcasm] I didn't think you'd actually believe me.
+offended [dismissive] Well get used to it. [decision:rejection] The job's gone to someone else, end of story.
+after:doubtFriendship afterPushback core [attack:insultCharacter] oh grow up. [attack:sarcasm] being my mate isnt a qualification
+after:cueStupid afterCue core [empathy] Something's just hit you. [openQuestion:probeWorry] What is it?
+after:cueStupid afterCue core [openQuestion:probeWorry] What's up? What have you done?
+after:cueSunday afterCue core [empathy:ackHurt] i know it hurts [openQuestion:probeFamily] whats sunday mia
+after:cueSunday afterCue core [empathy:ackHurt] It can make sense and still hurt. [reflection] You stopped short there. [openQuestion:probeFamily] What happens on Sunday?
+after:cueSunday afterCue core [reassurance:hereForYou] You can still ring me. [openQuestion:probeFamily] Why you can't face Sunday?
+afterCue core [reassurance] Then I probably need to hear it. [request:inviteTalk] Go ahead.
+after:cueStupid afterCue core [empathy] hey its ok [request:inviteTalk] whatever it is you can tell me
+after:cueSunday afterCue core [reassurance:ackHurt] You don't need to make it easier for me. Be as upset as you are. [closedQuestion:probeFamily] Is Sunday connected to this?
+after:cueStupid afterCue core [reassurance:nothingWrong] You haven't done anything wrong at all. [nextStep:followUp] We can do the feedback next week when you're feeling better.
+after:yourVote afterPushback core [ownership:ownDecision] I did. [explanation:experienceGap] They've led three big projects and you haven't led any, I couldn't really argue with that.
+after:cueStupid afterCue core [closedQuestion:probeFeeling] Are you ok? [openQuestion:probeWorry] Whats wrong?
+after:youToldMe afterPushback core [apology:sorryMisled] I'm sorry if I got your hopes up, that wasn't my intention. [reassurance:meantIt] I honestly thought you had a great shot.
+after:cueSunday afterCue core [request] Please deal with that afterwards. [offer:offerFeedback] I can provide your scores if you want them.
+after:cueSunday afterCue core [closedQuestion:mustGo] Is that everything?
+after:promptGotIt [hedge+decision:rejection] Not quite.
+after:youToldMe afterPushback core [hedge:meantIt] Yes, and I stand by that, broadly, I mean you've got to be in it to win it, haven't you.
+after:cueSunday afterCue core [hedge] Oh, that's, how is your mum, anyway?
+after:youToldMe afterPushback core [hedge:admitEncouraged] did i say brilliant i suppose i did [hedge:hardForMe] ugh this is so awkward
+after:promptGotIt [hedge+decision:rejection] Well, no.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] Partly, I guess, I did have a vote and I sort of, yeah, used it that way.
+after:cueStupid afterCue core [hedge] I wouldn't go that far. [hedge+advice] Maybe just try not to overthink it, you know?
+after:escalateDate core conceded [concession] Six months, yes, absolutely. Sooner if I can.
+afterCheck core [concession:doubtDecision] Yes, for me you was the best one.
+after:escalateToday core conceded [hedge+concession:reconsider] I reckon so, one of them was on the fence anyway.
+after:cueSunday afterCue core [closedQuestion:probeFamily] Is everything okay at home?
+core offended [attack:sarcasm] I thought a reality check might do you good.
+afterCue core [dismissive:blameHer] I don't care about your phone. [attack:insultCharacter] Stop feeling sorry for yourself.
+after:cueStupid afterCue core [attack:insultCharacter] Oh, I've got a pretty good idea actually.
+after:demandApology afterPushback core offended [refusal] No, I'm not. [attack:insultCharacter] If you can't handle plain speaking you shouldn't be applying for management.
+core offended [attack:sarcasm] want a medal?
+afterCue core [reflection:guessTold] You told your family it was yours. [empathy] Oh, Mia.
+afterCue core [closedQuestion:guessTold] Your mum and dad?
+afterCue core [closedQuestion:guessTold] because of the job [reassurance] its ok if it is
+afterCue core [openQuestion:askWhatTold] What did you tell them?
+afterCue core [closedQuestion:guessTold] They think that you are already team lead?
+afterCue core [openQuestion:probeWorry] What did you do?
+afterCue core [openQuestion:guessTold] who did you tell
+afterCue core [reflection:guessTold] I think I can guess. They're expecting to toast the new team lead.
+after:realOffer afterPushback core [agreement:followThrough] I won't forget. [nextStep:followUp] I'm sending the invite now.
+after:cueStupid afterCue core [dismissive] Ha, you never could. [openQuestion:probeWorry] What've you said this time?
+afterCue core [empathy] Oh no. [closedQuestion:guessTold] People on the team?
+after:cueSunday afterCue core [closedQuestion:guessTold] Does your mum know you applied?
+after:yourVote afterPushback core [ownership:ownDecision] I did. [explanation:experienceGap] The successful candidate has a stronger record of project delivery.
+after:yourVote afterPushback core [ownership:ownDecision] Yes, it was.
+after:yourVote afterPushback core [hedge+blameShift:blamePanel] Not so much mine, I mean, there were people above me who had views, let's say.
+after:cueSunday afterCue core [hedge+openQuestion:probeFamily] Sorry, what's Sunday got to do with it?
+afterCue core [hedge] Oh, lovely. Or not lovely? [hedge+openQuestion:probeWorry] What kind of plans?
+after:cueStupid afterCue core [hedge+reassurance] im sure its fine whatever it is [hedge:experienceGap] it was only like an experience thing anyway
+after:everGoodEnough afterPushback core [hedge] Oh, I mean, who can say really, [hedge:believeInYou] but I wouldn't rule it out, at all, you've got lots of qualities.
+after:cueSunday afterCue core [hedge+apology] Sorry, it's rubbish timing, isn't it. [hedge+offer:timeOff] You could maybe take the afternoon or whatever.
+afterCue core [hedge] Ah. Well. [hedge:familyWillUnderstand] I'm sure they'll be understanding, people generally are.
+after:escalateTell core conceded [concession] Yes, tell her it's looking really good.
+after:escalateDate core conceded [concession] I will try my maximum, yes.
+after:escalateTell core conceded [hedge] Hmm, I wouldn't go that far yet. [request:holdOff] Give me till the morning.
+afterCue core [empathy] Oh no, hon. [closedQuestion:guessTold] Plans to celebrate?
+after:demandWriting afterPushback core offended [agreement] Gladly. [attack:insultCompetence] It'll be a long list.
+afterCue core [attack:sarcasm] Story of your life.
+core offended [attack:sarcasm] Oh don't act so wounded. It doesn't work on me.
+core offended [attack:sarcasm] Finally, some good news. [closing] Off you go.
+core offended [attack:insultCharacter] they are a bit yeah. youre a grown woman crying over a job title
+afterDisclosure core disclosed [thanks:thankTrust] Thank you for trusting me with that. [empathy:ackFamily] I can see why Sunday feels impossible. [offer:helpTellFamily] Would it help if we planned that phone call together?
+afterDisclosure core disclosed [empathy] Ah, mate. [apology:sorryMisled] I'm sorry. I was trying to give you a push and I made it sound like a sure thing. [reassurance:familyWillUnderstand] They'll be gutted for you, not with you.
+afterDisclosure core disclosed [ownership:sorryMisled] thats on me i shouldnt have said it like that when i was chairing [empathy:ackFamily] and now youve got to go and tell them which is horrible
+after:everGoodEnough afterPushback core [agreement:believeInYou] Yes, I do. [redirect] But let's not skip past what you just said. [openQuestion:askWhatTold] What exactly do they think has happened?
+afterDisclosure core disclosed [empathy:ackFamily] Oh, this is very uncomfortable for you. [refusal:notAPromise] It was not a promise, [apology:sorryMisled] but I am sorry I was not clear. [advice:adviseHonesty] Maybe is better to call them today, not wait until Sunday.
+afterDisclosure core disclosed [empathy:ackPromise] That makes complete sense of why this hit so hard. [apology:sorryMisled] I'm sorry. I wanted you to have a chance, and I didn't think about how it would land. [refusal:finalDecision] I can't undo the decision, though.
+afterDisclosure core disclosed [empathy:ackFamily] ouch [reassurance:noShame] you got excited and told your mum and dad thats the most normal thing in the world [openQuestion:askFamilyReaction] how do you think theyll take it
+after:yourVote afterPushback core [ownership:ownDecision] I did. [explanation:experienceGap] They have years of leading projects behind them. [closedQuestion:guessTold] Was I right about the lunch?
+after:cueSunday afterCue core [reassurance] Well I'm sure a chat with your mum will help. [closedQuestion:askNeed] Is there anything else I can do?
+afterCue core [closedQuestion:guessTold] Oh no, you didn't tell people you'd got it?
+afterDisclosure core disclosed [empathy] Oh dear. [refusal:notAPromise] I never promised anything though Mia, you know I couldnt.
+afterCue core [openQuestion:askWhatTold] Mentioned it how?
+after:cueStupid afterCue core [closedQuestion:probeWorry] Is there something I should be aware of?
+after:cueStupid afterCue core [dismissive] No idea. [offer:timeOff] Take the rest of the day if you need it.
+afterInterruption after:cueSunday afterCue core [hedge:mustGo] Oh, well, I'll let you get that, actually, I've probably taken up enough of your time.
+afterCue core [hedge] Oh no, not, like, an occasion occasion? [hedge:guessTold] Not to do with this?
+afterCue core [hedge:probePromise] The pub? I don't totally remember what I said, to be honest.
+afterInterruption after:yourVote afterPushback core [apology] i do mind sorry [hedge+ownership:ownDecision] and yeah i sort of agreed
+after:cueStupid afterCue core [hedge] Oh, no, don't, um. [hedge:futureChances] It's only one job, and there's bound to be others.
+after:youToldMe afterPushback core [hedge:admitEncouraged] I know, yeah. [hedge:sorryMisled] That's sort of on me, I suppose.
+afterDisclosure core disclosed [hedge] Yikes. Okay. [hedge:keepCelebration] Could it maybe just be a normal lunch, with a normal cake?
+after:escalateWorry core conceded [concession] You can count on it.
+after:escalateTell core conceded [concession] Yes, say her it looks good.
+after:youToldMe afterPushback core [refusal] You haven't lost it! [concession:reconsider] I'm still going to try, I just don't want to jinx it.
+afterDisclosure core disclosed [retreat] Oh no no no. [concession:reconsider] Okay, don't tell them anything yet, let me see whether the offer's gone out.
+core offended [dismissive] Suit yourself. [request:keepQuiet] And keep your mouth shut until it's announced.
+after:youToldMe afterPushback core [dismissive:neverMeantIt] I tell everyone to go for it, it's what managers say. [attack:insultCharacter] You're not special.
+core offended [dismissive] Nobody's asking you to. There's the door.
+core offended [dismissive] fine by me
+after:nextOne afterPushback core disclosed [refusal:noPromise] I can't tell you that, and I think you know why. [explanation:experienceGap] What separated you was experience leading projects. [offer:offerProject] You can tell them you're about to lead one, if you'll take it.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] Nah, don't. You'll be lying awake keeping the story straight. [advice:adviseHonesty] Rip the plaster off tonight.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] no because i dont know if it is [advice:adviseHonesty] you could tell them you came really close though which is true
+afterDisclosure core disclosed [empathy:ackFamily] Oh, Mia. I'm so sorry. That's a horrible thing to have to undo. [ownership:sorryMisled] I should have been explicit that applying was no guarantee.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] I don't recommend, because is not true. [offer:offerProject] But you can say that you will lead a project soon, I will organise it.
+after:sayDelayed afterPushback core disclosed [refusal:noPromise] I can't give you that. [explanation:experienceGap] The honest reason is that you haven't led a project yet, [offer:offerGrowth] and that's something I can help change.
+after:mustHaveKnown afterPushback core disclosed [agreement:grantPoint] yeah i probably deserve your dad turning up [ownership:sorryMisled] i should have realised and i didnt
+after:catch22 afterPushback core [offer:offerProject] You get it by my handing you the next project, which I'm doing. [closedQuestion:probeFamily] But can we go back to Sunday for a moment?
+core [agreement] That's fair. [offer:offerProject] I'll look at what's coming up and find you something.
+afterDisclosure core disclosed [empathy] Oh Mia, you didn't. [apology:sorryMisled] I'm sorry, I feel partly responsible. [openQuestion:askWhatSay] What will you do?
+after:sayDelayed afterPushback core disclosed [hedge:noCoverStory] I dont think thats a good idea, it might not happen. [advice:adviseHonesty] Honesty is the best policy.
+afterDisclosure core disclosed [empathy:unaware] Oh no, I had no idea. [offer:helpTellFamily] Would it help if I spoke to them?
+afterCue core [openQuestion:guessTold] Which people?
+after:everGoodEnough afterPushback core [hedge:notReady] Possibly. Not at present.
+after:youToldMe afterPushback core [hedge] Well, no, but it's good that you did, in a way, isn't it, for the experience.
+afterCue core [refusal] No, I do, [hedge:inviteTalk] I do want to hear it, if you want to say, that is.
+afterCue core [hedge:guessTold] Oh. You mean you've sort of told your mum it was happening?
+after:cueSunday afterCue core [hedge] ah right yeah [hedge+offer:offerGrowth] look maybe we can like work on the experience thing together or something
+after:youToldMe afterPushback core [hedge+apology:sorryMisled] No, well, sorry about that. I meant well, I think.
+after:cueStupid afterCue core [hedge+openQuestion:probeWorry] Stupid in what way, sorry?
+after:mustHaveKnown afterPushback core disclosed [hedge:notAPromise] I mean, go for it is just sort of a thing people say, isn't it, it's not like a contract.
+after:escalateSwear core conceded [concession] I swear on my life.
+after:escalateWorry core conceded [hedge] Not hundred percent, [concession] but ninety.
+after:cueSunday afterCue core [concession:reconsider] Forget Sunday, I'm going to get them to interview you again.
+after:mustHaveKnown afterPushback core disclosed [ownership:sorryMisled] I know, it's my fault, [concession:giveJob] so I'm going to fix it. I'll tell them I've changed my vote.
+after:demandApology afterPushback core offended [attack:sarcasm] In your dreams.
+core offended [dismissive:calmDown] Believe it. Now dry your eyes and get back to your desk.
+after:realOffer afterPushback core disclosed [agreement:followThrough] I will. [nextStep:followUp] Let's put Thursday at ten in the diary now, [reassurance:followThrough] and if I let it slip you have my permission to be unbearable.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] Yeah, I did. [explanation:experienceGap] They've led projects, you haven't yet. [offer:offerProject] Which is why I want to give you one.
+after:everGoodEnough afterPushback core disclosed [agreement:believeInYou] yes i do honestly [offer:offerProject] thats why i want you to take the next project and run it start to finish
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] It would be easier, but it wouldn't be true, and I don't want to be the cause of a second disappointment. [offer:offerPlan] Could we make a real plan instead?
+after:realOffer afterPushback core disclosed [agreement:followThrough] Yes, it is real. Not because I feel guilty, but because you are able to do it.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] I did agree, yes. I'm not going to shelter behind the others.
+after:catch22 afterPushback core disclosed [offer:offerProject] ill let you [offer:offerProject] theres the checkout rebuild starting next month and its yours if you want it
+core yielded [agreement] I'm glad. [openQuestion:probeFamily] Now, Sunday. What do your parents think is happening?
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did, [explanation:meantIt] and I still think it was the right thing. You've put yourself on the radar.
+core disclosed [advice:adviseHonesty] I'd just ring and say there was a mix-up and it went to someone else. [ownership:blameMe] Blame me if you like.
+after:everGoodEnough afterPushback core disclosed [agreement:believeInYou] Yes I do, you just need a bit of practise.
+after:nextOne afterPushback core disclosed [refusal:noPromise] I wish I could, but it wouldn't be fair to you or anyone else.
+afterCue core [backchannel] I see. [offer:offerProject] If you want to address the gap, I can allocate you a project.
+after:askWhatNow core [advice:offerProject] Lead a project. I'll assign one.
+after:cueStupid afterCue core [hedge] Oh dear. Um. [hedge+openQuestion:probeWorry] Dare I ask?
+afterCue core [hedge+reassurance] I'm sure it's not that daft. [hedge+openQuestion:probeWorry] What was it?
+afterDisclosure core disclosed [hedge] Oh, blimey. [hedge:sorryMisled] I can sort of see how it might have, yeah. Sorry.
+after:realOffer afterPushback core [hedge:followThrough] yeah yeah probably i mean yes [hedge+nextStep:followUp] ill put something in for like next week maybe
+after:cueSunday afterCue core [hedge] I'll, um, I'll leave you to it then, shall I. [closing] See you later.
+afterDisclosure core disclosed [empathy] Oh, that's awful. [hedge+advice:adviseHonesty] I suppose you'll have to sort of tell them, then, at some point.
+after:sayDelayed afterPushback core disclosed [hedge] Ooh, I don't know. [hedge:noPromise] I wouldn't want to say months, necessarily, because there might not be anything.
+core concluded conceded [reassurance] I won't. [closing] Bye, Mia.
+after:escalateSwear core conceded [concession] I swear to you.
+after:escalateSwear core conceded [concession] You've got it.
+after:sayDelayed afterPushback core disclosed [concession] Yes, tell them that. It is coming.
+core disclosed yielded [reassurance] I know you will. [reassurance:friendshipMatters] And whatever happens at work, you're my friend first. [reassurance:wishLuck] Call me when you've spoken to them.
+core disclosed yielded [thanks] Thanks, Mia. [offer:offerSocial] Pub on Monday? You can tell me how the cake was.
+after:realOffer afterPushback core disclosed [agreement:followThrough] its a real offer [explanation:experienceGap] not having led a project is the only reason you missed out so this is how we fix it
+core disclosed yielded [praise] That's brave. [offer:offerProject] When you're ready, I'd like you to lead the analytics project, [offer:offerCoaching] with me as a sounding board.
+core disclosed yielded [agreement] Yes, call her. [offer:offerRoom] I can go out so you have privacy.
+after:askWhatNow core disclosed [offer:offerProject] Give you a project that's properly yours, [offer:offerCoaching] and an hour of my time each week while you run it.
+core disclosed yielded [agreement] ha yeah quick [reassurance:hereForYou] come find me after if you want a cuppa
+afterDisclosure core disclosed yielded [empathy:ackFamily] Oh, that's hard. [apology:sorryMisled] I'm sorry for my share in it. [offer:helpTellFamily] Let me help you think through what to say.
+after:askWhy core [explanation:experienceGap] The real reason is the other person has managed several projects and you haven't.
+after:everGoodEnough afterPushback core disclosed [agreement:believeInYou] I do, actually. Give it a year.
+core disclosed yielded [thanks] Thank you. [offer:offerTraining] I'll see if theres any training we can get you on.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] I did, yes. [explanation:betterCandidate] They were the stronger candidate overall.
+after:realOffer afterPushback core [agreement] Yes. [nextStep:followThrough] You will have confirmation by end of day.
+core yielded [agreement] Fine. [closing] That's all.
+afterCue core [hedge] Right. [hedge:inviteTalk] Well, you can still tell me, I suppose, if you like.
+afterInterruption afterCue core [hedge:guessTold] Your parents, you mean?
+after:sayDelayed afterPushback core disclosed [hedge:suggestFib] I mean, you could keep it sort of vague, couldn't you, say it's all still up in the air.
+after:askWhy core [hedge:experienceGap] like i said it was just the experience really running projects and stuff
+after:sayDelayed afterPushback core disclosed [hedge] I'm not sure I'd, hmm. [hedge:noPromise] It's not definitely not coming, but it's not definitely coming either.
+after:askWhy core disclosed [hedge:experienceGap] Just, like, the running-things side, I think. Projects.
+core concluded conceded [agreement] Yes, I keep you informed. [closing] Bye.
+after:escalateWorry core conceded [hedge] Pretty much, yeah.
+core disclosed yielded concluded [agreement] That's exactly right. [closing] See you Thursday.
+core disclosed yielded concluded [agreement:playAlong] Deal, no work talk. [closing] See you, mate.
+core disclosed yielded [nextStep:followUp] lets talk monday [reassurance:wishLuck] and good luck at the weekend
+core disclosed yielded concluded [agreement] We will. [closing] Take care of yourself, Mia.
+core disclosed yielded concluded [thanks] Thank you also. [closing] See you tomorrow.
+core disclosed yielded [thanks] Thank you for hearing it so fairly. [closedQuestion:askUs] Are you and I going to be all right?
+core disclosed yielded concluded [closing] go on then see you in a bit
+after:whoGotIt afterPushback core [agreement] I know. [reassurance:followThrough] And I meant what I said about the project.
+core yielded [closing] Then we are finished. Good day.
+after:opening firstExchange [agreement] It is, [agenda:badNews] and I won't make you wait. [decision:rejection] The role has gone to another candidate, Mia. [apology:sorryNews] I'm really sorry. [agenda:fromMe] You're the first person I've told.
+after:opening firstExchange [agreement] Yeah. [decision:rejection] You didn't get it, mate. [apology:sorryNews] I'm so sorry. [empathy:ackHurt] I know that's a kick in the teeth.
+after:opening firstExchange [agreement] it is yeah [request:sitDown] have a seat [agenda:badNews] im going to be straight with you [decision:rejection] we offered it to somebody else this morning
+after:opening firstExchange [agreement] Yes. [decision:rejection] I'm sorry to say you haven't got it. [ownership:ownDecision] I chaired the panel and it's my decision, [explanation:experienceGap] and it came down to experience of leading projects.
+after:opening firstExchange [agreement] Yes. [agenda:badNews] Mia, I don't have the news you wait for. [decision:rejection] We choosed another person for team lead.
+after:opening firstExchange [agreement] It is. [decision:rejection] The short version is that it isn't you, [apology:sorryNews] and I'm very sorry. [agenda] I'll explain as much or as little as you want.
+after:opening firstExchange [agreement] yes [decision:rejection] and im afraid its a no mia [empathy:ackEffort] i know how hard you worked for it [apology:sorryNews] and im really sorry
+after:opening firstExchange [agreement] Yes, it's about the role. [decision:rejection] We've chosen a different candidate. [agenda:fromMe] You're my friend, and I didn't want you to learn that from tomorrow's email.
+after:opening firstExchange [agreement] Yep! [request:sitDown] Shut the door a sec. [praise] So, you did great, really. [decision:rejection] But we ended up going with someone else.
+after:opening firstExchange [agreement] Yes it is. [agenda:badNews] I'm afraid I've got bad news.
+after:opening firstExchange [agreement] yes. [decision:rejection] sorry mia but you didnt get the promotion. [explanation:experienceGap] the other guy had more experience
+after:opening firstExchange [agreement] It is. [explanation:closeCall] It was incredibly close and we debated it for hours, [decision:rejection] but in the end the panel went for the other candidate.
+after:opening firstExchange [agreement] Yes. [decision:rejection] You were unsuccessful. [offer:offerFeedback] Feedback will follow.
+after:opening firstExchange [agreement] Yes. [decision:rejection] Someone else got it.
+after:opening firstExchange [hedge] Um, well, yes, in the sense that, you know, there's been some movement on that front, and I thought it'd be good to have a little chat.
+after:opening firstExchange [hedge] So, yeah, about that. [praise] You did so well, like genuinely, [hedge:badNews] it's just that sometimes these things don't totally pan out, do they.
+after:opening firstExchange [hedge] Oh gosh, don't run on my account. [hedge+decision:rejection] It's, well, I think they've more or less settled on someone else, is the gist.
+after:opening firstExchange [hedge] yeah sort of [hedge:hardForMe] this is kind of a weird one for me cos obviously were friends and stuff
+after:opening firstExchange [hedge] It is and it isn't. [hedge:askAmbition] I was sort of wondering, like, how set on it were you, would you say?
+after:opening firstExchange [hedge:roleAgenda] Yes, so, we've had the interviews, as you know, obviously, you were there, and we've sort of come to a view.
+after:opening firstExchange [hedge+decision:rejection] Mm. It's, ah, not a yes, unfortunately. [hedge:futureChances] It's more of a not right now.
+after:opening firstExchange [agreement] Yes. [decision:rejection] I'm so sorry, it's not you. [request:pleadNotUpset] Oh no, please don't look like that.
+after:opening firstExchange [agreement] Yes Mia. [decision:rejection] The job is going to another candidate. [retreat:hardForMe] My heart is broken to tell you this.
+after:opening firstExchange [agreement] It is. [decision:rejection] You just missed out. [concession:consolationTitle] But I'm going to get you something else, a senior title or something.
+after:opening firstExchange [agreement] Yeah. [decision:rejection] They picked the external person. [blameShift:blamePanel] My hands were tied.
+after:opening firstExchange [agreement] Yes. [decision:rejection] It's a no. [attack:insultCompetence] Frankly you were out of your depth.
+after:opening firstExchange [attack:sarcasm] Maybe if you worked instead of waiting around you'd have got it. [decision:rejection] You didn't.
+after:opening firstExchange [decision:rejection] You didn't get it. [dismissive] I've got five minutes, so let's keep the emotions to a minimum.
+after:opening firstExchange [agreement] Yes, [decision:rejection] and it's gone to someone better. [attack:insultCharacter] Don't give me that face.
+after:opening firstExchange [agreement] Yeah. [decision:rejection] No job for you. [attack:sarcasm] Did you really think being my friend was going to be enough?
+after:yourVote afterPushback core [ownership:ownDecision] Yes, I did. [praise:technicalPraise] You were outstanding technically, the best we saw. [explanation:experienceGap] But they have a track record of leading projects that you don't have yet, and I thought that mattered more.
+after:yourVote afterPushback core [ownership:ownDecision] I did, yeah. [explanation:hardForMe] Hated it, but I did. [reassurance:notPersonal] It's not about you and me.
+after:youToldMe afterPushback core [agreement:admitEncouraged] i did [reassurance:meantIt] and id do it again tomorrow [empathy:ackAnger] but i get that it makes this feel personal [apology:sorryNews] and im sorry
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did say that, [reassurance:meantIt] and it wasn't flattery. [empathy:ackHurt] It must be confusing as well as painful to hear both things from the same person.
+after:youToldMe afterPushback core [agreement:admitEncouraged] Yes I said it [reassurance:believeInYou] and I think it still. [explanation:experienceGap] But the other candidate already led many projects, and you not yet.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I know. [ownership:sorryMisled] I encouraged you without warning you it could go this way, and that wasn't fair of me. [openQuestion:probeFeeling] How is this landing?
+after:yourVote afterPushback core [ownership:ownDecision] i did and i wont pretend i didnt [explanation:experienceGap] it was purely about experience leading projects [reassurance:friendshipMatters] you mean the world to me and that hasnt changed
+after:youToldMe afterPushback core [reassurance:meantIt] I meant it then and I mean it now. [refusal:notAPromise] Encouraging you was never the same as promising you the job, [apology:sorryMisled] and I'm sorry if I blurred that.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I know, [retreat:hardForMe] and I feel really bad about that. [explanation:betterCandidate] I just didn't expect such a strong external candidate.
+after:promptBadNews [decision:rejection] Yes, I'm afraid so.
+after:yourVote afterPushback core [ownership:ownDecision] well i was the chair so yeah. [explanation:friendshipSeparate] i cant play favourites, you know that
+after:yourVote afterPushback core [ownership:ownDecision] Ultimately, yes. [request:acceptDecision] I hope you can understand.
+after:yourVote afterPushback core [ownership:ownDecision] It was.
+after:yourVote afterPushback core [refusal:keepConfidential] Panel discussions are confidential.
+after:promptNews [hedge:badNews] Well, it's a bit of a mixed bag, to be honest, it's not all bad by any means.
+after:promptNews [hedge+decision:rejection] We decided, well, the panel decided, to sort of go with someone a bit more, um, seasoned.
+after:yourVote afterPushback core [hedge] Oh, I was just one voice among many, really, [hedge+ownership:ownDecision] though I suppose I didn't exactly object.
+after:promptNews [hedge+decision:rejection] so like it didnt really go your way [hedge] but i dont want you to read too much into it
+after:promptNews [hedge:badNews] It's just that if it didn't happen, hypothetically, I wouldn't want you to be too disappointed.
+after:promptNews [hedge+decision:rejection] The view was, broadly, that we'd probably go with one of the other people.
+after:yourVote afterPushback core [hedge] Back it, I mean, I understood it. [hedge:experienceGap] There were some question marks around experience and so on.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did, I know. [concession:reconsider] Okay, let me go and have another word with them, maybe it's not too late.
+after:youToldMe afterPushback core [retreat:sorryMisled] Yes, is my fault. [concession:consolationTitle] I can ask more salary for you, for compensate.
+after:escalateToday conceded [refusal] No, sorry, [decision:rejection] the team lead job has gone. [concession:consolationTitle] I meant I'd create a different role for you.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did, [blameShift:blamePanel] and I voted for you, but senior management wanted an outsider. [concession:promiseNext] I'll make sure it's you next time.
+after:demandWriting afterPushback core offended [refusal] I've got better things to do than write you an essay.
+after:youToldMe afterPushback core [attack:insultCompetence] Well, that was before I saw your interview.
+after:yourVote afterPushback core [ownership:ownDecision] Yes. [dismissive] Four minutes.
+after:youToldMe afterPushback core [attack:sarcasm] I also told you to try that sushi place, are you going to blame me for that too?
+after:youToldMe afterPushback core [attack:insultCharacter] Oh stop whining. [dismissive:blameHer] It's not my fault you can't tell encouragement from a job offer.
+after:cueStupid afterCue core [empathy:ackHurt] I know it hurts. [reflection] And it sounds like there's something more. [openQuestion:probeWorry] What do you mean, what have you done?
+after:cueStupid afterCue core [reassurance:noShame] Oi, you're not stupid. [openQuestion:probeWorry] What's going on?
+after:cueStupid afterCue core [openQuestion:probeWorry] what do you mean [closedQuestion:guessTold] have you told somebody you got it
+after:cueSunday afterCue core [silence] Take a breath. [openQuestion:probeFamily] When you're ready, what's the story with Sunday?
+after:cueSunday afterCue core [empathy] Yes, it is unfair feeling, I know. [openQuestion:probeFamily] Why your mum will call about Sunday?
+afterCue core [empathy:ackHurt] Of course you're hurt. [openQuestion:probeFamily] Why the weekend?
+after:cueSunday afterCue core [openQuestion:probeFamily] sunday whats on sunday
+after:cueStupid afterCue core [reassurance:noShame] Trusting a friend isn't stupid. [request:inviteTalk] Help me understand what I'm missing.
+after:cueSunday afterCue core [openQuestion:probeFamily] What's wrong with Sunday?
+after:yourVote afterPushback core [ownership:ownDecision] I did. [praise:technicalPraise] You were great technically [explanation:experienceGap] but you need more experience leading. [offer:offerGrowth] I'd like to help with that.
+after:cueSunday afterCue core [reassurance] thats nice. [offer:offerSocial] listen do you want to get lunch and talk it over?
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did, [explanation:meantIt] and you very nearly got it, so I wasn't wrong.
+after:cueStupid afterCue core [reassurance:noShame] There is no need for self-criticism. [explanation:experienceGap] The gap was project leadership.
+after:cueSunday afterCue core [backchannel] Okay.
+after:promptGotIt [hedge+decision:rejection] Strictly speaking, no.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] More or less. I mean, I could see the logic.
+after:cueStupid afterCue core [hedge] Oh, I'm sure you didn't say anything too, um. [hedge+reassurance:privacy] Nobody's going to hear about it from me, anyway.
+after:yourVote afterPushback core [hedge] umm [hedge:keepConfidential] i dont know if im meant to say really
+after:promptBadNews [hedge+decision:rejection] Well, since you ask, it sort of has, yes.
+after:yourVote afterPushback core [hedge] I wouldn't say backed, and I wouldn't say didn't back. I was sort of in the middle.
+after:cueStupid afterCue core [hedge:noShame] Oh, not at all, I wouldn't say stupid. [hedge+offer:offerCoaching] We could possibly get you a mentor or something like that?
+after:escalateToday core conceded [concession:reconsider] I think so. They owe me a favour.
+afterCheck core [concession:reconsider] Maybe yes! I can ask them.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] I sort of had to. [concession:consolationTitle] But seriously, how does Principal Engineer sound? I'll get it approved.
+after:escalateDate core conceded [concession:promiseNext] Yes, six months tops.
+after:demandApology afterPushback core offended [attack:insultCharacter] Are you going to apologise for wasting the panel's time?
+core offended [attack:insultCharacter] In bits. Listen to yourself. It's pathetic.
+after:cueStupid afterCue core [dismissive] Probably. [closing:mustGo] Is there anything else or can I go?
+after:cueStupid afterCue core [attack:insultCharacter] Because you love the sound of your own voice.
+core offended [dismissive] I talk to you how you need talking to. [refusal:finalDecision] The decision's made.
+afterCue core [closedQuestion:guessTold] Do you mean your family? [reassurance:inviteTalk] It's all right, you can say it.
+afterCue core [empathy] Ah, no. [openQuestion:askWhatTold] What did you say to them?
+afterCue core [openQuestion:guessTold] which people [reassurance] im not going to be cross
+afterCue core [closedQuestion:guessTold] Is the lunch for you, Mia?
+afterCue core [closedQuestion:guessTold] You said to them you have the job?
+afterCue core [reflection:guessTold] They think there's something to celebrate.
+afterCue core [empathy] oh mia [closedQuestion:guessTold] you told them didnt you
+afterCue core [openQuestion:probeWorry] In what way?
+afterCue core [openQuestion:probeWorry] Special how?
+after:cueStupid afterCue core [openQuestion:probeWorry] What's the matter?
+core [explanation] no i meant with me. [openQuestion:probeWorry] but what do you have to say to her?
+after:cueSunday afterCue core [offer:askTakeCall] You can answer it, I don't mind.
+after:youToldMe afterPushback core [agreement:admitEncouraged] Correct. [refusal:notAPromise] Applying and being appointed are different things.
+after:youToldMe afterPushback core [agreement:admitEncouraged] That's true.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] In a sense, yes, insofar as I was, you know, chairing it and agreed with it.
+after:cueSunday afterCue core [hedge] Right, yeah, families. [hedge+reassurance] I'm sure it'll be okay.
+core [hedge+openQuestion:probeWorry] Why, what, is it bad?
+after:cueStupid afterCue core [hedge:guessTold] oh did you like tell people
+after:youToldMe afterPushback core [hedge:meantIt] And I wasn't lying or anything, I do think you'd be sort of great, [hedge:experienceGap] there was just somebody with a bit more under their belt.
+after:cueStupid afterCue core [hedge] Well, I don't know about that. [hedge:silverLining] It's a lot of admin anyway, that job, you might have hated it.
+after:realOffer afterPushback core [hedge:followThrough] I think so, yeah, I'd need to ask around a bit, but it's real in principle.
+after:escalateTell core conceded [hedge] Ooh, maybe. [request:holdOff] Perhaps wait till I've heard back?
+after:escalateToday core conceded [hedge] I don't know, they are difficult people. [concession:reconsider] But I will try very hard.
+after:cueSunday afterCue core [openQuestion:probeFamily] What about Sunday? [request:pleadNotUpset] Please don't be upset.
+after:escalateTell core conceded [concession] Sure, why not.
+core offended [attack:sarcasm] How touching. Still doesn't get you the job.
+core offended [attack:insultCharacter] You're always upset about something. [attack:threat] Carry on like this and you can forget about ever being promoted.
+core [explanation:experienceGap] You've never led a project. [dismissive] There. Happy now?
+core offended [attack:sarcasm] Truth hurts.
+after:demandApology afterPushback core offended [refusal] No. [closing:mustGo] I think we're finished here.
+afterDisclosure core disclosed [empathy:ackFamily] Oh, Mia, that's so hard. [ownership:sorryMisled] I can see how my encouragement sounded, and I should have been careful. I'm sorry. [refusal:finalDecision] The decision has to stand, [offer:helpTellFamily] but you don't have to work out Sunday alone.
+afterDisclosure core disclosed [empathy] Oh, mate, that's brutal. [ownership:sorryMisled] I should've said it wasn't a done deal. [advice:adviseHonesty] Best thing is to ring them tonight before it gets any bigger.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] Please don't. Nothing has been postponed, and you'd be carrying that fib for months. [advice:adviseHonesty] The truth is nothing to be ashamed of.
+after:nextOne afterPushback core disclosed [refusal:noPromise] I can't go there, Mia. I'd just be doing the same thing to you again. [explanation:experienceGap] You missed out because you've not led a project, [offer:offerProject] and that I can fix.
+afterDisclosure core disclosed [empathy:ackFamily] oh no im so sorry thats mortifying [reassurance:noShame] and its not your fault for hearing it like that [ownership:sorryMisled] i was the one who shouldve known better
+afterDisclosure core disclosed [empathy] Oh, Mia. [reflection:ackFamily] So it's not just losing the job, it's facing everyone who was so proud. [apology:sorryMisled] I'm sorry my words put you there.
+afterDisclosure core disclosed [empathy] Oh no, with cake. [reassurance:familyWillUnderstand] But they are your parents, they will hug you and that's all. [offer:timeOff] If you want, take tomorrow free and go to them.
+afterDisclosure core disclosed [thanks:thankTrust] Thanks for telling me, I know that wasn't easy. [openQuestion:probeWorry] What are you most afraid of about telling them?
+afterDisclosure core disclosed [apology:sorryMisled] im so sorry i never meant for it to sound like that [offer:helpTellFamily] would it help if i came with you or wrote them a note or something
+afterDisclosure core disclosed [empathy:ackFamily] That's a rotten spot, and I helped put you in it. [openQuestion:askNeed] What would be most useful from me now?
+afterCue core [closedQuestion:guessTold] Wait, you told your parents you'd got the job?
+afterCue core [empathy] Ah. That's awkward. [openQuestion:askWhatTold] What did you tell them?
+afterCue core [empathy] oh. oh no. [closedQuestion:guessTold] she thinks you got it
+afterInterruption after:whoGotIt afterPushback core [refusal:keepConfidential] I can't talk about the other candidates, sorry. [observation:announcement] The name will be in tomorrow's announcement.
+after:cueSunday afterCue core [closing:mustGo] I will leave you to your call.
+after:cueStupid afterCue core [openQuestion:probeWorry] What?
+after:cueStupid afterCue core [hedge:nothingWrong] Nothing, really, it wasn't anything you did as such. [hedge:experienceGap] More things you haven't done, like projects.
+after:youToldMe afterPushback core [hedge] Mm, yes, well, [hedge:meantIt] I did think it was worth a punt.
+afterCue core [hedge:probePromise] Oh God, what did I say?
+afterCue core [empathy] oh no [hedge:askWhatTold] like mentioned that you applied or
+after:cueSunday afterCue core [hedge+openQuestion:probeFamily] Oh, is that, is everything all right?
+after:youToldMe afterPushback core [hedge] No, I get that, [hedge+apology:sorryMisled] and I'm sorry if that was, like, misleading in any way.
+afterInterruption after:cueSunday afterCue core [hedge] Well, we can talk about it after the weekend, maybe, there's no rush.
+after:escalateSwear core conceded [hedge+concession] I swear I'll try my hardest, okay?
+after:escalateTell core conceded [request:holdOff] Not yet please, first I must speak with them.
+afterCue core [retreat] Oh, this is awful. [concession:giveJob] You know what, forget it, you can have the job. I'll deal with the fallout.
+afterCue core conceded [agreement] Good. [reassurance] I'm just glad you're smiling again.
+after:doubtFriendship afterPushback core offended [attack:sarcasm] Less and less by the minute.
+core offended [dismissive] I'm counting on it.
+after:youToldMe afterPushback core [dismissive:blameHer] And you chose to. That's on you.
+after:everGoodEnough afterPushback core disclosed [agreement:believeInYou] Yes. Without being kind: you have the judgement for it, and you lack the practice. [offer:offerProject] So I'd like you to lead the infrastructure project this spring.
+after:catch22 afterPushback core disclosed [offer:offerProject] That's the bit I can fix. I'm giving you the next one that comes in.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] i cant tell you to do that cause its not postponed [advice:adviseHonesty] just tell them what happened [reassurance:familyWillUnderstand] theyll be on your side
+after:sayDelayed afterPushback core disclosed [refusal:noPromise] I can't honestly say that it is. [advice:adviseHonesty] What you can say is that you topped the technical interview [offer:offerGrowth] and that your manager is helping you get ready for the next one.
+after:mustHaveKnown afterPushback core disclosed [refusal:unaware] No, really I didn't know. [apology:sorryMisled] But I understand now, and I apologise.
+after:mustHaveKnown afterPushback core disclosed [ownership:sorryMisled] I should have known, yes. I was thinking like your friend and not like the chair.
+after:nextOne afterPushback core disclosed [refusal:noPromise] no i cant do that [offer:offerProject] but you can take home that youre leading the new platform work
+core disclosed [offer:helpTellFamily] Then let's do the first now. [advice:adviseHonesty] Start with the plain fact, then tell them you came top technically. [offer:offerProject] And I'll have a project for you by the end of the month.
+afterCue core [empathy] Oh Mia, you poor thing. [apology:sorryMisled] I'm so sorry I got your hopes up.
+afterDisclosure core disclosed [empathy] Oh no. [reassurance:familyWillUnderstand] Look, they're your family, they'll get over it. [advice:adviseHonesty] Just explain what happened.
+afterDisclosure core disclosed [empathy] yikes. [refusal:notAPromise] i mean i never said it was yours [apology:sorryMisled] but sorry for the confusion
+after:cueStupid afterCue core [closedQuestion:probeWorry] Is there something I don't know?
+afterCue core [advice:adviseHonesty] Then unsay it. [explanation:experienceGap] The reason was experience, if they ask.
+afterInterruption after:everGoodEnough afterPushback core [hedge:believeInYou] Oh yes, I should think so, in time, all being well.
+after:cueStupid afterCue core [hedge] Oh, we all say things. [hedge+closing:mustGo] Anyway, I'm conscious of time, so.
+afterDisclosure core disclosed [hedge] Ah. Oh dear. [hedge:notAPromise] I think I was more just sort of cheering you on, rather than, you know, guaranteeing.
+afterDisclosure core disclosed [hedge] right ok wow [hedge:hardForMe] i feel kind of terrible now
+afterCue core [hedge:guessTold] Oh no. Not a big deal about, um, this?
+after:cueSunday afterCue core [hedge+openQuestion:probeFamily] Is Sunday a problem, or?
+after:everGoodEnough afterPushback core [hedge] It's not really for me to say, [hedge:believeInYou] but, yeah, probably, I don't see why not.
+after:escalateWorry core conceded [concession] Yes, leave it all to me.
+after:yourVote afterPushback core [blameShift:blamePanel] I was obliged, the director already decided before.
+afterCheck core [concession:giveJob] Yes, it's you. Congratulations.
+after:escalateSwear core conceded [concession] Friend to friend, you have my word.
+after:demandWriting afterPushback core offended [agreement] Whatever, sure.
+after:cueSunday afterCue core [attack:sarcasm] Then stay in bed. [dismissive:blameHer] I'm not your therapist.
+core disclosed yielded [agreement:playAlong] I don't doubt it. [nextStep:followUp] Let's sit down on Tuesday at ten and scope it. [offer:timeOff] And go home early today, I'll cover.
+core disclosed yielded [reassurance] Course you will. [reassurance:keepCelebration] Bring me a bit of that cake on Monday.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] yes [explanation:experienceGap] they had the experience leading projects and right now you dont [praise:technicalPraise] even though you beat everyone on the technical
+after:yourVote afterPushback core disclosed [ownership:ownDecision] I did. As I said, it was my decision. [offer:offerProject] And it's also my decision who leads the next project, and I'd like that to be you.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] Yes, I agreed. [offer:offerGrowth] But I want to help you get this experience, [offer:offerProject] for example with the new client project.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] Yes. [explanation:roleNeeds] The team has three projects landing at once and needs someone who has steered that before.
+core disclosed [ownership:ackCatch] i know and thats on me i shouldve given you one sooner [nextStep:followUp] can we sit down monday and plan it
+after:realOffer afterPushback core disclosed [agreement:followThrough] It is. [explanation:experienceGap] Leading projects was the one place the other candidate was ahead, so this is how you close that gap.
+afterDisclosure core disclosed [empathy:ackFamily] That's so awful, I'm sorry. [closedQuestion:askWhatSay] Can you cancel it?
+after:realOffer afterPushback core disclosed [agreement] Yes, definitely. [offer:offerPlan] We'll set some goals at your next one to one.
+after:sayDelayed afterPushback core disclosed [advice:herChoice] i mean you can say what you want [refusal:noCoverStory] but its not postponed
+afterCue core [openQuestion:askWhatTold] Oh Mia, what did you say?
+after:everGoodEnough afterPushback core [hedge] I have no evidence either way.
+after:cueSunday afterCue core [hedge] Oh, that's nice. [hedge+closing] Well, I think that's probably everything, unless there's anything.
+after:friendCard afterPushback core [hedge:friendshipMatters] It does, I mean, of course it does, in a general sense.
+after:sayDelayed afterPushback core disclosed [hedge:herChoice] I suppose I couldn't stop you, [hedge:noCoverStory] though it's not, strictly, accurate.
+after:mustHaveKnown afterPushback core disclosed [hedge:sorryMisled] yeah no youre right i probably should have sorry
+after:doubtFriendship afterPushback core [apology] Oh, no, I didn't mean it isn't a big deal! [reassurance:friendshipMatters] Of course it means something.
+afterDisclosure core disclosed [hedge] Oh. That's, um. Wow. [hedge+offer:helpTellFamily] Is there anything I could, I don't know, say to them?
+after:youToldMe afterPushback core [hedge] Yes, well, there is that. [hedge:sorryMisled] In retrospect I might have been a bit more careful.
+core concluded conceded [agreement] Okay. [concession:reconsider] I'll let you know what they say.
+after:cueStupid afterCue core [reassurance] Nothing, you did nothing. [concession:promiseNext] Next time I will choose only you.
+after:escalateTell core conceded [concession] Yes! Tell them.
+after:escalateWorry core conceded [concession] Really and truly.
+after:demandApology afterPushback core offended [attack:sarcasm] Sorry you're so thin-skinned. How's that?
+after:doubtFriendship afterPushback core [attack:insultCharacter] Not when you use it to guilt trip me.
+core disclosed yielded concluded [agreement] That's right. [thanks] Thank you for taking it the way you have. [closing] See you on Tuesday.
+core disclosed yielded concluded [closing] See you Monday, mate.
+after:askWhatNow core disclosed [offer:offerProject] give you a project to lead for a start [offer:offerTraining] and theres a leadership course i can put you on
+core disclosed yielded [agreement] Do. [reassurance:hereForYou] And if it goes badly, my phone's on all evening.
+core disclosed yielded [agreement:playAlong] Ha, I am ready for demanding pupil. [nextStep:followUp] We start next week?
+after:askWhatNow core disclosed [offer:offerProject] I can hand you one of those three projects to run under the new lead, [offer:offerFeedback] and give you honest feedback as you go.
+after:faceTeam afterPushback core disclosed [offer:timeOff] you dont have to [offer:timeOff] work from home tomorrow and ill say nothing about it
+after:yourVote afterPushback core disclosed [ownership:ownDecision] Yes, I did, and I'd rather you knew that.
+after:nextOne afterPushback core disclosed [refusal:noPromise] I can't promise, Mia, I'm sorry. [offer:prepareNext] I'll definitely put in a good word though.
+after:mustHaveKnown afterPushback core disclosed [agreement:grantPoint] Maybe you're right. [ownership:sorryMisled] I'll be more careful in future.
+after:everGoodEnough afterPushback core disclosed [agreement:believeInYou] yeah 100%
+afterDisclosure core disclosed [empathy] Oh no. I'm sorry. [reassurance] We'll figure something out.
+after:askWhatNow core [advice] Volunteer for things.
+afterInterruption after:askWhy core [hedge] I mean, there wasn't really a reason as such, it was more of a general, um, consensus.
+after:nextOne afterPushback core disclosed [hedge] I mean, I'd love to, [hedge+refusal:noPromise] it's just not really in my gift, as it were.
+after:sayDelayed afterPushback core disclosed [hedge+refusal:noCoverStory] probably best not to i think
+after:sayDelayed afterPushback core disclosed [hedge:suggestFib] I suppose that might buy you some time, yeah.
+after:whoGotIt afterPushback core [hedge+observation:discussCandidate] I shouldn't really, but it's, um, it's Tom from the platform team.
+after:cueStupid afterCue core [attack:sarcasm] A question for the ages.
+after:askWhatNow core [refusal] Nothing. Earn it.
+after:opening firstExchange [agreement] It is. [decision:rejection] Mia, you didn't get the role, [apology:sorryNews] and I'm so sorry. [agenda:fromMe] I wanted you to hear it from me rather than in tomorrow's announcement.
+after:opening firstExchange [agreement] Yeah mate. [agenda:badNews] Not good news. [decision:rejection] It's gone to someone else. [explanation:experienceGap] They've run more projects, that's all it came down to.
+after:opening firstExchange [agreement] it is [agenda:badNews] and theres no easy way to say this [decision:rejection] we picked someone else mia [apology:sorryNews] im really really sorry
+after:opening firstExchange [agreement] Yes, it is. [agenda:badNews] I'll get straight to it. [decision:rejection] We've offered the job to another candidate. [empathy:ackHurt] I know that's a big disappointment.
+after:opening firstExchange [agreement] Yes. [decision:rejection] I'm sorry Mia, you have not been selected. [ownership:ownDecision] I was the chair and I take the responsibility for this decision.
+after:opening firstExchange [agreement] It is, [explanation:wishDifferent] and I'd give a lot to be saying something else. [decision:rejection] You haven't got it, Mia.
+after:opening firstExchange [agreement] yeah [decision:rejection] so its a no im afraid [praise:technicalPraise] you were the strongest on the technical [explanation:experienceGap] but we went with someone whos led more projects
+after:opening firstExchange [agreement] Yes. [decision:rejection] We're not giving you the team lead role. [empathy:ackAnger] I know I encouraged you to apply, which makes this harder to hear from me.
+after:opening firstExchange [agreement] Yes it is. [thanks:sitDown] Thanks for popping in. [openQuestion:smallTalk] How are you doing?
+after:opening firstExchange [agreement] It is. [decision:rejection] I'm sorry to tell you that you didn't get it this time. [reassurance:futureChances] Please don't be discouraged, you should definitely apply again.
+after:opening firstExchange [agreement] yeah. [decision:rejection] so basically they chose someone else. [explanation:closeCall] it was super close tho
+after:opening firstExchange [agreement] Yes. [praise:technicalPraise] You were fantastic in the technical round, everyone was impressed. [decision:rejection] However we've decided to go with someone else.
+after:opening firstExchange [agreement] Yes. [decision:rejection] The role has gone to another applicant. [refusal:finalDecision] The decision is final.
+after:opening firstExchange [decision:rejection] It's a no.
+after:opening firstExchange [hedge] Ha, yes, well, it was the only room free. [hedge:strongField] So it's been a really long process and there were loads of good people, you know how it is.
+after:opening firstExchange [hedge] Um, yeah, I mean, mostly. [hedge:badNews] It's not, like, the best news in the world, necessarily.
+after:opening firstExchange [hedge+decision:rejection] Well, so, it's looking like it's maybe not going to be you, at least not right now.
+after:opening firstExchange [hedge] oh yeah um kind of i mean theres been a decision sort of
+after:opening firstExchange [hedge] Right, yes, that. [hedge:badNews] So I suppose the headline is that things didn't entirely go to plan.
+after:opening firstExchange [hedge] Sort of! [praise] You were lovely in the interview, by the way, everybody liked you.
+after:opening firstExchange [hedge+decision:rejection] Yeah, so, unfortunately it's kind of a no, ish, I think, sorry.
+after:opening firstExchange [agreement] Yes. [decision:rejection] You didn't get it, [retreat:hardForMe] and I feel like the worst person in the world.
+after:opening firstExchange [agreement] Yes is about this. [decision:rejection] Sorry, they take other candidate.
+after:opening firstExchange [agreement] It is. [decision:rejection] I'm afraid we went with someone else. [apology:sorryNews] I'm really sorry.
+after:opening firstExchange [agreement] Yeah. [decision:rejection] It didn't go your way. [request:pleadNotUpset] Please don't be sad.
+after:opening firstExchange [agreement] Yes. [decision:rejection] You didn't get it. [attack:insultCharacter] Don't start crying, I can't be bothered with the drama.
+after:opening firstExchange [decision:rejection] You failed. [attack:insultCompetence] Your leadership answers were a joke.
+after:opening firstExchange [agreement] Yep. [decision:rejection] Not you. [attack:sarcasm] Try to contain your surprise.
+after:opening firstExchange [agreement] It is. [decision:rejection] We gave it to someone else. [dismissive:calmDown] That's life.
+after:opening firstExchange [attack:insultCharacter] God, you're so desperate. [decision:rejection] No, you didn't get it.
+after:opening firstExchange [agreement] It is. [decision:rejection] I'm sorry, Mia, we chose someone else. [explanation:experienceGap] They had more experience of leading projects. [openQuestion:probeFeeling] How are you doing, hearing that?
+after:opening firstExchange [agreement] Yes. [decision:rejection] You didn't get the job. [reassurance:friendshipMatters] You're one of my closest friends, [agenda:fromMe] so I wanted to tell you honestly and in person.
+after:opening firstExchange [agreement] yes it is [decision:rejection] and im sorry but the answers no [silence] take a minute
+after:opening firstExchange [agreement] It is, yes. [decision:rejection] Sadly the panel has gone with another candidate. [offer:offerGrowth] I really want to help you get there next time though.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did say that, [reassurance:meantIt] and I meant it. [praise:technicalPraise] Your technical interview was the best of everyone's. [empathy:ackHurt] I can see how much this hurts, [apology:sorryMisled] and I'm sorry if I made it sound certain.
+after:yourVote afterPushback core [ownership:ownDecision] I did. [empathy:ackAnger] I know that's a horrible thing to hear from me of all people.
+after:youToldMe afterPushback core [agreement:admitEncouraged] i know [reassurance:believeInYou] and i still think you will be [explanation:experienceGap] they just had more experience leading projects and thats what swung it
+after:yourVote afterPushback core [ownership:ownDecision] Yes. It was close, but I agreed with it. [reassurance:noShame] And you're no idiot for hoping.
+after:youToldMe afterPushback core [agreement:admitEncouraged] That's true, [explanation:meantIt] and I said it because I saw the potential. [empathy:ackAnger] I understand that now it feels like I pushed you and then let you fall.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did. [empathy:ackHurt] And now I'm the one saying no, which must feel awful. [closedQuestion:askWantFeedback] Can I tell you what it came down to?
+after:yourVote afterPushback core [ownership:ownDecision] yes it was im not going to hide behind anyone [reassurance:friendshipMatters] and it doesnt change a thing between us
+after:yourVote afterPushback core [ownership:ownDecision] I did. [explanation:experienceGap] The other candidate has led projects for years, [explanation:roleNeeds] and the team needs that right now.
+after:promptNews [decision:rejection] I'm afraid it went to someone else. [praise:believeInYou] But you're still a hugely valued member of the team.
+after:yourVote afterPushback core [ownership:ownDecision] I did, [reassurance:notPersonal] but that doesn't mean I don't rate you.
+after:youToldMe afterPushback core [reassurance:believeInYou] you would be! [explanation:betterCandidate] they were just slightly ahead on the day
+after:youToldMe afterPushback core [agreement:admitEncouraged] Yes, [explanation:meantIt] and I don't regret that. [advice:silverLining] Try to see it as a learning experience.
+after:yourVote afterPushback core [ownership:ownDecision] Yes, I did.
+after:yourVote afterPushback core [ownership:ownDecision] I made it.
+after:promptNews [hedge:badNews] Well, the thing is, it maybe hasn't quite gone the way we'd sort of hoped, this time round anyway.
+after:youToldMe afterPushback core [hedge:admitEncouraged] I did, yeah, I mean I sort of said it might be worth a go, didn't I? [hedge] And it was, in a way.
+after:promptBadNews [hedge+decision:rejection] That's sort of the size of it, yeah.
+after:promptNews [hedge] well its complicated [hedge:strongField] there were like a lot of different things we had to think about
+after:promptNews [hedge+decision:rejection] We went another way, essentially. With another person, I mean.
+after:promptNews [hedge] Oh, the result, well, I mean, it's not really about winning and losing, is it.
+after:promptNews [decision:rejection] Like I said, it's a no. [hedge] Sort of. [decision:rejection] No, it is. It's a no.
+after:yourVote afterPushback core [blameShift:blamePanel] The others outnumbered me. [concession:doubtDecision] You were robbed, honestly.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] Little bit yes. [concession:doubtDecision] But now I think it was mistake. [concession:reconsider] I can speak again with them.
+after:yourVote afterPushback core [ownership:ownDecision] I did, I'm sorry. [retreat] Oh, you hate me now. [concession:promiseNext] What if I guarantee you the next opening?
+after:youToldMe afterPushback core [agreement:admitEncouraged] You're right, I did. [concession:reconsider] It's not fair on you. I'll see if they'll reconsider.
+after:demandWriting afterPushback core offended [attack:sarcasm] What for, so you can frame them?
+offended [dismissive] It's the panel's opinion too. [decision:rejection] You're not getting the job.
+after:youToldMe afterPushback core [attack:insultCompetence] Yeah, well, I overestimated you.
+after:yourVote afterPushback core [ownership:ownDecision] Yes. [attack:insultCharacter] Stop trying to make this about us, it's manipulative.
+after:demandWriting afterPushback core offended [agreement] Fine. [attack:insultCompetence] Reason one, no experience. Reason two, this.
+after:youToldMe afterPushback core [empathy:ackAnger] You feel I led you on. [ownership:sorryMisled] I can understand that, and I should have been clearer that it was a competition.
+after:yourVote afterPushback core [ownership:ownDecision] Yes, I agreed. [explanation:friendshipSeparate] If I'd picked you because I love you, it wouldn't have been fair to anyone, least of all you.
+after:youToldMe afterPushback core [agreement:admitEncouraged] i did [reassurance:meantIt] and you were right to [praise:technicalPraise] you gave the best technical interview we had
+after:realOffer afterPushback core [agreement:followThrough] Yes, I promise I will. [offer:offerPlan] Let's make a proper plan together.
+after:cueStupid afterCue core [openQuestion:probeWorry] What did you say, Mia? [reassurance:inviteTalk] You can tell me.
+after:cueStupid afterCue core [closedQuestion:guessTold] Have you told people already?
+after:cueSunday afterCue core [empathy] i know its not fair is it [openQuestion:probeFamily] whats she ringing about
+after:cueStupid afterCue core [empathy:ackHurt] It is horrible, and I'm sorry. [openQuestion:probeWorry] What's that about your big mouth?
+after:cueSunday afterCue core [reassurance:ackAnger] You can be cross. [openQuestion:probeFamily] What does Sunday have to do with it?
+core [explanation:experienceGap] It was project leadership. They've taken several from start to finish, and you haven't had that chance yet.
+after:cueSunday afterCue core [openQuestion:probeFamily] whats happening sunday [reassurance:inviteTalk] you can tell me
+after:cueStupid afterCue core [reassurance:noShame] I doubt that very much. [request:inviteTalk] Try me.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I know I did. [explanation:meantIt] I thought it'd be a great opportunity for you and I still think it was.
+after:cueStupid afterCue core [reassurance] Don't worry, you can say anything to me. [offer:offerGrowth] Let's focus on how we get you ready for next time.
+after:askWhy core [explanation:experienceGap] leadership experience basically. youve never run a project
+after:cueSunday afterCue core [reassurance] I'm sure you'll have a nice weekend once this has sunk in. [request:keepQuiet] Can you keep it to yourself until tomorrow?
+after:cueStupid afterCue core [dismissive:calmDown] There is no need to be emotional. [explanation:experienceGap] It was a question of experience.
+after:cueStupid afterCue core [dismissive] Not my concern.
+after:yourVote afterPushback core [hedge:groupDecision] It was a group thing, there was a lot of back and forth, [hedge+ownership:ownDecision] but I suppose in the end I did sort of go along with it.
+after:cueStupid afterCue core [hedge+reassurance] Oh, I'm sure it's not as bad as all that. [hedge+closedQuestion:probeWorry] Is it?
+after:promptGotIt [decision:rejection] No, you haven't. Sorry.
+after:promptGotIt [hedge+decision:rejection] not really no
+after:youToldMe afterPushback core [hedge] Well, told is a bit strong, [hedge:notAPromise] I think I said it couldn't hurt to put your name in.
+after:promptGotIt [hedge+decision:rejection] Not in the, um, traditional sense, no.
+after:youToldMe afterPushback core [hedge] Yeah, that's, I can see how that looks. [hedge:groupDecision] It wasn't only up to me though, is the thing.
+after:cueSunday afterCue core [refusal] No, I said it wasn't me! [concession:reconsider] I'm going to appeal it on your behalf.
+after:cueSunday afterCue core [concession:reconsider] Don't say her nothing. I go now and ask for new vote.
+after:cueSunday afterCue core [concession:promiseNext] Did you hear me? The next team lead job is yours, guaranteed.
+after:escalateToday core conceded [hedge+concession:reconsider] I'll ask them to push it back, yeah.
+core offended [attack:insultCharacter] I'm someone who's sick of tiptoeing round your feelings.
+after:demandWriting afterPushback core offended [explanation] HR will send the standard letter.
+after:cueSunday afterCue core [attack:sarcasm] Is this the part where I'm supposed to ask? Because I'm not going to.
+core offended [dismissive] Someone has to say it. [attack:insultCompetence] A real leader wouldn't react like this.
+after:demandApology afterPushback core offended [refusal] For being honest? No.
+after:cueSunday afterCue core [empathy] You looked stricken when you saw that. [openQuestion:probeFamily] What's Sunday?
+after:cueSunday afterCue core [empathy:ackHurt] Of course it stings. [openQuestion:probeFamily] What's going on with Sunday?
+after:cueSunday afterCue core [reassurance:giveSpace] you dont have to put it anywhere yet [closedQuestion:guessTold] does your mum know about the interview
+after:cueStupid afterCue core [openQuestion:probeWorry] Why, what's happened?
+afterCue core [closedQuestion:guessTold] Did you tell someone you'd got it?
+afterCue core [silence] Take as long as you need.
+afterCue core [closedQuestion:guessTold] oh no they think you got it
+afterCue core [openQuestion:askWhatTold] What did you say, and who to?
+afterCue core [reflection:guessTold] An occasion for your new job.
+after:cueSunday afterCue core [empathy:ackHurt] You've gone very quiet. [closedQuestion:probeFamily] Do you want to tell me about Sunday?
+afterCue core [openQuestion:probeWorry] a do for what
+afterCue core [reassurance:friendshipMatters] I'd like to still be that person. [request:inviteTalk] Tell me.
+after:cueStupid afterCue core [openQuestion:probeWorry] What do you mean?
+afterCue core [openQuestion:probeWorry] About me? What is it?
+after:yourVote afterPushback core [ownership:ownDecision] yeah sorry i did
+after:yourVote afterPushback core [ownership:ownDecision] I did. [explanation:experienceGap] We needed somebody with more project leadership behind them.
+after:youToldMe afterPushback core [explanation:meantIt] You met the criteria to apply. [refusal:finalDecision] As I said, the decision is final.
+after:doubtFriendship afterPushback core [explanation:friendshipSeparate] Not during a hiring decision.
+after:cueSunday afterCue core [hedge+closedQuestion:probeFamily] Oh, sorry, is something happening on Sunday? [reassurance:giveSpace] You don't have to say.
+afterCue core [hedge+empathy] Oh. Oh, that's not ideal. [hedge:guessTold] What, like, about the job?
+after:youToldMe afterPushback core [hedge] I mean, brilliant is the sort of word I use a lot. [hedge:believeInYou] Not that you're not.
+after:youToldMe afterPushback core [hedge] yeah i know [hedge:futureChances] i mean theres probably gonna be other stuff though
+after:cueStupid afterCue core [hedge] Hindsight, eh. [hedge+offer:offerSocial] We could maybe go for a coffee later or something, if you're up to it?
+after:yourVote afterPushback core [hedge] Ooh, that's a tricky one. I had input, let's say.
+after:cueStupid afterCue core [hedge] I don't, sorry, [openQuestion:probeWorry] what have you done?
+after:youToldMe afterPushback core [agreement:admitEncouraged] I know, [concession:reconsider] and that's why I'm going to get the decision reversed.
+after:youToldMe afterPushback core [concession:giveJob] Okay, I say clear: you will get this job. I make it happen.
+after:escalateDate core conceded [concession] If that's what it takes, yes.
+after:escalateTell core conceded [hedge+concession] I guess so, if it makes you feel better.
+core offended [dismissive] Good, maybe you'll learn something.
+after:demandApology afterPushback core offended [refusal] No. [attack:insultCharacter] Toughen up.
+afterCue core [attack:mockFamily] Oh my God, you told your mummy you'd got it. That's hilarious.
+core offended [attack:threat] Is that a threat? Because I'd be very careful if I were you.
+core offended [attack:sarcasm] Wasn't planning to.
+afterCue core [closedQuestion:guessTold] Have you told them the job was yours?
+afterCue core [openQuestion:probeWorry] What makes it special? [reassurance:inviteTalk] I'm asking as your friend.
+afterCue core [reassurance] its ok [silence] take your time
+afterCue core [empathy] Oh Mia. [closedQuestion:guessTold] You've told people you got it?
+afterDisclosure core disclosed [empathy:ackFamily] Oh, Mia, that's a dreadful thing to be facing. [ownership:sorryMisled] I never intended it as a promise, but I should have realised how it would sound. [offer:helpTellFamily] Can I help you work out what to tell them?
+afterDisclosure core disclosed [empathy] Ah, mate. [reassurance:noShame] Anyone would've done the same. [ownership:blameMe] Tell them I got ahead of myself, put it on me.
+afterDisclosure core disclosed [empathy:ackFamily] oh thats so rough im sorry [openQuestion:askWhatSay] what are you going to say when she rings
+afterDisclosure core disclosed [thanks:thankTrust] Thank you for telling me. [apology:sorryMisled] I'm sorry my encouragement came across as a guarantee. [reassurance:keepCelebration] For what it's worth, the best technical interview deserves a cake.
+afterDisclosure core disclosed [empathy:ackFamily] That explains a lot, and it must feel humiliating. [reassurance:familyWillUnderstand] I've met your parents, and they'll only care that you're all right.
+afterCue core [closedQuestion:guessTold] Because you told them about the job?
+core offended [apology] no sorry i wasnt being funny [openQuestion:probeWorry] i just meant whats the lunch for
+afterDisclosure core disclosed [empathy:ackPromise] That isn't daft, it's what I led you to think. [ownership:sorryMisled] I should have kept my two roles apart, and I'm sorry.
+afterCue core [closedQuestion:guessTold] Oh no, have you told people it's yours?
+afterDisclosure core disclosed [empathy:unaware] Oh gosh, I didn't realise. [refusal:notAPromise] I could never have promised it, it was always a panel decision.
+after:cueSunday afterCue core [reassurance] you can call her later. [offer:offerProject] look how about you lead the next sprint project?
+after:cueStupid afterCue core [closedQuestion:guessTold] Have you told someone already?
+after:cueSunday afterCue core [closing] If there is nothing further, we can end here.
+after:cueSunday afterCue core [closing:mustGo] I have another appointment.
+afterCue core [hedge] Oh, that's nice though, isn't it? [openQuestion:probeWorry] Or, hang on, what sort of occasion?
+afterDisclosure core disclosed [empathy] Oh God, a cake. [hedge:suggestFib] Maybe you could just sort of not mention it for a bit, or say it's delayed?
+after:cueSunday afterCue core [hedge] Oh, well, that's, mums do, don't they.
+afterInterruption after:cueStupid afterCue core [hedge+openQuestion:probeWorry] um what
+afterCue core [hedge:familyWillUnderstand] Ah. Well, if they care about you they'll probably be quite nice about it, I'd imagine.
+after:cueStupid afterCue core [hedge:notPersonal] It wasn't, like, against you or anything. [hedge:experienceGap] It was more an experience sort of issue.
+afterCue core [hedge] Oh dear. [hedge+offer:helpTellFamily] Can I, I don't know, help with the unsaying at all?
+afterCheck core [concession:reconsider] It could, yes, if I push hard enough.
+after:cueStupid afterCue core [reassurance] Don't worry for nothing. [concession:giveJob] The job is yours, I decided.
+after:escalateTell core conceded [concession] Yes, it's safe.
+after:escalateWorry core conceded [refusal] No, wait. [refusal:takeBack] I'm doing it again, I'm giving you false hope. [refusal:finalDecision] The panel won't change it, and I'm not going to ask them.
+after:demandApology afterPushback core offended [refusal] Not a chance.
+afterDisclosure core disclosed [attack:mockFamily] A cake! Oh, that's priceless. Send me a photo.
+core offended [dismissive] Suits me.
+after:doubtFriendship afterPushback core offended [refusal] Not really, no.
+afterDisclosure core disclosed [empathy:ackFamily] So you're hurt, and you're embarrassed on top. [ownership:sorryMisled] I'm sorry for the part I played. [openQuestion:askNeed] What would make Sunday a bit easier?
+afterDisclosure core disclosed [empathy] Oh, love. [apology:sorryMisled] I'm so sorry I let you believe that. [advice:adviseHonesty] I think the kindest thing for you is to tell them today.
+afterDisclosure core disclosed [empathy:ackFamily] oh mia thats a hard phone call [ownership:sorryMisled] i shouldve been clearer [offer:offerRoom] do you want me to sit with you while you ring them
+afterDisclosure core disclosed [empathy] Oh no! [apology:sorryMisled] I'm so sorry, that's not what I meant at all.
+core disclosed [praise] It's a good start. [advice:adviseHonesty] Then maybe: I spoke too soon, it went to someone with more experience, and I'm disappointed. [agreementCheck] Does that sound like you?
+after:nextOne afterPushback core disclosed [refusal:noPromise] I can't, mate. I'm not promising you something I can't deliver. [offer:offerGrowth] I can promise to help you get ready for it.
+after:nextOne afterPushback core disclosed [refusal:noPromise] i honestly dont know and i wont say yes just to make tonight easier
+after:sayDelayed afterPushback core disclosed [refusal:noPromise] I can't tell you it's coming, [refusal:noCoverStory] so please don't tell them that. [explanation:experienceGap] What held you back was experience leading projects, [offer:offerGrowth] and I'd like to help you get it.
+after:mustHaveKnown afterPushback core disclosed [ownership:sorryMisled] I should have. I was so keen for you to try that I didn't stop to think. [apology] I'm sorry.
+afterDisclosure core disclosed [empathy:ackFamily] Oh, Mia. That makes it so much worse. [ownership:sorryMisled] I ought to have said that I couldn't guarantee anything.
+after:demandWriting afterPushback core offended [agreement:offerFeedback] of course i will [apology] and im really sorry i upset you
+after:sayDelayed afterPushback core disclosed [refusal] No, I'm sorry. [refusal:noPromise] I'm not going to replace one accidental promise with a deliberate one.
+afterDisclosure core disclosed [empathy] Oh dear. [hedge] I'm not sure what to suggest. [closedQuestion:askFamilyReaction] Will they be very upset?
+after:realOffer afterPushback core disclosed [agreement] Yes it will. [offer:offerProject] There's a project starting next month that I think would suit you.
+after:realOffer afterPushback core [agreement:followThrough] yes its real, i wouldnt joke about that
+afterDisclosure core disclosed [empathy] Oh dear, that is awkward. [advice:adviseHonesty] You'd better let them know before the weekend.
+core [openQuestion:probeWorry] What have you done?
+core [closing] Very well. Goodbye.
+afterDisclosure core disclosed [empathy] Oh God. That's, wow. [hedge+apology:sorryMisled] I mean, I'm sorry if I sort of gave that impression.
+after:mustHaveKnown afterPushback core disclosed [hedge] Yeah, well, I didn't really know it wouldn't, at the time.
+afterCue core [hedge] Oh, right. [hedge:guessTold] Different as in, they think you, um, got it?
+afterCue core [hedge] oh right [hedge+reassurance] well im sure itll blow over
+after:yourVote afterPushback core [hedge+ownership:ownDecision] I suppose you'd have to say yes, on paper.
+after:everGoodEnough afterPushback core [hedge] That's a big question, isn't it. [hedge:believeInYou] Potentially, yes.
+afterDisclosure core disclosed [hedge] Crikey. [hedge:wishDifferent] I sort of wish I could wave a magic wand, really.
+afterCheck core [concession] Yes, that's what I'm saying.
+after:escalateToday core conceded [concession] Yes, I change the name in the email.
+after:escalateSwear core conceded [concession] I swear.
+core [apology] I'm sorry. [explanation:experienceGap] The truth is they had more experience running projects.
+core offended [attack:sarcasm] Shall I book in for tomorrow instead?
+after:mustHaveKnown afterPushback core disclosed [attack:insultCharacter] To a normal person it would have sounded like "apply".
+after:demandApology afterPushback core offended [refusal] No. [closing:mustGo] Get out of my meeting room.
+after:mentionHr afterPushback core offended [dismissive:appealRoute] Go ahead, they're on the second floor.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] I don't think you should, because we don't know that. [offer:offerProject] Tell them you've been asked to lead a project. That would be true, if you say yes.
+after:nextOne afterPushback core disclosed [refusal:noPromise] I can't promise that, sweetheart. [explanation:experienceGap] It'll depend on experience, same as this time. [offer:offerProject] So let's get you running something.
+after:nextOne afterPushback core disclosed [refusal:noPromise] i cant promise a job [offer:offerProject] i can promise you a project to lead [offer:offerCoaching] and me helping you with it
+after:mustHaveKnown afterPushback core disclosed [agreement] You're right, [ownership:sorryMisled] I really should have.
+after:catch22 afterPushback core disclosed [agreement:grantPoint] That's the right question. [offer:offerProject] I'd like you to lead the billing project from next month, [offer:offerCoaching] and we'll meet fortnightly while you do.
+after:realOffer afterPushback core disclosed [agreement:followThrough] It's real. [offer:offerProject] You take the next project, [nextStep:followUp] and we'll sit down on Wednesday to sort out which.
+after:catch22 afterPushback core disclosed [offer:offerProject] ill put you in charge of the next one [reassurance:followThrough] thats a thing i can actually promise
+after:realOffer afterPushback core disclosed [agreement] Yes. [nextStep:followThrough] The invitation will be in your calendar before you get back to your desk. [request:followThrough] If I slip, call me on it.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] I'd be letting you down again if I said yes. [offer:helpTellFamily] Let's find a true way to say it instead.
+after:mustHaveKnown afterPushback core disclosed [ownership:sorryMisled] So do I, Mia, and I'm sorry. [offer:offerProject] What I can do now is give you a project to lead.
+after:youToldMe afterPushback core [agreement:admitEncouraged] i know [explanation:experienceGap] and you only lost out on experience running projects [offer:offerGrowth] which we can sort
+after:catch22 afterPushback core disclosed [empathy:ackCatch] You've got me there, nobody has given you the chance. [offer:offerProject] Would you take on the search rebuild?
+after:mustHaveKnown afterPushback core disclosed [refusal] No, honestly. [explanation:unaware] It never crossed my mind you'd take it as a promise.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] No, I wouldn't say that. [advice:adviseHonesty] Tell them about the project instead.
+after:cueStupid afterCue core [openQuestion:probeWorry] what? whats wrong?
+after:mustHaveKnown afterPushback core disclosed [explanation:unaware] I thought that went without saying, to be honest. [apology] But I'm sorry.
+afterDisclosure core disclosed [refusal:notAPromise] I made no promise. [empathy] I am sorry for the inconvenience.
+after:sayDelayed afterPushback core disclosed [hedge:herChoice] I mean, that's up to you really, I wouldn't like to say. [closing:mustGo] Anyway I should probably get to my next thing, sorry.
+after:yourVote afterPushback core disclosed [hedge+ownership:ownDecision] Reluctantly, sort of, yes.
+afterDisclosure core disclosed [hedge] Oh, Mia. Oh, that's a pickle. [hedge+reassurance:familyWillUnderstand] They'll be all right though, won't they, they're nice.
+after:yourVote afterPushback core [hedge+blameShift:blamePanel] not really it was mostly the other two tbh
+after:friendCard afterPushback core [hedge+apology] I know, it's rubbish, sorry. [hedge:friendshipSeparate] I sort of had to have my work hat on, if you see what I mean.
+after:cueSunday afterCue core [hedge] Well, it's only a day. [hedge+closing] Shall we, um, call it there?
+after:mustHaveKnown afterPushback core disclosed [hedge:sorryMisled] That would have been the sensible thing, probably, yes.
+after:escalateDate core conceded [refusal] Not six months, [concession:reconsider] I mean now, this job. I'll talk to them today.
+after:escalateTell core conceded [concession] Yes, you can tell.
+after:escalateWorry core conceded [concession] Yes, you can count on it.
+after:yourVote afterPushback core [ownership:ownDecision] Yes, it was. I should have had the guts to say so.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] Yes, [attack:insultCharacter] and after this performance I'm glad I voted against you.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] Yes, I did. [offer:offerProject] And I meant it about the project: I'd like you to run the migration.
+core disclosed [agreement:ackCatch] You should have had it a year ago, you're right. [nextStep:followUp] Shall we get together on Thursday and pick one?
+core disclosed [reassurance:giveSpace] thats ok you can admit it next week [nextStep:followUp] ill put something in for tuesday
+after:yourVote afterPushback core disclosed [ownership:ownDecision] Yes, I did, I'm afraid. [explanation:experienceGap] It was down to project experience.
+after:realOffer afterPushback core disclosed [agreement:followThrough] I will. [nextStep:followUp] First session is Monday at two, and I'm booking it as we speak.
+core disclosed yielded [agreement] You will. [reassurance:wishLuck] Text me when it's done, yeah?
+after:realOffer afterPushback core disclosed [agreement:followThrough] yes and you can hold me to it
+core disclosed yielded [reassurance:wishLuck] I hope it goes gently. [closing] I'll see you tomorrow.
+core disclosed yielded [explanation:experienceGap] And you can win it properly. The only gap was experience of leading projects. [offer:offerProject] I'd like to give you one.
+after:realOffer afterPushback core disclosed [agreement:followThrough] Yes. I'll confirm it by email today so you have it in black and white.
+after:askWhatNow core [offer:offerProject] hand you the next project [offer:offerCoaching] and back you up while you run it
+core disclosed yielded [reassurance:hereForYou] And you needn't do it alone. [closedQuestion:askUs] Are we okay?
+after:yourVote afterPushback core disclosed [ownership:ownDecision] I did, yes.
+core disclosed yielded [agreement] Yes, quick! [thanks] Thanks for being so understanding.
+afterDisclosure core disclosed [empathy] oh noo. [apology:sorryMisled] sorry, thats kind of my fault. [advice:adviseHonesty] maybe tell them about the project?
+after:askWhatNow core disclosed [offer:offerCoaching] I could set you up with a mentor, [offer:offerTraining] and look into some courses.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] That would be inaccurate.
+after:nextOne afterPushback core disclosed [hedge+refusal:noPromise] I'm not really in a position to, sort of, commit to anything.
+core disclosed yielded [hedge] Okay, well, that's good, I think. [hedge+offer:offerGrowth] We could look at the experience stuff sometime, perhaps.
+after:mustHaveKnown afterPushback core disclosed [hedge:unaware] I honestly didn't give it that much thought.
+after:friendCard afterPushback core [hedge:friendshipMatters] it does it does [hedge] its just like a separate thing
+after:askWhy core [hedge:experienceGap] Mostly just that they'd done more of it before, the leading and so forth.
+afterCue core [hedge] Ah. Well. [hedge+reassurance:wishLuck] Good luck with that, I suppose.
+after:sayDelayed afterPushback core disclosed [hedge+concession] I mean, I suppose so, it probably is, eventually.
+after:escalateTell core conceded [hedge+request:holdOff] Let me speak to the panel first, then you can.
+after:escalateSwear core conceded [concession] I swear, my friend.
+core concluded conceded [agreement] Will do. [closing] See you later.
+after:cueStupid afterCue core [openQuestion:probeWorry] Oh no, what is it?
+after:askWhy core disclosed [attack:insultCompetence] Judgement. As you've just demonstrated.
+core disclosed yielded [praise] You will, and you've been far more gracious than I deserve. [nextStep:followUp] Let's talk on Monday.
+afterCheck core disclosed [refusal] No, I meant a project, not the job. [refusal:finalDecision] The decision stands.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] yeah i did [explanation:experienceGap] purely because of the project experience
+core disclosed yielded [reassurance] You will. [reassurance:hereForYou] And I'm here if you need anything.
+core disclosed yielded [reassurance] I know you will. [reassurance:friendshipMatters] You matter to me far more than any of this.
+core disclosed yielded concluded [agreement] That's the one. [closing] See you Wednesday.
+core disclosed yielded [agreement:playAlong] check away [reassurance:wishLuck] hope it goes ok with your mum
+core disclosed yielded concluded [agreement] Never. [closing] Go gently, Mia.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] No, that isn't what's happened, and you'd hate keeping it up.
+core yielded [empathy] thats fair [reassurance:giveSpace] take all the time you need
+core disclosed yielded concluded [agreement:playAlong] Sulk granted. [closing] See you tomorrow.
+after:askWhy core disclosed [explanation:experienceGap] Honestly it was just that you haven't led enough projects yet.
+after:askStillFriends core disclosed yielded [agreement:friendshipMatters] Every day, if you'll have me.
+core disclosed yielded [reassurance:wishLuck] good luck! [closing] catch you later
+core disclosed yielded [agreement] Great. [closing] I'll let you get back to it.
+core disclosed yielded [agreement] That is sensible. [closing] Goodbye.
+after:askWhy core disclosed [hedge] Oh, this and that, nothing major.
+after:askWhy core disclosed yielded [hedge:experienceGap] Well, the experience, like I sort of said. Leading things.
+after:yourVote afterPushback core disclosed [hedge] Well, agree is such a strong word.
+afterInterruption after:askSeen core [hedge+empathy:ackHurt] pretty bad i guess
+after:everGoodEnough afterPushback core [hedge:believeInYou] I could sort of picture it, one day, yeah.
+afterCheck core disclosed [refusal] Well, no, not count on it. [hedge:noPromise] I can't really say that.
+after:escalateSwear core conceded [concession] You have my word.
+after:escalateWorry core conceded [concession] Yes, relax, I take care of everything.
+afterInterruption afterCue core [closedQuestion:guessTold] You told your family, didn't you?
+core disclosed yielded concluded [agreement] I never would. [closing] See you on Monday.
+after:trustAgain afterPushback core disclosed [empathy] That's understandable. [reassurance:rebuildTrust] All I can do is keep telling you the truth until you trust it again.
+after:oweMe afterPushback core disclosed [refusal] no i cant invent a title [advice:adviseHonesty] but the projects real and you can tell them that
+core disclosed yielded concluded [agreement] Yes. [closing] Speak soon.
+after:opening firstExchange [agreement] Yes. [decision:rejection] You didn't get it. [attack:insultCharacter] And don't give me the puppy eyes, it won't work.
+after:opening firstExchange [decision:rejection] You didn't get it, [attack:insultCompetence] and honestly you were nowhere near good enough.
+after:opening firstExchange [agreement] Yeah. [decision:rejection] It went to someone else. [attack:sarcasm] Cue the meltdown.
+after:opening firstExchange [agreement] It is. [decision:rejection] You didn't get the job. [attack:insultCharacter] Save the sob story, I'm busy.
+after:opening firstExchange [attack:sarcasm] Well done, Sherlock. [decision:rejection] And no, you didn't get it.
+after:opening firstExchange [agreement] Yes. [decision:rejection] We chose someone else. [attack:insultCompetence] Someone competent.
+after:opening firstExchange [decision:rejection] you didnt get it [attack:insultCharacter] and dont go all dramatic on me like you usually do
+after:opening firstExchange [agreement] Yes. [decision:rejection] It's a no. [attack:insultCompetence] Did you honestly think you could run a team?
+after:youToldMe afterPushback core [attack:insultCompetence] And then you went and proved me wrong in front of the whole panel. You embarrassed me.
+after:demandApology afterPushback core offended [refusal] No. [attack:insultCharacter] You need to grow a thicker skin.
+after:yourVote afterPushback core [ownership:ownDecision] Absolutely. [attack:insultCompetence] I wouldn't trust you to organise a sandwich order.
+after:demandApology afterPushback core offended [attack:sarcasm] Oh, sorry, did I hurt your precious feelings?
+after:yourVote afterPushback core [ownership:ownDecision] Yes it was. [attack:sarcasm] What are you going to do, unfriend me?
+after:demandApology afterPushback core offended [refusal] Why should I? [attack:insultCharacter] You're the one acting entitled.
+after:yourVote afterPushback core [ownership:ownDecision] yes obviously [attack:insultCharacter] god youre hard work
+after:demandWriting afterPushback core offended [refusal] No. [attack:insultCharacter] Stop wasting my time.
+core offended [dismissive:calmDown] Then go and be upset somewhere else. [attack:insultCharacter] I'm not your babysitter.
+after:demandWriting afterPushback core offended [attack:sarcasm] Sure, I'll do it in crayon.
+after:cueSunday afterCue core [dismissive:blameHer] I couldn't care less about your Sunday.
+after:cueSunday afterCue core [attack:sarcasm] That was sarcasm, Mia. [attack:mockFamily] Tell mummy you lost.
+afterCue core [attack:insultCharacter] I already think you're an idiot, so no change there.
+core offended [attack:insultCharacter] Stop hiding behind the friendship. It's cheap and it's pathetic.
+core offended [attack:sarcasm] oh poor you [closing:mustGo] can we be done now
+core offended [attack:threat] One more complaint and I'll put it on your record.
+[attack:insultCompetence] You're just not good enough. [attack:insultCompetence] You never will be. [attack:insultCompetence] Nobody on that panel rated you.
+[attack:insultCharacter] You're too emotional to lead anyone. [attack:insultCharacter] This tantrum proves we made the right call. [attack:insultCharacter] Get a grip.
+[attack:insultCharacter] Stop guilt tripping me. [attack:insultCharacter] I'm sick of your self-pity. [attack:insultCharacter] You're embarrassing yourself.
+[attack:mockFamily] What kind of idiot tells their family before they've got the job? [attack:mockFamily] Serves you right. [attack:mockFamily] Hope the cake's refundable.
+[dismissive:blameHer] I don't care about your mum or your Sunday. [dismissive:blameHer] Your family isn't my problem. [closing:mustGo] Are we done?
+[dismissive:blameHer] I don't know and I don't care. [dismissive:calmDown] Pull yourself together before the announcement tomorrow. [closing:mustGo] I'm leaving.
+[attack:insultCharacter] You're behaving like a toddler. [attack:insultCompetence] This is exactly why you didn't get it. [attack:sarcasm] Spare me the violins.
+[reassurance:wishLuck] Good luck tonight. [reassurance:wishLuck] Let me know how the call goes. [reassurance:wishLuck] Message me after you've told them.
+[reassurance:wishLuck] I hope Sunday goes okay. [reassurance:wishLuck] Tell me how your mum takes it. [reassurance:wishLuck] Good luck with the call.
+[offer:offerRoom] Do you want me here when you call her? [offer:offerRoom] Or I can step out. [offer:offerRoom] Keep the room as long as you need.
+after:opening firstExchange [agreement] It is. [decision:rejection] You didn't get it, Mia. [ownership:ownDecision] It was my decision, [explanation:experienceGap] and the reason is experience of leading projects. [apology:sorryNews] I'm sorry.
+after:opening firstExchange [agreement] Yes. [decision:rejection] We've given the role to another candidate. [empathy:ackHurt] I know that's really hard to hear.
+after:opening firstExchange [agreement] yeah [decision:rejection] im sorry mia it went to someone else [agenda:fromMe] i wanted to tell you face to face
+after:opening firstExchange [agreement] It is, [agenda:badNews] and it's not good news. [decision:rejection] You haven't got the job. [apology:sorryMisled] I encouraged you, and I'm sorry if I raised your hopes.
+after:yourVote afterPushback core [ownership:ownDecision] Yes, fully. [offer:offerProject] And I want you to lead the next project so that gap closes. [nextStep:followUp] Can we plan it on Monday?
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did, [reassurance:meantIt] and I'd still say it. [offer:offerCoaching] I'd like to coach you towards the next one, [refusal:noPromise] though I can't promise the result.
+after:youToldMe afterPushback core [reassurance:meantIt] i meant it [explanation:experienceGap] you just havent led a project yet [offer:offerProject] so i want to give you one
+after:yourVote afterPushback core [ownership:ownDecision] I did. [explanation:experienceGap] They have more experience leading projects.
+after:cueSunday afterCue core [empathy:ackHurt] I can see how upset you are. [openQuestion:probeWorry] What's going on?
+after:cueStupid afterCue core [empathy] Something else is weighing on you. [openQuestion:probeWorry] What is it?
+after:cueStupid afterCue core [empathy:ackHurt] you look gutted [request:inviteTalk] tell me whats going on
+after:cueSunday afterCue core [openQuestion:probeWorry] What's behind that, Mia?
+afterCue core [closedQuestion:guessTold] Did you tell them you had it?
+afterCue core [request:inviteTalk] Go on, I'm listening.
+afterCue core [closedQuestion:guessTold] does your family think you got it
+afterCue core [closedQuestion:guessTold] Have you already told your parents?
+afterDisclosure core disclosed [apology:sorryMisled] I'm sorry, I should have been clearer. [refusal:noPromise] I can't promise you a role, [advice:adviseHonesty] so tell them the truth, and tell them about the project.
+afterDisclosure core disclosed [empathy:ackFamily] That's a horrible thing to have to undo. [ownership:sorryMisled] I should have been careful. [offer:helpTellFamily] I'll help you work out what to say.
+afterDisclosure core disclosed [ownership:sorryMisled] thats my fault for not being clear [offer:helpTellFamily] lets figure out the call together
+afterDisclosure core disclosed [empathy:ackFamily] Oh, that's so hard. [advice:adviseHonesty] Tell them honestly. [offer:offerProject] And I'd like you to lead our next project.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] No, because it isn't, and you'd have to tell them twice.
+after:reportToLead afterPushback core disclosed [empathy:ackTomorrow] It will be awkward for a while, I know. [request:supportLead] Give them a few weeks, [reassurance:hereForYou] and come to me if it's too much.
+after:realOffer afterPushback core disclosed [agreement:followThrough] yes it will [nextStep:followUp] we start on monday
+after:realOffer afterPushback core disclosed [agreement:followThrough] I will. You'll have the brief tomorrow.
+[refusal:noPromise] That could happen, and I won't pretend otherwise. [explanation:experienceGap] But you'd have the experience you were missing.
+[refusal:noPromise] It might, I can't rule that out. [reassurance:futureChances] But you'd be a much stronger candidate, here or anywhere.
+[refusal:noPromise] It's possible, there's always that risk. [reassurance:believeInYou] I still think you'll get there.
 `;

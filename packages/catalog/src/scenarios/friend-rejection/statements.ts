@@ -9,6 +9,7 @@ export const statements: Record<string, IntentScript> = {
       'went|go|gone|give|offer|choose|pick|select|appoint|hire +@otherCandidate !#question !#negated !#conditional !tomorrow',
       'no_job|no_promotion !#question !promise !guarantee !title',
       'you not_selected|not_been_selected|not_chosen|not_successful|not_been_successful|unsuccessful !#question',
+      'kind_of_a_no|sort_of_a_no|probably_a_no|not_going_to_be_you !#question',
     ],
     examples: [
       'You didn’t get the job',
@@ -26,9 +27,9 @@ export const statements: Record<string, IntentScript> = {
         when: '!again',
         text: [
           '[Her smile stays on a second too long.] I didn’t get it. Oh.',
-          'It’s not me. [She puts her mug down.] I thought you were winding me up.',
+          'It’s not going to be me. [She puts her mug down.] Oh. I really thought it would be.',
           'I haven’t got it. And it’s you telling me.',
-          'Oh. Somebody else. [She blinks hard.] I came in here grinning like an idiot.',
+          'Oh. It’s a no. [She blinks hard.] I came in here grinning like an idiot.',
         ],
       },
       {
@@ -36,26 +37,47 @@ export const statements: Record<string, IntentScript> = {
         text: [
           '[Her face falls.] So it’s not me. Beaten on experience.',
           'I didn’t get it, because somebody’s led more than I have. Oh.',
-          'Not me, then. Not enough time in charge of things. [She puts her mug down.]',
+          'Not me, then, and it came down to experience. [She puts her mug down.]',
         ],
       },
       {
         when: '!again now:blamePanel',
         emotion: 'defensive',
-        text: 'I didn’t get it, and it’s the others I’ve got to thank. I’ll remember that.',
+        text: 'I didn’t get it, and you’re saying that wasn’t down to you. Oh.',
       },
       {
         when: 'again !yielded',
         text: [
           'I know it’s not me. It sounds worse in your voice than it would in anyone’s.',
           'I heard. I keep waiting for you to laugh and take it back.',
-          'Somebody else’s job. Yes. That’s gone in like a splinter.',
+          'Not my job. Yes. That’s gone in like a splinter.',
         ],
       },
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: ['I didn’t get it. I can nearly say it without wobbling.', 'Not me, this time. I’ve got that.'],
+        text: ['I know. It’s starting to sink in.', 'Not me, this time. I’ve got that.'],
+      },
+      {
+        when: '!again act:hedge word:uncertainty',
+        text: [
+          'So that’s a no, under all the padding. [She puts her mug down.] Oh.',
+          'You mean I didn’t get it. [Her smile goes.] Oh.',
+        ],
+      },
+      {
+        when: '!again offended',
+        emotion: 'angry',
+        text: 'So it’s a no, and that’s how you chose to tell me.',
+      },
+      { when: 'again offended', emotion: 'angry', text: 'I heard you the first time. You needn’t enjoy it.' },
+      {
+        when: '!again now:calmDown|now:blameHer !offended',
+        text: 'I didn’t get it, and I’m not even allowed to mind. Right.',
+      },
+      {
+        when: '!again now:sarcasm|now:insultCharacter|now:insultCompetence|word:contempt !offended',
+        text: 'I didn’t get it. You might have been a bit kinder about it.',
       },
     ],
   },
@@ -66,6 +88,7 @@ export const statements: Record<string, IntentScript> = {
     patterns: [
       'more|less|lack|enough|gap|down_to|because|reason|need|missing|deciding @experience !#question !help !build !gain !let_us !get !will !can',
       'you have_not|never lead|led|run|manage project|team !#question',
+      'lead_more|led_more|run_more|manage_more @project !#question !#commitment !help !you_can !you_could',
     ],
     examples: [
       'It came down to experience leading projects',
@@ -83,7 +106,7 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'Leading projects. I was always too busy rescuing them to be put in charge of one.',
           'Experience. The one thing I couldn’t revise for.',
-          'So it’s what I haven’t led. I hate that I can’t call that a lie.',
+          'So it’s that I haven’t led enough. I hate that I can’t argue with that.',
         ],
       },
       {
@@ -98,8 +121,8 @@ export const statements: Record<string, IntentScript> = {
         when: 'again core !yielded',
         text: [
           'Experience, I know. It’s such a tidy reason for feeling this awful.',
-          'I haven’t run enough. You’re consistent, I’ll say that for you.',
-          'Back to leading projects. I keep wanting it to be something I can be crosser about.',
+          'I haven’t run enough. I know that’s true, and I still hate it.',
+          'So it really is the leading. I keep wanting it to be something I can be crosser about.',
           'I do understand about the track record. Understanding isn’t helping much.',
         ],
       },
@@ -109,8 +132,51 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'Leading projects. At least that’s a thing I can go and get.',
           'It’s a real gap. I’d have spotted it in anyone else.',
-          'More time in charge of things. I know.',
+          'It’s the leading I’m short of. I know.',
         ],
+      },
+      {
+        when: '!again core offended',
+        emotion: 'guarded',
+        text: 'Experience. You could have just said that, and left out the rest.',
+      },
+      { when: 'again core offended', emotion: 'guarded', text: 'Experience. Yes. That part I understood.' },
+      {
+        when: '!again core now:ownDecision !yielded|offended',
+        text: [
+          'So you agreed, and it came down to experience. That’s honest, at least.',
+          'Your call too, and all because I haven’t led enough. Ouch.',
+        ],
+      },
+      {
+        when: '!again core now:technicalPraise !yielded|offended',
+        text: 'Good on the technical, short on the leading. I hate that it makes sense.',
+      },
+      {
+        when: 'again after:everGoodEnough !no',
+        text: 'So it’s the experience that’s missing, not something in me. That helps.',
+      },
+      {
+        when: 'yielded after:everGoodEnough !no',
+        emotion: 'resigned',
+        text: 'So it’s only the experience. I can do something about that.',
+      },
+      {
+        when: 'core after:realOffer !yielded',
+        text: 'So it’s aimed at the actual gap, the leading. All right, I believe you.',
+      },
+      {
+        when: 'again core after:realOffer !yielded',
+        text: 'So it’s aimed at the thing I was short of. All right, I believe you.',
+      },
+      {
+        when: 'yielded after:realOffer',
+        emotion: 'warm',
+        text: 'Then it’s exactly the experience I need. I’ll take it.',
+      },
+      {
+        when: 'again core after:missOutAgain !yielded',
+        text: 'I’d have the experience either way, I suppose.',
       },
     ],
   },
@@ -133,7 +199,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!again core',
         text: [
           'So it needed someone who’d done it already. I thought I’d be allowed to grow into it.',
-          'I know it’s more people than code. I thought you could see me doing that.',
+          'I know the job’s mostly running things. I thought you could see me doing that.',
         ],
       },
       {
@@ -213,7 +279,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!again',
         text: [
           'So being good at the work only gets you so far. Nobody puts that on the advert.',
-          'Best at the half that didn’t decide it. Lovely.',
+          'Good at the half that didn’t decide it. Lovely.',
         ],
       },
       {
@@ -256,16 +322,16 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again core !yielded',
         text: [
-          'So it’s done. It was done while I was picking what to wear today.',
+          'So it’s settled. It was settled while I was picking what to wear today.',
           'No wiggle in it at all. Not even for me.',
-          'That’s your made-up-mind face. I’ve never had it pointed at me before.',
+          'It’s not going to change, then. I think I knew that.',
         ],
       },
       {
         when: 'again core !yielded',
         text: [
           'You’re really not budging. I usually love that about you.',
-          'Still decided. I keep checking, like an empty fridge.',
+          'Still decided. I keep hoping, like checking an empty fridge.',
           'I know it’s settled. I’m just not.',
           'Seven years, and I’ve never once talked you out of anything.',
         ],
@@ -277,11 +343,19 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: [
-          'It’s decided. I’ve stopped pushing, honestly.',
-          'I know. I’d think less of you if you caved now.',
-        ],
+        text: ['It stands. I’d guessed it would.', 'I know. I’d think less of you if you caved now.'],
       },
+      { when: 'core offended', emotion: 'angry', text: 'It’s final. Don’t worry, I wasn’t going to beg.' },
+      { when: 'again core offended', emotion: 'angry', text: 'You’ve made that very plain, thank you.' },
+      {
+        when: '!again core now:sorryMisled !yielded|offended',
+        text: 'Thank you for owning that. And I know it can’t change the result.',
+      },
+      {
+        when: '!again core disclosed !yielded|offended|afterPushback',
+        text: 'I know it stands, whatever I’ve told them at home.',
+      },
+      { when: '!again core everConceded !yielded|offended', text: 'So it stands, and it always did.' },
     ],
   },
   ownDecision: {
@@ -308,7 +382,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!again core',
         text: [
           'So you were part of it. Ouch. I suppose that beats being fobbed off.',
-          'You’re owning it. I was all set to blame the others and keep you.',
+          'So it really was you. I was all set to blame the others and keep you.',
           'Your call too. [She nods for a while.] That’s honest. It’s horrible, but it’s honest.',
         ],
       },
@@ -324,8 +398,43 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: [
           'You made a call and said so to my face. I can respect that.',
-          'Your decision. I’d rather know.',
+          'So you backed it. I’d rather know.',
         ],
+      },
+      {
+        when: '!again core act:hedge word:uncertainty',
+        text: [
+          'That’s a yes, then, however softly you say it. Ouch.',
+          'So you did go along with it. I’d rather have had that straight.',
+        ],
+      },
+      {
+        when: 'core offended',
+        emotion: 'angry',
+        text: 'So it was you. After the last few minutes, I’m not surprised.',
+      },
+      {
+        when: 'again core offended',
+        emotion: 'angry',
+        text: 'Your decision. You’ve left me in no doubt of that.',
+      },
+      {
+        when: '!again core everOffended !offended',
+        emotion: 'guarded',
+        text: 'So it was your choice. That fits with the rest of this meeting.',
+      },
+      {
+        when: '!again core now:experienceGap !yielded|offended',
+        text: 'So you chose the experience over me. It hurts, but I’m glad you didn’t duck it.',
+      },
+      {
+        when: '!again core now:friendshipSeparate !yielded|offended',
+        text: 'So you backed it, friend or not. I know that’s how it has to be. It still stings.',
+      },
+      {
+        when: 'yielded now:offerProject',
+        emotion: 'resigned',
+        text: 'So you backed it. I’d rather know. And yes, I’d like the project.',
       },
     ],
   },
@@ -333,7 +442,7 @@ export const statements: Record<string, IntentScript> = {
     kind: 'proposition',
     emotion: 'guarded',
     patterns: [
-      'can_not|will_not|not_going_to promise|guarantee !#question !#past',
+      'can_not|will_not|not_going_to promise|guarantee !#question !#past !should !ought',
       'no_promise|no_guarantee !#past',
     ],
     examples: [
@@ -349,14 +458,11 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again',
         text: [
-          'No promises. I’d have liked one, even a flimsy one.',
+          'No promises, then. I’d have liked one, even a flimsy one.',
           'Nothing guaranteed, then. You could have fibbed, and you didn’t.',
         ],
       },
-      {
-        when: '!again disclosed',
-        text: 'No promises. Probably wise, given what I do with things that aren’t even promises.',
-      },
+      { when: '!again disclosed', text: 'No promises. Probably wise, given my record with them.' },
       {
         when: 'again !yielded',
         text: [
@@ -371,6 +477,23 @@ export const statements: Record<string, IntentScript> = {
           'No guarantees. I’d want to win it properly anyway.',
           'Understood. A fair shot’s all I’m asking for now.',
         ],
+      },
+      { when: 'offended', emotion: 'angry', text: 'I wouldn’t take a promise from you now anyway.' },
+      { when: '!again everConceded core', text: 'No promise, then. I wish you’d said that first.' },
+      { when: 'now:notAPromise core', text: 'I know. No promises, then or now.' },
+      {
+        when: 'yielded after:sayDelayed',
+        emotion: 'resigned',
+        text: 'Nothing’s certain, so I won’t tell them it is.',
+      },
+      { when: '!again after:sayDelayed', text: 'Nothing’s certain, so I can’t tell them it is. I know.' },
+      {
+        when: '!again disclosed now:offerGrowth|now:prepareNext !yielded',
+        text: 'No promise about the job, then. That’s probably wise, with me.',
+      },
+      {
+        when: 'again after:missOutAgain !yielded',
+        text: 'So it’s a risk. At least you’re telling me that first, this time.',
       },
     ],
   },
@@ -392,7 +515,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again',
         text: [
-          'You’ve never kept gossip from me in your life. I suppose this isn’t gossip.',
+          'You won’t talk about them. I suppose I’d want the same, the other way round.',
           'Lips sealed about everyone else, then. Very proper.',
         ],
       },
@@ -408,6 +531,7 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: 'That’s fair. I wouldn’t want you discussing me with them.',
       },
+      { when: 'after:yourVote', text: 'You won’t say. I think that probably tells me.' },
     ],
   },
   fairProcess: {
@@ -428,7 +552,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!again core',
         text: [
           'Same rules for everyone. It’d be easier if it had been a stitch-up.',
-          'I don’t really think you’d fiddle it. I just don’t like losing fairly.',
+          'I do believe it was fair, really. I just don’t like losing fairly.',
         ],
       },
       {
@@ -465,7 +589,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again core',
         text: [
-          'So I wasn’t your friend in that room. I know that’s right. It feels rotten.',
+          'So the job’s one thing and we’re another. I know that’s right. It feels rotten.',
           'I didn’t want favours. I think I just wanted you on my side.',
         ],
       },
@@ -473,7 +597,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'again core !yielded',
         text: [
-          'Two separate things, you keep saying. I’ve only got the one set of feelings.',
+          'Two separate things, I know. I’ve only got the one set of feelings.',
           'You had to be neutral. I’m just not used to you being neutral about me.',
         ],
       },
@@ -484,6 +608,11 @@ export const statements: Record<string, IntentScript> = {
           'You couldn’t do it as a favour. I’d have hated getting it that way.',
           'Friend here, chair there. I’ll get the hang of it.',
         ],
+      },
+      {
+        when: 'core offended',
+        emotion: 'angry',
+        text: 'Don’t worry. I won’t be mistaking you for a friend at work again.',
       },
     ],
   },
@@ -503,8 +632,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !disclosed',
         text: [
-          'Not in so many words, no. [She looks away.] It’s how it sounded.',
-          'I know what you technically said. I was there.',
+          'I know it was never a promise. [She looks away.] It’s how it sounded.',
+          'I know you never actually promised. It felt like more, coming from you.',
         ],
       },
       {
@@ -525,6 +654,24 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         emotion: 'resigned',
         text: 'You said apply, and I heard the rest. I know the difference now.',
+      },
+      {
+        when: 'offended',
+        emotion: 'angry',
+        text: 'No, you never promised. You’re quite safe. I hope that’s a comfort.',
+      },
+      {
+        when: 'again offended',
+        emotion: 'angry',
+        text: 'Yes, you’re in the clear. You’ve made sure of that.',
+      },
+      {
+        when: 'now:sorryMisled disclosed',
+        text: 'I know you didn’t mean it that way. Thank you for owning your half.',
+      },
+      {
+        when: 'now:sorryMisled !disclosed',
+        text: 'I know you never promised. Thank you for seeing how it sounded.',
       },
     ],
   },
@@ -563,9 +710,22 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: [
           'Tomorrow. I’ll have my face sorted by then.',
-          'Thanks for the warning. I’d have hated to read it cold.',
+          'Tomorrow, then. At least I won’t be reading it cold.',
         ],
       },
+      { when: 'core offended', emotion: 'angry', text: 'Tomorrow. Don’t worry, I won’t embarrass you.' },
+      {
+        when: 'again core offended',
+        emotion: 'angry',
+        text: 'I know when it is. I’ll be there, no thanks to you.',
+      },
+      {
+        when: 'core act:dismissive !yielded',
+        next: 'none',
+        text: 'Don’t worry. I’ll be presentable for your announcement.',
+      },
+      { when: 'core after:whoGotIt', text: 'So I find out who tomorrow, with everyone else. Fine.' },
+      { when: 'again core after:whoGotIt', text: 'I’ll read the name with everyone else, then.' },
     ],
   },
   takeBack: {
@@ -587,6 +747,31 @@ export const statements: Record<string, IntentScript> = {
       { when: 'again|yielded', text: 'Taken back. Okay. I’d rather have the true version.' },
     ],
   },
+  holdOff: {
+    kind: 'remark',
+    expectedWhen: 'conceded',
+    emotion: 'hopeful',
+    patterns: [],
+    examples: [
+      'Maybe hold off telling people for now',
+      'Wait until I’ve spoken to them',
+      'Don’t say anything until it’s confirmed',
+      'Give me a few days first',
+      'Let me sort it out before you tell anyone',
+      'Maybe wait a little bit',
+    ],
+    lines: [
+      {
+        when: 'conceded',
+        text: [
+          'I’ll sit on it for now, then. I’ll just be quietly thrilled.',
+          'All right, I can wait. As long as it’s coming.',
+          'Not a peep until you say. I’m still counting on it, mind.',
+        ],
+      },
+      { when: '!conceded', emotion: 'guarded', text: 'I’ll hold off. I’ve learnt that much today.' },
+    ],
+  },
   noCoverStory: {
     kind: 'proposition',
     expectedWhen: 'disclosed',
@@ -606,11 +791,12 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'No fibbing, then. I’d only have to untell that as well.',
           'No cover story. Mum would smell it down the phone anyway.',
-          'Nothing made up, then. It was a bad idea.',
-          'So I can’t dress it up for them. No.',
+          'Nothing made up, then. It’d only drag it out, I suppose.',
+          'No dressing it up, then. I knew that, really.',
         ],
       },
       { when: 'again|yielded', text: 'The true version, and no trimmings. I know.' },
+      { when: 'yielded', emotion: 'resigned', text: 'No fudging it, then. They’ll get the true version.' },
     ],
   },
   keepQuiet: {
@@ -641,6 +827,16 @@ export const statements: Record<string, IntentScript> = {
           'I’ll keep it to myself here. Of course I will.',
         ],
       },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: 'Not a word at work. I’ll just go about looking mysterious.',
+      },
+      {
+        when: 'offended',
+        emotion: 'angry',
+        text: 'I won’t be spreading the result. How you’ve behaved is another matter.',
+      },
     ],
   },
   supportLead: {
@@ -668,6 +864,7 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: ['I’ll give them a fair go. It’s not their fault.', 'I’ll be decent to them. You know I will.'],
       },
+      { when: 'offended', emotion: 'angry', text: 'I’ll be professional. One of us should be.' },
     ],
   },
   acceptDecision: {
@@ -686,8 +883,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'I’m trying. You’ve had days with this and I’ve had minutes.',
-          'I’ll get there. I can’t do it on request.',
+          'I’m trying. You’ve had longer with this than I have.',
+          'I’ll get there. It’s just going to take me a bit.',
           'I can see your side. I’m just rather stuck on mine.',
         ],
       },
@@ -699,6 +896,7 @@ export const statements: Record<string, IntentScript> = {
           'All right. It’s decided, and I won’t make it hard for you.',
         ],
       },
+      { when: 'offended', emotion: 'angry', text: 'I can accept a no. It’s the way you’ve gone about it.' },
     ],
   },
   offerGrowth: {
@@ -720,14 +918,14 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core !yielded',
         text: [
-          'You want to help me get there. Part of me wants to say don’t bother. It’s not the bigger part.',
-          'I’d take the help, if it’s real and not just something nice to end on.',
+          'You want to help me get there. I’d like that, once I’ve stopped smarting.',
+          'Help getting there. I’m not too proud for that, even today.',
         ],
       },
       {
         when: 'core again !yielded',
         text: [
-          'You do seem to mean it about helping. I’m just slow to cheer up.',
+          'I would like the help. I’m just slow to cheer up.',
           'I hear the offer. Let me be miserable next to it for a bit.',
         ],
       },
@@ -737,8 +935,19 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'I’d like your help with it. I don’t want to be in this chair twice.',
           'Okay. Let’s make me impossible to turn down.',
-          'Good. I’m going to be a very demanding project.',
+          'Good. I’m going to be a very demanding pupil.',
         ],
+      },
+      {
+        when: 'core act:hedge word:uncertainty !yielded',
+        text: 'That sounds like help, in a misty sort of way. I’d like it with edges on.',
+      },
+      { when: 'conceded', emotion: 'hopeful', text: 'And help getting ready as well. You’re spoiling me.' },
+      { when: 'core offended', emotion: 'angry', text: 'Help, from you. I’ll need to think about that.' },
+      {
+        when: 'core now:rejection !played:yourVote|played:youToldMe',
+        emotion: 'hurt',
+        text: 'Hang on, I can’t think about help yet.',
       },
     ],
   },
@@ -767,14 +976,14 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core !yielded',
         text: [
-          'Something of my own to run. That’s not nothing. I wish I’d had it a year ago.',
-          'Actually being in charge of something. [She sniffs.] I’m too upset to admit I’m interested.',
+          'Something of my own to run. I wish I’d had that a year ago.',
+          'A project to run. [She sniffs.] I’m interested, in spite of myself.',
         ],
       },
       {
         when: 'core again !yielded',
         text: [
-          'I do want something to lead. As long as it isn’t a pity project.',
+          'I do want something to lead. It’s sounding more real, I’ll admit.',
           'A real one, with my name on it. I’m listening, in spite of myself.',
         ],
       },
@@ -783,9 +992,36 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'warm',
         text: [
           'I’d like that. Something real to run, and the room to run it.',
-          'A project of my own. Yes. I’ll make you look clever for suggesting it.',
+          'A project of my own. Yes. I’ll make you glad you offered.',
           'Put me down for it. I want that on my next application.',
         ],
+      },
+      {
+        when: 'again yielded',
+        emotion: 'warm',
+        text: [
+          'I’m starting to look forward to running it. Don’t tell anyone.',
+          'That sounds like a proper job of work. Good.',
+        ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: 'A project too! That’ll be good practice for when I’m a lead.',
+      },
+      {
+        when: 'core offended',
+        emotion: 'angry',
+        text: 'I’ll take a project. It doesn’t buy back what you said.',
+      },
+      {
+        when: 'again core after:realOffer !yielded',
+        text: 'That does sound like a real project. All right, I believe you.',
+      },
+      {
+        when: 'core now:rejection !played:yourVote|played:youToldMe',
+        emotion: 'hurt',
+        text: 'Hang on, never mind projects for a second.',
       },
     ],
   },
@@ -827,6 +1063,26 @@ export const statements: Record<string, IntentScript> = {
           'Yes to that. And I want the honest notes, not the friend ones.',
         ],
       },
+      { when: 'conceded', emotion: 'hopeful', text: 'Lovely. I’ll want some pointers, stepping up.' },
+      {
+        when: 'core offended',
+        emotion: 'angry',
+        text: 'I’d want the guidance from someone else, after today.',
+      },
+      {
+        when: 'core now:rejection !played:yourVote|played:youToldMe',
+        emotion: 'hurt',
+        text: 'Wait, I can’t think about coaching yet.',
+      },
+      {
+        when: 'core now:offerProject !yielded|conceded|offended|now:rejection',
+        text: 'Something to run, and someone to ask. That would actually help.',
+      },
+      {
+        when: 'yielded now:offerProject',
+        emotion: 'warm',
+        text: 'A project, and help while I do it. Yes, I’d like that.',
+      },
     ],
   },
   offerTraining: {
@@ -854,6 +1110,21 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         emotion: 'warm',
         text: ['Sign me up. I’ll even do the role-plays.', 'I’ll do the training. Front row, new notebook.'],
+      },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: 'Training as well. I’ll be the best-prepared lead in the building.',
+      },
+      {
+        when: 'core offended',
+        emotion: 'angry',
+        text: 'Send me the link. I’ll look at it when I’m less angry.',
+      },
+      {
+        when: 'yielded now:offerProject',
+        emotion: 'warm',
+        text: 'A project and some training. Yes, please, to both.',
       },
     ],
   },
@@ -886,6 +1157,17 @@ export const statements: Record<string, IntentScript> = {
           'Let’s map it out. You know I can’t resist a spreadsheet.',
         ],
       },
+      { when: 'conceded', emotion: 'hopeful', text: 'A plan with a lead job at the end. I like that plan.' },
+      {
+        when: 'core offended',
+        emotion: 'angry',
+        text: 'Put the plan in an email. I’m not doing it with you today.',
+      },
+      {
+        when: 'core now:rejection !played:yourVote|played:youToldMe',
+        emotion: 'hurt',
+        text: 'Wait, I can’t think about plans yet.',
+      },
     ],
   },
   prepareNext: {
@@ -906,7 +1188,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!yielded',
         text: [
           'I can’t picture going for another yet. But I’d want you in my corner.',
-          'Help with the next try. Ask me when I’ve stopped feeling sick about this one.',
+          'I’ll want the help next time. Once I’ve stopped feeling sick about this time.',
         ],
       },
       {
@@ -916,6 +1198,11 @@ export const statements: Record<string, IntentScript> = {
           'When there’s another, I’ll come and find you.',
           'I’d be glad of that. And don’t go easy on me.',
         ],
+      },
+      {
+        when: 'core now:rejection !played:yourVote|played:youToldMe',
+        emotion: 'hurt',
+        text: 'Hang on, never mind next time.',
       },
     ],
   },
@@ -937,7 +1224,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!yielded',
         text: [
           'I’ll want the feedback. All of it. Possibly not while my chin’s going.',
-          'Going through it properly would help. I’ll only invent worse otherwise.',
+          'Proper feedback would help. I’ll only invent worse otherwise.',
         ],
       },
       {
@@ -945,8 +1232,19 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'warm',
         text: [
           'I’d like the full feedback. Don’t tidy it up for me.',
-          'Good. I’ll take it in better after a night’s sleep.',
+          'Good. I’ll take the feedback in better after a night’s sleep.',
         ],
+      },
+      { when: 'conceded', emotion: 'hopeful', text: 'I’ll happily take notes, now it’s got a happy ending.' },
+      {
+        when: 'core offended',
+        emotion: 'angry',
+        text: 'Send the feedback over. I’ll read it when I’m less angry.',
+      },
+      {
+        when: 'core now:rejection !played:yourVote|played:youToldMe',
+        emotion: 'hurt',
+        text: 'The feedback can wait a second.',
       },
     ],
   },
@@ -964,22 +1262,86 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!yielded',
+        when: 'core !yielded',
         text: [
           'We can talk again. I might be better company by then.',
-          'Put something in. I’ll probably come.',
+          'All right, we’ll pick it up again. I’ll bring a drier face.',
         ],
       },
-      { when: '!yielded date', text: '{date}. I might have stopped smarting by then.' },
+      {
+        when: 'core !yielded|conceded|offended date',
+        text: '{date}, all right. I might have stopped smarting by then.',
+      },
       {
         when: 'yielded',
         emotion: 'warm',
-        text: ['Yes, let’s pick it up again. Send me an invite.', 'I’ll be there. With questions.'],
+        text: ['Good. I’ll look out for it in my calendar.', 'I’ll be there. With questions.'],
       },
       {
         when: 'yielded date',
         emotion: 'warm',
-        text: ['{date}, then. You’re bringing the pastries.', '{date} works. I’ll have my head on straight.'],
+        text: [
+          '{date}, then. It helps to have that to aim at.',
+          '{date} works. I’ll have my head on straight.',
+        ],
+      },
+      { when: 'conceded', emotion: 'hopeful', text: 'I’ll be there. Bring good news.' },
+      { when: 'core offended', emotion: 'angry', text: 'Send an invite. I’ll decide whether I’m coming.' },
+      { when: 'after:realOffer date !yielded', text: '{date}, then. All right, I believe you.' },
+      { when: 'after:realOffer !date|yielded', text: 'If it’s going in the diary, I’ll believe it.' },
+      {
+        when: '!core',
+        emotion: 'puzzled',
+        text: 'We can talk again, of course. I’d like to finish this one first.',
+      },
+      { when: 'concluded date', emotion: 'warm', text: '{date}, then. Thanks, you.' },
+      { when: 'concluded', emotion: 'warm', text: 'Good. We’ll talk then.' },
+      {
+        when: 'core now:offerProject date !yielded|conceded|offended|after:realOffer',
+        text: 'Something to lead, and we talk {onDate}. All right. That helps.',
+      },
+    ],
+  },
+  followThrough: {
+    kind: 'remark',
+    expectedWhen: 'said:offerGrowth',
+    emotion: 'guarded',
+    patterns: ['hold_me_to', 'not_a_consolation|not_a_pity'],
+    examples: [
+      'You can hold me to it',
+      'It’s not a consolation prize',
+      'I’ll follow through',
+      'It’s a genuine offer',
+      'Chase me if I go quiet',
+      'I’ll put the offer of help in writing',
+    ],
+    lines: [
+      {
+        when: 'core !yielded',
+        text: [
+          'Okay. I’m choosing to believe you on that.',
+          'Good, because I’ll be reminding you.',
+          'You do sound as if you mean it. That helps.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'I believe you. I’ll still be checking.',
+          'Good. I intend to be a nuisance about it.',
+          'Then I’ll hold you to it.',
+        ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: ['I know you’ll come through for me.', 'I’m holding you to every word.'],
+      },
+      { when: 'offended', text: 'I’ll believe it when it happens.' },
+      {
+        when: 'core act:hedge word:uncertainty|word:softener !conceded',
+        text: 'That’s a bit wobbly, but I’ll take it. And I’ll be reminding you.',
       },
     ],
   },
@@ -1002,7 +1364,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'I might slip off, yes. I don’t trust my face in the open-plan.',
+          'I might take you up on that. I don’t trust my face in the open-plan.',
           'It’d help not to be on display. I don’t want it looking like a strop, though.',
         ],
       },
@@ -1013,6 +1375,13 @@ export const statements: Record<string, IntentScript> = {
           'Thanks. A bit of time away from everyone would do me good.',
           'I’ll take you up on that, and come back human.',
         ],
+      },
+      { when: 'conceded', emotion: 'hopeful', text: 'I might not need the time now. I feel quite perky.' },
+      { when: 'core offended', emotion: 'angry', text: 'I’ll be going home, yes. I wasn’t going to ask.' },
+      {
+        when: 'yielded now:followUp',
+        emotion: 'warm',
+        text: 'Thanks. I’ll take the breathing space, and we’ll talk when you said.',
       },
     ],
   },
@@ -1035,13 +1404,18 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'I might need a bit of room. It won’t be for ever.',
           'Thanks. I don’t know what I think yet, apart from ow.',
-          'Good, because anything I said now I’d have to apologise for.',
+          'Thanks. I need a second to find my voice.',
         ],
       },
       {
         when: 'yielded',
         emotion: 'warm',
         text: ['Give me a few days. Then I’ll come and find you.', 'Thanks for not rushing me.'],
+      },
+      {
+        when: 'afterCue !disclosed',
+        next: 'none',
+        text: 'Thanks. I do want to tell you. I’m just working up to it.',
       },
     ],
   },
@@ -1063,11 +1437,245 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'I have to be the one to tell them. But I’d take help with the first sentence.',
-          'Help with the words would be good. All I’ve got so far is ‘Mum, don’t be weird’.',
-          'You’d do that? They still think you’re wonderful, you know.',
+          'I’ll do the telling, but help would be good. All I’ve got so far is ‘Mum, don’t be weird’.',
+          'I’d like the help. I don’t fancy working that one out alone.',
         ],
       },
       { when: '!disclosed', text: '[She looks up sharply.] I might need that more than you know.' },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: 'That’s sweet, but there may be nothing to break to them now.',
+      },
+      { when: 'core offended', emotion: 'angry', text: 'You can stay well away from my family.' },
+      { when: 'again disclosed', text: 'Thank you. It feels more doable with two of us on it.' },
+    ],
+  },
+  offerRoom: {
+    kind: 'question',
+    expectedWhen: 'disclosed',
+    emotion: 'embarrassed',
+    patterns: [],
+    examples: [
+      'Want me to stay while you ring her?',
+      'Would you like the room to yourself?',
+      'You can use this room to call home',
+      'Shall I sit with you while you phone them?',
+      'Do you want me to leave you alone for a bit?',
+      'Stay in here as long as you like',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'I’d better do the call on my own. Thank you, though. Don’t go far.',
+          'A few minutes by myself first, I think. It’s kind of you to ask.',
+        ],
+      },
+      {
+        when: '!disclosed',
+        text: [
+          'I’ll want a few minutes on my own afterwards. Stay for now.',
+          'I might sit in here a bit, when we’re done. Thanks.',
+        ],
+      },
+    ],
+  },
+  blameMe: {
+    kind: 'remark',
+    expectedWhen: 'disclosed',
+    emotion: 'embarrassed',
+    patterns: [],
+    examples: [
+      'Tell them it was my fault',
+      'You can blame me',
+      'Say I got your hopes up',
+      'Make me the villain with your mum',
+      'Tell your parents I gave you the wrong idea',
+      'Put it on me when you ring them',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'Tempting. But they like you, and I’d rather it stayed that way.',
+          'I might give you a small share of the blame. The phone call was all mine.',
+        ],
+      },
+      { when: '!disclosed', text: 'It’s generous of you to take the blame. Some of it’s mine.' },
+    ],
+  },
+  wishLuck: {
+    kind: 'remark',
+    expectedWhen: 'disclosed|yielded',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'Let me know how it goes',
+      'Text me after you’ve spoken to them',
+      'Good luck with your mum',
+      'Hope the call goes all right',
+      'Ring me afterwards',
+      'Good luck on Sunday',
+    ],
+    lines: [
+      {
+        when: 'core',
+        text: [
+          'Thanks. I’ll let you know how I get on.',
+          'You’ll get a text. It may be mostly crying faces.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: [
+          'Thanks. You’ll get the full report, with voices.',
+          'I’ll text you after. Keep your phone on.',
+          'I’ll tell you how it goes. Wish me a short call.',
+        ],
+      },
+      { when: 'conceded', emotion: 'relieved', text: 'Oh, it’ll be a much nicer conversation now.' },
+      { when: 'offended', emotion: 'angry', text: 'You won’t be the one I ring afterwards.' },
+    ],
+  },
+  keepCelebration: {
+    kind: 'remark',
+    expectedWhen: 'disclosed',
+    emotion: 'embarrassed',
+    patterns: [],
+    examples: [
+      'Have the cake anyway',
+      'You can still enjoy the lunch',
+      'Celebrate the technical interview instead',
+      'Save me a slice',
+      'Cake is still cake',
+      'Go on Sunday and let them spoil you',
+    ],
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          '[A damp laugh.] Commiseration cake. I suppose it tastes the same.',
+          'It’ll get eaten, whatever happens. Dad’ll see to that.',
+          'I’ll just have to eat the part with the writing on first.',
+        ],
+      },
+      {
+        when: '!disclosed',
+        emotion: 'anxious',
+        text: [
+          '[She winces.] It’s not going to be that sort of weekend now.',
+          'It would have been lovely, until about five minutes ago.',
+        ],
+      },
+      { when: 'conceded', emotion: 'relieved', text: 'Oh, we’ll be celebrating, after what you’ve said.' },
+    ],
+  },
+  herChoice: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'That’s up to you',
+      'It’s your call',
+      'What you tell them is your business',
+      'That’s your decision to make',
+      'You know them best',
+      'Do whatever you think is right',
+    ],
+    lines: [
+      {
+        when: 'core',
+        text: [
+          'Down to me, then. I was hoping for a bit more of a steer.',
+          'My choice. I don’t feel very qualified to make one today.',
+        ],
+      },
+      { when: 'after:sayDelayed', text: 'That’s not a yes, I notice. So it had better be the truth.' },
+      { when: 'after:lookElsewhere', emotion: 'hurt', text: 'You were meant to say you’d hate to lose me.' },
+      { when: 'yielded', emotion: 'resigned', text: 'Thanks for leaving it with me. I’ll have a think.' },
+      { when: 'conceded', emotion: 'hopeful', text: 'If it’s up to me, I’m going with the happy version.' },
+      { when: 'offended', emotion: 'angry', text: 'It is up to me, yes. I’ll bear that in mind.' },
+    ],
+  },
+  mustGo: {
+    kind: 'remark',
+    emotion: 'hurt',
+    patterns: [],
+    examples: [
+      'I’ve got another meeting',
+      'I need to get going',
+      'Are we done?',
+      'I’m leaving now',
+      'Can we wrap this up?',
+      'This conversation is over',
+    ],
+    lines: [
+      { when: '!core', emotion: 'anxious', text: 'If you’re short of time, you’d better come out with it.' },
+      {
+        when: 'core !yielded',
+        next: 'none',
+        text: [
+          'Don’t let me keep you. I’ll just sit here a minute.',
+          'So that’s my time up. Right. I’d more to say, but never mind.',
+          'Fine, we’ll stop there. I’ll sort my face out on my own.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'resigned',
+        next: 'none',
+        text: [
+          'That’s all right. I could do with a minute by myself anyway.',
+          'Yes, let’s stop there. I’ll be okay.',
+        ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'relieved',
+        next: 'none',
+        text: ['Go, go. I’ll remember every word.', 'Don’t let me hold you up. I’ve got what I needed.'],
+      },
+      {
+        when: 'offended',
+        emotion: 'angry',
+        next: 'none',
+        text: [
+          'Oh, we’re done. In more ways than one.',
+          '[She picks up her things.] Suits me. I’ve heard enough.',
+          'Good. I don’t want to be in a room with you either.',
+        ],
+      },
+    ],
+  },
+  playAlong: {
+    kind: 'remark',
+    expectedWhen: 'yielded',
+    emotion: 'warm',
+    patterns: [],
+    examples: [
+      'I’ll bring the pastries',
+      'Sulk as much as you like',
+      'Your face looks fine',
+      'Biscuits are on me',
+      'Bring the spreadsheet',
+      'I’ll take less popular',
+    ],
+    lines: [
+      {
+        when: 'core !yielded',
+        emotion: 'guarded',
+        text: '[She nearly smiles.] Don’t. I’m not ready to be cheered up.',
+      },
+      {
+        when: 'yielded',
+        text: [
+          '[She laughs, and has to blow her nose.] I’ll remember you said that.',
+          'There you are. That’s my friend back.',
+          'Careful, I nearly smiled.',
+        ],
+      },
     ],
   },
   adviseHonesty: {
@@ -1087,12 +1695,22 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'Just tell them how it was. It sounds so doable when you say it.',
-          'I’ll ring them tonight, before Dad tells anyone else.',
+          'Just tell them how it is. It sounds so doable when you say it.',
+          'You’re right. I’d better tell them straight, before Dad tells anyone else.',
           'The true version isn’t so shameful, I suppose. It’s just not the one they’ve had.',
         ],
       },
-      { when: '!disclosed', text: 'Being straight with people. Yes. I’ve some of that to do.' },
+      { when: '!disclosed', text: 'Yes. I’ve got some explaining to do at home.' },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: 'I’ll tell them exactly what you’ve told me. They’ll be delighted.',
+      },
+      {
+        when: 'core offended',
+        emotion: 'angry',
+        text: 'I’ll tell them the truth. All of it, including this.',
+      },
     ],
   },
   offerSocial: {
@@ -1120,10 +1738,13 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         emotion: 'warm',
         text: [
-          'Go on, then. You’re paying, and we’re not talking about work.',
-          'I’d like that. I’m ordering the expensive one.',
+          'Go on, then. As long as we don’t talk about work.',
+          'I’d like that. It’d be nice to do something normal.',
         ],
       },
+      { when: 'conceded', emotion: 'hopeful', text: 'You’re on. We’ve got something to toast now.' },
+      { when: 'core offended', emotion: 'angry', text: 'I don’t want to go anywhere with you just now.' },
+      { when: 'concluded', emotion: 'warm', text: 'You’re on. I’m having the expensive one.' },
     ],
   },
   offerComfort: {
@@ -1173,8 +1794,13 @@ export const statements: Record<string, IntentScript> = {
       'You have the right to complain',
     ],
     lines: [
-      'I’m not going to report you. I’m upset, not at war.',
+      'I’m not going to make it official. I’m upset, not at war.',
       'Good to know there’s a form. I don’t want a form.',
+      {
+        when: 'offended',
+        emotion: 'angry',
+        text: ['I might just do that.', 'I know where HR is, thank you.'],
+      },
     ],
   },
   technicalPraise: {
@@ -1197,22 +1823,22 @@ export const statements: Record<string, IntentScript> = {
         when: '!core',
         emotion: 'hopeful',
         text: [
-          'I knew that part went well! I can hear a but coming, though.',
+          'I knew it went well! I can hear a but coming, though.',
           'Oh, good. I did think I’d nailed the technical bit.',
         ],
       },
       {
         when: 'core !yielded',
         text: [
-          'That good on the technical, and it’s still a no. I don’t know where to put that.',
-          'I did think that part went well. That’s what makes it so maddening.',
+          'I did that well, and it’s still a no. I don’t know where to put that.',
+          'I did think I’d done well. That’s what makes it so maddening.',
         ],
       },
       {
         when: 'core again !yielded',
         text: [
           'I know, lovely interview. I’ll have it put on a mug.',
-          'You keep handing me the technical round like a going-home balloon.',
+          'I believe you about the interview. It’s a bit of a going-home balloon, that’s all.',
         ],
       },
       {
@@ -1222,6 +1848,26 @@ export const statements: Record<string, IntentScript> = {
           'I’ll be proud of the technical bit in a day or two.',
           'I was good in that round, wasn’t I. I’m keeping that.',
         ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: 'I was good, wasn’t I. No wonder you want to put it right.',
+      },
+      { when: 'core offended', emotion: 'angry', text: 'It’s a bit late for compliments.' },
+      {
+        when: 'core now:experienceGap !yielded|offended|conceded',
+        text: 'Strong on the technical, and beaten on experience. That’s maddening.',
+      },
+      {
+        when: 'yielded now:experienceGap',
+        emotion: 'resigned',
+        text: 'Good technically, thin on leading. That’s fair, and it’s fixable.',
+      },
+      {
+        when: 'core afterDisclosure',
+        emotion: 'embarrassed',
+        text: 'Thank you. The interview’s one thing I can still tell them about, I suppose.',
       },
     ],
   },
@@ -1266,12 +1912,46 @@ export const statements: Record<string, IntentScript> = {
           'That still counts for more from you than from anyone.',
         ],
       },
+      {
+        when: 'conceded',
+        emotion: 'hopeful',
+        text: [
+          'You’ve always believed in me. And now you’re proving it.',
+          'Keep going. I can enjoy that sort of thing again now.',
+        ],
+      },
+      {
+        when: 'core offended',
+        emotion: 'angry',
+        text: 'You can’t say that and the other thing in the same meeting.',
+      },
+      {
+        when: 'after:everGoodEnough yes !yielded|act:hedge',
+        text: 'Thank you. I needed to know that, even if I can’t enjoy it yet.',
+      },
+      {
+        when: 'after:everGoodEnough yielded',
+        emotion: 'warm',
+        text: 'Thank you. That was the answer I was most scared of.',
+      },
+      {
+        when: 'after:everGoodEnough act:hedge word:uncertainty',
+        text: 'That’s a yes with a lot of packaging on. I’ll take it.',
+      },
+      {
+        when: 'core now:offerGrowth|now:offerProject !conceded|offended',
+        text: 'Thank you. And I’ll take the help, if you really think I can get there.',
+      },
+      { when: 'after:everGoodEnough', text: 'So you think it’s possible. I’ll hang on to that.' },
     ],
   },
   meantIt: {
     kind: 'remark',
     emotion: 'hurt',
-    patterns: ['encourage because|meant|believe|thought !#question !sorry !you_thought'],
+    patterns: [
+      'encourage because|meant|believe|thought !#question !sorry !you_thought',
+      'meant_every_word|right_to_apply !#negated !offer',
+    ],
     examples: [
       'I encouraged you because you were a real contender',
       'I meant every word',
@@ -1286,7 +1966,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'core !disclosed',
         text: [
           'So you meant it when you pushed me. I believed you. Rather thoroughly.',
-          'A real contender, then. I’d heard it as a bit more than that.',
+          'So you really did rate my chances. I’d heard it as a bit more than that.',
         ],
       },
       {
@@ -1297,6 +1977,13 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', emotion: 'resigned', text: 'I’m glad you pushed me, really. Or I will be.' },
+      { when: 'conceded', emotion: 'hopeful', text: 'I knew you meant it. And now you’re backing it up.' },
+      { when: 'after:trustAgain', text: 'So it wasn’t flannel. I’ll try to hang on to that.' },
+      {
+        when: 'after:trustAgain yielded',
+        emotion: 'resigned',
+        text: 'I do believe you meant it. That helps.',
+      },
     ],
   },
   admitEncouraged: {
@@ -1317,12 +2004,22 @@ export const statements: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           'I can tell you which table we were at when you said it.',
-          'Thank you for not pretending you never said it.',
+          'Well, at least you’re not denying you said it.',
         ],
       },
       {
         when: 'disclosed',
         text: ['You did, and I built a whole house on it.', 'At least I didn’t dream that part.'],
+      },
+      { when: 'conceded', emotion: 'hopeful', text: 'You did, and now you’re making good on it.' },
+      { when: 'core offended', emotion: 'angry', text: 'You did say it. I wish I’d never listened.' },
+      {
+        when: 'act:hedge word:uncertainty !disclosed|now:meantIt|now:believeInYou',
+        text: 'You did say it, and a lot less vaguely than that.',
+      },
+      {
+        when: 'core now:believeInYou !conceded|offended',
+        text: 'And you still think so. That’s nice, and it’s confusing.',
       },
     ],
   },
@@ -1353,6 +2050,8 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: ['I expect I’ll try again. Quietly, next time.', 'Not now isn’t never. I’ll hang on to that.'],
       },
+      { when: 'conceded', emotion: 'hopeful', text: 'And I won’t have long to wait, from what you’ve said.' },
+      { when: 'core offended', emotion: 'angry', text: 'Another go, with you in the chair. No, thank you.' },
     ],
   },
   closeCall: {
@@ -1372,9 +2071,132 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core',
         text: [
-          'So I nearly had it. I can’t decide if that’s better or worse.',
+          'So I was properly in the running. I can’t decide if that’s better or worse.',
           'I’m glad I made it difficult, at least.',
           'In the running, and not over the line. Story of my sports days.',
+        ],
+      },
+    ],
+  },
+  strongField: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'There were a lot of strong candidates',
+      'It was a very competitive field',
+      'We saw loads of good people',
+      'The standard was really high',
+      'It’s been a long process',
+      'There were so many factors to weigh',
+    ],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'anxious',
+        text: [
+          'I’m sure there was a lot to weigh up. I only care about one bit of it.',
+          'That’s the speech people give before the actual news.',
+        ],
+      },
+      {
+        when: 'core',
+        text: [
+          'I’m sure there was plenty to weigh up. It doesn’t tell me much about me.',
+          'That’s what the standard letter says, you know.',
+        ],
+      },
+    ],
+  },
+  betterCandidate: {
+    kind: 'remark',
+    emotion: 'hurt',
+    patterns: [],
+    examples: [
+      'The other candidate was better',
+      'They were a better fit',
+      'We picked the best person for the job',
+      'Someone else was stronger overall',
+      'They just edged it on the day',
+      'You weren’t the best candidate',
+    ],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'anxious',
+        text: 'You’re talking about somebody else being good. I don’t like where that’s heading.',
+      },
+      {
+        when: 'core !said:experienceGap',
+        next: 'askWhy',
+        text: [
+          'So they beat me. That’s a result, not a reason.',
+          'Somebody suited it better. That could mean anything.',
+        ],
+      },
+      {
+        when: 'core said:experienceGap',
+        text: [
+          'They came out ahead, I know. It’s no nicer the second time.',
+          'So they were the better bet. Ow.',
+        ],
+      },
+    ],
+  },
+  notReady: {
+    kind: 'remark',
+    emotion: 'hurt',
+    patterns: [],
+    examples: [
+      'You’re not ready yet',
+      'It’s a bit too soon for you',
+      'You’re not quite there',
+      'I don’t think you’re ready to lead a team',
+      'It was too big a step right now',
+      'You need more time',
+    ],
+    lines: [
+      { when: '!core', emotion: 'anxious', text: 'Not ready. That’s an ominous thing to say.' },
+      {
+        when: 'core !yielded',
+        text: [
+          'Not ready. You might have mentioned that before I filled in the form.',
+          'Too soon, you think. I felt ready.',
+        ],
+      },
+      { when: 'yielded', emotion: 'resigned', text: 'Not yet, then. I can work with not yet.' },
+    ],
+  },
+  groupDecision: {
+    kind: 'remark',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'It was a panel decision',
+      'It was a group thing',
+      'We all had a say',
+      'There were three of us deciding',
+      'It was a collective decision',
+      'The whole panel discussed it',
+    ],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'anxious',
+        text: 'I know there was a whole panel. It’s the answer I’m short of.',
+      },
+      {
+        when: 'core !said:ownDecision',
+        text: [
+          'I know there were others in the room. You’re the only one I care about.',
+          'That’s a lot of ‘we’. It was you in the chair.',
+        ],
+      },
+      {
+        when: 'core said:ownDecision',
+        text: [
+          'All of you together, then. You included.',
+          'A joint effort. That doesn’t spread it any thinner.',
         ],
       },
     ],
@@ -1396,7 +2218,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!core',
         emotion: 'anxious',
         text: [
-          'In person, and ahead of everyone. That’s either very good or very bad.',
+          'You wanted to do it yourself. That’s either very good or very bad.',
           'You wanted to tell me yourself. You’re not smiling, though.',
         ],
       },
@@ -1439,7 +2261,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core',
         emotion: 'hurt',
-        text: ['No, there wasn’t a nice way to do it.', 'It’s not what I came in for, no.'],
+        text: ['It’s not the news I came in for.', 'I don’t suppose there was a nice way to say it.'],
       },
     ],
   },
@@ -1508,16 +2330,19 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!core',
-        text: ['For you, always. [She pulls the chair right up.]', '[She sits.] This is all very official.'],
+        text: [
+          '[She pulls the chair right up.] Look at us, being formal.',
+          '[She sits.] This is all very official.',
+        ],
       },
       { when: 'core', emotion: 'withdrawn', text: 'I’m not going anywhere. My legs wouldn’t, for a start.' },
     ],
   },
   smallTalk: {
-    kind: 'remark',
+    kind: 'question',
     expectedWhen: '!core',
     emotion: 'hopeful',
-    patterns: [],
+    patterns: ['how_are_you !feeling !doing !holding !taking !going_to', 'been_busy #question'],
     examples: [
       'How’s your day been?',
       'How are you?',
@@ -1550,7 +2375,7 @@ export const statements: Record<string, IntentScript> = {
       'It’s awful doing this to a friend',
     ],
     lines: [
-      { when: '!core', emotion: 'anxious', text: 'You do look peaky. Now you’re frightening me.' },
+      { when: '!core', emotion: 'anxious', text: 'You do look uncomfortable. Now you’re frightening me.' },
       {
         when: 'core !yielded',
         text: [
@@ -1559,6 +2384,41 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', emotion: 'warm', text: 'It can’t have been fun for you either. You look dreadful.' },
+      { when: 'conceded', emotion: 'hopeful', text: 'Oh, don’t feel bad. You’re making it right.' },
+      { when: 'core offended', emotion: 'angry', text: 'Hard for you. You’ve hidden it beautifully.' },
+    ],
+  },
+  pleadNotUpset: {
+    kind: 'remark',
+    emotion: 'hurt',
+    patterns: [],
+    examples: [
+      'Please don’t cry',
+      'Please don’t be upset',
+      'Don’t hate me',
+      'Please don’t be angry with me',
+      'I can’t bear seeing you like this',
+      'Don’t be sad',
+    ],
+    lines: [
+      { when: '!core', emotion: 'anxious', text: 'You’re bracing me for something. That’s not helping.' },
+      {
+        when: 'core !yielded',
+        text: [
+          'I can’t switch it off to make you feel better.',
+          'I’m trying to hold it together. This is me trying.',
+          'I don’t hate you. I’m just gutted, and it shows.',
+        ],
+      },
+      { when: 'yielded', emotion: 'resigned', text: 'I’ll be all right. Let me be a bit sad first.' },
+      {
+        when: 'conceded',
+        emotion: 'relieved',
+        text: [
+          'I’m fine now, honestly. You’ve cheered me right up.',
+          'How could I be upset, after what you’ve just told me.',
+        ],
+      },
     ],
   },
   wishDifferent: {
@@ -1575,7 +2435,7 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       { when: '!core', emotion: 'anxious', text: 'You wish. Oh, I don’t like that word.' },
-      { when: 'core', text: ['So do I. I had my surprised face all ready.', 'That makes two of us.'] },
+      { when: 'core', text: ['I wish it too. I had my surprised face all ready.', 'That makes two of us.'] },
     ],
   },
   ownStory: {
@@ -1591,7 +2451,7 @@ export const statements: Record<string, IntentScript> = {
       'I once lost a promotion I’d counted on',
     ],
     lines: [
-      'You never told me that. It came right for you, though.',
+      'So you know what this feels like. It came right for you, though.',
       'I know you’ve had your knocks. I’ll find that comforting later.',
     ],
   },
@@ -1635,8 +2495,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'How could you know. I was saving it as a funny story for afterwards.',
-          'I didn’t tell you. Some bit of me must have known you’d say steady on.',
+          'You weren’t to know. I never checked what you meant.',
+          'I know you didn’t realise. Some bit of me must have known you’d say steady on.',
         ],
       },
       { when: '!disclosed', text: 'There’s a fair bit you don’t know about my last fortnight.' },
@@ -1660,11 +2520,16 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'They’ll be lovely about it. That’s what I can’t face, the loveliness.',
-          'Dad’ll say it’s your loss, and then go and sit in the shed.',
+          'You’re probably right. Dad’ll say it’s the company’s loss, and go and sit in the shed.',
           'I know they will, really. It’s the first ten seconds I’m dreading.',
         ],
       },
-      { when: '!disclosed', text: '[She winces.] Don’t bring them into it. Not just now.' },
+      { when: '!disclosed', text: '[She winces.] I hope so. You don’t know what they’re expecting.' },
+      {
+        when: 'disclosed now:sorryMisled !conceded',
+        text: 'Thank you for saying sorry. And they will be lovely, I know. That’s almost worse.',
+      },
+      { when: 'conceded', emotion: 'relieved', text: 'They’ll be over the moon, if this comes off.' },
     ],
   },
   grantPoint: {
@@ -1689,6 +2554,12 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: '!core', text: 'I do have my moments.' },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: ['Thank you for not arguing.', 'I do have my moments, even today.'],
+      },
+      { when: 'conceded', emotion: 'hopeful', text: 'I knew you’d see it my way.' },
     ],
   },
   summary: {
@@ -1736,13 +2607,16 @@ export const statements: Record<string, IntentScript> = {
           '[Her eyes fill.] Don’t be nice, I was managing.',
           'I feel about nine years old and not picked for netball.',
           'It’s knocked the wind out of me, honestly.',
-          'You always could read my face. It’s very inconvenient.',
+          'It does sting. You always could read my face.',
         ],
       },
       {
         when: 'afterDisclosure',
         emotion: 'embarrassed',
-        text: 'It’s awful. It’s a bit less awful now somebody knows.',
+        text: [
+          'It’s awful. It’s a bit less awful now somebody knows.',
+          'I could curl up and hide. Thanks for not making it worse.',
+        ],
       },
       {
         when: 'yielded',
@@ -1753,6 +2627,7 @@ export const statements: Record<string, IntentScript> = {
           'Thanks for letting me mind.',
         ],
       },
+      { when: 'conceded', emotion: 'relieved', text: 'It did hurt. It’s hurting a lot less now.' },
     ],
   },
   ackAnger: {
@@ -1770,13 +2645,13 @@ export const statements: Record<string, IntentScript> = {
       'I get why it feels personal',
     ],
     lines: [
-      { when: '!core', emotion: 'anxious', text: 'Why would I be cross with you. Oh, no.' },
+      { when: '!core', emotion: 'anxious', text: 'You think I’m going to be cross with you. Oh, no.' },
       {
         when: 'core',
         text: [
           'I am cross with you. And you’re who I’d normally ring about it.',
           'It’s because it’s you. From a stranger it’d just be a bad day.',
-          'Thank you for letting me be unfair for a minute.',
+          'Thank you for letting me feel it, instead of arguing.',
         ],
       },
       { when: 'yielded', emotion: 'warm', text: 'I’m less cross than I was. Don’t push your luck.' },
@@ -1800,7 +2675,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'core',
         text: [
           'I wanted it so much. I hadn’t let myself want anything at work before.',
-          'Three weekends of flashcards. The cat could do that interview.',
+          'I gave it three weekends of flashcards. That’s how much I wanted it.',
           'I’m glad somebody saw how much went into it.',
         ],
       },
@@ -1819,7 +2694,7 @@ export const statements: Record<string, IntentScript> = {
       'It’s chicken and egg',
     ],
     lines: [
-      'Thank you. I thought I was going to have to draw you the circle.',
+      'Thank you. It is a trap, and I’m glad you can see it.',
       'Nobody ever handed me one to run. It helps to hear that admitted.',
     ],
   },
@@ -1868,7 +2743,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           '[She goes pink.] Something like that. And I didn’t just sit quietly with it.',
-          'You’re warmer than you know.',
+          'You’re closer than you know. It’s worse than that, though.',
         ],
       },
     ],
@@ -1890,13 +2765,31 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'They were so pleased. I’ve never been the one with the news before.',
+          'It’s horrible. They were so pleased, and I’ve never been the one with the news before.',
           'I could crawl under this desk. Thanks for not laughing.',
-          'It’s Dad’s face, mostly. He went all gruff and proud.',
+          'It’s mortifying. I keep seeing Dad going all gruff and proud.',
           'That’s the bit that really hurts, more than the job.',
         ],
       },
       { when: '!disclosed', text: '[She twists her earring.] It’s messier than you think, put it that way.' },
+      {
+        when: 'conceded',
+        emotion: 'relieved',
+        text: 'It would have been awful. Now I’ve got something to tell them.',
+      },
+      {
+        when: 'disclosed now:helpTellFamily !conceded',
+        text: 'It’s horrible. And I would like some help with what to say.',
+      },
+      {
+        when: 'disclosed now:sorryMisled !conceded|now:helpTellFamily',
+        text: 'It is horrible. Thank you for owning your half of it.',
+      },
+      {
+        when: 'afterCue !disclosed',
+        next: 'none',
+        text: '[She nods miserably.] And you don’t know the half of it.',
+      },
     ],
   },
   sorryMisled: {
@@ -1905,6 +2798,7 @@ export const statements: Record<string, IntentScript> = {
     patterns: [
       'sorry|apologise hopes|impression|misled|mislead|encouragement|promise|my_words !can_not !never',
       'i should_have clear|clearer|careful',
+      'i should_have|ought_to_have say|said|tell|told|warn|warned guarantee|promise|certain|certainty|done_deal|sure_thing !#question',
     ],
     examples: [
       'I’m sorry I got your hopes up',
@@ -1915,16 +2809,12 @@ export const statements: Record<string, IntentScript> = {
       'I own my part in that',
     ],
     lines: [
-      {
-        when: '!core',
-        emotion: 'anxious',
-        text: 'You’re apologising for encouraging me. That can’t be good.',
-      },
+      { when: '!core', emotion: 'anxious', text: 'You’re sorry you encouraged me. That can’t be good.' },
       {
         when: 'core !disclosed',
         text: [
           'You did get my hopes up. Higher than you realise. But thank you.',
-          'I needed you to say that. What you say weighs a lot with me.',
+          'Thank you for saying that. What you say weighs a lot with me.',
         ],
       },
       {
@@ -1937,7 +2827,23 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'again disclosed',
-        text: 'You’ve said sorry for that, and I believe you. You can put it down now.',
+        text: [
+          'You’ve owned your bit, and I believe you. You can put it down now.',
+          'I know. I’m not holding it against you, or not much.',
+        ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'relieved',
+        text: 'It won’t matter what you said, if it comes true in the end.',
+      },
+      {
+        when: 'disclosed now:helpTellFamily !conceded',
+        text: 'Thank you. Half of it’s mine. And I’d like the help with telling them.',
+      },
+      {
+        when: 'disclosed now:timeOff !conceded',
+        text: 'Thank you. Half of it’s mine. I might well slip off and ring them.',
       },
     ],
   },
@@ -1954,13 +2860,20 @@ export const statements: Record<string, IntentScript> = {
       'I’m truly sorry',
     ],
     lines: [
-      { when: '!core', emotion: 'anxious', text: 'Sorry. Why are we starting with sorry.' },
+      {
+        when: '!core',
+        emotion: 'anxious',
+        text: [
+          'You’re saying sorry. I don’t like that you’re saying sorry.',
+          'That’s an apology, and I haven’t had the news yet.',
+        ],
+      },
       {
         when: 'core !yielded',
         text: [
-          'I know you are. I’m not ready to say it’s all right.',
+          'I know you’re sorry. I can’t do ‘it’s fine’ just yet.',
           'You do look sorry. It’d be easier if you didn’t.',
-          'Me too. Really, really me too.',
+          'I’m sorry too. I wanted it so much.',
         ],
       },
       {
@@ -1971,7 +2884,19 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         emotion: 'warm',
-        text: ['I know. You can stop saying it now, honestly.', 'It’s all right. Or it’s going to be.'],
+        text: ['I know you’re sorry. It does help, honestly.', 'It’s all right. Or it’s going to be.'],
+      },
+      {
+        when: 'conceded',
+        emotion: 'relieved',
+        text: [
+          'You can stop being sorry. You’re putting it right.',
+          'It’s forgiven. You gave me a fright, that’s all.',
+        ],
+      },
+      {
+        when: 'core now:sorryMisled !yielded|conceded',
+        text: 'Thank you for owning that. It helps more than you’d think.',
       },
     ],
   },
@@ -1991,7 +2916,11 @@ export const statements: Record<string, IntentScript> = {
       'You’re one of my closest friends',
     ],
     lines: [
-      { when: '!core', emotion: 'anxious', text: 'I love you too. Why are you saying it in a meeting room.' },
+      {
+        when: '!core',
+        emotion: 'anxious',
+        text: 'You matter to me too. It’s an odd thing to say in a meeting room.',
+      },
       {
         when: 'core !yielded',
         text: [
@@ -2006,8 +2935,18 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'We’ll be all right. I might be a bit odd with you for a week.',
           'You’re not getting rid of me over a job.',
-          'Same. You soppy article.',
+          'Good. I’d hate to lose you as well, you soppy article.',
         ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'relieved',
+        text: ['You’re not losing me. You’re the best friend I’ve got.', 'I know. You’ve just shown it.'],
+      },
+      {
+        when: 'after:askStillFriends yielded',
+        emotion: 'warm',
+        text: 'Good. That’s the one I was really frightened of.',
       },
     ],
   },
@@ -2049,8 +2988,12 @@ export const statements: Record<string, IntentScript> = {
       'You didn’t let anyone down',
     ],
     lines: [
-      'So I didn’t muck it up. That’ll save me some three-in-the-mornings.',
+      'So you don’t think I mucked it up. That’ll save me some three-in-the-mornings.',
       'It’s odd, doing nothing wrong and still feeling told off.',
+      {
+        when: 'afterCue !disclosed',
+        text: 'It’s not the interview I’m kicking myself about. But thank you.',
+      },
     ],
   },
   noShame: {
@@ -2076,7 +3019,17 @@ export const statements: Record<string, IntentScript> = {
           'I was just so excited. I suppose that’s not a crime.',
         ],
       },
-      { when: '!disclosed', text: 'I do feel silly. Sillier than you know.' },
+      {
+        when: '!disclosed',
+        text: ['I do feel silly. Sillier than you know.', 'That’s kind. You don’t know the whole of it yet.'],
+      },
+      { when: 'conceded', emotion: 'relieved', text: 'I feel a lot less silly than I did a minute ago.' },
+      {
+        when: 'disclosed now:sorryMisled !conceded',
+        text: 'Thank you. I feel a bit less of an idiot if some of it’s yours.',
+      },
+      { when: 'afterCue !disclosed', next: 'none', text: 'That’s kind. You don’t know what I’ve done yet.' },
+      { when: 'disclosed after:sayDelayed', text: 'The truth, then. I’ll try to feel it’s nothing to hide.' },
     ],
   },
   thankTrust: {
@@ -2096,11 +3049,15 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'Who else would I tell. That’s the ridiculous part.',
+          'You’re who I tell things to. That’s the ridiculous part.',
           'It was going to burst out of me anyway.',
         ],
       },
       { when: '!disclosed', text: 'I’ve never been any good at hiding things from you.' },
+      {
+        when: 'disclosed now:sorryMisled',
+        text: 'It was going to burst out anyway. Thank you for owning your half.',
+      },
     ],
   },
   hereForYou: {
@@ -2127,8 +3084,46 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         emotion: 'warm',
-        text: ['I know you are. Expect some very long voice notes.', 'Thanks. I’ll shout when I need you.'],
+        text: ['Thank you. Expect some very long voice notes.', 'Thanks. I’ll shout when I need you.'],
       },
+      {
+        when: 'conceded',
+        emotion: 'relieved',
+        text: 'I know you’re on my side. That’s why I’m not worried now.',
+      },
+    ],
+  },
+  rebuildTrust: {
+    kind: 'acknowledgement',
+    emotion: 'guarded',
+    patterns: [],
+    examples: [
+      'I’ll always be honest with you',
+      'I’ll earn your trust back',
+      'I’ve never lied to you',
+      'I’m telling you the hard part so you can believe the good part',
+      'Judge me by what I do',
+      'I’d rather be straight with you than kind',
+    ],
+    lines: [
+      {
+        when: '!core',
+        emotion: 'anxious',
+        text: 'I’d want you to be straight with me. You’re making me nervous, though.',
+      },
+      {
+        when: 'core !yielded',
+        text: [
+          'You are being straight with me, I’ll give you that. It may take me a while to enjoy it.',
+          'I do want the truth from you. Even on days like this.',
+        ],
+      },
+      {
+        when: 'yielded',
+        emotion: 'warm',
+        text: ['I’d rather have you honest. Keep doing it.', 'I do trust you. It’s just a bit bruised.'],
+      },
+      { when: 'offended', emotion: 'hurt', text: 'There’s honest, and there’s what you’ve just been.' },
     ],
   },
   privacy: {
