@@ -57,3 +57,9 @@ export function addDatePreposition(date: string): string {
 export function removeDatePreposition(date: string): string {
   return date.replace(/^at /, '');
 }
+
+/** Returns `laterDate`, with the day of `earlierDate` where it gives only a time: "Thursday. At 3pm." */
+export function mergeDates(earlierDate: string | undefined, laterDate: string): string {
+  const day = earlierDate?.replace(/(^| )at .*/, '');
+  return day && laterDate.startsWith('at ') ? `${day} ${laterDate}` : laterDate;
+}

@@ -1,3 +1,4 @@
+import { mergeDates } from '../analysis/dateSlot.ts';
 import { CONFIDENCE } from '../analysis/messageAnalyzer.ts';
 import { isSatisfied } from '../persona/condition.ts';
 import { STATEMENT_KINDS } from '../persona/personaSchema.ts';
@@ -37,7 +38,7 @@ function recordIntents(state: DialogueState, reading: Reading): number {
     if (STATEMENT_KINDS.includes(intent.kind) && !hasFlag(state, `said:${intent.id}`)) newStatementCount++;
     for (const intentId of [intent.id, ...(intent.implies ?? [])]) {
       setFlags(state, `said:${intentId}`);
-      if (clause.frame.date) state.dates[intentId] = clause.frame.date;
+      if (clause.frame.date) state.dates[intentId] = mergeDates(state.dates[intentId], clause.frame.date);
     }
   }
   return newStatementCount;

@@ -73,7 +73,8 @@ function selectReactions(builder: ReplyBuilder, exchange: Exchange): SelectedRea
   const urgentReactions = listUrgentReactions(exchange);
   const statementReactions = listStatementReactions(exchange);
   const notableReactions = statementReactions.filter(
-    ({ source, intent, isRepeated }) => intent && !isRepeated && NOTABLE_SOURCES.has(source),
+    ({ source, score = 0, isRepeated }) =>
+      score >= CONFIDENCE.inferred && !isRepeated && NOTABLE_SOURCES.has(source),
   );
 
   if (answer) {
