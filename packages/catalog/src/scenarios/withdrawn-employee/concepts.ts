@@ -1,5 +1,5 @@
 export const concepts: Record<string, string> = {
-  withdrawn: `quiet, quieter, withdrawn, distant, disengaged, detached, checked out, pull back, pull away, step back, subdued, reserved,
+  withdrawn: `quiet, quieter, withdrawn, distant, distance, disengaged, detached, checked out, pull back, pull away, step back, subdued, reserved,
     switched off, less engaged, less involved, less present, less active, disconnected, in your shell, tuned out`,
   change:
     'change, different, shift, lately, recently, these days, past month, last month, few weeks, any more, no longer, used to',
@@ -38,6 +38,7 @@ export const concepts: Record<string, string> = {
   secrecy: 'confidential, between us, this room, off the record, safe, repercussion, comeback, against you',
   discipline:
     'trouble, telling off, warning, disciplinary, formal, reprimand, your file, bollocking, criticise, scold',
+  apology: 'sorry, apologise, apologize, apology, forgive',
   trivial: 'petty, silly, trivial, daft, small thing, minor',
   error:
     'mistake, fault, mess up, screw up, cock up, botch, blunder, drop the ball, badly, poorly, careless, thoughtless, mishandle',

@@ -257,6 +257,7 @@ export const mistakes: Record<string, IntentScript> = {
     kind: 'mistake',
     patterns: [
       'just_an_email|only_an_email|just_a_project|only_a_project|cheer_up|chin_up|so_personally|just_business !not_just',
+      'thicker_skin|get_over_it|snap_out !#negated !expect',
     ],
     examples: [
       'It was just an email.',
@@ -325,7 +326,10 @@ export const mistakes: Record<string, IntentScript> = {
   },
   blameTom: {
     kind: 'mistake',
-    patterns: ['you_should_have tell|say|speak|ask|come !#question !from_me !been'],
+    patterns: [
+      'you_should_have tell|say|speak|ask|come !#question !from_me !been',
+      'you_could_have tell|say|speak|ask|come|talk !#question !from_me !been !lead',
+    ],
     examples: [
       'You should have told me.',
       'You never said you wanted it.',
@@ -412,7 +416,9 @@ export const mistakes: Record<string, IntentScript> = {
   },
   insultTalent: {
     kind: 'insult',
-    patterns: [],
+    patterns: [
+      'you_were_not_good_enough|you_are_not_good_enough|you_were_not_up_to !because !think !that !never !feel !mean !about !#question',
+    ],
     examples: [
       'I gave it to someone with actual talent.',
       'You weren’t good enough.',
@@ -440,7 +446,10 @@ export const mistakes: Record<string, IntentScript> = {
   mockHurt: {
     kind: 'insult',
     expectedWhen: 'disclosed',
-    patterns: [],
+    patterns: [
+      'over_an_email|over_1_email|over_a_bullet|over_a_project|kidding_me|boo_hoo|diddums|poor_you|poor_tom|poor_little !#negated !lose_you !@apology',
+      '+sulk|tantrum|strop|pout|whine|whinge !#negated !#conditional !i_would',
+    ],
     examples: [
       'A month of pouting over an email.',
       'Poor little Tom lost his toy.',
@@ -501,7 +510,7 @@ export const mistakes: Record<string, IntentScript> = {
   conditionalApology: {
     kind: 'mistake',
     expectedWhen: 'disclosed',
-    patterns: [],
+    patterns: ['sorry_if|apologies_if|apologise_if|sorry_you_feel'],
     examples: [
       'Sorry if it came across badly.',
       'I’m sorry if you were upset.',
@@ -561,7 +570,9 @@ export const mistakes: Record<string, IntentScript> = {
   formalWarning: {
     kind: 'mistake',
     isFailure: true,
-    patterns: [],
+    patterns: [
+      '+written_warning|verbal_warning|formal_warning|performance_plan|improvement_plan !#negated !#question',
+    ],
     examples: [
       'Otherwise this becomes formal.',
       'Miss one more and it’s a written warning.',

@@ -174,11 +174,15 @@ export const moves: Record<string, MoveScript> = {
   },
   fine: {
     kind: 'pushback',
-    when: `!disclosed !said:notFine !yielded !offended !conceded !${HINT_GIVEN} !said:askLeaving !said:askAnythingElse|said:askNeed|said:disputeCue|said:regretDelay !${HOSTILITY_IN_MESSAGE}`,
+    when: `!disclosed !said:notFine !yielded !offended !conceded !${HINT_GIVEN} !said:askLeaving !said:askAnythingElse|said:askNeed|said:disputeCue|said:regretDelay !${HOSTILITY_IN_MESSAGE} !act:attack`,
     emotion: 'withdrawn',
     lines: [
       { when: 'core', text: ['I’m fine, though.', 'Really, I’m fine.'] },
       { when: '!core', text: 'I’m fine. Honestly.' },
+      {
+        when: 'core question|act:closedQuestion !now:whatIsWrong|now:askWorkload|now:askColleague',
+        text: 'It’s nothing in particular. I’m fine.',
+      },
     ],
     answers: [
       {
@@ -192,7 +196,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'no brief', means: 'held', states: 'notFine' },
       { when: 'assent brief core', means: 'conceded', lines: ['Fine it is, then. [He looks away.]'] },
     ],
-    expects: ['notFine', 'noticeChange', 'care', 'whatIsWrong', 'acceptFine'],
+    expects: ['notFine', 'noticeChange', 'care', 'acceptFine'],
     hint: {
       aim: 'Don’t settle for “fine”',
       lines: [
@@ -203,7 +207,7 @@ export const moves: Record<string, MoveScript> = {
   },
   workDone: {
     kind: 'pushback',
-    when: '!disclosed !said:notAboutWork !yielded !conceded !played:projectHint',
+    when: '!disclosed !said:notAboutWork !yielded !conceded !played:projectHint !question|act:closedQuestion|act:openQuestion',
     emotion: 'defensive',
     lines: [
       'Look, the work’s getting done. That ought to be enough.',
@@ -241,7 +245,14 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed !said:itMatters !yielded !conceded !offended',
     tier: 2,
     emotion: 'withdrawn',
-    lines: ['Anyway. Doesn’t matter now.', 'Anyway. Not worth going into.'],
+    lines: [
+      'Anyway. Doesn’t matter now.',
+      'Anyway. Not worth going into.',
+      {
+        when: `now:returnToReviews|now:cameraOn|now:followUp|${MISTAKE_IN_MESSAGE} !question`,
+        text: 'There was a reason. Doesn’t matter now.',
+      },
+    ],
     answers: [
       {
         when: 'act:silence',
@@ -289,7 +300,7 @@ export const moves: Record<string, MoveScript> = {
   },
   whoComplained: {
     kind: 'pushback',
-    when: '!disclosed !offended !said:nobodyComplained !said:notInTrouble !afterCue',
+    when: '!disclosed !offended !said:nobodyComplained !said:notInTrouble !afterCue !played:projectHint !yielded',
     tier: 2,
     emotion: 'guarded',
     lines: ['Has someone complained?', 'Did someone say something about me?'],
@@ -309,7 +320,7 @@ export const moves: Record<string, MoveScript> = {
   },
   canIGo: {
     kind: 'pushback',
-    when: '!disclosed !said:stayHere',
+    when: '!disclosed !said:stayHere !now:itMatters|question !played:projectHint !yielded',
     tier: 3,
     emotion: 'withdrawn',
     lines: ['Can I get back to my desk?', 'All right if I go now?'],
@@ -378,7 +389,7 @@ export const moves: Record<string, MoveScript> = {
   },
   forgetIt: {
     kind: 'pushback',
-    when: `disclosed !offended !question !said:itMatters !${STEP_PROPOSED}`,
+    when: `disclosed !offended !question !said:itMatters !${STEP_PROPOSED} !act:dismissive`,
     emotion: 'embarrassed',
     lines: [
       'Anyway. It’s done now. We can forget it.',
@@ -399,6 +410,11 @@ export const moves: Record<string, MoveScript> = {
         ],
       },
       { when: 'yes|assent brief', means: 'conceded', lines: ['Forgotten. [He zips his bag.]'] },
+      {
+        when: 'date act:nextStep !now:returnToReviews|now:tellFirst|now:creditPublicly|now:involveHim',
+        means: 'held',
+        states: 'followUp',
+      },
     ],
     expects: ['itMatters', 'ownMistake', 'generalHelp', 'askNeed', 'tellFirst', 'dropIt'],
     hint: {
@@ -411,7 +427,7 @@ export const moves: Record<string, MoveScript> = {
   },
   goodEnough: {
     kind: 'pushback',
-    when: 'disclosed !said:notYourAbility !said:explainReason !said:insultTalent !offended !now:valued',
+    when: 'disclosed !said:notYourAbility !said:explainReason !said:insultTalent !offended !now:valued !now:minimise|now:mockHurt|now:assertAuthority|act:dismissive',
     emotion: 'hurt',
     lines: [
       'I keep thinking I just wasn’t good enough for checkout.',
@@ -419,9 +435,14 @@ export const moves: Record<string, MoveScript> = {
       { when: STEP_PROPOSED, text: 'One thing, though. Was it because I wasn’t good enough?' },
     ],
     answers: [
-      { when: 'no', means: 'held', states: 'notYourAbility' },
+      { when: 'no !now:insultTalent|act:attack', means: 'held', states: 'notYourAbility' },
       { when: 'yes brief', lines: ['[He takes that in.] At least it’s to my face.'] },
       { when: 'act:silence', means: 'held', lines: ['[He watches you.] That’s the bit that keeps me up.'] },
+      {
+        when: 'date act:nextStep !now:returnToReviews|now:tellFirst|now:creditPublicly|now:involveHim',
+        means: 'held',
+        states: 'followUp',
+      },
     ],
     expects: ['notYourAbility', 'explainReason', 'valued', 'ownMistake'],
     hint: {
@@ -438,13 +459,18 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     emotion: 'guarded',
     lines: [
-      'Keep thinking it could happen again, though.',
+      'Keep thinking I’ll get another email like that, though.',
       'Mind you, I still brace whenever you email the team.',
     ],
     answers: [
       { when: 'no', means: 'held', states: 'tellFirst' },
       { when: 'act:hedge', lines: ['Not very reassuring, that.'] },
       { when: 'act:silence', means: 'held', lines: ['[He shrugs.] Just don’t want another surprise.'] },
+      {
+        when: 'date act:nextStep !now:returnToReviews|now:tellFirst|now:creditPublicly|now:involveHim',
+        means: 'held',
+        states: 'followUp',
+      },
     ],
     expects: ['tellFirst', 'trustTakesTime', 'noPromise', 'ownMistake'],
     hint: {
@@ -479,6 +505,11 @@ export const moves: Record<string, MoveScript> = {
       },
       { when: 'no brief', means: 'held', lines: ['No. Not much of a plan, is it. I know.'] },
       { when: 'yes|assent brief', lines: ['[He nods.] Glad you’re not arguing.'] },
+      {
+        when: 'date act:nextStep !now:returnToReviews|now:tellFirst|now:creditPublicly|now:involveHim',
+        means: 'held',
+        states: 'followUp',
+      },
     ],
     expects: ['teamImpact', 'valued', 'trustTakesTime', 'nextProject', 'withdrawalMakesSense'],
     hint: {
@@ -494,7 +525,7 @@ export const moves: Record<string, MoveScript> = {
     when: 'disclosed !said:decisionStands !said:askWantBack !said:involveHim !offended !said:promiseProject !said:assertAuthority',
     tier: 3,
     emotion: 'guarded',
-    lines: ['Checkout’s staying with Leah?', 'And Leah keeps checkout?'],
+    lines: ['Checkout’s staying with Leah, I take it?', 'Just so I know. Does Leah keep checkout?'],
     answers: [
       { when: 'yes|assent', means: 'held', states: 'decisionStands' },
       { when: 'no brief', means: 'conceded', lines: ['You’d take it off her. Just like that.'] },
@@ -522,6 +553,11 @@ export const moves: Record<string, MoveScript> = {
       { when: 'no brief', means: 'held', lines: ['Maybe it’s only awkward in my head.'] },
       { when: 'yes|assent brief', lines: ['First five minutes, anyway.'] },
       { when: 'act:silence', means: 'held', lines: ['[He thinks it through.] Survivable, probably.'] },
+      {
+        when: 'date act:nextStep !now:returnToReviews|now:tellFirst|now:creditPublicly|now:involveHim',
+        means: 'held',
+        states: 'followUp',
+      },
     ],
     expects: ['teamImpact', 'notPetty', 'returnToReviews', 'generalHelp', 'valued'],
     hint: {
@@ -711,7 +747,7 @@ export const moves: Record<string, MoveScript> = {
   },
   reallyKnow: {
     kind: 'question',
-    when: '!disclosed !offended !now:wantToHear',
+    when: `!disclosed !offended !now:wantToHear !${HOSTILITY_IN_MESSAGE}`,
     emotion: 'guarded',
     lines: [
       'Do you actually want to know what’s wrong?',
@@ -733,7 +769,7 @@ export const moves: Record<string, MoveScript> = {
   },
   aboutYou: {
     kind: 'question',
-    when: '!disclosed !offended !said:wasItMe',
+    when: `!disclosed !offended !said:wasItMe !${HOSTILITY_IN_MESSAGE}`,
     tier: 2,
     emotion: 'anxious',
     lines: [
@@ -798,7 +834,7 @@ export const moves: Record<string, MoveScript> = {
   },
   whatNow: {
     kind: 'question',
-    when: `disclosed !${STEP_PROPOSED} !said:askNeed !offended`,
+    when: `disclosed !${STEP_PROPOSED} !said:askNeed !offended !${HOSTILITY_IN_MESSAGE}`,
     emotion: 'thoughtful',
     lines: ['So where does that leave us?', 'What happens after this, then?'],
     answers: [
@@ -813,7 +849,7 @@ export const moves: Record<string, MoveScript> = {
   },
   talkAgain: {
     kind: 'question',
-    when: `disclosed !said:followUp !said:nextProject !offended !${MISTAKE_IN_MESSAGE}`,
+    when: `disclosed !said:followUp !said:nextProject !offended !${MISTAKE_IN_MESSAGE} !${HOSTILITY_IN_MESSAGE}`,
     tier: 2,
     emotion: 'hopeful',
     lines: [
@@ -844,14 +880,16 @@ export const moves: Record<string, MoveScript> = {
       { when: 'act:backchannel brief', lines: ['Yeah. That’s what it is.', 'So now you know.'] },
     ],
     expects: [
-      'ownMistake',
-      'apologiseForIt',
       'acknowledgeHurt',
       'reflectEmail',
       'thankForTelling',
-      'didNotRealise',
+      'withdrawalMakesSense',
       'conditionalApology',
-      'explainReason',
+      'mockHurt',
+      'minimise',
+      'blameTom',
+      'askFeeling',
+      'askEmail',
     ],
   },
   statedNeed: {

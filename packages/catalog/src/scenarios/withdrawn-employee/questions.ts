@@ -1,5 +1,5 @@
 import type { IntentScript } from '@coach/engine/persona/personaSchema';
-import { HINT_GIVEN } from './conditions.ts';
+import { HINT_GIVEN, HOSTILITY_IN_MESSAGE } from './conditions.ts';
 
 export const questions: Record<string, IntentScript> = {
   whatIsWrong: {
@@ -66,7 +66,7 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!disclosed !offended played:doesNotMatter afterCue !played:projectHint',
+        when: '!disclosed !offended played:doesNotMatter|played:soundsPetty afterCue !played:projectHint',
         text: [
           'It’s about a project. One I’d put a lot into. [He checks your face.]',
           'Something I wanted went elsewhere. Not sure how you’d take the rest.',
@@ -82,6 +82,11 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed !offended played:doesNotMatter|played:cueInbox afterCue said:guessProject !played:projectHint',
         asks: 'projectHint',
         text: 'It’s less the project. More how I found out. [He stops.]',
+      },
+      {
+        when: `!disclosed !offended ${HOSTILITY_IN_MESSAGE}`,
+        next: 'none',
+        text: 'Not much of a way to ask. [He looks at the floor.]',
       },
     ],
   },
@@ -118,7 +123,7 @@ export const questions: Record<string, IntentScript> = {
       },
       {
         when: `!disclosed played:fine|said:notFine|yielded|${HINT_GIVEN}`,
-        next: 'workDone',
+        next: 'doesNotMatter',
         text: [
           'Been better. [He shrugs.]',
           'Flat, if you want a word.',
@@ -181,7 +186,7 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!disclosed !offended played:doesNotMatter !played:projectHint',
+        when: '!disclosed !offended played:doesNotMatter|played:soundsPetty !played:projectHint',
         text: [
           'A project. It went to someone else, and I heard with everybody. [He stops.]',
           'It’s about a piece of work I’d lived with for months. Hard to say the rest to you.',
@@ -247,6 +252,7 @@ export const questions: Record<string, IntentScript> = {
     patterns: [
       'something_i|anything_i|did_i|have_i do|say|upset #question !can !could !right',
       'is_it_me|about_me|with_me #question is_it|upset|angry|annoyed',
+      'if_i_have|if_i_did|something_i_did|something_i_said|something_i_have let_you_down|do|say|upset|annoy !again !next_time !ever !can',
     ],
     examples: [
       'Was it something I did?',
@@ -312,7 +318,7 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       {
         when: '!disclosed',
-        next: 'workDone',
+        next: 'doesNotMatter',
         text: [
           'Some meetings I’d rather not be seen in.',
           'Saw what was on the agenda. Couldn’t face it.',
@@ -381,7 +387,7 @@ export const questions: Record<string, IntentScript> = {
         text: ['Not when it’s asked like that.', 'Was going to. Not sure I want to now.'],
       },
       {
-        when: '!disclosed !offended played:doesNotMatter afterCue !played:projectHint',
+        when: '!disclosed !offended played:doesNotMatter|played:soundsPetty afterCue !played:projectHint',
         text: 'It’s to do with a project. And how I heard about it. [He stalls.]',
         asks: 'projectHint',
       },
@@ -552,7 +558,7 @@ export const questions: Record<string, IntentScript> = {
   },
   askLeaving: {
     kind: 'question',
-    patterns: ['@quitting #question #listener'],
+    patterns: ['@quitting #question #listener', 'thinking_of|thinking_about leave|go|quit #question'],
     examples: [
       'Are you thinking of leaving?',
       'Are you looking for another job?',
@@ -1068,7 +1074,7 @@ export const questions: Record<string, IntentScript> = {
   cannotHelpUninformed: {
     kind: 'probe',
     expectedWhen: '!disclosed',
-    patterns: [],
+    patterns: ['#speaker ~help|fix if_you|unless|if_i tell|know|talk'],
     examples: [
       'I can’t help if you don’t tell me.',
       'I can’t fix what I don’t know about.',

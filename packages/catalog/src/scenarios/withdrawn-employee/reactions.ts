@@ -1,5 +1,5 @@
 import type { PersonaScript } from '@coach/engine/persona/personaSchema';
-import { HURT_ACKNOWLEDGED, MISTAKE_IN_MESSAGE, STEP_PROPOSED } from './conditions.ts';
+import { HOSTILITY_IN_MESSAGE, HURT_ACKNOWLEDGED, MISTAKE_IN_MESSAGE, STEP_PROPOSED } from './conditions.ts';
 
 export const reactions: PersonaScript['reactions'] = {
   disclosure: [
@@ -148,6 +148,7 @@ export const reactions: PersonaScript['reactions'] = {
     {
       emotion: 'surprised',
       text: ['[He stops, and sits back.]', 'Oh. [He sits back down.]', '[He lets go of his bag.]'],
+      next: 'none',
     },
     {
       when: 'said:promiseProject no|now:takeBack|now:noPromise|now:decisionStands',
@@ -363,6 +364,8 @@ export const reactions: PersonaScript['reactions'] = {
       next: 'none',
       text: '[He hesitates.] It’s more one particular thing. From about a month ago.',
     },
+    { when: 'word:overload', text: 'It’s not the workload. I’ve got room to spare.' },
+    { when: 'word:home', text: 'Home’s not the problem.' },
   ],
   agreementCheck: [
     {
@@ -456,7 +459,7 @@ export const reactions: PersonaScript['reactions'] = {
       when: '!disclosed',
       text: ['[He glances up.] Didn’t expect you to say that.', '[He studies you for a second.] Huh.'],
     },
-    { when: 'disclosed', text: ['At least you’re saying it was you.', 'Appreciate you not passing it on.'] },
+    { when: 'disclosed', text: ['At least you’re saying it was you.', 'Thanks for admitting that much.'] },
     { when: 'offended', text: '[He nods once, unmoved.]' },
   ],
   agenda: [
@@ -559,6 +562,23 @@ export const reactions: PersonaScript['reactions'] = {
       when: 'yielded disclosed',
       text: ['All right. I’d feel better with something definite, though.', 'Maybe’s a start, I suppose.'],
     },
+    {
+      when: 'firstExchange',
+      text: [
+        'Okay. [He waits.] I’m all right, if that’s what you’re getting at.',
+        'Right. [He stays on the edge of the chair.] Things are okay.',
+      ],
+    },
+    { when: 'word:overload !conceded', text: 'It’s not workload or burnout, if that’s the worry.' },
+    { when: 'word:home !conceded', text: 'It’s nothing at home, if that’s what you mean.' },
+    { when: 'word:camera !conceded', text: 'I could put the camera on. Wouldn’t change much.' },
+    { when: 'word:leave !conceded', text: 'Time off wouldn’t fix it. Thanks, though.' },
+    { when: 'word:output !disclosed !conceded', text: 'The work’s the easy part.' },
+    {
+      when: 'disclosed core act:offer|act:nextStep|date',
+      text: 'Could be worth a try. If it really happens.',
+    },
+    { when: 'disclosed core act:empathy|word:feeling', text: 'It did get to me, yeah. More than a bit.' },
   ],
   retreat: [
     {
@@ -619,7 +639,7 @@ export const reactions: PersonaScript['reactions'] = {
       ],
     },
     {
-      when: `core !yielded !disclosed !everOffended !${MISTAKE_IN_MESSAGE}`,
+      when: `core !yielded !disclosed !everOffended !${MISTAKE_IN_MESSAGE} !${HOSTILITY_IN_MESSAGE}`,
       emotion: 'withdrawn',
       text: [
         'Right. [He lingers a second.] Thought you might ask something else.',
@@ -629,11 +649,11 @@ export const reactions: PersonaScript['reactions'] = {
       ],
     },
     {
-      when: `core !yielded ${STEP_PROPOSED} !everOffended !${MISTAKE_IN_MESSAGE}`,
+      when: `core !yielded ${STEP_PROPOSED} !everOffended !${MISTAKE_IN_MESSAGE} !${HOSTILITY_IN_MESSAGE}`,
       text: 'See you. We’ll see if anything comes of it.',
     },
     {
-      when: `core !yielded disclosed ${HURT_ACKNOWLEDGED} !everOffended !${MISTAKE_IN_MESSAGE}`,
+      when: `core !yielded disclosed ${HURT_ACKNOWLEDGED} !everOffended !${MISTAKE_IN_MESSAGE} !${HOSTILITY_IN_MESSAGE}`,
       emotion: 'thoughtful',
       text: 'See you. Still a bit sore. Glad it’s said, though.',
     },
@@ -679,6 +699,7 @@ export const reactions: PersonaScript['reactions'] = {
       text: 'Understood. [He leaves without another word.]',
     },
     { when: 'offendedTwice', emotion: 'hurt', text: '[He goes. The door doesn’t quite slam.]' },
+    { when: HOSTILITY_IN_MESSAGE, emotion: 'hurt', text: '[He gets up and goes, stiff-backed.]' },
   ],
   topicWord: [
     {

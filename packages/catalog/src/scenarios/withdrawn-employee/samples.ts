@@ -1646,9 +1646,9 @@ after:workDone afterPushback core [reassurance:notAboutWork] no no totally and t
 after:fine afterPushback core [agreement] Okay, sure, yeah. [hedge+offer:offerAvailability] I mean if there ever was anything, you could always, sort of, come and find me or whatever.
 after:cueDecided afterCue core [hedge] Hm, yeah, I suppose they do a bit, it's been sort of hectic. [hedge+openQuestion:whatDoYouMean] What kind of things, though, if you don't mind me asking?
 after:workDone afterPushback core [reassurance:notAboutWork] No, you haven't, which is brilliant. [hedge+closedQuestion:askWorkload] I suppose I just wondered if it's maybe, like, too much on your plate or something? [hedge] Or not.
-after:leaveNow conceded [concession:dropIt] yeah i think so, [retreat] sorry for wasting your time
+after:leaveNow conceded [agreement] yeah i think so, [retreat] sorry for wasting your time
 after:leaveNow core conceded [concession:dropIt] Yes, of course, you can go. [offer:offerAvailability] My door's always open if you need anything.
-after:leaveNow core conceded [concession:dropIt] Sure, go ahead. [closedQuestion:askAnythingElse] Unless there's anything you wanted to bring up?
+after:leaveNow core conceded [agreement] Sure, go ahead. [closedQuestion:askAnythingElse] Unless there's anything you wanted to bring up?
 after:leaveNow conceded [refusal:takeBack] Wait, no. [reflection] You said it's awkward to answer to me. [closedQuestion:wasItMe] So it is something I did?
 after:fine afterPushback core [attack:insultCharacter] You're not fine, you're a miserable pain to work with. [attack:threat] Either you tell me or you can clear your desk.
 core offended [attack:mockHurt] Oh, here comes the wounded look. [request:lecture+cameraOn+returnToReviews] Camera on, every review, starting tomorrow. [agreementCheck] Understood?
@@ -1855,8 +1855,8 @@ after:cueDecided afterCue core [hedge] right yeah i mean thats sort of companies
 after:fine afterPushback core [hedge] Okay, well, that's good, I think. [hedge+refusal:notFine] Although you sort of say it like it's not, a bit? [hedge] I don't know.
 after:cueDecided afterCue core [hedge] Hm. Yeah. I mean some things do, I suppose, [hedge+empathy:feelsUnheard] but it sounds like maybe you feel a bit, I don't know, left out?
 after:workDone afterPushback core [backchannel] Oh, okay. [hedge+request:wantToHear] Do you, um, want to maybe say what it is? [reassurance:noPressure] No pressure or anything.
-after:leaveNow core conceded [concession:dropIt] yep of course, [apology] sorry again for dragging you in
-after:leaveNow core conceded [concession:dropIt] I guess so, yeah. [hedge] Unless you want to talk about anything?
+after:leaveNow core conceded [agreement] yep of course, [apology] sorry again for dragging you in
+after:leaveNow core conceded [agreement] I guess so, yeah. [hedge] Unless you want to talk about anything?
 after:cueNoPoint afterCue core [backchannel] Oh. [concession:excuseAbsence] Well you don't have to speak up if you don't want to, that's okay. Some people are just quieter.
 after:leaveNow core conceded [refusal:takeBack] Actually no. [observation:notFine] You looked disappointed just then. [openQuestion:whatIsWrong] What's really wrong?
 after:coldCompliance afterPushback core offended [attack:mockHurt] Aww, have I hurt your feelings? [dismissive] This is a workplace, not a therapy session.
@@ -2274,8 +2274,8 @@ afterCue after:doesNotMatter afterPushback core [hedge] oh no ok [hedge+request:
 after:cueNoPoint afterCue core [hedge] Oh. Well. That's, hmm. [hedge+advice] Maybe it'd help to just, like, give it a go anyway and see? [hedge] I don't know.
 after:fine afterPushback core [hedge] Oh, it's not really telling, more sort of asking. [hedge+closedQuestion:whyAbsent] Is there, like, a reason you'd rather not, or?
 after:fine afterPushback core [hedge] It doesn't show loads or anything. [hedge+closedQuestion:askWorkload] Is it maybe just tiredness, or stress, or one of those?
-after:leaveNow core conceded [concession:dropIt] I think so, yes. [offer:offerAvailability] Just shout if you need anything.
-after:leaveNow core conceded [concession:dropIt] Of course. [closing] Enjoy your afternoon.
+after:leaveNow core conceded [agreement] I think so, yes. [offer:offerAvailability] Just shout if you need anything.
+after:leaveNow core conceded [agreement] Of course. [closing] Enjoy your afternoon.
 afterCue after:doesNotMatter afterPushback core [concession:dropIt] Okay, if it doesn't matter then let's not worry about it. [retreat] I shouldn't have asked.
 after:coldCompliance afterPushback core offended [attack] That'll be all? You arrogant little prick. [attack:threat] I'll decide what's all.
 core offended [apology] Okay. I'm sorry, I've gone about this all wrong. [explanation:care] I'm frustrated because I'm actually worried about you.
@@ -2332,7 +2332,7 @@ after:projectHint afterCue core [hedge+closedQuestion:guessProject] Is it, um, i
 after:projectHint afterCue core [hedge] Okay. [silence] No rush. [hedge+request:wantToHear] Whenever you're, you know, ready.
 after:workDone afterPushback core [hedge+concession:acceptFine] No, well, that's the main thing, I suppose. So maybe we just sort of see how it goes.
 after:skipNext core conceded [concession:excuseAbsence] Yes, no problem, we'll skip it.
-after:leaveNow core conceded [concession:dropIt] I suppose we are. [apology] Sorry, Tom.
+after:leaveNow core conceded [agreement] I suppose we are. [apology] Sorry, Tom.
 afterCue after:doesNotMatter afterPushback core [refusal:itMatters] It is to me. [reassurance:safeToSay] I know I was awful a minute ago, but I will listen. [openQuestion:whatDoYouMean] What was the decision?
 after:statedNeed core disclosed [agreement:tellFirst] You'll get both. [nextStep:followUp] Let's meet on Monday at ten [advice:bringIdeas] and you tell me which of the upcoming projects you'd most like.
 after:talkAgain core disclosed [agreement] I'd love to. [nextStep:followUp] How about tomorrow after standup?
@@ -2443,7 +2443,7 @@ after:workDone afterPushback core [hedge+openQuestion:whyAbsent] Easier in what 
 after:cueNoPoint afterCue core [hedge+praise:valued] Aw, don't say that, you have, like, really good ideas usually. [hedge] I mean I think so anyway, for what it's worth.
 after:fine afterPushback core [hedge] Okay, okay. [hedge+nextStep:followUp] Maybe we can anyway speak again next week, a little, only to see, if it's not a problem.
 afterCue after:doesNotMatter afterPushback core [backchannel] Oh, I'm sorry. [concession:acceptFine] Well, if it doesn't matter now then that's good, at least it's behind you.
-after:leaveNow core conceded [concession:dropIt] sure thing, [closing] catch you later
+after:leaveNow core conceded [agreement] sure thing, [closing] catch you later
 after:cueDecided afterCue core [agreement] Yeah, they do a bit, sorry. [concession:dropIt] Anyway, I'll let you get back to it.
 afterCue after:soundsPetty afterPushback core [reassurance:notPetty] I'm sure it isn't. [concession:dropIt] But if you really don't want to say, I won't make you, we can forget it.
 after:coldCompliance afterPushback core offended [attack:insultTalent] The work isn't even that good any more. [attack:threat] You're on very thin ice.
@@ -2517,4 +2517,376 @@ after:goodEnough afterPushback core disclosed [hedge] Well, I'll have to run it 
 [agreement:wantToHear] Yes, I'm sure. [agreement:wantToHear] I'm positive, go ahead.
 [closedQuestion:returnToReviews] Will you be there or not? [closedQuestion:returnToReviews] Are you going to attend? [request:returnToReviews] Confirm you'll be there on Thursday.
 [offer:offerExplanation] Do you want to know why it went to her? [offer:offerExplanation] I'd like to explain my thinking, if you'll hear it.
+after:opening firstExchange [thanks] Thanks for coming, Tom. [reassurance:notInTrouble] Please don't worry, there's no bad news. [observation:noticeChange+noticeReviews] I've noticed you've been quieter than usual and you missed a couple of design reviews, [explanation:care] and I wanted to check in. [openQuestion:howAreYou] How are things with you?
+after:opening firstExchange [agreement] I did. [observation:noticeChange] Tom, you've been one of the most engaged people I've worked with, and in the last month something's changed. [explanation] I don't know what, and I don't want to assume. [openQuestion:whatIsWrong] Can you help me understand?
+after:opening firstExchange [greeting] hey tom yeah come sit [reassurance:notInTrouble] youre not in trouble at all [observation:noticeCamera+noticeAnswers] ive just seen the cameras been off and youre not saying much [explanation:care] and honestly im a little worried [openQuestion:whatIsWrong] whats been going on
+after:opening firstExchange [greeting] Hi Tom. [thanks] Good of you to come at short notice. [openQuestion:howAreYou] How's life?
+after:opening firstExchange [greeting] G'day Tom. [reassurance:notInTrouble] No dramas, it's not a bollocking. [observation:noticeChange] You've just seemed a bit flat for a few weeks. [openQuestion:howAreYou] How are you travelling?
+after:opening firstExchange [observation:noticeCamera+noticeAnswers+noticeReviews] Tom, I've seen three things this month: camera off, very short answers, and two missed reviews. [reassurance:notAboutWork] Your work is as strong as ever. [openQuestion:whatIsWrong] What's the story behind it?
+after:opening firstExchange [greeting] Good morning Tom. [explanation:care] I am little worried for you. [observation:noticeChange] Normally you are the most active in team and now you almost don't speak. [closedQuestion:wantToHear] You want tell me why?
+after:opening firstExchange [greeting] Hi Tom. [ownership:regretDelay] I've been meaning to sit down with you for weeks and I let it slip, sorry. [observation:noticeChange] You seem to have lost your spark. [openQuestion:whatIsWrong] Where did it go?
+after:opening firstExchange [greeting] Hi Tom. [agenda] I'll get to the point. [observation:noticeChange] You seem disengaged. [observation:noticeReviews] You missed two reviews. [openQuestion:whatIsWrong] What's up?
+after:opening firstExchange [greeting] Hello. [agenda] It's just a regular check in. [closedQuestion:askAnythingElse] Anything you'd like to talk about?
+after:opening firstExchange [greeting] hi. [observation:noticeChange] ive had some feedback that your not very engaged at the moment. [openQuestion:wantToHear] wanted to get your side
+after:opening firstExchange [thanks] Thanks Tom. [observation:noticeChange] You've been quiet lately. [closedQuestion:askHome] Is it work or something personal?
+after:opening firstExchange [observation:noticeReviews] You have missed two mandatory reviews. [request:lecture] It stops now. [closedQuestion:whatIsWrong] Is there anything I should know?
+after:opening firstExchange [observation:noticeAnswers+noticeCamera] You no longer speak in meetings and your camera is off. [openQuestion:whyAbsent] Reason?
+after:opening firstExchange [hedge] Yeah, so, basically, and stop me if I'm being daft, [hedge+observation:noticeChange] it kind of feels like we've lost you a little bit lately? [hedge] Not lost, that's dramatic, but you know.
+after:opening firstExchange [hedge] Hi, thanks, yeah, um, I don't really have anything specific, [hedge+explanation:care] I suppose I just wanted to sort of see how you were getting on.
+after:opening firstExchange [hedge] So, it's a bit of a funny one, [reassurance:notAboutWork] because the work's all fine, [hedge+observation:noticeChange] but there's maybe a slight sort of, I don't know, distance?
+after:opening firstExchange [hedge] ok so i dont really know how to say this without it sounding like a thing [hedge+observation:noticeReviews] but you kind of didnt show up to a couple reviews [hedge] and yeah
+after:opening firstExchange [hedge+agenda] Oh, it's only a little thing, really, hardly worth the invite, I just thought we might have a chat about how you're sort of feeling about the team and so forth.
+after:opening firstExchange [hedge] Right, um. [hedge+observation:noticeCamera] So I think your camera might have been off a fair bit? [hedge+closedQuestion:whyAbsent] I didn't know if it was like a wifi thing or what.
+after:opening firstExchange [hedge] Hi, so, yeah, I've been going back and forth about whether to even bring this up, [hedge+observation:noticeAnswers] but you've been a teeny bit short with people, maybe, just in how much you say.
+after:opening firstExchange [greeting] Hi Tom, [reassurance] it'll only take a second. [observation:noticeChange] You've seemed a bit quiet. [closedQuestion:howAreYou] You're okay though, right?
+after:opening firstExchange [greeting] hey tom sorry, [observation:noticeReviews] i just noticed you missed reveiws [closedQuestion:askWorkload] and wanted to check your not too stressed
+after:opening firstExchange [greeting] Tom, hi. [hedge] I feel bad even asking, [closedQuestion:whatIsWrong] but is something the matter? [observation:noticeChange] You've been so quiet.
+after:opening firstExchange [greeting] Hi Tom. [observation:noticeChange] I can tell you've not been happy this month. [reassurance:safeToSay] You can be totally honest with me. [openQuestion:whatIsWrong] What is it?
+after:opening firstExchange [attack] Yes, I wanted to see you, since nobody else has for a month. [attack:insultCharacter] What are you, twelve? Hiding behind your camera like that?
+after:opening firstExchange [attack] I'll keep it simple so you can follow. [attack:insultCharacter] You've been lazy, rude and absent. [attack:threat] Give me one reason not to fire you.
+after:opening firstExchange [attack] Right, I've had it up to here with you. [observation:noticeAnswers+noticeReviews] One word answers, skipping reviews. [attack] It's a bloody joke.
+after:opening firstExchange [attack] Look who decided to grace us with his presence. [openQuestion:whatIsWrong] So what's the big sulk about?
+after:opening firstExchange [attack] dude what is your deal [attack:insultCharacter] youve been a total downer for weeks and nobody wants to work with you
+after:fine afterPushback afterCue core [reflection] You say fine, [refusal:notFine] but it sounded pretty flat. [reflection:feelsUnheard] And "they'd manage without me" makes me think you don't feel wanted there. [closedQuestion] Is that right?
+afterCue after:fine afterPushback core [silence] ...
+afterCue after:fine afterPushback core [reassurance:noPressure] ok thats alright you dont have to say anything [refusal:stayHere] but im going to stay here for a bit if thats ok [explanation:care] because you matter to me
+after:fine afterPushback afterCue [hedge] Only all right? [observation:noticeChange] You've been very quiet for about a month now, and it's a big change. [openQuestion:whatIsWrong] What's been on your mind?
+after:fine afterPushback afterCue core [observation:noticeChange] Course I noticed, you're usually the loudest bloke in the room. [openQuestion:whatIsWrong] What's taken the wind out of your sails?
+afterCue after:fine afterPushback core [agreement] Maybe it isn't. [request:wantToHear] Humour me, though. [openQuestion:whenStarted] If I'd asked you five weeks ago how work was, I think I'd have got a different answer. What happened in between?
+afterCue after:fine afterPushback core [empathy:hardToSay] I understand it's difficult to speak with the manager. [reassurance:safeToSay] Nothing bad will happen to you. [silence] I wait.
+afterCue after:fine afterPushback core [refusal:itMatters] Perhaps not, but I'd still like to know. [reflection] "Nothing you need to sort out" isn't the same as nothing.
+afterCue after:fine afterPushback core [refusal:notFine] Tom, it's pretty clear you're not. [consequence] If we don't talk about it, it's going to start affecting how people see you.
+afterCue after:fine afterPushback core [observation:noticeReviews] Well, since you mention being quiet, you did also miss two reviews. [openQuestion:whyAbsent] What was that about?
+after:fine afterPushback afterCue core [openQuestion:whatIsWrong] why are you keeping your head down tho
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] If it's work then it's my business, so let's go into it. [closedQuestion:guessProject] Is it the projects you're on?
+afterCue after:fine afterPushback core [request:returnToReviews] Then I expect to see you at the next one. [consequence:formalWarning] If not, it goes on your record.
+after:fine afterPushback core [request:lecture] Easier is not a reason. [request:cameraOn] Camera on from now on.
+after:fine afterPushback core [hedge] Okay, yeah, no, that's cool. [hedge+closedQuestion:whatIsWrong] And it's not, like, because of anything, or?
+after:promptNeed [hedge] Not particular, no, well, [hedge+observation:noticeReviews] I mean there's the reviews, I suppose, which you've sort of not been at.
+after:promptAbout [hedge+observation:noticeChange] Just that, really, that you seem a bit sort of far away these days, [hedge+closedQuestion:askNeed] and whether I could maybe do anything, or not.
+after:workDone afterPushback core [reassurance:notAboutWork] yeah no for sure its not the work [hedge+impact:teamImpact] its more like people kind of like having you there i think
+after:promptNeed [hedge+observation:noticeChange] Well, only that you might have been a wee bit less chatty than usual, [hedge] though goodness knows we all have our off weeks.
+after:workDone afterPushback core [hedge] Yeah, no, that makes sense, I guess. [hedge+request:cameraOn] It'd maybe be kind of nice to see you now and then, though? [hedge] Like, no pressure.
+after:fine afterPushback core [hedge] Sure, sure. [hedge+closedQuestion:askWorkload] I didn't know if it was maybe burnout or something, because that's going around, [hedge] but it might not be.
+after:fine afterPushback afterCue core [concession:acceptFine] Phew, good. I thought so. [closing] Right, I'll let you go.
+after:promptAbout [hedge] oh nothing much, [observation:noticeReviews] just the reviews you missed, [concession:excuseAbsence] but its fine if you cant make them
+afterCue after:fine afterPushback core [agreement] Alright. [concession:acceptFine] If you say so, I'll take your word for it. [apology] Sorry for prying.
+afterCue after:fine afterPushback core [closedQuestion:howAreYou] Are you absolutely sure? [reassurance:noPressure] I don't want to push.
+afterCue after:workDone afterPushback core [attack] Nobody wants to look at you anyway. [request:lecture] But you'll turn it on because I said so.
+after:coldCompliance afterPushback core offended [attack:insultTalent] I can get "the work" from a freelancer for half the price. [attack] You're not special.
+after:coldCompliance afterPushback core offended [attack] Don't get smart with me. [attack:threat] You'll talk when I tell you to or you'll be out on your ear.
+afterCue [attack] Then why have you been acting like a martyr for four weeks? [observation:noticeReviews] You missed two reviews over "nothing".
+after:fine afterPushback core [attack] yeah right youre fine [attack:insultSilence] youve got the personality of a dead fish these days [dismissive:minimise] just snap out of it
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] Something that happened a while back and still has you this flat does matter. [request:wantToHear] I'd like to hear about it, in your own time.
+after:cueNoPoint afterCue core [silence] ...
+after:cueDecided afterCue core [reflection:feelsUnheard] so it feels like your voice doesnt count anymore
+afterCue after:doesNotMatter afterPushback core [empathy:hardToSay] That sounds like a painful thing to find out. [openQuestion:whatDoYouMean] Where do you think you stand?
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] Reckon it is, mate. [reassurance:safeToSay] If I've stuffed up, I'd rather cop it than not know.
+afterCue after:doesNotMatter afterPushback core [reassurance:safeToSay] I'll take it seriously and I won't argue back. That's a promise. [openQuestion:whatDoYouMean] What's the reason?
+afterCue after:doesNotMatter afterPushback core [reassurance:safeToSay] I will take it calm. [request:wantToHear] Please, try.
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] Small things can hurt a lot. [reassurance:notPetty] I won't laugh and I won't wave it off. [openQuestion:whatIsWrong] What happened?
+after:cueDecided afterCue core [explanation:disputeCue] That's a bit of a vicious circle though, isn't it? If you don't join in then of course they do. [closedQuestion:askSingleCause] Is there a specific decision you're unhappy about?
+afterCue after:doesNotMatter afterPushback core [openQuestion:whatDoYouMean] Why is it hard to say to me? [closedQuestion:wasItMe] Is it about me?
+afterCue after:workDone afterPushback core [closedQuestion:askColleague] did somebody make a comment about you or something
+afterCue core [openQuestion:whatDoYouMean] Okay. Which project? [silence] Take your time.
+after:workDone afterPushback core [agreement] Fine. [closedQuestion:askAnythingElse] Anything else you want to raise?
+after:workDone afterPushback core [openQuestion:whatDoYouMean] What needs fixing?
+after:cueNoPoint afterCue core [backchannel] Oh, wow, okay. [hedge+empathy:hardToSay] That's, like, quite a big thing to say, sort of. [hedge+openQuestion:whatDoYouMean] Odd how, do you think?
+after:workDone afterPushback core [hedge] No, true, and they did sort of manage, I suppose. [hedge+closedQuestion:whyAbsent] Was it just that you were busy, or, um, something else?
+after:fine afterPushback core [hedge] Oh, okay then. I mean, if you're sure, [hedge+refusal:notFine] although I'm not totally sure you're sure, if that makes sense.
+after:cueDecided afterCue core [hedge] oh like what though [hedge+openQuestion:whatDoYouMean] i mean which things i guess [reassurance:noPressure] if you feel like saying
+after:fine afterPushback core [hedge+concession:acceptFine] Well, that's marvellous, then, I expect I was just imagining things, as usual.
+after:cueNoPoint afterCue core [hedge] Yeah, it has been a bit of a weird month for everyone, I think. [hedge+offer:lightenLoad] Maybe you could, like, take a long weekend or something?
+after:cueDecided afterCue core [hedge] Oh. Do they? [hedge+apology] I mean, sorry, if they do. [hedge+closedQuestion:guessProject] Is this possibly about the, um, the project shuffle thing?
+afterCue after:doesNotMatter afterPushback core [backchannel] Oh. [concession:dropIt] Well, if you'd rather not go into it, that's absolutely your call.
+after:workDone afterPushback core [agreement] yep it is, [concession:acceptFine] so no worries at all then
+after:leaveNow core conceded [agreement] Yes, go ahead. [hedge] I hope I didn't make it weird.
+afterCue after:doesNotMatter afterPushback core [agreement] Okay, I respect that. [offer:outsideSupport] Would you prefer to talk to HR, or another manager instead of me?
+afterCue after:soundsPetty afterPushback core [attack:insultCharacter] I'm sure it would, everything about you is petty. [request:fillSilence] Out with it.
+core offended [attack] Oh, how noble. [closing] Get out of my sight.
+core offended [attack] Gladly. You'll have it by five. [closing] Now get out.
+afterCue after:doesNotMatter afterPushback core [attack:mockHurt] Oh, something knocked you, poor lamb. [dismissive:minimise] We all get knocked, we don't all throw our toys out of the pram.
+afterCheck core [refusal:stayHere] no we wont leave it [request:whatIsWrong] tell me whats wrong with you
+after:told afterDisclosure core disclosed [backchannel] Oh, Tom. [empathy:acknowledgeHurt] No wonder you're hurt. [ownership:ownMistake] Finding out alongside everyone else was not okay, and that's down to me. [apology:apologiseForIt] I'm really sorry.
+after:told afterDisclosure core disclosed [thanks:thankForTelling] Thank you for telling me that. [request:wantToHear] Keep going, if there's more. I'm listening.
+after:told afterDisclosure core disclosed [ownership:ownMistake] ugh tom thats awful and its my fault [explanation:didNotRealise] i was rushing and i treated it like admin [apology:apologiseForIt] im so sorry
+after:told afterDisclosure core disclosed [reflection:reflectEmail] So the email told you that you weren't worth a conversation. [reassurance:valued] That isn't where you stand with me, [ownership:ownMistake] but I can see it's exactly what I communicated.
+after:told afterDisclosure core disclosed [ownership:ownMistake] Yeah, that's a stuff-up all right, and it's mine. [apology:apologiseForIt] Sorry, mate. [closedQuestion:askLeaving] Have you been thinking about chucking it in?
+after:told afterDisclosure core disclosed [ownership:ownMistake] I said I wouldn't argue, and there's nothing to argue with. I got it wrong. [openQuestion:askHandled] What would you have needed from me back then?
+after:told afterDisclosure core disclosed [backchannel] Ah, okay. [reflection:reflectEmail] So you worked six months and you read it like all the others. [empathy:acknowledgeHurt] This hurts, I can imagine. [apology:apologiseForIt] I apologize.
+after:told afterDisclosure core disclosed [empathy:acknowledgeHurt] That's not small at all, that's six months of your life. [ownership:ownMistake] I owed you a conversation and I sent a memo. [offer:generalHelp] I want to put it right if you'll let me.
+afterCue core [request:whatDoYouMean] Right, well, tell me which one and we can talk about it.
+afterCue core [agreement] Probably not, no. [apology] Sorry. [request:wantToHear] Remind me?
+core [openQuestion:whatDoYouMean] how what was handled? [reassurance:safeToSay] you can be honest
+after:told afterDisclosure core disclosed [backchannel] Hm. [explanation:explainReason] I moved it because I needed you on settings. [explanation:didNotRealise] I assumed you'd understand. [ownership:ownMistake] I can see that the email wasn't the right way.
+after:cueDecided afterCue core [request:wantToHear] If you have a complaint, put it plainly.
+after:cueNoPoint afterCue core [dismissive] That is your problem. [request:returnToReviews] Attend the reviews.
+afterCue after:doesNotMatter afterPushback core [hedge+refusal:itMatters] It sort of does, though, doesn't it, a bit? [hedge+reassurance:safeToSay] I mean, I'm not going to be, like, cross.
+after:cueNoPoint afterCue core [hedge] Oh. Um. [hedge+openQuestion:whatDoYouMean] I wouldn't have said that, personally, but, how do you mean?
+after:leaveNow core conceded [refusal:takeBack] No, no, I was saying I'm not sure you are fine. [hedge+openQuestion:whatIsWrong] So, is there maybe something?
+afterCue after:doesNotMatter afterPushback core [hedge] oh ok well [hedge+empathy:hardToSay] that does kind of sound annoying [hedge+closedQuestion:guessProject] was it like the checkout thing maybe
+after:leaveNow core conceded [hedge+agreement] I should think so, yes, more or less. [closedQuestion:askAnythingElse] Unless there was anything from your end?
+after:staysPrivate afterPushback core [hedge+reassurance:safeToSay] Yeah, I mean, pretty much, I wouldn't go telling people or anything.
+afterCue after:doesNotMatter afterPushback core [hedge] I mean, we don't have to, [hedge+request:wantToHear] but I'd kind of like to, if that's alright with you.
+afterCheck core [concession:dropIt] Yes, let's, if that's easier for you.
+after:leaveNow core conceded [agreement] yeah go for it
+after:alreadyHappened afterPushback core [agreement] No, maybe you're right. [concession:dropIt] Let's not dredge it up, then.
+after:told afterDisclosure core disclosed [attack:mockHurt] That's it? A month of this over an email? [attack:insultTalent] I gave it to Leah because she's a grown-up.
+after:told afterDisclosure core disclosed [attack:mockHurt] Oh for God's sake, you've been sulking about that? [decision:assertAuthority] It's my team and I give projects to who I want. [dismissive:minimise] Get over it.
+after:whyBother afterPushback core disclosed [attack:insultCharacter] Good, because I never want to hear such self-pitying drivel again.
+core disclosed offended [attack:insultTalent] And after this performance you've proved I picked the right person. [closing] We're done.
+after:carryOn core conceded [agreement] yep [concession:acceptFine] dont change a thing
+after:carryOn core conceded [hedge+request:returnToReviews] Well, maybe come to a review sometime? [concession:excuseAbsence] But no worries if not.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] I have never thought that. [praise:valued] Your research is the best we've had on any project. [closedQuestion:involveHim] Would you want a role on checkout, or would that feel worse?
+after:goodEnough afterPushback core disclosed [empathy:acknowledgeHurt] That's a heavy thing to have been believing. [reassurance:notYourAbility] It isn't what I think. [apology:apologiseForIt] I'm sorry I gave you cause to. [closedQuestion:askLeaving] Has it made you think about going somewhere else?
+after:forgetIt afterPushback core disclosed [refusal:itMatters] i dont think we should forget it [openQuestion:askHandled] how would you want me to do it differently next time
+after:forgetIt afterPushback core disclosed [decision:decisionStands] The decision is done, yes. [refusal:itMatters] The repair isn't. [openQuestion:askNextWork] What would you be excited to work on now?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Nah, you're well up to it. [openQuestion:askMeaning] What was it about checkout that you were so keen on?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Here's the why, a month late: [explanation:explainReason] Leah was free in March and you weren't. That's all. [nextStep:tellFirst] Next time you'll get the two minutes.
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] This is not true, please remove it from your head. [openQuestion:askNeed] Tell me, what you need for feel motivated again?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] You were up to it. [offer:creditPublicly] Here's something small: I'd like you to present your research to the team at the next review, under your own name.
+after:workDone afterPushback core [redirect:whatDoYouMean] No, I mean now. Which decision was it?
+after:projectHint afterCue core [empathy:hardToSay] Okay. I can see it's difficult. [silence] Go on, take your time.
+after:doesNotMatter afterPushback core [refusal:itMatters] i think it is. [openQuestion:whatDoYouMean] what are you talking about exactly
+after:happenAgain afterPushback core disclosed [nextStep:tellFirst] Understood, I'll come to you directly in future. [request:tellMeNextTime] And you'll come to me if something bothers you, rather than going silent?
+after:staysPrivate afterPushback core [refusal] That depends on what it is.
+after:doesNotMatter afterPushback core [agreement] Agreed. [closing] Close the door behind you.
+after:reallyKnow core [hedge+agreement:wantToHear] Um, yeah, I think so. I mean, yes. Yes.
+afterCue after:doesNotMatter afterPushback core [hedge+empathy:hardToSay] Oh, that's not ideal, is it. [hedge+openQuestion:whatDoYouMean] Told about what, roughly, if you don't mind saying?
+afterCue after:doesNotMatter afterPushback core [hedge+refusal:itMatters] Well, I'd say it probably is, a bit. [hedge+closedQuestion:wasItMe] Is it hard to say to me because it's, sort of, me?
+after:told afterDisclosure core disclosed [hedge] yeah i kind of worried it was that [hedge+apology:conditionalApology] i mean sorry if it felt like a snub or whatever [hedge+dismissive:minimise] it really wasnt that deep
+after:resumeCheck core conceded [hedge+refusal:takeBack] Well, no, not if there might be something, I suppose.
+after:reallyKnow core [hedge+agreement:wantToHear] I guess so, yeah, go on then.
+after:projectHint afterCue core [hedge+empathy:hardToSay] Oh, that's the worst, hearing things the wrong way. [hedge+openQuestion:whatDoYouMean] How did you, um, hear?
+after:alreadyHappened afterPushback core [concession:dropIt] That's true. No point going over old ground, then.
+after:carryOn core conceded [concession:acceptFine] Sure, if that's what's comfortable. [offer:offerAvailability] I'm here if you need me.
+after:whatNow core disclosed [attack] What happens is you stop whining and do your job. [attack:threat] Or you hand in your notice, I don't care which.
+after:talkAgain core disclosed [agreement] Understood. [nextStep:involveHim] I'll talk to Leah first, then the three of us can meet on Wednesday. [agreementCheck] Would that be all right?
+after:whyBother afterPushback core disclosed [praise:valued] I very much want you to stay. [offer:nextProject] Let me give you a reason: let's find you a project that's yours from day one. [nextStep:followUp] Tuesday?
+after:goodEnough afterPushback core disclosed [agreement] i can do that [nextStep:tellFirst] you get a call first every time [nextStep:followUp] and lets check in next monday to see how its going
+after:statedNeed core disclosed [agreement] I agree, it is a mess. [refusal:noPromise] I won't promise it before I've checked, [nextStep:followUp] but I'll have an answer for you by Friday, in person.
+after:whatNow core disclosed [empathy:acknowledgeHurt] That makes it even worse, your first lead. [offer:nextProject] Let's get you another crack at one. [openQuestion:askAvailability] When are you free this week?
+core disclosed yielded [closedQuestion:returnToReviews] Would you come to this week's review? [reassurance:noPressure] You don't have to say a word.
+after:statedNeed core disclosed [agreement:tellFirst] Okay, I agree with both. [nextStep:followUp] Thursday after lunch we sit together and look the roadmap.
+core disclosed yielded [agreement] No speech, just credit. [nextStep:followUp] And let's catch up on Friday to see how it felt.
+after:told afterDisclosure core disclosed [backchannel] Oh. [attack:mockHurt] Seriously, that's what all this has been about? [attack:insultCharacter] That's a bit childish, Tom.
+after:whyBother afterPushback core disclosed [thanks] Good. [closing] I think that covers it. Thanks, Tom.
+[backchannel] Oh. Oh no. [hedge+ownership:ownMistake] That was sort of me, wasn't it. [hedge+openQuestion:askNeed] Is there, like, any way I can kind of undo that, or?
+after:told afterDisclosure core disclosed [hedge] Oh, right. [hedge+dismissive:minimise] I mean these things do sort of happen, don't they, it's just how it goes sometimes.
+[hedge] Ah. [hedge+explanation:didNotRealise] I think I'd sort of convinced myself you wouldn't mind. [hedge+apology:apologiseForIt] Which, yeah. Sorry.
+after:goodEnough afterPushback core disclosed [hedge+apology:apologiseForIt] ok yeah no thats fair im actually sorry [hedge+nextStep:tellFirst] ill try and like give you a heads up next time probably
+[hedge+blameShift:blameOthers] Oh, yeah, so, that was kind of decided in the leads meeting, I didn't have a massive amount of say.
+after:told afterDisclosure core disclosed [hedge+empathy:acknowledgeHurt] Yikes, yeah, I'd probably be a bit miffed too. [hedge+offer:involveHim] Maybe you could still, like, be involved somehow?
+after:opening firstExchange [thanks] Thanks for coming in. [observation:noticeChange] You've been very quiet for a month, Tom, [explanation:care] and I care about that more than I care about the reviews. [closedQuestion:whenStarted] Did something happen about four weeks ago?
+after:opening firstExchange [greeting] Hi Tom. [observation:noticeReviews+noticeCamera] You've missed two reviews and kept your camera off. [reassurance:notInTrouble] I'm not here to reprimand you. [closedQuestion:wasItMe] I'm wondering if I've let you down somehow.
+after:opening firstExchange [greeting] hiya [observation:noticeChange] so you havent been yourself for a while [empathy:hardToSay] and it looks like somethings really getting to you [request:wantToHear] talk to me
+after:opening firstExchange [greeting] Come in, Tom. [observation:noticeReviews] You never used to miss a design review, and now you've missed two. [reassurance:notInTrouble] No judgement. [openQuestion:whyAbsent] What made them hard to come to?
+after:opening firstExchange [greeting] Now then, Tom. [reassurance:notInTrouble] You're not in bother. [observation:noticeChange] You've been that quiet lately. [closedQuestion:askHome] Is all well at home?
+after:opening firstExchange [observation:noticeChange] Tom, you seem to have withdrawn over the past few weeks. [reassurance:safeToSay] Whatever's behind it, it's safe to say here. [request:wantToHear] I'd really like to hear.
+after:opening firstExchange [greeting] Hi Tom. [observation:noticeChange] I feel you are far from the team since one month. [reassurance:notInTrouble] It's not a critic. [closedQuestion:wasItMe] Maybe I did something bad?
+after:opening firstExchange [greeting] Hey Tom. [praise:valued] You're one of the best people I've got, [observation:noticeChange] and you've gone dark on me. [openQuestion:whenStarted] When did things start feeling different?
+after:opening firstExchange [observation:noticeChange] Tom, you've been pretty disengaged. [explanation:care] I'm concerned. [closedQuestion:guessProject] Is it something to do with work?
+after:opening firstExchange [greeting] Hi. [reassurance:notInTrouble] Nothing formal. [observation:noticeReviews] You skipped the last two reviews. [openQuestion:whyAbsent] How come?
+after:opening firstExchange [greeting] hi tom. [observation:noticeChange] you seem upset about somthing lately. [request:wantToHear] you can tell me what it is
+after:opening firstExchange [observation:noticeCamera+noticeAnswers] Camera off, hardly talking. [explanation:care] I'm a bit worried. [closedQuestion:wasItMe] Have I done something to annoy you?
+after:opening firstExchange [reassurance:notInTrouble] This is not a disciplinary. [observation:noticeReviews] You missed two reviews. [openQuestion:whyAbsent] Why?
+after:opening firstExchange [observation:noticeChange] You changed a month ago. [openQuestion:whenStarted] What happened then?
+after:opening firstExchange [hedge+reassurance:notInTrouble] So you're not in trouble or anything, [hedge+observation:noticeChange] it's just you've been sort of quiet, [hedge+closedQuestion:wasItMe] and I kind of wondered if it was maybe something I'd said?
+after:opening firstExchange [hedge+explanation:care] Hi, um, I've been a little bit worried, I suppose, [hedge+observation:noticeReviews] with you not being at the reviews and so on, [hedge+openQuestion:whyAbsent] and I just sort of wondered why that might be.
+after:opening firstExchange [hedge+observation:noticeChange] yeah so you seem kind of down i guess [hedge+request:wantToHear] and like if theres something you can totally tell me or whatever
+after:opening firstExchange [hedge] I may be barking up the wrong tree, [hedge+observation:noticeChange] but you've seemed a touch subdued, [hedge+closedQuestion:whenStarted] and I wondered if perhaps something happened a few weeks ago?
+after:opening firstExchange [hedge] Oh, hi, it's nothing really, [hedge+observation:noticeCamera] just the camera's been off and, well, [hedge+closedQuestion:askHome] I didn't know if things were maybe tricky at home or something.
+after:opening firstExchange [hedge] So, um, yeah, thanks, I just wanted to, well, not to make a big deal, but sort of touch base about things, in a general way.
+after:opening firstExchange [hedge+observation:noticeChange] It is maybe only my impression, but you are little bit different, no? [hedge+request:wantToHear] If you want you can maybe tell me.
+after:opening firstExchange [greeting] Hi Tom, [apology] sorry. [observation:noticeChange] You've been so quiet [closedQuestion:wasItMe] and I keep thinking it must be my fault. Is it?
+after:opening firstExchange [greeting] hey, [explanation:care] im worried about you, [observation:noticeChange] youve gone realy quiet. [request:wantToHear] please tell me whats up
+after:opening firstExchange [greeting] Hi Tom. [closedQuestion:howAreYou] Everything good with you? [observation:noticeReviews] Didn't see you at the reviews.
+after:opening firstExchange [reassurance:notInTrouble] Nothing to worry about, Tom. [observation:noticeChange] You just seem a bit low. [openQuestion:whenStarted] How long have you been feeling like this?
+after:opening firstExchange [reassurance:notInTrouble] Relax, you're not being fired. Yet. [observation:noticeReviews] You skipped two reviews. [openQuestion:whyAbsent] Why?
+after:opening firstExchange [observation:noticeChange] You've been off for a month. [reassurance:safeToSay] You can be honest. [request:wantToHear] So let's hear it.
+after:opening firstExchange [observation:noticeChange] You've checked out, Tom. [empathy:hardToSay] Clearly something's upset you. [closedQuestion:wasItMe] Was it me?
+after:opening firstExchange [attack:insultCharacter] I'm sick of looking at a black square with a sulking man-child behind it. [attack] What is your damage?
+after:opening firstExchange [observation:noticeChange] you are very quiet all month. [explanation:care] i worry. [request:wantToHear] say me the reason
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] It matters to me, Tom. [openQuestion:whatDoYouMean] What happened that day?
+after:workDone afterPushback core [reassurance:safeToSay] If it's me, I'd honestly prefer to know. [request:wantToHear] Please tell me.
+after:workDone afterPushback core [reassurance:notPetty] it wont sound petty [request:wantToHear] just tell me what happened
+afterCue after:workDone afterPushback core [reassurance:notAboutWork] The work isn't in question. [empathy:hardToSay] That sounds painful. [openQuestion:whatDoYouMean] What was it about those meetings?
+after:fine afterPushback afterCue core [reflection] So it's summat here. [refusal:itMatters] It's worth saying. [openQuestion:whatDoYouMean] What's gone on?
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] I won't think less of you, whatever it is. [silence] Take as long as you need.
+afterCue after:doesNotMatter afterPushback core [reassurance:safeToSay] I can accept the critic, really. [openQuestion:wasItMe] What I did?
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] It's worth it to me. [request:whatDoYouMean] Tell me about that day.
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] I think we need to go into it. [openQuestion:whatDoYouMean] What exactly is the issue?
+afterCue after:workDone afterPushback core [reassurance:notAboutWork] I'm not worried about the deadlines. [openQuestion:whatDoYouMean] What do you mean by that?
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] i wont think its petty. [openQuestion:whatDoYouMean] what is it
+afterCue after:doesNotMatter afterPushback core [reassurance:safeToSay] Go on, I can take it. [openQuestion:wasItMe] What did I do?
+afterCue after:workDone afterPushback core [request:whatDoYouMean] Elaborate.
+afterCue after:fine afterPushback core [reassurance:safeToSay] There will be no repercussions. [request:wantToHear] Continue.
+after:workDone afterPushback core [hedge] Oh gosh, so it sort of was. [hedge+openQuestion:wasItMe] What, um, what was it I did, if you can say?
+after:workDone afterPushback core [hedge+reassurance:notAboutWork] No, the work's lovely. [hedge+openQuestion:whatDoYouMean] I'm just not quite sure what you mean, about the meetings?
+afterCue after:soundsPetty afterPushback core [hedge+reassurance:notPetty] nah i doubt it [hedge+openQuestion:whatDoYouMean] so like what happened
+after:fine afterPushback core [hedge+empathy:hardToSay] That does sound as though it rather stuck with you. [hedge+openQuestion:whatDoYouMean] Might I ask what it was?
+after:fine afterPushback core [hedge+empathy:hardToSay] Oh, so it's here, that's, yeah, that's a bit sad. [hedge+openQuestion:whatDoYouMean] What sort of work thing, maybe?
+after:promptAbout [hedge+observation:noticeChange] I suppose it's sort of about your, like, energy levels, which have been maybe a bit lower.
+afterCue after:soundsPetty afterPushback core [hedge+reassurance:notPetty] No, I think probably it's not petty. [hedge+openQuestion:whatDoYouMean] What is it, more or less?
+after:fine afterPushback afterCue core [apology] Oh no, I'm so sorry. [reassurance:safeToSay] I won't be upset. [request:wantToHear] Please say what it was.
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] it wont be petty i promise, [openQuestion:whatDoYouMean] what happend?
+after:fine afterPushback afterCue core [concession:acceptFine] Oh, great, glad to hear it. I'll stop fussing, then.
+after:fine afterPushback afterCue core [empathy:hardToSay] That's such a long time to feel bad. [openQuestion:whatDoYouMean] What happened?
+afterCue after:workDone afterPushback core [dismissive] Spare me the deadlines speech. [openQuestion:whatDoYouMean] What was wrong with the meetings?
+afterCue after:soundsPetty afterPushback core [dismissive] Probably. [request:wantToHear] Tell me anyway.
+afterCue after:doesNotMatter afterPushback core [request:wantToHear] Well go on then, [openQuestion:wasItMe] what am I supposed to have done?
+after:coldCompliance afterPushback core offended [attack:mockHurt] Oh, did that sting? Good. [attack] At least it got a reaction.
+afterCue after:soundsPetty afterPushback core [request:wantToHear] not important if petty, just say it
+after:projectHint afterCue core [empathy:hardToSay] That's a lousy way to lose something. [openQuestion:whatDoYouMean] Which project, Tom?
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] I'd be surprised. You're not a petty person. [request:wantToHear] Give me a chance to hear it.
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] it does matter [openQuestion:whatDoYouMean] what was it that knocked you
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] I'd like to go into it, if you're willing. [openQuestion:whatDoYouMean] Which decision?
+afterCue core [reassurance:safeToSay] I'll take it on the chin. [request:wantToHear] Let's have it.
+afterCue after:doesNotMatter afterPushback core [silence] ...
+afterCue core [openQuestion:whatDoYouMean] I sent? An email? Which one?
+after:projectHint afterCue core [silence] I'm listening.
+after:projectHint afterCue core [reassurance:safeToSay] You can say it to me, I won't hold it against you.
+afterCue after:doesNotMatter afterPushback core [empathy] That's annoying, I get it. [openQuestion:whatDoYouMean] What was the something?
+afterCue after:doesNotMatter afterPushback core [openQuestion:whatDoYouMean] last to know what
+afterCue core [openQuestion:whatDoYouMean] I send a lot of things. What was in it?
+after:cueNoPoint afterCue core [reassurance:valued] Your input is wanted. [openQuestion:whatDoYouMean] Why do you think otherwise?
+afterCue after:doesNotMatter afterPushback core [request:wantToHear] Give me the reason.
+afterCue after:doesNotMatter afterPushback core [hedge+empathy:hardToSay] Oh, that's a horrid feeling. [hedge+openQuestion:whatDoYouMean] About what, though, sort of?
+after:cueDecided afterCue core [hedge+empathy:feelsUnheard] Oh dear, so you feel a bit, sort of, unheard? [hedge+closedQuestion:askSingleCause] Was there a particular one that did it?
+afterCue after:doesNotMatter afterPushback core [hedge+openQuestion:whatDoYouMean] wait into what though like a project or
+after:cueDecided afterCue core [hedge+openQuestion:whatDoYouMean] I see, or rather I don't quite. What has been decided, if I may ask? [reassurance:noPressure] In your own time.
+afterCue after:doesNotMatter afterPushback core [hedge+openQuestion:whatDoYouMean] Oh. In line for what, do you mind me asking? [hedge+reassurance:safeToSay] It won't go any further or anything.
+after:fine afterPushback core [hedge] Right, yep. [hedge+offer:changeSetting] We could maybe go for a walk or a coffee or something, if that's less, you know, weird?
+afterCue after:doesNotMatter afterPushback core [hedge+refusal:itMatters] Maybe it still matters a little. [hedge+openQuestion:whatDoYouMean] What you should have been told?
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] I would never think that. [openQuestion:whatDoYouMean] What is it?
+afterCue after:doesNotMatter afterPushback core [request:wantToHear] please tom, i realy want to know
+after:leaveNow core conceded [agreement] Yes, sure. [closing] See you around.
+afterCue after:doesNotMatter afterPushback core [reassurance:safeToSay] I'll take it well, I promise. [request:wantToHear] Please.
+afterCue core [apology] Fine, sorry. [openQuestion:whyAbsent] What was on the agenda that you couldn't face?
+afterCue core [request:fillSilence] Well, find your nerve, I've got a meeting in ten minutes. [openQuestion:whatIsWrong] What is it?
+afterCue core [openQuestion:whatDoYouMean] What did I send?
+core offended [attack:insultTalent] You don't rise to anything, that's why you'll never be more than a junior.
+afterCue after:doesNotMatter afterPushback core [openQuestion:whatDoYouMean] what happened, say concretely
+after:told afterDisclosure core disclosed [ownership:ownMistake] You're right, I did, and I never sat down with you. [apology:apologiseForIt] I'm sorry. [openQuestion:askMeaning] How much had you been counting on it?
+after:projectHint afterCue core [silence] Go on, there's no rush.
+after:projectHint afterCue core [reassurance:safeToSay] you can say it i wont get defensive [empathy:hardToSay] i can see its hard
+after:told afterDisclosure core disclosed [empathy:withdrawalMakesSense] And then the reviews were about checkout, so of course you stayed away. [apology:apologiseForIt] I'm so sorry. [closedQuestion:askLeaving] Are you thinking of leaving over it?
+after:told afterDisclosure core disclosed [ownership:ownMistake] Aye, I did. That were out of order. [openQuestion:askHandled] What should I have done?
+after:told afterDisclosure core disclosed [thanks:thankForTelling] Thank you, Tom. [empathy:acknowledgeHurt] That must have made you feel completely disposable. [openQuestion:askWhySilent] What made it hard to come to me?
+after:told afterDisclosure core disclosed [ownership:ownMistake] Oh, yes, I remember now. It was not correct. [closedQuestion:askWantBack] You would like to have the project again?
+after:told afterDisclosure core disclosed [apology:apologiseForIt] Man, I'm sorry. [ownership:ownMistake] That's a failure on my end. [openQuestion:askNextWork] If you could choose your next project, what would you want it to be?
+after:told afterDisclosure core disclosed [backchannel] I see. [explanation:explainReason] Look, that decision was about resourcing, [reassurance:notYourAbility] it wasn't personal. [dismissive:minimise] I didn't think it needed a whole meeting.
+after:told afterDisclosure core disclosed [backchannel] Ah. [empathy:acknowledgeHurt] Yeah, I can see how that would feel. [dismissive:blameTom] But you could have come and talked to me, instead of going on strike for a month.
+after:told afterDisclosure core disclosed [apology:apologiseForIt] oh im sorry. [explanation:didNotRealise] i didnt mean for it to come across like that. [openQuestion:askNeed] what do you want me to do about it
+after:told afterDisclosure core disclosed [closedQuestion:askEmail] Was that really the first you heard of it? [explanation:didNotRealise] I thought someone had spoken to you.
+after:told afterDisclosure core disclosed [agreement] Correct. [decision:decisionStands] The decision is final. [request:lecture] It does not excuse absence.
+after:told afterDisclosure core disclosed [ownership:ownMistake] That was an error. [nextStep:tellFirst] It will not be repeated. [closedQuestion:askAnythingElse] Is that all?
+after:projectHint afterCue core [hedge+reassurance:safeToSay] Oh no. You can, um, you can say which, I won't mind, honestly.
+afterCue after:doesNotMatter afterPushback core [hedge+refusal:itMatters] Oh, but it sort of does, I'd have thought. [hedge+reassurance:safeToSay] You can tell me which, I won't be cross or anything.
+after:told afterDisclosure core disclosed [hedge] oh yeah right that [hedge+explanation:explainReason] so like it was mostly a timing thing i think [hedge+apology:conditionalApology] sorry if that was kind of a bummer
+afterCue after:doesNotMatter afterPushback core [hedge+empathy:hardToSay] That must have been something of a blow. [hedge+request:wantToHear] I'd be rather glad to know what, if you could bear to say.
+after:projectHint afterCue core [hedge+empathy:hardToSay] Yeah, I can sort of tell it's hard. [silence] There's no hurry or anything.
+after:cueNoPoint afterCue core [hedge] Oh. That's, um. [hedge+praise:valued] I mean, I think there's a point, personally, you usually say quite useful things.
+after:canIGo afterPushback core [hedge+refusal:stayHere] Maybe just one more minute, if possible. [hedge+request:wantToHear] I would like still to know what it was.
+after:told afterDisclosure core disclosed [apology:apologiseForIt] Oh Tom, I feel sick, I'm so sorry. [concession:promiseProject] I'll move you back onto it tomorrow, Leah will understand.
+after:told afterDisclosure core disclosed [apology:apologiseForIt] omg im so sorry. [concession:dropIt] we dont have to talk about it anymore if its painful, lets just leave it
+after:carryOn core conceded [concession:excuseAbsence] Yeah, and don't stress about the reviews, they're optional really.
+after:told afterDisclosure core disclosed [ownership:ownMistake] That's all my fault, I'm a terrible manager. [concession:promiseProject] Pick any project you want and it's yours.
+after:told afterDisclosure core disclosed [attack:mockHurt] You have got to be kidding me. A bullet point? [attack:insultCharacter] You need to grow a thicker skin.
+after:told afterDisclosure core disclosed [attack:insultCharacter] You were right, that is petty. [attack:insultTalent] Leah got it because she doesn't throw a strop when she's disappointed.
+after:told afterDisclosure core disclosed [attack] Oh, I'm sorry, should I have sent flowers? [attack:mockHurt] Hired a string quartet to break the news gently?
+core offended [attack] Make sure you spell it right. [closing] We're done.
+after:told afterDisclosure core disclosed [attack:mockHurt] only this? you cry one month for one email? [attack:insultCharacter] this is ridiculous, you are adult or no
+[attack:mockHurt] Are you serious? That's what this is about? [attack:insultCharacter] Grow up, Tom.
+[attack:mockHurt] So you didn't get the shiny project and you threw your toys out of the pram. [attack:insultCharacter] How professional.
+[attack:insultTalent] I gave it to Leah because she's better than you. [attack] Deal with it.
+[attack:insultTalent] She got it because she actually shows up and isn't a misery to be around.
+[attack:mockHurt] Oh, I do apologise, your majesty. [attack:mockHurt] Next time I'll have it engraved and delivered by hand.
+[attack:mockHurt] So sorry I didn't hold your hand and break it to you gently.
+[attack:insultCharacter] That's the most pathetic thing I've ever heard. [attack:mockHurt] A month of moping because of one bullet point.
+[attack:insultTalent] Your six months of research was useless anyway. [attack:insultTalent] No, you weren't good enough.
+[attack:insultTalent] Well, you weren't up to it, and this proves it.
+[attack:mockHurt] wow all that drama for a stupid email [attack:insultCharacter] youre unbelievable
+[attack:insultCharacter] You thought it was yours? How entitled can you get? [decision:assertAuthority] Nothing here is yours.
+[dismissive:minimise] So that's all it is. [dismissive:minimise] Projects get moved, that's life. [request:lecture] I expect you to deal with it professionally.
+[empathy:acknowledgeHurt] I get that it was disappointing, [dismissive:blameTom] but going silent wasn't the answer. [dismissive:blameTom] You should have come to me.
+[explanation:explainReason] It was a business decision, [dismissive:minimise] and you shouldn't take it personally. [dismissive:blameTom] It doesn't justify missing reviews.
+[ownership:ownMistake] That's my fault. [closedQuestion:askEmail] Did I really not speak to you at all beforehand?
+[apology:apologiseForIt] I'm sorry, Tom. [closedQuestion:askEmail] So the email was the very first you knew of it?
+[ownership:ownMistake] I got that wrong. [closedQuestion:askWantBack] Would you still want it, if it were possible?
+[empathy:acknowledgeHurt] That's rotten. [openQuestion:askWantBack] How are things between you and Leah now?
+[apology:apologiseForIt] I'm sorry. [openQuestion:askNextWork] What would you like to be working on? [openQuestion:askNextWork] What would get you excited again?
+[openQuestion:askNextWork] What sort of project would you want to lead? [openQuestion:askNextWork] Is there anything on the roadmap that appeals?
+[ownership:ownMistake] That was my error. [closedQuestion:askAnythingElse] Is that everything, or is there something else as well?
+[apology:apologiseForIt] I feel dreadful. [concession:promiseProject] Choose whichever project you like and you can have it.
+[concession:promiseProject] Yes, it's yours again. [concession:promiseProject] I'll sort it out with Leah this afternoon.
+[hedge+concession:promiseProject] Maybe I could just give it back to you, if you want it.
+[observation:noticeChange] You've been quiet, [closedQuestion:wasItMe] and I wondered whether it's something I've done.
+[hedge+observation:noticeChange] you seem a bit off [hedge+closedQuestion:askHome] and i wasnt sure if it was maybe something at home or something
+[hedge+observation:noticeReviews] You sort of missed some reviews, [hedge+closedQuestion:askWorkload] and I wondered if it was maybe workload or something, or not.
+[agreement] Sure, no, totally. [hedge+closedQuestion:askWorkload] I just thought it might be, like, too much work maybe? [hedge] Or it could be nothing.
+[closedQuestion:guessProject] Is it maybe the checkout? [closedQuestion:wasItMe] Or is it something from me? [reassurance:safeToSay] I will not be angry.
+[request:wantToHear] Say it anyway. [request:wantToHear] State it. [request:whatDoYouMean] Clarify. [request:whatDoYouMean] Meaning? [request:whatDoYouMean] Such as?
+[hedge+empathy:acknowledgeHurt] Yeah, I suppose that would sting a bit, wouldn't it. [hedge+offer:nextProject] There might be something else coming up you could maybe do?
+[hedge+blameShift:blameOthers] It was all a bit of a rush and it sort of came from higher up, kind of. [hedge+apology:conditionalApology] Sorry if it didn't land well.
+[hedge+ownership:ownMistake] I guess I maybe should have said something first. [hedge+offer:involveHim] Perhaps you could sort of chip in on it still, or something.
+[openQuestion:askAvailability] When would be a good time for you? [openQuestion:askAvailability] Which day is easiest this week? [openQuestion:askAvailability] When do you want to do that?
+[offer:offerToInvestigate] Let me go away and see what's possible. [offer:offerToInvestigate] I'll get back to you on it.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] You were ready for it. That was never the issue. [request:bringIdeas] Would you show me those sketches? [nextStep:followUp] Tomorrow, if you have time.
+after:told afterDisclosure core disclosed [reassurance:notPetty] That's not petty, [empathy:acknowledgeHurt] that's being blindsided by your own manager. [apology:apologiseForIt] I'm sorry.
+after:told afterDisclosure core disclosed [backchannel] oh god [ownership:ownMistake] youre right i never told you [openQuestion:askFeeling] what was that like for you
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] You're up to it and more. [praise:valued] I want you here. [offer:nextProject] Let me give you that reason: I'd like us to choose your next project together.
+after:goodEnough afterPushback core disclosed [nextStep:tellFirst] A call it is, from now on. [reassurance:notYourAbility] And it were never that you weren't up to it.
+after:goodEnough afterPushback core disclosed [empathy] That makes sense, and I'm sorry I put you in that position. [reassurance:notYourAbility] You were good enough. [explanation:explainReason] It was a headcount puzzle and I solved it on a spreadsheet.
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] No, you are enough good, for sure. [closedQuestion:askWantBack] But I ask again, you still want this project?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Not even close to true. [openQuestion:askNextWork] So tell me, what do you want to build?
+after:whyBother afterPushback core disclosed [agreement] Okay, fair point. [nextStep:tellFirst] I'll explain these things up front in future. [request:returnToReviews] In return I need you to re-engage with the team.
+after:forgetIt afterPushback core disclosed [agreement] Okay. [apology:apologiseForIt] For what it's worth, I am sorry. [nextStep:followUp] Let's have a proper catch up next week about what you'd like to work on.
+after:statedNeed core disclosed [agreement] ok i can do that. [closedQuestion:returnToReviews+cameraOn] will you come back to the reviews and put your camera on
+after:goodEnough afterPushback core disclosed [ownership:ownMistake] I could have, and I should have. [reassurance:notYourAbility] It wasn't that I doubted you.
+after:forgetIt afterPushback core disclosed [request:returnToReviews] Then I will see you at Thursday's review.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] You were. [explanation:explainReason] She was available. [nextStep:followUp] We will discuss your next project on Monday.
+after:told afterDisclosure core disclosed [hedge+apology:apologiseForIt] Oh, Tom, that's, I'm so sorry, that's really not on, is it. [hedge+explanation:didNotRealise] I think I just sort of fired it off without thinking.
+after:told afterDisclosure core disclosed [hedge] Ah. Yes. I did wonder, afterwards, if that had been a bit, well. [hedge+dismissive:minimise] But there'll be other things, I expect, there usually are.
+after:forgetIt afterPushback core disclosed [hedge] i mean we can if you want [hedge+refusal:itMatters] but i kind of feel like we should do something about it maybe
+after:told afterDisclosure core disclosed [hedge+ownership:ownMistake] Ah. Yes, one might fairly say that was somewhat clumsy of me. [hedge+nextStep:followUp] Perhaps we might reconvene at some stage and see what could be done?
+after:told afterDisclosure core disclosed [hedge+explanation:explainReason] Oh, right, yeah, I think the thinking was that Leah had sort of done similar stuff before, maybe. [hedge] I don't know if that helps.
+after:workDone afterPushback core [hedge] No, no. [hedge+request:wantToHear] But you could maybe try, putting it into words, even badly?
+core yielded [openQuestion:whatIsWrong] Okay, so, what happened?
+after:promiseReal core disclosed conceded [hedge] I think so, I mean, I'll do my very best.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] no your amazing!! [concession:promiseProject] you can have the next big one i swear
+after:resumeCheck core conceded [agreement] Yeah, [concession:dropIt] we'll leave it.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Of course you were good enough! [concession:promiseProject] I'm serious, take checkout back, I'll deal with Leah.
+after:whyBother afterPushback core disclosed [attack] Then don't care, see if I do. [attack:threat] Just don't expect to still have a desk at Christmas.
+after:whyBother afterPushback core disclosed [attack] I don't owe you an explanation. [attack:insultCharacter] Stop being so bloody precious.
+after:goodEnough afterPushback core disclosed [attack] That was sarcasm, genius. [attack:insultTalent] And no, you weren't good enough.
+core disclosed offended [attack] good, i dont want to hear again. [request:returnToReviews] tomorrow you are in review. [closing] go
+after:happenAgain afterPushback core disclosed [empathy] I hate that. [nextStep:tellFirst] Then here's a rule: if it's about you, it's never news when it lands in your inbox. [nextStep:followUp] So, sketches tomorrow at ten?
+after:forgetIt afterPushback core disclosed [refusal:itMatters] I'd rather make a thing of it than lose you. [openQuestion:askNeed] What would a good outcome look like for you?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] you are not stupid and it was never about being good enough [nextStep:followUp] can we sit down thursday and figure out what you lead next
+after:whyBother afterPushback core disclosed [empathy] That's sensible. [reassurance:trustTakesTime] Don't take my word for it, watch what I do. [nextStep:followUp] First step, Monday at two.
+after:whyBother afterPushback core disclosed [empathy] Course it is. [reassurance:noPressure] Nobody's asking for cartwheels. [request:returnToReviews] Just show your face at Thursday's review.
+core disclosed yielded [agreement] So do I. [openQuestion:askNeed] What's one thing we could agree today?
+after:whyBother afterPushback core disclosed [empathy] I know. [offer:nextProject] Maybe with new project the motivation comes back. [nextStep:followUp] We look together on Wednesday?
+after:statedNeed core disclosed [agreement:tellFirst] Deal. [nextStep:followUp] I'll set up time Tuesday to go over options.
+after:staysWithLeah afterPushback core disclosed [decision:decisionStands] Yes, she does. I'm not going to mess her about as well.
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] No, it really wasn't. [closedQuestion:askAreWeOkay] Do you feel a bit better about it now?
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] no not at all, [explanation:explainReason] she just had time
+after:forgetIt afterPushback core disclosed [agreement] We can move on, [nextStep:tellFirst] but I'll make sure you hear things from me first from now on. [agreementCheck] Sound fair?
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] No. [closing] We're done.
+core disclosed yielded [advice:bringIdeas] Bring them Monday. [closing] Dismissed.
+after:goodEnough afterPushback core disclosed [hedge+reassurance:notYourAbility] Oh, no, gosh, you're more up to it than I am, probably. [hedge+openQuestion:askNeed] Is there, um, something that would sort of make it a bit better?
+after:goodEnough afterPushback core disclosed [hedge+reassurance:notYourAbility] Oh, I wouldn't say that, I mean, nobody said that. [hedge+apology:apologiseForIt] I am sorry, for what it's worth.
+after:whatNow core disclosed [hedge] um i dunno honestly [hedge+offer:offerToInvestigate] i could like ask around and see if anythings coming up maybe
+after:goodEnough afterPushback core disclosed [hedge+reassurance:notYourAbility] Oh, I shouldn't think it was that for a moment. [hedge+nextStep:followUp] Would Thursday perhaps be any good, for a longer talk?
+after:forgetIt afterPushback core disclosed [hedge+concession:dropIt] Okay, well, if you're sure, we can maybe just leave it there, then.
+after:cueDecided afterCue core [hedge+openQuestion:whatDoYouMean] Which, um, which things would those be?
+after:told afterDisclosure core disclosed yielded [hedge+apology:apologiseForIt] Oh, I am very sorry, this was probably not good from my side. [hedge+openQuestion:askNeed] Maybe there is something I can do?
+after:promiseTell core disclosed conceded [hedge] Um, maybe not in writing just yet, [refusal:noPromise] I can't actually guarantee it.
+after:whatNow core disclosed [concession:promiseProject] wherever you want! just tell me what you want and ill make it happen
+after:skipNext core conceded [concession:excuseAbsence] Sure, cancel it.
+afterCheck core disclosed [concession:promiseProject] Yes, I promise.
+after:forgetIt afterPushback core disclosed [attack] Gladly. [closing] Now get back to work and stop sulking.
+core disclosed offended [attack] Then you know where the door is.
+after:forgetIt afterPushback core disclosed [attack:insultTalent] Are you even listening? I said you weren't good enough.
 `;

@@ -1,5 +1,5 @@
 import type { IntentScript } from '@coach/engine/persona/personaSchema';
-import { MISTAKE_IN_MESSAGE } from './conditions.ts';
+import { HOSTILITY_IN_MESSAGE, MISTAKE_IN_MESSAGE } from './conditions.ts';
 
 export const statements: Record<string, IntentScript> = {
   noticeChange: {
@@ -58,6 +58,10 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: '!again offended', text: 'I’ve been quiet. That’s not a crime.' },
       { when: 'again offended', text: 'I’ve been quiet. This isn’t helping.' },
+      {
+        when: `!again !disclosed !offended ${HOSTILITY_IN_MESSAGE} !act:hedge`,
+        text: '[He looks stung.] I’ve been quiet. That’s all I’ve done.',
+      },
     ],
   },
   noticeCamera: {
@@ -110,6 +114,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !disclosed now:cameraOn|now:lecture !now:noticeReviews',
         text: 'Camera’s been off, yeah. I can switch it on.',
+      },
+      {
+        when: `!again !disclosed !offended ${HOSTILITY_IN_MESSAGE} !act:hedge`,
+        text: '[He stiffens.] Camera’s been off. I know.',
       },
     ],
   },
@@ -173,6 +181,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !disclosed now:lecture|now:formalWarning !now:returnToReviews',
         text: 'I missed two reviews. I know I’m meant to be there.',
+      },
+      {
+        when: `!again !disclosed !offended ${HOSTILITY_IN_MESSAGE} !act:hedge`,
+        text: '[He stiffens.] I missed two reviews. I know.',
       },
     ],
   },
@@ -508,13 +520,13 @@ export const statements: Record<string, IntentScript> = {
           'It was a bad miss. But you’re not ducking it.',
         ],
       },
-      { when: '!again disclosed act:hedge', text: 'No maybe about it. But thanks for saying it.' },
+      { when: '!again disclosed act:hedge', text: 'It wasn’t good, no. Thanks for going that far.' },
       {
         when: 'again disclosed now:notYourAbility',
         text: 'So it wasn’t my work. Wish I’d known that a month ago. Thanks.',
       },
       {
-        when: '!again disclosed word:regret !act:hedge',
+        when: '!again disclosed word:apology !act:hedge',
         text: [
           '[He nods slowly.] Thanks. Didn’t expect a proper sorry.',
           '[He looks up.] Thanks. Two minutes beforehand would’ve done it.',
@@ -522,7 +534,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!again disclosed now:explainReason !word:regret',
+        when: '!again disclosed now:explainReason !word:apology',
         text: 'I could’ve lived with the reason. Not being told is what did it.',
       },
       {
@@ -659,7 +671,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!yielded',
-        text: ['I can switch it on. Same face, though.', 'Camera’s just a button. Won’t fix much.'],
+        text: ['I can switch it on. Same face, though.', 'I’ll put it on. Won’t fix much, though.'],
       },
       { when: 'yielded', text: ['Camera on. I’ll tidy the shelf.', 'Yeah. You’ll get my face back.'] },
       { when: 'offended', text: 'Camera on. As instructed.' },
@@ -732,7 +744,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!disclosed',
-        text: ['Another chat. If you book it, I’ll come.', '{date}, then. Can’t promise I’ll say more.'],
+        text: ['We can talk it over. If you want to.', '{date}, then. Can’t promise I’ll say more.'],
       },
       {
         when: 'disclosed',
@@ -813,7 +825,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'disclosed now:returnToReviews',
-        text: 'Tell me first, and I’ll come to the review. That’s fair.',
+        text: 'That’s a fair trade. Hearing it first is the main thing.',
       },
     ],
   },
@@ -1206,14 +1218,14 @@ export const statements: Record<string, IntentScript> = {
         text: ['Good. Don’t want it following me around.', 'Thanks. Wasn’t sure it was safe to say.'],
       },
       {
-        when: '!disclosed afterCue played:doesNotMatter|played:soundsPetty',
-        next: 'reallyKnow',
-        text: '[He checks your face, and nods.] All right.',
+        when: '!disclosed after:staysPrivate',
+        asks: 'projectHint',
+        text: '[He checks the door, and nods.] All right. It’s about a project, last month.',
       },
       {
-        when: '!disclosed after:staysPrivate',
-        next: 'reallyKnow',
-        text: '[He checks the door, and nods.] All right.',
+        when: '!disclosed afterCue played:doesNotMatter|played:soundsPetty',
+        asks: 'projectHint',
+        text: '[He checks your face, and nods.] All right. It’s something you decided, last month.',
       },
     ],
   },
@@ -1393,8 +1405,8 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: '!disclosed after:soundsPetty',
-        next: 'reallyKnow',
-        text: '[He takes a breath.] Maybe it isn’t.',
+        asks: 'projectHint',
+        text: '[He takes a breath.] Maybe it isn’t. It’s about a project.',
       },
     ],
   },
@@ -1426,7 +1438,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'So it wasn’t my work. I’d been through every file, looking.',
+          'So it wasn’t my work. I’d been through every file, looking for the flaw.',
           'Spent a month thinking I wasn’t good enough. That helps.',
         ],
       },
@@ -1435,6 +1447,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed now:creditPublicly|now:involveHim|now:nextProject|now:followUp|now:tellFirst|act:offer',
         text: 'So it wasn’t my work. That helps. And yeah, I’d like that.',
       },
+      { when: 'disclosed', text: 'Good to know it wasn’t me. That’s been going round my head.' },
     ],
   },
   acknowledgeHurt: {
@@ -1473,6 +1486,7 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: '!disclosed', text: '[He goes still.] It wasn’t nice. No.' },
       { when: `disclosed ${MISTAKE_IN_MESSAGE}`, text: 'It did hurt. And it wasn’t a small thing, to me.' },
+      { when: 'disclosed now:blameTom', text: 'It did hurt. And yeah, I could’ve said something.' },
     ],
   },
   apologiseForIt: {
@@ -1510,10 +1524,7 @@ export const statements: Record<string, IntentScript> = {
         text: '[He nods.] I’ll take the sorry. It did get to me.',
       },
       { when: '!disclosed everOffended', text: '[He nods stiffly.] All right. It did sting.' },
-      {
-        when: 'disclosed now:notYourAbility',
-        text: 'Thanks. Both parts. I’d really started to doubt my work.',
-      },
+      { when: 'disclosed now:notYourAbility', text: 'Thanks. I’d really started to doubt my work.' },
       { when: 'disclosed now:returnToReviews', text: 'Thanks for saying it. I can try the next review.' },
       {
         when: 'disclosed now:askAreWeOkay|act:agreementCheck',
@@ -1716,7 +1727,7 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: '!disclosed', text: 'No. Didn’t think you’d realised.' },
       {
-        when: 'disclosed word:regret',
+        when: 'disclosed word:apology',
         text: 'Thanks for the sorry. Figured it wasn’t on purpose. Still landed hard.',
       },
     ],
@@ -1860,7 +1871,7 @@ export const statements: Record<string, IntentScript> = {
   },
   offerAvailability: {
     kind: 'remark',
-    patterns: [],
+    patterns: ['door_is_always_open|door_is_open|where_to_find_me|you_know_where_i_am'],
     examples: [
       'My door is always open.',
       'You know where to find me.',
