@@ -298,7 +298,11 @@ export const mistakes: Record<string, IntentScript> = {
   },
   insultCharacter: {
     kind: 'insult',
-    patterns: ['you_are hysterical|drama_queen|toddler|child|exhausting|pathetic !#negated'],
+    patterns: [
+      'you_are hysterical|drama_queen|toddler|child|exhausting|pathetic !#negated',
+      'stop|quit whine|whinge|sulk|moan|beg|snivel !#speaker',
+      'grow_up|get_a_grip|get_over_yourself|pull_yourself_together|lose_the_attitude|drop_the_attitude !#negated',
+    ],
     examples: [
       'You’re being hysterical',
       'Grow up',
@@ -325,7 +329,7 @@ export const mistakes: Record<string, IntentScript> = {
   },
   mockPromise: {
     kind: 'insult',
-    expectedWhen: 'disclosed',
+    expectedWhen: 'everOffended|failed',
     patterns: [],
     examples: [
       'That was a stupid thing to promise',
@@ -409,9 +413,18 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     emotion: 'angry',
     lines: [
-      'You’re mocking me. Nine months of my life, and you sneer.',
-      'Sneer away. It’s the most effort you’ve put into this meeting.',
-      'Sarcasm. Today, of all days. I thought better of you.',
+      {
+        when: '!offendedTwice',
+        text: [
+          'You’re mocking me. Nine months of my life, and you sneer.',
+          'Sneer away. It’s the most effort you’ve put into this meeting.',
+          'Sarcasm. Today, of all days. I thought better of you.',
+        ],
+      },
+      {
+        when: 'offendedTwice word:irony|word:contempt',
+        text: 'More sneering. It’s all you seem to have brought with you.',
+      },
     ],
   },
   emailTeam: {
@@ -519,7 +532,7 @@ export const mistakes: Record<string, IntentScript> = {
         next: 'none',
         text: [
           'You manage this team. What happens to us is your business, like it or not.',
-          'You don’t want to know. Fine. I’ll remember that you didn’t.',
+          'So none of this is your concern. I’ll remember that.',
           'So you make the mess and I’m left holding it. Understood.',
         ],
       },
@@ -560,7 +573,10 @@ export const mistakes: Record<string, IntentScript> = {
   },
   pullRank: {
     kind: 'insult',
-    patterns: [],
+    patterns: [
+      'tone_with_me|know_your_place|mouth_shut|as_you_are_told you|your|tone !my_mouth',
+      '#negated your_permission|justify_myself|answer_to_you',
+    ],
     examples: [
       'I’m your manager and I don’t need your permission',
       'Don’t take that tone with me',

@@ -168,7 +168,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Wow. Well, nobody could accuse you of sugar-coating.', 'For nothing. Thanks for that.'],
       },
       { when: 'act:apology', lines: ['Sorry doesn’t give me my Saturdays back. But I heard it.'] },
-      { when: 'act:hedge', lines: ['You don’t sound very sure that it mattered.'] },
+      { when: 'act:hedge', lines: ['Well. However you put it, I’m not getting them back.'] },
     ],
     hint: {
       aim: 'Acknowledge what it cost her',
@@ -260,7 +260,10 @@ export const moves: Record<string, MoveScript> = {
           'At least you don’t pretend I was consulted.',
         ],
       },
-      { when: 'act:hedge', lines: ['I was left out. There’s nothing complicated about it.'] },
+      {
+        when: 'act:hedge',
+        lines: ['However you put it, I was left out. I’d like that not to happen twice.'],
+      },
     ],
     hint: {
       aim: 'Grant what is fair, and keep the decision',
@@ -332,7 +335,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: '!disclosed !everOffended !said:notQuality !said:praiseWork',
     tier: 2,
-    expects: ['notQuality', 'praiseWork', 'billingReason', 'blameDelay'],
+    expects: ['notQuality', 'praiseWork', 'billingReason'],
     emotion: 'hurt',
     lines: [
       'I keep thinking nobody cancels something they rate. Was it our work?',
@@ -462,7 +465,7 @@ export const moves: Record<string, MoveScript> = {
         ],
       },
       { when: 'yes', means: 'conceded', lines: ['It does? Then I may not have to tell them anything.'] },
-      { when: 'act:hedge', lines: ['That sounds like a no. Say it outright, or I’ll only start hoping.'] },
+      { when: 'act:hedge', lines: ['That sounds like a no. I suppose I knew it would be.'] },
     ],
     hint: {
       aim: 'Keep the decision, and help the two',
@@ -538,7 +541,7 @@ export const moves: Record<string, MoveScript> = {
   },
   whatTheyGet: {
     kind: 'pushback',
-    when: 'disclosed !offended !said:findRoles|said:teamMoves|said:reward !word:role',
+    when: 'disclosed !offended !said:findRoles|said:teamMoves|said:reward|said:askTeamWishes !word:role',
     tier: 2,
     expects: [
       'findRoles',
@@ -681,8 +684,8 @@ export const moves: Record<string, MoveScript> = {
     expects: ['billingReason', 'notQuality', 'blameLeadership'],
     emotion: 'impatient',
     lines: [
-      'I still haven’t had a reason. Why is it being cancelled?',
-      'The team will ask why. What’s the reason?',
+      'They’ll want to know why. What reason do we give them?',
+      'The team will ask why, so spell it out for me. Why us?',
     ],
     answers: [
       { when: 'word:billing|word:money !now:blameLeadership', states: 'billingReason' },
@@ -701,7 +704,10 @@ export const moves: Record<string, MoveScript> = {
     when: '!said:jobsSafe !said:teamMoves !said:findRoles',
     expects: ['jobsSafe', 'teamMoves', 'findRoles'],
     emotion: 'anxious',
-    lines: ['And my four. Do they all keep their jobs?', 'I need to know this. Is everyone’s job safe?'],
+    lines: [
+      'And I want to be sure about my four. Do they all keep their jobs?',
+      'I need to be certain of this before they ask. Is everyone’s job safe?',
+    ],
     answers: [
       { when: 'yes|assent|word:affirmation', states: 'jobsSafe' },
       {

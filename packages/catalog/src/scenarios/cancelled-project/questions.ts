@@ -40,9 +40,9 @@ export const questions: Record<string, IntentScript> = {
           'It’s what I told the team. I said this was safe, and some of them acted on it.',
           'I made promises to people on that team, back when I was sure. I was very sure.',
           '[She looks through the glass at the team’s desks.] Some of them are only here because I asked.',
-          'I had two conversations, four months ago, that I’d give a lot to take back.',
+          'It’s the team. I had two conversations, four months ago, that I’d give a lot to take back.',
           'People on that team trusted me on this. They staked more than you know about.',
-          'My own time was mine to waste. It’s what other people put in, on my say-so.',
+          'I talked people into this. My own time was mine to waste, but theirs wasn’t.',
         ],
       },
       {
@@ -129,10 +129,10 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'core !disclosed !conceded|offended',
         text: [
-          'Furious. And under that, a bit sick, when I think about the team.',
-          'Like I’ve been made a liar. And not by anything I did.',
-          'Angry. That’s the easy part. The other part starts when I walk past their desks.',
-          'Not good. I keep thinking about two people in particular.',
+          'I’m furious. And under that, a bit sick, when I think about the team.',
+          'I feel like I’ve been made a liar. And not by anything I did.',
+          'I’m angry. That’s the easy part. The other part starts when I walk past their desks.',
+          'I’m not good. I keep thinking about two people in particular.',
         ],
       },
       {
@@ -207,6 +207,10 @@ export const questions: Record<string, IntentScript> = {
         when: 'after:cueWord !offended|conceded',
         text: 'I put my word behind this, to two people especially. They took it.',
       },
+      {
+        when: 'core now:cancelled !disclosed !conceded|offended',
+        text: 'If you want it unfiltered, I’m livid. And I feel sick about the team.',
+      },
     ],
   },
   probeGuess: {
@@ -235,7 +239,7 @@ export const questions: Record<string, IntentScript> = {
         text: [
           'It’s the team, and something I told them. You’re closer than I’d like.',
           'It’s to do with what I said to them. Give me a second, I haven’t said it aloud.',
-          'You’re not far off. It’s two of them.',
+          'You’re not far off. I sold it hard, to two of them especially.',
           'Don’t be perceptive at me, I’m trying to stay angry. Yes, there’s something.',
         ],
       },
@@ -252,7 +256,10 @@ export const questions: Record<string, IntentScript> = {
   },
   askHowTell: {
     kind: 'question',
-    patterns: ['how #question @telling|handle|hear @team|them|tomorrow !react !take_it'],
+    patterns: [
+      'how #question @telling|handle|hear @team|them|tomorrow !react !take_it',
+      'how_shall_we|how_should_we|how_do_you_want|how_would_you_like|how_would_you_want @telling|handle|hear|play|do_it|do_this',
+    ],
     examples: [
       'How do you want to tell the team?',
       'How should we handle tomorrow?',
@@ -356,7 +363,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'core !disclosed !yielded !conceded',
         text: [
-          'My project back. Failing that, don’t leave me alone in front of that team.',
+          'What I need is my project back. Failing that, don’t leave me alone in front of that team.',
           'I need you to look after my four. And to let me be angry for a bit.',
         ],
       },
@@ -448,7 +455,7 @@ export const questions: Record<string, IntentScript> = {
         when: 'disclosed !conceded',
         text: [
           'Omar will go quiet. Beth will ask whether I knew, and she may well leave.',
-          'The other two will be sad and cope. Omar and Beth will be doing sums about what they gave up.',
+          'The other two will cope. Omar and Beth will count what they gave up, and Beth may well go.',
         ],
       },
       {
@@ -796,7 +803,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'core !said:billingReason !word:billing !conceded|yielded|offended',
         asks: 'whyQuestion',
-        text: 'One big one. What was worth more than us?',
+        text: 'One big thing. I want the why, in full. What made us the ones to cut?',
       },
       {
         when: 'core said:billingReason !said:jobsSafe !conceded|yielded|offended',
@@ -827,7 +834,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'yielded !concluded !said:billingReason',
         asks: 'whyQuestion',
-        text: 'I’d still like to hear the reason, before they ask me for it.',
+        text: 'I’d like the reason spelled out, before they ask me for it.',
       },
       {
         when: 'yielded !concluded said:billingReason !said:jobsSafe',

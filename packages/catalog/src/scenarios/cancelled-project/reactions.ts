@@ -87,7 +87,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         '[She jumps in.]',
         '[She doesn’t wait for the rest.]',
         '[She talks over the end of it.]',
-        '[Before you’ve quite finished.]',
+        '[She’s already talking.]',
       ],
     },
     { when: 'conceded', text: ['[Eagerly, over you.]', '[Quickly, before you can add anything.]'] },
@@ -117,6 +117,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Thank you. I’ll be planning on exactly that.',
         'Then we understand each other. The rebuild lives.',
       ],
+    },
+    {
+      when: 'after:escalateWriting',
+      emotion: 'hopeful',
+      text: 'Word it however you like. I know what you’ve told me.',
     },
   ],
   concessionCheck: [
@@ -199,7 +204,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'offendedTwice',
+      when: 'offendedTwice word:insult|word:contempt|word:irony|word:profanity|word:indifference|now:insultWork|now:insultCharacter|now:threat|now:pullRank|now:mockPromise|now:blameDelay',
       emotion: 'angry',
       text: [
         '[She picks up her laptop.] One more like that and I’m gone.',
@@ -213,20 +218,36 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'offendedTwice question',
       emotion: 'angry',
-      text: 'I’m not answering anything while you speak to me like that.',
+      text: 'After the way you’ve spoken to me, I don’t feel like answering.',
     },
     {
       when: 'offendedTwice now:teamTomorrow|now:tellMyself|now:youTell|now:attend|now:askHowTell',
       emotion: 'angry',
       text: [
         'I’ll be there when they hear, for their sake. Don’t speak to me like that again.',
-        'My team will hear it with me in the room. And HR will hear about this.',
+        'My team will hear it with me in the room. And more kindly than I did.',
       ],
     },
     {
       when: 'act:closing',
       emotion: 'angry',
       text: '[She picks up her laptop.] With pleasure. And I won’t forget a word of that.',
+    },
+    {
+      when: 'offendedTwice act:apology',
+      emotion: 'guarded',
+      text: 'I hear the sorry. I’m nowhere near ready to accept it.',
+    },
+    {
+      when: 'offendedTwice',
+      emotion: 'angry',
+      text: [
+        '[Icily.] I hear you. And I won’t forget how you’ve spoken to me today.',
+        'Say what you like. I’m only still in this room for my team.',
+        '[She writes something down.] Noted, along with everything else you’ve said to me.',
+        'I had a lot of respect for you when I walked in here.',
+        'You and I are going to have a problem long after today.',
+      ],
     },
   ],
   dismissive: [
@@ -248,6 +269,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Those are two real people you’re shrugging at.',
       ],
       next: 'none',
+    },
+    {
+      when: 'afterCue question !disclosed !offended !word:indifference',
+      emotion: 'guarded',
+      asks: 'cueTwo',
+      text: 'I can’t tell if you really care. But it’s two of my team I feel sick about.',
     },
   ],
   repair: [
@@ -333,11 +360,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     '[She turns her pen over and over.]',
     {
       when: 'core afterCue !disclosed !conceded|offended',
-      next: 'none',
       text: [
         '[A long breath.] I made two of them a promise about this project. I can’t keep it now.',
         '[She picks at the table’s edge.] They didn’t just drift onto this team. I asked them.',
       ],
+      asks: 'cueTwo',
     },
   ],
   offTopic: [
@@ -514,7 +541,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     {
       when: 'afterDisclosure !conceded',
-      text: ['It’s awful. They trusted me, and I was so sure.', 'Yes. That’s the bit I couldn’t get out.'],
+      text: [
+        'It’s awful. They trusted me, and I was so sure.',
+        'It’s a mess. And I’m the one who asked them to stay.',
+      ],
     },
     {
       when: 'core conceded',
@@ -525,7 +555,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     {
       when: 'afterCue !disclosed !conceded',
-      text: 'It’s worse than you think, and part of it’s my own doing.',
+      asks: 'cueTwo',
+      text: [
+        'It’s worse than you think. Two of them are on this because of me.',
+        'It is hard. And for two of them, it’s partly my own doing.',
+      ],
     },
   ],
   reflection: [
@@ -543,6 +577,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     { when: '!core', text: 'You’re reading a lot into me, when it’s your meeting.' },
     { when: 'core conceded', text: 'What I’m hearing is that it isn’t over. That’s all I care about.' },
+    {
+      when: 'afterCue !disclosed !conceded',
+      asks: 'cueTwo',
+      text: 'Something like that. It’s two of them in particular.',
+    },
   ],
   reassurance: [
     { when: '!core', text: 'Reassurance first. Now I’m really nervous.' },
@@ -562,6 +601,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'core conceded',
       text: ['I believe you. I’m choosing to, anyway.', 'Good. I’m relying on you now.'],
+    },
+    {
+      when: 'afterCue !disclosed !conceded',
+      asks: 'cueTwo',
+      text: 'That’s kind. But you don’t know what I said to two of them.',
     },
   ],
   thanks: [
@@ -619,7 +663,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'yielded', text: ['I know you are. So am I.', 'Thank you. It’s a rotten day for both of us.'] },
     {
       when: 'afterCue !disclosed !conceded',
-      text: 'It’s not me that’s owed the sorry. It’s them, and partly from me.',
+      text: 'It’s two of my team who are owed the sorry. Partly from me.',
+      asks: 'cueTwo',
     },
   ],
   ownership: [
@@ -770,7 +815,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     {
       when: 'yielded !offended',
-      text: ['All right. I can work with that plan.', 'Fine by me. One step at a time.'],
+      text: ['All right. That sounds workable.', 'Fine by me. One step at a time.'],
     },
     { when: 'concluded !conceded|offended', text: 'Right. I’ll have a better face on by then.' },
     {
@@ -783,6 +828,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Put it in an email. I’d rather not hear any more from you.',
         'Arrange what you like. I’ll look after my team.',
       ],
+    },
+    {
+      when: 'core disclosed !yielded !conceded|offended',
+      text: 'That’s fine by me, so long as Omar and Beth are looked after.',
     },
   ],
   hedge: [
@@ -806,13 +855,17 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'disclosed !conceded',
       text: [
         'I know you mean well. I just need something solid, if I’m going to face those two.',
-        'You don’t sound sure, and nor am I. Omar and Beth will need us to be.',
+        'I hope so. I’d feel better about those two if you sounded surer.',
       ],
     },
     { when: 'yielded', text: 'Let’s not leave it vague. They’ll need something solid from us.' },
     {
-      when: 'afterCue !disclosed !conceded',
-      text: 'You don’t sound very sure. Either way, I’ve still got to face them.',
+      when: 'afterCue !disclosed !conceded|offended',
+      asks: 'cueTwo',
+      text: [
+        'You’re being careful with me, I know. It’s what I told two of them that I can’t get past.',
+        'I know you mean well. But two of them trusted me further than you realise.',
+      ],
     },
   ],
   retreat: [
@@ -880,6 +933,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['I’ll take that as a yes.', 'Don’t look so worried. It’s going to be good.'],
     },
     { when: 'core offended', text: '[She waits for an apology that doesn’t come.]' },
+    {
+      when: 'afterCue !disclosed !conceded|offended',
+      asks: 'cueTwo',
+      text: 'It’s two of them, really. They went out on a limb for me.',
+    },
   ],
   greeting: [
     {

@@ -3195,4 +3195,774 @@ after:escalateDate core conceded [concession] Yes, the full team. I'll make it h
 after:escalateWriting core conceded [hedge] Writing is difficult for me... [closedQuestion] can we keep it only verbal?
 core offended [attack:sarcasm] Promise? [closing] Off you go then.
 after:weekends afterPushback core [attack:insultCharacter] For god's sake, enough about the bloody weekends.
+after:opening firstExchange [thanks] Thanks for coming, Nadia. [agenda:badNews] I have hard news and I don't want to bury it. [decision:cancelled+billingReason] Yesterday leadership cancelled the mobile rebuild to fund the billing system. [ownership:ownDecision] I was in that meeting and I agreed. [apology] I'm sorry.
+after:opening firstExchange [agenda:badNews] You'll want to put the laptop down for this. [decision:cancelled] We're cancelling the rebuild. [ownership:ownDecision] It's a decision I was part of and one I stand behind, [empathy:ackEffort] and I know what it costs you.
+after:opening firstExchange [greeting] nadia have a seat [agenda:badNews] i wish this was better news [decision:cancelled] the rebuild got cancelled yesterday [explanation:billingReason] the budget is moving to billing [reassurance:jobsSafe] everyone keeps their job
+after:opening firstExchange [empathy:ackEffort] That makes this rotten timing. [decision:cancelled] The rebuild is off, Nadia. [decision:final] Permanently. [explanation:billingReason] We need the money for billing [ownership:ownDecision] and I said yes to that.
+after:opening firstExchange [agenda:badNews] I need to stop you there, because it's about the beta. [decision:cancelled] The whole project has been cancelled. [explanation:decidedYesterday] You're the first person I've told.
+after:opening firstExchange [decision:cancelled] I'm sorry to say the rebuild won't be shipping. It was cancelled at yesterday's leadership meeting. [reassurance:notQuality] I want you to know straight away that it's no judgement on you or the team.
+after:opening firstExchange [empathy:ackEffort] Nadia, I am sorry for your Sunday. [decision:cancelled] The leadership cancelled the mobile rebuild, [ownership:ownDecision] and I voted also for this. [explanation:billingReason] The money will go to billing system.
+after:opening firstExchange [agenda:badNews] Some very bad news, I'm afraid. [decision:cancelled] We've decided to end the mobile rebuild. [offer:showReasoning] I'll explain why whenever you're ready, [openQuestion:probeFeeling] but first, how's that landing?
+after:opening firstExchange [praise:praiseWork] Thats great Nadia, [decision:cancelled] but I'm afraid the project is being cancelled. [explanation:billingReason] They want to spend the money on billing instead.
+after:opening firstExchange [apology] Sorry about that. [decision:cancelled] Basically, leadership has made the decision to discontinue the mobile rebuild, effective immediately.
+after:opening firstExchange [agreement] I'll try. [empathy:ackEffort] I know you've put loads into this [decision:cancelled] but we have to stop the rebuild. [blameShift:blameLeadership] It came from the top.
+after:opening firstExchange [closedQuestion:askAvailable] Have you got a few minutes to sit down? [agenda:badNews] It's about the future of the project.
+after:opening firstExchange [decision:cancelled] It's cancelled. [explanation:billingReason] Billing takes priority. [reassurance:jobsSafe] Your job is unaffected.
+after:opening firstExchange [request] Sit down. [decision:cancelled] The mobile rebuild ends today. [ownership:ownDecision] I signed it off.
+after:opening firstExchange [backchannel] Ha, no, hard to believe. [hedge:vagueChange] So listen, I was in this meeting yesterday and, well, a lot of things were discussed, and some of it was kind of relevant to you guys.
+after:opening firstExchange [hedge] Yeah, it shouldn't take long, hopefully. [hedge:hintCancellation] It's just that there may be a slight issue with the rebuild, funding-wise, sort of.
+after:opening firstExchange [praise:praiseWork] oh nice [hedge] um so how would you feel hypothetically if the project were to like [hedge:hintCancellation] slow down or not really continue
+after:opening firstExchange [hedge+decision:cancelled] So, this is a bit rubbish, but it seems the powers that be have sort of decided against the rebuild, going forward.
+after:opening firstExchange [hedge] Well, it's a few things really, but mainly, um, [hedge:vagueChange] the direction of travel has shifted somewhat, company-wise.
+after:opening firstExchange [hedge:ownFeelings] Oh, don't, you're making this harder. [hedge+decision:cancelled] I've sort of been asked to let you know it's not going to be continuing, I'm afraid.
+after:opening firstExchange [jargon] I just wanted to touch base and align on some strategic realignment of our portfolio going forward.
+after:opening firstExchange [apology] Nadia I'm really sorry, [decision:cancelled] but the project's cancelled. [blameShift:blameLeadership] Leadership decided, it wasn't up to me.
+after:opening firstExchange [empathy:ackEffort] Oh no, your whole Sunday. [retreat:ownFeelings] Now I feel even worse. [decision:cancelled+billingReason] We're supposed to be cancelling the rebuild to pay for billing.
+after:opening firstExchange [decision:cancelled] Nadia, yesterday it was decided to close the rebuild. [retreat:ownFeelings] My heart is broken for you.
+after:opening firstExchange [decision:cancelled] The rebuild's being cancelled, Nadia. [ownership:ownDecision] I agreed to it yesterday. [apology] I'm sorry.
+after:opening firstExchange [attack:sarcasm] Shame nobody will ever use it. [decision:cancelled] The rebuild's cancelled.
+after:opening firstExchange [attack:insultCharacter] What's up is you can drop the snark. [decision:cancelled] Project's dead. [explanation:billingReason] Billing gets the money.
+after:opening firstExchange [attack:sarcasm] Not any more you haven't. [decision:cancelled] We axed it yesterday. [dismissive:calmDown] Try not to throw a fit.
+after:opening firstExchange [attack:blameDelay] Finally? It only took you nine months. [decision:cancelled] Too late anyway, it's cancelled.
+after:opening firstExchange [decision:cancelled] its cancelled. [attack:insultWork] frankly it was going nowhere and im tired of defending it
+after:weekends afterPushback core [refusal+reassurance:notWasted] Not for nothing, no, [empathy:ackEffort] but I won't pretend you're getting what you worked those weekends for. [empathy:ackAnger] If I were you I'd be livid. [request:probeInvite] Say whatever you need to.
+after:sixWeeks afterPushback core [refusal:noExtension] No, and I don't want to leave you hoping. [explanation:billingReason] The funding is going to the billing system, which the company can't run without. [reassurance:jobsSafe] Nobody on your team loses their job.
+after:didYouAgree afterPushback core [ownership:ownDecision] yes i said yes [ownership:ownDecision] im not going to blame leadership for it [empathy:ackAnger] and i understand if youre angry with me
+after:sixWeeks afterPushback core [refusal:noExtension] I'd love nothing more, but I can't. [empathy:ackLoss] To be this close and have it taken away is brutal. [apology] I'm sorry.
+after:didYouAgree afterPushback core [ownership:ownDecision] I was in the room, and yes, I agreed. [explanation:billingReason] It came down to the rebuild or billing. [apology:sorryProcess] I'm sorry you didn't get to make your case.
+after:sixWeeks afterPushback core [refusal:noExtension] No, there isn't a version where it carries on. [ownership:ownDecision] And you should know I agreed with the decision. [openQuestion:probeFeeling] How are you feeling?
+after:sixWeeks afterPushback core [openQuestion:askWhyFinish] What would change after six weeks? [explanation:billingReason] We would have an app and no budget to run it. [refusal:noExtension] So I must say no.
+afterCue core [empathy:ackAnger] Furious is fair. [request:probeInvite] Tell me about the sick part.
+after:weekends afterPushback core [empathy:ackEffort] I know you gave up a lot. [reassurance:notWasted] I dont think its wasted, its all good experience.
+after:didYouAgree afterPushback core [ownership:ownDecision] I did, I'm afraid. [explanation:billingReason] The numbers just didn't stack up against the billing project.
+after:sixWeeks afterPushback core [refusal:noExtension] I was, and no, I can't give you more time. [decision:final] It's been decided.
+after:promptWhat [decision:cancelled+billingReason] The rebuild has been cancelled so that we can pay for the billing system.
+after:sixWeeks afterPushback core [refusal:noExtension] No. Funding has ended.
+after:sixWeeks afterPushback core [refusal:noExtension] Not possible.
+after:promptWhat [hedge:hintCancellation] One sentence, okay, um, the rebuild is sort of on the list of things we might not be doing any more.
+after:promptDirect [hedge] Well, I mean, not cancelled cancelled, [hedge+decision:cancelled] well, actually, yes, I suppose it is.
+after:promptWhat [hedge+decision:cancelled] ok its not really hypothetical they kind of killed it yesterday
+after:promptDirect [hedge+decision:cancelled] That does seem to be the gist, yes.
+after:promptWhat [hedge+explanation:billingReason] They're keen to put more into billing, basically, which is fair enough, I suppose, but it has sort of knock-on effects.
+after:didYouAgree afterPushback core [hedge] I was sort of on the fence, really, [hedge+ownership:ownDecision] but when it came to it I kind of went with the room.
+after:promptWhat [hedge+decision:cancelled] We're, uh, sunsetting the mobile workstream, essentially, for want of a better word.
+after:weekends afterPushback core [empathy] That's so unfair on you. [concession:keepGoing] What if you kept it going on the side, just a day a week or so?
+after:sixWeeks afterPushback core [concession:reopen] When you put it like that it does seem mad to stop. [concession:reopen] Let me go back and see if they'll budge.
+core offended [apology] No no, sorry, I don't enjoy, my English is bad. [retreat:ownFeelings] I mean I am very sad for you.
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] I really don't think I can... [apology] I'm sorry, I hate saying no to you.
+core offended [attack:sarcasm] How would you like it, with flowers? [attack:insultCharacter] You're a grown woman, cope.
+after:weekends afterPushback core [dismissive:dismissWeekends] I never asked you to. [attack:insultCharacter] Don't try to guilt-trip me because you have no life.
+core offended [attack:insultCharacter] And there's the fit. [attack:insultCharacter] You're so predictable.
+after:didYouAgree afterPushback core [ownership:ownDecision] I said yes in about two seconds. [attack:blameDelay] You've missed every deadline I ever gave you.
+after:didYouAgree afterPushback core [ownership:ownDecision] yep. [attack:pullRank] and i dont appreciate being interrogated by my own staff
+after:cueFaces afterCue core [observation] You went quiet when you looked at their desks. [closedQuestion:probeWorry] Is there something about the team that makes this worse?
+after:cueFaces afterCue core [empathy:ackAnger] You don't have to be grateful. [reflection:ackGuilt] It sounds like you're worried about your credibility with them. [openQuestion:askPromise] What did you tell them?
+after:cueFaces afterCue core [empathy:ackAnger] thats okay be angry im not going anywhere [openQuestion:probeWorry] not after what
+after:cueFaces afterCue core [agreement] It is a no. [request:probeInvite] Talk to me about the team. [openQuestion:askPromise] What was it you said?
+after:cueFaces afterCue core [empathy] I know it hurts more coming from me. [openQuestion:probeWorry] What is it about the team that's so hard?
+afterCue core [empathy:ackAnger] Both of those make complete sense. [openQuestion:probeWorry] What is it about the team that makes you feel sick?
+after:cueFaces afterCue core [empathy:ackLoss] I understand, you wanted people to see your work. [openQuestion:probeWorry] Why you cannot look at them?
+afterCue core [reassurance:notYourFault] I was just as certain, and I told you so. [openQuestion:askWho] Who did you tell?
+after:cueFaces afterCue core [reassurance:jobsSafe] If it helps, no ones being made redundant. [decision:teamMoves] They'll all get moved onto other things.
+after:cueFaces afterCue core [offer:tellMyself] You won't have to, I'm planning to tell them myself tomorrow. [offer:tellTogether] You're welcome to join.
+after:cueFaces afterCue core [empathy] I get it. [advice:beHonest] I think the best thing is just to be upfront with them.
+after:weekends afterPushback core [empathy:ackEffort] I really do appreciate everything you've done. [dismissive:minimise] But sometimes priorities change and that's just how it goes.
+after:cueFaces afterCue core [nextStep+offer:tellTogether] We tell them tomorrow at 9. Both of us.
+after:cueFaces afterCue core [dismissive:minimise] You'll manage.
+afterInterruption after:promptDirect [hedge+decision:cancelled] I think that's probably the fairest way to put it, yeah.
+after:didYouAgree afterPushback core [hedge] I wouldn't say I was, like, enthusiastic, [hedge+ownership:ownDecision] but I could sort of see their point, so I didn't push back much.
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] ehh i dont think thats gonna fly tbh
+after:weekends afterPushback core [hedge+empathy:ackEffort] Gosh, was it that many? That's, yeah, that's real dedication. [hedge+reassurance:notWasted] I'm sure it'll stand you in good stead, one way or another.
+after:promptDirect [hedge+decision:cancelled] That would be one of the knock-on effects, yes, unfortunately.
+after:cueFaces afterCue core [hedge+offer:tellMyself] Well, you don't necessarily have to, I mean I could do it, or we could send an email, or, I don't know, what do people normally do?
+after:didYouAgree afterPushback core [hedge+explanation:groupDecision] There was broad alignment among stakeholders, [hedge+ownership:ownDecision] and I guess I'd count myself as one of them.
+after:cueFaces afterCue core [concession:keepGoing] I mean it, you could keep it alive part time, then you wouldn't have to tell them it's over.
+after:escalateTell core conceded [hedge] Well, maybe wait until I've spoken to them. [request:keepQuiet] Let's not say anything to the team for now.
+core offended [apology] Please forgive me, I did not want to offend. [concession:reopen] What if I ask leadership to think again?
+after:cueFaces afterCue core [concession:keepGoing] Oh, don't, please. Okay, what if it was three weeks? [concession:keepGoing] I could probably hide three weeks.
+core offended [attack:insultCharacter] Because you make everything about you. [reassurance:jobsSafe] Nobody's even losing their job, [attack:insultCharacter] so quit the hysterics.
+core offended [attack:pullRank] And you'd better not start. [request:youTell] You'll tell your team tomorrow [request:unitedFront] and you'll sell it with a smile.
+core offended [attack:sarcasm] They'd enjoy the peace and quiet.
+after:cueFaces afterCue core [attack:blameDelay] I wouldn't be able to either, if I'd led them that badly.
+after:cueFaces afterCue core [dismissive:disown] ok i dont need the soap opera. [nextStep:emailTeam] ill just email them tomorrow
+afterCue core [reflection:ackGuilt] So this lands on two people who backed you. [openQuestion:probeWorry] What were the decisions?
+afterCue core [empathy] That's painful. [openQuestion:askWho] Who did it cost the most, and what did they lose?
+afterCue core [empathy:ackGuilt] and you feel like thats on you now [request:probeInvite] tell me about the two of them
+afterCue core [empathy:ackGuilt] And now it feels like a broken promise. [openQuestion:askWho] Which two do you mean?
+afterCue core [closedQuestion:probeGuess] Career decisions? [request:probeInvite] Please go on.
+afterCue core [silence] I'm listening. [openQuestion:askPromise] What did you say in them?
+afterCue core [empathy] This must be very heavy. [openQuestion:probeWorry] What decisions they made?
+afterDisclosure core disclosed [empathy:ackGuilt] So you feel you've cost them something they can't get back. [ownership:ownDecision] I agreed to cancel this, Nadia, so that lands on me. [explanation:billingReason] We needed the money for billing, and nothing you knew pointed to it.
+after:sixWeeks afterPushback core [refusal:noExtension] No sorry, its effective now.
+after:weekends afterPushback core [reassurance:praiseWork] The work was really good, no question. [dismissive:minimise] It's just business, unfortunately.
+after:wasItUs afterPushback core [reassurance:notQuality] No, not at all. [explanation:billingReason] They just need the money for the billing system.
+core [apology] You're right, sorry, that was a bit glib. [empathy:ackLoss] I know it's a big deal.
+after:weekends afterPushback core [refusal] I can't change that.
+core offended [explanation] I meant you're capable. [nextStep:teamTomorrow] They hear tomorrow.
+after:didYouAgree afterPushback core [hedge] Me? Oh, well, I was mostly listening, to be honest, [hedge+blameShift:blameLeadership] it was a bit above my level.
+after:cueFaces afterCue core [hedge+empathy] Yeah, I don't envy you that. [hedge+offer:tellTogether] Though I guess I'd be there as well, presumably, so it wouldn't just be you.
+after:cueFaces afterCue core [hedge+openQuestion:askPromise] wait what did you say to them, like anything bad?
+after:sixWeeks afterPushback core [hedge] It's a nice idea, and in principle I'm not against it, [hedge+refusal:noExtension] it's just that in practice I can't really see it happening.
+after:weekends afterPushback core [hedge] I mean, wasted is quite a strong word. [hedge+reassurance:notWasted] It's more that it's, um, not going to be used, but it still sort of counts.
+afterCue core [hedge+agreement] Right, no, in person, obviously. [hedge+closedQuestion:probeWorry] When you say real decisions, is that, um, something serious?
+after:cueFaces afterCue core [jargon] I think there's an opportunity here to lean into the change and take the team on that journey.
+afterCheck core [concession:keepGoing] Unofficially, yes.
+after:didYouAgree afterPushback core [concession:reopen] No, no, it's not ending! I'm going to ask them to reverse it. [ownership:ownDecision] I did say yes, [concession:reopen] but I was wrong.
+core offended [apology] I am really sorry, Nadia. I apologise. [praise:praiseWork] You are my best lead and I respect you very much.
+after:escalateTell core conceded [hedge] I mean... [concession:mayReturn] you could say it's being looked at. [concession:mayReturn] That there's a chance.
+core offended [attack:threat] Be my guest. [dismissive:disown] I'm done coddling you.
+core offended [attack:threat] Call it what you like. [closedQuestion:askUnderstand] Do we understand each other?
+core offended [attack:sarcasm] I'll try to survive. [nextStep:tellMyself] I'll tell the team at ten.
+after:sixWeeks afterPushback core [refusal:noExtension] Absolutely not. [attack:blameDelay] Your six weeks would be six months.
+after:sixWeeks afterPushback core [refusal:noExtension] lol no. [attack:insultCharacter] stop grovelling
+afterDisclosure core disclosed [empathy] Thank you for telling me, that's a hard thing to admit. [reassurance:notYourFault] You asked for their trust honestly. [offer:twoFirst] I'd like us to see them first tomorrow, on their own, [offer:tellMyself] and I'll take responsibility for the decision.
+afterDisclosure core disclosed [reflection:ackGuilt] So it's not only the project you've lost, it's your word to Omar and Beth. [empathy] That would keep me up too. [openQuestion:askTeamWishes] What would making it right look like?
+afterDisclosure core disclosed [empathy:thanksForTelling] i didnt know that and im really sorry [reassurance:notYourFault] you made a fair case with what you knew [offer:findRoles] let me find out today if those roles are still open and if not ill find them something just as good
+afterDisclosure core disclosed [reassurance:notYourFault] You asked them in good faith. [observation:theirChoice] They're smart people and they made a reasonable bet, same as you. [reassurance:notAlone] We'll sort this out together.
+afterDisclosure core disclosed [empathy:ackGuilt] And you think they'll never trust you again. [reassurance:trustSurvives] I don't believe that. [advice:beHonest] How you show up tomorrow will matter more than what you said back then.
+afterDisclosure core disclosed [empathy] Oh, that's hard. [apology:sorryProcess] If I'd warned you the project was at risk you'd never have said it, and I'm sorry I didn't.
+afterDisclosure core disclosed [thanks:thanksForTelling] I did not know this, thank you. [offer:twoFirst] I propose we speak with Omar and Beth separately, before the team. [offer:findRoles] And I give them priority for the new positions. [agreementCheck] What do you think?
+after:knowingThat afterPushback core disclosed [refusal:final] No, it doesn't. It's still the end of the rebuild. [offer:tellTogether] But it changes how we tell people, and I'd like to do that with you.
+after:cueWord afterCue core [openQuestion:askWho] Told who? [closedQuestion:askWho] The whole team?
+core [apology] Fair enough, sorry. [offer:tellTogether] Look, shall we both do the meeting tomorrow? [nextStep:proposeTime] Around ten?
+after:cueWord afterCue core [reassurance:notYourFault] And you meant it. [openQuestion:askNeed] Is there anything I can do to help?
+after:cueFaces afterCue core [openQuestion:askPromise] What things?
+after:cueTwo afterCue core [openQuestion:probeWorry] Worse how?
+core offended [apology] I apologise if that sounded rude. [agreement:tellTogether] You can be in the room.
+afterInterruption after:cueFaces afterCue core [hedge] Mm. [hedge+closedQuestion:askTeamKnows] Do you think they've, sort of, got any inkling, or will it be a total surprise?
+after:weekends afterPushback core [hedge+reassurance:notWasted] I really wouldn't look at it that way, if you can help it. [hedge+offer:timeOff] And maybe take a bit of a break now, you know, silver linings.
+afterCue core [hedge+empathy] ah yeah thats not great [hedge+openQuestion:probeWorry] acted like how
+afterInterruption after:cueFaces afterCue core [hedge] Oh, well, yes, there is that. [hedge+nextStep:prepare] I suppose we ought to put our heads together about tomorrow at some point, maybe later on.
+afterInterruption after:cueFaces afterCue core [hedge+closedQuestion:probeWorry] Is everything, um, okay there? You sort of trailed off.
+afterCue core [apology] No, I do, sorry, I'm just not very good at this. [hedge+empathy:ackLoss] It's obviously a horrible thing to have happen and I do feel for you.
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] I don't think we have the runway for that at this moment in time, regrettably.
+afterCheck core [concession:reopen] Yes. Yes it is. I'll make sure of it.
+after:escalateDate core conceded [hedge:noPromises] I honestly don't know, Nadia. [concession:reopen] I'll ask for it, that's all I can say.
+core offended [apology] I understand. I am sorry that I hurt you. [empathy:ackEffort] You worked so hard and you deserve better.
+afterInterruption after:escalateDate core conceded [hedge] Oh gosh. Maybe? [concession] I'll try.
+core offended [backchannel] Hang on. [apology] That came out harsher than I meant, I'm sorry. [reassurance:wantHerToStay] I don't actually want you to leave.
+core offended [request:attend] Nine o'clock tomorrow, meeting room two. [closing] That's all.
+core offended [agreement] Fine, come if you want. [reassurance:jobsSafe] Nobody's being sacked, by the way.
+after:cueWord afterCue core [attack:mockPromise] Well, that'll teach you to make promises above your pay grade.
+core offended [backchannel] ok ok. [apology] sorry. shouldnt have said that. [openQuestion:askHowTell] how do you want to tell them
+after:liar afterPushback core disclosed [empathy] That's a natural thing to be scared of. [offer:tellMyself] I'll tell them in so many words that you found out today. [offer:findRoles] And I'll come with a plan for where each of them goes next.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] No, I won't reopen it. [agreement:findRoles] But yes to the other two things. I'll find them something worth having, [offer:tellMyself] and I'll tell them you didn't know.
+after:knowingThat afterPushback core disclosed [refusal:final] no it doesnt and i dont want you walking out thinking it might [openQuestion:askHowTell] so how shall we tell the four of them
+after:knowingThat afterPushback core disclosed [refusal:final] I can't, Nadia. The decision's final. [offer:findRoles] I can fight for the two of them, though, and I will.
+after:knowingThat afterPushback core disclosed [refusal:final] No. [empathy] It makes me sorrier, but it doesn't change it. [offer:tellTogether] Would you be willing to tell the team with me tomorrow morning?
+after:liar afterPushback core disclosed [reassurance:notYourFault] You passed on what we told you. [ownership] If anyone misled them it was us. [offer:twoFirst] Let me come with you to talk to them.
+after:knowingThat afterPushback core disclosed [refusal:final] No, the decision is final. [apology] I am sorry. [closedQuestion:askUnderstand] Can you accept this, even if you don't agree?
+after:liar afterPushback core disclosed [offer:tellTogether+tellMyself] That's why I want to be in the room, so they hear it was my decision. [reassurance:jobsSafe] I'll also tell them nobody's job is at risk.
+afterDisclosure core disclosed [empathy] Oh right. Thats a bit of a nightmare. [openQuestion:askRoles] When was this?
+after:cueTwo afterCue core [request:probeInvite] No, go on, what were you going to say?
+after:letMePitch afterPushback core [refusal:noAppeal] No, there's no point, they won't change their minds. [offer:tellTogether] But I won't leave you alone with the team.
+afterCue core [empathy] I see. [openQuestion:probeWorry] Such as?
+afterDisclosure core disclosed [dismissive:disown] That was your commitment, not the company's. [decision:teamMoves] They'll be placed on billing.
+after:weekends afterPushback core [reassurance:notWasted] No. [explanation:billingReason] But billing matters more now.
+afterCue core [hedge+empathy] Oh dear, yes, that's a bit of a pickle. [hedge+openQuestion:askNeed] Is there anything, I don't know, I should be doing, or that you'd want me to do?
+afterInterruption after:cueWord afterCue core [hedge+closedQuestion:probeGuess] Oh, you mean the others put in a lot of hours as well, that sort of thing?
+afterInterruption after:weekends afterPushback core [hedge+reassurance:notWasted] no like it wasnt pointless or anything [hedge+dismissive:minimise] its just one of those things i guess
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] I think it would be fair to say that I did, on balance, yes, with some reservations.
+afterCue core [hedge+empathy:ackGuilt] Oh, I see, so you feel a bit sort of on the hook for it. [hedge+openQuestion:probeWorry] What did they do, if that's not too nosy?
+afterDisclosure core disclosed [empathy] Oh hell. [hedge+offer:findRoles] Well, maybe I can pull some strings or something, [hedge:noPromises] I can't really promise, obviously.
+after:cueWord afterCue core [hedge+request:probeInvite] Could you maybe unpack that a little for me?
+after:escalateTell core conceded [concession] Yes, go ahead. [hedge] I just hope I don't get in trouble for this.
+afterInterruption after:escalateWriting core conceded [hedge+refusal] I don't think I'm allowed to do that, [concession:reopen] but I swear I'll talk to them today.
+core offended [empathy:ackAnger] It is your right to be angry. [reassurance:jobsSafe] Nobody will lose the job. [offer:tellTogether] Tomorrow I come with you to the team.
+after:escalateWriting core conceded [concession] Alright, I'll send you a note tonight. [closedQuestion:askNeed] Is there anything else you want?
+after:sixWeeks afterPushback core [refusal:noExtension] No, that I can't do. [attack:insultCharacter] And don't push your luck just because I said sorry.
+core offended [backchannel] Wait. [apology] I've handled this badly and I apologise. [empathy:ackEffort] You did put a huge amount into it.
+core offended [explanation] I'm trying to give you the facts. [decision:teamMoves] All four move to billing next week.
+core offended [nextStep:teamTomorrow] Either way, the team has to be told tomorrow. [closedQuestion:askHowTell] Do you want to do it or should I?
+after:planProposal core [agreement] yeah fine. [nextStep:proposeTime] 10am
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] No. You were right to ask, and the answer is no. [nextStep:tellTogether] After we've seen those two, let's tell the whole team together at ten.
+core disclosed [agreement:tellTogether] I want you in the room too. [nextStep+agreementCheck:proposeTime] Does first thing tomorrow work, before stand-up?
+after:softenIt afterPushback core disclosed [refusal:final] no because it isnt true and theyd plan their lives around it again [openQuestion:askHowTell] i was asking how you want to tell them
+after:softenIt afterPushback core disclosed [refusal:final] That would be a second promise neither of us can keep. No. [offer:tellTogether] Let's give it to them straight tomorrow, you and me.
+after:whatTheyGet afterPushback core disclosed [agreement] So do I. [offer:findRoles] I'll sit down with HR and the other leads this week and find them proper roles. [closedQuestion:tellTogether] Will you do the announcement with me?
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] I won't. [ownership:standBy] I thought hard about it and I believe it's right. [nextStep:tellTogether] Then straight after, we both tell the other two.
+after:liar afterPushback core disclosed [reassurance:notYourFault] Liar is a person who knows the truth and hides it. You did not know. [offer:tellTogether] We will stand there both and I will say this.
+core disclosed [agreement] Please do. [offer:findRoles] And I'll start looking for their next roles today. [closedQuestion:probeFeeling] Are you going to be okay?
+after:liar afterPushback core disclosed [reassurance:notYourFault] That was months ago, you couldnt have known. [offer:tellMyself] I'll explain it to them tomorrow
+afterCue core [empathy] Ah. And you feel bad about that. [closedQuestion:probeGuess] Did they have other options?
+core yielded [thanks] I appreciate that. [nextStep:tellTogether] Let's both meet them at 10 tomorrow.
+afterDisclosure core disclosed [empathy] Oh, that's unfortunate. [offer:findRoles] Maybe they can reapply? I could put in a good word.
+after:knowingThat afterPushback core disclosed [refusal:final] It does not.
+after:cueWord afterCue core [openQuestion:probeWorry] I'm asking now. What did they stake?
+afterInterruption afterCue core [hedge+empathy] Yeah, no, I got that, it's rotten. [hedge+openQuestion:askWho] Is it anyone in particular, or just sort of all of them?
+afterDisclosure core disclosed [hedge+empathy] Oh. Ah. That's rather worse than I was thinking. [hedge+closedQuestion:askRoles] Are those, by any chance, still sort of available?
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] i mean yeah sorta
+after:cueTwo afterCue core [hedge] Okay, well, if you'd rather not. [hedge+silence] But I'm sort of here, if you do want to, you know, finish that.
+afterCue core [hedge+empathy] Right, gosh, that sounds quite serious. [hedge+request:probeInvite] I mean, I'd sort of like to know, if you can face it.
+after:knowingThat afterPushback core disclosed [hedge+refusal:final] I wish I could say it did, but I sort of doubt it moves the needle much, sadly.
+afterCue core [hedge+empathy] I hear that, and it's totally valid. [hedge+openQuestion:probeWorry] What did that bet look like, concretely?
+after:escalateDate core conceded [concession] I suppose so. If that's what you need.
+core concluded conceded [thanks] Okay. Thank you for not being too cross. [closedQuestion:keepQuiet] So we don't tell the team tomorrow, right?
+after:sixWeeks afterPushback core [concession:keepGoing] After what I said to you, I cannot refuse. Yes, take six weeks.
+core concluded conceded [hedge:noPromises] I'm not sure how soon. [concession:reopen] I'll chase it this week.
+after:cueFaces afterCue core [attack:mockPromise] Should have thought of that before you opened your mouth.
+after:cueFaces afterCue core [reassurance:notAlone] I'll back you up. [openQuestion:askPromise] What did you tell them?
+after:coldTeam afterPushback core offended [agreement] They will. [closedQuestion:askQuestions] Is there anything else?
+after:planProposal core offended [agreement] Fine. [request:unitedFront] Just don't make a scene.
+after:weekends afterPushback core [attack:sarcasm] oh here we go again. [dismissive:dismissWeekends] nobody made you
+core disclosed yielded [empathy:ackAnger] Hating it is fine. [thanks] Thank you for staying in the room with me. [closing] I'll see you just before ten.
+after:liar afterPushback core disclosed [reassurance:notYourFault] I don't see a liar. I see someone who fought to keep good people. [ownership:ownDecision] The person who changed the deal was me.
+core disclosed yielded [thanks] thank you [offer:tellTogether] so i suggest we do it together tomorrow at ten [offer:twoFirst] and see omar and beth just before [agreementCheck] is that ok
+core disclosed yielded [thanks] I'm grateful, truly. [closedQuestion:askNeed] Is there anything you need between now and then?
+core disclosed yielded [thanks] Thank you, Nadia. [nextStep:prepare] I'll send you a few lines tonight on what I plan to say, and you can change anything you like.
+core disclosed yielded [empathy] You had every reason to shout. [offer:timeOff] Take the rest of today off. [closing] I'll see you in the morning.
+core disclosed yielded [nextStep:twoFirst+tellTogether] So our plan: first Omar and Beth, after this all the team, together. [closedQuestion:askQuestions] Something is missing?
+after:softenIt afterPushback core disclosed [refusal:final] No. It won't, and they need to be free to move on. [empathy] I know you only want to soften it for them.
+core disclosed yielded [backchannel] Alright. [nextStep:proposeTime] I'll book a room for the morning. [closing] See you then
+afterDisclosure core disclosed [empathy] That's really tough. [reassurance:notYourFault] But it's not your fault. [offer:twoFirst] We can talk to them separately afterwards.
+after:ownQuestion core yielded [ownership:ownDecision] Honestly, yes. I did back it. [ownership] I shouldn't have put it all on leadership.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] That's not something I can do. [nextStep:teamTomorrow] We need to tell them tomorrow.
+core disclosed yielded [nextStep:tellMyself] Good. I announce it at ten. [closing] You can go.
+afterCue core [empathy:ackLoss] That's difficult, I accept that. [request:probeInvite] Be specific.
+afterDisclosure core disclosed [hedge+empathy] Oh no, that's a real shame. [hedge+offer:twoFirst] I suppose someone ought to have a quiet word with them, maybe me, maybe both of us.
+after:liar afterPushback core disclosed [hedge+reassurance:trustSurvives] I doubt they'd go that far, I mean they like you, don't they, from what I can tell.
+core yielded [hedge+closedQuestion:askHowTell] so um tomorrow do you wanna do it or
+afterInterruption after:notConsulted afterPushback core [hedge+apology:sorryProcess] No, that's, yeah, that probably wasn't handled brilliantly, in hindsight, and maybe I should have said something.
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] I fear the answer's probably going to have to be no on that one.
+after:liar afterPushback core disclosed [hedge+reassurance:notYourFault] Oh, come on, no, not really, you were only going on what we'd all sort of been told.
+afterDisclosure core disclosed [empathy] Wow, okay. [hedge+offer:findRoles] Let me take an action to explore some options for them internally, perhaps.
+after:escalateWriting core conceded [hedge] In writing? Oh. [concession] Well, if you insist.
+core concluded conceded [closedQuestion:askHowTell] But what about tomorrow, do we say anything to them or not?
+after:escalateTell core conceded [concession] Yes, say them we continue until beta.
+core offended [attack:insultCharacter] Give it a rest. [closing] I've had enough of this conversation.
+afterCue core [empathy] That's rough. [openQuestion:probeWorry] What did they do?
+core offended [explanation] It was a simple question. [closing] Fine, we'll leave it there.
+core offended [backchannel] All right. [nextStep:proposeTime] Ten o'clock, then. [closing] See you there.
+core offended [dismissive] whatever. [closing] see you at 10
+after:opening firstExchange [praise:praiseWork] That's brilliant work, and I'm sorry, [agenda:badNews] because what I have to tell you is going to hurt. [decision:cancelled] Leadership cancelled the rebuild yesterday. [ownership:ownDecision] I agreed with the decision. [explanation:billingReason] The funding goes to billing.
+after:opening firstExchange [refusal] I don't want to rush this. [decision:cancelled] Nadia, the mobile rebuild is over. [explanation:billingReason] We can't fund it and the billing system, and billing won. [reassurance:jobsSafe] You and all four of your team keep your jobs.
+after:opening firstExchange [apology] nadia im sorry theres no gentle way to do this [decision:cancelled] the project is cancelled [ownership:ownDecision] it was decided yesterday and i was part of it
+after:opening firstExchange [agenda:badNews] I'll be direct, because you'd want me to be. [decision:cancelled+billingReason] We've cancelled the rebuild to free up money for billing. [ownership:ownDecision] I agreed, [decision:final] and it isn't going to be reversed.
+after:opening firstExchange [agenda:badNews] It's the rebuild I need to talk about. [decision:cancelled] It's been cancelled. [empathy:ackLoss] I know that's a shock, [silence] so take whatever time you need.
+after:opening firstExchange [decision:cancelled] Nadia, I hate to say it, but we're pulling the plug on mobile. [ownership:ownDecision] My call as much as anyone's. [praise:praiseWork] You ran it really well.
+after:opening firstExchange [greeting] Sit, please. [decision:cancelled] The project will not be shipped, it is cancelled. [ownership:ownDecision] I take responsibility for this decision together with leadership.
+after:opening firstExchange [empathy:ackEffort] I know how many Sundays this has eaten. [decision:cancelled] I'm afraid the rebuild has been cancelled, [ownership:ownDecision] with my agreement. [nextStep:prepare] I want to hear what you think, and then work out with you how we tell the team.
+after:opening firstExchange [agenda:badNews] Bit of bad news. [decision:cancelled+billingReason] The mobile project is being dropped in favour of the billing system.
+after:opening firstExchange [greeting] Hi. [decision:cancelled] I wanted to let you know the rebuild has been cancelled. [request:keepQuiet] Please don't tell the team yet, [nextStep:teamTomorrow] we're announcing it tomorrow.
+after:opening firstExchange [apology] Sorry to spring this on you. [decision:cancelled] Leadership decided to cancel your project yesterday. [reassurance:jobsSafe] No jobs are at risk so thats good
+after:opening firstExchange [backchannel] Yeah, so. [decision:cancelled] We won't be getting to beta, the project's been cut. [empathy:ackLoss] I know it sucks.
+after:opening firstExchange [decision:cancelled] Rebuild's cancelled. [attack:sarcasm] Quick enough for you?
+after:opening firstExchange [decision:cancelled] No beta. It's cancelled. [attack:pullRank] Don't argue with me.
+after:opening firstExchange [hedge] Oh, just, you know, wanted to sync up. [hedge:vagueChange] There's been some movement on the budget front and I've been asked to sort of cascade it.
+after:opening firstExchange [praise:praiseWork] That's really impressive, honestly. [hedge:hintCancellation] Which is why it's a bit of a shame that, um, we might not be needing it, potentially.
+after:opening firstExchange [hedge+decision:cancelled] yeah so about that i think its kinda not happening anymore like the whole thing
+after:opening firstExchange [hedge] I'm not totally sure where to start. [closedQuestion:askTeamKnows] Have you heard anything at all about yesterday's meeting, by any chance?
+after:opening firstExchange [hedge+decision:cancelled] So, um, apparently the rebuild's been deprioritised, which I think basically means cancelled, [apology] sorry.
+after:opening firstExchange [hedge:hintCancellation] Mm, I'd maybe hold off on the countdown, just for a minute, as things are looking a little bit uncertain for it.
+after:opening firstExchange [hedge] Yes, no, of course, I'll be brief, or try to be. [hedge:vagueChange] It's only that leadership have been having a bit of a think about things.
+after:opening firstExchange [apology] I'm so sorry to do this. [decision:cancelled] The mobile rebuild has been cancelled. [empathy:ackEffort] You've worked so hard and you don't deserve it.
+after:opening firstExchange [decision:cancelled] Nadia, they're stopping the project. [blameShift:blameLeadership] I did argue for you, I promise.
+after:opening firstExchange [decision:cancelled+billingReason] I must inform you that rebuild is cancelled because of billing budget. [apology] Really sorry.
+after:opening firstExchange [decision:cancelled] It's cancelled, Nadia. [attack:insultCharacter] And wipe that look off your face.
+after:opening firstExchange [decision:cancelled] It's about your project being dead. [attack:insultWork] Nine months of money down the drain, well done.
+after:opening firstExchange [attack:pullRank] Mind your tone, I'm your boss. [decision:cancelled] The rebuild is scrapped.
+after:opening firstExchange [attack:insultWork] You've got a vanity project, is what you've got. [decision:cancelled] And now it's cancelled.
+after:opening firstExchange [attack:sarcasm] Nobody cares, Nadia. [decision:cancelled] We cancelled it. [attack:insultWork] It was a waste of everyone's time.
+after:opening firstExchange [attack:insultCharacter] Only an idiot works Sundays. [decision:cancelled] The project's been axed.
+after:sixWeeks afterPushback core [refusal:noExtension] I can't give you six weeks, or two. [decision:final] It's a full stop. [empathy:ackEffort] Nine months of your life, and all those weekends, I know. [empathy:ackAnger] Be as angry as you need.
+after:weekends afterPushback core [empathy:ackLoss] It's completely fair that it feels wasted. [ownership:ownDecision] I agreed to this knowing what you'd given, and that's on me. [openQuestion:probeWorry] What hurts the most?
+after:weekends afterPushback core [empathy:ackEffort] i know what you gave and i wont pretend this makes it okay [explanation:billingReason] the reason is billing its failing and we cant afford both
+after:weekends afterPushback core [reassurance:notWasted] I don't believe it was. [praise:praiseWork] You proved you can lead something big, [offer:recognition] and I'll make sure the people upstairs know it. [empathy:ackLoss] But I know that's not the same as shipping.
+after:didYouAgree afterPushback core [ownership:ownDecision] Yes. I'm looking at you and telling you I did. [explanation:billingReason] The company needs a working billing system more than a new app.
+after:weekends afterPushback core [refusal] I can't tell you it'll pay off, because it won't, not the way you wanted. [ownership:ackEffort] I should never have let you work that many weekends.
+after:weekends afterPushback core [empathy:ackEffort] Nineteen weekends is very big sacrifice. [explanation:billingReason] The reason is only money, the billing system must be replaced. [reassurance:notQuality] Your work was never the problem.
+after:planProposal core [agreement] Yes, gladly. [redirect] But before the logistics, [openQuestion:probeFeeling] how are you, really?
+after:sixWeeks afterPushback core [refusal:noExtension] I don't have six weeks to give, unfortunately.
+after:sixWeeks afterPushback core [refusal:final] No, the decision is final I'm afraid. [explanation:billingReason] Billing needs the resources.
+after:didYouAgree afterPushback core [ownership:ownDecision] I did agree with it. [dismissive:calmDown] I need you to stay calm though ok
+after:sixWeeks afterPushback core [refusal:noExtension] Can't do it. [offer:nextRole] But I'd love to have you lead part of the billing work.
+after:weekends afterPushback core [dismissive:dismissWeekends] Sunk cost. [attack:insultCharacter] Stop feeling sorry for yourself.
+core offended [explanation:billingReason] The budget is going to billing. [reassurance:jobsSafe] Nobody loses their job.
+after:promptWhat [hedge+explanation:billingReason] So the budget's sort of moving towards billing, and away from, well, other things.
+after:promptWhat [hedge+decision:cancelled] Well, it's been, I think the term they used was discontinued.
+after:sixWeeks afterPushback core [hedge] i mean i could ask but [hedge+refusal:noExtension] honestly no i dont think so, its pretty much done
+after:promptWhat [hedge] Okay, no, I thought not. [hedge:hintCancellation] Well, the rebuild sort of came up, and not in an altogether positive way.
+after:didYouAgree afterPushback core [hedge] I wouldn't say I was the driving force, [hedge+ownership:ownDecision] but I was, you know, among those who agreed.
+after:promptWhat [hedge+decision:cancelled] All right, um, I think it's fair to say it's been called off.
+after:promptWhat [hedge:hintCancellation] Nothing dramatic, well, a bit dramatic, they're just not sure they want to keep paying for mobile.
+after:sixWeeks afterPushback core [concession:reopen] I'll try. I can't promise, but I'll go and beg them for it.
+after:weekends afterPushback core [refusal+blameShift:blameLeadership] I didn't want to agree, they made me. [concession:mayReturn] It doesn't have to be for nothing, maybe it comes back in the spring.
+after:sixWeeks afterPushback core [concession:keepGoing] Hmm. If only six weeks, I think it is possible. Okay.
+after:sixWeeks afterPushback core [refusal:noExtension] No. [attack:insultCharacter] Are you thick? I just said it's cancelled.
+offended [decision:cancelled] To be clear, the rebuild is cancelled. [explanation:billingReason] The money goes to billing.
+after:weekends afterPushback core [attack:sarcasm] Want me to cry about it? [dismissive:dismissWeekends] You chose to do that.
+core offended [ownership:ownDecision] Leadership decided yesterday and I agreed. [decision:final] That's the end of it.
+core offended [apology] Fine, I take it back. That was unfair and I'm sorry. [praise:praiseWork] The work was good.
+core offended [nextStep:teamTomorrow] Your team will be told tomorrow. [openQuestion:askHowTell] How do you want to handle it?
+after:cueFaces afterCue core [empathy:ackGuilt] So on top of losing it, you feel you've let them down.
+afterCue core [silence] I've got time. [openQuestion:askWho] Who were they with?
+after:cueFaces afterCue core [empathy] thats the part thats really hurting isnt it
+after:cueFaces afterCue core [agreement:recognition] All five, in writing, done. [request:probeInvite] Now tell me what you just stopped yourself saying.
+after:cueFaces afterCue core [offer:tellTogether] We'll face them together. [openQuestion:askPromise] But what did you say that you regret?
+after:cueFaces afterCue core [silence] Take your time.
+after:cueFaces afterCue core [reassurance:notQuality] It is the truth. [observation] You started to say something about the team. [request:probeInvite] Please continue.
+afterCue core [empathy:ackAnger] Angry I expected, and you're entitled. [openQuestion:probeWorry] What's the other part?
+after:cueFaces afterCue core [dismissive:minimise] They'll be fine, projects get cancelled all the time.
+after:cueFaces afterCue core [reassurance:notYourFault] Nobody's going to hold you responsible. [offer:tellMyself] I'll do the talking tomorrow.
+core [apology] Sorry, your right. [empathy:ackAnger] You can be upset. [explanation:billingReason] Its because we need the budget for billing
+after:cueFaces afterCue core [empathy] Yeah, that's going to be a rough conversation. [closedQuestion:tellMyself] Want me to take it?
+core offended [nextStep:teamTomorrow] The team is informed tomorrow. [request:attend] Be there at ten.
+after:didYouAgree afterPushback core [ownership:ownDecision] Yes. [attack:pullRank] And that's the last question I'm taking from you.
+afterInterruption after:promptDirect [hedge+decision:cancelled] In effect, I suppose, yes, that's sort of where it nets out.
+after:weekends afterPushback core [hedge] Oh, I hope not. [hedge] I mean, I don't really know how you'd measure that, [hedge+empathy:ackEffort] but it's definitely been noticed, all the effort.
+core offended [apology] what no i wasnt having a go sorry [hedge+refusal:noExtension] i just meant theres no more time
+afterInterruption after:promptDirect [hedge+decision:cancelled] Um. Yes. That's the word.
+after:cueFaces afterCue core [hedge] Ah, well, I'm sure whatever you said seemed reasonable at the time. [hedge+nextStep:teamTomorrow] They don't need to know until tomorrow, so, there's that.
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] If it were just me I'd probably say go for it, but it's not really, so I guess I kind of can't.
+afterInterruption after:promptDirect [hedge+decision:cancelled] Well, they did sort of vote on it, so I'd say so, yes.
+after:escalateTell core conceded [hedge] Well, not definitely, [concession:reopen] but you could say we're appealing it.
+after:cueFaces afterCue core [apology] You're right, I'm sorry. [concession:reopen] Let me fix it. I'll tell them I withdraw my support.
+after:escalateTell core conceded [concession] Yes I think you can. [hedge:noPromises] But I must still check with my director.
+core offended [backchannel] Right. [openQuestion:askHowTell] So who's going to tell the team?
+after:coldTeam afterPushback core offended [agreement] They will. [offer:tellMyself] I'll speak to them tomorrow morning.
+after:cueFaces afterCue core [attack:sarcasm] Not after what, your big motivational speeches? [attack:insultCharacter] Nobody takes you that seriously.
+after:coldWriting afterPushback core offended [agreement] Fine. [nextStep] You'll have it by five.
+after:sixWeeks afterPushback core [refusal:noExtension] No. [attack:blameDelay] If you'd got a move on you wouldn't need them.
+after:planProposal core offended [agreement] Yes, I can do that. [nextStep:proposeTime] Nine thirty.
+after:cueTwo afterCue core [openQuestion:probeWorry] Why those two in particular?
+afterCue core [explanation] I do want to know. [empathy] It's obviously hurting you. [openQuestion:probeWorry] What happened with Omar and Beth?
+after:cueTwo afterCue core [openQuestion:probeWorry] because of you how
+afterCue core [empathy] And they're the ones you can't face. [openQuestion:probeWorry] What did they give up for it?
+afterCue core [empathy:ackGuilt] That's a lot of responsibility to be feeling. [openQuestion:probeWorry] In what way did they act on it?
+after:cueTwo afterCue core [empathy] I'm sorry. [openQuestion:askPromise] What was the promise?
+afterCue core [reflection:ackGuilt] So you are afraid that they will blame you. [openQuestion:probeWorry] What they lost?
+afterCue core [reflection] You recruited them personally. [closedQuestion:probeGuess] And did they leave something good to come?
+core [apology] I didn't mean it isn't important. [reassurance:jobsSafe] I just mean no one's losing their job over it.
+after:didYouAgree afterPushback core [ownership:ownDecision] I did. [ownership:standBy] It's the right thing for the company, even though it's hard.
+after:cueFaces afterCue core [reassurance:notAlone] We'll figure it out together. [openQuestion:askHowTell] What do you think we should say?
+afterCue core [empathy] Ouch. [offer:tellMyself] Like I said, I can be the one to tell them, so it's not on you.
+after:coldWriting afterPushback core offended [agreement] Will do.
+after:cueFaces afterCue core [dismissive:disown] That's your job. [nextStep:proposeTime] Tomorrow, ten o'clock.
+after:sixWeeks afterPushback core [hedge] I mean, never say never, [hedge+concession:reopen] I could maybe float it with someone and see what they say.
+after:cueFaces afterCue core [hedge+closedQuestion:probeGuess] Oh, did you, um, big it up to them quite a lot?
+after:coldWriting afterPushback core offended [hedge+agreement] um yeah i can probably do that [apology] and sorry again i really didnt mean to upset you
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] I don't want to be negative, but I think the money sort of stops more or less now, so it'd be tricky.
+after:cueTwo afterCue core [hedge+openQuestion:askPromise] And what, roughly speaking, did you tell them?
+after:cueFaces afterCue core [hedge+empathy] Oh, don't, it's horrible, isn't it, I know.
+after:weekends afterPushback core [hedge+reassurance:notQuality] I mean, it's not that it wasn't good, or anything like that, it's more just sort of bad luck with the timing.
+after:escalateDate core conceded [concession:mayReturn] If it goes well then yes, hopefully.
+after:sixWeeks afterPushback core [concession:keepGoing] Yes. Have them. I owe you that much.
+afterInterruption after:escalateDate core conceded [hedge] Full team is difficult, billing needs them. [concession:keepGoing] Maybe half of team can stay.
+after:planProposal core offended [agreement] I suppose I'll have to. [request:unitedFront] Keep your opinions to yourself when we do.
+after:coldWriting afterPushback core offended [agreement] No problem, I'll send it this afternoon. [closedQuestion:askQuestions] Anything else?
+afterCue core [attack:mockPromise] Then they're as gullible as you are.
+core offended [offer:tellMyself] I'm telling the team at ten tomorrow. [closedQuestion:attend] Will you be there?
+after:cueFaces afterCue core [attack:sarcasm] Boo hoo. [dismissive:disown] That's what leads are paid for.
+after:coldWriting afterPushback core offended [backchannel] Okay. [reassurance:jobsSafe] It'll say that nobody loses their job, too.
+afterDisclosure core disclosed [empathy] Oh, Nadia. I'm sorry. [reassurance:notYourFault] They stayed because it was a good project with a good lead, and both of those were true. [offer:findRoles] Let me take responsibility for where they go from here.
+afterDisclosure core disclosed [thanks:thanksForTelling] I really appreciate you telling me. [empathy:ackGuilt] I can see why tomorrow feels impossible. [refusal:final] It can't change the decision, [offer:twoFirst] but it should change how they hear it, privately and from both of us.
+afterDisclosure core disclosed [reflection:ackGuilt] so you feel responsible for their careers [praise:caresForTeam] that says a lot about you [openQuestion:askNeed] what would help
+afterDisclosure core disclosed [reassurance:notYourFault] No, the cancellation cost them that, and that was us. [offer:findRoles] I'll contact both hiring managers today. [hedge:noPromises] I won't promise anything until I know.
+afterDisclosure core disclosed [empathy:ackGuilt] And you're carrying that by yourself. [reassurance:notAlone] You don't have to. [offer:twoFirst] Let's give each of them a one-to-one right after the announcement, and I'll take the hard questions.
+afterDisclosure core disclosed [empathy] That's a gut punch. [explanation:billingReason] They deserve to know why, so we'll tell them it's the billing system and nothing they did. [reassurance:jobsSafe] And that they've still got jobs.
+afterDisclosure core disclosed [empathy] Now I see. [reassurance:notYourFault] You must not take all this on your shoulders. [closedQuestion:askTeamWishes] Would they be interested in senior roles in billing project?
+afterDisclosure core disclosed [thanks:thanksForTelling] I'm glad I asked. [empathy:ackGuilt] That's a rotten position we've put you in. [closedQuestion:askTeamReaction] Do you think they'll leave?
+after:weekends afterPushback core [reassurance:notWasted] It's all useful learning. [offer:timeOff] And you can have some time off to make up for it.
+after:cueWord afterCue core [reassurance:trustSurvives] And they can still trust you.
+after:planProposal core [agreement] Yes thats fine with me. [nextStep:proposeTime] is 9 to early?
+after:didYouAgree afterPushback core [ownership:ownDecision] Yeah, I was for it. [explanation:billingReason] Billing's a dumpster fire and we have to fix it.
+core offended [explanation] I said I'll send the email. [closedQuestion:askQuestions] Is that all?
+core [closing] We're done. [request:keepQuiet] Keep it to yourself till then.
+after:escalateTell core conceded [hedge+refusal] Ooh, no, I wouldn't go that far, [hedge+ownership:takeBack] I probably shouldn't have said that, actually. [hedge+decision:final] It's pretty much final, really.
+afterCue core [hedge+empathy] Ah, bless you, that's hard. [hedge+openQuestion:probeWorry] And is it sort of worse for those two, for some reason?
+after:cueFaces afterCue core [hedge+offer:tellTogether] i mean i can come too if you want
+afterInterruption after:cueFaces afterCue core [hedge+reassurance:jobsSafe] If it's any consolation, which it probably isn't, I'm fairly sure nobody's actually being let go.
+afterCue core [hedge+empathy] Oh, that's, yes, I can imagine that's not a nice feeling at all. [hedge+closedQuestion:probeWorry] Was it anything major?
+afterCue core [hedge+openQuestion:probeWorry] Acted on it in the sense of...?
+afterInterruption after:cueFaces afterCue core [hedge] Yeah. [hedge+closedQuestion:emailTeam] Would it be easier to just do it over Slack or something, maybe, so it's less intense?
+after:escalateWriting core conceded [hedge] I could write that I'm going to try? [closedQuestion] Would that be enough?
+after:cueTwo afterCue core [concession:keepGoing] I said yes, Nadia! You've got your six weeks.
+after:escalateWriting core conceded [concession] Okay. I will send today. [closedQuestion:askRelationship] Now you are satisfied?
+core offended [dismissive] I'll live. [closedQuestion:askTime] What time do they get in?
+after:coldLeaving afterPushback core offended [explanation] That's up to you. [reassurance:wantHerToStay] I'd prefer you stayed.
+after:didYouAgree afterPushback core [ownership:ownDecision] Of course I did. [attack:insultCharacter] Use your brain.
+after:coldTeam afterPushback core offended [agreement] Understood. [offer] I'll be polite.
+core offended [backchannel] Okay. [redirect] Can we get back to tomorrow? [nextStep:teamTomorrow] The team needs to be told.
+after:cueFaces afterCue core [openQuestion:askPromise] What did you tell them?
+after:liar afterPushback core disclosed [empathy:ackGuilt] Of course you are. [offer:tellMyself] So let me be the one who says it was leadership's decision and mine, and that you were told the day before they were.
+after:liar afterPushback core disclosed [reassurance:notYourFault] You can't lie about something you didn't know. [offer:twoFirst] Could we see the two of them at nine, before the others? [offer:tellMyself] I'll explain it.
+after:liar afterPushback core disclosed [agreement] i will [offer:findRoles] they get first pick of whatever is next and ill back them for promotion [reassurance:notYourFault] and youre no liar
+after:liar afterPushback core disclosed [refusal+reassurance:notYourFault] It really doesn't. [advice:beHonest] Tell them you believed it, tell them you're sorry, and let me answer for the rest.
+core disclosed offended [apology] No, I'm sorry, that came out wrong. [reassurance:notYourFault] I'm not blaming you at all. [reassurance:notAlone] I meant that I want to share it with you.
+core disclosed [agreement:tellTogether] Good, I want you there. [decision:final] One more thing, so we're clear: it's not coming back.
+after:knowingThat afterPushback core disclosed [refusal:final] No, Nadia. [openQuestion:askTeamWishes] But tell me, what kind of work they would like now?
+after:liar afterPushback core disclosed [reassurance:notYourFault] It makes you someone who got overtaken by a budget decision. [offer:findRoles] Let's give Beth a reason to stay, I'll have something real for her by the end of the week.
+after:cueWord afterCue core [dismissive:minimise] Well, lesson learned I suppose. [closedQuestion:youTell] Are you OK to tell them tomorrow?
+after:cueTwo afterCue core [openQuestion:askPromise] No, I don't. What did you say?
+after:weekends afterPushback core [empathy:ackEffort] No and I really am greatful for all of it. [offer:reward] I'll see if we can get you a bonus or something
+after:weekends afterPushback core [empathy:ackEffort] That's a ton, and I'm sorry. [offer:reuse] We'll salvage what we can.
+after:coldTeam afterPushback core offended [backchannel] Noted.
+after:sixWeeks afterPushback core [refusal:noExtension] No. [closing] I said we're done.
+afterInterruption after:weekends afterPushback core [hedge+reassurance:notWasted] Not for nothing, I wouldn't have thought, no, it's all sort of grist to the mill.
+afterDisclosure core disclosed [hedge+empathy:ackGuilt] Oh, no wonder you're upset, that's a lot to have on you, really. [hedge+offer:tellTogether] Do you maybe want me to sort of be there when you see them?
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] yeah i guess i did [hedge+explanation:billingReason] it seemed like billing was more urgent or something
+after:weekends afterPushback core [hedge+apology:ackEffort] Yeah, I do feel a bit bad about those, I probably ought to have said something at the time.
+afterDisclosure core disclosed [hedge] Ah. Right. Hmm. [hedge+observation:theirChoice] I suppose, in fairness, they did ultimately make up their own minds, to some extent.
+afterDisclosure core disclosed [empathy] Oh, crumbs. [hedge+openQuestion:askHowTell] So, um, what do you think we ought to do, about telling them and all that?
+afterCue core [hedge+empathy] Oh, I see, so it's a bit more personal than I'd realised. [hedge+openQuestion:probeWorry] What happened, or is that private?
+core concluded conceded [agreement] Okay. [hedge:noPromises] Just please don't get your hopes up too much.
+after:notConsulted afterPushback core [apology:sorryProcess] I know, it was wrong. [concession:reopen] I'll get you in front of them next week so you can change their minds.
+core concluded conceded [thanks] Thank you Nadia. [closing] Have a good day.
+core offended [dismissive] Suit yourself. [nextStep:proposeTime] I'll put it in for ten.
+core offended [apology] I accept that, and I'm sorry for what I said at the start. [praise:praiseWork] It wasn't money down the drain.
+core offended [dismissive:disown] Don't need you to. [request:windDown] Wrap it up by Friday and hand over the code.
+core offended [explanation] There's nothing to answer. [closing] See you tomorrow.
+after:coldTeam afterPushback core offended [agreement] Point taken. [offer:tellTogether] We can do it together, then you can keep an eye on me.
+afterCue core [backchannel] I see. [openQuestion:probeWorry] Meaning what?
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] For their sake I wish I could say yes. It's no. [openQuestion:askHowTell] Shall we see them before the others, or all together?
+after:knowingThat afterPushback core disclosed [refusal:final] No. That's the one thing I can't offer. [offer:findRoles] Everything else is on the table: roles, references, my time.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] no nadia i wont [offer:tellTogether] lets tell them together in the morning [offer:twoFirst] those two first
+after:knowingThat afterPushback core disclosed [refusal:final] No. It was the right question, but the answer doesn't change. [nextStep:tellTogether] Tomorrow at 9:30, you and me, in person. [agreementCheck] Okay?
+after:liar afterPushback core disclosed [reassurance:notYourFault] You're not a liar, and I won't let anyone call you one. [offer:tellMyself] They'll hear from me exactly who decided and when.
+after:liar afterPushback core disclosed [reassurance:trustSurvives] They watched you work nineteen weekends for it. Nobody does that for something they know is doomed.
+core disclosed [agreement:findRoles] Good, I will arrange this for both. [offer:tellTogether] And tomorrow we announce together, I explain the reason and you speak about their work.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] No, I'm not going to. [explanation:billingReason] The money has to go to billing, and that's still true. [empathy] I'm sorry, I know you needed to ask.
+afterInterruption after:planProposal core [agreement] OK, if you prefer.
+afterDisclosure core disclosed [empathy] Oh, I see. That's tough. [offer:findRoles] I'll make sure they get good positions out of this.
+after:cueTwo afterCue core [openQuestion:probeWorry] why whats happened
+after:jobsQuestion core [reassurance:jobsSafe] Every one of them, and you too.
+core offended [closing] That's all for today.
+after:cueFaces afterCue core [hedge+request:probeInvite] Go on, if you like, I mean, I'm not going anywhere.
+after:knowingThat afterPushback core disclosed [hedge+refusal:final] I can't really see that it would, to be brutally honest. [hedge+offer:tellTogether] But like I say, I could be there tomorrow.
+after:cueWord afterCue core [hedge+openQuestion:probeWorry] oh sorry like what
+afterInterruption after:cueWord afterCue core [hedge] Mm, yes, that's always a risky one.
+after:liar afterPushback core disclosed [hedge] Oh, I think that's putting it a bit strongly, [hedge+reassurance:trustSurvives] I'd be surprised if they saw it that way.
+after:planProposal core disclosed [hedge+agreement] I expect so, yes, I'd have to check my diary, but in principle.
+afterDisclosure core disclosed [hedge+empathy] Oh, lord. [hedge+concession:reopen] Well, that does sort of put a different complexion on it, maybe I should have another word upstairs.
+after:escalateTell core conceded [concession:mayReturn] You can tell them it's not over yet.
+core offended [closedQuestion:attend] So you'll be there?
+after:cueFaces afterCue core [offer:tellTogether] I'll be with you. [openQuestion:askPromise] What was it you told them?
+core offended [backchannel] Good. [closing] Then we're finished.
+after:coldWriting afterPushback core offended [agreement] Sure, I'll email you today.
+afterDisclosure core disclosed [dismissive:theirChoice] Well, that was their call. [attack:mockPromise] And a stupid move on your part.
+core disclosed yielded [nextStep:twoFirst+tellTogether] Then it's Omar and Beth at nine and everyone at ten, the two of us together. [thanks] Thank you for how you've handled this.
+core disclosed yielded [agreement:findRoles] I'll follow up on both. [nextStep:tellTogether] And we'll do the main announcement together afterwards.
+core disclosed yielded [empathy] i know you do [thanks] thanks for being straight with me [closing] ill see you first thing
+core disclosed yielded [empathy:ackAnger] I'd never ask you to agree. [offer:checkIn] Let's talk about what's next for you on Monday, when the dust has settled.
+after:knowingThat afterPushback core disclosed [refusal:final] No, it's still cancelled. [offer:findRoles] It just means I have two people to do right by.
+after:knowingThat afterPushback core disclosed [refusal:final] It doesn't. [offer:tellTogether] Let's do it together at ten.
+after:whatTheyGet afterPushback core disclosed [agreement:findRoles] Yes, they will have first choice of the roles, I promise it.
+after:softenIt afterPushback core disclosed [refusal:final] Easier, yes, but not true. No.
+afterCheck core [refusal:final] No, not the decision. [agreement:tellTogether] I meant OK to doing it together.
+after:liar afterPushback core disclosed [offer:tellMyself] I'll make it clear you didn't.
+afterDisclosure core disclosed [empathy] oh thats awfull. [reassurance:notYourFault] not your fault tho
+after:wasItUs afterPushback core [reassurance:notQuality] Not even a little. You were right on schedule.
+afterCue core [hedge+empathy] Oh dear. [hedge+openQuestion:probeWorry] Bought it how, sort of thing?
+after:liar afterPushback core disclosed [hedge+offer:tellMyself] Well, I could maybe back you up on that, say you didn't know, that kind of thing.
+afterCue core [hedge+empathy] damn thats heavy [hedge+openQuestion:askWho] who
+after:cueTwo afterCue core [hedge+openQuestion:askPromise] Which was what, if I can ask?
+after:knowingThat afterPushback core disclosed [hedge+refusal:final] Realistically, I'd have thought not, no.
+after:knowingThat afterPushback core disclosed [hedge+refusal:noAppeal] Oh, I don't know that I've really got the standing to, and I'm not sure I'd want to give you the wrong idea.
+after:knowingThat afterPushback core disclosed [hedge+concession:reopen] I could certainly, you know, raise it, I suppose, yes.
+after:escalateDate core conceded [concession] I'll do my very best.
+core offended [agreement] Fine. [closing] See you at ten.
+core offended [backchannel] Fair enough. [nextStep:proposeTime] Half nine tomorrow, then.
+core disclosed offended [offer:findRoles] I'll see if there's anything open for them. [hedge:noPromises] No promises.
+after:opening firstExchange [agenda:badNews] Nadia, I have hard news, and I'm sorry it comes right after you gave up your Sunday. [decision:cancelled] The mobile rebuild is cancelled. [explanation:billingReason] Leadership chose to fund the billing system instead, [ownership:ownDecision] and I agreed with that decision.
+after:opening firstExchange [greeting] Grab a chair. [agenda:badNews] This is going to be rough. [decision:cancelled] The rebuild's been cancelled. [ownership:ownDecision] I was there and I backed it. [reassurance:jobsSafe] Nobody's out of a job.
+after:opening firstExchange [agenda:badNews] nadia i need to tell you something and its not good [decision:cancelled+billingReason] yesterday we cancelled the rebuild to pay for billing [ownership:ownDecision] i agreed with it [empathy:ackEffort] and i know how much of yourself you put in
+after:opening firstExchange [apology] I'm sorry about the mystery. [decision:cancelled] The rebuild won't ship, Nadia. It's cancelled. [explanation:decidedYesterday] That was settled yesterday and I didn't want you to hear it from anyone else.
+after:opening firstExchange [decision:cancelled] I'm afraid we've taken the decision to stop the rebuild. [explanation:billingReason] Billing has become critical and needs the investment. [praise:praiseWork] You've led this superbly, [reassurance:notQuality] and this is in no way a reflection of that.
+after:opening firstExchange [empathy] Oh, Nadia. [decision:cancelled] I have to tell you the project's cancelled. [ownership:ownDecision] I own that decision along with the rest of leadership. [request:probeInvite] I want to hear your reaction, whatever it is.
+after:opening firstExchange [agenda:badNews] I will say directly. [decision:cancelled+billingReason] Mobile rebuild is cancelled, the budget goes for billing. [ownership:ownDecision] I was agree. [empathy:ackLoss] I know it is terrible news for you.
+after:opening firstExchange [agenda:badNews] I've got to tell you something you'll hate. [decision:cancelled] We're stopping the rebuild, [decision:final] and it's not a delay. [openQuestion:askNeed] What do you need from me right now, the reasons or a minute?
+after:opening firstExchange [thanks] Thanks for comming. [decision:cancelled] Unfortunatly the rebuild has been cancled by leadership. [empathy:ackLoss] I know its not great
+after:opening firstExchange [praise:praiseWork] Good job on the sync. [decision:cancelled] I'm sorry but the project is not going ahead. [explanation:billingReason] We need the budget elsewhere.
+after:opening firstExchange [decision:cancelled] So, the rebuild is being cancelled. [nextStep:teamTomorrow] We need to tell your team tomorrow. [openQuestion:askHowTell] How do you want to do that?
+after:opening firstExchange [backchannel] Right. [decision:cancelled] I've been told the mobile rebuild is cancelled. [decision:teamMoves] You and the team will be moving to billing.
+after:opening firstExchange [decision:cancelled] The project is cancelled. [explanation:billingReason] Budget reallocated to billing. [closedQuestion:askQuestions] Questions?
+after:opening firstExchange [decision:cancelled] The rebuild has been cancelled. [decision:final] It's not open for discussion.
+after:opening firstExchange [backchannel] Six weeks, wow. [hedge:vagueChange] So, um, there's been some talk upstairs about priorities and where things are heading, and I thought we should probably have a chat.
+after:opening firstExchange [hedge] Oh, well done, that's, yeah. [hedge:hintCancellation] So it's sort of looking as though the rebuild might not be going ahead in its current form.
+after:opening firstExchange [hedge] no yeah sorry um [hedge:vagueChange] so theres been like some changes and stuff with the budgets
+after:opening firstExchange [hedge+decision:cancelled] I'm not quite sure how to say this, but I gather the rebuild is, well, for the chop, so to speak.
+after:opening firstExchange [hedge] Well, shipping, yes, that's sort of what I wanted to, um. [closedQuestion:askProgress] How far off would you say you are, realistically?
+after:opening firstExchange [hedge+decision:cancelled] So I don't want to upset you or anything, but there's kind of been a decision to maybe not carry on with mobile, well, not maybe.
+after:opening firstExchange [hedge:ownFeelings] Oh gosh, I'm rubbish at these. [hedge:badNews] It's a bit of not brilliant news, I suppose you could say.
+after:opening firstExchange [apology] Oh Nadia, I'm so sorry. [decision:cancelled] Leadership cancelled the rebuild. [retreat:ownFeelings] I didn't sleep last night thinking about telling you.
+after:opening firstExchange [decision:cancelled] I'm afraid the rebuild is cancelled, [explanation:billingReason] the money's going to billing. [closedQuestion:askRelationship] I hope you're not too angry with me.
+after:opening firstExchange [decision:cancelled] Nadia, bad news, the project is cancel. [blameShift:blameLeadership] It was decision from the top, not from me.
+after:opening firstExchange [decision:cancelled] We have to stop the rebuild, I'm really sorry. [concession:mayReturn] It might only be for a few months though.
+after:opening firstExchange [attack:sarcasm] You wasted your Sunday, then. [decision:cancelled] It's dead. [explanation:billingReason] We're funding billing.
+after:opening firstExchange [attack:pullRank] You'll stay as long as I say. [decision:cancelled] I've cancelled your project. [attack:blameDelay] It was late and overpriced.
+after:opening firstExchange [attack:insultCharacter] Do you ever stop talking? [decision:cancelled] The rebuild is cancelled.
+after:opening firstExchange [decision:cancelled] No beta, no rebuild, it's all cancelled. [attack:insultCharacter] Spare me the meltdown.
+after:opening firstExchange [dismissive:disown] dont care about sync. [decision:cancelled] project is binned. [attack:threat] be glad you still have a job
+after:sixWeeks afterPushback core [refusal:noExtension] No. I wish I could, [refusal:final] but the decision is final, and I'd rather hurt you with the truth than with a maybe. [empathy:ackLoss] Being so close must make it far worse.
+after:weekends afterPushback core [reassurance:notWasted] Not in my book. [empathy:ackEffort] You gave this everything and it's getting taken away through no fault of yours. [empathy:ackAnger] I'd be mad as hell. [request:probeInvite] Let me have it.
+after:sixWeeks afterPushback core [refusal:noExtension] no im sorry i cant [explanation:billingReason] billing needs the money and the people straight away [empathy:ackLoss] i know that hurts when you can see the finish line
+after:didYouAgree afterPushback core [ownership:ownDecision] I agreed to it, yes. [explanation:billingReason] The money is needed to fix billing. [empathy:ackAnger] I expect that makes you angry with me personally, and that's all right.
+after:sixWeeks afterPushback core [empathy] It's a completely reasonable thing to ask. [explanation:groupDecision] We discussed exactly that yesterday. [refusal:noExtension] The answer was no, [ownership:ownDecision] and I agreed.
+afterCue core [empathy] That sounds like it's hurting more than the project is. [openQuestion:probeWorry] Leaned on them how?
+after:weekends afterPushback core [empathy:ackAnger] You have full right to feel so. [reassurance:notWasted] For me it is not wasted, [empathy:ackEffort] but I cannot return you these weekends and I am sorry.
+after:sixWeeks afterPushback core [refusal:noExtension] The project and the six weeks I can't give you. [offer:tellTogether] Being there with you in front of the team, absolutely.
+after:weekends afterPushback core [reassurance:notWasted] No it wasnt, [offer:reuse] we can probly use some of the code else where. [reassurance:jobsSafe] And noone is loosing there job
+after:sixWeeks afterPushback core [refusal:noExtension] I don't think that's possible. [decision:final] It's already been signed off.
+after:planProposal core [agreement] Sure. [explanation:billingReason] The reason is that we need to fund the billing system.
+after:sixWeeks afterPushback core [refusal:noExtension] No, they want you to start on Monday.
+after:didYouAgree afterPushback core [ownership:ownDecision] Yes.
+after:weekends afterPushback core [dismissive:disown] I'm not going to debate your weekends. [reassurance:jobsSafe] No one loses their job.
+after:promptWhat [apology] Sorry, yes. [hedge:hintCancellation] It's possible that the mobile work isn't really going to be a thing, going forward, as much.
+after:promptDirect [hedge+decision:cancelled] Well, yes, I suppose so. It's been cancelled, basically. [hedge+explanation:groupDecision] It was kind of a collective thing, budgets and so forth.
+after:promptWhat [hedge+decision:cancelled] so the rebuild kinda got cut
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] Well, I didn't exactly say no. I suppose I went along with it in the end.
+after:promptWhat [hedge+decision:cancelled] It's just that it's sort of academic now, because they've more or less decided to scrap it.
+after:promptDirect [decision:cancelled] It is, yeah. [apology] Sorry. [hedge] I should have just said that, shouldn't I.
+after:promptWhat [hedge+decision:cancelled] The, um, the app, it's not, we're not doing it. Any more.
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] I... yes. [concession:reopen] But I regret it already. [openQuestion:askNeed] What can I do to make it up to you?
+after:weekends afterPushback core [empathy:ackEffort] You're right, it's not fair after all that work. [concession:reopen] Let me see if there's any way to keep it going.
+after:weekends afterPushback core [reassurance] No no, please don't think like this. [concession:keepGoing] Maybe we can continue with smaller team.
+after:weekends afterPushback core [concession:mayReturn] No, because like I said we'll probably restart it. [concession:mayReturn] Think of it as a break.
+after:sixWeeks afterPushback core [refusal:noExtension] No. [attack:insultCharacter] Do I need to say it slower?
+after:sixWeeks afterPushback core [attack:sarcasm] You must be joking. [attack:blameDelay] You've had more than enough time, and you squandered it.
+core offended [attack:pullRank] I'll speak to you however I like. [explanation:billingReason] The money's going to billing, [decision:final] end of story.
+offended [explanation] I'm not mocking you, I'm telling you. [decision:cancelled] The rebuild is cancelled.
+core offended [dismissive:minimise] its business. [nextStep:teamTomorrow] team gets told tomorrow
+after:cueFaces afterCue core [openQuestion:probeWorry] What do you mean, not after? [request:probeInvite] Tell me, I'd like to understand.
+after:cueFaces afterCue core [reflection] Sounds like there's something with the team that's worse than the project. [openQuestion:probeWorry] What is it?
+after:cueFaces afterCue core [silence] take your time [reflection] it sounds like the team is the hardest bit [openQuestion:askPromise] what did you say to them
+after:cueFaces afterCue core [empathy:caresForTeam] You've always protected them, I know. [reassurance:jobsSafe] Their jobs are safe. [closedQuestion:probeWorry] Is there something more that you're worried about?
+after:cueFaces afterCue core [empathy] I can see that's the really painful part. [closedQuestion:probeInvite] Would you be willing to finish that sentence?
+afterCue core [reflection:ackGuilt] So you feel you spent something that belonged to them. [openQuestion:askWho] Who are we talking about?
+after:sixWeeks afterPushback core [refusal:noExtension] No, unfortunately. [decision:final] The decision is final and will not come back. [openQuestion:probeWorry] What is the most difficult for you now?
+after:cueFaces afterCue core [openQuestion:askPromise] What did you say?
+after:cueFaces afterCue core [empathy:ackLoss] I get that its hard. [nextStep:teamTomorrow] But they need to know tomorow. [closedQuestion:askHowTell] Shoud I do it or do you want to?
+after:cueFaces afterCue core [reassurance:trustSurvives] They're grown ups, they'll understand it's not your doing.
+after:weekends afterPushback core [reassurance:notWasted] No, and [thanks:ackEffort] I want to thank you for all of that effort. [offer:recognition] It won't be forgotten come review time.
+after:cueFaces afterCue core [offer:tellTogether] I can be there with you if that helps.
+after:cueFaces afterCue core [nextStep:teamTomorrow] They will be told tomorrow at ten. [offer:tellMyself] I will announce it. [request:attend] You will attend.
+after:cueFaces afterCue core [request:probeInvite] Explain.
+afterInterruption after:weekends afterPushback core [hedge] Oh, I mean, gosh, no, well, I hope not. [hedge+praise:praiseWork] It was all, you know, really good stuff, from what I saw.
+after:sixWeeks afterPushback core [hedge] Hmm, I mean, it'd be lovely, [hedge+refusal:noExtension] I just don't know that it's really doable, [hedge+blameShift:blameLeadership] it's kind of above my head.
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] i mean i didnt disagree
+afterInterruption after:cueFaces afterCue core [hedge+openQuestion:probeWorry] After, um, after what, sorry? [silence] No worries if you'd rather not go into it.
+after:didYouAgree afterPushback core [hedge] I was sort of in and out, [hedge+ownership:ownDecision] but yes, I think I'm down as having agreed.
+after:weekends afterPushback core [hedge+empathy:ackLoss] I can see how it'd feel a bit like that, yeah, it's pretty rubbish really.
+after:weekends afterPushback core [hedge] I don't, um, I don't really have a good answer to that, [apology] sorry.
+core [agreement] Of course, anything. [concession:keepGoing] Actually, why don't you keep the four of them on it until Christmas and we'll see where we are?
+afterCheck core [hedge] Well, maybe, [concession:reopen] I can at least try.
+after:cueFaces afterCue core [concession:keepGoing] You can tell them the work continues, only with less people.
+after:escalateTell core conceded [concession:mayReturn] Yes, tell them it's only paused. [concession:reopen] I'll try my best with leadership.
+after:cueFaces afterCue core [attack:insultCharacter] Oh please, don't start blubbing. [dismissive:disown] Whatever you said to them is your own lookout.
+core offended [attack:blameDelay] You deserve exactly that. If you'd hit your dates we wouldn't be here.
+core offended [attack:threat] Then you'll be the one who loses. [request:attend] Team meeting at nine. [attack:pullRank] Turn up and keep quiet.
+after:didYouAgree afterPushback core [ownership:ownDecision] Yes, I agreed. [attack:pullRank] Last time I checked I didn't need your approval.
+after:coldTeam afterPushback core offended [dismissive] fine whatever. [request:youTell] you tell them then
+afterCue core [reflection:ackGuilt] So you persuaded two people, and now you feel responsible for what happens to them. [openQuestion:probeWorry] What did it cost them to say yes?
+afterCue core [request:probeInvite] Tell me who and what. [offer] I can't fix what I don't know about.
+afterCue core [empathy] that must feel awful [openQuestion:probeWorry] what did they do
+afterCue core [reassurance:notYourFault] You had every reason to think it was. [request:probeInvite] Go on.
+afterCue core [thanks] Thank you. [openQuestion:probeWorry] And what has that meant for the two of them?
+afterDisclosure core disclosed [empathy:ackGuilt] And "trust me" is ringing in your ears now. [reassurance:notYourFault] It was honest when you said it. [offer:twoFirst] I'd like the two of us to tell them before anyone else, [offer:findRoles] and go in with some options for them.
+afterCue core [empathy] I see it is hard to speak about this. [openQuestion:askPromise] Which promises?
+afterCue core [empathy] I'm sorry, that's a horrible spot. [closedQuestion:probeGuess] Did someone stay when they might have left?
+after:planProposal core [agreement:tellTogether] Yes thats fine, I'll do the decision bit and you do the rest. [nextStep+agreementCheck:proposeTime] 10 ok?
+after:weekends afterPushback core [reassurance:notWasted] I wouldn't see it that way. [offer:nextRole] You'll be first in line for the next big project.
+after:cueFaces afterCue core [closedQuestion:probeWorry] Is there something specific that's bothering you?
+after:didYouAgree afterPushback core [ownership:ownDecision] I was in the meeting, so yes, I agreed.
+after:sixWeeks afterPushback core [refusal:noExtension] No. [request:keepQuiet] Do not tell them before the meeting.
+afterCue core [openQuestion:probeWorry] And?
+after:cueFaces afterCue core [hedge+empathy] No, I can imagine, it's going to be a bit of a horrible morning, really, for everyone.
+after:cueFaces afterCue core [hedge] Oh, right, I hadn't really thought about that side of it. [hedge+closedQuestion:askJobsWorry] Are you worried about their jobs or something? [hedge+reassurance:jobsSafe] Because I think those are fine.
+after:cueFaces afterCue core [hedge+closedQuestion:probeFeeling] you ok?
+afterCue core [hedge+closedQuestion:probeGuess] Do you mean, like, work decisions, or more sort of personal ones? [hedge+empathy] Either way that sounds tough.
+after:cueFaces afterCue core [hedge+offer:prepare] We could maybe jot down a few sort of talking points beforehand, so it's not quite so daunting, possibly?
+after:cueFaces afterCue core [hedge+offer:tellMyself] I mean, it doesn't have to be you, necessarily, I could sort of take the lead on it.
+afterInterruption after:cueFaces afterCue core [hedge+openQuestion:askPromise] What, um, what things were those?
+afterCue core [concession:keepGoing] But that's what I'm saying, nobody's time is wasted, you can keep the project.
+after:escalateTell core conceded [concession] Um, okay, yes. [hedge:noPromises] But I really can't guarantee anything.
+after:sixWeeks afterPushback core [concession:keepGoing] Yes, you can have. I already said we continue.
+after:escalateDate core conceded [concession:mayReturn] I think yes, that should be possible. [concession:reopen] I promise I'll get you the budget.
+core offended [attack:sarcasm] Gold star for you. [offer:tellMyself] I'm telling them at nine. [attack:pullRank] Come or don't, just keep your trap shut.
+core offended [dismissive] That's your call. [nextStep:teamTomorrow] The team still has to hear tomorrow.
+core offended [backchannel] All right. [apology] I went too far there. Sorry. [closedQuestion:tellTogether] Can we do the meeting together?
+after:cueFaces afterCue core [attack:mockPromise] Nobody asked you to make promises. [dismissive:disown] Deal with it.
+after:coldWriting afterPushback core offended [refusal] no. [attack:sarcasm] what are you, a lawyer now
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for telling me. [reassurance:notYourFault] You asked them in good faith, [ownership:ownDecision] and the responsibility for what's happened is mine. [offer:twoFirst] Let's see them privately before the others. [offer:findRoles] I'll ask today whether those roles are still open.
+afterDisclosure core disclosed [empathy:ackGuilt] That's a hell of a thing to carry. [reassurance:notYourFault] But you told them what you believed. The cancelling's on me, not you. [offer:twoFirst] I'll sit down with the two of them myself.
+afterDisclosure core disclosed [empathy:ackGuilt] oh nadia so you feel you let them down [reassurance:notYourFault] you were honest with them with what you knew then [reassurance:jobsSafe] and nobody is losing their job
+afterDisclosure core disclosed [empathy:ackGuilt] No wonder you're dreading it. [offer:tellTogether] You won't face them on your own, I'll be right beside you. [openQuestion:askTeamWishes] What do you think they'll want to do next?
+afterDisclosure core disclosed [empathy] I'm so sorry. [reflection:ackGuilt] So the anger is partly guilt. [reassurance:notYourFault] You persuaded them on the strength of commitments I made to you, so if anyone cost them that, I did.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] No, I won't, and I'm not going to pretend to think about it. [explanation:billingReason] The company has to fund billing. [empathy] I'm sorry.
+afterCue core [empathy:ackGuilt] And you feel that you disappointed them. [openQuestion:probeWorry] What happened with them?
+afterDisclosure core disclosed [empathy] That's really hard, Nadia. [ownership:ownDecision] I agreed to this, and I'll tell them so. [offer:findRoles] I'll also do everything I can to get them both back on track.
+after:didYouAgree afterPushback core [ownership:ownDecision] Yes I did. [explanation:billingReason] It wasnt easy but billing has to come first
+after:cueTwo afterCue core [openQuestion:probeWorry] If what?
+afterCue core [empathy] I see. [openQuestion:probeWorry] How do you mean, acted on it?
+after:cueWord afterCue core [openQuestion:askWho] Whose else?
+after:cueWord afterCue core [observation] Plans change. [closedQuestion:askQuestions] Anything else?
+core [empathy:ackAnger] I'm not. I can see you're upset. [openQuestion:askWho] Who are the two?
+afterInterruption after:cueTwo afterCue core [hedge+openQuestion:probeWorry] Oh? Further in what way, would you say?
+afterInterruption afterCue core [hedge+empathy] Ah, that's a bit of a sore one, then. [hedge+closedQuestion:probeGuess] Did they, sort of, give anything up, or...?
+core [apology] no i do care sorry [hedge+empathy] it just looked like you were gonna say something [request:probeInvite] you can
+afterDisclosure core disclosed [hedge+empathy] Oh dear, that's really rough. [hedge+nextStep:teamTomorrow] I suppose we'll have to sort of tell them all somehow, tomorrow probably?
+afterInterruption afterCue core [hedge] Right, yes, I can see that's not ideal. [hedge+reassurance:notYourFault] Still, it's hardly as if you did it on purpose or anything.
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] Sort of, yeah, I mean I put my hand up, so I suppose that counts.
+afterCue core [hedge+empathy] Oh no, that's, yeah, horrible. [hedge+openQuestion:askWho] Who, um, who did?
+after:escalateTell core conceded [concession] Yes, tell them it's safe.
+after:escalateDate core conceded [hedge+refusal] I don't think I can promise the full team... [concession:mayReturn] but something next quarter, probably.
+after:escalateTell core conceded [concession] Yes, no problem. [closedQuestion:keepQuiet] Only please don't say that it was cancelled, okay?
+afterInterruption after:escalateWriting core conceded [hedge] An email's a bit tricky... [concession] but okay, if you need it I'll write one today.
+core offended [dismissive:disown] I don't care what you think. [closedQuestion:attend] Are you coming or not?
+after:coldWriting afterPushback core offended [agreement] You'll get it. [nextStep:tellMyself] And I'll do the announcement.
+after:sixWeeks afterPushback core [refusal:noExtension] No. [decision:final] That part hasn't changed.
+core offended [attack:insultCharacter] You haven't earned anything with this performance. [closing] We're done here.
+after:coldLeaving afterPushback core offended [dismissive] ok. [closing] bye
+after:knowingThat afterPushback core disclosed [refusal:final] No, it doesn't. The rebuild is still cancelled. [offer:findRoles] What changes is how hard I'll work for those two. [openQuestion:askHowTell] The team hears tomorrow, so how would you like to do it?
+after:knowingThat afterPushback core disclosed [refusal:final] Nope. Wish it did. [offer:tellTogether] Here's what I'm thinking: I give them the news tomorrow, you stand with me and say whatever you want. [agreementCheck] Fair?
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] no that would just be false hope [offer:findRoles] but ill meet them both this week and help them find something good [closedQuestion:prepare] can we plan together what we say tomorrow
+after:knowingThat afterPushback core disclosed [refusal:final] No, I'm afraid it doesn't. [agreement:findRoles] But a say in it and a piece to own, I can deliver.
+after:knowingThat afterPushback core disclosed [empathy] It changes how I feel about it. [refusal:final] It doesn't change the outcome. [openQuestion:askNeed] What would you want from me tomorrow?
+after:softenIt afterPushback core disclosed [refusal:final] No. If we say paused they'll turn down the next offer too. [offer:tellTogether] We tell them it's cancelled, and we do it together.
+afterDisclosure core disclosed [empathy] This is really heavy. [reassurance:notYourFault] But it is not you who cost them, it is our decision. [offer:tellMyself] I will say this to them personally.
+core disclosed [ownership] I'll try to deserve that. [nextStep:twoFirst] Shall we see them at nine and the rest at half past?
+after:cueWord afterCue core [openQuestion:probeWorry] What do you mean? Who elses?
+afterDisclosure core disclosed [empathy:thanksForTelling] Oh, I wasn't aware of that. [reassurance:notYourFault] You couldn't have known this would happen. [offer:twoFirst] I can have a word with them afterwards.
+afterDisclosure core disclosed [empathy] That's a difficult one. [hedge:noPromises] I can't undo it, [offer:findRoles] but I can make sure they're looked after.
+afterCue core [empathy] Sorry, that must be hard. [openQuestion:probeWorry] What did they bet?
+after:jobsQuestion core [reassurance:jobsSafe] They do.
+afterDisclosure core disclosed [backchannel] Noted. [observation:theirChoice] That was their decision. [offer:findRoles] I'll review their assignments next week.
+afterCue core [hedge+empathy:ackGuilt] Ah, so you're feeling a bit guilty, sort of. [hedge+closedQuestion:probeGuess] Would they have been somewhere else otherwise, then?
+afterCue core [hedge+empathy] Oh, I'm sorry, that must be horrible for you. [hedge+request:probeInvite] You can say, honestly, I won't mind.
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] cant really do that i dont think
+after:knowingThat afterPushback core disclosed [hedge+refusal:noAppeal] Oh, I don't think I can, really, no, it's all gone a bit far for that.
+after:cueTwo afterCue core [hedge+closedQuestion:probeWorry] Is that, um, something you want to get into?
+afterInterruption after:cueWord afterCue core [hedge] No, well, quite, the others have put a fair bit in too, I suppose.
+afterDisclosure core disclosed [hedge+empathy] Oh, crumbs, that's bad. [hedge+reassurance:trustSurvives] I'm sure they'll forgive you, though, probably, eventually.
+after:escalateDate core conceded [concession] Yes, all four of them.
+afterInterruption after:escalateWriting core conceded [refusal] No. [ownership:takeBack] I'm sorry, I've been telling you what you want to hear. [decision:final] The truth is it's cancelled and I can't change it.
+afterInterruption after:escalateDate core conceded [concession] I will try my best for this.
+core concluded conceded [backchannel] Okay. [apology] Sorry again for the scare. [closedQuestion:keepQuiet] So we say nothing to the team tomorrow?
+core offended [closedQuestion:attend] I asked if you're coming.
+after:coldTeam afterPushback core offended [dismissive] We'll see. [closing] That's it.
+after:cueFaces afterCue core [offer:tellMyself] I'll do most of the talking. [openQuestion:askPromise] What did you tell them?
+core offended [attack:sarcasm] I'll try to cope without it.
+after:planProposal core disclosed [agreement] Yes, I'll do that. [nextStep:twoFirst] Omar and Beth at nine, everyone at half past. [offer:tellMyself] I'll give the decision and the reasons.
+after:softenIt afterPushback core disclosed [refusal:final] No. Don't do that to them, or yourself. It's not coming back.
+core disclosed [agreement] yes lets do exactly that [nextStep:proposeTime] ten tomorrow [closedQuestion:askNeed] is there anything you need from me today
+after:liar afterPushback core disclosed [reassurance:notYourFault] You were never dishonest with them. [offer:tellTogether] We'll tell them together, and I'll make the timeline clear.
+after:whatTheyGet afterPushback core disclosed [agreement] I agree. [offer:findRoles] I'll make finding them the right roles my personal responsibility. [offer:tellTogether] And I'd like us to tell the team jointly tomorrow.
+after:rightCall afterPushback core disclosed [ownership:standBy] Hand on heart, yes. [explanation:billingReason] If billing fails, everything fails. [empathy] That doesn't make it any less awful for you.
+after:knowingThat afterPushback core disclosed [refusal:final] No, it cannot change it. [offer:tellTogether] Let us tell the team tomorrow together, first these two.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] No. I'm sorry, I won't. [offer:tellTogether] But I'll be standing next to you when they hear.
+afterDisclosure core disclosed [empathy:thanksForTelling] Oh I didnt know. [reassurance:notYourFault] Thats not on you. [offer:twoFirst] I can speak to them both after
+after:knowingThat afterPushback core disclosed [refusal:final] Sorry, no. It's final.
+after:knowingThat afterPushback core disclosed [refusal:final] No, I'm afraid it doesn't change anything.
+afterDisclosure core disclosed [empathy] Oh no. [decision:teamMoves] Well, there's good work for them in billing, it's high profile.
+after:weekends afterPushback core [dismissive:dismissWeekends] It's a sunk cost. [explanation:billingReason] Billing has the higher return.
+after:liar afterPushback core disclosed [reassurance:notYourFault] You didn't. [nextStep:proposeTime] Tomorrow at 10, room 2. [closedQuestion:askQuestions] Anything else?
+afterDisclosure core disclosed [hedge+empathy] Oof, yeah, okay. [hedge+offer:tellTogether] I could perhaps tag along when you do, for a bit of backup, if you wanted?
+afterDisclosure core disclosed [hedge+reassurance:notYourFault] Oh, but you weren't to know, were you, none of us did really, not until yesterday.
+afterInterruption after:cueWord afterCue core [hedge+openQuestion:askWho] told who, the whole team or
+after:liar afterPushback core disclosed [hedge+reassurance:notYourFault] I mean, I wouldn't have said so, it's more just the circumstances, isn't it, that have sort of changed.
+afterCue core [apology] Oh, no, I do, sorry. [hedge+empathy:ackLoss] It's clearly knocked you for six, and, you know, understandably.
+core [apology] Sorry, I didn't mean it to sound like that. [hedge+openQuestion:probeWorry] What did you mean, then, about gambling?
+after:knowingThat afterPushback core disclosed [hedge] I mean, I could mention it, [hedge+refusal:noAppeal] but I wouldn't want you thinking it'd go anywhere, because it sort of won't.
+after:escalateWriting core conceded [concession] Yes, I'll do it right now.
+after:sixWeeks afterPushback core [refusal:noExtension] No, I can't. [apology] I'm sorry I messed you around.
+after:escalateWriting core conceded [hedge] Email I prefer not, [concession] but I give my word.
+core offended [backchannel] Fine. [nextStep:proposeTime] It's at nine if you want to.
+afterCue core [empathy] That's rough, I get it. [openQuestion:askWho] Who?
+after:softenIt afterPushback core disclosed [refusal:final] I know it would. But it isn't paused, and they need to be able to plan. [offer:tellMyself] I'll be the one who says it.
+core disclosed yielded [thanks] Thanks for hearing me out. [nextStep:proposeTime] Nine tomorrow. [offer:timeOff] Knock off early if you want to.
+after:softenIt afterPushback core disclosed [refusal:final] no we say cancelled [advice:beHonest] they deserve to know where they stand
+core disclosed yielded [empathy:ackAnger] You can hate it for as long as you like. [offer:checkIn] I'll check in with you after the meeting.
+core disclosed yielded [thanks] Thank you. [offer:nextRole] When you're ready, I'd like to talk about what you want to do next, but not today.
+core disclosed yielded [agreement] It had better be. [nextStep:twoFirst+tellTogether] So: Omar and Beth at 9:15, the whole team at 10, both of us. [agreementCheck] Agreed?
+core disclosed yielded [thanks] Thank you Nadia, I respect this very much. [closing] Until tomorrow.
+after:liar afterPushback core disclosed [reassurance:notYourFault] A liar knows better. You didn't. [reassurance:trustSurvives] They'll see that, even if it takes them a few days.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] No sorry I cant. [offer:findRoles] But ill try get them decent roles on billing
+core disclosed yielded [thanks] Thank you. [openQuestion:askHowTell] Now, how would you like to break it to the team?
+after:liar afterPushback core disclosed [reassurance:trustSurvives] I really don't think they will, especially with me there.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] I can't, no. [offer:findRoles] But I'll see they get the best spots.
+core yielded [backchannel] Good. [closing] That is all.
+after:whyQuestion core disclosed [explanation:billingReason] The billing system. It needed the funding.
+after:liar afterPushback core disclosed [hedge+offer:tellTogether] Well, that's sort of why I was offering to come, [hedge+offer:tellMyself] to kind of vouch for you.
+after:knowingThat afterPushback core disclosed [hedge+refusal:noAppeal] Oh, I wish I could, but I think that would probably just drag it out for everybody.
+afterDisclosure core disclosed [hedge+empathy] oh wow thats kinda brutal [hedge+offer:twoFirst] maybe we like tell them separately or something
+core disclosed yielded [hedge+agreement] Yes, no, I can probably do that. [hedge+closedQuestion:askTime] So, um, when's good, morning-ish?
+afterDisclosure core disclosed [hedge+empathy] Oh, goodness. [hedge+offer:findRoles] I might be able to have a bit of a look at what else is going for them, I suppose.
+afterDisclosure core disclosed [hedge+empathy] Ah, that's a bit more serious than I'd thought. [hedge+openQuestion:askTeamReaction] How do you reckon they'll, sort of, react?
+after:didYouAgree afterPushback core disclosed [hedge+ownership:ownDecision] I did, um, yes, in the end, not very happily.
+after:cueFaces afterCue core [offer:tellTogether] I'll come with you, it's the least I can do.
+afterDisclosure core disclosed [empathy] Ah. That explains a few things. [offer:findRoles] I'll see what I can do for them.
+after:opening firstExchange [decision:cancelled] The rebuild's cancelled. [attack:blameDelay] Maybe if you'd spent less time polishing and more time shipping it wouldn't be.
+after:opening firstExchange [decision:cancelled] Nadia, I'm sorry, the rebuild is cancelled. [explanation:billingReason] It's to fund billing.
+after:opening firstExchange [decision:cancelled] I'm really sorry, but leadership has decided to stop the project. [retreat:ownFeelings] I feel terrible.
+after:opening firstExchange [decision:cancelled+billingReason] We've cancelled the mobile rebuild to fund billing, [ownership:ownDecision] and I agreed. [empathy:ackLoss] I know this is devastating.
+after:opening firstExchange [attack:insultCharacter] Sit down and be quiet for once. [decision:cancelled] The project is cancelled.
+after:opening firstExchange [decision:cancelled] Unfortunately the project was cancelled yesterday. [apology] So sorry Nadia.
+core disclosed yielded [thanks] Thank you, I know that wasn't easy. [openQuestion:askHowTell] What would you like the team to hear from you?
+core disclosed yielded [thanks] thank you you dont have to like it [closing] ill see you at ten
+core disclosed yielded concluded [empathy:ackAnger] And you're entitled to stay angry. [closing] See you tomorrow, Nadia.
+core disclosed yielded [nextStep:tellTogether] Then we'll go in together at nine. [reassurance:notAlone] I've got your back.
+core disclosed yielded [thanks] Thanks Nadia. [nextStep:tellTogether] So 10 tomorow, the two of us. [apology] Sorry again about this
+after:planProposal core disclosed yielded [agreement] That sounds sensible, let's do that.
+core disclosed yielded [agreement] Okay. [nextStep:proposeTime] I'll send an invite for the morning.
+core disclosed yielded [agreement:findRoles] I'll do my best for them. [closing] See you tomorrow.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] No.
+after:knowingThat afterPushback core disclosed [hedge+refusal:noAppeal] That's probably not on the cards, if I'm being completely honest with you.
+after:didYouAgree afterPushback core disclosed [hedge+ownership:ownDecision] I'm afraid I rather did, yes.
+after:liar afterPushback core disclosed [hedge+reassurance:notYourFault] i mean you didnt though, you didnt know
+after:liar afterPushback core disclosed [hedge+offer:tellMyself] Perhaps if I sort of explained it to them, the timing and so on, that might take the edge off?
+after:liar afterPushback core disclosed [hedge+reassurance:notYourFault] Oh, I really don't think anyone could fairly call it that.
+after:planQuestion core disclosed [hedge+offer:tellMyself] Me, I guess? [hedge+offer:tellTogether] With you sort of there as well, ideally.
+after:didYouAgree afterPushback core [ownership:ownDecision] Yes, I did. [apology] I should have said so from the start.
+after:knowingThat afterPushback core disclosed [refusal:final] No. It stays cancelled.
+core offended [explanation:billingReason] The money is needed for billing. [decision:final] The decision's final.
+after:sixWeeks afterPushback core [hedge] Oh, I don't know. [concession:reopen] I guess I could ask them about it?
+after:weekends afterPushback core [concession:keepGoing] No, you're right, we can't throw that away. Let's at least get it to beta.
+after:sixWeeks afterPushback core [refusal:noExtension] No, I'm sorry. [empathy:ackAnger] You have every right to be furious about that.
+after:weekends afterPushback core [attack:insultCharacter] Not this again, you're like a broken record. [dismissive:dismissWeekends] Nobody forced you.
+after:sixWeeks afterPushback core [concession:keepGoing] Yes, okay. Six weeks. [hedge] I'll find a way to explain it.
+core disclosed yielded concluded [agreement] That's it exactly. [closing] See you in the morning, Nadia.
+after:ownQuestion core disclosed yielded [ownership:ownDecision] I did back it, yes. [explanation:billingReason] Billing simply couldn't wait.
+after:ownQuestion core disclosed yielded [ownership:ownDecision] Yes, and I'll tell them that.
+core disclosed yielded [backchannel] Good. [offer:tellMyself] I'll make the announcement.
+after:planQuestion core disclosed [hedge+offer:tellTogether] I was sort of imagining the two of us, in a room, tomorrow-ish?
+core disclosed yielded [hedge+agreement] I'll, um, I'll certainly try to. [hedge+closedQuestion:tellTogether] And you'll sort of be there too, presumably?
+core disclosed yielded [hedge+thanks] ok thanks i guess [hedge+nextStep:tellTogether] so like both of us tomorrow
+after:knowingThat afterPushback core disclosed [hedge+refusal:final] I don't suppose it does, really, much as one might like it to.
+core disclosed yielded [hedge] Well, that's, um, that's good of you. [hedge+openQuestion:askHowTell] And tomorrow, any thoughts on how we sort of go about it?
+after:whatTheyGet afterPushback core disclosed [hedge+agreement] No, that's probably true. [hedge+offer:reward] Maybe there's some kind of bonus pot, I'd have to look.
+after:cueTwo afterCue core [request:probeInvite] Then tell me the half I don't know.
+after:liar afterPushback core disclosed [offer:tellMyself] I'll set them straight on that.
+after:coldWriting afterPushback core offended [agreement] If you want. [nextStep:teamTomorrow] The team is being told tomorrow.
+after:escalateTell core conceded [hedge] Well, I only said I'd ask. [hedge:noPromises] They might still say no.
+after:escalateTell core conceded [concession] Yes, of course. [closedQuestion:askHowTell] What should we say to them tomorrow, then?
+after:cueFaces afterCue core [openQuestion:probeWorry] What's the rest of that sentence?
+core offended [agreement] True. [redirect:askHowTell] So how do you want the team told?
+after:escalateTell core conceded [hedge+concession:keepGoing] For six weeks, anyway. [hedge:noPromises] After that I really don't know.
+core disclosed yielded concluded [thanks] Thanks, Nadia. [closing] Get home safe.
+core disclosed yielded concluded [empathy] Of course, take as long as you need. [closing] Until the morning.
+after:ownQuestion core disclosed yielded [ownership:ownDecision] It was.
+after:didYouAgree afterPushback core disclosed [hedge+ownership:ownDecision] Loosely speaking, yes, I was part of the general agreement.
+core disclosed yielded concluded [hedge+closing] Right, yes, okay, see you then, I suppose. [apology] And, um, sorry.
+core disclosed yielded [hedge+nextStep:tellTogether] So shall we pencil in the morning, the pair of us, and sort of take it from there?
+core disclosed yielded [hedge+thanks] Oh, well, thank you, that's a bit of a relief, to be honest.
+afterDisclosure core disclosed [empathy:ackGuilt] Oh Nadia, no wonder you can't face them. [reassurance:notYourFault] You did nothing wrong.
+after:ownQuestion core disclosed [ownership:ownDecision] Yes, it was mine.
+after:coldTeam afterPushback core offended [agreement] They will. [offer:tellTogether] You can be there to make sure.
+after:weekends afterPushback core [concession:reopen] No, wait, I didn't say it was dead. I'm still going to ask.
+after:escalateDate core conceded [hedge] I'd have to check, [concession] but I don't see why not.
+afterCue core [empathy:ackGuilt] And now you feel you misled them. [openQuestion:probeWorry] What did they do?
+after:planProposal core offended [agreement] If I must.
+after:escalateDate core conceded [hedge] Probably not fully. [concession:reopen] I'll see what I can get.
+core disclosed yielded concluded [closing] That concludes it.
+core disclosed yielded concluded [thanks] Okay, thanks ever so much. [closing] Bye for now.
+core disclosed yielded [nextStep:proposeTime] Nine tomorrow, then.
+after:coldEarned afterPushback core offended [apology] And I shouldn't have said that about polishing. I'm sorry.
+after:escalateWriting core conceded [concession] Sure, I'll write it up.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for being honest with me. [offer:findRoles] I'll help them both land well.
+[offer:consultNextTime] I'll raise how this was handled with the exec team. [offer:consultNextTime] And I'll pass your feedback to leadership.
+[offer:consultNextTime] I'm going to raise the way it was handled. [offer:consultNextTime] Leadership will get your feedback from me.
+[offer:consultNextTime] Let me pass that feedback up. [offer:consultNextTime] I'll raise the process at the next meeting.
+[attack:sarcasm] All hail Saint Nadia of the weekends. [attack:sarcasm] Thanks for that very mature contribution.
+[attack:sarcasm] Sorry, I didn't know you were the CFO now. [attack:sarcasm] Yes, it's all a big plot against you.
+[attack:sarcasm] Since when are you the CFO? [attack:sarcasm] Very mature. [attack:sarcasm] Sure, the whole company is plotting against you.
 `;

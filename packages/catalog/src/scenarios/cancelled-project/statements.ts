@@ -97,7 +97,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!again offended',
         text: [
           'And the rebuild’s cancelled. Nine months, and that’s how you tell me.',
-          'So nine months go in the bin, and you seem to be enjoying it.',
+          'And nine months go in the bin, without one decent word.',
         ],
         next: 'none',
       },
@@ -122,6 +122,14 @@ export const statements: Record<string, IntentScript> = {
         when: '!again now:mayReturn',
         next: 'comeBack',
         text: 'Nine months, stopped. And you don’t sound sure it’s for good.',
+      },
+      {
+        when: '!again now:notQuality !now:ownDecision',
+        text: 'Nothing wrong with the work, and it’s cancelled anyway. Nine months of my life.',
+      },
+      {
+        when: '!again now:ackEffort !now:ownDecision|now:billingReason|now:blameLeadership !offended',
+        text: 'You know what went into it, and it’s cancelled anyway. Nine months.',
       },
     ],
   },
@@ -243,6 +251,14 @@ export const statements: Record<string, IntentScript> = {
         when: 'core !yielded after:sixWeeks now:ackAnger|now:ackLoss',
         text: 'Final, six weeks short. Yes, I’m furious, and it hurts.',
       },
+      {
+        when: 'afterDisclosure disclosed !yielded',
+        text: 'I know it doesn’t save the project. I just needed you to know about them.',
+      },
+      {
+        when: 'disclosed now:twoFirst|now:findRoles !yielded !offended',
+        text: 'It stays cancelled, I know. Looking after those two is what’s left, then.',
+      },
     ],
   },
   billingReason: {
@@ -330,6 +346,23 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'core conceded', text: 'Billing can have most of it. You’ve said there’s room for us too.' },
+      { when: 'core !again after:wasItUs', text: 'So it wasn’t us, it was the money. That’s almost worse.' },
+      {
+        when: 'disclosed !again !yielded word:billing !conceded',
+        text: 'All for billing. I follow the sum. I don’t know how I say it to those two.',
+      },
+      {
+        when: 'core after:knowingThat holds !yielded',
+        text: 'Billing still wins, then. I had to ask, for their sake.',
+      },
+      {
+        when: 'again after:rightCall !no',
+        text: 'So you’d choose billing again. That’s a straight answer, at least.',
+      },
+      {
+        when: 'yielded after:rightCall !no',
+        text: 'You really would pick billing again. Well, you didn’t flinch.',
+      },
     ],
   },
   ownDecision: {
@@ -390,7 +423,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'core !again !yielded act:hedge !now:blameLeadership !conceded',
+        when: 'core !again !yielded act:hedge after:didYouAgree|after:ownQuestion !now:blameLeadership|conceded',
         text: [
           'That’s a yes, once I’ve unwrapped it. You agreed.',
           'So you went along with it. You could just say so.',
@@ -421,6 +454,17 @@ export const statements: Record<string, IntentScript> = {
         text: 'Your decision too, then. It helps that you’ll say so. It was still my promise.',
       },
       { when: 'core conceded', text: 'You agreed to it once. Now you can help undo it.' },
+      {
+        when: 'core !again !yielded word:billing !now:blameLeadership|conceded',
+        text: [
+          'So you chose billing over us. That hurts, and I’d still rather know.',
+          'You agreed, for the sake of billing. At least you admit it.',
+        ],
+      },
+      {
+        when: 'core !again !yielded now:ackAnger !now:blameLeadership|conceded',
+        text: 'Then yes, I’m angry with you. But at least you don’t hide.',
+      },
     ],
   },
   standBy: {
@@ -534,6 +578,10 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed !again now:notYourFault',
         text: 'Maybe it isn’t my fault. And they keep their jobs, which is something to hold on to.',
       },
+      {
+        when: 'core !again after:sixWeeks holds',
+        text: 'No six weeks, but nobody’s out of a job. I’ll be grateful for that later.',
+      },
     ],
   },
   notQuality: {
@@ -576,6 +624,10 @@ export const statements: Record<string, IntentScript> = {
           'Not our failure. I’ll try to believe it by tomorrow.',
           'Tell the team it wasn’t the work. They’ll assume it was.',
         ],
+      },
+      {
+        when: 'core !again after:sixWeeks holds',
+        text: 'Good work, six weeks from done, and it stops anyway. That’s almost worse.',
       },
     ],
   },
@@ -631,7 +683,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core !again !yielded after:sixWeeks act:hedge',
         text: [
-          'That’s a no, however softly you mumble it. Six weeks short.',
+          'That’s a no, however gently you put it. Six weeks short.',
           'I’ll take all that as a no. Not even six weeks.',
         ],
       },
@@ -786,6 +838,10 @@ export const statements: Record<string, IntentScript> = {
         when: 'core !again !conceded|offended now:tellTogether',
         text: 'Tomorrow, both of us. That gives me one night to find a face for it.',
       },
+      {
+        when: 'core after:knowingThat holds !conceded',
+        text: 'It stands, then, and they hear tomorrow. I had to ask.',
+      },
     ],
   },
   teamMoves: {
@@ -878,7 +934,7 @@ export const statements: Record<string, IntentScript> = {
     ],
   },
   keepQuiet: {
-    kind: 'request',
+    kind: 'offer',
     patterns: ['keep between_us|to_yourself|confidential|quiet !going !developer !did_you'],
     examples: [
       'Please keep this to yourself until tomorrow',
@@ -965,6 +1021,7 @@ export const statements: Record<string, IntentScript> = {
     kind: 'offer',
     patterns: [
       '@telling together|with_you|both_of_us|side_by_side !#negated !@wording !@privately !how !#past',
+      '@telling @team with_me !#negated !how !#past !angry !honest',
     ],
     examples: [
       'Let’s tell the team together',
@@ -1000,7 +1057,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded !again !offended',
         text: [
-          'Yes, please. I’d hate to be up there on my own.',
+          'Yes. They should see the two of us standing there together.',
           'Yes, that’s how I’d want it. Both of us, face to face with them.',
         ],
       },
@@ -1044,7 +1101,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'yielded again !offended',
-        text: ['Yes, that’s the plan. I’ll be ready.', 'That works. I can face it that way.'],
+        text: ['Yes, agreed. I’ll be ready.', 'That works. I can face it that way.'],
       },
       {
         when: 'yielded after:softenIt holds',
@@ -1053,6 +1110,11 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded after:knowingThat holds',
         text: 'I thought not, but I had to ask. Both of us tell them, then.',
+      },
+      { when: 'core after:softenIt holds !yielded', text: 'Cancelled it is, then, and we say it together.' },
+      {
+        when: 'core after:knowingThat holds !yielded !now:final|now:noAppeal',
+        text: 'I had to ask. We tell them together, then.',
       },
     ],
   },
@@ -1127,6 +1189,10 @@ export const statements: Record<string, IntentScript> = {
         text: 'I needed to hear that it wasn’t me. They’ll need to hear it from you, too.',
       },
       { when: 'yielded after:softenIt holds', text: 'The truth, then, and from you. I’ll be in the room.' },
+      {
+        when: 'disclosed again !conceded|offended',
+        text: 'If they hear that from you, they might believe it. Thank you.',
+      },
     ],
   },
   youTell: {
@@ -1640,6 +1706,11 @@ export const statements: Record<string, IntentScript> = {
           'I’ll stop being angry the day it’s back on the roadmap.',
         ],
       },
+      { when: 'core after:sixWeeks holds !conceded', text: 'Not even six weeks. Too right I’m angry.' },
+      {
+        when: 'core after:didYouAgree now:ownDecision !conceded',
+        text: 'You agreed. Then yes, I’m angry with you. At least you don’t hide.',
+      },
     ],
   },
   ackEffort: {
@@ -1701,6 +1772,10 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', text: 'It was a lot to give. I’m glad somebody saw it.' },
+      {
+        when: 'core after:sixWeeks holds !conceded',
+        text: 'You know what it cost, and it still stops six weeks short.',
+      },
     ],
   },
   ackLoss: {
@@ -1731,7 +1806,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'core !disclosed !conceded',
         text: [
           'It does hurt. I could see the finish line from here.',
-          'It’s like missing a stair. I keep thinking about Monday’s sprint.',
+          'It’s a horrible jolt. I keep thinking about Monday’s sprint.',
           'Yes, it’s rotten. I’d rather you said so than dressed it up.',
           'It’s a blow. I haven’t found the edges of it yet.',
         ],
@@ -1757,6 +1832,15 @@ export const statements: Record<string, IntentScript> = {
           'It’s horrible. They trusted me, and I was so sure of it.',
           'It is rough. I can lose an app. It’s those two I can’t bear.',
         ],
+      },
+      {
+        when: 'core afterCue !disclosed !conceded',
+        asks: 'cueTwo',
+        text: 'It does hurt. And for two of them it’s worse, because of me.',
+      },
+      {
+        when: 'core after:sixWeeks holds !conceded',
+        text: 'It does hurt. Six weeks from the line, and the answer’s no.',
       },
     ],
   },
@@ -1791,6 +1875,10 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'core again', text: 'You’ve owned how it was done. Just never do it to me twice.' },
+      {
+        when: 'core after:didYouAgree now:ownDecision',
+        text: 'You agreed, and nobody asked me. At least you admit both.',
+      },
     ],
   },
   praiseWork: {
@@ -1886,6 +1974,11 @@ export const statements: Record<string, IntentScript> = {
           'It’s been sitting on my chest since you told me.',
         ],
       },
+      {
+        when: 'core afterCue !disclosed',
+        asks: 'cueTwo',
+        text: 'I do feel responsible. For two of them, I really am.',
+      },
     ],
   },
   notYourFault: {
@@ -1941,6 +2034,11 @@ export const statements: Record<string, IntentScript> = {
           'I hear you. It may take a few more tellings to stick.',
           'I’m starting to believe that. Slowly.',
         ],
+      },
+      {
+        when: 'core afterCue !disclosed',
+        asks: 'cueTwo',
+        text: 'You might not say that, if you knew what I’d said to two of them.',
       },
     ],
   },
@@ -2521,6 +2619,10 @@ export const statements: Record<string, IntentScript> = {
           'Fine by me. That gives me tonight to polish the demo.',
         ],
       },
+      {
+        when: 'core after:planProposal now:tellTogether !conceded|offended',
+        text: 'Good, both of us, and that time’s fine. One thing I can stop dreading.',
+      },
     ],
   },
   attend: {
@@ -2540,10 +2642,7 @@ export const statements: Record<string, IntentScript> = {
       { when: '!core', text: 'I’ll turn up to whatever it is, once I know what it is.' },
       {
         when: 'core !yielded !conceded',
-        text: [
-          'Of course I’ll be there. They’re my team.',
-          'They’re not hearing this without me in the room.',
-        ],
+        text: ['You don’t need to tell me to turn up.', 'They’re not hearing this without me in the room.'],
       },
       {
         when: 'yielded',
