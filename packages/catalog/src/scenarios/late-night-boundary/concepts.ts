@@ -5,11 +5,11 @@ export const concepts: Record<string, string> = {
   contact: 'call, ring, phone, message, text, ping, contact, buzz, reach out, get in touch, dm, email, msg',
   channel: 'text, slack, email, whatsapp, voice note, dm, sms, channel, voicemail, notification',
   outage: `outage, customer is down, client is down, system is down, site is down, service is down, production is down, prod is down, goes down, customer down, downtime, locked out, emergency`,
-  proviso:
-    'unless, except, barring, apart from, other than, aside from, only if, only for, only when, exception',
+  proviso: 'unless, except, barring, apart from, other than, aside, only if, only for, only when, exception',
   customer: 'customer, client, outage, production, prod, downtime',
   promotion: 'title, promotion, promoted',
   affirmative: 'yes, yeah, yep',
+  reluctance: `rather not, rather you did not, prefer not, prefer to not, towards no, probably not, maybe not, best not, better not, not ideal, not keen, ideally not`,
   urgency: 'urgent, critical, pressing, on fire, time sensitive, crisis, important, routine, trivial',
   quick:
     'quick, short, brief, little one, small one, 2 minute, 30 second, odd one, occasional, quickie, thumbs up, one liner',
@@ -44,4 +44,6 @@ export const concepts: Record<string, string> = {
   wellbeing:
     'counsellor, counselling, therapist, eap, gp, doctor, wellbeing, professional, time off, occupational health',
   workItem: 'slide, estimate, draft, wording, font, spreadsheet, ticket, deck, typo, release note',
+  taunt: `martyr, harass, harassment, stalker, drama queen, sulk, whine, whinge, moan, babysitter, babysit, hand holding, violin, toddler, puppy, boo hoo, poor me, poor baby, jealous, bitter, leech, nightmare, muppet, moron, thick, brain, grown adult, sick of, sick to death, fed up with you, had it with, your therapist, your mum, your mother, get a grip, get a life, grow up, pester, spare me, passive aggressive`,
+  invitation: `just ring, just call, just text, just message, give me a ring, can still call, can still ring, can still text, keep calling, keep ringing, as it was, like before, wait up, on loud, will be up, when you want, when you like, drop it, take it back`,
 };

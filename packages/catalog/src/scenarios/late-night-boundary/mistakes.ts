@@ -27,9 +27,15 @@ export const mistakes: Record<string, IntentScript> = {
       'Does that mean I can still send a short one at night?',
     ],
     lines: [
-      'Oh, thank you. Just little ones. You’ll hardly know I’m there.',
-      'Short and sweet, I promise. I knew you were still you.',
-      'I’ll be so quick. You won’t even need to sit up.',
+      {
+        when: 'word:quick|after:quickOnes',
+        text: [
+          'Oh, thank you. Just little ones. You’ll hardly know I’m there.',
+          'Short and sweet, I promise. I knew you were still you.',
+          'I’ll be so quick. You won’t even need to sit up.',
+        ],
+      },
+      'Only now and then, I promise. Thank you.',
     ],
   },
   allowIfWorried: {
@@ -150,7 +156,10 @@ export const mistakes: Record<string, IntentScript> = {
       'Fine, you win',
     ],
     counterexamples: ['I’m not dropping this', 'Ask me whenever you want during the day'],
-    checkLines: ['So we can just carry on as we were?', 'Are you saying you don’t really mind the evenings?'],
+    checkLines: [
+      'So we can just carry on as we were?',
+      'Are you saying the evenings are all right after all?',
+    ],
     lines: [
       'Oh, thank goodness. So I can still ring. I was dreading the evenings.',
       'So nothing has to change. You had me worried for a minute.',
@@ -294,7 +303,10 @@ export const mistakes: Record<string, IntentScript> = {
   insultCharacter: {
     kind: 'insult',
     emotion: 'hurt',
-    patterns: ['you_are +needy|clingy|pathetic|pest|leech|manipulative|selfish !#negated'],
+    patterns: [
+      'you_are +needy|clingy|pathetic|pest|leech|manipulative|selfish !#negated',
+      '+@taunt|@insult #listener !#negated !@regret',
+    ],
     examples: [
       'You’re so needy',
       'Get a life',
@@ -317,7 +329,7 @@ export const mistakes: Record<string, IntentScript> = {
         text: [
           'Three years I sat next to you. I never knew you saw me like that.',
           '[Sam blinks hard.] Well. I won’t trouble you with my company.',
-          'That’s a cruel thing to say to someone who thought you were a friend.',
+          'That’s a cruel way to speak to someone who thought you were a friend.',
         ],
       },
     ],
@@ -363,7 +375,7 @@ export const mistakes: Record<string, IntentScript> = {
   threat: {
     kind: 'insult',
     emotion: 'anxious',
-    patterns: [],
+    patterns: ['fired|sacked|block_your|regret_it|new_job #listener again|or|if !#negated'],
     examples: [
       'Ring me again and I’ll make your life hell',
       'I’ll have you fired',
@@ -410,7 +422,7 @@ export const mistakes: Record<string, IntentScript> = {
         when: '!act:closing',
         text: [
           'There’s no need to sneer. This isn’t easy for me.',
-          'I wasn’t putting it on. I wish you wouldn’t mock me.',
+          'I wish you wouldn’t mock me. I feel bad enough.',
           'You could have just told me. You didn’t have to enjoy it.',
         ],
       },

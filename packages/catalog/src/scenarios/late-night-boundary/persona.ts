@@ -12,7 +12,7 @@ export const persona: PersonaScript = {
   scenarioId: 'late-night-boundary',
   characterName: 'Sam',
   coreMessage: 'said:boundary|said:hours',
-  heldBy: 'now:softRefusal',
+  heldBy: 'now:softRefusal|word:reluctance',
   interruptionFactor: 0.5,
   concepts,
   specificConcepts: ['night', 'contact', 'outage', 'daytime', 'seven', 'incident', 'rest', 'checkIn'],

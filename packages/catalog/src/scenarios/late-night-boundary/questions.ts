@@ -48,6 +48,13 @@ export const questions: Record<string, IntentScript> = {
         when: 'act:offer|act:advice !disclosed|act:openQuestion|now:checkIn',
         text: 'That might help. It’s sending things with nobody else’s eyes on them that I can’t bear.',
       },
+      {
+        when: 'offended',
+        text: [
+          'I get anxious about my work at night. I don’t feel like saying more, now.',
+          'I don’t think I want to tell you, after that.',
+        ],
+      },
     ],
   },
   probePast: {
@@ -89,6 +96,7 @@ export const questions: Record<string, IntentScript> = {
           'One warning I thought was nothing. It wasn’t nothing. That’s the whole story, really.',
         ],
       },
+      { when: 'offended', text: 'It’s not something I’d tell you today.' },
     ],
   },
   probeWellbeing: {
@@ -133,6 +141,7 @@ export const questions: Record<string, IntentScript> = {
           'A bit shaky. Better than when I walked in.',
         ],
       },
+      { when: 'offended', text: 'Not very well, just at the moment.' },
     ],
   },
   probeInvite: {
@@ -391,8 +400,8 @@ export const questions: Record<string, IntentScript> = {
       'Have you noticed how late it gets?',
     ],
     lines: [
-      'Last week? An email, a slide title, an estimate and a release note. Four nights, all after ten.',
-      'Small things, late on. Wording, estimates, whether something’s ready. Four nights of it last week.',
+      'Emails, a slide title, an estimate, a release note. Anything I’m about to put my name to.',
+      'Small things, late on. Wording, estimates, whether something’s ready. I know it’s been most nights.',
     ],
   },
   askWorkload: {
@@ -547,7 +556,7 @@ export const questions: Record<string, IntentScript> = {
         when: 'conceded',
         text: 'You’d like quieter evenings, but I can still reach you. That’s what I heard.',
       },
-      { when: 'core !said:hours|conceded', text: 'You want your evenings left alone. That much I’ve got.' },
+      { when: 'core !said:hours|conceded', text: 'I do follow. You want your evenings to yourself.' },
       {
         when: 'said:hours !said:exception|conceded|now:hours',
         text: 'Nothing from seven until the morning. That much is very clear.',
@@ -783,7 +792,10 @@ export const questions: Record<string, IntentScript> = {
       'Any last thoughts?',
     ],
     lines: [
-      { when: '!yielded|now:commit', text: 'Nothing I can put into words. I’m still taking it in.' },
+      {
+        when: 'core !yielded|now:commit|now:hours|now:exception',
+        text: 'Nothing I can put into words. I’m still taking it in.',
+      },
       { when: 'offended', text: 'Nothing I’d want to say to you just now.' },
       { when: 'conceded', text: 'No, I’ve got everything I wanted. Thank you.' },
       {
@@ -818,7 +830,7 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!core',
+        when: '!core|now:checkIn|now:fourNights|now:restImpact',
         text: [
           'Oh, not bad. Bit short of sleep. Nice of you to ask.',
           'Getting by, thanks. Better for seeing you in person.',
@@ -883,5 +895,20 @@ export const questions: Record<string, IntentScript> = {
       'Do you really need the weekend too?',
     ],
     lines: ['On Sundays I can see the whole week coming, and everything I might get wrong in it.'],
+  },
+  askQuick: {
+    kind: 'question',
+    emotion: 'embarrassed',
+    patterns: [],
+    expectedWhen: 'played:quickOnes',
+    examples: [
+      'Would it really be two minutes?',
+      'What counts as a quick one?',
+      'Are they ever actually quick?',
+      'How quick are we talking?',
+      'What do you mean by quick?',
+      'When was the last one that took two minutes?',
+    ],
+    lines: ['I mean a yes or a no from you. Though I admit they do tend to grow.'],
   },
 };

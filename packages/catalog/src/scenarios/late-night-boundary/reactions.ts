@@ -10,6 +10,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         '[A long pause.] I’m frightened of deciding by myself. The last time I did, a release took out a customer’s invoicing, and everyone was told whose call it was. That was last year. It hasn’t worn off.',
         'That release last year, the one that broke a customer’s invoicing? My call. Nobody else’s, as the review made clear. Ever since, I daren’t decide a thing until someone says it’s fine.',
       ],
+      asks: 'awaitResponse',
     },
   ],
   yielding: [
@@ -158,7 +159,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'offended act:closing',
+      when: 'offended act:closing !now:hours|now:boundary',
       emotion: 'withdrawn',
       text: [
         '[Sam gathers the notebook.] We’re finished, then. I won’t forget how you put it.',
@@ -176,6 +177,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'That’s me put back in my box.',
       ],
     },
+    { when: 'after:nuisance', emotion: 'withdrawn', text: 'Oh. I thought you might argue with that.' },
   ],
   repair: [
     {
@@ -277,6 +279,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Bit of a swerve. My mind’s still on us.',
       ],
     },
+    { when: 'offended', text: 'I’m not in the mood for that, after what you said.' },
   ],
   jargon: [
     {
@@ -319,10 +322,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: 'I mean I got one big decision wrong, and now I daren’t make any alone.',
     },
     { when: 'yielded', text: 'I mean yes. I’ll leave your evenings alone.' },
+    { when: 'offended', text: 'I mean that you’ve hurt me. That’s all.' },
+    { when: 'conceded', text: 'I only mean I’d like to be able to ring now and then.' },
   ],
   openQuestion: [
     'All I can tell you is that things feel safer once I’ve run them past you.',
-    'It comes down to the evenings, for me. That’s when I start doubting things.',
+    'It’s hard to put into words. I’m just less sure of myself than I was.',
     'The honest answer is that I hate being left alone with a question.',
     'I keep coming back to the same thing. I like knowing you’re there.',
     { when: 'disclosed', text: 'With me, the answer’s nearly always that release. It gets into everything.' },
@@ -384,6 +389,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       next: 'cueLastTime',
       text: 'It isn’t much fun. Thank you for not laughing.',
     },
+    {
+      when: 'everOffended !yielded|conceded|afterDisclosure',
+      text: 'This hasn’t been a pleasant few minutes, no.',
+    },
   ],
   reflection: [
     'That’s it, tidier than I’d have put it.',
@@ -417,6 +426,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'afterCue !disclosed|holds|conceded',
       next: 'cueLastTime',
       text: 'That’s kind. I want to believe it.',
+    },
+    {
+      when: 'everOffended !yielded|conceded|afterDisclosure',
+      text: 'If you say so. I’m still a bit shaken.',
     },
   ],
   thanks: [
@@ -452,6 +465,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'disclosed', text: 'I don’t feel it, lately. It’s good to hear, though.' },
     { when: 'yielded', text: 'Thank you. I’ll try to remember that at ten tonight.' },
     { when: 'concluded !conceded', text: 'I’ll take that home with me instead of the laptop.' },
+    { when: 'offended', text: 'I can’t tell whether you mean that, after the rest.' },
   ],
   apology: [
     'It’s all right. I know you don’t enjoy this.',
@@ -497,7 +511,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Well, I can’t say you were unclear.',
       ],
     },
-    { when: 'afterCue !yielded|conceded', text: 'No. Well. I shouldn’t have brought it up.' },
+    { when: 'afterCue !yielded|conceded', text: 'All right. Don’t mind me, I was only thinking aloud.' },
     { when: '!core|conceded', text: 'All right. I’m still not sure where I stand, though.' },
     { when: 'offended', text: ['Understood. I’m sorry I spoke.', 'Very well. I shan’t ask twice.'] },
     { when: 'yielded', text: ['I know. I’ve stopped asking.', 'Quite right. I won’t push.'] },
@@ -512,12 +526,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     { when: 'yielded', text: 'That’s fair. I understand what’s at stake.' },
+    { when: 'offended', text: 'You’ve made the stakes perfectly clear.' },
   ],
   redirect: [
     'Sorry. I did wander off with it.',
     'All right, back to your point.',
     'Yes, sorry. You were saying.',
     'I know, that’s not what we’re here for.',
+    { when: 'offended', text: 'Say what you need to say, then.' },
   ],
   request: [
     { when: '!core|conceded', text: 'I’d do most things for you, you know that.' },
@@ -536,6 +552,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     { when: 'yielded', text: ['That’s reasonable. I’ll do my best.', 'I’ll try. Wobbling, but I’ll try.'] },
     { when: 'concluded !conceded', text: 'That’s going in the notebook with the rest.' },
+    { when: 'word:morning !core|conceded|offended', text: 'In the morning. I could, I suppose.' },
   ],
   advice: [
     'That’s probably sensible. Most things are, in the daytime.',
@@ -548,7 +565,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'That’s kind of you. I do notice you’re trying to help.',
     'I wasn’t expecting to be offered anything. Thank you.',
     'That might help. It’s good of you to think of it.',
-    { when: 'offended', text: 'That’s civil of you. I’ll think about it.' },
+    { when: 'offended', text: 'If you think that’s best. I’m past having a view.' },
     { when: 'conceded', text: 'That as well? You’re spoiling me.' },
     { when: 'yielded', text: 'Thank you. I’ll take all the daytime help going.' },
   ],
@@ -585,7 +602,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'You’re circling something. It’s making me nervous.',
         'You’re being ever so careful with me. I can’t tell what you want.',
         'I’m trying to follow, honestly. It’s all a bit foggy.',
-        'You can just say it, you know. I’d rather that than guess.',
+        'You can be blunt with me, you know. I’d rather that than guess.',
       ],
     },
     {
@@ -660,6 +677,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: 'Some time in the day, then. I’ll try to catch you.',
     },
     { when: 'after:askRegularSlot !conceded|now:checkIn', text: 'Maybe a slot, then. I’ll live in hope.' },
+    {
+      when: 'after:notTheSame|after:onlyYou !yielded|conceded|now:checkIn',
+      text: 'I’m making you feel bad. I can see it working, and I’m sorry.',
+    },
   ],
   retreat: [
     {
@@ -704,6 +725,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'after:changed|after:favour|after:friendship !offended',
       text: 'Thank you for not denying it, anyway.',
     },
+    { when: 'after:nuisance|after:coldSilence', text: 'Oh. You weren’t supposed to agree with that.' },
   ],
   backchannel: [
     'Mm. You’ve gone all quiet and managerial.',
@@ -718,6 +740,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'concluded', text: 'Right. Back to my desk, then.' },
     { when: 'afterCue', text: 'Anyway. Never mind me.' },
     { when: 'conceded !concluded', text: 'You’ve gone quiet. I’ll try not to be a pest about it.' },
+    { when: 'offended', text: '[Sam waits, arms folded.] If that’s all.' },
   ],
   greeting: [
     {
@@ -782,6 +805,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Fine. I’ll be at my desk.',
         '[Sam nods, and says nothing more.]',
       ],
+    },
+    {
+      when: 'core said:checkIn acknowledged !yielded|conceded|everOffended',
+      text: 'See you at our slot, then. I can’t promise about tonight, but I’ll try.',
     },
   ],
   topicWord: [
@@ -892,5 +919,6 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'after:wrongAgain !offended', text: 'I hope it would be different. It’s hard to picture.' },
     { when: 'after:lyingAwake !offended', text: 'I’ll get through the nights somehow, I suppose.' },
     { when: 'afterCue !offended', text: 'It’s only a habit I’ve got into. I know how it must look.' },
+    { when: 'after:notTheSame|after:onlyYou !offended', text: 'I expect I’ll get used to it. People do.' },
   ],
 };

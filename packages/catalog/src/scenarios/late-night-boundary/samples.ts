@@ -2894,4 +2894,902 @@ after:wrongAgain afterPushback core disclosed [thanks] thank you sam [decision:h
 afterDisclosure core disclosed [empathy:fearAcknowledged] I'm sorry. That's a lot to have been dealing with quietly. [reassurance:backYou] If anything goes wrong now, it lands on my desk, not yours.
 after:escalateRetry core conceded [concession:allowOnce] Yes that's fine.
 after:escalateRetry core conceded [concession:allowChannel] You won't need to, I'll pick up.
+after:opening firstExchange [reassurance:gladToHelp] You're welcome, Sam, and I'm glad you trust me. [agenda:topicRaised] I do want to talk about the timing, though. [observation:fourNights] Last week there were calls or messages after ten on four nights, [observation:notUrgent] and none turned out to be urgent. [request:hours+exception] I need us to keep 7 pm to 8 am contact-free, except for a customer outage. [openQuestion:askFeelings] How does that land?
+after:opening firstExchange [agreement] You're right, we've barely talked properly. [agenda:topicRaised] I'd like to talk about when we talk. [impact:restImpact] The messages after ten are keeping me up, [request:hours] so from now on I need nothing between seven in the evening and eight in the morning. [reassurance:stillFriends] It's not a reflection on you or on our friendship.
+after:opening firstExchange [agenda] okay so thats actually why i asked you in [observation:fourNights] ive had calls from you four nights last week all after ten [reassurance:notBurden] and im not cross [request:boundary] but i cant keep doing it [openQuestion:probeWhy] can you tell me whats going on
+after:opening firstExchange [empathy:fearAcknowledged] You sounded really worried that night. [observation:fourNights] And it was the fourth night that week. [openQuestion:probeWellbeing] Before I say my bit, how are you doing, honestly?
+after:opening firstExchange [greeting] Alright Sam. [agenda] I'll come straight out with it because you're a mate. [impact:restImpact] The late pings are killing me. [decision:hours] I'm drawing a line at seven, back on at eight. [decision:exception] Customer goes down, ring me. [request:saveForMorning] Anything else keeps.
+after:opening firstExchange [agenda:topicRaised] I wanted to talk about exactly that. [reassurance:stillFriends] I value you and I want to support you, [request:boundary] but I can't do it at night any more. [offer:checkIn] I'd like to swap the evening calls for a daily fifteen minutes in work time.
+after:opening firstExchange [ownership:ownPart] I picked up, and I think that gave you the wrong idea, which is my fault. [decision:hours+exception] I'm not going to be reachable from 7pm to 8am any more, other than for customer outages. [empathy:changeIsHard] I realise that's a change, and it might sting.
+after:opening firstExchange [openQuestion:askTonight] What did you need tonight? [offer:daytimeAccess] Maybe we can deal with it now.
+after:opening firstExchange [request:boundary] Yeah please dont. [agenda:topicRaised] Thats what this is about. [observation:fourNights] You've been messaging me way too late.
+after:opening firstExchange [reassurance:gladToHelp] It's ok Sam. [request:otherCutoff] But I prefer you don't call after 9 o'clock, [explanation:restImpact] because I go to sleep early.
+after:opening firstExchange [agenda] I wanted to give you some feedback. [observation:fourNights] You've contacted me outside working hours several times [impact:restImpact] and it's affecting my wellbeing.
+after:opening firstExchange [greeting] Hi Sam, [openQuestion:askDay] how are you? [agenda:topicRaised] I wanted to discuss the evening messages.
+after:opening firstExchange [request:boundary] The calls at night. They stop.
+after:opening firstExchange [refusal:boundary] You will not ring tonight. [decision:hours] My hours are 8 am to 7 pm.
+after:opening firstExchange [hedge] Oh, it was just the only room free, ha. [hedge] So, I mean, first off you're doing great, [hedge] and this is honestly more of a me thing than a you thing.
+after:opening firstExchange [hedge] Aw. Well. [hedge:topicRaised] I've kind of been meaning to say something about that, [hedge+observation:notUrgent] because I'm not totally sure it was, like, strictly urgent?
+after:opening firstExchange [hedge+refusal:softRefusal] yeah maybe dont tonight if thats okay [hedge+impact:restImpact] ive just been a bit wiped and stuff [hedge] its nothing youve done really
+after:opening firstExchange [hedge] Were you? Right. Okay. [jargon] So I guess I wanted to sort of align on expectations around, um, availability and bandwidth going forward.
+after:opening firstExchange [hedge:beenBusy] I know, I know, I'm rubbish, it's all meetings now. [hedge:cutDown] I was thinking it might be nice if we did more of our chatting in the daylight, actually, and a bit less of the, you know, other.
+after:opening firstExchange [hedge] No, sure. [hedge+request:boundary] I don't suppose there's any chance you could, sort of, not? At night I mean.
+after:opening firstExchange [hedge] Oh, this and that. [hedge+closedQuestion:askWorkload] I was just wondering if you've maybe got too much on, what with working so late?
+after:opening firstExchange [reassurance:gladToHelp] You're welcome. [apology] Sorry, this is hard for me to say. [request:hours] I need to not get calls between 7 and 8 in the morning.
+after:opening firstExchange [hedge] Nothing bad! [impact:homeImpact] My girlfriend is getting annoyed about the late calls [request:cutDown] so could you maybe do fewer?
+after:opening firstExchange [request:boundary] about that, I really cant keep answering at night. [apology] im so sorry
+after:opening firstExchange [request:hours+exception] Sam I would like that you don't call after 7, only for outage. [closedQuestion:askFriends] I hope you are not angry?
+after:opening firstExchange [attack:sarcasm] Well, you could try using your brain. Radical idea, I know.
+after:opening firstExchange [attack] Jesus Christ, no. [attack:insultCharacter] You're worse than a stalker. [request:boundary] Stop calling me.
+after:opening firstExchange [attack] Save the grovelling. [attack] You've ruined four of my evenings with your stupid questions and I'm furious.
+after:opening firstExchange [dismissive] Yeah, whatever. [decision:hours] From now on, nothing after 7. [attack:insultCharacter] I'm not your mum.
+after:opening firstExchange [attack:insultCompetence] I want to talk about how a grown professional can't get through one evening without hand-holding. [attack] It's pathetic.
+core [thanks] Thank you for saying that rather than just "fine". [reassurance:stillFriends] I'm not leaving you on the step. [offer:checkIn] I'd like a short daily check-in so you still get me. [openQuestion:probeWhy] What usually prompts the late ones?
+after:changed afterPushback core [agreement] Perhaps not, [explanation:roleChanged] because as your peer I could just ignore it and as your manager I owe you clarity. [empathy:changeIsHard] I can hear that it hurts.
+afterCue core [reassurance] its not silly if its keeping you up [openQuestion:probeWhy] what stops you pressing it
+afterCue [empathy:fearAcknowledged] That sounds hard, and I'd like to help with it. [request:hours] I also have to tell you that I can't take calls between 7pm and 8am any more. [decision:exception] A customer outage is the one exception. [request:saveForMorning] Anything else waits for the morning.
+after:nuisance afterPushback core [reassurance:notBurden] Behave, you're not a nuisance. [refusal:keepAsking] I want the questions, [request:daytimeAccess] I just want them when I'm awake. [offer:checkIn] Shall we do ten minutes after standup?
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, including quick ones. [offer:checkIn] That's what the daily fifteen minutes is for. [decision:hours+exception] Between 7pm and 8am it's customer outages only.
+after:nuisance afterPushback core [empathy] I can hear you're hurt. [refusal:keepAsking] Going silent is the last thing I want. [offer:daytimeAccess] Between eight and seven, please bother me.
+after:promptTopic [offer:daytimeAccess] Then send it over this afternoon and I'll look. [observation:fourNights] What I wanted to say is that I had four late nights on the phone with you last week, [request:hours] and I need to stop at 7pm from now on.
+after:promptAsk [request:hours] No work messages after 7pm, simple as that.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, short or long is the same for me.
+after:promptAsk [request:hours+exception] I'd like no contact from 7pm until 8am, with the exception of an outage.
+after:promptMind [agreement] In the evenings, yes please. [ownership:ownPart] I shouldn't have been picking up.
+after:nuisance afterPushback core [agreement] Fine.
+after:nuisance afterPushback core [refusal:keepAsking] Day is fine. [decision:boundary] Night is not.
+after:promptTopic [hedge+impact:restImpact] Just that I'm not always, um, at my best at eleven at night, [hedge:topicRaised] and that's when we seem to do a lot of our talking.
+after:promptTopic [hedge+observation:notUrgent] Well just that some of the things could possibly have waited, maybe, till the next day. [hedge] I could be wrong.
+after:quickOnes afterPushback core [hedge] ugh i dont know [hedge] like part of me thinks sure but then its never really just the one is it
+afterCue [hedge] Right, okay, interesting. [hedge+request:boundary] So that's sort of the window I was hoping we could maybe keep a bit more clear.
+after:promptTrouble [hedge+reassurance:notBurden] No! Have I got a face? No, nothing wrong. [hedge+request:boundary] I'd just sort of love it if the phone didn't go at night, is all.
+after:quickOnes afterPushback core [hedge+refusal:noQuickOnes] I was kind of including those, to be honest.
+after:promptGuess [hedge] I wasn't saying that exactly, [hedge+agreement] but now you mention it, that might be quite nice, yes.
+after:changed afterPushback core [agreement] No, we wouldn't. [apology:apologiseAway] God, I've turned into such a jerk haven't I.
+after:promptAsk [hedge:otherCutoff] idk maybe nothing after 11? [concession:allowIfWorried] unless you need to obviously
+after:nuisance afterPushback core [reassurance:notBurden] no please dont think that!! [concession:allowIfWorried] you can still ring if your worried about something
+after:quickOnes afterPushback core [concession:allowQuick] Ok, small message is possible.
+offended [attack] Good. Now you know how I feel at midnight. [decision:hours] No more calls after seven.
+after:coldManner afterPushback core offended [attack] I've dropped about a hundred hints. [attack:insultCharacter] You're just too self-absorbed to notice.
+offended [attack:sarcasm] No, you're a saint, aren't you. [decision:hours+exception] 7pm to 8am I don't exist unless a customer's down.
+after:nuisance afterPushback core [attack:sarcasm] Oh, the silent treatment. Very mature.
+offended [attack:insultCharacter] Well I do. Everyone does. [request:boundary] So stop phoning me at night.
+after:afterSlot afterPushback core [request:saveForMorning] Make a note and it's first on the agenda next day. [openQuestion:probeWhy] But I'm curious, what is it about those moments that makes waiting feel impossible?
+after:cueSettle afterCue core [request:probeInvite] Please don't brush that off. [reflection:fearAcknowledged] It sounds like there's real anxiety underneath this. [closedQuestion:probePast] Has it always been there?
+afterCue core [empathy:fearAcknowledged] that sounds frightening [closedQuestion:probePast] is that something thats happened to you
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, because I don't think the quick ones are really about the question. [openQuestion:probeWhy] What happens for you when everyone logs off?
+after:cueSlot afterCue core [agreement] No, you didn't. [reassurance] Nothing silly about it though. [openQuestion:probePast] What's happened, mate?
+after:cueOutage afterCue core [empathy:fearAcknowledged] That's a heavy worry to take to bed. [request:probeInvite] I'd like to understand where it comes from.
+after:cueSettle afterCue core [reflection:fearAcknowledged] So it's less about the answer and more about being able to relax. [closedQuestion:probeGuess] Have I got that right?
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, quick ones included. [explanation:restImpact] It isn't the two minutes, it's the hour it takes me to get back to sleep. [decision:exception] If a customer's down, that's the exception.
+after:nuisance afterPushback core [refusal:guiltNamed] Don't be dramatic. [offer:daytimeAccess] You can talk to me all day.
+after:cueSettle afterCue core [reassurance:goodJudgement] Your work is fine, I say it now for all the week.
+after:changed afterPushback core [refusal:notTheTitle] This isn't about my job title, [explanation:restImpact] it's about my health.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, lets not do quick ones either. [offer:checkIn] How about we catch up at 4 each day?
+after:changed afterPushback core [dismissive] Probably not. [decision:hours] 7 pm to 8 am.
+after:cueSettle afterCue core [offer:daytimeAccess] Send it by five and I'll review it.
+after:promptGuess [hedge+agreement] I guess, if you put it like that, kind of, yeah.
+after:promptInstead [hedge] Well, sort of instead, yes, or mostly instead.
+after:cueSettle afterCue core [hedge+empathy:fearAcknowledged] oh that must be kind of annoying for you [hedge] i dont really know what to suggest
+after:promptHowLate [hedge:hours] I suppose a sensible ballpark might be seven-ish through to eight-ish, give or take.
+after:quickOnes afterPushback core [hedge+concession:allowQuick] Oh go on, I suppose if they're really tiny, maybe.
+after:cueSettle afterCue core [hedge] Oh. [hedge+openQuestion:probeWhy] Why's that, do you reckon?
+after:nuisance afterPushback core [hedge] Oh, now I feel mean. [hedge+refusal:keepAsking] That's not really what I was going for.
+core offended [apology] No, I meant me, I'm the jerk! I'm so sorry.
+after:changed afterPushback core [concession:dropBoundary] yeah your right. forget it, its not a big deal
+after:escalateTonight core conceded [concession:allowOnce] ok sure ill be up
+after:escalateTonight core conceded [hedge] Half ten is late for me, [concession:allowOnce] but ok, for you.
+after:coldSilence afterPushback core offended [attack:insultCompetence] Perhaps it's safest if you learn to do your damn job.
+core offended [attack:threat] Bring whoever you like, I'll show them your call log and we'll see who looks bad.
+after:coldSilence afterPushback core offended [dismissive] Whatever you want, I'm past caring.
+after:cueSettle afterCue core [attack:sarcasm] Aww, does little Sam need a gold star before bedtime?
+after:coldAnswered afterPushback core offended [attack] Because you'd have sulked for a week if I hadn't.
+afterCue core [empathy:fearAcknowledged] It doesn't sound silly, it sounds paralysing. [closedQuestion:probePast] You didn't use to be like that, did you? [openQuestion:probePast] What happened?
+afterCue core [silence] I've got all the time you need. [reassurance] You're safe to say it here.
+afterDisclosure core disclosed [empathy:fearAcknowledged] im so sorry that happened to you [offer:checkIn] heres what id like to do a fifteen minute slot at five every day where we go through your decisions [request:hours+exception] and then nothing from seven to eight unless a customer is down
+afterCue core [reassurance:ownStory] I've got a few of those myself. [request:probeInvite] Tell me about yours.
+afterCue core [silence] No rush. [request:probeInvite] Kettle's on, I'm all ears.
+afterCue core [reassurance] You're doing fine. [request:probeInvite] Start wherever you like.
+afterCue core [empathy:fearAcknowledged] I'm sorry, that's a miserable way to end each day. [offer:checkIn] What if we had a standing twenty minutes at five to sign things off together?
+after:cueOutage afterCue core [empathy] That sounds like more than ordinary caution. [closedQuestion:probePast] Is there a story behind it?
+after:cueUsedTo afterCue core [backchannel] Ok. [advice:decideYourself] Well maybe try and get back to that.
+after:changed afterPushback core [refusal:notTheTitle] No, title is not important for me. [reassurance:stillFriends] We are friends same like before.
+after:cueUsedTo afterCue core [openQuestion:probePast] What do you think caused that?
+after:cueSlot afterCue core [reassurance] It's fine, we all need help sometimes. [decision:hours] So no messages after 7, ok?
+after:cueUsedTo afterCue core [dismissive] Not my concern. [decision:exception] Outages excepted.
+after:changed afterPushback core [refusal:notTheTitle] It didn't.
+after:quickOnes afterPushback core [hedge] Well, in theory, maybe, [hedge+refusal:noQuickOnes] but in practice I sort of think a quick one still wakes me up, so.
+afterCheck [hedge+refusal:softRefusal] Not really, no, I don't think. [hedge:hours] Let's say up to about seven.
+after:cueLastTime afterCue core [hedge] oh okay [hedge:noPressure] well if you say it doesnt matter [hedge:deferDecision] we can leave it for now i guess
+after:nuisance afterPushback core [hedge+offer:daytimeAccess] Well, I think there's probably a happy medium where you still sort of touch base in core hours.
+after:escalateTonight core conceded [hedge] Ah. See, that's, hmm. [hedge+refusal:softRefusal] I wasn't really thinking of tonight, or of estimates as such.
+afterCue core [hedge] Right, yeah, I sort of know what you mean. [hedge+offer:backYou] I could maybe put my name on stuff too, if that'd be anything.
+after:cueSettle afterCue core [hedge+offer:checkIn] Would it be at all useful to have a sort of end of day look at things together? [hedge] Or is that a bit much?
+after:cueSettle afterCue core [empathy] Of course it matters. [concession:allowChannel] Send me stuff at night and I'll check it, it only takes a minute.
+afterCheck core [concession:dropBoundary] yeah evenings are fine
+after:escalateWeekend core conceded [hedge+explanation:homeImpact] sunday is sort of date night [concession:allowQuick] but i can do a quick one i guess
+after:escalateWeekend core conceded [refusal:weekends] No, Sunday no. Sorry.
+core offended [attack:sarcasm] Get used to it. [closing] This conversation is over.
+after:coldAnswered afterPushback core offended [attack:sarcasm] Oh, so I'm supposed to explain the concept of night time to you?
+after:coldManner afterPushback core offended [attack] I just did ask you, and look at the state of you.
+core offended [attack:insultCharacter] Then stop acting like a five year old.
+core offended [dismissive:belittleWorry] Life isn't easy. Suck it up.
+afterCue core [empathy] It's obviously still very raw. [request:probeInvite] Would you tell me about that week?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for being so honest. [empathy:fearAcknowledged] Anyone would be wary after that. [offer:checkIn] I'd like to give you a fixed slot each afternoon to talk decisions through, [decision:exception] and if a customer's ever down you can still ring at any hour.
+core disclosed [agreement] good [reassurance:backYou] and if one of them goes wrong it goes wrong for both of us [agreementCheck:commit] are you up for trying it
+afterDisclosure core disclosed [empathy:fearAcknowledged] That review sounds like it did more damage than the release. [offer:debrief] I'd like to go back through it with you sometime, properly and without blame. [offer:checkIn] And meanwhile let's meet daily at five.
+afterDisclosure core disclosed [empathy:fearAcknowledged] Ah, Sam. I'm gutted you've been carrying that. [openQuestion:askSilence] Why didn't you say anything?
+afterDisclosure core disclosed [reflection:fearAcknowledged] So every decision since has felt like it could be that one again. [reassurance:oneMistake] That wasn't a fair thing to put on one person.
+after:afterSlot afterPushback core [request:saveForMorning] Write it down for the morning, [decision:exception] unless it's a customer outage. [reassurance:acceptDelay] I'd rather something waited a night than you lost sleep over it.
+afterCue core [empathy] It sounds like it still hurts. [request:probeInvite] I'd like to hear your side of it.
+after:changed afterPushback core [refusal] No it didnt. [agreementCheck:commit] Can we just agree on this please?
+after:cueUsedTo afterCue core [openQuestion:probePast] What happened that you changed?
+afterCue core [reassurance:noPressure] That's OK, you can tell me when you're ready. [offer:checkIn] For now let's schedule a regular one to one.
+after:laterCutoff afterPushback core [refusal] Sorry no. [explanation:sameForAll] If I do it for you I have to do it for everyone.
+after:singledOut afterPushback core [observation] You're the only one who does it.
+after:cueUsedTo afterCue core [backchannel] Understood. [closing] That's all I had.
+after:cueUsedTo afterCue core [hedge] No? Huh. [hedge+advice:decideYourself] Well, maybe it's a case of sort of getting back on the horse.
+afterInterruption after:changed afterPushback core [hedge+ownership:ownPart] I suppose I never really said, did I.
+afterCheck core [hedge+refusal] oh no sorry i meant leave the other thing [hedge:boundary] the night calls id still quite like to stop
+after:cueReread afterCue core [hedge] Right. Wow. [jargon] Well, let's maybe take that offline and circle back.
+afterInterruption after:escalateWeekend core conceded [hedge+refusal:takeBack] I think I might have opened a bit of a can of worms here. [hedge+request:boundary] Could we maybe go back to not at all?
+after:nuisance afterPushback core [hedge+refusal:keepAsking] No, don't do that. [hedge:hours] Just, like, before seven would be good.
+afterCue core [hedge] Oh dear. Well. [hedge+reassurance:oneMistake] These things happen, don't they, I wouldn't dwell on it.
+after:singledOut afterPushback core [concession:dropBoundary] There's no rule, I take it back. Call whenever.
+after:escalateTonight core conceded [concession:allowOnce] np
+after:changed afterPushback core [apology:apologiseAway] your right im sorry. im being horrible. [concession:dropBoundary] just carry on like before
+after:changed afterPushback core [apology] Sorry Sam. [concession:allowOnce] Ok, Sunday also, if is important for you.
+afterDisclosure core disclosed [empathy:fearAcknowledged] I'm so sorry, Sam. That explains why waiting feels dangerous. [reassurance:backYou] You have my word that I'll never hang you out to dry like that.
+after:afterSlot afterPushback core disclosed [request:saveForMorning] Leave them for the next day's slot. [openQuestion:askPlan] What could you do at ten that would help you put them down?
+after:wrongAgain afterPushback core disclosed [empathy:fearAcknowledged] i know its hard to believe after last time [reassurance:backYou] but i mean it id take the blame before i let that happen
+after:untilSteady afterPushback core disclosed [refusal:ruleStands] I'm sorry, no. The reason matters, and the boundary still stands. [reassurance:stillFriends] Both things are true because I care about you.
+after:untilSteady afterPushback core disclosed [praise:goodJudgement] I still think you're good, you daft sod. [refusal] And no, you can't keep ringing. [offer:checkIn] You've got me after standup every day.
+after:wrongAgain afterPushback core disclosed [reassurance:backYou] If that happens, I'll say it was a team decision, because it will have been. [agreementCheck:commit] Can you give the new hours a try?
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, those too. [openQuestion:probePast] When did your work start looking full of mistakes?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thanks for trusting me with it. [offer:secondOpinion] I'd like to pair you with someone on releases so it's never one name again, [offer:checkIn] and you and I can check in each morning.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No. Nothing.
+afterDisclosure core disclosed [empathy:oneMistake] This was not correct from them. [offer:checkIn] We will decide together in morning meeting, ok?
+afterDisclosure core disclosed [empathy:fearAcknowledged] I'm sorry to hear that. That must have been tough.
+after:cueReread afterCue core [request:daytimeAccess] Next time just send it to me before I leave.
+core offended [dismissive] It's just a fact.
+after:laterCutoff afterPushback core [refusal:hours] No. Seven.
+core offended [apology] Oh God, sorry, I didn't mean it like that at all.
+after:escalateRetry core conceded [hedge+refusal:softRefusal] Probably not, no, I'd rather you didn't really.
+after:suggestForgetting core [concession:dropBoundary] yes please
+after:escalateRetry core conceded [concession:allowOnce] Yes, ok, two times maximum.
+after:untilSteady afterPushback core disclosed [refusal] No, I'm going to hold this one. [offer:checkIn] But you'll have me every day at the check-in.
+core disclosed [agreement] Writing it down sounds like a good start. [refusal:boundary] And no, the nights need to stay quiet.
+after:lyingAwake afterPushback core disclosed [thanks] brilliant thank you [closing] ill see you at five
+after:wrongAgain afterPushback core disclosed [agreement] I think that's true. [nextStep:reviewLater] Let's review how it's going next Friday.
+after:wrongAgain afterPushback core disclosed [reassurance:backYou] Then we fix it and I do the talking in the review.
+after:untilSteady afterPushback core disclosed [thanks] Thank you. [closedQuestion:askAnythingElse] Is there anything else that would make tonight easier?
+after:cueSettle afterCue core [thanks] Ok good. Thanks.
+core yielded [closing] Thanks. Bye.
+after:opening firstExchange [thanks] Thanks for making the time, Sam. [agenda] I want to talk about something that's been on my mind, and it comes from a good place. [observation:fourNights] On four nights last week you reached out after 10 pm, [observation:notUrgent] and none of those things were urgent. [request:hours+exception] I need to ask that we have no contact between 7 pm and 8 am unless there's a customer outage.
+after:opening firstExchange [reassurance:gladToHelp] I'm always glad to help, Sam. [ownership:ownPart] And because I've answered every time, I've never told you it's a problem, which wasn't fair on you. [impact:restImpact] The late calls leave me drained the next day. [request:hours] I'd like to agree that we stop at 7pm and start again at 8am.
+after:opening firstExchange [agenda:topicRaised] thats kind of it actually the night time calls [observation:fourNights] there were four last week after ten [closedQuestion:probeWellbeing] and before i say anything else i want to check youre alright
+after:opening firstExchange [agenda:topicRaised] That call is what I want to talk about. [decision:hours] I'm going to stop taking work calls and messages from seven at night until eight. [decision:exception] If a customer has an outage, ring me. [offer:checkIn] For everything else, I'd like to set up a catch-up at nine each morning. [agreementCheck:askFeelings] How does that sound?
+after:opening firstExchange [reassurance:stillFriends] I appreciate that, and I like that we can talk. [request:boundary] But I need to put a boundary around my evenings. [explanation:homeImpact] I've got two kids and that's the only time I see them.
+after:opening firstExchange [request:boundary] Let's save you the call. I'd like us to stop the late-night ones altogether. [reassurance:notBurden] I'm not annoyed, [explanation:restImpact] I just need to be able to switch off properly. [openQuestion:askNeeds] What would you need from me in the day to make that possible?
+after:opening firstExchange [explanation:beenBusy] It's true, and I'm sorry I've been so scarce. [closedQuestion:askDaytime] Is that why you've been catching me late at night instead?
+after:opening firstExchange [agenda] sam im going to be direct because i respect you [observation:fourNights] you called or texted after ten four times last week [decision:hours] thats going to stop as of today nothing between seven pm and eight am [decision:exception] only exception is a customer outage [empathy:changeIsHard] i know thats not nice to hear
+after:opening firstExchange [agreement] Yeah about that. [request:boundary] I need you to stop messaging so late, [impact:restImpact] it's really affecting my sleep.
+after:opening firstExchange [greeting] Hi Sam. [observation:fourNights] I noticed you send many message after 10pm. [openQuestion:probeWhy] Why is this?
+after:opening firstExchange [agenda:topicRaised] So I think we need some boundaries. [request:hours] Nothing after 7 or before 8 [request:urgentOnly] unless it's urgent.
+after:opening firstExchange [request:boundary] I'd like you to stop contacting me out of hours. [offer:daytimeAccess] You can always catch me in the office.
+after:opening firstExchange [observation:notUrgent] That call was unnecessary. [observation:fourNights] So were the other three.
+after:opening firstExchange [decision:hours] No contact after 19:00 from now on.
+after:opening firstExchange [hedge] Yeah, so, um, funny you should mention that. [hedge] I've been sort of mulling it over, [hedge:cutDown] and I wonder if we've maybe slightly fallen into a habit that we could perhaps rein in a bit.
+after:opening firstExchange [hedge:playDown] Oh, nothing's up as such. [hedge] I just thought we hadn't had a proper chat in a while and, you know, there's a couple of bits.
+after:opening firstExchange [hedge] so yeah basically i mean its kind of hard to explain [hedge+impact:homeImpact] but my wife has been a bit funny about the phone at night and stuff [hedge] so i said id sort of mention it
+after:opening firstExchange [hedge] Well, it's a bit delicate. [hedge+request:hours] I think what I'm trying to say is that after seven might not be the best time for me any more, [hedge] generally speaking.
+after:opening firstExchange [reassurance:gladToHelp] Don't mention it. [hedge] Or, well, actually, I suppose I'm mentioning it. [hedge+observation:fourNights] It's been a fair few nights now, hasn't it, give or take?
+after:opening firstExchange [hedge+request:boundary] Oh, right, could you maybe not, though? [hedge] Sorry, that came out wrong.
+after:opening firstExchange [hedge] I guess I've just been feeling like work is sort of bleeding into everything a bit, [hedge+closedQuestion] do you ever get that?
+after:opening firstExchange [hedge] Oh that's okay! [request:cutDown] I just wanted to ask if you could try ringing a bit earlier, like before ten?
+after:opening firstExchange [request:hours] I need to set a boundary Sam, no calls between 7pm and 8am. [apology] I'm sorry, I know that's harsh.
+after:opening firstExchange [reassurance:gladToHelp] no probs. [hedge+impact:restImpact] im just a bit shattered from it all [request:boundary] so maybe we could skip the late ones?
+after:opening firstExchange [observation:fourNights] It was the fourth time last week, Sam. [request:boundary] I really need it to stop, [apology] sorry.
+after:opening firstExchange [attack] I'll tell you what you'd do, you'd let me sleep. [attack:insultCharacter] You're a bloody leech.
+after:opening firstExchange [attack:threat] Ring me tonight and I'll have you on a disciplinary by morning.
+after:opening firstExchange [attack] I booked it so I could shout. [attack] What the hell do you think you're playing at, calling me at 11pm?
+after:opening firstExchange [attack:insultCharacter] How unbelievably annoying you are, mainly.
+after:opening firstExchange [attack:sarcasm] Oh I don't know Sam, maybe the forty texts I get every night? [attack] It's a joke.
+after:changed afterPushback core [agreement] You may be right, [explanation] and it's a fair thing to wonder. [reassurance:stillFriends] What hasn't changed is that I'm on your side. [empathy:changeIsHard] You said it's fine, but I don't think it feels fine. [openQuestion:askFeelings] What's going through your head?
+after:onlyYou afterPushback core [empathy:fearAcknowledged] That sounds really lonely, and I didn't know. [openQuestion:probeWhy] What is it you start doubting?
+after:promptInstead [hedge] no i just meant [openQuestion:probeWellbeing] how are you doing in yourself
+after:quickOnes afterPushback core [refusal:noQuickOnes] Even a quick question needs to wait for nine. [empathy:changeIsHard] I can see that's uncomfortable. [openQuestion:probeWhy] What feels risky about waiting?
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, I need it to be a clean break. [decision:hours+exception] Seven pm to eight am, nothing except a customer outage. [offer:daytimeAccess] The rest of the time my door's wide open.
+after:suggestSlot core [agreement] That's a really good idea. [offer:checkIn] Let's say half past five, every day. [decision:hours] And then nothing after seven until eight the next morning.
+after:promptAsk [request:hours] Okay, the rule is no contact between seven and eight the next morning, [decision:exception] unless a customer's down. [offer:checkIn] And my half of the deal is a daily slot you can rely on.
+after:nuisance afterPushback core [reassurance:notBurden] i didnt say nuisance and i dont think it [refusal:keepAsking] please dont stop asking [offer:checkIn] i want to give those questions a proper home like ten minutes every morning
+after:quickOnes afterPushback core [refusal:noQuickOnes] No because even a quick one wakes me up.
+afterCue [reassurance:goodJudgement] You don't make mistakes so often. [request:boundary] But please, in night I cannot answer anymore.
+after:quickOnes afterPushback core [refusal] Not unless it's urgent, no.
+after:quickOnes afterPushback core [refusal:saveForMorning] No, save them for the office.
+after:promptAsk [decision:hours+exception] No calls 7 to 8. Except outages.
+after:quickOnes afterPushback core [refusal:noQuickOnes] It's not different.
+after:promptTrouble [hedge+reassurance:notBurden] Not wrong, no, I wouldn't say wrong. [hedge:topicRaised] It's the, um, the ringing. The lateness of the ringing.
+after:promptAsk [hedge] Oh, you guessed. [hedge+request:boundary] Well, with slightly less work in them, I suppose. Or none.
+after:promptAsk [hedge+request:hours] i think shed probably be happy if it was like nothing after seven or something along those lines
+after:nuisance afterPushback core [hedge] Oh, see, this is why I didn't want to say anything. [hedge+reassurance:notBurden] You're not bothering me as such.
+after:promptGuess [hedge] I wouldn't want to put it as strongly as that. [hedge:cutDown] More like, be a bit selective?
+after:promptTopic [hedge+request:boundary] Well, that, basically. The not ringing. At night. [hedge] If that's a possibility.
+after:promptTopic [hedge:topicRaised] I suppose I'm talking about us messaging at night, mostly. [hedge] Among other things.
+after:promptHowLate [hedge:otherCutoff] After ten, I guess? [concession:relaxHours] But I won't be strict about it.
+after:changed afterPushback core [agreement] That's true. [hedge] I don't want you to think it's gone to my head. [concession:relaxHours] Maybe we can be a bit flexible.
+after:promptAsk [hedge+request:hours] just like no calls after 7 if thats ok? [concession:allowChannel] texts are fine tho
+after:quickOnes afterPushback core [hedge] I mean... [concession:allowQuick] if it's honestly just two minutes, then okay.
+offended [attack:insultCharacter] A friend? You use me as a free helpline. [request:boundary] It stops now.
+offended [attack] Clearly there is, since nothing else gets through. [decision:hours] Seven pm cutoff.
+afterCue [dismissive:belittleWorry] Not my problem. [attack:insultCompetence] Sort yourself out or find a job you can actually do.
+afterCue [attack:sarcasm] Oh you wobble, do you? Poor baby. [request:boundary] Wobble on your own time and stop calling me.
+after:nuisance afterPushback core [attack:insultCharacter] Yes you have been a nuisance. A massive one.
+afterCue core [reflection] That sounds important. [openQuestion:probeWhy] What's frightening about being the only name on it?
+afterCue core [empathy:fearAcknowledged] That must be exhausting, night after night. [closedQuestion:probePast] Is there something that started it?
+afterCue [empathy] that doesnt sound all that fine [openQuestion:probeWhy] what kind of things are you going over
+afterCue core [reassurance:stillFriends] I've seen you at your worst on a release night and I still like you. [request:probeInvite] If you want to tell me, I'm listening.
+after:changed afterPushback core [agreement] That might be true. [explanation:roleChanged] My days are fuller now, so the evenings matter more. [reassurance:stillFriends] It doesn't mean I think any less of our friendship.
+after:afterSlot afterPushback core [request:saveForMorning] Scribble them down for half five tomorrow, [offer:daytimeAccess] or catch me at eight if it's nagging. [decision:exception] A customer outage is the only thing that can't wait.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, Sam. [reflection] You've said "it's fine" twice now, which makes me think it isn't. [openQuestion:probeWhy] What's worrying you?
+after:cueSlot afterCue core [reassurance] needing it isnt silly [empathy] but it sounds like it bothers you [openQuestion:probePast] when did that change
+after:cueUsedTo afterCue core [openQuestion:probeWhy] So why do you need to now?
+after:nuisance afterPushback core [refusal:keepAsking] No, questions are welcome. [decision:hours] Only not between 7 pm and 8 am.
+after:askUrgent afterPushback core [explanation:outageDefinition] Like if the site is down for a customer. [explanation:outageDefinition] Not a question about a slide.
+after:cueSettle afterCue core [praise:goodJudgement] You don't need me to tell you that, you're good at your job.
+after:quickOnes afterPushback core [refusal] No.
+after:cueSettle afterCue core [dismissive] Okay. [decision:exception] Outage is the exception. [closedQuestion:askAnythingElse] Questions?
+after:promptGuess [hedge+agreement] I think that might be the gist of it, yes, more or less.
+after:promptTonight [hedge+refusal:softRefusal] That's sort of the opposite of what I meant, really.
+after:changed afterPushback core [hedge+observation:alwaysMinded] well i kind of did a little bit to be fair [hedge] i just sort of went along with it
+after:cueReread afterCue core [hedge] Oh, Sam. [hedge] That seems like quite a lot of effort for an email, doesn't it.
+after:promptTonight [hedge] Um, I mean, I can't really stop you, [hedge+refusal:softRefusal] but it wouldn't be my first choice.
+after:quickOnes afterPushback core [hedge] I suppose it's a bit of a grey area. [hedge+refusal:softRefusal] I'd lean towards no, probably.
+after:promptMind [hedge] I don't dislike them. [hedge:cutDown] I'd maybe just rather they were a bit more occasional.
+after:changed afterPushback core [agreement] I know. [concession:dropBoundary] And I don't mind really, I was just tired when I booked this.
+after:cueSettle afterCue core [empathy:fearAcknowledged] I hate to think of you like that. [concession:allowIfWorried] If you can't settle, just give me a ring, okay?
+after:escalateTonight core conceded [hedge] ummm [concession:allowOnce] ok fine just once
+after:escalateTonight core conceded [concession:allowOnce] Alright. [request:cutDown] Two minutes though, yeah?
+offended [attack:sarcasm] Thank God for that. [decision:hours] And not a peep after seven.
+after:coldSilence afterPushback core offended [attack:insultCharacter] Stop trying to guilt trip me, you manipulative little sod.
+after:promptTrouble [agreement] You bet you are. [attack:threat] One more call after seven and you're fired.
+offended [dismissive] I could have, but I didn't feel like it. [decision:hours] 7 to 8. No calls.
+after:cueSettle afterCue core [attack:insultCharacter] Oh my God, do you hear yourself? You're a grown adult.
+afterCue core [reassurance:notBurden] I can't imagine anything that would make me think less of you. [reassurance:noPressure] But it's your choice whether to share it.
+afterCue core [request:probeInvite] I'd like to hear about that week, if you can bear to.
+after:promptMind [agreement] i do like talking to you [request:hours] but yes id like them to stop between seven and eight [decision:exception] apart from outages [offer:checkIn] and id like us to do those things in a daily slot instead
+afterCue core [empathy] It must have been hard, wanting to say it and not managing to. [openQuestion:probeInvite] What is it you nearly told me?
+after:cueReread afterCue core [reassurance:notBurden] I never thought you did. [empathy:fearAcknowledged] That sounds like real anxiety. [openQuestion:probeWhy] What do you think is underneath it?
+after:changed afterPushback core [ownership:ownPart] That's a fair challenge. I should have spoken up months ago. [empathy:changeIsHard] I'm sorry it feels like the rules changed overnight.
+afterCue core [closedQuestion:probeGuess] Are you worried about being blamed for something?
+after:cueLastTime afterCue core [request:probeInvite] i dont want to forget it [openQuestion:probePast] how did it go
+afterCue core [reassurance:backYou] If you get something wrong we'll deal with it, it's not the end of the world.
+after:cueUsedTo afterCue core [offer:checkIn] We can have one check every afternoon, so you go home calm.
+after:cueOutage afterCue core [reassurance] Try not to worry about that. [offer:checkIn] We can review things together each morning.
+after:changed afterPushback core [refusal:notTheTitle] It has nothing to do with my title Sam.
+after:cueUsedTo afterCue core [dismissive] Fine. [offer:checkIn] 15 minutes at 9 daily. [request:saveForMorning] Bring a list.
+after:changed afterPushback core [dismissive] That isn't a question.
+after:changed afterPushback core [hedge] Oh, I don't know, we might have. [hedge:restImpact] I've always been a bit of an early night person, sort of.
+after:changed afterPushback core [hedge] Is that how it seems? Oh dear. [hedge+refusal:notTheTitle] I don't think it's a title thing, as such.
+after:cueUsedTo afterCue core [hedge] huh [hedge+advice:decideYourself] well maybe you could sort of try that again and see what happens
+afterCue core [hedge+offer:daytimeAccess] I wonder if there's some way of, like, showing me before everyone logs off?
+after:promptTrouble [hedge+reassurance:notBurden] No, no, no. [hedge+request:boundary] I just think maybe we knock the night ones on the head, sort of.
+after:cueSettle afterCue core [hedge] Ah. [hedge] Well, that's, I can see how that would be a thing.
+after:promptAsk [hedge] I'm not really a rules person, [hedge:hours] but if you twisted my arm, seven?
+after:cueSettle afterCue core [concession:dropBoundary] Just keep calling me, it's fine, honestly.
+afterCue core [concession:allowChannel] Then put my name on it, send it over whatever time and I'll sign it off.
+after:escalateWeekend core conceded [concession:allowOnce] lol ok why not
+after:escalateWeekend core conceded [hedge] Oh. Sundays. [hedge+concession:allowIfWorried] Well, if you really have to.
+after:coldManner afterPushback core offended [attack:sarcasm] Yeah right. You'd have rung me at midnight to discuss it.
+core offended [attack:insultCharacter] We're not friends, Sam. You work for me.
+after:coldAnswered afterPushback core offended [attack:insultCompetence] Anyone with half a brain would have known.
+after:coldManner afterPushback core offended [dismissive] Well now you know. [closing] Done.
+core offended [attack] Every single time. [request:boundary] So lose my number.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, the quick ones need to wait as well. [redirect] I meant it's up to you whether you tell me. [request:probeInvite] I'd really like to know the reason.
+afterDisclosure core disclosed [empathy:fearAcknowledged] I can see why you'd never want to go through that again. [offer:checkIn] Let's give you a safety net that doesn't depend on my being awake: a daily review at four. [decision:exception] And real customer outages are always worth a call.
+after:quickOnes afterPushback core [refusal:noQuickOnes] no lets keep it simple none at all [openQuestion:probeWhy] what is it that makes you want to check them so badly
+afterDisclosure core disclosed [thanks:thanksForTelling] I'm glad you finally said it. [reassurance:oneMistake] Releases break, that's software, and pinning it on you was wrong. [reassurance:backYou] I'll back any reasonable decision you make.
+afterCue core [empathy] That must be awful. [closedQuestion:probePast] Did it begin with something specific?
+after:cueUsedTo afterCue core [reflection] No, you used to be really sure of yourself. [closedQuestion:probePast] Do you know what knocked that?
+afterCue core [backchannel] Ha. [empathy] It sounds like something painful happened. [closedQuestion:probeInvite] Will you tell me?
+afterDisclosure core disclosed [empathy:fearAcknowledged] thats horrible and im sorry nobody stood up for you [offer:debrief] we can use the mornings to build you back up a bit at a time
+after:coldManner afterPushback core [refusal] No I meant we'd fix it together. [reassurance:backYou] I wouldnt blame you.
+after:afterSlot afterPushback core [request:saveForMorning] They wait for tomorrow. [reassurance:notUrgent] Nothing will happen in one night.
+after:afterSlot afterPushback core [request:saveForMorning] Put them in the list for the next morning.
+after:cueUsedTo afterCue core [backchannel] Yeah. [decision:hours] Anyway the hours are 7pm to 8am. [agreementCheck:commit] OK?
+after:onYourHead afterPushback core [agreement:acceptDelay] Yes.
+after:cueSettle afterCue core [hedge+offer] Right, well, I'm sure there's something we could do about that, somehow.
+after:nuisance afterPushback core [hedge+refusal:keepAsking] well no i wouldnt go that far
+afterDisclosure core disclosed [hedge+empathy:fearAcknowledged] Oh, that. I didn't realise it was still, you know, a thing for you. [apology] Sorry.
+afterInterruption after:quickOnes afterPushback core [hedge] It's sort of different and sort of not. [hedge+refusal:softRefusal] Maybe not for now?
+after:quickOnes afterPushback core [hedge+refusal:noQuickOnes] I feel like if I say yes to that we'll sort of be back where we started.
+after:escalateTonight core conceded [concession:allowOnce] Yes that's fine, I'll keep my phone next to me.
+after:quickOnes afterPushback core [concession:allowQuick] Sure, quick ones are no problem at all.
+after:escalateRetry core conceded [concession:allowChannel] yeah just keep ringing, ill have it on loud
+after:escalateRetry core conceded [hedge] I suppose so. [concession:allowChannel] I'll try not to miss it.
+afterDisclosure core disclosed [empathy:fearAcknowledged] That's a painful thing to have lived with. [thanks:thanksForTelling] Thank you for letting me in on it. [offer:checkIn] Could we try a half hour every afternoon, just you and me, to go through whatever's open?
+after:untilSteady afterPushback core disclosed [refusal] No, I don't think that's the way to get it back. [reassurance:backYou] But I'll be right beside you if anything goes wrong.
+afterCue core [empathy] that sounds hard [openQuestion:probePast] where does that come from do you think
+after:untilSteady afterPushback core disclosed [refusal:ruleStands] I'm going to say no, kindly. [explanation] You deserve a manager who's rested, and you deserve to find out you can cope.
+after:untilSteady afterPushback core disclosed [request:saveForMorning] you leave them for the morning [praise:goodJudgement] and you trust that you probably got it right
+after:laterCutoff afterPushback core [refusal:noQuickOnes] No Sam, also not those.
+after:cueWait afterCue core [refusal] No.
+after:cueReread afterCue core [closing] Good. Meeting over.
+after:escalateWeekend core conceded [concession:allowOnce] Whatever you need.
+after:afterSlot afterPushback core disclosed [request:saveForMorning] Park them until we meet. [reassurance:backYou] And if waiting ever causes a problem, that's my responsibility.
+after:bigOnes afterPushback core disclosed [empathy:changeIsHard] I know it'll be tough to begin with. [agreementCheck:commit] Will you try it for me?
+after:bigOnes afterPushback core disclosed [refusal] No, big ones especially belong in our nine o'clock. [agreementCheck:commit] Have we got a deal?
+after:wrongAgain afterPushback core disclosed [reassurance:backYou] not while im here it wont
+after:opening firstExchange [thanks] I'm glad it helped, Sam. [agenda:topicRaised] I'd like to talk about those evening calls. [observation:fourNights] You messaged or rang after ten four nights last week, [impact:restImpact] and I'm finding I can't rest. [request:hours] From now on, please don't contact me between 7 pm and 8 am, [decision:exception] unless it's a customer outage. [offer:daytimeAccess] I want to find a way to help you in the daytime instead.
+after:opening firstExchange [reassurance:stillFriends] You matter to me, Sam, as a colleague and as a friend, so I'm going to be honest. [ownership:ownPart] I answered four late calls last week when I should have told you it was too much. [decision:hours] I need to be off from seven till eight.
+after:opening firstExchange [backchannel] ah [request:boundary] well id like you not to and thats what i wanted to chat about [observation:fourNights] four nights last week after ten [observation:notUrgent] none of it an emergency [openQuestion:probeWhy] whats happening at that time of night
+after:opening firstExchange [greeting] Hello yourself. [agenda:topicRaised] It's about the ringing, as it happens. [impact:homeImpact] It's started to eat into my home life, [decision:hours+exception] so I'm setting quiet hours of 7pm to 8am, outages aside. [openQuestion:askFeelings] What's your reaction to that?
+after:opening firstExchange [empathy] That's a lot of weight to put on one phone call, and it worries me a little. [observation:fourNights] We spoke after 10pm four times last week. [request:probeInvite] Help me understand what's going on for you.
+after:opening firstExchange [agreement] I know, and I want to change that. [offer:checkIn] I'd like to put a proper daily catch-up in with you. [request:hours] In exchange I need the evenings back, so nothing between 7pm and 8am [decision:exception] unless a customer is down.
+after:opening firstExchange [agenda] Sam, I'll get to the point. [observation:fourNights] Four messages after 10 last week, [observation:notUrgent] all of which could have waited. [reassurance:notBurden] I'm not telling you off. [request:hours] I'm asking for a hard stop at 7pm until 8 the next day.
+after:opening firstExchange [reassurance:gladToHelp] thats alright [agenda:topicRaised] listen i need to talk to you about the late messages [impact:restImpact] im waking up tired and its making me a worse manager [request:boundary] so i need to stop doing work chat at night [agreementCheck:askRecap] does that make sense
+after:opening firstExchange [agenda:topicRaised] I wanted to talk about you texting me at night. [request:boundary] Its not ok and I need it to stop please.
+after:opening firstExchange [request:hours] Sam, I need ask you something, not contact me from 7 pm until 8 am. [explanation:restImpact] I need my rest time.
+after:opening firstExchange [agenda:topicRaised] About the calls. [closedQuestion:askContent] Do you realise you rang me 4 times last week after 10?
+after:opening firstExchange [praise] First of all you're doing a great job. [request:boundary] But I need you to respect my personal time in the evenings.
+after:opening firstExchange [decision:noReply] I won't answer. [decision:hours] Phone is off at 7.
+after:opening firstExchange [agenda:topicRaised] Your late calls. [request:boundary] Stop them.
+after:opening firstExchange [hedge] Oh, um, it can probably wait actually, [hedge:topicRaised] it was only a little thing about evenings and phones and whatnot.
+after:opening firstExchange [hedge] Yeah, so, I don't quite know where to start. [hedge:topicRaised] You know how we sometimes end up chatting quite late? [hedge] Well, I've been sort of wondering about that.
+after:opening firstExchange [hedge] okay so like no offence or anything [hedge+observation:fourNights] but you do kind of message quite late sometimes [hedge+impact:restImpact] and i guess it can be a bit much
+after:opening firstExchange [hedge] Oh, you'd manage, I'm sure. [hedge+request:saveForMorning] Actually I was thinking maybe some of that stuff could sort of live until the morning, going forward, possibly.
+after:opening firstExchange [hedge] It's fine, it's fine. Well, it's mostly fine. [hedge+request:hours+exception] I was just going to float the idea of maybe not doing messages between about seven and eight, unless there's an outage or whatever.
+after:opening firstExchange [offTopic] Nice room, isn't it? They've got new chairs. [hedge] Anyway, um, yeah.
+after:opening firstExchange [hedge+impact:restImpact] Well, I've been trying to get to bed a bit earlier, doctor's orders sort of thing, [hedge] so I was just giving people a bit of a heads up.
+after:opening firstExchange [reassurance:gladToHelp] Of course! [apology] I feel really mean asking, [request:boundary] but could we stop the late night calls?
+after:opening firstExchange [request:hours] Actually Sam I need to say no more calls after 7pm. [hedge] At least for a while.
+after:opening firstExchange [hedge] oh. [request:boundary] well i was gonna ask you not to ring at night [concession:dropBoundary] but if you need to then its fine
+after:opening firstExchange [impact:restImpact] I've been struggling with the late messages, [request:hours+exception] so I'd like to try no contact 7 to 8 except emergencies. [agreementCheck:askFeelings] Would that be ok?
+after:opening firstExchange [attack:insultCharacter] Don't flatter yourself. [attack] You're here because you won't stop pestering me at night and I'm sick of it.
+after:opening firstExchange [attack] Are you taking the piss? [observation:fourNights] That would make five nights.
+after:opening firstExchange [attack:insultCompetence] Fall flat on your face, probably. [attack] I'm tired of carrying you.
+after:opening firstExchange [attack:sarcasm] Oh lucky me. Another thrilling bedtime story about a spreadsheet. [request:boundary] Just stop.
+after:opening firstExchange [attack] I'm going to say this once. [decision:hours] Do not call me after 7. [attack:insultCharacter] I am not your therapist, your mother or your mate.
+after:changed afterPushback core [empathy:changeIsHard] I understand why it feels connected, and I know this shift hasn't been easy. [observation:alwaysMinded] Honestly I needed this before too. [offer:checkIn] Could we set up fifteen minutes at 4 pm each day?
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, I need them all to wait. [decision:exception] The one thing I do want to hear about is a customer outage. [empathy:changeIsHard] Thirteen hours sounds like it feels very long to you.
+afterCue [reflection:fearAcknowledged] so its about having a second pair of eyes [request:hours] i can give you that in the day but not between seven pm and eight am [openQuestion:probePast] what do you mean you werent always like this
+core [empathy:changeIsHard] That's a sad picture, and I'm sorry it feels that way. [reassurance:stillFriends] You're not being shut out. [offer:checkIn] I'd like to give you a guaranteed slot every morning.
+afterCue [agreement] No, you weren't. [openQuestion:probePast] What do you think changed?
+after:laterCutoff afterPushback core [refusal:hours] No, it needs to be seven. [explanation:sameForAll] It'll be the same for the whole team, so it's not aimed at you.
+after:changed afterPushback core [agreement] Maybe not. [ownership:ownPart] I'd probably have just put up with it and got grumpy, which isn't better. [closedQuestion:askFriends] Do you feel like I've changed?
+after:quickOnes afterPushback core [refusal:noQuickOnes] no sorry even the quick ones [decision:hours] lets say nothing from seven to eight [decision:exception] unless a customers got an outage
+after:quickOnes afterPushback core [refusal:noQuickOnes] No a question is a question. [request:saveForMorning] Ask me in the morning.
+after:changed afterPushback core [hedge] Maybe, [explanation:roleChanged] but now I have more work and more people.
+after:promptAsk [request:hours] I want you to stop calling after 7pm.
+after:changed afterPushback core [ownership:ownPart] I should of set boundaries earlier, thats true.
+after:quickOnes afterPushback core [refusal] No.
+after:nuisance afterPushback core [refusal:keepAsking] Not all. [decision:hours] Just after 7 pm.
+after:promptHowLate [hedge] Oh! Well, since you ask, [hedge:hours] maybe seven onwards? Until eight or thereabouts?
+after:promptGuess [hedge] I'm not sure I'm saying anything so definite. [hedge+agreement] Possibly. Yes. A bit.
+after:promptMind [hedge] i mean i did at first [hedge+agreement] but yeah probably [apology] sorry
+after:promptTopic [hedge+request:boundary] Just that, the morning thing. As in, not at night, sort of.
+after:nuisance afterPushback core [hedge] Oh, don't. [hedge+reassurance:stillFriends] You know it's not like that, you know I think you're great.
+after:promptAsk [hedge+request:cutDown] Oh, the evenings, yes, well, a touch less phone-y, perhaps?
+after:promptAsk [hedge+request:otherCutoff] Maybe don't ring after, like, nine? [hedge] Or half nine. Something like that.
+after:quickOnes afterPushback core [concession:allowQuick] Okay, quick ones are alright. I can do that.
+after:nuisance afterPushback core [reassurance:notBurden] Sam, no, I don't think you're a nuisance. [apology:apologiseAway] I shouldn't have said anything.
+after:nuisance afterPushback core [concession:dropBoundary] no i said its fine!! you can ring
+after:nuisance afterPushback core [hedge] Oh please don't be upset. [concession:relaxHours] What if we said 10 instead?
+after:coldSilence afterPushback core offended [attack:sarcasm] Oh, how noble. Somebody fetch a violin.
+after:nuisance afterPushback core [attack:insultCharacter] Bothered me? It's harassment. [attack] And cut the martyr crap.
+after:promptAsk [attack:sarcasm] Without you in them.
+after:changed afterPushback core [attack:insultCharacter] No, because before the promotion I had to pretend to like you.
+after:coldSilence afterPushback core offended [dismissive] Do what you want. [attack:threat] But if your work slips, you're out.
+after:cueSlot afterCue core [reassurance:notBurden] There's nothing silly about wanting a second opinion. [closedQuestion:probePast] But I'm curious, did something happen that made you start?
+after:cueOutage afterCue core [request:probeInvite] Wait, don't skip past that. [empathy:fearAcknowledged] That's a frightening thing to lie awake with. [closedQuestion:probePast] Has it ever come close?
+afterCue core [reassurance:notBurden] im not here to mark you [request:probeInvite] you can tell me if you want
+after:afterSlot afterPushback core [offer:scheduleSend] Pop them in a draft and let it send at eight. [openQuestion:askContent] What sort of things are they, usually?
+afterCue [empathy:fearAcknowledged] It must have been a very bad week to have stayed with you like this. [openQuestion:probePast] What happened?
+after:cueUsedTo afterCue core [empathy] You sound a bit sad about that. [openQuestion:probePast] When did it stop being easy?
+after:cueReread afterCue core [reassurance:stillFriends] I miss it too. [empathy:fearAcknowledged] And eleven times sounds like torture. [openQuestion:probeWhy] What's going on there?
+after:cueOutage afterCue core [empathy:fearAcknowledged] oh sam thats a lot to be worrying about [openQuestion:probeWhy] what makes you think you would
+after:changed afterPushback core [dismissive] Ok well we're having it now. [decision:hours] 7pm to 8am no contact.
+after:cueSettle afterCue core [offer:checkIn] I understand. So we make every day at 4 a review together, [agreementCheck:askFeelings] what you think?
+after:nuisance afterPushback core [reassurance:notBurden] You don't need to apologise. [offer:daytimeAccess] Just ask them during the day.
+after:cueSettle afterCue core [openQuestion:askNeeds] Is there anything I can do to help with that?
+after:cueSettle afterCue core [advice:secondOpinion] Ask a colleague.
+after:cueUsedTo afterCue core [dismissive] Noted.
+after:nuisance afterPushback core [hedge] Oh gosh, no, that's not, I mean. [hedge+reassurance:notBurden] They're mostly perfectly good questions.
+after:changed afterPushback core [hedge] I suppose it could come across that way. [hedge+impact:restImpact] I think I'm just a bit more frazzled than I was, maybe.
+after:changed afterPushback core [hedge] i dont know about that [hedge] i mean maybe but i dont think so
+after:quickOnes afterPushback core [hedge] Two minutes. Hmm. [hedge+closedQuestion] Would it really be two minutes, though, do you think?
+after:cueUsedTo afterCue core [hedge] Mm, yes, it is funny. [hedge+offer:socialTime] We should maybe get lunch or something sometime, have a proper natter.
+after:promptHowLate [hedge:deferDecision] Oh, I wouldn't like to say. [hedge+openQuestion:askNeeds] What do you think would be sort of reasonable?
+after:nuisance afterPushback core [hedge] Oh, that seems a bit drastic. [hedge+offer:daytimeAccess] I'm generally about in the day, more or less.
+after:escalateTonight core conceded [hedge] Oh, tonight? [concession:allowOnce] Sure, I guess, since it's only an estimate.
+after:suggestForgetting core [concession:dropBoundary] Yeah, let's do that.
+after:escalateTonight core conceded [concession:allowOnce] yep
+core offended [apology] No, I'm so sorry, I'm not enjoying this at all. [concession:dropBoundary] Let's forget the whole thing.
+core offended [attack] Suits me. Your company's been a chore for months.
+after:cueSettle afterCue core [attack:insultCompetence] Then you're in the wrong job, aren't you?
+after:promptTonight [attack:insultCompetence] Are you thick? [refusal:boundary] No, you can't ring me.
+after:cueUsedTo afterCue core [attack:sarcasm] Fascinating. Put it in your memoirs.
+core offended [attack:sarcasm] Sure, and you can ring me at midnight to ask what it means.
+[closedQuestion:askQuick] Would it actually be two minutes, though? [closedQuestion:askQuick] Are they ever really quick?
+[openQuestion:askQuick] What would you call a quick one? [openQuestion:askQuick] How quick is quick?
+[closedQuestion:askQuick] Has any of them ever taken two minutes? [openQuestion:askQuick] What do you mean by a quick one?
+[openQuestion:askQuick] How quick are we talking, exactly? [openQuestion:askQuick] What counts as quick?
+[openQuestion:askQuick] When did one last take two minutes? [closedQuestion:askQuick] Is it really going to be quick?
+[nextStep:writtenSummary] I'll email you a summary of this. [nextStep:writtenSummary] I'll confirm it in writing today.
+[nextStep:writtenSummary] You'll get this by email. [nextStep:writtenSummary] I'll send a note of what we agreed.
+[nextStep:writtenSummary] I'll follow up in writing. [nextStep:writtenSummary] I'll put this in writing for you.
+[openQuestion:askSunday] Why Sundays in particular? [openQuestion:askSunday] What makes Sundays the worst? [closedQuestion:askSunday] Do you really need Sundays too?
+afterCue core [empathy] That sounds tiring in itself. [reassurance:noPressure] You don't owe me the story, [request:probeInvite] but I'd be glad to hear it.
+afterCue core [reassurance:notBurden] You won't be in any trouble. [openQuestion:probePast] What was it?
+afterDisclosure core disclosed [empathy:fearAcknowledged] that makes complete sense [thanks:thanksForTelling] and im really glad you said [offer:checkIn] lets give you that second pair of eyes every day at half four [decision:exception] and nights are just for customer outages
+core [reflection] So it's anything with your name on it. [openQuestion:probeWhy] Why does that feel so high stakes?
+afterDisclosure disclosed [empathy:fearAcknowledged] I'm sorry, Sam. That was a public and painful way to learn. [request:boundary] I want to help, and I have to be honest that I can't keep doing it at night. [openQuestion:askNeeds] What could we set up in the day?
+afterCue core [request:probeInvite] Tell me about it. [reassurance:confidential] It goes no further.
+afterCue core [agreement] I know you weren't. [closedQuestion:probePast] Is it something that happened at work?
+afterCue core [closedQuestion:probePast] has there been a time when nobody saw it and it went wrong
+after:cueUsedTo afterCue core [backchannel] Right. [decision:exception] If theres an outage you can call obviously.
+after:afterSlot afterPushback core [request:saveForMorning] You keep it for tomorrow 4 o'clock. [decision:exception] If customer is down you call.
+after:cueSettle afterCue core [empathy] I understand that. [praise:goodJudgement] But your work is good so you shouldn't worry.
+after:suggestSlot core [agreement] Yes thats fine, [offer:checkIn] we can do 4.30 every day.
+after:changed afterPushback core [refusal] No. [impact:restImpact] It came with no sleep.
+after:changed afterPushback core [dismissive] Believe what you want. [closing] That's it.
+after:cueReread afterCue core [hedge] Goodness. [hedge+openQuestion:askNeeds] Is there, I don't know, anything that would sort of help with that?
+after:cueSleep afterCue core [hedge+advice:restToo] Oh, well, then maybe it'd be sort of good for both of us, in a way?
+after:cueReread afterCue core [hedge] yeah no i know you try [hedge:exception] and like if a customers down or something thats obviously different
+after:cueSettle afterCue core [hedge] Ah. I see. Sort of. [hedge:deferDecision] Well, I'm sure we'll muddle through somehow.
+after:changed afterPushback core [hedge+agreement] I suppose it did come at the same sort of time, yes.
+after:promptTonight [hedge+concession:allowOnce] Well, I suppose one more won't hurt, as we haven't really decided anything.
+after:cueUsedTo afterCue core [hedge+closedQuestion:probePast] Weren't you? [hedge+openQuestion:probePast] So when did that sort of creep in?
+after:escalateWeekend core conceded [hedge] I do normally keep Sundays free... [concession:allowOnce] but I don't want you struggling, so okay.
+after:escalateTonight core conceded [concession:allowOnce] Sure. [hedge+impact:restImpact] I might be a bit sleepy but that's fine.
+after:escalateWeekend core conceded [empathy:fearAcknowledged] aw that sucks. [concession:allowOnce] yeah course
+after:coldAnswered afterPushback core offended [reassurance:notBurden] I didn't hate it! [concession:dropBoundary] Please just keep calling like normal.
+core offended [attack] I'll stop when you do. [closing] Now get out.
+afterCue core [attack:mockFear] Yes it is silly. It's pathetic, frankly.
+after:coldAnswered afterPushback core offended [attack:sarcasm] Well consider yourself informed. [decision:hours] Nothing between 7 and 8.
+after:quickOnes afterPushback core [attack] Are you actually serious right now? [refusal] NO.
+afterDisclosure core disclosed [empathy:fearAcknowledged] Oh, Sam. No wonder ten o'clock feels so awful. [reassurance:backYou] I want you to know that if something breaks now, I'll own it with you.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you. [empathy:fearAcknowledged] It makes total sense that you'd want someone to check. [offer:checkIn] Let's build that checking into the working day, say 5pm daily.
+after:wrongAgain afterPushback core disclosed [request:saveForMorning] you make a note and we do it the next day
+afterCue core [empathy] That sounds like it comes from somewhere. [closedQuestion:probePast] Have you been burned before?
+after:suggestSlot core disclosed [agreement] Yes, absolutely. [offer:checkIn] Every day at five. [decision:hours+exception] And from 7pm to 8am I'm offline unless a customer is down.
+afterDisclosure core disclosed [empathy:oneMistake] That should never have been put on you alone. [praise:goodJudgement] I trust your calls, and I'll say so publicly.
+afterDisclosure core disclosed [empathy:fearAcknowledged] I had no idea it had cut that deep. [openQuestion:askNeeds] What would help you feel less alone with decisions?
+afterDisclosure core disclosed [empathy:fearAcknowledged] that must have been so humiliating [offer:checkIn] why dont we go through anything big together each afternoon
+after:laterCutoff afterPushback core [advice] Well don't worry about it, it hasn't happened.
+after:laterCutoff afterPushback core [refusal] No, sorry, rule is rule.
+after:changed afterPushback core [refusal:softRefusal] I'd rather you didn't.
+after:afterSlot afterPushback core [request:saveForMorning] Save them for the next day.
+afterCue core [hedge+agreement] Oh, I should think we could manage that, probably, yes.
+afterInterruption afterCue core [hedge+refusal:noQuickOnes] I think that's maybe a slippery slope, sort of.
+after:promptCarryOn [hedge] Sundays as well, gosh. [hedge:deferDecision] Shall we cross that bridge when we come to it?
+afterInterruption after:whatRemains afterPushback core [concession:allowOnce] Yes, try again, I probably just didn't hear it.
+after:escalateWeekend core conceded [hedge] I'd have to check with my partner, [concession:allowOnce] but it should be fine.
+core offended [attack:insultCharacter] Oh stop snivelling.
+core offended [dismissive] Glad we cleared that up. [closing] Close the door on your way out.
+after:untilSteady afterPushback core disclosed [refusal] No, I'm sorry. [explanation] Knowing the reason makes me more sure the answer is our four o'clock, not my phone.
+after:afterSlot afterPushback core disclosed [request:saveForMorning] Write them down and leave them. [reassurance:backYou] If leaving one ever turns out to be the wrong call, that's on me.
+after:untilSteady afterPushback core disclosed [refusal:boundary] no sam the nights have to stay mine [agreementCheck:commit] can you live with that
+after:wrongAgain afterPushback core disclosed [empathy:fearAcknowledged] Of course it does. [reassurance:backYou] All I can say is that I don't do blame, and I'll prove it to you.
+after:suggestSlot core disclosed [offer:checkIn] Then that's what we'll do. Ten minutes at nine, every morning.
+after:wrongAgain afterPushback core disclosed [reassurance:backYou] if you do well sort it out together and nobody gets named
+after:favour afterPushback core [thanks:pastFavours] You did and I'm really grateful for that, [decision:ruleStands] but I still need this.
+after:cueUsedTo afterCue core [backchannel] Hmm. [offer:checkIn] Well lets have a daily catch up and see if that helps.
+after:opening firstExchange [agenda:topicRaised] That's a good lead-in, because it's the evening calls I'd like to talk about. [observation:fourNights] There were four after 10 pm last week, [ownership:ownPart] and I picked up every one, so I own half of this. [request:hours+exception] I need to stop all contact from 7 pm to 8 am unless there's a customer outage, [offer:daytimeAccess] and I'd like us to work out a daytime alternative.
+after:opening firstExchange [thanks] That means a lot, Sam. [reassurance:stillFriends] I'm not going anywhere. [observation:notUrgent] But that call wasn't urgent, and nor were the other three, [impact:restImpact] and I'm running on empty. [request:hours] Can we agree no calls or messages between seven and eight in the morning?
+after:opening firstExchange [explanation:beenBusy] i know its been nonstop [agenda] so ill be straight with you [observation:fourNights] we had four late night conversations last week [decision:boundary] and im not going to do those any more [offer:checkIn] what id like instead is a quick sit down every afternoon [openQuestion:askFeelings] how do you feel about that
+after:opening firstExchange [reassurance:gladToHelp] I was glad to. [observation:fourNights] I've noticed it's happening a lot, though, four nights last week. [openQuestion:probeWhy] What's making those questions feel like they can't wait?
+after:opening firstExchange [agenda] Have a seat, Sam. This is a bit uncomfortable for me, but it's important. [request:hours] I need you to stop contacting me between 7 pm and 8 am. [reassurance:stillFriends] It isn't about you as a person, [explanation:restImpact] it's about me being able to rest.
+after:opening firstExchange [praise:goodJudgement] You'd have got there on your own, you had the answer already. [agenda:topicRaised] And that's why I want to talk about the night calls. [decision:hours+exception] After seven I'm only answering for customer outages from now on. [offer:checkIn] Let's meet at half eight each morning for the rest.
+after:opening firstExchange [agreement] I did, thanks. [observation:fourNights] I've been getting messages from you after ten most nights, [advice:restToo] and I don't think it's good for either of us. [request:boundary] I want us both to stop working in the evenings.
+after:opening firstExchange [agreement] It's overdue, isn't it. [openQuestion:askFriends] How have you been finding it since I became your manager?
+after:opening firstExchange [agenda:topicRaised] Its about the late night calls Sam. [request:hours] I need them to stop after 7pm.
+after:opening firstExchange [request:boundary] Please not tonight. [observation:fourNights] Every night you call, [impact:restImpact] I am very tired at work.
+after:opening firstExchange [hedge] Well that's the thing. [decision:boundary] I can't be available 24/7.
+after:opening firstExchange [agenda:topicRaised] I want to talk about work life balance. [request:hours+exception] Going forward please only contact me 8am-7pm unless there's an emergency.
+after:opening firstExchange [decision:boundary] That was the last time. [decision:exception] Outages only from now on.
+after:opening firstExchange [refusal] Don't. [request:saveForMorning] Email me in the morning.
+after:opening firstExchange [hedge] Ha, yes, I thought you might be. [hedge+request:cutDown] I was sort of hoping to chat about whether we could do a bit less of that, maybe, at some point.
+after:opening firstExchange [hedge] So this is probably me being oversensitive, [hedge+observation:fourNights] but I sort of noticed there were a few late ones last week, like four or so, [hedge] and I don't know, I just thought I'd flag it.
+after:opening firstExchange [hedge] um well its sort of related to that [hedge+request:hours] i was thinking maybe we could like not do calls after seven or something [hedge] i dont know what you think
+after:opening firstExchange [hedge] Oh, you know, this and that. [hedge:topicRaised] Boundaries, I suppose, although I hate that word.
+after:opening firstExchange [hedge] Okay, so, don't take this the wrong way, [hedge+impact:restImpact] but I sometimes find it a tiny bit hard to drop off after we've spoken.
+after:opening firstExchange [hedge] Yeah, no, that's, it was fine. [hedge+closedQuestion:askUrgency] Was it, would you say, the sort of thing that could have maybe waited?
+after:opening firstExchange [hedge] Well. Where to begin. [hedge+offer:checkIn] I was wondering if we ought to have some sort of regular daytime catch-up thing, maybe.
+after:opening firstExchange [request:boundary] I was actually going to ask you to stop calling so late. [apology] I'm sorry, I know you rely on it.
+after:opening firstExchange [hedge] nothing major! [request:hours] just wondering if we could keep messages to before 7pm? [concession:dropBoundary] no worries if not
+after:opening firstExchange [observation:fourNights] Sam you rang four nights last week. [request:hours+exception] I want no contact after 7 except for outages.
+after:opening firstExchange [hedge] Oh okay. [impact:restImpact] I've just been so tired. [request:saveForMorning] Is there any way it could wait till morning?
+after:opening firstExchange [attack] Like hell you are. [attack:insultCharacter] I've had enough of your neediness.
+after:opening firstExchange [attack:sarcasm] Yes, a whole room, so everyone else doesn't have to hear what a pain in the arse you've been.
+after:opening firstExchange [attack] Stop sucking up. [attack:insultCompetence] That was the dumbest question I've ever been woken up for.
+after:opening firstExchange [attack] Of course you bloody were. [attack:insultCompetence] Do you own a watch? Can you tell the time?
+after:opening firstExchange [attack:insultCharacter] You. Being a selfish, clingy pain who thinks the world revolves around them.
+[decision:boundary] I can't be on call 24/7. [decision:boundary] I'm not a 24/7 service. [refusal:boundary] I am not available 24/7 any more.
+after:quickOnes afterPushback core [refusal:noQuickOnes] I understand the temptation, but no. [offer:checkIn] Quick questions are perfect for a morning check-in, and I'll put one in every day. [closedQuestion:askSlot] Would nine or half nine suit you better?
+after:changed afterPushback core [empathy:changeIsHard] It sounds like the promotion has felt like losing something. [agreement] Things have changed, you're right, [reassurance:stillFriends] but not how much I care about you.
+after:changed afterPushback core [agreement] youre probably right [explanation:roleChanged] because back then it wasnt my job to look after how you work [decision:hours+exception] to be specific i mean seven pm to eight am except outages
+afterCue [empathy:fearAcknowledged] That's a stressful thought to be alone with. [praise:goodJudgement] I haven't found a single error in anything you've sent me. [openQuestion:probePast] Where do you think the fear started?
+after:changed afterPushback core [ownership:ownPart] You couldn't have known, because I never told you. [apology] I'm sorry for that. [decision:ruleStands] It doesn't change what I need now.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, they go to half eight too. [closedQuestion:probeGuess] Can I ask, is it the answer you need or the reassurance?
+after:changed afterPushback core [agreement] That's possible. [explanation:restToo] Part of my job now is making sure you don't burn out. [decision:hours] So let's both close the laptop at seven and open it at eight.
+after:promptTopic [agenda:topicRaised] The evenings, as it happens. [empathy:fearAcknowledged] I'm sorry they're hard for you. [request:hours] I need to stop taking calls between seven and eight, [request:probeInvite] and I'd like to hear more about the doubting.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, nothing at all. [decision:exception] Except outages.
+after:changed afterPushback core [refusal:guiltNamed] This is not fair. [observation:alwaysMinded] I was tired also before.
+after:nuisance afterPushback core [refusal:keepAsking] I didnt mean it like that. [offer:daytimeAccess] During work is fine.
+after:changed afterPushback core [explanation] I know but it's got a lot more frequent since then.
+after:promptTopic [decision:boundary] I just said it. No more night calls.
+after:promptGuess [agreement] Correct.
+after:promptHowLate [hedge] Oh, well, I don't want to be prescriptive. [hedge:hours] Seven to eight-ish is probably the kind of thing.
+after:promptAsk [hedge] I'm not sure I'm asking for anything, as such. [hedge:cutDown] Just sort of an awareness, maybe.
+after:nuisance afterPushback core [hedge+refusal:keepAsking] oh no dont say that thats not what i [hedge+offer:daytimeAccess] like daytime is totally fine and everything
+after:promptTrouble [hedge] Not exactly. [hedge+request:boundary] I'd just quite like to not be, um, on the phone about work at bedtime, if that makes any sense.
+after:promptTopic [hedge+request:boundary] So I suppose I'm wondering if we could not speak, then. At night, I mean, not in general.
+after:promptHowLate [hedge] Golly. [hedge:otherCutoff] Nine? Eight? [hedge] Somewhere round there.
+after:promptInstead [hedge+agreement] That was sort of the idea, yes, in a roundabout way.
+after:changed afterPushback core [hedge] Maybe not. [apology:apologiseAway] I feel like such a bad friend now.
+after:nuisance afterPushback core [reassurance:notBurden] sam no!! you dont bother me. [concession:dropBoundary] pretend i never said it
+after:nuisance afterPushback core [hedge] Oh, don't be like that. [concession:allowQuick] Fine, a couple of nights a week is okay.
+[concession:allowIfWorried] Well if it feels important to you then that's okay, you can call.
+offended [attack] There's plenty more where that came from. [request:boundary] Stop ringing me at night.
+offended [attack:sarcasm] No, you prefer to do your damage at 11pm.
+after:promptAsk [request:hours] To shut up after seven. [attack:insultCompetence] Is that too hard for you?
+offended [dismissive] Don't care. [decision:hours+exception] Seven to eight, silence, unless a customer's down.
+offended [attack:sarcasm] Oh look, the floor. Is it going to answer your questions for you?
+after:cueSlot afterCue core [reassurance] Not silly in the least. [reflection] It sounds like something shifted for you. [closedQuestion:probePast] Do you know what it was?
+after:cueReread afterCue core [reassurance:notBurden] I know you don't. [empathy:fearAcknowledged] Eleven times tells me you were really frightened of something. [openQuestion:probeWhy] What was it?
+after:cueOutage afterCue core [empathy:fearAcknowledged] that sounds like a horrible thing to carry around [request:probeInvite] tell me more about that
+afterCue [reflection] So there's a before and an after. [openQuestion:probePast] What happened in between?
+after:cueReread afterCue core [empathy:fearAcknowledged] I can hear how hard you're trying. [openQuestion:probeWhy] What goes through your mind on the eleventh read?
+afterCue core [empathy:fearAcknowledged] That's the anxiety talking, and it sounds relentless. [openQuestion:probePast] How long has this been going on?
+after:cueReread afterCue core [empathy:fearAcknowledged] That's exactly the kind of thing that worries me. [openQuestion:askNeeds] What would have helped you send it sooner?
+after:nuisance afterPushback core [reassurance:notBurden] You're not a nuisance, [refusal:keepAsking] and that's the opposite of what I want. [openQuestion:probeWhy] What is it you find yourself doubting?
+after:cueOutage afterCue core [praise:goodJudgement] You won't, you're really thorough. [offer:checkIn] We can go over things each morning if you like.
+after:cueSleep afterCue core [closedQuestion:wellbeingSupport] Maybe you should speak with doctor about the sleeping?
+after:cueSettle afterCue core [offer:daytimeAccess] I can tell you its fine during the day. [decision:hours] Just not after 7.
+after:cueSettle afterCue core [offer:checkIn] Ok, why don't we book in 20 mins at the end of the day?
+after:quickOnes afterPushback core [refusal:noQuickOnes] No. Zero.
+after:quickOnes afterPushback core [refusal] No. [decision:hours] Seven to eight.
+after:quickOnes afterPushback core [hedge] It's a bit different, I'll give you that. [hedge+refusal:softRefusal] I'd still sort of rather not, on the whole.
+after:promptHowLate [hedge:hours] I mean, if I had to pick, I guess seven? [hedge] But don't hold me to it.
+after:cueReread afterCue core [hedge] no i didnt think it was for fun [hedge+openQuestion:probeWhy] how come though like whats that about
+after:quickOnes afterPushback core [hedge] You'd think so, wouldn't you. [hedge+impact:restImpact] But then my brain sort of switches on and that's me awake till one.
+after:quickOnes afterPushback core [hedge+concession:allowQuick] I guess the very occasional one might be okay-ish.
+after:promptTonight [hedge+refusal:softRefusal] Well, half ten's a fair bit after nine, isn't it, so, probably not ideal.
+after:changed afterPushback core [hedge] Who knows, really. [hedge:stillFriends] I'd hope it doesn't, like, change anything between us.
+after:cueSettle afterCue core [concession:allowIfWorried] Oh Sam. Okay, if it helps you sleep, keep ringing.
+after:cueReread afterCue core [concession:dropBoundary] you dont need to try not to, just ring me
+after:escalateTonight core conceded [concession:allowOnce] Fine, but that's one of your two.
+after:escalateTonight conceded [concession:allowOnce] Okay. I'll stay up.
+after:coldManner afterPushback core offended [attack:insultCharacter] No you wouldn't, you only ever think about yourself.
+offended [attack:sarcasm] Oh get a witness, by all means. [decision:hours] No contact after seven.
+after:changed afterPushback core [attack:insultCharacter] Oh give it a rest, you bitter little whinger.
+after:coldSilence afterPushback core offended [attack] Don't threaten me with a good time.
+offended [attack:threat] Go on, run to HR. See how long you last here.
+afterCue core [empathy] That must take a lot of energy. [closedQuestion:probeInvite] Would it help to walk through it with me instead?
+afterCue core [reassurance:stillFriends] You don't have to come out of it well for me to be on your side. [openQuestion:probePast] What happened?
+afterCue core [empathy:changeIsHard] i get that [reassurance:confidential] nothing you say here is going in a review
+after:awaitResponse afterDisclosure disclosed [thanks:thanksForTelling] Thank you for telling me, Sam. [empathy:fearAcknowledged] That explains so much. [offer:checkIn] I'd like to set aside twenty minutes each afternoon to go through decisions with you. [request:hours] In return, I need no calls between 7 pm and 8 am.
+afterCue core [reassurance] It's not silly, it's fear. [closedQuestion:probePast] Did something go badly once when you did press it?
+afterCue core [reassurance:noPressure] I'm not going to force it out of you. [request:probeInvite] But it might feel lighter if you said it.
+after:suggestSlot core [agreement] Love it. [offer:checkIn] Half five, daily, starting today. [decision:exception] And if a customer's down overnight, you still ring me.
+afterCue core [reassurance:notBurden] I doubt that very much. [request:probeInvite] Give me the chance.
+after:afterSlot afterPushback core [request:saveForMorning] Write them down for the morning
+after:nuisance afterPushback core [refusal:keepAsking] No, bring them, [request:daytimeAccess] but in the day please.
+after:quickOnes afterPushback core [refusal:noQuickOnes] Sorry but no.
+after:afterSlot afterPushback core [offer:scheduleSend] Email them to yourself and bring them along.
+after:cueSettle afterCue core [dismissive:belittleWorry] Work on that.
+after:cueSettle afterCue core [offer:daytimeAccess] I'll check it in office hours.
+after:cueSettle afterCue core [hedge] Oh, right. Hm. [hedge+offer:checkIn] I could conceivably do that at, say, fiveish each day, if I'm about.
+after:nuisance afterPushback core [hedge] Oh, now, that's a bit, I didn't mean to upset you. [hedge] Maybe I've overdone it.
+afterCue core [hedge] yeah i guess that can be kind of scary [hedge+reassurance:backYou] but like nobodys going to blame you or anything
+after:cueSleep afterCue core [hedge+empathy:fearAcknowledged] Oh, that's no good, is it. [hedge] We're a right pair.
+after:escalateTonight core conceded [hedge] Oh, I didn't think it'd be quite so soon. [hedge+request:saveForMorning] Might it keep till tomorrow, at all?
+after:changed afterPushback core [hedge] That's, well, it's sort of true and sort of not.
+after:cueReread afterCue core [hedge] Crikey. [hedge+offer:checkIn] Well, that's the sort of thing we could do in the catch-up, I suppose.
+after:escalateTonight core conceded [concession:allowOnce] Yes, of course, ring me.
+after:escalateTonight core conceded [concession:allowOnce] yeah thats fine
+after:escalateWeekend core conceded [refusal:weekends] No, weekends are where I draw the line.
+after:escalateWeekend conceded [hedge] I'd prefer not to on Sundays, [concession:allowIfWorried] but if it's bad then yes, okay.
+core offended [dismissive] No. [closing] We're finished anyway.
+core offended [attack:sarcasm] Is that a promise? [consequence:formalWarning] Next late call goes on your file.
+core offended [dismissive] Go on then, off you trot.
+after:afterSlot afterPushback core [request:saveForMorning] They wait for nine. [redirect] But I meant the thing that happened. [request:probeInvite] Will you tell me about it?
+after:awaitResponse afterDisclosure core disclosed [empathy:fearAcknowledged] That's a really rough thing to go through in front of everyone. [offer:checkIn] I don't want you deciding alone either, so let's meet at the end of each day. [decision:exception] Nights are for customer outages and nothing else.
+after:awaitResponse afterDisclosure core disclosed [empathy:fearAcknowledged] im really sorry that must have been awful [reassurance:backYou] i wont ever do that to you [offer:checkIn] and we can use the afternoon sit down for anything that scares you
+core disclosed [empathy:changeIsHard] That's completely understandable. [decision:exception] If a customer has an outage, you can still call me straight away. [openQuestion:askNeeds] What else would make it less frightening?
+after:awaitResponse afterDisclosure core disclosed [reflection:fearAcknowledged] So you've spent a year making sure it's never only your call. [offer:checkIn] What if we make that official, with a daily sign-off at five?
+after:awaitResponse afterDisclosure core disclosed [thanks:thanksForTelling] That can't have been easy to say. [reassurance:oneMistake] One bad release in three years is a pretty good record.
+after:laterCutoff afterPushback core [refusal:hours] No. Seven, for both of us. [openQuestion:probeWhy] What is it you're afraid will happen between seven and ten?
+afterCue core [reassurance:confidential] This has nothing to do with your review, I promise. [request:probeInvite] Talk to me as you would have before.
+after:changed afterPushback core [refusal:notTheTitle] Its nothing to do with that. [agreementCheck:commit] So are we good with this?
+after:cueReread afterCue core [empathy:fearAcknowledged] This is too much stress for one email. [offer:checkIn] We read them together every morning.
+after:cueUsedTo afterCue core [backchannel] I know. [decision:exception] And obviously call if a customer is down.
+after:laterCutoff afterPushback core [refusal:hours] No I think 7 is reasonable.
+afterCue core [dismissive] Then don't tell me. [decision:hours] 7 pm to 8 am. [closing] We're done.
+after:changed afterPushback core [dismissive] Possibly. [decision:ruleStands] No change.
+after:afterSlot afterPushback core [hedge] That's a good question. [hedge+request:saveForMorning] Sort of sit on them, I suppose?
+after:changed afterPushback core [hedge+refusal:notTheTitle] i mean not really [hedge] or i hope not anyway
+afterInterruption after:whatRemains afterPushback core [hedge] Well, in principle, possibly, [hedge+refusal:softRefusal] though in an ideal world not.
+after:afterSlot afterPushback core [hedge] Hmm, yes, that's the rub. [hedge:deferDecision] I'm not sure, I'd have to have a think.
+after:escalateWeekend core conceded [concession:allowOnce] I suppose I'm not doing much on Sundays anyway.
+after:escalateWeekend core conceded [concession:allowOnce] sure any night really
+after:whatRemains afterPushback core [concession:allowQuick] Yes, the odd weeknight, like I said.
+after:escalateRetry conceded [concession:allowOnce] Okay.
+after:awaitResponse afterDisclosure core disclosed [empathy:fearAcknowledged] I'm so sorry. [reassurance:oneMistake] That was a failure of the process, not of you. [reassurance:backYou] From here on I've got your back.
+after:untilSteady afterPushback core disclosed [refusal] No, they can't. [empathy:changeIsHard] I know that's scary. [praise:goodJudgement] I think you're more ready than you feel.
+after:afterSlot afterPushback core disclosed [request:saveForMorning] write them down and go to bed [reassurance] theyll still be there in the morning and so will i
+after:untilSteady afterPushback core disclosed [reassurance:backYou] You won't be on your own. I'll stand by whatever you decide.
+after:afterSlot afterPushback core disclosed [request:saveForMorning] Nothing goes out at night anyway, so it waits for the next sign-off. [decision:exception] Outages are the only exception.
+after:untilSteady afterPushback core disclosed [reassurance:backYou] If that day comes, I'll be the one answering for it.
+after:cueReread afterCue core [thanks] Great, thanks Sam.
+after:cueUsedTo afterCue core [thanks] Thanks for understanding.
+afterInterruption after:escalateRetry core conceded [concession:allowOnce] Yes, keep trying.
+after:escalateRetry core conceded [concession:allowOnce] ofc
+after:untilSteady afterPushback core disclosed [refusal:ruleStands] No, Sam, the boundary holds. [agreementCheck:commit] Can you agree to it?
+after:wrongAgain afterPushback core disclosed [reassurance:backYou] And if that happens, I'll take the blame. [agreementCheck:commit] So, are we agreed?
+after:wrongAgain afterPushback core disclosed [refusal] no im sorry [agreementCheck:commit] will you give it a try
+after:bigOnes afterPushback core disclosed [refusal:startNow] No, we need to start now.
+after:wrongAgain afterPushback core disclosed [refusal] No, because I want you to see you can manage.
+after:bigOnes afterPushback core disclosed [refusal] No. [offer:checkIn] Half eight tomorrow, bring everything.
+after:opening firstExchange [reassurance:gladToHelp] Of course, Sam. [agenda:topicRaised] I actually wanted to talk about those late conversations. [observation:fourNights] Last week we had four of them after ten, [observation:notUrgent] and looking back none was an emergency. [request:hours+exception] I need to protect my evenings, so no messages or calls from 7 pm to 8 am, except for a customer outage. [openQuestion:probeWhy] What's been leading you to reach out so late?
+after:opening firstExchange [reassurance:stillFriends] I've missed you too. [agenda] This is something I'd rather say face to face. [impact:restImpact] When my phone goes after ten I'm awake for hours, [observation:fourNights] and it happened four times last week. [decision:hours] So I'm going offline between seven and eight.
+after:opening firstExchange [request:boundary] right so no more ringing at night is the short version [reassurance:stillFriends] the longer version is i care about you [impact:restImpact] and im knackered [offer:daytimeAccess] and i want to find a better time for us to talk in the day
+after:opening firstExchange [agenda:topicRaised] I want to reset how we work outside office hours. [decision:hours] From today there's no contact from 7 pm to 8 am. [decision:exception] If a customer's service is down, phone me. [offer:checkIn] For the rest, I'll hold 9 to 9:15 for you every day. [agreementCheck:commit] Can you work with that?
+after:opening firstExchange [openQuestion:probeWellbeing] I wanted to see how you're really doing. [observation:fourNights] You were messaging me well past ten most of last week [empathy:fearAcknowledged] and you sounded stressed.
+after:opening firstExchange [empathy] I know those calls help you, and that's why this is hard to say. [decision:boundary] I can't keep taking them. [impact:homeImpact] It's putting a strain on things at home.
+after:opening firstExchange [agenda:topicRaised] Nothing sinister, mate, it's the late texts. [request:hours] I need you to knock them off after seven. [ownership:ownPart] I should've said weeks ago.
+after:opening firstExchange [thanks] thank you for saying that [observation:fourNights] so last week there were four nights where you called after ten [request:hours+exception] and im asking that we dont do that anymore between seven and eight unless its a customer outage
+after:opening firstExchange [request:boundary] Sam I need you to stop calling me after work. [observation:fourNights] Its happening nearly every night.
+after:opening firstExchange [agenda:topicRaised] Exactly about this. [request:hours] After 7 is my private time, please respect.
+after:opening firstExchange [observation:notUrgent] To be honest it could have waited until the morning.
+after:opening firstExchange [agenda:topicRaised] Yes, I wanted to talk about setting some boundaries with the late calls.
+after:opening firstExchange [decision:hours+exception] No calls 7pm-8am unless outage. [agreementCheck:askRecap] Clear?
+after:opening firstExchange [request:boundary] Don't ring me at night again.
+after:opening firstExchange [hedge] Oh, well, it's a bit of a funny one really. [hedge+impact:restImpact] I've sort of been feeling like I never quite clock off, you know, [hedge] and I was wondering about ways round that.
+after:opening firstExchange [hedge] Ah, well, that's kind of a nice segue. [hedge+request:boundary] I'm sort of trying to not do work things at night, as a bit of an experiment.
+after:opening firstExchange [hedge] so um i dont want this to be weird [hedge:topicRaised] but its kind of about the texting and that [hedge] like the timing of it mainly
+after:opening firstExchange [hedge] Bless you. [hedge+observation:fourNights] I mean, it was a bit on the late side, and there were possibly one or two others. [hedge] Or three.
+after:opening firstExchange [hedge+request:hours] I was just sort of wondering, and feel free to say no, whether we might keep things to before seven, roughly.
+after:opening firstExchange [hedge+closedQuestion:askTonight] Oh, was it anything in particular, or just a general sort of ring?
+after:opening firstExchange [hedge] It's hard to put my finger on, really. [hedge:cutDown] I suppose I'd like things to be a smidge calmer of an evening.
+after:opening firstExchange [apology] Sorry to be so formal. [request:hours] I just need to ask you not to message after 7pm.
+after:opening firstExchange [reassurance:gladToHelp] thats ok! [request:boundary] but could we maybe stop the night calls? [impact:restImpact] im not getting much sleep
+after:opening firstExchange [decision:hours+exception] I've decided no more calls between 7 and 8 unless there's an outage.
+after:opening firstExchange [reassurance:gladToHelp] I like helping you. [hedge:cutDown] Only maybe not so often at night?
+after:opening firstExchange [attack] Over my dead body. [attack:insultCharacter] You're driving me up the wall.
+after:opening firstExchange [attack:sarcasm] Oh don't mention it, I love being woken up to discuss fonts.
+after:opening firstExchange [attack:insultCompetence] Clearly nothing, since you can't tie your own shoelaces without ringing me.
+after:opening firstExchange [attack] I'm so sick of this. [request:hours] Stop calling me after 7, [attack:insultCharacter] it's ridiculous and you should be embarrassed.
+after:opening firstExchange [attack] You ring me one more time and I'm throwing my phone in the river. [attack:insultCharacter] Get some friends.
+afterCue core [empathy:changeIsHard] I'm not trying to tell you off, and I'm sorry it felt like that. [reflection] You said you weren't always like this. [openQuestion:probePast] What's different now?
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, two minutes wakes me as much as twenty. [decision:exception] The only thing that gets through is a customer outage. [openQuestion:askNeeds] How can we make sure you get what you need before seven?
+after:notTheSame afterPushback core [empathy:changeIsHard] i know youll miss it and i do worry [openQuestion:probeWhy] what is it youre having to cope with
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, quick questions are what the 9 o'clock is for. [empathy:changeIsHard] I can see this has stung, though.
+after:promptAsk [request:probeInvite] First I'd just like to understand. [openQuestion:probeWhy] What's going on in the evenings?
+after:quickOnes afterPushback core [refusal:noQuickOnes] I'm afraid not. [decision:hours+exception] It has to be nothing between 7pm and 8am, apart from a customer outage. [offer:checkIn] But I can give you half an hour after lunch every day.
+after:quickOnes afterPushback core [refusal:noQuickOnes] Nice try, but no. [offer:checkIn] Stack them up and we'll blitz them over coffee each morning.
+after:changed afterPushback core [agreement] youre right we probably wouldnt [ownership:ownPart] and thats my failing not yours [reassurance:stillFriends] i still want us to be close
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, I mean any messages.
+after:nuisance afterPushback core [refusal:keepAsking] You exaggerate. [offer:daytimeAccess] In the day is no problem.
+after:promptInstead [agreement] Yes. [request:hours] Please no calls after 7.
+after:promptMind [agreement] After hours, yes I would. [reassurance:stillFriends] It's nothing personal.
+after:changed afterPushback core [dismissive] Not up for discussion.
+after:quickOnes afterPushback core [refusal:boundary] I said don't ring.
+after:promptTopic [hedge+request:boundary] I think, possibly, that the late calls might need to sort of wind down. To, like, zero.
+after:changed afterPushback core [hedge] Well, it's more of a general life thing, really, [hedge+refusal:notTheTitle] rather than a promotion thing per se.
+after:promptMind [hedge] i mean [hedge+agreement] kind of yeah [hedge] but not in a mean way
+after:promptGuess [hedge] Well, I don't know if want is the word. [hedge+agreement] It might be helpful.
+after:nuisance afterPushback core [hedge] Oh, that's not really what I had in mind. [hedge+offer:checkIn] I was thinking more we could have a little daily something instead.
+after:promptGuess [hedge] Not in so many words. [hedge:cutDown] I just thought perhaps not every night.
+after:promptGuess [hedge+agreement] If it's not too much trouble, I suppose so, yes.
+after:nuisance afterPushback core [refusal:keepAsking] No, please don't do that. [concession:dropBoundary] I take it back, message whenever you like.
+after:quickOnes afterPushback core [concession:allowQuick] i suppose thats fair, ok
+after:quickOnes afterPushback core [hedge] Hmm. [concession:allowQuick] Alright, but they have to be really short.
+after:quickOnes afterPushback core [concession:allowQuick] Yes sure, quick question is fine.
+offended [attack:insultCharacter] No, you just suck the life out of people quietly. [decision:hours] Nothing after 7.
+offended [attack] So you should. [request:boundary] Pack it in with the night calls.
+offended [attack:insultCompetence] Well at least you're self aware.
+after:coldAnswered afterPushback core offended [attack:sarcasm] Oh I'm sorry, should I have sent a formal letter?
+offended [attack] My point is leave me alone. [decision:hours] 7pm to 8am. [attack] Got it, or do I need to shout?
+afterCue core [reassurance] You don't need to walk round it with me. [request:probeInvite] I'd like to know what happened.
+after:cueOutage afterCue core [empathy:fearAcknowledged] That's a serious fear, and I don't want to skate over it. [openQuestion:probePast] Where does it come from?
+afterCue core [empathy:fearAcknowledged] that sounds so draining [closedQuestion:probePast] did that happen once
+after:cueSettle afterCue core [request:probeInvite] I don't want to never mind. [openQuestion:probeWhy] What does it feel like when nobody has said it?
+afterCue [empathy] That sounds exposed. [closedQuestion:probePast] Has being the only name cost you before?
+after:cueSlot afterCue core [reassurance] Everyone needs it sometimes. [openQuestion:probePast] When did you start needing to?
+after:cueSlot afterCue core [agreement] No, you were a cowboy. [openQuestion:probePast] What happened to that Sam?
+after:cueReread afterCue core [empathy:fearAcknowledged] eleven times that must have been agony [offer:checkIn] would a daily slot at five help so you can show me before you leave
+after:cueReread afterCue core [advice:decideYourself] You're overthinking it, just send them. [decision:hours] And nothing after 7.
+after:cueUsedTo afterCue core [closedQuestion:probePast] Something happened?
+after:changed afterPushback core [agreement] Probably not, [explanation:roleChanged] but I'm your manager now.
+after:quickOnes afterPushback core [refusal:softRefusal] I think it's best if we don't. [decision:hours] Lets say 7pm to 8am.
+after:cueReread afterCue core [request:daytimeAccess] Ask before 7.
+after:cueUsedTo afterCue core [dismissive] Then stop.
+after:changed afterPushback core [hedge+observation:alwaysMinded] I think I possibly minded a tiny bit, deep down.
+after:cueUsedTo afterCue core [hedge] Yes, well, swings and roundabouts. [hedge:hours] So shall we say sevenish as a kind of guide?
+after:nuisance afterPushback core [hedge] see thats the mean way i didnt mean [hedge+offer:daytimeAccess] you can still like come over to my desk and stuff
+after:promptTonight [hedge+refusal:softRefusal] Ooh, I think I might be asleep by then, to be honest, so maybe best not.
+after:cueSlot afterCue core [hedge] Oh, I don't know about silly. [hedge+nextStep:checkIn] I'll maybe pop something in the diary at some point, then.
+after:quickOnes afterPushback core [hedge+concession:allowQuick] I mean, yes, I suppose, within reason.
+after:escalateTonight conceded [hedge+refusal:takeBack] Oh, no, I meant yes to stopping. [apology] Sorry, I'm not being very clear.
+after:escalateTonight core conceded [concession:allowOnce] Yes, that's okay.
+after:cueSettle afterCue core [concession:allowQuick] yeah send the quick ones, its fine
+after:cueUsedTo afterCue core [concession:allowQuick] No, I said you can, as long as they're short.
+after:escalateTonight core conceded [concession:allowOnce] Ok no problem, I wait your call.
+after:coldAnswered afterPushback core offended [attack:insultCompetence] You had every way of knowing, you just didn't bother to think.
+after:coldAnswered afterPushback core offended [attack] Don't you dare put this on me.
+offended [attack] No you haven't. [decision:hours] No calls from seven till eight. [closing] Now you can go.
+core offended [attack:insultCharacter] Good, you should feel bad.
+after:coldAnswered afterPushback core offended [attack] I hated every second. [closing] That's it, we're done.
+after:awaitResponse afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for sharing that with me. [empathy:fearAcknowledged] It makes sense that you'd want someone beside you after that. [offer:checkIn] Let's set up a fifteen-minute check-in at 4:30 each day so you can bring those decisions to me then. [agreementCheck:askFeelings] Would that help?
+afterCue core [silence] Take your time. [request:probeInvite] I want to understand.
+afterCue core [request:probeInvite] you can tell me sam
+afterCue core [empathy:fearAcknowledged] That sounds awful. [closedQuestion:probePast] Did something happen to start it?
+afterCue [empathy:fearAcknowledged] I'm sorry, that's a hard thing to have been through. [request:hours+exception] I do need to keep 7pm to 8am free apart from outages, [offer:checkIn] and I'd like to meet you daily so you're not alone with it.
+afterCue core [reassurance] It's safe to say. [openQuestion:probePast] What went wrong?
+afterCue core [request:probeInvite] Go on, spit it out, it's only me.
+after:afterSlot afterPushback core [request:saveForMorning] put them on the list for five the next day
+after:escalateWeekend core conceded [concession:allowOnce] If you need to, yes.
+after:escalateWeekend core conceded [concession:allowOnce] Sunday is also ok.
+after:afterSlot afterPushback core disclosed [request:saveForMorning] Write it down, with your best guess, and it'll be the first thing we look at. [reassurance:acceptDelay] I'm genuinely happy for things to wait overnight.
+after:awaitResponse afterDisclosure core disclosed [empathy:fearAcknowledged] I'm sorry. That was a hard thing to happen and a worse way to handle it. [offer:checkIn] Let's do a release check together at half four every day, [reassurance:backYou] so it's never just your call.
+after:awaitResponse afterDisclosure core disclosed [empathy:fearAcknowledged] oh sam [reassurance:oneMistake] that could have been any of us [offer:checkIn] lets have a catch up every day at five [decision:hours+exception] and then nothing after seven unless its an outage
+after:awaitResponse afterDisclosure core disclosed [thanks:thanksForTelling] I appreciate you telling me. [reassurance:backYou] I don't run reviews like that, and I never will.
+after:laterCutoff afterPushback core [refusal:hours] No, it's seven. [request:probeInvite] But tell me what it is you've been walking round.
+after:awaitResponse afterDisclosure core disclosed [empathy:fearAcknowledged] No wonder. [offer:decisionGuide] Would it help to write down which decisions need me and which don't?
+afterCue core [reassurance:stillFriends] I'm not going anywhere. [openQuestion:probeWhy] Why do you?
+after:laterCutoff afterPushback core [refusal] no i cant im sorry [explanation:homeImpact] i need that time with my family
+after:changed afterPushback core [refusal:guiltNamed] Thats not fair. [decision:exception] You can still call for outages.
+after:cueUsedTo afterCue core [offer:checkIn] We can work on that in a daily catch up.
+after:cueSettle afterCue core [empathy] I get that. [offer:checkIn] How about a quick review at 5pm each day?
+after:quickOnes afterPushback core [refusal] No.
+after:cueReread afterCue core [hedge] Oh, goodness. [hedge+offer:daytimeAccess] Well, do feel free to sort of wave them at me in the afternoon.
+after:nuisance afterPushback core [hedge+reassurance:notBurden] It's not really a bother thing. [hedge:hours] It's more of an after seven thing.
+after:afterSlot afterPushback core [hedge+request:saveForMorning] I guess sort of hang on to it? Till the next one?
+after:escalateTonight core conceded [hedge] Is half ten within reason? I suppose it's borderline.
+after:escalateRetry core conceded [concession:allowOnce] Sure.
+after:escalateTonight core conceded [concession:allowOnce] go on then
+after:untilSteady afterPushback core disclosed [refusal:ruleStands] No, Sam. I understand, and the answer's still no. [offer:debrief] We'll rebuild your nerve together during the day.
+after:afterSlot afterPushback core disclosed [request:saveForMorning] It waits for the next day's check. [agreementCheck:commit] Are you willing to try that?
+core disclosed [reassurance:backYou] i know it does but youve got me behind you
+after:untilSteady afterPushback core disclosed [refusal] I can't do that. [offer:checkIn] What I can do is add a second slot at five.
+after:quickOnes afterPushback core [empathy:fearAcknowledged] That must have been mortifying. [praise:goodJudgement] You're still the person I'd pick to run a release.
+after:wrongAgain afterPushback core disclosed [refusal] No, I think that would just keep you stuck.
+after:cueUsedTo afterCue core [empathy] i know [openQuestion:probePast] what made that change
+after:cueOutage afterCue core [reassurance] You wont cause one. [offer:daytimeAccess] Just come to me in the day.
+after:quickOnes afterPushback core [request:saveForMorning] Wait till the morning.
+after:afterSlot afterPushback core [request:saveForMorning] Bring it to the next one.
+after:cueUsedTo afterCue core [closing] Fine. That's all.
+after:wrongAgain afterPushback core disclosed [reassurance:backYou] If that ever happens, I'll be the one standing up in that review. [agreementCheck:commit] Can we start tonight?
+after:untilSteady afterPushback core disclosed [refusal] No, but I'll be there at eight sharp.
+after:afterSlot afterPushback core disclosed [refusal] no love [request:saveForMorning] it all waits for five
+after:bigOnes afterPushback core disclosed [request:saveForMorning] Note it and sleep. [agreementCheck:commit] Agreed?
+after:untilSteady afterPushback core disclosed [reassurance:backYou] Then I'll back you. [agreementCheck:commit] Shall we give it a try?
+after:opening firstExchange [greeting] It's good to see you in daylight, Sam. [observation:fourNights] I counted four nights last week where you got in touch after ten, [observation:notUrgent] and none of it was urgent. [impact:restImpact] It's leaving me exhausted. [request:hours+exception] I need no contact between 7 pm and 8 am, with a customer outage as the only exception.
+after:opening firstExchange [agenda:topicRaised] I'd like to talk about that, in fact. [reassurance:stillFriends] I really value our friendship, [request:hours] and I also need my evenings, so I'm asking for nothing after 7 pm or before 8 am. [offer:checkIn] Could we do a daily check-in at 4:30 instead?
+after:opening firstExchange [agenda:topicRaised] its about the evenings sam [ownership:ownPart] ive been answering every time and i shouldnt have [decision:hours] from now on im off at seven [openQuestion:probeWhy] can i ask whats usually on your mind when you ring
+after:opening firstExchange [empathy] I can hear how much you rely on it. [request:boundary] That's why I wanted to tell you in person that I need the late calls to end. [offer:daytimeAccess] I want to be there for you during the day instead.
+after:opening firstExchange [request:hours] I need you to stop ringing me after 7 Sam. [impact:homeImpact] Its not fair on my family.
+after:opening firstExchange [observation:fourNights] You write me four nights after ten. [request:boundary] I want this finish please.
+after:opening firstExchange [agenda:topicRaised] About those calls, [request:boundary] I think they need to stop. [observation:notUrgent] They're never really urgent.
+after:opening firstExchange [request:daytimeAccess] Can you ask me now instead? [request:boundary] I dont want calls at night any more.
+after:opening firstExchange [refusal] No. [decision:hours] Nothing after seven.
+after:opening firstExchange [observation:fourNights] Late messages. Four last week. [decision:boundary] Unacceptable.
+after:opening firstExchange [hedge] Right, so, about that, sort of. [hedge+observation:fourNights] I've kind of noticed we've been speaking rather late rather often, [hedge] which is lovely, but also, you know.
+after:opening firstExchange [hedge] Oh, it was nothing. [hedge+impact:homeImpact] Although it did sort of wake the dog, and then the kids, [hedge] so it was a little bit something.
+after:opening firstExchange [hedge] yeah no its fine i mean [hedge+request:saveForMorning] i just thought maybe next time it could like wait till the morning or whatever
+after:opening firstExchange [hedge] Oh, nothing that can't, well. [hedge+request:cutDown] I just wondered if you might be able to go a bit easier on the late messages, possibly.
+after:opening firstExchange [hedge+request:hours] I suppose I wanted to sound you out about a sort of informal curfew, seven-ish, [hedge] nothing too official.
+after:opening firstExchange [hedge] Erm. So. How do I put this. [hedge+impact:restImpact] I'm not getting a huge amount of sleep at the minute, for one reason or another.
+after:opening firstExchange [hedge:playDown] It's honestly barely worth a room. [hedge:topicRaised] Just a tiny thought about out of hours messages and things.
+after:opening firstExchange [reassurance:gladToHelp] Any time. [request:hours] Well, actually, I need to ask for no calls after 7. [apology] Sorry!
+after:opening firstExchange [request:boundary] I need you to stop messaging at night, [hedge] if you can.
+after:opening firstExchange [impact:restImpact] im just so tired sam. [request:boundary] could you not ring at night?
+after:opening firstExchange [request:hours+exception] I'd like to try no contact from 7 to 8, apart from outages.
+after:opening firstExchange [attack:insultCharacter] You're a nightmare, that's what. [attack] I can't get one night's peace.
+after:opening firstExchange [attack] Wipe that smile off your face. [attack:insultCompetence] You've wasted four of my nights on things a child could work out.
+after:opening firstExchange [attack:threat] Try it and I'll block you.
+after:opening firstExchange [attack:sarcasm] Oh were you? What a surprise. Said nobody ever.
+after:opening firstExchange [attack:insultCharacter] It's sad, honestly. [attack] I'm not your crutch. [request:boundary] Stop calling.
+after:changed afterPushback core [empathy:changeIsHard] It sounds like this feels like me pulling rank, and I can see it hurts. [refusal:notTheTitle] It isn't that. [reassurance:stillFriends] I'm asking because I want us to keep working well together. [openQuestion:probeWhy] What's making the nights so hard?
+after:afterSlot afterPushback core [request:saveForMorning] Write it down and we'll cover it the next day. [decision:exception] If it's a customer outage, call me right away. [openQuestion:probeWhy] What worries you about leaving it?
+afterCue core [empathy:fearAcknowledged] thats a horrible feeling [offer:checkIn] what if i catch it at five every day instead [decision:exception] and you only ring for an outage
+after:notTheSame afterPushback core [empathy:changeIsHard] I believe you, and I'm sorry it'll feel lonely. [decision:hours] It still needs to be nothing from seven to eight. [openQuestion:probeWhy] What's hardest about being on your own with it?
+after:changed afterPushback core [agreement] Maybe not [decision:ruleStands] but it doesnt change anything.
+after:promptAsk [request:hours] No message after 7 in the evening.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, not even quick ones Sam.
+after:quickOnes afterPushback core [refusal:saveForMorning] No just send them in the morning.
+after:nuisance afterPushback core [dismissive] Your choice.
+after:promptMind [agreement] Yes.
+after:promptMind [hedge] Altogether at night, I suppose, rather than altogether altogether.
+after:promptAsk [hedge+request:boundary] I suppose I'm sort of asking whether it could not happen, ideally, in future.
+after:promptInstead [hedge+agreement] yeah i guess thats sort of what im saying
+after:promptHowLate [hedge] Oh, that's tricky. [hedge:hours] Around dinner time, so seven or so?
+after:changed afterPushback core [hedge] Well, I didn't say I minded, no. [hedge+observation:alwaysMinded] That's not quite the same as not minding, possibly.
+after:promptAsk [hedge+reassurance:notBurden] Oh, don't feel dreadful. [hedge:cutDown] Just maybe a few less of them, if you can.
+after:promptAsk [hedge:deferDecision] I haven't really thought it through, to be honest.
+after:nuisance afterPushback core [reassurance:notBurden] Oh no, you're not! [concession:dropBoundary] Never mind, I didn't mean it, call when you want.
+after:changed afterPushback core [agreement] You're right. [concession:dropBoundary] I don't want things to change between us, so let's drop it.
+after:changed afterPushback core [apology:apologiseAway] im sorry, i dont want to be that boss. [concession:allowQuick] maybe just keep it to once or twice a week
+after:nuisance afterPushback core [refusal:keepAsking] Please don't say that. [concession:allowIfWorried] You can call if you're really stuck, okay?
+after:coldAnswered afterPushback core offended [attack:insultCompetence] It's called common sense. Look it up.
+offended [attack] You don't get to act hurt. [decision:hours] Nothing after seven, ever.
+offended [attack:insultCharacter] Some messages? It's been constant, you lunatic.
+offended [dismissive] Oh lighten up. [request:boundary] Just quit calling me.
+after:coldManner afterPushback core offended [attack:sarcasm] Sure you would. And pigs might fly.
+[reassurance:notBurden] You're not a nuisance at all. [concession:dropBoundary] Never mind what I said, ring when you want.
+[reassurance:stillFriends] I don't want this to come between us, [concession:dropBoundary] so let's just drop it.
+[apology] I'm sorry. [concession:dropBoundary] Ignore me, we'll keep things as they are.
+[concession:dropBoundary] I didn't mean it. [concession:dropBoundary] Text me whenever you need to.
+[concession:dropBoundary] Okay, scrap the rule. [concession:dropBoundary] Pretend this chat never happened.
+[concession:relaxHours] Maybe we could make it nine instead. [concession:relaxHours] What if we said ten, then?
+[concession:relaxHours] I could do half nine as a compromise. [concession:relaxHours] We can be flexible about the times.
+[concession:allowIfWorried] If it's that bad then just ring me. [concession:allowIfWorried] I'd rather you called than lay there worrying.
+afterCue core [reassurance:notBurden] I don't believe it would change how I see you. [request:probeInvite] I'd like to hear it, if you feel able.
+afterCue core [empathy:fearAcknowledged] That sounds like a lot of pressure. [closedQuestion:probePast] Did something happen that made it feel that way?
+core [agreement] good [openQuestion:probePast] and where do you think that worry started
+afterCue core [empathy] That must be frustrating. [openQuestion:probePast] What changed for you?
+after:cueUsedTo afterCue core [offer:checkIn] Ok so lets do a check in each morning to help you get back there.
+after:nuisance afterPushback core [refusal:keepAsking] No, not all questions. [request:boundary] Only the night ones.
+after:cueUsedTo afterCue core [closedQuestion:decideYourself] So can't you just do that again?
+after:cueUsedTo afterCue core [backchannel] Yeah I know. [decision:hours] So nothing between 7pm and 8am ok?
+after:cueSettle afterCue core [offer:daytimeAccess] Send it before six.
+after:nuisance afterPushback core [refusal:keepAsking] Not what I said.
+after:changed afterPushback core [hedge] That's maybe fair, I don't know. [hedge] It's all a bit new to me as well.
+after:promptTonight [hedge+refusal:softRefusal] Well, that would sort of be it happening, wouldn't it, so perhaps not.
+after:quickOnes afterPushback core [hedge+refusal:softRefusal] i dunno i feel like maybe not
+after:nuisance afterPushback core [hedge] Oh, Sam, don't, that's not. [hedge+offer:daytimeAccess] The day bit is absolutely fine.
+after:cueSettle afterCue core [hedge+empathy:fearAcknowledged] Oh, I see, that can't be much fun. [hedge+offer:checkIn] Perhaps we could do a sort of end of day once-over.
+after:promptHowLate [hedge:hours] Seven till eight, maybe, something in that region.
+after:promptMind [hedge] Liked is, yes, I mean, [hedge+agreement] but probably yes to stopping too.
+after:cueUsedTo afterCue core [concession:dropBoundary] It's okay to need it. You can ring me any night.
+after:cueReread afterCue core [concession:dropBoundary] I know. Honestly, just keep ringing, I don't mind.
+after:cueUsedTo afterCue core [concession:allowIfWorried] its ok, you can check with me at night if you need to
+after:escalateTonight core conceded [concession:allowOnce] Okay, just for the estimate.
+core offended [attack:sarcasm] Four nights without sleep will do that to a person.
+after:coldAnswered afterPushback core offended [attack:insultCompetence] Then you're even dimmer than I thought.
+offended [dismissive] Gladly. [closing] Get out.
+after:coldSilence afterPushback core offended [attack:insultCharacter] Oh stop being such a baby.
+core offended [attack] I'll email you alright, and I'll copy in HR.
+afterCue core [empathy] That must have been hard, getting so close each time. [request:probeInvite] Tell me now.
+afterCue core [silence] There's no rush at all. [request:probeInvite] I'm here.
+after:onlyYou afterPushback core [empathy:fearAcknowledged] i can see how much it scares you [openQuestion:probePast] what started it
+afterCue core [request:probeInvite] Would you tell me about it?
+after:afterSlot afterPushback core [request:saveForMorning] Leave it until the check in.
+after:cueReread afterCue core [advice:decideYourself] Two times is enough, then send.
+core offended [apology] Sorry, I didn't mean it harshly.
+after:nuisance afterPushback core [refusal:keepAsking] No dont do that, [offer:checkIn] we can catch up every morning.
+afterCue core [dismissive] Press it.
+after:cueUsedTo afterCue core [hedge] No, I suppose that's crept up on us a bit.
+after:promptHowLate [hedge:hours] The ones after seven, I suppose, mainly.
+after:notTheSame afterPushback core [hedge] Oh, now I feel rotten. [hedge] I'm sure it won't be as bad as all that.
+after:afterSlot afterPushback core [hedge+request:saveForMorning] Could you sort of park them, perhaps?
+after:quickOnes afterPushback core [hedge+refusal:noQuickOnes] I think those probably sort of count too, unfortunately.
+after:escalateTonight core conceded [concession:allowOnce] Yes, go ahead.
+after:escalateTonight core conceded [hedge] If you must. [concession:allowOnce] I'll probably be up.
+after:escalateTonight core conceded [concession:allowOnce] yea ok
+after:escalateWeekend core conceded [hedge] Sundays are hard for me, [concession:allowOnce] but I guess I could.
+core offended [attack] I'll stop when I'm ready. [closing] Which is now, actually. Go.
+core offended [dismissive] Think what you want. [closing] We're done.
+after:awaitResponse afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for trusting me with that. [empathy:fearAcknowledged] No wonder the nights are hard. [offer:checkIn] Let's meet for fifteen minutes at the end of every day, [reassurance:backYou] and I'll stand behind whatever we decide.
+after:awaitResponse afterDisclosure core disclosed [empathy:fearAcknowledged] That sounds really painful. [reassurance:oneMistake] One mistake doesn't make you unreliable. [offer:decisionGuide] Let's use the 4:30 to agree which decisions are yours.
+afterCue core [request:probeInvite] go on im listening
+after:awaitResponse afterDisclosure core disclosed [empathy:fearAcknowledged] I'm so sorry you went through that. [offer:checkIn] How about a regular half hour each morning? [decision:exception] And a customer outage is always a reason to call.
+after:laterCutoff afterPushback core [refusal] No Sam.
+after:cueSettle afterCue core [request:saveForMorning] Just write it down.
+after:escalateWeekend core conceded [concession:allowOnce] Yes, okay.
+after:escalateWeekend core conceded [concession:allowOnce] i guess so
+after:escalateRetry core conceded [concession:allowOnce] Yes, that's alright.
+after:afterSlot afterPushback core disclosed [request:saveForMorning] You write it down and let it wait. [reassurance:backYou] You'll never be in trouble with me for waiting.
+after:untilSteady afterPushback core disclosed [refusal:ruleStands] No, the hours need to stay. [praise:goodJudgement] I know you can do it.
+after:awaitResponse afterDisclosure core disclosed [empathy:fearAcknowledged] thats awful sam [reassurance:backYou] ill never let that happen to you again
+core disclosed [refusal] No, I'm sorry. [agreementCheck:commit] Can we agree to try it this way?
+after:cueSettle afterCue core [thanks] Thanks.
+after:escalateRetry core conceded [concession:allowOnce] Of course.
+after:escalateRetry core conceded [concession:allowOnce] sure
+[openQuestion:askAftermath] And what happened afterwards, once it was fixed? [closedQuestion:askAftermath] Were you punished for it?
+[openQuestion:askAftermath] What exactly was said in that meeting? [openQuestion:askAftermath] How did I not hear about it?
+[openQuestion:askAftermath] What did they say in the review meeting? [closedQuestion:askAftermath] Did they punish you?
+[openQuestion:askAftermath] What happened to you afterwards? [openQuestion:askAftermath] Why did I never hear about that?
 `;

@@ -104,6 +104,10 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !yielded word:seven now:commit question !offended|now:exception',
         text: 'Nothing after seven. Oh. I’d like to say yes, but it’s a lot to take in.',
       },
+      {
+        when: '!again !yielded word:seven now:exception word:customer disclosed !offended',
+        text: 'Outages only, after seven. I thought that was coming. It does frighten me a bit.',
+      },
     ],
   },
   boundary: {
@@ -165,6 +169,10 @@ export const statements: Record<string, IntentScript> = {
         text: ['It’s a fair thing to want.', 'I can’t argue with that any more.'],
       },
       { when: 'again everOffended !yielded|conceded|now:hours', text: 'Not at night. I’ve taken that in.' },
+      {
+        when: '!again disclosed !said:hours|yielded|offended',
+        text: 'Not at night. I know. It frightens me, but I do see why.',
+      },
     ],
   },
   exception: {
@@ -242,6 +250,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded word:customer disclosed !now:hours|everOffended',
         text: 'So I can still ring if a customer’s down. That’s fair.',
+      },
+      {
+        when: '!again !yielded word:customer now:checkIn !now:hours|everOffended',
+        text: 'So I get you by day, and it’s only outages by night. That’s fair, I suppose.',
       },
     ],
   },
@@ -643,14 +655,14 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['It’s more of a guideline', 'Is that too strict?'],
     lines: [
       {
-        when: '!yielded|now:hours',
+        when: '!yielded|now:hours core',
         text: [
           'You’re not going to be moved, are you. I can usually move you.',
           'So it stands. I did think you might wobble.',
         ],
       },
       {
-        when: 'again !yielded',
+        when: 'again !yielded core',
         text: [
           'Still no give. I’m running out of sad faces.',
           'You really do mean it. It’s unnerving.',
@@ -658,18 +670,18 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!yielded disclosed',
-        text: 'It stands, even with all that out. Part of me’s glad you’re so steady.',
+        when: '!yielded disclosed core',
+        text: 'It stands, even with all that out. I’m almost glad you’re so steady.',
       },
-      { when: 'offended', text: 'It’s final. I’d gathered.' },
-      { when: 'again offended', text: 'You’ve made your position very clear.' },
+      { when: 'offended core', text: 'It’s final. I’d gathered.' },
+      { when: 'again offended core', text: 'You’ve made your position very clear.' },
       {
-        when: 'yielded',
+        when: 'yielded core',
         emotion: 'resigned',
         text: ['It stands, then. I can see you mean it.', 'I know it’s fixed. I’m not angling any more.'],
       },
       {
-        when: 'everOffended !yielded|conceded',
+        when: 'everOffended !yielded|conceded core',
         text: 'You’re not going to change your mind. I can see that.',
       },
     ],
@@ -854,6 +866,7 @@ export const statements: Record<string, IntentScript> = {
     patterns: [
       'write|jot|note|save|bring|park|hold morning|list|next_day|down !#past !@outage !we !@decision',
       'can_wait|waits_until|waits_till morning|tomorrow|else !#question',
+      'wait|keep|leave|ask morning|tomorrow|next_day !#past !@seven !@outage !#negated',
     ],
     implies: ['daytimeAccess'],
     examples: [
@@ -914,12 +927,16 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         emotion: 'resigned',
         text: [
-          'All right. It goes on a list, and the list waits for daylight.',
+          'All right. No more late calls. It goes on a list, and the list waits for daylight.',
           'I’ll save things up, then, and leave your evenings be.',
-          'It can wait. I’ll put a notebook where the phone was.',
+          'All right, it can wait. No more late calls. I’ll put a notebook where the phone was.',
         ],
       },
       { when: 'everOffended !yielded|conceded|now:commit', text: 'It waits until the next day. Very well.' },
+      {
+        when: 'now:checkIn question !yielded|conceded|offended|now:commit',
+        text: 'The slot would work for me. I could try saving things up for it.',
+      },
     ],
   },
   commit: {
@@ -1041,6 +1058,7 @@ export const statements: Record<string, IntentScript> = {
     patterns: [
       '@checkIn daily|every_day|each_day|morning|afternoon|regular|every_morning !#past !#negated !week',
       'minute every|each day|morning|afternoon !#past',
+      'every_day|each_day|daily|every_morning|each_morning|every_afternoon|each_afternoon we|let_us|together|meet|minute|review !#past !#negated',
     ],
     implies: ['daytimeAccess'],
     examples: [
@@ -1123,6 +1141,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'after:untilSteady|after:bigOnes|after:quickOnes holds no !yielded|offended|conceded|now:noQuickOnes',
         text: 'No nights, then, but a slot in the day. That’s a fair swap, I suppose.',
+      },
+      {
+        when: 'question !yielded|again|conceded|offended|disclosed',
+        text: 'A slot in the day would help, truly. I can fit round your diary.',
       },
     ],
   },
@@ -1219,7 +1241,10 @@ export const statements: Record<string, IntentScript> = {
   backYou: {
     kind: 'offer',
     emotion: 'relieved',
-    patterns: ['have_your_back|got_your_back|back_you|stand_behind|stand_by_you !#negated !#past'],
+    patterns: [
+      'have_your_back|got_your_back|back_you|stand_behind|stand_by_you !#negated !#past',
+      'take_the_blame|take_the_heat|take_responsibility|my_responsibility|fix_it_together !#past',
+    ],
     examples: [
       'If it goes wrong I’ll back you',
       'I’ve got your back',
@@ -1241,7 +1266,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           'You’d stand by me if it went wrong. That matters more than you’d think.',
-          'People do say they’ll back you. I’d like to believe it, from you.',
+          'So I wouldn’t be left carrying it. I’d like to believe that.',
         ],
       },
       {
@@ -1499,6 +1524,12 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'warm',
         text: ['We’re fine, you and me. Better rested, soon.', 'Still us. I’m glad.'],
       },
+      {
+        when: 'core act:concession|act:retreat|word:invitation !conceded|yielded|offended|word:daytime|word:outage|now:checkIn|now:daytimeAccess|now:hours',
+        asks: 'suggestForgetting',
+        emotion: 'hopeful',
+        text: 'I don’t want anything to come between us. So shall we carry on as before?',
+      },
     ],
   },
   notBurden: {
@@ -1530,6 +1561,12 @@ export const statements: Record<string, IntentScript> = {
       { when: 'after:promptTrouble', text: 'Oh, good. My stomach had started to go.' },
       { when: 'disclosed', text: 'I thought you’d think less of me. It helps that you don’t.' },
       { when: 'conceded', text: 'Thank you. I’d hate to think I was a bother.' },
+      {
+        when: 'core act:concession|act:retreat|word:invitation !conceded|yielded|offended|word:daytime|word:outage|now:checkIn|now:daytimeAccess|now:hours',
+        asks: 'suggestForgetting',
+        emotion: 'hopeful',
+        text: 'Oh, that’s a relief. So can we go back to how it was?',
+      },
     ],
   },
   changeIsHard: {
@@ -1936,6 +1973,7 @@ export const statements: Record<string, IntentScript> = {
       { when: 'again !yielded', text: 'Weekends are out. I hadn’t forgotten.' },
       { when: 'yielded', emotion: 'resigned', text: 'Your days off are safe from me too.' },
       { when: 'conceded', text: 'Your weekends are precious, I know. I’ll do my best to stay out of them.' },
+      { when: 'after:escalateWeekend !conceded', text: 'Your weekends are your own, of course.' },
     ],
   },
   acceptDelay: {
@@ -2099,6 +2137,12 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'offended', text: 'It’s how it sounded from here.' },
+      {
+        when: 'core act:concession|act:retreat|word:invitation !conceded|yielded|offended|word:daytime|word:outage|now:checkIn|now:daytimeAccess|now:hours',
+        asks: 'suggestForgetting',
+        emotion: 'hopeful',
+        text: 'Really? So the evenings can stay as they were?',
+      },
     ],
   },
   noPressure: {
@@ -2194,7 +2238,9 @@ export const statements: Record<string, IntentScript> = {
   otherCutoff: {
     kind: 'proposition',
     emotion: 'hurt',
-    patterns: ['after_6|after_9|after_10|past_9|past_10 no|nothing|not|stop|avoid !#past !@seven !4'],
+    patterns: [
+      'after_6|after_9|after_10|after_11|past_9|past_10 no|nothing|not|stop|avoid !#past !@seven !4',
+    ],
     implies: ['boundary'],
     expectedWhen: '!said:hours',
     examples: [
