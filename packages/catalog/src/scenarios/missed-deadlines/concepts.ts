@@ -41,6 +41,7 @@ export const concepts: Record<string, string> = {
     'say no, saying no, turn down, turn them down, refuse, decline, push back, boundary, not now, tell them no',
   statedComplaint: 'complain, complaint',
   brett: 'brett',
+  deadline: 'deadline',
   luck: 'luck, unlucky, coincidence',
   drink: 'coffee, tea, water, drink, biscuit, cuppa',
   weekend: 'weekend, holiday',
@@ -57,5 +58,7 @@ export const concepts: Record<string, string> = {
   frequency: 'how often, how many, how much, happen a lot',
   missedWarning: `not tell me, not warn, not let me know, not flag, not you tell me, not you warn, not you let me know, not you say,
     not you flag, no warning`,
+  abuse: `incompetent, incompetence, pathetic, lazy, laziness, stupid, idiot, clueless, disgrace, clown, monkey, sloppiness,
+    crap, garbage, waste of space, an embarrassment`,
   promise: 'commit, commitment, promise, guarantee, your word, without fail, count on, rely on',
 };

@@ -11,6 +11,9 @@ export const moves: Record<string, MoveScript> = {
       'noWarning',
       'smallTalk',
       'lateToMeeting',
+      'probeCause',
+      'probeWellbeing',
+      'askKnowsWhy',
     ],
     emotion: 'neutral',
     lines: [
@@ -18,7 +21,12 @@ export const moves: Record<string, MoveScript> = {
       'Hi. I’d have been here on the dot, but somebody stopped me by the lift. What did you want to go over?',
       'Two minutes late, I know. Long story, not my doing. What’s on your mind?',
     ],
-    answers: [],
+    answers: [
+      {
+        when: 'word:late word:report|word:deadline !now:threeOfFour|now:clientComplained|now:noWarning',
+        states: 'lateReports',
+      },
+    ],
   },
   promptTopic: {
     kind: 'prompt',
@@ -31,8 +39,10 @@ export const moves: Record<string, MoveScript> = {
       { when: 'word:report !word:late', text: 'Is it the timing you’re worried about?' },
     ],
     answers: [
+      { when: 'word:late !now:threeOfFour|now:clientComplained|now:noWarning', states: 'lateReports' },
       { when: 'yes', states: 'lateReports' },
       { when: 'no', lines: ['Oh, good. I’d wondered.'] },
+      { when: 'act:hedge', lines: ['That sounds like a reluctant sort of yes.'] },
     ],
   },
   promptSpecific: {
@@ -40,7 +50,9 @@ export const moves: Record<string, MoveScript> = {
     expects: ['lateReports', 'threeOfFour', 'clientComplained', 'noWarning'],
     emotion: 'puzzled',
     lines: ['Give me the headline. What’s the concern?', 'What did you want to raise, specifically?'],
-    answers: [],
+    answers: [
+      { when: 'word:late !now:threeOfFour|now:clientComplained|now:noWarning', states: 'lateReports' },
+    ],
   },
   promptContent: {
     kind: 'prompt',
@@ -51,7 +63,9 @@ export const moves: Record<string, MoveScript> = {
       'My numbers have all been right, I know that much. So what’s bothering you?',
       'Nobody’s found an error in my work, as far as I know. What’s the issue?',
     ],
-    answers: [],
+    answers: [
+      { when: 'word:late !now:threeOfFour|now:clientComplained|now:noWarning', states: 'lateReports' },
+    ],
   },
   promptPlain: {
     kind: 'prompt',
@@ -63,6 +77,7 @@ export const moves: Record<string, MoveScript> = {
       'Are you telling me the report’s been late too often?',
     ],
     answers: [
+      { when: 'word:late !now:threeOfFour|now:clientComplained|now:noWarning', states: 'lateReports' },
       { when: 'yes', states: 'lateReports' },
       { when: 'act:hedge', lines: ['That’s within the margin of error, as answers go.'] },
     ],
@@ -77,23 +92,27 @@ export const moves: Record<string, MoveScript> = {
       'Before I head back, is there anything you actually want done differently?',
     ],
     answers: [
+      { when: 'word:late !now:threeOfFour|now:clientComplained|now:noWarning', states: 'lateReports' },
       { when: 'yes', lines: ['Then I’d better stay and hear what it is.'] },
       { when: 'no', lines: ['Oh, good. A clean bill of health.'] },
     ],
   },
   threeReasons: {
     kind: 'pushback',
-    when: 'core !disclosed !said:pattern !everOffended !said:noExcuses !word:luck !now:probeCause !said:probeOtherWork|said:guessSales|said:askSalesWho|said:probePhone !said:declineSales|said:reportFirst|said:askOwnPart|said:askOwnership',
+    when: 'core !disclosed !said:pattern !everOffended !said:noExcuses !word:luck !now:probeCause !said:probeOtherWork|said:guessSales|said:askSalesWho|said:probePhone !said:declineSales|said:reportFirst|said:askOwnPart|said:askOwnership !said:probeInvite',
     expects: [
       'pattern',
       'ackObstacles',
       'debateExcuse',
-      'excuseHim',
       'noWarning',
       'ownIt',
       'noExcuses',
       'askObstacles',
       'askWhyNoWarning',
+      'askOwnership',
+      'askOwnPart',
+      'askPlan',
+      'warnEarly',
     ],
     emotion: 'defensive',
     lines: [
@@ -112,6 +131,8 @@ export const moves: Record<string, MoveScript> = {
       },
     ],
     answers: [
+      { when: 'no word:accountability', means: 'held', lines: ['Not luck, then, and at least partly me.'] },
+      { when: 'word:remedy question', lines: ['Luck aside, starting a day earlier would do it. In theory.'] },
       {
         when: 'no',
         means: 'held',
@@ -120,15 +141,30 @@ export const moves: Record<string, MoveScript> = {
           'No. I suppose it’s a lot of luck for one month.',
         ],
       },
+      {
+        when: 'yes holds',
+        means: 'held',
+        lines: [
+          {
+            when: '!now:warnEarly|now:commitNoon|now:ownIt',
+            text: ['Thank you. Though I sense that isn’t the end of it.'],
+          },
+        ],
+      },
       { when: 'word:warning !act:concession', lines: ['Luck or not, I could have told you. That’s true.'] },
       {
-        when: 'word:client !act:concession',
+        when: 'word:client !act:concession !yes',
         lines: ['Luck or not, the client was kept waiting. I do see that.'],
       },
       {
         when: 'holds',
         means: 'held',
-        lines: ['So the reasons don’t get me off.', 'I can see the bad-luck theory isn’t landing.'],
+        lines: [
+          {
+            when: '!now:warnEarly|now:commitNoon|now:ownIt',
+            text: ['So the reasons don’t get me off.', 'I can see the bad-luck theory isn’t landing.'],
+          },
+        ],
       },
       {
         when: 'question !act:concession !yes',
@@ -178,7 +214,11 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'defensive',
     lines: [
       'I could hit noon by skipping the checks, of course. I’d assumed you’d prefer it right to on time.',
-      'For the record, there’s not been one error in it. Accuracy takes as long as it takes.',
+      'In my defence, there’s not been one error in it, and the checking does take time.',
+      {
+        when: 'said:commitNoon|said:deadlineStands',
+        text: 'Guaranteeing noon might mean skipping the checks, mind. I’d assumed accuracy came first.',
+      },
     ],
     answers: [
       {
@@ -199,7 +239,7 @@ export const moves: Record<string, MoveScript> = {
   },
   friday: {
     kind: 'pushback',
-    when: '!disclosed !now:deadlineStands !offended !everOffended !now:commitNoon !now:noCaveats !said:formalStep !now:warnEarly !now:checkIn',
+    when: '!disclosed !now:deadlineStands !offended !everOffended !now:commitNoon !now:noCaveats !said:formalStep !now:warnEarly !now:checkIn !after:ownPace',
     tier: 2,
     expects: ['deadlineStands', 'moveDeadline', 'commitNoon', 'impact'],
     emotion: 'hopeful',
@@ -236,7 +276,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['ownIt', 'warnEarly', 'noWarning', 'pattern', 'chaseData', 'sendPartial'],
     emotion: 'defensive',
     lines: [
-      'I’m last in the chain, remember. I can’t be responsible for what reaches me late.',
+      'I am last in the chain, remember. Everybody else’s delays land on me.',
       'The thing is, I depend on other teams’ data. The timing is mostly down to them.',
     ],
     answers: [
@@ -248,7 +288,7 @@ export const moves: Record<string, MoveScript> = {
             when: '!now:warnEarly|now:commitNoon|now:checkIn',
             text: [
               'So being last in the chain is no defence.',
-              'You’re keeping this on my end of the chain, I notice.',
+              'So wherever the delay starts, it’s mine to deal with.',
             ],
           },
         ],
@@ -267,11 +307,15 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     when: '!disclosed !said:sameStandard !said:orderOut',
     tier: 3,
-    expects: ['sameStandard', 'pattern', 'clientComplained', 'belittle'],
+    expects: ['sameStandard', 'pattern', 'clientComplained', 'belittle', 'notPolicing'],
     emotion: 'defensive',
     lines: [
       'I’m hardly the only person here who’s missed a deadline. It does feel a bit selective.',
       'Other people’s work slips too, and I don’t see them in this room.',
+      {
+        when: 'now:checkIn',
+        text: 'Nobody else on the team gets checked up on, mind. It does feel a bit selective.',
+      },
     ],
     answers: [
       {
@@ -779,7 +823,7 @@ export const moves: Record<string, MoveScript> = {
   },
   askCheckInAgain: {
     kind: 'question',
-    when: 'played:askCheckIn !said:checkIn !offended',
+    when: 'played:askCheckIn !said:checkIn !offended !no !act:refusal !act:dismissive',
     tier: 3,
     expects: ['checkIn'],
     emotion: 'neutral',
@@ -814,7 +858,7 @@ export const moves: Record<string, MoveScript> = {
   },
   askAboutSales: {
     kind: 'question',
-    when: 'disclosed !said:routeRequests !said:talkToSales !said:declineSales !said:practiseNo !offended !said:limitSales',
+    when: 'disclosed !said:routeRequests !said:talkToSales !said:declineSales !said:practiseNo !offended !said:limitSales !act:offer',
     tier: 2,
     expects: ['routeRequests', 'talkToSales', 'declineSales', 'practiseNo', 'reportFirst', 'limitSales'],
     emotion: 'anxious',
@@ -854,7 +898,7 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'act:hedge',
         lines: [
-          'That isn’t a no, so I’ll pencil in Friday.',
+          'You’d prefer Thursday, I can tell. I’ll see how I get on.',
           'I’ll aim for Thursday and not panic if it’s Friday.',
         ],
       },
@@ -889,7 +933,7 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'act:hedge',
         lines: [
-          'I’ll leave the client with you, provisionally.',
+          'You don’t sound keen, so I’ll only ask in emergencies.',
           'Even the occasional word from you would do.',
         ],
       },
@@ -902,7 +946,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['takeBack', 'pattern', 'ownIt', 'formalStep', 'dropRecord'],
     emotion: 'pleased',
     lines: [
-      'And seeing as you’ve eased off, can we leave this month out of my review?',
+      'And seeing as you’ve eased off, could I have a clean slate for this month?',
       'Since we’ve agreed on some leeway, can those three count as on time?',
     ],
     answers: [
@@ -921,7 +965,10 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Marvellous. A clean month, adjusted.', 'Thank you. I do like a tidy record.'],
       },
-      { when: 'act:hedge', lines: ['I’ll take that as a probably.', 'I’ll hope for the best on that one.'] },
+      {
+        when: 'act:hedge',
+        lines: ['I won’t push my luck on that one.', 'I’ll hope for the best on that one.'],
+      },
     ],
   },
   coldRecord: {
@@ -942,7 +989,7 @@ export const moves: Record<string, MoveScript> = {
   coldReasons: {
     kind: 'pushback',
     when: 'offended !said:noExcuses !disclosed !now:probeCause !said:orderOut',
-    expects: ['noExcuses', 'pattern', 'probeCause', 'ownIt'],
+    expects: ['noExcuses', 'pattern', 'probeCause', 'ownIt', 'askObstacles'],
     emotion: 'guarded',
     lines: [
       'There were real causes, though I don’t expect you want them now.',
@@ -971,7 +1018,7 @@ export const moves: Record<string, MoveScript> = {
   },
   coldEffort: {
     kind: 'pushback',
-    when: 'offended !said:orderOut',
+    when: 'offended !said:orderOut !now:insultCharacter',
     expects: ['noOvertime', 'goodWork', 'commitNoon'],
     emotion: 'guarded',
     lines: [
@@ -1031,7 +1078,7 @@ export const moves: Record<string, MoveScript> = {
   },
   sharpTone: {
     kind: 'pushback',
-    when: 'act:attack|word:profanity|word:contempt !offended !act:empathy !act:apology !act:reassurance !act:hedge',
+    when: 'act:attack|word:profanity|word:abuse !offended !act:empathy !act:apology !act:reassurance !act:hedge',
     expects: ['commitNoon', 'noExcuses', 'notInTrouble'],
     emotion: 'hurt',
     lines: ['You could put it less harshly, though.', 'I could do without the edge in your voice, though.'],
@@ -1095,7 +1142,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'defensive',
     lines: [
       'They’re only small things people want, though. It seems rude to send them away.',
-      'I can hardly ignore colleagues who need something, though. That’s just teamwork.',
+      'Helping colleagues is part of the job too, though, surely. That’s just teamwork.',
     ],
     answers: [
       {
@@ -1108,7 +1155,7 @@ export const moves: Record<string, MoveScript> = {
           },
         ],
       },
-      { when: 'act:hedge', lines: ['It’s a bit of a grey area, I know.'] },
+      { when: 'act:hedge !act:closing', lines: ['It’s a bit of a grey area, I know.'] },
     ],
     hint: {
       aim: 'Set the priority, and ask who is asking',
@@ -1120,7 +1167,7 @@ export const moves: Record<string, MoveScript> = {
   },
   sharpToneAgain: {
     kind: 'pushback',
-    when: 'played:sharpTone act:attack|word:profanity|word:contempt !offended !act:empathy !act:apology !act:reassurance !act:hedge',
+    when: 'played:sharpTone act:attack|word:profanity|word:abuse !offended !act:empathy !act:apology !act:reassurance !act:hedge',
     expects: ['commitNoon', 'noExcuses', 'notInTrouble'],
     emotion: 'hurt',
     lines: [
@@ -1173,13 +1220,45 @@ export const moves: Record<string, MoveScript> = {
   },
   promptAngry: {
     kind: 'prompt',
-    when: 'act:attack|offended|word:profanity|word:insult',
+    when: 'act:attack|offended|word:profanity|word:abuse !act:hedge !act:reassurance',
     expects: ['lateReports', 'threeOfFour', 'clientComplained'],
     emotion: 'guarded',
     lines: [
       'You’re clearly angry with me. Is this about the report being late?',
       'Something’s got you cross. Is it the timing of the client report?',
     ],
-    answers: [{ when: 'yes', states: 'lateReports' }],
+    answers: [
+      { when: 'word:late !now:threeOfFour|now:clientComplained|now:noWarning', states: 'lateReports' },
+      { when: 'yes', states: 'lateReports' },
+    ],
+  },
+  cueAlmost: {
+    kind: 'cue',
+    when: 'core !disclosed !conceded afterCue now:notInTrouble|now:noShame|now:sameHere|act:reassurance|act:silence',
+    expects: ['askSalesWho', 'probeOtherWork', 'guessSales', 'probeInvite'],
+    emotion: 'embarrassed',
+    lines: [
+      'It’s just that I’ve been doing things for people, and it’s got rather out of hand.',
+      'The truth is, I’ve said yes to a few things I shouldn’t have.',
+    ],
+    answers: [],
+  },
+  jobAtStake: {
+    kind: 'pushback',
+    when: 'word:sacking !offended !act:reassurance !now:notInTrouble !now:formalStep',
+    expects: ['commitNoon', 'noExcuses', 'notInTrouble'],
+    emotion: 'anxious',
+    lines: [
+      'I hadn’t realised my job was in question, though.',
+      'It’s a shock to hear my job brought into it, though.',
+    ],
+    answers: [
+      { when: 'yes|holds', means: 'held', lines: ['Then I’d better take it as seriously as you do.'] },
+      { when: 'no', lines: ['That’s a relief, at least.'] },
+    ],
+    hint: {
+      aim: 'Lower the temperature',
+      lines: ['I’m sorry, that came out harshly. I need it by Thursday noon.'],
+    },
   },
 };

@@ -83,8 +83,12 @@ export const questions: Record<string, IntentScript> = {
         text: 'Colleagues, from outside our team. They come by wanting small things.',
       },
       {
-        when: '!disclosed !offended core word:frequency question',
+        when: '!disclosed !offended core word:frequency afterCue',
         text: 'It’s most days, lately. Small jobs for people, and they add up.',
+      },
+      {
+        when: '!disclosed !offended core after:cuePhone',
+        text: 'It’s messages like that one, really. Colleagues after small jobs. Never urgent, but they eat the day.',
       },
     ],
   },
@@ -148,7 +152,7 @@ export const questions: Record<string, IntentScript> = {
         text: 'People from another floor, after a figure or a chart. None of it’s on my list.',
       },
       {
-        when: '!disclosed !offended core word:frequency question',
+        when: '!disclosed !offended core word:frequency afterCue',
         text: 'Several times a week. A number here, a chart there, and the day’s gone.',
       },
     ],
@@ -441,7 +445,7 @@ export const questions: Record<string, IntentScript> = {
         when: 'disclosed',
         text: [
           'Report first on Wednesday, and nothing for sales until it’s gone. That’s the theory.',
-          'Draft done by Wednesday evening, and sales wait their turn. I may need backing on that part.',
+          'I’ll have a draft done by Wednesday evening, and sales wait their turn.',
         ],
       },
       {
@@ -751,7 +755,7 @@ export const questions: Record<string, IntentScript> = {
         when: '!core',
         text: [
           'Content-wise, the report’s never been better. Timing-wise, there’s been some variance.',
-          'Pretty well, I’d say. The report’s gone out a little after noon once or twice. Or so.',
+          'Busy, but mostly fine, I’d say. The report’s gone out a little after noon once or twice.',
         ],
       },
       {
@@ -759,13 +763,17 @@ export const questions: Record<string, IntentScript> = {
         emotion: 'defensive',
         text: [
           'As I see it, they were a few hours over, mostly, each for its own reason.',
-          'The timing’s been poor, I know that. I’d just call it an unlucky month.',
+          'My take is that the timing’s been poor, though not for want of effort.',
         ],
       },
       {
         when: 'core disclosed|yielded',
         emotion: 'resigned',
         text: 'Three late out of four, by hours, and all avoidable. That’s my honest reading.',
+      },
+      {
+        when: '!core word:frequency',
+        text: 'If we’re counting, one of the last four was on time, and three weren’t quite.',
       },
     ],
   },
@@ -996,7 +1004,7 @@ export const questions: Record<string, IntentScript> = {
         when: '!core !word:drink',
         text: [
           'Not bad, thanks. Run off my feet, but that’s standard.',
-          'Oh, fine, thanks. It’s been a bit of a morning.',
+          'I’m fine, thanks. It’s been a bit of a morning.',
         ],
       },
       {
@@ -1012,9 +1020,7 @@ export const questions: Record<string, IntentScript> = {
   askOwnership: {
     kind: 'question',
     expectedWhen: 'core',
-    patterns: [
-      'do_you_accept|can_you_accept|do_you_own|can_you_own|do_you_admit|do_you_take_responsibility #question',
-    ],
+    patterns: ['do_you_accept|can_you_accept|do_you_own|can_you_own|do_you_admit|do_you_take_responsibility'],
     examples: [
       'Do you accept that it’s on you?',
       'Can you accept your share?',
@@ -1291,6 +1297,35 @@ export const questions: Record<string, IntentScript> = {
       },
       { when: 'offended !yielded', text: 'I’ll do my job. I’m not swearing oaths under duress.' },
       { when: 'conceded', text: 'Within the leeway you’ve given me, absolutely.' },
+    ],
+  },
+  askSalesAlternative: {
+    kind: 'question',
+    expectedWhen: 'disclosed',
+    patterns: [],
+    examples: [
+      'Couldn’t they pull those themselves?',
+      'Don’t they have their own analyst?',
+      'Why do they come to you?',
+      'Could someone else do it for them?',
+      'Does it have to be you?',
+      'Is there nobody else they can ask?',
+      'Can’t sales do their own figures?',
+      'Why you in particular?',
+    ],
+    emotion: 'thoughtful',
+    lines: [
+      {
+        when: 'disclosed',
+        text: [
+          'They could get most of it from the dashboard. I’m just quicker, and I never say no.',
+          'It needn’t be me. They’ve no analyst of their own, and I made myself the easy option.',
+        ],
+      },
+      {
+        when: '!disclosed',
+        text: 'People could manage without me, mostly. I’m just the path of least resistance.',
+      },
     ],
   },
 };

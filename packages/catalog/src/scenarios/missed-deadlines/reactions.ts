@@ -90,7 +90,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'concluded',
       emotion: 'pleased',
       text: [
-        'No harm done at all. See you later.',
+        'Cheers, that was painless. See you later.',
         'You’ve been very decent about it. I’ll be off.',
         '[From the doorway.] Thanks again. All forgotten.',
       ],
@@ -103,6 +103,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'That’s kind. I’ll stop bracing, then.',
         'Good. Nothing to lose sleep over, then.',
       ],
+    },
+    {
+      when: 'concluded act:apology|act:retreat',
+      emotion: 'pleased',
+      text: 'No harm done at all. See you later.',
     },
   ],
   concessionCheck: [
@@ -179,6 +184,36 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'said:orderOut offended',
       emotion: 'withdrawn',
       text: '[His hand is already on the door.] I said I’m going.',
+    },
+    {
+      when: 'offendedTwice act:apology',
+      emotion: 'withdrawn',
+      text: 'I hear the apology. I’ll need a moment before I believe it.',
+    },
+    {
+      when: 'offendedTwice question',
+      emotion: 'withdrawn',
+      text: 'You’ll get your report. I won’t sit here and be got at like this.',
+    },
+    {
+      when: 'offendedTwice now:commitNoon|now:deadlineStands|now:warnEarly',
+      emotion: 'withdrawn',
+      text: 'I’ve understood what you want on Thursday. The rest was unnecessary.',
+    },
+    {
+      when: 'offendedTwice word:humanResources|now:formalStep',
+      emotion: 'withdrawn',
+      text: 'Make it formal, then. I’ll have my own account of this meeting.',
+    },
+    {
+      when: 'offendedTwice word:sacking|act:consequence',
+      emotion: 'withdrawn',
+      text: 'So now my job’s on the line. I’ll want that in writing.',
+    },
+    {
+      when: 'word:sacking|act:consequence',
+      emotion: 'anxious',
+      text: 'You can tell me it’s serious without holding my job over me.',
     },
   ],
   dismissive: [
@@ -361,7 +396,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'thoughtful',
       text: [
         'The honest answer is that my week keeps getting away from me, and the report pays for it.',
-        'It mostly comes down to Wednesdays. When I get a clear one, it’s on time.',
+        'It mostly comes down to starting late. When I get a clear run at it, it’s on time.',
         'I keep coming back to time. There’s never quite as much as there ought to be.',
       ],
     },
@@ -414,6 +449,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core now:checkIn !offended',
       text: 'A check-in suits me. Wednesday afternoon’s probably the most useful.',
     },
+    {
+      when: 'offended after:coldReasons',
+      emotion: 'guarded',
+      text: 'A slow data feed, a change from Finance and my laptop. And other calls on my time.',
+    },
   ],
   closedQuestion: [
     {
@@ -421,14 +461,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'thoughtful',
       text: [
         'Possibly. It depends where you’re going with it.',
-        'I’d want to know what’s behind the question first.',
+        'I could guess where this is going, but I’d rather not.',
       ],
     },
     {
       when: 'core !disclosed !yielded',
       emotion: 'thoughtful',
       text: [
-        'It’s not quite a yes or no. A lot depends on how my Wednesday goes.',
+        'It’s not quite a yes or no. A lot depends on how the week goes.',
         'Up to a point. My weeks haven’t been very typical lately.',
         'That varies with how much else lands on me.',
       ],
@@ -545,6 +585,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'conceded',
       text: ['Thanks. I’ll stop fretting about it, then.', 'Good. I feel much easier about the whole thing.'],
     },
+    { when: 'core !disclosed afterCue !conceded', next: 'cueAlmost', text: 'Thanks. I believe you.' },
   ],
   thanks: [
     { when: '!core', text: ['Oh, any time. It gets me away from my desk.', 'Sure. Happy to talk.'] },
@@ -630,7 +671,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'That’s a no, then. All right.',
         'You’re not buying it, I can tell.',
-        'Right. I won’t press that one.',
+        'Right. I see where the line is.',
         'Right. No movement there.',
       ],
     },
@@ -757,8 +798,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core !yielded !disclosed',
       emotion: 'hopeful',
       text: [
-        'Possibly, yes. You’re being very diplomatic about it.',
-        'You’re being more tactful than I was braced for.',
+        'Possibly, yes. I do want it on time as much as you do.',
+        'Yes, I do see what you’re getting at.',
         'You’re putting it very gently, but I take the hint.',
       ],
     },
@@ -803,7 +844,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     {
       when: 'core word:followUp !conceded !offended',
-      text: 'We could talk again, certainly. Whenever you like.',
+      text: 'Something in the calendar can’t hurt, certainly.',
     },
     {
       when: 'disclosed word:sales !yielded !conceded !offended',

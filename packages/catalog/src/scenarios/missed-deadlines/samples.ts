@@ -2711,4 +2711,688 @@ core disclosed yielded [agreement] great [nextStep:checkIn] and lets do a quick 
 after:askCheckIn core disclosed yielded [thanks] Thank you, Carlos. [nextStep:checkIn] I'll put a short catch-up in for two weeks' time.
 core disclosed yielded concluded [agreement] perfect [closing] thanks carlos see you monday
 core yielded concluded [nextStep:checkIn] Next Tuesday morning.
+after:opening firstExchange [greeting] That's quite all right. [agenda] I'd like to talk about something that's concerning me. [observation:threeOfFour] The client report has missed its Thursday noon deadline three times in the past four weeks. [observation:noWarning] I had no warning on any of those occasions, [observation:clientComplained] and now the client has complained.
+after:opening firstExchange [greeting] No stress. [observation:threeOfFour] So, the weekly report. Three of the last four were late [observation:clientComplained] and the client's not happy. [reassurance:notInTrouble] I'm not here to beat you up about it, [request:probeCause] I want to know what's getting in the way.
+after:opening firstExchange [greeting] yeah thanks for coming [observation:threeOfFour] so the client report has gone out late three times in the last month [observation:noWarning] and i didnt hear from you beforehand [observation:clientComplained] and now the clients complained [openQuestion:probeCause] whats been going on
+after:opening firstExchange [agenda] I want to talk about reliability on the weekly report. [observation:threeOfFour] It's been late three weeks in four. [closedQuestion:askClientView] Did you know the client had complained?
+after:opening firstExchange [greeting] Morning, Carlos. [closedQuestion:askKnowsWhy] I suspect you can guess what this is about?
+after:opening firstExchange [observation:clientComplained] The client wrote to me on Friday to say they're unhappy with how often the report is late. [observation:threeOfFour] When I looked, it was three of four. [request:probeCause] Tell me what's been happening.
+after:opening firstExchange [greeting] all good sit down [praise:goodWork] first off the reports themselves are great [observation:lateReports] but theyve been landing after the deadline [observation:noWarning] and im not getting any notice [impact:impact] which makes us look bad
+after:opening firstExchange [agenda] There are two things I'd like to cover. [observation:threeOfFour] One, the client report has been late three times recently. [observation:noWarning] Two, you didn't warn me. [openQuestion:askOwnPart] What do you see as your part in that?
+after:opening firstExchange [greeting] Hello, no problem. [observation:threeOfFour] In last four weeks your report was three times late. [impact:impact] This is very bad for our company image.
+after:opening firstExchange [agenda] We need to talk about the client report. [observation:lateReports] Its been late too many times.
+after:opening firstExchange [greeting] Hey Carlos. [observation:clientComplained] So the client complained about the late reports, [openQuestion:probeCause] whats up with that?
+after:opening firstExchange [thanks] Thanks for coming. [observation:lateReports] I'm concerned that you are missing deadlines. [request:commitNoon] I need you to be more punctual with the weekly report.
+after:opening firstExchange [observation:threeOfFour] The client report was late three of the last four weeks. [decision:deadlineStands] The deadline is Thursday noon. [request:commitNoon] That needs to stop.
+after:opening firstExchange [observation:lateToMeeting] You're late. [observation:lateReports] So is the report. Repeatedly.
+after:opening firstExchange [greeting] Oh no, it's fine, honestly! [hedge] So, um, it's nothing huge, [hedge+openQuestion:probeWorkload] I just sort of wanted to check how things are going, generally, with workload and stuff?
+after:opening firstExchange [hedge] Right, yes, a word, well, half a word really. [hedge+observation:lateReports] The reports have been a wee bit, how shall I put it, delayed.
+after:opening firstExchange [hedge] I've been meaning to catch you for a while, actually, and I keep putting it off. [hedge+agenda] It's to do with Thursdays, kind of.
+after:opening firstExchange [hedge+observation:clientComplained] umm so the client kinda said something about the report being late [hedge] idk if its a big deal or not
+after:opening firstExchange [hedge] So I don't want you to take this the wrong way or anything, [hedge+observation:lateReports] but there may have been one or two occasions where the report wasn't entirely on schedule.
+after:opening firstExchange [greeting] Oh, that lift, I know. [hedge+closedQuestion:askHowGoing] Anyway, I just wondered whether you felt the client report was, you know, going okay, on the whole?
+after:opening firstExchange [hedge+observation:threeOfFour] Well, I suppose it's that the report's been late, sort of three times, [hedge+observation:noWarning] and I didn't necessarily know it was going to be, [hedge] which is fine, but also maybe not.
+after:opening firstExchange [greeting] No problem at all. [observation:lateReports] The client report has been late a few times recently [observation:clientComplained] and they've mentioned it. [reassurance:notInTrouble] Please don't think I'm blaming you.
+after:opening firstExchange [greeting] That's okay Carlos. [observation:threeOfFour] We've had three late reports this month [request:probeCause] and I wanted to ask what happened.
+after:opening firstExchange [apology] Sorry, I know you're swamped, I'll be quick. [hedge+request:commitNoon] Could you try to get the report in by noon on Thursdays?
+after:opening firstExchange [greeting] hi, thats ok! [observation:lateReports] its about the late reports, [hedge] i feel awful even mentioning it
+after:opening firstExchange [attack] A word? I've got several, and none of them are polite. [observation:threeOfFour] Three late reports, Carlos. Three!
+after:opening firstExchange [attack:insultCompetence] Do you actually know what a deadline is? [attack] Because it sure as hell doesn't look like it.
+after:opening firstExchange [observation:clientComplained] The client has complained, [attack:insultCompetence] and it's entirely down to your incompetence.
+after:opening firstExchange [dismissive] Spare me. [observation:threeOfFour] You were late with the report three out of four weeks. [attack] That's pathetic for someone at your level.
+after:opening firstExchange [attack] i am fed up with you carlos [observation:lateReports] report late again and again [attack:insultCharacter] you dont care about this job at all
+after:threeReasons afterPushback core [empathy:ackObstacles] I can see that each of those would throw you off. [observation:pattern] But three different causes with the same result tells me there's no margin. [openQuestion:probeCause] Why is it being finished so close to the wire?
+after:threeReasons afterPushback core [refusal] Honestly, no. [observation:pattern] One's bad luck, three's a habit. [closedQuestion:probeCause] Is there more to it than the tech stuff?
+afterCue core [agreement] yeah they noticed [observation:noWarning] and the thing is even if stuff goes wrong i need to hear about it [openQuestion:askWhyNoWarning] so what stopped you from messaging me
+after:threeReasons afterPushback core [refusal:pattern] I'd rather not litigate each one. [request:ownIt] What I'm listening for is the part you'd put your hand up to.
+after:promptSpecific [observation:threeOfFour] The weekly report has been late three times in four weeks, [observation:clientComplained] and the client has complained. [openQuestion:askHowGoing] What's your take on it?
+afterCue core [reflection:ackSalesLoad] So other people's jobs are crowding it out. [empathy:ackPressure] That sounds like a lot to manage. [openQuestion:probeOtherWork] What sort of jobs?
+afterCue core [empathy:ackObstacles] okay the tech stuff is annoying i get that [openQuestion:probeOtherWork] why havent you been able to start it early
+after:fewHours afterPushback core [agreement:stillLate] It is serious, yes: [observation:clientComplained] the client has complained. [observation:ownIt] And I'd drop the "arguably". [openQuestion:probeCause] Why was there no slack?
+after:threeReasons afterPushback core [refusal:pattern] One time is bad luck, but three times is not. [openQuestion:askPlan] What you will do so it not happen again?
+after:threeReasons afterPushback core [hedge] Maybe once. [refusal:pattern] Not three times.
+afterCue core [openQuestion:probeOtherWork] Like what? What comes up?
+after:threeReasons afterPushback core [empathy:ackObstacles] I appreciate there were some issues [decision:reportIsYours] but at the end of the day its your responsibility to deliver it.
+after:threeReasons afterPushback core [refusal] No. [observation:pattern] Three misses is not luck. [decision:reportIsYours] It is your report and your responsibility.
+after:promptTopic [agreement:lateReports] Obviously.
+after:promptTopic [hedge] Well, I wouldn't say bothering, [hedge+observation:threeOfFour] it's just maybe been on the late side, once or twice, or three times I suppose, [hedge+observation:clientComplained] and the client might have noticed.
+after:threeReasons afterPushback core [hedge] I'd love to, I really would, [hedge+refusal:pattern] I'm just not a hundred percent sure that covers all of it, if you see what I mean.
+after:promptAngry [reassurance:notInTrouble] Oh no, I'm not angry at all! [hedge+agreement:lateReports] But yes, it's sort of about that, it's been a bit late.
+after:threeReasons afterPushback core [hedge] oh right yeah that sucks [hedge+request:warnEarly] i guess just maybe tell me next time?
+after:threeReasons afterPushback core [hedge] Well, I mean, who's to say, really. [hedge+observation:clientComplained] The thing is the client's got a tiny bit cross, which puts me in a slightly awkward spot.
+after:promptSpecific [hedge] Concern's too strong. [hedge+observation:threeOfFour] I just happened to see that about three of them went a bit over, time-wise.
+after:threeReasons afterPushback core [hedge] Yeah, I mean, that's all understandable. [hedge+openQuestion:askOwnPart] Do you think there's anything you might have, sort of, done differently, at all?
+after:threeReasons afterPushback core [concession:excuseHim] Yes, I think we can. [concession:coverClient] I'll explain to the client that it was technical problems.
+afterCue core [empathy:ackObstacles] Oh that's so frustrating for you. [concession:excuseHim] Well there's not much you could have done about those, is there?
+after:threeReasons afterPushback core [concession:excuseHim] Oh, absolutely, I totally understand. [concession:acceptTrying] I don't need a guarantee, just do what you can.
+after:promptSpecific [observation:clientComplained] just that the client complained [observation:threeOfFour] since 3 of them were late
+after:threeReasons afterPushback core [attack:sarcasm] Bad luck? The feed, Finance, the laptop. What next, the dog ate it? [attack] I'm sick to death of your excuses.
+offended [attack] You earned it all right. [observation:threeOfFour] Three out of four late [observation:clientComplained] and a client threatening to leave.
+after:threeReasons afterPushback core [attack:sarcasm] The only bad luck here is that I got stuck with you.
+after:coldEffort afterPushback core offended [attack:sarcasm] What do you want, a gold watch? [attack] You wouldn't know how to read it.
+after:promptTopic [agreement:lateReports] yes it is real issue! [attack:insultCompetence] how you can ask such stupid question
+afterCue core [empathy] That would try anyone's patience. [openQuestion:askWhyYes] When someone asks, what do you usually say?
+afterCue core [reassurance:probeInvite] You can be straight with me, I'd much rather know. [openQuestion:probeOtherWork] What other bits?
+afterCue core [silence] take your time [reassurance:notInTrouble] whatever it is im not going to be angry
+after:cueWednesday afterCue core [reflection] That sounded heartfelt. [openQuestion:askSalesWho] Who's been getting your Wednesdays?
+after:threeReasons afterPushback core [refusal] I wouldn't, no. [observation:noWarning] Luck doesn't explain why I wasn't told. [request:warnEarly] From now on I want to know the moment it's at risk.
+afterCue core [reassurance:notInTrouble] I won't be upset with you for helping. [openQuestion:askSalesWho] Which team sits on that floor, Carlos?
+afterCue core [reflection:ackSalesLoad] right and five minutes here and there kills your whole morning [openQuestion:askSalesWho] who are you doing them for
+afterCue core [empathy:ackPressure] That sounds stressful. [openQuestion:probeOtherWork] What does a Wednesday actually look like for you at the moment?
+after:cuePhone afterCue core [request:phoneAway] Please, phone later. [openQuestion:askPlan] I asked, what is your plan?
+after:cueWednesday afterCue core [openQuestion:probeOtherWork] Why, whats wrong with Wednesdays?
+afterCue core [openQuestion:askWhyYes] Then why are you doing them?
+after:cuePhone afterCue core [backchannel] Ok. [request:warnEarly] Going forward if you think its going to be late I need to know ahead of time. [agreementCheck] Can you do that?
+after:cuePhone afterCue core [request:phoneAway] Put the phone away. [openQuestion:askPlan] What will you do to get it in on time this Thursday?
+after:threeReasons afterPushback core [refusal] I would not. [request:blockTime] Build in a buffer.
+afterInterruption after:threeReasons afterPushback core [hedge] Ooh, well, partly, perhaps. [hedge+closedQuestion:probeWorkload] You're not, sort of, snowed under or anything, are you?
+after:cuePhone afterCue core [reassurance] Oh, no worries. [hedge+observation:guessSales] You do seem to get a lot of those. [hedge+closedQuestion:guessSales] Is that, like, maybe part of it at all?
+after:threeReasons afterPushback core [hedge] I mean, I'm not saying it isn't. [hedge+request:commitNoon] I'd just love it if we could somehow get it a bit more reliable.
+afterInterruption after:cuePhone afterCue core [hedge+openQuestion:probePhone] whos that lol
+after:cuePhone afterCue core [hedge] Right, no, of course. [hedge+openQuestion:askPlan] So I suppose the question is how we, sort of, avoid it in future, if we can?
+after:threeReasons afterPushback core [hedge+empathy:ackObstacles] Gosh, that is a lot. [hedge+offer:chaseData] Should I perhaps have a little word with Finance, would that do anything?
+afterInterruption after:cueWednesday afterCue core [hedge+offer:blockTime] Well, maybe we could try and keep it clear somehow, put something in the calendar, I don't know.
+after:cueWednesday afterCue core [empathy:ackPressure] You sound so overloaded. [concession:takeWork] I'll do the first draft for you from now on.
+afterCue core [concession:moveDeadline] Why don't we just give you until Friday then, so it doesn't matter so much.
+after:escalateThisWeek core conceded [concession:moveDeadline] Sure, I'll let them know it's coming Friday.
+after:threeReasons afterPushback core [concession:excuseHim] yeah of course, sorry, i didnt know all that
+afterCue core [attack] You should be embarrassed. [attack:insultCompetence] You're a grown man who can't manage his own diary.
+after:coldTone afterPushback core offended [attack] I don't give a damn how you take it. [attack:threat] Fix it or you're out.
+afterCheck core [refusal] No it bloody doesn't. [attack:insultCompetence] Are you deaf as well as slow?
+core offended [dismissive] My tone is the least of your problems. [consequence:formalStep] One more and I'm starting the disciplinary process.
+after:sharpTone afterPushback core [attack] my voice is not problem, you are problem. [attack:threat] i can replace you in one week
+afterCue core [reassurance] No names needed. [reflection:ackHardToRefuse] It sounds as though you find it difficult to refuse them. [closedQuestion:guessSales] Is that what's really behind this?
+afterCue core [empathy:ackPressure] Most days, blimey. That's got to be wearing. [openQuestion:askSalesWho] Who wants all these figures?
+after:threeReasons afterPushback core [refusal] no lets not go back to that [request:probeInvite] you were about to tell me something [openQuestion:probeOtherWork] what have you taken on
+afterCue core [empathy] I can see you feel protective of them. [explanation] I only need to know which function, so I can fix it at the right level. [openQuestion:askSalesWho] Which is it?
+after:warnWhenSure afterPushback core [request:warnEarly] Wednesday evening at the latest, please. [explanation] By Thursday I've no options left. [openQuestion:probeCause] Why is it that you always think you'll make it and then don't?
+afterDisclosure core disclosed [empathy:ackHardToRefuse] That's a very human problem, [thanks:thanksForHonesty] and I'm grateful you've told me. [offer:practiseNo] We can work on how to turn them down. [decision:deadlineStands] What can't change is Thursday noon.
+afterDisclosure core disclosed [backchannel] ah okay [openQuestion:askSalesVolume] how many hours a week are we talking roughly [openQuestion:askSalesWho] and is it one person or all of them
+afterCue core [reflection:ackSalesLoad] So the day you need most is the one you control least. [closedQuestion:guessSales] Are these requests from outside the team?
+after:friday afterPushback core [refusal] No, [decision:deadlineStands] deadline is from client, I cannot change it. [praise:approvePlan] But draft one day early is good idea.
+afterCue core [advice:blockTime] Can't you just book a meeting room and do it in there?
+afterCue core [request:declineSales] You have to start saying no Carlos. [explanation:salesUnfair] That's not what you're paid for.
+after:warnWhenSure afterPushback core [agreement] I suppose that's ok [request:warnEarly] as long as it's before the deadline.
+after:fewHours afterPushback core [agreement] Yes. [observation:clientComplained] The client has complained. [decision:deadlineStands] Noon means noon.
+after:cuePhone afterCue core [request:blockTime] Start Wednesday at nine. [request:warnEarly] If it is at risk, tell me by four. [agreementCheck] Understood?
+after:cuePhone afterCue core [hedge+openQuestion:probeCause] Oh? What would the, um, rest of the story be, if there is one?
+afterCue core [hedge+reassurance:notInTrouble] Oh, I wouldn't tell anyone off, I'm hopeless at that. [hedge+openQuestion:probeOtherWork] What sort of things, though, vaguely?
+after:cuePhone afterCue core [hedge] Sorry, I don't mean to be negative. [hedge+request:warnEarly] Maybe if you could just keep me sort of in the loop a bit more?
+afterCue core [hedge+empathy:ackPressure] oof four thats a lot [hedge+closedQuestion:guessSales] is that like why its late maybe
+afterCue core [hedge] Ah. [hedge+offer:prioritise] Would it be an awful bore to jot them down for me at some point, just so I've some idea?
+after:cueWednesday afterCue core [hedge] Yes, I can imagine. [hedge+closedQuestion:probeOtherWork] Is it meetings and things, or more sort of people?
+after:fewHours afterPushback core [hedge+observation:stillLate] I mean, it's not a crisis, but it's not not serious, if that makes sense.
+after:upstream afterPushback core [concession:excuseHim] No, of course you can't. [concession:excuseHim] It's not fair that you get the blame.
+afterCheck core [agreement] Yes, [concession:moveDeadline] take the extra day.
+after:escalateClient core conceded [concession:coverClient] Of course. [concession:coverClient] That's what I'm here for.
+afterCheck core [concession:excuseHim] yep lets leave it
+core offended [attack:sarcasm] Good faith doesn't send reports. [request:commitNoon] Noon Thursday, [attack:threat] or don't bother coming in Friday.
+core offended [attack] I'm finished all right. Finished with you. [attack:orderOut] Go.
+core offended [attack:sarcasm] Fine, your work. It's late, it's always late, and it's embarrassing.
+core offended [explanation:formalStep] It's not a threat, it's procedure. [request:commitNoon] Just get it in on time.
+core offended [dismissive] then we have nothing to discuss. [closing] goodbye
+afterDisclosure core disclosed [thanks:thanksForHonesty] That's very helpful to know, and I realise it wasn't comfortable. [closedQuestion:askOwnership] Would you agree, then, that this was more within your control than it first sounded?
+afterDisclosure core disclosed [empathy:ackHardToRefuse] Yeah, they're hard to shake off. [observation:salesUnfair] But you work for me, not them. [offer:routeRequests] Next time, tell them it has to go through your manager.
+afterCue core [empathy] that sounds like its been stressing you out [openQuestion:askSalesWho] which people
+afterDisclosure core disclosed [thanks] Thank you. [ownership:managerFault] Part of that is my failure; I should have set a boundary with sales long ago. [openQuestion:askOwnPart] Which part is yours?
+afterCue core [empathy:ackPressure] It seems like you've been carrying more than I knew about. [request:probeOtherWork] Tell me about those bits.
+after:revenue afterPushback core disclosed [refusal] No. [explanation:reportFirst] However valuable a pitch is, we have a client who's already paying. [openQuestion:askNextTime] What would your stock answer be?
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] they might be a bit put out at first but theyll get used to it [offer:limitSales] and im not saying never just not before the reports gone
+afterDisclosure core disclosed [thanks:thanksForHonesty] I'm glad you've told me. [request:declineSales] I need those to stop until the report is out each week. [closedQuestion:askFeasible] Is that realistic?
+after:cueWednesday afterCue core [openQuestion:probeOtherWork] What is "bits and pieces"? [closedQuestion:guessSales] Somebody else gives you tasks?
+after:sharpTone afterPushback core [apology] Sorry I didn't mean it harshly. [request:commitNoon] So will it be on time this week?
+after:smallJobs afterPushback core [explanation:salesWillCope] Its not rude. They'll understand if you have a deadline.
+after:cueWednesday afterCue core [offer:blockTime] I'm happy for you to keep Wednesdays free for it. [nextStep:checkIn] Lets review how its going in two weeks.
+after:cueWednesday afterCue core [request:blockTime] Then block Wednesday [request:declineSales] and decline all other requests. [offer:routeRequests] Refer them to me.
+after:upstream afterPushback core [dismissive] That's the job. [closedQuestion:askOwnership] Do you accept responsibility or not?
+afterCue core [hedge+empathy:sameHere] Oh, I've got loads of those myself. [hedge+openQuestion:probeOtherWork] Anything, um, in particular?
+afterDisclosure core disclosed [empathy] Oh gosh, ten hours, that's quite a lot. [hedge+advice:limitSales] Maybe you could try to, sort of, cut it down a bit? [hedge] If you can, I mean.
+after:warnWhenSure afterPushback core [hedge+agreement] Oh, sure, whenever really, [hedge+request:warnEarly] I mean the sooner the better, but no pressure.
+afterDisclosure core disclosed [hedge] ohh ok that makes sense [hedge+offer:talkToSales] i could like talk to them if u want or not
+afterDisclosure core disclosed [hedge+empathy] Oh, I see, that's awkward. [hedge+decision:reportFirst] I suppose in an ideal world the report would get first go, rather than what's left.
+afterCue core [hedge+reassurance] No, no, I wouldn't want you to. [hedge+empathy] It must be a bit tricky for you, though.
+afterInterruption after:cuePhone afterCue core [hedge] Anyway. [hedge+closedQuestion:commitNoon] Do you think this Thursday might be all right, at least?
+after:cuePhone afterCue core [reassurance] Go ahead and answer it, it's fine. [concession:acceptTrying] And don't stress about noon, whenever is okay.
+after:escalateMonday core conceded [concession:moveDeadline] I guess Monday's okay too, if you really need it.
+after:escalateRecord core conceded [concession:dropRecord] Oh definitely, I'd never put that in.
+after:escalateThisWeek core conceded [concession:moveDeadline] ok sure
+core offended [attack:insultCompetence] I never get anything useful out of you whichever way I ask.
+core offended [dismissive] Write whatever you want, nobody's going to read it.
+core offended [attack] Oh, stop playing the victim. [openQuestion:askPlan] What are you going to do to fix it?
+core offended [apology] All right. I've been too harsh, and I apologise. [openQuestion:askNeeds] What would actually help?
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] I doubt that very much. [offer:talkToSales] I'll speak with their director so it doesn't fall on you. [closedQuestion:askOwnership] But I did ask you something: do you accept this was in your control?
+after:revenue afterPushback core disclosed [refusal:reportFirst] Not ahead of the client, no. [offer:routeRequests] Like I said, they go through me and I'll decide. [request:commitNoon] You just get that report out by twelve.
+afterDisclosure core disclosed [thanks:thanksForHonesty] thank you i know that wasnt easy [request:ownIt] what i need now is for you to own it [request:commitNoon] and commit to thursday noon
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] If Brett likes you, he'll still like you on Thursday afternoon. [openQuestion:askNeeds] What would make that first conversation easier?
+afterCue core [reassurance:notInTrouble] That's all right, I'm glad to know. [closedQuestion:guessSales] Would these people happen to be in sales?
+core disclosed [offer:talkToSales] You'll have my full backing. [request:warnEarly] And if the draft isn't there on Wednesday evening, tell me then, not on Thursday.
+after:alreadyPromised afterPushback core disclosed [refusal] sorry but no [decision:deadlineStands] the clients already upset so this week has to be on time [advice:practiseNo] tell sales theyll have it friday instead
+after:reputation afterPushback core disclosed [reassurance:willBeTactful] I'll make sure they know it's my decision and not yours. [request:warnEarly] Separately, I need early warning of any delay. [agreementCheck] Fair?
+afterCue core [request:declineSales] So you must tell them no. [request:commitNoon] I need report on Thursday at 12, always.
+after:smallJobs afterPushback core [agreement] It is [decision:reportFirst] but not when it makes you miss your own deadline.
+after:ownPace afterPushback core [refusal] No we can't wait a month, [impact:impact] we'll lose the client.
+after:upstream afterPushback core [offer:chaseData] If they're late tell me and I'll chase them.
+after:bestEffort afterPushback core [refusal] No. [request:noCaveats] I need a commitment. [request:commitNoon+warnEarly] Thursday noon, every week, and advance warning of any delay.
+after:cueWednesday afterCue core [request:ownIt] All of it is yours. [nextStep:checkIn] We will review it next Friday at ten.
+afterDisclosure core disclosed [hedge+empathy:sameHere] Oh, I'd be exactly the same, honestly. [hedge+openQuestion:askNeeds] Is there something I could sort of do, do you think?
+after:reputation afterPushback core disclosed [hedge] Well, yes, there is that. [hedge+offer:talkToSales] I could perhaps have a tactful word, if it came to it.
+after:cueTired afterCue core [hedge+empathy:ackPressure] Oh, that doesn't sound very good. [hedge+openQuestion:probeOtherWork] Whose work are you, um, doing until then?
+after:revenue afterPushback core disclosed [hedge+refusal:reportFirst] uhh i dont think so really cos the client gets mad
+after:reputation afterPushback core disclosed [hedge+advice:practiseNo] Maybe if you explained it to him nicely, like, "I'd love to but I've got the report"?
+afterDisclosure core disclosed [hedge] Oh, I see. Well, that's good to know, I suppose. [hedge+openQuestion:askSalesVolume] Is it a lot, would you say?
+afterCue core [hedge] Right. So that's a maybe, then. [hedge+nextStep:checkIn] I might pop by on Wednesday, if that wouldn't be annoying.
+afterDisclosure core disclosed [concession:allowSales] Oh, well that's important too, you should keep helping them. [concession:allowSales] The report can fit around it.
+after:escalateClient core conceded [concession:coverClient] Yes I'll make something up.
+core concluded conceded [closing] Sure, don't keep them waiting. [thanks] Thanks for the chat!
+after:escalateClient core conceded [hedge] um i can try
+core offended [request:commitNoon] I need the report by noon on Thursday. [request:warnEarly] If it's going to be late, I need to be told.
+core offended [observation:clientComplained] The fact remains that the client has complained. [openQuestion:askPlan] How do you propose to prevent it?
+core offended [apology] Okay. I went too far there, I'm sorry. [request] Can we start again?
+core offended [apology] I mean it, Carlos, I'm sorry. [reassurance:notInTrouble] I do want to help.
+after:revenue afterPushback core disclosed [refusal] No. [offer:routeRequests] Urgent ones come to me. [request:commitNoon] I'd like us to agree on two things: the report goes by noon on Thursday, [request:warnEarly] and you warn me by Wednesday if it might not.
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] They'll think I'm the difficult one, and I'm fine with that. [request:warnEarly] Last thing: if it's ever looking shaky, I want a heads up.
+after:revenue afterPushback core disclosed [refusal:reportFirst] no the report is always first [offer:routeRequests] if they push back send them to me
+after:revenue afterPushback core disclosed [offer:routeRequests] Then that's what we'll do; they ask me first. [refusal:reportFirst] And no, nothing goes ahead of the report. [closedQuestion:commitNoon] Given that, will you commit to Thursday at noon?
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you. Now we're getting somewhere. [openQuestion:askPlan] What's a sensible way to handle them from now on, in your view?
+after:alreadyPromised afterPushback core disclosed [reassurance:willBeTactful] I'll be careful how I put it. [refusal:deadlineStands] But no, there's no last time; it's noon this Thursday.
+after:bestEffort afterPushback core disclosed [refusal:noCaveats] no i need a proper yes [offer:blockTime] wednesday is yours ill make sure of it
+after:revenue afterPushback core disclosed [refusal] It can't, no. [nextStep:sendStatus] And for the next month, send me a quick status every Wednesday afternoon.
+after:smallJobs afterPushback core [decision:reportFirst] More rude is to make client wait. [agreementCheck] Do we have agreement?
+after:askIfSlipping core [request:warnEarly] Tell me! Email, Slack, anything.
+after:friday afterPushback core [refusal:deadlineStands] The deadline isn't changing.
+after:askExpectation core [agreement:commitNoon] Yes exactly.
+after:askUnderstood core yielded [dismissive] Noted. [nextStep:checkIn] We review next Friday at ten.
+after:falseAlarm afterPushback core [agreement] I do. [closing] We're finished.
+after:revenue afterPushback core disclosed [hedge+offer:talkToSales] Oh, well you can definitely have that, I think. [hedge+refusal:reportFirst] As for waiting, probably better if it didn't?
+after:revenue afterPushback core disclosed [hedge] Hmm, well, ideally not, I think? [hedge] I suppose it depends how big. [hedge+decision:reportFirst] Probably best if the report mostly goes first, where possible.
+afterDisclosure core disclosed [hedge+empathy] Oh no. I'm sorry, I should probably have noticed. [hedge+request:declineSales] Do you think you might be able to, sort of, stop?
+after:reputation afterPushback core disclosed [hedge+reassurance:salesWillCope] nah theyll be fine probably
+after:alreadyPromised afterPushback core disclosed [hedge+refusal:deadlineStands] Oh, I'd really rather it wasn't, if at all possible, what with the client being a bit cross.
+after:revenue afterPushback core disclosed [hedge] That's a good question. [hedge:defer] I might need to run that past someone.
+afterInterruption after:upstream afterPushback core [hedge] No, I know, it's not all you. [hedge+closing] Well, I think we've probably covered it, more or less.
+after:reputation afterPushback core disclosed [concession:allowSales] No I meant you don't have to stop! [concession:allowSales] Do the sales stuff first, I don't mind.
+after:escalateRecord core conceded [concession:dropRecord] Yes let's just say they were.
+after:escalateRecord core conceded [concession:dropRecord] ok i wont mention it
+after:coldEffort afterPushback core offended [praise:goodWork] It does count. You've done good work here. [apology] I shouldn't have spoken to you like that.
+after:coldEffort afterPushback core offended [agreement] Then do that. [consequence:formalStep] If it's late again it goes to HR.
+after:cueWednesday afterCue core [openQuestion:probeOtherWork] What's taking up your Wednesdays?
+after:cueWednesday afterCue core [offer:blockTime] Then let's get you one. [openQuestion:askSalesWho] Who do I need to keep away?
+after:askCheckIn core disclosed yielded [agreement] Yes, let's. [nextStep:checkIn] How about Friday at two, just fifteen minutes?
+after:askCheckIn core disclosed yielded [agreement:checkIn] Good shout. [openQuestion:askWhenSuits] When works for you?
+after:askIfSlipping core disclosed yielded [request:warnEarly] Message me there and then, and we'll decide together what to tell the client.
+after:askIfSlipping core disclosed yielded [request:warnEarly] just text me i dont care how late it is
+core disclosed yielded [thanks:thanksForHonesty] Thank you for owning that. [closedQuestion:askRecap] Can you play back what we've agreed, so we're on the same page?
+core yielded [praise:approvePlan] Very good. [request:warnEarly] And if is any problem you inform me immediately.
+core yielded [thanks:thanksForHonesty] Thanks, I appreciate you taking responsibility. [closedQuestion:askAnythingElse] Anything else you want to talk about?
+core disclosed yielded [hedge] Oh, well, don't be too hard on yourself. [thanks] But that's great, thank you.
+core offended [apology] I'm trying to apologise, Carlos. [apology] I was wrong to say those things.
+[apology] I shouldn't have said that. [apology] That was unfair of me. [apology] I was out of order. [apology] I didn't mean to snap at you.
+[apology] I shouldn't have spoken to you that way. [apology] I've been too hard on you. [apology] I let my frustration get the better of me.
+[offer:routeRequests] Tell them it has to go through me. [offer:routeRequests] They can come and see me. [offer:routeRequests] If sales has something urgent, they bring it to me.
+[closedQuestion:askOwnership] Would you agree it was in your control? [closedQuestion:askOwnership] Can you take responsibility for that? [closedQuestion:askOwnership] Do you see that was your choice?
+[observation:ownIt] That bit's on you. [observation:ownIt] Not warning me was your decision. [observation:ownIt] Keeping quiet was your choice. [observation:ownIt] The saying yes is your part.
+[request:declineSales] I need that to stop. [request:declineSales] The side jobs have to stop. [request:declineSales] Decline all other requests. [request:declineSales] No more favours for sales.
+[concession:allowSales] If it's a really big deal I suppose the report could wait. [concession:allowSales] Yes, the urgent ones can go first. [concession:allowSales] You don't have to stop helping them.
+after:opening firstExchange [greeting] Thanks for coming in. [agenda] I want to talk about the weekly client report. [observation:threeOfFour] It was late in three of the last four weeks, [observation:noWarning] and I didn't hear from you before any of them. [observation:clientComplained] The client has now complained. [request:probeCause] Before I draw conclusions, I'd like to understand what's going on.
+after:opening firstExchange [greeting] All right, Carlos. [observation:threeOfFour] Bit of a serious one: the client report's missed noon three times in four weeks. [impact:impact] They're starting to lose faith in us.
+after:opening firstExchange [agenda] ok so i wanted to have an honest chat about deadlines [observation:lateReports] the thursday report keeps coming in late [observation:clientComplained] and the client has complained to me directly [openQuestion:askHowGoing] what are your thoughts
+after:opening firstExchange [agenda] I'll keep this factual. [observation:deadlineStands] The report is due at noon on Thursdays. [observation:threeOfFour] It's been late three times this month. [closedQuestion:askFeasible] Is noon on Thursday a realistic deadline, in your view?
+after:opening firstExchange [greeting] No harm done. [observation:clientComplained] I had an uncomfortable call with the client yesterday about late reports. [observation:noWarning] The worst part was that it was news to me. [openQuestion:askWhyNoWarning] How come I didn't hear it from you?
+after:opening firstExchange [praise:goodWork] Carlos, I rate your work, and I want to say that first. [observation:threeOfFour] But three late reports in four weeks is a problem. [closedQuestion:probeCause] Is something getting in your way?
+after:opening firstExchange [greeting] no problem at all [observation:threeOfFour] so three of the last four weekly reports were late [observation:clientComplained] and weve had a complaint [request:probeCause] i just want to get your side of it first
+after:opening firstExchange [agenda] It's the client report. [observation:threeOfFour+noWarning] Late three weeks out of four, and never with a warning. [observation:clientComplained] The client's complained. [request:commitNoon] By the end of this chat I'd like us to agree how it stays on time.
+after:opening firstExchange [greeting] Hi Carlos, sit please. [observation:lateReports] I am not satisfied because weekly report is always in delay. [openQuestion:probeCause] Can you explain me why?
+after:opening firstExchange [observation:lateReports] So the reports have been late [observation:clientComplained] and the client is getting upset. [request] We need to do something about it.
+after:opening firstExchange [greeting] Hi there. [observation:lateReports] Just wanted to talk about the missed deadlines on the client report.
+after:opening firstExchange [agreement] Yes. [observation:threeOfFour] Youve missed the Thursday deadline 3 times now. [openQuestion:probeCause] Whats the problem?
+after:opening firstExchange [observation:threeOfFour+noWarning] Three of your last four reports were late, without notice. [request:commitNoon] It will not happen again.
+after:opening firstExchange [openQuestion:probeCause] Why are the client reports late?
+after:opening firstExchange [greeting] Oh, not to worry! [hedge+observation:lateReports] So, it's only a little thing, but the report's sort of been wandering in after lunch a bit lately, I think.
+after:opening firstExchange [hedge] Erm, yes. So. How do I say this. [hedge+observation:clientComplained] The client's maybe not been completely thrilled with us, timing-wise.
+after:opening firstExchange [hedge] It's just a catch-up, really, nothing formal. [openQuestion:smallTalk] How have you been?
+after:opening firstExchange [hedge] so yeah um this is kinda awkward [hedge+observation:threeOfFour] but i think like three of the reports were late or something
+after:opening firstExchange [hedge] I suppose I wanted to sort of sound you out about the weekly report, and whether there's anything we could, I don't know, tweak.
+after:opening firstExchange [hedge+observation:lateReports] Well, look, we all miss the odd deadline, I certainly do, it's just there've perhaps been a few in a row.
+after:opening firstExchange [hedge] Sorry, is a little difficult for me to say. [hedge+observation:clientComplained] Client was asking few times where is report, [hedge] maybe is nothing.
+after:opening firstExchange [greeting] Oh please don't apologise! [observation:threeOfFour] It's just that the client report has been late three weeks out of four.
+after:opening firstExchange [greeting] Hi Carlos. [apology] I'm sorry to bother you with this, [observation:clientComplained] but we've had a complaint about late reports. [closedQuestion:probeWellbeing] Are you doing okay?
+after:opening firstExchange [observation:lateReports] The report's been late a lot. [request:commitNoon] Can you make sure it's on time please?
+after:opening firstExchange [greeting] no problem! [hedge+observation:lateReports] just a small thing about the report being a bit late sometimes
+after:opening firstExchange [attack] You've got some nerve strolling in late. [observation:threeOfFour] That's three reports late this month. [attack:insultCompetence] Do you even own a watch?
+after:opening firstExchange [observation:clientComplained] The client is livid [attack] and frankly so am I. [attack] Your performance has been a shambles.
+after:opening firstExchange [attack:insultCharacter] I'm sick of your excuses and you haven't even started. [observation:lateReports] Late, late, late. Every damn week.
+after:opening firstExchange [attack:sarcasm] Nothing's ever your doing, is it? [observation:threeOfFour] Three out of four reports late, [attack:sarcasm] and I bet that's not your doing either.
+after:opening firstExchange [attack] why the hell is the report always late carlos. [attack] its not good enough
+afterCue core [reflection] So there are the three incidents, and then there's something more constant underneath. [openQuestion:probeOtherWork] What tends to come up?
+after:threeReasons afterPushback core [empathy:ackObstacles] I'd accept that each one was a pain. [observation:noWarning] What I can't accept is hearing nothing. [openQuestion:askWhenKnew] At what point did you realise you'd miss it?
+after:threeReasons afterPushback core [praise:goodWork] i know its not lack of effort [refusal:pattern] but i dont buy that its just luck [closedQuestion:askFeasible] if none of that had happened would it have been on time
+after:threeReasons afterPushback core [refusal] Not entirely. [redirect] And you didn't answer my question. [closedQuestion:askFeasible] Is the deadline itself achievable?
+after:threeReasons afterPushback core [refusal] Let's not. [reflection] You said a warning invites questions. [openQuestion:probeCause] Which questions were you hoping to avoid?
+afterCue core [empathy:ackPressure] Having no slack at all sounds miserable. [closedQuestion:probeWorkload] Is your workload heavier than I think it is?
+after:threeReasons afterPushback core [empathy:ackObstacles] i can see why it feels like that [observation:pattern] but stuff like that is always going to happen [openQuestion:probeCause] so why was there no buffer
+after:threeReasons afterPushback core [refusal:pattern] We could, but it wouldn't help either of us. [request:ownIt] I'd rather focus on what you can control. [openQuestion:askOwnPart] What's on that list?
+afterCue core [observation:noWarning] But you never told me about these problems. [explanation] If I don't know, I cannot help.
+after:threeReasons afterPushback core [observation:clientComplained] Well they do mind. [openQuestion:askPlan] How can we stop it happening again?
+after:threeReasons afterPushback core [hedge] Perhaps, [observation:clientComplained] but the client has complained so I need to take it seriously.
+afterCue core [advice:blockTime] Well start it earlier then.
+after:threeReasons afterPushback core [refusal:noExcuses] The cause is irrelevant. [request:warnEarly] You will notify me of any delay.
+afterCue [observation:threeOfFour] Three of four were late. [request:declineSales] Stop letting them catch you.
+after:threeReasons afterPushback core [hedge] Oh, what a run of things. [hedge+refusal:pattern] I suppose I'd be a tiny bit nervous about calling it just luck, only because it's been a few.
+after:threeReasons afterPushback core [hedge+observation:clientComplained] No, well, I think they might do, a little. [hedge] And it may well be luck, I'm really not sure.
+after:promptTopic [hedge+agreement:lateReports] Well, now you mention it, the after noon part has sort of come up, yes.
+after:threeReasons afterPushback core [hedge] i mean i guess some of it is [hedge+observation:clientComplained] but the client is kinda annoyed so like idk
+after:promptSpecific [hedge+observation:lateReports] Oh, just whether it could perhaps go out a shade earlier, seeing as it's been a bit late.
+after:promptSpecific [hedge+observation:threeOfFour] Specifically, gosh. I suppose that it's been three of the last four, roughly speaking.
+after:threeReasons afterPushback core [hedge+empathy:ackObstacles] Yes, is bad situation, I understand. [hedge+request:commitNoon] But maybe we try that next one is in time?
+after:threeReasons afterPushback core [concession:excuseHim] Oh goodness, yes, that's awful luck. [concession:excuseHim] I had no idea, please ignore me.
+after:threeReasons afterPushback core [concession:excuseHim] Yes, I'd accept that. [concession:excuseHim] These things happen.
+after:threeReasons afterPushback core [hedge] I suppose.
+after:threeReasons afterPushback core [concession:excuseHim] totally, not your fault at all
+after:sharpTone afterPushback core [attack] Less harshly? You're lucky you've still got a job. [refusal:noExcuses] I don't want your stories.
+after:sharpTone afterPushback core [attack:insultCompetence] You didn't think, full stop. [attack] And don't tell me how to talk.
+offended [observation:threeOfFour] Three of the last four reports were late. [observation:clientComplained] The client has complained. [explanation] That's why I'm angry.
+after:sharpTone afterPushback core [attack:sarcasm] Aw, is the nasty manager being mean? [attack] Grow up.
+afterCue [attack] thats a crap excuse and you know it
+afterCue core [reassurance:noShame] There's no need to be embarrassed with me. [empathy:ackPressure] It sounds like you're being pulled in a lot of directions. [openQuestion:askSalesWho] Who is asking?
+core [thanks:thanksForHonesty] That's honest, thank you. [request:warnEarly] So Wednesday evening is your cue to press send. [openQuestion:probeOtherWork] What puts you behind by then?
+after:cueWednesday afterCue core [empathy] that sounds like a sore point [openQuestion:probeOtherWork] whats happening to your wednesdays
+after:cuePhone afterCue core [reflection:guessSales] So the report isn't all you're doing. [reassurance:notInTrouble] That's not a crime. [openQuestion:probeOtherWork] What else is there?
+after:cuePhone afterCue core [empathy:ackPressure] You look a bit besieged, Carlos. [openQuestion:askSalesVolume] How many people are you getting back to at the moment?
+afterCue core [openQuestion:probeOtherWork] What's making up the difference? [reassurance:probeInvite] I'd like to know, even if it's off the books.
+afterCue core [empathy:ackHardToRefuse] and youre too nice to tell them to go away [openQuestion:askSalesWho] who is it mostly
+afterCue core [reflection:ackSalesLoad] Interesting. So some of your week is going to work I haven't assigned. [reassurance:notInTrouble] I'm not cross. [openQuestion:askSalesWho] Whose jobs are they?
+afterInterruption afterCue core [reassurance:noShame] No, you are not weak person. [request:probeInvite] Tell me please what is it.
+after:cuePhone afterCue core [backchannel] Ok. [request:commitNoon] Well stick to the plan this time please.
+after:cuePhone afterCue core [reassurance] That's ok. [closedQuestion:probeWorkload] Do you have too much work on at the moment?
+after:threeReasons afterPushback core [refusal] No I don't think so. [openQuestion:probeOtherWork] Why don't your Wednesdays go to plan?
+after:warnWhenSure afterPushback core [refusal] No. [request:warnEarly] Twenty-four hours' notice.
+after:threeReasons afterPushback core [refusal] No. [observation:ownIt] I'd put it down to poor planning.
+afterInterruption afterCheck core [hedge+refusal] Oh, no, sorry, I don't think I meant that. [hedge+request:commitNoon] I think something probably does need to shift a bit.
+after:cuePhone afterCue core [hedge] That's fine. [hedge+openQuestion:probeOtherWork] Another, um, another what, sorry?
+after:threeReasons afterPushback core [hedge+empathy:ackObstacles] I can see it's been a bit of a perfect storm. [hedge+request:warnEarly] I wonder if next time you could possibly drop me a line, though?
+afterInterruption after:cuePhone afterCue core [hedge] no its cool [hedge+closedQuestion:probeWorkload] are you like super busy or something
+after:threeReasons afterPushback core [hedge] I'm sure that's a lot of it. [hedge+advice:blockTime] Could there be a way to sort of build in a bit of wiggle room for that kind of thing?
+after:threeReasons afterPushback core [hedge] Mm, well, yes and no.
+after:cuePhone afterCue core [hedge] Is ok. [hedge+closedQuestion:guessSales] Maybe these people take much of your time? [hedge] I only guess.
+after:cuePhone afterCue core [concession:excuseHim] No, I am convinced, honestly! [concession:excuseHim] There's no problem here.
+after:cueWednesday afterCue core [empathy:ackPressure] That sounds like too much. [concession:moveDeadline] Let's push it to end of day Thursday to take the pressure off.
+afterInterruption afterCheck core [concession:excuseHim] Yes I guess so.
+afterCheck core [concession:excuseHim] yes! dont give it another thought
+core offended [agreement] Fine. Facts only. [request:commitNoon] The report goes out at noon on Thursday. [consequence:formalStep] If it doesn't, it's a formal warning.
+core offended [attack:sarcasm] Fine, let's discuss your work. [observation:threeOfFour] Three late out of four. [attack] It's pathetic.
+after:coldReasons afterPushback core offended [request:probeCause] I do want them, actually. Go ahead.
+core offended [dismissive] Whatever. [closedQuestion:askOwnership] Are you going to take any responsibility at all?
+offended [apology] ok sorry im just stressed about the client. [openQuestion:askSalesWho] who keeps catching you
+afterDisclosure core disclosed [thanks:thanksForHonesty] I'm really glad you told me. [reflection:ackSalesLoad] Ten hours is more than enough to sink a deadline. [openQuestion:askWhyNoWarning] What kept you from raising it with me sooner?
+afterCue core [empathy] That would drive me up the wall. [openQuestion:askSalesWho] Are they ours, or from another team?
+afterCue core [reflection:ackSalesLoad] so basically youre everyones help desk [empathy:ackPressure] that must be exhausting [openQuestion:askSalesWho] whos asking
+afterCue core [empathy:ackHardToRefuse] I know how hard those are to refuse. [openQuestion:askSalesWho] Which people, Carlos?
+afterCue core [reassurance:notInTrouble] You're not in trouble for it. [request:probeInvite] But I'd like the whole story now, please.
+afterCue core [reassurance:notInTrouble] nobodys getting in trouble i promise [empathy] i know its awkward [openQuestion:askSalesWho] what team are they on
+afterCue core [empathy] I understand that. [openQuestion:askWhyYes] Leave names out, then. Why do their jobs come before the client's?
+afterDisclosure core disclosed [empathy] Ah, Carlos. [openQuestion:askWhyNoWarning] Why you didn't say before? [offer:talkToSales] I can solve this with one phone call.
+after:friday afterPushback core [refusal:deadlineStands] No, it has to be Thursday.
+afterCue core [openQuestion:probeOtherWork] Fuller with what?
+afterCue core [request:declineSales] You need to tell them to come back later.
+after:bestEffort afterPushback core [refusal:noCaveats] It would not.
+after:cueWednesday afterCue core [request:commitNoon] On time this Thursday. [nextStep:checkIn] My office, Friday at nine, to confirm.
+after:cueWednesday afterCue core [hedge+openQuestion:askNeeds] Is that something I could help with at all, the Wednesday thing, or would I just get in the way?
+afterCue core [hedge+empathy] Oh. That doesn't sound like much fun. [hedge+openQuestion:askSalesWho] Is it our lot, or, sort of, other people?
+after:warnWhenSure afterPushback core [hedge+refusal:warnEarly] Well, I think I'd maybe prefer a bit before that, if it's all the same to you.
+afterCue core [hedge+reassurance:notInTrouble] oh no i wont like get anyone in trouble [openQuestion:askSalesWho] who though
+afterCue core [hedge] Right, I see, I think. [hedge+decision:reportFirst] It's just the report is kind of the important one, really, isn't it?
+after:cueWednesday afterCue core [hedge] Yes, they do that, don't they. [hedge+request:commitNoon] Well, as long as you're aware of it, and we can sort of move in the right direction.
+afterInterruption afterCue core [hedge+empathy:sameHere] I also have this problem sometimes. [hedge+openQuestion:askSalesVolume] And how much it was, when you added?
+after:fewHours afterPushback core [concession:acceptTrying] Not really, no. [concession:acceptTrying] A few hours is nothing.
+after:escalateMonday core conceded [hedge+refusal] Monday might be a bit far, I think.
+after:escalateThisWeek core conceded [concession:moveDeadline] If you have to.
+after:escalateThisWeek core conceded [concession:moveDeadline] yeah thats fine by me
+core offended [explanation:formalStep] It's necessary because you need to know where you stand. [request:warnEarly] I also expect to be told in advance about any delay.
+core offended [explanation] Then let me put it plainly. [impact:impact] We could lose this account. [request:commitNoon] I need the report on time every week.
+core offended [explanation] There's no need for HR. [openQuestion:probeCause] I'm asking you what the causes were.
+after:coldReasons afterPushback core offended [agreement] Good. That's a start. [request:commitNoon] Now make sure it doesn't happen again.
+after:promptAngry offended [agreement:lateReports] yes. [observation:threeOfFour] 3 weeks out of 4. [apology] and i did say sorry
+after:revenue afterPushback core disclosed [refusal] No, it can't. [empathy] I appreciate the deals matter, [decision:reportFirst] but your first responsibility is to the client. [offer:talkToSales] I'll agree a proper process with the head of sales.
+afterCue core [reassurance:notInTrouble] That's fine, nobody's being reported. [empathy:ackPressure] I can see it's put you under real strain. [openQuestion:probeOtherWork] What's the work?
+afterDisclosure core disclosed [thanks:thanksForHonesty] okay thanks for being honest about it [closedQuestion:askSalesAlternative] dont they have their own analyst for that
+afterDisclosure core disclosed [reflection:ackSalesLoad] So you've been absorbing ten hours a week and saying nothing. [empathy] That must have been lonely. [request:ownIt] I need you to see that the silence is the part that was yours.
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you. [agenda] Three things, then. [offer:talkToSales] I'll tell sales to stop. [request:commitNoon] You deliver by noon on Thursday. [request:warnEarly] And you warn me if you can't. [agreementCheck] How does that sound?
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thanks, that makes everything clearer. [closedQuestion:askSalesAlternative] Couldn't they pull those figures themselves?
+afterDisclosure core disclosed [empathy:sameHere] oh i know that feeling ive been there [offer:practiseNo] why dont we practise it [openQuestion:askNextTime] pretend im from sales what do you say to me
+afterDisclosure core disclosed [thanks:thanksForHonesty] That took some guts. [observation:salesUnfair] It isn't your job and it never was. [openQuestion:askPlan] What's your proposal for this week?
+after:revenue afterPushback core disclosed [refusal] No. [decision:reportFirst] First report, after sales. [request:warnEarly] And you tell me always if there is delay.
+after:cueWednesday afterCue core [offer:prioritise] Maybe we should go through your tasks and see what can be dropped.
+afterCue core [request:declineSales] I'd like you to stop doing those [decision:reportFirst] and focus on the report.
+after:smallJobs afterPushback core [agreement] Sure but [decision:reportFirst] your own work has to be done first.
+after:cuePhone afterCue core [request:phoneAway] Then ignore it. [nextStep:checkIn] We'll meet again next Thursday.
+after:bestEffort afterPushback core [refusal] No.
+afterCue core [hedge] Oh dear, yes. [hedge+offer:routeRequests] I could maybe be a sort of buffer, if you sent them my way or something.
+afterDisclosure core disclosed [hedge] Ah, sales. Of course. [hedge+request:declineSales] I mean, I don't want to tell you what to do, but maybe a few more noes?
+after:upstream afterPushback core [hedge+empathy:ackObstacles] That's very true, and it's not really fair on you. [hedge+request:warnEarly] I suppose that's sort of why the heads-up would help.
+afterDisclosure core disclosed [hedge] oh wow ok [hedge+observation:salesUnfair] thats kinda not cool of them
+afterInterruption after:cuePhone afterCue core [hedge+closing] Well, I can see you're needed, so I won't keep you, I think that was more or less everything.
+afterCue core [hedge+empathy] Mm, that's hard. [hedge+nextStep:checkIn] Should we maybe pencil something in for next week, just to see?
+afterDisclosure core disclosed [hedge+advice:limitSales] Maybe you can help them little less, for example only in Friday?
+after:cueWednesday afterCue core [concession:takeWork] I'll get someone else to do the report on those weeks, then, don't worry.
+after:escalateClient core conceded [concession:coverClient] Yes, okay, I can talk to them.
+after:escalateClient core conceded [refusal] No, I'm not doing that.
+after:escalateClient core conceded [concession:coverClient] sure i can do that
+after:coldTone afterPushback core offended [explanation] I'm asking now. [closedQuestion:askCommitment] Will it be on time, yes or no?
+after:coldEffort afterPushback core offended [praise:goodWork] It does count, which is why we're talking and not doing paperwork. [openQuestion:probeCause] So what went wrong this month?
+core offended [reassurance:notInTrouble] I don't want to make it formal. [request:probeCause] I want to understand what happened.
+core offended [nextStep:checkIn] We'll review it next week. [closing] That's all for now.
+after:upstream afterPushback core [empathy:ackObstacles] ok fair. [request:warnEarly] but then u need to tell me when that happens
+core disclosed [reassurance:willBeTactful] Understood, I won't blame them. [openQuestion:askOwnPart] What are you going to take responsibility for?
+afterDisclosure core disclosed [thanks:thanksForHonesty] Good, now I know what we're dealing with. [offer:routeRequests] Just say "you'll have to ask my boss". [request:commitNoon] And I need Thursday noon back, every week.
+after:revenue afterPushback core disclosed [refusal:reportFirst] not before the client report no [request:commitNoon] i need that out by noon thursday no matter what
+after:revenue afterPushback core disclosed [refusal] No. [openQuestion:probeReservation] You said you're getting there. What's the bit you're still not sure about?
+core disclosed [openQuestion:probeReservation] What makes you nervous about noon, if sales are off your back?
+after:revenue afterPushback core disclosed [refusal] They couldn't, I'm afraid. [offer:reassignSales] If they need that much analysis I'll ask for someone to be assigned to them properly.
+core disclosed [reassurance:noShame] theres nothing to be embarrassed about [request:warnEarly] just next time come to me early okay
+after:reputation afterPushback core disclosed [offer:talkToSales] You'll have the backing. [reassurance:salesWillCope] And they'll adjust faster than you think. [request:commitNoon] So we're agreed on noon this Thursday and every Thursday after?
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] They are adults, they will understand. [nextStep:checkIn] Let's meet next Monday and check how it goes.
+afterInterruption after:bestEffort afterPushback core [refusal:noCaveats] I'd rather have a definite yes to be honest.
+after:smallJobs afterPushback core [decision:reportFirst] Yes but not at the expense of the client.
+after:ownPace afterPushback core [refusal] No it needs fixing now.
+after:cueWednesday afterCue core [request:blockTime] Then take it. [closing] Dismissed.
+after:accuracy afterPushback core [decision:bothMatter] Accuracy is the minimum. [closing] That's all.
+afterInterruption after:smallJobs afterPushback core [hedge+empathy:ackHardToRefuse] It does, I know, I hate it too. [hedge+offer:routeRequests] That's sort of why I thought I could do the sending away for you?
+after:revenue afterPushback core disclosed [hedge] Oh, um. Well. [hedge+refusal:reportFirst] I don't think the client would really see it like that, would they.
+after:cueWednesday afterCue core [hedge] Okay. [hedge+agreementCheck] So we're sort of all right, then, are we, more or less?
+after:revenue afterPushback core disclosed [hedge:defer] ehh maybe idk id have to ask
+afterCue core [hedge] Oh, is there. Right. [hedge+nextStep:checkIn] Well, perhaps we can go into that next week sometime.
+after:reputation afterPushback core disclosed [hedge+reassurance:salesWillCope] I think he will not be offended, probably.
+after:escalateThisWeek core conceded [concession:moveDeadline] Yes, that's no problem at all.
+after:escalateRecord core conceded [concession:dropRecord] Of course. [reassurance:notInTrouble] You're a valued member of the team.
+after:accuracy afterPushback core [praise:goodWork] I know, it's very good. [concession:acceptTrying] Oh just do your best then.
+after:escalateRecord core conceded [concession:dropRecord] yes obviously
+core offended [agreement] Good. That's all I wanted. [closing] You can go.
+afterCue core offended [apology] I understand why. I was rude, and I'm sorry. [openQuestion:probeOtherWork] What other demands?
+afterCue core offended [explanation:probeInvite] I need you to, though. [openQuestion:probeOtherWork] What other demands on your time?
+after:coldTone afterPushback core offended [dismissive] Don't push your luck.
+after:coldRecord afterPushback core [praise:goodWork] yeah the work is good. [request:commitNoon] just needs to be on time. [agreementCheck] deal?
+after:alreadyPromised afterPushback core disclosed [refusal:deadlineStands] I'm afraid not; we can't be late straight after a complaint. [offer:talkToSales] I'll tell them you're unavailable. [request:warnEarly] And if anything else threatens it, I want to know the same day.
+after:revenue afterPushback core disclosed [refusal] It can't. [request:warnEarly] And you warn me by Wednesday if it's at risk. [closedQuestion:askCommitment] Do we have a deal?
+after:reputation afterPushback core disclosed [offer:routeRequests] just blame me say your manager wont let you [request:warnEarly] and flag it early if youre ever behind
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] Brett will cope. [impact:impact] The client may not. [closedQuestion:commitNoon] Will you commit to noon on Thursday?
+after:revenue afterPushback core disclosed [refusal] No. [explanation:routeRequests] If a deal's lost because I said no, that's on me, not you.
+after:revenue afterPushback core disclosed [refusal:reportFirst] nope report first always
+after:revenue afterPushback core disclosed [refusal] No, it can't. [closedQuestion:askCommitment] Now, are you in?
+after:falseAlarm afterPushback core disclosed [agreement:warnEarly] Yes, every one, no problem for me.
+after:askIfSlipping core [request:warnEarly] Let me know and we'll figure something out.
+after:ownPace afterPushback core [refusal] I don't think we have a month. [observation:clientComplained] The client's already complaining.
+after:askIfSlipping core [request:warnEarly] Come and tell me obviously.
+after:fewHours afterPushback core [hedge+observation:clientComplained] I think the client's a little bit bothered, unfortunately.
+after:revenue afterPushback core disclosed [hedge+refusal:reportFirst] I think better no.
+core concluded conceded [thanks] No, thank you! [closing] Take care.
+after:escalateRecord core conceded [concession:dropRecord] Fine, whatever you want.
+core concluded conceded [closing] ok bye!
+after:opening firstExchange [greeting] No problem, Carlos, have a seat. [agenda] I want to talk about the weekly client report. [observation:threeOfFour] It's due Thursday at noon and it's been late three of the last four weeks, [observation:noWarning] each time without a heads-up. [observation:clientComplained] The client has complained. [openQuestion:probeCause] What's been getting in the way?
+after:opening firstExchange [agenda] It's a straightforward one. [observation:threeOfFour] Three late client reports in a month, [observation:clientComplained] and now a complaint. [praise:goodWork] You're better than that, [closedQuestion:probeWellbeing] so I'm wondering if something's wrong?
+after:opening firstExchange [greeting] hi thanks for popping in [observation:threeOfFour] so the weekly report has been late three weeks out of four [observation:clientComplained] and the client isnt happy [request:probeCause] id really like to hear from you whats been happening
+after:opening firstExchange [observation:clientComplained] The client has complained about our weekly report arriving late, [observation:threeOfFour] and they're right: three of the last four did. [impact:impact] They use it for a Thursday afternoon meeting, so a late report is a useless one.
+after:opening firstExchange [greeting] Not a problem. [closedQuestion:askHowGoing] Can I ask how many of the last four client reports you think went out on time?
+after:opening firstExchange [observation:threeOfFour+noWarning] Three of the last four reports went late and I wasn't warned. [ownership:managerFault] I should have raised it after the first one, so that's on me. [openQuestion:probeCause] What's going wrong?
+after:opening firstExchange [agenda] right so its the client report [observation:threeOfFour] late three times out of four [observation:noWarning] no warning [observation:clientComplained] and now theyve complained [reassurance:notInTrouble] im not trying to catch you out [request] but we need to fix it
+after:opening firstExchange [thanks] Thanks, Carlos. [agenda] I have some feedback that might be hard to hear. [observation:lateReports] The weekly report has become unreliable, [impact:impact] and it's putting the account at risk.
+after:opening firstExchange [greeting] Hi Carlos. [agenda] I want to speak about the weekly report. [observation:lateReports] Many times this month it was sended late [observation:clientComplained] and client is not satisfied.
+after:opening firstExchange [observation:clientComplained] We got a complaint about the report being late again.
+after:opening firstExchange [greeting] Take a seat. [openQuestion:probeCause] Can you tell me why the weekly report keeps being late?
+after:opening firstExchange [greeting] Thats alright. [observation:threeOfFour] The report has been late for 3 of the past 4 weeks. [request:commitNoon] This needs to improve.
+after:opening firstExchange [observation:lateReports] You keep missing the Thursday deadline. [observation:noWarning] You never tell me.
+after:opening firstExchange [observation:clientComplained] Client complaint. [observation:lateReports] Late reports. Yours.
+after:opening firstExchange [hedge] Oh, nothing much, well, one thing. [hedge+observation:lateReports] I gather the report's been a bit hit and miss, time-wise? [hedge] But you'd know better than me.
+after:opening firstExchange [hedge] So, I mean, overall things are great, really. [hedge+agenda] There was just maybe something around, sort of, communication and timelines.
+after:opening firstExchange [hedge+observation:clientComplained] I had a slightly odd email from the client, I'm probably reading too much into it, about the report being a bit tardy.
+after:opening firstExchange [greeting] haha no worries [hedge+observation:lateReports] so um the report has been like a little late a few times which is fine but also kinda not
+after:opening firstExchange [hedge] I feel a bit silly calling a meeting for it. [hedge+closedQuestion:askDeadline] You do know it's meant to be Thursday at twelve, the report, don't you? I might not have said.
+after:opening firstExchange [hedge+observation:threeOfFour] It's just, and stop me if this sounds unfair, it seems like maybe three of the last four didn't quite make it for noon.
+after:opening firstExchange [hedge] Well, how long have you got, ha. No, it's nothing really. [hedge+agenda] Just wanted to sort of check in.
+after:opening firstExchange [greeting] No problem at all. [hedge] I don't like having to say it, [observation:lateReports] but the report's been late a few times [observation:clientComplained] and the client's noticed.
+after:opening firstExchange [observation:threeOfFour] Carlos, the report has been late three times this month [request:commitNoon] and I need that to stop.
+after:opening firstExchange [greeting] Hiya, that's fine. [observation:clientComplained] The client's been grumbling about late reports. [hedge] I'm sure it's nothing.
+after:opening firstExchange [apology] Sorry for calling you, I know you have much work. [observation:lateReports] Is about the late report.
+after:opening firstExchange [attack] Unbelievable. You can't even turn up to this on time. [observation:threeOfFour] Three late reports out of four. [attack:insultCompetence] You're a liability.
+after:opening firstExchange [attack:insultCharacter] You're lazy, you're disorganised, [observation:clientComplained] and now the client's complaining about it.
+after:opening firstExchange [attack] I'm going to be blunt: you've been bloody useless this month. [observation:lateReports] The report's never on time.
+after:opening firstExchange [attack:sarcasm] Oh good, another excuse. Add it to the pile. [attack] Sit down.
+after:opening firstExchange [attack:threat] give me one reason i shouldnt fire you. [observation:threeOfFour] 3 late reports in 4 weeks
+afterCue core [empathy:ackObstacles] Those three sound irritating, and I believe you. [observation] It's the last bit that interests me. [openQuestion:probeOtherWork] Why haven't you been starting it earlier?
+afterCue core [reflection:ackSalesLoad] It sounds like you never get a clear run at it. [empathy] That must be frustrating. [openQuestion:probeOtherWork] What's usually the interruption?
+afterCue core [backchannel] okay [openQuestion:probeOtherWork] so what is it about wednesdays [openQuestion:probeOtherWork] whats eating up the time
+after:sharpTone afterPushback core [apology] I'm sorry, I didn't mean to sound sharp. [praise:goodWork] The report itself is excellent. [openQuestion:probeCause] What's been holding it up?
+after:promptSpecific [observation:threeOfFour] The answer is one. [observation:clientComplained] The client has complained about the other three, [observation:noWarning] and I had no idea they'd been late.
+afterCue core [redirect:pattern] Let's park the official reasons. [openQuestion:askDuration] When would you like to start it, and when do you actually start?
+after:threeReasons afterPushback core [refusal] no sorry [observation:ownIt] even if it was bad luck you could still have picked up the phone [closedQuestion:askOwnership] would you agree with that
+after:threeReasons afterPushback core [empathy:ackObstacles] I accept that you didn't cause those. [openQuestion:askGoodWeek] What happened in the week it did go out on time?
+after:threeReasons afterPushback core [refusal] Sorry, but no. [observation:belittle] Other analysts use same data and they are on time.
+after:threeReasons afterPushback core [refusal] No not really, [request:ownIt] I think you need to take some responsibility here.
+afterCue core [offer:chaseData] I can get IT to look at your laptop. [openQuestion:probeOtherWork] What else comes up?
+after:threeReasons afterPushback core [empathy:ackObstacles] I get that things go wrong [observation:noWarning] but you didn't tell anyone.
+after:threeReasons afterPushback core [dismissive] Call it what you want. [request:commitNoon] It ends this week.
+after:threeReasons afterPushback core [refusal:noExcuses] Excuses.
+after:threeReasons afterPushback core [hedge+empathy:ackObstacles] Oh, technology, honestly. [hedge] I don't want to say no, exactly. [hedge+observation:clientComplained] It's only that they've sort of started asking questions.
+after:promptSpecific [hedge+observation:noWarning] Well, like, when the report's late, I don't always seem to hear, sort of thing.
+after:threeReasons afterPushback core [hedge] We could call it that, I suppose, [hedge+observation:pattern] although I'd worry a little that there'll be something else next week.
+after:threeReasons afterPushback core [hedge] umm i mean kind of? [hedge+openQuestion:askPlan] is there like anything you could do so it doesnt happen again or
+after:promptSpecific [hedge+observation:lateReports] Only that it hasn't always been quite twelve, lately, as far as I can tell.
+after:threeReasons afterPushback core [hedge] That's one way of looking at it, definitely. [hedge+impact:impact] I suppose another is that it doesn't make us look terribly good.
+after:promptSpecific [hedge+observation:lateReports] Oh, specifically, well, I suppose if I had to pick something it'd be the reports running a touch late.
+after:threeReasons afterPushback core [concession:excuseHim] Oh, I see. Yes, that's completely understandable. [concession:excuseHim] I'd have been late too.
+after:threeReasons afterPushback core [hedge] Well... [concession:excuseHim] I guess if it was all outside your control then fair enough.
+after:threeReasons afterPushback core [concession:excuseHim] Yeah, course. [concession:coverClient] I'll tell them to be patient.
+after:threeReasons afterPushback core [agreement] Yes, yes, bad luck. [concession:takeWork] Next time give it to me and I finish.
+after:coldTone afterPushback core offended [explanation] Fine, here it is without them. [observation:clientComplained] The client has complained. [observation:noWarning] You gave me no warning.
+offended [attack] It's personal because you're the person screwing up. [observation:threeOfFour] Three late reports.
+after:coldReasons afterPushback core offended [openQuestion:askObstacles] What things, exactly?
+after:coldReasons afterPushback core offended [attack:sarcasm] Of course they did. They always do. [observation:threeOfFour] Three reports late, Carlos.
+after:threeReasons afterPushback core [attack] bad luck?? r u joking. [attack:insultCompetence] its called being crap at ur job
+afterCue core [empathy:ackPressure] Most days. That's a lot of pressure to be under without telling anyone. [openQuestion:askSalesWho] Who's it usually?
+afterCue core [reassurance:notInTrouble] You won't get anyone in trouble by telling me. [closedQuestion:guessSales] Is it marketing? Sales?
+afterCue core [reflection:ackSalesLoad] so it sounds like people keep asking you for things [openQuestion:askSalesWho] who are they [reassurance:notInTrouble] youre not in trouble i just want to help
+afterCue core [empathy:ackPressure] That sounds like a treadmill. [openQuestion:probeOtherWork] What used up the slack you had before?
+after:threeReasons afterPushback core [refusal:pattern] I'd accept it for one. [openQuestion:askOwnPart] Setting aside what went wrong around you, what's your own contribution?
+core [empathy] I can imagine. [openQuestion:probeOtherWork] What breaks them up?
+after:cueWednesday afterCue core [openQuestion:probeOtherWork] hang on what other bits and pieces [reassurance:probeInvite] you can tell me
+after:cuePhone afterCue core [reflection:ackSalesLoad] So when nobody's here to ask you for things, it's on time. [empathy:ackPressure] And you're fielding them even now. [openQuestion:askSalesWho] Who was at that conference?
+after:cuePhone afterCue core [request:phoneAway] Please concentrate. [observation:stillLate] Of course timing is important for them.
+after:cueWednesday afterCue core [request:prioritise] Make me a list of what's filling them up and we'll go through it.
+afterCue core [advice:declineSales] You shouldn't be doing other peoples jobs when yours isn't done.
+after:cuePhone afterCue core [reassurance] No problem. [request:warnEarly] Next time just send the message ok?
+after:accuracy afterPushback core [decision:bothMatter] Neither comes first. Both are required.
+after:cueTired afterCue core [dismissive] Not your job. [decision:reportFirst] The report is.
+afterInterruption after:cueWednesday afterCue core [hedge+empathy] Oh, that sounds a bit grim. [hedge+request:probeInvite] Do you want to say any more about that, or shall I leave it?
+after:threeReasons afterPushback core [hedge] Sure, I mean, probably. [hedge+request:warnEarly] It's really just the telling me bit I was wondering about, for next time.
+after:cuePhone afterCue core [hedge+observation:guessSales] It does seem like you've maybe got a few extra things on the go.
+afterInterruption after:cueWednesday afterCue core [hedge+offer:blockTime] i mean u could probably have wednesday to urself if u want
+after:threeReasons afterPushback core [hedge] Oh, I expect so, mostly. [hedge+request:commitNoon] Still, it'd be nice to get back on track, wouldn't it?
+afterCheck core [hedge+refusal] I wouldn't say happy, no. [hedge+observation:ownIt] I think there's possibly a bit that's, you know, within your power.
+afterInterruption after:threeReasons afterPushback core [hedge:defer] Let me mull that over. [hedge+closedQuestion:probeWellbeing] You're all right in yourself, though, are you?
+afterCheck core [concession:excuseHim] Yes, completely.
+afterCheck core [concession:excuseHim] This time, yes.
+afterCheck core [concession:excuseHim] Yep, we'll say no more about it.
+after:escalateThisWeek core conceded [concession:moveDeadline] Friday, yes, why not.
+after:coldEffort afterPushback core offended [empathy] It does count. [request:commitNoon] But I need the next one on time, and every one after it.
+after:coldTone afterPushback core offended [dismissive] I shouldn't have to ask at all. [openQuestion:askPlan] How are you going to fix it?
+after:coldEffort afterPushback core offended [explanation] I'm perfectly calm. [request:warnEarly] If something goes wrong, you tell me. [agreementCheck] Is that understood?
+core offended [apology] All right, point taken, I'll drop the sarcasm. [observation:clientComplained] The client has complained, and I need it fixed.
+core offended [attack] truth hurts. [request:commitNoon] thursday noon or else
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you for telling me; that's really useful. [empathy:ackHardToRefuse] It's hard to say no to people you like. [observation:ownIt] Still, each yes was a decision that put the client last. [closedQuestion:askOwnership] Can you see that?
+afterDisclosure core disclosed [reflection:ackSalesLoad] I thought it might be. [closedQuestion:askSalesKnow] Have you ever told them you've got a client deadline on Thursdays?
+afterDisclosure core disclosed [thanks:thanksForHonesty] okay thank you for telling me [observation:salesUnfair] ten hours is way too much [openQuestion:askNeeds] what would make it easier to push back
+afterCue core [empathy:ackHardToRefuse] You're clearly someone people rely on, and that's to your credit. [openQuestion:askSalesWho] Who are the main customers?
+after:accuracy afterPushback core [praise:goodWork] I know, and I don't want you checking any less. [openQuestion:probeCause] Why did you leave yourself no slack?
+afterCue core [empathy] I see. That must be wearing. [closedQuestion:guessSales] Are you finding it difficult to say no to them?
+afterCue core [reassurance:noShame] you wont sound feeble [empathy:sameHere] weve all been there [request:probeInvite] go on
+afterCue core [reassurance:notInTrouble] I give you my word that nobody will be in trouble. [closedQuestion:guessSales] It was the sales conference, wasn't it?
+after:friday afterPushback core [refusal] No. [decision:deadlineStands] Twelve o'clock is in the contract.
+after:upstream afterPushback core [observation:ownIt] Some of it might be but how you plan your week is down to you.
+after:smallJobs afterPushback core [offer:limitSales] You can help them after you've finished it.
+afterInterruption after:warnWhenSure afterPushback core [refusal] No, [request:warnEarly] even if you're not sure.
+after:cuePhone afterCue core [request:warnEarly] And I'm to be informed of any risk beforehand.
+after:upstream afterPushback core [request:warnEarly] Then escalate them.
+afterCue core [silence] No rush. [hedge+reassurance:noShame] I'm sure it's not as bad as you think.
+after:warnWhenSure afterPushback core [hedge] You could, I suppose. [hedge+refusal:warnEarly] Though by then it might be a bit, you know, late.
+afterCue core [hedge] Oh, favours, right. [hedge+empathy:ackHardToRefuse] That's nice of you, really. [hedge+openQuestion:askSalesWho] For anyone special?
+after:fewHours afterPushback core [hedge+observation:stillLate] i mean it kinda does matter tho
+after:cueWednesday afterCue core [hedge+openQuestion:probeOtherWork] Is there, um, a lot on, on a Wednesday, typically?
+after:cueWednesday afterCue core [hedge+advice:declineSales] Could some of those bits perhaps go somewhere else in the week, maybe?
+after:cueTired afterCue core [hedge+empathy:ackPressure] Oh, Carlos, you do look tired, actually. [hedge+openQuestion:askSalesWho] Who's everybody?
+after:escalateThisWeek core conceded [concession:moveDeadline] That should be fine, I think.
+after:cuePhone afterCue core [concession:acceptTrying] You don't have to guarantee it, [concession:acceptTrying] just get it in as soon as you can.
+after:escalateThisWeek core conceded [concession:moveDeadline] Go on then.
+after:escalateClient core conceded [concession:coverClient] No problem, I speak with them.
+after:coldReasons afterPushback core offended [empathy:ackObstacles] I don't doubt it. [request:warnEarly] When they do, I expect a message.
+after:coldReasons afterPushback core offended [attack:sarcasm] There it is again. Never you. [attack:threat] Stick to that plan or you're history.
+after:coldTone afterPushback core offended [apology] You're right, I shouldn't have called you useless. [nextStep:checkIn] Let's meet on Friday and see how it went.
+core offended [apology] I've said I'm sorry. [openQuestion:probeCause] What's really causing it?
+core offended [dismissive] cry about it
+after:reputation afterPushback core disclosed [thanks:thanksForHonesty] Thank you for owning that. [offer:talkToSales] Leave Brett to me; [offer:routeRequests] I'll tell him all requests come via me now. [openQuestion:askPlan] What will you do to protect the report?
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] I expect he'd be embarrassed if he knew what it was costing you. [request:declineSales] From today, please don't take anything from them before the report's out.
+after:reputation afterPushback core disclosed [offer:talkToSales] you have my permission and ill back you up a hundred percent [reassurance:salesWillCope] and brett will be fine
+afterDisclosure core disclosed [thanks:thanksForHonesty] I appreciate you levelling with me. [openQuestion:askWhyYes] What goes through your head when they're standing there?
+after:cuePhone afterCue core [empathy:ackPressure] You seem under a lot of pressure. [openQuestion:probeOtherWork] So I'll ask: what were you doing all Wednesday?
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you. [reassurance:noShame] Lots of good people struggle with that. [request:commitNoon] But I need the report out by noon every Thursday, [request:warnEarly] and I need to know in advance if it won't be.
+afterDisclosure core disclosed [reassurance:noShame] see that wasnt so bad [closedQuestion:askOwnership] so would you accept now that its not really about the laptop its about what you said yes to
+afterCue core [empathy] I understand. [closedQuestion:guessSales] I'm asking directly, Carlos: is it sales?
+after:cueWednesday afterCue core [empathy:ackPressure] I see you are very busy. [openQuestion:probeOtherWork] What other things you have on Wednesday?
+after:cueTired afterCue core [openQuestion:askSalesWho] Who are you trying to keep happy?
+after:ownPace afterPushback core [refusal] No I don't think so. [request:commitNoon] I want it on time starting this week.
+after:upstream afterPushback core [agreement] I know. [request:warnEarly] Thats why I want you to tell me when they're holding you up.
+after:warnWhenSure afterPushback core [refusal:warnEarly] The day before.
+after:warnWhenSure afterPushback core [agreement] Fine.
+afterDisclosure core disclosed [hedge] Oh. Well, that's not so terrible, is it. [hedge+observation:salesUnfair] Although ten hours does seem, sort of, quite a lot.
+afterInterruption after:cuePhone afterCue core [hedge+closedQuestion:probePhone] You sure you don't want to get it?
+afterCue core [hedge+reassurance] No, of course not, I wouldn't want that. [hedge+decision:reportFirst] Maybe just see if the report can sneak in ahead of them, then?
+afterInterruption after:cuePhone afterCue core [hedge] ok. [hedge+request:commitNoon] so like thursday by 12 if u can yeah
+afterCue core [hedge+empathy] Oh, how maddening. [hedge+openQuestion:askSalesWho] And would these someones be from any particular bit of the building?
+afterCue core [hedge+reassurance:notInTrouble] I mean, I'm not cross or anything. [hedge+openQuestion:askSalesVolume] Does it come to much?
+afterCue core [hedge] I'm sure they are. [hedge+request:probeInvite] You can say who, you know, I shan't do anything drastic.
+after:escalateClient core conceded [concession:coverClient] Yes, I don't mind doing that.
+after:escalateThisWeek core conceded [refusal] No, hang on, Friday is too late. [refusal:takeBack] I shouldn't have said that. [request:commitNoon] I do need it on Thursday.
+after:escalateClient core conceded [concession:coverClient] Yeah I'll sweet talk them.
+after:escalateRecord core conceded [concession:dropRecord] Ok, we count like on time.
+core offended [explanation] I only asked you to message me. [reassurance:notInTrouble] I'm not trying to attack you.
+core offended [attack:sarcasm] Suits me. [closing] We're done.
+core offended [apology] That was an apology, Carlos. [nextStep:checkIn] Can we meet on Friday?
+afterCue core [empathy] Okay. That sounds hard. [openQuestion:probeOtherWork] Where do they go?
+after:coldEffort afterPushback core offended [attack:sarcasm] nobody asked u to. [attack:insultCompetence] maybe if u werent so slow u could go home
+core disclosed [praise:approvePlan] That works for me. [request:commitNoon] So the commitment is Thursday at noon, every week, [request:warnEarly] with a warning by Wednesday afternoon if anything's at risk. [agreementCheck] Agreed?
+after:evenings afterPushback core disclosed [refusal:noOvertime] No, that's what you've been doing and it's worn you out. [offer:routeRequests] Send them to me and I'll be the one who says no.
+after:revenue afterPushback core disclosed [refusal] no [decision:reportFirst] client first then sales [closedQuestion:askOwnership] and do you accept that the late ones were on you
+after:reputation afterPushback core disclosed [empathy:ackHardToRefuse] That's a heavy thing to feel responsible for. [reassurance:salesWillCope] But no deal hangs on one chart. [offer:limitSales] Let's give them a fixed two hours on Friday and nothing before.
+afterCue core [reassurance:notInTrouble] That's nothing to hide from me. [openQuestion:askSalesWho] Who are they, and what are the numbers for?
+after:revenue afterPushback core disclosed [refusal] No, it can't wait. [offer:routeRequests] Bring the big ones to me and I'll find a way.
+after:revenue afterPushback core disclosed [refusal] they might but no [impact:impact] we could lose an actual client chasing possible ones [request:commitNoon] so thursday noon every week yeah
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you. [ownership:managerFault] I ought to have seen it. [openQuestion:askOwnPart] What would you say you own in all this?
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you for honest answer. [request:declineSales] But you need learn to say no. [offer:talkToSales] I support you in this.
+afterCue core [decision:reportFirst] Ok but the client is the one you need to keep happy.
+after:fewHours afterPushback core [observation:clientComplained] Yes the client complained about it.
+after:cueWednesday afterCue core [advice:blockTime] Try blocking some time out. [nextStep:checkIn] And we'll have a catch up next week.
+after:cueWednesday afterCue core [request:blockTime] Arrange it. [closing] That's everything.
+after:cueWednesday afterCue core [request:commitNoon] Noon Thursday. Don't miss it.
+after:reputation afterPushback core disclosed [hedge+reassurance:salesWillCope] Oh, I'm sure he'd understand, if you sort of explained.
+afterCue core [hedge] Ah, okay. [hedge+request:commitNoon] Well, as long as the report's more or less on time, I suppose.
+after:escalateThisWeek core conceded [hedge+refusal:takeBack] Oh, sorry, I think we've got our wires crossed, I didn't mean it could be later.
+after:bestEffort afterPushback core [concession:acceptTrying] yeah i guess thats fine
+afterCue core [hedge+reassurance:notInTrouble] Oh heavens, no, nobody's in trouble. [hedge] I'd just quite like to know, I suppose.
+afterCue core [hedge+advice:practiseNo] Hmm. Could you maybe say "not right now", or something like that?
+afterDisclosure core disclosed [empathy] Oh, I did wonder. [hedge+offer:talkToSales] I know their manager a bit, I could sort of drop a hint?
+after:escalateRecord core conceded [concession:dropRecord] I don't think it needs to be in there, no.
+after:accuracy afterPushback core [concession:acceptTrying] Oh. No, don't skip the checks. Okay, whenever it's ready then.
+after:escalateRecord core conceded [concession:dropRecord] Consider it gone.
+core concluded conceded [thanks] Thank you Carlos, [closing] have nice day.
+after:cueWednesday afterCue core [openQuestion:probeOtherWork] What bits and pieces are those?
+after:cueWednesday afterCue core [empathy] That doesn't sound good. [request:probeOtherWork] Tell me about them.
+afterCue core [dismissive] Well that's your own fault for letting them. [attack:mockHelping] Stop being such a doormat.
+core offended [attack:sarcasm] go ahead. [attack:threat] ill tell them exactly how useless u are
+after:revenue afterPushback core disclosed [refusal] No. [decision:reportFirst] The report comes first, whatever the size of the deal. [request:noCaveats] I know you're nervous, but I do need a clear commitment.
+after:alreadyPromised afterPushback core disclosed [refusal:deadlineStands] It can't be late again, no. [offer:reassignSales] Forward me Brett's two and I'll get them covered. [request:warnEarly] And tell me straight away if anything else crops up.
+after:alreadyPromised afterPushback core disclosed [refusal] no not even once [request:warnEarly] and if its ever going to be late i need to hear from you on the wednesday
+after:alreadyPromised afterPushback core disclosed [refusal] I'm sorry, no. [request:practiseNo] Tell Brett he'll have them on Friday. [request:commitNoon] I need this week's out by noon more than any other.
+afterDisclosure core disclosed [thanks:thanksForHonesty] I'm glad that's out. [request:commitNoon] Let's agree that the report goes by noon from now on, [offer:talkToSales] and I'll deal with sales.
+after:alreadyPromised afterPushback core disclosed [refusal] No. [offer:talkToSales] I'll call Brett after this. [nextStep:checkIn] And let's have a ten-minute check-in each Wednesday until it's routine.
+after:bestEffort afterPushback core disclosed [refusal:noCaveats] no i want a straight yes
+after:reputation afterPushback core disclosed [empathy:ackHardToRefuse] I can see that matters to you. [openQuestion:askNextTime] What could you say to him that's kind and still a no?
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] No, they will respect you more. [request:commitNoon] So we agree, every Thursday until 12?
+after:smallJobs afterPushback core [advice:practiseNo] Just say you'll get back to them after Thursday.
+core yielded [thanks:thanksForHonesty] Thank you for admitting that. [request:warnEarly] Just keep me updated in future.
+after:others afterPushback core [explanation:sameStandard] This isn't about other people, its about you.
+after:askUnderstood core yielded [dismissive] Everyone is busy.
+after:revenue afterPushback core disclosed [hedge+refusal:reportFirst] Hmm, I don't know that it can, really, much as I'd like to say yes.
+after:upstream afterPushback core [hedge] I suppose a lot of it is, yes. [hedge+offer:chaseData] I could try and nudge them, maybe.
+after:escalateClient core conceded [refusal:takeBack] No, sorry, I haven't actually cut you any slack. [hedge+request:commitNoon] It does still need to be Thursday.
+after:escalateThisWeek core conceded [hedge] uh thats kinda late
+afterDisclosure core disclosed [hedge+empathy:ackSalesLoad] Ah, well, that would rather explain things. [hedge+openQuestion:askPlan] What do we do about that, do you suppose?
+afterInterruption afterCue core [hedge] No, I do see that. [hedge+closing] Well, something to think about, anyway.
+after:revenue afterPushback core disclosed [concession:allowSales] I suppose if it's a really important one then that's fair enough.
+after:accuracy afterPushback core [concession:excuseHim] No, no, you are off the hook, that's what I meant!
+after:escalateClient core conceded [concession:coverClient] I suppose I can.
+core concluded conceded [closing] Cheers Carlos, see you later.
+afterCue core [request:declineSales] Those need to wait until the report's done. [nextStep:checkIn] We'll speak again next week.
+afterCue core [reassurance:notInTrouble] I won't blow up again. [openQuestion:askSalesWho] Which people?
+after:smallJobs afterPushback core [attack] Rude? What's rude is leaving a client hanging, you wet blanket.
+after:alreadyPromised afterPushback core disclosed [refusal] No, there's no last time. [offer:talkToSales] I'll square it with Brett this afternoon. [closedQuestion:askCommitment] So do I have that commitment?
+after:askCheckIn core disclosed yielded [agreement] I do. [nextStep:checkIn] Let's say next Wednesday at four.
+after:askCheckIn core disclosed [agreement] yeah good idea [nextStep:checkIn] lets do friday at ten
+after:askIfSlipping core disclosed yielded [request:warnEarly] Tell me the minute you know, so I can get ahead of it with the client.
+core disclosed [reassurance:willBeTactful] I'll bear that in mind and be nice about it. [request:warnEarly] If you're worried about missing, an early warning covers you.
+after:falseAlarm afterPushback core disclosed [agreement] I really do. [explanation:warnEarly] A false alarm costs me ten seconds; a surprise costs us the client.
+after:askIfSlipping core disclosed yielded [request:warnEarly] you message me right then and we sort it out together
+after:revenue afterPushback core disclosed [praise:approvePlan] That sentence is exactly right. [refusal:reportFirst] And it applies to big deals too. [request:commitNoon] The report goes at noon regardless.
+after:askIfSlipping core disclosed [request:warnEarly] You send me message immediately.
+after:askIfSlipping core [request:warnEarly] Let me know.
+after:askCheckIn core yielded [agreement] Sure, [nextStep:checkIn] how about next Friday?
+after:askExpectation core [agreement:commitNoon] Yes it is.
+after:askCheckIn core yielded [refusal] Not necessary.
+after:askIfSlipping core disclosed [hedge+request:warnEarly] Oh, just, I suppose, mention it to me, if you get a second?
+after:askExpectation core [hedge+agreement:commitNoon] Well, yes, that's the idea, more or less.
+after:smallJobs afterPushback core [hedge+empathy] I know, it's tricky. [hedge+closing] Anyway, I've probably kept you long enough.
+afterInterruption after:escalateClient core conceded [hedge+refusal] i dont really want to do that tbh
+after:reputation afterPushback core disclosed [hedge+offer:talkToSales] I could make out it was my idea, I suppose.
+after:smallJobs afterPushback core [hedge] Yes, I suppose it is, in a way.
+after:escalateThisWeek core disclosed conceded [hedge] Oh, I hadn't really meant this week. [hedge:defer] Let me see what I can do.
+after:escalateRecord core conceded [concession:dropRecord] If it makes you feel better, yes.
+core yielded [thanks:thanksForHonesty] I appreciate that. [apology] And I'm sorry for how I started this.
+afterDisclosure core disclosed [reflection:ackSalesLoad] So that's it. [offer:talkToSales] I'll put a stop to it today.
+afterDisclosure core disclosed [attack:mockHelping] So you've been running errands for sales like a good little lapdog. [attack] Pathetic.
+core disclosed yielded [thanks] Thank you. [nextStep:checkIn] Let's check in next Thursday afternoon, once it's gone.
+core disclosed yielded concluded [praise:approvePlan] That's exactly it. [thanks:thanksForHonesty] Thanks for being straight with me today, Carlos.
+core disclosed yielded [praise:approvePlan] brilliant [request:commitNoon] so thursday noon every week yeah
+after:askCheckIn core disclosed yielded [agreement] Yes, let's. [nextStep:checkIn] Fridays at nine, for the next four weeks.
+core disclosed yielded [thanks] Good man. [reassurance:confidence] I know you can do this.
+after:askAboutSales core disclosed yielded [agreement:checkIn] yeah ill send you an invite for next week
+core yielded concluded [agreement] Perfect. [closing] Thanks Carlos, that's all.
+after:askCheckInAgain core yielded [closing] Correct. That's all.
+afterInterruption core concluded conceded [closing] Okay, speak soon.
+after:opening firstExchange [attack:sarcasm] Late to a meeting about lateness. Unbelievable. [attack:insultCompetence] Can you actually tell the time?
+after:opening firstExchange [observation:threeOfFour] Three reports late out of four [observation:clientComplained] and the client's screaming at me. [attack] It's pathetic.
+after:opening firstExchange [attack:insultCompetence] You're useless, Carlos. [observation:lateReports] The report is late every single week.
+after:opening firstExchange [attack] What the hell have you been playing at? [observation:clientComplained] The client has complained. [attack:insultCharacter] You're a lazy sod.
+after:opening firstExchange [attack] Shut up about the stairs. [observation:lateReports] Your reports are late [attack:threat] and you're this close to being sacked.
+after:opening firstExchange [attack:insultCompetence] I've never had such a hopeless analyst. [observation:threeOfFour] Three missed deadlines in a month.
+after:opening firstExchange [attack] im sick of your bullshit carlos [observation:lateReports] the report was late again
+after:opening firstExchange [attack:insultCompetence] You are very bad worker. [observation:lateReports] Report is late all the time. [attack] Shame on you.
+offended [agreement] Fine, let's stick to the work. [observation:threeOfFour] The report was late three of the last four weeks.
+after:coldEffort afterPushback core offended [explanation] Two good years is why you're getting a conversation. [request:commitNoon] I need it in by noon on Thursday.
+after:coldReasons afterPushback core offended [request:askObstacles] Go on then, what were they?
+after:coldEffort afterPushback core offended [explanation:noOvertime] I never asked for your evenings. [request:commitNoon] I asked for one report, on time.
+after:coldEffort afterPushback core offended [explanation] Then I'm telling you it's serious. [observation:clientComplained] The client has complained. [openQuestion:askPlan] What are you going to change?
+after:coldReasons afterPushback core offended [refusal:noExcuses] You're right, I don't. [request:warnEarly] What I want is a warning when it's going to be late.
+after:coldTone afterPushback core offended [apology] fine sorry. [openQuestion:probeCause] so why was it late
+after:coldTone afterPushback core offended [apology] Ok, maybe I was too strong, excuse me. [request:commitNoon] But report must be on time.
+after:coldReasons afterPushback core offended [request:probeCause] Try me. What were the causes?
+core offended [agreement] Good, as long as it's understood. [request:warnEarly] And tell me beforehand if there's a problem.
+core offended [explanation] I'm not joking, I'm asking. [openQuestion:askObstacles] What went wrong?
+core offended [agreement] Perhaps it was. [nextStep:checkIn] We'll meet next week and see where we are.
+after:coldReasons afterPushback core offended [empathy:ackObstacles] Maybe they did. [observation:noWarning] You still should have told me.
+after:coldEffort afterPushback core offended [agreement] It counts for something. [closedQuestion:askCommitment] So can I rely on you from here?
+afterCue core [openQuestion:probeOtherWork] why not
+after:coldEffort afterPushback core offended [praise:goodWork] Yes, it counts, you were good before. [apology] I am sorry for my words.
+core offended [request:commitNoon] Whatever they were, I need it by Thursday noon from now on. [agreementCheck] Agreed?
+after:coldReasons afterPushback core offended [nextStep:checkIn] We'll review it in two weeks. [thanks] Thank you.
+afterCue core [apology] I shouldn't have called you useless. It was wrong of me.
+after:coldTone afterPushback core offended [closing] That's everything. You can go.
+core offended [nextStep:writeUp] I'll send you an email confirming what I expect.
+after:coldTone afterPushback core offended [agreement] Right. [closing] Then we'll leave it there.
 `;

@@ -115,7 +115,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: '!again !yielded now:noWarning !now:clientComplained',
-        text: 'Three late, yes, and no word from me. I kept thinking I was nearly done.',
+        text: 'Three late, yes, and I never warned you. I kept thinking I was nearly done.',
       },
       {
         when: 'again !yielded',
@@ -933,6 +933,10 @@ export const statements: Record<string, IntentScript> = {
         when: 'conceded',
         text: ['I’ll try to drop you a line, if I spot it in time.', 'A heads-up when I remember. Sure.'],
       },
+      {
+        when: '!yielded after:askIfSlipping|after:askIfSlippingAgain',
+        text: 'Just tell you. Put like that, it isn’t complicated.',
+      },
     ],
   },
   ownIt: {
@@ -959,7 +963,7 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'defensive',
     lines: [
       {
-        when: '!yielded !disclosed',
+        when: '!yielded !disclosed !now:askOwnPart|now:askOwnership',
         text: [
           'I’ll own a share of it. I’d want to discuss the percentage.',
           'Some of it’s me, obviously. I just don’t think I’m the only variable.',
@@ -967,7 +971,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!yielded disclosed !now:talkToSales|now:routeRequests',
+        when: '!yielded disclosed !now:talkToSales|now:routeRequests|now:askOwnPart',
         emotion: 'embarrassed',
         text: [
           'Nobody forced me to say yes to them, I know. I’m getting there.',
@@ -1643,6 +1647,18 @@ export const statements: Record<string, IntentScript> = {
         text: 'I don’t like disappointing people, no. That’s closer than you might think.',
       },
       { when: '!disclosed', text: 'I do like to be useful. Possibly to a fault.' },
+      {
+        when: 'disclosed !conceded !yielded question',
+        text: 'It is hard for me. With sales out of my Wednesday it’s doable, and I know that starts with me.',
+      },
+      {
+        when: 'disclosed !conceded !yielded act:request|act:decision|act:advice !question',
+        text: 'It is hard for me. And you’re right, it can’t carry on like that.',
+      },
+      {
+        when: 'disclosed !conceded !yielded act:offer !question',
+        text: 'It is hard for me. I’d be glad of a hand with it.',
+      },
     ],
   },
   ackSalesLoad: {
@@ -1686,6 +1702,18 @@ export const statements: Record<string, IntentScript> = {
           'That’s about the shape of it. Lots of small things, none of them the report.',
           'Something like that, yes. It doesn’t leave much of the day.',
         ],
+      },
+      {
+        when: 'disclosed !conceded !yielded question',
+        text: 'That’s where the time’s gone, yes. With sales out of my Wednesday it’s doable, and I know that starts with me.',
+      },
+      {
+        when: 'disclosed !conceded !yielded act:request|act:decision|act:advice !question',
+        text: 'That’s where the time’s gone, yes. And you’re right, it can’t carry on like that.',
+      },
+      {
+        when: 'disclosed !conceded !yielded act:offer !question',
+        text: 'That’s where the time’s gone, yes. I’d be glad of a hand with it.',
       },
     ],
   },
@@ -1732,6 +1760,18 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'conceded', text: 'And thank you for taking it so lightly.' },
+      {
+        when: 'disclosed !conceded !yielded question',
+        text: 'It’s a relief to have said it. With sales out of my Wednesday it’s doable, and I know that starts with me.',
+      },
+      {
+        when: 'disclosed !conceded !yielded act:request|act:decision|act:advice !question',
+        text: 'It’s a relief to have said it. And you’re right, it can’t carry on like that.',
+      },
+      {
+        when: 'disclosed !conceded !yielded act:offer !question',
+        text: 'It’s a relief to have said it. I’d be glad of a hand with it.',
+      },
     ],
   },
   notInTrouble: {
@@ -1775,6 +1815,7 @@ export const statements: Record<string, IntentScript> = {
           'Thanks. I won’t lose any sleep over it, then.',
         ],
       },
+      { when: '!disclosed afterCue !conceded', next: 'cueAlmost', text: 'That helps, thank you.' },
     ],
   },
   noShame: {
@@ -1810,6 +1851,7 @@ export const statements: Record<string, IntentScript> = {
           'Kind of you to say. It feels a bit silly from in here.',
         ],
       },
+      { when: '!disclosed afterCue !conceded', next: 'cueAlmost', text: 'That’s good of you.' },
     ],
   },
   goodWork: {
@@ -2209,6 +2251,7 @@ export const statements: Record<string, IntentScript> = {
       'You too. I’d never have guessed that from the outside.',
       'It’s oddly cheering that it isn’t only me.',
       'That makes a sample of two, then. I feel less peculiar.',
+      { when: '!disclosed afterCue !conceded', next: 'cueAlmost', text: 'You too. That makes it easier.' },
     ],
   },
   confidence: {
