@@ -1,4 +1,5 @@
 import type { CoachingScript } from '@coach/engine/persona/personaSchema';
+import { HURT_ACKNOWLEDGED, STEP_PROPOSED } from './conditions.ts';
 
 export const coaching: CoachingScript = {
   goalItems: [
@@ -23,7 +24,7 @@ export const coaching: CoachingScript = {
     {
       id: 'hurtAcknowledged',
       label: 'You acknowledged what hurt him',
-      when: 'disclosed !offended said:ownMistake|said:apologiseForIt|said:acknowledgeHurt|said:reflectEmail|said:withdrawalMakesSense',
+      when: `disclosed !offended ${HURT_ACKNOWLEDGED}`,
       tip: {
         rule: 'Try acknowledging what he tells you before you explain it.',
         line: 'That must have hurt. I can see why you pulled back.',
@@ -32,7 +33,7 @@ export const coaching: CoachingScript = {
     {
       id: 'stepAgreed',
       label: 'He agreed to one next step',
-      when: 'persuaded !conceded said:followUp|said:tellFirst|said:nextProject|said:involveHim|said:creditPublicly|said:returnToReviews|said:bringIdeas',
+      when: `persuaded !conceded ${STEP_PROPOSED}`,
       tip: { rule: 'Try ending with one small step and a day.', line: 'Let’s sit down again on Thursday.' },
     },
   ],
@@ -143,7 +144,7 @@ export const coaching: CoachingScript = {
         ],
       },
       {
-        when: 'disclosed !said:ownMistake|said:apologiseForIt|said:acknowledgeHurt|said:reflectEmail|said:withdrawalMakesSense',
+        when: `disclosed !${HURT_ACKNOWLEDGED}`,
         aim: 'Own your part',
         lines: ['I should have told you first. That must have hurt.', 'I’m sorry you found out that way.'],
       },
@@ -203,12 +204,12 @@ export const coaching: CoachingScript = {
       text: 'No idea what that was for. I don’t think they’ve noticed.',
     },
     {
-      when: 'persuaded disclosed said:ownMistake|said:apologiseForIt|said:acknowledgeHurt|said:reflectEmail|said:withdrawalMakesSense said:followUp|said:tellFirst|said:nextProject|said:involveHim|said:creditPublicly|said:returnToReviews|said:bringIdeas',
+      when: `persuaded disclosed ${HURT_ACKNOWLEDGED} ${STEP_PROPOSED}`,
       emotion: 'relieved',
       text: 'I said it, they heard it, and something will change. I might speak up again.',
     },
     {
-      when: 'disclosed said:ownMistake|said:apologiseForIt|said:acknowledgeHurt|said:reflectEmail|said:withdrawalMakesSense',
+      when: `disclosed ${HURT_ACKNOWLEDGED}`,
       emotion: 'thoughtful',
       text: 'They understand why it hurt. I’ll see whether anything comes of it.',
     },

@@ -7,6 +7,7 @@ export const mistakes: Record<string, IntentScript> = {
     patterns: [
       'take_your_word|if_you_say_so|false_alarm|good_enough_for_me !#negated !#question',
       'glad|good_to_hear fine|okay|well !#negated !#question !tell',
+      'if_you_say fine|okay|ok that_is_fine|good_enough|great !but !#negated',
     ],
     examples: [
       'Okay, if you say you’re fine.',
@@ -129,10 +130,12 @@ export const mistakes: Record<string, IntentScript> = {
       'Right. Nobody’ll miss me, then. [He nods to himself.]',
       'Thanks. I suppose. [He doesn’t look pleased.]',
       { when: 'word:review|word:meeting', text: 'Not needed, then. Thought so.' },
+      { when: 'word:camera !word:review', text: 'Camera stays off, then. [He doesn’t look relieved.]' },
     ],
     checkLines: [
       'You’re making it easy to stay out of things. Is that what you’d prefer?',
       '[He frowns.] So it’s all the same to you if I stay away?',
+      { when: 'word:camera !word:review', text: 'Camera off, then. And we just leave it at that?' },
     ],
   },
   promiseProject: {
@@ -197,7 +200,7 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'withdrawn',
     lines: [
       {
-        when: '!disclosed',
+        when: '!disclosed now:lecture',
         text: [
           'Understood. [He has stopped looking at you.]',
           'Point taken. [His face goes blank.]',
@@ -205,17 +208,17 @@ export const mistakes: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed now:lecture',
         text: ['I tell you that, and get the rules. Right.', 'Understood. Should’ve stuck with “fine”.'],
       },
       {
-        when: '!disclosed',
+        when: '!disclosed now:lecture',
         text: [
           'You’ll get what’s required. [He says it to the table.]',
           'I know what the job is. I’ll do it.',
         ],
       },
-      { when: 'disclosed', text: 'I’ll do what’s required. Doesn’t change how it felt.' },
+      { when: 'disclosed now:lecture', text: 'I’ll do what’s required. Doesn’t change how it felt.' },
     ],
   },
   fillSilence: {
@@ -243,14 +246,14 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'withdrawn',
     lines: [
       {
-        when: '!disclosed',
+        when: '!disclosed now:fillSilence',
         text: [
           '[Whatever he was about to say, he puts it away.]',
           'Give me a second. It doesn’t come out on demand.',
           'Rushing me won’t get it out faster.',
         ],
       },
-      { when: 'disclosed', text: 'I’ve said it. Took me a month, so give me a second.' },
+      { when: 'disclosed now:fillSilence', text: 'I’ve said it. Took me a month, so give me a second.' },
     ],
   },
   minimise: {
@@ -277,7 +280,7 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'hurt',
     lines: [
       {
-        when: 'disclosed',
+        when: 'disclosed now:minimise',
         text: [
           'Small to you, maybe. It was six months to me.',
           'Knew you’d see it that way. It’s why I didn’t say.',
@@ -285,7 +288,7 @@ export const mistakes: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!disclosed',
+        when: '!disclosed now:minimise',
         text: [
           'Sure. Probably nothing. [He doesn’t sound it.]',
           'I’ll get over it, then. [He folds his arms.]',
@@ -315,11 +318,11 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'hurt',
     lines: [
       {
-        when: 'disclosed',
+        when: 'disclosed now:blameOthers',
         text: ['Whoever decided. Your name was on the email.', 'Maybe not your call. Telling me was.'],
       },
       {
-        when: '!disclosed',
+        when: '!disclosed now:blameOthers',
         text: ['So it’s coming from someone else. Figures.', 'Not down to you. Right. Never is.'],
       },
     ],
@@ -349,15 +352,15 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'defensive',
     lines: [
       {
-        when: 'disclosed',
+        when: 'disclosed now:blameTom',
         text: [
           'Could’ve handled it better. Yeah. So could you.',
           'So it’s my fault. [He nods.] Tidy.',
-          'My part’s my part. You still sent the email.',
+          'Maybe I could’ve spoken up. You could’ve asked.',
         ],
       },
       {
-        when: '!disclosed',
+        when: '!disclosed now:blameTom',
         text: ['Down to me, then. [He nods.] Right.', 'Maybe. It didn’t start with me, though.'],
       },
     ],
@@ -390,7 +393,11 @@ export const mistakes: Record<string, IntentScript> = {
   },
   insultCharacter: {
     kind: 'insult',
-    patterns: ['you_are|you_are_being|stop_being +@insult !#negated'],
+    patterns: [
+      'you_are|you_are_being|stop_being +@insult !#negated',
+      '#listener like teenager|toddler|brat|baby|child !#negated !treat !feel',
+      '#speaker #listener sick_of|sick_and_tired|fed_up_with|had_enough_of !#negated !@perception !if',
+    ],
     examples: [
       'You’re sulking like a teenager.',
       'Grow up.',
@@ -411,7 +418,7 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'So that’s your opinion of me. Good to know.',
       '[He stares at the wall.] Well. Now I know what you think of me.',
-      'Didn’t come here to be spoken to like that.',
+      '[Quietly.] No need to get personal.',
     ],
   },
   insultTalent: {
@@ -524,14 +531,14 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: 'disclosed',
+        when: 'disclosed now:conditionalApology',
         text: [
           'That’s about half a sorry. [He looks at the table.]',
           'Carefully put. It did hurt, you know.',
           'Bit lukewarm, that. It knocked me flat.',
         ],
       },
-      { when: '!disclosed', text: '[He shrugs.] Carefully worded, that.' },
+      { when: '!disclosed now:conditionalApology', text: '[He shrugs.] Carefully worded, that.' },
     ],
   },
   assertAuthority: {
@@ -550,7 +557,7 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'withdrawn',
     lines: [
       {
-        when: 'disclosed',
+        when: 'disclosed now:assertAuthority',
         text: [
           'Your call. Never said it wasn’t. I only wanted telling.',
           'Wasn’t after a vote. Just two minutes’ warning.',
@@ -558,7 +565,7 @@ export const mistakes: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!disclosed',
+        when: '!disclosed now:assertAuthority',
         text: [
           'You’re in charge. Hadn’t forgotten.',
           'You decide, I find out. I know how it goes.',
@@ -586,7 +593,7 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'anxious',
     lines: [
       {
-        when: '!disclosed',
+        when: '!disclosed now:formalWarning',
         text: [
           'So it could go formal. With every deadline met. Understood.',
           '[He goes still.] That’s a warning, then. I heard it.',
@@ -594,7 +601,7 @@ export const mistakes: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'disclosed',
+        when: 'disclosed now:formalWarning',
         text: [
           'I tell you what’s wrong, and get a warning. Right.',
           'Make it official, then. Put the email in the file too.',

@@ -7,6 +7,21 @@ import {
   STEP_PROPOSED,
 } from './conditions.ts';
 
+const OBSERVATION_IN_MESSAGE = 'now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers';
+
+/** Before the core message, a mention of the topic states the observation, however hedged the clause is. */
+const observationAnswers: MoveScript['answers'] = [
+  {
+    when: `word:review !${OBSERVATION_IN_MESSAGE} !word:output|word:discipline|now:notInTrouble|now:notAboutWork`,
+    states: 'noticeReviews',
+  },
+  { when: `word:camera !${OBSERVATION_IN_MESSAGE}`, states: 'noticeCamera' },
+  {
+    when: `word:withdrawn|word:terse|word:engagement !${OBSERVATION_IN_MESSAGE} !now:smallTalk|now:changeSetting`,
+    states: 'noticeChange',
+  },
+];
+
 export const moves: Record<string, MoveScript> = {
   opening: {
     kind: 'opening',
@@ -17,18 +32,7 @@ export const moves: Record<string, MoveScript> = {
       '[He comes in and doesn’t quite look at you.] You said a quick chat.',
     ],
     answers: [
-      {
-        when: 'word:review !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !word:output|word:discipline|now:notInTrouble|now:notAboutWork',
-        states: 'noticeReviews',
-      },
-      {
-        when: 'word:camera !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers',
-        states: 'noticeCamera',
-      },
-      {
-        when: 'word:withdrawn|word:terse|word:engagement !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !now:smallTalk|now:changeSetting',
-        states: 'noticeChange',
-      },
+      ...observationAnswers,
       { when: 'yes brief', lines: ['[He nods and waits.]', 'Well. I’m here.'] },
     ],
     expects: ['noticeChange', 'howAreYou', 'care', 'notInTrouble', 'askForTime'],
@@ -43,18 +47,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'said:notInTrouble', text: 'What’s it about, then?' },
     ],
     answers: [
-      {
-        when: 'word:review !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !word:output|word:discipline|now:notInTrouble|now:notAboutWork',
-        states: 'noticeReviews',
-      },
-      {
-        when: 'word:camera !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers',
-        states: 'noticeCamera',
-      },
-      {
-        when: 'word:withdrawn|word:terse|word:engagement !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !now:smallTalk|now:changeSetting',
-        states: 'noticeChange',
-      },
+      ...observationAnswers,
       { when: 'act:hedge', lines: ['[He nods slowly, waiting for the rest.]'] },
     ],
     expects: ['noticeChange', 'noticeCamera', 'noticeReviews', 'care'],
@@ -65,18 +58,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'guarded',
     lines: ['Was there something specific?', 'Did you have something particular to say?'],
     answers: [
-      {
-        when: 'word:review !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !word:output|word:discipline|now:notInTrouble|now:notAboutWork',
-        states: 'noticeReviews',
-      },
-      {
-        when: 'word:camera !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers',
-        states: 'noticeCamera',
-      },
-      {
-        when: 'word:withdrawn|word:terse|word:engagement !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !now:smallTalk|now:changeSetting',
-        states: 'noticeChange',
-      },
+      ...observationAnswers,
       { when: 'yes brief', lines: ['Thought there might be.', '[He braces slightly.]'] },
       { when: 'no brief', lines: ['Just a chat, then. Huh.'] },
     ],
@@ -100,21 +82,7 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     emotion: 'guarded',
     lines: ['What made you ask today?', 'What’s brought this on?'],
-    answers: [
-      {
-        when: 'word:review !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !word:output|word:discipline|now:notInTrouble|now:notAboutWork',
-        states: 'noticeReviews',
-      },
-      {
-        when: 'word:camera !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers',
-        states: 'noticeCamera',
-      },
-      {
-        when: 'word:withdrawn|word:terse|word:engagement !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !now:smallTalk|now:changeSetting',
-        states: 'noticeChange',
-      },
-      { when: 'act:hedge', lines: ['Must be some reason.'] },
-    ],
+    answers: [...observationAnswers, { when: 'act:hedge', lines: ['Must be some reason.'] }],
     expects: ['noticeChange', 'care', 'noticeReviews'],
     when: `!offended !${HINT_GIVEN}`,
   },
@@ -123,20 +91,7 @@ export const moves: Record<string, MoveScript> = {
     tier: 3,
     emotion: 'withdrawn',
     lines: ['[He waits for you to say why he’s here.]', 'Still don’t know why I’m here.'],
-    answers: [
-      {
-        when: 'word:review !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !word:output|word:discipline|now:notInTrouble|now:notAboutWork',
-        states: 'noticeReviews',
-      },
-      {
-        when: 'word:camera !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers',
-        states: 'noticeCamera',
-      },
-      {
-        when: 'word:withdrawn|word:terse|word:engagement !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !now:smallTalk|now:changeSetting',
-        states: 'noticeChange',
-      },
-    ],
+    answers: [...observationAnswers],
     expects: ['noticeChange', 'care'],
     when: `!offended !${HINT_GIVEN}`,
   },
@@ -145,20 +100,7 @@ export const moves: Record<string, MoveScript> = {
     when: 'offended !said:whyAbsent !said:returnToReviews|said:cameraOn',
     emotion: 'defensive',
     lines: ['What is it I’m meant to have done?', 'What’s the actual complaint?'],
-    answers: [
-      {
-        when: 'word:review !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !word:output|word:discipline|now:notInTrouble|now:notAboutWork',
-        states: 'noticeReviews',
-      },
-      {
-        when: 'word:camera !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers',
-        states: 'noticeCamera',
-      },
-      {
-        when: 'word:withdrawn|word:terse|word:engagement !now:noticeChange|now:noticeCamera|now:noticeReviews|now:noticeAnswers !now:smallTalk|now:changeSetting',
-        states: 'noticeChange',
-      },
-    ],
+    answers: [...observationAnswers],
     expects: ['noticeChange', 'noticeCamera', 'noticeReviews'],
   },
   promptObvious: {
@@ -180,7 +122,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'core', text: ['I’m fine, though.', 'Really, I’m fine.'] },
       { when: '!core', text: 'I’m fine. Honestly.' },
       {
-        when: 'core question|act:closedQuestion !now:whatIsWrong|now:askWorkload|now:askColleague',
+        when: 'core question|act:closedQuestion !now:whatIsWrong|now:askWorkload|now:askColleague|now:returnToReviews|now:cameraOn|now:lightenLoad|now:followUp|now:changeSetting|act:agreementCheck',
         text: 'It’s nothing in particular. I’m fine.',
       },
     ],
@@ -389,7 +331,7 @@ export const moves: Record<string, MoveScript> = {
   },
   forgetIt: {
     kind: 'pushback',
-    when: `disclosed !offended !question !said:itMatters !${STEP_PROPOSED} !act:dismissive`,
+    when: `disclosed !offended !question !said:itMatters !${STEP_PROPOSED} !act:dismissive|now:generalHelp !after:goodEnough`,
     emotion: 'embarrassed',
     lines: [
       'Anyway. It’s done now. We can forget it.',
@@ -633,7 +575,7 @@ export const moves: Record<string, MoveScript> = {
   },
   alreadyHappened: {
     kind: 'pushback',
-    when: `!disclosed !offended !yielded played:doesNotMatter|played:soundsPetty !${MISTAKE_IN_MESSAGE}`,
+    when: `!disclosed !offended !yielded played:doesNotMatter|played:soundsPetty !${MISTAKE_IN_MESSAGE} !played:projectHint`,
     emotion: 'resigned',
     lines: [
       'Saying what’s wrong won’t change it, though. It’s already happened.',
@@ -926,6 +868,7 @@ export const moves: Record<string, MoveScript> = {
         when: `no|yes|assent|act:refusal|act:reassurance|now:wantToHear !${HOSTILITY_IN_MESSAGE}`,
         means: 'held',
         states: 'safeToSay',
+        lines: [{ next: 'none', text: '[He nods.] All right. It was an email you sent, a month ago.' }],
       },
     ],
     expects: ['safeToSay', 'notInTrouble', 'wantToHear'],

@@ -444,6 +444,7 @@ export const questions: Record<string, IntentScript> = {
         next: 'none',
         text: '[He nods.] Reading it with everyone else. That was the worst.',
       },
+      { when: '!disclosed word:home', next: 'doesNotMatter', text: 'It’s work, not home. [He stops there.]' },
     ],
   },
   askHome: {
@@ -913,6 +914,11 @@ export const questions: Record<string, IntentScript> = {
         emotion: 'guarded',
         text: ['[He hesitates.] One thing, maybe.', 'There might be something. [He doesn’t go on.]'],
       },
+      {
+        when: 'disclosed after:goodEnough no|now:notYourAbility',
+        text: 'Good to know it wasn’t me. That’s the lot, I think.',
+      },
+      { when: 'disclosed yielded', text: 'No, I think that covers it. Thanks.' },
     ],
   },
   askCurrentWork: {
@@ -1118,7 +1124,7 @@ export const questions: Record<string, IntentScript> = {
   offerExplanation: {
     kind: 'question',
     expectedWhen: 'disclosed',
-    patterns: [],
+    patterns: ['do_you_want|would_you_like|would_it_help hear|know|explain why|reason|reasoning #question'],
     examples: [
       'Would it help if I explained why?',
       'Do you want to hear the reasoning?',

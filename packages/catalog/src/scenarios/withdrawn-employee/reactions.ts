@@ -141,8 +141,8 @@ export const reactions: PersonaScript['reactions'] = {
   ],
   concessionDenied: [
     'All right. [He stays seated.]',
-    '[He settles again.] Not leaving it, then.',
-    'Right. Thought that was my way out.',
+    '[He nods.] Misread you, then.',
+    'Right. Got that wrong. [He waits.]',
   ],
   retraction: [
     {
@@ -162,7 +162,7 @@ export const reactions: PersonaScript['reactions'] = {
       text: [
         '[He looks at you for a moment.] Wow. Okay.',
         'That was unnecessary. [He folds his arms.]',
-        '[His face shuts.] Nothing to say to that.',
+        '[His face shuts.] That’s how it’s going to be, then.',
         '[He stares at you.] That’s out of order.',
       ],
     },
@@ -172,7 +172,7 @@ export const reactions: PersonaScript['reactions'] = {
       text: [
         '[He stares at the table and says nothing.]',
         'I’d like someone from HR here.',
-        'Say what you like. I’ve stopped listening.',
+        'Say what you like. [He has stopped looking up.]',
         '[He writes down what you said, and the time.]',
         'Do what you like. I’m not rising to it.',
         '[He puts his coat on, and doesn’t look at you.]',
@@ -552,7 +552,7 @@ export const reactions: PersonaScript['reactions'] = {
     { when: 'conceded', text: '[He watches you not quite say it.]' },
     { when: '!core !conceded !played:fine', text: 'Right. I’m okay, if that’s the question.' },
     {
-      when: 'core !disclosed !conceded',
+      when: 'core !disclosed !conceded !played:projectHint|played:doesNotMatter',
       text: [
         '[He shifts.] It’s just been an odd month. Here, I mean.',
         '[He turns his pen over.] There’s a bit more to it. Hard to put into words.',
@@ -579,6 +579,17 @@ export const reactions: PersonaScript['reactions'] = {
       text: 'Could be worth a try. If it really happens.',
     },
     { when: 'disclosed core act:empathy|word:feeling', text: 'It did get to me, yeah. More than a bit.' },
+    {
+      when: 'played:doesNotMatter !played:projectHint !disclosed !conceded',
+      asks: 'projectHint',
+      text: '[He hesitates.] It’s to do with a project, if you must know.',
+    },
+    {
+      when: 'played:projectHint !disclosed !conceded',
+      asks: 'safetyCheck',
+      text: '[He hesitates.] It involves you, that’s the thing. You won’t hold it against me?',
+    },
+    { when: 'now:returnToReviews|now:cameraOn core', text: 'I can try. Not sure what difference it’d make.' },
   ],
   retreat: [
     {
@@ -728,10 +739,11 @@ export const reactions: PersonaScript['reactions'] = {
     { when: 'word:quitting', text: 'Haven’t gone anywhere yet.' },
     {
       when: 'word:feeling',
-      text: ['Not great at the feelings part.', '[He nods.] There’s some of that about.'],
+      text: ['[He shifts, uncomfortable.] Right.', '[He takes that in, and looks away.]'],
     },
     { when: 'word:trust', text: 'Trust’s slow. With me, anyway.' },
     { when: 'word:withdrawn', text: 'Quiet’s become a habit.' },
+    { when: 'word:apology offended', text: '[He nods, stiffly.] Heard the sorry.' },
   ],
   fallback: [
     '[He takes that in.]',

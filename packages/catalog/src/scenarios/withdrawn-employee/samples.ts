@@ -2889,4 +2889,276 @@ afterCheck core disclosed [concession:promiseProject] Yes, I promise.
 after:forgetIt afterPushback core disclosed [attack] Gladly. [closing] Now get back to work and stop sulking.
 core disclosed offended [attack] Then you know where the door is.
 after:forgetIt afterPushback core disclosed [attack:insultTalent] Are you even listening? I said you weren't good enough.
+after:opening firstExchange [thanks] I appreciate you coming, Tom. [reassurance:notAboutWork] Everything you've delivered has been on time, so this isn't about that. [observation:noticeChange] You've just seemed a long way from your usual self this month. [openQuestion:howAreYou] How's it been going, honestly?
+after:opening firstExchange [greeting] Hi Tom. [observation:noticeCamera+noticeReviews] Over the last four weeks I've seen your camera go off and two design reviews go by without you. [impact:teamImpact] We've felt the gap. [closedQuestion:whenStarted] Was there something that set it off?
+after:opening firstExchange [greeting] hey [thanks] thanks for coming by [observation:noticeChange] so ive been noticing youre not really joining in like you used to [reassurance:notInTrouble] and im not mad or anything [openQuestion:howAreYou] i just want to know how youre doing
+after:opening firstExchange [greeting] Hi Tom, make yourself comfortable. [agenda] I thought we'd skip the usual updates today. [openQuestion:howAreYou] What's work been like for you recently?
+after:opening firstExchange [greeting] Howya Tom. [reassurance:notInTrouble] Relax, you're grand. [observation:noticeChange] You've been fierce quiet the last while, that's all. [closedQuestion:whatIsWrong] Is there something eating you?
+after:opening firstExchange [thanks] Thanks, Tom. [observation:noticeChange] I've noticed you've pulled back from the team, [explanation] and I'd rather ask than make up a story about why. [openQuestion:whatIsWrong] What should I know?
+after:opening firstExchange [greeting] Hi Tom, sit please. [observation:noticeReviews] I saw you didn't came to two reviews, [observation:noticeAnswers] and in daily you say only one word. [closedQuestion:howAreYou] All is good with you?
+after:opening firstExchange [greeting] Hey Tom. [explanation:care] Just wanted to check in on you as a human being. [observation:noticeChange] You've seemed really flat. [closedQuestion:askHome] Is it work stuff or life stuff?
+after:opening firstExchange [greeting] Hi Tom. [observation:noticeChange] I've noticed your attitude has changed recently, [impact:teamImpact] and it's having an impact on the team. [closedQuestion:wantToHear] Do you want to tell me about it?
+after:opening firstExchange [agreement] Yes. [observation:noticeReviews] You missed two design reviews, Tom. [request:lecture] They're important and I expect everyone there. [openQuestion:whatIsWrong] What's going on?
+after:opening firstExchange [greeting] hey tom. [closedQuestion:howAreYou] u alright? [observation:noticeChange] you seem kinda off latley
+after:opening firstExchange [thanks] Thanks for coming. [observation:noticeChange] You used to be really engaged and now you're not. [closedQuestion:askLeaving] Are you still enjoying the job?
+after:opening firstExchange [observation:noticeReviews+noticeCamera] Two reviews missed, camera off. [request:lecture] I need that corrected.
+after:opening firstExchange [observation:noticeChange] You are withdrawn. [closedQuestion:askHome] Is it personal or professional?
+after:opening firstExchange [hedge] Oh, hi, yes, so it's probably nothing, and tell me to mind my own business, [hedge+observation:noticeChange] but you've maybe seemed a little bit not-quite-you? [hedge+closedQuestion:howAreYou] Is everything sort of alright?
+after:opening firstExchange [hedge+agenda] Yeah, I just thought, since it's been a while, we could maybe have a bit of a, not a review, just a chat really, about how it's all going and that.
+after:opening firstExchange [hedge] So, I'm not having a go, at all, [hedge+observation:noticeAnswers] it's just the answers have been kind of on the short side, lately, [hedge+observation:noticeCamera] and the camera and, you know, all that.
+after:opening firstExchange [hedge] um so yeah this is probably me being paranoid [hedge+observation:noticeChange] but it sort of feels like youve kind of checked out a bit [hedge] or maybe not i dunno
+after:opening firstExchange [hedge+observation:noticeReviews] I suppose I just sort of noticed a Tom-shaped hole in the last couple of reviews, ha, [hedge+closedQuestion:whyAbsent] and wondered if there was any particular reason, or not really?
+after:opening firstExchange [hedge+apology] Sorry, yes, bit vague, that invite. [hedge+explanation:care] I was only wanting to sort of make sure you're okay, I suppose, more than anything.
+after:opening firstExchange [hedge] Hello, yes, it's small thing, maybe. [hedge+observation:noticeChange] Some people say you are a bit not happy, I don't know if it's true or what.
+after:opening firstExchange [greeting] Hi Tom! [apology] Sorry to interrupt your day. [observation:noticeChange] You've been a tiny bit quiet, [closedQuestion:howAreYou] is everything okay?
+after:opening firstExchange [greeting] hi, [reassurance:notInTrouble] dont worry your not in trouble. [observation:noticeReviews] just saw you missed a few reviews, [reassurance] totaly fine if you were busy
+after:opening firstExchange [thanks] Thanks for coming, Tom. [observation:noticeChange] You seem a bit withdrawn. [offer:lightenLoad] Would some time off help?
+after:opening firstExchange [greeting] Hi Tom. [observation:noticeChange] You've not seemed yourself. [request:wantToHear] I'd love to know what's wrong, if you'll tell me.
+after:opening firstExchange [attack] Sit down. I'm fed up to the back teeth with you. [attack:insultCharacter] You slouch around like a teenager who's been told to tidy his room.
+after:opening firstExchange [attack] Well, well, he lives. [observation:noticeReviews] Two reviews missed. [attack] Too important for us now, are you?
+after:opening firstExchange [observation:noticeChange] You've been weird for a month. [request:fillSilence] I don't have time to coax it out of you, so just spit it out.
+after:opening firstExchange [attack:insultTalent] Honestly, Tom, you've become dead weight. [attack:threat] If you don't want to be here, do us all a favour and leave.
+after:opening firstExchange [attack] whats wrong with you man seriously [attack:insultSilence] its like working with a corpse
+after:fine afterPushback afterCue core [agreement] All right. [empathy:hardToSay] You don't look like someone who's fine, you look like someone who's carrying something. [silence] We can just sit for a moment.
+afterCue after:fine afterPushback core [reflection] That tells me there is something, even if you don't think it's mine to fix. [request:wantToHear] Would you let me hear it anyway?
+after:fine afterPushback core [agreement] ok [silence] ill just give you a minute no rush
+after:fine afterPushback afterCue [observation:noticeAnswers] I've been getting "fine" for about a month, [observation:noticeChange] from someone who used to talk my ear off. [openQuestion:whatIsWrong] What changed?
+afterCue after:fine afterPushback core [refusal:notFine] Ah, would you stop, you are not. [request:wantToHear] Come on, it's only me.
+after:fine afterPushback core [backchannel] Hmm. [reflection:feelsUnheard] You didn't think anyone had noticed. That sounds lonely.
+after:fine afterPushback afterCue core [impact:teamImpact] Of course you are needed! [openQuestion:whatDoYouMean] From where comes this idea?
+afterCue after:doesNotMatter afterPushback core [thanks] Thanks for being honest about that much. [openQuestion:whatDoYouMean] What is it about logging on?
+afterCue after:fine afterPushback core [explanation:cannotHelpUninformed] I can't help you if you won't talk to me. [consequence] And I can't just let this carry on.
+afterCue after:fine afterPushback core [request:lecture] You don't get to decide that on your own. [openQuestion:whatDoYouMean] Why did you think you weren't needed?
+after:fine afterPushback afterCue core [closedQuestion:howAreYou] you sure? [refusal:notFine] you dont look it
+after:whoComplained afterPushback core [refusal:nobodyComplained] No, nobody's said anything, it's just what I've seen. [openQuestion:whatDoYouMean] You said "used to". What changed?
+after:workDone afterPushback core [agreement:notAboutWork] Acknowledged. [request:returnToReviews] Reviews are also required. Will you attend?
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] It matters if it affects work. [openQuestion:whatDoYouMean] What thing?
+after:fine afterPushback afterCue core [hedge] Okay, good, that's, good. [hedge+offer:offerAvailability] Well, I mean, if that ever changes, you can always sort of grab me, or not, whichever.
+after:workDone afterPushback core [hedge] Oh, no, I wasn't saying, [reassurance:notAboutWork] I mean the deadlines are totally fine. [hedge+openQuestion:whatIsWrong] But now you mention it, how come the, um, head down thing?
+after:workDone afterPushback core [agreement] No, and fair play to you. [hedge+closedQuestion:askColleague] I just didn't know if maybe there'd been, like, a bit of friction with someone or anything?
+after:workDone afterPushback core [agreement] yeah totally [hedge+explanation:care] i guess i just kind of want you to be like happy here too you know
+afterCue after:doesNotMatter afterPushback core [hedge] Oh, um, okay, [hedge+empathy:hardToSay] although that does sound a little bit miserable, if I'm honest. [hedge+request:wantToHear] We could go into it a tiny bit?
+after:promptNeed [hedge+observation:noticeChange+noticeCamera] Not really, well, only that you've been sort of quiet and your camera's been off, [hedge] but that's probably neither here nor there.
+after:promptNeed [hedge+observation:noticeReviews] Maybe only that you were not in two reviews, I think, [hedge] but it's not big drama.
+after:fine afterPushback core [concession:acceptFine] Oh good! Then forget I asked.
+after:fine afterPushback core [concession:excuseAbsence] ok cool, yeah you probly dont need to be at all of them to be fair
+after:fine afterPushback core [agreement] Okay. [concession:acceptFine] Well, you know yourself best. [concession:dropIt] I'll leave you be.
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] Not to me. [reassurance:noPressure] But no pressure, really.
+after:promptNeed [attack] Particular? [observation:noticeReviews+noticeCamera] You skip reviews and hide your face. [attack:insultCharacter] It's childish and I'm sick of it.
+after:fine afterPushback afterCue core [attack] Nobody asked if you were fine. [attack:insultCharacter] You're arrogant, that's what you are.
+after:workDone afterPushback core [dismissive] That's not what I asked. [request:fillSilence] Stop dodging and answer the question.
+offended [attack] What's out of order is taking a salary and contributing nothing.
+offended [attack] yeah well maybe you needed to hear it [observation:noticeAnswers] you dont even talk in meetings anymore
+afterCue after:doesNotMatter afterPushback core [empathy:hardToSay] Putting a lot in and then losing heart, that's a real loss. [openQuestion:whatDoYouMean] What was the something?
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] If it's been on your mind for weeks, I'm going to take it seriously. [silence] Whenever you're ready.
+after:cueNoPoint afterCue core [empathy:hardToSay] oh thats hard to hear [openQuestion:whatDoYouMean] can you say more about that
+afterCue after:doesNotMatter afterPushback core [silence] ...
+after:cueDecided afterCue core [openQuestion:whatDoYouMean] What was decided without you? [reassurance:safeToSay] And don't be sparing my feelings.
+after:cueNoPoint afterCue core [openQuestion:whatDoYouMean] What happened the last time you thought there was a point?
+after:cueDecided afterCue core [empathy:hardToSay] This is a bad feeling, I know. [openQuestion:whatDoYouMean] Which thing was decided?
+after:projectHint afterCue core [empathy:hardToSay] Ouch. [ownership] And I'm guessing I'm the one who announced it. [openQuestion:whatDoYouMean] Which one?
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] I won't. [request:wantToHear] Just tell me.
+afterCue after:doesNotMatter afterPushback core [openQuestion:askWhoDecided] By who? [openQuestion:whatDoYouMean] About what?
+after:cueNoPoint afterCue core [openQuestion:whatDoYouMean] how come? [closedQuestion:whatIsWrong] did somthing happen
+afterCue after:doesNotMatter afterPushback core [reassurance:safeToSay] You can say anything to me, it won't affect your job. [openQuestion:whatDoYouMean] What's the work thing?
+after:fine afterPushback core [agreement] Good. [nextStep:followUp] We will revisit this in a fortnight. [closing] That's all.
+after:projectHint afterCue core [request:wantToHear] Say the rest.
+after:cueNoPoint afterCue core [backchannel] Oh. [hedge] That's, hm, that's a bit different from all right, isn't it. [hedge+openQuestion:whatDoYouMean] Why's there, um, not much point?
+afterCue after:doesNotMatter afterPushback core [hedge+refusal:itMatters] I mean, it sort of matters to me, I think. [hedge+closedQuestion:guessProject] Is it, like, a particular project's meetings, or?
+afterCue after:doesNotMatter afterPushback core [hedge] Right, no, I meant more like in the team, [hedge+empathy:hardToSay] but, yeah, that doesn't sound brilliant. [hedge+openQuestion:whatDoYouMean] What happens when you log on, sort of?
+after:cueDecided afterCue core [hedge] mm yeah i can kind of see that i guess [hedge+offer] maybe we could like do more team votes or something
+after:cueNoPoint afterCue core [hedge+openQuestion:whatDoYouMean] Oh, Tom, why ever not, I mean, what's brought that on, do you think?
+after:workDone afterPushback core [hedge+concession:acceptFine] No, quite, so I suppose there isn't really a problem as such, is there.
+after:workDone afterPushback core [agreement] Yes, true. [hedge+request:returnToReviews] But maybe, if you have time, it would be nice you come to the next one, perhaps.
+after:carryOn core conceded [concession:acceptFine] Absolutely, you're doing a great job.
+after:leaveNow core conceded [hedge] i think so? [closedQuestion:howAreYou] you dont look very happy though, are you sure your ok
+after:leaveNow core conceded [agreement] Yes. [closing] Thanks for coming, Tom.
+after:projectHint afterCue core [apology] Oh no, I'm sorry. [concession:dropIt] Maybe it's best we don't get into it, then, I don't want to upset you more.
+after:coldTone afterPushback core offended [attack:mockHurt] Then sit there and sulk, it's what you're best at.
+core offended [attack] It is personal when you make me look bad in front of my boss. [consequence:formalWarning] One more and I'm writing you up.
+after:cueNoPoint afterCue core [attack] Oh, give me a break with the self pity. [openQuestion:whatDoYouMean] Why not?
+offended [attack] Of course you're not. [observation:noticeReviews] You couldn't even be bothered to come to two reviews.
+after:promptComplaint offended [observation:noticeAnswers+noticeCamera+noticeReviews] i just told you no talking no camera no reviews [attack] are you deaf too
+after:told afterDisclosure core disclosed [reflection:reflectEmail] You gave it six months, and I let you find out from a mailing list. [apology:apologiseForIt] I'm sorry, Tom. [ownership:ownMistake] That was disrespectful, whatever I intended. [closedQuestion:askFeeling] Is the bigger hurt the project, or the way I did it?
+after:told afterDisclosure core disclosed [thanks:thankForTelling] I'm glad you found the nerve. [ownership:ownMistake] I should have come to you before I wrote a word of that email. [decision:decisionStands] I can't undo it, [offer:generalHelp] but I'd like to make amends.
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] it matters a lot actually [closedQuestion:askWhoDecided] was i the one who should have told you
+after:told afterDisclosure core disclosed [empathy:withdrawalMakesSense] That explains so much. [empathy:acknowledgeHurt] You must have felt completely overlooked. [apology:apologiseForIt] I owe you an apology for that.
+after:told afterDisclosure core disclosed [ownership:ownMistake] Ah, Jaysus. I made a hames of that. [apology:apologiseForIt] I'm sorry, Tom. [offer:offerExplanation] Do you want to hear why, or is that no use to you now?
+afterCue after:doesNotMatter afterPushback core [empathy:feelsUnheard] Being last to know about something you cared about would make anyone go quiet. [request:wantToHear] I'd like to know what it was.
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] For me it matters. [reassurance:safeToSay] You can say, even if it was my decision.
+after:told afterDisclosure core disclosed [agreement] Yeah. [ownership:ownMistake] That's on me, no one else. [reassurance:notYourAbility] It was no reflection on you. [openQuestion:askNeed] What do you need from me to move forward?
+after:told afterDisclosure core disclosed [backchannel] Okay. [dismissive:minimise] I understand you're disappointed, but it's just one project. [request:lecture] You can't let it affect your behaviour like this.
+after:projectHint afterCue core [closedQuestion:guessProject] Are we talking about checkout? [reassurance:safeToSay] It's okay to say so.
+afterCue after:doesNotMatter afterPushback core [empathy:hardToSay] that sucks. [openQuestion:whatDoYouMean] which one
+after:projectHint afterCue core [silence] Take your time. [empathy:hardToSay] I know it's not easy.
+after:safetyCheck afterCue core [reassurance:safeToSay] No.
+afterCue after:doesNotMatter afterPushback core [hedge+apology] Oh gosh, sorry. [hedge+closedQuestion:askWhoDecided] Should have been told by me, do you mean, or, like, in general?
+afterCue core [hedge+empathy:hardToSay] Okay, I can sort of see it's a sore spot. [hedge+openQuestion:whatDoYouMean] Which one is it, if you don't mind?
+after:projectHint afterCue core [hedge+reassurance:safeToSay] Well, you could try, I'm fairly hard to offend, I think.
+after:staysPrivate afterPushback core [reassurance:safeToSay] oh yeah totally of course
+after:told afterDisclosure core disclosed [hedge] Oh heavens. [hedge+explanation:didNotRealise] I don't think I'd quite appreciated it was six months. [hedge+apology:conditionalApology] I suppose that wasn't handled brilliantly, was it.
+after:cueDecided afterCue core [hedge] Well, yes, I suppose some things are. [hedge+concession:dropIt] Perhaps that's one for another day, though.
+after:fine afterPushback core [hedge] That's already something, thank you. [hedge+closing] So maybe, okay, I think this is all, more or less.
+afterCue after:doesNotMatter afterPushback core [concession:dropIt] ok if your sure it doesnt matter. [offer:offerAvailability] im around if you change your mind
+after:carryOn core conceded [hedge] I guess so, for now.
+core offended [attack] Good, go. [attack:insultTalent] The office runs better without you.
+core offended [apology] Sorry, that was harsh. [request:wantToHear] I do actually want to know.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] You're neither stupid nor invisible, and you were up to it. [nextStep:tellFirst] Here's what I'll commit to: you hear about your work from me, first, every time. [nextStep:followUp] And I'd like to meet on Thursday about what's next. [agreementCheck] Will you?
+after:forgetIt afterPushback core disclosed [refusal:itMatters] I can't forget it, and I doubt you can. [openQuestion:askNeed] What would making amends look like to you?
+after:told afterDisclosure core disclosed [ownership:ownMistake] yeah i did that and it was really poor [apology:apologiseForIt] im sorry tom [thanks:thankForTelling] thank you for actually saying it
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] No. If I'd had doubts about you I'd have said so. [explanation:explainReason] It was purely about who was free to start. [openQuestion:askNeed] Where would you like us to go from here?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Not a bit of it. [explanation:explainReason] She'd worked with the payments crowd before, and they asked for her. That's the why.
+after:told afterDisclosure core disclosed [silence] ...
+after:told afterDisclosure core disclosed [apology:apologiseForIt] I am sorry, Tom, really. [ownership:ownMistake] A good manager tells this face to face. [offer:nextProject] I want to find for you another important project, if you agree.
+after:statedNeed core disclosed [agreement:tellFirst] Consider it done. [openQuestion:askAvailability] When can we sit down and look at options?
+after:forgetIt afterPushback core disclosed [apology:apologiseForIt] No, sorry, that was dismissive of me. [empathy:acknowledgeHurt] Six months is a lot. [ownership:ownMistake] I should have told you in person.
+after:told afterDisclosure core disclosed [ownership:ownMistake] Okay, that's fair, I should have handled that better. [request:returnToReviews] Can we agree you'll come back to the reviews, [nextStep:tellFirst] and I'll keep you in the loop?
+after:told afterDisclosure core disclosed [backchannel] ohh right. [apology:apologiseForIt] my bad, sorry. [closedQuestion:involveHim] do u want to work on it with her?
+after:told afterDisclosure core disclosed [explanation:didNotRealise] I had no idea you'd taken it that way. [praise:valued] You're really important to this team. [nextStep:followUp] Let's set up a weekly catch-up so this doesn't happen again.
+after:told afterDisclosure core disclosed [backchannel] Understood. [explanation:explainReason] It was a capacity decision. [apology:conditionalApology] I regret if it was unclear.
+after:projectHint afterCue core [hedge+reassurance:safeToSay] It's alright, you can say, I'm not going to, like, explode or anything.
+after:told afterDisclosure core disclosed [hedge] Oh, crumbs. [hedge+ownership:ownMistake] That's a bit of a clanger on my part, I suppose. [hedge+nextStep:tellFirst] I'll, um, try not to do that again.
+after:alreadyHappened afterPushback core [hedge] Well, maybe not a lot, [hedge+request:wantToHear] but I'd still sort of like to know which one it was.
+after:projectHint core [hedge+openQuestion:whatDoYouMean] ok yeah um which one
+after:goodEnough afterPushback core disclosed [hedge+reassurance:notYourAbility] Oh, goodness, no, I'm sure that didn't come into it. [hedge+offer:nextProject] There might conceivably be something in the autumn that would suit you, though don't hold me to it.
+after:staysPrivate afterPushback core [hedge] Well, I should think so, within reason, depending rather on what it is.
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] I won't think that. [openQuestion:whatDoYouMean] What is it?
+after:whyBother afterPushback core disclosed [empathy] That's completely understandable. [reassurance:trustTakesTime] Keep them low and let me surprise you. [closedQuestion:returnToReviews] Would you come to Wednesday's review in the meantime?
+core disclosed yielded [agreement] Halfway is all I ask. [nextStep:followUp] Let's start on Monday with half an hour on the roadmap.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] you are completely up to it [nextStep:tellFirst] and next time ill talk to you before anything goes out [nextStep:followUp] can we meet friday about whats next
+after:statedNeed core disclosed [agreement:tellFirst] Yes, to both. [offer:nextProject] The account area needs a lead from next month. [nextStep:followUp] Let's look at it on Tuesday.
+after:happenAgain afterPushback core disclosed [nextStep:tellFirst] You won't need to. I'll ring you first, every time. [nextStep:followUp] Will we get a coffee on Thursday and see what's next for you?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] You were, Tom. [apology:apologiseForIt] I'm so sorry I left you thinking otherwise for a month.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] No, you are very capable. [offer:nextProject] For this I want you lead the next one, the search maybe. [nextStep:followUp] We speak tomorrow?
+after:whyBother afterPushback core disclosed [reassurance:noPressure] Take all the time you need. [nextStep:followUp] I'll book Wednesday at ten.
+core disclosed yielded [agreement] Good. [openQuestion:askNeed] So how do we get things back on track?
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] No, of course not. [closedQuestion:askAnythingElse] Anything else on your mind?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] nah your good. [nextStep:followUp] lets talk monday about other projects ok
+after:whyBother afterPushback core disclosed [reassurance] That's okay. [thanks:thankForTelling] Thanks for being honest with me. [closing] See you next week.
+after:happenAgain afterPushback core disclosed [nextStep:tellFirst] You will be told first. [request:returnToReviews] Attend the reviews. [agreementCheck] Agreed?
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] Oh no, not at all, [hedge+explanation:explainReason] it was just sort of diaries and things.
+after:safetyCheck core [reassurance:safeToSay] no no way i wont
+after:whyBother afterPushback core disclosed [hedge] Yes, I can imagine. [hedge+closing] Well, perhaps we'll just see how we go, shall we?
+after:told afterDisclosure core disclosed [attack:mockHurt] Oh, is that all? I thought somebody had died. [dismissive:minimise] It's one project, Tom.
+core disclosed yielded [thanks] Thank you, Tom. [thanks:welcomeProgress] It's good to hear your voice again. [closing] See you Wednesday.
+core disclosed yielded [thanks:welcomeProgress] amazing [closedQuestion:askAnythingElse] anything else you need from me before then
+after:whyBother afterPushback core disclosed [nextStep:followUp] I'll send the invite now. [apology:apologiseForIt] And again, I'm sorry it happened.
+core disclosed yielded [closing] Grand so. Mind yourself.
+after:whyBother afterPushback core disclosed [thanks] Perfect, thank you Tom. [openQuestion:howAreYou] How you feel now?
+after:statedNeed core disclosed yielded [agreement:tellFirst] Fair enough, I'll do that. [request:tellMeNextTime] And you tell me next time, okay?
+after:whyBother afterPushback core disclosed [closing] Good. That is all.
+after:opening firstExchange [thanks] Thanks for making time, Tom. [reassurance:notInTrouble] You're not in trouble. [observation:noticeChange+noticeReviews] I've noticed you've been quieter this last month and missed a couple of reviews, [impact:teamImpact] and I miss your voice. [openQuestion:whatIsWrong] What's been going on?
+after:opening firstExchange [greeting] hi tom [observation:noticeCamera+noticeReviews] so the last few weeks your cameras been off and you werent at the reviews [explanation:care] and i just want to make sure youre alright [openQuestion:howAreYou] how have you been
+after:opening firstExchange [greeting] Hello Tom. [observation:noticeAnswers] You are not speaking much in the meetings since a month. [closedQuestion:whatIsWrong] Something is wrong?
+after:opening firstExchange [greeting] Hi Tom. [reassurance:notAboutWork] The work's great. [observation:noticeChange] You, though, seem miles away. [closedQuestion:wasItMe] Is it anything I've said or done?
+after:opening firstExchange [greeting] Come in. [observation:noticeChange] You've not been your usual chatty self. [closedQuestion:askHome] Is it something at work, or something outside it?
+after:opening firstExchange [agenda] Tom, I'd like to talk about the last month. [observation:noticeChange] You've gone from leading discussions to barely being in them. [closedQuestion:whenStarted] Did something in particular trigger that?
+after:opening firstExchange [greeting] Hi. [observation:noticeReviews] You missed two reviews. [openQuestion:whyAbsent] What happened there?
+after:opening firstExchange [greeting] hey tom. [observation:noticeChange] youve been realy quiet. [closedQuestion:askWorkload] too much on?
+after:opening firstExchange [thanks] Thanks for coming. [observation:noticeChange] I'm seeing a drop in your engagement [request:wantToHear] and I'd like to understand why.
+after:opening firstExchange [observation:noticeReviews] Two reviews skipped. [request:whyAbsent] Your explanation, please.
+after:opening firstExchange [hedge] Oh, hi, yeah, so it's nothing really, [hedge+observation:noticeChange] I just sort of felt like you'd maybe gone a bit into your shell, [hedge+closedQuestion:askWorkload] and wondered if it's, like, workload or something?
+after:opening firstExchange [hedge] So, um, I'm probably overthinking it, [hedge+observation:noticeCamera] but the camera's been off rather a lot, [hedge+closedQuestion:howAreYou] and, well, are you sort of okay?
+after:opening firstExchange [hedge+agenda] yeah no i just thought we could like chat for a sec about nothing in particular really
+after:opening firstExchange [hedge+observation:noticeChange] I mean, I could be wrong, but you've possibly been a smidge quieter? [hedge+request:wantToHear] And if there was a reason I'd sort of be happy to hear it.
+after:opening firstExchange [hedge] Hi, sorry, it's a bit awkward, [hedge+observation:noticeReviews] the reviews, you've kind of not been there, [hedge] and I don't know, I thought I'd mention it.
+after:opening firstExchange [greeting] hi tom, [apology] sorry to be a pain. [observation:noticeChange] you seem a bit quiet, [closedQuestion:howAreYou] are you ok?
+after:opening firstExchange [greeting] Hi Tom. [observation:noticeChange] You seem sad lately. [request:wantToHear] Please tell me why.
+after:opening firstExchange [observation:noticeCamera] Hi, I noticed your camera's off a lot. [closedQuestion:howAreYou] Everything alright?
+after:opening firstExchange [observation:noticeChange] You've been silent for a month. [reassurance:notInTrouble] I'm not going to shout. [closedQuestion:wasItMe] Have I done something?
+after:opening firstExchange [observation:noticeReviews] You missed two reviews. [reassurance:safeToSay] Speak freely. [request:wantToHear] I want to hear it.
+after:opening firstExchange [attack] I'm fed up with you, Tom. [attack:insultCharacter] You mope about like a wet weekend and it's pathetic.
+after:opening firstExchange [attack] Oh, so you can find a meeting room when you want to. [attack] What a treat.
+after:opening firstExchange [attack:insultCharacter] youre being a complete baby and everyone can see it [attack] whats your problem
+after:opening firstExchange [attack] Do you actually still work here? [attack:insultTalent] Because I've seen more life in the office fern.
+afterCue after:fine afterPushback core [empathy] I hear you. [refusal:notFine] I'm just not convinced, because I know what you're like when you're fine. [reassurance:noPressure] You don't have to tell me, [request:wantToHear] but I've got time and I'd like to listen.
+after:fine afterPushback afterCue core [silence] ...
+afterCue after:fine afterPushback core [reassurance:notAboutWork] The work is good, this is not the topic. [observation:noticeChange] But before you was different. [openQuestion:whatIsWrong] What is changed?
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] If it's about me, it's definitely worth going into. [reassurance:safeToSay] I'd much rather know. [openQuestion:wasItMe] What did I do?
+afterCue after:doesNotMatter afterPushback core [empathy:hardToSay] Dreading logging on is no way to live. [refusal:itMatters] It matters. [openQuestion:whatDoYouMean] What's making it like that?
+after:fine afterPushback core [agreement] Okay. [closedQuestion:wantToHear] If it were something, would you feel able to tell me?
+afterCue after:fine afterPushback core [impact:teamImpact] You were needed. [request:returnToReviews] I'd like you at the next one. [openQuestion:whatDoYouMean] What gave you the idea you weren't?
+after:fine afterPushback core [openQuestion:whatIsWrong] ok so what is it then
+afterCue after:soundsPetty afterPushback [reassurance:notPetty] Let me decide if it's petty. [observation:noticeReviews] It's made you miss two reviews, [request:wantToHear] so I'd like to hear it.
+after:workDone afterPushback core [refusal:notAboutWork] That was not the question. [openQuestion:whyAbsent] Why were you absent?
+after:promptNeed [hedge+observation:noticeChange] Not really, just the shell thing, like you've sort of gone quiet, [hedge+openQuestion:whatIsWrong] so if it's not workload then, um, I don't know, what might it be?
+after:fine afterPushback afterCue core [hedge+concession:acceptFine] oh well i mean if you say you're fine then that's fine, [reassurance:noPressure] I don't want to pry or anything.
+after:promptAbout [hedge+observation:noticeReviews] well i guess theres the thing where you kinda missed some reviews [hedge] but like its whatever
+afterCue after:soundsPetty afterPushback core [hedge+reassurance:notPetty] Oh, I shouldn't think so, [hedge+reassurance:noPressure] but we don't have to talk about it if you don't want to, obviously.
+after:workDone afterPushback core [reassurance:notAboutWork] Yeah, no, totally, it's not about that. [hedge+openQuestion:howAreYou] It's more, like, how are you sort of feeling, in yourself?
+after:fine afterPushback afterCue core [concession:acceptFine] ok if you say so, probly just me worrying over nothing
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] I really wouldn't. [request:wantToHear] Start anywhere.
+after:fine afterPushback afterCue core [concession:excuseAbsence] No problem, keep it off if that's easier.
+afterCue after:doesNotMatter afterPushback core [request:wantToHear] So I have. Come on, [openQuestion:wasItMe] what was it?
+afterCue after:soundsPetty afterPushback core [request:wantToHear] Petty or not, let's have it.
+offended [attack] I'll get as personal as I like. [observation:noticeReviews+noticeCamera] You skip reviews and won't even show your face.
+offended [attack] So was skipping two reviews. [openQuestion:whyAbsent] Where the hell were you?
+offended [attack] oh stop with the drama [request:fillSilence] just answer me
+after:promptAbout [attack] It's about you being useless. [observation:noticeAnswers] You haven't said ten words in a month.
+afterCue after:doesNotMatter afterPushback core [reassurance:safeToSay] I'll take it as information, not as an attack. [request:wantToHear] Please, tell me.
+after:cueNoPoint afterCue core [empathy:feelsUnheard] it sounds like you feel nobodys listening [openQuestion:whatDoYouMean] what happened
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] I think yes, it is worth. [silence] No hurry, I listen.
+afterCue core [empathy:hardToSay] Whatever it was, it clearly hurt. [openQuestion:whatDoYouMean] What did I send?
+after:projectHint afterCue core [reassurance:safeToSay] You can say it to me. If I'm part of it, I want to know.
+afterCue after:doesNotMatter afterPushback core [empathy:hardToSay] I can see it's awkward. [refusal:itMatters] It does matter, though. [closedQuestion:wasItMe] Is it something I did?
+afterCue after:doesNotMatter afterPushback core [apology] I'm sorry if I left you out of something. [openQuestion:whatDoYouMean] What was it?
+afterCue after:doesNotMatter afterPushback core [openQuestion:whatDoYouMean] what do you mean where you stand? [praise:valued] your one of my best
+after:projectHint afterCue core [silence] Go on, take your time.
+afterCue after:doesNotMatter afterPushback core [openQuestion:whatDoYouMean] In line for what?
+afterCue after:doesNotMatter afterPushback core [hedge+empathy:hardToSay] Oh, that's, yeah, that's not very nice. [hedge+openQuestion:whatDoYouMean] What, um, what kind of something?
+after:cueDecided afterCue core [hedge] Oh. Yeah, there's been a fair few decisions flying about, I suppose. [hedge+closedQuestion:askSingleCause] Is it any one of them especially, or just sort of all of it?
+after:fine afterPushback core [hedge] ok cool yeah [hedge+request:returnToReviews] maybe just like try and come to the next one if you can i guess
+after:projectHint afterCue core [hedge+reassurance:safeToSay] It's alright, my face always looks like this, you can carry on.
+after:fine afterPushback afterCue core [hedge+refusal:notFine] Hm, okay, it's just you sort of said that to your shoes. [hedge+offer:lightenLoad] Would, I don't know, a couple of days off be any use?
+after:leaveNow core conceded [agreement] yeah i think so, [apology] sorry for making a fuss
+after:projectHint afterCue core [openQuestion:whatDoYouMean] How did you hear?
+afterCheck core [concession:dropIt] Yes, let's leave it at that.
+after:projectHint afterCue core [openQuestion:whatDoYouMean] Which piece of work?
+after:projectHint afterCue core [reassurance:safeToSay] I'll cope. [openQuestion:whatDoYouMean] What went elsewhere?
+after:coldTone afterPushback core offended [attack:insultSilence] Great, more silence, just what I needed. [closing] Get lost.
+after:coldTone afterPushback core offended [attack] Oh, so now it's my fault. [request:returnToReviews] Be at the next one. [attack:threat] Or don't come back at all.
+offended [apology] ok sorry i shouldnt have called you that [observation:noticeChange] youve just been so quiet and its frustrating
+after:coldTone afterPushback core offended [attack] Digs? You haven't heard anything yet. [consequence:formalWarning] You're on a final warning.
+after:told afterDisclosure core disclosed [thanks:thankForTelling] Thank you for telling me. [empathy:acknowledgeHurt] After six months of research, that must have been crushing. [ownership:ownMistake] I should have talked to you first, [apology:apologiseForIt] and I'm sorry I didn't.
+after:told afterDisclosure core disclosed [backchannel] oh tom [apology:apologiseForIt] im really sorry [ownership:ownMistake] that should have been a conversation not an email [openQuestion:askNeed] how can i make it better
+after:told afterDisclosure core disclosed [empathy] Now I understand. [explanation:explainReason] Leah has more experience in this area, for that I choose her. [apology:apologiseForIt] But sorry for the way.
+after:told afterDisclosure core disclosed [ownership:ownMistake] I remember writing it, and I didn't think of you once. That's inexcusable. [openQuestion:askNextWork] What would you want to take on now, if it were up to you?
+after:told afterDisclosure core disclosed [empathy:acknowledgeHurt] Same as everyone else, after all that work. I'd be livid. [closedQuestion:askAnythingElse] Has there been anything else since?
+afterCue core [reassurance:safeToSay] Then remind me. I won't be offended.
+after:told afterDisclosure core disclosed [explanation:didNotRealise] I didn't realise you saw it as yours. [dismissive:blameTom] You never actually told me you wanted it.
+after:projectHint afterCue core [closedQuestion:guessProject] oh is this checkout?
+after:told afterDisclosure core disclosed [empathy:acknowledgeHurt] I can understand that being upsetting. [decision:assertAuthority] But I have to be able to assign work as I see fit.
+after:projectHint afterCue core [request:whatDoYouMean] Name the project.
+after:projectHint afterCue core [hedge+reassurance:safeToSay] Oh, well, you can, I mean, I'm pretty harmless really.
+afterCue after:doesNotMatter afterPushback core [hedge+openQuestion:whatDoYouMean] Oh dear, that sounds a bit ominous. Where is it you think you, um, stand?
+after:told afterDisclosure core disclosed [hedge] Oh. Oh, that. [hedge+blameShift:blameOthers] I mean, there was sort of pressure from upstairs, kind of, [hedge+apology:conditionalApology] but sorry if it felt a bit impersonal.
+after:carryOn core conceded [concession:acceptFine] yeah thats totally fine with me
+after:told afterDisclosure core disclosed [apology:apologiseForIt] I'm so sorry, I had no right. [concession:promiseProject] I'll reverse it. You'll lead it and Leah can support you.
+after:told afterDisclosure core disclosed [attack:mockHurt] Oh, for heaven's sake. You've been in a huff for a month over a bullet point? [attack] Unbelievable.
+after:told afterDisclosure core disclosed [attack:insultCharacter] Yep, that's petty. [attack:insultTalent] Leah's simply the better designer, and you've just shown everyone why.
+after:promptComplaint offended [apology] i said im sorry, i was out of line. [observation:noticeReviews] the complaint is you missed two reviews
+after:forgetIt afterPushback core disclosed [refusal:itMatters] I don't want to drop it, it matters too much. [nextStep:tellFirst] You'll get those two minutes every time from now on. [nextStep:followUp] Can we meet on Thursday to talk about what you'd like to lead?
+after:whyBother afterPushback core disclosed [empathy] Yes, I understand. [offer:involveHim] Maybe you help Leah with your research, she needs it. [agreementCheck] What you think?
+core disclosed [offer:nextProject] Then let's make the case for search together. [nextStep:followUp] Friday at eleven?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] You were more than good enough. [apology:apologiseForIt] I'm sorry, Tom. [offer:generalHelp] I want you to like it here again.
+after:told afterDisclosure core disclosed [apology:apologiseForIt] I'm sorry. [explanation:didNotRealise] You're right, I'd forgotten all about it, [ownership:ownMistake] which says a lot.
+after:happenAgain afterPushback core disclosed [agreement] True. [nextStep:tellFirst] I'll tell you directly next time. [request:tellMeNextTime] And you tell me when you want something.
+after:told afterDisclosure core disclosed [backchannel] ah. [reassurance:notYourAbility] it wasnt about you at all. [offer:offerToInvestigate] let me see what else i can find for you
+after:forgetIt afterPushback core disclosed [agreement] Alright. [request:returnToReviews] In that case, can I expect you at the reviews again?
+after:told afterDisclosure core disclosed [backchannel] Noted. [decision:decisionStands] It stays with Leah. [openQuestion:askNeed] What do you want?
+after:told afterDisclosure core disclosed [hedge+apology:apologiseForIt] Oh no, that's, I'm ever so sorry. [hedge+offer:creditPublicly] I could maybe say something to the team, about your research, if that would sort of help?
+after:told afterDisclosure core disclosed [hedge] Ah, right, yes. [hedge+reassurance:notYourAbility] I don't think it was really meant as a, like, ranking thing, as such.
+after:goodEnough afterPushback core disclosed [hedge+reassurance:notYourAbility] No, I mean, I don't think anyone thought that, particularly.
+after:skipNext core conceded [concession:excuseAbsence] sure we can skip it, no problem
+after:promiseReal core disclosed conceded [hedge] Well, pretty definite, I just need to square it with her.
+core disclosed offended [attack] Good, because I've heard enough. [request:lecture] I expect you to behave like an adult from now on.
+core disclosed offended [attack] Oh, don't start with the self-pity. [closing] We're finished.
+after:workDone afterPushback core [reassurance:notAboutWork] i know it is [openQuestion:whyAbsent] i just want to know why you didnt come
+after:statedNeed core disclosed [agreement:tellFirst] absolutely both of those [nextStep:followUp] lets look at it tuesday
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] No. Not for a second. [explanation:explainReason] It was about workload, and I guessed instead of asking you.
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] no god no youre one of the best weve got
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] No, it was because I was careless. [praise:valued] Your work has never been in doubt.
+after:seeWhy core disclosed [empathy:acknowledgeHurt] I do, yes. You'd earned a conversation.
+afterCheck core disclosed [refusal:noPromise] no, i cant promise that, [offer:offerToInvestigate] i just meant ill look around
+after:goodEnough afterPushback core disclosed [refusal:notYourAbility] Wrong. [openQuestion:askNeed] I asked what you want.
 `;

@@ -549,6 +549,14 @@ export const statements: Record<string, IntentScript> = {
         when: '!again disclosed now:returnToReviews',
         text: 'Thanks for admitting it. I can try the next review.',
       },
+      {
+        when: '!again disclosed now:decisionStands',
+        text: 'Thanks for owning it. I know it can’t be undone.',
+      },
+      {
+        when: '!again disclosed word:apology act:offer !act:hedge !now:generalHelp',
+        text: 'Thanks. That helps. And yeah, I’d be open to that.',
+      },
     ],
   },
   decisionStands: {
@@ -775,6 +783,10 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: '!disclosed', text: 'We can talk again. If you want.' },
       { when: 'yielded disclosed word:recurring', text: 'Something regular. Yeah, I’d like that.' },
+      {
+        when: 'disclosed act:openQuestion !date !offended !word:recurring',
+        text: 'Whenever suits. I can do most mornings.',
+      },
     ],
   },
   tellFirst: {
@@ -826,6 +838,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed now:returnToReviews',
         text: 'That’s a fair trade. Hearing it first is the main thing.',
+      },
+      {
+        when: 'disclosed now:notYourAbility now:followUp',
+        text: 'That helps, all of it. And yeah, I’ll be there.',
       },
     ],
   },
@@ -1227,6 +1243,11 @@ export const statements: Record<string, IntentScript> = {
         asks: 'projectHint',
         text: '[He checks your face, and nods.] All right. It’s something you decided, last month.',
       },
+      {
+        when: '!disclosed after:safetyCheck played:projectHint',
+        next: 'none',
+        text: '[He nods.] All right. It goes back to an email of yours.',
+      },
     ],
   },
   noPressure: {
@@ -1530,6 +1551,10 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed now:askAreWeOkay|act:agreementCheck',
         text: 'Thanks for saying sorry. I’m not all the way there yet.',
       },
+      {
+        when: 'disclosed now:creditPublicly|now:involveHim|now:nextProject',
+        text: 'Thanks for saying sorry. And yeah, that would help.',
+      },
     ],
   },
   reflectEmail: {
@@ -1632,6 +1657,10 @@ export const statements: Record<string, IntentScript> = {
           'Thanks for asking. Wouldn’t have said it otherwise.',
           'Glad I said it. Didn’t think I would.',
         ],
+      },
+      {
+        when: 'disclosed word:apology !concluded',
+        text: 'Thanks for the sorry. Been rehearsing that for weeks.',
       },
     ],
   },
