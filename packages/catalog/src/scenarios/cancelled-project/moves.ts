@@ -534,7 +534,7 @@ export const moves: Record<string, MoveScript> = {
     hint: {
       aim: 'Refuse false hope for them too',
       lines: [
-        'No, it isn’t coming back, and they deserve the truth.',
+        'No, it isn’t coming back, and they deserve the truth. Let’s tell the team together.',
         'It’s not a pause. Let’s tell the team together.',
       ],
     },

@@ -78,6 +78,8 @@ export const questions: Record<string, IntentScript> = {
         text: [
           'I stood in front of them and swore this project was safe. Some of them acted on that.',
           'I told them it would ship, and I pushed hard. Two of them made real decisions because of it.',
+          'I gave them my word this would ship. Two of them built plans on that.',
+          'I made them promises about this project. Two of them took real risks on the strength of it.',
         ],
       },
       {

@@ -3965,4 +3965,29 @@ afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for being hon
 [attack:sarcasm] All hail Saint Nadia of the weekends. [attack:sarcasm] Thanks for that very mature contribution.
 [attack:sarcasm] Sorry, I didn't know you were the CFO now. [attack:sarcasm] Yes, it's all a big plot against you.
 [attack:sarcasm] Since when are you the CFO? [attack:sarcasm] Very mature. [attack:sarcasm] Sure, the whole company is plotting against you.
+after:opening firstExchange [attack:insultCharacter] You're a nightmare to manage, you know that?
+after:opening firstExchange [attack:insultCharacter] Shut up for a minute, I'm sick of hearing about it.
+after:opening firstExchange [attack:insultWork] You're hopeless and your app is garbage.
+after:opening firstExchange [attack:insultCharacter] God, you're insufferable.
+offended [apology] I'm sorry, that was unfair. [decision:cancelled] The rebuild is cancelled, [apology] and you didn't deserve to hear it like that.
+offended [apology] That was rude of me, I apologise. [decision:cancelled] The project has been cancelled, [empathy:ackLoss] and I know that's going to hurt.
+offended [apology] I'm sorry, I shouldn't have said that. [apology] You deserve better from me. [decision:cancelled] We're stopping the rebuild.
+offended [apology] Sorry, that was unkind of me. [decision:cancelled] What I have to tell you is that the rebuild is cancelled.
+[reassurance:notWasted] Everything you learned stays with you. [reassurance:notWasted] And the team grew enormously through this.
+[reassurance:notWasted] Cancelling it doesn't erase what you did here. [reassurance:notWasted] Nobody can take that work away from you or them.
+[reassurance:notWasted] This doesn't erase any of it. [reassurance:notWasted] No one can take those nine months away from you. [reassurance:notWasted] You all grew so much.
+[observation:theirChoice] Nobody forced them to stay. [observation:theirChoice] They could have said no to you.
+[observation:theirChoice] You didn't force them. [observation:theirChoice] Either of them could have said no. [observation:theirChoice] They knew there was some risk.
+[observation:theirChoice] No one made them turn those jobs down. [observation:theirChoice] It was their own decision to stay.
+[request:unitedFront] We have to present a united front tomorrow. [request:unitedFront] Don't go giving them false hope.
+[request:unitedFront] I need you to stay professional in front of the team. [request:unitedFront] Please don't undermine it.
+[openQuestion:askWhyFinish] What would you actually do with the extra time? [openQuestion:askWhyFinish] Why does finishing it matter so much to you?
+[openQuestion:askWhyFinish] What would you even show them? [openQuestion:askWhyFinish] Who'd maintain it once it was out?
+[praise:caresForTeam] You obviously care about your people. [praise:caresForTeam] It's what makes you such a good lead.
+[empathy:caresForTeam] I know how protective you are of that team. [empathy:caresForTeam] I can see how much they mean to you.
+[refusal:tellAlone] I'm not going to hold your hand. [refusal:tellAlone] I won't be there, I'm far too busy.
+[request:tellAlone] Tell them on your own. [dismissive:tellAlone] They're your team, you deal with it.
+[attack:insultWork] Face it, you failed. [attack:insultWork] Your team built nothing of value.
+[attack:insultWork] You wasted nine months on junk. [attack:insultWork] You failed, simple as that.
+[attack:insultWork] That team of yours built nothing. [attack:insultWork] You wasted nine months of salaries.
 `;

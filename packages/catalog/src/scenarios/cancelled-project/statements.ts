@@ -61,6 +61,7 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'Cancelled, for billing, and you agreed. Nine months of my life.',
           '[She shuts the laptop, hard.] My rebuild pays for billing, and you said yes to that.',
+          'So billing gets the money, the rebuild dies, and you agreed. Nine months.',
         ],
       },
       {
@@ -249,7 +250,10 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'core !yielded after:sixWeeks now:ackAnger|now:ackLoss',
-        text: 'Final, six weeks short. Yes, I’m furious, and it hurts.',
+        text: [
+          'Final, six weeks short. Yes, I’m furious, and it hurts.',
+          'It stops six weeks out, for good. Yes, that hurts.',
+        ],
       },
       {
         when: 'afterDisclosure disclosed !yielded',
@@ -694,7 +698,12 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'core !again !yielded after:sixWeeks now:ackAnger|now:ackLoss',
-        text: 'It hurts like hell, yes. Not even six weeks, after nine months.',
+        text: [
+          'It hurts like hell, yes. Not even six weeks, after nine months.',
+          'Six weeks short, and it’s still no. You’re right, that hurts.',
+          'It’s sickening, stopping this close. But I heard the no.',
+          'So I don’t get my six weeks. That really stings.',
+        ],
       },
     ],
   },
@@ -1105,11 +1114,18 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'yielded after:softenIt holds',
-        text: 'No false hope, then. We give them the truth, both of us.',
+        text: [
+          'No false hope, then. We give them the truth, both of us.',
+          'The plain truth, then, from the two of us.',
+          'All right, no softening. We tell them together.',
+        ],
       },
       {
         when: 'yielded after:knowingThat holds',
-        text: 'I thought not, but I had to ask. Both of us tell them, then.',
+        text: [
+          'I thought not, but I had to ask. Both of us tell them, then.',
+          'I didn’t expect it to. We face them together, then.',
+        ],
       },
       { when: 'core after:softenIt holds !yielded', text: 'Cancelled it is, then, and we say it together.' },
       {
@@ -1186,7 +1202,10 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'disclosed now:notYourFault !conceded|offended',
-        text: 'I needed to hear that it wasn’t me. They’ll need to hear it from you, too.',
+        text: [
+          'I needed to hear that it wasn’t me. They’ll need to hear it from you, too.',
+          'That helps more than I expected. Say it to those two, just like that.',
+        ],
       },
       { when: 'yielded after:softenIt holds', text: 'The truth, then, and from you. I’ll be in the room.' },
       {
@@ -1370,7 +1389,12 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'disclosed !again now:notYourFault !conceded',
-        text: 'I’ll try to believe it wasn’t my fault. Finding them something good would help.',
+        text: [
+          'I’ll try to believe it wasn’t my fault. Finding them something good would help.',
+          'I did mean every word, at the time. Good roles for those two would ease it.',
+          'It still feels like my doing. But yes, please, find them something worth having.',
+          'Thank you for not blaming me. Get them somewhere good and I might stop blaming myself.',
+        ],
       },
       {
         when: 'disclosed !again now:twoFirst !conceded',
@@ -1378,7 +1402,10 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'yielded after:knowingThat holds',
-        text: 'I had to ask. If you can open a door for those two instead, that’ll do.',
+        text: [
+          'I had to ask. If you can open a door for those two instead, that’ll do.',
+          'I thought not. Then good roles for those two it is, and I’ll be checking.',
+        ],
       },
     ],
   },
