@@ -13,6 +13,7 @@ const NO_PATTERN = new RegExp(
   `${PREAMBLE}(?:(?:yes )?no\\b(?! (?:${NO_IDIOMS})\\b)|never\\b(?! mind)|not (?:really|at all|even|this|today|now|quite|entirely|exactly|just yet|yet|a chance|possible|happening)\\b` +
     `|(?:absolutely|definitely|certainly|probably|maybe|rather|of course|course|(?:i am )?afraid) not\\b|i do not think so|(?:${SHORT_ANSWER}|can) not(?: sorry| no)?$)`,
 );
+const FINAL_NO_PATTERN = /^(?!.*\b(?:you|he|she|they|if|or)\b)(?:\w+ ){0,4}no$/;
 const YES_PATTERN = new RegExp(
   `${PREAMBLE}(?:(?:yes|sure|absolutely|definitely|certainly|of course|course|correct|exactly|indeed|agreed|no problem` +
     `|(?:(?:i am )?afraid|i guess|i suppose) so|that is (?:right|correct|fine)|that works|sounds good|i promise)\\b|(?:deal|go on then|go ahead|(?:i do not see )?why not|${SHORT_ANSWER})(?: yes)?$)`,
@@ -24,7 +25,7 @@ const ASSENT_PATTERN = new RegExp(
 /** Reads a yes or no from the normalised texts of a message's clauses. A later "no" overrides an opening "yes". */
 export function findAnswerPolarity(clauseTexts: readonly string[]): AnswerPolarity | undefined {
   const firstText = clauseTexts.find((text) => !FILLER_PATTERN.test(`${text} `)) ?? clauseTexts[0] ?? '';
-  if (NO_PATTERN.test(firstText) || clauseTexts.some((text) => /^(?:\w+ ){0,4}no$/.test(text))) return 'no';
+  if (NO_PATTERN.test(firstText) || clauseTexts.some((text) => FINAL_NO_PATTERN.test(text))) return 'no';
   if (YES_PATTERN.test(firstText)) return 'yes';
   return clauseTexts.every((text) => ASSENT_PATTERN.test(text)) && firstText !== '' ? 'assent' : undefined;
 }

@@ -51,24 +51,22 @@ const QUESTION_ACTS: ReadonlySet<DialogueAct | undefined> = new Set([
 /** A quote does not begin with one of these. */
 const CONJUNCTIONS: ReadonlySet<string> = new Set(['and', 'but', 'so', 'because']);
 
-/** In "it doesn't make you stupid" the pronoun is an object, and no form of address. */
-const OBJECT_PRONOUN_PATTERN = /\b(?:makes?|made|calls?|called|calling|finds?|thinks?|are) you\b/;
+/** "You" as a form of address before the last word. In "it doesn't make you stupid" it is an object instead. */
+const ADDRESS_PATTERN =
+  /(?<!\b(?:makes?|made|calls?|called|calling|finds?|thinks?|are) )\byou (?:(?:absolute|complete|total|utter|little|bloody|fucking|stupid|lazy|useless|old) )*\w+$/;
+
+function endsInEpithet({ tokens, concepts, frame }: ParsedClause): boolean {
+  return (
+    concepts.some(({ name, tokenIndex }) => name === 'insult' && tokenIndex === tokens.length - 1) &&
+    ADDRESS_PATTERN.test(frame.text)
+  );
+}
 
 function extractQuote(message: string, tokens: readonly Token[]): string {
   const end = tokens.at(-1)?.end ?? 0;
   const closingPunctuation = /^["”’']?[.!?…]*/.exec(message.slice(end))?.[0] ?? '';
   const firstToken = tokens.find(({ word }) => !CONJUNCTIONS.has(word)) ?? tokens[0];
   return message.slice(firstToken?.start, end + closingPunctuation.length);
-}
-
-function endsInEpithet({ tokens, concepts, frame }: ParsedClause): boolean {
-  const insultCount = concepts.filter(
-    ({ name, tokenIndex }) => name === 'insult' && tokenIndex >= tokens.length - 2,
-  ).length;
-  const isFinal = concepts.some(
-    ({ name, tokenIndex }) => name === 'insult' && tokenIndex === tokens.length - 1,
-  );
-  return isFinal && tokens.at(-insultCount - 1)?.word === 'you' && !OBJECT_PRONOUN_PATTERN.test(frame.text);
 }
 
 export function createMessageAnalyzer(

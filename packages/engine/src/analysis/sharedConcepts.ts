@@ -14,7 +14,8 @@ export const SHARED_CONCEPTS: Readonly<Record<string, string>> = {
     liar, thief, fraud, snake, leech, parasite, freeloader, coward, baby, child, childish, toddler, brat, diva, princess, dinosaur, fossil,
     relic, dead weight, selfish, arrogant, entitled, manipulative, needy, clingy, bitter, jealous, delusional, insufferable,
     obnoxious, unbearable, ridiculous, disgrace, liability, waste of, prick, dick, arse, arsehole, asshole, bitch, bastard, wanker, twat,
-    cow, jerk, muppet, ego, hysterical, spineless, weasel, loudmouth, smug, amateur, mediocre, slacker, scrounger`,
+    cow, jerk, muppet, ego, hysterical, spineless, weasel, loudmouth, smug, amateur, mediocre, slacker, scrounger, incompetence,
+    stupidity, arrogance, laziness`,
   contempt: `shut up, grow up, get a grip, get lost, get out, piss off, fuck off, fuck you, screw you, sod off, spare me, boo hoo, diddums,
     cry me, sob story, whine, whinge, moan, sulk, tantrum, drama, waterworks, violin, victim, pity party, get over yourself, sick of, guilt trip`,
   irony:

@@ -24,7 +24,7 @@ const EXPANSIONS = parseExpansions(`
   wed = we would, couldve coulda = could have, shouldve shoulda = should have, wouldve woulda = would have,
   mustve = must have, mightve = might have, gonna = going to, wanna = want to, gotta = got to,
   kinda = kind of, sorta = sort of, lemme = let me, gimme = give me, outta = out of, imma = i will,
-  dunno = do not know, idk = i do not know, idc = i do not care, np = no problem, tbh = to be honest, tbf = to be fair,
+  dunno = do not know, idk = i do not know, idc = i do not care, np = no problem, ofc = of course, tbh = to be honest, tbf = to be fair,
   btw = by the way, nvm nevermind = never mind, rn = right now, atm = at the moment, noone = no one,
   alot = a lot, aswell = as well, u ya = you, ur = your, r = are, pls plz = please, thx ty = thanks,
   cos coz cuz bc = because, abt = about, ppl = people, rly = really, sry soz = sorry, tho = though,

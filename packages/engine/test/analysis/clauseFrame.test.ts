@@ -47,6 +47,8 @@ it.each([
   ['yeah no', 'no'],
   ['Of course not', 'no'],
   ['no one blames you', undefined],
+  ['it’s still a no', 'no'],
+  ['they might still say no', undefined],
   ['okay', 'assent'],
 ])('reads the polarity of %j', (text, expected) => {
   expect(findAnswerPolarity([parseFrame(text).text])).toBe(expected);
