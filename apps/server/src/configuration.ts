@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DATABASE_URL_PATTERN } from './database/database.ts';
 import { StartupError } from './startupError.ts';
 
 export const DEFAULT_APP_URL = 'conversationcoach://';
@@ -15,6 +16,15 @@ function isStrongSecret(secret: string): boolean {
   );
 }
 
+function isPercentEncoded(text: string): boolean {
+  try {
+    decodeURIComponent(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[]> {
   return z
     .string()
@@ -26,7 +36,7 @@ function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<stri
 const countSchema = z.coerce.number().int().min(1);
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
+  DATABASE_URL: z.string().regex(DATABASE_URL_PATTERN, 'Expected a postgres:// URL'),
   AUTH_SECRET: z
     .string()
     .refine(
@@ -36,7 +46,9 @@ const environmentSchema = z.object({
   PUBLIC_URL: z
     .url({ protocol: /^https$/, error: 'Expected an https:// URL', abort: true })
     .refine((url) => new URL(url).pathname === '/', 'Expected a URL without a path'),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./, error: 'Expected an smtp:// or smtps:// URL' }),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, hostname: /./, error: 'Expected an smtp:// or smtps:// URL' })
+    .refine(isPercentEncoded, 'Expected percent-encoded credentials'),
   MAIL_FROM: z.email('Expected an email address'),
   SUPPORT_EMAIL: z.email('Expected an email address').optional(),
   APP_URL: z
@@ -80,8 +92,8 @@ interface Configuration {
 }
 
 /** An empty variable counts as unset. Error messages name variables and never quote their values. */
-export function loadConfiguration(environment: NodeJS.ProcessEnv): Configuration {
-  const result = environmentSchema.safeParse(
+export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: NodeJS.ProcessEnv): Output {
+  const result = schema.safeParse(
     Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
   );
   if (!result.success) {
@@ -91,8 +103,11 @@ export function loadConfiguration(environment: NodeJS.ProcessEnv): Configuration
     });
     throw new StartupError(['Invalid configuration:', ...problems].join('\n'));
   }
+  return result.data;
+}
 
-  const variables = result.data;
+export function loadConfiguration(environment: NodeJS.ProcessEnv): Configuration {
+  const variables = parseEnvironment(environmentSchema, environment);
   return {
     host: variables.HOST,
     port: variables.PORT,

@@ -18,6 +18,7 @@ test.each([
   ['PUBLIC_URL', 'coach.example.com'],
   ['PUBLIC_URL', 'https://example.com/coach'],
   ['SMTP_URL', 'mail.example.com:587'],
+  ['SMTP_URL', 'smtp://coach:100%@mail.invalid'],
   ['DATABASE_URL', 'mysql://coach:password@localhost/coach'],
   ['PORT', 'eighty'],
   ['TRUSTED_PROXIES', '10.0.0.1, everyone'],

@@ -2,7 +2,7 @@ import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { emailSchema } from '@coach/domain/auth';
 import { z } from 'zod';
-import { StartupError } from '../startupError.ts';
+import { parseEnvironment } from '../configuration.ts';
 import { type AppStoreConfiguration, createAppStoreVerifier } from './appStore/appStoreVerifier.ts';
 import { createGooglePlayVerifier, type GooglePlayConfiguration } from './googlePlay/googlePlayVerifier.ts';
 import type { PurchaseVerifiers } from './purchaseVerifier.ts';
@@ -76,12 +76,8 @@ function parseVariableGroup<Output>(
   prefix: string,
   schema: z.ZodType<Output>,
 ): Output | undefined {
-  const variables = Object.entries(environment).filter(([name, value]) => name.startsWith(prefix) && value);
-  if (variables.length === 0) return undefined;
-  const result = schema.safeParse(Object.fromEntries(variables));
-  if (!result.success)
-    throw new StartupError(`Invalid billing configuration:\n${z.prettifyError(result.error)}`);
-  return result.data;
+  const isConfigured = Object.entries(environment).some(([name, value]) => name.startsWith(prefix) && value);
+  return isConfigured ? parseEnvironment(schema, environment) : undefined;
 }
 
 export function loadBillingDependencies(

@@ -4,6 +4,9 @@ import pg from 'pg';
 import { StartupError } from '../startupError.ts';
 import { isDatabaseUnavailable, throwDriverError } from './errors.ts';
 
+export const DATABASE_URL_PATTERN = /^postgres(ql)?:\/\//;
+
+const EXAMPLE_DATABASE_URL = 'postgres://USER:PASSWORD@localhost:5432/DATABASE';
 const CONNECTION_TIMEOUT_MS = 5_000;
 const STATEMENT_TIMEOUT_MS = 10_000;
 /** Enforced by the client, for a server that has stopped answering. */
@@ -58,15 +61,25 @@ export async function runTransaction<Result>(
   }
 }
 
-/** Calls `run` with a dedicated connection. A failure to connect is a `StartupError`. */
+function createClient(databaseUrl: string): pg.Client {
+  try {
+    // pg would take any other string as a path on a host named "base".
+    if (!DATABASE_URL_PATTERN.test(databaseUrl)) throw new Error('Expected a postgres:// URL');
+    return new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  } catch (error) {
+    throw new StartupError(
+      `Invalid DATABASE_URL: ${(error as Error).message}\n` +
+        `Use the form ${EXAMPLE_DATABASE_URL}, with a percent-encoded password.`,
+    );
+  }
+}
+
+/** Calls `run` with a dedicated connection. An invalid URL or a failure to connect is a `StartupError`. */
 export async function runWithClient<Result>(
   databaseUrl: string,
   run: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
-  const client = new pg.Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
+  const client = createClient(databaseUrl);
   // A lost connection also rejects the current or next query, which reports it.
   client.on('error', () => undefined);
   await client.connect().catch((error: NodeJS.ErrnoException) => {
@@ -74,7 +87,7 @@ export async function runWithClient<Result>(
     const cause = error.message || error.code;
     throw new StartupError(
       `Cannot connect to PostgreSQL at ${client.host}:${client.port} as "${client.user}": ${cause}\n` +
-        'Start PostgreSQL, or set DATABASE_URL, for example postgres://USER:PASSWORD@localhost:5432/DATABASE',
+        `Start PostgreSQL, or set DATABASE_URL, for example ${EXAMPLE_DATABASE_URL}`,
     );
   });
   try {

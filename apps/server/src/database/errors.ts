@@ -11,8 +11,13 @@ export function throwDriverError(cause: unknown): never {
   throw new DriverError('A pg call failed', { cause });
 }
 
+/** The `cause` of such an error comes from pg. */
+export function isQueryError(error: unknown): error is Error & { cause: Error } {
+  return error instanceof DrizzleQueryError || error instanceof DriverError;
+}
+
 export function isDatabaseUnavailable(error: unknown): boolean {
-  if (!(error instanceof DrizzleQueryError || error instanceof DriverError)) return false;
+  if (!isQueryError(error)) return false;
   // pg reports socket failures and timeouts as plain errors without a SQLSTATE.
   return !(error.cause instanceof pg.DatabaseError) || UNAVAILABLE_SQLSTATE.test(error.cause.code ?? '');
 }

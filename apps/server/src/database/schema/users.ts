@@ -10,7 +10,7 @@ export const users = pgTable('users', {
   notifyNudge: boolean().notNull().default(false),
   /** Identifies the user to the stores, which require a UUID. */
   accountToken: uuid().notNull().unique('users_account_token_unique').defaultRandom(),
-  /** The two entitlement columns summarise `subscriptions`, so that authentication reads them for free. */
+  /** The two entitlement columns summarise `subscriptions`, so that authentication needs no second query. */
   entitlementExpiresAt: isoTimestamp(),
   entitlementRecheckAt: isoTimestamp(),
   /** Counts saves and deletions of history. It changes under the row lock, so revisions commit in order. */
