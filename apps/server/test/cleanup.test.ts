@@ -10,7 +10,7 @@ const server = setUpTestServer();
 /** Runs three cleanups at once, as three instances would. */
 async function runCleanupAfter(durationMs) {
   server.clock.advanceTime(durationMs);
-  await Promise.all([1, 2, 3].map(() => server.services.cleanupService.runCleanup()));
+  await Promise.all([1, 2, 3].map(() => server.runCleanup()));
   expect(server.logLines.join()).not.toContain('Cleanup step failed');
 }
 
@@ -54,6 +54,7 @@ test('unsaved sessions are purged 24 hours after they end; saved ones and the qu
 });
 
 test('challenges, tokens and counters are deleted once they expire', async () => {
+  await server.queryRows('truncate sign_in_challenges, token_pairs');
   // The sign-in limiter reads the system clock.
   server.clock.setTime(Date.now());
   await server.signIn();

@@ -4,10 +4,18 @@ import { createServer, type AddressInfo } from 'node:net';
 export const LOOPBACK_HOST = '127.0.0.1';
 export const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
-export async function findFreePort(): Promise<number> {
+/** Binds a free port, so that the system assigns it to no other socket until `release`. */
+export async function reservePort(): Promise<{ port: number; release: () => Promise<void> }> {
   const server = createServer().listen(0, LOOPBACK_HOST);
   await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
+  return {
+    port: (server.address() as AddressInfo).port,
+    release: () => new Promise((resolve) => server.close(() => resolve())),
+  };
+}
+
+export async function findFreePort(): Promise<number> {
+  const { port, release } = await reservePort();
+  await release();
   return port;
 }

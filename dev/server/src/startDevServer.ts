@@ -9,7 +9,7 @@ import { createFakeStore } from './billing/fakeStore.ts';
 import { createControlApi } from './controlApi.ts';
 import { createTemporaryDatabase } from './databases.ts';
 import { startInbox, type Inbox, type ReceivedEmail } from './inbox.ts';
-import { findFreePort, LOOPBACK_HOST, LOOPBACK_ORIGIN } from './loopback.ts';
+import { LOOPBACK_HOST, LOOPBACK_ORIGIN, reservePort } from './loopback.ts';
 
 const DEV_SETTINGS = {
   databasePoolSize: 5,
@@ -69,7 +69,10 @@ async function startComponents(
   const inbox = await startInbox(options.onEmail);
   teardowns.push(() => inbox.stop());
 
-  const apiPort = options.apiPort || (await findFreePort());
+  // `publicUrl` needs the port before the server can listen on it.
+  const reservation = await reservePort();
+  teardowns.push(reservation.release);
+  const apiPort = options.apiPort || reservation.port;
   const apiUrl = `http://${host}:${apiPort}`;
   const server = await createServer({
     settings: {
@@ -86,6 +89,7 @@ async function startComponents(
     billing: options.billing ?? createFakeStore(clock),
     logDestination: options.logDestination,
   });
+  await reservation.release();
   await startListening(server.app, host, apiPort);
   teardowns.push(async () => {
     // A browser holds connections open, and a graceful close would wait for them.

@@ -55,7 +55,7 @@ function checkSession(
   ];
 }
 
-/** Compares what the database holds for `account` with what its client was told. */
+/** Compares the stored rows of `account` with the responses in `logs`. */
 export async function findViolations(
   { database }: Deployment,
   { userId, tier }: Account,

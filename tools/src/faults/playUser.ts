@@ -20,7 +20,7 @@ export const SESSIONS_PER_USER = FREE_SESSIONS_PER_MONTH;
 const COMPETING_SESSION_COUNT = 3;
 const REWIND_PROBABILITY = 0.1;
 
-/** What the server told the client about one activated session. */
+/** The responses that the client received for one activated session. */
 export interface SessionLog {
   sessionId: string;
   /** For each message in order, the message and its reply as each successful response gave them. */

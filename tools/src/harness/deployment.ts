@@ -15,7 +15,7 @@ import { type ServerProcess, startServerProcess } from './serverProcess.ts';
 /** The arguments that `npm start` passes to Node. */
 export const PRODUCTION_ARGUMENTS = rootPackage.scripts.start.split(' ').slice(1);
 
-/** Tells the connections of the server processes from the harness's own. */
+/** Distinguishes the connections of the server processes from the harness's own. */
 const SERVER_APPLICATION_NAME = 'server-process';
 /** Every client shares one IP address. The limiters still count each request. */
 const UNREACHABLE_RATE_LIMIT = '1000000000';

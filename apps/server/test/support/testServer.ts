@@ -73,8 +73,12 @@ async function startTestServer(options = {}) {
     model,
     settings: { logLevel: 'info', ...options.settings },
   });
+  // The scheduled run would change rows in the middle of a file that takes over a minute.
+  const { runCleanup } = devServer.services.cleanupService;
+  devServer.services.cleanupService.runCleanup = () => Promise.resolve();
   const server = {
     ...devServer,
+    runCleanup,
     clock,
     model,
     logLines,
