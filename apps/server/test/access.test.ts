@@ -31,6 +31,17 @@ test.each([
   expect(await getOutcome(session.activate())).toBe(expectedCode);
 });
 
+test('a new week locks the scenario for activation, but not for an active session', async () => {
+  server.clock.setTime('2027-01-03T23:59:59.999Z');
+  const user = await server.signIn();
+  const active = await user.startSession();
+  const briefing = await user.createSession();
+  server.clock.advanceTime(1);
+  expect(await getOutcome(briefing.activate())).toBe('scenario_locked');
+  expect(await getOutcome(active.send())).toBe('ok');
+  expect((await getQuota(user)).sessionsStarted).toBe(1);
+});
+
 test('a fourth session is refused until the next UTC month, and abandoned sessions count', async () => {
   server.clock.setTime('2026-12-31T23:59:59.999Z');
   const user = await server.signIn();

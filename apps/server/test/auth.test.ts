@@ -46,6 +46,15 @@ describe('challenges', () => {
     expect(await getOutcome(server.api.requestSignIn({ body: { email } }))).toBe('invalid_request');
   });
 
+  test('a known and an unknown address get responses of the same form', async () => {
+    const getResponseForm = async (email) => {
+      const { challengeId, deviceSecret, ...fields } = await server.api.requestSignIn({ body: { email } });
+      return [challengeId.length, deviceSecret.length, fields];
+    };
+    const { email } = await server.signIn();
+    expect(await getResponseForm(email)).toEqual(await getResponseForm(createEmailAddress()));
+  });
+
   test('the code and the link are consumed together', async () => {
     const challenge = await requestChallenge();
     const outcomes = await countOutcomes(6, (index) =>

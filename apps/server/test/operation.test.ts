@@ -77,6 +77,30 @@ test.each([
   ]);
 });
 
+test.each(['a\0b', 'a\ud800'])('%j in a text field causes no server fault', async (text) => {
+  const user = await server.signIn();
+  const session = await user.startSession();
+  const challenge = await server.api.requestSignIn({ body: { email: user.email } });
+  const requests = [
+    [server.api.requestSignIn({ body: { email: `${text}@example.com` } }), 'invalid_request'],
+    [server.api.redeemCode({ body: { ...challenge, code: text } }), 'invalid_request'],
+    [server.api.redeemLink({ body: { ...challenge, linkToken: text } }), 'link_invalid'],
+    [
+      server.api.redeemLink({ body: { ...challenge, deviceSecret: text, linkToken: 'a' } }),
+      'challenge_expired',
+    ],
+    [server.api.refreshTokens({ body: { refreshToken: text } }), 'refresh_token_invalid'],
+    [user.api.verifyPurchase({ body: { store: 'appStore', purchaseToken: text } }), 'invalid_request'],
+    [user.createSession({ scenarioId: text }), 'invalid_request'],
+    [session.send('Hello', { messageId: `message-${text}` }), 'invalid_request'],
+    [session.report({ note: text }), 'invalid_request'],
+    [session.wrapUp(text), 'ok'],
+  ];
+  expect(await Promise.all(requests.map(([request]) => getOutcome(request)))).toEqual(
+    requests.map(([, expectedOutcome]) => expectedOutcome),
+  );
+});
+
 test('a database outage gives 503 on requests and readiness, and the server recovers', async () => {
   const user = await server.signIn();
   const session = await user.startSession();

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createCannedModel } from '../src/cannedModel.ts';
 import { startDevServer } from '../src/startDevServer.ts';
@@ -44,6 +46,12 @@ test.each([
 ])('for origin %s the allowed origin is %s', async (origin, expected) => {
   const { headers } = await fetch(`${server.controlUrl}/emails/latest`, { headers: { origin } });
   expect(headers.get('access-control-allow-origin')).toBe(expected);
+});
+
+test('a request with a foreign Host header is refused', async () => {
+  const request = get(`${server.controlUrl}/emails/latest`, { headers: { host: 'example.com' } });
+  const [response] = await once(request, 'response');
+  expect(response.resume().statusCode).toBe(403);
 });
 
 test('a port in use is named in the error', async () => {
