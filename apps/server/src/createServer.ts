@@ -29,18 +29,10 @@ export interface Server {
   services: Services;
 }
 
-/** The model compiles a scenario on first use, which would otherwise delay a user's request. */
-async function preloadScenarios({ model, playableScenarios }: ServiceDependencies): Promise<void> {
-  for (const { id } of playableScenarios) {
-    await model.generateReply({ scenarioId: id, difficulty: 'realistic', seed: 0, transcript: [] });
-  }
-}
-
 /** Migrates the database and assembles the server. */
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
   const { settings, logDestination } = dependencies;
   await migrateDatabase(settings.databaseUrl);
-  await preloadScenarios(dependencies);
 
   const app = await createHttpServer(settings, logDestination);
   const database = createDatabase({
