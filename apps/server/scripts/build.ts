@@ -1,13 +1,17 @@
 import { copyFile } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
+import path from 'node:path';
 import { build } from 'esbuild';
 import { prepareEngineFile } from '../src/engineCache.ts';
 import { ENGINE_FILE_NAME } from '../src/engineFile.ts';
 
+const outputDirectory = path.resolve(process.argv[2] ?? path.join(import.meta.dirname, '../dist'));
+// Training comes first, so that its failure cannot leave a new bundle beside an old engine file.
+const engineFilePath = await prepareEngineFile();
+
 const { metafile } = await build({
-  absWorkingDir: fileURLToPath(new URL('../../..', import.meta.url)),
+  absWorkingDir: path.resolve(import.meta.dirname, '../../..'),
   entryPoints: ['apps/server/src/main.ts', 'apps/server/src/grantPro.ts'],
-  outdir: 'apps/server/dist',
+  outdir: outputDirectory,
   entryNames: '[name]',
   bundle: true,
   // This package reads its data files relative to its own directory.
@@ -24,9 +28,9 @@ const { metafile } = await build({
   logLevel: 'info',
 });
 
-const devModulePaths = Object.keys(metafile.inputs).filter((path) => path.startsWith('dev/'));
+const devModulePaths = Object.keys(metafile.inputs).filter((inputPath) => inputPath.startsWith('dev/'));
 if (devModulePaths.length > 0) {
   throw new Error(`The server bundle contains modules from dev/: ${devModulePaths.join(', ')}`);
 }
 
-await copyFile(await prepareEngineFile(), new URL(`../dist/${ENGINE_FILE_NAME}`, import.meta.url));
+await copyFile(engineFilePath, path.join(outputDirectory, ENGINE_FILE_NAME));
