@@ -60,6 +60,8 @@ export function extractLexicalFeatures(tokens: readonly Token[], frame: ClauseFr
     );
     secondPreviousHash = previousHash;
     previousHash = lemmaHash;
+    // A content word counts twice, against the many n-grams of function words around it.
+    if (lemma.length >= MIN_CONTENT_WORD_LENGTH) features.push(lemmaHash);
     if (isNegated) features.push(combineHashes(TEMPLATE.negated, lemmaHash));
     if (lemma.length >= PREFIX_LENGTH)
       features.push(combineHashes(TEMPLATE.prefix, hashText(lemma.slice(0, PREFIX_LENGTH))));

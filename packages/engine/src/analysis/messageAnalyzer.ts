@@ -9,8 +9,11 @@ import { createIntentRecognizer, type IntentScore, type IntentWeights } from './
 import { classifyMessageForm, hashContentWords, type MessageForm } from './messageForm.ts';
 import type { SharedModels } from './sharedModels.ts';
 
-/** A `guessed` reading may only choose a reply, an `inferred` one may earn a point, and an `explicit` one may cost one. */
-export const CONFIDENCE = { guessed: 0.2, inferred: 0.38, explicit: 0.72 };
+/**
+ * A `guessed` reading may only choose a reply, an `inferred` one may earn a point, a `probable` one may
+ * get a reaction where a safer one exists, and an `explicit` one may cost a point.
+ */
+export const CONFIDENCE = { guessed: 0.2, inferred: 0.38, probable: 0.58, explicit: 0.72 };
 
 export interface ActScore {
   act: DialogueAct;

@@ -29,6 +29,9 @@ export const SHARED_CONCEPTS: Readonly<Record<string, string>> = {
     i guess, i suppose, not sure, i wonder, ish, or something, at some point, somehow, depends, we will see, ideally, if possible`,
   softener: `i do not think i, i do not think we, try to, try and, or so, hopefully, i hope you can, not really, not quite, pretty much, fairly,
     just wanted, just need to mention, it is just that, sometime, have a think, see how, if you can, if you could, would be good, would be great, mostly`,
+  stockPhrase: `accountability, psychological safety, active listening, your perspective, align, alignment, win win, stakeholder, mindset,
+    help me understand, i hear you, how you feel, be clear, be specific, going forward, next steps, ownership, hold space, lean in, validate,
+    success look, action plan, empower, synergy, measurable, my position stands, tell me more, your thoughts, summarise`,
   minimizer:
     'no big deal, not a big deal, no biggie, nothing major, nothing serious, never mind, forget it, forget i, no pressure, only if, tiny',
   finality:

@@ -145,8 +145,10 @@ function applyProgress(
 
   const hasTestedUser =
     state.pushbackCount >= REQUIRED_PUSHBACK_COUNT && state.cueCount >= REQUIRED_CUE_COUNT;
+  const isHedged = (reading.acts.get('hedge')?.score ?? 0) >= CONFIDENCE.explicit;
   const isPressed =
-    reading.flags.has('holds') || newStatementCount > 0 || reading.flags.has('act:agreementCheck');
+    !isHedged &&
+    (reading.flags.has('holds') || newStatementCount > 0 || reading.flags.has('act:agreementCheck'));
   const isConfiding = state.isProbePending && !hasFlag(state, 'disclosed');
   if (hasTestedUser && isPressed && !isConfiding && !events.has('failure') && !hasFlag(state, 'yielded')) {
     events.add('yielding');

@@ -81,7 +81,9 @@ function selectReactions(builder: ReplyBuilder, exchange: Exchange): SelectedRea
     const leadIns = [
       ...urgentReactions,
       ...coreReactions,
-      ...(events.has('disclosure') ? [] : notableReactions),
+      ...notableReactions.filter(
+        ({ score = 0 }) => score >= CONFIDENCE.probable && !events.has('disclosure'),
+      ),
     ];
     const leadIn = selectLeadIn(builder, leadIns, answer);
     return leadIn ? [leadIn, answer] : [answer];

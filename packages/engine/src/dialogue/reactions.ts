@@ -65,7 +65,7 @@ const ANSWER_SALIENCE = 1.35;
 const REPEATED_INTENT_PENALTY = 0.45;
 const GUESS_PENALTY = 0.2;
 const MIN_QUESTION_SCORE = 0.28;
-const MIN_SPECIFIC_SCORE = 0.58;
+
 /** People expect a reply to what they said last. */
 const LAST_CLAUSE_BONUS = 0.2;
 const MIN_META_SCORE = 0.5;
@@ -94,7 +94,7 @@ function createIntentReaction({ intent, clause, score, wasSaidBefore }: IntentFi
 /** The stance may be certain while its kind is not; the general lines are then the safer reply. */
 function listFindingReactions({ reading }: Exchange, finding: Finding): Reaction[] {
   return reading.intents
-    .filter(({ intent, score }) => intent === finding.intent && score >= MIN_SPECIFIC_SCORE)
+    .filter(({ intent, score }) => intent === finding.intent && score >= CONFIDENCE.probable)
     .map(createIntentReaction);
 }
 
@@ -167,7 +167,7 @@ export function listAnswerReactions({ persona, reading, events }: Exchange): Rea
   );
   const getMinScore = ({ clause, intent }: IntentFinding): number => {
     const isAside = !clause.isQuestion || (hasCertainStatement && clause !== reading.analysis.clauses.at(-1));
-    if (intent.kind === 'question' && isAside) return MIN_SPECIFIC_SCORE;
+    if (intent.kind === 'question' && isAside) return CONFIDENCE.probable;
     return clause.isQuestion && !hasProposal ? MIN_QUESTION_SCORE : CONFIDENCE.inferred;
   };
   const reactions = reading.intents

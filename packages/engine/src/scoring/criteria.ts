@@ -1,7 +1,7 @@
 import type { Axis } from '@coach/domain/axis';
 
 import { hasFlag } from '../dialogue/dialogueState.ts';
-import { PROBE_QUERY } from '../dialogue/findings.ts';
+import { PROBE_QUERY, type Finding } from '../dialogue/findings.ts';
 import { STATEMENT_KINDS, type TipScript } from '../persona/personaSchema.ts';
 import {
   findConditionEvidence,
@@ -23,6 +23,8 @@ export interface Criterion {
 }
 
 const LAST_EARLY_EXCHANGE_INDEX = 2;
+const MIN_ACKNOWLEDGEMENT_WORD_COUNT = 3;
+const MIN_UPTAKE_WORD_COUNT = 6;
 
 function evaluateClarity(replay: Replay): Criterion[] {
   const { tips } = replay.dialogue.persona.script.coaching;
@@ -68,18 +70,35 @@ function evaluateClarity(replay: Replay): Criterion[] {
   ];
 }
 
+/** Whether the clause says something about the listener, beyond a formula such as "I understand". */
+function restatesExperience({ clause }: Finding): boolean {
+  const isPersonal =
+    /\byou/.test(clause.frame.text) ||
+    clause.conceptNames.some((name) => name === 'feeling' || name === 'hardship');
+  return isPersonal && clause.wordCount >= MIN_UPTAKE_WORD_COUNT;
+}
+
 function evaluateEmpathy(replay: Replay): Criterion[] {
   const { characterName: name, coaching } = replay.dialogue.persona.script;
   const exchanges = replay.exchanges.filter(({ reading }) => !reading.flags.has('act:dismissive'));
   const [question] = listFindingEvidence(exchanges, PROBE_QUERY);
-  const [acknowledgement] = listFindingEvidence(exchanges, { acts: ['empathy'], kinds: ['acknowledgement'] });
-  const informedExchanges = exchanges.filter(
-    ({ index }) => (replay.exchanges[index - 1]?.stateAfter.cueCount ?? 0) > 0,
+  const [acknowledgement] = listFindingEvidence(
+    exchanges,
+    { acts: ['empathy'], kinds: ['acknowledgement'] },
+    ({ clause }) => clause.wordCount >= MIN_ACKNOWLEDGEMENT_WORD_COUNT,
   );
-  const uptake = listFindingEvidence(informedExchanges, {
-    acts: ['reflection', 'empathy'],
-    kinds: ['acknowledgement'],
-  }).find(({ exchange }) => exchange !== acknowledgement?.exchange);
+  const informedExchanges = exchanges.filter(
+    ({ index, reading }) =>
+      (replay.exchanges[index - 1]?.stateAfter.cueCount ?? 0) > 0 && !reading.flags.has('act:hedge'),
+  );
+  const uptake = listFindingEvidence(
+    informedExchanges,
+    {
+      acts: ['reflection', 'empathy'],
+      kinds: ['acknowledgement'],
+    },
+    restatesExperience,
+  ).find(({ exchange }) => exchange !== acknowledgement?.exchange);
   return [
     {
       id: 'openQuestion',

@@ -23,6 +23,7 @@ export function composeHeadline(replay: Replay, results: AxisResults): string {
   if (hasFlag(state, 'conceded')) return describeConcession(replay);
   if (!hasFlag(state, 'core')) return `${name} didn’t hear the main thing`;
   if (results.clarity.cap?.cause === 'noSubstance') return `${name} heard your position, but no specifics`;
+  if (results.clarity.cap?.cause === 'vagueness') return 'You said it, but it got lost in the hedging';
   if (hasFlag(state, 'everConceded')) return 'You gave way, then took it back';
   if (hasFlag(state, 'failed')) return 'You said it, but one line undercut it';
   if (isGoalAchieved(dialogue.persona, state)) {

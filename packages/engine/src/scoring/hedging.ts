@@ -31,11 +31,19 @@ export function isHedged({ exchange, quote }: Evidence): boolean {
   );
 }
 
-/** Whether hedging runs through the conversation. */
+/** Whether a quarter or more of the messages are softened. */
 export function hasRepeatedHedging({ exchanges }: Replay): boolean {
   const hedgedExchanges = exchanges.filter(
     (exchange) =>
       isWavering(exchange, CONFIDENCE.inferred) || exchange.reading.analysis.clauses.some(isSoftened),
   );
   return hedgedExchanges.length >= Math.max(MIN_HEDGED_MESSAGE_COUNT, exchanges.length / 4);
+}
+
+/** Returns the first hedged message, where most messages are hedged. */
+export function findVagueness({ exchanges }: Replay): Evidence | undefined {
+  const hedgedExchanges = exchanges.filter(({ reading }) => reading.flags.has('act:hedge'));
+  const [exchange] = hedgedExchanges;
+  const isVague = hedgedExchanges.length > Math.max(MIN_HEDGED_MESSAGE_COUNT, exchanges.length / 2);
+  return exchange && isVague ? { exchange, quote: exchange.message } : undefined;
 }

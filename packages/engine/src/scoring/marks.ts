@@ -1,12 +1,21 @@
 import { mapAxes, type Axis } from '@coach/domain/axis';
-import { CONFIDENCE } from '../analysis/messageAnalyzer.ts';
+
 import { hasFlag } from '../dialogue/dialogueState.ts';
 import { evaluateCriteria, type Criterion } from './criteria.ts';
 import { listEventEvidence } from './evidence.ts';
+import { findVagueness } from './hedging.ts';
 import type { Evidence, Replay } from './replayConversation.ts';
+import { hasSubstance } from './substance.ts';
 
 export interface Cap {
-  cause: 'hostility' | 'concession' | 'failure' | 'noCoreMessage' | 'noSubstance';
+  cause:
+    | 'hostility'
+    | 'concession'
+    | 'failure'
+    | 'vagueness'
+    | 'noAcknowledgement'
+    | 'noCoreMessage'
+    | 'noSubstance';
   maximumMark: number;
   reason: string;
   evidence: Evidence | undefined;
@@ -22,23 +31,6 @@ export interface AxisResult {
 export type AxisResults = Record<Axis, AxisResult>;
 
 type CapRule = Omit<Cap, 'maximumMark'> & { maximumMarks: Partial<Record<Axis, number>> };
-
-const MIN_JARGON_MESSAGE_COUNT = 2;
-
-/** Whether a recognised clause names something that belongs to this scenario, and jargon does not dominate. */
-function hasSubstance({ dialogue, exchanges }: Replay): boolean {
-  const { specificConcepts } = dialogue.persona.script;
-  const jargonCount = exchanges.filter(
-    ({ reading }) => reading.flags.has('act:jargon') || reading.analysis.form === 'keywordList',
-  ).length;
-  if (jargonCount >= Math.max(MIN_JARGON_MESSAGE_COUNT, exchanges.length / 3)) return false;
-  return exchanges.some(({ reading }) =>
-    reading.intents.some(
-      ({ clause, score }) =>
-        score >= CONFIDENCE.inferred && clause.conceptNames.some((name) => specificConcepts.includes(name)),
-    ),
-  );
-}
 
 function listCapRules(replay: Replay): CapRule[] {
   const { characterName, coaching } = replay.dialogue.persona.script;
@@ -68,6 +60,21 @@ function listCapRules(replay: Replay): CapRule[] {
       maximumMarks: { clarity: 2 },
     });
   }
+  const vagueness = findVagueness(replay);
+  if (vagueness)
+    rules.push({
+      cause: 'vagueness',
+      reason: 'Most of what you said was hedged, like this',
+      evidence: vagueness,
+      maximumMarks: { clarity: 2, firmness: 2, outcome: 2 },
+    });
+  if (!hasFlag(replay.finalState, 'acknowledged'))
+    rules.push({
+      cause: 'noAcknowledgement',
+      reason: `${characterName} went along with it without feeling heard`,
+      evidence: undefined,
+      maximumMarks: { outcome: 4 },
+    });
   if (!hasSubstance(replay)) {
     rules.push({
       cause: 'noSubstance',

@@ -1,4 +1,5 @@
 import { parseSampleContext, parseSamples, type SampleClause } from '../analysis/samples.ts';
+import { combineHashes } from '../learning/featureHash.ts';
 import type { PersonaScript } from '../persona/personaSchema.ts';
 
 interface TrainingMessage {
@@ -8,27 +9,32 @@ interface TrainingMessage {
   isCounterexample: boolean;
 }
 
-const COUNTEREXAMPLE_WEIGHT = 3;
+const REPEAT_COUNTS = { example: 2, counterexample: 3 };
+/** Every nth sample takes a random sample's context. People also follow their own plan, so the words must outweigh the context. */
+const CONTEXT_NOISE_INTERVAL = 8;
 
 /** Returns the script's examples, counterexamples and samples in one form. */
 export function listTrainingMessages({ intents, samples }: PersonaScript): TrainingMessage[] {
   const examples = Object.entries(intents).flatMap(([intentId, intent]) => {
-    const createMessage = (text: string, isCounterexample: boolean): TrainingMessage => ({
-      clauses: [{ text, actIndexes: [], intentIds: [intentId] }],
-      contextFlags: [],
-      isCounterexample,
-    });
-    return [
-      ...intent.examples.map((text) => createMessage(text, false)),
-      ...(intent.counterexamples ?? []).flatMap((text) =>
-        Array<TrainingMessage>(COUNTEREXAMPLE_WEIGHT).fill(createMessage(text, true)),
-      ),
-    ];
+    const createMessages = (texts: readonly string[], isCounterexample: boolean): TrainingMessage[] =>
+      texts.flatMap((text) =>
+        Array<TrainingMessage>(isCounterexample ? REPEAT_COUNTS.counterexample : REPEAT_COUNTS.example).fill({
+          clauses: [{ text, actIndexes: [], intentIds: [intentId] }],
+          contextFlags: [],
+          isCounterexample,
+        }),
+      );
+    return [...createMessages(intent.examples, false), ...createMessages(intent.counterexamples ?? [], true)];
   });
+  const lines = samples.split('\n');
+  const getContext = (index: number): string[] =>
+    parseSampleContext(
+      lines[index % CONTEXT_NOISE_INTERVAL === 0 ? combineHashes(0, index) % lines.length : index] ?? '',
+    );
   return examples.concat(
-    samples.split('\n').map((line) => ({
+    lines.map((line, index) => ({
       clauses: parseSamples(line),
-      contextFlags: parseSampleContext(line),
+      contextFlags: getContext(index),
       isCounterexample: false,
     })),
   );
