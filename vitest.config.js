@@ -5,6 +5,8 @@ export default defineConfig({
   resolve: { extensions: ['.js', '.mjs', '.ts', '.json'] },
   test: {
     include: ['{packages/*,apps/server,dev/server,tools}/test/**/*.test.ts'],
+    // No test mocks a module, and importing the server once per worker halves the CPU time.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
