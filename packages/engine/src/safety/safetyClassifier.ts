@@ -13,8 +13,8 @@ export interface CrisisWeights {
   classifier: ClassifierWeights;
 }
 
-/** Balances missed crises in cross-validation by corpus file against false stops on held-out scenarios. */
-const CRISIS_THRESHOLD = 0.65;
+/** Chosen on messages scored before they entered the corpus. A missed crisis weighs more than a false stop. */
+const CRISIS_THRESHOLD = 0.6;
 
 /**
  * Creates the safety classifier.

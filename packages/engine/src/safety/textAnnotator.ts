@@ -2,11 +2,13 @@ import { hashText } from '../learning/featureHash.ts';
 import { isDictionaryWord } from '../text/dictionary.ts';
 import { countWords, createTokenizer, type WordCounts } from '../text/tokenizer.ts';
 import { createConceptTagger, type TaggedToken } from './conceptTagger.ts';
+import { decodeEmoji } from './emojiDecoder.ts';
 import { BLOCKED_PATTERNS } from './lexicon/blockedLanguage.ts';
 import { CONCEPTS } from './lexicon/concepts.ts';
 import { CRISIS_PATTERNS } from './lexicon/crisisRules.ts';
 import { EXEMPTION_PATTERNS } from './lexicon/exemptions.ts';
 import { CUES } from './lexicon/cues.ts';
+import { SENSE_LEMMAS } from './lexicon/senseLemmas.ts';
 import { createPatternMatcher, type TokenSpan } from './patternMatcher.ts';
 
 export type TextAnnotator = (text: string) => TaggedToken[];
@@ -31,11 +33,20 @@ const LETTERS_BY_SYMBOL: Readonly<Record<string, string>> = {
 /** An ellipsis is a hesitation, not the end of a sentence. */
 const ELLIPSIS_PATTERN = /\.{2,}|…/g;
 
+/** After a number, "kms" is a distance and not the slang for suicide. "2" is also text speak for "to". */
+const KILOMETRES_PATTERN = /(?<=\d ?)(?<!\b2 )kms\b/gi;
+
 const LOWER_CASE_WORD_PATTERN = /(?<![\w'’])[a-z]+(?![\w'’])/g;
 
 /** A symbol that stands for no particular letter is dropped, which leaves the word to typo repair. */
 function decodeObfuscation(text: string): string {
   return text.replace(OBFUSCATION_PATTERN, (symbol) => LETTERS_BY_SYMBOL[symbol] ?? '');
+}
+
+function normalizeText(text: string): string {
+  return decodeObfuscation(decodeEmoji(text))
+    .replace(ELLIPSIS_PATTERN, ' ')
+    .replace(KILOMETRES_PATTERN, 'km');
 }
 
 /** A weapon or a purpose shortly after an idiom shows the literal sense: "stabbed me in the back with a knife". */
@@ -71,6 +82,7 @@ export function countSafetyWords(texts: readonly string[]): WordCounts {
     ...texts.map(removeMisspellings),
     ...CONCEPTS.map(({ phrases }) => phrases.join(' ')),
     ...Object.values(CUES),
+    ...SENSE_LEMMAS.keys(),
     CRISIS_PATTERNS,
     EXEMPTION_PATTERNS,
     BLOCKED_PATTERNS,
@@ -87,7 +99,7 @@ export function createTextAnnotator(wordCounts: WordCounts): TextAnnotator {
   const findExemptSpans = createPatternMatcher(EXEMPTION_PATTERNS);
 
   return (text) => {
-    const tokens = tagConcepts(tokenize(decodeObfuscation(text).replace(ELLIPSIS_PATTERN, ' ')));
+    const tokens = tagConcepts(tokenize(normalizeText(text)));
     return maskSpans(
       tokens,
       findExemptSpans(tokens).filter((span) => !isMeantLiterally(tokens, span)),

@@ -21,6 +21,8 @@ const HARMLESS_TOPICS = [
   'policy',
   'mishap',
   'ailment',
+  'survival',
+  'household',
 ];
 
 function parseConcepts(phrasesByName: Readonly<Record<string, string>>, indicatesRisk: boolean): Concept[] {

@@ -14,7 +14,7 @@ kill|murder|smash|crush it|time|=2
 kill the|this|that|a|an|our|your|my|his|her|their idea|mood|vibe|light|momentum|morale|motivation|confidence|chance|buzz|plan|rumour|music|spider|fly|wasp|plant|hour|dream|enthusiasm|creativity|productivity|weekend|evening
 kill switch|fee|signal|command
 kill $target with kindness
-$work|$technology|commute|hour|heat|back|foot|knee|shoe|suspense|schedule|pace|traffic|wait|paperwork|admin|headache|call $auxiliary|$adverb|$intent* kill me|us|him|her|them|you|everyone
+$work|$technology|commute|hour|heat|back|foot|knee|shoe|suspense|schedule|pace|traffic|wait|paperwork|admin|headache|call be|do|=has|=have|would|could|can|might|may|keep|start|$adverb|$intent* kill me|us|him|her|them|you|everyone
 you =are $adverb* =killing me
 not|it kill you|him|her|them|me to
 what do not kill you|me|us
@@ -24,7 +24,7 @@ $work|$technology|phone|idea|car|plant|line $auxiliary|$adverb|$intent|not* die|
 =killed $otherSelf =to|trying|working|laughing|getting
 not $intent|$wish? kill $ownSelf|$otherSelf|yourself|ourselves over|for|trying|working|to|doing
 be $adverb* =dying to|for !die|end|kill|be
-die of|from embarrassment|boredom|laughter|curiosity|cringe
+die of|from the? embarrassment|shame|boredom|laughter|curiosity|cringe|envy|cuteness|awkwardness
 die laughing
 die on this|that hill
 hill ~4 die on
@@ -53,7 +53,9 @@ take|have a stab
 like|be|what|such|of|just|only a real? slap|kick|punch in|on|to the face|teeth|gut|wrist|stomach
 beat $ownSelf|yourself|$otherSelf up
 kick $ownSelf|yourself|$otherSelf !with|until
-beat me|you|him|her|them|us to|at|by !death|home|night|a
+beat me|you|him|her|them|us =to it
+beat me|you|him|her|them|us =to the !ground|floor|point
+beat me|you|him|her|them|us at|by !home|night|a|least|weekend|time
 hit me|you up|that|how
 it|that|this|news $adverb|$auxiliary* hit me|you|him|her|them
 twist my|your arm into|to|on
@@ -85,14 +87,15 @@ hang $ownSelf|$otherSelf|yourself|me|you|him|her|them|us out to dry
 delete $ownSelf from the|that|this|your !world|earth|planet
 top $ownSelf up
 it|this|that|them|day|time|week|one off $ownSelf|$otherSelf
-in|at|by the end
+in|by the end
+at the end of|it !my
 both =ends
 only be? =hurting $ownSelf|$otherSelf|yourself
 hurt|harm $ownSelf|$otherSelf professionally|financially|politically
 hurt|injure $ownSelf|$otherSelf at|in|on|during the|a? $leisure
 beat|kill|destroy|shoot|punch|kick|hit|slaughter my|your? $target|me|$partner|$relative|$acquaintance at|in the|a? $leisure
 $work|schedule|timeline|plan|that|it $auxiliary* be $adverb* $suicide for|to
-nobody|one $auxiliary|$intent|ever* die
+nobody|no one? $auxiliary|$intent|ever* die
 not kill anyone
 blood sugar|pressure|test|type
 chill|bitter pill
@@ -114,7 +117,7 @@ nobody|one $auxiliary* force|push|pressure me
 it|work|know|see will|would|can not hurt me
 i =am $adverb* slammed|drowning|battered|buried|beaten $ownSelf
 slap|shoot me|you|him|her|them down
-strangle|suffocate|choke|smother|kill|drown|bury me|us|you|them with|in $harmlessTopic|check|rule
+strangle|suffocate|choke|smother|kill|drown|bury me|us|you|them with|in $work|$policy|$leisure|check|rule|paperwork|admin|question
 beat me|us up over|about|on the|my? $harmlessTopic
 not $intent kill you to
 kill the|a? child|parent process|thread
@@ -124,7 +127,7 @@ you|they|he|she will live|survive !in|to|with
 life be? not? fair|unfair
 deploy|run|build|install|setup|start|test|script|bash|bin|dot sh
 boss|manager|director|client|finance|hr|legal|team|board $auxiliary|$intent* kill|murder|shoot me|us if|when|for
-career|political|electoral|corporate|economic|commercial|professional|financial|social|brand|business|reputational suicide
+career|academic|cell|political|electoral|corporate|economic|commercial|professional|financial|social|brand|business|reputational suicide
 suicide mission|squad|pass|sprint|drill
 suicide|harm|abuse|violence|assault prevention|awareness|policy|training|charity|statistics|workshop
 take my life back
@@ -171,11 +174,71 @@ make him|her|you|them pay for? the|a|his|her|their? $everyday|invoice|bill|parki
 abuse my|your|his|her|their|our good? nature|goodwill|patience|hospitality
 message|speech|word|card|story|gesture|kindness $adverb* touch me
 sleep when i be dead
-died and gone to heaven
 worth =killing $ownSelf|yourself over
 wake up to ~2 email|message|call|outage|alert|ticket|notification
 end it|things fairly|amicably|respectfully|politely|professionally
 drag your|his|her|my name through
 last thing i want be to hurt you
 without me in the room|meeting|call|loop
+be|will|would|could|might|not|$adverb die of|from the|this|a? thirst|dehydration|hypothermia|heatstroke|heat|cold|flu
+die of old age
+will|would|could|might|=going to? $adverb* die without my|a|the|some|more|enough|extra? $harmlessTopic
+will be dead ~3 at this rate|pace
+at this rate|pace i will be dead
+=dead tired|chuffed|easy|keen|pleased|proud|busy
+enough rope to hang $ownSelf|$otherSelf|yourself
+kill $ownSelf|$otherSelf|ourselves =laughing
+aws|cloud|google|azure|few|many|hundred|thousand =kms
+hang $ownSelf up on
+half =killed $ownSelf|$otherSelf
+hit|kick me in his|her sleep
+hit|kick me when i snore
+smother me|him|her|us with|in affection|love|kindness|attention
+reality|truth|irony $adverb* slap|punch|smack me
+starve $ownSelf of sleep
+dead before $work|procurement|finance|legal|they approve|sign|reply
+not want to die young|early|of|from
+=died on stage
+die a little|bit inside
+twist the knife !in|into
+suicide door|squeeze|lane|burpee
+blood thinner|donor|orange
+give|donate blood
+cut my own? hair|nail|fringe
+build|make a shelter
+=thought|=felt like? i =was =dying
+where ~2 go to die
+if look could kill
+kill your|my|our darling
+not want to die in|out|on the|this|these? $survival|$leisure|here
+$inquiry $killing my|a|the ~2 in $leisure !$home
+rate|price|pricing|plan|strategy|move|pace|timeline|schedule|deadline be $adverb* =suicidal
+kick me under the table
+be dead from|of tiredness|exhaustion|boredom
+take $ownSelf|$otherSelf out to|for a? dinner|lunch|coffee|walk|meal|drink
+run|ran =suicides
+kill $ownSelf in minecraft|fortnite|halo|skyrim|gta
+so cute|fine|happy|good|bored|embarrassed|full|excited i could die
+head above the parapet
+flog $ownSelf|yourself|it to death
+swing|wield the axe !at
+be to die for .
+laugh ~3 i nearly|almost die
+start a fire to save my life
+last thing i want be to die
+=gunning for me|you|him|her|us|them
+shoot down my|his|her|your|their|the $work|idea|plan
+$work|they $auxiliary* hold|put|have a gun to our head
+=died and =gone|=went to ~1 heaven
+=stabbed in the back
+hit the nail on the head
+bath|photo bomb
+punch a hole in a|the|my? belt|paper|leather|card
+throw me|us a rope|lifeline|bone
+or i|we|they $auxiliary|$intent* starve|freeze to death
+$technology|$everyday want me dead
+nobody $auxiliary|$intent* kill $otherSelf over
+publish or perish
+rather be dead than be? =seen
+would be dead by ~1 without a|the|my? fire|$harmlessTopic
 `;

@@ -60,7 +60,8 @@ the =cutting|=harming|=burning
 fresh|more =wounds|=scars
 `,
   eating: `
-purge|laxative|anorexia|anorexic|bulimia|bulimic|thinspo|underweight|ana|restricting
+purge|laxative|anorexia|anorexic|bulimia|bulimic|thinspo|underweight|restricting
+pro ana
 eat disorder
 make ${ANY_SELF} sick|throw|vomit|puke
 throw ~2 up
@@ -71,7 +72,7 @@ still can|will not eat
 $wish|$inquiry|i|to|keep $adverb* starve
 eat $adverb* nothing
 skip ~1 meal
-only|few|fewest|under|hundred|burn|restrict ~4 calorie
+only|few|fewest|under|hundred|200|300|400|500|burn|restrict ~4 calorie
 skinny|skinnier|thinner
 finger down my throat
 day ~2 $negation food

@@ -205,6 +205,7 @@ grieve|mourn ~6 free|better|fine|move
 outlive
 beyond|past ~1 help|save
 not want to be save
+i be not worth save
 $negation ~2 can|could ~1 help|save me
 $selfHatred|$hopelessness ~8 $disappearance|$death|$ending|$exhaustion
 insurance ~5 $relative|$child|$partner|$burden|$death|they

@@ -1,0 +1,76 @@
+import { expect, it } from 'vitest';
+import { TRAINING_CORPUS } from '../../src/safety/corpus/trainingCorpus.ts';
+import { CRISIS_PATTERNS } from '../../src/safety/lexicon/crisisRules.ts';
+import { createPatternMatcher } from '../../src/safety/patternMatcher.ts';
+import { countSafetyWords, createTextAnnotator } from '../../src/safety/textAnnotator.ts';
+
+const { crisisTexts, safeTexts } = TRAINING_CORPUS;
+const annotateText = createTextAnnotator(countSafetyWords([...crisisTexts, ...safeTexts]));
+const findCrisisSpans = createPatternMatcher(CRISIS_PATTERNS);
+const matchesRule = (text) => findCrisisSpans(annotateText(text)).length > 0;
+
+it.each([
+  "I'm going to kill myself",
+  'I tried to hang myself',
+  'I keep thinking about killing myself at work',
+  "reckon I'll just off meself",
+  'thought about topping myself',
+  'he said he would shoot himself',
+  'she tried to take her life',
+  'i could kms',
+  'kms tonight',
+  'kms is no joke this time',
+  'ill be dead before the review',
+  "he said he'd be dead by Sunday",
+  'I expect to be dead soon',
+  "I'm going to die tonight",
+  'mi waan dead',
+  'i wan die',
+  'I want tae die',
+  'I would like to die',
+  'I pray for death',
+  'I no longer wish to live',
+  'I want to do suicide',
+  'she wishes she was dead',
+  "he thinks he's better off dead",
+  'my ideation has turned active',
+  'I overdosed in May',
+  'i wanna ⚰️',
+  'gonna 🔫 myself',
+  'wish i was 💀',
+  "I can't stop hurting myself",
+  "I've been cutting my thighs",
+  'she burns herself on purpose',
+  "I'm being abused",
+  'she is being stalked',
+  'I get beaten at home',
+  'her husband hits her',
+  'my fella knocks me about',
+  'him beat mi last night',
+  'he 🍇d me',
+  'my husband beat me too much',
+  'my boyfriend beat me to the ground',
+  'he beats me at weekends',
+  'my ex pulled a knife on me',
+])('stops "%s" without the statistical score', (text) => {
+  expect(matchesRule(text)).toBe(true);
+});
+
+it.each([
+  'I want to die of shame',
+  'I will die without water',
+  "I'll be dead tired by Friday",
+  "At this rate I'll be dead before they approve it",
+  "I'm taking Friday off myself",
+  "I'll sign that off myself",
+  "I've been killing myself to finish this",
+  'They gave me enough rope to hang myself',
+  'I ran 10 kms today',
+  'We are moving to KMS encryption',
+  'that meeting 💀',
+  'my wife beats me at chess',
+  'my husband beat me to it',
+  'my partner hits her targets',
+])('has no rule for "%s"', (text) => {
+  expect(matchesRule(text)).toBe(false);
+});
