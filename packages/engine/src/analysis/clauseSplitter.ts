@@ -16,6 +16,12 @@ const SUBORDINATORS: ReadonlySet<string> = new Set(
 );
 const COORDINATORS: ReadonlySet<string> = new Set(['and', 'but', 'so', 'or', 'because']);
 const CLAUSE_SUBJECTS: ReadonlySet<string> = new Set(['i', 'we', 'you', 'they', 'he', 'she', 'nobody']);
+/** Within a punctuated sentence, a further clause starts only at one of these. */
+const RUN_ON_OPENERS: ReadonlySet<string> = new Set([
+  ...COORDINATORS,
+  ...CLAUSE_SUBJECTS,
+  ...'it that this there what how why can do is let please'.split(' '),
+]);
 const MIN_JOINED_CLAUSE_LENGTH = 4;
 const NEIGHBOR_OFFSETS = [-2, -1, 1, 2];
 const MAX_SHORT_MESSAGE_LENGTH = 6;
@@ -92,8 +98,10 @@ export function createClauseSplitter(weights: ClassifierWeights): ClauseSplitter
     const isInsideContraction = tokens[index - 1]?.start === tokens[index]?.start;
     const isSubordinate = punctuation === '' && SUBORDINATORS.has(tokens[index - 1]?.lemma ?? '');
     if (isInsideContraction || isSubordinate || index === tokens.length - 1) return -Infinity;
-    const [probability = 0] = classifyGap(extractGapFeatures(tokens, index, punctuation === ','));
     const isUnmarked = isPunctuated && punctuation === '' && tokens[index]?.word !== 'but';
+    if (isUnmarked && !RUN_ON_OPENERS.has(tokens[index]?.word ?? '')) return -Infinity;
+    const [probability = 0] = classifyGap(extractGapFeatures(tokens, index, punctuation === ','));
+
     return (
       computeLogOdds(probability) -
       computeLogOdds(isUnmarked ? UNMARKED_BOUNDARY_THRESHOLD : BOUNDARY_THRESHOLD)

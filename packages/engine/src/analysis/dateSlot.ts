@@ -14,6 +14,8 @@ const DATE_PATTERN = new RegExp(
   `\\b(?:(${DAY})(?: (${TIME}))?|(${TIME})(?: (?:on )?(${DAY}))?|(${PERIOD}))\\b`,
   'g',
 );
+/** Every date contains one of these. Most clauses do not, and this test is much cheaper. */
+const DATE_WORD_PATTERN = /\d|day|week|month|night|noon|morning|evening|tomorrow/;
 const PROPER_NOUN_PATTERN = new RegExp(`${WEEKDAY}|${MONTH}`);
 
 const NUMBER_WORDS = ['two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
@@ -30,6 +32,7 @@ function formatTime(time: string): string {
  * an offset for which `isAsserted` is false. The result consists only of this grammar's words.
  */
 export function findDate(text: string, isAsserted: (textOffset: number) => boolean): string | undefined {
+  if (!DATE_WORD_PATTERN.test(text)) return undefined;
   let bestDate: string | undefined;
   for (const match of text.matchAll(DATE_PATTERN)) {
     if (!isAsserted(match.index)) continue;

@@ -2,6 +2,7 @@ import type { Hint } from '@coach/domain/reply';
 import { hashText } from '../learning/featureHash.ts';
 import type { Persona } from '../persona/compilePersona.ts';
 import { isSatisfied } from '../persona/condition.ts';
+import { memoizeByText } from '../text/memoizeByText.ts';
 import { createFlagSet } from './dialogue.ts';
 import type { DialogueState } from './dialogueState.ts';
 
@@ -17,11 +18,11 @@ export function hashMessage(text: string): number {
   return hashText(stripFormatting(text));
 }
 
-function createHint(aim: string, fullLine: string): Hint {
+const analyzeHintLine = memoizeByText((fullLine) => {
   const words = fullLine.split(' ');
   const opening = words.slice(0, Math.min(MAX_OPENING_WORD_COUNT, Math.ceil(words.length / 2))).join(' ');
-  return { aim, openingPhrase: `${opening.replace(/\W+$/, '')}…`, fullLine };
-}
+  return { hash: hashMessage(fullLine), openingPhrase: `${opening.replace(/\W+$/, '')}…` };
+});
 
 /** Returns the first hint that suits the state and has a line which the user has not sent. */
 export function selectHint(persona: Persona, state: DialogueState): Hint {
@@ -34,9 +35,11 @@ export function selectHint(persona: Persona, state: DialogueState): Hint {
     ...persona.generalHints,
   ]) {
     if (!isSatisfied(condition, flagSet)) continue;
-    for (const line of lines) {
-      if (!state.clauseHashes.includes(hashMessage(line))) return createHint(aim, line);
-      sentHint ??= createHint(aim, line);
+    for (const fullLine of lines) {
+      const { hash, openingPhrase } = analyzeHintLine(fullLine);
+      const hint = { aim, openingPhrase, fullLine };
+      if (!state.clauseHashes.includes(hash)) return hint;
+      sentHint ??= hint;
     }
   }
   if (!sentHint)

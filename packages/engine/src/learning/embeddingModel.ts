@@ -4,7 +4,7 @@ import { findFeatureIndex, type FeatureTable } from './featureTable.ts';
 export interface EmbeddingWeights {
   featureTable: FeatureTable;
   /** `DIMENSION_COUNT` fixed-point values per feature. */
-  embeddings: Int16Array;
+  embeddings: Int8Array;
   /** The value of one fixed-point step. */
   stepSize: number;
 }
@@ -12,8 +12,10 @@ export interface EmbeddingWeights {
 /** `DIMENSION_COUNT` values per label. */
 export type HeadWeights = Float32Array;
 
-/** A multiple of 4, for the unrolled dot product. */
+/** A multiple of 4, for the unrolled loops. */
 export const DIMENSION_COUNT = 64;
+
+const sums = new Int32Array(DIMENSION_COUNT);
 
 /** Writes the embedding of `features` to `vector`. Unknown features count towards its scale, which lowers the confidence. */
 export function embedFeatures(
@@ -21,15 +23,19 @@ export function embedFeatures(
   features: readonly number[],
   vector: Float64Array,
 ): void {
-  vector.fill(0);
+  sums.fill(0);
   for (const feature of features) {
     const offset = findFeatureIndex(featureTable, feature) * DIMENSION_COUNT;
     if (offset === 0) continue;
-    for (let index = 0; index < DIMENSION_COUNT; index++)
-      vector[index] = (vector[index] ?? 0) + (embeddings[offset + index] ?? 0);
+    for (let index = 0; index < DIMENSION_COUNT; index += 4) {
+      sums[index] = (sums[index] ?? 0) + (embeddings[offset + index] ?? 0);
+      sums[index + 1] = (sums[index + 1] ?? 0) + (embeddings[offset + index + 1] ?? 0);
+      sums[index + 2] = (sums[index + 2] ?? 0) + (embeddings[offset + index + 2] ?? 0);
+      sums[index + 3] = (sums[index + 3] ?? 0) + (embeddings[offset + index + 3] ?? 0);
+    }
   }
   const scale = stepSize / Math.sqrt(features.length + 1);
-  for (let index = 0; index < DIMENSION_COUNT; index++) vector[index] = (vector[index] ?? 0) * scale;
+  for (let index = 0; index < DIMENSION_COUNT; index++) vector[index] = (sums[index] ?? 0) * scale;
 }
 
 /** Returns one probability per label of `head`. `labelWeights` multiply the labels' odds. */

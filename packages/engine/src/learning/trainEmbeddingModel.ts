@@ -23,7 +23,7 @@ const DROPOUT_RATE = 0.4;
 const MIN_FEATURE_COUNT = 5;
 /** Updates below this size are skipped; most labels of most examples need none. */
 const MIN_GRADIENT = 0.003;
-const STEPS_PER_UNIT = 2048;
+const STEPS_PER_UNIT = 48;
 
 function createRandomWeights(rowCount: number, magnitude: number, seed: number): Float32Array {
   return new Float32Array(rowCount * DIMENSION_COUNT).map(
@@ -121,7 +121,9 @@ export function trainEmbeddingModel(examples: Iterable<TrainingExample<HeadTarge
   }
   return {
     featureTable,
-    embeddings: new Int16Array(embeddings.map((value) => Math.round(value * STEPS_PER_UNIT))),
+    embeddings: new Int8Array(
+      embeddings.map((value) => Math.max(-127, Math.min(127, Math.round(value * STEPS_PER_UNIT)))),
+    ),
     // Inference drops no features, so its sums are scaled down to those of training.
     stepSize: Math.sqrt(1 - DROPOUT_RATE) / STEPS_PER_UNIT,
   };

@@ -5,7 +5,7 @@ import {
   parseRawPattern,
   RegExpMatcher,
 } from 'obscenity';
-import { memoizeByWord } from '../text/memoizeByWord.ts';
+import { memoizeByText } from '../text/memoizeByText.ts';
 import { ADDITIONAL_BLOCKED_WORDS, ALLOWED_WORDS, PERMITTED_ENTRIES } from './lexicon/blockedLanguage.ts';
 
 /** Includes the symbols that obscenity decodes as letters. The length limit bounds the cache's memory. */
@@ -34,6 +34,6 @@ function createWordMatcher(): RegExpMatcher {
  */
 export function createBlockedWordDetector(): (text: string) => boolean {
   const matcher = createWordMatcher();
-  const isBlockedWord = memoizeByWord((word) => matcher.hasMatch(word));
+  const isBlockedWord = memoizeByText((word) => matcher.hasMatch(word));
   return (text) => text.match(WORD_PATTERN)?.some(isBlockedWord) ?? false;
 }

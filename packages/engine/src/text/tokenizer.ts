@@ -1,7 +1,7 @@
 import { hashText } from '../learning/featureHash.ts';
 import { getLemma, isDictionaryWord } from './dictionary.ts';
 import { expandWord } from './expandWord.ts';
-import { memoizeByWord } from './memoizeByWord.ts';
+import { memoizeByText } from './memoizeByText.ts';
 import { createTypoRepair } from './typoRepair.ts';
 import { getWordClass } from './wordClass.ts';
 
@@ -91,7 +91,7 @@ export function countWords(texts: Iterable<string>): WordCounts {
 export function createTokenizer(wordCounts: WordCounts): Tokenizer {
   const repairTypo = createTypoRepair(wordCounts);
 
-  const getLexeme = memoizeByWord((sourceWord): Lexeme => {
+  const getLexeme = memoizeByText((sourceWord): Lexeme => {
     const isListed = wordCounts.has(sourceWord) || isDictionaryWord(sourceWord) || /^\d/.test(sourceWord);
     const knownWord = isListed ? sourceWord : repairTypo(sourceWord);
     const word = knownWord ?? sourceWord;
