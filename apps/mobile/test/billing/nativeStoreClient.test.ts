@@ -1,15 +1,6 @@
 import { Platform } from 'react-native';
 import { createNativeStoreClient } from '../../src/services/billing/nativeStoreClient.ts';
 
-// Only the native module is replaced, so that expo-iap's own validation and error mapping run.
-jest.mock('expo-modules-core', () => {
-  const actual = jest.requireActual('expo-modules-core');
-  return {
-    ...actual,
-    requireNativeModule: (name) => (name === 'ExpoIap' ? mockNativeModule : actual.requireNativeModule(name)),
-  };
-});
-
 const IS_IOS = Platform.OS === 'ios';
 const ACCOUNT_TOKEN = '3f0c1c1e-7a52-4c7b-9d55-0b6f4f1d2a10';
 const RECURRING_PHASE = { formattedPrice: '£6.99', priceAmountMicros: '6990000', priceCurrencyCode: 'GBP' };
@@ -86,6 +77,11 @@ beforeEach(() => {
       return subscription;
     },
   });
+  // Only the native module is replaced, so that expo-iap's own validation and error mapping run.
+  // expo-iap caches the module, so its methods forward to the current test's mocks.
+  globalThis.expo.modules.ExpoIap = Object.fromEntries(
+    Object.keys(mockNativeModule).map((name) => [name, (...args) => mockNativeModule[name](...args)]),
+  );
 });
 
 test('offers carry the recurring price, and a failed connection is retried', async () => {

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 /** Waits until the button is enabled, then presses it. */
 export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
 }
