@@ -1,12 +1,16 @@
 import { AXES, type Axis } from '@coach/domain/axis';
 import type { AxisValues, ProgressRecord } from '@coach/domain/progress';
 import { MAX_MARK } from '@coach/domain/scorecard';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AXIS_LABELS } from '../../components/labels.ts';
 import { Card } from '../../ui/Card.tsx';
+import { SegmentBar } from '../../ui/SegmentBar.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing, useTheme } from '../../ui/theme.ts';
+import { TrendPoints } from './TrendPoints.tsx';
+
 import { useTrendChartQuery } from './useTrendChartQuery.ts';
 
 const CHART_HEIGHT = 66;
@@ -19,10 +23,26 @@ interface TrendCardProps {
   average: number;
 }
 
-function TrendCard({ axis, marks, average }: TrendCardProps): ReactElement {
+function TrendPlot({ axis, marks }: Omit<TrendCardProps, 'average'>): ReactElement {
   const { colors } = useTheme();
+  const TrendChart = useTrendChartQuery().data?.TrendChart;
+  // A mounted chart redraws whenever any context changes, which would slow down every other screen.
+  const isChartMounted = useDeferredValue(useIsFocused());
+  const chartProps = { marks, color: colors[axis] };
+  return (
+    <View style={styles.chart}>
+      <TrendPoints {...chartProps} />
+      {TrendChart && isChartMounted && (
+        <View style={StyleSheet.absoluteFill}>
+          <TrendChart {...chartProps} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function TrendCard({ axis, marks, average }: TrendCardProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const { data: chartModule, isError } = useTrendChartQuery();
   const averageText = average.toFixed(1);
   const marksText = marks.join(', ');
 
@@ -40,16 +60,10 @@ function TrendCard({ axis, marks, average }: TrendCardProps): ReactElement {
           </Text>
           <Text variant="bodyStrong">{averageText}</Text>
         </View>
-        {isError ? (
-          <Text variant="caption" color="textMuted">
-            {marksText}
-          </Text>
+        {marks.length > 1 ? (
+          <TrendPlot axis={axis} marks={marks} />
         ) : (
-          <View style={styles.chart}>
-            {chartModule && (
-              <chartModule.TrendChart marks={marks} lineColor={colors[axis]} gridColor={colors.border} />
-            )}
-          </View>
+          <SegmentBar filledCount={average} segmentCount={MAX_MARK} color={axis} style={styles.singleMark} />
         )}
       </Card>
     </View>
@@ -73,6 +87,11 @@ export function TrendGrid({ records, axisAverages }: TrendGridProps): ReactEleme
           average={axisAverages[axis]}
         />
       ))}
+      {records.length === 1 && (
+        <Text variant="footnote" color="textMuted" style={styles.note}>
+          Trend lines need two sessions.
+        </Text>
+      )}
     </View>
   );
 }
@@ -82,5 +101,7 @@ const styles = StyleSheet.create({
   cell: { flexGrow: 1, flexBasis: '40%' },
   card: { padding: spacing.md, paddingBottom: spacing.sm, gap: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  singleMark: { marginVertical: spacing.sm },
+  note: { width: '100%' },
   chart: { height: CHART_HEIGHT, pointerEvents: 'none' },
 });

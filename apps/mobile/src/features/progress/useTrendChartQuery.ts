@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ComponentType } from 'react';
 import { useServices } from '../../services/services.ts';
-import type { TrendChartProps } from './TrendChart.tsx';
+import type { TrendChartProps } from './trendScale.ts';
 
 /** Imports the chart on first use. Skia's runtime must be loaded before its modules are evaluated. */
 export function useTrendChartQuery(): UseQueryResult<{ TrendChart: ComponentType<TrendChartProps> }> {
