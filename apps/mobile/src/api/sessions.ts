@@ -40,7 +40,7 @@ export function useActivateSessionMutation(): UseMutationResult<SessionState, Er
 }
 
 /** Scores an ended session. The route is idempotent and the server has already retried a failure once. */
-export function useScoringQuery(sessionId: string): UseQueryResult<ScoringResult> {
+export function useScoringQuery(sessionId: string, isEnabled = true): UseQueryResult<ScoringResult> {
   const { apiClient } = useServices();
   const saveToHistory = useSaveToHistory();
   return useQuery({
@@ -52,6 +52,7 @@ export function useScoringQuery(sessionId: string): UseQueryResult<ScoringResult
       void client.invalidateQueries({ queryKey: PRACTICE_ACCESS_QUERY_KEY });
       return result;
     },
+    enabled: isEnabled,
     staleTime: Infinity,
     retry: false,
   });

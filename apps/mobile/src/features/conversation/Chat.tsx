@@ -1,6 +1,6 @@
 import type { Turn } from '@coach/domain/session';
 import Clock from 'lucide-react-native/icons/clock';
-import { type ReactElement, type ReactNode, useDeferredValue, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BubbleNote } from '../../components/transcript/BubbleNote.tsx';
 import { TurnBubble } from '../../components/transcript/TurnBubble.tsx';
@@ -30,8 +30,6 @@ export function Chat({
   const heldMessage = useConversationField(controller, 'heldMessage');
   const deliveryStatus = useConversationField(controller, 'deliveryStatus');
   const isAwaitingReply = heldMessage !== null && deliveryStatus === 'sending';
-  // Deferred, so that mounting the animation does not delay the user's bubble.
-  const isTypingIndicatorVisible = useDeferredValue(isAwaitingReply) && isAwaitingReply;
   const characterName = scenario.character.name;
   const lastReply = turns.at(-1);
   useAnnouncement(lastReply && `${characterName}: ${lastReply.text}`);
@@ -66,14 +64,14 @@ export function Chat({
           )}
         </View>
       )}
-      {isTypingIndicatorVisible && <TypingIndicator characterName={characterName} />}
+      {isAwaitingReply && <TypingIndicator characterName={characterName} />}
       {children}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 10, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  content: { flexGrow: 1, gap: 10, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
   // The automatic margin anchors a short conversation to the composer.
   introduction: { marginBottom: 'auto', paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

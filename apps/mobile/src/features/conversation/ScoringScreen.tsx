@@ -1,4 +1,3 @@
-import type { Scenario } from '@coach/domain/scenario';
 import type { Session } from '@coach/domain/session';
 import { hasEnded } from '@coach/domain/sessionRules';
 import { useNavigation } from '@react-navigation/native';
@@ -19,24 +18,7 @@ import { ReturnHomeButton } from './ReturnHomeButton.tsx';
 import { useConversationField } from './state/useConversationField.ts';
 import { useRedirect } from './useRedirect.ts';
 
-function ScoringProgress({ scenario }: { scenario: Scenario }): ReactElement {
-  return (
-    <Screen>
-      <LoadingState label={`Scoring your conversation with ${scenario.character.name}`} />
-    </Screen>
-  );
-}
-
-interface ScoringStepProps {
-  session: Session;
-  scenario: Scenario;
-}
-
-function ScoringStep({ session, scenario }: ScoringStepProps): ReactElement {
-  const { isSuccess, error, refetch } = useScoringQuery(session.id);
-  useRedirect(isSuccess, 'Scorecard', session.id);
-
-  if (!error) return <ScoringProgress scenario={scenario} />;
+function ScoringFailure({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement {
   return (
     <Screen footer={<ReturnHomeButton variant="secondary" />}>
       {hasErrorCode(error, 'not_found') ? (
@@ -51,26 +33,24 @@ function ScoringStep({ session, scenario }: ScoringStepProps): ReactElement {
           message={getErrorMessage(error, {
             scoring_failed: 'Your conversation is safe. Retry now, or come back to it from Practice.',
           })}
-          onRetry={() => void refetch()}
+          onRetry={onRetry}
         />
       )}
     </Screen>
   );
 }
 
-/**
- * Shows a free session's interstitial, then scores. In that order a session whose ad is cut short by closing
- * the app stays in `scoring`, so Practice still offers its scorecard.
- */
-function InterstitialStep({ session, scenario }: ScoringStepProps): ReactElement {
+/** Shows a free session's interstitial once `isScorable` is true. Returns true until the ad has closed. */
+function useInterstitial(session: Session, isScorable: boolean): boolean {
   const { adProvider } = useServices();
   const tier = useTier();
   const [isAdPending, setIsAdPending] = useState(session.tier === 'free' && tier === 'free');
+
   useEffect(() => {
-    if (isAdPending) void adProvider.showInterstitial().then(() => setIsAdPending(false));
-  }, [adProvider, isAdPending]);
-  if (isAdPending) return <ScoringProgress scenario={scenario} />;
-  return <ScoringStep session={session} scenario={scenario} />;
+    if (isScorable && isAdPending) void adProvider.showInterstitial().then(() => setIsAdPending(false));
+  }, [adProvider, isScorable, isAdPending]);
+
+  return isAdPending;
 }
 
 /** Scoring and the ad wait for the wrap-up, whose safety check can still end in a crisis stop. */
@@ -80,6 +60,12 @@ function Scoring({ controller, state: { session }, scenario }: ConversationProps
   const deliveryStatus = useConversationField(controller, 'deliveryStatus');
   useRedirect(!isWrapUpPending && !hasEnded(session), 'Conversation', session.id);
 
+  const isScorable = !deliveryStatus && (session.status === 'scoring' || session.status === 'scored');
+  const isAdPending = useInterstitial(session, isScorable);
+  // Scoring follows the ad, so a session whose ad is cut short stays in `scoring` and Practice still offers it.
+  const { isSuccess, error, refetch } = useScoringQuery(session.id, isScorable && !isAdPending);
+  useRedirect(isScorable && !isAdPending && isSuccess, 'Scorecard', session.id);
+
   if (deliveryStatus === 'held' || deliveryStatus === 'stalled') {
     return (
       <Screen footer={<ReturnHomeButton variant="secondary" />}>
@@ -88,7 +74,7 @@ function Scoring({ controller, state: { session }, scenario }: ConversationProps
           title="Waiting for a connection"
           message="Your conversation is safe. We’ll wrap it up as soon as we can reach the server, even if you leave this screen."
         >
-          <Button label="Retry" size="small" onPress={controller.retryDelivery} />
+          <Button label="Retry" onPress={controller.retryDelivery} />
           <Button
             label="Support lines"
             variant="text"
@@ -99,9 +85,14 @@ function Scoring({ controller, state: { session }, scenario }: ConversationProps
       </Screen>
     );
   }
-  if (deliveryStatus || !hasEnded(session)) return <ScoringProgress scenario={scenario} />;
-  if (session.status === 'scoring' || session.status === 'scored')
-    return <InterstitialStep session={session} scenario={scenario} />;
+  if (error) return <ScoringFailure error={error} onRetry={() => void refetch()} />;
+  if (isScorable || deliveryStatus || !hasEnded(session)) {
+    return (
+      <Screen>
+        <LoadingState label={`Scoring your conversation with ${scenario.character.name}`} />
+      </Screen>
+    );
+  }
   return (
     <Screen footer={<ReturnHomeButton />}>
       <EmptyState

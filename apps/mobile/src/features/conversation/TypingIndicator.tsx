@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { bubbleStyles } from '../../components/transcript/bubbleStyles.ts';
@@ -17,6 +17,15 @@ const PULSE_ANIMATION = {
 export function TypingIndicator({ characterName }: { characterName: string }): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  // The animation mounts one frame later, so that it does not delay the user's bubble.
+  const [isAnimated, setIsAnimated] = useState(false);
+  const dotStyle = [styles.dot, { backgroundColor: colors.textMuted }];
+
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setIsAnimated(!isMotionReduced));
+    return () => cancelAnimationFrame(frameId);
+  }, [isMotionReduced]);
+
   return (
     <View
       accessible
@@ -29,16 +38,13 @@ export function TypingIndicator({ characterName }: { characterName: string }): R
         { backgroundColor: colors.surface, borderColor: colors.border },
       ]}
     >
-      {DOT_DELAYS_MS.map((animationDelay) => (
-        <Animated.View
-          key={animationDelay}
-          style={[
-            styles.dot,
-            { backgroundColor: colors.textMuted },
-            !isMotionReduced && { ...PULSE_ANIMATION, animationDelay },
-          ]}
-        />
-      ))}
+      {DOT_DELAYS_MS.map((animationDelay) =>
+        isAnimated ? (
+          <Animated.View key={animationDelay} style={[dotStyle, { ...PULSE_ANIMATION, animationDelay }]} />
+        ) : (
+          <View key={animationDelay} style={dotStyle} />
+        ),
+      )}
     </View>
   );
 }

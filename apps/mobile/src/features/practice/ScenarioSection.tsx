@@ -1,6 +1,6 @@
 import type { Scenario } from '@coach/domain/scenario';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useHardestDifficulty } from '../../api/history.ts';
 import { DIFFICULTY_LABELS } from '../../components/labels.ts';
 import { ScenarioCard } from '../../components/ScenarioCard.tsx';
@@ -8,7 +8,13 @@ import { useTier } from '../../services/billing/useEntitlement.ts';
 import { Section } from '../../ui/Section.tsx';
 import type { ScenarioGroup } from './groupScenarios.ts';
 
-function ScenarioItem({ scenario, isLocked }: { scenario: Scenario; isLocked: boolean }): ReactElement {
+const ScenarioItem = memo(function ScenarioItem({
+  scenario,
+  isLocked,
+}: {
+  scenario: Scenario;
+  isLocked: boolean;
+}): ReactElement {
   const navigation = useNavigation();
   const tier = useTier();
   const hardestDifficulty = useHardestDifficulty(scenario.id);
@@ -29,7 +35,7 @@ function ScenarioItem({ scenario, isLocked }: { scenario: Scenario; isLocked: bo
       }
     />
   );
-}
+});
 
 export function ScenarioSection({ title, scenarios, isLocked }: ScenarioGroup): ReactElement {
   return (
