@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { App } from '@coach/mobile/src/App.tsx';
+import { ThemeProvider } from '@coach/mobile/src/ui/ThemeProvider.tsx';
 import { useAppFonts } from '@coach/mobile/src/ui/useAppFonts.ts';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
@@ -15,11 +16,13 @@ const services = createDevServices(serverUrls);
 function DevApp(): ReactElement {
   useAppFonts();
   return (
-    <DevFrame panel={<DevPanel services={services} controlUrl={serverUrls.controlUrl} />}>
-      <SingleTabGuard>
-        <App services={services} />
-      </SingleTabGuard>
-    </DevFrame>
+    <ThemeProvider>
+      <DevFrame panel={<DevPanel services={services} controlUrl={serverUrls.controlUrl} />}>
+        <SingleTabGuard>
+          <App services={services} />
+        </SingleTabGuard>
+      </DevFrame>
+    </ThemeProvider>
   );
 }
 

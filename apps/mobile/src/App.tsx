@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AuthGate } from './navigation/AuthGate.tsx';
 import { type Services, ServicesContext } from './services/services.ts';
 import { ErrorBoundary } from './ui/ErrorBoundary.tsx';
+import { ThemeProvider } from './ui/ThemeProvider.tsx';
 import { ToastProvider } from './ui/Toast.tsx';
 import { useAppFonts } from './ui/useAppFonts.ts';
 
@@ -28,13 +29,15 @@ export function App({ services, onReady }: AppProps): ReactElement | null {
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar style="auto" />
-          <ErrorBoundary>
-            <ServicesContext value={services}>
-              <ToastProvider>
-                <AuthGate />
-              </ToastProvider>
-            </ServicesContext>
-          </ErrorBoundary>
+          <ThemeProvider>
+            <ErrorBoundary>
+              <ServicesContext value={services}>
+                <ToastProvider>
+                  <AuthGate />
+                </ToastProvider>
+              </ServicesContext>
+            </ErrorBoundary>
+          </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,14 +1,15 @@
 import type { Scenario } from '@coach/domain/scenario';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../ui/Card.tsx';
 import { Icon } from '../ui/Icon.tsx';
 import { Text } from '../ui/Text.tsx';
 import { spacing } from '../ui/theme.ts';
+import { useLayoutClass } from '../ui/useLayoutClass.ts';
 import { AXIS_LABELS } from './labels.ts';
-import { Portrait } from './Portrait.tsx';
+import { PortraitCard } from './PortraitCard.tsx';
 import { ProBadge } from './ProBadge.tsx';
 
 interface ScenarioCardProps {
@@ -27,6 +28,8 @@ export function ScenarioCard({
   description = `${scenario.character.name} ${scenario.counterpartType}`,
   achievement,
 }: ScenarioCardProps): ReactElement {
+  const { isNarrow, isLargeText } = useLayoutClass();
+  const hasBadge = isLocked && (isLargeText || !isNarrow);
   const axisLabel = AXIS_LABELS[scenario.taughtAxis];
   const groupLabel = scenario.group === 'newManager' && 'New manager';
   const accessibilityLabel = [
@@ -41,45 +44,36 @@ export function ScenarioCard({
     .join('. ');
 
   return (
-    <Card onPress={onPress} accessibilityLabel={accessibilityLabel} style={styles.card}>
-      <Portrait parameters={scenario.character.portrait} size={isLocked ? 52 : 64} />
-      <View style={styles.body}>
-        <Text variant="bodyStrong">{scenario.title}</Text>
-        <Text variant="caption" color="textMuted">
-          {description}
+    <PortraitCard
+      portrait={scenario.character.portrait}
+      portraitSize={isLocked ? 52 : 64}
+      title={scenario.title}
+      trailing={hasBadge ? <ProBadge /> : <Icon icon={isLocked ? Lock : ChevronRight} color="textMuted" />}
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
+    >
+      <Text variant="caption" color="textMuted">
+        {description}
+      </Text>
+      <Text variant="footnote" color="textMuted">
+        <Text variant="footnoteStrong" color={scenario.taughtAxis}>
+          {axisLabel}
         </Text>
-        <View style={styles.metadata}>
-          <Text variant="footnote" color="textMuted">
-            <Text variant="footnoteStrong" color={scenario.taughtAxis}>
-              {axisLabel}
-            </Text>
-            {groupLabel && ` · ${groupLabel}`}
+        {groupLabel && ` · ${groupLabel}`}
+      </Text>
+      {achievement ? (
+        <View style={styles.achievement}>
+          <Icon icon={CircleCheck} color="primary" size={14} />
+          <Text variant="footnote" color="primary" style={styles.achievementText}>
+            {achievement}
           </Text>
-          {isLocked && <ProBadge />}
         </View>
-        {achievement ? (
-          <View style={styles.achievement}>
-            <Icon icon={CircleCheck} color="primary" size={14} />
-            <Text variant="footnote" color="primary" style={styles.body}>
-              {achievement}
-            </Text>
-          </View>
-        ) : null}
-      </View>
-      {!isLocked && <Icon icon={ChevronRight} color="textMuted" />}
-    </Card>
+      ) : null}
+    </PortraitCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
-  body: { flex: 1, gap: 2 },
-  metadata: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
+  achievementText: { flex: 1 },
   achievement: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

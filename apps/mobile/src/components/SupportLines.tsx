@@ -16,6 +16,10 @@ import { Section } from '../ui/Section.tsx';
 import { Text } from '../ui/Text.tsx';
 import { getControlOpacity, radii, spacing, useTheme } from '../ui/theme.ts';
 import { useToast } from '../ui/Toast.tsx';
+import { useLayoutClass } from '../ui/useLayoutClass.ts';
+
+/** The longest phone number or web address still fits one line of a 320-point screen. */
+const MAX_CONTACT_FONT_SCALE = 1.5;
 
 const CHANNELS = {
   call: { verb: 'Call', icon: Phone },
@@ -25,6 +29,7 @@ const CHANNELS = {
 
 function SupportLineLink({ line }: { line: SupportLine }): ReactElement {
   const { colors } = useTheme();
+  const { isLargeText } = useLayoutClass();
   const showToast = useToast();
   const { verb, icon } = CHANNELS[line.channel ?? 'call'];
   const instruction = `${verb} ${line.contact}`;
@@ -44,7 +49,12 @@ function SupportLineLink({ line }: { line: SupportLine }): ReactElement {
     >
       <View style={styles.body}>
         <Text variant="label">{line.name}</Text>
-        <Text variant="bodyStrong" color="primary" style={line.channel !== 'web' && styles.phoneNumber}>
+        <Text
+          variant="bodyStrong"
+          color="primary"
+          maxFontSizeMultiplier={MAX_CONTACT_FONT_SCALE}
+          style={line.channel !== 'web' && styles.phoneNumber}
+        >
           {line.contact}
         </Text>
         {line.note ? (
@@ -53,9 +63,11 @@ function SupportLineLink({ line }: { line: SupportLine }): ReactElement {
           </Text>
         ) : null}
       </View>
-      <View style={[styles.icon, { backgroundColor: colors.primaryContainer }]}>
-        <Icon icon={icon} color="primary" />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.icon, { backgroundColor: colors.primaryContainer }]}>
+          <Icon icon={icon} color="primary" />
+        </View>
+      )}
     </Pressable>
   );
 }

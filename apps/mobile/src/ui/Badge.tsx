@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
-import { type ColorName, radii, spacing, useTheme } from './theme.ts';
+import { type ColorName, LIMITED_FONT_SCALE, radii, spacing, useTheme } from './theme.ts';
 
 interface BadgeProps {
   label: string;
@@ -16,7 +16,7 @@ export function Badge({ label, icon, color = 'textMuted' }: BadgeProps): ReactEl
   return (
     <View style={[styles.badge, { borderColor: colors.border, backgroundColor: colors.surface }]}>
       {icon && <Icon icon={icon} color={color} size={13} />}
-      <Text variant="footnoteStrong" color={color}>
+      <Text variant="footnoteStrong" color={color} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
         {label}
       </Text>
     </View>

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from './Banner.tsx';
 import { Button } from './Button.tsx';
+import { FixedBar } from './FixedBar.tsx';
 import { Overlay } from './Overlay.tsx';
+import { ScrollArea } from './ScrollArea.tsx';
 import { Text } from './Text.tsx';
 import { radii, spacing, useTheme } from './theme.ts';
 
@@ -40,16 +42,15 @@ export function ConfirmDialog({
 
   return (
     <Overlay visible={visible} label={title} onClose={handleClose} style={styles.overlay}>
-      <ScrollView
-        style={[styles.dialog, { backgroundColor: colors.surface }]}
-        contentContainerStyle={styles.content}
-      >
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text color="textMuted">{message}</Text>
-        {error ? <Banner tone="error" message={error} /> : null}
-        <View style={styles.actions}>
+      <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+        <ScrollArea hasHeader={false} hasFooter contentStyle={styles.content}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text color="textMuted">{message}</Text>
+        </ScrollArea>
+        <FixedBar style={styles.actions}>
+          {error ? <Banner tone="error" message={error} /> : null}
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
@@ -57,15 +58,15 @@ export function ConfirmDialog({
             onPress={onConfirm}
           />
           <Button label={cancelLabel} variant="secondary" disabled={isLoading} onPress={onCancel} />
-        </View>
-      </ScrollView>
+        </FixedBar>
+      </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { justifyContent: 'center', paddingHorizontal: spacing.xl, paddingVertical: 2 * spacing.xxxl },
-  dialog: { flexGrow: 0, width: '100%', maxWidth: 400, borderRadius: radii.sheet },
-  content: { padding: spacing.xxl, gap: spacing.md },
-  actions: { gap: spacing.sm, marginTop: spacing.sm },
+  overlay: { justifyContent: 'center', paddingHorizontal: spacing.xl, paddingVertical: 2 * spacing.xxl },
+  dialog: { flexShrink: 1, overflow: 'hidden', width: '100%', maxWidth: 400, borderRadius: radii.sheet },
+  content: { padding: spacing.xxl, paddingBottom: spacing.sm, gap: spacing.md },
+  actions: { gap: spacing.sm, padding: spacing.xxl, paddingTop: spacing.md },
 });

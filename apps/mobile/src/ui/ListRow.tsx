@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { getControlOpacity, spacing } from './theme.ts';
+import { useLayoutClass } from './useLayoutClass.ts';
 
 interface ListRowProps {
   title: string;
@@ -24,9 +25,10 @@ export function ListRow({
   onPress,
   trailing = onPress && <Icon icon={ChevronRight} color="textMuted" />,
 }: ListRowProps): ReactElement {
+  const { isLargeText } = useLayoutClass();
   const content = (
     <View style={styles.row}>
-      {icon && <Icon icon={icon} color={isDestructive ? 'error' : 'primary'} />}
+      {icon && !isLargeText && <Icon icon={icon} color={isDestructive ? 'error' : 'primary'} />}
       <View style={styles.body}>
         <Text variant="bodyStrong" color={isDestructive ? 'error' : 'text'}>
           {title}

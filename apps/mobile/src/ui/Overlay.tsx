@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
+import { MaxFontScaleContext } from './Text.tsx';
 import { useTheme } from './theme.ts';
 
 interface OverlayProps {
@@ -35,7 +36,7 @@ export function Overlay({ visible, label, onClose, children, style }: OverlayPro
       />
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <View onAccessibilityEscape={onClose} style={[styles.content, style]}>
-          {children}
+          <MaxFontScaleContext value={Infinity}>{children}</MaxFontScaleContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,10 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FixedBar } from './FixedBar.tsx';
 import { IconButton } from './IconButton.tsx';
+import { ScrollArea } from './ScrollArea.tsx';
 import { Text } from './Text.tsx';
 import { MAX_CONTENT_WIDTH, spacing, useTheme } from './theme.ts';
 
@@ -69,19 +71,19 @@ export function Screen({
     >
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {hasNavigationBar && (
-          <View style={styles.navigationBar}>
+          <FixedBar style={styles.navigationBar}>
             {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
             <View style={styles.fill} />
             {action}
             {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
-          </View>
+          </FixedBar>
         )}
-        {header ? <View style={[styles.margins, styles.header]}>{header}</View> : null}
+        {header ? <FixedBar style={[styles.margins, styles.header]}>{header}</FixedBar> : null}
         {scrollable ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
+          <ScrollArea
+            hasHeader={hasNavigationBar || Boolean(header)}
+            hasFooter={Boolean(footer)}
+            contentStyle={[
               styles.margins,
               styles.content,
               { paddingTop: hasNavigationBar ? spacing.xs : spacing.xxl },
@@ -90,14 +92,14 @@ export function Screen({
           >
             {heading}
             {children}
-          </ScrollView>
+          </ScrollArea>
         ) : (
           <View style={[styles.fill, contentStyle]}>
             {heading}
             {children}
           </View>
         )}
-        {footer ? <View style={[styles.margins, styles.footer]}>{footer}</View> : null}
+        {footer ? <FixedBar style={[styles.margins, styles.footer]}>{footer}</FixedBar> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -115,5 +117,5 @@ const styles = StyleSheet.create({
   },
   header: { paddingVertical: spacing.sm, gap: spacing.sm },
   content: { flexGrow: 1, paddingBottom: spacing.xxl, gap: spacing.lg },
-  footer: { paddingTop: spacing.sm, paddingBottom: spacing.md, gap: spacing.sm },
+  footer: { paddingVertical: spacing.md, gap: spacing.sm },
 });

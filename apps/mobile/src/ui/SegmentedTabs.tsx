@@ -3,6 +3,9 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from './Text.tsx';
 import { getControlOpacity, MIN_TOUCH_SIZE, spacing, useTheme } from './theme.ts';
 
+/** Three labels still fit one row of a 320-point screen. */
+const MAX_FONT_SCALE = 1.2;
+
 interface SegmentedTabsProps<Label extends string> {
   labels: readonly Label[];
   selectedLabel: Label;
@@ -34,7 +37,12 @@ export function SegmentedTabs<Label extends string>({
               },
             ]}
           >
-            <Text variant="label" color={isSelected ? 'primary' : 'textMuted'} align="center">
+            <Text
+              variant="label"
+              color={isSelected ? 'primary' : 'textMuted'}
+              align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {label}
             </Text>
           </Pressable>
@@ -52,6 +60,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     marginBottom: -1,
     borderBottomWidth: 2,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
   },
 });

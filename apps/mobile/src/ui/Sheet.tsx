@@ -1,9 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FixedBar } from './FixedBar.tsx';
 import { IconButton } from './IconButton.tsx';
 import { Overlay } from './Overlay.tsx';
+import { ScrollArea } from './ScrollArea.tsx';
 import { Text } from './Text.tsx';
 import { MAX_CONTENT_WIDTH, radii, spacing, useTheme } from './theme.ts';
 
@@ -32,16 +34,16 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
           { backgroundColor: colors.background, paddingBottom: insets.bottom + spacing.md },
         ]}
       >
-        <View style={styles.header}>
+        <FixedBar style={styles.header}>
           <Text role="heading" variant="heading" style={styles.title}>
             {title}
           </Text>
           <IconButton icon={X} label="Close" onPress={onClose} />
-        </View>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        </FixedBar>
+        <ScrollArea hasHeader hasFooter={Boolean(footer)} contentStyle={styles.content}>
           {children}
-        </ScrollView>
-        {footer ? <View style={styles.content}>{footer}</View> : null}
+        </ScrollArea>
+        {footer ? <FixedBar style={styles.content}>{footer}</FixedBar> : null}
       </View>
     </Overlay>
   );

@@ -41,7 +41,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       <Text color="textMuted" align="center">
         {message}
       </Text>
-      {children}
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 }
@@ -63,7 +63,7 @@ export function ErrorState({
   useAnnouncement(`${title}. ${message}`);
   return (
     <EmptyState icon={CircleAlert} title={title} message={message}>
-      <Button label="Retry" onPress={onRetry} style={styles.retryButton} />
+      <Button label="Retry" onPress={onRetry} />
       {children}
     </EmptyState>
   );
@@ -75,8 +75,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    padding: spacing.xl,
+    width: '100%',
+    maxWidth: 320,
+    alignSelf: 'center',
+    paddingVertical: spacing.xl,
   },
   iconBackground: { borderRadius: radii.pill, padding: spacing.lg },
-  retryButton: { minWidth: 160 },
+  actions: { minWidth: 160, maxWidth: '100%', gap: spacing.sm, marginTop: spacing.sm },
 });

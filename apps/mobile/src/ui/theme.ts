@@ -1,4 +1,5 @@
-import { type TextStyle, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import type { TextStyle } from 'react-native';
 
 const lightColors = {
   background: '#FAF7F1',
@@ -17,6 +18,7 @@ const lightColors = {
   warning: '#7A4E00',
   warningContainer: '#F9EDD2',
   scrim: 'rgba(18, 24, 23, 0.5)',
+  shadow: 'rgba(18, 24, 23, 0.14)',
   clarity: '#2B5FA8',
   empathy: '#A83A63',
   firmness: '#A8481F',
@@ -41,6 +43,7 @@ const darkColors: Record<ColorName, string> = {
   warning: '#EBC478',
   warningContainer: '#352C18',
   scrim: 'rgba(0, 0, 0, 0.65)',
+  shadow: 'rgba(0, 0, 0, 0.6)',
   clarity: '#8FB8F0',
   empathy: '#F09BBB',
   firmness: '#F2A67E',
@@ -52,11 +55,13 @@ export interface Theme {
   isDark: boolean;
 }
 
-const lightTheme: Theme = { colors: lightColors, isDark: false };
-const darkTheme: Theme = { colors: darkColors, isDark: true };
+export const lightTheme: Theme = { colors: lightColors, isDark: false };
+export const darkTheme: Theme = { colors: darkColors, isDark: true };
+
+export const ThemeContext = createContext(lightTheme);
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
@@ -65,6 +70,8 @@ export const radii = { control: 14, card: 18, sheet: 26, pill: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
+/** The largest font scale of text that can neither scroll nor wrap. */
+export const LIMITED_FONT_SCALE = 1.3;
 
 export const fontFamilies = {
   regular: 'Inter_400Regular',

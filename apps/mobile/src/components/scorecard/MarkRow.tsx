@@ -11,6 +11,7 @@ import { Icon } from '../../ui/Icon.tsx';
 import { SegmentBar } from '../../ui/SegmentBar.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { getControlOpacity, MIN_TOUCH_SIZE, spacing } from '../../ui/theme.ts';
+import { useLayoutClass } from '../../ui/useLayoutClass.ts';
 import { AXIS_LABELS } from '../labels.ts';
 import { EvidenceRow } from './EvidenceRow.tsx';
 
@@ -42,8 +43,10 @@ function describeMarkChange(markChange: number): {
 
 export function MarkRow({ axis, mark, detail: { criteria, cap }, markChange }: MarkRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const { isLargeText } = useLayoutClass();
   const [isExpanded, setIsExpanded] = useState(false);
   const change = markChange === undefined ? null : describeMarkChange(markChange);
+  const barProps = { filledCount: mark, segmentCount: MAX_MARK, color: axis };
 
   return (
     <View>
@@ -54,8 +57,10 @@ export function MarkRow({ axis, mark, detail: { criteria, cap }, markChange }: M
         onPress={() => setIsExpanded(!isExpanded)}
         style={({ pressed }) => [styles.summary, { opacity: getControlOpacity(pressed) }]}
       >
-        <Text style={{ minWidth: LABEL_WIDTH * fontScale }}>{AXIS_LABELS[axis]}</Text>
-        <SegmentBar filledCount={mark} segmentCount={MAX_MARK} color={axis} style={styles.bar} />
+        <Text style={isLargeText ? styles.fill : { minWidth: LABEL_WIDTH * fontScale }}>
+          {AXIS_LABELS[axis]}
+        </Text>
+        {!isLargeText && <SegmentBar {...barProps} style={styles.fill} />}
         <Text variant="bodyStrong" style={styles.mark}>
           {mark}
         </Text>
@@ -71,6 +76,7 @@ export function MarkRow({ axis, mark, detail: { criteria, cap }, markChange }: M
         )}
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={18} />
       </Pressable>
+      {isLargeText && <SegmentBar {...barProps} style={styles.fullWidthBar} />}
       {isExpanded && (
         <View style={styles.criteria}>
           {criteria.map(({ id, isMet, label, quote }) => (
@@ -93,7 +99,8 @@ export function MarkRow({ axis, mark, detail: { criteria, cap }, markChange }: M
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
-  bar: { flex: 1 },
+  fill: { flex: 1 },
+  fullWidthBar: { marginBottom: spacing.lg },
   mark: { marginHorizontal: spacing.xs, fontVariant: ['tabular-nums'] },
   criteria: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

@@ -8,6 +8,7 @@ import { Card } from '../../ui/Card.tsx';
 import { SegmentedTabs } from '../../ui/SegmentedTabs.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
+import { useLayoutClass } from '../../ui/useLayoutClass.ts';
 import { Portrait } from '../Portrait.tsx';
 import { AnnotatedTranscript } from '../transcript/AnnotatedTranscript.tsx';
 import { FollowUpCard } from './FollowUpCard.tsx';
@@ -27,6 +28,7 @@ interface ScorecardViewProps {
 /** The scorecard, annotated transcript and prep card of one session. It belongs in a scrolling `Screen`. */
 export function ScorecardView({ scoredSession, previousAttempt }: ScorecardViewProps): ReactElement {
   const { session, scorecard } = scoredSession;
+  const { isLargeText } = useLayoutClass();
   const [selectedTab, setSelectedTab] = useState<(typeof TABS)[number]>('Scorecard');
   // History can hold a scenario that was played on another device, with a newer catalogue.
   const scenario = findScenario(session.scenarioId);
@@ -40,7 +42,7 @@ export function ScorecardView({ scoredSession, previousAttempt }: ScorecardViewP
           {scorecard.headline}
         </Text>
         <View style={styles.belief}>
-          {scenario && (
+          {scenario && !isLargeText && (
             <Portrait
               parameters={scenario.character.portrait}
               emotion={scorecard.characterEmotion}
@@ -66,15 +68,15 @@ export function ScorecardView({ scoredSession, previousAttempt }: ScorecardViewP
               />
             ))}
           </Card>
-          {previousAttempt && comparison && (
-            <FollowUpCard previousAttempt={previousAttempt} comparison={comparison} />
-          )}
-          <Highlights scorecard={scorecard} />
           <TipCard
             tip={scorecard.tipDetail}
             characterName={characterName}
             portrait={scenario?.character.portrait}
           />
+          {previousAttempt && comparison && (
+            <FollowUpCard previousAttempt={previousAttempt} comparison={comparison} />
+          )}
+          <Highlights scorecard={scorecard} />
         </>
       )}
       {selectedTab === 'Transcript' && (

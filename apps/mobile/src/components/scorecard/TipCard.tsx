@@ -7,7 +7,7 @@ import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { spacing } from '../../ui/theme.ts';
+import { spacing, useTheme } from '../../ui/theme.ts';
 import { Portrait } from '../Portrait.tsx';
 import { CharacterBubble } from '../transcript/CharacterBubble.tsx';
 import { UserBubble } from '../transcript/UserBubble.tsx';
@@ -19,6 +19,7 @@ interface TipCardProps {
 }
 
 export function TipCard({ tip, characterName, portrait }: TipCardProps): ReactElement {
+  const { colors } = useTheme();
   const [isDemonstrationOpen, setIsDemonstrationOpen] = useState(false);
   const { precedingLine, reply, emotion } = tip.demonstration;
 
@@ -31,7 +32,9 @@ export function TipCard({ tip, characterName, portrait }: TipCardProps): ReactEl
       <Text variant="caption" color="textMuted">
         You said “{tip.userLine}”
       </Text>
-      <Text variant="quote">“{tip.betterLine}”</Text>
+      <View style={[styles.betterLine, { borderColor: colors.primary }]}>
+        <Text variant="quote">“{tip.betterLine}”</Text>
+      </View>
       <Button
         variant="text"
         size="small"
@@ -61,6 +64,7 @@ export function TipCard({ tip, characterName, portrait }: TipCardProps): ReactEl
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.xs },
+  betterLine: { borderLeftWidth: 2, paddingLeft: spacing.md, marginTop: spacing.sm },
   demonstrationButton: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 0 },
   reaction: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginVertical: spacing.sm },
   reactionText: { flex: 1 },

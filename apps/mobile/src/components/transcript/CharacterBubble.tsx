@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Text } from '../../ui/Text.tsx';
 import { getControlOpacity, useTheme } from '../../ui/theme.ts';
+import { useLayoutClass } from '../../ui/useLayoutClass.ts';
 import { bubbleStyles } from './bubbleStyles.ts';
 
 const REPORT_ACTIONS = [{ name: 'report', label: 'Report this reply' }];
@@ -16,6 +17,7 @@ interface CharacterBubbleProps {
 
 export function CharacterBubble({ characterName, text, onReport }: CharacterBubbleProps): ReactElement {
   const { colors } = useTheme();
+  const { isNarrow } = useLayoutClass();
   const segments = splitReplySegments(text);
   const isSilent = segments.every(({ kind }) => kind === 'stageDirection');
 
@@ -28,6 +30,7 @@ export function CharacterBubble({ characterName, text, onReport }: CharacterBubb
       onLongPress={onReport}
       style={({ pressed }) => [
         bubbleStyles.bubble,
+        isNarrow && bubbleStyles.wide,
         bubbleStyles.character,
         isSilent
           ? [styles.silent, { borderColor: colors.outline }]

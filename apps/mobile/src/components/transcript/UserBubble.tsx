@@ -2,10 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../ui/Text.tsx';
 import { useTheme } from '../../ui/theme.ts';
+import { useLayoutClass } from '../../ui/useLayoutClass.ts';
 import { bubbleStyles } from './bubbleStyles.ts';
 
 export const UserBubble = memo(function UserBubble({ text }: { text: string }): ReactElement {
   const { colors } = useTheme();
+  const { isNarrow } = useLayoutClass();
   return (
     <View
       accessible
@@ -13,6 +15,7 @@ export const UserBubble = memo(function UserBubble({ text }: { text: string }): 
       aria-label={`You: ${text}`}
       style={[
         bubbleStyles.bubble,
+        isNarrow && bubbleStyles.wide,
         bubbleStyles.user,
         { backgroundColor: colors.primary, borderColor: colors.primary },
       ]}

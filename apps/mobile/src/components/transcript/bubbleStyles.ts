@@ -12,6 +12,7 @@ export const bubbleStyles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  wide: { maxWidth: '94%' },
   user: { alignSelf: 'flex-end', borderBottomRightRadius: TAIL_RADIUS },
   character: { alignSelf: 'flex-start', borderBottomLeftRadius: TAIL_RADIUS },
 });

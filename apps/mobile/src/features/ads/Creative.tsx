@@ -9,7 +9,7 @@ import { ProgressArtwork } from './artwork/ProgressArtwork.tsx';
 import { ScenariosArtwork } from './artwork/ScenariosArtwork.tsx';
 import { VoiceArtwork } from './artwork/VoiceArtwork.tsx';
 
-const MAX_ARTWORK_HEIGHT_RATIO = 0.34;
+const MAX_ARTWORK_HEIGHT_RATIO = 0.28;
 
 const CREATIVES: Record<
   CreativeId,

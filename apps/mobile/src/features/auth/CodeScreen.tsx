@@ -7,8 +7,9 @@ import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { TextField } from '../../ui/TextField.tsx';
-import { fontFamilies } from '../../ui/theme.ts';
+import { fontFamilies, LIMITED_FONT_SCALE } from '../../ui/theme.ts';
 import { useToast } from '../../ui/Toast.tsx';
+import { ExplainedField } from './ExplainedField.tsx';
 import { getSignInErrorMessage, getSubmitLabel } from './signInErrors.ts';
 import { useValidatedField } from './useValidatedField.ts';
 
@@ -61,23 +62,29 @@ export function CodeScreen({ email, notice, onSubmit, onBack }: CodeScreenProps)
         />
       }
     >
-      <Text color="textMuted">
-        We sent a link and a code to <Text variant="bodyStrong">{email}</Text>. Open the link on this phone,
-        or enter the code.
-      </Text>
-      {notice}
-      <TextField
-        autoFocus
-        label="Six-digit code"
-        hint={`It works once, for ${CHALLENGE_LIFETIME_MINUTES} minutes.`}
-        value={field.value}
-        error={field.error ?? (signIn.error ? getSignInErrorMessage(signIn.error) : undefined)}
-        onChangeText={handleChangeText}
-        onSubmitEditing={field.submitValue}
-        inputMode="numeric"
-        autoComplete={Platform.OS === 'android' ? 'email-otp' : 'one-time-code'}
-        style={styles.code}
-      />
+      <ExplainedField
+        explanation={
+          <>
+            Open the link on this phone, or enter the code. We sent both to{' '}
+            <Text variant="bodyStrong">{email}</Text>
+          </>
+        }
+      >
+        {notice}
+        <TextField
+          autoFocus
+          label="Six-digit code"
+          hint={`It works once, for ${CHALLENGE_LIFETIME_MINUTES} minutes.`}
+          value={field.value}
+          error={field.error ?? (signIn.error ? getSignInErrorMessage(signIn.error) : undefined)}
+          onChangeText={handleChangeText}
+          onSubmitEditing={field.submitValue}
+          inputMode="numeric"
+          autoComplete={Platform.OS === 'android' ? 'email-otp' : 'one-time-code'}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          style={styles.code}
+        />
+      </ExplainedField>
       {resend.error && <Banner tone="error" message={getSignInErrorMessage(resend.error)} />}
       <Button label="Send a new code" variant="text" isLoading={resend.isPending} onPress={resendCode} />
     </Screen>

@@ -7,8 +7,8 @@ import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { TextField } from '../../ui/TextField.tsx';
+import { ExplainedField } from './ExplainedField.tsx';
 import { getSignInErrorMessage, getSubmitLabel } from './signInErrors.ts';
 import { useValidatedField } from './useValidatedField.ts';
 
@@ -40,26 +40,24 @@ export function EmailScreen({ initialEmail, notice, onSubmit }: EmailScreenProps
         />
       }
     >
-      <Text color="textMuted">
-        There’s no password. We’ll email you a link and a six-digit code, and set up your account if you’re
-        new.
-      </Text>
-      {notice}
-      <TextField
-        label="Email address"
-        placeholder="name@example.com"
-        hint="A personal address keeps your practice out of your work inbox."
-        value={field.value}
-        error={field.error}
-        onChangeText={field.setValue}
-        onSubmitEditing={field.submitValue}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-      />
-      {request.error && <Banner tone="error" message={getSignInErrorMessage(request.error)} />}
+      <ExplainedField explanation="There’s no password. We’ll email you a link and a six-digit code, and set up your account if you’re new.">
+        {notice}
+        <TextField
+          label="Email address"
+          placeholder="name@example.com"
+          hint="A personal address keeps your practice out of your work inbox."
+          value={field.value}
+          error={field.error}
+          onChangeText={field.setValue}
+          onSubmitEditing={field.submitValue}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+        />
+        {request.error && <Banner tone="error" message={getSignInErrorMessage(request.error)} />}
+      </ExplainedField>
       <Sheet
         visible={isPrivacyVisible}
         title={PRIVACY_POLICY.title}

@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { type PurchaseOutcome, STORE_NAMES } from '../../services/billing/billing.ts';
 import { useBilling } from '../../services/billing/useEntitlement.ts';
 import { Banner } from '../../ui/Banner.tsx';
@@ -59,14 +58,5 @@ function getBanners(storeName: string): Record<UnsuccessfulOutcome, ComponentPro
 
 export function OutcomeBanner({ outcome }: { outcome: UnsuccessfulOutcome }): ReactElement {
   const { store } = useBilling();
-  return (
-    <ScrollView style={styles.container}>
-      <Banner {...getBanners(STORE_NAMES[store])[outcome]} />
-    </ScrollView>
-  );
+  return <Banner {...getBanners(STORE_NAMES[store])[outcome]} />;
 }
-
-const styles = StyleSheet.create({
-  // The banner is in the fixed footer, where large text would otherwise push the button off the screen.
-  container: { flexGrow: 0, maxHeight: 180 },
-});

@@ -54,8 +54,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
 
   const footer = (
     <>
-      {outcome && outcome !== 'entitled' && <OutcomeBanner outcome={outcome} />}
-      {outcome !== 'unverified' && <OfflineBanner message="Reconnect to subscribe or restore a purchase." />}
+      {outcome && outcome !== 'entitled' && (isOnline || hasOpenPurchase) ? (
+        <OutcomeBanner outcome={outcome} />
+      ) : (
+        <OfflineBanner message="Reconnect to subscribe or restore a purchase." />
+      )}
       <Button
         label={selectedOffer ? `Subscribe for ${formatRecurringPrice(selectedOffer)}` : 'Subscribe'}
         isLoading={isPurchasing}

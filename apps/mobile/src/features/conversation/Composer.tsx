@@ -1,7 +1,7 @@
 import { countCodePoints, MAX_MESSAGE_LENGTH, messageTextSchema } from '@coach/domain/text';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactElement, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputKeyPressEvent, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputKeyPressEvent, useWindowDimensions, View } from 'react-native';
 import type { RecognitionFailure } from '../../services/speech/speechRecognizer.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -13,7 +13,8 @@ import { TalkButton } from './voice/TalkButton.tsx';
 import { useDictation } from './voice/useDictation.ts';
 
 const CONTROL_SIZE = 50;
-const MAX_INPUT_HEIGHT = 142;
+const MAX_INPUT_HEIGHT_RATIO = 0.17;
+const MAX_FONT_SCALE = 2;
 const CHARACTER_COUNT_THRESHOLD = 400;
 
 /** Only a hardware keyboard's events carry the modifier state. The on-screen Send key submits the field. */
@@ -36,6 +37,8 @@ export function Composer({
   onVoiceResult,
 }: ComposerProps): ReactElement {
   const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const twoLineHeight = CONTROL_SIZE + (2 * fontScale - 1) * typography.body.lineHeight;
   const draft = useConversationField(controller, 'draft');
   const dictation = useDictation(controller, onVoiceResult);
   const [isFocused, setIsFocused] = useState(false);
@@ -67,6 +70,7 @@ export function Composer({
           placeholder={dictation.isListening ? 'Listening…' : 'Your reply'}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           enterKeyHint="send"
           submitBehavior="submit"
           readOnly={dictation.isListening}
@@ -79,6 +83,7 @@ export function Composer({
           style={[
             styles.input,
             {
+              maxHeight: Math.max(twoLineHeight, height * MAX_INPUT_HEIGHT_RATIO),
               color: colors.text,
               backgroundColor: colors.surface,
               borderColor: isActive ? colors.primary : colors.outline,
@@ -116,7 +121,6 @@ const styles = StyleSheet.create({
     ...typography.body,
     flex: 1,
     minHeight: CONTROL_SIZE,
-    maxHeight: MAX_INPUT_HEIGHT,
     borderWidth: 1,
     borderRadius: CONTROL_SIZE / 2,
     outlineStyle: 'solid',

@@ -9,11 +9,10 @@ import { Button } from '../../ui/Button.tsx';
 import { SegmentBar } from '../../ui/SegmentBar.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
+import { useLayoutClass } from '../../ui/useLayoutClass.ts';
 import { GoalPanel } from './GoalPanel.tsx';
 
 const WARNING_EXCHANGE_COUNT = 2;
-/** The header does not scroll, so its text scales less than the chat's. */
-const MAX_FONT_SCALE = 1.4;
 
 function ExchangeCounter({ session }: { session: Session }): ReactElement {
   const { exchangesUsed, exchangeLimit } = session;
@@ -53,6 +52,8 @@ interface ConversationHeaderProps {
   scenario: Scenario;
   session: Session;
   emotion: Emotion;
+  /** The keyboard leaves little height. With large text, the goal then gives its height to the chat. */
+  isCompact: boolean;
   onWrapUp: () => void;
 }
 
@@ -60,39 +61,42 @@ export const ConversationHeader = memo(function ConversationHeader({
   scenario,
   session,
   emotion,
+  isCompact,
   onWrapUp,
 }: ConversationHeaderProps): ReactElement {
   const { name, relationship, portrait } = scenario.character;
+  const { isNarrow, isLargeText } = useLayoutClass();
   return (
     <>
       <View style={styles.row}>
-        <Portrait parameters={portrait} emotion={emotion} size={52} />
+        <Portrait parameters={portrait} emotion={emotion} size={isNarrow ? 40 : 48} />
         <View style={styles.fill}>
-          <Text role="heading" variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {name}
-          </Text>
-          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {relationship} · {emotion}
-          </Text>
+          <View style={!isNarrow && styles.nameRow}>
+            <Text role="heading" variant="bodyStrong">
+              {name}
+            </Text>
+            <Text variant="caption" color="primary" numberOfLines={1}>
+              {emotion}
+            </Text>
+          </View>
+          {!isNarrow && (
+            <Text variant="footnote" color="textMuted" numberOfLines={1}>
+              {relationship}
+            </Text>
+          )}
         </View>
-        <Button
-          label="Wrap up"
-          variant="secondary"
-          size="small"
-          onPress={onWrapUp}
-          style={styles.wrapUpButton}
-        />
+        <Button label="Wrap up" variant="secondary" size="small" onPress={onWrapUp} />
       </View>
       <ExchangeCounter session={session} />
       {/* The key collapses the panel with each exchange. */}
-      <GoalPanel key={session.exchangesUsed} scenario={scenario} />
+      {!(isCompact && isLargeText) && <GoalPanel key={session.exchangesUsed} scenario={scenario} />}
     </>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   fill: { flex: 1 },
   count: { fontVariant: ['tabular-nums'] },
-  wrapUpButton: { maxWidth: '40%' },
+  nameRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
 });

@@ -66,7 +66,7 @@ export function ConversationNotice({
         tone="warning"
         icon={WifiOff}
         title="Your message still hasn’t sent"
-        message="We’ll keep trying, or you can wrap up without it. If you need someone to talk to, the support lines are here offline too."
+        message="We’ll keep trying, or you can wrap up without it. Support lines open offline too."
       >
         <Button label="Retry" size="small" onPress={controller.retryDelivery} />
         <Button label="Wrap up" variant="secondary" size="small" onPress={onWrapUp} />

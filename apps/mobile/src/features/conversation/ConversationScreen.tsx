@@ -103,6 +103,7 @@ function Conversation(props: ConversationProps): ReactElement {
           scenario={scenario}
           session={session}
           emotion={lastReply?.emotion ?? 'neutral'}
+          isCompact={isCompactLayout}
           onWrapUp={startWrapUp}
         />
       }

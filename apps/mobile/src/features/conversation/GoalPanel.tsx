@@ -5,15 +5,21 @@ import Target from 'lucide-react-native/icons/target';
 import { memo, type ReactElement, useEffect, useState } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../ui/Icon.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { getControlOpacity, MIN_TOUCH_SIZE, spacing, useTheme } from '../../ui/theme.ts';
+import { useLayoutClass } from '../../ui/useLayoutClass.ts';
 
 const MAX_FACTS_HEIGHT_RATIO = 0.3;
 
 export const GoalPanel = memo(function GoalPanel({ scenario }: { scenario: Scenario }): ReactElement {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
+  const { isNarrow, isLargeText } = useLayoutClass();
   const [isExpanded, setIsExpanded] = useState(false);
+  const facts = [scenario.briefing, `${scenario.userRole} ${scenario.persona}`];
+  const hasInlineFacts = isExpanded && !isNarrow;
+  const collapsedLineCount = isLargeText ? 1 : 2;
 
   // A small phone has room for the facts or the keyboard, not for both.
   useEffect(() => {
@@ -33,24 +39,35 @@ export const GoalPanel = memo(function GoalPanel({ scenario }: { scenario: Scena
         style={({ pressed }) => [styles.goal, { opacity: getControlOpacity(pressed) }]}
       >
         <Icon icon={Target} color="primary" size={18} />
-        <Text variant="caption" numberOfLines={isExpanded ? undefined : 2} style={styles.goalText}>
+        <Text
+          variant="caption"
+          numberOfLines={hasInlineFacts ? undefined : collapsedLineCount}
+          style={styles.goalText}
+        >
           {scenario.goal}
         </Text>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={18} />
       </Pressable>
-      {isExpanded && (
+      {hasInlineFacts && (
         <ScrollView
           tabIndex={0}
           style={{ maxHeight: height * MAX_FACTS_HEIGHT_RATIO }}
           contentContainerStyle={styles.facts}
         >
-          <Text variant="caption" color="textMuted">
-            {scenario.briefing}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {scenario.userRole} {scenario.persona}
-          </Text>
+          {facts.map((fact) => (
+            <Text key={fact} variant="caption" color="textMuted">
+              {fact}
+            </Text>
+          ))}
         </ScrollView>
+      )}
+      {isExpanded && isNarrow && (
+        <Sheet visible title="Your goal" onClose={() => setIsExpanded(false)}>
+          <Text variant="bodyStrong">{scenario.goal}</Text>
+          {facts.map((fact) => (
+            <Text key={fact}>{fact}</Text>
+          ))}
+        </Sheet>
       )}
     </View>
   );

@@ -4,6 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Portrait } from '../../components/Portrait.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
+import { useLayoutClass } from '../../ui/useLayoutClass.ts';
+
+/** The longest word of any title still fits a 320-point screen. */
+const MAX_TITLE_FONT_SCALE = 1.6;
 
 interface ScenarioHeaderProps {
   portrait: PortraitParameters;
@@ -12,11 +16,16 @@ interface ScenarioHeaderProps {
 }
 
 export function ScenarioHeader({ portrait, title, description }: ScenarioHeaderProps): ReactElement {
+  const { isNarrow, isLargeText } = useLayoutClass();
   return (
-    <View style={styles.header}>
-      <Portrait parameters={portrait} size={80} />
-      <View style={styles.body}>
-        <Text role="heading" variant="title">
+    <View style={[styles.header, !isLargeText && styles.row]}>
+      <Portrait parameters={portrait} size={isNarrow ? 56 : 80} />
+      <View style={[styles.body, !isLargeText && styles.fill]}>
+        <Text
+          role="heading"
+          variant={isNarrow ? 'heading' : 'title'}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </Text>
         <Text variant="caption" color="textMuted">
@@ -28,7 +37,8 @@ export function ScenarioHeader({ portrait, title, description }: ScenarioHeaderP
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
-  // On a narrow screen the text wraps below the portrait.
-  body: { flexGrow: 1, flexBasis: 220, gap: spacing.xs },
+  header: { gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: { gap: spacing.xs },
+  fill: { flex: 1 },
 });

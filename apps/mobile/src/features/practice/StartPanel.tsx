@@ -3,7 +3,6 @@ import type { SessionSetup } from '@coach/domain/session';
 import { useNavigation } from '@react-navigation/native';
 import { nanoid } from 'nanoid';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useCreateSessionMutation } from '../../api/sessions.ts';
 import { OfflineBanner } from '../../components/OfflineBanner.tsx';
 import { useIsOnline } from '../../services/useIsOnline.ts';
@@ -70,7 +69,7 @@ export function StartPanel({ setup, voiceAccess }: StartPanelProps): ReactElemen
 
   return (
     <>
-      <ScrollView style={styles.notice}>{renderNotice()}</ScrollView>
+      {renderNotice()}
       <Text variant="footnote" color="textMuted" align="center">
         Don’t use real names or identifying details.
       </Text>
@@ -83,8 +82,3 @@ export function StartPanel({ setup, voiceAccess }: StartPanelProps): ReactElemen
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // With large text, a notice scrolls instead of pushing Start off the screen.
-  notice: { flexGrow: 0, maxHeight: 200 },
-});

@@ -5,9 +5,8 @@ import { MAX_MARK } from '@coach/domain/scorecard';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Portrait } from '../../components/Portrait.tsx';
-import { Card } from '../../ui/Card.tsx';
+import { StyleSheet } from 'react-native';
+import { PortraitCard } from '../../components/PortraitCard.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
@@ -21,39 +20,31 @@ export const HistoryRow = memo(function HistoryRow({ record }: { record: Progres
   const averageMark = (AXES.reduce((total, axis) => total + record.marks[axis], 0) / AXES.length).toFixed(1);
 
   return (
-    <Card
+    <PortraitCard
+      portrait={portrait}
+      portraitSize={44}
+      title={title}
+      trailing={<Icon icon={ChevronRight} color="textMuted" />}
       onPress={() => navigation.navigate('HistoryEntry', { sessionId: record.sessionId })}
       accessibilityLabel={`${title}. ${details}. Average mark ${averageMark} out of ${MAX_MARK}${record.goalAchieved ? '. Goal reached' : ''}`}
       style={styles.row}
     >
-      {portrait && <Portrait parameters={portrait} size={44} />}
-      <View style={styles.body}>
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption" color="textMuted">
-          {details}
-        </Text>
-        <Text variant="footnote" color="textMuted">
-          <Text variant="footnoteStrong">{averageMark}</Text> average
-          {record.goalAchieved && (
-            <Text variant="footnoteStrong" color="primary">
-              {' '}
-              · Goal reached
-            </Text>
-          )}
-        </Text>
-      </View>
-      <Icon icon={ChevronRight} color="textMuted" />
-    </Card>
+      <Text variant="caption" color="textMuted">
+        {details}
+      </Text>
+      <Text variant="footnote" color="textMuted">
+        <Text variant="footnoteStrong">{averageMark}</Text> average
+        {record.goalAchieved && (
+          <Text variant="footnoteStrong" color="primary">
+            {' '}
+            · Goal reached
+          </Text>
+        )}
+      </Text>
+    </PortraitCard>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    marginBottom: spacing.sm,
-  },
-  body: { flex: 1, gap: 2 },
+  row: { marginBottom: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { Card } from '../../ui/Card.tsx';
 import { SegmentBar } from '../../ui/SegmentBar.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
+import { useLayoutClass } from '../../ui/useLayoutClass.ts';
 
 interface LeadershipScoreProps {
   score: number | null;
@@ -12,15 +13,22 @@ interface LeadershipScoreProps {
   caption: string;
   /** Shown without a score, as progress towards the first one. */
   sessionCount: number;
+  missingScoreCaption?: string;
 }
 
-export function LeadershipScore({ score, caption, sessionCount }: LeadershipScoreProps): ReactElement {
+export function LeadershipScore({
+  score,
+  caption,
+  sessionCount,
+  missingScoreCaption = `You have ${MIN_SESSIONS_FOR_SCORE - sessionCount} to go.`,
+}: LeadershipScoreProps): ReactElement {
+  const { isLargeText } = useLayoutClass();
   if (score === null) {
     return (
       <Card>
         <Text variant="heading">Not enough sessions yet</Text>
         <Text variant="caption" color="textMuted">
-          {`Your leadership score appears after ${MIN_SESSIONS_FOR_SCORE} scored sessions: ${MIN_SESSIONS_FOR_SCORE - sessionCount} to go.`}
+          {`A leadership score needs ${MIN_SESSIONS_FOR_SCORE} scored sessions. ${missingScoreCaption}`}
         </Text>
         <SegmentBar filledCount={sessionCount} segmentCount={MIN_SESSIONS_FOR_SCORE} />
       </Card>
@@ -32,11 +40,11 @@ export function LeadershipScore({ score, caption, sessionCount }: LeadershipScor
       role="img"
       aria-label={`Leadership score: ${score} out of ${MAX_LEADERSHIP_SCORE}. ${caption}`}
     >
-      <Card tone="primary" style={styles.card}>
+      <Card tone="primary" style={!isLargeText && styles.row}>
         <Text variant="display" color="onPrimary" style={styles.score}>
           {score}
         </Text>
-        <View style={styles.description}>
+        <View style={!isLargeText && styles.fill}>
           <Text variant="bodyStrong" color="onPrimary">
             Leadership score
           </Text>
@@ -50,7 +58,7 @@ export function LeadershipScore({ score, caption, sessionCount }: LeadershipScor
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.lg, rowGap: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   score: { fontSize: 56, lineHeight: 62 },
-  description: { flexGrow: 1, flexBasis: 150 },
+  fill: { flex: 1 },
 });

@@ -30,7 +30,10 @@ export function MetricsGrid({ sessionCount, minutes, bestAxis }: MetricsGridProp
         value={sessionCount.toLocaleString('en-GB')}
         label={sessionCount === 1 ? 'session' : 'sessions'}
       />
-      <Metric value={minutes.toLocaleString('en-GB')} label={minutes === 1 ? 'minute' : 'minutes'} />
+      <Metric
+        value={minutes === 0 ? '<1' : minutes.toLocaleString('en-GB')}
+        label={minutes > 1 ? 'minutes' : 'minute'}
+      />
       <Metric value={AXIS_LABELS[bestAxis]} label="best axis" />
     </Card>
   );

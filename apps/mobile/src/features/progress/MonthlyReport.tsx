@@ -56,6 +56,7 @@ export function MonthlyReport({ month, records, onChooseScenario }: MonthlyRepor
         score={leadershipScore}
         caption={describeScoreChange(snapshot, previousSnapshot)}
         sessionCount={recordsToDate.length}
+        missingScoreCaption={`You had ${recordsToDate.length} by the end of the month.`}
       />
       <TrendGrid records={trendRecords} axisAverages={axisAverages} />
       <MetricsGrid sessionCount={sessionCount} minutes={minutes} bestAxis={findBestAxis(axisAverages)} />

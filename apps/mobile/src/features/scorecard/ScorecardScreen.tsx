@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
   },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  secondaryAction: { flexGrow: 1 },
-  primaryAction: { flexGrow: 4 },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  secondaryAction: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  primaryAction: { flexGrow: 3, flexShrink: 1, paddingHorizontal: spacing.md },
 });

@@ -45,7 +45,7 @@ export function TalkButton({
       <View style={styles.content}>
         <Icon icon={isListening ? AudioLines : Mic} color={foreground} size={22} />
         <Text variant="bodyStrong" color={foreground} style={styles.label}>
-          {isListening ? 'Release when you’re done' : 'Hold to talk'}
+          {isListening ? 'Release when done' : 'Hold to talk'}
         </Text>
       </View>
     </Pressable>
