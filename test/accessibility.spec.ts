@@ -1,5 +1,8 @@
 import { expectAccessibleScreen } from './support/accessibility.ts';
 import { expect, test } from './support/fixtures.ts';
+import { installFontScale } from './support/fontScale.ts';
+
+test.beforeEach(({ context }) => installFontScale(context));
 
 test('accessibility of the sign-in screens', async ({ app, page }) => {
   await page.goto('/');

@@ -1,6 +1,7 @@
-import { expectAccessibleScreen } from './support/accessibility.ts';
+import { expectAccessibleScreen, expectLargeTextToFit } from './support/accessibility.ts';
 import { expectExchangeCount, getMarks, playExchanges, wrapUpSession } from './support/conversationSteps.ts';
 import { expect, test } from './support/fixtures.ts';
+import { installFontScale } from './support/fontScale.ts';
 
 const WATCH_LABEL = 'Watch an ad for 3 more exchanges';
 const REWARDED_AD_DURATION_MS = 15_000;
@@ -18,6 +19,8 @@ async function playSession(app, { tier = 'free', exchangeCount }) {
   await app.startSession(await app.getFreeScenarioId());
   await playExchanges(app.page, createMessages(exchangeCount));
 }
+
+test.beforeEach(({ context }) => installFontScale(context));
 
 test('acceptance 04: watching the ad at 12/12 raises the limit to 15, once', async ({ app, page }) => {
   await page.clock.install();
@@ -47,6 +50,7 @@ test('a dismissed or failed rewarded ad grants nothing, and a failed interstitia
   await app.getButton(WATCH_LABEL).click();
   await app.getButton('Close ad').click();
   await expect(page.getByText('The ad was closed early')).toBeVisible();
+  await expectLargeTextToFit(page, 'limit');
 
   await app.useDevPanel((panel) => panel.getByRole('radio', { name: 'Ads: failing' }).click());
   await app.getButton(WATCH_LABEL).click();

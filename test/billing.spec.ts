@@ -3,6 +3,7 @@ import { isInRotation } from '@coach/domain/rotation';
 import { routes } from '@coach/domain/routes';
 import { expectAccessibleScreen } from './support/accessibility.ts';
 import { expect, test } from './support/fixtures.ts';
+import { installFontScale } from './support/fontScale.ts';
 
 const SUBSCRIBE_LABEL = 'Subscribe for £44.99 a year';
 
@@ -18,6 +19,8 @@ async function openPaywallFromAccount(app) {
   await app.openTab('Account');
   await app.getButton('Get or restore Pro').click();
 }
+
+test.beforeEach(({ context }) => installFontScale(context));
 
 test('a locked card says when it is next free, and a purchase continues to its Setup', async ({
   app,

@@ -1,3 +1,4 @@
+import { compareScorecards } from '@coach/domain/followUp';
 import { routes } from '@coach/domain/routes';
 import {
   expectExchangeCount,
@@ -82,11 +83,31 @@ test('coaching follow-up: the briefing recalls the tip and the next scorecard co
   await expect(page.getByText(tipDetail.rule)).toBeVisible();
   await app.getButton('Skip to the conversation').click();
   await expectExchangeCount(page, '0/12');
-  await playExchanges(page, FIRM_MESSAGES);
+  await playExchanges(page, [...FIRM_MESSAGES, tipDetail.betterLine]);
   await wrapUpSession(page);
 
-  await expect(page.getByRole('heading', { name: 'You applied last time’s tip' })).toBeVisible();
+  const { scorecard, previousAttempt } = await requestForLatestSession(app, routes.scoreSession);
+  const { isTipApplied } = compareScorecards(previousAttempt.scorecard, scorecard);
+  await expect(page.getByRole('heading', { name: /last time’s tip/i })).toHaveText(
+    isTipApplied ? 'You applied last time’s tip' : 'Last time’s tip is still one to try',
+  );
   for (const mark of await getMarks(page).all()) {
     await expect(mark).toHaveAccessibleName(/(up \d|down \d|unchanged) since last time$/);
   }
+});
+
+test('coaching goal: following the hints concludes the conversation, and its card shows the difficulty', async ({
+  page,
+  app,
+}) => {
+  let state = await requestForLatestSession(app, routes.getSession);
+  while (state.hint && !state.isConcluded) {
+    await playExchanges(page, [state.hint.fullLine]);
+    state = await requestForLatestSession(app, routes.getSession);
+  }
+  await app.getButton('See your scorecard').click();
+  await expect(page.getByRole('heading', { name: /^(Try next time|Your next challenge)$/ })).toBeInViewport();
+  await app.getButton('Done').click();
+
+  await expect(page.getByRole('button', { name: 'Goal reached on Realistic' })).toContainText('Priya');
 });

@@ -9,6 +9,9 @@ import {
   wrapUpSession,
 } from './support/conversationSteps.ts';
 import { expect, test } from './support/fixtures.ts';
+import { installFontScale } from './support/fontScale.ts';
+
+test.beforeEach(({ context }) => installFontScale(context));
 
 test.beforeEach(async ({ page, app }) => {
   await app.signIn({ tier: 'pro' });

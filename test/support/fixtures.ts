@@ -7,6 +7,13 @@ import { serveWebApp, setServerUrls } from '../../tools/src/browser/webApp.ts';
 export { expect } from '@playwright/test';
 
 export const test = baseTest.extend({
+  /** Chromium would render its address bar's popups for each test's window, at a second of CPU time each. */
+  launchOptions: [
+    ({ launchOptions }, provide) =>
+      provide({ ...launchOptions, args: ['--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup'] }),
+    { scope: 'worker' },
+  ],
+
   /** Serves the web export, unless E2E_APP_URL names a running bundler. */
   appUrl: [
     async ({}, provide) => {
