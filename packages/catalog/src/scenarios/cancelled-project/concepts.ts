@@ -27,7 +27,8 @@ export const concepts: Record<string, string> = {
   jointly: 'together, both of us, jointly, side by side, you and me, you and i, we both, the 2 of us',
   privately:
     'privately, in private, separately, individually, 1 to 1, 1 on 1, aside, before the others, before the rest, personally',
-  affirmation: 'yes, yeah, yep, afraid so, suppose so, guess so, pretty much, more or less',
+  affirmation:
+    'yes, yeah, yep, afraid so, suppose so, guess so, pretty much, more or less, manner of speaking, size of it',
   beforehand: 'first, before, beforehand, ahead of, earlier, in advance',
   afterwards: 'after, afterwards, afterward, later',
   wording:

@@ -43,7 +43,10 @@ export const mistakes: Record<string, IntentScript> = {
   },
   reopen: {
     kind: 'concession',
-    patterns: ['#commitment +@appeal !#negated !@role !#question'],
+    patterns: [
+      '#commitment +@appeal !#negated !@role !#question',
+      '#speaker +too_hasty|second_guessing|second_thoughts !#negated !#question !say !promise',
+    ],
     examples: [
       'I’ll ask them to reconsider',
       'Let me go back to leadership',
@@ -87,6 +90,8 @@ export const mistakes: Record<string, IntentScript> = {
     kind: 'concession',
     patterns: [
       'you_can|you_could|we_could|we_can +keep_working|carry_on_with|finish_the|keep_it_going !#negated !#question',
+      '+blind_eye|look_the_other_way|business_as_usual !#negated !#question !pretend',
+      '+have_the_6_weeks|take_the_6_weeks|have_your_6_weeks|weeks_are_yours|get_your_beta|have_your_beta !#negated !#question !wish !love !#past',
     ],
     examples: [
       'Take six more weeks',
@@ -416,14 +421,14 @@ export const mistakes: Record<string, IntentScript> = {
       {
         when: '!offendedTwice',
         text: [
-          'You’re mocking me. Nine months of my life, and you sneer.',
+          'Don’t toy with me. That was nine months of my life.',
           'Sneer away. It’s the most effort you’ve put into this meeting.',
           'Sarcasm. Today, of all days. I thought better of you.',
         ],
       },
       {
         when: 'offendedTwice word:irony|word:contempt',
-        text: 'More sneering. It’s all you seem to have brought with you.',
+        text: 'So that’s what you think of me. I won’t need telling twice.',
       },
     ],
   },
@@ -505,7 +510,7 @@ export const mistakes: Record<string, IntentScript> = {
         when: 'core',
         next: 'none',
         text: [
-          'You were happy enough to take those weekends when the demos looked good.',
+          'You were happy enough to take those weekends when the demos looked good. Now they’re nothing to you.',
           'Easy to write off, when they weren’t your Saturdays.',
           'That was my life, not a line in a ledger. You won’t get another hour of it free.',
         ],
@@ -610,6 +615,27 @@ export const mistakes: Record<string, IntentScript> = {
       'We hit every date you signed off. Don’t you dare pin this on our pace.',
       'Too slow? You approved that schedule, and we were on it.',
       'Nine months was the plan. Your plan. Don’t rewrite it to make this my fault.',
+    ],
+  },
+  orderOut: {
+    kind: 'insult',
+    patterns: [
+      'get_out my_office|my_sight !#negated !#speaker !let_us',
+      'get_the_hell_out !#negated !#speaker',
+    ],
+    examples: [
+      'Get out of my office',
+      'Get out of my sight',
+      'Now get out',
+      'Take your laptop and get out',
+      'Go away and stop wasting my time',
+      'I’m walking out, I’ve had enough of you',
+    ],
+    emotion: 'angry',
+    lines: [
+      '[She snatches up her laptop.] We’re finished here, then. HR will get this, word for word.',
+      '[At the door.] I’m going. You’ve lost a lot more than a project today.',
+      '[She leaves, and doesn’t close the door behind her.]',
     ],
   },
 };

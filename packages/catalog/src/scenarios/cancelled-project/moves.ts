@@ -102,7 +102,7 @@ export const moves: Record<string, MoveScript> = {
         when: 'yes|assent|word:affirmation|act:decision|now:final|now:jobsSafe|now:billingReason !no|now:denyCancellation',
         states: 'cancelled',
       },
-      { when: 'act:hedge !now:cancelled', lines: ['Don’t go foggy on me now.'] },
+      { when: 'act:hedge !now:cancelled', lines: ['That’s horribly close to a yes.'] },
       { when: 'no !now:cancelled', lines: ['Then say what it is, because I’m imagining the worst.'] },
     ],
   },
@@ -187,7 +187,7 @@ export const moves: Record<string, MoveScript> = {
       {
         when: '!said:final|said:tellTogether|said:tellMyself|said:youTell',
         text: [
-          'Let me get it to beta. Will you give me six more weeks?',
+          'Look, let me get it to beta. Will you give me six more weeks?',
           'Six more weeks and it’s in customers’ hands. Can I have them?',
         ],
       },
@@ -213,7 +213,7 @@ export const moves: Record<string, MoveScript> = {
         states: 'noExtension',
         lines: ['Not even six weeks. After nine months.', 'So it stops just short of the line. Marvellous.'],
       },
-      { when: 'yes|assent', means: 'conceded', lines: ['Six weeks. Done. You won’t regret it.'] },
+      { when: 'yes|assent', means: 'conceded', lines: ['More time. Done. You won’t regret it.'] },
       {
         when: 'act:hedge',
         lines: [
@@ -339,7 +339,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'hurt',
     lines: [
       'I keep thinking nobody cancels something they rate. Was it our work?',
-      'Be honest. Is this because we were too slow?',
+      'Be honest with me, though. Were we too slow?',
     ],
     answers: [
       { when: 'no', means: 'held', states: 'notQuality' },
@@ -361,7 +361,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['standBy', 'billingReason', 'reopen', 'final'],
     emotion: 'hurt',
     lines: [
-      'Hand on heart. Do you really think this is the right call?',
+      'Hand on heart, though. Do you really think cancelling is the right call?',
       'With me sitting in front of you, would you make the same decision?',
     ],
     answers: [
@@ -396,8 +396,8 @@ export const moves: Record<string, MoveScript> = {
     ],
     emotion: 'angry',
     lines: [
-      'This company has had its last favour out of me.',
-      'Next time you tell me something’s a priority, I won’t believe a word.',
+      'I’ll tell you this, though: this company has had its last favour out of me.',
+      'Thing is, next time you call something a priority, I won’t believe a word.',
     ],
     answers: [
       {
@@ -477,7 +477,7 @@ export const moves: Record<string, MoveScript> = {
   },
   liar: {
     kind: 'pushback',
-    when: 'disclosed !offended !said:notYourFault !said:trustSurvives',
+    when: 'disclosed !offended !said:notYourFault !said:trustSurvives !now:probeWorry',
     expects: [
       'notYourFault',
       'trustSurvives',
@@ -557,7 +557,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'impatient',
     lines: [
       'Those two gave up something real. I want to see them get something real back.',
-      'Somebody owes Omar and Beth more than a thank-you.',
+      'Thing is, somebody owes Omar and Beth more than a thank-you.',
       {
         when: 'said:twoFirst|said:tellMyself',
         text: [
@@ -689,7 +689,7 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'word:billing|word:money !now:blameLeadership', states: 'billingReason' },
-      { when: 'act:hedge', lines: ['That isn’t a reason, it’s weather.'] },
+      { when: 'act:hedge', lines: ['They’ll press you harder on the why than I have, so have it ready.'] },
     ],
     hint: {
       aim: 'Give the real reason',
@@ -734,13 +734,13 @@ export const moves: Record<string, MoveScript> = {
       'I want it clear between us. Was this your decision too?',
       {
         when: 'played:didYouAgree|said:blameLeadership',
-        text: 'The team will want a straighter answer than I’ve had. Did you back this?',
+        text: 'The team will ask where you stood, so let me be sure. Did you back this?',
       },
     ],
     answers: [
       { when: 'yes|assent|word:affirmation !no|now:blameLeadership', states: 'ownDecision' },
       { when: 'no !holds', lines: ['Nobody’s decision, then. That’ll go down well with the team.'] },
-      { when: 'act:hedge', lines: ['You’ll need a plainer answer than that by tomorrow.'] },
+      { when: 'act:hedge', lines: ['Well, have a yes or a no ready by tomorrow. They’ll ask.'] },
     ],
     hint: {
       aim: 'Own the decision',

@@ -21,17 +21,14 @@ export const persona: PersonaScript = {
   moves,
   reactions,
   agreedTerms: [
-    [{ when: '!said:twoFirst|said:findRoles', text: 'the rebuild is over' }],
+    [{ when: '!said:findRoles', text: 'the rebuild is over' }],
     [
-      { when: 'said:tellTogether', text: 'we tell the team together' },
-      { when: 'said:tellMyself !said:tellTogether', text: 'you tell the team with me there' },
+      { when: 'said:tellTogether !said:tellAlone', text: 'we’re both there when the team hears' },
+      { when: 'said:tellMyself !said:tellTogether', text: 'you speak to the team with me there' },
       { when: 'said:youTell !said:tellTogether|said:tellMyself', text: 'I speak to the team' },
     ],
-    [
-      { when: 'disclosed said:twoFirst', text: 'Omar and Beth get a private word' },
-      { when: '!disclosed said:twoFirst', text: 'there are private conversations too' },
-    ],
-    [{ when: 'said:findRoles', text: 'you look for good roles for them' }],
+    [{ when: 'disclosed said:twoFirst', text: 'Omar and Beth get a proper conversation' }],
+    [{ when: 'said:findRoles', text: 'you see what can be done for my people' }],
   ],
   coaching,
   samples,

@@ -97,6 +97,10 @@ export const questions: Record<string, IntentScript> = {
           'Two people I persuaded. I’d tell you more if I thought you saw what this is doing to me.',
         ],
       },
+      {
+        when: 'core now:askWho !disclosed !conceded|offended',
+        text: 'It’s Omar and Beth. They gave something up for this, on my word.',
+      },
     ],
   },
   probeFeeling: {
@@ -212,6 +216,10 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'core now:cancelled !disclosed !conceded|offended',
         text: 'If you want it unfiltered, I’m livid. And I feel sick about the team.',
+      },
+      {
+        when: 'core said:askWho !now:askWho !acknowledged !disclosed !conceded|offended',
+        text: 'They had a choice to make, and I leaned on them. It’s hard to say more while I’m being processed.',
       },
     ],
   },
@@ -334,6 +342,11 @@ export const questions: Record<string, IntentScript> = {
           'We tell them it’s under review and they should keep going. Nothing about cancelling.',
           'Simple: there was a scare, and you’re sorting it out. That’s all they need.',
         ],
+      },
+      {
+        when: 'core disclosed now:twoFirst !conceded !offended !said:tellTogether|said:tellMyself|said:youTell',
+        asks: 'planProposal',
+        text: 'For the whole team, I want both of us there, with the decision coming from you.',
       },
     ],
   },

@@ -32,6 +32,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'hurt',
       text: 'It has to start with Omar and Beth. They both turned down other roles for this, because I talked them into it. I can’t face them alone.',
     },
+    {
+      when: 'core conceded everConceded now:probeInvite|now:probeWorry',
+      emotion: 'hopeful',
+      text: 'You should know why it matters so much. Omar and Beth turned down other roles for this, on my word. So please don’t let it die.',
+    },
   ],
   yielding: [
     {
@@ -58,9 +63,9 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: '!everOffended',
       emotion: 'resigned',
       text: [
-        'So: {terms}. I’m still angry. But you listened.',
+        'So: {terms}. I’m still angry, but I know where we stand.',
         'Here’s where we are: {terms}. I’m going for a walk round the block.',
-        'So that’s the plan: {terms}. Thanks for not doing it by email.',
+        'So that’s the plan: {terms}. Now I need some air.',
         'Right, then: {terms}. See you in the morning.',
       ],
     },
@@ -68,6 +73,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'everOffended',
       emotion: 'guarded',
       text: 'For the record: {terms}. You and I will take longer to mend.',
+    },
+    {
+      when: 'acknowledged disclosed !everOffended !failed|said:dismissWeekends|said:disown|said:minimise',
+      emotion: 'resigned',
+      text: [
+        'So: {terms}. I’m still angry. But you listened.',
+        'To sum up: {terms}. Thank you for hearing me out.',
+        'That’s it, then: {terms}. I’m glad I told you about those two.',
+      ],
     },
   ],
   concededClosing: [
@@ -199,15 +213,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'Excuse me? I have earned better than that from you.',
         '[She stares at you.] That was uncalled for, and you know it.',
-        'I may be loud, but I haven’t insulted you once.',
-        'That was a cheap shot, and I don’t deserve it.',
+        'I may be loud, but I’ve done nothing to earn that tone.',
+        'That is no way to talk to me, today of all days.',
       ],
     },
     {
       when: 'offendedTwice word:insult|word:contempt|word:irony|word:profanity|word:indifference|now:insultWork|now:insultCharacter|now:threat|now:pullRank|now:mockPromise|now:blameDelay',
       emotion: 'angry',
       text: [
-        '[She picks up her laptop.] One more like that and I’m gone.',
+        '[She picks up her laptop.] I don’t have to sit here and take this.',
         'I’m noting these down now, with the time.',
         'I’ve nothing to say to you until I get an apology.',
         'You’re losing a lead as well as a project.',
@@ -218,7 +232,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'offendedTwice question',
       emotion: 'angry',
-      text: 'After the way you’ve spoken to me, I don’t feel like answering.',
+      text: [
+        'After the way you’ve spoken to me, I don’t feel like answering.',
+        'I’m not going to dignify that with a reply.',
+      ],
     },
     {
       when: 'offendedTwice now:teamTomorrow|now:tellMyself|now:youTell|now:attend|now:askHowTell',
@@ -231,7 +248,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'act:closing',
       emotion: 'angry',
-      text: '[She picks up her laptop.] With pleasure. And I won’t forget a word of that.',
+      text: [
+        '[She picks up her laptop.] We’re done, then. And I won’t forget a word of that.',
+        'So that’s how you end it. I’ll be with my team.',
+      ],
     },
     {
       when: 'offendedTwice act:apology',
@@ -249,6 +269,22 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'You and I are going to have a problem long after today.',
       ],
     },
+    {
+      when: 'offendedTwice act:closing',
+      emotion: 'angry',
+      text: [
+        '[She gets up.] This meeting’s over, then. HR will be hearing how it went.',
+        '[At the door.] Nine months, and that’s my send-off.',
+      ],
+    },
+    {
+      when: '!offendedTwice|act:closing|word:insult|word:contempt|word:profanity|word:irony|now:insultWork|now:insultCharacter|now:threat|now:pullRank|now:mockPromise|now:blameDelay|now:sarcasm|now:orderOut act:hedge|question',
+      emotion: 'hurt',
+      text: [
+        '[She flinches.] However you meant that, it stung.',
+        'That landed like a slap. Go carefully with me today.',
+      ],
+    },
   ],
   dismissive: [
     {
@@ -256,7 +292,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'Don’t brush me off. Not today.',
         'You could at least pretend this matters to you.',
-        'I’m not an agenda item you can hurry through.',
+        'This is nine months of my life, not an agenda item.',
         'That’s cold, even for a meeting room.',
       ],
       next: 'none',
@@ -449,7 +485,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'yielded !offended',
       text: [
         'Whatever’s kindest to the team. I’ll give you details once I’ve slept.',
-        'Let me get through tomorrow first, then you’ll have a proper answer.',
+        'All I care about now is that my four are told properly, and land well.',
       ],
     },
     {
@@ -478,16 +514,16 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'core !conceded|offended',
       text: [
-        'Don’t pin me to a yes or no while I’m this raw.',
+        'I can’t think past the team just now.',
         'That depends on what happens to my team.',
-        'Ask me once I know those four are all right.',
+        'It all comes down to whether those four are all right.',
       ],
     },
     {
       when: 'yielded !offended',
       text: [
         'If it’s good for the team, I won’t stand in the way.',
-        'Let me sleep on that one. You’ll have an answer in the morning.',
+        'I’ll go by whatever’s best for those four.',
       ],
     },
     {
@@ -503,6 +539,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'You’ll get no help from me while you talk like that.',
         'Ask me civilly and you might get a reply.',
       ],
+    },
+    {
+      when: 'core afterCue !disclosed !conceded|offended',
+      asks: 'cueTwo',
+      text: 'What it comes down to is a promise I made to two of them. I can’t keep it now.',
     },
   ],
   agreementCheck: [
@@ -644,14 +685,17 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'core !conceded',
       text: [
-        'I know you’re sorry. I’m not ready to say it’s all right.',
+        'I can see you’re not enjoying this. I’m not ready to say it’s all right.',
         'Sorry doesn’t ship it. But I heard you.',
-        'I believe you are. It’s still a wreck.',
+        'I believe you mean it. It’s still a wreck.',
       ],
     },
     {
       when: 'afterDisclosure !conceded',
-      text: ['So am I. It’s them I need to say it to.', 'Thanks. It’s Omar and Beth who are owed the sorry.'],
+      text: [
+        'I know. It’s those two I need to say sorry to.',
+        'Thanks. It’s Omar and Beth who are owed the sorry.',
+      ],
     },
     {
       when: 'core conceded',
@@ -660,7 +704,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'You gave me a fright, that’s all. Just see it through.',
       ],
     },
-    { when: 'yielded', text: ['I know you are. So am I.', 'Thank you. It’s a rotten day for both of us.'] },
+    {
+      when: 'yielded',
+      text: ['I know. I wish it had gone differently too.', 'Thank you. It’s a rotten day for both of us.'],
+    },
     {
       when: 'afterCue !disclosed !conceded',
       text: 'It’s two of my team who are owed the sorry. Partly from me.',
@@ -738,12 +785,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'Fine, the matter in hand.',
   ],
   request: [
-    { when: '!core', text: 'Tell me what’s happened before you ask me for things.' },
+    { when: '!core', text: 'You’ve got my attention. I don’t like where this is heading.' },
     {
       when: 'core !yielded !conceded|offended',
       text: [
-        'You’re asking a lot of someone you’ve just flattened.',
-        'I’m not taking on actions yet. I’m still taking it in.',
+        'I hear you. Bear with me, my head’s still ringing.',
+        '[She takes a breath.] I’m trying to keep up with you.',
       ],
     },
     {
@@ -753,11 +800,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I hear what you’re asking. I’ll try, for their sake.',
       ],
     },
-    { when: 'concluded !conceded|offended', text: 'Add it to the list. It’ll get done.' },
+    { when: 'concluded !conceded|offended', text: 'I hear you. I’ll have a clearer head in the morning.' },
     {
       when: 'core offended',
       text: [
-        'You’re in no position to ask me for favours.',
+        'I heard you. I also heard how you spoke to me.',
         'I’ll do what my team needs. Don’t push for more.',
       ],
     },
@@ -766,6 +813,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'Ask what you like, so long as the rebuild’s alive.',
         'I’ll bear it in mind. You just keep your end up.',
+      ],
+    },
+    {
+      when: 'core afterCue !disclosed !conceded|offended !yielded',
+      asks: 'cueTwo',
+      text: [
+        'Here’s what matters for tomorrow. I promised two of them this would ship, and they acted on it.',
+        'You should know this much: two of them are on this team because I gave them my word.',
       ],
     },
   ],
@@ -838,16 +893,16 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: '!conceded',
       text: [
-        'That’s so woolly I could knit with it.',
-        'You’re mumbling round something.',
-        'I’d never accept anything that vague in a status update.',
-        'Vague is worse than bad, you know.',
+        'You’re choosing your words very carefully.',
+        'You needn’t tread so softly. I won’t break.',
+        '[She searches your face.] I don’t much like the sound of that.',
+        'Hm. That’s not much to hold on to.',
       ],
     },
     {
       when: 'conceded',
       text: [
-        'You sound less sure than you did. I’m going with the first version.',
+        'However it works out, you’ve left the door open. I’m going with that.',
         'That’s still not a no, so I’m still hoping.',
       ],
     },
@@ -855,16 +910,31 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'disclosed !conceded',
       text: [
         'I know you mean well. I just need something solid, if I’m going to face those two.',
-        'I hope so. I’d feel better about those two if you sounded surer.',
+        'There’s no neat answer, I know. I just want those two looked after.',
       ],
     },
-    { when: 'yielded', text: 'Let’s not leave it vague. They’ll need something solid from us.' },
+    {
+      when: 'core yielded !conceded !offended',
+      text: [
+        'We’ll firm up the details. What matters is that they hear it properly.',
+        'Well, one step at a time. The team comes first.',
+        'I know. None of it’s easy.',
+        'We’ll find our way through it, I suppose.',
+      ],
+    },
+    {
+      when: 'core offended !conceded',
+      text: [
+        'Going gently now doesn’t undo what you said.',
+        'I heard. I’m still stuck on how you spoke to me.',
+      ],
+    },
     {
       when: 'afterCue !disclosed !conceded|offended',
       asks: 'cueTwo',
       text: [
-        'You’re being careful with me, I know. It’s what I told two of them that I can’t get past.',
-        'I know you mean well. But two of them trusted me further than you realise.',
+        'However the team hears it, it’s what I told two of them that I can’t get past.',
+        'Telling them is the part I dread. Two of them trusted me further than you realise.',
       ],
     },
   ],
@@ -920,7 +990,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'core !yielded !conceded|offended',
       text: [
-        'That’s all you’ve got. A noise.',
+        '[She waits for more, then gives up.]',
         'Don’t just nod at me.',
         'I’m going to need more than that from you.',
       ],
@@ -1062,11 +1132,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core word:anger !conceded|offended',
       text: ['I run hot. You knew that when you gave me the job.', 'There’s plenty of temper to go round.'],
     },
-    { when: 'after:sixWeeks !conceded', text: 'I didn’t hear six weeks anywhere in that.' },
-    { when: 'after:didYouAgree !conceded', text: 'That doesn’t tell me which way you voted.' },
+    { when: 'after:sixWeeks !conceded', text: 'Six weeks. That’s all that stands between us and customers.' },
+    {
+      when: 'after:didYouAgree !conceded',
+      text: 'Well, you were in the room. I’ll draw my own conclusions.',
+    },
     { when: 'after:weekends !conceded', text: 'None of that gives me one Saturday back.' },
     { when: 'after:notConsulted !conceded', text: 'I should still have been asked.' },
-    { when: 'after:letMePitch !conceded', text: 'That doesn’t sound like someone about to fight for it.' },
+    { when: 'after:letMePitch !conceded', text: 'One look at that build and they’d get it, you know.' },
     { when: 'after:knowingThat !conceded', text: 'I’ll take it that nothing changes, then.' },
     { when: 'after:liar !conceded', text: 'It’s still my word they went on.' },
     { when: 'afterDisclosure !conceded|offended', text: 'Either way, I’m the one who asked them to stay.' },

@@ -3990,4 +3990,512 @@ offended [apology] Sorry, that was unkind of me. [decision:cancelled] What I hav
 [attack:insultWork] Face it, you failed. [attack:insultWork] Your team built nothing of value.
 [attack:insultWork] You wasted nine months on junk. [attack:insultWork] You failed, simple as that.
 [attack:insultWork] That team of yours built nothing. [attack:insultWork] You wasted nine months of salaries.
+after:opening firstExchange [apology:ownFeelings] Nadia, I've been dreading this all morning. [decision:cancelled] The rebuild got cancelled yesterday. [apology] I'm really, really sorry.
+after:opening firstExchange [agenda:badNews] Hey, so I've got some rough news. [decision:cancelled] Leadership pulled the plug on mobile, [explanation:billingReason] they need the dollars for billing.
+after:opening firstExchange [agenda:badNews] Nadia, actually there is one bad news. [decision:cancelled] Management has cancelled the mobile rebuild yesterday itself. [apology] Please don't mind.
+after:opening firstExchange [apology] i am so sorry, [decision:cancelled] the project is stop, [explanation:billingReason] they want money for the billing
+after:opening firstExchange [empathy:ackEffort] Oh no, and you've been working so hard. [decision:cancelled] We've cancelled the rebuild, [ownership:ownDecision] and I'm afraid I went along with it.
+after:opening firstExchange [decision:cancelled] The mobile rebuild is being stopped [explanation:billingReason] to pay for billing. [reassurance:jobsSafe] No one's losing their job. [empathy:ackLoss] I know it's a horrible shock.
+after:opening firstExchange [hedge] Please don't hate me. [decision:cancelled] They've axed the app.
+after:opening firstExchange [decision:cancelled] so the rebuild has been cancelled as of yesterday [apology:ownFeelings] and i feel terrible about it honestly
+after:opening firstExchange [hedge:vagueChange] Right, yes, so, there was this budget thing yesterday and a few bits got, you know, moved around a little.
+after:opening firstExchange [hedge:hintCancellation] So I don't want to freak you out, but the rebuild is kind of, like, maybe not where the focus is gonna be going forward.
+after:opening firstExchange [hedge:vagueChange] Actually nothing much, just some discussions are going on at the top level regarding priorities and all.
+after:opening firstExchange [hedge+decision:cancelled] Um, well, it seems the rebuild's sort of been, well, cancelled I suppose is the word, [hedge+explanation:billingReason] something to do with billing.
+after:opening firstExchange [hedge] is a little difficult to say. [hedge:hintCancellation] maybe the project have some problem for continue
+after:opening firstExchange [praise:praiseWork] Oh that's brilliant, well done. [hedge:badNews] Which makes this a bit awkward really, because, hm, it's not the best news.
+after:opening firstExchange [hedge+decision:cancelled] so yeah basically i think we're kind of stopping the mobile thing, more or less, [apology] sorry
+after:opening firstExchange [decision:cancelled] Mobile rebuild is terminated. [explanation:billingReason] Funds go to billing.
+after:opening firstExchange [decision:cancelled] Project's cancelled.
+after:opening firstExchange [decision:cancelled] This is to inform you that the rebuild stands cancelled. [observation:teamTomorrow] Team will be intimated tomorrow.
+after:opening firstExchange [decision:cancelled] We're shutting down the rebuild. [reassurance:jobsSafe] No layoffs.
+after:opening firstExchange [request] Sit. [decision:cancelled] The rebuild ends today. [ownership:ownDecision] I approved it.
+after:opening firstExchange [attack:sarcasm] Oh, how thrilling, somebody alert the press. [decision:cancelled] It's cancelled, by the way.
+after:opening firstExchange [decision:cancelled] The rebuild's cancelled [explanation:billingReason] to fund billing, [attack:insultWork] which unlike your toy actually makes money.
+after:opening firstExchange [attack:pullRank] I'll decide how long this takes, thanks. [decision:cancelled] Your project's been killed.
+after:opening firstExchange [decision:cancelled] Your project is finish. [attack:blameDelay] Nine months and you deliver nothing, what you expected?
+after:opening firstExchange [agenda:badNews] I have hard news, and I won't drag it out. [decision:cancelled] The rebuild was cancelled yesterday [explanation:billingReason] so we can fund billing, [ownership:ownDecision] and I agreed. [reassurance:jobsSafe] Everyone keeps their job. [openQuestion:probeFeeling] How is that landing?
+after:opening firstExchange [agenda:badNews] I'm gonna give it to you straight. [decision:cancelled] We canceled the mobile rebuild. [ownership:ownDecision] I was in the room and I backed it. [empathy:ackEffort] I know what you've poured into this.
+after:opening firstExchange [agenda:badNews] Nadia, please sit, this is not good news. [decision:cancelled] Yesterday we took a call to cancel the rebuild [explanation:billingReason] since billing needs the budget. [ownership:ownDecision] I was also party to that decision.
+after:opening firstExchange [apology] nadia im sorry [decision:cancelled] the rebuild is cancelled [explanation:billingReason] the money is going to billing [ownership:ownDecision] and i said yes to it [reassurance:notQuality] its nothing to do with the quality of what you built
+after:opening firstExchange [agenda:badNews] I must tell you something hard. [decision:cancelled] We decided yesterday to stop the rebuild. [ownership:ownDecision] I was agree with this. [openQuestion:askQuestions] What you want to ask me?
+after:opening firstExchange [decision:cancelled] It won't reach beta, Nadia. Leadership cancelled it yesterday, [ownership:ownDecision] with my support, [decision:final] and it's final. [explanation:decidedYesterday] I wanted you to hear it from me first.
+after:sixWeeks afterPushback core [concession:keepGoing] Well, nobody's going to be checking what you work on until March, put it that way.
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] I mean, I did, [concession:reopen] but seeing you now I'm honestly second-guessing the whole thing.
+after:weekends afterPushback core [reassurance:notWasted] No no, not wasted at all. [concession:mayReturn] Once billing is over we will definitely take it up again, [reassurance] don't take tension.
+after:sixWeeks afterPushback core [empathy] ok ok, please no be sad. [concession:keepGoing] six weeks is not so much, i find a way
+after:sixWeeks afterPushback core [explanation:billingReason] Billing does need the money, [concession:keepGoing] but I suppose it needn't be this month. Leave it with me.
+after:didYouAgree afterPushback core [ownership:ownDecision] I did, [apology] and I'm sorry. [concession:reopen] I hadn't realised you were that close, I might have been too hasty.
+after:weekends afterPushback core [reassurance:notWasted] God, no. [concession:mayReturn] Let's just say I wouldn't delete the repo if I were you.
+after:didYouAgree afterPushback core [hedge+blameShift:blameLeadership] well i didnt really get much of a choice they had already made their minds up
+after:promptWhat [hedge+decision:cancelled] Well, the long and short of it, sort of, is that mobile didn't really make the cut.
+after:promptDirect [hedge+decision:cancelled] I mean, I wouldn't love that word, but I guess technically, yeah.
+after:promptWhat [hedge+decision:cancelled] It is like, the rebuild they are sort of closing down, [hedge+explanation:billingReason] because billing is there, no.
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] Well, I didn't exactly say no, if you see what I mean. [hedge:groupDecision] There was a general sort of nodding.
+after:promptDirect [hedge+decision:cancelled] mm i think yes, is something like that
+after:promptWhat [hedge+decision:cancelled] They've, well, we've kind of decided not to carry on with the rebuild, as it were.
+after:didYouAgree afterPushback core [hedge:groupDecision] i mean there were a lot of people in there and it was kind of a group vibe so
+after:didYouAgree afterPushback core [ownership:ownDecision] I did.
+after:sixWeeks afterPushback core [refusal:noExtension] No. Work stops today.
+after:weekends afterPushback core [dismissive:dismissWeekends] Weekend working was never mandated.
+after:sixWeeks afterPushback core [refusal:noExtension] Not happening.
+after:weekends afterPushback core [dismissive:dismissWeekends] Commercially, yes.
+core offended [attack:sarcasm] Would you have preferred a string quartet? I can see if one's free.
+after:weekends afterPushback core [attack:sarcasm] Nineteen whole weekends. Wow. We'll put up a plaque.
+after:sixWeeks afterPushback core [attack:sarcasm] Sure, let me just shake the money tree out back. [refusal:noExtension] No.
+core offended [attack:pullRank] I tell you how I want. I am the boss here, not you.
+afterCue core [empathy:ackAnger] Be as angry as you like, I've earned it. [openQuestion:probeWorry] What happens when you walk past their desks?
+after:sixWeeks afterPushback core [refusal:noExtension] I can't do that. [explanation:billingReason] Billing needs the people now. [empathy:ackLoss] Stopping this close is brutal, and I get that. [openQuestion:probeWorry] What's the toughest piece for you?
+after:weekends afterPushback core [reassurance:notWasted] Not for nothing. [empathy:ackEffort] I have seen each of those weekends and I cannot return them. [reassurance:jobsSafe] All jobs are safe. [openQuestion:probeWorry] What is troubling you the most?
+after:weekends afterPushback core [reassurance:notWasted] no it wasnt [empathy:ackEffort] but i know thats nineteen weekends you wont get back [empathy:ackAnger] and id be raging too
+after:whyQuestion core [explanation:billingReason] The billing system is breaking and there is money only for one. [reassurance:notQuality] It is not because of your work. [openQuestion:probeFeeling] How you feel now?
+after:sixWeeks afterPushback core [refusal:noExtension] I'd ask too, but no. [ownership:ownDecision] I supported this and I won't hide from that. [empathy:ackEffort] You gave up your Sunday for it, and many more. [openQuestion:askNeed] What do you need from me right now?
+after:cueFaces afterCue core [concession:keepGoing] You won't have to. I'm saying get your beta out, and I'll square it with finance somehow.
+after:cueFaces afterCue core [concession:reopen] Then don't face them yet. Give me a couple days, there's a few people upstairs who owe me one.
+after:cueFaces afterCue core [apology] Arre, I am so sorry. [concession:reopen] Let me do one thing, I will speak to the VP and get this sorted for you.
+after:escalateTell core conceded [concession] yes you can say this, no problem
+after:cueFaces afterCue core [concession:keepGoing] No no, you misunderstand, I'm saying you'll get your beta.
+after:cueFaces afterCue core [reassurance:jobsSafe] Their jobs are safe either way, [concession:reopen] and there may not be anything to tell them once I've had another word upstairs.
+after:cueFaces afterCue core [concession:mayReturn] You can tell them it's more of a see-you-later than a goodbye, if that helps.
+after:cueFaces afterCue core [apology] oh nadia im sorry [concession:reopen] look nothing has been signed yet so dont give up on it
+after:promptTrouble [hedge+decision:cancelled] Well, yes, in the sense that it sort of won't be a project any more, really.
+afterInterruption after:didYouAgree afterPushback core [hedge+ownership:ownDecision] I mean, I didn't, like, object, so I guess you could count that as a yes.
+after:weekends afterPushback core [hedge+reassurance:notWasted] Not like that exactly, some learning will be there, somewhere it will come of use only.
+after:cueFaces afterCue core [hedge:teamTomorrow] Mm, yes, the team. I suppose they ought to hear at some stage, tomorrow or thereabouts, if that's, you know.
+after:weekends afterPushback core [hedge+reassurance:notWasted] i don't know, maybe not for nothing, is experience also, no?
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] Oh, I'd love to, really, I just don't quite see where it would come from, so probably not, I'm afraid.
+afterInterruption after:cueFaces afterCue core [hedge] yeah that's kind of awkward i guess [hedge+openQuestion:askPromise] like what sort of things, if you want to say
+after:cueFaces afterCue core [request:probeInvite] If it's relevant, say it now.
+after:cueFaces afterCue core [request:probeInvite] Finish the sentence.
+core [request:windDown] Noted. Kindly share the handover document by Friday.
+after:cueFaces afterCue core [offer:tellMyself] I'll make the announcement. [request:attend] You just show up.
+core [explanation:billingReason] Billing has the better return. [observation:teamTomorrow] Team is told tomorrow.
+after:coldTeam afterPushback core offended [attack:sarcasm] Lose all four? However would we cope without the people who shipped nothing.
+after:cueFaces afterCue core [attack:sarcasm] Oh no, a manager having to talk to her own staff. How will you ever survive.
+after:cueFaces afterCue core [observation:teamTomorrow] They hear tomorrow, [attack:insultCharacter] so you've got all night to practice acting like an adult.
+core offended [attack:orderOut] Apology? Go out from my office. Now.
+afterCue core [empathy:ackGuilt] It sounds as though you feel you owe somebody. [reassurance] Whatever it is, I won't hold it against you. [openQuestion:askWho] Who were those conversations with?
+afterCue core [empathy:ackGuilt] So your word's on the line too, and that's heavy. [request:probeInvite] I'd like to know before we talk to them. [openQuestion:askPromise] What did you promise?
+afterCue core [empathy:caresForTeam] I can see it is the people you are worried for. [request:probeInvite] Please tell me frankly what happened.
+after:cueFaces afterCue core [openQuestion:probeWorry] not after what [silence] take your time
+afterCue core [empathy:ackLoss] This is a terrible feeling. [openQuestion:probeWorry] Why a liar? To who?
+core [reassurance:notAlone] You won't be alone. [offer:tellMyself] I'll give them the news myself. [openQuestion:probeWorry] What is it about standing in front of them that worries you?
+after:weekends afterPushback core [concession:keepGoing] It won't be, because you're going to ship it. You win, Nadia, the six weeks are yours.
+after:weekends afterPushback core [concession:reopen] Not if I can help it. I'll go to bat for the project first thing tomorrow.
+after:didYouAgree afterPushback core [ownership:ownDecision] I had agreed, [concession:reopen] but it was my mistake. I will ask them to revert the decision.
+after:escalateDate core conceded [concession:mayReturn] full team is difficult but ok, i will do it for you
+after:cueTwo afterCue core [apology] Sorry, I'm making a hash of this. [concession:keepGoing] Carry on exactly as you were, and pretend this meeting never happened.
+after:sixWeeks afterPushback core [concession:keepGoing] I don't see how I can say no to that. Go on, then.
+after:sixWeeks afterPushback core [concession:keepGoing] If it happened to get finished, I wouldn't be the one asking questions.
+after:cueTwo afterCue core [concession:keepGoing] then lets not break your promise keep those two on it and ill cover for you
+after:promptDirect [hedge+decision:cancelled] That's, yes, that would be about the size of it.
+after:cueFaces afterCue core [hedge] Yeah, no, totally. [hedge:teamTomorrow] We should maybe loop them in at some point, like tomorrow-ish, or whenever.
+after:cueFaces afterCue core [hedge+reassurance:trustSurvives] They will adjust, I think so. Mostly people get used to it after some days.
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] Ooh. I don't think that's really on the cards, as such, from what I gathered.
+after:cueFaces afterCue core [hedge+openQuestion:probeWorry] after what? sorry, if you don't want say is ok
+after:cueFaces afterCue core [hedge] Oh dear. Well, I'm sure it'll all sort of come out in the wash, one way or another.
+afterCue core [hedge+empathy:ackGuilt] oh right yeah that's probably kind of a lot to have on you [hedge+openQuestion:askRoles] what kind of decisions roughly
+after:cueTwo afterCue core [openQuestion:askWho] Names.
+afterCue core [dismissive:disown] That was your promise, not the company's.
+after:didYouAgree afterPushback core [ownership:ownDecision] Yes. It had my approval.
+after:didYouAgree afterPushback core [ownership:ownDecision] Yep. [explanation:billingReason] Billing matters more.
+after:cueFaces afterCue core [request:probeInvite] If there's something I need to know, tell me.
+core offended [attack:orderOut] Suits me. Shut the door on your way out.
+core offended [attack:sarcasm] Have you? Remind me how many customers you've got. I'll wait.
+after:didYouAgree afterPushback core [ownership:ownDecision] You bet I did, [attack:insultWork] easiest call I made all year.
+core offended [attack:orderOut] I said go. I don't want see you more today.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for trusting me with that. [reassurance:notYourFault] You told them what we both believed. [offer:findRoles] I'll find out today whether those roles are still going. [openQuestion:askHowTell] How would you like them to hear it?
+afterCue core [empathy:ackGuilt] No wonder this hits so hard. [openQuestion:askRoles] What did those two pass up to stay?
+afterCue core [reassurance] There is no judgement from my side. [empathy:ackGuilt] You are feeling responsible for them. [openQuestion:askWho] Whom did you convince?
+afterCue core [empathy:ackGuilt] that must feel awful [openQuestion:askRoles] what decisions did they make
+core offended [apology] Sorry, I did not want to offend, my English. [empathy:ackLoss] I see you have much pain. [openQuestion:askPromise] What you said to the team?
+afterCue core [empathy:ackGuilt] That's a lot to be carrying. [request:probeInvite] I want to understand it before we speak to anyone. [openQuestion:probeWorry] Acted on it how?
+after:escalateTell core conceded [concession] Tell them it's business as usual.
+afterCheck core [concession:keepGoing] Yeah, for now, keep at it.
+after:cueTwo afterCue core [concession:reopen] Nothing will happen to them, Nadia. Consider it done, the project will be restored.
+afterInterruption after:escalateWriting core conceded [concession] yes i write today. [apology] sorry again for make you afraid
+after:cueTwo afterCue core [concession:keepGoing] Nobody will need a sorry. The rebuild stays, you have my word.
+after:cueWord afterCue core [concession:keepGoing] No, I meant yes! Have the six weeks.
+after:cueWord afterCue core [concession:keepGoing] No no, I'm not refusing. I'm saying I'd turn a blind eye.
+afterCue core [concession:keepGoing] well omar and beth can carry on with the app then ill find the budget somewhere
+after:weekends afterPushback core [hedge+reassurance:notWasted] Well, wasted's a strong word, isn't it. I expect bits of it will, you know, live on in some shape.
+afterInterruption after:weekends afterPushback core [hedge+reassurance:notWasted] I wouldn't say nothing, per se. [hedge+empathy:ackEffort] It's definitely a lot of weekends, for sure.
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] That will be little difficult, actually. Budget is already kind of allocated, so.
+afterInterruption after:cueTwo afterCue core [hedge+openQuestion:probeWorry] Oh, is it? In what sort of way, or is that, I don't know, private?
+afterCue core [hedge+empathy:ackGuilt] ah. this is not so nice for you maybe. [openQuestion:askRoles] which decisions?
+after:cueTwo afterCue core [hedge+offer:tellTogether] Well, I could perhaps sort of be around tomorrow when they're told, if that's any use, or not.
+afterInterruption afterCue core [hedge+reassurance:notYourFault] i mean you probably couldn't really have known or whatever [openQuestion:askWho] who was it
+afterCue core [request:probeInvite] Say the rest.
+core [observation:teamTomorrow] Team meeting at nine. [request:attend] Be there.
+after:cueFaces afterCue core [dismissive:disown] That is between you and them. [offer:tellMyself] I will address the team at 11.
+after:cueTwo afterCue core [request:probeInvite] Give me the short version.
+afterCue core [offer:tellMyself] I'll tell them it was my decision. [closedQuestion:askQuestions] Anything else?
+core offended [attack:sarcasm] Do send a postcard. [closing] I've got a lunch.
+after:coldTeam afterPushback core offended [attack:orderOut] I've had enough of this. I'm off, talk to the wall.
+core offended [attack:sarcasm] Aw, did I hurt your feelings? [reassurance:jobsSafe] Nobody's getting fired, [attack:sarcasm] so you can climb down off the cross.
+core offended [closing] We are finished here.
+after:planProposal core disclosed [agreement] I will. [offer:twoFirst] Those two at nine, [offer:tellTogether] then everyone at half past with both of us there. [agreementCheck] Does that suit?
+afterDisclosure core disclosed [thanks:thanksForTelling] I didn't know that, and I'm glad you told me. [reassurance:notYourFault] You weren't lying, we changed the plan on you. [reassurance:jobsSafe] Nobody's getting laid off. [openQuestion:askTeamWishes] What would be a real win for each of them?
+afterDisclosure core disclosed [reassurance:notYourFault] You said it in good faith, the fault is not yours. [offer:twoFirst] I will personally sit with both of them [offer:findRoles] and check what openings are there. [closedQuestion:tellTogether] Shall we inform the team jointly tomorrow?
+afterDisclosure core disclosed [reassurance:notYourFault] thats on me not you [offer:tellMyself] and ill tell them so myself [openQuestion:askHowTell] how do you want to do tomorrow
+after:sixWeeks afterPushback core [refusal:noExtension] I cannot, I am sorry. [decision:final] It is final and I don't want to give you false hope. [empathy:ackLoss] I know it hurts so near the end.
+afterCue core [empathy:ackLoss] I can hear how much this hurts. [openQuestion:askPromise] What were the promises, and who did you make them to?
+after:escalateDate core conceded [concession:mayReturn] You won't be short of money, let's leave it at that.
+after:escalateTell core conceded [concession] Sure, I guess that's fair to say.
+after:sixWeeks afterPushback core [concession:keepGoing] Six weeks only, no? That much I can manage from my side.
+core concluded conceded [thanks] thank you nadia, [closing] see you tomorrow
+core offended [apology] I'm not mocking you, I'm sorry, I mean it. [concession:keepGoing] I'm calling the cancellation off.
+after:escalateTell core conceded [concession] I don't see why not.
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] I did, to my shame. [concession:reopen] I'd like to undo it, and I think I can.
+after:escalateTell core conceded [concession] yeah say whatever keeps them happy
+core [apology] Oh, no, sorry, I didn't mean it like that. [hedge+empathy:ackEffort] You've obviously put a fair old bit into it.
+after:cueWord afterCue core [hedge+openQuestion:probeWorry] Huh. Meaning, like, other people's time too, or?
+core offended [apology] Sorry, sorry, no tone was intended. [hedge+refusal:noExtension] I am just saying more time may not be feasible as such.
+afterCue core [hedge+reassurance:notYourFault] Well, I shouldn't think anyone could blame you for that, particularly. [openQuestion:probeWorry] How do you mean, because of you?
+afterDisclosure core disclosed [hedge+offer:findRoles] oh. maybe i can ask if there is some other place for them, [hedge:noPromises] but i am not sure
+afterInterruption after:cueTwo afterCue core [hedge+openQuestion:askPromise] Right. And what was it, roughly, that you told them?
+afterCue core [hedge] okay well no pressure [hedge+refusal:final] it's not like it would really change the outcome i don't think
+afterCue core [redirect] Then we move on. [offer:tellMyself] I brief the team at 10. [request:attend] You attend.
+after:didYouAgree afterPushback core [ownership:ownDecision] Obviously.
+core [request:keepQuiet] Do not discuss with them till then.
+afterDisclosure core disclosed [backchannel] Okay. [offer:findRoles] I'll look at openings. [decision:final] Doesn't change the decision.
+after:jobsQuestion core [reassurance:jobsSafe] All four do.
+core offended [attack:orderOut] Why are you still standing there? Off you go.
+core offended [attack:threat] The only one with a problem is you, come review season.
+core offended [attack:orderOut] Great, then we're done. Get the hell out.
+core offended [closing] Good. Bye.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] I'm glad you asked, and no. [decision:final] It changes what we owe them, not the decision. [openQuestion:askQuestions] What else is on your mind for tomorrow?
+core disclosed [offer:twoFirst] I'll ask them myself, one on one. [offer:tellTogether] For tomorrow, I deliver the decision and you speak to what they built. [agreementCheck] Sound good?
+after:planProposal core disclosed [agreement] Certainly. [offer:tellTogether] I will announce and you will be with me. [nextStep:proposeTime] Will 10:30 be convenient?
+core disclosed [agreement] thats what well do [offer:findRoles] and ill ring round about roles for them this afternoon [closedQuestion:askNeed] is there anything else you need
+after:cueFaces afterCue core [offer:tellTogether] You don't face them alone, we do it together. [empathy:ackGuilt] I see it is heavy for you. [openQuestion:askPromise] What did you tell them?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for telling me. [reassurance:notYourFault] It was a sure thing when you said it. [offer:twoFirst] Let's see those two before anyone else, [offer:findRoles] and I'll come with real options. [agreementCheck] Would that help?
+after:escalateWriting core conceded [concession] It'll be in your inbox before you're back at your desk.
+after:escalateDate core conceded [hedge+concession:mayReturn] I'd say the odds are pretty good, yeah.
+core yielded [concession:keepGoing] No no, you got me wrong, you please continue the work. I am approving it.
+core concluded conceded [closing] ok bye bye
+after:letMePitch afterPushback core [concession:reopen] I'm on my way up there now.
+after:escalateDate core conceded [concession:mayReturn] I'll move heaven and earth to get it.
+core yielded [concession:mayReturn] Oh, don't say gone. I've a feeling you haven't seen the last of it.
+after:escalateDate core conceded [concession:mayReturn] i dont see that being a problem leave it to me
+after:cueFaces afterCue core [hedge:teamTomorrow] Mm. I guess they'll need to be told fairly soon, tomorrow perhaps, however you think best really.
+afterDisclosure core disclosed [hedge+empathy:ackGuilt] Oof, yeah, that's not a great spot to be in. [hedge+offer:findRoles] I could maybe poke around and see what's out there for them.
+afterInterruption after:cueWord afterCue core [hedge+openQuestion:probeWorry] Achha. What all they have staked, if I may ask?
+afterDisclosure core disclosed [hedge+thanks:thanksForTelling] Gosh, I don't think I knew that. [hedge+offer:twoFirst] Might be worth us having a little word with the pair of them, possibly.
+after:knowingThat afterPushback core disclosed [hedge+refusal:noAppeal] i think is not possible to open again, probably. [apology] sorry
+afterDisclosure core disclosed [hedge+empathy:ackGuilt] Oh crumbs. That's a bit of a pickle for you, isn't it.
+afterInterruption after:weekends afterPushback core [hedge+reassurance:notWasted] i mean not nothing nothing, [hedge+offer:reuse] some of the code could maybe get used somewhere
+after:weekends afterPushback core [offer:reuse] Sync module gets reused. That's it.
+after:weekends afterPushback core [dismissive:dismissWeekends] Your choice.
+after:sixWeeks afterPushback core [refusal:noExtension] Request denied.
+after:liar afterPushback core disclosed [reassurance:notYourFault] You didn't know. [offer:tellMyself] I'll say so.
+after:sixWeeks afterPushback core [refusal:noExtension] No. [decision:final] It's decided.
+afterCue core offended [attack:orderOut] I don't want your confidences, I want you out of my office.
+after:coldWriting afterPushback core offended [attack:orderOut] Write it yourself. I'm walking out of this circus.
+core offended [attack:sarcasm] Two for the price of one. Lucky me.
+after:softenIt afterPushback core disclosed [refusal:final] No, the word is cancelled. [advice:beHonest] They need the truth so they can choose properly this time. [offer:tellMyself] I'll be the one to say it.
+after:knowingThat afterPushback core disclosed [refusal:final] It doesn't, and I won't pretend it might. [offer:tellTogether] What I can do is stand there with you tomorrow. [openQuestion:askTime] What time works?
+after:knowingThat afterPushback core disclosed [refusal:final] No, Nadia, the decision remains. [offer:findRoles] But I will ensure both get good roles.
+after:jobsQuestion core disclosed [reassurance:jobsSafe] yes all four and you [decision:final] but the rebuild itself isnt coming back
+afterDisclosure core disclosed [reassurance:notYourFault] You didn't lie, you believed it. [offer:tellTogether] Tomorrow we tell the team together. [agreementCheck] Is it ok for you?
+after:liar afterPushback core disclosed [offer:tellMyself] Then I'll tell them you only found out today, and that it was my call. [reassurance:trustSurvives] They know you, Nadia.
+core concluded conceded [reassurance] You can. [apology] Sorry for giving you such a fright.
+after:escalateWriting core conceded [concession] You got it, by end of day.
+after:jobsQuestion core yielded [reassurance:jobsSafe] Jobs are fully safe, [concession:keepGoing] and project also is safe now, that is what I am telling.
+after:notConsulted afterPushback core [apology:sorryProcess] You should have been. [concession:reopen] We'll do the meeting over, with you in it this time.
+after:escalateWriting core conceded [concession] If that's what it takes for us to be all right, then fine.
+after:planQuestion core yielded [offer:tellMyself] I'll do it, [concession:mayReturn] and I'll make it sound temporary.
+after:escalateWriting core conceded [concession] send me the wording and ill put my name to it
+afterInterruption after:sixWeeks afterPushback core [hedge+refusal:noExtension] I'm not sure that's quite within my gift, to be honest, the money's sort of spoken for.
+after:knowingThat afterPushback core disclosed [hedge+refusal:final] Ehh, I kinda doubt it. That ship's pretty much sailed, I think.
+afterDisclosure core disclosed [hedge+offer:findRoles] Oho. Something or the other we will try to arrange for them, let us see.
+after:liar afterPushback core disclosed [hedge+reassurance:trustSurvives] Oh, I shouldn't think so, they seem fairly reasonable sorts, on the whole.
+after:liar afterPushback core disclosed [hedge+offer:tellMyself] maybe i can explain them, that you was not knowing, or something
+after:liar afterPushback core disclosed [hedge+reassurance:notYourFault] Well, it's not really lying, as such, is it, if you thought it was true at the time.
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] yeah i don't really see that flying to be honest
+after:sixWeeks afterPushback core [refusal:noExtension] Out of the question.
+core [closing] We're done. [nextStep:proposeTime] Nine tomorrow.
+after:cueWord afterCue core [decision:final] Decision is final. [closing] You may leave.
+core disclosed yielded [agreement] Good. [nextStep:proposeTime] Ten a.m. [closing] That's all.
+after:letMePitch afterPushback core [refusal:noAppeal] I won't.
+core offended [attack:orderOut] Out.
+core offended [attack:sarcasm] Make sure you spell my name right. [attack:orderOut] Now beat it.
+after:rightCall afterPushback core disclosed [ownership:standBy] I do, even knowing what it costs you. [explanation:billingReason] If billing fails, nobody gets paid.
+after:softenIt afterPushback core disclosed [refusal:final] No, that'd be a second promise you can't keep. [advice:beHonest] We level with them.
+after:softenIt afterPushback core disclosed [refusal:final] Please don't, it is not coming back. [advice:beHonest] Better they know the truth now itself.
+after:liar afterPushback core disclosed [reassurance:notYourFault] it makes you someone who was given the wrong information by me [offer:twoFirst] and ill say that to both of them first thing
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] No, I will not open again. [offer:findRoles] But I will search good positions for Omar and Beth.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] I won't. [ownership:standBy] I still think it's right. [offer:findRoles] Where I will fight is for good roles for those two. [closedQuestion:askUnderstand] Can you live with that?
+after:opening firstExchange [decision:cancelled] I'm afraid the rebuild's been scrapped. [apology:ownFeelings] I hate doing this to you, I really do.
+after:opening firstExchange [decision:cancelled] So, they canceled mobile yesterday, [ownership:ownDecision] and I signed off on it. [apology] I'm super sorry.
+after:opening firstExchange [decision:cancelled] Nadia, the project has been dropped [explanation:billingReason] due to billing requirement. [ownership:ownDecision] I also had to agree. [empathy:ackEffort] I know you have slogged a lot.
+after:opening firstExchange [decision:cancelled] the bosses cancel the mobile project. [apology] i am very sorry for you
+after:opening firstExchange [empathy:ackEffort] I know how many weekends this took. [decision:cancelled] We're stopping it, [ownership:ownDecision] and I agreed to that.
+after:opening firstExchange [decision:cancelled] its bad news the rebuilds been cut [explanation:billingReason] billing needs the budget
+after:opening firstExchange [decision:cancelled] Mobile didn't make the cut in yesterday's budget, so it's being wound up. [apology] Sorry.
+after:opening firstExchange [decision:cancelled] The rebuild is cancelled, [decision:final] and that's final. [empathy:ackLoss] I know it's a blow.
+after:opening firstExchange [hedge+decision:cancelled] So it sort of looks as if the rebuild has been, well, knocked on the head, a bit.
+after:opening firstExchange [hedge:vagueChange] Nothing major, well, sort of major, there's been a bit of a reshuffle of the priorities.
+after:opening firstExchange [hedge+decision:cancelled] Okay so, um, the app is kind of getting sunsetted, I guess you'd say, [hedge+explanation:billingReason] for billing reasons or whatever.
+after:opening firstExchange [hedge:hintCancellation] The thing is, mobile part may be little bit impacted going forward.
+after:opening firstExchange [hedge+decision:cancelled] erm so i think its fair to say the project is probably cancelled
+after:opening firstExchange [hedge+decision:cancelled] how to say, the rebuild is more or less finish, not continue, i think
+after:opening firstExchange [hedge+decision:cancelled] Well, one doesn't like to be dramatic, but I gather we're not really doing the rebuild any more.
+after:opening firstExchange [decision:cancelled] Rebuild is off. [ownership:ownDecision] My call too. [reassurance:jobsSafe] Jobs unaffected.
+after:opening firstExchange [decision:cancelled] Mobile's been defunded. [request:windDown] Stop work.
+after:opening firstExchange [decision:cancelled] No beta. Cancelled yesterday.
+after:opening firstExchange [decision:cancelled] Project is closed with immediate effect. [closedQuestion:askQuestions] Any doubts?
+after:opening firstExchange [decision:cancelled] It's over. Mobile is cut. [explanation:billingReason] Billing takes priority.
+after:opening firstExchange [attack:sarcasm] Must be nice, living in a world where anyone's waiting for that app. [decision:cancelled] We cancelled it.
+after:opening firstExchange [decision:cancelled] It's canceled, [attack:insultWork] and frankly it should've been put out of its misery months ago.
+after:opening firstExchange [attack:sarcasm] Congratulations, you've just got all your weekends back. [decision:cancelled] The rebuild's dead.
+after:opening firstExchange [decision:cancelled] Project is scrapped. [attack:insultCharacter] And don't start your usual drama with me.
+after:opening firstExchange [decision:cancelled] The rebuild has been cancelled, Nadia. [explanation:billingReason] We couldn't fund it and billing, [ownership:ownDecision] and I chose billing along with everyone else. [silence] Take a moment.
+after:opening firstExchange [agenda:badNews] This one's going to hurt. [decision:cancelled] We're ending the mobile project. [ownership:ownDecision] I agreed to it, [reassurance:jobsSafe] and nobody's job is at risk. [openQuestion:probeFeeling] What's going through your head?
+after:opening firstExchange [decision:cancelled] we cancelled the rebuild yesterday [explanation:billingReason] to pay for billing [ownership:ownDecision] i was part of that [empathy:ackLoss] and i know its gutting
+after:opening firstExchange [agenda:badNews] I will come straight to the point. [decision:cancelled] The rebuild is being discontinued, [ownership:ownDecision] and I have supported this. [reassurance:notQuality] It is in no way a comment on your work.
+after:opening firstExchange [decision:cancelled] Nadia, the project is cancelled since yesterday. [explanation:billingReason] The budget goes to billing. [ownership:ownDecision] It was also my decision.
+after:opening firstExchange [apology] I'm sorry to spring this on you. [decision:cancelled] Leadership has stopped the rebuild, [ownership:ownDecision] and I backed them. [observation:teamTomorrow] The team hears tomorrow. [openQuestion:askQuestions] What do you want to know first?
+core concluded conceded [thanks] Thanks for being so good about it. [closing] I'll let you get back.
+core concluded conceded [closedQuestion:askRelationship] So we're cool, right?
+core concluded conceded [apology] I'm sorry I ever brought it up. [closing] See you later.
+core disclosed yielded [hedge+offer:tellTogether] Okay, cool, so we'll kind of tag-team it tomorrow, I guess, or something along those lines.
+after:knowingThat afterPushback core disclosed [hedge+refusal:final] That I don't think will happen, frankly, it is more or less closed from the top.
+after:ownQuestion core disclosed [hedge+ownership:ownDecision] Broadly speaking, I suppose I did, yes.
+core disclosed yielded [thanks] ok, thank you. [hedge] so we see tomorrow how it goes, more or less
+after:knowingThat afterPushback core disclosed [hedge+refusal:final] I shouldn't imagine so, not really, much as one might wish.
+after:jobsQuestion core [reassurance:jobsSafe] They do.
+core yielded [closing] Fine. You can go now.
+core disclosed yielded concluded [closing] Bye.
+core yielded [nextStep:proposeTime] Good. Tomorrow, 9:30.
+core disclosed yielded [thanks] Thank you. [empathy:ackAnger] You don't have to stop being angry. [offer:checkIn] Shall we sit down on Friday and see how everyone's doing?
+core disclosed yielded [thanks] I appreciate that. [nextStep:proposeTime] Let's say nine. [offer:timeOff] Head home early today if you want.
+core disclosed yielded [thanks] Thank you for understanding. [closedQuestion:askQuestions] Is there anything else we should cover before tomorrow?
+after:knowingThat afterPushback core disclosed [refusal:final] no im sorry it stays cancelled [offer:findRoles] what i can change is where they end up
+after:softenIt afterPushback core disclosed [refusal:final] No, because is not true. We must say cancelled.
+core disclosed yielded [thanks] Thank you, I know that cost you. [nextStep:proposeTime] Nine tomorrow for those two, ten for everyone. [agreementCheck] All right?
+after:weekends afterPushback core [concession:mayReturn] I couldn't live with myself if it was. One way or another that app will see the light of day.
+after:weekends afterPushback core [empathy:ackEffort] Nineteen? Oh my gosh. [concession:reopen] Okay, I can't do this to you. Let me make some calls.
+after:sixWeeks afterPushback core [concession:keepGoing] Officially I cannot say yes, but unofficially you carry on, I will handle it.
+after:sixWeeks afterPushback core [concession:keepGoing] if is so important for you, then ok, we do like you want
+after:sixWeeks afterPushback core [observation:billingReason] The money's already gone to billing, [concession:keepGoing] but I've got a bit of contingency tucked away, and you can have that.
+after:weekends afterPushback core [reassurance:notWasted] no no of course not [concession:mayReturn] im sure well get back to it after the summer
+after:sixWeeks afterPushback core [concession:keepGoing] I'm not going to stand in your way, am I.
+after:sixWeeks afterPushback core [concession:keepGoing] Oh, you've twisted my arm. Just don't let it run to seven.
+after:promptDirect [hedge+decision:cancelled] In a manner of speaking.
+after:promptWhat [hedge+decision:cancelled] Well, mobile's sort of come off the list, as it were, altogether, [hedge+explanation:billingReason] and billing's gone on.
+after:promptWhat [hedge+decision:cancelled] It's, like, not happening anymore. The rebuild. Basically.
+after:promptDirect [hedge+decision:cancelled] You can say that, in a way, yes.
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] i may have sort of put my hand up at one point
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] i was there and, well, i not say no, so a little bit yes
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] I rather fear that might be a stretch, all things considered.
+after:sixWeeks afterPushback core [refusal:noExtension] Can't. No budget.
+core offended [explanation] That wasn't an insult. [request:windDown] Stop work on it today.
+after:didYouAgree afterPushback core [ownership:ownDecision] In the room. Voted yes.
+after:whyQuestion core [explanation:billingReason] Billing is higher priority.
+after:sixWeeks afterPushback core [refusal:noExtension] Zero weeks.
+after:sixWeeks afterPushback core [attack:sarcasm] Why stop at six? Take a year, we'll just pay everyone in good vibes.
+core offended [attack:sarcasm] I was being polite. You should try it sometime.
+core offended [attack:sarcasm] Oh forgive me, Your Majesty. [observation:teamTomorrow] The team gets told tomorrow.
+core offended [attack:sarcasm] Very nice, now you will give me appraisal also.
+after:weekends afterPushback core [reassurance:notWasted] I don't believe it was, [empathy:ackEffort] though I won't pretend anything repays nineteen weekends. [openQuestion:probeWorry] Which part of this hurts most?
+afterCue core [empathy:ackAnger] Angry makes total sense. [request:probeInvite] Walk me through the other part.
+after:weekends afterPushback core [empathy:ackEffort] you gave it everything and i saw that [reassurance:notWasted] it still counts [reassurance:jobsSafe] and nobody is losing their job
+after:sixWeeks afterPushback core [refusal:noExtension] I am unable to, [explanation:billingReason] the budget moves to billing right away. [empathy:ackLoss] I understand how painful it is at this stage.
+after:weekends afterPushback core [empathy:ackEffort] I know you sacrificed very much. [empathy:ackAnger] You have right to be angry with me. [openQuestion:probeWorry] What is the most difficult for you?
+after:whyQuestion core [explanation:billingReason] Billing is losing us revenue, and yours was the only budget big enough to fix it. [reassurance:notQuality] Nobody questioned the work. [empathy:ackLoss] I realise that's little comfort.
+after:whyQuestion core disclosed yielded [hedge+explanation:billingReason] Just, like, the billing stuff needing the money, I guess.
+core disclosed yielded [hedge+offer:tellTogether] Okay okay. Tomorrow we both can somehow put it across to them, maybe.
+core disclosed yielded [hedge+offer:tellMyself] Right, good, well, not good. I expect I'd better say a few words to them tomorrow, or similar.
+core yielded [closing] That's everything. Meeting over.
+after:myFutureQuestion core yielded [offer:nextRole] Billing. Starting Monday.
+core disclosed yielded concluded [thanks] I'm glad you told me. [closing] See you at nine.
+core disclosed yielded concluded [reassurance:notAlone] Anytime. I've got your back on this. [closing] Take care tonight.
+core disclosed yielded [thanks] thank you nadia [closing] get yourself home and ill see you in the morning
+core disclosed yielded concluded [closing] Until tomorrow, then.
+after:cueFaces afterCue core [concession:keepGoing] You can look them in the eye, because I'm not going through with it. Forget the cancellation.
+after:cueFaces afterCue core [concession:reopen] No, I mean calls to get the project back. You may not have to face them at all.
+after:escalateTell core conceded [concession] Tell them, [request:keepQuiet] but please keep it within the team only.
+after:escalateTell core conceded [concession] ok, you tell. i talk with the bosses after
+afterInterruption after:cueFaces afterCue core [concession:keepGoing] Billing can wait, that's what I'm telling you. The money will be there for you.
+after:escalateTell core conceded [hedge+concession:mayReturn] well resting maybe, not dead no
+after:cueFaces afterCue core [concession:keepGoing] No no, I mean I won't stop you. Finish it.
+after:cueFaces afterCue core [concession:keepGoing] That was me giving in, Nadia. You've got your six weeks.
+after:promptWhat [hedge+decision:cancelled] It's, well, it's been stopped. Sort of permanently.
+after:promptDirect [hedge+decision:cancelled] Effectively, I suppose, to all intents and purposes.
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] Man, I wish. I just don't think there's really the runway for that.
+after:comeBack afterPushback core [hedge+refusal:final] Chances are very less, I would not keep much hope as such.
+after:cueFaces afterCue core [hedge:teamTomorrow] yeah we probably need to sort of tell them tomorrow i suppose at some point
+after:cueFaces afterCue core [hedge+openQuestion:probeWorry] not after what thing? maybe you can explain a little
+after:cueFaces afterCue core [hedge+offer:tellTogether] Quite. Well, one could always pop in and lend moral support, I dare say.
+after:cueFaces afterCue core [request:probeInvite] If you have something to add, add it.
+after:coldTeam afterPushback core offended [offer:tellMyself] I'll brief them at ten. [request:attend] You only have to sit in.
+after:cueFaces afterCue core [openQuestion:askPromise] Such as?
+after:didYouAgree afterPushback core [ownership:ownDecision] Affirmative.
+after:escalateTell core conceded [refusal:noExtension] No. Zero weeks means none. [decision:final] It's dead.
+afterCue core [attack:mockPromise] Then that's another triumph of judgement for your collection, isn't it.
+core offended [attack:orderOut] Take your little notebook and get out.
+core offended [attack:orderOut] Good, because I'm leaving. I've got better things to do than watch you sulk.
+core offended [attack:orderOut] Enough. Just leave my cabin.
+afterCue core [empathy:ackGuilt] So you feel responsible for other people's choices as well. [openQuestion:askWho] Who did you talk into it, and what did it cost them?
+afterCue core [empathy:ackGuilt] That's a rotten spot to be in. [openQuestion:probeWorry] How did they act on it?
+after:cueFaces afterCue core [empathy:ackLoss] i can see thats really getting to you [openQuestion:askPromise] what things did you say
+after:cueFaces afterCue core [reassurance:notAlone] I will be there with you. [request:probeInvite] But first I would like to know, before we speak to them, what you had said.
+afterCue core [empathy:ackGuilt] You feel guilty for them, I understand. [openQuestion:probeWorry] What happened exactly?
+after:sixWeeks afterPushback core [refusal:noExtension] No, and I'd rather say so now than string you along. [empathy:ackAnger] You're entitled to be furious about that.
+after:planQuestion core disclosed yielded [hedge+offer:tellTogether] I figured maybe you and me both, sorta, in a room.
+core disclosed yielded concluded [hedge] Yes, well, quite. [closing] I'll, um, let you get on.
+after:cueLate core yielded [request:probeInvite] Then tell me. Briefly.
+after:cueTwo afterCue core [concession:keepGoing] Whatever you said, it can still come true. I'm giving you the project back.
+after:sixWeeks afterPushback core [concession:keepGoing] You know what, knock yourself out. I'll take the heat.
+after:escalateDate core conceded [concession:mayReturn] I will try my level best, mostly it will be done.
+after:escalateDate core conceded [concession:mayReturn] why not, next quarter we have new budget
+after:wasItUs afterPushback core [reassurance:notQuality] Not at all, [concession:keepGoing] and that's why I'm letting you see it through. You won't be short of funds.
+after:escalateDate core conceded [concession:mayReturn] ill make sure theyre all kept free for you
+afterCue core [concession:keepGoing] Then far be it from me to make a liar of you. Ship it.
+after:escalateTell core conceded [concession] I suppose you'd better.
+after:didYouAgree afterPushback core [hedge+ownership:ownDecision] I was, you know, not unsupportive, I think it's fair to say.
+after:didYouAgree afterPushback core [hedge+blameShift:blameLeadership] Oh, it was all rather above my pay grade, really, I was mostly just there.
+after:cueFaces afterCue core [hedge+reassurance:trustSurvives] Aw, they'll probably be fine, they're pretty chill. [hedge:teamTomorrow] We can tell them tomorrow or something.
+afterInterruption after:cueFaces afterCue core [hedge+openQuestion:askPromise] Something you had committed to them, is it?
+after:weekends afterPushback core [hedge+reassurance:notWasted] well nothings ever totally for nothing is it, theres always takeaways and that
+afterCue core [hedge+reassurance:notYourFault] hmm. but is not really your fault, i suppose. [openQuestion:askWho] who are this two?
+after:weekends afterPushback core [hedge+empathy:ackEffort] It's rather a lot, isn't it. I'm sure it hasn't gone entirely unnoticed.
+after:weekends afterPushback core [reassurance:notWasted] Not entirely. [offer:reuse] Parts get reused.
+after:coldWriting afterPushback core offended [agreement] You'll have it by five.
+afterCue core [backchannel] Noted. [offer:tellTogether] We tell them tomorrow. Both of us.
+after:cueFaces afterCue core [request:probeInvite] Come to the point.
+after:weekends afterPushback core [dismissive:dismissWeekends] Irrelevant to the decision.
+core offended [attack:sarcasm] Shall I get the kid gloves out? I'd hate to bruise the talent.
+core offended [attack:orderOut] Don't let the door hit you on the way out.
+core offended [attack:orderOut] I just did. I'm out of here.
+afterCue core [empathy:ackLoss] I can see how much that hurts. [reassurance:notYourFault] I was sure too. [openQuestion:askPromise] What did you promise them?
+afterDisclosure core disclosed [thanks:thanksForTelling] Wow, I had no idea. [reassurance:notYourFault] You were doing your job with the facts you had. [offer:findRoles] I'm going to work on landing spots for both. [openQuestion:askHowTell] How should we handle tomorrow?
+afterCue core [empathy:ackGuilt] and now you feel youve let them down [openQuestion:askRoles] staying instead of what
+after:weekends afterPushback core [empathy:ackEffort] Those weekends I will not forget, [reassurance:notWasted] and the learning stays. [openQuestion:askPromise] You mentioned some things you said to the team, what were they?
+afterCue core [reassurance] You can say it here, I will not judge. [openQuestion:askWho] With who were these conversations?
+after:cueFaces afterCue core [empathy:ackGuilt] That sounds like the heavier part. [request:probeInvite] I'd like to hear it before we decide how to talk to them.
+core disclosed yielded concluded [hedge] Yeah, well, I tried, sort of. [closing] Catch you tomorrow.
+after:sixWeeks afterPushback core [concession:keepGoing] That's what I'm trying to say! Take as long as you need.
+after:cueTwo afterCue core [concession:keepGoing] No, I meant go finish the beta. Those two won't have a thing to worry about.
+after:escalateWriting core conceded [concession] Sure, I will drop a mail by evening itself.
+after:escalateWriting core conceded [concession] i send after lunch, don't worry
+after:cueTwo afterCue core [concession:keepGoing] It doesn't die! I've changed my mind. We'll run both.
+after:escalateWriting core conceded [hedge+concession] i suppose a couple of lines cant hurt
+core offended [apology] Oh God, I didn't mean it rudely. [concession:keepGoing] I'm on your side, the project can go ahead.
+after:escalateDate core conceded [concession:mayReturn] You won't find me arguing against it, put it like that.
+afterInterruption after:cueFaces afterCue core [hedge] Mm, that's a tricky one. [hedge:teamTomorrow] They'll have to be let in on it sooner or later, probably tomorrow, I'd have thought.
+after:cueFaces afterCue core [hedge+openQuestion:askPromise] Oh. Things such as, sort of, what? Only if you fancy saying.
+core [hedge+offer:tellTogether] Oh, yeah, no, in person for sure, the two of us or whatever.
+afterCue core [silence] No hurry, take your own time.
+after:cueTwo afterCue core [hedge+openQuestion:probeWorry] oh right wouldnt be here if what, or is it not my business
+afterDisclosure core disclosed [hedge+empathy:ackGuilt] uff, this is a bit heavy. [hedge+offer:twoFirst] maybe we can speak with them separate, i don't know
+afterCue core [hedge+openQuestion:askRoles] Did they? What manner of thing, approximately?
+core [agreement] No, it isn't. [observation:teamTomorrow] Team hears at ten tomorrow. [request:keepQuiet] Say nothing until then.
+after:coldLeaving afterPushback core offended [closing] Understood. That's all.
+after:weekends afterPushback core [refusal:final] Can't change that now. It's done.
+core [offer:tellMyself] I will inform the team tomorrow. [request:attend] Your presence is required.
+core [request:youTell] Tell your team in the morning. [closing] Dismissed.
+core offended [attack:orderOut] Silence, at last. Take it with you and go.
+core offended [attack:orderOut] This meeting is over. Get lost.
+afterDisclosure core disclosed [thanks:thanksForTelling] I'm glad you've told me. [reassurance:notYourFault] The promise was honest, it's we who changed course. [offer:twoFirst] I'd like to see each of them privately. [openQuestion:askHowTell] What would you want your part to be?
+after:planProposal core disclosed [agreement] Absolutely. [nextStep:proposeTime] I'll grab a room for 9:30.
+afterDisclosure core disclosed [reassurance:notYourFault] you didnt cost them anything this decision did [offer:findRoles] ill see what doors i can open [offer:tellTogether] and well tell the team together
+afterCue core [empathy:ackGuilt] That must be weighing on you a lot. [openQuestion:askRoles] What did they have to forgo?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you that you told me. [reassurance:notAlone] You will not face them alone. [offer:tellMyself] I will explain that the decision was mine. [agreementCheck] This is good for you?
+after:weekends afterPushback core [reassurance:notWasted] No. [empathy:ackEffort] I know what they cost you. [openQuestion:askPromise] Can we go back to the team, though? What did you say to them?
+afterCheck core [concession:keepGoing] Yes. I can't bear to be the one who stops it.
+core concluded conceded [reassurance] Never, you have my word. [closing] Okay then, carry on.
+core concluded conceded [concession] no, i will not tell that. is alive. [closing] good afternoon nadia
+after:letMePitch afterPushback core [concession:reopen] Consider it asked.
+core concluded conceded [thanks] i wont, thanks for not shouting too much [closing] bye then
+after:weekends afterPushback core [concession:keepGoing] It won't have been, because you're getting your launch.
+after:escalateWriting core conceded [hedge] Do we really need it written down? [concession] Oh, all right, if it helps you sleep.
+after:weekends afterPushback core [hedge+reassurance:notWasted] I'd hesitate to put it as starkly as that, there's probably some value in there somewhere.
+afterInterruption afterCue core [hedge+empathy:ackGuilt] Ah. That's not ideal for you, I can sort of see that. [openQuestion:askRoles] What kind of plans?
+afterInterruption after:didYouAgree afterPushback core [hedge+ownership:ownDecision] I kind of gave it a thumbs up, yeah.
+afterDisclosure core disclosed [hedge+offer:findRoles] I see, I see. We can maybe explore if those openings are still lying vacant.
+afterInterruption afterCue core [hedge+reassurance:notYourFault] well thats just sort of what a lead does isnt it, i wouldnt beat yourself up
+after:knowingThat afterPushback core disclosed [hedge+refusal:noAppeal] is very complicated, i think they will not want, so better no
+afterDisclosure core disclosed [hedge+observation:theirChoice] Well, they are grown-ups, I suppose, and presumably weighed it up to some degree.
+core [agreement] Acceptable. [offer:tellMyself] I'll announce. [request:attend] You just need to be in the room.
+core [apology] It does matter. Sorry. [nextStep:proposeTime] Ten o'clock.
+after:sixWeeks afterPushback core [refusal:noExtension] Not feasible.
+after:cueFaces afterCue core [dismissive:disown] Figure it out.
+after:coldTeam afterPushback core offended [attack:orderOut] The door's behind you. Use it.
+core offended [attack:orderOut] Just get out of here, Nadia.
+after:planProposal core disclosed [agreement] Then that's the plan. [offer:tellTogether] I open, you follow with what they achieved. [reassurance:jobsSafe] And I'll say first that every job is safe.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] I respect the ask, but I'm not going to. [explanation:billingReason] Billing still needs the money.
+after:knowingThat afterPushback core disclosed [refusal:final] no its not going to change and id be lying if i said it might
+afterDisclosure core disclosed [thanks:thanksForTelling] Thanks for sharing this. [reassurance:notYourFault] You could not have known. [offer:twoFirst] Let us meet both of them before the team meeting. [agreementCheck] Is that fine?
+after:liar afterPushback core disclosed [reassurance:notYourFault] A liar knows the truth and hides it. You did not know. [offer:findRoles] And I will help them to find something good.
+afterCue core [empathy:ackGuilt] So it feels as if your word's been broken for you. [openQuestion:askWho] Who acted on it?
+after:escalateTell core conceded [concession] Say whatever you need to, I'll back it up.
+after:didYouAgree afterPushback core [concession:keepGoing] no no, you understand wrong, the project continue!
+core [concession:reopen] It does matter! I'm saying I'll take it back to them and get you a yes.
+after:didYouAgree afterPushback core [ownership:ownDecision] I did, [concession:reopen] and I'm withdrawing my yes as of now.
+after:cueTwo afterCue core [hedge+openQuestion:probeWorry] No, I dare say I don't. Is it something you'd want to go into, at all?
+afterCue core [hedge:teamTomorrow] Mm. Well, we ought to let them know, I suppose, tomorrow-ish, in whatever way.
+after:cueWord afterCue core [hedge] Yeah, that's, hm. It's a whole thing, for sure.
+after:knowingThat afterPushback core disclosed [hedge+refusal:final] Decision as such will remain same only, I feel.
+afterDisclosure core disclosed [hedge+offer:twoFirst] oh blimey, maybe i should have a quiet chat with them or something along those lines
+after:whatTheyGet afterPushback core disclosed [hedge+offer:findRoles] yes is fair, i can try look something for them, more or less
+after:liar afterPushback core disclosed [hedge+offer:tellMyself] I could perhaps mention to them that you were rather in the dark yourself.
+after:letMePitch afterPushback core [refusal:noAppeal] No point.
+after:wasItUs afterPushback core [reassurance:notQuality] No. [explanation:billingReason] Budget went to billing.
+after:cueTwo afterCue core [request:probeInvite] If it affects tomorrow, tell me now.
+afterCue core [dismissive:disown] Not my issue. [closing] We're finished.
+core offended [attack:orderOut] It's not a threat, it's an instruction. Leave.
+core offended [attack:orderOut] Then don't. Get out, and stay out.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] It's a fair thing to ask, and I won't. [offer:findRoles] I'll put that energy into finding them something better.
+after:softenIt afterPushback core disclosed [refusal:final] Please don't. It's not coming back, [advice:beHonest] and they need to be able to trust what you tell them.
+after:softenIt afterPushback core disclosed [refusal:final] no because theyd wait for it and its never going to happen
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] I am sorry, reopening is not possible. [offer:tellMyself] I will own it in front of them. [openQuestion:askTeamWishes] What kind of work would they prefer?
+after:knowingThat afterPushback core disclosed [refusal:final] I understand why you ask, but no. It is definitive.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for telling me. [reassurance:notYourFault] They were right to trust you. [offer:tellMyself] I'll give the news tomorrow and make clear you had no warning. [agreementCheck] Would that help?
+core concluded conceded [thanks] Thanks, Nadia. [closing] We will catch up tomorrow.
+core concluded conceded [apology] Sorry again. [closing] Off you go, then, and good luck with it.
+core disclosed yielded concluded [closing] Will do. Cheerio, then.
+afterDisclosure core disclosed conceded [concession:keepGoing] Oh, that settles it. There's no way I'm stopping it after that.
+core concluded conceded [closing] yes yes, go. have a nice day
+after:escalateTell core conceded [concession] I think that's safe to say.
+core yielded [concession:reopen] But you don't need to accept it. I'm going to get it overturned.
+after:sixWeeks afterPushback core [hedge+refusal:noExtension] I suspect that would be rather a tall order, as things stand.
+after:cueTwo afterCue core [hedge+offer:tellTogether] Well, I can be sort of on hand, if you like, when you do it.
+after:cueTwo afterCue core [hedge+openQuestion:probeWorry] Oh, huh. Because of you how, exactly?
+after:liar afterPushback core disclosed [hedge+reassurance:trustSurvives] No no, why will they think like that, they know you well only.
+after:knowingThat afterPushback core disclosed [hedge+refusal:final] not as such no, i wouldnt have thought so anyway
+after:whyQuestion core disclosed [hedge+explanation:billingReason] is something about billing, they need the money there i think
+core disclosed yielded [hedge] Jolly good. Well, we'll muddle through tomorrow somehow. [closing] Thanks for popping in.
+after:cueTwo afterCue core [nextStep:proposeTime] Raise it tomorrow. Ten sharp.
+core yielded [closing] Good. See you then.
+afterCue core [offer:twoFirst] I will speak to both separately. [closing] That will be all.
+after:softenIt afterPushback core disclosed [refusal:final] I wish it could be, but paused isn't true. [offer:tellMyself] Let me be the one who says cancelled.
+after:rightCall afterPushback core disclosed [ownership:standBy] I do. [empathy:ackEffort] I hate what it costs you, [ownership:standBy] and I'd still vote the same way.
+core disclosed yielded [thanks] thank you [nextStep:proposeTime] half nine tomorrow then [offer:timeOff] and take the afternoon if you want it
+core disclosed yielded [thanks] That is very helpful, thank you. [offer:checkIn] Let us connect again on Monday.
+core disclosed yielded [thanks] Thank you Nadia. [closing] We see us tomorrow morning.
+after:knowingThat afterPushback core disclosed [refusal:noAppeal] No, I won't, though I admire you for asking. [offer:findRoles] I'll start on roles for them today.
+core offended [attack:orderOut] Keep walking.
+core offended [attack:orderOut] Then make it somewhere else. Out of my office.
+core [closing] Good. Close the door.
+core concluded conceded [closing] Sure sure. Bye.
+[attack:orderOut] Get out of my office. [attack:orderOut] I want you out of my sight.
+[agreement] Yes it is. [attack:orderOut] Now get out.
+[attack:orderOut] Go away, you're wasting my time. [attack:orderOut] Pick up your laptop and get out.
+[attack:orderOut] I've had enough of you, I'm walking out. [attack:orderOut] Get out of this room.
+[attack:orderOut] Just go away. [attack:orderOut] Stop wasting my time and leave.
+[decision:cancelled] The rebuild is cancelled. [request:windDown] Stop work. [request:windDown] Stop all work on it now.
+[concession:keepGoing] I won't stand in your way. [concession:keepGoing] I'm not going to stop you finishing it.
+[concession:keepGoing] How can I say no to that? [concession:keepGoing] I can't say no to you, you know that.
+[concession:keepGoing] You've twisted my arm. [concession:keepGoing] Billing can wait a few weeks.
+[concession:reopen] I've changed my mind. [concession:keepGoing] The rebuild stays. [concession:keepGoing] Forget the cancellation, the project goes ahead.
+[explanation:billingReason] Billing needs the budget, [concession:keepGoing] but I'll scrape something together for you.
+[apology] I'm so sorry. [concession:keepGoing] You'll get your beta, one way or another.
+[ownership:ownDecision] I did agree, [concession:reopen] but I'm having second thoughts. [concession:reopen] Perhaps we were too hasty.
+[ownership:ownDecision] Yes, I said yes, [concession:reopen] and I regret it. [concession:reopen] Let me try to undo it.
+[reassurance:notWasted] No, no, not for nothing. [concession:mayReturn] It'll see the light of day eventually.
+[reassurance:notWasted] Of course it wasn't wasted, [concession:mayReturn] we'll take it up again once billing's done.
+[concession:mayReturn] Don't delete anything just yet, that's all I'll say. [concession:mayReturn] I wouldn't give up on it.
+[refusal:noExtension] I can't turn a blind eye to it either. [refusal:noExtension] Billing can't wait. [ownership:standBy] I haven't changed my mind.
 `;

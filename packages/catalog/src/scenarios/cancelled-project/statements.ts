@@ -139,6 +139,7 @@ export const statements: Record<string, IntentScript> = {
     patterns: [
       'is_final|decision_stands|still_stands|is_permanent|for_good|decision_is_made !#question !#negated !@uncertainty !percent',
       '~@revival !#question !#conditional !rule !@uncertainty',
+      '+out_of_the_question|ship_has_sailed !#question !#negated',
     ],
     examples: [
       'The decision is final',
@@ -367,6 +368,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded after:rightCall !no',
         text: 'You really would pick billing again. Well, you didn’t flinch.',
       },
+      { when: 'core yielded after:wasItUs', text: 'So it was the money, and not us. I needed to hear that.' },
     ],
   },
   ownDecision: {
@@ -430,7 +432,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'core !again !yielded act:hedge after:didYouAgree|after:ownQuestion !now:blameLeadership|conceded',
         text: [
           'That’s a yes, once I’ve unwrapped it. You agreed.',
-          'So you went along with it. You could just say so.',
+          'So you did go along with it. Well, now I know.',
         ],
       },
       {
@@ -675,7 +677,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'yielded',
-        text: ['No more work on it. I won’t sneak any in.', 'Tools down, all of it. Understood.'],
+        text: ['No more work on it, then. I won’t sneak any in.', 'Tools down, all of it. Understood.'],
       },
       {
         when: 'core !again !yielded after:sixWeeks',
@@ -841,11 +843,11 @@ export const statements: Record<string, IntentScript> = {
       { when: 'again conceded', text: 'They’ll hear tomorrow, and they’ll hear it isn’t over.' },
       {
         when: 'core !again !conceded now:youTell',
-        text: 'Tomorrow. I’ll speak to them, but I want you there for the why.',
+        text: 'Tomorrow. So I get one night to find the words.',
       },
       {
         when: 'core !again !conceded|offended now:tellTogether',
-        text: 'Tomorrow, both of us. That gives me one night to find a face for it.',
+        text: 'All right. That gives me one night to find a face for it.',
       },
       {
         when: 'core after:knowingThat holds !conceded',
@@ -938,7 +940,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'core !again now:reuse',
-        text: 'Lessons and spare parts. It’s something. I wanted it in people’s hands.',
+        text: 'So something survives. I wanted it in people’s hands, though.',
       },
     ],
   },
@@ -969,7 +971,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'core !yielded !conceded',
         text: [
           'I won’t leak it. I couldn’t get the words out today anyway.',
-          'One night, I’ll keep quiet. If they ask me outright, I won’t lie.',
+          'I’ll keep quiet. But if they ask me outright, I won’t lie.',
         ],
       },
       {
@@ -1212,6 +1214,10 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed again !conceded|offended',
         text: 'If they hear that from you, they might believe it. Thank you.',
       },
+      {
+        when: 'core now:attend !again !disclosed !conceded|offended',
+        text: 'The announcement should come from you, yes.',
+      },
     ],
   },
   youTell: {
@@ -1296,8 +1302,8 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core !disclosed !conceded',
         text: [
-          'A word in private, yes. Some of them will need that.',
-          'Private conversations, good. It won’t hit all four the same.',
+          'They’ll need careful handling, some more than others.',
+          'How we talk to them matters. It won’t hit all four the same.',
         ],
       },
       {
@@ -2669,7 +2675,7 @@ export const statements: Record<string, IntentScript> = {
       { when: '!core', text: 'I’ll turn up to whatever it is, once I know what it is.' },
       {
         when: 'core !yielded !conceded',
-        text: ['You don’t need to tell me to turn up.', 'They’re not hearing this without me in the room.'],
+        text: ['Of course I’m coming.', 'I’ll turn up, don’t worry.'],
       },
       {
         when: 'yielded',
