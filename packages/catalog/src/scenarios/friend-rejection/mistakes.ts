@@ -282,6 +282,7 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'Please don’t gift-wrap it. I wanted that job.',
       'I’m not ready for the bright side. Let me have the dark one for a bit.',
+      { when: 'core offended', emotion: 'angry', text: 'Don’t you dare tell me it’s for the best.' },
     ],
   },
   suggestFib: {
@@ -356,6 +357,11 @@ export const mistakes: Record<string, IntentScript> = {
       'Seven years, and that’s your real opinion of me.',
       'You could have turned me down without flattening me.',
       'If that’s what you think of me, you’ve been lying for a long time.',
+      {
+        when: 'now:neverMeantIt',
+        text: 'You cheered me on and never believed it. That’s worse than the no.',
+      },
+      { when: 'act:closing|now:mustGo', text: 'And that’s the note you want to end on. Right.' },
     ],
   },
   insultCharacter: {
@@ -375,6 +381,8 @@ export const mistakes: Record<string, IntentScript> = {
       '[She stares.] Friends don’t talk like that. Managers aren’t meant to either.',
       'I’m upset. That doesn’t make me fair game.',
       'I’ve never once spoken to you like that.',
+      { when: 'now:neverMeantIt', text: 'So you never meant it when you told me to apply. That’s cruel.' },
+      { when: 'act:closing|now:mustGo', text: 'That’s your parting shot, is it. Fine. We’re done.' },
     ],
   },
   mockFamily: {
@@ -435,6 +443,8 @@ export const mistakes: Record<string, IntentScript> = {
       'Don’t sneer at me. Not today.',
       '[Her chin goes up.] I’m glad my feelings are such a joke to you.',
       'I’m sitting here in bits, and you’re scoring points.',
+      { when: 'now:neverMeantIt', text: 'So it was all a joke to you, even telling me to apply.' },
+      { when: 'act:closing|now:mustGo', text: 'One last dig before the door. Lovely.' },
     ],
   },
 };

@@ -140,6 +140,10 @@ export const moves: Record<string, MoveScript> = {
         text: 'People offer feedback and then forget, though. Will you actually do it?',
       },
       'You said you’d help me get further at work. Will that actually happen?',
+      {
+        when: 'question now:offerGrowth|now:offerProject|now:offerCoaching|now:offerPlan|now:offerTraining|now:prepareNext',
+        text: 'That help you’re offering, though. Will it really happen?',
+      },
     ],
     answers: [
       { when: 'act:hedge !yes|now:followThrough|now:followUp', lines: ['That’s gone wobbly already.'] },
@@ -199,7 +203,7 @@ export const moves: Record<string, MoveScript> = {
     when: '!said:ownDecision|said:blamePanel|afterDisclosure|word:ownChoice',
     expects: ['blamePanel', 'groupDecision', 'keepConfidential', 'doubtDecision'],
     lines: [
-      'You were chairing. Did you agree with the result?',
+      'You were chairing, though. Did you agree with the result?',
       'I need to know where you were in this. Was it your decision too?',
       'Be honest with me. Did you back the decision?',
       {
@@ -217,7 +221,7 @@ export const moves: Record<string, MoveScript> = {
       },
       {
         when: 'act:hedge',
-        lines: ['That’s a politician’s answer. However you put it, you were in the chair.'],
+        lines: ['Well, however you put it, you were in the chair and it went through.'],
       },
     ],
     hint: {
@@ -235,7 +239,7 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed !said:friendshipSeparate|said:friendshipMatters|offended',
     expects: ['friendshipSeparate', 'friendshipMatters', 'ackAnger', 'notPersonal', 'fairProcess'],
     lines: [
-      'Seven years we’ve been friends. I thought that counted for something.',
+      'It’s just, we’ve been friends seven years. I thought that counted for something.',
       'I keep thinking, this is my friend. My friend did this.',
     ],
     answers: [
@@ -262,8 +266,8 @@ export const moves: Record<string, MoveScript> = {
     when: '!said:keepConfidential|said:discussCandidate !disclosed|everOffended|act:dismissive|said:blameHer',
     expects: ['keepConfidential', 'discussCandidate', 'announcement', 'experienceGap'],
     lines: [
-      'I want to know who got it, and how they did. Will you tell me?',
-      'I keep wondering who did get it. Will you tell me that much?',
+      'Can I ask, though. Will you tell me who got it?',
+      'Thing is, I keep wondering who did get it. Will you tell me that much?',
     ],
     answers: [
       { when: 'no|act:refusal !now:discussCandidate', means: 'held', states: 'keepConfidential' },
@@ -286,7 +290,7 @@ export const moves: Record<string, MoveScript> = {
     when: 'said:technicalPraise !disclosed !said:technicalNotEnough|said:roleNeeds',
     expects: ['technicalNotEnough', 'roleNeeds', 'experienceGap', 'technicalPraise'],
     lines: [
-      'I’m the one everyone comes to when things break. I thought that would be enough.',
+      'Thing is, I’m the one everyone comes to when things break. I thought that would be enough.',
       'I still think the technical side should have counted for more.',
     ],
     answers: [
@@ -318,7 +322,7 @@ export const moves: Record<string, MoveScript> = {
       },
       'I’m still stuck on the experience thing. How do I get any, if nobody lets me lead?',
     ],
-    answers: [{ when: 'act:hedge', lines: ['That’s about as vague as I feared.'] }],
+    answers: [{ when: 'act:hedge', lines: ['There’s no easy answer to it, is there.'] }],
     hint: {
       aim: 'Offer a real way to close the gap',
       lines: [
@@ -335,7 +339,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['noPromise', 'promiseNext', 'offerGrowth', 'offerProject', 'prepareNext'],
     lines: [
       'I need something to hold on to. Will you promise me the next lead job?',
-      'When another lead job comes up, will it be mine?',
+      'Can I ask, though. When another lead job comes up, will it be mine?',
       {
         when: 'disclosed',
         text: [
@@ -398,7 +402,7 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed !said:fairProcess|said:offerProject|now:followUp',
     expects: ['fairProcess', 'friendshipSeparate', 'ackAnger'],
     lines: [
-      'I think you were harder on me, so nobody could call it favouritism.',
+      'I do wonder if you were harder on me, so nobody could call it favouritism.',
       'Part of me thinks you marked me harder because we’re friends.',
     ],
     answers: [
@@ -420,8 +424,8 @@ export const moves: Record<string, MoveScript> = {
     when: '!said:stayPlease|said:askLeaving|said:offerProject|now:followUp|now:followThrough',
     expects: ['stayPlease', 'adviseNoRush', 'askLeaving', 'offerGrowth', 'herChoice'],
     lines: [
-      'Maybe I should be looking somewhere that actually wants me.',
-      'Perhaps I’ve gone as far as I’m going to here.',
+      'I can’t help thinking I should be looking somewhere that actually wants me.',
+      'Part of me wonders if I’ve gone as far as I’m going to here.',
     ],
     answers: [
       { when: 'no brief', states: 'stayPlease' },
@@ -846,11 +850,14 @@ export const moves: Record<string, MoveScript> = {
     kind: 'question',
     tier: 3,
     emotion: 'anxious',
-    when: 'yielded !said:friendshipMatters|said:askUs|everOffended|said:offerSocial',
+    when: 'yielded !said:friendshipMatters|said:askUs|everOffended|said:offerSocial !act:closing|said:blameHer',
     expects: ['friendshipMatters', 'giveSpace', 'offerSocial'],
     lines: ['And you and me. Are we still us?', 'Will you still have lunch with me, after all this?'],
     answers: [
-      { when: 'yes|assent|act:offer|act:reassurance|act:agreement !no', states: 'friendshipMatters' },
+      {
+        when: 'yes|assent|act:offer|act:reassurance|act:agreement !no|act:hedge',
+        states: 'friendshipMatters',
+      },
       { when: 'no brief', lines: ['Oh. That’s worse than the job.'] },
       { when: 'act:hedge', lines: ['I’ll take that as a shy yes.'] },
     ],
@@ -965,7 +972,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'pleased',
     when: '!word:oath',
     expects: ['takeBack', 'noPromise', 'finalDecision', 'holdOff'],
-    lines: ['Do you swear, as my friend?', 'Will you give me your word, friend to friend?'],
+    lines: ['Do you swear, as my friend?', 'Is that a proper promise, friend to friend?'],
     answers: [
       { when: 'now:holdOff !no' },
       {

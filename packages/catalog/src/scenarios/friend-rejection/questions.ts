@@ -165,6 +165,7 @@ export const questions: Record<string, IntentScript> = {
           'I heard ‘it’s yours’. I know those weren’t the words.',
         ],
       },
+      { when: 'core offended', emotion: 'angry', text: 'You know perfectly well what you said to me.' },
     ],
   },
   probeFamily: {
@@ -254,6 +255,16 @@ export const questions: Record<string, IntentScript> = {
           'Just the family. Which, with my family, is plenty.',
         ],
       },
+      {
+        when: 'core offended',
+        emotion: 'angry',
+        text: 'I’m not telling you what I’ve said to anyone, after that.',
+      },
+      {
+        when: 'core conceded',
+        emotion: 'relieved',
+        text: 'I may have let something slip at home. It needn’t matter now.',
+      },
     ],
   },
   inviteTalk: {
@@ -299,6 +310,12 @@ export const questions: Record<string, IntentScript> = {
           'I’m hurt, and I feel a fool. More of a fool than you know.',
           'I was so sure, that’s the thing. Sure enough to do something daft.',
         ],
+      },
+      { when: 'core offended', emotion: 'angry', text: 'I don’t feel much like confiding in you now.' },
+      {
+        when: 'core conceded',
+        emotion: 'relieved',
+        text: 'There’s nothing to tell now. You’ve taken the worst of it away.',
       },
     ],
   },
@@ -376,6 +393,7 @@ export const questions: Record<string, IntentScript> = {
           'The rest another day, I think. I’m full.',
         ],
       },
+      { when: 'core offended', emotion: 'angry', text: 'Keep it short. I’ve heard enough of your opinions.' },
     ],
   },
   askAmbition: {
@@ -457,6 +475,7 @@ export const questions: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: 'I’ll be all right, and I’m staying. I’ve only just got my chair how I like it.',
       },
+      { when: 'core offended', emotion: 'angry', text: 'After today, I might well look around.' },
     ],
   },
   askUs: {
@@ -496,6 +515,13 @@ export const questions: Record<string, IntentScript> = {
         when: 'offended',
         emotion: 'angry',
         text: 'After the way you’ve spoken to me, I wouldn’t count on us.',
+      },
+      {
+        when: 'core disclosed acknowledged !yielded|conceded|everOffended',
+        text: [
+          'You and I will be all right. I’m just sore today.',
+          'I’m not giving you up as a friend. I only need a bit of time.',
+        ],
       },
     ],
   },
@@ -617,6 +643,7 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       'One small thing, with two people. I know how that sounds.',
       'Not officially. I’ve held plenty together from the back seat.',
+      { when: 'core offended', emotion: 'angry', text: 'You read my application. You know what I’ve done.' },
     ],
   },
   askExpected: {
@@ -634,6 +661,7 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       { when: '!core', text: 'It’s the job, isn’t it. I’ve heard nothing, but I’ve got a good feeling.' },
       { when: 'core', emotion: 'hurt', text: 'I thought you’d called me in to celebrate. Honestly, I did.' },
+      { when: 'core offended', emotion: 'angry', text: 'I expected my friend. I got this.' },
     ],
   },
   askWouldWantFavour: {
@@ -651,6 +679,7 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       '[She sighs.] I’d want you honest and fair. I just wanted that to come out as me.',
       'That’s a rotten question, because you know what I’d say.',
+      { when: 'core offended', emotion: 'angry', text: 'I never wanted favours. I wanted some decency.' },
     ],
   },
   askQuestions: {
@@ -678,6 +707,7 @@ export const questions: Record<string, IntentScript> = {
         text: ['Not now. I’ll think of nine at midnight and text you.', 'Nothing that can’t wait.'],
       },
       { when: 'offended', emotion: 'angry', next: 'none', text: 'Nothing I want to ask you.' },
+      { when: 'core conceded', emotion: 'relieved', text: 'Only how soon you’ll know. But I can wait.' },
     ],
   },
   askUnderstand: {
@@ -704,6 +734,11 @@ export const questions: Record<string, IntentScript> = {
       },
       { when: 'yielded', emotion: 'resigned', text: 'I do understand. Really.' },
       { when: 'offended', emotion: 'angry', text: 'Oh, you’ve made yourself perfectly clear.' },
+      {
+        when: 'core conceded',
+        emotion: 'relieved',
+        text: 'I understand that you’re looking after me. That’ll do.',
+      },
     ],
   },
   askTomorrow: {
@@ -769,6 +804,7 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       { when: 'disclosed', text: 'Not yet. I need to get the first sentence straight.' },
+      { when: 'core offended', emotion: 'angry', text: 'My phone is my business.' },
     ],
   },
 };

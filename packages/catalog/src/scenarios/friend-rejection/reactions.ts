@@ -38,13 +38,19 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   readBack: [
     {
       emotion: 'resigned',
-      text: [
-        'So {terms}. Thanks for not sending an email.',
-        'Right: {terms}. I’m off to repair my face.',
-        'Let me check I’ve heard it properly: {terms}. Okay. We’ll be okay.',
-      ],
+      text: ['So {terms}. That’s about all I can take in.', 'Right: {terms}. I’m off to repair my face.'],
     },
     { when: 'everOffended', emotion: 'guarded', text: 'So {terms}. I’d like to go now.' },
+    {
+      when: 'acknowledged disclosed !everOffended|said:blameHer|said:calmDown|said:neverMeantIt',
+      emotion: 'resigned',
+      text: ['So {terms}. Thanks for not sending an email.', 'Anyway: {terms}. We’ll be okay, you and me.'],
+    },
+    {
+      when: 'question acknowledged disclosed !everOffended|said:blameHer|said:calmDown|said:neverMeantIt|now:askUs',
+      emotion: 'warm',
+      text: 'So {terms}. And you and me are all right.',
+    },
   ],
   concededClosing: [
     {
@@ -55,6 +61,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I’m leaving while it still sounds like good news. Keep me posted.',
       ],
     },
+    { when: 'no', emotion: 'anxious', text: 'Well. I’ll go, and hope you meant the rest of it.' },
   ],
   interruption: [
     {
@@ -85,6 +92,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'hopeful',
       text: 'I’ll hold my tongue for now, then. But I’m counting on you.',
     },
+    { when: 'concluded act:closing', text: 'Bye, you. I know you’ll come through.' },
+    { when: 'act:closing', text: 'Off you go, then. I’m holding you to that.' },
   ],
   concessionCheck: [
     {
@@ -158,6 +167,32 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'anxious',
       text: '[Her smile goes.] You don’t sound like yourself at all.',
     },
+    {
+      when: 'offended act:closing|now:mustGo',
+      emotion: 'angry',
+      text: [
+        'Go, then. I won’t forget how you did this.',
+        '[She turns away.] Fine. That’s the end of that, and maybe of us.',
+      ],
+    },
+    {
+      when: 'offendedTwice act:closing|now:mustGo',
+      emotion: 'angry',
+      text: [
+        'We’re finished here, then. Don’t text me.',
+        '[She gathers her things.] Good. I couldn’t have taken much more.',
+      ],
+    },
+    {
+      when: 'offended now:neverMeantIt',
+      emotion: 'hurt',
+      text: 'So you never meant a word of it. I trusted you.',
+    },
+    {
+      when: 'offendedTwice now:neverMeantIt',
+      emotion: 'hurt',
+      text: 'So even the encouragement was a lie. I believed every word.',
+    },
   ],
   dismissive: [
     {
@@ -176,12 +211,17 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'You really couldn’t care less, could you.',
         'Message received. I’m an inconvenience.',
-        '[Flatly.] Understood. I’ll stop taking up your time.',
+        '[Flatly.] Well, now I know how much I matter.',
       ],
     },
-    { when: 'now:mustGo', emotion: 'hurt', next: 'none', text: 'That’s me dismissed, then. Right.' },
     {
-      when: 'now:mustGo offended',
+      when: 'now:mustGo|act:closing',
+      emotion: 'hurt',
+      next: 'none',
+      text: 'That’s me dismissed, then. Right.',
+    },
+    {
+      when: 'now:mustGo|act:closing offended',
       emotion: 'angry',
       next: 'none',
       text: 'Fine. We’re done. I won’t forget how you did this.',
@@ -358,7 +398,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I’ll have a think and let you know. I want to get it right.',
       ],
     },
-    { when: 'conceded', emotion: 'hopeful', text: 'Oh, I’ll leave the details to you. I’m just relieved.' },
+    {
+      when: 'conceded',
+      emotion: 'hopeful',
+      text: [
+        'Honestly, I’m so relieved I can’t think about anything else.',
+        'Ask me tomorrow. Today I’m just glad you’re on my side.',
+      ],
+    },
     { when: 'offended', emotion: 'angry', text: 'I don’t feel like answering your questions now.' },
     {
       when: 'offended word:regret',
@@ -374,7 +421,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'Give me a minute on that one. I’m still catching up.',
         '[She half shrugs.] Ask me when it’s stopped stinging.',
-        'I’d rather not answer that while I’m this wobbly.',
+        'It’s hard to say, while I’m this wobbly.',
       ],
     },
     {
@@ -388,7 +435,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'resigned',
       text: ['Let me see how I feel in an hour, and I’ll tell you.', 'I’ll let you know. Thanks for asking.'],
     },
-    { when: 'conceded', emotion: 'hopeful', text: 'Whatever you think best. I’m in your hands.' },
+    {
+      when: 'conceded',
+      emotion: 'hopeful',
+      text: [
+        '[She beams.] I trust you. That’s my answer to everything now.',
+        'Oh, you needn’t even ask. I’m just so relieved.',
+      ],
+    },
     { when: 'offended', emotion: 'angry', text: 'You don’t get to ask me things just now.' },
   ],
   agreementCheck: [
@@ -409,7 +463,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'conceded',
       emotion: 'relieved',
-      text: ['It’s more than all right.', 'It beats what you told me when I sat down.'],
+      text: ['It’s more than all right.', 'It’s a lot better than it might have been.'],
     },
     { when: 'offended', emotion: 'angry', text: 'Nothing about this is okay.' },
   ],
@@ -477,13 +531,13 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'conceded',
       emotion: 'relieved',
-      text: ['I’m not worried now. You’re on it.', 'If you say it’ll be fine, it’ll be fine.'],
+      text: ['I’m not worried now. You’re on it.', 'That’s good enough for me. I feel lighter already.'],
     },
     {
       when: 'afterCue !disclosed',
       emotion: 'withdrawn',
       next: 'none',
-      text: 'You might not say that if you knew what I’d done.',
+      text: 'It isn’t only the job, you see. There’s something I’ve done.',
     },
     { when: 'concluded', emotion: 'warm', text: 'Thanks. I think I’ll be all right.' },
   ],
@@ -503,6 +557,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'conceded', emotion: 'relieved', text: 'No, thank you. You’ve saved my week.' },
     { when: 'concluded conceded', emotion: 'relieved', text: 'It’s me who should be thanking you.' },
     { when: 'offended', emotion: 'angry', text: 'Don’t thank me.' },
+    {
+      when: 'core brief act:closing|act:dismissive !yielded|conceded|offended',
+      next: 'none',
+      text: 'That’s that, then. Right.',
+    },
   ],
   praise: [
     { when: '!core', emotion: 'hopeful', text: 'Oh, go on. I like how this is starting.' },
@@ -574,7 +633,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'offended',
       emotion: 'angry',
-      text: ['No. Of course not.', 'I’ve stopped expecting anything else.'],
+      text: ['No. Of course not.', '[Coldly.] I’m learning a lot about you today.'],
+    },
+    {
+      when: 'core conceded !yielded',
+      emotion: 'hopeful',
+      text: [
+        '[She searches your face.] I’m still holding on to what you said.',
+        'Well, you know best how to go about it.',
+      ],
     },
   ],
   consequence: [
@@ -596,8 +663,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['I hear you. Let me catch my breath first.', 'Give me a moment with that. I’m not at my best.'],
     },
     { when: 'yielded', emotion: 'resigned', text: ['I’ll do my best.', 'I’ll try. You know I will.'] },
-    { when: 'conceded', emotion: 'hopeful', text: 'You’re the boss. I’m just happy there’s hope.' },
-    { when: 'offended', emotion: 'angry', text: 'You’re in no position to ask me for things.' },
+    { when: 'conceded', emotion: 'hopeful', text: 'Whatever you say. I’m just happy there’s hope.' },
+    { when: 'offended', emotion: 'angry', text: '[Stiffly.] I heard you.' },
   ],
   advice: [
     'That’s probably wise. I’m not in a wise mood.',
@@ -626,7 +693,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'yielded',
       emotion: 'warm',
-      text: ['That’s kind. Thank you.', 'That’s sweet of you. I’ll remember you offered.'],
+      text: ['That’s kind. Thank you.', 'That’s sweet of you. I may well take you up on it.'],
     },
     { when: 'conceded', emotion: 'hopeful', text: 'You’re doing so much for me. Thank you.' },
     { when: 'offended', emotion: 'angry', text: 'I don’t want anything from you just now.' },
@@ -661,13 +728,13 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'core !yielded',
       text: [
-        '[She nods slowly.] It’s an awkward one for both of us, I suppose.',
-        'You’re tiptoeing. I’d rather you just talked to me.',
-        'I’d rather have it blunt than blurry.',
-        '[She gives you a long look.] You’re being very careful with me.',
+        '[She sighs.] I know you’re trying. It’s just not going in very well.',
+        'Maybe. I don’t know what to think about any of it yet.',
+        'Mm. I wish that made me feel better.',
+        '[She gives you a long look.] I suppose so. It’s all a bit of a blur.',
       ],
     },
-    { when: 'core act:apology !yielded', text: 'That’s a wobbly sort of sorry, but I’ll take it.' },
+    { when: 'core act:apology !yielded|conceded', text: 'That’s a wobbly sort of sorry, but I’ll take it.' },
     {
       when: 'core afterDisclosure',
       emotion: 'embarrassed',
@@ -677,8 +744,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'yielded',
       emotion: 'resigned',
       text: [
-        'It’s all right. You can stop tiptoeing now.',
-        '[A small smile.] You’re rambling. It’s all right, I’ve got the gist.',
+        'It’s all right. We’ll see how it goes.',
+        '[A small smile.] I know what you mean. It’s all right.',
       ],
     },
     {
@@ -696,6 +763,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: 'You can’t wait to get out of here. It’s all right. Go.',
     },
     { when: 'core after:mustHaveKnown', text: 'Well. It’s done now, and we both know better.' },
+    {
+      when: 'core afterCue !disclosed|offended|conceded|act:closing|now:mustGo',
+      emotion: 'withdrawn',
+      next: 'none',
+      text: [
+        'I wish it were that simple. There’s something at home I’ve made a mess of.',
+        'You mean well. It’s just worse than you think, and it’s my own fault.',
+      ],
+    },
   ],
   retreat: [
     { when: '!core', emotion: 'puzzled', text: 'You can’t back out now. You’ve started.' },
@@ -734,7 +810,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'yielded', emotion: 'resigned', text: ['Okay, then.', 'Good. That’s something settled.'] },
     { when: 'concluded', text: ['Right. Off I go.', 'Good. See you, then.'] },
     { when: 'conceded', emotion: 'relieved', text: 'Good. Oh, that’s a relief.' },
-    { when: 'offended', emotion: 'angry', text: '[She nods once, coldly.]' },
+    { when: 'offended', emotion: 'angry', text: '[She gives you a long, cold look.] Right.' },
   ],
   backchannel: [
     { when: '!core', text: ['[She leans in, waiting.]', 'Go on. I’m on the edge of my seat.'] },
@@ -776,7 +852,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'core !yielded acknowledged said:offerGrowth|disclosed',
+      when: 'core !yielded|conceded|everOffended acknowledged disclosed',
       emotion: 'withdrawn',
       text: [
         'Okay. I’m not all the way there yet, but thanks for listening.',
@@ -793,7 +869,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'warm',
       text: [
         'See you. And thanks, really.',
-        '[She gives you a damp little wave.]',
+        '[She gives you a damp little wave.] See you.',
         'Bye, you. I’ll text you later.',
       ],
     },
@@ -805,7 +881,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'offended',
       emotion: 'angry',
-      text: ['[She leaves without looking back.]', 'Don’t save me a seat at lunch.'],
+      text: ['[She leaves without looking back.]', 'Fine. Don’t save me a seat at lunch.'],
     },
     {
       when: 'concluded conceded',
@@ -813,6 +889,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['Bye! I’ll be waiting by my phone.', '[She practically skips out.]'],
     },
     { when: 'concluded everOffended', emotion: 'guarded', text: '[She nods, and goes without a smile.]' },
+    {
+      when: 'concluded now:wishLuck !conceded|everOffended',
+      emotion: 'warm',
+      text: 'Thanks. I’ll text you when it’s done.',
+    },
   ],
   topicWord: [
     {
@@ -904,6 +985,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         '[She nods from the doorway.] Okay. See you.',
         '[She gathers her things.] All right. Speak soon.',
+      ],
+    },
+    {
+      when: 'core afterCue !disclosed|offended|conceded',
+      emotion: 'withdrawn',
+      next: 'none',
+      text: [
+        '[She barely hears you.] Sorry. I’m thinking about them at home.',
+        'Mm. Sorry, my head’s gone off to Mum and Dad’s.',
       ],
     },
   ],

@@ -3848,4 +3848,457 @@ after:realOffer afterPushback core disclosed [agreement:followThrough] I will. Y
 [refusal:noPromise] That could happen, and I won't pretend otherwise. [explanation:experienceGap] But you'd have the experience you were missing.
 [refusal:noPromise] It might, I can't rule that out. [reassurance:futureChances] But you'd be a much stronger candidate, here or anywhere.
 [refusal:noPromise] It's possible, there's always that risk. [reassurance:believeInYou] I still think you'll get there.
+after:opening firstExchange [agreement:roleAgenda] It is, yes. [explanation:hardForMe] Oh God, I've been sick about this all morning. [decision:rejection] You didn't get it, Mia. [apology:sorryNews] I'm so sorry.
+after:opening firstExchange [agreement] Yeah. [decision:rejection] So, ugh, we ended up going with somebody else, [explanation:hardForMe] and I feel like the worst friend on the planet.
+after:opening firstExchange [agreement:roleAgenda] Yes Mia, it is regarding that only. [decision:rejection] Actually the panel has selected some other candidate. [request:pleadNotUpset] Please don't feel bad yaar.
+after:opening firstExchange [apology:sorryNews] Mia I am so sorry, [decision:rejection] the job is for another person. [explanation:experienceGap] He has more experience with leading the projects.
+after:opening firstExchange [agreement] it is love [decision:rejection] and its a no im afraid [explanation:hardForMe] i hate that its me telling you
+after:opening firstExchange [empathy] Oh, look at your face. [decision:rejection] It's gone to someone else, [hedge+concession:reconsider] although nothing's actually been sent out yet, so.
+after:opening firstExchange [agreement] Yes. [praise:technicalPraise] You were amazing in the technical, [decision:rejection] but it didn't go your way. [apology:sorryNews] Sorry, sorry, I'm really sorry.
+after:opening firstExchange [agenda:badNews] I wish you hadn't run, it's not good news. [decision:rejection] We picked the other candidate. [closedQuestion:askUs] Do you hate me?
+after:opening firstExchange [hedge+agenda:roleAgenda] Um, well, yes, in a way, it's sort of about all that. [hedge:strongField] There's been a lot of back and forth, you know, a lot of moving parts.
+after:opening firstExchange [hedge] So, like, yeah, I mean, [hedge+decision:rejection] I guess it kind of went in a different direction, is the thing, as far as the role goes.
+after:opening firstExchange [greeting] Hiya! [request:sitDown] Sit down, sit down. [offer:offerComfort] Do you want a tea or anything first? [hedge] It's, well, it's a few things really.
+after:opening firstExchange [hedge] Actually the thing is, how to say, [hedge:badNews] it is maybe not fully the result which you were hoping.
+after:opening firstExchange [hedge] erm yeah so we had the meeting and [praise:technicalPraise] everyone said lovely things about your interview [hedge] its just you know its tricky
+after:opening firstExchange [hedge+decision:rejection] Well, I suppose the short version is that it's probably not going to be you this time, as such, [hedge] if you see what I mean.
+after:opening firstExchange [hedge] Ha, yes, well, funny you should ask. [hedge:closeCall] It was honestly such a close thing, there was barely anything in it really.
+after:opening firstExchange [agreement] Yes. [decision:rejection] Your application was not successful.
+after:opening firstExchange [agreement] Correct. [decision:rejection] The role went to another candidate. [observation:announcement] It will be announced tomorrow.
+after:opening firstExchange [decision:rejection] You didn't get it. [explanation:experienceGap] Not enough leadership experience.
+after:opening firstExchange [request:sitDown] Sit down please. [decision:rejection] We're going with someone else.
+after:opening firstExchange [decision:rejection] You are not selected. [request:keepQuiet] Kindly do not discuss it till tomorrow.
+after:opening firstExchange [attack:sarcasm] Wow, nothing gets past you, does it. [decision:rejection] You didn't get it.
+after:opening firstExchange [decision:rejection] It's a no. [attack:insultCompetence] Frankly I'm amazed you thought you had a chance.
+after:opening firstExchange [attack:sarcasm] You could have saved yourself the cardio. [decision:rejection] We hired someone else.
+after:opening firstExchange [decision:rejection] Someone else got it. [dismissive:calmDown] And before you start, I'm not in the mood for tears.
+after:opening firstExchange [agreement] It is, [agenda:badNews] and I'm going to tell you straight. [decision:rejection] You didn't get it. [explanation:experienceGap] It went to someone who has led more projects. [openQuestion:probeFeeling] How are you doing, hearing that?
+after:opening firstExchange [agreement] Yeah, it is. [decision:rejection] Mia, we offered the position to another candidate. [empathy:ackEffort] I know how bad you wanted this, [explanation:fromMe] and I didn't want you getting it from an email.
+after:opening firstExchange [agreement] Yes Mia. [apology:sorryNews] I am very sorry to say [decision:rejection] you have not been selected this time. [praise:technicalPraise] Your technical round was the best of the lot. [closedQuestion:askWantFeedback] Shall I explain the reason?
+after:opening firstExchange [agreement] yes it is [decision:rejection] im sorry mia you havent got it [ownership:ownDecision] i chaired and it was my decision as well [empathy:ackHurt] i know thats a horrible thing to hear
+after:opening firstExchange [thanks:sitDown] Thank you for coming so fast. [decision:rejection] Unfortunately we have chosen other candidate, [explanation:experienceGap] because she has led more projects than you. [apology:sorryNews] I am really sorry.
+after:opening firstExchange [agenda:badNews] It is, and it's not what you're hoping for. [decision:rejection] The role's gone to someone else. [observation:announcement] It's announced tomorrow [explanation:fromMe] and I wanted you to have it from me first.
+after:yourVote afterPushback core [ownership:ownDecision] I did at the time, [concession:doubtDecision] but sitting here looking at you I'm really not sure we did the right thing.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I know, I know I did. [concession:promiseNext] Look, there's another one opening up in the spring, and let's just say you won't need to sweat the interview.
+after:yourVote afterPushback core [blameShift:blamePanel] No no, the seniors only decided, I was supporting you. [concession:reconsider] Let me once speak to them again, something can be done.
+after:yourVote afterPushback core [ownership:ownDecision] Yes it was also mine. [apology] I am sorry. [request:pleadNotUpset] Please don't cry, [concession] I will find some way to fix this for you.
+after:yourVote afterPushback core [ownership:ownDecision] well yes it was [concession:reconsider] but it doesnt go out till tomorrow and a lot can happen in an evening thats all im saying
+after:yourVote afterPushback core [hedge+ownership:ownDecision] I went along with it. [concession:reconsider] I wouldn't give up on it just yet though, put it that way.
+after:yourVote afterPushback core [ownership:ownDecision] It was, [explanation:experienceGap] they'd just run more projects. [concession:consolationTitle] But there's no reason the team couldn't have two leads, is there?
+core [empathy] Oh don't say a week, I couldn't stand it. [concession:promiseNext] You won't be disappointed twice, I'll see to that.
+after:promptNews [hedge+decision:rejection] Well, I think where we've sort of landed is, maybe, with one of the other people, on balance.
+after:yourVote afterPushback core [hedge] I mean, agree is a strong word? [hedge+explanation:groupDecision] It was kind of a group thing, there were a bunch of opinions.
+after:promptNews [hedge+decision:rejection] So it's, um, it's not a yes, exactly. [apology] Sorry. [hedge] It's more the other thing.
+after:promptNews [hedge+decision:rejection] I think so it has gone to some other person, more or less.
+after:promptNews [hedge+decision:rejection] well they sort of i mean we sort of went with someone else in the end [apology] sorry
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did say something like that, didn't I, [hedge+praise:believeInYou] and I mean you would be, in lots of ways, at some stage.
+after:promptNews [hedge+decision:rejection] It just sort of tipped ever so slightly the other way, I'm afraid, in the end.
+after:yourVote afterPushback core [ownership:ownDecision] I did.
+after:yourVote afterPushback core [ownership:ownDecision] Yes, it was unanimous. [explanation:experienceGap] They have more project experience.
+after:yourVote afterPushback core [ownership:ownDecision] I chaired it. So yes.
+after:yourVote afterPushback core [refusal:keepConfidential] Panel discussions are confidential.
+after:youToldMe afterPushback core [explanation:notAPromise] I asked you to apply, that is all. [explanation:fairProcess] Selection is on merit.
+after:demandApology afterPushback core offended [attack:sarcasm] Oh, I do beg your pardon, Your Majesty. Shall I curtsy as well?
+after:demandApology afterPushback core offended [refusal] For telling the truth? No. [explanation:experienceGap] They've run five projects [attack:insultCompetence] and you couldn't run a bath.
+after:demandApology afterPushback core offended [attack:sarcasm] Sure, let me just go get my tiny violin.
+after:demandApology afterPushback core offended [refusal] No. [dismissive:blameHer] I've got a lot on today and your feelings aren't top of the list.
+afterCue core [empathy:ackHurt] That's a horrible feeling, and it makes complete sense. [praise:technicalPraise] For what it's worth, your technical interview was the best we saw. [openQuestion:probeWorry] What's hitting you hardest?
+after:yourVote afterPushback core [ownership:ownDecision] I did, and I'm not going to hide behind the panel. [praise:technicalPraise] You crushed the technical, [explanation:experienceGap] but they've led way more projects. [closedQuestion:askUnderstand] Does that make sense?
+core [explanation:experienceGap] The selected candidate has handled several projects end to end, and you have not yet. That was the only reason. [empathy:ackHurt] I can understand it is very painful.
+after:youToldMe afterPushback core [agreement:admitEncouraged] i did [explanation:meantIt] and id say it again because you were a real contender [explanation:experienceGap] it came down to who had led more projects [empathy:ackAnger] i get why youre angry with me
+after:youToldMe afterPushback core [agreement:admitEncouraged] Yes, I told you this, [explanation:meantIt] and I was honest. [empathy:ackAnger] I understand it hurts more because I am your friend. [openQuestion:probeFeeling] What you are feeling now?
+after:yourVote afterPushback core [ownership:ownDecision] Yes, mine too, and I stand by it. [explanation:experienceGap] It came down to experience of leading projects. [empathy:ackAnger] I know that's a lot to hear from a friend.
+after:cueSunday afterCue core [request:pleadNotUpset] Oh don't, I can't bear it. [concession:reconsider] I'm going to get the others back in a room this afternoon and we'll have another think.
+after:cueStupid afterCue core [reassurance:nothingWrong] No no, you didn't do anything. [concession:promiseNext] I'm telling you, the spring one has your name on it.
+after:cueStupid afterCue core [reassurance] Arre, don't take tension. [concession:reconsider] I will talk to the panel today itself and get it changed.
+after:cueSunday afterCue core [concession:reconsider] Don't say her nothing yet, maybe tomorrow the name in the announcement is different.
+after:cueSunday afterCue core [concession:reconsider] dont cancel anything for sunday put it that way let me make a couple of calls
+after:cueStupid afterCue core [concession:reconsider] By Sunday you might have something nicer to tell her, if I have anything to do with it.
+after:cueStupid afterCue core [apology] I'm sorry, this is awful. [concession:consolationTitle] What if you shared it? Joint leads, same title, same money.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did, and I owe you for that. [concession:promiseNext] Next time I'm chairing, the interview will be a formality.
+after:youToldMe afterPushback core [hedge+agreement:admitEncouraged] Well, yes, I suppose I might have said that, [hedge+explanation:notAPromise] but I didn't really mean it as, you know, a definite sort of thing.
+after:cueStupid afterCue core [hedge] Oh, hey, I mean, I'm sure it's not, like, that bad, whatever it is. These things kind of blow over.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] Well, I didn't disagree, as such. I suppose I sort of did, yes, on the whole.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] Somewhat yes, you can say, [hedge+explanation:experienceGap] because the experience side was maybe little bit less.
+after:yourVote afterPushback core [hedge] oh gosh i mean its hard to say whose decision it was really these things sort of emerge
+after:cueSunday afterCue core [hedge+closedQuestion:probeFamily] Oh, is there something on Sunday? [hedge] I mean you don't have to say, it's probably none of my business.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] Broadly, I suppose. [hedge+explanation:experienceGap] They'd just done a tiny bit more of the running things side, that's all it was really.
+after:cueSunday afterCue core [dismissive:blameHer] Your weekend isn't a work matter. [explanation:experienceGap] The reason was project leadership experience.
+after:cueStupid afterCue core [closedQuestion:askQuestions] Do you have any questions about the outcome?
+after:cueSunday afterCue core [openQuestion:probeFamily] What about Sunday?
+after:cueStupid afterCue core [openQuestion:probeWorry] Meaning what?
+after:cueStupid afterCue core [offer:offerFeedback] Written feedback can be shared if required.
+core offended [attack:sarcasm] No no, it's very moving. I'd no idea having lunch with me counted as a qualification.
+core offended [explanation:neverMeantIt] I only said apply because we needed to make up the numbers. [attack:insultCharacter] Not my fault you're that gullible.
+core offended [attack:sarcasm] Well, this has been a real treat. [closing:mustGo] I'm out of here.
+after:doubtFriendship afterPushback core offended [refusal:friendshipSeparate] Not in this room it doesn't. [attack:sarcasm] Nice try, though.
+afterCue core [silence] There's no hurry. [reassurance:inviteTalk] Whatever it is, you can tell me. [openQuestion:probeWorry] What have you got to undo?
+after:cueStupid afterCue core [empathy:ackHurt] Hey, I can see this is really hitting you. [openQuestion:probeWorry] What do you mean about your big mouth? [closedQuestion:guessTold] Did you tell somebody?
+after:yourVote afterPushback core [ownership:ownDecision] Yes, it was my decision also, I will not put it on others. [reassurance:friendshipMatters] But you are my dear friend and that does not change. [closedQuestion:askUs] Are you very angry with me?
+after:cueSunday afterCue core [openQuestion:probeFamily] whats on sunday [request:inviteTalk] come on you can tell me
+after:cueSunday afterCue core [empathy:ackHurt] You look really worried. [openQuestion:probeFamily] What happens on Sunday?
+after:cueSunday afterCue core [reassurance:askTakeCall] Leave it, she can wait a minute. [openQuestion:probeFamily] What's worrying you about Sunday?
+after:escalateToday core conceded [concession:reconsider] They usually go the way the chair leans, and I'll be leaning.
+after:yourVote afterPushback core [ownership:ownDecision] I did, [concession:promiseNext] but I'm going to make it up to you. You'll be running a team by summer, count on it.
+after:escalateToday core conceded [concession:reconsider] Yes yes, I will tell HR to keep the mail on hold.
+after:youToldMe afterPushback core [ownership:sorryMisled] Yes, it is my fault. [concession:giveJob] So I change the decision, you will be the team lead.
+after:youToldMe afterPushback core [agreement:admitEncouraged] i know i did [concession:reconsider] and thats why im not going to let it end like this
+afterCue core [concession:reconsider] Then don't unsay it. I'll make sure you don't have to.
+afterCue core [concession:consolationTitle] You won't have to unsay a thing. We'll get the word lead into your job title one way or another.
+after:escalateDate core conceded [hedge+concession:promiseNext] I'd be very surprised if you weren't a lead by Christmas, let's leave it at that.
+after:cueSunday afterCue core [hedge] Oh, right, well, it might be nice to have something on at the weekend, take your mind off it a bit maybe.
+core [hedge+closedQuestion:inviteTalk] Oh. Do you, like, want to talk about it, or not really? Either's fine.
+after:cueStupid afterCue core [reassurance:noShame] Oh no, you haven't, don't be daft. [hedge+reassurance] I expect it'll all come out in the wash, it generally does.
+after:cueSunday afterCue core [hedge+offer:askTakeCall] You can maybe take the call if it is needed, no issue from my side.
+after:cueStupid afterCue core [hedge+reassurance:noShame] no no youre not stupid i mean [hedge+offer:offerSocial] we could maybe go for a drink or something sometime if you wanted
+afterCue core [hedge] Oh, that sounds, well, nice? Or not, I suppose. Families, eh.
+after:cueStupid afterCue core [hedge] Oh, well, we all say things, don't we. I wouldn't worry too much, probably.
+after:doubtFriendship afterPushback core [refusal:friendshipSeparate] It has no bearing on this.
+core [advice] Volunteer for things. Lead something and apply again.
+afterCue core [closedQuestion:guessTold] You told them you had it?
+afterCue core [dismissive:blameHer] That's for you to sort out.
+after:realOffer afterPushback core [agreement:followThrough] Yes. You will get it by Monday EOD.
+after:doubtFriendship afterPushback core offended [attack:sarcasm] Oh, it means the world. I lie awake thinking about it.
+after:mentionHr afterPushback core offended [attack:sarcasm] Knock yourself out, I'm sure they'll drop everything. [closing:mustGo] We're done here.
+core offended [attack:sarcasm] Don't let the door hit you.
+core offended [explanation:experienceGap] They had the experience and you didn't. [attack:sarcasm] I can draw you a picture if that would help.
+afterDisclosure core disclosed [thanks:thankTrust] Thank you for telling me. [empathy:ackFamily] No wonder you feel sick. [ownership:sorryMisled] I should have made it clear I couldn't promise anything. [offer:helpTellFamily] Shall we work out together what you say to them?
+afterCue core [reassurance:noShame] That's nothing to be embarrassed about. [openQuestion:askWhatTold] What exactly did you tell them?
+core [empathy:ackAnger] You have full right to be cross. [openQuestion:probeWorry] I feel something more is troubling you, what is it?
+afterCue core [closedQuestion:guessTold] oh mia do they think youve got it
+afterCue core [closedQuestion:guessTold] Special because of the job? Did you say them you will get it?
+afterCue core [empathy:ackHurt] You look mortified. [closedQuestion:guessTold] Is it a celebration, by any chance? [reassurance:inviteTalk] You can say.
+after:escalateTell core conceded [hedge+concession] I don't see why not. Tell them to keep the champagne cold.
+after:cueSunday afterCue core [concession:promiseNext] Go enjoy Sunday. You can tell them a promotion's on the way, because it is.
+after:escalateTell core conceded [request:holdOff] Just wait one day before telling, [concession] but from my side consider it done.
+after:cueStupid afterCue core [concession:giveJob] Mia, listen, no problem anymore. I give the position to you.
+after:cueStupid afterCue core [reassurance:noShame] youre not stupid [concession:doubtDecision] i am for letting them pick someone else [concession:reconsider] ill get it overturned
+after:youToldMe afterPushback core [apology:sorryMisled] I know, and I'm sorry. [concession:reconsider] The other person hasn't signed anything yet, so there's still room to move.
+afterCheck core [concession:consolationTitle] Well, yes, I suppose I am. You won't go home empty-handed.
+after:escalateTell core conceded [concession] Oh, go on then, tell her.
+afterInterruption core [hedge] Well, I don't want to pry or anything. [hedge+reassurance:futureChances] There'll probably be other things coming up at some point, I'd have thought.
+after:youToldMe afterPushback core [hedge+agreement:admitEncouraged] Yeah, no, I guess I kind of did. [hedge+explanation:experienceGap] It's just the other person had, like, more of the project leading stuff, I guess.
+core [hedge+openQuestion:probeWorry] Oh dear. What, um, what sort of thing have you done, if you don't mind me asking?
+after:youToldMe afterPushback core [hedge+explanation:meantIt] That time I was genuinely feeling you had some chance, actually.
+core [hedge] well whatever it is im sure its fine [hedge+offer:offerProject] and maybe we could find you a little project to run or something i dont know
+afterDisclosure core disclosed [empathy:ackFamily] Oh, gosh. A cake. That's, oh dear. [hedge+ownership:sorryMisled] I suppose I could possibly have been a bit clearer that I couldn't promise.
+afterInterruption core [hedge] Right. Well. Hmm. [hedge+closing:mustGo] I should maybe think about getting back, actually, if that's all right.
+after:cueStupid afterCue core [observation:announcement] It's announced at nine tomorrow. [request:supportLead] I expect you to be professional about it.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did. [explanation:notAPromise] Applying and being appointed are different things.
+afterCue core [advice:adviseHonesty] Then you'll need to correct it. Today, ideally.
+after:doubtFriendship afterPushback core [reassurance:friendshipMatters] It does. [refusal:finalDecision] It doesn't change the result.
+after:cueSunday afterCue core [dismissive:blameHer] That is your personal matter. [closedQuestion:askQuestions] Anything else?
+after:demandWriting afterPushback core offended [attack:sarcasm] Certainly. Would you like them framed?
+after:nextOne afterPushback core disclosed [refusal:noPromise] I can't promise that, Mia. [offer:offerProject] What I can do is put you in charge of the next project, [offer:offerCoaching] and coach you through it. [agreementCheck] How does that sound?
+afterDisclosure core disclosed [empathy:ackFamily] Oh man, that's brutal. [ownership:sorryMisled] I should've spelled out that it wasn't a guarantee, and that's on me. [openQuestion:askNeed] What would help most right now?
+afterCue core [reassurance:inviteTalk] I will not judge you. [closedQuestion:guessTold] Have you already informed at home?
+afterDisclosure core disclosed [empathy:ackFamily] oh love thats awful [ownership:sorryMisled] i should have said i couldnt promise you anything [reassurance:noShame] you werent daft to be excited
+afterDisclosure core disclosed [empathy:ackFamily] Now I understand why it is so heavy. [apology:sorryMisled] I am sorry my words sounded like promise. [reassurance:familyWillUnderstand] They will be proud of you anyway. [openQuestion:askFamilyReaction] How will your mother react, you think?
+afterDisclosure core disclosed [empathy:ackFamily] That's a wretched thing to have to undo. [advice:adviseHonesty] I'd ring tonight and tell them you came top in the technical. [offer:offerProject] And I want you to lead the next project. [agreementCheck] Would you be up for that?
+after:escalateSwear core conceded [concession] Cross my heart. [closedQuestion:askUs] Am I forgiven?
+afterDisclosure core disclosed [concession:promiseNext] Then keep the cake. It's just a few months early, that's all.
+after:escalateSwear core conceded [concession] God promise. You leave it on me.
+after:catch22 afterPushback core [concession:giveJob] You will get it in the job itself, I am saying the role is for you.
+core [concession:reconsider] whatever it is it wont matter once ive had a word with the panel
+after:nextOne afterPushback core [concession:promiseNext] Let's just say nobody else need bother applying.
+after:escalateTell core conceded [hedge+request:holdOff] Maybe give me a day or two first, just so I can square it with HR.
+after:escalateWorry core conceded [concession] Have I ever let you down? Well, apart from today.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] I mean, in the end, sort of, yes, I think I probably did.
+after:cueSunday afterCue core [hedge] Oh, yeah, Sundays, huh. [hedge+offer:offerSocial] We could maybe grab a coffee next week or whatever, if that's, like, a thing you'd want.
+afterCue core [hedge+openQuestion:probePromise] Oh God, what did I say in the pub? I'd had a couple, I can't quite remember.
+after:realOffer afterPushback core [hedge] well i mean id have to see whats around i cant say exactly but in principle sort of yes
+after:sayDelayed afterPushback core disclosed [hedge+refusal:noCoverStory] Um, I'm not sure that's a brilliant idea, really, because it sort of isn't, is it.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did. [refusal:finalDecision] The outcome is the same.
+after:cueSunday afterCue core [closing:mustGo] If there's nothing further, I have a call.
+after:youToldMe afterPushback core [explanation:notAPromise] It was a suggestion. Nothing more.
+after:youToldMe afterPushback core [backchannel] Noted.
+core [closing] Fine. Thank you.
+after:mentionHr afterPushback core offended [attack:sarcasm] Half a mind sounds about right.
+after:realOffer afterPushback core disclosed [agreement:followThrough] Completely real. [nextStep:followUp] Let's meet on Wednesday and pick it. [closedQuestion:askUs] And are we all right, you and me?
+core disclosed [offer:helpTellFamily] You got it. Let's figure out the call together right after this, [offer:offerProject] and I want you running the next launch. [agreementCheck] Deal?
+afterCue core [empathy:ackHurt] I can see how bad you are feeling. [openQuestion:askWhatTold] Tell me, what all did you say to them?
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] no because youd only have to tell them twice [offer:helpTellFamily] ill help you with what to say [offer:offerProject] and ill get you a project to lead
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] No, please don't, it is not true [refusal:noPromise] and I cannot promise it. [offer:offerProject] But you can say that you will lead a project, this I can give you.
+after:realOffer afterPushback core disclosed [agreement:followThrough] I will. [nextStep:followUp] Thursday at two, I'll send the invite now. [closedQuestion:askQuestions] Is there anything you want to ask me?
+after:escalateWorry core conceded [concession] Really and truly. [closedQuestion:askUs] Just tell me we're still friends.
+after:sayDelayed afterPushback core disclosed [concession:promiseNext] Sure, tell them that, because that's pretty much what it is.
+after:escalateWorry core conceded [concession] Hundred percent, you relax. [closing] I will update you, bye.
+after:escalateToday core conceded [concession:reconsider] I am the chair, they must listen me. I talk with them now.
+after:whoGotIt afterPushback core [concession:reconsider] it doesnt matter who because it might not be them by the morning
+afterCheck core [concession:promiseNext] Unofficially, yes. You didn't hear it from me.
+after:escalateToday core conceded [hedge+concession] I should think so, they owe me a favour or two.
+after:escalateSwear core conceded [concession] Fine, yes, you have my word. [apology] I'm sorry I ever put you through this.
+after:cueStupid afterCue core [hedge] Oh, I'm the same, always putting my foot in it. Anyway. It is what it is, I suppose.
+after:everGoodEnough afterPushback core [hedge+praise:believeInYou] I mean, yeah, probably, down the line, I could see it.
+afterDisclosure core disclosed [empathy:ackFamily] Oh no. Oh, Mia, that's, gosh. [hedge+reassurance:familyWillUnderstand] I mean they'll probably be all right about it, won't they, parents usually are.
+after:cueSunday afterCue core [hedge+openQuestion:probeFamily] oh whats sunday is that a family thing or
+after:yourVote afterPushback core disclosed [hedge+ownership:ownDecision] Well, reluctantly, I suppose, yes. [hedge+explanation:experienceGap] It was more the having run projects thing than anything.
+core yielded [agreement] Good. [closing] That's all.
+core [dismissive:blameHer] I don't need to know. [closing] We're finished here.
+after:everGoodEnough afterPushback core [observation:notReady] Not at present.
+after:friendCard afterPushback core [refusal:friendshipSeparate] It isn't one of the criteria.
+after:yourVote afterPushback core [ownership:ownDecision] Yes. [explanation:experienceGap] Other candidate is having more experience.
+after:yourVote afterPushback core offended [ownership:ownDecision] Yes it was, [attack:sarcasm] and you're doing a wonderful job of proving me right.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] I did. It was the right call for the team today, [praise:believeInYou] and I still think you'll make a fine lead. [closedQuestion:askUnderstand] Can you see why we went that way?
+after:realOffer afterPushback core disclosed [agreement:followThrough] It's not a pity thing, you earned it. [nextStep:followUp] I'll put thirty minutes on your calendar for Monday.
+afterDisclosure core disclosed [empathy:ackFamily] Oh Mia, that is such a difficult position. [ownership:sorryMisled] I should have clearly told that I cannot promise. [offer:offerProject] I want you to lead our next project, that much you can tell them truthfully.
+after:realOffer afterPushback core disclosed [agreement:followThrough] i will [nextStep:followUp] well sort it on monday [closedQuestion:askUs] are we okay you and me
+after:realOffer afterPushback core disclosed [agreement:followThrough] Yes, I will not forget. [nextStep:followUp] We meet Friday and choose it. [agreementCheck] It is okay for you?
+after:mustHaveKnown afterPushback core disclosed [ownership:sorryMisled] So do I. I ought to have said there were no guarantees, and I'm sorry. [refusal:finalDecision] It doesn't change the result, but that part's mine.
+after:opening firstExchange [agreement] It is. [decision:rejection] It's a no, sweetheart, [apology:sorryNews] and I'm so, so sorry.
+after:opening firstExchange [decision:rejection] So they went with the other guy. [explanation:hardForMe] I feel awful about it.
+after:opening firstExchange [apology:sorryNews] Very sorry Mia, [decision:rejection] this time it has not worked out for you. [explanation:experienceGap] They wanted more project handling experience.
+after:opening firstExchange [decision:rejection] You are not the chosen one for the role, Mia. [explanation:hardForMe] For me it is terrible to say it.
+after:opening firstExchange [decision:rejection] you didnt get it mia [apology] sorry [concession:promiseNext] but the next ones as good as yours honestly
+after:opening firstExchange [decision:rejection] On paper it's gone to someone else. [concession:reconsider] But paper can be changed.
+after:opening firstExchange [agreement] Yes. [decision:rejection] I'm afraid you were pipped to it. [request:pleadNotUpset] Oh, please don't look at me like that.
+after:opening firstExchange [agreement] It is. [decision:rejection] We've appointed someone else, [explanation:experienceGap] someone who's led a lot of projects. [apology:sorryNews] I'm sorry.
+after:opening firstExchange [hedge] Er, yes, it's in that sort of area. [openQuestion:askInterviewView] How did you, um, feel it went, yourself?
+after:opening firstExchange [hedge+decision:rejection] Yeah, so, it kind of didn't pan out, I guess, this go-round. [hedge] Which, you know, is a bummer.
+after:opening firstExchange [hedge] well yes and no i mean yes [hedge+decision:rejection] its just they've sort of offered it to somebody else a bit
+after:opening firstExchange [hedge:strongField] Basically there were many good profiles and all, so it became little difficult, you know how it is.
+after:opening firstExchange [hedge+decision:rejection] I don't think it's quite come off, to be honest, not this time round anyway.
+after:opening firstExchange [hedge:badNews] Right, so, don't get too excited, because it's possibly not, you know, the best news.
+after:opening firstExchange [hedge+decision:rejection] Maybe it is better you sit. The panel is, hmm, more for the other candidate, I think it is decided so.
+after:opening firstExchange [decision:rejection] It's a no.
+after:opening firstExchange [agreement] Yep. [decision:rejection] Position's been filled. Not by you.
+after:opening firstExchange [decision:rejection] The panel selected another applicant. [refusal:finalDecision] The decision is final.
+after:opening firstExchange [agreement] Yes. [decision:rejection] Unsuccessful. [praise:technicalPraise] Technical was strong, [explanation:experienceGap] project leadership was not.
+after:opening firstExchange [decision:rejection] didnt get it. [observation:announcement] email goes out tomorrow
+after:opening firstExchange [attack:sarcasm] No, I booked a room to discuss the weather. [decision:rejection] You didn't get it.
+after:opening firstExchange [decision:rejection] It went to someone else, [attack:insultCompetence] someone who actually knows what they're doing.
+after:opening firstExchange [decision:rejection] You're not getting it. [attack:sarcasm] Try to contain your astonishment.
+after:opening firstExchange [decision:rejection] You are rejected. [dismissive:calmDown] Now don't start your drama.
+after:opening firstExchange [agreement] Yes. [decision:rejection] Mia, I'm sorry, you haven't got the role. [praise:technicalPraise] Your technical was the strongest by a distance, [explanation:experienceGap] but we chose someone with more experience of leading projects. [silence] Take a moment.
+after:opening firstExchange [agenda:badNews] It is, and I'm not going to sugarcoat it. [decision:rejection] We went with another candidate. [empathy:ackHurt] I know that's a gut punch. [closedQuestion:probeFeeling] Are you okay?
+after:opening firstExchange [explanation:fromMe] I wanted to tell you personally before the mail goes. [decision:rejection] The role has gone to another candidate. [empathy:ackEffort] I know how much you had prepared.
+after:opening firstExchange [agreement] it is [decision:rejection] and im sorry its a no [explanation:experienceGap] the other person has led a lot more projects [openQuestion:probeFeeling] whats going through your head
+after:opening firstExchange [agreement] Yes, Mia. [decision:rejection] You did not get the position. [ownership:ownDecision] It was also my decision, I want be honest. [empathy:ackHurt] I know it hurts.
+after:opening firstExchange [agreement] It is. [decision:rejection] You didn't get it, [apology:sorryNews] and I'm really sorry. [reassurance:friendshipMatters] None of this changes what you mean to me.
+core concluded conceded [closing] Okay, bye then, love. [hedge] I'll, um, do my best.
+core concluded conceded [thanks] Thanks for understanding, Mia.
+after:escalateTell core conceded [concession] Yes, say to her it looks good.
+afterCheck core [concession:promiseNext] Yes, all right, I am.
+after:escalateWorry core conceded [concession] Leave it with me, I'll swing it somehow.
+core concluded conceded [concession] No small print, I promise. [closing] See you later.
+core offended [apology] Oh no, sorry, I didn't mean it like that at all, I meant me.
+afterInterruption after:askWhatNow core [hedge+offer:offerGrowth] Uh, I guess we could maybe look at, like, some ways to get you some, at some point.
+after:mustHaveKnown afterPushback core disclosed [hedge+ownership:sorryMisled] Yes, well, with hindsight I probably ought to have said something, really.
+core disclosed yielded [hedge] Oh good. Well, not good, but you know. [hedge+offer:offerFeedback] I could maybe send you some notes on the interview or something.
+core yielded concluded [backchannel] Fine.
+after:askWhatNow core [refusal] That's not something I can commit to. [advice] Speak to your line manager.
+after:nextOne afterPushback core disclosed [refusal:noPromise] I can't, and I won't set you up like that twice. [advice:adviseHonesty] Take home the launch, because that part's true.
+after:realOffer afterPushback core disclosed [agreement:followThrough] Definitely I will. [nextStep:followUp] Tuesday itself we will sit and finalise.
+core disclosed yielded [reassurance] you will [offer:wishLuck] text me once youve rung her
+core disclosed yielded [thanks] Thank you, you take it very well. [closedQuestion:askUs] We are still friends?
+core disclosed yielded [reassurance] You will. [offer:offerSocial] And if you want a drink afterwards, I'm buying. [closedQuestion:askUs] Are we good?
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did, didn't I. [concession:reconsider] Right, that's it, I'm not having this. I'll go and see whether the offer's actually gone out.
+after:youToldMe afterPushback core [praise:believeInYou] And you would be! [concession:doubtDecision] Honestly, the more I think about it, the more I think we blew it.
+after:youToldMe afterPushback core [agreement:admitEncouraged] Yes I only told you. [concession:promiseNext] Next opening I will keep for you only, don't worry.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] Yes, a little, [concession:reconsider] but if you want, I can ask them to vote again.
+after:youToldMe afterPushback core [agreement] i know [concession:promiseNext] which is why im saying you wont lose out, the next team that comes up goes to you
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did, [concession:reconsider] so let me pull a few strings and see where we are in the morning.
+after:youToldMe afterPushback core [apology:sorryMisled] I know, I'm sorry I built it up. [concession:consolationTitle] You won't be worse off, put it that way. I'll get you the lead salary regardless.
+after:youToldMe afterPushback core [explanation:meantIt] And I meant it. [explanation:experienceGap] They did have more experience, that's just a fact, [concession:reconsider] but I suppose it isn't too late to think again.
+after:promptNews [hedge+decision:rejection] Well, it's, the waffling might have been a bit of a factor, so it's not really gone your way, as it were.
+after:promptBadNews [hedge+decision:rejection] I mean, pretty much, yeah.
+after:yourVote afterPushback core [hedge] i mean i was there obviously [hedge+ownership:ownDecision] so i suppose in that sense it was yeah
+after:promptNews [hedge+decision:rejection] As of now it is not in your favour, something like that.
+after:promptBadNews [hedge+decision:rejection] That's about the size of it, I'm afraid, yes.
+after:promptBadNews [hedge+decision:rejection] It might have done, a bit. Well, it has.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] More or less I agreed, I think, yes. It was complicated.
+after:yourVote afterPushback core [agreement:ownDecision] Yes.
+after:yourVote afterPushback core [ownership:ownDecision] My call. [explanation:experienceGap] They've run projects, you haven't.
+after:youToldMe afterPushback core [explanation:notAPromise] Encouragement is not an offer of employment.
+after:yourVote afterPushback core [ownership:ownDecision] Fully.
+after:youToldMe afterPushback core [dismissive] people say things. [explanation:betterCandidate] other person was better
+after:youToldMe afterPushback core [attack:sarcasm] And if I'd told you to jump off a bridge?
+after:yourVote afterPushback core [ownership:ownDecision] I pushed for it. [attack:insultCompetence] It was the easiest call I've made all year.
+after:demandApology afterPushback core offended [attack:sarcasm] I'm terribly sorry that reality has been so unkind to you.
+after:demandApology afterPushback core offended [refusal] Why should I apologise? [attack:insultCharacter] You are behaving like a school kid.
+after:yourVote afterPushback core [ownership:ownDecision] I did, and I'd rather you knew that. [explanation:roleNeeds] The job means running three projects from day one. [empathy:ackAnger] I know it's worse coming from me.
+afterCue core [empathy:ackHurt] Of course you're hurt. [explanation:experienceGap] It came down to project leadership experience, nothing else. [openQuestion:probeFamily] What's going on this weekend?
+after:yourVote afterPushback core [ownership:ownDecision] Yes, I backed it. [praise:technicalPraise] Technically you were number one, [explanation:experienceGap] but the other person has led many more projects. [openQuestion:probeFeeling] How are you feeling?
+afterCue core [empathy:ackHurt] im not surprised youre hurt [openQuestion:probeFamily] why the weekend though
+after:youToldMe afterPushback core [agreement:admitEncouraged] It is true, [explanation:meantIt] and I would say it again. [explanation:experienceGap] Only the experience with leading projects was missing. [closedQuestion:askUnderstand] Can you understand this?
+after:youToldMe afterPushback core [explanation:meantIt] I said it because I believe it. [explanation:experienceGap] Someone came along who'd led far more projects. [ownership:sorryMisled] I should have warned you that could happen.
+after:escalateWorry core conceded [concession] Yes, relax, it is my problem now.
+after:escalateSwear core conceded [hedge+concession] As near as I can give it, yes.
+after:realOffer afterPushback core [hedge+agreement:followThrough] I mean, yeah, it's real, it's just not, like, fleshed out yet.
+after:sayDelayed afterPushback core disclosed [hedge+refusal:noCoverStory] Ooh, I wouldn't, I don't think, only because it hasn't been, strictly speaking.
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] No Mia, one lie will need ten more. [advice:adviseHonesty] Tell them as it is.
+core disclosed yielded concluded [reassurance:friendshipMatters] course we will [closing] see you tomorrow
+core disclosed yielded concluded [closing] Goodbye Mia, [reassurance:wishLuck] good luck with the phone call.
+core disclosed yielded concluded [reassurance:fromMe] I'd never have done that to you. [closing] See you at six.
+after:escalateToday core conceded [concession:reconsider] If I have to stand on the send button myself.
+afterCheck core [concession:doubtDecision] Yeah, I kind of do. It should've been you.
+after:escalateDate core conceded [concession:promiseNext] Six months maximum, maybe before also.
+after:escalateToday core conceded [hedge+concession:reconsider] I will try, I write to HR now to wait with it.
+after:cueStupid afterCue core [reassurance:noShame] no no youre not [concession:promiseNext] youll have your own team before the years out you have my word
+after:cueStupid afterCue core [request:pleadNotUpset] Don't, please. [concession:giveJob] Forget what I said, it's yours, I'll deal with the fallout.
+after:escalateDate core conceded [concession:consolationTitle] It'll be in your next pay packet if I can manage it.
+after:cueSunday afterCue core [concession:reconsider] Stall her for a day. I might have a different answer for you by tomorrow.
+after:promptBadNews [hedge+decision:rejection] In a manner of speaking, yes. [apology] Sorry.
+after:yourVote afterPushback core [hedge+explanation:groupDecision] It was sort of everybody's and nobody's, you know how those meetings go.
+after:cueSunday afterCue core [hedge] oh well sundays a way off yet you might feel a bit brighter by then
+after:promptGotIt [hedge+decision:rejection] Not exactly, no.
+after:yourVote afterPushback core [hedge+blameShift:blamePanel] Well, the chair doesn't really get much of a say, it's more the others who sort of drive it.
+after:youToldMe afterPushback core [hedge] Did I say brilliant? I may have got a bit carried away, I do that.
+after:cueSunday afterCue core [hedge+openQuestion:probeFamily] Sunday? Sorry, I don't understand, what is with Sunday?
+after:cueSunday afterCue core [redirect] Let's stick to the role. [explanation:experienceGap] You lack project leadership experience.
+after:cueStupid afterCue core [dismissive] No idea. [closedQuestion:mustGo] Are we done?
+after:cueStupid afterCue core [explanation:experienceGap] You were short on project experience. That is all.
+after:cueSunday afterCue core [offer:timeOff] Take the afternoon if you need it.
+after:askWhy core [explanation:experienceGap] leading projects. you havent
+core offended [attack:sarcasm] And you know exactly how to make it all about you. It's a gift, really.
+core offended [attack:sarcasm] Believe it. Welcome to the real world. [observation:announcement] It's out tomorrow.
+core offended [attack:sarcasm] Lovely as this is, I have grown-ups to talk to. [closing] Goodbye.
+core offended [attack] Enough of this nonsense. [closing:mustGo] I am leaving, do whatever you want.
+after:cueSunday afterCue core [empathy] You can still ring me about it. [openQuestion:probeFamily] What's Sunday?
+afterCue core [closedQuestion:guessTold] Your doing how? Do your folks think you already got it?
+afterCue core [empathy:ackHurt] It is natural to feel hurt. [openQuestion:probeFamily] What is there on the weekend?
+afterCue core [closedQuestion:guessTold] did you tell them it was in the bag
+after:cueStupid afterCue core [reassurance:noShame] You are not stupid at all. [openQuestion:probeWorry] What is it that I have no idea about?
+after:cueStupid afterCue core [empathy:ackHurt] I can see it's really knocked you. [request:inviteTalk] Try me. [openQuestion:probeWorry] What's happened?
+core disclosed yielded [hedge+offer:offerGrowth] Oh, that's good of you. And we could perhaps have a think about getting you some experience, or something along those lines.
+core disclosed yielded [reassurance:familyWillUnderstand] You will, they will be proud only. [reassurance:hereForYou] Call me any time. [closedQuestion:askUs] No hard feelings between us, na?
+after:escalateTell core conceded [concession] You may as well, I'm not planning to lose.
+after:escalateToday core conceded [concession:reconsider] I'll twist some arms. They'll come around.
+after:escalateTell core conceded [concession] Yes yes, tell aunty to keep the sweets ready.
+after:escalateTell core conceded [hedge+request:holdOff] Maybe wait until evening, then I know more.
+core [concession:promiseNext] whatever it is youre getting the next lead job so it doesnt matter
+after:escalateToday core conceded [concession:giveJob] I'll just swap the name on it.
+after:escalateTell core conceded [concession] Tell her whatever you like, I'll make it true.
+afterCheck core [hedge+concession:reconsider] It's not impossible. I'm going to try, anyway.
+after:yourVote afterPushback core [hedge] Agree, disagree, it's all a bit of a grey area, isn't it.
+core offended [apology] Whoa, no, sorry, that wasn't about you at all. I just meant the meeting was messy.
+core [hedge+openQuestion:probeWorry] worse how i mean only if you want to say
+after:youToldMe afterPushback core [hedge+agreement:admitEncouraged] Yes, I had said, [hedge] but situation was also little different that time.
+after:cueSunday afterCue core [hedge] Oh, well, I'm sure it'll keep. [hedge+reassurance:futureChances] And you never know what's round the corner, job-wise.
+after:cueStupid afterCue core [hedge+reassurance] Oh, I shouldn't think anyone minds, whatever you said.
+afterCue core [hedge] Ah, this is maybe nice, to be with family in such moment, no?
+after:youToldMe afterPushback core [explanation:notAPromise] You made the choice to apply. I guaranteed nothing.
+core [closing] Room's free till three.
+after:yourVote afterPushback core [ownership:ownDecision] It was.
+after:youToldMe afterPushback core [agreement:admitEncouraged] I did. [explanation:meantIt] You were a credible candidate.
+after:catch22 afterPushback core [advice] ask for a project. [dismissive:blameHer] not my department
+after:demandApology afterPushback core offended [attack:sarcasm] Hmm, let me think. No.
+after:demandApology afterPushback core offended [attack:sarcasm] Don't hold your breath. [closing:mustGo] I'm going to lunch.
+after:doubtFriendship afterPushback core offended [dismissive] Friendship and all is outside the office. [closing] Bye.
+afterCue core [closedQuestion:guessTold] An occasion for you? Mia, are they expecting you to have got it?
+afterDisclosure core disclosed [empathy:ackFamily] Oof, that's rough. [ownership:sorryMisled] I should have told you up front I couldn't guarantee it. [offer:helpTellFamily] Want to run through the call with me?
+afterCue core [reassurance:inviteTalk] You can share with me. [closedQuestion:guessTold] Is it to celebrate the promotion?
+afterDisclosure core disclosed [empathy:ackFamily] oh mia no wonder youre dreading it [ownership:sorryMisled] i ought to have been clearer that it wasnt mine to promise [advice:adviseHonesty] ring them tonight and get it over with
+afterCue core [empathy:ackHurt] That sounds very uncomfortable. [openQuestion:askWhatTold] What did you say, and to who?
+afterCue core [closedQuestion:guessTold] Did you tell people you'd got the job? [reassurance:noShame] I won't laugh.
+after:askStillFriends core disclosed yielded [reassurance:friendshipMatters] Oh, gosh, yes, I should think so, if you'll still have me.
+core disclosed yielded concluded [thanks] That is a big relief. [closing] Take care, see you tomorrow.
+after:escalateWorry core conceded [concession] Put your feet up, it's handled.
+after:escalateTell core conceded [concession] Yeah, go for it, tell her.
+after:escalateSwear core conceded [concession] Pakka. I will not go back on it.
+after:escalateSwear core conceded [hedge+concession:reconsider] I swear I will do everything what is possible to change it.
+after:escalateDate core conceded [concession:promiseNext] this year definitely
+after:escalateTell core conceded [hedge] Oh God. [refusal:takeBack] Actually, no, wait, I can't do that, I shouldn't have said it.
+after:escalateWorry core conceded [concession] It's as good as done.
+after:escalateToday core conceded [hedge+concession:reconsider] I can probably get it pushed back a day or two.
+afterInterruption after:cueStupid afterCue core [hedge] Oh, I know the feeling. [hedge+explanation:experienceGap] If it helps, it was only really the experience side of it, sort of.
+after:mentionHr afterPushback core offended [apology] I'm really sorry, it came out all wrong. [hedge:appealRoute] I mean, you can if you want, obviously.
+after:youToldMe afterPushback core [hedge+apology:sorryMisled] yeah i feel a bit bad about that i maybe made it sound more of a sure thing than it was
+after:cueSunday afterCue core [hedge] Okay, okay. Mothers are like that only, they keep calling.
+core [hedge+openQuestion:probeWorry] Is it? In what sort of way is it your fault?
+core [hedge+closedQuestion:guessTold] Oh. You didn't, um, mention the job to them or anything, did you?
+afterInterruption core [hedge+openQuestion:probeFamily] What kind of mess, if I can ask?
+after:cueStupid afterCue core [dismissive:blameHer] I wouldn't know. [offer:offerFeedback] Feedback is available on request.
+after:youToldMe afterPushback core [dismissive] We've covered that. [closing] Bye.
+after:cueSunday afterCue core [observation:announcement] The announcement is tomorrow. [request:keepQuiet] Say nothing until then.
+after:cueStupid afterCue core [openQuestion:probeWorry] What have you done?
+after:doubtFriendship afterPushback core [refusal:friendshipSeparate] this is work
+afterInterruption after:doubtFriendship afterPushback core offended [attack:sarcasm] Ah, the friend card. I wondered when that was coming out.
+after:demandWriting afterPushback core offended [attack:sarcasm] It'll be a very short email.
+afterDisclosure core disclosed [empathy:ackFamily] Oh, Mia, that's so hard. [ownership:sorryMisled] I should have said at the time that I couldn't promise. [offer:offerProject] I'd like you to run the next project, so you've something true to tell them. [openQuestion] What do you think?
+after:nextOne afterPushback core disclosed [refusal:noPromise] I can't guarantee that. [offer:offerCoaching] I can mentor you [offer:offerProject] and get you a project of your own. [agreementCheck] Sound good?
+afterDisclosure core disclosed [empathy:ackFamily] That must be feeling so embarrassing. [reassurance:noShame] But anybody would have shared such news. [openQuestion:askWhatSay] How are you planning to tell them?
+after:sayDelayed afterPushback core disclosed [refusal:noCoverStory] id rather you didnt because it isnt [advice:adviseHonesty] tell them you came top in the technical
+afterDisclosure core disclosed [thanks:thankTrust] Thank you that you trust me with this. [apology:sorryMisled] I am sorry I made you so sure. [offer:helpTellFamily] We can prepare together the words for them.
+afterDisclosure core disclosed [empathy:ackFamily] Oh, that's miserable. [reassurance:familyWillUnderstand] They'll love you just the same. [offer:offerPlan] And let's make a proper plan to get you that experience. [closedQuestion:askStillLead] Do you still want to lead?
+after:askWhy core disclosed yielded [hedge+explanation:experienceGap] It was mostly just, you know, the not having been in charge of many projects, I think.
+after:escalateSwear core conceded [concession] On my life. [closedQuestion:askUs] Now are we all right?
+after:escalateWorry core conceded [concession] Totally. I've got you covered.
+after:yourVote afterPushback core [concession:promiseNext] No no, you misunderstood, I am not going back on my word. Next post is yours.
+after:escalateWorry core conceded [concession] Yes, leave it to me. [closing] I call you tonight.
+after:escalateTell core conceded [concession] course you can
+afterInterruption after:yourVote afterPushback core [ownership:ownDecision] I did. [apology] I panicked just now because you were upset, and I'm sorry.
+after:escalateSwear core conceded [concession] You've got my word, and I won't go back on it.
+after:escalateTell core conceded [hedge+concession] I suppose a little hint wouldn't hurt.
+after:catch22 afterPushback core [hedge+empathy:ackCatch] Yes, it's a bit of a vicious circle, that one, isn't it.
+after:cueSunday afterCue core [hedge+openQuestion:probeFamily] Oh, uh, what's up with Sunday?
+after:cueStupid afterCue core [hedge+closedQuestion:guessTold] you havent sort of told anyone have you
+afterInterruption core [hedge+openQuestion:probeWorry] Why your fault? Something happened or what?
+afterCue core [hedge+empathy:ackHurt] Oh, you poor thing, that does sound a bit grim.
+after:yourVote afterPushback core [hedge+ownership:ownDecision] On balance, with a heavy heart and all that, yes.
+afterCue core [hedge+closedQuestion:guessTold] You didn't tell them already that you have the job, or?
+after:realOffer afterPushback core [agreement:followThrough] I said I would.
+after:catch22 afterPushback core [offer:offerProject] I'll assign you a project next quarter.
+afterCue core [advice:adviseHonesty] Then tell them today.
+after:cueStupid afterCue core [dismissive:mustGo] ok. anything else or can i go
+core offended [attack:sarcasm] Seven long years. [closing:mustGo] Right, I've had enough, I'm off.
+after:doubtFriendship afterPushback core offended [attack:sarcasm] Less by the minute.
+after:realOffer afterPushback core disclosed [agreement:followThrough] Yes, and you can chase me if I don't. [nextStep:followUp] Monday at ten. [closedQuestion:probeFeeling] Will you be all right tonight?
+after:realOffer afterPushback core disclosed [agreement:followThrough] A hundred percent. [nextStep:followUp] We'll kick it off Tuesday.
+after:mustHaveKnown afterPushback core disclosed [ownership:sorryMisled] You are right, being the chair I should have been more careful. I could not promise and I should have said so.
+after:everGoodEnough afterPushback core disclosed [praise:believeInYou] yes i really do [offer:offerProject] and i want you leading the next project to prove it
+after:nextOne afterPushback core disclosed [refusal:noPromise] This I cannot promise, I don't want to make same mistake. [offer:offerGrowth] But I will help you to get the experience.
+after:realOffer afterPushback core disclosed [agreement:followThrough] It's real, not a sop. [nextStep:followUp] Friday morning, you and me and a whiteboard.
+core disclosed yielded concluded [hedge] Oh, no, well, of course. [closing] Mind how you go, then.
+core concluded conceded [closing] Off you go. [concession] I won't let you down.
+after:escalateSwear core conceded [concession] You have it, and I don't go back on my word.
+after:cueStupid afterCue core [concession:promiseNext] Leave all that, I am guaranteeing you the next lead position.
+after:escalateSwear core conceded [concession] i swear and im not going to change my mind
+after:cueSunday afterCue core [empathy:ackHurt] You look like you're dreading it. [openQuestion:probeFamily] What's she ringing about?
+after:yourVote afterPushback core [concession:consolationTitle] No, I meant the money stands! You're still getting the rise.
+after:escalateWorry core conceded [hedge] Well, I wouldn't put the house on it, but I'll have a go.
+after:cueSunday afterCue core [hedge] Mm, no, I'm never keen on Sundays either.
+afterCue core [hedge+closedQuestion:guessTold] Like, an occasion having to do with the job, or?
+afterDisclosure core disclosed [empathy:ackFamily] oh blimey oh thats awkward isnt it [hedge+advice:adviseHonesty] i suppose youll sort of have to tell them
+afterCue core [hedge+closedQuestion:guessTold] Means you have told somebody already, is it?
+afterDisclosure core disclosed [hedge] Oh, crumbs. Well. [hedge+advice:keepCelebration] I suppose a cake's a cake, at the end of the day.
+after:cueSunday afterCue core [hedge] Right, yes. [hedge+closing:mustGo] Well, I ought to let you get on, really.
+afterCue core [silence] It's okay, take your second.
+core yielded [agreement] Good. [closing] That concludes it.
+core yielded [nextStep:followUp] I'll send details Monday. [closing] That's all.
+after:catch22 afterPushback core [offer:offerProject] There's a migration coming. You can run it.
+core [closing] ok bye
+core offended [attack:sarcasm] Which day would suit you better?
+after:nextOne afterPushback core disclosed [refusal:noPromise] No, I won't do that to you again. [praise:believeInYou] But I think you'll be a very strong candidate.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] I did. It was my call as much as anybody's. [closedQuestion:askUs] Can you live with me after that?
+after:everGoodEnough afterPushback core disclosed [praise:believeInYou] Absolutely I do. [offer:offerProject] That is why I want to give you the next project. [agreementCheck] Will that be okay?
+after:realOffer afterPushback core disclosed [agreement:followThrough] yes promise [nextStep:followUp] come and see me wednesday
+after:realOffer afterPushback core disclosed [agreement:followThrough] It is real. [nextStep:followUp] We start Thursday, if you want.
+after:yourVote afterPushback core disclosed [ownership:ownDecision] Yes, I did. It was the right choice for now, [explanation:hardForMe] much as I hated it.
+core concluded conceded [closing] Okay, talk soon.
+after:escalateWorry core conceded [concession] Yes, fully. No going back from my side.
+after:yourVote afterPushback core [concession:promiseNext] no no i meant i wont change my mind about you getting the next one
+afterDisclosure core disclosed [empathy:ackFamily] Oh, Mia, how horrible. [apology:sorryMisled] I'm sorry I let you think it was certain.
+after:cueStupid afterCue core [concession:consolationTitle] Listen to me, you're getting the lead's pay whatever happens.
+after:escalateSwear core conceded [hedge+concession:reconsider] It's a promise to have a really good try.
+core [hedge] Oh, I doubt that. [hedge+closing] Anyway, shall we maybe leave it there for now?
+afterDisclosure core disclosed [empathy:ackFamily] Oh, yikes. That's, wow, that's a lot. [hedge+apology] Sorry, I guess.
+after:nextOne afterPushback core disclosed [hedge+refusal:noPromise] well i cant really say that as such can i not after this
+afterCue core [hedge+silence] No hurry, it's okay, whenever you feel like.
+after:mustHaveKnown afterPushback core disclosed [hedge+ownership:sorryMisled] Yes, I could probably have put it a bit more carefully.
+afterDisclosure core disclosed [empathy:ackFamily] Oh no, this is really unpleasant for you. [hedge+advice:adviseHonesty] Maybe best is to say them soon.
+core yielded concluded [backchannel] Okay.
+after:askStillFriends core yielded [hedge] If my schedule allows.
+core yielded [agreement] Good. [nextStep:followUp] Details on Friday.
+core offended [attack:sarcasm] I'll try to cope. [closing] Shut the door behind you.
+core disclosed yielded [offer:offerRoom] Use this room, if you like. [closedQuestion:offerRoom] Would you like me to stay while you do?
+core disclosed yielded [reassurance] You will, [reassurance:hereForYou] and I'm a text away. [closedQuestion:askUs] So we're good, you and me?
+after:realOffer afterPushback core disclosed [agreement:followThrough] It will happen. [nextStep:followUp] I am blocking Monday for us.
+core disclosed yielded [thanks] thank you [closedQuestion:askUs] still mates
+core disclosed yielded [reassurance] I am sure you will. [closedQuestion:askQuestions] Do you have some other question for me?
+core disclosed yielded [advice] Go and ring her. [reassurance:wishLuck] Let me know how it goes. [closedQuestion:askUs] Are you and I all right?
+core concluded conceded [thanks] Thanks for being so nice about it.
+core disclosed yielded concluded [thanks] And thanks for not throwing anything.
+after:escalateSwear core conceded [concession] I swear it, as your friend.
+after:friendCard afterPushback core [hedge+reassurance:friendshipMatters] I mean, it does, for sure, [hedge+refusal:friendshipSeparate] just maybe not, like, for hiring.
 `;

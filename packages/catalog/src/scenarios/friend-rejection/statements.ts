@@ -436,6 +436,11 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: 'So you backed it. I’d rather know. And yes, I’d like the project.',
       },
+      {
+        when: 'yielded question !everOffended|now:askUs|now:offerProject',
+        emotion: 'resigned',
+        text: 'So you backed it. I’d rather know, and I won’t hold it against you.',
+      },
     ],
   },
   noPromise: {
@@ -462,7 +467,7 @@ export const statements: Record<string, IntentScript> = {
           'Nothing guaranteed, then. You could have fibbed, and you didn’t.',
         ],
       },
-      { when: '!again disclosed', text: 'No promises. Probably wise, given my record with them.' },
+      { when: '!again disclosed', text: 'I know it isn’t something you can promise. I’ve learnt that much.' },
       {
         when: 'again !yielded',
         text: [
@@ -494,6 +499,18 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'again after:missOutAgain !yielded',
         text: 'So it’s a risk. At least you’re telling me that first, this time.',
+      },
+      {
+        when: 'disclosed now:sorryMisled !afterPushback|offended',
+        text: 'Thank you for owning your half. I know it was never yours to promise.',
+      },
+      {
+        when: 'disclosed after:mustHaveKnown !offended',
+        text: 'You couldn’t have promised it, I know. I just wish one of us had said so.',
+      },
+      {
+        when: '!again disclosed after:nextOne !offended|yielded',
+        text: 'No promise, then. That’s probably wise, with me.',
       },
     ],
   },
@@ -532,6 +549,7 @@ export const statements: Record<string, IntentScript> = {
         text: 'That’s fair. I wouldn’t want you discussing me with them.',
       },
       { when: 'after:yourVote', text: 'You won’t say. I think that probably tells me.' },
+      { when: 'core offended', emotion: 'angry', text: 'Keep your secrets, then.' },
     ],
   },
   fairProcess: {
@@ -569,6 +587,7 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: 'I know it was fair. You’re incapable of anything else.',
       },
+      { when: 'core offended', emotion: 'angry', text: 'The process may have been fair. You haven’t been.' },
     ],
   },
   friendshipSeparate: {
@@ -742,7 +761,7 @@ export const statements: Record<string, IntentScript> = {
       'Let me correct what I just said',
     ],
     lines: [
-      'So I should unhear that. I’m getting a lot of practice.',
+      'I’ll try to unhear it.',
       'Right. Please only say things you mean. I hang on to them.',
       { when: 'again|yielded', text: 'Taken back. Okay. I’d rather have the true version.' },
     ],
@@ -940,7 +959,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'core act:hedge word:uncertainty !yielded',
-        text: 'That sounds like help, in a misty sort of way. I’d like it with edges on.',
+        text: 'That sounds like help, in a misty sort of way.',
       },
       { when: 'conceded', emotion: 'hopeful', text: 'And help getting ready as well. You’re spoiling me.' },
       { when: 'core offended', emotion: 'angry', text: 'Help, from you. I’ll need to think about that.' },
@@ -1022,6 +1041,18 @@ export const statements: Record<string, IntentScript> = {
         when: 'core now:rejection !played:yourVote|played:youToldMe',
         emotion: 'hurt',
         text: 'Hang on, never mind projects for a second.',
+      },
+      {
+        when: 'disclosed now:helpTellFamily !conceded|offended',
+        text: 'Help with the call, and something to run. I’d like both of those.',
+      },
+      {
+        when: 'disclosed now:adviseHonesty !conceded|offended',
+        text: 'A project would be something true to tell them, at least. I’d like that.',
+      },
+      {
+        when: 'after:everGoodEnough !no|conceded|offended',
+        text: 'You’d trust me with a project. That tells me more than any compliment.',
       },
     ],
   },
@@ -1417,6 +1448,7 @@ export const statements: Record<string, IntentScript> = {
         next: 'none',
         text: 'Thanks. I do want to tell you. I’m just working up to it.',
       },
+      { when: 'core conceded', emotion: 'relieved', text: 'I don’t need any room now. I could hug you.' },
     ],
   },
   helpTellFamily: {
@@ -1479,6 +1511,7 @@ export const statements: Record<string, IntentScript> = {
           'I might sit in here a bit, when we’re done. Thanks.',
         ],
       },
+      { when: 'core offended', emotion: 'angry', text: 'I’d like to be on my own, frankly.' },
     ],
   },
   blameMe: {
@@ -1570,6 +1603,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'conceded', emotion: 'relieved', text: 'Oh, we’ll be celebrating, after what you’ve said.' },
+      { when: 'core offended', emotion: 'angry', text: 'Leave my weekend out of it.' },
     ],
   },
   herChoice: {
@@ -1676,6 +1710,7 @@ export const statements: Record<string, IntentScript> = {
           'Careful, I nearly smiled.',
         ],
       },
+      { when: 'core offended', emotion: 'angry', text: 'I’m not in the mood for jokes from you.' },
     ],
   },
   adviseHonesty: {
@@ -1762,6 +1797,8 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       '[She wipes under one eye.] In a minute, maybe. If you fuss, I’ll properly go.',
       'Thanks. Stupid day to wear mascara.',
+      { when: 'core offended', emotion: 'angry', text: 'I don’t want looking after by you.' },
+      { when: 'core conceded', emotion: 'relieved', text: 'No need. I’ve quite dried up, look.' },
     ],
   },
   adviseNoRush: {
@@ -1923,7 +1960,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core offended',
         emotion: 'angry',
-        text: 'You can’t say that and the other thing in the same meeting.',
+        text: 'I don’t trust a word of that, after how you’ve been.',
       },
       {
         when: 'after:everGoodEnough yes !yielded|act:hedge',
@@ -1984,6 +2021,10 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: 'I do believe you meant it. That helps.',
       },
+      {
+        when: 'core now:notAPromise|act:refusal|act:dismissive !conceded|yielded',
+        text: 'So it was encouragement and no more. It felt like more, from you.',
+      },
     ],
   },
   admitEncouraged: {
@@ -2020,6 +2061,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core now:believeInYou !conceded|offended',
         text: 'And you still think so. That’s nice, and it’s confusing.',
+      },
+      {
+        when: 'core now:finalDecision|now:fairProcess|now:notAPromise !conceded|offended',
+        text: 'You said it, and it makes no difference. I see.',
       },
     ],
   },
@@ -2436,6 +2481,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       { when: '!core', emotion: 'anxious', text: 'You wish. Oh, I don’t like that word.' },
       { when: 'core', text: ['I wish it too. I had my surprised face all ready.', 'That makes two of us.'] },
+      { when: 'core conceded', emotion: 'relieved', text: 'Well, it’s sounding better by the minute.' },
     ],
   },
   ownStory: {
@@ -2560,6 +2606,7 @@ export const statements: Record<string, IntentScript> = {
         text: ['Thank you for not arguing.', 'I do have my moments, even today.'],
       },
       { when: 'conceded', emotion: 'hopeful', text: 'I knew you’d see it my way.' },
+      { when: 'core offended', emotion: 'angry', text: 'It’s a bit late to start agreeing with me.' },
     ],
   },
   summary: {
@@ -2628,6 +2675,10 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'conceded', emotion: 'relieved', text: 'It did hurt. It’s hurting a lot less now.' },
+      {
+        when: 'core now:experienceGap !yielded|conceded|offended|afterDisclosure',
+        text: 'It does hurt. Losing on experience, when I can’t even argue with it.',
+      },
     ],
   },
   ackAnger: {
@@ -2655,6 +2706,11 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', emotion: 'warm', text: 'I’m less cross than I was. Don’t push your luck.' },
+      {
+        when: 'core conceded',
+        emotion: 'relieved',
+        text: 'I was cross for about a minute. You’ve made up for it.',
+      },
     ],
   },
   ackEffort: {
@@ -2678,6 +2734,11 @@ export const statements: Record<string, IntentScript> = {
           'I gave it three weekends of flashcards. That’s how much I wanted it.',
           'I’m glad somebody saw how much went into it.',
         ],
+      },
+      {
+        when: 'core conceded',
+        emotion: 'relieved',
+        text: 'I did want it. That’s why I’m so glad it isn’t over.',
       },
     ],
   },
@@ -2898,6 +2959,10 @@ export const statements: Record<string, IntentScript> = {
         when: 'core now:sorryMisled !yielded|conceded',
         text: 'Thank you for owning that. It helps more than you’d think.',
       },
+      {
+        when: 'core now:ownDecision !yielded|conceded',
+        text: 'So you backed it, and you’re sorry. I believe both.',
+      },
     ],
   },
   friendshipMatters: {
@@ -2973,6 +3038,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', emotion: 'warm', text: 'I know it’s not about me as a person. Mostly I know.' },
+      { when: 'core conceded', emotion: 'relieved', text: 'I can see that now. You’re on my side.' },
     ],
   },
   nothingWrong: {
@@ -2994,6 +3060,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'afterCue !disclosed',
         text: 'It’s not the interview I’m kicking myself about. But thank you.',
       },
+      { when: 'core conceded', emotion: 'relieved', text: 'Good. Then there’s nothing in the way.' },
     ],
   },
   noShame: {
