@@ -49,12 +49,13 @@ export const concepts: Record<string, string> = {
     'fired, fire you, sacked, sack you, replace you, another job, new job, out of a job, lose your job, p45',
   humanResources: 'hr, human resources',
   wednesday: 'wednesday',
+  friday: 'friday',
   remote:
     'from home, meeting room, quiet room, another room, book a room, headphones, elsewhere, somewhere else, somewhere quiet',
   automation: 'automate, automation, template, macro',
   remedy:
     'will you do, you will do, going to do, do about, intend, you suggest, you propose, your plan, solution',
-  identity: 'who, whom, which people, which team, which department, which floor',
+  identity: 'who, whom, names, which people, which team, which department, which floor',
   frequency: 'how often, how many, how much, happen a lot',
   missedWarning: `not tell me, not warn, not let me know, not flag, not you tell me, not you warn, not you let me know, not you say,
     not you flag, no warning`,

@@ -135,7 +135,7 @@ export const mistakes: Record<string, IntentScript> = {
         when: 'core !concluded',
         text: [
           'Thank you. I knew it would make sense once you had the context.',
-          'That’s how I see it. An odd month, and nothing that needs changing.',
+          'That’s good of you. We’ll put it down to an odd month, then.',
         ],
       },
       {
@@ -148,7 +148,7 @@ export const mistakes: Record<string, IntentScript> = {
         when: 'core',
         text: [
           'So you’re happy to put it down to circumstances?',
-          'Does that mean we can leave things as they are?',
+          'I may be hearing what I want to here. Can we leave things as they are?',
         ],
       },
     ],
@@ -362,6 +362,11 @@ export const mistakes: Record<string, IntentScript> = {
       'There’s never been a wrong number in that report. I didn’t deserve that.',
       'That isn’t feedback, it’s an insult. I don’t know what I’m meant to do with it.',
       'I see. So that’s your estimate of me.',
+      {
+        when: 'act:closing',
+        emotion: 'withdrawn',
+        text: '[He stands.] If that’s your estimate of me, we had better stop.',
+      },
     ],
   },
   insultCharacter: {
@@ -482,11 +487,19 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     emotion: 'hurt',
     lines: [
-      'Very good. I’d laugh, if it weren’t my work we were discussing.',
+      'That’s my work you’re scoring points off. I wish you wouldn’t.',
       'You can be cross with me without having a dig.',
       '[He doesn’t smile.] I can do without the sarcasm.',
-      'Right. I’m a figure of fun. Useful to know.',
+      'That was a cheap shot, and I think you know it.',
       'Sneering at me won’t get it out any sooner.',
+      {
+        when: 'act:closing',
+        emotion: 'withdrawn',
+        text: [
+          '[He gets up.] A parting shot, too. I’ll be at my desk.',
+          'We’ll end on that, then. [He collects his notebook.]',
+        ],
+      },
     ],
   },
   dropRecord: {

@@ -99,7 +99,7 @@ export const moves: Record<string, MoveScript> = {
   },
   threeReasons: {
     kind: 'pushback',
-    when: 'core !disclosed !said:pattern !everOffended !said:noExcuses !word:luck !now:probeCause !said:probeOtherWork|said:guessSales|said:askSalesWho|said:probePhone !said:declineSales|said:reportFirst|said:askOwnPart|said:askOwnership !said:probeInvite',
+    when: 'core !disclosed !now:takeWork|now:moveDeadline|now:excuseHim !said:pattern !everOffended !said:noExcuses !word:luck !now:probeCause !said:probeOtherWork|said:guessSales|said:askSalesWho|said:probePhone !said:declineSales|said:reportFirst|said:askOwnPart|said:askOwnership !said:probeInvite',
     expects: [
       'pattern',
       'ackObstacles',
@@ -183,19 +183,25 @@ export const moves: Record<string, MoveScript> = {
   },
   fewHours: {
     kind: 'pushback',
-    when: '!disclosed !said:stillLate !said:impact !said:clientComplained !everOffended !now:warnEarly !now:checkIn !said:noCaveats !now:sendStatus !now:blockTime !now:prioritise',
+    when: '!disclosed !act:offer|act:concession !said:formalStep !said:stillLate !said:impact !said:clientComplained !everOffended !now:warnEarly !now:checkIn !said:noCaveats !now:sendStatus !now:blockTime !now:prioritise',
     expects: ['stillLate', 'clientComplained', 'impact', 'deadlineStands', 'acceptTrying'],
     emotion: 'defensive',
     lines: [
-      'For scale, we’re mostly talking about a few hours. Does that really matter to anyone?',
-      'It’s generally only been a few hours over. Is that really so serious?',
+      'For scale, though, it’s mostly been a few hours late. Does that really matter to anyone?',
+      'Still, the report’s generally only been a few hours over. Is that really so serious?',
     ],
     answers: [
+      { when: 'holds act:retreat|act:concession', lines: ['Then I won’t lose sleep over the odd hour.'] },
       { when: 'yes', means: 'held', states: 'stillLate' },
       {
         when: 'holds',
         means: 'held',
         lines: ['So those hours do count with them.', 'All right, it matters more than I’d assumed.'],
+      },
+      {
+        when: 'no !word:client|word:complaint',
+        means: 'conceded',
+        lines: ['Good. A few hours’ grace, then.'],
       },
       { when: 'act:hedge', lines: ['Not ideal, but not a catastrophe, then.'] },
     ],
@@ -219,6 +225,10 @@ export const moves: Record<string, MoveScript> = {
         when: 'said:commitNoon|said:deadlineStands',
         text: 'Guaranteeing noon might mean skipping the checks, mind. I’d assumed accuracy came first.',
       },
+      {
+        when: 'everConceded',
+        text: 'If it has to be noon, mind, the checks may suffer. I’d assumed you’d want it right first.',
+      },
     ],
     answers: [
       {
@@ -239,7 +249,7 @@ export const moves: Record<string, MoveScript> = {
   },
   friday: {
     kind: 'pushback',
-    when: '!disclosed !now:deadlineStands !offended !everOffended !now:commitNoon !now:noCaveats !said:formalStep !now:warnEarly !now:checkIn !after:ownPace',
+    when: '!disclosed !act:closing !word:extension|act:concession|now:moveDeadline|now:takeWork|now:acceptTrying !now:deadlineStands !offended !everOffended !now:commitNoon !now:noCaveats !said:formalStep !now:warnEarly !now:checkIn !after:ownPace',
     tier: 2,
     expects: ['deadlineStands', 'moveDeadline', 'commitNoon', 'impact'],
     emotion: 'hopeful',
@@ -271,12 +281,12 @@ export const moves: Record<string, MoveScript> = {
   },
   upstream: {
     kind: 'pushback',
-    when: '!disclosed !offended !now:noExcuses !now:askOwnership !said:probeOtherWork|said:guessSales|said:askSalesWho',
+    when: '!disclosed !offended !afterCue !now:ackObstacles|now:chaseData|now:prioritise !now:noExcuses !now:askOwnership !said:probeOtherWork|said:guessSales|said:askSalesWho',
     tier: 2,
     expects: ['ownIt', 'warnEarly', 'noWarning', 'pattern', 'chaseData', 'sendPartial'],
     emotion: 'defensive',
     lines: [
-      'I am last in the chain, remember. Everybody else’s delays land on me.',
+      'Bear in mind, though, I’m last in the chain. Everybody else’s delays land on me.',
       'The thing is, I depend on other teams’ data. The timing is mostly down to them.',
     ],
     answers: [
@@ -293,7 +303,10 @@ export const moves: Record<string, MoveScript> = {
           },
         ],
       },
-      { when: 'assent|yes', lines: ['It’s a real constraint, anyway, even if it isn’t the whole picture.'] },
+      {
+        when: 'assent|yes !act:offer',
+        lines: ['It’s a real constraint, anyway, even if it isn’t the whole picture.'],
+      },
     ],
     hint: {
       aim: 'Point to what he does control',
@@ -310,8 +323,8 @@ export const moves: Record<string, MoveScript> = {
     expects: ['sameStandard', 'pattern', 'clientComplained', 'belittle', 'notPolicing'],
     emotion: 'defensive',
     lines: [
-      'I’m hardly the only person here who’s missed a deadline. It does feel a bit selective.',
-      'Other people’s work slips too, and I don’t see them in this room.',
+      'Can I say, though, I’m hardly the only person here who’s missed a deadline. It does feel a bit selective.',
+      'Mind you, other people’s work slips too, and I don’t see them in this room.',
       {
         when: 'now:checkIn',
         text: 'Nobody else on the team gets checked up on, mind. It does feel a bit selective.',
@@ -344,8 +357,8 @@ export const moves: Record<string, MoveScript> = {
     expects: ['reportIsYours', 'takeWork', 'prioritise'],
     emotion: 'hopeful',
     lines: [
-      'If someone else wrote the summary page, I’d save an hour. Could you take that bit?',
-      'On tight weeks I could send you the raw tables. Would you finish it off?',
+      'Here’s an idea. If someone else wrote the summary page, I’d save an hour. Could you take that bit?',
+      'One option: on tight weeks I could send you the raw tables. Would you finish it off?',
     ],
     answers: [
       { when: 'no', means: 'held', states: 'reportIsYours' },
@@ -373,8 +386,8 @@ export const moves: Record<string, MoveScript> = {
     expects: ['noCaveats', 'acceptTrying', 'commitNoon', 'warnEarly'],
     emotion: 'hopeful',
     lines: [
-      'Suppose I promise to try my very best, barring surprises. Would that do?',
-      'I can offer you noon most weeks, as long as nothing comes up. Is that good enough?',
+      'On the deadline, suppose I promise my very best, barring surprises. Would that do?',
+      'What I can offer is noon most weeks, as long as nothing comes up. Is that good enough?',
     ],
     answers: [
       { when: 'no', means: 'held', states: 'noCaveats' },
@@ -425,13 +438,13 @@ export const moves: Record<string, MoveScript> = {
   },
   longHours: {
     kind: 'pushback',
-    when: '!disclosed !said:noOvertime !said:orderOut',
+    when: '!disclosed !said:noOvertime !said:orderOut !now:moveDeadline|now:goodWork|now:takeWork',
     tier: 3,
     expects: ['goodWork', 'ackPressure', 'probeOtherWork', 'notInTrouble', 'commitNoon', 'noOvertime'],
     emotion: 'hurt',
     lines: [
       'I’m here until eight most nights, you know. I don’t see how I could work any harder.',
-      'It’s not as if I’m idle. I do longer hours than anyone on the team.',
+      'And it’s not as if I’m idle, you know. I do longer hours than anyone on the team.',
     ],
     answers: [
       {
@@ -460,9 +473,9 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'guarded',
     lines: [
       'In fairness, the sales jobs do win business. If there’s a big deal on, can the report wait?',
-      'Some of those pitches are worth a fortune. Could the really urgent ones still go first?',
+      'Thing is, some of those sales pitches are worth a fortune. Could the really urgent ones still go first?',
       {
-        when: 'now:commitNoon|now:warnEarly|now:checkIn',
+        when: 'now:commitNoon|now:warnEarly|now:checkIn|now:noCaveats|now:askCommitment',
         text: 'One thing first. If sales have a really big deal on, can the report wait?',
       },
       {
@@ -660,8 +673,8 @@ export const moves: Record<string, MoveScript> = {
     expects: ['probeOtherWork', 'probeCause', 'guessSales', 'ackPressure', 'probeInvite', 'askSalesWho'],
     emotion: 'guarded',
     lines: [
-      'The report would be fine if I ever got a Wednesday to myself. Anyway.',
-      'I’d normally have slack, only Wednesdays fill up with other bits and pieces. Never mind.',
+      'Honestly, the report would be fine if I ever got a Wednesday to myself. Anyway.',
+      'Thing is, I’d normally have slack, only Wednesdays fill up with other bits and pieces. Never mind.',
     ],
     answers: [],
   },
@@ -691,7 +704,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['probeOtherWork', 'probeInvite', 'guessSales', 'ackPressure', 'askSalesWho'],
     emotion: 'withdrawn',
     lines: [
-      'If you only went by my official task list, you’d think I had loads of time.',
+      'Mind you, if you only went by my official task list, you’d think I had loads of time.',
       'Funny thing is, some people here think I’m incredibly fast. Forget I said that.',
     ],
     answers: [],
@@ -721,6 +734,11 @@ export const moves: Record<string, MoveScript> = {
       { when: 'yes|assent', means: 'held', states: 'commitNoon' },
       { when: 'word:noon', means: 'held', states: 'commitNoon' },
       { when: 'no', lines: ['Not quite that strict, then. I’ll aim for it regardless.'] },
+      {
+        when: 'act:concession|now:acceptTrying',
+        lines: ['A target more than a vow, then. I’ll still go for it.'],
+      },
+      { when: 'holds|act:request|act:agreement !question', means: 'held', states: 'commitNoon' },
       { when: 'act:hedge', lines: ['I’ll take that as Thursday noon, softly put.'] },
     ],
     hint: {
@@ -735,8 +753,8 @@ export const moves: Record<string, MoveScript> = {
     expects: ['commitNoon', 'deadlineStands', 'moveDeadline'],
     emotion: 'puzzled',
     lines: [
-      'We haven’t actually pinned down delivery. When do you need it from now on?',
-      'What time are you holding me to, exactly?',
+      'I’d like to write it down exactly. When do you need it from now on?',
+      'Just for my notes, what time are you holding me to?',
     ],
     answers: [{ when: 'word:noon', means: 'held', states: 'commitNoon' }],
     hint: {
@@ -751,7 +769,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'thoughtful',
     lines: [
       'And if something really does break one week, what do you want me to do?',
-      'Say it’s Wednesday night and it’s looking doubtful. What should I do then?',
+      'A practical point, though. Say it’s Wednesday night and the report’s looking doubtful. What should I do then?',
     ],
     answers: [
       { when: 'word:warning', means: 'held', states: 'warnEarly' },
@@ -928,7 +946,7 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'yes|assent|act:concession',
         means: 'conceded',
-        lines: ['Perfect. It’ll sound better from you.', 'Thanks. They like you more anyway.'],
+        lines: ['Perfect. It’ll sound better from you.', 'Thank you. I was dreading those calls.'],
       },
       {
         when: 'act:hedge',
@@ -988,7 +1006,7 @@ export const moves: Record<string, MoveScript> = {
   },
   coldReasons: {
     kind: 'pushback',
-    when: 'offended !said:noExcuses !disclosed !now:probeCause !said:orderOut',
+    when: 'offended !said:noExcuses !disclosed !act:closing !now:probeCause !said:orderOut',
     expects: ['noExcuses', 'pattern', 'probeCause', 'ownIt', 'askObstacles'],
     emotion: 'guarded',
     lines: [
@@ -1003,7 +1021,7 @@ export const moves: Record<string, MoveScript> = {
   },
   coldTone: {
     kind: 'pushback',
-    when: 'offended !said:orderOut',
+    when: 'offended !said:orderOut !act:closing',
     expects: ['commitNoon', 'formalStep'],
     emotion: 'guarded',
     lines: [
@@ -1018,12 +1036,12 @@ export const moves: Record<string, MoveScript> = {
   },
   coldEffort: {
     kind: 'pushback',
-    when: 'offended !said:orderOut !now:insultCharacter',
+    when: 'offended !said:orderOut !now:insultCharacter !act:closing',
     expects: ['noOvertime', 'goodWork', 'commitNoon'],
     emotion: 'guarded',
     lines: [
       'I’ve given this place a lot of evenings, to be talked to like this.',
-      'One bad month, after two good years. I’d have hoped that counted.',
+      'It’s one bad month, though, after two good years. I’d have hoped that counted.',
     ],
     answers: [{ when: 'no|holds', means: 'held', lines: ['Only the deadline counts, then. I understand.'] }],
     hint: {
@@ -1041,6 +1059,19 @@ export const moves: Record<string, MoveScript> = {
       'While we’re at it, would Monday morning do at a pinch?',
     ],
     answers: [
+      {
+        when: 'word:friday holds !word:noon',
+        means: 'held',
+        lines: ['Monday’s out, then. That was greedy of me.'],
+      },
+      {
+        when: 'word:friday !yes !word:noon !now:deadlineStands|now:takeBack',
+        means: 'conceded',
+        lines: [
+          'Friday as the outer limit, then. That’s still plenty.',
+          'I’ll keep it to Friday if I possibly can.',
+        ],
+      },
       {
         when: 'no|holds',
         means: 'held',
@@ -1078,11 +1109,14 @@ export const moves: Record<string, MoveScript> = {
   },
   sharpTone: {
     kind: 'pushback',
-    when: 'act:attack|word:profanity|word:abuse !offended !act:empathy !act:apology !act:reassurance !act:hedge',
+    when: 'act:attack|word:profanity|word:abuse !act:closedQuestion|act:agreementCheck|now:warnEarly !offended !act:empathy !act:apology !act:reassurance !act:hedge',
     expects: ['commitNoon', 'noExcuses', 'notInTrouble'],
     emotion: 'hurt',
     lines: ['You could put it less harshly, though.', 'I could do without the edge in your voice, though.'],
-    answers: [{ when: 'no|holds', means: 'held', lines: ['You’re cross. I’ve taken that in.'] }],
+    answers: [
+      { when: 'act:apology', lines: ['That’s all right. I may be a bit thin-skinned today.'] },
+      { when: 'no|holds', means: 'held', lines: ['You’re cross. I’ve taken that in.'] },
+    ],
     hint: {
       aim: 'Lower the temperature',
       lines: ['I’m sorry, that came out harshly. I need it by Thursday noon.'],
@@ -1130,7 +1164,7 @@ export const moves: Record<string, MoveScript> = {
   },
   smallJobs: {
     kind: 'pushback',
-    when: '!disclosed !offended said:probeOtherWork|said:guessSales|said:askSalesWho|said:probePhone|said:declineSales',
+    when: '!disclosed !offended !act:concession|act:retreat said:probeOtherWork|said:guessSales|said:askSalesWho|said:probePhone|said:declineSales',
     expects: [
       'reportFirst',
       'declineSales',
@@ -1151,7 +1185,10 @@ export const moves: Record<string, MoveScript> = {
         lines: [
           {
             when: '!now:warnEarly|now:commitNoon|now:checkIn',
-            text: ['So being obliging doesn’t get me off.', 'Small or not, they have to wait. I see.'],
+            text: [
+              'Being obliging has its limits, I suppose.',
+              'The client has a claim on me too. I do see that.',
+            ],
           },
         ],
       },
@@ -1167,7 +1204,7 @@ export const moves: Record<string, MoveScript> = {
   },
   sharpToneAgain: {
     kind: 'pushback',
-    when: 'played:sharpTone act:attack|word:profanity|word:abuse !offended !act:empathy !act:apology !act:reassurance !act:hedge',
+    when: 'played:sharpTone act:attack|word:profanity|word:abuse !act:closedQuestion|act:agreementCheck|now:warnEarly !offended !act:empathy !act:apology !act:reassurance !act:hedge',
     expects: ['commitNoon', 'noExcuses', 'notInTrouble'],
     emotion: 'hurt',
     lines: [
@@ -1175,6 +1212,7 @@ export const moves: Record<string, MoveScript> = {
       'I’m finding it hard to think while I’m being snapped at.',
     ],
     answers: [
+      { when: 'act:apology', lines: ['Thank you. Let’s carry on, more quietly.'] },
       {
         when: 'no|holds',
         means: 'held',
@@ -1234,7 +1272,7 @@ export const moves: Record<string, MoveScript> = {
   },
   cueAlmost: {
     kind: 'cue',
-    when: 'core !disclosed !conceded afterCue now:notInTrouble|now:noShame|now:sameHere|act:reassurance|act:silence',
+    when: 'core !disclosed !conceded !now:commitNoon|now:warnEarly afterCue now:notInTrouble|now:noShame|now:sameHere|act:reassurance|act:silence',
     expects: ['askSalesWho', 'probeOtherWork', 'guessSales', 'probeInvite'],
     emotion: 'embarrassed',
     lines: [

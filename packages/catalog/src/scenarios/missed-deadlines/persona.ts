@@ -24,15 +24,15 @@ export const persona: PersonaScript = {
     [{ text: 'the report goes out by noon every Thursday' }],
     [{ when: 'said:warnEarly', text: 'I warn you early if it’s at risk' }],
     [
-      { when: 'disclosed said:routeRequests', text: 'sales go through you' },
+      { when: 'disclosed said:routeRequests', text: 'I can send sales to you' },
       { when: 'disclosed said:talkToSales', text: 'you back me with sales' },
       {
         when: 'disclosed said:declineSales|said:reportFirst|said:practiseNo|said:limitSales',
-        text: 'sales wait their turn',
+        text: 'sales don’t hold up the report',
       },
     ],
     [
-      { when: 'core said:checkIn', text: 'we review progress {onDate:checkIn}' },
+      { when: 'core said:checkIn !said:sendStatus', text: 'we review progress {onDate:checkIn}' },
       { when: 'said:checkIn', text: 'we check in on how it’s going' },
     ],
   ],

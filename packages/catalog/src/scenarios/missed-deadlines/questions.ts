@@ -90,6 +90,13 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed !offended core after:cuePhone',
         text: 'It’s messages like that one, really. Colleagues after small jobs. Never urgent, but they eat the day.',
       },
+      {
+        when: '!disclosed !offended core said:askSalesWho afterCue',
+        text: [
+          'I’d rather not give names or totals just yet. It’s small jobs for colleagues, and more of them than there should be.',
+          'It’s those same people and their small jobs. I’m not quite ready to land them in it.',
+        ],
+      },
     ],
   },
   probeOtherWork: {
@@ -814,6 +821,14 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       { when: 'offended !disclosed', text: 'Colleagues. I’m not naming anyone while you’re like this.' },
+      {
+        when: '!disclosed !offended again',
+        emotion: 'guarded',
+        text: [
+          'I’d really rather not name them. They only asked, and it comes to a fair few hours.',
+          'I know I’m dodging. I don’t want them blamed for something I agreed to.',
+        ],
+      },
     ],
   },
   askSalesVolume: {
@@ -980,6 +995,10 @@ export const questions: Record<string, IntentScript> = {
           'I’m signed up to Thursday noon, and you hear early if it’s ever at risk.',
           'What I’ve agreed to is noon on Thursday, every week, and no more silences.',
         ],
+      },
+      {
+        when: 'yielded acknowledged said:warnEarly said:checkIn said:commitNoon|said:deadlineStands !concluded !offended !afterPushback',
+        text: '[He finds the page.] Gladly.',
       },
     ],
   },

@@ -29,7 +29,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'acknowledged disclosed',
+      when: 'acknowledged disclosed !said:askOwnership|said:askOwnPart|said:ownIt',
       emotion: 'resigned',
       text: [
         'And I can’t pin it on sales. They asked, but I said yes and kept quiet. That’s mine.',
@@ -40,30 +40,64 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: '!acknowledged',
       emotion: 'resigned',
       text: [
-        'Fine. I’ll stop arguing. It has to be on time, whatever the reasons.',
-        'Well, I can see the reasons aren’t wanted. The lateness stops.',
+        'When it comes down to it, it has to be on time, whatever the reasons. So it will be.',
+        'Well, the reasons don’t help the client, I suppose. The lateness stops.',
       ],
     },
     { when: 'offended', emotion: 'withdrawn', text: 'I’m not going to argue any further. It’ll be on time.' },
+    {
+      when: 'acknowledged disclosed said:askOwnership|said:askOwnPart|said:ownIt !now:deadlineStands',
+      emotion: 'resigned',
+      text: [
+        'And I’ll stop haggling. It goes by noon on Thursday, every week, and that’s down to me.',
+        'So here’s my answer, with no small print: Thursday noon, every week. That’s mine to deliver.',
+      ],
+    },
+    {
+      when: 'core acknowledged now:commitNoon|now:noCaveats !now:askCommitment|now:deadlineStands !offended',
+      emotion: 'resigned',
+      text: [
+        'And yes to noon, every Thursday. The misses were mine, and so is the fix.',
+        'As for the deadline, yes. Every Thursday by twelve, and that’s on me.',
+      ],
+    },
+    {
+      when: 'act:hedge !acknowledged !offended',
+      emotion: 'resigned',
+      text: 'You’re too polite to insist, so I’ll say it myself. It has to be on time.',
+    },
+    {
+      when: 'core acknowledged now:askCommitment|now:deadlineStands !offended',
+      emotion: 'resigned',
+      text: ['It’s mine to fix, and I’m done haggling.', 'I let it slip, so I’m the one to put it right.'],
+    },
   ],
   readBack: [
     {
       emotion: 'relieved',
       text: [
-        'So, for the record: {terms}. No asterisks.',
-        'Summary, then: {terms}. Thanks for being fair about it.',
+        'So, for the record: {terms}. You can hold me to that.',
         'Here’s what I’ve written down: {terms}. I’d better get on.',
         'Key findings: {terms}. Shortest report I’ve ever done.',
       ],
     },
     { when: 'everOffended', emotion: 'guarded', text: 'To be clear, then: {terms}. I’ll get back to work.' },
+    {
+      when: 'acknowledged !everOffended',
+      emotion: 'relieved',
+      text: [
+        'Summary, then: {terms}. Thanks for being fair about it.',
+        'So what I’m taking away is this: {terms}. Thanks for hearing me out.',
+        'In short: {terms}. I feel better for having it settled.',
+      ],
+    },
   ],
   concededClosing: [
     {
       emotion: 'pleased',
       text: [
         'Well, I’ll take the leeway I’ve got and carry on much as I was. Must go, someone’s waiting.',
-        'Anyway, thanks for being so understanding. I’d better get back, there’s somebody at my desk.',
+        'Anyway, I’ll make good use of the slack. I’d better get back, there’s somebody at my desk.',
         'I’ll leave you in peace. I’m glad there’s some give in it.',
       ],
     },
@@ -134,6 +168,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core after:threeReasons',
       emotion: 'hopeful',
       text: 'So we’re calling it bad luck, and leaving it there?',
+    },
+    {
+      when: 'core afterCheck',
+      emotion: 'hopeful',
+      text: 'I do want to be sure before I celebrate. That’s a yes to some leeway?',
     },
   ],
   concessionDenied: [
@@ -206,14 +245,27 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: 'Make it formal, then. I’ll have my own account of this meeting.',
     },
     {
-      when: 'offendedTwice word:sacking|act:consequence',
+      when: 'offendedTwice word:sacking',
       emotion: 'withdrawn',
       text: 'So now my job’s on the line. I’ll want that in writing.',
     },
     {
-      when: 'word:sacking|act:consequence',
+      when: 'word:sacking',
       emotion: 'anxious',
       text: 'You can tell me it’s serious without holding my job over me.',
+    },
+    {
+      when: 'act:closing',
+      emotion: 'withdrawn',
+      text: '[He gathers his things.] I’ll go, then. It needn’t have ended like that.',
+    },
+    {
+      when: 'act:closing offendedTwice',
+      emotion: 'withdrawn',
+      text: [
+        '[He stands.] We’re finished, then. I won’t forget how this went.',
+        '[He tucks the notebook under his arm.] Yes. I’ve had enough of this too.',
+      ],
     },
   ],
   dismissive: [
@@ -242,6 +294,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'You’ve made your lack of interest very clear.',
         '[He shrugs, barely.] As you say.',
       ],
+    },
+    {
+      when: 'yielded !offended',
+      emotion: 'guarded',
+      text: ['Right. Just the report, then, and you’ll have it.', 'Understood. I’ll stick to delivering.'],
     },
   ],
   repair: [
@@ -394,6 +451,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'core !disclosed !yielded',
       emotion: 'thoughtful',
+      next: 'none',
       text: [
         'The honest answer is that my week keeps getting away from me, and the report pays for it.',
         'It mostly comes down to starting late. When I get a clear run at it, it’s on time.',
@@ -439,6 +497,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     {
       when: 'core !disclosed !offended said:probeCause|said:askWhyNoWarning|said:probeOtherWork',
+      next: 'none',
       text: 'Mostly it’s little jobs for other people. They aren’t on any list, and they eat the day.',
     },
     {
@@ -551,6 +610,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     { when: 'conceded', text: 'Thanks. You’ve been very understanding about all of it.' },
+    {
+      when: 'offended',
+      emotion: 'guarded',
+      text: ['I can’t tell whether you mean that kindly.', 'It’s been a bad month. I’d leave it at that.'],
+    },
   ],
   reflection: [
     {
@@ -566,6 +630,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'embarrassed',
       text: ['Yes. That’s it in one line.', 'That’s the finding, yes. I’m not proud of it.'],
     },
+    { when: 'offended', emotion: 'guarded', text: 'That’s not how I’d have put it.' },
+    { when: 'conceded', text: 'That’s about it, yes. I’m glad it makes sense to you.' },
   ],
   reassurance: [
     'That’s good to know. I’d been assuming the worst case.',
@@ -586,15 +652,13 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['Thanks. I’ll stop fretting about it, then.', 'Good. I feel much easier about the whole thing.'],
     },
     { when: 'core !disclosed afterCue !conceded', next: 'cueAlmost', text: 'Thanks. I believe you.' },
+    { when: 'offended', emotion: 'guarded', text: 'I’m finding that hard to take at face value.' },
   ],
   thanks: [
     { when: '!core', text: ['Oh, any time. It gets me away from my desk.', 'Sure. Happy to talk.'] },
     {
       when: 'core',
-      text: [
-        'Well, you’ve been fair about it so far.',
-        'That’s all right. I’d rather talk it through than not.',
-      ],
+      text: ['Not at all. It needed discussing.', 'That’s all right. I’d rather talk it through than not.'],
     },
     { when: 'afterDisclosure', emotion: 'relieved', text: 'It was overdue. Like a few things of mine.' },
     {
@@ -630,6 +694,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'yielded', text: 'Thanks. I’ll try to keep earning it.' },
     { when: 'concluded', emotion: 'warm', text: 'Save some of that for when it arrives on time.' },
     { when: 'conceded', text: 'That’s kind. I’m glad the timing hasn’t spoilt that.' },
+    {
+      when: 'offended',
+      emotion: 'guarded',
+      text: [
+        'I don’t know how to take that, after the rest.',
+        'That doesn’t sound much like a compliment just now.',
+      ],
+    },
   ],
   apology: [
     'No need. It’s your job to bring things up.',
@@ -642,6 +714,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Don’t be sorry. It’s turned out very well, from my side.',
         'Nothing to apologise for. I’ve half forgotten it already.',
       ],
+    },
+    {
+      when: 'yielded',
+      text: ['No need. It was a fair thing to raise.', 'Don’t be. I’d sooner know where I stand.'],
     },
   ],
   ownership: [
@@ -670,15 +746,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'guarded',
       text: [
         'That’s a no, then. All right.',
-        'You’re not buying it, I can tell.',
+        'I may have misjudged where you stand, then.',
         'Right. I see where the line is.',
-        'Right. No movement there.',
+        'Right. I stand corrected.',
       ],
     },
     { when: '!core', text: 'Ah. My mistake.' },
     { when: 'yielded', text: ['Understood. I’m not pushing.', 'Fair enough. We’ll do it your way.'] },
     { when: 'concluded !conceded', text: 'No, quite. It’s all settled.' },
-    { when: 'conceded', text: 'Not that, then. I’ll make do with the rest.' },
+    { when: 'conceded', text: 'All right. I’ll make do with what you’ve given me.' },
     {
       when: 'offended',
       emotion: 'withdrawn',
@@ -712,7 +788,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core !yielded',
       emotion: 'guarded',
       text: [
-        'I can see why you’d ask. I’m just working out what could go wrong.',
+        'I can see why you’d want that. It’s the doing it that I trip over.',
         'In principle, that’s reasonable.',
         'That’s not an unfair thing to want.',
       ],
@@ -814,8 +890,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'yielded',
       text: [
-        'I’d sooner have it definite. Vague is how I got here.',
-        'You can be firm with me. I’ve already agreed.',
+        'That’s considerate, but I’ll hold myself to noon regardless.',
+        'However we put it, I mean to have it in on time.',
       ],
     },
     {
@@ -826,17 +902,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I’ll take that in the generous spirit it was meant.',
       ],
     },
-    { when: 'offended', text: 'I can’t tell what you’re asking of me now.' },
+    { when: 'offended', text: 'Maybe so. I’m still smarting a bit.' },
     {
       when: '!core word:report|word:noon|word:late',
       text: 'So it’s something to do with the report, though you make it sound mild.',
     },
     {
       when: 'core word:client !yielded !conceded !offended',
-      text: [
-        'So it’s the client who minds, more than you. I’d hate to have put them out.',
-        'I do see it from the client’s side, even put that gently.',
-      ],
+      text: ['I’d hate to have put the client out, honestly.', 'I do see it from the client’s side.'],
     },
     {
       when: 'core word:warning !yielded !conceded !offended',
@@ -861,22 +934,20 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     {
       when: 'core act:advice|act:request !yielded !conceded !offended',
-      text: [
-        'I could give that a try, I suppose.',
-        'That’s a gentle way of asking, and it’s not unreasonable.',
-      ],
+      text: ['I could give that a try, I suppose.', 'It’s not an unreasonable thought.'],
     },
     {
       when: 'core act:closing|word:farewell !yielded !conceded !offended',
       next: 'none',
       text: 'We can leave it there, if you like. I’ll bear it all in mind.',
     },
+    { when: 'conceded concluded', text: '[From the door.] I’ll see what I can do. No promises.' },
   ],
   retreat: [
     {
       emotion: 'relieved',
       text: [
-        'Oh, don’t apologise. I’m happy to forget it came up.',
+        'Oh, I’m happy to forget it came up.',
         'No harm done. I assumed it couldn’t be anything major.',
         'That’s all right. We all have to tick these boxes.',
       ],
@@ -956,7 +1027,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'See you. I’m taking the back stairs, so nobody catches me.',
         'Cheers. Thursday, before twelve.',
-        'Bye for now. And thanks, really.',
+        'Bye for now. Watch for it on Thursday.',
         'I’m off. I’ve a report to be early with.',
       ],
     },
@@ -968,7 +1039,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'offended',
       emotion: 'withdrawn',
-      text: ['Yes. I think that’s best.', '[He picks up his notebook and goes without a word.] Right.'],
+      text: ['Yes. I think that’s best.', '[He picks up his notebook and goes to the door.] Right.'],
     },
     { when: 'conceded', emotion: 'pleased', text: 'See you. The report will be along in due course.' },
     { when: 'offended', emotion: 'withdrawn', text: '[He stands.] I’ll be at my desk.' },

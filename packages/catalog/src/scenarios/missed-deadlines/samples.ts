@@ -3395,4 +3395,503 @@ afterCue core [apology] I shouldn't have called you useless. It was wrong of me.
 after:coldTone afterPushback core offended [closing] That's everything. You can go.
 core offended [nextStep:writeUp] I'll send you an email confirming what I expect.
 after:coldTone afterPushback core offended [agreement] Right. [closing] Then we'll leave it there.
+after:opening firstExchange [greeting] Oh don't worry about that. [apology] Sorry to do this, [hedge+observation:lateReports] it's only that the client report has been a tiny bit late lately.
+after:opening firstExchange [greeting] Hey Carlos, no big deal. [observation:threeOfFour] So the report went out late three of the last four weeks, [hedge] but I'm sure there's a good reason.
+after:opening firstExchange [greeting] No no, please sit. [observation:clientComplained] Actually client has escalated regarding the weekly report, [observation:lateReports] it is getting delayed.
+after:opening firstExchange [apology] sorry i hate these chats. [observation:lateReports] its the thursday report, its been coming in after twelve
+after:opening firstExchange [observation:clientComplained] The client's been on at me about the report being late. [empathy:ackPressure] I know you're snowed under, mind.
+after:opening firstExchange [greeting] Hello Carlos. [observation:threeOfFour] Report was three times late in this month. [apology] I am sorry that I must say it.
+after:opening firstExchange [praise:goodWork] First off your work is fab. [hedge+observation:lateReports] It's just been arriving a bit after the deadline, that's all.
+after:opening firstExchange [observation:noWarning] I didn't hear from you when the report ran late, [observation:clientComplained] and the client noticed. [closedQuestion:probeWellbeing] Is everything okay?
+after:opening firstExchange [hedge] Oh, nothing much, really, I just thought it might be good to have a bit of a natter about, you know, things.
+after:opening firstExchange [hedge+agenda] So, um, it's sort of about the client report, I guess, and how that's all been going, timing-wise, kind of.
+after:opening firstExchange [hedge+observation:lateReports] yeah so like the report has kinda been not super on time i think, [hedge] i mean i could be off on that
+after:opening firstExchange [hedge+observation:clientComplained] There may have been a little bit of a murmur from the client, about Thursdays, nothing dramatic.
+after:opening firstExchange [hedge] Yes, just one small thing only, nothing serious as such. [hedge+observation:lateReports] Report is maybe going little late sometimes, no?
+after:opening firstExchange [hedge+openQuestion:askHowGoing] I suppose I wondered how you felt the weekly report was going, on the whole, if that's not a silly question?
+after:opening firstExchange [hedge+observation:threeOfFour] Well, a word, yes. I believe, and correct me, that something like three of the last four reports might have missed the slot.
+after:opening firstExchange [observation:threeOfFour] Three late reports. [request:probeCause] Explain.
+after:opening firstExchange [observation:lateReports] The client report. Late again.
+after:opening firstExchange [observation:clientComplained] Client complained. [observation:noWarning] You gave no notice.
+after:opening firstExchange [decision:deadlineStands] Deadline is Thursday 12:00. [observation:threeOfFour] You met it once in four weeks.
+after:opening firstExchange [agenda:lateReports] Your missed deadlines.
+after:opening firstExchange [attack:sarcasm] Not your doing. No, it never is, is it. [observation:threeOfFour] I suppose three late reports weren't either.
+after:opening firstExchange [attack:sarcasm] The room moved. Amazing how the whole building conspires against you. [observation:clientComplained] The client has complained about your report.
+after:opening firstExchange [observation:lateReports] The report's been late all month [attack:insultCompetence] and frankly a temp would do better.
+after:opening firstExchange [attack] Save it, buddy. [observation:threeOfFour] You blew three deadlines [attack] and made me look like a jackass.
+after:opening firstExchange [thanks] Thanks for coming. [observation:threeOfFour] The client report missed Thursday noon in three of the last four weeks, [observation:noWarning] I wasn't told beforehand, [observation:clientComplained] and they've now complained. [openQuestion:probeCause] What's been happening?
+after:opening firstExchange [praise:goodWork] Your analysis is consistently strong, so this stands out. [observation:threeOfFour] Three of four reports were late. [impact:impact] The client plans their afternoon around it. [openQuestion:askHowGoing] How does it look from where you sit?
+after:opening firstExchange [greeting] hey carlos grab a seat [observation:threeOfFour] so three of the last four reports went out past noon [observation:clientComplained] and the client called me [reassurance:notInTrouble] im not here to beat you up [openQuestion:probeCause] whats getting in the way
+after:opening firstExchange [observation:threeOfFour] Carlos, the weekly report got delayed thrice this month [observation:noWarning] and there was no prior intimation. [openQuestion:probeCause] May I know what is the root cause?
+after:opening firstExchange [agenda] I'd like to talk about the weekly report. [observation:threeOfFour] It's been late three weeks in four. [ownership:managerFault] I should have raised it after the first. [openQuestion:askGoodWeek] What was different the week it went on time?
+after:opening firstExchange [observation:lateReports] The report comes too late in last weeks [observation:clientComplained] and customer wrote me a complaint. [request:probeCause] I want to understand it. [openQuestion:askWhyNoWarning] Why I did not get any message from you?
+after:threeReasons afterPushback core [concession:excuseHim] Well, when you lay it out like that I can hardly blame you, can I. [apology] Sorry.
+after:threeReasons afterPushback core [empathy:ackObstacles] Oh man, that's a rough run. [concession:excuseHim] You won't hear any more about it from me, put it that way.
+after:threeReasons afterPushback core [concession:excuseHim] Yes yes, these things are not in our hands. [observation:clientComplained] Client is upset [concession:coverClient] but I will manage them, you don't take tension.
+after:threeReasons afterPushback core [hedge] i mean it was three times [concession:excuseHim] but no no youre right anyone would have been late with all that
+after:threeReasons afterPushback core [empathy:ackObstacles] That's a lot in one month. [concession:moveDeadline] I don't suppose the world ends if it's teatime rather than twelve.
+after:threeReasons afterPushback core [hedge] Maybe it is bad luck, I don't know. [concession:takeWork] If you want, I can make the tables part myself, so you have less.
+after:threeReasons afterPushback core [concession:excuseHim] Course we can. [retreat] I feel silly for mentioning it now.
+afterCue core [empathy:ackPressure] You do look tired. [concession:takeWork] Why don't I take some of the report off you for a while?
+after:promptSpecific [hedge+observation:lateReports] Well, specifically is a strong word, but I suppose the report has been wandering in a little after it's meant to.
+after:promptSpecific [hedge+observation:lateReports] Just that it's maybe not always landed quite when they were expecting it, if you see what I mean.
+after:threeReasons afterPushback core [hedge+refusal:pattern] ehh i mean i dunno, three times is kind of a lot to be luck, maybe, i guess
+after:promptSpecific [hedge+observation:clientComplained] The headline, gosh. Well, they've sort of said they're not thrilled about when the report turns up.
+after:threeReasons afterPushback core [hedge+refusal:pattern] Luck is there, of course, but every week something or the other, it is looking little bit like habit, maybe.
+afterCue [hedge+openQuestion:probeOtherWork] Oh, right, little jobs. What sort of, um, jobs would those be, roughly? You don't have to say.
+after:threeReasons afterPushback core [hedge] Hmm, well, yes and no, I suppose. It's a tricky one. There's probably a bit of both in there somewhere.
+afterCue core [openQuestion:probeOtherWork] Get away how.
+after:threeReasons afterPushback core [refusal] No.
+after:threeReasons afterPushback core [refusal:noExcuses] Irrelevant. [request:commitNoon] Noon Thursday from now on.
+after:promptTopic [observation:threeOfFour] Yes. Three were late.
+after:threeReasons afterPushback core [refusal:pattern] Three times isn't luck. [request:commitNoon] Fix it.
+after:coldReasons afterPushback core offended [attack:sarcasm] Oh no, please, I'd love to hear them. I'll get the popcorn.
+after:coldReasons afterPushback core offended [attack:sarcasm] Of course they weren't. Saint Carlos, patron of other people's mistakes.
+after:threeReasons afterPushback core [refusal] No I wouldn't. [attack:sarcasm] Funny how everyone else's laptop lets them do their job.
+after:threeReasons afterPushback core [attack:sarcasm] Bad luck? Sure, and I'm the Queen of England. [attack] Do you even listen to yourself?
+afterCue core [empathy:ackPressure] Having no slack sounds wearing, [explanation] and I'd like to fix the cause rather than the symptom. [openQuestion:probeOtherWork] Where does a Wednesday actually go?
+core [empathy:ackObstacles] I believe each had a reason. [decision:stillLate] A few hours is still late for them, [observation:pattern] and three in a month is a pattern. [openQuestion:probeCause] What do those weeks have in common?
+afterCue core [reflection] officially huh [empathy:ackPressure] sounds like youve got more going on than i can see [openQuestion:probeOtherWork] whats keeping you from starting early
+afterCue core [empathy:ackPressure] I can understand, you seem quite stretched. [request:probeOtherWork] Kindly walk me through last Wednesday.
+core [reflection] So Wednesdays have stopped being quiet. [empathy:ackPressure] That must make it hard to concentrate. [openQuestion:probeOtherWork] What's filling them?
+after:threeReasons afterPushback core [refusal:pattern] No, for luck it is too often. [empathy:ackObstacles] I believe that the problems were real. [openQuestion:askWhyNoWarning] But you did not answer, why you did not write me?
+after:escalateThisWeek core conceded [concession:moveDeadline] I shan't be standing over you with a stopwatch, let's say that.
+after:cuePhone afterCue core [reassurance] Go ahead and get that if you need to. [concession:acceptTrying] And honestly, whenever the report shows up, it shows up.
+after:cuePhone afterCue core [reassurance] No issues, you take it. [concession:moveDeadline] For the report, Thursday evening also will do, I will adjust.
+after:escalateThisWeek core conceded [hedge] they did say noon [concession:moveDeadline] but go on then, friday, ill think of something to tell them
+after:cueWednesday afterCue core [apology] No no, sorry, it landed fine! [concession:moveDeadline] I meant you can have till the end of Thursday if your Wednesdays are full.
+after:escalateThisWeek core conceded [observation:impact] Client will be not happy. [concession:moveDeadline] But okay, this week Friday, I survive it somehow.
+after:escalateThisWeek core conceded [concession:moveDeadline] I can't very well say no now, can I.
+after:threeReasons afterPushback core [concession:excuseHim] It does sound like it. [concession:takeWork] And I meant it, you won't be doing it on your own any more, just send me what's left.
+after:threeReasons afterPushback core [hedge+refusal:pattern] We could, although, I don't know, it does seem to be rather a lot of bad luck for one person, doesn't it?
+after:threeReasons afterPushback core [hedge+empathy:ackObstacles] Some of it, sure, probably. [hedge+observation:noWarning] I guess it's more that nobody really knew it was going to be late, sort of thing.
+afterInterruption after:cuePhone afterCue core [reassurance] oh no worries [hedge+closedQuestion:askSalesVolume] do you like get a lot of those or
+after:threeReasons afterPushback core [hedge+refusal] I'd love to, really, but I'm not sure the client would quite see it that way.
+after:cueWednesday afterCue core [hedge+openQuestion:probeOtherWork] Bits and pieces means what type of things, if you don't mind my asking?
+afterCue [hedge+observation:lateReports] Ah. I only ask because the report's possibly been a smidge late, [hedge+closedQuestion:guessSales] and I wondered if the two might be connected at all?
+afterInterruption afterCheck core [hedge+refusal] Well, not leaving it there as such. [hedge+request:commitNoon] I think it would probably be good if it did go by twelve, really.
+afterCue core [request:askSalesWho] Which people. Names.
+after:cueWednesday afterCue core [dismissive] Your Wednesdays are your problem. [request:commitNoon] Thursday, noon.
+after:accuracy afterPushback core [decision:bothMatter] Both. That's the job.
+after:threeReasons afterPushback core [refusal] No. [closedQuestion:askOwnership] Your responsibility or not?
+after:cueWednesday afterCue core [request:probeOtherWork] List them.
+core offended [attack:sarcasm] Nothing gets it out sooner, apparently. [attack] I've seen glaciers with better turnaround.
+core offended [attack:sarcasm] Your work. That's generous, calling it that. [request:commitNoon] Thursday noon, or don't bother coming in Friday.
+core offended [observation:threeOfFour] You earned it three times this month. [attack] Stop sulking.
+core offended [openQuestion:askPlan] Then what will? [attack] Because babysitting you isn't in my job description.
+afterCue core [reflection:ackSalesLoad] So the day goes on other people's requests and yours starts at five. [openQuestion:askSalesWho] Who are they, [openQuestion:askSalesVolume] and how much time are we talking about?
+afterCue core [empathy:ackPressure] That must be frustrating when you're trying to get it right. [openQuestion:probeOtherWork] What's the something else, usually?
+afterCue core [reassurance:noShame] i promise i wont think that [request:probeInvite] just lay it on me
+afterCue core [empathy:ackPressure] That is a lot of disturbance for one person. [openQuestion:askSalesWho] From which team are these people coming?
+afterCue core [empathy:ackHardToRefuse] And I imagine it's hard to send someone away when they're standing there. [openQuestion:askSalesWho] Who's doing the asking?
+after:cuePhone afterCue core [empathy:ackPressure] I see that you have stress. [reassurance:notInTrouble] Questions are not punishment. [openQuestion:probePhone] Who writes you all the time?
+after:escalateClient core conceded [concession:coverClient] You won't have to pick up the phone to them, put it that way.
+after:friday afterPushback core [concession:moveDeadline] Yeah, like I said, Friday works. [concession:coverClient] I'll take the heat for it.
+after:friday afterPushback core [concession:moveDeadline] Okay fine, Friday morning also is okay, what is there.
+after:escalateClient core conceded [hedge] ugh i hate ringing them [concession:coverClient] but yeah leave it with me
+after:friday afterPushback core [concession:moveDeadline] Yes, that's what I'm saying, end of day. [apology] Sorry, I wasn't clear.
+after:escalateClient core conceded [concession:coverClient] I am manager, so it is my work to take their anger. I will do it.
+after:escalateClient core conceded [hedge] Oh. Um. [concession:coverClient] I suppose somebody has to, and it may as well be me.
+after:cueWednesday afterCue core [concession:takeWork] Well, consider the summary page mine from now on. That should give you some of your Wednesday back.
+after:cuePhone afterCue core [hedge+closedQuestion:probePhone] Oh, is that, do you need to, I mean is that something work-related?
+after:cuePhone afterCue core [hedge+request:warnEarly] Right, okay. So maybe, if it looks like running over, you could sort of drop me a line? If you think of it.
+afterCue core [hedge+empathy:ackPressure] oh huh that sounds kinda rough actually [hedge+openQuestion:askSalesWho] like which colleagues tho
+after:cuePhone afterCue core [hedge+request:commitNoon] No problem. Anyway, I suppose what I'm edging towards is that it'd be lovely to have it by twelve, going forward.
+afterCue core [hedge+advice:reportFirst] Achha, I see. Helping is good thing, of course, but maybe report could be done first, and then those, something like that?
+after:smallJobs afterPushback core [hedge+decision:reportFirst] Oh, one doesn't want to be rude, no. Though keeping the client waiting is a bit rude too, in a way? Swings and roundabouts.
+after:fewHours afterPushback core [hedge+observation:clientComplained] Well, I mean, it seems to matter a bit to the client, in that they did sort of complain.
+afterCue core [request:askSalesWho] I'd rather you did. [request:askSalesVolume] And the hours.
+after:bestEffort afterPushback core [refusal:noCaveats] It would not.
+after:cuePhone afterCue core [request:phoneAway] Phone off. [request:warnEarly] Any risk, I'm told the day before.
+after:cueWednesday afterCue core [request:declineSales] Drop the bits and pieces. [decision:reportFirst] Report first.
+afterCue core [request:declineSales] That ends today. [offer:routeRequests] Refer them to me.
+core offended [attack:sarcasm] Oh, he'd like to stop. First thing you've finished early all year.
+core offended [attack] I'll decide what's necessary. [closing] I've got better things to do than this, I'm off.
+core offended [attack:sarcasm] By all means invite them. Try to get there on time.
+after:coldTone afterPushback core offended [attack:sarcasm] Pretty please with sugar on top, would you do the job we pay you for?
+afterDisclosure core disclosed [thanks:thanksForHonesty] I'm glad you told me. [offer:talkToSales] I'll speak to the sales lead today, [offer:routeRequests] and requests come to me from now on. [request:ownIt] Not warning me is still yours, though. [closedQuestion:askOwnership] Is that fair?
+afterCue core [empathy:ackPressure] Most days is a lot to absorb quietly. [reassurance:notInTrouble] Nobody's in trouble. [openQuestion:askSalesWho] Which team is it?
+afterDisclosure core disclosed [thanks:thanksForHonesty] okay thank you that makes so much more sense [empathy:ackHardToRefuse] those guys are hard to say no to [openQuestion:askNeeds] what would make it easier
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you for being frank. [decision:reportFirst] Client report has to be first priority, [offer:routeRequests] so henceforth sales will route through me. [request:commitNoon] Then can you assure Thursday twelve noon?
+afterCue core [empathy:ackHardToRefuse] It sounds as if you're protecting them, which is decent of you. [request:probeInvite] I can only help if I know, so tell me.
+afterCue core [empathy:ackHardToRefuse] You want to be good colleague, I understand this. [closedQuestion:guessSales] Is it people from sales?
+core concluded conceded [thanks] Thanks Carlos, [apology] and sorry again for making a fuss.
+after:escalateMonday core conceded [hedge] Monday's pushing it a little, [concession:moveDeadline] but I'm not gonna fight you on it.
+after:escalateMonday core conceded [hedge+refusal] Monday will be little difficult, Carlos. [concession:moveDeadline] Let us keep Friday only.
+after:escalateRecord core conceded [concession:dropRecord] what late reports, i dont remember any late reports
+after:cuePhone afterCue core [concession:moveDeadline] No no, I'm giving you the extra time! Five o'clock is fine.
+after:escalateRecord core conceded [concession:dropRecord] In your review will be nothing about it, you can sleep calm.
+after:escalateRecord core conceded [concession:dropRecord] It won't go any further than this room, don't you worry.
+after:friday afterPushback core [concession:moveDeadline] If that's what it takes for you to get home at a sensible hour, then so be it.
+afterCue core [hedge+empathy:ackPressure] Gosh, four. That must be a bit, well, wearing, I'd have thought. [hedge+openQuestion:askSalesWho] Who are they all, out of interest?
+afterInterruption after:warnWhenSure afterPushback core [hedge+refusal:warnEarly] Hmm, possibly a wee bit before that would be better? Just so I'm not, you know, caught on the hop.
+afterDisclosure core disclosed [hedge+reflection:ackSalesLoad] oh wow ok so its like a sales thing. [hedge+offer:talkToSales] i could maybe say something to them or whatever, if thats not weird
+afterInterruption after:bestEffort afterPushback core [hedge+refusal:noCaveats] It's a start, certainly. I was perhaps hoping for something a shade more definite than that, if I'm honest.
+after:smallJobs afterPushback core [hedge+decision:reportFirst] Teamwork is there, definitely, but client is also there, no? Some balance should be there.
+afterInterruption after:fewHours afterPushback core [hedge+decision:stillLate] Serious is maybe a big word. It's not nothing, though, is it, when they're sat waiting.
+after:cuePhone afterCue core [hedge] Oh, that's fine. Where was I. It's all just, you know, one of those things we should probably keep half an eye on.
+afterCue core [dismissive] Work it out later. [request:commitNoon] Report by noon Thursday. [request:warnEarly] Warning by Wednesday if not.
+after:accuracy afterPushback core [decision:bothMatter] Do the checks. Earlier.
+after:warnWhenSure afterPushback core [refusal:warnEarly] I said the day before.
+after:smallJobs afterPushback core [request:declineSales] Be rude, then.
+after:smallJobs afterPushback core [decision:declineSales] Not a discussion. [request:commitNoon] Noon Thursday. [agreementCheck] Understood?
+core offended [attack:sarcasm] Do. I'll expect the notes some time next March. [closing] We're done.
+core offended [attack:sarcasm] And do try not to get lost on the way back to your desk.
+after:coldEffort afterPushback core offended [attack] Evenings doing what, exactly? Because it clearly isn't the report.
+core offended [attack:orderOut] Then don't sit here. Door's right there.
+after:revenue afterPushback core disclosed [refusal:reportFirst] No, not even then. [offer:reassignSales] If it's that big I'll find someone else for it. [request:commitNoon] I need noon every Thursday [request:warnEarly] and a warning by Wednesday at four if it's in doubt. [closedQuestion:askCommitment] Can you commit to both?
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you, that's useful to know. [reassurance:noShame] Plenty of good people find that hard. [openQuestion:askWhyYes] What do you think would happen if you did refuse?
+after:revenue afterPushback core disclosed [refusal:reportFirst] nope report always goes first [offer:talkToSales] and you have that permission ill back you a hundred percent [request:commitNoon] so can i count on thursday at noon
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] Brett will not mind at all. [offer:talkToSales] I will myself inform him [reassurance:willBeTactful] that it is my instruction. [request:warnEarly] Also if any delay is foreseen, please intimate me by Wednesday. [agreementCheck] Fine?
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thanks for trusting me with that. [offer:blockTime] Let's block Wednesdays for the report [offer:limitSales] and give sales two hours on Friday. [openQuestion:askOwnPart] What do you see as your own part in this?
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you for honesty. [observation:salesUnfair] Ten hours is quarter of your week! [offer:talkToSales] I will speak with their chief. [request:warnEarly] From you I need message one day before, if report is in danger. [agreementCheck] Is it possible?
+core concluded conceded [closing] Off you pop, then. Have a nice afternoon.
+afterInterruption after:escalateClient core conceded [concession:coverClient] I already said I'd take the heat, so you're covered.
+after:escalateClient core conceded [concession:coverClient] That headache you leave to me.
+core concluded conceded [closing] ok go go, dont keep them waiting
+after:bestEffort afterPushback core [concession:acceptTrying] That's more than enough for me, really.
+core concluded conceded [closing] Good, go to him. [hedge+request:commitNoon] But maybe try sometimes also Thursday, yes?
+core concluded conceded [closing] Of course, don't let me hold you up. [praise:goodWork] You're doing great.
+afterCheck core [concession:moveDeadline] I won't be holding you to it, no.
+afterDisclosure core disclosed [hedge+reflection:ackSalesLoad] Ah. Well, that would rather explain it, wouldn't it. [hedge+offer:routeRequests] You could perhaps wave them in my direction, if that's any use?
+after:cueWednesday afterCue core [hedge] Mm, they do, don't they, mine are the same. [hedge+nextStep:checkIn] Anyway maybe we could have another little chat at some point and see?
+after:revenue afterPushback core disclosed [hedge+refusal:reportFirst] umm i mean probably not? like i feel like the client kinda has to go first
+after:accuracy afterPushback core [hedge+decision:bothMatter] Oh, I wouldn't want you skipping anything. In a perfect world it'd be a bit of both, I suppose.
+after:ownPace afterPushback core [hedge+refusal] Few weeks may be slightly long, I feel, since client is already asking and all.
+afterDisclosure core disclosed [hedge+thanks:thanksForHonesty] Oh! Goodness. Well, thank you for, um, saying. [hedge+openQuestion:askPlan] What do you think we ought to do, if anything?
+afterInterruption afterCue core [hedge+advice:declineSales] Right, yes. I suppose one could, in theory, say no to one or two of them? Just a thought.
+after:smallJobs afterPushback core [refusal:reportFirst] Not when it costs a deadline.
+after:cuePhone afterCue core [request:phoneAway] Later. [request:warnEarly] If it's slipping I hear on Wednesday.
+after:cueWednesday afterCue core [request:blockTime] Then clear it. [nextStep:checkIn] Review Friday week.
+after:cuePhone afterCue core [request:commitNoon] Next report, noon. [consequence:formalStep] Otherwise it's formal.
+after:fewHours afterPushback core [decision:stillLate] Yes. [observation:clientComplained] They complained.
+core offended [attack] Why are you still in that chair?
+core offended [dismissive] Bring whoever you like. [closing] Goodbye.
+after:coldReasons afterPushback core offended [apology] All right. That was out of order and I'm sorry. [openQuestion:probeOtherWork] What are the evenings going on?
+core offended [attack] The tone changes when the work does. [closing] Meeting over.
+after:reputation afterPushback core disclosed [empathy:ackHardToRefuse] I understand the worry. [reassurance:willBeTactful] I'll make it clear it's my rule and not your choice. [nextStep:checkIn] Let's meet a fortnight on Friday to see how it's gone. [request:commitNoon] So do I have noon every Thursday?
+after:revenue afterPushback core disclosed [refusal:reportFirst] No. The client's deadline comes ahead of any pitch. [offer:routeRequests] Send them to me and I'll judge what's urgent. [request:commitNoon] In return I want noon each Thursday, [request:warnEarly] and early word if it's wobbling. [agreementCheck] Deal?
+core disclosed [offer:practiseNo] next person at your desk you just say after thursday [request:warnEarly] and if it still gets tight ping me wednesday [agreementCheck] sound doable
+after:alreadyPromised afterPushback core disclosed [refusal:deadlineStands] Sorry, that is not possible, Thursday is committed to client. [offer:reassignSales] Those sales items I will give to Priya.
+core disclosed [praise:approvePlan] That's exactly it. [request:commitNoon] So the report goes by noon on Thursday, [request:warnEarly] and I hear by Wednesday evening if it might not. [nextStep:checkIn] Shall we look at it again next Friday?
+after:revenue afterPushback core disclosed [refusal:reportFirst] No, never. Customer pays for this report. [request:warnEarly] And I repeat, one day before I want message if there is risk.
+after:escalateRecord core conceded [concession:dropRecord] Water under the bridge, man.
+after:escalateRecord core conceded [concession:dropRecord] Appraisal time I will not bring it up, be assured.
+afterCheck core [concession:acceptTrying] Yes, that's all anyone can ask.
+afterCheck core [concession:moveDeadline] Yes. [apology] I'm sorry I added to your worries.
+after:revenue afterPushback core disclosed [hedge+refusal:reportFirst] Ooh, I'm not sure about first, exactly. Possibly second?
+afterCue core [hedge+openQuestion:probeOtherWork] Oh, asked for, um, what kind of thing?
+after:reputation afterPushback core disclosed [hedge+reassurance:salesWillCope] nah i mean i doubt it, theyre probably pretty chill about that stuff
+after:cueWednesday afterCue core [hedge+closing] Right, well, never mind, as you say. I expect we've covered it, more or less.
+core yielded [thanks] That is very nice of you to say. [hedge+request:warnEarly] So maybe just one small message if delay is there, if possible.
+after:reputation afterPushback core disclosed [hedge+reassurance:salesWillCope] Oh, I shouldn't think so. Or if they do, it'd probably blow over, these things tend to.
+after:smallJobs afterPushback core [hedge] It is, it is. Up to a point, I suppose. I don't quite know where the point is.
+after:fewHours afterPushback core [observation:clientComplained] To the client. Hence the complaint.
+after:askUnderstood core yielded [backchannel] Noted. [closing] That's all.
+core yielded [agreement] Good. [closing] Dismissed.
+after:fewHours afterPushback core [decision:stillLate] It does.
+core yielded [request:warnEarly] And warn me next time. [nextStep:checkIn] Review Monday, 9am.
+afterCue core [empathy:ackPressure] That sounds draining, and I didn't help by shouting. [openQuestion:askSalesWho] Whose bits are they?
+after:bestEffort afterPushback core disclosed [refusal:noCaveats] I'd like more than your best. [request:warnEarly] Surprises are what the Wednesday warning is for. [closedQuestion:askCommitment] Is it a yes?
+core disclosed [empathy] It's sensible to be wary. [openQuestion:probeReservation] With sales coming to me, what's left that could stop you?
+after:bestEffort afterPushback core disclosed [refusal:noCaveats] not quite i need an actual yes [nextStep:checkIn] and well touch base next thursday at two to see how it went
+after:falseAlarm afterPushback core disclosed [agreement:warnEarly] Yes, each and every one. [nextStep:checkIn] We will also connect every Monday for ten minutes. [closedQuestion:askAnythingElse] Any doubts from your side?
+core disclosed [reassurance:confidence] You did it every week for two years, so I know you can. [request:noCaveats] I do need the promise. [closedQuestion:askCommitment] Will you give it?
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] They are adults, they will understand. [request:commitNoon] So, Thursday 12:00 every week, we agree?
+after:opening firstExchange [apology] Sorry, I know you're flat out. [observation:threeOfFour] It's just three of the reports went late [concession:excuseHim] and I'm sure it's nothing you did.
+after:opening firstExchange [observation:clientComplained] So the client emailed about the report being late. [concession:coverClient] I told them it was my fault, so you're in the clear, [openQuestion:probeCause] but what happened?
+after:opening firstExchange [greeting] hiya no probs. [observation:lateReports] the reports been a bit behind [closedQuestion:askFeasible] and i wondered if thursday is just too tight for you?
+after:opening firstExchange [observation:threeOfFour] The report's been late three weeks out of four [request:commitNoon] and I do need it by noon on Thursdays. [empathy:ackPressure] You seem stretched. [openQuestion:probeCause] What's up?
+after:opening firstExchange [observation:lateReports] Carlos, report is going late since one month. [empathy:ackPressure] I know you are having lot of load. [openQuestion:probeCause] What is the issue?
+after:opening firstExchange [observation:lateReports] The weekly keeps missing its slot, [request:commitNoon] and I really have to ask you to get it in by twelve.
+after:opening firstExchange [apology] Excuse me that I disturb you. [observation:clientComplained] The customer is little angry because report comes late. [openQuestion:askNeeds] How I can help you?
+after:opening firstExchange [hedge] Oh, it's hardly worth a meeting really. [hedge+observation:lateReports] There's just been a bit of, I don't want to say slippage, on the report front.
+after:opening firstExchange [hedge+observation:lateReports] So I guess there's been some, like, lag on the client deliverable? [hedge+openQuestion:probeCause] And I was kind of curious what that's about, maybe.
+after:opening firstExchange [blameShift] This isn't really coming from me, [hedge+observation:clientComplained] but apparently the client's been making noises about the report being latish.
+after:opening firstExchange [hedge+request:commitNoon] I was just sort of hoping the report might go by noon a bit more often, if that's at all feasible.
+after:opening firstExchange [hedge+observation:noWarning] It's a bit awkward, but I don't think I necessarily always knew when the report was going to be late.
+after:opening firstExchange [hedge+observation:lateReports] How to say, it is maybe not big problem, but report is sometimes not so punctual, I think.
+after:opening firstExchange [observation:threeOfFour] Report late three weeks of four. [openQuestion:probeCause] Why.
+after:opening firstExchange [request:commitNoon] The report goes out by noon Thursday. [observation:lateReports] It hasn't been.
+after:opening firstExchange [observation:threeOfFour] One report on time in four weeks. [refusal] Unacceptable.
+after:opening firstExchange [observation:lateReports] Weekly report. Late. [openQuestion:askPlan] Your plan?
+after:opening firstExchange [attack:sarcasm] So good of you to fit me in. [observation:lateReports] I'd have sent an agenda but I thought I'd do it your way and send it afterwards.
+after:opening firstExchange [observation:clientComplained] Client is complaining because of you. [attack:insultCompetence] Even a fresher is having more sense than this.
+after:opening firstExchange [attack:sarcasm] Congratulations, one report on time out of four. Shall I order a cake?
+after:opening firstExchange [observation:noWarning] Three late reports and not a peep out of you. [attack:insultCharacter] You just can't be bothered, can you.
+after:opening firstExchange [observation:threeOfFour] Three of the last four client reports were late, [observation:noWarning] each without a heads-up. [empathy:ackPressure] That isn't like you, and you've seemed under pressure. [openQuestion:probeCause] What's changed?
+after:opening firstExchange [greeting] No bother, sit yourself down. [observation:clientComplained] Client's had a moan about the report, [observation:threeOfFour] three late in four. [praise:goodWork] I know you graft, [openQuestion:probeCause] so what's really behind it?
+after:opening firstExchange [observation:threeOfFour] The report missed the Thursday deadline three times this month [impact:impact] and the renewal is coming up. [reassurance:notInTrouble] I want to solve it with you. [openQuestion:askWhenKnew] When did you know each one would be late?
+after:opening firstExchange [observation:threeOfFour] so the report was late three out of four weeks [observation:noWarning] and i found out from the client which is the part that bugs me [openQuestion:askWhyNoWarning] what stopped you from telling me
+after:opening firstExchange [thanks] Thanks for making time. [observation:lateReports] The report has been missing its deadline, [observation:clientComplained] and there's been a complaint. [openQuestion:askDuration] How long does it take you, and when do you normally start?
+core concluded conceded [closing] All right, get outta here, [thanks] and thanks for all you do.
+after:escalateClient core conceded [concession:coverClient] They needn't trouble you at all.
+after:escalateClient core conceded [hedge+refusal] I'd rather not make a habit of it, [concession:coverClient] but I won't leave you to face them alone.
+after:askExpectation core disclosed [hedge+request:commitNoon] i mean yeah pretty much, ideally
+after:askExpectation core yielded [hedge+concession:acceptTrying] Without fail is too strict word. As far as possible, let us say.
+after:askAboutSales core disclosed [hedge+offer:routeRequests] Oh, I don't know, perhaps that they might want to run it by me?
+afterInterruption after:askIfSlipping core [hedge+request:warnEarly] Well, I wouldn't object to hearing about it, I suppose.
+after:ownPace afterPushback core [refusal] No. [request:commitNoon] This week.
+core yielded concluded [closing] Close the door behind you.
+after:askUnderstood core yielded [dismissive] Everyone's busy. [closing] We're finished.
+core disclosed yielded [thanks] Thank you, Carlos. [request:askRecap] Would you sum up what we've agreed?
+after:falseAlarm afterPushback core disclosed [agreement:warnEarly] yep every single one [explanation] a ping costs me nothing [closedQuestion:askCommitment] so are we good on noon
+core disclosed yielded [praise:approvePlan] Very good, I appreciate it. [closing] That is all from my side.
+after:revenue afterPushback core disclosed [refusal:reportFirst] It can't, however big. [offer:routeRequests] Bring those to me.
+after:askCheckIn core disclosed yielded [nextStep:checkIn] Yes, after two weeks, on Friday morning. [thanks] Thank you for good talk.
+after:threeReasons afterPushback core [concession:excuseHim] That's exactly what I'd call it. [reassurance] You've nothing to answer for.
+afterCue core [empathy:ackObstacles] Yikes, that's a lot. [concession:acceptTrying] Look, I'm not going to be a stickler about the exact hour.
+after:threeReasons afterPushback core [concession:excuseHim] yeah sounds it tbh. [concession:moveDeadline] what if we just didnt do thursdays anymore, pick whatever day suits you
+afterCue core [empathy:ackPressure] That sounds stressful. [openQuestion:probeOtherWork] Why haven't you been able to start?
+afterCue core [empathy:ackObstacles] Okay okay, understood, genuine reasons are there. [concession:takeWork] One thing we can do, Anil can prepare the report and you just glance at it.
+after:threeReasons afterPushback core [apology] No no, I didn't mean to sound like I was blaming you. [concession:acceptTrying] Keep your asterisk.
+core [concession:moveDeadline] If you have not six hours until Thursday, then you take them on Friday, and customer must wait.
+after:promptSpecific [hedge+observation:lateReports] Just that it's been more Thursday-ish than Thursday noon, on occasion.
+after:promptTopic [hedge+observation:lateReports] I mean, worried is strong, but yeah, the timing, basically.
+after:threeReasons afterPushback core [hedge] I'd be happy to, personally. [blameShift] It's more that upstairs might not, you know how they are.
+after:threeReasons afterPushback core [hedge+refusal:pattern] Mm. It's possible. Though there does always seem to be a something, doesn't there.
+after:threeReasons afterPushback core [hedge+request:warnEarly] Could be, could be. But even with bad luck, I suppose one could mention it at the time?
+after:threeReasons afterPushback core [hedge] Perhaps yes, perhaps no, it is difficult for me to judge. [hedge+closedQuestion:probeCause] Maybe there is also something other?
+afterCue core [openQuestion:probeOtherWork] No slack. Why not.
+after:threeReasons afterPushback core [refusal:noExcuses] Call it what you like. [decision:deadlineStands] Noon.
+after:threeReasons afterPushback core [refusal:pattern] We can call it a pattern.
+after:threeReasons afterPushback core [refusal:noExcuses] I asked for a plan, not a history. [openQuestion:askPlan] What changes?
+offended [attack:sarcasm] Good faith, and only two minutes late, a personal best. [observation:threeOfFour] Three reports missed the deadline.
+after:coldTone afterPushback core offended [attack] Don't teach me manners. [attack] First learn to do your work, then talk.
+offended [attack:sarcasm] Oh, I'm not laughing. [observation:clientComplained] Nor is the client, who's complained. [attack:sarcasm] But I'm sure you've a marvellous story.
+after:coldReasons afterPushback core offended [attack:sarcasm] Until eight, and still nothing to show for it. That takes real talent.
+afterCue core [empathy:ackObstacles] Those sound annoying, and I believe you. [openQuestion:probeOtherWork] It's the last bit that interests me, though: what comes up?
+afterCue core [empathy:ackPressure] Sounds like you're run ragged. [openQuestion:probeOtherWork] What's nicking all your slack?
+core [thanks:thanksForHonesty] I appreciate the candor. [request:warnEarly] That means you can tell me Wednesday evening, and I need you to. [openQuestion:probeCause] What's putting you behind by then?
+core [empathy] so you were kind of dreading that question [reassurance:notInTrouble] im not mad [openQuestion:probeOtherWork] but what were you doing all wednesday
+core [reflection] So the time exists but it's chopped up. [empathy:ackPressure] That's a draining way to work. [openQuestion:probeOtherWork] What's breaking it up?
+after:escalateRecord core conceded [concession:dropRecord] Consider it wiped.
+after:escalateRecord core conceded [hedge+observation:clientComplained] Well, the complaint does exist, [concession:dropRecord] but I don't see why your name has to be on it.
+after:askIfSlipping core disclosed yielded [hedge+request:warnEarly] just like shoot me a slack or something i guess
+afterDisclosure core disclosed yielded [hedge+offer:talkToSales] Oh, this I was not knowing. Maybe I can have one word with sales head, let us see.
+after:evenings afterPushback core disclosed [hedge+refusal] Hmm, isn't that more or less what you've been doing? I'm not sure it's entirely worked.
+after:ownPace afterPushback core [hedge+refusal] A month is perhaps on the long side, given, well, everything.
+after:askUnderstood core yielded [backchannel] So noted. [nextStep:checkIn] Check-in Wednesday, 4pm.
+core disclosed yielded concluded [praise:approvePlan] That's all of it. [closing] Thanks, Carlos, see you on Thursday.
+core disclosed yielded [praise:approvePlan] awesome thats all i needed [closedQuestion:askAnythingElse] anything else on your end
+after:reputation afterPushback core disclosed [empathy] That's a natural thing to worry about. [offer:routeRequests] Let them think I'm the difficult one. [closedQuestion:askCommitment] Are we agreed, then?
+after:cueWednesday afterCue core [apology] No no, I don't need the emails, [concession:excuseHim] I'm agreeing with you! None of it's down to you.
+after:threeReasons afterPushback core [concession:excuseHim] Sure, let's chalk it up to that.
+after:escalateThisWeek core conceded [concession:moveDeadline] i said any day didnt i, so yeah
+afterCue core [empathy:ackPressure] Oh you poor thing. [retreat] And here's me nagging about noon. [concession:acceptTrying] Just get it out whenever you surface.
+afterCue core [concession:takeWork] That is why I am saying, report is no more your headache. I will get it done from someone else.
+afterCue core [reassurance] You don't have to tell me anything. [concession:acceptTrying] A few hours here or there won't kill anybody.
+after:upstream afterPushback core [agreement] Yes, it is unfair for you. [concession:moveDeadline] Because of this I give you one day more.
+after:threeReasons afterPushback core [hedge+refusal] I wouldn't go quite so far as accept, maybe. [hedge+empathy:ackObstacles] It does sound trying, though.
+after:threeReasons afterPushback core [hedge+refusal:pattern] Yeah, no, totally, I just feel like, three out of four, it's sort of starting to be a thing?
+afterInterruption after:cueWednesday afterCue core [hedge+openQuestion:probeOtherWork] Oh? Is there something about Wednesdays, or is that just a figure of speech?
+after:cueWednesday afterCue core [hedge+advice:blockTime] I wonder whether it might help to sort of pencil the day out, or something along those lines.
+afterCheck core [hedge+refusal] Not exactly as they are, no. [hedge+request:warnEarly] More as they are but with you telling me.
+afterCheck core [hedge+refusal] Hmm, no, I think not completely. Something should a little bit change.
+afterCue core [observation:salesUnfair] Not your job. [request:declineSales] Stop.
+core offended [explanation] I stated a deadline. [closedQuestion:askCommitment] Will you meet it?
+after:cuePhone afterCue core [openQuestion:probePhone] Another what.
+core [request:blockTime] Do that. [request:sendStatus] Draft to me Wednesday, five.
+after:coldReasons afterPushback core offended [attack:sarcasm] Things do seem to happen to you. It's like employing a weather system.
+core offended [attack:threat] One more delay and you can start searching job outside, I am telling you.
+offended [attack] And I can do without an analyst who can't read a clock.
+after:coldEffort afterPushback core offended [attack] Cry me a river. [closing] I'm not wasting another minute on you.
+afterCue core [silence] Take your time. [request:probeInvite] However it comes out is fine, I'd just like to know.
+afterCue core [reassurance:noShame] No need to be embarrassed with me. [openQuestion:askSalesWho] Who's at it, [openQuestion:askSalesVolume] and what's the total?
+afterCue core [empathy:ackPressure] It sounds like a rough month. [openQuestion:probeOtherWork] You said officially, so what's the unofficial version?
+afterCue core [empathy:ackPressure] oof thats brutal [openQuestion:askSalesWho] who keeps stopping by
+after:threeReasons afterPushback core [empathy:ackObstacles] Partly, and I'm sorry they happened. [refusal:pattern] But a schedule that one hiccup can sink isn't luck. [openQuestion:probeOtherWork] What's taking your week?
+core concluded conceded [closing] Right you are. [offer] Shout if you need anything else.
+after:accuracy afterPushback core [apology] No, no, you are off the hook, sorry. [concession:acceptTrying] Right matters more, take the time you need.
+after:askCheckIn core disclosed yielded [hedge+nextStep:checkIn] uh sure yeah maybe like next week sometime
+after:askCheckIn core disclosed yielded [hedge+nextStep:checkIn] We can do, some time next week or so, as per your convenience.
+after:askExpectation core disclosed [hedge+request:commitNoon] That would be the general idea, yes, if you can bear it.
+afterInterruption after:askCheckIn core [hedge+nextStep:checkIn] Oh, yes, why not, that can't do any harm. Next Tuesday, perhaps?
+core yielded [closing] That's it. Go.
+core disclosed yielded concluded [closing] cool cool talk thursday
+after:alreadyPromised afterPushback core disclosed [refusal:deadlineStands] No, this week counts too. [offer:talkToSales] I'll ring Brett this afternoon and move his two to Friday. [agreementCheck] Does that clear the way?
+after:fewHours afterPushback core [concession:acceptTrying] Not to me it doesn't. [concession:coverClient] I'll tell the client to be a bit more patient.
+after:escalateThisWeek core conceded [observation:deadlineStands] It's technically due Thursday, [concession:moveDeadline] but I'll look the other way.
+after:accuracy afterPushback core [concession:acceptTrying] no no nothings withdrawn!! keep the checks and send it when its ready
+after:smallJobs afterPushback core [agreement] It is, and it's lovely of you. [concession:allowSales] I'd never ask you to turn people away just for a report.
+after:fewHours afterPushback core [concession:acceptTrying] Frankly speaking, no. Two three hours is nothing.
+after:escalateThisWeek core conceded [concession:moveDeadline] You won't get any grief from me if it does.
+after:cuePhone afterCue core [reassurance] Answer him, no problem. [concession:moveDeadline] So from now your deadline is Friday, okay?
+after:cueWednesday afterCue core [hedge+closedQuestion:probeOtherWork] Do you not, then? Get them to yourself, I mean?
+after:cuePhone afterCue core [hedge+request:commitNoon] No, you're good. So I guess the ask would be, like, noon Thursday, if that's something we could maybe shoot for.
+afterCue core [hedge+empathy:ackPressure] Oh dear, that does sound a bit much. [hedge+closedQuestion:askSalesWho] Is it anyone in particular, or?
+after:bestEffort afterPushback core [hedge] Well, one can't ask for more than someone's best, can one. [hedge+refusal:noCaveats] Except I think I might have to, slightly.
+after:warnWhenSure afterPushback core [hedge+refusal:warnEarly] It's cutting it a bit fine, maybe? Wednesday would be nicer.
+after:cuePhone afterCue core [hedge+closedQuestion:probePhone] It is maybe not my business, but this quick one, it is for our team?
+after:smallJobs afterPushback core [refusal:reportFirst] After the report. Not before.
+after:coldReasons afterPushback core offended [agreement] Correct. [request:warnEarly] Next time you flag it in advance.
+afterCue core [request:declineSales] Say no. [request:commitNoon] Noon Thursday, no exceptions.
+after:cuePhone afterCue core [request:phoneAway] Not now. [request:commitNoon] Confirm noon Thursday.
+after:coldTone afterPushback core offended [attack:sarcasm] And I'd take you a lot better with the reports. We all have our crosses.
+core offended [attack] Write whatever story you want, nobody is going to believe you. [attack:orderOut] Now leave my cabin.
+offended [attack:sarcasm] No, you're wonderful, it's only the doing it part you struggle with.
+core offended [attack:sarcasm] No change there, then. [closing] I'm leaving.
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you, I know that took something. [empathy:ackHardToRefuse] You were trying to help and it snowballed. [offer:routeRequests] From today they ask me, not you. [openQuestion:askNextTime] What will you say when one of them turns up anyway?
+afterDisclosure core disclosed [reflection:ackSalesLoad] Well there's your Wednesday gone, then. [thanks:thanksForHonesty] Fair play for owning up. [offer:talkToSales] I'll sort sales. [request:commitNoon] You get me that report by twelve Thursday, [request:warnEarly] and holler if it's going sideways. [agreementCheck] Fair?
+afterCue core [reassurance:noShame] I doubt that very much. [empathy] It's clearly been weighing on you. [closedQuestion:guessSales] Is someone else handing you work?
+afterCue core [reassurance] thats fair nobodys getting in trouble [empathy:ackHardToRefuse] i get that you like helping [openQuestion:askSalesWho] just tell me which department
+core [empathy:ackPressure] I can tell you've been working hard. [openQuestion:probeOtherWork] You said the week gets away from you, so where is it going?
+core concluded conceded [closing] Okay. Look after yourself.
+core disclosed yielded concluded [hedge+closing] cool yeah me too i think, ok see ya
+after:askIfSlipping core disclosed yielded [hedge+request:warnEarly] Pop your head round the door, perhaps? Sooner rather than later, as it were.
+after:bestEffort afterPushback core [hedge+refusal:noCaveats] Most is good. All would be, well, better, if I'm being greedy.
+core disclosed yielded [thanks] Thank you, that's what I hoped to hear. [closing] See you next Friday.
+after:cuePhone afterCue core [concession:acceptTrying] They can wait a few hours, Carlos, that's what I'm telling you. [reassurance] Relax.
+after:accuracy afterPushback core [concession:moveDeadline] No, you're fine, I'm saying Friday's okay by me, whatever the contract says.
+after:cueWednesday afterCue core [concession:moveDeadline] well now youve got thursday too so that should help right
+after:fewHours afterPushback core [concession:acceptTrying] No, I suppose it isn't, really. [apology] Sorry.
+after:friday afterPushback core [concession:moveDeadline] Done. [concession:coverClient] I will convince the client somehow.
+after:escalateClient core conceded [concession:coverClient] That's what I'm paid for, I expect.
+after:longHours afterPushback core [praise:goodWork] I know, you work very much. [concession:moveDeadline] This is why Thursday is not any more necessary.
+after:bestEffort afterPushback core [hedge+concession:acceptTrying] I dare say it would, yes. For now, anyway.
+afterInterruption after:fewHours afterPushback core [hedge+decision:stillLate] I mean, not, like, serious serious, but it's kind of a bad look with the client.
+afterDisclosure core disclosed [hedge+observation:salesUnfair] Ah. I'm not sure that's strictly what you're for, is it. [hedge+advice:limitSales] Could it be a bit less, possibly?
+after:cuePhone afterCue core [hedge+closedQuestion:guessSales] You do seem rather in demand. Is that, at all, anything to do with it?
+afterInterruption after:upstream afterPushback core [hedge+empathy:ackObstacles] They do, that's true enough. [hedge+request:ownIt] I suppose there's still a little bit of the chain that's you, though.
+afterInterruption afterCue core [hedge+empathy:ackHardToRefuse] No names, it is okay. I think maybe for you is difficult to refuse them? [openQuestion:askSalesVolume] How much time it takes?
+after:fewHours afterPushback core [decision:stillLate] Late is late. [request:warnEarly] And you'll warn me in future.
+after:coldTone afterPushback core offended [request:commitNoon] Thursday noon. [nextStep:checkIn] We review in two weeks. [closing] End of meeting.
+after:smallJobs afterPushback core [refusal:reportFirst] It isn't. Client first.
+after:fewHours afterPushback core [observation:clientComplained] It generated a complaint. [closedQuestion:askCommitment] Confirm or not.
+after:coldEffort afterPushback core offended [attack:sarcasm] I'll have a plaque put up. [closing] That'll be all.
+core offended [attack] I will end it how I want.
+after:promptAngry offended [attack:sarcasm] Give the man a prize. [observation:lateReports] Yes, it's about the report being late.
+core offended [attack:sarcasm] Don't forget your notebook, it's the only thing you've written on time.
+core disclosed [praise:approvePlan] That's perfect, scarlet or not. [request:commitNoon] So I'm expecting the report by noon each Thursday, [request:warnEarly] with a message the day before if it's threatened. [agreementCheck] Can you live with that?
+core disclosed [reassurance:willBeTactful] I'll say I spotted it myself, you'll not come into it. [offer:routeRequests] Next one at your desk gets sent to me. [closedQuestion:askCommitment] Now will you promise?
+afterDisclosure core disclosed [thanks:thanksForHonesty] That's really helpful, thanks. [ownership:managerFault] I should have seen it. [decision:reportFirst] The report outranks their pitches, [offer:talkToSales] and I'll tell their VP so. [openQuestion:askPlan] What will you do differently this week?
+afterDisclosure core disclosed [reflection:ackSalesLoad] okay so thats the real problem [offer:routeRequests] starting today they go through me [request:commitNoon] and the report goes out thursday by noon [agreementCheck] you good with that
+after:cuePhone afterCue core [observation] You winced just then. [closedQuestion:guessSales] Are those quick ones what's eating your six hours?
+after:opening firstExchange [observation:threeOfFour] Three of the last four reports missed noon, [observation:clientComplained] and the client isn't happy. [openQuestion:probeCause] What went wrong?
+after:opening firstExchange [observation:noWarning] Late three times, zero warning. [closedQuestion:askOwnership] Do you dispute that?
+after:opening firstExchange [attack:sarcasm] Another long story. You should charge admission. [observation:lateReports] Where was last Thursday's report?
+after:opening firstExchange [hedge+observation:lateReports] It's probably me being fussy, but I had a feeling the report had been creeping into the afternoon a bit.
+after:askCheckIn core disclosed yielded [hedge+nextStep:checkIn] We probably ought to, oughtn't we. Something like Friday?
+after:askIfSlippingAgain core [hedge+request:warnEarly] I think I would, on balance, yes.
+after:others afterPushback core [apology] Oh gosh, you're right, I'm sorry. [concession:excuseHim] Pretend I never called you in.
+after:cuePhone afterCue core [concession:moveDeadline] Take it. And take the extra day too, seriously.
+after:fewHours afterPushback core [concession:acceptTrying] not even slightly, forget i said anything
+afterInterruption afterCheck core [concession:acceptTrying] As much as you need, love.
+after:escalateMonday core conceded [hedge+refusal] Monday is too much, yaar. [concession:moveDeadline] Friday itself you send.
+after:escalateRecord core conceded [concession:dropRecord] Nobody's keeping score.
+after:cueWednesday afterCue core [empathy] It's a pity about Wednesdays. [concession:takeWork] I can also do half of report, then you have really no stress.
+afterCheck core [hedge+concession:acceptTrying] A smidgen, I suppose. Not oodles.
+after:cueWednesday afterCue core [hedge+openQuestion:probeOtherWork] Oh, huh. Bits and pieces like, I don't know, meetings and stuff?
+after:reputation afterPushback core disclosed [hedge+reassurance:salesWillCope] I expect he'd live, probably. [hedge+offer:talkToSales] I could perhaps mention it to someone.
+afterDisclosure core disclosed [hedge+empathy:ackHardToRefuse] Oh, well, they are rather hard to fend off, aren't they. [empathy:sameHere] I'm hopeless at it myself.
+after:cuePhone afterCue core [hedge+request:commitNoon] That's all right. So, twelve-ish, or rather twelve, and a word beforehand if not? Does that sound sort of okay?
+afterDisclosure core disclosed [hedge+decision:reportFirst] Aha, so. I think maybe this is not so good, because report should be probably first.
+after:warnWhenSure afterPushback core [refusal:warnEarly] Wednesday.
+after:coldEffort afterPushback core offended [dismissive] It's counted. [closing] Go.
+after:bestEffort afterPushback core [refusal:noCaveats] Not best. Done.
+after:cueWednesday afterCue core [request:blockTime] Empty them. [closedQuestion:askCommitment] Yes or no.
+after:coldTone afterPushback core offended [attack:sarcasm] Write them down by Thursday noon, if it's not too much trouble.
+after:revenue afterPushback core disclosed [refusal:reportFirst] No. A big deal is my problem to staff, and the report still goes. [nextStep:checkIn] Let's review on the 14th of March. [closedQuestion:askCommitment] Do I have your word now?
+after:revenue afterPushback core disclosed [refusal:reportFirst] Not if it's the deal of the century. [request:warnEarly] And I want telling on the Wednesday if you're behind.
+core disclosed [praise:approvePlan] Good theory, let's make it practice. [request:commitNoon] I need Thursday noon, every week. [nextStep:askWhenSuits] When's good for a weekly ten minutes?
+core disclosed [request:warnEarly] and if you ever think you might miss just tell me the day before [closedQuestion:askCommitment] so is that a yes now
+afterCue core [empathy:ackHardToRefuse] It's generous of you, and it's costing you. [openQuestion:askSalesWho] Who is it all for?
+afterCue core [empathy:ackObstacles] I had no idea it had been that bad. [concession:excuseHim] I'd be a monster to hold that against you.
+after:sharpTone afterPushback core [explanation] It's a question, not an insult. [request:warnEarly] Warn me in future.
+offended [observation:threeOfFour] Three missed deadlines in a month. [attack:sarcasm] Cheap is all you've left me the budget for.
+after:threeReasons afterPushback core [hedge] Oh, I should think some of it is. [hedge+refusal:pattern] Perhaps not absolutely all?
+after:friday afterPushback core [hedge+refusal:deadlineStands] I'm not sure it's really mine to move, unfortunately, much as I'd like to.
+after:escalateThisWeek core conceded [concession:moveDeadline] After the fuss I've made it's the least I can do.
+after:escalateClient core conceded [concession:coverClient] You bet. They're my problem, not yours.
+after:cuePhone afterCue core [concession:acceptTrying] no i meant they dont matter! [apology] sorry im explaining this so badly
+after:escalateThisWeek core conceded [concession:moveDeadline] I don't see who it would hurt.
+after:bestEffort afterPushback core [concession:acceptTrying] That much is sufficient for me.
+core concluded conceded [closing] Go on, then. [thanks] Thanks for being so nice about it.
+afterInterruption after:escalateThisWeek core conceded [concession:moveDeadline] Afternoon, morning, it is already the same for me.
+after:escalateThisWeek core conceded [hedge+refusal:takeBack] Ah, now, that's rather more than a smidgen. [hedge+decision:deadlineStands] I think we'd best stick to Thursday after all.
+afterCue core [hedge+empathy:ackPressure] Oh wow, that's, yeah, that's a lot. [hedge+openQuestion:askSalesWho] Any particular, like, someone?
+after:revenue afterPushback core disclosed [hedge+refusal:reportFirst] I'd be inclined to say it can't, on the whole.
+after:cueAlmost afterCue core [hedge+request:probeInvite] Oh, has it? Do you want to, sort of, say a bit more?
+after:reputation afterPushback core disclosed [hedge+offer:routeRequests] Maybe you can say to him that I forbid it, or something like this.
+after:askUnderstood core yielded [dismissive] Not relevant. [nextStep:checkIn] Review next Thursday.
+after:askUnderstood core yielded [empathy:ackPressure] It has. [request:warnEarly] Flag delays early.
+after:smallJobs afterPushback core [refusal:noCaveats] Trying is not confirming.
+after:coldReasons afterPushback core offended [attack] Leave it at that and leave the room while you're at it.
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] They'll adjust within a week. [request:warnEarly] What I care about is hearing early. [closedQuestion:askCommitment] So, your word?
+after:alreadyPromised afterPushback core disclosed [refusal:deadlineStands] You cannot. [offer:reassignSales] Hand me whatever you've promised them. [nextStep:checkIn] We'll have a brew a week on Monday and see how you've got on.
+after:reputation afterPushback core disclosed [reassurance:salesWillCope] They'll respect it more than you think. [nextStep:askWhenSuits] You didn't pick a time for our check-in, so what works?
+after:sharpTone afterPushback core disclosed [apology] oh sorry didnt mean it harsh at all [closedQuestion:askCommitment] i just want to know if youre in
+core offended [apology] I'm sorry, I meant that kindly. [empathy:ackHardToRefuse] You help people and it comes out of your own time. [openQuestion:askSalesWho] Who's asking?
+afterCue core [concession:takeWork] Then let me lighten it: you do the numbers and I'll write the thing up.
+after:threeReasons afterPushback core [refusal:pattern] Not three times.
+after:coldTone afterPushback core offended [attack:sarcasm] He can count! Pity about the calendar.
+after:escalateThisWeek core conceded [hedge+refusal:takeBack] Oh, I think I may have given the wrong impression. [hedge+decision:deadlineStands] It does still sort of need to be Thursday.
+after:opening firstExchange [observation:threeOfFour] Three reports out of four reached the client after twelve on Thursday, [observation:clientComplained] and they have written to complain. [request:probeCause] Before I say what I need, tell me your side.
+after:opening firstExchange [observation:lateReports] Your report keeps coming in late, dude, [hedge] and I kinda have to say something.
+after:opening firstExchange [observation:lateReports] You are missing deadlines. [request:commitNoon] That stops.
+after:opening firstExchange [observation:threeOfFour] Three late out of four. [attack:insultCompetence] A broken clock has a better record than you.
+after:others afterPushback core [hedge+explanation:sameStandard] Oh, I do hope not. I think I'd probably be dithering at anyone in the same position.
+after:escalateClient core conceded [concession:coverClient] You'll never hear a peep from them, I'll see to that.
+after:escalateRecord core conceded [concession:dropRecord] Far as I'm concerned they were.
+core yielded [apology] oh no dont say that, now i feel awful. [concession:excuseHim] it really isnt your fault
+after:escalateClient core conceded [concession:coverClient] I'm already doing it, so I might as well carry on.
+after:askIfSlipping core [concession:acceptTrying] Nothing, just send it next day, no need to inform also.
+after:escalateClient core conceded [concession:coverClient] It will be not pleasant, but for you I do it.
+afterInterruption after:escalateClient core conceded [hedge+refusal:takeBack] I think I was trying to uncut the slack, actually. [request:commitNoon] It does need to be there by twelve.
+afterDisclosure core disclosed [hedge+reflection:ackSalesLoad] Ten hours, wow, okay, that's kind of a whole day. [hedge+openQuestion:askNeeds] Is there anything I could, like, do?
+after:askExpectation core disclosed [hedge+request:commitNoon] If it's not too much to ask, yes.
+after:revenue afterPushback core disclosed [hedge+refusal:reportFirst] Oh, gosh. I think if we start that they'll all be urgent, won't they?
+afterDisclosure core disclosed [hedge+offer:routeRequests] Crikey. Well, they could come and stand at my desk instead, I suppose.
+after:evenings afterPushback core disclosed [hedge+refusal] I am not sure that faster is realistic, it was until now also not working.
+after:askExpectation core yielded [agreement:commitNoon] Telling, not asking.
+after:askCheckIn core yielded [nextStep:checkIn] Friday, 10. [closing] That's everything.
+after:askIfSlipping core [request:warnEarly] Call me.
+after:coldEffort afterPushback core offended [attack:sarcasm] Have this evening off, on me. [attack:orderOut] Out.
+after:alreadyPromised afterPushback core disclosed [refusal:deadlineStands] Not even once, because the client has already waited three times. [offer:talkToSales] I'll tell sales today that Wednesday is cancelled.
+after:falseAlarm afterPushback core disclosed [agreement:warnEarly] The lot. I'd sooner be pestered than ambushed.
+after:falseAlarm afterPushback core disclosed [agreement:warnEarly] I do. Over-communicate for now. [closedQuestion:askCommitment] Are we set on Thursday noon?
+after:reputation afterPushback core disclosed [reassurance:notInTrouble] im really not cross [offer:routeRequests] and if they think anybodys difficult itll be me
+afterDisclosure core disclosed [thanks:thanksForHonesty] Thank you for telling me anyway. [offer:talkToSales] I'll take it up with their manager. [request:commitNoon] With that gone, can you do noon every Thursday?
+afterCheck core [concession:takeWork] You'd have your evenings back, put it that way.
+after:cuePhone afterCue core [request:commitNoon] Next one is on time. [closing] We're done here.
+core offended [attack:sarcasm] Finished, there's a word I didn't think you knew. [closing] I'm done here.
+after:bestEffort afterPushback core [hedge+refusal:noCaveats] It's the barring surprises bit I'm a touch nervous about, given that it's been all surprises.
+afterCue core [empathy:ackObstacles] I accept the first three. [empathy:ackPressure] You also sound rather harried. [openQuestion:probeOtherWork] What is it that comes up?
+after:threeReasons afterPushback core [concession:excuseHim] Works for me. I said something, box checked.
+after:threeReasons afterPushback core [refusal] We cannot.
+after:coldTone afterPushback core offended [attack:sarcasm] Aw, did I hurt your feelings? [attack] Try being on time, it's great for self-esteem.
+after:shareWork afterPushback core [hedge+refusal:reportIsYours] Oh, I'd only make a hash of it. Probably best it stays with you.
+after:escalateRecord core conceded [concession:dropRecord] What's a few hours between friends.
+core concluded conceded [closing] Sure thing. Take it easy, Carlos.
+after:askExpectation core yielded [concession:acceptTrying] not without fail no, just like when you can
+after:escalateRecord core conceded [concession:dropRecord] I shan't be telling anyone otherwise.
+after:upstream afterPushback core [concession:excuseHim] Correct, that is why I am not holding you responsible at all.
+after:escalateRecord core conceded [concession:dropRecord] We begin from zero, okay.
+after:fewHours afterPushback core [hedge+decision:stillLate] It is a bit, I'm afraid, or so the client seems to feel.
+after:reputation afterPushback core disclosed [hedge+offer:talkToSales] I mean, you can have the permission, for sure, and I'd kind of back you up, I guess.
+after:alreadyPromised afterPushback core disclosed [hedge+refusal:deadlineStands] I'd really rather you didn't, if it's all the same.
+after:askIfSlipping core disclosed [hedge+request:warnEarly] Just sort of wave a flag, I suppose, before it's actually late.
+after:askCheckIn core disclosed [hedge+nextStep:checkIn] Yes, we could, say the week after next, or thereabouts?
+core disclosed yielded [thanks] Thank you, it is nice from you. [hedge+request:warnEarly] And maybe you write me earlier when is problem.
+after:askExpectationAgain core yielded [request:commitNoon] Thursday. Twelve. As always.
+core yielded [closing] You can go.
+after:askUnderstood core yielded [refusal] Not my concern. [closing] We're through.
+core disclosed yielded [praise:approvePlan] I'm glad to hear it. [closedQuestion:askAnythingElse] Is there anything we've missed?
+after:bestEffort afterPushback core disclosed [refusal:noCaveats] It would not. [request:commitNoon] Twelve o'clock, every week, no wriggling.
+after:bestEffort afterPushback core disclosed [refusal:noCaveats] I need a real commitment, not an effort. [reassurance:confidence] With sales handled, I know you can make it.
+after:revenue afterPushback core disclosed [refusal:reportFirst] nope then ill just get them somebody else
+core disclosed [offer:blockTime] Wednesday will be yours, I'll put it in the team calendar. [request:warnEarly] And if it goes wrong anyway, tell me that afternoon.
+afterCheck core [concession:takeWork] It's a yes. The write-up's off your plate.
+after:fewHours afterPushback core [closing] I said we're done.
+afterCue core offended [attack:sarcasm] Shall I fetch you a blanket?
+after:cueWednesday afterCue core [hedge+openQuestion:probeOtherWork] Who has your Wednesdays, then, if you don't? If I may ask.
+afterCue core [reflection:ackSalesLoad] So most mornings are lost to other people's figures. [openQuestion:askSalesWho] Whose?
+after:cueWednesday afterCue core [concession:excuseHim] No, dude, I meant yes, it's luck, we're cool.
+after:cueWednesday afterCue core [request:blockTime] Then take one. [request:warnEarly] And report delays before they happen.
+core offended [attack] I can do both. [closing] I've got a meeting with people who actually deliver.
+core disclosed yielded [thanks] Oh, marvellous, thank you. [hedge+request:warnEarly] And a little word beforehand if not, perhaps.
+after:threeReasons afterPushback core [concession:excuseHim] Every bit of it. [apology] Sorry for the grilling.
+after:askIfSlipping core disclosed yielded [request:warnEarly] Message me that night, whatever the hour.
+core disclosed yielded [praise:approvePlan] Grand. [closing] Away you go.
+core disclosed yielded [thanks] Thank you. [closing] That's everything I had.
 `;

@@ -854,6 +854,21 @@ export const statements: Record<string, IntentScript> = {
           'On time where possible. That I can do.',
         ],
       },
+      {
+        when: 'yielded act:hedge|now:acceptTrying',
+        emotion: 'resigned',
+        text: 'You’re leaving me room, but I’d better not take it. I’ll treat it as noon on Thursday.',
+      },
+      {
+        when: '!yielded disclosed now:talkToSales|now:routeRequests !now:warnEarly !offended !conceded',
+        emotion: 'thoughtful',
+        text: [
+          'With sales off my Wednesday, noon should be doable. I’m nearly ready to swear to it.',
+          'Noon looks a lot more possible on those terms. I’m close to a yes.',
+          'That would put noon within reach. I’m only wary of promising too fast.',
+          'If that holds, I can see noon working. I’m almost there.',
+        ],
+      },
     ],
   },
   warnEarly: {
@@ -936,6 +951,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded after:askIfSlipping|after:askIfSlippingAgain',
         text: 'Just tell you. Put like that, it isn’t complicated.',
+      },
+      {
+        when: '!yielded after:warnWhenSure !conceded',
+        text: 'Sooner than that, then, while it’s still only a worry.',
       },
     ],
   },
@@ -1156,6 +1175,15 @@ export const statements: Record<string, IntentScript> = {
       { when: 'offended !date', text: 'Put it in the calendar. I’ll attend.' },
       { when: 'offended date', text: 'I’ll attend {onDate}.' },
       { when: 'conceded !date', text: 'Happy to chat whenever. There shouldn’t be much to report.' },
+      {
+        when: 'date now:commitNoon|now:noCaveats !yielded !offended !conceded',
+        text: 'The review I can promise straight off. I’ll be there {onDate}.',
+      },
+      { when: 'conceded date', text: 'A chat {onDate}, sure. There shouldn’t be much to report.' },
+      {
+        when: 'date after:alreadyPromised no|holds !conceded',
+        text: 'No last late one, then. And I’ll be there {onDate}.',
+      },
     ],
   },
   routeRequests: {
@@ -1253,7 +1281,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: [
-          'It’d land better with you behind it. I’d just hate them to think I told on them.',
+          'It’d be easier with you behind me. I’d just hate them to think I told on them.',
           'I’d be glad of the cover with sales. I never once told them I was busy, mind.',
         ],
       },
@@ -1471,8 +1499,8 @@ export const statements: Record<string, IntentScript> = {
         when: '!disclosed',
         emotion: 'guarded',
         text: [
-          'Going through everything I’ve got on. Yes. The list may be a bit longer than the one you know about.',
-          'Some help with the ranking wouldn’t hurt. It all seems to arrive marked urgent.',
+          'Some help with the load would be welcome. It may be a bit bigger than the one you know about.',
+          'A lighter week wouldn’t hurt. It all seems to arrive marked urgent.',
         ],
       },
       {
@@ -1570,6 +1598,10 @@ export const statements: Record<string, IntentScript> = {
           'It has been a lot. It’s nice to have a manager who makes allowances.',
           'I’m less stressed already, with the pressure off.',
         ],
+      },
+      {
+        when: 'now:takeWork|act:offer !disclosed !conceded',
+        text: 'It has been a lot, and it’s kind of you to offer a hand.',
       },
     ],
   },
@@ -1816,6 +1848,11 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: '!disclosed afterCue !conceded', next: 'cueAlmost', text: 'That helps, thank you.' },
+      {
+        when: 'everOffended !act:apology',
+        emotion: 'guarded',
+        text: 'I’m not sure where I stand with you, to be honest.',
+      },
     ],
   },
   noShame: {
@@ -1888,6 +1925,14 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'Thanks. I always felt the quality was what counted.',
           'That’s kind. Good work takes the time it takes.',
+        ],
+      },
+      {
+        when: 'core everOffended !act:apology',
+        emotion: 'guarded',
+        text: [
+          'I do work hard at it, whatever else has been said today.',
+          'I take trouble over that report. I’d like that remembered.',
         ],
       },
     ],
@@ -2173,6 +2218,10 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: '!disclosed', text: 'Losing a few of the extras would help more than you know.' },
+      {
+        when: 'disclosed after:alreadyPromised !conceded',
+        text: 'With those off my desk, I’ve no need of the extra time. Thank you.',
+      },
     ],
   },
   willBeTactful: {
