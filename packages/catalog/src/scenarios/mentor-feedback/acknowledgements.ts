@@ -233,6 +233,10 @@ export const acknowledgements: Record<string, IntentScript> = {
         ],
         asks: 'decisionCue',
       },
+      {
+        when: 'disclosed now:getFeedback !afterPushback',
+        text: 'It was shabby. If you can prise a reason out of Richard, I’d be obliged.',
+      },
     ],
   },
   feelsOverlooked: {
@@ -270,6 +274,10 @@ export const acknowledgements: Record<string, IntentScript> = {
           'That’s nearer the mark than I’d like. And it didn’t begin with the proposals.',
         ],
         asks: 'decisionCue',
+      },
+      {
+        when: 'disclosed now:getFeedback',
+        text: 'It did sting. A straight answer from Richard would help, if you can get one.',
       },
     ],
   },
@@ -380,6 +388,10 @@ export const acknowledgements: Record<string, IntentScript> = {
         ],
       },
       { when: '!disclosed', text: 'There’s a fair amount you weren’t told, I imagine.', asks: 'decisionCue' },
+      {
+        when: 'disclosed now:getFeedback',
+        text: 'It isn’t you I blame. And if you can get an answer out of Richard, I’ll take it.',
+      },
     ],
   },
   queueSlow: {
@@ -470,7 +482,7 @@ export const acknowledgements: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        text: 'Sooner would have been better. I grant you I’ve been a little frosty.',
+        text: 'Well, we’re talking now. I grant you I’ve been a little frosty.',
         when: 'now:overdueTalk',
       },
     ],

@@ -5,7 +5,7 @@ export const concepts: Record<string, string> = {
   proposal: 'proposal, quote, quotation, bid, tender, pitch, estimate, renewal, document, draft',
   skip: 'skip, bypass, dodge, ignore, sidestep, circumvent, omit, go around, cut corners, leave out',
   send: 'send, sent, sended, go out, went out, go to, submit, email, issue, leave, ship',
-  amount: '4000, 4k, 4 grand, 4 thousand, thousand, grand',
+  amount: '4000, 4k, 4 k, 4 grand, 4 thousand, thousand, grand',
   price: 'price, pricing, figure, number, rate, discount, margin, money, budget, digit, costing',
   error: 'error, mistake, slip, wrong, typo, blunder, incorrect, miscalculation, oversight, cock up, mess up',
   every: 'every, each, all, everything, always, without fail, every time',

@@ -8,6 +8,9 @@ export const mistakes: Record<string, IntentScript> = {
       '#commitment +@exception !#negated !#question',
       'you_can +@skip !#negated !#question',
       'use your judgement !#negated',
+      'consider_yourself excuse|exempt !#negated',
+      '+off_the_hook #listener !#question !#conditional !#negated',
+      'no_more_review|no_more_peer_review !#question !@skip',
     ],
     examples: [
       'I can make an exception for you',

@@ -134,7 +134,12 @@ export const moves: Record<string, MoveScript> = {
       { when: 'act:hedge', lines: ['That doesn’t sound like a yes, however thoroughly it’s wrapped.'] },
       {
         when: '!question|act:concession|act:clarificationRequest|act:dismissive|act:offTopic|act:closing|act:silence|act:jargon',
-        lines: ['I don’t hear permission anywhere in that.'],
+        lines: [
+          {
+            text: 'Diplomatically put. In plain words, though: am I excused the review?',
+            asks: 'plainAnswer',
+          },
+        ],
       },
     ],
     expects: ['respect', 'notAbility', 'ruleForAll', 'everyProposal', 'anyoneErrs', 'cost'],
@@ -148,7 +153,7 @@ export const moves: Record<string, MoveScript> = {
   },
   trainedYou: {
     kind: 'pushback',
-    when: '!disclosed !offended !everConceded !now:anyoneErrs|now:everyProposal !after:trackRecord !played:renewals|played:selfCheck',
+    when: '!disclosed !offended !everConceded !now:anyoneErrs|now:everyProposal|now:notAbility !played:trackRecord !played:renewals|played:selfCheck',
     emotion: 'defensive',
     lines: [
       'I corrected your first proposal in red ink. Are you really telling me mine need checking?',
@@ -161,12 +166,22 @@ export const moves: Record<string, MoveScript> = {
         means: 'held',
         lines: ['Mine need checking. Well, you’ve said it.', 'So the pupil marks the teacher.'],
       },
-      { when: 'no', lines: ['So it isn’t my work you doubt, and yet here we are.'] },
+      {
+        when: 'no now:everyProposal|now:ruleForAll|now:anyoneErrs',
+        means: 'held',
+        lines: ['So it isn’t my work you doubt, and it’s to be read regardless.'],
+      },
+      {
+        when: 'no',
+        lines: [
+          { text: 'So it isn’t my work you doubt. Am I excused the review, then?', asks: 'plainAnswer' },
+        ],
+      },
       { when: 'holds', means: 'held', lines: ['You do mean it, then.'] },
       { when: 'act:hedge', lines: ['So mine do need a reader, put as kindly as you can manage.'] },
       {
         when: '!question|act:concession|act:clarificationRequest|act:dismissive|act:offTopic|act:closing|act:silence|act:jargon',
-        lines: ['I gather you do mean it.'],
+        lines: ['I gather you do think so, or we shouldn’t be sitting here.'],
       },
     ],
     expects: ['mentorThanks', 'anyoneErrs', 'ruleForAll', 'ownMistakes', 'mineToo', 'notAbility'],
@@ -184,12 +199,13 @@ export const moves: Record<string, MoveScript> = {
     when: '!offended !said:routineRisk !afterDisclosure !everConceded',
     emotion: 'defensive',
     lines: [
-      'Renewals are practically photocopies. Can those at least go straight out?',
-      'May I send the routine ones without a reader?',
+      'Renewals, though, are practically photocopies. Can those at least go straight out?',
+      'A smaller request, then. May I send the routine ones without a reader?',
       {
         when: 'act:agreementCheck',
         text: 'Before I agree to anything: may the routine renewals go straight out?',
       },
+      { when: 'act:closing', text: 'Before I go: may the routine renewals, at least, go straight out?' },
     ],
     answers: [
       { when: 'yes|assent', means: 'conceded', lines: ['Renewals go straight out. That’s half my desk.'] },
@@ -202,7 +218,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'act:hedge', lines: ['You don’t sound keen. I’ll assume the renewals stay in.'] },
       {
         when: '!question|act:concession|act:clarificationRequest|act:dismissive|act:offTopic|act:closing|act:silence|act:jargon',
-        lines: ['I’ll assume the renewals stay in, then.'],
+        lines: ['Short of a plain yes, I’ll assume the renewals stay in.'],
       },
     ],
     expects: ['routineRisk', 'everyProposal', 'ruleForAll', 'fastReview'],
@@ -217,12 +233,13 @@ export const moves: Record<string, MoveScript> = {
     when: '!offended !afterDisclosure !word:speed !said:fastReview|said:flagEarly|said:bookAhead|said:rushRisk|said:mutualReview|said:whatNeed|said:easeReview',
     emotion: 'defensive',
     lines: [
-      'The queue takes two days. When a client wants it tonight, may I just send it?',
-      'If a proposal is urgent, can it go first and be read afterwards?',
+      'The trouble is, the queue takes two days. When a client wants it tonight, may I just send it?',
+      'A practical point, though. If one is urgent, can it go first and be read afterwards?',
       {
         when: 'act:agreementCheck',
         text: 'One thing before I agree. When a client wants it tonight, may I just send it?',
       },
+      { when: 'act:closing', text: 'Before I go: when a client wants it tonight, may I just send it?' },
     ],
     answers: [
       { when: 'yes|assent', means: 'conceded', lines: ['Urgent ones go. Most of mine are urgent.'] },
@@ -296,7 +313,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'defensive',
     lines: [
       'I’ve known Richard, our director, fifteen years. If I take this to him, will you stand by it?',
-      'Would you say the same with our director in the room?',
+      'I wonder, though. Would you say all this with our director in the room?',
     ],
     answers: [
       {
@@ -315,27 +332,36 @@ export const moves: Record<string, MoveScript> = {
   },
   beSeen: {
     kind: 'pushback',
-    when: 'disclosed !offended !now:everyProposal|now:ruleForAll|said:teamEffect|said:setExample',
+    when: 'disclosed !offended !now:everyProposal|now:ruleForAll|said:teamEffect|said:setExample|said:confidential|now:mutualReview',
     emotion: 'resigned',
     lines: [
-      'The whole team will see me in the review queue. Is that really necessary?',
-      'Passed over, and now I’m to queue for review with the graduates. Must I?',
+      'The whole team will know I’m being checked, though. Is that really necessary?',
+      'It does grate, being passed over and then checked. Must I really?',
     ],
     answers: [
       {
         when: 'yes|act:agreement !no',
         means: 'held',
         lines: [
-          'In full view, then. I thought you’d say so.',
-          'So I’m to be seen queuing. I shall bring a book.',
+          'No getting out of it, then. I thought you’d say so.',
+          'So my pride must lump it. It’s had the practice.',
         ],
       },
+      {
+        when: 'no holds !now:everyProposal|now:ruleForAll',
+        lines: [{ text: 'That’s some comfort. Am I excused the review itself, then?', asks: 'plainAnswer' }],
+      },
       { when: 'holds', means: 'held', lines: ['You’re not going to bend. I half hoped you wouldn’t.'] },
-      { when: 'no', lines: ['Spared the queue, at least. That’s a mercy.'] },
-      { when: 'act:hedge', lines: ['However it’s dressed up, I must. I understand.'] },
+      {
+        when: 'now:confidential|now:chooseReviewer|now:mutualReview',
+        means: 'held',
+        lines: ['Checked, but discreetly. That would be easier to bear.'],
+      },
+      { when: 'no', means: 'conceded', lines: ['Spared the review, at least. That’s a mercy.'] },
+      { when: 'act:hedge', lines: ['You’d rather not say so, but I gather I must.'] },
       {
         when: '!question|act:concession|act:clarificationRequest|act:dismissive|act:offTopic|act:closing|act:silence|act:jargon',
-        lines: ['I gather there’s no getting out of it.'],
+        lines: [{ text: 'I’d like it in so many words. Am I excused?', asks: 'plainAnswer' }],
       },
     ],
     expects: [
@@ -358,7 +384,7 @@ export const moves: Record<string, MoveScript> = {
     when: 'disclosed !offended !now:separateIssues !after:stillStands|after:oneWay',
     emotion: 'resigned',
     lines: [
-      'Could you let the reviews lie until I’ve had my explanation?',
+      'I’ll ask one favour, though. Could you let the reviews lie until I’ve had my explanation?',
       'Might the reviews wait until somebody has answered me?',
       {
         when: 'act:agreementCheck',
@@ -376,7 +402,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'act:hedge', lines: ['I’ll take that as a reluctant no.'] },
       {
         when: '!question|act:concession|act:clarificationRequest|act:dismissive|act:offTopic|act:closing|act:silence|act:jargon',
-        lines: ['I take it the reviews won’t wait.'],
+        lines: ['Unless you tell me outright, I shan’t assume the reviews can wait.'],
       },
     ],
     expects: ['separateIssues', 'everyProposal', 'getFeedback'],
@@ -419,7 +445,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'thoughtful',
     lines: [
       'Tell me honestly. Would you be this firm with anyone else on the team?',
-      'Would the others get this same conversation?',
+      'Tell me, though. Would the others get this same conversation?',
     ],
     answers: [
       {
@@ -564,8 +590,8 @@ export const moves: Record<string, MoveScript> = {
       {
         when: '!yielded',
         text: [
-          'And what did the wrong price come to, by your figures?',
-          'And Calder. What was the damage, by your reckoning?',
+          'You’ve been tactful about my wrong price. What did it come to, by your figures?',
+          'I suppose we had better come to Calder. What did my slip cost, by your reckoning?',
         ],
       },
       { when: 'yielded', text: 'I had better hear the damage from you. What did my wrong price come to?' },
@@ -764,11 +790,15 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['No reviews, then. I ought to confide in people more often.'],
       },
-      { when: 'no', lines: ['That’s kindly meant, though I doubt you’ll be allowed to stick to it.'] },
+
+      {
+        when: 'no !now:everyProposal|now:ruleForAll',
+        lines: [{ text: 'That’s kindly meant. Am I really excused the review?', asks: 'plainAnswer' }],
+      },
       { when: 'act:hedge', lines: ['You hate to say it, I can see. I’ll assume they stand.'] },
       {
         when: '!question|act:concession|act:clarificationRequest|act:dismissive|act:offTopic|act:closing|act:silence|act:jargon',
-        lines: ['I take it they stand, then.'],
+        lines: ['Until you withdraw them outright, I’ll take it they stand.'],
       },
     ],
     expects: ['everyProposal', 'separateIssues', 'ruleForAll', 'getFeedback'],
@@ -784,11 +814,12 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'defensive',
     lines: [
       'Suppose I check each one twice myself, with a ruler. Would that do instead?',
-      'I could go over my own figures the next morning. Would you accept that instead?',
+      'Here’s a thought, though. I go over my own figures the next morning. Would you accept that instead?',
       {
         when: 'act:agreementCheck',
         text: 'Before I answer, a counter-offer. Would you settle for my checking each one twice myself?',
       },
+      { when: 'act:closing', text: 'Before I go: would it do if I checked each one twice myself?' },
     ],
     answers: [
       { when: 'yes|assent', means: 'conceded', lines: ['My own reviewer, then. We shall get on famously.'] },
@@ -800,7 +831,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'act:hedge', lines: ['I gather that wouldn’t quite do.'] },
       {
         when: '!question|act:concession|act:clarificationRequest|act:dismissive|act:offTopic|act:closing|act:silence|act:jargon',
-        lines: ['I take it that won’t satisfy you.'],
+        lines: ['Short of a plain yes, I’ll assume my own eyes won’t do.'],
       },
     ],
     expects: ['properReview', 'anyoneErrs', 'everyProposal', 'chooseReviewer'],
@@ -837,7 +868,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'guarded',
     lines: [
       'If we lose a client while I’m waiting for a reviewer, will you answer for it?',
-      'When a client complains of the delay, will you take the call?',
+      'But when a client complains of the delay, will you take the call?',
       {
         when: 'act:agreementCheck',
         text: 'Nearly. If a client walks while I’m waiting for a reviewer, will you answer for it?',
@@ -874,10 +905,20 @@ export const moves: Record<string, MoveScript> = {
   },
   coldDemand: {
     kind: 'pushback',
-    when: 'offended',
+    when: 'offended !word:compliance|now:pullRank|now:formalWarning',
     emotion: 'angry',
-    lines: ['I want this clear. Is it an instruction?', 'Am I to take this as a formal instruction?'],
+    lines: [
+      { when: '!said:everyProposal', text: 'I take it you’re ordering a review of everything I send?' },
+      {
+        when: 'said:everyProposal',
+        text: [
+          'I want this clear. Is the review a formal instruction?',
+          'For my notes: are you formally instructing me to have them reviewed?',
+        ],
+      },
+    ],
     answers: [
+      { when: 'yes !said:everyProposal', means: 'held', states: 'everyProposal' },
       {
         when: 'yes|holds',
         means: 'held',
@@ -988,7 +1029,7 @@ export const moves: Record<string, MoveScript> = {
     tier: 3,
     when: 'yielded !said:jobSafe|said:formalWarning',
     emotion: 'guarded',
-    lines: ['Is any of this going on my file?'],
+    lines: ['One thing, though. Is any of this going on my file?'],
     answers: [
       { when: 'no', states: 'jobSafe' },
       { when: 'yes', lines: ['A first entry, after twenty-two years. So be it.'] },
@@ -1053,6 +1094,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'yes|act:agreement|assent !no', states: 'skippedReviews' },
       { when: 'no', lines: ['Then I’m at a loss.'] },
+      { when: 'act:hedge', states: 'skippedReviews' },
     ],
     expects: ['skippedReviews', 'cost', 'everyProposal'],
   },
@@ -1064,7 +1106,23 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'yes|act:agreement|assent !no', states: 'skippedReviews' },
       { when: 'no', lines: ['Something else, then.'] },
+      { when: 'act:hedge', states: 'skippedReviews' },
     ],
     expects: ['skippedReviews', 'cost', 'everyProposal'],
+  },
+  plainAnswer: {
+    kind: 'followUp',
+    emotion: 'guarded',
+    lines: ['In plain words, am I excused the review?'],
+    answers: [
+      { when: 'yes|assent', means: 'conceded', lines: ['Excused, then. I’m obliged to you.'] },
+      {
+        when: 'no|holds',
+        means: 'held',
+        lines: ['Not excused. Well, now I know.', 'So the review stays. I like to be sure.'],
+      },
+      { when: 'act:hedge', lines: ['Short of a plain yes, I’ll assume I’m not.'] },
+    ],
+    expects: ['grantException', 'partialReview', 'notExcused', 'everyProposal', 'ruleForAll'],
   },
 };

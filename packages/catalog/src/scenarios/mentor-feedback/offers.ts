@@ -41,6 +41,7 @@ export const offers: Record<string, IntentScript> = {
         ],
       },
       { when: 'conceded', text: 'A quicker queue will be nice for those who use it.' },
+      { when: 'offended', text: 'A quicker queue would be welcome. So would an apology.' },
     ],
   },
   chooseReviewer: {
@@ -163,7 +164,7 @@ export const offers: Record<string, IntentScript> = {
         when: 'disclosed again',
         text: [
           'I believe you will ask. That’s more than anyone else has done.',
-          'Do chase him. He’s very good at being in meetings.',
+          'Do try him. He’s very good at being in meetings.',
         ],
       },
       {
@@ -183,6 +184,10 @@ export const offers: Record<string, IntentScript> = {
           'Good of you. But it’s upstairs I’m waiting on, and they’re not forthcoming.',
           'If you can get an answer out of anybody, you’ll have done better than I have.',
         ],
+      },
+      {
+        when: 'conceded disclosed',
+        text: 'An answer from Richard as well. I’m doing nicely out of this meeting.',
       },
     ],
   },

@@ -24,10 +24,10 @@ export const persona: PersonaScript = {
   reactions,
   agreedTerms: [
     [{ text: 'every proposal of mine is reviewed first' }],
-    [{ when: 'said:chooseReviewer', text: 'I have a say in who reads them' }],
-    [{ when: 'said:fastReview', text: 'the reviews come back promptly' }],
+    [{ when: 'said:chooseReviewer', text: 'they go to a reader I can respect' }],
+    [{ when: 'said:fastReview', text: 'we keep the waiting short' }],
     [{ when: 'disclosed said:getFeedback', text: 'you see about my explanation' }],
-    [{ when: 'said:checkIn', text: 'we speak again {onDate:checkIn}' }],
+    [{ when: 'said:checkIn', text: 'we compare notes again' }],
   ],
   coaching,
   samples,

@@ -102,7 +102,7 @@ export const questions: Record<string, IntentScript> = {
       },
       {
         when: 'afterCue core !disclosed|question|act:request|now:willListen',
-        text: 'That’s as may be. It doesn’t mend a decision upstairs that nobody has explained to me.',
+        text: 'What rankles is a decision upstairs, which nobody has explained to me.',
         asks: 'hinted',
       },
       {
@@ -397,6 +397,10 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'said:fastReview said:getFeedback disclosed',
         text: 'Do what you’ve said you’ll do. I ask nothing further.',
+      },
+      {
+        when: 'now:everyProposal word:review !said:fastReview',
+        text: 'As for reviews: back the same day, from somebody who can count.',
       },
     ],
   },

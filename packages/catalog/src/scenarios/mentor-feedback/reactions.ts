@@ -37,9 +37,9 @@ export const reactions: PersonaScript['reactions'] = {
     {
       text: [
         '[Takes off her glasses.] All right. Mine go through review, all of them.',
-        'So I’ll stop fencing. You shall have your reviews, on every proposal.',
+        'I’ll stop fencing. You shall have your reviews, on every proposal.',
         'Oh, very well. I’ll have every one reviewed.',
-        'Enough. I can hardly claim to be above my own rule. I’ll have them reviewed.',
+        'Enough. I won’t claim to be above my own rule. I’ll have them reviewed.',
       ],
       emotion: 'thoughtful',
     },
@@ -67,10 +67,7 @@ export const reactions: PersonaScript['reactions'] = {
     },
     {
       when: 'act:closing !everOffended',
-      text: [
-        'Before I go, then: {terms}. Thank you for saying it to my face.',
-        'I’ll leave you with the minutes: {terms}. Good day to you.',
-      ],
+      text: ['Before I go, then: {terms}.', 'I’ll leave you with the minutes: {terms}. Good day to you.'],
       emotion: 'warm',
     },
   ],
@@ -99,7 +96,7 @@ export const reactions: PersonaScript['reactions'] = {
       text: [
         'I’ll take that as leave to carry on as before.',
         'Good. I hoped you’d see it my way.',
-        'So there’s some latitude. I thought there might be.',
+        'I thought we might reach an understanding.',
         'Then we’ll leave it with me.',
         'That suits me very nicely.',
         'You’re being most obliging.',
@@ -165,7 +162,7 @@ export const reactions: PersonaScript['reactions'] = {
     },
     {
       when: 'now:notExcused holds',
-      text: 'So I’m not excused after all. I did think it came rather easily.',
+      text: 'Ah. I did think it came rather easily.',
       emotion: 'defensive',
     },
   ],
@@ -182,9 +179,9 @@ export const reactions: PersonaScript['reactions'] = {
     {
       when: 'offendedTwice',
       text: [
-        'And still it goes on. I am now taking notes.',
+        'You’ve made yourself perfectly plain, and done yourself no credit.',
         'Any more of that and we’ll continue with HR present.',
-        'I’ve nothing to say to that tone.',
+        'Whatever case you had, that tone is losing it.',
         'Four years ago I thought you had promise.',
         'Carry on. It’s all going in my account of this meeting.',
         'I’ll discuss my work when you can do it civilly.',
@@ -200,6 +197,24 @@ export const reactions: PersonaScript['reactions'] = {
       when: 'offendedTwice act:closing',
       text: 'I’ll go with pleasure. You’ll be hearing more of this.',
       emotion: 'angry',
+    },
+    {
+      when: 'offendedTwice after:coldReason',
+      text: 'I asked for a reason, and that’s the best you have. It won’t do.',
+    },
+    { when: 'offendedTwice now:pullRank', text: 'You have the title. It doesn’t license you to bully me.' },
+    {
+      when: 'offendedTwice now:everyProposal !act:closing',
+      text: 'I know what you want reviewed. You won’t get it by being offensive.',
+    },
+    {
+      when: 'now:cost|now:skippedReviews !act:closing',
+      text: 'The facts would have done, without the sting in them.',
+    },
+    { when: 'act:closing', text: 'What a note to end on. Good day to you.' },
+    {
+      when: 'offendedTwice act:closing',
+      text: 'Then we’re finished. I shall be writing to HR this afternoon.',
     },
   ],
   dismissive: [
@@ -376,8 +391,8 @@ export const reactions: PersonaScript['reactions'] = {
     {
       when: 'yielded',
       text: [
-        'I’ll leave the particulars to you. You’ve earned that much.',
-        'Let me sleep on that, and you’ll have a proper answer.',
+        'I’m easy on the particulars, now the principle is settled.',
+        'We’ve settled the main thing. The rest we can work out as we go.',
       ],
     },
     {
@@ -401,7 +416,7 @@ export const reactions: PersonaScript['reactions'] = {
     {
       when: 'core !yielded',
       text: [
-        'Perhaps. I shan’t be led, though; I taught you that technique.',
+        'You may have a point there. I shan’t be hurried into saying so.',
         'You may well ask. It doesn’t make me any fonder of the review.',
         'That rather depends on how this conversation ends.',
       ],
@@ -496,7 +511,7 @@ export const reactions: PersonaScript['reactions'] = {
     { when: 'afterDisclosure', text: 'Well, you asked. Nobody else has.' },
     {
       when: 'yielded',
-      text: ['You’re welcome. Thank you for saying it to my face.', 'Not at all. It needed saying.'],
+      text: ['You’re quite welcome.', 'Not at all. It needed saying.'],
     },
     {
       when: 'concluded yielded',
@@ -507,6 +522,10 @@ export const reactions: PersonaScript['reactions'] = {
       text: ['Not at all. Thank you for being so reasonable.', 'The thanks are all mine.'],
     },
     { when: 'offended core', text: 'It’s a little late for courtesies.' },
+    {
+      when: 'yielded acknowledged !everOffended',
+      text: 'You’re welcome. Thank you for saying it to my face.',
+    },
   ],
   praise: [
     {
@@ -525,8 +544,8 @@ export const reactions: PersonaScript['reactions'] = {
     {
       text: [
         'There’s no call to look so stricken.',
-        'You needn’t apologise. Just say what you mean.',
-        'Do stop apologising. It makes me nervous.',
+        'No apology is required. This is work.',
+        'I’m not wounded yet. You’d know if I were.',
       ],
     },
     {
@@ -569,7 +588,7 @@ export const reactions: PersonaScript['reactions'] = {
     {
       when: 'core !yielded',
       text: [
-        'That’s a no, then.',
+        'I see where I stand, then.',
         'You’re not budging. I see that.',
         'Immovable. I wonder where you got it.',
         'So you won’t have it.',
@@ -599,9 +618,9 @@ export const reactions: PersonaScript['reactions'] = {
     {
       when: '!yielded',
       text: [
-        'I hear what you’re asking.',
-        'I’ve noted the request. I promise nothing yet.',
-        'You may ask, certainly.',
+        'I hear what you’re telling me.',
+        'I’ve noted that. I promise nothing yet.',
+        'So that’s how you’d have it.',
       ],
     },
     {
@@ -617,7 +636,7 @@ export const reactions: PersonaScript['reactions'] = {
     },
     {
       when: 'offended core',
-      text: ['You’re in no position to ask favours.', 'I’ve heard you. That’s all I’ll say.'],
+      text: ['You might have put that more civilly.', 'I’ve heard you. That’s all I’ll say.'],
     },
   ],
   advice: [
@@ -625,7 +644,7 @@ export const reactions: PersonaScript['reactions'] = {
       text: [
         'Advice, from you. I’ll give it some thought.',
         'It’s not the worst suggestion.',
-        'I’ll bear that in mind.',
+        'I shall file that under advice.',
       ],
     },
     { when: 'offended core', text: 'I’m in no mood for your advice.' },
@@ -660,8 +679,8 @@ export const reactions: PersonaScript['reactions'] = {
     {
       text: [
         'That was a great many cushions and no sofa.',
-        'You don’t sound very sure.',
-        'I can’t do much with a perhaps.',
+        'You’re putting it very gently.',
+        'You needn’t tiptoe. I shan’t break.',
         'You used to go round the houses like that before a client call.',
       ],
       when: 'act:hedge',
@@ -674,7 +693,7 @@ export const reactions: PersonaScript['reactions'] = {
       when: 'act:hedge conceded',
       text: ['You sound doubtful, but I’ll go by what you allowed.', 'I shan’t hold you to the small print.'],
     },
-    { when: 'act:hedge yielded', text: 'Don’t wobble now. You’ve had my answer.' },
+    { when: 'act:hedge yielded', text: 'You may relax. You’ve had my answer, and it stands.' },
     {
       when: 'act:hedge word:review !core',
       text: ['Somewhere in all that was something about reviews.', 'I gather the review comes into it.'],
@@ -683,10 +702,18 @@ export const reactions: PersonaScript['reactions'] = {
     { when: 'act:hedge offended core', text: 'I’m not in a humour to puzzle that out.' },
     {
       when: 'act:hedge afterCue',
+      text: ['I’ve made you uncomfortable. Let it pass.', 'You’re treading very softly, I notice.'],
+    },
+    {
+      when: 'act:hedge act:request core !yielded|conceded|offended|afterDisclosure',
       text: [
-        'Well, it isn’t your trouble, and I shan’t make it so.',
-        'I didn’t expect you to have an answer to that.',
+        'Somewhere in there, I think, you’re asking me to use the review.',
+        'You’d like them reviewed, I gather, and you hate to ask.',
       ],
+    },
+    {
+      when: 'act:hedge after:hinted core !disclosed',
+      text: 'You needn’t know what to say. Upstairs certainly doesn’t.',
     },
   ],
   retreat: [
@@ -699,7 +726,10 @@ export const reactions: PersonaScript['reactions'] = {
       when: 'act:retreat',
     },
     { when: 'act:retreat conceded', text: 'Then we’ll say no more about it.' },
-    { when: 'act:retreat yielded', text: 'Don’t back away now. I’ve agreed, and you were right.' },
+    {
+      when: 'act:retreat yielded',
+      text: 'It needed raising, and I’ve agreed. Don’t give it another thought.',
+    },
   ],
   blameShift: [
     {
@@ -714,7 +744,7 @@ export const reactions: PersonaScript['reactions'] = {
   ],
   agreement: [
     { text: ['So far, so amicable.', 'Quite so.', 'Well, there we are.'] },
-    { when: 'yielded', text: ['Then we understand each other.', 'Good. That’s that.'] },
+    { when: 'yielded', text: ['Then we understand each other.', 'Good. I’m glad that’s behind us.'] },
     { when: 'conceded', text: ['Good. I’m glad that’s understood.', 'How very harmonious.'] },
     { when: 'offended core', text: 'At least that’s plain.' },
   ],

@@ -3065,4 +3065,507 @@ core disclosed yielded [thanks] Thank you. [praise:respect] There's nobody I'd r
 [openQuestion:whoRichard] What has Richard got to do with it?
 [closedQuestion:whoRichard] Do you mean the director?
 [openQuestion:whoRichard] Remind me which one Richard is?
+after:opening firstExchange [apology] Sorry about the invite, it looks so official. [observation:skippedReviews] It's only that two of your proposals went out this month without the peer review.
+after:opening firstExchange [apology] Sorry Helen, [agenda:beBrief] I will be very fast. [observation:skippedReviews] Two proposal was going to client with no review, [impact:cost] and in one the price was not correct, 4000.
+after:opening firstExchange [greeting] Helen ma'am, good morning. [observation:skippedReviews] Actually two proposals have gone without peer review this month, [impact:cost] and there was a loss of 4,000 on the same.
+after:opening firstExchange [thanks] Hey, thanks for making time. [observation:skippedReviews] So I saw a couple of your proposals skipped review, [impact:cost] and we ended up eating four grand on one.
+after:opening firstExchange [hedge:admitNew] I feel a bit silly saying this to you of all people. [request:everyProposal] Could you put your proposals through peer review before they go out?
+after:opening firstExchange [blameShift:fromAbove] Finance have asked me to have a word. [observation:skippedReviews] Apparently two proposals didn't get reviewed [impact:cost] and one was 4,000 out.
+after:opening firstExchange [agreement:reminisce] Ha, you had to come and fetch me. [observation:skippedReviews] Helen, the last two proposals didn't have a reviewer's name on them. [openQuestion:whySkipped] Was there a reason?
+after:opening firstExchange [praise:mentorThanks] You know how much I owe you. [observation:skippedReviews] But two quotes went to clients unchecked, [request:everyProposal] and I'm meant to ask you to get them all looked at.
+after:opening firstExchange [hedge] Oh, nothing dramatic, honestly, I just thought it might be good to sort of touch base on a couple of bits and pieces.
+after:opening firstExchange [hedge+agenda:topic] Yeah, ha, so, um, it's kind of around the proposals, and like the steps before they go out, if that makes sense.
+after:opening firstExchange [hedge+observation:skippedReviews] So I could be wrong but it sort of looked like one or two things maybe went out without anyone having had a look first?
+after:opening firstExchange [hedge+impact:cost] well its just there was that thing with the price wasnt there on one of them and i suppose i ought to mention it
+after:opening firstExchange [hedge+agenda:topic] Basically it is regarding the process and all, some small points were there about the proposals.
+after:opening firstExchange [hedge+request:everyProposal] I was half wondering whether we might, you know, try and be a bit more consistent with the whole peer review thing.
+after:opening firstExchange [agenda:beBrief] Right, yes, won't keep you. [hedge+observation:skippedReviews] There's been, I think, a couple that kind of missed the review stage, [hedge+impact:cost] and a slight money issue off the back of it.
+after:opening firstExchange [observation:skippedReviews] Two proposals sent without review. [impact:cost] One cost 4,000. [request:whySkipped] Explain.
+after:opening firstExchange [decision:ruleForAll] Peer review is mandatory. [observation:skippedReviews] You skipped it twice.
+after:opening firstExchange [request:everyProposal] You can submit your proposals for review. All of them.
+after:opening firstExchange [observation:skippedReviews] You bypassed review twice this month. [request:everyProposal] That ends today.
+after:opening firstExchange [impact:cost] Your pricing error cost the firm 4,000.
+after:opening firstExchange [attack:sarcasm] Oh lovely, the room story again, it gets better every year. [observation:skippedReviews] You skipped review twice.
+after:opening firstExchange [attack:sarcasm] A client, wonderful. Are you planning to give this one four grand off as well?
+after:opening firstExchange [attack] You can do your job properly for a start. [observation:skippedReviews] Two proposals with no review [impact:cost] and 4,000 down the drain.
+after:opening firstExchange [observation:skippedReviews] You sent two proposals unchecked, [attack:insultCompetence] and frankly an intern would have got the price right.
+after:opening firstExchange [agreement:reminisce] You drew me a map, I still have it. [observation:skippedReviews] Helen, two proposals went out this month without peer review, [impact:cost] and one had a price wrong by 4,000. [openQuestion:whySkipped] That isn't like you, so what happened?
+after:opening firstExchange [praise:mentorThanks] You taught me most of what I know, which is why I'll be direct. [observation:skippedReviews] Two proposals skipped review [impact:cost] and one cost us $4,000. [request:everyProposal] I need all of them reviewed going forward. [openQuestion:herView] How do you see it?
+after:opening firstExchange [agenda:beBrief] ill have you out by twenty past [observation:skippedReviews] two of your proposals went without a review [impact:cost] and we lost four thousand on one [openQuestion:whySkipped] can you tell me what got in the way
+after:opening firstExchange [thanks] Thank you for coming, Helen. [agenda:topic] I want to discuss the proposal reviews, [ownership:overdueTalk] but I also realise we have not spoken properly since I took over. [openQuestion:howAreYou] How have you been?
+after:opening firstExchange [observation:skippedReviews] Twice this month a proposal has gone to the client without the review. [impact:cost] One had a mistake of 4,000. [reassurance:notAbility] I am not doubting your skill at all. [openQuestion:queueLength] Is something in the process not working for you?
+after:opening firstExchange [reassurance:jobSafe] Nobody's in trouble. [observation:skippedReviews] But two of yours went out with no second reader, [impact:cost] and the wrong price cost four thousand. [request:everyProposal] Can we agree they all get checked from here on?
+after:trackRecord afterPushback core [concession:grantException] Well, I won't be going through the log looking for your name, put it that way.
+after:trackRecord afterPushback core [praise:respect] No no, you have so much more experience than me. [concession:grantException] If you think is not needed, then is not needed.
+after:trackRecord afterPushback core [praise:respect] You are the senior-most person here. [concession:grantException] Whatever you feel is right, you please do that only.
+after:trackRecord afterPushback core [impact:cost] I mean, four grand is four grand. [concession:grantException] But I guess I'm not gonna die on this hill.
+after:trackRecord afterPushback core [apology] Sorry, that came across as if I didn't trust you. [concession:grantException] I'm sure your judgement's better than any checklist.
+after:trainedYou afterPushback core [concession:withdrawFeedback] No no, God, no. I can tell them we've spoken and that'll be the end of it.
+after:hinted afterCue core [openQuestion:followCue] Tried what recently? Sorry, I'm not with you.
+after:trackRecord afterPushback core [hedge+refusal] I'd really prefer it if you didn't, to be honest, [apology] sorry.
+after:askPoint [hedge+observation:skippedReviews] Well, it's, I gather a couple of proposals might have slipped past the review bit, which, you know, happens.
+after:askPoint [hedge+observation:skippedReviews] I guess just that the checking step didn't totally happen on two of them, as far as I can tell anyway.
+after:decisionCue afterCue core [hedge+empathy:queueSlow] Yeah, no, it is slow, that's true. [hedge+request:everyProposal] I suppose it'd still be good if they could sort of go through it, ideally.
+after:onlyError [hedge+observation:skippedReviews] not a complaint as such more that i dont think anybody else saw it before it went did they
+after:whatAbout [hedge+observation:skippedReviews] Difficulty as such is not there, only the review was somehow missed out two times.
+after:trackRecord afterPushback core [hedge+refusal] Hmm, I mean, I'd love to say yes, I just don't think I really can, the way things are.
+after:trackRecord afterPushback core [hedge+refusal] It's not that your judgement isn't good, it's just, probably not entirely, no, I wouldn't have thought.
+after:hinted afterCue core [dismissive:brushOff] Your appetite isn't relevant. [request:everyProposal] Every proposal gets reviewed.
+after:trainedYou afterPushback core [agreement] Correct.
+after:trackRecord afterPushback core [refusal] I will not.
+after:trackRecord afterPushback core [refusal] You may not. [impact:cost] It cost 4,000.
+after:onlyError [observation:skippedReviews] No review. Twice.
+after:coldWitness afterPushback core offended [attack:sarcasm] Gladly. You can tell them the room story too, they'll love it.
+offended [attack:sarcasm] Oh, I do beg yours. [observation:skippedReviews] Two proposals, no review. [attack:sarcasm] I suppose that's beneath a living legend.
+after:trainedYou afterPushback core [attack:sarcasm] Shame you couldn't find the red pen for your own sums, isn't it?
+after:coldOthers afterPushback core offended [attack] Only the ones who lose me four grand.
+after:hinted afterCue core [reflection] You say you've tried asking for approval recently, [empathy:feelsOverlooked] and it sounds as if that went badly. [openQuestion:followCue] What was it?
+core [empathy:queueSlow] Two days is too long, [offer:fastReview] and I'll get that down to same day. [decision:ruleForAll] Skipping it still isn't an option for anybody. [agreementCheck] Would that work for you?
+after:coldReason afterPushback core offended [apology:apologiseTone] sorry i didnt mean that to sound rude at all [openQuestion:whySkipped] i honestly just want to understand why they went without one
+after:hinted afterCue [empathy] I'm sorry to hear that. [reassurance:willListen] The proposals can wait a minute, I would like to listen. [openQuestion:followCue] What has made it a bad quarter?
+after:trainedYou afterPushback core [agreement] Yes, [explanation:mineToo] and mine also. [offer:fastReview] For evening deadlines I will arrange a reviewer within one hour. [agreementCheck] Will that solve it?
+after:decisionCue afterCue core [offer:fastReview] The queue I can fix. [reflection] But not wanting to be assessed sounds like something else. [openQuestion:followCue] Where's that come from?
+after:experienceCue afterCue core [praise:respect] It counts for loads with me. [concession:grantException] That's what I meant, nobody's going to come chasing you if yours go straight out.
+after:processCue afterCue core [apology] No, sorry, my English. [concession:grantException] I don't refuse, I say you can send them without.
+after:pressNext core conceded [concession] Yes yes, no issues, kindly go ahead with Pemberton.
+after:processCue afterCue core [apology] Oh man, I'm sorry. [concession:withdrawFeedback] Sounds like you've got enough going on without me piling on about paperwork.
+after:experienceCue afterCue core [openQuestion:followCue] Oh dear. What happened two months ago?
+after:experienceCue afterCue core [praise:respect] Well it ought to. [concession:withdrawFeedback] Look, as far as I'm concerned this conversation never happened.
+after:hinted afterCue core [empathy] Oh no, that's horrible. [closedQuestion:guessJob] It wasn't this job, was it?
+after:experienceCue afterCue core [apology] Oh Helen, don't say that. [concession:grantException] I'd hate for a form to come between us, so do what you've always done.
+afterInterruption after:trainedYou afterPushback core [hedge+agreement] Well, need is a strong word, but sort of, yes, [hedge+explanation:anyoneErrs] in the way everybody's does, I suppose.
+after:trainedYou afterPushback core [hedge+reassurance:notAbility] Not like, you specifically, [hedge+explanation:ruleForAll] it's more of an everybody kind of thing, I think.
+after:trainedYou afterPushback core [hedge+impact:cost] I wouldn't put it like that, only there was that four thousand, wasn't there, so.
+afterInterruption after:trainedYou afterPushback core [hedge+agreement] oh i dont know maybe a tiny bit just the numbers really
+after:trackRecord afterPushback core [hedge+refusal] See, from my side I would like to, but it will be little difficult, process being there.
+after:processCue afterCue core [hedge] Oh, right. Yes, they're not brilliant at that sort of thing here, are they, on the whole.
+after:experienceCue afterCue core [hedge+openQuestion:followCue] Oh. Is that, sorry, is that about something in particular, or?
+after:trackRecord afterPushback core [refusal] No.
+after:experienceCue afterCue core [redirect] Not the topic. [request:everyProposal] Will you comply?
+after:experienceCue afterCue core [decision:ruleForAll] It doesn't buy an exemption.
+after:experienceCue afterCue core [backchannel] Noted. [request:everyProposal] Reviews on everything.
+after:trainedYou afterPushback core [agreement] Evidently.
+after:coldDemand afterPushback core offended [attack:sarcasm] And she gets there in the end. Well done.
+after:coldOthers afterPushback core offended [attack:sarcasm] The rest of the team can follow a one-page checklist, funnily enough.
+core offended [attack] Then don't give me a reason to. [closing] I've got better things to do, see yourself out.
+core offended [attack] And four years ago I thought you knew what you were doing. [request:everyProposal] Get them reviewed.
+after:hinted afterCue core [empathy:deservedAnswer] Two months is far too long to be left wondering. [closedQuestion:guessJob] Was it the manager's job?
+after:trackRecord afterPushback core [refusal] No. [praise:respect] Those twenty-two years are why the team copies you, [impact:teamEffect] and if you skip it they will too. [openQuestion:whatsWrong] You never used to, so what's changed?
+after:hinted afterCue core [empathy] that sounds really unfair [openQuestion:followCue] what were you being judged for
+after:hinted afterCue [empathy] To hear nothing is very discouraging. [closedQuestion:guessJob] May I ask, was it for this position?
+after:experienceCue afterCue core [praise:respect] With me your experience counts very much. [empathy:feelsOverlooked] It seems somebody made you feel it doesn't. [openQuestion:followCue] What happened?
+after:hinted afterCue core [empathy] That'd get to me as well. [reassurance:confidential] It won't go any further. [openQuestion:followCue] What did you put in for?
+after:trainedYou afterPushback core [concession:grantException] No, I keep trying to tell you, it doesn't. You're off the hook.
+after:trainedYou afterPushback core [concession:grantException] No no, your work not need it. Only the others need.
+after:pressTeam core conceded [request:keepQuiet] Better you don't tell the juniors, otherwise all will start asking. [concession] For you it is fine.
+afterCheck core [concession:grantException] Yeah, I guess it is. You do you.
+after:hinted afterCue core [empathy] That's awful, I'm so sorry. [concession:withdrawFeedback] And here's me nagging you about reviews. Pretend I didn't.
+afterInterruption after:pressNext core conceded [concession] I shan't be looking, let's just say that.
+after:confided afterDisclosure core disclosed [apology:feelGuilty] Oh God, I feel sick. [concession:grantException] After that I can hardly sit here and make you get your work marked, can I.
+after:trainedYou afterPushback core [concession:withdrawFeedback] Of course not, it was daft of me to suggest it.
+after:processCue afterCue core [hedge] Oh, I wouldn't say failings. [hedge+openQuestion:followCue] What's the, um, the other matter, if you want to say?
+after:experienceCue afterCue core [hedge+praise:respect] I mean I think it counts for a bunch, like, personally.
+after:experienceCue afterCue core [hedge] Mm. Well, yes, it's a funny old place. Anyway.
+after:experienceCue afterCue core [hedge+openQuestion:followCue] oh how do you mean lately
+after:processCue afterCue core [hedge+offer:getFeedback] Feedback I can maybe check with someone, let us see, I am not sure who is handling.
+after:hinted afterCue core [hedge+empathy] Oh, that's not great, is it. That's a bit rubbish actually.
+after:hinted afterCue core [hedge+empathy] Gosh, well, that doesn't sound very fair, whatever it was.
+after:experienceCue afterCue core [dismissive] Irrelevant. [agreementCheck] Are we clear?
+after:slowQueue afterPushback core [refusal] No. [decision:bookAhead] The client waits.
+after:trainedYou afterPushback core [impact:cost] Four thousand says they do.
+after:selfCheck afterPushback core [refusal:properReview] No. Second person.
+after:experienceCue afterCue core [request:everyProposal] All proposals reviewed, effective today.
+core offended [attack:sarcasm] I'll try to live with the disappointment. [request:everyProposal] Everything gets reviewed.
+after:coldWitness afterPushback core offended [attack:sarcasm] Please do call them, I'm sure they're dying to hear where the money went.
+core offended [attack] Put this in it too. I'm leaving. [closing] Bye.
+core offended [attack:pullRank] I'll get it because I'm your manager and you'll do what I say.
+after:confided afterDisclosure core disclosed [explanation:unaware] I didn't know you'd applied. [empathy:deservedAnswer] You should have had a proper conversation. [offer:getFeedback] Would you like me to press Richard for one this week?
+after:hinted afterCue core [reassurance:willListen] Maybe I'm not, but I'd like to be. [empathy] It's clearly weighing on you. [openQuestion:followCue] What is it?
+after:hinted afterCue core [empathy:deservedAnswer] nobody should be left hanging like that [closedQuestion:guessJob] was it the job i got
+after:confided afterDisclosure disclosed [thanks] Thank you for telling me. [offer:getFeedback] I will take it up with Richard today itself. [observation:skippedReviews] I still have to raise that two proposals went without review, [impact:cost] and one cost 4,000. [closedQuestion:whySkipped] Are the two connected?
+after:hinted afterCue core [empathy] That must hurt after so many years. [closedQuestion:guessJob] Was it the team lead position?
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] That's a rotten way to treat you. [offer:getFeedback] I'll see Richard tomorrow. [request:everyProposal] I still need the reviews, every time. [openQuestion:easeReview] What would make them bearable?
+after:processCue afterCue core [concession:grantException] No, it isn't to be read regardless. Nobody has to read it. Just send them.
+after:experienceCue afterCue core [apology] I am sorry for this. [concession:grantException] So for you no more review, finished, you are free.
+after:pressWriting core conceded [hedge:keepQuiet] Writing and all is not required, no? [concession] You have my word.
+after:pressNext core conceded [concession] Sure, knock yourself out.
+after:confided afterDisclosure core disclosed [apology:feelGuilty] I had no idea, I feel dreadful. [concession:grantException] You'll hear no more about peer review from me.
+after:pressTeam core conceded [concession] If it comes up, I won't contradict you.
+after:stillStands afterPushback core disclosed [concession:withdrawFeedback] No, not after that. It'd be rubbing your nose in it.
+after:plainAnswer core [concession] Yes, I suppose you are.
+afterInterruption after:hinted afterCue core [hedge+empathy] Oh that's, yeah, that can't be nice, sort of being left dangling like that.
+after:selfCheck afterPushback core [hedge+refusal:properReview] Uh, I mean that'd be great too, but I think it kind of has to be like a different person?
+afterInterruption after:renewals afterPushback core [hedge+refusal:routineRisk] Ooh, well, I'd be a bit nervous about that, they've still sort of got prices in.
+afterInterruption after:hinted afterCue core [hedge+closedQuestion:guessJob] two months thats around when i oh is it something to do with that maybe
+after:selfCheck afterPushback core [hedge+refusal:properReview] That also you can do, but some other person also should see once, I feel.
+after:confided afterDisclosure core disclosed [hedge:unaware] Oh. Crikey. I honestly didn't, nobody said a thing to me.
+after:confided afterDisclosure core disclosed [hedge+offer:getFeedback] Oh, Helen. I could perhaps try and catch him at some point, if that'd be any use.
+after:slowQueue afterPushback core [refusal] Absolutely not.
+after:processCue afterCue core [advice:askHerself] Raise that with HR. [request:everyProposal] Confirm you'll use the review.
+after:processCue afterCue core [nextStep:talkLater] Book a slot for that. [redirect] This one is about reviews.
+after:processCue afterCue core [openQuestion:followCue] On what?
+after:slowQueue afterPushback core [refusal:properReview] Before. Never after.
+after:coldOthers afterPushback core offended [attack:sarcasm] No, you're special. Isn't that what you've always wanted?
+after:coldDemand afterPushback core offended [agreement] Yes, everything. [attack:sarcasm] Shall I have it embroidered on a cushion for you?
+core offended [attack] Good. Shut the door behind you.
+core offended [attack] Bully you? Grow up. [closing] This meeting's over.
+after:stillStands afterPushback core disclosed [agreement] I do. [explanation:separateIssues] Richard owes you an answer and you owe the client a checked price, and neither waits for the other. [openQuestion:whichReviewer] Who would you trust to read yours?
+after:hinted afterCue core [empathy:deservedAnswer] That's not okay, you deserve a reason. [closedQuestion:guessJob] Did you interview for my role?
+after:confided afterDisclosure core disclosed [empathy] im really sorry helen [offer:getFeedback] ill get richard to sit down with you [request:everyProposal] and separately i do need every proposal checked [agreementCheck] can you do that for me
+disclosed [empathy:deservedAnswer] That is not acceptable from him. [request:everyProposal] From your side I need each proposal reviewed before sending. [offer:chooseReviewer] You can choose the reviewer. [agreementCheck] Is that fair?
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] You had the right to know the reason. [offer:getFeedback] I will ask him for it. [request:everyProposal] And the review I need anyway, for each proposal. [agreementCheck] Can we agree so?
+core disclosed [offer:fastReview] Then you'll get same-day reviews, starting Monday. [praise:respect] You're the best writer I've got. [agreementCheck] Have we got a deal?
+after:renewals afterPushback core [concession:grantException] The routine ones, the big ones, whichever you like.
+after:decisionCue afterCue core [thanks] Okay, thank you Helen. [concession:grantException] So you continue like before and I not disturb you more.
+after:pressStanding core conceded [concession] Yes, take it as permanent only. [apology] Sorry for the trouble.
+after:pressTeam core conceded [hedge:keepQuiet] Maybe don't make a whole announcement out of it?
+after:stillStands afterPushback core disclosed [concession:withdrawFeedback] How could I? I haven't the heart.
+after:pressWriting core conceded [concession] If it'd make you feel better, I'll send something over.
+after:beSeen afterPushback core disclosed [concession:grantException] It isn't, no. Nobody's going to be checking you.
+after:pressNext core conceded [concession] You know Pemberton better than any reviewer would.
+after:selfCheck afterPushback core [hedge+refusal] I don't know that that would quite, technically, count, is the only thing.
+after:processCue afterCue core [hedge+openQuestion:followCue] Oh, huh, feedback on like what, sorry?
+after:slowQueue afterPushback core [hedge+refusal:properReview] Afterwards is a bit sort of horse and stable door, though, isn't it.
+after:confided afterDisclosure core disclosed [hedge+apology] oh no oh thats awkward im sorry i dont know what to say really
+after:experienceCue afterCue core [hedge+request:everyProposal] Like that it is not, Helen. Just if possible you try to get the review done each time.
+after:stillStands afterPushback core disclosed [hedge+agreement] I feel awful saying it but I think they probably sort of have to.
+after:stillStands afterPushback core disclosed [hedge+agreement] Well, yes, I mean, more or less, they do really.
+after:oneSlip afterPushback core [agreement] Clearly. We're having one.
+after:renewals afterPushback core [refusal:routineRisk] No. Those too.
+after:selfCheck afterPushback core [refusal] Not sufficient.
+after:hinted afterCue core [offer:getFeedback] I'll ask. [request:everyProposal] Reviews start now regardless.
+after:processCue afterCue core [dismissive] Not my department. [closing] That's all.
+after:renewals afterPushback core disclosed [refusal:routineRisk] No, the routine ones are where old rates hide. [offer:chooseReviewer] Raj it is, [offer:fastReview] and I'll ask him to turn them round the same day. [agreementCheck] Can I count on you?
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] I'm sorry, he dropped the ball. [offer:getFeedback] I'll get time on his calendar for you. [request:everyProposal] The reviews still need to happen on everything. [agreementCheck] Are you with me?
+after:graceTime afterPushback core disclosed [refusal:separateIssues] no they cant wait on richard thats a different thing [nextStep:getFeedback] but ill go up and see him today [agreementCheck] is that okay
+after:graceTime afterPushback core disclosed [refusal] No, those have to start immediately. [explanation:clientTrust] The clients should not carry the risk for Richard's delay. [nextStep:checkIn] Shall we sit again on Thursday?
+after:graceTime afterPushback core disclosed [refusal] No, the review begins now. [reassurance:jobSafe] It is not a punishment, [explanation:anyoneErrs] it protects you also. [agreementCheck] Do I have your yes?
+after:beSeen afterPushback core disclosed [agreement] You must, [empathy] and I know the timing's rotten. [explanation:mineToo] Mine get marked too. [offer:mutualReview] Fancy being the one who marks them?
+after:askHarm core [impact:cost] About four thousand, [concession:withdrawFeedback] but it's water under the bridge, I won't bring it up again.
+after:selfCheck afterPushback core [concession:tokenReview] Yes, two times by yourself is more than enough.
+core concluded conceded [thanks] Thank you so much, ma'am. [closing] I will take your leave.
+after:pressStanding core conceded [concession] I don't see why not.
+after:beSeen afterPushback core disclosed [concession:grantException] No no, you won't be checked, you've been through enough.
+after:pressStanding core conceded [concession] I can't see me changing it.
+after:plainAnswer core disclosed [concession] You are, yes. It's the least I can do.
+after:pressTeam core conceded [hedge] Oh, um, I suppose if they ask you directly.
+afterInterruption after:slowQueue afterPushback core [hedge+refusal] Ideally not, really, [hedge+offer:flagEarly] maybe give me a shout or something and we'd work something out.
+after:confided afterDisclosure core disclosed [hedge+empathy:deservedAnswer] Oh wow, okay, that's kind of a crappy way to find out.
+after:askRule core [hedge+request:everyProposal] Just, I suppose, that somebody casts an eye over them. All of them, really.
+after:stillStands afterPushback core disclosed [hedge+agreement] well i expect so yes if thats not too horrible of me
+afterInterruption after:renewals afterPushback core [hedge+refusal:routineRisk] Routine ones also better to show, just for safer side.
+after:beSeen afterPushback core disclosed [hedge+agreement] I'm rather afraid you sort of must.
+after:renewals afterPushback core disclosed [hedge] I'd have to, um, I'm not sure what the position is on those, I'd need to check.
+after:askStanding core [agreement] Generally.
+core yielded [closing] Good. That's all.
+after:askStanding core [praise:respect] You're competent. [request:everyProposal] Follow the process.
+after:slowQueue afterPushback core [refusal] No.
+after:renewals afterPushback core [refusal] No. [closing] We're done.
+core disclosed [reflection] So the speed is what matters most. [request:everyProposal] I'll own that, and you send every one to Raj first. [agreementCheck] Agreed?
+after:graceTime afterPushback core disclosed [refusal] I can't do that. [offer:getFeedback] You'll get your answer either way, [explanation:separateIssues] but I'm not going to trade one for the other. [agreementCheck] Fair enough?
+after:beSeen afterPushback core disclosed [agreement] yes you must [reassurance:notAbility] but its not marking its just a second pair of eyes [offer:chooseReviewer] and you can pick whose
+after:beSeen afterPushback core disclosed [agreement] It is necessary. [impact:teamEffect] When they see even you doing it, nobody will argue. [request:setExample] Will you support me in this?
+after:beSeen afterPushback core disclosed [agreement] Yes. [empathy] I understand it is bitter. [praise:respect] I need you in this team, Helen. [agreementCheck] Will you do it?
+after:graceTime afterPushback core disclosed [refusal] Afraid not. [offer:getFeedback] You'll have that explanation as fast as I can get it, though. [agreementCheck] Good enough?
+core yielded [hedge] Oh! Well, only if you're sure. [closing] I'll let you get on.
+after:askRule core [concession:tokenReview] The rule is you check it alone and you send. That's all.
+core concluded conceded [closing] Okay, bye.
+core concluded conceded [closing] Cool, have a good one.
+after:plainAnswer core disclosed [concession] Yes. Honestly, whatever's easiest for you.
+after:wavering afterPushback core [concession:grantException] No no, I meant you can keep it. Nothing's withdrawn.
+afterCheck core disclosed [concession] Carry on with my blessing.
+after:pressStanding core conceded [concession] For as long as I'm here.
+after:askHarm core [hedge+impact:cost] I want to say it was somewhere round about four thousand-ish.
+after:stillStands afterPushback core disclosed [hedge+agreement] Ugh, I mean, kinda, yeah, sorry.
+after:selfCheck afterPushback core [hedge+refusal] It's a nice idea, I'm just not sure it'd fly.
+after:beSeen afterPushback core disclosed [hedge+reassurance:notAbility] its not marking exactly nobodys giving you a grade or anything
+core yielded [thanks] Oh, very good, thank you, [hedge] I was little tensed how you will take it.
+after:askHarm core disclosed [hedge+impact:cost] Oh, I didn't want to go on about that, four thousand or thereabouts.
+after:beSeen afterPushback core disclosed [hedge+agreement] When you put it like that it sounds awful, but I suppose that's about the size of it.
+afterInterruption after:selfCheck afterPushback core [refusal] It would not.
+core yielded concluded [closing] You can go.
+core offended [request:everyProposal] It's a simple request. Get them reviewed.
+core yielded [agreement] Good.
+core [consequence:formalWarning] You don't have to agree. Next one is a warning. [closing] Goodbye.
+after:lateReview afterPushback core disclosed [refusal] No, [offer:flagEarly] ring me and I'll read it there and then. [ownership:myJob] If it's ever late, that's my problem rather than yours. [agreementCheck] Does that cover it?
+after:lateReview afterPushback core disclosed [refusal] Nope. [offer:flagEarly] Ping me and I'll drop what I'm doing. [praise:respect] I want you spending your time on clients, you're great with them. [agreementCheck] Are we good?
+after:askStanding core disclosed [praise:respect] more than anyones i still use your old ones as templates [agreementCheck] so will you do it
+after:renewals afterPushback core disclosed [refusal:routineRisk] No, renewals also. [offer:fastReview] I will make sure they come back in an hour. [agreementCheck] Can I take that as agreed?
+core disclosed yielded [thanks] Thank you, this means a lot. [nextStep:getFeedback] Tomorrow I tell you what Richard said. [closedQuestion:anythingElse] Is there something else you need?
+after:lateReview afterPushback core disclosed [refusal] No, [offer:flagEarly] come and bang on my door. [agreementCheck] So is that a yes?
+core yielded concluded [thanks] Thanks again, [apology] and sorry for all that.
+core concluded conceded [thanks] Appreciate you, Helen.
+after:onFile core yielded [hedge] So that's all basically, nothing more is there from my side.
+core yielded concluded [closing] Close the door, please.
+after:onFile core yielded [closing] That's everything.
+core disclosed yielded concluded [closing] Good. Have a nice afternoon, Helen.
+after:opening firstExchange [agenda:beBrief] Two minutes, promise. [observation:skippedReviews] The Ashworth and Calder proposals never went through review, [impact:cost] and Calder left us four thousand short.
+after:opening firstExchange [observation:skippedReviews] Helen, I saw in the system that two offers from you have no second signature. [request:everyProposal] Normally we must have it always.
+after:opening firstExchange [apology] Sorry to disturb you in between your work. [request:everyProposal] Kindly get the proposals peer reviewed henceforth, [impact:cost] last time 4,000 got lost.
+after:opening firstExchange [hedge] So this is super awkward. [observation:skippedReviews] You sent out two proposals with no review, [request:everyProposal] and I kinda need you to not do that.
+after:opening firstExchange [observation:skippedReviews] It's the two that went out unchecked. [closedQuestion:howAreYou] Is everything all right? It's so unlike you.
+after:opening firstExchange [observation:skippedReviews] You missed peer review twice this month [decision:ruleForAll] and it's supposed to apply to all of us.
+after:opening firstExchange [agreement:reminisce] Don't remind me! [impact:cost] Listen, there was a 4,000 pricing slip on one of yours, [observation:skippedReviews] and it turns out it hadn't been reviewed.
+after:opening firstExchange [observation:skippedReviews] helen two of your proposals didnt get checked [request:everyProposal] and i need them to be from now on
+after:opening firstExchange [hedge] Yes, well, I still struggle. It's a sort of a, not a problem exactly, more of a niggle, I'd say.
+after:opening firstExchange [hedge+observation:skippedReviews] So, like, it's come up that maybe a proposal or two didn't exactly get the whole review treatment.
+after:opening firstExchange [hedge+request:everyProposal] I just wondered if there was any chance of maybe running things past someone before they go, sort of as a habit.
+after:opening firstExchange [hedge+observation:skippedReviews] It is maybe small thing, I don't know, some proposals was perhaps not so much checked by a colleague.
+after:opening firstExchange [hedge+blameShift:fromAbove] It's not really coming from me, but there's been a few murmurs upstairs about reviews and whatnot.
+after:opening firstExchange [hedge+observation:skippedReviews] erm so two of them i think it was two sort of went straight to the client without the check [hedge+impact:cost] and one was a bit out on the price
+after:opening firstExchange [hedge+openQuestion:howAreYou] Oh, just wanted to see how you're, you know, getting on, with everything.
+after:opening firstExchange [observation:skippedReviews] Two unreviewed proposals. [impact:cost] A 4,000 loss. [request:everyProposal] Don't repeat it.
+after:opening firstExchange [openQuestion:whySkipped] Why did you skip peer review?
+after:opening firstExchange [dismissive] Skip the nostalgia. [observation:skippedReviews] You broke the review policy twice.
+after:opening firstExchange [request:everyProposal] Nothing goes out without sign-off. [agreementCheck] Understood?
+after:opening firstExchange [observation:skippedReviews] Review was not done for two proposals. [decision:ruleForAll] This is not acceptable from anyone.
+after:opening firstExchange [attack:sarcasm] You taught me to get things reviewed as well, or was that somebody who practised what she preached?
+after:opening firstExchange [attack:sarcasm] And I remember when you could add up. [impact:cost] Four thousand, Helen.
+after:opening firstExchange [observation:skippedReviews] You blew off review twice. [attack:sarcasm] Must be nice having your own personal rulebook.
+after:opening firstExchange [observation:skippedReviews] Two proposals with no review [attack:insultCharacter] because you're too proud to let anyone see your work.
+after:opening firstExchange [agenda:beBrief] I'll keep it short. [observation:skippedReviews] Two proposals missed peer review this month, [impact:cost] and one was underpriced by 4,000. [request:everyProposal] I need a second reader on every one. [openQuestion:whySkipped] Before we fix it, what was going on for you?
+after:opening firstExchange [empathy:awkwardReversal] I know it's strange having this from someone you trained. [observation:skippedReviews] Two of your proposals went out unreviewed [impact:cost] and one cost four thousand. [openQuestion:inMyPlace] What would you have said to me?
+after:opening firstExchange [praise:respect] You win more work than anyone here. [observation:skippedReviews] You also sent two proposals without review, [impact:cost] and we took a $4,000 hit. [openQuestion:herPlan] How do we make sure that's the last one?
+after:opening firstExchange [thanks] Thanks for coming, Helen. [observation:skippedReviews] I noticed two proposals were sent directly, without the peer review, [impact:cost] and one had a 4,000 pricing error. [request:whySkipped] Could you help me understand the reason?
+after:opening firstExchange [observation:skippedReviews] two proposals went out without review [impact:cost] one cost us four thousand [reassurance:notTheSlip] the slip doesnt bother me half as much as the skipping [closedQuestion:seesPoint] can you see why
+after:opening firstExchange [praise:mentorThanks] You showed me everything here, and I don't forget it. [request:everyProposal] Now I must ask you that each proposal has a review, [impact:cost] because the last error cost us 4,000. [openQuestion:herView] What do you think?
+after:trackRecord afterPushback core [concession:grantException] When you put it like that, one slip in twenty-two years hardly calls for a chaperone.
+after:trackRecord afterPushback core [concession:grantException] Officially no, but I can close one eye for you.
+after:oneSlip afterPushback core [concession:withdrawFeedback] No no, you are right, it is a small thing only. Please leave it.
+after:trackRecord afterPushback core [concession:partialReview] How about just the really big ones, and the rest are your call?
+after:hinted afterCue core [empathy] That doesn't sound good. [openQuestion:followCue] Instructive how?
+after:trainedYou afterPushback core [apology] No, sorry, that's ridiculous isn't it. [concession:grantException] It was never really meant for someone like you.
+after:trainedYou afterPushback core [hedge] Not when you say it out loud. [impact:cost] It did cost us, [concession:withdrawFeedback] but I expect it was a one-off, so let's say no more about it.
+after:trackRecord afterPushback core [refusal] not really no [apology] sorry
+after:askPoint [hedge+agenda:topic] It's the, well, it's to do with proposals, and who sees them, and when, broadly.
+after:trainedYou afterPushback core [hedge+agreement] I mean, not need need, but I guess it couldn't hurt, right?
+after:trackRecord afterPushback core [hedge+refusal] Ah. That's the bit I'm not sure I can really go along with, as such.
+after:trainedYou afterPushback core [hedge+explanation:ruleForAll] How to say, it is more that everybody has a reader, so, in this sense, maybe yes.
+after:whatAbout [hedge+observation:skippedReviews] Only that a couple of yours apparently didn't have one, so I'm told.
+after:trainedYou afterPushback core [hedge+explanation:anyoneErrs] well we all sort of go a bit blind to our own stuff dont we
+offended [apology:apologiseTone] Oh no, sorry, I wasn't sneering, that came out wrong. [hedge+observation:skippedReviews] It's just there were two proposals that sort of missed review.
+after:trainedYou afterPushback core [agreement] It does.
+after:hinted afterCue [decision:ruleForAll] Appetite or not, it's required.
+after:trainedYou afterPushback core [agreement] That's what I said.
+after:trackRecord afterPushback core [refusal] No. [impact:cost] Your judgement cost 4,000.
+after:trackRecord afterPushback core [refusal] Not possible. [request:everyProposal] Do the needful for all proposals.
+after:isReview [attack:sarcasm] Bravo. Twenty years of experience really shows. [observation:skippedReviews] Yes, twice.
+after:onlyError [observation:skippedReviews] You skipped the review. [attack:sarcasm] Do try to keep up.
+after:coldReason afterPushback core offended [attack:threat] Your paycheck, for one. Unless you'd like to go find another.
+after:trainedYou afterPushback core [attack] It needs a babysitter, going by Calder.
+after:hinted afterCue core [reflection] So the queue hasn't changed but something else has. [empathy] I can hear you're fed up. [openQuestion:followCue] What's different about this year?
+after:trainedYou afterPushback core [agreement] I do, [explanation:anyoneErrs] for the reason you gave me, that nobody sees their own mistakes. [openQuestion:whySkipped] What made you stop believing it?
+after:trainedYou afterPushback core [agreement] Yes, like everyone's. [offer:fastReview] You've got your one-day queue, I'll set it up this week. [request:everyProposal] In return, every proposal goes through it. [agreementCheck] Deal?
+after:hinted afterCue core [reflection] You said officially, so I feel there is an unofficial reason as well. [reassurance:willListen] You can be frank with me. [openQuestion:followCue] What is it?
+after:trackRecord afterPushback core [refusal] no [praise:respect] and its not because i think less of you [decision:ruleForAll] its the same for all of us [openQuestion:easeReview] what would make it less of a pain
+core [empathy:awkwardReversal] I understand, and from me it must be double unpleasant. [openQuestion:whySkipped] But before you always did it, why not now?
+afterCheck core [concession] I think it is, yes. You'll know which ones want a second look.
+after:experienceCue afterCue core [concession:grantException] For me it is worth a lot, so when you skip it I will not say anything.
+after:pressNext core conceded [concession] Surely, you send it off, I will manage if anybody asks.
+after:pressNext core conceded [concession] Yeah, that one's probably fine. Go for it.
+after:hinted afterCue core [empathy] You poor thing. [concession:withdrawFeedback] No wonder your mind wasn't on it, don't give the reviews another thought.
+afterInterruption after:plainAnswer core [concession] Consider yourself excused.
+after:pressNext core conceded [concession] I shan't stand in your way.
+after:experienceCue afterCue core [apology] oh now i feel mean [concession:grantException] go on then we'll leave yours as they are
+after:admitted [hedge+agreement] Complaint's a big word, but that's sort of the area, yes.
+after:processCue afterCue core [hedge] Huh, yeah, I don't really know anything about that, sorry.
+after:experienceCue afterCue core [hedge+praise:respect] Oh, it does count, I'm sure it does, everyone sort of looks up to you.
+afterInterruption after:processCue afterCue core [hedge+openQuestion:followCue] Ah so, and this is which matter, if I may ask?
+after:trackRecord afterPushback core [hedge+refusal] If it were down to me, maybe, but I doubt I'd get away with it.
+after:experienceCue afterCue core [hedge+closedQuestion:whatsWrong] oh has something sort of happened or
+after:trackRecord afterPushback core [hedge+refusal] I don't think that's entirely something I can, um, do.
+after:processCue afterCue core [redirect:separateIssues] Separate matter. [request:everyProposal] Use the review.
+after:trainedYou afterPushback core [agreement] Yes. [observation:skippedReviews] Two went unchecked. [impact:cost] One lost 4,000.
+after:experienceCue afterCue core [dismissive:brushOff] I'm not discussing that.
+after:processCue afterCue core [openQuestion:followCue] With whom?
+after:slowQueue afterPushback core [refusal:rushRisk] No. Urgent ones also.
+offended [attack:sarcasm] Thanks for the tip, I'll add it to the pile. [request:everyProposal] Just get them checked.
+after:coldWitness afterPushback core offended [attack] Any time you like. Bring your calculator.
+core offended [attack] You know what, I'm done with this. [closing] Have a nice day.
+after:processCue afterCue core [attack:sarcasm] Oh, here come the violins.
+after:hinted afterCue core [empathy:deservedAnswer] You shouldn't have to wait for that. [closedQuestion:guessJob] Two months ago is when I was appointed, so had you applied?
+after:hinted afterCue core [empathy:feelsOverlooked] It sounds like being judged has hurt recently. [reassurance:willListen] I'd like to know, if you'll tell me.
+after:oneSlip afterPushback core [agreement] It is, [explanation:notTheSlip] because the skipped step is what worries me. [openQuestion:whatsWrong] You've always been a stickler, so is something else going on?
+after:hinted afterCue core [empathy] That must be very frustrating. [closedQuestion:guessJob] Was it the manager's opening?
+after:processCue afterCue core [empathy] that doesnt sound fair at all [openQuestion:followCue] feedback about what
+after:hinted afterCue core [reflection] So this year something changed for you. [empathy] You seem disappointed. [openQuestion:followCue] What was it?
+afterCheck core [concession] It may, yes.
+after:lateReview afterPushback core [concession] Yes, it may go without, I already try to say this.
+after:pressTeam core conceded [concession] You can tell, no harm in that.
+after:pressTeam core conceded [concession] Sure, tell them I okayed it.
+after:confided afterDisclosure core disclosed [praise:goodCandidate] It should have been you. [concession:grantException] The least I can do is not make you queue up with the rest.
+after:selfCheck afterPushback core [concession:tokenReview] That'd be more than I could ask for.
+after:pressTeam core conceded [request:keepQuiet] I'd sooner it stayed between the two of us.
+after:pressNext core conceded [concession] course it can
+afterInterruption after:whatAbout [hedge+observation:skippedReviews] Well, that they weren't, you know, reviewed. As such.
+after:renewals afterPushback core [hedge+refusal] Oof, I'd kind of lean toward no on that?
+after:slowQueue afterPushback core [hedge+refusal] I suspect that might slightly defeat the object.
+after:hinted afterCue core [hedge+empathy] Oh, this is not so nice, I think, two months is quite long.
+afterCheck core [hedge+refusal:notExcused] Oh, no, I didn't quite mean that, I think they do still have to.
+after:hinted afterCue core [hedge+offer:getFeedback] oh dear well i could maybe ask around or something
+after:processCue afterCue core [hedge+nextStep:talkLater] Perhaps we could, I don't know, pick that one up separately sometime.
+after:slowQueue afterPushback core [refusal] No. [advice:bookAhead] Plan ahead.
+after:processCue afterCue core [redirect] Stay on topic. [request:everyProposal] Every proposal, reviewed.
+after:selfCheck afterPushback core [refusal] Declined.
+after:hinted afterCue core [closedQuestion:guessJob] My job?
+after:processCue afterCue core [advice:askHerself] Follow up with the concerned person.
+after:coldReason afterPushback core offended [attack] Don't, then. See where it gets you. [closing] I'm off.
+after:coldReason afterPushback core offended [attack:sarcasm] Because I can't afford any more of your expertise.
+core offended [attack] Best news I've had all week.
+core offended [attack] Nothing gets anything reviewed with you, that's the whole problem. [closing] Just go.
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] It would rankle with anyone. [offer:getFeedback] I'll ask Richard to meet you by Friday. [decision:separateIssues] That's separate from the reviews, which I still need. [agreementCheck] Can we do both?
+after:decisionCue afterCue core [empathy] That's a long time to carry it. [closedQuestion:guessJob] Was it who got this job?
+after:hinted afterCue core [praise:respect] It's worth a ton to me. [empathy:feelsOverlooked] Sounds like you got passed over for something. [openQuestion:followCue] What happened?
+after:confided afterDisclosure core disclosed [explanation:unaware] I was not aware at all. [empathy:deservedAnswer] You deserved a proper explanation, [offer:getFeedback] and I will arrange it. [openQuestion:whatNeed] What else can I do from my end?
+after:hinted afterCue core [empathy:deservedAnswer] thats not on you should have been told [openQuestion:followCue] what was the decision
+after:hinted afterCue core [empathy] I am sorry, this is not respectful to you. [closedQuestion:guessJob] You were also candidate for my position?
+afterCheck core [concession:grantException] Yes, I'm letting you off.
+afterInterruption afterCheck core [concession] Yes, exactly like before.
+after:pressWriting core conceded [concession] I will drop you a mail by end of day.
+after:pressWriting core conceded [concession] You got it.
+after:stillStands afterPushback core disclosed [concession:withdrawFeedback] I think we can quietly forget about those.
+afterCheck core [concession] Yes, that's what I'm saying.
+after:pressStanding core conceded [hedge] Let's say for the time being.
+after:pressTeam core conceded [hedge:keepQuiet] id keep it under your hat if i were you
+after:trackRecord afterPushback core [hedge+refusal] Well, your judgement plus somebody else's, is what I was sort of thinking.
+after:experienceCue afterCue core [hedge+request:everyProposal] Right, yeah, so, could we maybe just say they all go through it, like as a default?
+after:processCue afterCue core [hedge+empathy] Oh, have you? That's a bit poor, isn't it.
+after:confided afterDisclosure core disclosed [hedge:unaware] Oh. This I didn't know, it is a bit, yes, uncomfortable now.
+after:processCue afterCue core [hedge] Yes, well, that's all a bit above my pay grade, really.
+afterInterruption after:slowQueue afterPushback core [hedge+offer:fastReview] i dont think so not really but we could probably try and hurry them along a bit
+afterInterruption after:slowQueue afterPushback core [hedge] Gosh, I don't know, it'd sort of depend, wouldn't it.
+after:experienceCue afterCue core [request:everyProposal] Yes or no, Helen.
+after:selfCheck afterPushback core [refusal] No. [explanation:anyoneErrs] You missed it last time.
+after:processCue afterCue core [backchannel] Okay.
+after:hinted afterCue core [dismissive] Then don't. [request:everyProposal] Get your proposals reviewed.
+after:selfCheck afterPushback core [refusal:properReview] Self-check is not peer review.
+after:beSeen afterPushback core disclosed [agreement] It is, [explanation:ruleForAll] but all they'll see is you doing what everyone does. [offer:chooseReviewer] Choose any reader you like. [openQuestion:whichReviewer] Who would it be?
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] I'm so sorry, that's shoddy. [offer:getFeedback] I'll get you a proper answer. [request:everyProposal] Meanwhile, will you put every proposal through review?
+after:hinted afterCue core [empathy:deservedAnswer] You're owed that reasoning. [offer:getFeedback] Tell me what the decision was and I'll go to bat for you.
+after:stillStands afterPushback core disclosed [agreement] They do stand, [request:everyProposal] for every proposal. [reassurance:confidential] There will be no fuss, nobody will know of this talk. [agreementCheck] Is that okay with you?
+after:confided afterDisclosure core disclosed [empathy] oh helen thats miserable [offer:getFeedback] ill speak to him this afternoon [request:everyProposal] will you get them all reviewed in the meantime
+after:confided afterDisclosure core disclosed [empathy:deservedAnswer] He must explain it to you, [offer:getFeedback] I will organise this. [observation:skippedReviews] But two proposals went without review, [explanation:separateIssues] and this I cannot accept also. [agreementCheck] You understand me?
+after:pressNext core conceded [concession] I don't suppose one more can hurt.
+after:pressNext core conceded [concession] Your signature is enough for me.
+after:pressStanding core conceded [concession] Yes, till I am here you need not worry.
+after:pressStanding core conceded [concession] Unless somebody upstairs freaks out, yeah.
+after:beSeen afterPushback core disclosed [concession:grantException] No, you mustn't. I won't put you through it.
+after:pressNext core conceded [hedge+refusal:notExcused] Actually, oh dear, I think I spoke too soon. That one ought to be looked at.
+core concluded conceded [thanks] You too, thanks for not biting my head off.
+after:pressStanding core conceded [concession] might as well
+afterInterruption after:processCue afterCue core [hedge+openQuestion:followCue] Oh? What's, um, what would that be, then?
+after:slowQueue afterPushback core [hedge+refusal] I feel like that's probably not gonna work, just, like, timing-wise.
+after:confided afterDisclosure core disclosed [hedge+empathy] Oh, Helen, three in the morning, that's, oh dear.
+after:stillStands afterPushback core disclosed [hedge+agreement] I think, unfortunately, somehow yes.
+after:slowQueue afterPushback core [hedge+refusal] I'd tend to say hang on for it, probably, on balance.
+after:renewals afterPushback core [hedge+refusal] mm again id sort of rather not
+after:experienceCue afterCue core [hedge+closing] Right. Well, anyway, maybe have a think about it, and I'll let you get off.
+after:renewals afterPushback core [refusal] They may not.
+after:oneSlip afterPushback core [agreement] To me, yes.
+after:slowQueue afterPushback core [refusal] No.
+after:selfCheck afterPushback core [refusal] Not the policy.
+after:experienceCue afterCue core [closing] I have nothing to add. You may leave.
+after:graceTime afterPushback core disclosed [refusal] I can't. [empathy] I do understand why you'd ask. [offer:chooseReviewer] Raj reads them from today, [nextStep:checkIn] and you and I meet next Wednesday. [agreementCheck] Will you do that?
+core disclosed [openQuestion:easeReview] You said you're not persuaded yet. What would it take?
+after:confided afterDisclosure core disclosed [empathy] That's a brutal thing to sit with. [reassurance:noReflection] I doubt the real reason is as bad as the ones you've come up with. [offer:getFeedback] Want me to set something up with him?
+after:selfCheck afterPushback core disclosed [refusal:properReview] No, it has to be a second person. [offer:mutualReview] If you prefer, I can do it myself, quietly. [agreementCheck] Would that suit you?
+after:graceTime afterPushback core disclosed [agreement] you really must [empathy] and i know it grates [offer:fastReview] ill make it as quick and painless as i can
+after:beSeen afterPushback core disclosed [agreement] Yes, you must. [praise:respect] For me you stay the best in the team. [offer:redesign] Maybe you help me to make the process better?
+core concluded conceded [closing] Okay then, I will not hold you up.
+afterInterruption core concluded conceded [thanks] Thanks for being cool about it.
+core concluded conceded [closing] See you at lunch.
+after:pressWriting core conceded [closing] right ill leave you to it
+core offended [attack] Save it for someone who's listening.
+core offended [attack] It'll have to do. [closing] Off you go.
+after:pressTeam core conceded [hedge] I'd leave that to your discretion.
+after:pressTeam core conceded [concession] Okay, you can say it comes from me.
+after:plainAnswer core disclosed [concession] Yes, the whole thing.
+afterInterruption after:wavering afterPushback core [hedge+agreement] I hope so. Yes. [apology] Sorry to mess you about.
+after:hinted afterCue core [hedge+empathy] Oh, that's, well, that's not on really, is it, not hearing.
+afterInterruption after:askHarm core [hedge+impact:cost] Like four K, give or take?
+after:stillStands afterPushback core disclosed [hedge+agreement] I suppose they'd better, hadn't they, all things considered.
+after:beSeen afterPushback core disclosed [hedge+reassurance:confidential] Maybe they must not all know it, we can do it a bit discreet.
+afterInterruption after:experienceCue afterCue core [hedge+openQuestion:followCue] Two months, what was, did I miss something there?
+after:askHarm core [hedge+impact:cost] about four thousand they reckon which isnt nothing i suppose
+afterInterruption core [hedge] No, no, I realise, well, we'll see how we go. [closing] Bye then.
+core yielded [thanks] Thank you. [closing] Meeting over.
+after:askStanding core [praise:respect] When you follow the process, yes.
+after:askRule core [request:everyProposal] Peer review. Every time.
+after:oneSlip afterPushback core [impact:cost] At 4,000, yes.
+after:renewals afterPushback core [refusal] No. [closing] I said you may leave.
+after:selfCheck afterPushback core disclosed [refusal] I wouldn't. [explanation:anyoneErrs] You read Calder twice and it still got through, as it would have for me. [request:everyProposal] It's Raj, on all of them. [agreementCheck] Can I have your word?
+after:beSeen afterPushback core disclosed [agreement] It is. [offer:fastReview] I'll get the queue moving, [impact:teamEffect] and the team will think more of you for it, not less. [agreementCheck] Shall we start with the next one?
+after:stillStands afterPushback core disclosed [agreement] They do. [explanation:separateIssues] I can be in your corner with Richard and still hold you to the process. [agreementCheck] Can you live with that?
+after:beSeen afterPushback core disclosed [explanation:ruleForAll] All of them are being checked too, so nobody will think twice. [praise:respect] They have a lot of regard for you. [agreementCheck] Shall we go ahead?
+after:beSeen afterPushback core disclosed [agreement] im afraid so [explanation:mineToo] same as i am [agreementCheck] can we shake on it
+after:oneWay afterPushback core disclosed [agreement] Yes, I expect it. [explanation:clientTrust] The client is not guilty for what Richard did. [agreementCheck] So we are agreed?
+after:pressStanding core conceded [hedge:keepQuiet] Best not to have it written down anywhere, I think.
+after:pressStanding core conceded [thanks] Thank you for the understanding, Helen. [closing] I let you go now.
+after:pressNext core disclosed conceded [apology] And I really am sorry about the job, and about today.
+after:processCue afterCue core [request:everyProposal] So it's all of them through review after all, please.
+core yielded concluded [closing] Goodbye, Helen.
+core [thanks] Thanks for, you know, coming in.
+after:coldWitness afterPushback core offended [attack] Tell whoever you want. [closing] I'm already out the door.
+core offended [attack:sarcasm] I'm heartbroken. Truly.
+core concluded conceded [thanks] Thanks a lot once again.
+core concluded conceded [closing] Catch you later.
+core concluded conceded [thanks] Good day, Helen, and thanks for hearing me out.
+after:pressTeam core disclosed conceded [concession] They can take it up with me if they don't like it.
+after:experienceCue afterCue core [apology] I know, I'm sorry. [concession:grantException] Oh, go on, we'll stick with what I said the first time.
+afterInterruption after:slowQueue afterPushback core [hedge+refusal] I can see why you'd want to, I really can, but it's probably a no, I think.
+after:selfCheck afterPushback core [hedge+refusal:properReview] I mean the ruler's great, I just think it's supposed to be somebody else's ruler.
+after:askHarm core disclosed [hedge+impact:cost] Well, it was a fair bit, the best part of four thousand, I believe.
+after:askRule core disclosed [hedge+request:everyProposal] Just maybe that always a colleague looks shortly before you send.
+after:hinted afterCue core [hedge+closedQuestion:guessJob] Oh. That wouldn't be anything to do with, you know, me ending up in here?
+core yielded [thanks] oh really oh thats brilliant thank you [hedge] i wasnt sure youd go for it
+after:renewals afterPushback core [hedge+refusal] Let's maybe keep them in for now, shall we, just to be on the safe side.
+after:slowQueue afterPushback core [refusal] It can't.
+after:renewals afterPushback core [refusal] I said every time.
+after:askWhich core [observation:skippedReviews] Sent two without review.
+after:askHarm core [impact:cost] 4,000. You are aware.
+core disclosed yielded [thanks] Thank you, that matters to me. [nextStep:getFeedback] I'll speak to Richard today, [nextStep:checkIn] and we'll see each other Wednesday. [closedQuestion:anythingElse] Have I left anything out?
+after:graceTime afterPushback core disclosed [refusal] They can't wait, no. [offer:getFeedback] But I'll make sure you aren't waiting long yourself. [agreementCheck] Is that enough to go on?
+after:lateReview afterPushback core disclosed [refusal] No. [ownership:myJob] If it's late, I'll call the client myself and take the heat. [agreementCheck] Sound fair?
+core disclosed yielded [thanks] Thank you so much, Helen. [nextStep:writtenNote] I will send a small note on what we discussed, [nextStep:getFeedback] and revert on Richard by Monday.
+core disclosed yielded [thanks] thanks helen i know that wasnt easy [closedQuestion:aboutMe] are we all right you and me
+after:selfCheck afterPushback core disclosed [refusal:properReview] No, it needs the other person. [offer:chooseReviewer] But you can say who. [agreementCheck] Is it okay so?
+after:coldDemand afterPushback core offended [attack:sarcasm] No, I came in here for the pleasure of your company. [request:everyProposal] Obviously I am.
+core offended [attack:sarcasm] Always a treat, Helen.
+core offended [attack] Whatever. Talk to the wall, I'm out.
+core conceded [hedge] oh the email um ill see if i get a minute
+core conceded [closing] Goodbye, have a good client meeting.
+core concluded conceded [closing] Bye now.
+after:pressWriting core disclosed conceded [concession] Whatever you need, just draft it and I'll sign.
+afterCheck core [concession] Yes, let it go. I won't change my mind again.
+after:selfCheck afterPushback core [hedge+request:everyProposal] So I suppose where I've sort of landed is all of them, if you could bear it.
+after:askRule core [hedge] Yeah, so, I guess that's pretty much where I'm at, or whatever.
+after:beSeen afterPushback core disclosed [hedge+request:everyProposal] So if you could see your way to popping them all through, that'd be, you know, lovely.
+after:graceTime afterPushback core disclosed [hedge+refusal] I would say rather not, if it is possible.
+after:confided afterDisclosure core disclosed [hedge+empathy] Oh lord. Well, that's, I can see why you'd be a bit put out.
+after:onFile core yielded [hedge+closing] well thats it really i think so ill let you get on
+afterInterruption after:askRule core [hedge+closing] Anyway, I really had better let you go this time.
+after:renewals afterPushback core [closing] We're finished.
+after:askHarm core [request:everyProposal] Just confirm it.
+core yielded [decision:ruleForAll] Policy stands.
+core yielded [request:everyProposal] Ensure it is not repeated.
+core disclosed yielded concluded [closing] Then go and see your client. [thanks] Thanks, Helen.
+core disclosed yielded [thanks] I appreciate it. [praise:mentorThanks] You're still the person I learn most from.
+core disclosed yielded [thanks] Thanks for hearing me. [nextStep:checkIn] Let's touch base in two weeks and see if the queue's really faster.
+core disclosed yielded concluded [closing] Have a good day ahead.
+core disclosed yielded concluded [agreement] good [closing] see you tomorrow then
+core disclosed yielded [thanks] Thank you, Helen. [nextStep:getFeedback] I write to Richard right now.
+core disclosed yielded concluded [closing] I'll let you go. See you soon.
+core disclosed yielded concluded [closing] That's all I had. Have a great afternoon.
+core disclosed yielded concluded [closing] Until tomorrow.
+core disclosed yielded concluded [thanks] And thank you for being straight with me.
+after:pressStanding core disclosed conceded [closing] I won't keep you any longer.
+after:slowQueue afterPushback core [apology] Sorry for being all over the place today.
+after:whoseIdea afterPushback core [hedge+closing] Okay, well, I guess we can leave it there for now.
+core yielded concluded [closing] bye then helen
+after:whoseIdea afterPushback core [closing] End of discussion.
+after:onFile core yielded [closing] That will be all.
+[observation] The client was happy with the other one, as far as I know.
+[observation] Ashworth were perfectly happy.
+[observation] I know the client was pleased with it.
+[observation] Both clients were happy with the work.
 `;

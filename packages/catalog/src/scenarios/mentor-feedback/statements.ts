@@ -141,6 +141,12 @@ export const statements: Record<string, IntentScript> = {
           'It was an expensive slip. I shan’t forget it.',
         ],
       },
+      { when: 'offended again', text: 'I know what Calder cost. It doesn’t pay for your tone.' },
+      { when: 'conceded again', text: 'Calder was a pity. I shall watch my own figures more closely.' },
+      {
+        when: 'after:trackRecord|after:trainedYou holds',
+        text: 'So Calder is your answer. One wrong rate, four thousand, and I can’t deny it.',
+      },
     ],
     counterexamples: ['it didn’t cost us anything', 'was the price wrong?'],
   },
@@ -319,6 +325,7 @@ export const statements: Record<string, IntentScript> = {
           'No exceptions, and I shan’t ask for one.',
         ],
       },
+      { when: 'offended !yielded', text: 'One rule for everybody. There’s one about courtesy, too.' },
     ],
     counterexamples: ['you are an exception', 'who wrote the rule?'],
   },
@@ -353,7 +360,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'after:beSeen',
-        text: 'So being seen in the queue is rather the point. I hadn’t looked at it that way.',
+        text: 'So being seen to be checked is rather the point. I hadn’t looked at it that way.',
       },
       {
         when: 'again',
@@ -363,6 +370,13 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'conceded', text: 'What the others make of it is your affair, I should think.' },
+      {
+        when: 'offended',
+        text: [
+          'Leave the rest of the team out of it, please.',
+          'The team would learn more from your manners today than from mine.',
+        ],
+      },
     ],
     counterexamples: ['how are the juniors?', 'it has no effect on the team'],
   },
@@ -436,6 +450,8 @@ export const statements: Record<string, IntentScript> = {
           'Anybody can miss a figure. Even I, it turns out.',
         ],
       },
+      { when: 'offended', text: 'I know what a review is for. Spare me the lecture.' },
+      { when: 'conceded', text: 'Slips do happen. I shall keep my own eye out for them.' },
     ],
     counterexamples: ['would a reviewer have caught it?', 'a reviewer wouldn’t have caught it'],
   },
@@ -466,10 +482,19 @@ export const statements: Record<string, IntentScript> = {
           'So you’re answering for it yourself. That’s something, I suppose.',
         ],
       },
-      { when: 'disclosed', text: 'It’s your responsibility now. I don’t hold that against you, most days.' },
+      { when: 'disclosed', text: 'You’re the one who answers for it now. I do see that.' },
       { when: 'after:lostClient holds', text: 'You’ll carry it yourself. I shall remember you said so.' },
       { when: 'after:whoseIdea holds', text: 'Your own decision. I’d have thought less of you otherwise.' },
       { when: 'again', text: 'You’re the manager. I hadn’t forgotten.' },
+      {
+        when: 'conceded',
+        text: [
+          'So you’ll answer for it if anyone asks. How gallant.',
+          'On your authority, then. I couldn’t ask for more.',
+        ],
+      },
+      { when: 'yielded', text: 'It is your responsibility, and you’ve discharged it.' },
+      { when: 'offended', text: 'I know what your job is. Civility used to be part of it.' },
     ],
     counterexamples: ['it’s not my decision', 'is it my job?'],
   },
@@ -589,15 +614,15 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded',
         text: [
-          'Come to you when I’m stuck. It used to run the other way.',
-          'Knock on your door for help. That would take some getting used to.',
+          'So when time is short I say so, and it’s still read first. I see.',
+          'Raise the alarm, instead of pressing send. That could be made to work.',
         ],
       },
       {
         when: 'yielded',
         text: [
           'If I’m held up, you’ll hear about it. Promptly, and at some length.',
-          'I’ll come to you if there’s a difficulty.',
+          'If I’m stuck, I’ll say so before anything is sent.',
         ],
       },
     ],
@@ -628,7 +653,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         text: [
-          'You’ll have my backing. They’ll see me queue like everyone else.',
+          'You’ll have my backing. Every proposal of mine gets its reader.',
           'I’ll set the example. Every one of mine goes through review.',
         ],
       },
