@@ -235,6 +235,8 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !yielded word:statedComplaint',
         text: [
           'They’ve complained. Right. I honestly didn’t think they’d noticed.',
+          'A complaint. Ah. I’d been telling myself nobody opened it before three.',
+          'So it’s got as far as a complaint. I’m sorry you had to field that.',
           'An actual complaint. Oh. I’d assumed nobody over there was watching the clock.',
         ],
       },
@@ -451,6 +453,8 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !yielded after:threeReasons',
         text: [
           'Not luck, then. Lined up together, I admit, they look like a habit.',
+          'It has happened rather often for luck, I’ll give you that.',
+          'In anyone else’s data I wouldn’t call it luck either.',
           'Three in a month is a lot to ask of luck, I admit. I’d call it a trend myself.',
         ],
       },
@@ -662,7 +666,12 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         emotion: 'resigned',
-        text: ['Report first. Everything else queues behind it.', 'Nothing jumps ahead of it from now on.'],
+        text: [
+          'Report first. Everything else queues behind it.',
+          'Nothing jumps ahead of it from now on.',
+          'The client goes to the front, then, whoever’s asking.',
+          'Top of the pile, every week. Agreed.',
+        ],
       },
       { when: 'offended !yielded', text: 'The report comes first. Noted.' },
       { when: 'again offended !yielded', text: 'First. Yes. I heard.' },
