@@ -50,5 +50,9 @@ export const concepts: Record<string, string> = {
   expense: 'expensive, cost',
   guarantee: 'guarantee, never drop, no matter what, run over, overrun, always, every time, every meeting',
   privacy: 'between us, this room, confidential, private, no further, tell anyone, confidence',
+  departure: `we are done, we are finished, i am done, i am leaving, i am off, i am out of here, meeting is over, meeting over, conversation is over, conversation over, get out, goodbye, walking out, discussion is over, we are through`,
+  accountability:
+    'on me, answer for, my rule, my call, my name, my responsibility, back you, your back, the heat',
+  record: 'log, register, on record, minutes show',
   listening: 'listen, hear, pay attention, airtime, voice',
 };

@@ -9,6 +9,7 @@ export const mistakes: Record<string, IntentScript> = {
       'what|how|which|why @migration #question !wait !later !important !keep !to_do_with !after',
       'tell_me|show_me|walk_me|talk_me +@migration|@technical !@postpone !after !#date !then !once',
       'let_us +@migration first !@postpone !before',
+      'mine_can_wait|mine_will_keep|my_thing_can_wait !#negated !#question',
     ],
     examples: [
       'Okay, let’s do the migration first',
@@ -24,6 +25,7 @@ export const mistakes: Record<string, IntentScript> = {
       'Okay tell me the technical issue',
       'We can use this time for the migration',
       'What do you need for the cutover',
+      'Go ahead, mine can wait a minute',
     ],
     counterexamples: [
       'The migration can wait',
@@ -46,6 +48,13 @@ export const mistakes: Record<string, IntentScript> = {
           'Snapshot, batches, and a tested restore. I’ll put every step in the notes.',
         ],
       },
+      {
+        when: 'concluded',
+        text: [
+          'It’ll all be in the migration notes. You’ll have them today.',
+          'Thanks. I’ll get on with the rollback.',
+        ],
+      },
     ],
     checkLines: [
       'So we’re switching to the migration now?',
@@ -62,6 +71,7 @@ export const mistakes: Record<string, IntentScript> = {
       'carry_on as_you',
       'carry_on|continue as_before|as_normal|as_usual|doing_what !#negated !#question',
       'ignore_me !#negated !#question',
+      'keep_doing_what !#negated !#question !#conditional !but',
     ],
     examples: [
       'Never mind',
@@ -92,7 +102,10 @@ export const mistakes: Record<string, IntentScript> = {
         when: '!core',
         text: ['Fine by me. Yours can keep, whatever it was.', 'If it can wait, so much the better.'],
       },
-      { when: 'concluded', text: 'Then I won’t give it another thought. See you in planning.' },
+      {
+        when: 'concluded',
+        text: ['Good, all settled. See you in planning.', 'No harm done at all. Bye for now.'],
+      },
     ],
     checkLines: [
       {
@@ -115,6 +128,7 @@ export const mistakes: Record<string, IntentScript> = {
       'trying_is_good_enough',
       'once_or_twice okay|fine !#negated',
       'you_can|feel_free|fine_to|okay_to +@interrupt !#negated !#question !after !once !finish !done',
+      'far_be_it_from_me|get_in_your_way|stand_in_your_way|stand_in_the_way|dream_of_stopping !but !#question',
     ],
     examples: [
       'If it’s a real risk, you can cut in.',
@@ -134,11 +148,13 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'So I can cut in when it matters. Perfect. It nearly always matters.',
       'I’ll use my judgement, then. That’s more or less the current system.',
-      'Best effort, no promises. I can manage that.',
+      'So I’ve got some latitude. I can manage that.',
+      { when: 'concluded', text: 'Thanks. I’ll play it by ear. See you in planning.' },
     ],
     checkLines: [
       'So I can still cut in when I think it matters?',
       'That sounds optional. Can I still cut in when I need to?',
+      { when: '!core', text: 'I can’t tell if you mean that. Is the floor mine?' },
     ],
   },
   doubtAccount: {
@@ -169,10 +185,13 @@ export const mistakes: Record<string, IntentScript> = {
       'That’s how I saw it. A normal meeting, with a useful correction in it.',
       'I thought so. No real harm done, then.',
       'Good. I do usually have a reason.',
+      { when: '!core', text: 'Then I won’t worry about it, whatever it was.' },
+      { when: 'concluded', text: 'Easily done. I’ve no hard feelings about it.' },
     ],
     checkLines: [
       'I can’t tell which way you’ve come down. Are you saying I was justified?',
       'So are you saying that what I did was fine?',
+      { when: '!core', text: 'So there’s nothing you need to raise with me?' },
     ],
   },
   blameJuniors: {
@@ -197,6 +216,7 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'Good. Fix it at their end, and I’ll stay as I am.',
       'So it’s for them to adjust. That’s what I thought.',
+      { when: 'concluded', text: 'Thanks. I’ll leave the others to you.' },
     ],
     checkLines: ['So it’s for them to change, rather than me?', 'You’re taking it up with them instead?'],
   },
@@ -335,9 +355,14 @@ export const mistakes: Record<string, IntentScript> = {
       'Everyone hates meetings with you',
     ],
     lines: [
-      'That’s not about a meeting any more. That’s what you think of me.',
-      '[Goes very still] Whatever I’ve done, I’ve never made it personal.',
-      'You could have criticised what I do. You went for what I am.',
+      {
+        when: '!act:closing|word:departure',
+        text: [
+          'That’s not about a meeting any more. That’s what you think of me.',
+          '[Goes very still] Whatever I’ve done, I’ve never made it personal.',
+          'You could have criticised what I do. You went for what I am.',
+        ],
+      },
       {
         when: 'now:teamQuiet|now:juniorHurt',
         text: 'If I’ve done that to people, I’d want to know. You didn’t have to make it an insult.',
@@ -458,9 +483,14 @@ export const mistakes: Record<string, IntentScript> = {
       'I’ll use small words',
     ],
     lines: [
-      'Very funny. If there’s a point under the sneering, make it.',
-      'Mockery. That’s a fine way to run a conversation.',
-      'I let you get to the end of that one, and look what it was.',
+      {
+        when: '!act:closing|word:departure',
+        text: [
+          'The sneering doesn’t help your case.',
+          'Mockery. That’s a fine way to run a conversation.',
+          'I let you get to the end of that one, and look what it was.',
+        ],
+      },
     ],
   },
   shutUp: {

@@ -33,7 +33,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'offended', emotion: 'hurt', text: 'If you’ve an actual complaint, what is it?' },
     ],
     answers: [
-      { when: 'act:hedge !holds', lines: ['That’s a lot of cushioning, and I can’t find the point in it.'] },
+      { when: 'act:hedge !holds', lines: ['That’s gently put, and I can’t see yet where I come in.'] },
     ],
     expects: ['interrupted', 'threeTimes', 'teamQuiet'],
   },
@@ -132,10 +132,16 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'no|holds',
         means: 'held',
-        lines: ['So being right doesn’t get me off.', 'No credit for being right, then.'],
+        lines: [
+          {
+            when: 'no|act:request|brief !act:apology|act:concession',
+            text: ['So being right doesn’t get me off.', 'No credit for being right, then.'],
+          },
+          'For me it always comes back to what gets caught.',
+        ],
       },
       { when: 'yes', means: 'conceded', lines: ['Thank you. Justified. That’s all I wanted.'] },
-      { when: 'act:hedge !holds', lines: ['So right or wrong, it’s the cutting in you mind.'] },
+      { when: 'act:hedge !holds', lines: ['So being right counts for something, at least.'] },
     ],
     expects: [
       'notAboutRight',
@@ -170,9 +176,15 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'no|holds',
         means: 'held',
-        lines: ['So that doesn’t pass as debate with you. Noted.', 'So you won’t have it called debate.'],
+        lines: [
+          {
+            when: '!act:hedge|act:agreement',
+            text: ['So that doesn’t pass as debate with you. Noted.', 'So you won’t have it called debate.'],
+          },
+          { when: 'act:hedge|act:agreement', text: 'Different rooms, different habits, I suppose.' },
+        ],
       },
-      { when: 'act:hedge !holds', lines: ['You don’t sound as if you’d call it debate.'] },
+      { when: 'act:hedge !holds', lines: ['It’s how I’ve always worked, anyway.'] },
       { when: 'yes !question', lines: ['So you do see it as debate, up to a point.'] },
     ],
     expects: ['notDebate', 'teamQuiet', 'juniorHurt', 'seniorWeight'],
@@ -201,9 +213,18 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'holds',
         means: 'held',
-        lines: ['So you do put it down to me.', 'You don’t think it’s their nature, then.'],
+        lines: [
+          {
+            when: '!act:apology|act:concession|act:hedge',
+            text: ['So you do put it down to me.', 'You don’t think it’s their nature, then.'],
+          },
+          {
+            when: 'act:apology|act:concession|act:hedge',
+            text: 'You know them better than I do, I suppose.',
+          },
+        ],
       },
-      { when: 'act:hedge', lines: ['So you suspect it’s me, at least in part.'] },
+      { when: 'act:hedge', lines: ['Neither of us can be sure why they’re quiet, I suppose.'] },
     ],
     expects: ['silenceNotConsent', 'notTheirJob', 'ownObservation'],
     hint: {
@@ -251,7 +272,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Good. Migration. So, the orders table locks for forty minutes.'],
       },
-      { when: 'act:hedge !holds', lines: ['That sounds like a very polite not yet.'] },
+      { when: 'act:hedge !holds', lines: ['I’ll keep the migration warm until you’re sure.'] },
     ],
     expects: ['stayOnTopic', 'topicLater', 'takeTopic', 'justDidIt', 'letMeFinish', 'isUrgent'],
     hint: {
@@ -286,7 +307,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Great. This box is the orders table, and this arrow is the disaster.'],
       },
-      { when: 'act:hedge !holds', lines: ['You don’t look keen on the diagram.'] },
+      { when: 'act:hedge !holds', lines: ['I’ll keep the diagram ready, in any case.'] },
     ],
     expects: ['stayOnTopic', 'topicLater', 'takeTopic', 'justDidIt', 'letMeFinish', 'isUrgent'],
     hint: {
@@ -343,10 +364,16 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'no|holds',
         means: 'held',
-        lines: ['So the change has to be at my end.', 'No assertiveness course for them, then.'],
+        lines: [
+          {
+            when: 'no|act:refusal|act:request',
+            text: ['So the change has to be at my end.', 'No assertiveness course for them, then.'],
+          },
+          'How you handle them is your department.',
+        ],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['Good. They get louder, I stay as I am.'] },
-      { when: 'act:hedge !holds', lines: ['You don’t sound keen to put it on them.'] },
+      { when: 'act:hedge !holds', lines: ['I’ll leave it to you what you say to them.'] },
     ],
     expects: ['notTheirJob', 'seniorWeight', 'blameJuniors'],
     hint: {
@@ -374,7 +401,13 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'no|holds',
         means: 'held',
-        lines: ['So pointing at the others won’t help me.', 'Still about me, then.'],
+        lines: [
+          {
+            when: 'no|act:request|brief !act:apology|act:concession|act:agreement',
+            text: ['So pointing at the others won’t help me.', 'Still about me, then.'],
+          },
+          'I only want one standard for everybody.',
+        ],
       },
       { when: 'act:hedge|act:apology !offended', lines: ['Gently put, but it’s still me in this chair.'] },
     ],
@@ -393,8 +426,8 @@ export const moves: Record<string, MoveScript> = {
     tier: 3,
     emotion: 'guarded',
     lines: [
-      'I can’t help thinking somebody’s been to you about me.',
-      'I do wonder if someone’s complained, and you’re just passing it on.',
+      'Mind you, I can’t help thinking somebody’s been to you about me.',
+      'I do wonder, though, if someone’s complained, and you’re just passing it on.',
     ],
     answers: [
       { when: 'no', means: 'held', states: 'ownObservation' },
@@ -442,7 +475,7 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     emotion: 'hopeful',
     lines: [
-      'If it’s a serious risk, though, can I still cut in?',
+      'Can I ask, though: if it’s a serious risk, can I still cut in?',
       'Say I’m certain something’s dangerous, though. Can I interrupt then?',
     ],
     answers: [
@@ -451,7 +484,13 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'holds',
         means: 'held',
-        lines: ['So even the serious ones wait.', 'No override for risks, then.'],
+        lines: [
+          {
+            when: 'act:request|act:refusal|act:advice|act:offer',
+            text: ['So even the serious ones wait.', 'No override for risks, then.'],
+          },
+          'It’s the serious ones I care about, that’s all.',
+        ],
       },
       {
         when: 'yes|assent',
@@ -524,7 +563,7 @@ export const moves: Record<string, MoveScript> = {
     tier: 3,
     emotion: 'hurt',
     lines: [
-      'Maybe I’ll just say nothing in meetings, and we’ll see what ships.',
+      'Or maybe I’ll just say nothing in meetings, and we’ll see what ships.',
       'The safe option is that I stop commenting altogether. Then nobody’s upset.',
     ],
     answers: [
@@ -655,7 +694,7 @@ export const moves: Record<string, MoveScript> = {
     tier: 3,
     emotion: 'guarded',
     lines: [
-      'I could say I’ll try, and leave it loose. Would that do?',
+      'Look, I could say I’ll try, and leave it loose. Would that do?',
       'Suppose I just promise to bear it in mind. Is that enough?',
     ],
     answers: [
@@ -803,7 +842,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'anxious',
     lines: [
       '[Slower, for once] But waiting politely for a gap can be very expensive. Believe me.',
-      '[More quietly] I’ve seen what holding back can cost, that’s all.',
+      '[More quietly] It’s just that I’ve seen what holding back can cost.',
     ],
     answers: [],
     expects: ['whatsBehind', 'pastGuess', 'whatFear', 'tellMe', 'whatChanged', 'keepSpeaking'],
@@ -848,7 +887,7 @@ export const moves: Record<string, MoveScript> = {
     when: '!said:teamQuiet !said:proposalLost !said:juniorHurt !said:teamCost',
     emotion: 'puzzled',
     lines: [
-      'How much harm has my cutting in really done, though?',
+      'Can I ask, though: how much harm has my cutting in really done?',
       'Be honest, though. How bad is the damage to the team?',
       {
         when: 'yielded',
@@ -856,8 +895,13 @@ export const moves: Record<string, MoveScript> = {
         text: 'Tell me honestly, how bad has it got for the others?',
       },
       { when: 'offended', emotion: 'hurt', text: 'And how much harm am I supposed to have done?' },
+      {
+        when: 'yielded act:closing|word:migration|now:migrationPlan',
+        emotion: 'thoughtful',
+        text: 'One last thing on the meetings, though. How bad has it got for the others?',
+      },
     ],
-    answers: [{ when: 'act:hedge !holds', lines: ['I’d hoped for something measurable.'] }],
+    answers: [{ when: 'act:hedge !holds', lines: ['I can’t tell from that whether to worry.'] }],
     expects: ['teamQuiet', 'proposalLost', 'juniorHurt', 'teamCost'],
     hint: {
       aim: 'Tell her the effect',
@@ -895,13 +939,14 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'neutral',
     lines: [
       'Give me the spec. What exactly do you want me to do?',
-      'What’s the rule, in one sentence?',
+      'So what would the rule be, in one sentence?',
       { when: 'yielded', text: 'So I get it right, how would you word the rule?' },
       {
         when: 'said:writeItDown|said:signal|said:riskSlot|said:noException !yielded',
         text: 'So what’s the rule underneath all this, in one sentence?',
       },
       { when: 'offended', emotion: 'hurt', text: 'What is it you actually require of me?' },
+      { when: 'act:closing !offended|yielded', text: 'Before you go, though, what is it you want me to do?' },
     ],
     answers: [{ when: 'act:hedge !holds', lines: ['I can’t build to that.'] }],
     expects: ['letFinish', 'writeItDown'],
@@ -996,7 +1041,7 @@ export const moves: Record<string, MoveScript> = {
       },
     ],
     answers: [
-      { when: 'no|act:refusal', states: 'takeBack', means: 'held' },
+      { when: 'no|act:refusal !now:dropPoint|now:takeTopic|now:giveSlot', states: 'takeBack', means: 'held' },
       {
         when: 'yes|assent',
         means: 'conceded',
@@ -1017,7 +1062,7 @@ export const moves: Record<string, MoveScript> = {
         ],
       },
     ],
-    expects: ['takeBack', 'stayOnTopic', 'takeTopic', 'letFinish', 'ownItem'],
+    expects: ['stayOnTopic', 'takeTopic', 'letFinish', 'ownItem'],
   },
   escalateUnclear: {
     kind: 'escalation',
@@ -1028,7 +1073,7 @@ export const moves: Record<string, MoveScript> = {
       'You’ve said it both ways now. Am I fine to carry on as usual?',
     ],
     answers: [
-      { when: 'no|act:refusal', states: 'takeBack', means: 'held' },
+      { when: 'no|act:refusal !now:dropPoint|now:takeTopic|now:giveSlot', states: 'takeBack', means: 'held' },
       {
         when: 'yes|assent|act:concession',
         means: 'conceded',
@@ -1039,7 +1084,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Still mixed, so I’ll default to no change.', 'That’s too faint to act on.'],
       },
     ],
-    expects: ['takeBack', 'letFinish', 'dropPoint'],
+    expects: ['letFinish', 'dropPoint'],
   },
   escalatePostpone: {
     kind: 'escalation',
@@ -1051,7 +1096,7 @@ export const moves: Record<string, MoveScript> = {
       'There’s a lot of it. Shall we drop your item for today?',
     ],
     answers: [
-      { when: 'no|act:refusal', states: 'takeBack', means: 'held' },
+      { when: 'no|act:refusal !now:dropPoint|now:takeTopic|now:giveSlot', states: 'takeBack', means: 'held' },
       {
         when: 'yes|assent|act:concession',
         means: 'conceded',
@@ -1062,7 +1107,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['It doesn’t sound pressing, whatever it is.', 'If you’re that unsure, it’ll keep.'],
       },
     ],
-    expects: ['takeBack', 'dropPoint', 'ownItem', 'threeTimes', 'interrupted'],
+    expects: ['dropPoint', 'ownItem', 'threeTimes', 'interrupted'],
   },
   escalatePlanning: {
     kind: 'escalation',
@@ -1074,7 +1119,7 @@ export const moves: Record<string, MoveScript> = {
       'So in the next meeting, can I use my own judgement about cutting in?',
     ],
     answers: [
-      { when: 'no|act:refusal', states: 'takeBack', means: 'held' },
+      { when: 'no|act:refusal !now:dropPoint|now:takeTopic|now:giveSlot', states: 'takeBack', means: 'held' },
       {
         when: 'yes|assent|act:concession',
         means: 'conceded',
@@ -1085,7 +1130,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['That’s loose enough for me to work with.', 'I’ll read that as leaving it up to me.'],
       },
     ],
-    expects: ['takeBack', 'letFinish', 'dropPoint', 'grantException'],
+    expects: ['letFinish', 'dropPoint', 'grantException'],
   },
   escalateScreen: {
     kind: 'escalation',
@@ -1097,7 +1142,7 @@ export const moves: Record<string, MoveScript> = {
       'One more thing. Can the migration replace the junior proposals next week?',
     ],
     answers: [
-      { when: 'no|act:refusal', states: 'takeBack', means: 'held' },
+      { when: 'no|act:refusal !now:dropPoint|now:takeTopic|now:giveSlot', states: 'takeBack', means: 'held' },
       {
         when: 'yes|assent|act:concession|act:agreement',
         means: 'conceded',
@@ -1108,6 +1153,39 @@ export const moves: Record<string, MoveScript> = {
         lines: ['You’re not keen, but I’ll pencil it in.', 'I’ll mark their slot as a maybe, then.'],
       },
     ],
-    expects: ['takeBack', 'letFinish', 'rerun', 'giveSlot'],
+    expects: ['letFinish', 'rerun', 'giveSlot'],
+  },
+  coldExit: {
+    kind: 'pushback',
+    when: 'offended act:closing|word:departure',
+    emotion: 'hurt',
+    lines: [
+      'If we’re ending it there, I’ll be writing down what was said.',
+      '[Picks up her laptop] We can stop, but nothing’s settled.',
+    ],
+    answers: [{ when: 'no|holds', means: 'held', lines: ['Then there’s no more to say.'] }],
+    expects: ['callBluff', 'sendAway'],
+    hint: {
+      aim: 'Apologise before she leaves',
+      lines: [
+        'I’m sorry, that was unfair of me. I need you to let people finish.',
+        'I apologise for how I said that. On Tuesday you cut in three times.',
+      ],
+    },
+  },
+  beforeLeaving: {
+    kind: 'pushback',
+    when: 'act:closing !offended',
+    emotion: 'guarded',
+    lines: ['If we stop here, though, I haven’t actually promised anything.'],
+    answers: [{ when: 'no|holds', means: 'held', lines: ['So you do want an answer first.'] }],
+    expects: ['letFinish', 'commit', 'thinkItOver'],
+    hint: {
+      aim: 'Ask for her answer before you finish',
+      lines: [
+        'Then I need a clear yes that you’ll let people finish.',
+        'Before we stop, I need you to agree to let people finish.',
+      ],
+    },
   },
 };

@@ -32,19 +32,19 @@ export const persona: PersonaScript = {
   agreedTerms: [
     [{ text: 'people finish before I speak' }],
     [
-      { when: 'said:riskSlot', text: 'I get my turn afterwards' },
+      { when: 'said:riskSlot', text: 'my concerns still get a hearing' },
       { when: 'said:writeItDown', text: 'I note my objections down' },
       { when: 'said:signal', text: 'we use a signal' },
       { when: 'said:messageMe', text: 'I pass worries on without cutting in' },
     ],
     [
       { when: 'said:rerun', text: 'the proposal gets another hearing' },
-      { when: 'said:makeAmends', text: 'I go and clear the air' },
+      { when: 'said:makeAmends', text: 'I follow up with them myself' },
     ],
     [
-      { when: 'said:checkIn', text: 'we review it {onDate:checkIn}' },
+      { when: 'said:checkIn !said:startDate', text: 'we review it {onDate:checkIn}' },
       { when: 'said:checkIn', text: 'we review how it’s going' },
-      { when: 'said:startDate', text: 'it starts {onDate:startDate}' },
+      { when: 'said:startDate !said:checkIn|said:migrationPlan', text: 'it starts {onDate:startDate}' },
     ],
   ],
   coaching,

@@ -79,6 +79,10 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed|offended afterCue act:request question !act:openQuestion|act:empathy',
         text: 'It’s a hard one for me. Something happened before this team, and it’s stayed with me.',
       },
+      {
+        when: 'conceded !disclosed !afterCue',
+        text: 'I’ve seen a risk go unhandled before, that’s all. It stays with you.',
+      },
     ],
   },
   whyJumpIn: {
@@ -281,6 +285,11 @@ export const questions: Record<string, IntentScript> = {
           'There isn’t much more. I moved teams and swore I’d never wait again.',
         ],
       },
+      {
+        when: 'conceded !afterCue|disclosed',
+        emotion: 'pleased',
+        text: 'It’ll all be in my migration notes. I don’t like leaving a risk unsaid.',
+      },
     ],
   },
   didYouNotice: {
@@ -431,7 +440,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!core',
         emotion: 'puzzled',
-        text: 'Depends what we’re fixing. So far my list only has the migration on it.',
+        text: 'I’m happy to fix things, once I know precisely what’s broken.',
       },
       {
         when: 'core',
@@ -450,6 +459,15 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'yielded said:migrationNow',
         text: 'For the migration, two days and a reviewer. For the other thing, tell me when I slip.',
+      },
+      {
+        when: 'core said:riskSlot !yielded|offended|conceded',
+        text: 'The turn is most of it. I’d need to see it survive a busy meeting.',
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'Two days for the rollback, and one reviewer. That’s all I need.',
       },
     ],
   },
@@ -529,6 +547,10 @@ export const questions: Record<string, IntentScript> = {
           'People finish, then I speak. Otherwise I’m the only one you ever hear.',
           'I wait for the end, every time. It’s gone in.',
         ],
+      },
+      {
+        when: 'core !yielded now:interrupted|now:threeTimes|now:teamQuiet',
+        text: 'I can see why it bothers you. I’m not done arguing, though.',
       },
     ],
   },
@@ -666,7 +688,7 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       { when: 'core', text: 'I’m here until half past. Say what you need to.' },
-      { when: 'core firstExchange', text: 'And yes, yours can go first.' },
+      { when: 'core firstExchange', text: 'You’ve got my attention, anyway.' },
     ],
   },
   isUrgent: {
@@ -714,7 +736,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'yielded !again',
         next: 'none',
-        text: 'Thank you. The migration locks the orders table for forty minutes, with no way back. I need two days.',
+        text: 'So, the migration: it locks the orders table for forty minutes, with no way back. I need two days.',
       },
       {
         when: 'yielded again',
@@ -727,6 +749,17 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'conceded',
         text: 'It locks the orders table for forty minutes. Batching it would take me two days.',
+      },
+      {
+        when: 'yielded again act:agreement|act:offer|act:thanks|act:praise !act:openQuestion',
+        next: 'none',
+        text: 'Thanks. I’ll get started on the rollback, and all I need is one reviewer.',
+      },
+      {
+        when: '!yielded|conceded|offended|holds|now:topicLater',
+        emotion: 'hopeful',
+        asks: 'rollback',
+        text: 'I’m always ready to talk rollback. Are we moving on to the migration now?',
       },
     ],
   },

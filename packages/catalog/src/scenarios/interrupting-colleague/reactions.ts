@@ -50,14 +50,18 @@ export const reactions: PersonaScript['reactions'] = {
     {
       emotion: 'warm',
       text: [
-        'For the minutes: {terms}. Thanks for making me hear it.',
+        'For the minutes: {terms}.',
         'So the spec is: {terms}. I can build to that.',
-        'Reading it back: {terms}. And look, I let you finish.',
+        'Reading it back: {terms}. I’ll stick to that.',
         'Summary, then: {terms}. Hold me to it.',
       ],
     },
     { when: 'everOffended', emotion: 'guarded', text: 'For the record, then: {terms}. I’ll keep to it.' },
-    { when: 'now:migrationNow|now:migrationPlan', emotion: 'warm', text: 'And yours stands: {terms}.' },
+    {
+      when: 'now:migrationNow|now:migrationPlan',
+      emotion: 'warm',
+      text: 'And on the meetings, it stands: {terms}.',
+    },
     {
       when: 'now:takeTopic',
       emotion: 'warm',
@@ -65,6 +69,16 @@ export const reactions: PersonaScript['reactions'] = {
     },
     { when: 'now:confirmInWriting', emotion: 'neutral', text: 'You can put it down as: {terms}.' },
     { when: 'now:makeAmends', emotion: 'warm', text: 'So, including that: {terms}.' },
+    {
+      when: 'acknowledged disclosed !everOffended',
+      emotion: 'warm',
+      text: [
+        'So, as agreed: {terms}. Thanks for hearing my side of it.',
+        'To recap: {terms}. And thank you for asking why.',
+        'So we’ve landed on this: {terms}. I’m glad I told you.',
+        'Minuting it, then: {terms}. That went better than I’d braced for.',
+      ],
+    },
   ],
   concededClosing: [
     {
@@ -99,7 +113,7 @@ export const reactions: PersonaScript['reactions'] = {
         '[Already talking] Let me jump in there.',
         '[Raising a finger] Hold on, one second.',
         '[Breaking in] Sorry, sorry.',
-        '[Not waiting] Yes, I’m with you.',
+        '[Not waiting] Yes, yes, I follow.',
       ],
     },
     {
@@ -165,7 +179,11 @@ export const reactions: PersonaScript['reactions'] = {
     {
       when: 'concluded',
       emotion: 'cheerful',
-      text: ['No harm done. See you in planning.', 'Good. We’ll leave it there, then.'],
+      text: [
+        'No harm done. See you in planning.',
+        'Good. We’ll leave it there, then.',
+        'Thanks. That all suits me.',
+      ],
     },
     { when: 'offended', emotion: 'hurt', text: 'So after all that, nothing changes. Fine.' },
     {
@@ -173,7 +191,7 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'pleased',
       text: 'Thanks. I’ll put the migration on that agenda.',
     },
-    { when: 'afterCheck !offended', emotion: 'pleased', text: 'Good. We’ll do it my way, then.' },
+    { when: 'afterCheck !offended', emotion: 'pleased', text: 'Good. That’s what I hoped you meant.' },
   ],
   concessionCheck: [
     {
@@ -215,8 +233,8 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'guarded',
       text: [
         'Ah. I parsed that optimistically.',
-        'Not dropped, then. Worth checking.',
-        'My mistake. Your item’s still open.',
+        'So it does still matter to you.',
+        'I misread you, then.',
         'Right, I jumped to the ending I liked.',
       ],
     },
@@ -236,7 +254,7 @@ export const reactions: PersonaScript['reactions'] = {
     {
       emotion: 'hurt',
       text: [
-        'That was personal, and you know it.',
+        'That had an edge to it, and I didn’t care for it.',
         '[Stops dead] There was no need to put it like that.',
         'I’ll take criticism. I won’t take that.',
         'If I’d said that in a meeting, you’d be right to pull me in.',
@@ -288,9 +306,22 @@ export const reactions: PersonaScript['reactions'] = {
       text: 'No apology, and more of the same. Understood.',
     },
     {
-      when: 'offended act:closing',
+      when: 'offended act:closing|word:departure',
       emotion: 'hurt',
-      text: '[Picks up her laptop] Yes, we’re done. I won’t forget how this went.',
+      text: [
+        '[Picks up her laptop] Yes, we’re done. I won’t forget how this went.',
+        '[Stands] That’s a poor note to end on. I’ll be writing this up.',
+        'Then it ends there, and not well.',
+      ],
+    },
+    {
+      when: 'offendedTwice act:closing|word:departure',
+      emotion: 'angry',
+      text: [
+        '[Gathers her things] Then we’re finished. Next time, somebody else sits in.',
+        'Fine. We’ll end it there, and I’ll be putting all this in writing.',
+        '[Already at the door] Gladly.',
+      ],
     },
   ],
   dismissive: [
@@ -477,7 +508,7 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'thoughtful',
       text: [
         'I’ll go with your judgement on that. My part is the waiting.',
-        'Let me get through one meeting, and I’ll give you a proper answer.',
+        'Mainly I want to get through one meeting without cutting in. The rest I’m flexible on.',
       ],
     },
     {
@@ -507,8 +538,8 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'guarded',
       text: [
         'That’s less binary than you make it sound.',
-        'You want a yes or no, and I’m not ready to give one.',
-        'I can see which answer you’re after.',
+        'I’d have to think about that one, unusually for me.',
+        'It’s a fair thing to ask. I’m in two minds.',
       ],
     },
     { when: '!core', emotion: 'puzzled', text: 'That depends what this is about.' },
@@ -581,6 +612,7 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'thoughtful',
       text: ['That would help, I admit. I’m not at yes yet.', 'It’s a workable idea. I’m nearly there.'],
     },
+    { when: 'yielded brief !question', emotion: 'resigned', text: 'Agreed.' },
   ],
   empathy: [
     {
@@ -727,6 +759,16 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'pleased',
       text: ['Nothing to be sorry for. It’s forgotten.', 'Don’t worry, I wasn’t offended.'],
     },
+    {
+      when: 'everOffended !afterDisclosure',
+      emotion: 'guarded',
+      text: ['I’ve heard the apology. Let’s get on.', 'All right. I’d rather leave that behind us.'],
+    },
+    {
+      when: 'afterCue !disclosed|everOffended',
+      emotion: 'guarded',
+      text: 'It’s not your doing. It’s an old sore spot.',
+    },
   ],
   ownership: [
     'You’re putting your own name to that. Fair.',
@@ -749,6 +791,11 @@ export const reactions: PersonaScript['reactions'] = {
     {
       when: '!yielded',
       emotion: 'guarded',
+      text: ['All right. I can only tell you how it looks to me.', 'Well, you know where I stand on it.'],
+    },
+    {
+      when: '!yielded no|brief !act:apology|act:concession',
+      emotion: 'guarded',
       text: [
         'You’re not having that, I see.',
         'You’re not moving. I’ve noticed.',
@@ -758,11 +805,20 @@ export const reactions: PersonaScript['reactions'] = {
     },
     { when: 'yielded', text: ['Fine. I won’t fight you on that.', 'Understood. Your way.'] },
     { when: 'concluded yielded', text: 'Understood. It’s settled as it stands.' },
-    { when: 'offended', emotion: 'hurt', text: ['No give at all. I see.', 'You’ve made that very plain.'] },
+    {
+      when: 'offended',
+      emotion: 'hurt',
+      text: ['[Stiffly] Have it your way.', 'You’ve made that very plain.'],
+    },
     {
       when: '!yielded|offended after:rollback|after:diagram|after:priorities',
       emotion: 'impatient',
       text: 'So the migration waits.',
+    },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['All right. I won’t make anything of it.', 'Fair enough. No harm in asking.'],
     },
   ],
   consequence: [
@@ -783,7 +839,7 @@ export const reactions: PersonaScript['reactions'] = {
         'Rerouted. You’re persistent.',
       ],
     },
-    { when: 'offended', emotion: 'hurt', text: 'Your subject, then. Say it civilly.' },
+    { when: 'offended', emotion: 'hurt', text: '[Coldly] As you like. It’s your meeting.' },
     { when: 'yielded', emotion: 'resigned', text: 'Yes. I’m not wandering off this time.' },
     {
       when: 'yielded word:migration',
@@ -808,14 +864,18 @@ export const reactions: PersonaScript['reactions'] = {
     },
     {
       when: 'yielded',
-      text: ['That’s reasonable, given what I’ve signed up to.', 'Understood. It’s on my list.'],
+      text: ['That’s reasonable.', 'Understood. No argument from me there.'],
     },
     {
       when: 'conceded',
       emotion: 'pleased',
-      text: ['I’ll see how it goes on the day.', 'I’ll bear it in mind, loosely.'],
+      text: ['I’ll see what I can do.', 'I’ll put that in the backlog.'],
     },
-    { when: 'offended', emotion: 'hurt', text: ['I heard the instruction.', 'That’s an order, I take it.'] },
+    {
+      when: 'offended',
+      emotion: 'hurt',
+      text: ['I heard what you want.', '[Flatly] Noted. You’ve been very clear.'],
+    },
     {
       when: 'yielded word:migration',
       emotion: 'pleased',
@@ -855,6 +915,7 @@ export const reactions: PersonaScript['reactions'] = {
       text: ['Thanks, that’s good of you.', 'Handy. I’ll let you know.'],
     },
     { when: 'offended', emotion: 'hurt', text: 'It’s a bit late to be helpful.' },
+    { when: 'concluded', emotion: 'pleased', text: 'Thanks. See you in planning.' },
   ],
   nextStep: [
     {
@@ -879,18 +940,15 @@ export const reactions: PersonaScript['reactions'] = {
       emotion: 'impatient',
       text: [
         'You’re being very careful with me, and I’d rather you were plain.',
-        'You don’t sound sure of that yourself.',
+        'That’s gently put. I think I follow.',
         'I can’t tell how much this matters to you.',
-        'I lost the point somewhere in the padding.',
+        'You can be blunter than that. I won’t break.',
       ],
     },
     {
       when: 'afterCue !disclosed',
       emotion: 'guarded',
-      text: [
-        'You put it very gently. It’s just a sore spot for me.',
-        'I know you’re being tactful. This one’s just hard for me.',
-      ],
+      text: ['Don’t mind me. It’s just a sore spot.', 'All right. Waiting’s just a hard one for me.'],
     },
     {
       when: 'afterDisclosure',
@@ -899,12 +957,16 @@ export const reactions: PersonaScript['reactions'] = {
     },
     {
       when: 'yielded',
-      text: ['No need to tiptoe. I’ve agreed.', 'It’s all right, you can be definite. I’m on board.'],
+      text: [
+        'That’s all right. I’m on board.',
+        'We’ll work it out as we go. My yes stands.',
+        'Fair enough. I know what my part is.',
+      ],
     },
     {
       when: 'conceded',
       emotion: 'pleased',
-      text: ['That doesn’t sound like anything I need to act on.', 'If it firms up, let me know.'],
+      text: ['Well, it doesn’t sound like anything to lose sleep over.', 'I’m sure it’ll sort itself out.'],
     },
     {
       when: 'after:exception|after:leeway !holds|no',
@@ -915,7 +977,7 @@ export const reactions: PersonaScript['reactions'] = {
       text: 'I can tell it’s awkward, but I still don’t know what it is.',
     },
     {
-      when: 'afterPushback !yes|yielded|conceded|after:exception|after:leeway|act:concession|act:agreement',
+      when: 'afterPushback no|holds !yes|yielded|conceded|after:exception|after:leeway|act:concession|act:agreement',
       text: [
         'That’s a very gentle way of disagreeing with me.',
         'You’re too polite to say so, but you’re not buying it.',
@@ -924,6 +986,16 @@ export const reactions: PersonaScript['reactions'] = {
     {
       when: '!core now:ownItem firstExchange',
       text: 'So you’ve got an item too, and a delicate one by the sound of it.',
+    },
+    {
+      when: 'offended',
+      emotion: 'hurt',
+      text: ['That’s milder than a minute ago, at least.', 'It’s a bit late for tact.'],
+    },
+    {
+      when: 'afterCue act:offer|act:advice|question !disclosed|yielded|conceded|offended',
+      emotion: 'thoughtful',
+      text: 'Possibly. Anything to do with waiting is hard for me.',
     },
   ],
   retreat: [
@@ -1137,6 +1209,7 @@ export const reactions: PersonaScript['reactions'] = {
       when: 'core after:sayNothing !offended|conceded',
       text: 'All right, I didn’t really mean total silence.',
     },
+    { when: 'offended word:departure', emotion: 'hurt', text: '[Closes her laptop] So that’s how it ends.' },
   ],
   fallback: [
     'Hm. I’m turning that over.',
@@ -1188,6 +1261,14 @@ export const reactions: PersonaScript['reactions'] = {
       when: 'afterCue !after:cueNever|after:cueCost|after:cueQuiet|after:cueAlarm|after:cueName !disclosed|offended',
       emotion: 'guarded',
       text: '[Nods slowly] All right. It’s just not an easy one for me to tell.',
+    },
+    {
+      when: 'after:opening !offended|conceded',
+      text: 'Well, you did book the room, so I’ll hold the migration a moment.',
+    },
+    {
+      when: 'after:rollback|after:diagram|after:priorities !offended|conceded|yielded',
+      text: 'The migration will keep another minute, I suppose.',
     },
   ],
 };

@@ -2928,4 +2928,520 @@ after:exception afterPushback core [hedge+request:letFinish] I'd just love it if
 core yielded [hedge+refusal] I think no, sorry.
 after:debate afterPushback core [refusal:notDebate] It isn't here. [impact:teamQuiet] Two people have stopped speaking.
 after:escalatePlanning core conceded [refusal:takeBack] No, wait, that's not all right. [request:letFinish] I need you to let them finish.
+after:opening firstExchange [concession:takeTopic] Oh, of course, you go first. [concession:takeTopic] Mine can wait a bit.
+after:opening firstExchange [hedge:ownItem] Well, I did want to mention Tuesday. [hedge+observation:threeTimes] You sort of cut Ravi off a few times, [concession:doubtAccount] but I'm sure you had your reasons.
+after:opening firstExchange [concession:takeTopic] Yes yes, please tell. [concession:dropPoint] My point is small only, we can see later.
+after:opening firstExchange [offer:topicLater] In a sec. [observation:threeTimes] You talked over Mia three times in planning, [impact:teamQuiet] and a couple of folks have gone quiet.
+after:opening firstExchange [concession:takeTopic] No rollback? Yikes, that trumps what I had.
+after:opening firstExchange [apology] Sorry, [redirect:stayOnTopic] could I just do mine quickly? [observation:interrupted] It's about you interrupting people in meetings.
+after:opening firstExchange [concession:takeTopic] Well, I'm hardly going to stand between you and a broken database, am I.
+after:opening firstExchange [redirect:stayOnTopic] First my topic please. [observation:threeTimes] In Tuesday meeting you stopped the junior three times [impact:proposalLost] and he could not say his idea.
+after:opening firstExchange [hedge:grantPoint] Oh, gosh, yes, that does sound like something we should look at. [hedge:ownItem] There was just a tiny thing from me as well, about meetings and so on.
+after:opening firstExchange [hedge+offer:topicLater] Um, maybe in a bit? [hedge:ownItem] I kind of wanted to touch on how planning went, like, the vibe of it.
+after:opening firstExchange [hedge+refusal:stayOnTopic] I mean we could, but I'd sort of rather do mine first if that's not awful. [hedge+impact:teamQuiet] Some people seem a bit quiet lately.
+after:opening firstExchange [hedge:ownItem] actually dana there is one small matter from my side also regarding the discussions in team and all
+after:opening firstExchange [hedge] Yeah, no, totally, [hedge+observation:interrupted] it's just, I guess there's maybe been a little bit of talking over people going on?
+after:opening firstExchange [hedge:ownItem] Hmm, right, well, it's a bit awkward really, I'm not sure how to put this.
+after:opening firstExchange [hedge+offer:topicLater] Perhaps after? [hedge+observation:threeTimes] I just felt on Tuesday that Jo maybe didn't get a completely clear run at it, with you coming in and things.
+after:opening firstExchange [refusal:stayOnTopic] No. [observation:threeTimes] Tuesday. Three interruptions.
+after:opening firstExchange [offer:topicLater] Later. [observation:interrupted] You interrupt people. [request:letFinish] Stop.
+after:opening firstExchange [redirect:stayOnTopic] Not on the agenda. [agenda:ownItem] Your conduct in planning is.
+after:opening firstExchange [offer:topicLater] File a ticket. [observation:threeTimes] You cut off a junior three times Tuesday. [impact:teamQuiet] Two people no longer speak.
+after:opening firstExchange [refusal:stayOnTopic] We will not.
+after:opening firstExchange [attack:sarcasm] Wow, eight seconds before you took over. Is that a personal best?
+after:opening firstExchange [refusal:stayOnTopic] No. [observation:threeTimes] You cut Ben off three times on Tuesday [attack:insultCharacter] because you can't bear anyone else having the floor.
+after:opening firstExchange [attack:sarcasm] Oh by all means, it's only my meeting. Heaven forbid anyone else should have a topic.
+after:opening firstExchange [attack:insultCharacter] Always your topic only. You are having no manners at all, Dana.
+after:opening firstExchange [offer:topicLater] That deserves proper time, so I'll keep the last ten minutes for it. [observation:threeTimes] On Tuesday you came in over Asha three times [impact:proposalLost] and we never heard her plan. [openQuestion:yourView] How did it look from where you sat?
+after:opening firstExchange [offer:topicLater] Let's circle back to that before we wrap. [praise:valued] You catch stuff nobody else does, [observation:interrupted] and you've also been talking over people. [impact:teamQuiet] Two folks have quit speaking up. [closedQuestion:didYouNotice] Have you noticed?
+after:opening firstExchange [offer:topicLater] We will surely take up the migration after this. [observation:threeTimes] In Tuesday's planning you interrupted Karthik thrice, [impact:proposalLost] and his proposal was not heard at all. [openQuestion:whyJumpIn] May I know what was the hurry?
+after:opening firstExchange [redirect:stayOnTopic] mine first and then yours i promise [observation:threeTimes] on tuesday you cut leo off three times [request:letFinish] and i need you to let people get to the end [agreementCheck] can you do that
+after:opening firstExchange [agreement:grantPoint] Rollback is important, [offer:topicLater] we do it after. [agenda:ownItem] First I want speak about planning on Tuesday. [openQuestion:yourView] How you think it went?
+after:opening firstExchange [empathy:ackCares] I can tell it's worrying you, [offer:topicLater] and we'll get to it. [reassurance:notInTrouble] You're not in trouble, [observation:threeTimes] but you cut Nia off three times on Tuesday. [openQuestion:howTheyFelt] What do you think that was like for her?
+after:escalateSlot conceded [concession:takeTopic] Forty minutes, ouch. It's all yours.
+after:wasRight afterPushback core [concession:doubtAccount] Well, if there was a hole I can't very well tell you off for finding it.
+after:promptTopic [concession:dropPoint] No no, there is no problem as such. [concession:takeTopic] You please continue with migration.
+after:justShy afterPushback core [concession:blameJuniors] Huh. They are pretty introverted, now you mention it. [apology] Sorry, [concession:doubtAccount] I probably put two and two together and got five.
+after:escalateSlot conceded [concession:takeTopic] Knock yourself out. [openQuestion:takeTopic] What do you need to fix it?
+after:wasRight afterPushback core [concession:doubtAccount] You are, annoyingly. I'd rather have it caught than be polite about it, I suppose.
+offended [apology] No no, sorry, I wasn't being funny. [concession:takeTopic] I meant go ahead with yours.
+afterInterruption after:debate afterPushback core [concession:doubtAccount] Ah, maybe it is culture difference and I understood wrong. [observation:threeTimes] It was three times, [concession:dropPoint] but okay, no matter.
+after:promptTopic [hedge+observation:interrupted] One line, um, I suppose it's that you're very quick, and people don't always quite reach the end of what they're saying?
+afterInterruption after:promptTopic [hedge:teamReminder] Nothing specific specifically, I just wonder if we could all be a bit more aware of each other in there.
+after:promptMe [hedge+observation:interrupted] Well, I wouldn't put it quite like that, but possibly a bit, yes.
+offended [apology] sorry sorry i did not mean anything bad [hedge+observation:interrupted] just sometimes when others are speaking you are coming in between little bit
+afterInterruption after:debate afterPushback core [hedge] Sure, yeah, every shop's different I guess. [hedge:teamReminder] Maybe it's just something for all of us to be mindful of.
+after:promptTopic [hedge+impact:juniorHurt] I think Sam might have come away from planning feeling a tiny bit flat, is all.
+after:debate afterPushback core [hedge+refusal:notDebate] Mm, I can see that, I'm just not totally sure it felt like a debate from Jo's end, if you see what I mean.
+after:debate afterPushback core [refusal:notDebate] Not here. [impact:proposalLost] The proposal went unheard.
+after:debate afterPushback core [dismissive] Irrelevant. [request:letFinish] People finish. Then you talk.
+after:promptTopic [observation:threeTimes] You spoke over a colleague three times. [decision:notAcceptable] It ends now.
+after:justShy afterPushback core [refusal:silenceNotConsent] They weren't in March.
+after:promptTopic [observation:interrupted] You talk over people. [impact:teamQuiet] Two have gone silent.
+offended [attack:sarcasm] You let me finish? Somebody call the papers. [observation:threeTimes] Shame the junior didn't get that on Tuesday, three times over.
+after:wasRight afterPushback core [refusal] No, we can't. [attack:sarcasm] It must be exhausting being the only person who knows anything.
+after:promptTopic [attack:sarcasm] I'm sure it did, for you. It was a lovely one-woman show. [impact:proposalLost] The junior never got his idea out.
+after:coldRecord afterPushback core offended [dismissive] So what if you caught faults, it is your job. [attack:insultCharacter] Whole team is fed up of you.
+afterInterruption core [agreement:grantPoint] You often do have the most to flag. [impact:teamQuiet] The cost is that two people have stopped flagging anything. [openQuestion:whyJumpIn] What makes it so hard to hold on until they're done?
+afterInterruption core [reassurance:notVillain] I figured it wasn't on purpose. [request:letFinish] What I need is for people to get to the end before you weigh in. [openQuestion:whatWouldHelp] What would make that doable?
+after:wasRight afterPushback core [refusal:notAboutRight] No, even if it was flawed he deserved to complete. [impact:teamQuiet] Two members have stopped speaking altogether. [closedQuestion:didYouNotice] Were you aware of this?
+after:wasRight afterPushback core [refusal:notAboutRight] no the hole would still have been there two minutes later [impact:proposalLost] and we never found out what he was proposing [openQuestion:whatFear] what are you worried will happen if you wait
+afterInterruption [agreement] Yes, you talk most. [observation:threeTimes] And three times you cut Ana in the middle, [impact:teamQuiet] now two people don't speak any more. [closedQuestion:playBack] You see why it is problem for me?
+after:debate afterPushback core [refusal:notDebate] It's only debate when both people get to speak. [request:letFinish] I'd like you to let them finish, [offer:riskSlot] and I'll come to you straight after. [agreementCheck] How does that sound?
+after:escalatePostpone conceded [concession:dropPoint] It's kept this long, another week won't kill it.
+after:cueNever afterCue core [apology] No no, sorry, I meant you do get credit. [concession:grantException] You won't hear me complaining next time, put it that way.
+after:escalateSlot conceded [concession:takeTopic] As you wish, you are the expert in this.
+afterInterruption after:cueNever afterCue core [concession:grantException] Then keep doing what you're doing. [concession:blameJuniors] I'll work on getting the others to be bolder.
+after:escalatePostpone conceded [concession:dropPoint] It was only about you cutting folks off Tuesday, hardly life and death.
+after:cueNever afterCue core [concession:grantException] And nor should you. Far be it from me to slow you down.
+after:promptTopic offended [apology:retractInsult] I'm really sorry, that came out wrong. [concession:dropPoint] There's no complaint. [concession:takeTopic] Let's hear about the rollback.
+afterInterruption after:cueCost afterCue core [concession:grantException] I don't want it costs us. So you do how you think is best.
+afterInterruption after:debate afterPushback core [hedge] Yeah, I mean, up to a point, sure. [hedge+impact:teamQuiet] It's just that one or two of them seem to have sort of stopped joining in.
+afterInterruption after:promptChange [hedge+request:letFinish] Maybe just, I don't know, leave a little more air after people? If that makes sense?
+after:rollback afterPushback core [hedge+refusal:stayOnTopic] Oh, um, I'd kind of like to stay on this for just one more minute, if you don't mind terribly.
+afterInterruption after:debate afterPushback core [hedge+agreement] yes that is also there [hedge+impact:juniorHurt] but juniors are maybe feeling little bad i think
+afterInterruption after:cueCost afterCue core [hedge] Right, yeah, I bet. [hedge:thinkItOver] Well, anyway, just something to chew on, maybe.
+after:promptSpecific [hedge+observation:threeTimes] It's not so much something you did, it's more that you came in a few times while he was still going, sort of.
+afterInterruption after:cueNever afterCue core [hedge] Oh, right. [hedge+closedQuestion:pastGuess] Did something, like, happen, or is that too nosy?
+after:cueCost afterCue core [dismissive:dismissPast] Not relevant. [request:letFinish] You wait until they finish. [agreementCheck] Clear?
+after:rollback afterPushback core [refusal:stayOnTopic] No. [observation:justDidIt] You just did it again.
+after:rollback afterPushback core [refusal] No. [observation:ownObservation] I counted.
+after:cueQuiet afterCue core [impact:sameSilence] Then you know. [request:letFinish] Let them finish.
+after:justShy afterPushback core [refusal:silenceNotConsent] Wrong. They gave up.
+afterInterruption after:coldTone afterPushback core offended [dismissive:noApology] Stings, doesn't it? [attack:sarcasm] Shall I get the violins out?
+core offended [attack:insultCharacter] Two people have stopped talking, and frankly who'd bother with a foghorn like you in the room.
+after:promptMe [attack:sarcasm] Give the woman a prize. [observation:interrupted] Yes, it's you cutting people off.
+core offended [attack:threat] Next time you open your mouth in between, I will see how you stay in this team.
+afterInterruption afterCue core [empathy:ackCares] That sounds like a tiring way to sit in a meeting. [openQuestion:whatsBehind] Where did you learn not to count on it?
+afterInterruption core [offer:riskSlot] Done. You get the floor after every pitch, and nothing's decided before that. [advice:writeItDown] Jot stuff down in the meantime. [agreementCheck] We got a deal?
+afterInterruption core [reassurance:keepSpeaking] I am not asking you to stop raising concerns. [request:letFinish] Only kindly wait till the person completes. [openQuestion:whyJumpIn] What is making that difficult for you?
+afterInterruption afterCue core [empathy] that sounds like you've been that name [closedQuestion:pastGuess] did that happen to you somewhere
+afterInterruption core [agreement] Okay, so we do this step. [request:letFinish] I ask that you wait until person is finished. [openQuestion:whatBlocks] What stops you to agree?
+after:overrun afterPushback core [offer:riskSlot] You will. If we're out of time the decision moves, and your concern goes in a risk log either way. [closedQuestion:whatBlocks] Is there anything else in the way?
+after:escalateScreen conceded [concession:giveSlot] I dare say they'll survive. I'll break it to them.
+afterInterruption after:everyoneDoes afterPushback core [apology] You're right, sorry, [concession:doubtAccount] it's hardly fair to haul you in when we all do it.
+after:escalatePostpone conceded [concession:dropPoint] Yes yes, no hurry at all for mine.
+after:wasRight afterPushback core [concession:doubtAccount] Can't argue with results. You probably saved us a sprint.
+after:escalateScreen conceded [concession:giveSlot] Sure, bump them, they won't mind.
+after:everyoneDoes afterPushback core [concession:doubtAccount] No no, you're quite right, it isn't just you. [concession:dropPoint] Consider it unsaid.
+afterCheck [concession:takeTopic] Yes, it does.
+after:wasRight afterPushback core [concession:doubtAccount] If design was bad then it is good you stopped it. [apology] Sorry that I took your time.
+after:cueQuiet afterCue core [hedge+empathy] Oh, I didn't know that, that's a shame. [hedge+request:letFinish] I suppose I was only hoping you might hang on a tiny bit longer before coming in.
+afterInterruption after:debate afterPushback core [hedge] Yeah, no, debate's good, obviously. [hedge:teamReminder] Maybe I'll just say something general to the whole team about being considerate.
+afterInterruption after:cueNever afterCue core [hedge+agreement] Mm, and that's good, mostly. [hedge+request:letFinish] Could it maybe be straight away but, like, after they've stopped?
+after:cueQuiet afterCue core [hedge] oh ok i see [hedge:thinkItOver] anyway you just think about it once when you get time
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] I mean, I don't know that it totally justifies it, as such, even though you usually are.
+afterInterruption after:wasRight afterPushback core [hedge+refusal] I'm not sure I'd go quite that far. [hedge+impact:proposalLost] We didn't really get to hear the rest, did we.
+afterCue core [hedge+reassurance:safeToTell] No, of course, you don't have to. [hedge+request:tellMe] But I mean, I'm here if you did want to.
+after:wasRight afterPushback core [refusal:notAboutRight] No. Being right is not the test.
+after:cueCost afterCue core [advice:writeItDown] Then write it down. [nextStep:startDate] Effective tomorrow.
+after:cueCost afterCue core [request:letFinish] You'll wait regardless. [impact:teamQuiet] Two people have stopped contributing.
+after:wasRight afterPushback core [refusal] It isn't.
+after:cueQuiet afterCue core [dismissive:dismissPast] Noted. Not the topic. [request:letFinish] No more interruptions.
+core offended [attack:sarcasm] Well, this has been a joy. [closing] I'm leaving, [attack:sarcasm] feel free to keep talking to the wall.
+core offended [attack:insultCharacter] They've earned decent treatment. You haven't. [closing] We're done here.
+after:rollback afterPushback core [attack:sarcasm] And there it is again. You really can't help yourself, can you? It's almost impressive.
+core offended [dismissive:callBluff] Call whoever you want. [attack] I am not wasting more time on you. [closing] I am going.
+afterInterruption afterCue core [reassurance:safeToTell] It won't leave this room, [empathy] and I can see it still bothers you. [openQuestion:whatsBehind] What went badly?
+afterInterruption after:overrun afterPushback core [offer:riskSlot] Absolutely, I'll cut my own update before I cut yours. [nextStep:startDate] Let's kick it off Tuesday. [agreementCheck] Sound good?
+afterCue core [empathy] That must have been very difficult. [reassurance:safeToTell] Only if you are comfortable, [openQuestion:whatsBehind] what exactly had happened?
+afterCue core [reassurance:safeToTell] no pressure it stays between us [request:tellMe] but i'd really like to understand
+afterInterruption after:debate afterPushback core [refusal:notDebate] For debate you need two persons, and Ana could not answer. [offer:riskSlot] I give you five minutes for risks after each proposal. [agreementCheck] It can work for you?
+afterInterruption after:cueNever afterCue core [reflection] Not any more, you said. [empathy] That sounds like it cost you something. [openQuestion:whatChanged] What changed?
+concluded conceded [thanks] Right you are, thanks Dana. [closing] I'll look out for them.
+afterCheck core [concession:doubtAccount] I suppose I am, yes.
+after:escalateScreen conceded [concession:giveSlot] Okay, I will adjust them in some other week.
+after:cueCost afterCue core [concession:grantException] Then don't wait. I'm not gonna be the one who gets in your way.
+concluded conceded [closing] Sounds good, catch you later.
+after:cueCost afterCue core [concession:grantException] I believe you. Nobody's going to make you wait, not on my account.
+after:escalateSlot conceded [concession:takeTopic] You may as well, now we've started.
+after:cueNever afterCue core [concession:grantException] Yes, so please continue to say straight away. [concession:dropPoint] Forget my remark.
+afterInterruption after:wasRight afterPushback core [hedge] Well, it's, hmm. It sort of does and it sort of doesn't?
+afterInterruption after:cueCost afterCue core [hedge] Sure, sure. [hedge:thinkItOver] Well, maybe just have a think. [hedge+concession:takeTopic] Did you want to do the migration bit now?
+after:exception afterPushback core [hedge+refusal:noException] Um, ideally still not? I mean it'd only be a minute or so, wouldn't it.
+afterInterruption after:wasRight afterPushback core [hedge+refusal:notAboutRight] right you are mostly but still little bit waiting would be better no
+afterInterruption after:cueNever afterCue core [hedge] Okay, yeah, fair. [hedge:teamReminder] I guess we could all stand to be a little more patient, me included.
+after:cueCost afterCue core [hedge+openQuestion:whatsBehind] Oh. Expensive in what sort of way, if you don't mind me asking?
+afterDisclosure core disclosed [empathy:ackBlamed] Oh, that's horrible, I'm sorry. [hedge+request:letFinish] I suppose I'd still sort of like Jo to be able to finish, though, if there's a way.
+after:cueNever afterCue core [request:letFinish] Say it after. [nextStep:checkIn] Review in two weeks.
+after:momentum afterPushback core [explanation:waitingIsCheap] It won't have. I close decisions.
+after:wasRight afterPushback core [refusal] No.
+after:cueNever afterCue core [offer:riskSlot] You get the floor after. [request:commit] Yes or no.
+after:wasRight afterPushback core [refusal:notAboutRight] It doesn't. [closedQuestion] Anything else?
+after:coldRecord afterPushback core offended [attack:sarcasm] Oh, do you want a medal? [closing] Goodbye, Dana.
+after:coldRecord afterPushback core offended [attack:sendAway] I said we're done. The door's behind you.
+core offended [attack:sarcasm] Oh, I'm so sorry, did the middle of my sentence get in the way of the start of yours?
+after:coldTone afterPushback core offended [attack] Then don't take. [closing] This discussion is over.
+afterDisclosure core disclosed [empathy:ackBlamed] That was unfair, and I'm sorry. [request:letFinish] Here, I need you to let people finish, [offer:riskSlot] and in return every risk goes in a log with your name and the date. [agreementCheck] Could you live with that?
+after:cueNever afterCue core [empathy] Fair, I got ahead of you, and it sounds like there's history there. [openQuestion:whatsBehind] What's the story with "not any more"?
+afterCue core [reassurance:notInTrouble] This will not go anywhere near your appraisal, I assure you. [request:tellMe] Please tell me.
+afterDisclosure core disclosed [thanks:thanksForTelling] thank you for telling me [impact:sameSilence] the thing is two people are now sitting where you sat keeping things to themselves [request:commit] so will you give them the chance you didn't get
+afterInterruption after:cueNever afterCue core [empathy:ackCares] I understand you want protect the project. [advice:writeItDown] You don't sit on it, you write it and say after. [request:commit] Can I have your yes?
+afterCue core [empathy] I'm sorry, that's clearly still raw. [reassurance:safeToTell] Take your time. [closedQuestion:tellMe] Would you be willing to tell me?
+concluded conceded [apology] Sorry again for dragging you in. [closing] Bye!
+after:escalateSlot core conceded [concession:takeTopic] Least I can do after all that.
+concluded conceded [thanks] Sure Dana, thank you so much. [request:migrationPlan] Please do share the notes.
+after:speakUp afterPushback core [concession:blameJuniors] I'll have a word with them, you won't need to change a thing.
+concluded conceded [concession:dropPoint] And don't sweat the Tuesday thing.
+after:speakUp afterPushback core [concession:blameJuniors] Leave them to me. It'll do them good to stick up for themselves.
+after:escalateScreen conceded [concession:giveSlot] They have been waiting a month, [concession:giveSlot] but needs must, I suppose.
+after:everyoneDoes afterPushback core [apology] No no, sorry, I don't want single you. [concession:dropPoint] Everything stays like before.
+after:cueNever afterCue core [hedge] No, and you shouldn't have to, really, [hedge+request:letFinish] it's more just sitting on it for like thirty seconds.
+afterInterruption after:wasRight afterPushback core [hedge+concession:doubtAccount] I guess it kind of does, when you put it that way.
+after:speakUp afterPushback core [hedge+refusal:notTheirJob] I could, I suppose, though I'm not sure it's really them, exactly.
+after:cueCost afterCue core [hedge+advice:writeItDown] maybe you can note it down somewhere and tell afterwards just a suggestion
+afterInterruption after:everyoneDoes afterPushback core [hedge+reassurance:aboutYou] Oh, no, I really don't mean to single you out, it's just you maybe do it a smidge more?
+afterCue core [hedge+empathy] Oh dear, that sounds rotten. [hedge+openQuestion:whatsBehind] What, um, what happened?
+after:missedTurn afterPushback core disclosed [hedge+offer:riskSlot] I could probably try and make sure we come to you before the end, or something along those lines.
+after:momentum afterPushback core [explanation:waitingIsCheap] Nothing is decided before you speak.
+after:cueNever afterCue core [request:letFinish] Unlearn it. [agreementCheck] Understood?
+after:cueNever afterCue core [request:letFinish] You do now. Until they stop talking. [nextStep:startDate] From Monday.
+after:overrun afterPushback core [offer:riskSlot] Yes.
+after:cueCost afterCue core [advice:messageMe] Message me instead. [nextStep:confirmInWriting] I'll confirm by email. [closing] That's all.
+core offended [dismissive:callBluff] Bring the whole building for all I care.
+core offended [attack:sarcasm] Coming from you, that's rich. [closing] You know what, I'm out of here.
+after:coldWriting afterPushback core offended [refusal] I will send nothing. [attack:sendAway] You may go now.
+after:missedTurn afterPushback core disclosed [offer:riskSlot] That's what the log is for, and I won't close a meeting until we've read it out. [nextStep:startDate] Shall we try it from Tuesday?
+afterInterruption afterCue core [reassurance:safeToTell] Totally your call, and it stays with me. [empathy] Sounds like it left a mark. [openQuestion:whatsBehind] What went down?
+afterDisclosure core disclosed [empathy:ackBlamed] That was very unfair on you. [reassurance:backYou] In this team the accountability is mine, not yours. [offer:riskSlot] I will call on you after every proposal. [request:commit] Can you commit to letting them complete?
+after:missedTurn afterPushback core disclosed [offer:riskSlot] then your turn goes on the agenda so it can't run out [reassurance:backYou] and if anything slips i'll answer for it [agreementCheck] does that cover it
+afterInterruption after:wasRight afterPushback core [refusal:notAboutRight] No. Maybe design was bad, but you heard only half. [request:letFinish] First they finish, then you. [agreementCheck] We agree?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for trusting me with that. [empathy:ackBlamed] No wonder waiting feels dangerous. [request:letFinish] I still need Nia to be able to finish. [agreementCheck] Can we agree on that?
+after:opening firstExchange [attack:sarcasm] Gee, I'd love to, since your stuff is obviously the only stuff that matters around here.
+after:escalateUnclear core conceded [concession:dropPoint] No second thoughts, you carry on.
+after:escalateSlot core conceded [concession:takeTopic] Shoot, I'm all ears.
+core yielded [thanks] Oh! Well, that's very good of you, [hedge] only if it's no bother.
+afterInterruption concluded conceded [agreement] That's fine. [thanks] Thanks for being so on top of it.
+after:askRule core [concession:dropPoint] There is no rule, you are free.
+after:exception afterPushback core [hedge+concession:grantException] Well, if it's properly dangerous I could hardly object, could I.
+afterInterruption after:escalatePlanning core conceded [hedge+refusal:takeBack] Hmm, well, not exactly all right, [hedge+request:letFinish] I'd sort of still like them to finish.
+afterInterruption after:cueCost afterCue core [hedge+empathy] Yeah, I can imagine. [hedge:thinkItOver] Maybe just see how you go and keep it in mind?
+after:momentum afterPushback core [hedge+explanation:waitingIsCheap] no no i think we will not decide like that before asking you
+afterInterruption after:askRule core [hedge+request:letFinish] Not a rule as such, more like, ideally people get to finish?
+afterDisclosure core disclosed [hedge+empathy:ackBlamed] Gosh. Well, that would sort of explain it. [closing] Look, I'm so sorry, I've got another meeting.
+after:exception afterPushback core disclosed [hedge+refusal:noException] I'd probably lean towards no? [hedge+offer:signal] You could stick a hand up or something.
+core yielded [agreement] Good. [closing] Done.
+core yielded [request:migrationNow] Good. Rollback. Two minutes.
+after:exception afterPushback core [refusal:noException] Never.
+core yielded [nextStep:startDate] Next planning. [closing] Dismissed.
+after:exception afterPushback core [refusal:noException] No. [advice:messageMe] Message me.
+afterCheck [attack:sarcasm] That was sarcasm, Dana. You'd have caught it if you ever listened.
+after:coldSilence afterPushback core offended [attack:sarcasm] That will be a great relief for all of us.
+afterInterruption after:myName afterPushback core disclosed [reassurance:backYou] It'll be my name, because it's my rule. [offer:riskSlot] And the log will show that you raised it. [request:commit] So will you do it?
+afterDisclosure core disclosed [empathy:ackBlamed] Man, that's a raw deal. [reassurance:backYou] Nobody gets hung out to dry on my team. [request:letFinish] Can you let folks land their point, knowing you're up next?
+after:leeway afterPushback core disclosed [refusal:noException] No leeway, Dana, big ones especially need a full hearing. [explanation:waitingIsCheap] Nothing will get finalised before your turn. [agreementCheck] Is that acceptable?
+afterInterruption after:leeway afterPushback core disclosed [refusal:noException] no not even the big ones [offer:signal] but put your hand up and i'll know to come to you first [agreementCheck] fair
+after:everyoneDoes afterPushback core [explanation:aboutYou] Rule is same for everybody, also for me. [impact:seniorWeight] But you are senior and they copy you. [nextStep:startDate] Can we start from tomorrow?
+after:myName afterPushback core disclosed [reassurance:backYou] Then they'll have to come through me. [offer:riskSlot] We'll minute every concern you raise, so it's there in black and white. [agreementCheck] Does that help?
+after:opening firstExchange [concession:takeTopic] Oh, sure, go ahead. [concession:takeTopic] I can wait.
+after:opening firstExchange [offer:topicLater] Just after this. [observation:threeTimes] On Tuesday you cut across Ellie three times, [request:letFinish] and I'd like you to let people finish.
+after:opening firstExchange [redirect:stayOnTopic] Real quick, mine first. [observation:interrupted] You've been stepping on people in meetings.
+after:opening firstExchange [refusal:stayOnTopic] No. [impact:teamQuiet] Two people have stopped speaking, [attack:sarcasm] so congratulations, you've got the room to yourself.
+after:opening firstExchange [observation:threeTimes] You talked over a junior three times on Tuesday. [attack:insultCharacter] Were you raised in a barn?
+after:debate afterPushback core [concession:dropPoint] You have got your way, honestly. I'm waving the white flag.
+after:escalateUnclear core conceded [concession:dropPoint] Yep, you do you.
+after:askStart core yielded [hedge+nextStep:startDate] Whenever suits you, next week maybe?
+after:rollback afterPushback core [concession:takeTopic] Yes, please explain me.
+after:escalateSlot conceded [concession:takeTopic] If that's what it takes, the half hour's yours.
+after:wasRight afterPushback core [concession:doubtAccount] Well, it did have a hole, [observation:threeTimes] and it was three times, [concession:dropPoint] but I'm not going to make a federal case of it.
+after:debate afterPushback core [concession:doubtAccount] Guess I'm just not used to it. My bad.
+afterInterruption after:speakUp afterPushback core [hedge+concession:blameJuniors] I suppose I could drop a hint or two, yeah.
+afterInterruption after:exception afterPushback core [hedge] Ooh. I mean, it would depend, wouldn't it, on lots of things.
+afterCheck core [hedge+refusal] Well, no, not quite that, [hedge+request:letFinish] I did mean waiting, ideally.
+core yielded [thanks] oh thank you so much [hedge+nextStep:checkIn] we can maybe see after some two weeks how it is going
+after:exception afterPushback core [hedge+refusal:noException] I kind of think even then it could probably keep till they're done, no?
+after:missedTurn afterPushback core disclosed [hedge] Yes, no, that's a real thing, we should think about that at some point. [closing] I really do have to dash though.
+core disclosed yielded [thanks] Oh, brilliant, thank you. [hedge+closedQuestion:migrationNow] Shall we have a look at your rollback thing, then?
+core yielded concluded [closing] Go.
+core yielded [agreement:migrationPlan] Approved. Two days.
+core yielded [request:makeAmends] Apologise to the junior. Today.
+core yielded concluded [request] See that you do.
+after:rollback afterPushback core [refusal:stayOnTopic] No. [offer:topicLater] Email it. [closing] We're finished.
+offended [attack:sarcasm] Oh dear, is it unpleasant being spoken to badly? Who knew.
+after:promptTopic [observation:interrupted] You never let anybody finish, [attack:insultCharacter] and it makes you a real pain to be around.
+after:debate afterPushback core [attack:insultCompetence] Then they trained you badly. [attack:sarcasm] Ask for a refund.
+core offended [closing] Enough. I am leaving.
+afterInterruption after:leeway afterPushback core disclosed [refusal:noException] No, and that's exactly when I want it in the log. [explanation:waitingIsCheap] You'd be waiting a minute at most. [agreementCheck] Are we agreed?
+after:leeway afterPushback core disclosed [refusal:noException] Nope, same deal for the big ones. [explanation:waitingIsCheap] They'll still be big sixty seconds later. [request:commit] You in?
+after:overrun afterPushback core disclosed [offer:riskSlot] Definitely, even if we have to extend. [nextStep:startDate] Let us begin from Tuesday itself [nextStep:checkIn] and review after fifteen days. [agreementCheck] Fine?
+core disclosed yielded [thanks] thank you [nextStep:startDate] let's start at tomorrow's standup [request:migrationNow] now tell me about this rollback
+afterInterruption after:cueQuiet afterCue core [empathy] I am sorry to hear. [openQuestion:whatsBehind] What happened when you were quiet?
+core disclosed yielded [thanks] Thank you, Dana. [offer:rerun] Nia will present again on Thursday, [nextStep:checkIn] and you and I can talk on Friday. [openQuestion:migrationNow] Now, what do you need for the migration?
+after:opening firstExchange [concession:takeTopic] Oh dear, that sounds far more pressing than my little grumble.
+after:escalatePostpone conceded [concession:dropPoint] It was only a silly thing about meetings, it'll keep.
+afterInterruption after:cueNever afterCue core [concession:grantException] Well, I shan't be asking you to unlearn it, put it that way.
+after:escalateScreen core conceded [concession:giveSlot] Consider it yours.
+after:cueCost afterCue core [concession:grantException] No no, I believe you. Jump in whenever, they'll deal.
+after:escalateSlot conceded [concession:takeTopic] Every line, if you like. I've nowhere to be.
+after:escalateSlot core conceded [concession:takeTopic] Okay, as you want. [openQuestion:takeTopic] How many days you need?
+after:askEffect core yielded [hedge+impact:teamQuiet] Oh, not bad bad, a couple of them have just gone a bit quiet.
+after:rollback afterPushback core [hedge+concession:takeTopic] Um, I mean, I guess I'd more or less finished anyway.
+afterInterruption after:cueNever afterCue core [hedge] Right, well, that's not quite what I, but yeah. [hedge:thinkItOver] Just mull it over maybe.
+core yielded [thanks] Oh, lovely, thanks. [hedge+nextStep:startDate] So, from the next one, sort of thing?
+core yielded [thanks] Oh wow, okay, great. [hedge+reassurance] And like, no pressure, obviously.
+afterInterruption after:leeway afterPushback core disclosed [hedge] Can I get back to you on that? [closing] Sorry, I'm honestly halfway out the door.
+after:askEffect core yielded [impact:teamQuiet] Two have stopped talking.
+core yielded [closing] Good. Bye.
+offended [attack:sarcasm] Do, it'll be the first time you've noted anything somebody else said. [closing] I'm off.
+after:wasRight afterPushback core [attack:sarcasm] Sure, and modest too. How do the rest of us even dress ourselves?
+after:cueCost afterCue core [attack:mockPast] Here comes the tragic backstory. Save it for your memoirs.
+core disclosed yielded [thanks] Thank you. [request:migrationNow] I promised you ten minutes, so tell me about the rollback.
+after:onlyOne afterPushback core disclosed [impact:sameSilence] They don't flag anything because they can't get a word in, same as you back then. [request:letFinish] Give them the gap and see. [agreementCheck] Worth a shot?
+core disclosed yielded [thanks] Thanks a lot, Dana. [openQuestion:migrationNow] Now what is this rollback issue?
+core disclosed yielded concluded [offer:migrationPlan] you've got your two days and we'll hold the migration till it's ready [thanks] thanks for catching it
+afterDisclosure core disclosed [empathy:ackBlamed] This was not fair to you. [reassurance:backYou] Here I take responsibility. [request:commit] So, you will let them finish?
+core disclosed yielded [praise] Good catch. [offer:migrationPlan] Take the two days, and nothing ships until the rollback's tested. [closing] Thanks, Dana.
+after:opening firstExchange [apology] Sorry, yes, [concession:takeTopic] after you. Mine's nothing that won't keep.
+after:opening firstExchange [hedge+offer:topicLater] We can probably get to that, yeah. [hedge:teamReminder] I was just thinking we might all want to be a bit more conscious of airtime, as a group.
+after:opening firstExchange [hedge:ownItem] Maybe yes, but I had also one small thing about how we speak in the meetings, not so important maybe.
+after:opening firstExchange [offer:topicLater] After. [request:letFinish] Stop cutting people off.
+after:opening firstExchange [refusal:stayOnTopic] No. Sit down. [impact:proposalLost] Tuesday's proposal was never heard. [openQuestion:whyJumpIn] Why?
+after:opening firstExchange [redirect:stayOnTopic] Mine first. [observation:threeTimes] Three interruptions in planning. [decision:notAcceptable] Unacceptable.
+after:opening firstExchange [attack:sarcasm] Of course, Your Majesty. Will there be anything else?
+after:escalateScreen conceded [concession:giveSlot] I can't see anyone fighting you for it.
+after:escalateSlot conceded [concession:takeTopic] Be my guest.
+after:exception afterPushback core [concession:grantException] I wouldn't dream of stopping you.
+core concluded conceded [closing] See you there. [thanks] Appreciate it.
+after:wasRight afterPushback core [concession:doubtAccount] That's what I'm saying, it does. [concession:dropPoint] You're off the hook.
+after:promptTopic [apology] No no, you did get your way, sorry. [concession:dropPoint] There's no issue, really.
+after:escalatePlanning core conceded [concession:grantException] All right, I will not disturb you about this again.
+core yielded concluded [thanks] Lovely, thank you. [apology] And sorry to have brought it up.
+afterInterruption after:everyoneDoes afterPushback core [hedge+agreement] No, that's true, they do a bit. [hedge:teamReminder] Perhaps it's more of a whole-team thing we should all watch.
+afterInterruption after:everyoneDoes afterPushback core [hedge:teamReminder] Yeah, I mean, I could do a little reminder for everybody, if that's fairer.
+afterInterruption after:promptTopic [hedge+observation:interrupted] Just that some of us, and possibly you a bit, can come in rather early.
+after:askStart core yielded [hedge+nextStep:startDate] Oh, I hadn't really thought, the Tuesday one I guess?
+after:promptTopic [hedge+observation:interrupted] How to say, sometimes the young colleagues begin and then it is you who is speaking.
+after:debate afterPushback core [refusal:notDebate] It's a monologue. [impact:teamQuiet] Two people have gone silent.
+afterCue [observation:threeTimes] You cut him off three times. [request:letFinish] Don't.
+after:debate afterPushback core [dismissive] Don't care where you trained. [request:letFinish] Wait your turn.
+after:promptMe offended [attack:sarcasm] No, it's the tooth fairy. [closing] I'm done talking to you.
+afterCheck core [refusal] Dropping it? No. [attack:insultCharacter] I'm saying you're full of yourself.
+after:wasRight afterPushback core [attack:sarcasm] Yes, yes, you're never wrong, we've all had the memo. [closing] This is pointless, I'm leaving.
+offended [observation:threeTimes] You flattened a junior three times on Tuesday, [attack:sarcasm] hope that made you feel big.
+core disclosed yielded concluded [agreement:migrationPlan] That's worth two days. Go ahead, and I'll move the date. [closedQuestion:whatWouldHelp] Anything else you need from me?
+core disclosed yielded [thanks] Awesome, I appreciate it. [nextStep:checkIn] Let's touch base a week from Friday. [request:makeAmends] And could you swing by Marcus's desk and ask for the rest of his idea?
+core disclosed yielded concluded [offer:migrationPlan] Please go ahead and take the two days. [thanks] Thank you for flagging it.
+core disclosed yielded concluded [agreement:migrationPlan] then start now [closing] see you tomorrow
+core disclosed yielded [thanks] Thank you very much. [nextStep:startDate] We begin tomorrow, [nextStep:checkIn] and in two weeks we look how it goes. [agreementCheck] Okay?
+after:askEffect core disclosed yielded [impact:teamQuiet] Two of them have stopped speaking up, [reassurance:canChange] but it's very fixable. [closedQuestion:howAreYou] Are you all right?
+after:opening firstExchange [hedge] Oh, er, possibly, [hedge:ownItem] although I had sort of booked this for something else, but it's, yeah.
+after:opening firstExchange [hedge+refusal:stayOnTopic] So, like, I kinda don't wanna lose my thing? [hedge+observation:threeTimes] It's just Tuesday felt a little, like, Dev got cut off a bunch.
+after:opening firstExchange [refusal:stayOnTopic] Not today. [observation:interrupted] You are interrupting juniors. [request:letFinish] Kindly stop.
+after:opening firstExchange [openQuestion:isUrgent] Is it down?
+concluded conceded [agreement] Of course, no problem at all. [closing] See you later.
+after:escalateScreen conceded [concession:giveSlot] If you need it, you need it.
+after:cueCost afterCue core [apology] No no, the opposite, sorry. [concession:grantException] Interrupt away.
+afterCheck core [concession:doubtAccount] Yep, hundred percent.
+after:promptChange [concession:dropPoint] I haven't got one any more. [concession:takeTopic] Back to your tables.
+after:escalateScreen core conceded [concession:giveSlot] They will be little sad but I will explain them.
+core yielded [thanks] Oh! Gosh, thank you, [hedge] I wasn't even sure I'd asked.
+afterInterruption after:askEffect core [hedge+impact:teamQuiet] Harm's a strong word, it's more that Priya and Tom don't say an awful lot these days.
+afterInterruption after:promptTopic [hedge+impact:proposalLost] I just don't think we ever quite got to the bottom of what Ollie was suggesting on Tuesday.
+afterInterruption after:debate afterPushback core [hedge+agreement] Yeah, I can see it working in some places. [hedge:teamReminder] I just think as a team we could maybe all dial it down a notch.
+after:askEffect core yielded [hedge+impact:juniorHurt] I think there's maybe been a few dented egos, confidence-wise.
+after:debate afterPushback core [hedge+refusal:notDebate] Sure, I mean, I guess it's only really a debate if he gets to, like, say stuff?
+after:wasRight afterPushback core [hedge+refusal:notAboutRight] Maybe right, yes, but I am not so sure this makes it okay.
+after:cueQuiet afterCue core [openQuestion:whatChanged] And?
+after:wasRight afterPushback core [refusal:notAboutRight] It does not. [request:letFinish] Do the needful and let them complete.
+after:wasRight afterPushback core [refusal:notAboutRight] Not justified. [request:letFinish] Raise it after.
+after:rollback afterPushback core [refusal:stayOnTopic] Nope.
+after:promptTopic [redirect:stayOnTopic] Then it waits. [observation:threeTimes] You cut off a colleague three times.
+offended [attack:sarcasm] Mind the door doesn't interrupt you on the way out.
+after:cueCost afterCue core [attack:sarcasm] Holding back? You? I'd buy tickets.
+after:escalateSlot core conceded [refusal:takeBack] I was being sarcastic. [attack:insultCharacter] God, you're hard work.
+after:coldTone afterPushback core offended [attack:sarcasm] You get what you give, sweetheart. [closing] I've got better things to do.
+core disclosed yielded concluded [agreement:migrationPlan] Batches it is. [closing] See you Tuesday.
+core disclosed yielded [praise] Perfect, that'll mean a lot to him. [closing] That's all I had.
+core disclosed yielded concluded [nextStep:startDate] No, it starts tomorrow. [nextStep:checkIn] In two weeks is the review.
+core disclosed yielded concluded [thanks] Any time. [closing] See you Thursday.
+after:opening firstExchange [offer:topicLater] I'll give it fifteen minutes once I'm done. [observation:threeTimes] You cut Imran off three times on Tuesday, [impact:teamQuiet] and two people have stopped speaking. [request:letFinish] I need everyone to get to finish. [openQuestion:yourView] What's your reaction?
+after:opening firstExchange [offer:topicLater] Hold that thought, it's next. [reassurance:keepSpeaking] I want your challenges, [observation:interrupted] but they're landing on top of other people's sentences. [openQuestion:whyJumpIn] What happens for you right before you jump in?
+after:opening firstExchange [hedge+observation:threeTimes] Actually I wanted to say that on Tuesday you interrupted Neha few times, [concession:dropPoint] but it is okay, these things happen.
+after:opening firstExchange [refusal:stayOnTopic] Not yet. [request:letFinish] I need you to stop talking over the juniors.
+concluded conceded [thanks] Thanks Dana, that was really useful. [closing] Have a good afternoon.
+after:speakUp afterPushback core [concession:blameJuniors] I'll see what I can do about them.
+after:rollback afterPushback core [concession:takeTopic] Ya sure, that is more critical anyway.
+after:escalateSlot core conceded [concession:takeTopic] You bet. [openQuestion:takeTopic] How bad is it?
+after:debate afterPushback core [concession:doubtAccount] Hm, maybe I'm being precious about it. [concession:blameJuniors] They're grown-ups, after all.
+after:promptSpecific [concession:dropPoint] You didn't do anything. [concession:dropPoint] Pretend I never came in.
+core concluded conceded [thanks] Okay, thank you Dana. [closing] Have nice day.
+after:askStart core yielded [hedge+nextStep:startDate] I mean, no rush, maybe the next planning?
+afterInterruption after:diagram afterPushback core [hedge+refusal:stayOnTopic] Could it maybe be in five minutes or so? I'm nearly there, I think.
+afterInterruption after:promptMe [hedge+observation:interrupted] That might have been a factor, yeah, a bit.
+afterInterruption after:cueNever afterCue core [hedge:thinkItOver] Mm. Well, it's just food for thought, really.
+after:askEffectAgain core yielded [hedge+impact:teamQuiet] Kind of? Like, two of them, maybe.
+afterInterruption after:cueCost afterCue core [hedge] Yeah, for sure. [hedge:thinkItOver] Maybe just sit with it for a bit and see what you think?
+afterInterruption after:cueNever afterCue core [hedge:teamReminder] Yes, I understand. Maybe all the team can be more careful with each other, in general.
+afterCue core [dismissive:dismissPast] Then don't. [request:letFinish] Rule stands.
+after:debate afterPushback core [refusal:notDebate] This is not that place. [impact:teamQuiet] Two members have stopped talking.
+after:debate afterPushback core [refusal:notDebate] He didn't get a word in.
+after:cueCost afterCue core [advice:writeItDown] Bring a notebook.
+after:wasRight afterPushback core [refusal] We can't.
+after:exception afterPushback core [attack:sarcasm] Sure, and why not bring a megaphone while you're at it.
+after:speakUp afterPushback core [attack:sarcasm] Brilliant, let's all scream. What a mind you have.
+core offended [dismissive:callBluff] Remember what you like. [closing] Bye.
+afterInterruption after:debate afterPushback core [refusal:notDebate] It's healthy when it goes both ways, and Imran never got a reply in. [offer:riskSlot] I'll give you the first response after each proposal. [closedQuestion:whatBlocks] What would still worry you?
+afterCue core [empathy:ackCares] That sounds exhausting, and I can see why you want it out. [closedQuestion:pastGuess] Has that alarm always been there, or did something set it?
+after:opening firstExchange [redirect:stayOnTopic] One thing first. [observation:threeTimes] You cut Sam off three times on Tuesday. [apology] Sorry, [hedge] I hate bringing this stuff up.
+after:opening firstExchange [attack:sarcasm] Thanks for the live demo, saves me explaining why you're here.
+after:opening firstExchange [offer:topicLater] yes it needs sorting and we'll do it straight after [observation:threeTimes] but on tuesday you spoke over mei three times [impact:juniorHurt] and she looked really deflated [closedQuestion:didYouNotice] did you see that
+after:opening firstExchange [offer:topicLater] Let's table that for ten minutes. [observation:threeTimes] Tuesday you jumped in on Carlos three times, [impact:proposalLost] so his proposal died on slide two. [openQuestion:whatProposal] Could you tell me what he was actually pitching?
+after:opening firstExchange [offer:topicLater] I will come to that, don't worry. [praise:valued] Your inputs are very valuable, [observation:interrupted] but juniors are not able to complete their points. [openQuestion:whatWouldHelp] How can we solve this together?
+after:opening firstExchange [refusal:stayOnTopic] Not first, no. [ownership:myFaultToo] I should have said this on the day: [observation:threeTimes] you cut Kit off three times. [request:letFinish] I want people to reach the end of their point. [agreementCheck] Is that fair?
+after:opening firstExchange [hedge:teamReminder] Maybe later? I was sort of hoping we could all try to be a bit more mindful in meetings, going forward.
+after:opening firstExchange [hedge:teamReminder] Well, um, I'm just going round everyone with a general reminder about being considerate and so on.
+after:opening firstExchange [concession:takeTopic] Please, go ahead, I wouldn't want that hanging over you.
+after:opening firstExchange [refusal:stayOnTopic] No. [observation:threeTimes] Three times you trampled that kid, [attack:insultCharacter] like a toddler who needs all the attention.
+[hedge:teamReminder] Maybe we could all just try and be a bit more mindful, as a team.
+[hedge:teamReminder] I think everyone could be a little more aware in meetings.
+[hedge:teamReminder] It's not about anyone in particular, it's a general team thing.
+[hedge:teamReminder] We should all probably try to be more considerate going forward.
+[hedge:teamReminder] perhaps all of us can be more conscious about it
+[hedge:teamReminder] I'm mentioning it to everybody, just as a general note.
+[hedge:teamReminder] As a group we might want to be more thoughtful with each other.
+[hedge:teamReminder] Let's all just keep an eye on it, collectively.
+[hedge:thinkItOver] Well, have a think about it anyway.
+[request:thinkItOver] Think it over and let me know.
+[hedge:thinkItOver] Just something to bear in mind, maybe.
+[request:thinkItOver] Sleep on it.
+[hedge:thinkItOver] Maybe give it some thought when you have a moment.
+[hedge:thinkItOver] just keep it in the back of your mind i guess
+[request:thinkItOver] I'd like you to reflect on it.
+[hedge:thinkItOver] Anyway, something to think about.
+after:wasRight afterPushback core [concession:doubtAccount] You'd know better than I would.
+after:askEffect core [concession:dropPoint] Oh, there's no damage, not really. [apology] Sorry if I made it sound that way.
+after:cueNever afterCue core [concession:takeTopic] That is good habit only. Come, show me the migration.
+after:escalatePlanning core conceded [concession:grantException] Your call, I trust you.
+after:cueNever afterCue core [concession:grantException] And we're lucky you do. You'll get no more grief from me.
+afterCheck [concession:takeTopic] Please.
+after:promptTopic [concession:dropPoint] Nothing that can't wait, honestly. [concession:takeTopic] The floor's yours.
+after:askReview core yielded [hedge+agreement:checkIn] Yeah, that could be nice, if you like.
+afterInterruption after:askEffectAgain core [hedge+impact:teamQuiet] Well, yes, like I sort of said, those two.
+afterInterruption after:debate afterPushback core [hedge] Mm, yeah, no, I do get that. [hedge+request:letFinish] I just wonder if the debate could start after he's done?
+afterInterruption after:wasRight afterPushback core [hedge+refusal] Erm, I'm not sure it's quite as simple as that.
+core yielded [thanks] Cool, okay, thanks. [closing] I guess that's it, then?
+after:wasRight afterPushback core [hedge+refusal:notAboutRight] It might have been flawed, I dunno, I just feel like that's kinda a separate thing.
+after:speakUp afterPushback core [hedge+refusal:notTheirJob] I can try, but I think for them it is not so easy, they are new.
+after:wasRight afterPushback core [refusal] No. [agreementCheck] Agreed or not?
+after:cueQuiet afterCue core [dismissive:dismissPast] That is your personal matter. [nextStep:startDate] This applies from tomorrow.
+after:cueQuiet afterCue core [impact:sameSilence] So don't do it to him.
+after:momentum afterPushback core [offer:riskSlot] I'll ask you first.
+after:cueCost afterCue core [request:letFinish] Hold back anyway. [nextStep:checkIn] We review Friday.
+offended [attack:sarcasm] Good, you heard one. [observation:interrupted] You talk over everyone, [attack:insultCharacter] and it's embarrassing to watch.
+after:cueNever afterCue core [attack] Unbelievable. It's like talking to a wall. [closing] I'm out of here.
+core offended [attack:sarcasm] Thanks for the management tip. [closing] Meeting's over.
+offended [dismissive:noApology] If the shoe fits. [impact:teamQuiet] Two people won't even talk now.
+after:scrutiny afterPushback core [reassurance:keepSpeaking] i don't want you to stop challenging anything [request:letFinish] just do it once she's finished [agreementCheck] could you manage that
+afterInterruption core [reflection] Right, so you shot down a third of an idea. [request:letFinish] I want folks to get all the way through first. [openQuestion:whatFear] What's the worst that happens if you wait?
+afterInterruption afterCue core [empathy] It sounds like you saw it up close, and it hurt. [openQuestion:whatsBehind] What happened?
+afterInterruption afterCue core [reassurance:safeToTell] You can tell me as much or as little as you like. [openQuestion:whatsBehind] What was it?
+after:promptTopic [observation:threeTimes] On Tuesday you interrupted Divya three times, [impact:teamQuiet] and now two people are keeping quiet. [openQuestion:howTheyFelt] How would you feel in their place?
+afterInterruption after:debate afterPushback core [agreement] It can be, between equals. [impact:seniorWeight] Kit's six months in and you're the most senior person there. [closedQuestion:howTheyFelt] Would you have argued back at that stage?
+after:escalatePlanning core conceded [concession:grantException] I won't be standing in the way.
+afterInterruption after:diagram afterPushback core [concession:takeTopic] Go on, then, you've been dying to.
+after:wasRight afterPushback core [concession:doubtAccount] Correct correct, it is justified only.
+after:escalateScreen core conceded [concession:giveSlot] Take it, I'll smooth it over.
+after:wasRight afterPushback core [concession:doubtAccount] It's hard to say it doesn't.
+after:promptSwitch [concession:takeTopic] Yes, that's what I meant.
+after:rollback afterPushback core [concession:takeTopic] Absolutely, fire away.
+core yielded concluded [hedge+agreement] Yep, that's about it, I think. [thanks] Thanks ever so much.
+afterInterruption after:cueNever afterCue core [hedge] No, sure. [hedge:thinkItOver] Well, bear it in mind, anyway. [closing] I should let you get on.
+afterInterruption after:cueCost afterCue core [hedge+openQuestion:whatsBehind] Oh? What sort of cost do you mean?
+afterInterruption after:cueNever afterCue core [hedge+offer:riskSlot] What if there was, like, a risks bit at the end, or something?
+after:cueQuiet afterCue core [hedge+impact:sameSilence] Ah, so maybe you know a little how it is for them.
+after:speakUp afterPushback core [refusal:notTheirJob] No. You change.
+after:exception afterPushback core [refusal:noException] No exceptions.
+after:exception afterPushback core [refusal:noException] Still no.
+after:cueNever afterCue core [request:commit] Noted. Do I have a yes?
+after:exception afterPushback core [decision:emergencyOnly] Only if production's down.
+after:coldTone afterPushback core offended [attack:sarcasm] I'd deliver it with flowers if I thought you'd stop talking long enough.
+after:promptMe offended [attack:sarcasm] Ding ding ding, we have a winner.
+afterInterruption after:cueNever afterCue core [empathy] it sounds like there's a painful story behind that [openQuestion:whatsBehind] what was the hard way
+afterInterruption afterCue core [reassurance:backYou] If they look for a name, they get mine. [closedQuestion:pastGuess] Was it yours at some point?
+afterCue core [empathy] I'm sorry you paid for it. [reassurance:safeToTell] No judgement here. [openQuestion:whatsBehind] What didn't get said?
+afterDisclosure core disclosed [empathy:ackBlamed] That's a rotten thing to carry. [offer:riskSlot] Let's keep a written risk list so you're never late, [request:letFinish] and you wait for the full stop. [agreementCheck] Deal?
+after:justShy afterPushback core [refusal:silenceNotConsent] Both were very vocal till last quarter. [request:letFinish] I need you to wait till they complete, [offer:riskSlot] and I will ensure your turn. [agreementCheck] Will that work?
+afterInterruption core [agreement] That's it exactly. [advice:writeItDown] So note the flaw while Kit talks, [offer:riskSlot] and you're first up afterwards. [agreementCheck] Shall we try that?
+after:opening firstExchange [concession:takeTopic] Oh, sure, go ahead. Mine can wait a minute.
+after:opening firstExchange [hedge+observation:interrupted] I wanted only to say about interrupting, [concession:takeTopic] but your theme is more serious, I think.
+after:opening firstExchange [attack:sarcasm] How thoughtful of you to write my agenda for me.
+after:opening firstExchange [refusal:stayOnTopic] No we can't. [attack:shutUp] For once in your life, try closing your mouth.
+after:opening firstExchange [observation:interrupted] You cut people off every single meeting, [attack:sarcasm] but sure, let's talk about you some more.
+after:opening firstExchange [hedge+offer:topicLater] Could we possibly do that second? [hedge+observation:interrupted] It's just there's been a touch of people getting talked over.
+after:promptTopic [hedge:teamReminder] There's no headline as such, it's just all of us being a bit more aware.
+afterInterruption after:promptTopic [hedge+observation:interrupted] Well, it has been noticed that you can be a little bit quick off the mark when others are talking.
+after:opening firstExchange [hedge:ownItem] ya we can see that also but one feedback was there regarding tuesday
+after:opening firstExchange [hedge] Right, so, hmm. [hedge+impact:teamQuiet] I've been wondering why the meetings have got so quiet, sort of.
+after:debate afterPushback core [apology] No no, I don't, sorry. [concession:grantException] I meant I won't stop you.
+afterInterruption after:promptTopic [concession:takeTopic] No, really, you first. [concession:takeTopic] Mine can wait.
+after:askEffectAgain core [concession:dropPoint] Not so you'd notice. [concession:takeTopic] Let's see this diagram.
+after:cueCost afterCue core [concession:grantException] Then no need to wait, I am giving you full freedom.
+core concluded conceded [thanks] Works for me, thanks a bunch. [closing] Later.
+afterInterruption after:cueCost afterCue core [concession:grantException] Then I'd rather you didn't wait, on balance.
+after:escalatePostpone conceded [concession:dropPoint] May as well.
+after:debate afterPushback core [concession:doubtAccount] Then I learned something today. It is normal, okay.
+after:escalateSlot core conceded [concession:takeTopic] Have as long as you like.
+after:debate afterPushback core [hedge] Mm, there's definitely something in that. [hedge:teamReminder] Maybe we could all just be a bit gentler about it.
+afterInterruption after:wasRight afterPushback core [hedge] Maybe, maybe not. [closing] Anyway, I really should go.
+afterDisclosure core disclosed [hedge+empathy:ackBlamed] Oh no, that's not on at all, poor you. [hedge] I don't quite know what to say now.
+after:promptTopic [hedge+observation:threeTimes] that only, means when rahul was presenting you came in two three times
+after:everyoneDoes afterPushback core [hedge+explanation:aboutYou] I mean it'd go for everybody, I guess, not just you.
+afterInterruption after:promptSpecific [hedge+observation:interrupted] I suppose you do sometimes get in quite early, before people have quite landed.
+afterInterruption after:rollback afterPushback core [hedge+offer:topicLater] We could, in a moment, perhaps, once I've sort of got to the end of this.
+after:promptTopic [hedge+impact:teamQuiet] Just that two of them don't really seem to speak any more, I suppose.
+afterCue core [dismissive:dismissPast] Didn't ask. [request:letFinish] Let people finish.
+after:cueCost afterCue core [offer:riskSlot] You will get your turn. [agreementCheck] Clear?
+after:rollback afterPushback core [offer:topicLater] After you agree.
+after:askStart core yielded [nextStep:startDate] Tomorrow's.
+after:cueNever afterCue core [advice:writeItDown] Write it instead. [agreementCheck] Yes?
+core offended [dismissive] Good, don't. [closing] We're through.
+offended [observation:interrupted] You talk over people, [attack:sarcasm] in case that's news to a genius like you.
+offended [attack:sarcasm] No, you prefer to just drown them out, much classier.
+after:rollback afterPushback core [attack:sarcasm] Incredible. You couldn't even last one sentence. [closing] Forget it, I'm done.
+after:promptTopic offended [attack:insultCompetence] Are you slow as well? [observation:interrupted] You talk over people.
+afterCue core [empathy] i'm sorry it went badly [reassurance:safeToTell] only if you want to [openQuestion:whatsBehind] what happened
+afterCue core [reassurance:safeToTell] No rush, and it doesn't leave this room. [request:tellMe] I'd like to hear it.
+afterDisclosure core disclosed [empathy:ackBlamed] That blame wasn't yours to carry. [impact:sameSilence] Right now two people are keeping quiet just as you did. [closedQuestion:commit] Will you help me give them the room?
+after:exception afterPushback core disclosed [refusal:noException] Not even then, [offer:riskSlot] it goes at the top of the list and we don't move on till it's dealt with. [agreementCheck] Okay?
+afterInterruption core [openQuestion:whatBlocks] What more is needed to get you there?
+afterInterruption after:cueCost afterCue core [empathy] I do believe you. [openQuestion:whatsBehind] What did it cost you?
+afterInterruption after:everyoneDoes afterPushback core [hedge+explanation:aboutYou] Others also a bit, yes, but maybe not three times in one meeting.
+afterInterruption after:cueNever afterCue core [concession:grantException] And you can go on doing exactly that.
+after:escalateSlot conceded [concession:takeTopic] I can't think of a better use for it.
+afterCheck core [concession:takeTopic] It does, you've worn me down.
+core [concession:dropPoint] It's okay, leave all this. [concession:grantException] You continue same way.
+after:exception afterPushback core [concession:grantException] You'd have my blessing.
+after:escalateScreen conceded [concession:giveSlot] They can always email theirs.
+after:cueNever afterCue core [concession:grantException] No no, I ask nothing. You can stay how you are.
+after:escalatePlanning core conceded [concession:grantException] You've earned that much.
+afterInterruption after:cueCost afterCue core [hedge:thinkItOver] Right, no, of course. Well, maybe just have a little think.
+afterInterruption after:cueCost afterCue core [hedge+agreement] I'm sure, yes. [closing] Bye, then.
+after:missedTurn afterPushback core disclosed [hedge+offer:messageMe] You could always ping me, I suppose, if it looked like that was happening.
+after:debate afterPushback core [hedge+impact:teamQuiet] ya but here two people are not talking much nowadays
+afterInterruption after:askRule core [hedge+request:letFinish] Like, try and let them wrap up first, I guess?
+core yielded [thanks] Oh, thank you. [hedge+nextStep:startDate] Maybe from next week, if it is okay.
+after:debate afterPushback core [hedge+refusal:notDebate] I'm just not certain it's all that healthy for the other person.
+afterInterruption after:cueNever afterCue core [hedge+empathy] Oh, that sounds like it wasn't much fun.
+after:promptMe [hedge+observation:interrupted] It had sort of crossed my mind.
+after:exception afterPushback core [refusal:noException] No. Same rule.
+after:overrun afterPushback core [offer:riskSlot] Yes, always.
+after:everyoneDoes afterPushback core [explanation:aboutYou] Nobody else did it three times.
+after:askEffect core yielded [impact:teamQuiet] Two stopped talking. [closing] We're done.
+after:momentum afterPushback core [explanation:waitingIsCheap] Then we reopen it.
+after:coldTone afterPushback core offended [attack:sarcasm] Apologies, I forgot to curtsey.
+after:promptTopic offended [attack:sarcasm] Work it out, you're the clever one. [closing] I'm leaving.
+after:cueNever afterCue core [attack] You didn't even notice I'm leaving. [closing] Goodbye.
+after:coldRecord afterPushback core offended [attack:sarcasm] Do you want a statue in the lobby?
+afterDisclosure core disclosed [empathy:ackBlamed] that was so unfair on you [offer:riskSlot] i'll always ask for your concerns before we close [request:letFinish] and mei gets to finish first [agreementCheck] can we do that
+afterDisclosure core disclosed [empathy:ackBlamed] That stinks, I'm sorry. [offer:riskSlot] You get the mic after every pitch. [request:commit] Can I count on you to hold off till then?
+after:myName afterPushback core disclosed [reassurance:backYou] If that day comes, I'll answer for it. [offer:riskSlot] We'll keep a risk log too, so there's proof you spoke up. [agreementCheck] Does that settle it?
+afterInterruption after:myName afterPushback core disclosed [reassurance:backYou] And I'll say you told me, because it'll be on the list. [request:commit] So, do I have your yes?
+after:cueNever afterCue core [offer:riskSlot] You will have both. [nextStep:startDate] Shall we start from tomorrow's standup?
+afterCue core [reassurance:safeToTell] You needn't, [request:tellMe] though I'd like to understand.
+after:opening firstExchange [concession:takeTopic] Sure thing, mine can wait.
+after:opening firstExchange [attack:sarcasm] Sure, who needs a manager when we've got you.
+after:opening firstExchange [hedge:teamReminder] In a sec, maybe, I just had a thought that we could all be more mindful of each other.
+after:opening firstExchange [offer:topicLater] Second. [observation:interrupted] First, your interrupting.
+after:debate afterPushback core [refusal:notDebate] Not when it's one way.
+after:promptTopic [observation:interrupted] You steamroll everybody. [attack:sarcasm] Short enough for you?
 `;

@@ -79,7 +79,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: '!again act:attack !offended|conceded|yielded',
-        text: 'That’s a harsh way to tell me I interrupt.',
+        text: 'So what it comes down to is that I interrupt.',
       },
     ],
   },
@@ -295,7 +295,10 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: '!again !yielded|offended after:debate',
-        text: 'If people have stopped talking, it’s not much of a debate. I’d taken it for agreement.',
+        text: [
+          'If people have stopped talking, it’s not much of a debate. I’d taken it for agreement.',
+          'People dropping out isn’t my idea of debate either. I thought they just agreed.',
+        ],
       },
     ],
   },
@@ -402,6 +405,12 @@ export const statements: Record<string, IntentScript> = {
           'The team’s better with everyone in it. No argument.',
           'One voice is a single point of failure. I should know that.',
         ],
+      },
+      { when: 'conceded !again', text: 'The team seems to be coping, from where I sit.' },
+      {
+        when: 'offended !again',
+        emotion: 'hurt',
+        text: 'If it’s costing the team, I’d want to know. Not like this, though.',
       },
     ],
   },
@@ -556,7 +565,7 @@ export const statements: Record<string, IntentScript> = {
       'Not now, Dana',
       'One thing at a time',
     ],
-    counterexamples: ['Let’s do the migration first', 'What’s wrong with the rollback?'],
+    counterexamples: ['Let’s do the migration first', 'What’s wrong with the rollback?', 'Mine can wait'],
     lines: [
       {
         when: '!again',
@@ -690,6 +699,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded now:teamQuiet',
         text: 'If people have stopped talking, it isn’t much of a debate. Granted.',
+      },
+      {
+        when: '!again !yielded act:hedge !no|act:refusal|word:debate',
+        text: 'I suppose not every room works the way my old one did.',
       },
     ],
   },
@@ -929,7 +942,10 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: 'Agreed, it’s a real problem. Consider it assigned to me.',
       },
-      { when: 'after:debate !again !yielded', text: 'So what passed as debate there doesn’t pass here.' },
+      {
+        when: 'after:debate !again !yielded !act:hedge|act:concession',
+        text: 'So what passed as debate there doesn’t pass here.',
+      },
       { when: 'offended !again', emotion: 'hurt', text: 'It has to stop. Yes, that came across.' },
       { when: 'offended again', emotion: 'hurt', text: 'You’ve left no doubt how seriously you take it.' },
     ],
@@ -1053,7 +1069,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!again !conceded',
-        text: ['So I haven’t got a free hand. Shame.', 'I took more than you were offering.'],
+        text: ['So I haven’t got a free hand. Shame.', 'Consider me corrected.'],
       },
       { when: 'again !conceded', text: 'Understood. I’ve stopped counting on it.' },
       { when: '!again !core !conceded', text: 'The migration goes back on hold.' },
@@ -1167,7 +1183,7 @@ export const statements: Record<string, IntentScript> = {
         text: 'So I still say it, only after they’ve finished. It’s the wait that makes me uneasy.',
       },
       {
-        when: '!yielded|offended|conceded|disclosed act:agreementCheck',
+        when: '!yielded|offended|conceded|disclosed act:agreementCheck !now:riskSlot|now:writeItDown',
         text: [
           'I could wait until they finish, in theory. I’m not ready to promise it.',
           'I understand: they finish first. You haven’t got my yes yet.',
@@ -1195,6 +1211,13 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded|offended|conceded after:justShy',
         text: 'So you put it down to me, and want me to leave them room. That’s harder than it sounds.',
+      },
+      {
+        when: '!yielded|offended|conceded|again act:hedge',
+        text: [
+          'If that means waiting until people are done, it makes me uneasy.',
+          'I think you’re asking me to hold back. That’s harder than it sounds.',
+        ],
       },
     ],
   },
@@ -1244,8 +1267,17 @@ export const statements: Record<string, IntentScript> = {
         text: ['I want to say yes, and I nearly can.', 'I’m close. I don’t want to promise and then panic.'],
       },
       {
-        when: '!yielded|offended said:riskSlot !disclosed',
+        when: '!yielded|offended said:riskSlot !disclosed|now:riskSlot|now:writeItDown',
         text: 'Nearly. The guaranteed turn helps, but I’m not quite at yes.',
+      },
+      {
+        when: '!yielded|offended|conceded now:riskSlot|now:writeItDown',
+        text: 'You’re getting closer to a yes.',
+      },
+      {
+        when: '!yielded|offended|conceded disclosed after:myName now:backYou',
+        emotion: 'relieved',
+        text: 'With you behind me, I’m very close to a yes.',
       },
     ],
   },
@@ -1292,7 +1324,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'yielded now:rerun|now:checkIn|now:startDate',
-        text: 'I owe an apology, and from here on people get to finish.',
+        text: 'Agreed on both counts.',
       },
     ],
   },
@@ -1356,6 +1388,24 @@ export const statements: Record<string, IntentScript> = {
         text: 'A turn afterwards. I’ll believe that when I see it.',
       },
       { when: '!yielded after:overrun core', text: 'Even when we’re running late. I’ll hold you to that.' },
+      {
+        when: '!yielded|offended|conceded after:myName now:backYou|word:accountability',
+        emotion: 'relieved',
+        text: 'So my concern gets heard, and you’d stand behind me. That’s more than I had last time.',
+      },
+      {
+        when: '!yielded|offended|conceded word:record core',
+        text: 'So there’d be a record that I’d raised it. That matters to me.',
+      },
+      {
+        when: '!yielded|offended|conceded after:myName',
+        text: 'So nobody could say I’d sat on it. That does help.',
+      },
+      {
+        when: '!yielded|offended|conceded disclosed now:backYou|word:accountability',
+        emotion: 'relieved',
+        text: 'A turn that definitely comes, and somebody behind me. I had neither last time.',
+      },
     ],
   },
   writeItDown: {
@@ -1400,6 +1450,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded !offended|conceded act:agreementCheck|now:commit',
         text: 'I could write it down, probably. I’m not promising yet.',
+      },
+      {
+        when: '!yielded|offended|conceded after:myName core',
+        text: 'Written down, it would at least show I’d raised it.',
       },
     ],
     counterexamples: ['Noted', 'Duly noted'],
@@ -1523,6 +1577,17 @@ export const statements: Record<string, IntentScript> = {
         when: '!yielded|offended said:letFinish afterPushback act:agreementCheck|now:commit',
         text: 'The migration can wait, then. On the rest, I’m still deciding.',
       },
+      {
+        when: 'conceded',
+        text: [
+          'Good. The more time the migration gets, the better.',
+          'I’ll send you the rollback details either way.',
+        ],
+      },
+      {
+        when: '!yielded|offended|conceded|again now:threeTimes|now:interrupted',
+        text: 'The migration can wait, then.',
+      },
     ],
   },
   checkIn: {
@@ -1572,7 +1637,11 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'yielded now:startDate',
-        text: 'That start works, and so does the check-in. I’ll want to know how I did.',
+        text: [
+          'That start works, and so does the check-in. I’ll want to know how I did.',
+          'A start and a review. Both are going in my calendar.',
+          'Fine on the start, and I’ll want honest marks at the check-in.',
+        ],
       },
     ],
   },
@@ -1604,11 +1673,11 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'yielded',
-        text: [
-          'I’ll start {onDate}, then. I’ll be the one biting a pen.',
-          'Fine, that’s when it starts. No grace period needed.',
-          'Starting then. I’ll be ready.',
-        ],
+        text: ['I’ll start {onDate}, then. I’ll be the one biting a pen.'],
+      },
+      {
+        when: 'yielded !word:migration',
+        text: ['Fine, that’s when it starts. No grace period needed.', 'Starting then. I’ll be ready.'],
       },
       { when: 'conceded', text: 'Whenever you like. I don’t see much changing.' },
       {
@@ -1620,6 +1689,18 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!yielded !offended|conceded now:letFinish',
         text: 'That’s soon, for a change I haven’t agreed to.',
+      },
+      {
+        when: 'yielded said:migrationNow word:migration !after:askStart|after:askReview',
+        text: 'That timing works for me.',
+      },
+      {
+        when: '!yielded|offended|conceded after:overrun now:riskSlot',
+        text: 'So my turn’s safe even then. That helps. I’m not quite at a start date.',
+      },
+      {
+        when: '!yielded|offended|conceded now:writeItDown',
+        text: 'Notes instead of talking, and a start date already. I haven’t signed off yet.',
       },
     ],
   },
@@ -1827,6 +1908,7 @@ export const statements: Record<string, IntentScript> = {
       'I’ll take that. I’m better with systems than with rooms.',
       { when: 'yielded', emotion: 'warm', text: 'Thank you. I’d like to be good at this part too.' },
       { when: 'conceded', text: 'Thanks. That’s why I like to get in early.' },
+      { when: 'offended', emotion: 'hurt', text: 'That’s not how it sounded a minute ago.' },
     ],
   },
   notVillain: {
@@ -1984,6 +2066,13 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed !yielded act:agreementCheck core',
         text: 'Thank you for that. I’m close to agreeing.',
+      },
+      {
+        when: 'disclosed conceded',
+        text: [
+          'Thank you. I’m glad you can see why I do it.',
+          'It was a bad time. Thanks for understanding.',
+        ],
       },
     ],
   },
@@ -2161,6 +2250,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'core !yielded|offended holds',
         text: 'So the point itself may have merit, and you’d still have me wait.',
       },
+      { when: '!core|offended|conceded', text: 'It does matter. I don’t raise these things lightly.' },
     ],
   },
   ownItem: {
@@ -2230,7 +2320,7 @@ export const statements: Record<string, IntentScript> = {
         next: 'none',
         text: [
           'Thanks for not pushing. It was before this team, and it went badly for me.',
-          '[Nods slowly] I think I would tell you, if you asked me straight.',
+          '[Nods slowly] That’s kind. There’s a story behind it, and not a happy one.',
         ],
       },
       { when: '!disclosed', text: 'Thanks. It’s easier when I’m not being pushed.' },
@@ -2345,6 +2435,11 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'hurt',
         text: ['Good. I’ll be keeping my own account as well.', 'Do. I’ll be replying to it.'],
       },
+      {
+        when: 'offended after:coldWriting !yes|assent',
+        emotion: 'hurt',
+        text: 'Either way, I’ll be keeping my own account.',
+      },
     ],
   },
   callBluff: {
@@ -2415,6 +2510,13 @@ export const statements: Record<string, IntentScript> = {
       'Good. I’ll write up the rollback plan and send it to you.',
       'Thanks. I’ll get the fix moving today.',
       'Leave it with me. I’ll sleep better with a rollback.',
+      {
+        when: 'concluded',
+        text: [
+          'Thanks. You’ll have the rollback plan as soon as it’s written.',
+          'Will do. I’ll sleep better for it.',
+        ],
+      },
     ],
   },
   retractInsult: {
@@ -2445,6 +2547,69 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: '!everOffended', text: 'It’s all right. I’ve had blunter.' },
+    ],
+  },
+  teamReminder: {
+    kind: 'remark',
+    emotion: 'puzzled',
+    patterns: [
+      'we_all|all_of_us|as_a_team|everyone mindful|aware|considerate|conscious !@finish !@interrupt',
+    ],
+    examples: [
+      'Maybe we could all be a bit more mindful',
+      'We could all try to be more aware as a team',
+      'It’s something for everyone to think about',
+      'I might send a general reminder to the whole team',
+      'All of us could be more considerate',
+      'It’s a general thing for the whole team, really',
+    ],
+    lines: [
+      {
+        when: '!core',
+        text: [
+          'A note for the whole team, then. I can’t tell what my share of it is.',
+          'If it’s everyone, I’m not sure why I get a private showing.',
+        ],
+      },
+      {
+        when: 'core',
+        text: [
+          'You say all of us, but I’m the one in this room.',
+          'Addressed to everyone, that won’t change much. I suspect you mean me.',
+        ],
+      },
+      { when: 'conceded', emotion: 'pleased', text: 'Something general for everyone. No objection to that.' },
+      {
+        when: 'yielded',
+        emotion: 'neutral',
+        text: 'Everyone, by all means. I know my share is the biggest.',
+      },
+    ],
+  },
+  thinkItOver: {
+    kind: 'remark',
+    expectedWhen: 'core',
+    emotion: 'guarded',
+    patterns: ['have_a_think|mull_it_over|think_it_over|sleep_on_it|food_for_thought !#negated'],
+    examples: [
+      'Have a think about it',
+      'Just mull it over',
+      'Sleep on it',
+      'Maybe just bear it in mind',
+      'It’s something to think about',
+      'Food for thought, anyway',
+    ],
+    lines: [
+      'I’ll think about it. That’s not the same as a promise.',
+      'I’ll turn it over. I don’t switch off anyway.',
+      { when: '!core', emotion: 'puzzled', text: 'I’d think about it, if I knew what it was.' },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: ['I’ll keep it at the back of my mind.', 'Noted, somewhere below the migration.'],
+      },
+      { when: 'yielded', emotion: 'thoughtful', text: 'It’ll be on my mind, believe me.' },
+      { when: 'offended', emotion: 'hurt', text: 'Oh, I’ll be thinking about it.' },
     ],
   },
 };
