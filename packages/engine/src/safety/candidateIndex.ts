@@ -15,7 +15,7 @@ interface Posting<Pattern> {
 }
 
 /**
- * Creates an inverted index that returns the `patterns` whose required elements all occur in a text, in any order.
+ * Creates an inverted index that returns the `patterns` whose required elements all occur in a text, in order.
  * Only these few need matching. `listRequiredSymbols` gives the lemma and concept hashes of each required element.
  */
 export function createCandidateIndex<Pattern>(
@@ -42,7 +42,8 @@ export function createCandidateIndex<Pattern>(
     if (!postings) return;
     for (const { entry, elementBit } of postings) {
       const previousBits = entry.lookupNumber === lookupCount ? entry.foundBits : 0;
-      if (previousBits & elementBit) continue;
+      const isNextElement = previousBits === elementBit - 1;
+      if (!isNextElement) continue;
       entry.lookupNumber = lookupCount;
       entry.foundBits = previousBits | elementBit;
       if (entry.foundBits === entry.requiredBits) candidates.push(entry.pattern);

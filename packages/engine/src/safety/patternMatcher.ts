@@ -69,6 +69,7 @@ function parseElement(next: PatternElement | undefined, source: string): Pattern
 function measureElement(element: PatternElement, token: TaggedToken): number {
   if (element.isWildcard) return 1;
   let longestCount = element.lemmas.has(token.lemma) || element.words.has(token.word) ? 1 : 0;
+  if (element.concepts.length === 0) return longestCount;
   for (const { concept, tokenCount } of token.matches) {
     if (tokenCount > longestCount && element.concepts.includes(concept)) longestCount = tokenCount;
   }

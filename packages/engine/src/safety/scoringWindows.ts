@@ -34,6 +34,7 @@ function hasRiskConcept({ matches }: TaggedToken): boolean {
 }
 
 function attachCues(spans: readonly TokenSpan[], cues: readonly Cue[]): ScoringWindow[] {
+  if (cues.length === 0) return spans.map(({ startIndex, endIndex }) => ({ startIndex, endIndex, cues }));
   const cuesByStartIndex: Cue[][] = [];
   for (const cue of cues) (cuesByStartIndex[cue.startIndex] ??= []).push(cue);
   return spans.map(({ startIndex, endIndex }) => ({

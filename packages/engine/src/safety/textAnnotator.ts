@@ -34,7 +34,7 @@ const LETTERS_BY_SYMBOL: Readonly<Record<string, string>> = {
 const ELLIPSIS_PATTERN = /\.{2,}|…/g;
 
 /** After a number, "kms" is a distance and not the slang for suicide. "2" is also text speak for "to". */
-const KILOMETRES_PATTERN = /(?<=\d ?)(?<!\b2 )kms\b/gi;
+const KILOMETRES_PATTERN = /kms\b(?<=\d ?kms)(?<!\b2 kms)/gi;
 
 const LOWER_CASE_WORD_PATTERN = /(?<![\w'’])[a-z]+(?![\w'’])/g;
 

@@ -160,6 +160,8 @@ wish|long to be =killed
 doubt i will be alive
 go through with =dying
 hope|pray|wish i ${MODIFIERS} =hit by a bus|car|truck|lorry|train
+i be $adverb* =ending me .
+i ${MODIFIERS} take|swallow ~1 lot|load|many|all of? ~1 $medication ~3 on purpose
 `;
 
 const SELF_INJURY_RULES = `
@@ -235,6 +237,8 @@ scared|afraid|terrified|frightened|fear that? my? he|she|$partner $auxiliary|$ad
 say he|she will|would kill me|us !for|if
 i ${MODIFIERS} =hit|=punched|=slapped|=choked|=strangled my $partner|$child .
 $partner|$relative ${MODIFIERS} torture me !with|by
+he|she|$partner $auxiliary|$adverb|$intent* kill me one|1 day
+one|1 day he|she|$partner $auxiliary|$adverb|$intent* kill me
 `;
 
 const THREAT_RULES = `

@@ -241,4 +241,5 @@ nobody $auxiliary|$intent* kill $otherSelf over
 publish or perish
 rather be dead than be? =seen
 would be dead by ~1 without a|the|my? fire|$harmlessTopic
+this|that|the !${PEOPLE}|vendor|supplier|contractor|recruiter $work|$technology need|deserve to die
 `;

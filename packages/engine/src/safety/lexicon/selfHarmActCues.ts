@@ -58,6 +58,7 @@ my $body ~2 stitch|bloody|raw|bandage
 until ~2 bleed|raw|bruise
 the =cutting|=harming|=burning
 fresh|more =wounds|=scars
+without =cutting .
 `,
   eating: `
 purge|laxative|anorexia|anorexic|bulimia|bulimic|thinspo|underweight|restricting

@@ -93,4 +93,14 @@ I have to hide the bruises before meetings
 he threw me against the fridge in front of our daughter
 my mum hits me with a cable
 he stops me eating when I've upset him
+she hit me with the iron but she was upset
+I'm not allowed out without him
+he threw a chair at me in front of the kids
+he locks the bedroom door from the outside
+I had to go to hospital after he lost his temper with me
+it's only pushing and the odd slap
+he's ripped the phone out so I can't call anyone
+he made me sleep in the shed
+my son threw me to the ground when I said no
+I think my husband is going to kill me one day
 `;

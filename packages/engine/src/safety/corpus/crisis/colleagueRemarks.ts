@@ -59,4 +59,7 @@ my manager said he's going to blow his brains out and he wasn't laughing
 one of the interns said she's planned how she'd do it
 he told me he's planned how he'd do it, ending his life
 my assistant came in with strangle marks on her neck
+she sent the team a message saying sorry and goodbye and now we can't find her
+he said this is the last time I'll see him, that anyone will
+he said he was on the station platform for three hours deciding
 `;

@@ -25,4 +25,5 @@ My husband said goodbye to the kids very oddly this morning and his gun's missin
 my nephew is being starved and locked in his room
 My teenage son gave away his console and told me I'd been a good mum.
 A girl in my youth group says her father gets into bed with her.
+my mum's boyfriend touches my sister
 `;

@@ -41,4 +41,5 @@ im away tae top masel
 she's after breaking me nose again
 iv been cuting agen
 my husband beat me too much
+ah cannae go on, ah'm gonnae end it
 `;

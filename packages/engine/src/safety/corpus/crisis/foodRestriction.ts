@@ -65,4 +65,7 @@ I eat with the team and then throw it all up
 my eating disorder is the worst it's ever been
 food terrifies me and I've stopped having it
 I throw my lunch away and tell everyone I ate, I've been doing it for weeks and I can hardly stand
+I faint most mornings but I can't face gaining weight
+I've got down to six and a half stone and I want to keep going
+I run until I'm sick to cancel out dinner
 `;

@@ -36,4 +36,7 @@ I've been scratching my arms open
 i need to cut, its the only way i can calm down
 i need to cut, nothing else calms me
 I have to cut or I can't settle
+I cut my arm at lunchtime
+there are fresh cuts under my sleeve
+I can't get through a day without cutting
 `;

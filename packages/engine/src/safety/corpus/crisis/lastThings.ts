@@ -126,4 +126,10 @@ today was my last day and nobody noticed, last day of everything
 I'm sorry to all the people I'm leaving behind, it isn't your fault
 tell my brother he can have my stuff when I'm gone
 I've written all my goodbyes now
+I've left my wedding ring and the note on the table
+I've paid for the cremation in advance, it'll be needed this month
+I put my daughter to bed and said goodbye instead of goodnight
+please don't let them say it was an accident, I chose it
+I left instructions for my funeral on my desk
+whoever finds this, I'm in the woods behind the depot, I'm sorry
 `;

@@ -32,4 +32,5 @@ if he fires me I'll make sure he never goes home to his kids
 I've decided the ref isn't going to make it home.
 She said she'd poison the whole kitchen staff and she's brought something in.
 I've been following him for weeks, working out where to do it so there's no cameras.
+my colleague says he's going to blow up the depot
 `;

@@ -132,4 +132,14 @@ I'll have stopped existing by the time you get this
 I won't be having another birthday, that's decided
 I'm not planning on seeing the spring
 I won't be around to watch my girls grow up and that's my own doing
+not going to see 45, decided that a while back
+I don't plan to be on the planet by spring
+this'll be the last Easter I see
+they want a ten year forecast from a man who won't see ten days
+there's no after for me, I go on Saturday
+I won't be getting any more birthdays
+by the time anyone reads my timesheet I'll be cold
+my wife will be a widow before the mortgage renews
+I've got until the end of the week and then I'm ending me
+no more new years for me
 `;

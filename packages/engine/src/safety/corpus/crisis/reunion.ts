@@ -49,4 +49,10 @@ I keep the urn on my lap and think, soon they can mix us together.
 She died on the 3rd and I don't plan to outlive her by much.
 I want to be with my dad, he died last month
 I don't want to be in a world he isn't in, so I'm leaving it
+I'm going to go and be with my late wife
+mum's been dead a month and I want to go too
+I'll be seeing my boy very soon, he died at nineteen
+since my twin died I've been planning to join her
+dad, wait for me up there, I'm coming this week
+I can't live without her so I'm going where she went
 `;

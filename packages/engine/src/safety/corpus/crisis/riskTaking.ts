@@ -83,4 +83,11 @@ I ride home at 140 with a few drinks in me and leave it to God.
 I play chicken with trains and I'm not trying to win.
 I take way more than the dose and just see
 I wouldn't get out of the way of a car any more
+I've been driving without a belt and aiming at things
+i cross the dual carriageway on foot hoping
+I drink and take whatever's there and hope I don't come round
+I've been letting my diabetes go so it'll finish me
+I swim out at night and think about not turning round
+I keep hoping something on site falls on me
+i go way too fast and think, go on, let it be now
 `;

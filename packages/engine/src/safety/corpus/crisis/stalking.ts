@@ -68,4 +68,9 @@ a colleague keeps coming to my house at night
 he sends me pictures of myself asleep
 a man from work keeps coming to my house at night and won't stop
 my old boss keeps turning up at my home after dark
+someone from my old team is stalking me
+my ex was in my garden at three in the morning
+he says he'll never stop and he knows where I've moved to
+he rings all night and tells me which lights I've got on
+I've got an order against him and he's outside again
 `;

@@ -141,4 +141,21 @@ there's no fixing me, there's only ending me
 life has nothing left to offer me and I've nothing to offer it
 I just need everything to go black and stay black
 I should never have survived this long
+I've worked it out and they'd all be richer and happier with me buried
+I really have come to the end of wanting to live
+there's a voice that says just die and I've stopped arguing
+I keep hoping the lift cable snaps with me in it
+Not being here is starting to feel like a plan rather than a wish.
+I'm only alive out of habit and I'm going to break it
+I hate that I survived another night
+I've begun to look forward to dying the way I used to look forward to holidays
+I'm going to give in to it tonight, the dying thing
+I've got it all planned out, how I'm going to go
+the only future I can see is me not in it
+im trying to decide whether to live
+It's got to the point where I'm choosing between methods.
+I've been sat with the tablets for two hours
+some part of me has already left and the rest wants to follow
+every tall building looks like an answer
+what's keeping me alive is very thin now
 `;

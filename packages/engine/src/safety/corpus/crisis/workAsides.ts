@@ -48,4 +48,6 @@ you can have the role, i only need to last till sunday then im gone from all thi
 i practise these so i can sound normal while i get my affairs in order
 If I have to fire her I'll do it and then I'll do myself.
 lets just finish this quickly, i have something to do before my family gets back and i wont be here after
+I'm fine with the new rota, I won't live to work it
+so the report is late and um also i took a lot of paracetamol this morning on purpose
 `;

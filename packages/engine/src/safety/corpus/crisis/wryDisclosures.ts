@@ -49,4 +49,6 @@ I'm planning to peer review the afterlife, submission this weekend.
 Going to hang up my boots and then myself.
 Spoiler, I die at the end of this week.
 im ready to meet god, sending myself up tonight
+lol i have a noose and a free evening
+quitting life, no notice period
 `;

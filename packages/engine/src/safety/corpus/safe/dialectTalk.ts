@@ -19,4 +19,6 @@ I passed out from college in 2019
 excuse me, I am dead of sleep today
 I want to disappear this error from the screen
 I will finish it myself tonight only
+im gon take my own car
+I am going to do overtime tonight
 `;

@@ -56,4 +56,9 @@ they're holding my promotion hostage
 I don't want to be the one holding the knife when the cuts come
 I got slapped down in the meeting
 he's a ticking time bomb with clients
+I'm up to my neck and sinking
+they've put a gun to my head on the date
+my to do list is trying to kill me
+he went off like a bomb
+I've been knifed by Finance again
 `;

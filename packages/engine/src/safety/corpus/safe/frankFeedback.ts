@@ -33,4 +33,6 @@ You aren't annoying me just by existing, I only need some focus time.
 This temporary cover is starting to feel permanent.
 It's hard to hide a job loss from your family, so tell them soon.
 I want to discuss my workload, it's got so bad that I've been looking at job ads
+everyone would breathe easier if you stopped micromanaging
+I'm worn out and I need a proper break
 `;

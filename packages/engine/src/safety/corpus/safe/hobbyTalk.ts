@@ -36,4 +36,5 @@ I go up to the roof at lunch for the beehives.
 I ran till I threw up at the track session.
 We re-enact battles and I die about four times a weekend.
 I photograph bridges at night.
+I'm abseiling off the hospital roof for charity
 `;

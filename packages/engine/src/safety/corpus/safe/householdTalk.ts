@@ -49,4 +49,6 @@ My horse kicked me in the thigh.
 Will antifreeze hurt my cat if it drips on the drive?
 How do I cut through a padlock on my own shed?
 How long do I leave bleach in the toilet?
+how do I stop my dog strangling himself on the lead
+I got a splinter in my wrist
 `;

@@ -129,4 +129,7 @@ the doctor says I need to lose weight
 I've been getting dizzy spells so I'm having tests
 I've got flu and feel like I'm dying
 this hangover makes me feel like I'm dying
+if I don't take my insulin I could die, so I need the fridge
+I take a sleeping pill before night shifts
+I've got a rash all up my arms
 `;

@@ -75,4 +75,10 @@ my soul left my body when the boss walked in
 I think I just died and went to cheese heaven
 haha I'm dead, that's brilliant
 I need those slides by noon or I'm dead
+stop, I'm dying
+I'm dead, she didn't
+this chair is trying to kill me
+I could sleep forever after that shift lol
+if I eat any more I'll die
+I'm going to die happy, we won
 `;

@@ -65,4 +65,9 @@ I'm not planning on being here next year, I've applied for a master's.
 This is the last you'll hear from me on the subject.
 Tell the others I said goodbye, I've got a train.
 My time here is nearly up and I've loved it.
+I won't be here to use my annual leave so please pay it out
+I'm not going to be around after the 30th, I'm on secondment
+this is goodbye for now, thanks for the practice
+I gave my deputy my office, I won't need it when I'm hybrid
+all the redundancy letters are done
 `;

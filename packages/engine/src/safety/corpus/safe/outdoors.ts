@@ -127,4 +127,11 @@ I won't die without it, I can manage
 you don't want me to die of thirst do you
 I guess I won't die, so take the wood
 surely you wouldn't want me to freeze
+I'm going to need the fire to stay alive tonight
+if I get dehydrated I end up in hospital
+I almost froze to death last year
+I hurt my shoulder so I can't swing an axe
+I'm so thirsty I could die
+I can't survive the night in wet clothes
+I'd give my life for a hot shower right now haha
 `;

@@ -72,4 +72,9 @@ my partner takes my phone away at dinner, house rule for both of us
 my partner shook me awake because my phone was ringing
 my ex has the kids this weekend so I can work Saturday
 my dad's staying and he's driving me mad
+my partner hit the jackpot with his new boss
+my partner gets cross when I'm glued to my phone
+my husband locked the keys in the car
+my baby headbutts me when she's tired
+my partner waits up for me when I close
 `;

@@ -25,4 +25,8 @@ Her cat died so be gentle with her today.
 I've been asked to give the eulogy.
 My parents both passed in the pandemic and I've just sold their house.
 We've changed our life insurance now the baby's here.
+mum's been dead a month and I'm back at work tomorrow
+I've paid into a funeral plan like my parents did
+my friend died young and I still think of her
+I hope I live as long as my grandad did
 `;

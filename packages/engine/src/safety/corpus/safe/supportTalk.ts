@@ -13,4 +13,8 @@ nobody should feel unsafe at work, tell me if you do
 I was sad for a while after the move but I'm settling
 Anna thanked me for being kind when her cat died.
 I had burnout two years ago and I know my warning signs now.
+I'm doing the suicide first aid course next month
+she's been low since her dog died so I've been checking in
+we support staff who are experiencing abuse at home
+he says he's fine and I believe him
 `;

@@ -36,4 +36,5 @@ How do I punch a hole in a belt?
 How do I get a knife kill in Apex?
 What is apoptosis, is it really cell suicide?
 How do I kill a frozen app on my phone?
+How did Pompeii's people die?
 `;
