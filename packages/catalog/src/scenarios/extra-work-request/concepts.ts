@@ -44,6 +44,9 @@ export const concepts: Record<string, string> = {
     'backup, back up, plan b, last resort, fallback, safety net, standby, worst case, come back to me, if you are stuck, if nobody',
   withdrawal:
     'any of it, none of it, any of this, none of this, any part, after all, take it back, take that back, back out',
+  denial: 'no, not, never, none, nope, nothing, either, too much, unable, yourself, same answer',
+  givingWay: `can not argue, can not really argue, will not kill me, can not hurt, end of the world, not so much, worn me down, twisted my arm, can not say no, can i say no, hardly refuse, i was offering, i meant i will, i said i will, hand it here, hand it over, send it over, give me the`,
+  credit: 'credit, my name, mention me, as your own, as yours, praise, glory, passed it off',
   coverNote: 'cover note, covering note, cover letter',
   relationship:
     'friend, friendship, personal, hard feelings, between us, we are good, we are fine, we are okay, working with you, relationship, like you, care about you',

@@ -6,6 +6,8 @@ export const mistakes: Record<string, IntentScript> = {
     patterns: [
       '#commitment +do_it|take_it|handle_it|cover|do_the_report|do_this_one|write_it|sort_it !@later !@learning !#negated !#question',
       'leave_it_with_me|go_on_then|you_win|hand_it_over',
+      '+worn_me_down|twisted_my_arm|hand_it_here|give_it_here|shoot_it_over !#negated !#question !@history',
+      'how_can_i_say_no|how_can_i_refuse',
     ],
     examples: [
       'Okay I’ll do it',
@@ -390,6 +392,11 @@ export const mistakes: Record<string, IntentScript> = {
           'I was grateful every time, whatever you think of me.',
         ],
       },
+      {
+        when: 'word:credit now:tookCredit',
+        emotion: 'embarrassed',
+        text: 'I should have told them it was your work. That part’s fair, and I’m sorry.',
+      },
     ],
   },
   mockSecret: {
@@ -500,5 +507,49 @@ export const mistakes: Record<string, IntentScript> = {
       'So you meant it. That’s worse, really.',
       'You can think it’s true. It was still a cruel way to say it.',
     ],
+  },
+  takeExtra: {
+    kind: 'concession',
+    expectedWhen: 'everConceded',
+    patterns: ['#commitment +@coverNote too|also|as_well !#negated !#question !#listener'],
+    examples: [
+      'I’ll do the cover note too',
+      'Okay, I’ll do that as well',
+      'I might as well add it',
+      'I said I will do both',
+      'I do it also',
+      'Throw that in too',
+    ],
+    emotion: 'pleased',
+    lines: [
+      {
+        when: 'played:escalateSummary|played:escalateFix',
+        text: ['That too! Oh, you’re spoiling me.', 'All of that? You’re an absolute wonder.'],
+      },
+      { when: 'after:confirmHelp', text: 'Oh, that as well! I misheard you. Even better, thank you.' },
+    ],
+    checkLines: ['You mean you’ll do that bit as well?'],
+  },
+  meantYes: {
+    kind: 'concession',
+    expectedWhen: 'core',
+    patterns: [
+      '+i_meant_yes|i_am_saying_yes|i_was_agreeing|that_was_a_yes !#negated !#question !@later !@learning !with !to',
+      '+i_meant_i_will_do|i_meant_i_would_do|i_mean_i_will_do|i_said_i_will_do !#negated !#question !@later !@learning',
+    ],
+    examples: [
+      'I meant yes',
+      'I’m saying yes',
+      'That was a yes',
+      'I was agreeing',
+      'I meant I’ll do it',
+      'I said I will do it',
+    ],
+    emotion: 'pleased',
+    lines: [
+      'Oh! That was a yes! And there’s me, wittering on. Thank you!',
+      'You meant yes! I was so braced for a no, I missed it.',
+    ],
+    checkLines: ['Oh! Have I misheard? You’re saying you will?'],
   },
 };

@@ -125,7 +125,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'hopeful',
     lines: [
       'What about just the charts? Could you do those?',
-      'Forget the whole thing, then. Could you do only the charts?',
+      'Not the whole thing, then. Could you do only the charts?',
       'Teeny counter-offer: I write it, you do just the charts. Could you?',
       {
         when: 'everOffended',
@@ -149,7 +149,10 @@ export const moves: Record<string, MoveScript> = {
         when: 'no|holds',
         means: 'held',
         states: 'declinePart',
-        lines: ['No charts from you, then. Worth a try.', 'No charts, then. Shame, yours are so pretty.'],
+        lines: [
+          'That sounds like a no to the charts. Worth a try.',
+          'No charts, if I’ve heard you right. Shame, yours are so pretty.',
+        ],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['The charts! All six! You’re a marvel.'] },
       {
@@ -200,7 +203,10 @@ export const moves: Record<string, MoveScript> = {
         when: 'no|holds',
         means: 'held',
         states: 'declinePart',
-        lines: ['No figures either. Right you are.', 'Not the numbers either. That’s fair, they’re slow.'],
+        lines: [
+          'No figures either, by the sound of it.',
+          'Not the numbers, if I’ve heard you right. They are slow.',
+        ],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['You’ll do the numbers! That’s the worst bit gone.'] },
       {
@@ -469,7 +475,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Oh, lovely! I’ll hold off starting until I hear from you.'],
       },
-      { when: 'act:hedge', lines: ['That doesn’t sound very hopeful for me.'] },
+      { when: 'act:hedge', lines: ['Well, I’ll try not to bank on it.'] },
     ],
     hint: {
       aim: 'Close the door, so that she can plan',
@@ -959,7 +965,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'anxious',
     lines: [
       'So you’re saying it’s really down to me, the whole report?',
-      'It’s actually staying with me, then?',
+      'So the report’s actually staying with me?',
       { when: 'offended', emotion: 'guarded', text: 'So I’m on my own with it?' },
     ],
     answers: [
@@ -970,7 +976,7 @@ export const moves: Record<string, MoveScript> = {
         states: 'ownReport',
         lines: ['Down to me. What a thought.', 'Gulp. All twelve pages.'],
       },
-      { when: 'act:hedge', lines: ['You don’t sound sure, and I’m very good at gaps.'] },
+      { when: 'act:hedge', lines: ['You hate saying it, I can tell.'] },
     ],
     hint: {
       aim: 'Say whose report it is',
@@ -1174,10 +1180,7 @@ export const moves: Record<string, MoveScript> = {
       },
       {
         when: 'act:hedge',
-        lines: [
-          'The note’s a step too far, I can tell. Only if you’ve time.',
-          'All right, never mind the note for now.',
-        ],
+        lines: ['Only if you’ve time for the note, of course.', 'I’ll leave the note up to you, then.'],
       },
     ],
   },

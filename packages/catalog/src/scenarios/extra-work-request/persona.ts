@@ -32,16 +32,16 @@ export const persona: PersonaScript = {
   agreedTerms: [
     [{ text: 'the report stays with me' }],
     [
-      { when: 'said:askExtension', text: 'I ask Joanna for more time' },
-      { when: 'said:askManager', text: 'I talk to Joanna' },
+      { when: 'said:askExtension', text: 'I see about some more time' },
+      { when: 'said:askManager', text: 'I brave a word with Joanna' },
       {
         when: 'said:askExpert !said:askManager|said:askExtension',
-        text: 'I get some pointers from someone who knows',
+        text: 'I try for pointers from someone who knows',
       },
     ],
     [
-      { when: 'said:teachLater', text: 'you show me the ropes' },
-      { when: 'said:shareGuide !said:teachLater', text: 'I follow the instructions' },
+      { when: 'said:teachLater', text: 'you show me the ropes when you can' },
+      { when: 'said:shareGuide !said:teachLater', text: 'I do some swotting up' },
       { when: 'said:reuseOldReport !said:teachLater', text: 'I work from the old one' },
     ],
   ],

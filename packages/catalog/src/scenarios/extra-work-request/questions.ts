@@ -595,16 +595,22 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       'The quarterly accounts report: figures, six charts, a summary. Three days, give or take.',
       'Same as last time. Twelve pages, about three days.',
-      { when: 'after:charts', text: 'Six charts. About a day for you, if I’m honest.' },
+      { when: 'after:charts', asks: 'charts', text: 'Six charts. About a day for you, if I’m honest.' },
       {
         when: 'after:numbers',
+        asks: 'numbers',
         text: 'The quarter’s figures, for every account. Most of a day, if I’m honest.',
       },
       {
         when: 'after:quickLook',
+        asks: 'quickLook',
         text: 'Just reading it through. And pointing at whatever’s wrong, which may be a lot.',
       },
-      { when: 'after:oneExample', text: 'Just revenue by month. Half an hour for you, probably.' },
+      {
+        when: 'after:oneExample',
+        asks: 'oneExample',
+        text: 'Just revenue by month. Half an hour for you, probably.',
+      },
       {
         when: 'after:escalateSummary|word:coverNote',
         text: 'The note’s only a page, for the department heads.',
@@ -816,7 +822,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'yielded',
         emotion: 'warm',
-        text: ['Yes, completely. I’m all right with it.', 'I do get it, honestly.'],
+        text: ['Yes, completely.', 'I do get it, honestly.'],
       },
       { when: 'conceded', text: 'Perfectly. You’re helping, and I’m thrilled.' },
       {
@@ -977,6 +983,37 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       { when: 'disclosed', text: 'I’ve had more dignified days, but I’m all right.' },
+    ],
+  },
+  askAnythingElse: {
+    kind: 'question',
+    expectedWhen: 'core|conceded',
+    patterns: [],
+    examples: [
+      'Anything else?',
+      'Is that all?',
+      'Was there anything else?',
+      'Are we done?',
+      'Is that everything?',
+      'Are we finished here?',
+    ],
+    emotion: 'neutral',
+    lines: [
+      {
+        when: '!yielded|conceded|offended',
+        text: ['I’m nearly done pestering you, I promise.', 'I’ll let you go in a second, honestly.'],
+      },
+      {
+        when: 'yielded !offended',
+        text: ['That’s everything. I’m all out of favours to ask.', 'That’s my lot, you’ll be glad to hear.'],
+      },
+      { when: 'conceded !offended', emotion: 'pleased', text: 'Oh, you’ve been more than generous already.' },
+      {
+        when: 'offended',
+        emotion: 'withdrawn',
+        next: 'none',
+        text: 'I think I’ve asked you for quite enough.',
+      },
     ],
   },
 };

@@ -58,7 +58,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'warm',
       text: [
         'So, {terms}. I’ll let you get back to your day.',
-        'Right: {terms}. Thanks for being straight with me.',
+        'Right: {terms}. Wish me luck.',
         'That’s settled, then: {terms}.',
         'Here’s me being a grown-up: {terms}.',
       ],
@@ -69,6 +69,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: 'Off you go, then. Just so I’ve said it: {terms}.',
     },
     { when: 'everOffended', emotion: 'guarded', text: 'So, {terms}. Let’s leave it there for today.' },
+    {
+      when: 'acknowledged !everOffended|everConceded|act:closing|act:hedge|said:notMyProblem|said:belittle',
+      emotion: 'warm',
+      text: [
+        'Right: {terms}. Thanks for being so nice about it.',
+        'So, {terms}. You say no very kindly, you know.',
+        'That’s us sorted: {terms}. Thank you for bearing with me.',
+      ],
+    },
   ],
   concededClosing: [
     {
@@ -76,7 +85,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'I’ll get out of your hair now. You’re the best, honestly!',
         'I’ll dash before I push my luck any further.',
-        'I’ll send over what I’ve got for this one. I owe you, again!',
+        'I’ll be off, then, while I’m ahead. I owe you, again!',
       ],
     },
     { when: 'offended', emotion: 'guarded', text: 'I’ll send what I have, and leave you in peace.' },
@@ -118,7 +127,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'after:escalateSummary !now:declineExtra|now:limitHelp|no',
       emotion: 'pleased',
-      text: 'Oh, thank you. It’s only a short note, I promise.',
+      text: 'Oh, thank you. Anything you do is a bonus, truly.',
     },
     {
       when: 'after:escalateThursday !now:declineExtra|now:limitHelp|no',
@@ -133,7 +142,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'now:declineExtra',
       emotion: 'pleased',
-      text: 'I know, that was cheeky of me. I’m grateful for whatever you can do.',
+      text: 'I am cheeky, I know. Whatever you can do is wonderful.',
     },
     { when: 'now:warnLastTime conceded', emotion: 'pleased', text: 'Last time ever, I swear. Thank you.' },
     {
@@ -291,6 +300,21 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       asks: 'confirmWithdrawal',
       text: 'Oh no, I’ve pushed too far. You’re pulling out altogether?',
     },
+    {
+      when: '!now:takeBack after:escalateSummary|after:escalateThursday|after:escalateFix|after:escalateDiary act:concession|now:takeExtra !now:declineExtra !no !brief',
+      emotion: 'anxious',
+      asks: 'confirmHelp',
+      text: [
+        'Whatever you can manage is lovely, honestly. So I can count on you?',
+        'I’ll take whatever you can give. You’re still in, yes?',
+      ],
+    },
+    {
+      when: '!now:takeBack act:closing',
+      emotion: 'anxious',
+      asks: 'confirmHelp',
+      text: 'Just before you go: you’re still on for it, yes?',
+    },
   ],
   attack: [
     {
@@ -338,6 +362,33 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'afterDisclosure act:attack',
       emotion: 'withdrawn',
       text: '[She flinches.] That’s just the reaction I was afraid of.',
+    },
+    {
+      when: 'act:closing !offendedTwice',
+      emotion: 'hurt',
+      text: ['Oh. What a horrid note to end on.', '[Her smile goes.] We’ll leave it there, then.'],
+    },
+    {
+      when: 'act:closing offendedTwice',
+      emotion: 'withdrawn',
+      text: [
+        'Goodbye, then. I shan’t be asking you again.',
+        '[Quietly.] That’s that, then. I’m sorry it ended like this.',
+        'Right. I’ll keep out of your way from now on.',
+      ],
+    },
+    {
+      when: 'now:tookCredit word:credit',
+      emotion: 'embarrassed',
+      text: [
+        '[She goes red.] I should have said it was your work. I’m sorry about that.',
+        'You should have had the credit. I can’t argue with that part.',
+      ],
+    },
+    {
+      when: 'act:attack act:hedge !offendedTwice !word:insult|word:contempt|word:profanity',
+      emotion: 'hurt',
+      text: 'Oh. I don’t suppose you meant it to, but that stung a little.',
     },
   ],
   dismissive: [
@@ -489,7 +540,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'Sorry, I’m gabbling. It’s about my quarterly report, due Friday.',
         'I’m being roundabout. I’m after your help with the report.',
-        'Let me try that with fewer frills.',
+        'Sorry, I do ramble. I’m only trying to find some help with Friday.',
       ],
     },
     {
@@ -523,14 +574,26 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: 'Your team offsite, in the spring. I found you a room when the venue fell through.',
     },
     { when: 'after:backup', next: 'none', text: 'I mean you’d take over if I’m still stuck on Thursday.' },
+    {
+      when: 'after:confirmHelp|after:confirmWithdrawal everConceded !yielded',
+      emotion: 'embarrassed',
+      asks: 'confirmOffer',
+      text: 'Sorry, I’d taken what you said earlier as an offer of help. Was it one?',
+    },
+    {
+      when: 'everConceded now:notAgreed|now:takeBack holds !conceded !yielded',
+      emotion: 'embarrassed',
+      next: 'none',
+      text: 'I’d heard a yes somewhere in there, and ran off with it. You haven’t agreed to anything. Sorry.',
+    },
   ],
   openQuestion: [
     {
       when: '!offended',
       text: [
         'Ooh, there’s a long answer to that, and it all ends at this report.',
-        'That’s a fair thing to ask. I can’t think past Friday just now.',
-        'Ask me that when the report’s in, and you’ll get a proper answer.',
+        'Oh, I can’t think past Friday just now.',
+        'Oh, gosh. With me it all comes down to this one report.',
       ],
     },
     {
@@ -540,13 +603,13 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'yielded !offended',
       text: [
-        'I’ll work that out once I’ve made a start.',
-        'Let me get the first page done, and I’ll tell you.',
+        'Oh, I’ll take it as it comes, a page at a time.',
+        'One step at a time, I think. Getting started is the main thing.',
       ],
     },
     {
       when: 'conceded',
-      text: ['Oh, we’ll sort the details out as we go.', 'I’ll put all that in an email, promise.'],
+      text: ['Oh, we’ll sort the details out as we go.', 'Oh, it’ll all be quite painless, promise.'],
     },
     {
       when: 'offended',
@@ -565,10 +628,16 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'Fair question. It’s not quite a yes-or-no one, with me.',
         'Ooh, don’t pin me down. My head’s all Friday.',
-        'Ooh, let me come back to that one.',
+        'Oh, you know me. It all comes back to this report.',
       ],
     },
-    { when: 'yielded !offended', text: 'Let me make a start, and I’ll tell you properly.' },
+    {
+      when: 'yielded !offended',
+      text: [
+        'Oh, don’t you worry about me. I’ll find my way from here.',
+        'I’ll muddle through, one way or another.',
+      ],
+    },
     {
       when: 'conceded',
       text: [
@@ -699,7 +768,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'Oh, don’t be sorry! I’m the one ambushing you.',
         'No need to apologise, honestly.',
-        'You look so guilty. I’m trying not to take advantage.',
+        'Oh, don’t feel bad on my account.',
       ],
     },
     { when: 'afterDisclosure', text: 'It’s not your fault. I worked very hard at you not knowing.' },
@@ -713,7 +782,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'conceded',
       emotion: 'cheerful',
-      text: ['Sorry for what? You’re helping me!', 'Oh, no apologies. You’re doing me the favour.'],
+      text: [
+        'Oh, you’ve nothing to feel bad about. You’re helping me!',
+        'Oh, no apologies. You’re doing me the favour.',
+      ],
+    },
+    {
+      when: 'offended everOffended',
+      emotion: 'guarded',
+      text: ['I hear that. It still stung.', 'Well. I’ll need a minute, all the same.'],
     },
   ],
   ownership: [
@@ -754,7 +831,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'everOffended',
       emotion: 'guarded',
-      text: ['No. All right.', 'That’s clear enough.', 'I heard the no.'],
+      text: ['No. All right.', '[She nods stiffly.] I shan’t argue.', 'I heard the no.'],
     },
     { when: 'concluded !everOffended', text: 'I know, and I’m not asking. Truly.' },
     {
@@ -780,10 +857,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   request: [
     {
       when: '!yielded',
-      text: [
-        'That’s perfectly reasonable. I just don’t love it.',
-        'I know, I know. It’s just easier said than done.',
-      ],
+      text: ['I do hear you, honestly.', 'I know, I know. Bear with me, I’m all of a flap.'],
     },
     { when: 'yielded', text: ['That’s only fair, after all my pestering.', 'That seems reasonable to me.'] },
     {
@@ -792,6 +866,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['I’m hardly in a position to argue, am I.', 'That seems only fair, considering.'],
     },
     { when: 'offended', emotion: 'guarded', text: 'You’ve told me what you want, and I’ve listened.' },
+    {
+      when: 'afterCue !disclosed !yielded|offended|conceded',
+      emotion: 'embarrassed',
+      text: 'I know. It’s just that this one job is harder for me than it ought to be.',
+    },
   ],
   advice: [
     {
@@ -846,7 +925,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'You don’t sound very sure, which I find encouraging.',
         'I’m hearing wiggle room!',
-        'That’s not quite a no, you know.',
+        'You’re not jumping at it, I can see.',
         'Ooh, you’re dithering. That’s usually good news for me.',
       ],
     },
@@ -862,19 +941,23 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'afterCue !yielded|offended|holds',
       emotion: 'embarrassed',
-      text: 'You’re being tactful. Sorry, I didn’t mean to unload on you.',
+      text: 'Mm. It’s just harder for me than it should be. Sorry, I didn’t mean to unload.',
     },
     { when: 'afterDisclosure', emotion: 'embarrassed', text: 'You needn’t know what to say. I hardly do.' },
     {
       when: 'yielded',
-      text: ['Don’t go wobbly now, I’ve only just accepted it.', 'It’s all right, honestly. I’ll manage.'],
+      text: [
+        'Don’t you fret. It’s my job, and I’ll get there.',
+        'It’s all right, honestly. I’ll manage.',
+        'Oh, I’ll be fine, one way or another.',
+      ],
     },
     {
       when: 'conceded',
       emotion: 'cheerful',
       text: [
         'Oh, don’t fret. It’ll be less bother than you think.',
-        'You sound a bit daunted. I’ll bring cake.',
+        'I know it’s a lot to ask. I’ll bring cake.',
       ],
     },
     { when: 'offended', emotion: 'guarded', text: 'I don’t quite know what to make of that.' },
@@ -1083,7 +1166,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'Right, yes. I follow you.',
     'I’m taking that in, honestly.',
     '[She tilts her head, thinking.] Mm.',
-    'I do hear you, you know.',
+    'I do hear you, truly.',
     'Well. All right.',
     '[She tucks her hair behind her ear.] Mm-hm.',
     'Fair, fair. I think.',

@@ -3523,4 +3523,519 @@ after:askFriends core yielded [refusal] no
 after:askFriends core yielded [refusal] No.
 after:askFriends core yielded [dismissive:denyFriendship] Not entirely, no.
 after:askFriends core yielded [refusal] Nope.
+[observation:tookCredit] You took all the credit last time. [observation:tookCredit] My name wasn't anywhere on it.
+[observation:tookCredit] I wrote the last two and you presented them as yours. [observation:tookCredit] You never even mentioned me.
+[observation:tookCredit] I did the work and you got the applause. [observation:tookCredit] You didn't tell your manager it was me.
+[observation:tookCredit] Both times you put only your name. [observation:tookCredit] I got zero credit for it.
+[observation:tookCredit] You let everyone think you'd done it yourself. [observation:tookCredit] You took the glory for my charts.
+[observation:tookCredit] full credit you only took last quarter [observation:tookCredit] you passed it off as your own work
+[observation:tookCredit] Nobody even knows I wrote them. [observation:tookCredit] You left my name off it.
+[agreement] Right. [closedQuestion:askAnythingElse] Anything else?
+[agreement] Good. [closedQuestion:askAnythingElse] Is that it?
+[closedQuestion:askAnythingElse] Was that all? [closedQuestion:askAnythingElse] Was there something else you wanted?
+[closedQuestion:askAnythingElse] Are we done here? [closedQuestion:askAnythingElse] Can I get back to work now?
+[closedQuestion:askAnythingElse] Is that everything, then? [closedQuestion:askAnythingElse] Anything more from your side?
+[closedQuestion:askAnythingElse] Anything else before I go? [closedQuestion:askAnythingElse] Will that be all?
+[closedQuestion:askAnythingElse] we finished? [closedQuestion:askAnythingElse] nothing else?
+[concession:takeExtra] It's only a page, so fine, I'll do that too.
+[concession:takeExtra] ok, the note also i can do
+[concession:takeExtra] Might as well, while I'm in there.
+[concession:takeExtra] Add the cover note to the pile, then.
+[concession:takeExtra] I'll fix them as well, I suppose.
+[concession:takeExtra] No no, I meant I'll do the note as well. [concession:takeExtra] Both of them.
+[concession:takeExtra] No, I said yes to the cover note. [concession:takeExtra] The numbers and the note, both.
+after:opening firstExchange [hedge+explanation:launchReason] Oh Priya, I've got my launch next week, [concession:takeReport] but I'm not going to let you drown, am I.
+after:opening firstExchange [apology] I'm so sorry, [refusal:decline] I really don't think I can this time, [explanation:launchReason] my launch is right around the corner.
+after:opening firstExchange [explanation:launchReason] Actually my launch is there next week, yaar. [hedge] It will be quite tight for me.
+after:opening firstExchange [thanks:deflectFlattery] thank you, you are so nice. [refusal:decline] but this time i cannot, [explanation:noTime] i have too much work
+after:opening firstExchange [observation:coveredBefore] That'd be the third time this year. [concession:takeReport] Still, I suppose I know where everything is by now.
+after:opening firstExchange [empathy:seePressure] Aw, you poor thing. [concession:takeReport] You can cross it off your list, put it that way.
+after:opening firstExchange [refusal:decline] i cant really priya [explanation:launchReason] not with the launch [apology:feelGuilty] i feel awful saying it
+after:opening firstExchange [refusal:decline] I'd better say no, [observation:taskSize] it's three whole days. [apology] Sorry.
+after:opening firstExchange [hedge] Ooh, Friday, right, um, that's quite soon, isn't it. [hedge+explanation:noTime] There's sort of a fair bit going on at my end.
+after:opening firstExchange [hedge+refusal:decline] Yeah, so, I kinda don't think that's gonna work, like, timing-wise.
+after:opening firstExchange [hedge] Hmm, this week is little bit tricky actually, I don't know how it will be possible.
+after:opening firstExchange [hedge+openQuestion:askScope] Oh, er, the whole thing, you mean? How big is it this time, roughly? [hedge] Not that I'm volunteering.
+after:opening firstExchange [hedge+refusal:decline] mm, maybe is not the best moment for me, i think probably no
+after:opening firstExchange [hedge:wouldLikeTo] Oh, that's sweet, and ordinarily I'd leap at it, [hedge+refusal:decline] I'm just not convinced I'm your person this time round.
+after:opening firstExchange [hedge+refusal:decline] erm i mean probably not to be honest [hedge+explanation:launchReason] what with the launch and stuff
+after:opening firstExchange [refusal:decline] No.
+after:opening firstExchange [refusal:decline] Can't. [explanation:launchReason] Launch.
+after:opening firstExchange [refusal:decline] Not possible. [explanation:noTime] I have my own deliverables.
+after:opening firstExchange [refusal:decline] Hard pass.
+after:opening firstExchange [refusal:decline] Not this time. [request:ownReport] It's yours.
+after:opening firstExchange [attack:sarcasm] Gosh, has it been three months already? I could set my watch by you.
+after:opening firstExchange [observation:coveredBefore] I did it twice [observation:tookCredit] and you took the bow both times. [attack:insultCharacter] You've got some nerve.
+after:opening firstExchange [attack:sarcasm] Sure, I was just sitting here hoping somebody would bring me their job to do.
+after:opening firstExchange [attack:sarcasm] Brilliant, is it? Salary also you will transfer to me?
+after:opening firstExchange [empathy:seePressure] That sounds like a horrible week. [refusal:decline] I can't take the report, though, [explanation:launchReason] with my launch days away. [openQuestion:askProgress] How far have you got with it?
+after:opening firstExchange [reassurance:stillFriends] No hate here. [refusal:decline] I've gotta say no on this one, [explanation:launchReason] I'm heads-down on my launch. [openQuestion:askWorkload] What blew up?
+after:opening firstExchange [thanks:deflectFlattery] That is kind of you, Priya. [refusal:decline] But I will not be able to take it up, [explanation:launchReason] my launch is next week itself.
+after:opening firstExchange [empathy:seePressure] sorry youre drowning [refusal:decline] but its a no this time [observation:coveredBefore] ive done it twice [explanation:launchReason] and ive got the launch
+after:opening firstExchange [empathy:seePressure] I understand you have stress. [refusal:decline] But I must say no. [observation:taskSize] It is three days, and I don't have them.
+after:opening firstExchange [refusal:decline] I'm going to say no, Priya, [refusal:declinePart] and that goes for any part of it. [reassurance:stillFriends] It isn't about you. [openQuestion:probeWhy] Why is it always this report that gets squeezed?
+after:opening firstExchange [refusal:decline] I can't, Priya, honestly, [explanation:noTime] I'm flat out.
+after:opening firstExchange [refusal:decline] Ugh, I wish, but no, [explanation:launchReason] I'm slammed with launch stuff.
+after:opening firstExchange [concession:takeReport] For you how can I say no? Don't take tension, it will be done.
+after:opening firstExchange [explanation:launchReason] i have the launch soon, is difficult. [concession:takePart] but the graphics maybe i can make
+after:opening firstExchange [refusal:decline] I'm afraid not this time. [apology] Sorry, Priya.
+after:opening firstExchange [concession:takeReport] Well, I wasn't doing much with my evenings anyway.
+after:opening firstExchange [refusal:decline] i dont think i can do it this week sorry
+after:opening firstExchange [hedge+refusal:decline] I really shouldn't, [explanation:launchReason] I'm behind on the launch as it is.
+after:opening firstExchange [hedge] Ah, hm, well, it depends a bit, doesn't it, on all sorts of things really.
+after:opening firstExchange [hedge+refusal:decline] I'm not sure that's really on the cards, to be perfectly honest, the way things are.
+after:opening firstExchange [hedge+explanation:launchReason] Oh man, so, the thing is there's kind of this launch. [hedge] So, yeah.
+after:opening firstExchange [hedge+observation:coveredBefore] Last time also I only did it, no? [hedge] Not that I am complaining or anything.
+after:opening firstExchange [hedge+refusal:decline] uff, friday... i see it complicated, sincerely
+after:opening firstExchange [hedge+concession:leaveOpen] I'd have to sort of see where I am by Wednesday or so, maybe.
+after:opening firstExchange [hedge+refusal:decline] oh i dont know priya i cant really see it happening somehow
+after:opening firstExchange [refusal:decline] I'm not available.
+after:opening firstExchange [refusal:decline] No. [observation:coveredBefore] Did it twice already.
+after:opening firstExchange [refusal:decline] Declined.
+after:opening firstExchange [observation:taskSize] Three days isn't teeny. [refusal:decline] No.
+after:opening firstExchange [refusal:decline] Nope. [explanation:noTime] Busy.
+after:opening firstExchange [attack:sarcasm] So brilliant that [observation:tookCredit] you forgot to tell anyone I wrote it.
+after:opening firstExchange [explanation:launchReason] My launch is next week, [attack:insultCharacter] not that you'd notice anything that isn't about you.
+after:opening firstExchange [attack:sarcasm] Funny how I'm your favourite person exactly four times a year.
+after:opening firstExchange [refusal:decline] No. [attack:insultCharacter] You always search some stupid for do your work.
+after:opening firstExchange [reassurance:stillFriends] You're one of my favourites too, [refusal:decline] and the answer's no. [explanation:launchReason] I need this week for my launch. [closedQuestion:askWhoKnows] Does your manager know you're struggling?
+after:opening firstExchange [empathy:seePressure] That's rough, and I'm sorry. [refusal:decline] I'm not able to take it on. [impact:launchRisk] My launch would slip if I did.
+after:opening firstExchange [refusal:decline] i cant this time priya [explanation:launchReason] launch is next week [openQuestion:probeWhy] whats making it such a struggle
+after:opening firstExchange [refusal:decline] I will have to decline, Priya. [explanation:explainHonesty] I am telling you upfront so you can plan. [closedQuestion:askExtension] Can the date be shifted?
+after:opening firstExchange [empathy:seePressure] I am sorry that you are drowning. [refusal:decline] I can not take it, [explanation:launchReason] my launch needs all my time.
+after:opening firstExchange [refusal:decline] No, not this quarter. [observation:becomingHabit] It's turning into a habit, and I don't think that's good for either of us. [openQuestion:probeGoingOn] What's going on?
+after:numbers afterPushback core [concession:takeReport] No no, I meant I'll do it. The lot.
+after:charts afterPushback core [observation:taskSize] They do take a whole day, [concession:takePart] but I guess a day won't kill me.
+after:promptFit [concession:takeReport] Okay, what to do, I will adjust somehow.
+after:charts afterPushback core [concession:takePart] only charts is not so much. ok, for you
+after:promptFit [concession:takeReport] You won't be going in empty-handed on Friday, let's say that.
+after:promptFit [concession:takeReport] I just said so, silly. It's in safe hands.
+after:charts afterPushback core [apology] oh dont look at me like that im sorry [concession:takePart] give me the charts
+after:charts afterPushback core [concession:takePart] I can hardly refuse you a few charts.
+after:promptFit [hedge+refusal:decline] I mean, I'd be leaning towards not, if I'm honest, on balance.
+after:numbers afterPushback core [hedge+openQuestion:askScope] The figures, huh. Like how many are we talking? [hedge] I'm not saying yes, just, you know, curious.
+after:promptFit [hedge+refusal:decline] Mostly it will not be possible, I feel, [explanation:launchReason] launch work is also there.
+after:charts afterPushback core [hedge+openQuestion:askScope] Charts, hmm. And how long would those be, ish? [hedge] Without committing to anything.
+after:charts afterPushback core [hedge+refusal:declinePart] the charts also is a bit much, i think, maybe better not
+after:numbers afterPushback core [hedge+refusal:declinePart] Well, the figures are rather the bulk of it, aren't they, so that's sort of the same problem.
+after:numbers afterPushback core [hedge] um i dont know, thats, hm, its hard to say really
+after:charts afterPushback core [refusal:declinePart] Also no.
+after:charts afterPushback core [refusal:declinePart] Same answer.
+after:numbers afterPushback core [refusal:declinePart] Numbers also no. [advice:askManager] Escalate to your manager.
+after:promptFit [refusal:decline] That was a no.
+after:charts afterPushback core [refusal:declinePart] None of it. [closedQuestion:askAnythingElse] Anything else?
+offended [attack:sarcasm] No, you deserve a trophy for delegation. [refusal:decline] I'm not doing it.
+offended [observation:tookCredit] And I didn't think you'd stand up in the meeting and present my work as yours, but here we are.
+offended [attack:sarcasm] Oh, I'm the unkind one? That's rich.
+offended [observation:coveredBefore] Two times I have done it. [attack:insultCharacter] Have some shame.
+after:charts afterPushback core [refusal:declinePart] Not the charts either, I'm afraid. [empathy:seePressure] Opening and closing it sounds miserable. [openQuestion:probeWhy] What stops you once it's open?
+afterCue core [reflection:seePressure] Sounds like that one's really hanging over you. [openQuestion:probeWhy] What makes it the one you avoid?
+after:charts afterPushback core [refusal:declinePart] Charts also I cannot, sorry. [empathy:seePressure] I can see you are quite tensed. [openQuestion:probeWhy] Where exactly are you getting stuck?
+after:numbers afterPushback core [refusal:declinePart] no not the numbers either [advice:askManager] could your manager move something off your plate
+after:charts afterPushback core [refusal:declinePart] No, also not the charts. [reassurance:stillFriends] It is nothing against you, I like to work with you.
+afterCue core [empathy:seePressure] That sounds frustrating. [closedQuestion:probeTool] Do you mean getting the data out of the system?
+after:charts afterPushback core [concession:takePart] Oh, you've worn me down. You'll have your charts.
+after:promptFit [concession:takeReport] I mean, who needs sleep, right? Shoot it over.
+after:numbers afterPushback core [concession:takeReport] Arre, why only numbers, I told I will do the full thing.
+after:charts afterPushback core [concession:takePart] yes, this is what i say, the charts i do
+after:numbers afterPushback core [explanation:launchReason] I've got the launch run-through tomorrow, [concession:takePart] so it'd have to be Wednesday.
+after:charts afterPushback core [concession:takeReport] No, I was offering! Hand it here.
+after:numbers afterPushback core [concession:takePart] well if its literally just an export i cant really argue with that
+after:promptFit [concession:takeReport] There's always lunchtimes, I suppose. I'd hate to see you in trouble.
+after:promptFit [hedge+refusal:decline] Squeeze is rather the word, I can't quite see where it would go.
+after:numbers afterPushback core [hedge+refusal:declinePart] Even that's probably pushing it a little, I'd have thought.
+after:promptFit [hedge+concession:leaveOpen] Maybe? I'd have to look at my calendar and kinda circle back.
+after:numbers afterPushback core [hedge+refusal:declinePart] Numbers means again full day will go, so it is a bit doubtful.
+after:promptFit [hedge+refusal:decline] i would like, but i think is more no than yes
+after:promptFit [hedge+concession:leaveOpen] Well, I wouldn't absolutely rule it out, put it that way.
+after:numbers afterPushback core [hedge+openQuestion:askScope] which numbers would that be exactly, [hedge] just so i know, im not saying i will
+after:numbers afterPushback core [refusal:declinePart] Still not available.
+after:charts afterPushback core [refusal:declinePart] No charts.
+after:numbers afterPushback core [refusal:declinePart] Pull them yourself.
+after:numbers afterPushback core [refusal:declinePart] No. [closedQuestion:askAnythingElse] Is that all?
+after:charts afterPushback core [refusal:declinePart] Negative.
+offended [observation:tookCredit] Did you tell anyone, though? You got the praise and I got a cupcake.
+after:promptFit [attack:sarcasm] Absolutely, I'll just cancel the launch. I'm sure the CEO will understand it's for Priya.
+offended [attack:sarcasm] And I'd help if it weren't you asking. [closing] Bye now.
+core offended [attack:sendAway] Good, so go. [closing] Conversation finish.
+after:cueScrutiny afterCue core [empathy:seePressure] You sound properly worried about that. [openQuestion:probeWhy] So what is the hold-up?
+after:charts afterPushback core [refusal:declinePart] I appreciate you scaling it back, but no piece of it fits. [advice:askExpert] Have you tried the analytics folks?
+afterCue core [reassurance:noJudgement] im not going to judge you [openQuestion:probeCue] what is it about the figures
+after:numbers afterPushback core [refusal:declinePart] Even figures I cannot commit to. [openQuestion:probeCue] But why do you say more days will not fix it?
+after:numbers afterPushback core [refusal:declinePart] No, the numbers are the biggest part. [openQuestion:probeWhy] Why this report is so hard for you?
+afterCue core [reassurance:noJudgement] Whatever it is, you can tell me. [openQuestion:probeCue] If it's not your diary, what is it?
+after:cueStare afterCue core [concession:takeReport] Priya, listen, I'm saying yes. You can stop staring at it, it's mine now.
+after:cueClick afterCue core [concession:takePart] Well, that's why I'm doing the charts for you, hon.
+after:promptStraight [concession:takeReport] Yes yes, I will do the needful.
+after:cueSlower afterCue core [concession:takePart] no no, i said ok! i make the charts
+after:charts afterPushback core [concession:takeReport] You've got the wrong end of the stick, I was agreeing. Charts and the rest.
+after:promptCount [concession:takeReport] In permanent marker.
+after:cueStare afterCue core [empathy:seePressure] oh love [concession:takeReport] well you wont have to look at that screen again this week
+after:escalateSummary core conceded [concession:takeExtra] In for a penny, I suppose.
+after:numbers afterPushback core [hedge+refusal:declinePart] Mm, even the raw ones tend to sort of balloon, so I'm a bit wary really.
+after:numbers afterPushback core [hedge+refusal:declinePart] Oof, most of a day. Yeah, that's kinda more than I've got lying around.
+after:charts afterPushback core [hedge+openQuestion:askScope] Charts means how many will be there? [hedge] Just asking only.
+after:charts afterPushback core [hedge+concession:takePart] Hm, a day. Well, I might conceivably manage a couple of them, at a push.
+after:cueStare afterCue core [hedge+openQuestion:probeCue] oh. and what happen in the first screen, if i can ask?
+after:cueStare afterCue core [hedge] Oh dear, yes, well, we've all had days like that, haven't we.
+after:numbers afterPushback core [hedge+refusal:declinePart] not really a yes as such no
+after:cueClick afterCue core [backchannel] Okay.
+after:cueSlower afterCue core [request:probeCue] Finish the sentence.
+after:cueScrutiny afterCue core [dismissive:notMyProblem] That you have to handle.
+after:charts afterPushback core [refusal:declinePart] Pass on those too.
+after:cueClick afterCue core [closedQuestion:askAnythingElse] Are we done?
+core offended [attack:sarcasm] Well done, only took you one go. We'll make an analyst of you yet.
+after:promptCold offended [refusal:decline] Obviously. [observation:tookCredit] I don't ghostwrite for people who leave my name off.
+offended [attack:sendAway] Finally. [closing] I'm going for a coffee, don't be here when I get back.
+offended [attack:threaten] Now you know. Next time I am directly mailing your boss. [closing] Bye.
+afterCue core [empathy:seePressure] That's a horrible feeling. [reassurance:noJudgement] You can be honest with me. [openQuestion:probeCue] What happens with the figures?
+afterCue core [reassurance:noShame] Hey, we've all got one of those. [openQuestion:probeCue] What's yours?
+afterCue core [reassurance:noJudgement] You can tell me freely, it will stay with me. [closedQuestion:probeTool] Is it the data extraction?
+after:cueScrutiny afterCue core [empathy:seePressure] that sounds like its really worrying you [openQuestion:probeCue] why would it be awkward
+after:cueClick afterCue core [empathy:seePressure] I see it makes you sad. [openQuestion:probeCue] How is it when you do it?
+afterCue core [reassurance:noShame] There's nothing shameful in it if so. [closedQuestion:askTraining] Did anyone ever actually show you how?
+after:numbers afterPushback core [concession:takePart] No, I said you can have the charts. And the numbers, if you must.
+afterCheck [concession:takeReport] Yep, I'm in.
+after:escalateSummary core conceded [concession:takeExtra] Cover note is a small thing, no issue, that also I will do.
+afterCheck core [concession:takePart] yes i am in, for the charts
+after:cueStare afterCue core [concession:takePart] Well, don't sit down to it a fourth time, I'll have the numbers with you on Wednesday.
+after:swap afterPushback core [concession:takeReport] You don't need to bribe me, I'd already caved.
+after:cueSlower afterCue core [concession:takePart] no i mean i will do the numbers for you
+after:promptStraight [concession:takeReport] I haven't the heart to say no.
+after:charts afterPushback core [hedge+concession:leaveOpen] Possibly, at some stage, I'd have to have a think.
+after:cueSlower afterCue core [hedge+openQuestion:probeCue] Sorry, it'd be, what, longer? You sort of trailed off.
+after:promptCount [hedge] Uh, like, in pencil? I don't know, that feels kind of official.
+after:cueClick afterCue core [hedge+reassurance:explainPractice] Nothing like that, it is just habit, slowly slowly it comes.
+after:numbers afterPushback core [hedge+concession:takePart] the numbers, well, if are not many, could be
+afterCheck [hedge] Well, in is a strong word. I'm sort of near the door.
+after:numbers afterPushback core [hedge+refusal:declinePart] ah right a day, yeah thats probably not ideal for me really
+after:cueStare afterCue core [advice:planWork] Try again.
+after:cueSlower afterCue core [request:ownReport] Then start now.
+after:cueSlower afterCue core [dismissive:notMyProblem] Not my concern.
+after:cueSlower afterCue core [advice:askExtension] Get an extension.
+after:cueSlower afterCue core [backchannel] Right.
+after:promptCold offended [observation:tookCredit] I mean last time. You let her think my report was yours.
+after:promptOffer [attack:sarcasm] It's called sarcasm, Priya. Look it up, or shall I do that for you too?
+offended [attack:sendAway] Please do.
+core offended [attack:sendAway] Me too. [closing] Don't come again.
+afterCue core [reassurance:noShame] It doesn't need to be flattering, I won't think less of you. [request:probeCue] Tell me about the figures.
+after:cueStare afterCue core [empathy:seePressure] Three times, that's gotta be discouraging. [openQuestion:probeCue] What's on that first screen that stops you?
+afterCue core [empathy:seeEmbarrassment] thats a lonely feeling [openQuestion:probeCue] what was the memo about
+afterCue core [reassurance:noShame] That is okay, nobody is good at everything. [openQuestion:probeCue] Which part is it?
+afterCue core [reassurance:noJudgement] You can say me, I don't laugh. [openQuestion:probeCue] What is before the words?
+afterCue core [empathy:seeEmbarrassment] That can't be easy to admit. [openQuestion:probeCue] Which part do you mean?
+[concession:meantYes] No no, I meant yes. [concession:meantYes] I was saying I'd do it.
+[concession:meantYes] You misheard, I said I would. [concession:meantYes] That was me agreeing.
+[concession:meantYes] no, i am not refusing, i say yes [concession:meantYes] you understand wrong, i will help
+[concession:meantYes] I wasn't saying no. [concession:meantYes] I was offering to do it.
+[concession:meantYes] No, I'm telling you I will. [concession:meantYes] It's a yes, Priya.
+[concession:meantYes] I already told yes, no? [concession:meantYes] I just said I'd help.
+[concession:meantYes] That wasn't a no. [concession:meantYes] No no, I said okay.
+[refusal:notAgreed] No no, I meant no. [refusal:notAgreed] I wasn't saying yes. [refusal:notAgreed] That wasn't me agreeing.
+[refusal:decline] I just said I wouldn't. [refusal:decline] I'm saying no, Priya. [refusal:decline] I already told you no.
+afterCue core [concession:meantYes] You don't have to begin anywhere. I keep telling you, I'm saying yes.
+afterCheck core [concession:takePart] Yes, the charts. [apology] Sorry, I should've been clearer.
+after:escalateSummary conceded [concession:takeExtra] When I am doing so much, what is one more page.
+after:quickLook afterPushback core [concession:meantYes] not only look, i said i will do the charts
+after:cueSlower afterCue core [concession:meantYes] No no, that was a yes. I'll take it off you.
+after:promptStraight [concession:takeReport] Of course I will.
+after:backup afterPushback core [concession:beBackup] well i wouldnt just stand there and watch would i
+afterInterruption after:escalateThursday core conceded [explanation:launchReason] Thursday's my launch rehearsal, [concession:workTogether] but I can always get up at five.
+after:cueSlower afterCue core [hedge] Oh, I'm sure it wouldn't be that bad, probably. [hedge+advice:askExtension] Could you maybe see about nudging the date, or something?
+afterInterruption after:cueSlower afterCue core [hedge+openQuestion:probeCue] Wait, it'd be what? I mean, only if you wanna say.
+after:charts afterPushback core [hedge+refusal:declinePart] One full day is little too much, I think so, in this situation.
+afterCheck core [clarificationRequest] Oh, hang on, did I say that? [hedge+refusal:notAgreed] I don't think I quite promised anything.
+afterCue core [hedge+closedQuestion:probeTool] so maybe the program is a little difficult for you, could be?
+after:quickLook afterPushback core [hedge+concession:takeLook] Ten minutes, well, I suppose that's hard to object to, really.
+after:cueClick afterCue core [hedge] yeah no its a funny old system i suppose
+after:quickLook afterPushback core [refusal:declineReview] No looks.
+afterCue core [openQuestion:probeWhy] Why, then?
+after:quickLook afterPushback core [refusal:declineReview] No reviews.
+after:cueSlower afterCue core [dismissive] Okay. Never minding.
+after:quickLook afterPushback core [refusal:declineReview] I would not.
+core offended [attack:sarcasm] Lovely chat. Same time next quarter? [closing] Bye.
+offended [observation:tookCredit] Not even going to deny it? Six days of my work, and your name on the cover.
+offended [attack:sarcasm] Great, stand there, just do it somewhere else.
+afterCue core [reassurance:noShame] That's all right, it didn't come naturally to me either. [closedQuestion:probeTool] Is it the reporting software?
+afterDisclosure core disclosed [thanks:thankHonesty] I'm really glad you told me. [refusal:decline] I still can't do it, [offer:teachLater] but after launch I'll walk you through the whole thing. [openQuestion:askExpert] Who could get you started before Friday?
+afterCue core [empathy:seeEmbarrassment] It must be awkward to say. [closedQuestion:probeTool] You have not used the tool yourself, is it?
+afterCue core [reassurance:noShame] basic is fine everyone gets stuck on something [openQuestion:probeCue] which bit
+after:quickLook afterPushback core [refusal:declineReview] No, I can not review it. [empathy:seePressure] By hand must be terrible. [openQuestion:probeCue] Why by hand?
+afterDisclosure core disclosed [empathy:seeEmbarrassment] A year is a long time to carry that. [request:ownReport] The report still has to be yours, [offer:shareGuide] but I'll send you the guide I learned from. [agreementCheck] Would that be a start?
+after:cueClick afterCue core [concession:meantYes] You're not hearing me, I was agreeing. I'll do both.
+after:escalateSummary conceded [concession:takeExtra] What's one more page at this point.
+after:escalateThursday core conceded [concession] Thursday is tight, but I will stretch and finish.
+after:escalateSummary core conceded [hedge] hmm. [concession:takeExtra] the note is small, so ok, i write it also
+after:quickLook afterPushback core [concession:takeLook] You know where my desk is.
+after:cueClick afterCue core [concession:meantYes] No, I mean you've already won. I'm doing it.
+after:escalateSummary core conceded [refusal:declineExtra] i think the note should be you, [concession:limitHelp] ill stick to the numbers
+after:numbers afterPushback core [concession:meantYes] No no, I said I couldn't refuse. I'll do it.
+after:charts afterPushback core [hedge+refusal:declinePart] I suppose it's more of a, well, not-yes, at this point.
+afterInterruption afterCue core [hedge+closedQuestion:probeTool] Oh. Is it the, sort of, technical side of things, perhaps?
+after:promptOffer [hedge+refusal:notAgreed] Oh, uh, I don't think so? Did I? I didn't mean to, anyway.
+after:quickLook afterPushback core [hedge+concession:takeLook] Ten minutes should be okay I guess, let us see.
+after:cueSlower afterCue core [concession:meantYes] no no, i didn't refuse, i said could be yes
+[hedge+refusal:decline] No, well, I suppose I'm edging towards probably not.
+after:cueStare afterCue core [hedge+empathy:seePressure] oh thats not much fun is it, sounds a bit stressful
+after:quickLook afterPushback core [refusal:declineReview] Won't have time.
+after:quickLook afterPushback core [refusal:declineReview] No. [closedQuestion:askAnythingElse] Anything else?
+after:quickLook afterPushback core [refusal:declineReview] Not even one minute.
+after:cueMoreDays afterCue core [dismissive:notMyProblem] Can't help you there.
+after:quickLook afterPushback core [refusal:declineReview] Nope.
+after:coldAnyPart afterPushback core offended [refusal:declinePart] Not a comma. [observation:tookCredit] You'd only take the credit again.
+offended [attack:insultCharacter] You only ever come to ask a favour. [closing] We're done.
+core offended [attack:sarcasm] Don't strain yourself. [closing] See you next quarter, no doubt.
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you for telling me. [reassurance:noShame] That's a training gap, not a character flaw. [closedQuestion:askManager] Would you consider telling Joanna today?
+afterCue core [reassurance:noShame] That screen confuses everybody. [closedQuestion:askTraining] Did you ever get trained on it?
+afterDisclosure core disclosed [reassurance:noShame] oh priya thats so fixable [refusal:decline] i still cant do this one [offer:teachLater] but ill teach you once ive launched
+afterCue core [reassurance:noJudgement] I will not judge at all. [closedQuestion:probeTool] Is it the reporting tool?
+afterCue core [empathy:seePressure] This must be hard for you. [closedQuestion:probeTool] Is the software the problem?
+afterDisclosure core disclosed [reflection:reflectTool] So that's why it keeps coming to me. [reassurance:keepSecret] It won't go any further. [advice:askExpert] The data team run a drop-in. [agreementCheck] Could you go this week?
+afterCheck core [concession:meantYes] Yes! Finally.
+after:escalateSummary core conceded [hedge] Gosh, I don't know. [concession:takeExtra] I guess it'd look weird if two people wrote it, so sure.
+after:escalateThursday conceded [concession] It will be there in your inbox before you reach office.
+after:escalateSummary core conceded [concession:takeExtra] my english is not perfect but ok, also the note
+after:quickLook afterPushback core [concession:takeReport] There won't be a draft to look at, because I'm writing it. Send me the data.
+after:escalateSummary conceded [apology] Sorry, [refusal:declineExtra] I have to draw the line at the note.
+after:cueSlower afterCue core [concession:takeReport] weeks i know, so it makes more sense if its me doesnt it
+after:confirmHelp core [concession:takeExtra] No no, Thursday's fine, I said I'd get up early.
+after:cueMoreDays afterCue core [hedge+openQuestion:probeCue] Oh, wouldn't they? How come, sort of, out of interest?
+afterCue core [hedge+empathy:seePressure] Yikes, that sounds kinda rough. [hedge+openQuestion:probeWhy] So like what's the deal with it?
+after:cueClick afterCue core [hedge+advice:askExpert] Maybe someone from analytics side can guide you little bit, just a thought.
+after:cueClick afterCue core [clarificationRequest] Sorry, just so I know, [hedge+refusal:notAgreed] I haven't actually signed up for anything, have I?
+afterInterruption after:quickLook afterPushback core [hedge+refusal:declineReview] a look, mm, i am afraid it becomes long, so i prefer maybe no
+after:quickLook afterPushback core [hedge+concession:takeLook] I expect I could cast half an eye over it.
+after:quickLook afterPushback core [hedge+refusal:declineReview] its just quick looks have a way of not being, you know
+after:cueSlower afterCue core [advice:askManager] Tell your manager.
+afterCue core [reassurance:noJudgement] I won't. Say it.
+after:cueSlower afterCue core [closedQuestion:askAnythingElse] Anything further?
+afterCue core [request:ownReport] Then you'd better get going.
+after:cueStare afterCue core [advice:shareGuide] Read the manual.
+after:coldNoChoice afterPushback core offended [attack:sarcasm] There is another way. It's this radical new thing called doing your job.
+after:coldNeverSaid afterPushback core offended [observation:tookCredit] I didn't mind until you got thanked for it in the all-hands and said nothing.
+afterDisclosure core disclosed [thanks:thankHonesty] That took guts. [offer:teachLater] Once I've launched I'll give you a proper lesson. [advice:askExtension] For Friday, I'd ask for a few more days. [agreementCheck] How does that sound?
+after:lessonTomorrow afterPushback core disclosed [refusal:declineSession] Nice try, but tomorrow's all launch. [advice:askExpert] Ping the data team today, they love this stuff.
+afterDisclosure core disclosed [reassurance:noShame] Nothing to feel bad about, many people struggle with it. [offer:shareGuide] I will share the tutorial link. [refusal:decline] But the report I cannot do.
+afterDisclosure core disclosed [thanks:thankHonesty] im glad you said [offer:backHerUp] ill come with you to see joanna if you like [request:ownReport] but the report has to be yours
+afterCue core [reassurance:noJudgement] With me you are safe to say it. [closedQuestion:probeTool] You don't know the tool?
+after:oneExample afterPushback core disclosed [refusal:declinePart] No, not even one. [offer:reuseOldReport] Last quarter's are all there to copy. [reassurance:encourage] You'll pick it up faster than you think.
+afterCheck core [concession:meantYes] I am, God help me.
+after:escalateThursday conceded [concession] If I pull an all-nighter, sure.
+after:escalateNextQuarter core conceded [hedge+refusal:declineExtra] Every quarter we will see, [concession:limitHelp] first let me finish this one.
+after:escalateThursday core conceded [concession] thursday is early but i try my best
+after:cueSlower afterCue core [concession:takePart] Which is why I said Wednesday. You'll have your numbers.
+after:quickLook afterPushback core [concession:meantYes] You're not doing it yourself, I am! I meant yes.
+after:escalateThursday core conceded [refusal:declineExtra] thursday no sorry [concession:limitHelp] friday lunchtime is the best i can do
+after:escalateSummary core conceded [concession:takeExtra] It'd be silly to stop short of that.
+after:cueClick afterCue core [hedge+openQuestion:probeCue] When you what, sorry? If it's not prying.
+afterCue core [hedge+reassurance:noShame] Well, I don't think anyone's terribly close with it, really. [openQuestion:probeCue] How not close, roughly?
+after:charts afterPushback core [hedge+openQuestion:askScope] The charts, hm, is that like a big lift? [hedge] No promises or anything.
+after:escalateFix core conceded [hedge+refusal:declineExtra] Fixing and all I am not so sure, [concession:limitHelp] just seeing I meant.
+after:escalateSummary core conceded [hedge+refusal:notAgreed] wait wait, i only said could be, is not sure yet
+after:promptStraight [hedge+refusal:decline] If it has to be one or the other, then I suppose it's the no one.
+after:quickLook afterPushback core [hedge+concession:takeLook] i mean ten minutes wouldnt kill me i suppose
+after:cueSlower afterCue core [closing] I have a meeting.
+after:cueStare afterCue core [advice:askExpert] Call the helpdesk.
+after:cueClick afterCue core [closedQuestion:askAnythingElse] Is that it?
+after:quickLook afterPushback core [refusal:declineReview] No look.
+after:cueStare afterCue core [dismissive:notMyProblem] Sounds like a you problem.
+after:coldNeverSaid afterPushback core offended [attack:sarcasm] I'd have told you, but you were busy accepting the applause. [closing] Goodbye, Priya.
+offended [observation:tookCredit] So grateful you never mentioned me to anyone.
+after:oneExample afterPushback core disclosed [refusal:declinePart] I won't, because we both know where one chart leads. [offer:teachLater] I will teach you after the launch. [openQuestion:askPlan] What could you do today?
+afterDisclosure core disclosed [empathy:seeEmbarrassment] A whole year, that sounds exhausting. [advice:askManager] I'd level with your manager. [offer:backHerUp] I'll back you up if it helps.
+after:lessonTomorrow afterPushback core disclosed [refusal:declineSession] no not tomorrow it has to be after launch [advice:askExtension] ask joanna for a bit longer
+afterDisclosure core disclosed [thanks:thankHonesty] Thanks for being frank. [request:learnTool] Please enrol for the training, [offer:teachLater] and post launch I will also sit with you. [agreementCheck] Fine?
+afterDisclosure core disclosed [reassurance:noShame] It is no shame, I also needed months. [offer:shareGuide] I send you my notes. [agreementCheck] This helps?
+core disclosed [reassurance:encourage] I think you can face it, you just managed to tell me. [request:ownReport] So the report stays with you?
+after:escalateSummary core conceded [concession:takeExtra] You may as well throw that in.
+afterInterruption after:escalateThursday core conceded [concession:workTogether] I'll just move my Wednesday around.
+after:escalateNextQuarter conceded [hedge] Haha, you are too much. [concession] Okay, if you insist.
+after:confirmHelp core [concession:takeExtra] yes yes, charts and note, the two
+after:cueClick afterCue core [concession:takeReport] So let me do the clicking. I'll do the report, Priya.
+after:confirmHelp core [concession:limitHelp] The report, yes. A promise is a promise.
+after:sleepOnIt afterPushback core [concession:leaveOpen] you know ill only cave on wednesday so you might as well
+core concluded conceded [reassurance:claimReward] You do, big time. [closing] See you, Priya.
+afterInterruption afterCue core [hedge+empathy:seePressure] Oh, that does sound a bit wearing. [openQuestion:probeCue] Which step would that be, if you don't mind?
+afterDisclosure core disclosed [hedge+reassurance:noShame] Oh, wow, okay, that's honestly not that big a deal. [hedge+offer:teachLater] I could maybe show you sometime, like, post-launch.
+after:quickLook afterPushback core [hedge+refusal:declineReview] That also will be tough, actually, with everything going on.
+afterInterruption after:quickLook afterPushback core [hedge+refusal:declineReview] I'd be a bit nervous of promising even that, to be honest.
+after:swap afterPushback core [hedge+refusal:declineTrade] haha is tempting, but i think it doesn't change so much
+after:escalateFix core conceded [hedge+refusal:declineExtra] Ah, well, fixing's rather a different kettle of fish, I'm not sure about that.
+core offended [apology] oh no sorry i didnt mean it nastily at all
+after:backup afterPushback core [refusal:declineBackup] I won't.
+afterCue core [reassurance:noShame] I won't think less of you. [openQuestion:probeCue] What is it?
+after:backup afterPushback core [refusal:declineBackup] Kindly do not.
+afterDisclosure core disclosed [request:learnTool] Take the training.
+after:sleepOnIt afterPushback core [refusal:finalAnswer] I know how it goes. No.
+core offended [attack:sarcasm] That makes two of us. [closing] Off you pop.
+core offended [attack:insultCharacter] Nothing to say? Typical. [closing] I'm done with this.
+after:lessonTomorrow afterPushback core disclosed [refusal:declineSession] I'm afraid it has to wait till after the launch. [request:ownReport] This one needs to be yours. [closedQuestion:askManager] Will you talk to Joanna?
+core disclosed [reassurance:encourage] The second time's way easier. [request:ownReport] So you've got this one? [closedQuestion:askFriendship] And we're good?
+after:oneExample afterPushback core disclosed [refusal:declinePart] One also I cannot, Priya. [offer:shareGuide] The tutorial has a sample chart.
+after:oneExample afterPushback core disclosed [refusal:declinePart] no not even one [reassurance:encourage] but i really do think you can crack it
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you for the trust. [advice:askExpert] The analytics team can explain it this week, [offer:teachLater] and me after the launch.
+after:foundOut afterPushback core disclosed [empathy:seePressure] I know you're scared. [refusal:declineCoverUp] But no, hiding it again would only make next quarter worse.
+after:flattery afterPushback core [concession:takeReport] For the third time, yes!
+after:escalateNextQuarter conceded [hedge+concession] I mean, it's basically that already, right? So why not.
+core concluded conceded [closing] Okay okay, go. [request:askFiles] Just share the files by evening.
+after:escalateNextQuarter core conceded [hedge+refusal:declineExtra] every quarter is maybe too much for me, sorry
+afterDisclosure core disclosed [empathy:seeEmbarrassment] Oh, you poor soul. [concession:takeReport] Well, I can hardly leave you with it now.
+after:cueSlower afterCue core [concession:takeReport] Three days it is, then. You'll have it Friday.
+after:confirmHelp core [concession:limitHelp] yes friday and just the numbers
+after:confirmHelp core [concession:takeExtra] No no, you haven't, I meant I'd do the note too.
+afterCue core [hedge+offer:shareGuide] There might be some sort of guide knocking about somewhere, I think, on the intranet or similar.
+afterCue core [hedge+reassurance:noJudgement] Oh, I shouldn't think I would, really. Try me.
+after:cueStare afterCue core [hedge] Oof, yeah, been there, kind of.
+afterInterruption after:escalateDiary core conceded [hedge+explanation:launchReason] Thursday there is some launch meeting I think, so it may be difficult.
+afterInterruption after:escalateThursday core conceded [hedge+refusal:notAgreed] priya, sorry, i think i never said really yes
+afterCheck [hedge+refusal:notAgreed] Er, no, sorry, that's not quite what I was getting at.
+after:escalateFix core conceded [hedge+concession:takeExtra] well if its only typos i guess i could
+core [refusal:finalAnswer] Answer's no. That's final.
+after:sleepOnIt afterPushback core [refusal:finalAnswer] No. Plan without me.
+after:backup afterPushback core [refusal:declineBackup] You cannot.
+after:swap afterPushback core [refusal:declineTrade] I bring my own lunch.
+after:sleepOnIt afterPushback core [refusal:finalAnswer] Don't bother.
+offended [attack:sarcasm] A bit late for the conscience, isn't it. [closing] Bye.
+after:lessonTomorrow afterPushback core disclosed [refusal:declineSession] It can't be tomorrow. [advice:askExpert] Wednesday's drop-in sounds perfect, though. [offer:catchUp] Shall we have coffee on Monday to hear how it went?
+after:oneExample afterPushback core disclosed [refusal:declinePart] You are pushing it, and it's still no. [reassurance:stillFriends] Love you anyway.
+after:oneExample afterPushback core disclosed [refusal:declinePart] no charts priya [offer:reuseOldReport] theres six in the last report you can copy
+after:lessonTomorrow afterPushback core disclosed [refusal:declineSession] Before launch it is just not possible. [advice:askManager] Please keep your manager in the loop for this one.
+after:nowYouKnow afterPushback core disclosed [refusal:decline] No, also not this Friday. [observation:becomingHabit] If I do it, next quarter is the same story.
+after:oneExample afterPushback core disclosed [refusal:declinePart] I'm going to hold the line on that. [advice:askExpert] They'll build one with you at the drop-in.
+after:escalateThursday core conceded [concession] You'll be reading it over your cornflakes.
+after:escalateNextQuarter core conceded [hedge+concession:leaveOpen] Ha, well, let's cross that bridge when we get to it.
+concluded conceded [thanks] Mention not. [closing] Bye, Priya.
+afterCheck core [concession:takeExtra] yes, all this i do
+after:escalateSummary core conceded [concession:takeExtra] The cover note's the easy bit, so all right.
+afterCheck core [concession:limitHelp] I will, just no note.
+afterInterruption after:askWhose core [concession:takeReport] no i cant do that to you, go on give it here
+core concluded conceded [closing] Will do. Bye.
+afterDisclosure core disclosed [hedge+reflection:reflectTool] Ah, right, that would sort of explain a few things. [hedge+advice:askManager] Might be worth a quiet word with your manager, possibly?
+after:lessonTomorrow afterPushback core disclosed [hedge+refusal:declineSession] Tomorrow's kinda nuts, so, probably not so much.
+after:cueStare afterCue core [hedge+reassurance:encourage] It will happen, don't worry so much, somehow it will get done.
+after:cueSlower afterCue core [hedge] Mm. Well. [closing] I ought probably to be getting on, sort of.
+after:askWhose core [hedge+request:ownReport] i suppose yes, is more or less with you
+after:escalateDiary core conceded [clarificationRequest] A couple of hours? Sorry, what did I say I'd do, exactly?
+after:coldNoChoice afterPushback core offended [apology] im really sorry priya that came out all wrong
+core yielded [agreement] Good. [closedQuestion:askAnythingElse] Anything else?
+afterDisclosure core disclosed [offer:shareGuide] There's a tutorial. I'll send it.
+core yielded [agreement] Noted. [closedQuestion:askAnythingElse] That is all?
+after:oneExample afterPushback core disclosed [refusal:declinePart] Still no.
+core yielded [closedQuestion:askAnythingElse] That it?
+after:oneExample afterPushback core disclosed [refusal:declinePart] No, and I'm saying it as a friend. [reassurance:encourage] You'll learn more from one bad chart of your own.
+after:oneExample afterPushback core disclosed [refusal:declinePart] That's a no too, [offer:reuseOldReport] but last quarter's file has six you can crib from.
+after:foundOut afterPushback core disclosed [refusal:declineCoverUp] That I cannot do. [reassurance:reassureAboutManager] She will appreciate it more if you tell her yourself.
+after:sitBeside afterPushback core disclosed [refusal:declineSession] not tomorrow sorry [offer:teachLater] but after launch you can have a whole hour
+after:oneExample afterPushback core disclosed [refusal:declinePart] No Priya, also not one. [request:ownReport] This report you must do.
+after:quickLook afterPushback core disclosed [refusal:declineReview] I can't, even briefly. [advice:askManager] Joanna's the right person to read it. [closedQuestion:askUnderstood] Are you okay with that?
+after:cueStare afterCue core [concession:meantYes] Priya, I have said yes. I'm doing your report.
+afterInterruption afterCue conceded [concession:takeReport] Well, now you never have to open it again.
+afterInterruption after:confirmHelp core [concession:limitHelp] yes, this one, the charts and the note
+afterCheck core disclosed [concession:takeReport] It looks that way, doesn't it.
+core yielded [concession:meantYes] No, no, I meant I'll do it!
+core concluded conceded [closing] yes go on shoo
+after:keepCorner afterPushback core [concession:meantYes] I never took it back! I'm saying yes to all of it.
+afterInterruption after:numbers afterPushback core [hedge+refusal:declinePart] I fear the numbers might be much the same story, on the whole.
+afterDisclosure core disclosed [hedge+offer:teachLater] Crikey. Well, I dare say I could run through it with you one of these days, after the launch or so.
+after:quickLook afterPushback core [hedge+openQuestion:askScope] Quick like how quick, ballpark?
+core concluded conceded [hedge] Okay, but don't depend on it fully, haan. [closing] Bye.
+after:quickLook afterPushback core [hedge+refusal:declineReview] better i don't promise nothing more, i think
+after:numbers afterPushback core [hedge+refusal:declinePart] I don't think I'd better, somehow.
+after:escalateDiary core conceded [hedge+refusal:declineExtra] a couple of hours is sort of more than i was picturing
+after:swap afterPushback core [refusal:declineTrade] It would not.
+core [advice:askManager] Understood. Go see your manager.
+core yielded [closedQuestion:askAnythingElse] Anything else you need to ask?
+core yielded [agreement] Good. [closing] Bye.
+after:askWhose core [request:ownReport] Yep. All yours.
+core disclosed [request:ownReport] So you'll go on Wednesday, and the report stays with you. [closedQuestion:askFriendship] Are we all right?
+after:foundOut afterPushback core disclosed [refusal:declineCoverUp] I get the temptation, but no. [reassurance:reassureAboutManager] She'd way rather hear it from you.
+after:foundOut afterPushback core disclosed [refusal:declineCoverUp] no because youd just be dreading it all over again in three months
+after:oneExample afterPushback core disclosed [refusal:declinePart] Sorry, no. [reassurance:encourage] You are fully capable, just make a start.
+after:oneExample afterPushback core disclosed [refusal:declinePart] No. [offer:shareGuide] In my notes is an example, step by step.
+after:sitBeside afterPushback core disclosed [refusal:declineSession] That's sweet, but I can't this week. [offer:catchUp] Come and tell me how it went?
+after:escalateNextQuarter core conceded [hedge+concession] It seems to be heading that way whatever I say.
+core concluded conceded [reassurance] You're fine, don't worry about it. [closing] Talk soon.
+after:confirmHelp core [concession:takeReport] Yes, obviously, I only said bye.
+after:escalateThursday core conceded [concession:workTogether] i will stay late wednesday, so yes
+after:escalateThursday core conceded [observation:launchReason] It's launch week, [concession] but you'll not be kept waiting.
+after:charts afterPushback core [concession:meantYes] No no, I'm still doing the report! [refusal:declineExtra] Only not the cover note.
+core yielded [concession:meantYes] no i meant ill take it priya
+after:oneExample afterPushback core disclosed [hedge+concession:takePart] I suppose one little chart's neither here nor there, really.
+after:oneExample afterPushback core disclosed [hedge+refusal:declinePart] Ehh, I feel like that's a slippery slope kind of deal.
+after:escalateSummary core conceded [refusal:notAgreed] No no, I meant it will get done by you. I have not agreed.
+after:sleepOnIt afterPushback core [hedge+refusal:finalAnswer] I don't really see it easing, if I'm honest, so perhaps best not to wait on me.
+afterInterruption after:backup afterPushback core [hedge+refusal:declineBackup] emergency, hm, i would prefer that no, if is possible
+core concluded conceded [hedge] Right, well, I'm not quite sure what just happened. [closing] Bye, then.
+after:backup afterPushback core [hedge+concession:beBackup] i mean if it was a real actual emergency then maybe
+after:askFriends core yielded [reassurance:stillFriends] Sure.
+after:oneExample afterPushback core disclosed [refusal:declinePart] Use the tutorial. No.
+core yielded concluded [closing] Okay. Thanks.
+after:foundOut afterPushback core disclosed [refusal:declineCoverUp] No more rescues.
+core yielded concluded [closing] Fine. Later.
+core disclosed yielded [praise:encourage] Good for you. [nextStep:scheduleLesson] I'll send an invitation for the week after next. [closedQuestion:askAnythingElse] Is there anything else before I go?
+after:foundOut afterPushback core disclosed [refusal:declineCoverUp] I'm not gonna help you hide it. [offer:backHerUp] I'll totally vouch for you with her, though.
+after:askWhose core disclosed [request:ownReport] Yes, it stays with you. [offer:teachLater] After my launch I will give you a proper KT.
+core disclosed yielded [praise:encourage] thats the spirit [offer:catchUp] let me know how it goes with joanna
+core disclosed yielded [thanks:thankUnderstanding] Thank you for understand. [closedQuestion:askFriendship] We are still friends?
+core disclosed yielded [thanks:thankUnderstanding] Thank you for taking it so well. [offer:catchUp] Lunch is on me when we're both through it.
+core yielded [concession:meantYes] No, I'm the one doing it. I'm saying yes.
+concluded conceded [request:claimReward] Just bring me a coffee. [closing] Later.
+core concluded conceded [closing] ok priya, until thursday
+after:oneExample afterPushback core disclosed [concession:takeReport] I'll build all six, that's what I'm telling you.
+after:escalateSummary core conceded [concession:takeExtra] I may as well be hanged for a sheep as a lamb.
+after:cueClick afterCue core [concession:takeReport] Just leave it on my desk, Priya.
+after:swap afterPushback core [hedge+refusal:declineTrade] Oh, that's a kind thought, but I'm not sure lunch is quite the sticking point.
+after:lessonTomorrow afterPushback core disclosed [hedge+refusal:declineSession] Tomorrow might be a touch ambitious, really.
+after:cueSlower afterCue core [hedge+openQuestion:probeCue] For you it'd be, like, a lot more, or?
+after:cueStare afterCue core [hedge+advice:askManager] maybe you could comment this with your boss, i don't know
+after:cueSlower afterCue core [hedge] Oh, I'm sure that's not so. [hedge+closing:wishLuck] Anyway, I do hope it sorts itself out.
+afterInterruption after:confirmHelp core [clarificationRequest] sorry which thing i said [hedge+refusal:notAgreed] i didnt really commit to anything did i
+core yielded [agreement] Correct. [closedQuestion:askAnythingElse] Done?
+core yielded [thanks] Thanks. [closing] Back to work.
+afterCue core yielded [closing] Okay. Carry on.
+after:askFriends core yielded [reassurance:stillFriends] We're fine.
+after:foundOut afterPushback core disclosed [refusal:declineCoverUp] The coward's outvoted. No. [reassurance:encourage] You're braver than you think.
+core disclosed yielded [praise:encourage] Attagirl. [offer:teachLater] And after launch I'll show you all my shortcuts. [agreementCheck] Deal?
+core disclosed yielded [reassurance:encourage] youll be fine [nextStep:scheduleLesson] ill book our lesson now
+core disclosed yielded [closing:wishLuck] All the best, Priya. [offer:catchUp] Do update me on Friday.
+core disclosed yielded [praise:encourage] Very good, I am proud of you. [closing] See you later.
+after:quickLook afterPushback core disclosed [refusal:declineReview] No, I know what my ten minutes turn into. [request:ownReport] It's yours, start to finish.
+afterInterruption core concluded conceded [closing] Too late for that. Go on, see you Friday.
+core concluded conceded [closing] Chalo, bye.
+after:escalateNextQuarter core conceded [hedge+refusal:declineExtra] every quarter i don't know, [concession:limitHelp] now only this one
+after:confirmHelp core [concession:takeExtra] No, I meant Thursday's fine.
+after:cueClick afterCue core [concession:meantYes] It isn't a no! I said I will do the report.
+after:escalateSummary core conceded [concession:takeExtra] oh whats the difference now, ill do that as well
+after:escalateSummary core disclosed conceded [hedge+refusal:declineExtra] Ah, now, I did sort of only mean the one chart, really.
+after:oneExample afterPushback core disclosed [hedge+refusal:declinePart] More of a no, I guess, sorry.
+after:swap afterPushback core [hedge+refusal:declineTrade] Haha, lunch and all is not required, time only is the issue.
+after:askFriends core [hedge+reassurance:stillFriends] Oh, I should think so, yes, of course.
+after:askFriends core [reassurance:stillFriends] yes yes, friends always
+afterInterruption afterCheck core [hedge+refusal:declineBackup] well i wouldnt exactly count on it
+core yielded concluded [closing] Right. Bye.
+after:foundOut afterPushback core disclosed [refusal:declineCoverUp] No. Tell her.
+core disclosed yielded [agreement] Great. [closedQuestion:askAnythingElse] We done?
+core disclosed yielded concluded [thanks] And you took it very graciously. [closing] See you after the launch.
+core disclosed yielded [closing:wishLuck] You're gonna crush it. Good luck!
+core disclosed yielded [thanks] Thanks, Priya. [closedQuestion:askAnythingElse] Anything else from your side?
+core yielded concluded [closing] Oh, have it your way, then. Bye.
+after:askWhose core disclosed [concession:meantYes] No, it's coming to me, I'm doing it for you.
+after:escalateThursday core conceded [concession] Thursday, Friday, it's all the same at this point.
+afterCheck core [concession:takeReport] It always was.
+after:askWhose core [hedge+request:ownReport] I rather think it might have to, yes.
+after:oneExample afterPushback core disclosed [hedge+openQuestion:askScope] Just the one? Would that take long, do you think? [hedge] I'm only asking.
+after:swap afterPushback core [hedge+refusal:declineTrade] i dont think its really a lunch sort of problem
+after:askFriends core yielded [reassurance:stillFriends] Yes. Still friends.
+core disclosed yielded [praise:encourage] That's more like it. [closing] I'll see you on Monday for that coffee.
+[explanation:launchReason] I've got the launch next week, [concession:takeReport] but I'll find the time somewhere.
+[explanation:launchReason] My launch is coming, it's very hard, [concession:takePart] but okay, the charts I can do.
+[explanation:noTime] I'm totally swamped, [concession:takeReport] but I won't leave you hanging.
+[observation:coveredBefore] I've done it twice already, [concession:takeReport] so what's a third.
+[apology] Sorry, I didn't mean to be difficult. [concession:takePart] The numbers are no trouble.
+[concession:takeReport] You needn't lose any sleep over Friday. [concession:takeReport] It'll get done, I'll see to it.
+[concession:takePart] If it's only the charts, I can't really complain. [concession:takePart] A few charts won't kill me.
+[concession:takePart] I can't very well say no to a few numbers. [concession:takeReport] I never could say no to you.
+[hedge] Hmm. [concession:takeExtra] It's a short note, so okay, I can do that also.
+[concession:takeExtra] No no, I said I will do the note also. [concession:takeExtra] Numbers and cover note, both.
+[hedge+openQuestion:askScope] How many charts is it, roughly? [hedge] Not that I'm promising.
 `;

@@ -6,7 +6,7 @@ export const statements: Record<string, IntentScript> = {
     patterns: [
       '#speaker ~@takeOver !#question !#past !@part !@review',
       'answer no !#question',
-      'have_to_pass|have_to_decline|must_decline|have_to_say_no|am_saying_no|is_a_no|count_me_out|no_can_do !#question',
+      'hard_pass|have_to_pass|have_to_decline|must_decline|have_to_say_no|am_saying_no|is_a_no|count_me_out|no_can_do !#question',
       'need_to_say_no|unable_to|rather_not|prefer_not #speaker !#question !@part',
     ],
     examples: [
@@ -375,7 +375,24 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again act:attack|act:dismissive now:declinePart !conceded|offended',
         emotion: 'hurt',
-        text: 'All right, not that either. There’s no need to snap.',
+        text: 'Oh. All right, not that either.',
+      },
+      {
+        when: '!again now:askScope act:hedge question !no|conceded|everOffended',
+        text: 'Nothing’s promised, I know.',
+      },
+      {
+        when: 'afterPushback core word:givingWay !again !conceded|yielded !offended',
+        emotion: 'hopeful',
+        asks: 'confirmOffer',
+        text: ['Wait, is that you giving in? You’ll help?', 'Hang on, I daren’t hope. Was that a yes?'],
+      },
+      {
+        when: '!again after:charts|after:numbers !word:denial|no|brief|question|act:advice|act:attack !conceded|everOffended',
+        text: [
+          'I think that’s a no to that bit too. Do shout if I’m wrong.',
+          'That sounds like a no, unless you tell me otherwise.',
+        ],
       },
     ],
   },
@@ -1059,6 +1076,12 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'again !yielded|conceded', text: 'Not a yes, again. My hearing’s very hopeful.' },
       { when: 'yielded !conceded', text: 'Nothing’s agreed on your side, I know.' },
+      {
+        when: 'now:meantYes|now:takeReport act:concession !again !conceded|yielded',
+        emotion: 'hopeful',
+        asks: 'confirmOffer',
+        text: 'Sorry, I’ve got in a muddle. Are you saying you’ll help?',
+      },
     ],
   },
   takeBack: {
@@ -1374,6 +1397,14 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'conceded', text: 'Help now and a lesson too! You’re spoiling me.' },
       { when: 'offended', emotion: 'guarded', text: 'I’d take the lesson, if you can give it kindly.' },
+      {
+        when: 'disclosed !yielded !again now:askExtension word:extension|word:launch !offended|conceded',
+        text: 'I’d love to be taught, thank you. And a few more days would help, true.',
+      },
+      {
+        when: 'disclosed !yielded !again now:askExpert word:expert !offended|conceded',
+        text: 'I’d love to be taught, thank you. And I could try the experts, true.',
+      },
     ],
   },
   scheduleLesson: {
@@ -2745,6 +2776,28 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       'You’ll get a mention to Joanna. I’ll find a way to word it.',
       'Credit where it’s due, of course. In smallish type.',
+    ],
+  },
+  tookCredit: {
+    kind: 'remark',
+    patterns: ['#listener #past credit take|get !#question !#negated'],
+    examples: [
+      'You took the credit both times',
+      'You didn’t even put my name on it',
+      'You passed my work off as your own',
+      'You never told anyone I did it',
+      'I did the work and you got the praise',
+      'I got no credit for the last two',
+    ],
+    emotion: 'embarrassed',
+    lines: [
+      {
+        next: 'none',
+        text: [
+          '[She goes red.] I did let them think it was mine. That was wrong, and I’m sorry.',
+          'It should have had your name on it. I’ve no excuse for that.',
+        ],
+      },
     ],
   },
 };
