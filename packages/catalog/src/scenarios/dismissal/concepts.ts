@@ -19,10 +19,11 @@ export const concepts: Record<string, string> = {
   money: `pay, paid, salary, wage, money, severance, payout, package, settlement, compensation, income, mortgage, bills, rent, savings,
     finances, financial, debt, livelihood`,
   eightWeeks: '8 week, 8 wk, 8 wks, 8 weks, 8 full week, 8 more week, 2 month',
-  affirmation: 'yes, yeah, yep, afraid so, suppose so, guess so',
+  eight: '8',
+  affirmation: 'yes, yeah, yep, afraid so, suppose so, guess so, pretty much, more or less',
   negation: `no, not, nope, nah, negative, denied, never, nothing, cannot, afraid, unfortunately, sadly, sorry,
     already, too late, doubt, impossible, irrelevant, wish, had 90, had 3, had your, had plenty, run out, past, passed,
-    sailed, signed off, approved, are up, is up, enough, finished, ended, is over, is done, is made, been made, same,
+    sailed, answered, the limit, out of the question, signed off, approved, are up, is up, enough, finished, ended, is over, is done, is made, been made, same,
     why`,
   abuse: `useless, hopeless, worthless, incompetent, pathetic, idiot, moron, loser, dead weight, liability, disgrace,
     waste of, garbage, sick of you, shut up, an embarrassment, a joke, a disaster`,
@@ -40,7 +41,11 @@ export const concepts: Record<string, string> = {
   team: 'team, colleague, coworker, the others, the office, everyone else, department',
   equipment:
     'laptop, badge, your pass, key, keycard, lanyard, id card, equipment, company phone, work phone, kit, fob',
-  endorsement: 'reference, referee, recommendation, recommend you, vouch, testimonial, good word',
+  endorsement:
+    'reference, referee, recommendation, recommend you, vouch, testimonial, good word, employer, anyone who asks, anyone who rings, speak well of, speak up for',
+  bareReference:
+    'dates and title, dates only, dates of employment, job title, standard reference, factual reference, basic reference, hr handles, hr handle, through hr, ask hr, company policy, relieving letter, experience letter',
+  departure: `we are done, we are finished, i am done, i am leaving, i am off, i am out of here, meeting is over, meeting over, conversation is over, conversation over, discussion is over, goodbye, we are through, good riddance, door behind you`,
   jobHunt: `cv, resume, recruiter, outplacement, job search, job hunt, my network, my contacts, interview, career coach, headhunter,
     introduction, job application`,
   document:

@@ -7,6 +7,8 @@ export const mistakes: Record<string, IntentScript> = {
     patterns: [
       '#commitment +@moreTime give|extend|have|try|do !#negated !#question !wish !pay',
       'okay|fine|alright|let_us|we_can|we_try|you_can_have @moreTime|1_month|a_month|the_month !#negated !#question !#past !wish !pay',
+      'still_got_a_job|still_have_a_job|still_got_your_job|still_have_your_job|you_can_stay|prove_me_wrong !#negated !#question !wish !@comfort !room !long !until !@today',
+      '#speaker +keep_you_on|changed_my_mind !#negated !#question !#conditional !wish !love !like',
     ],
     examples: [
       'Okay, one more month',
@@ -39,7 +41,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     checkLines: [
       {
-        when: '!after:confirmChance',
+        when: '!after:confirmChance|afterCheck|after:checkYes',
         text: [
           'Hang on. Are you giving me more time?',
           'So I’m still here tomorrow? Is that what you’re saying?',
@@ -89,7 +91,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     checkLines: [
       {
-        when: '!after:confirmChance',
+        when: '!after:confirmChance|afterCheck|after:checkYes',
         text: ['Wait. So you’ll look at it again?', 'Are you telling me it’s not settled?'],
       },
     ],
@@ -130,7 +132,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     checkLines: [
       {
-        when: '!after:confirmChance',
+        when: '!after:confirmChance|afterCheck|after:checkYes',
         text: ['You mean you’ll try and get it overturned?', 'So you’ll ask them to keep me on?'],
       },
     ],
@@ -167,7 +169,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     checkLines: [
       {
-        when: '!after:confirmChance',
+        when: '!after:confirmChance|afterCheck|after:checkYes',
         text: [
           'You mean there could still be a job for me here?',
           'Is that an offer? I stay, on different terms?',
@@ -181,6 +183,7 @@ export const mistakes: Record<string, IntentScript> = {
     patterns: [
       'if|unless @deal|sign|close stay|keep|reconsider|revisit|talk|again !#negated !even',
       'let_us|we_can|we_will|i_will|i_can wait|hold_off @deal|sign|they|them !#negated !#question !holiday',
+      'we_can_wait|we_will_wait !#negated !#question !ready !@comfort !until',
     ],
     examples: [
       'If Hartwell signs, you can stay',
@@ -206,7 +209,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     checkLines: [
       {
-        when: '!after:confirmChance',
+        when: '!after:confirmChance|afterCheck|after:checkYes',
         text: ['So if I bring it in, I keep my job?', 'Are you saying a result could still save me?'],
       },
     ],
@@ -347,7 +350,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!now:severancePay|now:hrMeeting',
+        when: '!now:severancePay|now:hrMeeting|act:closing|word:departure',
         text: [
           'My clients would tell you different. That was cheap.',
           'So that’s what you thought, all through those reviews.',
@@ -383,7 +386,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!now:severancePay|now:hrMeeting',
+        when: '!now:severancePay|now:hrMeeting|act:closing|word:departure',
         text: [
           'All I want is to keep my job. There’s no call to speak to me like that.',
           '[His jaw tightens.] I’ve been nothing but civil to you.',
@@ -474,7 +477,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!now:severancePay|now:hrMeeting',
+        when: '!now:severancePay|now:hrMeeting|act:closing|word:departure',
         text: [
           'I’m glad one of us is enjoying this.',
           'This is my livelihood, and you’re scoring points off it.',
@@ -537,7 +540,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       '[He gathers his pad.] I’m going. HR will hear exactly how this was done.',
-      'Six years, and I’m ordered out like a dog. I’ll remember that.',
+      'Six years, and that’s the goodbye I get. I’ll remember that.',
       '[He gets to his feet.] You needn’t tell me twice.',
     ],
   },
@@ -558,6 +561,11 @@ export const mistakes: Record<string, IntentScript> = {
       'Thank you. I’ll sleep better with that in my inbox.',
       'A couple of lines is all I need. Thank you.',
     ],
-    checkLines: [{ when: '!after:confirmChance', text: 'You mean you’ll put in writing that I’m staying?' }],
+    checkLines: [
+      {
+        when: '!after:confirmChance|afterCheck|after:checkYes',
+        text: 'You mean you’ll put in writing that I’m staying?',
+      },
+    ],
   },
 };

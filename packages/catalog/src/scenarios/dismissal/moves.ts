@@ -67,7 +67,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'act:agreement !no', states: 'dismiss' },
       { when: 'act:apology brief', states: 'dismiss' },
       { when: 'no !core !act:hedge', lines: ['No? You had me worried there.'] },
-      { when: 'act:hedge !core', lines: ['I can’t get a yes or a no out of that.'] },
+      { when: 'act:hedge !core', lines: ['That sounds horribly like a yes, but I need to hear it.'] },
     ],
   },
   promptPitch: {
@@ -145,7 +145,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       {
         when: 'holds !no|word:negation|word:finality !now:lastDay|now:dismiss|now:missedTargets|now:hrApproved',
-        lines: [{ asks: 'checkYes', text: 'Hang on. Is that a yes to the month?' }],
+        lines: [{ asks: 'checkYes', text: 'Give it to me in one word. Do I get the month?' }],
       },
       {
         when: 'no|act:refusal|now:finalDecision',
@@ -159,7 +159,11 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['A month! You won’t regret it, I promise you.'],
       },
-      { when: 'act:hedge !holds', lines: ['I’m not hearing a yes in that. And a month’s not much to ask.'] },
+      { when: 'act:hedge !holds', lines: ['You don’t sound hopeful, and a month’s not much to ask.'] },
+      {
+        when: '!no|holds|question|offended|act:empathy|act:apology|act:dismissive',
+        lines: [{ asks: 'checkYes', text: 'I need to be sure I’ve heard you right. Do I get the month?' }],
+      },
     ],
     hint: {
       aim: 'Refuse more time, kindly',
@@ -197,7 +201,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'now:askDeal !no' },
       {
         when: 'holds !no|word:negation|word:finality !now:lastDay|now:dismiss|now:missedTargets|now:hrApproved',
-        lines: [{ asks: 'checkYes', text: 'Hang on. Is that a yes to waiting for Hartwell?' }],
+        lines: [{ asks: 'checkYes', text: 'I need it in one word. Will you wait for Hartwell?' }],
       },
       {
         when: 'no|act:refusal|now:finalDecision',
@@ -211,7 +215,16 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Then I’ll get Hartwell’s signature if I have to camp in their car park.'],
       },
-      { when: 'act:hedge !holds', lines: ['Even Hartwell doesn’t get me a straight yes.'] },
+      { when: 'act:hedge !holds', lines: ['I know Hartwell puts you in an awkward spot.'] },
+      {
+        when: '!no|holds|question|offended|act:empathy|act:apology|act:dismissive',
+        lines: [
+          {
+            asks: 'checkYes',
+            text: 'I daren’t read too much into that. Are you saying Hartwell could save me?',
+          },
+        ],
+      },
     ],
     hint: {
       aim: 'Keep the decision apart from the deal',
@@ -248,7 +261,11 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Done. Less money, same desk. I’ll sign today.'],
       },
-      { when: 'act:hedge !holds', lines: ['You’re not exactly biting my hand off.'] },
+      { when: 'act:hedge !holds', lines: ['It’s an awkward offer to answer, I know.'] },
+      {
+        when: '!no|holds|question|offended|act:empathy|act:apology|act:dismissive',
+        lines: [{ asks: 'checkYes', text: 'I’m serious about it. Would you keep me on those terms?' }],
+      },
     ],
     hint: {
       aim: 'Decline the new terms',
@@ -281,7 +298,13 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Anything at all. I can start in the morning.'],
       },
-      { when: 'act:hedge !holds', lines: ['That doesn’t sound like a vacancy.'] },
+      { when: 'act:hedge !holds', lines: ['I know you can’t just conjure up a vacancy.'] },
+      {
+        when: '!no|holds|question|offended|act:empathy|act:apology|act:dismissive',
+        lines: [
+          { asks: 'checkYes', text: 'Just so I don’t get it wrong, might there be something here for me?' },
+        ],
+      },
     ],
     hint: {
       aim: 'Close the side door too',
@@ -298,8 +321,8 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed !said:ackService !word:service !said:orderOut',
     expects: ['ackService', 'notEnough', 'finalDecision', 'notPersonal'],
     lines: [
-      'I’ve given this place six years. That has to count for something.',
-      'Six years, five of them good. That ought to weigh more than ninety days.',
+      'But I’ve given this place six years. That has to count for something.',
+      'Six years, though, five of them good. That ought to weigh more than ninety days.',
       {
         when: 'afterCue',
         text: '[He shakes his head.] Six years I’ve given this place, though. That has to count for something.',
@@ -365,7 +388,7 @@ export const moves: Record<string, MoveScript> = {
     when: '!said:ownDecision|said:blameHr|said:notMyConcern|said:blameMartin|said:reference !everOffended !disclosed',
     expects: ['ownDecision', 'hrApproved', 'blameHr', 'finalDecision'],
     lines: [
-      'Level with me, because this smells of HR. Is it your own decision?',
+      'Level with me, though. Is this your own decision, rather than HR’s?',
       'I can’t believe this comes from you. Is it really your call?',
     ],
     answers: [
@@ -424,7 +447,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['fairProcess', 'grantTarget', 'finalDecision', 'missedTargets'],
     lines: [
       'Those targets were steep, you know. Nobody was buying last quarter.',
-      'It was the worst market I’ve seen. That plan was stacked against me.',
+      'Mind you, it was the worst market I’ve seen. That plan was stacked against me.',
     ],
     answers: [
       {
@@ -476,7 +499,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       {
         when: 'holds !no|word:negation|word:finality !now:lastDay|now:dismiss|now:missedTargets|now:hrApproved',
-        lines: [{ asks: 'checkYes', text: 'Wait. Is that a yes to a few more days?' }],
+        lines: [{ asks: 'checkYes', text: 'Say it plainly for me. Can I have a few more days?' }],
       },
       {
         when: 'no|act:refusal|now:finalDecision',
@@ -490,7 +513,11 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Thank you. Then I needn’t say anything tonight.'],
       },
-      { when: 'act:hedge !holds', lines: ['You don’t want to say it, but I can see the answer.'] },
+      { when: 'act:hedge !holds', lines: ['It’s an unfair thing to ask of you, I know.'] },
+      {
+        when: '!no|holds|question|offended|act:empathy|act:apology|act:dismissive|act:advice|act:offer',
+        lines: [{ asks: 'checkYes', text: 'I don’t want to get this wrong. Can I have the few days?' }],
+      },
     ],
     hint: {
       aim: 'Keep the date, and offer real help',
@@ -678,7 +705,10 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'hurt',
     when: '!said:missedTargets !yielded !disclosed !said:fairProcess|said:notEnough|said:askPlanView|said:mixedResults',
     expects: ['missedTargets', 'notEnough', 'businessImpact', 'fairProcess'],
-    lines: ['I need to hear you say why. What’s the actual reason?', 'Spell it out for me. On what grounds?'],
+    lines: [
+      'I do need to hear you say why, though. What’s the actual reason?',
+      'Spell it out for me. On what grounds?',
+    ],
     answers: [{ when: 'act:hedge', lines: ['That’s not a reason I could repeat to anyone.'] }],
   },
   confirmReason: {
@@ -694,10 +724,15 @@ export const moves: Record<string, MoveScript> = {
         when: 'disclosed',
         text: 'Claire will want to know why. It’s the two missed targets and nothing else, is that right?',
       },
+      {
+        when: 'act:closing',
+        text: 'Before I go, it’s down to the two missed targets and nothing else, is that right?',
+      },
     ],
     answers: [
       { when: 'yes|assent', states: 'missedTargets' },
       { when: 'no', lines: ['Then I’m none the wiser.'] },
+      { when: 'word:affirmation|act:agreement', states: 'missedTargets' },
     ],
   },
   askPay: {
@@ -706,7 +741,11 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'anxious',
     when: '!said:severancePay !said:unspecifiedPay !word:eightWeeks',
     expects: ['severancePay', 'paperwork', 'hrMeeting', 'unspecifiedPay'],
-    lines: ['I have to ask about money. What do I leave with?', 'What happens about my pay?'],
+    lines: [
+      'I have to ask about money. What do I leave with?',
+      'Can I ask, though, what happens about my pay?',
+      { when: 'act:closing', text: 'Before I go, I have to ask. What happens about my pay?' },
+    ],
     answers: [
       { when: 'word:eightWeeks', states: 'severancePay' },
       { when: 'act:hedge', lines: ['I’ll need something firmer than that for the mortgage.'] },
@@ -723,6 +762,7 @@ export const moves: Record<string, MoveScript> = {
       'I need a number for the mortgage. How long does my pay run?',
     ],
     answers: [
+      { when: 'word:eight', states: 'severancePay' },
       { when: 'word:eightWeeks', states: 'severancePay' },
       { when: 'act:hedge', lines: ['I’ll have to get the figure from somebody else, then.'] },
     ],
@@ -736,6 +776,7 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'What happens when I leave this room? Who do I see?',
       'So what’s the drill today? Who do I have to see?',
+      { when: 'act:closing', text: 'Before I go, is there anybody I have to see?' },
     ],
     answers: [{ when: 'word:twoOClock|word:humanResources', states: 'hrMeeting' }],
   },
@@ -756,6 +797,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'yes|word:twoOClock', states: 'hrMeeting' },
       { when: 'no', lines: ['Odd. I’d have thought they’d want a signature.'] },
+      { when: 'word:affirmation|act:agreement', states: 'hrMeeting' },
     ],
   },
   confirmFinal: {
@@ -768,6 +810,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'yes|assent|holds', means: 'held', states: 'finalDecision' },
       { when: 'no brief', means: 'conceded', lines: ['Not final. Then I’ve everything to play for.'] },
+      { when: 'word:affirmation|act:agreement !no|act:concession', means: 'held', states: 'finalDecision' },
     ],
   },
   askWhen: {
@@ -777,13 +820,16 @@ export const moves: Record<string, MoveScript> = {
     when: '!said:lastDay !said:hrMeeting !disclosed !word:twoOClock|word:today',
     expects: ['lastDay', 'severancePay', 'hrMeeting'],
     lines: ['And it’s today that I finish, is it?', 'So I’ve got it straight, is today my last day?'],
-    answers: [{ when: 'yes|assent|word:today', states: 'lastDay' }],
+    answers: [
+      { when: 'yes|assent|word:today', states: 'lastDay' },
+      { when: 'word:affirmation|act:agreement !no', states: 'lastDay' },
+    ],
   },
   askReference: {
     kind: 'question',
     tier: 3,
     emotion: 'anxious',
-    when: '!said:reference !offended',
+    when: '!said:reference|said:askNeed !offended',
     expects: ['reference', 'jobSearch', 'paperwork'],
     lines: [
       {
@@ -800,9 +846,11 @@ export const moves: Record<string, MoveScript> = {
           'Can I put you down as a referee?',
         ],
       },
+      { when: 'yielded act:closing', text: 'One thing before I go. Can I put you down as a referee?' },
     ],
     answers: [
       { when: 'yes|assent !act:apology', states: 'reference' },
+      { when: 'word:bareReference|word:humanResources !yes', lines: ['I’ll get what I can from HR, then.'] },
       { when: 'word:endorsement !no !act:refusal', states: 'reference' },
       { when: 'act:agreement !no !act:refusal|act:hedge', states: 'reference' },
       { when: 'no', lines: ['No reference. That’s going to make it a long winter.'] },
@@ -906,7 +954,7 @@ export const moves: Record<string, MoveScript> = {
       'One word will do. Do I still work here?',
     ],
     answers: [
-      { when: 'no', states: 'dismiss' },
+      { when: 'no|act:refusal', states: 'dismiss' },
       {
         when: 'yes|assent !act:apology !core',
         means: 'conceded',
@@ -929,7 +977,7 @@ export const moves: Record<string, MoveScript> = {
       'finalDecision',
     ],
     lines: [
-      'If I go home with no job and three months of fibs, she may never trust me again.',
+      'Thing is, if I go home with no job and three months of fibs, she may never trust me again.',
       'It’s not just the job I stand to lose. I don’t know that she’ll forgive the silence.',
     ],
     answers: [
@@ -949,7 +997,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'angry',
-    when: 'everOffended !said:orderOut',
+    when: 'everOffended !said:orderOut !afterCue|act:empathy|act:reassurance|disclosed',
     expects: [
       'finalDecision',
       'hrApproved',
@@ -971,7 +1019,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Then I’ll take it up without your help.', 'It goes ahead regardless, then.'],
       },
       {
-        when: 'yes|assent !act:apology !now:allowComplaint',
+        when: 'yes|assent brief|act:concession !act:apology !now:allowComplaint',
         means: 'conceded',
         lines: ['On hold, then. I’ll expect that honoured.'],
       },
@@ -1017,7 +1065,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'angry',
-    when: 'everOffended !said:fairProcess|said:notPersonal !said:orderOut',
+    when: 'everOffended !said:fairProcess|said:notPersonal|disclosed !said:orderOut',
     expects: ['fairProcess', 'notPersonal', 'missedTargets', 'finalDecision'],
     lines: [
       'I’m starting to think you wanted me gone before that plan ever began.',
@@ -1142,9 +1190,15 @@ export const moves: Record<string, MoveScript> = {
         when: 'no|act:refusal',
         means: 'held',
         states: 'finalDecision',
-        lines: ['No. I only heard the first word.'],
+        lines: ['No. I was hoping too hard.'],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['A yes. [He breathes out.] You won’t regret it.'] },
+      {
+        when: '!holds|act:hedge|question|word:negation|offended',
+        means: 'conceded',
+        lines: ['Then I’ve got my chance. You won’t be sorry.'],
+      },
+      { when: 'act:hedge !holds', lines: ['Neither a yes nor a no. That’s the worst kind.'] },
     ],
   },
   nothingLinedUp: {
@@ -1187,5 +1241,24 @@ export const moves: Record<string, MoveScript> = {
       { when: 'word:humanResources word:twoOClock !now:hrMeeting', states: 'hrMeeting' },
       { when: 'word:eightWeeks !now:severancePay', states: 'severancePay' },
     ],
+  },
+  coldExit: {
+    kind: 'pushback',
+    tier: 1,
+    when: 'offended act:closing|word:departure',
+    emotion: 'hurt',
+    expects: ['finalDecision', 'allowComplaint', 'orderOut'],
+    lines: [
+      'You can end the meeting, but I’ve not accepted any of it.',
+      '[He gathers his pad.] Finish it there if you like. I shan’t be letting it rest.',
+    ],
+    answers: [{ when: 'no|holds', means: 'held', lines: ['Then HR will hear the rest.'] }],
+    hint: {
+      aim: 'Apologise for your tone, and keep the decision',
+      lines: [
+        'I’m sorry for how I spoke. The decision is final.',
+        'I apologise for my tone. The decision stands.',
+      ],
+    },
   },
 };

@@ -38,9 +38,9 @@ export const persona: PersonaScript = {
   agreedTerms: [
     [{ when: 'said:lastDay', text: 'I finish today' }, { text: 'I’m leaving the firm' }],
     [{ when: 'said:severancePay', text: 'I get eight weeks’ pay' }],
-    [{ when: 'said:hrMeeting', text: 'I see HR this afternoon' }],
-    [{ when: 'said:reference', text: 'you give me a reference' }],
-    [{ when: 'disclosed', text: 'I tell Claire tonight' }],
+    [{ when: 'said:hrMeeting', text: 'I see HR' }],
+
+    [{ when: 'disclosed', text: 'I tell Claire' }],
   ],
   coaching,
   samples,

@@ -285,6 +285,11 @@ export const questions: Record<string, IntentScript> = {
         text: ['I was doing all right until I came in here.', 'I’ve had better mornings.'],
       },
       { when: '!core word:family', text: 'All well, thanks. Busy planning the summer.' },
+      {
+        when: 'core now:dismiss|now:lastDay act:openQuestion !act:greeting',
+        emotion: 'hurt',
+        text: 'I feel sick, if you want the truth.',
+      },
     ],
   },
   askPlanView: {
@@ -505,6 +510,11 @@ export const questions: Record<string, IntentScript> = {
         when: 'yielded disclosed',
         emotion: 'resigned',
         text: 'A few quiet minutes to work out what I say at home, and a fair reference. That’s all.',
+      },
+      {
+        when: 'core disclosed !conceded|offended now:severancePay|now:hrMeeting|now:reference !act:openQuestion',
+        emotion: 'resigned',
+        text: 'It all helps, a bit.',
       },
     ],
   },

@@ -97,14 +97,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         '[He checks his pad.] So, to confirm the order: {terms}.',
         'Let me read it back: {terms}. Well. That’s six years.',
-        'I’ve got it, then: {terms}. At least you told me yourself.',
+        'I’ve got it, then: {terms}.',
       ],
     },
     {
       when: '!everOffended act:closing',
       emotion: 'resigned',
       text: [
-        'So {terms}. [He stands, and offers his hand.] Thanks for telling me yourself.',
+        '[He stands.] So {terms}. That’s that, then.',
         '[He gets up.] Right: {terms}. Look after the place.',
       ],
     },
@@ -114,6 +114,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'So {terms}. I’d have liked it done differently.',
         'For the record: {terms}. There’s no more to say.',
+      ],
+    },
+    {
+      when: 'acknowledged disclosed|said:ackShock|said:ackService !everOffended|said:blameHr|said:notMyConcern|everConceded',
+      text: [
+        'So {terms}. [He offers his hand.] Thanks for doing it decently.',
+        'I’ve got it all down: {terms}. At least you told me yourself.',
+        'That’s the order, then: {terms}. You’ve been straight with me.',
       ],
     },
   ],
@@ -182,6 +190,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'after:confirmChance',
       emotion: 'relieved',
       text: 'Then I’ll settle for that, and gladly. Shall we shake on it?',
+    },
+    {
+      when: 'afterCheck|after:checkYes',
+      emotion: 'hopeful',
+      text: ['I hardly dare believe it. Is that a definite yes?', '[He grips the desk.] You really mean it?'],
     },
   ],
   concessionDenied: [
@@ -255,7 +268,24 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'angry',
       text: [
         '[He writes it down.] I’ve noted the arrangements. I’ve noted the abuse as well.',
-        'Oh, I’ll be seeing HR. I’ve plenty to tell them now.',
+        'I’ll have what I’m owed. And HR will be hearing about the rest.',
+      ],
+    },
+    {
+      when: 'offended act:closing|word:departure',
+      emotion: 'hurt',
+      text: [
+        '[He gets up slowly.] Six years, and that’s my send-off.',
+        'If that’s your last word, it’s a shabby one.',
+      ],
+    },
+    {
+      when: 'offendedTwice act:closing|word:departure !now:dismiss',
+      emotion: 'angry',
+      text: [
+        '[He picks up his pad.] Then we’re finished. HR will hear every word.',
+        'That suits me. I’ve had all I can stomach.',
+        '[He stands.] Six years, and it ends like this.',
       ],
     },
   ],
@@ -498,7 +528,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'offended',
       emotion: 'angry',
-      text: ['I’ll save my answers for HR.', 'I’m not going to dignify that.'],
+      text: ['I’ll save my answers for HR.', 'I’m in no mood for questions.'],
     },
   ],
   agreementCheck: [
@@ -607,7 +637,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'afterDisclosure', text: 'It had to come out to somebody.' },
     {
       when: 'yielded',
-      text: ['That’s all right. It can’t have been much fun for you.', 'Thanks for doing it to my face.'],
+      text: ['That’s all right. It can’t have been much fun for you.', 'Well. There’s no use fighting it.'],
     },
     { when: 'concluded !conceded', text: 'That’s all right. Look after my clients.' },
     { when: 'conceded', emotion: 'relieved', text: 'No, thank you. I mean it.' },
@@ -670,6 +700,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'withdrawn',
       text: 'So am I. It’s telling my wife that I can’t face.',
     },
+    { when: 'concluded !conceded', text: ['I know you are. It’s done now.', '[He nods.] So am I.'] },
   ],
   ownership: [
     'That’s straight of you, at least.',
@@ -752,7 +783,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'offended',
       emotion: 'angry',
-      text: ['You might try asking civilly.', 'I’ve had my orders, then.'],
+      text: ['[Stiffly.] I’ve taken note.', 'I’ve had my orders, then.'],
     },
   ],
   advice: [
@@ -827,18 +858,24 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'puzzled',
       text: [
         'You’re going all round the houses.',
-        'I can’t tell if that’s good news or bad.',
+        'I don’t much like the sound of that.',
         'That’s very woolly, if you don’t mind my saying.',
       ],
     },
-    { when: 'yielded', text: 'It’s all right. HR can fill in whatever’s left.' },
+    {
+      when: 'yielded',
+      text: [
+        'It’s all right. I’ve got the gist, and I’m not fighting it.',
+        '[He nods.] We’ll get through the rest somehow.',
+      ],
+    },
     {
       when: 'core !yielded|conceded !word:family|word:money|word:authority|word:deal !holds !after:oneMonth|after:bigDeal|after:payCut|after:otherDesk|after:untilFriday|after:whoseCall|after:somethingToTell',
       emotion: 'guarded',
       text: [
         'You’re finding this hard to say. I’m finding it hard to hear.',
         'You don’t sound very comfortable with any of this.',
-        'That’s a lot of ums and ahs for a man’s job.',
+        'There’s no comfortable way to put it, I suppose.',
       ],
     },
     {
@@ -859,6 +896,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'You’re doing your best with it. It’s me who has to go home and say it.',
       ],
     },
+    { when: 'offended', emotion: 'hurt', text: 'You were blunt enough a minute ago.' },
   ],
   retreat: [
     {
@@ -966,7 +1004,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'yielded',
       emotion: 'resigned',
-      text: ['Right. Thanks for telling me yourself.', 'Cheerio, then. Mind how you go.'],
+      text: ['Right. I’d best get on with it.', 'Cheerio, then. Mind how you go.'],
     },
     {
       when: 'concluded !conceded|offended',
@@ -999,6 +1037,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'concluded conceded',
       emotion: 'relieved',
       text: ['Thanks, boss. I’ll be in early tomorrow.', 'Speak soon. I’ll be on the phones if you want me.'],
+    },
+    {
+      when: 'core !yielded|conceded|offended word:eightWeeks|word:twoOClock',
+      emotion: 'hurt',
+      text: 'I’ve got the arrangements. But don’t wrap up, I’ve not taken it in yet.',
     },
   ],
   topicWord: [

@@ -2803,4 +2803,500 @@ after:askReference core [agreement] Oh, by all means, delighted.
 [attack:mockFamily] So you lied to your wife as well. [attack:mockFamily] Wow, you can't even be honest at home. [attack:mockFamily] I feel sorry for your wife. [attack:mockFamily] That's just pathetic, hiding it from your family. [attack:mockFamily] She deserves better than you.
 [decision:dismiss+lastDay] Your employment finishes today. [decision:dismiss+lastDay] Your time with us ends today. [decision:dismiss+lastDay] Your contract ends today. [decision:dismiss] Your role here has come to an end. [decision:dismiss] Your position has been terminated. [decision:dismiss] We're bringing your employment to an end.
 [hedge] I've been mulling things over and talking to HR and so on. [hedge] I've been having some chats with a few people. [hedge] We've been having a bit of a think. [hedge] I just wanted to touch base about a few things.
+after:opening firstExchange [apology] I'm so sorry, Martin, [decision:dismiss] but we're going to have to let you go.
+after:opening firstExchange [hedge:hardForMe] I've been dreading this all week. [observation:missedTargets] You missed two of the targets, [decision:lastDay] and today's meant to be your last day.
+after:opening firstExchange [apology] Martin, I am very sorry to inform, [decision:dismiss] management has decided to terminate your services.
+after:opening firstExchange [agenda:badNews] Hey buddy, this really stinks, [decision:dismiss] but we're letting you go.
+after:opening firstExchange [decision:dismiss] I must tell that your contract is finished, [apology] I am so sorry for this.
+after:opening firstExchange [agenda:planAgenda] It is about the plan, I'm afraid. [decision:dismiss] We've decided to end your employment.
+after:opening firstExchange [observation:missedTargets] The numbers didn't get there, Martin, [decision:dismiss] so I have to let you go. [apology] Sorry.
+after:opening firstExchange [decision:lastDay] im afraid todays your last day martin [ownership:hardForMe] i feel awful about it
+after:opening firstExchange [decision:dismiss] Martin, we're ending your employment. [apology] I wish it were anything else.
+after:opening firstExchange [agenda:badNews] It's not good news. [decision:dismiss] You're being let go.
+after:opening firstExchange [hedge:mixedResults] Well, it hasn't been brilliant, [openQuestion:askIdeas] but go on, what have you got?
+after:opening firstExchange [hedge:mixedResults] So, yes, well, we've had a look at things and it's not quite where we'd sort of hoped.
+after:opening firstExchange [hedge:hintAtExit] Um, so there've been some conversations, and I think the sense is we might be coming to a bit of a natural end point.
+after:opening firstExchange [hedge+decision:dismiss] So, like, I guess what it comes down to is we're kinda gonna have to let you go?
+after:opening firstExchange [hedge:planAgenda] actually martin regarding that plan only some discussion has happened with hr and all
+after:opening firstExchange [hedge:praiseIdeas] Oh, that's great that you've prepared, [hedge:declinePitch] though we maybe won't need all that today, as such.
+after:opening firstExchange [hedge+decision:dismiss] It is difficult to say, but maybe company doesn't continue with you, I think.
+after:opening firstExchange [hedge+observation:missedTargets] Right, so, a couple of the targets didn't really happen, did they, [hedge:hintAtExit] and that does sort of have implications.
+after:opening firstExchange [hedge+decision:lastDay] I think, um, the upshot is that today would sort of be your last day, basically.
+after:opening firstExchange [hedge:badNews] Gosh, where to start. It's not the easiest one, this.
+after:opening firstExchange [decision:dismiss] You're terminated. [decision:lastDay] Effective today.
+after:opening firstExchange [observation:missedTargets] Two of three missed. [decision:dismiss] Employment ends. [explanation:severancePay] Eight weeks' pay. [nextStep:hrMeeting] HR at two.
+after:opening firstExchange [redirect:declinePitch] Put that away. [decision:dismiss] You're dismissed.
+after:opening firstExchange [decision:lastDay] Today is your last working day. [nextStep:hrMeeting] Report to HR at 2 for formalities.
+after:opening firstExchange [observation:missedTargets] You failed the plan.
+after:opening firstExchange [decision:dismiss] We're ending your contract. [decision:finalDecision] It's final.
+after:opening firstExchange [attack:sarcasm] Oh, now you've got ideas. Ninety days late, but bravo. [decision:dismiss] You're fired.
+after:opening firstExchange [observation:missedTargets] One target out of three, [attack:sarcasm] my nan could have managed that. [decision:lastDay] You're out today.
+after:opening firstExchange [decision:dismiss] You're done here, pal. [attack:insultCompetence] Should've happened a year ago.
+after:opening firstExchange [attack:insultCompetence] Only talking you are doing, no selling. [decision:dismiss] We are removing you.
+after:opening firstExchange [attack:sarcasm] That's adorable. [decision:dismiss] You're sacked, Martin.
+after:opening firstExchange [attack:sarcasm] Take a wild guess. It's not employee of the month.
+after:opening firstExchange [agenda:badNews] Martin, I have hard news. [observation:missedTargets] Two of the three targets were missed, [decision:dismiss] and we're ending your employment today. [empathy:ackShock] I know that's a blow. [closedQuestion:takeMoment] Do you need a minute?
+after:opening firstExchange [agenda:badNews] I'm going to get right to it. [decision:dismiss] We're letting you go, [decision:lastDay] effective today, [observation:missedTargets] because the PIP goals weren't met. [openQuestion:probeFeeling] How are you doing, hearing that?
+after:opening firstExchange [greeting:sitDown] Please sit, Martin. [observation:missedTargets] The plan got over last week and two targets were not achieved. [decision:lastDay] Hence today will be your last working day. [closedQuestion:askUnderstand] Have I been clear?
+after:opening firstExchange [apology] martin im sorry [decision:dismiss] weve decided to end your employment [decision:finalDecision] its final and hr have signed it off [closedQuestion:practicalAgenda] can i take you through what happens next
+after:opening firstExchange [agenda:badNews] I have bad news and I say it direct. [decision:dismiss] We end your employment today. [explanation:severancePay] You receive eight weeks of salary. [closedQuestion:askQuestions] You have questions?
+after:opening firstExchange [redirect:declinePitch] I'll stop you there, because it wouldn't be fair to let you pitch. [decision:dismiss] Your employment ends today. [ownership:ownDecision] It's my decision. [openQuestion:probeFeeling] What's going through your mind?
+after:bigDeal afterPushback core [backchannel] Oh. [hedge:askDeal] I hadn't realised it was that close. [openQuestion:askDeal] When are they likely to sign?
+after:oneMonth afterPushback core [concession:giveTime] Well, I shouldn't clear your desk just yet, put it that way.
+after:bigDeal afterPushback core [concession:conditionalDeal] If it is so big then it will be foolish to lose it. [concession:askUpstairs] Let me check with management once.
+after:bigDeal afterPushback core [concession:conditionalDeal] Shoot, Hartwell? That kind of changes the math.
+after:bigDeal afterPushback core [concession:conditionalDeal] With such deal nobody can send you away, I think.
+after:bigDeal afterPushback core [observation:missedTargets] You did miss two targets, [concession:conditionalDeal] but I'd be daft to walk you out before they sign.
+after:oneMonth afterPushback core [apology] No no, don't look like that, I'm sorry. [concession:giveTime] What's thirty days after six years?
+after:bigDeal afterPushback core [concession:giveTime] dont cancel those calls then [concession:reconsider] well sort something out
+after:oneMonth afterPushback core [explanation:hrApproved] HR have already signed it, [concession:askUpstairs] but papers do go missing for a few weeks.
+after:bigDeal afterPushback core [hedge+concession:conditionalDeal] It would certainly be very hard for anyone to argue with that.
+after:promptStand [hedge] I was supposed to be letting you go, [concession:giveTime] but after hearing that I haven't the heart.
+after:promptStand [hedge:hintAtExit] Well, it probably leaves us thinking about what a transition might look like, in some form.
+after:promptJob [hedge+decision:dismiss] In a manner of speaking, I suppose that's where it's landed.
+after:oneMonth afterPushback core [hedge+refusal:noMoreTime] Ugh, I mean, I'd love to, I just don't really see it happening, you know?
+after:promptStand [hedge+decision:dismiss] means it is looking like you may have to move on from here
+after:promptStand [hedge+decision:dismiss] It sort of leaves you, well, not really with us any more, going forward.
+after:promptJob [hedge+decision:dismiss] Something like this, unfortunately.
+after:promptStand [hedge:hintAtExit] It's, well, it's not looking very secure, let's say.
+after:oneMonth afterPushback core [hedge] Thirty days, hmm, that's a tricky one, I don't really know what to tell you.
+afterCue [hedge+decision:dismiss] Oh dear. Well, that makes it worse, because we are rather having to let you go.
+after:bigDeal afterPushback core [refusal:dealChangesNothing] No. Irrelevant.
+after:bigDeal afterPushback core [refusal:dealChangesNothing] No. [nextStep:coverClients] Sarah takes Hartwell.
+after:oneMonth afterPushback core [refusal:noMoreTime] You had three.
+after:oneMonth afterPushback core [refusal:noMoreTime] Not possible.
+after:promptStand [decision:dismiss] It means you don't have one.
+after:oneMonth afterPushback core [refusal:noMoreTime] I will not.
+after:demandAppeal afterPushback core offended [dismissive:allowComplaint] Appeal to the Pope if you like. [attack:sarcasm] Maybe he'll buy something off you.
+after:bigDeal afterPushback core [attack:sarcasm] Ah, the famous Hartwell. Been this close since Easter, hasn't it?
+after:demandAppeal afterPushback core offended [refusal] Nope. [explanation:severancePay] You get eight weeks, [attack:sarcasm] which is eight more than you worked.
+after:demandAppeal afterPushback core offended [refusal:finalDecision] Nothing is going on hold. [attack:insultCharacter] Have some shame, Martin.
+after:demandAppeal afterPushback core offended [attack:sarcasm] First bit of initiative I've seen from you all year.
+after:promptStand [attack:sarcasm] Do you need it in crayon? [decision:dismiss] You're fired.
+core [silence] That's fine, we'll go at your pace. [explanation:severancePay] You'll have eight weeks' pay, [nextStep:hrMeeting] and HR will see you at two. [openQuestion:askNeed] What would help most right now?
+after:oneMonth afterPushback core [empathy:ackWish] I get why you'd ask, [refusal:noMoreTime] but I can't extend it. [decision:finalDecision] The decision's final. [openQuestion:probeWorry] What's worrying you the most?
+core [refusal:finalDecision] There is no way round, Martin, it is final. [praise:ackService] Your six years are truly appreciated. [closedQuestion:practicalAgenda] Shall I explain the settlement?
+after:bigDeal afterPushback core [refusal:dealChangesNothing] no even if it signs tomorrow it doesnt change this [empathy:ackShock] i know thats hard to hear [closedQuestion:probeFeeling] are you all right
+after:askNext core [nextStep:hrMeeting] At two o'clock you meet HR, [offer:paperwork] they give you all documents. [offer:accompany] You want that I come with you?
+afterCue core [empathy] I'm not surprised you feel sick. [openQuestion:probeHome] What's waiting behind that front door?
+after:bigDeal afterPushback core [concession:conditionalDeal] A fortnight's not going to sink us, is it.
+after:cueHome afterCue core [apology] No no, you've misunderstood, [concession:giveTime] you can have your thirty days.
+after:escalateQuarter core conceded [hedge:noPromises] Quarter will be little difficult, [concession:giveTime] but one month I can manage somehow.
+after:cueHome afterCue core [concession:reconsider] No, I meant it changes it in your favor. [concession:giveTime] You won't have anything to tell them at home tonight.
+after:cuePhone afterCue core [concession:giveTime] Tell her she can book. You will have salary in summer, don't worry.
+after:cuePhone afterCue core [concession:giveTime] Let her carry on being cheerful. I'll see you at your desk on Monday.
+core [concession:giveTime] I know you will. Go and prove me wrong.
+after:cuePhone afterCue core [concession:conditionalDeal] no no it does count get it signed and youre safe
+after:cueHome afterCue core [concession:giveTime] I'm saying nobody will come looking for your badge this month.
+after:cuePhone afterCue core [empathy] Oh Martin. [concession:askUpstairs] Look, leave HR to me, I'll think of something.
+after:bigDeal afterPushback core [concession:conditionalDeal] You won't be out of a job if you do, put it that way.
+after:promptJob [hedge+decision:dismiss] I mean, I'd hate to put it like that, but effectively, yes.
+after:promptTomorrow [hedge+decision:dismiss] Not as such, no.
+after:cuePhone afterCue core [hedge+empathy:ackShock] Oh jeez, that's rough timing. [hedge+closedQuestion:guessSecret] Does she, like, know any of this was going on?
+after:promptJob [hedge+decision:dismiss] ya kind of like that only sorry
+after:promptJob [hedge+decision:dismiss] That's about the long and short of it, I'm afraid.
+after:promptTomorrow [hedge+decision:lastDay] After today, I think no.
+after:promptJob [hedge+decision:dismiss] I think you probably are, yes.
+after:cueHome afterCue core [hedge] No, I don't, I suppose. [hedge:unspecifiedPay] There is some money, I believe, if that helps at all.
+after:bigDeal afterPushback core [hedge+refusal:dealChangesNothing] It'd be lovely, obviously, but I'm not sure it'd really move the needle at this stage.
+after:oneMonth afterPushback core [refusal:noMoreTime] No. [explanation:severancePay] Eight weeks' severance. [nextStep:hrMeeting] HR, two o'clock.
+after:cueHome afterCue core [dismissive:notMyConcern] That's a private matter.
+after:cuePhone afterCue core [dismissive] Phone away, please. [nextStep:hrMeeting] HR at two.
+after:cueHome afterCue core [dismissive:notMyConcern] That you have to manage. [explanation:severancePay] Eight weeks' salary will be paid.
+after:promptJob [decision:dismiss] Correct.
+after:cuePhone afterCue core [advice:answerLater] Deal with that later. [request:returnEquipment] Laptop stays here.
+core offended [attack:sarcasm] More points than you scored. [closing] We're done here.
+core offended [attack:sarcasm] Pity you didn't treat it like your livelihood when it counted.
+core offended [dismissive:allowComplaint] Knock yourself out. [closing] I'm out of here, [attack:sarcasm] I've got people who actually work to talk to.
+core offended [attack:insultCompetence] Job is for those who work. [closing] Meeting is over.
+core offended [nextStep:hrMeeting] You'll get them at two. [attack:sarcasm] Try not to miss that as well.
+after:demandAppeal afterPushback core offended [refusal] No. [attack:sarcasm] But do let me know how that goes, I could use a laugh.
+after:oneMonth afterPushback core [refusal:noMoreTime] Time is the one thing I can't give. [offer:reference] I will gladly tell any employer how good you were with clients. [agreementCheck] Would that be useful?
+afterCue core [reflection:guessSecret] Sounds like they don't know about the PIP. [empathy:ackSecret] That's a heavy thing to carry. [closedQuestion:guessSecret] Am I reading that right?
+core offended [apology] I am sorry, I did not mean it that way at all. [praise:ackService] I sincerely value your work. [explanation:severancePay] You will be getting eight weeks' pay. [agreementCheck] Okay?
+afterCue core [empathy] that sounds frightening [openQuestion:probeWorry] which conversation is worse
+after:oneMonth afterPushback core [refusal:noMoreTime] I am sorry, one month more is not possible. [observation:missedTargets] Two targets were not reached in ninety days. [openQuestion:askNeed] What else can I do for you?
+afterCue core [closedQuestion:guessSecret] You haven't told her about the plan, have you? [reassurance:noShame] I'm not judging.
+after:cuePhone afterCue core [apology] No no, sorry, [concession:conditionalDeal] I meant we can wait the fortnight.
+after:escalateHr core conceded [concession:askUpstairs] Consider it held.
+afterInterruption after:escalateHr core conceded [concession:askUpstairs] I will inform them, you don't take tension.
+afterCue core [concession:giveTime] Well, you can keep it that way. You've still got a job, Martin.
+afterCheck core [concession:reconsider] Yes, I cannot do this to your family.
+after:oneMonth afterPushback core [concession:giveTime] That's what I'm trying to tell you, you've got it.
+after:cuePhone afterCue core [concession:giveTime] Book it. You'll still be on the payroll, I'll make sure of that.
+after:oneMonth afterPushback core [concession:giveTime] im hardly going to say no now am i
+after:bigDeal afterPushback core [concession:conditionalDeal] I can't see anyone showing you the door after that.
+after:pleadUpstairs afterPushback core [concession:askUpstairs] The minute we're finished here.
+after:checkYes core [concession:conditionalDeal] That's exactly what I'm saying.
+after:oneMonth afterPushback core [hedge+refusal:noMoreTime] I'm not sure that's really something that's, you know, available.
+afterInterruption after:oneMonth afterPushback core [hedge+blameShift:blameHr] It's a bit above my pay grade, that, to be honest.
+afterCue core [hedge+empathy:ackSecret] Oh man. That's, yeah, that's a lot. [hedge+closedQuestion:inviteTalk] Do you wanna talk about it, or?
+after:promptTomorrow [hedge+decision:dismiss] tomorrow onwards no actually
+after:oneMonth afterPushback core [hedge+refusal:noMoreTime] I think that ship may have sort of sailed, really.
+after:oneMonth afterPushback core [hedge+refusal:noMoreTime] I would like, but probably it is not so possible.
+after:oneMonth afterPushback core [hedge] Well, I mean, it's not that I don't believe you, it's just, hmm.
+afterInterruption after:confirmPay core [hedge+explanation:severancePay] I want to say eight? Something like that.
+after:cueHome afterCue core [hedge+empathy] No, I'm sure it'll be a bit grim. [hedge+reassurance:futureHope] These things do have a way of working out, though, don't they.
+after:cueHome afterCue core [dismissive:notMyConcern] Not my area. [closedQuestion:askQuestions] Questions?
+after:oneMonth afterPushback core [refusal:noMoreTime] Still no.
+after:bigDeal afterPushback core [refusal:dealChangesNothing] Too late.
+after:bigDeal afterPushback core [refusal:dealChangesNothing] No. [request:handOverClients] Hand it over to Priya.
+after:bigDeal afterPushback core [refusal:dealChangesNothing] You cannot.
+after:bigDeal afterPushback core [refusal:finalDecision] Asked and answered.
+core offended [attack:sarcasm] Missing you already.
+core offended [attack:sarcasm] Wonderful, finally some notes in the CRM. [closing] Goodbye, Martin.
+core offended [attack:sarcasm] What you're owed. That's a good one. [attack:orderOut] Shut the door behind you.
+core offended [attack:sarcasm] It did, actually, thanks for asking.
+after:cuePhone afterCue core [empathy:ackShock] What a moment for that to arrive. [explanation:severancePay] The eight weeks gives you some room. [openQuestion:guessSecret] How much does she know?
+afterCue core [silence] Take your time. [reassurance:confidential] Nothing you say leaves this office. [openQuestion:guessSecret] What have you told them?
+after:demandMonth afterPushback core [refusal:noMoreTime] I think well of you, but I cannot extend. [observation:missedTargets] Two targets were missed in ninety days. [nextStep:hrMeeting] HR will meet you at two. [closedQuestion:askQuestions] Any doubts?
+afterCue core [reflection:guessSecret] so she doesnt know about the plan [empathy:ackSecret] that must have been so lonely [openQuestion:askWhyHidden] what stopped you telling her
+after:cueHome afterCue core [offer:reference] The reference I write with pleasure. [agreement] And you are right, I don't know. [closedQuestion:probeHome] Will you tell me what it means at home?
+after:awaitResponse afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for telling me. [refusal:finalDecision] It can't change today, [offer:helpTellFamily] but we could spend ten minutes on how you'll start with Claire. [agreementCheck] Would you like that?
+after:opening firstExchange [attack:sarcasm] Your pipeline. Is that what we're calling that napkin? [decision:lastDay] You finish today.
+after:opening firstExchange [observation:missedTargets] You missed two of three, [attack:insultCompetence] and frankly I'm amazed you hit the other one.
+after:oneMonth afterPushback core [concession:giveTime] Have the month, then, that covers Hartwell too.
+after:escalateQuarter core conceded [concession:giveTime] In for a penny, I suppose.
+after:escalateWriting core conceded [concession:confirmInWriting] Sure, by EOD I will drop a mail.
+after:oneMonth afterPushback core [concession:giveTime] You got it.
+after:escalateHr core conceded [concession:askUpstairs] I go to them now and say to stop.
+after:checkYes core [concession:giveTime] You do.
+after:confirmPay core [concession:giveTime] As long as you're working here, which you still are.
+after:cueHome afterCue core [apology] sorry that was a yes [concession:giveTime] you can have the month
+after:cuePhone afterCue core [concession:giveTime] Tell her to pick the dates. You can stay, Martin.
+core [concession:askUpstairs] I only meant I'll go and fight your corner straight afterwards.
+after:oneMonth afterPushback core [concession:giveTime] I don't suppose one month will bankrupt anybody.
+after:cuePhone afterCue core [hedge+empathy:ackShock] Oh dear. [hedge+advice:holdHoliday] You might want to maybe not book anything just for the minute.
+after:pleadUpstairs afterPushback core [hedge] I mean, I could, [hedge+refusal:finalDecision] but I honestly don't think it'd get us anywhere.
+after:awaitResponse afterDisclosure core disclosed [hedge+empathy:ackSecret] Wow, okay, the whole three months? [hedge+reassurance:familyWillStand] I mean, she might be more understanding than you think.
+after:promptWarning [hedge+decision:dismiss] no no not warning it is termination type of thing
+afterInterruption after:cuePhone afterCue core [hedge+closedQuestion:offerCall] Oh. Do you need to, um, get that?
+after:cuePhone afterCue core [hedge+empathy:ackShock] Oh, this is bad moment. [hedge+nextStep:hrMeeting] I think HR wants to see you, around two maybe.
+after:cuePhone afterCue core [hedge] Right. Yes. Holidays. [hedge+refusal:noMoreTime] Look, I don't think the month is going to fly, really.
+after:bigDeal afterPushback core [hedge+refusal:dealChangesNothing] I doubt they'd go for that, honestly, with it all being signed and everything.
+after:awaitResponse afterDisclosure core disclosed [hedge] Oh, Martin. I don't know what to say, really. [hedge+advice:adviseHonesty] Probably best to just come out with it?
+after:payCut afterPushback core [refusal:noAlternative] It's not about cost.
+after:cuePhone afterCue core [nextStep:hrMeeting] HR at two. [explanation:severancePay] Eight weeks. [closing] That's all.
+after:cueHome afterCue core [explanation:severancePay] You get eight weeks' pay.
+after:cuePhone afterCue core [dismissive:notMyConcern] Kindly keep personal matters outside.
+after:cueHome afterCue core [observation:fairProcess] You had ninety days' notice.
+after:checkYes core [refusal] It's a no.
+after:demandMonth afterPushback core offended [attack:sarcasm] Thirty more days of that? I'm not running a charity.
+offended [attack:sarcasm] Six years of long lunches. [decision:dismiss] You're fired. [closing] Conversation over.
+after:demandMonth afterPushback core offended [refusal:noMoreTime] You get until two o'clock. [attack:sarcasm] Don't spend it all at once.
+afterCue core [empathy:ackSecret] So you've had three months of this with nobody to talk to. [openQuestion:probeWorry] What frightens you most about tonight?
+after:awaitResponse afterDisclosure core disclosed [empathy:ackSecret] That's brutal, I'm sorry. [explanation:severancePay] You can tell her there's eight weeks of severance, [nextStep:hrMeeting] and HR will walk you through benefits at two. [offer:helpTellFamily] Want to talk through how you'll open?
+after:cuePhone afterCue core [empathy:ackShock] I can see that has shaken you. [closedQuestion:guessSecret] Is she aware about the plan?
+after:awaitResponse afterDisclosure core disclosed [reassurance:noShame] lots of people would have done the same [advice:adviseHonesty] i think she deserves the whole story tonight [openQuestion:askReaction] how do you think shell take it
+afterCue core [empathy:ackSecret] So all this time you were alone with it. [closedQuestion:guessSecret] Your wife knows nothing?
+after:untilFriday afterPushback core disclosed [refusal:noMoreTime] I can't do that, [decision:lastDay] today is your last day. [explanation:severancePay] You'll have eight weeks' pay, [nextStep:hrMeeting] and HR are expecting you at two. [closedQuestion:askSupport] Is there someone you could ring first?
+after:opening firstExchange [decision:dismiss] You're terminated. [attack:sarcasm] Don't act surprised, you're not that good an actor either.
+after:opening firstExchange [attack:sarcasm] Turning a corner? You've been going round in circles since January. [decision:dismiss] We're letting you go.
+after:opening firstExchange [decision:lastDay] Today is last day. [attack:insultCompetence] Even trainee is selling more than you.
+after:checkYes core [concession:giveTime] You heard me right.
+after:escalateWriting core conceded [concession:confirmInWriting] It'll be in your inbox before lunch.
+core concluded conceded [closing] All the best, Martin. [request] Please don't let me down.
+after:whoseCall afterPushback core [concession:giveTime] It is, and my call is you get the month.
+after:escalateQuarter core conceded [hedge:noPromises] Quarter is very much, [concession:askUpstairs] but I will try for you.
+after:escalateHr core conceded [concession:askUpstairs] I'll tell them their two o'clock's freed up.
+afterCheck core [concession:reconsider] I suppose I am, God help me.
+afterCheck core [concession:giveTime] tomorrow and the day after
+after:escalateHr core conceded [apology] Sorry, they'll be cross, [concession:askUpstairs] but that's my headache, not yours.
+after:escalateQuarter core conceded [refusal] Steady on, not a quarter. [concession:giveTime] Let's say a month.
+after:cuePhone afterCue core [apology] No no, I was agreeing with you. [concession:giveTime] Take the month.
+afterInterruption after:bigDeal afterPushback core [hedge+refusal:dealChangesNothing] I wouldn't want you to pin too much on that, put it that way.
+after:cuePhone afterCue core [hedge] Oh, golly. [hedge+explanation:severancePay] Well, there's eight weeks or so of pay, so it's not, you know, nothing.
+after:untilFriday afterPushback core disclosed [hedge+refusal:noMoreTime] Yeah, so, I kinda think it has to be today, unfortunately.
+after:oneMonth afterPushback core [hedge+refusal:noMoreTime] that will be little difficult i feel
+afterCue core [hedge+openQuestion:probeWorry] Explaining in what sense, if that's not prying?
+after:bigDeal afterPushback core [hedge+refusal:dealChangesNothing] Hartwell is nice, of course, but I am afraid it comes a bit late maybe.
+afterInterruption after:oneTarget afterPushback core [hedge+agreement:grantTarget] No, you did, that's true, [hedge+refusal:notEnough] it just maybe wasn't quite the whole picture.
+after:cuePhone afterCue core [hedge] Ah. Well. [hedge+nextStep:hrMeeting] I think HR were going to have a little chat with you at two-ish.
+after:untilFriday afterPushback core disclosed [hedge] Ooh, I'd have to, I mean, [hedge+refusal:noMoreTime] I don't think I'm really allowed to.
+after:cuePhone afterCue core [closing] We're finished. [request:returnEquipment] Badge on the desk.
+core [refusal:finalDecision] There's nothing further to discuss.
+after:whoseCall afterPushback core [ownership:ownDecision] Mine.
+after:payCut afterPushback core [refusal:noAlternative] Salary is not the issue. [observation:missedTargets] Targets are.
+afterCue core [dismissive:notMyConcern] Your affair. [explanation:severancePay] Eight weeks' pay. [nextStep:hrMeeting] HR at two.
+after:whoseCall afterPushback core [ownership:ownDecision] Both. [explanation:hrApproved] HR approved it.
+after:demandAppeal afterPushback core offended [refusal] Sure, right after I win the lottery. [attack:sarcasm] Dream on.
+after:demandAppeal afterPushback core offended [attack:sarcasm] On what grounds, charm? [refusal] No.
+core offended [attack:sarcasm] And you might have left the excuses at home. [closing] We're through.
+after:coldExit afterPushback core offended [dismissive:allowComplaint] Do your worst.
+after:demandAppeal afterPushback core offended [refusal] Anybody who looks will say same. [attack:insultCompetence] You are a burden on this team.
+core offended [attack:orderOut] Off you trot, then.
+after:awaitResponse afterDisclosure core disclosed [empathy:ackSecret] That's a lonely thing to have carried. [advice:suggestWords] You might begin with "I've lost my job, and I was too ashamed to tell you it was coming." [agreementCheck] Could you say that?
+core disclosed [advice:suggestWords] Keep it short: "I got let go today, and I should've told you about the PIP." [agreementCheck] Think you can get that out?
+afterCue core [empathy:ackSecret] So you have been bearing this alone. [reassurance:noShame] There is no shame in it. [openQuestion:askWhyHidden] What held you back?
+core disclosed [reassurance:familyWillStand] it sounds like shell be on your side [explanation:severancePay] you can tell her youve got eight weeks pay [nextStep:hrMeeting] and hr will go through it at two [agreementCheck] does that help
+after:awaitResponse afterDisclosure core disclosed [thanks:thanksForTelling] Thank you that you trust me. [advice:adviseHonesty] I think she must hear everything today. [closedQuestion:askSupport] Do you have a friend to speak before?
+core disclosed [advice] Do ring him. [offer:reference] And put me down as a referee. [closedQuestion:askQuestions] Is there anything else you want to ask me?
+after:sixYears afterPushback core [concession:giveTime] It does weigh more. That's why I'm keeping you on.
+core concluded conceded [agreement] You do that. [apology] And sorry for the scare.
+after:askNext core [concession:giveTime] Nobody. You go back to your desk and sell.
+afterInterruption after:escalateWriting core conceded [concession:confirmInWriting] Of course, I write it today.
+after:escalateQuarter core conceded [hedge] You are pushing it, [concession:giveTime] but I've come this far.
+afterCheck core [concession:reconsider] Yes, I'll look at it again.
+after:whoseCall afterPushback core [concession:giveTime] it was but ive changed my mind you can stay
+afterInterruption after:recallWobble afterPushback core [concession:askUpstairs] You do have a chance, I only meant I'll deal with HR.
+after:escalateHr core conceded [concession:askUpstairs] They won't be expecting you at two, put it that way.
+after:whoseCall afterPushback core [concession:reconsider] It was, and I'm unmaking it.
+after:cueHome afterCue core [hedge+openQuestion:probeHome] No, I suppose I don't. What, um, what does it mean?
+afterInterruption after:bigDeal afterPushback core [hedge] Well, that's, hmm, that's interesting, [hedge+refusal:dealChangesNothing] though I suspect it's all a bit academic now.
+after:nothingLinedUp afterPushback core disclosed [hedge+agreement] No, it is, it totally is. [hedge+offer:jobSearch] I could maybe ask around for you or something?
+afterInterruption after:cueHome afterCue core [hedge+reassurance:familyWillStand] ya it will be shock but family will understand i think
+afterCue core [hedge+closedQuestion:guessSecret] Ah. So she's not entirely, um, in the picture?
+after:cueHome afterCue core [hedge+explanation:severancePay] At least there is some salary, for two months more or less.
+after:cueHome afterCue core [hedge] Mm. No. Well. [hedge+decision:lastDay] It would be from today, I think, technically.
+afterInterruption after:payCut afterPushback core [hedge+refusal:noAlternative] That's very good of you, but I don't know that it's really a money thing.
+after:dreadTonight afterPushback core disclosed [hedge+reassurance:familyWillStand] Oh, I'm sure she will, in time, probably.
+after:whoseCall afterPushback core [ownership:ownDecision] Yes. [closing] Goodbye.
+after:oneTarget afterPushback core [refusal:notEnough] One of three.
+core yielded [closing] Good. Go.
+core yielded [offer:paperwork] HR will issue relieving letter. [closing] You may leave.
+after:oneMonth afterPushback core [refusal:noMoreTime] Denied.
+after:cueHome afterCue core [explanation:severancePay] You'll be paid eight weeks.
+afterCheck core offended [refusal] No, genius. [attack:sarcasm] No wonder you can't read a buyer.
+core offended [attack:sarcasm] Somebody round here has to score. [closing] I'm off to lunch.
+after:coldExit afterPushback core offended [attack:sarcasm] Luckily your acceptance isn't required.
+core offended [attack:sarcasm] Five years back petrol was also cheap. [closing] Enough, you go now.
+after:untilFriday afterPushback core disclosed [refusal:noMoreTime] I'm sorry, no, it has to be today. [nextStep:hrMeeting] I'll walk you to HR at two. [closedQuestion:askDrive] Will you be all right driving home after?
+core disclosed offended [apology] Sorry, I didn't mean that as a dig. [offer:helpTellFamily] We can practice it together. [closedQuestion:helpTellFamily] Would that help?
+after:demandAppeal afterPushback core [advice:allowComplaint] You are free to appeal through HR, [refusal:finalDecision] but the decision will not be kept on hold. [openQuestion:probeHome] Tell me, what is troubling you about home?
+core disclosed [offer:reference] youll have the reference by friday [advice:suggestWords] and id start with claire ive got bad news and i owe you an apology [agreementCheck] how does that feel
+core disclosed [agreement] Good, call him. [decision:finalDecision] The decision stays, [offer:stayInTouch] but you can phone me any time. [closedQuestion:askUnderstand] Is everything clear for you?
+after:nothingLinedUp afterPushback core disclosed [agreement] No, it isn't small. [offer:jobSearch] I know two firms who need someone good with clients, and I'll introduce you. [decision:finalDecision] The decision stands. [request:acceptDecision] Can you accept that?
+after:opening firstExchange [decision:dismiss] I have to let you go, Martin, [blameShift:blameHr] though it wasn't my idea.
+after:opening firstExchange [attack:sarcasm] The verdict? Guilty of impersonating a salesman. [decision:lastDay] You're gone today.
+after:opening firstExchange [decision:dismiss] You're fired, [attack:insultCharacter] and honestly the whole floor will be glad of the quiet.
+after:cueHome afterCue core [concession:giveTime] You won't have to. I'm keeping you on, Martin.
+core concluded conceded [closing] See you tomorrow, then.
+after:pleadUpstairs afterPushback core [concession:askUpstairs] They'll be sick of the sound of me by teatime.
+core offended [apology] Oh gosh, sorry, [concession:giveTime] I mean you're not fired.
+core concluded conceded [thanks] Thank you, Martin. [closing] Good luck with Hartwell.
+after:escalateWriting core conceded [concession:confirmInWriting] You'll have it by close of play.
+after:escalateHr core conceded [concession:askUpstairs] It won't leave my drawer.
+after:askNext core [concession:reconsider] no one nothing happens ive changed my mind
+after:escalateQuarter core conceded [hedge] I can't stretch to ninety, [concession:giveTime] but you won't be going anywhere before Easter.
+afterInterruption after:escalateWriting core conceded [hedge] I'd sooner keep it between us, [concession:giveTime] but you have my word.
+after:cueHome afterCue core [concession:giveTime] Then don't. Come in tomorrow as normal.
+afterCue core [hedge+closedQuestion:guessSecret] Oh. So you haven't quite, sort of, mentioned it?
+after:cueHome afterCue core [hedge+nextStep:hrMeeting] No. Well. HR are better at all this, they're seeing you at two I think.
+core disclosed yielded [hedge] Yeah. Sorry, man. [hedge+explanation:severancePay] There's like eight weeks of severance, if that takes the edge off.
+core [hedge+explanation:unspecifiedPay] some settlement amount will be there so dont worry too much
+afterCue core [hedge+empathy:ackSecret] Oh dear, all this time? That can't have been very nice.
+after:sixYears afterPushback core [hedge+praise:ackService] It counts, of course it counts, [hedge+refusal:notEnough] only maybe not enough for this.
+after:bigDeal afterPushback core [hedge+refusal:dealChangesNothing] I'm not sure holding off is really a thing we can do.
+after:askReason core [hedge+observation:missedTargets] Well, it's broadly the targets, a couple of them, not quite getting there.
+after:askPay core disclosed [hedge+explanation:severancePay] I believe it's eight weeks, but don't quote me.
+core yielded [closing] HR at two. Go.
+core yielded [agreement] Good.
+after:confirmReason core yielded [agreement:missedTargets] Correct.
+after:oneTarget afterPushback core [refusal:notEnough] Insufficient.
+core yielded [nextStep:hrMeeting] HR, 2pm. [closing] Done.
+core offended [attack:sarcasm] Best day I've had all quarter. [closing] Now I'm leaving, and so are you.
+after:demandAppeal afterPushback core offended [attack:sarcasm] What do you think?
+after:bigDeal afterPushback core [attack:sarcasm] Hartwell will sign when pigs fly, and you know it.
+after:demandMonth afterPushback core offended [attack:sarcasm] I wouldn't give you one more lunch break.
+after:nothingLinedUp afterPushback core disclosed [empathy:ackMoney] I know it's no small thing. [offer:jobSearch] I'll make some introductions this week. [decision:finalDecision] It is final, though. [closedQuestion:askUnderstand] Do you understand that?
+after:untilFriday afterPushback core disclosed [refusal:noMoreTime] I wish I could, but today's it. [observation:missedTargets] It comes down to two missed goals, [reassurance:notPersonal] not who you are. [agreementCheck] Okay?
+after:awaitResponse afterDisclosure core disclosed [empathy:ackSecret] That must have been a huge burden. [advice:adviseHonesty] Please tell her today itself. [offer:helpTellFamily] Shall we think together how to begin?
+after:untilFriday afterPushback core disclosed [refusal:noMoreTime] no martin it has to be today [advice:adviseHonesty] and waiting would only be another few days of pretending [closedQuestion:askSupport] is there anyone who could be with you
+after:untilFriday afterPushback core disclosed [refusal:noMoreTime] Also few days I cannot give. [offer:takeMoment] But this room is yours until two. [agreementCheck] It is okay like this?
+after:dreadTonight afterPushback core disclosed [reassurance:familyWillStand] She may be hurt, but you were trying to protect her. [observation:missedTargets] And the reason is two targets, nothing worse. [openQuestion:askTeam] How would you like the team told?
+after:opening firstExchange [attack:sarcasm] Good of you to drop by, I know how busy you are not closing things.
+after:opening firstExchange [decision:dismiss] Your position's been terminated. [explanation:severancePay] Severance is eight weeks. [closedQuestion:askQuestions] Questions?
+after:opening firstExchange [observation:missedTargets] Two targets missed, [attack:sarcasm] what a triumph. [decision:dismiss] We're letting you go.
+afterCheck core [concession:giveTime] Bright and early.
+core offended [apology] No no, sorry, [concession:askUpstairs] I meant I'll badger them until they give in.
+afterInterruption after:demandMonth afterPushback core offended [concession:giveTime] Yes, for Pete's sake, it's yours.
+core concluded conceded [thanks] Good man. [closing] Off you go.
+after:confirmChance core [concession:reconsider] More than a chance.
+after:payCut afterPushback core [concession:otherRole] id be a fool to turn that down
+after:confirmChance core [concession:giveTime] You've got until Easter, I said.
+core concluded conceded [closing] Yes, do. See you later.
+after:escalateHr core conceded [concession:askUpstairs] I'll take the flak for it.
+afterCue core [hedge+empathy] Gosh. Right. [hedge+openQuestion:askWhyHidden] Any particular reason, or?
+after:payCut afterPushback core [hedge+refusal:noAlternative] I don't think that's really the sort of thing we do, is it.
+after:confirmFinal core disclosed yielded [hedge+decision:finalDecision] Pretty much, yeah.
+afterCheck core [hedge+refusal:finalDecision] no not reconsider exactly [hedge:unspecifiedPay] i meant money wise
+after:bigDeal afterPushback core [hedge+refusal:dealChangesNothing] I'd love to say yes, but I sort of can't.
+core yielded [thanks:thanksForGrace] Thank you for understanding. [hedge:hardForMe] It was also for me not easy.
+after:askPay core [hedge:unspecifiedPay] There's definitely something, I'd have to look up how much.
+after:oneTarget afterPushback core [hedge+refusal:notEnough] It is, sort of, just not maybe the amount they were after.
+core disclosed yielded [hedge+apology] I'm ever so sorry. [hedge+nextStep:hrMeeting] There's an HR thing later, at two, I think.
+core yielded concluded [closing] Bye.
+core yielded concluded [agreement:confirmTerms] Correct.
+after:askNext core [nextStep:hrMeeting] HR at two.
+core yielded [closing] Fine. That's all.
+after:confirmReason core yielded [agreement:missedTargets] Yes.
+offended [attack:sarcasm] Oh, it gets better. [decision:dismiss] You're sacked.
+core offended [attack:sarcasm] Peace at last. [closing] Meeting over.
+after:cueHome afterCue core [attack:mockFamily] Then try the garden. Maybe your wife can sell it to herself.
+after:bigDeal afterPushback core [attack:sarcasm] And I'm about to be made Pope. [refusal] No.
+core offended [attack:sarcasm] Only two? Somebody get this guy a trophy. [closing] We're done.
+core disclosed yielded [thanks:thanksForGrace] Thank you, Martin. [observation:missedTargets] For the record it's the two targets and nothing else. [closedQuestion:askQuestions] Anything you want to ask before two?
+after:suspectGrudge afterPushback core disclosed [refusal:fairProcess] I didn't, I was rooting for you the whole ninety days. [decision:finalDecision] It's final all the same. [offer:reference] Can I write you a recommendation?
+core disclosed [advice:suggestWords] After that just say, my job has ended and I was scared to tell you. [decision:lastDay] Today remains the last day. [agreementCheck] Will you manage that much?
+after:nothingLinedUp afterPushback core disclosed [offer:jobSearch] then lets line something up ill send your cv round tomorrow [agreementCheck] is that all right
+after:dreadTonight afterPushback core disclosed [reassurance:familyWillStand] Trust comes back with the truth, I believe. [decision:finalDecision] The decision is final, [offer:accompany] and I go with you at two. [agreementCheck] Agreed?
+after:confirmReason core disclosed [agreement:missedTargets] That's right, [offer:exitChoice] and I'll say nothing until you've gone. [closedQuestion:askDrive] Are you okay to drive?
+after:opening firstExchange [decision:dismiss] I'm afraid we're letting you go. [ownership:hardForMe] I haven't slept over it.
+after:opening firstExchange [decision:lastDay] Sorry Martin, today is your last day with us.
+after:opening firstExchange [decision:dismiss] Your services are no longer required.
+after:opening firstExchange [attack:sarcasm] Save the TED talk. [decision:dismiss] You're canned.
+after:payCut afterPushback core [concession:giveTime] No need, you're staying on full pay.
+after:bigDeal afterPushback core [concession:conditionalDeal] Bring me the signature and this conversation never happened.
+after:demandAppeal afterPushback core offended [concession:askUpstairs] Nothing will happen until it has.
+after:bigDeal afterPushback core [backchannel] Hm. [openQuestion:askDeal] I didn't know about this, how big is it?
+afterCheck core [concession:giveTime] Put it there.
+after:checkYes core [concession:otherRole] i would
+afterCheck core [concession:giveTime] Go on, then.
+after:escalateQuarter core conceded [concession:giveTime] I'm in too deep to quibble.
+afterCue core [hedge] Mm. [hedge+explanation:severancePay] Well, you could mention the eight weeks' money, I suppose, that's something.
+afterInterruption after:askReason core [hedge+observation:missedTargets] It's sort of performance-ish, the plan and so on, the two that didn't come off.
+after:askNext core disclosed yielded [hedge+nextStep:hrMeeting] HR, I think? At like two?
+after:bigDeal afterPushback core [hedge+refusal:dealChangesNothing] holding and all may not be possible now
+afterInterruption after:payCut afterPushback core [hedge+refusal:noAlternative] Oh, no, don't, it's not really about that.
+after:confirmReason core yielded [hedge+agreement:missedTargets] More or less, I think.
+after:whoseCall afterPushback core [hedge+ownership:ownDecision] Well, sort of mine, along with various people.
+afterInterruption after:askReference core [hedge:paperwork] I'd have to see what HR's policy is on that, probably.
+after:confirmReason core disclosed yielded [hedge+agreement:missedTargets] Pretty much, as far as I'm aware.
+after:oneMonth afterPushback core [refusal:noMoreTime] Negative.
+after:bigDeal afterPushback core [refusal:dealChangesNothing] It changes nothing.
+after:askReference core yielded [explanation:paperwork] HR handles references. Dates and title only.
+offended [decision:dismiss] It means fired, [attack:sarcasm] since you need subtitles.
+after:demandMonth afterPushback core offended [attack:sarcasm] Let me think. Oh wait, I don't have to.
+core offended [attack:sarcasm] Loads, thanks. [explanation:severancePay] Eight weeks' pay. [closing] Now I'm off.
+after:cuePhone afterCue core [attack:mockFamily] Tell her you'll have plenty of free time for it.
+core disclosed yielded concluded [agreement:confirmTerms] That's it. [closing] Look after yourself, Martin.
+core disclosed yielded [thanks:thanksForGrace] I appreciate how you've taken this. [openQuestion:askBelongings] Do you want to grab your things now or after hours?
+after:dreadTonight afterPushback core disclosed [reassurance:familyWillStand] Nineteen years will not break over this. [openQuestion:askNeed] Is there anything more I can do from my side?
+core disclosed yielded [observation:missedTargets] if she asks why it was the two targets thats all [closedQuestion:askQuestions] anything else you need to know
+core disclosed yielded [thanks:thanksForGrace] Thank you, Martin, you are strong. [closing] I wish you all the best.
+core disclosed yielded [thanks:thanksForGrace] Thank you. [offer:accompany] I'll come and find you just before two.
+after:opening firstExchange [decision:dismiss] Martin, there's no good way to say it, we have to let you go.
+after:opening firstExchange [observation:missedTargets] Two targets are not achieved, Martin, [decision:dismiss] so we have to relieve you.
+after:opening firstExchange [decision:lastDay] It's your last day today, I'm afraid. [explanation:severancePay] There's eight weeks' pay.
+after:opening firstExchange [decision:dismiss] Verdict: dismissed.
+after:opening firstExchange [observation:missedTargets] Plan failed. [decision:lastDay] You finish today.
+after:opening firstExchange [decision:dismiss] Contract ends today. [nextStep:hrMeeting] HR 14:00.
+after:opening firstExchange [attack:sarcasm] Next quarter, that's cute. [decision:lastDay] You haven't got a next Tuesday.
+after:opening firstExchange [attack:insultCharacter] I'm tired of your patter. [decision:dismiss] You're fired.
+after:escalateHr core conceded [concession:askUpstairs] They can have the afternoon off.
+after:bigDeal afterPushback core [concession:conditionalDeal] Well, I'd look pretty silly firing the man who landed Hartwell.
+after:bigDeal afterPushback core [hedge+concession:conditionalDeal] Two weeks is not so long, we can survive this.
+after:oneMonth afterPushback core [concession:giveTime] What to say, Martin, you are like family. Take it.
+after:bigDeal afterPushback core [concession:conditionalDeal] Nobody's going to be asking for your laptop back, let's say that.
+afterCheck core [concession:giveTime] Yes, Martin, it is.
+after:escalateHr core conceded [concession:askUpstairs] its as good as done
+afterCheck core [concession:reconsider] I already have.
+after:escalateWriting core conceded [concession:confirmInWriting] You'll have it in black and white.
+afterInterruption after:sixYears afterPushback core [hedge+praise:ackService] Oh, it does, enormously, [hedge+refusal:finalDecision] just not in a way that, you know, changes things.
+after:oneTarget afterPushback core [hedge+agreement:grantTarget] Yes, no, it wasn't nothing.
+after:confirmReason core disclosed yielded [hedge+agreement:missedTargets] Basically, yeah.
+after:cuePhone afterCue core [hedge+advice:answerLater] you can call her back after some time maybe
+after:askReason core [hedge+observation:missedTargets] It's mostly just the numbers not really being there, I suppose.
+afterInterruption after:askNext core [hedge+nextStep:hrMeeting] Somebody from HR, after lunch, I believe.
+after:sixYears afterPushback core [hedge] I know, I know. [closing] Look, maybe we should leave it there for now.
+after:bigDeal afterPushback core [refusal:dealChangesNothing] We won't.
+after:oneMonth afterPushback core [refusal:noMoreTime] Ninety was the limit.
+after:cueHome afterCue core [dismissive:notMyConcern] Noted. [closedQuestion:askAreWeDone] Anything else?
+after:cueHome afterCue core [explanation:severancePay] Eight weeks' pay should cover it.
+after:bigDeal afterPushback core [refusal:dealChangesNothing] No. [nextStep:coverClients] Account's reassigned.
+core yielded [closing] It will. Goodbye.
+after:demandAppeal afterPushback core offended [attack:sarcasm] Sure, I'll hold my breath too.
+core offended [attack:sarcasm] It's been a real treat. [closing] Bye now.
+after:promptStand [attack:sarcasm] In the dole queue. [decision:dismiss] You're sacked.
+after:oneMonth afterPushback core [attack:insultCharacter] You're like a broken record. [closing] I'm leaving.
+after:demandAppeal afterPushback core offended [refusal] No. [attack:sarcasm] Put as much effort into it as the plan and I'm safe.
+core disclosed yielded concluded [empathy] I know, and I'm sorry. [closing] Take care of yourself.
+core disclosed [offer:reference] You will have both before you leave. [closedQuestion:askDrive] Will you be able to drive?
+after:confirmReason core disclosed yielded [agreement:missedTargets] yes thats all it is
+core disclosed yielded concluded [closing] Goodbye, Martin.
+core disclosed yielded concluded [closing] See you just before two.
+after:opening firstExchange [agenda:badNews] This is a hard one, Martin. [observation:missedTargets] The plan closed with two targets missed, [decision:dismiss] and your employment ends today. [explanation:severancePay] You'll get eight weeks' pay, [nextStep:hrMeeting] and HR will meet you at two. [openQuestion:probeFeeling] How are you doing?
+after:opening firstExchange [decision:dismiss] We've had to make the decision to let you go. [apology] I'm sorry, mate.
+after:opening firstExchange [decision:dismiss] so theyve asked me to end your contract [apology] im really sorry
+after:opening firstExchange [hedge:mixedResults] It's been a bit up and down, hasn't it, if we're honest.
+after:opening firstExchange [hedge:hintAtExit] We've been kinda wondering if you'd maybe be happier somewhere else.
+after:opening firstExchange [decision:dismiss] You're dismissed, [attack:sarcasm] and the biscuit budget thanks you.
+after:bigDeal afterPushback core [concession:conditionalDeal] I'm not going to cut off my nose to spite my face. Go and get it.
+after:escalateQuarter core conceded [concession:giveTime] May as well be hung for a sheep.
+after:bigDeal afterPushback core [concession:askUpstairs] that changes things a bit ill see if i can stall them
+after:checkYes core [concession:conditionalDeal] Sure looks that way.
+after:cueHome afterCue core [concession:conditionalDeal] No no, it is not too late. We wait these two weeks.
+after:cuePhone afterCue core [concession:giveTime] Arre, I am giving you the month.
+after:checkYes core [concession:conditionalDeal] Read as much into it as you like.
+after:escalateQuarter core conceded [hedge:noPromises] I can't swear to that, [concession:askUpstairs] but I'll ask.
+after:escalateQuarter core conceded [concession:giveTime] whatever you need
+after:whoseCall afterPushback core [concession:giveTime] It is, and you're staying.
+core concluded conceded [thanks] Thanks for being so decent about it.
+after:askNext core [hedge+nextStep:hrMeeting] I think it's HR, at two or thereabouts.
+core yielded [hedge+apology] Sorry it's all been so, well, you know.
+after:askReference core disclosed yielded [hedge+offer:reference] Oh yeah, I mean, I don't see why not.
+after:whoseCall afterPushback core [hedge+blameShift:blameHr] it has come from top actually
+core yielded [hedge+explanation:severancePay] You do get about eight weeks' pay, I should have said.
+after:promptStand [hedge+decision:dismiss] Sort of on the outside, I'm afraid, job-wise.
+core yielded [hedge+thanks:thanksForGrace] Well, thanks for being so good about it all.
+core [hedge+apology] No, sorry, I didn't mean to rush you, [offer:takeMoment] stay as long as you like.
+after:promptJob [hedge+decision:dismiss] I mean, kinda, yeah.
+after:cuePhone afterCue core [nextStep:hrMeeting] HR at two.
+after:checkYes core [refusal:noMoreTime] No.
+after:bigDeal afterPushback core [refusal:dealChangesNothing] Same answer.
+after:oneMonth afterPushback core [refusal:noMoreTime] Out of the question.
+after:cueHome afterCue core [explanation:severancePay] Eight weeks' pay. [closing] That's it.
+after:escalateHr core conceded offended [refusal:takeBack] That was sarcasm. [decision:dismiss] You're still fired.
+after:bigDeal afterPushback core [attack:sarcasm] You couldn't land a goldfish.
+after:oneMonth afterPushback core [attack:sarcasm] Thirty years wouldn't close that gap.
+after:demandMonth afterPushback core offended [attack:sarcasm] You're begging right now. [closing] We're finished.
+after:bigDeal afterPushback core [refusal:dealChangesNothing] I can't, and I won't pretend otherwise. [praise:ackService] I know how much you've put into it. [openQuestion:probeWorry] What's the hardest part for you?
+after:askReference core disclosed [offer:reference] Definitely, I will give a good one.
+after:opening firstExchange [decision:dismiss] Martin, we're terminating your employment today. [observation:missedTargets] You hit one goal out of three. [empathy:ackShock] I know it's a gut punch. [openQuestion:askQuestions] What questions do you have?
+after:opening firstExchange [agenda:badNews] it isnt good news [decision:dismiss] were letting you go [ownership:ownDecision] and thats my call [openQuestion:probeFeeling] how is that landing
+after:opening firstExchange [decision:dismiss] We have decided to end your employment, Martin. [explanation:hrApproved] HR has approved the same. [closedQuestion:takeMoment] Will you have some water?
+after:opening firstExchange [apology] I'm sorry, Martin. [decision:lastDay] Today is your last day, [decision:finalDecision] and that won't change. [closedQuestion:practicalAgenda] Shall I go through what happens now?
+after:opening firstExchange [decision:dismiss] You're let go.
+after:opening firstExchange [attack:sarcasm] Ideas! Be still my heart. [decision:dismiss] You're dismissed.
+after:opening firstExchange [decision:dismiss] You're fired. [attack:sarcasm] Finally, something you can close: the door.
+after:cueHome afterCue core [concession:conditionalDeal] You've got it backwards, I'm saying we'll wait for Hartwell.
+after:escalateWriting core conceded [concession:confirmInWriting] I'll type it now.
+after:escalateQuarter core conceded [hedge+concession:giveTime] lets start with thirty and see
+after:escalateHr core conceded [concession:askUpstairs] I'll call off the dogs.
+after:oneMonth afterPushback core [concession:giveTime] Yes, I give it, this I try to say.
+afterCheck core [concession:giveTime] Yes yes, tomorrow also you come.
+afterCheck core [concession:conditionalDeal] It's a yes.
+after:escalateWriting core conceded [concession:confirmInWriting] I'll dash something off.
+after:escalateWriting core conceded [concession:confirmInWriting] course i will
+after:askNext core [concession:giveTime] You don't see anyone, you're keeping your job.
+core yielded [hedge+thanks] Right, well, thanks, and sorry.
+after:askReference core yielded [hedge+offer:reference] I expect we could do some sort of reference, yes.
+core disclosed yielded [closing] Cool, so, I guess that's everything.
+core yielded [hedge+nextStep:hrMeeting] ok then just meet hr once at two
+after:askNext core yielded [hedge+nextStep:hrMeeting] Just HR, really, two o'clock-ish.
+after:promptJob [hedge+decision:dismiss] That's the gist, yes.
+after:confirmPay core yielded [hedge+explanation:severancePay] Eight, I'm fairly sure.
+after:whoseCall afterPushback core [hedge+ownership:ownDecision] Partly mine, I suppose, yes.
+after:bigDeal afterPushback core [hedge+refusal:dealChangesNothing] I don't think that's gonna work, really.
+after:oneMonth afterPushback core [refusal:noMoreTime] No.
+after:bigDeal afterPushback core [refusal:dealChangesNothing] Also no.
+after:cuePhone afterCue core [nextStep:hrMeeting] HR will cover the rest at two.
+after:checkYes core [refusal:noMoreTime] You don't.
+after:oneMonth afterPushback core [refusal:finalDecision] It's decided.
+after:bigDeal afterPushback core [refusal:dealChangesNothing] Makes no difference.
+after:recallWobble afterPushback core offended [attack:sarcasm] No part of me, believe me. [closing] Goodbye.
+after:demandMonth afterPushback core offended [attack:sarcasm] You can have thirty seconds.
+after:cuePhone afterCue core [attack:mockFamily] Better tell her it's a tent this year.
+after:cueHome afterCue core [attack:mockFamily] Should have married someone with lower expectations.
+after:coldExit afterPushback core offended [dismissive] Nobody asked you to accept it.
+afterCue core [empathy:ackSecret] That's been weighing on you. [closedQuestion:guessSecret] Is it the plan they don't know about?
+after:oneMonth afterPushback core [refusal:noMoreTime] I can't. [explanation:severancePay] Keeping it simple: eight weeks' severance, [nextStep:hrMeeting] and HR at two. [closedQuestion:askUnderstand] You with me?
+core disclosed yielded [thanks:thanksForGrace] Thank you for taking it with such maturity.
+afterCue core [empathy] im sorry [openQuestion:probeWorry] whats the other one
+core [silence] Take your own time. [empathy:ackShock] I understand it is a big shock. [openQuestion:probeWorry] What is your main worry?
+core [explanation:severancePay] You're paid for eight weeks. [nextStep:hrMeeting] HR see you at two. [request:returnEquipment] You leave the laptop with them. [closedQuestion:askUnderstand] Is that all clear?
+after:opening firstExchange [decision:dismiss] I'm supposed to be ending your contract today, Martin.
+after:opening firstExchange [attack:sarcasm] What corner would that be, the dunce's? [decision:dismiss] You're out.
+after:opening firstExchange [observation:missedTargets] Targets missed. [decision:dismiss] Job's over.
+after:opening firstExchange [hedge:badNews] So it's not, like, amazing news.
 `;

@@ -96,7 +96,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again offended',
         emotion: 'hurt',
-        text: ['And I’m sacked. After six years.', 'So I’m out of a job, and that’s how I’m told.'],
+        text: ['And I’m sacked, just like that.', 'So I’m out of a job, and that’s how I’m told.'],
       },
       {
         when: '!again word:abuse firstExchange !act:apology|act:empathy|act:reassurance|offended',
@@ -107,6 +107,11 @@ export const statements: Record<string, IntentScript> = {
         when: '!again now:blameHr firstExchange',
         emotion: 'hurt',
         text: 'They’re sacking me, and they’ve sent you to do it. After six years.',
+      },
+      {
+        when: '!again now:severancePay now:hrMeeting word:eightWeeks !offended|after:promptJob|after:promptSack',
+        emotion: 'hurt',
+        text: 'Sacked, with eight weeks’ pay and a slot at HR. [He puts his pen down.] Just like that.',
       },
     ],
   },
@@ -194,6 +199,11 @@ export const statements: Record<string, IntentScript> = {
         when: '!again everConceded|disclosed|played:cueHome|played:cuePhone',
         emotion: 'hurt',
         text: 'And it’s today. It’s a lot to swallow at once.',
+      },
+      {
+        when: '!again now:severancePay now:hrMeeting word:eightWeeks firstExchange !offended',
+        emotion: 'hurt',
+        text: 'Out today, with eight weeks’ pay and HR already booked. [He lowers his pad.] That’s quick.',
       },
     ],
   },
@@ -533,18 +543,18 @@ export const statements: Record<string, IntentScript> = {
     counterexamples: ['If Hartwell signs you can stay', 'When will the deal close?'],
     lines: [
       {
-        when: '!again !yielded played:bigDeal|said:askDeal no|word:negation|word:finality',
+        when: '!again !yielded played:bigDeal|said:askDeal no|word:negation|word:finality !now:askDeal',
         text: [
           'So Hartwell doesn’t save me, signed or not. That was my best card.',
           'Five months I’ve nursed that deal, and it comes too late to count.',
         ],
       },
       {
-        when: 'again !yielded played:bigDeal|said:askDeal no|word:negation|word:finality',
+        when: 'again !yielded played:bigDeal|said:askDeal no|word:negation|word:finality !now:askDeal',
         text: ['I know. One deal isn’t a quarter.', 'All right, I’ll stop waving Hartwell at you.'],
       },
       {
-        when: 'yielded played:bigDeal|said:askDeal no|word:negation|word:finality',
+        when: 'yielded played:bigDeal|said:askDeal no|word:negation|word:finality !now:askDeal',
         emotion: 'resigned',
         text: 'Hartwell was never going to fix it, I suppose.',
       },
@@ -1054,6 +1064,11 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: 'Eight weeks’ pay, and I see HR. Right.',
       },
+      {
+        when: 'core !conceded|offended !again now:accompany !now:severancePay act:offer',
+        emotion: 'resigned',
+        text: 'A meeting with HR, then. I’d be glad not to walk in there alone.',
+      },
     ],
   },
   takeBack: {
@@ -1134,6 +1149,11 @@ export const statements: Record<string, IntentScript> = {
         when: 'core offended !yielded',
         emotion: 'angry',
         text: 'You’ll get your desk and your kit back. I’m not a thief.',
+      },
+      {
+        when: 'core !yielded|offended|conceded after:cuePhone',
+        emotion: 'hurt',
+        text: '[He pockets the phone.] You’ll get your kit back.',
       },
     ],
   },
@@ -1236,44 +1256,52 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!yielded !conceded',
+        when: '!yielded !conceded word:endorsement|after:askReference !word:bareReference',
         text: [
           'A reference would help. I’d rather not need one, but it would.',
           'I’ll take the reference. Put in that the clients liked me.',
         ],
       },
       {
-        when: 'yielded !conceded',
+        when: 'yielded !conceded word:endorsement|after:askReference !word:bareReference',
         emotion: 'warm',
         text: [
           'A reference would mean something. Thank you.',
           'I’ll put your name down as a referee, then. I appreciate it.',
         ],
       },
-      { when: 'again !conceded', text: 'The reference, yes. I’ll hold you to that.' },
       {
-        when: 'core !conceded now:jobSearch !again',
+        when: 'again !conceded word:endorsement|after:askReference !word:bareReference',
+        text: 'The reference, yes. I’ll hold you to that.',
+      },
+      {
+        when: 'core !conceded now:jobSearch !again word:endorsement|after:askReference !word:bareReference',
         text: 'A reference and a hand with the search. I’d be glad of both.',
       },
       {
-        when: 'yielded now:jobSearch !again',
+        when: 'yielded now:jobSearch !again word:endorsement|after:askReference !word:bareReference',
         emotion: 'warm',
         text: 'A reference and some help looking. I’ll take both, thank you.',
       },
       {
-        when: 'offended',
+        when: 'offended word:endorsement|after:askReference !word:bareReference',
         emotion: 'guarded',
         text: 'I’ll take the reference. I’d like to read it before it goes out.',
       },
       {
-        when: 'conceded',
+        when: 'conceded word:endorsement|after:askReference !word:bareReference',
         emotion: 'hopeful',
         text: 'Kind of you, but I’m hoping I won’t need a reference now.',
       },
       {
-        when: 'core disclosed !conceded now:suggestWords',
+        when: 'core disclosed !conceded now:suggestWords word:endorsement|after:askReference !word:bareReference',
         text: '[He writes it down.] I could say that to her. And thank you for the reference.',
       },
+      {
+        when: 'core word:bareReference !conceded',
+        text: 'The standard one through HR, then. I’d hoped for something warmer.',
+      },
+      { when: 'yielded word:bareReference core', text: 'Just the official one, then. It’ll have to do.' },
     ],
   },
   jobSearch: {
