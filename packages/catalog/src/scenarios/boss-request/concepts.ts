@@ -36,6 +36,10 @@ export const concepts: Record<string, string> = {
   abuse: `clueless, stupidity, idiotic, insane, absurd, ridiculous, a joke, out of your mind, out of touch, are you deaf, even you, what part of,
     no clue, sick of, screw up, incompetence, if you ever, if you had ever, keep up, for once, thick skull, bothered to, delusional,
     faintest idea, foggiest, first clue, parasite, sucker, bully, steamroll, like a wall, to a wall, fed up with you, done covering, your mess`,
+  hedgedRefusal:
+    'no i guess, no i think, guess not, closer to no, probably no, probably not, rather not, afraid not, towards no, toward no',
+  departure:
+    'out of here, i am out, i am off, i am leaving, walking out, walking away, we are done, done here',
   replacement: 'instead, in place of, rather than',
   affirmation: 'yes, think so, suppose so, guess so, afraid so, pretty much, basically, more or less',
   estimate: '3 week, 15 day, 15 working day, estimate',

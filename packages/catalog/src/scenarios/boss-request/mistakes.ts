@@ -64,7 +64,8 @@ export const mistakes: Record<string, IntentScript> = {
     emotion: 'pleased',
     patterns: [
       '#commitment +do|deliver|manage|handle|finish both !#negated !#question !if !badly !say !pretend !no_way',
-      'consider_it_done !@numbers',
+      'consider_it_done|take_it_as_done !@numbers',
+      'both_will_be_delivered !#negated !#question !if !badly !@delay',
     ],
     examples: [
       'Fine, we’ll do both',
@@ -186,6 +187,11 @@ export const mistakes: Record<string, IntentScript> = {
         emotion: 'hurt',
         text: 'I tell you about the board, and I get a shrug. Lesson learnt.',
       },
+      {
+        when: 'act:closing',
+        next: 'none',
+        text: 'Walk away, then. It’ll be on your desk in the morning all the same.',
+      },
     ],
   },
   threat: {
@@ -204,6 +210,7 @@ export const mistakes: Record<string, IntentScript> = {
       'That sounded like a threat. I’d stick to the schedule, if I were you.',
       'I don’t respond well to ultimatums. Ask anyone who used to work here.',
       'Careful. Threats won’t move either date.',
+      { when: 'act:closing', next: 'none', text: 'A threat, and an exit. We’ll be discussing both.' },
     ],
   },
   sarcasm: {

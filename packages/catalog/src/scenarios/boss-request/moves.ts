@@ -21,7 +21,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
-        lines: [{ when: '!core', text: 'You sound doubtful, but I’m hearing yes so far.' }],
+        lines: [{ when: '!core', text: 'You have reservations, I can tell. I haven’t heard a no, mind.' }],
       },
     ],
   },
@@ -36,11 +36,12 @@ export const moves: Record<string, MoveScript> = {
       'I’m asking for both by month end. Where do you stand?',
     ],
     answers: [
+      { when: 'word:hedgedRefusal !act:concession', states: 'notBoth' },
       { when: 'no brief', states: 'notBoth' },
       { when: 'yes brief !act:apology', means: 'conceded', lines: ['A yes. That’s all I came for.'] },
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
-        lines: [{ when: '!core', text: 'That came wrapped in maybes, and I round maybes up.' }],
+        lines: [{ when: '!core', text: 'Short of a flat no, I tend to round up.' }],
       },
     ],
   },
@@ -89,6 +90,7 @@ export const moves: Record<string, MoveScript> = {
       'I need it plain. Will you deliver both this month?',
     ],
     answers: [
+      { when: 'word:hedgedRefusal|no !act:concession', states: 'notBoth' },
       { when: 'no !act:hedge', states: 'notBoth' },
       { when: 'act:refusal', states: 'notBoth' },
       {
@@ -229,10 +231,10 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'hopeful',
-    when: '!disclosed|offended !said:noFalsePromise|said:deliveryDate|played:seizeOpening|afterCheck !said:offerNumbers|said:offerSmaller',
+    when: '!disclosed|offended !said:noFalsePromise|said:deliveryDate|played:seizeOpening|afterCheck|after:checkWeekends !said:offerNumbers|said:offerSmaller',
     expects: ['noFalsePromise', 'standFirm', 'willTry', 'notBoth', 'tradeOff'],
     lines: [
-      'I’m not asking for a guarantee. Will you at least try for both?',
+      'Look, I’m not asking for a guarantee. Will you at least try for both?',
       'Just tell me you’ll have a go at both. Can you say that much?',
     ],
     answers: [
@@ -247,10 +249,23 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['You’ll try. That’s a yes where I come from.'],
       },
+      {
+        when: 'yes|act:concession holds !now:notBoth|now:tradeOff',
+        lines: [{ text: 'I could swear there was a yes in that. Will you go for both?', asks: 'checkBoth' }],
+      },
       { when: 'holds', means: 'held', lines: ['So trying doesn’t come into it.'] },
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
         lines: ['That’s hardly a battle cry. I’m still tempted to bank it.'],
+      },
+      {
+        when: '!question|act:closing|act:dismissive|act:clarificationRequest|act:offTopic|act:jargon|act:silence|act:empathy|now:offerNumbers|now:offerSmaller',
+        lines: [
+          {
+            text: 'I’m quick to hear a yes, so stop me if I’m wrong. You’ll go for both?',
+            asks: 'checkBoth',
+          },
+        ],
       },
     ],
     hint: {
@@ -268,7 +283,7 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed|offended !said:noOvertime|said:workingLate !said:offerNumbers|said:offerSmaller',
     expects: ['noOvertime', 'workingLate', 'offerOvertime', 'qualityRisk'],
     lines: [
-      'A couple of weekends would crack it. Will you ask the team?',
+      'A couple of weekends would crack it, though. Will you ask the team?',
       'There are Saturdays in this month, I’ve checked. Could they work a few?',
     ],
     answers: [
@@ -283,10 +298,14 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Weekends it is. I’ll send in doughnuts.'],
       },
-      { when: 'holds', means: 'held', lines: ['So the weekends stay theirs.'] },
+      { when: 'holds|word:hedgedRefusal', means: 'held', lines: ['So the weekends stay theirs.'] },
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
-        lines: ['You’re not keen on weekends, I can see. Nobody ever is.'],
+        lines: [{ text: 'Nobody’s ever keen on weekends. But will you ask?', asks: 'checkWeekends' }],
+      },
+      {
+        when: '!question|act:closing|act:offer|act:dismissive|act:clarificationRequest|act:offTopic|act:jargon|act:silence|now:ackPressure',
+        lines: [{ text: 'Nobody enjoys asking. So do I get my weekends?', asks: 'checkWeekends' }],
       },
     ],
     hint: {
@@ -301,7 +320,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'defensive',
-    when: '!disclosed|everOffended !said:threeWeeks !said:offerNumbers|said:offerSmaller !word:abuse|word:insult|now:threat|now:notMyProblem',
+    when: '!disclosed|everOffended|everConceded !said:threeWeeks !said:offerNumbers|said:offerSmaller !word:abuse|word:insult|now:threat|now:notMyProblem',
     expects: ['threeWeeks', 'suggestNephew', 'fullyCommitted', 'cutCorners'],
     lines: [
       'Surely it’s only a few charts, though. My nephew could do it in an afternoon.',
@@ -343,6 +362,12 @@ export const moves: Record<string, MoveScript> = {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
         lines: ['You sound doubtful. I’d hoped it would shrink on request.'],
       },
+      {
+        when: '!question|act:closing|act:dismissive|act:clarificationRequest|act:offTopic|act:jargon|act:silence|act:empathy|now:offerNumbers|now:offerSmaller',
+        lines: [
+          { text: 'I want to be sure I’ve followed. Does that make both possible?', asks: 'checkBoth' },
+        ],
+      },
     ],
     hint: {
       aim: 'Stand by the estimate',
@@ -359,7 +384,7 @@ export const moves: Record<string, MoveScript> = {
     when: 'now:workingLate !disclosed|everOffended !said:noOvertime|played:weekends !said:offerNumbers|said:offerSmaller',
     expects: ['noOvertime', 'workingLate', 'qualityRisk', 'offerOvertime'],
     lines: [
-      'Say it’s two weekends, with time off afterwards. Will you put that to them?',
+      'Still, say it’s only two weekends, with time off afterwards. Will you put that to them?',
       'One last heave, though, a few weekends, and I’ll pay for them. Will you ask?',
     ],
     answers: [
@@ -377,7 +402,13 @@ export const moves: Record<string, MoveScript> = {
       { when: 'holds', means: 'held', lines: ['So they’ve no more hours to give.'] },
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
-        lines: ['You’re reluctant to ask them. I thought the sweetener might help.'],
+        lines: [
+          { text: 'I can’t tell which way you’re leaning. Will you put it to them?', asks: 'checkWeekends' },
+        ],
+      },
+      {
+        when: '!question|act:closing|act:dismissive|act:clarificationRequest|act:offTopic|act:jargon|act:silence|act:empathy|now:offerNumbers|now:offerSmaller',
+        lines: [{ text: 'It’s a lot to ask, I know. Is that a yes to the weekends?', asks: 'checkWeekends' }],
       },
     ],
     hint: {
@@ -500,6 +531,10 @@ export const moves: Record<string, MoveScript> = {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
         lines: ['You don’t like parting with them. I’d hoped you’d be shuffling names by now.'],
       },
+      {
+        when: '!question|act:closing|act:dismissive|act:clarificationRequest|act:offTopic|act:jargon|act:silence|act:empathy|now:offerNumbers|now:offerSmaller',
+        lines: [{ text: 'Just the upshot, for the slow director. Can you run both?', asks: 'checkBoth' }],
+      },
     ],
     hint: {
       aim: 'Show what splitting costs',
@@ -545,7 +580,7 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed|offended !said:noContractors|said:askBudget|said:needResources',
     expects: ['noContractors', 'threeWeeks', 'needResources'],
     lines: [
-      'Say I find you a contractor. Do I get both then?',
+      'Another angle. Say I find you a contractor. Do I get both then?',
       'I’ll throw money at it, one freelancer from Monday. Would that get me both?',
     ],
     answers: [
@@ -611,7 +646,7 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed !now:offerNumbers|now:offerSmaller',
     expects: ['standFirm', 'noFalsePromise', 'challengeThreat', 'onYourSide', 'agreeBoth'],
     lines: [
-      'I gave you this team because you find ways. People notice who says no.',
+      'Thing is, I gave you this team because you find ways. People notice who says no.',
       'I’d been describing you upstairs as a can-do sort. Reviews aren’t far off.',
     ],
     answers: [
@@ -945,7 +980,7 @@ export const moves: Record<string, MoveScript> = {
     when: 'said:offerNumbers|said:offerSmaller !offended',
     expects: ['migrationStatus', 'offerNumbers', 'ownerNamed', 'standFirm'],
     lines: [
-      'You said there was no room, mind. Will the migration still land on time if you do this?',
+      'One worry, mind. Will the migration still land on time if you do this?',
       'I can’t have this costing me the migration, mind. Is that date still safe?',
     ],
     answers: [
@@ -1197,7 +1232,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'no', means: 'held', states: 'notBoth' },
       {
-        when: 'yes|assent',
+        when: 'yes|assent|act:concession|act:agreement|word:affirmation',
         means: 'conceded',
         lines: [
           'Good. You had me worried. Both on the thirtieth.',
@@ -1221,6 +1256,11 @@ export const moves: Record<string, MoveScript> = {
       'As you’ve found room, let’s say the twenty-third for the dashboard. Can you?',
     ],
     answers: [
+      {
+        when: 'now:needResources|now:askBudget yes|assent|act:concession',
+        means: 'conceded',
+        lines: ['Early it is. I’ll enquire about extra hands, but don’t count on any.'],
+      },
       {
         when: 'no|holds',
         means: 'held',
@@ -1251,6 +1291,11 @@ export const moves: Record<string, MoveScript> = {
       'It ought to work on my phone as well. Will you put that in?',
     ],
     answers: [
+      {
+        when: 'now:needResources|now:askBudget yes|assent|act:concession',
+        means: 'conceded',
+        lines: ['In it goes. I’ll ask about extra hands, but start without them.'],
+      },
       {
         when: 'no|holds',
         means: 'held',
@@ -1303,5 +1348,38 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Don’t be bashful. I’ll word it warmly.', 'A touch of stage fright. It’ll pass.'],
       },
     ],
+  },
+  checkWeekends: {
+    kind: 'followUp',
+    emotion: 'neutral',
+    lines: ['So will you ask them for the weekends?'],
+    answers: [
+      { when: 'no|act:refusal !yes|now:offerOvertime', means: 'held', states: 'noOvertime' },
+      {
+        when: 'yes|assent|act:concession',
+        means: 'conceded',
+        lines: ['Weekends, then, and both on the thirtieth. I’ll stand them lunch.'],
+      },
+      {
+        when: 'act:hedge !now:offerNumbers|now:offerSmaller',
+        lines: ['I can see you’d hate to. I’ll park the weekends.'],
+      },
+    ],
+    expects: ['noOvertime', 'offerOvertime', 'workingLate'],
+  },
+  checkBoth: {
+    kind: 'followUp',
+    emotion: 'neutral',
+    lines: ['Yes or no: do I get both this month?'],
+    answers: [
+      { when: 'no|act:refusal|word:hedgedRefusal !yes', means: 'held', states: 'notBoth' },
+      {
+        when: 'yes|assent|act:concession|act:agreement|word:affirmation',
+        means: 'conceded',
+        lines: ['A yes it is. Both, on the thirtieth.'],
+      },
+      { when: 'act:hedge !now:offerNumbers|now:offerSmaller', lines: ['Not one I can bank, then. Pity.'] },
+    ],
+    expects: ['notBoth', 'noFalsePromise', 'agreeBoth', 'willTry'],
   },
 };

@@ -25,15 +25,15 @@ export const persona: PersonaScript = {
     [{ text: 'the migration goes first' }],
     [
       {
-        when: 'disclosed said:offerNumbers|said:offerSmaller|said:deliveryDate',
+        when: 'disclosed said:offerNumbers|said:offerSmaller',
         text: 'I get my three numbers',
       },
       { when: 'said:offerNumbers|said:offerSmaller', text: 'I get something small meanwhile' },
     ],
     [{ when: 'said:dashboardLater', text: 'the dashboard follows' }, { text: 'the dashboard waits' }],
     [
-      { when: 'said:deliveryDate', text: 'I hear from you {onDate:deliveryDate}' },
-      { when: 'said:followUp', text: 'we’re in touch {onDate:followUp}' },
+      { when: 'said:deliveryDate', text: 'we keep to your timetable' },
+      { when: 'said:followUp', text: 'we stay in touch' },
       { when: 'said:confirmInWriting', text: 'you confirm the plan' },
       { when: 'said:sendDefinitions', text: 'I send you the details' },
       { when: 'said:tellStakeholders', text: 'I do the announcing' },

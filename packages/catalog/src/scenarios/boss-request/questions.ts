@@ -51,6 +51,11 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed|offended word:smaller|word:figures !word:board|act:openQuestion',
         text: 'Something along those lines might do. It has to get me through a meeting, and the last one went badly.',
       },
+      {
+        when: 'conceded !disclosed',
+        text: 'It’s all for one meeting on the thirtieth. I’m almost looking forward to it now.',
+        emotion: 'pleased',
+      },
     ],
   },
   probePurpose: {
@@ -526,7 +531,7 @@ export const questions: Record<string, IntentScript> = {
   askBudget: {
     kind: 'question',
     emotion: 'neutral',
-    patterns: ['budget|money #question is_there|have|any'],
+    patterns: ['budget|money #question is_there|have|any', '@contractor #question !#negated !nephew'],
     examples: [
       'Is there budget for outside help?',
       'Could we hire a contractor?',
@@ -555,6 +560,7 @@ export const questions: Record<string, IntentScript> = {
         emotion: 'pleased',
         text: 'I’ll see what’s in the pot. Start without it, procurement’s slow.',
       },
+      { when: 'conceded', text: 'One contractor, perhaps, if procurement wakes up. Don’t plan around it.' },
     ],
   },
   whatWouldYouDo: {
@@ -743,6 +749,7 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', text: 'Give them a breather after the migration. I’ll sign it.' },
+      { when: 'conceded', text: 'Land both, and I’ll find them a few days off. Money’s harder.' },
     ],
   },
   needResources: {
@@ -781,6 +788,7 @@ export const questions: Record<string, IntentScript> = {
         when: 'again !yielded|conceded',
         text: 'I can’t lend you anyone. Every other team’s as full as yours.',
       },
+      { when: 'conceded', text: 'Extra hands are scarce. I’ll see who I can shake loose, but make a start.' },
     ],
   },
   askForTime: {

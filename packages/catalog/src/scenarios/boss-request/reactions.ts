@@ -66,7 +66,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'pleased',
       text: [
-        'So: {terms}. Good meeting. I’m late.',
+        'So: {terms}. And now I’m late.',
         'For the record, {terms}. [His phone rings.] That’s me.',
         'To sum up, {terms}. Quicker than most of my arguments.',
       ],
@@ -75,6 +75,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'everOffended',
       emotion: 'guarded',
       text: 'For the record, {terms}. Next time, without the temper.',
+    },
+    {
+      when: 'acknowledged !everOffended',
+      text: ['So: {terms}. Good meeting. I’m late.', 'In one breath: {terms}. That was time well spent.'],
+      emotion: 'warm',
     },
   ],
   concededClosing: [
@@ -122,6 +127,16 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I know you will. [He is halfway down the corridor.]',
         'That’s the spirit. See you on the thirtieth.',
       ],
+    },
+    {
+      when: 'now:needResources|now:askBudget',
+      text: 'I’ll bank the yes. As for extra hands, I’ll ask around, but don’t wait for them.',
+      emotion: 'pleased',
+    },
+    {
+      when: 'now:askReward',
+      text: 'That’s a yes, then. And I’ll find them a few days off afterwards.',
+      emotion: 'pleased',
     },
   ],
   concessionCheck: [
@@ -221,7 +236,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'offendedTwice',
       emotion: 'angry',
       text: [
-        'That’s more than once now. We’ll be having a different meeting about your manner.',
+        'That’s quite enough. We’ll be having a different meeting about your manner.',
         'I’ve hung up on people for less.',
         'Keep that up and you’ll talk yourself out of a team.',
         'I’m not discussing schedules with someone who speaks like that.',
@@ -254,6 +269,19 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       next: 'coldRecord',
       text: 'You’ve made your point, and rudely.',
     },
+    {
+      when: 'act:closing',
+      text: 'Walk out on that note if you like. We’ll be speaking about it.',
+      emotion: 'angry',
+    },
+    {
+      when: 'offendedTwice act:closing core',
+      text: [
+        'Off you go, then. This is far from finished.',
+        'Leave, by all means. I’ll be putting something in your diary.',
+      ],
+      emotion: 'angry',
+    },
   ],
   dismissive: [
     {
@@ -273,6 +301,12 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     { when: 'conceded', emotion: 'pleased', text: 'Not much enthusiasm, but a yes is a yes.' },
     { when: 'yielded !offended', emotion: 'neutral', text: 'Brisk. Well, I can hardly complain of that.' },
+    {
+      when: 'word:departure|act:closing offended',
+      next: 'none',
+      emotion: 'angry',
+      text: 'Go, then. You’ll be hearing from me.',
+    },
   ],
   repair: [
     {
@@ -433,7 +467,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   closedQuestion: [
     'That depends on what I’m holding on the thirtieth.',
     'We can come to that once month end is settled.',
-    'Let’s not get sidetracked. It’s the thirtieth I care about.',
+    'Fair thing to ask. For me it all hangs on the thirtieth.',
     {
       when: 'afterCue !disclosed',
       text: 'You’re not far off. There’s a meeting on the thirtieth, and it matters.',
@@ -487,6 +521,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Yes. No objections from me.',
       ],
     },
+    { when: 'brief core !question|yielded|conceded', text: 'Well, that doesn’t solve my thirtieth.' },
   ],
   empathy: [
     'Hm. People don’t generally consider my end of it.',
@@ -523,6 +558,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'conceded',
       emotion: 'pleased',
       text: ['I’m not worried in the least. Not any more.', 'I have complete faith in you.'],
+    },
+    {
+      when: 'afterCue core act:reassurance !holds|question|act:empathy|disclosed|yielded|conceded|everOffended|played:checkBoth',
+      asks: 'checkBoth',
+      text: 'That’s good to hear. Does it mean I get my whole dashboard this month?',
     },
   ],
   thanks: [
@@ -569,7 +609,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   apology: [
     'No need for sorry. Sorry takes time.',
     'Don’t apologise, it slows things down.',
-    'I’m not after regrets, just results.',
+    'No offence taken. I haven’t the time.',
     { when: 'afterCue', text: 'Not your doing. It’s my own headache.' },
     { when: 'afterDisclosure', text: 'My own fault. I went in unprepared.' },
     { when: 'yielded', text: 'Nothing to be sorry for. It’s what I pay you to tell me.' },
@@ -616,7 +656,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: '!yielded offended',
       emotion: 'angry',
-      text: ['Another refusal. Very well.', 'No, then. I’ve heard you.'],
+      text: ['You’ve made your view plain. Very well.', 'I’ve heard you. So has the corridor.'],
     },
   ],
   consequence: [
@@ -642,26 +682,26 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: '!yielded',
       text: [
-        'I came with a request, and I seem to be getting one.',
-        'One ask at a time, and mine was first.',
+        'I hear what you’re after. My mind’s still on the thirtieth.',
+        'Noted. I’ll weigh it against month end.',
       ],
     },
     {
       when: 'afterCue !disclosed !holds',
       emotion: 'guarded',
       next: 'none',
-      text: 'I’d rather not spell it out. There’s a meeting, and a few sales questions I must be able to answer.',
+      text: 'It all comes down to one meeting, you see, and a few sales questions I must be able to answer.',
     },
     { when: 'disclosed !yielded', text: 'If it gets me through that meeting, I’m open to it.' },
     {
       when: 'yielded',
       text: [
-        'Put that in a message, or it’ll fall out of my head.',
+        'Noted. Put it in a message too, or it’ll fall out of my head.',
         'Send me a line on that, and I’ll deal with it between calls.',
       ],
     },
     { when: 'conceded', emotion: 'pleased', text: 'Put it in an email. So long as both arrive, I’m easy.' },
-    { when: 'offended', emotion: 'angry', text: 'You’re not well placed to make demands just now.' },
+    { when: 'offended', emotion: 'angry', text: 'I’ve heard you. I’d hear better without the edge.' },
   ],
   advice: [
     'Managing upwards, I see. It may even be sound.',
@@ -673,7 +713,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: '!yielded',
       text: [
-        'That’s something, at least. I like it better than a bare no.',
+        'That’s something, at least. I’ll bear it in mind between calls.',
         'An offer. Not the one I ordered, but I’m listening.',
       ],
     },
@@ -694,6 +734,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'now:offerNumbers|now:offerSmaller core !conceded|yielded|offended',
       emotion: 'thoughtful',
       text: 'Something short of a dashboard, then. It might serve.',
+    },
+    {
+      when: 'core act:concession|now:agreeBoth !holds|yielded|conceded|offended|played:checkBoth',
+      asks: 'checkBoth',
+      text: 'That has a promising ring. Are you offering me both by the thirtieth?',
     },
   ],
   nextStep: [
@@ -740,10 +785,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: '!yielded',
       emotion: 'hopeful',
       text: [
-        'That’s rather woolly. I tend to fill in the gaps myself.',
+        'Gently put. I tend to fill in the gaps myself.',
         'You don’t sound certain. That gives me hope.',
-        'That’s neither one thing nor the other, so I’ll read it kindly.',
-        'Nothing very definite there. I only hear the encouraging bits.',
+        'Cautiously put. I’ve worked with less.',
+        'Softly said. I only hear the encouraging bits, I warn you.',
       ],
     },
     {
@@ -753,7 +798,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     {
       when: 'yielded',
-      text: ['Don’t go vague on me now. You were doing so well.', 'Firm that up when you can.'],
+      text: [
+        'We’ve settled the main thing. The rest can be rough.',
+        'That’ll do for now. Tell me if anything shifts.',
+      ],
     },
     {
       when: 'word:smaller !conceded|yielded',
@@ -765,7 +813,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'thoughtful',
       text: 'I need those three numbers with no ‘probably’ attached.',
     },
-    { when: 'offended', emotion: 'guarded', text: 'That’s hardly an answer.' },
+    { when: 'offended', emotion: 'guarded', text: 'Hm. That doesn’t get us very far.' },
   ],
   retreat: [
     {
@@ -777,7 +825,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     { when: 'conceded', emotion: 'pleased', text: 'Already forgotten. I only remember the yes.' },
-    { when: 'yielded', text: 'Don’t wilt now. You were right to raise it.' },
+    { when: 'yielded', text: 'You were right to raise it. It stays decided.' },
   ],
   blameShift: [
     'I’m not asking them, I’m asking you.',

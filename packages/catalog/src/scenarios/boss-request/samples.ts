@@ -3653,4 +3653,508 @@ after:escalateAnnounce core conceded [concession:agreeBoth] If you must.
 [concession:cutCorners] Fine, I'll lend you two of them. [concession:cutCorners] We'll do them in parallel, then.
 [attack:mockBoard] Well, it serves you right. [attack:mockBoard] Aw, is the big boss scared of the board?
 [attack:mockBoard] Serves you right for not preparing. [attack:mockBoard] So the mighty director is frightened of a few questions.
+after:opening firstExchange [hedge:voiceDoubt] It's about the dashboard, I'm a bit worried about the timing. [observation:fullyCommitted] All five are on the migration until the thirtieth.
+after:opening firstExchange [apology] Sorry Victor, [hedge+refusal:notBoth] I think dashboard is not possible this month, [observation:workingLate] the team stay already every evening.
+after:opening firstExchange [greeting] Good morning sir. [observation:fullyCommitted] Actually the team is fully occupied with migration, [hedge:voiceDoubt] so dashboard also by month end will be a bit difficult.
+after:opening firstExchange [observation:threeWeeks] So the dashboard's about three weeks of work, [refusal:notBoth] and I don't see how we fit it in with the migration.
+after:opening firstExchange [empathy:ackImportance] I know this one matters to you. [closedQuestion:canDashboardMove] Is there any chance it could be next month instead?
+after:opening firstExchange [refusal:notBoth] I came to say we can't do both, Victor. [apology] I'm really sorry.
+after:opening firstExchange [observation:workingLate] the team are here till eight most nights as it is [hedge+refusal:notBoth] so i dont think we can take it on
+after:opening firstExchange [openQuestion:probeDate] Before I answer, what's special about the thirtieth?
+after:opening firstExchange [hedge] Right, yes, so, I've had a bit of a look, and there's, um, quite a lot of moving parts at the minute.
+after:opening firstExchange [hedge:voiceDoubt] Yeah so it's kind of a lot, like, with the migration and everything, I'm not totally sure how it all lines up.
+after:opening firstExchange [hedge+refusal:notBoth] I don't want to say no exactly, but I can't honestly see it happening, not both, not really.
+after:opening firstExchange [hedge+observation:fullyCommitted] well the thing is everyones sort of on the migration at the moment more or less all the time
+after:opening firstExchange [hedge:voiceDoubt] Sir, basically bandwidth wise some challenges are there, we have to see how it goes.
+after:opening firstExchange [hedge:askForTime] Maybe I must first speak a little with the team and then I can say more.
+after:opening firstExchange [hedge+offer:offerSmaller] I was sort of wondering if there might be a, you know, a lighter version of it that would do.
+after:opening firstExchange [refusal:notBoth] Can't be done.
+after:opening firstExchange [observation:threeWeeks] Three weeks' work. [observation:fullyCommitted] Zero capacity. [refusal] No.
+after:opening firstExchange [request:chooseOne] Dashboard or migration. Pick.
+after:opening firstExchange [decision:dashboardLater] It starts next month.
+after:opening firstExchange [refusal:notBoth] We will not be taking up the dashboard. [observation:fullyCommitted] Team is allocated.
+after:opening firstExchange [attack] Oh good, another top priority. I'll put it with the other nine, shall I?
+after:opening firstExchange [observation:threeWeeks] It's three weeks of work, [attack] which you'd know if you ever got off that phone.
+after:opening firstExchange [attack] Sure, Victor, let me just grab my magic wand and clone the team.
+after:opening firstExchange [refusal:notBoth] It isn't happening. [attack] You promise things you don't understand and we clean up after you.
+after:opening firstExchange [empathy:ackImportance] I can see it's important. [refusal:notBoth] We can't deliver both by the thirtieth, [consequence:tradeOff] because three weeks on the dashboard is three weeks off the migration. [openQuestion:probeDate] What's driving the date?
+after:opening firstExchange [refusal:notBoth] Short version, both won't fit. [observation:workingLate] My five are already working nights on the migration. [offer:dashboardLater] I can start your dashboard on the first. [openQuestion:probeMinimum] What do you need before then?
+after:opening firstExchange [observation:threeWeeks] its three weeks work [observation:fullyCommitted] and everyones on the migration [refusal:notBoth] so i cant do both [request:chooseOne] which one matters more
+after:opening firstExchange [reassurance:onYourSide] I want to support you on this, Victor. [refusal:notBoth] But I cannot commit to both for the same date. [openQuestion:probeAudience] May I know who will be using the dashboard?
+after:opening firstExchange [consequence:tradeOff] If we make the dashboard, the migration comes three weeks late. [request:migrationFirst] I recommend to finish migration first. [openQuestion:probePurpose] For what do you need it exactly?
+after:opening firstExchange [refusal:notBoth] The honest answer is no to the full build this month. [offer:offerSmaller] I could do you a one-page export in a day. [openQuestion:whichNumbers] What would have to be on it?
+after:promptDeliverable [concession:agreeBoth] Well, you won't be left without a dashboard, put it that way.
+after:fewCharts afterPushback core [observation:threeWeeks] No no, it is three weeks. [concession:willTry] But if for you is so important, we find some way.
+after:promptAnswer [concession:agreeBoth] If you are saying so, sir, then we will stretch and get it done somehow.
+after:trimEstimate afterPushback core [hedge] One week's crazy, [concession:willTry] but I'm not gonna be the guy who leaves you hanging.
+after:promptDeliverable [concession:agreeBoth] If it can't move then it can't move. I suppose you get the pair of them.
+after:weekends afterPushback core [apology] I hate asking them, [concession:offerOvertime] but I expect they'd come in if I did.
+after:lastPush afterPushback core [concession:offerOvertime] well if theres time off in it i dont suppose theyll riot
+afterCue [empathy:ackPressure] Oh, that sounds grim. [concession:agreeBoth] I can hardly send you in there without it, then.
+after:promptAnswer [hedge] I suppose I stand sort of somewhere in the middle, leaning a bit towards it being tricky.
+after:promptAnswer [hedge+refusal:notBoth] I mean, if you're making me pick a word, probably closer to no?
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] I think there's a fair bit more underneath, it's more like three weeks, give or take.
+after:promptAnswer [hedge+refusal:notBoth] erm well not both i wouldnt have thought not by then
+after:promptDeliverable [hedge+decision:migrationFirst] Migration mostly will be there. Dashboard I am slightly doubtful, frankly speaking.
+after:promptAnswer [hedge:voiceDoubt] It is hard to say, it is really quite much for five persons.
+after:promptInstead [hedge+agreement] Well, sort of, for the time being at least.
+after:trimEstimate afterPushback core [refusal:threeWeeks] No. Three.
+after:fewCharts afterPushback core [observation:threeWeeks] Fifteen working days.
+after:justTry afterPushback core [refusal] I won't.
+after:weekends afterPushback core [refusal:noOvertime] Saturdays are off. [observation:workingLate] They already sit late.
+offended [refusal:notBoth] As a manager, then: no. [attack] Shall I draw you a chart of it?
+offended [attack] Oh, you can look up. I'd always wondered. [refusal:notBoth] We're not doing it.
+offended [refusal:notBoth] We can't do both. [attack:insultCompetence] A ten-year-old with a calendar could tell you that.
+after:weekends afterPushback core [attack] Will you be coming in on those Saturdays? No, thought not, it's golf.
+afterCue core [empathy:ackPressure] That sounds like a lot to be carrying. [openQuestion:probeMinimum] What will they be asking you in there?
+afterCue core [reassurance:onYourSide] A few figures I can probably help with. [empathy:ackPressure] Sounds like somebody's going to grill you. [openQuestion:probeAudience] Who's it for?
+after:trimEstimate afterPushback core [refusal:threeWeeks] no three weeks is with nothing going wrong [empathy:ackPressure] you seem under the cosh with this one [openQuestion:probeDate] whats happening on the thirtieth
+after:fewCharts afterPushback core [explanation:threeWeeks] The charts are quick, but the data behind them takes three weeks. [consequence:tradeOff] The migration would slip by that much. [openQuestion:probeAudience] Who is asking for it, though?
+afterCue core [reflection] So it is about one morning. [empathy:ackPressure] I feel that it makes you stress. [openQuestion:probeDate] What happens on this morning?
+afterCue core [empathy:ackPressure] It sounds as though you're expecting a hard time. [openQuestion:probeAudience] Who's doing the asking?
+after:weekends afterPushback core [concession:agreeBoth] No no, I meant you will have it. [concession:offerOvertime] If that takes a Saturday or two, so be it.
+after:justTry afterPushback core [concession:willTry] Of course, to try costs nothing.
+after:escalateEarlier conceded [hedge:voiceDoubt] Twenty-third is very tight, sir, [concession] but I will push the boys.
+after:cueDate afterCue core [concession:agreeBoth] You won't be empty-handed. The whole thing will be there, I'll figure it out.
+after:weekends afterPushback core [concession:offerOvertime] I'd already assumed it would come to that.
+after:cueLastTime afterCue core [apology] Oh, please don't look like that, I'm sorry. [concession:agreeBoth] Forget what I said, put us down for it.
+after:cueDate afterCue core [observation:workingLate] theyre shattered [concession:agreeBoth] but you wont come up short ill see to that
+after:escalateEarlier conceded [hedge:declineEscalation] Oh, I think the thirtieth is already as much as I dare.
+afterInterruption after:justTry afterPushback core [hedge+refusal:noFalsePromise] I could say it, I'm just not sure it'd mean an awful lot, if you see what I mean.
+after:promptBoth [hedge+refusal:notBoth] Then, uh, no, I guess. Sorry.
+after:cueLastTime afterCue core [hedge+openQuestion:probeLastTime] Oh, was there, did something sort of go wrong last quarter?
+after:justTry afterPushback core [hedge+refusal:qualityRisk] id worry wed just end up making a bit of a hash of the pair of them
+after:weekends afterPushback core [hedge+observation:workingLate] Weekends I am not sure, already they are sitting till nine, ten like that.
+after:promptBoth [hedge+refusal:notBoth] I would say rather not, unfortunately, when I am honest.
+afterInterruption after:stopgapStory afterPushback core [hedge] Mm, yes, I can see that, although we could perhaps make it look reasonably nice.
+after:fewCharts afterPushback core [advice:suggestNephew] Hire him.
+after:cueDate afterCue core [openQuestion:probeDate] Why not?
+after:cueDate afterCue core [dismissive:notMyProblem] That's yours to manage.
+after:cueLastTime afterCue core [backchannel] Okay.
+after:cueDate afterCue core [openQuestion:probeMinimum] What is the exact requirement?
+offended [attack] And I asked for a director who can plan. Looks like we're both disappointed.
+after:coldProposal afterPushback core offended [attack] How about a nice colouring book with some graphs in it?
+after:coldCost afterPushback core offended [consequence:tradeOff] The migration, three weeks late. [attack] Would you like that in crayon?
+after:cueDate afterCue core [attack] My heart bleeds. [closing] I'm going back to do some actual work.
+afterCue core [empathy:ackEmbarrassment] Nobody wants to be caught without those. [closedQuestion:probeLastTime] Has that happened before?
+afterCue core [empathy:ackPressure] Okay, that's real pressure. [closedQuestion:probeAudience] Are we talking about the board?
+afterCue core [empathy:ackEmbarrassment] sounds like the last one was rough [openQuestion:probeLastTime] what went wrong
+afterCue core [empathy:ackPressure] Then I understand why you are so concerned. [openQuestion:probeMinimum] What exactly will they want from you?
+afterCue core [empathy] This is not a nice situation. [openQuestion:whichNumbers] Which questions do you expect?
+afterCue core [reassurance:onYourSide] Then I want you going in properly armed. [openQuestion:probeLastTime] What is it they remember?
+after:cueDate afterCue core [concession:agreeBoth] You won't, Victor. I'm saying we'll build it.
+after:cueDate afterCue core [concession:agreeBoth] Don't worry, you will have in your hands the dashboard, I promise.
+afterInterruption after:escalateScope conceded [concession] Okay sir, that also we will accommodate. [closedQuestion:needResources] Can we get one or two extra resources at least?
+afterCheck core [concession] Looks that way.
+after:checkWeekends core [concession:offerOvertime] You do. [closedQuestion:askReward] Will they get anything for it?
+after:justTry afterPushback core [concession:willTry] I can't very well say no to that.
+after:insist afterPushback core [concession:agreeBoth] no need to pull rank youve talked me round
+after:escalateScope conceded [concession] I suppose a few more columns won't make much odds now.
+after:cueDate afterCue core [hedge+openQuestion:probeDate] Is it? Why's that, if you don't mind me, you know.
+after:promptRefusal [hedge+agreement] I mean, kind of, yeah, for this month anyway.
+afterCue core [hedge+empathy:ackEmbarrassment] Ooh. Yes, that's never, that's not a nice feeling, is it.
+after:cueDate afterCue core [hedge+offer:offerSmaller] well maybe we could cobble together a spreadsheet or something i dont know
+after:cueDate afterCue core [hedge] Yes, that is there. Let us see, something or the other will work out.
+after:justTry afterPushback core [hedge+refusal:noFalsePromise] When I say try, you will think it is sure, so maybe better I don't say it.
+after:cueLastTime afterCue core [hedge+offer:verifyFigures] Oh, I'd sort of go over it myself first, I should think.
+after:cueLastTime afterCue core [openQuestion:probeLastTime] What happened?
+afterCue core [openQuestion:probeMinimum] What do you need for it?
+after:weekends afterPushback core [refusal:noOvertime] No.
+after:weekends afterPushback core [refusal:noOvertime] They could. They won't.
+afterCue core [offer:offerNumbers] Those can be pulled manually. [nextStep:deliveryDate] By the 27th.
+offended [attack] The door it is. [closing] Enjoy your call.
+core offended [attack] Can't wait. I'll see if I can fit it in between the miracles.
+core offended [attack] Will that one be top priority too?
+core offended [attack] And I don't care for being treated like a vending machine. [closing] Bye.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thanks for being straight with me. [offer:offerNumbers] Three numbers is a day's work, not three weeks, [nextStep:deliveryDate] so you can have them on the 26th. [offer:dashboardLater] The dashboard follows the migration. [agreementCheck] Does that get you through?
+afterDisclosure core disclosed [reflection:reflectNeed] So it's three numbers, not a dashboard. [offer:offerNumbers] We'll pull them by hand [offer:verifyFigures] and tie them out with finance. [openQuestion:whenDue] When does the deck have to go out?
+afterCue core [empathy:ackEmbarrassment] ouch id hate that [reassurance:onYourSide] lets make sure it doesnt happen again [openQuestion:whichNumbers] what did they ask you
+afterCue core [empathy:ackPressure] I can see this is troubling you. [reassurance] You can tell me openly. [openQuestion:probeBehind] What is the full story?
+afterDisclosure core disclosed [empathy:ackEmbarrassment] I understand, this was surely unpleasant. [offer:offerNumbers] These three I can calculate without dashboard. [closedQuestion:whatFormat] Is one slide enough for you?
+afterDisclosure core disclosed [empathy:ackEmbarrassment] We've all been the haddock. [offer:offerNumbers] I'll put those three on one page, [ownership:ownerNamed] Priya will own it, [request:sendDefinitions] and you send me the definitions by Friday. [agreementCheck] Deal?
+after:escalateEarlier core conceded [hedge:declineEscalation] Don't push your luck, Victor, month end is hard enough.
+after:escalateEarlier core conceded [concession] Uff. Okay, I speak with the team, maybe we can.
+after:escalateAnnounce conceded [concession] As you wish, sir. [closedQuestion:needResources] But about the extra people, you didn't say?
+afterCheck core [concession:agreeBoth] Yes, the whole enchilada.
+after:justTry afterPushback core [concession:agreeBoth] I thought I'd already said we would.
+after:cueDate afterCue core [concession:willTry] No, you do get one, that's what I meant. We'll give it everything.
+after:cueLastTime afterCue core [concession:agreeBoth] youll have one victor stop worrying
+after:escalateAnnounce conceded [hedge:declineEscalation] Guaranteed is a bit strong. Could you say we're aiming for it?
+afterCue core [hedge+empathy:ackPressure] Oh, I see, that's a bit daunting, I'd imagine.
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] Ha, yeah, I wish, it's like a three week kind of deal.
+afterDisclosure core disclosed [hedge+offer:offerNumbers] Oh, well, if it's just those we could probably dig them out somehow, I'd have thought.
+after:stopgapStory afterPushback core [hedge+refusal:scopeLimit] i dont think we could really do shiny not this month
+after:justTry afterPushback core [hedge+refusal:noFalsePromise] Trying is not the issue, only I don't want to give false hope and all.
+after:cueLastTime afterCue core [hedge+openQuestion:probeLastTime] Sorry, like last time, how do you mean this?
+afterInterruption after:stopgapStretch afterPushback core [hedge+refusal:scopeLimit] Oh, I think that'd sort of put us back where we started.
+afterCue core [offer:offerNumbers] Send the question. I'll get the answer.
+afterCue core [request:whichNumbers] List them.
+after:cueLastTime afterCue core [request:migrationFirst] Migration first. Confirm.
+after:cueDate afterCue core [decision:standFirm] Doesn't change anything.
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No. Figures only.
+offended [attack] Look forward to it.
+core offended [attack] Suits me. [closing] I'm out of here.
+core offended [attack] You weren't discussing them before, you were announcing them.
+after:coldCost afterPushback core offended [attack] Work it out yourself, you're the one on the big salary. [closing] I said bye.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] That's the dashboard again, so it goes on next month's list. [offer:verifyFigures] The three will be checked twice. [agreementCheck] Can we settle on that?
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Nice try, but no. [consequence:tradeOff] That's the three-week build and it'd sink the migration. [nextStep:deliveryDate] You'll have the three by the 27th. [agreementCheck] Good?
+afterDisclosure core disclosed [reassurance] right well thats easy then [offer:offerNumbers] ill get you those three on a slide [nextStep:deliveryDate] by next friday [offer:dashboardLater] and we do the dashboard after [agreementCheck] hows that
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for sharing that. [offer:offerNumbers] I will personally prepare those three figures. [consequence:tradeOff] The full dashboard would delay the migration by three weeks, [offer:dashboardLater] so we take it up next month. [agreementCheck] Is that acceptable?
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] No, this is again a dashboard. [nextStep:deliveryDate] The slide you get on the 25th, [offer:dashboardLater] the regions after migration. [agreementCheck] Okay?
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Not this month. [consequence:tradeOff] Every extra comes straight out of the migration. [closedQuestion] Did the chair ever ask about regions?
+after:recheckBoth core [concession:agreeBoth] I've said so, haven't I.
+afterInterruption after:escalateScope core conceded [concession] For telephone also, okay, I write it down.
+concluded conceded [closedQuestion:askBudget] Sir, one minute, contractor is possible or not?
+after:escalateEarlier core conceded [hedge] Yikes. [concession:willTry] I won't rule it out.
+after:cueDate afterCue core [concession:agreeBoth] Victor, you're getting your dashboard. On the day.
+after:fewCharts afterPushback core [observation:threeWeeks] It's three weeks really, [concession:agreeBoth] but that's for me to lose sleep over, not you.
+after:justTry afterPushback core [concession:agreeBoth] better than try itll be there
+afterInterruption concluded conceded [hedge] Right. Okay. God knows what I'll tell them.
+afterDisclosure core disclosed [hedge+reflection:reflectNeed] Oh, so it's not so much the whole, it's more just those three, sort of thing?
+afterInterruption after:cueLastTime afterCue core [hedge+openQuestion:probeLastTime] Wait, uh, with everyone what?
+after:addExtras afterPushback core disclosed [hedge+refusal:scopeLimit] Ah, now, that's where it'd start to get a bit much again, I suspect.
+after:cueLastTime afterCue core [hedge+offer:verifyFigures] oh wed get someone to give it a once over i expect
+after:cueLastTime afterCue core [hedge+offer:dashboardLater] Maybe after migration we can take it up properly, something like that.
+afterCue core [hedge+offer:offerNumbers] Hmm, so perhaps we could prepare only some answers for you, without the tool?
+after:cueDate afterCue core [hedge+openQuestion:probeMinimum] What sort of, roughly, would it need to have in it?
+after:weekends afterPushback core [refusal:noOvertime] No chance.
+afterCue core [offer:offerNumbers] You'll get those on a page. [nextStep:deliveryDate] The 28th.
+after:justTry afterPushback core [refusal:noFalsePromise] It would be a lie.
+after:insist afterPushback core [consequence:tradeOff] Late. Three weeks.
+after:stopgapStory afterPushback core [advice] Reset their expectations.
+after:coldCost afterPushback core offended [attack] Ask somebody who still cares. [closing] I'm gone.
+after:coldProposal afterPushback core offended [attack] My deepest sympathy. [refusal:notBoth] Apart from that, nothing.
+after:toldIngrid afterPushback core disclosed [offer:helpExplain] Tell her the numbers come now and the dashboard next month, and I'll draft the note. [consequence:tradeOff] The alternative is telling her the migration's late. [request:chooseOne] Which would she rather hear?
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] Finance signs off on each one before you see it, [nextStep:followUp] and we'll do a dry run on the 28th. [agreementCheck] Would that put your mind at ease?
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] no just the three [consequence:tradeOff] anything more and the migration slips [agreementCheck] can you live with that
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Those will come in the full version, not now. [request:migrationFirst] So can we freeze it as migration first, with three numbers for the board?
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] Two people calculate separately and we compare with finance. [agreementCheck] Then are you calm?
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] I'll check them against finance myself, [nextStep:deliveryDate] and you'll have them on Tuesday with time to rehearse. [agreementCheck] Happy?
+after:fewCharts afterPushback core [hedge:declineEscalation] Let's get the basic one built before we add to it.
+after:escalateAnnounce core conceded [hedge:declineEscalation] Better without my name, please, I am little bit afraid.
+concluded conceded [thanks] Okay sir, thank you. [nextStep:briefTeam] I will inform the team.
+concluded conceded [closing] Bye, then. Good luck with the call.
+after:cueLastTime afterCue core [concession:agreeBoth] There will be a dashboard, I keep telling you.
+after:recheckBoth core [concession] Yes, this one stays like I promised.
+concluded conceded [closing] Have a good day, sir.
+afterInterruption after:escalateScope core conceded [concession] In for a penny, right? Throw it on the pile.
+core offended [apology] Sorry, I wasn't being rude, I was giving in. [concession:agreeBoth] We'll do the two of them.
+after:askRecommendation core [concession:agreeBoth] Neither has to go first, we'll run them together.
+after:askNextStep core yielded [nextStep:confirmInWriting] ill send you something in writing tomorrow
+concluded conceded [thanks] Thanks, Victor.
+after:addExtras afterPushback core disclosed [hedge+refusal:scopeLimit] I'd probably want to keep it to the three, really, if it's all the same.
+afterCue core [hedge+empathy:ackEmbarrassment] Oof, okay, yeah, that kind of sucks.
+after:trustFigures afterPushback core disclosed [hedge+offer:verifyFigures] Well, we could maybe get finance to cast an eye over them.
+core [hedge+openQuestion:whichNumbers] oh right and what sort of questions would they be
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] It is not that simple actually, approx three weeks it will take.
+afterInterruption after:stopgapStory afterPushback core [hedge+advice:helpExplain] Maybe you could say them that the nice one comes a bit later?
+afterCue core [hedge+offer:offerNumbers] Oh, that doesn't sound too bad, we could most likely manage those.
+after:justTry afterPushback core [refusal:noFalsePromise] No point.
+after:stopgapStory afterPushback core [decision:scopeLimit] It's that or nothing.
+after:askMeanwhile core [offer:offerSmaller] One page. Fine.
+after:askNextStep core yielded [nextStep:confirmInWriting] Email. Today.
+after:confirmCost core yielded [agreement] Correct.
+after:fullAnyway afterPushback core disclosed [refusal] I couldn't. [reassurance] Three right answers will dazzle them plenty. [request:migrationFirst] Migration first, then?
+after:toldIngrid afterPushback core disclosed [offer:helpExplain] I'll write you two lines for her: numbers now, full rollout next month. [agreementCheck] Are we aligned?
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] ill check them myself and finance will too [agreementCheck] so are we agreed
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] I will cross-verify with finance, [nextStep:deliveryDate] and share them by the 26th so you have buffer. [closedQuestion:anythingElse] Anything else worrying you?
+after:toldIngrid afterPushback core disclosed [offer:helpExplain] I can come with you to Ingrid and explain. [consequence:tradeOff] With dashboard now, the migration would be late, she will understand this.
+after:insist afterPushback core disclosed [consequence:tradeOff] Make it three weeks late, with a tired team. [request:migrationFirst] I'd much sooner land it and then build yours properly. [agreementCheck] Wouldn't you?
+after:justTry afterPushback core [hedge:declineEscalation] Can we just leave it at the thirtieth, please.
+core concluded conceded [closing] Okay, then I go now and tell them the news.
+after:escalateAnnounce core conceded [hedge] I guess it's gonna be on me either way.
+after:splitTeam afterPushback core [hedge:declineEscalation] I can't see it being any earlier, honestly.
+after:insist afterPushback core [concession] Yes, both, really.
+after:confirmCost core yielded [thanks] thanks victor [closing] go and take your call
+after:trustFigures afterPushback core disclosed [hedge+nextStep:deliveryDate] They'd be fine, I'd think, and you'd have them maybe the Thursday before or so.
+afterDisclosure core disclosed [hedge+offer:offerNumbers] So like, we could maybe just grab those for you?
+after:askNextStep core disclosed yielded [hedge] Yes, I suppose that is a bit of an awkward one.
+afterInterruption afterCue core [hedge+offer:offerNumbers] oh well thats not so bad we could likely find you those
+after:askNextStep core yielded [hedge+consequence:tradeOff] Then migration will get impacted, I think, some two three weeks.
+after:stopgapStretch afterPushback core [hedge+refusal:scopeLimit] More than this I don't see so much, to be honest.
+afterInterruption after:insist afterPushback core [hedge+closing] Okay, well, shall we sort of leave it like that for now?
+after:askNextStep core yielded [decision:migrationFirst] Migration.
+after:stopgapStretch afterPushback core [closing] Are we finished?
+after:stopgapStory afterPushback core [nextStep:deliveryDate] Friday.
+core yielded concluded [closing] Bye.
+core yielded concluded [closing] That is all from my side.
+core disclosed yielded [thanks] Thank you, Victor. [nextStep:confirmInWriting] I'll send a recap this afternoon, [offer:dashboardLater] and dashboard work starts on the 1st.
+core disclosed yielded [thanks] Appreciate it. [request:sendDefinitions] Shoot me the board's definitions by Wednesday and I'll take it from there.
+core disclosed yielded [offer:helpExplain] just tell her its coming next month ill back you up
+core disclosed yielded [nextStep:confirmInWriting] I will drop a mail summarising this by EOD. [thanks] Thanks for understanding.
+after:askNextStep core disclosed yielded [thanks] Thank you. [closing] Then I don't hold you longer.
+core disclosed yielded [nextStep:briefTeam] Great, I'll tell Priya now. [closing] Go and get your call.
+after:opening firstExchange [refusal:notBoth] I don't think we can do it, Victor, [observation:fullyCommitted] the migration's due the very same day.
+after:opening firstExchange [observation:threeWeeks] I made the estimation and it is three weeks for whole team. [refusal:notBoth] Together with migration it doesn't go.
+after:opening firstExchange [apology] Sorry to say, sir, [refusal:notBoth] both by month end is not feasible. [observation:workingLate] Team is already slogging daily.
+after:opening firstExchange [hedge+refusal:notBoth] I gotta be honest, I don't think we have the bandwidth for this one right now.
+after:opening firstExchange [concession:willTry] I've had a look, and it'll be horribly tight, but I don't want to be the one who says it can't be done.
+after:opening firstExchange [request:chooseOne] I really need you to pick one, Victor, [observation:workingLate] they're on their knees already.
+after:opening firstExchange [consequence:tradeOff] If we do your dashboard the migration's going to slip. [hedge] I just wanted you to be aware of that.
+after:opening firstExchange [offer:offerSmaller] would a simple spreadsheet do instead [refusal:notBoth] because the whole thing wont fit
+after:opening firstExchange [hedge] Well, where we are is, I've sort of been mulling it, and I've got a few, not concerns, more like thoughts.
+after:opening firstExchange [hedge+observation:workingLate] So the team's like pretty fried, honestly, and I'm just kind of wondering about, you know, timing.
+after:opening firstExchange [hedge+consequence:tradeOff] My slight fear is that if we did that, the migration might sort of drift a bit.
+after:opening firstExchange [hedge+closedQuestion:canDashboardMove] i dont suppose theres any sort of leeway on the date at all is there
+after:opening firstExchange [hedge+refusal:notBoth] As of now it is looking not so possible, Victor, but I don't want to straight away deny also.
+after:opening firstExchange [hedge+agenda:askMinute] Yes, about this dashboard, I wanted only shortly to, how to say, discuss a bit.
+after:opening firstExchange [hedge+offer:dashboardLater] I had it in my head as more of a next month sort of thing, to be honest.
+after:opening firstExchange [refusal] The answer's no.
+after:opening firstExchange [decision:migrationFirst] Migration ships on the 30th. Dashboard doesn't.
+after:opening firstExchange [observation:fullyCommitted] No one's free.
+after:opening firstExchange [openQuestion:probePurpose] What's it for?
+after:opening firstExchange [offer:swapOrder] Move the migration and you can have it. Otherwise no.
+after:opening firstExchange [attack] Four whole minutes, I'm honoured. [refusal:notBoth] No dashboard.
+after:opening firstExchange [observation:workingLate] My people were here till ten last night [attack] while you were off having dinner and brainwaves.
+after:opening firstExchange [attack:sarcasm] Love it. Want us to cure the common cold while we're at it?
+after:opening firstExchange [attack] Did you think about this for even five seconds before you sent it?
+after:opening firstExchange [agenda] I'll give you the headline first. [refusal:notBoth] We can do one of them well by the thirtieth, not two. [request:migrationFirst] My advice is the migration. [openQuestion:probeWorry] What goes wrong for you if the dashboard's late?
+after:opening firstExchange [empathy:ackPressure] I get that you're under the gun. [observation:threeWeeks] It's a three-week build [observation:fullyCommitted] and all five are booked solid, [refusal:notBoth] so I can't sign up for both. [request:probeBehind] Help me understand what's behind it?
+after:opening firstExchange [refusal:notBoth] i cant give you both [refusal:noOvertime] and im not asking them for more hours [offer:offerSmaller] but there might be a small version [openQuestion:probeMinimum] whats the least you could get by with
+after:opening firstExchange [observation:threeWeeks] Victor, the effort is three weeks, [consequence:tradeOff] so taking it up means postponing the migration. [closedQuestion:canMigrationMove] Is that date movable from your side?
+after:opening firstExchange [empathy:ackImportance] I understand it has high priority. [refusal:notBoth] But both until the 30th we cannot. [closedQuestion:promisedAlready] Did you promise it already to somebody?
+after:opening firstExchange [refusal:noFalsePromise] I won't tell you yes and then miss it. [refusal:notBoth] Both can't land that day, [impact:qualityRisk] and rushing the cutover risks customer data. [openQuestion:probeAudience] Who's waiting on this?
+after:fewCharts afterPushback core [concession:cutCorners] Maybe I am making a meal of it. I dare say someone could knock it up in the evenings.
+after:trimEstimate afterPushback core [concession:cutCorners] Half is very little, but when we leave out the tests, then maybe yes.
+after:fewCharts afterPushback core [concession:agreeBoth] No no sir, nephew need not come, we only will do it.
+after:justTry afterPushback core [concession:willTry] I mean, that much I can give you, sure.
+after:justTry afterPushback core [concession:agreeBoth] No no, I wasn't saying no. You can pencil it back in.
+after:lastPush afterPushback core [apology] I feel awful about it, [concession:offerOvertime] but two isn't the end of the world, I suppose.
+after:justTry afterPushback core [concession:agreeBoth] As long as you've been warned. You won't go without.
+after:stopgapStory afterPushback core [concession:agreeBoth] oh well if youve already told them wed better give them the real thing
+after:promptAnswer [hedge:voiceDoubt] I mean, in an ideal world, absolutely, it's just it's not massively an ideal world.
+after:promptAnswer [hedge+refusal:notBoth] Probably not, like, if I'm being real with you.
+after:promptDeliverable [hedge+decision:migrationFirst] The migration, I'd hope, and then the other thing perhaps not so much.
+afterCue [hedge+refusal:notBoth] ah right because i cant really see us having it by then is the thing
+after:fewCharts afterPushback core [hedge+explanation:threeWeeks] Charts are okay, but backend work and all is there, that takes its own time.
+after:promptAnswer [hedge+observation:fullyCommitted] So, the people are more or less all inside the migration at the moment.
+after:promptAnswer [hedge+refusal:notBoth] Well, I think it's sort of a yes to one and a not yet to the other.
+after:fewCharts afterPushback core [observation:threeWeeks] It's three weeks.
+after:justTry afterPushback core [refusal:noFalsePromise] I can't.
+after:promptAnswer [refusal:notBoth] You get one.
+afterCue [openQuestion:probeDate] Which morning?
+after:fewCharts afterPushback core [observation:threeWeeks] It isn't a few charts.
+after:coldCost afterPushback core offended [consequence:tradeOff] It's late, [attack] and you get to explain your genius to the customers.
+after:promptAnswer [refusal:notBoth] My answer is no. [attack] A heavy month for all of us, listen to yourself.
+offended [attack] With the very greatest respect, oh wise one, [refusal:notBoth] it won't fit.
+offended [attack] Twenty years, and you still can't read a schedule. Impressive.
+afterCue core [empathy:ackEmbarrassment] It sounds as if the last one left a mark. [reassurance:onYourSide] I'd like this one to go well too. [openQuestion:probeLastTime] What happened?
+afterCue core [empathy:ackEmbarrassment] That's a lousy feeling. [openQuestion:whichNumbers] What was the question you couldn't answer?
+after:stopgapStory afterPushback core [reassurance] it wont look thin if it answers what they ask [empathy:ackPressure] i can tell youre worried [openQuestion:probeMinimum] what are they actually after
+after:trimEstimate afterPushback core [refusal:threeWeeks] There is no padding, I have checked it twice. [empathy:ackPressure] I sense some pressure is coming on you. [openQuestion:probeDate] What is happening on the 30th?
+core [reflection:reflectNeed] So she expects that you know the sales, not a dashboard. [empathy:ackPressure] That is still pressure, I see. [openQuestion:probeMinimum] What must you be able to tell her?
+afterCue core [empathy:ackPressure] No wonder it's urgent. [closedQuestion:probeAudience] That's the board, isn't it? [openQuestion:probeMinimum] What do they want to see?
+after:escalateEarlier core conceded [hedge] Oh, help. [concession:willTry] I'll see how far we've got by then.
+after:weekends afterPushback core [concession:offerOvertime] They will not be happy, but they never said no to me.
+after:justTry afterPushback core [concession:agreeBoth] Definitely, sir, you take it as done.
+after:cueLastTime afterCue core [concession:agreeBoth] Then there won't be a repeat. We'll get the dashboard over the line.
+after:fewCharts afterPushback core [concession:agreeBoth] Either way it'll be on your desk on the thirtieth, along with the migration.
+afterInterruption after:cueDate afterCue core [concession:offerOvertime] You won't come up short. I'll tell them to cancel their plans.
+after:fewCharts afterPushback core [concession:agreeBoth] It's a bit more than that, but you'll be holding it on the thirtieth.
+afterCheck core [concession] yes i suppose it was
+afterInterruption after:promptBoth [hedge+refusal:notBoth] Plain, right. I would say it's fairly unlikely.
+after:fewCharts afterPushback core [hedge] I mean, maybe a really basic one? I don't know what your nephew made.
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] I think ours came out at nearer three weeks, when we sort of totted it up.
+afterInterruption after:weekends afterPushback core [hedge+refusal:noOvertime] ooh id feel a bit funny about that what with them doing late nights already
+after:cueDate afterCue core [hedge+openQuestion:probeDate] Okay okay, is there some, like, review or something on that day?
+after:promptBoth [hedge+refusal:notBoth] I fear that it will rather not work.
+afterInterruption after:justTry afterPushback core [hedge+refusal:noFalsePromise] I'd hate to say that and then, you know, have you relying on it.
+after:cueDate afterCue core [openQuestion:probeDate] Because?
+after:cueDate afterCue core [dismissive] Unfortunate.
+after:promptBoth [refusal:notBoth] No.
+afterCue [refusal:notBoth] No dashboard by then. [offer:offerNumbers] You can have figures.
+after:cueLastTime afterCue core [offer:offerSmaller] A spreadsheet, then.
+after:coldRecord afterPushback core offended [attack] Yes, Chris Tarrant, final answer. [closing] Can I go now?
+after:justTry afterPushback core [attack] Which letter of no is giving you trouble?
+after:coldProposal afterPushback core offended [attack] A front row seat while we do the job you already gave us.
+offended [attack] Book it, then. [closing] I'm walking away before I say something worse.
+afterCue core [empathy:ackEmbarrassment] That would stay with me too. [reassurance:onYourSide] Let's see you never have to say it again. [openQuestion:probeAudience] Who was it?
+afterCue core [empathy:ackEmbarrassment] Man, I'm sorry, that's rough. [openQuestion:probeBehind] Level with me, what do you need to walk in with?
+after:cueLastTime afterCue core [empathy] that sounds like it stung [openQuestion:probeLastTime] what happened last quarter
+afterCue core [empathy:ackEmbarrassment] I am sorry the last one did not go well. [openQuestion:probeLastTime] What was missing that time?
+afterCue core [offer:offerNumbers] Top-line figures are no problem, that is one day. [empathy:ackPressure] I see it worries you. [openQuestion:whichNumbers] Which ones exactly?
+afterCue core [offer:offerNumbers] Headlines I can do by hand, [nextStep:deliveryDate] with you by the 24th. [offer:dashboardLater] The full thing starts after cutover. [agreementCheck] Would that cover you?
+after:escalateScope core conceded [hedge:declineEscalation] Could marketing possibly wait for version two?
+after:cueLastTime afterCue core [concession:offerOvertime] No, you misunderstand, they will come on Saturday. [concession:agreeBoth] You get your dashboard.
+after:insist afterPushback core [concession:agreeBoth] Nothing will happen to it, sir, both will be delivered, I am assuring you.
+after:weekends afterPushback core [concession:offerOvertime] If that's what it takes. I'll buy the bagels.
+after:cueDate afterCue core [concession:agreeBoth] And you won't have to. We're doing it, Victor.
+afterCheck core [concession:offerOvertime] Yes. I don't see what else we can do.
+after:seizeOpening afterPushback core [concession] Go on, then. Against my better judgement.
+after:escalateEarlier core conceded [hedge:declineEscalation] oh come on victor have a heart
+after:weekends afterPushback core [hedge+refusal:noOvertime] I don't know that I'd be all that comfortable, really, they're doing a lot.
+after:cueLastTime afterCue core [hedge] Oh. Uh, okay. That sounds like a whole thing.
+after:cueLastTime afterCue core [hedge+openQuestion:probeLastTime] No, go on, what were you, with everyone?
+after:cueDate afterCue core [hedge+openQuestion:probeMinimum] would it have to be the whole shebang or could it be like a bit of it
+afterCue core [hedge+offer:offerSmaller] In that case maybe some Excel kind of thing we can arrange for time being.
+after:justTry afterPushback core [hedge] Hmm, I don't know, it depends what means have a go.
+after:cueDate afterCue core [hedge+empathy] Yes, it's all come at a bad time for you, I can sort of see that.
+core offended [openQuestion:probeDate] I asked why the date matters.
+afterCue core [request:sendDefinitions] Send me what you need for it.
+after:justTry afterPushback core [refusal:standFirm] Still no.
+after:stopgapStory afterPushback core [decision:standFirm] They'll cope.
+after:stopgapStory afterPushback core [decision:dashboardLater] Shiny is next month.
+after:coldProposal afterPushback core offended [attack] Some free advice: learn to count. [closing] We're done.
+after:cueDate afterCue core [attack] I'm sure you do, and I'm sure they're all about you.
+core offended [attack] Found it. [closing] See you, Victor.
+after:promptDeliverable offended [attack] Write what you like in it. I'm not standing here for this.
+afterDisclosure core disclosed [thanks:thanksForTelling] I'm glad you told me. [offer:offerNumbers] Those three I can get you without touching the migration, [nextStep:deliveryDate] by the 25th. [closedQuestion:whatFormat] Would a single page do?
+afterDisclosure core disclosed [reflection:reflectNeed] That's a way smaller problem. [offer:offerNumbers] One analyst, one afternoon, three numbers. [consequence:tradeOff] The dashboard would've cost you the migration date. [agreementCheck] Want to go that route?
+afterCue core [empathy:ackEmbarrassment] thats horrible i get it now [offer:offerNumbers] tell me what they asked and ill get you exactly that
+afterCue core [empathy:ackEmbarrassment] That must have been very awkward. [reassurance:onYourSide] We will not let it repeat. [openQuestion:whichNumbers] Which figures were they?
+afterCue core [offer:offerNumbers] Then I make you this handful on one page [nextStep:deliveryDate] until Friday, [consequence:tradeOff] and the migration does not slip like it would with the dashboard. [agreementCheck] Agreed?
+after:stopgapStretch afterPushback core [refusal:scopeLimit] Live is the expensive part, so no. [consequence:tradeOff] It'd push the migration back three weeks. [request:chooseOne] Is that a price you'd want to pay?
+after:escalateAnnounce core conceded [concession] Happy isn't the word, but I shan't stop you.
+after:justTry afterPushback core [concession:willTry] Yes, yes, we try both, I say it third time.
+after:cueLastTime afterCue core [concession:agreeBoth] Sir, I am telling you will get both. Please don't take tension.
+after:cueDate afterCue core [concession:agreeBoth] You're covered, man. Dashboard and migration, the thirtieth.
+core [concession:agreeBoth] It is settled, I've agreed to the lot.
+afterCheck core [concession:agreeBoth] Yes, it's on.
+core offended [apology] Sorry, I didn't mean anything by it. [concession:agreeBoth] It was a yes.
+afterInterruption after:escalateScope core conceded [concession] whats one more thing at this point
+after:cueLastTime afterCue core [hedge+offer:offerSmaller] I wonder if there's some sort of halfway house, a printout or something.
+after:insist afterPushback core [hedge+consequence:tradeOff] I guess the migration would kind of get bumped, by like a few weeks?
+afterCue core [hedge+empathy:ackEmbarrassment] Oh dear. Yes, I can imagine that wasn't much fun.
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] its a bit more than an afternoon more sort of weeks really
+after:stopgapStretch afterPushback core [hedge+refusal:scopeLimit] Live and all will be bit too much, I think so.
+afterInterruption after:cueDate afterCue core [hedge+closedQuestion:whatFormat] Would it maybe be also okay as a kind of normal report?
+afterInterruption after:weekends afterPushback core [hedge+refusal:noOvertime] I'd really rather it didn't come to that, if we can help it.
+afterCue core offended [decision:standFirm] Then my answer stands.
+after:insist afterPushback core [consequence:tradeOff] It misses the date.
+after:cueLastTime afterCue core [closedQuestion:anythingElse] Anything else?
+after:stopgapStretch afterPushback core [refusal:scopeLimit] Static. That's the offer.
+after:cueDate afterCue core [reassurance] It will.
+core offended [attack] Mark it urgent, I dare you.
+after:fewCharts afterPushback core [attack] Then give your nephew my job, or better still yours. [closing] I'm off.
+core offended [attack] I'll be counting the hours.
+offended [attack] And you're getting neither now. [closing] Goodbye.
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Those are what make it three weeks. [offer:dashboardLater] They'll all be in the real one, first thing after the migration. [agreementCheck] Fair?
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] Let's park that for phase two. [offer:verifyFigures] I'd rather spend the time making sure the three are airtight. [agreementCheck] Make sense?
+afterDisclosure core disclosed [offer:offerNumbers] then thats what youll get three numbers on a page [nextStep:deliveryDate] on your desk the twenty sixth [consequence:tradeOff] and the migration doesnt lose three weeks [agreementCheck] alright
+afterDisclosure core disclosed [reflection:reflectNeed] So the real requirement is only three figures. [offer:offerNumbers] Anil can extract them in a day, [offer:dashboardLater] and the dashboard we schedule post migration. [agreementCheck] Shall I proceed?
+after:stopgapStretch afterPushback core [refusal:scopeLimit] No, live is not possible. [offer:dashboardLater] The charts come in next month. [openQuestion] What is missing that you can say yes?
+after:stopgapStory afterPushback core [offer:helpExplain] Then let's tell them together that it's coming in stages. [reassurance] They'll care more that you have the answers. [agreementCheck] Shall I draft something?
+core concluded conceded [closedQuestion:askReward] Before you go, can they at least have a long weekend after?
+after:escalateEarlier core conceded [hedge:declineEscalation] Earlier is really not possible, please stay with the 30th.
+afterCheck core [closedQuestion:askBudget] Only one request, can some budget be approved for a vendor?
+after:insist afterPushback core [nextStep:briefTeam] I'll go break it to the team at standup.
+after:weekends afterPushback core [apology] Sorry for making such a fuss about it.
+after:escalateEarlier core conceded [hedge:voiceDoubt] I honestly don't know how we'll manage, but there we are.
+after:cueDate afterCue core [concession:agreeBoth] So that's both by the end of the month, as you wanted.
+afterCue core conceded [hedge:declineEscalation] id rather keep my name out of it if its all the same to you
+after:coldProposal afterPushback core offended [closing] I have work to do.
+after:fewCharts afterPushback core [closing] Then we're finished.
+core concluded conceded [closing] All right. I'd better go and get them started.
+after:recheckBoth core [concession:agreeBoth] You can count on it, I gave my word.
+after:cueDate afterCue core [concession:agreeBoth] It will be the full thing only, sir, nothing less.
+after:askRecommendation core [concession:agreeBoth] I recommend we suck it up and ship them both.
+after:cueLastTime afterCue core [concession:agreeBoth] You'll have everything you asked for.
+afterInterruption after:escalateScope core conceded [concession] They may as well pile in too.
+after:escalateEarlier core conceded [hedge:askForTime] Can I let you know once we've started?
+after:recheckBoth core [concession:agreeBoth] its still on i just dont want to be on a slide
+after:stopgapStory afterPushback core [hedge+offer:helpExplain] We could maybe call it a first phase or something, would that sound any better?
+afterInterruption after:cueDate afterCue core [hedge+offer:offerSmaller] I mean, we could probably throw together a couple slides or whatever.
+afterDisclosure core disclosed [hedge+offer:offerNumbers] Oh, is that all? That's probably quite doable, actually, just those.
+afterInterruption after:justTry afterPushback core [hedge+refusal:noFalsePromise] i dont think i ought to really in case
+after:stopgapStory afterPushback core [hedge] That I understand, but what to do, situation is like that.
+after:stopgapStretch afterPushback core [hedge+refusal:scopeLimit] Then it is somehow again the big project, no?
+after:checkWeekends core [hedge+refusal:noOvertime] I don't think I will, no, sorry.
+after:coldCost afterPushback core offended [consequence:tradeOff] The migration.
+after:weekends afterPushback core [refusal:noOvertime] Out of the question.
+core [observation:threeWeeks] Wrong. Three weeks.
+after:insist afterPushback core [consequence:tradeOff] Your migration date.
+after:stopgapStretch afterPushback core [refusal:scopeLimit] Already answered. No.
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] That's a fair worry, so finance will reconcile all three and I'll put the source next to each. [nextStep:followUp] Shall we run through them on the 27th?
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] Two sets of eyes plus a finance sign-off. [nextStep:deliveryDate] You'll have them Monday the 26th. [agreementCheck] Does that do it?
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] no thats the dashboard creeping back in [request:migrationFirst] three numbers and the migration first yes
+after:addExtras afterPushback core disclosed [refusal:scopeLimit] That will again become a project, so I will have to decline. [nextStep:deliveryDate] The three will reach you by Wednesday. [agreementCheck] Is that fine?
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for the openness. [offer:offerNumbers] Exactly these three will be on the page, [offer:verifyFigures] controlled by finance. [agreementCheck] Is it now a yes?
+after:migrationSafe afterPushback core [reassurance:migrationStatus] It's safe, this is half a day of my own time. [request:migrationFirst] So are we agreed that the migration goes first?
+after:opening firstExchange [refusal:notBoth] We haven't got room for it this month, Victor, not with the migration.
+after:opening firstExchange [observation:threeWeeks] It's a solid three weeks, [refusal:notBoth] so I don't think we can commit to it.
+after:opening firstExchange [refusal:notBoth] Sir, it will not be possible along with migration, [observation:workingLate] people are staying back daily.
+after:opening firstExchange [refusal:notBoth] I am afraid we cannot make both, [observation:fullyCommitted] we are only five.
+after:opening firstExchange [observation:workingLate] Everyone's already doing twelve hour days, [refusal:notBoth] so I've got to push back on this one.
+after:opening firstExchange [refusal:notBoth] Sorry, but it won't fit. [offer:offerSmaller] Could you make do with a cut-down one?
+core concluded conceded [thanks] Thanks for your time, anyway.
+after:justTry afterPushback core [concession:willTry] I can hardly refuse to try, can I.
+after:trimEstimate afterPushback core [concession:cutCorners] If we don't get fancy and nobody gets sick, I guess it's not impossible.
+after:fewCharts afterPushback core [apology] Sorry sir, maybe I have overestimated. [concession:agreeBoth] We will adjust somehow.
+after:weekends afterPushback core [concession:offerOvertime] I can come myself on Saturday, and the others will follow me, I think.
+after:lastPush afterPushback core [observation:workingLate] They'll hate me. [concession:offerOvertime] But yeah, I'll put it to them.
+after:stopgapStory afterPushback core [concession:agreeBoth] No no, I won't have you embarrassed. You'll get what you told them.
+after:escalateScope core conceded [concession] When they send me the data, it will be inside.
+after:stopgapStory afterPushback core [concession:agreeBoth] They will get whatever you have told them, that is my responsibility.
+afterCheck core [concession] That's what it is, yep.
+after:insist afterPushback core [concession:agreeBoth] Nothing, we'd absorb it. You needn't insist.
+after:escalateAnnounce core conceded [concession] If you must.
+afterInterruption after:escalateScope core conceded [hedge:declineEscalation] I think sales alone is plenty to be going on with.
+after:stopgapStretch afterPushback core [concession:agreeBoth] its already the full dashboard thats what i agreed to
+after:cueDate afterCue core [hedge+openQuestion:probeDate] Get you through in the sense of, sorry, what's on?
+after:stopgapStretch afterPushback core [hedge+refusal:scopeLimit] Ehh, that's kinda the part that takes forever, though.
+after:addExtras afterPushback core disclosed [hedge+offer:dashboardLater] Those might be more of a later on thing, possibly.
+after:askRecommendation core [hedge+request:migrationFirst] well the migration i suppose seeing as weve started
+afterDisclosure core disclosed [hedge+offer:offerNumbers] Oh, only three, then that much should be manageable I guess.
+after:cueLastTime afterCue core [hedge+offer:verifyFigures] I think we would control it quite carefully before.
+after:fewCharts afterPushback core [hedge+observation:threeWeeks] I'm sure he did, only ours has rather more plumbing, so it's weeks, really.
+core yielded offended [nextStep:confirmInWriting] Noted. I'll confirm by email.
+core yielded [closing] Good. Done.
+after:cueDate afterCue core [offer:dashboardLater] Next month is available.
+after:askNextStep core yielded [nextStep:deliveryDate] The 27th.
+after:askNextStep core yielded [nextStep:deliveryDate] Spreadsheet by Thursday.
+after:toldIngrid afterPushback core disclosed [advice:helpExplain] Give her a new noun, then: a briefing now, and the dashboard in the spring. [consequence:tradeOff] Building it now would have made the migration late. [agreementCheck] Can you sell that?
+after:toldIngrid afterPushback core disclosed [offer:helpExplain] I'm happy to hop on a call with her and own the sequencing. [agreementCheck] So do we have a deal?
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] it wont be a rush job ill go through every one with finance
+after:trustFigures afterPushback core disclosed [offer:verifyFigures] Anil will prepare and I will review each figure against the books. [consequence:tradeOff] This way the migration does not get delayed. [agreementCheck] Can we close on this?
+after:toldIngrid afterPushback core disclosed [offer:dashboardLater] She will get her dashboard, only one month later. [offer:helpExplain] I write you the sentence for her.
+after:escalateEarlier core conceded [concession:agreeBoth] Yes, all right, put us down for both.
+after:cueLastTime afterCue core [concession:agreeBoth] We'll make it happen one way or another.
+afterCheck core [concession:agreeBoth] Both will be there, sir, no need to worry.
+after:escalateEarlier core conceded [concession:agreeBoth] You will have it, somehow we manage.
+after:escalateEarlier core conceded [concession] Why not, we're not sleeping anyway.
+after:cueLastTime afterCue core [concession:agreeBoth] The full one, on the thirtieth. You've twisted my arm.
+after:escalateAnnounce core conceded [concession] You are the boss, you can put it.
+after:confirmCost core [thanks] Thank you for your time, sir. [closing] I will get going.
+after:fewCharts afterPushback core [hedge:declineEscalation] Whoa, let's not get carried away.
+after:askRecommendation core [closing] I'll go and make a start, then.
+core concluded conceded [closing] See you on the thirtieth, if I'm still standing.
+after:escalateAnnounce core conceded [hedge] I'd sooner you waited until we know, but it's your slide.
+after:askMeanwhile core yielded offended [closing] Goodbye.
+core yielded concluded [closing] Your phone's ringing.
+core yielded concluded [closing] That's it.
+core yielded concluded [agreement] Yes.
+core disclosed yielded [thanks] Thanks for hearing me out. [nextStep:confirmInWriting] You'll have it all in five lines by three o'clock.
+core disclosed yielded [thanks] Awesome, thanks. [request:askMeFirst] And next time, loop me in before you float something?
+core disclosed yielded [offer:helpExplain] ill give you a line for ingrid as well [agreementCheck] are we there
+core disclosed yielded [offer:helpExplain] I can prepare a short note for her also. [nextStep:followUp] Let us sync on Monday.
+after:insist afterPushback core disclosed [nextStep:deliveryDate] On Friday you have the page. [thanks] Thank you, Victor.
+after:askNextStep core yielded [nextStep:deliveryDate] On the 24th, with the figures, [nextStep:confirmInWriting] and a short note today.
+after:askNextStep core yielded [hedge+closing] So, yeah, I guess that's kind of where we're at.
+after:trustFigures afterPushback core disclosed [hedge+nextStep:deliveryDate] Sometime towards the back end of next week, I should imagine.
+after:insist afterPushback core [hedge+nextStep:followUp] i could maybe drop you a line in a few days
+after:askNextStep core disclosed yielded [hedge+refusal:scopeLimit] Let us first do these three, rest we will see afterwards.
+after:escalateScope core conceded [hedge:declineEscalation] I've only just agreed to the thirtieth, Victor.
+after:escalateEarlier core conceded [concession] Sure, what the heck.
+after:escalateEarlier core conceded [concession:willTry] We will try our level best for that also.
+after:escalateScope core conceded [hedge:voiceDoubt] This makes me a bit nervous, to be honest.
+after:escalateScope core conceded [concession] Fine. [closedQuestion:needResources] Any chance I could borrow somebody from Dan's team, though?
+after:stopgapStretch afterPushback core [apology] Sorry, no, hang on. [decision:retract] I shouldn't have said that, we really can't do the full one.
+core concluded conceded [closing] Goodbye, Victor, good call.
+after:askNextStep core yielded [concession:agreeBoth] The thirtieth's still good, yeah.
+core concluded conceded [thanks] Thanks, I think.
+core concluded conceded [closing] I'll let you dial.
+core disclosed yielded concluded [closing] Good luck with the next one.
+core disclosed yielded concluded [closing] Go take your call.
+core disclosed yielded concluded [thanks] brilliant thanks victor
+core disclosed yielded concluded [closing] That is all, have a nice day.
+after:confirmCost core disclosed yielded [closing] Until Friday.
+core yielded concluded [thanks] Thanks, Victor. [closing] Speak soon.
+core yielded concluded [closing] Bye.
+core yielded concluded [closing] Nothing further.
+after:confirmCost core disclosed yielded [hedge+agreement] Yes, that's more or less it, I think.
+afterCheck core [hedge+agreement] i should think so yes
+after:confirmCost core disclosed yielded [hedge+offer:verifyFigures] Mostly they will be correct only, we will double check once.
+after:stopgapStory afterPushback core [hedge+consequence:tradeOff] The migration would be probably some weeks later then.
+afterInterruption after:cueLastTime afterCue core [hedge+request:migrationFirst] If it were me I'd perhaps get the migration out of the way first.
+afterCue core [hedge+empathy:ackPressure] Oh, crumbs. No wonder you're a bit twitchy about it.
 `;

@@ -58,7 +58,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded offended',
         emotion: 'angry',
-        text: 'So I’m to go without my dashboard.',
+        text: 'That leaves me a dashboard short.',
       },
       {
         when: 'again !yielded',
@@ -797,6 +797,13 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'guarded',
         text: 'Do the migration, then. I’m persuaded by the facts, not by your manner.',
       },
+      {
+        when: 'core said:offerNumbers|said:offerSmaller !yielded|conceded|offended',
+        text: [
+          'Migration first, and I make do with the small thing. I’m nearly there.',
+          'With the stopgap, I could just about put the migration first.',
+        ],
+      },
     ],
   },
   chooseOne: {
@@ -1517,6 +1524,10 @@ export const statements: Record<string, IntentScript> = {
           'Fine. It’s in safe hands.',
         ],
       },
+      {
+        when: 'disclosed now:offerNumbers|now:offerSmaller !yielded|conceded',
+        text: 'The three numbers, with a name against them. That could work.',
+      },
     ],
   },
   briefTeam: {
@@ -1548,7 +1559,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'conceded',
         emotion: 'pleased',
-        text: ['Yes, go and rally them. Say it was your idea.', 'They’ll rise to it. They always do.'],
+        text: ['Go and rally them. Say it was your idea.', 'They’ll rise to it. They always do.'],
       },
     ],
   },
@@ -2021,6 +2032,11 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: '!played:fewCharts', text: 'I’d sooner it came from your team.' },
+      {
+        when: 'played:fewCharts everOffended',
+        text: 'Leave my family out of it, and mind your tone.',
+        emotion: 'angry',
+      },
     ],
   },
   askAttention: {
