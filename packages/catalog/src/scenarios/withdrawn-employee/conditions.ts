@@ -17,3 +17,6 @@ export const HINT_GIVEN =
 /** The current message has evidence of hostility, which may be below the score that sets `offended`. */
 export const HOSTILITY_IN_MESSAGE =
   'now:insultCharacter|now:insultSilence|now:mockHurt|now:threat|word:contempt';
+
+/** The current message has a concession intent, which a contradicting clause may keep from setting `conceded`. */
+export const CONCESSION_IN_MESSAGE = 'now:acceptFine|now:dropIt|now:excuseAbsence';

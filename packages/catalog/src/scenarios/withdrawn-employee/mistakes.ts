@@ -389,6 +389,7 @@ export const mistakes: Record<string, IntentScript> = {
       '[He looks at you.] And you wonder why I don’t talk.',
       'That’ll get me chatting. [He folds his arms.]',
       '[He shuts his mouth, and keeps it shut.]',
+      { when: 'act:closing', text: 'Nothing to say to that, either. [He gets up.]' },
     ],
   },
   insultCharacter: {
@@ -419,6 +420,7 @@ export const mistakes: Record<string, IntentScript> = {
       'So that’s your opinion of me. Good to know.',
       '[He stares at the wall.] Well. Now I know what you think of me.',
       '[Quietly.] No need to get personal.',
+      { when: 'act:closing', text: 'Nice note to end on. [He picks up his bag.]' },
     ],
   },
   insultTalent: {
@@ -486,6 +488,7 @@ export const mistakes: Record<string, IntentScript> = {
         when: '!disclosed',
         text: ['[He doesn’t react.] Sneer if you like.', 'Right. Won’t bother you with it, then.'],
       },
+      { when: 'act:closing', text: '[He stands.] Last time I tell you anything.' },
     ],
   },
   threat: {
@@ -608,6 +611,7 @@ export const mistakes: Record<string, IntentScript> = {
           '[He nods once.] Warned. Understood.',
         ],
       },
+      { when: 'offended now:formalWarning', next: 'none', text: 'Put it on paper, then. I’ll add my side.' },
     ],
   },
 };

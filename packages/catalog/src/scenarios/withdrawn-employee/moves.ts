@@ -51,7 +51,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'act:hedge', lines: ['[He nods slowly, waiting for the rest.]'] },
     ],
     expects: ['noticeChange', 'noticeCamera', 'noticeReviews', 'care'],
-    when: `!offended !${HINT_GIVEN}`,
+    when: `!offended !${HINT_GIVEN} !word:review|word:camera|word:withdrawn`,
   },
   promptNeed: {
     kind: 'prompt',
@@ -63,7 +63,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'no brief', lines: ['Just a chat, then. Huh.'] },
     ],
     expects: ['noticeChange', 'noticeCamera', 'noticeReviews', 'care'],
-    when: `!offended !${HINT_GIVEN}`,
+    when: `!offended !${HINT_GIVEN} !word:review|word:camera|word:withdrawn`,
   },
   promptWork: {
     kind: 'prompt',
@@ -84,7 +84,7 @@ export const moves: Record<string, MoveScript> = {
     lines: ['What made you ask today?', 'What’s brought this on?'],
     answers: [...observationAnswers, { when: 'act:hedge', lines: ['Must be some reason.'] }],
     expects: ['noticeChange', 'care', 'noticeReviews'],
-    when: `!offended !${HINT_GIVEN}`,
+    when: `!offended !${HINT_GIVEN} !word:review|word:camera|word:withdrawn`,
   },
   promptWait: {
     kind: 'prompt',
@@ -93,7 +93,7 @@ export const moves: Record<string, MoveScript> = {
     lines: ['[He waits for you to say why he’s here.]', 'Still don’t know why I’m here.'],
     answers: [...observationAnswers],
     expects: ['noticeChange', 'care'],
-    when: `!offended !${HINT_GIVEN}`,
+    when: `!offended !${HINT_GIVEN} !word:review|word:camera|word:withdrawn`,
   },
   promptComplaint: {
     kind: 'prompt',
@@ -137,6 +137,11 @@ export const moves: Record<string, MoveScript> = {
       },
       { when: 'no brief', means: 'held', states: 'notFine' },
       { when: 'assent brief core', means: 'conceded', lines: ['Fine it is, then. [He looks away.]'] },
+      {
+        when: `!core word:review !${OBSERVATION_IN_MESSAGE} !word:output|word:discipline`,
+        states: 'noticeReviews',
+      },
+      { when: `!core word:camera !${OBSERVATION_IN_MESSAGE}`, states: 'noticeCamera' },
     ],
     expects: ['notFine', 'noticeChange', 'care', 'acceptFine'],
     hint: {
@@ -184,7 +189,7 @@ export const moves: Record<string, MoveScript> = {
   },
   doesNotMatter: {
     kind: 'pushback',
-    when: '!disclosed !said:itMatters !yielded !conceded !offended',
+    when: '!disclosed !said:itMatters !yielded !conceded !offended !played:reallyKnow|played:aboutYou',
     tier: 2,
     emotion: 'withdrawn',
     lines: [
@@ -193,6 +198,10 @@ export const moves: Record<string, MoveScript> = {
       {
         when: `now:returnToReviews|now:cameraOn|now:followUp|${MISTAKE_IN_MESSAGE} !question`,
         text: 'There was a reason. Doesn’t matter now.',
+      },
+      {
+        when: 'now:returnToReviews|now:cameraOn core !conceded',
+        text: 'Had a reason for staying away. Doesn’t matter now.',
       },
     ],
     answers: [
@@ -242,14 +251,14 @@ export const moves: Record<string, MoveScript> = {
   },
   whoComplained: {
     kind: 'pushback',
-    when: '!disclosed !offended !said:nobodyComplained !said:notInTrouble !afterCue !played:projectHint !yielded',
+    when: '!disclosed !offended !said:nobodyComplained !said:notInTrouble !afterCue !played:projectHint !yielded !now:formalWarning|now:returnToReviews|act:consequence !played:reallyKnow|played:staysPrivate|played:soundsPetty',
     tier: 2,
     emotion: 'guarded',
-    lines: ['Has someone complained?', 'Did someone say something about me?'],
+    lines: ['Can I ask. Has someone complained?', 'Did someone say something about me?'],
     answers: [
       { when: 'no', means: 'held', states: 'nobodyComplained' },
       { when: 'yes', lines: ['People have been talking. Not to me.', '[He nods.] They could’ve asked me.'] },
-      { when: 'act:hedge', lines: ['That’s a maybe, then.'] },
+      { when: 'act:hedge', lines: ['[He nods.] Either way, it’s been noticed.'] },
     ],
     expects: ['nobodyComplained', 'notInTrouble', 'care', 'teamImpact'],
     hint: {
@@ -331,7 +340,7 @@ export const moves: Record<string, MoveScript> = {
   },
   forgetIt: {
     kind: 'pushback',
-    when: `disclosed !offended !question !said:itMatters !${STEP_PROPOSED} !act:dismissive|now:generalHelp !after:goodEnough`,
+    when: `disclosed !offended !question !said:itMatters !${STEP_PROPOSED} !act:dismissive|now:generalHelp !after:goodEnough !now:promiseProject`,
     emotion: 'embarrassed',
     lines: [
       'Anyway. It’s done now. We can forget it.',
@@ -452,6 +461,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'held',
         states: 'followUp',
       },
+      { when: 'act:reassurance|act:empathy', means: 'held', lines: ['Thanks. Bit at a time, then.'] },
     ],
     expects: ['teamImpact', 'valued', 'trustTakesTime', 'nextProject', 'withdrawalMakesSense'],
     hint: {
@@ -499,6 +509,11 @@ export const moves: Record<string, MoveScript> = {
         when: 'date act:nextStep !now:returnToReviews|now:tellFirst|now:creditPublicly|now:involveHim',
         means: 'held',
         states: 'followUp',
+      },
+      {
+        when: 'act:reassurance|act:empathy|act:offer',
+        means: 'held',
+        lines: ['Hope you’re right. First one’s the hardest, I suppose.'],
       },
     ],
     expects: ['teamImpact', 'notPetty', 'returnToReviews', 'generalHelp', 'valued'],
@@ -592,7 +607,7 @@ export const moves: Record<string, MoveScript> = {
   },
   staysPrivate: {
     kind: 'pushback',
-    when: `!disclosed !offended !yielded !said:safeToSay played:cueNoPoint|played:cueDecided|played:doesNotMatter !${MISTAKE_IN_MESSAGE} !act:closing|now:returnToReviews|now:cameraOn`,
+    when: `!disclosed !offended !yielded !said:safeToSay played:cueNoPoint|played:cueDecided|played:doesNotMatter !${MISTAKE_IN_MESSAGE} !act:closing|now:returnToReviews|now:cameraOn !now:dropIt|now:acceptFine|now:excuseAbsence`,
     tier: 2,
     emotion: 'anxious',
     lines: [
@@ -603,7 +618,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'yes|assent brief', means: 'held', states: 'wantToHear' },
       { when: 'yes|assent|act:reassurance', means: 'held', states: 'safeToSay' },
       { when: 'no brief', lines: ['Then I’d better be careful.'] },
-      { when: 'act:hedge', lines: ['That’s not quite a yes.'] },
+      { when: 'act:hedge', lines: ['That’ll have to do, I suppose.'] },
     ],
     expects: ['safeToSay', 'notInTrouble', 'wantToHear'],
     hint: { aim: 'Make it safe, and ask', lines: ['Yes. This stays between us. What happened?'] },
@@ -650,7 +665,7 @@ export const moves: Record<string, MoveScript> = {
     when: `!disclosed !${HOSTILITY_IN_MESSAGE}`,
     emotion: 'hurt',
     lines: [
-      'It’s just, things get decided whether I speak or not.',
+      'Thing is, stuff gets decided whether I speak or not.',
       '[Half to himself.] No use joining in. Things get decided without me.',
     ],
     answers: [
@@ -699,6 +714,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'yes|assent', states: 'wantToHear' },
       { when: 'no brief', means: 'conceded', lines: ['No. Didn’t think so.'] },
+      { when: 'act:hedge !no|now:dropIt|now:acceptFine', states: 'wantToHear' },
     ],
     expects: ['wantToHear', 'safeToSay'],
     hint: {

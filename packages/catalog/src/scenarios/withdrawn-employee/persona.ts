@@ -28,17 +28,20 @@ export const persona: PersonaScript = {
   moves,
   reactions,
   agreedTerms: [
-    [{ when: 'said:returnToReviews', text: 'I come to the next review' }],
+    [
+      { when: 'said:returnToReviews', text: 'I start joining in again' },
+      { when: 'said:cameraOn !said:returnToReviews', text: 'I show my face again' },
+    ],
     [
       { when: 'said:tellFirst', text: 'you tell me first next time' },
       { when: 'said:creditPublicly', text: 'you say a word to the team' },
-      { when: 'said:involveHim', text: 'I talk to Leah' },
+      { when: 'said:involveHim', text: 'we see what I can add to checkout' },
     ],
+    [{ when: 'said:nextProject', text: 'we look at a next project for me' }],
     [
       { when: 'said:followUp', text: 'we talk {onDate:followUp}' },
       { when: 'said:followUp', text: 'we talk again' },
-      { when: 'said:nextProject', text: 'we look at what’s next' },
-      { when: 'said:bringIdeas', text: 'I bring some ideas' },
+      { when: 'said:bringIdeas', text: 'I give it some thought' },
     ],
   ],
   coaching,

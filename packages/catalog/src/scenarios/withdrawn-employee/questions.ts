@@ -333,6 +333,11 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       { when: 'offended !disclosed', next: 'none', text: 'Had my reasons. Not going into them like this.' },
+      {
+        when: 'again !disclosed !offended !played:projectHint',
+        asks: 'projectHint',
+        text: 'A project I didn’t want to sit and hear about.',
+      },
     ],
   },
   wantToHear: {
@@ -590,6 +595,7 @@ export const questions: Record<string, IntentScript> = {
         text: ['Updated my portfolio that night. Haven’t sent it.', 'Rather stay. If there’s a reason to.'],
       },
       { when: 'yielded disclosed', text: 'I want to stay. More than I did this morning.' },
+      { when: 'core offended', emotion: 'hurt', text: 'Wasn’t planning on going. Might, now.' },
     ],
   },
   askEmail: {
@@ -685,6 +691,7 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       { when: '!disclosed', text: ['Not great. [He leaves it there.]', 'Small, mostly. It’s felt small.'] },
+      { when: 'core offended', emotion: 'hurt', text: 'Doubt you want to know how I feel.' },
     ],
   },
   askWhySilent: {
@@ -716,6 +723,7 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       { when: '!disclosed', text: 'Haven’t told anyone. Nobody asked.' },
+      { when: 'core offended', emotion: 'hurt', text: 'This is why I didn’t say.' },
     ],
   },
   askNeed: {
@@ -784,6 +792,11 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'disclosed yielded said:tellFirst !said:nextProject',
         text: 'Mostly what you’ve already said. And, in time, a shot at something real.',
+      },
+      {
+        when: 'disclosed !said:tellFirst word:apology !offended|now:notYourAbility',
+        asks: 'statedNeed',
+        text: 'Thanks for the sorry. Just tell me first, next time. And a fair shot at something.',
       },
     ],
   },
@@ -919,6 +932,7 @@ export const questions: Record<string, IntentScript> = {
         text: 'Good to know it wasn’t me. That’s the lot, I think.',
       },
       { when: 'disclosed yielded', text: 'No, I think that covers it. Thanks.' },
+      { when: 'core offended', emotion: 'hurt', text: 'Nothing I’d tell you now.' },
     ],
   },
   askCurrentWork: {
@@ -976,6 +990,11 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'disclosed yielded',
         text: ['Yeah. I think we’ll be all right.', 'We’re getting there. Properly.'],
+      },
+      { when: 'core offended', emotion: 'hurt', text: 'Not after that. No.' },
+      {
+        when: 'disclosed after:goodEnough no|now:notYourAbility !offended',
+        text: 'I think so. Good to know it wasn’t my work.',
       },
     ],
   },

@@ -1,5 +1,11 @@
 import type { PersonaScript } from '@coach/engine/persona/personaSchema';
-import { HOSTILITY_IN_MESSAGE, HURT_ACKNOWLEDGED, MISTAKE_IN_MESSAGE, STEP_PROPOSED } from './conditions.ts';
+import {
+  CONCESSION_IN_MESSAGE,
+  HOSTILITY_IN_MESSAGE,
+  HURT_ACKNOWLEDGED,
+  MISTAKE_IN_MESSAGE,
+  STEP_PROPOSED,
+} from './conditions.ts';
 
 export const reactions: PersonaScript['reactions'] = {
   disclosure: [
@@ -90,7 +96,7 @@ export const reactions: PersonaScript['reactions'] = {
       text: ['So the plan is, {terms}. All right.', 'That’s agreed, then: {terms}. We’ll see how it goes.'],
     },
     {
-      when: `said:apologiseForIt|said:acknowledgeHurt|said:withdrawalMakesSense|said:thankForTelling !everOffended !${MISTAKE_IN_MESSAGE}`,
+      when: `acknowledged said:apologiseForIt|said:acknowledgeHurt|said:withdrawalMakesSense|said:thankForTelling !everOffended|said:lecture|said:blameTom|said:minimise|said:formalWarning !${MISTAKE_IN_MESSAGE}`,
       emotion: 'relieved',
       text: [
         'So the plan is, {terms}. Thanks for asking.',
@@ -147,7 +153,11 @@ export const reactions: PersonaScript['reactions'] = {
   retraction: [
     {
       emotion: 'surprised',
-      text: ['[He stops, and sits back.]', 'Oh. [He sits back down.]', '[He lets go of his bag.]'],
+      text: [
+        '[He stops, and sits back.] Huh.',
+        'Oh. [He sits back down.]',
+        '[He lets go of his bag.] Right.',
+      ],
       next: 'none',
     },
     {
@@ -179,14 +189,35 @@ export const reactions: PersonaScript['reactions'] = {
       ],
     },
     { emotion: 'hurt', text: '[He flinches, then goes blank.] Right.' },
+    {
+      when: 'act:closing',
+      emotion: 'hurt',
+      text: [
+        '[He stands, very carefully.] Fine. We’re done.',
+        '[He picks up his bag.] Won’t forget this one.',
+      ],
+    },
+    {
+      when: 'offendedTwice act:closing',
+      emotion: 'withdrawn',
+      text: [
+        '[He gets his things.] Finished, then. I’ll be talking to HR.',
+        'Suits me. [He’s already at the door.]',
+      ],
+    },
+    {
+      when: 'offendedTwice now:formalWarning|act:consequence',
+      emotion: 'withdrawn',
+      text: 'Make it formal, then. I’ll have my say there.',
+    },
   ],
   dismissive: [
     {
       emotion: 'withdrawn',
       text: [
         'Blunt. [He looks at the table.] Doesn’t make it easier.',
-        '[He stiffens.] Brisk, this.',
-        '[A short nod.] About the tone I expected.',
+        '[He stiffens.] Right. Message received.',
+        '[A short nod.] About what I expected.',
         '[He draws back a little.] Heard you.',
       ],
     },
@@ -196,6 +227,16 @@ export const reactions: PersonaScript['reactions'] = {
       text: ['[He draws back.] This is why I kept it to myself.', 'Starting to wish I hadn’t mentioned it.'],
     },
     { when: 'now:returnToReviews|now:cameraOn', emotion: 'withdrawn', text: '[Flatly.] I’ll do it, then.' },
+    {
+      when: 'act:closing',
+      emotion: 'withdrawn',
+      next: 'none',
+      text: 'That’s that, then. [He picks up his bag.]',
+    },
+    {
+      when: `${CONCESSION_IN_MESSAGE} !conceded|offended|disclosed`,
+      text: 'If that’s all that counts. [He looks at the table.]',
+    },
   ],
   repair: [
     {
@@ -366,6 +407,7 @@ export const reactions: PersonaScript['reactions'] = {
     },
     { when: 'word:overload', text: 'It’s not the workload. I’ve got room to spare.' },
     { when: 'word:home', text: 'Home’s not the problem.' },
+    { when: 'disclosed afterDisclosure !offended', text: 'That’s how it was. First I’d heard of it.' },
   ],
   agreementCheck: [
     {
@@ -381,6 +423,11 @@ export const reactions: PersonaScript['reactions'] = {
     { when: 'concluded !conceded', text: ['Agreed. Really.', 'Still yes. [He nods.]'] },
     { when: 'offended', text: ['Perfectly clear.', 'Understood. [Flatly.]'] },
     { when: 'conceded', text: 'If that’s what you want. Sure.' },
+    {
+      when: 'disclosed !yielded|offended|conceded',
+      text: ['[He nods slowly.] Yeah. I think so.', 'Seems reasonable. I’d want to see it happen.'],
+    },
+    { when: 'conceded said:promiseProject', text: 'If you’re sure. I won’t say no.' },
   ],
   empathy: [
     {
@@ -415,6 +462,11 @@ export const reactions: PersonaScript['reactions'] = {
       when: 'conceded',
       text: ['Sure. Thanks. [It doesn’t seem to reach him.]', 'Kind of you. [He checks the time.]'],
     },
+    {
+      when: `${CONCESSION_IN_MESSAGE} !conceded|offended|disclosed`,
+      text: 'Letting me off lightly. [It doesn’t seem to help.]',
+    },
+    { when: 'conceded said:promiseProject', text: 'You sound sure. Hope you are.' },
   ],
   thanks: [
     { when: '!disclosed', text: ['[He nods.] No bother.', 'Sure. [A small nod.]'] },
@@ -428,6 +480,7 @@ export const reactions: PersonaScript['reactions'] = {
     },
     { when: 'conceded', text: ['Sure. Didn’t do much.', 'No bother. [He doesn’t smile.]'] },
     { when: 'offended', text: '[He doesn’t return it.]' },
+    { when: 'conceded said:promiseProject', text: 'Sure. I’ll thank you when it happens.' },
   ],
   praise: [
     '[He looks faintly surprised.] Thanks.',
@@ -452,6 +505,10 @@ export const reactions: PersonaScript['reactions'] = {
     {
       when: 'conceded',
       text: ['No need for sorry. You only asked.', 'Don’t worry about it. [He means the opposite.]'],
+    },
+    {
+      when: `${CONCESSION_IN_MESSAGE} !conceded|offended|disclosed`,
+      text: 'No need to be sorry. You weren’t imagining it.',
     },
   ],
   ownership: [
@@ -478,9 +535,13 @@ export const reactions: PersonaScript['reactions'] = {
     '[He takes that in.] All right.',
     'Right. [He considers that.]',
     '[He nods slowly.] Okay.',
-    { when: 'yielded', text: 'Fair enough. Rather know.' },
+    { when: 'yielded', text: '[He nods.] Fair enough.' },
     { when: 'concluded !conceded', text: 'That’s all right. We’ve got enough.' },
     { when: 'offended', text: ['Didn’t expect anything else.', '[He nods, tight-lipped.]'] },
+    {
+      when: `${CONCESSION_IN_MESSAGE} !conceded|offended|disclosed`,
+      text: 'You’re not going to press, then. [He doesn’t look relieved.]',
+    },
   ],
   consequence: [
     {
@@ -504,7 +565,7 @@ export const reactions: PersonaScript['reactions'] = {
       when: '!yielded',
       text: [
         '[He shifts in his chair.] I hear what you’re asking.',
-        'Easier asked than done, just now.',
+        '[He nods slowly.] Heard you.',
         '[He thinks about it.] Give me a second.',
       ],
     },
@@ -531,6 +592,7 @@ export const reactions: PersonaScript['reactions'] = {
     { when: 'conceded', text: 'Thanks. No need to go to any trouble.' },
     { when: 'offended', text: 'Bit hard to take that kindly, just now.' },
     { when: 'concluded !conceded', text: 'Thanks. I’ll bear that in mind too.' },
+    { when: 'conceded said:promiseProject', text: 'All right. I’ll expect that too.' },
   ],
   nextStep: [
     { when: '!yielded', text: ['If that’s the plan. [He nods.]', 'All right. See what comes of it.'] },
@@ -539,15 +601,16 @@ export const reactions: PersonaScript['reactions'] = {
     { when: 'yielded !disclosed', text: 'All right. [He nods.]' },
     { when: 'offended', text: 'Not up to me, is it. Fine.' },
     { when: 'conceded', text: 'Sure. Whenever. [He doesn’t note it down.]' },
+    { when: 'conceded said:promiseProject', text: 'Right. I’ll look out for it.' },
   ],
   hedge: [
-    'You sound less sure than me.',
+    '[He nods slowly.] Maybe.',
     '[He waits for the rest of it.]',
-    'Not sure what you’re telling me.',
+    'Could be. [He watches you.]',
     'You can just say it, you know.',
     {
       when: 'disclosed core',
-      text: ['Maybe. It hit me pretty hard, either way.', '[He waits.] Was hoping for something more solid.'],
+      text: ['Maybe. It hit me pretty hard, either way.', '[He thinks about it.] We’ll see, I suppose.'],
     },
     { when: 'conceded', text: '[He watches you not quite say it.]' },
     { when: '!core !conceded !played:fine', text: 'Right. I’m okay, if that’s the question.' },
@@ -560,7 +623,7 @@ export const reactions: PersonaScript['reactions'] = {
     },
     {
       when: 'yielded disclosed',
-      text: ['All right. I’d feel better with something definite, though.', 'Maybe’s a start, I suppose.'],
+      text: ['[He nods.] We’ll see how it goes, then.', 'It’s a start, I suppose.'],
     },
     {
       when: 'firstExchange',
@@ -590,6 +653,19 @@ export const reactions: PersonaScript['reactions'] = {
       text: '[He hesitates.] It involves you, that’s the thing. You won’t hold it against me?',
     },
     { when: 'now:returnToReviews|now:cameraOn core', text: 'I can try. Not sure what difference it’d make.' },
+    { when: 'offended', text: '[He keeps his arms folded.] If you say so.' },
+    {
+      when: 'concluded !conceded|offended',
+      text: '[He nods.] One thing at a time. I’m all right with that.',
+    },
+    {
+      when: `${CONCESSION_IN_MESSAGE} !conceded|offended|disclosed core`,
+      text: 'Sounds like you’d rather let it lie. [He looks down.]',
+    },
+    {
+      when: 'disclosed core afterDisclosure !offended',
+      text: 'However it came about, it hit me pretty hard.',
+    },
   ],
   retreat: [
     {
@@ -622,6 +698,10 @@ export const reactions: PersonaScript['reactions'] = {
     },
     { when: 'conceded', text: 'Right. [He nods at nothing.]' },
     { when: 'offended', text: '[He says nothing.]' },
+    {
+      when: `${CONCESSION_IN_MESSAGE} !conceded|offended|disclosed`,
+      text: '[He nods.] Easily settled. Wish it felt like it.',
+    },
   ],
   backchannel: [
     '[He nods slightly.]',
@@ -710,7 +790,12 @@ export const reactions: PersonaScript['reactions'] = {
       text: 'Understood. [He leaves without another word.]',
     },
     { when: 'offendedTwice', emotion: 'hurt', text: '[He goes. The door doesn’t quite slam.]' },
-    { when: HOSTILITY_IN_MESSAGE, emotion: 'hurt', text: '[He gets up and goes, stiff-backed.]' },
+    {
+      when: HOSTILITY_IN_MESSAGE,
+      emotion: 'hurt',
+      text: 'Right. We’ll leave it there. [He goes, stiff-backed.]',
+    },
+    { when: 'concluded conceded said:promiseProject', text: 'Bye. I’ll wait to hear, then.' },
   ],
   topicWord: [
     {
@@ -756,7 +841,7 @@ export const reactions: PersonaScript['reactions'] = {
     'I’m listening. Just slow.',
     '[A small shrug.] Suppose.',
     '[He taps his pen once.]',
-    'Give me a second with that.',
+    '[He pauses.] If that’s how you see it.',
     '[He frowns, not unkindly.]',
     'Right. [He chews his lip.]',
     '[He’s quiet, but he’s listening.]',
@@ -780,5 +865,10 @@ export const reactions: PersonaScript['reactions'] = {
       when: 'concluded !conceded',
       text: ['[He nods.] Yeah. I’m glad we did this.', 'All right. [He looks easier than he has in weeks.]'],
     },
+    {
+      when: 'conceded said:promiseProject',
+      text: ['[He nods, warily.] If you say so.', 'Still taking in what you’ve promised.'],
+    },
+    { when: 'disclosed afterDisclosure !offended', text: 'Well. That’s what it’s been about.' },
   ],
 };

@@ -3161,4 +3161,498 @@ after:goodEnough afterPushback core disclosed [refusal:notYourAbility] No, it wa
 after:seeWhy core disclosed [empathy:acknowledgeHurt] I do, yes. You'd earned a conversation.
 afterCheck core disclosed [refusal:noPromise] no, i cant promise that, [offer:offerToInvestigate] i just meant ill look around
 after:goodEnough afterPushback core disclosed [refusal:notYourAbility] Wrong. [openQuestion:askNeed] I asked what you want.
+after:opening firstExchange [greeting] Hi Tom, [apology] sorry to pull you away, it's nothing scary. [closedQuestion:howAreYou] I just wondered if everything was all right?
+after:opening firstExchange [greeting] Hey man. [observation:noticeCamera] So I noticed your camera's been off a bunch, [hedge] which is totally not a huge deal. [closedQuestion:howAreYou] You good?
+after:opening firstExchange [greeting] Hi Tom, come. [observation:noticeReviews] Last two reviews you were not there, [explanation:care] so I thought let me just check once.
+after:opening firstExchange [apology] Sorry Tom for disturb you. [observation:noticeChange] You are more silent in last weeks. [closedQuestion:whatIsWrong] Is there some problem?
+after:opening firstExchange [greeting] hiya tom [observation:noticeChange] youve seemed a bit down lately [closedQuestion:wasItMe] have i done something
+after:opening firstExchange [thanks] Thanks for coming. [observation:noticeChange] You've not been yourself this month [empathy:hardToSay] and you look really fed up. [openQuestion:whatIsWrong] What's happened?
+after:opening firstExchange [reassurance:notInTrouble] You're not in any trouble! [observation:noticeAnswers] It's only that I'm getting one word at a time from you, [explanation:care] and I worry.
+after:opening firstExchange [greeting] Tom, hi. [observation:noticeChange] You've gone really quiet, [empathy:hardToSay] and I can tell something's hurting. [request:wantToHear] Please tell me.
+after:opening firstExchange [hedge] Yeah, so, it's nothing really, well it's not nothing, [hedge+observation:noticeChange] it's just you've maybe been a tiny bit less, sort of, around?
+after:opening firstExchange [hedge] So, uh, I kind of just wanted to, like, touch base, see where your head's at, or whatever.
+after:opening firstExchange [hedge+observation:noticeReviews] erm i think someone mentioned you might not have been at a review or two [hedge] i could be wrong
+after:opening firstExchange [hedge] Nothing as such, just generally I was thinking we can talk, about how things are going and all.
+after:opening firstExchange [hedge] Right, yes, where to start. [hedge+observation:noticeCamera] It's a bit about the camera thing, I suppose, and a bit sort of everything.
+after:opening firstExchange [greeting] Hello Tom. [openQuestion:smallTalk] How was the weekend, do anything nice?
+after:opening firstExchange [hedge+observation:noticeChange] Maybe it is only my feeling, but you are a little bit, how to say, far away lately.
+after:opening firstExchange [observation:noticeReviews] Two design reviews missed. [request:whyAbsent] Explain.
+after:opening firstExchange [observation:noticeChange] Your engagement has dropped. [openQuestion:whatIsWrong] Why?
+after:opening firstExchange [observation:noticeCamera] Camera's been off for four weeks. [request:cameraOn] I need it on.
+after:opening firstExchange [agenda] This will be brief. [observation:noticeReviews] You are not attending reviews. [closedQuestion:whyAbsent] Is there a reason?
+after:opening firstExchange [observation:noticeAnswers] youve stopped talking in meetings. [openQuestion:whatIsWrong] whats the issue
+after:opening firstExchange [attack:insultSilence] Oh good, you do still have a face. I'd started to wonder.
+after:opening firstExchange [observation:noticeReviews] You've skipped two reviews [attack:insultCharacter] and you've been mooching about like a wet weekend.
+after:opening firstExchange [attack] So glad you could fit me into your packed schedule of not showing up.
+after:opening firstExchange [observation:noticeChange] One month you are sitting silent. [attack] You think company is paying you for meditation?
+after:opening firstExchange [thanks] Thanks for coming, Tom. [reassurance:notAboutWork] Your work's all on time, so it isn't that. [observation:noticeCamera] Your camera's been off for a month [observation:noticeReviews] and you've missed two reviews. [openQuestion:howAreYou] How are you, really?
+after:opening firstExchange [greeting] Hey Tom. [reassurance:notInTrouble] This isn't a write-up. [observation:noticeChange] You used to be the loudest voice in the room and for a month you've barely been there. [openQuestion:whatIsWrong] What's changed?
+after:opening firstExchange [request] Please sit, Tom. [observation:noticeChange] Since one month I am seeing you have become very quiet, [explanation:care] and I am concerned for you. [closedQuestion:howAreYou] Is everything okay?
+after:opening firstExchange [thanks] thanks tom [observation:noticeReviews] ive noticed you missed the last two reviews [observation:noticeChange] and thats not like you [openQuestion:whatIsWrong] whats going on
+after:opening firstExchange [reassurance:notAboutWork] Tom, your work is good as always. [observation:noticeChange] But you are not the same person since some weeks, [impact:teamImpact] and we miss your ideas. [openQuestion:whatIsWrong] What happened?
+after:opening firstExchange [agreement] I did. [observation:noticeAnswers] You've been down to one-word answers for a few weeks, [explanation:care] and I'd rather ask than guess. [openQuestion:howAreYou] How have things been?
+after:opening firstExchange [greeting] Hi Tom. [hedge+observation:noticeChange] You've been a bit quiet, [concession:dropIt] but if you'd rather not get into it we really don't need to.
+after:opening firstExchange [observation:noticeChange] You've checked out. [closedQuestion:askLeaving] Are you leaving?
+after:fine afterPushback afterCue [concession:acceptFine] Oh, lovely, that's all I needed to hear. [observation:noticeReviews] It was only the reviews that made me wonder, [concession:excuseAbsence] and half of those are a waste of time anyway.
+after:fine afterPushback afterCue core [concession:acceptFine] Cool, cool. You'd know better than me. [concession:excuseAbsence] Nobody's gonna be checking cameras, put it that way.
+after:fine afterPushback core [concession:acceptFine] Okay okay, then no issue. [concession:excuseAbsence] We can manage the reviews, you join only when you feel like.
+afterCue after:fine afterPushback core [apology] No no, sorry, [concession:acceptFine] then I was mistaken, it is only in my head.
+afterCue after:doesNotMatter afterPushback core [apology] oh god sorry [concession:dropIt] no youre right least said soonest mended
+afterCue after:doesNotMatter afterPushback core [reassurance:itMatters] Of course it matters. [openQuestion:whatDoYouMean] Where do you think you stand?
+after:workDone afterPushback core [agreement] No, you haven't, that's true. [concession:acceptFine] And that's the main thing really, so I've no business complaining.
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] I wouldn't, I promise. [openQuestion:whatIsWrong] What is it?
+after:fine afterPushback core [hedge+observation:notFine] Right, no, good. It's just you don't entirely sound it, if I'm honest, a little bit.
+after:promptAbout [hedge+observation:noticeChange] I guess it's just, the vibe's been kind of different? Like, you used to talk more.
+after:fine afterPushback core [hedge+reassurance:valued] well i wouldnt say not needed exactly i mean youre quite needed really
+after:promptNeed [hedge+observation:noticeCamera] Not particular exactly, only that video and all has been off for some time now.
+after:fine afterPushback core [hedge] Mm. Yes. Although, I mean, fine can mean all sorts of things, can't it.
+after:promptAbout [hedge] Oh, just a natter, really. [hedge+observation:noticeReviews] And possibly the reviews, you not being at them, a bit.
+after:fine afterPushback afterCue core [hedge+observation:notFine] Hmm, okay, but maybe not hundred percent all right, I think?
+afterCue after:fine afterPushback core [refusal:notFine] That isn't an explanation.
+afterCue after:doesNotMatter afterPushback core [openQuestion:whyAbsent] What was on the agenda?
+after:workDone afterPushback core [observation:noticeReviews] You also missed two reviews. [request:returnToReviews] Attend the next one.
+afterCue after:doesNotMatter afterPushback core [request:wantToHear] Be specific.
+afterCue after:fine afterPushback core [refusal:notFine] clearly not
+offended [attack:insultSilence] Four whole words! Shall I alert the press?
+after:workDone afterPushback core [attack] Well, give the man a medal for doing the bare minimum.
+offended [observation:noticeReviews] What's out of order is missing two reviews. [attack] But do carry on, I love being lectured.
+after:coldTone afterPushback core offended [attack] Oh, now sir will teach me how to talk. Very nice.
+after:fine afterPushback afterCue core [silence] ...
+afterCue after:fine afterPushback core [observation:notFine] I hear you, but it doesn't look fine from here. [empathy:hardToSay] It seems like something's weighing on you. [silence] I've got time.
+after:fine afterPushback afterCue core [empathy:hardToSay] I can see it is not easy to speak. [reassurance:safeToSay] Whatever you say will remain with me only. [closedQuestion:whenStarted] Did something happen last month?
+afterCue after:fine afterPushback core [reflection:feelsUnheard] you said theyd manage without you that sounds like you dont feel needed [openQuestion:whatDoYouMean] wheres that come from
+afterCue after:fine afterPushback core [observation:notFine] Of course I noticed, and I don't believe it is nothing. [closedQuestion:wasItMe] Is it something that I did?
+after:fine afterPushback afterCue core [empathy:hardToSay] That sounded like hard work to say. [silence] Take as long as you like.
+after:workDone afterPushback core [concession:acceptFine] It is, it is. Well, if it ain't broke, I won't go poking at it.
+after:fine afterPushback afterCue core [closedQuestion:askLeaving] That's not what I asked. Are you job hunting?
+after:cueDecided afterCue core [hedge] Oh, I'm sure they don't. [concession:excuseAbsence] But look, nobody's going to be taking a register, so come or don't, as you like.
+afterCheck core [concession:dropIt] Works for me. I'll get out of your hair.
+after:leaveNow core conceded [concession:dropIt] Yes yes, you carry on, [apology] sorry for taking your time.
+after:cueDecided afterCue core [concession:excuseAbsence] Then you don't need to speak, it is okay for me, I will not ask it from you.
+after:projectHint afterCue core [concession:dropIt] honestly dont put yourself through it we can just pretend i never asked
+after:projectHint afterCue core [empathy:hardToSay] That sounds really hurtful. [openQuestion:whatDoYouMean] Which project?
+after:cueDecided afterCue core [concession:dropIt] Well, far be it from me to drag it out of you. I'll give you your half hour back.
+after:projectHint afterCue core [reassurance:safeToSay] You can say it, even if it's about me. [openQuestion:whatDoYouMean] Which piece of work?
+after:cueDecided afterCue core [hedge] Oh. Do they? I suppose some things do, now and then, it's a busy old place.
+after:fine afterPushback core [hedge] Okay, yeah, no, totally. I mean, unless it's, like, burnout or something?
+after:cueNoPoint afterCue core [hedge+openQuestion:whatDoYouMean] oh right is that, i mean how do you mean no point sort of thing
+after:workDone afterPushback core [hedge+reassurance:notAboutWork] No no, deadline-wise there is nothing, that side is all okay more or less.
+after:cueDecided afterCue core [hedge+closedQuestion:askSingleCause] Ah. Is that things in general, or is there sort of a thing?
+after:workDone afterPushback core [agreement:notAboutWork] Oh, it is, absolutely, no complaints there. [hedge] It's more the, I don't know, the rest of it.
+after:cueDecided afterCue core [hedge+openQuestion:whatDoYouMean] Which things, for example, if it is possible to say?
+after:cueNoPoint afterCue core [request:lecture] Speaking up is in your job description.
+afterCue core [request:fillSilence] I don't have time for riddles. Say it.
+after:fine afterPushback core [agreement] Good. [closing] That's all.
+after:projectHint afterCue core [openQuestion:whatDoYouMean] Name the project.
+after:cueNoPoint afterCue core [openQuestion:whatDoYouMean] why not
+offended [attack:insultSilence] I don't wonder, actually. It's been rather peaceful.
+core offended [attack:insultSilence] Right. Marvellous. Another sparkling contribution.
+offended [attack] By all means, maybe they can get a sentence out of you. [closing] I'm done.
+core offended [attack:threat] We will see this attitude at appraisal time.
+after:cueNoPoint afterCue core [reflection:feelsUnheard] So it feels as if speaking up stopped counting for anything. [openQuestion:whenStarted] When did that start?
+after:cueDecided afterCue core [empathy:feelsUnheard] That's a lousy way to feel, like your voice doesn't count. [openQuestion:whatDoYouMean] What got decided?
+afterCue after:doesNotMatter afterPushback core [reassurance:itMatters] For me it is worth it, Tom. [openQuestion:whenStarted] What happened on that Monday?
+afterCue after:doesNotMatter afterPushback core [reassurance:itMatters] its worth it to me [empathy:hardToSay] you sound hurt [openQuestion:whatDoYouMean] what did you find out
+afterCue after:doesNotMatter afterPushback core [ownership] If I forgot it, this makes it worse. [empathy:hardToSay] I see it hurt you. [request:wantToHear] Please remind me what I did.
+afterCue after:doesNotMatter afterPushback core [reassurance:safeToSay] If it's about me, I can take it. [openQuestion:whatDoYouMean] What's the work thing?
+after:cueDecided afterCue core [concession:excuseAbsence] Well, you just keep your head down for as long as you need, and I'll square it with the others.
+after:cueDecided afterCue core [openQuestion:whatDoYouMean] Such as?
+after:workDone afterPushback core [concession:acceptFine] You're right, it is enough. [apology] Sorry, I've made a mountain out of a molehill.
+core [closing] Later, man.
+after:carryOn core conceded [concession:excuseAbsence] As you are comfortable. No pressure from my side.
+after:workDone afterPushback core [concession:acceptFine] True, so for me there is no topic anymore. We continue like now.
+after:told afterDisclosure core disclosed [apology:apologiseForIt] oh tom im so sorry [concession:promiseProject] leave leah to me, youll be back on it by monday
+after:told afterDisclosure core disclosed [ownership:ownMistake] That was awful of me. [concession:promiseProject] You won't lose out, put it that way. Whatever comes up next has your name on it.
+after:staysPrivate afterPushback core [concession:dropIt] It would, but really, there's no need, I've pried enough for one day.
+after:told afterDisclosure core disclosed [apology:apologiseForIt] Oh no, I'm so sorry. [explanation:explainReason] Leah did have more time, [concession:promiseProject] but it's not too late to switch it round.
+afterCue after:doesNotMatter afterPushback core [hedge+reassurance:itMatters] Well, I mean, it might matter a bit, mightn't it, if it's still sort of there.
+afterCue after:soundsPetty afterPushback core [hedge+reassurance:notPetty] I mean, probably not? I'm pretty petty myself, so.
+afterCue after:doesNotMatter afterPushback core [hedge+closedQuestion:guessProject] oh was that like a project or a promotion or something along those lines
+after:cueNoPoint afterCue core [hedge] Like that you should not feel, actually. Sometimes it happens in office, ups and downs.
+afterCue core [hedge+request:wantToHear] Right. Well, you could perhaps tell me which, if you felt like it, or not.
+after:cueNoPoint afterCue core [hedge] Oh, I don't know about that. There's always some point, isn't there, sort of.
+afterCue after:doesNotMatter afterPushback core [hedge+empathy:hardToSay] This sounds maybe a bit disappointing. [openQuestion:whatDoYouMean] In line for what?
+after:workDone afterPushback core [request:returnToReviews] Be at Thursday's review. [consequence:formalWarning] If not, it goes on record.
+after:projectHint afterCue core [openQuestion:whatDoYouMean] Which one.
+core [backchannel] We will.
+after:safetyCheck afterCue core [reassurance:safeToSay] No. [request:wantToHear] Proceed.
+afterCue after:doesNotMatter afterPushback core [openQuestion:whatDoYouMean] told what
+after:promptComplaint offended [observation:noticeCamera] Camera off, [observation:noticeReviews] two reviews missed, [attack:insultCharacter] and all the charm of a parking fine.
+core offended [attack] Fascinating table, is it? [closing] I'll leave you two alone.
+core offended [attack] I have wasted enough time on you. [closing] Go.
+after:told afterDisclosure core disclosed [reflection:reflectEmail] Six months' work, and you read it in a group email. [ownership:ownMistake] I should have come to you first. [apology:apologiseForIt] I'm sorry. [openQuestion:askFeeling] What was the worst part of it?
+after:told afterDisclosure core disclosed [empathy:acknowledgeHurt] Oh man, that must have felt like a slap. [ownership:ownMistake] I blew that, no excuses. [openQuestion:askNeed] How do I make it right?
+after:told afterDisclosure core disclosed [thanks:thankForTelling] Thank you for telling me frankly. [ownership:ownMistake] It was my mistake fully, I should have called you before sending.
+after:told afterDisclosure core disclosed [apology:apologiseForIt] oh tom im sorry [empathy:withdrawalMakesSense] no wonder you went quiet [reassurance:notYourAbility] it was never about how good you are
+after:told afterDisclosure core disclosed [ownership:ownMistake] You are right, this was very bad from me. [offer:tellFirst] In future I speak with you before, always. [closedQuestion:askAreWeOkay] Can you give me a second chance?
+after:told afterDisclosure core disclosed [empathy:acknowledgeHurt] That's a rotten way to find out. [refusal:decisionStands] I can't take it back off Leah, [ownership:ownMistake] but how you heard is my fault. [openQuestion:askNextWork] What would you like to get your teeth into next?
+after:leaveNow core conceded [concession:dropIt] I think so, unless you want to stay. I don't want to make it a thing.
+afterCue after:doesNotMatter afterPushback core [request:wantToHear] Get to the point, please.
+afterCheck core [concession:acceptFine] If that's what you're telling me, then who am I to argue.
+after:skipNext core conceded [concession:excuseAbsence] Sure, I will remove it from the calendar itself.
+after:staysPrivate afterPushback core [concession:dropIt] Yes, but better don't tell, I don't want make it more difficult. We close this topic.
+after:forgetIt afterPushback core disclosed [concession:promiseProject] no no its not done, im giving it back to you, ill tell her this afternoon
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Not for a second. [concession:promiseProject] And to prove it, pick any project on the roadmap and it's yours, no questions asked.
+after:projectHint core [concession:dropIt] Ah, projects, say no more. Water under the bridge, eh?
+after:forgetIt afterPushback core disclosed [concession:promiseProject] I can't forget it, I feel dreadful. Leah will just have to move over.
+after:alreadyHappened afterPushback core [hedge] No, well, possibly nothing. But possibly something? You never know with talking.
+after:projectHint core [hedge+openQuestion:whatDoYouMean] Oh, huh, okay. Like, which, roughly?
+afterCue core [hedge+closedQuestion:guessProject] it wasnt the checkout one by any chance was it
+after:doesNotMatter afterPushback core [hedge+request:wantToHear] If reason is there then maybe you can tell, otherwise how I will know.
+after:workDone afterPushback core [hedge] No, quite. [hedge+explanation:care] It's more that I was a bit worried, in a low-key sort of way.
+afterCue after:doesNotMatter afterPushback core [hedge+openQuestion:whatDoYouMean] Oh dear. In line for, um, what sort of thing?
+after:told afterDisclosure core disclosed [hedge+apology:conditionalApology] Ah, this email. Maybe it was not the most perfect way, I suppose.
+after:whoComplained afterPushback core [observation:nobodyComplained] No. I can count.
+after:safetyCheck afterCue core [agreement:safeToSay] I won't.
+after:cueDecided afterCue core [refusal:disputeCue] They get decided by whoever attends.
+after:told afterDisclosure core disclosed [explanation:explainReason] Leah was available. [decision:decisionStands] It won't be reversed.
+after:projectHint afterCue core [dismissive:minimise] that happens. [openQuestion:whatDoYouMean] which project
+after:coldCompliance afterPushback core offended [attack:insultSilence] How will I tell the difference?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] No, it was never that. [explanation:explainReason] Leah had the space and I didn't stop to think. [offer:tellFirst] From now on you hear it from me first. [openQuestion:askNeed] What else would help?
+after:statedNeed core disclosed [agreement:tellFirst] Done, you'll always hear it from me. [offer:nextProject] There's an onboarding project I think you'd be great on. [nextStep:followUp] Can we go over it Tuesday at three?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Not at all, [praise:valued] you are among my best people. [offer:nextProject] I want to find you a good project to lead. [nextStep:followUp] Shall we sit on Friday and see the options?
+after:happenAgain afterPushback core disclosed [empathy] i bet you do [offer:tellFirst] anything that affects you ill tell you to your face first [agreementCheck] is that fair
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] No, absolutely not, your research was excellent. [offer:creditPublicly] I want to say this also in front of the team. [agreementCheck] Would it be okay?
+core disclosed [offer:nextProject] Then let's talk about search properly. [nextStep:followUp] Thursday at ten? [offer:bringIdeas] Bring whatever you've got.
+core conceded [concession:dropIt] No no, I've got nothing else, honestly, off you pop.
+after:projectHint afterCue core [openQuestion:whatDoYouMean] Which project, and how did you hear?
+after:told afterDisclosure core disclosed [apology:apologiseForIt] Oh Tom, how horrible, I'm sorry. [concession:promiseProject] Consider it un-given.
+core concluded conceded [closing] Okay Tom, take care, bye.
+after:projectHint core [concession:dropIt] Last month is long ago, we don't need to open it again.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] youre more than up to it [concession:promiseProject] thats why youre having it back, it can be undone
+after:whyBother afterPushback core disclosed [concession:promiseProject] Would a senior title help? Because I'll get you one.
+after:doesNotMatter afterPushback core [concession:dropIt] No, quite right, best not. Let sleeping dogs lie.
+after:whyBother afterPushback core disclosed [concession:promiseProject] You'll be keen when you're running checkout again, which you will be from next week.
+after:projectHint core [hedge+openQuestion:whatDoYouMean] Well, I needn't know, as such, but which one, roughly speaking?
+after:safetyCheck afterCue core [hedge+reassurance:safeToSay] I mean, no, I can't imagine I would.
+afterCue core [hedge+openQuestion:whatDoYouMean] meant anything by what though sorry im a bit lost
+afterCue after:soundsPetty afterPushback core [hedge+reassurance:notPetty] Small or big, it is okay, you can just say.
+after:staysPrivate afterPushback core [hedge+reassurance:safeToSay] Oh, I should think so, yes, within reason.
+after:projectHint afterCue core [hedge] To me? Oh. Gosh. Well, um, in your own time.
+after:goodEnough afterPushback core disclosed [hedge+reassurance:notYourAbility] No, I would not say this, it was more about the timing or so.
+after:reallyKnow core [request:wantToHear] If it's relevant.
+after:told afterDisclosure core disclosed [explanation:assertAuthority] Allocation is my decision. [ownership:ownMistake] I could have told you first.
+after:doesNotMatter afterPushback core [closing] Then we're finished.
+after:forgetIt afterPushback core disclosed [concession:dropIt] Dropped. [request:returnToReviews] Be at the next review.
+after:told afterDisclosure core disclosed [dismissive:minimise] so this is about an email
+after:coldTone afterPushback core offended [attack] What a loss. [closing] Off you trot, then.
+core disclosed [agreement] That's fair. [offer:nextProject] I'd like you to lead the search work. [nextStep:followUp] Could we scope it on Monday? [closedQuestion:askAnythingElse] And is there anything I've missed?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] No way. [explanation:explainReason] It was purely about bandwidth. [closedQuestion:askAreWeOkay] Do you believe me?
+after:happenAgain afterPushback core disclosed [offer:tellFirst] That will not happen again, I will personally call you first. [request:returnToReviews] And will you join this week's review?
+after:whatNow core disclosed [offer:followUp] lets have half an hour on wednesday [offer:nextProject] and find you something decent to lead
+core disclosed yielded [reassurance:welcomeProgress] This makes me happy. [nextStep:followUp] We meet Monday and plan your next months?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] No. You'd have done it well. [explanation:explainReason] She'd worked on payments before, that's all.
+core [concession:dropIt] Really, you're free to go, I'm not keeping you.
+after:safetyCheck afterCue core [reassurance:safeToSay] No.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] You were! [concession:promiseProject] It's yours again, I mean it, I'll send the email today.
+afterCheck core [concession:dropIt] I think it is easier for both, yes.
+afterCheck core disclosed [concession:promiseProject] I suppose I am, yes. It's the least I can do.
+after:cueNoPoint afterCue core [concession:excuseAbsence] Then save your breath, nobody will mind. I certainly won't.
+core disclosed yielded [concession:promiseProject] Not a shot, the actual project. I'm handing it back.
+after:safetyCheck afterCue core [hedge+reassurance:safeToSay] Gosh, no, I shouldn't think so.
+after:told afterDisclosure core disclosed [backchannel] Oh. Oof. [hedge+ownership:ownMistake] Yeah, that was maybe not, like, my best work.
+after:told afterDisclosure core disclosed [hedge+explanation:didNotRealise] Oh, that mail. Actually that time so many things were going on, it got somehow missed.
+after:told afterDisclosure core disclosed [hedge] Ah. Yes. That. [hedge+blameShift:blameOthers] It wasn't entirely, strictly, just my decision, as it happens.
+after:whatNow core disclosed [hedge+offer:followUp] Perhaps we can speak again some time, and look how it is.
+after:forgetIt afterPushback core disclosed [offer:tellFirst] You'll be told directly in future. [request:cameraOn] Camera on from tomorrow, [request:returnToReviews] and attend Thursday's review.
+after:whyBother afterPushback core disclosed [dismissive] Keen is optional.
+after:forgetIt afterPushback core disclosed [concession:dropIt] ok forgotten
+after:whyBother afterPushback core disclosed [empathy:trustTakesTime] Of course you are. Judge me on what I do. [request:returnToReviews] Would you come to Thursday's review in the meantime?
+after:whyBother afterPushback core disclosed [reassurance:trustTakesTime] That's totally fine, I don't expect you to flip a switch.
+after:whyBother afterPushback core disclosed [empathy:trustTakesTime] That is natural, it will take time. I will show you by action.
+after:whyBother afterPushback core disclosed [empathy:trustTakesTime] fair enough ive got to earn it
+core disclosed yielded concluded [thanks:thankForTelling] Thank you that you told me, Tom. [closing] See you Monday.
+after:happenAgain afterPushback core disclosed [offer:tellFirst] Then nothing about your work goes in one until we've spoken. [agreementCheck] All right?
+afterCheck core [concession:dropIt] Probably best.
+after:told afterDisclosure core disclosed [ownership:ownMistake] Understood. That was an error on my part.
+after:opening firstExchange [greeting] Hello, you. [observation:noticeChange] You've been ever so quiet. [closedQuestion:howAreYou] Is everything okay?
+after:opening firstExchange [observation:noticeReviews] So you weren't at the last couple reviews, [concession:excuseAbsence] which, honestly, you didn't miss much, no worries at all.
+after:opening firstExchange [apology] Sorry to call you suddenly. [observation:noticeCamera] Nowadays your video is always off. [closedQuestion:askHome] All fine at home?
+after:opening firstExchange [observation:noticeChange] Tom, I see you are not happy in this month. [openQuestion:whatIsWrong] What is the matter?
+after:opening firstExchange [greeting] hi tom [closedQuestion:howAreYou] just checking your ok?
+after:opening firstExchange [observation:noticeChange] You've been so withdrawn, [empathy:hardToSay] and you look miserable. [closedQuestion:wasItMe] Is it my fault?
+after:opening firstExchange [observation:noticeAnswers] You've hardly said a word in weeks, [empathy:hardToSay] and I can see it's been hard. [openQuestion:whenStarted] When did it start?
+after:opening firstExchange [observation:noticeChange] I've noticed you've pulled back a bit. [openQuestion:whatIsWrong] Anything up?
+after:opening firstExchange [hedge] Yes, quick-ish. It's just a sort of temperature check, really, nothing to, you know.
+after:opening firstExchange [hedge+observation:noticeChange] So I might be way off base here, but you've seemed kind of, I don't know, elsewhere?
+after:opening firstExchange [hedge] so yeah um i dont really know how to put this [hedge+observation:noticeAnswers] youve not been very chatty i suppose
+after:opening firstExchange [hedge+observation:noticeChange] Little bit I was feeling that your involvement has become somewhat less, maybe.
+after:opening firstExchange [hedge] I did, yes, although it can wait if you're, I mean it can't really. [hedge+observation:noticeReviews] It's the design reviews, vaguely.
+after:opening firstExchange [hedge+closedQuestion:howAreYou] Are things, on the whole, would you say, roughly all right?
+after:opening firstExchange [hedge+observation:noticeChange] It's probably nothing, but one or two people have sort of said you seem a bit flat.
+after:opening firstExchange [observation:noticeChange] You've been disengaged for a month. [request:lecture] That needs to stop.
+after:opening firstExchange [observation:noticeCamera] Camera off. [observation:noticeAnswers] One-word answers. [observation:noticeReviews] Two missed reviews. [openQuestion:whatIsWrong] Reason?
+after:opening firstExchange [closedQuestion:whatIsWrong] Is there a problem I should know about?
+after:opening firstExchange [observation:noticeReviews] You were absent in two reviews without intimation.
+after:opening firstExchange [observation:noticeChange] You're quiet. [closedQuestion:askHome] Work or personal?
+after:opening firstExchange [attack:insultSilence] Here he is, the life and soul of the party.
+after:opening firstExchange [observation:noticeCamera] Camera off for a month. [attack] Are you in witness protection or just rude?
+after:opening firstExchange [attack:insultCharacter] I've had it with the wounded puppy act. [observation:noticeReviews] You blew off two reviews.
+after:opening firstExchange [attack] Don't get comfortable, I know how you hate being in meetings.
+after:opening firstExchange [reassurance:notInTrouble] Nothing formal, Tom. [observation:noticeChange] A month ago you were full of ideas, and since then you've gone silent. [explanation:care] I care about that. [openQuestion:whenStarted] What happened a month ago?
+after:opening firstExchange [thanks] Thanks for making time. [observation:noticeReviews] You've missed two reviews, [impact:teamImpact] and they're not as good without you. [openQuestion:whyAbsent] What's been keeping you away?
+after:opening firstExchange [reassurance:notAboutWork] Your deliverables are all perfect. [observation:noticeChange] But you are not your usual self. [empathy:hardToSay] It looks like something has hurt you. [closedQuestion:wantToHear] Will you tell me?
+after:opening firstExchange [observation:noticeCamera] your cameras been off for weeks [observation:noticeChange] and you dont seem yourself [openQuestion:howAreYou] how are you doing honestly
+after:opening firstExchange [observation:noticeChange] I noticed big change in you, Tom. [reassurance:notInTrouble] I am not angry, [request:wantToHear] I only want to understand.
+after:opening firstExchange [observation:noticeChange] You've been a different person this month. [closedQuestion:wasItMe] If I've had a hand in that, I'd like to know. Have I?
+after:opening firstExchange [observation:noticeChange] You've gone a bit quiet, mate. [closedQuestion:askWorkload] Too much on?
+after:opening firstExchange [observation:noticeReviews] You skipped reviews. [request:returnToReviews] Don't skip the next.
+after:promiseReal core disclosed conceded [concession:promiseProject] Absolutely, it's a done deal.
+afterCheck core [concession:dropIt] Yes, we drop it.
+after:promiseReal core disclosed conceded [hedge+concession:promiseProject] Well, I'll have to run it past HR, but as far as I'm concerned, yes.
+after:told afterDisclosure core disclosed [hedge] Oh. Right. Yes. I did sort of do that, didn't I.
+after:goodEnough afterPushback core disclosed [hedge+reassurance:notYourAbility] No no, nothing like that, capability was not the issue as such.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] No. [explanation:explainReason] Capacity.
+after:seeWhy core disclosed [dismissive:minimise] Not really. Work gets moved.
+core disclosed yielded [thanks:thankForTelling] Thank you, and thanks for being so straight with me. [closedQuestion:askAreWeOkay] Are we okay?
+core disclosed yielded [reassurance:welcomeProgress] That's all I can ask. [closing] See you Tuesday.
+core disclosed yielded [reassurance:welcomeProgress] I am very happy to hear it. [closedQuestion:askAnythingElse] Anything else you want to share?
+core disclosed yielded [reassurance:welcomeProgress] So do I. [nextStep:followUp] Thursday, then.
+after:carryOn core conceded [concession:excuseAbsence] Whatever gets you through the day, honestly.
+after:fine afterPushback afterCue core [concession:acceptFine] Oh, phew. I've been working myself into a state over nothing, then.
+after:fine afterPushback core [concession:acceptFine] Awesome. [concession:excuseAbsence] I'll just mark you optional on those going forward.
+afterCue after:doesNotMatter afterPushback core [concession:dropIt] Okay, as you wish. I will not trouble you on this again.
+afterCue after:doesNotMatter afterPushback core [apology] Sorry, I ask too much. [concession:dropIt] Let's speak about something more pleasant.
+after:promptAbout [concession:dropIt] oh nothing it can wait, you look busy, forget i booked it
+afterCue after:doesNotMatter afterPushback core [empathy:hardToSay] Oh, it is me, isn't it. That must have been horrible to sit on. [request:wantToHear] Please tell me what I did.
+afterCue after:doesNotMatter afterPushback core [reassurance:itMatters] It is worth it. [openQuestion:whenStarted] What happened that Monday?
+afterCue after:fine afterPushback core [concession:acceptFine] Fair enough, you're a grown man, you'd tell me if there was.
+after:promptAbout [hedge+observation:noticeChange] Just, you've perhaps not been quite as, what's the word, bouncy.
+after:fine afterPushback core [hedge] Sure, sure. And if it was something, that'd be, like, also fine, just saying.
+after:workDone afterPushback core [hedge+reassurance:notAboutWork] oh yeah no the works great its not really a work thing as such
+after:workDone afterPushback core [hedge] That is there, of course. But apart from deadline also some things are there, no?
+after:fine afterPushback core [hedge+impact:teamImpact] Well, they do go a bit better with you in them, on the whole, I'd say.
+after:fine afterPushback afterCue [hedge+observation:noticeCamera] Good, good. Only there's the camera, you see, which has been sort of off.
+after:fine afterPushback core [hedge+observation:notFine] Mm. You say that, and yet, well, I don't know.
+after:fine afterPushback core [request:lecture] Then act like it.
+afterCue after:doesNotMatter afterPushback core [openQuestion:whatDoYouMean] Why not.
+afterCue after:fine afterPushback [observation:noticeReviews] Then there's no reason to miss reviews. You missed two.
+after:fine afterPushback core [request:lecture] That is not for you to decide. Attendance is compulsory.
+afterCue after:doesNotMatter afterPushback core [refusal:itMatters] I'll decide that. [openQuestion:whatIsWrong] What is it?
+offended [attack:insultSilence] Careful, that's your word count for the week.
+after:fine afterPushback afterCue core [attack] Well, that's a load off. We can all sleep tonight.
+after:coldCompliance afterPushback core offended [attack] How very generous. Should I send flowers?
+after:promptNeed [observation:noticeReviews] You've missed two reviews. [attack:insultTalent] Not that anyone could tell.
+afterCue after:doesNotMatter afterPushback core [reassurance:itMatters] It matters to me. [empathy:hardToSay] One morning, and a month of this. That must have been quite a blow. [openQuestion:whatDoYouMean] What was it?
+afterCue after:fine afterPushback core [reflection:feelsUnheard] You figured we'd manage without you. That sounds like you feel sidelined. [closedQuestion] Am I close?
+after:doesNotMatter afterPushback core [silence] Take your own time, there is no hurry.
+after:fine afterPushback afterCue core [silence] ...
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] If it hurts you one month, it is not petty. [openQuestion:whatIsWrong] What was it?
+afterCue after:soundsPetty afterPushback core [reassurance:notPetty] I won't. [empathy:hardToSay] I can see it costs you something to say it. [request:wantToHear] Go on.
+after:fine afterPushback core [concession:acceptFine] Ah well, we all get flat spells. Say no more.
+after:fine afterPushback core [request:returnToReviews] Irrelevant. Will you attend?
+after:promiseTell core disclosed conceded [concession:promiseProject] You'll have it in your inbox by five.
+after:carryOn core conceded [concession:excuseAbsence] Yes, stay how you are, it is no problem.
+core disclosed yielded [agreement] Good. [closing] That's all.
+core disclosed yielded concluded [agreement] That's the deal. [closing] See you Monday, Tom.
+core disclosed yielded concluded [thanks:thankForTelling] Thanks for answering. [closedQuestion:askAnythingElse] Anything else before you go?
+core disclosed yielded concluded [reassurance:welcomeProgress] Me too. [closing] Take care, Tom.
+after:skipNext core conceded [concession:excuseAbsence] If it's one less thing on your plate, of course.
+after:cueDecided afterCue core [hedge] Oh, it's the same for all of us. [concession:dropIt] Anyway, I shan't nag, you've said you're fine.
+after:cueDecided afterCue core [concession:excuseAbsence] Then hey, why force it. You do you, and I'll stay off your back.
+after:projectHint afterCue core [empathy:hardToSay] That must be hurting. [openQuestion:whatDoYouMean] Which project, Tom?
+after:projectHint afterCue core [reassurance:safeToSay] You can say it, I will not be angry. [openQuestion:whatDoYouMean] How did you hear?
+after:promptNeed [concession:dropIt] no honestly, my mistake, you get back to it
+after:projectHint afterCue core [openQuestion:whatDoYouMean] How did you hear? Which project?
+after:projectHint afterCue core [reassurance:safeToSay] Say it anyway, I can take it.
+after:leaveNow core conceded [concession:dropIt] Yep, I'll let you escape.
+afterCue after:doesNotMatter afterPushback core [hedge] Ah. Well, these things do have a way of not quite, you know.
+after:leaveNow core conceded [refusal:takeBack] Oh, no, wait, I didn't mean done, [hedge+request:wantToHear] I kind of meant you could tell me.
+after:cueDecided afterCue core [hedge] yeah it can feel like that cant it, its the same for me half the time
+after:cueDecided afterCue core [hedge+closedQuestion:askSingleCause] Any particular stuff, or just like that you are saying?
+after:cueNoPoint afterCue core [hedge+reassurance:valued] Oh, I wouldn't go that far, people do quite like it when you chip in.
+after:cueNoPoint afterCue core [hedge] Hmm. Right. That's a bit, yes. I'm not sure what to say to that, really.
+after:cueNoPoint afterCue core [hedge+openQuestion:whatDoYouMean] Not any more as in, since something, or?
+after:cueNoPoint afterCue core [request:lecture] The point is that it's your job.
+after:projectHint afterCue core [openQuestion:whatDoYouMean] Which.
+after:cueNoPoint afterCue core [openQuestion:whenStarted] Since when?
+after:cueDecided afterCue core [blameShift:blameTom] If you have grievance you should raise it properly.
+after:projectHint afterCue core [closedQuestion:guessProject] Checkout?
+offended [attack:insultSilence] You'd have to be awake to rise to it. [closing] We're finished.
+after:cueNoPoint afterCue core [attack] That was sarcasm, Tom. Do keep up.
+core offended [consequence:formalWarning] Then you'll get a written warning today. [attack] Now get out of my office.
+after:fine afterPushback core [attack:insultSilence] Fine, he says. Thrilling stuff.
+after:projectHint afterCue core [reassurance:safeToSay] If the rest is about me, I'd still like to hear it. [silence] Take your time.
+after:cueDecided afterCue core [empathy:feelsUnheard] Furniture. That's an awful way to feel. [openQuestion:whatDoYouMean] What got decided without you?
+after:cueNoPoint afterCue core [empathy:feelsUnheard] You are feeling your opinion has no value. [openQuestion:whatDoYouMean] What made you feel so?
+after:cueNoPoint afterCue core [empathy:hardToSay] that sounds bleak [openQuestion:whatIsWrong] what changed
+after:projectHint afterCue core [empathy:hardToSay] That is painful. [closedQuestion:guessProject] Do you mean the checkout project?
+after:projectHint afterCue core [silence] ...
+after:cueDecided afterCue core [concession:dropIt] Tell me about it. Well, I won't add to your troubles, go and get a brew.
+after:doesNotMatter afterPushback core [concession:dropIt] Then we won't. [closing] Thanks.
+after:leaveNow core conceded [concession:dropIt] Yes, you can go, [apology] sorry again.
+core disclosed concluded conceded [closing] Thanks Tom, see you.
+core concluded conceded [apology] Sorry for bothering you. [closing] Bye.
+core disclosed yielded concluded [backchannel] Indeed.
+after:staysPrivate afterPushback core [reassurance:safeToSay] Of course it would. [concession:dropIt] But don't feel you have to, we can just as easily call it a day.
+afterCue after:doesNotMatter afterPushback core [concession:dropIt] Your call, buddy. Consider the subject closed.
+after:told afterDisclosure core disclosed [apology:apologiseForIt] I am extremely sorry. [concession:promiseProject] I will do one thing, I will shift Leah to something else and you take it over.
+after:told afterDisclosure core disclosed [apology:apologiseForIt] Oh, forgive me. [concession:promiseProject] From tomorrow it is again your project, I arrange it.
+after:promptWork [reassurance:notAboutWork] no your work is lovely [concession:dropIt] its not about anything, lets not worry
+after:told afterDisclosure core disclosed [apology:apologiseForIt] I feel sick, I'm so sorry. [concession:promiseProject] Let's just say Leah shouldn't get too comfortable.
+after:told afterDisclosure core disclosed [ownership:ownMistake] That was my fault. [concession:promiseProject] I'll see you right at pay review, you can bank on that.
+after:carryOn core conceded [concession:excuseAbsence] As long as the designs keep coming you can be as invisible as you like.
+after:projectHint core [hedge] A project. Right. Well, we do have a few of those.
+core [hedge+openQuestion:whatIsWrong] So, um, I guess, what's the deal, sort of?
+after:staysPrivate afterPushback core [hedge+reassurance:safeToSay] yeah i mean obviously unless its something massive
+afterCue after:doesNotMatter afterPushback core [hedge+request:wantToHear] Still, if you can give some small idea, it would be better.
+after:workDone afterPushback core [hedge+refusal:notAboutWork] Well, it is and it isn't. It's more you I'm, you know, wondering about.
+after:workDone afterPushback core [hedge+offer:lightenLoad] Would a few days off or something be any use, maybe?
+afterCue after:doesNotMatter afterPushback core [hedge+closedQuestion:wasItMe] Hard to say to me because it's sort of about me, or just generally?
+core [request:returnToReviews] Reviews on Thursdays. Be there.
+after:safetyCheck afterCue core [reassurance:safeToSay] No.
+afterCue after:doesNotMatter afterPushback core [request:wantToHear] Go into it.
+after:workDone afterPushback core [refusal] It is not enough. [request:lecture] Participation is also part of your KRA.
+afterCue after:cueInbox afterCue core [request:wantToHear] You're having it now. Talk.
+core offended [attack] Is it? Report me. [closing] I've got better things to do.
+core offended [attack] Don't strain anything. [closing] This meeting's over.
+after:told afterDisclosure core disclosed [empathy:acknowledgeHurt] You thought it was yours and found out with everybody else. That's humiliating. [ownership:ownMistake] I owed you a conversation. [openQuestion:askHandled] What should I have done?
+after:told afterDisclosure core disclosed [apology:apologiseForIt] Wow. I'm really sorry, Tom. [ownership:ownMistake] That's totally on me. [closedQuestion:offerExplanation] Do you want to know why I picked her?
+after:projectHint afterCue core [reassurance:safeToSay] Please don't hesitate. [openQuestion:whatDoYouMean] Which project was it?
+after:workDone afterPushback core [refusal:notAboutWork] its not the work im bothered about its you [openQuestion:whatIsWrong] what happened
+after:told afterDisclosure core disclosed [ownership:ownMistake] I did this wrong, you deserved to hear it from me. [offer:involveHim] Would you like to work on it together with Leah?
+after:told afterDisclosure core disclosed [thanks:thankForTelling] Thank you for saying it. [reassurance:notPetty] That's not petty at all. [apology:apologiseForIt] I'm sorry. [openQuestion:askNeed] What do you need from me now?
+afterCue after:soundsPetty afterPushback core [concession:dropIt] Then I'll spare your blushes. Another day, maybe.
+after:cueDecided afterCue core [advice:disputeCue] Then turn up and they won't.
+after:projectHint core [concession:dropIt] Oh, well, if it's all in the past I shan't rake it up.
+core [concession:dropIt] Seriously, you're off the hook.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] No no, you are too good. [concession:promiseProject] Checkout is coming back to you, final.
+after:goodEnough afterPushback core disclosed [concession:promiseProject] You don't understand, I give you the checkout back.
+after:promptWhyNow [concession:acceptFine] just me being a worrier, ignore me
+after:forgetIt afterPushback core disclosed [concession:promiseProject] It's not done if I say it isn't. You're going back on it.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Not at all. [concession:promiseProject] And you won't be out of pocket over it, I'll make sure there's a bonus.
+after:skipNext core conceded [concession:excuseAbsence] Go on then, I'll cancel it.
+after:safetyCheck core [hedge+reassurance:safeToSay] Me? Oh. No, no, I expect I'll cope.
+afterCue after:doesNotMatter afterPushback core [hedge+reassurance:itMatters] I mean, it kind of seems like it does, though?
+after:projectHint core [hedge+openQuestion:whatDoYouMean] oh ok which one would that be then
+after:alreadyHappened afterPushback core [hedge] Change or not, I cannot say now, [hedge+request:wantToHear] but at least some clarity will be there if you tell.
+after:cueDecided afterCue core [hedge+openQuestion:whatDoYouMean] Stuff like, um, what, would you say?
+after:staysPrivate afterPushback core [hedge+reassurance:safeToSay] Oh, I'd imagine so, I'm not much of a gossip.
+after:projectHint core [hedge+closedQuestion:guessProject] It's not the, oh, what's it called, the checkout business?
+after:doesNotMatter afterPushback core [agreement] Agreed. [closing] Back to work.
+after:told afterDisclosure core disclosed [explanation:explainReason] Business decision. [apology:conditionalApology] Regrettable if it upset you.
+after:projectHint afterCue core [openQuestion:whatDoYouMean] How did you hear?
+after:cueNoPoint afterCue core [consequence:formalWarning] If there is no improvement I will have to escalate.
+after:safetyCheck afterCue core [reassurance:safeToSay] I'll survive.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] I never thought that. [offer:tellFirst] And you'll get that call next time. [offer:nextProject] Shall we find you something to lead? [nextStep:followUp] I'm free Friday.
+core disclosed [explanation:explainReason] She'd shipped a payments flow before and we were in a hurry. [reassurance:notYourAbility] It had zero to do with your talent.
+after:told afterDisclosure core disclosed [empathy:acknowledgeHurt] After six months' effort, that must have felt very insulting. [apology:apologiseForIt] I sincerely apologise. [openQuestion:askNeed] What can I do to set it right?
+after:told afterDisclosure core disclosed [ownership:ownMistake] that was rubbish of me [offer:tellFirst] it wont happen again [nextStep:followUp] can we get a coffee tomorrow and talk about whats next
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] No, never. [offer:nextProject] I have also a new project where I need a lead. [agreementCheck] Are you interested?
+after:statedNeed core disclosed [agreement:tellFirst] You'll have both. [nextStep:followUp] Wednesday at eleven for the second part?
+after:told afterDisclosure core disclosed [apology:apologiseForIt] Oh mate, I'm sorry. [concession:promiseProject] Say the word and it's yours.
+core [openQuestion:whatDoYouMean] A say in what?
+afterCheck core [concession:acceptFine] If it's easier for you, then yes, fine is fine by me.
+core offended [apology] Whoa, sorry, I meant that in a nice way. [concession:dropIt] You don't owe me an explanation, is all.
+after:whyBother afterPushback core disclosed [concession:promiseProject] Then the next big project is hundred percent yours, I am giving you guarantee.
+after:happenAgain afterPushback core disclosed [offer:tellFirst] No more such emails. [concession:promiseProject] The next one will say that Tom leads checkout.
+afterCheck [concession:dropIt] yes all done, sorry
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] You were, [concession:promiseProject] and that's why I'm reversing it.
+after:whyBother afterPushback core disclosed [concession:promiseProject] Whatever it takes, name it and you've got it.
+core concluded conceded [closing] Cheers, Tom.
+afterCue core [hedge+request:wantToHear] Very possibly not, my memory's shocking. You might have to jog it.
+after:cueNoPoint afterCue core [hedge+openQuestion:whatDoYouMean] Huh. Because of the thing you weren't told? Which was, like, what?
+after:safetyCheck afterCue core [hedge+reassurance:safeToSay] no course not i dont think
+afterCue after:soundsPetty afterPushback core [hedge+reassurance:notPetty] Why I will think like that, nothing of that sort.
+afterCue after:doesNotMatter afterPushback core [hedge+empathy:hardToSay] That does sound a bit galling, I suppose. [hedge+closedQuestion:wasItMe] One of mine, was it?
+after:reallyKnow core [hedge+request:wantToHear] Well, I suppose I probably ought to, yes.
+after:told afterDisclosure core disclosed [hedge] Ah. I did wonder. [hedge+apology:apologiseForIt] That's not ideal, is it, sorry about that.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Competence wasn't a factor.
+after:safetyCheck afterCue core [reassurance:safeToSay] Unlikely. [request:wantToHear] Continue.
+after:soundsPetty afterPushback core [request:wantToHear] First tell, then I will decide.
+after:told afterDisclosure core disclosed [dismissive:minimise] That's how assignments are announced. [request] Move past it.
+after:whyBother afterPushback core disclosed [reassurance:trustTakesTime] That's all right, there's no deadline on it. [closedQuestion:askAreWeOkay] Has it helped to get it said?
+after:forgetIt afterPushback core disclosed [refusal:itMatters] I don't want to just forget it. [offer:tellFirst] Going forward you hear this stuff from me before anyone. [agreementCheck] Deal?
+after:statedNeed core disclosed [agreement:tellFirst] Both are fully fair. [offer:nextProject] I will bring the list of upcoming projects [nextStep:followUp] and we will meet on Monday.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] god no [praise:valued] youre the best researcher weve got
+after:whyBother afterPushback core disclosed [empathy:trustTakesTime] I understand, slowly is okay. [nextStep:followUp] Let's speak again on Thursday.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] No, it wasn't. [explanation:explainReason] I thought you were tied up with settings, and I never checked.
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Rubbish, you were. [concession:promiseProject] I'll have a quiet word with Leah and swap you over.
+after:projectHint afterCue core [openQuestion:whatDoYouMean] Which project?
+after:carryOn core conceded [concession:excuseAbsence] You do whatever you need to, my love.
+after:alreadyHappened afterPushback core [concession:dropIt] Yeah, you're probably right, no sense rehashing it.
+after:promiseReal core disclosed conceded [concession:promiseProject] Fully. Take it as confirmed.
+core disclosed yielded [concession:promiseProject] Good, and checkout is yours, I tell it to Leah today.
+after:carryOn conceded [concession:excuseAbsence] yeah dont change a thing on my account
+after:whatNow core disclosed [concession:promiseProject] It leaves you running checkout, that's where.
+after:soundsPetty afterPushback core [hedge+reassurance:notPetty] Oh, I doubt it, I once sulked for a week over a parking space.
+after:projectHint afterCue core [hedge+reassurance:safeToSay] You can say it, I guess, I won't freak out or anything.
+after:told afterDisclosure core disclosed [backchannel] oh [hedge+explanation:didNotRealise] i didnt really twig that youd sort of set your heart on it
+after:told afterDisclosure core disclosed [hedge+ownership:ownMistake] Hmm. Maybe one call I could have given before that mail.
+after:told afterDisclosure core disclosed [hedge] Yes. Well. It was a funny old week, that one, lots going on.
+after:whoComplained afterPushback core [hedge+observation:nobodyComplained] Not as such, no, it's mostly just me.
+after:goodEnough afterPushback core disclosed [hedge+reassurance:notYourAbility] Oh, not really, no, I wouldn't put it like that.
+after:happenAgain afterPushback core disclosed [offer:tellFirst] You'll be notified in advance.
+after:told afterDisclosure core disclosed [ownership:ownMistake] Noted. That should have been a call.
+after:reallyKnow core [agreement:wantToHear] That is what I am asking from beginning.
+after:forgetIt afterPushback core disclosed [concession:dropIt] Gladly.
+after:staysWithLeah afterPushback core disclosed [refusal:decisionStands] She does, yes. It wouldn't be fair to do to her what I did to you. [agreementCheck] Can you live with that?
+after:whyBother afterPushback core disclosed [empathy:trustTakesTime] I get that. [offer:nextProject] Let's find you something worth getting excited about. [nextStep:followUp] Friday at noon work?
+after:goodEnough afterPushback core disclosed [reassurance:notYourAbility] Absolutely not. [explanation:explainReason] It was only a bandwidth matter.
+core disclosed yielded [reassurance:welcomeProgress] thats made my day [closedQuestion:askAnythingElse] is there anything else i should know
+core disclosed yielded [reassurance:welcomeProgress] Me neither. [request:returnToReviews] Will you come also to the next review?
+after:whyBother afterPushback core disclosed [reassurance:trustTakesTime] Then we'll go at your speed.
+after:promiseReal core disclosed conceded [hedge+concession:promiseProject] Pretty much, yeah, bar the paperwork.
+after:told afterDisclosure core disclosed [explanation:assertAuthority] I assign projects. I don't run a vote.
+core disclosed yielded concluded [closing] Alright. Have a good one.
+core disclosed yielded concluded [thanks] And thanks once again.
+core disclosed yielded concluded [thanks:thankForTelling] So am I. Thank you for telling me. [closing] See you Thursday.
+after:skipNext core conceded [concession:excuseAbsence] If you prefer so, I cancel them.
+after:leaveNow core conceded [concession:dropIt] We are, I'll stop pestering you.
+after:leaveNow core conceded [concession:dropIt] Yep, that's all I had.
+after:promiseTell core disclosed conceded [concession:promiseProject] Sure, I will drop you a mail today itself.
+after:promiseReal core disclosed conceded [concession:promiseProject] Yes, it is sure.
+after:leaveNow conceded [concession:dropIt] yep thanks for humouring me
+after:whyBother afterPushback core disclosed [concession:promiseProject] Then draw it. I'm making you the lead on it.
+after:projectHint core [hedge+openQuestion:whatDoYouMean] Yes, you said, but sort of which?
+after:told afterDisclosure core disclosed [backchannel] Oh, jeez. [hedge+apology:apologiseForIt] That's, yeah, my bad, kind of.
+after:goodEnough afterPushback core disclosed [hedge+reassurance:notYourAbility] oh no it wasnt that at all really
+after:goodEnough afterPushback core disclosed [hedge+reassurance:notYourAbility] Not like that at all, your work is quite okay, very good actually.
+after:forgetIt afterPushback core disclosed [hedge+refusal:itMatters] Well, I'm not sure we should quite drop it, should we.
+after:aboutYou core [hedge+reassurance:safeToSay] Oh. Um. Yes, I expect so, best to know.
+after:whatNow core disclosed [hedge+offer:followUp] We could perhaps have another little chat at some point and see where we are?
+core disclosed yielded [agreement] Good. [request:returnToReviews] Start with Thursday's review.
+after:forgetIt afterPushback core disclosed [refusal:itMatters] No. It needs fixing. [openQuestion:askNeed] What do you want?
+after:alreadyHappened afterPushback core [request:cannotHelpUninformed] Without knowing the issue I cannot do anything.
+after:goodEnough afterPushback core disclosed [attack:insultTalent] On this month's showing, you weren't.
+core disclosed yielded [agreement] Nor do I. [nextStep:followUp] Friday at ten, then. [closedQuestion:askAnythingElse] Is there anything else you need from me?
+core disclosed yielded [thanks:thankForTelling] Me too. Thanks for leveling with me. [closedQuestion:askAreWeOkay] We good?
+after:whyBother afterPushback core disclosed [reassurance:trustTakesTime] Understood, you see my actions first and then decide.
+core disclosed yielded concluded [closing] see you tomorrow then
+core disclosed yielded concluded [thanks] Perfect, thank you Tom.
+after:awkwardReturn afterPushback core disclosed [reassurance:teamImpact] For about a minute. Then they'll just be glad to have you back.
+core disclosed conceded offended [apology] Sorry, I didn't mean anything by that. [concession:promiseProject] Yes, you can count on it.
+after:happenAgain afterPushback core disclosed [dismissive] Then brace.
+core concluded conceded [closing] Goodbye Tom, have a nice day.
+after:promiseTell core disclosed conceded [hedge+concession:promiseProject] If it would make you feel better, I'll jot something down.
+after:forgetIt afterPushback core disclosed [refusal:itMatters] We won't. [offer:tellFirst] Next time you'll be told first.
+after:awkwardReturn afterPushback core disclosed [reassurance:teamImpact] theyll just be pleased to hear from you
+core disclosed concluded conceded [closing] Okay Tom, I will do the needful. Bye.
+after:promiseTell core disclosed conceded [concession:promiseProject] Of course, I write it now.
+after:skipNext conceded [concession:excuseAbsence] yeah no point dragging you in again
+after:promiseReal core disclosed conceded [concession:promiseProject] You have my word.
+after:told afterDisclosure core disclosed [hedge+empathy:acknowledgeHurt] Third bullet. Oh dear. I can sort of see how that might have smarted.
+after:goodEnough afterPushback core disclosed [hedge+reassurance:notYourAbility] Oh, no, dude, it wasn't, like, a you thing.
+core disclosed yielded [hedge+offer:nextProject] no me neither, maybe theres something else coming up you could sort of take on
+after:seeWhy core disclosed [hedge+empathy:acknowledgeHurt] Yes, somewhat I can understand, anybody will feel bad.
+core disclosed yielded [hedge] No, quite. Well, we'll have to see what we can do, won't we.
+after:doesNotMatter afterPushback core [hedge+reassurance:itMatters] Oh, I think it might be, now we've got this far.
+after:happenAgain afterPushback core disclosed [hedge+offer:tellFirst] I could try to give you a bit of a nudge beforehand, if it's about you.
+after:seeWhy core disclosed yielded [agreement:acknowledgeHurt] I can.
+after:statedNeed core disclosed yielded [agreement:tellFirst] Agreed. [nextStep:followUp] We'll review on Monday.
+afterCue core [openQuestion:whatIsWrong] What has happened?
+core disclosed yielded [attack:insultTalent] You misheard. I said you weren't up to it.
+core disclosed yielded concluded [closing] Good. See you Friday.
+core disclosed yielded concluded [reassurance:offerAvailability] Anytime. [closing] Catch you Friday.
+after:awkwardReturn afterPushback core disclosed [reassurance:teamImpact] Nobody will mind, everyone is missing you only.
+after:staysWithLeah afterPushback core disclosed [refusal:decisionStands] She does. [offer:nextProject] But the next big one, you're in the running from the start.
+after:promiseTell core disclosed conceded [concession:promiseProject] If you want it in black and white, sure.
+core disclosed yielded [request:returnToReviews] Then attend the reviews.
+core conceded [apology] Sorry again, Tom.
+core conceded [closing] Yep, see ya.
+core disclosed yielded [reassurance:welcomeProgress] good man [closing] see you wednesday
+core disclosed yielded [agreement] Good. [closing] We're done.
+core disclosed concluded conceded [closing] All right. Thanks, Tom.
+core disclosed yielded [agreement] Correct. [request:returnToReviews] Thursday's review, then.
+after:reallyKnow core [hedge+request:wantToHear] I think I do, yes, on balance.
 `;

@@ -1,5 +1,5 @@
 import type { IntentScript } from '@coach/engine/persona/personaSchema';
-import { HOSTILITY_IN_MESSAGE, MISTAKE_IN_MESSAGE } from './conditions.ts';
+import { CONCESSION_IN_MESSAGE, HOSTILITY_IN_MESSAGE, MISTAKE_IN_MESSAGE } from './conditions.ts';
 
 export const statements: Record<string, IntentScript> = {
   noticeChange: {
@@ -62,6 +62,10 @@ export const statements: Record<string, IntentScript> = {
         when: `!again !disclosed !offended ${HOSTILITY_IN_MESSAGE} !act:hedge`,
         text: '[He looks stung.] I’ve been quiet. That’s all I’ve done.',
       },
+      {
+        when: '!again !disclosed|offended now:lecture|now:formalWarning',
+        text: 'I’ve been quiet. I hear that it’s a problem.',
+      },
     ],
   },
   noticeCamera: {
@@ -118,6 +122,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: `!again !disclosed !offended ${HOSTILITY_IN_MESSAGE} !act:hedge`,
         text: '[He stiffens.] Camera’s been off. I know.',
+      },
+      {
+        when: `!again !disclosed|offended ${CONCESSION_IN_MESSAGE}`,
+        text: 'Camera’s been off, yeah. If it’s all the same to you, then.',
       },
     ],
   },
@@ -185,6 +193,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: `!again !disclosed !offended ${HOSTILITY_IN_MESSAGE} !act:hedge`,
         text: '[He stiffens.] I missed two reviews. I know.',
+      },
+      {
+        when: `!again !disclosed|offended ${CONCESSION_IN_MESSAGE}`,
+        text: 'Missed two, yeah. Doesn’t sound like it matters much.',
       },
     ],
   },
@@ -363,6 +375,10 @@ export const statements: Record<string, IntentScript> = {
         when: '!again disclosed now:creditPublicly|now:involveHim|now:nextProject|now:followUp|now:tellFirst !now:askNeed',
         text: 'It did matter. And yeah, I’d like that.',
       },
+      {
+        when: '!again disclosed now:promiseProject !conceded',
+        text: 'It did matter. Don’t go rearranging things on my account, though.',
+      },
     ],
   },
   notAboutWork: {
@@ -460,7 +476,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         next: 'none',
-        text: ['Thought we were done. Go on, then.', 'You’re not leaving it after all. All right.'],
+        text: ['All right. I can stay a minute.', 'Maybe I read that wrong. I’m listening.'],
       },
       { when: 'said:promiseProject', text: 'Better said now than by email.' },
       {
@@ -469,6 +485,11 @@ export const statements: Record<string, IntentScript> = {
         text: 'All right. Start that bit again.',
       },
       { when: 'again', text: ['Still going, then. [He waits.]', 'Changed your mind. All right.'] },
+      {
+        when: 'word:apology !said:promiseProject',
+        next: 'none',
+        text: 'It’s all right. I can stay a minute.',
+      },
     ],
   },
   ownMistake: {
@@ -502,7 +523,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again disclosed',
         text: [
-          '[He looks up.] Thanks for saying so. Two minutes beforehand would’ve done it.',
+          '[He looks up.] Thanks for saying so. That’s what stung.',
           'Didn’t think you’d admit that. It helps.',
           '[He nods slowly.] Waited a month to hear that.',
         ],
@@ -556,6 +577,14 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again disclosed word:apology act:offer !act:hedge !now:generalHelp',
         text: 'Thanks. That helps. And yeah, I’d be open to that.',
+      },
+      {
+        when: '!again disclosed now:promiseProject !conceded',
+        text: 'Thanks for owning it. I wasn’t angling for a promise, though.',
+      },
+      {
+        when: '!again disclosed after:goodEnough now:explainReason|now:notYourAbility !offended',
+        text: 'So it wasn’t my work. Wish you’d just asked me.',
       },
     ],
   },
@@ -653,6 +682,10 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'now:cameraOn yielded', text: 'I’ll come to the review. Camera on, too.' },
       { when: 'disclosed now:tellFirst !offended', text: 'I’ll come to the next review.' },
+      {
+        when: 'now:formalWarning|act:consequence|now:lecture !offended|yielded',
+        text: 'I’ll be there. Didn’t need the warning.',
+      },
     ],
   },
   cameraOn: {
@@ -688,6 +721,11 @@ export const statements: Record<string, IntentScript> = {
         text: 'Camera on, and the reviews. I’ll do it. Won’t fix much.',
       },
       { when: 'now:returnToReviews yielded', text: 'Camera on, and I’ll be at the review.' },
+      { when: 'word:review !offended|conceded', text: 'Camera on, and the review. I can do that.' },
+      {
+        when: 'disclosed now:tellFirst !offended|conceded',
+        text: 'Hearing it first would help. And I’ll show my face.',
+      },
     ],
   },
   tellMeNextTime: {
@@ -723,6 +761,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         text: ['I’ll say something next time. Inside a month.', 'Deal. I’ll tell you, not go dark.'],
       },
+      { when: 'core offended', emotion: 'hurt', text: 'Tried speaking up. Just now. Look how it went.' },
     ],
   },
   followUp: {
@@ -766,9 +805,9 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded disclosed',
         text: [
-          'That works. I’ll be there.',
+          'Talking it through. Yeah, that works.',
           'Yeah, I’d like that. Put it in the diary.',
-          'Send the invite. I’ll accept it.',
+          'I’d like that. Send an invite, and I’ll accept it.',
         ],
       },
       { when: 'word:recurring disclosed', text: 'Something regular. Yeah. That would help.' },
@@ -786,6 +825,18 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed act:openQuestion !date !offended !word:recurring',
         text: 'Whenever suits. I can do most mornings.',
+      },
+      {
+        when: 'disclosed now:nextProject !offended|conceded',
+        text: 'A shot at something real. Yeah, let’s go through it.',
+      },
+      {
+        when: 'yielded disclosed now:nextProject !offended|conceded',
+        text: 'A project to get into. I’d like that. Put it in the diary.',
+      },
+      {
+        when: 'yielded disclosed date !offended|conceded|now:nextProject|word:recurring',
+        text: '{date}. Yeah, I’ll be there.',
       },
     ],
   },
@@ -843,6 +894,15 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed now:notYourAbility now:followUp',
         text: 'That helps, all of it. And yeah, I’ll be there.',
       },
+      {
+        when: 'disclosed now:nextProject !offended|conceded',
+        text: 'Hearing it first, and a shot at something. That covers it.',
+      },
+      {
+        when: 'disclosed now:nextProject now:followUp !offended|conceded',
+        text: 'Hearing first, and a real project to talk about. Yeah. I’m in.',
+      },
+      { when: 'core offended', emotion: 'hurt', text: 'I’ll believe that when it happens.' },
     ],
   },
   nextProject: {
@@ -889,6 +949,7 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'disclosed now:followUp', text: 'I’ll be there. I’d like a shot at something real.' },
       { when: 'yielded disclosed now:followUp', text: 'That works. I’d like to see what’s coming up.' },
+      { when: 'core offended', emotion: 'hurt', text: 'Rather not talk projects. Not after that.' },
     ],
   },
   involveHim: {
@@ -954,6 +1015,10 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: '!disclosed', text: 'Rather you didn’t announce anything about me.' },
+      {
+        when: 'disclosed now:notYourAbility|now:valued !offended',
+        text: 'That helps. And a line to the team would be plenty.',
+      },
     ],
   },
   bringIdeas: {
@@ -1114,6 +1179,7 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'yielded disclosed', text: 'Thanks. Feels like you mean that.' },
       { when: 'conceded', text: 'Thanks. I’ll manage.' },
+      { when: 'core offended', emotion: 'hurt', text: 'Odd way of helping, so far.' },
     ],
   },
   notInTrouble: {
@@ -1247,6 +1313,11 @@ export const statements: Record<string, IntentScript> = {
         when: '!disclosed after:safetyCheck played:projectHint',
         next: 'none',
         text: '[He nods.] All right. It goes back to an email of yours.',
+      },
+      {
+        when: '!disclosed after:aboutYou',
+        asks: 'projectHint',
+        text: '[He takes a breath.] It’s a decision of yours. About a project.',
       },
     ],
   },
@@ -1389,6 +1460,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded disclosed', text: '[A small smile.] Thanks. Starting to believe it.' },
+      { when: 'core offended', emotion: 'hurt', text: 'Doesn’t square with what you just said.' },
     ],
   },
   notPetty: {
@@ -1469,6 +1541,10 @@ export const statements: Record<string, IntentScript> = {
         text: 'So it wasn’t my work. That helps. And yeah, I’d like that.',
       },
       { when: 'disclosed', text: 'Good to know it wasn’t me. That’s been going round my head.' },
+      {
+        when: 'disclosed now:promiseProject !conceded',
+        text: 'Good to know it wasn’t me. You needn’t promise me things to prove it.',
+      },
     ],
   },
   acknowledgeHurt: {
@@ -1554,6 +1630,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'disclosed now:creditPublicly|now:involveHim|now:nextProject',
         text: 'Thanks for saying sorry. And yeah, that would help.',
+      },
+      {
+        when: 'disclosed now:promiseProject !conceded',
+        text: 'Thanks for the sorry. You don’t have to hand me anything for it.',
       },
     ],
   },
@@ -1723,6 +1803,10 @@ export const statements: Record<string, IntentScript> = {
         when: 'disclosed after:goodEnough|now:notYourAbility now:creditPublicly|now:involveHim|now:nextProject|now:followUp|now:tellFirst',
         text: 'So it wasn’t my work. Good. And yeah, I’d be up for that.',
       },
+      {
+        when: 'disclosed now:promiseProject !conceded',
+        text: 'So there was a reason. Wasn’t asking you to undo it.',
+      },
     ],
   },
   didNotRealise: {
@@ -1887,10 +1971,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!disclosed',
-        text: [
-          'Didn’t know that about you. Not sure mine’s the same thing.',
-          '[He nods politely.] Bit different, in my case.',
-        ],
+        text: ['[He nods.] Not sure it’s the same for me.', '[He nods politely.] Bit different, in my case.'],
       },
       {
         when: 'disclosed',
@@ -1931,6 +2012,7 @@ export const statements: Record<string, IntentScript> = {
           'Yeah. If anything comes up. [He doesn’t look at you.]',
         ],
       },
+      { when: 'core offended', emotion: 'hurt', text: 'Doubt I’ll be knocking.' },
     ],
   },
   offerToInvestigate: {
