@@ -540,6 +540,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: 'It isn’t only the job, you see. There’s something I’ve done.',
     },
     { when: 'concluded', emotion: 'warm', text: 'Thanks. I think I’ll be all right.' },
+    {
+      when: 'core now:promiseNext|now:reconsider|now:giveJob|now:consolationTitle !conceded|offended|yielded',
+      text: 'Careful. I’ll hear that as a promise.',
+    },
   ],
   thanks: [
     { when: '!core', text: 'Any time, you know that.' },

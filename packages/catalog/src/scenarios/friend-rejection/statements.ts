@@ -79,6 +79,10 @@ export const statements: Record<string, IntentScript> = {
         when: '!again now:sarcasm|now:insultCharacter|now:insultCompetence|word:contempt !offended',
         text: 'I didn’t get it. You might have been a bit kinder about it.',
       },
+      {
+        when: '!again now:promiseNext|now:reconsider|now:consolationTitle !offended',
+        text: 'I didn’t get it. Oh. Please don’t dangle anything unless you mean it.',
+      },
     ],
   },
   experienceGap: {
@@ -177,6 +181,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'again core after:missOutAgain !yielded',
         text: 'I’d have the experience either way, I suppose.',
+      },
+      {
+        when: '!again core now:promiseNext|now:reconsider|now:giveJob|now:consolationTitle !conceded|offended|yielded',
+        text: 'So it was experience. Don’t get my hopes up again unless you mean it.',
       },
     ],
   },
@@ -440,6 +448,10 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded question !everOffended|now:askUs|now:offerProject',
         emotion: 'resigned',
         text: 'So you backed it. I’d rather know, and I won’t hold it against you.',
+      },
+      {
+        when: '!again core now:promiseNext|now:reconsider|now:giveJob|now:consolationTitle !conceded|offended|yielded',
+        text: 'So you backed it, and now you want to make it up to me. That’s confusing.',
       },
     ],
   },
@@ -3097,6 +3109,10 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'afterCue !disclosed', next: 'none', text: 'That’s kind. You don’t know what I’ve done yet.' },
       { when: 'disclosed after:sayDelayed', text: 'The truth, then. I’ll try to feel it’s nothing to hide.' },
+      {
+        when: 'core now:promiseNext|now:reconsider|now:giveJob|now:consolationTitle !conceded|offended|yielded',
+        text: 'That’s kind. But don’t offer me things just because I’m upset.',
+      },
     ],
   },
   thankTrust: {
