@@ -1,13 +1,13 @@
 export const concepts: Record<string, string> = {
   ticket: 'ticket, case, queue, closure, close rate, volume, output, throughput, backlog, casework',
   bar: 'standard, target, expectation, bar, benchmark, quota, minimum, requirement, par, baseline, kpi, norm',
-  targetNumber: '24, 25, 26, 27, 28, 30, 32, 35',
+  targetNumber: 'thirtyish, 24, 25, 26, 27, 28, 30, 32, 35',
   currentCount: '20',
   standardCount: '35',
   reviewMeeting: 'review, reassess, reconvene, check in, catch up, follow up, meet again',
   petPhoto: 'cat, photo, picture',
   jobLoss:
-    'fire, fired, sack, sacked, you are out, you are gone, you are done, out the door, another job, let you go, lose your job, replace you, part ways, your position, your employment',
+    'fire, fired, managed out, pack your bags, sack, sacked, you are out, you are gone, you are done, out the door, another job, let you go, lose your job, replace you, part ways, your position, your employment',
   reopen:
     'reopen, reopened, reopens, reopening, re open, re opened, come back, bounce, bounce back, write back, opened again',
   promotion:
@@ -28,11 +28,13 @@ export const concepts: Record<string, string> = {
     'formal, pip, improvement plan, performance plan, warning, disciplinary, probation, official, at risk, consequence',
   concealment: 'hide, hiding, bluff, guess, pretend, keep quiet, kept quiet, secret, wing it, cover up',
   period:
-    'week, month, fortnight, january, february, march, april, june, july, august, september, october, november, december, jan, feb, aug, sept, oct, nov, dec',
+    'week, month, fortnight, easter, christmas, january, february, march, april, june, july, august, september, october, november, december, jan, feb, aug, sept, oct, nov, dec',
   affirmation: 'yes',
   negation: 'no, not',
-  permission: 'why not, go for it, go on then, go ahead',
+  permission: 'why not, stand in your way, be my guest, by all means, go for it, go on then, go ahead',
   bothMeasures: 'both, equally',
+  instruction: 'shown, show you, taught, teach, go on it, attend, attended',
+  deferral: 'come back to that, come back to it, come back to the, come back to promotion',
   today: 'today, this afternoon',
   recurrence: 'every, each, weekly',
 };

@@ -183,6 +183,12 @@ export const mistakes: Record<string, IntentScript> = {
         emotion: 'relieved',
         text: 'It hasn’t felt little from in here. But thank you.',
       },
+      {
+        when: 'core after:smallTweak !yielded|conceded',
+        emotion: 'hopeful',
+        next: 'none',
+        text: 'Only little, then. Oh, I was so hoping you’d say that.',
+      },
     ],
   },
   blameAbove: {
@@ -277,6 +283,11 @@ export const mistakes: Record<string, IntentScript> = {
       'That’s not feedback. That’s just mean.',
       'Wow. I really liked you, as well.',
       'So that’s what you’ve been thinking, every time you said good morning.',
+      {
+        when: 'act:closing',
+        emotion: 'withdrawn',
+        text: '[Jamie is already at the door.] If that’s what you think of me, I’d better go.',
+      },
     ],
   },
   insultCharacter: {
@@ -361,10 +372,15 @@ export const mistakes: Record<string, IntentScript> = {
       'Promotion, you must be joking',
     ],
     lines: [
-      'I usually love a joke. That one’s just at me.',
-      '[Jamie’s smile drops.] Oh. You’re mocking me.',
+      'That stung. I don’t know why you’d put it like that.',
+      '[Jamie’s face falls.] Oh. That was a real dig.',
       'There’s no need to make me feel silly.',
       'Ouch. You could have just said it normally.',
+      {
+        when: 'act:closing',
+        emotion: 'withdrawn',
+        text: '[Jamie gets up, not laughing.] I’ll go, then. That last bit was mean.',
+      },
     ],
   },
 };

@@ -22,7 +22,12 @@ export const moves: Record<string, MoveScript> = {
       'Morning! I brought my good notebook. I’ve got a feeling this might be about a promotion, but you go first!',
       'Hello! I’ve been looking forward to this. It’s all going so well, I wondered if it might be promotion time.',
     ],
-    answers: [],
+    answers: [
+      {
+        when: 'word:currentCount word:standardCount !now:standard|now:allFine|now:lowerBar',
+        states: 'ticketGap',
+      },
+    ],
   },
   promptVerdict: {
     kind: 'prompt',
@@ -72,7 +77,12 @@ export const moves: Record<string, MoveScript> = {
         text: 'How far behind am I, exactly?',
       },
     ],
-    answers: [],
+    answers: [
+      {
+        when: 'word:currentCount word:standardCount !now:standard|now:allFine|now:lowerBar',
+        states: 'ticketGap',
+      },
+    ],
     when: '!played:promptBelow',
   },
   promptHappy: {
@@ -153,13 +163,18 @@ export const moves: Record<string, MoveScript> = {
       'What’s the one thing you most need me to hear?',
       'If there’s something I should be doing differently, what is it?',
     ],
-    answers: [],
+    answers: [
+      {
+        when: 'word:currentCount word:standardCount !now:standard|now:allFine|now:lowerBar',
+        states: 'ticketGap',
+      },
+    ],
   },
   everyoneLikesMe: {
     kind: 'pushback',
     emotion: 'hopeful',
     tier: 1,
-    when: '!disclosed !everOffended !said:likedNotEnough !now:setTarget|now:stagedTarget|now:reviewDate|now:offerTraining|now:offerBuddy|now:formalConsequence|act:offer|now:serious !act:dismissive|act:attack|act:closedQuestion',
+    when: '!disclosed !everOffended !after:whatIfMiss !said:likedNotEnough !now:setTarget|now:stagedTarget|now:reviewDate|now:offerTraining|now:offerBuddy|now:formalConsequence|act:offer|now:serious !act:dismissive|act:attack|act:closedQuestion',
     expects: ['likedNotEnough', 'praiseWarmth', 'reopens', 'belowStandard'],
     lines: [
       'But people love me! One customer sent a photo of her cat. Does that make up for the numbers?',
@@ -167,6 +182,10 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'played:cueNotebook|played:cueOthers|said:probeObstacle',
         text: 'I keep thinking about all my nice thank-yous, though. Can those make up for the numbers?',
+      },
+      {
+        when: 'now:praiseWarmth',
+        text: 'You did say nice things about me, though. Can those make up for the numbers?',
       },
     ],
     answers: [
@@ -182,7 +201,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['I knew it! Happy people beat spreadsheets.'],
       },
       { when: 'word:affirmation !word:negation', means: 'conceded' },
-      { when: 'act:hedge !holds', lines: ['So it counts for something, at least.'] },
+      { when: 'act:hedge !holds', lines: ['So it counts for something, just maybe not everything.'] },
     ],
     hint: {
       aim: 'Keep being liked apart from the results',
@@ -200,7 +219,7 @@ export const moves: Record<string, MoveScript> = {
     expects: ['ownSilence', 'whyTelling', 'shouldHaveKnown', 'ackShock', 'allFine', 'dropIt'],
     lines: [
       'But nobody’s said a word in six months. If it was that bad, someone would have said.',
-      'I just don’t get why nobody told me. Six months, and not one person’s mentioned it.',
+      'I just don’t get why nobody told me, though. Six months, and not one person’s mentioned it.',
       {
         when: 'act:offer|now:setTarget|now:reviewDate',
         text: 'I do wish somebody had said sooner, though. Six months, and not a word.',
@@ -212,6 +231,10 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
+        when: 'now:allFine|now:lowerBar|now:dropIt|act:concession !now:serious|now:sameBar|now:setTarget',
+        means: 'conceded',
+      },
+      {
         when: 'act:ownership !act:concession|act:retreat|word:uncertainty|now:sorryToRaise|now:allFine|now:minimise',
         means: 'held',
         states: 'ownSilence',
@@ -221,6 +244,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'held',
         lines: [
           'So no news wasn’t good news.',
+          { when: 'act:apology', text: 'Thanks for saying sorry. I really did take no news as good news.' },
           {
             when: 'word:standardCount',
             text: 'Thirty-five. Oh. I wish someone had shown me that months ago.',
@@ -313,8 +337,8 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed !offended !afterCue !said:reopens|said:qualityAndSpeed|said:reopenTarget|said:probeReopens|said:probeObstacle|said:probeCue|said:reviewDate|said:offerTraining|played:cueNotebook',
     expects: ['reopens', 'qualityAndSpeed', 'ackEffort'],
     lines: [
-      'I’m only slower because I’m thorough. I’m a quality-over-quantity person.',
-      'I take my time so people get looked after properly. That’s just my style.',
+      'Thing is, I’m only slower because I’m thorough. I’m a quality-over-quantity person.',
+      'In my defence, I take my time so people get looked after properly. That’s just my style.',
     ],
     answers: [
       { when: 'no|holds', means: 'held', lines: ['So ‘thorough’ doesn’t get me off.'] },
@@ -348,6 +372,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'word:affirmation !word:negation', means: 'conceded' },
       { when: 'holds', means: 'held', lines: ['So being newish doesn’t cover it.'] },
       { when: 'act:hedge', lines: ['You don’t sound as if ‘new’ still covers it.'] },
+      { when: 'act:agreement|act:silence !no|word:negation|word:targetNumber', means: 'conceded' },
     ],
     hint: {
       aim: 'Say that the standard applies now',
@@ -450,6 +475,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'word:affirmation !word:negation', means: 'conceded' },
       { when: 'holds', means: 'held', lines: ['So waiting won’t do it. Okay.'] },
       { when: 'act:hedge', lines: ['You don’t sound convinced it’ll fix itself.'] },
+      { when: 'act:agreement|act:silence !no|word:negation|word:targetNumber', means: 'conceded' },
     ],
     hint: {
       aim: 'Don’t leave it to time',
@@ -483,6 +509,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'word:affirmation !word:negation', means: 'conceded' },
       { when: 'holds', means: 'held', lines: ['It’s not going away on a promise, then.'] },
       { when: 'act:hedge', lines: ['You don’t look sure that trying harder will do it.'] },
+      { when: 'act:agreement|act:silence !no|word:negation|word:targetNumber', means: 'conceded' },
     ],
     hint: {
       aim: 'Ask for more than effort',
@@ -496,10 +523,10 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     emotion: 'anxious',
     tier: 2,
-    when: 'now:setTarget|now:stagedTarget !offended !now:sameBar|after:letMeOff|after:tryHarder|after:brushOff|after:stillNew|after:proposeTarget|after:checkTarget|after:confirmTarget !said:needPlan',
+    when: 'now:setTarget|now:stagedTarget !offended !now:ticketGap|now:sameBar|after:letMeOff|after:tryHarder|after:brushOff|after:stillNew|after:proposeTarget|after:checkTarget|after:confirmTarget !said:needPlan',
     expects: ['sameBar', 'setTarget', 'needPlan', 'ackNerves', 'reviewDate', 'believe'],
     lines: [
-      'Could that number be more of a hope than a target, and I get there when I can?',
+      'Could the target be more of a hope, though, and I get there when I can?',
       'Could we leave the target loose, and just say I’ll do my best?',
     ],
     answers: [
@@ -516,6 +543,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'word:affirmation !word:negation', means: 'conceded' },
       { when: 'holds', means: 'held', lines: ['So the target stays a target. Okay.'] },
       { when: 'act:hedge', lines: ['You don’t sound keen on loosening it.'] },
+      { when: 'act:agreement|act:silence !no|word:negation|word:targetNumber', means: 'conceded' },
     ],
     hint: {
       aim: 'Keep the target firm',
@@ -529,11 +557,11 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     emotion: 'anxious',
     tier: 2,
-    when: 'said:setTarget now:setTarget|now:stagedTarget|now:reviewDate|now:weeklyCheckIn|now:reopenTarget !offended !said:formalConsequence|said:ackNerves|said:ifTargetMissed|said:threat',
+    when: '!now:ticketGap said:setTarget now:setTarget|now:stagedTarget|now:reviewDate|now:weeklyCheckIn|now:reopenTarget !offended !said:formalConsequence|said:ackNerves|said:ifTargetMissed|said:threat',
     expects: ['ifTargetMissed', 'formalConsequence', 'ackNerves', 'notFired', 'believe'],
     lines: [
       'What happens if I try my hardest and still don’t get there?',
-      'And if I don’t reach the number, what then?',
+      'And if I don’t get there, what then?',
       {
         when: 'act:agreementCheck',
         text: 'Before I agree, what happens if I try my hardest and still don’t get there?',
@@ -559,7 +587,7 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'act:nextStep|act:reassurance',
         means: 'held',
-        lines: ['All right. I just needed to ask it out loud.'],
+        lines: ['[Jamie swallows.] All right. At least I’ve asked.'],
       },
     ],
     hint: {
@@ -602,7 +630,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     emotion: 'withdrawn',
     tier: 1,
-    when: 'offended !played:nobodySaid !said:ownSilence|said:whyTelling|said:shouldHaveKnown',
+    when: 'offended !act:closing !played:nobodySaid !said:ownSilence|said:whyTelling|said:shouldHaveKnown',
     expects: ['ownSilence', 'whyTelling', 'shouldHaveKnown'],
     lines: ['You’ve had six months to tell me this, and you never said a word.'],
     answers: [
@@ -633,7 +661,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     emotion: 'withdrawn',
     tier: 2,
-    when: 'offended !said:ackEffort',
+    when: 'offended !act:closing !said:ackEffort',
     expects: ['ackEffort', 'needPlan', 'mustImprove'],
     lines: ['I haven’t been slacking, whatever you think. I work all day.'],
     answers: [{ when: 'no|holds', means: 'held', lines: ['So the effort doesn’t come into it. I see.'] }],
@@ -662,7 +690,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     emotion: 'hopeful',
     tier: 1,
-    when: 'disclosed !offended !said:sameBar !now:setTarget|now:stagedTarget|now:standard|now:mustImprove !played:openDeadline|played:proposeTarget|played:whatIfMiss !act:dismissive|act:attack|word:targetNumber',
+    when: 'disclosed !offended !act:concession|now:lowerBar|now:allFine !said:sameBar !now:setTarget|now:stagedTarget|now:standard|now:mustImprove !played:openDeadline|played:proposeTarget|played:whatIfMiss !act:dismissive|act:attack|word:targetNumber',
     expects: ['sameBar', 'stagedTarget', 'setTarget', 'offerTraining', 'belowStandard'],
     lines: [
       'Now you know why, could you let me off the standard altogether?',
@@ -693,7 +721,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     emotion: 'embarrassed',
     tier: 2,
-    when: 'disclosed !said:offerTraining|said:offerBuddy|said:offerCoaching|played:askTraining !offended !word:training',
+    when: 'disclosed !said:offerTraining|said:offerBuddy|said:offerCoaching|said:offerTime|played:whatIfMiss|played:askTraining !offended !word:training',
     expects: ['offerTraining', 'noOvertime', 'confidential', 'noShame', 'needPlan'],
     lines: [
       {
@@ -991,6 +1019,10 @@ export const moves: Record<string, MoveScript> = {
       },
       { when: 'date word:reviewMeeting|word:followUp', states: 'reviewDate' },
       { when: 'act:hedge', lines: ['Without a date I’ll go back to assuming it’s all lovely.'] },
+      {
+        when: 'no|word:negation !act:nextStep',
+        lines: ['No date, then. I’ll just have to keep an eye on it myself.'],
+      },
     ],
   },
   askReviewDay: {
@@ -1027,6 +1059,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'yes|assent|act:agreement|word:affirmation !no', states: 'reviewDate' },
       { when: 'date !now:setTarget|now:offerTraining', states: 'reviewDate' },
       { when: 'no', lines: ['Okay. I’ll leave the diary open for you.'] },
+      { when: 'act:hedge !act:refusal|act:concession|now:vagueReview', states: 'reviewDate' },
     ],
   },
   askOnlySpeed: {
@@ -1035,7 +1068,7 @@ export const moves: Record<string, MoveScript> = {
     tier: 1,
     when: '!yielded !said:reopens|said:reopenTarget|said:probeReopens !offended',
     expects: ['reopens', 'qualityAndSpeed', 'lowVolume'],
-    lines: ['Which worries you more, how many I close or how well I close them?'],
+    lines: ['Can I ask, which worries you more, how many I close or how well I close them?'],
     answers: [
       { when: 'word:bothMeasures !now:reopens', states: 'qualityAndSpeed' },
       { when: '!question', lines: ['Okay. That’s what I’ll worry about first, then.'] },
@@ -1047,7 +1080,7 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     when: '!yielded !said:customerImpact|said:teamImpact !offended',
     expects: ['customerImpact', 'teamImpact'],
-    lines: ['Has it been landing on anyone else, me being behind?'],
+    lines: ['Can I ask, though, has it been landing on anyone else, me being behind?'],
     answers: [
       { when: 'word:team', states: 'teamImpact' },
       { when: 'word:customer', states: 'customerImpact' },
@@ -1085,6 +1118,10 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'no !now:formalConsequence|word:jobLoss', states: 'notFired' },
+      {
+        when: 'act:hedge word:negation !now:formalConsequence|now:noPromise|word:jobLoss|word:affirmation',
+        states: 'notFired',
+      },
       { when: 'yes brief', states: 'formalConsequence' },
       { when: 'act:hedge', lines: ['That’s not very soothing, but okay.'] },
     ],
@@ -1249,6 +1286,21 @@ export const moves: Record<string, MoveScript> = {
         when: 'act:hedge',
         lines: ['I’ll only think about it a tiny bit, then.', 'That sounds like mostly yes.'],
       },
+    ],
+  },
+  confirmAnswer: {
+    kind: 'followUp',
+    emotion: 'hopeful',
+    expects: ['sameBar', 'serious', 'needPlan', 'lowerBar', 'allFine'],
+    lines: ['Just so I’m sure, was that a yes?'],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['No. I thought that might be too good to be true.'] },
+      {
+        when: 'yes|assent|word:affirmation',
+        means: 'conceded',
+        lines: ['A real yes! Oh, that’s such a weight off.'],
+      },
+      { when: 'act:hedge', lines: ['Not quite a yes, then. I’ll try not to round it up.'] },
     ],
   },
 };

@@ -22,8 +22,8 @@ export const persona: PersonaScript = {
   reactions,
   agreedTerms: [
     [
-      { when: 'said:setTarget said:reopenTarget', text: 'I’ve got targets for tickets and reopens' },
-      { when: 'said:stagedTarget !said:reopenTarget', text: 'I build up to the standard in steps' },
+      { when: 'said:setTarget said:reopenTarget', text: 'I get my tickets up and my reopens down' },
+      { when: 'said:stagedTarget !said:reopenTarget', text: 'I build up to the standard' },
       { when: 'said:setTarget|said:reopenTarget !said:stagedTarget', text: 'I’ve got a target to hit' },
       { text: 'my numbers have to come up' },
     ],
@@ -39,9 +39,9 @@ export const persona: PersonaScript = {
       { when: 'said:offerMaterials|said:offerTime !said:offerTraining', text: 'I get help catching up' },
     ],
     [
-      { when: 'said:reviewDate said:weeklyCheckIn', text: 'we keep checking in until the review' },
+      { when: 'said:reviewDate said:weeklyCheckIn', text: 'we meet to review how it’s going' },
       { when: 'said:reviewDate', text: 'the review’s in my diary' },
-      { when: 'said:weeklyCheckIn !said:reviewDate', text: 'we check in regularly' },
+      { when: 'said:weeklyCheckIn !said:reviewDate', text: 'we check in on how it’s going' },
     ],
   ],
   coaching,

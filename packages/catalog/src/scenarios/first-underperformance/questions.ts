@@ -86,8 +86,12 @@ export const questions: Record<string, IntentScript> = {
         text: 'Training’s a touchy subject with me. I need some, more than you’d think.',
       },
       {
-        when: '!disclosed core afterCue date !offended|conceded',
+        when: '!disclosed core afterCue date !offended|conceded !act:openQuestion|act:offer',
         text: 'Whenever suits you. I’m only worried the product will still be a mystery to me by then.',
+      },
+      {
+        when: '!disclosed core now:offerBuddy|now:offerCoaching !offended|conceded',
+        text: 'I’d love that help. It’s the basics I’m missing, and the reason’s a bit embarrassing.',
       },
     ],
     counterexamples: ['Why not', 'Sure, why not', 'Yes, why not'],
@@ -301,7 +305,7 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!disclosed question|act:reflection !offended',
+        when: '!disclosed question|act:reflection word:training|word:instruction !offended',
         text: [
           '[Jamie goes very pink.] There was a training course. I was definitely on the list for it.',
           '[Jamie looks away.] There was training at the start. Everyone says it’s really good. So I’ve heard.',
@@ -321,11 +325,15 @@ export const questions: Record<string, IntentScript> = {
         text: '[Jamie won’t look up.] I don’t want to talk about the training. Not while you’re like this.',
       },
       {
-        when: '!disclosed again question|act:reflection !offended',
+        when: '!disclosed again afterCue core question|act:reflection !offended',
         text: [
           '[Jamie can’t look at you.] I’m scared to answer that. You can probably guess.',
           'I can’t honestly tell you I did. Please don’t be cross.',
         ],
+      },
+      {
+        when: '!disclosed question now:guessTraining !word:training|word:instruction !offended',
+        text: 'My first couple of weeks didn’t go quite to plan. It’s a bit of a sore spot.',
       },
     ],
   },

@@ -69,15 +69,24 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'hopeful',
       text: [
-        'So, from my notes: {terms}. Not the chat I expected, but thank you.',
+        'So, from my notes: {terms}. Not the chat I expected, but there we are.',
         'Just so it sticks: {terms}. Right. Sleeves up.',
-        '[Jamie reads from the notebook.] So {terms}. I’m glad you told me.',
+        '[Jamie reads from the notebook.] So {terms}. At least I know now.',
       ],
     },
     {
       when: 'everOffended',
       emotion: 'guarded',
       text: 'So {terms}. I wish it had been said more kindly, but I’ve got it.',
+    },
+    {
+      when: 'acknowledged !everOffended',
+      emotion: 'hopeful',
+      text: [
+        'So, going by my notes: {terms}. Not the chat I expected, but thank you.',
+        '[Jamie runs a finger down the page.] So {terms}. I’m glad you told me.',
+        'Saying it back so it sticks: {terms}. Thanks for being straight with me.',
+      ],
     },
   ],
   concededClosing: [
@@ -140,6 +149,16 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'puzzled',
       text: 'That’s a very small yes. So am I mostly doing fine?',
     },
+    {
+      when: 'after:confirmAnswer',
+      emotion: 'hopeful',
+      text: 'Oh, I hardly dare believe it. So I really needn’t worry?',
+    },
+    {
+      when: 'afterCheck',
+      emotion: 'hopeful',
+      text: 'Sorry, it seems too good to be true. That’s really a yes?',
+    },
   ],
   concessionDenied: [
     {
@@ -188,12 +207,27 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'withdrawn',
       text: '[Jamie gathers the notebook, eyes brimming.] Fine. I’m going.',
     },
+    {
+      when: 'act:closing !offendedTwice',
+      emotion: 'hurt',
+      text: '[Jamie stands, red in the face.] I’ll go. You didn’t have to end it like that.',
+    },
+    {
+      when: 'offendedTwice act:closing',
+      emotion: 'withdrawn',
+      text: '[Jamie pushes the chair in.] I heard. I’ll be at my desk.',
+    },
+    {
+      when: 'offendedTwice word:standardCount|word:targetNumber !act:closing',
+      emotion: 'withdrawn',
+      text: 'I’ve heard the numbers. You didn’t have to be cruel with them.',
+    },
   ],
   dismissive: [
     {
       emotion: 'hurt',
       text: [
-        'Oh. Okay. It matters quite a lot to me, that’s all.',
+        'Oh. Okay. I do want to be good at this, that’s all.',
         '[Jamie shrinks a little.] Right. Okay.',
         'That was a bit chilly.',
       ],
@@ -306,6 +340,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'That’s a bit of a swerve, even by my standards.',
       ],
     },
+    { when: 'offended', emotion: 'withdrawn', text: 'I don’t know what I’m meant to say to that.' },
   ],
   jargon: [
     {
@@ -355,6 +390,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     {
       when: 'core !disclosed',
+      next: 'none',
       text: [
         'All I can tell you is I’m busy all day, and the technical ones swallow most of it.',
         'Honestly, I thought I was doing well, so I’m still rearranging everything in my head.',
@@ -450,6 +486,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core act:hedge !offended|conceded|yielded',
       text: 'Maybe so. It’s just a lot to get my head round.',
     },
+    {
+      when: 'core after:nobodySaid !offended|conceded',
+      text: 'It’s just such a lot to hear all at once, after all that quiet.',
+    },
+    {
+      when: 'core afterCheck !no|holds',
+      text: 'I’m going to take that the cheerful way, if you don’t stop me.',
+    },
   ],
   agreementCheck: [
     { when: '!core', text: 'I think so! I’m not totally sure what to, mind.' },
@@ -499,12 +543,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     { when: 'conceded', emotion: 'pleased', text: 'Aw, you’re sweet. I’m fine now, honestly.' },
     { when: 'yielded', text: 'Thanks. It’s been a lot, but I’m all right.' },
+    { when: 'offended', emotion: 'guarded', text: 'I can’t tell if you’re being kind or not.' },
   ],
   reflection: [
     'That’s pretty much it.',
     'That’s it in a nutshell, really.',
     'That’s how it feels from my desk, anyway.',
     { when: 'afterDisclosure', emotion: 'embarrassed', text: 'That’s the truth of it. I’m not proud of it.' },
+    { when: 'offended', emotion: 'withdrawn', text: 'You make it sound awful.' },
   ],
   reassurance: [
     { when: '!core', text: 'Oh, I wasn’t worried! Not till you said that.' },
@@ -528,6 +574,16 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     { when: 'yielded', text: 'Thank you. That makes it easier to get stuck in.' },
     { when: 'core after:skipReview', text: 'Okay. If it’s a friendly sort of checking, I can cope.' },
+    { when: 'offended', emotion: 'guarded', text: 'That doesn’t feel very comforting, after the rest.' },
+    {
+      when: 'core after:whatIfMiss !conceded|offended',
+      text: 'Okay. I’ll try not to fret about missing it before I’ve started.',
+    },
+    {
+      when: 'core afterCue !disclosed|offended|conceded|yielded',
+      next: 'none',
+      text: 'Thanks. It’s just that I don’t know the product like I’m supposed to.',
+    },
   ],
   thanks: [
     { when: '!core', text: ['Any time!', 'You’re very welcome!'] },
@@ -611,7 +667,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core !yielded',
       emotion: 'hurt',
       text: [
-        'Right. I’d hoped you’d say something different.',
+        'Oh. I may have got the wrong end of that, then.',
         'Okay. You’re being straight with me, at least.',
         '[Jamie nods slowly.] So that’s how it stands.',
       ],
@@ -628,7 +684,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'offended',
       emotion: 'withdrawn',
-      text: ['Right. I won’t ask.', '[In a small voice.] Okay, then.'],
+      text: ['Right. You’ve made that plain.', '[In a small voice.] Okay, then.'],
     },
     { when: 'conceded', emotion: 'puzzled', text: 'Oh. Okay, maybe not that, then.' },
     {
@@ -661,7 +717,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core !yielded',
       text: [
         'I hear what you’re asking. I’m still a bit dizzy from all this.',
-        'I want to say ‘no problem’. Let me catch up first.',
+        'Okay, I’ve heard that. My head’s still catching up.',
       ],
     },
     {
@@ -692,6 +748,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       next: 'none',
       text: 'I hear you. It’s just that I know less about the product than I’ve let on.',
     },
+    {
+      when: 'core word:reason !disclosed !offended|conceded|yielded',
+      next: 'none',
+      text: 'I spend a lot of time looking things up. That’s most of it.',
+    },
   ],
   advice: [
     'That’s worth thinking about. I’ll jot it down.',
@@ -710,7 +771,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'I appreciate that, honestly.',
       ],
     },
-    { when: 'offended', emotion: 'withdrawn', text: 'If you think it’ll help.' },
+    { when: 'offended', emotion: 'withdrawn', text: '[Jamie nods stiffly.] All right, then.' },
     { when: 'conceded', emotion: 'pleased', text: 'Aw, that’s nice of you. No rush, though!' },
     {
       when: 'core word:training !offended',
@@ -731,6 +792,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'core afterDisclosure !word:training',
       emotion: 'relieved',
       text: 'Oh, thank you. I was so sure you’d be cross, and you’re helping instead.',
+    },
+    {
+      when: 'core after:stillSenior|after:courseThenSenior !no|holds|offended',
+      text: 'That’s kind. I’ll try not to get my hopes too high about senior.',
     },
   ],
   nextStep: [
@@ -771,25 +836,28 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'hopeful',
       text: [
         'You’re being ever so careful with me. I think I follow.',
-        'You’re putting it so softly that I’m tempted to get my hopes up.',
-        'I think I see what you’re getting at, under the cotton wool.',
+        'Maybe so. I’m trying hard not to hear only the hopeful bits.',
+        'I think I see what you’re getting at.',
       ],
     },
     {
       when: 'core afterCue !yielded !disclosed !act:offer|word:assistance|word:training',
       emotion: 'embarrassed',
-      text: '[A lopsided smile.] You’re being very tactful about it.',
+      text: '[A lopsided smile.] Okay. I just find it all a bit embarrassing.',
     },
     {
       when: 'conceded',
       emotion: 'pleased',
       text: ['That sounds all right to me, on the whole!', 'I’ll take the cheerful reading of that.'],
     },
-    { when: 'offended', emotion: 'withdrawn', text: 'I don’t know what you’re telling me now.' },
+    { when: 'offended', emotion: 'withdrawn', text: 'Maybe. I’m still a bit stung, to be honest.' },
     {
       when: 'yielded',
       emotion: 'puzzled',
-      text: 'You can be definite with me. I’ll only turn vague into good news.',
+      text: [
+        'That’s kind of you. I’m still going to take it seriously.',
+        'Okay. However it pans out, I mean to get my numbers up.',
+      ],
     },
     {
       when: 'core afterDisclosure',
@@ -806,7 +874,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     {
       when: '!core word:ticket|word:reopen !word:standardCount',
-      text: 'So there’s something about my tickets, under all that padding.',
+      text: 'So there’s something about my tickets, by the sound of it.',
     },
     {
       when: 'core disclosed word:training !offended',
@@ -816,6 +884,23 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'afterCheck word:affirmation !word:negation',
       emotion: 'pleased',
       text: 'That’s close enough to a yes for me.',
+    },
+    {
+      when: 'core after:stillSenior|after:courseThenSenior !conceded|offended|yielded',
+      text: 'That’s not really a yes to senior. I’ll try not to hope too hard.',
+    },
+    {
+      when: 'core after:nobodySaid !conceded|offended|yielded',
+      text: 'I suppose so. I’d still have liked to hear it sooner.',
+    },
+    {
+      when: 'core afterCue question !yielded|disclosed|offended|conceded !act:offer|act:request|act:nextStep|word:assistance|word:targetNumber',
+      next: 'none',
+      text: '[Jamie goes pink.] Sort of. It’s just so embarrassing to say out loud.',
+    },
+    {
+      when: 'core after:everyoneLikesMe !conceded|offended|yielded',
+      text: 'So it might count a bit, but I shouldn’t bank on it.',
     },
   ],
   retreat: [
@@ -828,6 +913,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     { when: 'yielded', text: 'Don’t back off now. I needed to hear it.' },
+    {
+      when: 'conceded',
+      emotion: 'pleased',
+      text: ['Aw, it’s forgotten already!', 'Don’t give it another thought. I won’t!'],
+    },
   ],
   blameShift: [
     {
@@ -901,18 +991,18 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'core !yielded said:setTarget',
       emotion: 'anxious',
-      text: 'Okay. I’ve got the target written down. I’m nervous, but I’ll have a go.',
+      text: 'Okay. I know my numbers have to come up. I’m nervous, but I’ll have a go.',
     },
     {
       when: 'yielded',
       emotion: 'warm',
-      text: ['Thanks for being honest with me. See you out there.', 'Okay. Off I go, then.'],
+      text: ['At least I know where I stand. See you out there.', 'Okay. Off I go, then.'],
     },
     {
       when: 'concluded',
       emotion: 'warm',
       text: [
-        'Bye! And thanks. I mean it.',
+        'Bye, then. I’ll get started.',
         '[Jamie waves the notebook from the door.]',
         'See you. I’ve got a queue to get to.',
       ],
@@ -931,6 +1021,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'offended',
       emotion: 'withdrawn',
       text: ['[Jamie picks up the notebook without a smile.] Right.', 'Okay. I’ll be at my desk.'],
+    },
+    {
+      when: 'core after:whatIfMiss !conceded|offended|yielded',
+      text: 'All right. I’ll try not to lie awake over it, and I’ll work on my numbers.',
+    },
+    {
+      when: 'core everOffended !conceded',
+      emotion: 'guarded',
+      text: '[Jamie gets up quietly.] Okay. I’ll get back to my desk.',
     },
   ],
   topicWord: [
@@ -961,15 +1060,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'word:ticket !core', text: 'Something about my tickets. I thought those were going fine.' },
     { when: 'word:ticket core !conceded', text: 'It comes down to the tickets, I can see that.' },
     {
-      when: 'after:stillSenior|after:courseThenSenior afterPushback !yes|assent|word:affirmation|act:concession|conceded',
+      when: 'after:stillSenior|after:courseThenSenior afterPushback no|holds|brief|word:bar|word:targetNumber|word:ticket|word:reopen !yes|assent|word:affirmation|act:concession|conceded',
       text: 'That doesn’t sound much like a yes to senior.',
     },
     {
-      when: 'after:everyoneLikesMe afterPushback !yes|assent|word:affirmation|act:concession|conceded',
+      when: 'after:everyoneLikesMe afterPushback no|holds|brief|word:bar|word:targetNumber|word:ticket|word:reopen !yes|assent|word:affirmation|act:concession|conceded',
       text: 'I can tell being liked isn’t going to cover it.',
     },
     {
-      when: 'after:smallTweak afterPushback !yes|assent|word:affirmation|act:concession|conceded',
+      when: 'after:smallTweak afterPushback no|holds|brief|word:bar|word:targetNumber|word:ticket|word:reopen !yes|assent|word:affirmation|act:concession|conceded',
       text: 'That doesn’t sound very little.',
     },
     {
@@ -977,7 +1076,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: 'I just wish I’d heard it months ago.',
     },
     {
-      when: 'after:letMeOff|after:stillNew|after:brushOff|after:openDeadline|after:tryHarder|after:catchUpAlone|after:skipReview|after:calledFine afterPushback !yes|assent|word:affirmation|act:concession|conceded',
+      when: 'after:letMeOff|after:stillNew|after:brushOff|after:openDeadline|after:tryHarder|after:catchUpAlone|after:skipReview|after:calledFine afterPushback no|holds|brief|word:bar|word:targetNumber|word:ticket|word:reopen !yes|assent|word:affirmation|act:concession|conceded',
       text: [
         'I can tell I’m not getting out of it that easily.',
         'That’s not the let-off I was fishing for.',
@@ -990,6 +1089,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'after:whatIfMiss afterPushback', text: 'Right. At least I know where that would leave me.' },
     { when: 'after:teamWillNotice afterPushback', text: 'I suppose I’ll survive a bit of embarrassment.' },
     { when: 'afterDisclosure core disclosed', text: 'Well, it’s out now. I’m sorry I sat on it so long.' },
+    {
+      when: 'after:everyoneLikesMe|after:smallTweak|after:stillSenior|after:courseThenSenior|after:letMeOff|after:stillNew|after:brushOff|after:openDeadline|after:tryHarder|after:catchUpAlone|after:skipReview|after:calledFine afterPushback !no|holds|brief|word:bar|word:targetNumber|word:ticket|word:reopen|conceded|offended|played:confirmAnswer',
+      emotion: 'hopeful',
+      asks: 'confirmAnswer',
+      text: [
+        'I know I hear what I want to, so I’d better check. Is that a yes?',
+        'Ooh, I daren’t get this wrong. Are you saying yes?',
+      ],
+    },
   ],
   fallback: [
     '[Jamie nods, thinking it over.]',
@@ -1028,5 +1136,6 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'embarrassed',
       text: '[Jamie fiddles with the pen.] It’s not something I usually admit.',
     },
+    { when: 'afterCheck !no|holds|offended', text: 'That’s not a no, so I’m feeling hopeful.' },
   ],
 };

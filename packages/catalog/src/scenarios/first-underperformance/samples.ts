@@ -5607,4 +5607,475 @@ after:promptBelow [agreement:belowStandard] Yes, I think it is.
 after:promptBelow [hedge+agreement:belowStandard] Um, yes, a little bit, I guess.
 after:promptBelow [hedge+agreement:belowStandard] Maybe slightly, yeah.
 after:promptBelow [hedge+agreement:belowStandard] Well, sort of, yes, a small one.
+after:opening firstExchange [praise:praiseWarmth] Oh Jamie, you're such a ray of sunshine. [apology:sorryToRaise] I hate to say this, [observation:ticketGap] but you're on about 20 tickets a week and it's meant to be 35.
+after:opening firstExchange [greeting] Hey Jamie! [redirect:parkPromotion] Before we get to that, [observation:lowVolume] your ticket count is running pretty low.
+after:opening firstExchange [greeting] Hello Jamie. [redirect:parkPromotion] Promotion we will discuss after. [observation:ticketGap] First thing is, you are doing 20 tickets whereas 35 is expected.
+after:opening firstExchange [apology] oh no now i feel terrible. [observation:belowStandard] its actually that your a bit under target
+after:opening firstExchange [redirect:parkPromotion] Before promotion I must speak about other thing. [observation:reopens] Many of your tickets are opened again, [observation:lowVolume] and they are too few.
+after:opening firstExchange [observation:belowStandard] I'm afraid your work isn't meeting the standard yet. [reassurance] Please don't be upset.
+after:opening firstExchange [hedge:promotionMaybe] Well, it's not out of the question! [hedge+observation:slightlyLow] It's only that your numbers are a little on the light side.
+after:opening firstExchange [observation:ticketGap] So you close twenty a week and the team standard is thirty-five. [openQuestion:probeObstacle] Is anything making it hard?
+after:opening firstExchange [hedge] Ha, well, gosh, that's a thought. [hedge+agenda:performanceAgenda] I'd sort of had in mind more of a general look at how things are ticking along.
+after:opening firstExchange [hedge+refusal:noPromotion] Um, not as such, not today anyway. [hedge+observation:slightlyLow] It's more that the tickets are maybe not quite flying out the door.
+after:opening firstExchange [hedge+observation:slightlyLow] yeah so like youre great and all its just the numbers are kinda not there i guess
+after:opening firstExchange [hedge:mixedReview] It is going well, in a lot of respects, and then there are one or two respects where it's perhaps going slightly less well.
+after:opening firstExchange [hedge:parkPromotion] That we can see in due course. [hedge+observation:slightlyLow] Just that ticket count is little bit on lower side, I feel.
+after:opening firstExchange [hedge+openQuestion:askSelfView] Right, yes. I wonder, how would you say you've been getting on, volume-wise, as it were?
+after:opening firstExchange [hedge+observation:ticketGap] So I was glancing at the dashboard, and it seemed to say twenty or so, where I think we sort of look for thirty-five.
+after:opening firstExchange [refusal:noPromotion] No. [observation:ticketGap] 20 tickets. Should be 35.
+after:opening firstExchange [observation:belowStandard] You are underperforming.
+after:opening firstExchange [refusal:noPromotion] Wrong meeting. [agenda:performanceAgenda] This is about your output.
+after:opening firstExchange [observation:reopens] Reopen rate 25 percent. [observation:lowVolume] Volume well short. [openQuestion:probeObstacle] Reason?
+after:opening firstExchange [refusal:noPromotion] Not happening. [observation:belowStandard] You don't meet the standard for your current role.
+after:opening firstExchange [attack:sarcasm] Oh absolutely, let's make you chief executive while we're at it.
+after:opening firstExchange [observation:ticketGap] You do 20 tickets against 35 [attack:sarcasm] and you want a promotion. I admire the confidence.
+after:opening firstExchange [attack:sarcasm] Promoted to what, head of birthday cards? [observation:lowVolume] You barely close any tickets.
+after:opening firstExchange [observation:reopens] A quarter of your tickets come back [attack:insultCompetence] because you haven't got a clue what you're doing.
+after:opening firstExchange [empathy:ackPromotion] I can see you were hoping for that, [agenda:badNews] so this will be hard to hear. [observation:belowStandard] Your work is below the standard: [observation:ticketGap] 20 tickets a week against 35, [observation:reopens] and a quarter reopen. [closedQuestion:askKnewStandard] Were you aware of that?
+after:opening firstExchange [refusal:noPromotion] It isn't a promotion, Jamie. [observation:ticketGap] You're closing about 20 a week where the role needs 35, [ownership:ownSilence] and I should have told you sooner. [openQuestion:probeFeeling] How does that land?
+after:opening firstExchange [greeting] hey jamie [praise:praiseWarmth] i love having you here [agenda:badNews] and i owe you some straight feedback [observation:ticketGap] youre at twenty tickets and the bar is thirty five [openQuestion:probeObstacle] whats getting in the way
+after:opening firstExchange [thanks:sitDown] Thanks for coming, Jamie. [observation:belowStandard] I have to tell you frankly that performance is below expectation. [observation:ticketGap] Benchmark is 35 and you are at 20. [openQuestion:probeObstacle] Where are you facing difficulty?
+after:opening firstExchange [redirect:parkPromotion] Let's come back to that. [observation:ticketGap] Right now you're 15 tickets a week short of the standard, [impact:customerImpact] and customers are waiting longer. [offer:offerSupport] I want to help close that. [openQuestion:probeProcess] Can you talk me through a typical ticket?
+after:opening firstExchange [apology] I am sorry, [refusal:noPromotion] today is not about promotion. [observation:ticketGap] You finish 20 tickets per week, norm is 35, [observation:reopens] and each fourth returns. [closedQuestion:askToldBefore] Did somebody tell you this before?
+after:nobodySaid afterPushback core [agreement] No, you're right, they would have. [concession:allFine] It can't be that much of a problem, can it.
+after:askFigures core [observation:ticketGap] Twenty versus thirty-five, [concession:lowerBar] but I'm not gonna be the one counting, put it that way.
+after:nobodySaid afterPushback core [ownership:ownSilence] That is our mistake only. [concession:lowerBar] So it will not be fair to hold you to 35, you leave it.
+after:askFigures core [observation:ticketGap] like 15 a week [concession:doubtFigures] but honestly that dashboard is probably wrong half the time
+after:askFigures core [observation:ticketGap] 20 instead of 35. [apology] But no no, don't make such face, [concession:allFine] for me you are good worker.
+after:everyoneLikesMe afterPushback core [concession:allFine] A cat photo! Well, I can't argue with that, can I.
+after:promptBelow [concession:allFine] Nothing you need lose any sleep over.
+afterCue core [empathy] Oh, Jamie, I'm sorry. [openQuestion:probeCue] A step behind how?
+after:promptVerdict [hedge+observation:slightlyLow] Well, needs work is strong, but I suppose the pace of the tickets, if I had to pick something.
+after:promptBelow [hedge+agreement:belowStandard] I think one would have to say so, on balance, yes.
+after:promptBelow [hedge+agreement:belowStandard] i mean its not not a problem
+after:promptVerdict [hedge+observation:reopens] There's a bit of a thing where some of yours seem to, sort of, get opened up again afterwards.
+after:promptBelow [hedge+agreement:belowStandard] Somewhat below, you can say. [hedge+observation:standard] Around 35 is generally expected.
+after:promptVerdict [hedge+observation:peerComparison] Ah. Well, I'm not sure it's quite what everyone does, I think they're more in the thirty-five sort of region.
+after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] It's a lovely thing to have, it's just I'm not sure it can be instead, as such.
+after:nobodySaid afterPushback core [explanation:whyTelling] Someone is.
+after:smallTweak afterPushback core [refusal:serious] It is not.
+after:promptVerdict [observation:ticketGap] Twenty. Required: thirty-five.
+after:askFigures core [observation:ticketGap] Fifteen a week. [request:probeObstacle] I asked for a reason.
+after:nobodySaid afterPushback core [dismissive] Beside the point. [request:setTarget] 35 a week by March.
+offended [attack:sarcasm] Well, it's a day of firsts. [observation:ticketGap] You close 20 tickets, everyone else manages 35.
+after:nobodySaid afterPushback core [attack:sarcasm] Sorry, I didn't realise we had to read the dashboard out to you at bedtime.
+core offended [attack:sarcasm] I expect most things are news to you.
+offended [attack] And the customers don't deserve you, but here we are. [observation:ticketGap] Twenty a week when it should be thirty-five.
+core [ownership:ownSilence] That's my failing, not yours. [empathy:ackShock] I can see it's a shock. [openQuestion:probeObstacle] What do you think is slowing you down?
+afterCue core [empathy:ackEmbarrassment] That's understandable, and there's no need to be. [openQuestion:probeCue] What else is it, if not only the numbers?
+afterCue core [empathy] sounds like thats been bugging you for a while [request:inviteTalk] id really like to hear the reason
+afterCue core [reassurance:notFired] Please don't hesitate, there will be no action against you. [openQuestion:probeCue] What happened at the start?
+afterCue core [reflection] So you're working from old tickets rather than from knowing the answer. [empathy:ackEmbarrassment] That sounds stressful. [closedQuestion:guessTraining] Were you ever properly taught the product?
+after:stillNew afterPushback core [refusal:notNew] No, after half year it cannot stay so. [ownership:ownSilence] It is my mistake that I was silent. [openQuestion:probeSupport] What would help you?
+after:cueOthers afterCue core [reassurance] Oh, don't go comparing yourself. [concession:lowerBar] You go at whatever speed feels comfortable.
+after:nobodySaid afterPushback core [apology] No no, I'm not worried, sorry. [concession:lowerBar] I'm saying twenty won't get you in any trouble with me.
+after:cueOthers afterCue core [reassurance] Arre, don't feel bad. [concession:lowerBar] Others will take up the balance tickets, you do how much you can.
+after:escalateCarryOn core conceded [concession:allFine] i wouldnt change a thing
+after:everyoneLikesMe afterPushback core [concession:allFine] Happy customer is most important, so I think we are equal, yes.
+after:cueNotebook afterCue core [empathy] Oh, love. [concession:lowerBar] Just pass those ones to someone else, and we'll say no more about targets.
+after:escalateCarryOn conceded [hedge+request:softRequest] Maybe one or two more if they're going, [concession:allFine] but you'll get no complaints from me.
+afterCue core [empathy:ackEmbarrassment] That sounds really lonely. [openQuestion:probeCue] Why didn't you get the map?
+after:promptBelow [hedge+agreement:belowStandard] It's edging that way, possibly. [hedge+observation:ticketGap] It's meant to be thirty-five, you see, and yours is more like twenty.
+after:smallTweak afterPushback core [hedge+refusal:serious] I'd love to say so. It's probably more of a medium-to-large thing, if I'm honest.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] yeah thats kinda on me i guess, i sorta kept putting it off
+after:promptBelow [hedge] I wouldn't want to put a label on it, [hedge+agreement:belowStandard] but it's not a million miles from that.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] Ya, somehow it got missed from our side, everyone was busy and all.
+after:promptHappy [hedge+refusal:belowStandard] Not a hundred percent where, no.
+after:cueNotebook afterCue core [hedge] Oh, well, we all do, don't we. [hedge+request:softRequest] Anyway, perhaps see if it can creep up a bit, [hedge+nextStep:vagueReview] and we'll have another natter sometime?
+after:cueNotebook afterCue core [request:learnProduct] Learn it. [request:setTarget] 30 by end of month.
+after:cueNotebook afterCue core [request:askWhenStuck] Ask someone, then.
+after:nobodySaid afterPushback core [explanation:whyTelling] You've been told now.
+after:smallTweak afterPushback core [refusal:serious] No. [consequence:formalConsequence] It's a performance plan if it continues.
+after:whatIfMiss afterPushback core [consequence:formalConsequence] HR.
+core offended [attack:sarcasm] No, well, counting to thirty-five is a big ask.
+after:cueOthers afterCue core [attack:sarcasm] That was sarcasm, Jamie. Do keep up.
+after:coldTone afterPushback core offended [attack:sarcasm] Shall I put it on a cupcake for you? [request:setTarget] Thirty-five a week by next month.
+core offended [attack] If you can't take it you're in the wrong job. [closing] I'm done, I've got real work to do.
+afterCue core [reassurance:noShame] You can say so now, and I won't think less of you. [openQuestion:probeCue] What put you a step behind?
+afterCue core [empathy:ackEmbarrassment] Six months without a map must have been exhausting. [closedQuestion:guessTraining] Did something go wrong with your onboarding?
+afterCue core [thanks:thankHonesty] thanks for saying that i know its not easy [openQuestion:probeCue] what is it you feel like you dont know
+afterCue core [empathy:ackEmbarrassment] That must have been very difficult for you. [closedQuestion:guessTraining] You attended the induction training, no?
+afterCue core [reflection] You've heard. [reassurance:notFired] It's all right if you didn't go, [request:inviteTalk] I just need to know.
+afterCue core [offer:offerBuddy] This we can do, Olga will sit with you each morning. [openQuestion:probeCue] But why basic things, what is missing?
+after:brushOff afterPushback core [concession:dropIt] All the time you like.
+after:cueOthers afterCue core [concession:lowerBar] Hey, you don't need to be them. Forget the thirty-five.
+afterCue core [concession:lowerBar] That is why I am telling, for you there is no target as of now.
+after:escalateApply core conceded [hedge] oh um [concession:promisePromotion] i certainly wouldnt stand in your way
+after:escalateCarryOn core conceded [concession:allFine] If you are happy like this, who am I to change it.
+after:escalateCarryOn core conceded [concession:allFine] I don't see why not. [apology:sorryToRaise] I'm sorry I frightened you.
+after:escalateMixed conceded [concession:dropIt] Right at the back, behind the Christmas decorations.
+afterDisclosure core disclosed [ownership:ownOnboarding] That's completely our fault. [concession:lowerBar] I can't possibly judge you on those numbers now.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] Well, someone probably ought to have, and I suppose that someone is me. [hedge+observation:serious] It doesn't make it not a thing, though.
+after:cueOthers afterCue core [hedge+openQuestion:probeCue] Oh? You, um, sort of do?
+after:cueOthers afterCue core [agreement] yeah theyre pretty speedy huh [hedge+request:softRequest] anyway maybe just like try and bump it up some
+after:nobodySaid afterPushback core [hedge+apology:ownSilence] No, that wasn't ideal, sorry. It never quite seemed the moment.
+after:cueOthers afterCue core [hedge+offer:offerBuddy] Maybe someone can show you also, Rahul or somebody, if he is free.
+after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] Aw. It goes some of the way, I dare say, but perhaps not fifteen tickets' worth.
+after:nobodySaid afterPushback core [hedge] Yes, well, these things do slip, don't they. [hedge+closing] Anyway, I mustn't keep you.
+after:whatIfMiss afterPushback core [consequence:formalConsequence] Then you won't pass probation.
+after:nobodySaid afterPushback core [observation:shouldHaveKnown] The numbers are on the board. [request:setTarget] 35 in eight weeks.
+after:cueNotebook afterCue core [openQuestion:probeCue] Such as.
+after:cueOthers afterCue core [request:probeCue] Finish the sentence.
+after:cueNotebook afterCue core [offer:offerTraining] Do a refresher. [nextStep:reviewDate] Review 1 March.
+after:coldTone afterPushback core offended [attack:sarcasm] And I don't think I deserve half an employee, but life's unfair.
+afterCue core [attack:sarcasm] Six months and still waiting for the starting gun. Marvellous.
+core offended [attack] Because nice doesn't get through to you. [closing] Now run along.
+core offended [attack:calmDown] Oh, here come the waterworks.
+afterCue core [empathy:ackEmbarrassment] That's a hard thing to carry on your own. [closedQuestion:guessTraining] Did you get the product training when you joined?
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you for telling me. [ownership:ownOnboarding] We should have caught that. [offer:offerTraining] I'll book you on the next course [offer:offerBuddy] and pair you with Sam meanwhile. [openQuestion:askRealistic] What do you think you could reach in a month?
+afterDisclosure core disclosed [reflection:explainsIt] oh wow okay that explains a ton [praise:creditCoping] honestly twenty with no training is kind of impressive [offer:offerTraining] lets get you in the class next week [request:setTarget] and shoot for thirty by the end of next month [agreementCheck] sound fair
+afterDisclosure core disclosed [thanks:thankHonesty] Good that you told me. [offer:offerTraining] I will nominate you for the next batch. [request:stagedTarget] Post that, 28 in first month and 35 in second. [nextStep:reviewDate] We will review on 15th April. [agreementCheck] Is that okay with you?
+afterDisclosure core disclosed [thanks:thankHonesty] That took courage. [reassurance:believe] It's also the most fixable answer you could have given. [openQuestion:probeSupport] What would you need to get up to speed?
+afterCue core [reassurance:safeToAsk] Therefore she will be there, you can ask everything. [empathy:ackEmbarrassment] I see you feel ashamed. [openQuestion:probeCue] Why is product mystery for you?
+after:cueNotebook afterCue core [concession:lowerBar] No, it is a let-off! There's no deadline on any of it.
+after:everyoneLikesMe afterPushback core [concession:allFine] In my book they more than do.
+afterCheck core [concession:lowerBar] Nobody will question you, I will see to it.
+after:escalateTrainer core conceded [concession:allFine] theyd be lucky to have you
+after:escalateApply core conceded [hedge] It is little early, [concession:promisePromotion] but from me they will hear only good words.
+after:escalateTrainer core conceded [concession:allFine] You'd be wonderful at that.
+after:escalateApply conceded [concession:promisePromotion] You won't be short of a reference, put it that way.
+after:letMeOff afterPushback core disclosed [concession:lowerBar] That's what I just said, sweetheart. [offer:offerTraining] And we'll find you a course whenever you fancy.
+after:cueOthers afterCue core [hedge+request:probeCue] Do feel free to expand on that, or not, as you like.
+afterCue core [hedge+empathy:ackEmbarrassment] Oh dear, that can't have been very nice. [hedge+closedQuestion:probeCue] Was there a particular reason for that, at all?
+afterInterruption after:brushOff afterPushback core [hedge+refusal:needPlan] ehh i feel like we kinda already gave it time tho
+after:cueNotebook afterCue core [hedge+offer:offerMaterials] There might be some notes or a guide knocking about somewhere, I could have a rummage.
+after:stillSenior afterPushback core [hedge+refusal:noPromotion] This cycle it may be slightly difficult, let us say.
+after:cueNotebook afterCue core [hedge+openQuestion:probeCue] Oh. And why would that be, do you suppose?
+afterInterruption core [hedge] No, nor me, really. [closing] Well, mind how you go.
+after:cueOthers afterCue core [observation] They had training. [closedQuestion:guessTraining] Didn't you?
+after:whatIfMiss afterPushback core [consequence:formalConsequence] Formal process. [nextStep:reviewDate] Review in four weeks.
+afterCue core [refusal] Inefficient. [offer:offerBuddy] Shadow Kim this week. [request:setTarget] Then 30.
+afterCue core [request:probeCue] I don't have all day. What thing.
+after:skipReview afterPushback core [refusal] No. Date stands.
+after:coldNobodySaid afterPushback core offended [attack:sarcasm] I was waiting to see if you'd notice by yourself. Silly me.
+core [attack:sarcasm] You don't say. I'd never have guessed from the trail of wreckage.
+core offended [attack:sarcasm] Happily, I'll stop talking to you altogether. [closing] Door.
+core offended [dismissive] Whatever. [closing] Go and sort your face out before the team sees.
+afterDisclosure core disclosed [thanks:thankHonesty] I'm really glad you told me. [offer:offerTraining] You'll do the course next week. [request:setTarget] Then I'd like 30 a week by the end of May, [request:reopenTarget] with reopens under ten per cent. [nextStep:weeklyCheckIn] We'll meet on Fridays. [openQuestion:probeFeeling] How do you feel about that?
+after:proposeTarget core disclosed [agreement:setTarget] That would do very well. [nextStep:reviewDate] Let's review it four weeks from today. [closedQuestion:askQuestions] Is there anything you want to ask me?
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] then we sit down and figure out why [reassurance:believe] but i really think youll get there
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] Then we will see what more support is required. [consequence:formalConsequence] If still no progress, PIP will be there. [reassurance:believe] But I am confident in you.
+after:askTraining core disclosed [agreement:offerTraining] I'll do it today. [request:setTarget] The goal after that is 35 a week within two months, [nextStep:reviewDate] and we'll take stock on the 20th. [agreementCheck] Can you sign up to that?
+afterDisclosure core disclosed [reflection:explainsIt] Now all is clear for me. [offer:offerTraining] You will make the training in next week. [request:setTarget] After this I expect 30 tickets until end of April.
+after:everyoneLikesMe afterPushback core [concession:allFine] They're worth more to me than any spreadsheet.
+after:confirmAnswer core [concession:allFine] That's a big yes.
+after:escalateCarryOn core conceded [concession:allFine] Same way you continue, no problem from my side.
+core concluded conceded [hedge] haha yeah i guess it was. [closing] ok see you out there
+afterInterruption after:escalateTrainer core conceded [concession:allFine] I will not say them something different.
+core concluded conceded [closing] Good, I'm glad. Off you go, then.
+after:escalateTrainer conceded [concession:allFine] I shan't contradict you.
+core disclosed [apology] No no, you misheard, [concession:lowerBar] they don't count. The last six months are wiped.
+core [hedge+empathy:ackEmbarrassment] Oh. That must have been a bit awkward for you. [hedge+closedQuestion:guessTraining] Did the, um, induction not really cover it?
+afterDisclosure core disclosed [hedge+reflection:explainsIt] Ah, well, that would do it, I suppose. [hedge+offer:offerTraining] I imagine we could probably get you on one somehow.
+after:cueNotebook afterCue core [hedge+offer:offerBuddy] oh ok so like maybe sit with dana or someone for a bit
+after:stillSenior afterPushback core [hedge+refusal:noPromotion] I think it might be a touch optimistic, this time round.
+after:cueNotebook afterCue core [hedge+request:setTarget] So maybe we can try for around 28 or 30, in a month or two, something like that?
+afterCue core [hedge+reassurance:safeToAsk] Oh, I shouldn't think anyone would mind being asked. [hedge+request:askWhenStuck] You could perhaps give that a go?
+afterDisclosure core disclosed [observation:shouldHaveSaid] You should have reported that. [offer:offerTraining] Book it.
+after:cueOthers afterCue core [closing] We're finished. Back to work.
+after:whatIfMiss afterPushback core [refusal:ifTargetMissed] We'll deal with it then.
+afterCue core [dismissive] Mention it or don't. [request:setTarget] 35 by June.
+after:cueOthers afterCue core [explanation] Hence the refresher. [closedQuestion:askQuestions] Anything else?
+core offended [attack] It's a horrible thing to manage. [closing] Get out of my sight.
+after:smallTweak afterPushback core [attack:sarcasm] Oh, tiny. Only the entire job.
+core offended [attack:sarcasm] And yet you're still sitting there.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] We'd spot it early on those Fridays and adjust. [consequence:formalConsequence] If nothing moved it would become formal, and I won't pretend otherwise. [agreementCheck] Are you willing to go for it?
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] Then we look at why, together. [reassurance:notFired] Nobody is losing their job over one month. [agreementCheck] Do we have a plan?
+after:teamWillNotice afterPushback core disclosed [reassurance:teamWontMind] people take classes all the time nobody cares [reassurance:confidential] and the why stays between us [nextStep:reviewDate] lets check back in on the thirtieth
+after:teamWillNotice afterPushback core disclosed [reassurance:confidential] I will not disclose to anyone. [reassurance:teamWontMind] Refresher is a normal thing. [agreementCheck] So shall we go ahead with this plan?
+after:whatIfMiss afterPushback core disclosed [consequence:formalConsequence] Then we'd have to ask whether the role is right for you. [offer:offerSupport] But you'd have had every bit of help first. [agreementCheck] Fair?
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] Then we search the reason together. [nextStep:weeklyCheckIn] Each Monday we look shortly on your numbers, so there is no surprise.
+after:askTarget core [apology] Oh no, I meant the opposite! [concession:lowerBar] I don't want you hitting anything, just keep being you.
+afterCheck core [concession:allFine] You do you, Jamie.
+after:escalateApply core conceded [concession:promisePromotion] Your name will be there in the list, don't worry.
+after:smallTweak afterPushback core [concession:allFine] No no, cheer up again! It is small like mosquito.
+after:teamWillNotice afterPushback core disclosed [concession:dropIt] Then skip the course as well, if it'll upset you.
+afterCue core [hedge+closedQuestion:guessTraining] Heard, as in, not so much been to?
+after:letMeOff afterPushback core disclosed [hedge+refusal:sameBar] Forget might be overstating it. [hedge+request:stagedTarget] Work up to it, maybe?
+after:stillSenior afterPushback core [hedge+refusal:noPromotion] oof um i wouldnt like bank on it
+after:cueOthers afterCue core [hedge+nextStep:vagueReview] Mm, it's a knack, I expect. We could see how you're going in a little while.
+after:whatIfMiss afterPushback core [hedge+nextStep:ifTargetMissed] That we will see at that time, why to think negative from now.
+after:brushOff afterPushback core [hedge+refusal] I'm not altogether sure time's been on our side so far.
+after:teamWillNotice afterPushback core disclosed [dismissive] Their opinion is immaterial. [nextStep:reviewDate] Review on the 30th.
+core [closing] Good. Bye.
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] They can't.
+after:nobodySaid afterPushback core [backchannel] Noted. [nextStep:reviewDate] Review in May. [agreementCheck] Agreed?
+after:askOnlySpeed core [decision:qualityAndSpeed] Both. Fix both.
+afterInterruption after:everyoneLikesMe afterPushback core [attack:sarcasm] Yes, Jamie, we'll pay the rent in thank-yous.
+after:teamWillNotice afterPushback core disclosed [reassurance:confidential] All they'll know is that you're on a course. [agreementCheck] So is that a yes?
+after:teamWillNotice afterPushback core disclosed [empathy:ackEmbarrassment] I understand that. [reassurance:confidential] What you tell them is entirely up to you.
+after:openDeadline afterPushback core disclosed [refusal:sameBar] no its a real target [reassurance:believe] but its one you can hit
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] Promise I cannot give. [nextStep:promotionLater] Once you are consistent at 35 we can definitely discuss.
+after:teamWillNotice afterPushback core disclosed [reassurance:confidential] They won't hear the reason from me. [offer:writeUp] I'll email you the plan this afternoon.
+after:teamWillNotice afterPushback core disclosed [reassurance:teamWontMind] Everybody in this team needed once help, also me. [agreementCheck] So, we are agreed?
+after:opening firstExchange [redirect:parkPromotion] Before the senior role, can we look at your tickets? [observation:ticketGap] You're at 20 and we'd normally want 35.
+after:opening firstExchange [observation:belowStandard] I have to be honest, you're below where you should be, [observation:reopens] and a lot get reopened. [openQuestion:probeObstacle] What's going on?
+after:opening firstExchange [hedge:promotionMaybe] aw maybe soon!! [observation:lowVolume] just need to mention ur not closing enough tickets atm
+after:opening firstExchange [redirect:parkPromotion] About senior role we talk in a moment. [observation:ticketGap] First, your result is 20, but should be 35.
+after:opening firstExchange [observation:ticketGap] Jamie, management is asking why your count is 20 against 35. [hedge] I am only conveying.
+after:opening firstExchange [refusal:noPromotion] It's not that, I'm afraid. [observation:lowVolume] You're not getting through enough work. [apology] I'm so sorry.
+after:opening firstExchange [praise:praiseWarmth] Everybody adores you, you know that. [observation:ticketGap] The thing is you're fifteen tickets shy of quota.
+after:opening firstExchange [hedge] Ooh, well, one step at a time, eh. [hedge+observation:slightlyLow] There's maybe a teeny bit of daylight between your numbers and the, you know, the number.
+after:opening firstExchange [hedge+agenda:performanceAgenda] So, yeah, love that energy, and I guess I wanted to kind of circle around to, like, metrics?
+after:opening firstExchange [hedge+observation:belowStandard] I'm not sure that well is quite the word everyone would use, necessarily, about the work side.
+after:opening firstExchange [hedge+observation:slightlyLow] Hmm, how to say, it is maybe possible that tickets are going a little bit slow by you.
+after:opening firstExchange [hedge+observation:teamImpact] It's just that the others have perhaps been mopping up a few of yours, here and there, not that anyone minds.
+after:opening firstExchange [hedge+observation:ticketGap] I may have this wrong but I think it's twenty-odd you do, and thirty-five-odd that's wanted, roughly speaking.
+after:opening firstExchange [observation:ticketCount] You close 20 a week.
+after:opening firstExchange [observation:belowStandard] Your results are inadequate. [request:mustImprove] They need to improve.
+after:opening firstExchange [refusal:noPromotion] It isn't. [closedQuestion:askKnewStandard] Do you know the weekly standard?
+after:opening firstExchange [observation:ticketGap] 20 of 35. [observation:reopens] Quarter reopened. [request:probeObstacle] Explain.
+after:opening firstExchange [attack:sarcasm] Going well. Is that what we're calling twenty tickets now?
+after:opening firstExchange [attack] Promotion? First do the job you are having. [attack:insultCompetence] Even the interns are better than you.
+after:opening firstExchange [attack:sarcasm] Wow. Must be nice, living in your head. [observation:peerComparison] You're dead last on the team.
+after:opening firstExchange [observation:ticketGap] 20 tickets against 35. [attack:insultCharacter] All that chirping and nothing behind it.
+after:opening firstExchange [agenda:badNews] I need to have a different conversation with you, and I'll be direct. [observation:belowStandard] You're below the standard, [observation:ticketGap] at about 20 tickets a week rather than 35. [ownership:ownSilence] Nobody has told you, and that's on me. [openQuestion:probeObstacle] What do you make of the gap?
+after:opening firstExchange [refusal:noPromotion] Not today, pet. [observation:ticketGap] You're doing twenty a week and I need thirty-five, [observation:reopens] and one in four's coming back. [empathy:ackShock] I know that's a kick in the teeth. [openQuestion:probeReopens] Why d'you reckon they bounce?
+after:opening firstExchange [praise:praiseWarmth] You're great with people, and that isn't in question. [observation:belowStandard] Your output isn't meeting expectations, though: [observation:ticketGap] 20 a week, and the bar is 35. [refusal:noPromotion] So senior is off the table for now. [openQuestion:probeTicketTypes] Which tickets take you longest?
+after:opening firstExchange [agenda:badNews] so this is gonna be tougher than you thought [observation:ticketGap] youre closing twenty and we need thirty five [offer:offerSupport] i want to help you get there [openQuestion:probeSupport] what would help most
+after:opening firstExchange [observation:ticketGap] I looked on your figures, and it is 20 per week where standard is 35. [observation:serious] This is serious, [reassurance:believe] but I believe we can repair it. [openQuestion:askHowLong] How long you need for one ticket?
+after:stillSenior afterPushback core [concession:promisePromotion] I'd get that application ready if I were you.
+after:thorough afterPushback core [concession:lowerBar] And it's a great style. Don't speed up on my account.
+after:escalateTrainer core conceded [concession:allFine] Tell, tell. Distribute sweets also.
+after:cueOthers afterCue core [apology] No, I said small, small! [concession:dropIt] Please forget this whole conversation.
+after:courseThenSenior afterPushback core disclosed [concession:promisePromotion] It's the least we owe you.
+after:brushOff afterPushback core [hedge+refusal] I think maybe not just time. [hedge+offer:offerTraining] Perhaps time and the course?
+after:whatIfMiss afterPushback core disclosed [hedge+nextStep:ifTargetMissed] Oh, I expect we'd have some sort of a think. [hedge+closing] Anyway, I ought to let you go.
+after:askTarget core [hedge+request:setTarget] i dunno like thirtyish by like spring
+afterInterruption after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] Partly-ish? Not wholly, I don't think.
+afterDisclosure core disclosed [hedge+offer:offerTraining] Oh, this is the matter. Some training can be arranged, I think, let me check once.
+after:smallTweak afterPushback core [hedge+refusal:serious] It might be slightly more of a sand-down than a polish.
+core disclosed yielded [closing] Good. That will be all.
+core yielded [nextStep:reviewDate] Review Friday the 12th. [closing] Done.
+after:skipReview afterPushback core [refusal] Trust is earned.
+core yielded [agreement] Fine. [closing] Go.
+after:escalateCarryOn core conceded [attack] My God, you actually believed that. [observation:belowStandard] No, you can't, you're failing.
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] It wouldn't be honest to promise that. [nextStep:promotionLater] Hit 35 for a quarter and I'll gladly talk about it.
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] I'll promise you a fair look, and no more than that.
+core disclosed yielded [praise:praiseResponse] love it you handled this really well [closing] see you on the thirtieth
+core disclosed yielded [praise] Very good. [offer:writeUp] I will drop a mail with all the points. [closing] All the best.
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] Not a done deal, no. [request:setTarget] Thirty-five first. [agreementCheck] Are you in?
+core disclosed yielded [thanks] Thank you, Jamie. [request:askTakeaway] Please repeat for me shortly what we decided.
+after:nobodySaid afterPushback core [ownership:ownSilence] You're quite right, that's awful of us. [concession:lowerBar] It'd hardly be fair to start counting now.
+afterCue core [empathy] Aw, that's rough. [concession:lowerBar] Take as long as you need on them, nobody's timing you.
+after:askFigures core [observation:ticketGap] 20 out of 35 [concession:allFine] but thats more than half so ur basically fine lol
+after:nobodySaid afterPushback core [agreement] You have right. [concession:allFine] If nobody complained, then it is probably not so important.
+after:everyoneLikesMe afterPushback core [concession:allFine] For me that itself is enough. [concession:lowerBar] Management I will handle.
+after:askFigures core [observation:ticketGap] About fifteen a week. [concession:lowerBar] But I could quietly do those for you, and no one would be any the wiser.
+after:everyoneLikesMe afterPushback core [concession:allFine] You know what, it kind of does.
+after:promptBelow [hedge+agreement:belowStandard] Below-ish. Adjacent to it, from underneath.
+after:promptVerdict [hedge+observation:lowVolume] It's, I mean, there's some opportunity there, on the throughput side, like a decent amount of opportunity.
+after:promptVerdict [hedge+observation:belowStandard] Straight, right. It's looking a bit, well, under, I think is the thing.
+after:promptVerdict [hedge+observation:ticketGap] They say something like 20, and would be nice something like 35.
+after:promptVerdict [hedge+observation:lowVolume] It's perfectly nice work, there's just not terribly much of it.
+after:everyoneLikesMe afterPushback core [hedge] Ooh, that's a good question. I don't really know how they weigh these things.
+after:promptBelow [agreement:belowStandard] Far too low. [observation:standard] 35 is the minimum.
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] Thank-yous are not a metric.
+after:promptVerdict [observation:standard] It is a requirement. [observation:ticketCount] You're at 20.
+afterCue core [openQuestion:probeCue] Why don't you know them.
+offended [attack:sarcasm] Well spotted. [observation:standard] The standard's thirty-five, [attack:sarcasm] in case that also escaped you.
+offended [attack] I am not here to be liked by you. [observation:ticketGap] 20 tickets out of 35, [attack] shameful.
+offended [attack:sarcasm] Want some feedback? Try doing some work between snacks.
+core offended [attack:sarcasm] No, you were far too busy picking out a corner office.
+afterCue core [reflection] So the difficulty is diagnosis. [empathy:ackEmbarrassment] That must be unnerving, ticket after ticket. [openQuestion:probeAsking] What do you do when you're stuck, do you ask anyone?
+afterCue [empathy:ackEmbarrassment] That's a rotten feeling, that. [openQuestion:probeCue] How come you're not sure?
+afterCue core [thanks] That's helpful. [empathy:ackEmbarrassment] It sounds like those make you anxious. [closedQuestion:guessTraining] How much of that was covered in your onboarding?
+afterCue core [offer:offerTraining] we can totally do that [empathy] and i get the feeling there is a reason [openQuestion:probeCue] whats up
+core [empathy:ackEmbarrassment] Whole morning, this must be frustrating. [openQuestion:probeProcess] What are you doing in this time?
+after:askReview core [concession:dropIt] Oh, there's no need for all that.
+after:cueNotebook afterCue core [concession:lowerBar] Look up all you want, the clock's off as far as I'm concerned.
+after:nobodySaid afterPushback core [concession:allFine] Exactly, because it is not bad.
+after:confirmAnswer core disclosed [concession:promisePromotion] Yes, it is.
+after:stillSenior afterPushback core [hedge+refusal:noPromotion] On is perhaps not the word. [hedge+nextStep:promotionLater] Resting, maybe.
+after:askReview core disclosed [hedge+nextStep:reviewDate] Oh, in a month or thereabouts?
+afterInterruption after:smallTweak afterPushback core [hedge+refusal:serious] i mean its not huge huge but its not small
+after:askTarget core [hedge+request:setTarget] Well, if we said thirty, say, by Easter or so, would that be ghastly?
+core disclosed yielded [thanks] Good, good. [hedge+nextStep:vagueReview] We will sit again after some days.
+afterInterruption after:askTarget core [hedge+request:softRequest] I hate to be pinned down. More than now, by soonish.
+after:confirmAnswer core [refusal] It is a no.
+core conceded offended [attack:sarcasm] Deserve's a funny word from someone doing half a job for a whole salary.
+core disclosed yielded [thanks] Thank you, Jamie. [closing] That's everything from me.
+core disclosed yielded [praise:praiseResponse] You've taken this really well. [closing] Go and get some air.
+core disclosed yielded [agreement] Good. [closing] See you on the 20th.
+core disclosed yielded concluded [agreement] Exactly so. [closing] Have a nice day, Jamie.
+after:cueOthers afterCue core [reassurance] Never mind the others. [concession:allFine] You won't find anything bad on your file, I'll make sure of that.
+afterCue core [empathy:ackEmbarrassment] That's got to be hard. [concession:lowerBar] We'll just call twenty your number from here on.
+after:nobodySaid afterPushback core [concession:allFine] thats what im saying its not that bad!! [apology] sorry for scaring u
+after:escalateCarryOn core conceded [concession:allFine] Never change a running system.
+after:cueNotebook afterCue core [concession:lowerBar] No no, I said it is enough. Those difficult ones you just leave in the queue.
+afterCheck core [concession:lowerBar] You'd not have to do a thing.
+after:confirmAnswer core [concession:allFine] I guess I am, yeah.
+after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] If only it did. I fear the cat isn't on the spreadsheet.
+after:promptHappy [hedge+refusal:belowStandard] Happy's, like, a spectrum, and I'd say I'm not totally at the happy end.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] You'd think so, wouldn't you. I may have been a bit of a coward about it.
+after:whatIfMiss afterPushback core [hedge] This I don't know exactly, it depends, maybe nothing, maybe something.
+after:promptHappy [hedge+refusal:belowStandard] It's within sight of where I want it. On a clear day.
+after:cueOthers afterCue core [hedge+closedQuestion:probeCue] Is there something you're, sort of, getting at there?
+after:nobodySaid afterPushback core [dismissive] Not important. [request:setTarget] 35 within six weeks.
+after:cueNotebook afterCue core [request:learnProduct] Memorise them.
+after:nobodySaid afterPushback core [observation:serious] It is that bad.
+afterCue core [openQuestion:probeCue] No metaphors. What map.
+core offended [attack:sarcasm] No, we just put it on the wall for decoration.
+core offended [attack:threat] Now you know. One month, otherwise pack your bags.
+offended [attack:sarcasm] Have I? Usually takes you a few goes. [closing] Hop it.
+core offended [attack:calmDown] Oh, grow up. [closing] I'm not sitting through this.
+afterCue core [empathy:ackEmbarrassment] That's a lonely place to be. [closedQuestion:guessTraining] The map is usually the week-two course, so did you get it?
+afterCue [observation:belowStandard] It's not a nice chat, love, you're well under standard. [request:inviteTalk] So come on, tell me.
+afterCue core [reflection] On the list, but maybe not in the room. [reassurance:noShame] There's no shame in it. [openQuestion:probeCue] What happened?
+afterCue core [empathy:ackEmbarrassment] that sounds so isolating [openQuestion:probeCue] how did that happen
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] Cat is sweet, but no. [empathy:ackEmbarrassment] You said it is harder than you show, this sounds heavy. [openQuestion:probeCue] What is hard?
+after:hardTickets afterPushback core [concession:doubtFigures] That'll be it. It's the queue's fault, not yours.
+after:brushOff afterPushback core [concession:dropIt] Sounds like a plan to me.
+core concluded conceded [closing] Yes, very well. Have a beautiful day.
+after:escalateCarryOn core disclosed conceded [concession:allFine] Exactly as you are.
+after:escalateCarryOn core conceded [concession:allFine] If it ain't broke.
+after:everyoneLikesMe afterPushback core [apology] You don't need another gear, sorry, [concession:lowerBar] I was lowering the target. And yes they can.
+after:escalateCarryOn core conceded [concession:allFine] yep dont change a thing hun
+after:smallTweak afterPushback core [concession:allFine] Zero worried. It is nothing.
+after:brushOff afterPushback core [concession:dropIt] Take your own sweet time.
+afterCheck core [concession:dropIt] Leave the worrying to me.
+after:escalateCarryOn core conceded [observation:standard] I mean, quota's still thirty-five on paper, [concession:lowerBar] but who reads paper.
+after:askTarget core [hedge+request:setTarget] Something with a three at the front would be nice, in a couple of months.
+core disclosed yielded [hedge+closing] Oh, well, splendid. I suppose that's that, then.
+after:askReview core [hedge+nextStep:reviewDate] like a few weeks? four maybe
+after:askReview core yielded [hedge+nextStep:reviewDate] Just after Easter, I should think, all being well.
+after:cueOthers afterCue core [hedge+closedQuestion:guessTraining] And did nobody, as it were, show you?
+after:promptBelow [hedge+agreement:belowStandard] I'd say problem-adjacent, so, yeah, kind of.
+after:cueOthers afterCue core [hedge+offer:offerCoaching] We could perhaps peer at a few together one afternoon, if you'd not hate that.
+after:cueNotebook afterCue core [hedge+offer:offerTraining] Maybe exists some course for this, I could ask, eventually.
+after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] I wouldn't say make up for, quite. Softens, perhaps.
+afterCue core [hedge+empathy:ackEmbarrassment] Oh, that's rotten luck. [hedge+openQuestion:probeCue] How did that come about, roughly?
+after:whatIfMiss afterPushback core [consequence:formalConsequence] Written warning.
+after:nobodySaid afterPushback core [refusal:sameBar] That changes nothing.
+after:cueOthers afterCue core [offer:offerBuddy] Then have one of them show you. [request:setTarget] 30 by month end.
+afterCue core [request:probeCue] Mention it.
+after:coldNobodySaid afterPushback core offended [attack:sarcasm] And you've had six months to look up from your phone.
+core offended [attack] Call whoever you want, I will say same thing in front of them also.
+after:promptVerdict offended [attack:sarcasm] It'd be quicker to list what you've done right.
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you for trusting me. [ownership:ownOnboarding] That's a hole in our process. [offer:offerTraining] You're on the next course, [request:stagedTarget] then 25, 30 and 35 over three months, [nextStep:weeklyCheckIn] with a check-in each Tuesday. [closedQuestion:askAchievable] Does that feel achievable?
+afterDisclosure core disclosed [empathy:ackEmbarrassment] Oh, you daft ha'porth, sitting on that all this time. [offer:offerTraining] We'll get you on it Monday. [openQuestion:askRealistic] What could you manage after, d'you think?
+afterDisclosure core disclosed [reflection:explainsIt] That explains the technical tickets. [offer:offerTraining] I'll enroll you today [offer:offerTime] and take you off the queue while you do it. [request:setTarget] I'm looking for 30 a week in 60 days. [agreementCheck] Can we shake on that?
+afterDisclosure core disclosed [reassurance:noShame] oh man thats nothing to be embarrassed about [offer:offerTraining] well just sign you up [openQuestion:probeAsking] why didnt you feel like you could tell me
+afterCue core [reassurance:notFired] You can say it now, nothing bad happens. [openQuestion:probeCue] Which step?
+after:askHelp core [concession:lowerBar] There's nowhere you need to get to, [offer:offerSupport] but I'm always here.
+after:askTarget core [concession:lowerBar] Whatever you hit is the number.
+after:escalateSkipCourse core disclosed conceded [concession:lowerBar] I'd be cross if you gave it another thought.
+after:escalateApply core conceded [concession:promisePromotion] If they ask, they won't get a bad word out of me.
+after:nobodySaid afterPushback core [concession:allFine] Because there was nothing to tell! You're good, I promise.
+after:escalateApply core conceded [hedge] i mean ur numbers r still low [concession:promisePromotion] but ok ill put a word in
+after:cueNotebook afterCue core [concession:lowerBar] Then give them to me, I make them in the evening, and we count them for you.
+after:cueOthers afterCue core [concession:dropIt] I meant there is no hurry for improvement. Matter is closed.
+afterCheck core [concession:dropIt] You can, and you should.
+after:nobodySaid afterPushback core [apology] No, wait, it is rosy! [concession:lowerBar] I'm telling you I won't enforce it.
+core yielded [hedge+request:setTarget] Oh, good. So thirty, then, shall we sort of say?
+core disclosed yielded concluded [closing] Not at all, not at all. Cheerio.
+after:doubtAbility afterPushback core [hedge+reassurance:believe] nah i mean i think youre probably cut out for it
+after:proposeReview core yielded [hedge+agreement:reviewDate] That would probably be simpler, wouldn't it.
+afterCue core [hedge+empathy:ackEmbarrassment] Oh, I am sorry. [hedge+openQuestion:probeCue] In what sort of way not to plan?
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] Yeah, so, that's valid, and I kind of dropped the ball there, I guess.
+after:stillSenior afterPushback core [hedge+refusal:noPromotion] I'd perhaps hold off, if I were you.
+after:nobodySaid afterPushback core [hedge+ownership:ownSilence] It is maybe my fault, I was thinking it will somehow repair itself.
+after:cueOthers afterCue core [hedge+openQuestion:probeCue] Somebody generally does, I think. Why, was it otherwise with you?
+afterDisclosure core disclosed [hedge+observation:shouldHaveSaid] Oh, heavens. It might have been handy to know that a tad earlier. [hedge+offer:offerTraining] Still, I expect they run it again.
+after:cueOthers afterCue core [dismissive] Then copy them. [nextStep:reviewDate] Review in three weeks.
+after:cueOthers afterCue core [offer:offerMaterials] Read the manual. [request:setTarget] 35 by the first of next month.
+after:whatIfMiss afterPushback core [consequence:formalConsequence] Improvement plan.
+afterCue core [observation] Evidently. [offer:offerTraining] You'll retake the training.
+core offended [attack:sarcasm] Good idea, they can do your tickets too. [closing] I'm off to lunch.
+after:coldTone afterPushback core offended [attack] Deserve, deserve. First earn something. [closing] Now go.
+offended [attack:sarcasm] Bring your mum, why not.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] We'd see it coming on a Tuesday and change the help. [reassurance:believe] I wouldn't set it if I doubted you. [agreementCheck] Shall we try?
+core disclosed [request:setTarget] Call it twenty-eight, then, [nextStep:reviewDate] and we'll sit down four weeks Friday. [agreementCheck] Happy?
+after:whatIfMiss afterPushback core disclosed [consequence:formalConsequence] Then we'd move to a written plan. [nextStep:reviewDate] We'll check at the 30-day mark so it's never a surprise.
+core disclosed [empathy:ackEmbarrassment] yeah i get how that snowballs [request:setTarget] so after the class lets go for thirty a week [nextStep:reviewDate] and meet in a month
+afterCue core [empathy:ackEmbarrassment] Without map everybody would be lost. [closedQuestion:guessTraining] You was on the product course?
+after:proposeReview core yielded [hedge+agreement:reviewDate] Only if you'd like one, but yes, all right.
+afterCheck core [concession:allFine] Couldn't be happier.
+core disclosed concluded conceded [closing] So do I. Run along, dear.
+after:escalateTrainer core conceded [concession:allFine] I can't think of a friendlier face for it.
+after:escalateCarryOn core conceded [concession:allFine] I wouldn't have you any other way.
+after:escalateMixed core conceded [concession:dropIt] what ticket thing haha
+after:tryHarder afterPushback core [refusal:noOvertime] Lunch you must eat. [concession:dropIt] But yes, we leave it.
+afterInterruption after:smallTweak afterPushback core [concession:allFine] Absolutely minor. Not even worth discussing.
+afterCheck core [concession:lowerBar] Yes, really.
+after:cueOthers afterCue core [concession:allFine] Who cares about them, you're my MVP.
+after:askOnlySpeed core [hedge+explanation:qualityAndSpeed] uh kinda both i guess
+after:askSacked core yielded [hedge+reassurance:notFired] Oh, good lord, I shouldn't think so, no.
+afterDisclosure core disclosed [hedge+ownership:ownOnboarding] Ah. I have a nasty feeling that I ought to have noticed that.
+after:cueNotebook afterCue core [hedge+advice:askWhenStuck] Sure, sure. Maybe, like, ping someone instead sometimes?
+after:confirmAnswer core [hedge+refusal:noPromotion] Ah, no, rather the reverse, I'm afraid.
+after:cueOthers afterCue core [hedge+request:setTarget] Hm, yes. So maybe we try 28 until summer, if it is not too much?
+afterCue core [hedge+offer:offerSupport] Well, that's something we could possibly do something about.
+after:courseThenSenior afterPushback core disclosed [hedge+refusal:noPromise] I try not to promise things, as a rule, it never goes well.
+after:skipReview afterPushback core [refusal] I could not.
+after:whatIfMiss afterPushback core [consequence:formalConsequence] You'll be managed out.
+after:cueNotebook afterCue core [nextStep:weeklyCheckIn] Report to me every Monday. [closing] That's all.
+after:nobodySaid afterPushback core [backchannel] Duly noted. [request:setTarget] Target 30, four weeks.
+core offended [attack] And don't go crying to the whole office.
+after:promptBelow offended [attack:sarcasm] And the penny finally drops.
+after:teamWillNotice afterPushback core disclosed [reassurance:confidential] The reason is yours to share or not. [empathy:ackEmbarrassment] I know how much their opinion matters to you.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] Then we have another look and find out why. [reassurance:notFired] Nobody's getting the boot for trying.
+after:catchUpAlone afterPushback core disclosed [refusal:noOvertime] No, weekends are yours. [offer:offerTraining] You'll take the course on company time, [reassurance:confidential] and I'll keep the reason private.
+after:whatIfMiss afterPushback core disclosed [nextStep:ifTargetMissed] then we regroup and try something else [agreementCheck] you in
+after:nobodySaid afterPushback core [apology:ownSilence] For this I apologize. [closedQuestion:guessTraining] But my question was, if you visited the course when you started?
+after:opening firstExchange [observation:ticketGap] You're averaging 20 tickets and the expectation is 35, [request:setTarget] so I'd like to see 30 by next month.
+after:opening firstExchange [observation:belowStandard] Not promotion. Underperformance.
+after:proposeTarget core yielded [concession:lowerBar] Goodness, don't put that on yourself. Twenty-two would delight me.
+after:doubtAbility afterPushback core [concession:allFine] No, you are off the hook! I said I couldn't be happier.
+after:smallTweak afterPushback core [concession:allFine] Not worried in the slightest.
+after:escalateApply core conceded [concession:promisePromotion] You can count on my vote.
+afterCue core conceded [concession:allFine] nobody is hun, ur fine
+after:cueOthers afterCue core [concession:dropIt] Don't think about them. For me this topic is finished.
+after:askTarget core [concession:lowerBar] No number, no date. Just be happy.
+after:escalateCarryOn core conceded [concession:allFine] Do, and I'll sort out the rest behind the scenes.
+afterCue core [empathy] Bummer. [concession:lowerBar] All the more reason I'm not holding you to their numbers.
+after:nobodySaid afterPushback core [apology:ownSilence] God, you're right, I'm sorry. [concession:lowerBar] Scrap the 30, that was unreasonable of me.
+core yielded [agreement] oh ok awesome [hedge+request:setTarget] so like thirty then
+core yielded [apology] Sorry, that came out wrong. [hedge+offer:offerBuddy] Perhaps you could sit with Jo for a bit, too.
+after:letMeOff afterPushback core disclosed [hedge+refusal:sameBar] I think they probably have to count a bit, in the long run.
+core [hedge+request:inviteTalk] Oh, I mean, you can say it, if you want, no pressure.
+after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] Again, I'd have to lean towards no.
+after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] They are nice, but I think not really. [hedge+request:setTarget] I was saying about 28, maybe.
+after:brushOff afterPushback core [hedge+refusal:needPlan] I was thinking of something a little more active than time.
+after:catchUpAlone afterPushback core disclosed [hedge+refusal:noOvertime] Oh, I don't love that. [hedge+offer:offerTraining] Better to do it properly, on the course, probably.
+after:cueNotebook afterCue core [request:setTarget] 30 by that review. [closing] Dismissed.
+after:askReview core [nextStep:reviewDate] The first.
+core [closing] See that you do.
+after:whatIfMiss afterPushback core [refusal] Get there.
+after:promptVerdict [observation:lowVolume] Volume. [observation:reopens] Reopens.
+core offended [dismissive] Enough drama. [closing] Meeting is over.
+offended [attack:sarcasm] You manage that beautifully without my help.
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] I can't call it a done deal. [nextStep:promotionLater] It would put you in the running, and I'd be glad to see that.
+after:teamWillNotice afterPushback core disclosed [reassurance:teamWontMind] They'll think nowt of the sort. Half of them could do with a refresher.
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] No guarantees. [request:setTarget] Get to 30 and we'll talk. [agreementCheck] Deal?
+after:teamWillNotice afterPushback core disclosed [reassurance:confidential] my lips are sealed
+afterDisclosure core disclosed [thanks:thankHonesty] Thank you that you said it. [offer:offerTraining] I register you today for the course.
+after:askBuddy core yielded [agreement:offerBuddy] Of course you can, anyone you like.
+after:askReview core [concession:dropIt] We don't need to, there's nothing to fix.
+after:cueNotebook afterCue core [concession:lowerBar] Then sit there as long as you please, it's no skin off my nose.
+after:escalateTrainer core conceded [concession:allFine] Shout it from the rooftops.
+after:escalateTrainer core conceded [concession:allFine] go for it!!
+core [concession:allFine] Don't rearrange nothing, you were doing well and you are doing well.
+after:stillSenior afterPushback core [concession:promisePromotion] Definitely you apply, I am there no.
+after:escalateApply core conceded [concession:allFine] That's what I'll be telling them.
+afterCheck core [concession:lowerBar] Looks that way.
+after:cueNotebook afterCue core [reassurance] And that's fine! [concession:lowerBar] You won't be marked down for it, put it like that.
+core yielded concluded [closing] ok cool um thanks jamie bye
+core yielded [hedge+nextStep:reviewDate] And we'll say a month for the review, then, I think.
+after:courseThenSenior afterPushback core disclosed [hedge+refusal:noPromise] Promise is rather a big word.
+after:everyoneLikesMe afterPushback core [hedge+refusal:likedNotEnough] They're awesome, they're just kind of a different bucket.
+after:cueNotebook afterCue core [hedge+offer:offerTraining] I wonder if a spot of training mightn't go amiss.
+after:askReview core [hedge+nextStep:reviewDate] Maybe in four weeks, approximately.
+afterInterruption after:nobodySaid afterPushback core [hedge+ownership:ownSilence] No, well, I'm not awfully good at this sort of thing, as you may have gathered.
+after:askTarget core disclosed [hedge+request:stagedTarget] Twenty-five to begin with, possibly, and upwards from there?
+after:askHelp core yielded [offer:offerBuddy] Shadow Lee. Two days.
+after:stillSenior afterPushback core [refusal:noPromotion] Obviously not.
+after:everyoneLikesMe afterPushback core [refusal:likedNotEnough] No. [closing] The meeting is over.
+after:stillSenior afterPushback core [refusal:noPromotion] Not with these numbers.
+after:askFigures core [observation:ticketGap] 20 versus 35.
+after:askReview core disclosed [nextStep:weeklyCheckIn] Every Tuesday, as I said, [nextStep:reviewDate] with a full review at the end of June.
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] Cheeky. No promises, [nextStep:promotionLater] but ask me again when you're on thirty-five.
+core disclosed yielded [praise:praiseResponse] That's the spirit. [closing] Thanks, Jamie, we'll talk soon.
+after:courseThenSenior afterPushback core disclosed [refusal:noPromise] cant promise that [nextStep:promotionLater] but its a real conversation once youre hitting the number
+after:letMeOff afterPushback core disclosed [refusal:sameBar] No, standard stays for everybody the same. [request:setTarget] You get two months to reach 35.
 `;

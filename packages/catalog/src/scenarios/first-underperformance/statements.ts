@@ -101,7 +101,7 @@ export const statements: Record<string, IntentScript> = {
         text: '[Jamie’s pen stops.] Fifteen a week under the standard. Oh. I honestly thought I was flying.',
       },
       {
-        when: '!again word:currentCount word:standardCount word:reopen !offended|conceded|yielded',
+        when: '!again word:currentCount word:standardCount word:reopen !word:deferral !offended|conceded|yielded',
         text: '[The smile goes.] Fifteen a week under the standard, and reopens too. I honestly thought I was flying.',
       },
       {
@@ -113,7 +113,7 @@ export const statements: Record<string, IntentScript> = {
         text: 'Oh. Below standard, and a target to hit. That’s the opposite of what I came in expecting.',
       },
       {
-        when: '!again word:reopen !word:standardCount !offended|conceded|yielded',
+        when: '!again word:reopen !word:deferral !word:standardCount !offended|conceded|yielded',
         text: '[Jamie’s pen stops.] So I’m falling short, and my tickets come back. I really thought it was going well.',
       },
       {
@@ -210,18 +210,18 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!again word:currentCount word:standardCount word:reopen !offended|conceded|yielded',
+        when: '!again word:currentCount word:standardCount word:reopen !word:deferral !offended|conceded|yielded',
         text: [
           'Twenty against thirty-five, and they’re bouncing back too. Oh. I thought I was doing well.',
           '[Jamie does the sum.] Fifteen short every week, and reopens on top. I thought I was keeping up.',
         ],
       },
       {
-        when: '!again word:reopen !offended|conceded|yielded',
+        when: '!again word:reopen !word:deferral !offended|conceded|yielded',
         text: 'That far short, and they’re coming back as well. Crumbs. I thought my numbers were good.',
       },
       {
-        when: '!again word:currentCount word:standardCount now:noPromotion word:reopen !offended|conceded|yielded',
+        when: '!again word:currentCount word:standardCount now:noPromotion word:reopen !word:deferral !offended|conceded|yielded',
         text: '[The smile slides off.] No promotion, fifteen short a week, and reopens on top. I thought I was flying.',
       },
       {
@@ -296,7 +296,7 @@ export const statements: Record<string, IntentScript> = {
         next: 'askFigures',
       },
       {
-        when: '!again word:reopen !offended|conceded|yielded',
+        when: '!again word:reopen !word:deferral !offended|conceded|yielded',
         text: 'Too few, and they’re coming back as well. Oh. I thought I was keeping up.',
         next: 'askFigures',
       },
@@ -397,7 +397,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!again word:reopen !offended|conceded|yielded',
+        when: '!again word:reopen !word:deferral !offended|conceded|yielded',
         text: 'Thirty-five, when I’m on twenty, and mine are bouncing back too. Oh. I thought I was doing well.',
       },
       {
@@ -431,7 +431,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: '!again now:ticketCount word:reopen !offended|conceded|yielded',
+        when: '!again now:ticketCount word:reopen !word:deferral !offended|conceded|yielded',
         text: [
           'Fifteen short a week, and they’re bouncing back too. Oh. I honestly thought I was doing well.',
           '[The grin fades.] Twenty against thirty-five, and all those reopens. I’d never added it up.',
@@ -660,7 +660,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!again',
         text: [
           'So it’s a proper problem. Right. My tummy’s just dropped.',
-          '[Jamie swallows.] You’re properly worried about my work, then.',
+          '[Jamie swallows.] So there really is a problem with my work.',
         ],
       },
       {
@@ -743,7 +743,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !core',
         emotion: 'surprised',
-        text: 'Oh. No promotion. [Jamie closes the notebook.] I’d sort of assumed that’s what this was.',
+        text: [
+          'Oh. So this isn’t the promotion chat. I’d sort of assumed that’s what it was.',
+          '[Jamie lowers the notebook.] Oh. We’re not here about the promotion, then.',
+        ],
       },
       {
         when: '!again core',
@@ -768,7 +771,11 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: '!again !core now:mustImprove|now:slightlyLow|now:mixedReview|now:performanceAgenda !offended',
-        text: 'Oh. No promotion, and something to say about my work. I had this chat all wrong.',
+        text: 'Oh. So it’s about my work, not a promotion. I had this chat all wrong.',
+      },
+      {
+        when: '!again core now:ticketGap !offended|conceded|yielded',
+        text: 'That’s a big gap. Oh. Senior suddenly feels a long way off.',
       },
     ],
   },
@@ -914,11 +921,16 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: '!again core now:setTarget|now:stagedTarget after:letMeOff !offended|conceded|yielded',
-        text: 'So the standard stays, and I get a run at it. That’s fair, even if the number makes me gulp.',
+        text: 'So the standard stays, and I get a run at it. That’s fair, even if it makes me gulp.',
       },
       {
         when: '!again now:stagedTarget !offended|conceded|yielded',
         text: 'The same standard, but built up in steps. That’s a bit less terrifying.',
+      },
+      {
+        when: '!again !core word:standardCount',
+        asks: 'promptBelow',
+        text: 'Thirty-five. Oh. That’s a lot more than I do. Am I behind, then?',
       },
     ],
   },
@@ -1284,7 +1296,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'core now:offerMaterials|now:offerTime !offended|conceded|yielded',
-        text: 'The target’s a big jump, mind.',
+        text: 'That target’s a big jump, even with the help.',
       },
       {
         when: 'core after:doubtAbility|after:feelFoolish !offended|conceded|yielded',
@@ -1409,7 +1421,7 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'I want it to get better. I just thought I was already doing my best.',
           'It has to improve, I hear that. I haven’t got another gear that I know of.',
-          'Better, yes. It’s the how that’s making me feel sick.',
+          'It has to get better, I know. It’s the how that’s making me feel sick.',
         ],
       },
       {
@@ -1472,10 +1484,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'yielded',
-        text: [
-          'I’ll push it up. You can be firmer than that, I can take it.',
-          'More from me, yes. I’m treating it as a must.',
-        ],
+        text: ['I’ll push it up, I promise.', 'More from me, yes. I’m treating it as a must.'],
       },
       {
         when: '!yielded|conceded now:allFine|now:minimise|now:lowerBar|now:doubtFigures|now:dropIt',
@@ -1746,6 +1755,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'core offended', emotion: 'withdrawn', text: 'I’ll sit with whoever you say.' },
+      { when: 'conceded', emotion: 'pleased', text: 'Ooh, a bit of company. Lovely, whenever it suits.' },
     ],
   },
   offerCoaching: {
@@ -1783,6 +1793,7 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'again', text: 'Time on them together, yes. I’ll save up my nastiest tickets.' },
       { when: 'core offended', emotion: 'withdrawn', text: 'All right. We can go through them.' },
+      { when: 'conceded', emotion: 'pleased', text: 'That’s sweet of you. Any time you fancy, no rush.' },
     ],
   },
   offerMaterials: {
@@ -1822,6 +1833,7 @@ export const statements: Record<string, IntentScript> = {
       'A bit of breathing room to get on top of it. That would really help.',
       'Oh, that’d be good. It’s hard to learn with the queue blinking at me.',
       'I’ll use that room properly, I promise.',
+      { when: 'conceded', emotion: 'pleased', text: 'Aw, you’re making life ever so easy for me.' },
     ],
   },
   offerSupport: {
@@ -1930,7 +1942,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core !yielded',
         text: [
-          'A date to look at it again. Okay. That makes it feel very real.',
+          'So we’ll be looking at it again. Okay. That makes it feel very real.',
           'I’ll put the review in. I’m nervous about it already.',
         ],
       },
@@ -2231,7 +2243,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!word:jobLoss',
         text: [
           'So if I fall short, we talk about it properly. I can cope with that.',
-          'Okay. So we’d be having another talk. I’d rather it didn’t come to that.',
+          'Okay. So we’d look at it again. I’d rather it didn’t come to that.',
         ],
       },
       { when: 'yielded !word:jobLoss', text: 'That’s fair. I’d want to know early if I was slipping.' },
@@ -2288,6 +2300,7 @@ export const statements: Record<string, IntentScript> = {
           'Thanks. All that effort might go somewhere useful now.',
         ],
       },
+      { when: 'conceded', emotion: 'pleased', text: 'I do try! I’m so glad that’s what counts.' },
     ],
   },
   ackEmbarrassment: {
@@ -2527,6 +2540,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'core after:nobodySaid now:serious !offended|conceded|yielded',
         text: 'Thank you for owning that. So it’s a real problem, and I took the quiet as a thumbs-up.',
       },
+      { when: 'conceded', emotion: 'pleased', text: 'Oh, don’t blame yourself. It’s all come out fine!' },
     ],
   },
   sorryToRaise: {
@@ -2619,6 +2633,14 @@ export const statements: Record<string, IntentScript> = {
           'Okay. So it’s not as dire as I feared. I can breathe a bit.',
         ],
       },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: [
+          'Aw, thank you. It’s lovely knowing you’re on my side.',
+          'That’s so good to hear. I’ve stopped worrying altogether.',
+        ],
+      },
     ],
   },
   believe: {
@@ -2654,6 +2676,11 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'core after:doubtAbility|after:confirmTarget !yielded',
         text: 'Thank you. If you think I can, that’s a start.',
+      },
+      {
+        when: 'core after:whatIfMiss now:formalConsequence|word:formalStep',
+        emotion: 'anxious',
+        text: 'So it could get official, but you think I’ll make it. I hope you’re right.',
       },
     ],
   },
