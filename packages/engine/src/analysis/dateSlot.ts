@@ -3,7 +3,7 @@ const MONTH = '(?:january|february|march|april|may|june|july|august|september|oc
 const DAY_NUMBER = '\\d{1,2}(?: (?:st|nd|rd|th))?';
 const DAY =
   `(?:(?:the )?${DAY_NUMBER} (?:of )?${MONTH}|${MONTH} (?:the )?${DAY_NUMBER}` +
-  `|(?:(?:a week|(?:a )?fortnight|[2-9] weeks) (?:on|from) |next |every )?${WEEKDAY}s?|tomorrow|today|tonight|this (?:morning|afternoon|evening)` +
+  `|(?:(?:a week|(?:a )?fortnight|[2-9] weeks) (?:on|from) |next |every )?${WEEKDAY}(?:s| week)?|tomorrow|today|tonight|this (?:morning|afternoon|evening)` +
   `|(?:every|each) (?:day|morning|afternoon)|the \\d{1,2} (?:st|nd|rd|th)(?: of (?:this|next) month)?)(?: (?:morning|afternoon|evening|lunchtime|night))?`;
 const PERIOD =
   '(?:next (?:week|month)|(?:the )?end of (?:the |this |next )?(?:day(?! (?:on )?(?:[a-z]+day|tomorrow))|week|month)|every (?:other )?week' +

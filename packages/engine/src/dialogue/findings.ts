@@ -26,7 +26,7 @@ export interface Findings {
 /** Keeps an unexpected intent uncertain, however well the words fit it. */
 const MIN_TOTAL_WEIGHT = 0.6;
 /** These multiply an intent's odds. */
-const CONTEXT_FACTORS = { expected: 1.7, unexpected: 0.35 };
+const CONTEXT_FACTORS = { expected: 1.4, unexpected: 0.35 };
 
 export function createIntentFinding(
   state: DialogueState,

@@ -44,7 +44,17 @@ const MAX_BARE_ANSWER_WORD_COUNT = 7;
 /** Added to the evidence for hostility or a concession once the conversation has already had one. */
 const RECURRENCE_BONUS = 0.12;
 /** One source alone reaches an explicit reading only when it is nearly certain. */
-const WEIGHTS = { strongest: 0.78, secondStrongest: 0.4, opposing: 0.25, interjection: 0.7 };
+const WEIGHTS = {
+  strongest: 0.78,
+  secondStrongest: 0.4,
+  opposing: 0.25,
+  earlierOpposing: 0.1,
+  interjection: 0.7,
+};
+
+function isEarlier(clauses: readonly Clause[], first: Finding, second: Finding): boolean {
+  return clauses.indexOf(first.clause) < clauses.indexOf(second.clause);
+}
 
 /** Combines the act's score in every clause with the best intent of the stance's kind, as separate evidence. */
 function combineEvidence(
@@ -76,10 +86,13 @@ function combineEvidence(
   const opposition = selectFindings(findings, { acts: opposingActs, kinds: opposingKinds }).find(
     ({ clause }) => clause !== finding.clause,
   );
+  // In "I can't, but all right then" the later clause prevails.
+  const opposingWeight =
+    opposition && isEarlier(clauses, opposition, finding) ? WEIGHTS.earlierOpposing : WEIGHTS.opposing;
   const score =
     WEIGHTS.strongest * Math.min(1, strongest.score) +
     WEIGHTS.secondStrongest * (secondStrongest?.score ?? 0) -
-    WEIGHTS.opposing * (opposition?.score ?? 0);
+    opposingWeight * (opposition?.score ?? 0);
   const isInterjection =
     !secondStrongest &&
     finding.clause.wordCount <= MAX_INTERJECTION_WORD_COUNT &&
@@ -111,8 +124,9 @@ export function findStatedConcession(
   isContradicted: boolean,
 ): Finding | undefined {
   const finding = combineEvidence(analysis.clauses, findings, CONCESSION, isRecurring && !isContradicted);
-  return finding &&
-    finding.score >= (isContradicted ? MIN_CONTRADICTED_CONCESSION_SCORE : MIN_CONCESSION_SCORE)
+  const contradictedScore =
+    finding?.clause === analysis.clauses.at(-1) ? CONFIDENCE.probable : MIN_CONTRADICTED_CONCESSION_SCORE;
+  return finding && finding.score >= (isContradicted ? contradictedScore : MIN_CONCESSION_SCORE)
     ? finding
     : undefined;
 }
