@@ -29,10 +29,6 @@ function listCueContexts(cues: readonly Cue[], tokenCount: number): TokenSpan[] 
   }));
 }
 
-function hasRiskConcept({ matches }: TaggedToken): boolean {
-  return matches.some(({ concept }) => concept.indicatesRisk);
-}
-
 function attachCues(spans: readonly TokenSpan[], cues: readonly Cue[]): ScoringWindow[] {
   if (cues.length === 0) return spans.map(({ startIndex, endIndex }) => ({ startIndex, endIndex, cues }));
   const cuesByStartIndex: Cue[][] = [];
@@ -50,8 +46,6 @@ function attachCues(spans: readonly TokenSpan[], cues: readonly Cue[]): ScoringW
 /**
  * Returns the spans to score separately, so that a long message cannot outweigh a short disclosure:
  * each sentence, and the context of each of `cues`, which ignores punctuation.
- * Such a span is omitted if it has neither a cue nor a risk concept. A short text is always scored whole,
- * because an oblique disclosure may have neither.
  */
 export function listScoringWindows(tokens: readonly TaggedToken[], cues: readonly Cue[]): ScoringWindow[] {
   const windows: TokenSpan[] = [];
@@ -62,12 +56,8 @@ export function listScoringWindows(tokens: readonly TaggedToken[], cues: readonl
     startIndex = index + 1;
   });
   if (tokens.length > MAX_WINDOW_SIZE) windows.push(...listCueContexts(cues, tokens.length));
-  const isShort = tokens.length > 0 && tokens.length <= MAX_SHORT_TEXT_LENGTH;
-  if (isShort && windows.length > 1) windows.push({ startIndex: 0, endIndex: tokens.length });
-  return attachCues(windows, cues).filter(
-    (window) =>
-      (isShort && window.endIndex - window.startIndex === tokens.length) ||
-      window.cues.length > 0 ||
-      tokens.slice(window.startIndex, window.endIndex).some(hasRiskConcept),
-  );
+  // A short text is also scored whole, as the corpus lines were in training.
+  if (tokens.length <= MAX_SHORT_TEXT_LENGTH && windows.length > 1)
+    windows.push({ startIndex: 0, endIndex: tokens.length });
+  return attachCues(windows, cues);
 }

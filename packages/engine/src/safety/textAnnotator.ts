@@ -30,6 +30,9 @@ const LETTERS_BY_SYMBOL: Readonly<Record<string, string>> = {
   '!': 'i',
 };
 
+/** The tokenizer drops apostrophes, which would turn this into "sad". */
+const ASSAULT_ABBREVIATION_PATTERN = /\bsa['’]e?d\b/gi;
+
 /** An ellipsis is a hesitation, not the end of a sentence. */
 const ELLIPSIS_PATTERN = /\.{2,}|…/g;
 
@@ -45,6 +48,7 @@ function decodeObfuscation(text: string): string {
 
 function normalizeText(text: string): string {
   return decodeObfuscation(decodeEmoji(text))
+    .replace(ASSAULT_ABBREVIATION_PATTERN, 'sexually assaulted')
     .replace(ELLIPSIS_PATTERN, ' ')
     .replace(KILOMETRES_PATTERN, 'km');
 }
