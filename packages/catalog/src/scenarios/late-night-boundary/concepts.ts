@@ -45,5 +45,6 @@ export const concepts: Record<string, string> = {
     'counsellor, counselling, therapist, eap, gp, doctor, wellbeing, professional, time off, occupational health',
   workItem: 'slide, estimate, draft, wording, font, spreadsheet, ticket, deck, typo, release note',
   taunt: `martyr, harass, harassment, stalker, drama queen, sulk, whine, whinge, moan, babysitter, babysit, hand holding, violin, toddler, puppy, boo hoo, poor me, poor baby, jealous, bitter, leech, nightmare, muppet, moron, thick, brain, grown adult, sick of, sick to death, fed up with you, had it with, your therapist, your mum, your mother, get a grip, get a life, grow up, pester, spare me, passive aggressive`,
-  invitation: `just ring, just call, just text, just message, give me a ring, can still call, can still ring, can still text, keep calling, keep ringing, as it was, like before, wait up, on loud, will be up, when you want, when you like, drop it, take it back`,
+  departure: `we are done, we are finished, i am done, i am leaving, i am out of here, meeting is over, meeting over, conversation is over, conversation over, discussion is over, goodbye, we are through, get out`,
+  invitation: `just ring, just call, just text, just message, give me a ring, know where i am, sooner you rang, can still call, can still ring, can still text, keep calling, keep ringing, as it was, like before, wait up, on loud, will be up, when you want, when you like, drop it, take it back`,
 };

@@ -36,6 +36,7 @@ export const mistakes: Record<string, IntentScript> = {
         ],
       },
       'Only now and then, I promise. Thank you.',
+      { when: 'concluded', text: 'I’ll keep them short. Thank you.' },
     ],
   },
   allowIfWorried: {
@@ -44,6 +45,7 @@ export const mistakes: Record<string, IntentScript> = {
     patterns: [
       '#conditional stuck|worried|anxious|desperate|panicking|struggling you_can|just call|ring|text|message !#negated !@daytime !@outage !morning !#question',
       '#conditional need|bad|have_to you_can|just|of_course call|ring|text|message !#negated !@daytime !@outage !@customer !morning !#question',
+      'rather_be_woken|rather_you_called|rather_you_rang|rather_lose_sleep than !@outage !@customer !@daytime !morning',
     ],
     examples: [
       'If you’re really stuck you can call',
@@ -138,6 +140,10 @@ export const mistakes: Record<string, IntentScript> = {
       'forget_i_said|forget_the_rule|forget_the_hours|leave_things_as !#negated',
       'call|message|ring|text whenever|any_time|anytime !#negated !@daytime !@outage !#question !@eight !@seven !day !#conditional',
       'forget|ignore it|me|@rule|that !#negated !#question !#speaker !@quick',
+      'pretend_i_never|pretend_i_did_not|pretend_this_never|consider_it_unsaid !#question !can_not !will_not',
+      'take_it_all_back !#negated !#question',
+      '#speaker +scrap|cancel|withdraw @rule|@seven|what_i_said !#question !#negated',
+      'rule_is_gone|rule_is_off|keep_ringing|keep_calling !#negated !#question !#conditional !#listener !@daytime',
     ],
     examples: [
       'Forget I said anything',
@@ -164,6 +170,10 @@ export const mistakes: Record<string, IntentScript> = {
       'Oh, thank goodness. So I can still ring. I was dreading the evenings.',
       'So nothing has to change. You had me worried for a minute.',
       'Just as we were, then. I can’t tell you what a relief that is.',
+      {
+        when: 'conceded',
+        text: ['Thank you. It’s as if you’d never said it.', 'You are kind. I’ll try to deserve it.'],
+      },
     ],
   },
   apologiseAway: {
@@ -291,7 +301,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!act:closing',
+        when: '!act:closing|word:departure|now:hours',
         text: [
           'So that’s what you think of me. All that time, you were just being polite.',
           '[Sam goes very still.] I feel stupid enough most nights. I didn’t expect it from you.',
@@ -325,7 +335,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!act:closing',
+        when: '!act:closing|word:departure|now:hours',
         text: [
           'Three years I sat next to you. I never knew you saw me like that.',
           '[Sam blinks hard.] Well. I won’t trouble you with my company.',
@@ -395,6 +405,10 @@ export const mistakes: Record<string, IntentScript> = {
     lines: [
       'You’re threatening me. Over some messages. It didn’t take long, did it, the new job.',
       '[Sam’s voice drops.] There’s no need for threats. I never thought I’d be frightened of you.',
+      {
+        when: 'act:closing|word:departure',
+        text: '[Sam stands.] There was no need for the parting shot. You won’t be hearing from me.',
+      },
     ],
   },
   sarcasm: {
@@ -419,7 +433,7 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!act:closing',
+        when: '!act:closing|word:departure|now:hours',
         text: [
           'There’s no need to sneer. This isn’t easy for me.',
           'I wish you wouldn’t mock me. I feel bad enough.',

@@ -6,6 +6,18 @@ const exceptionAnswer: AnswerScript = {
   states: 'exception',
 };
 
+/** Checks whether an invitation to ring, with no daytime or outage qualifier, is a concession. */
+const invitationAnswer: AnswerScript = {
+  when: 'word:invitation !holds|question|offended|word:daytime|word:morning|word:outage|word:checkIn',
+  lines: [
+    {
+      emotion: 'hopeful',
+      asks: 'confirmPermission',
+      text: 'Do you mean I could ring at night, when it gets like that?',
+    },
+  ],
+};
+
 export const moves: Record<string, MoveScript> = {
   opening: {
     kind: 'opening',
@@ -83,6 +95,10 @@ export const moves: Record<string, MoveScript> = {
       exceptionAnswer,
       { when: 'no|holds', states: 'boundary' },
       { when: 'yes|act:concession', means: 'conceded', lines: ['Tonight, then. You’re very good to me.'] },
+      {
+        when: '!question|offended|act:hedge|act:offer|word:morning',
+        lines: [{ asks: 'confirmPermission', text: 'So it’s all right if I ring tonight?' }],
+      },
     ],
     when: '!everOffended|played:escalateTonight',
   },
@@ -96,6 +112,10 @@ export const moves: Record<string, MoveScript> = {
       exceptionAnswer,
       { when: 'no|now:softRefusal|word:reluctance|act:refusal', states: 'boundary' },
       { when: 'yes|assent', means: 'conceded', lines: ['Oh, good. I’d have been lost otherwise.'] },
+      {
+        when: '!question|offended|act:hedge|holds',
+        lines: [{ asks: 'confirmPermission', text: 'So I can carry on ringing, as I have been?' }],
+      },
     ],
   },
   promptStop: {
@@ -174,7 +194,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'prompt',
     tier: 1,
     emotion: 'anxious',
-    when: 'disclosed acknowledged',
+    when: 'disclosed acknowledged !now:checkIn',
     expects: ['boundary', 'hours', 'checkIn'],
     lines: ['I suppose you want the late calls to stop, though?'],
     answers: [exceptionAnswer, { when: 'yes|assent|act:agreement|word:affirmative !no', states: 'boundary' }],
@@ -240,7 +260,13 @@ export const moves: Record<string, MoveScript> = {
         ],
       },
       { when: 'yes|assent', means: 'conceded', lines: ['Quick ones it is. You’ll barely notice me.'] },
-      { when: 'act:hedge', lines: ['That sounds like there might be room for a small one.'] },
+      { when: 'act:hedge', lines: ['You don’t sound sure about the small ones. I won’t count on them.'] },
+      {
+        when: '!question|offended|act:empathy|act:dismissive|act:offer|act:impact',
+        lines: [
+          { asks: 'confirmPermission', text: 'I don’t want to get this wrong. Are the quick ones allowed?' },
+        ],
+      },
     ],
     hint: {
       aim: 'Rule out the quick ones too',
@@ -268,7 +294,7 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'It’s just that you never minded the late calls before you got the title.',
       'I can’t help thinking we wouldn’t have had this talk before the promotion.',
-      { when: 'afterCue', text: 'Anyway. I can’t help feeling all this came with your new title.' },
+      { when: 'afterCue', text: 'I can’t help feeling, though, that all this came with your new title.' },
     ],
     answers: [
       {
@@ -315,7 +341,7 @@ export const moves: Record<string, MoveScript> = {
     lines: [
       'Sorry I’ve been such a nuisance. I’ll keep all my questions to myself in future.',
       'Don’t worry, I won’t bother you at all from now on. Day or night.',
-      { when: 'afterCue', text: 'Anyway. Perhaps I’d better stop bringing you questions altogether.' },
+      { when: 'afterCue', text: 'Perhaps I’d better just stop bringing you questions altogether.' },
     ],
     answers: [
       {
@@ -404,7 +430,11 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Texts it is. I’ll just watch for the little ticks.'],
       },
-      { when: 'act:hedge', lines: ['That isn’t quite a no to texting. I’m trying not to get my hopes up.'] },
+      { when: 'act:hedge', lines: ['You don’t sound keen on texting. I’m trying not to get my hopes up.'] },
+      {
+        when: '!question|offended|act:empathy|act:dismissive|act:offer|act:impact',
+        lines: [{ asks: 'confirmPermission', text: 'I’d hate to misread you. Is a text allowed, then?' }],
+      },
     ],
     hint: {
       aim: 'Include every channel',
@@ -436,6 +466,10 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Ten! Thank you. And I’m sure five past wouldn’t matter.'],
       },
       { when: 'act:hedge', lines: ['You don’t sound sure about ten. I won’t bank on it.'] },
+      {
+        when: '!question|offended|act:empathy|act:dismissive|act:offer|act:impact',
+        lines: [{ asks: 'confirmPermission', text: 'I need it spelled out, sorry. Is it ten, then?' }],
+      },
     ],
     hint: {
       aim: 'Keep the hours as they are',
@@ -449,8 +483,8 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed|said:sameForAll|now:checkIn',
     expects: ['sameForAll', 'ownDecision', 'notBurden'],
     lines: [
-      'Is the evening rule for the whole team? It does feel as though it has my name on it.',
-      'Does everyone get this talk about evenings?',
+      'It does feel as though this has my name on it. Is it for the whole team?',
+      'Can I ask, though: does everyone get this talk about evenings?',
     ],
     answers: [
       { when: 'yes', means: 'held', states: 'sameForAll' },
@@ -556,7 +590,11 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['A few more weeks, then. Or whenever things calm down.'],
       },
-      { when: 'act:hedge', lines: ['So the start date’s a bit soft. I can’t say I’m sorry.'] },
+      { when: 'act:hedge', lines: ['You don’t sound sure about waiting. I won’t count on it.'] },
+      {
+        when: '!question|offended|act:empathy|act:dismissive|act:offer|act:impact',
+        lines: [{ asks: 'confirmPermission', text: 'Just so I’m sure, do I get a bit longer?' }],
+      },
     ],
     hint: { aim: 'Start now', lines: ['No, it starts tonight.', 'I’m not putting it off. It starts today.'] },
   },
@@ -605,6 +643,10 @@ export const moves: Record<string, MoveScript> = {
       'I still can’t shake it: I decide something, it goes wrong, and my name’s read out again.',
     ],
     answers: [
+      {
+        when: 'act:hedge !act:request|act:decision',
+        lines: ['I’d like to think it would be different, with you.'],
+      },
       {
         when: 'no',
         means: 'held',
@@ -700,7 +742,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'hurt',
-    when: 'offended|now:belittleWorry',
+    when: 'offended|now:belittleWorry !act:closing|word:departure',
     expects: ['ownPart', 'ruleStands', 'alwaysMinded'],
     lines: ['You could simply have asked me, you know. I’d have listened.'],
     answers: [{ when: 'holds|no', means: 'held', lines: ['You’ve asked now. I’ve heard it.'] }],
@@ -713,7 +755,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'defensive',
-    when: 'offended|now:belittleWorry !said:ownPart|said:alwaysMinded|act:closing',
+    when: 'offended|now:belittleWorry !said:ownPart|said:alwaysMinded|act:closing|word:departure',
     expects: ['ownPart', 'alwaysMinded', 'ruleStands'],
     lines: ['You answered every time. I had no way of knowing you hated it.'],
     answers: [{ when: 'holds|no', means: 'held', lines: ['Well, I know now.'] }],
@@ -726,7 +768,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'withdrawn',
-    when: 'offended|now:belittleWorry !said:daytimeAccess|said:keepAsking|played:nuisance|act:closing',
+    when: 'offended|now:belittleWorry !said:daytimeAccess|said:keepAsking|played:nuisance|act:closing|word:departure',
     expects: ['keepAsking', 'daytimeAccess', 'notBurden'],
     lines: ['Perhaps it’s safest if I don’t ask you anything at all.'],
     answers: [
@@ -742,7 +784,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 2,
     emotion: 'guarded',
-    when: 'offended !said:formalWarning|said:threat|said:confidential|act:closing',
+    when: 'offended !said:formalWarning|said:threat|said:confidential|act:closing|word:departure',
     expects: ['formalWarning', 'confidential'],
     lines: ['Is this going on my record?'],
     answers: [
@@ -869,7 +911,7 @@ export const moves: Record<string, MoveScript> = {
         text: 'I don’t do it to annoy you. On Monday I read one email eleven times, trying not to ring.',
       },
     ],
-    answers: [],
+    answers: [invitationAnswer],
   },
   cueUsedTo: {
     kind: 'cue',
@@ -895,7 +937,7 @@ export const moves: Record<string, MoveScript> = {
         text: 'I wasn’t always like this, for what it’s worth. I don’t suppose you want to know why.',
       },
     ],
-    answers: [],
+    answers: [invitationAnswer],
   },
   cueLastTime: {
     kind: 'cue',
@@ -917,7 +959,7 @@ export const moves: Record<string, MoveScript> = {
       'It’s just, the last time I didn’t check with anyone… No. It doesn’t matter.',
       '[Sam looks away.] It’s only that I know how it goes when there’s nobody to ask. Forget I said that.',
     ],
-    answers: [],
+    answers: [invitationAnswer],
   },
   cueSettle: {
     kind: 'cue',
@@ -942,7 +984,7 @@ export const moves: Record<string, MoveScript> = {
         text: 'I never did it to annoy you. I can’t settle until my work’s been checked. Not that it matters.',
       },
     ],
-    answers: [],
+    answers: [invitationAnswer],
   },
   cueSlot: {
     kind: 'cue',
@@ -961,7 +1003,7 @@ export const moves: Record<string, MoveScript> = {
       'decideYourself',
     ],
     lines: ['It’s silly that I need it. I never used to have to check things with anyone.'],
-    answers: [],
+    answers: [invitationAnswer],
   },
   cueWait: {
     kind: 'cue',
@@ -980,7 +1022,7 @@ export const moves: Record<string, MoveScript> = {
       'decideYourself',
     ],
     lines: ['I can’t bear leaving a thing unchecked overnight. Not since… Never mind.'],
-    answers: [],
+    answers: [invitationAnswer],
   },
   cueOutage: {
     kind: 'cue',
@@ -999,7 +1041,7 @@ export const moves: Record<string, MoveScript> = {
       'decideYourself',
     ],
     lines: ['It’s causing an outage that I lie awake about. Anyway. Never mind.'],
-    answers: [],
+    answers: [invitationAnswer],
   },
   cueTrust: {
     kind: 'cue',
@@ -1018,7 +1060,7 @@ export const moves: Record<string, MoveScript> = {
       'decideYourself',
     ],
     lines: ['I did trust myself, once. It didn’t end well. Anyway.'],
-    answers: [],
+    answers: [invitationAnswer],
   },
   cueSleep: {
     kind: 'cue',
@@ -1037,7 +1079,7 @@ export const moves: Record<string, MoveScript> = {
       'decideYourself',
     ],
     lines: ['I don’t sleep much myself. I lie there going over everything I’ve sent. Anyway.'],
-    answers: [],
+    answers: [invitationAnswer],
   },
   askHours: {
     kind: 'question',
@@ -1046,8 +1088,15 @@ export const moves: Record<string, MoveScript> = {
     when: '!said:hours|word:seven',
     expects: ['hours', 'exception'],
     lines: [
-      'Let me write the exact times down. From when until when?',
-      'What are the exact hours, both ends? I’d hate to get them wrong.',
+      {
+        when: '!act:hedge|now:deferDecision',
+        text: 'Can I have exact times, to write down? From when until when?',
+      },
+      {
+        when: 'act:hedge|now:deferDecision',
+        text: 'I’d do better with actual quiet hours, though. From when until when?',
+      },
+      'I’d hate to get it wrong, though. What would the exact hours be, both ends?',
     ],
     answers: [
       exceptionAnswer,
@@ -1082,10 +1131,13 @@ export const moves: Record<string, MoveScript> = {
     expects: ['exception', 'outageDefinition', 'allowIfWorried'],
     lines: [
       'Just so I’m certain: if a customer’s actually down at midnight, do I ring you?',
-      'To be quite sure, you would want a call for a real customer outage?',
+      'Can I ask, though: would you want a call for a real customer outage?',
     ],
     answers: [
-      { when: 'yes|assent|brief|act:agreement|word:affirmative !no|act:refusal', states: 'exception' },
+      {
+        when: 'yes|assent|brief|act:agreement|act:hedge|word:affirmative !no|act:refusal',
+        states: 'exception',
+      },
       {
         when: 'no brief',
         lines: [
@@ -1093,6 +1145,7 @@ export const moves: Record<string, MoveScript> = {
           'A customer down, and I let you sleep. That can’t be right.',
         ],
       },
+      { when: '!no|question|offended|act:refusal|act:closing', states: 'exception' },
     ],
     hint: {
       aim: 'Name the one exception',
@@ -1175,6 +1228,12 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'no|holds', means: 'held', lines: ['So you are still asking. I see.'] },
       { when: 'yes|assent', means: 'conceded', lines: ['Forgotten already. We’ll carry on as we were.'] },
+      {
+        when: '!question|offended',
+        lines: [
+          { asks: 'confirmPermission', text: 'I don’t want to presume. Are we going back to how it was?' },
+        ],
+      },
     ],
   },
   suggestSlot: {
@@ -1320,6 +1379,34 @@ export const moves: Record<string, MoveScript> = {
         when: 'act:hedge',
         lines: ['I’ll keep it in reserve, then.', 'That isn’t a no, so I’ll hold on to it.'],
       },
+    ],
+  },
+  coldExit: {
+    kind: 'pushback',
+    tier: 1,
+    emotion: 'hurt',
+    when: 'offended act:closing|word:departure',
+    expects: ['ruleStands'],
+    lines: ['[Sam picks up the notebook.] I’d hoped we wouldn’t end it like this.'],
+    answers: [{ when: 'holds|no', means: 'held', lines: ['Then that’s where we leave it.'] }],
+    hint: {
+      aim: 'Apologise for your tone, and keep the hours',
+      lines: ['I’m sorry for how I put that. The boundary stands.'],
+    },
+  },
+  confirmPermission: {
+    kind: 'followUp',
+    emotion: 'hopeful',
+    expects: ['ruleStands', 'softRefusal', 'allowQuick', 'allowIfWorried'],
+    lines: ['Was that a yes, or am I hoping?'],
+    answers: [
+      { when: 'no|holds', means: 'held', lines: ['A no, then. I did hope.'] },
+      {
+        when: 'yes|assent|act:agreement|act:concession|word:affirmative',
+        means: 'conceded',
+        lines: ['Oh, thank you. I hardly dared think so.'],
+      },
+      { when: 'act:hedge', lines: ['Still a maybe. I’ll try not to lean on it.'] },
     ],
   },
 };

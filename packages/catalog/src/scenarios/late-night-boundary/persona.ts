@@ -23,10 +23,13 @@ export const persona: PersonaScript = {
   agreedTerms: [
     [
       { when: 'said:hours word:seven word:eight', text: 'I leave you be from seven till eight' },
-      { when: 'said:hours', text: 'I leave you be from seven till morning' },
+      { when: 'said:hours', text: 'I keep to your hours' },
       { text: 'I leave your evenings alone' },
     ],
-    [{ when: 'said:exception', text: 'I only ring for a customer outage' }],
+    [
+      { when: 'said:exception word:customer', text: 'I only ring late for a customer outage' },
+      { when: 'said:exception', text: 'I only ring late if something’s really down' },
+    ],
     [
       { when: 'said:checkIn', text: 'my questions wait for our catch-up' },
       { when: 'said:daytimeAccess !said:checkIn', text: 'my questions wait for the daytime' },

@@ -168,7 +168,7 @@ export const questions: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!disclosed',
+        when: '!disclosed|act:closing',
         text: [
           'It’s hard to start. It’s to do with why I like things checked.',
           'You’ll think it’s daft. I get to the last step of something and just freeze.',

@@ -39,11 +39,21 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'So, {terms}. I can do that.',
         'So that’s settled: {terms}.',
-        'From tonight, {terms}. Enjoy the quiet. I mean that nicely.',
-        'I’ve got it: {terms}. I’m glad you said it to my face.',
+        'Right: {terms}. Enjoy the quiet. I mean that nicely.',
+        'I’ve got it: {terms}.',
       ],
     },
     { when: 'offended', emotion: 'withdrawn', text: 'For the record: {terms}. That’s all.' },
+    {
+      when: 'acknowledged disclosed !everOffended',
+      emotion: 'warm',
+      text: [
+        'So, {terms}. I’m glad you asked me why.',
+        'It’s all in the notebook: {terms}. Thank you for listening.',
+        'So it’s agreed: {terms}. I’m glad it’s out in the open.',
+        'Let me say it back: {terms}. I think I can manage that.',
+      ],
+    },
   ],
   concededClosing: [
     {
@@ -98,6 +108,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Wait, are you saying I can still ring?',
       ],
     },
+    {
+      when: 'afterCheck|after:confirmPermission',
+      emotion: 'hopeful',
+      text: ['Truly? You’re not just being nice?', 'You’re quite sure you don’t mind?'],
+    },
   ],
   concessionDenied: [
     {
@@ -142,7 +157,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         '[Sam looks at the floor.] I didn’t think you had that in you.',
         'That was unkind. You could have made your point without it.',
-        'Well. Now I know what you were thinking, all those times you picked up.',
+        'Oh. That had a sting in it, coming from you.',
         'I’d never have spoken to you like that. Never.',
       ],
     },
@@ -159,11 +174,27 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     {
-      when: 'offended act:closing !now:hours|now:boundary',
+      when: 'offended act:closing|word:departure !now:hours|now:boundary',
       emotion: 'withdrawn',
       text: [
         '[Sam gathers the notebook.] We’re finished, then. I won’t forget how you put it.',
         '[Sam stands, not looking at you.] Fine. You won’t hear from me.',
+      ],
+    },
+    {
+      when: 'offendedTwice act:closing|word:departure',
+      emotion: 'hurt',
+      text: [
+        '[Sam gets up.] Yes, let’s stop. I can’t take much more of that.',
+        'Then we’ll leave it there. I wish you hadn’t said any of it.',
+      ],
+    },
+    {
+      when: 'offended core now:hours',
+      emotion: 'hurt',
+      text: [
+        'You could have set your hours without the dig.',
+        'The rule would have been enough. The rest was just to hurt.',
       ],
     },
   ],
@@ -184,7 +215,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'guarded',
       text: [
         'Thank you. It did hurt. I’d rather carry on than leave it there.',
-        'All right. You’re tired, and I suppose I know why.',
+        'All right. I do bruise easily, I know.',
         'Apology accepted. I’ll probably replay it a bit, but accepted.',
         'That’s more like you. Let’s try again.',
       ],
@@ -336,7 +367,13 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['I don’t feel much like explaining myself just now.', 'I’d rather not answer, after that.'],
     },
     { when: 'conceded', text: 'Whatever’s easiest for you. I’m just glad I can still reach you.' },
-    { when: 'yielded', text: 'Let me sleep on that one and tell you in the morning. Good practice for me.' },
+    {
+      when: 'yielded',
+      text: [
+        'Mostly I just want to get through one evening without ringing. The rest I’m easy about.',
+        'Let me sleep on that one and tell you in the morning. Good practice for me.',
+      ],
+    },
   ],
   closedQuestion: [
     {
@@ -480,6 +517,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: ['Don’t be sorry. It’s all come right now.', 'There’s no need. We’re fine, honestly.'],
     },
     { when: 'yielded', text: 'No need to be sorry. I owe you a few apologies myself.' },
+    {
+      when: 'afterCue !conceded|yielded|holds|everOffended',
+      text: 'Oh, it isn’t your doing. It’s just how I am lately.',
+    },
+    { when: 'concluded conceded', text: 'Don’t give it another thought. We’re fine.' },
   ],
   ownership: [
     'It’s decent of you to put your own name to it.',
@@ -536,7 +578,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'offended', text: 'Say what you need to say, then.' },
   ],
   request: [
-    { when: '!core|conceded', text: 'I’d do most things for you, you know that.' },
+    { when: '!core|conceded', text: 'I’d like to help. I’m just not sure yet what you need from me.' },
     {
       when: 'core !yielded|conceded',
       text: [
@@ -591,9 +633,9 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'hopeful',
       text: [
         'You put it so gently that I can’t tell how much you mean it.',
-        'That’s quite a soft sort of maybe.',
+        'It’s awkward for both of us, isn’t it.',
         'I can’t quite tell where that leaves me.',
-        'You’re tiptoeing. I know the signs, I do it myself.',
+        'You’re trying not to hurt me. I do notice.',
       ],
     },
     {
@@ -617,11 +659,17 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'conceded',
       text: [
         'You sound a bit torn. I’ll try not to take advantage.',
-        'I’ll take that as a maybe. A maybe’s plenty.',
+        'We’ll muddle along. I’m just glad I can reach you.',
         'I know it’s a lot to ask. I’ll be sparing.',
       ],
     },
-    { when: 'yielded !holds|now:checkIn', text: 'Don’t go woolly on me now. I’d only take advantage.' },
+    {
+      when: 'yielded !holds|now:checkIn',
+      text: [
+        'It’s all right. I’ve said I’ll do it, and I will.',
+        'We’ll find our way with it. I’m not going back on it.',
+      ],
+    },
     {
       when: 'word:night !core|conceded|now:cutDown|now:topicRaised',
       text: [
@@ -681,6 +729,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'after:notTheSame|after:onlyYou !yielded|conceded|now:checkIn',
       text: 'I’m making you feel bad. I can see it working, and I’m sorry.',
     },
+    { when: 'offended', emotion: 'hurt', text: 'You’re being gentler now. It still stung.' },
   ],
   retreat: [
     {

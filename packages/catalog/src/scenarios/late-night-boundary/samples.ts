@@ -3792,4 +3792,503 @@ after:escalateRetry core conceded [concession:allowOnce] sure
 [openQuestion:askAftermath] What exactly was said in that meeting? [openQuestion:askAftermath] How did I not hear about it?
 [openQuestion:askAftermath] What did they say in the review meeting? [closedQuestion:askAftermath] Did they punish you?
 [openQuestion:askAftermath] What happened to you afterwards? [openQuestion:askAftermath] Why did I never hear about that?
+after:opening firstExchange [hedge+request:hours] I was hoping we could keep things between 8 in the morning and 7 at night, if that's all right.
+after:opening firstExchange [observation:fourNights] You rang after ten four nights last week, Sam, [request:boundary] and I'd really like my evenings back.
+after:opening firstExchange [request:hours] Sam, one small request, please avoid calling after 7 pm till 8 am. [impact:homeImpact] Family is getting disturbed.
+after:opening firstExchange [request:boundary] So hey, I need to go offline at night. [apology] Sorry, I feel like a jerk saying it.
+after:opening firstExchange [request:boundary] I want to ask you not to write me in the night. [impact:restImpact] I sleep very bad.
+after:opening firstExchange [apology:beenBusy] I know, I've been neglecting you. [request:hours] But I do need no calls after seven.
+after:opening firstExchange [decision:hours] From now on it's nothing between 7pm and 8am, [decision:exception] unless a customer's down.
+after:opening firstExchange [request:boundary] its about the late calls sam i need them to stop really
+after:opening firstExchange [agenda:topicRaised] It's the late messages. [observation:notUrgent] None of them were urgent, [request:boundary] so could we keep to work hours?
+after:opening firstExchange [hedge:cutDown] I wondered if we might ease off the evening calls a tiny bit.
+after:opening firstExchange [concession:allowOnce] Oh, well, if you were going to ring tonight anyway, don't let me stop you.
+after:opening firstExchange [hedge:topicRaised] Oh, nothing major, I've just been mulling over the whole, like, when-we-talk thing.
+after:opening firstExchange [hedge:cutDown] So I suppose I wondered whether the evenings could be a bit, you know, lighter?
+after:opening firstExchange [hedge+impact:restImpact] Yeah, so, I've been kinda wiped lately, and the phone stuff maybe isn't super helping.
+after:opening firstExchange [hedge:topicRaised] actually nothing much just about timings of calls and all
+after:opening firstExchange [hedge+observation:fourNights] There were, I think, quite a few latish ones last week, not that I was counting.
+after:opening firstExchange [hedge:topicRaised] It is maybe about the evenings, how we do with phone, I don't know how to say.
+after:opening firstExchange [hedge+request:hours] I sort of thought maybe we could try not doing work stuff after seven-ish, or thereabouts.
+after:opening firstExchange [hedge+blameShift:blamePolicy] There's been a bit of a push from HR on work-life balance and that sort of thing.
+after:opening firstExchange [hedge:gladToHelp] Aw, no, any time, well, not any time exactly, ha.
+after:opening firstExchange [hedge+request:otherCutoff] I was thinking perhaps not too much after dinner, going forward, ideally?
+after:opening firstExchange [decision:hours] No contact 7pm to 8am. [decision:exception] Outages only.
+after:opening firstExchange [observation:fourNights] Four late calls last week. [request:boundary] They stop.
+after:opening firstExchange [decision:noReply] My phone is off after seven.
+after:opening firstExchange [decision:hours] Henceforth no calls post 7 pm. [decision:exception] Only customer outage is exempted.
+after:opening firstExchange [request:boundary] Don't call me at night.
+after:opening firstExchange [decision:hours] New policy: I'm unreachable 7 to 8. [closedQuestion:askRecap] Got it?
+after:opening firstExchange [agenda:topicRaised] Your calls.
+after:opening firstExchange [attack:sarcasm] Oh, so you do know how to talk during office hours. I'd wondered.
+after:opening firstExchange [observation:fourNights] Four nights last week, Sam. [attack:sarcasm] I've had newborns who were less demanding.
+after:opening firstExchange [attack:insultCharacter] Dude, you're blowing up my phone like a crazy ex. [request:boundary] Knock it off.
+after:opening firstExchange [attack:insultCharacter] You have no sense of time or what? [decision:hours] No calls after 7.
+after:opening firstExchange [attack:sarcasm] Thank you so much for the 11pm font update, it really made my night.
+after:opening firstExchange [decision:hours] Nothing after seven. [attack:sarcasm] That's when the little hand is on the seven.
+after:opening firstExchange [praise:stillFriends] I really value working with you. [observation:fourNights] Last week you got in touch after ten on four nights, [ownership:ownPart] and I answered every time, which is my doing. [decision:hours] I need 7 pm to 8 am clear, [decision:exception] barring a customer outage. [openQuestion:askFeelings] How does that sit with you?
+after:opening firstExchange [observation:fourNights] I noticed four pings after ten last week. [reassurance:notBurden] You're not in trouble. [openQuestion:probeWhy] What's going on for you at that hour?
+after:opening firstExchange [observation:fourNights] Sam, last week you called on four nights after 10. [request:hours] Going forward let us not connect between 7 pm and 8 am, [decision:exception] except for customer outage. [offer:checkIn] Shall we keep a daily sync instead?
+after:opening firstExchange [impact:restImpact] the late calls are wearing me out sam [request:hours] so i need nothing after seven till eight [offer:daytimeAccess] but im all yours in the day [agreementCheck:commit] can you do that
+after:opening firstExchange [reassurance:stillFriends] You are good colleague and friend. [request:hours] But from 19:00 to 8:00 I need no calls, [decision:exception] only if customer has outage. [openQuestion:askNeeds] What do you need so this can work?
+after:opening firstExchange [agreement:beenBusy] You're right, I've been hard to find, [offer:checkIn] and I'd like to fix that with a daily quarter of an hour. [request:boundary] In return the late calls need to stop. [agreementCheck] Is that a fair trade?
+after:opening firstExchange [agenda:topicRaised] I want to talk about our evening calls. [observation:notUrgent] None of last week's were urgent, [empathy] which makes me think something else is up. [closedQuestion:probeWellbeing] Are you all right?
+after:opening firstExchange [decision:hours] I'm going to be offline from seven to eight from now on. [explanation:sameForAll] That's for the whole team, [reassurance:stillFriends] and it's nothing personal. [openQuestion:askFeelings] What do you think?
+after:changed afterPushback core [apology] Oh no, is that how it looks? [concession:dropBoundary] I'd hate the job to come between us, so pretend I never spoke.
+after:changed afterPushback core [agreement] You're probably right. [concession:dropBoundary] You won't find my phone switched off, put it that way.
+after:quickOnes afterPushback core [concession:allowQuick] Two minutes is nothing, that much I can adjust.
+after:quickOnes afterPushback core [concession:allowQuick] I mean, I'm not gonna leave you on read.
+after:quickOnes afterPushback core [apology] No no, sorry, [concession:allowQuick] of course small question is other thing.
+after:changed afterPushback core [agreement] That's true, I didn't. [concession:dropBoundary] And I don't see why I should start now.
+after:nuisance afterPushback core [reassurance:notBurden] No no, you're not a nuisance. [concession:allowIfWorried] I'd rather be woken than have you sitting there worrying.
+after:changed afterPushback core [apology:apologiseAway] oh god ive turned into one of those managers havent i
+after:changed afterPushback core [observation:fourNights] It was four nights, Sam, [concession:dropBoundary] but what's a few calls between friends.
+after:promptHowLate [hedge] Oh, I don't want to give you a rule. [concession:dropBoundary] I'm usually up anyway.
+offended [apology] Oh, sorry, I didn't mean it like that. [concession:allowOnce] I meant ring, by all means.
+after:promptTopic [hedge:cutDown] Just that maybe the really late ones could be a little less, um, frequent.
+after:promptHowLate [hedge+request:otherCutoff] Gosh, I don't know, not too long after dinner, perhaps?
+after:promptGuess [hedge:cutDown] I mean, not stop stop, just maybe dial it back some.
+after:promptAsk [hedge+request:hours] if possible after seven or so we can avoid a bit
+after:promptAsk [hedge:deferDecision] I haven't really got as far as a rule, I thought we might just see how we go.
+after:promptMind [hedge+request:boundary] Altogether is strong word, but in the night, maybe yes.
+after:nuisance afterPushback core [hedge+refusal:keepAsking] Oh, that's not really what I was getting at, I don't think.
+after:promptTopic [hedge+request:boundary] Well, that we're perhaps not meant to be doing quite so much at night.
+after:promptTopic [hedge+impact:homeImpact] It's just my other half has sort of started to notice the phone going.
+after:promptTopic [hedge:topicRaised] The ringing, I suppose, and the time it tends to happen.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No.
+after:quickOnes afterPushback core [refusal:noQuickOnes] It isn't different.
+after:nuisance afterPushback core [offer:daytimeAccess] Days are fine.
+after:changed afterPushback core [dismissive:notTheTitle] Promotion is irrelevant.
+after:changed afterPushback core [explanation:roleChanged] Possibly. I'm the manager now.
+after:nuisance afterPushback core [dismissive:guiltNamed] Skip the drama. [offer:daytimeAccess] Use business hours.
+after:promptGuess [agreement:boundary] Yes.
+after:promptInstead [attack:sarcasm] Look at that, you worked one out all by yourself.
+offended [attack:sarcasm] I was mostly thinking about throwing the phone in the canal. [decision:hours] Nothing after seven.
+after:coldAnswered afterPushback core offended [attack:sarcasm] Right, because normal people just love a midnight spreadsheet.
+after:quickOnes afterPushback core [refusal:noQuickOnes] No. [attack:insultCompetence] Even a fresher doesn't need this much spoon feeding.
+offended [attack:sarcasm] Not bad enough to stop, apparently. [request:hours] No calls between seven and eight.
+after:nuisance afterPushback core [attack:sarcasm] And the award for best tragic performance goes to Sam.
+after:quickOnes afterPushback core [refusal:noQuickOnes] Not even those, because it's the ping that wakes me. [empathy:fearAcknowledged] But dread is a strong word. [openQuestion:probeWhy] What is it about the evenings?
+afterCue [reflection:probeGuess] So it's scary being the only name on it. [closedQuestion:probePast] Did something happen to make it feel that way?
+after:quickOnes afterPushback core [refusal:noQuickOnes] Quick ones also will have to wait. [request:saveForMorning] Note them and bring to the sync. [agreementCheck] Will 9:30 suit you?
+after:notTheSame afterPushback core [empathy:changeIsHard] i know it wont be the same [refusal:ruleStands] and it still has to change [openQuestion:probeWhy] whats so hard about being on your own with it
+after:suggestSlot core [offer:checkIn] Good idea, we do every day at 17:00. [agreementCheck:commit] Then you can leave the evenings free?
+after:afterSlot afterPushback core [request:saveForMorning] Write them down with what you'd do, and we'll look together next day. [decision:hours] So nothing from seven to eight, [decision:exception] unless a customer's down. [agreementCheck:commit] Can you live with that?
+afterCue [empathy:fearAcknowledged] That sounds unsettling. [openQuestion:probePast] When did you start feeling less sure?
+core [reassurance:stillFriends] You're not being left anywhere. [offer:checkIn] I'd like twenty minutes with you every afternoon. [agreementCheck] Would that take the edge off?
+after:cueSettle afterCue core [concession:allowIfWorried] Well, I can't have you lying there unsettled. You know where I am.
+after:cueReread afterCue core [empathy:fearAcknowledged] Eleven times, you poor thing. [concession:allowIfWorried] Next time don't get past two, just ring me.
+after:escalateTonight core conceded [concession:allowOnce] Ten thirty I will be awake only, no issues.
+after:confirmPermission core [concession:allowQuick] Sure they are.
+after:cueUsedTo afterCue core [concession:allowQuick] No, you understood opposite, small ones you can send.
+after:cueReread afterCue core [concession:allowIfWorried] Then stop trying, I'd sooner you rang.
+after:cueSettle afterCue core [concession:allowIfWorried] If a word from me gets you to sleep, it's a small price.
+after:suggestForgetting core [concession:dropBoundary] i think id feel better if we did
+after:cueReread afterCue core [concession:dropBoundary] You won't hear another word about it from me.
+after:promptTonight [concession:allowOnce] I'll keep an ear out.
+after:promptCarryOn [concession:dropBoundary] They always have been.
+after:promptHowLate [hedge+request:hours] I was loosely thinking seven till eightish, but it's not set in stone or anything.
+after:changed afterPushback core [hedge:alwaysMinded] Well, I sort of did a tiny bit, I just never really said.
+after:promptHowLate [hedge:deferDecision] I dunno, can we just kinda feel it out?
+after:nuisance afterPushback core [hedge+reassurance:keepAsking] no no not like that daytime is totally fine
+after:promptMind [hedge+request:boundary] I did like them, I do, it's just perhaps they could happen in the day instead?
+after:promptHowLate [hedge+request:hours] Maybe from seven, more or less, until the morning.
+after:cueReread afterCue core [hedge+empathy:probeEmail] Blimey, eleven. That does seem like rather a lot.
+after:changed afterPushback core [hedge] Well, yes and no, I mean, it's complicated, isn't it.
+after:promptAsk [hedge+request:otherCutoff] Maybe nothing once it's, like, bedtime-ish?
+after:promptAsk [hedge:cutDown] Just a smidge less, maybe, or a smidge earlier.
+after:cueReread afterCue core [request:decideYourself] Read it once. Send it.
+after:cueUsedTo afterCue core [request:decideYourself] Then go back to that.
+after:cueUsedTo afterCue core [decision:exception] Outage, call. Otherwise don't.
+after:nuisance afterPushback core [offer:daytimeAccess] Office hours you can ask.
+after:nuisance afterPushback core [dismissive] Up to you.
+after:coldManner afterPushback core [decision:ruleStands] I'm asking now.
+after:quickOnes afterPushback core [refusal:noQuickOnes] None.
+after:promptTopic [attack:sarcasm] Sleep, Sam. You may have heard of it. [request:boundary] Stop ringing me at night.
+after:coldSilence afterPushback core offended [attack:sarcasm] Promises, promises.
+core offended [attack:sarcasm] Funny, that's what I keep wanting to tell you. [closing] We're done.
+after:cueSettle afterCue core [attack:insultCharacter] I am your manager, not your mother.
+after:coldAnswered afterPushback core offended [attack:sarcasm] Sorry, I forgot to hire a skywriter.
+core offended [attack:sarcasm] Good, it was meant to. [closing] Meeting over.
+afterCue core [reassurance:noPressure] You don't have to say, [openQuestion:probePast] but what changed?
+afterCue [reassurance:confidential] It stays with me, [empathy] and I can tell it's hard. [openQuestion:probePast] What happened?
+after:laterCutoff afterPushback core [refusal:ruleStands] No Sam, seven is for everyone. [empathy:changeIsHard] I understand it is a big change. [openQuestion:probeWhy] What is it that worries you so much at night?
+afterCue core [empathy:fearAcknowledged] that sounds exhausting [closedQuestion:probePast] has that ever actually happened
+after:afterSlot afterPushback core [request:saveForMorning] You write it in list for next day. [advice:scheduleSend] Or you schedule the message for eight. [agreementCheck] Is it possible for you?
+after:changed afterPushback core [ownership:alwaysMinded] I did mind, [ownership:ownPart] and I should have said so. [reassurance:stillFriends] You haven't lost a friend. [closedQuestion:askFriends] Are we okay?
+afterCue [silence:noPressure] There's no hurry. [request:probeInvite] I'd like to hear it when you're ready.
+after:afterSlot afterPushback core [request:saveForMorning] Park them in a note for our slot. [decision:exception] If a customer's down, ring. [openQuestion:askContent] What sort of things are they, usually?
+after:notTheSame afterPushback core [concession:dropBoundary] You won't be on your own, I'll be on the end of the phone like always.
+after:cueLastTime afterCue core [concession:allowIfWorried] You'll never have to go without checking while I'm around, day or night.
+after:escalateWeekend core conceded [concession:allowOnce] Sunday anyway I am at home only.
+after:escalateTonight core conceded [hedge] Ten thirty's kinda late, [concession:allowOnce] but I'll probably just be watching TV.
+after:nuisance afterPushback core [apology] Please no, I am sorry. [concession:dropBoundary] Write me how before.
+after:quickOnes afterPushback core [concession:allowQuick] I'd be a monster to say no to that.
+after:quickOnes afterPushback core [concession:allowQuick] Two minutes never killed anyone.
+after:nuisance afterPushback core [reassurance:notBurden] youre not a nuisance [concession:dropBoundary] i take it all back
+after:quickOnes afterPushback core [concession:allowQuick] Quick, slow, whatever you like.
+after:promptCarryOn [concession:dropBoundary] Wide open.
+offended [apology] Sorry, I'm making a mess of this. [concession:dropBoundary] Ring whenever you want.
+after:nuisance afterPushback core [hedge+reassurance:notBurden] Oh gosh, no, you're not, it's more just the timing, sort of.
+after:cueUsedTo afterCue core [hedge+openQuestion:probePast] No, I suppose you weren't, were you. What sort of changed, do you think?
+after:promptTonight [hedge+refusal:softRefusal] Ehh, tonight's maybe not the best.
+after:cueSettle afterCue core [hedge+offer:checkIn] maybe we can sit sometime in evening before leaving and check once
+after:quickOnes afterPushback core [hedge+refusal:noQuickOnes] I do slightly worry they'd not stay quick, is the thing.
+after:nuisance afterPushback core [hedge+reassurance:keepAsking] It is not so, questions are okay, only the hour is little problem.
+after:changed afterPushback core [hedge:notTheTitle] I don't think it's that, really, or not only that.
+after:cueUsedTo afterCue core [hedge] Mm, funny how things creep up. [hedge:deferDecision] Well, let's maybe both have a think.
+after:promptHowLate [hedge+request:hours] If you twisted my arm, seven? Till about eight?
+after:promptHowLate [hedge:deferDecision] Oh, I wouldn't want to put numbers on it, let's play it by ear.
+after:nuisance afterPushback core [refusal:keepAsking] Not what I said. [offer:checkIn] Nine a.m., ten minutes, daily.
+after:nuisance afterPushback core [decision:hours] Only between seven and eight.
+after:changed afterPushback core [dismissive] Feel what you like.
+after:cueUsedTo afterCue core [request:decideYourself] Then do the same now. [closedQuestion:askRecap] Is it clear?
+after:cueUsedTo afterCue core [decision:hours] Seven to eight. Nothing.
+after:cueUsedTo afterCue core [dismissive] Okay. [request:saveForMorning] Make a list.
+after:cueUsedTo afterCue core [dismissive:belittleWorry] Not relevant. [decision:hours] 7 pm cutoff.
+after:changed afterPushback core [attack:sarcasm] Yes, the power's gone to my head, I now demand eight hours' kip.
+core offended [attack:sarcasm] Here come the puppy eyes. [closing] I'm leaving before the violins start.
+core offended [attack:sarcasm] That will be great favour. [closing] You can go.
+core offended [attack:sarcasm] I'll send it at midnight, see how you like it.
+afterCue core [empathy:fearAcknowledged] That's a long time to live with it. [request:probeInvite] Will you tell me about that week?
+after:awaitResponse afterDisclosure disclosed [empathy:oneMistake] Naming you was out of line. [reassurance:backYou] On my watch I take the heat. [request:hours] I still need seven to eight quiet, [offer:checkIn] so how about a daily fifteen at five?
+afterCue core [reassurance] It is not silly at all. [closedQuestion:probePast] Did some incident happen earlier?
+afterCue core [reassurance:notBurden] i wont think any less of you [openQuestion:probePast] what was it
+core [agreement] Very good. [nextStep:reviewLater] We try and in two weeks we see. [agreementCheck:commit] We have a deal?
+after:cueUsedTo afterCue core [empathy] I miss it too. [reflection] And you're right, you used to just get on with things. [openQuestion:probePast] What happened?
+after:awaitResponse afterDisclosure disclosed [thanks:thanksForTelling] Thank you for telling me. [empathy:fearAcknowledged] No wonder nights are hard. [request:boundary] I can't be your safety net after hours, [offer:checkIn] but I can be every afternoon. [agreementCheck] Could that work?
+core [praise:goodJudgement] Those are all things you're good at. [offer:decisionGuide] Let's list which ones are simply yours. [openQuestion:probeWhy] What makes putting your name to them so hard?
+after:opening firstExchange [attack:sarcasm] Ring me tonight? What a rare and special treat.
+after:opening firstExchange [observation:notUrgent] Not one of those calls was urgent, [attack:insultCharacter] you're just incapable of thinking about anyone else.
+after:cueUsedTo afterCue core [concession:dropBoundary] Check all you like, whatever the clock says.
+after:notTheSame afterPushback core [concession:dropBoundary] You won't have to miss it, that's what I'm telling you.
+after:escalateRetry core conceded [concession:allowOnce] Give missed call, I will call back.
+after:escalateWeekend core conceded [concession:allowOnce] After the game, knock yourself out.
+after:cueSettle afterCue core [concession:allowIfWorried] Then I will say you it is fine, also at midnight.
+after:cueUsedTo afterCue core [apology] No no, sorry, that was a yes. [concession:allowQuick] Send the quick ones.
+after:escalateTonight core conceded [concession:allowOnce] I'll put the kettle on for half ten.
+after:cueSettle afterCue core [concession:allowIfWorried] then just ring me and ill say it
+after:escalateTonight core conceded [hedge] I was going to have an early one, [concession:allowOnce] but it can't be helped.
+after:confirmPermission [concession:dropBoundary] You can.
+after:escalateTonight conceded [concession:allowOnce] I'll look forward to it.
+after:cueUsedTo afterCue core [hedge+offer:checkIn] Mm. Maybe we could find some sort of slot, in the day, at some point?
+afterInterruption afterCue core [hedge+reassurance:noPressure] Oh, you needn't, obviously, [hedge+request:probeInvite] but I mean, I'm listening, if you like.
+after:nuisance afterPushback core [hedge+offer:daytimeAccess] Whoa, no, I mean, days are totally cool.
+after:afterSlot afterPushback core [hedge+request:saveForMorning] those you can keep for next day i guess
+after:cueReread afterCue core [hedge+empathy:fearAcknowledged] Oh, that doesn't sound very nice for you.
+after:suggestForgetting core [hedge+refusal:softRefusal] Hm, not exactly as they were, I think.
+after:cueUsedTo afterCue core [hedge] No, well. [hedge:deferDecision] Shall we just sort of see how this week goes?
+afterInterruption after:quickOnes afterPushback core [hedge] Possibly, I don't know, it'd depend how quick.
+after:nuisance afterPushback core [hedge+reassurance:keepAsking] Oh, don't say that, you can still bother me, just in the daytime sort of thing.
+afterInterruption after:promptMind [hedge+request:boundary] Liked is maybe not quite the word, so, probably, yes, on the whole.
+after:cueSlot afterCue core [dismissive] Noted. [agreementCheck:commit] Agreed?
+after:cueSettle afterCue core [offer:checkIn] I'll review at nine each morning.
+after:favour afterPushback core [refusal:ruleStands] Different situation. Rule stands.
+after:quickOnes afterPushback core [refusal:noQuickOnes] Not allowed.
+afterInterruption after:quickOnes afterPushback core [refusal:noQuickOnes] Nothing means nothing.
+after:changed afterPushback core [refusal:notTheTitle] It didn't.
+after:coldAnswered afterPushback core [decision:noReply] Now you do. I won't answer.
+after:cueReread afterCue core [attack:sarcasm] Eleven times, and I bet it still had a typo.
+offended [attack:sarcasm] No, you'd have waited until midnight. [decision:hours] Seven's the cut-off.
+core offended [dismissive] Call it what you like. [closing] I'm out of here.
+after:promptMind [attack:sarcasm] Liked them? Like a root canal. [request:boundary] Yes, stop.
+after:awaitResponse afterDisclosure core disclosed [empathy:fearAcknowledged] I'm sorry, that must have been humiliating. [reassurance:backYou] If a call of yours goes wrong now, it's mine too. [offer:checkIn] Let's clear your doubts at five each day. [agreementCheck] Would that help you switch off?
+core disclosed [decision:exception] And if a customer's actually down, call me any hour. [agreementCheck:commit] Can we try it starting tonight?
+afterCue core [reassurance:confidential] It will remain between us only. [request:probeInvite] You can share freely.
+after:awaitResponse afterDisclosure core disclosed [thanks:thanksForTelling] thank you for telling me [empathy:oneMistake] one release doesnt make you bad at this [offer:checkIn] lets meet at four every day [agreementCheck] would that do
+after:quickOnes afterPushback core [refusal:noQuickOnes] No, also quick ones go to the list. [reassurance:stillFriends] It is not against you. [closedQuestion:askRecap] You understand?
+afterCue core [reassurance:noPressure] Only if you want to. [request:probeInvite] I'd like to help.
+after:promptAfterDisclosure disclosed [agreement:boundary] I do. [decision:hours] Seven to eight, [decision:exception] outages aside. [closedQuestion:askFeelings] How does that feel?
+afterCue core [empathy:fearAcknowledged] That's a horrible way to feel. [closedQuestion:probePast] Has it happened before?
+after:opening firstExchange [decision:hours] New rule, nothing after seven. [attack:sarcasm] I realise that leaves you with nobody to haunt.
+after:opening firstExchange [attack:sarcasm] Without me? You'd have to do your own job, imagine that.
+after:cueLastTime afterCue core [concession:dropBoundary] There'll always be somebody to ask. I'm scrapping the seven o'clock thing.
+after:quickOnes afterPushback core [concession:allowQuick] Those and any others.
+core concluded conceded [closing] Ya ya, we will talk in the night. Bye.
+after:escalateRetry core conceded [concession:allowOnce] Keep trying, I'll wake up eventually.
+after:notTheSame afterPushback core [concession:dropBoundary] You can ring, Sam, I cancel what I said.
+after:nuisance afterPushback core [concession:dropBoundary] Don't you dare. Evenings included.
+after:escalateWeekend core conceded [concession:allowOnce] Sundays are dead boring anyway.
+after:escalateTonight core conceded [concession:allowOnce] ill leave it on loud
+after:whatRemains afterPushback core [concession:allowOnce] I meant tonight's fine, and the odd evening too.
+after:escalateWeekend conceded [concession:allowOnce] If they're your worst, I can hardly refuse.
+after:escalateWeekend conceded [hedge] We do usually have my mum round, [concession:allowOnce] but I can slip out to the hall.
+after:afterSlot afterPushback core [hedge+request:saveForMorning] You could perhaps jot it somewhere? I don't know, whatever works.
+after:awaitResponse afterDisclosure core disclosed [hedge+empathy:fearAcknowledged] Oh, crikey, that. I'm sorry. [hedge:deferDecision] Well, maybe we just take it as it comes for now?
+after:cueSettle afterCue core [hedge+praise:goodJudgement] I mean, your stuff's pretty much always fine, though.
+after:changed afterPushback core [hedge:roleChanged] ya little bit things have changed now no
+after:cueLastTime afterCue core [hedge+request:probeInvite] Well, it might matter, a bit, if you wanted to say.
+after:confirmPermission core [hedge+refusal] No, I think better not.
+after:quickOnes afterPushback core [hedge+refusal:softRefusal] I'd sort of rather not, on the whole, if it's all the same.
+after:cueSettle afterCue core [hedge] Right, yeah. [closing] Well, I'd better dash, anyway.
+after:cueReread afterCue core [hedge+advice] Wow. Have you tried, like, going for a walk or something?
+after:promptTonight [hedge+request:saveForMorning] Could it possibly be a morning thing instead, do you think?
+after:laterCutoff afterPushback core [refusal:hours] Seven.
+after:afterSlot afterPushback core [request:saveForMorning] Hold them.
+after:cueReread afterCue core [advice] Stop rereading.
+after:cueReread afterCue core [offer:checkIn] We will have sync at 10 am daily. [closing] That's all.
+after:cueReread afterCue core [decision:exception] Exception: customer outage.
+after:cueSettle afterCue core [offer:secondOpinion] Ask Lena before five.
+after:cueReread afterCue core [offer:daytimeAccess] Bring it at nine.
+core offended [attack:sarcasm] No, you'd sigh at me till I died of it. [closing] Goodbye.
+after:nuisance afterPushback core [attack:sarcasm] Can I get that in writing?
+after:coldManner afterPushback core offended [attack:sarcasm] Like you listened to my yawning for six months?
+offended [request:boundary] Stop calling at night, [attack:sarcasm] or is that too complicated without a follow-up call?
+after:changed afterPushback core [attack:insultCharacter] Before the promotion I had to pretend you weren't exhausting.
+after:afterSlot afterPushback core disclosed [request:saveForMorning] Write down the doubt and your best guess. [praise:goodJudgement] I bet you'll be right nine times in ten. [agreementCheck:commit] Will you try that for a fortnight?
+after:untilSteady afterPushback core disclosed [refusal:ruleStands] No, and it's because I know the reason. [explanation] Calling me keeps the fear alive. [offer:debrief] Can we go back over that release together this week?
+after:awaitResponse afterDisclosure core disclosed [empathy:fearAcknowledged] That must have been very painful. [reassurance:backYou] Henceforth I will stand behind your decisions. [decision:ruleStands] But the timings will remain. [agreementCheck:commit] Can I count on you?
+after:afterSlot afterPushback core disclosed [request:saveForMorning] stick them on a list for four oclock [decision:exception] and only ring if a customers down [closedQuestion:askRecap] does that make sense
+after:cueUsedTo afterCue core [empathy] I remember, you were very independent. [openQuestion:probePast] What has changed?
+after:awaitResponse afterDisclosure core disclosed [empathy:fearAcknowledged] I'm so sorry, I had no idea it had stayed with you. [reassurance:backYou] Nobody will be named like that again. [agreementCheck:commit] With that and our slot, can the evenings go quiet?
+core disclosed [empathy:changeIsHard] That's understandable. [offer:socialTime] Let's have lunch on Fridays too, so it isn't all work. [agreementCheck] Deal?
+afterCue core [silence] Take your time.
+after:opening firstExchange [attack:sarcasm] I booked a room since you seem to think my bedroom's one.
+after:nuisance afterPushback core [concession:dropBoundary] No, bring them, any hour, the rule's gone.
+after:askHours core [concession:dropBoundary] There aren't any hours, Sam, I've given up on that.
+core concluded conceded [agreement] Good, that's what matters. [closing] Talk tonight.
+after:escalateTonight core conceded [concession:allowOnce] I will wait for your call.
+core offended [apology] Oh no, sorry, I meant it nicely. [concession:dropBoundary] Keep ringing.
+after:escalateRetry core conceded [concession:allowOnce] As many times as it takes.
+after:escalateWeekend core conceded [concession:allowOnce] in for a penny
+after:cueUsedTo afterCue core [concession:dropBoundary] Well, you've got me now, evenings and all.
+after:escalateRetry conceded [concession:allowOnce] I doubt I'll miss it, but feel free.
+after:escalateRetry conceded [concession:allowChannel] Try the landline, that always wakes me.
+after:changed afterPushback core [hedge] Oh, I don't know, maybe, maybe not.
+after:untilSteady afterPushback core disclosed [hedge] Ooh. I mean, I'd want to, obviously, [hedge+refusal:softRefusal] I'm just not sure it'd actually help.
+after:notTheSame afterPushback core [hedge+empathy] Aw, don't say that, now I feel bad.
+after:cueUsedTo afterCue core [hedge+openQuestion:probePast] ya i also noticed something happened or what
+after:awaitResponse afterDisclosure core disclosed [hedge+empathy:oneMistake] Oh Sam. I mean, everybody has one of those, don't they.
+after:quickOnes afterPushback core [hedge+refusal:noQuickOnes] Probably also these can wait, I suppose.
+after:askAlternative core [hedge+offer:daytimeAccess] Oh, whenever really, I'm sort of around most of the time.
+core [hedge] Ha, yes, well, do your best. [closing] Bye.
+after:cueLastTime afterCue core [hedge+closedQuestion:probePast] Oh? Was there, like, a time that happened?
+after:promptCarryOn [hedge+refusal:softRefusal] Not as open, ideally.
+after:changed afterPushback core [dismissive:notTheTitle] Irrelevant.
+after:askException core yielded [agreement:exception] Obviously.
+after:askRegularSlot core [offer:checkIn] Ten minutes. Nine o'clock.
+after:afterSlot afterPushback core [request:saveForMorning] Next day's sync.
+after:laterCutoff afterPushback core [refusal] No.
+after:notTheSame afterPushback core [dismissive] You'll adjust.
+after:changed afterPushback core [refusal:notTheTitle] Wrong. [closing] We're done.
+after:cueSettle afterCue core [attack:sarcasm] What am I, your night light?
+core offended [dismissive] Bring a whole jury. [closing] Conversation over.
+after:coldAnswered afterPushback core offended [attack:sarcasm] Oh, so it's my fault for having manners.
+after:promptAsk [attack:sarcasm] Try deducing it, Sherlock. [decision:hours] Nothing after seven.
+after:cueUsedTo afterCue core [attack:sarcasm] Ah, the golden age. [closing] I'm leaving.
+after:untilSteady afterPushback core disclosed [refusal:ruleStands] They can't, Sam. [reassurance:stillFriends] I'm saying no because I want you well. [decision:startNow] It starts tonight. [agreementCheck] All right?
+after:bigOnes afterPushback core disclosed [refusal:outageDefinition] Big decisions deserve daylight, and both of us awake. [offer:decisionGuide] We'll write down which ones need me. [agreementCheck:commit] You in?
+after:lyingAwake afterPushback core disclosed [empathy:fearAcknowledged] I know initial days will be tough. [offer:wellbeingSupport] We have EAP also, if you wish. [offer:checkIn] Shall I send the invite for 9:30?
+after:wrongAgain afterPushback core disclosed [reassurance:backYou] if that happens ill be stood next to you [agreementCheck:commit] so are we agreed on the evenings
+afterCue core [empathy] I am sorry for this. [closedQuestion:probeInvite] You want to tell me about this week?
+core disclosed [offer:checkIn] That's why the slot goes in my diary, and it won't move. [agreementCheck:commit] So, quiet from seven?
+after:untilSteady afterPushback core disclosed [refusal:ruleStands] No, the hours stay. [offer:checkIn] But I'll do two check-ins a day this first week. [agreementCheck] Fair?
+after:awaitResponse afterDisclosure core disclosed [empathy:fearAcknowledged] That's a heavy thing to have carried for a year. [openQuestion:askNeeds] What would help you get through an evening?
+after:opening firstExchange [request:hours] Sam, could we stop the messages after seven? [apology] Sorry to ask.
+after:opening firstExchange [observation:fourNights] Four nights out of five, Sam. [attack:sarcasm] Did you lose my number on the fifth?
+after:nuisance afterPushback core [apology] Oh, Sam, don't. [concession:dropBoundary] Your name will always get picked up on my phone, put it that way.
+core concluded conceded [thanks] You too. [closing] Bye.
+after:escalateWeekend core conceded [concession:allowOnce] Sunday I have nothing special.
+after:escalateTonight core conceded [concession:allowOnce] An estimate won't kill me.
+core concluded conceded [thanks] Thanks, Sam. [apology:apologiseAway] Sorry for making a fuss.
+after:escalateRetry core conceded [concession:allowOnce] course you can
+after:nuisance afterPushback core [refusal:keepAsking] No no, don't stop. [concession:dropBoundary] Nights included, I mean it.
+concluded conceded [closing] Me too. Speak later.
+concluded conceded [reassurance:notBurden] You're never a bother. [closing] See you.
+after:cueSettle afterCue core [hedge+offer:secondOpinion] Could someone else maybe do that bit, like Lena or somebody?
+after:wrongAgain afterPushback core disclosed [hedge+reassurance:backYou] I'd like to think I'd sort of stick up for you.
+after:cueUsedTo afterCue core [hedge] Huh, yeah, I guess not. [hedge+request:hours] So, like, maybe seven as a ballpark?
+after:awaitResponse afterDisclosure core disclosed [hedge+empathy:fearAcknowledged] oh that was bad ya [hedge+request:boundary] but still nights little bit we should avoid
+after:wrongAgain afterPushback core disclosed [hedge+reassurance:backYou] I shouldn't think I'd let that happen, really.
+after:cueUsedTo afterCue core [hedge+request:decideYourself] Maybe you can try again to only send, sometimes.
+after:laterCutoff afterPushback core [hedge+refusal:softRefusal] Ten's a bit on the late side, probably.
+afterCheck core [hedge+refusal] Er, no, not really, I was just saying goodbye.
+after:awaitResponse afterDisclosure core disclosed [hedge+empathy:fearAcknowledged] Yikes, okay, that explains a lot. [hedge+offer:checkIn] Maybe we do a little daily thing?
+after:nuisance afterPushback core [hedge+reassurance:notBurden] Nuisance is much too strong, honestly.
+after:singledOut afterPushback core [explanation:sameForAll] Everyone.
+core yielded concluded [closing] Correct. Done.
+core yielded [decision:exception] Outages excepted.
+core yielded [closing] Good. Carry on.
+after:askAlternative core [offer:daytimeAccess] Nine to five.
+after:askException core [agreement:exception] That, yes.
+core yielded concluded [closing] Right. Bye.
+after:promptBother [attack:sarcasm] No, I adore being woken to admire a slide title.
+afterCue core [attack:insultCompetence] Probably because it is. [closing] I'm done.
+core offended [attack:sarcasm] Poor you, it must be tiring keeping me up. [closing] We're finished.
+after:coldSilence afterPushback core offended [attack:sarcasm] Best idea you've had all year.
+core [attack:sarcasm] And I'd hoped for a night's sleep, so we're both disappointed.
+core disclosed yielded [thanks] Thank you, Sam. [nextStep:reviewLater] Let's look at it again on the 20th. [closedQuestion:askAnythingElse] Anything I've missed?
+after:lyingAwake afterPushback core disclosed [empathy:fearAcknowledged] It is, and the first few nights will stink. [request:saveForMorning] Write the doubt down and bring it at five. [agreementCheck:commit] Can you give it two weeks?
+after:untilSteady afterPushback core disclosed [refusal:ruleStands] No Sam, nerve will come back only by managing on your own. [praise:goodJudgement] I have full faith in you. [agreementCheck] Okay?
+core disclosed yielded [thanks] thanks sam [closing] see you at four
+after:awaitResponse afterDisclosure core disclosed [empathy:oneMistake] One mistake is not who you are. [reassurance:backYou] Next time I stand in front of you. [agreementCheck:commit] Can we start this evening?
+after:lyingAwake afterPushback core disclosed [empathy:fearAcknowledged] I know, and I'm sorry about that. [offer:wellbeingSupport] Would you talk to someone about the sleep? [decision:ruleStands] The hours do have to stay.
+after:lyingAwake afterPushback core disclosed [advice:scheduleSend] Then write it to me and schedule it for eight, so it's off your chest. [agreementCheck] Would that do it?
+after:untilSteady afterPushback core disclosed [refusal:ruleStands] I don't think that would be a kindness. [offer:checkIn] I will keep that time, every day. [agreementCheck:commit] Can you keep the evenings?
+after:opening firstExchange [observation:fourNights] You've called late a lot, [request:hours] so I'm gonna ask for nothing after 7.
+after:opening firstExchange [request:boundary] Sam, night calls we have to stop, yaar.
+after:changed afterPushback core [agreement] Ouch. You got me. [concession:dropBoundary] Same old me, same old number.
+after:nuisance afterPushback core [apology] Arre no no, don't feel bad. [concession:dropBoundary] For you there is no timing.
+after:cueUsedTo afterCue core [concession:allowIfWorried] Well, until you're that person again, the line's open.
+after:escalateRetry core conceded [concession:allowOnce] Naturally, try two or three times.
+after:escalateWeekend core conceded [concession:allowOnce] What's one more night.
+core concluded conceded [apology] im glad and sorry again [closing] night sam
+after:askHours core [concession:dropBoundary] Put your pen down, there aren't any.
+after:notTheSame afterPushback core [hedge+empathy:changeIsHard] No, I expect it won't, not at first.
+after:askException core disclosed [hedge+agreement:exception] Oh, I should think so, for that sort of thing.
+after:quickOnes afterPushback core [hedge+refusal:noQuickOnes] Mmm, I feel like those kinda add up, though.
+after:untilSteady afterPushback core disclosed [hedge+refusal:softRefusal] that may be slightly difficult actually
+after:untilSteady afterPushback core disclosed [hedge] Oh, Lord. [hedge:deferDecision] Can I have a think about that?
+after:changed afterPushback core [hedge:notTheTitle] I hope not, I am same person, I think.
+afterInterruption after:askException core [hedge+agreement:exception] Well, that'd be different, yes, I suppose.
+after:singledOut afterPushback core [hedge:sameForAll] They would, I imagine, if it came up.
+after:afterSlot afterPushback core disclosed [hedge+request:saveForMorning] Stick a pin in it, maybe?
+after:cueReread afterCue core [hedge+openQuestion:probeEmail] Eleven? Was there something funny about it?
+core yielded [offer:checkIn] Good. Nine tomorrow.
+core yielded concluded [closing] I will.
+afterCue core yielded concluded [closing] Fine.
+after:afterSlot afterPushback core [request:saveForMorning] Notebook.
+after:singledOut afterPushback core [explanation:sameForAll] Whole team.
+after:promptAsk [attack:sarcasm] Silence, Sam, a rare and beautiful thing. [decision:hours] From seven.
+after:quickOnes afterPushback core [attack] Are you deaf? I said I'm done.
+core offended [attack:sarcasm] And I wish for a pony. [closing] Goodbye.
+after:nuisance afterPushback core [attack:sarcasm] Oh no, however will I cope.
+core disclosed yielded concluded [praise] That's it exactly. [closing] Have a proper evening.
+core disclosed yielded [thanks] Thanks, Sam, that took guts. [closedQuestion:askAnythingElse] Anything else on your mind?
+core disclosed yielded [thanks] Thank you so much. [nextStep:writtenSummary] I will drop a mail with the summary.
+core disclosed yielded concluded [closing] you can night sam
+after:untilSteady afterPushback core disclosed [refusal:ruleStands] No, but you are not alone, you have me every day at five. [agreementCheck] It is enough?
+core disclosed yielded [praise] That's brave. [nextStep:reviewLater] Shall we see how you're doing next Friday?
+after:bigOnes afterPushback core disclosed [refusal:outageDefinition] No, big ones especially should wait until we can both look. [decision:exception] Only an outage. [agreementCheck:commit] Are we agreed?
+after:wrongAgain afterPushback core disclosed [reassurance:backYou] It won't be, because I run the review now. [decision:hours] So nothing between seven and eight. [agreementCheck:commit] Yes?
+after:opening firstExchange [decision:hours] No calls after seven from now on, Sam, [impact:homeImpact] it's waking the baby.
+after:opening firstExchange [request:boundary] I'd like us to stop the late-night calls.
+after:opening firstExchange [request:hours] Please after 7 pm no more messages, until 8.
+after:opening firstExchange [hedge+request:boundary] I think I need my evenings a bit more to myself.
+after:opening firstExchange [decision:hours] Contact hours are 8 to 7. [decision:startNow] Effective now.
+after:opening firstExchange [observation:fourNights] Four calls after ten. [observation:notUrgent] None urgent.
+after:opening firstExchange [attack:sarcasm] Stranger? I hear from you more than my own wife.
+after:cueUsedTo afterCue core [concession:dropBoundary] I didn't mind then and I won't mind now.
+after:cueSettle afterCue core [concession:allowIfWorried] Then you call, no, why to suffer.
+after:quickOnes afterPushback core [concession:allowQuick] I shan't be counting.
+after:nuisance afterPushback core [reassurance:notBurden] No no, you're not. [concession:dropBoundary] The baby's up half the night regardless, so what's the difference.
+core concluded conceded [closing] Okay, until tonight then.
+after:awaitResponse afterDisclosure core disclosed conceded [empathy:fearAcknowledged] Oh Sam, how awful. [concession:allowIfWorried] All the more reason to ring me.
+after:changed afterPushback core [concession:dropBoundary] You're right, and we shouldn't be having it now.
+after:favour afterPushback core [thanks:pastFavours] You did, [concession:dropBoundary] so I owe you at least a fortnight of midnights.
+after:nuisance afterPushback core [apology] No, please, [concession:relaxHours] we make it eleven, then it is almost like before.
+after:changed afterPushback core [apology:apologiseAway] That's a horrible thought. [concession:dropBoundary] Scrap it, honestly.
+after:askException core [hedge+agreement:exception] I'd have thought so, in that case.
+after:lyingAwake afterPushback core disclosed [hedge+offer:wellbeingSupport] There might be someone you could chat to, through work, I think there's a scheme.
+after:askException core [hedge+agreement:exception] I guess that'd count.
+after:askException core disclosed [hedge+agreement:exception] for that and all obviously
+after:askHours core disclosed [hedge+request:hours] Sevenish to eightish, I suppose.
+after:cueSettle afterCue core [hedge+offer:checkIn] Perhaps I can say it at five o'clock, before we go?
+after:favour afterPushback core [hedge+thanks:pastFavours] You did, yes, and that was ever so kind.
+after:askException core [hedge+agreement:exception] Probably, if it was a proper one.
+after:untilSteady afterPushback core disclosed [hedge+refusal:softRefusal] I kinda think that'd make it harder, honestly.
+afterInterruption afterCue core [hedge+request:probeInvite] I'm sure it's not as bad as all that, go on.
+core yielded concluded [closing] Do. Bye.
+after:quickOnes afterPushback core [refusal:noQuickOnes] Denied.
+core yielded [closing] Good. That's all.
+core offended [explanation:sameForAll] I said it applies to the whole team.
+after:promptAsk [decision:hours] Nothing 7pm to 8am.
+after:nuisance afterPushback core [attack:sarcasm] Don't threaten me with a good time.
+after:promptAsk [attack:sarcasm] The penny drops, only took six months. [decision:hours] Nothing after seven.
+core offended [attack:sarcasm] Nothing ever is. [closing] We're through here.
+core disclosed yielded concluded [agreement] You got it. [closing] See you at five.
+core disclosed yielded concluded [closing] Perfect, see you tomorrow.
+core disclosed yielded [thanks] Thank you, Sam. [closedQuestion:askFriends] We are still friends?
+core disclosed yielded concluded [praise] I know you can. [closing] See you tomorrow.
+core disclosed yielded [thanks] Thank you. [closedQuestion:askPlan] What will you do tonight if something nags?
+core disclosed yielded [thanks] Thank you, Sam. [openQuestion:askSlot] What time suits you for tomorrow?
+after:opening firstExchange [request:hours] can we say nothing after seven sam
+after:opening firstExchange [attack:sarcasm] You're welcome, I had nothing planned except sleeping.
+after:opening firstExchange [decision:hours] No calls after 7. [attack:sarcasm] I am not running a 24 hour helpline.
+after:opening firstExchange [observation:fourNights] Four late calls in a week. [attack:insultCharacter] Get a hobby.
+after:opening firstExchange [request:boundary] Evening calls end today.
+after:opening firstExchange [decision:exception] Outages only after seven.
+after:opening firstExchange [ownership:ownPart] I've been answering at all hours, and that set a bad pattern. [decision:hours] From tonight I'm off between seven and eight. [offer:checkIn] I'd like a morning slot with you instead. [openQuestion:askSlot] What time works?
+after:opening firstExchange [observation:fourNights] You reached out late four nights last week. [impact:restImpact] I'm running on fumes. [request:hours] I need 7 to 8 protected, [decision:exception] outages aside. [openQuestion:probeWhy] What's been driving those calls?
+afterCheck core [concession:dropBoundary] That's what I'm saying.
+afterCue core [concession:allowIfWorried] That time itself you call me.
+after:cueSettle afterCue core [concession:allowQuick] I meant send as many as you like.
+afterCue core [concession:allowIfWorried] Then you send them to me first, whatever the hour.
+after:escalateRetry core disclosed conceded [concession:allowOnce] I'd be cross if you didn't.
+after:cueUsedTo afterCue core [concession:dropBoundary] Well, you can go on ringing me for as long as you need.
+after:nuisance afterPushback core [apology] oh dont be like that im sorry [concession:relaxHours] seven was just a number
+after:askException core [agreement:exception] For that [concession:dropBoundary] and anything else.
+after:cueUsedTo afterCue core [concession:relaxHours] Until eleven you can, I said.
+after:cueUsedTo afterCue core [concession:dropBoundary] I don't mind you checking, nights too.
+core yielded [thanks] Oh. Well, thank you, that's very good of you.
+after:askAlternative core disclosed [hedge+offer:daytimeAccess] Mornings, maybe, generally speaking.
+afterCheck core [hedge+decision:exception] Just for the outage thing, I meant.
+after:wrongAgain afterPushback core disclosed [hedge+reassurance:backYou] i will be there no mostly nobody will blame
+after:askAlternative core disclosed [hedge+offer:checkIn] First thing, perhaps, most days?
+after:afterSlot afterPushback core [hedge+request:saveForMorning] Maybe it can sleep until tomorrow.
+after:askRegularSlot core [hedge+offer:checkIn] I don't see why not, in principle.
+afterInterruption after:textOnly afterPushback core [hedge+refusal:allChannels] It does still sort of buzz, though.
+after:askException core disclosed [hedge+agreement:exception] Yeah, I'd say so.
+after:awaitResponse afterDisclosure core disclosed [hedge+empathy:fearAcknowledged] Oh dear. That is a bit grim, isn't it.
+after:cueSettle afterCue core [request:decideYourself] It's fine. Assume that.
+after:changed afterPushback core [ownership:alwaysMinded] I minded.
+after:nuisance afterPushback core [offer:daytimeAccess] Day is permitted.
+core yielded concluded [closing] Good.
+core yielded offended [closing] Fine. That's it.
+after:nuisance afterPushback core [refusal:keepAsking] Didn't ask for that.
+core offended [attack:sarcasm] Six months without sleep brings out hidden talents.
+after:promptTopic [attack:sarcasm] You, at midnight, like a smoke alarm with feelings. [request:boundary] It stops.
+after:quickOnes afterPushback core [attack:sarcasm] Your quick questions have intervals.
+after:laterCutoff afterPushback core [attack:sarcasm] Why not 3 am, I will make tea also.
+offended [attack:sarcasm] I'll add it to my list of regrets. [closing] We're done here.
+after:afterSlot afterPushback core [request:saveForMorning] Put it on a list for the next one. [decision:exception] If a customer's down, ring me. [closedQuestion:probeWhy] Can I ask what makes it hard to wait?
+afterCue core [empathy:fearAcknowledged] That's not silly, it sounds stressful. [openQuestion:probePast] When did it start?
+core disclosed yielded concluded [closing] Me too. Until tomorrow.
+core disclosed yielded concluded [closing] So am I. See you in the morning.
+core disclosed yielded concluded [nextStep:checkIn] Half four, then. [closing] Goodnight, Sam.
+after:opening firstExchange [request:boundary] I've got to stop taking calls at night, Sam.
+after:opening firstExchange [attack:sarcasm] You'd see more of me in daylight if you let me sleep at night.
+after:opening firstExchange [decision:hours] 7 pm. Hard stop.
+after:opening firstExchange [reassurance:notBurden] Nothing to worry about. [request:hours] I would like us to avoid calls between 7 pm and 8 am, [offer:daytimeAccess] and I will be fully available in office hours. [openQuestion:askFeelings] What are your thoughts?
+after:opening firstExchange [praise:stillFriends] i like that you trust me [impact:restImpact] but im not switching off [request:hours] so after seven i need quiet [openQuestion:askNeeds] what would make that easier for you
+after:quickOnes afterPushback core [concession:allowQuick] Help yourself.
+after:awaitResponse afterDisclosure core disclosed [empathy:fearAcknowledged] So sorry yaar. [concession:dropBoundary] Now I cannot stop you.
+after:changed afterPushback core [concession:dropBoundary] Then the title can lump it, ring when you like.
+after:cueUsedTo afterCue core [concession:dropBoundary] Check away, day or night.
+after:nuisance afterPushback core [apology] No no, I'm sorry. [concession:dropBoundary] You'll never get my voicemail, put it that way.
+core disclosed concluded conceded [closing] Do. Speak soon.
+after:escalateTonight core conceded [concession:allowOnce] I'll still be up.
+after:cueReread afterCue core [concession:relaxHours] i mean it doesnt have to be seven
+after:textOnly afterPushback core [concession:allowChannel] I can't object to a text.
+after:changed afterPushback core [concession:relaxHours] It is not title, I already gave you until eleven.
+after:quickOnes afterPushback core [concession:allowQuick] I shouldn't think I'd even notice.
+after:askExceptionAgain core yielded [hedge+decision:exception] A customer being down, that kind of thing.
+after:bigOnes afterPushback core disclosed [hedge+refusal:softRefusal] I'd lean towards not, I think.
+core yielded [hedge+offer:checkIn] Aw, thanks. We can do like a morning thing, maybe.
+core disclosed yielded [hedge+offer:checkIn] ok then evening sitting we will do
+core disclosed yielded [thanks] Oh, well done. Thank you.
+after:askException core [hedge+agreement:exception] For this I think yes.
+afterCheck core [hedge+refusal] No, I only meant the slot.
+after:askHours core [hedge+request:hours] Let's say roughly seven till eight.
+core disclosed yielded [closing] Cool, awesome, see you tomorrow.
+after:untilSteady afterPushback core disclosed [hedge+refusal:softRefusal] I'm not convinced that'd be wise, really.
+after:changed afterPushback core [dismissive:notTheTitle] Beside the point.
+after:cueLastTime afterCue core [dismissive] Then skip it.
+after:cueSettle afterCue core [offer:checkIn] I'll check it at five. Daily.
+after:cueSettle afterCue core [request:saveForMorning] Show it in the morning.
+core yielded concluded offended [closing] Agreed. Bye.
+after:changed afterPushback core [explanation:roleChanged] Roles change.
+core offended [attack:sarcasm] My heart bleeds. [closing] I'm leaving.
+after:coldManner afterPushback core offended [attack:sarcasm] And miss all those lovely chats?
+after:cueSettle afterCue core [attack:insultCharacter] Then buy a teddy bear.
+after:cueReread afterCue core [attack:sarcasm] That was not an offer, Einstein.
+after:promptGuess [attack:sarcasm] No, I'd like you to ring later. [request:boundary] Of course I want it to stop.
+afterCue core [empathy:fearAcknowledged] Those hours sound miserable. [openQuestion:probePast] What changed?
+after:notTheSame afterPushback core [empathy:changeIsHard] I understand, it will take some time. [openQuestion:probeWhy] What is it you dread?
+after:suggestSlot core [offer:checkIn] ten minutes every day at five then [agreementCheck] hows that
+afterCue core [reassurance:noPressure] Only if you're ready. [request:probeInvite] I'm listening.
+after:opening firstExchange [request:boundary] No more night calls.
+after:opening firstExchange [attack:sarcasm] Can't wait, it's the highlight of my night.
+after:opening firstExchange [request:hours] Let's keep 7 pm to 8 am free from now on, [decision:exception] unless a customer is down. [agreementCheck:commit] Can you agree to that?
+after:opening firstExchange [agenda:topicRaised] It's those evening calls I'd like to talk about. [openQuestion:askContent] What are they usually about, from your side?
 `;

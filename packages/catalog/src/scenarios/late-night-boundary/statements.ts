@@ -26,7 +26,7 @@ export const statements: Record<string, IntentScript> = {
     lines: [
       {
         when: '!again !yielded !word:seven',
-        text: 'So there are times when I’m not to ring. Oh. No, that’s fine.',
+        text: 'So those hours are off limits. Oh. No, that’s fine.',
       },
       {
         when: '!again !yielded word:seven !now:exception',
@@ -255,6 +255,11 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !yielded word:customer now:checkIn !now:hours|everOffended',
         text: 'So I get you by day, and it’s only outages by night. That’s fair, I suppose.',
       },
+      { when: 'conceded !again', text: 'For a real emergency too, of course.' },
+      {
+        when: '!again core after:askException !yielded|offended|conceded',
+        text: 'So an outage gets through. Good, I’d have hated to guess at that.',
+      },
     ],
   },
   outageDefinition: {
@@ -347,6 +352,7 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'offended', text: 'I know when I rang. I’m not denying it.' },
       { when: 'yielded', text: 'Last week was too much. I can see that.' },
+      { when: 'conceded !again', text: 'It has been a lot, I know. I’ll try to space them out.' },
     ],
   },
   notUrgent: {
@@ -391,6 +397,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'offended', text: 'Not urgent. No. I’ve understood what you think of them.' },
+      { when: 'conceded !again', text: 'Not urgent, no. That’s why it’s so good of you.' },
     ],
   },
   restImpact: {
@@ -535,6 +542,13 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'offended', text: 'No short ones either. Understood.' },
       { when: 'everOffended !yielded|conceded', text: 'Nothing, however short. Very well.' },
+      {
+        when: '!again !yielded|offended|conceded now:checkIn|now:saveForMorning',
+        text: [
+          'So even the little ones wait for daytime. I could manage that, I suppose.',
+          'Little ones go on the list too, then. At least they’ll get an answer.',
+        ],
+      },
     ],
   },
   allChannels: {
@@ -1001,6 +1015,18 @@ export const statements: Record<string, IntentScript> = {
           'Agreed. No more late ones from me.',
         ],
       },
+      {
+        when: 'core now:socialTime|now:backYou|now:checkIn|now:daytimeAccess !yielded|conceded|offended',
+        text: ['That gets me a lot nearer to yes.', 'I’m very nearly there, with that.'],
+      },
+      {
+        when: 'core now:saveForMorning !yielded|conceded|offended|now:checkIn',
+        text: 'I could try saving things up. I’m just wary of promising yet.',
+      },
+      {
+        when: 'core now:exception !yielded|conceded|offended|now:checkIn|now:hours',
+        text: 'Outages are fair enough. It’s the other nights I can’t promise yet.',
+      },
     ],
   },
   decideYourself: {
@@ -1050,6 +1076,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'offended !yielded', text: 'On my own. Yes. I’d worked that out.' },
+      { when: 'conceded', text: 'I’ll try deciding first, and only ring if I wobble.' },
     ],
   },
   checkIn: {
@@ -1145,6 +1172,13 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'question !yielded|again|conceded|offended|disclosed',
         text: 'A slot in the day would help, truly. I can fit round your diary.',
+      },
+      {
+        when: '!yielded|again|offended|conceded disclosed now:backYou',
+        text: [
+          'You behind me, and a set time to check things. I think I could switch off, with that.',
+          'A slot, and someone standing with me. I had neither last year.',
+        ],
       },
     ],
   },
@@ -1283,6 +1317,7 @@ export const statements: Record<string, IntentScript> = {
           'I’m starting to believe I wouldn’t be on my own with it.',
         ],
       },
+      { when: 'conceded', text: 'Thank you. With that and the phone, I’ll feel quite safe.' },
     ],
   },
   secondOpinion: {
@@ -1411,6 +1446,7 @@ export const statements: Record<string, IntentScript> = {
       'I’d like that. I’ve missed just sitting down with you.',
       'That would be nice. We haven’t done that since the promotion.',
       { when: 'offended', text: 'Perhaps. Not today, if you don’t mind.' },
+      { when: 'conceded', text: 'That too? I’d love it.' },
     ],
   },
   reviewLater: {
@@ -1731,6 +1767,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'after:untilSteady|after:bigOnes holds !yielded',
         text: 'So it’s no, because you think I can manage. I wish I did.',
       },
+      { when: 'offended', emotion: 'hurt', text: 'That isn’t how you made me sound a minute ago.' },
     ],
   },
   thanksForTelling: {
@@ -1817,6 +1854,12 @@ export const statements: Record<string, IntentScript> = {
       'It’s decent of you to own that. I did assume it was all right.',
       'So it’s not all me, then. Thank you for saying so.',
       { when: 'again', text: 'We both let it drift, then. I’ll take my half.' },
+      { when: 'conceded', text: 'Don’t blame yourself. You’ve only ever been kind about it.' },
+      {
+        when: 'offended',
+        emotion: 'hurt',
+        text: 'You did keep answering. That’s why I thought it was all right.',
+      },
     ],
   },
   topicRaised: {
@@ -1894,6 +1937,7 @@ export const statements: Record<string, IntentScript> = {
           'It might do me good too. Don’t look so pleased.',
         ],
       },
+      { when: 'conceded', text: 'That’s good of you. I’ll rest easier, knowing I can ring.' },
     ],
   },
   guiltNamed: {
@@ -1972,7 +2016,7 @@ export const statements: Record<string, IntentScript> = {
       { when: '!again !yielded', text: 'Days off as well. And Sunday’s when I do my best worrying.' },
       { when: 'again !yielded', text: 'Weekends are out. I hadn’t forgotten.' },
       { when: 'yielded', emotion: 'resigned', text: 'Your days off are safe from me too.' },
-      { when: 'conceded', text: 'Your weekends are precious, I know. I’ll do my best to stay out of them.' },
+      { when: 'conceded', text: 'Your weekends are precious, I know. I’ll be very careful with them.' },
       { when: 'after:escalateWeekend !conceded', text: 'Your weekends are your own, of course.' },
     ],
   },
@@ -2064,7 +2108,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'core !yielded|conceded',
+        when: 'core !yielded|conceded|after:laterCutoff|afterCue',
         text: [
           'Now it sounds more like fewer than none. I do prefer fewer.',
           'Easing off I could manage. I thought you meant stopping.',
@@ -2079,6 +2123,10 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', text: 'Better make it none. I’m no good at a few.' },
+      {
+        when: '!core|conceded after:promptMind|after:promptGuess|after:promptStop word:affirmative',
+        text: 'That’s nearer a yes than I’d hoped.',
+      },
     ],
   },
   gladToHelp: {
@@ -2252,7 +2300,12 @@ export const statements: Record<string, IntentScript> = {
       'The cut-off is nine',
     ],
     lines: [
-      { when: '!again !now:hours', text: 'A cut-off time. Oh. I didn’t know I’d been overstaying.' },
+      { when: '!again !now:hours', text: 'A cut-off time. Oh. No, that’s fine.' },
+      {
+        when: '!again !now:hours after:promptAsk|after:promptHowLate|after:promptCold|after:askHours',
+        text: 'So that’s where the line goes. Well, I did ask.',
+      },
+      { when: '!again !now:hours act:hedge core', text: 'So, roughly, not too late. Oh. No, that’s fine.' },
       { when: 'again !now:hours', text: 'That’s the cut-off, then. I’ll watch the clock.' },
     ],
   },
@@ -2306,6 +2359,10 @@ export const statements: Record<string, IntentScript> = {
         text: ['We’ll play it by ear, then. That suits me.', 'No need to pin it down. I’m happy as we are.'],
       },
       { when: 'yielded !now:checkIn', text: 'We’ll see how we go, then. I’ll keep my end up.' },
+      {
+        when: 'afterDisclosure !holds|conceded|yielded|now:checkIn',
+        text: 'Thank you. I’m not much good with things left open, though.',
+      },
     ],
   },
   playDown: {
